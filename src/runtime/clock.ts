@@ -1,0 +1,30 @@
+export type CancelTimer = () => void;
+
+/** Time and timers. Injected, so that tests and benchmarks run on virtual time. */
+export interface Clock {
+  /** Milliseconds since the Unix epoch. */
+  getTimeMs(): number;
+  /** Offset of the phone's time zone from UTC at `timeMs`; positive east of Greenwich. */
+  getUtcOffsetMinutes(timeMs: number): number;
+  startTimer(delayMs: number, callback: () => void): CancelTimer;
+}
+
+export const systemClock: Clock = {
+  getTimeMs: () => Date.now(),
+  getUtcOffsetMinutes: (timeMs) => 0 - new Date(timeMs).getTimezoneOffset(),
+  startTimer: (delayMs, callback) => {
+    const timer = setTimeout(callback, delayMs);
+    return () => clearTimeout(timer);
+  },
+};
+
+export function waitFor(clock: Clock, delayMs: number): Promise<void> {
+  return new Promise((resolve) => {
+    clock.startTimer(delayMs, resolve);
+  });
+}
+
+/** Ends the current task, so that rendering and input run between the batches of a long job. */
+export function yieldToEventLoop(clock: Clock): Promise<void> {
+  return waitFor(clock, 0);
+}
