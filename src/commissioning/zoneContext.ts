@@ -1,0 +1,16 @@
+import type { MeshTransport } from '../mesh/transport';
+import type { Clock } from '../runtime/clock';
+import type { Logger } from '../runtime/logger';
+import type { RandomSource } from '../runtime/random';
+import type { DeviceStatuses } from '../storage/DeviceStatuses';
+import type { ZoneDocument } from '../storage/ZoneDocument';
+
+/** What every engine of an open zone works on. */
+export interface ZoneContext {
+  document: ZoneDocument;
+  statuses: DeviceStatuses;
+  transport: MeshTransport;
+  clock: Clock;
+  random: RandomSource;
+  logger: Logger;
+}

@@ -1,0 +1,242 @@
+import { z } from 'zod';
+
+import { nameSchema } from './names';
+
+export const MIN_CCT_K = 2700;
+export const MAX_CCT_K = 6500;
+export const MIN_OCCUPANCY_TIMEOUT_S = 30;
+export const MAX_OCCUPANCY_TIMEOUT_S = 3600;
+export const MAX_BUTTON_COUNT = 8;
+export const MIN_CIRCADIAN_POINT_COUNT = 2;
+export const MAX_CIRCADIAN_POINT_COUNT = 12;
+
+const idSchema = z.string().min(1).max(80);
+/** 16 bytes as lower-case hex. */
+const hex16Schema = z.string().regex(/^[0-9a-f]{32}$/);
+/** Milliseconds since the Unix epoch. */
+const timestampSchema = z.int().min(0);
+const uint16Schema = z.int().min(0).max(0xffff);
+const keyIndexSchema = z.int().min(0).max(0xfff);
+const unicastAddressSchema = z.int().min(1).max(0x7fff);
+const groupAddressSchema = z.int().min(0xc000).max(0xfeff);
+/** Percent of Light Lightness Actual, which is perceptual: light output is its square. */
+const levelSchema = z.int().min(0).max(100);
+const cctSchema = z.int().min(MIN_CCT_K).max(MAX_CCT_K);
+const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
+
+export const energyCodeSchema = z.enum(['iecc2021', 'ashrae901', 'title24']);
+
+export const zoneSchema = z.object({
+  id: idSchema,
+  name: nameSchema,
+  meshNetworkKey: hex16Schema,
+  netKeyIndex: keyIndexSchema,
+  appKey: hex16Schema,
+  appKeyIndex: keyIndexSchema,
+  ivIndex: z.int().min(0).max(0xffffffff),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+  revision: z.int().min(0),
+  defaultSceneId: idSchema.nullable(),
+  energyCode: energyCodeSchema,
+});
+
+export const deviceTypeSchema = z.enum([
+  'fixture',
+  'ceilingSensor',
+  'batteryCeilingSensor',
+  'wallSwitch',
+  'pirWallSwitch',
+  'bridge',
+]);
+
+const compositionSchema = z.object({
+  companyId: uint16Schema,
+  productId: uint16Schema,
+  versionId: uint16Schema,
+  replayListSize: uint16Schema,
+  features: z.object({
+    relay: z.boolean(),
+    proxy: z.boolean(),
+    friend: z.boolean(),
+    lowPower: z.boolean(),
+  }),
+  elements: z
+    .array(
+      z.object({
+        sigModelIds: z.array(uint16Schema),
+        vendorModelIds: z.array(z.int().min(0).max(0xffffffff)),
+      }),
+    )
+    .min(1)
+    .max(255),
+});
+
+/** Each provisioning creates a record with a new `id`, so no merge can overwrite a device key. */
+export const deviceSchema = z.object({
+  id: idSchema,
+  /** The device UUID. */
+  macOrUuid: hex16Schema,
+  unicastAddress: unicastAddressSchema,
+  elementCount: z.int().min(1).max(255),
+  deviceKey: hex16Schema,
+  /** Null until it has been read; `type` is then a guess from the advertised name. */
+  composition: compositionSchema.nullable(),
+  /** What each Sensor Server measures, from its descriptors. */
+  sensors: z.array(z.object({ elementIndex: z.int().min(0), kind: z.enum(['motion', 'lux']) })),
+  type: deviceTypeSchema,
+  name: nameSchema,
+  firmware: z.string().max(64),
+  /** The first group sets the device's sensor behaviour. */
+  groupIds: z.array(idSchema),
+  state: z.enum(['discovered', 'provisioning', 'verifying', 'active', 'failed', 'removing']),
+  switchMode: z.boolean(),
+  disableMotion: z.boolean(),
+  /** False for a device from another app's database: no setting is sent until the user takes it over. */
+  isManaged: z.boolean(),
+  createdAt: timestampSchema,
+});
+
+export const roomTypeSchema = z.enum([
+  'privateOffice',
+  'openOffice',
+  'conferenceRoom',
+  'classroom',
+  'corridor',
+  'stairwell',
+  'restroom',
+  'storage',
+  'warehouseAisle',
+  'other',
+]);
+
+export const sensorSettingsSchema = z.object({
+  mode: z.enum(['unified', 'independent']),
+  turnOnMode: z.enum(['automatic', 'manual']),
+  turnOnLevel: levelSchema.min(1),
+  occupancyTimeoutS: z.int().min(MIN_OCCUPANCY_TIMEOUT_S).max(MAX_OCCUPANCY_TIMEOUT_S),
+  dimmedLevel: levelSchema,
+  /** 0 leaves out the dimmed stage. */
+  dimmedDurationS: z.int().min(0).max(MAX_OCCUPANCY_TIMEOUT_S),
+  vacancyLevel: levelSchema,
+  highEndTrim: levelSchema.min(10),
+});
+
+const calibrationSchema = z.object({
+  /** The illuminance at the sensor that the group holds at level 100. */
+  targetLux: z.number().positive().max(167_772),
+  daylightLux: z.number().min(0),
+  sensorDeviceId: idSchema,
+  readings: z.array(z.object({ level: levelSchema, lux: z.number().min(0) })),
+  measuredAt: timestampSchema,
+});
+
+export const groupSchema = sensorSettingsSchema.extend({
+  id: idSchema,
+  name: nameSchema,
+  /** Level and colour temperature commands, and scene recalls. */
+  groupAddress: groupAddressSchema,
+  /** On and off commands to the Light LC controllers, which keep automatic control. */
+  controlAddress: groupAddressSchema,
+  /** Sensor reports. */
+  sensorAddress: groupAddressSchema,
+  roomType: roomTypeSchema.nullable(),
+  calibration: calibrationSchema.nullable(),
+  createdAt: timestampSchema,
+});
+
+export const sceneSchema = z.object({
+  id: idSchema,
+  sceneNumber: z.int().min(1).max(255),
+  name: nameSchema,
+  entries: z.array(z.object({ groupId: idSchema, level: levelSchema, cctK: cctSchema })),
+  createdAt: timestampSchema,
+});
+
+export const timerSchema = z.object({
+  id: idSchema,
+  time: timeOfDaySchema,
+  /** Bit 0 is Monday. */
+  weekdays: z.int().min(1).max(0x7f),
+  targetType: z.enum(['group', 'scene']),
+  targetId: idSchema,
+  action: z.enum(['on', 'off', 'recall']),
+  enabled: z.boolean(),
+});
+
+export const switchBindingSchema = z.object({
+  /** `<switchDeviceId>:<button>`, so that two phones that bind one button edit one record. */
+  id: idSchema,
+  switchDeviceId: idSchema,
+  button: z.int().min(1).max(MAX_BUTTON_COUNT),
+  targetType: z.enum(['group', 'fixture', 'scene']),
+  targetId: idSchema,
+  action: z.enum(['toggle', 'on', 'off', 'dimUp', 'dimDown', 'recall']),
+});
+
+export const circadianProfileSchema = z.object({
+  /** The ID of the group. */
+  id: idSchema,
+  enabled: z.boolean(),
+  points: z
+    .array(z.object({ time: timeOfDaySchema, level: levelSchema, cctK: cctSchema }))
+    .min(MIN_CIRCADIAN_POINT_COUNT)
+    .max(MAX_CIRCADIAN_POINT_COUNT),
+});
+
+/** The latest walk test of a group. */
+export const walkTestSchema = z.object({
+  /** The ID of the group. */
+  id: idSchema,
+  finishedAt: timestampSchema,
+  sensors: z.array(z.object({ deviceId: idSchema, detectionCount: z.int().min(0) })),
+  didLightsTimeOut: z.boolean(),
+});
+
+const blockSchema = z.object({ first: uint16Schema, last: uint16Schema });
+
+/** The addresses and scene numbers that one installation of the app has claimed in a zone. */
+export const installationSchema = z.object({
+  id: idSchema,
+  /** Every source address that the installation has used; the last is the current one. */
+  sourceAddresses: z.array(unicastAddressSchema),
+  unicastBlocks: z.array(blockSchema),
+  /** The next free address of the last unicast block. */
+  nextAddress: z.int().min(1).max(0x8000),
+  groupBlocks: z.array(blockSchema),
+  sceneBlocks: z.array(blockSchema),
+});
+
+const bridgeInfoSchema = z.object({
+  ip: z.string(),
+  mask: z.string(),
+  gateway: z.string(),
+  dns: z.string(),
+  mac: z.string(),
+});
+
+/** What this phone has learned from a device. It is stored, but not merged between phones. */
+export const deviceStatusSchema = z.object({
+  lastSeen: timestampSchema.nullable(),
+  batteryPct: levelSchema.nullable(),
+  bridgeInfo: bridgeInfoSchema.nullable(),
+  /** Setting key to the value that the device confirmed; null while a write's outcome is unknown. */
+  confirmed: z.record(z.string(), z.union([z.string(), z.number(), z.boolean(), z.null()])),
+});
+
+export type EnergyCode = z.infer<typeof energyCodeSchema>;
+export type Zone = z.infer<typeof zoneSchema>;
+export type DeviceType = z.infer<typeof deviceTypeSchema>;
+export type Device = z.infer<typeof deviceSchema>;
+export type RoomType = z.infer<typeof roomTypeSchema>;
+export type SensorSettings = z.infer<typeof sensorSettingsSchema>;
+export type Calibration = z.infer<typeof calibrationSchema>;
+export type Group = z.infer<typeof groupSchema>;
+export type Scene = z.infer<typeof sceneSchema>;
+export type Timer = z.infer<typeof timerSchema>;
+export type SwitchBinding = z.infer<typeof switchBindingSchema>;
+export type CircadianProfile = z.infer<typeof circadianProfileSchema>;
+export type WalkTest = z.infer<typeof walkTestSchema>;
+export type Installation = z.infer<typeof installationSchema>;
+export type BridgeInfo = z.infer<typeof bridgeInfoSchema>;
+export type DeviceStatus = z.infer<typeof deviceStatusSchema>;

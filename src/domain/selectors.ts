@@ -1,0 +1,38 @@
+import { hasSensor } from './capabilities';
+import type { Device, Group } from './schemas';
+import type { ZoneData } from './zoneData';
+
+/** The device's groups that exist. The first one sets its sensor behaviour. */
+export function listDeviceGroups(data: ZoneData, device: Device): Group[] {
+  return device.groupIds.flatMap((groupId) => data.groups.get(groupId) ?? []);
+}
+
+export function findPrimaryGroup(data: ZoneData, device: Device): Group | undefined {
+  return listDeviceGroups(data, device)[0];
+}
+
+/** Takes time proportional to the zone. For more than one group, use `indexMembersByGroup`. */
+export function listGroupMembers(data: ZoneData, groupId: string): Device[] {
+  return [...data.devices.values()].filter((device) => device.groupIds.includes(groupId));
+}
+
+export function indexMembersByGroup(data: ZoneData): Map<string, Device[]> {
+  const members = new Map<string, Device[]>();
+  for (const groupId of data.groups.keys()) members.set(groupId, []);
+  for (const device of data.devices.values()) {
+    for (const groupId of device.groupIds) members.get(groupId)?.push(device);
+  }
+  return members;
+}
+
+/** Whether the device sends motion reports to its primary group. */
+export function reportsMotion(device: Device): boolean {
+  return hasSensor(device, 'motion') && !device.disableMotion && !device.switchMode;
+}
+
+/** The members whose motion reports drive the group. A group with any is under automatic control. */
+export function listMotionSources(data: ZoneData, groupId: string, members: Device[]): Device[] {
+  return members.filter(
+    (device) => reportsMotion(device) && findPrimaryGroup(data, device)?.id === groupId,
+  );
+}

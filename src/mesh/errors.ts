@@ -1,0 +1,36 @@
+export type MeshErrorCode =
+  /** Bluetooth is off, denied or unsupported. */
+  | 'bluetoothUnavailable'
+  /** No proxy is connected, or the connection ended while the request was pending. */
+  | 'disconnected'
+  /** The device did not advertise in time. */
+  | 'deviceNotFound'
+  | 'connectionFailed'
+  /** The phone still serves the device's previous GATT table. */
+  | 'staleGattCache'
+  /** No status arrived before the timeout. */
+  | 'timeout'
+  | 'cancelled'
+  /** The device accepts only out-of-band authentication. */
+  | 'oobRequired'
+  /** The device's public key or confirmation value is invalid. */
+  | 'authenticationFailed'
+  /** The device sent Provisioning Failed, or an unexpected provisioning PDU. */
+  | 'provisioningFailed'
+  /** The device answered with a status code other than success. */
+  | 'refused';
+
+export class MeshError extends Error {
+  constructor(
+    readonly code: MeshErrorCode,
+    message: string,
+    options?: ErrorOptions,
+  ) {
+    super(message, options);
+    this.name = 'MeshError';
+  }
+}
+
+export function hasMeshErrorCode(error: unknown, ...codes: MeshErrorCode[]): boolean {
+  return error instanceof MeshError && codes.includes(error.code);
+}

@@ -1,0 +1,53 @@
+/** SIG model identifiers (Bluetooth Assigned Numbers, section 4.1). */
+export const ModelId = {
+  configurationServer: 0x0000,
+  configurationClient: 0x0001,
+  healthServer: 0x0002,
+  onOffServer: 0x1000,
+  onOffClient: 0x1001,
+  levelServer: 0x1002,
+  levelClient: 0x1003,
+  defaultTransitionTimeServer: 0x1004,
+  powerOnOffServer: 0x1006,
+  powerOnOffSetupServer: 0x1007,
+  batteryServer: 0x100c,
+  sensorServer: 0x1100,
+  sensorSetupServer: 0x1101,
+  sensorClient: 0x1102,
+  timeServer: 0x1200,
+  timeSetupServer: 0x1201,
+  sceneServer: 0x1203,
+  sceneSetupServer: 0x1204,
+  sceneClient: 0x1205,
+  schedulerServer: 0x1206,
+  schedulerSetupServer: 0x1207,
+  lightnessServer: 0x1300,
+  lightnessSetupServer: 0x1301,
+  lightnessClient: 0x1302,
+  ctlServer: 0x1303,
+  ctlSetupServer: 0x1304,
+  ctlTemperatureServer: 0x1306,
+  lcServer: 0x130f,
+  lcSetupServer: 0x1310,
+} as const;
+
+/**
+ * The project's own vendor model, under the test company ID 0xFFFF. A vendor model is identified
+ * by `companyId * 0x10000 + modelId`.
+ */
+export const VENDOR_MODEL_ID = 0xffff_0001;
+
+export interface CompositionElement {
+  sigModelIds: number[];
+  vendorModelIds: number[];
+}
+
+/** Composition Data page 0 (Mesh Protocol 1.1, section 4.2.2.1). */
+export interface Composition {
+  companyId: number;
+  productId: number;
+  versionId: number;
+  replayListSize: number;
+  features: { relay: boolean; proxy: boolean; friend: boolean; lowPower: boolean };
+  elements: CompositionElement[];
+}
