@@ -1,6 +1,7 @@
 import { hasSensor } from './capabilities';
+import { RuleError } from './errors';
 import type { Device, Group } from './schemas';
-import type { ZoneData } from './zoneData';
+import type { CollectionName, Collections, ZoneData, ZoneRecords } from './zoneData';
 
 /** The device's groups that exist. The first one sets its sensor behaviour. */
 export function listDeviceGroups(data: ZoneData, device: Device): Group[] {
@@ -35,4 +36,16 @@ export function listMotionSources(data: ZoneData, groupId: string, members: Devi
   return members.filter(
     (device) => reportsMotion(device) && findPrimaryGroup(data, device)?.id === groupId,
   );
+}
+
+/** Throws a `RuleError` when the record does not exist, for example because an import deleted it. */
+export function getRecord<Name extends CollectionName>(
+  data: ZoneData,
+  collection: Name,
+  id: string,
+): ZoneRecords[Name] {
+  const collections: Collections = data;
+  const record = collections[collection].get(id);
+  if (record === undefined) throw new RuleError({ code: 'recordNotFound', collection, id });
+  return record;
 }

@@ -24,7 +24,7 @@ export interface ZoneRecords {
 
 export type CollectionName = keyof ZoneRecords;
 
-type Collections = {
+export type Collections = {
   readonly [Name in CollectionName]: ReadonlyMap<string, ZoneRecords[Name]>;
 };
 

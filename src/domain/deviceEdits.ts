@@ -1,0 +1,77 @@
+import {
+  createDefaultBindings,
+  deleteBindings,
+  listBindingsToTarget,
+  listSwitchBindings,
+  retargetBindings,
+} from './bindingEdits';
+import { parseName } from './names';
+import type { Device } from './schemas';
+import { getRecord } from './selectors';
+import type { ZoneChange, ZoneData } from './zoneData';
+
+export function updateDevice(id: string, fields: Partial<Device>): ZoneChange {
+  return { type: 'update', collection: 'devices', id, fields };
+}
+
+export function renameDevice(data: ZoneData, deviceId: string, name: string): ZoneChange[] {
+  return [updateDevice(getRecord(data, 'devices', deviceId).id, { name: parseName(name) })];
+}
+
+/**
+ * Replaces the device's groups. A switch's buttons follow it from the group that it leaves to the
+ * one that it joins, and a switch with no bindings gets the default ones.
+ */
+export function setDeviceGroups(data: ZoneData, device: Device, groupIds: string[]): ZoneChange[] {
+  const joinedGroupId = groupIds.find((groupId) => !device.groupIds.includes(groupId));
+  const leftGroupIds = device.groupIds.filter((groupId) => !groupIds.includes(groupId));
+  const bindings = listSwitchBindings(data, device);
+  const affectedBindings = bindings.filter((binding) => leftGroupIds.includes(binding.targetId));
+
+  const membership = updateDevice(device.id, { groupIds });
+  if (joinedGroupId === undefined) return [membership, ...deleteBindings(affectedBindings)];
+  if (bindings.length === 0) return [membership, ...createDefaultBindings(device, joinedGroupId)];
+  return [membership, ...retargetBindings(affectedBindings, joinedGroupId)];
+}
+
+/** Makes `groupId` the only group of each device; null takes them out of every group. */
+export function moveDevices(
+  data: ZoneData,
+  deviceIds: string[],
+  groupId: string | null,
+): ZoneChange[] {
+  const groupIds = groupId === null ? [] : [getRecord(data, 'groups', groupId).id];
+  return deviceIds.flatMap((id) => setDeviceGroups(data, getRecord(data, 'devices', id), groupIds));
+}
+
+/** Makes `groupId` the group that sets the device's sensor behaviour. */
+export function setPrimaryGroup(data: ZoneData, deviceId: string, groupId: string): ZoneChange[] {
+  const device = getRecord(data, 'devices', deviceId);
+  const otherGroupIds = device.groupIds.filter((id) => id !== groupId);
+  return setDeviceGroups(data, device, [getRecord(data, 'groups', groupId).id, ...otherGroupIds]);
+}
+
+/** Deletes the device, its own bindings and the bindings that target it. */
+export function deleteDevice(data: ZoneData, deviceId: string): ZoneChange[] {
+  const device = getRecord(data, 'devices', deviceId);
+  return [
+    ...deleteBindings([
+      ...listSwitchBindings(data, device),
+      ...listBindingsToTarget(data, deviceId),
+    ]),
+    { type: 'delete', collection: 'devices', id: deviceId },
+  ];
+}
+
+/** Gives the new fixture the name, groups, options and bindings of the one that it replaces. */
+export function inheritFromDevice(
+  data: ZoneData,
+  oldDeviceId: string,
+  newDeviceId: string,
+): ZoneChange[] {
+  const { name, groupIds, disableMotion } = getRecord(data, 'devices', oldDeviceId);
+  return [
+    updateDevice(newDeviceId, { name, groupIds, disableMotion }),
+    ...retargetBindings(listBindingsToTarget(data, oldDeviceId), newDeviceId),
+  ];
+}

@@ -1,0 +1,14 @@
+import type { CollectionName } from './zoneData';
+
+/** Why a rule refused an edit. It holds what a screen needs to name the cause. */
+export type RuleViolation =
+  | { code: 'recordNotFound'; collection: CollectionName; id: string }
+  | { code: 'duplicateGroupName'; name: string }
+  | { code: 'unsupportedButtonAction'; button: number; action: string };
+
+export class RuleError extends Error {
+  constructor(readonly violation: RuleViolation) {
+    super(`Edit violates a rule: ${JSON.stringify(violation)}`);
+    this.name = 'RuleError';
+  }
+}
