@@ -41,7 +41,10 @@ export function isReplyTo<Request extends RequestMessage>(
 
 function hasSameSubject(request: RequestMessage, status: IncomingMessage): boolean {
   if (request.opcode === 'SENSOR_GET') {
-    return request.params.property === undefined || request.params.property in status.params;
+    // Telink firmware answers for a property that it lacks with a status that names none.
+    const properties = Object.keys(status.params);
+    const { property } = request.params;
+    return property === undefined || properties.length === 0 || properties.includes(property);
   }
   if (request.opcode === 'CONFIG_APP_KEY_ADD' || request.opcode === 'CONFIG_MODEL_APP_BIND') {
     return hasEqualParams(request.params, status.params, [...IDENTIFYING_PARAMS, 'appKeyIndex']);

@@ -1,0 +1,42 @@
+import type { Retransmission } from '../../mesh/messageParams';
+import type { FieldReader } from './FieldReader';
+import type { FieldWriter } from './FieldWriter';
+
+/** Key indexes have 12 bits: two share three bytes, and an odd one is padded to two bytes. */
+export function writeKeyIndexList(writer: FieldWriter, keyIndexes: number[]): void {
+  writer.writeList('keyIndex', 12, keyIndexes);
+  if (keyIndexes.length % 2 === 1) writer.writeZeros(4);
+}
+
+export function readKeyIndexList(reader: FieldReader): number[] {
+  const keyIndexes: number[] = [];
+  while (reader.remainingByteCount >= 3) keyIndexes.push(...reader.readList(2, 12));
+  if (reader.remainingByteCount > 0) keyIndexes.push(readKeyIndex(reader));
+  return keyIndexes;
+}
+
+export function writeKeyIndex(writer: FieldWriter, keyIndex: number): void {
+  writeKeyIndexList(writer, [keyIndex]);
+}
+
+export function readKeyIndex(reader: FieldReader): number {
+  const keyIndex = reader.readUint(12);
+  reader.skipBits(4);
+  return keyIndex;
+}
+
+export function writeRetransmission(
+  writer: FieldWriter,
+  { retransmitCount, retransmitIntervalMs }: Retransmission,
+  stepMs: number,
+): void {
+  writer.writeUint('retransmitCount', 3, retransmitCount);
+  writer.writeUint(`retransmitIntervalMs / ${stepMs} - 1`, 5, retransmitIntervalMs / stepMs - 1);
+}
+
+export function readRetransmission(reader: FieldReader, stepMs: number): Retransmission {
+  return {
+    retransmitCount: reader.readUint(3),
+    retransmitIntervalMs: (reader.readUint(5) + 1) * stepMs,
+  };
+}

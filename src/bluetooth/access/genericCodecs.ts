@@ -1,0 +1,131 @@
+import type { GenericParams } from '../../mesh/messageParams';
+import { type Codecs, createUintLayout, emptyLayout, type Layout } from './codec';
+import { type FieldReader, MalformedAccessPduError } from './FieldReader';
+import type { FieldWriter } from './FieldWriter';
+import {
+  convertLevelToLightness,
+  convertLightnessToLevel,
+  LIGHTNESS_PER_LEVEL,
+  readTransitionTime,
+  writeTransitionTime,
+} from './units';
+
+/** Generic Level is Light Lightness Actual minus this offset (Mesh Model 1.1, section 6.1.2.2.2). */
+const GENERIC_LEVEL_OFFSET = 0x8000;
+const UNKNOWN_BATTERY_LEVEL = 0xff;
+const UNKNOWN_BATTERY_TIME = 0xffffff;
+const BatteryIndicator = { low: 1, good: 2 } as const;
+
+export const onOffLayout: Layout<{ isOn: boolean }> = {
+  write: (writer, { isOn }) => writer.writeFlag(8, isOn),
+  read: (reader) => ({ isOn: reader.readBoolean('isOn') }),
+};
+
+export const onOffStatusLayout: Layout<GenericParams['ON_OFF_STATUS']> = {
+  write: (writer, { isOn, targetIsOn, remainingMs = null }) => {
+    writer.writeFlag(8, isOn);
+    if (targetIsOn === undefined) return;
+    writer.writeFlag(8, targetIsOn);
+    writeTransitionTime(writer, remainingMs);
+  },
+  read: (reader) => ({
+    isOn: reader.readBoolean('isOn'),
+    ...(reader.remainingByteCount > 0 && {
+      targetIsOn: reader.readBoolean('targetIsOn'),
+      remainingMs: readTransitionTime(reader),
+    }),
+  }),
+};
+
+const healthFaultsLayout: Layout<GenericParams['HEALTH_FAULT_STATUS']> = {
+  write: (writer, { testId, companyId, faults }) => {
+    writer.writeUint('testId', 8, testId);
+    writer.writeUint('companyId', 16, companyId);
+    writer.writeList('faults', 8, faults);
+  },
+  read: (reader) => ({
+    testId: reader.readUint(8),
+    companyId: reader.readUint(16),
+    faults: reader.readRemaining(() => reader.readUint(8)),
+  }),
+};
+
+function createDeltaLayout(bitCount: number): Layout<{ deltaLevel: number }> {
+  return {
+    write: (writer, { deltaLevel }) =>
+      writer.writeInt('deltaLevel', bitCount, Math.trunc(deltaLevel * LIGHTNESS_PER_LEVEL)),
+    read: (reader) => ({
+      deltaLevel: Math.round((reader.readInt(bitCount) / LIGHTNESS_PER_LEVEL) * 100) / 100,
+    }),
+  };
+}
+
+function writeGenericLevel(writer: FieldWriter, level: number): void {
+  writer.writeInt('level', 16, convertLevelToLightness(level) - GENERIC_LEVEL_OFFSET);
+}
+
+function readGenericLevel(reader: FieldReader): number {
+  return convertLightnessToLevel(reader.readInt(16) + GENERIC_LEVEL_OFFSET);
+}
+
+/** Mesh Model 1.1, section 3.1.6. */
+const batteryStatusLayout: Layout<GenericParams['BATTERY_STATUS']> = {
+  write: (writer, { batteryPct, isLow }) => {
+    writer.writeUint('batteryPct', 8, batteryPct ?? UNKNOWN_BATTERY_LEVEL);
+    writer.writeUint('timeToDischarge', 24, UNKNOWN_BATTERY_TIME);
+    writer.writeUint('timeToCharge', 24, UNKNOWN_BATTERY_TIME);
+    writer.writeUint('presence', 2, 0b01); // Present and removable.
+    writer.writeUint('indicator', 2, isLow ? BatteryIndicator.low : BatteryIndicator.good);
+    writer.writeUint('charging', 2, 0b00); // Not chargeable.
+    writer.writeUint('serviceability', 2, 0b11); // Unknown.
+  },
+  read: (reader) => {
+    const level = reader.readUint(8);
+    if (level > 100 && level !== UNKNOWN_BATTERY_LEVEL) {
+      throw new MalformedAccessPduError(`batteryPct must be 0..100 or 255, got ${level}`);
+    }
+    reader.skipBits(24 + 24 + 2); // Time to discharge, time to charge, presence.
+    const indicator = reader.readUint(2);
+    reader.skipBits(4); // Charging, serviceability.
+    return {
+      batteryPct: level === UNKNOWN_BATTERY_LEVEL ? null : level,
+      isLow: indicator <= BatteryIndicator.low,
+    };
+  },
+};
+
+/** Health (Mesh Protocol 1.1, section 4.3.3) and generic (Mesh Model 1.1, section 3.2) messages. */
+export const genericCodecs: Codecs<keyof GenericParams> = {
+  HEALTH_ATTENTION_SET: {
+    code: 0x8005,
+    unacknowledgedCode: 0x8006,
+    ...createUintLayout('durationS', 8),
+  },
+  HEALTH_ATTENTION_STATUS: { code: 0x8007, ...createUintLayout('durationS', 8) },
+  HEALTH_FAULT_GET: { code: 0x8031, ...createUintLayout('companyId', 16) },
+  HEALTH_FAULT_STATUS: { code: 0x05, ...healthFaultsLayout },
+  HEALTH_CURRENT_STATUS: { code: 0x04, ...healthFaultsLayout },
+  ON_OFF_GET: { code: 0x8201, ...emptyLayout },
+  ON_OFF_SET: { code: 0x8202, unacknowledgedCode: 0x8203, ...onOffLayout },
+  ON_OFF_STATUS: { code: 0x8204, ...onOffStatusLayout },
+  LEVEL_DELTA_SET: { code: 0x8209, unacknowledgedCode: 0x820a, ...createDeltaLayout(32) },
+  LEVEL_MOVE_SET: { code: 0x820b, unacknowledgedCode: 0x820c, ...createDeltaLayout(16) },
+  LEVEL_STATUS: {
+    code: 0x8208,
+    write: (writer, { level, targetLevel, remainingMs = null }) => {
+      writeGenericLevel(writer, level);
+      if (targetLevel === undefined) return;
+      writeGenericLevel(writer, targetLevel);
+      writeTransitionTime(writer, remainingMs);
+    },
+    read: (reader) => ({
+      level: readGenericLevel(reader),
+      ...(reader.remainingByteCount > 0 && {
+        targetLevel: readGenericLevel(reader),
+        remainingMs: readTransitionTime(reader),
+      }),
+    }),
+  },
+  BATTERY_GET: { code: 0x8223, ...emptyLayout },
+  BATTERY_STATUS: { code: 0x8224, ...batteryStatusLayout },
+};

@@ -1,0 +1,209 @@
+import type { LcProperty, LightingParams } from '../../mesh/messageParams';
+import { type Codecs, emptyLayout, enabledLayout, type Layout } from './codec';
+import { type FieldReader, findNameByCode, MalformedAccessPduError } from './FieldReader';
+import { assertInRange, type FieldWriter } from './FieldWriter';
+import { onOffLayout, onOffStatusLayout } from './genericCodecs';
+import {
+  convertLevelToLightness,
+  LIGHTNESS_PER_LEVEL,
+  readLevel,
+  readTransitionTime,
+  writeLevel,
+  writeTransitionTime,
+} from './units';
+
+const MIN_CCT_K = 800;
+const MAX_CCT_K = 20_000;
+const DELTA_UV_BIT_COUNT = 16;
+
+/** Bluetooth Assigned Numbers, section 3.9 (device properties). */
+const LC_PROPERTY_IDS: Record<LcProperty, number> = {
+  runLux: 0x2b,
+  prolongLux: 0x2c,
+  standbyLux: 0x2d,
+  runLevel: 0x2e,
+  prolongLevel: 0x2f,
+  standbyLevel: 0x30,
+  fadeProlongMs: 0x36,
+  fadeOnMs: 0x37,
+  fadeStandbyAutoMs: 0x38,
+  fadeStandbyManualMs: 0x39,
+  occupancyDelayMs: 0x3a,
+  prolongTimeMs: 0x3b,
+  runTimeMs: 0x3c,
+};
+
+function writeCct(writer: FieldWriter, cctK: number): void {
+  assertInRange('cctK', cctK, MIN_CCT_K, MAX_CCT_K);
+  writer.writeUint('cctK', 16, Math.round(cctK));
+}
+
+function writeCctWithDeltaUv(writer: FieldWriter, cctK: number): void {
+  writeCct(writer, cctK);
+  writer.writeZeros(DELTA_UV_BIT_COUNT);
+}
+
+function readCct(reader: FieldReader): number {
+  return reader.readInRange('cctK', 16, MIN_CCT_K, MAX_CCT_K);
+}
+
+function readCctWithDeltaUv(reader: FieldReader): number {
+  const cctK = readCct(reader);
+  reader.skipBits(DELTA_UV_BIT_COUNT);
+  return cctK;
+}
+
+type LevelRange = LightingParams['LIGHT_LIGHTNESS_RANGE_SET'];
+
+function writeRange(writer: FieldWriter, { minLevel, maxLevel }: LevelRange): void {
+  assertInRange('maxLevel', maxLevel, minLevel, 100);
+  // A range limit of 0 is prohibited.
+  writer.writeUint('minLevel', 16, Math.max(1, convertLevelToLightness(minLevel)));
+  writer.writeUint('maxLevel', 16, Math.max(1, convertLevelToLightness(maxLevel)));
+}
+
+function readRange(reader: FieldReader): LevelRange {
+  const minimum = reader.readUint(16);
+  const maximum = reader.readUint(16);
+  if (minimum > maximum) {
+    throw new MalformedAccessPduError(`Range minimum ${minimum} is above maximum ${maximum}`);
+  }
+  return {
+    minLevel: Math.round(minimum / LIGHTNESS_PER_LEVEL),
+    maxLevel: Math.round(maximum / LIGHTNESS_PER_LEVEL),
+  };
+}
+
+function readLcProperty(reader: FieldReader): LcProperty | undefined {
+  return findNameByCode(LC_PROPERTY_IDS, reader.readUint(16));
+}
+
+const lcPropertyLayout: Layout<LightingParams['LIGHT_LC_PROPERTY_SET']> = {
+  write: (writer, { property, value }) => {
+    writer.writeUint('propertyId', 16, LC_PROPERTY_IDS[property]);
+    if (property.endsWith('Level')) writeLevel(writer, value);
+    else if (property.endsWith('Lux')) writer.writeUint(property, 24, Math.round(value * 100));
+    else writer.writeUint(property, 24, Math.round(value));
+  },
+  read: (reader) => {
+    const property = readLcProperty(reader);
+    if (property === undefined) return null;
+    if (property.endsWith('Level')) return { property, value: readLevel(reader) };
+    if (property.endsWith('Lux')) return { property, value: reader.readUint(24) / 100 };
+    return { property, value: reader.readUint(24) };
+  },
+};
+
+/** Mesh Model 1.1, section 6.3. */
+export const lightingCodecs: Codecs<keyof LightingParams> = {
+  LIGHT_LIGHTNESS_GET: { code: 0x824b, ...emptyLayout },
+  LIGHT_LIGHTNESS_SET: {
+    code: 0x824c,
+    unacknowledgedCode: 0x824d,
+    write: (writer, { level }) => writeLevel(writer, level),
+    read: (reader) => ({ level: readLevel(reader) }),
+  },
+  LIGHT_LIGHTNESS_STATUS: {
+    code: 0x824e,
+    write: (writer, { level, targetLevel, remainingMs = null }) => {
+      writeLevel(writer, level);
+      if (targetLevel === undefined) return;
+      writeLevel(writer, targetLevel);
+      writeTransitionTime(writer, remainingMs);
+    },
+    read: (reader) => ({
+      level: readLevel(reader),
+      ...(reader.remainingByteCount > 0 && {
+        targetLevel: readLevel(reader),
+        remainingMs: readTransitionTime(reader),
+      }),
+    }),
+  },
+  LIGHT_LIGHTNESS_RANGE_GET: { code: 0x8257, ...emptyLayout },
+  LIGHT_LIGHTNESS_RANGE_SET: {
+    code: 0x825b,
+    unacknowledgedCode: 0x825c,
+    write: writeRange,
+    read: readRange,
+  },
+  LIGHT_LIGHTNESS_RANGE_STATUS: {
+    code: 0x8258,
+    write: (writer, params) => {
+      writer.writeUint('status', 8, params.status);
+      writeRange(writer, params);
+    },
+    read: (reader) => ({ status: reader.readUint(8), ...readRange(reader) }),
+  },
+  LIGHT_CTL_GET: { code: 0x825d, ...emptyLayout },
+  LIGHT_CTL_SET: {
+    code: 0x825e,
+    unacknowledgedCode: 0x825f,
+    write: (writer, { level, cctK }) => {
+      writeLevel(writer, level);
+      writeCctWithDeltaUv(writer, cctK);
+    },
+    read: (reader) => ({ level: readLevel(reader), cctK: readCctWithDeltaUv(reader) }),
+  },
+  LIGHT_CTL_STATUS: {
+    code: 0x8260,
+    write: (writer, { level, cctK, targetLevel, targetCctK, remainingMs = null }) => {
+      writeLevel(writer, level);
+      writeCct(writer, cctK);
+      if (targetLevel === undefined && targetCctK === undefined) return;
+      writeLevel(writer, targetLevel ?? level);
+      writeCct(writer, targetCctK ?? cctK);
+      writeTransitionTime(writer, remainingMs);
+    },
+    read: (reader) => ({
+      level: readLevel(reader),
+      cctK: readCct(reader),
+      ...(reader.remainingByteCount > 0 && {
+        targetLevel: readLevel(reader),
+        targetCctK: readCct(reader),
+        remainingMs: readTransitionTime(reader),
+      }),
+    }),
+  },
+  LIGHT_CTL_TEMPERATURE_GET: { code: 0x8261, ...emptyLayout },
+  LIGHT_CTL_TEMPERATURE_SET: {
+    code: 0x8264,
+    unacknowledgedCode: 0x8265,
+    write: (writer, { cctK }) => writeCctWithDeltaUv(writer, cctK),
+    read: (reader) => ({ cctK: readCctWithDeltaUv(reader) }),
+  },
+  LIGHT_CTL_TEMPERATURE_STATUS: {
+    code: 0x8266,
+    write: (writer, { cctK, targetCctK, remainingMs = null }) => {
+      writeCctWithDeltaUv(writer, cctK);
+      if (targetCctK === undefined) return;
+      writeCctWithDeltaUv(writer, targetCctK);
+      writeTransitionTime(writer, remainingMs);
+    },
+    read: (reader) => ({
+      cctK: readCctWithDeltaUv(reader),
+      ...(reader.remainingByteCount > 0 && {
+        targetCctK: readCctWithDeltaUv(reader),
+        remainingMs: readTransitionTime(reader),
+      }),
+    }),
+  },
+  LIGHT_LC_MODE_GET: { code: 0x8291, ...emptyLayout },
+  LIGHT_LC_MODE_SET: { code: 0x8292, unacknowledgedCode: 0x8293, ...enabledLayout },
+  LIGHT_LC_MODE_STATUS: { code: 0x8294, ...enabledLayout },
+  LIGHT_LC_OCCUPANCY_MODE_GET: { code: 0x8295, ...emptyLayout },
+  LIGHT_LC_OCCUPANCY_MODE_SET: { code: 0x8296, unacknowledgedCode: 0x8297, ...enabledLayout },
+  LIGHT_LC_OCCUPANCY_MODE_STATUS: { code: 0x8298, ...enabledLayout },
+  LIGHT_LC_ON_OFF_GET: { code: 0x8299, ...emptyLayout },
+  LIGHT_LC_ON_OFF_SET: { code: 0x829a, unacknowledgedCode: 0x829b, ...onOffLayout },
+  LIGHT_LC_ON_OFF_STATUS: { code: 0x829c, ...onOffStatusLayout },
+  LIGHT_LC_PROPERTY_GET: {
+    code: 0x829d,
+    write: (writer, { property }) => writer.writeUint('propertyId', 16, LC_PROPERTY_IDS[property]),
+    read: (reader) => {
+      const property = readLcProperty(reader);
+      return property === undefined ? null : { property };
+    },
+  },
+  LIGHT_LC_PROPERTY_SET: { code: 0x62, unacknowledgedCode: 0x63, ...lcPropertyLayout },
+  LIGHT_LC_PROPERTY_STATUS: { code: 0x64, ...lcPropertyLayout },
+};
