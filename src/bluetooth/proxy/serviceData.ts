@@ -1,0 +1,72 @@
+/** The advertised service data of the mesh services (Mesh Protocol 1.1, 7.1.2.2 and 7.2.2.2). */
+import { equalBytes } from '@noble/ciphers/utils.js';
+import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
+
+import { checkLength, encodeUint, PduError, readUint } from '../bytes';
+import type { NetworkKeys } from '../crypto/keys';
+
+const IdentificationType = {
+  networkId: 0,
+  nodeIdentity: 1,
+  privateNetworkIdentity: 2,
+  privateNodeIdentity: 3,
+} as const;
+
+/** Returns the device UUID as 32 hex digits. */
+export function decodeProvisioningServiceData(serviceData: Uint8Array): string {
+  checkLength('Mesh Provisioning service data', serviceData, 18);
+  return bytesToHex(serviceData.subarray(0, 16));
+}
+
+export function encodeNetworkId(keys: NetworkKeys): Uint8Array {
+  return concatBytes(Uint8Array.of(IdentificationType.networkId), keys.networkId);
+}
+
+/** `random` has 8 octets. */
+export function encodeNodeIdentity(
+  keys: NetworkKeys,
+  address: number,
+  random: Uint8Array,
+): Uint8Array {
+  const hash = computeHash(keys, concatBytes(new Uint8Array(6), random, encodeUint(address, 2)));
+  return concatBytes(Uint8Array.of(IdentificationType.nodeIdentity), hash, random);
+}
+
+/**
+ * Returns null for a proxy of another network. A Node Identity is recognised only if it names one
+ * of the addresses that `listNodeAddresses` returns; a network identity gives no address.
+ */
+export function identifyProxy(
+  keys: NetworkKeys,
+  serviceData: Uint8Array,
+  listNodeAddresses: () => number[],
+): { address: number | null } | null {
+  const type = readUint(serviceData, 0, 1);
+  if (type === IdentificationType.networkId) {
+    checkLength('Network ID service data', serviceData, 9);
+    return equalBytes(serviceData.subarray(1), keys.networkId) ? { address: null } : null;
+  }
+  if (type > IdentificationType.privateNodeIdentity) {
+    throw new PduError(`Identification Type must be 0..3, got ${type}`);
+  }
+  checkLength('Identity service data', serviceData, 17);
+  const hash = serviceData.subarray(1, 9);
+  const random = serviceData.subarray(9);
+  if (type === IdentificationType.privateNetworkIdentity) {
+    const isMatch = equalBytes(hash, computeHash(keys, concatBytes(keys.networkId, random)));
+    return isMatch ? { address: null } : null;
+  }
+
+  const input = new Uint8Array(16);
+  if (type === IdentificationType.privateNodeIdentity) input[5] = type;
+  input.set(random, 6);
+  const address = listNodeAddresses().find((candidate) => {
+    input.set(encodeUint(candidate, 2), 14);
+    return equalBytes(hash, computeHash(keys, input));
+  });
+  return address === undefined ? null : { address };
+}
+
+function computeHash(keys: NetworkKeys, input: Uint8Array): Uint8Array {
+  return keys.identityKey.encryptBlock(input).subarray(8);
+}
