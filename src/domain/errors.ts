@@ -1,7 +1,9 @@
+import type { AutomationViolation } from './automation/violations';
 import type { CollectionName } from './zoneData';
 
 /** Why a rule refused an edit. It holds what a screen needs to name the cause. */
 export type RuleViolation =
+  | AutomationViolation
   | { code: 'recordNotFound'; collection: CollectionName; id: string }
   | { code: 'duplicateGroupName'; name: string }
   | { code: 'unsupportedButtonAction'; button: number; action: string };

@@ -1,0 +1,217 @@
+import { compareShallow, observable, runInAction } from 'mobx';
+
+import { isLight } from '../../domain/capabilities';
+import { findPrimaryGroup } from '../../domain/selectors';
+import { getStageLevels } from '../../domain/sensorBehaviour';
+import type { IncomingMessage } from '../../mesh/messages';
+import { waitFor } from '../../runtime/clock';
+import type { Unsubscribe } from '../../runtime/Emitter';
+import type { ZoneContext } from '../zoneContext';
+import { CommandDelivery, type LightTarget, SETTLING_TIME_MS } from './CommandDelivery';
+import type { LightCommand } from './lightCommands';
+import type { GroupState } from './lightSummary';
+import type { LiveState } from './LiveState';
+import { isLightCommand, listAddressedGroups } from './overheardCommands';
+import type { StateReader } from './StateReader';
+
+export type DisplayedLight = Pick<GroupState, 'level' | 'cctK' | 'control'>;
+
+interface ActiveCommand {
+  target: LightTarget;
+  command: LightCommand;
+  /** What the controls show until the lights have confirmed the command. */
+  expected: DisplayedLight;
+  abortController: AbortController;
+}
+
+/**
+ * Sliders and switches. A command is sent at once or not at all: it is never stored or queued for a
+ * later connection. The newest command for a light supersedes the earlier ones.
+ */
+export class LightControl {
+  /** By target ID. */
+  private readonly activeCommands = observable.map<string, ActiveCommand>({}, { deep: false });
+  private readonly sendingTargetIds = new Set<string>();
+  private readonly lastOnLevels = new Map<string, number>();
+  private readonly delivery: CommandDelivery;
+  private readonly subscriptions: Unsubscribe[];
+
+  constructor(
+    private readonly context: ZoneContext,
+    private readonly live: LiveState,
+    reader: StateReader,
+  ) {
+    this.delivery = new CommandDelivery(context, live, reader);
+    this.subscriptions = [
+      context.transport.onMessage((message) => this.handleMessage(message)),
+      context.transport.onConnectionState(() => this.cancelAllCommands()),
+    ];
+  }
+
+  /** The command in progress, else what the lights reported. */
+  getLight(target: LightTarget): DisplayedLight {
+    const expected = this.activeCommands.get(target.id)?.expected;
+    if (expected !== undefined) return expected;
+    const { level, cctK, control } =
+      target.type === 'group'
+        ? this.live.getGroup(target.id)
+        : this.live.summarizeDevices(this.delivery.listLights(target));
+    return { level, cctK, control };
+  }
+
+  setLevel(target: LightTarget, level: number): void {
+    const previous = this.activeCommands.get(target.id)?.command;
+    const cctK = previous?.type === 'level' ? previous.cctK : undefined;
+    this.startLevelCommand(target, level, cctK);
+  }
+
+  /** Lights that are off come on, since a colour temperature cannot be judged in the dark. */
+  setCct(target: LightTarget, cctK: number): void {
+    this.startLevelCommand(target, this.getLight(target).level || this.getOnLevel(target), cctK);
+  }
+
+  setOn(target: LightTarget, isOn: boolean): void {
+    const light = this.getLight(target);
+    const level = isOn ? this.getOnLevel(target) : 0;
+    this.startCommand(target, { type: 'onOff', isOn }, { ...light, level });
+  }
+
+  returnToAuto(target: LightTarget): void {
+    const light = this.getLight(target);
+    const command: LightCommand = { type: 'automatic', isOn: light.level !== 0 };
+    const level = command.isOn ? this.getTurnOnLevel(target) : 0;
+    this.startCommand(target, command, { ...light, level, control: 'automatic' });
+  }
+
+  turnAllOff(): void {
+    const { data } = this.context.document;
+    const targets: LightTarget[] = [...data.groups.keys()].map((id) => ({ type: 'group', id }));
+    for (const device of data.devices.values()) {
+      const isUngroupedLight = isLight(device) && findPrimaryGroup(data, device) === undefined;
+      if (isUngroupedLight) targets.push({ type: 'device', id: device.id });
+    }
+    for (const target of targets) this.setOn(target, false);
+  }
+
+  /** Stops sending and confirming to these devices, so that a later change to them is not undone. */
+  cancelCommands(deviceIds: string[]): void {
+    const { devices } = this.context.document.data;
+    for (const deviceId of deviceIds) {
+      this.cancelCommand(deviceId);
+      for (const groupId of devices.get(deviceId)?.groupIds ?? []) this.cancelCommand(groupId);
+    }
+  }
+
+  dispose(): void {
+    for (const unsubscribe of this.subscriptions) unsubscribe();
+    this.cancelAllCommands();
+  }
+
+  private startLevelCommand(target: LightTarget, level: number, cctK: number | undefined): void {
+    const light = this.getLight(target);
+    const expected: DisplayedLight = {
+      level,
+      cctK: cctK ?? light.cctK,
+      control: light.control === null ? null : 'manual',
+    };
+    this.startCommand(target, { type: 'level', level, cctK }, expected);
+  }
+
+  private startCommand(target: LightTarget, command: LightCommand, expected: DisplayedLight): void {
+    if (this.context.transport.getConnectionState() !== 'connected') return;
+    const { level } = this.getLight(target);
+    if (level) this.lastOnLevels.set(target.id, level);
+
+    runInAction(() => {
+      if (!this.activeCommands.has(target.id)) this.cancelConflictingCommands(target, command);
+      this.activeCommands.get(target.id)?.abortController.abort();
+      const abortController = new AbortController();
+      this.activeCommands.set(target.id, { target, command, expected, abortController });
+    });
+    if (!this.sendingTargetIds.has(target.id)) void this.deliverCommand(target);
+  }
+
+  /** Equal commands for overlapping targets, as from `turnAllOff`, do not conflict. */
+  private cancelConflictingCommands(target: LightTarget, command: LightCommand): void {
+    for (const device of this.delivery.listLights(target)) {
+      for (const targetId of [device.id, ...device.groupIds]) {
+        const other = this.activeCommands.get(targetId)?.command;
+        if (other !== undefined && !compareShallow(other, command)) this.cancelCommand(targetId);
+      }
+    }
+  }
+
+  private async deliverCommand(target: LightTarget): Promise<void> {
+    let active = this.activeCommands.get(target.id);
+    try {
+      active = await this.sendUntilCurrent(target);
+      if (active !== undefined) await this.confirmCommand(active);
+    } catch (error) {
+      this.context.logger.warn('Light command failed', { error: String(error) });
+      active = this.activeCommands.get(target.id);
+    }
+    if (active !== undefined && this.activeCommands.get(target.id) === active) {
+      this.live.updateSummaries();
+      this.cancelCommand(target.id);
+    }
+  }
+
+  /** Sends the target's command, again for as long as a newer one arrives meanwhile. */
+  private async sendUntilCurrent(target: LightTarget): Promise<ActiveCommand | undefined> {
+    let sent: ActiveCommand | undefined;
+    const takeCommand = (): LightCommand | undefined => {
+      sent = this.activeCommands.get(target.id);
+      return sent?.command;
+    };
+    this.sendingTargetIds.add(target.id);
+    try {
+      do await this.delivery.sendCommand(target, takeCommand);
+      while (sent !== this.activeCommands.get(target.id));
+      return sent;
+    } finally {
+      this.sendingTargetIds.delete(target.id);
+    }
+  }
+
+  private async confirmCommand({ target, command, abortController }: ActiveCommand): Promise<void> {
+    const { signal } = abortController;
+    await waitFor(this.context.clock, SETTLING_TIME_MS);
+    if (signal.aborted) return;
+    // Repeating a level to the whole group is cheaper than repairing each light that missed it.
+    if (target.type === 'group' && command.type === 'level') {
+      await this.delivery.sendCommand(target, () => (signal.aborted ? undefined : command));
+    }
+    await this.delivery.confirmCommand(target, command, signal);
+  }
+
+  /** A wall switch or another phone has the last word over a confirmation in progress. */
+  private handleMessage(message: IncomingMessage): void {
+    if (this.activeCommands.size === 0 || !isLightCommand(message)) return;
+    const { document } = this.context;
+    const members = listAddressedGroups(document.data, message.dst).flatMap((group) =>
+      this.live.getMembers(group.id),
+    );
+    const device = document.findDeviceByAddress(message.dst);
+    this.cancelCommands((device ? [device] : members).map(({ id }) => id));
+  }
+
+  private cancelCommand(targetId: string): void {
+    this.activeCommands.get(targetId)?.abortController.abort();
+    runInAction(() => this.activeCommands.delete(targetId));
+  }
+
+  private cancelAllCommands(): void {
+    for (const targetId of [...this.activeCommands.keys()]) this.cancelCommand(targetId);
+  }
+
+  private getOnLevel(target: LightTarget): number {
+    if (this.getLight(target).control === 'automatic') return this.getTurnOnLevel(target);
+    return this.lastOnLevels.get(target.id) ?? 100;
+  }
+
+  private getTurnOnLevel(target: LightTarget): number {
+    const [device] = this.delivery.listLights(target);
+    const group = device && findPrimaryGroup(this.context.document.data, device);
+    return group === undefined ? 100 : getStageLevels(group).occupied;
+  }
+}

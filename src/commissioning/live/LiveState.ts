@@ -1,0 +1,141 @@
+import {
+  compareShallow,
+  computed,
+  createAtom,
+  type IComputedValue,
+  observable,
+  runInAction,
+  untracked,
+} from 'mobx';
+
+import { hasModel, isLight } from '../../domain/capabilities';
+import type { Device } from '../../domain/schemas';
+import type { IncomingMessage } from '../../mesh/messages';
+import { ModelId } from '../../mesh/models';
+import type { CancelTimer } from '../../runtime/clock';
+import type { Unsubscribe } from '../../runtime/Emitter';
+import { createZoneIndex, findLightAutomation, type ZoneIndex } from '../planner/zoneIndex';
+import type { ZoneContext } from '../zoneContext';
+import {
+  type DeviceState,
+  extractDeviceState,
+  OCCUPANCY_HOLD_S,
+  UNKNOWN_DEVICE_STATE,
+} from './deviceState';
+import { type GroupState, summarizeMembers } from './lightSummary';
+
+/** Summaries take time proportional to the zone, so a burst of statuses updates them once. */
+const SUMMARY_INTERVAL_MS = 250;
+
+/** The state of the open zone's devices, learned from every message that the phone receives. */
+export class LiveState {
+  private readonly states = observable.map<string, DeviceState>({}, { deep: false });
+  private readonly summaryAtom = createAtom('LiveState.summaries');
+  private readonly groupStates = new Map<string, IComputedValue<GroupState>>();
+  private readonly occupancyTimers = new Map<string, CancelTimer>();
+  private cancelSummaryUpdate: CancelTimer | null = null;
+  private readonly unsubscribe: Unsubscribe;
+
+  private readonly index = computed(() => createZoneIndex(this.context.document.data), {
+    keepAlive: true,
+  });
+  private readonly zoneState = computed(
+    () => this.summarizeDevices([...this.context.document.data.devices.values()]),
+    { equals: compareShallow },
+  );
+
+  constructor(private readonly context: ZoneContext) {
+    this.unsubscribe = context.transport.onMessage((message) => this.handleMessage(message));
+  }
+
+  getIndex(): ZoneIndex {
+    return this.index.get();
+  }
+
+  getMembers(groupId: string): Device[] {
+    return this.getIndex().membersByGroup.get(groupId) ?? [];
+  }
+
+  getDevice(deviceId: string): DeviceState {
+    return this.states.get(deviceId) ?? UNKNOWN_DEVICE_STATE;
+  }
+
+  getGroup(groupId: string): GroupState {
+    let state = this.groupStates.get(groupId);
+    if (state === undefined) {
+      state = computed(() => this.summarizeDevices(this.getMembers(groupId)), {
+        equals: compareShallow,
+      });
+      this.groupStates.set(groupId, state);
+    }
+    return state.get();
+  }
+
+  getZone(): GroupState {
+    return this.zoneState.get();
+  }
+
+  /** Within a reaction, the result updates at most every `SUMMARY_INTERVAL_MS`. */
+  summarizeDevices(devices: Device[]): GroupState {
+    this.summaryAtom.reportObserved();
+    const index = this.getIndex();
+    return untracked(() =>
+      summarizeMembers(
+        devices.map((device) => ({
+          ...this.getDevice(device.id),
+          isLight: isLight(device),
+          isPlannedAutomatic: device.isManaged && findLightAutomation(index, device) !== undefined,
+        })),
+      ),
+    );
+  }
+
+  /** Publishes the summaries now, without waiting for the interval. */
+  updateSummaries(): void {
+    this.cancelSummaryUpdate?.();
+    this.cancelSummaryUpdate = null;
+    runInAction(() => this.summaryAtom.reportChanged());
+  }
+
+  markUnreachable(deviceId: string): void {
+    this.updateDevice(deviceId, { ...UNKNOWN_DEVICE_STATE, isOnline: false });
+  }
+
+  dispose(): void {
+    this.unsubscribe();
+    this.cancelSummaryUpdate?.();
+    for (const cancelTimer of this.occupancyTimers.values()) cancelTimer();
+  }
+
+  private handleMessage(message: IncomingMessage): void {
+    const { document, statuses, clock } = this.context;
+    const device = document.findDeviceByAddress(message.src);
+    if (device === undefined || !document.data.devices.has(device.id)) return;
+
+    const fields = extractDeviceState(message);
+    if (message.opcode === 'ON_OFF_STATUS' && !hasModel(device, ModelId.lightnessServer)) {
+      fields.level = (message.params.targetIsOn ?? message.params.isOn) ? 100 : 0;
+    }
+    if (fields.isOccupied === true) this.restartOccupancyTimer(device.id);
+    this.updateDevice(device.id, { ...fields, isOnline: true });
+    statuses.markSeen(device.id, clock.getTimeMs());
+  }
+
+  private restartOccupancyTimer(deviceId: string): void {
+    this.occupancyTimers.get(deviceId)?.();
+    const cancelTimer = this.context.clock.startTimer(OCCUPANCY_HOLD_S * 1000, () =>
+      this.updateDevice(deviceId, { isOccupied: false }),
+    );
+    this.occupancyTimers.set(deviceId, cancelTimer);
+  }
+
+  private updateDevice(deviceId: string, fields: Partial<DeviceState>): void {
+    const previous = this.getDevice(deviceId);
+    const next = { ...previous, ...fields };
+    if (compareShallow(previous, next)) return;
+    runInAction(() => this.states.set(deviceId, next));
+    this.cancelSummaryUpdate ??= this.context.clock.startTimer(SUMMARY_INTERVAL_MS, () =>
+      this.updateSummaries(),
+    );
+  }
+}

@@ -1,0 +1,75 @@
+import { isBatteryPowered } from '../../domain/capabilities';
+import type { Device } from '../../domain/schemas';
+import { hasMeshErrorCode, MeshError } from '../../mesh/errors';
+import type { RequestMessage } from '../../mesh/messages';
+import type { RequestOptions } from '../../mesh/transport';
+import type { ZoneContext } from '../zoneContext';
+import type { LiveState } from './LiveState';
+import { createPingRequest, listSensorRequests, listStateRequests } from './stateRequests';
+
+/** Enough to keep the proxy busy while several unreachable devices wait for their timeouts. */
+export const CONCURRENT_READ_LIMIT = 32;
+
+/** A battery device sleeps, so its silence says nothing. */
+export function canPoll(device: Device): boolean {
+  return device.state === 'active' && !isBatteryPowered(device);
+}
+
+/** Asks devices for their state. `LiveState` receives the replies from the transport. */
+export class StateReader {
+  constructor(
+    private readonly context: ZoneContext,
+    private readonly live: LiveState,
+  ) {}
+
+  /** Resolves to whether the device answered every request. */
+  readDevice(device: Device, options: RequestOptions): Promise<boolean> {
+    return this.sendRequests(device, listStateRequests(this.live.getIndex(), device), options);
+  }
+
+  readSensors(device: Device, options: RequestOptions): Promise<boolean> {
+    return this.sendRequests(device, listSensorRequests(device), options);
+  }
+
+  /** Resolves to false after a timeout, a disconnection or a cancellation. */
+  async sendRequests(
+    device: Device,
+    requests: RequestMessage[],
+    options: RequestOptions,
+  ): Promise<boolean> {
+    try {
+      for (const request of requests) await this.sendRequest(device, request, options);
+      return true;
+    } catch (error) {
+      if (error instanceof MeshError) return false;
+      this.context.logger.error('State request failed', { error: String(error) });
+      return false;
+    }
+  }
+
+  /** A timeout may be loss or a missing binding, so only an unanswered ping marks a device offline. */
+  private async sendRequest(
+    device: Device,
+    request: RequestMessage,
+    options: RequestOptions,
+  ): Promise<void> {
+    const { transport } = this.context;
+    try {
+      await transport.request(request, options);
+    } catch (error) {
+      const isKnownOffline = this.live.getDevice(device.id).isOnline === false;
+      if (!hasMeshErrorCode(error, 'timeout') || isKnownOffline) throw error;
+      await this.pingDevice(device, options);
+      await transport.request(request, options);
+    }
+  }
+
+  private async pingDevice(device: Device, options: RequestOptions): Promise<void> {
+    try {
+      await this.context.transport.request(createPingRequest(device), options);
+    } catch (error) {
+      if (hasMeshErrorCode(error, 'timeout')) this.live.markUnreachable(device.id);
+      throw error;
+    }
+  }
+}

@@ -1,0 +1,118 @@
+import { findModelAddress, hasModel } from '../../domain/capabilities';
+import type { Device, Group } from '../../domain/schemas';
+import type { RequestMessage } from '../../mesh/messages';
+import { ModelId } from '../../mesh/models';
+import { findLightAutomation, type ZoneIndex } from '../planner/zoneIndex';
+import type { DeviceState } from './deviceState';
+
+/** One step of a drag fades into the next. */
+const SLIDER_TRANSITION_MS = 100;
+const SWITCH_TRANSITION_MS = 300;
+/** Firmware may round a colour temperature to its own steps. */
+const CCT_TOLERANCE_K = 20;
+
+export type LightCommand =
+  /** Ends automatic control. Without `cctK`, each light keeps its colour temperature. */
+  | { type: 'level'; level: number; cctK?: number }
+  | { type: 'onOff'; isOn: boolean }
+  /** Returns to automatic control, lit or in standby. */
+  | { type: 'automatic'; isOn: boolean };
+
+export interface Light {
+  device: Device;
+  state: DeviceState;
+}
+
+/** The messages that give the command to a whole group. `isCommandApplied` finds the lights they miss. */
+export function listGroupMessages(
+  index: ZoneIndex,
+  group: Group,
+  lights: Light[],
+  command: LightCommand,
+): RequestMessage[] {
+  const { groupAddress, controlAddress } = group;
+  if (command.type === 'automatic') return listAutomaticMessages(controlAddress, command.isOn);
+  if (command.type === 'level')
+    return [createLevelMessage(groupAddress, command.level, command.cctK)];
+  const keepsAutomatic = lights.some((light) =>
+    findSwitchableController(index, light, command.isOn),
+  );
+  return [
+    keepsAutomatic
+      ? createOnOffMessage('LIGHT_LC_ON_OFF_SET', controlAddress, command.isOn)
+      : createOnOffMessage('ON_OFF_SET', groupAddress, command.isOn),
+  ];
+}
+
+/** The messages that give the command to one light, as far as its models allow. */
+export function listLightMessages(
+  index: ZoneIndex,
+  light: Light,
+  command: LightCommand,
+): RequestMessage[] {
+  const { device } = light;
+  if (command.type === 'automatic') {
+    const lcAddress = findLightAutomation(index, device)?.lcAddress;
+    return lcAddress === undefined ? [] : listAutomaticMessages(lcAddress, command.isOn);
+  }
+
+  const lightnessAddress = findModelAddress(device, ModelId.lightnessServer);
+  if (command.type === 'level' && lightnessAddress !== undefined) {
+    const cctK = hasModel(device, ModelId.ctlServer) ? command.cctK : undefined;
+    return [createLevelMessage(lightnessAddress, command.level, cctK)];
+  }
+
+  const isOn = command.type === 'level' ? command.level > 0 : command.isOn;
+  const lcAddress = findSwitchableController(index, light, isOn);
+  if (lcAddress !== undefined) return [createOnOffMessage('LIGHT_LC_ON_OFF_SET', lcAddress, isOn)];
+  const onOffAddress = lightnessAddress ?? findModelAddress(device, ModelId.onOffServer);
+  return onOffAddress === undefined ? [] : [createOnOffMessage('ON_OFF_SET', onOffAddress, isOn)];
+}
+
+export function isCommandApplied({ device, state }: Light, command: LightCommand): boolean {
+  const isLit = (state.level ?? 0) > 0;
+  if (command.type === 'onOff') return isLit === command.isOn;
+  if (command.type === 'automatic') return state.isAutomatic === true && (isLit || !command.isOn);
+  if (!hasModel(device, ModelId.lightnessServer)) return isLit === command.level > 0;
+  const cctErrorK = command.cctK && state.cctK ? Math.abs(command.cctK - state.cctK) : 0;
+  return state.level === command.level && cctErrorK <= CCT_TOLERANCE_K;
+}
+
+/**
+ * The address of the light's controller, if switching through it works and so keeps automatic
+ * control. It cannot switch off a light whose vacancy level is above 0.
+ */
+function findSwitchableController(
+  index: ZoneIndex,
+  light: Light,
+  isOn: boolean,
+): number | undefined {
+  const automation = findLightAutomation(index, light.device);
+  if (automation === undefined || light.state.isAutomatic === false) return undefined;
+  return isOn || automation.group.vacancyLevel === 0 ? automation.lcAddress : undefined;
+}
+
+/** LC Mode Set enters standby at once, so a lit room needs Light OnOff Set after it. */
+function listAutomaticMessages(dst: number, isOn: boolean): RequestMessage[] {
+  const modeMessage: RequestMessage = {
+    dst,
+    opcode: 'LIGHT_LC_MODE_SET',
+    params: { isEnabled: true },
+  };
+  return isOn ? [modeMessage, createOnOffMessage('LIGHT_LC_ON_OFF_SET', dst, true)] : [modeMessage];
+}
+
+function createLevelMessage(dst: number, level: number, cctK: number | undefined): RequestMessage {
+  const transitionMs = SLIDER_TRANSITION_MS;
+  return cctK === undefined
+    ? { dst, opcode: 'LIGHT_LIGHTNESS_SET', params: { level, transitionMs } }
+    : { dst, opcode: 'LIGHT_CTL_SET', params: { level, cctK, transitionMs } };
+}
+
+function createOnOffMessage(
+  opcode: 'ON_OFF_SET' | 'LIGHT_LC_ON_OFF_SET',
+  dst: number,
+  isOn: boolean,
+): RequestMessage {
+  return { dst, opcode, params: { isOn, transitionMs: SWITCH_TRANSITION_MS } };
+}
