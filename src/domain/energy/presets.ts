@@ -1,0 +1,40 @@
+import type { EnergyCode, RoomType, SensorSettings } from '../schemas';
+import { DEFAULT_SENSOR_SETTINGS } from '../sensorBehaviour';
+
+/** Output is the square of the level: 70 gives 49%, under the 50% limit of IECC and ASHRAE. */
+const HALF_OUTPUT_LEVEL = 70;
+/** Title 24 asks for a partial turn-on of more than half: level 80 gives 64% output. */
+const TITLE_24_PARTIAL_ON_LEVEL = 80;
+
+const DIMS_BEFORE_OFF = { dimmedLevel: 40, dimmedDurationS: 2 * 60 };
+
+/** The sensor settings that a new group of `roomType` starts from. They pass `code`. */
+export function getRoomPreset(roomType: RoomType, code: EnergyCode): SensorSettings {
+  return { ...DEFAULT_SENSOR_SETTINGS, ...getRoomSettings(roomType, code) };
+}
+
+function getRoomSettings(roomType: RoomType, code: EnergyCode): Partial<SensorSettings> {
+  const partialOnLevel = code === 'title24' ? TITLE_24_PARTIAL_ON_LEVEL : HALF_OUTPUT_LEVEL;
+  switch (roomType) {
+    case 'privateOffice':
+    case 'conferenceRoom':
+    case 'classroom':
+    case 'other':
+      return { ...DIMS_BEFORE_OFF, turnOnLevel: partialOnLevel };
+    case 'openOffice':
+      return { ...DIMS_BEFORE_OFF, turnOnLevel: code === 'ashrae901' ? HALF_OUTPUT_LEVEL : 100 };
+    case 'storage':
+      return { occupancyTimeoutS: 5 * 60, turnOnLevel: partialOnLevel };
+    case 'restroom':
+      return DIMS_BEFORE_OFF;
+    case 'corridor':
+    case 'stairwell':
+      return { dimmedLevel: 50, dimmedDurationS: 5 * 60 };
+    case 'warehouseAisle':
+      return {
+        ...DIMS_BEFORE_OFF,
+        occupancyTimeoutS: 5 * 60,
+        turnOnLevel: code === 'ashrae901' ? HALF_OUTPUT_LEVEL : 100,
+      };
+  }
+}

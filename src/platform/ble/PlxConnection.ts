@@ -1,0 +1,160 @@
+import { fromByteArray, toByteArray } from 'base64-js';
+import { ConnectionPriority, type Subscription } from 'react-native-ble-plx';
+
+import { type BleConnection, BleError, type ConnectOptions } from '../../bluetooth/BleCentral';
+import type { Clock } from '../../runtime/clock';
+import { Emitter } from '../../runtime/Emitter';
+import type { Logger } from '../../runtime/logger';
+import { GATT_UUIDS, type GattUuids, type PlxManager } from './plxManager';
+
+const DEFAULT_MTU = 23;
+const REQUESTED_MTU = 247;
+const ATT_HEADER_LENGTH = 3;
+const GATT_REFRESH_DURATION_MS = 1000;
+/** ble-plx sets no timeout on discovery, writes or disconnection, and iOS can stall in each. */
+const OPERATION_TIMEOUT_MS = 5000;
+
+interface Dependencies {
+  manager: PlxManager;
+  clock: Clock;
+  logger: Logger;
+}
+
+/** One GATT connection to a mesh service, from the first attempt to its end. */
+export class PlxConnection implements BleConnection {
+  maxWriteLength = DEFAULT_MTU - ATT_HEADER_LENGTH;
+
+  private readonly uuids: GattUuids;
+  private readonly subscriptions: Subscription[] = [];
+  private readonly ended = new Emitter<void>();
+  private isOpen = false;
+  private disconnection: Promise<void> | null = null;
+
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly peripheralId: string,
+    private readonly options: ConnectOptions,
+  ) {
+    this.uuids = GATT_UUIDS[options.service];
+  }
+
+  async open(): Promise<void> {
+    try {
+      await this.connectAndDiscover();
+      this.subscribeToDataOut();
+      this.isOpen = true;
+    } catch (error) {
+      await this.disconnect();
+      if (error instanceof BleError) throw error;
+      throw new BleError('connectionFailed', `connect failed: ${String(error)}`, { cause: error });
+    }
+  }
+
+  async write(value: Uint8Array): Promise<void> {
+    if (!this.isOpen) throw new BleError('disconnected', 'write after the connection ended');
+    try {
+      await this.awaitOperation(
+        this.dependencies.manager.writeCharacteristicWithoutResponseForDevice(
+          this.peripheralId,
+          this.uuids.service,
+          this.uuids.dataIn,
+          fromByteArray(value),
+        ),
+        OPERATION_TIMEOUT_MS,
+      );
+    } catch (error) {
+      this.handleLinkLoss();
+      throw new BleError('disconnected', `write failed: ${String(error)}`, { cause: error });
+    }
+  }
+
+  disconnect(): Promise<void> {
+    this.isOpen = false;
+    this.disconnection ??= this.cancelConnection();
+    return this.disconnection;
+  }
+
+  /** Ends the connection and tells the caller, unless the caller has ended it already. */
+  handleLinkLoss(): void {
+    const wasOpen = this.isOpen;
+    void this.disconnect();
+    if (wasOpen) this.options.onDisconnect();
+  }
+
+  private async connectAndDiscover(): Promise<void> {
+    const { manager, logger } = this.dependencies;
+    const { shouldRefreshGatt, timeoutMs } = this.options;
+    const timeout = timeoutMs + (shouldRefreshGatt ? GATT_REFRESH_DURATION_MS : 0);
+    const refreshOption = shouldRefreshGatt ? { refreshGatt: 'OnConnected' as const } : {};
+    await this.awaitOperation(
+      manager.connectToDevice(this.peripheralId, {
+        timeout,
+        requestMTU: REQUESTED_MTU,
+        ...refreshOption,
+      }),
+      timeout,
+    );
+    // Subscribed only now, so that a late event of the previous connection is not taken for this one.
+    this.subscriptions.push(
+      manager.onDeviceDisconnected(this.peripheralId, () => this.handleLinkLoss()),
+    );
+    // Shortens Android's connection interval, and with it every round trip. iOS ignores it.
+    manager
+      .requestConnectionPriorityForDevice(this.peripheralId, ConnectionPriority.High)
+      .catch((error) => logger.info('Connection priority was refused', { error: String(error) }));
+
+    const device = await this.awaitOperation(
+      manager.discoverAllServicesAndCharacteristicsForDevice(this.peripheralId),
+      OPERATION_TIMEOUT_MS,
+    );
+    if (!device.serviceUUIDs?.includes(this.uuids.service)) {
+      throw new BleError('serviceNotFound', `the GATT table lacks service ${this.uuids.service}`);
+    }
+    // iOS reports the negotiated MTU only after discovery.
+    const mtu = Math.min(Math.max(device.mtu, DEFAULT_MTU), REQUESTED_MTU);
+    this.maxWriteLength = mtu - ATT_HEADER_LENGTH;
+  }
+
+  private subscribeToDataOut(): void {
+    const subscription = this.dependencies.manager.monitorCharacteristicForDevice(
+      this.peripheralId,
+      this.uuids.service,
+      this.uuids.dataOut,
+      (error, characteristic) => {
+        // Removing the subscription calls this listener once more, with OperationCancelled.
+        if (this.disconnection !== null) return;
+        if (error) this.handleLinkLoss();
+        else if (characteristic?.value)
+          this.options.onNotification(toByteArray(characteristic.value));
+      },
+    );
+    this.subscriptions.push(subscription);
+  }
+
+  private async cancelConnection(): Promise<void> {
+    const { manager, logger } = this.dependencies;
+    this.ended.emit();
+    for (const subscription of this.subscriptions) subscription.remove();
+    try {
+      const cancellation = manager.cancelDeviceConnection(this.peripheralId);
+      await this.awaitOperation(cancellation, OPERATION_TIMEOUT_MS);
+    } catch (error) {
+      // ble-plx rejects when the peripheral has disconnected first.
+      logger.info('Connection was not cancelled', { error: String(error) });
+    }
+  }
+
+  /** Settles with `operation`, or rejects after `timeoutMs` or when the connection ends. */
+  private awaitOperation<Result>(operation: Promise<Result>, timeoutMs: number): Promise<Result> {
+    let release: (() => void)[] = [];
+    return new Promise<Result>((resolve, reject) => {
+      release = [
+        this.dependencies.clock.startTimer(timeoutMs, () =>
+          reject(new Error(`no result within ${timeoutMs} ms`)),
+        ),
+        this.ended.subscribe(() => reject(new Error('the connection ended'))),
+      ];
+      operation.then(resolve, reject);
+    }).finally(() => release.forEach((unsubscribe) => unsubscribe()));
+  }
+}
