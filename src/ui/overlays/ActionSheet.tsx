@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import type { IconSource } from '../Icon';
+import { Row } from '../Row';
+import { RowGroup } from '../RowGroup';
+import { MODAL_DISMISS_MS } from './modalLayers';
+import { Sheet } from './Sheet';
+
+export interface SheetAction {
+  label: string;
+  description?: string;
+  icon: IconSource;
+  /** Runs after the sheet has closed, so it may open another sheet or a system picker. */
+  onPress: () => void;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+}
+
+interface ActionSheetProps {
+  title: string;
+  subtitle?: string;
+  actions: readonly SheetAction[];
+  onClose: () => void;
+}
+
+export function ActionSheet({ actions, ...sheet }: ActionSheetProps): ReactElement {
+  return (
+    <Sheet {...sheet}>
+      <RowGroup>
+        {actions.map(({ label, description, onPress, ...row }) => (
+          <Row
+            key={label}
+            title={label}
+            subtitle={description}
+            accessibilityLabel={label}
+            hasChevron={false}
+            onPress={() => {
+              sheet.onClose();
+              setTimeout(onPress, MODAL_DISMISS_MS);
+            }}
+            {...row}
+          />
+        ))}
+      </RowGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,88 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { ButtonProps } from '../Button';
+import type { IconSource } from '../Icon';
+import { RadioRow } from '../Row';
+import { getRowPosition } from '../RowGroup';
+import { SearchField } from '../SearchField';
+import { Footnote } from '../SectionHeader';
+import { Sheet } from './Sheet';
+
+const MAX_OPTIONS_WITHOUT_SEARCH = 12;
+
+export interface SheetOption<Value> {
+  value: Value;
+  label: string;
+  description?: string;
+  icon?: IconSource;
+  isDisabled?: boolean;
+}
+
+interface OptionSheetProps<Value> {
+  title: string;
+  subtitle?: string;
+  options: readonly SheetOption<Value>[];
+  selectedValue?: Value;
+  /** Called after `onClose`. */
+  onSelect: (value: Value) => void;
+  onClose: () => void;
+  emptyMessage?: string;
+  /** A button under the options, such as "New group". */
+  secondaryAction?: ButtonProps;
+}
+
+/** Picks one option. A long list is virtualised and gets a search field. */
+export function OptionSheet<Value extends string | number | null>({
+  options,
+  selectedValue,
+  onSelect,
+  emptyMessage = 'There is nothing to choose from yet.',
+  ...sheet
+}: OptionSheetProps<Value>): ReactElement {
+  const [query, setQuery] = useState('');
+  const isLong = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
+  const searchText = query.trim().toLowerCase();
+  const matches = options.filter(({ label }) => label.toLowerCase().includes(searchText));
+
+  const renderOption = (option: SheetOption<Value>, index: number): ReactElement => (
+    <RadioRow
+      key={isLong ? undefined : String(option.value)}
+      title={option.label}
+      subtitle={option.description}
+      icon={option.icon}
+      isDisabled={option.isDisabled}
+      isChecked={option.value === selectedValue}
+      position={getRowPosition(index, matches.length)}
+      onPress={() => {
+        sheet.onClose();
+        onSelect(option.value);
+      }}
+    />
+  );
+
+  if (!isLong) {
+    return (
+      <Sheet {...sheet}>
+        {options.length === 0 ? (
+          <Footnote>{emptyMessage}</Footnote>
+        ) : (
+          <View>{options.map(renderOption)}</View>
+        )}
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet {...sheet} hasList>
+      <SearchField label="Search" value={query} onChangeText={setQuery} />
+      <FlashList
+        data={matches}
+        keyExtractor={(option) => String(option.value)}
+        renderItem={({ item, index }) => renderOption(item, index)}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={<Footnote>Nothing matches your search.</Footnote>}
+      />
+    </Sheet>
+  );
+}

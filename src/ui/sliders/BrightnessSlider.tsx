@@ -1,0 +1,97 @@
+import Sun from 'lucide-react-native/icons/sun';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { GradientFill } from '../GradientFill';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { getLightGradient } from '../theme/lightColor';
+import { useTheme } from '../theme/ThemeProvider';
+import { radius, spacing, type ColorName } from '../theme/tokens';
+import { formatPercent } from '../values/formatValues';
+import { SliderTrack } from './SliderTrack';
+import { useSlider, type SliderProps } from './useSlider';
+
+const READOUT_WIDTH = 280;
+
+interface BrightnessSliderProps extends Omit<SliderProps, 'label' | 'value'> {
+  label?: string;
+  /** 0 to 100, or `null` while the light's state is unknown. */
+  value: number | null;
+  /** Colours the fill. */
+  cctK: number;
+}
+
+function Readout({ text, color }: { text: string; color: ColorName }): ReactElement {
+  return (
+    <View style={styles.readout}>
+      <Icon source={Sun} size={28} color={color} />
+      <View>
+        <Text variant="readout" color={color}>
+          {text}
+        </Text>
+        <Text variant="label" color={color} maxScale={1.5}>
+          Brightness
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function BrightnessSlider({
+  label = 'Brightness',
+  value,
+  cctK,
+  ...props
+}: BrightnessSliderProps): ReactElement {
+  const { colors } = useTheme();
+  const formatValue = (level: number): string => {
+    if (level > 0) return formatPercent(level);
+    return value === null ? 'Unknown' : 'Off';
+  };
+  const slider = useSlider(
+    { ...props, label, value: value ?? 0 },
+    { min: 0, max: 100, step: 1, detentStep: 10, endInset: 0, formatValue },
+  );
+  const { ratio, trackWidth } = slider;
+  const fillStyle = useAnimatedStyle(() => ({ width: ratio.get() * trackWidth.get() }));
+  const gradientStyle = useAnimatedStyle(() => ({ width: trackWidth.get() }));
+  const text = formatValue(slider.shownValue);
+  return (
+    <SliderTrack slider={slider} style={[styles.track, { backgroundColor: colors.surface }]}>
+      <Readout text={text} color="textPrimary" />
+      {/* The fill clips a second readout, so each part of the text contrasts with its ground. */}
+      <Animated.View aria-hidden style={[styles.fill, fillStyle]}>
+        <Animated.View style={[styles.gradient, gradientStyle]}>
+          <GradientFill colors={getLightGradient({ level: 100, cctK })} />
+        </Animated.View>
+        <Readout text={text} color="onLight" />
+        {slider.shownValue > 55 && (
+          <View style={[styles.grip, { backgroundColor: `${colors.onLight}70` }]} />
+        )}
+      </Animated.View>
+    </SliderTrack>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { borderRadius: 28, overflow: 'hidden' },
+  fill: { position: 'absolute', top: 0, bottom: 0, left: 0, overflow: 'hidden' },
+  gradient: { position: 'absolute', top: 0, bottom: 0, left: 0 },
+  readout: {
+    width: READOUT_WIDTH,
+    height: 104,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: 22,
+  },
+  grip: {
+    position: 'absolute',
+    top: 32,
+    bottom: 32,
+    right: 14,
+    width: 5,
+    borderRadius: radius.pill,
+  },
+});

@@ -1,0 +1,111 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { playSelectionHaptic } from '../haptics';
+import { IconButton } from '../IconButton';
+import { RowSurface } from '../RowGroup';
+import { HStack, VStack } from '../Stack';
+import { Text } from '../Text';
+import { BareInput, FieldError } from '../TextField';
+import { useTheme } from '../theme/ThemeProvider';
+import { MIN_TARGET_SIZE, radius, spacing } from '../theme/tokens';
+import { useReportInvalidField } from './fieldValidity';
+import { readTypedValue, stepValue, type ValueFormat, type ValueRange } from './valueFormats';
+
+interface StepperProps extends ValueRange {
+  label: string;
+  description?: string;
+  value: number;
+  format: ValueFormat;
+  /** Also called for each valid value while typing, so it should update a draft. */
+  onChange: (value: number) => void;
+  isDisabled?: boolean;
+}
+
+interface TypedText {
+  text: string;
+  valueBeforeTyping: number;
+  isErrorVisible: boolean;
+}
+
+/** A row for a `RowGroup` whose value can be stepped or typed. */
+export function Stepper(props: StepperProps): ReactElement {
+  const { label, description, value, format, onChange, min, max, isDisabled } = props;
+  const { colors, textScale } = useTheme();
+  const [typed, setTyped] = useState<TypedText | null>(null);
+  const error = typed && readTypedValue(typed.text, format, props).error;
+  useReportInvalidField(error !== null);
+
+  const changeText = (text: string): void => {
+    const valueBeforeTyping = typed?.valueBeforeTyping ?? value;
+    const typedValue = readTypedValue(text, format, props).value;
+    const isAboveMax = (format.parseText(text) ?? min) > max;
+    setTyped({ text, valueBeforeTyping, isErrorVisible: isAboveMax });
+    // "150" passes through the valid "15", which must not stay as the value.
+    onChange(typedValue ?? valueBeforeTyping);
+  };
+  const finishTyping = (): void =>
+    setTyped(typed && error ? { ...typed, isErrorVisible: true } : null);
+  const step = (direction: 1 | -1): void => {
+    playSelectionHaptic();
+    setTyped(null);
+    onChange(stepValue(value, direction, format, props));
+  };
+
+  return (
+    <RowSurface>
+      <VStack gap="xs" style={styles.row}>
+        <HStack wrap gap="sm" justify="space-between">
+          <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: 104 * textScale }}>
+            <Text variant="row" color={isDisabled ? 'textSecondary' : 'textPrimary'}>
+              {label}
+            </Text>
+            {description !== undefined && <Text variant="secondary">{description}</Text>}
+          </View>
+          <HStack gap="none" style={[styles.control, { backgroundColor: colors.surfaceRaised }]}>
+            <IconButton
+              icon={Minus}
+              label={`Decrease ${label}`}
+              variant="plain"
+              isDisabled={isDisabled || (!format.isCyclic && value <= min)}
+              onPress={() => step(-1)}
+            />
+            <BareInput
+              variant="row"
+              aria-label={label}
+              value={typed?.text ?? format.formatValue(value)}
+              readOnly={isDisabled}
+              inputMode={format.inputMode}
+              autoCapitalize="none"
+              returnKeyType="done"
+              selectTextOnFocus
+              maxLength={24}
+              onChangeText={changeText}
+              onBlur={finishTyping}
+              style={[
+                styles.input,
+                { width: 84 * Math.min(textScale, 1.9) },
+                isDisabled && { color: colors.textSecondary },
+              ]}
+            />
+            <IconButton
+              icon={Plus}
+              label={`Increase ${label}`}
+              variant="plain"
+              isDisabled={isDisabled || (!format.isCyclic && value >= max)}
+              onPress={() => step(1)}
+            />
+          </HStack>
+        </HStack>
+        {error !== null && typed?.isErrorVisible && <FieldError message={error} />}
+      </VStack>
+    </RowSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingLeft: spacing.lg, paddingRight: spacing.md, paddingVertical: 10 },
+  control: { borderRadius: radius.field },
+  input: { minHeight: MIN_TARGET_SIZE, padding: 0, textAlign: 'center' },
+});

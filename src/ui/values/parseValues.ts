@@ -1,0 +1,64 @@
+// Each parser returns null for text that it cannot read without guessing.
+
+const DECIMAL = String.raw`\d+(?:[.,]\d+)?`;
+
+/** NFKC turns full-width digits and no-break spaces into their plain forms. */
+function normalizeText(text: string): string {
+  return text.normalize('NFKC').trim().toLowerCase();
+}
+
+function parseDecimal(text: string): number {
+  return Number(text.replace(',', '.'));
+}
+
+export function parsePercent(text: string): number | null {
+  const normalized = normalizeText(text);
+  if (normalized === 'off') return 0;
+  const digits = new RegExp(`^(${DECIMAL})\\s*%?$`).exec(normalized)?.[1];
+  return digits === undefined ? null : Math.round(parseDecimal(digits));
+}
+
+/** Reads "3000", "3,000 K" and the trade's shorthand "2.7k". */
+export function parseKelvin(text: string): number | null {
+  const digits = normalizeText(text).replace(/\s*°?(k|kelvin)$/, '');
+  if (/^\d[.,]\d{1,2}$/.test(digits)) return Math.round(parseDecimal(digits) * 1000);
+  return /^(\d+|\d{1,2}[., ]\d{3})$/.test(digits) ? Number(digits.replace(/\D/g, '')) : null;
+}
+
+const DURATION_PATTERN = new RegExp(
+  `^(?:(${DECIMAL})\\s*h(?:ours?|rs?)?)?\\s*` +
+    `(?:(${DECIMAL})\\s*(?:m(?:inutes?|ins?)?|$))?\\s*` +
+    `(?:(${DECIMAL})\\s*s(?:econds?|ecs?)?)?$`,
+);
+
+/** Returns seconds. A number without a unit is minutes. */
+export function parseDurationS(text: string): number | null {
+  const normalized = normalizeText(text).replace(/\.$/, '');
+  const match = normalized === '' ? null : DURATION_PATTERN.exec(normalized);
+  if (!match) return null;
+  const [, hours = '0', minutes = '0', seconds = '0'] = match;
+  return Math.round(
+    parseDecimal(hours) * 3600 + parseDecimal(minutes) * 60 + parseDecimal(seconds),
+  );
+}
+
+/**
+ * Returns minutes after midnight. On a 12-hour phone "7:30" is ambiguous and so rejected, while
+ * "07:30" and "19:30" are not.
+ */
+export function parseClockTime(text: string, uses24HourClock: boolean): number | null {
+  const normalized = normalizeText(text);
+  if (normalized === 'noon') return 12 * 60;
+  if (normalized === 'midnight') return 0;
+  const match = /^(\d{1,2})(?:[:.h ]?([0-5]\d))?\s*(?:([ap])\.?\s?(?:m\.?)?)?$/.exec(normalized);
+  if (!match) return null;
+  const [, hourText = '', minuteText = '0', period] = match;
+  const hour = Number(hourText);
+  const minute = Number(minuteText);
+  if (period !== undefined) {
+    if (hour < 1 || hour > 12) return null;
+    return ((hour % 12) + (period === 'p' ? 12 : 0)) * 60 + minute;
+  }
+  const isAmbiguous = !uses24HourClock && hour <= 12 && !hourText.startsWith('0');
+  return hour > 23 || isAmbiguous ? null : hour * 60 + minute;
+}
