@@ -7,8 +7,11 @@ export const MAX_CCT_K = 6500;
 export const MIN_OCCUPANCY_TIMEOUT_S = 30;
 export const MAX_OCCUPANCY_TIMEOUT_S = 3600;
 export const MAX_BUTTON_COUNT = 8;
+export const MAX_DEVICE_COUNT = 5000;
 export const MIN_CIRCADIAN_POINT_COUNT = 2;
 export const MAX_CIRCADIAN_POINT_COUNT = 12;
+
+const MAX_REVISION = 0xffffffff;
 
 const idSchema = z.string().min(1).max(80);
 /** 16 bytes as lower-case hex. */
@@ -27,7 +30,8 @@ const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 export const energyCodeSchema = z.enum(['iecc2021', 'ashrae901', 'title24']);
 
 export const zoneSchema = z.object({
-  id: idSchema,
+  /** Part of every storage key of the zone. */
+  id: idSchema.regex(/^[\w-]+$/),
   name: nameSchema,
   meshNetworkKey: hex16Schema,
   netKeyIndex: keyIndexSchema,
@@ -36,7 +40,7 @@ export const zoneSchema = z.object({
   ivIndex: z.int().min(0).max(0xffffffff),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
-  revision: z.int().min(0),
+  revision: z.int().min(0).max(MAX_REVISION),
   defaultSceneId: idSchema.nullable(),
   energyCode: energyCodeSchema,
 });
@@ -94,6 +98,8 @@ export const deviceSchema = z.object({
   disableMotion: z.boolean(),
   /** False for a device from another app's database: no setting is sent until the user takes it over. */
   isManaged: z.boolean(),
+  /** Set by a merge when an older device has the same address. This one must be added again. */
+  hasAddressConflict: z.boolean().optional(),
   createdAt: timestampSchema,
 });
 
@@ -204,6 +210,8 @@ export const installationSchema = z.object({
   /** The next free address of the last unicast block. */
   nextAddress: z.int().min(1).max(0x8000),
   groupBlocks: z.array(blockSchema),
+  /** The next free address of the last group block. */
+  nextGroupAddress: z.int().min(0xc000).max(0xff00),
   sceneBlocks: z.array(blockSchema),
 });
 
@@ -222,8 +230,29 @@ export const deviceStatusSchema = z.object({
   bridgeInfo: bridgeInfoSchema.nullable(),
   /** Setting key to the value that the device confirmed; null while a write's outcome is unknown. */
   confirmed: z.record(z.string(), z.union([z.string(), z.number(), z.boolean(), z.null()])),
+  /** The settings that another phone planned, until this phone has read them back. */
+  inherited: z
+    .object({
+      settings: z.record(z.string(), z.union([z.string(), z.number(), z.boolean()])),
+      isFromMerge: z.boolean(),
+    })
+    .nullable(),
+  /** Addresses per element, learned from a refused subscription. */
+  subscriptionCapacity: z.int().min(0).nullable(),
 });
 
+export const recordSchemas = {
+  devices: deviceSchema,
+  groups: groupSchema,
+  scenes: sceneSchema,
+  timers: timerSchema,
+  bindings: switchBindingSchema,
+  circadian: circadianProfileSchema,
+  walkTests: walkTestSchema,
+  installations: installationSchema,
+};
+
+export type Block = z.infer<typeof blockSchema>;
 export type EnergyCode = z.infer<typeof energyCodeSchema>;
 export type Zone = z.infer<typeof zoneSchema>;
 export type DeviceType = z.infer<typeof deviceTypeSchema>;

@@ -24,6 +24,26 @@ export interface ZoneRecords {
 
 export type CollectionName = keyof ZoneRecords;
 
+export const COLLECTION_NAMES: readonly CollectionName[] = [
+  'devices',
+  'groups',
+  'scenes',
+  'timers',
+  'bindings',
+  'circadian',
+  'walkTests',
+  'installations',
+];
+
+export type AnyRecord = ZoneRecords[CollectionName];
+
+export function mapCollections<Value>(
+  createValue: (collection: CollectionName) => Value,
+): Record<CollectionName, Value> {
+  const entries = COLLECTION_NAMES.map((collection) => [collection, createValue(collection)]);
+  return Object.fromEntries(entries) as Record<CollectionName, Value>;
+}
+
 export type Collections = {
   readonly [Name in CollectionName]: ReadonlyMap<string, ZoneRecords[Name]>;
 };

@@ -1,0 +1,80 @@
+import { type IObservableValue, observable, runInAction, untracked } from 'mobx';
+
+import { type DeviceStatus, deviceStatusSchema } from '../domain/schemas';
+import type { Logger } from '../runtime/logger';
+import { encodeRecord, type RecordEntry, type RecordStore } from './RecordStore';
+
+const KEY_PREFIX = 'status/';
+const LAST_SEEN_WRITE_INTERVAL_MS = 10 * 60_000;
+/** Sightings closer together than this do not re-render the device's row. */
+const LAST_SEEN_RESOLUTION_MS = 1000;
+
+export const EMPTY_DEVICE_STATUS: DeviceStatus = {
+  lastSeen: null,
+  batteryPct: null,
+  bridgeInfo: null,
+  confirmed: {},
+  inherited: null,
+  subscriptionCapacity: null,
+};
+
+export function encodeStatus(deviceId: string, status: DeviceStatus): RecordEntry {
+  return encodeRecord(KEY_PREFIX + deviceId, status);
+}
+
+/** What this phone has learned from each device. A status is loaded on first use. */
+export class DeviceStatuses {
+  private readonly boxes = new Map<string, IObservableValue<DeviceStatus>>();
+  private readonly lastSeenWriteTimes = new Map<string, number>();
+
+  constructor(
+    private readonly records: RecordStore,
+    private readonly logger: Logger,
+  ) {}
+
+  /** Observable per device. */
+  get(deviceId: string): DeviceStatus {
+    return this.getBox(deviceId).get();
+  }
+
+  /** Stores the fields at once, or throws a `StorageError` and changes nothing. */
+  update(deviceId: string, fields: Partial<DeviceStatus>): void {
+    const status = { ...untracked(() => this.get(deviceId)), ...fields };
+    this.records.writeAll([encodeStatus(deviceId, status)]);
+    this.publish(deviceId, status);
+  }
+
+  /** Never throws, since it runs for every incoming message. */
+  markSeen(deviceId: string, timeMs: number): void {
+    const status = untracked(() => this.get(deviceId));
+    if (status.lastSeen !== null && Math.abs(timeMs - status.lastSeen) < LAST_SEEN_RESOLUTION_MS)
+      return;
+    this.publish(deviceId, { ...status, lastSeen: timeMs });
+
+    const writtenAt = this.lastSeenWriteTimes.get(deviceId) ?? -Infinity;
+    if (Math.abs(timeMs - writtenAt) < LAST_SEEN_WRITE_INTERVAL_MS) return;
+    this.lastSeenWriteTimes.set(deviceId, timeMs);
+    try {
+      this.update(deviceId, {});
+    } catch (error) {
+      this.logger.warn('lastSeen was not stored', { deviceId, error: String(error) });
+    }
+  }
+
+  /** Shows a status that the caller has stored as part of a larger commit. */
+  publish(deviceId: string, status: DeviceStatus): void {
+    const box = this.boxes.get(deviceId);
+    if (box === undefined) this.boxes.set(deviceId, observable.box(status, { deep: false }));
+    else runInAction(() => box.set(status));
+  }
+
+  private getBox(deviceId: string): IObservableValue<DeviceStatus> {
+    let box = this.boxes.get(deviceId);
+    if (box === undefined) {
+      const status = this.records.read(KEY_PREFIX + deviceId, deviceStatusSchema);
+      box = observable.box(status ?? EMPTY_DEVICE_STATUS, { deep: false });
+      this.boxes.set(deviceId, box);
+    }
+    return box;
+  }
+}

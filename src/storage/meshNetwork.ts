@@ -1,0 +1,58 @@
+import { hexToBytes } from '@noble/hashes/utils.js';
+
+import { allocateSourceAddress } from '../domain/allocation';
+import type { MeshNetwork } from '../mesh/transport';
+import type { RandomSource } from '../runtime/random';
+import type { ZoneDocument } from './ZoneDocument';
+
+export function createMeshNetwork(document: ZoneDocument, random: RandomSource): MeshNetwork {
+  const { data, identity, installationId } = document;
+
+  function claimSourceAddress(sequenceLimit: number): number {
+    const { address, changes } = allocateSourceAddress(data, installationId, random);
+    document.commit(changes);
+    identity.update({ sourceAddress: address, counters: { ...identity.counters, sequenceLimit } });
+    return address;
+  }
+
+  /** True after a merge has shown that another phone, or a device, has the address too. */
+  function isSharedAddress(address: number): boolean {
+    if (document.findDeviceByAddress(address) !== undefined) return true;
+    for (const { id, sourceAddresses } of data.installations.values()) {
+      if (id !== installationId && sourceAddresses.includes(address)) return true;
+    }
+    return false;
+  }
+
+  function getSourceAddress(): number {
+    const address =
+      identity.sourceAddress ?? data.installations.get(installationId)?.sourceAddresses.at(-1);
+    // The sequence limit carries over, because the transport continues from its current number.
+    if (address === undefined || isSharedAddress(address)) {
+      return claimSourceAddress(identity.counters.sequenceLimit);
+    }
+    if (identity.sourceAddress === null) identity.update({ sourceAddress: address });
+    return address;
+  }
+
+  return {
+    netKey: hexToBytes(data.zone.meshNetworkKey),
+    netKeyIndex: data.zone.netKeyIndex,
+    appKey: hexToBytes(data.zone.appKey),
+    appKeyIndex: data.zone.appKeyIndex,
+    findNode: (elementAddress) => {
+      const device = document.findDeviceByAddress(elementAddress);
+      if (device === undefined) return undefined;
+      const { unicastAddress: address, elementCount } = device;
+      return { address, elementCount, deviceKey: hexToBytes(device.deviceKey) };
+    },
+    listNodeAddresses: () =>
+      [...data.removedDevices.values(), ...data.devices.values()]
+        .map((device) => device.unicastAddress)
+        .reverse(),
+    getSourceAddress,
+    replaceSourceAddress: () => claimSourceAddress(0),
+    getCounters: () => identity.counters,
+    saveCounters: (counters) => identity.update({ counters }),
+  };
+}

@@ -1,0 +1,97 @@
+import { computed, makeObservable } from 'mobx';
+import { z } from 'zod';
+
+import { createUniqueName, parseName } from '../domain/names';
+import type { Services } from '../services';
+import type { LocalZoneState } from '../storage/LocalZoneState';
+import { type StoredZone, ZoneRepository } from '../storage/ZoneRepository';
+
+const DEFAULT_ZONE_NAME = 'My Lights';
+
+export interface ZoneSummary {
+  id: string;
+  name: string;
+  createdAt: number;
+  deviceCount: number;
+  groupCount: number;
+  /** Devices whose keys are on this phone only. */
+  unexportedDeviceCount: number;
+  lastSyncedAt: number | null;
+  /** Damaged records that the zone opens without. Known once the zone has been opened. */
+  unreadableRecordCount: number;
+  local: LocalZoneState;
+}
+
+/** The zones on this phone. */
+export class ZoneLibraryStore {
+  readonly repository: ZoneRepository;
+
+  constructor(private readonly services: Services) {
+    this.repository = new ZoneRepository(services);
+    makeObservable(this, { zones: computed, unreadableZoneIds: computed });
+  }
+
+  /** Oldest first. */
+  get zones(): ZoneSummary[] {
+    return this.repository
+      .listZones()
+      .flatMap((stored) => createSummary(stored) ?? [])
+      .sort((first, second) => first.createdAt - second.createdAt);
+  }
+
+  /** Zones that cannot be opened. Their data is kept, and importing their file restores them. */
+  get unreadableZoneIds(): string[] {
+    return this.repository
+      .listZones()
+      .filter((stored) => stored.content === null)
+      .map((stored) => stored.id);
+  }
+
+  /** "My Lights", or "My Lights 2" and so on when that name is taken. */
+  getDefaultName(): string {
+    return createUniqueName(
+      DEFAULT_ZONE_NAME,
+      this.zones.map((zone) => zone.name),
+    );
+  }
+
+  /** Returns the ID of the new zone. */
+  createZone(name: string = this.getDefaultName()): string {
+    const { id } = this.repository.createZone(name).data.zone;
+    this.services.log.info('Zone created', { zoneId: id });
+    return id;
+  }
+
+  renameZone(id: string, name: string): void {
+    this.repository
+      .openZone(id)
+      .commit([{ type: 'updateZone', fields: { name: parseName(name) } }]);
+  }
+
+  /** The zone's session must be closed first. */
+  deleteZone(id: string): void {
+    this.repository.deleteZone(id);
+    this.services.log.info('Zone deleted', { zoneId: id });
+  }
+}
+
+function createSummary({
+  id,
+  content,
+  local,
+  unreadableRecordCount,
+}: StoredZone): ZoneSummary | undefined {
+  if (content === null) return undefined;
+  const { deviceCount, groupCount, unexportedDeviceCount } = content.counts;
+  return {
+    id,
+    name: content.zone.name,
+    createdAt: content.zone.createdAt,
+    deviceCount,
+    groupCount,
+    unexportedDeviceCount,
+    lastSyncedAt: local.get('lastSyncedAt', z.number()) ?? null,
+    unreadableRecordCount,
+    local,
+  };
+}
