@@ -1,0 +1,178 @@
+import {
+  type AccessMessage,
+  type AccessOpcode,
+  hasTid,
+  type Opcode,
+  STATUS_OPCODES,
+} from '../../../src/mesh/messages';
+import { ModelId, VENDOR_MODEL_ID } from '../../../src/mesh/models';
+import { FaultList } from './FaultList';
+import type { MessageHandler, ModelBehaviour } from './models/behaviour';
+import { onOffClient } from './models/buttons';
+import { configurationServer, createRefusal } from './models/configurationServer';
+import { batteryServer, healthServer, vendorServer } from './models/deviceServers';
+import { lcServer, lcSetupServer, sensorClient } from './models/lcServers';
+import {
+  ctlServer,
+  ctlTemperatureServer,
+  levelServer,
+  lightnessServer,
+  lightnessSetupServer,
+  onOffServer,
+} from './models/lightServers';
+import { sceneServer, sceneSetupServer } from './models/sceneServers';
+import { schedulerServer, schedulerSetupServer } from './models/schedulerServers';
+import { sensorServer } from './models/sensorServer';
+import { timeServer, timeSetupServer } from './models/timeServer';
+import { createModelKey } from './nodeState';
+import { ALL_NODES_ADDRESS, isUnicastAddress, type MeshPacket } from './packets';
+import type { SimulatedNode } from './SimulatedNode';
+
+export interface NodeFault {
+  /** `refuse` answers with an error status where the message has one, and else ignores it. */
+  effect: 'ignore' | 'dropReply' | 'refuse';
+  /** When left out, every message is affected. */
+  opcode?: Opcode;
+  count?: number;
+}
+
+const TRANSACTION_DURATION_MS = 6000;
+const USE_DEFAULT_TTL = 0xff;
+
+const BEHAVIOURS: [number, ModelBehaviour][] = [
+  [ModelId.configurationServer, configurationServer],
+  [ModelId.healthServer, healthServer],
+  [ModelId.onOffServer, onOffServer],
+  [ModelId.onOffClient, onOffClient],
+  [ModelId.levelServer, levelServer],
+  [ModelId.batteryServer, batteryServer],
+  [ModelId.sensorServer, sensorServer],
+  [ModelId.sensorClient, sensorClient],
+  [ModelId.timeServer, timeServer],
+  [ModelId.timeSetupServer, timeSetupServer],
+  [ModelId.sceneServer, sceneServer],
+  [ModelId.sceneSetupServer, sceneSetupServer],
+  [ModelId.schedulerServer, schedulerServer],
+  [ModelId.schedulerSetupServer, schedulerSetupServer],
+  [ModelId.lightnessServer, lightnessServer],
+  [ModelId.lightnessSetupServer, lightnessSetupServer],
+  [ModelId.ctlServer, ctlServer],
+  [ModelId.ctlTemperatureServer, ctlTemperatureServer],
+  [ModelId.lcServer, lcServer],
+  [ModelId.lcSetupServer, lcSetupServer],
+  [VENDOR_MODEL_ID, vendorServer],
+];
+
+interface ModelHandler {
+  modelId: number;
+  handleMessage: MessageHandler<AccessOpcode>;
+}
+
+const HANDLERS_BY_OPCODE = new Map<string, ModelHandler[]>();
+for (const [modelId, behaviour] of BEHAVIOURS) {
+  for (const [opcode, handler] of Object.entries(behaviour)) {
+    // The map's key guarantees that a handler gets only the parameters of its own opcode.
+    const entry = { modelId, handleMessage: handler as MessageHandler<AccessOpcode> };
+    HANDLERS_BY_OPCODE.set(opcode, [...(HANDLERS_BY_OPCODE.get(opcode) ?? []), entry]);
+  }
+}
+
+/** Routes a node's incoming messages to its models, and addresses their replies and publications. */
+export class AccessLayer {
+  readonly faults = new FaultList<NodeFault>();
+  /** The latest transaction of each model. */
+  private readonly transactions = new Map<string, { id: string; timeMs: number }>();
+
+  constructor(private readonly node: SimulatedNode) {}
+
+  receive(packet: MeshPacket): void {
+    const { node } = this;
+    const { opcode, params } = packet.message;
+    const fault = this.faults.take((each) => (each.opcode ?? opcode) === opcode);
+    if (fault?.effect === 'ignore') return;
+
+    for (const { modelId, handleMessage } of HANDLERS_BY_OPCODE.get(opcode) ?? []) {
+      node.composition.elements.forEach((_, elementIndex) => {
+        if (!this.isAddressed(packet, elementIndex, modelId)) return;
+        if (!this.hasKey(packet, elementIndex, modelId)) return;
+        const isRepeat = this.recordTransaction(packet, elementIndex, modelId);
+        const reply =
+          fault?.effect === 'refuse'
+            ? createRefusal(node, packet.message)
+            : handleMessage(params, { node, elementIndex, packet, isRepeat });
+        if (reply && packet.isAcknowledged && fault?.effect !== 'dropReply') {
+          this.sendReply(elementIndex, reply, packet);
+        }
+        if (reply?.opcode === 'CONFIG_NODE_RESET_STATUS') node.factoryReset();
+      });
+    }
+  }
+
+  /** Does nothing when the model has no publication. */
+  publish(elementIndex: number, modelId: number, message: AccessMessage): void {
+    const { node } = this;
+    const { credentials, config } = node.state;
+    const publication = config.publications[createModelKey(elementIndex, modelId)];
+    const appKey = publication && config.appKeys[publication.appKeyIndex];
+    if (!credentials || !publication || !appKey || !node.isPowered) return;
+
+    const isTransaction = hasTid(message.opcode);
+    const packet: MeshPacket = {
+      netKey: credentials.netKey,
+      ivIndex: credentials.ivIndex,
+      sequence: node.takeSequence(),
+      src: credentials.address + elementIndex,
+      dst: publication.publishAddress,
+      ttl: publication.ttl === USE_DEFAULT_TTL ? config.defaultTtl : publication.ttl,
+      key: { kind: 'application', value: appKey },
+      message: isTransaction ? { ...message, tid: node.state.nextTid++ % 256 } : message,
+      isAcknowledged: message.opcode in STATUS_OPCODES && !isTransaction,
+    };
+    node.mesh.transmit({ node, packet, request: null });
+  }
+
+  private sendReply(elementIndex: number, message: AccessMessage, request: MeshPacket): void {
+    const { node } = this;
+    const packet: MeshPacket = {
+      netKey: request.netKey,
+      ivIndex: node.credentials?.ivIndex ?? request.ivIndex,
+      sequence: node.takeSequence(),
+      src: node.address + elementIndex,
+      dst: request.src,
+      ttl: node.defaultTtl,
+      key: request.key,
+      message,
+      isAcknowledged: false,
+    };
+    node.mesh.transmit({ node, packet, request });
+  }
+
+  private isAddressed({ dst }: MeshPacket, elementIndex: number, modelId: number): boolean {
+    const { node } = this;
+    if (!node.hasModel(modelId, elementIndex) || !node.isProvisioned) return false;
+    if (isUnicastAddress(dst)) return dst === node.address + elementIndex;
+    if (dst === ALL_NODES_ADDRESS) return elementIndex === 0;
+    return node.listSubscriptions(modelId, elementIndex).includes(dst);
+  }
+
+  private hasKey({ key }: MeshPacket, elementIndex: number, modelId: number): boolean {
+    const { credentials, config } = this.node.state;
+    if (modelId === ModelId.configurationServer) {
+      return key.kind === 'device' && key.value === credentials?.deviceKey;
+    }
+    const indexes = config.bindings[createModelKey(elementIndex, modelId)] ?? [];
+    return key.kind === 'application' && indexes.some((each) => config.appKeys[each] === key.value);
+  }
+
+  /** Returns true when the packet repeats the model's latest transaction. */
+  private recordTransaction(packet: MeshPacket, elementIndex: number, modelId: number): boolean {
+    const { tid } = packet.message;
+    if (tid === undefined) return false;
+    const key = createModelKey(elementIndex, modelId);
+    const id = `${packet.src}:${packet.dst}:${tid}`;
+    const timeMs = this.node.clock.getTimeMs();
+    const latest = this.transactions.get(key);
+    this.transactions.set(key, { id, timeMs });
+    return latest?.id === id && timeMs - latest.timeMs < TRANSACTION_DURATION_MS;
+  }
+}

@@ -1,0 +1,346 @@
+import type { Publication } from '../../../src/mesh/messageParams';
+import type { AccessMessage } from '../../../src/mesh/messages';
+import { type Composition, ModelId } from '../../../src/mesh/models';
+import type { Clock } from '../../../src/runtime/clock';
+import type { Unsubscribe } from '../../../src/runtime/Emitter';
+import { AccessLayer, type NodeFault } from './AccessLayer';
+import { runButtonAction } from './models/buttons';
+import { NODE_IDENTITY_DURATION_MS } from './models/configurationServer';
+import { restartController, startControllerTimer } from './models/lightController';
+import { getCctK, getLevel, roundLevel } from './models/lightOutput';
+import { startPeriodicPublication } from './models/publication';
+import { detectMotion } from './models/sensorServer';
+import { findSubscriptionKey } from './models/subscriptionSharing';
+import { startTimeTimers } from './models/timeServer';
+import { createComposition, type NodeKind, type NodeSpecification } from './nodeKinds';
+import {
+  createFactoryState,
+  createModelKey,
+  type Credentials,
+  type LcState,
+  type NodeHardware,
+  type NodeState,
+} from './nodeState';
+import { NodeTimers } from './NodeTimers';
+import { isUnicastAddress, type MeshPacket } from './packets';
+import type { NodeEventType, SimulatedMesh } from './SimulatedMesh';
+import type { SimulatedRoom } from './SimulatedRoom';
+
+export interface LightReading {
+  /** 0..100; 0 without power. */
+  level: number;
+  cctK: number;
+  /** Light LC Mode. */
+  isAutomatic: boolean;
+  lcState: LcState;
+  isOccupancyModeOn: boolean;
+}
+
+const AWAKE_DURATION_MS = 60_000;
+const SEQUENCE_COUNT = 2 ** 24;
+
+/** One device. Its composition selects the behaviours in models/ that handle its messages. */
+export class SimulatedNode {
+  readonly uuid: string;
+  readonly name: string;
+  readonly kind: NodeKind;
+  readonly isTelink: boolean;
+  readonly composition: Composition;
+  readonly room: SimulatedRoom;
+  readonly clock: Clock;
+  readonly timers: NodeTimers;
+  state: NodeState;
+  isConnected = false;
+  private readonly access = new AccessLayer(this);
+
+  constructor(
+    readonly mesh: SimulatedMesh,
+    readonly specification: NodeSpecification,
+    readonly hardware: NodeHardware,
+    state?: NodeState,
+  ) {
+    this.uuid = specification.uuid;
+    this.name = specification.name;
+    this.kind = specification.kind;
+    this.isTelink = specification.firmware === 'telink';
+    this.composition = createComposition(specification);
+    this.room = mesh.getRoom(specification.room);
+    this.clock = mesh.clock;
+    this.timers = new NodeTimers(mesh.clock);
+    this.state = state ?? createFactoryState(specification, this.hasModel(ModelId.lcServer));
+    if (this.isPowered) this.startTimers();
+  }
+
+  get credentials(): Credentials | null {
+    return this.state.credentials;
+  }
+
+  get isProvisioned(): boolean {
+    return this.credentials !== null;
+  }
+
+  get address(): number {
+    if (this.credentials === null) throw new Error(`Node uuid=${this.uuid} is not provisioned`);
+    return this.credentials.address;
+  }
+
+  get requiresOob(): boolean {
+    return this.specification.requiresOob;
+  }
+
+  get rssi(): number {
+    return this.hardware.rssi;
+  }
+
+  set rssi(rssi: number) {
+    this.hardware.rssi = rssi;
+  }
+
+  get hopCount(): number {
+    return this.hardware.hopCount;
+  }
+
+  set hopCount(hopCount: number) {
+    this.hardware.hopCount = hopCount;
+  }
+
+  get isPowered(): boolean {
+    return this.hardware.isPowered;
+  }
+
+  get isAwake(): boolean {
+    const canSleep = this.specification.isBatteryPowered && this.isProvisioned;
+    return !canSleep || this.clock.getTimeMs() < this.state.awakeUntilMs;
+  }
+
+  get isListening(): boolean {
+    return this.isPowered && this.isAwake;
+  }
+
+  get isProxyEnabled(): boolean {
+    return this.state.config.isProxyEnabled;
+  }
+
+  get isRelayEnabled(): boolean {
+    return this.state.config.isRelayEnabled;
+  }
+
+  get defaultTtl(): number {
+    return this.state.config.defaultTtl;
+  }
+
+  get isAdvertisingIdentity(): boolean {
+    return this.clock.getTimeMs() < this.state.identityUntilMs;
+  }
+
+  get isIdentifying(): boolean {
+    return this.clock.getTimeMs() < this.state.attentionUntilMs;
+  }
+
+  get isLight(): boolean {
+    return this.hasModel(ModelId.onOffServer);
+  }
+
+  get hasSensor(): boolean {
+    return this.hasModel(ModelId.sensorServer);
+  }
+
+  get buttonCount(): number {
+    return this.composition.elements.filter((_, index) => this.hasModel(ModelId.onOffClient, index))
+      .length;
+  }
+
+  /** Looks on every element when `elementIndex` is left out. */
+  hasModel(modelId: number, elementIndex?: number): boolean {
+    if (elementIndex === undefined) return this.findElementIndex(modelId) >= 0;
+    const element = this.composition.elements[elementIndex];
+    const modelIds = modelId > 0xffff ? element?.vendorModelIds : element?.sigModelIds;
+    return modelIds?.includes(modelId) ?? false;
+  }
+
+  /** The first element that has the model; -1 for none. */
+  findElementIndex(modelId: number): number {
+    return this.composition.elements.findIndex((_, index) => this.hasModel(modelId, index));
+  }
+
+  isBound(modelId: number, elementIndex: number = this.findElementIndex(modelId)): boolean {
+    return createModelKey(elementIndex, modelId) in this.state.config.bindings;
+  }
+
+  listSubscriptions(modelId: number, elementIndex = this.findElementIndex(modelId)): number[] {
+    return this.state.config.subscriptions[findSubscriptionKey(this, elementIndex, modelId)] ?? [];
+  }
+
+  getPublication(
+    modelId: number,
+    elementIndex: number = this.findElementIndex(modelId),
+  ): Publication | undefined {
+    return this.state.config.publications[createModelKey(elementIndex, modelId)];
+  }
+
+  listAppKeys(): string[] {
+    return Object.values(this.state.config.appKeys);
+  }
+
+  getLight(): LightReading {
+    const { lc } = this.state;
+    return {
+      level: this.isPowered ? roundLevel(getLevel(this)) : 0,
+      cctK: Math.round(getCctK(this)),
+      isAutomatic: lc.isEnabled,
+      lcState: lc.state,
+      isOccupancyModeOn: lc.isOccupancyModeOn,
+    };
+  }
+
+  provision(credentials: Omit<Credentials, 'provisionedAtMs'>): void {
+    const timeMs = this.clock.getTimeMs();
+    this.state.credentials = { ...credentials, provisionedAtMs: timeMs };
+    this.state.identityUntilMs = timeMs + NODE_IDENTITY_DURATION_MS;
+    this.state.attentionUntilMs = 0;
+    this.stayAwake();
+    this.mesh.updateRoutes(this);
+    this.reportEvent('provisioned');
+  }
+
+  setIvIndex(ivIndex: number): void {
+    if (this.state.credentials) this.state.credentials.ivIndex = ivIndex;
+  }
+
+  /** Takes the node's only GATT connection. Returns null when it is taken. */
+  claimConnection(): Unsubscribe | null {
+    if (this.isConnected) return null;
+    this.isConnected = true;
+    return () => {
+      this.isConnected = false;
+    };
+  }
+
+  takeSequence(): number {
+    return this.state.nextSequence++;
+  }
+
+  /** Replay protection. A full list rejects every new source. */
+  acceptSequence(src: number, ivIndex: number, sequence: number): boolean {
+    const { replayList } = this.state;
+    const value = ivIndex * SEQUENCE_COUNT + sequence;
+    const latest = replayList[src];
+    const isAccepted =
+      latest === undefined
+        ? Object.keys(replayList).length < this.specification.replayListSize
+        : value > latest;
+    if (isAccepted) replayList[src] = value;
+    return isAccepted;
+  }
+
+  receive(packet: MeshPacket): void {
+    if (!this.isListening || !this.mesh.isReceiver(this, packet)) return;
+    if (!this.acceptSequence(packet.src, packet.ivIndex, packet.sequence)) return;
+    if (isUnicastAddress(packet.dst)) this.stayAwake();
+    this.access.receive(packet);
+  }
+
+  /** The node's own message, which takes no entry in the replay list. */
+  receiveLoopback(packet: MeshPacket): void {
+    this.access.receive(packet);
+  }
+
+  publish(elementIndex: number, modelId: number, message: AccessMessage): void {
+    this.access.publish(elementIndex, modelId, message);
+  }
+
+  reportEvent(type: NodeEventType): void {
+    this.mesh.reportNodeEvent({ node: this, type });
+  }
+
+  startAttention(durationS: number): void {
+    this.state.attentionUntilMs = this.clock.getTimeMs() + durationS * 1000;
+    this.reportEvent('changed');
+  }
+
+  triggerMotion(): void {
+    if (!this.hasSensor) throw new Error(`Node of kind=${this.kind} has no motion sensor`);
+    if (this.isPowered) detectMotion(this);
+  }
+
+  pressButton(button: number): void {
+    if (button < 1 || button > this.buttonCount) {
+      throw new RangeError(`button must be 1..${this.buttonCount}, got ${button}`);
+    }
+    this.wake();
+    runButtonAction(this, button);
+  }
+
+  wake(): void {
+    this.stayAwake();
+    this.reportEvent('woke');
+  }
+
+  /** Loses the time, and any configuration that has not reached the flash memory. */
+  cutPower(): void {
+    const { state } = this;
+    if (state.flash && this.clock.getTimeMs() < state.flash.untilMs) {
+      state.config = state.flash.config;
+    }
+    Object.assign(state, { flash: null, time: null, identityUntilMs: 0, attentionUntilMs: 0 });
+    state.lc.ambient = null;
+    if (this.isTelink) state.timeRole = 'none';
+    this.hardware.isPowered = false;
+    this.timers.clearAll();
+    this.mesh.updateRoutes(this);
+    this.reportEvent('powerCut');
+  }
+
+  restorePower(): void {
+    if (this.isPowered) return;
+    this.hardware.isPowered = true;
+    this.stayAwake();
+    if (this.state.lc.isEnabled) restartController(this, false, 0);
+    this.startTimers();
+    this.reportEvent('powerRestored');
+  }
+
+  factoryReset(): void {
+    this.timers.clearAll();
+    this.state = createFactoryState(this.specification, this.hasModel(ModelId.lcServer));
+    this.mesh.updateRoutes(this);
+    this.reportEvent('reset');
+  }
+
+  /** Loses the bindings, subscriptions and publications, but stays in the network. */
+  clearBindings(): void {
+    Object.assign(this.state.config, { bindings: {}, subscriptions: {}, publications: {} });
+    this.state.flash = null;
+    this.mesh.updateRoutes(this);
+  }
+
+  setHealthFaults(faults: number[]): void {
+    this.hardware.healthFaults = faults;
+    this.reportEvent('changed');
+  }
+
+  setBatteryPct(batteryPct: number): void {
+    this.hardware.batteryPct = batteryPct;
+    this.reportEvent('changed');
+  }
+
+  addFault(fault: NodeFault): Unsubscribe {
+    return this.access.faults.add(fault);
+  }
+
+  clearFaults(): void {
+    this.access.faults.clear();
+  }
+
+  private stayAwake(): void {
+    this.state.awakeUntilMs = this.clock.getTimeMs() + AWAKE_DURATION_MS;
+  }
+
+  private startTimers(): void {
+    startControllerTimer(this);
+    startTimeTimers(this);
+    for (const { elementAddress, modelId } of Object.values(this.state.config.publications)) {
+      startPeriodicPublication(this, elementAddress - this.address, modelId);
+    }
+  }
+}

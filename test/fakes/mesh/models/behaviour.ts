@@ -1,0 +1,20 @@
+import type { AccessMessage, AccessOpcode, ParamsOf } from '../../../../src/mesh/messages';
+import type { MeshPacket } from '../packets';
+import type { SimulatedNode } from '../SimulatedNode';
+
+export interface MessageContext {
+  node: SimulatedNode;
+  elementIndex: number;
+  packet: MeshPacket;
+  /** True when the TID repeats the previous transaction, which is answered but not applied. */
+  isRepeat: boolean;
+}
+
+/** Returns the status, or undefined when firmware stays silent, as for a prohibited value. */
+export type MessageHandler<Name extends AccessOpcode> = (
+  params: ParamsOf<Name>,
+  context: MessageContext,
+) => AccessMessage | undefined;
+
+/** The messages that one model handles. */
+export type ModelBehaviour = { [Name in AccessOpcode]?: MessageHandler<Name> };

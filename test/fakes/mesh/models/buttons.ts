@@ -1,0 +1,55 @@
+import type { ButtonAction } from '../../../../src/mesh/messageParams';
+import { ModelId, VENDOR_MODEL_ID } from '../../../../src/mesh/models';
+import type { SimulatedNode } from '../SimulatedNode';
+import type { ModelBehaviour } from './behaviour';
+
+const DIM_STEP_LEVEL = 10;
+
+/** Without the vendor model, a button toggles; if only its Level Client publishes, it dims. */
+function getButtonAction(node: SimulatedNode, button: number): ButtonAction {
+  if (node.hasModel(VENDOR_MODEL_ID)) return node.state.buttonActions[button]?.action ?? 'none';
+  if (node.getPublication(ModelId.onOffClient, button - 1)) return 'toggle';
+  return button % 2 === 1 ? 'dimUp' : 'dimDown';
+}
+
+function publishOnOff(node: SimulatedNode, button: number, isOn: boolean): void {
+  node.state.buttonTargetsOn[button] = isOn;
+  node.publish(button - 1, ModelId.onOffClient, { opcode: 'ON_OFF_SET', params: { isOn } });
+}
+
+/** Button `n` is on element `n - 1`. */
+export function runButtonAction(node: SimulatedNode, button: number): void {
+  const elementIndex = button - 1;
+  const action = getButtonAction(node, button);
+  switch (action) {
+    case 'toggle':
+      // The replies update buttonTargetsOn before publish returns.
+      node.publish(elementIndex, ModelId.onOffClient, { opcode: 'ON_OFF_GET', params: {} });
+      publishOnOff(node, button, !node.state.buttonTargetsOn[button]);
+      break;
+    case 'on':
+    case 'off':
+      publishOnOff(node, button, action === 'on');
+      break;
+    case 'dimUp':
+    case 'dimDown': {
+      const params = { deltaLevel: action === 'dimUp' ? DIM_STEP_LEVEL : -DIM_STEP_LEVEL };
+      node.publish(elementIndex, ModelId.levelClient, { opcode: 'LEVEL_DELTA_SET', params });
+      break;
+    }
+    case 'recall': {
+      const params = { sceneNumber: node.state.buttonActions[button]?.sceneNumber ?? 0 };
+      node.publish(elementIndex, ModelId.sceneClient, { opcode: 'SCENE_RECALL', params });
+      break;
+    }
+    case 'none':
+      break;
+  }
+}
+
+export const onOffClient: ModelBehaviour = {
+  ON_OFF_STATUS: ({ isOn, targetIsOn }, { node, elementIndex }) => {
+    node.state.buttonTargetsOn[elementIndex + 1] = targetIsOn ?? isOn;
+    return undefined;
+  },
+};

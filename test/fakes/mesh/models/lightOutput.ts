@@ -1,0 +1,48 @@
+import { clamp, type Fade, getFadeValue, redirectFade } from '../fade';
+import type { SimulatedNode } from '../SimulatedNode';
+
+export const MIN_CCT_K = 2700;
+export const MAX_CCT_K = 6500;
+const TELINK_DEFAULT_TRANSITION_MS = 1000;
+
+export function getDefaultTransitionMs(node: SimulatedNode): number {
+  return node.isTelink ? TELINK_DEFAULT_TRANSITION_MS : 0;
+}
+
+export function getLevel({ state, clock }: SimulatedNode): number {
+  return getFadeValue(state.light.level, clock.getTimeMs());
+}
+
+export function getCctK({ state, clock }: SimulatedNode): number {
+  return getFadeValue(state.light.cctK, clock.getTimeMs());
+}
+
+/** Light output as a fraction of the maximum: the square of the perceptual level. */
+export function getLinearOutput(node: SimulatedNode): number {
+  return node.isPowered ? (getLevel(node) / 100) ** 2 : 0;
+}
+
+export function getRemainingMs({ clock }: SimulatedNode, fade: Fade): number {
+  return Math.max(0, fade.endMs - clock.getTimeMs());
+}
+
+/** Rounds to a whole percentage, which is 0 only for a light that is off. */
+export function roundLevel(level: number): number {
+  return level > 0 ? Math.max(1, Math.round(level)) : 0;
+}
+
+/** Fades to `level`, which the Lightness Range limits unless it is 0. */
+export function fadeLevel(node: SimulatedNode, level: number, durationMs: number): void {
+  const { light } = node.state;
+  const target = level > 0 ? clamp(level, light.minLevel, light.maxLevel) : 0;
+  light.level = redirectFade(light.level, target, node.clock.getTimeMs(), durationMs);
+  if (target > 0) light.lastLevel = target;
+  node.reportEvent('changed');
+}
+
+export function fadeCct(node: SimulatedNode, cctK: number, durationMs: number): void {
+  const { light } = node.state;
+  const target = clamp(cctK, MIN_CCT_K, MAX_CCT_K);
+  light.cctK = redirectFade(light.cctK, target, node.clock.getTimeMs(), durationMs);
+  node.reportEvent('changed');
+}

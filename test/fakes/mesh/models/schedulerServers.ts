@@ -1,0 +1,105 @@
+import type { ScheduleEntry } from '../../../../src/mesh/messageParams';
+import type { AccessMessage } from '../../../../src/mesh/messages';
+import type { SimulatedNode } from '../SimulatedNode';
+import type { ModelBehaviour } from './behaviour';
+import { switchLight } from './lightServers';
+import { recallScene } from './sceneServers';
+
+const SCHEDULE_TIMER = 'schedule';
+const ENTRY_COUNT = 16;
+const ANY_YEAR = 0x64;
+const ANY_DAY = 0;
+const DAY_MS = 86_400_000;
+const SEARCH_DAY_COUNT = 367;
+
+function matchesDate(node: SimulatedNode, entry: ScheduleEntry, date: Date): boolean {
+  const weekdays = entry.weekdays === 0 && node.isTelink ? 0x7f : entry.weekdays;
+  return (
+    (entry.year === ANY_YEAR || entry.year === date.getUTCFullYear() % 100) &&
+    (entry.months & (1 << date.getUTCMonth())) !== 0 &&
+    (entry.day === ANY_DAY || entry.day === date.getUTCDate()) &&
+    (weekdays & (1 << ((date.getUTCDay() + 6) % 7))) !== 0
+  );
+}
+
+/** The first local time after `afterMs` at which the entry is due. It needs a fixed time of day. */
+function findNextRunMs(node: SimulatedNode, entry: ScheduleEntry, afterMs: number): number {
+  const { action, hour, minute, second } = entry;
+  if (action === 'none' || hour > 23 || minute > 59 || second > 59) return Infinity;
+  const todayMs = afterMs - (afterMs % DAY_MS) + ((hour * 60 + minute) * 60 + second) * 1000;
+  for (let dayIndex = 0; dayIndex < SEARCH_DAY_COUNT; dayIndex += 1) {
+    const runMs = todayMs + dayIndex * DAY_MS;
+    if (runMs > afterMs && matchesDate(node, entry, new Date(runMs))) return runMs;
+  }
+  return Infinity;
+}
+
+function runEntry(node: SimulatedNode, { action, sceneNumber, transitionMs }: ScheduleEntry): void {
+  if (action === 'recall') recallScene(node, sceneNumber, transitionMs);
+  else switchLight(node, action === 'on', transitionMs);
+}
+
+/** Sets the timer for the next due entries. No entry runs while the node has no time. */
+export function startScheduleTimer(node: SimulatedNode): void {
+  const { time, schedule } = node.state;
+  node.timers.clear(SCHEDULE_TIMER);
+  if (time === null) return;
+
+  // Telink takes TAI for UTC, so its entries run early.
+  const taiErrorMs = node.isTelink ? time.taiUtcDeltaS * 1000 : 0;
+  const localOffsetMs = time.errorMs + taiErrorMs + time.utcOffsetMinutes * 60_000;
+  const localTimeMs = node.clock.getTimeMs() + localOffsetMs;
+  const runs = Object.values(schedule).map((entry) => ({
+    entry,
+    runMs: findNextRunMs(node, entry, localTimeMs),
+  }));
+  const nextRunMs = Math.min(...runs.map(({ runMs }) => runMs));
+  if (nextRunMs === Infinity) return;
+
+  node.timers.set(SCHEDULE_TIMER, Math.ceil(nextRunMs - localOffsetMs), () => {
+    for (const { entry, runMs } of runs) if (runMs === nextRunMs) runEntry(node, entry);
+    startScheduleTimer(node);
+  });
+}
+
+function createActionStatus(node: SimulatedNode, index: number): AccessMessage {
+  const undefinedEntry: ScheduleEntry = {
+    index,
+    year: 0,
+    months: 0,
+    day: 0,
+    hour: 0,
+    minute: 0,
+    second: 0,
+    weekdays: 0,
+    // Telink answers with zeros, which read as an off action.
+    action: node.isTelink ? 'off' : 'none',
+    transitionMs: 0,
+    sceneNumber: 0,
+  };
+  return {
+    opcode: 'SCHEDULER_ACTION_STATUS',
+    params: node.state.schedule[index] ?? undefinedEntry,
+  };
+}
+
+export const schedulerServer: ModelBehaviour = {
+  SCHEDULER_GET: (_, { node }) => {
+    // Telink goes on listing an entry that has been cleared.
+    const indexes = Object.values(node.state.schedule)
+      .filter((entry) => entry.action !== 'none' || node.isTelink)
+      .map((entry) => entry.index);
+    return { opcode: 'SCHEDULER_STATUS', params: { indexes } };
+  },
+  SCHEDULER_ACTION_GET: ({ index }, { node }) =>
+    index < ENTRY_COUNT ? createActionStatus(node, index) : undefined,
+};
+
+export const schedulerSetupServer: ModelBehaviour = {
+  SCHEDULER_ACTION_SET: (entry, { node }) => {
+    if (entry.index >= ENTRY_COUNT || entry.year > ANY_YEAR) return undefined;
+    node.state.schedule[entry.index] = entry;
+    startScheduleTimer(node);
+    return createActionStatus(node, entry.index);
+  },
+};
