@@ -1,0 +1,100 @@
+import { compareShallow, computed, makeObservable } from 'mobx';
+
+import type { LightControl } from '../commissioning/live/LightControl';
+import type { LiveState } from '../commissioning/live/LiveState';
+import type { ZoneContext } from '../commissioning/zoneContext';
+import { allocateGroupAddresses } from '../domain/allocation';
+import { setPrimaryGroup } from '../domain/deviceEdits';
+import {
+  applyRoomPreset,
+  changeGroupMembers,
+  createGroup,
+  deleteGroup,
+  getGroupUsage,
+  type GroupUsage,
+  renameGroup,
+  updateGroup,
+} from '../domain/groupEdits';
+import type { Device, Group, RoomType, SensorSettings } from '../domain/schemas';
+import { createUuid } from '../runtime/random';
+import type { ZoneDocument } from '../storage/ZoneDocument';
+
+/** The groups of the open zone, and their edits. */
+export class GroupStore {
+  private readonly document: ZoneDocument;
+
+  constructor(
+    private readonly context: ZoneContext,
+    private readonly live: LiveState,
+    private readonly lights: LightControl,
+  ) {
+    this.document = context.document;
+    makeObservable(this, {
+      list: computed({ equals: compareShallow }),
+      manualGroups: computed({ equals: compareShallow }),
+    });
+  }
+
+  /** Oldest first. */
+  get list(): Group[] {
+    return [...this.document.data.groups.values()].sort(
+      (first, second) =>
+        first.createdAt - second.createdAt || first.groupAddress - second.groupAddress,
+    );
+  }
+
+  /** The groups with a light that has left automatic control. */
+  get manualGroups(): Group[] {
+    return this.list.filter(
+      ({ id }) => this.lights.getLight({ type: 'group', id }).control === 'manual',
+    );
+  }
+
+  getMembers(groupId: string): Device[] {
+    return this.live.getMembers(groupId);
+  }
+
+  hasMotionSources(groupId: string): boolean {
+    return this.live.getIndex().sensorsByGroup.get(groupId)?.hasMotionSource ?? false;
+  }
+
+  getUsage(groupId: string): GroupUsage {
+    return getGroupUsage(this.document.data, groupId);
+  }
+
+  /** Returns the ID of the new group. */
+  create(name: string, roomType: RoomType | null = null): string {
+    const { random, clock } = this.context;
+    const { data, installationId } = this.document;
+    const { addresses, changes } = allocateGroupAddresses(data, installationId, random);
+    const id = createUuid(random);
+    const group = { id, name, roomType, createdAt: clock.getTimeMs(), ...addresses };
+    this.document.commit([...changes, ...createGroup(data, group)]);
+    return id;
+  }
+
+  rename(groupId: string, name: string): void {
+    this.document.commit(renameGroup(this.document.data, groupId, name));
+  }
+
+  delete(groupId: string): void {
+    this.document.commit(deleteGroup(this.document.data, groupId));
+  }
+
+  changeMembers(groupId: string, members: { addedIds: string[]; removedIds: string[] }): void {
+    this.document.commit(changeGroupMembers(this.document.data, groupId, members));
+  }
+
+  updateSensorSettings(groupId: string, settings: Partial<SensorSettings>): void {
+    this.document.commit([updateGroup(groupId, settings)]);
+  }
+
+  /** Also applies the room type's preset. */
+  setRoomType(groupId: string, roomType: RoomType): void {
+    this.document.commit(applyRoomPreset(this.document.data, groupId, roomType));
+  }
+
+  setPrimaryGroup(deviceId: string, groupId: string): void {
+    this.document.commit(setPrimaryGroup(this.document.data, deviceId, groupId));
+  }
+}

@@ -1,0 +1,98 @@
+import { observable, runInAction } from 'mobx';
+
+import { LightControl } from '../commissioning/live/LightControl';
+import { LiveState } from '../commissioning/live/LiveState';
+import { StatePoller } from '../commissioning/live/StatePoller';
+import { StateReader } from '../commissioning/live/StateReader';
+import type { ZoneContext } from '../commissioning/zoneContext';
+import { parseName } from '../domain/names';
+import { getRecord } from '../domain/selectors';
+import type { ZoneData } from '../domain/zoneData';
+import type { ConnectionState } from '../mesh/transport';
+import type { Unsubscribe } from '../runtime/Emitter';
+import type { Services } from '../services';
+import { createMeshNetwork } from '../storage/meshNetwork';
+import type { ZoneDocument } from '../storage/ZoneDocument';
+import { GroupStore } from './GroupStore';
+import { writeZoneOverview } from './zoneOverview';
+
+export const IDENTIFY_DURATION_S = 5;
+
+/** The open zone: its mesh connection, and the engines and stores that work on it. */
+export class ZoneSession {
+  readonly context: ZoneContext;
+  readonly live: LiveState;
+  readonly poller: StatePoller;
+  readonly lights: LightControl;
+  readonly groups: GroupStore;
+
+  private readonly connection = observable.box<ConnectionState>('disconnected');
+  private readonly cleanups: Unsubscribe[] = [];
+
+  constructor(services: Services, document: ZoneDocument) {
+    const { transport, clock, random, log: logger } = services;
+    const context = { document, statuses: document.statuses, transport, clock, random, logger };
+    this.context = context;
+    this.cleanups.push(
+      transport.onConnectionState((state) => runInAction(() => this.connection.set(state))),
+    );
+
+    this.live = this.registerDisposable(new LiveState(context));
+    const reader = new StateReader(context, this.live);
+    this.poller = this.registerDisposable(new StatePoller(context, this.live, reader));
+    this.lights = this.registerDisposable(new LightControl(context, this.live, reader));
+    this.groups = new GroupStore(context, this.live, this.lights);
+
+    transport.open(createMeshNetwork(document, random));
+  }
+
+  get data(): ZoneData {
+    return this.context.document.data;
+  }
+
+  get connectionState(): ConnectionState {
+    return this.connection.get();
+  }
+
+  renameZone(name: string): void {
+    this.context.document.commit([{ type: 'updateZone', fields: { name: parseName(name) } }]);
+  }
+
+  /** Makes the device blink. Rejects with a `MeshError` when it does not answer. */
+  async identifyDevice(deviceId: string): Promise<void> {
+    const dst = getRecord(this.data, 'devices', deviceId).unicastAddress;
+    await this.context.transport.request(
+      { dst, opcode: 'HEALTH_ATTENTION_SET', params: { durationS: IDENTIFY_DURATION_S } },
+      { priority: 'live' },
+    );
+  }
+
+  /** Stores what the Zone list shows. A failed write only leaves the previous overview in place. */
+  saveOverview(): void {
+    const groupLights = this.groups.list.map(({ id }) => {
+      const { level, cctK } = this.lights.getLight({ type: 'group', id });
+      return level === null ? null : { level, cctK };
+    });
+    try {
+      writeZoneOverview(this.context.document.local, {
+        groupLights,
+        attentionCount: this.live.getZone().offlineCount,
+        manualGroupCount: this.groups.manualGroups.length,
+      });
+    } catch (error) {
+      this.context.logger.warn('Storing the zone overview failed', { error: String(error) });
+    }
+  }
+
+  dispose(): void {
+    this.saveOverview();
+    for (const cleanup of this.cleanups.splice(0).reverse()) cleanup();
+    this.context.transport.close();
+    runInAction(() => this.connection.set('disconnected'));
+  }
+
+  private registerDisposable<Part extends { dispose(): void }>(part: Part): Part {
+    this.cleanups.push(() => part.dispose());
+    return part;
+  }
+}

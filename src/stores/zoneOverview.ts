@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+import type { LocalZoneState } from '../storage/LocalZoneState';
+
+const OVERVIEW_KEY = 'overview';
+
+const zoneOverviewSchema = z.object({
+  /** One entry per group; null where no light has reported. */
+  groupLights: z.array(z.object({ level: z.number(), cctK: z.number().nullable() }).nullable()),
+  attentionCount: z.int(),
+  manualGroupCount: z.int(),
+});
+
+/** The last known state of a zone, which the Zone list shows while the zone is closed. */
+export type ZoneOverview = z.infer<typeof zoneOverviewSchema>;
+
+const EMPTY_OVERVIEW: ZoneOverview = { groupLights: [], attentionCount: 0, manualGroupCount: 0 };
+
+export function readZoneOverview(local: LocalZoneState): ZoneOverview {
+  return local.get(OVERVIEW_KEY, zoneOverviewSchema) ?? EMPTY_OVERVIEW;
+}
+
+export function writeZoneOverview(local: LocalZoneState, overview: ZoneOverview): void {
+  local.set(OVERVIEW_KEY, overview);
+}
