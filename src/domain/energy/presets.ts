@@ -3,8 +3,8 @@ import { DEFAULT_SENSOR_SETTINGS } from '../sensorBehaviour';
 
 /** Output is the square of the level: 70 gives 49%, under the 50% limit of IECC and ASHRAE. */
 const HALF_OUTPUT_LEVEL = 70;
-/** Title 24 asks for a partial turn-on of more than half: level 80 gives 64% output. */
-const TITLE_24_PARTIAL_ON_LEVEL = 80;
+/** 64% output. */
+export const TITLE_24_PARTIAL_ON_LEVEL = 80;
 
 const DIMS_BEFORE_OFF = { dimmedLevel: 40, dimmedDurationS: 2 * 60 };
 
@@ -29,7 +29,7 @@ function getRoomSettings(roomType: RoomType, code: EnergyCode): Partial<SensorSe
       return DIMS_BEFORE_OFF;
     case 'corridor':
     case 'stairwell':
-      return { dimmedLevel: 50, dimmedDurationS: 5 * 60 };
+      return { dimmedLevel: 50, dimmedDurationS: 3 * 60 };
     case 'warehouseAisle':
       return {
         ...DIMS_BEFORE_OFF,

@@ -1,0 +1,81 @@
+import { isLight } from '../capabilities';
+import type { Device, Group } from '../schemas';
+import { findPrimaryGroup, indexMembersByGroup } from '../selectors';
+import type { ZoneData } from '../zoneData';
+import { listRules, type Requirement } from './codes';
+import { checkControl } from './controlRules';
+import type { CheckStatus, DeviceFacts, Finding, GroupCheck, Room, Violation } from './findings';
+import { getHighestLevel } from './output';
+import { TITLE_24_PARTIAL_ON_LEVEL } from './presets';
+import { checkTurnOn } from './turnOnRules';
+import { checkScheduledOff, checkVacancy } from './vacancyRules';
+
+const STATUSES_BY_SEVERITY: CheckStatus[] = ['toFix', 'notChecked', 'passing'];
+
+/** Checks every group against the zone's energy code. The result is in order of creation. */
+export function checkZone(data: ZoneData, facts: DeviceFacts): GroupCheck[] {
+  const membersByGroup = indexMembersByGroup(data);
+  const groups = [...data.groups.values()].sort((a, b) => a.createdAt - b.createdAt);
+  return groups.map((group) => {
+    const room = createRoom(data, group, membersByGroup.get(group.id) ?? []);
+    const findings = listFindings(data, room, facts).sort(
+      (a, b) => STATUSES_BY_SEVERITY.indexOf(a.status) - STATUSES_BY_SEVERITY.indexOf(b.status),
+    );
+    return { group, status: findings[0]?.status ?? 'passing', findings };
+  });
+}
+
+function createRoom(data: ZoneData, group: Group, members: Device[]): Room {
+  const lights = members.filter(
+    (device) => isLight(device) && findPrimaryGroup(data, device)?.id === group.id,
+  );
+  const targetIds = new Set(lights.flatMap((light) => [light.id, ...light.groupIds]));
+  const bindings = [...data.bindings.values()].filter(({ targetId }) => targetIds.has(targetId));
+  return { group, members, lights, targetIds, bindings };
+}
+
+function listFindings(data: ZoneData, room: Room, facts: DeviceFacts): Finding[] {
+  const { roomType } = room.group;
+  const notChecked = { status: 'notChecked', section: null } as const;
+  if (room.lights.length === 0) {
+    const reason = room.members.some(isLight)
+      ? 'These lights follow another group’s sensor settings, and are checked there.'
+      : 'The group has no lights.';
+    return [{ ...notChecked, reason, fix: null }];
+  }
+  if (roomType === null) {
+    const reason = 'The rules depend on the room type, and none is set.';
+    const fix = { type: 'navigate', screen: 'roomType', label: 'Choose a room type' } as const;
+    return [{ ...notChecked, reason, fix }];
+  }
+
+  const ruleFindings = listRules(data.zone.energyCode, roomType).flatMap((rule) =>
+    checkRequirement(data, room, rule).map(({ reason, fix }): Finding => {
+      const { section } = rule;
+      if (rule.roomTypes.includes(roomType)) return { status: 'toFix', reason, section, fix };
+      const caveat = 'The code may allow this in such a room: ask the designer.';
+      return { status: 'notChecked', reason: `${reason} ${caveat}`, section, fix };
+    }),
+  );
+  return [...checkControl(data, room, facts), ...ruleFindings];
+}
+
+function checkRequirement(data: ZoneData, room: Room, requirement: Requirement): Violation[] {
+  switch (requirement.kind) {
+    case 'vacancy':
+      return checkVacancy(room.group, requirement);
+    case 'scheduledOff':
+      return checkScheduledOff(data, room.group);
+    case 'turnOn': {
+      const maxLevel = getHighestLevel(requirement.maxOutputPct);
+      const description = `The limit is ${requirement.maxOutputPct}% power.`;
+      return checkTurnOn(data, room, { maxLevel, fixLevel: maxLevel, description });
+    }
+    case 'partialOn':
+      return checkTurnOn(data, room, {
+        maxLevel: 99,
+        fixLevel: TITLE_24_PARTIAL_ON_LEVEL,
+        description: 'Only a partial turn-on is allowed.',
+      });
+  }
+}

@@ -1,0 +1,106 @@
+import { getLightAbilities } from '../automation/lightAbilities';
+import { deleteBindings } from '../bindingEdits';
+import { updateGroup } from '../groupEdits';
+import { formatCount } from '../labels';
+import { listMotionSources } from '../selectors';
+import type { ZoneData } from '../zoneData';
+import { createFix, type DeviceFacts, type Finding, type Fix, type Room } from './findings';
+
+const ADD_SENSOR: Fix = { type: 'navigate', screen: 'members', label: 'Add a sensor' };
+
+/** Finds what keeps the sensor settings from having their effect, under any code. */
+export function checkControl(data: ZoneData, room: Room, facts: DeviceFacts): Finding[] {
+  if (listMotionSources(data, room.group.id, room.members).length === 0) {
+    const reason = 'No motion sensor turns these lights off when the room is empty.';
+    return [{ status: 'toFix', reason, section: null, fix: ADD_SENSOR }];
+  }
+  const findings = [
+    findUncontrolledLights(room, facts),
+    findMissingOnButton(data, room),
+    findManualMode(room, facts),
+    findDimOverride(room),
+    findUnconfirmedDevices(data, room, facts),
+  ];
+  return findings.flatMap((finding) => (finding ? { ...finding, section: null } : []));
+}
+
+type ControlFinding = Omit<Finding, 'section'> | null;
+
+function findUncontrolledLights({ group, lights }: Room, facts: DeviceFacts): ControlFinding {
+  const count = lights.filter((light) => !facts.hasMotionControl(light)).length;
+  if (count === 0) return null;
+  const canUnify = group.mode === 'independent';
+  return {
+    status: 'toFix',
+    reason: `No sensor turns off ${formatCount(count, 'light')} here${canUnify ? '' : ': the model has no automatic control'}.`,
+    fix: canUnify
+      ? createFix('Make the lights act as one', updateGroup(group.id, { mode: 'unified' }))
+      : null,
+  };
+}
+
+function findMissingOnButton(data: ZoneData, room: Room): ControlFinding {
+  if (room.group.turnOnMode !== 'manual') return null;
+  const hasOnButton = room.bindings.some(({ action }) => action === 'on' || action === 'toggle');
+  const hasSceneButton = [...data.bindings.values()].some(({ targetId }) =>
+    data.scenes
+      .get(targetId)
+      ?.entries.some((entry) => entry.level > 0 && room.targetIds.has(entry.groupId)),
+  );
+  const hasSensorSwitch = room.members.some((device) => device.switchMode);
+  if (hasOnButton || hasSceneButton || hasSensorSwitch) return null;
+  return {
+    status: 'toFix',
+    reason: 'The room is manual-on, but no switch turns its lights on.',
+    fix: { type: 'navigate', screen: 'members', label: 'Add a switch' },
+  };
+}
+
+function findManualMode({ group }: Room, facts: DeviceFacts): ControlFinding {
+  switch (facts.getControlMode(group.id)) {
+    case 'automatic':
+      return null;
+    case 'manual':
+      return {
+        status: 'toFix',
+        reason: 'The lights were left in Manual, so the sensors won’t turn them off.',
+        fix: { type: 'returnToAuto', label: 'Return to auto' },
+      };
+    case null:
+      return {
+        status: 'passing',
+        reason: 'The lights haven’t said yet whether they are in Manual.',
+        fix: null,
+      };
+  }
+}
+
+/** A dim button ends automatic control until the next scene recall. */
+function findDimOverride({ lights, bindings }: Room): ControlFinding {
+  const dimBindings = bindings.filter(({ action }) => action === 'dimUp' || action === 'dimDown');
+  if (dimBindings.length === 0) return null;
+  const hasNightlyReturn = lights
+    .map(getLightAbilities)
+    .every((abilities) => abilities.canSchedule && abilities.canStoreScenes);
+  return {
+    status: hasNightlyReturn ? 'passing' : 'toFix',
+    reason: hasNightlyReturn
+      ? 'A dim button overrides the sensors until the lights return to auto overnight.'
+      : 'A dim button overrides the sensors, and these lights never return to auto by themselves.',
+    fix: createFix('Clear the dim buttons', ...deleteBindings(dimBindings)),
+  };
+}
+
+function findUnconfirmedDevices(data: ZoneData, room: Room, facts: DeviceFacts): ControlFinding {
+  const switches = room.bindings.flatMap(
+    ({ switchDeviceId }) => data.devices.get(switchDeviceId) ?? [],
+  );
+  const devices = [...new Set([...room.members, ...switches])];
+  const count = devices.filter((device) => !facts.isConfirmed(device)).length;
+  if (count === 0) return null;
+  return {
+    status: 'notChecked',
+    reason: `Waiting for ${count} of ${formatCount(devices.length, 'device')} to confirm the settings.`,
+    fix: { type: 'retrySync', label: 'Send again' },
+  };
+}

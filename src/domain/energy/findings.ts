@@ -1,0 +1,58 @@
+import type { Device, Group, SwitchBinding } from '../schemas';
+import type { ZoneChange } from '../zoneData';
+
+export type CheckStatus = 'passing' | 'toFix' | 'notChecked';
+
+export type Fix = { label: string } & (
+  | { type: 'changes'; changes: ZoneChange[] }
+  | { type: 'returnToAuto' }
+  | { type: 'retrySync' }
+  /** The user has to choose something, on the named screen. */
+  | { type: 'navigate'; screen: 'roomType' | 'members' }
+);
+
+/** `reason` and `fix.label` are shown to the installer, on the screen and in the report. */
+export interface Finding {
+  /** A finding with status `passing` is a note that does not stop the group from passing. */
+  status: CheckStatus;
+  reason: string;
+  /** The section of the code; null for a problem that no single section covers. */
+  section: string | null;
+  fix: Fix | null;
+}
+
+/** A missed requirement, before its rule gives it a status and a section. */
+export type Violation = Pick<Finding, 'reason' | 'fix'>;
+
+export interface GroupCheck {
+  group: Group;
+  status: CheckStatus;
+  /** The most serious first. */
+  findings: Finding[];
+}
+
+/** What the devices have confirmed or reported, which the zone alone does not say. */
+export interface DeviceFacts {
+  /** Whether the device has confirmed every planned setting. */
+  isConfirmed(device: Device): boolean;
+  /** Whether a motion sensor switches this light off. */
+  hasMotionControl(light: Device): boolean;
+  /** Null until the group's lights have reported their mode. */
+  getControlMode(groupId: string): 'automatic' | 'manual' | null;
+}
+
+/** A group with everything that acts on its lights. */
+export interface Room {
+  group: Group;
+  members: Device[];
+  /** The lights that take their sensor behaviour from this group. */
+  lights: Device[];
+  /** The IDs of the group, of those lights, and of the other groups that they are in. */
+  targetIds: ReadonlySet<string>;
+  /** The bindings to any of `targetIds`. */
+  bindings: SwitchBinding[];
+}
+
+export function createFix(label: string, ...changes: ZoneChange[]): Fix {
+  return { type: 'changes', label, changes };
+}

@@ -1,0 +1,127 @@
+import type { SceneEntry } from '../automation/sceneEdits';
+import { updateGroup } from '../groupEdits';
+import type { CircadianProfile, Group, Scene, Timer } from '../schemas';
+import type { ZoneChange, ZoneData } from '../zoneData';
+import { createFix, type Room, type Violation } from './findings';
+import { formatLevelWithPower } from './output';
+
+export interface TurnOnLimit {
+  /** The highest level that the lights may reach by themselves. */
+  maxLevel: number;
+  /** The level that a fix sets. */
+  fixLevel: number;
+  /** The sentence that states the limit. */
+  description: string;
+}
+
+export function checkTurnOn(data: ZoneData, room: Room, limit: TurnOnLimit): Violation[] {
+  if (room.group.turnOnMode === 'manual') {
+    return [...findTimersThatSwitchOn(data, room), ...findCurvesThatSwitchOn(data, room)];
+  }
+  if (room.group.highEndTrim <= limit.maxLevel) return [];
+  return [
+    ...findHighTurnOnLevel(room.group, limit),
+    ...findHighScenes(data, room, limit),
+    ...findHighCurves(data, room, limit),
+  ];
+}
+
+function findHighTurnOnLevel(group: Group, limit: TurnOnLimit): Violation[] {
+  if (group.turnOnLevel <= limit.maxLevel) return [];
+  const level = formatLevelWithPower(Math.min(group.turnOnLevel, group.highEndTrim));
+  const change = updateGroup(group.id, { turnOnLevel: limit.fixLevel });
+  return [
+    {
+      reason: `Lights switch on to ${level} by themselves. ${limit.description}`,
+      fix: createFix(`Set to ${formatLevelWithPower(limit.fixLevel)}`, change),
+    },
+  ];
+}
+
+/** A recalled scene's level also stays the turn-on level until the next recall. */
+function findHighScenes(data: ZoneData, room: Room, limit: TurnOnLimit): Violation[] {
+  const isTooHigh = (entry: SceneEntry): boolean =>
+    room.targetIds.has(entry.groupId) && entry.level > limit.maxLevel;
+  const triggers = [...listEnabledTimers(data), ...data.bindings.values()];
+  return listTargetScenes(data, triggers).flatMap((scene) => {
+    const highEntry = scene.entries.find(isTooHigh);
+    if (!highEntry) return [];
+    const entries = scene.entries.map((entry) =>
+      isTooHigh(entry) ? { ...entry, level: limit.fixLevel } : entry,
+    );
+    return {
+      reason: `After the scene “${scene.name}”, lights switch on to ${formatLevelWithPower(highEntry.level)} by themselves. ${limit.description}`,
+      fix: createFix(`Set to ${limit.fixLevel}% in the scene`, updateSceneEntries(scene, entries)),
+    };
+  });
+}
+
+function findHighCurves(data: ZoneData, room: Room, limit: TurnOnLimit): Violation[] {
+  return listEnabledCurves(data, room).flatMap((profile) => {
+    const peakLevel = Math.max(...profile.points.map((point) => point.level));
+    if (peakLevel <= limit.maxLevel) return [];
+    const points = profile.points.map((point) =>
+      point.level > limit.maxLevel ? { ...point, level: limit.fixLevel } : point,
+    );
+    return {
+      reason: `The circadian rhythm switches lights on to as much as ${formatLevelWithPower(peakLevel)}. ${limit.description}`,
+      fix: createFix(`Limit the rhythm to ${limit.fixLevel}%`, updateCurve(profile, { points })),
+    };
+  });
+}
+
+function findTimersThatSwitchOn(data: ZoneData, room: Room): Violation[] {
+  const timers = listEnabledTimers(data);
+  const timerViolations = timers
+    .filter((timer) => timer.action === 'on' && room.targetIds.has(timer.targetId))
+    .map(({ id }) => ({
+      reason: 'A timer switches on this manual-on room.',
+      fix: createFix('Turn the timer off', {
+        type: 'update',
+        collection: 'timers',
+        id,
+        fields: { enabled: false },
+      }),
+    }));
+  const sceneViolations = listTargetScenes(data, timers).flatMap((scene) => {
+    const entries = scene.entries.filter(
+      (entry) => entry.level === 0 || !room.targetIds.has(entry.groupId),
+    );
+    if (entries.length === scene.entries.length) return [];
+    return {
+      reason: `A timer recalls “${scene.name}”, which switches on this manual-on room.`,
+      fix: createFix('Leave the room out of the scene', updateSceneEntries(scene, entries)),
+    };
+  });
+  return [...timerViolations, ...sceneViolations];
+}
+
+function findCurvesThatSwitchOn(data: ZoneData, room: Room): Violation[] {
+  return listEnabledCurves(data, room).map((profile) => ({
+    reason: 'The circadian rhythm switches on this manual-on room at each of its points.',
+    fix: createFix('Turn the rhythm off', updateCurve(profile, { enabled: false })),
+  }));
+}
+
+function listEnabledTimers(data: ZoneData): Timer[] {
+  return [...data.timers.values()].filter((timer) => timer.enabled);
+}
+
+function listEnabledCurves(data: ZoneData, room: Room): CircadianProfile[] {
+  return [...room.targetIds]
+    .flatMap((id) => data.circadian.get(id) ?? [])
+    .filter((profile) => profile.enabled);
+}
+
+function listTargetScenes(data: ZoneData, triggers: { targetId: string }[]): Scene[] {
+  const targetIds = new Set(triggers.map((trigger) => trigger.targetId));
+  return [...data.scenes.values()].filter((scene) => targetIds.has(scene.id));
+}
+
+function updateSceneEntries(scene: Scene, entries: SceneEntry[]): ZoneChange {
+  return { type: 'update', collection: 'scenes', id: scene.id, fields: { entries } };
+}
+
+function updateCurve(profile: CircadianProfile, fields: Partial<CircadianProfile>): ZoneChange {
+  return { type: 'update', collection: 'circadian', id: profile.id, fields };
+}

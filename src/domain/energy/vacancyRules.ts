@@ -1,0 +1,71 @@
+import { EVERY_DAY } from '../automation/localTime';
+import { updateGroup } from '../groupEdits';
+import type { Group, Timer } from '../schemas';
+import { formatDuration, getStageLevels, listSensorStages } from '../sensorBehaviour';
+import type { ZoneData } from '../zoneData';
+import type { Requirement } from './codes';
+import { createFix, type Fix, type Violation } from './findings';
+import { formatLevelWithPower, getHighestLevel, getOutputPct } from './output';
+
+type VacancyLimit = Extract<Requirement, { kind: 'vacancy' }>;
+
+export function checkVacancy(group: Group, limit: VacancyLimit): Violation[] {
+  const maxLevel = getHighestLevel(limit.maxOutputPct);
+  const { vacant } = getStageLevels(group);
+  // The delay is judged as it will be once the vacancy level is within the limit.
+  const corrected = { ...group, vacancyLevel: Math.min(group.vacancyLevel, maxLevel) };
+  const delayS = listSensorStages(corrected)
+    .filter((stage) => stage.kind === 'occupied' || getOutputPct(stage.level) > limit.maxOutputPct)
+    .reduce((totalS, stage) => totalS + (stage.durationS ?? 0), 0);
+
+  const violations: Violation[] = [];
+  if (delayS > limit.withinS) {
+    const state = maxLevel === 0 ? 'on' : `above ${limit.maxOutputPct}% power`;
+    violations.push({
+      reason: `Lights stay ${state} for ${formatDuration(delayS)} after the room empties. The limit is ${formatDuration(limit.withinS)}.`,
+      fix: shortenDelay(group, limit.withinS),
+    });
+  }
+  if (vacant > maxLevel) {
+    const requirement =
+      maxLevel === 0 ? 'They must turn off.' : `The limit is ${limit.maxOutputPct}% power.`;
+    violations.push({
+      reason: `Lights stay at ${formatLevelWithPower(vacant)} while the room is empty. ${requirement}`,
+      fix: setVacancyLevel(group, maxLevel),
+    });
+  }
+  return violations;
+}
+
+export function checkScheduledOff(data: ZoneData, group: Group): Violation[] {
+  if (getStageLevels(group).vacant === 0) return [];
+  const offWeekdays = [...data.timers.values()]
+    .filter((timer) => timer.enabled && turnsGroupOff(data, timer, group.id))
+    .reduce((weekdays, timer) => weekdays | timer.weekdays, 0);
+  if (offWeekdays === EVERY_DAY) return [];
+  return [
+    {
+      reason: 'Lights never turn off by themselves, and no timer turns them off every day.',
+      fix: setVacancyLevel(group, 0),
+    },
+  ];
+}
+
+function turnsGroupOff(data: ZoneData, timer: Timer, groupId: string): boolean {
+  if (timer.targetType === 'group') return timer.targetId === groupId && timer.action === 'off';
+  const entries = data.scenes.get(timer.targetId)?.entries ?? [];
+  return entries.some((entry) => entry.groupId === groupId && entry.level === 0);
+}
+
+/** Shortens the dimmed stage first: a shorter timeout dims the lights on people who sit still. */
+function shortenDelay(group: Group, withinS: number): Fix {
+  const occupancyTimeoutS = Math.min(group.occupancyTimeoutS, withinS);
+  const dimmedDurationS = Math.min(group.dimmedDurationS, withinS - occupancyTimeoutS);
+  const change = updateGroup(group.id, { occupancyTimeoutS, dimmedDurationS });
+  return createFix(`Set to ${formatDuration(withinS)}`, change);
+}
+
+function setVacancyLevel(group: Group, vacancyLevel: number): Fix {
+  const label = vacancyLevel === 0 ? 'Turn off when empty' : `Set to ${vacancyLevel}% when empty`;
+  return createFix(label, updateGroup(group.id, { vacancyLevel }));
+}

@@ -1,0 +1,78 @@
+import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc';
+
+import { parseTimeOfDay } from '../../domain/automation/localTime';
+import type { CheckStatus } from '../../domain/energy/findings';
+import { type Content, html, type Html } from './html';
+import type { ReportInput } from './reportInput';
+
+dayjs.extend(utc);
+
+export type Tone = 'success' | 'warning' | 'danger' | 'neutral';
+
+/** The symbol keeps the statuses apart on a black-and-white print. */
+const TONE_SYMBOLS: Record<Tone, string> = {
+  success: '✓',
+  warning: '…',
+  danger: '!',
+  neutral: '–',
+};
+
+const CHECK_STATUSES: Record<CheckStatus, [Tone, string]> = {
+  passing: ['success', 'Passing'],
+  toFix: ['danger', 'To fix'],
+  notChecked: ['warning', 'Not checked'],
+};
+
+export function renderStatus(tone: Tone, label: string): Html {
+  return html`<span class="status ${tone}"><i>${TONE_SYMBOLS[tone]}</i>${label}</span>`;
+}
+
+export function renderCheckStatus(status: CheckStatus): Html {
+  return renderStatus(...CHECK_STATUSES[status]);
+}
+
+/** Isolates the text direction, so that a right-to-left name does not reorder its neighbours. */
+export function renderName(name: string): Html {
+  return html`<bdi class="name">${name}</bdi>`;
+}
+
+export function renderSection(title: string, content: Content): Html {
+  return html`<section>
+    <h2>${title}</h2>
+    ${content}
+  </section>`;
+}
+
+/** `columns` maps each heading to its width in percent. */
+export function renderTable(columns: Record<string, number>, rows: Content[][]): Html {
+  if (rows.length === 0) return html`<p class="secondary">None.</p>`;
+  const headings = Object.entries(columns).map(
+    ([heading, width]) => html`<th style="width:${width}%">${heading}</th>`,
+  );
+  const body = rows.map(
+    (row) =>
+      html`<tr>
+        ${row.map((cell) => html`<td>${cell}</td>`)}
+      </tr>`,
+  );
+  return html`<table>
+    <thead>
+      <tr>
+        ${headings}
+      </tr>
+    </thead>
+    <tbody>
+      ${body}
+    </tbody>
+  </table>`;
+}
+
+export function formatDate(input: ReportInput, timeMs: number): string {
+  return dayjs.utc(timeMs).add(input.getUtcOffsetMinutes(timeMs), 'minute').format('D MMMM YYYY');
+}
+
+export function formatTime(input: ReportInput, time: string): string {
+  const format = input.uses24HourClock ? 'HH:mm' : 'h:mm a';
+  return dayjs.utc(0).add(parseTimeOfDay(time), 'minute').format(format);
+}

@@ -1,0 +1,16 @@
+import type { GroupCheck } from '../../domain/energy/findings';
+import type { Device } from '../../domain/schemas';
+import type { ZoneData } from '../../domain/zoneData';
+
+export type Verification =
+  'verified' | 'waiting' | 'failed' | 'differs' | 'notResponding' | 'incomplete' | 'unmanaged';
+
+export interface ReportInput {
+  data: ZoneData;
+  checks: GroupCheck[];
+  getVerification(device: Device): Verification;
+  createdAt: number;
+  getUtcOffsetMinutes(timeMs: number): number;
+  uses24HourClock: boolean;
+  appVersion: string;
+}
