@@ -1,0 +1,32 @@
+import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './test/e2e/findChromium';
+
+/** Set E2E_PORT to the port of a running `npm run dev` to test against that server. */
+const port = process.env.E2E_PORT ?? '8099';
+const baseURL = `http://localhost:${port}`;
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  testMatch: '*.spec.ts',
+  globalSetup: './test/e2e/buildBundle.ts',
+  forbidOnly: Boolean(process.env.CI),
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    baseURL,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+  webServer: {
+    command: `node dev/start.mjs --localhost --port ${port}`,
+    url: `${baseURL}/status`,
+    reuseExistingServer: process.env.E2E_PORT !== undefined,
+    timeout: 120_000,
+  },
+});

@@ -1,0 +1,58 @@
+// Generates the native projects in a temporary copy, and checks their permissions and backup rules.
+import assert from 'node:assert/strict';
+import { cpSync, readFileSync, symlinkSync } from 'node:fs';
+import path from 'node:path';
+
+import { PROJECT_ROOT, runExpo, withTemporaryDirectory } from './expoCli';
+
+const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets', 'plugins'];
+
+/** Maps each permission that the manifest requests or removes to its element. */
+function parsePermissions(manifest: string): Map<string, string> {
+  const pattern = /<uses-permission[^>]*"android\.permission\.(\w+)"[^>]*>/g;
+  return new Map([...manifest.matchAll(pattern)].map(([element, name = '']) => [name, element]));
+}
+
+function checkAndroid(mainManifest: string, releaseManifest: string): void {
+  const permissions = parsePermissions(mainManifest);
+  const requestedNames = [...permissions]
+    .filter(([, element]) => !element.includes('tools:node="remove"'))
+    .map(([name]) => name);
+  assert.deepEqual(requestedNames.sort(), [
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'BLUETOOTH',
+    'BLUETOOTH_ADMIN',
+    'BLUETOOTH_CONNECT',
+    'BLUETOOTH_SCAN',
+    'INTERNET',
+    'VIBRATE',
+  ]);
+  assert.match(permissions.get('BLUETOOTH_SCAN') ?? '', /neverForLocation/);
+  assert.match(permissions.get('ACCESS_FINE_LOCATION') ?? '', /maxSdkVersion="30"/);
+  assert.match(parsePermissions(releaseManifest).get('INTERNET') ?? '', /tools:node="remove"/);
+  assert.match(mainManifest, /android:allowBackup="false"/);
+  assert.match(mainManifest, /android:mimeType="application\/gzip"/);
+}
+
+function checkIos(infoPlist: string): void {
+  assert.match(infoPlist, /NSBluetoothAlwaysUsageDescription/);
+  assert.match(infoPlist, /CFBundleDocumentTypes/);
+  assert.doesNotMatch(infoPlist, /UIBackgroundModes|NSLocation|NSFaceID|UIFileSharingEnabled/);
+}
+
+withTemporaryDirectory((projectCopy) => {
+  for (const name of PREBUILD_INPUTS) {
+    cpSync(path.join(PROJECT_ROOT, name), path.join(projectCopy, name), { recursive: true });
+  }
+  symlinkSync(path.join(PROJECT_ROOT, 'node_modules'), path.join(projectCopy, 'node_modules'));
+  runExpo(['prebuild', '--no-install'], projectCopy);
+
+  const readText = (file: string): string => readFileSync(path.join(projectCopy, file), 'utf8');
+  checkAndroid(
+    readText('android/app/src/main/AndroidManifest.xml'),
+    readText('android/app/src/release/AndroidManifest.xml'),
+  );
+  checkIos(readText('ios/LightingControl/Info.plist'));
+  console.log('The native projects have the expected permissions and backup rules');
+});
