@@ -23,6 +23,7 @@ import {
 import { sceneServer, sceneSetupServer } from './models/sceneServers';
 import { schedulerServer, schedulerSetupServer } from './models/schedulerServers';
 import { sensorServer } from './models/sensorServer';
+import { findSubscriptionKey } from './models/subscriptionSharing';
 import { timeServer, timeSetupServer } from './models/timeServer';
 import { createModelKey } from './nodeState';
 import { ALL_NODES_ADDRESS, isUnicastAddress, type MeshPacket } from './packets';
@@ -63,23 +64,35 @@ const BEHAVIOURS: [number, ModelBehaviour][] = [
   [VENDOR_MODEL_ID, vendorServer],
 ];
 
-interface ModelHandler {
+/** A model on one element that handles an opcode. */
+interface MessageTarget {
+  elementIndex: number;
   modelId: number;
+  modelKey: string;
+  subscriptionKey: string;
   handleMessage: MessageHandler<AccessOpcode>;
 }
 
-const HANDLERS_BY_OPCODE = new Map<string, ModelHandler[]>();
-for (const [modelId, behaviour] of BEHAVIOURS) {
-  for (const [opcode, handler] of Object.entries(behaviour)) {
-    // The map's key guarantees that a handler gets only the parameters of its own opcode.
-    const entry = { modelId, handleMessage: handler as MessageHandler<AccessOpcode> };
-    HANDLERS_BY_OPCODE.set(opcode, [...(HANDLERS_BY_OPCODE.get(opcode) ?? []), entry]);
-  }
+function listTargets(node: SimulatedNode, opcode: AccessOpcode): MessageTarget[] {
+  const behaviours = BEHAVIOURS.filter(([, behaviour]) => opcode in behaviour);
+  return node.composition.elements.flatMap((_, elementIndex) =>
+    behaviours
+      .filter(([modelId]) => node.hasModel(modelId, elementIndex))
+      .map(([modelId, behaviour]) => ({
+        elementIndex,
+        modelId,
+        modelKey: createModelKey(elementIndex, modelId),
+        subscriptionKey: findSubscriptionKey(node, elementIndex, modelId),
+        // A target is called only with the parameters of the opcode that it was listed for.
+        handleMessage: behaviour[opcode] as MessageHandler<AccessOpcode>,
+      })),
+  );
 }
 
 /** Routes a node's incoming messages to its models, and addresses their replies and publications. */
 export class AccessLayer {
   readonly faults = new FaultList<NodeFault>();
+  private readonly targetsByOpcode = new Map<AccessOpcode, MessageTarget[]>();
   /** The latest transaction of each model. */
   private readonly transactions = new Map<string, { id: string; timeMs: number }>();
 
@@ -91,20 +104,18 @@ export class AccessLayer {
     const fault = this.faults.take((each) => (each.opcode ?? opcode) === opcode);
     if (fault?.effect === 'ignore') return;
 
-    for (const { modelId, handleMessage } of HANDLERS_BY_OPCODE.get(opcode) ?? []) {
-      node.composition.elements.forEach((_, elementIndex) => {
-        if (!this.isAddressed(packet, elementIndex, modelId)) return;
-        if (!this.hasKey(packet, elementIndex, modelId)) return;
-        const isRepeat = this.recordTransaction(packet, elementIndex, modelId);
-        const reply =
-          fault?.effect === 'refuse'
-            ? createRefusal(node, packet.message)
-            : handleMessage(params, { node, elementIndex, packet, isRepeat });
-        if (reply && packet.isAcknowledged && fault?.effect !== 'dropReply') {
-          this.sendReply(elementIndex, reply, packet);
-        }
-        if (reply?.opcode === 'CONFIG_NODE_RESET_STATUS') node.factoryReset();
-      });
+    for (const target of this.getTargets(opcode)) {
+      if (!this.isAddressed(packet, target) || !this.hasKey(packet, target)) continue;
+      const { elementIndex, handleMessage } = target;
+      const isRepeat = this.recordTransaction(packet, target);
+      const reply =
+        fault?.effect === 'refuse'
+          ? createRefusal(node, packet.message)
+          : handleMessage(params, { node, elementIndex, isRepeat });
+      if (reply && packet.isAcknowledged && fault?.effect !== 'dropReply') {
+        this.sendReply(elementIndex, reply, packet);
+      }
+      if (reply?.opcode === 'CONFIG_NODE_RESET_STATUS') node.factoryReset();
     }
   }
 
@@ -147,32 +158,39 @@ export class AccessLayer {
     node.mesh.transmit({ node, packet, request });
   }
 
-  private isAddressed({ dst }: MeshPacket, elementIndex: number, modelId: number): boolean {
-    const { node } = this;
-    if (!node.hasModel(modelId, elementIndex) || !node.isProvisioned) return false;
-    if (isUnicastAddress(dst)) return dst === node.address + elementIndex;
-    if (dst === ALL_NODES_ADDRESS) return elementIndex === 0;
-    return node.listSubscriptions(modelId, elementIndex).includes(dst);
+  private getTargets(opcode: AccessOpcode): MessageTarget[] {
+    let targets = this.targetsByOpcode.get(opcode);
+    if (targets === undefined) {
+      targets = listTargets(this.node, opcode);
+      this.targetsByOpcode.set(opcode, targets);
+    }
+    return targets;
   }
 
-  private hasKey({ key }: MeshPacket, elementIndex: number, modelId: number): boolean {
+  private isAddressed({ dst }: MeshPacket, target: MessageTarget): boolean {
+    const { address, state } = this.node;
+    if (isUnicastAddress(dst)) return dst === address + target.elementIndex;
+    if (dst === ALL_NODES_ADDRESS) return target.elementIndex === 0;
+    return state.config.subscriptions[target.subscriptionKey]?.includes(dst) ?? false;
+  }
+
+  private hasKey({ key }: MeshPacket, { modelId, modelKey }: MessageTarget): boolean {
     const { credentials, config } = this.node.state;
     if (modelId === ModelId.configurationServer) {
       return key.kind === 'device' && key.value === credentials?.deviceKey;
     }
-    const indexes = config.bindings[createModelKey(elementIndex, modelId)] ?? [];
+    const indexes = config.bindings[modelKey] ?? [];
     return key.kind === 'application' && indexes.some((each) => config.appKeys[each] === key.value);
   }
 
   /** Returns true when the packet repeats the model's latest transaction. */
-  private recordTransaction(packet: MeshPacket, elementIndex: number, modelId: number): boolean {
+  private recordTransaction(packet: MeshPacket, { modelKey }: MessageTarget): boolean {
     const { tid } = packet.message;
     if (tid === undefined) return false;
-    const key = createModelKey(elementIndex, modelId);
     const id = `${packet.src}:${packet.dst}:${tid}`;
     const timeMs = this.node.clock.getTimeMs();
-    const latest = this.transactions.get(key);
-    this.transactions.set(key, { id, timeMs });
+    const latest = this.transactions.get(modelKey);
+    this.transactions.set(modelKey, { id, timeMs });
     return latest?.id === id && timeMs - latest.timeMs < TRANSACTION_DURATION_MS;
   }
 }

@@ -46,6 +46,9 @@ export class SimulatedNode {
   readonly kind: NodeKind;
   readonly isTelink: boolean;
   readonly composition: Composition;
+  readonly isLight: boolean;
+  readonly hasSensor: boolean;
+  readonly buttonCount: number;
   readonly room: SimulatedRoom;
   readonly clock: Clock;
   readonly timers: NodeTimers;
@@ -64,6 +67,11 @@ export class SimulatedNode {
     this.kind = specification.kind;
     this.isTelink = specification.firmware === 'telink';
     this.composition = createComposition(specification);
+    this.isLight = this.hasModel(ModelId.onOffServer);
+    this.hasSensor = this.hasModel(ModelId.sensorServer);
+    this.buttonCount = this.composition.elements.filter(({ sigModelIds }) =>
+      sigModelIds.includes(ModelId.onOffClient),
+    ).length;
     this.room = mesh.getRoom(specification.room);
     this.clock = mesh.clock;
     this.timers = new NodeTimers(mesh.clock);
@@ -137,19 +145,6 @@ export class SimulatedNode {
     return this.clock.getTimeMs() < this.state.attentionUntilMs;
   }
 
-  get isLight(): boolean {
-    return this.hasModel(ModelId.onOffServer);
-  }
-
-  get hasSensor(): boolean {
-    return this.hasModel(ModelId.sensorServer);
-  }
-
-  get buttonCount(): number {
-    return this.composition.elements.filter((_, index) => this.hasModel(ModelId.onOffClient, index))
-      .length;
-  }
-
   /** Looks on every element when `elementIndex` is left out. */
   hasModel(modelId: number, elementIndex?: number): boolean {
     if (elementIndex === undefined) return this.findElementIndex(modelId) >= 0;
@@ -220,17 +215,20 @@ export class SimulatedNode {
     return this.state.nextSequence++;
   }
 
-  /** Replay protection. A full list rejects every new source. */
-  acceptSequence(src: number, ivIndex: number, sequence: number): boolean {
+  /** A full replay list treats every new source as a replay. */
+  isReplay(src: number, ivIndex: number, sequence: number): boolean {
     const { replayList } = this.state;
-    const value = ivIndex * SEQUENCE_COUNT + sequence;
     const latest = replayList[src];
-    const isAccepted =
-      latest === undefined
-        ? Object.keys(replayList).length < this.specification.replayListSize
-        : value > latest;
-    if (isAccepted) replayList[src] = value;
-    return isAccepted;
+    return latest === undefined
+      ? Object.keys(replayList).length >= this.specification.replayListSize
+      : ivIndex * SEQUENCE_COUNT + sequence <= latest;
+  }
+
+  /** Records the sequence number, unless it is a replay. */
+  acceptSequence(src: number, ivIndex: number, sequence: number): boolean {
+    if (this.isReplay(src, ivIndex, sequence)) return false;
+    this.state.replayList[src] = ivIndex * SEQUENCE_COUNT + sequence;
+    return true;
   }
 
   receive(packet: MeshPacket): void {

@@ -1,11 +1,9 @@
 import type { AccessMessage, AccessOpcode, ParamsOf } from '../../../../src/mesh/messages';
-import type { MeshPacket } from '../packets';
 import type { SimulatedNode } from '../SimulatedNode';
 
-export interface MessageContext {
+interface MessageContext {
   node: SimulatedNode;
   elementIndex: number;
-  packet: MeshPacket;
   /** True when the TID repeats the previous transaction, which is answered but not applied. */
   isRepeat: boolean;
 }

@@ -50,7 +50,7 @@ function acceptsTimeStatus({ state, isTelink }: SimulatedNode, time: MeshTime): 
 
 function createZoneStatus({ state }: SimulatedNode): AccessMessage {
   const utcOffsetMinutes = state.time?.utcOffsetMinutes ?? 0;
-  const change = state.zoneChange ?? { newUtcOffsetMinutes: utcOffsetMinutes, changeTimeMs: null };
+  const change = state.zoneChange ?? { newUtcOffsetMinutes: 0, changeTimeMs: null };
   return { opcode: 'TIME_ZONE_STATUS', params: { utcOffsetMinutes, ...change } };
 }
 
