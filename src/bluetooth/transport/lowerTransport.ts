@@ -37,6 +37,10 @@ const SEG_FLAG = 0x80;
 const AKF_FLAG = 0x40;
 export const SEQ_ZERO_MASK = 0x1fff;
 
+export function countLowerTransportPdus(upperPduLength: number): number {
+  return upperPduLength <= MAX_UNSEGMENTED_LENGTH ? 1 : Math.ceil(upperPduLength / SEGMENT_LENGTH);
+}
+
 /** Returns one PDU if `upperPdu` fits, else its segments. `seq` is the number in its nonce. */
 export function encodeAccessMessage(
   upperPdu: Uint8Array,

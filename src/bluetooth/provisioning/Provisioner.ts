@@ -1,0 +1,213 @@
+import { hasMeshErrorCode, MeshError } from '../../mesh/errors';
+import type { MeshNode } from '../../mesh/transport';
+import { waitFor } from '../../runtime/clock';
+import { PduError } from '../bytes';
+import { createKeyPair, type KeyPair } from '../crypto/p256';
+import type { Connector } from '../gatt/Connector';
+import type { Scanner } from '../gatt/Scanner';
+import { decodeProvisioningServiceData } from '../proxy/serviceData';
+import type { StackServices } from '../stackServices';
+import { waitForResult } from '../waitForResult';
+import { ProvisioningLink } from './ProvisioningLink';
+import { type Invitation, type ProvisioningTarget, runProvisioning } from './runProvisioning';
+
+const ADVERTISEMENT_TIMEOUT_MS = 10_000;
+const MAX_CONNECT_ATTEMPTS = 3;
+const CONNECT_RETRY_DELAY_MS = 500;
+/** Short, because a missed first notification is recovered only by a new connection. */
+const CAPABILITIES_TIMEOUT_MS = 3_000;
+/** A device ends the session after 60 s without a PDU, and does not advertise until then. */
+const PREPARED_LINK_LIFETIME_MS = 30_000;
+/** The next key pair is computed this long into a wait on the radio. */
+const KEY_PAIR_DELAY_MS = 300;
+
+/** A connection to one device, open or being opened. Aborting `controller` closes it. */
+interface Session {
+  uuid: string;
+  controller: AbortController;
+  invitation: Promise<Invitation>;
+}
+
+export interface ProvisionOptions extends Omit<ProvisioningTarget, 'saveNode'> {
+  /** Awaited while the connection opens; Provisioning Start follows it. It must not reject. */
+  networkReady: Promise<void>;
+  saveNode(node: MeshNode, peripheralId: string): void;
+}
+
+/** Finds, connects to and invites unprovisioned devices, to identify or provision them. */
+export class Provisioner {
+  private readonly openSessions = new Set<Session>();
+  private readonly cancellations = new WeakMap<Session, MeshError>();
+  private preparedSession: Session | null = null;
+  private identifySession: Session | null = null;
+  private nextKeyPair: KeyPair | null = null;
+
+  constructor(
+    private readonly scanner: Scanner,
+    private readonly connector: Connector,
+    private readonly services: StackServices,
+  ) {}
+
+  /** Resolves when the device starts to blink. It stops when the connection closes, so that stays open. */
+  async identify(uuid: string, durationS: number): Promise<void> {
+    this.closeSession(this.identifySession);
+    if (this.preparedSession?.uuid === uuid) this.closeSession(this.preparedSession);
+    const session = this.openSession(uuid, durationS);
+    this.identifySession = session;
+    try {
+      await session.invitation;
+    } catch (error) {
+      this.closeSession(session);
+      throw this.toMeshError(session, error);
+    }
+    this.services.clock.startTimer(durationS * 1000, () => this.closeSession(session));
+  }
+
+  prepare(uuid: string | null): void {
+    if (this.preparedSession?.uuid === uuid) return;
+    this.closeSession(this.preparedSession);
+    if (uuid === null) return;
+    const session = this.openProvisioningSession(uuid);
+    this.preparedSession = session;
+    const withdraw = (): void => {
+      if (this.preparedSession === session) this.closeSession(session);
+    };
+    // After a failure, `provision` connects anew and reports its own error.
+    session.invitation.then(({ link }) => link.bearer.onClose(withdraw), withdraw);
+    this.services.clock.startTimer(PREPARED_LINK_LIFETIME_MS, withdraw);
+  }
+
+  async provision(uuid: string, options: ProvisionOptions): Promise<MeshNode> {
+    const session = this.takePreparedSession(uuid) ?? this.openProvisioningSession(uuid);
+    try {
+      const invitation = await session.invitation;
+      await options.networkReady;
+      return await runProvisioning(invitation, this.takeKeyPair(), this.services.random, {
+        ...options,
+        saveNode: (node) => options.saveNode(node, invitation.link.bearer.peripheralId),
+      });
+    } catch (error) {
+      throw this.toMeshError(session, error);
+    } finally {
+      // The node offers the proxy service only on a new connection.
+      this.closeSession(session);
+    }
+  }
+
+  /** Closes every connection; pending calls reject with `error`. */
+  cancelAll(error: MeshError): void {
+    for (const session of [...this.openSessions]) {
+      this.cancellations.set(session, error);
+      this.closeSession(session);
+    }
+  }
+
+  private takePreparedSession(uuid: string): Session | null {
+    const session = this.preparedSession;
+    if (session?.uuid !== uuid) return null;
+    this.preparedSession = null;
+    return session;
+  }
+
+  private openProvisioningSession(uuid: string): Session {
+    this.closeSession(this.identifySession);
+    this.scheduleKeyPair();
+    return this.openSession(uuid, 0);
+  }
+
+  private openSession(uuid: string, attentionS: number): Session {
+    const controller = new AbortController();
+    const invitation = this.inviteWithRetries(uuid, attentionS, controller.signal);
+    const session = { uuid, controller, invitation };
+    this.openSessions.add(session);
+    return session;
+  }
+
+  private closeSession(session: Session | null): void {
+    if (session === null) return;
+    if (this.preparedSession === session) this.preparedSession = null;
+    if (this.identifySession === session) this.identifySession = null;
+    this.openSessions.delete(session);
+    session.controller.abort();
+  }
+
+  private async inviteWithRetries(
+    uuid: string,
+    attentionS: number,
+    signal: AbortSignal,
+  ): Promise<Invitation> {
+    for (let attempt = 1; ; attempt++) {
+      try {
+        return await this.invite(uuid, attentionS, signal);
+      } catch (error) {
+        const isTransient = hasMeshErrorCode(error, 'connectionFailed', 'disconnected', 'timeout');
+        if (!isTransient || attempt === MAX_CONNECT_ATTEMPTS) throw error;
+      }
+      if (!signal.aborted) await waitFor(this.services.clock, CONNECT_RETRY_DELAY_MS);
+    }
+  }
+
+  private async invite(uuid: string, attentionS: number, signal: AbortSignal): Promise<Invitation> {
+    const peripheralId = await this.findPeripheral(uuid, signal);
+    const bearer = await this.connector.connect(peripheralId, 'provisioning', signal);
+    if (signal.aborted) bearer.close();
+    signal.addEventListener('abort', () => bearer.close());
+    const link = new ProvisioningLink(bearer, this.services.clock);
+    const invite = Uint8Array.of(attentionS);
+    try {
+      const capabilities = await link.exchangePdus(
+        'invite',
+        invite,
+        'capabilities',
+        CAPABILITIES_TIMEOUT_MS,
+      );
+      return { link, invite, capabilities };
+    } catch (error) {
+      bearer.close();
+      throw error;
+    }
+  }
+
+  /** A new advertisement shows that the device accepts a connection now, and under which identifier. */
+  private findPeripheral(uuid: string, signal: AbortSignal): Promise<string> {
+    const { clock, dropLog } = this.services;
+    return waitForResult(clock, {
+      signal,
+      timeoutMs: ADVERTISEMENT_TIMEOUT_MS,
+      createTimeoutError: () =>
+        new MeshError(
+          'deviceNotFound',
+          `uuid=${uuid} did not advertise within ${ADVERTISEMENT_TIMEOUT_MS} ms`,
+        ),
+      subscribe: (resolve) =>
+        this.scanner.subscribe(({ service, serviceData, peripheralId }) => {
+          if (service !== 'provisioning') return;
+          const advertisedUuid = dropLog.tryDecode('advertising', () =>
+            decodeProvisioningServiceData(serviceData),
+          );
+          if (advertisedUuid === uuid) resolve(peripheralId);
+        }),
+    });
+  }
+
+  /** A key pair is used for one device only. */
+  private takeKeyPair(): KeyPair {
+    const keyPair = this.nextKeyPair ?? createKeyPair(this.services.random);
+    this.nextKeyPair = null;
+    this.scheduleKeyPair();
+    return keyPair;
+  }
+
+  private scheduleKeyPair(): void {
+    this.services.clock.startTimer(KEY_PAIR_DELAY_MS, () => {
+      this.nextKeyPair ??= createKeyPair(this.services.random);
+    });
+  }
+
+  /** An error that a caller's callback threw passes unchanged. */
+  private toMeshError(session: Session, error: unknown): unknown {
+    if (error instanceof PduError)
+      return new MeshError('provisioningFailed', error.message, { cause: error });
+    return this.cancellations.get(session) ?? error;
+  }
+}

@@ -1,0 +1,141 @@
+import type { CancelTimer } from '../../runtime/clock';
+import type { NetworkKeys } from '../crypto/keys';
+import type { GattBearer } from '../gatt/GattBearer';
+import { decodeBeacon } from '../network/beacon';
+import { decodeNetworkPdu, encodeNetworkPdu, type NetworkPdu } from '../network/networkPdu';
+import type { NetworkState } from '../network/NetworkState';
+import type { StackServices } from '../stackServices';
+import { decodeProxyConfiguration, encodeProxyConfiguration } from './proxyConfiguration';
+import { type ProxyMessage, ProxyMessageType } from './proxyPdu';
+
+/** A proxy sends a beacon as soon as the phone subscribes. */
+const BEACON_TIMEOUT_MS = 1_500;
+const READY_TIMEOUT_MS = 5_000;
+const FILTER_RETRY_DELAY_MS = 1_000;
+const MAX_FILTER_ATTEMPTS = 3;
+
+export interface LinkContext {
+  keys: NetworkKeys;
+  state: NetworkState;
+  services: StackServices;
+  onNetworkPdu(pdu: NetworkPdu): void;
+}
+
+/** A connection to one proxy node. Messages go through it only once the IV index is confirmed. */
+export class ProxyLink {
+  isReady = false;
+  private isFilterRequested = false;
+  private cancelFilterRetry: CancelTimer | null = null;
+  private onReady: () => void = () => undefined;
+
+  constructor(
+    readonly bearer: GattBearer,
+    /** The node's primary address, if its advertisement or its Filter Status has shown it. */
+    public address: number | null,
+    private readonly context: LinkContext,
+  ) {}
+
+  /** Calls `onReady` once, or else closes the bearer. */
+  start(onReady: () => void): void {
+    const { clock } = this.context.services;
+    this.onReady = onReady;
+    const cancelTimers = [
+      // Without the beacon, a Filter Status also shows that the proxy accepts the phone's IV index.
+      clock.startTimer(BEACON_TIMEOUT_MS, () => {
+        if (!this.isReady) this.requestAllMessages();
+      }),
+      clock.startTimer(READY_TIMEOUT_MS, () => {
+        if (!this.isReady) this.closeUnusable('No beacon or Filter Status');
+      }),
+      () => this.cancelFilterRetry?.(),
+    ];
+    this.bearer.onClose(() => cancelTimers.forEach((cancelTimer) => cancelTimer()));
+    this.bearer.setMessageListener((message) => this.receiveMessage(message));
+  }
+
+  sendNetworkPdu(pdu: NetworkPdu): void {
+    const data = encodeNetworkPdu(this.context.keys, pdu);
+    this.bearer.send({ type: ProxyMessageType.network, data });
+  }
+
+  /**
+   * Selects an empty reject list, so that the proxy forwards everything whatever its filter's
+   * capacity. Until then, and if it never answers, it forwards the replies to the phone.
+   */
+  requestAllMessages(): void {
+    if (this.isFilterRequested) return;
+    this.isFilterRequested = true;
+    this.sendFilterType(1);
+  }
+
+  private sendFilterType(attempt: number): void {
+    const { keys, state, services } = this.context;
+    if (attempt > MAX_FILTER_ATTEMPTS) {
+      services.logger.warn('Proxy filter was not confirmed', { address: this.address });
+      return;
+    }
+    this.cancelFilterRetry = services.clock.startTimer(FILTER_RETRY_DELAY_MS, () =>
+      this.sendFilterType(attempt + 1),
+    );
+    const transportPdu = encodeProxyConfiguration({ kind: 'setFilterType', filterType: 'reject' });
+    try {
+      const pdu = {
+        ...state.takeSequenceNumbers(1),
+        isControl: true,
+        ttl: 0,
+        dst: 0,
+        transportPdu,
+      };
+      const data = encodeNetworkPdu(keys, pdu, 'proxy');
+      this.bearer.send({ type: ProxyMessageType.configuration, data });
+    } catch (error) {
+      services.logger.error('Proxy filter was not sent', { reason: String(error) });
+    }
+  }
+
+  private receiveMessage({ type, data }: ProxyMessage): void {
+    if (!this.bearer.isOpen()) return;
+    if (type === ProxyMessageType.network) this.receiveNetworkPdu(data);
+    else if (type === ProxyMessageType.beacon) this.receiveBeacon(data);
+    else if (type === ProxyMessageType.configuration) this.receiveConfiguration(data);
+  }
+
+  private receiveNetworkPdu(data: Uint8Array): void {
+    const { keys, state, services, onNetworkPdu } = this.context;
+    const pdu = services.dropLog.tryDecode('network', () =>
+      decodeNetworkPdu(keys, state.getBeaconState().ivIndex, data),
+    );
+    if (pdu) onNetworkPdu(pdu);
+  }
+
+  private receiveBeacon(data: Uint8Array): void {
+    const { keys, state, services } = this.context;
+    const beacon = services.dropLog.tryDecode('beacon', () => decodeBeacon(keys, data));
+    if (beacon === null) return;
+    if (state.applyBeacon(beacon)) this.markReady();
+    else if (!this.isReady) this.closeUnusable(`Incompatible ivIndex=${beacon.ivIndex}`);
+  }
+
+  private receiveConfiguration(data: Uint8Array): void {
+    const { keys, state, services } = this.context;
+    const received = services.dropLog.tryDecode('proxyConfiguration', () => {
+      const pdu = decodeNetworkPdu(keys, state.getBeaconState().ivIndex, data, 'proxy');
+      return { src: pdu.src, message: decodeProxyConfiguration(pdu.transportPdu) };
+    });
+    if (received?.message.kind !== 'filterStatus' || !this.isFilterRequested) return;
+    this.cancelFilterRetry?.();
+    this.address ??= received.src;
+    this.markReady();
+  }
+
+  private markReady(): void {
+    if (this.isReady) return;
+    this.isReady = true;
+    this.onReady();
+  }
+
+  private closeUnusable(reason: string): void {
+    this.context.services.logger.warn('Proxy is unusable', { address: this.address, reason });
+    this.bearer.close();
+  }
+}

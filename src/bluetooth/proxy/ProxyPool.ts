@@ -1,0 +1,232 @@
+import { MeshError } from '../../mesh/errors';
+import type { ConnectionState } from '../../mesh/transport';
+import { Emitter, type Unsubscribe } from '../../runtime/Emitter';
+import type { Connector } from '../gatt/Connector';
+import type { GattBearer } from '../gatt/GattBearer';
+import { waitForResult } from '../waitForResult';
+import type { ProxyAdvertisement, ProxyFinder } from './ProxyFinder';
+import { type LinkContext, ProxyLink } from './ProxyLink';
+import { ProxySelector } from './ProxySelector';
+
+const MAX_DIRECT_ATTEMPTS = 3;
+
+/** A caller's request for a direct connection to the node at `address`. */
+interface DirectRequest {
+  address: number;
+  attemptCount: number;
+}
+
+interface ConnectAttempt {
+  address: number | null;
+  controller: AbortController;
+}
+
+/**
+ * The connections to one network. The primary link is the zone's proxy: it carries all messages,
+ * except those for a node that has a direct link because it is being configured.
+ */
+export class ProxyPool {
+  /** In the order of connection, by peripheral. */
+  private readonly links = new Map<string, ProxyLink>();
+  private readonly attempts = new Map<string, ConnectAttempt>();
+  private readonly directRequests = new Set<DirectRequest>();
+  private readonly stateChanges = new Emitter<ConnectionState>();
+  private readonly selector: ProxySelector;
+  private primaryLink: ProxyLink | null = null;
+  private state: ConnectionState = 'disconnected';
+  private lastConnectError: MeshError | null = null;
+  private stopSearch: Unsubscribe | null = null;
+  private stopWatchingLimit: Unsubscribe | null = null;
+
+  constructor(
+    private readonly finder: ProxyFinder,
+    private readonly connector: Connector,
+    private readonly context: LinkContext,
+  ) {
+    this.selector = new ProxySelector(context.services.clock, (proxy) => void this.connect(proxy));
+  }
+
+  getState(): ConnectionState {
+    return this.state;
+  }
+
+  onStateChange(listener: (state: ConnectionState) => void): Unsubscribe {
+    return this.stateChanges.subscribe(listener);
+  }
+
+  start(): void {
+    this.stopWatchingLimit ??= this.connector.onLimitReached(() => this.update());
+    this.update();
+  }
+
+  stop(): void {
+    this.stopWatchingLimit?.();
+    this.stopWatchingLimit = null;
+    this.selector.clearCandidates();
+    for (const attempt of this.attempts.values()) attempt.controller.abort();
+    this.attempts.clear();
+    for (const link of this.links.values()) this.closeLink(link);
+    this.update();
+  }
+
+  hasDirectLink(nodeAddress: number): boolean {
+    return this.getLink(nodeAddress)?.address === nodeAddress;
+  }
+
+  /** The link for messages to a node or group; null while no proxy is connected. */
+  getLink(nodeAddress: number): ProxyLink | null {
+    return this.listReadyLinks().find((link) => link.address === nodeAddress) ?? this.primaryLink;
+  }
+
+  /** Opens a direct link in the background, and keeps it until the result is called. */
+  requestDirectLink(address: number): Unsubscribe {
+    const request = { address, attemptCount: 0 };
+    this.directRequests.add(request);
+    this.update();
+    return () => {
+      this.directRequests.delete(request);
+      this.update();
+    };
+  }
+
+  async waitUntilConnected(timeoutMs: number): Promise<void> {
+    const createStoppedError = (): MeshError =>
+      new MeshError('disconnected', 'The transport is not searching for a proxy');
+    if (this.state === 'connected') return;
+    if (this.state === 'disconnected') throw createStoppedError();
+    await waitForResult<void>(this.context.services.clock, {
+      timeoutMs,
+      createTimeoutError: () =>
+        this.lastConnectError ??
+        new MeshError('deviceNotFound', `No proxy advertised within ${timeoutMs} ms`),
+      subscribe: (resolve, reject) =>
+        this.onStateChange((state) =>
+          state === 'connected' ? resolve() : reject(createStoppedError()),
+        ),
+    });
+  }
+
+  /** Brings the links, the search and the state in line with the requests. */
+  private update(): void {
+    const isStarted = this.stopWatchingLimit !== null;
+    this.updatePrimaryLink();
+    if (this.primaryLink) this.closeUnneededConnections();
+    const isSearching =
+      isStarted &&
+      (!this.primaryLink || [...this.directRequests].some((request) => this.isUnmet(request)));
+    if (isSearching) {
+      this.stopSearch ??= this.finder.subscribe((proxy) => this.handleAdvertisement(proxy));
+    } else {
+      this.stopSearch?.();
+      this.stopSearch = null;
+    }
+    if (!isStarted) this.setState('disconnected');
+    else this.setState(this.primaryLink ? 'connected' : 'connecting');
+  }
+
+  private updatePrimaryLink(): void {
+    const readyLinks = this.listReadyLinks();
+    const current = this.primaryLink;
+    const successor = readyLinks.filter((link) => link !== current).at(-1) ?? null;
+    if (current && readyLinks.includes(current)) {
+      // An idle primary link gives way when another connection waits for the limit.
+      const isIdle = !this.isRequested(current.address);
+      if (!isIdle || successor === null || !this.connector.isWaitingForLimit()) return;
+    }
+    this.primaryLink = successor;
+    if (successor === null) return;
+    successor.requestAllMessages();
+    this.context.services.logger.info('Proxy selected', { address: successor.address });
+  }
+
+  private closeUnneededConnections(): void {
+    for (const link of this.links.values()) {
+      if (link !== this.primaryLink && !this.isRequested(link.address)) this.closeLink(link);
+    }
+    for (const [peripheralId, attempt] of this.attempts) {
+      if (this.isRequested(attempt.address)) continue;
+      this.attempts.delete(peripheralId);
+      attempt.controller.abort();
+    }
+  }
+
+  private handleAdvertisement(proxy: ProxyAdvertisement): void {
+    const { peripheralId, address } = proxy;
+    if (this.links.has(peripheralId) || this.attempts.has(peripheralId)) return;
+    if (this.selector.isBackingOff(peripheralId)) return;
+    const request = [...this.directRequests].find(
+      (each) => each.address === address && this.isUnmet(each),
+    );
+    if (request) {
+      request.attemptCount++;
+      void this.connect(proxy);
+    } else if (this.links.size === 0 && this.attempts.size === 0) {
+      this.selector.addCandidate(proxy);
+    }
+  }
+
+  private async connect({ peripheralId, address }: ProxyAdvertisement): Promise<void> {
+    const controller = new AbortController();
+    this.selector.clearCandidates();
+    this.attempts.set(peripheralId, { address, controller });
+    let bearer: GattBearer | null = null;
+    try {
+      bearer = await this.connector.connect(peripheralId, 'proxy', controller.signal);
+    } catch (error) {
+      if (!(error instanceof MeshError)) throw error;
+      if (!controller.signal.aborted) this.lastConnectError = error;
+    }
+    if (controller.signal.aborted) {
+      bearer?.close();
+      return;
+    }
+    this.attempts.delete(peripheralId);
+    if (bearer?.isOpen()) this.addLink(new ProxyLink(bearer, address, this.context));
+    else this.selector.recordFailure(peripheralId);
+    this.update();
+  }
+
+  private addLink(link: ProxyLink): void {
+    const { peripheralId } = link.bearer;
+    this.links.set(peripheralId, link);
+    link.bearer.onClose(() => {
+      const wasClosedByPool = this.links.get(peripheralId) !== link;
+      if (wasClosedByPool) return;
+      this.context.services.logger.info('Proxy disconnected', { address: link.address });
+      this.links.delete(peripheralId);
+      this.selector.recordFailure(peripheralId);
+      this.update();
+    });
+    link.start(() => {
+      this.lastConnectError = null;
+      this.selector.recordSuccess(peripheralId);
+      this.update();
+    });
+  }
+
+  private closeLink(link: ProxyLink): void {
+    this.links.delete(link.bearer.peripheralId);
+    link.bearer.close();
+  }
+
+  private listReadyLinks(): ProxyLink[] {
+    return [...this.links.values()].filter((link) => link.isReady);
+  }
+
+  private isRequested(address: number | null): boolean {
+    return [...this.directRequests].some((request) => request.address === address);
+  }
+
+  private isUnmet({ address, attemptCount }: DirectRequest): boolean {
+    const connections = [...this.links.values(), ...this.attempts.values()];
+    return (
+      attemptCount < MAX_DIRECT_ATTEMPTS && !connections.some((each) => each.address === address)
+    );
+  }
+
+  private setState(state: ConnectionState): void {
+    if (state === this.state) return;
+    this.state = state;
+    this.stateChanges.emit(state);
+  }
+}

@@ -1,0 +1,110 @@
+import { hasMeshErrorCode, type MeshError } from '../../mesh/errors';
+import type { AccessRequest, IncomingMessage, RequestOpcode } from '../../mesh/messages';
+import { isReplyTo } from '../../mesh/replyMatching';
+import { DEFAULT_REQUEST_TIMEOUT_MS, type RequestOptions } from '../../mesh/transport';
+import type { OutgoingAccessMessage } from '../transport/OutgoingAccessMessage';
+import { createCancelledError } from '../waitForResult';
+import { PendingRequest, type RequestContext } from './PendingRequest';
+
+const PRIORITY_RANKS = { live: 0, normal: 1, background: 2 } as const;
+/** The length of a typical luminaire's composition data, until a reply has been measured. */
+const COMPOSITION_PDU_COUNT = 7;
+
+/**
+ * Keeps one request in flight for each node, because a relay can reorder two and the node then
+ * drops the earlier one as a replay. Requests to different nodes run at once.
+ */
+export class RequestScheduler {
+  /** The first request of a node is the active one; the rest wait in order of priority. */
+  private readonly requestsByNode = new Map<number, PendingRequest[]>();
+  private readonly unresponsiveNodes = new Set<number>();
+  private readonly replyPduCounts = new Map<RequestOpcode, number>([
+    ['CONFIG_COMPOSITION_GET', COMPOSITION_PDU_COUNT],
+  ]);
+
+  constructor(private readonly context: RequestContext) {}
+
+  addRequest(
+    request: AccessRequest,
+    message: OutgoingAccessMessage,
+    nodeAddress: number,
+    { priority = 'normal', timeoutMs = DEFAULT_REQUEST_TIMEOUT_MS, signal }: RequestOptions,
+  ): Promise<IncomingMessage> {
+    if (signal?.aborted) return Promise.reject(createCancelledError());
+    return new Promise((resolve, reject) => {
+      const cancel = (): void => pending.fields.reject(createCancelledError());
+      const finish = (): void => {
+        signal?.removeEventListener('abort', cancel);
+        this.removeRequest(pending);
+      };
+      const pending = new PendingRequest(
+        {
+          request,
+          message,
+          nodeAddress,
+          priority,
+          timeoutMs,
+          replyPduCount: this.replyPduCounts.get(request.opcode) ?? 1,
+          resolve: (reply) => {
+            finish();
+            resolve(reply);
+          },
+          reject: (error) => {
+            if (hasMeshErrorCode(error, 'timeout')) this.unresponsiveNodes.add(nodeAddress);
+            finish();
+            reject(error);
+          },
+        },
+        this.context,
+      );
+      signal?.addEventListener('abort', cancel);
+      this.insertRequest(pending);
+    });
+  }
+
+  /** The request that has been sent to the node and awaits its reply. */
+  findRequestInFlight(nodeAddress: number): PendingRequest | undefined {
+    const active = this.requestsByNode.get(nodeAddress)?.[0];
+    return active?.hasStarted() ? active : undefined;
+  }
+
+  /** Takes a message that the node addressed to the phone. */
+  handleMessage(nodeAddress: number, message: IncomingMessage, pduCount: number): void {
+    this.unresponsiveNodes.delete(nodeAddress);
+    const pending = this.findRequestInFlight(nodeAddress);
+    if (pending === undefined || !isReplyTo(pending.fields.request, message)) return;
+    this.replyPduCounts.set(pending.fields.request.opcode, pduCount);
+    pending.handleReply(message, pduCount);
+  }
+
+  rejectAll(error: MeshError): void {
+    const requests = [...this.requestsByNode.values()].flat();
+    this.requestsByNode.clear();
+    for (const pending of requests) pending.fields.reject(error);
+  }
+
+  private insertRequest(pending: PendingRequest): void {
+    const { nodeAddress, priority } = pending.fields;
+    const requests = this.requestsByNode.get(nodeAddress) ?? [];
+    this.requestsByNode.set(nodeAddress, requests);
+    const overtakenIndex = requests.findIndex(
+      (other) =>
+        !other.hasStarted() && PRIORITY_RANKS[other.fields.priority] > PRIORITY_RANKS[priority],
+    );
+    if (overtakenIndex === 0) requests[0]?.stop();
+    requests.splice(overtakenIndex < 0 ? requests.length : overtakenIndex, 0, pending);
+    if (requests[0] === pending) pending.enqueue(this.unresponsiveNodes.has(nodeAddress));
+  }
+
+  private removeRequest(pending: PendingRequest): void {
+    pending.stop();
+    const { nodeAddress } = pending.fields;
+    const requests = this.requestsByNode.get(nodeAddress) ?? [];
+    const index = requests.indexOf(pending);
+    if (index < 0) return;
+    requests.splice(index, 1);
+    const [next] = requests;
+    if (next === undefined) this.requestsByNode.delete(nodeAddress);
+    else if (index === 0) next.enqueue(this.unresponsiveNodes.has(nodeAddress));
+  }
+}

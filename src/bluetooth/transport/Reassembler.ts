@@ -1,0 +1,114 @@
+import type { CancelTimer, Clock } from '../../runtime/clock';
+import type { NetworkPdu } from '../network/networkPdu';
+import { type AccessSegment, getSeqAuth } from './lowerTransport';
+import { SegmentBuffer } from './SegmentBuffer';
+
+/** Missing segments are reported once none has arrived for this long. */
+const ACKNOWLEDGMENT_DELAY_MS = 200;
+/** The default of the SAR Discard Timeout state (Mesh Protocol 1.1, section 4.2.49.4). */
+const DISCARD_TIMEOUT_MS = 10_000;
+const MAX_SOURCE_COUNT = 256;
+
+/** An upper transport PDU with the fields that its decryption needs. */
+export interface EncryptedMessage {
+  ivIndex: number;
+  seq: number;
+  src: number;
+  dst: number;
+  aid: number | null;
+  hasLongMic: boolean;
+  upperPdu: Uint8Array;
+  /** The number of network PDUs that carried it. */
+  pduCount: number;
+}
+
+interface Reception {
+  ivIndex: number;
+  seqAuth: number;
+  buffer: SegmentBuffer;
+  lastSegmentAtMs: number;
+  cancelAcknowledgment?: CancelTimer;
+}
+
+/** Called with a segment of the message to acknowledge. */
+type Acknowledge = (pdu: NetworkPdu, seqZero: number, ackedSegments: number) => void;
+
+/** Reassembles segmented messages, one for each source (Mesh Protocol 1.1, section 3.5.3.4). */
+export class Reassembler {
+  /** The latest message of each source, least recent first. A complete one stays, to be acknowledged again. */
+  private readonly receptions = new Map<number, Reception>();
+
+  constructor(
+    private readonly clock: Clock,
+    private readonly acknowledge: Acknowledge,
+  ) {}
+
+  /**
+   * Returns the message that `segment` completes, once. A segment that failed replay protection
+   * (`isFresh` false) can only fill a gap in an incomplete message, since relays reorder segments.
+   */
+  addSegment(pdu: NetworkPdu, segment: AccessSegment, isFresh: boolean): EncryptedMessage | null {
+    const reception = this.findReception(pdu, segment, isFresh);
+    if (reception === null) return null;
+    const { buffer } = reception;
+    const wasComplete = buffer.isComplete();
+    if (wasComplete && !isFresh) return null;
+    buffer.addSegment(segment);
+    reception.lastSegmentAtMs = this.clock.getTimeMs();
+    reception.cancelAcknowledgment?.();
+
+    const acknowledge = (): void => this.acknowledge(pdu, segment.seqZero, buffer.ackedSegments);
+    if (wasComplete || !buffer.isComplete()) {
+      reception.cancelAcknowledgment = this.clock.startTimer(ACKNOWLEDGMENT_DELAY_MS, acknowledge);
+      return null;
+    }
+    acknowledge();
+    const { ivIndex, src, dst } = pdu;
+    const { aid, hasLongMic, segmentCount: pduCount } = segment;
+    return {
+      ivIndex,
+      seq: reception.seqAuth,
+      src,
+      dst,
+      aid,
+      hasLongMic,
+      upperPdu: buffer.getUpperPdu(),
+      pduCount,
+    };
+  }
+
+  removeSource(src: number): void {
+    this.receptions.get(src)?.cancelAcknowledgment?.();
+    this.receptions.delete(src);
+  }
+
+  /** Returns null for a segment of an outdated message. */
+  private findReception(
+    { src, ivIndex, seq }: NetworkPdu,
+    segment: AccessSegment,
+    isFresh: boolean,
+  ): Reception | null {
+    const seqAuth = getSeqAuth(seq, segment.seqZero);
+    const nowMs = this.clock.getTimeMs();
+    const latest = this.receptions.get(src);
+    if (latest?.ivIndex === ivIndex && seqAuth <= latest.seqAuth) {
+      const hasExpired =
+        !latest.buffer.isComplete() && nowMs - latest.lastSegmentAtMs > DISCARD_TIMEOUT_MS;
+      return seqAuth === latest.seqAuth && !hasExpired ? latest : null;
+    }
+    if (!isFresh) return null;
+
+    this.removeSource(src);
+    const [oldestSrc] = this.receptions.keys();
+    if (oldestSrc !== undefined && this.receptions.size >= MAX_SOURCE_COUNT)
+      this.removeSource(oldestSrc);
+    const reception = {
+      ivIndex,
+      seqAuth,
+      buffer: new SegmentBuffer(segment.segmentCount),
+      lastSegmentAtMs: nowMs,
+    };
+    this.receptions.set(src, reception);
+    return reception;
+  }
+}
