@@ -6,6 +6,14 @@ export type RuleViolation =
   | AutomationViolation
   | { code: 'recordNotFound'; collection: CollectionName; id: string }
   | { code: 'duplicateGroupName'; name: string }
+  | {
+      code: 'replayListFull';
+      deviceName: string;
+      groupName: string | null;
+      requiredCount: number;
+      capacity: number;
+    }
+  | { code: 'subscriptionListFull'; deviceName: string; requiredCount: number; capacity: number }
   | { code: 'unsupportedButtonAction'; button: number; action: string };
 
 export class RuleError extends Error {

@@ -1,9 +1,13 @@
 import { observable, runInAction } from 'mobx';
 
+import { AddQueue } from '../commissioning/adding/AddQueue';
 import { LightControl } from '../commissioning/live/LightControl';
 import { LiveState } from '../commissioning/live/LiveState';
 import { StatePoller } from '../commissioning/live/StatePoller';
 import { StateReader } from '../commissioning/live/StateReader';
+import { DeviceRemoval } from '../commissioning/maintenance/DeviceRemoval';
+import { Diagnostics } from '../commissioning/maintenance/Diagnostics';
+import { SyncEngine } from '../commissioning/sync/SyncEngine';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import { parseName } from '../domain/names';
 import { getRecord } from '../domain/selectors';
@@ -13,7 +17,10 @@ import type { Unsubscribe } from '../runtime/Emitter';
 import type { Services } from '../services';
 import { createMeshNetwork } from '../storage/meshNetwork';
 import type { ZoneDocument } from '../storage/ZoneDocument';
+import { DeviceStore } from './DeviceStore';
+import { DiscoveryStore } from './DiscoveryStore';
 import { GroupStore } from './GroupStore';
+import { SwitchStore } from './SwitchStore';
 import { writeZoneOverview } from './zoneOverview';
 
 export const IDENTIFY_DURATION_S = 5;
@@ -25,6 +32,13 @@ export class ZoneSession {
   readonly poller: StatePoller;
   readonly lights: LightControl;
   readonly groups: GroupStore;
+  readonly sync: SyncEngine;
+  readonly addQueue: AddQueue;
+  readonly removal: DeviceRemoval;
+  readonly diagnostics: Diagnostics;
+  readonly discovery: DiscoveryStore;
+  readonly devices: DeviceStore;
+  readonly switches: SwitchStore;
 
   private readonly connection = observable.box<ConnectionState>('disconnected');
   private readonly cleanups: Unsubscribe[] = [];
@@ -42,6 +56,16 @@ export class ZoneSession {
     this.poller = this.registerDisposable(new StatePoller(context, this.live, reader));
     this.lights = this.registerDisposable(new LightControl(context, this.live, reader));
     this.groups = new GroupStore(context, this.live, this.lights);
+
+    this.sync = this.registerDisposable(new SyncEngine(context, []));
+    this.addQueue = this.registerDisposable(new AddQueue(context, this.sync));
+    this.removal = this.registerDisposable(new DeviceRemoval(context, this.sync));
+    this.diagnostics = this.registerDisposable(new Diagnostics(context, this.sync, this.live));
+    this.discovery = this.registerDisposable(
+      new DiscoveryStore(context, this.addQueue, this.live, this.removal),
+    );
+    this.devices = new DeviceStore(context, this.addQueue, this.diagnostics);
+    this.switches = new SwitchStore(context);
 
     transport.open(createMeshNetwork(document, random));
   }

@@ -1,0 +1,61 @@
+import { computed, observable, runInAction } from 'mobx';
+
+import type { AddItem } from './addItem';
+
+export interface AddCounts {
+  total: number;
+  active: number;
+  failed: number;
+  /** Waiting, provisioning or verifying. */
+  remaining: number;
+}
+
+/** The observable rows of the add queue, by device UUID, in queue order. */
+export class AddItems {
+  private readonly items = observable.map<string, AddItem>(undefined, { deep: false });
+  private readonly computedCounts = computed((): AddCounts => {
+    const active = this.list('active').length;
+    const failed = this.list('failed').length;
+    return { total: this.items.size, active, failed, remaining: this.items.size - active - failed };
+  });
+
+  get uuids(): string[] {
+    return [...this.items.keys()];
+  }
+
+  get counts(): AddCounts {
+    return this.computedCounts.get();
+  }
+
+  get(uuid: string): AddItem | undefined {
+    return this.items.get(uuid);
+  }
+
+  list(state: AddItem['state']): AddItem[] {
+    return [...this.items.values()].filter((item) => item.state === state);
+  }
+
+  /** Puts the row at the end of the queue. */
+  append(item: Pick<AddItem, 'uuid' | 'typeHint' | 'name' | 'groupId'> & Partial<AddItem>): void {
+    runInAction(() => {
+      this.items.delete(item.uuid);
+      this.items.set(item.uuid, {
+        state: 'discovered',
+        deviceId: null,
+        hasRetried: false,
+        failure: null,
+        groupViolation: null,
+        ...item,
+      });
+    });
+  }
+
+  update(uuid: string, fields: Partial<AddItem>): void {
+    const item = this.items.get(uuid);
+    if (item) runInAction(() => this.items.set(uuid, { ...item, ...fields }));
+  }
+
+  delete(items: readonly AddItem[]): void {
+    runInAction(() => items.forEach(({ uuid }) => this.items.delete(uuid)));
+  }
+}

@@ -1,0 +1,257 @@
+import { observable, runInAction } from 'mobx';
+
+import { getAddressBlock, isOverlapping } from '../../domain/allocation';
+import { updateDevice } from '../../domain/deviceEdits';
+import type { Device } from '../../domain/schemas';
+import { getRecord } from '../../domain/selectors';
+import { hasMeshErrorCode } from '../../mesh/errors';
+import type { Unsubscribe } from '../../runtime/Emitter';
+import { waitForUnprovisioned } from '../maintenance/advertisements';
+import type { SyncEngine } from '../sync/SyncEngine';
+import type { ZoneContext } from '../zoneContext';
+import type { AddCandidate, AddItem, AddTarget } from './addItem';
+import { type AddCounts, AddItems } from './AddItems';
+import { createDefaultName } from './deviceNames';
+import { provisionDevice } from './provisionDevice';
+import { verifyDevice } from './verifyDevice';
+
+/** Provisioning waits while this many devices are being verified, since they share the proxy. */
+const MAX_VERIFYING_COUNT = 3;
+const ADVERTISEMENT_WAIT_MS = 2000;
+const INITIAL_ESTIMATE_MS = 5000;
+
+function isRetryable(error: unknown): boolean {
+  return !hasMeshErrorCode(error, 'oobRequired', 'authenticationFailed', 'bluetoothUnavailable');
+}
+
+/**
+ * Adds devices to the zone. Provisioning is serial and in queue order, while the devices before
+ * are configured and verified.
+ */
+export class AddQueue {
+  private readonly items = new AddItems();
+  /** Rows whose record exists and that wait for a verification slot. */
+  private readonly resumedUuids: string[] = [];
+  private readonly abortController = new AbortController();
+  private readonly unsubscribe: Unsubscribe;
+  private readonly msPerDevice = observable.box(INITIAL_ESTIMATE_MS);
+  private run = { startedAt: 0, finishedCount: 0 };
+  private isProvisioning = false;
+  private verifyingCount = 0;
+
+  constructor(
+    private readonly context: ZoneContext,
+    private readonly sync: SyncEngine,
+  ) {
+    this.recoverInterrupted();
+    this.unsubscribe = context.document.onChange(() => this.dropRemovedDevices());
+  }
+
+  /** The rows' device UUIDs, in queue order. */
+  get uuids(): string[] {
+    return this.items.uuids;
+  }
+
+  get counts(): AddCounts {
+    return this.items.counts;
+  }
+
+  get isRunning(): boolean {
+    return this.counts.remaining > 0;
+  }
+
+  get estimatedRemainingS(): number {
+    return Math.ceil((this.counts.remaining * this.msPerDevice.get()) / 1000);
+  }
+
+  getItem(uuid: string): AddItem | undefined {
+    return this.items.get(uuid);
+  }
+
+  isInProgress(uuid: string): boolean {
+    const state = this.items.get(uuid)?.state;
+    return state !== undefined && state !== 'active' && state !== 'failed';
+  }
+
+  /** A device that is already being added is left out. */
+  add(candidates: readonly AddCandidate[], target: AddTarget): void {
+    this.startRun();
+    runInAction(() => {
+      for (const { uuid, typeHint } of candidates) {
+        if (this.isInProgress(uuid)) continue;
+        this.items.append({ uuid, typeHint, ...target, name: createDefaultName(typeHint, uuid) });
+      }
+    });
+    this.startWork();
+  }
+
+  retry(uuid: string): void {
+    if (this.items.get(uuid)?.state !== 'failed') return;
+    this.startRun();
+    this.requeue(uuid, { hasRetried: false });
+    this.startWork();
+  }
+
+  retryFailed(): void {
+    for (const { uuid } of this.items.list('failed')) this.retry(uuid);
+  }
+
+  /** Finishes a device that has a record: one that failed, on any phone, or an unmanaged one. */
+  resumeDevice(deviceId: string): void {
+    const device = getRecord(this.context.document.data, 'devices', deviceId);
+    if (this.isInProgress(device.macOrUuid)) return;
+    this.appendFailed(device);
+    this.retry(device.macOrUuid);
+  }
+
+  /** Drops the rows that have not started. A device that has started is finished. */
+  stop(): void {
+    const waiting = this.items.list('discovered');
+    this.items.delete(waiting.filter(({ deviceId }) => deviceId === null));
+    for (const { uuid } of waiting) this.fail(uuid, { step: 'interrupted', error: null });
+    this.startWork();
+  }
+
+  /** Failed devices that have a record stay in the zone's device list. */
+  clearFinished(): void {
+    this.items.delete([...this.items.list('active'), ...this.items.list('failed')]);
+  }
+
+  dispose(): void {
+    this.abortController.abort();
+    this.unsubscribe();
+    this.context.transport.prepareProvisioning(null);
+  }
+
+  private appendFailed({ id, macOrUuid, type, name }: Device): void {
+    const failure = { step: 'interrupted', error: null } as const;
+    const row = { uuid: macOrUuid, typeHint: type, name, groupId: null, deviceId: id };
+    this.items.append({ ...row, state: 'failed', failure });
+  }
+
+  /** Another phone's unfinished device is left alone: that phone may still be adding it. */
+  private recoverInterrupted(): void {
+    const { data, installationId } = this.context.document;
+    const ownBlocks = data.installations.get(installationId)?.unicastBlocks ?? [];
+    for (const device of [...data.devices.values()]) {
+      if (device.state !== 'provisioning' && device.state !== 'verifying') continue;
+      if (!isOverlapping(getAddressBlock(device), ownBlocks)) continue;
+      this.appendFailed(device);
+      this.fail(device.macOrUuid, { step: 'interrupted', error: null });
+    }
+  }
+
+  private dropRemovedDevices(): void {
+    const { devices } = this.context.document.data;
+    const failed = this.items.list('failed');
+    this.items.delete(failed.filter(({ deviceId }) => deviceId && !devices.has(deviceId)));
+  }
+
+  private startRun(): void {
+    if (!this.isRunning) this.run = { startedAt: this.context.clock.getTimeMs(), finishedCount: 0 };
+  }
+
+  private requeue(uuid: string, fields: Partial<AddItem>): void {
+    const hasRecord = this.items.get(uuid)?.deviceId !== null;
+    this.items.update(uuid, {
+      ...fields,
+      failure: null,
+      state: hasRecord ? 'verifying' : 'discovered',
+    });
+    if (hasRecord) this.resumedUuids.push(uuid);
+  }
+
+  private startWork(): void {
+    if (this.abortController.signal.aborted) return;
+    while (this.verifyingCount < MAX_VERIFYING_COUNT) {
+      const uuid = this.resumedUuids.shift();
+      if (uuid === undefined) break;
+      void this.verify(uuid, { isResumed: true });
+    }
+    const [next] = this.items.list('discovered');
+    if (next && !this.isProvisioning && this.verifyingCount < MAX_VERIFYING_COUNT) {
+      void this.provision(next);
+    }
+    this.context.transport.prepareProvisioning(this.items.list('discovered')[0]?.uuid ?? null);
+  }
+
+  private async provision(item: AddItem): Promise<void> {
+    const { uuid } = item;
+    this.isProvisioning = true;
+    this.items.update(uuid, { state: 'provisioning' });
+    try {
+      await provisionDevice(this.context, item, (deviceId) =>
+        this.items.update(uuid, { deviceId }),
+      );
+      void this.verify(uuid, { isResumed: false });
+    } catch (error) {
+      this.handleError(uuid, 'provisioning', error);
+    }
+    this.isProvisioning = false;
+    this.startWork();
+  }
+
+  private async verify(uuid: string, { isResumed }: { isResumed: boolean }): Promise<void> {
+    const { context, sync } = this;
+    const { signal } = this.abortController;
+    const deviceId = this.items.get(uuid)?.deviceId;
+    if (!deviceId || signal.aborted) return;
+    this.verifyingCount += 1;
+    try {
+      this.items.update(uuid, { state: 'verifying' });
+      // The key is stored before it is sent, so a device with a record may never have received it.
+      if (isResumed && (await waitForUnprovisioned(context, uuid, ADVERTISEMENT_WAIT_MS, signal))) {
+        this.items.update(uuid, { state: 'discovered' });
+        return;
+      }
+      this.setDeviceFields(deviceId, { state: 'verifying', isManaged: true });
+      const onGroupRefused = (groupViolation: AddItem['groupViolation']): void =>
+        this.items.update(uuid, { groupViolation });
+      await verifyDevice({ context, sync, deviceId, signal, onGroupRefused });
+      this.setDeviceFields(deviceId, { state: 'active' });
+      this.finish(uuid, getRecord(context.document.data, 'devices', deviceId));
+    } catch (error) {
+      this.handleError(uuid, 'verifying', error);
+    } finally {
+      this.verifyingCount -= 1;
+      this.startWork();
+    }
+  }
+
+  /** Leaves alone a device that the user has begun to remove, and a zone that has been closed. */
+  private setDeviceFields(deviceId: string, fields: Partial<Device>): void {
+    const { document } = this.context;
+    const device = document.data.devices.get(deviceId);
+    if (!device || device.state === 'removing' || this.abortController.signal.aborted) return;
+    document.commit([updateDevice(deviceId, fields)]);
+  }
+
+  private finish(uuid: string, { name, type, unicastAddress }: Device): void {
+    const { clock, logger } = this.context;
+    logger.info('Device added', { address: unicastAddress, type });
+    this.run.finishedCount += 1;
+    runInAction(() => {
+      this.items.update(uuid, { state: 'active', name, typeHint: type });
+      this.msPerDevice.set((clock.getTimeMs() - this.run.startedAt) / this.run.finishedCount);
+    });
+  }
+
+  private handleError(uuid: string, step: 'provisioning' | 'verifying', error: unknown): void {
+    if (this.abortController.signal.aborted) return;
+    this.context.logger.warn('Adding a device failed', { uuid, step, error: String(error) });
+    const canRetry = isRetryable(error) && this.items.get(uuid)?.hasRetried === false;
+    if (canRetry) this.requeue(uuid, { hasRetried: true });
+    else this.fail(uuid, { step, error });
+  }
+
+  private fail(uuid: string, failure: AddItem['failure']): void {
+    const deviceId = this.items.get(uuid)?.deviceId;
+    this.items.update(uuid, { state: 'failed', failure });
+    try {
+      if (deviceId) this.setDeviceFields(deviceId, { state: 'failed' });
+    } catch (error) {
+      this.context.logger.error('Failed state was not stored', { uuid, error: String(error) });
+    }
+    this.dropRemovedDevices();
+  }
+}

@@ -1,0 +1,28 @@
+import type { RuleViolation } from '../../domain/errors';
+import type { DeviceType } from '../../domain/schemas';
+
+export interface AddCandidate {
+  uuid: string;
+  typeHint: DeviceType | null;
+}
+
+export interface AddTarget {
+  groupId: string | null;
+  /** The device whose name, groups and bindings the new one takes. */
+  replacedDeviceId?: string;
+}
+
+/** One row of the add queue. */
+export interface AddItem extends AddCandidate, AddTarget {
+  name: string;
+  /** `discovered` is waiting for its turn. */
+  state: 'discovered' | 'provisioning' | 'verifying' | 'active' | 'failed';
+  /** Set once the device has an address and a key in the zone. */
+  deviceId: string | null;
+  /** True from the automatic retry on. */
+  hasRetried: boolean;
+  /** Set when `state` is `failed`. `interrupted` has no error: the app was closed meanwhile. */
+  failure: { step: 'provisioning' | 'verifying' | 'interrupted'; error: unknown } | null;
+  /** Why the device was added without its group. */
+  groupViolation: RuleViolation | null;
+}

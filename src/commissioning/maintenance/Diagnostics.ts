@@ -1,0 +1,229 @@
+import { observable, runInAction } from 'mobx';
+
+import { isBatteryPowered } from '../../domain/capabilities';
+import { updateGroup } from '../../domain/groupEdits';
+import type { Device, SensorSettings } from '../../domain/schemas';
+import { findPrimaryGroup, getRecord } from '../../domain/selectors';
+import { hasMeshErrorCode } from '../../mesh/errors';
+import type { RequestOptions } from '../../mesh/transport';
+import { forEachConcurrently } from '../../runtime/concurrency';
+import type { LiveState } from '../live/LiveState';
+import { createPingRequest } from '../live/stateRequests';
+import { findSilenceCause } from '../sync/failureCause';
+import type { SyncEngine } from '../sync/SyncEngine';
+import type { SettingDifference, SyncFailureCause } from '../sync/syncState';
+import type { ZoneContext } from '../zoneContext';
+import { isBatteryLow, readDetails, readFaults } from './deviceReads';
+import { convertToSensorSettings } from './keepDeviceValues';
+
+/** `wasReset`: the device advertises as new, so it has lost its keys and must be added again. */
+export type SilenceCause = 'notResponding' | 'replayListFull' | 'asleep' | 'wasReset';
+
+export type Finding =
+  | { kind: 'silent'; cause: SilenceCause }
+  | { kind: 'addFailed' }
+  | { kind: 'fault'; faultCodes: number[] }
+  | { kind: 'lowBattery'; batteryPct: number }
+  | { kind: 'syncFailed'; cause: SyncFailureCause }
+  | {
+      kind: 'settingsDiffer';
+      differences: readonly SettingDifference[];
+      /** What `keepDeviceValues` would give the group; null when only `repair` is possible. */
+      deviceSettings: Partial<SensorSettings> | null;
+    };
+
+export interface CheckProgress {
+  /** `interrupted`: the connection was lost. The findings so far stay. */
+  status: 'idle' | 'contacting' | 'readingSettings' | 'finished' | 'stopped' | 'interrupted';
+  /** Of the present stage. */
+  checkedCount: number;
+  totalCount: number;
+}
+
+interface CheckResult {
+  silence: SilenceCause | null;
+  faultCodes: number[];
+}
+
+const CONCURRENT_CHECK_COUNT = 12;
+
+/** "Check devices": asks every device, and says what is wrong with each. */
+export class Diagnostics {
+  private readonly results = observable.map<string, CheckResult>(undefined, { deep: false });
+  private readonly progressBox = observable.box<CheckProgress>(
+    { status: 'idle', checkedCount: 0, totalCount: 0 },
+    { deep: false },
+  );
+  private abortController: AbortController | undefined;
+
+  constructor(
+    private readonly context: ZoneContext,
+    private readonly sync: SyncEngine,
+    private readonly live: LiveState,
+  ) {}
+
+  get progress(): CheckProgress {
+    return this.progressBox.get();
+  }
+
+  get isChecking(): boolean {
+    return this.progress.status === 'contacting' || this.progress.status === 'readingSettings';
+  }
+
+  /** Everything that is known to be wrong with the device, from a check or from normal use. */
+  listFindings(deviceId: string): Finding[] {
+    const device = this.context.document.data.devices.get(deviceId);
+    if (!device) return [];
+    if (device.state === 'failed') return [{ kind: 'addFailed' }];
+    const { cause, differences } = this.sync.getDeviceState(deviceId);
+    const { batteryPct } = this.context.statuses.get(deviceId);
+    const faultCodes = this.results.get(deviceId)?.faultCodes ?? [];
+    const silenceCause = this.findKnownSilence(device);
+
+    const findings: Finding[] = [];
+    if (silenceCause) findings.push({ kind: 'silent', cause: silenceCause });
+    else if (cause) findings.push({ kind: 'syncFailed', cause });
+    if (faultCodes.length > 0) findings.push({ kind: 'fault', faultCodes });
+    if (batteryPct !== null && isBatteryLow(batteryPct)) {
+      findings.push({ kind: 'lowBattery', batteryPct });
+    }
+    if (differences.length > 0) {
+      const deviceSettings = this.findDeviceSettings(device);
+      findings.push({ kind: 'settingsDiffer', differences, deviceSettings });
+    }
+    return findings;
+  }
+
+  /** A sleeping battery device is normal, and needs no attention by itself. */
+  needsAttention(deviceId: string): boolean {
+    return this.listFindings(deviceId).some(
+      (finding) => finding.kind !== 'silent' || finding.cause !== 'asleep',
+    );
+  }
+
+  /** Contacts all the devices first, so that the urgent findings appear early. Never rejects. */
+  async checkDevices(deviceIds?: readonly string[]): Promise<void> {
+    const { document, transport, logger } = this.context;
+    this.abortController?.abort();
+    const abortController = new AbortController();
+    this.abortController = abortController;
+    const { signal } = abortController;
+    const devices = (deviceIds ?? [...document.data.devices.keys()])
+      .flatMap((deviceId) => document.data.devices.get(deviceId) ?? [])
+      .filter((device) => device.state === 'active');
+
+    const unprovisionedUuids = new Set<string>();
+    const stopScan = transport.startScan((result) => {
+      if (result.kind === 'unprovisioned') unprovisionedUuids.add(result.uuid);
+    });
+    try {
+      await this.runStage('contacting', devices, signal, unprovisionedUuids, (device) =>
+        this.contact(device, { priority: 'background', signal }),
+      );
+      const readable = devices.filter(
+        ({ id, isManaged }) => isManaged && !this.results.get(id)?.silence,
+      );
+      await this.runStage('readingSettings', readable, signal, unprovisionedUuids, ({ id }) =>
+        this.sync.readBack(id, signal),
+      );
+      if (!signal.aborted) this.updateProgress({ status: 'finished' });
+    } catch (error) {
+      if (signal.aborted) return;
+      abortController.abort();
+      logger.warn('Device check was interrupted', { error: String(error) });
+      this.updateProgress({ status: 'interrupted' });
+    } finally {
+      stopScan();
+    }
+  }
+
+  stop(): void {
+    this.abortController?.abort();
+    if (this.isChecking) this.updateProgress({ status: 'stopped' });
+  }
+
+  /** Sends the zone's value of each setting that differs. */
+  repair(deviceIds: readonly string[]): void {
+    for (const deviceId of deviceIds) this.sync.repair(deviceId);
+  }
+
+  /** Makes the device's values its group's settings. The other members then get them too. */
+  keepDeviceValues(deviceId: string): void {
+    const { document } = this.context;
+    const device = getRecord(document.data, 'devices', deviceId);
+    const group = findPrimaryGroup(document.data, device);
+    const fields = this.findDeviceSettings(device);
+    if (group && fields) document.commit([updateGroup(group.id, fields)]);
+  }
+
+  dispose(): void {
+    this.stop();
+  }
+
+  /** A calibrated light's levels stand for illuminance targets, which cannot be converted back. */
+  private findDeviceSettings(device: Device): Partial<SensorSettings> | null {
+    if (findPrimaryGroup(this.context.document.data, device)?.calibration !== null) return null;
+    return convertToSensorSettings(this.sync.getDeviceState(device.id).differences);
+  }
+
+  private findKnownSilence(device: Device): SilenceCause | null {
+    const { cause, isAsleep } = this.sync.getDeviceState(device.id);
+    const isOffline = this.live.getDevice(device.id).isOnline === false;
+    const silence = this.results.get(device.id)?.silence;
+    // A device with a full replay list still publishes, so hearing it does not end that finding.
+    if (silence && (isOffline || silence === 'replayListFull')) return silence;
+    if (cause === 'notResponding' || cause === 'replayListFull') return cause;
+    if (isAsleep || (isOffline && isBatteryPowered(device))) return 'asleep';
+    return isOffline ? 'notResponding' : null;
+  }
+
+  private async contact(device: Device, options: RequestOptions): Promise<void> {
+    await this.context.transport.request(createPingRequest(device), options);
+    this.setResult(device.id, { silence: null, faultCodes: [] });
+    try {
+      const faultCodes = await readFaults(this.context, device, options);
+      this.setResult(device.id, { silence: null, faultCodes });
+      await readDetails(this.context, device, options);
+    } catch (error) {
+      // A model that lost its binding is silent. The read-back reports that.
+      if (!hasMeshErrorCode(error, 'timeout')) throw error;
+    }
+  }
+
+  private async runStage(
+    status: CheckProgress['status'],
+    devices: Device[],
+    signal: AbortSignal,
+    unprovisionedUuids: ReadonlySet<string>,
+    checkDevice: (device: Device) => Promise<unknown>,
+  ): Promise<void> {
+    if (signal.aborted) return;
+    this.updateProgress({ status, checkedCount: 0, totalCount: devices.length });
+    await forEachConcurrently(devices, CONCURRENT_CHECK_COUNT, async (device) => {
+      if (signal.aborted) return;
+      try {
+        if (this.context.document.data.devices.has(device.id)) await checkDevice(device);
+      } catch (error) {
+        if (!hasMeshErrorCode(error, 'timeout')) throw error;
+        this.recordSilence(device, unprovisionedUuids.has(device.macOrUuid));
+      }
+      this.updateProgress({ checkedCount: this.progress.checkedCount + 1 });
+    });
+  }
+
+  private recordSilence(device: Device, isUnprovisioned: boolean): void {
+    let cause: SilenceCause = findSilenceCause(this.context, this.live.getIndex(), device);
+    if (isBatteryPowered(device)) cause = 'asleep';
+    if (isUnprovisioned) cause = 'wasReset';
+    this.live.markUnreachable(device.id);
+    this.setResult(device.id, { silence: cause, faultCodes: [] });
+  }
+
+  private setResult(deviceId: string, result: CheckResult): void {
+    runInAction(() => this.results.set(deviceId, result));
+  }
+
+  private updateProgress(fields: Partial<CheckProgress>): void {
+    runInAction(() => this.progressBox.set({ ...this.progress, ...fields }));
+  }
+}

@@ -1,0 +1,37 @@
+import type { Device } from '../../domain/schemas';
+import type { ZoneContext } from '../zoneContext';
+import { waitForUnprovisioned } from './advertisements';
+
+const RESET_TIMEOUT_MS = 10_000;
+
+/**
+ * Resolves to whether the device confirmed its reset in time. A node that has reset answers no
+ * repeated request, so its unprovisioned advertisement counts as the confirmation too.
+ */
+export async function resetDevice(context: ZoneContext, device: Device): Promise<boolean> {
+  const { transport, logger } = context;
+  const abortController = new AbortController();
+  const { signal } = abortController;
+  let hasStatus = false;
+
+  const sendReset = async (): Promise<void> => {
+    const dst = device.unicastAddress;
+    try {
+      const options = { signal, priority: 'live' } as const;
+      await transport.request({ dst, opcode: 'CONFIG_NODE_RESET', params: {} }, options);
+      hasStatus = true;
+      abortController.abort();
+    } catch (error) {
+      if (!signal.aborted) logger.warn('Node Reset failed', { address: dst, error: String(error) });
+    }
+  };
+  const unsubscribe = transport.onConnectionState((state) => {
+    if (state === 'connected') void sendReset();
+  });
+  if (transport.getConnectionState() === 'connected') void sendReset();
+
+  const wasSeen = await waitForUnprovisioned(context, device.macOrUuid, RESET_TIMEOUT_MS, signal);
+  unsubscribe();
+  abortController.abort();
+  return hasStatus || wasSeen;
+}

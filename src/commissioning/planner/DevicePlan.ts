@@ -1,0 +1,55 @@
+export type SettingValue = string | number | boolean;
+
+/** A setting key is the name of its kind, then its arguments, separated by colons. */
+export function createSettingKey(kindName: string, ...args: (string | number)[]): string {
+  return [kindName, ...args].join(':');
+}
+
+export function parseSettingKey(key: string): { kindName: string; args: string[] } {
+  const [kindName = '', ...args] = key.split(':');
+  return { kindName, args };
+}
+
+/** The value of a `publication` setting. */
+export function formatPublication(address: number, periodS: number): string {
+  return `${address}/${periodS}`;
+}
+
+export function parsePublication(value: SettingValue): { address: number; periodS: number } {
+  const [address = 0, periodS = 0] = String(value).split('/').map(Number);
+  return { address, periodS };
+}
+
+/** The settings that one device should hold. */
+export class DevicePlan {
+  readonly settings = new Map<string, SettingValue>();
+  /** Settings that normal use changes, so that another value in the device is no fault. */
+  readonly volatileKeys = new Set<string>();
+
+  set(key: string, value: SettingValue): void {
+    this.settings.set(key, value);
+  }
+
+  /** Like `subscribe` and `publish`, does nothing when `elementAddress` is undefined. */
+  bind(elementAddress: number | undefined, modelId: number): void {
+    if (elementAddress === undefined) return;
+    this.set(createSettingKey('binding', elementAddress, modelId), true);
+  }
+
+  /** Also binds the model. */
+  subscribe(elementAddress: number | undefined, modelId: number, address: number): void {
+    if (elementAddress === undefined) return;
+    this.bind(elementAddress, modelId);
+    this.set(createSettingKey('subscription', elementAddress, modelId, address), true);
+  }
+
+  /** Also binds the model. A `periodS` of 0 publishes on change only. */
+  publish(elementAddress: number | undefined, modelId: number, address: number, periodS = 0): void {
+    if (elementAddress === undefined) return;
+    this.bind(elementAddress, modelId);
+    this.set(
+      createSettingKey('publication', elementAddress, modelId),
+      formatPublication(address, periodS),
+    );
+  }
+}

@@ -1,0 +1,52 @@
+import { findVendorModelAddress, listButtons } from '../../domain/capabilities';
+import type { Device, SwitchBinding } from '../../domain/schemas';
+import { ModelId, VENDOR_MODEL_ID } from '../../mesh/models';
+import { createSettingKey, type DevicePlan } from './DevicePlan';
+import { findLightAddress, findSwitchInputAddress, isDimAction } from './lightInputs';
+import type { ZoneIndex } from './zoneIndex';
+
+/** The value of a `buttonAction` setting. */
+export function formatButtonAction(action: string, sceneNumber: number): string {
+  return `${action}/${sceneNumber}`;
+}
+
+/** Does nothing for a switch without the vendor model, whose firmware decides the action. */
+export function planButtonAction(
+  plan: DevicePlan,
+  device: Device,
+  buttonNumber: number,
+  action: SwitchBinding['action'],
+  sceneNumber = 0,
+): void {
+  const vendorAddress = findVendorModelAddress(device);
+  if (vendorAddress === undefined) return;
+  plan.bind(vendorAddress, VENDOR_MODEL_ID);
+  plan.set(createSettingKey('buttonAction', buttonNumber), formatButtonAction(action, sceneNumber));
+}
+
+/** Returns undefined when the target has been removed. */
+function findTargetAddress(index: ZoneIndex, binding: SwitchBinding): number | undefined {
+  const isDim = isDimAction(binding.action);
+  if (binding.targetType === 'group') {
+    const group = index.data.groups.get(binding.targetId);
+    return isDim ? group?.groupAddress : group?.controlAddress;
+  }
+  const fixture = index.data.devices.get(binding.targetId);
+  if (!fixture) return undefined;
+  return isDim ? findLightAddress(fixture) : findSwitchInputAddress(index, fixture);
+}
+
+/** Plans the buttons that target a group or a fixture. Scene buttons are planned with the scenes. */
+export function planButtons(plan: DevicePlan, index: ZoneIndex, device: Device): void {
+  const buttons = listButtons(device);
+  for (const binding of index.bindingsBySwitch.get(device.id) ?? []) {
+    if (binding.targetType === 'scene') continue;
+    const button = buttons[binding.button - 1];
+    const address = findTargetAddress(index, binding);
+    if (!button || address === undefined) continue;
+
+    const modelId = isDimAction(binding.action) ? ModelId.levelClient : ModelId.onOffClient;
+    plan.publish(button.elementAddress, modelId, address);
+    planButtonAction(plan, device, button.number, binding.action);
+  }
+}

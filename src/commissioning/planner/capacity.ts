@@ -1,0 +1,135 @@
+import { isLight } from '../../domain/capabilities';
+import { RuleError } from '../../domain/errors';
+import type { Device } from '../../domain/schemas';
+import { findPrimaryGroup, listMotionSources } from '../../domain/selectors';
+import type { ZoneChange, ZoneData } from '../../domain/zoneData';
+import { ModelId } from '../../mesh/models';
+import { parseSettingKey } from './DevicePlan';
+import { findLightAddress, followsGroupSensors } from './lightInputs';
+import { planDeviceConfig } from './planDeviceConfig';
+import { reportsToGroup } from './sensors';
+import { createZoneIndex, type ZoneIndex } from './zoneIndex';
+
+/** Composition data has no subscription list size. These are the SDK defaults by company ID. */
+const DEFAULT_SUBSCRIPTION_CAPACITIES = new Map([
+  [0x0059, 32], // Nordic
+  [0x0211, 8], // Telink
+]);
+
+const CAPACITY_FIELDS = [
+  'groupIds',
+  'composition',
+  'sensors',
+  'disableMotion',
+  'switchMode',
+  'mode',
+  'targetId',
+];
+
+/** Returns a function that counts the sensors and buttons that address a light, each a replay entry. */
+export function createSourceCounter(index: ZoneIndex): (light: Device) => number {
+  const sensorIdsByGroup = new Map<string, Set<string>>();
+  for (const group of index.data.groups.values()) {
+    const members = index.membersByGroup.get(group.id) ?? [];
+    const sources = listMotionSources(index.data, group.id, members);
+    const ids = sources.filter((source) => reportsToGroup(source, group)).map(({ id }) => id);
+    sensorIdsByGroup.set(group.id, new Set(ids));
+  }
+
+  return (light) => {
+    const buttonCount = [light.id, ...light.groupIds].reduce(
+      (count, targetId) => count + (index.bindingsByTarget.get(targetId)?.length ?? 0),
+      0,
+    );
+    const sensorIds = sensorIdsByGroup.get(findPrimaryGroup(index.data, light)?.id ?? '');
+    if (!sensorIds || !followsGroupSensors(index, light)) return buttonCount;
+    return buttonCount + sensorIds.size - (sensorIds.has(light.id) ? 1 : 0);
+  };
+}
+
+/** The length of the light's longest subscription list. */
+function countSubscriptions(index: ZoneIndex, light: Device): number {
+  const lightAddress = findLightAddress(light);
+  const lists = new Map<'light' | 'controller' | 'sensorClient', Set<number>>();
+  for (const key of planDeviceConfig(index, light).settings.keys()) {
+    const { kindName, args } = parseSettingKey(key);
+    if (kindName !== 'subscription') continue;
+    const [elementAddress, modelId, address = 0] = args.map(Number);
+    const isLightModel = elementAddress === lightAddress && modelId !== ModelId.lcServer;
+    const sharedList = isLightModel ? 'light' : 'controller';
+    const list = modelId === ModelId.sensorClient ? 'sensorClient' : sharedList;
+    lists.set(list, (lists.get(list) ?? new Set<number>()).add(address));
+  }
+  return Math.max(0, ...[...lists.values()].map((addresses) => addresses.size));
+}
+
+function affectsCapacity(change: ZoneChange): boolean {
+  if (change.type === 'put') return change.collection === 'bindings';
+  return change.type === 'update' && CAPACITY_FIELDS.some((field) => field in change.fields);
+}
+
+function listLights(data: ZoneData): Device[] {
+  return [...data.devices.values()].filter((device) => isLight(device) && device.isManaged);
+}
+
+function checkReplayLists(getBefore: () => ZoneIndex, after: ZoneIndex): void {
+  const countSources = createSourceCounter(after);
+  const phoneCount = Math.max(1, after.data.installations.size);
+  let countSourcesBefore: typeof countSources | undefined;
+  for (const light of listLights(after.data)) {
+    const capacity = light.composition?.replayListSize ?? Infinity;
+    const sourceCount = countSources(light);
+    if (sourceCount + phoneCount <= capacity) continue;
+
+    const previous = getBefore().data.devices.get(light.id);
+    countSourcesBefore ??= createSourceCounter(getBefore());
+    if (sourceCount <= (previous ? countSourcesBefore(previous) : 0)) continue;
+    throw new RuleError({
+      code: 'replayListFull',
+      deviceName: light.name,
+      groupName: findPrimaryGroup(after.data, light)?.name ?? null,
+      requiredCount: sourceCount + phoneCount,
+      capacity,
+    });
+  }
+}
+
+function checkSubscriptionLists(
+  getBefore: () => ZoneIndex,
+  after: ZoneIndex,
+  getLearnedCapacity: (deviceId: string) => number | null,
+): void {
+  for (const light of listLights(after.data)) {
+    const capacity =
+      getLearnedCapacity(light.id) ??
+      DEFAULT_SUBSCRIPTION_CAPACITIES.get(light.composition?.companyId ?? 0) ??
+      Infinity;
+    // No list takes more than two addresses per group, so most lights need no plan.
+    if (light.groupIds.length * 2 <= capacity) continue;
+    const requiredCount = countSubscriptions(after, light);
+    if (requiredCount <= capacity) continue;
+
+    const previous = getBefore().data.devices.get(light.id);
+    if (previous && requiredCount <= countSubscriptions(getBefore(), previous)) continue;
+    const deviceName = light.name;
+    throw new RuleError({ code: 'subscriptionListFull', deviceName, requiredCount, capacity });
+  }
+}
+
+/**
+ * Throws a `RuleError` for an edit that needs more entries than a light's replay list or
+ * subscription list holds. An edit that makes an existing excess no worse passes.
+ */
+export function checkListCapacities(
+  before: ZoneData,
+  after: ZoneData,
+  changes: readonly ZoneChange[],
+  getLearnedCapacity: (deviceId: string) => number | null,
+): void {
+  if (!changes.some(affectsCapacity)) return;
+  const afterIndex = createZoneIndex(after);
+  let beforeIndex: ZoneIndex | undefined;
+  const getBefore = (): ZoneIndex => (beforeIndex ??= createZoneIndex(before));
+  checkReplayLists(getBefore, afterIndex);
+  checkSubscriptionLists(getBefore, afterIndex, getLearnedCapacity);
+}

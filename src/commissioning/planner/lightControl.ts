@@ -1,0 +1,115 @@
+import { findModelAddress } from '../../domain/capabilities';
+import type { Device, SensorSettings } from '../../domain/schemas';
+import { findPrimaryGroup } from '../../domain/selectors';
+import { getStageLevels } from '../../domain/sensorBehaviour';
+import type { LcProperty } from '../../mesh/messageParams';
+import { ModelId } from '../../mesh/models';
+import {
+  createSettingKey,
+  type DevicePlan,
+  parseSettingKey,
+  type SettingValue,
+} from './DevicePlan';
+import { findLightAutomation, type LightAutomation, type ZoneIndex } from './zoneIndex';
+
+export const LC_MODE_KEY = 'lcMode';
+export const OCCUPANCY_MODE_KEY = 'occupancyMode';
+export const TRIM_KEY = 'trim';
+
+/** Just under the largest time that a Light LC property holds (24 bits of milliseconds). */
+const MAX_LC_TIME_S = 16_777;
+const MIN_LIT_LEVEL = 1;
+
+export function createLcPropertyKey(property: LcProperty): string {
+  return createSettingKey('lcProperty', property);
+}
+
+/**
+ * The lightness and illuminance properties that give `level`. The regulator only raises the output
+ * above the lightness, so a calibrated light keeps that at its minimum. Output is the square of level.
+ */
+export function planLcLevel(
+  level: number,
+  targetLux: number | null,
+): { level: number; lux: number } {
+  if (targetLux === null) return { level, lux: 0 };
+  return {
+    level: Math.min(level, MIN_LIT_LEVEL),
+    lux: Math.round(targetLux * (level / 100) ** 2 * 100) / 100,
+  };
+}
+
+/** The planned settings that Scene Store captures and Scene Recall restores. */
+export function listSceneCapturedSettings(plan: DevicePlan): [string, SettingValue][] {
+  return [...plan.settings].filter(
+    ([key]) =>
+      key === LC_MODE_KEY ||
+      key === OCCUPANCY_MODE_KEY ||
+      parseSettingKey(key).kindName === 'lcProperty',
+  );
+}
+
+/** A light that only follows daylight keeps its level for as long as the controller can count. */
+function removeTimeouts(settings: SensorSettings): SensorSettings {
+  return {
+    ...settings,
+    occupancyTimeoutS: MAX_LC_TIME_S,
+    dimmedLevel: settings.turnOnLevel,
+    dimmedDurationS: MAX_LC_TIME_S,
+  };
+}
+
+/** Plans the controller's levels and times. `override` replaces some of the group's settings. */
+export function planLcProperties(
+  plan: DevicePlan,
+  { group, hasMotionInput, targetLux }: LightAutomation,
+  override: Partial<SensorSettings> = {},
+): void {
+  const settings = hasMotionInput ? { ...group, ...override } : removeTimeouts(group);
+  const levels = getStageLevels(settings);
+  const setProperty = (property: LcProperty, value: number): void =>
+    plan.set(createLcPropertyKey(property), value);
+
+  const run = planLcLevel(levels.occupied, targetLux);
+  setProperty('runTimeMs', settings.occupancyTimeoutS * 1000);
+  setProperty('runLevel', run.level);
+  setProperty('runLux', run.lux);
+
+  // The controller fades to the Prolong level even when it stays there for no time. On the way
+  // to off that is unnoticeable, so two messages are saved.
+  const hasDimmedStage = settings.dimmedDurationS > 0;
+  setProperty('prolongTimeMs', settings.dimmedDurationS * 1000);
+  if (hasDimmedStage || levels.vacant > 0 || targetLux !== null) {
+    const prolong = planLcLevel(hasDimmedStage ? levels.dimmed : levels.vacant, targetLux);
+    setProperty('prolongLevel', prolong.level);
+    setProperty('prolongLux', prolong.lux);
+  }
+
+  const standby = planLcLevel(levels.vacant, targetLux);
+  setProperty('standbyLevel', standby.level);
+  if (targetLux !== null) setProperty('standbyLux', standby.lux);
+}
+
+/** Plans the high-end trim and the Light LC controller of a fixture. */
+export function planLightControl(plan: DevicePlan, index: ZoneIndex, device: Device): void {
+  const highEndTrim = findPrimaryGroup(index.data, device)?.highEndTrim ?? 100;
+  const rangeAddress = findModelAddress(device, ModelId.lightnessSetupServer);
+  if (highEndTrim < 100 && rangeAddress !== undefined) {
+    plan.bind(rangeAddress, ModelId.lightnessSetupServer);
+    plan.set(TRIM_KEY, highEndTrim);
+  }
+
+  const lcAddress = findModelAddress(device, ModelId.lcServer);
+  if (lcAddress === undefined) return;
+  const automation = findLightAutomation(index, device);
+  plan.bind(lcAddress, ModelId.lcServer);
+  plan.set(LC_MODE_KEY, automation !== undefined);
+  if (!automation) return;
+
+  // Manual dimming ends LC mode.
+  plan.volatileKeys.add(LC_MODE_KEY);
+  plan.bind(lcAddress, ModelId.lcSetupServer);
+  planLcProperties(plan, automation);
+  const isAutomaticOn = automation.group.turnOnMode === 'automatic' && !device.disableMotion;
+  plan.set(OCCUPANCY_MODE_KEY, isAutomaticOn);
+}

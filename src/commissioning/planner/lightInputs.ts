@@ -1,0 +1,95 @@
+import { findModelAddress } from '../../domain/capabilities';
+import type { Device, SwitchBinding } from '../../domain/schemas';
+import { listDeviceGroups } from '../../domain/selectors';
+import type { ModelReference } from '../../mesh/messageParams';
+import { ModelId } from '../../mesh/models';
+import type { DevicePlan } from './DevicePlan';
+import { findLightAutomation, type ZoneIndex } from './zoneIndex';
+
+/** The most capable first. That one subscribes, and the models that it extends share its list. */
+export function listLightModels(device: Device): ModelReference[] {
+  return [ModelId.ctlServer, ModelId.lightnessServer, ModelId.onOffServer].flatMap((modelId) => {
+    const elementAddress = findModelAddress(device, modelId);
+    return elementAddress === undefined ? [] : { elementAddress, modelId };
+  });
+}
+
+export function isDimAction(action: SwitchBinding['action']): boolean {
+  return action === 'dimUp' || action === 'dimDown';
+}
+
+/** The address of the element that holds the light's lightness, or its on/off state. */
+export function findLightAddress(device: Device): number | undefined {
+  return (
+    findModelAddress(device, ModelId.lightnessServer) ??
+    findModelAddress(device, ModelId.onOffServer)
+  );
+}
+
+/** The element whose Generic OnOff Server switches the light without ending automatic control. */
+export function findSwitchInputAddress(index: ZoneIndex, device: Device): number | undefined {
+  return findLightAutomation(index, device)?.lcAddress ?? findLightAddress(device);
+}
+
+/**
+ * The model that passes sensor reports to the controller: the Sensor Client where there is one
+ * (Telink), else the Light LC Server itself (Nordic). A Sensor Client's input ignores Occupancy
+ * Mode 0, so such a light with `disableMotion` gets no reports at all.
+ */
+export function findSensorInput(device: Device): { address: number; modelId: number } | undefined {
+  const clientAddress = findModelAddress(device, ModelId.sensorClient);
+  if (clientAddress !== undefined) {
+    if (device.disableMotion) return undefined;
+    return { address: clientAddress, modelId: ModelId.sensorClient };
+  }
+  const lcAddress = findModelAddress(device, ModelId.lcServer);
+  return lcAddress === undefined ? undefined : { address: lcAddress, modelId: ModelId.lcServer };
+}
+
+/** Whether a light under automatic control subscribes to its primary group's sensor address. */
+export function followsGroupSensors(index: ZoneIndex, device: Device): boolean {
+  const group = findLightAutomation(index, device)?.group;
+  const sensors = group && index.sensorsByGroup.get(group.id);
+  if (!group || !sensors) return false;
+  return (
+    group.mode === 'unified' ||
+    sensors.hasStandaloneMotionSource ||
+    sensors.luxSource === 'standalone'
+  );
+}
+
+/** Plans the bindings and subscriptions through which the app, buttons and sensors reach a light. */
+export function planLightInputs(plan: DevicePlan, index: ZoneIndex, device: Device): void {
+  const automation = findLightAutomation(index, device);
+  const groups = listDeviceGroups(index.data, device);
+  const switchInputAddress = findSwitchInputAddress(index, device);
+
+  const lightModels = listLightModels(device);
+  for (const { elementAddress, modelId } of lightModels) plan.bind(elementAddress, modelId);
+
+  const [mainModel] = lightModels;
+  for (const group of groups) {
+    if (mainModel) plan.subscribe(mainModel.elementAddress, mainModel.modelId, group.groupAddress);
+    plan.subscribe(automation?.lcAddress, ModelId.lcServer, group.controlAddress);
+    const hasOnOffButton =
+      index.sensorsByGroup.get(group.id)?.hasSwitchSensor ||
+      index.bindingsByTarget.get(group.id)?.some(({ action }) => !isDimAction(action));
+    if (hasOnOffButton) {
+      plan.subscribe(switchInputAddress, ModelId.onOffServer, group.controlAddress);
+    }
+  }
+
+  for (const { id } of [device, ...groups]) {
+    for (const { action } of index.bindingsByTarget.get(id) ?? []) {
+      if (!isDimAction(action)) plan.bind(switchInputAddress, ModelId.onOffServer);
+      else plan.bind(findModelAddress(device, ModelId.lightnessServer), ModelId.levelServer);
+    }
+  }
+
+  const sensorInput = findSensorInput(device);
+  if (!automation || !sensorInput) return;
+  plan.bind(sensorInput.address, sensorInput.modelId);
+  if (followsGroupSensors(index, device)) {
+    plan.subscribe(sensorInput.address, sensorInput.modelId, automation.group.sensorAddress);
+  }
+}

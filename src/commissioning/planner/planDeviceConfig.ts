@@ -1,0 +1,48 @@
+import {
+  findModelAddress,
+  findVendorModelAddress,
+  isBatteryPowered,
+  isLight,
+  isSwitch,
+} from '../../domain/capabilities';
+import type { Device } from '../../domain/schemas';
+import { ModelId, VENDOR_MODEL_ID } from '../../mesh/models';
+import { planButtons } from './buttons';
+import { createSettingKey, DevicePlan } from './DevicePlan';
+import { planLightControl } from './lightControl';
+import { planLightInputs } from './lightInputs';
+import { planSensors } from './sensors';
+import type { ZoneIndex } from './zoneIndex';
+
+export const APP_KEY_KEY = 'appKey';
+
+/** Enough hops for replies and publications to cross a large floor. */
+const DEFAULT_TTL = 12;
+
+/** Every mains-powered device relays, accepts a phone and keeps messages for battery devices. */
+function planReach(plan: DevicePlan, device: Device): void {
+  plan.set('defaultTtl', DEFAULT_TTL);
+  if (isBatteryPowered(device)) return;
+  for (const feature of ['proxy', 'relay', 'friend'] as const) {
+    if (device.composition?.features[feature]) plan.set(createSettingKey('feature', feature), true);
+  }
+}
+
+/** The settings that `device` should hold. Empty until its composition has been read. */
+export function planDeviceConfig(index: ZoneIndex, device: Device): DevicePlan {
+  const plan = new DevicePlan();
+  if (device.composition === null) return plan;
+
+  plan.set(APP_KEY_KEY, true);
+  planReach(plan, device);
+  plan.bind(findModelAddress(device, ModelId.healthServer), ModelId.healthServer);
+  plan.bind(findModelAddress(device, ModelId.batteryServer), ModelId.batteryServer);
+  if (device.type === 'bridge') plan.bind(findVendorModelAddress(device), VENDOR_MODEL_ID);
+  if (isLight(device)) {
+    planLightInputs(plan, index, device);
+    planLightControl(plan, index, device);
+  }
+  if (isSwitch(device)) planButtons(plan, index, device);
+  planSensors(plan, index, device);
+  return plan;
+}

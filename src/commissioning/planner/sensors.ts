@@ -1,0 +1,71 @@
+import { findModelAddress, isLight } from '../../domain/capabilities';
+import type { Device, Group } from '../../domain/schemas';
+import { findPrimaryGroup, reportsMotion } from '../../domain/selectors';
+import { ModelId } from '../../mesh/models';
+import type { DevicePlan } from './DevicePlan';
+import { findSensorInput } from './lightInputs';
+import { findLightAutomation, type ZoneIndex } from './zoneIndex';
+
+const LUX_PERIOD_S = 30;
+
+export function listSensorServerAddresses(device: Device): number[] {
+  return (device.composition?.elements ?? []).flatMap(({ sigModelIds }, elementIndex) =>
+    sigModelIds.includes(ModelId.sensorServer) ? device.unicastAddress + elementIndex : [],
+  );
+}
+
+/** The device's own controller, when that is in use. */
+function findOwnInputAddress(index: ZoneIndex, device: Device): number | undefined {
+  return findLightAutomation(index, device) && findSensorInput(device)?.address;
+}
+
+/** Whether the device's reports drive the whole group, and not only its own light. */
+export function reportsToGroup(device: Device, group: Group): boolean {
+  return group.mode === 'unified' || !isLight(device);
+}
+
+/** With `disableMotion`, a light's sensor still keeps that light on once it has been switched on. */
+function findMotionAddress(index: ZoneIndex, device: Device, group: Group): number | undefined {
+  if (reportsMotion(device) && reportsToGroup(device, group)) return group.sensorAddress;
+  return findOwnInputAddress(index, device);
+}
+
+function findLuxAddress(index: ZoneIndex, device: Device, group: Group): number | undefined {
+  const luxSource = index.sensorsByGroup.get(group.id)?.luxSource;
+  if (luxSource === 'fixture' && group.mode === 'independent') {
+    return findOwnInputAddress(index, device);
+  }
+  const isCalibrationSensor = luxSource && group.calibration?.sensorDeviceId === device.id;
+  return isCalibrationSensor ? group.sensorAddress : undefined;
+}
+
+/** Plans where the device's sensors report. */
+export function planSensors(plan: DevicePlan, index: ZoneIndex, device: Device): void {
+  const listAddresses = (kind: 'motion' | 'lux'): number[] =>
+    device.sensors
+      .filter((sensor) => sensor.kind === kind)
+      .map((sensor) => device.unicastAddress + sensor.elementIndex);
+  const motionElements = listAddresses('motion');
+  const luxElements = listAddresses('lux');
+  for (const address of listSensorServerAddresses(device)) plan.bind(address, ModelId.sensorServer);
+
+  const group = findPrimaryGroup(index.data, device);
+  if (!group) return;
+  if (device.switchMode) {
+    const clientAddress = findModelAddress(device, ModelId.onOffClient);
+    plan.publish(clientAddress, ModelId.onOffClient, group.controlAddress);
+    return;
+  }
+
+  const motionAddress = findMotionAddress(index, device, group);
+  if (motionAddress !== undefined) {
+    for (const element of motionElements) {
+      plan.publish(element, ModelId.sensorServer, motionAddress);
+    }
+  }
+  // On an element that senses both, this replaces the publication above and carries motion too.
+  const luxAddress = findLuxAddress(index, device, group);
+  if (luxAddress !== undefined) {
+    plan.publish(luxElements[0], ModelId.sensorServer, luxAddress, LUX_PERIOD_S);
+  }
+}

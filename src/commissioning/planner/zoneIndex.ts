@@ -1,0 +1,109 @@
+import { findModelAddress, hasSensor, isLight } from '../../domain/capabilities';
+import type { Device, Group, SwitchBinding } from '../../domain/schemas';
+import { findPrimaryGroup, indexMembersByGroup, listMotionSources } from '../../domain/selectors';
+import type { ZoneData } from '../../domain/zoneData';
+import { ModelId } from '../../mesh/models';
+
+/** What a device's plan needs to know about the other members of its primary group. */
+interface GroupSensors {
+  hasMotionSource: boolean;
+  /** Whether a motion source is a ceiling sensor or PIR switch, which has no light of its own. */
+  hasStandaloneMotionSource: boolean;
+  /** Whether a battery sensor acts as the group's switch. */
+  hasSwitchSensor: boolean;
+  /** The kind of device whose lux reports hold the calibrated target; null without calibration. */
+  luxSource: 'fixture' | 'standalone' | null;
+}
+
+/** The zone with the lookups that keep the planning of one device independent of the zone's size. */
+export interface ZoneIndex {
+  data: ZoneData;
+  membersByGroup: ReadonlyMap<string, Device[]>;
+  sensorsByGroup: ReadonlyMap<string, GroupSensors>;
+  bindingsBySwitch: ReadonlyMap<string, SwitchBinding[]>;
+  bindingsByTarget: ReadonlyMap<string, SwitchBinding[]>;
+}
+
+/** How a light under automatic control is driven. */
+export interface LightAutomation {
+  group: Group;
+  lcAddress: number;
+  /** False for a light that only follows daylight, and so must not time out. */
+  hasMotionInput: boolean;
+  /** The illuminance held at level 100; null when the light does not follow daylight. */
+  targetLux: number | null;
+}
+
+function findLuxSource(data: ZoneData, group: Group): GroupSensors['luxSource'] {
+  const device = group.calibration && data.devices.get(group.calibration.sensorDeviceId);
+  if (!device || device.switchMode || findPrimaryGroup(data, device) !== group) return null;
+  const luxSensor = device.sensors.find((sensor) => sensor.kind === 'lux');
+  if (!luxSensor) return null;
+  // A Sensor Server has one publication, so its lux reports would carry the disabled motion too.
+  const reportsDisabledMotion =
+    device.disableMotion &&
+    device.sensors.some(
+      (sensor) => sensor.kind === 'motion' && sensor.elementIndex === luxSensor.elementIndex,
+    );
+  if (reportsDisabledMotion) return null;
+  return isLight(device) ? 'fixture' : 'standalone';
+}
+
+function indexBindings(
+  data: ZoneData,
+  field: 'switchDeviceId' | 'targetId',
+): Map<string, SwitchBinding[]> {
+  const index = new Map<string, SwitchBinding[]>();
+  for (const binding of data.bindings.values()) {
+    const bindings = index.get(binding[field]);
+    if (bindings) bindings.push(binding);
+    else index.set(binding[field], [binding]);
+  }
+  return index;
+}
+
+/** Takes time proportional to the zone. The index is valid until the next change of `data`. */
+export function createZoneIndex(data: ZoneData): ZoneIndex {
+  const membersByGroup = indexMembersByGroup(data);
+  const sensorsByGroup = new Map<string, GroupSensors>();
+  for (const group of data.groups.values()) {
+    const members = membersByGroup.get(group.id) ?? [];
+    const sources = listMotionSources(data, group.id, members);
+    sensorsByGroup.set(group.id, {
+      hasMotionSource: sources.length > 0,
+      hasStandaloneMotionSource: sources.some((source) => !isLight(source)),
+      hasSwitchSensor: members.some((member) => member.switchMode),
+      luxSource: findLuxSource(data, group),
+    });
+  }
+  return {
+    data,
+    membersByGroup,
+    sensorsByGroup,
+    bindingsBySwitch: indexBindings(data, 'switchDeviceId'),
+    bindingsByTarget: indexBindings(data, 'targetId'),
+  };
+}
+
+/**
+ * Returns undefined for a device that is not under automatic control. That includes a light of an
+ * independent group that no sensor reports to: its timeout would darken an occupied room.
+ */
+export function findLightAutomation(index: ZoneIndex, device: Device): LightAutomation | undefined {
+  const group = findPrimaryGroup(index.data, device);
+  const sensors = group && index.sensorsByGroup.get(group.id);
+  const lcAddress = findModelAddress(device, ModelId.lcServer);
+  if (!group || !sensors || lcAddress === undefined) return undefined;
+
+  const isUnified = group.mode === 'unified';
+  const hasMotionInput =
+    sensors.hasMotionSource &&
+    (isUnified || sensors.hasStandaloneMotionSource || hasSensor(device, 'motion'));
+  const hasLuxInput =
+    sensors.luxSource !== null &&
+    (isUnified || sensors.luxSource === 'standalone' || hasSensor(device, 'lux'));
+  if (!hasMotionInput && !hasLuxInput) return undefined;
+
+  const targetLux = hasLuxInput ? (group.calibration?.targetLux ?? null) : null;
+  return { group, lcAddress, hasMotionInput, targetLux };
+}

@@ -1,0 +1,169 @@
+import { hasMeshErrorCode, MeshError } from '../../mesh/errors';
+import { createPingRequest } from '../live/stateRequests';
+import { parseSettingKey } from '../planner/DevicePlan';
+import {
+  dependsOnProperties,
+  isKeyOrBinding,
+  type KindRegistry,
+  needsBinding,
+} from './KindRegistry';
+import { readDifference } from './readBack';
+import type { DeviceLink, SettingKind } from './settingKind';
+import type { SettingDifference } from './syncState';
+import { recordSettings, type SyncStep } from './syncSteps';
+
+const PROBE_TIMEOUT_MS = 5000;
+
+/** What the engine remembers about a device between passes, in memory only. */
+export interface PassMemory {
+  /** Settings that may already be right, and are read before they are written. */
+  readFirstKeys: Set<string>;
+  differences: SettingDifference[];
+}
+
+export interface PassHost {
+  kinds: KindRegistry;
+  memory: PassMemory;
+  /** The steps that may run now, for the present plan. Empty when the pass must end. */
+  listSteps(): SyncStep[];
+  createLink(): DeviceLink;
+  onProgress(): void;
+}
+
+/** Runs one device's steps in order. The plan may change between any two of them. */
+export class DevicePass {
+  private readonly refusedSteps: SyncStep[] = [];
+  private firstRefusal: unknown;
+  private batch: { kind: SettingKind; finish: () => Promise<void> } | undefined;
+
+  constructor(private readonly host: PassHost) {}
+
+  /** Rejects when the device stops answering, or, after all other steps, when it refused one. */
+  async run(): Promise<void> {
+    try {
+      for (let step = await this.takeStep(); step; step = await this.takeStep()) {
+        await this.tryStep(step);
+        this.host.onProgress();
+      }
+    } catch (error) {
+      // The first error names the cause; a device that stopped answering fails here again.
+      await Promise.allSettled([this.finishBatch()]);
+      throw error;
+    }
+    if (this.refusedSteps.length > 0) throw this.firstRefusal;
+  }
+
+  private findStep(isCandidate: (step: SyncStep) => boolean): SyncStep | undefined {
+    const hasRefusedProperty = this.refusedSteps.some(({ kind }) => kind.phase === 'property');
+    return this.host
+      .listSteps()
+      .find(
+        (step) =>
+          isCandidate(step) &&
+          !this.refusedSteps.some(({ key }) => key === step.key) &&
+          !(hasRefusedProperty && dependsOnProperties(step.kind)),
+      );
+  }
+
+  /** The writes of a prepared kind stay together, although they mark earlier settings unknown. */
+  private async takeStep(): Promise<SyncStep | undefined> {
+    if (this.batch) {
+      const { kind } = this.batch;
+      const step = this.findStep((each) => each.operation === 'write' && each.kind === kind);
+      if (step) return step;
+      await this.finishBatch();
+    }
+    return this.findStep(() => true);
+  }
+
+  private async finishBatch(): Promise<void> {
+    const { batch } = this;
+    this.batch = undefined;
+    await batch?.finish();
+  }
+
+  private async tryStep(step: SyncStep): Promise<void> {
+    const link = this.host.createLink();
+    try {
+      if (step.operation === 'undo') await this.undo(link, step);
+      else if (step.operation === 'verify') await this.verify(link, step);
+      else await this.write(link, step);
+    } catch (error) {
+      const isIgnored = hasMeshErrorCode(error, 'timeout') && needsBinding(step.kind);
+      if (!isIgnored && !hasMeshErrorCode(error, 'refused')) throw error;
+      if (step.kind.phase === 'key') throw error;
+      const refusal = isIgnored ? await this.explainTimeout(link, step) : error;
+      this.firstRefusal ??= refusal;
+      this.refusedSteps.push(step);
+    }
+  }
+
+  /**
+   * Rejects when the whole device is silent. If only the model is, the device may have lost its
+   * bindings in a power cut, so they are checked once in this pass.
+   */
+  private async explainTimeout(link: DeviceLink, step: SyncStep): Promise<MeshError> {
+    await link.request(createPingRequest(link.device), { timeoutMs: PROBE_TIMEOUT_MS });
+    if (this.refusedSteps.length === 0) {
+      const { kinds, memory } = this.host;
+      const keys = [...link.plan.settings.keys()].filter((key) => isKeyOrBinding(kinds.find(key)));
+      for (const key of keys) memory.readFirstKeys.add(key);
+      recordSettings(link.context.statuses, link.device.id, keys, null);
+    }
+    return new MeshError('refused', `Device answers, but ignores setting ${step.key}`);
+  }
+
+  private markUnknown(
+    link: DeviceLink,
+    { key, kind }: SyncStep,
+    operation: 'write' | 'undo',
+  ): void {
+    const affectedKeys = (kind.listAffectedKeys?.(link, key, operation) ?? []).filter((each) =>
+      link.plan.settings.has(each),
+    );
+    recordSettings(link.context.statuses, link.device.id, [key, ...affectedKeys], null);
+  }
+
+  private async undo(link: DeviceLink, step: SyncStep): Promise<void> {
+    const { key, kind } = step;
+    this.markUnknown(link, step, 'undo');
+    await kind.undo?.(link, { key, args: parseSettingKey(key).args });
+    recordSettings(link.context.statuses, link.device.id, [key], undefined);
+  }
+
+  private async write(
+    link: DeviceLink,
+    step: Exclude<SyncStep, { operation: 'undo' }>,
+  ): Promise<void> {
+    const { key, kind, value } = step;
+    const setting = { key, args: parseSettingKey(key).args, value };
+    const { readFirstKeys } = this.host.memory;
+    const isAlreadyHeld = readFirstKeys.has(key) && (await kind.read(link, setting)) === value;
+    readFirstKeys.delete(key);
+    if (!isAlreadyHeld) {
+      this.markUnknown(link, step, 'write');
+      if (kind.prepareWrites && !this.batch) {
+        this.batch = { kind, finish: await kind.prepareWrites(link) };
+      }
+      await kind.write(link, setting);
+    }
+    recordSettings(link.context.statuses, link.device.id, [key], value);
+  }
+
+  /** A merge is repaired at once. For a zone that was imported whole, the user decides. */
+  private async verify(
+    link: DeviceLink,
+    step: Exclude<SyncStep, { operation: 'undo' }>,
+  ): Promise<void> {
+    const { kinds, memory } = this.host;
+    const { statuses } = link.context;
+    const difference = await readDifference(link, kinds, step, memory.differences);
+    if (!difference) {
+      recordSettings(statuses, link.device.id, [step.key], step.value);
+    } else if (statuses.get(link.device.id).inherited?.isFromMerge) {
+      recordSettings(statuses, link.device.id, [step.key], null);
+    } else {
+      memory.differences = [...memory.differences, difference];
+    }
+  }
+}

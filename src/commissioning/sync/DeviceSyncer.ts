@@ -1,0 +1,150 @@
+import { compareShallow } from 'mobx';
+
+import type { Device } from '../../domain/schemas';
+import type { RequestOptions } from '../../mesh/transport';
+import type { DevicePlan } from '../planner/DevicePlan';
+import type { ZoneContext } from '../zoneContext';
+import { DevicePass, type PassMemory } from './DevicePass';
+import type { ImportedSettings } from './ImportedSettings';
+import { dependsOnProperties, type KindRegistry } from './KindRegistry';
+import { readDifferences } from './readBack';
+import type { DeviceLink } from './settingKind';
+import type { SettingDifference } from './syncState';
+import { listSyncSteps, recordSettings, type SyncStep } from './syncSteps';
+import type { ZonePlans } from './ZonePlans';
+
+export interface SyncerDependencies {
+  context: ZoneContext;
+  plans: ZonePlans;
+  kinds: KindRegistry;
+  imported: ImportedSettings;
+}
+
+interface PassOptions {
+  request: RequestOptions;
+  /** Asked before each step, so that a pause or a removal ends the pass. */
+  canRun(step: SyncStep): boolean;
+  onProgress(): void;
+}
+
+/** Compares one device with its plan, and writes or reads the difference. */
+export class DeviceSyncer {
+  private readonly memory: PassMemory = { readFirstKeys: new Set(), differences: [] };
+  private lastPlan: DevicePlan | undefined;
+
+  constructor(
+    private readonly deviceId: string,
+    private readonly dependencies: SyncerDependencies,
+  ) {}
+
+  get differences(): readonly SettingDifference[] {
+    return this.memory.differences;
+  }
+
+  /** Returns whether the plan has changed since the last call. */
+  updatePlan(device: Device): boolean {
+    const { plans, imported, kinds } = this.dependencies;
+    const previous = this.lastPlan;
+    const plan = plans.getPlan(device);
+    if (!previous) imported.inherit(device);
+    this.lastPlan = plan;
+    if (!previous || plan === previous || compareShallow(plan.settings, previous.settings)) {
+      return false;
+    }
+
+    this.memory.differences = this.memory.differences.filter(
+      ({ key, plannedValue }) => plan.settings.get(key) === plannedValue,
+    );
+    // The other phone has probably sent what a merge brings. A read cannot tell a scene's content.
+    const merged = imported.planMerged(device.id);
+    for (const [key, value] of plan.settings) {
+      const isMerged = previous.settings.get(key) !== value && merged?.get(key) === value;
+      if (isMerged && kinds.find(key)?.phase !== 'scene') this.memory.readFirstKeys.add(key);
+    }
+    return true;
+  }
+
+  listPendingSteps(device: Device): SyncStep[] {
+    const { context, plans, kinds } = this.dependencies;
+    return listSyncSteps(plans.getPlan(device), context.statuses.get(device.id), kinds);
+  }
+
+  /** False for a step that waits for the user's choice, or for the end of an override. */
+  isRunnable(device: Device, step: SyncStep): boolean {
+    if (step.operation === 'verify') return !this.differences.some(({ key }) => key === step.key);
+    return !(dependsOnProperties(step.kind) && this.dependencies.plans.isOverridden(device));
+  }
+
+  runPass(device: Device, options: PassOptions): Promise<void> {
+    const getDevice = (): Device | undefined =>
+      this.dependencies.context.document.data.devices.get(this.deviceId);
+    return new DevicePass({
+      kinds: this.dependencies.kinds,
+      memory: this.memory,
+      listSteps: () => {
+        const current = getDevice();
+        if (!current) return [];
+        return this.listPendingSteps(current).filter(
+          (step) => this.isRunnable(current, step) && options.canRun(step),
+        );
+      },
+      createLink: () => this.createLink(getDevice() ?? device, options.request),
+      onProgress: options.onProgress,
+    }).run();
+  }
+
+  /**
+   * Reads every setting that the device is believed to hold. One that differs is stored as
+   * inherited: it no longer counts as confirmed, and is not written until the user chooses.
+   */
+  async readBack(device: Device, options: RequestOptions): Promise<SettingDifference[]> {
+    const { context, kinds } = this.dependencies;
+    const link = this.createLink(device, options);
+    const keys = new Set(link.plan.settings.keys());
+    for (const step of this.listPendingSteps(device)) {
+      if (step.operation !== 'verify') keys.delete(step.key);
+    }
+    const differences = await readDifferences(link, kinds, [...keys]);
+
+    const status = context.statuses.get(device.id);
+    const confirmed = { ...status.confirmed };
+    const settings = { ...status.inherited?.settings };
+    for (const [key, value] of link.plan.settings) {
+      if (!keys.has(key) || confirmed[key] === null) continue;
+      const isDifferent = differences.some((difference) => difference.key === key);
+      delete (isDifferent ? confirmed : settings)[key];
+      (isDifferent ? settings : confirmed)[key] = value;
+    }
+    const inherited = Object.keys(settings).length > 0 ? { settings, isFromMerge: false } : null;
+    context.statuses.update(device.id, { confirmed, inherited });
+    this.memory.differences = differences;
+    return differences;
+  }
+
+  /** Marks the differing settings for writing. Those that could not be read are read first. */
+  repair(): void {
+    const { differences, readFirstKeys } = this.memory;
+    const keys = differences.map(({ key }) => key);
+    recordSettings(this.dependencies.context.statuses, this.deviceId, keys, null);
+    for (const { key, deviceValue } of differences) {
+      if (deviceValue === null) readFirstKeys.add(key);
+    }
+    this.forgetDifferences();
+  }
+
+  /** Inherited settings that differed are then read again. */
+  forgetDifferences(): void {
+    this.memory.differences = [];
+  }
+
+  private createLink(device: Device, options: RequestOptions): DeviceLink {
+    const { context, plans } = this.dependencies;
+    return {
+      context,
+      device,
+      plan: plans.getPlan(device),
+      request: (message, overrides) =>
+        context.transport.request(message, { ...options, ...overrides }),
+    };
+  }
+}

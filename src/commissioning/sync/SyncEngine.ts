@@ -1,0 +1,344 @@
+import { z } from 'zod';
+
+import { isBatteryPowered } from '../../domain/capabilities';
+import type { Device, SensorSettings } from '../../domain/schemas';
+import { getRecord, listGroupMembers } from '../../domain/selectors';
+import { hasMeshErrorCode } from '../../mesh/errors';
+import { type CancelTimer, waitFor } from '../../runtime/clock';
+import type { Unsubscribe } from '../../runtime/Emitter';
+import { checkListCapacities } from '../planner/capacity';
+import type { DevicePlan } from '../planner/DevicePlan';
+import type { ZoneContext } from '../zoneContext';
+import { DeviceSyncer, type SyncerDependencies } from './DeviceSyncer';
+import { findFailureCause } from './failureCause';
+import { ImportedSettings } from './ImportedSettings';
+import { KindRegistry } from './KindRegistry';
+import { PassScheduler, type PassType } from './PassScheduler';
+import type { SyncExtension } from './settingKind';
+import type { DeviceSyncState, SettingDifference, SyncCounts } from './syncState';
+import { createSyncState, SyncStates, UNMANAGED_STATE } from './SyncStates';
+import { recordSettings } from './syncSteps';
+import { ZonePlans } from './ZonePlans';
+
+/** Keeps one task under 50 ms without a JIT. */
+const REFRESH_BATCH_SIZE = 10;
+const INTERRUPTED_PASS_DELAY_MS = 1000;
+const LAST_SYNCED_KEY = 'lastSyncedAt';
+
+function isSyncable(device: Device | undefined): device is Device {
+  return device?.state === 'active' && device.isManaged;
+}
+
+/**
+ * Brings every device to the settings that the zone plans for it. Each setting goes to its node by
+ * unicast: the status is the confirmation, so a group message first would only add traffic.
+ */
+export class SyncEngine {
+  private readonly dependencies: SyncerDependencies;
+  private readonly scheduler: PassScheduler;
+  private readonly states = new SyncStates();
+  private readonly syncers = new Map<string, DeviceSyncer>();
+  /** Devices whose state and place in the queues must be computed again. */
+  private readonly staleIds = new Set<string>();
+  private readonly abortController = new AbortController();
+  private readonly subscriptions: Unsubscribe[];
+  private waiters: { deviceIds: string[]; resolve: () => void }[] = [];
+  private cancelRefresh: CancelTimer | null = null;
+  private hasNewConfirmation = false;
+
+  constructor(
+    private readonly context: ZoneContext,
+    extensions: readonly SyncExtension[] = [],
+  ) {
+    const { document, statuses, transport, clock } = context;
+    const markStale = (deviceId: string): void => this.markStale(deviceId);
+    this.dependencies = {
+      context,
+      plans: new ZonePlans(() => document.data, extensions, markStale),
+      kinds: new KindRegistry(extensions),
+      imported: new ImportedSettings(context, extensions),
+    };
+    this.scheduler = new PassScheduler(clock, {
+      canStart: () => this.canSend,
+      runPass: (deviceId, type) => this.runScheduledPass(deviceId, type),
+      onDue: markStale,
+    });
+    this.subscriptions = [
+      document.addValidator((before, after, changes) =>
+        checkListCapacities(before, after, changes, (id) => statuses.get(id).subscriptionCapacity),
+      ),
+      document.onChange(({ origin, changed }) => {
+        if (origin === 'import') this.handleMerge();
+        this.dependencies.plans.noteChanges(changed);
+        this.scheduleRefresh();
+      }),
+      transport.onConnectionState((state) => {
+        if (state === 'connected') this.retry();
+        this.scheduleRefresh();
+      }),
+      transport.onMessage(({ src }) => {
+        const deviceId = document.findDeviceByAddress(src)?.id;
+        const wasSilent = deviceId && this.scheduler.getFailureCause(deviceId) === 'notResponding';
+        if (wasSilent) this.scheduler.endBackoff(deviceId);
+      }),
+    ];
+    this.replanAll();
+  }
+
+  get counts(): SyncCounts {
+    return this.states.counts;
+  }
+
+  get unsavedDeviceIds(): string[] {
+    return this.states.unsavedDeviceIds;
+  }
+
+  /** When the devices last confirmed everything. */
+  get lastSyncedAt(): number | null {
+    return this.context.document.local.get(LAST_SYNCED_KEY, z.number()) ?? null;
+  }
+
+  getDeviceState(deviceId: string): DeviceSyncState {
+    return this.states.get(deviceId);
+  }
+
+  /** With `isRelevantKey`, a device counts as saved once it has confirmed those settings. */
+  countDevices(deviceIds: Iterable<string>, isRelevantKey?: (key: string) => boolean): SyncCounts {
+    return this.states.count(deviceIds, isRelevantKey);
+  }
+
+  getPlan(deviceId: string): DevicePlan | undefined {
+    const device = this.context.document.data.devices.get(deviceId);
+    return device && this.dependencies.plans.getPlan(device);
+  }
+
+  /** For a change that is not in the zone's records, such as the next daylight saving change. */
+  replanAll(): void {
+    this.dependencies.plans.discardAll();
+    this.scheduleRefresh();
+  }
+
+  retry(deviceIds: Iterable<string> = this.scheduler.listFailedDeviceIds()): void {
+    for (const deviceId of deviceIds) this.scheduler.endBackoff(deviceId);
+  }
+
+  /** Stores that the settings' values are unknown, so they are written again, after a crash too. */
+  invalidate(deviceId: string, keys: readonly string[]): void {
+    recordSettings(this.context.statuses, deviceId, keys, null);
+    this.markStale(deviceId);
+  }
+
+  /** Resolves to the resume function once nothing is being sent to the devices. */
+  pauseDevices(deviceIds: readonly string[]): Promise<() => void> {
+    return this.scheduler.pause(deviceIds);
+  }
+
+  pauseGroup(groupId: string): Promise<() => void> {
+    const members = listGroupMembers(this.context.document.data, groupId);
+    return this.pauseDevices(members.map(({ id }) => id));
+  }
+
+  /** Replaces levels and times of the group, in memory only, until the result is called. */
+  overrideSensorSettings(groupId: string, override: Partial<SensorSettings>): () => void {
+    const setOverride = (value: Partial<SensorSettings> | null): void => {
+      this.dependencies.plans.setOverride(groupId, value);
+      this.scheduleRefresh();
+    };
+    setOverride(override);
+    return () => setOverride(null);
+  }
+
+  /** Resolves when nothing more can be sent to the devices now, whether or not they are saved. */
+  async waitForDevices(deviceIds: readonly string[]): Promise<SyncCounts> {
+    if (!this.isDisposed) {
+      await new Promise<void>((resolve) => {
+        this.waiters.push({ deviceIds: [...deviceIds], resolve });
+        this.scheduleRefresh();
+      });
+    }
+    return this.countDevices(deviceIds);
+  }
+
+  waitForZone(): Promise<SyncCounts> {
+    return this.waitForDevices([...this.context.document.data.devices.keys()]);
+  }
+
+  /** Sends the difference to a device that is being added. Rejects when it is not confirmed. */
+  configureDevice(deviceId: string, isIncludedKey?: (key: string) => boolean): Promise<void> {
+    return this.scheduler.runExclusively(deviceId, async () => {
+      const device = getRecord(this.context.document.data, 'devices', deviceId);
+      await this.getSyncer(deviceId).runPass(device, {
+        request: { signal: this.abortController.signal },
+        canRun: ({ key }) => isIncludedKey?.(key) ?? true,
+        onProgress: () => (this.hasNewConfirmation = true),
+      });
+    });
+  }
+
+  /** Reads the device's settings. Differences stay in its state until `repair` or an edit ends them. */
+  readBack(deviceId: string, signal = this.abortController.signal): Promise<SettingDifference[]> {
+    return this.scheduler.runExclusively(deviceId, async () => {
+      const device = getRecord(this.context.document.data, 'devices', deviceId);
+      return this.getSyncer(deviceId).readBack(device, { priority: 'background', signal });
+    });
+  }
+
+  /** Writes the zone's value of each setting that differs. */
+  repair(deviceId: string): void {
+    this.getSyncer(deviceId).repair();
+    this.retry([deviceId]);
+    this.markStale(deviceId);
+  }
+
+  dispose(): void {
+    this.abortController.abort();
+    for (const unsubscribe of this.subscriptions) unsubscribe();
+    this.cancelRefresh?.();
+    this.scheduler.dispose();
+    for (const waiter of this.waiters.splice(0)) waiter.resolve();
+  }
+
+  private get isDisposed(): boolean {
+    return this.abortController.signal.aborted;
+  }
+
+  private get canSend(): boolean {
+    return !this.isDisposed && this.context.transport.getConnectionState() === 'connected';
+  }
+
+  private getSyncer(deviceId: string): DeviceSyncer {
+    const syncer = this.syncers.get(deviceId) ?? new DeviceSyncer(deviceId, this.dependencies);
+    this.syncers.set(deviceId, syncer);
+    return syncer;
+  }
+
+  private handleMerge(): void {
+    this.dependencies.imported.noteMerge();
+    for (const [deviceId, syncer] of this.syncers) {
+      if (syncer.differences.length === 0) continue;
+      syncer.forgetDifferences();
+      this.markStale(deviceId);
+    }
+  }
+
+  private markStale(deviceId: string): void {
+    this.staleIds.add(deviceId);
+    this.scheduleRefresh();
+  }
+
+  private scheduleRefresh(): void {
+    if (this.cancelRefresh || this.isDisposed) return;
+    this.cancelRefresh = this.context.clock.startTimer(0, () => {
+      this.cancelRefresh = null;
+      this.refreshBatch();
+    });
+  }
+
+  private refreshBatch(): void {
+    this.dependencies.plans.update();
+    let remainingCount = REFRESH_BATCH_SIZE;
+    for (const deviceId of this.staleIds) {
+      if (remainingCount-- === 0) break;
+      this.staleIds.delete(deviceId);
+      this.refreshDevice(deviceId);
+    }
+    this.scheduler.startPasses();
+    if (this.staleIds.size > 0) this.scheduleRefresh();
+    else this.recordProgress();
+    this.resolveWaiters();
+  }
+
+  private refreshDevice(deviceId: string): void {
+    const device = this.context.document.data.devices.get(deviceId);
+    if (!isSyncable(device)) {
+      this.scheduler.enqueue(deviceId, null);
+      this.scheduler.clearFailure(deviceId);
+      this.states.set(deviceId, device && UNMANAGED_STATE);
+      if (!device) this.syncers.delete(deviceId);
+      return;
+    }
+
+    const syncer = this.getSyncer(deviceId);
+    try {
+      if (syncer.updatePlan(device)) this.scheduler.endBackoff(deviceId);
+    } catch (error) {
+      this.recordFailure(device, error);
+    }
+    const steps = syncer.listPendingSteps(device);
+    if (steps.length === 0) this.scheduler.clearFailure(deviceId);
+    const nextStep = steps.find((step) => syncer.isRunnable(device, step));
+    const passType = nextStep?.operation === 'verify' ? 'verify' : 'write';
+    this.scheduler.enqueue(deviceId, nextStep ? passType : null);
+    this.states.set(
+      deviceId,
+      createSyncState(steps, syncer.differences, {
+        isRunning: this.scheduler.isRunning(deviceId),
+        isBatteryPowered: isBatteryPowered(device),
+        cause: this.scheduler.getFailureCause(deviceId),
+      }),
+    );
+  }
+
+  private async runScheduledPass(deviceId: string, type: PassType): Promise<void> {
+    const { document, clock } = this.context;
+    const device = document.data.devices.get(deviceId);
+    if (!isSyncable(device)) return;
+    this.markStale(deviceId);
+    try {
+      await this.getSyncer(deviceId).runPass(device, {
+        request: {
+          priority: type === 'write' ? 'normal' : 'background',
+          signal: this.abortController.signal,
+        },
+        canRun: (step) =>
+          (step.operation === 'verify') === (type === 'verify') &&
+          !this.isDisposed &&
+          !this.scheduler.isPaused(deviceId) &&
+          isSyncable(document.data.devices.get(deviceId)),
+        onProgress: () => {
+          this.hasNewConfirmation = true;
+          this.markStale(deviceId);
+        },
+      });
+      this.scheduler.clearFailure(deviceId);
+    } catch (error) {
+      if (this.isDisposed) return;
+      if (!hasMeshErrorCode(error, 'disconnected', 'bluetoothUnavailable')) {
+        this.recordFailure(device, error);
+      } else if (this.canSend) {
+        await waitFor(clock, INTERRUPTED_PASS_DELAY_MS);
+      }
+    }
+  }
+
+  private recordFailure(device: Device, error: unknown): void {
+    const { index } = this.dependencies.plans.update();
+    const cause = findFailureCause(this.context, index, device, error);
+    this.scheduler.recordFailure(device.id, cause);
+    const fields = { address: device.unicastAddress, cause, error: String(error) };
+    this.context.logger.warn('Device sync failed', fields);
+  }
+
+  private recordProgress(): void {
+    const { document, clock, logger } = this.context;
+    const { total, saved } = this.counts;
+    try {
+      this.dependencies.imported.finishFirstImport();
+      if (!this.hasNewConfirmation || saved < total) return;
+      document.local.set(LAST_SYNCED_KEY, clock.getTimeMs());
+      this.hasNewConfirmation = false;
+    } catch (error) {
+      logger.error('Sync progress could not be stored', { error: String(error) });
+    }
+  }
+
+  private resolveWaiters(): void {
+    const isBusy = (deviceId: string): boolean =>
+      this.staleIds.has(deviceId) ||
+      this.scheduler.isRunning(deviceId) ||
+      (this.canSend && this.scheduler.isQueued(deviceId));
+    const finished = this.waiters.filter((waiter) => !waiter.deviceIds.some(isBusy));
+    this.waiters = this.waiters.filter((waiter) => !finished.includes(waiter));
+    for (const waiter of finished) waiter.resolve();
+  }
+}

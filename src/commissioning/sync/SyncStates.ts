@@ -1,0 +1,95 @@
+import { compareStructural, observable, runInAction } from 'mobx';
+
+import type { DeviceSyncState, SettingDifference, SyncCounts, SyncFailureCause } from './syncState';
+import type { SyncStep } from './syncSteps';
+
+const UNCHECKED_STATE: DeviceSyncState = {
+  status: 'checking',
+  cause: null,
+  isAsleep: false,
+  pendingKeys: [],
+  differences: [],
+};
+
+export const UNMANAGED_STATE: DeviceSyncState = { ...UNCHECKED_STATE, status: 'unmanaged' };
+
+export function createSyncState(
+  steps: readonly SyncStep[],
+  differences: readonly SettingDifference[],
+  device: { isRunning: boolean; isBatteryPowered: boolean; cause: SyncFailureCause | null },
+): DeviceSyncState {
+  const state = { ...UNCHECKED_STATE, pendingKeys: steps.map(({ key }) => key), differences };
+  if (steps.length === 0) return { ...state, status: 'saved' };
+
+  const hasWrites = steps.some((step) => step.operation !== 'verify');
+  if (device.isBatteryPowered && device.cause === 'notResponding') {
+    return { ...state, status: hasWrites ? 'waiting' : 'checking', isAsleep: true };
+  }
+  if (device.cause !== null) return { ...state, status: 'failed', cause: device.cause };
+  if (hasWrites) return { ...state, status: device.isRunning ? 'sending' : 'waiting' };
+  return { ...state, status: differences.length > 0 ? 'differs' : 'checking' };
+}
+
+type CountName = Exclude<keyof SyncCounts, 'total'>;
+
+function classifyState(
+  { status, pendingKeys }: DeviceSyncState,
+  isRelevantKey?: (key: string) => boolean,
+): CountName | undefined {
+  if (status === 'unmanaged') return undefined;
+  if (status === 'saved') return 'saved';
+  const isCompared = pendingKeys.length > 0;
+  if (isRelevantKey && isCompared && !pendingKeys.some(isRelevantKey)) return 'saved';
+  return status === 'failed' || status === 'differs' ? 'failed' : 'waiting';
+}
+
+/** The observable sync state of each device, and the zone's totals in constant time. */
+export class SyncStates {
+  private readonly states = observable.map<string, DeviceSyncState>(undefined, { deep: false });
+  private readonly deviceIds = {
+    saved: observable.set<string>(),
+    waiting: observable.set<string>(),
+    failed: observable.set<string>(),
+  };
+
+  get counts(): SyncCounts {
+    const saved = this.deviceIds.saved.size;
+    const waiting = this.deviceIds.waiting.size;
+    const failed = this.deviceIds.failed.size;
+    return { total: saved + waiting + failed, saved, waiting, failed };
+  }
+
+  /** Failed devices come first. */
+  get unsavedDeviceIds(): string[] {
+    return [...this.deviceIds.failed, ...this.deviceIds.waiting];
+  }
+
+  get(deviceId: string): DeviceSyncState {
+    return this.states.get(deviceId) ?? UNCHECKED_STATE;
+  }
+
+  /** Undefined forgets the device. */
+  set(deviceId: string, state: DeviceSyncState | undefined): void {
+    if (compareStructural(this.states.get(deviceId), state)) return;
+    const countName = state && classifyState(state);
+    runInAction(() => {
+      if (state) this.states.set(deviceId, state);
+      else this.states.delete(deviceId);
+      for (const [name, ids] of Object.entries(this.deviceIds)) {
+        if (name === countName) ids.add(deviceId);
+        else ids.delete(deviceId);
+      }
+    });
+  }
+
+  count(deviceIds: Iterable<string>, isRelevantKey?: (key: string) => boolean): SyncCounts {
+    const counts = { total: 0, saved: 0, waiting: 0, failed: 0 };
+    for (const deviceId of deviceIds) {
+      const countName = classifyState(this.get(deviceId), isRelevantKey);
+      if (countName === undefined) continue;
+      counts[countName] += 1;
+      counts.total += 1;
+    }
+    return counts;
+  }
+}

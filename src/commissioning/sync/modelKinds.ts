@@ -1,0 +1,130 @@
+import { findModelAddress, findVendorModelAddress } from '../../domain/capabilities';
+import type { Device } from '../../domain/schemas';
+import type { ButtonAction, LcProperty } from '../../mesh/messageParams';
+import { ModelId } from '../../mesh/models';
+import { formatButtonAction } from '../planner/buttons';
+import { LC_MODE_KEY, OCCUPANCY_MODE_KEY, TRIM_KEY } from '../planner/lightControl';
+import { assertSuccess, assertValue } from './confirmation';
+import type { DeviceLink, SettingKind } from './settingKind';
+
+/** The planner plans a setting only for a device that has the setting's model. */
+function requireAddress(device: Device, address: number | undefined): number {
+  if (address === undefined) throw new Error(`Device ${device.id} lacks a planned model`);
+  return address;
+}
+
+function getAddress(device: Device, modelId: number): number {
+  return requireAddress(device, findModelAddress(device, modelId));
+}
+
+async function setMaxLevel({ device, request }: DeviceLink, maxLevel: number): Promise<void> {
+  const dst = getAddress(device, ModelId.lightnessSetupServer);
+  const params = { minLevel: 0, maxLevel };
+  const reply = await request({ dst, opcode: 'LIGHT_LIGHTNESS_RANGE_SET', params });
+  assertSuccess(TRIM_KEY, reply);
+  assertValue(TRIM_KEY, maxLevel, reply.params.maxLevel);
+}
+
+const trim: SettingKind = {
+  name: TRIM_KEY,
+  phase: 'property',
+  write: (link, { value }) => setMaxLevel(link, Number(value)),
+  async read({ device, request }) {
+    const dst = getAddress(device, ModelId.lightnessServer);
+    const reply = await request({ dst, opcode: 'LIGHT_LIGHTNESS_RANGE_GET', params: {} });
+    return reply.params.maxLevel;
+  },
+  undo: (link) => setMaxLevel(link, 100),
+};
+
+const lcProperty: SettingKind = {
+  name: 'lcProperty',
+  phase: 'property',
+  async write({ device, request }, { key, args, value }) {
+    const dst = getAddress(device, ModelId.lcServer);
+    const params = { property: args[0] as LcProperty, value: Number(value) };
+    const reply = await request({ dst, opcode: 'LIGHT_LC_PROPERTY_SET', params });
+    assertValue(key, value, reply.params.value);
+  },
+  async read({ device, request }, { args }) {
+    const dst = getAddress(device, ModelId.lcServer);
+    const params = { property: args[0] as LcProperty };
+    return (await request({ dst, opcode: 'LIGHT_LC_PROPERTY_GET', params })).params.value;
+  },
+  /** A controller that stays in use must not keep a level or target of a stage that was removed. */
+  async undo(link, setting) {
+    if (link.plan.settings.get(LC_MODE_KEY) !== true) return;
+    await lcProperty.write(link, { ...setting, value: 0 });
+  },
+};
+
+const occupancyMode: SettingKind = {
+  name: OCCUPANCY_MODE_KEY,
+  phase: 'property',
+  async write({ device, request }, { key, value }) {
+    const dst = getAddress(device, ModelId.lcServer);
+    const params = { isEnabled: value === true };
+    const reply = await request({ dst, opcode: 'LIGHT_LC_OCCUPANCY_MODE_SET', params });
+    assertValue(key, value, reply.params.isEnabled);
+  },
+  async read({ device, request }) {
+    const dst = getAddress(device, ModelId.lcServer);
+    const reply = await request({ dst, opcode: 'LIGHT_LC_OCCUPANCY_MODE_GET', params: {} });
+    return reply.params.isEnabled;
+  },
+};
+
+async function readIsLit({ device, request }: DeviceLink): Promise<boolean> {
+  const dst = getAddress(device, ModelId.lightnessServer);
+  const { params } = await request({ dst, opcode: 'LIGHT_LIGHTNESS_GET', params: {} });
+  return (params.targetLevel ?? params.level) > 0;
+}
+
+const lcMode: SettingKind = {
+  name: LC_MODE_KEY,
+  phase: 'mode',
+  /** LC mode starts in Standby, which would darken a lit room, so a lit light is switched on again. */
+  async write(link, { key, value }) {
+    const dst = getAddress(link.device, ModelId.lcServer);
+    const isEnabled = value === true;
+    const mustStayLit = isEnabled && (await readIsLit(link));
+    const reply = await link.request({ dst, opcode: 'LIGHT_LC_MODE_SET', params: { isEnabled } });
+    assertValue(key, value, reply.params.isEnabled);
+    if (!mustStayLit) return;
+    await link.request(
+      { dst, opcode: 'LIGHT_LC_ON_OFF_SET', params: { isOn: true } },
+      { priority: 'live' },
+    );
+  },
+  async read({ device, request }) {
+    const dst = getAddress(device, ModelId.lcServer);
+    return (await request({ dst, opcode: 'LIGHT_LC_MODE_GET', params: {} })).params.isEnabled;
+  },
+};
+
+const buttonAction: SettingKind = {
+  name: 'buttonAction',
+  phase: 'property',
+  async write({ device, request }, { key, args, value }) {
+    const dst = requireAddress(device, findVendorModelAddress(device));
+    const [action, sceneNumber] = String(value).split('/');
+    const params = {
+      button: Number(args[0]),
+      action: action as ButtonAction,
+      sceneNumber: Number(sceneNumber),
+    };
+    const reply = await request({ dst, opcode: 'BUTTON_ACTION_SET', params });
+    assertValue(key, value, formatButtonAction(reply.params.action, reply.params.sceneNumber));
+  },
+  async read({ device, request }, { args }) {
+    const dst = requireAddress(device, findVendorModelAddress(device));
+    const params = { button: Number(args[0]) };
+    const reply = await request({ dst, opcode: 'BUTTON_ACTION_GET', params });
+    return formatButtonAction(reply.params.action, reply.params.sceneNumber);
+  },
+  undo: (link, setting) =>
+    buttonAction.write(link, { ...setting, value: formatButtonAction('none', 0) }),
+};
+
+/** The settings of the lighting models and the vendor model. */
+export const MODEL_KINDS = [trim, lcProperty, occupancyMode, lcMode, buttonAction];

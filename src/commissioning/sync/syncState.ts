@@ -1,0 +1,50 @@
+import type { SettingValue } from '../planner/DevicePlan';
+
+export type SyncFailureCause =
+  | 'notResponding'
+  /** The device does not respond, and more sources address it than its replay list holds. */
+  | 'replayListFull'
+  | 'subscriptionListFull'
+  /** The device answered with an error or another value, or ignores one of the settings. */
+  | 'refused'
+  /** The phone could not store the result. */
+  | 'storage';
+
+export type SyncStatus =
+  /** The device has confirmed every planned setting. */
+  | 'saved'
+  | 'waiting'
+  | 'sending'
+  | 'failed'
+  /** Not compared yet: the zone has just opened, or another phone's settings await their read-back. */
+  | 'checking'
+  /** A read-back differs from the zone, and the user must choose which value stays. */
+  | 'differs'
+  /** The device belongs to another app's database, or is still being added or removed. */
+  | 'unmanaged';
+
+export interface SettingDifference {
+  key: string;
+  plannedValue: SettingValue;
+  /** Null when a missing key or binding prevents reading the setting. */
+  deviceValue: SettingValue | null;
+}
+
+export interface DeviceSyncState {
+  status: SyncStatus;
+  /** Set when `status` is `failed`. */
+  cause: SyncFailureCause | null;
+  /** A waiting battery device that did not answer. It is synced when it is next heard. */
+  isAsleep: boolean;
+  /** The settings that the device has not confirmed, including those to be undone. */
+  pendingKeys: readonly string[];
+  differences: readonly SettingDifference[];
+}
+
+/** `saved + waiting + failed = total`. */
+export interface SyncCounts {
+  total: number;
+  saved: number;
+  waiting: number;
+  failed: number;
+}

@@ -1,0 +1,119 @@
+import { compareShallow, computed, type IComputedValue } from 'mobx';
+
+import type { AddQueue } from '../commissioning/adding/AddQueue';
+import { getShortId } from '../commissioning/adding/deviceNames';
+import { readDetails } from '../commissioning/maintenance/deviceReads';
+import type { Diagnostics } from '../commissioning/maintenance/Diagnostics';
+import type { ZoneContext } from '../commissioning/zoneContext';
+import { isLight, isSwitch } from '../domain/capabilities';
+import { moveDevices, renameDevice, setPrimaryGroup, updateDevice } from '../domain/deviceEdits';
+import { compareNames, normalizeNameForMatch } from '../domain/names';
+import type { Device, DeviceStatus } from '../domain/schemas';
+import { getRecord, listDeviceGroups } from '../domain/selectors';
+
+export type DeviceCategory = 'lights' | 'sensors' | 'switches' | 'bridges';
+export type DeviceFilter = 'all' | DeviceCategory | 'ungrouped' | 'needsAttention';
+
+function getDeviceCategory(device: Device): DeviceCategory {
+  if (isLight(device)) return 'lights';
+  if (isSwitch(device)) return 'switches';
+  return device.type === 'bridge' ? 'bridges' : 'sensors';
+}
+
+/** The zone's device list, and the edits of single devices. */
+export class DeviceStore {
+  private readonly sortedDevices = computed(() =>
+    [...this.context.document.data.devices.values()].sort((a, b) => compareNames(a.name, b.name)),
+  );
+  /** One computed value per device, so that a status re-evaluates only its own device. */
+  private readonly attentionFlags = new Map<string, IComputedValue<boolean>>();
+  private readonly attentionIds = computed(
+    () => [...this.context.document.data.devices.keys()].filter((id) => this.needsAttention(id)),
+    { equals: compareShallow },
+  );
+
+  constructor(
+    private readonly context: ZoneContext,
+    private readonly addQueue: AddQueue,
+    private readonly diagnostics: Diagnostics,
+  ) {}
+
+  get attentionDeviceIds(): string[] {
+    return this.attentionIds.get();
+  }
+
+  getStatus(deviceId: string): DeviceStatus {
+    return this.context.statuses.get(deviceId);
+  }
+
+  needsAttention(deviceId: string): boolean {
+    let flag = this.attentionFlags.get(deviceId);
+    if (!flag) {
+      flag = computed(() => this.diagnostics.needsAttention(deviceId));
+      this.attentionFlags.set(deviceId, flag);
+    }
+    return flag.get();
+  }
+
+  /** Sorted by name. Every word of `searchText` must be in the name, a group's name, the short ID or the address. */
+  listDeviceIds(filter: DeviceFilter = 'all', searchText = ''): string[] {
+    const words = normalizeNameForMatch(searchText).split(/\s+/).filter(Boolean);
+    return this.sortedDevices
+      .get()
+      .filter((device) => this.matchesFilter(device, filter) && this.matchesWords(device, words))
+      .map(({ id }) => id);
+  }
+
+  rename(deviceId: string, name: string): void {
+    const { document } = this.context;
+    document.commit(renameDevice(document.data, deviceId, name));
+  }
+
+  /** Null takes the devices out of every group. */
+  move(deviceIds: string[], groupId: string | null): void {
+    const { document } = this.context;
+    document.commit(moveDevices(document.data, deviceIds, groupId));
+  }
+
+  setPrimaryGroup(deviceId: string, groupId: string): void {
+    const { document } = this.context;
+    document.commit(setPrimaryGroup(document.data, deviceId, groupId));
+  }
+
+  setDisableMotion(deviceId: string, disableMotion: boolean): void {
+    this.context.document.commit([updateDevice(deviceId, { disableMotion })]);
+  }
+
+  setSwitchMode(deviceId: string, switchMode: boolean): void {
+    this.context.document.commit([updateDevice(deviceId, { switchMode })]);
+  }
+
+  /** Configures devices from another app's database for this zone. Progress shows in the add queue. */
+  takeOver(deviceIds: readonly string[]): void {
+    for (const deviceId of deviceIds) this.addQueue.resumeDevice(deviceId);
+  }
+
+  /** Reads the battery level and a bridge's network details. Rejects when the device is silent. */
+  async refreshDetails(deviceId: string): Promise<void> {
+    const device = getRecord(this.context.document.data, 'devices', deviceId);
+    await readDetails(this.context, device);
+  }
+
+  private matchesFilter(device: Device, filter: DeviceFilter): boolean {
+    if (filter === 'all') return true;
+    if (filter === 'needsAttention') return this.needsAttention(device.id);
+    if (filter !== 'ungrouped') return getDeviceCategory(device) === filter;
+    const groups = listDeviceGroups(this.context.document.data, device);
+    return groups.length === 0 && device.type !== 'bridge';
+  }
+
+  private matchesWords(device: Device, words: string[]): boolean {
+    if (words.length === 0) return true;
+    const groupNames = listDeviceGroups(this.context.document.data, device).map(({ name }) => name);
+    const address = `0x${device.unicastAddress.toString(16).padStart(4, '0')}`;
+    const text = normalizeNameForMatch(
+      [device.name, ...groupNames, getShortId(device.macOrUuid), address].join(' '),
+    );
+    return words.every((word) => text.includes(word));
+  }
+}

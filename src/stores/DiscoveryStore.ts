@@ -1,0 +1,228 @@
+import { compareShallow, computed, observable, runInAction } from 'mobx';
+
+import type { AddCandidate } from '../commissioning/adding/addItem';
+import type { AddQueue } from '../commissioning/adding/AddQueue';
+import { getShortId, guessDeviceType } from '../commissioning/adding/deviceNames';
+import type { LiveState } from '../commissioning/live/LiveState';
+import type { DeviceRemoval } from '../commissioning/maintenance/DeviceRemoval';
+import type { ZoneContext } from '../commissioning/zoneContext';
+import type { ScanResult } from '../mesh/transport';
+import { type CancelTimer, waitFor } from '../runtime/clock';
+import type { Unsubscribe } from '../runtime/Emitter';
+
+export interface DiscoveredDevice extends AddCandidate {
+  shortId: string;
+  advertisedName: string | null;
+  rssi: number;
+}
+
+interface Sighting {
+  name: string | null;
+  rssi: number;
+  /** In scanning time, which stands still while the system keeps the scan from running. */
+  seenAtMs: number;
+}
+
+/** Advertisements arrive many times a second, so the lists change only at this interval. */
+const UPDATE_INTERVAL_MS = 500;
+const NOTHING_FOUND_MS = 15_000;
+const SIGHTING_LIFETIME_MS = 30_000;
+const IDENTIFY_DURATION_S = 5;
+const RSSI_SMOOTHING = 0.3;
+
+/** The devices nearby. Rows are sorted nearest first when they appear, and then keep their order. */
+export class DiscoveryStore {
+  private readonly devices = observable.map<string, DiscoveredDevice>(undefined, { deep: false });
+  private readonly zoneDeviceRssis = observable.map<string, number | null>();
+  private readonly selection = observable.set<string>();
+  private readonly identifying = observable.set<string>();
+  private readonly scanningTimeMs = observable.box(0);
+  private readonly hasScannedLongEnough = computed(
+    () => this.scanningTimeMs.get() >= NOTHING_FOUND_MS,
+  );
+  private readonly sightings = new Map<string, Sighting>();
+  private readonly identityRssis = new Map<string, number>();
+  private stopScan: Unsubscribe | null = null;
+  private cancelUpdate: CancelTimer | null = null;
+
+  constructor(
+    private readonly context: ZoneContext,
+    private readonly addQueue: AddQueue,
+    private readonly live: LiveState,
+    private readonly removal: DeviceRemoval,
+  ) {}
+
+  /** The unprovisioned devices. Each row reads its own with `getDevice`. */
+  get uuids(): string[] {
+    return [...this.devices.keys()];
+  }
+
+  /** The zone's devices that advertise or have answered. */
+  get zoneDeviceIds(): string[] {
+    return [...this.zoneDeviceRssis.keys()];
+  }
+
+  /** In list order. */
+  get selectedUuids(): string[] {
+    return this.uuids.filter((uuid) => this.selection.has(uuid));
+  }
+
+  /** True after 15 s of real scanning without a new device. */
+  get hasFoundNothing(): boolean {
+    return this.devices.size === 0 && this.hasScannedLongEnough.get();
+  }
+
+  getDevice(uuid: string): DiscoveredDevice | undefined {
+    return this.devices.get(uuid);
+  }
+
+  /** Null for a device that was heard only through the mesh. */
+  getZoneDeviceRssi(deviceId: string): number | null {
+    return this.zoneDeviceRssis.get(deviceId) ?? null;
+  }
+
+  isSelected(uuid: string): boolean {
+    return this.selection.has(uuid);
+  }
+
+  isIdentifying(uuid: string): boolean {
+    return this.identifying.has(uuid);
+  }
+
+  /** Starts with empty lists. While a scan runs, this sorts the lists again without a new radio scan. */
+  start(): void {
+    this.sightings.clear();
+    this.identityRssis.clear();
+    runInAction(() => {
+      this.devices.clear();
+      this.zoneDeviceRssis.clear();
+      this.selection.clear();
+      this.scanningTimeMs.set(0);
+    });
+    this.stopScan ??= this.context.transport.startScan((result) => this.handleResult(result));
+    this.scheduleUpdate();
+  }
+
+  stop(): void {
+    this.stopScan?.();
+    this.stopScan = null;
+    this.cancelUpdate?.();
+  }
+
+  toggleSelection(uuid: string): void {
+    runInAction(() => this.selection.delete(uuid) || this.selection.add(uuid));
+  }
+
+  selectAll(): void {
+    runInAction(() => this.selection.replace(this.uuids));
+  }
+
+  clearSelection(): void {
+    runInAction(() => this.selection.clear());
+  }
+
+  /** Resolves when the device has finished blinking. */
+  async identify(uuid: string): Promise<void> {
+    if (this.identifying.has(uuid)) return;
+    const { transport, clock } = this.context;
+    runInAction(() => this.identifying.add(uuid));
+    try {
+      await Promise.all([
+        transport.identifyUnprovisioned(uuid, IDENTIFY_DURATION_S),
+        waitFor(clock, IDENTIFY_DURATION_S * 1000),
+      ]);
+    } finally {
+      runInAction(() => this.identifying.delete(uuid));
+    }
+  }
+
+  /** Moves the selected devices to the add queue, in list order. */
+  addSelected(groupId: string | null): void {
+    this.addQueue.add(this.takeDevices(this.selectedUuids), { groupId });
+  }
+
+  /** The new fixture takes the name, groups and bindings of the replaced one, which is removed. */
+  replaceFixture(replacedDeviceId: string, uuid: string): void {
+    this.addQueue.add(this.takeDevices([uuid]), { groupId: null, replacedDeviceId });
+  }
+
+  dispose(): void {
+    this.stop();
+  }
+
+  private takeDevices(uuids: string[]): DiscoveredDevice[] {
+    const devices = uuids.flatMap((uuid) => this.devices.get(uuid) ?? []);
+    runInAction(() => {
+      for (const uuid of uuids) this.forget(uuid);
+      this.scanningTimeMs.set(0);
+    });
+    return devices;
+  }
+
+  private forget(uuid: string): void {
+    this.sightings.delete(uuid);
+    this.devices.delete(uuid);
+    this.selection.delete(uuid);
+  }
+
+  private handleResult(result: ScanResult): void {
+    if (result.kind === 'provisioned') {
+      if (result.address === null) return;
+      this.removal.probeAddress(result.address);
+      const device = this.context.document.findDeviceByAddress(result.address);
+      if (device) this.identityRssis.set(device.id, result.rssi);
+      return;
+    }
+    if (this.addQueue.isInProgress(result.uuid)) return;
+    const previous = this.sightings.get(result.uuid) ?? result;
+    this.sightings.set(result.uuid, {
+      name: result.name ?? previous.name,
+      rssi: previous.rssi + (result.rssi - previous.rssi) * RSSI_SMOOTHING,
+      seenAtMs: this.scanningTimeMs.get(),
+    });
+  }
+
+  private scheduleUpdate(): void {
+    const { transport, clock } = this.context;
+    this.cancelUpdate?.();
+    this.cancelUpdate = clock.startTimer(UPDATE_INTERVAL_MS, () => {
+      runInAction(() => {
+        const elapsedMs = transport.isScanRunning() ? UPDATE_INTERVAL_MS : 0;
+        this.scanningTimeMs.set(this.scanningTimeMs.get() + elapsedMs);
+        this.updateNewDevices();
+        this.updateZoneDevices();
+      });
+      this.scheduleUpdate();
+    });
+  }
+
+  private updateNewDevices(): void {
+    const nearestFirst = [...this.sightings].sort(([, a], [, b]) => b.rssi - a.rssi);
+    for (const [uuid, { name, rssi, seenAtMs }] of nearestFirst) {
+      if (this.scanningTimeMs.get() - seenAtMs > SIGHTING_LIFETIME_MS) {
+        this.forget(uuid);
+        continue;
+      }
+      const device: DiscoveredDevice = {
+        uuid,
+        shortId: getShortId(uuid),
+        advertisedName: name,
+        typeHint: guessDeviceType(name),
+        rssi: Math.round(rssi),
+      };
+      if (!compareShallow(device, this.devices.get(uuid))) this.devices.set(uuid, device);
+    }
+  }
+
+  private updateZoneDevices(): void {
+    const { devices } = this.context.document.data;
+    for (const deviceId of this.zoneDeviceIds) {
+      if (!devices.has(deviceId)) this.zoneDeviceRssis.delete(deviceId);
+    }
+    const heard = [...devices.keys()]
+      .map((id) => ({ id, rssi: this.identityRssis.get(id) ?? null }))
+      .filter(({ id, rssi }) => rssi !== null || this.live.getDevice(id).isOnline === true)
+      .sort((a, b) => (b.rssi ?? -128) - (a.rssi ?? -128));
+    for (const { id, rssi } of heard) this.zoneDeviceRssis.set(id, rssi);
+  }
+}
