@@ -31,8 +31,9 @@ function isLaterIvState(state: IvState, previous: IvState): boolean {
  */
 export class NetworkState {
   private counters: NetworkCounters;
-  private src: number;
-  private nextSeq: number;
+  /** 0 until the first transmission, because claiming an address is a storage write. */
+  private src = 0;
+  private nextSeq = 0;
   private isKeyRefreshActive = false;
   /** Replies to an earlier source address can still arrive after it has been replaced. */
   private readonly ownAddresses = new Set<number>();
@@ -42,9 +43,6 @@ export class NetworkState {
     private readonly services: StackServices,
   ) {
     this.counters = network.getCounters();
-    this.src = network.getSourceAddress();
-    this.nextSeq = this.counters.sequenceLimit;
-    this.ownAddresses.add(this.src);
   }
 
   /** The state that the phone would announce in a beacon, and gives to a new node. */

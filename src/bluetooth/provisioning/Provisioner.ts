@@ -1,6 +1,6 @@
 import { hasMeshErrorCode, MeshError } from '../../mesh/errors';
 import type { MeshNode } from '../../mesh/transport';
-import { waitFor } from '../../runtime/clock';
+import { type CancelTimer, waitFor } from '../../runtime/clock';
 import { PduError } from '../bytes';
 import { createKeyPair, type KeyPair } from '../crypto/p256';
 import type { Connector } from '../gatt/Connector';
@@ -40,6 +40,7 @@ export class Provisioner {
   private readonly cancellations = new WeakMap<Session, MeshError>();
   private preparedSession: Session | null = null;
   private identifySession: Session | null = null;
+  private cancelPreparation: CancelTimer | null = null;
   private nextKeyPair: KeyPair | null = null;
 
   constructor(
@@ -63,18 +64,12 @@ export class Provisioner {
     this.services.clock.startTimer(durationS * 1000, () => this.closeSession(session));
   }
 
+  /** Takes effect in the next task, so that a `provision` of this task still gets its own connection. */
   prepare(uuid: string | null): void {
-    if (this.preparedSession?.uuid === uuid) return;
-    this.closeSession(this.preparedSession);
-    if (uuid === null) return;
-    const session = this.openProvisioningSession(uuid);
-    this.preparedSession = session;
-    const withdraw = (): void => {
-      if (this.preparedSession === session) this.closeSession(session);
-    };
-    // After a failure, `provision` connects anew and reports its own error.
-    session.invitation.then(({ link }) => link.bearer.onClose(withdraw), withdraw);
-    this.services.clock.startTimer(PREPARED_LINK_LIFETIME_MS, withdraw);
+    this.cancelPreparation?.();
+    this.cancelPreparation = this.services.clock.startTimer(0, () =>
+      this.replacePreparedSession(uuid),
+    );
   }
 
   async provision(uuid: string, options: ProvisionOptions): Promise<MeshNode> {
@@ -96,10 +91,28 @@ export class Provisioner {
 
   /** Closes every connection; pending calls reject with `error`. */
   cancelAll(error: MeshError): void {
+    this.cancelPreparation?.();
     for (const session of [...this.openSessions]) {
       this.cancellations.set(session, error);
       this.closeSession(session);
     }
+  }
+
+  private replacePreparedSession(uuid: string | null): void {
+    if (this.preparedSession?.uuid === uuid) return;
+    this.closeSession(this.preparedSession);
+    const isBeingProvisioned = [...this.openSessions].some(
+      (open) => open.uuid === uuid && open !== this.identifySession,
+    );
+    if (uuid === null || isBeingProvisioned) return;
+    const session = this.openProvisioningSession(uuid);
+    this.preparedSession = session;
+    const withdraw = (): void => {
+      if (this.preparedSession === session) this.closeSession(session);
+    };
+    // After a failure, `provision` connects anew and reports its own error.
+    session.invitation.then(({ link }) => link.bearer.onClose(withdraw), withdraw);
+    this.services.clock.startTimer(PREPARED_LINK_LIFETIME_MS, withdraw);
   }
 
   private takePreparedSession(uuid: string): Session | null {
