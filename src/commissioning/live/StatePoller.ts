@@ -44,6 +44,11 @@ export class StatePoller {
     this.subscriptions = [
       context.transport.onConnectionState(() => this.handleConnectionState()),
       context.transport.onMessage((message) => this.handleMessage(message)),
+      context.document.onChange(({ changed }) => {
+        for (const { collection, id } of changed) {
+          if (collection === 'devices' && live.getDevice(id).level === null) this.sampleDevice(id);
+        }
+      }),
     ];
   }
 
@@ -74,7 +79,8 @@ export class StatePoller {
   }
 
   sampleDevice(deviceId: string): void {
-    this.staleDeviceIds.add(deviceId);
+    const device = this.context.document.data.devices.get(deviceId);
+    if (device !== undefined && canPoll(device)) this.staleDeviceIds.add(deviceId);
   }
 
   /** Reads the device, sensors included, every few seconds until the result is called. */
