@@ -17,6 +17,7 @@ import type { Unsubscribe } from '../runtime/Emitter';
 import type { Services } from '../services';
 import { createMeshNetwork } from '../storage/meshNetwork';
 import type { ZoneDocument } from '../storage/ZoneDocument';
+import { ComplianceStore } from './ComplianceStore';
 import { DeviceStore } from './DeviceStore';
 import { DiscoveryStore } from './DiscoveryStore';
 import { GroupStore } from './GroupStore';
@@ -39,6 +40,7 @@ export class ZoneSession {
   readonly discovery: DiscoveryStore;
   readonly devices: DeviceStore;
   readonly switches: SwitchStore;
+  readonly compliance: ComplianceStore;
 
   private readonly connection = observable.box<ConnectionState>('disconnected');
   private readonly cleanups: Unsubscribe[] = [];
@@ -66,6 +68,8 @@ export class ZoneSession {
     );
     this.devices = new DeviceStore(context, this.addQueue, this.diagnostics);
     this.switches = new SwitchStore(context);
+    const { sync, live, lights } = this;
+    this.compliance = new ComplianceStore(context, { sync, live, lights }, services);
 
     transport.open(createMeshNetwork(document, random));
   }

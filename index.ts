@@ -1,0 +1,43 @@
+// First, because noble looks for `crypto` when it is loaded.
+import './src/platform/installCrypto';
+
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { BleManager } from 'react-native-ble-plx';
+
+import { App } from './src/App';
+import { BleMeshTransport } from './src/bluetooth/BleMeshTransport';
+import { PlxBleCentral } from './src/platform/ble/PlxBleCentral';
+import { openEncryptedStore } from './src/platform/encryptedStore';
+import { ExpoFileExchange } from './src/platform/ExpoFileExchange';
+import { createPhoneSystem } from './src/platform/expoPhoneSystem';
+import { getOrCreateInstallationMarker } from './src/platform/installationMarker';
+import { secureRandom as random } from './src/platform/secureRandom';
+import { systemClock as clock } from './src/runtime/clock';
+import type { Services } from './src/services';
+import { PersistentLog } from './src/storage/PersistentLog';
+
+function createServices(): Services {
+  const keyValueStore = openEncryptedStore(random);
+  const log = new PersistentLog(keyValueStore, clock);
+  const storeCount = keyValueStore.countUnreadableStores();
+  if (storeCount > 0)
+    log.warn('Restored data has no encryption key and is kept unread', { storeCount });
+
+  const system = createPhoneSystem(log);
+  const createManager = (): BleManager => new BleManager();
+  const central = new PlxBleCentral({ createManager, system, clock, logger: log });
+  return {
+    transport: new BleMeshTransport({ central, clock, random, logger: log }),
+    keyValueStore,
+    installationMarker: getOrCreateInstallationMarker(random),
+    log,
+    clock,
+    random,
+    files: new ExpoFileExchange(clock),
+    system,
+  };
+}
+
+const services = createServices();
+registerRootComponent(() => createElement(App, { services }));

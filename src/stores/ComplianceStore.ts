@@ -1,0 +1,108 @@
+import { computed } from 'mobx';
+
+import type { LightControl } from '../commissioning/live/LightControl';
+import type { LiveState } from '../commissioning/live/LiveState';
+import { findLightAutomation } from '../commissioning/planner/zoneIndex';
+import type { SyncEngine } from '../commissioning/sync/SyncEngine';
+import type { SyncStatus } from '../commissioning/sync/syncState';
+import type { ZoneContext } from '../commissioning/zoneContext';
+import { checkZone } from '../domain/energy/checkZone';
+import type { CheckStatus, DeviceFacts, Fix, GroupCheck } from '../domain/energy/findings';
+import { toFileName } from '../domain/names';
+import type { Device, EnergyCode } from '../domain/schemas';
+import { createReportHtml } from '../files/report/createReportHtml';
+import type { Verification } from '../files/report/reportInput';
+import type { Services } from '../services';
+
+const VERIFICATIONS: Record<SyncStatus, Verification> = {
+  saved: 'verified',
+  waiting: 'waiting',
+  sending: 'waiting',
+  checking: 'waiting',
+  failed: 'failed',
+  differs: 'differs',
+  unmanaged: 'unmanaged',
+};
+
+interface Engines {
+  sync: SyncEngine;
+  live: LiveState;
+  lights: LightControl;
+}
+
+/** The energy code check of the open zone, its fixes, and the handover report. */
+export class ComplianceStore {
+  private readonly groupChecks = computed(() =>
+    checkZone(this.context.document.data, this.createDeviceFacts()),
+  );
+
+  constructor(
+    private readonly context: ZoneContext,
+    private readonly engines: Engines,
+    private readonly services: Pick<Services, 'files' | 'system'>,
+  ) {}
+
+  get code(): EnergyCode {
+    return this.context.document.data.zone.energyCode;
+  }
+
+  get checks(): GroupCheck[] {
+    return this.groupChecks.get();
+  }
+
+  get counts(): Record<CheckStatus | 'total', number> {
+    const { checks } = this;
+    const counts = { passing: 0, toFix: 0, notChecked: 0, total: checks.length };
+    for (const { status } of checks) counts[status]++;
+    return counts;
+  }
+
+  setCode(energyCode: EnergyCode): void {
+    this.context.document.commit([{ type: 'updateZone', fields: { energyCode } }]);
+  }
+
+  /** A fix of type `navigate` is the screen's to carry out. */
+  applyFix(groupId: string, fix: Exclude<Fix, { type: 'navigate' }>): void {
+    switch (fix.type) {
+      case 'changes':
+        return this.context.document.commit(fix.changes);
+      case 'returnToAuto':
+        return this.engines.lights.returnToAuto({ type: 'group', id: groupId });
+      case 'retrySync':
+        return this.engines.sync.retry();
+    }
+  }
+
+  async shareReport(): Promise<void> {
+    const { clock, document } = this.context;
+    const { files, system } = this.services;
+    const html = createReportHtml({
+      data: document.data,
+      checks: this.checks,
+      getVerification: (device) => this.getVerification(device),
+      createdAt: clock.getTimeMs(),
+      getUtcOffsetMinutes: (timeMs) => clock.getUtcOffsetMinutes(timeMs),
+      uses24HourClock: system.uses24HourClock(),
+      appVersion: system.appVersion,
+    });
+    await files.sharePdf(toFileName(`${document.data.zone.name} handover report`, 'pdf'), html);
+  }
+
+  private createDeviceFacts(): DeviceFacts {
+    const { live, sync } = this.engines;
+    const index = live.getIndex();
+    return {
+      isConfirmed: (device) => sync.getDeviceState(device.id).status === 'saved',
+      // The models of a device that is still being added are unknown; it counts as unconfirmed.
+      hasMotionControl: (light) =>
+        light.composition === null || findLightAutomation(index, light)?.hasMotionInput === true,
+      getControlMode: (groupId) => live.getGroup(groupId).control,
+    };
+  }
+
+  private getVerification(device: Device): Verification {
+    if (device.state !== 'active') return 'incomplete';
+    if (this.engines.live.getDevice(device.id).isOnline === false) return 'notResponding';
+    return VERIFICATIONS[this.engines.sync.getDeviceState(device.id).status];
+  }
+}

@@ -1,0 +1,97 @@
+import { ModelId } from '../../../src/mesh/models';
+import { ROOM_ID, SampleRoom } from './sampleRoom';
+
+const createOffice = (fields = {}) => new SampleRoom('iecc2021', 'privateOffice', fields);
+const createManualOnOffice = () =>
+  createOffice({ turnOnMode: 'manual', turnOnLevel: 100 }).putButton({ action: 'toggle' });
+
+describe('a group is not checked', () => {
+  test('without a room type', () => {
+    expect(createOffice({ roomType: null }).checkGroup()).toMatchObject({
+      status: 'notChecked',
+      findings: [{ fix: { type: 'navigate', screen: 'roomType' } }],
+    });
+  });
+
+  test('without lights', () => {
+    expect(createOffice().putDevice({ groupIds: [] }).checkGroup().status).toBe('notChecked');
+  });
+
+  test('while a bound switch has not confirmed its settings', () => {
+    const check = createManualOnOffice().checkGroup({ isConfirmed: ({ id }) => id !== 'switch' });
+    expect(check).toMatchObject({
+      status: 'notChecked',
+      findings: [{ reason: 'Waiting for 1 of 2 devices to confirm the settings.' }],
+    });
+  });
+});
+
+describe('a group is to be fixed', () => {
+  test('without a motion sensor', () => {
+    expect(createOffice().putDevice({ sensors: [] }).checkGroup().status).toBe('toFix');
+  });
+
+  test('when its only sensor has the motion trigger disabled', () => {
+    expect(createOffice().putDevice({ disableMotion: true }).checkGroup().status).toBe('toFix');
+  });
+
+  test('when no sensor controls one of its lights', () => {
+    expect(createOffice().checkGroup({ hasMotionControl: () => false }).status).toBe('toFix');
+  });
+
+  test('when it was left in Manual', () => {
+    expect(createOffice().checkGroup({ getControlMode: () => 'manual' })).toMatchObject({
+      status: 'toFix',
+      findings: [{ fix: { type: 'returnToAuto' } }],
+    });
+  });
+
+  test('when it is manual-on and its only button turns it off', () => {
+    expect(createManualOnOffice().putButton({ action: 'off' }).checkGroup().status).toBe('toFix');
+  });
+});
+
+describe('a group passes', () => {
+  test('when it is manual-on at full level and has a switch', () => {
+    expect(createManualOnOffice().checkGroup().findings).toEqual([]);
+  });
+
+  test('when the timer that would switch it on is disabled', () => {
+    const room = createManualOnOffice().putTimer({ action: 'on', enabled: false });
+    expect(room.checkGroup().findings).toEqual([]);
+  });
+
+  test('with a note when a dim button’s override ends overnight', () => {
+    expect(createOffice().putButton({ action: 'dimUp' }).checkGroup()).toMatchObject({
+      status: 'passing',
+      findings: [{ reason: expect.stringContaining('dim button') }],
+    });
+  });
+});
+
+describe.each<[string, () => SampleRoom]>([
+  ['an on timer in a manual-on room', () => createManualOnOffice().putTimer({ action: 'on' })],
+  ['a timed scene in a manual-on room', () => createManualOnOffice().putTimedScene(30)],
+  ['a circadian rhythm in a manual-on room', () => createManualOnOffice().putCircadian(30)],
+  [
+    'an on timer of another group that holds a manual-on room’s light',
+    () =>
+      createManualOnOffice()
+        .putDevice({ groupIds: [ROOM_ID, 'floor'] })
+        .putTimer({ action: 'on', targetId: 'floor' }),
+  ],
+  ['a timed scene above the turn-on limit', () => createOffice().putTimedScene(71)],
+  ['a circadian point above the turn-on limit', () => createOffice().putCircadian(71)],
+  [
+    'a dim button on a light that has no scheduler',
+    () => createOffice().putDevice({}, [ModelId.lcServer]).putButton({ action: 'dimDown' }),
+  ],
+])('%s', (_title, createRoom) => {
+  test('is to be fixed', () => {
+    expect(createRoom().checkGroup().status).toBe('toFix');
+  });
+
+  test('passes after its fix', () => {
+    expect(createRoom().applyFirstFix().checkGroup().findings).toEqual([]);
+  });
+});

@@ -1,0 +1,116 @@
+import fc from 'fast-check';
+
+import {
+  type EnergyCode,
+  energyCodeSchema,
+  type Group,
+  type RoomType,
+  roomTypeSchema,
+} from '../../../src/domain/schemas';
+import { SampleRoom } from './sampleRoom';
+
+type Settings = Partial<Group>;
+type RuleCase = [EnergyCode, section: string, RoomType, atLimit: Settings, pastLimit: Settings];
+
+const AT_20_MIN = { occupancyTimeoutS: 1200, dimmedDurationS: 0 };
+const PAST_20_MIN = { occupancyTimeoutS: 1201, dimmedDurationS: 0 };
+
+const RULE_CASES: RuleCase[] = [
+  ['iecc2021', 'C405.2.1.1', 'restroom', AT_20_MIN, PAST_20_MIN],
+  ['iecc2021', 'C405.2.1.1', 'classroom', { vacancyLevel: 0 }, { vacancyLevel: 1 }],
+  ['iecc2021', 'C405.2.1.1', 'privateOffice', { turnOnLevel: 70 }, { turnOnLevel: 71 }],
+  ['iecc2021', 'C405.2.1.2', 'warehouseAisle', { vacancyLevel: 70 }, { vacancyLevel: 71 }],
+  ['iecc2021', 'C405.2.1.3', 'openOffice', { vacancyLevel: 44 }, { vacancyLevel: 45 }],
+  ['iecc2021', 'C405.2.1.4', 'corridor', { vacancyLevel: 70 }, { vacancyLevel: 71 }],
+  ['iecc2021', 'C405.2.1.4', 'corridor', AT_20_MIN, PAST_20_MIN],
+  ['ashrae901', '9.4.1.1(b), (c)', 'privateOffice', { turnOnLevel: 70 }, { turnOnLevel: 71 }],
+  ['ashrae901', '9.4.1.1(g)', 'corridor', { vacancyLevel: 70 }, { vacancyLevel: 71 }],
+  ['ashrae901', '9.4.1.1(h)', 'storage', AT_20_MIN, PAST_20_MIN],
+  ['title24', '130.1(c)', 'conferenceRoom', AT_20_MIN, PAST_20_MIN],
+  ['title24', '130.1(c)5', 'classroom', { turnOnLevel: 80 }, { turnOnLevel: 100 }],
+  ['title24', '130.1(c)6A', 'warehouseAisle', { vacancyLevel: 70 }, { vacancyLevel: 71 }],
+];
+
+describe.each(RULE_CASES)('%s %s in a %s', (code, section, roomType, atLimit, pastLimit) => {
+  const createRoom = (settings: Settings) =>
+    new SampleRoom(code, roomType, settings).putTimer({ action: 'off' });
+
+  test(`passes with ${JSON.stringify(atLimit)}`, () => {
+    expect(createRoom(atLimit).checkGroup().findings).toEqual([]);
+  });
+
+  test(`is to be fixed with ${JSON.stringify(pastLimit)}`, () => {
+    expect(createRoom(pastLimit).checkGroup().findings).toMatchObject([
+      { status: 'toFix', section },
+    ]);
+  });
+});
+
+describe.each([
+  ['iecc2021', 'C405.2.1.3', 'openOffice', 'toFix'],
+  ['iecc2021', 'C405.2.2', 'warehouseAisle', 'notChecked'],
+  ['ashrae901', '9.4.1.1(i)', 'corridor', 'toFix'],
+  ['title24', '130.1(c)', 'warehouseAisle', 'notChecked'],
+] as const)('%s %s in a %s that stays dimmed', (code, section, roomType, status) => {
+  const createRoom = (weekdays: number) =>
+    new SampleRoom(code, roomType, { vacancyLevel: 20 }).putTimer({ action: 'off', weekdays });
+
+  test('passes with an off timer on every day', () => {
+    expect(createRoom(0x7f).checkGroup().status).toBe('passing');
+  });
+
+  test('does not pass when the off timer skips the weekend', () => {
+    expect(createRoom(0x1f).checkGroup().findings).toMatchObject([{ status, section }]);
+  });
+});
+
+describe.each(energyCodeSchema.options)('under %s', (code) => {
+  test.each(roomTypeSchema.options)('the preset of %s passes', (roomType) => {
+    expect(new SampleRoom(code, roomType).checkGroup().findings).toEqual([]);
+  });
+});
+
+test('counts the dimmed stage towards the time until off', () => {
+  const settings = { occupancyTimeoutS: 900, dimmedDurationS: 900 };
+  expect(new SampleRoom('iecc2021', 'restroom', settings).checkGroup().findings).toMatchObject([
+    { reason: 'Lights stay on for 30 min after the room empties. The limit is 20 min.' },
+  ]);
+});
+
+test('does not count a corridor’s dimmed stage that is already at half power', () => {
+  const settings = { occupancyTimeoutS: 1200, dimmedLevel: 70, dimmedDurationS: 3600 };
+  expect(new SampleRoom('iecc2021', 'corridor', settings).checkGroup().status).toBe('passing');
+});
+
+test('accepts a full turn-on level that the trim holds at half power', () => {
+  const settings = { turnOnLevel: 100, highEndTrim: 70 };
+  expect(new SampleRoom('iecc2021', 'classroom', settings).checkGroup().status).toBe('passing');
+});
+
+test('leaves a lit stairwell not checked, because no confirmed rule covers it', () => {
+  const room = new SampleRoom('title24', 'stairwell', { vacancyLevel: 30 });
+  expect(room.checkGroup().status).toBe('notChecked');
+});
+
+test('any settings pass after their fixes', () => {
+  const level = fc.integer({ min: 10, max: 100 });
+  const settings = fc.record({
+    turnOnLevel: level,
+    dimmedLevel: level,
+    highEndTrim: level,
+    vacancyLevel: fc.integer({ min: 0, max: 100 }),
+    occupancyTimeoutS: fc.integer({ min: 30, max: 3600 }),
+    dimmedDurationS: fc.integer({ min: 0, max: 3600 }),
+  });
+  const codes = fc.constantFrom(...energyCodeSchema.options);
+  const roomTypes = fc.constantFrom(...roomTypeSchema.options);
+  const property = fc.property(codes, roomTypes, settings, (code, roomType, fields) => {
+    const room = new SampleRoom(code, roomType, fields);
+    const findingCount = room.checkGroup().findings.length;
+    for (let index = 0; index < findingCount && room.checkGroup().status !== 'passing'; index++) {
+      room.applyFirstFix();
+    }
+    expect(room.checkGroup().findings).toEqual([]);
+  });
+  fc.assert(property, { seed: 1, numRuns: 500 });
+});

@@ -1,0 +1,122 @@
+import { checkZone } from '../../../src/domain/energy/checkZone';
+import type { DeviceFacts, GroupCheck } from '../../../src/domain/energy/findings';
+import { getRoomPreset } from '../../../src/domain/energy/presets';
+import type {
+  Device,
+  EnergyCode,
+  Group,
+  RoomType,
+  Scene,
+  SwitchBinding,
+  Timer,
+} from '../../../src/domain/schemas';
+import { type CollectionName, mapCollections, type ZoneData } from '../../../src/domain/zoneData';
+import { createZone } from '../../../src/domain/zoneState';
+import { ModelId } from '../../../src/mesh/models';
+import { SeededRandom } from '../../fakes/SeededRandom';
+
+export const ROOM_ID = 'room';
+
+const CONFIRMED_FACTS: DeviceFacts = {
+  isConfirmed: () => true,
+  hasMotionControl: () => true,
+  getControlMode: () => 'automatic',
+};
+
+/** A zone with one group on its preset, which holds one light with a motion sensor. */
+export class SampleRoom {
+  readonly data: ZoneData;
+
+  constructor(code: EnergyCode, roomType: RoomType, fields: Partial<Group> = {}) {
+    const zone = { ...createZone('Office', new SeededRandom(1), 0), energyCode: code };
+    this.data = { ...mapCollections(() => new Map()), zone, removedDevices: new Map() };
+    this.put('groups', {
+      ...getRoomPreset(roomType, code),
+      id: ROOM_ID,
+      name: 'Room',
+      groupAddress: 0xc000,
+      controlAddress: 0xc001,
+      sensorAddress: 0xc002,
+      roomType,
+      calibration: null,
+      createdAt: 0,
+      ...fields,
+    });
+    this.putDevice();
+  }
+
+  put(collection: CollectionName, record: { id: string } & Record<string, unknown>) {
+    (this.data[collection] as Map<string, unknown>).set(record.id, record);
+    return this;
+  }
+
+  putDevice(fields: Partial<Device> = {}, sigModelIds: number[] = Object.values(ModelId)) {
+    return this.put('devices', {
+      id: 'light',
+      name: 'Light',
+      type: 'fixture',
+      state: 'active',
+      unicastAddress: 1,
+      deviceKey: 'd0'.repeat(16),
+      firmware: '1.2',
+      composition: { elements: [{ sigModelIds, vendorModelIds: [] }] },
+      sensors: [{ elementIndex: 0, kind: 'motion' }],
+      groupIds: [ROOM_ID],
+      switchMode: false,
+      disableMotion: false,
+      ...fields,
+    });
+  }
+
+  putButton(fields: Partial<SwitchBinding>) {
+    this.putDevice({ id: 'switch', type: 'wallSwitch', sensors: [], groupIds: [] });
+    const target = { targetType: 'group', targetId: ROOM_ID };
+    return this.put('bindings', {
+      id: 'switch:1',
+      switchDeviceId: 'switch',
+      button: 1,
+      ...target,
+      ...fields,
+    });
+  }
+
+  putTimer(fields: Partial<Timer>) {
+    const target = { targetType: 'group', targetId: ROOM_ID };
+    return this.put('timers', {
+      id: 'timer',
+      time: '07:00',
+      weekdays: 0x7f,
+      enabled: true,
+      ...target,
+      ...fields,
+    });
+  }
+
+  putTimedScene(level: number, fields: Partial<Scene> = {}) {
+    const entries = [{ groupId: ROOM_ID, level, cctK: 4000 }];
+    this.put('scenes', { id: 'scene', name: 'Workday', createdAt: 0, entries, ...fields });
+    return this.putTimer({ targetType: 'scene', targetId: 'scene', action: 'recall' });
+  }
+
+  putCircadian(level: number) {
+    const points = ['07:00', '19:00'].map((time) => ({ time, level, cctK: 4000 }));
+    return this.put('circadian', { id: ROOM_ID, enabled: true, points });
+  }
+
+  checkGroup(facts: Partial<DeviceFacts> = {}) {
+    return checkZone(this.data, { ...CONFIRMED_FACTS, ...facts })[0] as GroupCheck;
+  }
+
+  applyFirstFix() {
+    const fix = this.checkGroup().findings[0]?.fix;
+    if (fix?.type !== 'changes') throw new Error(`expected a fix with changes, got ${fix?.type}`);
+    for (const change of fix.changes) {
+      if (change.type !== 'update' && change.type !== 'delete')
+        throw new Error(`unexpected ${change.type}`);
+      const records = this.data[change.collection] as Map<string, object>;
+      if (change.type === 'delete') records.delete(change.id);
+      else records.set(change.id, { ...records.get(change.id), ...change.fields });
+    }
+    return this;
+  }
+}

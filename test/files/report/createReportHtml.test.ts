@@ -1,0 +1,67 @@
+import { createReportHtml } from '../../../src/files/report/createReportHtml';
+import type { ReportInput } from '../../../src/files/report/reportInput';
+import { ROOM_ID, SampleRoom } from '../../domain/energy/sampleRoom';
+
+const createOffice = (fields = {}) => new SampleRoom('iecc2021', 'privateOffice', fields);
+
+function createReport(room: SampleRoom, input: Partial<ReportInput> = {}) {
+  return createReportHtml({
+    data: room.data,
+    checks: [room.checkGroup()],
+    getVerification: () => 'verified',
+    createdAt: Date.UTC(2027, 0, 1, 2),
+    getUtcOffsetMinutes: () => 0,
+    uses24HourClock: true,
+    appVersion: '1.0.0',
+    ...input,
+  });
+}
+
+test('keeps every name as text', () => {
+  const name = '<img src=x>';
+  const room = createOffice({ name })
+    .putDevice({ name, firmware: name })
+    .putTimedScene(100, { name })
+    .putButton({ action: 'toggle' });
+  const data = { ...room.data, zone: { ...room.data.zone, name } };
+  const report = createReport(room, { data, getVerification: () => 'failed' });
+  expect(report).toContain('&#60;img src=x&#62;');
+  expect(report).not.toContain('<img');
+});
+
+test('holds no key', () => {
+  expect(createReport(createOffice())).not.toMatch(/[0-9a-f]{32}/i);
+});
+
+test('describes each group’s behaviour', () => {
+  expect(createReport(createOffice())).toContain('Lights come on to 70% when someone walks in');
+});
+
+test('says that the check certifies nothing', () => {
+  expect(createReport(createOffice())).toContain('It certifies nothing');
+});
+
+test('has no open problems when every device is verified and every group passes', () => {
+  expect(createReport(createOffice())).toContain('No open problems');
+});
+
+test('has an open problem while a device is waiting', () => {
+  const report = createReport(createOffice(), { getVerification: () => 'waiting' });
+  expect(report).not.toContain('No open problems');
+});
+
+test('has an open problem when a sensor detected nothing in the walk test', () => {
+  const sensors = [{ deviceId: 'light', detectionCount: 0 }];
+  const walkTest = { id: ROOM_ID, finishedAt: 0, sensors, didLightsTimeOut: true };
+  expect(createReport(createOffice().put('walkTests', walkTest))).toContain('Walk test incomplete');
+});
+
+test('is dated in the phone’s time zone', () => {
+  const report = createReport(createOffice(), { getUtcOffsetMinutes: () => -8 * 60 });
+  expect(report).toContain('31 December 2026');
+});
+
+test('follows the phone’s 12-hour setting', () => {
+  const room = createOffice().putTimer({ action: 'off', time: '19:30' });
+  expect(createReport(room, { uses24HourClock: false })).toContain('7:30 pm');
+});
