@@ -1,6 +1,8 @@
 import { observable, runInAction } from 'mobx';
 
 import { AddQueue } from '../commissioning/adding/AddQueue';
+import { AutomationExtension } from '../commissioning/automation/AutomationExtension';
+import { LightReservations } from '../commissioning/automation/LightReservations';
 import { LightControl } from '../commissioning/live/LightControl';
 import { LiveState } from '../commissioning/live/LiveState';
 import { StatePoller } from '../commissioning/live/StatePoller';
@@ -18,10 +20,15 @@ import type { Services } from '../services';
 import { createMeshNetwork } from '../storage/meshNetwork';
 import type { ZoneDocument } from '../storage/ZoneDocument';
 import { ComplianceStore } from './ComplianceStore';
+import { CalibrationStore } from './CalibrationStore';
+import { CircadianStore } from './CircadianStore';
 import { DeviceStore } from './DeviceStore';
 import { DiscoveryStore } from './DiscoveryStore';
 import { GroupStore } from './GroupStore';
+import { SceneStore } from './SceneStore';
 import { SwitchStore } from './SwitchStore';
+import { TimerStore } from './TimerStore';
+import { WalkTestStore } from './WalkTestStore';
 import { writeZoneOverview } from './zoneOverview';
 
 export const IDENTIFY_DURATION_S = 5;
@@ -40,6 +47,11 @@ export class ZoneSession {
   readonly discovery: DiscoveryStore;
   readonly devices: DeviceStore;
   readonly switches: SwitchStore;
+  readonly scenes: SceneStore;
+  readonly timers: TimerStore;
+  readonly circadian: CircadianStore;
+  readonly calibration: CalibrationStore;
+  readonly walkTest: WalkTestStore;
   readonly compliance: ComplianceStore;
 
   private readonly connection = observable.box<ConnectionState>('disconnected');
@@ -59,7 +71,8 @@ export class ZoneSession {
     this.lights = this.registerDisposable(new LightControl(context, this.live, reader));
     this.groups = new GroupStore(context, this.live, this.lights);
 
-    this.sync = this.registerDisposable(new SyncEngine(context, []));
+    const automation = new AutomationExtension(context);
+    this.sync = this.registerDisposable(new SyncEngine(context, [automation]));
     this.addQueue = this.registerDisposable(new AddQueue(context, this.sync));
     this.removal = this.registerDisposable(new DeviceRemoval(context, this.sync));
     this.diagnostics = this.registerDisposable(new Diagnostics(context, this.sync, this.live));
@@ -70,6 +83,15 @@ export class ZoneSession {
     this.switches = new SwitchStore(context);
     const { sync, live, lights } = this;
     this.compliance = new ComplianceStore(context, { sync, live, lights }, services);
+
+    const { sync, live, lights, poller } = this;
+    const reservations = new LightReservations(context, sync, live, lights);
+    const engines = { sync, live, lights, poller, reservations };
+    this.scenes = new SceneStore(context, engines, automation);
+    this.timers = this.registerDisposable(new TimerStore(context, engines));
+    this.circadian = this.registerDisposable(new CircadianStore(context, engines));
+    this.calibration = this.registerDisposable(new CalibrationStore(context, engines));
+    this.walkTest = this.registerDisposable(new WalkTestStore(context, engines));
 
     transport.open(createMeshNetwork(document, random));
   }

@@ -1,0 +1,56 @@
+import type { CurveValue } from '../../domain/automation/circadianCurve';
+import type { LightControl } from '../live/LightControl';
+import type { ZoneContext } from '../zoneContext';
+import type { LightReservation, LightReservations } from './LightReservations';
+
+interface PreviewedGroup {
+  reservation: Promise<LightReservation | undefined>;
+  value: CurveValue;
+}
+
+/** Shows values on the real lights, and restores the lights when it ends. */
+export class LightPreview {
+  /** By group ID. */
+  private readonly groups = new Map<string, PreviewedGroup>();
+  /** Reservations and releases run in turn, since groups may share lights. */
+  private lastOperation: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    private readonly context: ZoneContext,
+    private readonly reservations: LightReservations,
+    private readonly lights: LightControl,
+  ) {}
+
+  /** Does nothing without a connection. Resolves once the value is being sent. */
+  async showValue(groupId: string, value: CurveValue): Promise<void> {
+    if (this.context.transport.getConnectionState() !== 'connected') return;
+    const group = this.groups.get(groupId) ?? { reservation: this.reserveGroup(groupId), value };
+    group.value = value;
+    this.groups.set(groupId, group);
+
+    const reservation = await group.reservation;
+    if (!reservation || this.groups.get(groupId) !== group || group.value !== value) return;
+    const target = { type: 'group', id: groupId } as const;
+    this.lights.setCct(target, value.cctK);
+    this.lights.setLevel(target, value.level);
+  }
+
+  async end(): Promise<void> {
+    for (const { reservation } of this.groups.values()) {
+      this.lastOperation = this.lastOperation.then(async () => (await reservation)?.release());
+    }
+    this.groups.clear();
+    await this.lastOperation;
+  }
+
+  private reserveGroup(groupId: string): PreviewedGroup['reservation'] {
+    const reservation = this.lastOperation
+      .then(() => this.reservations.reserveGroup(groupId))
+      .catch((error: unknown) => {
+        this.context.logger.warn('Preview could not start', { error: String(error) });
+        return undefined;
+      });
+    this.lastOperation = reservation;
+    return reservation;
+  }
+}

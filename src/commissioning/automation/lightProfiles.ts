@@ -1,0 +1,62 @@
+import {
+  ALL_ABILITIES,
+  countLimitations,
+  getLightAbilities,
+  type LightLimitations,
+} from '../../domain/automation/lightAbilities';
+import type { LightProfile } from '../../domain/automation/lightProgram';
+import { isLight } from '../../domain/capabilities';
+import type { Device } from '../../domain/schemas';
+import { isDimAction } from '../planner/lightInputs';
+import { findLightAutomation, type ZoneIndex } from '../planner/zoneIndex';
+
+/** Each light once, also when it is in several of the groups. */
+export function listGroupLights(index: ZoneIndex, groupIds: string[]): Device[] {
+  const members = groupIds.flatMap((groupId) => index.membersByGroup.get(groupId) ?? []);
+  return [...new Set(members)].filter(isLight);
+}
+
+export function createLightProfile(index: ZoneIndex, light: Device): LightProfile {
+  const groupIds = light.groupIds.filter((groupId) => index.data.groups.has(groupId));
+  return {
+    ...getLightAbilities(light),
+    groupIds,
+    isAutomatic: findLightAutomation(index, light) !== undefined,
+    hasDimButton: hasDimButton(index, [light.id, ...groupIds]),
+  };
+}
+
+/** The profile of a light with every model, if one joined the group. */
+export function createGroupProfile(index: ZoneIndex, groupId: string): LightProfile {
+  const sensors = index.sensorsByGroup.get(groupId);
+  return {
+    ...ALL_ABILITIES,
+    groupIds: [groupId],
+    isAutomatic: sensors !== undefined && (sensors.hasMotionSource || sensors.luxSource !== null),
+    hasDimButton: hasDimButton(index, [groupId]),
+  };
+}
+
+export function getGroupLimitations(index: ZoneIndex, groupIds: string[]): LightLimitations {
+  const lights = listGroupLights(index, groupIds).filter((light) => light.composition !== null);
+  return countLimitations(lights.map((light) => createLightProfile(index, light)));
+}
+
+/** Returns `compute`, evaluated once for each distinct profile. */
+export function memoizeByProfile<Result>(
+  compute: (profile: LightProfile) => Result,
+): (profile: LightProfile) => Result {
+  const results = new Map<string, Result>();
+  return (profile) => {
+    const key = Object.values(profile).join();
+    const result = results.get(key) ?? compute(profile);
+    results.set(key, result);
+    return result;
+  };
+}
+
+function hasDimButton(index: ZoneIndex, targetIds: string[]): boolean {
+  return targetIds.some((targetId) =>
+    index.bindingsByTarget.get(targetId)?.some(({ action }) => isDimAction(action)),
+  );
+}

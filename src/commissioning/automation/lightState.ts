@@ -1,0 +1,180 @@
+import { findModelAddress } from '../../domain/capabilities';
+import type { Device } from '../../domain/schemas';
+import type { LcProperty } from '../../mesh/messageParams';
+import { ModelId } from '../../mesh/models';
+import { createSettingKey, type DevicePlan } from '../planner/DevicePlan';
+import { createLcPropertyKey, LC_MODE_KEY } from '../planner/lightControl';
+import { assertValue } from '../sync/confirmation';
+import type { DeviceLink } from '../sync/settingKind';
+
+export type LcLevels = Partial<Record<LcProperty, number>>;
+
+export interface LightState {
+  isAutomatic: boolean;
+  /** Under automatic control, false is Standby. */
+  isOn: boolean;
+  level: number;
+  cctK: number | null;
+  /** The controller properties to hold; one that is left out is left alone. */
+  lcLevels: LcLevels;
+}
+
+/** Makes `driveLight` send every part of the target state. */
+export const UNKNOWN_LIGHT_STATE: LightState = {
+  isAutomatic: false,
+  isOn: false,
+  level: 0,
+  cctK: null,
+  lcLevels: {},
+};
+
+export function getModelAddress(device: Device, modelId: number): number {
+  const address = findModelAddress(device, modelId);
+  if (address === undefined) throw new Error(`Device ${device.id} lacks model ${modelId}`);
+  return address;
+}
+
+export function isPlannedAutomatic(plan: DevicePlan): boolean {
+  return plan.settings.get(LC_MODE_KEY) === true;
+}
+
+/** The planned values of the properties in which one scene differs from another. */
+export function getPlannedLcLevels(plan: DevicePlan): LcLevels {
+  const getValue = (property: LcProperty): number =>
+    Number(plan.settings.get(createLcPropertyKey(property)) ?? 0);
+  const properties: LcProperty[] =
+    getValue('runLux') > 0 ? ['runLux', 'prolongLux'] : ['runLevel', 'prolongLevel'];
+  return Object.fromEntries(
+    properties.filter((property) => getValue(property) > 0).map((each) => [each, getValue(each)]),
+  );
+}
+
+export function listLcLevels(lcLevels: LcLevels): [LcProperty, number][] {
+  return Object.entries(lcLevels) as [LcProperty, number][];
+}
+
+export async function readLcLevels({ device, plan, request }: DeviceLink): Promise<LcLevels> {
+  const lcLevels: LcLevels = {};
+  for (const [property] of listLcLevels(getPlannedLcLevels(plan))) {
+    const dst = getModelAddress(device, ModelId.lcServer);
+    const reply = await request({ dst, opcode: 'LIGHT_LC_PROPERTY_GET', params: { property } });
+    lcLevels[property] = reply.params.value;
+  }
+  return lcLevels;
+}
+
+export async function writeLcLevels(
+  { device, request }: DeviceLink,
+  current: LcLevels,
+  target: LcLevels,
+): Promise<void> {
+  for (const [property, value] of listLcLevels(target)) {
+    if (current[property] === value) continue;
+    const dst = getModelAddress(device, ModelId.lcServer);
+    const params = { property, value };
+    const reply = await request({ dst, opcode: 'LIGHT_LC_PROPERTY_SET', params });
+    assertValue(createLcPropertyKey(property), value, reply.params.value);
+  }
+}
+
+export async function readIsControllerOn({ device, request }: DeviceLink): Promise<boolean> {
+  const dst = getModelAddress(device, ModelId.lcServer);
+  const { params } = await request({ dst, opcode: 'LIGHT_LC_ON_OFF_GET', params: {} });
+  return params.targetIsOn ?? params.isOn;
+}
+
+/** During a fade, the target values count. */
+export async function readOutput({
+  device,
+  request,
+}: DeviceLink): Promise<Pick<LightState, 'level' | 'cctK'>> {
+  const ctlAddress = findModelAddress(device, ModelId.ctlServer);
+  if (ctlAddress !== undefined) {
+    const { params } = await request({ dst: ctlAddress, opcode: 'LIGHT_CTL_GET', params: {} });
+    return { level: params.targetLevel ?? params.level, cctK: params.targetCctK ?? params.cctK };
+  }
+  const dst = findModelAddress(device, ModelId.lightnessServer);
+  if (dst !== undefined) {
+    const { params } = await request({ dst, opcode: 'LIGHT_LIGHTNESS_GET', params: {} });
+    return { level: params.targetLevel ?? params.level, cctK: null };
+  }
+  const onOffAddress = getModelAddress(device, ModelId.onOffServer);
+  const { params } = await request({ dst: onOffAddress, opcode: 'ON_OFF_GET', params: {} });
+  return { level: (params.targetIsOn ?? params.isOn) ? 100 : 0, cctK: null };
+}
+
+/** Leaves out `lcLevels`, which only a scene changes. */
+export async function readLightState(link: DeviceLink): Promise<LightState> {
+  const output = await readOutput(link);
+  const isAutomatic = await readIsAutomatic(link);
+  const standbyLevel = link.plan.settings.get(createLcPropertyKey('standbyLevel'));
+  const mayBeStandby = isAutomatic && output.level > 0 && output.level <= Number(standbyLevel);
+  const isOn = mayBeStandby ? await readIsControllerOn(link) : output.level > 0;
+  return { ...output, isAutomatic, isOn, lcLevels: {} };
+}
+
+/** Sends what differs between `current` and `target`, without a fade, and acknowledged. */
+export async function driveLight(
+  link: DeviceLink,
+  current: LightState,
+  target: LightState,
+): Promise<void> {
+  await writeLcLevels(link, current.lcLevels, target.lcLevels);
+  if (!target.isAutomatic) return setOutput(link, target);
+
+  const { device, request } = link;
+  let isAutomatic = current.isAutomatic;
+  if (target.cctK !== null && target.cctK !== current.cctK) {
+    const temperatureAddress = findBoundTemperatureAddress(link);
+    if (temperatureAddress === undefined) {
+      await setOutput(link, target);
+      isAutomatic = false;
+    } else {
+      const params = { cctK: target.cctK, transitionMs: 0 };
+      await request({ dst: temperatureAddress, opcode: 'LIGHT_CTL_TEMPERATURE_SET', params });
+    }
+  }
+  const dst = getModelAddress(device, ModelId.lcServer);
+  if (!isAutomatic) {
+    await request({ dst, opcode: 'LIGHT_LC_MODE_SET', params: { isEnabled: true } });
+  }
+  const params = { isOn: target.isOn, transitionMs: 0 };
+  await request({ dst, opcode: 'LIGHT_LC_ON_OFF_SET', params });
+}
+
+/** Ends automatic control. */
+export async function setOutput(
+  { device, request }: DeviceLink,
+  { level, cctK }: Pick<LightState, 'level' | 'cctK'>,
+): Promise<void> {
+  const ctlAddress = findModelAddress(device, ModelId.ctlServer);
+  const lightnessAddress = findModelAddress(device, ModelId.lightnessServer);
+  const transitionMs = 0;
+  if (ctlAddress !== undefined && cctK !== null) {
+    await request({
+      dst: ctlAddress,
+      opcode: 'LIGHT_CTL_SET',
+      params: { level, cctK, transitionMs },
+    });
+  } else if (lightnessAddress !== undefined) {
+    const params = { level, transitionMs };
+    await request({ dst: lightnessAddress, opcode: 'LIGHT_LIGHTNESS_SET', params });
+  } else {
+    const dst = getModelAddress(device, ModelId.onOffServer);
+    await request({ dst, opcode: 'ON_OFF_SET', params: { isOn: level > 0, transitionMs } });
+  }
+}
+
+async function readIsAutomatic({ device, plan, request }: DeviceLink): Promise<boolean> {
+  const dst = findModelAddress(device, ModelId.lcServer);
+  if (dst === undefined || (device.isManaged && !isPlannedAutomatic(plan))) return false;
+  return (await request({ dst, opcode: 'LIGHT_LC_MODE_GET', params: {} })).params.isEnabled;
+}
+
+/** Unlike the CTL Server, the CTL Temperature Server leaves automatic control on. */
+function findBoundTemperatureAddress({ context, device }: DeviceLink): number | undefined {
+  const address = findModelAddress(device, ModelId.ctlTemperatureServer);
+  if (address === undefined) return undefined;
+  const bindingKey = createSettingKey('binding', address, ModelId.ctlTemperatureServer);
+  return context.statuses.get(device.id).confirmed[bindingKey] === true ? address : undefined;
+}

@@ -1,0 +1,87 @@
+import {
+  FIXTURE_CAPACITY,
+  measureProgram,
+  type ProgramUsage,
+} from '../../domain/automation/capacity';
+import { type LightProfile, planLightProgram } from '../../domain/automation/lightProgram';
+import { isLight } from '../../domain/capabilities';
+import { RuleError } from '../../domain/errors';
+import type { ZoneChange, ZoneData } from '../../domain/zoneData';
+import { createZoneIndex, type ZoneIndex } from '../planner/zoneIndex';
+import { createGroupProfile, createLightProfile, memoizeByProfile } from './lightProfiles';
+
+/** What is read from a device that is being added is left out, since refusing it would fail the add. */
+const CAPACITY_FIELDS = [
+  ...['groupIds', 'disableMotion', 'switchMode', 'mode', 'calibration'],
+  ...['entries', 'points', 'enabled', 'time', 'weekdays', 'targetId', 'action'],
+];
+
+/** What a light that is only in this group holds. */
+export function measureGroupUsage(index: ZoneIndex, groupId: string): ProgramUsage {
+  return measureProgram(planLightProgram(index.data, createGroupProfile(index, groupId)));
+}
+
+/**
+ * Throws a `RuleError` for an edit after which a light needs more scenes or scheduler entries than
+ * it holds. An edit that makes the excess of a merge no worse passes.
+ */
+export function checkProgramCapacity(
+  before: ZoneData,
+  after: ZoneData,
+  changes: readonly ZoneChange[],
+): void {
+  if (!changes.some(affectsCapacity) || !canExceedCapacity(after)) return;
+  const measureAfter = createMeter(after);
+  const measureBefore = createMeter(before);
+  let profilesBefore: Map<string, LightProfile> | undefined;
+
+  for (const [id, profile] of listProfiles(after)) {
+    for (const resource of ['scenes', 'schedule'] as const) {
+      const { usedCount, usage } = measureAfter(profile)[resource];
+      if (usedCount <= FIXTURE_CAPACITY) continue;
+      profilesBefore ??= listProfiles(before);
+      const previous = profilesBefore.get(id);
+      if (previous && usedCount <= measureBefore(previous)[resource].usedCount) continue;
+      throw new RuleError({
+        code: 'capacityExceeded',
+        resource,
+        groupNames: profile.groupIds.flatMap((groupId) => after.groups.get(groupId)?.name ?? []),
+        capacity: FIXTURE_CAPACITY,
+        requiredCount: usedCount,
+        usage,
+      });
+    }
+  }
+}
+
+function affectsCapacity(change: ZoneChange): boolean {
+  if (change.type === 'put') {
+    return ['scenes', 'timers', 'circadian', 'bindings'].includes(change.collection);
+  }
+  return change.type === 'update' && CAPACITY_FIELDS.some((field) => field in change.fields);
+}
+
+/** An upper bound that needs no look at the devices. */
+function canExceedCapacity({ scenes, timers, circadian }: ZoneData): boolean {
+  const pointCount = Math.max(0, ...[...circadian.values()].map(({ points }) => points.length));
+  const nightlyReturnCount = 1;
+  return scenes.size + timers.size + pointCount + nightlyReturnCount > FIXTURE_CAPACITY;
+}
+
+function createMeter(data: ZoneData): (profile: LightProfile) => ProgramUsage {
+  return memoizeByProfile((profile) => measureProgram(planLightProgram(data, profile)));
+}
+
+/** By group or device ID. A group is checked by itself, so that any light can join it later. */
+function listProfiles(data: ZoneData): Map<string, LightProfile> {
+  const index = createZoneIndex(data);
+  const profiles = new Map<string, LightProfile>();
+  for (const id of data.groups.keys()) profiles.set(id, createGroupProfile(index, id));
+  for (const device of data.devices.values()) {
+    const exceedsGroupProfile = device.groupIds.length > 1 || index.bindingsByTarget.has(device.id);
+    if (isLight(device) && exceedsGroupProfile) {
+      profiles.set(device.id, createLightProfile(index, device));
+    }
+  }
+  return profiles;
+}

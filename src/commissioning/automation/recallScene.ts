@@ -1,0 +1,55 @@
+import { getLightAbilities } from '../../domain/automation/lightAbilities';
+import type { Scene } from '../../domain/schemas';
+import { getRecord } from '../../domain/selectors';
+import { waitFor } from '../../runtime/clock';
+import type { ZoneContext } from '../zoneContext';
+import type { LightingEngines } from './engines';
+import { listGroupLights } from './lightProfiles';
+import { createSceneKey } from './sceneSetting';
+
+const RECALL_FADE_MS = 500;
+/** A recall is unacknowledged, so it is repeated for the lights that missed it. */
+const TRANSMISSION_COUNT = 3;
+const REPEAT_INTERVAL_MS = 200;
+
+export function listSceneGroupIds(scene: Scene): string[] {
+  return scene.entries.map((entry) => entry.groupId);
+}
+
+/** Resolves once the recall has been sent. Rejects with a `MeshError` without a connection. */
+export async function recallScene(
+  { document, transport, clock }: ZoneContext,
+  { sync, live, lights, poller }: LightingEngines,
+  sceneId: string,
+): Promise<void> {
+  const getScene = (): Scene => getRecord(document.data, 'scenes', sceneId);
+  const members = listGroupLights(live.getIndex(), listSceneGroupIds(getScene()));
+  const deviceIds = members.map(({ id }) => id);
+  lights.cancelCommands(deviceIds);
+
+  // A recall would spoil a Scene Store in progress. The number may change while the scene is stored.
+  const key = createSceneKey(getScene().sceneNumber);
+  const storingIds = deviceIds.filter((id) => {
+    const { status, pendingKeys } = sync.getDeviceState(id);
+    return status === 'sending' || (status === 'waiting' && pendingKeys.includes(key));
+  });
+  await sync.waitForDevices(storingIds);
+
+  const scene = getScene();
+  const params = { sceneNumber: scene.sceneNumber, transitionMs: RECALL_FADE_MS };
+  const groups = scene.entries.flatMap(({ groupId }) => document.data.groups.get(groupId) ?? []);
+  for (let count = 0; count < TRANSMISSION_COUNT; count++) {
+    if (count > 0) await waitFor(clock, REPEAT_INTERVAL_MS);
+    for (const { groupAddress: dst } of groups) {
+      await transport.send({ dst, opcode: 'SCENE_RECALL', params }, { priority: 'live' });
+    }
+  }
+
+  for (const light of members.filter((member) => !getLightAbilities(member).canStoreScenes)) {
+    const entry = scene.entries.find(({ groupId }) => light.groupIds.includes(groupId));
+    if (!entry) continue;
+    lights.setCct({ type: 'device', id: light.id }, entry.cctK);
+    lights.setLevel({ type: 'device', id: light.id }, entry.level);
+  }
+  void poller.refreshDevices(deviceIds);
+}

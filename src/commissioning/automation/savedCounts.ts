@@ -1,0 +1,27 @@
+import type { LightProfile, LightProgram } from '../../domain/automation/lightProgram';
+import type { ZoneIndex } from '../planner/zoneIndex';
+import type { SyncEngine } from '../sync/SyncEngine';
+import type { SyncCounts } from '../sync/syncState';
+import { createLightProfile, listGroupLights, memoizeByProfile } from './lightProfiles';
+import { createSceneKey } from './sceneSetting';
+import { createScheduleKey } from './scheduleKind';
+
+/** Counts the lights that have confirmed one part of their program. Lights that cannot hold it are left out. */
+export function countSavedLights(
+  sync: SyncEngine,
+  index: ZoneIndex,
+  groupIds: string[],
+  planPart: (profile: LightProfile) => LightProgram,
+): SyncCounts {
+  const keys = new Set<string>();
+  const canHoldPart = memoizeByProfile((profile) => {
+    const { scenes, entries } = planPart(profile);
+    for (const scene of scenes) keys.add(createSceneKey(scene.sceneNumber));
+    for (const entry of entries) keys.add(createScheduleKey(entry));
+    return scenes.length + entries.length > 0;
+  });
+  const deviceIds = listGroupLights(index, groupIds)
+    .filter((light) => canHoldPart(createLightProfile(index, light)))
+    .map(({ id }) => id);
+  return sync.countDevices(deviceIds, (key) => keys.has(key));
+}

@@ -1,0 +1,23 @@
+export type CalibrationFailureCause =
+  | 'noLightSensor'
+  /** No light of the group has a Light LC controller, so none can follow daylight. */
+  | 'noController'
+  | 'sensorNotResponding'
+  | 'lightsNotResponding'
+  /** The reading hardly changes when the lights come on. */
+  | 'sensorCannotSeeLights'
+  | 'tooMuchDaylight'
+  | 'unstableReadings'
+  | 'connectionLost'
+  /** The phone could not store the state of the lights, so they were not driven. */
+  | 'storage';
+
+export class CalibrationError extends Error {
+  constructor(
+    readonly code: CalibrationFailureCause,
+    detail: string,
+  ) {
+    super(`Calibration failed with ${code}: ${detail}`);
+    this.name = 'CalibrationError';
+  }
+}

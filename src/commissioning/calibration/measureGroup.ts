@@ -1,0 +1,119 @@
+import { hasModel, hasSensor, isBatteryPowered, isLight } from '../../domain/capabilities';
+import type { Calibration, Device, Group } from '../../domain/schemas';
+import { findPrimaryGroup } from '../../domain/selectors';
+import { hasMeshErrorCode, MeshError } from '../../mesh/errors';
+import { ModelId } from '../../mesh/models';
+import { waitFor } from '../../runtime/clock';
+import { forEachConcurrently } from '../../runtime/concurrency';
+import { listGroupLights } from '../automation/lightProfiles';
+import { CONCURRENT_LIGHT_LIMIT } from '../automation/LightReservations';
+import { setOutput } from '../automation/lightState';
+import type { ZoneIndex } from '../planner/zoneIndex';
+import type { DeviceLink } from '../sync/settingKind';
+import type { ZoneContext } from '../zoneContext';
+import { CalibrationError, type CalibrationFailureCause } from './calibrationError';
+import { analyzeReadings, findStableLux, type LuxReading } from './luxAnalysis';
+
+export const CALIBRATION_LEVELS = [0, 25, 50, 75, 100];
+
+/** Light sensors average over a second or two. */
+const SETTLING_TIME_MS = 2000;
+const SAMPLE_INTERVAL_MS = 750;
+const MAX_SAMPLE_COUNT = 16;
+
+export interface Measurement {
+  context: ZoneContext;
+  group: Group;
+  sensor: Device;
+  /** The group's lights, reserved by the caller. */
+  links: DeviceLink[];
+  signal: AbortSignal;
+  /** Called with every stable reading so far. */
+  onReadings(readings: LuxReading[]): void;
+}
+
+/**
+ * The members whose lux reports can drive the group. Ceiling sensors come first: they serve every
+ * light, and are mounted to see the room.
+ */
+export function listLuxSensors(index: ZoneIndex, groupId: string): Device[] {
+  return (index.membersByGroup.get(groupId) ?? [])
+    .filter(
+      (device) =>
+        device.state === 'active' &&
+        hasSensor(device, 'lux') &&
+        findPrimaryGroup(index.data, device)?.id === groupId &&
+        !device.switchMode &&
+        !device.disableMotion &&
+        !isBatteryPowered(device),
+    )
+    .sort((first, second) => Number(isLight(first)) - Number(isLight(second)));
+}
+
+/** The reason why the group cannot be calibrated at all, or null. */
+export function findCalibrationObstacle(
+  index: ZoneIndex,
+  groupId: string,
+): CalibrationFailureCause | null {
+  if (listLuxSensors(index, groupId).length === 0) return 'noLightSensor';
+  const lights = listGroupLights(index, [groupId]);
+  return lights.some((light) => hasModel(light, ModelId.lcServer)) ? null : 'noController';
+}
+
+/** Rejects with a `CalibrationError`, or with a `MeshError` when cancelled or disconnected. */
+export async function measureGroup(measurement: Measurement): Promise<Calibration> {
+  const { context, group, sensor, links } = measurement;
+  if (links.length === 0) throw new CalibrationError('lightsNotResponding', 'no light answered');
+
+  const readings: LuxReading[] = [];
+  for (const level of CALIBRATION_LEVELS) {
+    readings.push({ level, lux: await measureLevel(measurement, level) });
+    measurement.onReadings([...readings]);
+  }
+  return {
+    ...analyzeReadings(readings, await measureLevel(measurement, 0), group.highEndTrim),
+    sensorDeviceId: sensor.id,
+    readings,
+    measuredAt: context.clock.getTimeMs(),
+  };
+}
+
+async function measureLevel(measurement: Measurement, level: number): Promise<number> {
+  await setLevel(measurement, level);
+  await waitFor(measurement.context.clock, SETTLING_TIME_MS);
+  const samples: number[] = [];
+  while (samples.length < MAX_SAMPLE_COUNT) {
+    samples.push(await readLux(measurement));
+    const stableLux = findStableLux(samples);
+    if (stableLux !== undefined) return stableLux;
+    await waitFor(measurement.context.clock, SAMPLE_INTERVAL_MS);
+  }
+  throw new CalibrationError('unstableReadings', `level=${level}, samples=${samples.join()}`);
+}
+
+/** Settles only when no request is pending, so that none can arrive after the lights are restored. */
+async function setLevel({ links, signal }: Measurement, level: number): Promise<void> {
+  const errors: unknown[] = [];
+  await forEachConcurrently(links, CONCURRENT_LIGHT_LIMIT, async (link) => {
+    if (signal.aborted || errors.length > 0) return;
+    await setOutput(link, { level, cctK: null }).catch((error: unknown) => errors.push(error));
+  });
+  if (signal.aborted) throw new MeshError('cancelled', 'Calibration was cancelled');
+  if (errors.length > 0) throw nameSilence(errors[0], 'lightsNotResponding');
+}
+
+async function readLux({ context, sensor, signal }: Measurement): Promise<number> {
+  const elementIndex = sensor.sensors.find(({ kind }) => kind === 'lux')?.elementIndex ?? 0;
+  const dst = sensor.unicastAddress + elementIndex;
+  const reply = await context.transport
+    .request({ dst, opcode: 'SENSOR_GET', params: { property: 'lux' } }, { signal })
+    .catch((error: unknown) => Promise.reject(nameSilence(error, 'sensorNotResponding')));
+  const { lux } = reply.params;
+  if (typeof lux !== 'number') throw new CalibrationError('sensorNotResponding', 'lux is unknown');
+  return lux;
+}
+
+function nameSilence(error: unknown, code: CalibrationFailureCause): Error {
+  if (hasMeshErrorCode(error, 'timeout')) return new CalibrationError(code, String(error));
+  return error instanceof Error ? error : new Error(String(error));
+}

@@ -1,0 +1,81 @@
+import { deleteBindings, listBindingsToTarget } from '../bindingEdits';
+import { RuleError } from '../errors';
+import { parseName } from '../names';
+import type { Scene, SwitchBinding, Timer } from '../schemas';
+import { getRecord } from '../selectors';
+import type { ZoneChange, ZoneData } from '../zoneData';
+import { deleteTimer } from './timerEdits';
+
+export type SceneEntry = Scene['entries'][number];
+export type SceneDraft = Pick<Scene, 'name' | 'entries'>;
+
+export interface SceneUsage {
+  timers: Timer[];
+  bindings: SwitchBinding[];
+}
+
+/** Oldest first. */
+export function listScenes(data: ZoneData): Scene[] {
+  return [...data.scenes.values()].sort(
+    (first, second) => first.createdAt - second.createdAt || first.sceneNumber - second.sceneNumber,
+  );
+}
+
+/** A zone with scenes has exactly one default: the oldest, if a merge deleted the chosen one. */
+export function findDefaultScene(data: ZoneData): Scene | undefined {
+  return data.scenes.get(data.zone.defaultSceneId ?? '') ?? listScenes(data)[0];
+}
+
+export function createScene(data: ZoneData, scene: Scene): ZoneChange[] {
+  const record = { ...scene, ...parseSceneDraft(data, scene) };
+  const put: ZoneChange = { type: 'put', collection: 'scenes', record };
+  return data.scenes.size === 0 ? [put, updateDefaultScene(scene.id)] : [put];
+}
+
+export function editScene(data: ZoneData, sceneId: string, draft: SceneDraft): ZoneChange[] {
+  const { id } = getRecord(data, 'scenes', sceneId);
+  return [{ type: 'update', collection: 'scenes', id, fields: parseSceneDraft(data, draft) }];
+}
+
+export function setDefaultScene(data: ZoneData, sceneId: string): ZoneChange[] {
+  return [updateDefaultScene(getRecord(data, 'scenes', sceneId).id)];
+}
+
+export function getSceneUsage(data: ZoneData, sceneId: string): SceneUsage {
+  return {
+    timers: [...data.timers.values()].filter((timer) => timer.targetId === sceneId),
+    bindings: listBindingsToTarget(data, sceneId),
+  };
+}
+
+/** Deletes the scene with its timers and bindings. The oldest remaining scene inherits the default. */
+export function deleteScene(data: ZoneData, sceneId: string): ZoneChange[] {
+  const { timers, bindings } = getSceneUsage(data, sceneId);
+  const changes: ZoneChange[] = [
+    ...timers.flatMap((timer) => deleteTimer(timer.id)),
+    ...deleteBindings(bindings),
+    { type: 'delete', collection: 'scenes', id: sceneId },
+  ];
+  if (findDefaultScene(data)?.id !== sceneId) return changes;
+  const successor = listScenes(data).find((scene) => scene.id !== sceneId);
+  return [...changes, updateDefaultScene(successor?.id ?? null)];
+}
+
+function updateDefaultScene(defaultSceneId: string | null): ZoneChange {
+  return { type: 'updateZone', fields: { defaultSceneId } };
+}
+
+/** Keeps the last entry of each group that exists. */
+function parseSceneDraft(data: ZoneData, draft: SceneDraft): SceneDraft {
+  const name = parseName(draft.name);
+  const entriesByGroup = new Map(draft.entries.map((entry) => [entry.groupId, entry]));
+  const entries = [...entriesByGroup.values()]
+    .filter((entry) => data.groups.has(entry.groupId))
+    .map(({ groupId, level, cctK }) => ({
+      groupId,
+      level: Math.round(level),
+      cctK: Math.round(cctK),
+    }));
+  if (entries.length === 0) throw new RuleError({ code: 'sceneWithoutGroups' });
+  return { name, entries };
+}

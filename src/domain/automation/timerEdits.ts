@@ -1,0 +1,51 @@
+import { RuleError } from '../errors';
+import type { Timer } from '../schemas';
+import { getRecord } from '../selectors';
+import type { ZoneChange, ZoneData } from '../zoneData';
+
+export type TimerDraft = Omit<Timer, 'id'>;
+
+const TARGET_COLLECTIONS = { group: 'groups', scene: 'scenes' } as const;
+
+/** In order of their time of day. */
+export function listTimers(data: ZoneData): Timer[] {
+  return [...data.timers.values()].sort(
+    (first, second) => first.time.localeCompare(second.time) || first.id.localeCompare(second.id),
+  );
+}
+
+/** Returns undefined when the target has been removed. */
+export function findTimerTargetName(data: ZoneData, timer: TimerDraft): string | undefined {
+  return data[TARGET_COLLECTIONS[timer.targetType]].get(timer.targetId)?.name;
+}
+
+export function listTimerGroupIds(data: ZoneData, timer: TimerDraft): string[] {
+  if (timer.targetType === 'group') return [timer.targetId];
+  return data.scenes.get(timer.targetId)?.entries.map((entry) => entry.groupId) ?? [];
+}
+
+export function createTimer(data: ZoneData, id: string, draft: TimerDraft): ZoneChange[] {
+  return [{ type: 'put', collection: 'timers', record: { ...parseTimerDraft(data, draft), id } }];
+}
+
+export function editTimer(
+  data: ZoneData,
+  timerId: string,
+  fields: Partial<TimerDraft>,
+): ZoneChange[] {
+  const { id, ...draft } = { ...getRecord(data, 'timers', timerId), ...fields };
+  return [{ type: 'update', collection: 'timers', id, fields: parseTimerDraft(data, draft) }];
+}
+
+export function deleteTimer(timerId: string): ZoneChange[] {
+  return [{ type: 'delete', collection: 'timers', id: timerId }];
+}
+
+function parseTimerDraft(data: ZoneData, draft: TimerDraft): TimerDraft {
+  getRecord(data, TARGET_COLLECTIONS[draft.targetType], draft.targetId);
+  if (draft.weekdays === 0) throw new RuleError({ code: 'timerWithoutWeekdays' });
+  if ((draft.action === 'recall') !== (draft.targetType === 'scene')) {
+    throw new RangeError(`action=${draft.action} is invalid for targetType=${draft.targetType}`);
+  }
+  return draft;
+}

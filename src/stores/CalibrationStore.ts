@@ -1,0 +1,169 @@
+import { observable, runInAction } from 'mobx';
+
+import type { LightingEngines } from '../commissioning/automation/engines';
+import { listGroupLights } from '../commissioning/automation/lightProfiles';
+import {
+  CalibrationError,
+  type CalibrationFailureCause,
+} from '../commissioning/calibration/calibrationError';
+import type { LuxReading } from '../commissioning/calibration/luxAnalysis';
+import {
+  CALIBRATION_LEVELS,
+  findCalibrationObstacle,
+  listLuxSensors,
+  measureGroup,
+} from '../commissioning/calibration/measureGroup';
+import { planLcLevel } from '../commissioning/planner/lightControl';
+import type { SyncCounts } from '../commissioning/sync/syncState';
+import type { ZoneContext } from '../commissioning/zoneContext';
+import { updateGroup } from '../domain/groupEdits';
+import type { Calibration, Device } from '../domain/schemas';
+import { getRecord } from '../domain/selectors';
+import { getStageLevels } from '../domain/sensorBehaviour';
+import { MeshError } from '../mesh/errors';
+
+export type CalibrationRun = {
+  groupId: string;
+  /** The stable readings so far, by rising level. The first is the daylight. */
+  readings: LuxReading[];
+} & (
+  | { status: 'measuring'; /** 0 to 1. */ progress: number }
+  | { status: 'restoring' }
+  | { status: 'finished'; result: Calibration; unreachableLightCount: number }
+  | { status: 'failed'; cause: CalibrationFailureCause }
+);
+
+/** Reserving the lights, and the second reading at level 0, count as steps too. */
+const STEP_COUNT = CALIBRATION_LEVELS.length + 2;
+
+/** Measures one group at a time. The lights are restored before a result or a failure shows. */
+export class CalibrationStore {
+  private readonly runState = observable.box<CalibrationRun | null>(null, { deep: false });
+  private abortController = new AbortController();
+  private completion: Promise<void> = Promise.resolve();
+
+  constructor(
+    private readonly context: ZoneContext,
+    private readonly engines: LightingEngines,
+  ) {}
+
+  get run(): CalibrationRun | null {
+    return this.runState.get();
+  }
+
+  /** The first is the one that `start` uses by default. */
+  listSensors(groupId: string): Device[] {
+    return listLuxSensors(this.engines.live.getIndex(), groupId);
+  }
+
+  getObstacle(groupId: string): CalibrationFailureCause | null {
+    return findCalibrationObstacle(this.engines.live.getIndex(), groupId);
+  }
+
+  /** The illuminance that the group holds at its turn-on level and trim. */
+  getHeldLux(groupId: string, { targetLux }: Calibration): number {
+    const group = getRecord(this.context.document.data, 'groups', groupId);
+    return Math.round(planLcLevel(getStageLevels(group).occupied, targetLux).lux);
+  }
+
+  getSavedCounts(groupId: string): SyncCounts {
+    const lights = listGroupLights(this.engines.live.getIndex(), [groupId]);
+    return this.engines.sync.countDevices(lights.map(({ id }) => id));
+  }
+
+  /** Cancels a run in progress. Resolves when the run has ended, whatever its outcome. */
+  start(groupId: string, sensorDeviceId?: string): Promise<void> {
+    this.abortController.abort();
+    this.abortController = new AbortController();
+    const { signal } = this.abortController;
+    this.setRun({ groupId, readings: [], status: 'measuring', progress: 0 });
+    this.completion = this.completion.then(() => this.calibrate(groupId, sensorDeviceId, signal));
+    return this.completion;
+  }
+
+  /** Stops measuring, or discards the result. Resolves once the lights have been restored. */
+  cancel(): Promise<void> {
+    this.abortController.abort();
+    this.setRun(null);
+    return this.completion;
+  }
+
+  accept(): void {
+    const { run } = this;
+    if (run?.status !== 'finished') throw new Error(`Cannot accept with status=${run?.status}`);
+    this.context.document.commit([updateGroup(run.groupId, { calibration: run.result })]);
+    this.setRun(null);
+  }
+
+  clear(groupId: string): void {
+    this.context.document.commit([updateGroup(groupId, { calibration: null })]);
+  }
+
+  dispose(): void {
+    this.abortController.abort();
+  }
+
+  private async calibrate(
+    groupId: string,
+    sensorDeviceId: string | undefined,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const { context } = this;
+    let readings: LuxReading[] = [];
+    const report = (run: CalibrationRun): void => {
+      if (!signal.aborted) this.setRun(run);
+    };
+    const onReadings = (latest: LuxReading[]): void => {
+      readings = latest;
+      const progress = (readings.length + 1) / STEP_COUNT;
+      report({ groupId, readings, status: 'measuring', progress });
+    };
+
+    try {
+      const sensor = this.chooseSensor(groupId, sensorDeviceId);
+      const group = getRecord(context.document.data, 'groups', groupId);
+      const reservation = await this.engines.reservations.reserveGroup(groupId);
+      const { links, unreachableCount: unreachableLightCount } = reservation;
+      onReadings([]);
+      const result = await measureGroup({
+        context,
+        group,
+        sensor,
+        links,
+        signal,
+        onReadings,
+      }).finally(() => {
+        report({ groupId, readings, status: 'restoring' });
+        return reservation.release();
+      });
+      report({ groupId, readings, status: 'finished', result, unreachableLightCount });
+    } catch (error) {
+      context.logger.info('Calibration ended without a result', { error: String(error) });
+      report({ groupId, readings, status: 'failed', cause: this.findFailureCause(error) });
+    }
+  }
+
+  private chooseSensor(groupId: string, sensorDeviceId: string | undefined): Device {
+    const obstacle = this.getObstacle(groupId);
+    const sensors = this.listSensors(groupId);
+    const sensor =
+      sensors.find(({ id }) => id === sensorDeviceId) ??
+      sensors.find(({ id }) => this.engines.live.getDevice(id).isOnline !== false) ??
+      sensors[0];
+    if (obstacle || !sensor) {
+      throw new CalibrationError(obstacle ?? 'noLightSensor', `groupId=${groupId}`);
+    }
+    return sensor;
+  }
+
+  private findFailureCause(error: unknown): CalibrationFailureCause {
+    if (error instanceof MeshError) return 'connectionLost';
+    if (!(error instanceof CalibrationError)) return 'storage';
+    const isConnected = this.context.transport.getConnectionState() === 'connected';
+    return error.code === 'lightsNotResponding' && !isConnected ? 'connectionLost' : error.code;
+  }
+
+  private setRun(run: CalibrationRun | null): void {
+    runInAction(() => this.runState.set(run));
+  }
+}

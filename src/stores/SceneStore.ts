@@ -1,0 +1,132 @@
+import { compareShallow, computed, makeObservable } from 'mobx';
+
+import type { AutomationExtension } from '../commissioning/automation/AutomationExtension';
+import type { LightingEngines } from '../commissioning/automation/engines';
+import { LightPreview } from '../commissioning/automation/LightPreview';
+import { getGroupLimitations, listGroupLights } from '../commissioning/automation/lightProfiles';
+import { measureGroupUsage } from '../commissioning/automation/programCapacity';
+import { listSceneGroupIds, recallScene } from '../commissioning/automation/recallScene';
+import { countSavedLights } from '../commissioning/automation/savedCounts';
+import type { SyncCounts } from '../commissioning/sync/syncState';
+import type { ZoneContext } from '../commissioning/zoneContext';
+import { allocateSceneNumber } from '../domain/allocation';
+import type { ProgramUsage } from '../domain/automation/capacity';
+import type { LightLimitations } from '../domain/automation/lightAbilities';
+import { planScene } from '../domain/automation/lightProgram';
+import {
+  createScene,
+  deleteScene,
+  editScene,
+  findDefaultScene,
+  getSceneUsage,
+  listScenes,
+  type SceneDraft,
+  type SceneEntry,
+  type SceneUsage,
+  setDefaultScene,
+} from '../domain/automation/sceneEdits';
+import type { Scene } from '../domain/schemas';
+import { createUuid } from '../runtime/random';
+import type { ZoneDocument } from '../storage/ZoneDocument';
+
+/** For a group whose lights have no colour temperature. */
+const NEUTRAL_CCT_K = 4000;
+
+/** The scenes of the open zone. An edit that a rule refuses throws a `RuleError` and changes nothing. */
+export class SceneStore {
+  private readonly document: ZoneDocument;
+  private readonly preview: LightPreview;
+
+  constructor(
+    private readonly context: ZoneContext,
+    private readonly engines: LightingEngines,
+    private readonly automation: AutomationExtension,
+  ) {
+    this.document = context.document;
+    this.preview = new LightPreview(context, engines.reservations, engines.lights);
+    makeObservable(this, { list: computed({ equals: compareShallow }), defaultSceneId: computed });
+  }
+
+  /** Oldest first. */
+  get list(): Scene[] {
+    return listScenes(this.document.data);
+  }
+
+  /** Null only when there is no scene. */
+  get defaultSceneId(): string | null {
+    return findDefaultScene(this.document.data)?.id ?? null;
+  }
+
+  /** How many lights are changing because scenes, timers or curves are being stored in them. */
+  get storingLightCount(): number {
+    return this.automation.storingLightCount;
+  }
+
+  getUsage(sceneId: string): SceneUsage {
+    return getSceneUsage(this.document.data, sceneId);
+  }
+
+  getSavedCounts(scene: Scene): SyncCounts {
+    const { sync, live } = this.engines;
+    return countSavedLights(sync, live.getIndex(), listSceneGroupIds(scene), (profile) =>
+      planScene(scene, profile),
+    );
+  }
+
+  getLimitations(groupIds: string[]): LightLimitations {
+    return getGroupLimitations(this.engines.live.getIndex(), groupIds);
+  }
+
+  getGroupCapacity(groupId: string): ProgramUsage {
+    return measureGroupUsage(this.engines.live.getIndex(), groupId);
+  }
+
+  /** Returns the ID of the new scene, and ends the preview. */
+  create(draft: SceneDraft): string {
+    const { random, clock } = this.context;
+    const { data, installationId } = this.document;
+    const { sceneNumber, changes } = allocateSceneNumber(data, installationId, random);
+    const scene = { ...draft, id: createUuid(random), sceneNumber, createdAt: clock.getTimeMs() };
+    this.document.commit([...changes, ...createScene(data, scene)]);
+    void this.endPreview();
+    return scene.id;
+  }
+
+  /** Ends the preview. */
+  edit(sceneId: string, draft: SceneDraft): void {
+    this.document.commit(editScene(this.document.data, sceneId, draft));
+    void this.endPreview();
+  }
+
+  delete(sceneId: string): void {
+    this.document.commit(deleteScene(this.document.data, sceneId));
+  }
+
+  setDefault(sceneId: string): void {
+    this.document.commit(setDefaultScene(this.document.data, sceneId));
+  }
+
+  /** Rejects with a `MeshError` without a connection. */
+  async recall(sceneId: string): Promise<void> {
+    await this.endPreview();
+    await recallScene(this.context, this.engines, sceneId);
+  }
+
+  /** Shows the entry on the group's lights until `endPreview`. May be called for every slider move. */
+  previewEntry({ groupId, level, cctK }: SceneEntry): void {
+    void this.preview.showValue(groupId, { level, cctK });
+  }
+
+  endPreview(): Promise<void> {
+    return this.preview.end();
+  }
+
+  /** Reads what the group's lights show now. Resolves to null when none has answered. */
+  async readCurrentEntry(groupId: string): Promise<SceneEntry | null> {
+    const { live, lights, poller } = this.engines;
+    await poller.refreshDevices(listGroupLights(live.getIndex(), [groupId]).map(({ id }) => id));
+    live.updateSummaries();
+    const { level, cctK } = lights.getLight({ type: 'group', id: groupId });
+    return level === null ? null : { groupId, level, cctK: cctK ?? NEUTRAL_CCT_K };
+  }
+}

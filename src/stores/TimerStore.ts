@@ -1,0 +1,103 @@
+import { compareShallow, computed, makeObservable } from 'mobx';
+
+import { ClockKeeper } from '../commissioning/automation/ClockKeeper';
+import type { LightingEngines } from '../commissioning/automation/engines';
+import { getGroupLimitations } from '../commissioning/automation/lightProfiles';
+import { measureGroupUsage } from '../commissioning/automation/programCapacity';
+import { countSavedLights } from '../commissioning/automation/savedCounts';
+import type { SyncCounts } from '../commissioning/sync/syncState';
+import type { ZoneContext } from '../commissioning/zoneContext';
+import type { LightLimitations } from '../domain/automation/lightAbilities';
+import { NIGHTLY_RETURN_TIME, planTimer } from '../domain/automation/lightProgram';
+import { findNextRunMs } from '../domain/automation/localTime';
+import {
+  createTimer,
+  deleteTimer,
+  editTimer,
+  findTimerTargetName,
+  listTimerGroupIds,
+  listTimers,
+  type TimerDraft,
+} from '../domain/automation/timerEdits';
+import type { Timer } from '../domain/schemas';
+import { createUuid } from '../runtime/random';
+import type { ZoneDocument } from '../storage/ZoneDocument';
+
+/** The timers of the open zone, and the clocks of the lights that run them. */
+export class TimerStore {
+  private readonly document: ZoneDocument;
+  private readonly clockKeeper: ClockKeeper;
+
+  constructor(
+    private readonly context: ZoneContext,
+    private readonly engines: LightingEngines,
+  ) {
+    this.document = context.document;
+    this.clockKeeper = new ClockKeeper(context, engines.sync, engines.live);
+    makeObservable(this, { list: computed({ equals: compareShallow }) });
+  }
+
+  /** In order of their time of day. */
+  get list(): Timer[] {
+    return listTimers(this.document.data);
+  }
+
+  /** The lights that were found without a time. Their clocks have been set again since. */
+  get lostClockDeviceIds(): string[] {
+    return this.clockKeeper.lostClockDeviceIds;
+  }
+
+  dismissLostClocks(): void {
+    this.clockKeeper.dismissLostClocks();
+  }
+
+  /** Undefined when the target has been removed. */
+  getTargetName(timer: TimerDraft): string | undefined {
+    return findTimerTargetName(this.document.data, timer);
+  }
+
+  /** Null when the timer is disabled. */
+  getNextRunMs(timer: TimerDraft): number | null {
+    const { clock } = this.context;
+    return findNextRunMs(timer, clock, clock.getTimeMs());
+  }
+
+  /** For a disabled timer, "saved" means that the light no longer runs it. */
+  getSavedCounts(timer: Timer): SyncCounts {
+    const { sync, live } = this.engines;
+    const { data } = this.document;
+    return countSavedLights(sync, live.getIndex(), listTimerGroupIds(data, timer), (profile) =>
+      planTimer(data, timer, profile),
+    );
+  }
+
+  getLimitations(timer: TimerDraft): LightLimitations {
+    const groupIds = listTimerGroupIds(this.document.data, timer);
+    return getGroupLimitations(this.engines.live.getIndex(), groupIds);
+  }
+
+  /** The "HH:mm" at which a dim button's override ends; null when the group needs no such entry. */
+  getNightlyReturnTime(groupId: string): string | null {
+    const { usage } = measureGroupUsage(this.engines.live.getIndex(), groupId).schedule;
+    return usage.nightlyReturn > 0 ? NIGHTLY_RETURN_TIME : null;
+  }
+
+  /** Returns the ID of the new timer. */
+  create(draft: TimerDraft): string {
+    const id = createUuid(this.context.random);
+    this.document.commit(createTimer(this.document.data, id, draft));
+    return id;
+  }
+
+  edit(timerId: string, fields: Partial<TimerDraft>): void {
+    this.document.commit(editTimer(this.document.data, timerId, fields));
+  }
+
+  delete(timerId: string): void {
+    this.document.commit(deleteTimer(timerId));
+  }
+
+  dispose(): void {
+    this.clockKeeper.dispose();
+  }
+}
