@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useContext, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { FocusedInputContext } from './KeyboardViewport';
 import { VStack } from './Stack';
 import { Text, useFontProps } from './Text';
 import { useTheme } from './theme/ThemeProvider';
@@ -9,14 +10,27 @@ import { radius, spacing, type TextVariant } from './theme/tokens';
 export function BareInput({
   variant = 'body',
   style,
+  onFocus,
+  onBlur,
   ...inputProps
 }: TextInputProps & { variant?: TextVariant; 'aria-label': string }): ReactElement {
   const { colors, isDark } = useTheme();
   const font = useFontProps(variant);
+  const inputRef = useRef<TextInput>(null);
+  const setFocusedInput = useContext(FocusedInputContext);
   // iOS draws single-line input off centre when it has a lineHeight.
   const { fontFamily, fontSize } = font.style;
   return (
     <TextInput
+      ref={inputRef}
+      onFocus={(event) => {
+        setFocusedInput?.(inputRef.current);
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setFocusedInput?.(null);
+        onBlur?.(event);
+      }}
       autoCorrect={false}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       placeholderTextColor={colors.textSecondary}

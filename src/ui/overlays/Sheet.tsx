@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from '../Button';
+import { FormScrollView } from '../FormScrollView';
 import { spacing } from '../theme/tokens';
 import { InvalidFieldCountContext, useFieldValidity } from '../values/fieldValidity';
 import { ModalLayer } from './ModalLayer';
@@ -72,14 +73,13 @@ export function Sheet({
           {hasList ? (
             <View style={[styles.content, styles.list]}>{children}</View>
           ) : (
-            <ScrollView
+            <FormScrollView
               alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
               style={styles.scroll}
               contentContainerStyle={styles.content}
             >
               {children}
-            </ScrollView>
+            </FormScrollView>
           )}
         </InvalidFieldCountContext>
       </SheetPanel>
@@ -88,7 +88,7 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
-  scroll: { flexGrow: 0 },
+  scroll: { flexShrink: 1 },
   list: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
 });

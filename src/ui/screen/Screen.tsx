@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { FormScrollView } from '../FormScrollView';
 import { spacing } from '../theme/tokens';
 import { ScreenFrame, type ScreenChromeProps } from './ScreenFrame';
 
@@ -12,15 +13,20 @@ export function Screen({
     <ScreenFrame
       chrome={chrome}
       renderBody={({ heading, scrollProps, contentPadding }) => (
-        <ScrollView {...scrollProps} contentContainerStyle={[styles.content, contentPadding]}>
+        <FormScrollView
+          {...scrollProps}
+          style={styles.viewport}
+          contentContainerStyle={[styles.content, contentPadding]}
+        >
           {heading}
           {children}
-        </ScrollView>
+        </FormScrollView>
       )}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  viewport: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.md },
 });

@@ -7,10 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../IconButton';
 import { HStack, VStack } from '../Stack';
 import { Text } from '../Text';
-import { isLit, type LightAppearance } from '../theme/lightColor';
 import { useTheme } from '../theme/ThemeProvider';
 import { spacing } from '../theme/tokens';
-import { ScreenGlow } from './ScreenGlow';
 
 const MAX_CONTENT_WIDTH = { readable: 680, wide: 1120 };
 const TITLE_SCROLLED_OUT_Y = 36;
@@ -26,8 +24,8 @@ export interface ScreenChromeProps {
   headerActions?: ReactNode;
   /** Buttons that stay at the bottom, above the keyboard. */
   bottomActions?: ReactNode;
-  /** Washes the top of the screen in a light's colour. */
-  glow?: LightAppearance | null;
+  /** Behind everything else, such as a `ScreenGlow`. */
+  backdrop?: ReactNode;
   /** The tab bar then covers the bottom safe area. */
   hasTabBar?: boolean;
   /** How much of a tablet the content takes. */
@@ -57,7 +55,7 @@ export function ScreenFrame({
   chrome: ScreenChromeProps;
   renderBody: (body: ScreenBodyProps) => ReactElement;
 }): ReactElement {
-  const { title, subtitle, onBack = navigateBack, bottomActions, glow, hasTabBar } = chrome;
+  const { title, subtitle, onBack = navigateBack, bottomActions, hasTabBar } = chrome;
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
@@ -87,7 +85,7 @@ export function ScreenFrame({
       onLayout={({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width)}
       style={[styles.fill, { backgroundColor: colors.background }]}
     >
-      {isLit(glow) && <ScreenGlow light={glow} />}
+      {chrome.backdrop}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <HStack
           gap="xs"

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { GradientFill } from '../GradientFill';
@@ -19,11 +19,21 @@ const TRACK_OFFSETS = CCT_COLOR_STOPS.map(
   ({ cctK }) => (cctK - MIN_CCT_K) / (MAX_CCT_K - MIN_CCT_K),
 );
 
+interface CctSliderProps extends Omit<SliderProps, 'label'> {
+  label?: string;
+  /** Hides the thumb and readout until a light has reported its colour temperature. */
+  isUnknown?: boolean;
+  /** Between the end labels. */
+  accessory?: ReactNode;
+}
+
 /** The colour temperature slider with its title, readout and end labels. It goes in a `Card`. */
 export function CctSlider({
   label = 'Colour temperature',
+  isUnknown,
+  accessory,
   ...props
-}: Omit<SliderProps, 'label'> & { label?: string }): ReactElement {
+}: CctSliderProps): ReactElement {
   const { colors } = useTheme();
   const slider = useSlider(
     { ...props, label },
@@ -48,18 +58,23 @@ export function CctSlider({
           Colour temperature
         </Text>
         <Text variant="row" isTabular>
-          {formatKelvin(shownValue)}
+          {isUnknown ? '–' : formatKelvin(shownValue)}
         </Text>
       </HStack>
       <SliderTrack slider={slider} style={styles.track}>
         <View style={styles.gradient}>
           <GradientFill colors={TRACK_COLORS} offsets={TRACK_OFFSETS} />
         </View>
-        <Animated.View style={[styles.thumb, thumbColors, thumbStyle]} />
+        {!isUnknown && <Animated.View style={[styles.thumb, thumbColors, thumbStyle]} />}
       </SliderTrack>
-      <HStack aria-hidden justify="space-between">
-        <Text variant="secondary">Warm</Text>
-        <Text variant="secondary">Cool</Text>
+      <HStack gap="xs" justify="space-between">
+        <Text variant="secondary" aria-hidden>
+          Warm
+        </Text>
+        {accessory}
+        <Text variant="secondary" aria-hidden>
+          Cool
+        </Text>
       </HStack>
     </VStack>
   );

@@ -1,0 +1,1 @@
+export { ZoneListScreen as default } from '../screens/zones/ZoneListScreen';

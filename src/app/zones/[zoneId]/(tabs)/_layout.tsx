@@ -1,0 +1,1 @@
+export { ZoneTabsLayout as default } from '../../../../screens/zoneHome/ZoneTabsLayout';

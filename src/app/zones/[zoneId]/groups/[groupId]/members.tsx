@@ -1,0 +1,1 @@
+export { GroupMembersScreen as default } from '../../../../../screens/groups/GroupMembersScreen';

@@ -1,0 +1,1 @@
+export { SensorSettingsScreen as default } from '../../../../../screens/groups/SensorSettingsScreen';

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Screen } from '../../ui/screen/Screen';
+import { navigateBack } from '../../ui/screen/ScreenFrame';
+
+/** Stands in for the screen of a record that no longer exists. `itemName` is such as "group". */
+export function DeletedScreen({ itemName }: { itemName: string }): ReactElement {
+  return (
+    <Screen bottomActions={<Button label="Go back" onPress={navigateBack} />}>
+      <EmptyState
+        drawing="deleted"
+        title={`This ${itemName} was deleted`}
+        message="It was removed on this phone, or by a co-worker whose file you imported."
+      />
+    </Screen>
+  );
+}

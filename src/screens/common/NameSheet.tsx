@@ -1,0 +1,59 @@
+import { useState, type ReactElement } from 'react';
+import { Sheet } from '../../ui/overlays/Sheet';
+import { TextField } from '../../ui/TextField';
+import { useErrorReporter } from './useAction';
+
+interface NameSheetProps {
+  title: string;
+  subtitle?: string;
+  label?: string;
+  initialName: string;
+  saveLabel?: string;
+  /** If it throws, the sheet stays open and shows the cause at the field. */
+  onSave: (name: string) => void;
+  onClose: () => void;
+}
+
+export function NameSheet({
+  label = 'Name',
+  initialName,
+  saveLabel = 'Save',
+  onSave,
+  ...sheet
+}: NameSheetProps): ReactElement {
+  const reportError = useErrorReporter();
+  const [name, setName] = useState(initialName);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  const saveName = (): void => {
+    try {
+      onSave(name);
+      sheet.onClose();
+    } catch (error) {
+      setErrorMessage(reportError(error));
+    }
+  };
+
+  return (
+    <Sheet
+      {...sheet}
+      hasUnsavedEdits={name !== initialName}
+      primaryAction={{ label: saveLabel, onPress: saveName }}
+    >
+      <TextField
+        label={label}
+        value={name}
+        error={errorMessage}
+        autoFocus
+        selectTextOnFocus
+        autoCapitalize="words"
+        submitBehavior="submit"
+        onChangeText={(text) => {
+          setName(text);
+          setErrorMessage(null);
+        }}
+        onSubmitEditing={saveName}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,20 @@
+import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { useTheme } from '../../ui/theme/ThemeProvider';
+import { ScreenStack } from './ScreenStack';
+
+export function RootLayout(): ReactElement {
+  const { colors, isDark } = useTheme();
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  const navigationTheme = {
+    ...baseTheme,
+    colors: { ...baseTheme.colors, background: colors.background },
+  };
+  return (
+    <NavigationThemeProvider value={navigationTheme}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <ScreenStack />
+    </NavigationThemeProvider>
+  );
+}

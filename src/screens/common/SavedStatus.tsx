@@ -1,0 +1,46 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { SyncCounts } from '../../commissioning/sync/syncState';
+import { formatCount, joinDetails } from '../../domain/labels';
+import { Button } from '../../ui/Button';
+import { HStack } from '../../ui/Stack';
+import { StatusLine } from '../../ui/StatusLine';
+
+interface SavedStatusProps {
+  counts: SyncCounts;
+  noun?: 'light' | 'device';
+  /** Offered while a device has failed. */
+  onRetry?: () => void;
+}
+
+/** "Saved in 23 of 24 lights · 1 waiting": how many devices have confirmed a setting. */
+export function SavedStatus({
+  counts,
+  noun = 'light',
+  onRetry,
+}: SavedStatusProps): ReactElement | null {
+  const { total, saved, waiting, failed } = counts;
+  if (total === 0) return null;
+  if (saved === total) {
+    return (
+      <StatusLine icon={CircleCheck} tone="success" text={`Saved in ${formatCount(total, noun)}`} />
+    );
+  }
+  const text = joinDetails(
+    `Saved in ${saved} of ${formatCount(total, noun)}`,
+    waiting > 0 && `${waiting} waiting`,
+    failed > 0 && `${failed} failed`,
+  );
+  if (failed === 0) return <StatusLine icon={RefreshCw} tone="warning" text={text} />;
+  return (
+    <HStack>
+      <View style={{ flex: 1 }}>
+        <StatusLine icon={CircleAlert} tone="danger" text={text} />
+      </View>
+      {onRetry && <Button label="Retry" variant="secondary" size="small" onPress={onRetry} />}
+    </HStack>
+  );
+}

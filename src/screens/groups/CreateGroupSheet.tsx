@@ -1,0 +1,93 @@
+import { useState, type ReactElement } from 'react';
+import { ENERGY_CODES } from '../../domain/energy/codes';
+import { getRoomPreset } from '../../domain/energy/presets';
+import { ROOM_TYPE_LABELS } from '../../domain/labels';
+import { createUniqueName } from '../../domain/names';
+import { roomTypeSchema, type RoomType } from '../../domain/schemas';
+import { DEFAULT_SENSOR_SETTINGS, describeSensorBehaviour } from '../../domain/sensorBehaviour';
+import { Card } from '../../ui/Card';
+import { Chip } from '../../ui/Chip';
+import { Sheet } from '../../ui/overlays/Sheet';
+import { SectionHeader } from '../../ui/SectionHeader';
+import { HStack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { useZoneSession } from '../common/storeHooks';
+import { useErrorReporter } from '../common/useAction';
+
+interface CreateGroupSheetProps {
+  /** Called after `onClose`. */
+  onCreated: (groupId: string) => void;
+  onClose: () => void;
+}
+
+/** A room type is enough: it gives the group its name and sensor settings that pass the code. */
+export function CreateGroupSheet({ onCreated, onClose }: CreateGroupSheetProps): ReactElement {
+  const { groups, data } = useZoneSession();
+  const reportError = useErrorReporter();
+  const [roomType, setRoomType] = useState<RoomType | null>(null);
+  const [typedName, setTypedName] = useState<string | null>(null);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  const baseName =
+    roomType === null || roomType === 'other' ? 'New group' : ROOM_TYPE_LABELS[roomType];
+  const name =
+    typedName ??
+    createUniqueName(
+      baseName,
+      groups.list.map((group) => group.name),
+    );
+  const { energyCode } = data.zone;
+  const settings =
+    roomType === null ? DEFAULT_SENSOR_SETTINGS : getRoomPreset(roomType, energyCode);
+
+  const createGroup = (): void => {
+    try {
+      const groupId = groups.create(name, roomType);
+      onClose();
+      onCreated(groupId);
+    } catch (error) {
+      setErrorMessage(reportError(error));
+    }
+  };
+
+  return (
+    <Sheet
+      title="New group"
+      onClose={onClose}
+      hasUnsavedEdits={typedName !== null}
+      primaryAction={{ label: 'Create group', onPress: createGroup }}
+    >
+      <TextField
+        label="Group name"
+        value={name}
+        error={errorMessage}
+        selectTextOnFocus
+        autoCapitalize="words"
+        onChangeText={(text) => {
+          setTypedName(text);
+          setErrorMessage(null);
+        }}
+      />
+      <SectionHeader title="Room type" />
+      <HStack wrap gap="none" role="radiogroup" aria-label="Room type" style={{ columnGap: 8 }}>
+        {roomTypeSchema.options.map((option) => (
+          <Chip
+            key={option}
+            label={ROOM_TYPE_LABELS[option]}
+            isSelected={option === roomType}
+            onPress={() => setRoomType(option === roomType ? null : option)}
+          />
+        ))}
+      </HStack>
+      <Card style={{ gap: 2, minHeight: 110 }}>
+        <Text variant="label">
+          {roomType === null
+            ? 'Standard sensor settings'
+            : `Sensor settings for ${ENERGY_CODES[energyCode].name}`}
+        </Text>
+        <Text variant="secondary">{describeSensorBehaviour(settings)}</Text>
+      </Card>
+    </Sheet>
+  );
+}

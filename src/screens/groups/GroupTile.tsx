@@ -1,0 +1,180 @@
+import { router } from 'expo-router';
+import Hand from 'lucide-react-native/icons/hand';
+import LampCeiling from 'lucide-react-native/icons/lamp-ceiling';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatCount, joinDetails } from '../../domain/labels';
+import type { Group } from '../../domain/schemas';
+import { GradientFill } from '../../ui/GradientFill';
+import { Icon } from '../../ui/Icon';
+import { LevelSlider } from '../../ui/sliders/LevelSlider';
+import { HStack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { getLightGradient, isLit } from '../../ui/theme/lightColor';
+import { useTheme } from '../../ui/theme/ThemeProvider';
+import { MIN_TARGET_SIZE, radius, spacing } from '../../ui/theme/tokens';
+import { Toggle } from '../../ui/Toggle';
+import { Touchable } from '../../ui/Touchable';
+import { formatLight } from '../common/formatting';
+import { toLightAppearance } from '../common/lightAppearance';
+import { useZoneSession } from '../common/storeHooks';
+import { useZonePath } from '../common/useZonePath';
+
+interface ManualNoticeProps {
+  groupName: string;
+  isOnLight: boolean;
+  isDisabled: boolean;
+  onPress: () => void;
+}
+
+function ManualNotice({
+  groupName,
+  isOnLight,
+  isDisabled,
+  onPress,
+}: ManualNoticeProps): ReactElement {
+  const { colors } = useTheme();
+  const color = isOnLight ? 'onLight' : 'warning';
+  return (
+    <Touchable
+      role="button"
+      label={`${groupName} is in Manual. Back to Auto`}
+      isDisabled={isDisabled}
+      onPress={onPress}
+      style={[
+        styles.manual,
+        { backgroundColor: isOnLight ? `${colors.onLight}14` : colors.surfaceRaised },
+      ]}
+    >
+      <Icon source={Hand} size={18} color={color} />
+      <Text variant="secondary" color={color} style={styles.manualText}>
+        Manual
+      </Text>
+      <Text variant="label" color={isOnLight ? 'onLight' : 'textPrimary'}>
+        Back to Auto
+      </Text>
+    </Touchable>
+  );
+}
+
+/** A group in the colour and level that its lights report. */
+export const GroupTile = observer(function GroupTile({ group }: { group: Group }): ReactElement {
+  const { colors, isLargeText } = useTheme();
+  const { lights, live, connectionState } = useZoneSession();
+  const getPath = useZonePath();
+  const target = { type: 'group', id: group.id } as const;
+  const light = lights.getLight(target);
+  const { lightCount, offlineCount } = live.getGroup(group.id);
+  const appearance = toLightAppearance(light);
+  const isOn = isLit(appearance);
+  const isDisabled = connectionState !== 'connected';
+
+  const details =
+    lightCount === 0
+      ? 'No lights yet'
+      : joinDetails(
+          formatCount(lightCount, 'light'),
+          formatLight(light),
+          light.control === 'automatic' && 'Auto',
+        );
+  const problem = offlineCount > 0 && `${offlineCount} not responding`;
+  const surface = appearance
+    ? { backgroundColor: colors.surface }
+    : [styles.unknown, { borderColor: colors.outline }];
+
+  return (
+    <View style={[styles.tile, surface]}>
+      {isOn && <GradientFill colors={getLightGradient(appearance)} />}
+      <HStack gap="sm" style={styles.header}>
+        <Touchable
+          role="button"
+          label={[group.name, details, problem].filter(Boolean).join(', ')}
+          onPress={() => router.push(getPath('groups', group.id))}
+          style={[styles.summary, isOn && styles.summaryAboveSlider]}
+        >
+          {!isLargeText && (
+            <Icon source={LampCeiling} size={26} color={isOn ? 'onLight' : 'textSecondary'} />
+          )}
+          <View style={styles.texts}>
+            <Text variant="cardTitle" color={isOn ? 'onLight' : 'textPrimary'}>
+              {group.name}
+            </Text>
+            <Text variant="secondary" color={isOn ? 'onLightSecondary' : 'textSecondary'}>
+              {details}
+            </Text>
+            {problem && (
+              <Text variant="label" color={isOn ? 'onLightDanger' : 'danger'}>
+                {problem}
+              </Text>
+            )}
+          </View>
+        </Touchable>
+        {lightCount > 0 && (
+          <View style={isOn && styles.toggleAboveSlider}>
+            <Toggle
+              label={`${group.name} lights`}
+              value={isOn}
+              isOnLight
+              isDisabled={isDisabled}
+              onChange={(value) => lights.setOn(target, value)}
+            />
+          </View>
+        )}
+      </HStack>
+      {isOn && (
+        <View style={styles.slider}>
+          <LevelSlider
+            label={`${group.name} brightness`}
+            value={appearance.level}
+            min={1}
+            isOnLight
+            isDisabled={isDisabled}
+            onChange={(level) => lights.setLevel(target, level)}
+          />
+        </View>
+      )}
+      {light.control === 'manual' && (
+        <ManualNotice
+          groupName={group.name}
+          isOnLight={isOn}
+          isDisabled={isDisabled}
+          onPress={() => lights.returnToAuto(target)}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    borderRadius: radius.tile,
+    overflow: 'hidden',
+  },
+  unknown: { borderWidth: 1, borderStyle: 'dashed' },
+  header: { paddingRight: spacing.lg },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingVertical: spacing.lg,
+  },
+  summaryAboveSlider: { paddingBottom: 0 },
+  toggleAboveSlider: { paddingTop: spacing.lg },
+  texts: { flex: 1 },
+  slider: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  manual: {
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+  manualText: { flexGrow: 1 },
+});

@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import type { Group } from '../../domain/schemas';
+import { Row } from '../../ui/Row';
+import { RowGroup } from '../../ui/RowGroup';
+import { formatRelativeTime } from '../common/formatting';
+import { useZoneSession } from '../common/storeHooks';
+import { useNowMs } from '../common/useNowMs';
+import { useZonePath } from '../common/useZonePath';
+
+export const GroupTools = observer(function GroupTools({ group }: { group: Group }): ReactElement {
+  const { data } = useZoneSession();
+  const getPath = useZonePath();
+  const nowMs = useNowMs();
+  const walkTest = data.walkTests.get(group.id);
+  const openTool = (routeName: string): void => router.push(getPath('groups', group.id, routeName));
+  return (
+    <RowGroup>
+      <Row
+        icon={Sunrise}
+        title="Circadian rhythm"
+        value={data.circadian.get(group.id)?.enabled ? 'On' : 'Off'}
+        onPress={() => openTool('circadian')}
+      />
+      <Row
+        icon={Gauge}
+        title="Calibration"
+        value={group.calibration ? `${Math.round(group.calibration.targetLux)} lux` : 'Not done'}
+        onPress={() => openTool('calibration')}
+      />
+      <Row
+        icon={Footprints}
+        title="Walk test"
+        value={walkTest ? `Done ${formatRelativeTime(walkTest.finishedAt, nowMs)}` : 'Not done'}
+        onPress={() => openTool('walk-test')}
+      />
+    </RowGroup>
+  );
+});

@@ -1,0 +1,160 @@
+import { router } from 'expo-router';
+import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Plus from 'lucide-react-native/icons/plus';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactElement } from 'react';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
+import type { GroupState } from '../../commissioning/live/lightSummary';
+import { formatCount } from '../../domain/labels';
+import { Button } from '../../ui/Button';
+import { Drawing } from '../../ui/drawings/Drawing';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
+import { ActionSheet } from '../../ui/overlays/ActionSheet';
+import { ListScreen } from '../../ui/screen/ListScreen';
+import { Screen } from '../../ui/screen/Screen';
+import { VStack } from '../../ui/Stack';
+import { useTheme } from '../../ui/theme/ThemeProvider';
+import { spacing } from '../../ui/theme/tokens';
+import { ConnectionBanner } from '../common/ConnectionBanner';
+import { useZoneSession } from '../common/storeHooks';
+import { useZonePath } from '../common/useZonePath';
+import { SetupGuide, SetupOutline } from '../zoneHome/SetupGuide';
+import { useZoneTabChrome } from '../zoneHome/useZoneTabChrome';
+import { CreateGroupSheet } from './CreateGroupSheet';
+import { GroupTile } from './GroupTile';
+import { QuickActions } from './QuickActions';
+
+const MIN_TILE_WIDTH = 350;
+const MAX_COLUMN_COUNT = 3;
+
+function describeZoneLights({ lightCount, onCount, level }: GroupState): string {
+  if (lightCount === 0) return 'No lights yet';
+  const lights = formatCount(lightCount, 'light');
+  return level === null ? lights : `${onCount} of ${lights} on`;
+}
+
+function useColumnCount(): number {
+  const { width } = useWindowDimensions();
+  const tileWidth = MIN_TILE_WIDTH * Math.max(1, useTheme().textScale);
+  return Math.min(MAX_COLUMN_COUNT, Math.max(1, Math.floor(width / tileWidth)));
+}
+
+export const GroupsScreen = observer(function GroupsScreen(): ReactElement {
+  const { groups, live, data } = useZoneSession();
+  const getPath = useZonePath();
+  const columnCount = useColumnCount();
+  const [openSheet, setOpenSheet] = useState<'add' | 'createGroup' | null>(null);
+  const chrome = useZoneTabChrome(
+    <IconButton icon={Plus} label="Add" onPress={() => setOpenSheet('add')} />,
+  );
+  const closeSheet = (): void => setOpenSheet(null);
+  const openCreateGroup = (): void => setOpenSheet('createGroup');
+  const openDiscover = (): void => router.push(getPath('discover'));
+  const hasDevices = data.devices.size > 0;
+  const subtitle = describeZoneLights(live.getZone());
+
+  const renderContent = (): ReactElement => {
+    if (groups.list.length > 0) {
+      return (
+        <ListScreen
+          {...chrome}
+          subtitle={subtitle}
+          width={columnCount > 1 ? 'wide' : 'readable'}
+          header={
+            <>
+              {hasDevices && <QuickActions />}
+              <ConnectionBanner />
+              <SetupGuide onCreateGroup={openCreateGroup} />
+            </>
+          }
+          list={{
+            data: groups.list,
+            numColumns: columnCount,
+            keyExtractor: (group) => group.id,
+            renderItem: ({ item, index }) => (
+              <View style={getCellStyle(index % columnCount, columnCount)}>
+                <GroupTile key={item.id} group={item} />
+              </View>
+            ),
+          }}
+        />
+      );
+    }
+    if (!hasDevices) {
+      return (
+        <Screen
+          {...chrome}
+          subtitle="Power the lights, then follow these steps."
+          bottomActions={<Button label="Add devices" icon={Plus} onPress={openDiscover} />}
+        >
+          <VStack align="center" justify="center" style={{ flexGrow: 1 }}>
+            <Drawing name="devices" width={210} />
+          </VStack>
+          <SetupOutline />
+        </Screen>
+      );
+    }
+    return (
+      <Screen
+        {...chrome}
+        subtitle={subtitle}
+        bottomActions={<Button label="New group" icon={Plus} onPress={openCreateGroup} />}
+      >
+        <SetupGuide onCreateGroup={openCreateGroup} />
+        <EmptyState
+          drawing="groups"
+          title="No groups yet"
+          message="A group is a room’s lights, sensors and switches, working together."
+        />
+      </Screen>
+    );
+  };
+
+  return (
+    <>
+      {renderContent()}
+      {openSheet === 'add' && (
+        <ActionSheet
+          title="Add to this zone"
+          onClose={closeSheet}
+          actions={[
+            {
+              label: 'Add devices',
+              description: 'Find lights, sensors and switches nearby',
+              icon: BluetoothSearching,
+              onPress: openDiscover,
+            },
+            {
+              label: 'New group',
+              description: 'Control a room’s lights together',
+              icon: LayoutGrid,
+              onPress: openCreateGroup,
+            },
+          ]}
+        />
+      )}
+      {openSheet === 'createGroup' && (
+        <CreateGroupSheet
+          onClose={closeSheet}
+          onCreated={(groupId) =>
+            router.push(
+              hasDevices ? getPath('groups', groupId, 'members') : getPath('groups', groupId),
+            )
+          }
+        />
+      )}
+    </>
+  );
+});
+
+/** Splits the gutters between the cells so that all tiles of a row are equally wide. */
+function getCellStyle(columnIndex: number, columnCount: number): ViewStyle {
+  return {
+    flexGrow: 1,
+    paddingBottom: spacing.md,
+    paddingLeft: (spacing.md * columnIndex) / columnCount,
+    paddingRight: (spacing.md * (columnCount - 1 - columnIndex)) / columnCount,
+  };
+}

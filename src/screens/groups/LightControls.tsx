@@ -1,0 +1,103 @@
+import Hand from 'lucide-react-native/icons/hand';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactElement } from 'react';
+import type { LightTarget } from '../../commissioning/live/CommandDelivery';
+import { hasModel } from '../../domain/capabilities';
+import { ModelId } from '../../mesh/models';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { BrightnessSlider } from '../../ui/sliders/BrightnessSlider';
+import { CctSlider } from '../../ui/sliders/CctSlider';
+import { VStack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import type { LightAppearance } from '../../ui/theme/lightColor';
+import { spacing } from '../../ui/theme/tokens';
+import { NEUTRAL_CCT_K } from '../common/lightAppearance';
+import { useZoneSession } from '../common/storeHooks';
+import { ExactLightSheet } from './ExactLightSheet';
+
+/** Live brightness and colour temperature of a group or one fixture, and the way back to Auto. */
+export const LightControls = observer(function LightControls({
+  target,
+}: {
+  target: LightTarget;
+}): ReactElement {
+  const session = useZoneSession();
+  const { lights } = session;
+  const [isExactSheetOpen, setIsExactSheetOpen] = useState(false);
+  const light = lights.getLight(target);
+  const cctK = light.cctK ?? NEUTRAL_CCT_K;
+  const isDisabled = session.connectionState !== 'connected';
+  const devices =
+    target.type === 'group'
+      ? session.groups.getMembers(target.id)
+      : [session.data.devices.get(target.id)];
+  const hasCct = devices.some((device) => device && hasModel(device, ModelId.ctlServer));
+
+  const applyLight = (exact: LightAppearance): void => {
+    if (hasCct) lights.setCct(target, exact.cctK);
+    lights.setLevel(target, exact.level);
+  };
+
+  const exactValuesButton = (
+    <Button
+      label="Exact values"
+      variant="plain"
+      size="small"
+      isDisabled={isDisabled}
+      onPress={() => setIsExactSheetOpen(true)}
+      style={{ flexShrink: 1, marginBottom: -spacing.md, marginTop: -spacing.xs }}
+    />
+  );
+
+  return (
+    <VStack>
+      <BrightnessSlider
+        value={light.level}
+        cctK={cctK}
+        isDisabled={isDisabled}
+        onChange={(level) => lights.setLevel(target, level)}
+      />
+      {hasCct ? (
+        <Card>
+          <CctSlider
+            value={cctK}
+            isUnknown={light.cctK === null}
+            isDisabled={isDisabled}
+            onChange={(value) => lights.setCct(target, value)}
+            accessory={exactValuesButton}
+          />
+        </Card>
+      ) : (
+        <Card>
+          <Text variant="secondary" align="center">
+            Colour temperature is fixed. Only the brightness can change.
+          </Text>
+          {exactValuesButton}
+        </Card>
+      )}
+      {light.control === 'manual' && (
+        <Banner
+          tone="warning"
+          icon={Hand}
+          title="Manual"
+          message="The sensors won’t switch these lights until they are back in Auto."
+          action={
+            isDisabled
+              ? undefined
+              : { label: 'Back to Auto', onPress: () => lights.returnToAuto(target) }
+          }
+        />
+      )}
+      {isExactSheetOpen && (
+        <ExactLightSheet
+          initialLight={{ level: light.level ?? 100, cctK }}
+          hasCct={hasCct}
+          onApply={applyLight}
+          onClose={() => setIsExactSheetOpen(false)}
+        />
+      )}
+    </VStack>
+  );
+});

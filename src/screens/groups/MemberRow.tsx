@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { isLight } from '../../domain/capabilities';
+import { DEVICE_TYPE_LABELS, joinDetails } from '../../domain/labels';
+import type { Device } from '../../domain/schemas';
+import { Row } from '../../ui/Row';
+import type { RowPosition } from '../../ui/RowGroup';
+import { DeviceIconTile } from '../common/DeviceIconTile';
+import { formatLight } from '../common/formatting';
+import { useZoneSession } from '../common/storeHooks';
+import { useZonePath } from '../common/useZonePath';
+
+interface MemberRowProps {
+  device: Device;
+  position: RowPosition;
+}
+
+export const MemberRow = observer(function MemberRow({
+  device,
+  position,
+}: MemberRowProps): ReactElement {
+  const state = useZoneSession().live.getDevice(device.id);
+  const getPath = useZonePath();
+  const isOffline = state.isOnline === false;
+  const details = joinDetails(
+    isLight(device) ? formatLight(state) : DEVICE_TYPE_LABELS[device.type],
+    device.disableMotion && 'Motion trigger off',
+  );
+  return (
+    <Row
+      title={device.name}
+      subtitle={isOffline ? 'Not responding' : details}
+      subtitleTone={isOffline ? 'danger' : 'neutral'}
+      leading={<DeviceIconTile device={device} />}
+      position={position}
+      onPress={() => router.push(getPath('devices', device.id))}
+    />
+  );
+});

@@ -1,0 +1,152 @@
+import { useState, type ReactElement } from 'react';
+import { ROOM_TYPE_LABELS } from '../../domain/labels';
+import {
+  MAX_OCCUPANCY_TIMEOUT_S,
+  MIN_OCCUPANCY_TIMEOUT_S,
+  roomTypeSchema,
+  type RoomType,
+  type SensorSettings,
+} from '../../domain/schemas';
+import { Card } from '../../ui/Card';
+import { OptionSheet } from '../../ui/overlays/OptionSheet';
+import { Row, ToggleRow } from '../../ui/Row';
+import { RowGroup } from '../../ui/RowGroup';
+import { SectionHeader } from '../../ui/SectionHeader';
+import { VStack } from '../../ui/Stack';
+import { Stepper } from '../../ui/values/Stepper';
+import { PERCENT_FORMAT } from '../../ui/values/valueFormats';
+import { DURATION_FORMAT } from '../common/formatting';
+import { SensorDiagram } from './SensorDiagram';
+import { SensorModeControl } from './SensorModeControl';
+
+const DEFAULT_DIMMED_DURATION_S = 2 * 60;
+const MIN_HIGH_END_TRIM = 10;
+const ROOM_TYPE_OPTIONS = roomTypeSchema.options.map((value) => ({
+  value,
+  label: ROOM_TYPE_LABELS[value],
+}));
+
+interface SensorSettingsFormProps {
+  settings: SensorSettings;
+  roomType: RoomType | null;
+  onChange: (fields: Partial<SensorSettings>) => void;
+  onRoomTypeChange: (roomType: RoomType) => void;
+}
+
+export function SensorSettingsForm({
+  settings,
+  roomType,
+  onChange,
+  onRoomTypeChange,
+}: SensorSettingsFormProps): ReactElement {
+  const [isRoomSheetOpen, setIsRoomSheetOpen] = useState(false);
+  const hasDimmedStage = settings.dimmedDurationS > 0;
+  const isAutomaticOn = settings.turnOnMode === 'automatic';
+  return (
+    <VStack>
+      <Card>
+        <SensorDiagram settings={settings} />
+      </Card>
+      <RowGroup>
+        <Row
+          title="Room type"
+          value={roomType === null ? 'Not set' : ROOM_TYPE_LABELS[roomType]}
+          onPress={() => setIsRoomSheetOpen(true)}
+        />
+      </RowGroup>
+
+      <SectionHeader title="When the room empties" />
+      <RowGroup>
+        <Stepper
+          label="Timeout"
+          description="After the last motion"
+          value={settings.occupancyTimeoutS}
+          min={MIN_OCCUPANCY_TIMEOUT_S}
+          max={MAX_OCCUPANCY_TIMEOUT_S}
+          format={DURATION_FORMAT}
+          onChange={(occupancyTimeoutS) => onChange({ occupancyTimeoutS })}
+        />
+        <ToggleRow
+          title="Dim first"
+          subtitle="A warning for anyone sitting still"
+          isChecked={hasDimmedStage}
+          onChange={(isChecked) =>
+            onChange({ dimmedDurationS: isChecked ? DEFAULT_DIMMED_DURATION_S : 0 })
+          }
+        />
+        {hasDimmedStage && (
+          <>
+            <Stepper
+              label="Dimmed level"
+              value={settings.dimmedLevel}
+              min={0}
+              max={100}
+              format={PERCENT_FORMAT}
+              onChange={(dimmedLevel) => onChange({ dimmedLevel })}
+            />
+            <Stepper
+              label="Dimmed for"
+              value={settings.dimmedDurationS}
+              min={MIN_OCCUPANCY_TIMEOUT_S}
+              max={MAX_OCCUPANCY_TIMEOUT_S}
+              format={DURATION_FORMAT}
+              onChange={(dimmedDurationS) => onChange({ dimmedDurationS })}
+            />
+          </>
+        )}
+        <Stepper
+          label="Vacancy level"
+          description="0% is off"
+          value={settings.vacancyLevel}
+          min={0}
+          max={100}
+          format={PERCENT_FORMAT}
+          onChange={(vacancyLevel) => onChange({ vacancyLevel })}
+        />
+      </RowGroup>
+
+      <SectionHeader title="When someone walks in" />
+      <Card>
+        <SensorModeControl mode={settings.mode} onChange={(mode) => onChange({ mode })} />
+      </Card>
+      <RowGroup>
+        <ToggleRow
+          title="Turn on automatically"
+          subtitle={
+            isAutomaticOn ? 'Motion turns the lights on' : 'Manual-on: only a switch turns them on'
+          }
+          isChecked={isAutomaticOn}
+          onChange={(isChecked) => onChange({ turnOnMode: isChecked ? 'automatic' : 'manual' })}
+        />
+        <Stepper
+          label="Turn-on level"
+          value={settings.turnOnLevel}
+          min={1}
+          max={100}
+          format={PERCENT_FORMAT}
+          onChange={(turnOnLevel) => onChange({ turnOnLevel })}
+        />
+        <Stepper
+          label="High-end trim"
+          description="Never brighter"
+          value={settings.highEndTrim}
+          min={MIN_HIGH_END_TRIM}
+          max={100}
+          format={PERCENT_FORMAT}
+          onChange={(highEndTrim) => onChange({ highEndTrim })}
+        />
+      </RowGroup>
+
+      {isRoomSheetOpen && (
+        <OptionSheet
+          title="Room type"
+          subtitle="Fills in settings for the zone’s energy code."
+          options={ROOM_TYPE_OPTIONS}
+          selectedValue={roomType ?? undefined}
+          onSelect={onRoomTypeChange}
+          onClose={() => setIsRoomSheetOpen(false)}
+        />
+      )}
+    </VStack>
+  );
+}

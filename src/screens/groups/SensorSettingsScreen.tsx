@@ -1,0 +1,128 @@
+import { compareShallow } from 'mobx';
+import { observer } from 'mobx-react-lite';
+import { useMemo, useState, type ReactElement } from 'react';
+import { isLight } from '../../domain/capabilities';
+import { getRoomPreset } from '../../domain/energy/presets';
+import type { Device, Group, SensorSettings } from '../../domain/schemas';
+import { findPrimaryGroup } from '../../domain/selectors';
+import { Button } from '../../ui/Button';
+import { Row, ToggleRow } from '../../ui/Row';
+import { getRowPosition } from '../../ui/RowGroup';
+import { ListScreen } from '../../ui/screen/ListScreen';
+import { Footnote, SectionHeader } from '../../ui/SectionHeader';
+import { InvalidFieldCountContext, useFieldValidity } from '../../ui/values/fieldValidity';
+import { DeviceIconTile } from '../common/DeviceIconTile';
+import { sortByName } from '../common/sortByName';
+import { useZoneSession } from '../common/storeHooks';
+import { useAction } from '../common/useAction';
+import { useUnsavedEditsGuard } from '../common/useUnsavedEditsGuard';
+import { GroupRoute } from './GroupRoute';
+import { SensorSettingsForm } from './SensorSettingsForm';
+
+type GroupEdits = Partial<SensorSettings & Pick<Group, 'roomType'>>;
+
+const SensorSettingsEditor = observer(function SensorSettingsEditor({
+  group,
+}: {
+  group: Group;
+}): ReactElement {
+  const { groups, data } = useZoneSession();
+  const { runAction } = useAction();
+  const [areFieldsValid, changeInvalidFieldCount] = useFieldValidity();
+  // Only edited fields are kept and saved, so a co-worker's change to another field survives.
+  const [edits, setEdits] = useState<GroupEdits>({});
+  const [motionEdits, setMotionEdits] = useState<ReadonlyMap<string, boolean>>(new Map());
+
+  const members = groups.getMembers(group.id);
+  const lights = useMemo(() => sortByName(members.filter(isLight)), [members]);
+  const draft = { ...group, ...edits };
+  const isMotionDisabled = (light: Device): boolean =>
+    motionEdits.get(light.id) ?? light.disableMotion;
+  const hasEdits =
+    !compareShallow(draft, group) ||
+    lights.some((light) => isMotionDisabled(light) !== light.disableMotion);
+  const leaveScreen = useUnsavedEditsGuard(hasEdits || !areFieldsValid);
+
+  const saveSettings = async (): Promise<void> => {
+    if (await runAction(() => groups.saveSensorForm(group.id, edits, motionEdits))) leaveScreen();
+  };
+
+  const renderLight = ({ item: light, index }: { item: Device; index: number }): ReactElement => {
+    const row = {
+      title: light.name,
+      leading: <DeviceIconTile device={light} />,
+      position: getRowPosition(index, lights.length),
+    };
+    const primaryGroup = findPrimaryGroup(data, light);
+    if (primaryGroup && primaryGroup.id !== group.id) {
+      const followThisGroup = (): void =>
+        void runAction(() => groups.setPrimaryGroup(light.id, group.id));
+      return (
+        <Row
+          {...row}
+          subtitle={`Follows the settings of ${primaryGroup.name}`}
+          action={
+            <Button
+              label="Use these"
+              accessibilityLabel={`Use these settings for ${light.name}`}
+              variant="secondary"
+              size="small"
+              onPress={followThisGroup}
+            />
+          }
+        />
+      );
+    }
+    return (
+      <ToggleRow
+        {...row}
+        subtitle={isMotionDisabled(light) ? 'Motion doesn’t turn it on' : undefined}
+        accessibilityLabel={`Disable motion trigger for ${light.name}`}
+        isChecked={isMotionDisabled(light)}
+        onChange={(isChecked) => setMotionEdits(new Map(motionEdits).set(light.id, isChecked))}
+      />
+    );
+  };
+
+  return (
+    <InvalidFieldCountContext value={changeInvalidFieldCount}>
+      <ListScreen
+        title="Sensor settings"
+        subtitle={group.name}
+        header={
+          <>
+            <SensorSettingsForm
+              settings={draft}
+              roomType={draft.roomType}
+              onChange={(fields) => setEdits({ ...edits, ...fields })}
+              onRoomTypeChange={(roomType) =>
+                setEdits({ ...getRoomPreset(roomType, data.zone.energyCode), roomType })
+              }
+            />
+            {lights.length > 0 && (
+              <>
+                <SectionHeader title="Disable motion trigger" />
+                <Footnote>
+                  For a light by a doorway or window: motion won’t turn it on, and its sensor won’t
+                  trigger the others.
+                </Footnote>
+              </>
+            )}
+          </>
+        }
+        list={{ data: lights, keyExtractor: (light) => light.id, renderItem: renderLight }}
+        bottomActions={
+          <Button
+            label="Save"
+            isDisabled={!hasEdits || !areFieldsValid}
+            onPress={() => void saveSettings()}
+          />
+        }
+      />
+    </InvalidFieldCountContext>
+  );
+});
+
+export function SensorSettingsScreen(): ReactElement {
+  return <GroupRoute content={SensorSettingsEditor} />;
+}

@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { isLight } from '../../domain/capabilities';
+import type { Group } from '../../domain/schemas';
+import { formatDuration } from '../../domain/sensorBehaviour';
+import { TONE_ICONS } from '../../ui/Banner';
+import { Row } from '../../ui/Row';
+import { RowGroup, RowSurface } from '../../ui/RowGroup';
+import { VStack } from '../../ui/Stack';
+import { StatusLine } from '../../ui/StatusLine';
+import { spacing } from '../../ui/theme/tokens';
+import { SavedStatus } from '../common/SavedStatus';
+import { useZoneSession } from '../common/storeHooks';
+import { useAction } from '../common/useAction';
+import { useZonePath } from '../common/useZonePath';
+import { SensorDiagram } from './SensorDiagram';
+import { SensorModeControl } from './SensorModeControl';
+import { listSensorNotices } from './sensorNotices';
+
+const GroupSavedStatus = observer(function GroupSavedStatus({
+  groupId,
+}: {
+  groupId: string;
+}): ReactElement {
+  const { groups, sync } = useZoneSession();
+  const members = groups.getMembers(groupId);
+  const memberIds = members.map(({ id }) => id);
+  return (
+    <SavedStatus
+      counts={sync.countDevices(memberIds)}
+      noun={members.every(isLight) ? 'light' : 'device'}
+      onRetry={() => sync.retry(memberIds)}
+    />
+  );
+});
+
+/** What the group does when someone walks in, and whether its devices have confirmed that. */
+export const SensorSummary = observer(function SensorSummary({
+  group,
+}: {
+  group: Group;
+}): ReactElement {
+  const { groups, live } = useZoneSession();
+  const getPath = useZonePath();
+  const { runAction } = useAction();
+  return (
+    <RowGroup>
+      <RowSurface>
+        <VStack style={{ padding: spacing.lg }}>
+          <SensorModeControl
+            mode={group.mode}
+            onChange={(mode) =>
+              void runAction(() => groups.updateSensorSettings(group.id, { mode }))
+            }
+          />
+          <SensorDiagram settings={group} />
+          {listSensorNotices(live.getIndex(), group).map((notice) => (
+            <StatusLine key={notice} icon={TONE_ICONS.warning} tone="warning" text={notice} />
+          ))}
+          <GroupSavedStatus groupId={group.id} />
+        </VStack>
+      </RowSurface>
+      <Row
+        icon={SlidersHorizontal}
+        title="Sensor settings"
+        value={formatDuration(group.occupancyTimeoutS)}
+        onPress={() => router.push(getPath('groups', group.id, 'sensors'))}
+      />
+    </RowGroup>
+  );
+});

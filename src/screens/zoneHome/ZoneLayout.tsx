@@ -1,0 +1,57 @@
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { observer } from 'mobx-react-lite';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Screen } from '../../ui/screen/Screen';
+import { getErrorMessage } from '../common/errorMessages';
+import { ScreenStack } from '../common/ScreenStack';
+import { useAppStore, ZoneSessionContext } from '../common/storeHooks';
+import { useManualGroupsGuard } from './useManualGroupsGuard';
+
+const ZoneStack = observer(function ZoneStack(): ReactElement {
+  useManualGroupsGuard();
+  return <ScreenStack />;
+});
+
+/** Keeps the route's zone open, and gives its session to the screens below. */
+export const ZoneLayout = observer(function ZoneLayout(): ReactElement | null {
+  const app = useAppStore();
+  const { zoneId } = useLocalSearchParams<{ zoneId: string }>();
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  // On focus, because only one zone is open at a time and a screen above may have opened another.
+  useFocusEffect(
+    useCallback(() => {
+      try {
+        app.openZone(zoneId);
+        setErrorMessage(null);
+      } catch (error) {
+        app.services.log.error('Opening the zone failed', { zoneId, error: String(error) });
+        setErrorMessage(getErrorMessage(error));
+      }
+    }, [app, zoneId]),
+  );
+  useEffect(
+    () => () => {
+      if (app.session?.zoneId === zoneId) app.closeZone();
+    },
+    [app, zoneId],
+  );
+
+  if (errorMessage !== null) {
+    return (
+      <Screen
+        bottomActions={<Button label="Show my zones" onPress={() => router.dismissTo('/')} />}
+      >
+        <EmptyState drawing="deleted" title="This zone can’t be opened" message={errorMessage} />
+      </Screen>
+    );
+  }
+  if (app.session?.zoneId !== zoneId) return null;
+  return (
+    <ZoneSessionContext value={app.session}>
+      <ZoneStack />
+    </ZoneSessionContext>
+  );
+});

@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { formatCount } from '../../domain/labels';
+import type { ZoneSummary } from '../../stores/ZoneLibraryStore';
+import { ActionSheet } from '../../ui/overlays/ActionSheet';
+import { useConfirmation } from '../../ui/overlays/overlayContext';
+import { NameSheet } from '../common/NameSheet';
+import { useAppStore } from '../common/storeHooks';
+import { useAction } from '../common/useAction';
+import { getZonePath } from '../common/useZonePath';
+import { ExportZoneSheet } from './ExportZoneSheet';
+import { ZoneCard } from './ZoneCard';
+
+function describeDeletion({ deviceCount, unexportedDeviceCount }: ZoneSummary): string {
+  if (deviceCount === 0)
+    return 'It has no devices. Its groups, scenes and timers are deleted with it.';
+  const loss =
+    `This phone loses the keys to ${formatCount(deviceCount, 'device')}. The lights keep running, ` +
+    'but without an exported file, nobody can change them again until each device is reset by hand.';
+  if (unexportedDeviceCount === 0) return loss;
+  return `${loss}\n\n${formatCount(unexportedDeviceCount, 'device is', 'devices are')} in no export yet.`;
+}
+
+/** A zone's card with its menu and the sheets that the menu opens. */
+export function ZoneListItem({ zone }: { zone: ZoneSummary }): ReactElement {
+  const app = useAppStore();
+  const requestConfirmation = useConfirmation();
+  const { runAction } = useAction();
+  const [openSheet, setOpenSheet] = useState<'menu' | 'rename' | 'export' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const openExport = (): void => setOpenSheet('export');
+
+  const confirmDeletion = async (): Promise<void> => {
+    const isConfirmed = await requestConfirmation({
+      title: `Delete “${zone.name}”?`,
+      message: describeDeletion(zone),
+      confirmLabel: 'Delete zone',
+      isDestructive: true,
+      alternative:
+        zone.deviceCount > 0 ? { label: 'Export first', onPress: openExport } : undefined,
+    });
+    if (isConfirmed) await runAction(() => app.deleteZone(zone.id));
+  };
+
+  return (
+    <>
+      <ZoneCard
+        zone={zone}
+        onOpen={() => router.push(getZonePath(zone.id))}
+        onOpenMenu={() => setOpenSheet('menu')}
+        onExport={openExport}
+      />
+      {openSheet === 'menu' && (
+        <ActionSheet
+          title={zone.name}
+          onClose={closeSheet}
+          actions={[
+            { label: 'Rename', icon: Pencil, onPress: () => setOpenSheet('rename') },
+            {
+              label: 'Export',
+              description: 'Back it up, or share it with a co-worker',
+              icon: Share,
+              onPress: openExport,
+            },
+            {
+              label: 'Delete',
+              icon: Trash,
+              isDestructive: true,
+              onPress: () => void confirmDeletion(),
+            },
+          ]}
+        />
+      )}
+      {openSheet === 'rename' && (
+        <NameSheet
+          title="Rename zone"
+          label="Zone name"
+          initialName={zone.name}
+          onSave={(name) => app.library.renameZone(zone.id, name)}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'export' && <ExportZoneSheet zoneId={zone.id} onClose={closeSheet} />}
+    </>
+  );
+}

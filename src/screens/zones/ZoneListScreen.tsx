@@ -1,0 +1,81 @@
+import { router } from 'expo-router';
+import FileDown from 'lucide-react-native/icons/file-down';
+import LayoutTemplate from 'lucide-react-native/icons/layout-template';
+import Plus from 'lucide-react-native/icons/plus';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactElement } from 'react';
+import { formatCount } from '../../domain/labels';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
+import { Screen } from '../../ui/screen/Screen';
+import { NameSheet } from '../common/NameSheet';
+import { useAppStore } from '../common/storeHooks';
+import { getZonePath } from '../common/useZonePath';
+import { ZoneListItem } from './ZoneListItem';
+
+function openImport(): void {
+  router.push('/import');
+}
+
+export const ZoneListScreen = observer(function ZoneListScreen(): ReactElement {
+  const { library } = useAppStore();
+  const [newZoneName, setNewZoneName] = useState<string | null>(null);
+  const { zones, unreadableZoneIds } = library;
+
+  return (
+    <Screen
+      title="Zones"
+      onBack={null}
+      headerActions={
+        <>
+          <IconButton
+            icon={LayoutTemplate}
+            label="Templates"
+            onPress={() => router.push('/templates')}
+          />
+          <IconButton icon={FileDown} label="Import file" onPress={openImport} />
+        </>
+      }
+      bottomActions={
+        <Button
+          label="Create zone"
+          icon={Plus}
+          onPress={() => setNewZoneName(library.getDefaultName())}
+        />
+      }
+    >
+      {unreadableZoneIds.length > 0 && (
+        <Banner
+          tone="danger"
+          title={`${formatCount(unreadableZoneIds.length, 'zone')} can’t be opened`}
+          message="The saved data is damaged, or comes from a newer version of the app. Nothing was deleted. Update the app, or import an exported file."
+          action={{ label: 'Restore from a file', onPress: openImport }}
+        />
+      )}
+      {zones.map((zone) => (
+        <ZoneListItem key={zone.id} zone={zone} />
+      ))}
+      {zones.length === 0 && (
+        <EmptyState
+          drawing="zones"
+          title="No zones yet"
+          message="A zone is a floor or building whose lights work together. Create one to add your first lights."
+          action={{ label: 'Import a co-worker’s zone', icon: FileDown, onPress: openImport }}
+        />
+      )}
+      {newZoneName !== null && (
+        <NameSheet
+          title="New zone"
+          subtitle="Name it after the floor or building."
+          label="Zone name"
+          initialName={newZoneName}
+          saveLabel="Create"
+          onSave={(name) => router.push(getZonePath(library.createZone(name)))}
+          onClose={() => setNewZoneName(null)}
+        />
+      )}
+    </Screen>
+  );
+});
