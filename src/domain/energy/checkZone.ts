@@ -1,5 +1,5 @@
 import { isLight } from '../capabilities';
-import type { Device, Group } from '../schemas';
+import type { Device, Group, SwitchBinding } from '../schemas';
 import { findPrimaryGroup, indexMembersByGroup } from '../selectors';
 import type { ZoneData } from '../zoneData';
 import { listRules, type Requirement } from './codes';
@@ -16,8 +16,9 @@ const STATUSES_BY_SEVERITY: CheckStatus[] = ['toFix', 'notChecked', 'passing'];
 export function checkZone(data: ZoneData, facts: DeviceFacts): GroupCheck[] {
   const membersByGroup = indexMembersByGroup(data);
   const groups = [...data.groups.values()].sort((a, b) => a.createdAt - b.createdAt);
+  const bindings = [...data.bindings.values()];
   return groups.map((group) => {
-    const room = createRoom(data, group, membersByGroup.get(group.id) ?? []);
+    const room = createRoom(data, group, membersByGroup.get(group.id) ?? [], bindings);
     const findings = listFindings(data, room, facts).sort(
       (a, b) => STATUSES_BY_SEVERITY.indexOf(a.status) - STATUSES_BY_SEVERITY.indexOf(b.status),
     );
@@ -25,12 +26,23 @@ export function checkZone(data: ZoneData, facts: DeviceFacts): GroupCheck[] {
   });
 }
 
-function createRoom(data: ZoneData, group: Group, members: Device[]): Room {
+function createRoom(
+  data: ZoneData,
+  group: Group,
+  members: Device[],
+  zoneBindings: SwitchBinding[],
+): Room {
   const lights = members.filter(
     (device) => isLight(device) && findPrimaryGroup(data, device)?.id === group.id,
   );
   const targetIds = new Set(lights.flatMap((light) => [light.id, ...light.groupIds]));
-  const bindings = [...data.bindings.values()].filter(({ targetId }) => targetIds.has(targetId));
+  const lightingSceneIds = [...data.scenes.values()]
+    .filter(({ entries }) =>
+      entries.some(({ groupId, level }) => level > 0 && targetIds.has(groupId)),
+    )
+    .map((scene) => scene.id);
+  const boundIds = new Set([...targetIds, ...lightingSceneIds]);
+  const bindings = zoneBindings.filter(({ targetId }) => boundIds.has(targetId));
   return { group, members, lights, targetIds, bindings };
 }
 
@@ -53,7 +65,7 @@ function listFindings(data: ZoneData, room: Room, facts: DeviceFacts): Finding[]
     checkRequirement(data, room, rule).map(({ reason, fix }): Finding => {
       const { section } = rule;
       if (rule.roomTypes.includes(roomType)) return { status: 'toFix', reason, section, fix };
-      const caveat = 'The code may allow this in such a room: ask the designer.';
+      const caveat = 'That may not apply to this kind of room: ask the designer.';
       return { status: 'notChecked', reason: `${reason} ${caveat}`, section, fix };
     }),
   );

@@ -16,7 +16,7 @@ export function checkControl(data: ZoneData, room: Room, facts: DeviceFacts): Fi
   }
   const findings = [
     findUncontrolledLights(room, facts),
-    findMissingOnButton(data, room),
+    findMissingOnButton(room),
     findManualMode(room, facts),
     findDimOverride(room),
     findUnconfirmedDevices(data, room, facts),
@@ -39,16 +39,13 @@ function findUncontrolledLights({ group, lights }: Room, facts: DeviceFacts): Co
   };
 }
 
-function findMissingOnButton(data: ZoneData, room: Room): ControlFinding {
+function findMissingOnButton(room: Room): ControlFinding {
   if (room.group.turnOnMode !== 'manual') return null;
-  const hasOnButton = room.bindings.some(({ action }) => action === 'on' || action === 'toggle');
-  const hasSceneButton = [...data.bindings.values()].some(({ targetId }) =>
-    data.scenes
-      .get(targetId)
-      ?.entries.some((entry) => entry.level > 0 && room.targetIds.has(entry.groupId)),
+  const hasOnButton = room.bindings.some(({ action }) =>
+    ['on', 'toggle', 'recall'].includes(action),
   );
   const hasSensorSwitch = room.members.some((device) => device.switchMode);
-  if (hasOnButton || hasSceneButton || hasSensorSwitch) return null;
+  if (hasOnButton || hasSensorSwitch) return null;
   return {
     status: 'toFix',
     reason: 'The room is manual-on, but no switch turns its lights on.',

@@ -49,7 +49,7 @@ export interface Room {
   lights: Device[];
   /** The IDs of the group, of those lights, and of the other groups that they are in. */
   targetIds: ReadonlySet<string>;
-  /** The bindings to any of `targetIds`. */
+  /** The bindings to any of `targetIds`, or to a scene that lights the room. */
   bindings: SwitchBinding[];
 }
 

@@ -42,7 +42,7 @@ function findHighTurnOnLevel(group: Group, limit: TurnOnLimit): Violation[] {
 function findHighScenes(data: ZoneData, room: Room, limit: TurnOnLimit): Violation[] {
   const isTooHigh = (entry: SceneEntry): boolean =>
     room.targetIds.has(entry.groupId) && entry.level > limit.maxLevel;
-  const triggers = [...listEnabledTimers(data), ...data.bindings.values()];
+  const triggers = [...listEnabledTimers(data), ...room.bindings];
   return listTargetScenes(data, triggers).flatMap((scene) => {
     const highEntry = scene.entries.find(isTooHigh);
     if (!highEntry) return [];

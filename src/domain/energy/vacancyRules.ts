@@ -28,7 +28,9 @@ export function checkVacancy(group: Group, limit: VacancyLimit): Violation[] {
   }
   if (vacant > maxLevel) {
     const requirement =
-      maxLevel === 0 ? 'They must turn off.' : `The limit is ${limit.maxOutputPct}% power.`;
+      maxLevel === 0
+        ? 'The rule is that they turn off.'
+        : `The limit is ${limit.maxOutputPct}% power.`;
     violations.push({
       reason: `Lights stay at ${formatLevelWithPower(vacant)} while the room is empty. ${requirement}`,
       fix: setVacancyLevel(group, maxLevel),

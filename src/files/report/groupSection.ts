@@ -25,7 +25,7 @@ function renderGroup(input: ReportInput, check: GroupCheck, members: Device[]): 
     Sensors: hasSensors && describeSensorOptions(group, members),
     'High-end trim': group.highEndTrim < 100 && `${group.highEndTrim}%`,
     Calibration: describeCalibration(input, group),
-    Circadian: describeCircadian(input, group),
+    Circadian: renderCircadian(input, group),
     'Walk test': hasSensors && describeWalkTest(input, group),
   }).map(
     ([label, text]) =>
@@ -74,12 +74,13 @@ function describeCalibration(input: ReportInput, { calibration }: Group): string
   );
 }
 
-function describeCircadian(input: ReportInput, group: Group): string | null {
+function renderCircadian(input: ReportInput, group: Group): Html[] | null {
   const profile = input.data.circadian.get(group.id);
   if (!profile?.enabled) return null;
-  return profile.points
-    .map(({ time, level, cctK }) => `${formatTime(input, time)} ${level}% ${cctK}\u00a0K`)
-    .join(' → ');
+  return profile.points.map(
+    ({ time, level, cctK }) =>
+      html`<span class="chip">${formatTime(input, time)} <b>${level}% · ${cctK} K</b></span>`,
+  );
 }
 
 function describeWalkTest(input: ReportInput, group: Group): string {
