@@ -14,7 +14,7 @@ interface Space extends Block {
   firstRandom: number;
 }
 
-const UNICAST_SPACE: Space = {
+export const UNICAST_SPACE: Space = {
   name: 'unicastAddress',
   first: 1,
   last: 0x6fff,
@@ -29,7 +29,7 @@ const SOURCE_SPACE: Space = {
   firstRandom: 0x7000,
 };
 /** It stops short of 0xFEFF, on which the lights share the time. */
-const GROUP_SPACE: Space = {
+export const GROUP_SPACE: Space = {
   name: 'groupAddress',
   first: 0xc000,
   last: 0xfefe,
@@ -134,6 +134,13 @@ export function allocateSourceAddress(
   return { address, changes: [putInstallation({ ...installation, sourceAddresses })] };
 }
 
+/** Whether another installation has used the source address too, which only a merge can show. */
+export function isSourceShared(data: ZoneData, installationId: string, address: number): boolean {
+  return listOtherInstallations(data, installationId).some((other) =>
+    other.sourceAddresses.includes(address),
+  );
+}
+
 export function allocateGroupAddresses(
   data: ZoneData,
   installationId: string,
@@ -189,6 +196,10 @@ export function listGroupAddresses(group: GroupAddresses): number[] {
   return [group.groupAddress, group.controlAddress, group.sensorAddress];
 }
 
+export function listElementAddresses({ unicastAddress, elementCount }: Device): number[] {
+  return Array.from({ length: elementCount }, (_, index) => unicastAddress + index);
+}
+
 export function getAddressBlock(device: Device): Block {
   return createBlock(device.unicastAddress, device.elementCount);
 }
@@ -197,7 +208,19 @@ export function createSingleBlock(value: number): Block {
   return { first: value, last: value };
 }
 
-export function isOverlapping(block: Block, others: Block[]): boolean {
+/** Returns the same values as sorted blocks that neither overlap nor touch. */
+export function mergeBlocks(blocks: Block[]): Block[] {
+  const merged: Block[] = [];
+  for (const { first, last } of [...blocks].sort((one, other) => one.first - other.first)) {
+    const previous = merged.at(-1);
+    if (previous !== undefined && first <= previous.last + 1)
+      previous.last = Math.max(previous.last, last);
+    else merged.push({ first, last });
+  }
+  return merged;
+}
+
+function isOverlapping(block: Block, others: Block[]): boolean {
   return others.some((other) => other.first <= block.last && block.first <= other.last);
 }
 

@@ -11,13 +11,14 @@ export const MAX_DEVICE_COUNT = 5000;
 export const MIN_CIRCADIAN_POINT_COUNT = 2;
 export const MAX_CIRCADIAN_POINT_COUNT = 12;
 
-const MAX_REVISION = 0xffffffff;
+/** A stamp has ten digits for the revision. */
+const MAX_REVISION = 9_999_999_999;
 
 const idSchema = z.string().min(1).max(80);
 /** 16 bytes as lower-case hex. */
 const hex16Schema = z.string().regex(/^[0-9a-f]{32}$/);
 /** Milliseconds since the Unix epoch. */
-const timestampSchema = z.int().min(0);
+const timestampSchema = z.int().min(0).max(Date.UTC(9999, 0));
 const uint16Schema = z.int().min(0).max(0xffff);
 const keyIndexSchema = z.int().min(0).max(0xfff);
 const unicastAddressSchema = z.int().min(1).max(0x7fff);
@@ -239,7 +240,18 @@ export const deviceStatusSchema = z.object({
     .nullable(),
   /** Addresses per element, learned from a refused subscription. */
   subscriptionCapacity: z.int().min(0).nullable(),
+  /** Subscriptions and publications from another tool's database, which this app leaves alone. */
+  foreignSettings: z.record(z.string(), z.union([z.string(), z.boolean()])).optional(),
 });
+
+export const EMPTY_DEVICE_STATUS: DeviceStatus = {
+  lastSeen: null,
+  batteryPct: null,
+  bridgeInfo: null,
+  confirmed: {},
+  inherited: null,
+  subscriptionCapacity: null,
+};
 
 export const recordSchemas = {
   devices: deviceSchema,

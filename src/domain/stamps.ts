@@ -5,7 +5,7 @@ const REVISION_DIGITS = 10;
 /** `<revision>@<installation ID>`. The revision is zero-padded, so stamps order as strings. */
 export type Stamp = string;
 
-const stampSchema = z.string().regex(/^0\d{9}@[\w-]{0,80}$/);
+const stampSchema = z.string().regex(/^\d{10}@[\w-]{0,80}$/);
 
 /** When each field of a record was last written. */
 export const stampsSchema = z.object({
@@ -45,6 +45,17 @@ export function getFieldStamp(stamps: Stamps, field: string): Stamp {
 
 export function getLatestRevision(stamps: Stamps): number {
   return Math.max(...[stamps.created, ...Object.values(stamps.fields)].map(getStampRevision));
+}
+
+/** Orders records by creation, in the same way on every phone. */
+export function compareByCreation(
+  first: Stamped<{ id: string }>,
+  second: Stamped<{ id: string }>,
+): number {
+  if (first.stamps.created !== second.stamps.created) {
+    return first.stamps.created < second.stamps.created ? -1 : 1;
+  }
+  return first.record.id < second.record.id ? -1 : 1;
 }
 
 /** Both values must be schema output, whose keys have a fixed order. */

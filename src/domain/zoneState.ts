@@ -3,7 +3,7 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import { createUuid, type RandomSource } from '../runtime/random';
 import { RuleError } from './errors';
 import { parseName } from './names';
-import { type Device, recordSchemas, type Zone, zoneSchema } from './schemas';
+import { type Device, type DeviceStatus, recordSchemas, type Zone, zoneSchema } from './schemas';
 import { createStamp, createStamped, listChangedFields, type Stamp, type Stamped } from './stamps';
 import {
   type AnyRecord,
@@ -24,6 +24,12 @@ export interface ZoneState {
 
 /** The zone after an edit or a merge, with only the records that changed. */
 export type ZonePatch = ZoneState;
+
+/** What a zone file holds. */
+export interface ZoneSnapshot {
+  state: ZoneState;
+  statuses: Map<string, DeviceStatus>;
+}
 
 export interface Author {
   installationId: string;

@@ -1,6 +1,6 @@
 import { type IObservableValue, observable, runInAction, untracked } from 'mobx';
 
-import { type DeviceStatus, deviceStatusSchema } from '../domain/schemas';
+import { type DeviceStatus, deviceStatusSchema, EMPTY_DEVICE_STATUS } from '../domain/schemas';
 import type { Logger } from '../runtime/logger';
 import { encodeRecord, type RecordEntry, type RecordStore } from './RecordStore';
 
@@ -8,15 +8,6 @@ const KEY_PREFIX = 'status/';
 const LAST_SEEN_WRITE_INTERVAL_MS = 10 * 60_000;
 /** Sightings closer together than this do not re-render the device's row. */
 const LAST_SEEN_RESOLUTION_MS = 1000;
-
-export const EMPTY_DEVICE_STATUS: DeviceStatus = {
-  lastSeen: null,
-  batteryPct: null,
-  bridgeInfo: null,
-  confirmed: {},
-  inherited: null,
-  subscriptionCapacity: null,
-};
 
 export function encodeStatus(deviceId: string, status: DeviceStatus): RecordEntry {
   return encodeRecord(KEY_PREFIX + deviceId, status);

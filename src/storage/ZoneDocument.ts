@@ -11,6 +11,7 @@ import {
   listRecords,
   type StampedRecord,
   type ZonePatch,
+  type ZoneSnapshot,
   type ZoneState,
 } from '../domain/zoneState';
 import type { Clock } from '../runtime/clock';
@@ -129,6 +130,19 @@ export class ZoneDocument {
   /** A copy of the zone with its stamps and tombstones, which later commits do not affect. */
   getState(): ZoneState {
     return copyState(this.state);
+  }
+
+  /** The zone with the statuses of its devices and the latest IV index, as a file holds it. */
+  *createSnapshot(): Steps<ZoneSnapshot> {
+    const state = this.getState();
+    const ivIndex = Math.max(state.zone.record.ivIndex, this.identity.counters.ivIndex);
+    state.zone = { ...state.zone, record: { ...state.zone.record, ivIndex } };
+    const devices = [...state.records.devices.values()].filter((device) => !device.isDeleted);
+    const statuses = yield* mapInSteps(
+      devices,
+      ({ record: { id } }) => [id, this.statuses.get(id)] as const,
+    );
+    return { state, statuses: new Map(statuses) };
   }
 
   /** Records that a shared file holds every device up to `revision`. */

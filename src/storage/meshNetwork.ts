@@ -1,6 +1,6 @@
 import { hexToBytes } from '@noble/hashes/utils.js';
 
-import { allocateSourceAddress } from '../domain/allocation';
+import { allocateSourceAddress, isSourceShared } from '../domain/allocation';
 import type { MeshNetwork } from '../mesh/transport';
 import type { RandomSource } from '../runtime/random';
 import type { ZoneDocument } from './ZoneDocument';
@@ -17,11 +17,10 @@ export function createMeshNetwork(document: ZoneDocument, random: RandomSource):
 
   /** True after a merge has shown that another phone, or a device, has the address too. */
   function isSharedAddress(address: number): boolean {
-    if (document.findDeviceByAddress(address) !== undefined) return true;
-    for (const { id, sourceAddresses } of data.installations.values()) {
-      if (id !== installationId && sourceAddresses.includes(address)) return true;
-    }
-    return false;
+    return (
+      document.findDeviceByAddress(address) !== undefined ||
+      isSourceShared(data, installationId, address)
+    );
   }
 
   function getSourceAddress(): number {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { recordSchemas, type Zone, zoneSchema } from '../domain/schemas';
-import { getLatestRevision, type Stamped, stampsSchema } from '../domain/stamps';
+import { compareByCreation, getLatestRevision, type Stamped, stampsSchema } from '../domain/stamps';
 import {
   type AnyRecord,
   COLLECTION_NAMES,
@@ -74,7 +74,6 @@ export function readZoneState(records: RecordStore, zone: Stamped<Zone>): ZoneSt
   for (const collection of COLLECTION_NAMES) {
     const storedRecords = keys
       .filter((key) => key.startsWith(`${collection}/`))
-      .sort()
       .flatMap((key) => records.read(key, storedRecordSchemas[collection]) ?? [])
       .sort(compareByCreation);
     for (const { record, stamps, isDeleted, savedAt } of storedRecords) {
@@ -85,9 +84,4 @@ export function readZoneState(records: RecordStore, zone: Stamped<Zone>): ZoneSt
   }
   state.zone = { ...zone, record: { ...zone.record, revision, updatedAt } };
   return state;
-}
-
-function compareByCreation(first: StampedRecord, second: StampedRecord): number {
-  if (first.stamps.created === second.stamps.created) return 0;
-  return first.stamps.created < second.stamps.created ? -1 : 1;
 }

@@ -3,6 +3,8 @@ import { observable, runInAction } from 'mobx';
 import type { Unsubscribe } from '../runtime/Emitter';
 import type { Services } from '../services';
 import { BluetoothStore } from './BluetoothStore';
+import { ImportStore } from './ImportStore';
+import { TemplateStore } from './TemplateStore';
 import { ZoneLibraryStore } from './ZoneLibraryStore';
 import { ZoneSession } from './ZoneSession';
 
@@ -10,6 +12,8 @@ import { ZoneSession } from './ZoneSession';
 export class AppStore {
   readonly bluetooth: BluetoothStore;
   readonly library: ZoneLibraryStore;
+  readonly templates: TemplateStore;
+  readonly imports: ImportStore;
 
   private readonly openSession = observable.box<ZoneSession | null>(null, { deep: false });
   private readonly unsubscribe: Unsubscribe;
@@ -17,6 +21,8 @@ export class AppStore {
   constructor(readonly services: Services) {
     this.bluetooth = new BluetoothStore(services);
     this.library = new ZoneLibraryStore(services);
+    this.templates = new TemplateStore(services);
+    this.imports = new ImportStore(services, this.library.repository, this.templates);
     this.unsubscribe = services.system.onForegroundChange((isForeground) => {
       if (!isForeground) this.session?.saveOverview();
       services.transport.setForeground(isForeground);
@@ -58,6 +64,7 @@ export class AppStore {
   dispose(): void {
     this.closeZone();
     this.bluetooth.dispose();
+    this.imports.dispose();
     this.unsubscribe();
   }
 }

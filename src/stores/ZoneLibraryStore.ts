@@ -1,9 +1,16 @@
 import { computed, makeObservable } from 'mobx';
 import { z } from 'zod';
 
-import { createUniqueName, parseName } from '../domain/names';
+import { createUniqueName, parseName, toFileName } from '../domain/names';
+import type { ZoneSnapshot } from '../domain/zoneState';
+import { encodeCdb } from '../files/cdb/encodeCdb';
+import { CDB_FILE_TYPE, type FileType, ZONE_FILE_TYPE } from '../files/fileTypes';
+import { encodeZoneFile } from '../files/zoneFile';
+import { yieldToEventLoop } from '../runtime/clock';
+import { runSteps, type Steps } from '../runtime/steps';
 import type { Services } from '../services';
 import type { LocalZoneState } from '../storage/LocalZoneState';
+import type { ZoneDocument } from '../storage/ZoneDocument';
 import { type StoredZone, ZoneRepository } from '../storage/ZoneRepository';
 
 const DEFAULT_ZONE_NAME = 'My Lights';
@@ -72,6 +79,34 @@ export class ZoneLibraryStore {
   deleteZone(id: string): void {
     this.repository.deleteZone(id);
     this.services.log.info('Zone deleted', { zoneId: id });
+  }
+
+  /** Opens the share sheet with the zone file, which holds every key. */
+  async exportZone(id: string): Promise<void> {
+    const document = this.repository.openZone(id);
+    const revision = await this.shareZone(document, encodeZoneFile, ZONE_FILE_TYPE);
+    document.markExported(revision);
+  }
+
+  /** Opens the share sheet with a Mesh Configuration Database, which also holds every key. */
+  async exportCdb(id: string): Promise<void> {
+    await this.shareZone(this.repository.openZone(id), encodeCdb, CDB_FILE_TYPE);
+  }
+
+  /** Returns the revision that was shared. */
+  private async shareZone(
+    document: ZoneDocument,
+    encode: (snapshot: ZoneSnapshot) => Steps<Uint8Array>,
+    { extension, mimeType }: FileType,
+  ): Promise<number> {
+    const { clock, files, log } = this.services;
+    await yieldToEventLoop(clock);
+    const snapshot = await runSteps(clock, document.createSnapshot());
+    const bytes = await runSteps(clock, encode(snapshot));
+    const { id, name, revision } = snapshot.state.zone.record;
+    await files.shareFile({ name: toFileName(name, extension), mimeType, bytes });
+    log.info('Zone exported', { zoneId: id, revision, extension });
+    return revision;
   }
 }
 

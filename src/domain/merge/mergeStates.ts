@@ -1,0 +1,79 @@
+import { mapInSteps, type Steps } from '../../runtime/steps';
+import type { Zone } from '../schemas';
+import {
+  getField,
+  getFieldStamp,
+  isSameValue,
+  listFieldNames,
+  type Stamp,
+  type Stamped,
+} from '../stamps';
+import { COLLECTION_NAMES } from '../zoneData';
+import { copyState, type ZoneState } from '../zoneState';
+
+/**
+ * Merges two copies of a zone field by field; the later stamp wins. The result does not depend on
+ * the order of merges. A record that the merge leaves as it is keeps its identity from `local`.
+ */
+export function* mergeStates(local: ZoneState, remote: ZoneState): Steps<ZoneState> {
+  const merged = copyState(local);
+  merged.zone = mergeZone(local.zone, remote.zone);
+  for (const collection of COLLECTION_NAMES) {
+    const records = merged.records[collection];
+    yield* mapInSteps(remote.records[collection], ([id, remoteRecord]) => {
+      const localRecord = records.get(id);
+      records.set(id, localRecord ? mergeRecord(localRecord, remoteRecord) : remoteRecord);
+    });
+  }
+  return merged;
+}
+
+function mergeZone(local: Stamped<Zone>, remote: Stamped<Zone>): Stamped<Zone> {
+  const merged = mergeRecord(local, remote);
+  const record = {
+    ...merged.record,
+    ivIndex: Math.max(local.record.ivIndex, remote.record.ivIndex),
+    revision: Math.max(local.record.revision, remote.record.revision),
+    updatedAt: Math.max(local.record.updatedAt, remote.record.updatedAt),
+  };
+  return { ...merged, record };
+}
+
+function mergeRecord<Value extends object>(
+  local: Stamped<Value>,
+  remote: Stamped<Value>,
+): Stamped<Value> {
+  if (isSameValue(local, remote)) return local;
+  const selectWinner = (field: string): Stamped<Value> =>
+    isRemoteLater(local, remote, field) ? remote : local;
+
+  const created =
+    local.stamps.created > remote.stamps.created ? local.stamps.created : remote.stamps.created;
+  const fields: Record<string, Stamp> = {};
+  for (const field of listFieldNames(local.stamps.fields, remote.stamps.fields)) {
+    const stamp = getFieldStamp(selectWinner(field).stamps, field);
+    if (stamp > created) fields[field] = stamp;
+  }
+  const entries = listFieldNames(local.record, remote.record)
+    .map((field) => [field, getField(selectWinner(field).record, field)])
+    .filter(([, value]) => value !== undefined);
+
+  const merged = {
+    record: Object.fromEntries(entries) as Value,
+    stamps: { created, fields },
+    isDeleted: selectWinner('isDeleted').isDeleted,
+  };
+  return isSameValue(merged, local) ? local : merged;
+}
+
+function isRemoteLater(local: Stamped<object>, remote: Stamped<object>, field: string): boolean {
+  const localStamp = getFieldStamp(local.stamps, field);
+  const remoteStamp = getFieldStamp(remote.stamps, field);
+  if (localStamp !== remoteStamp) return remoteStamp > localStamp;
+  // Equal stamps with different values come from an edited file. Any fixed order converges.
+  if (field === 'isDeleted') return remote.isDeleted;
+  const localValue = getField(local.record, field);
+  const remoteValue = getField(remote.record, field);
+  if (localValue === remoteValue) return false;
+  return (JSON.stringify(remoteValue) ?? '') > (JSON.stringify(localValue) ?? '');
+}

@@ -1,0 +1,168 @@
+import type { RandomSource } from '../../runtime/random';
+import type { Steps } from '../../runtime/steps';
+import { allocateGroupAddresses, allocateSceneNumber, isSourceShared } from '../allocation';
+import {
+  deleteBindings,
+  listBindingsToTarget,
+  listSwitchBindings,
+  retargetBindings,
+} from '../bindingEdits';
+import {
+  findGroupAddressCollisions,
+  findGroupNameCollisions,
+  findSceneNumberCollisions,
+  findUnicastCollisions,
+  findUuidCollisions,
+} from '../collisions';
+import { updateDevice } from '../deviceEdits';
+import { updateGroup } from '../groupEdits';
+import { createUniqueName } from '../names';
+import type { ZoneChange, ZoneData } from '../zoneData';
+import { applyPatch, type Author, createPatch, toZoneData, type ZoneState } from '../zoneState';
+
+/** Something that two phones both used, and how the merge repairs it. */
+export type MergeConflict =
+  /** The device `name` must be reset and added again; until then it receives no settings. */
+  | {
+      kind: 'unicastAddress';
+      address: number;
+      deviceId: string;
+      name: string;
+      otherDeviceId: string;
+      otherName: string;
+    }
+  /** One physical device was added by two phones. The later record replaces `otherName`. */
+  | { kind: 'sameDevice'; name: string; otherName: string }
+  /** The group `name` gets new addresses. */
+  | { kind: 'groupAddress'; address: number; name: string; otherName: string }
+  /** The newer of two groups called `name` becomes `newName`. */
+  | { kind: 'groupName'; name: string; newName: string }
+  /** The scene `name` gets a new number. */
+  | { kind: 'sceneNumber'; sceneNumber: number; name: string; otherName: string }
+  /** This phone takes a new source address before it next sends. */
+  | { kind: 'sourceAddress'; address: number };
+
+export interface RepairContext extends Author {
+  random: RandomSource;
+}
+
+interface Repair {
+  conflicts: MergeConflict[];
+  changes: ZoneChange[];
+}
+
+/** Returns null when the zone has no conflict of its kind left. */
+type FindRepair = (data: ZoneData, context: RepairContext) => Repair | null;
+
+/** Repairs `state` in place, as edits of this installation. */
+export function* repairConflicts(state: ZoneState, context: RepairContext): Steps<MergeConflict[]> {
+  const conflicts: MergeConflict[] = [];
+  let data = toZoneData(state);
+  const finders = [
+    repairSameDevices,
+    repairUnicastAddresses,
+    repairGroupAddress,
+    repairGroupName,
+    repairSceneNumber,
+  ];
+  for (const findRepair of finders) {
+    for (;;) {
+      yield;
+      const repair = findRepair(data, context);
+      const patch = repair && createPatch(state, repair.changes, context);
+      if (!repair || !patch) break;
+      conflicts.push(...repair.conflicts);
+      applyPatch(state, patch);
+      data = toZoneData(state);
+    }
+  }
+  return [...conflicts, ...findSourceConflict(data, context.installationId)];
+}
+
+/** A device must be reset before it is provisioned again, so only its newest record is real. */
+const repairSameDevices: FindRepair = (data) => {
+  const collisions = findUuidCollisions(data);
+  // Of three records of one device, the oldest goes in this pass and the next in another.
+  const pairs = [...new Map(collisions.map((collision) => [collision.value, collision])).values()];
+  if (pairs.length === 0) return null;
+  return {
+    conflicts: pairs.map(({ older, newer }) => ({
+      kind: 'sameDevice',
+      name: newer.name,
+      otherName: older.name,
+    })),
+    changes: [
+      ...pairs.flatMap(({ older, newer }) =>
+        retargetBindings(listBindingsToTarget(data, older.id), newer.id),
+      ),
+      ...pairs.flatMap(({ older }): ZoneChange[] => [
+        ...deleteBindings(listSwitchBindings(data, older)),
+        { type: 'delete', collection: 'devices', id: older.id },
+      ]),
+    ],
+  };
+};
+
+const repairUnicastAddresses: FindRepair = (data) => {
+  const collisions = findUnicastCollisions(data);
+  if (collisions.length === 0) return null;
+  return {
+    conflicts: collisions.map(({ value, older, newer }) => ({
+      kind: 'unicastAddress',
+      address: value,
+      deviceId: newer.id,
+      name: newer.name,
+      otherDeviceId: older.id,
+      otherName: older.name,
+    })),
+    changes: collisions.map(({ newer }) =>
+      updateDevice(newer.id, { hasAddressConflict: true, isManaged: false, state: 'failed' }),
+    ),
+  };
+};
+
+const repairGroupAddress: FindRepair = (data, { installationId, random }) => {
+  const [collision] = findGroupAddressCollisions(data);
+  if (collision === undefined) return null;
+  const { value, older, newer } = collision;
+  const { addresses, changes } = allocateGroupAddresses(data, installationId, random);
+  return {
+    conflicts: [{ kind: 'groupAddress', address: value, name: newer.name, otherName: older.name }],
+    changes: [...changes, updateGroup(newer.id, addresses)],
+  };
+};
+
+const repairGroupName: FindRepair = (data) => {
+  const group = findGroupNameCollisions(data)[0]?.newer;
+  if (group === undefined) return null;
+  const newName = createUniqueName(
+    group.name,
+    [...data.groups.values()].map(({ name }) => name),
+  );
+  return {
+    conflicts: [{ kind: 'groupName', name: group.name, newName }],
+    changes: [updateGroup(group.id, { name: newName })],
+  };
+};
+
+const repairSceneNumber: FindRepair = (data, { installationId, random }) => {
+  const [collision] = findSceneNumberCollisions(data);
+  if (collision === undefined) return null;
+  const { value, older, newer } = collision;
+  const { sceneNumber, changes } = allocateSceneNumber(data, installationId, random);
+  return {
+    conflicts: [
+      { kind: 'sceneNumber', sceneNumber: value, name: newer.name, otherName: older.name },
+    ],
+    changes: [
+      ...changes,
+      { type: 'update', collection: 'scenes', id: newer.id, fields: { sceneNumber } },
+    ],
+  };
+};
+
+function findSourceConflict(data: ZoneData, installationId: string): MergeConflict[] {
+  const address = data.installations.get(installationId)?.sourceAddresses.at(-1);
+  if (address === undefined || !isSourceShared(data, installationId, address)) return [];
+  return [{ kind: 'sourceAddress', address }];
+}

@@ -1,0 +1,187 @@
+import { createUuid, type RandomSource } from '../../runtime/random';
+import type { Steps } from '../../runtime/steps';
+import { allocateSceneNumber, AllocationError } from '../allocation';
+import { saveCircadianProfile } from '../automation/circadianEdits';
+import { createScene, editScene, listScenes, setDefaultScene } from '../automation/sceneEdits';
+import { createTimer, editTimer } from '../automation/timerEdits';
+import { RuleError, type RuleViolation } from '../errors';
+import { updateGroup } from '../groupEdits';
+import { normalizeNameForMatch } from '../names';
+import type { Scene } from '../schemas';
+import type { ZoneChange, ZoneData } from '../zoneData';
+import type { Template, TemplateGroup, TemplateScene, TemplateTimer } from './template';
+
+export type TemplateItem =
+  /** `group` is a group's sensor settings, and `circadian` the curve of the group `name`. */
+  | { kind: 'group' | 'circadian' | 'scene'; name: string }
+  /** `name` is the timer's group or scene. */
+  | { kind: 'timer'; name: string; time: string; weekdays: number };
+
+export type SkipReason =
+  | { code: 'groupNotFound' }
+  /** The zone has none of the scene's groups. */
+  | { code: 'sceneGroupsNotFound' }
+  | { code: 'sceneNotFound' }
+  | { code: 'noSceneNumber' }
+  | { code: 'refused'; violation: RuleViolation };
+
+export interface TemplateSummary {
+  /** `hasChanged` is false for an item that the zone already had. */
+  applied: (TemplateItem & { hasChanged: boolean })[];
+  skipped: (TemplateItem & { reason: SkipReason })[];
+}
+
+export interface TemplateTarget {
+  readonly data: ZoneData;
+  readonly installationId: string;
+  commit(changes: ZoneChange[]): void;
+}
+
+interface Task {
+  item: TemplateItem;
+  /** Reads the zone as the earlier tasks left it. */
+  plan(): ZoneChange[] | SkipReason;
+}
+
+/** Commits each item by itself, so that one that does not fit the fixtures blocks no other. */
+export function* applyTemplate(
+  template: Template,
+  target: TemplateTarget,
+  random: RandomSource,
+  timeMs: number,
+): Steps<TemplateSummary> {
+  const planner = new TemplatePlanner(target, random, timeMs);
+  const summary: TemplateSummary = { applied: [], skipped: [] };
+  let tasks = planner.listTasks(template);
+
+  // A later item can free the room that an earlier one lacked. Trying again until nothing changes
+  // leaves nothing for a second application to do.
+  for (let hasZoneChanged = true; hasZoneChanged;) {
+    hasZoneChanged = false;
+    summary.skipped = [];
+    const skippedTasks: Task[] = [];
+    for (const task of tasks) {
+      const { revision } = target.data.zone;
+      const reason = runTask(task, target);
+      const hasChanged = target.data.zone.revision !== revision;
+      hasZoneChanged ||= hasChanged;
+      if (reason === null) {
+        summary.applied.push({ ...task.item, hasChanged });
+      } else {
+        summary.skipped.push({ ...task.item, reason });
+        skippedTasks.push(task);
+      }
+      yield;
+    }
+    tasks = skippedTasks;
+  }
+  return summary;
+}
+
+function runTask(task: Task, target: TemplateTarget): SkipReason | null {
+  try {
+    const result = task.plan();
+    if (!Array.isArray(result)) return result;
+    target.commit(result);
+    return null;
+  } catch (error) {
+    if (error instanceof RuleError) return { code: 'refused', violation: error.violation };
+    if (error instanceof AllocationError) return { code: 'noSceneNumber' };
+    throw error;
+  }
+}
+
+class TemplatePlanner {
+  private readonly groupIdsByName: Map<string, string>;
+
+  constructor(
+    private readonly target: TemplateTarget,
+    private readonly random: RandomSource,
+    private readonly timeMs: number,
+  ) {
+    const groups = [...target.data.groups.values()];
+    this.groupIdsByName = new Map(groups.map(({ name, id }) => [normalizeNameForMatch(name), id]));
+  }
+
+  listTasks({ groups, scenes, timers }: Template): Task[] {
+    const timersByKey = new Map(
+      timers.map((timer) => [JSON.stringify({ ...timer, enabled: undefined }), timer]),
+    );
+    return [
+      ...groups.flatMap((group) => this.listGroupTasks(group)),
+      ...scenes.map((scene): Task => ({
+        item: { kind: 'scene', name: scene.name },
+        plan: () => this.planScene(scene),
+      })),
+      ...[...timersByKey.values()].map((timer): Task => ({
+        item: { kind: 'timer', name: timer.targetName, time: timer.time, weekdays: timer.weekdays },
+        plan: () => this.planTimer(timer),
+      })),
+    ];
+  }
+
+  /** A missing group is one skipped item, with or without a circadian curve. */
+  private listGroupTasks({ name, roomType, settings, circadian }: TemplateGroup): Task[] {
+    const groupId = this.findGroupId(name);
+    const item = { kind: 'group', name } as const;
+    if (groupId === undefined) return [{ item, plan: () => ({ code: 'groupNotFound' }) }];
+    const settingsTask = { item, plan: () => [updateGroup(groupId, { ...settings, roomType })] };
+    if (circadian === null) return [settingsTask];
+    const plan = (): ZoneChange[] => saveCircadianProfile(this.target.data, groupId, circadian);
+    return [settingsTask, { item: { kind: 'circadian', name }, plan }];
+  }
+
+  /** A scene of the same name keeps its entries for the groups that the template lacks. */
+  private planScene({
+    name,
+    isDefault,
+    entries: templateEntries,
+  }: TemplateScene): ZoneChange[] | SkipReason {
+    const { data, installationId } = this.target;
+    const entries = templateEntries.flatMap(({ groupName, level, cctK }) => {
+      const groupId = this.findGroupId(groupName);
+      return groupId === undefined ? [] : { groupId, level, cctK };
+    });
+    if (entries.length === 0) return { code: 'sceneGroupsNotFound' };
+
+    const existing = this.findScene(name);
+    if (existing !== undefined) {
+      const draft = { name: existing.name, entries: [...existing.entries, ...entries] };
+      return [
+        ...editScene(data, existing.id, draft),
+        ...(isDefault ? setDefaultScene(data, existing.id) : []),
+      ];
+    }
+    const { sceneNumber, changes } = allocateSceneNumber(data, installationId, this.random);
+    const id = createUuid(this.random);
+    changes.push(...createScene(data, { id, sceneNumber, name, entries, createdAt: this.timeMs }));
+    if (isDefault) changes.push({ type: 'updateZone', fields: { defaultSceneId: id } });
+    return changes;
+  }
+
+  private planTimer({ targetName, ...fields }: TemplateTimer): ZoneChange[] | SkipReason {
+    const { data } = this.target;
+    const isScene = fields.targetType === 'scene';
+    const targetId = isScene ? this.findScene(targetName)?.id : this.findGroupId(targetName);
+    if (targetId === undefined) return { code: isScene ? 'sceneNotFound' : 'groupNotFound' };
+
+    const existing = [...data.timers.values()].find(
+      (timer) =>
+        timer.targetId === targetId &&
+        timer.time === fields.time &&
+        timer.weekdays === fields.weekdays &&
+        timer.action === fields.action,
+    );
+    if (existing !== undefined) return editTimer(data, existing.id, { enabled: fields.enabled });
+    return createTimer(data, createUuid(this.random), { ...fields, targetId });
+  }
+
+  private findGroupId(name: string): string | undefined {
+    return this.groupIdsByName.get(normalizeNameForMatch(name));
+  }
+
+  private findScene(name: string): Scene | undefined {
+    const key = normalizeNameForMatch(name);
+    return listScenes(this.target.data).find((scene) => normalizeNameForMatch(scene.name) === key);
+  }
+}

@@ -1,0 +1,117 @@
+import { detectDeviceType } from '../../domain/capabilities';
+import { coerceName } from '../../domain/names';
+import { type Device, type DeviceStatus, EMPTY_DEVICE_STATUS } from '../../domain/schemas';
+import { createSettingKey, formatPublication } from '../../domain/settingKeys';
+import { type Composition, ModelId } from '../../mesh/models';
+import type { CdbGroup } from './cdbGroups';
+import type { CdbNode } from './cdbSchema';
+import { formatHex } from './hex';
+
+const SIG_MODEL_ID_DIGITS = 4;
+const FEATURE_UNSUPPORTED = 2;
+/** Without a figure, the app refuses no edit for the sake of this device's replay list. */
+const UNKNOWN_REPLAY_LIST_SIZE = 0x7fff;
+/** The models whose subscriptions this app plans, and so may remove once it manages the device. */
+const GROUP_MODEL_IDS: number[] = [ModelId.onOffServer, ModelId.lightnessServer, ModelId.ctlServer];
+
+export interface CdbDevice {
+  device: Omit<Device, 'id' | 'groupIds' | 'createdAt'>;
+  groups: CdbGroup[];
+  status: DeviceStatus;
+}
+
+export function getNodeName(node: CdbNode): string {
+  return coerceName(node.name, `Device ${formatHex(node.unicastAddress)}`);
+}
+
+/** A node whose composition was never read has no elements listed, but has one address at least. */
+export function getElementCount(node: CdbNode): number {
+  return Math.max(1, node.elements.length);
+}
+
+export function readCdbDevice(
+  node: CdbNode,
+  deviceKey: string,
+  appKeyIndex: number,
+  groupsByAddress: Map<number, CdbGroup>,
+): CdbDevice {
+  const composition = readComposition(node);
+  const device = {
+    macOrUuid: node.UUID,
+    unicastAddress: node.unicastAddress,
+    elementCount: getElementCount(node),
+    deviceKey,
+    composition,
+    sensors: [],
+    type: composition === null ? 'fixture' : detectDeviceType(composition),
+    name: getNodeName(node),
+    firmware: '',
+    state: 'active',
+    switchMode: false,
+    disableMotion: false,
+    isManaged: false,
+  } satisfies CdbDevice['device'];
+  return { device, ...readConfiguration(node, appKeyIndex, groupsByAddress) };
+}
+
+function readComposition(node: CdbNode): Composition | null {
+  if (node.elements.every((element) => element.models.length === 0)) return null;
+  const hasFeature = (state: number | undefined): boolean =>
+    state !== undefined && state !== FEATURE_UNSUPPORTED;
+  return {
+    companyId: node.cid ?? 0,
+    productId: node.pid ?? 0,
+    versionId: node.vid ?? 0,
+    replayListSize: node.crpl ?? UNKNOWN_REPLAY_LIST_SIZE,
+    features: {
+      relay: hasFeature(node.features?.relay),
+      proxy: hasFeature(node.features?.proxy),
+      friend: hasFeature(node.features?.friend),
+      lowPower: hasFeature(node.features?.lowPower),
+    },
+    elements: node.elements.map(({ models }) => {
+      const ids = [...new Set(models.map((model) => model.modelId.toLowerCase()))];
+      const parseId = (id: string): number => parseInt(id, 16);
+      return {
+        sigModelIds: ids.filter((id) => id.length === SIG_MODEL_ID_DIGITS).map(parseId),
+        vendorModelIds: ids.filter((id) => id.length > SIG_MODEL_ID_DIGITS).map(parseId),
+      };
+    }),
+  };
+}
+
+function readConfiguration(
+  node: CdbNode,
+  appKeyIndex: number,
+  groupsByAddress: Map<number, CdbGroup>,
+): Omit<CdbDevice, 'device'> {
+  const confirmed: DeviceStatus['confirmed'] = node.appKeys.includes(appKeyIndex)
+    ? { appKey: true }
+    : {};
+  const foreignSettings: Record<string, string | boolean> = {};
+  const groups = new Set<CdbGroup>();
+
+  node.elements.forEach(({ models }, index) => {
+    const elementAddress = node.unicastAddress + index;
+    for (const { modelId: modelIdText, bind, subscribe, publish } of models) {
+      const modelId = parseInt(modelIdText, 16);
+      if (bind.includes(appKeyIndex))
+        confirmed[createSettingKey('binding', elementAddress, modelId)] = true;
+      for (const address of subscribe) {
+        if (address === null) continue;
+        const group = groupsByAddress.get(address);
+        const isMembership = group?.groupAddress === address;
+        if (isMembership) groups.add(group);
+        const settings =
+          isMembership && GROUP_MODEL_IDS.includes(modelId) ? confirmed : foreignSettings;
+        settings[createSettingKey('subscription', elementAddress, modelId, address)] = true;
+      }
+      if (!publish?.address || publish.index !== appKeyIndex) continue;
+      const key = createSettingKey('publication', elementAddress, modelId);
+      foreignSettings[key] = formatPublication(publish.address, publish.period / 1000);
+      const group = groupsByAddress.get(publish.address);
+      if (group && modelId === ModelId.sensorServer) groups.add(group);
+    }
+  });
+  return { groups: [...groups], status: { ...EMPTY_DEVICE_STATUS, confirmed, foreignSettings } };
+}

@@ -1,0 +1,50 @@
+import { createEmptyInstallation } from '../../domain/allocation';
+import { type DeviceStatus, deviceSchema, groupSchema } from '../../domain/schemas';
+import { DEFAULT_SENSOR_SETTINGS } from '../../domain/sensorBehaviour';
+import { createStamp, createStamped } from '../../domain/stamps';
+import { createEmptyState, createZone, type ZoneSnapshot } from '../../domain/zoneState';
+import { createUuid, type RandomSource } from '../../runtime/random';
+import { mapInSteps, type Steps } from '../../runtime/steps';
+import type { CdbNetwork } from './parseCdb';
+
+/** Holds what the other tool uses, as if it were one more phone. */
+const OTHER_TOOL_INSTALLATION_ID = 'other-tool';
+
+export function* createZoneFromCdb(
+  network: CdbNetwork,
+  random: RandomSource,
+  timeMs: number,
+): Steps<ZoneSnapshot> {
+  const stamp = createStamp(0, '');
+  const newZone = createZone(network.name, random, timeMs);
+  const zone = {
+    ...newZone,
+    meshNetworkKey: network.netKey.key,
+    netKeyIndex: network.netKey.index,
+    appKey: network.appKey.key ?? newZone.appKey,
+    appKeyIndex: network.appKey.index,
+    ivIndex: network.ivIndex,
+  };
+  const state = createEmptyState(createStamped(zone, stamp));
+  const otherTool = { ...createEmptyInstallation(OTHER_TOOL_INSTALLATION_ID), ...network.reserved };
+  state.records.installations.set(otherTool.id, createStamped(otherTool, stamp));
+
+  const groupIds = new Map<number, string>();
+  yield* mapInSteps(network.groups, (group) => {
+    const id = createUuid(random);
+    const fields = { id, roomType: null, calibration: null, createdAt: timeMs };
+    const record = groupSchema.parse({ ...DEFAULT_SENSOR_SETTINGS, ...group, ...fields });
+    state.records.groups.set(id, createStamped(record, stamp));
+    groupIds.set(group.groupAddress, id);
+  });
+
+  const statuses = new Map<string, DeviceStatus>();
+  yield* mapInSteps(network.devices, ({ device, groups, status }) => {
+    const id = createUuid(random);
+    const ids = groups.flatMap((group) => groupIds.get(group.groupAddress) ?? []);
+    const record = deviceSchema.parse({ ...device, id, groupIds: ids, createdAt: timeMs });
+    state.records.devices.set(id, createStamped(record, stamp));
+    statuses.set(id, status);
+  });
+  return { state, statuses };
+}

@@ -1,0 +1,83 @@
+import { buf as updateCrc32 } from 'crc-32';
+import { Gunzip, Gzip } from 'fflate';
+
+import type { Steps } from '../runtime/steps';
+import { ImportError } from './ImportError';
+import { assertFileSize } from './limits';
+
+const HEADER_BYTES = 10;
+const TRAILER_BYTES = 8;
+const COMPRESS_STEP_BYTES = 16 * 1024;
+/** Deflate expands at most 1,032 times, which bounds the work and memory of one input chunk. */
+const INFLATE_CHUNK_BYTES = 1024;
+const MAX_DEFLATE_RATIO = 1032;
+const INFLATE_STEP_BYTES = 96 * 1024;
+/**
+ * The last bytes of a truncated file read as a random size. So a file that declares too large a
+ * size is unpacked this far, to tell the two cases apart.
+ */
+const OVERSIZE_PROOF_BYTES = 4 * 2 ** 20;
+
+export function isGzip(bytes: Uint8Array): boolean {
+  return bytes[0] === 0x1f && bytes[1] === 0x8b;
+}
+
+export function* compressGzip(bytes: Uint8Array): Steps<Uint8Array> {
+  const chunks: Uint8Array[] = [];
+  const stream = new Gzip({ level: 3, mtime: 0 }, (chunk) => chunks.push(chunk));
+  for (let offset = 0; offset < bytes.length; offset += COMPRESS_STEP_BYTES) {
+    stream.push(bytes.subarray(offset, offset + COMPRESS_STEP_BYTES));
+    yield;
+  }
+  stream.push(new Uint8Array(0), true);
+  return joinChunks(chunks);
+}
+
+/** Checks the size and CRC-32 in the trailer (RFC 1952, section 2.3.1), which fflate ignores. */
+export function* decompressGzip(bytes: Uint8Array): Steps<Uint8Array> {
+  if (bytes.length < HEADER_BYTES + TRAILER_BYTES) throw new ImportError({ code: 'damaged' });
+  const trailer = new DataView(bytes.buffer, bytes.byteOffset + bytes.length - TRAILER_BYTES);
+  const declaredSize = trailer.getUint32(4, true);
+  const isDeclaredSizePossible = declaredSize <= bytes.length * MAX_DEFLATE_RATIO;
+
+  const chunks: Uint8Array[] = [];
+  let size = 0;
+  const stream = new Gunzip((chunk) => {
+    chunks.push(chunk);
+    size += chunk.length;
+  });
+  for (let offset = 0, sizeAtYield = 0; offset < bytes.length; offset += INFLATE_CHUNK_BYTES) {
+    const end = offset + INFLATE_CHUNK_BYTES;
+    try {
+      stream.push(bytes.subarray(offset, end), end >= bytes.length);
+    } catch (cause) {
+      throw new ImportError({ code: 'damaged' }, { cause });
+    }
+    assertFileSize(
+      isDeclaredSizePossible && size > OVERSIZE_PROOF_BYTES ? Math.max(size, declaredSize) : size,
+    );
+    if (size - sizeAtYield < INFLATE_STEP_BYTES) continue;
+    sizeAtYield = size;
+    yield;
+  }
+  if (size !== declaredSize) throw new ImportError({ code: 'damaged' });
+
+  const output = joinChunks(chunks);
+  let crc = 0;
+  for (let offset = 0; offset < size; offset += 2 * INFLATE_STEP_BYTES) {
+    yield;
+    crc = updateCrc32(output.subarray(offset, offset + 2 * INFLATE_STEP_BYTES), crc);
+  }
+  if (crc !== trailer.getInt32(0, true)) throw new ImportError({ code: 'damaged' });
+  return output;
+}
+
+function joinChunks(chunks: Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(chunks.reduce((total, chunk) => total + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}

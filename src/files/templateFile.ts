@@ -1,0 +1,41 @@
+import { normalizeNameForMatch } from '../domain/names';
+import { type Template, templateSchema } from '../domain/templates/template';
+import type { Steps } from '../runtime/steps';
+import { compressGzip } from './gzip';
+import { ImportError, parseValue } from './ImportError';
+import { encodeJson } from './json';
+import { FILE_FORMAT } from './limits';
+
+export function encodeTemplateFile(template: Template): Steps<Uint8Array> {
+  return compressGzip(encodeJson({ format: FILE_FORMAT, template }));
+}
+
+/** Returns the whole template, or throws an `ImportError`. */
+export function parseTemplateFile(json: Record<string, unknown>): Template {
+  const template = parseValue(templateSchema, json.template, 'template');
+  const keys = {
+    group: collectNameKeys(template.groups, 'template.groups'),
+    scene: collectNameKeys(template.scenes, 'template.scenes'),
+  };
+  const assertKnown = (target: 'group' | 'scene', targetName: string, name: string): void => {
+    if (keys[target].has(normalizeNameForMatch(targetName))) return;
+    throw new ImportError({ code: 'danglingReference', target, name });
+  };
+  for (const { name, entries } of template.scenes) {
+    for (const { groupName } of entries) assertKnown('group', groupName, name);
+  }
+  for (const { targetType, targetName, time } of template.timers)
+    assertKnown(targetType, targetName, time);
+  return template;
+}
+
+function collectNameKeys(items: { name: string }[], path: string): Set<string> {
+  const keys = new Set<string>();
+  items.forEach(({ name }, index) => {
+    const key = normalizeNameForMatch(name);
+    if (keys.has(key))
+      throw new ImportError({ code: 'duplicateId', path: `${path}[${index}].name` });
+    keys.add(key);
+  });
+  return keys;
+}

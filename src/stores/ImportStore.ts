@@ -1,0 +1,204 @@
+import { makeObservable, observableRef, runInAction } from 'mobx';
+
+import type { Template } from '../domain/templates/template';
+import type { ZoneSnapshot } from '../domain/zoneState';
+import { createZoneFromCdb } from '../files/cdb/createZoneFromCdb';
+import type { CdbSkippedItem } from '../files/cdb/parseCdb';
+import { ImportError } from '../files/ImportError';
+import { assertFileSize } from '../files/limits';
+import { type ImportFile, parseImportFileInSteps } from '../files/parseImportFile';
+import { planZoneImport, type ZonePreview } from '../files/zoneImport';
+import type { Unsubscribe } from '../runtime/Emitter';
+import type { IncomingFile } from '../runtime/phone';
+import { runSteps, runStepsSync, type Steps } from '../runtime/steps';
+import type { Services } from '../services';
+import type { ZoneRepository } from '../storage/ZoneRepository';
+import type { TemplateStore } from './TemplateStore';
+
+/** After this many plans were overtaken by edits, the merge runs without yielding. */
+const MAX_STEPPED_ATTEMPT_COUNT = 3;
+
+/** A mesh configuration database counts as a zone. */
+export type ExpectedKind = 'zone' | 'template';
+
+export type ImportPreview =
+  | ({ kind: 'zone' } & ZonePreview)
+  /** `sameNetworkZoneName` names a zone on this phone that has the same network key. */
+  | ({ kind: 'cdb'; skipped: CdbSkippedItem[]; sameNetworkZoneName: string | null } & ZonePreview)
+  | { kind: 'template'; template: Template };
+
+export type ImportState =
+  | { status: 'idle' }
+  | { status: 'reading'; fileName: string }
+  /** `error` is why the last `apply` failed. Nothing was changed, and it can be tried again. */
+  | { status: 'preview'; fileName: string; preview: ImportPreview; error: unknown }
+  | { status: 'applying' | 'done'; fileName: string; preview: ImportPreview }
+  /** `error` is normally an `ImportError`. Nothing was changed. */
+  | { status: 'failed'; fileName: string; error: unknown };
+
+/** One import at a time, from the picker or from another app: read, preview, apply. */
+export class ImportStore {
+  state: ImportState = { status: 'idle' };
+  private snapshot: ZoneSnapshot | null = null;
+  /** A file that another app opened while an import was being applied. */
+  private queuedFile: IncomingFile | null = null;
+  private readonly unsubscribe: Unsubscribe;
+
+  constructor(
+    private readonly services: Services,
+    private readonly repository: ZoneRepository,
+    private readonly templates: TemplateStore,
+  ) {
+    makeObservable(this, { state: observableRef });
+    this.unsubscribe = services.files.onFileOpened((file) => void this.openFile(file));
+  }
+
+  /** Never rejects. The state stays as it is when the user cancels the picker. */
+  async pickFile(expectedKind: ExpectedKind): Promise<void> {
+    try {
+      const file = await this.services.files.pickFile();
+      if (file !== null) await this.openFile(file, expectedKind);
+    } catch (cause) {
+      this.fail('', new ImportError({ code: 'readFailed' }, { cause }));
+    }
+  }
+
+  /**
+   * Applies the previewed file, all or nothing, and never rejects. A file with a lower revision
+   * returns to its preview unless `isOlderFileConfirmed`.
+   */
+  async apply({ isOlderFileConfirmed = false } = {}): Promise<void> {
+    if (this.state.status !== 'preview') return;
+    const { fileName, preview } = this.state;
+    this.setState({ status: 'applying', fileName, preview });
+    try {
+      if (preview.kind === 'template') {
+        const template = this.templates.addImportedTemplate(preview.template);
+        this.setState({ status: 'done', fileName, preview: { kind: 'template', template } });
+        return;
+      }
+      const { zonePreview, isStored } = await this.mergeSnapshot(isOlderFileConfirmed);
+      const result = { fileName, preview: { ...preview, ...zonePreview } };
+      this.setState(
+        isStored ? { status: 'done', ...result } : { status: 'preview', ...result, error: null },
+      );
+    } catch (error) {
+      this.services.log.error('Import was not applied', { error: String(error) });
+      this.setState({ status: 'preview', fileName, preview, error });
+    }
+  }
+
+  /** Cancels a read or a preview, or closes a result. An import that is being applied runs on. */
+  dismiss(): void {
+    if (this.state.status === 'applying') return;
+    const file = this.queuedFile;
+    this.snapshot = null;
+    this.queuedFile = null;
+    this.setState({ status: 'idle' });
+    if (file !== null) void this.openFile(file);
+  }
+
+  dispose(): void {
+    this.unsubscribe();
+  }
+
+  private async openFile(file: IncomingFile, expectedKind?: ExpectedKind): Promise<void> {
+    if (this.state.status === 'applying') {
+      this.queuedFile = file;
+      return;
+    }
+    const fileName = file.name;
+    const reading = { status: 'reading', fileName } as const;
+    this.setState(reading);
+    try {
+      const bytes = await readFile(file);
+      const parsed = await runSteps(this.services.clock, parseImportFileInSteps(bytes));
+      if (expectedKind && (parsed.kind === 'template') !== (expectedKind === 'template')) {
+        throw new ImportError({ code: 'wrongKind', expected: expectedKind, actual: parsed.kind });
+      }
+      const { preview, snapshot } = await runSteps(this.services.clock, this.createPreview(parsed));
+      if (!Object.is(this.state, reading)) return;
+      this.snapshot = snapshot;
+      this.setState({ status: 'preview', fileName, preview, error: null });
+    } catch (error) {
+      if (Object.is(this.state, reading)) this.fail(fileName, error);
+    }
+  }
+
+  private *createPreview(
+    file: ImportFile,
+  ): Steps<{ preview: ImportPreview; snapshot: ZoneSnapshot | null }> {
+    if (file.kind === 'template') return { preview: file, snapshot: null };
+    const { random, clock } = this.services;
+    const snapshot =
+      file.kind === 'zone'
+        ? file.snapshot
+        : yield* createZoneFromCdb(file.network, random, clock.getTimeMs());
+    const { preview } = yield* planZoneImport(snapshot, this.repository, this.services);
+    if (file.kind === 'zone') return { preview: { kind: 'zone', ...preview }, snapshot };
+
+    const { skipped, netKey } = file.network;
+    const zones = this.repository.listZones().flatMap((stored) => stored.content?.zone ?? []);
+    const sameNetworkZoneName =
+      zones.find((zone) => zone.meshNetworkKey === netKey.key)?.name ?? null;
+    return { preview: { kind: 'cdb', skipped, sameNetworkZoneName, ...preview }, snapshot };
+  }
+
+  /** Plans again, because the zone may have been edited since the preview. */
+  private async mergeSnapshot(
+    isOlderFileConfirmed: boolean,
+  ): Promise<{ zonePreview: ZonePreview; isStored: boolean }> {
+    const { snapshot, services } = this;
+    if (snapshot === null) throw new Error('A zone preview has no snapshot');
+    for (let attemptCount = 1; ; attemptCount++) {
+      const steps = this.attemptMerge(snapshot, isOlderFileConfirmed);
+      const result =
+        attemptCount > MAX_STEPPED_ATTEMPT_COUNT
+          ? runStepsSync(steps)
+          : await runSteps(services.clock, steps);
+      if (result !== null) return result;
+    }
+  }
+
+  /** Returns null when an edit overtook the plan. */
+  private *attemptMerge(
+    snapshot: ZoneSnapshot,
+    isOlderFileConfirmed: boolean,
+  ): Steps<{ zonePreview: ZonePreview; isStored: boolean } | null> {
+    const { preview, commit } = yield* planZoneImport(snapshot, this.repository, this.services);
+    if (preview.needsConfirmation && !isOlderFileConfirmed)
+      return { zonePreview: preview, isStored: false };
+    if (!(yield* commit())) return null;
+    const { zoneId, added, changed, removed, conflicts } = preview;
+    this.services.log.info('Zone imported', {
+      zoneId,
+      addedCount: added.length,
+      changedCount: changed.length,
+      removedCount: removed.length,
+      conflictCount: conflicts.length,
+    });
+    return { zonePreview: preview, isStored: true };
+  }
+
+  private fail(fileName: string, error: unknown): void {
+    this.services.log.warn('File was refused', { error: String(error) });
+    this.setState({ status: 'failed', fileName, error });
+  }
+
+  private setState(state: ImportState): void {
+    runInAction(() => {
+      this.state = state;
+    });
+  }
+}
+
+async function readFile(file: IncomingFile): Promise<Uint8Array> {
+  try {
+    assertFileSize(file.sizeBytes);
+    return await file.readBytes();
+  } catch (cause) {
+    throw cause instanceof ImportError ? cause : new ImportError({ code: 'readFailed' }, { cause });
+  } finally {
+    file.discard();
+  }
+}
