@@ -220,7 +220,7 @@ export function mergeBlocks(blocks: Block[]): Block[] {
   return merged;
 }
 
-function isOverlapping(block: Block, others: Block[]): boolean {
+export function isOverlapping(block: Block, others: Block[]): boolean {
   return others.some((other) => other.first <= block.last && block.first <= other.last);
 }
 
