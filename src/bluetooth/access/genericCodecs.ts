@@ -14,6 +14,7 @@ import {
 const GENERIC_LEVEL_OFFSET = 0x8000;
 const UNKNOWN_BATTERY_LEVEL = 0xff;
 const UNKNOWN_BATTERY_TIME = 0xffffff;
+const UNKNOWN_BATTERY_FLAGS = 0xff;
 const BatteryIndicator = { low: 1, good: 2 } as const;
 
 export const onOffLayout: Layout<{ isOn: boolean }> = {
@@ -74,6 +75,10 @@ const batteryStatusLayout: Layout<GenericParams['BATTERY_STATUS']> = {
     writer.writeUint('batteryPct', 8, batteryPct ?? UNKNOWN_BATTERY_LEVEL);
     writer.writeUint('timeToDischarge', 24, UNKNOWN_BATTERY_TIME);
     writer.writeUint('timeToCharge', 24, UNKNOWN_BATTERY_TIME);
+    if (batteryPct === null && !isLow) {
+      writer.writeUint('flags', 8, UNKNOWN_BATTERY_FLAGS);
+      return;
+    }
     writer.writeUint('presence', 2, 0b01); // Present and removable.
     writer.writeUint('indicator', 2, isLow ? BatteryIndicator.low : BatteryIndicator.good);
     writer.writeUint('charging', 2, 0b00); // Not chargeable.
