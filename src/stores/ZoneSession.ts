@@ -26,6 +26,7 @@ import { DeviceStore } from './DeviceStore';
 import { DiscoveryStore } from './DiscoveryStore';
 import { GroupStore } from './GroupStore';
 import { SceneStore } from './SceneStore';
+import { SetupGuideStore } from './SetupGuideStore';
 import { SwitchStore } from './SwitchStore';
 import { TimerStore } from './TimerStore';
 import { WalkTestStore } from './WalkTestStore';
@@ -35,6 +36,7 @@ export const IDENTIFY_DURATION_S = 5;
 
 /** The open zone: its mesh connection, and the engines and stores that work on it. */
 export class ZoneSession {
+  readonly zoneId: string;
   readonly context: ZoneContext;
   readonly live: LiveState;
   readonly poller: StatePoller;
@@ -47,6 +49,7 @@ export class ZoneSession {
   readonly discovery: DiscoveryStore;
   readonly devices: DeviceStore;
   readonly switches: SwitchStore;
+  readonly setupGuide: SetupGuideStore;
   readonly scenes: SceneStore;
   readonly timers: TimerStore;
   readonly circadian: CircadianStore;
@@ -60,6 +63,7 @@ export class ZoneSession {
   constructor(services: Services, document: ZoneDocument) {
     const { transport, clock, random, log: logger } = services;
     const context = { document, statuses: document.statuses, transport, clock, random, logger };
+    this.zoneId = document.data.zone.id;
     this.context = context;
     this.cleanups.push(
       transport.onConnectionState((state) => runInAction(() => this.connection.set(state))),
@@ -81,7 +85,7 @@ export class ZoneSession {
     );
     this.devices = new DeviceStore(context, this.addQueue, this.diagnostics);
     this.switches = new SwitchStore(context);
-    const { sync, live, lights } = this;
+    this.setupGuide = new SetupGuideStore(context);
     this.compliance = new ComplianceStore(context, { sync, live, lights }, services);
 
     const { sync, live, lights, poller } = this;
