@@ -5,7 +5,7 @@ const globals = require('globals');
 /** The layers that each directory of src/ may import. All may import `runtime`. */
 const ALLOWED_IMPORTS = {
   app: ['screens', 'ui'],
-  screens: ['ui', 'stores', 'commissioning', 'files', 'storage', 'domain', 'mesh'],
+  screens: ['ui', 'stores', 'commissioning', 'files', 'storage', 'domain', 'mesh', 'services.ts'],
   ui: ['domain'],
   stores: ['commissioning', 'files', 'storage', 'domain', 'mesh', 'services.ts'],
   commissioning: ['storage', 'domain', 'mesh'],

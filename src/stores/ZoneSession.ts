@@ -86,7 +86,6 @@ export class ZoneSession {
     this.devices = new DeviceStore(context, this.addQueue, this.diagnostics);
     this.switches = new SwitchStore(context);
     this.setupGuide = new SetupGuideStore(context);
-    this.compliance = new ComplianceStore(context, { sync, live, lights }, services);
 
     const { sync, live, lights, poller } = this;
     const reservations = new LightReservations(context, sync, live, lights);
@@ -96,6 +95,7 @@ export class ZoneSession {
     this.circadian = this.registerDisposable(new CircadianStore(context, engines));
     this.calibration = this.registerDisposable(new CalibrationStore(context, engines));
     this.walkTest = this.registerDisposable(new WalkTestStore(context, engines));
+    this.compliance = new ComplianceStore(context, engines, services);
 
     transport.open(createMeshNetwork(document, random));
   }

@@ -9,7 +9,7 @@ export const STYLES = html`<style>
     box-sizing: border-box;
   }
   body {
-    margin: 0;
+    margin: 0 1pt;
     color: #17181c;
     overflow-wrap: break-word;
     font:
