@@ -1,0 +1,82 @@
+import type { NodeKind } from '../fakes/mesh/nodeKinds';
+import { createTestSite, TRANSPORT_KINDS } from '../support/testSite';
+
+const MINUTE_MS = 60_000;
+
+describe.each(TRANSPORT_KINDS)('over the %s transport', (transport) => {
+  async function createOffice(kind: NodeKind = 'fixture') {
+    const site = createTestSite({ transport });
+    const phone = site.createPhoneWithZone();
+    const nodes = [site.mesh.addNode('fixture'), site.mesh.addNode(kind)] as const;
+    const groupId = await site.commissionGroup(phone, 'Office', [...nodes], 'privateOffice');
+    const { compliance } = phone.session;
+
+    const applyFirstFix = async () => {
+      const fix = compliance.checks[0]?.findings[0]?.fix;
+      if (!fix || fix.type === 'navigate')
+        throw new Error(`expected a one-tap fix, got ${fix?.type}`);
+      compliance.applyFix(groupId, fix);
+      await site.waitForSync(phone);
+    };
+    const setTimeoutMinutes = async (minutes: number) => {
+      phone.session.groups.updateSensorSettings(groupId, { occupancyTimeoutS: minutes * 60 });
+      await site.waitForSync(phone);
+    };
+    const dimByHand = async () => {
+      phone.session.lights.setLevel({ type: 'group', id: groupId }, 30);
+      await site.clock.advanceTime(5000);
+    };
+    return { site, phone, nodes, compliance, applyFirstFix, setTimeoutMinutes, dimByHand };
+  }
+
+  test('a group that was commissioned with a room type passes', async () => {
+    const { compliance } = await createOffice();
+    expect(compliance.counts).toEqual({ passing: 1, toFix: 0, notChecked: 0, total: 1 });
+  });
+
+  test('after the timeout fix, the lights are off 20 minutes after the last motion', async () => {
+    const { site, nodes, applyFirstFix, setTimeoutMinutes } = await createOffice();
+    await setTimeoutMinutes(30);
+    await applyFirstFix();
+
+    nodes[0].triggerMotion();
+    await site.clock.advanceTime(19.9 * MINUTE_MS);
+    expect(nodes.map((node) => node.getLight().level)).toEqual([70, 70]);
+    await site.clock.advanceTime(0.3 * MINUTE_MS);
+    expect(nodes.map((node) => node.getLight().level)).toEqual([0, 0]);
+  });
+
+  test('a fix that one light has not confirmed leaves the group not checked', async () => {
+    const { nodes, compliance, applyFirstFix, setTimeoutMinutes } = await createOffice();
+    await setTimeoutMinutes(30);
+    nodes[1].cutPower();
+    await applyFirstFix();
+    expect(compliance.checks[0]?.status).toBe('notChecked');
+  });
+
+  test('a group that was dimmed by hand is to be fixed', async () => {
+    const { compliance, dimByHand } = await createOffice();
+    await dimByHand();
+    expect(compliance.checks[0]?.status).toBe('toFix');
+  });
+
+  test('the fix for Manual returns the lights to automatic control', async () => {
+    const { nodes, applyFirstFix, dimByHand } = await createOffice();
+    await dimByHand();
+    await applyFirstFix();
+    expect(nodes.map((node) => node.getLight().isAutomatic)).toEqual([true, true]);
+  });
+
+  test('a group with a light that has no controller is to be fixed', async () => {
+    const { compliance } = await createOffice('oneElementFixture');
+    expect(compliance.checks[0]?.status).toBe('toFix');
+  });
+
+  test('shares the report as a PDF named after the zone', async () => {
+    const { phone, compliance } = await createOffice();
+    await compliance.shareReport();
+    expect(phone.files.sharedPdfs).toEqual([
+      { name: 'My Lights handover report.pdf', html: expect.stringContaining('No open problems') },
+    ]);
+  });
+});
