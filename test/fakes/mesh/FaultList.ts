@@ -19,6 +19,10 @@ export class FaultList<Fault extends { count?: number }> {
     return entry?.fault;
   }
 
+  has(isMatch: (fault: Fault) => boolean): boolean {
+    return this.entries.some((each) => each.remainingCount > 0 && isMatch(each.fault));
+  }
+
   clear(): void {
     this.entries = [];
   }

@@ -326,6 +326,10 @@ export class SimulatedNode {
     return this.access.faults.add(fault);
   }
 
+  hasFault(effect: NodeFault['effect']): boolean {
+    return this.access.faults.has((fault) => fault.effect === effect);
+  }
+
   clearFaults(): void {
     this.access.faults.clear();
   }

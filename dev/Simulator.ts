@@ -1,0 +1,91 @@
+import { secureRandom } from '../src/platform/secureRandom';
+import { systemClock } from '../src/runtime/clock';
+import { createRandomInteger } from '../src/runtime/random';
+import type { Services } from '../src/services';
+import { PersistentLog } from '../src/storage/PersistentLog';
+import { MemoryKeyValueStore } from '../test/fakes/MemoryKeyValueStore';
+import { FakeMeshTransport } from '../test/fakes/mesh/FakeMeshTransport';
+import { SimulatedMesh } from '../test/fakes/mesh/SimulatedMesh';
+import type { SimulatedNode } from '../test/fakes/mesh/SimulatedNode';
+import { SeededRandom } from '../test/fakes/SeededRandom';
+import type { Host } from './hosts/host';
+import {
+  INSTALLATION_MARKER,
+  listStorageEntries,
+  type ScenarioIds,
+  type ScenarioName,
+  type SimulationState,
+} from './simulationState';
+import { SimulatorClock } from './SimulatorClock';
+
+/**
+ * The running simulation, which the panel controls. Browser tests reach it as `globalThis.simulator`:
+ *
+ * - `ids`: the scenario's zone, group, device and scene IDs, for building URLs
+ * - `mesh`: the devices, as in `mesh.getRoom('Boardroom').triggerMotion()`
+ * - `getNode(name)`: one device, as in `getNode('Boardroom Light 1').getLight()`
+ * - `transport`: the phone's radio, as in `transport.setBluetoothState('off')`
+ * - `clock`: `await clock.advanceTime(ms)` moves the app and the devices alike
+ */
+export class Simulator {
+  readonly scenario: ScenarioName;
+  readonly ids: ScenarioIds;
+  readonly clock: SimulatorClock;
+  readonly mesh: SimulatedMesh;
+  readonly transport: FakeMeshTransport;
+  readonly services: Services;
+
+  constructor(
+    private readonly host: Host,
+    state: SimulationState,
+  ) {
+    this.scenario = state.scenario;
+    this.ids = state.ids;
+    this.clock = new SimulatorClock(state.clockOffsetMs);
+    const seed = createRandomInteger(secureRandom, 0, 2 ** 31);
+    this.mesh = new SimulatedMesh(this.clock, new SeededRandom(seed));
+    this.mesh.loadSnapshot(state.mesh);
+    this.transport = new FakeMeshTransport(this.mesh);
+    this.transport.setBluetoothState(state.bluetoothState);
+
+    const keyValueStore = new MemoryKeyValueStore(state.storage);
+    const log = new PersistentLog(keyValueStore, this.clock);
+    this.services = {
+      transport: this.transport,
+      keyValueStore,
+      installationMarker: INSTALLATION_MARKER,
+      log,
+      clock: this.clock,
+      random: secureRandom,
+      files: host.createFileExchange(systemClock),
+      system: {
+        ...host.createSystem(log),
+        // Stands for the user who corrects the setting and comes back.
+        openSettings: async () => this.transport.setBluetoothState('ready'),
+      },
+    };
+  }
+
+  /** Finds a device by its advertised name, which in the sample sites is also its name in the app. */
+  getNode(name: string): SimulatedNode {
+    const node = this.mesh.nodes.find((each) => each.name === name);
+    if (node === undefined) throw new Error(`No simulated device has name="${name}"`);
+    return node;
+  }
+
+  /** Discards the app's data and the devices, and reloads. */
+  startScenario(scenario: ScenarioName): void {
+    this.host.restart(scenario);
+  }
+
+  captureState(): SimulationState {
+    return {
+      scenario: this.scenario,
+      ids: this.ids,
+      storage: listStorageEntries(this.services.keyValueStore),
+      mesh: this.mesh.createSnapshot(),
+      clockOffsetMs: this.clock.offsetMs,
+      bluetoothState: this.transport.getBluetoothState(),
+    };
+  }
+}

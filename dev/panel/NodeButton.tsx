@@ -1,0 +1,57 @@
+import ZapOff from 'lucide-react-native/icons/zap-off';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { getShortId } from '../../src/commissioning/adding/deviceNames';
+import { detectDeviceType } from '../../src/domain/capabilities';
+import { DEVICE_TYPE_ICONS } from '../../src/screens/common/deviceTypes';
+import { darkColors, radius } from '../../src/ui/theme/tokens';
+import { Touchable } from '../../src/ui/Touchable';
+import type { SimulatedNode } from '../../test/fakes/mesh/SimulatedNode';
+import { getAppearance, LightGlow } from './LightGlow';
+
+interface NodeButtonProps {
+  node: SimulatedNode;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function getNodeLabel({ name, uuid }: SimulatedNode): string {
+  return `${name} · ${getShortId(uuid)}`;
+}
+
+export function NodeButton({ node, isSelected, onPress }: NodeButtonProps): ReactElement {
+  return (
+    <Touchable
+      role="button"
+      label={`Simulated ${getNodeLabel(node)}`}
+      aria-expanded={isSelected}
+      onPress={onPress}
+      style={[styles.button, isSelected && styles.selected]}
+    >
+      <NodeSymbol node={node} />
+    </Touchable>
+  );
+}
+
+function NodeSymbol({ node }: { node: SimulatedNode }): ReactElement {
+  const appearance = getAppearance(node);
+  if (!node.isPowered) return <ZapOff size={20} color={darkColors.danger} />;
+  if (node.isLight) return <LightGlow {...appearance} size={22} />;
+  const TypeIcon = DEVICE_TYPE_ICONS[detectDeviceType(node.composition)];
+  const restingColor = node.isAwake ? darkColors.textPrimary : darkColors.outline;
+  return <TypeIcon size={20} color={appearance.level > 0 ? darkColors.accent : restingColor} />;
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: 44,
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.icon,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  selected: { borderColor: darkColors.textPrimary },
+});

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+
+import { Chip } from '../../src/ui/Chip';
+import { Text } from '../../src/ui/Text';
+import { NEW_DEVICES_ROOM_NAME } from '../scenarios/buildScenario';
+import type { ScenarioName } from '../simulationState';
+import type { Simulator } from '../Simulator';
+import { ChipGroup } from './ChipGroup';
+import { useRefresh } from './useRefresh';
+
+const MINUTE_MS = 60_000;
+
+const TIME_STEPS = [
+  { label: '1 min', durationMs: MINUTE_MS },
+  { label: '15 min', durationMs: 15 * MINUTE_MS },
+  { label: '1 hour', durationMs: 60 * MINUTE_MS },
+  { label: '6 hours', durationMs: 360 * MINUTE_MS },
+];
+
+const SCENARIOS: { name: ScenarioName; label: string }[] = [
+  { name: 'office', label: 'Sample office' },
+  { name: 'fresh', label: 'Fresh install' },
+  { name: 'large', label: '500 devices' },
+];
+
+export function SiteControls({ simulator }: { simulator: Simulator }): ReactElement {
+  useRefresh(250);
+  const { clock, mesh } = simulator;
+  const room = NEW_DEVICES_ROOM_NAME;
+  const cyclePower = (): void => {
+    const poweredNodes = mesh.nodes.filter((node) => node.isPowered);
+    for (const node of poweredNodes) node.cutPower();
+    for (const node of poweredNodes) node.restorePower();
+  };
+  return (
+    <>
+      <ChipGroup title="Advance the clock">
+        {TIME_STEPS.map(({ label, durationMs }) => (
+          <Chip
+            key={label}
+            label={label}
+            accessibilityLabel={`Advance ${label}`}
+            isDisabled={clock.isSkipping}
+            onPress={() => void (clock.isSkipping || clock.advanceTime(durationMs))}
+          />
+        ))}
+      </ChipGroup>
+      <ChipGroup title="Building">
+        <Chip label="Install a new light" onPress={() => mesh.addNode('fixture', { room })} />
+        <Chip label="Brief power cut" onPress={cyclePower} />
+      </ChipGroup>
+      <ChipGroup title="Start again">
+        {SCENARIOS.map(({ name, label }) => (
+          <Chip key={name} label={label} onPress={() => simulator.startScenario(name)} />
+        ))}
+      </ChipGroup>
+      <Text variant="secondary">Starting again discards the zones and the simulated devices.</Text>
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import type { ZoneData } from '../../src/domain/zoneData';
+import { PersistentLog } from '../../src/storage/PersistentLog';
+import { AppStore } from '../../src/stores/AppStore';
+import { FakeFileExchange } from '../../test/fakes/FakeFileExchange';
+import { FakePhoneSystem } from '../../test/fakes/FakePhoneSystem';
+import { MemoryKeyValueStore } from '../../test/fakes/MemoryKeyValueStore';
+import { FakeMeshTransport } from '../../test/fakes/mesh/FakeMeshTransport';
+import type { NodeKind } from '../../test/fakes/mesh/nodeKinds';
+import { SimulatedMesh } from '../../test/fakes/mesh/SimulatedMesh';
+import { SeededRandom } from '../../test/fakes/SeededRandom';
+import {
+  INSTALLATION_MARKER,
+  listStorageEntries,
+  type ScenarioIds,
+  type ScenarioName,
+  type SimulationState,
+} from '../simulationState';
+import { SimulatorClock } from '../SimulatorClock';
+import { commissionSite } from './commissionSite';
+import { LARGE_SITE_PLAN } from './largeSite';
+import { OFFICE_PLAN } from './office';
+import type { SitePlan } from './sitePlan';
+
+/** The set-up starts this long ago, so that it ends before the present. */
+const SETUP_DURATION_MS = 10 * 60_000;
+
+const SITE_PLANS: Record<ScenarioName, SitePlan | null> = {
+  fresh: null,
+  office: OFFICE_PLAN,
+  large: LARGE_SITE_PLAN,
+};
+
+export const NEW_DEVICES_ROOM_NAME = 'New devices';
+
+/** The unprovisioned devices of every scenario, nearest first. */
+const NEW_DEVICES: { kind: NodeKind; rssi: number }[] = [
+  { kind: 'fixture', rssi: -46 },
+  { kind: 'fixture', rssi: -52 },
+  { kind: 'fixture', rssi: -57 },
+  { kind: 'wallSwitch', rssi: -63 },
+  { kind: 'fixtureWithoutSensor', rssi: -69 },
+  { kind: 'ceilingSensor', rssi: -76 },
+  { kind: 'batteryCeilingSensor', rssi: -85 },
+];
+
+function mapNamesToIds(
+  records?: ReadonlyMap<string, { id: string; name: string }>,
+): Record<string, string> {
+  return Object.fromEntries([...(records?.values() ?? [])].map(({ name, id }) => [name, id]));
+}
+
+function listIds(data: ZoneData | undefined): ScenarioIds {
+  return {
+    zone: data?.zone.id ?? null,
+    groups: mapNamesToIds(data?.groups),
+    devices: mapNamesToIds(data?.devices),
+    scenes: mapNamesToIds(data?.scenes),
+  };
+}
+
+/** Builds a scenario on virtual time. The randomness is seeded, so its IDs are always the same. */
+export async function buildScenario(
+  scenario: ScenarioName,
+  reportProgress: (progress: number) => void,
+): Promise<SimulationState> {
+  const clock = new SimulatorClock(-SETUP_DURATION_MS);
+  const mesh = new SimulatedMesh(clock, new SeededRandom(1));
+  const keyValueStore = new MemoryKeyValueStore();
+  const plan = SITE_PLANS[scenario];
+  let data: ZoneData | undefined;
+
+  if (plan) {
+    const app = new AppStore({
+      transport: new FakeMeshTransport(mesh, { delayMs: 1 }),
+      keyValueStore,
+      installationMarker: INSTALLATION_MARKER,
+      log: new PersistentLog(keyValueStore, clock),
+      clock,
+      random: new SeededRandom(2),
+      files: new FakeFileExchange(),
+      system: new FakePhoneSystem(),
+    });
+    ({ data } = await clock.runOnVirtualTime(() =>
+      commissionSite(app, mesh, plan, reportProgress),
+    ));
+    app.dispose();
+  }
+  for (const { kind, rssi } of NEW_DEVICES)
+    mesh.addNode(kind, { room: NEW_DEVICES_ROOM_NAME, rssi });
+  clock.dispose();
+
+  return {
+    scenario,
+    ids: listIds(data),
+    storage: listStorageEntries(keyValueStore),
+    mesh: mesh.createSnapshot(),
+    clockOffsetMs: Math.max(0, clock.offsetMs),
+    bluetoothState: 'ready',
+  };
+}

@@ -1,0 +1,92 @@
+import { when } from 'mobx';
+
+import { waitFor } from '../../src/runtime/clock';
+import type { AppStore } from '../../src/stores/AppStore';
+import type { ZoneSession } from '../../src/stores/ZoneSession';
+import { fadeCct } from '../../test/fakes/mesh/models/lightOutput';
+import { switchControllerOn } from '../../test/fakes/mesh/models/lightController';
+import type { SimulatedMesh } from '../../test/fakes/mesh/SimulatedMesh';
+import type { DevicePlan, RoomPlan, SitePlan } from './sitePlan';
+
+const UNGROUPED_ROOM_NAME = 'Comms Room';
+/** Long enough for the flash writes, the fades and the app's confirmations. */
+const SETTLING_TIME_MS = 30_000;
+
+async function addDevices(
+  session: ZoneSession,
+  mesh: SimulatedMesh,
+  { name: room, devices }: { name: string; devices: DevicePlan[] },
+  groupId: string | null,
+): Promise<void> {
+  const { addQueue } = session;
+  const nodes = devices.map(({ kind, ...options }) =>
+    mesh.addNode(kind, { room, rssi: mesh.random.getInteger(-88, -58), ...options }),
+  );
+  addQueue.add(
+    nodes.map(({ uuid }) => ({ uuid, typeHint: null })),
+    { groupId },
+  );
+  await when(() => !addQueue.isRunning);
+  for (const { uuid, name } of nodes) {
+    const { state, deviceId, failure } = addQueue.getItem(uuid) ?? {};
+    if (state !== 'active' || !deviceId) {
+      throw new Error(`Adding "${name}" failed: ${String(failure?.error)}`);
+    }
+    session.devices.rename(deviceId, name);
+  }
+  addQueue.clearFinished();
+  await session.sync.waitForZone();
+}
+
+function createGroup(session: ZoneSession, { name, roomType, light, settings }: RoomPlan): string {
+  const groupId = session.groups.create(name, roomType);
+  const turnOn = light && { turnOnLevel: light.level };
+  session.groups.updateSensorSettings(groupId, { ...turnOn, ...settings });
+  return groupId;
+}
+
+/** People walk into a room with sensors. In any other room, the installer sets the light. */
+function lightRoom(session: ZoneSession, mesh: SimulatedMesh, plan: RoomPlan, id: string): void {
+  const { light, daylightLux = 0 } = plan;
+  const room = mesh.getRoom(plan.name);
+  room.setDaylight(daylightLux);
+  if (light === null) return;
+  if (!session.groups.hasMotionSources(id)) {
+    session.lights.setLevel({ type: 'group', id }, light.level);
+    session.lights.setCct({ type: 'group', id }, light.cctK);
+    return;
+  }
+  room.setOccupied(true);
+  for (const node of room.nodes.filter(({ isLight }) => isLight)) {
+    switchControllerOn(node);
+    fadeCct(node, light.cctK, 0);
+  }
+}
+
+/** Sets a site up through the app's own stores, so that its devices really hold the configuration. */
+export async function commissionSite(
+  app: AppStore,
+  mesh: SimulatedMesh,
+  plan: SitePlan,
+  reportProgress: (progress: number) => void,
+): Promise<ZoneSession> {
+  const session = app.openZone(app.library.createZone(plan.zoneName));
+  const groups = plan.rooms.map((room) => ({ room, id: createGroup(session, room) }));
+  for (const [index, { room, id }] of groups.entries()) {
+    await addDevices(session, mesh, room, id);
+    reportProgress((index + 1) / (groups.length + 1));
+  }
+  const ungrouped = { name: UNGROUPED_ROOM_NAME, devices: plan.ungroupedDevices };
+  await addDevices(session, mesh, ungrouped, null);
+
+  plan.configure(session);
+  for (const node of mesh.nodes) node.wake();
+  await session.sync.waitForZone();
+  await waitFor(mesh.clock, SETTLING_TIME_MS);
+
+  for (const { room, id } of groups) lightRoom(session, mesh, room, id);
+  plan.injectFaults(mesh);
+  await waitFor(mesh.clock, SETTLING_TIME_MS);
+  await session.poller.refreshDevices([...session.data.devices.keys()]);
+  return session;
+}

@@ -1,0 +1,45 @@
+import type { RoomType, SensorSettings } from '../../src/domain/schemas';
+import type { ZoneSession } from '../../src/stores/ZoneSession';
+import type { NodeKind, NodeOptions } from '../../test/fakes/mesh/nodeKinds';
+import type { SimulatedMesh } from '../../test/fakes/mesh/SimulatedMesh';
+
+export interface DevicePlan extends NodeOptions {
+  kind: NodeKind;
+  name: string;
+}
+
+/** A room, and the group of the same name that holds its devices. */
+export interface RoomPlan {
+  name: string;
+  roomType: RoomType;
+  devices: DevicePlan[];
+  /** Applied over the room type's preset. */
+  settings?: Partial<SensorSettings>;
+  /** Null is a dark, empty room. */
+  light: { level: number; cctK: number } | null;
+  daylightLux?: number;
+}
+
+export interface SitePlan {
+  zoneName: string;
+  rooms: RoomPlan[];
+  ungroupedDevices: DevicePlan[];
+  /** Adds scenes, timers and further bindings, once the devices are in their groups. */
+  configure(session: ZoneSession): void;
+  /** Runs after the devices hold their configuration. */
+  injectFaults(mesh: SimulatedMesh): void;
+}
+
+/** "`name` 1" to "`name` `count`". */
+export function planDevices(kind: NodeKind, name: string, count: number): DevicePlan[] {
+  return Array.from({ length: count }, (_, index) => ({ kind, name: `${name} ${index + 1}` }));
+}
+
+export function findIdByName(
+  records: ReadonlyMap<string, { id: string; name: string }>,
+  name: string,
+): string {
+  const record = [...records.values()].find((each) => each.name === name);
+  if (record === undefined) throw new Error(`No record has name="${name}"`);
+  return record.id;
+}
