@@ -4,6 +4,7 @@ import type { NetworkPdu } from '../../../src/bluetooth/network/networkPdu';
 import type { Direction, LinkObserver } from './GattLink';
 
 export interface RecordedPdu {
+  connectionIndex: number;
   direction: Direction;
   /** One GATT value, with its proxy header. */
   bytes: Uint8Array;
@@ -12,11 +13,12 @@ export interface RecordedPdu {
 const NET_MIC_LENGTH = 4;
 
 /** What an observer of all GATT connections sees. */
-export class RadioLog implements LinkObserver {
+export class RadioLog {
   /** Each time that phones encrypted two different PDUs under one nonce. */
   readonly reusedSequences: Pick<NetworkPdu, 'ivIndex' | 'src' | 'seq'>[] = [];
   /** Why a node dropped input from a phone as malformed or unauthenticated. */
   readonly rejections: string[] = [];
+  private connectionCount = 0;
   private recording: RecordedPdu[] | null = null;
   private readonly micsBySender = new Map<string, Map<number, string>>();
 
@@ -26,8 +28,13 @@ export class RadioLog implements LinkObserver {
     return this.recording;
   }
 
-  recordMessage(direction: Direction, pdus: Uint8Array[]): void {
-    this.recording?.push(...pdus.map((bytes) => ({ direction, bytes })));
+  observeConnection(): LinkObserver {
+    const connectionIndex = this.connectionCount++;
+    return {
+      recordMessage: (direction, pdus) =>
+        this.recording?.push(...pdus.map((bytes) => ({ connectionIndex, direction, bytes }))),
+      recordRejection: (reason) => this.recordRejection(reason),
+    };
   }
 
   recordRejection(reason: string): void {

@@ -21,7 +21,7 @@ export function openLink(
 ): GattLink {
   const { clock } = radio;
   const nodeRadio = radio.getNodeRadio(node);
-  const link = new GattLink(clock, nodeRadio.attMtu, client, radio.log);
+  const link = new GattLink(clock, nodeRadio.attMtu, client, radio.log.observeConnection());
   const proxy =
     node.credentials && new ProxyServer(radio, nodeRadio, node.credentials.netKey, link, queues);
   link.server = proxy ?? new ProvisioningServer(radio, nodeRadio, link);
