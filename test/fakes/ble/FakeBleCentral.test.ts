@@ -122,6 +122,15 @@ describe('advertising', () => {
     expect(advertisements.map(({ serviceData }) => serviceData[0])).toEqual([0, 0, 0]);
   });
 
+  it('changes to Network ID at once when Node Identity is made to expire', async () => {
+    const { central, proxyNode, scanFor } = createSite();
+    central.radio.getNodeRadio(proxyNode).isIdentityExpired = true;
+
+    const advertisements = await scanFor(1000);
+
+    expect(advertisements.map(({ serviceData }) => serviceData[0])).toEqual([0]);
+  });
+
   it('stops while the node is connected', async () => {
     const { connect, proxyNode, scanFor } = createSite();
     await connect(proxyNode);
@@ -220,6 +229,26 @@ describe('the mesh', () => {
     await writeAll(encodeValues(TTL_GET, { dst: address, seq: 0, ttl }));
 
     expect(receivedPdus).toHaveLength(expectedCount);
+  });
+
+  it('repeats a status that is set to be duplicated', async () => {
+    const { central, proxyNode, receivedPdus, writeAll } = createSite();
+    central.radio.duplicateStatuses('CONFIG_DEFAULT_TTL_STATUS', 500);
+
+    await writeAll(encodeValues(TTL_GET, { dst: proxyNode.address, seq: 0 }));
+
+    expect(describePdus(receivedPdus)).toEqual(Array(2).fill('CONFIG_DEFAULT_TTL_STATUS'));
+  });
+
+  it('refuses a message of more than 3 segments with an empty acknowledgment', async () => {
+    const { proxyNode, receivedPdus, writeAll } = createSite();
+    const longMessage: AccessMessage = { opcode: 'UNKNOWN', params: { pdu: '00'.repeat(40) } };
+
+    await writeAll(encodeValues(longMessage, { dst: proxyNode.address, seq: 0 }).slice(0, 1));
+
+    expect(
+      receivedPdus.map(({ transportPdu }) => decodeLowerTransportPdu(transportPdu, true)),
+    ).toMatchObject([{ ackedSegments: 0 }]);
   });
 
   it('acknowledges a segmented request before its reply', async () => {

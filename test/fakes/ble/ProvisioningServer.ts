@@ -2,7 +2,6 @@ import { equalBytes } from '@noble/ciphers/utils.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 
 import { PduError, readUint } from '../../../src/bluetooth/bytes';
-import { computeEcdhSecret } from '../../../src/bluetooth/crypto/p256';
 import { isUnicastAddress } from '../../../src/bluetooth/network/networkPdu';
 import {
   decodeProvisioningData,
@@ -19,6 +18,7 @@ import {
 } from '../../../src/bluetooth/provisioning/ProvisioningSecrets';
 import { type ProxyMessage, ProxyMessageType } from '../../../src/bluetooth/proxy/proxyPdu';
 import type { CancelTimer } from '../../../src/runtime/clock';
+import { exchangeKeys } from './exchangeKeys';
 import type { GattLink, GattServer } from './GattLink';
 import type { NodeRadio } from './NodeRadio';
 import type { SimulatedRadio } from './SimulatedRadio';
@@ -123,8 +123,7 @@ export class ProvisioningServer implements GattServer {
     node.startAttention(0);
     this.expect('publicKey', ErrorCode.unexpectedError, (provisionerPublicKey) => {
       if (this.fault === 'failure') return this.sendFailure(ErrorCode.unexpectedError);
-      const { privateKey, publicKey } = this.radio.getDeviceKeyPair();
-      const ecdhSecret = computeEcdhSecret(privateKey, provisionerPublicKey);
+      const { publicKey, ecdhSecret } = exchangeKeys(this.radio.random, provisionerPublicKey);
       const secrets = new ProvisioningSecrets(algorithm, ecdhSecret, {
         ...inputs,
         provisionerPublicKey,

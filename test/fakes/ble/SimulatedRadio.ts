@@ -1,4 +1,3 @@
-import { createKeyPair, type KeyPair } from '../../../src/bluetooth/crypto/p256';
 import { isUnicastAddress, type NetworkPdu } from '../../../src/bluetooth/network/networkPdu';
 import type { Opcode } from '../../../src/mesh/messages';
 import type { Clock } from '../../../src/runtime/clock';
@@ -40,7 +39,6 @@ export class SimulatedRadio {
 
   private readonly nodeRadios = new WeakMap<SimulatedNode, NodeRadio>();
   private readonly duplicateDelaysMs = new Map<Opcode, number>();
-  private deviceKeyPair: KeyPair | null = null;
 
   constructor(
     readonly mesh: SimulatedMesh,
@@ -57,12 +55,6 @@ export class SimulatedRadio {
     const nodeRadio = this.nodeRadios.get(node) ?? new NodeRadio(node, this);
     this.nodeRadios.set(node, nodeRadio);
     return nodeRadio;
-  }
-
-  /** All nodes share one key pair, which saves a P-256 operation per provisioning. */
-  getDeviceKeyPair(): KeyPair {
-    this.deviceKeyPair ??= createKeyPair(this.random);
-    return this.deviceKeyPair;
   }
 
   /** Moves every provisioned node to this IV state; connected proxies send a beacon. */
