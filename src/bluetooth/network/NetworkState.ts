@@ -93,10 +93,11 @@ export class NetworkState {
   }
 
   private shouldAdopt(beacon: NetworkBeacon): boolean {
-    const { ivIndex, ivChangedAt } = this.counters;
-    // The transmit index never goes back, because its sequence numbers may have been used.
+    const { ivIndex, ivChangedAt, sequenceLimit } = this.counters;
     if (ivChangedAt === null) {
-      return getTransmitIvIndex(beacon) >= getTransmitIvIndex(this.counters);
+      // A zone file has no IV Update flag. The transmit index may go back only while it is unused.
+      const isGoingBack = getTransmitIvIndex(beacon) < getTransmitIvIndex(this.counters);
+      return beacon.ivIndex >= ivIndex && (!isGoingBack || sequenceLimit === 0);
     }
     // A phone can be away for years, so the limit grows at the fastest rate that a network may update.
     const elapsedMs = Math.max(0, this.services.clock.getTimeMs() - ivChangedAt);
