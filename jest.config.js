@@ -10,9 +10,13 @@ const nodeProject = {
 };
 
 function createPhoneProject(platform) {
+  // Without `engine`, Babel compiles for a legacy runtime whose object spread differs from the phone's.
   const babel = [
     'babel-jest',
-    { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
+    {
+      presets: ['babel-preset-expo'],
+      caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
+    },
   ];
   return {
     displayName: platform,
