@@ -6,6 +6,7 @@ import { encodeAccessPdu } from './access/accessPdu';
 import { isUnicastAddress, type NetworkPdu } from './network/networkPdu';
 import type { NetworkState } from './network/NetworkState';
 import type { ProxyPool } from './proxy/ProxyPool';
+import { OverloadDetector } from './scheduling/OverloadDetector';
 import { RequestScheduler } from './scheduling/RequestScheduler';
 import { RoundTripEstimator } from './scheduling/RoundTripEstimator';
 import { type Lane, type Transmission, TransmitQueue } from './scheduling/TransmitQueue';
@@ -28,6 +29,7 @@ export class MessageExchange {
   private readonly queue: TransmitQueue;
   private readonly scheduler: RequestScheduler;
   private readonly receiver: MessageReceiver;
+  private readonly overload: OverloadDetector;
   /** The queued transmissions that expect no reply, each with its `reject`. */
   private readonly pendingSends = new Map<Transmission, (error: MeshError) => void>();
   private nextTid: number;
@@ -43,6 +45,7 @@ export class MessageExchange {
     // A random start keeps the first command after a restart from repeating the last one's TID.
     this.nextTid = createRandomInteger(services.random, 0, 255);
     this.keys = new AccessKeys(network);
+    this.overload = new OverloadDetector(services.clock);
     this.queue = new TransmitQueue(services.clock);
     this.scheduler = new RequestScheduler({
       clock: services.clock,
@@ -58,13 +61,15 @@ export class MessageExchange {
         }
         onMessage(message);
       },
-      onSegment: (src) =>
-        this.scheduler.findRequestInFlight(this.getNodeAddress(src))?.handleReplySegment(),
+      onSegment: (src, isRetransmission) => {
+        if (isRetransmission) this.queue.recordRetransmittedSegment();
+        this.scheduler.findRequestInFlight(this.getNodeAddress(src))?.handleReplySegment();
+      },
       onAcknowledgment: (src, acknowledgment) =>
         this.scheduler
           .findRequestInFlight(this.getNodeAddress(src))
           ?.handleAcknowledgment(acknowledgment),
-      onOverheardPdu: () => this.queue.recordOverheardPdu(),
+      onOverheardPdu: () => this.handleOverheardPdu(),
       sendAcknowledgment: (segmentPdu, transportPdu) =>
         this.sendAcknowledgment(segmentPdu, transportPdu),
     });
@@ -108,6 +113,13 @@ export class MessageExchange {
     const tid = hasTid(opcode) ? this.nextTid++ % 256 : undefined;
     const accessPdu = encodeAccessPdu(request, { isAcknowledged, tid });
     return new OutgoingAccessMessage(this.state, { accessPdu, key, dst, ttl });
+  }
+
+  /** A busy site's sensors, or another phone's sync, would otherwise crowd out the replies. */
+  private handleOverheardPdu(): void {
+    this.queue.recordOverheardPdu();
+    this.overload.recordOverheardPdu();
+    if (this.overload.isOverloaded() && this.scheduler.hasRequests()) this.pool.pauseOverhearing();
   }
 
   private sendAcknowledgment(segmentPdu: NetworkPdu, transportPdu: Uint8Array): void {

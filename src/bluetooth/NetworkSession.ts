@@ -28,7 +28,7 @@ export class NetworkSession {
 
   constructor(
     private readonly network: MeshNetwork,
-    radio: { scanner: Scanner; connector: Connector },
+    private readonly radio: { scanner: Scanner; connector: Connector },
     private readonly services: StackServices,
     onMessage: (message: IncomingMessage) => void,
   ) {
@@ -48,7 +48,7 @@ export class NetworkSession {
   async connectToNode(address: number): Promise<Unsubscribe> {
     const release = this.pool.requestDirectLink(address);
     try {
-      await this.pool.waitUntilConnected(NODE_CONNECTION_TIMEOUT_MS);
+      await this.waitForProxy(NODE_CONNECTION_TIMEOUT_MS);
       return release;
     } catch (error) {
       release();
@@ -70,6 +70,11 @@ export class NetworkSession {
     };
   }
 
+  /** `scanDurationMs` does not count the time for which the scan has to wait. */
+  private waitForProxy(scanDurationMs: number): Promise<void> {
+    return this.pool.waitUntilConnected(this.radio.scanner.getStartDelayMs() + scanDurationMs);
+  }
+
   /** The stored IV state may be stale, so a zone that has nodes first hears a proxy's beacon. */
   private async checkIvState(): Promise<void> {
     const { clock, logger } = this.services;
@@ -77,7 +82,7 @@ export class NetworkSession {
     if (!isCheckDue) return;
     if (this.pool.getState() !== 'connected' && this.network.listNodeAddresses().length > 0) {
       try {
-        await this.pool.waitUntilConnected(IV_CHECK_TIMEOUT_MS);
+        await this.waitForProxy(IV_CHECK_TIMEOUT_MS);
       } catch (error) {
         if (hasMeshErrorCode(error, 'disconnected')) return;
         logger.warn('Provisioning with the stored IV state', { reason: String(error) });

@@ -31,6 +31,18 @@ export class Scanner {
     return this.stopRadioScan !== null;
   }
 
+  /** How long the limit on scan starts keeps the scan from running. */
+  getStartDelayMs(): number {
+    if (this.isRunning()) return 0;
+    const nowMs = this.services.clock.getTimeMs();
+    // A start in the future means that the phone's clock was set back.
+    const recentStartsMs = this.startTimesMs.filter(
+      (timeMs) => timeMs > nowMs - START_WINDOW_MS && timeMs <= nowMs,
+    );
+    if (recentStartsMs.length < MAX_STARTS_PER_WINDOW) return 0;
+    return Math.min(...recentStartsMs) + START_WINDOW_MS - nowMs;
+  }
+
   /** Listeners stay subscribed while the scanner is disabled. */
   setEnabled(isEnabled: boolean): void {
     this.isEnabled = isEnabled;
@@ -54,16 +66,14 @@ export class Scanner {
 
   private startIfNeeded(): void {
     if (!this.isEnabled || this.listenerTokens.size === 0 || this.isRunning()) return;
-    const nowMs = this.services.clock.getTimeMs();
-    // A start in the future means that the phone's clock was set back.
-    this.startTimesMs = this.startTimesMs.filter(
-      (timeMs) => timeMs > nowMs - START_WINDOW_MS && timeMs <= nowMs,
-    );
-    if (this.startTimesMs.length >= MAX_STARTS_PER_WINDOW) {
-      this.scheduleRestart(Math.min(...this.startTimesMs) + START_WINDOW_MS - nowMs);
+    const delayMs = this.getStartDelayMs();
+    if (delayMs > 0) {
+      this.scheduleRestart(delayMs);
       return;
     }
-    this.startTimesMs.push(nowMs);
+    this.startTimesMs = [...this.startTimesMs, this.services.clock.getTimeMs()].slice(
+      -MAX_STARTS_PER_WINDOW,
+    );
     this.scheduleRestart(MAX_SCAN_DURATION_MS);
     let hasFailed = false;
     const stopRadioScan = this.central.startScan({

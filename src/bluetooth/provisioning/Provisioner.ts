@@ -186,7 +186,7 @@ export class Provisioner {
     const { clock, dropLog } = this.services;
     return waitForResult(clock, {
       signal,
-      timeoutMs: ADVERTISEMENT_TIMEOUT_MS,
+      timeoutMs: this.scanner.getStartDelayMs() + ADVERTISEMENT_TIMEOUT_MS,
       createTimeoutError: () =>
         new MeshError(
           'deviceNotFound',

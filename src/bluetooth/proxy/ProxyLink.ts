@@ -5,7 +5,11 @@ import { decodeBeacon } from '../network/beacon';
 import { decodeNetworkPdu, encodeNetworkPdu, type NetworkPdu } from '../network/networkPdu';
 import type { NetworkState } from '../network/NetworkState';
 import type { StackServices } from '../stackServices';
-import { decodeProxyConfiguration, encodeProxyConfiguration } from './proxyConfiguration';
+import {
+  decodeProxyConfiguration,
+  encodeProxyConfiguration,
+  type FilterType,
+} from './proxyConfiguration';
 import { type ProxyMessage, ProxyMessageType } from './proxyPdu';
 
 /** A proxy sends a beacon as soon as the phone subscribes. */
@@ -13,6 +17,7 @@ const BEACON_TIMEOUT_MS = 1_500;
 const READY_TIMEOUT_MS = 5_000;
 const FILTER_RETRY_DELAY_MS = 1_000;
 const MAX_FILTER_ATTEMPTS = 3;
+const OVERHEARING_PAUSE_MS = 15_000;
 
 export interface LinkContext {
   keys: NetworkKeys;
@@ -24,7 +29,8 @@ export interface LinkContext {
 /** A connection to one proxy node. Messages go through it only once the IV index is confirmed. */
 export class ProxyLink {
   isReady = false;
-  private isFilterRequested = false;
+  private requestedFilterType: FilterType | null = null;
+  private cancelPause: CancelTimer | null = null;
   private cancelFilterRetry: CancelTimer | null = null;
   private onReady: () => void = () => undefined;
 
@@ -48,6 +54,7 @@ export class ProxyLink {
         if (!this.isReady) this.closeUnusable('No beacon or Filter Status');
       }),
       () => this.cancelFilterRetry?.(),
+      () => this.cancelPause?.(),
     ];
     this.bearer.onClose(() => cancelTimers.forEach((cancelTimer) => cancelTimer()));
     this.bearer.setMessageListener((message) => this.receiveMessage(message));
@@ -63,21 +70,34 @@ export class ProxyLink {
    * capacity. Until then, and if it never answers, it forwards the replies to the phone.
    */
   requestAllMessages(): void {
-    if (this.isFilterRequested) return;
-    this.isFilterRequested = true;
-    this.sendFilterType(1);
+    if (this.requestedFilterType === null) this.setFilterType('reject');
   }
 
-  private sendFilterType(attempt: number): void {
+  /** Selects an accept list for a while. The proxy adds the phone's address when it next sends. */
+  pauseOverhearing(): void {
+    if (this.requestedFilterType !== 'reject') return;
+    this.setFilterType('accept');
+    this.cancelPause = this.context.services.clock.startTimer(OVERHEARING_PAUSE_MS, () =>
+      this.setFilterType('reject'),
+    );
+  }
+
+  private setFilterType(filterType: FilterType): void {
+    this.requestedFilterType = filterType;
+    this.cancelFilterRetry?.();
+    this.sendFilterType(filterType, 1);
+  }
+
+  private sendFilterType(filterType: FilterType, attempt: number): void {
     const { keys, state, services } = this.context;
     if (attempt > MAX_FILTER_ATTEMPTS) {
       services.logger.warn('Proxy filter was not confirmed', { address: this.address });
       return;
     }
     this.cancelFilterRetry = services.clock.startTimer(FILTER_RETRY_DELAY_MS, () =>
-      this.sendFilterType(attempt + 1),
+      this.sendFilterType(filterType, attempt + 1),
     );
-    const transportPdu = encodeProxyConfiguration({ kind: 'setFilterType', filterType: 'reject' });
+    const transportPdu = encodeProxyConfiguration({ kind: 'setFilterType', filterType });
     try {
       const pdu = {
         ...state.takeSequenceNumbers(1),
@@ -122,7 +142,11 @@ export class ProxyLink {
       const pdu = decodeNetworkPdu(keys, state.getBeaconState().ivIndex, data, 'proxy');
       return { src: pdu.src, message: decodeProxyConfiguration(pdu.transportPdu) };
     });
-    if (received?.message.kind !== 'filterStatus' || !this.isFilterRequested) return;
+    if (
+      received?.message.kind !== 'filterStatus' ||
+      received.message.filterType !== this.requestedFilterType
+    )
+      return;
     this.cancelFilterRetry?.();
     this.address ??= received.src;
     this.markReady();

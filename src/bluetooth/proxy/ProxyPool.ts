@@ -78,6 +78,10 @@ export class ProxyPool {
     return this.listReadyLinks().find((link) => link.address === nodeAddress) ?? this.primaryLink;
   }
 
+  pauseOverhearing(): void {
+    this.primaryLink?.pauseOverhearing();
+  }
+
   /** Opens a direct link in the background, and keeps it until the result is called. */
   requestDirectLink(address: number): Unsubscribe {
     const request = { address, attemptCount: 0 };

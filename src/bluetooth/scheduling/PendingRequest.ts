@@ -48,8 +48,9 @@ export class PendingRequest implements Transmission {
     private readonly context: RequestContext,
   ) {}
 
+  /** The node also acknowledges a segmented request. */
   get replyPduCount(): number {
-    return this.fields.replyPduCount;
+    return this.fields.replyPduCount + (this.fields.message.pduCount > 1 ? 1 : 0);
   }
 
   hasStarted(): boolean {

@@ -62,6 +62,10 @@ export class RequestScheduler {
     });
   }
 
+  hasRequests(): boolean {
+    return this.requestsByNode.size > 0;
+  }
+
   /** The request that has been sent to the node and awaits its reply. */
   findRequestInFlight(nodeAddress: number): PendingRequest | undefined {
     const active = this.requestsByNode.get(nodeAddress)?.[0];

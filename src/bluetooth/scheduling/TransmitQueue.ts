@@ -9,6 +9,8 @@ const LIVE_UPLINK_BACKLOG_MS = 3 * PDU_INTERVAL_MS;
 const DOWNLINK_BACKLOG_MS = 2 * PDU_INTERVAL_MS;
 /** Less than a whole interval, so that requests slow down but go on when publications fill the queue. */
 const OVERHEARD_PDU_COST_MS = 0.75 * PDU_INTERVAL_MS;
+/** More than an interval: a full queue delays acknowledgments, and the retransmissions keep it full. */
+const RETRANSMITTED_SEGMENT_COST_MS = 1.5 * PDU_INTERVAL_MS;
 
 /**
  * In order of precedence. Retransmissions go before new requests because their timeout is running;
@@ -58,11 +60,17 @@ export class TransmitQueue {
   }
 
   recordOverheardPdu(): void {
+    this.addDownlinkBacklog(OVERHEARD_PDU_COST_MS);
+  }
+
+  recordRetransmittedSegment(): void {
+    this.addDownlinkBacklog(RETRANSMITTED_SEGMENT_COST_MS);
+  }
+
+  private addDownlinkBacklog(costMs: number): void {
     this.updateBacklogs();
-    this.downlinkBacklogMs = Math.min(
-      PROXY_QUEUE_MS,
-      this.downlinkBacklogMs + OVERHEARD_PDU_COST_MS,
-    );
+    const limitMs = Math.max(PROXY_QUEUE_MS, this.downlinkBacklogMs);
+    this.downlinkBacklogMs = Math.min(limitMs, this.downlinkBacklogMs + costMs);
   }
 
   private drain(): void {

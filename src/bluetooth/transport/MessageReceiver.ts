@@ -11,6 +11,7 @@ import type { AccessKeys } from './AccessKeys';
 import {
   decodeLowerTransportPdu,
   encodeSegmentAcknowledgment,
+  getSeqAuth,
   type SegmentAcknowledgment,
 } from './lowerTransport';
 import { type EncryptedMessage, Reassembler } from './Reassembler';
@@ -19,7 +20,7 @@ import { decryptAccessPdu } from './upperTransport';
 export interface ReceiverListener {
   onMessage(message: IncomingMessage, pduCount: number): void;
   /** A part of a message for the phone has arrived from `src`. */
-  onSegment(src: number): void;
+  onSegment(src: number, isRetransmission: boolean): void;
   onAcknowledgment(src: number, acknowledgment: SegmentAcknowledgment): void;
   /** A PDU that is not addressed to the phone has used the proxy's queue. */
   onOverheardPdu(): void;
@@ -76,7 +77,11 @@ export class MessageReceiver {
           : null;
       }
       case 'segment':
-        if (isFresh && isForPhone) this.listener.onSegment(pdu.src);
+        if (isFresh && isForPhone) {
+          // The segments of a first transmission have consecutive sequence numbers.
+          const offset = pdu.seq - getSeqAuth(pdu.seq, lowerPdu.seqZero);
+          this.listener.onSegment(pdu.src, offset >= lowerPdu.segmentCount);
+        }
         return this.reassembler.addSegment(pdu, lowerPdu, isFresh);
       case 'acknowledgment':
         if (isFresh && isForPhone) this.listener.onAcknowledgment(pdu.src, lowerPdu);

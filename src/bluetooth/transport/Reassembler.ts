@@ -5,6 +5,10 @@ import { SegmentBuffer } from './SegmentBuffer';
 
 /** Missing segments are reported once none has arrived for this long. */
 const ACKNOWLEDGMENT_DELAY_MS = 200;
+/** After the last segment that the sender had left, only a reordered one can still come. */
+const REORDERING_DELAY_MS = 30;
+/** A repetition of a complete message is acknowledged at its first segment, and not at each. */
+const MIN_ACKNOWLEDGMENT_INTERVAL_MS = 150;
 /** The default of the SAR Discard Timeout state (Mesh Protocol 1.1, section 4.2.49.4). */
 const DISCARD_TIMEOUT_MS = 10_000;
 const MAX_SOURCE_COUNT = 256;
@@ -27,6 +31,7 @@ interface Reception {
   seqAuth: number;
   buffer: SegmentBuffer;
   lastSegmentAtMs: number;
+  acknowledgedAtMs: number;
   cancelAcknowledgment?: CancelTimer;
 }
 
@@ -54,15 +59,23 @@ export class Reassembler {
     const wasComplete = buffer.isComplete();
     if (wasComplete && !isFresh) return null;
     buffer.addSegment(segment);
-    reception.lastSegmentAtMs = this.clock.getTimeMs();
+    const nowMs = this.clock.getTimeMs();
+    reception.lastSegmentAtMs = nowMs;
     reception.cancelAcknowledgment?.();
 
     const acknowledge = (): void => this.acknowledge(pdu, segment.seqZero, buffer.ackedSegments);
-    if (wasComplete || !buffer.isComplete()) {
-      reception.cancelAcknowledgment = this.clock.startTimer(ACKNOWLEDGMENT_DELAY_MS, acknowledge);
+    if (!buffer.isComplete()) {
+      const delayMs = buffer.lacksSegmentAfter(segment.segmentIndex)
+        ? ACKNOWLEDGMENT_DELAY_MS
+        : REORDERING_DELAY_MS;
+      reception.cancelAcknowledgment = this.clock.startTimer(delayMs, acknowledge);
       return null;
     }
-    acknowledge();
+    if (Math.abs(nowMs - reception.acknowledgedAtMs) >= MIN_ACKNOWLEDGMENT_INTERVAL_MS) {
+      reception.acknowledgedAtMs = nowMs;
+      acknowledge();
+    }
+    if (wasComplete) return null;
     const { ivIndex, src, dst } = pdu;
     const { aid, hasLongMic, segmentCount: pduCount } = segment;
     return {
@@ -107,6 +120,7 @@ export class Reassembler {
       seqAuth,
       buffer: new SegmentBuffer(segment.segmentCount),
       lastSegmentAtMs: nowMs,
+      acknowledgedAtMs: -Infinity,
     };
     this.receptions.set(src, reception);
     return reception;

@@ -25,6 +25,13 @@ export class SegmentBuffer {
     return this.ackedSegments === 2 ** this.segmentCount - 1;
   }
 
+  lacksSegmentAfter(segmentIndex: number): boolean {
+    for (let index = segmentIndex + 1; index < this.segmentCount; index++) {
+      if (this.segments[index] === undefined) return true;
+    }
+    return false;
+  }
+
   /** Call only when `isComplete()`. */
   getUpperPdu(): Uint8Array {
     return concatBytes(...this.segments);

@@ -1,3 +1,4 @@
+import { ModelId } from '../../../src/mesh/models';
 import { BleBench, failWrites } from '../BleBench';
 
 /** The first node is the proxy; the others are 2 to 4 hops away. */
@@ -94,6 +95,37 @@ describe('pacing', () => {
   });
 });
 
+describe("when publications exceed the proxy's capacity", () => {
+  async function createBusySite() {
+    const { bench, nodes } = await createSite(60);
+    for (const node of nodes) {
+      bench.nodes.setPublication(node, ModelId.sensorServer, 0xc000, 1000);
+      await bench.clock.advanceTime(17);
+    }
+    await bench.clock.advanceTime(2000);
+    return { bench, nodes };
+  }
+
+  test('every request is answered', async () => {
+    const { bench, nodes } = await createBusySite();
+
+    const replies = await bench.resolve(
+      Promise.all(nodes.map((node) => requestComposition(bench, node))),
+    );
+
+    expect(replies).toHaveLength(nodes.length);
+  });
+
+  test('publications are reported again after the requests', async () => {
+    const { bench, nodes } = await createBusySite();
+    await bench.resolve(Promise.all(nodes.map((node) => bench.requestTtl(node))));
+
+    await bench.clock.advanceTime(20_000);
+
+    expect(bench.messages.at(-1)).toMatchObject({ opcode: 'SENSOR_STATUS', dst: 0xc000 });
+  });
+});
+
 describe('retransmission', () => {
   test('reaches every live node at 10% loss while others are unreachable', async () => {
     const { bench, nodes } = await createSite(60);
@@ -110,7 +142,7 @@ describe('retransmission', () => {
   });
 
   test('completes segmented replies at 20% loss', async () => {
-    const { bench, nodes } = await createSite(20);
+    const { bench, nodes } = await createSite(100);
     bench.radio.lossRate = 0.2;
 
     const replies = await bench.resolve(

@@ -113,8 +113,9 @@ describe('receiving sample message 6', () => {
     const { clock, acknowledgments, receive } = createReceiver();
     networkPdus.forEach((segment) => receive(segment));
 
+    await clock.advanceTime(500);
+
     const message = receive(repeatedFirstSegment);
-    await clock.advanceTime(1000);
 
     expect({ message, acknowledgments }).toEqual({ message: null, acknowledgments: [0b11, 0b11] });
   });

@@ -1,0 +1,27 @@
+import type { Clock } from '../../runtime/clock';
+import { PDU_INTERVAL_MS } from './TransmitQueue';
+
+const WINDOW_MS = 2_000;
+/** Three quarters of what a proxy can forward. Another phone's slider alone stays below it. */
+const MAX_PDU_COUNT = (0.75 * WINDOW_MS) / PDU_INTERVAL_MS;
+
+/** Detects that overheard traffic leaves too little of the proxy's capacity for replies. */
+export class OverloadDetector {
+  private windowStartMs = 0;
+  private pduCount = 0;
+
+  constructor(private readonly clock: Clock) {}
+
+  recordOverheardPdu(): void {
+    const nowMs = this.clock.getTimeMs();
+    if (Math.abs(nowMs - this.windowStartMs) >= WINDOW_MS) {
+      this.windowStartMs = nowMs;
+      this.pduCount = 0;
+    }
+    this.pduCount++;
+  }
+
+  isOverloaded(): boolean {
+    return this.pduCount > MAX_PDU_COUNT;
+  }
+}
