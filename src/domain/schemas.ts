@@ -225,24 +225,26 @@ const bridgeInfoSchema = z.object({
 });
 
 /** What this phone has learned from a device. It is stored, but not merged between phones. */
-export const deviceStatusSchema = z.object({
-  lastSeen: timestampSchema.nullable(),
-  batteryPct: levelSchema.nullable(),
-  bridgeInfo: bridgeInfoSchema.nullable(),
-  /** Setting key to the value that the device confirmed; null while a write's outcome is unknown. */
-  confirmed: z.record(z.string(), z.union([z.string(), z.number(), z.boolean(), z.null()])),
-  /** The settings that another phone planned, until this phone has read them back. */
-  inherited: z
-    .object({
-      settings: z.record(z.string(), z.union([z.string(), z.number(), z.boolean()])),
-      isFromMerge: z.boolean(),
-    })
-    .nullable(),
-  /** Addresses per element, learned from a refused subscription. */
-  subscriptionCapacity: z.int().min(0).nullable(),
-  /** Subscriptions and publications from another tool's database, which this app leaves alone. */
-  foreignSettings: z.record(z.string(), z.union([z.string(), z.boolean()])).optional(),
-});
+export const deviceStatusSchema = z.compile(
+  z.object({
+    lastSeen: timestampSchema.nullable(),
+    batteryPct: levelSchema.nullable(),
+    bridgeInfo: bridgeInfoSchema.nullable(),
+    /** Setting key to the value that the device confirmed; null while a write's outcome is unknown. */
+    confirmed: z.record(z.string(), z.union([z.string(), z.number(), z.boolean(), z.null()])),
+    /** The settings that another phone planned, until this phone has read them back. */
+    inherited: z
+      .object({
+        settings: z.record(z.string(), z.union([z.string(), z.number(), z.boolean()])),
+        isFromMerge: z.boolean(),
+      })
+      .nullable(),
+    /** Addresses per element, learned from a refused subscription. */
+    subscriptionCapacity: z.int().min(0).nullable(),
+    /** Subscriptions and publications from another tool's database, which this app leaves alone. */
+    foreignSettings: z.record(z.string(), z.union([z.string(), z.boolean()])).optional(),
+  }),
+);
 
 export const EMPTY_DEVICE_STATUS: DeviceStatus = {
   lastSeen: null,
@@ -253,8 +255,9 @@ export const EMPTY_DEVICE_STATUS: DeviceStatus = {
   subscriptionCapacity: null,
 };
 
+/** Compiling makes the device schema several times faster, and a zone holds thousands. */
 export const recordSchemas = {
-  devices: deviceSchema,
+  devices: z.compile(deviceSchema),
   groups: groupSchema,
   scenes: sceneSchema,
   timers: timerSchema,

@@ -8,11 +8,13 @@ export type Stamp = string;
 const stampSchema = z.string().regex(/^\d{10}@[\w-]{0,80}$/);
 
 /** When each field of a record was last written. */
-export const stampsSchema = z.object({
-  created: stampSchema,
-  /** The fields written since `created`. The key `isDeleted` stands for deletion and restoration. */
-  fields: z.record(z.string(), stampSchema),
-});
+export const stampsSchema = z.compile(
+  z.object({
+    created: stampSchema,
+    /** The fields written since `created`. The key `isDeleted` stands for deletion and restoration. */
+    fields: z.record(z.string(), stampSchema),
+  }),
+);
 
 export type Stamps = z.infer<typeof stampsSchema>;
 

@@ -13,10 +13,10 @@ const INFLATE_CHUNK_BYTES = 1024;
 const MAX_DEFLATE_RATIO = 1032;
 const INFLATE_STEP_BYTES = 96 * 1024;
 /**
- * The last bytes of a truncated file read as a random size. So a file that declares too large a
- * size is unpacked this far, to tell the two cases apart.
+ * The last bytes of a truncated file read as a random size, so the declared size is acted on only
+ * once this much has been unpacked. Beyond it, no file is unpacked past the size that it declares.
  */
-const OVERSIZE_PROOF_BYTES = 4 * 2 ** 20;
+const UNTRUSTED_OUTPUT_BYTES = 4 * 2 ** 20;
 
 export function isGzip(bytes: Uint8Array): boolean {
   return bytes[0] === 0x1f && bytes[1] === 0x8b;
@@ -27,6 +27,8 @@ export function* compressGzip(bytes: Uint8Array): Steps<Uint8Array> {
   const stream = new Gzip({ level: 3, mtime: 0 }, (chunk) => chunks.push(chunk));
   for (let offset = 0; offset < bytes.length; offset += COMPRESS_STEP_BYTES) {
     stream.push(bytes.subarray(offset, offset + COMPRESS_STEP_BYTES));
+    // Otherwise fflate collects its first 96 KB and compresses them in one step.
+    stream.flush();
     yield;
   }
   stream.push(new Uint8Array(0), true);
@@ -53,9 +55,11 @@ export function* decompressGzip(bytes: Uint8Array): Steps<Uint8Array> {
     } catch (cause) {
       throw new ImportError({ code: 'damaged' }, { cause });
     }
-    assertFileSize(
-      isDeclaredSizePossible && size > OVERSIZE_PROOF_BYTES ? Math.max(size, declaredSize) : size,
-    );
+    if (size > UNTRUSTED_OUTPUT_BYTES) {
+      if (size > declaredSize || !isDeclaredSizePossible)
+        throw new ImportError({ code: 'damaged' });
+      assertFileSize(declaredSize);
+    }
     if (size - sizeAtYield < INFLATE_STEP_BYTES) continue;
     sizeAtYield = size;
     yield;

@@ -32,6 +32,8 @@ import {
   type ZoneCounts,
 } from './zoneRecords';
 
+const STATUS_BATCH_SIZE = 20;
+
 export interface ZoneChangeEvent {
   origin: 'edit' | 'import';
   /** Empty when only the zone's own fields changed. */
@@ -140,7 +142,8 @@ export class ZoneDocument {
     const devices = [...state.records.devices.values()].filter((device) => !device.isDeleted);
     const statuses = yield* mapInSteps(
       devices,
-      ({ record: { id } }) => [id, this.statuses.get(id)] as const,
+      ({ record: { id } }) => [id, omitUnknownSettings(this.statuses.get(id))] as const,
+      STATUS_BATCH_SIZE,
     );
     return { state, statuses: new Map(statuses) };
   }
@@ -245,4 +248,10 @@ export class ZoneDocument {
       exportedRevision,
     };
   }
+}
+
+/** A write whose outcome is unknown is this phone's to finish, not another's. */
+function omitUnknownSettings(status: DeviceStatus): DeviceStatus {
+  const entries = Object.entries(status.confirmed).filter(([, value]) => value !== null);
+  return { ...status, confirmed: Object.fromEntries(entries) };
 }

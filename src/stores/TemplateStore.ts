@@ -13,7 +13,9 @@ import type { Services } from '../services';
 import { RecordStore } from '../storage/RecordStore';
 import type { ZoneDocument } from '../storage/ZoneDocument';
 
-const TEMPLATE_PREFIX = 'templates/';
+const STORE_PREFIX = 'templates/';
+/** Keeps an imported ID apart from the record store's own keys. */
+const KEY_PREFIX = 'byId/';
 
 /** The templates on this phone. They belong to no zone. */
 export class TemplateStore {
@@ -23,7 +25,7 @@ export class TemplateStore {
   private readonly templatesById = observable.map<string, Template>(undefined, { deep: false });
 
   constructor(private readonly services: Services) {
-    this.records = new RecordStore(services.keyValueStore, TEMPLATE_PREFIX, services.log);
+    this.records = new RecordStore(services.keyValueStore, STORE_PREFIX, services.log);
     runInAction(() => {
       for (const key of this.records.listKeys()) {
         const template = this.records.read(key, templateSchema);
@@ -61,7 +63,9 @@ export class TemplateStore {
     const existing = this.templatesById.get(template.id);
     if (existing && isSameValue(existing, { ...template, name: existing.name })) return existing;
     const id =
-      existing || this.records.has(template.id) ? createUuid(this.services.random) : template.id;
+      existing || this.records.has(KEY_PREFIX + template.id)
+        ? createUuid(this.services.random)
+        : template.id;
     return this.storeTemplate({ ...template, id, name: this.getUniqueName(template.name) });
   }
 
@@ -70,7 +74,7 @@ export class TemplateStore {
   }
 
   deleteTemplate(id: string): void {
-    this.records.remove(id);
+    this.records.remove(KEY_PREFIX + id);
     runInAction(() => this.templatesById.delete(id));
   }
 
@@ -111,7 +115,7 @@ export class TemplateStore {
   }
 
   private storeTemplate(template: Template): Template {
-    this.records.write(template.id, template);
+    this.records.write(KEY_PREFIX + template.id, template);
     runInAction(() => this.templatesById.set(template.id, template));
     return template;
   }

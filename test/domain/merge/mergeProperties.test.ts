@@ -1,0 +1,135 @@
+import fc from 'fast-check';
+
+import { deleteScene } from '../../../src/domain/automation/sceneEdits';
+import { deleteDevice, moveDevices, updateDevice } from '../../../src/domain/deviceEdits';
+import { deleteGroup, updateGroup } from '../../../src/domain/groupEdits';
+import { mergeStates } from '../../../src/domain/merge/mergeStates';
+import { runStepsSync } from '../../../src/runtime/steps';
+import { createFurnishedPhone } from '../../storage/DataPhone';
+
+const PARAMETERS = { seed: 20270111, numRuns: 60 };
+
+/** Calls `edit` with the record that `number` selects, if the collection has any. */
+function editRecord(records, number, edit) {
+  if (records.size > 0) edit([...records.values()][number % records.size]);
+}
+
+const EDITS = {
+  addDevice: (phone) => phone.addDevice(),
+  addDeviceAtTakenAddress: (phone, number) => {
+    const unicastAddress = 0x500 + (number % 2);
+    if (!phone.document.findDeviceByAddress(unicastAddress)) phone.addDevice({ unicastAddress });
+  },
+  addSameDevice: (phone) => {
+    const macOrUuid = 'a'.repeat(32);
+    if (![...phone.data.devices.values()].some((device) => device.macOrUuid === macOrUuid))
+      phone.addDevice({ macOrUuid });
+  },
+  renameDevice: (phone, number) =>
+    editRecord(phone.data.devices, number, ({ id }) =>
+      phone.commit(updateDevice(id, { name: `Light ${number}` })),
+    ),
+  moveDevice: (phone, number) =>
+    editRecord(phone.data.devices, number, (device) =>
+      editRecord(phone.data.groups, number, (group) =>
+        phone.commit(...moveDevices(phone.data, [device.id], group.id)),
+      ),
+    ),
+  deleteDevice: (phone, number) =>
+    editRecord(phone.data.devices, number, ({ id }) =>
+      phone.commit(...deleteDevice(phone.data, id)),
+    ),
+  restoreDevice: (phone, number) =>
+    editRecord(phone.data.removedDevices, number, (record) => {
+      if (phone.document.findDeviceByAddress(record.unicastAddress) === record)
+        phone.commit({ type: 'put', collection: 'devices', record });
+    }),
+  addGroup: (phone, number) => {
+    const name = `Room ${number % 3}`;
+    if (![...phone.data.groups.values()].some((group) => group.name === name)) phone.addGroup(name);
+  },
+  setTimeout: (phone, number) =>
+    editRecord(phone.data.groups, number, ({ id }) =>
+      phone.commit(updateGroup(id, { occupancyTimeoutS: 60 + number })),
+    ),
+  deleteGroup: (phone, number) =>
+    editRecord(phone.data.groups, number, ({ id }) => phone.commit(...deleteGroup(phone.data, id))),
+  addScene: (phone, number) =>
+    editRecord(phone.data.groups, number, (group) => phone.addScene('Scene', [group])),
+  deleteScene: (phone, number) =>
+    editRecord(phone.data.scenes, number, ({ id }) => phone.commit(...deleteScene(phone.data, id))),
+  addTimer: (phone, number) =>
+    editRecord(phone.data.scenes, number, (scene) => phone.addTimer(scene)),
+  renameZone: (phone, number) =>
+    phone.commit({ type: 'updateZone', fields: { name: `Site ${number}` } }),
+  importFile: (phone, number, phones) =>
+    phone.importZone(phones[number % phones.length].exportZone()),
+};
+
+const historyArbitrary = fc.array(
+  fc.record({
+    phoneIndex: fc.nat(2),
+    editName: fc.constantFrom(...Object.keys(EDITS)),
+    number: fc.nat(99),
+  }),
+  { maxLength: 40, size: 'max' },
+);
+
+function checkProperty(assertProperty) {
+  const property = fc.property(historyArbitrary, (history) => {
+    const creator = createFurnishedPhone();
+    const phones = [creator, creator.createPeer(2), creator.createPeer(3)];
+    for (const { phoneIndex, editName, number } of history)
+      EDITS[editName](phones[phoneIndex], number, phones);
+    assertProperty(
+      phones.map((phone) => phone.document.getState()),
+      phones,
+    );
+  });
+  fc.assert(property, PARAMETERS);
+}
+
+function merge(local, remote) {
+  return runStepsSync(mergeStates(local, remote));
+}
+
+function listDeviceKeys(state) {
+  return [...state.records.devices.values()].map(({ record }) => record.deviceKey);
+}
+
+test('merge is commutative', () => {
+  checkProperty(([a, b]) => expect(merge(a, b)).toEqual(merge(b, a)));
+});
+
+test('merge is associative', () => {
+  checkProperty(([a, b, c]) => expect(merge(merge(a, b), c)).toEqual(merge(a, merge(b, c))));
+});
+
+test('merge is idempotent', () => {
+  checkProperty(([a, b]) => expect([merge(a, a), merge(merge(a, b), b)]).toEqual([a, merge(a, b)]));
+});
+
+test('an import never loses a device key', () => {
+  checkProperty((states, [first, ...others]) => {
+    for (const other of others) first.importZone(other.exportZone());
+    const keys = listDeviceKeys(first.restart().document.getState());
+    expect(new Set(keys)).toEqual(new Set(states.flatMap(listDeviceKeys)));
+  });
+});
+
+test('phones that exchange files converge on one zone', () => {
+  checkProperty((_states, [a, b, c]) => {
+    for (const [receiver, sender] of [
+      [a, b],
+      [c, b],
+      [a, c],
+      [b, a],
+      [c, a],
+    ])
+      receiver.importZone(sender.exportZone());
+    expect([b.document.getState(), c.document.getState()]).toEqual([
+      a.document.getState(),
+      a.document.getState(),
+    ]);
+  });
+});

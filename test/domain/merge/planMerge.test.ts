@@ -1,0 +1,191 @@
+import { editTimer } from '../../../src/domain/automation/timerEdits';
+import { deleteDevice, updateDevice } from '../../../src/domain/deviceEdits';
+import { deleteGroup, updateGroup } from '../../../src/domain/groupEdits';
+import { createMeshNetwork } from '../../../src/storage/meshNetwork';
+import { createFurnishedPhone } from '../../storage/DataPhone';
+
+/** The second phone's clock is later, so what it creates is the newer of two records. */
+async function createCrew() {
+  const local = createFurnishedPhone();
+  const remote = local.createPeer(2);
+  await remote.clock.advanceTime(1000);
+  const [office, corridor] = local.data.groups.values();
+  const [light, wallSwitch] = local.data.devices.values();
+  const merge = () => local.importZone(remote.exportZone());
+  return { local, remote, office, corridor, light, wallSwitch, merge };
+}
+
+describe('edits', () => {
+  test("keeps one phone's rename and the other's timeout", async () => {
+    const { local, remote, office, merge } = await createCrew();
+    local.commit(updateGroup(office.id, { name: 'Studio' }));
+    remote.commit(updateGroup(office.id, { occupancyTimeoutS: 120 }));
+    merge();
+    expect(local.data.groups.get(office.id)).toMatchObject({
+      name: 'Studio',
+      occupancyTimeoutS: 120,
+    });
+  });
+
+  test('takes the value with the higher revision', async () => {
+    const { local, remote, light, merge } = await createCrew();
+    local.commit(updateDevice(light.id, { name: 'Earlier' }));
+    remote.addDevice();
+    remote.commit(updateDevice(light.id, { name: 'Later' }));
+    merge();
+    expect(local.data.devices.get(light.id).name).toBe('Later');
+  });
+
+  test("takes a timer's target and action from the same phone", async () => {
+    const { local, remote, office, merge } = await createCrew();
+    const { id } = [...local.data.timers.values()].find((timer) => timer.targetId === office.id);
+    const [sceneId] = local.data.scenes.keys();
+    local.commit(
+      ...editTimer(local.data, id, { targetType: 'scene', targetId: sceneId, action: 'recall' }),
+    );
+    remote.addDevice();
+    remote.commit(...editTimer(remote.data, id, { action: 'on' }));
+    merge();
+    expect(local.data.timers.get(id)).toMatchObject({
+      targetType: 'group',
+      targetId: office.id,
+      action: 'on',
+    });
+  });
+
+  test('does not bring back a removed device from an older file, and keeps its key', async () => {
+    const { local, light, merge } = await createCrew();
+    local.commit(...deleteDevice(local.data, light.id));
+    merge();
+    expect([local.data.devices.has(light.id), local.data.removedDevices.get(light.id)]).toEqual([
+      false,
+      light,
+    ]);
+  });
+
+  test('exports again after a device joined a group that the other phone deleted', async () => {
+    const { local, remote, corridor, merge } = await createCrew();
+    local.commit(...deleteGroup(local.data, corridor.id));
+    const device = remote.addDevice({ groupIds: [corridor.id] });
+    merge();
+    expect(local.createPeer(3).data.devices.has(device.id)).toBe(true);
+  });
+});
+
+describe('preview', () => {
+  test('lists what is added, changed and removed', async () => {
+    const { remote, light, office, merge } = await createCrew();
+    remote.addGroup('Lobby');
+    remote.commit(
+      updateGroup(office.id, { occupancyTimeoutS: 120 }),
+      ...deleteDevice(remote.data, light.id),
+    );
+    expect(merge()).toMatchObject({
+      added: [{ kind: 'groups', name: 'Lobby' }],
+      changed: [{ kind: 'groups', name: 'Open office', fields: ['occupancyTimeoutS'] }],
+      removed: [{ kind: 'devices', name: 'Desk light' }],
+      conflicts: [],
+    });
+  });
+
+  test('reports no change for a file that was imported before', async () => {
+    const { remote, merge } = await createCrew();
+    remote.addDevice();
+    merge();
+    expect(merge().hasChanges).toBe(false);
+  });
+});
+
+describe('statuses', () => {
+  test("takes a new device's confirmed settings from the file", async () => {
+    const { local, remote, merge } = await createCrew();
+    const { id } = remote.addDevice();
+    remote.document.statuses.update(id, { confirmed: { appKey: true } });
+    merge();
+    expect(local.restart().document.statuses.get(id).confirmed).toEqual({ appKey: true });
+  });
+
+  test('marks a setting that the phones confirmed differently as unknown', async () => {
+    const { local, remote, light, merge } = await createCrew();
+    remote.commit(updateDevice(light.id, { disableMotion: true }));
+    remote.document.statuses.update(light.id, { confirmed: { appKey: true, defaultTtl: 5 } });
+    merge();
+    expect(local.document.statuses.get(light.id).confirmed).toMatchObject({
+      appKey: true,
+      defaultTtl: null,
+    });
+  });
+});
+
+describe('conflicts', () => {
+  test('marks the newer of two devices whose elements overlap', async () => {
+    const { local, remote, merge } = await createCrew();
+    const older = local.addDevice({ name: 'Older', elementCount: 3 });
+    const newer = remote.addDevice({ name: 'Newer', unicastAddress: older.unicastAddress + 2 });
+    expect(merge().conflicts).toMatchObject([
+      { kind: 'unicastAddress', name: 'Newer', otherName: 'Older' },
+    ]);
+    expect(local.data.devices.get(newer.id)).toMatchObject({
+      hasAddressConflict: true,
+      isManaged: false,
+      state: 'failed',
+    });
+  });
+
+  test('moves the newer of two groups to free addresses', async () => {
+    const { local, remote, merge } = await createCrew();
+    const older = local.addGroup('Older');
+    const newer = remote.addGroup('Newer', { groupAddress: older.sensorAddress });
+    expect(merge().conflicts).toMatchObject([{ kind: 'groupAddress', name: 'Newer' }]);
+    expect(local.data.groups.get(newer.id).groupAddress).toBe(older.sensorAddress + 1);
+  });
+
+  test('numbers the newer of two groups with one name', async () => {
+    const { local, remote, merge } = await createCrew();
+    local.addGroup('Lobby');
+    const newer = remote.addGroup('lobby');
+    merge();
+    expect(local.data.groups.get(newer.id).name).toBe('lobby 2');
+  });
+
+  test('renumbers the newer of two scenes', async () => {
+    const { local, remote, office, merge } = await createCrew();
+    const { sceneNumber } = local.addScene('Older', [office]);
+    const newer = remote.addScene('Newer', [office], { sceneNumber });
+    expect(merge().conflicts).toMatchObject([{ kind: 'sceneNumber', name: 'Newer' }]);
+    expect(local.data.scenes.get(newer.id).sceneNumber).toBe(sceneNumber + 1);
+  });
+
+  test('keeps the later record of a device that two phones added, with its bindings', async () => {
+    const { local, remote, wallSwitch, merge } = await createCrew();
+    const older = local.addDevice();
+    const bindingId = `${wallSwitch.id}:1`;
+    local.commit({
+      type: 'update',
+      collection: 'bindings',
+      id: bindingId,
+      fields: { targetType: 'fixture', targetId: older.id },
+    });
+    const newer = remote.addDevice({ macOrUuid: older.macOrUuid });
+    expect(merge().conflicts).toMatchObject([{ kind: 'sameDevice' }]);
+    expect([
+      local.data.removedDevices.has(older.id),
+      local.data.bindings.get(bindingId).targetId,
+    ]).toEqual([true, newer.id]);
+  });
+
+  test('replaces a source address that the other phone also used', async () => {
+    const { local, remote, merge } = await createCrew();
+    const network = createMeshNetwork(local.document, local.random);
+    const address = network.getSourceAddress();
+    remote.addDevice();
+    remote.commit({
+      type: 'update',
+      collection: 'installations',
+      id: remote.document.installationId,
+      fields: { sourceAddresses: [address] },
+    });
+    expect(merge().conflicts).toEqual([{ kind: 'sourceAddress', address }]);
+    expect(network.getSourceAddress()).not.toBe(address);
+  });
+});

@@ -1,0 +1,79 @@
+// The samples stand for data that users hold. Add samples for a new format; never regenerate these.
+import { parseImportFile } from '../../src/files/parseImportFile';
+import { MemoryKeyValueStore } from '../fakes/MemoryKeyValueStore';
+import { DataPhone } from '../storage/DataPhone';
+import { createTestSite } from '../support/testSite';
+import {
+  CDB_SAMPLE,
+  readSample,
+  readSampleText,
+  TEMPLATE_SAMPLE,
+  ZONE_SAMPLE,
+} from './sampleFiles';
+
+function createStoredSample() {
+  return new MemoryKeyValueStore(
+    Object.entries(JSON.parse(readSampleText('version1.storage.json'))),
+  );
+}
+
+function expectSampleZone({ data, statuses }) {
+  const { devices, removedDevices, groups, scenes, timers, bindings, circadian, walkTests } = data;
+  const [light] = devices.values();
+  expect(data.zone.name).toBe('Office');
+  expect(
+    [devices, removedDevices, groups, scenes, timers, bindings, circadian, walkTests].map(
+      (map) => map.size,
+    ),
+  ).toEqual([2, 1, 2, 1, 2, 1, 1, 1]);
+  expect(light).toMatchObject({
+    name: 'Desk light',
+    unicastAddress: 1,
+    deviceKey: JSON.parse(readSampleText(ZONE_SAMPLE)).devices[0].deviceKey,
+  });
+  expect(groups.get(light.groupIds[0])).toMatchObject({
+    name: 'Open office',
+    occupancyTimeoutS: 600,
+  });
+  expect(statuses.get(light.id).confirmed.defaultTtl).toBe(12);
+}
+
+test('opens a zone file of format 1', () => {
+  const phone = new DataPhone(2);
+  phone.importZone(readSample(ZONE_SAMPLE));
+  expectSampleZone(phone.document);
+});
+
+test('opens a template file of format 1', () => {
+  const { template } = JSON.parse(readSampleText(TEMPLATE_SAMPLE));
+  expect(parseImportFile(readSample(TEMPLATE_SAMPLE))).toMatchObject({
+    kind: 'template',
+    template,
+  });
+});
+
+test('opens a configuration database that the app exported', () => {
+  expect(parseImportFile(readSample(CDB_SAMPLE))).toMatchObject({
+    kind: 'cdb',
+    network: {
+      name: 'Office',
+      devices: [{ device: { name: 'Desk light' } }, { device: { name: 'Door switch' } }],
+    },
+  });
+});
+
+test('opens a zone stored as version 1, with its counters', () => {
+  const { document, repository } = new DataPhone(1, createStoredSample());
+  expectSampleZone(document);
+  expect(document.identity.counters.sequenceLimit).toBe(1024);
+  expect(repository.listZones()[0].unreadableRecordCount).toBe(0);
+});
+
+test('opens a template stored as version 1', () => {
+  const phone = createTestSite({ transport: 'fake' }).createPhone({
+    keyValueStore: createStoredSample(),
+  });
+  expect(phone.app.templates.templates).toMatchObject([
+    JSON.parse(readSampleText(TEMPLATE_SAMPLE)).template,
+  ]);
+});

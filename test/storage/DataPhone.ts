@@ -1,0 +1,236 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
+
+import {
+  allocateGroupAddresses,
+  allocateSceneNumber,
+  allocateUnicastAddress,
+} from '../../src/domain/allocation';
+import { createScene } from '../../src/domain/automation/sceneEdits';
+import { createTimer } from '../../src/domain/automation/timerEdits';
+import { createGroup } from '../../src/domain/groupEdits';
+import type { Device, Group, Scene, Timer } from '../../src/domain/schemas';
+import { getRecord } from '../../src/domain/selectors';
+import type { ZoneChange, ZoneData } from '../../src/domain/zoneData';
+import type { ZoneSnapshot } from '../../src/domain/zoneState';
+import { parseImportFile } from '../../src/files/parseImportFile';
+import { encodeZoneFile } from '../../src/files/zoneFile';
+import { planZoneImport, type ZonePreview } from '../../src/files/zoneImport';
+import { ModelId } from '../../src/mesh/models';
+import type { Logger } from '../../src/runtime/logger';
+import { createUuid } from '../../src/runtime/random';
+import { runStepsSync } from '../../src/runtime/steps';
+import type { ZoneDocument } from '../../src/storage/ZoneDocument';
+import { ZoneRepository } from '../../src/storage/ZoneRepository';
+import { MemoryKeyValueStore } from '../fakes/MemoryKeyValueStore';
+import { SeededRandom } from '../fakes/SeededRandom';
+import { VirtualClock } from '../fakes/VirtualClock';
+
+const silentLog: Logger = { info: () => undefined, warn: () => undefined, error: () => undefined };
+
+const COMPOSITION = {
+  companyId: 0x0059,
+  productId: 1,
+  versionId: 1,
+  replayListSize: 255,
+  features: { relay: true, proxy: true, friend: false, lowPower: false },
+  elements: [
+    {
+      sigModelIds: [
+        ModelId.configurationServer,
+        ModelId.onOffServer,
+        ModelId.lightnessServer,
+        ModelId.sceneServer,
+      ],
+      vendorModelIds: [0x0059_0001],
+    },
+  ],
+};
+
+/** A phone's storage and files with one zone, and no radio. */
+export class DataPhone {
+  readonly clock = new VirtualClock();
+  readonly random: SeededRandom;
+  readonly repository: ZoneRepository;
+
+  constructor(
+    private readonly seed = 1,
+    readonly keyValueStore = new MemoryKeyValueStore(),
+    private readonly installationMarker = `marker-${seed}`,
+  ) {
+    this.random = new SeededRandom(seed);
+    const { clock, random } = this;
+    this.repository = new ZoneRepository({
+      keyValueStore,
+      installationMarker,
+      clock,
+      random,
+      log: silentLog,
+    });
+  }
+
+  static createWithZone(seed = 1): DataPhone {
+    const phone = new DataPhone(seed);
+    phone.repository.createZone('Office');
+    return phone;
+  }
+
+  get document(): ZoneDocument {
+    return this.repository.openZone(this.repository.listZones()[0]?.id ?? 'absent');
+  }
+
+  get data(): ZoneData {
+    return this.document.data;
+  }
+
+  /** The next run of the app, on a copy of the storage. Another marker makes it a restored backup. */
+  restart(installationMarker = this.installationMarker): DataPhone {
+    return new DataPhone(this.seed + 1000, this.keyValueStore.createSnapshot(), installationMarker);
+  }
+
+  /** Another phone that has imported this phone's zone. */
+  createPeer(seed: number): DataPhone {
+    const peer = new DataPhone(seed);
+    peer.importZone(this.exportZone());
+    return peer;
+  }
+
+  commit(...changes: ZoneChange[]): void {
+    this.document.commit(changes);
+  }
+
+  addDevice(fields: Partial<Device> = {}): Device {
+    const { elementCount = 1 } = fields;
+    const { address, changes } = allocateUnicastAddress(
+      this.data,
+      this.document.installationId,
+      elementCount,
+      this.random,
+    );
+    const record: Device = {
+      id: createUuid(this.random),
+      macOrUuid: bytesToHex(this.random.getBytes(16)),
+      unicastAddress: address,
+      elementCount,
+      deviceKey: bytesToHex(this.random.getBytes(16)),
+      composition: COMPOSITION,
+      sensors: [],
+      type: 'fixture',
+      name: 'Light',
+      firmware: '1.0',
+      groupIds: [],
+      state: 'active',
+      switchMode: false,
+      disableMotion: false,
+      isManaged: true,
+      createdAt: this.clock.getTimeMs(),
+      ...fields,
+    };
+    this.commit(...changes, { type: 'put', collection: 'devices', record });
+    return getRecord(this.data, 'devices', record.id);
+  }
+
+  addGroup(name: string, fields: Partial<Group> = {}): Group {
+    const { addresses, changes } = allocateGroupAddresses(
+      this.data,
+      this.document.installationId,
+      this.random,
+    );
+    const id = createUuid(this.random);
+    const group = { id, name, roomType: null, createdAt: this.clock.getTimeMs(), ...addresses };
+    this.commit(...changes, ...createGroup(this.data, { ...group, ...fields }));
+    return getRecord(this.data, 'groups', id);
+  }
+
+  addScene(name: string, groups: Group[], fields: Partial<Scene> = {}): Scene {
+    const { sceneNumber, changes } = allocateSceneNumber(
+      this.data,
+      this.document.installationId,
+      this.random,
+    );
+    const id = createUuid(this.random);
+    const entries = groups.map((group) => ({ groupId: group.id, level: 40, cctK: 3000 }));
+    const scene = { id, name, sceneNumber, entries, createdAt: this.clock.getTimeMs(), ...fields };
+    this.commit(...changes, ...createScene(this.data, scene));
+    return getRecord(this.data, 'scenes', id);
+  }
+
+  addTimer(target: Group | Scene): Timer {
+    const id = createUuid(this.random);
+    const action =
+      'sceneNumber' in target
+        ? ({ targetType: 'scene', action: 'recall' } as const)
+        : ({ targetType: 'group', action: 'off' } as const);
+    this.commit(
+      ...createTimer(this.data, id, {
+        time: '19:00',
+        weekdays: 0x1f,
+        enabled: true,
+        targetId: target.id,
+        ...action,
+      }),
+    );
+    return getRecord(this.data, 'timers', id);
+  }
+
+  createSnapshot(): ZoneSnapshot {
+    return runStepsSync(this.document.createSnapshot());
+  }
+
+  exportZone(): Uint8Array {
+    return runStepsSync(encodeZoneFile(this.createSnapshot()));
+  }
+
+  importZone(bytes: Uint8Array): ZonePreview {
+    const file = parseImportFile(bytes);
+    if (file.kind !== 'zone') throw new Error(`Expected a zone file, got kind=${file.kind}`);
+    const { preview, commit } = runStepsSync(planZoneImport(file.snapshot, this.repository, this));
+    runStepsSync(commit());
+    return preview;
+  }
+}
+
+/** A zone with a record in every collection, a tombstone and a device status. */
+export function createFurnishedPhone(): DataPhone {
+  const phone = DataPhone.createWithZone();
+  const office = phone.addGroup('Open office');
+  const corridor = phone.addGroup('Café 廊下');
+  const light = phone.addDevice({ name: 'Desk light', groupIds: [office.id] });
+  const wallSwitch = phone.addDevice({ name: 'Door switch', type: 'wallSwitch', elementCount: 2 });
+  const removed = phone.addDevice({ name: 'Old light' });
+  phone.addTimer(phone.addScene('Evening', [office, corridor]));
+  phone.addTimer(office);
+  const points = [
+    { time: '07:00', level: 60, cctK: 3000 },
+    { time: '12:00', level: 100, cctK: 5000 },
+  ];
+  const binding = {
+    switchDeviceId: wallSwitch.id,
+    button: 1,
+    targetType: 'group',
+    targetId: office.id,
+    action: 'toggle',
+  } as const;
+  const walkTest = {
+    id: office.id,
+    finishedAt: phone.clock.getTimeMs(),
+    sensors: [{ deviceId: light.id, detectionCount: 2 }],
+    didLightsTimeOut: true,
+  };
+  phone.commit(
+    { type: 'delete', collection: 'devices', id: removed.id },
+    { type: 'update', collection: 'groups', id: office.id, fields: { occupancyTimeoutS: 600 } },
+    { type: 'put', collection: 'circadian', record: { id: corridor.id, enabled: true, points } },
+    { type: 'put', collection: 'bindings', record: { id: `${wallSwitch.id}:1`, ...binding } },
+    { type: 'put', collection: 'walkTests', record: walkTest },
+  );
+  phone.document.statuses.update(light.id, {
+    confirmed: {
+      appKey: true,
+      defaultTtl: 12,
+      'binding:1:4096': true,
+      'subscription:1:4096:49152': true,
+      'scene:1': '1/40/0/3000',
+    },
+  });
+  return phone;
+}
