@@ -11,10 +11,11 @@ import type { Unsubscribe } from '../../runtime/Emitter';
 import type { LiveState } from '../live/LiveState';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { ZoneContext } from '../zoneContext';
+import { getHeldSettings } from './heldSettings';
 import { listGroupLights } from './lightProfiles';
 import { getModelAddress } from './lightState';
 import { createTimeSet, createTimeZoneSet } from './meshTime';
-import { isScheduleKey } from './scheduleKind';
+import { isScheduleKey, rearmEntries } from './scheduleKind';
 
 /** Lets the first status refresh go ahead, and skips connections that end at once. */
 const START_DELAY_MS = 2000;
@@ -82,8 +83,7 @@ export class ClockKeeper {
       await yieldToEventLoop(clock);
       const lights = listGroupLights(this.live.getIndex(), [group.id]).filter(
         (light) =>
-          findPrimaryGroup(document.data, light)?.id === group.id &&
-          this.listScheduleKeys(light).length > 0,
+          findPrimaryGroup(document.data, light)?.id === group.id && this.hasEntries(light),
       );
       if (lights.length > 0) await this.setGroupClocks(group.groupAddress, lights, signal);
     }
@@ -93,16 +93,34 @@ export class ClockKeeper {
     const { clock, logger } = this.context;
     const getTime = (): TimeMessage => ({ opcode: 'TIME_GET', params: {} });
     const replies = await this.requestFromGroup(dst, lights, getTime, signal);
-    for (const [light, reply] of replies) {
-      if (reply.opcode !== 'TIME_STATUS' || reply.params.time !== null) continue;
+    const answeringLights = [...replies.keys()];
+    const lostLights = answeringLights.filter((light) => {
+      const reply = replies.get(light);
+      return reply?.opcode === 'TIME_STATUS' && reply.params.time === null;
+    });
+    for (const light of lostLights) {
       logger.warn('Light has lost its clock', { address: light.unicastAddress });
       runInAction(() => this.lostIds.add(light.id));
-      // The entries are written again after Time Set, which arms them on every firmware.
-      this.sync.invalidate(light.id, this.listScheduleKeys(light));
     }
-    const answeringLights = [...replies.keys()];
+
     await this.requestFromGroup(dst, answeringLights, () => createTimeSet(clock), signal);
     await this.requestFromGroup(dst, answeringLights, () => createTimeZoneSet(clock), signal);
+    await forEachConcurrently(lostLights, CONCURRENT_REQUEST_LIMIT, (light) =>
+      this.rearmLight(light, signal),
+    );
+  }
+
+  /** Some firmware does not arm its entries when it learns the time. */
+  private async rearmLight(device: Device, signal: AbortSignal): Promise<void> {
+    const { transport } = this.context;
+    const resumeSync = await this.sync.pauseDevices([device.id]);
+    try {
+      await rearmEntries({ device, request: (message) => transport.request(message, { signal }) });
+    } catch (error) {
+      if (!hasMeshErrorCode(error, 'timeout')) throw error;
+    } finally {
+      resumeSync();
+    }
   }
 
   /** Sends to the group, then asks each light whose reply is missing. Silent lights are left out. */
@@ -139,11 +157,9 @@ export class ClockKeeper {
     return replies;
   }
 
-  /** The entries that the light holds, as far as this phone knows. */
-  private listScheduleKeys(light: Device): string[] {
-    const { confirmed, inherited } = this.context.statuses.get(light.id);
-    const settings = { ...inherited?.settings, ...confirmed };
-    return Object.keys(settings).filter((key) => isScheduleKey(key) && settings[key] === true);
+  private hasEntries(light: Device): boolean {
+    const settings = getHeldSettings(this.context.statuses.get(light.id));
+    return Object.keys(settings).some((key) => isScheduleKey(key) && settings[key] === true);
   }
 }
 

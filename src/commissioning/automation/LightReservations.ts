@@ -17,7 +17,6 @@ import {
 } from './restoreKind';
 
 export const CONCURRENT_LIGHT_LIMIT = 6;
-const REQUEST_TIMEOUT_MS = 4000;
 
 export interface LightReservation {
   /** One for each light that answered. */
@@ -83,12 +82,13 @@ export class LightReservations {
       context,
       device,
       plan: this.sync.getPlan(device.id) ?? new DevicePlan(),
-      request: (message) => context.transport.request(message, { timeoutMs: REQUEST_TIMEOUT_MS }),
+      request: (message) => context.transport.request(message),
     };
   }
 
   /** Returns undefined when the light does not answer. */
   private async findState(link: DeviceLink): Promise<LightState | undefined> {
+    if (this.live.getDevice(link.device.id).isOnline === false) return undefined;
     try {
       return await readLightState(link);
     } catch (error) {

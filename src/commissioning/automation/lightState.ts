@@ -1,20 +1,25 @@
 import { findModelAddress } from '../../domain/capabilities';
 import type { Device } from '../../domain/schemas';
+import { createSettingKey } from '../../domain/settingKeys';
 import type { LcProperty } from '../../mesh/messageParams';
+import type { Message } from '../../mesh/messages';
 import { ModelId } from '../../mesh/models';
-import { createSettingKey, type DevicePlan } from '../planner/DevicePlan';
+import type { DevicePlan } from '../planner/DevicePlan';
 import { createLcPropertyKey, LC_MODE_KEY } from '../planner/lightControl';
 import { assertValue } from '../sync/confirmation';
 import type { DeviceLink } from '../sync/settingKind';
 
 export type LcLevels = Partial<Record<LcProperty, number>>;
 
-export interface LightState {
+interface LightOutput {
+  level: number;
+  cctK: number | null;
+}
+
+export interface LightState extends LightOutput {
   isAutomatic: boolean;
   /** Under automatic control, false is Standby. */
   isOn: boolean;
-  level: number;
-  cctK: number | null;
   /** The controller properties to hold; one that is left out is left alone. */
   lcLevels: LcLevels;
 }
@@ -83,24 +88,18 @@ export async function readIsControllerOn({ device, request }: DeviceLink): Promi
   return params.targetIsOn ?? params.isOn;
 }
 
-/** During a fade, the target values count. */
-export async function readOutput({
-  device,
-  request,
-}: DeviceLink): Promise<Pick<LightState, 'level' | 'cctK'>> {
+export async function readOutput({ device, request }: DeviceLink): Promise<LightOutput> {
   const ctlAddress = findModelAddress(device, ModelId.ctlServer);
+  const lightnessAddress = findModelAddress(device, ModelId.lightnessServer);
   if (ctlAddress !== undefined) {
-    const { params } = await request({ dst: ctlAddress, opcode: 'LIGHT_CTL_GET', params: {} });
-    return { level: params.targetLevel ?? params.level, cctK: params.targetCctK ?? params.cctK };
+    return parseOutput(await request({ dst: ctlAddress, opcode: 'LIGHT_CTL_GET', params: {} }));
   }
-  const dst = findModelAddress(device, ModelId.lightnessServer);
-  if (dst !== undefined) {
-    const { params } = await request({ dst, opcode: 'LIGHT_LIGHTNESS_GET', params: {} });
-    return { level: params.targetLevel ?? params.level, cctK: null };
+  if (lightnessAddress !== undefined) {
+    const dst = lightnessAddress;
+    return parseOutput(await request({ dst, opcode: 'LIGHT_LIGHTNESS_GET', params: {} }));
   }
-  const onOffAddress = getModelAddress(device, ModelId.onOffServer);
-  const { params } = await request({ dst: onOffAddress, opcode: 'ON_OFF_GET', params: {} });
-  return { level: (params.targetIsOn ?? params.isOn) ? 100 : 0, cctK: null };
+  const dst = getModelAddress(device, ModelId.onOffServer);
+  return parseOutput(await request({ dst, opcode: 'ON_OFF_GET', params: {} }));
 }
 
 /** Leaves out `lcLevels`, which only a scene changes. */
@@ -120,7 +119,10 @@ export async function driveLight(
   target: LightState,
 ): Promise<void> {
   await writeLcLevels(link, current.lcLevels, target.lcLevels);
-  if (!target.isAutomatic) return setOutput(link, target);
+  if (!target.isAutomatic) {
+    await setOutput(link, target);
+    return;
+  }
 
   const { device, request } = link;
   let isAutomatic = current.isAutomatic;
@@ -142,30 +144,40 @@ export async function driveLight(
   await request({ dst, opcode: 'LIGHT_LC_ON_OFF_SET', params });
 }
 
-/** Ends automatic control. */
+/** Ends automatic control. Returns the output that the light reports. */
 export async function setOutput(
   { device, request }: DeviceLink,
-  { level, cctK }: Pick<LightState, 'level' | 'cctK'>,
-): Promise<void> {
+  { level, cctK }: LightOutput,
+): Promise<LightOutput> {
   const ctlAddress = findModelAddress(device, ModelId.ctlServer);
   const lightnessAddress = findModelAddress(device, ModelId.lightnessServer);
-  const transitionMs = 0;
   if (ctlAddress !== undefined && cctK !== null) {
-    await request({
-      dst: ctlAddress,
-      opcode: 'LIGHT_CTL_SET',
-      params: { level, cctK, transitionMs },
-    });
-  } else if (lightnessAddress !== undefined) {
-    const params = { level, transitionMs };
-    await request({ dst: lightnessAddress, opcode: 'LIGHT_LIGHTNESS_SET', params });
-  } else {
-    const dst = getModelAddress(device, ModelId.onOffServer);
-    await request({ dst, opcode: 'ON_OFF_SET', params: { isOn: level > 0, transitionMs } });
+    const params = { level, cctK, transitionMs: 0 };
+    return parseOutput(await request({ dst: ctlAddress, opcode: 'LIGHT_CTL_SET', params }));
   }
+  if (lightnessAddress !== undefined) {
+    const dst = lightnessAddress;
+    const params = { level, transitionMs: 0 };
+    return parseOutput(await request({ dst, opcode: 'LIGHT_LIGHTNESS_SET', params }));
+  }
+  const dst = getModelAddress(device, ModelId.onOffServer);
+  const params = { isOn: level > 0, transitionMs: 0 };
+  return parseOutput(await request({ dst, opcode: 'ON_OFF_SET', params }));
 }
 
-async function readIsAutomatic({ device, plan, request }: DeviceLink): Promise<boolean> {
+/** During a fade, the target values count. */
+function parseOutput(
+  status: Message<'LIGHT_CTL_STATUS' | 'LIGHT_LIGHTNESS_STATUS' | 'ON_OFF_STATUS'>,
+): LightOutput {
+  if (status.opcode === 'ON_OFF_STATUS') {
+    return { level: (status.params.targetIsOn ?? status.params.isOn) ? 100 : 0, cctK: null };
+  }
+  const level = status.params.targetLevel ?? status.params.level;
+  if (status.opcode === 'LIGHT_LIGHTNESS_STATUS') return { level, cctK: null };
+  return { level, cctK: status.params.targetCctK ?? status.params.cctK };
+}
+
+export async function readIsAutomatic({ device, plan, request }: DeviceLink): Promise<boolean> {
   const dst = findModelAddress(device, ModelId.lcServer);
   if (dst === undefined || (device.isManaged && !isPlannedAutomatic(plan))) return false;
   return (await request({ dst, opcode: 'LIGHT_LC_MODE_GET', params: {} })).params.isEnabled;

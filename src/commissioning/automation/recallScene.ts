@@ -4,6 +4,7 @@ import { getRecord } from '../../domain/selectors';
 import { waitFor } from '../../runtime/clock';
 import type { ZoneContext } from '../zoneContext';
 import type { LightingEngines } from './engines';
+import { getHeldSettings } from './heldSettings';
 import { listGroupLights } from './lightProfiles';
 import { createSceneKey } from './sceneSetting';
 
@@ -18,7 +19,7 @@ export function listSceneGroupIds(scene: Scene): string[] {
 
 /** Resolves once the recall has been sent. Rejects with a `MeshError` without a connection. */
 export async function recallScene(
-  { document, transport, clock }: ZoneContext,
+  { document, statuses, transport, clock }: ZoneContext,
   { sync, live, lights, poller }: LightingEngines,
   sceneId: string,
 ): Promise<void> {
@@ -30,8 +31,9 @@ export async function recallScene(
   // A recall would spoil a Scene Store in progress. The number may change while the scene is stored.
   const key = createSceneKey(getScene().sceneNumber);
   const storingIds = deviceIds.filter((id) => {
-    const { status, pendingKeys } = sync.getDeviceState(id);
-    return status === 'sending' || (status === 'waiting' && pendingKeys.includes(key));
+    const isStored = getHeldSettings(statuses.get(id))[key] === sync.getPlan(id)?.settings.get(key);
+    const isBusy = !isStored || sync.getDeviceState(id).status === 'sending';
+    return isBusy && live.getDevice(id).isOnline !== false;
   });
   await sync.waitForDevices(storingIds);
 

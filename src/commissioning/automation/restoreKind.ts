@@ -1,4 +1,4 @@
-import { createSettingKey, parseSettingKey } from '../planner/DevicePlan';
+import { createSettingKey, parseSettingKey } from '../../domain/settingKeys';
 import type { DeviceLink, SettingKind } from '../sync/settingKind';
 import { recordSettings } from '../sync/syncSteps';
 import {

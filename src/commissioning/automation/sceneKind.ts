@@ -1,9 +1,9 @@
 import { compareShallow } from 'mobx';
 
+import { parseSettingKey } from '../../domain/settingKeys';
 import { MeshError } from '../../mesh/errors';
 import { type LcProperty, SceneStatus } from '../../mesh/messageParams';
 import { ModelId } from '../../mesh/models';
-import { parseSettingKey } from '../planner/DevicePlan';
 import {
   LC_MODE_KEY,
   listSceneCapturedSettings,
@@ -11,6 +11,7 @@ import {
 } from '../planner/lightControl';
 import { assertSuccess } from '../sync/confirmation';
 import type { DeviceLink, Setting, SettingKind } from '../sync/settingKind';
+import { getHeldSettings } from './heldSettings';
 import {
   driveLight,
   getModelAddress,
@@ -18,9 +19,12 @@ import {
   isPlannedAutomatic,
   type LcLevels,
   type LightState,
+  readIsAutomatic,
   readIsControllerOn,
   readLcLevels,
   readLightState,
+  readOutput,
+  setOutput,
   UNKNOWN_LIGHT_STATE,
   writeLcLevels,
 } from './lightState';
@@ -31,6 +35,7 @@ import {
   parseSceneState,
   SCENE_KIND_NAME,
 } from './sceneSetting';
+import type { StoringSlots } from './StoringSlots';
 
 const MAX_STORE_ATTEMPT_COUNT = 3;
 
@@ -38,6 +43,7 @@ const MAX_STORE_ATTEMPT_COUNT = 3;
 interface StoringLight {
   original: LightState;
   current: LightState;
+  restoreKey: string;
 }
 
 export async function readSceneRegister({ device, request }: DeviceLink): Promise<number[]> {
@@ -45,9 +51,7 @@ export async function readSceneRegister({ device, request }: DeviceLink): Promis
   return (await request({ dst, opcode: 'SCENE_REGISTER_GET', params: {} })).params.sceneNumbers;
 }
 
-export function createSceneKind(
-  setStoring: (deviceId: string, isStoring: boolean) => void,
-): SettingKind {
+export function createSceneKind(slots: StoringSlots): SettingKind {
   /** By device ID. */
   const storingLights = new Map<string, StoringLight>();
   return {
@@ -55,20 +59,19 @@ export function createSceneKind(
     phase: 'scene',
 
     async prepareWrites(link) {
-      const deviceId = link.device.id;
-      await rewriteRevertedSettings(link);
-      const original = { ...(await readLightState(link)), lcLevels: await readLcLevels(link) };
-      const restoreKey = saveRestoreRecord(link, original);
-      const light = { original, current: original };
-      storingLights.set(deviceId, light);
-      setStoring(deviceId, true);
+      await slots.acquireSlot();
+      const light = await startStoring(link).catch((error: unknown) => {
+        slots.releaseSlot();
+        throw error;
+      });
+      storingLights.set(link.device.id, light);
       return async () => {
         try {
-          await driveLight(link, light.current, original);
-          deleteRestoreRecord(link, restoreKey);
+          await driveLight(link, light.current, light.original);
+          deleteRestoreRecord(link, light.restoreKey);
         } finally {
-          storingLights.delete(deviceId);
-          setStoring(deviceId, false);
+          storingLights.delete(link.device.id);
+          slots.releaseSlot();
         }
       };
     },
@@ -106,7 +109,13 @@ export function createSceneKind(
   };
 }
 
-/** Motion can switch on a light in Standby just before Scene Store, so that state is checked after it. */
+async function startStoring(link: DeviceLink): Promise<StoringLight> {
+  await rewriteRevertedSettings(link);
+  const original = { ...(await readLightState(link)), lcLevels: await readLcLevels(link) };
+  return { original, current: original, restoreKey: saveRestoreRecord(link, original) };
+}
+
+/** Motion, a button or a slider can change the light just before Scene Store, so it is checked after. */
 async function storeScene(
   link: DeviceLink,
   { key, args }: Setting,
@@ -116,16 +125,37 @@ async function storeScene(
   const dst = getModelAddress(link.device, ModelId.sceneSetupServer);
   const params = { sceneNumber: Number(args[0]) };
   for (let attempt = 0; attempt < MAX_STORE_ATTEMPT_COUNT; attempt++) {
-    await driveLight(link, attempt === 0 ? current : target, target);
+    const isUndisturbed = await driveToScene(
+      link,
+      attempt === 0 ? current : UNKNOWN_LIGHT_STATE,
+      target,
+    );
     assertSuccess(key, await link.request({ dst, opcode: 'SCENE_STORE', params }));
-    if (!target.isAutomatic || target.isOn || !(await readIsControllerOn(link))) return;
+    if (await isUndisturbed()) return;
   }
-  throw new MeshError('refused', `The light did not stay in Standby for setting ${key}`);
+  throw new MeshError('refused', `The light kept changing while setting ${key} was stored`);
+}
+
+/** Returns a function that tells whether the light is still in that state. */
+async function driveToScene(
+  link: DeviceLink,
+  current: LightState,
+  target: LightState,
+): Promise<() => Promise<boolean>> {
+  if (!target.isAutomatic) {
+    // The light may clamp or round the values, so its own status is the reference.
+    const output = await setOutput(link, target);
+    return async () => compareShallow(await readOutput(link), output);
+  }
+  await driveLight(link, current, target);
+  return async () => {
+    const isOn = await readIsControllerOn(link);
+    return isOn === target.isOn && (isOn || (await readIsAutomatic(link)));
+  };
 }
 
 function isSceneUpToDate({ context, device, plan }: DeviceLink, key: string): boolean {
-  const { confirmed, inherited } = context.statuses.get(device.id);
-  const value = key in confirmed ? confirmed[key] : inherited?.settings[key];
+  const value = getHeldSettings(context.statuses.get(device.id))[key];
   return String(value).endsWith(formatCapturedSettings(plan));
 }
 

@@ -1,18 +1,18 @@
 import { allocateSceneNumber, createSingleBlock, isOverlapping } from '../../domain/allocation';
 import type { Scene } from '../../domain/schemas';
 import type { DeviceLink, SettingKind } from '../sync/settingKind';
+import { getHeldSettings } from './heldSettings';
 import { readSceneRegister } from './sceneKind';
 import { createSceneKey, SCENE_NUMBERS_KEY } from './sceneSetting';
 
 /** Whether this phone chose the scene's number and has not yet stored it in this light. */
 function isUnusedOwnNumber({ context, device, plan }: DeviceLink, scene: Scene): boolean {
   const { document, statuses } = context;
-  const { confirmed, inherited } = statuses.get(device.id);
   const key = createSceneKey(scene.sceneNumber);
   const ownBlocks = document.data.installations.get(document.installationId)?.sceneBlocks ?? [];
   return (
     plan.settings.has(key) &&
-    !(key in { ...inherited?.settings, ...confirmed }) &&
+    !(key in getHeldSettings(statuses.get(device.id))) &&
     isOverlapping(createSingleBlock(scene.sceneNumber), ownBlocks)
   );
 }

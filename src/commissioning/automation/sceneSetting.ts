@@ -1,5 +1,6 @@
 import type { ProgramScene } from '../../domain/automation/lightProgram';
-import { createSettingKey, type DevicePlan, type SettingValue } from '../planner/DevicePlan';
+import { createSettingKey, type SettingValue } from '../../domain/settingKeys';
+import type { DevicePlan } from '../planner/DevicePlan';
 import { listSceneCapturedSettings, planLcLevel } from '../planner/lightControl';
 import type { LightAutomation } from '../planner/zoneIndex';
 import { getPlannedLcLevels, isPlannedAutomatic, type LightState } from './lightState';

@@ -1,8 +1,8 @@
 import { listActionFields, type WeeklyAction } from '../../domain/automation/lightProgram';
+import { createSettingKey, parseSettingKey } from '../../domain/settingKeys';
 import { MeshError } from '../../mesh/errors';
 import type { ScheduleEntry } from '../../mesh/messageParams';
 import { ModelId } from '../../mesh/models';
-import { createSettingKey, parseSettingKey } from '../planner/DevicePlan';
 import { assertValue } from '../sync/confirmation';
 import type { DeviceLink, SettingKind } from '../sync/settingKind';
 import { getModelAddress } from './lightState';
@@ -14,6 +14,8 @@ const ANY_YEAR = 0x64;
 const EVERY_MONTH = 0xfff;
 const ANY_DAY = 0;
 const LAST_YEAR = 99;
+
+type SchedulerLink = Pick<DeviceLink, 'device' | 'request'>;
 
 /** The key holds the whole action and no index, so that it means the same on every phone. */
 export function createScheduleKey(action: WeeklyAction): string {
@@ -79,6 +81,14 @@ export function createScheduleKind(): SettingKind {
   };
 }
 
+/** Writes every entry again as it is, also another phone's, so that it is armed for the present time. */
+export async function rearmEntries(link: SchedulerLink): Promise<void> {
+  for (const index of await readDefinedIndexes(link)) {
+    const entry = await readEntry(link, index);
+    if (entry.action !== 'none') await writeEntry(link, entry);
+  }
+}
+
 function createEntry(args: string[], index: number): ScheduleEntry {
   const [secondOfDay = 0, weekdays = 0, , sceneNumber = 0, fadeS = 0] = args.map(Number);
   return {
@@ -126,17 +136,20 @@ async function findEntry(link: DeviceLink, key: string): Promise<ScheduleEntry |
   return undefined;
 }
 
-async function readDefinedIndexes({ device, request }: DeviceLink): Promise<number[]> {
+async function readDefinedIndexes({ device, request }: SchedulerLink): Promise<number[]> {
   const dst = getModelAddress(device, ModelId.schedulerServer);
   return (await request({ dst, opcode: 'SCHEDULER_GET', params: {} })).params.indexes;
 }
 
-async function readEntry({ device, request }: DeviceLink, index: number): Promise<ScheduleEntry> {
+async function readEntry(
+  { device, request }: SchedulerLink,
+  index: number,
+): Promise<ScheduleEntry> {
   const dst = getModelAddress(device, ModelId.schedulerServer);
   return (await request({ dst, opcode: 'SCHEDULER_ACTION_GET', params: { index } })).params;
 }
 
-async function writeEntry(link: DeviceLink, params: ScheduleEntry): Promise<ScheduleEntry> {
+async function writeEntry(link: SchedulerLink, params: ScheduleEntry): Promise<ScheduleEntry> {
   const dst = getModelAddress(link.device, ModelId.schedulerSetupServer);
   return (await link.request({ dst, opcode: 'SCHEDULER_ACTION_SET', params })).params;
 }

@@ -1,5 +1,5 @@
 import { ModelId } from '../../mesh/models';
-import { hasModel } from '../capabilities';
+import { findModelAddress, hasModel } from '../capabilities';
 import type { Device } from '../schemas';
 
 export interface LightAbilities {
@@ -29,8 +29,6 @@ export const ALL_ABILITIES: LightAbilities = {
   canTimeOutAfterRecall: true,
 };
 
-const TELINK_COMPANY_ID = 0x0211;
-
 export function getLightAbilities(light: Device): LightAbilities {
   return {
     canDim: hasModel(light, ModelId.lightnessServer),
@@ -38,7 +36,7 @@ export function getLightAbilities(light: Device): LightAbilities {
     canStoreScenes: hasModel(light, ModelId.sceneSetupServer),
     canSchedule:
       hasModel(light, ModelId.schedulerSetupServer) && hasModel(light, ModelId.timeSetupServer),
-    canTimeOutAfterRecall: light.composition?.companyId !== TELINK_COMPANY_ID,
+    canTimeOutAfterRecall: !hasTelinkController(light),
   };
 }
 
@@ -60,4 +58,12 @@ export function countLimitations(
 /** False for a light that a lit scene would keep on in an empty room. Its scenes are stored dark. */
 export function canRecallLit(light: LightAbilities & { isAutomatic: boolean }): boolean {
   return !light.isAutomatic || light.canTimeOutAfterRecall;
+}
+
+/** Products on Telink's SDK have their own company IDs, so it is recognised by its models' layout. */
+function hasTelinkController(light: Device): boolean {
+  return (
+    hasModel(light, ModelId.sensorClient) &&
+    findModelAddress(light, ModelId.lcServer) === findModelAddress(light, ModelId.lightnessServer)
+  );
 }

@@ -1,0 +1,374 @@
+import { TRANSPORT_KINDS } from '../../support/testSite';
+import {
+  createSceneTarget,
+  createTestRoom,
+  getTimeMs,
+  listScheduledEntries,
+  MINUTE_MS,
+  sampleOverTime,
+} from './testRoom';
+
+async function recallScene({ clock, session }, sceneId) {
+  await clock.resolvePromise(session.scenes.recall(sceneId));
+  await clock.advanceTime(3000);
+}
+
+async function dimManually({ clock, session, groupId }, level) {
+  session.lights.setLevel({ type: 'group', id: groupId }, level);
+  await clock.advanceTime(3000);
+}
+
+/** Stops after the first light has been driven to a scene at 5000 K. */
+async function startStoringScene(office) {
+  const sceneId = office.createScene(20, 5000);
+  await office.clock.waitUntil(() => office.lights[0].getLight().cctK === 5000);
+  return sceneId;
+}
+
+describe.each(TRANSPORT_KINDS)('over the %s transport', (transport) => {
+  test('a recall brings the level and colour temperature, and keeps automatic control', async () => {
+    const office = await createTestRoom({ transport });
+    const sceneId = office.createScene(40, 3200);
+    await office.waitForSync();
+
+    await recallScene(office, sceneId);
+
+    const expected = { level: 40, cctK: 3200, isAutomatic: true };
+    expect(office.getLights()).toMatchObject([expected, expected]);
+  });
+
+  test('a crash while a scene is stored leaves the lights as they were', async () => {
+    const office = await createTestRoom({ transport });
+    await dimManually(office, 55);
+    const before = office.getLights();
+    await startStoringScene(office);
+
+    await office.restartPhone();
+
+    expect(office.getLights()).toEqual(before);
+    expect(office.lights[0].state.lc.properties.runLevel).toBe(100);
+  });
+});
+
+describe('storing a scene puts back', () => {
+  test.each([
+    ['a dark room', async () => undefined],
+    ['a manual level', (office) => dimManually(office, 55)],
+    [
+      'the scene that was showing',
+      async (office) => {
+        const sceneId = office.createScene(30, 2800);
+        await office.waitForSync();
+        await recallScene(office, sceneId);
+      },
+    ],
+  ])('%s', async (_, arrangeLights) => {
+    const office = await createTestRoom();
+    await arrangeLights(office);
+    const before = office.getLights();
+
+    office.createScene(80, 6000);
+    await office.waitForSync();
+
+    expect(office.getLights()).toEqual(before);
+  });
+
+  test('the lights after a lost connection', async () => {
+    const office = await createTestRoom();
+    const before = office.getLights();
+    await startStoringScene(office);
+
+    office.phone.fakeTransport.dropConnection();
+    await office.clock.advanceTime(MINUTE_MS);
+
+    expect(office.getLights()).toEqual(before);
+  });
+});
+
+test('the store tells when lights are being driven, and counts those that have the scene', async () => {
+  const office = await createTestRoom();
+  const { scenes } = office.session;
+
+  await startStoringScene(office);
+  expect(scenes.storingLightCount).toBeGreaterThan(0);
+  expect(scenes.getSavedCounts(scenes.list[0])).toMatchObject({ total: 2, waiting: 2 });
+  await office.waitForSync();
+
+  expect(scenes.storingLightCount).toBe(0);
+  expect(scenes.getSavedCounts(scenes.list[0])).toMatchObject({ total: 2, saved: 2 });
+});
+
+test('a large occupied room never goes wholly dark while an off timer is stored', async () => {
+  const office = await createTestRoom({ kinds: Array(8).fill('fixture') });
+  office.room.setOccupied(true);
+  await office.clock.advanceTime(1000);
+
+  office.createTimer('20:00', { action: 'off' });
+  const samples = await sampleOverTime(office.clock, 10_000, 20, office.getLevels);
+
+  expect(samples.flat()).toContain(0);
+  expect(samples.every((levels) => levels.includes(100))).toBe(true);
+});
+
+test('a recall right after saving waits for the scene to be stored', async () => {
+  const office = await createTestRoom();
+
+  await recallScene(office, office.createScene(40));
+
+  expect(office.getLevels()).toEqual([40, 40]);
+});
+
+test.each(['fixture', 'oneElementFixture'])(
+  'a level command that reaches a %s just before Scene Store does not spoil the scene',
+  async (kind) => {
+    const office = await createTestRoom({ kinds: [kind] });
+    const [light] = office.lights;
+    const sceneId = office.createScene(20);
+    await office.clock.waitUntil(() => light.getLight().level === 20);
+    const message = { opcode: 'LIGHT_LIGHTNESS_SET', params: { level: 90, transitionMs: 0 } };
+    void office.phone.fakeTransport.send({ ...message, dst: light.address });
+    await office.waitForSync();
+
+    await recallScene(office, sceneId);
+
+    expect(light.getLight()).toMatchObject({ level: 20, isAutomatic: kind === 'fixture' });
+  },
+);
+
+test('a recall does not undo a later change of the sensor settings', async () => {
+  const office = await createTestRoom();
+  const sceneId = office.createScene(40);
+  await office.waitForSync();
+  const settings = { occupancyTimeoutS: 60, turnOnMode: 'manual' };
+  office.session.groups.updateSensorSettings(office.groupId, settings);
+  await office.waitForSync();
+
+  await recallScene(office, sceneId);
+
+  expect(office.lights[0].state.lc).toMatchObject({
+    isOccupancyModeOn: false,
+    properties: { runTimeMs: 60_000 },
+  });
+});
+
+test('a setting that a timer undid before its scene was stored again is written again', async () => {
+  const office = await createTestRoom({ kinds: ['fixture'] });
+  const [light] = office.lights;
+  office.createTimer('11:00', createSceneTarget(office.createScene(40)));
+  await office.waitForSync();
+  const removeFault = light.addFault({ effect: 'ignore', opcode: 'SCENE_STORE' });
+  office.session.groups.updateSensorSettings(office.groupId, { occupancyTimeoutS: 60 });
+  await office.disconnectPhone();
+  await office.advanceTo(getTimeMs(0, '12:00'));
+  removeFault();
+
+  office.phone.app.openZone(office.zoneId);
+  await office.disconnectPhone();
+  await office.advanceTo(getTimeMs(1, '12:00'));
+
+  expect(light.state.lc.properties.runTimeMs).toBe(60_000);
+});
+
+test('the dimmed stage after a low scene is no brighter than the scene', async () => {
+  const office = await createTestRoom();
+  office.session.groups.updateSensorSettings(office.groupId, { dimmedDurationS: 120 });
+  await recallScene(office, office.createScene(20));
+
+  await office.clock.advanceTime(6 * MINUTE_MS);
+
+  expect(office.getLights()[0]).toMatchObject({ lcState: 'prolong', level: 20 });
+});
+
+test('a light without colour temperature or scenes does what it can', async () => {
+  const office = await createTestRoom({ kinds: ['dimmableFixture', 'onOffFixture'] });
+  const sceneId = office.createScene(40);
+  await office.waitForSync();
+
+  await recallScene(office, sceneId);
+
+  expect(office.getLevels()).toEqual([40, 100]);
+  expect(office.session.scenes.getLimitations([office.groupId])).toMatchObject({
+    withoutCct: 2,
+    withoutDimming: 1,
+  });
+});
+
+test('a button recalls a scene that spans two groups', async () => {
+  const office = await createTestRoom({ kinds: ['fixture', 'wallSwitch'] });
+  const { site, phone, session } = office;
+  const hallLight = site.mesh.addNode('fixture', { room: 'Hall' });
+  const hallId = await site.commissionGroup(phone, 'Hall', [hallLight]);
+  const entries = [
+    { groupId: office.groupId, level: 40, cctK: 3000 },
+    { groupId: hallId, level: 70, cctK: 3000 },
+  ];
+  const target = createSceneTarget(session.scenes.create({ name: 'Both', entries }));
+  session.switches.bind({
+    switchDeviceId: office.getDeviceId(office.nodes[1]),
+    button: 1,
+    ...target,
+  });
+  await office.disconnectPhone();
+
+  office.nodes[1].pressButton(1);
+  await office.clock.advanceTime(3000);
+
+  expect([...office.getLevels(), hallLight.getLight().level]).toEqual([40, 70]);
+});
+
+describe.each([
+  [
+    'joins the group later',
+    (office, node) => office.site.addDevices(office.phone, [node], office.groupId),
+  ],
+  [
+    'replaces another',
+    async ({ clock, session, lights, getDeviceId }, node) => {
+      const replacedDeviceId = getDeviceId(lights[1]);
+      lights[1].cutPower();
+      const options = { groupId: null, replacedDeviceId };
+      session.addQueue.add([{ uuid: node.uuid, typeHint: null }], options);
+      await clock.waitUntil(() => !session.addQueue.isRunning);
+    },
+  ],
+])('a light that %s', (_, addLight) => {
+  test('runs the scene timers of the group', async () => {
+    const office = await createTestRoom({ transport: 'ble' });
+    office.createTimer('07:00', createSceneTarget(office.createScene(40, 3200)));
+    await office.waitForSync();
+    const node = office.site.mesh.addNode('fixture', { room: 'Office' });
+
+    await addLight(office, node);
+    await office.disconnectPhone();
+    await office.advanceTo(getTimeMs(1, '07:01'));
+
+    expect(node.getLight()).toMatchObject({ level: 40, cctK: 3200, isAutomatic: true });
+  });
+});
+
+test('a light of a group without automation gets no scene, scheduler or time message', async () => {
+  const office = await createTestRoom();
+  await office.clock.advanceTime(MINUTE_MS);
+
+  const opcodes = office.phone.fakeTransport.sentMessages.map(({ opcode }) => opcode);
+
+  expect(opcodes.filter((opcode) => /^(SCENE|SCHEDULER|TIME)_/.test(opcode))).toEqual([]);
+});
+
+describe('nothing stays in a light', () => {
+  async function createProgrammedRoom() {
+    const office = await createTestRoom({ transport: 'ble' });
+    const sceneId = office.createScene(40);
+    const timerId = office.createTimer('20:00', { action: 'off' });
+    office.createTimer('07:00', createSceneTarget(sceneId));
+    office.session.circadian.setEnabled(office.groupId, true);
+    await office.waitForSync();
+    await recallScene(office, sceneId);
+    return { ...office, sceneId, timerId };
+  }
+
+  test.each([
+    [
+      'the scene, the timers and the curve are removed',
+      ({ session, sceneId, timerId, groupId }) => {
+        session.scenes.delete(sceneId);
+        session.timers.delete(timerId);
+        session.circadian.setEnabled(groupId, false);
+      },
+    ],
+    ['its group is deleted', ({ session, groupId }) => session.groups.delete(groupId)],
+    [
+      'it leaves its group',
+      ({ session, lights, getDeviceId }) => session.devices.move([getDeviceId(lights[0])], null),
+    ],
+  ])('after %s', async (_, removeProgram) => {
+    const office = await createProgrammedRoom();
+    const [light] = office.lights;
+
+    removeProgram(office);
+    await office.waitForSync();
+
+    expect(light.state.scenes).toEqual({});
+    expect(listScheduledEntries(light)).toEqual([]);
+    expect(office.session.sync.counts).toMatchObject({ waiting: 0, failed: 0 });
+  });
+
+  test('of the level of a deleted scene that was showing', async () => {
+    const office = await createTestRoom();
+    const sceneId = office.createScene(40);
+    await recallScene(office, sceneId);
+
+    office.session.scenes.delete(sceneId);
+    await office.waitForSync();
+
+    expect(office.lights[0].state.lc.properties.runLevel).toBe(100);
+  });
+});
+
+describe('a preview', () => {
+  test('shows the entry on the lights, and restores them when it ends', async () => {
+    const office = await createTestRoom();
+    const { scenes } = office.session;
+    const before = office.getLights();
+
+    scenes.previewEntry({ groupId: office.groupId, level: 25, cctK: 6000 });
+    await office.clock.advanceTime(3000);
+    expect(office.getLights()[0]).toMatchObject({ level: 25, cctK: 6000 });
+    await office.clock.resolvePromise(scenes.endPreview());
+    await office.clock.advanceTime(3000);
+
+    expect(office.getLights()).toEqual(before);
+  });
+
+  test('is undone after a crash', async () => {
+    const office = await createTestRoom();
+    const before = office.getLights();
+    office.session.scenes.previewEntry({ groupId: office.groupId, level: 25, cctK: 6000 });
+    await office.clock.advanceTime(3000);
+
+    await office.restartPhone();
+
+    expect(office.getLights()).toEqual(before);
+  });
+
+  test('that is undone hours later does not darken the room', async () => {
+    const office = await createTestRoom();
+    office.session.scenes.previewEntry({ groupId: office.groupId, level: 25, cctK: 6000 });
+    await office.clock.advanceTime(3000);
+    office.phone.kill();
+    await office.clock.advanceTime(120 * MINUTE_MS);
+
+    await office.restartPhone();
+
+    expect(office.getLights()[0]).toMatchObject({ level: 100, isAutomatic: true });
+  });
+
+  test('of the day passes through the curve, and restores the lights', async () => {
+    const office = await createTestRoom();
+    const { circadian } = office.session;
+    const before = office.getLights();
+
+    const playback = circadian.playPreview(
+      office.groupId,
+      circadian.getProfile(office.groupId).points,
+    );
+    await office.clock.waitUntil(() => circadian.preview?.minuteOfDay === 15 * 60);
+    expect(office.getLights()[0]).toMatchObject({ level: 100, cctK: 6500 });
+    await office.clock.resolvePromise(playback);
+
+    expect(circadian.preview).toBeNull();
+    expect(office.getLights()).toEqual(before);
+  });
+});
+
+test('"use the current light" reads what the lights show', async () => {
+  const office = await createTestRoom();
+  office.room.triggerMotion();
+  await office.clock.advanceTime(1000);
+
+  const entry = await office.clock.resolvePromise(
+    office.session.scenes.readCurrentEntry(office.groupId),
+  );
+
+  expect(entry).toEqual({ groupId: office.groupId, level: 100, cctK: 4000 });
+});

@@ -1,0 +1,79 @@
+import {
+  createTestRoom,
+  getTimeMs,
+  HOUR_MS,
+  listScheduledEntries,
+  MINUTE_MS,
+} from '../commissioning/automation/testRoom';
+
+async function createRoomWithMorningTimer(options = {}) {
+  const office = await createTestRoom({ transport: 'ble', ...options });
+  office.createTimer('07:00');
+  await office.disconnectPhone();
+  return office;
+}
+
+async function expectSwitchOnAt({ clock, getLevels }, expectedMs) {
+  await clock.advanceTime(expectedMs - 6 * HOUR_MS - clock.getTimeMs());
+  await clock.advanceTime(6 * HOUR_MS - 3000);
+  expect(Math.max(...getLevels())).toBe(0);
+  await clock.advanceTime(6000);
+  expect(Math.min(...getLevels())).toBeGreaterThan(0);
+}
+
+test('a 07:00 timer fires at 07:00 at UTC+5:30', async () => {
+  const office = await createRoomWithMorningTimer({ getUtcOffsetMinutes: () => 330 });
+
+  await expectSwitchOnAt(office, getTimeMs(1, '01:30'));
+});
+
+test('a 07:00 timer fires at 07:00 before and after a daylight saving change', async () => {
+  const changeMs = getTimeMs(3, '01:00');
+  const office = await createRoomWithMorningTimer({
+    getUtcOffsetMinutes: (timeMs) => (timeMs < changeMs ? 60 : 120),
+  });
+
+  await expectSwitchOnAt(office, getTimeMs(2, '06:00'));
+  await expectSwitchOnAt(office, getTimeMs(3, '05:00'));
+});
+
+test.each([0, 2])('a 07:00 timer fires at 07:00 after a power cut of fixture %i', async (index) => {
+  const office = await createRoomWithMorningTimer({ kinds: ['fixture', 'fixture', 'fixture'] });
+
+  office.lights[index].cutPower();
+  await office.clock.advanceTime(MINUTE_MS);
+  office.lights[index].restorePower();
+
+  await expectSwitchOnAt(office, getTimeMs(1, '07:00'));
+});
+
+test('after a power cut of every fixture, the next connection reports and sets the clocks', async () => {
+  const office = await createRoomWithMorningTimer();
+  for (const light of office.lights) light.cutPower();
+  for (const light of office.lights) light.restorePower();
+
+  const { timers } = office.phone.app.openZone(office.zoneId);
+  await office.clock.advanceTime(MINUTE_MS);
+
+  expect(timers.lostClockDeviceIds).toHaveLength(2);
+  await office.disconnectPhone();
+  await expectSwitchOnAt(office, getTimeMs(1, '07:00'));
+});
+
+test("a timer past the scheduler's capacity is refused with the reason", async () => {
+  const office = await createTestRoom({ transport: 'ble' });
+  for (let minute = 10; minute < 26; minute++) office.createTimer(`07:${minute}`);
+  await office.waitForSync();
+
+  expect(() => office.createTimer('08:00')).toThrow(
+    expect.objectContaining({
+      violation: expect.objectContaining({
+        code: 'capacityExceeded',
+        resource: 'schedule',
+        groupNames: ['Office'],
+        usage: expect.objectContaining({ timers: 17 }),
+      }),
+    }),
+  );
+  expect(listScheduledEntries(office.lights[0])).toHaveLength(16);
+});
