@@ -40,7 +40,8 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const { fill, content } = VARIANT_COLORS[variant];
+  const isFilled = VARIANT_COLORS[variant].fill !== null;
+  const { fill, content } = VARIANT_COLORS[isDisabled && isFilled ? 'secondary' : variant];
   return (
     <Touchable
       role="button"

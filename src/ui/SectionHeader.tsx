@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
   },
-  listItem: { marginTop: spacing.sm },
+  listItem: { marginTop: spacing.xs },
   stackItem: { marginTop: -spacing.xs, marginBottom: -spacing.md },
   title: { flex: 1 },
   action: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', paddingLeft: spacing.lg },

@@ -3,7 +3,7 @@ import Hand from 'lucide-react-native/icons/hand';
 import LampCeiling from 'lucide-react-native/icons/lamp-ceiling';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatCount, joinDetails } from '../../domain/labels';
 import type { Group } from '../../domain/schemas';
 import { GradientFill } from '../../ui/GradientFill';
@@ -20,6 +20,8 @@ import { formatLight } from '../common/formatting';
 import { toLightAppearance } from '../common/lightAppearance';
 import { useZoneSession } from '../common/storeHooks';
 import { useZonePath } from '../common/useZonePath';
+
+const MIN_WIDTH_FOR_ICON = 375;
 
 interface ManualNoticeProps {
   groupName: string;
@@ -61,6 +63,7 @@ function ManualNotice({
 /** A group in the colour and level that its lights report. */
 export const GroupTile = observer(function GroupTile({ group }: { group: Group }): ReactElement {
   const { colors, isLargeText } = useTheme();
+  const hasRoomForIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON && !isLargeText;
   const { lights, live, connectionState } = useZoneSession();
   const getPath = useZonePath();
   const target = { type: 'group', id: group.id } as const;
@@ -79,12 +82,15 @@ export const GroupTile = observer(function GroupTile({ group }: { group: Group }
           light.control === 'automatic' && 'Auto',
         );
   const problem = offlineCount > 0 && `${offlineCount} not responding`;
-  const surface = appearance
-    ? { backgroundColor: colors.surface }
-    : [styles.unknown, { borderColor: colors.outline }];
 
   return (
-    <View style={[styles.tile, surface]}>
+    <View
+      style={[
+        styles.tile,
+        { backgroundColor: colors.surface },
+        !appearance && [styles.unknown, { borderColor: colors.outline }],
+      ]}
+    >
       {isOn && <GradientFill colors={getLightGradient(appearance)} />}
       <HStack gap="sm" style={styles.header}>
         <Touchable
@@ -93,7 +99,7 @@ export const GroupTile = observer(function GroupTile({ group }: { group: Group }
           onPress={() => router.push(getPath('groups', group.id))}
           style={[styles.summary, isOn && styles.summaryAboveSlider]}
         >
-          {!isLargeText && (
+          {hasRoomForIcon && (
             <Icon source={LampCeiling} size={26} color={isOn ? 'onLight' : 'textSecondary'} />
           )}
           <View style={styles.texts}>

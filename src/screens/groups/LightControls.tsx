@@ -5,14 +5,13 @@ import type { LightTarget } from '../../commissioning/live/CommandDelivery';
 import { hasModel } from '../../domain/capabilities';
 import { ModelId } from '../../mesh/models';
 import { Banner } from '../../ui/Banner';
-import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { Chip } from '../../ui/Chip';
 import { BrightnessSlider } from '../../ui/sliders/BrightnessSlider';
 import { CctSlider } from '../../ui/sliders/CctSlider';
 import { VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import type { LightAppearance } from '../../ui/theme/lightColor';
-import { spacing } from '../../ui/theme/tokens';
 import { NEUTRAL_CCT_K } from '../common/lightAppearance';
 import { useZoneSession } from '../common/storeHooks';
 import { ExactLightSheet } from './ExactLightSheet';
@@ -41,13 +40,11 @@ export const LightControls = observer(function LightControls({
   };
 
   const exactValuesButton = (
-    <Button
+    <Chip
       label="Exact values"
-      variant="plain"
-      size="small"
+      isRaised
       isDisabled={isDisabled}
       onPress={() => setIsExactSheetOpen(true)}
-      style={{ flexShrink: 1, marginBottom: -spacing.md, marginTop: -spacing.xs }}
     />
   );
 

@@ -5,6 +5,7 @@ import { isLight } from '../../domain/capabilities';
 import { getRoomPreset } from '../../domain/energy/presets';
 import type { Device, Group, SensorSettings } from '../../domain/schemas';
 import { findPrimaryGroup } from '../../domain/selectors';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Row, ToggleRow } from '../../ui/Row';
 import { getRowPosition } from '../../ui/RowGroup';
@@ -17,6 +18,7 @@ import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useUnsavedEditsGuard } from '../common/useUnsavedEditsGuard';
 import { GroupRoute } from './GroupRoute';
+import { listSensorNotices } from './sensorNotices';
 import { SensorSettingsForm } from './SensorSettingsForm';
 
 type GroupEdits = Partial<SensorSettings & Pick<Group, 'roomType'>>;
@@ -26,7 +28,7 @@ const SensorSettingsEditor = observer(function SensorSettingsEditor({
 }: {
   group: Group;
 }): ReactElement {
-  const { groups, data } = useZoneSession();
+  const { groups, live, data } = useZoneSession();
   const { runAction } = useAction();
   const [areFieldsValid, changeInvalidFieldCount] = useFieldValidity();
   // Only edited fields are kept and saved, so a co-worker's change to another field survives.
@@ -91,6 +93,9 @@ const SensorSettingsEditor = observer(function SensorSettingsEditor({
         subtitle={group.name}
         header={
           <>
+            {listSensorNotices(live.getIndex(), group).map((notice) => (
+              <Banner key={notice} tone="warning" message={notice} />
+            ))}
             <SensorSettingsForm
               settings={draft}
               roomType={draft.roomType}

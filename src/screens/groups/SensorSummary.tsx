@@ -49,6 +49,9 @@ export const SensorSummary = observer(function SensorSummary({
     <RowGroup>
       <RowSurface>
         <VStack style={{ padding: spacing.lg }}>
+          {listSensorNotices(live.getIndex(), group).map((notice) => (
+            <StatusLine key={notice} icon={TONE_ICONS.warning} tone="warning" text={notice} />
+          ))}
           <SensorModeControl
             mode={group.mode}
             onChange={(mode) =>
@@ -56,9 +59,6 @@ export const SensorSummary = observer(function SensorSummary({
             }
           />
           <SensorDiagram settings={group} />
-          {listSensorNotices(live.getIndex(), group).map((notice) => (
-            <StatusLine key={notice} icon={TONE_ICONS.warning} tone="warning" text={notice} />
-          ))}
           <GroupSavedStatus groupId={group.id} />
         </VStack>
       </RowSurface>

@@ -61,7 +61,7 @@ export const ZoneListScreen = observer(function ZoneListScreen(): ReactElement {
         <EmptyState
           drawing="zones"
           title="No zones yet"
-          message="A zone is a floor or building whose lights work together. Create one to add your first lights."
+          message="A zone is a floor or building whose lights work together."
           action={{ label: 'Import a co-worker’s zone', icon: FileDown, onPress: openImport }}
         />
       )}

@@ -6,7 +6,7 @@ import { HStack, VStack } from '../Stack';
 import { Text } from '../Text';
 import { CCT_COLOR_STOPS, getCctColor } from '../theme/lightColor';
 import { useTheme } from '../theme/ThemeProvider';
-import { MIN_TARGET_SIZE, radius, THUMB_SHADOW } from '../theme/tokens';
+import { MIN_TARGET_SIZE, radius, spacing, THUMB_SHADOW } from '../theme/tokens';
 import { formatKelvin } from '../values/formatValues';
 import { SliderTrack } from './SliderTrack';
 import { useSlider, type SliderProps } from './useSlider';
@@ -67,12 +67,16 @@ export function CctSlider({
         </View>
         {!isUnknown && <Animated.View style={[styles.thumb, thumbColors, thumbStyle]} />}
       </SliderTrack>
-      <HStack gap="xs" justify="space-between">
-        <Text variant="secondary" aria-hidden>
+      <HStack
+        gap="xs"
+        justify="space-between"
+        style={accessory ? styles.endLabelsWithAccessory : null}
+      >
+        <Text variant="secondary" maxScale={1.2} aria-hidden>
           Warm
         </Text>
         {accessory}
-        <Text variant="secondary" aria-hidden>
+        <Text variant="secondary" maxScale={1.2} aria-hidden>
           Cool
         </Text>
       </HStack>
@@ -82,6 +86,7 @@ export function CctSlider({
 
 const styles = StyleSheet.create({
   title: { marginBottom: 2 },
+  endLabelsWithAccessory: { marginBottom: -spacing.sm },
   titleText: { flexShrink: 1 },
   track: { height: MIN_TARGET_SIZE, padding: THUMB_MARGIN },
   gradient: { position: 'absolute', inset: 0, borderRadius: 16, overflow: 'hidden' },

@@ -57,7 +57,7 @@ export function Stepper(props: StepperProps): ReactElement {
     <RowSurface>
       <VStack gap="xs" style={styles.row}>
         <HStack wrap gap="sm" justify="space-between">
-          <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: 104 * textScale }}>
+          <View style={[styles.label, { flexBasis: 104 * textScale }]}>
             <Text variant="row" color={isDisabled ? 'textSecondary' : 'textPrimary'}>
               {label}
             </Text>
@@ -106,6 +106,8 @@ export function Stepper(props: StepperProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { paddingLeft: spacing.lg, paddingRight: spacing.md, paddingVertical: 10 },
-  control: { borderRadius: radius.field },
-  input: { minHeight: MIN_TARGET_SIZE, padding: 0, textAlign: 'center' },
+  // The label takes the free space of a shared line, and a wrapped control fills its own line.
+  label: { flexGrow: 1000, flexShrink: 1 },
+  control: { flexGrow: 1, borderRadius: radius.field },
+  input: { flexGrow: 1, minHeight: MIN_TARGET_SIZE, padding: 0, textAlign: 'center' },
 });
