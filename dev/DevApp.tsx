@@ -17,7 +17,7 @@ interface DevAppProps {
   launch: SimulatorLaunch;
 }
 
-/** The real app on simulated services, with the simulator panel beside it. */
+/** The real app on simulated services, with the simulator panel below it. */
 export function DevApp({ launch }: DevAppProps): ReactElement | null {
   if (!useAppFonts()) return null;
   return (

@@ -9,18 +9,19 @@ const STORAGE_KEY = 'simulation';
 const BLUETOOTH_STATES = ['ready', 'off', 'denied', 'locationOff', 'unsupported'] as const;
 
 function takeLaunchOptions(): LaunchOptions {
-  const url = new URL(location.href);
-  const query = url.searchParams;
-  const options = {
-    scenario: SCENARIO_NAMES.find((name) => name === query.get('scenario')),
-    bluetoothState: BLUETOOTH_STATES.find((state) => state === query.get('bluetooth')),
+  const query = new URLSearchParams(location.search);
+  const appearance = {
     textScale: Number(query.get('textScale')) || undefined,
     isPanelHidden: query.get('panel') === 'hidden',
   };
-  query.delete('scenario');
-  query.delete('bluetooth');
-  history.replaceState(history.state, '', url);
-  return options;
+  // The router keeps the query in the address, and a reload or a step back must not start again.
+  const [navigation] = performance.getEntriesByType('navigation') as PerformanceNavigationTiming[];
+  if (navigation?.type !== 'navigate') return appearance;
+  return {
+    ...appearance,
+    scenario: SCENARIO_NAMES.find((name) => name === query.get('scenario')),
+    bluetoothState: BLUETOOTH_STATES.find((state) => state === query.get('bluetooth')),
+  };
 }
 
 /** Keeps the state in `localStorage`, compressed so that the 500-device site fits its quota. */

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { HStack, VStack } from '../../src/ui/Stack';
+import { VStack } from '../../src/ui/Stack';
 import { Text } from '../../src/ui/Text';
 import { spacing } from '../../src/ui/theme/tokens';
 
@@ -20,11 +20,11 @@ export function ChipGroup({
           {title}
         </Text>
       )}
-      <HStack gap="none" wrap style={styles.chips}>
-        {children}
-      </HStack>
+      <View style={styles.chips}>{children}</View>
     </VStack>
   );
 }
 
-const styles = StyleSheet.create({ chips: { columnGap: spacing.sm } });
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

@@ -22,8 +22,8 @@ export const LightGlow = memo(function LightGlow({
   size,
 }: LightAppearance & { size: number }): ReactElement {
   const color = getCctColor(cctK);
-  const strength = level === 0 ? 0 : 0.25 + (0.75 * level) / 100;
-  const haloAlpha = Math.round(strength * 150)
+  const strength = level === 0 ? 0 : 0.25 + 0.75 * Math.sqrt(level / 100);
+  const haloAlpha = Math.round(level * 1.8)
     .toString(16)
     .padStart(2, '0');
   return (

@@ -9,6 +9,7 @@ import { darkColors, radius } from '../../src/ui/theme/tokens';
 import { Touchable } from '../../src/ui/Touchable';
 import type { SimulatedNode } from '../../test/fakes/mesh/SimulatedNode';
 import { getAppearance, LightGlow } from './LightGlow';
+import { usePolledState } from './usePolledState';
 
 interface NodeButtonProps {
   node: SimulatedNode;
@@ -35,6 +36,7 @@ export function NodeButton({ node, isSelected, onPress }: NodeButtonProps): Reac
 }
 
 function NodeSymbol({ node }: { node: SimulatedNode }): ReactElement {
+  usePolledState(() => [getAppearance(node), node.isPowered, node.isAwake]);
   const appearance = getAppearance(node);
   if (!node.isPowered) return <ZapOff size={20} color={darkColors.danger} />;
   if (node.isLight) return <LightGlow {...appearance} size={22} />;

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { joinDetails } from '../../src/screens/common/formatting';
+import { joinDetails } from '../../src/domain/labels';
 import { Chip } from '../../src/ui/Chip';
 import { VStack } from '../../src/ui/Stack';
 import { Text } from '../../src/ui/Text';
 import type { SimulatedNode } from '../../test/fakes/mesh/SimulatedNode';
 import { ChipGroup } from './ChipGroup';
 import { getNodeLabel } from './NodeButton';
+import { usePolledState } from './usePolledState';
 
 /** "Overheat error" in the Bluetooth Assigned Numbers. */
 const OVERHEAT_FAULT = 0x0e;
@@ -31,6 +32,11 @@ function describeNode(node: SimulatedNode): string {
 
 /** What a person can do to one device, and the ways in which it can fail. */
 export function NodeControls({ node }: { node: SimulatedNode }): ReactElement {
+  usePolledState(() => [
+    describeNode(node),
+    node.hardware,
+    MESSAGE_FAULTS.map(({ effect }) => node.hasFault(effect)),
+  ]);
   const buttons = Array.from({ length: node.buttonCount }, (_, index) => index + 1);
   const { batteryPct, healthFaults } = node.hardware;
   const isOverheating = healthFaults.length > 0;

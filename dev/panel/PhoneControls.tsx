@@ -4,7 +4,7 @@ import type { BluetoothState } from '../../src/mesh/transport';
 import { Chip } from '../../src/ui/Chip';
 import type { Simulator } from '../Simulator';
 import { ChipGroup } from './ChipGroup';
-import { useRefresh } from './useRefresh';
+import { usePolledState } from './usePolledState';
 
 const BLUETOOTH_STATES: { state: BluetoothState; label: string }[] = [
   { state: 'ready', label: 'On' },
@@ -24,7 +24,7 @@ export function PhoneControls({
 }: {
   simulator: Simulator;
 }): ReactElement {
-  useRefresh(100);
+  usePolledState(() => [transport.getBluetoothState(), transport.dropRate]);
   return (
     <>
       <ChipGroup title="Bluetooth">

@@ -15,12 +15,17 @@ import type { SimulatedRoom } from '../../test/fakes/mesh/SimulatedRoom';
 import { ChipGroup } from './ChipGroup';
 import { NodeButton } from './NodeButton';
 import { NodeControls } from './NodeControls';
-import { useRefresh } from './useRefresh';
+import { usePolledState } from './usePolledState';
 
 const DAYLIGHT_STEPS_LUX = [150, 300, 600, 1500];
 
 export function RoomCard({ room }: { room: SimulatedRoom }): ReactElement {
-  useRefresh(100);
+  usePolledState(() => [
+    room.isOccupied,
+    room.daylightLux,
+    room.nodes.length,
+    Math.round(room.getLux()),
+  ]);
   const [selectedNode, selectNode] = useRecyclingState<SimulatedNode | null>(null, [room]);
   const nextDaylightLux = DAYLIGHT_STEPS_LUX.find((lux) => lux > room.daylightLux) ?? 0;
   return (
@@ -76,6 +81,7 @@ export function RoomCard({ room }: { room: SimulatedRoom }): ReactElement {
 const styles = StyleSheet.create({
   card: {
     gap: spacing.sm,
+    marginHorizontal: spacing.xs,
     marginBottom: spacing.sm,
     padding: spacing.md,
     paddingBottom: spacing.sm,

@@ -8,9 +8,11 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { HStack } from '../../src/ui/Stack';
 import { darkColors, fontFamily, spacing } from '../../src/ui/theme/tokens';
 import { Touchable } from '../../src/ui/Touchable';
+import type { SimulatedMesh } from '../../test/fakes/mesh/SimulatedMesh';
+import type { SimulatedNode } from '../../test/fakes/mesh/SimulatedNode';
 import type { Simulator } from '../Simulator';
 import { getAppearance, LightGlow } from './LightGlow';
-import { useRefresh } from './useRefresh';
+import { usePolledState } from './usePolledState';
 
 const MAX_LIGHT_COUNT = 7;
 
@@ -20,17 +22,21 @@ interface SimulatorBarProps {
   onPress: () => void;
 }
 
+function listSampleLights({ rooms }: SimulatedMesh): SimulatedNode[] {
+  const lightsPerRoom = rooms.length === 1 ? MAX_LIGHT_COUNT : 1;
+  return rooms
+    .slice(0, MAX_LIGHT_COUNT)
+    .flatMap(({ nodes }) => nodes.filter((node) => node.isLight).slice(0, lightsPerRoom));
+}
+
 /** Opens and closes the panel, and shows one light of each room. It is dark in both themes. */
 export function SimulatorBar({ simulator, isOpen, onPress }: SimulatorBarProps): ReactElement {
-  useRefresh(250);
   const { mesh, clock } = simulator;
-  const lights = mesh.rooms.flatMap(({ nodes }) => {
-    const roomLights = nodes.filter((node) => node.isLight);
-    return mesh.rooms.length === 1 ? roomLights : roomLights.slice(0, 1);
-  });
+  const formatTime = (): string => dayjs(clock.getTimeMs()).format('ddd HH:mm');
+  usePolledState(() => [formatTime(), listSampleLights(mesh).map(getAppearance)]);
   const Chevron = isOpen ? ChevronDown : ChevronUp;
   return (
-    <SafeAreaView edges={isOpen ? ['top'] : ['bottom']} style={styles.background}>
+    <SafeAreaView edges={isOpen ? [] : ['bottom']} style={styles.background}>
       <Touchable
         role="button"
         label="Simulator"
@@ -42,12 +48,12 @@ export function SimulatorBar({ simulator, isOpen, onPress }: SimulatorBarProps):
           Simulator
         </Text>
         <HStack gap="sm" fill>
-          {lights.slice(0, MAX_LIGHT_COUNT).map((node) => (
+          {listSampleLights(mesh).map((node) => (
             <LightGlow key={node.uuid} {...getAppearance(node)} size={10} />
           ))}
         </HStack>
         <Text maxFontSizeMultiplier={1.2} style={styles.time}>
-          {dayjs(clock.getTimeMs()).format('ddd HH:mm')}
+          {formatTime()}
         </Text>
         <Chevron size={18} color={darkColors.textSecondary} />
       </Touchable>

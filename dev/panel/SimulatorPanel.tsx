@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { SegmentedControl } from '../../src/ui/SegmentedControl';
@@ -11,6 +11,8 @@ import { PhoneControls } from './PhoneControls';
 import { RoomCard } from './RoomCard';
 import { SiteControls } from './SiteControls';
 
+const MIN_ROOM_WIDTH = 380;
+
 const TABS = [
   { value: 'rooms', label: 'Rooms' },
   { value: 'phone', label: 'Phone' },
@@ -20,6 +22,7 @@ const TABS = [
 export function SimulatorPanel({ simulator }: { simulator: Simulator }): ReactElement {
   const { colors } = useTheme();
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('rooms');
+  const columnCount = Math.max(1, Math.floor(useWindowDimensions().width / MIN_ROOM_WIDTH));
   const Controls = tab === 'phone' ? PhoneControls : SiteControls;
   return (
     <SafeAreaView edges={['bottom']} style={[styles.panel, { backgroundColor: colors.background }]}>
@@ -29,6 +32,8 @@ export function SimulatorPanel({ simulator }: { simulator: Simulator }): ReactEl
       {tab === 'rooms' ? (
         <FlashList
           data={simulator.mesh.rooms}
+          masonry
+          numColumns={columnCount}
           keyExtractor={(room) => room.name}
           renderItem={({ item }) => <RoomCard room={item} />}
           contentContainerStyle={styles.list}
@@ -44,7 +49,7 @@ export function SimulatorPanel({ simulator }: { simulator: Simulator }): ReactEl
 
 const styles = StyleSheet.create({
   panel: { flex: 1 },
-  tabs: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  list: { paddingHorizontal: spacing.md },
+  tabs: { maxWidth: 420, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  list: { paddingHorizontal: spacing.sm },
   controls: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 });

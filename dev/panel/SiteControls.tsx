@@ -6,7 +6,7 @@ import { NEW_DEVICES_ROOM_NAME } from '../scenarios/buildScenario';
 import type { ScenarioName } from '../simulationState';
 import type { Simulator } from '../Simulator';
 import { ChipGroup } from './ChipGroup';
-import { useRefresh } from './useRefresh';
+import { usePolledState } from './usePolledState';
 
 const MINUTE_MS = 60_000;
 
@@ -24,8 +24,8 @@ const SCENARIOS: { name: ScenarioName; label: string }[] = [
 ];
 
 export function SiteControls({ simulator }: { simulator: Simulator }): ReactElement {
-  useRefresh(250);
   const { clock, mesh } = simulator;
+  usePolledState(() => clock.isSkipping);
   const room = NEW_DEVICES_ROOM_NAME;
   const cyclePower = (): void => {
     const poweredNodes = mesh.nodes.filter((node) => node.isPowered);
