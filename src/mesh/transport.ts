@@ -71,7 +71,8 @@ export interface RequestOptions extends SendOptions {
 export const DEFAULT_REQUEST_TIMEOUT_MS = 10_000;
 
 /**
- * The app's only interface to the lighting mesh. Every promise settles; failures are `MeshError`s.
+ * The app's only interface to the lighting mesh. Every promise settles. Failures are `MeshError`s,
+ * except that a storage error, a callback's error and a parameter's `RangeError` pass unchanged.
  * Callers may issue any number of messages at once: the transport keeps one request in flight per
  * node and paces transmissions to what the proxy accepts.
  */
@@ -101,8 +102,8 @@ export interface MeshTransport {
   /** Provisions the device into the open network, without out-of-band authentication. */
   provision(uuid: string, callbacks: ProvisioningCallbacks): Promise<MeshNode>;
   /**
-   * Resolves once messages can be sent to the node at `address`: over a direct connection if the
-   * node can be connected to, else through another proxy. The result releases the connection.
+   * Resolves once messages can be sent to the node at `address`. They go through another proxy
+   * until a direct connection has opened, and if none can. The result releases the connection.
    */
   connectToNode(address: number): Promise<Unsubscribe>;
 
