@@ -3,7 +3,7 @@ import { setDeviceGroups, updateDevice } from './deviceEdits';
 import { getRoomPreset } from './energy/presets';
 import { RuleError } from './errors';
 import { normalizeNameForMatch, parseName } from './names';
-import type { Group, RoomType, SwitchBinding, Timer } from './schemas';
+import type { Group, SwitchBinding, Timer } from './schemas';
 import { getRecord, listGroupMembers } from './selectors';
 import { DEFAULT_SENSOR_SETTINGS } from './sensorBehaviour';
 import type { ZoneChange, ZoneData } from './zoneData';
@@ -36,10 +36,6 @@ export function createGroup(data: ZoneData, group: NewGroup): ZoneChange[] {
 
 export function renameGroup(data: ZoneData, groupId: string, name: string): ZoneChange[] {
   return [updateGroup(groupId, { name: parseGroupName(data, groupId, name) })];
-}
-
-export function applyRoomPreset(data: ZoneData, groupId: string, roomType: RoomType): ZoneChange[] {
-  return [updateGroup(groupId, { ...getRoomPreset(roomType, data.zone.energyCode), roomType })];
 }
 
 /** Changes only the named devices, so every other member, sensors included, stays in the group. */

@@ -13,6 +13,7 @@ import type { Device, EnergyCode } from '../domain/schemas';
 import { createReportHtml } from '../files/report/createReportHtml';
 import type { Verification } from '../files/report/reportInput';
 import type { Services } from '../services';
+import type { GroupStore } from './GroupStore';
 
 const VERIFICATIONS: Record<SyncStatus, Verification> = {
   saved: 'verified',
@@ -28,6 +29,7 @@ interface Engines {
   sync: SyncEngine;
   live: LiveState;
   lights: LightControl;
+  groups: GroupStore;
 }
 
 /** The energy code check of the open zone, its fixes, and the handover report. */
@@ -89,14 +91,14 @@ export class ComplianceStore {
   }
 
   private createDeviceFacts(): DeviceFacts {
-    const { live, sync } = this.engines;
+    const { live, sync, groups } = this.engines;
     const index = live.getIndex();
     return {
       isConfirmed: (device) => sync.getDeviceState(device.id).status === 'saved',
       // The models of a device that is still being added are unknown; it counts as unconfirmed.
       hasMotionControl: (light) =>
         light.composition === null || findLightAutomation(index, light)?.hasMotionInput === true,
-      getControlMode: (groupId) => live.getGroup(groupId).control,
+      getControlMode: (groupId) => groups.getControlMode(groupId),
     };
   }
 

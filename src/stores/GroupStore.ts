@@ -1,23 +1,22 @@
 import { compareShallow, computed, makeObservable } from 'mobx';
 
 import type { LightControl } from '../commissioning/live/LightControl';
+import type { ControlMode } from '../commissioning/live/lightSummary';
 import type { LiveState } from '../commissioning/live/LiveState';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import { allocateGroupAddresses } from '../domain/allocation';
-import { setPrimaryGroup } from '../domain/deviceEdits';
+import { setPrimaryGroup, updateDevice } from '../domain/deviceEdits';
 import {
-  applyRoomPreset,
   changeGroupMembers,
   createGroup,
   deleteGroup,
-  getGroupUsage,
-  type GroupUsage,
   renameGroup,
   updateGroup,
 } from '../domain/groupEdits';
 import type { Device, Group, RoomType, SensorSettings } from '../domain/schemas';
 import { createUuid } from '../runtime/random';
 import type { ZoneDocument } from '../storage/ZoneDocument';
+import { readZoneOverview } from './zoneOverview';
 
 /** The groups of the open zone, and their edits. */
 export class GroupStore {
@@ -45,9 +44,15 @@ export class GroupStore {
 
   /** The groups with a light that has left automatic control. */
   get manualGroups(): Group[] {
-    return this.list.filter(
-      ({ id }) => this.lights.getLight({ type: 'group', id }).control === 'manual',
-    );
+    return this.list.filter(({ id }) => this.getControlMode(id) === 'manual');
+  }
+
+  /** Until the lights report, a group that was manual when the zone was closed still counts as such. */
+  getControlMode(groupId: string): ControlMode {
+    const { level, control } = this.lights.getLight({ type: 'group', id: groupId });
+    if (level !== null) return control;
+    const wasManual = readZoneOverview(this.document.local).manualGroupIds.includes(groupId);
+    return wasManual && this.hasMotionSources(groupId) ? 'manual' : null;
   }
 
   getMembers(groupId: string): Device[] {
@@ -56,10 +61,6 @@ export class GroupStore {
 
   hasMotionSources(groupId: string): boolean {
     return this.live.getIndex().sensorsByGroup.get(groupId)?.hasMotionSource ?? false;
-  }
-
-  getUsage(groupId: string): GroupUsage {
-    return getGroupUsage(this.document.data, groupId);
   }
 
   /** Returns the ID of the new group. */
@@ -89,9 +90,16 @@ export class GroupStore {
     this.document.commit([updateGroup(groupId, settings)]);
   }
 
-  /** Also applies the room type's preset. */
-  setRoomType(groupId: string, roomType: RoomType): void {
-    this.document.commit(applyRoomPreset(this.document.data, groupId, roomType));
+  /** Stores the group's settings and its members' motion options together, or neither. */
+  saveSensorForm(
+    groupId: string,
+    fields: Partial<SensorSettings & Pick<Group, 'roomType'>>,
+    disableMotionByDeviceId: ReadonlyMap<string, boolean>,
+  ): void {
+    const deviceChanges = [...disableMotionByDeviceId].map(([id, disableMotion]) =>
+      updateDevice(id, { disableMotion }),
+    );
+    this.document.commit([updateGroup(groupId, fields), ...deviceChanges]);
   }
 
   setPrimaryGroup(deviceId: string, groupId: string): void {

@@ -71,14 +71,15 @@ export class ZoneSession {
 
     this.live = this.registerDisposable(new LiveState(context));
     const reader = new StateReader(context, this.live);
-    this.poller = this.registerDisposable(new StatePoller(context, this.live, reader));
+    const isAdding = (): boolean => this.addQueue.isRunning;
+    this.poller = this.registerDisposable(new StatePoller(context, this.live, reader, isAdding));
     this.lights = this.registerDisposable(new LightControl(context, this.live, reader));
     this.groups = new GroupStore(context, this.live, this.lights);
 
     const automation = new AutomationExtension(context);
     this.sync = this.registerDisposable(new SyncEngine(context, [automation]));
     this.addQueue = this.registerDisposable(new AddQueue(context, this.sync));
-    this.removal = this.registerDisposable(new DeviceRemoval(context, this.sync));
+    this.removal = this.registerDisposable(new DeviceRemoval(context));
     this.diagnostics = this.registerDisposable(new Diagnostics(context, this.sync, this.live));
     this.discovery = this.registerDisposable(
       new DiscoveryStore(context, this.addQueue, this.live, this.removal),
@@ -95,7 +96,7 @@ export class ZoneSession {
     this.circadian = this.registerDisposable(new CircadianStore(context, engines));
     this.calibration = this.registerDisposable(new CalibrationStore(context, engines));
     this.walkTest = this.registerDisposable(new WalkTestStore(context, engines));
-    this.compliance = new ComplianceStore(context, engines, services);
+    this.compliance = new ComplianceStore(context, { ...engines, groups: this.groups }, services);
 
     transport.open(createMeshNetwork(document, random));
   }
@@ -130,8 +131,8 @@ export class ZoneSession {
     try {
       writeZoneOverview(this.context.document.local, {
         groupLights,
-        attentionCount: this.live.getZone().offlineCount,
-        manualGroupCount: this.groups.manualGroups.length,
+        attentionCount: this.devices.attentionDeviceIds.length,
+        manualGroupIds: this.groups.manualGroups.map(({ id }) => id),
       });
     } catch (error) {
       this.context.logger.warn('Storing the zone overview failed', { error: String(error) });

@@ -8,13 +8,13 @@ const zoneOverviewSchema = z.object({
   /** One entry per group; null where no light has reported. */
   groupLights: z.array(z.object({ level: z.number(), cctK: z.number().nullable() }).nullable()),
   attentionCount: z.int(),
-  manualGroupCount: z.int(),
+  manualGroupIds: z.array(z.string()),
 });
 
 /** The last known state of a zone, which the Zone list shows while the zone is closed. */
 export type ZoneOverview = z.infer<typeof zoneOverviewSchema>;
 
-const EMPTY_OVERVIEW: ZoneOverview = { groupLights: [], attentionCount: 0, manualGroupCount: 0 };
+const EMPTY_OVERVIEW: ZoneOverview = { groupLights: [], attentionCount: 0, manualGroupIds: [] };
 
 export function readZoneOverview(local: LocalZoneState): ZoneOverview {
   return local.get(OVERVIEW_KEY, zoneOverviewSchema) ?? EMPTY_OVERVIEW;

@@ -51,3 +51,14 @@ it('keeps the devices of a deleted group in the zone, ungrouped', async () => {
   groups.delete(groupId);
   expect([...data.devices.values()].map(({ groupIds }) => groupIds)).toEqual([[], [], []]);
 });
+
+it('remembers a group that was left in manual when the zone reopens', async () => {
+  const site = createTestSite({ transport: 'fake' });
+  const phone = site.createPhoneWithZone();
+  const groupId = await site.commissionGroup(phone, 'Office', [site.mesh.addNode('fixture')]);
+  const { zoneId, lights } = phone.session;
+  lights.setLevel({ type: 'group', id: groupId }, 50);
+  await site.disconnectPhone(phone);
+  const { groups } = phone.restart().app.openZone(zoneId);
+  expect(groups.getControlMode(groupId)).toBe('manual');
+});

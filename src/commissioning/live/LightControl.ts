@@ -5,7 +5,7 @@ import { findPrimaryGroup } from '../../domain/selectors';
 import { getStageLevels } from '../../domain/sensorBehaviour';
 import type { IncomingMessage } from '../../mesh/messages';
 import { waitFor } from '../../runtime/clock';
-import type { Unsubscribe } from '../../runtime/Emitter';
+import { Emitter, type Unsubscribe } from '../../runtime/Emitter';
 import type { ZoneContext } from '../zoneContext';
 import { CommandDelivery, type LightTarget, SETTLING_TIME_MS } from './CommandDelivery';
 import type { LightCommand } from './lightCommands';
@@ -16,9 +16,12 @@ import type { StateReader } from './StateReader';
 
 export type DisplayedLight = Pick<GroupState, 'level' | 'cctK' | 'control'>;
 
-interface ActiveCommand {
+interface TargetedCommand {
   target: LightTarget;
   command: LightCommand;
+}
+
+interface ActiveCommand extends TargetedCommand {
   /** What the controls show until the lights have confirmed the command. */
   expected: DisplayedLight;
   abortController: AbortController;
@@ -33,6 +36,7 @@ export class LightControl {
   private readonly activeCommands = observable.map<string, ActiveCommand>({}, { deep: false });
   private readonly sendingTargetIds = new Set<string>();
   private readonly lastOnLevels = new Map<string, number>();
+  private readonly confirmations = new Emitter<TargetedCommand>();
   private readonly delivery: CommandDelivery;
   private readonly subscriptions: Unsubscribe[];
 
@@ -100,6 +104,11 @@ export class LightControl {
       this.cancelCommand(deviceId);
       for (const groupId of devices.get(deviceId)?.groupIds ?? []) this.cancelCommand(groupId);
     }
+  }
+
+  /** Reports each command whose confirmation ran to its end. */
+  onCommandConfirmed(listener: (event: TargetedCommand) => void): Unsubscribe {
+    return this.confirmations.subscribe(listener);
   }
 
   dispose(): void {
@@ -182,6 +191,7 @@ export class LightControl {
       await this.delivery.sendCommand(target, () => (signal.aborted ? undefined : command));
     }
     await this.delivery.confirmCommand(target, command, signal);
+    if (!signal.aborted) this.confirmations.emit({ target, command });
   }
 
   /** A wall switch or another phone has the last word over a confirmation in progress. */

@@ -1,7 +1,6 @@
 import { isLight } from '../../domain/capabilities';
 import type { Device } from '../../domain/schemas';
 import type { IncomingMessage } from '../../mesh/messages';
-import type { RequestOptions } from '../../mesh/transport';
 import type { CancelTimer } from '../../runtime/clock';
 import { forEachConcurrently } from '../../runtime/concurrency';
 import type { Unsubscribe } from '../../runtime/Emitter';
@@ -17,7 +16,6 @@ const WATCH_INTERVAL_MS = 3000;
 /** Smaller changes are the daylight regulator at work. */
 const SIGNIFICANT_LEVEL_CHANGE = 4;
 const SIGNIFICANT_CCT_CHANGE_K = 100;
-const BACKGROUND: RequestOptions = { priority: 'background' };
 
 /**
  * Keeps `LiveState` current without flooding the mesh. Lights publish no status, so the poller reads
@@ -40,6 +38,8 @@ export class StatePoller {
     private readonly context: ZoneContext,
     private readonly live: LiveState,
     private readonly reader: StateReader,
+    /** Sampling waits while this returns true, which leaves the proxy to other work. */
+    private readonly isSuspended: () => boolean,
   ) {
     this.subscriptions = [
       context.transport.onConnectionState(() => this.handleConnectionState()),
@@ -58,7 +58,7 @@ export class StatePoller {
       const device = this.context.document.data.devices.get(deviceId);
       if (device === undefined || !canPoll(device) || !this.isPolling()) return;
       this.staleDeviceIds.delete(deviceId);
-      await this.reader.readDevice(device, BACKGROUND);
+      await this.reader.pollDevice(device);
     });
   }
 
@@ -142,7 +142,7 @@ export class StatePoller {
   private scheduleTick(): void {
     this.cancelTick = this.context.clock.startTimer(TICK_INTERVAL_MS, () => {
       this.scheduleTick();
-      this.readNextSample();
+      if (!this.isSuspended()) this.readNextSample();
     });
   }
 
@@ -191,7 +191,7 @@ export class StatePoller {
     if (sample === undefined || this.refreshingGroupIds.has(groupId)) return;
     this.refreshingGroupIds.add(groupId);
     const previous = this.live.getDevice(sample.id);
-    await this.reader.readDevice(sample, BACKGROUND);
+    await this.reader.pollDevice(sample);
     if (hasChanged(previous, this.live.getDevice(sample.id))) {
       const otherLights = this.listReachableLights(groupId).filter(({ id }) => id !== sample.id);
       // Postponing the rotation bounds the traffic of a group whose lights change all the time.

@@ -9,6 +9,7 @@ import { createPingRequest, listSensorRequests, listStateRequests } from './stat
 
 /** Enough to keep the proxy busy while several unreachable devices wait for their timeouts. */
 export const CONCURRENT_READ_LIMIT = 32;
+const SILENT_MODEL_DELAY_MS = 5 * 60_000;
 
 /** A battery device sleeps, so its silence says nothing. */
 export function canPoll(device: Device): boolean {
@@ -17,6 +18,11 @@ export function canPoll(device: Device): boolean {
 
 /** Asks devices for their state. `LiveState` receives the replies from the transport. */
 export class StateReader {
+  /** By device ID. */
+  private readonly pendingPolls = new Map<string, Promise<boolean>>();
+  /** When each device that answered a ping but not its models is next polled. */
+  private readonly nextPollTimesMs = new Map<string, number>();
+
   constructor(
     private readonly context: ZoneContext,
     private readonly live: LiveState,
@@ -25,6 +31,23 @@ export class StateReader {
   /** Resolves to whether the device answered every request. */
   readDevice(device: Device, options: RequestOptions): Promise<boolean> {
     return this.sendRequests(device, listStateRequests(this.live.getIndex(), device), options);
+  }
+
+  /**
+   * Reads the device in the background. A node has one request in flight, so polls that time out
+   * must not accumulate ahead of the configuration that would repair it.
+   */
+  pollDevice(device: Device): Promise<boolean> {
+    const isPostponed = this.context.clock.getTimeMs() < (this.nextPollTimesMs.get(device.id) ?? 0);
+    if (isPostponed) return Promise.resolve(false);
+    let poll = this.pendingPolls.get(device.id);
+    if (poll === undefined) {
+      poll = this.readDevice(device, { priority: 'background' }).finally(() =>
+        this.pendingPolls.delete(device.id),
+      );
+      this.pendingPolls.set(device.id, poll);
+    }
+    return poll;
   }
 
   readSensors(device: Device, options: RequestOptions): Promise<boolean> {
@@ -53,15 +76,17 @@ export class StateReader {
     request: RequestMessage,
     options: RequestOptions,
   ): Promise<void> {
-    const { transport } = this.context;
+    const { transport, clock } = this.context;
     try {
       await transport.request(request, options);
     } catch (error) {
       const isKnownOffline = this.live.getDevice(device.id).isOnline === false;
       if (!hasMeshErrorCode(error, 'timeout') || isKnownOffline) throw error;
       await this.pingDevice(device, options);
+      this.nextPollTimesMs.set(device.id, clock.getTimeMs() + SILENT_MODEL_DELAY_MS);
       await transport.request(request, options);
     }
+    this.nextPollTimesMs.delete(device.id);
   }
 
   private async pingDevice(device: Device, options: RequestOptions): Promise<void> {
