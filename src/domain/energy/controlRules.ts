@@ -73,16 +73,23 @@ function findManualMode({ group }: Room, facts: DeviceFacts): ControlFinding {
 }
 
 /** A dim button ends automatic control until the next scene recall. */
-function findDimOverride({ lights, bindings }: Room): ControlFinding {
+function findDimOverride({ group, lights, bindings }: Room): ControlFinding {
   const dimBindings = bindings.filter(({ action }) => action === 'dimUp' || action === 'dimDown');
   if (dimBindings.length === 0) return null;
   const hasNightlyReturn = lights
     .map(getLightAbilities)
-    .every((abilities) => abilities.canSchedule && abilities.canStoreScenes);
+    .every(
+      (abilities) =>
+        abilities.canSchedule && abilities.canStoreScenes && abilities.canTimeOutAfterRecall,
+    );
+  const manualOnNote =
+    group.turnOnMode === 'manual'
+      ? ' That turns them on for one timeout, unless a daily off timer between midnight and 6:00 does it.'
+      : '';
   return {
     status: hasNightlyReturn ? 'passing' : 'toFix',
     reason: hasNightlyReturn
-      ? 'A dim button overrides the sensors until the lights return to auto overnight.'
+      ? `A dim button overrides the sensors until the lights return to auto overnight.${manualOnNote}`
       : 'A dim button overrides the sensors, and these lights never return to auto by themselves.',
     fix: createFix('Clear the dim buttons', ...deleteBindings(dimBindings)),
   };

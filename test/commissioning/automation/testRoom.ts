@@ -92,3 +92,8 @@ export async function sampleOverTime(clock, durationMs, stepMs, read) {
   }
   return samples;
 }
+
+export async function recallScene({ clock, session }, sceneId) {
+  await clock.resolvePromise(session.scenes.recall(sceneId));
+  await clock.advanceTime(3000);
+}

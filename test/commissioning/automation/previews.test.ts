@@ -1,0 +1,69 @@
+import { createTestRoom, MINUTE_MS } from './testRoom';
+
+describe('a preview', () => {
+  test('shows the entry on the lights, and restores them when it ends', async () => {
+    const office = await createTestRoom();
+    const { scenes } = office.session;
+    const before = office.getLights();
+
+    scenes.previewEntry({ groupId: office.groupId, level: 25, cctK: 6000 });
+    await office.clock.advanceTime(3000);
+    expect(office.getLights()[0]).toMatchObject({ level: 25, cctK: 6000 });
+    await office.clock.resolvePromise(scenes.endPreview());
+    await office.clock.advanceTime(3000);
+
+    expect(office.getLights()).toEqual(before);
+  });
+
+  test('is undone after a crash', async () => {
+    const office = await createTestRoom();
+    const before = office.getLights();
+    office.session.scenes.previewEntry({ groupId: office.groupId, level: 25, cctK: 6000 });
+    await office.clock.advanceTime(3000);
+
+    await office.restartPhone();
+
+    expect(office.getLights()).toEqual(before);
+  });
+
+  test('that is undone hours later does not darken the room', async () => {
+    const office = await createTestRoom();
+    office.session.scenes.previewEntry({ groupId: office.groupId, level: 25, cctK: 6000 });
+    await office.clock.advanceTime(3000);
+    office.phone.kill();
+    await office.clock.advanceTime(120 * MINUTE_MS);
+
+    await office.restartPhone();
+
+    expect(office.getLights()[0]).toMatchObject({ level: 100, isAutomatic: true });
+  });
+
+  test('of the day passes through the curve, and restores the lights', async () => {
+    const office = await createTestRoom();
+    const { circadian } = office.session;
+    const before = office.getLights();
+
+    const playback = circadian.playPreview(
+      office.groupId,
+      circadian.getProfile(office.groupId).points,
+    );
+    await office.clock.waitUntil(() => circadian.preview?.minuteOfDay === 15 * 60);
+    expect(office.getLights()[0]).toMatchObject({ level: 100, cctK: 6500 });
+    await office.clock.resolvePromise(playback);
+
+    expect(circadian.preview).toBeNull();
+    expect(office.getLights()).toEqual(before);
+  });
+});
+
+test('"use the current light" reads what the lights show', async () => {
+  const office = await createTestRoom();
+  office.room.triggerMotion();
+  await office.clock.advanceTime(1000);
+
+  const entry = await office.clock.resolvePromise(
+    office.session.scenes.readCurrentEntry(office.groupId),
+  );
+
+  expect(entry).toEqual({ groupId: office.groupId, level: 100, cctK: 4000 });
+});
