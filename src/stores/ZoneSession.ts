@@ -2,6 +2,7 @@ import { observable, runInAction } from 'mobx';
 
 import { AddQueue } from '../commissioning/adding/AddQueue';
 import { AutomationExtension } from '../commissioning/automation/AutomationExtension';
+import { followManualCct } from '../commissioning/automation/followManualCct';
 import { LightReservations } from '../commissioning/automation/LightReservations';
 import { LightControl } from '../commissioning/live/LightControl';
 import { LiveState } from '../commissioning/live/LiveState';
@@ -91,6 +92,7 @@ export class ZoneSession {
     const { sync, live, lights, poller } = this;
     const reservations = new LightReservations(context, sync, live, lights);
     const engines = { sync, live, lights, poller, reservations };
+    this.cleanups.push(followManualCct(context, engines));
     this.scenes = new SceneStore(context, engines, automation);
     this.timers = this.registerDisposable(new TimerStore(context, engines));
     this.circadian = this.registerDisposable(new CircadianStore(context, engines));

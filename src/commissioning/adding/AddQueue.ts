@@ -6,18 +6,17 @@ import type { Device } from '../../domain/schemas';
 import { getRecord } from '../../domain/selectors';
 import { hasMeshErrorCode } from '../../mesh/errors';
 import type { Unsubscribe } from '../../runtime/Emitter';
-import { waitForUnprovisioned } from '../maintenance/advertisements';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { ZoneContext } from '../zoneContext';
 import type { AddCandidate, AddItem, AddTarget } from './addItem';
 import { type AddCounts, AddItems } from './AddItems';
 import { createDefaultName } from './deviceNames';
 import { provisionDevice } from './provisionDevice';
+import { prepareResume } from './resumeAdding';
 import { verifyDevice } from './verifyDevice';
 
 /** Provisioning waits while this many devices are being verified, since they share the proxy. */
-const MAX_VERIFYING_COUNT = 3;
-const ADVERTISEMENT_WAIT_MS = 2000;
+const MAX_VERIFYING_COUNT = 6;
 const INITIAL_ESTIMATE_MS = 5000;
 
 function isRetryable(error: unknown): boolean {
@@ -96,7 +95,7 @@ export class AddQueue {
     for (const { uuid } of this.items.list('failed')) this.retry(uuid);
   }
 
-  /** Finishes a device that has a record: one that failed, on any phone, or an unmanaged one. */
+  /** Finishes a device that has a record: a failed or unmanaged one, or one with an address conflict. */
   resumeDevice(deviceId: string): void {
     const device = getRecord(this.context.document.data, 'devices', deviceId);
     if (this.isInProgress(device.macOrUuid)) return;
@@ -199,15 +198,14 @@ export class AddQueue {
     this.verifyingCount += 1;
     try {
       this.items.update(uuid, { state: 'verifying' });
-      // The key is stored before it is sent, so a device with a record may never have received it.
-      if (isResumed && (await waitForUnprovisioned(context, uuid, ADVERTISEMENT_WAIT_MS, signal))) {
+      if (isResumed && (await prepareResume(context, deviceId, signal)).needsProvisioning) {
         this.items.update(uuid, { state: 'discovered' });
         return;
       }
       this.setDeviceFields(deviceId, { state: 'verifying', isManaged: true });
       const onGroupRefused = (groupViolation: AddItem['groupViolation']): void =>
         this.items.update(uuid, { groupViolation });
-      await verifyDevice({ context, sync, deviceId, signal, onGroupRefused });
+      await verifyDevice({ context, sync, deviceId, isResumed, signal, onGroupRefused });
       this.setDeviceFields(deviceId, { state: 'active' });
       this.finish(uuid, getRecord(context.document.data, 'devices', deviceId));
     } catch (error) {

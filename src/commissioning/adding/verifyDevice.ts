@@ -7,18 +7,21 @@ import { findPrimaryGroup, getRecord, listDeviceGroups } from '../../domain/sele
 import { MeshError } from '../../mesh/errors';
 import { ModelId } from '../../mesh/models';
 import { readDetails } from '../maintenance/deviceReads';
-import { createSettingKey } from '../planner/DevicePlan';
+import { createSettingKey } from '../../domain/settingKeys';
 import { listLightModels } from '../planner/lightInputs';
 import { APP_KEY_KEY } from '../planner/planDeviceConfig';
 import { listSensorServerAddresses } from '../planner/sensors';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { ZoneContext } from '../zoneContext';
 import { createDefaultName } from './deviceNames';
+import { DirectLink } from './DirectLink';
 
 interface Verification {
   context: ZoneContext;
   sync: SyncEngine;
   deviceId: string;
+  /** Whether an earlier attempt has failed. */
+  isResumed: boolean;
   signal: AbortSignal;
   /** Called when the device stays outside its group, because the group cannot take it. */
   onGroupRefused(violation: RuleViolation): void;
@@ -114,14 +117,17 @@ export async function verifyDevice(verification: Verification): Promise<void> {
   // An earlier attempt's settings may not have reached the device's flash before a power cut.
   sync.invalidate(deviceId, Object.keys(context.statuses.get(deviceId).confirmed));
 
-  const release = await context.transport.connectToNode(getDevice(verification).unicastAddress);
+  const link = new DirectLink(context, getDevice(verification).unicastAddress);
   try {
-    await readComposition(verification);
+    if (verification.isResumed || context.transport.getConnectionState() !== 'connected') {
+      await link.open();
+    }
+    await link.openIfSlow(readComposition(verification));
     await readSensors(verification);
     await sync.configureDevice(deviceId);
     await checkGroupSubscriptions(verification);
     await readDetails(context, getDevice(verification), { signal: verification.signal });
   } finally {
-    release();
+    link.close();
   }
 }

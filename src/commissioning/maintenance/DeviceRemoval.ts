@@ -1,19 +1,21 @@
 import { observable, runInAction } from 'mobx';
 import { z } from 'zod';
 
+import { listSwitchBindings } from '../../domain/bindingEdits';
 import { deleteDevice, updateDevice } from '../../domain/deviceEdits';
-import type { Device } from '../../domain/schemas';
+import { type Device, switchBindingSchema } from '../../domain/schemas';
 import { getRecord } from '../../domain/selectors';
 import type { CancelTimer } from '../../runtime/clock';
 import type { Unsubscribe } from '../../runtime/Emitter';
 import { createPingRequest } from '../live/stateRequests';
-import { APP_KEY_KEY } from '../planner/planDeviceConfig';
-import type { SyncEngine } from '../sync/SyncEngine';
 import type { ZoneContext } from '../zoneContext';
 import { resetDevice } from './resetDevice';
 
-/** The IDs of the devices that were most recently removed without a confirmed reset. */
+/** The devices that were most recently removed without a confirmed reset, with their buttons. */
 const UNCONFIRMED_KEY = 'unconfirmedRemovals';
+const unconfirmedSchema = z.array(
+  z.object({ deviceId: z.string(), bindings: z.array(switchBindingSchema) }),
+);
 const MAX_UNCONFIRMED_COUNT = 20;
 const PROBE_INTERVAL_MS = 120_000;
 
@@ -25,10 +27,7 @@ export class DeviceRemoval {
   private readonly subscriptions: Unsubscribe[];
   private cancelProbeTimer: CancelTimer | undefined;
 
-  constructor(
-    private readonly context: ZoneContext,
-    private readonly sync: SyncEngine,
-  ) {
+  constructor(private readonly context: ZoneContext) {
     const { transport } = context;
     this.subscriptions = [
       transport.onMessage(({ src }) => this.probeAddress(src)),
@@ -65,10 +64,16 @@ export class DeviceRemoval {
 
   forceRemove(deviceId: string): void {
     const { document } = this.context;
-    const changes = deleteDevice(document.data, deviceId);
-    const deviceIds = [...this.listUnconfirmedIds(), deviceId].slice(-MAX_UNCONFIRMED_COUNT);
-    document.local.set(UNCONFIRMED_KEY, deviceIds);
-    document.commit(changes);
+    const bindings = listSwitchBindings(
+      document.data,
+      getRecord(document.data, 'devices', deviceId),
+    );
+    const removals = [
+      ...this.listUnconfirmed().filter((each) => each.deviceId !== deviceId),
+      { deviceId, bindings },
+    ];
+    document.local.set(UNCONFIRMED_KEY, removals.slice(-MAX_UNCONFIRMED_COUNT));
+    document.commit(deleteDevice(document.data, deviceId));
     this.setState(deviceId, null);
     this.startProbeTimer();
   }
@@ -91,8 +96,8 @@ export class DeviceRemoval {
   probeUnconfirmed(): void {
     const { document, transport } = this.context;
     if (transport.getConnectionState() !== 'connected') return;
-    const devices = this.listUnconfirmedIds().flatMap(
-      (deviceId) => document.data.removedDevices.get(deviceId) ?? [],
+    const devices = this.listUnconfirmed().flatMap(
+      ({ deviceId }) => document.data.removedDevices.get(deviceId) ?? [],
     );
     for (const device of devices) this.probeAddress(device.unicastAddress);
     if (devices.length > 0) this.startProbeTimer();
@@ -113,8 +118,8 @@ export class DeviceRemoval {
     this.context.document.commit([updateDevice(id, { state: isActive ? 'active' : 'failed' })]);
   }
 
-  private listUnconfirmedIds(): string[] {
-    return this.context.document.local.get(UNCONFIRMED_KEY, z.array(z.string())) ?? [];
+  private listUnconfirmed(): z.infer<typeof unconfirmedSchema> {
+    return this.context.document.local.get(UNCONFIRMED_KEY, unconfirmedSchema) ?? [];
   }
 
   private startProbeTimer(): void {
@@ -145,14 +150,18 @@ export class DeviceRemoval {
 
   private readd(device: Device): void {
     const { document, logger } = this.context;
-    if (!document.data.removedDevices.has(device.id)) return;
+    if (!document.data.removedDevices.has(device.id) || device.hasAddressConflict) return;
     const groupIds = device.groupIds.filter((groupId) => document.data.groups.has(groupId));
     const state = device.composition === null ? 'failed' : 'active';
+    const bindings = this.listUnconfirmed().find(
+      ({ deviceId }) => deviceId === device.id,
+    )?.bindings;
     document.commit([
       { type: 'put', collection: 'devices', record: { ...device, groupIds, state } },
+      ...(bindings ?? []).map(
+        (record) => ({ type: 'put', collection: 'bindings', record }) as const,
+      ),
     ]);
-    // With one setting of its own, this phone writes the device's plan and does not only read it.
-    this.sync.invalidate(device.id, [APP_KEY_KEY]);
     logger.info('Removed device still answers and was re-added', {
       address: device.unicastAddress,
     });

@@ -22,6 +22,8 @@ export type SilenceCause = 'notResponding' | 'replayListFull' | 'asleep' | 'wasR
 export type Finding =
   | { kind: 'silent'; cause: SilenceCause }
   | { kind: 'addFailed' }
+  /** Another phone gave the same address to an older device. Retrying its add resolves it. */
+  | { kind: 'addressConflict' }
   | { kind: 'fault'; faultCodes: number[] }
   | { kind: 'lowBattery'; batteryPct: number }
   | { kind: 'syncFailed'; cause: SyncFailureCause }
@@ -74,6 +76,7 @@ export class Diagnostics {
   listFindings(deviceId: string): Finding[] {
     const device = this.context.document.data.devices.get(deviceId);
     if (!device) return [];
+    if (device.hasAddressConflict) return [{ kind: 'addressConflict' }];
     if (device.state === 'failed') return [{ kind: 'addFailed' }];
     const { cause, differences } = this.sync.getDeviceState(deviceId);
     const { batteryPct } = this.context.statuses.get(deviceId);
@@ -118,7 +121,7 @@ export class Diagnostics {
     });
     try {
       await this.runStage('contacting', devices, signal, unprovisionedUuids, (device) =>
-        this.contact(device, { priority: 'background', signal }),
+        this.contact(device, { signal }),
       );
       const readable = devices.filter(
         ({ id, isManaged }) => isManaged && !this.results.get(id)?.silence,

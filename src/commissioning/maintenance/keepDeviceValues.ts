@@ -1,5 +1,5 @@
 import { type SensorSettings, sensorSettingsSchema } from '../../domain/schemas';
-import type { SettingValue } from '../planner/DevicePlan';
+import type { SettingValue } from '../../domain/settingKeys';
 import { createLcPropertyKey, OCCUPANCY_MODE_KEY, TRIM_KEY } from '../planner/lightControl';
 import type { SettingDifference } from '../sync/syncState';
 

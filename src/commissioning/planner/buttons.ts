@@ -1,7 +1,8 @@
 import { findVendorModelAddress, listButtons } from '../../domain/capabilities';
 import type { Device, SwitchBinding } from '../../domain/schemas';
 import { ModelId, VENDOR_MODEL_ID } from '../../mesh/models';
-import { createSettingKey, type DevicePlan } from './DevicePlan';
+import { createSettingKey } from '../../domain/settingKeys';
+import type { DevicePlan } from './DevicePlan';
 import { findLightAddress, findSwitchInputAddress, isDimAction } from './lightInputs';
 import type { ZoneIndex } from './zoneIndex';
 

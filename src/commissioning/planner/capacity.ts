@@ -4,7 +4,7 @@ import type { Device } from '../../domain/schemas';
 import { findPrimaryGroup, listMotionSources } from '../../domain/selectors';
 import type { ZoneChange, ZoneData } from '../../domain/zoneData';
 import { ModelId } from '../../mesh/models';
-import { parseSettingKey } from './DevicePlan';
+import { parseSettingKey } from '../../domain/settingKeys';
 import { findLightAddress, followsGroupSensors } from './lightInputs';
 import { planDeviceConfig } from './planDeviceConfig';
 import { reportsToGroup } from './sensors';

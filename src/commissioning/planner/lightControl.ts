@@ -4,12 +4,8 @@ import { findPrimaryGroup } from '../../domain/selectors';
 import { getStageLevels } from '../../domain/sensorBehaviour';
 import type { LcProperty } from '../../mesh/messageParams';
 import { ModelId } from '../../mesh/models';
-import {
-  createSettingKey,
-  type DevicePlan,
-  parseSettingKey,
-  type SettingValue,
-} from './DevicePlan';
+import { createSettingKey, parseSettingKey, type SettingValue } from '../../domain/settingKeys';
+import type { DevicePlan } from './DevicePlan';
 import { findLightAutomation, type LightAutomation, type ZoneIndex } from './zoneIndex';
 
 export const LC_MODE_KEY = 'lcMode';

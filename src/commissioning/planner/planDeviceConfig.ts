@@ -8,7 +8,8 @@ import {
 import type { Device } from '../../domain/schemas';
 import { ModelId, VENDOR_MODEL_ID } from '../../mesh/models';
 import { planButtons } from './buttons';
-import { createSettingKey, DevicePlan } from './DevicePlan';
+import { createSettingKey } from '../../domain/settingKeys';
+import { DevicePlan } from './DevicePlan';
 import { planLightControl } from './lightControl';
 import { planLightInputs } from './lightInputs';
 import { planSensors } from './sensors';

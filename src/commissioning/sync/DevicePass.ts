@@ -1,12 +1,7 @@
 import { hasMeshErrorCode, MeshError } from '../../mesh/errors';
 import { createPingRequest } from '../live/stateRequests';
-import { parseSettingKey } from '../planner/DevicePlan';
-import {
-  dependsOnProperties,
-  isKeyOrBinding,
-  type KindRegistry,
-  needsBinding,
-} from './KindRegistry';
+import { parseSettingKey } from '../../domain/settingKeys';
+import { dependsOnProperties, type KindRegistry, needsBinding } from './KindRegistry';
 import { readDifference } from './readBack';
 import type { DeviceLink, SettingKind } from './settingKind';
 import type { SettingDifference } from './syncState';
@@ -100,13 +95,16 @@ export class DevicePass {
 
   /**
    * Rejects when the whole device is silent. If only the model is, the device may have lost its
-   * bindings in a power cut, so they are checked once in this pass.
+   * configuration in a power cut, so that is checked once in this pass.
    */
   private async explainTimeout(link: DeviceLink, step: SyncStep): Promise<MeshError> {
     await link.request(createPingRequest(link.device), { timeoutMs: PROBE_TIMEOUT_MS });
     if (this.refusedSteps.length === 0) {
       const { kinds, memory } = this.host;
-      const keys = [...link.plan.settings.keys()].filter((key) => isKeyOrBinding(kinds.find(key)));
+      const keys = [...link.plan.settings.keys()].filter((key) => {
+        const kind = kinds.find(key);
+        return kind && !needsBinding(kind);
+      });
       for (const key of keys) memory.readFirstKeys.add(key);
       recordSettings(link.context.statuses, link.device.id, keys, null);
     }
@@ -150,20 +148,13 @@ export class DevicePass {
     recordSettings(link.context.statuses, link.device.id, [key], value);
   }
 
-  /** A merge is repaired at once. For a zone that was imported whole, the user decides. */
   private async verify(
     link: DeviceLink,
     step: Exclude<SyncStep, { operation: 'undo' }>,
   ): Promise<void> {
     const { kinds, memory } = this.host;
-    const { statuses } = link.context;
     const difference = await readDifference(link, kinds, step, memory.differences);
-    if (!difference) {
-      recordSettings(statuses, link.device.id, [step.key], step.value);
-    } else if (statuses.get(link.device.id).inherited?.isFromMerge) {
-      recordSettings(statuses, link.device.id, [step.key], null);
-    } else {
-      memory.differences = [...memory.differences, difference];
-    }
+    if (difference) memory.differences = [...memory.differences, difference];
+    else recordSettings(link.context.statuses, link.device.id, [step.key], step.value);
   }
 }

@@ -2,10 +2,9 @@ import { compareShallow } from 'mobx';
 
 import type { Device } from '../../domain/schemas';
 import type { RequestOptions } from '../../mesh/transport';
-import type { DevicePlan } from '../planner/DevicePlan';
+import { DevicePlan } from '../planner/DevicePlan';
 import type { ZoneContext } from '../zoneContext';
 import { DevicePass, type PassMemory } from './DevicePass';
-import type { ImportedSettings } from './ImportedSettings';
 import { dependsOnProperties, type KindRegistry } from './KindRegistry';
 import { readDifferences } from './readBack';
 import type { DeviceLink } from './settingKind';
@@ -17,7 +16,6 @@ export interface SyncerDependencies {
   context: ZoneContext;
   plans: ZonePlans;
   kinds: KindRegistry;
-  imported: ImportedSettings;
 }
 
 interface PassOptions {
@@ -31,6 +29,7 @@ interface PassOptions {
 export class DeviceSyncer {
   private readonly memory: PassMemory = { readFirstKeys: new Set(), differences: [] };
   private lastPlan: DevicePlan | undefined;
+  private hasMerged = false;
 
   constructor(
     private readonly deviceId: string,
@@ -41,26 +40,27 @@ export class DeviceSyncer {
     return this.memory.differences;
   }
 
+  /** The other phone has probably sent what the merge brings, so that is read before it is written. */
+  noteMerge(): void {
+    this.hasMerged = true;
+    this.memory.differences = [];
+  }
+
   /** Returns whether the plan has changed since the last call. */
   updatePlan(device: Device): boolean {
-    const { plans, imported, kinds } = this.dependencies;
-    const previous = this.lastPlan;
-    const plan = plans.getPlan(device);
-    if (!previous) imported.inherit(device);
+    const previous = this.lastPlan ?? new DevicePlan();
+    const plan = this.dependencies.plans.getPlan(device);
     this.lastPlan = plan;
-    if (!previous || plan === previous || compareShallow(plan.settings, previous.settings)) {
-      return false;
+    for (const { key, kind, operation } of this.hasMerged ? this.listPendingSteps(device) : []) {
+      // A read shows that a scene exists, but not what it holds.
+      if (operation === 'write' && !dependsOnProperties(kind)) this.memory.readFirstKeys.add(key);
     }
+    this.hasMerged = false;
+    if (plan === previous || compareShallow(plan.settings, previous.settings)) return false;
 
     this.memory.differences = this.memory.differences.filter(
       ({ key, plannedValue }) => plan.settings.get(key) === plannedValue,
     );
-    // The other phone has probably sent what a merge brings. A read cannot tell a scene's content.
-    const merged = imported.planMerged(device.id);
-    for (const [key, value] of plan.settings) {
-      const isMerged = previous.settings.get(key) !== value && merged?.get(key) === value;
-      if (isMerged && kinds.find(key)?.phase !== 'scene') this.memory.readFirstKeys.add(key);
-    }
     return true;
   }
 
@@ -129,11 +129,6 @@ export class DeviceSyncer {
     for (const { key, deviceValue } of differences) {
       if (deviceValue === null) readFirstKeys.add(key);
     }
-    this.forgetDifferences();
-  }
-
-  /** Inherited settings that differed are then read again. */
-  forgetDifferences(): void {
     this.memory.differences = [];
   }
 

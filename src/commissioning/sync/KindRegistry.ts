@@ -1,4 +1,4 @@
-import { parseSettingKey } from '../planner/DevicePlan';
+import { parseSettingKey } from '../../domain/settingKeys';
 import { CONFIGURATION_KINDS } from './configurationKinds';
 import { MODEL_KINDS } from './modelKinds';
 import { SETTING_PHASES, type SettingKind, type SyncExtension } from './settingKind';

@@ -1,7 +1,7 @@
 import type { CancelTimer, Clock } from '../../runtime/clock';
 import type { SyncFailureCause } from './syncState';
 
-/** `write` passes change a device. `verify` passes only read back what another phone planned. */
+/** `write` passes change a device. `verify` passes only read settings again that differed. */
 export type PassType = 'write' | 'verify';
 
 /** The transport paces the messages; these limits keep it busy while some devices time out. */

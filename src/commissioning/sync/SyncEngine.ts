@@ -11,7 +11,6 @@ import type { DevicePlan } from '../planner/DevicePlan';
 import type { ZoneContext } from '../zoneContext';
 import { DeviceSyncer, type SyncerDependencies } from './DeviceSyncer';
 import { findFailureCause } from './failureCause';
-import { ImportedSettings } from './ImportedSettings';
 import { KindRegistry } from './KindRegistry';
 import { PassScheduler, type PassType } from './PassScheduler';
 import type { SyncExtension } from './settingKind';
@@ -56,7 +55,6 @@ export class SyncEngine {
       context,
       plans: new ZonePlans(() => document.data, extensions, markStale),
       kinds: new KindRegistry(extensions),
-      imported: new ImportedSettings(context, extensions),
     };
     this.scheduler = new PassScheduler(clock, {
       canStart: () => this.canSend,
@@ -179,7 +177,7 @@ export class SyncEngine {
   readBack(deviceId: string, signal = this.abortController.signal): Promise<SettingDifference[]> {
     return this.scheduler.runExclusively(deviceId, async () => {
       const device = getRecord(this.context.document.data, 'devices', deviceId);
-      return this.getSyncer(deviceId).readBack(device, { priority: 'background', signal });
+      return this.getSyncer(deviceId).readBack(device, { signal });
     });
   }
 
@@ -212,13 +210,12 @@ export class SyncEngine {
     return syncer;
   }
 
+  /** A merge changes device statuses too, which no changed record shows. */
   private handleMerge(): void {
-    this.dependencies.imported.noteMerge();
-    for (const [deviceId, syncer] of this.syncers) {
-      if (syncer.differences.length === 0) continue;
-      syncer.forgetDifferences();
-      this.markStale(deviceId);
+    for (const deviceId of this.context.document.data.devices.keys()) {
+      this.getSyncer(deviceId).noteMerge();
     }
+    this.replanAll();
   }
 
   private markStale(deviceId: string): void {
@@ -244,7 +241,7 @@ export class SyncEngine {
     }
     this.scheduler.startPasses();
     if (this.staleIds.size > 0) this.scheduleRefresh();
-    else this.recordProgress();
+    else this.recordLastSynced();
     this.resolveWaiters();
   }
 
@@ -259,11 +256,7 @@ export class SyncEngine {
     }
 
     const syncer = this.getSyncer(deviceId);
-    try {
-      if (syncer.updatePlan(device)) this.scheduler.endBackoff(deviceId);
-    } catch (error) {
-      this.recordFailure(device, error);
-    }
+    if (syncer.updatePlan(device)) this.scheduler.endBackoff(deviceId);
     const steps = syncer.listPendingSteps(device);
     if (steps.length === 0) this.scheduler.clearFailure(deviceId);
     const nextStep = steps.find((step) => syncer.isRunnable(device, step));
@@ -319,16 +312,14 @@ export class SyncEngine {
     this.context.logger.warn('Device sync failed', fields);
   }
 
-  private recordProgress(): void {
+  private recordLastSynced(): void {
     const { document, clock, logger } = this.context;
-    const { total, saved } = this.counts;
+    if (!this.hasNewConfirmation || this.counts.saved < this.counts.total) return;
     try {
-      this.dependencies.imported.finishFirstImport();
-      if (!this.hasNewConfirmation || saved < total) return;
       document.local.set(LAST_SYNCED_KEY, clock.getTimeMs());
       this.hasNewConfirmation = false;
     } catch (error) {
-      logger.error('Sync progress could not be stored', { error: String(error) });
+      logger.error('lastSyncedAt was not stored', { error: String(error) });
     }
   }
 

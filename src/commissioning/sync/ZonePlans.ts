@@ -13,7 +13,7 @@ interface ChangedRecord {
   id: string;
 }
 
-export interface Planner {
+interface Planner {
   index: ZoneIndex;
   planDevice(device: Device): DevicePlan;
 }
@@ -21,7 +21,7 @@ export interface Planner {
 /** Changes to these collections affect no device's plan. */
 const UNPLANNED_COLLECTIONS = ['zone', 'installations', 'walkTests'];
 
-export function createPlanner(data: ZoneData, extensions: readonly SyncExtension[]): Planner {
+function createPlanner(data: ZoneData, extensions: readonly SyncExtension[]): Planner {
   const index = createZoneIndex(data);
   const extenders = extensions.map((extension) => extension.createPlanner(index));
   return {

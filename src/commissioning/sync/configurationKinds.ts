@@ -1,5 +1,5 @@
 import { ConfigStatus, type ModelReference, type Publication } from '../../mesh/messageParams';
-import { formatPublication, parsePublication, parseSettingKey } from '../planner/DevicePlan';
+import { formatPublication, parsePublication, parseSettingKey } from '../../domain/settingKeys';
 import { assertSuccess, assertValue, SubscriptionListFullError } from './confirmation';
 import type { DeviceLink, SettingKind } from './settingKind';
 

@@ -1,6 +1,6 @@
 import { MeshError } from '../../mesh/errors';
 import { ConfigStatus } from '../../mesh/messageParams';
-import type { SettingValue } from '../planner/DevicePlan';
+import type { SettingValue } from '../../domain/settingKeys';
 
 /** The device has no room for another subscription. */
 export class SubscriptionListFullError extends MeshError {

@@ -1,36 +1,37 @@
+import { isBatteryPowered } from '../../domain/capabilities';
 import type { Device } from '../../domain/schemas';
 import { MeshError } from '../../mesh/errors';
+import { DEFAULT_REQUEST_TIMEOUT_MS } from '../../mesh/transport';
 import { createSourceCounter } from '../planner/capacity';
 import type { ZoneIndex } from '../planner/zoneIndex';
 import type { ZoneContext } from '../zoneContext';
 import { SubscriptionListFullError } from './confirmation';
 import type { SyncFailureCause } from './syncState';
 
-const RECENTLY_HEARD_MS = 120_000;
-/** Zephyr's default. A list this short fills with sources that the zone does not know of. */
-const SMALL_REPLAY_LIST_SIZE = 10;
+/** Shorter than a request's timeout, so the device was heard while it ignored the request. */
+const RECENTLY_HEARD_MS = DEFAULT_REQUEST_TIMEOUT_MS - 2000;
+/** Zephyr's default. A shorter list soon fills with sources that the zone does not know of. */
+const DEFAULT_REPLAY_LIST_SIZE = 10;
 
-/**
- * A full replay list silently ignores each new source, so it is the likely cause only for a device
- * that has never answered this phone.
- */
+/** A full replay list silently ignores each new source, while the device goes on publishing. */
 export function findSilenceCause(
   { statuses, clock }: ZoneContext,
   index: ZoneIndex,
   device: Device,
 ): 'notResponding' | 'replayListFull' {
-  const { confirmed, lastSeen } = statuses.get(device.id);
-  const hasAnswered = Object.values(confirmed).some((value) => value !== null);
-  if (hasAnswered || device.composition === null) return 'notResponding';
-
+  if (device.composition === null || isBatteryPowered(device)) return 'notResponding';
   const { replayListSize } = device.composition;
   const phoneSourceCount = [...index.data.installations.values()].reduce(
     (count, installation) => count + installation.sourceAddresses.length,
     0,
   );
-  const isKnownFull = createSourceCounter(index)(device) + phoneSourceCount > replayListSize;
+  // The first phone always has an entry, since it addressed the device before any other source.
+  if (phoneSourceCount < 2) return 'notResponding';
+
+  const { lastSeen } = statuses.get(device.id);
   const isPublishing = lastSeen !== null && clock.getTimeMs() - lastSeen < RECENTLY_HEARD_MS;
-  const isLikelyFull = isKnownFull || isPublishing || replayListSize < SMALL_REPLAY_LIST_SIZE;
+  const isKnownFull = createSourceCounter(index)(device) + phoneSourceCount > replayListSize;
+  const isLikelyFull = isKnownFull || isPublishing || replayListSize < DEFAULT_REPLAY_LIST_SIZE;
   return isLikelyFull ? 'replayListFull' : 'notResponding';
 }
 

@@ -1,4 +1,4 @@
-import { parseSettingKey, type SettingValue } from '../planner/DevicePlan';
+import { parseSettingKey, type SettingValue } from '../../domain/settingKeys';
 import { getPhaseIndex, isKeyOrBinding, type KindRegistry, needsBinding } from './KindRegistry';
 import type { DeviceLink, SettingKind } from './settingKind';
 import type { SettingDifference } from './syncState';

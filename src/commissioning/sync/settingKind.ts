@@ -1,6 +1,7 @@
 import type { Device } from '../../domain/schemas';
 import type { MeshTransport } from '../../mesh/transport';
-import type { DevicePlan, SettingValue } from '../planner/DevicePlan';
+import type { SettingValue } from '../../domain/settingKeys';
+import type { DevicePlan } from '../planner/DevicePlan';
 import type { ZoneIndex } from '../planner/zoneIndex';
 import type { ZoneContext } from '../zoneContext';
 

@@ -1,4 +1,4 @@
-import type { SettingValue } from '../planner/DevicePlan';
+import type { SettingValue } from '../../domain/settingKeys';
 
 export type SyncFailureCause =
   | 'notResponding'
@@ -16,7 +16,7 @@ export type SyncStatus =
   | 'waiting'
   | 'sending'
   | 'failed'
-  /** Not compared yet: the zone has just opened, or another phone's settings await their read-back. */
+  /** Not compared yet: the zone has just opened, or settings that differed await another read. */
   | 'checking'
   /** A read-back differs from the zone, and the user must choose which value stays. */
   | 'differs'

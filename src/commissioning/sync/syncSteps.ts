@@ -1,6 +1,7 @@
 import type { DeviceStatus } from '../../domain/schemas';
 import type { DeviceStatuses } from '../../storage/DeviceStatuses';
-import type { DevicePlan, SettingValue } from '../planner/DevicePlan';
+import type { SettingValue } from '../../domain/settingKeys';
+import type { DevicePlan } from '../planner/DevicePlan';
 import { getPhaseIndex, type KindRegistry } from './KindRegistry';
 import type { SettingKind } from './settingKind';
 
@@ -11,7 +12,7 @@ interface StepTarget {
 
 export type SyncStep =
   | (StepTarget & { operation: 'undo' })
-  /** `verify` reads back a setting that another phone planned. */
+  /** `verify` reads again a setting that differed, and leaves the device as it is. */
   | (StepTarget & { operation: 'write' | 'verify'; value: SettingValue });
 
 /** The difference between the plan and what the device has confirmed: undos, writes, read-backs. */
@@ -44,7 +45,6 @@ export function listSyncSteps(
 
 /**
  * Stores what the device holds: a value, null for unknown, or undefined for a setting that is gone.
- * The settings then count as this phone's own.
  */
 export function recordSettings(
   statuses: DeviceStatuses,

@@ -1,0 +1,181 @@
+import { autorun } from 'mobx';
+
+import { updateDevice } from '../../../src/domain/deviceEdits';
+import { ModelId } from '../../../src/mesh/models';
+import type { SimulatedNode } from '../../fakes/mesh/SimulatedNode';
+import { createTestSite, findDevice, TRANSPORT_KINDS } from '../../support/testSite';
+
+describe.each(TRANSPORT_KINDS)('AddQueue over the %s transport', (transport) => {
+  function createSite() {
+    const site = createTestSite({ transport });
+    const phone = site.createPhoneWithZone();
+    const { addQueue } = phone.session;
+    const waitForQueue = () => site.clock.waitUntil(() => !addQueue.isRunning);
+    const startAdding = (nodes: SimulatedNode[]) =>
+      addQueue.add(
+        nodes.map(({ uuid }) => ({ uuid, typeHint: null })),
+        { groupId: null },
+      );
+    const listStates = () => addQueue.uuids.map((uuid) => addQueue.getItem(uuid)?.state);
+    return { site, phone, addQueue, waitForQueue, startAdding, listStates };
+  }
+
+  it('gives addresses in queue order, advancing by the element count', async () => {
+    const { site, phone } = createSite();
+    const kinds = ['fixture', 'twoElementFixture', 'oneElementFixture'] as const;
+
+    const devices = await site.addDevices(
+      phone,
+      kinds.map((kind) => site.mesh.addNode(kind)),
+    );
+
+    expect(devices.map(({ unicastAddress }) => unicastAddress)).toEqual([1, 4, 6]);
+  });
+
+  it('detects each device type from its composition', async () => {
+    const { site, phone } = createSite();
+    const types = [
+      'fixture',
+      'ceilingSensor',
+      'batteryCeilingSensor',
+      'wallSwitch',
+      'pirWallSwitch',
+      'bridge',
+    ] as const;
+
+    const devices = await site.addDevices(
+      phone,
+      types.map((type) => site.mesh.addNode(type)),
+    );
+
+    expect(devices.map(({ type }) => type)).toEqual(types);
+  });
+
+  it('names a device after its type and short ID', async () => {
+    const { site, phone } = createSite();
+    const node = site.mesh.addNode('wallSwitch', { uuid: '4f2a'.padStart(32, '1') });
+
+    const [device] = await site.addDevices(phone, [node]);
+
+    expect(device.name).toBe('Switch 4F2A');
+  });
+
+  it('provisions one device at a time, while an earlier one is verified', async () => {
+    const { site, startAdding, waitForQueue, listStates } = createSite();
+    const snapshots = new Set<string>();
+    const stopObserving = autorun(() => snapshots.add(listStates().join()));
+
+    startAdding(site.mesh.addNodes('fixture', 2));
+    await waitForQueue();
+    stopObserving();
+
+    expect(snapshots).toContain('verifying,provisioning');
+    expect(snapshots).not.toContain('provisioning,provisioning');
+  });
+
+  it('succeeds through the automatic retry after one refusal', async () => {
+    const { site, addQueue, startAdding, waitForQueue } = createSite();
+    const node = site.mesh.addNode('fixture');
+    node.addFault({ effect: 'refuse', opcode: 'CONFIG_APP_KEY_ADD', count: 1 });
+
+    startAdding([node]);
+    await waitForQueue();
+
+    expect(addQueue.getItem(node.uuid)).toMatchObject({ state: 'active', hasRetried: true });
+  });
+
+  it('fails a device that never confirms its subscription, and adds the rest', async () => {
+    const { site, phone, startAdding, waitForQueue, listStates } = createSite();
+    const nodes = site.mesh.addNodes('fixture', 3);
+    nodes[1].addFault({ effect: 'ignore', opcode: 'CONFIG_SUBSCRIPTION_GET' });
+
+    startAdding(nodes);
+    await waitForQueue();
+
+    expect(listStates()).toEqual(['active', 'failed', 'active']);
+    expect(findDevice(phone, nodes[1]).state).toBe('failed');
+  });
+
+  it('does not retry a device that demands out-of-band authentication', async () => {
+    const { site, addQueue, startAdding, waitForQueue } = createSite();
+    const node = site.mesh.addNode('fixture', { requiresOob: true });
+
+    startAdding([node]);
+    await waitForQueue();
+
+    expect(addQueue.getItem(node.uuid)).toMatchObject({
+      hasRetried: false,
+      failure: { error: { code: 'oobRequired' } },
+    });
+  });
+
+  it('finishes the started device and drops the others on stop', async () => {
+    const { site, addQueue, startAdding, waitForQueue, listStates } = createSite();
+    startAdding(site.mesh.addNodes('fixture', 3));
+
+    addQueue.stop();
+    await waitForQueue();
+
+    expect(listStates()).toEqual(['active']);
+  });
+
+  it('gives a replacement the name, group and bindings of the failed fixture', async () => {
+    const { site, phone, addQueue, waitForQueue } = createSite();
+    const [wallSwitch, failed] = [site.mesh.addNode('wallSwitch'), site.mesh.addNode('fixture')];
+    const groupId = await site.commissionGroup(phone, 'Office', [wallSwitch, failed]);
+    const { id, name } = findDevice(phone, failed);
+    const switchDeviceId = findDevice(phone, wallSwitch).id;
+    phone.session.switches.bind({
+      switchDeviceId,
+      button: 1,
+      targetType: 'fixture',
+      targetId: id,
+      action: 'on',
+    });
+    await site.waitForSync(phone);
+    failed.cutPower();
+    const replacement = site.mesh.addNode('fixture');
+
+    addQueue.add([{ uuid: replacement.uuid, typeHint: 'fixture' }], {
+      groupId: null,
+      replacedDeviceId: id,
+    });
+    await waitForQueue();
+    await site.waitForSync(phone);
+    wallSwitch.pressButton(1);
+    await site.clock.advanceTime(5000);
+
+    expect(phone.session.data.devices.has(id)).toBe(false);
+    expect(findDevice(phone, replacement)).toMatchObject({ name, groupIds: [groupId] });
+    expect(replacement.getLight().level).toBe(100);
+  });
+
+  it('keeps one record, with its name and group, for a device that was reset by hand', async () => {
+    const { site, phone } = createSite();
+    const node = site.mesh.addNode('fixture');
+    const groupId = await site.commissionGroup(phone, 'Office', [node]);
+    phone.session.devices.rename(findDevice(phone, node).id, 'Desk');
+    node.factoryReset();
+
+    await site.addDevices(phone, [node]);
+
+    expect([...phone.session.data.devices.values()]).toMatchObject([
+      { name: 'Desk', groupIds: [groupId] },
+    ]);
+  });
+
+  it('configures an unmanaged device when the user takes it over', async () => {
+    const { site, phone, waitForQueue } = createSite();
+    const node = site.mesh.addNode('fixture');
+    await site.commissionGroup(phone, 'Office', [node]);
+    const { id } = findDevice(phone, node);
+    phone.session.context.document.commit([updateDevice(id, { isManaged: false, sensors: [] })]);
+    node.clearBindings();
+
+    phone.session.devices.takeOver([id]);
+    await waitForQueue();
+
+    expect(findDevice(phone, node)).toMatchObject({ state: 'active', isManaged: true });
+    expect(node.listSubscriptions(ModelId.ctlServer)).toEqual([0xc000]);
+  });
+});

@@ -1,0 +1,116 @@
+import type { NodeKind } from '../../fakes/mesh/nodeKinds';
+import { createTestSite, findDevice } from '../../support/testSite';
+
+async function createRoom(kind: NodeKind = 'fixture') {
+  const site = createTestSite({ transport: 'fake' });
+  const phone = site.createPhoneWithZone();
+  const node = site.mesh.addNode(kind);
+  const groupId = await site.commissionGroup(phone, 'Office', [site.mesh.addNode('fixture'), node]);
+  const deviceId = findDevice(phone, node).id;
+  const { diagnostics } = phone.session;
+  const checkDevice = async () => {
+    await site.clock.resolvePromise(diagnostics.checkDevices());
+    await site.clock.advanceTime(0);
+    return diagnostics.listFindings(deviceId);
+  };
+  return { site, phone, node, groupId, deviceId, diagnostics, checkDevice };
+}
+
+describe('Diagnostics', () => {
+  it.each(['fixture', 'twoElementFixture', 'ceilingSensor', 'pirWallSwitch', 'bridge'] as const)(
+    'finds nothing wrong with a working %s',
+    async (kind) => {
+      const { checkDevice } = await createRoom(kind);
+
+      expect(await checkDevice()).toEqual([]);
+    },
+  );
+
+  it('does not report a manually dimmed light as differing', async () => {
+    const { site, phone, groupId, checkDevice } = await createRoom();
+    phone.session.lights.setLevel({ type: 'group', id: groupId }, 40);
+    await site.clock.advanceTime(5000);
+
+    expect(await checkDevice()).toEqual([]);
+  });
+
+  it('reports an unpowered device as not responding', async () => {
+    const { phone, node, deviceId, checkDevice } = await createRoom();
+    node.cutPower();
+
+    expect(await checkDevice()).toEqual([{ kind: 'silent', cause: 'notResponding' }]);
+    expect(phone.session.devices.listDeviceIds('needsAttention')).toEqual([deviceId]);
+  });
+
+  it('reports a device that advertises as new as reset', async () => {
+    const { node, checkDevice } = await createRoom();
+    node.factoryReset();
+
+    expect(await checkDevice()).toEqual([{ kind: 'silent', cause: 'wasReset' }]);
+  });
+
+  it('reports a fault', async () => {
+    const { node, checkDevice } = await createRoom();
+    node.setHealthFaults([0x0e]);
+
+    expect(await checkDevice()).toEqual([{ kind: 'fault', faultCodes: [0x0e] }]);
+  });
+
+  it('reports a low battery', async () => {
+    const { node, checkDevice } = await createRoom('batteryCeilingSensor');
+    node.setBatteryPct(9);
+
+    expect(await checkDevice()).toEqual([{ kind: 'lowBattery', batteryPct: 9 }]);
+  });
+
+  it('reports an interruption when Bluetooth goes off', async () => {
+    const { site, phone, diagnostics } = await createRoom();
+    const check = diagnostics.checkDevices();
+
+    phone.fakeTransport.setBluetoothState('off');
+    await site.clock.resolvePromise(check);
+
+    expect(diagnostics.progress.status).toBe('interrupted');
+  });
+
+  it('leaves a differing value in the device until the user chooses', async () => {
+    const { site, phone, node, checkDevice } = await createRoom();
+    node.state.lc.properties.runTimeMs = 300_000;
+
+    const findings = await checkDevice();
+    await site.waitForSync(phone);
+
+    expect(findings).toMatchObject([
+      { kind: 'settingsDiffer', deviceSettings: { occupancyTimeoutS: 300 } },
+    ]);
+    expect(node.state.lc.properties.runTimeMs).toBe(300_000);
+  });
+
+  it('repairs only the differing setting', async () => {
+    const { site, phone, node, deviceId, diagnostics, checkDevice } = await createRoom();
+    node.state.lc.properties.runTimeMs = 300_000;
+    await checkDevice();
+    phone.fakeTransport.sentMessages.length = 0;
+
+    diagnostics.repair([deviceId]);
+    await site.waitForSync(phone);
+
+    const writes = phone.fakeTransport.sentMessages.filter(
+      ({ opcode }) => !opcode.endsWith('_GET'),
+    );
+    expect(writes).toMatchObject([{ params: { property: 'runTimeMs', value: 900_000 } }]);
+    expect(diagnostics.listFindings(deviceId)).toEqual([]);
+  });
+
+  it("gives the group the device's value when the user keeps it", async () => {
+    const { site, phone, node, groupId, deviceId, diagnostics, checkDevice } = await createRoom();
+    node.state.lc.properties.runTimeMs = 300_000;
+    await checkDevice();
+
+    diagnostics.keepDeviceValues(deviceId);
+    await site.waitForSync(phone);
+
+    expect(phone.session.data.groups.get(groupId)?.occupancyTimeoutS).toBe(300);
+    expect(diagnostics.listFindings(deviceId)).toEqual([]);
+  });
+});

@@ -1,0 +1,75 @@
+import {
+  createLcPropertyKey,
+  LC_MODE_KEY,
+  planLcLevel,
+} from '../../../src/commissioning/planner/lightControl';
+import { planDeviceConfig } from '../../../src/commissioning/planner/planDeviceConfig';
+import { createZoneIndex } from '../../../src/commissioning/planner/zoneIndex';
+import { updateGroup } from '../../../src/domain/groupEdits';
+import type { Group } from '../../../src/domain/schemas';
+import type { NodeKind } from '../../fakes/mesh/nodeKinds';
+import { createTestSite } from '../../support/testSite';
+
+/** The settings of each device, after the last one has calibrated the group if `targetLux` is given. */
+async function planGroup(kinds: NodeKind[], fields: Partial<Group> = {}, targetLux?: number) {
+  const site = createTestSite({ transport: 'fake' });
+  const phone = site.createPhoneWithZone();
+  const groupId = phone.session.groups.create('Office');
+  const devices = await site.addDevices(
+    phone,
+    kinds.map((kind) => site.mesh.addNode(kind)),
+    groupId,
+  );
+  const sensorDeviceId = devices[devices.length - 1].id;
+  const calibration = targetLux
+    ? { targetLux, daylightLux: 0, sensorDeviceId, readings: [], measuredAt: 0 }
+    : null;
+  const { document } = phone.session.context;
+  document.commit([updateGroup(groupId, { ...fields, calibration })]);
+  const index = createZoneIndex(document.data);
+  return devices.map((device) => planDeviceConfig(index, device).settings);
+}
+
+describe('planDeviceConfig', () => {
+  it('plans LC mode off for a group without sensors', async () => {
+    const [settings] = await planGroup(['fixtureWithoutSensor']);
+
+    expect(settings.get(LC_MODE_KEY)).toBe(false);
+  });
+
+  it('plans LC mode off for a light of an independent group that no sensor reports to', async () => {
+    const plans = await planGroup(['fixtureWithoutSensor', 'fixture'], { mode: 'independent' });
+
+    expect(plans.map((settings) => settings.get(LC_MODE_KEY))).toEqual([false, true]);
+  });
+
+  it('keeps the lightness of a calibrated light at its minimum and sets the lux target', async () => {
+    const [settings] = await planGroup(['fixtureWithoutSensor', 'ceilingSensor'], {}, 400);
+
+    expect(settings.get(createLcPropertyKey('runLevel'))).toBe(1);
+    expect(settings.get(createLcPropertyKey('runLux'))).toBe(400);
+  });
+
+  it('gives only the calibration sensor a periodic publication', async () => {
+    const plans = await planGroup(['fixture', 'fixture'], {}, 400);
+
+    const isPeriodic = plans.map((settings) => [...settings.values()].includes(`${0xc002}/30`));
+    expect(isPeriodic).toEqual([false, true]);
+  });
+
+  it('does not make a battery sensor a relay', async () => {
+    const plans = await planGroup(['fixture', 'batteryCeilingSensor']);
+
+    expect(plans.map((settings) => settings.has('feature:relay'))).toEqual([true, false]);
+  });
+});
+
+describe('planLcLevel', () => {
+  it('scales the lux target by the square of the level', () => {
+    expect(planLcLevel(50, 400)).toEqual({ level: 1, lux: 100 });
+  });
+
+  it('keeps level 0 off in a calibrated group', () => {
+    expect(planLcLevel(0, 400)).toEqual({ level: 0, lux: 0 });
+  });
+});

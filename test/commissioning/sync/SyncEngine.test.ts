@@ -1,0 +1,241 @@
+import { LC_MODE_KEY } from '../../../src/commissioning/planner/lightControl';
+import { updateDevice } from '../../../src/domain/deviceEdits';
+import { ModelId } from '../../../src/mesh/models';
+import type { NodeKind, NodeOptions } from '../../fakes/mesh/nodeKinds';
+import { createTestSite, findDevice } from '../../support/testSite';
+import type { TestPhone } from '../../support/TestPhone';
+
+async function createRoom(kinds: NodeKind[] = ['fixture', 'fixture'], options: NodeOptions = {}) {
+  const site = createTestSite({ transport: 'fake' });
+  const phone = site.createPhoneWithZone();
+  const nodes = kinds.map((kind) => site.mesh.addNode(kind, options));
+  const groupId = await site.commissionGroup(phone, 'Office', nodes);
+  const deviceIds = nodes.map((node) => findDevice(phone, node).id);
+  phone.fakeTransport.sentMessages.length = 0;
+  return { site, phone, nodes, groupId, deviceIds, sync: phone.session.sync };
+}
+
+function listWrites(phone: TestPhone) {
+  return phone.fakeTransport.sentMessages.filter(({ opcode }) => !opcode.endsWith('_GET'));
+}
+
+function reopenZone(phone: TestPhone) {
+  const { id } = phone.session.data.zone;
+  const restarted = phone.restart();
+  restarted.app.openZone(id);
+  return restarted;
+}
+
+describe('SyncEngine', () => {
+  it('sends only the setting that changed', async () => {
+    const { site, phone, groupId } = await createRoom();
+
+    phone.session.groups.updateSensorSettings(groupId, { occupancyTimeoutS: 300 });
+    await site.waitForSync(phone);
+
+    const params = { property: 'runTimeMs', value: 300_000 };
+    expect(listWrites(phone).map((message) => message.params)).toEqual([params, params]);
+  });
+
+  it('sends nothing for a rename', async () => {
+    const { site, phone, deviceIds } = await createRoom();
+
+    phone.session.devices.rename(deviceIds[0], 'Desk');
+    await site.waitForSync(phone);
+
+    expect(listWrites(phone)).toEqual([]);
+  });
+
+  it('deletes the subscriptions of the group that a light has left', async () => {
+    const { site, phone, nodes, deviceIds } = await createRoom();
+
+    phone.session.devices.move([deviceIds[0]], null);
+    await site.waitForSync(phone);
+
+    expect(nodes[0].listSubscriptions(ModelId.ctlServer)).toEqual([]);
+    expect(nodes[0].listSubscriptions(ModelId.lcServer)).toEqual([]);
+  });
+
+  it('shows an edit as waiting while disconnected', async () => {
+    const { site, phone, groupId, sync } = await createRoom();
+    phone.fakeTransport.setBluetoothState('off');
+
+    phone.session.groups.updateSensorSettings(groupId, { occupancyTimeoutS: 300 });
+    await site.clock.advanceTime(60_000);
+
+    expect(sync.counts).toEqual({ total: 2, saved: 0, waiting: 2, failed: 0 });
+  });
+
+  it('sends a waiting edit after a restart', async () => {
+    const { site, phone, nodes, groupId } = await createRoom();
+    phone.fakeTransport.setBluetoothState('off');
+    phone.session.groups.updateSensorSettings(groupId, { occupancyTimeoutS: 300 });
+
+    await site.waitForSync(reopenZone(phone));
+
+    expect(nodes[0].state.lc.properties.runTimeMs).toBe(300_000);
+  });
+
+  it('writes the old value again when an edit with an unknown outcome is reverted', async () => {
+    const { site, phone, nodes, groupId } = await createRoom(['fixture']);
+    nodes[0].addFault({ effect: 'dropReply', opcode: 'LIGHT_LC_PROPERTY_SET' });
+    phone.session.groups.updateSensorSettings(groupId, { occupancyTimeoutS: 300 });
+    await site.waitForSync(phone);
+    nodes[0].clearFaults();
+
+    phone.session.groups.updateSensorSettings(groupId, { occupancyTimeoutS: 900 });
+    await site.waitForSync(phone);
+
+    expect(nodes[0].state.lc.properties.runTimeMs).toBe(900_000);
+  });
+
+  it('fails only the unreachable device', async () => {
+    const { site, phone, nodes, groupId, deviceIds, sync } = await createRoom();
+    nodes[1].cutPower();
+
+    phone.session.groups.updateSensorSettings(groupId, { occupancyTimeoutS: 300 });
+    await site.waitForSync(phone);
+
+    expect(sync.countDevices(deviceIds)).toEqual({ total: 2, saved: 1, waiting: 0, failed: 1 });
+    expect(sync.getDeviceState(deviceIds[1]).cause).toBe('notResponding');
+  });
+
+  it('syncs a failed device by itself once it has power again', async () => {
+    const { site, phone, nodes, groupId, deviceIds, sync } = await createRoom();
+    nodes[1].cutPower();
+    phone.session.groups.updateSensorSettings(groupId, { occupancyTimeoutS: 300 });
+    await site.waitForSync(phone);
+
+    nodes[1].restorePower();
+    await site.clock.advanceTime(30_000);
+
+    expect(sync.getDeviceState(deviceIds[1]).status).toBe('saved');
+  });
+
+  it('advances the last synced time only when every device has confirmed', async () => {
+    const { site, phone, nodes, groupId, sync } = await createRoom();
+    const { lastSyncedAt } = sync;
+    nodes[1].cutPower();
+    phone.session.groups.updateSensorSettings(groupId, { occupancyTimeoutS: 300 });
+    await site.waitForSync(phone);
+    expect(sync.lastSyncedAt).toBe(lastSyncedAt);
+
+    nodes[1].restorePower();
+    sync.retry();
+    await site.waitForSync(phone);
+
+    expect(sync.lastSyncedAt).toBeGreaterThan(lastSyncedAt ?? Infinity);
+  });
+
+  it('keeps a sleeping sensor waiting, and syncs it when it is heard', async () => {
+    const { site, phone, nodes, deviceIds, sync } = await createRoom([
+      'fixture',
+      'batteryCeilingSensor',
+    ]);
+    await site.clock.advanceTime(120_000);
+    phone.session.devices.setSwitchMode(deviceIds[1], true);
+    await site.clock.advanceTime(12_000);
+    expect(sync.getDeviceState(deviceIds[1])).toMatchObject({ status: 'waiting', isAsleep: true });
+
+    nodes[1].wake();
+    nodes[1].triggerMotion();
+    await site.clock.advanceTime(2000);
+
+    expect(sync.getDeviceState(deviceIds[1]).status).toBe('saved');
+  });
+
+  it('binds again a device that lost its bindings, when a setting gets no reply', async () => {
+    const { site, phone, nodes, groupId } = await createRoom(['fixture']);
+    nodes[0].clearBindings();
+
+    phone.session.groups.updateSensorSettings(groupId, { occupancyTimeoutS: 300 });
+    await site.clock.advanceTime(60_000);
+
+    expect(nodes[0].state.lc.properties.runTimeMs).toBe(300_000);
+  });
+
+  it('reports a storage failure, and sends nothing that it could not mark', async () => {
+    const { site, phone, groupId, deviceIds, sync } = await createRoom(['fixture']);
+    phone.session.groups.updateSensorSettings(groupId, { occupancyTimeoutS: 300 });
+    phone.keyValueStore.beforeWrite = () => {
+      throw new Error('Disk full');
+    };
+
+    await site.waitForSync(phone);
+
+    expect(sync.getDeviceState(deviceIds[0]).cause).toBe('storage');
+    expect(listWrites(phone)).toEqual([]);
+  });
+
+  it('leaves an unmanaged device alone', async () => {
+    const { site, phone, groupId, deviceIds } = await createRoom(['fixture']);
+    phone.session.context.document.commit([updateDevice(deviceIds[0], { isManaged: false })]);
+
+    phone.session.groups.updateSensorSettings(groupId, { occupancyTimeoutS: 300 });
+    await site.waitForSync(phone);
+
+    expect(listWrites(phone)).toEqual([]);
+  });
+
+  it('writes an invalidated setting of a paused group only after it is resumed', async () => {
+    const { site, phone, groupId, deviceIds, sync } = await createRoom(['fixture']);
+    const resume = await sync.pauseGroup(groupId);
+    sync.invalidate(deviceIds[0], [LC_MODE_KEY]);
+    await site.waitForSync(phone);
+    expect(listWrites(phone)).toEqual([]);
+
+    resume();
+    await site.waitForSync(phone);
+
+    expect(listWrites(phone).map(({ opcode }) => opcode)).toEqual(['LIGHT_LC_MODE_SET']);
+  });
+
+  it('restores an overridden timeout after a crash', async () => {
+    const { site, phone, nodes, groupId, sync } = await createRoom(['fixture']);
+    sync.overrideSensorSettings(groupId, { occupancyTimeoutS: 10 });
+    await site.waitForSync(phone);
+    expect(nodes[0].state.lc.properties.runTimeMs).toBe(10_000);
+
+    await site.waitForSync(reopenZone(phone));
+
+    expect(nodes[0].state.lc.properties.runTimeMs).toBe(900_000);
+  });
+});
+
+describe('list capacities', () => {
+  it('refuses a unified group with more sensors than a replay list holds', async () => {
+    const { site, phone, groupId } = await createRoom(['fixture', 'fixture'], {
+      replayListSize: 2,
+    });
+    const [device] = await site.addDevices(phone, [site.mesh.addNode('ceilingSensor')]);
+
+    expect(() => phone.session.devices.move([device.id], groupId)).toThrow('replayListFull');
+  });
+
+  it('adds a device outside its group when the group cannot take it', async () => {
+    const { site, phone, groupId } = await createRoom(['fixture', 'fixture'], {
+      replayListSize: 2,
+    });
+    const node = site.mesh.addNode('fixture');
+
+    const [device] = await site.addDevices(phone, [node], groupId);
+
+    expect(device.groupIds).toEqual([]);
+    expect(phone.session.addQueue.getItem(node.uuid)?.groupViolation?.code).toBe('replayListFull');
+  });
+
+  it('names a full subscription list, and then refuses a further group beforehand', async () => {
+    const { site, phone, deviceIds, sync } = await createRoom(['oneElementFixture'], {
+      subscriptionCapacity: 1,
+    });
+    const { groups } = phone.session;
+    const members = { addedIds: deviceIds, removedIds: [] };
+    groups.changeMembers(groups.create('Second'), members);
+    await site.waitForSync(phone);
+
+    expect(sync.getDeviceState(deviceIds[0]).cause).toBe('subscriptionListFull');
+    expect(() => groups.changeMembers(groups.create('Third'), members)).toThrow(
+      'subscriptionListFull',
+    );
+  });
+});

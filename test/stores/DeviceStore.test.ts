@@ -1,0 +1,33 @@
+import { createTestSite } from '../support/testSite';
+
+async function createZone() {
+  const site = createTestSite({ transport: 'fake' });
+  const phone = site.createPhoneWithZone();
+  const groupId = phone.session.groups.create('Kitchen');
+  const [light] = await site.addDevices(phone, [site.mesh.addNode('fixture')], groupId);
+  const [wallSwitch, bridge] = await site.addDevices(phone, [
+    site.mesh.addNode('wallSwitch'),
+    site.mesh.addNode('bridge'),
+  ]);
+  return { devices: phone.session.devices, light, wallSwitch, bridge };
+}
+
+describe('DeviceStore', () => {
+  it("finds a device by words of its name and its group's name", async () => {
+    const { devices, light } = await createZone();
+
+    expect(devices.listDeviceIds('all', ' KITCHEN fixt')).toEqual([light.id]);
+  });
+
+  it('lists as ungrouped only the devices that belong in a group', async () => {
+    const { devices, wallSwitch } = await createZone();
+
+    expect(devices.listDeviceIds('ungrouped')).toEqual([wallSwitch.id]);
+  });
+
+  it("knows a bridge's network details once it has been added", async () => {
+    const { devices, bridge } = await createZone();
+
+    expect(devices.getStatus(bridge.id).bridgeInfo?.ip).toBe('192.168.1.42');
+  });
+});

@@ -1,0 +1,68 @@
+import { createTestSite, findDevice } from '../support/testSite';
+
+function createSite(transport: 'fake' | 'ble' = 'fake') {
+  const site = createTestSite({ transport, platform: 'android' });
+  const phone = site.createPhoneWithZone();
+  return { site, phone, discovery: phone.session.discovery };
+}
+
+describe('DiscoveryStore', () => {
+  it('lists the nearest device first', async () => {
+    const { site, discovery } = createSite();
+    const far = site.mesh.addNode('fixture', { rssi: -80 });
+    const near = site.mesh.addNode('fixture', { rssi: -40 });
+
+    discovery.start();
+    await site.clock.advanceTime(3000);
+
+    expect(discovery.uuids).toEqual([near.uuid, far.uuid]);
+  });
+
+  it('keeps the order when signal strengths change', async () => {
+    const { site, discovery } = createSite();
+    const far = site.mesh.addNode('fixture', { rssi: -80 });
+    const near = site.mesh.addNode('fixture', { rssi: -40 });
+    discovery.start();
+    await site.clock.advanceTime(3000);
+
+    far.rssi = -30;
+    await site.clock.advanceTime(10_000);
+
+    expect(discovery.uuids).toEqual([near.uuid, far.uuid]);
+  });
+
+  it('reports that nothing was found after 15 s', async () => {
+    const { site, discovery } = createSite();
+    discovery.start();
+    await site.clock.advanceTime(14_000);
+    expect(discovery.hasFoundNothing).toBe(false);
+
+    await site.clock.advanceTime(1000);
+
+    expect(discovery.hasFoundNothing).toBe(true);
+  });
+
+  it('does not count the time during which the scan cannot run', async () => {
+    const { site, phone, discovery } = createSite('ble');
+    phone.central.setState('off');
+
+    discovery.start();
+    await site.clock.advanceTime(60_000);
+
+    expect(discovery.hasFoundNothing).toBe(false);
+  });
+
+  it("moves an added device to the zone's list", async () => {
+    const { site, phone, discovery } = createSite('ble');
+    const node = site.mesh.addNode('fixture');
+    discovery.start();
+    await site.clock.advanceTime(3000);
+
+    discovery.selectAll();
+    discovery.addSelected(null);
+    await site.clock.advanceTime(15_000);
+
+    expect(discovery.uuids).toEqual([]);
+    expect(discovery.zoneDeviceIds).toEqual([findDevice(phone, node).id]);
+  });
+});
