@@ -11,6 +11,7 @@ import {
 } from '../planner/lightControl';
 import { assertSuccess } from '../sync/confirmation';
 import type { DeviceLink, Setting, SettingKind } from '../sync/settingKind';
+import { recordSettings } from '../sync/syncSteps';
 import { getHeldSettings } from './heldSettings';
 import {
   driveLight,
@@ -30,6 +31,7 @@ import {
 } from './lightState';
 import { deleteRestoreRecord, saveRestoreRecord } from './restoreKind';
 import {
+  CAPTURED_CCT_KEY,
   createSceneKey,
   formatCapturedSettings,
   parseSceneState,
@@ -85,6 +87,9 @@ export function createSceneKind(slots: StoringSlots): SettingKind {
       light.current = UNKNOWN_LIGHT_STATE;
       await storeScene(link, setting, current, target);
       light.current = target;
+      if (state.cctK === null && target.cctK !== null) {
+        recordSettings(link.context.statuses, link.device.id, [CAPTURED_CCT_KEY], target.cctK);
+      }
     },
 
     async read(link, { args, value }) {

@@ -8,6 +8,8 @@ import { getPlannedLcLevels, isPlannedAutomatic, type LightState } from './light
 export const SCENE_KIND_NAME = 'scene';
 /** Planned before the scenes; its value lists the numbers of the user's scenes. */
 export const SCENE_NUMBERS_KEY = 'sceneNumbers';
+/** In no plan: the colour temperature in the light's scenes that have none of their own. */
+export const CAPTURED_CCT_KEY = 'capturedCct';
 
 export function createSceneKey(sceneNumber: number): string {
   return createSettingKey(SCENE_KIND_NAME, sceneNumber);

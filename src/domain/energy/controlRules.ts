@@ -78,10 +78,7 @@ function findDimOverride({ group, lights, bindings }: Room): ControlFinding {
   if (dimBindings.length === 0) return null;
   const hasNightlyReturn = lights
     .map(getLightAbilities)
-    .every(
-      (abilities) =>
-        abilities.canSchedule && abilities.canStoreScenes && abilities.canTimeOutAfterRecall,
-    );
+    .every((abilities) => abilities.canSchedule && abilities.canStoreScenes);
   const manualOnNote =
     group.turnOnMode === 'manual'
       ? ' That turns them on for one timeout, unless a daily off timer between midnight and 6:00 does it.'

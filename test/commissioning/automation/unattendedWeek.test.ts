@@ -235,6 +235,20 @@ describe('a group that was dimmed from a wall switch', () => {
   });
 });
 
+test('the nightly return keeps the colour temperature that the installer chose', async () => {
+  const office = await createRoom([...WITH_SENSORS, 'wallSwitch']);
+  const target = { type: 'group', id: office.groupId };
+  office.session.lights.setCct(target, 3000);
+  await office.clock.advanceTime(3000);
+  office.session.lights.returnToAuto(target);
+  await office.clock.advanceTime(3000);
+  await office.disconnectPhone();
+
+  await office.advanceTo(getTimeMs(1, '06:00'));
+
+  expect(office.getLights()).toMatchObject([{ cctK: 3000 }, { cctK: 3000 }]);
+});
+
 describe('with Telink firmware', () => {
   function createTelinkRoom() {
     const kinds = ['twoElementFixture'];
