@@ -58,7 +58,7 @@ function describeProblem(problem: ImportProblem): string {
     case 'notRecognized':
       return 'File is not a zone, a template or a mesh configuration database';
     case 'damaged':
-      return 'File is truncated or corrupted';
+      return 'File is truncated or corrupted: it is not valid gzip or JSON';
     case 'notUtf8':
       return 'File is not encoded as UTF-8';
     case 'newerFormat':

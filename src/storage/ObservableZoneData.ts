@@ -22,13 +22,14 @@ export class ObservableZoneData {
     const zone = observable.box(state.zone.record, { deep: false });
     this.zone = zone;
     this.collections = mapCollections(() => observable.map(undefined, { deep: false }));
-    this.data = {
-      ...(this.collections as unknown as Collections),
+    const view = {
       removedDevices: this.removedDevices,
       get zone() {
         return zone.get();
       },
     };
+    // Babel may compile an object spread to a copy, which would read the getter only once.
+    this.data = Object.assign(view, this.collections as unknown as Collections);
   }
 
   /** Must run in an action. */
