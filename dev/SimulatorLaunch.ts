@@ -6,7 +6,7 @@ import type { SimulationState } from './simulationState';
 import { Simulator } from './Simulator';
 
 /** Raise it when a saved state can no longer be loaded; the sample office then replaces it. */
-const STATE_VERSION = 1;
+const STATE_VERSION = 2;
 
 interface SavedState {
   version: number;

@@ -281,6 +281,7 @@ export class SimulatedNode {
       state.config = state.flash.config;
     }
     Object.assign(state, { flash: null, time: null, identityUntilMs: 0, attentionUntilMs: 0 });
+    state.staleEntries = {};
     state.lc.ambient = null;
     if (this.isTelink) state.timeRole = 'none';
     this.hardware.isPowered = false;

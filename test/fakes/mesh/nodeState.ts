@@ -82,6 +82,8 @@ export interface NodeState {
   /** The scene that the light holds from `reachedAtMs`; 0 for none. */
   activeScene: { sceneNumber: number; reachedAtMs: number };
   schedule: Record<number, ScheduleEntry>;
+  /** Cleared entries that nRF Connect SDK 2.9 leaves armed: each switches the light on once. */
+  staleEntries: Record<number, ScheduleEntry>;
   time: NodeTime | null;
   timeRole: TimeRole;
   zoneChange: { newUtcOffsetMinutes: number; changeTimeMs: number } | null;
@@ -180,6 +182,7 @@ export function createFactoryState(
     scenes: {},
     activeScene: { sceneNumber: 0, reachedAtMs: 0 },
     schedule: {},
+    staleEntries: {},
     time: null,
     timeRole: 'none',
     zoneChange: null,

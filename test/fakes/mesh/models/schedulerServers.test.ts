@@ -80,6 +80,17 @@ test('an on action ends automatic control', async () => {
   expect(node.getLight()).toMatchObject({ level: 100, isAutomatic: false });
 });
 
+test('a cleared entry switches the light on once more, as in nRF Connect SDK 2.9', async () => {
+  const { bench, node } = createScheduledLight({ action: 'off' });
+  setTime(bench, node);
+
+  const params = { ...NOON_ENTRY, months: 0, weekdays: 0, action: 'none' };
+  bench.send(node.address, { opcode: 'SCHEDULER_ACTION_SET', params });
+
+  expect(await measureTimeUntilLitMs(bench, node)).toBe(2 * HOUR_MS);
+  expect(node.state.staleEntries).toEqual({});
+});
+
 test.each([
   ['relay', true],
   ['none', false],

@@ -10,6 +10,7 @@ const ENTRY_COUNT = 16;
 const ANY_YEAR = 0x64;
 const ANY_DAY = 0;
 const DAY_MS = 86_400_000;
+/** An entry that is not due within this many days is never run. */
 const SEARCH_DAY_COUNT = 367;
 
 function matchesDate(node: SimulatedNode, entry: ScheduleEntry, date: Date): boolean {
@@ -34,14 +35,16 @@ function findNextRunMs(node: SimulatedNode, entry: ScheduleEntry, afterMs: numbe
   return Infinity;
 }
 
-function runEntry(node: SimulatedNode, { action, sceneNumber, transitionMs }: ScheduleEntry): void {
+function runEntry(node: SimulatedNode, entry: ScheduleEntry): void {
+  const { index, action, sceneNumber, transitionMs } = entry;
+  delete node.state.staleEntries[index];
   if (action === 'recall') recallScene(node, sceneNumber, transitionMs);
   else switchLight(node, action === 'on', transitionMs);
 }
 
 /** Sets the timer for the next due entries. No entry runs while the node has no time. */
 export function startScheduleTimer(node: SimulatedNode): void {
-  const { time, schedule } = node.state;
+  const { time, schedule, staleEntries } = node.state;
   node.timers.clear(SCHEDULE_TIMER);
   if (time === null) return;
 
@@ -49,7 +52,7 @@ export function startScheduleTimer(node: SimulatedNode): void {
   const taiErrorMs = node.isTelink ? time.taiUtcDeltaS * 1000 : 0;
   const localOffsetMs = time.errorMs + taiErrorMs + time.utcOffsetMinutes * 60_000;
   const localTimeMs = node.clock.getTimeMs() + localOffsetMs;
-  const runs = Object.values(schedule).map((entry) => ({
+  const runs = Object.values({ ...schedule, ...staleEntries }).map((entry) => ({
     entry,
     runMs: findNextRunMs(node, entry, localTimeMs),
   }));
@@ -98,7 +101,14 @@ export const schedulerServer: ModelBehaviour = {
 export const schedulerSetupServer: ModelBehaviour = {
   SCHEDULER_ACTION_SET: (entry, { node }) => {
     if (entry.index >= ENTRY_COUNT || entry.year > ANY_YEAR) return undefined;
-    node.state.schedule[entry.index] = entry;
+    const { schedule, staleEntries, time } = node.state;
+    const previous = schedule[entry.index];
+    if (entry.action !== 'none') {
+      delete staleEntries[entry.index];
+    } else if (previous && previous.action !== 'none' && time && !node.isTelink) {
+      staleEntries[entry.index] = { ...previous, action: 'on' };
+    }
+    schedule[entry.index] = entry;
     startScheduleTimer(node);
     return createActionStatus(node, entry.index);
   },
