@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import { Modal } from 'react-native';
 import { State, type PanGesture } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -10,6 +10,12 @@ import type { TestSite } from './testSite';
 // expo-router's testing library installs Reanimated's mock, whose shared values forget their value
 // on each render. The sliders need the real ones.
 jest.dontMock('react-native-reanimated');
+
+const ROUTE_DIRECTORY = './src/app';
+
+// With a cold cache, transforming the routes takes minutes. Here no test's timeout counts it.
+const routeContext = getMockContext(ROUTE_DIRECTORY);
+for (const routeKey of routeContext.keys()) routeContext(routeKey);
 
 /** Long enough for a sheet to close and the next one to open. */
 const SETTLE_TIME_MS = 300;
@@ -96,7 +102,7 @@ export async function renderApp(
   phone: TestPhone,
   initialUrl = '/',
 ): Promise<AppUser> {
-  const { getPathname } = renderRouter('./src/app', {
+  const { getPathname } = renderRouter(ROUTE_DIRECTORY, {
     initialUrl,
     wrapper: ({ children }) => <AppProviders app={phone.app}>{children}</AppProviders>,
   });

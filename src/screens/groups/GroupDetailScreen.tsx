@@ -43,9 +43,10 @@ const GroupGlow = observer(function GroupGlow({
 });
 
 const GroupToggle = observer(function GroupToggle({ group }: { group: Group }): ReactElement {
-  const { lights, connectionState } = useZoneSession();
+  const { groups, lights, connectionState } = useZoneSession();
   const target = { type: 'group', id: group.id } as const;
-  const { level, control } = lights.getLight(target);
+  const { level } = lights.getLight(target);
+  const control = groups.getControlMode(group.id);
   return (
     <VStack gap="none" align="center">
       <Toggle
@@ -60,7 +61,7 @@ const GroupToggle = observer(function GroupToggle({ group }: { group: Group }): 
         maxScale={1.3}
         style={{ marginTop: -spacing.xs }}
       >
-        {control === null ? ' ' : CONTROL_LABELS[control]}
+        {control && CONTROL_LABELS[control]}
       </Text>
     </VStack>
   );

@@ -4,7 +4,7 @@ import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useMemo, useState, type ReactElement } from 'react';
 import { DEVICE_TYPE_LABELS, formatCount, formatList, joinDetails } from '../../domain/labels';
-import { compareNames, normalizeNameForMatch } from '../../domain/names';
+import { normalizeNameForMatch } from '../../domain/names';
 import type { Device, Group } from '../../domain/schemas';
 import { findPrimaryGroup, listDeviceGroups } from '../../domain/selectors';
 import type { ZoneData } from '../../domain/zoneData';
@@ -17,6 +17,7 @@ import { ListScreen } from '../../ui/screen/ListScreen';
 import { SearchField } from '../../ui/SearchField';
 import { Footnote, SectionHeader } from '../../ui/SectionHeader';
 import { DeviceIconTile } from '../common/DeviceIconTile';
+import { sortByName } from '../common/sortByName';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useUnsavedEditsGuard } from '../common/useUnsavedEditsGuard';
@@ -40,14 +41,18 @@ function getSectionTitle(
 }
 
 /** Sections follow the stored membership, so that a row does not move when it is ticked. */
-function listItems(data: ZoneData, groupId: string, query: string): Item[] {
+function listItems(
+  data: ZoneData,
+  sortedDevices: Device[],
+  groupId: string,
+  query: string,
+): Item[] {
   const searchText = normalizeNameForMatch(query);
-  const matches = [...data.devices.values()]
+  const matches = sortedDevices
     .filter((device) => device.type !== 'bridge' || device.groupIds.includes(groupId))
     .filter(
       (device) => searchText === '' || normalizeNameForMatch(device.name).includes(searchText),
-    )
-    .sort((first, second) => compareNames(first.name, second.name));
+    );
   return SECTION_TITLES.flatMap((title): Item[] => {
     const devices = matches.filter((device) => getSectionTitle(data, device, groupId) === title);
     if (devices.length === 0) return [];
@@ -69,10 +74,11 @@ const GroupMembers = observer(function GroupMembers({ group }: { group: Group })
   /** Only the memberships that the user has changed, by device ID. */
   const [edits, setEdits] = useState<ReadonlyMap<string, boolean>>(new Map());
   const leaveScreen = useUnsavedEditsGuard(edits.size > 0);
-  const items = useMemo(
-    () => computed(() => listItems(data, group.id, query)),
-    [data, group.id, query],
-  ).get();
+  const sortedDevices = useMemo(
+    () => computed(() => sortByName([...data.devices.values()])),
+    [data],
+  );
+  const items = listItems(data, sortedDevices.get(), group.id, query);
 
   const isMember = (device: Device): boolean =>
     edits.get(device.id) ?? device.groupIds.includes(group.id);

@@ -64,10 +64,11 @@ function ManualNotice({
 export const GroupTile = observer(function GroupTile({ group }: { group: Group }): ReactElement {
   const { colors, isLargeText } = useTheme();
   const hasRoomForIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON && !isLargeText;
-  const { lights, live, connectionState } = useZoneSession();
+  const { groups, lights, live, connectionState } = useZoneSession();
   const getPath = useZonePath();
   const target = { type: 'group', id: group.id } as const;
   const light = lights.getLight(target);
+  const controlMode = groups.getControlMode(group.id);
   const { lightCount, offlineCount } = live.getGroup(group.id);
   const appearance = toLightAppearance(light);
   const isOn = isLit(appearance);
@@ -79,7 +80,7 @@ export const GroupTile = observer(function GroupTile({ group }: { group: Group }
       : joinDetails(
           formatCount(lightCount, 'light'),
           formatLight(light),
-          light.control === 'automatic' && 'Auto',
+          controlMode === 'automatic' && 'Auto',
         );
   const problem = offlineCount > 0 && `${offlineCount} not responding`;
 
@@ -140,7 +141,7 @@ export const GroupTile = observer(function GroupTile({ group }: { group: Group }
           />
         </View>
       )}
-      {light.control === 'manual' && (
+      {controlMode === 'manual' && (
         <ManualNotice
           groupName={group.name}
           isOnLight={isOn}

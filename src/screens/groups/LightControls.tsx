@@ -27,6 +27,8 @@ export const LightControls = observer(function LightControls({
   const [isExactSheetOpen, setIsExactSheetOpen] = useState(false);
   const light = lights.getLight(target);
   const cctK = light.cctK ?? NEUTRAL_CCT_K;
+  const controlMode =
+    target.type === 'group' ? session.groups.getControlMode(target.id) : light.control;
   const isDisabled = session.connectionState !== 'connected';
   const devices =
     target.type === 'group'
@@ -74,7 +76,7 @@ export const LightControls = observer(function LightControls({
           {exactValuesButton}
         </Card>
       )}
-      {light.control === 'manual' && (
+      {controlMode === 'manual' && (
         <Banner
           tone="warning"
           icon={Hand}

@@ -78,7 +78,7 @@ const SensorSettingsEditor = observer(function SensorSettingsEditor({
     return (
       <ToggleRow
         {...row}
-        subtitle={isMotionDisabled(light) ? 'Motion doesn’t turn it on' : undefined}
+        subtitle={isMotionDisabled(light) ? 'Motion trigger disabled' : 'Disable motion trigger'}
         accessibilityLabel={`Disable motion trigger for ${light.name}`}
         isChecked={isMotionDisabled(light)}
         onChange={(isChecked) => setMotionEdits(new Map(motionEdits).set(light.id, isChecked))}

@@ -1,0 +1,175 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { getZonePath } from '../../../src/screens/common/useZonePath';
+import { renderApp, SLIDER_WIDTH } from '../../support/renderApp';
+import { createTestSite, findDevice } from '../../support/testSite';
+
+/** A zone whose "Office" group has two lit fixtures in Auto and a ceiling sensor. */
+async function createOffice() {
+  const site = createTestSite({ transport: 'fake' });
+  const phone = site.createPhoneWithZone();
+  const fixtures = site.mesh.addNodes('fixture', 2);
+  const sensor = site.mesh.addNode('ceilingSensor');
+  const groupId = await site.commissionGroup(phone, 'Office', [...fixtures, sensor]);
+  sensor.triggerMotion();
+  await site.clock.advanceTime(10_000);
+  const { zoneId } = phone.session;
+  return {
+    phone,
+    fixtures,
+    sensor,
+    groupId,
+    renderGroupsTab: () => renderApp(site, phone, getZonePath(zoneId)),
+    renderGroup: (...segments: string[]) =>
+      renderApp(site, phone, getZonePath(zoneId, 'groups', groupId, ...segments)),
+  };
+}
+
+describe('Groups tab', () => {
+  it('returns a dimmed group to Auto with one tap', async () => {
+    const { fixtures, renderGroupsTab } = await createOffice();
+    const user = await renderGroupsTab();
+    await user.dragSlider('Office brightness', [SLIDER_WIDTH / 2]);
+
+    await user.press('Office is in Manual. Back to Auto');
+    await user.advanceTime(3000);
+
+    expect(fixtures.map((fixture) => fixture.getLight().isAutomatic)).toEqual([true, true]);
+  });
+
+  it('stays in the zone and warns while a group is in Manual', async () => {
+    const { renderGroupsTab } = await createOffice();
+    const user = await renderGroupsTab();
+    await user.dragSlider('Office brightness', [SLIDER_WIDTH / 2]);
+
+    await user.press('Back');
+
+    expect(screen.getByText('1 group is still in Manual')).toBeOnTheScreen();
+  });
+
+  it('closes the zone only after the lights are back in Auto', async () => {
+    const { phone, fixtures, renderGroupsTab } = await createOffice();
+    const user = await renderGroupsTab();
+    await user.dragSlider('Office brightness', [SLIDER_WIDTH / 2]);
+
+    await user.press('Back');
+    await user.press('Back to Auto and leave');
+    await user.waitUntil(() => phone.app.session === null, 20_000);
+
+    expect(fixtures.map((fixture) => fixture.getLight().isAutomatic)).toEqual([true, true]);
+  });
+
+  it('names a new group after its room type and applies the preset', async () => {
+    const { phone, renderGroupsTab } = await createOffice();
+    const user = await renderGroupsTab();
+
+    await user.press('Add');
+    await user.press('New group');
+    await user.press('Storage');
+    await user.press('Create group');
+
+    expect(phone.session.groups.list[1]).toMatchObject({
+      name: 'Storage',
+      roomType: 'storage',
+      occupancyTimeoutS: 300,
+    });
+  });
+
+  it('disables the controls while Bluetooth is off', async () => {
+    const { phone, renderGroupsTab } = await createOffice();
+    phone.fakeTransport.setBluetoothState('off');
+
+    await renderGroupsTab();
+
+    expect(screen.getByRole('switch', { name: 'Office lights' })).toBeDisabled();
+  });
+});
+
+describe('Group detail', () => {
+  it('dims by 10% for a screen reader’s decrement action', async () => {
+    const { fixtures, renderGroup } = await createOffice();
+    const user = await renderGroup();
+
+    fireEvent(screen.getByRole('adjustable', { name: 'Brightness' }), 'accessibilityAction', {
+      nativeEvent: { actionName: 'decrement' },
+    });
+    await user.advanceTime(2000);
+
+    expect(fixtures[0].getLight().level).toBe(90);
+  });
+
+  it('names the timers that deleting the group removes', async () => {
+    const { phone, groupId, renderGroup } = await createOffice();
+    phone.system.has24HourClock = false;
+    phone.session.timers.create({
+      time: '19:30',
+      weekdays: 1,
+      targetType: 'group',
+      targetId: groupId,
+      action: 'off',
+      enabled: true,
+    });
+    const user = await renderGroup();
+
+    await user.press('Group options');
+    await user.press('Delete');
+
+    expect(screen.getByText(/deletes 1 timer, at 7:30 pm/)).toBeOnTheScreen();
+  });
+
+  it('says so when the group no longer exists', async () => {
+    const { phone, groupId, renderGroup } = await createOffice();
+    phone.session.groups.delete(groupId);
+
+    await renderGroup();
+
+    expect(screen.getByText('This group was deleted')).toBeOnTheScreen();
+  });
+});
+
+describe('Members', () => {
+  it('keeps the sensor when a light is taken out', async () => {
+    const { phone, fixtures, sensor, groupId, renderGroup } = await createOffice();
+    const user = await renderGroup('members');
+
+    await user.press(new RegExp(`^${findDevice(phone, fixtures[0]).name},`));
+    await user.press('Save');
+
+    expect(phone.session.groups.getMembers(groupId).map((device) => device.macOrUuid)).toEqual([
+      fixtures[1].uuid,
+      sensor.uuid,
+    ]);
+  });
+});
+
+describe('Sensor settings', () => {
+  it('cannot be saved while a typed value is out of range', async () => {
+    const user = await (await createOffice()).renderGroup('sensors');
+    await user.typeText('Timeout', '5 min');
+
+    await user.typeText('Vacancy level', '150');
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  it('asks before it discards an edit', async () => {
+    const user = await (await createOffice()).renderGroup('sensors');
+    await user.press('Increase Timeout');
+
+    await user.press('Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('disables the motion trigger of one light only', async () => {
+    const { phone, fixtures, renderGroup } = await createOffice();
+    const user = await renderGroup('sensors');
+
+    await user.press(`Disable motion trigger for ${findDevice(phone, fixtures[0]).name}`);
+    await user.press('Save');
+
+    expect(fixtures.map((fixture) => findDevice(phone, fixture).disableMotion)).toEqual([
+      true,
+      false,
+    ]);
+  });
+});

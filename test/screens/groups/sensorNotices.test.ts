@@ -1,0 +1,56 @@
+import { getRecord } from '../../../src/domain/selectors';
+import { listSensorNotices } from '../../../src/screens/groups/sensorNotices';
+import type { NodeKind } from '../../fakes/mesh/nodeKinds';
+import { createTestSite } from '../../support/testSite';
+
+async function createOffice(kinds: NodeKind[]) {
+  const site = createTestSite({ transport: 'fake' });
+  const phone = site.createPhoneWithZone();
+  const groupId = await site.commissionGroup(
+    phone,
+    'Office',
+    kinds.map((kind) => site.mesh.addNode(kind)),
+  );
+  const { live, data, groups } = phone.session;
+  const listNotices = (id = groupId) =>
+    listSensorNotices(live.getIndex(), getRecord(data, 'groups', id));
+  return { groups, groupId, listNotices };
+}
+
+it('has no notice when every light follows the diagram', async () => {
+  const { listNotices } = await createOffice(['fixture', 'fixtureWithoutSensor']);
+
+  expect(listNotices()).toEqual([]);
+});
+
+it('says that a group without a sensor does not switch by itself', async () => {
+  const { listNotices } = await createOffice(['fixtureWithoutSensor']);
+
+  expect(listNotices()).toEqual([expect.stringContaining('No motion sensor')]);
+});
+
+it('counts the lights without a controller', async () => {
+  const { listNotices } = await createOffice(['fixture', 'oneElementFixture']);
+
+  expect(listNotices()).toEqual([expect.stringContaining('1 light has no automatic control')]);
+});
+
+it('counts the lights of an independent group that have no sensor', async () => {
+  const { groups, groupId, listNotices } = await createOffice(['fixture', 'fixtureWithoutSensor']);
+
+  groups.updateSensorSettings(groupId, { mode: 'independent' });
+
+  expect(listNotices()).toEqual([expect.stringContaining('1 light has no sensor to follow')]);
+});
+
+it('names the group that sets the behaviour of a shared light', async () => {
+  const { groups, groupId, listNotices } = await createOffice(['fixture']);
+  const floorId = groups.create('Whole floor');
+
+  groups.changeMembers(floorId, {
+    addedIds: groups.getMembers(groupId).map(({ id }) => id),
+    removedIds: [],
+  });
+
+  expect(listNotices(floorId)).toEqual(['1 light follows the sensor settings of Office.']);
+});
