@@ -20,7 +20,7 @@ const MAX_VERIFYING_COUNT = 6;
 const INITIAL_ESTIMATE_MS = 5000;
 
 function isRetryable(error: unknown): boolean {
-  return !hasMeshErrorCode(error, 'oobRequired', 'authenticationFailed', 'bluetoothUnavailable');
+  return !hasMeshErrorCode(error, 'oobRequired', 'authenticationFailed');
 }
 
 /**
@@ -32,7 +32,7 @@ export class AddQueue {
   /** Rows whose record exists and that wait for a verification slot. */
   private readonly resumedUuids: string[] = [];
   private readonly abortController = new AbortController();
-  private readonly unsubscribe: Unsubscribe;
+  private readonly subscriptions: Unsubscribe[];
   private readonly msPerDevice = observable.box(INITIAL_ESTIMATE_MS);
   private run = { startedAt: 0, finishedCount: 0 };
   private isProvisioning = false;
@@ -43,7 +43,13 @@ export class AddQueue {
     private readonly sync: SyncEngine,
   ) {
     this.recoverInterrupted();
-    this.unsubscribe = context.document.onChange(() => this.dropRemovedDevices());
+    this.subscriptions = [
+      context.document.onChange(() => this.dropRemovedDevices()),
+      // Deferred, so that the transport has finished its own change of state.
+      context.transport.onConnectionState(() =>
+        context.clock.startTimer(0, () => this.startWork()),
+      ),
+    ];
   }
 
   /** The rows' device UUIDs, in queue order. */
@@ -107,7 +113,9 @@ export class AddQueue {
   stop(): void {
     const waiting = this.items.list('discovered');
     this.items.delete(waiting.filter(({ deviceId }) => deviceId === null));
-    for (const { uuid } of waiting) this.fail(uuid, { step: 'interrupted', error: null });
+    for (const uuid of [...waiting.map((item) => item.uuid), ...this.resumedUuids.splice(0)]) {
+      this.fail(uuid, { step: 'interrupted', error: null });
+    }
     this.startWork();
   }
 
@@ -118,7 +126,7 @@ export class AddQueue {
 
   dispose(): void {
     this.abortController.abort();
-    this.unsubscribe();
+    for (const unsubscribe of this.subscriptions) unsubscribe();
     this.context.transport.prepareProvisioning(null);
   }
 
@@ -160,8 +168,13 @@ export class AddQueue {
     if (hasRecord) this.resumedUuids.push(uuid);
   }
 
+  /** False while Bluetooth is off or the app is in the background. The queue then waits. */
+  private get hasRadio(): boolean {
+    return this.context.transport.getConnectionState() !== 'disconnected';
+  }
+
   private startWork(): void {
-    if (this.abortController.signal.aborted) return;
+    if (this.abortController.signal.aborted || !this.hasRadio) return;
     while (this.verifyingCount < MAX_VERIFYING_COUNT) {
       const uuid = this.resumedUuids.shift();
       if (uuid === undefined) break;
@@ -238,7 +251,8 @@ export class AddQueue {
     if (this.abortController.signal.aborted) return;
     this.context.logger.warn('Adding a device failed', { uuid, step, error: String(error) });
     const canRetry = isRetryable(error) && this.items.get(uuid)?.hasRetried === false;
-    if (canRetry) this.requeue(uuid, { hasRetried: true });
+    if (!this.hasRadio) this.requeue(uuid, {});
+    else if (canRetry) this.requeue(uuid, { hasRetried: true });
     else this.fail(uuid, { step, error });
   }
 

@@ -4,7 +4,7 @@ import { isBatteryPowered } from '../../domain/capabilities';
 import type { Device, SensorSettings } from '../../domain/schemas';
 import { getRecord, listGroupMembers } from '../../domain/selectors';
 import { hasMeshErrorCode } from '../../mesh/errors';
-import { type CancelTimer, waitFor } from '../../runtime/clock';
+import { waitFor } from '../../runtime/clock';
 import type { Unsubscribe } from '../../runtime/Emitter';
 import { checkListCapacities } from '../planner/capacity';
 import type { DevicePlan } from '../planner/DevicePlan';
@@ -13,14 +13,13 @@ import { DeviceSyncer, type SyncerDependencies } from './DeviceSyncer';
 import { findFailureCause } from './failureCause';
 import { KindRegistry } from './KindRegistry';
 import { PassScheduler, type PassType } from './PassScheduler';
+import { RefreshQueue } from './RefreshQueue';
 import type { SyncExtension } from './settingKind';
 import type { DeviceSyncState, SettingDifference, SyncCounts } from './syncState';
 import { createSyncState, SyncStates, UNMANAGED_STATE } from './SyncStates';
 import { recordSettings } from './syncSteps';
 import { ZonePlans } from './ZonePlans';
 
-/** Keeps one task under 50 ms without a JIT. */
-const REFRESH_BATCH_SIZE = 10;
 const INTERRUPTED_PASS_DELAY_MS = 1000;
 const LAST_SYNCED_KEY = 'lastSyncedAt';
 
@@ -37,12 +36,9 @@ export class SyncEngine {
   private readonly scheduler: PassScheduler;
   private readonly states = new SyncStates();
   private readonly syncers = new Map<string, DeviceSyncer>();
-  /** Devices whose state and place in the queues must be computed again. */
-  private readonly staleIds = new Set<string>();
+  private readonly refreshQueue: RefreshQueue;
   private readonly abortController = new AbortController();
   private readonly subscriptions: Unsubscribe[];
-  private waiters: { deviceIds: string[]; resolve: () => void }[] = [];
-  private cancelRefresh: CancelTimer | null = null;
   private hasNewConfirmation = false;
 
   constructor(
@@ -50,16 +46,26 @@ export class SyncEngine {
     extensions: readonly SyncExtension[] = [],
   ) {
     const { document, statuses, transport, clock } = context;
-    const markStale = (deviceId: string): void => this.markStale(deviceId);
+    const refreshLater = (deviceId: string): void => this.refreshQueue.add(deviceId);
     this.dependencies = {
       context,
-      plans: new ZonePlans(() => document.data, extensions, markStale),
+      plans: new ZonePlans(() => document.data, extensions, refreshLater),
       kinds: new KindRegistry(extensions),
     };
     this.scheduler = new PassScheduler(clock, {
       canStart: () => this.canSend,
       runPass: (deviceId, type) => this.runScheduledPass(deviceId, type),
-      onDue: markStale,
+      onDue: refreshLater,
+    });
+    this.refreshQueue = new RefreshQueue(clock, {
+      startBatch: () => this.dependencies.plans.update(),
+      refreshDevice: (deviceId) => this.refreshDevice(deviceId),
+      finishBatch: (isQueueEmpty) => {
+        this.scheduler.startPasses();
+        if (isQueueEmpty) this.recordLastSynced();
+      },
+      isSyncing: (deviceId) =>
+        this.scheduler.isRunning(deviceId) || (this.canSend && this.scheduler.isQueued(deviceId)),
     });
     this.subscriptions = [
       document.addValidator((before, after, changes) =>
@@ -68,11 +74,11 @@ export class SyncEngine {
       document.onChange(({ origin, changed }) => {
         if (origin === 'import') this.handleMerge();
         this.dependencies.plans.noteChanges(changed);
-        this.scheduleRefresh();
+        this.refreshQueue.scheduleBatch();
       }),
       transport.onConnectionState((state) => {
         if (state === 'connected') this.retry();
-        this.scheduleRefresh();
+        this.refreshQueue.scheduleBatch();
       }),
       transport.onMessage(({ src }) => {
         const deviceId = document.findDeviceByAddress(src)?.id;
@@ -113,7 +119,7 @@ export class SyncEngine {
   /** For a change that is not in the zone's records, such as the next daylight saving change. */
   replanAll(): void {
     this.dependencies.plans.discardAll();
-    this.scheduleRefresh();
+    this.refreshQueue.scheduleBatch();
   }
 
   retry(deviceIds: Iterable<string> = this.scheduler.listFailedDeviceIds()): void {
@@ -123,7 +129,7 @@ export class SyncEngine {
   /** Stores that the settings' values are unknown, so they are written again, after a crash too. */
   invalidate(deviceId: string, keys: readonly string[]): void {
     recordSettings(this.context.statuses, deviceId, keys, null);
-    this.markStale(deviceId);
+    this.refreshQueue.add(deviceId);
   }
 
   /** Resolves to the resume function once nothing is being sent to the devices. */
@@ -140,7 +146,7 @@ export class SyncEngine {
   overrideSensorSettings(groupId: string, override: Partial<SensorSettings>): () => void {
     const setOverride = (value: Partial<SensorSettings> | null): void => {
       this.dependencies.plans.setOverride(groupId, value);
-      this.scheduleRefresh();
+      this.refreshQueue.scheduleBatch();
     };
     setOverride(override);
     return () => setOverride(null);
@@ -148,12 +154,7 @@ export class SyncEngine {
 
   /** Resolves when nothing more can be sent to the devices now, whether or not they are saved. */
   async waitForDevices(deviceIds: readonly string[]): Promise<SyncCounts> {
-    if (!this.isDisposed) {
-      await new Promise<void>((resolve) => {
-        this.waiters.push({ deviceIds: [...deviceIds], resolve });
-        this.scheduleRefresh();
-      });
-    }
+    await this.refreshQueue.waitUntilIdle(deviceIds);
     return this.countDevices(deviceIds);
   }
 
@@ -185,15 +186,14 @@ export class SyncEngine {
   repair(deviceId: string): void {
     this.getSyncer(deviceId).repair();
     this.retry([deviceId]);
-    this.markStale(deviceId);
+    this.refreshQueue.add(deviceId);
   }
 
   dispose(): void {
     this.abortController.abort();
     for (const unsubscribe of this.subscriptions) unsubscribe();
-    this.cancelRefresh?.();
+    this.refreshQueue.dispose();
     this.scheduler.dispose();
-    for (const waiter of this.waiters.splice(0)) waiter.resolve();
   }
 
   private get isDisposed(): boolean {
@@ -216,33 +216,6 @@ export class SyncEngine {
       this.getSyncer(deviceId).noteMerge();
     }
     this.replanAll();
-  }
-
-  private markStale(deviceId: string): void {
-    this.staleIds.add(deviceId);
-    this.scheduleRefresh();
-  }
-
-  private scheduleRefresh(): void {
-    if (this.cancelRefresh || this.isDisposed) return;
-    this.cancelRefresh = this.context.clock.startTimer(0, () => {
-      this.cancelRefresh = null;
-      this.refreshBatch();
-    });
-  }
-
-  private refreshBatch(): void {
-    this.dependencies.plans.update();
-    let remainingCount = REFRESH_BATCH_SIZE;
-    for (const deviceId of this.staleIds) {
-      if (remainingCount-- === 0) break;
-      this.staleIds.delete(deviceId);
-      this.refreshDevice(deviceId);
-    }
-    this.scheduler.startPasses();
-    if (this.staleIds.size > 0) this.scheduleRefresh();
-    else this.recordLastSynced();
-    this.resolveWaiters();
   }
 
   private refreshDevice(deviceId: string): void {
@@ -276,7 +249,7 @@ export class SyncEngine {
     const { document, clock } = this.context;
     const device = document.data.devices.get(deviceId);
     if (!isSyncable(device)) return;
-    this.markStale(deviceId);
+    this.refreshQueue.add(deviceId);
     try {
       await this.getSyncer(deviceId).runPass(device, {
         request: {
@@ -290,7 +263,7 @@ export class SyncEngine {
           isSyncable(document.data.devices.get(deviceId)),
         onProgress: () => {
           this.hasNewConfirmation = true;
-          this.markStale(deviceId);
+          this.refreshQueue.add(deviceId);
         },
       });
       this.scheduler.clearFailure(deviceId);
@@ -321,15 +294,5 @@ export class SyncEngine {
     } catch (error) {
       logger.error('lastSyncedAt was not stored', { error: String(error) });
     }
-  }
-
-  private resolveWaiters(): void {
-    const isBusy = (deviceId: string): boolean =>
-      this.staleIds.has(deviceId) ||
-      this.scheduler.isRunning(deviceId) ||
-      (this.canSend && this.scheduler.isQueued(deviceId));
-    const finished = this.waiters.filter((waiter) => !waiter.deviceIds.some(isBusy));
-    this.waiters = this.waiters.filter((waiter) => !finished.includes(waiter));
-    for (const waiter of finished) waiter.resolve();
   }
 }

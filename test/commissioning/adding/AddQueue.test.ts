@@ -119,6 +119,19 @@ describe.each(TRANSPORT_KINDS)('AddQueue over the %s transport', (transport) => 
     expect(listStates()).toEqual(['active']);
   });
 
+  it('waits while the app is in the background, and then goes on', async () => {
+    const { site, phone, startAdding, waitForQueue, listStates } = createSite();
+    startAdding(site.mesh.addNodes('fixture', 3));
+    await site.clock.waitUntil(() => listStates()[0] === 'verifying');
+    phone.system.setForeground(false);
+    await site.clock.advanceTime(60_000);
+
+    phone.system.setForeground(true);
+    await waitForQueue();
+
+    expect(listStates()).toEqual(['active', 'active', 'active']);
+  });
+
   it('gives a replacement the name, group and bindings of the failed fixture', async () => {
     const { site, phone, addQueue, waitForQueue } = createSite();
     const [wallSwitch, failed] = [site.mesh.addNode('wallSwitch'), site.mesh.addNode('fixture')];

@@ -1,0 +1,69 @@
+import type { CancelTimer, Clock } from '../../runtime/clock';
+
+/** Keeps one task under 50 ms without a JIT. */
+const BATCH_SIZE = 10;
+
+interface RefreshHost {
+  /** May add devices to the queue. */
+  startBatch(): void;
+  refreshDevice(deviceId: string): void;
+  finishBatch(isQueueEmpty: boolean): void;
+  /** Whether a pass of the device is running or about to. */
+  isSyncing(deviceId: string): boolean;
+}
+
+/** The devices whose sync state must be computed again, in batches, and the callers that await them. */
+export class RefreshQueue {
+  private readonly deviceIds = new Set<string>();
+  private waiters: { deviceIds: readonly string[]; resolve: () => void }[] = [];
+  private cancelTimer: CancelTimer | null = null;
+  private isDisposed = false;
+
+  constructor(
+    private readonly clock: Clock,
+    private readonly host: RefreshHost,
+  ) {}
+
+  add(deviceId: string): void {
+    this.deviceIds.add(deviceId);
+    this.scheduleBatch();
+  }
+
+  scheduleBatch(): void {
+    if (this.cancelTimer || this.isDisposed) return;
+    this.cancelTimer = this.clock.startTimer(0, () => {
+      this.cancelTimer = null;
+      this.runBatch();
+    });
+  }
+
+  /** Resolves once none of the devices is in this queue or syncing. */
+  async waitUntilIdle(deviceIds: readonly string[]): Promise<void> {
+    if (this.isDisposed) return;
+    this.scheduleBatch();
+    await new Promise<void>((resolve) => this.waiters.push({ deviceIds, resolve }));
+  }
+
+  dispose(): void {
+    this.isDisposed = true;
+    this.cancelTimer?.();
+    for (const waiter of this.waiters.splice(0)) waiter.resolve();
+  }
+
+  private runBatch(): void {
+    this.host.startBatch();
+    let remainingCount = BATCH_SIZE;
+    for (const deviceId of this.deviceIds) {
+      if (remainingCount-- === 0) break;
+      this.deviceIds.delete(deviceId);
+      this.host.refreshDevice(deviceId);
+    }
+    this.host.finishBatch(this.deviceIds.size === 0);
+    if (this.deviceIds.size > 0) this.scheduleBatch();
+
+    const isBusy = (id: string): boolean => this.deviceIds.has(id) || this.host.isSyncing(id);
+    const finished = this.waiters.filter((waiter) => !waiter.deviceIds.some(isBusy));
+    this.waiters = this.waiters.filter((waiter) => !finished.includes(waiter));
+    for (const waiter of finished) waiter.resolve();
+  }
+}
