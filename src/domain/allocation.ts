@@ -1,5 +1,11 @@
 import { createRandomInteger, type RandomSource } from '../runtime/random';
-import type { Block, Device, Group, Installation } from './schemas';
+import {
+  type Block,
+  type Device,
+  type Group,
+  type Installation,
+  MAX_DEVICE_COUNT,
+} from './schemas';
 import type { ZoneChange, ZoneData } from './zoneData';
 
 // Phones with no link between them allocate from blocks of their own. The creator's blocks start
@@ -112,6 +118,8 @@ export function allocateUnicastAddress(
   elementCount: number,
   random: RandomSource,
 ): { address: number; changes: ZoneChange[] } {
+  // A larger zone could not be imported again.
+  if (data.devices.size >= MAX_DEVICE_COUNT) throw new AllocationError('unicastAddress');
   const block = proposeUnicastBlock(data, installationId, elementCount, random);
   const before = getInstallation(data, installationId);
   const installation = block === null ? before : addUnicastBlock(before, block);

@@ -68,7 +68,9 @@ export function listButtons(device: Device): Button[] {
 /** A node that is neither a light, a sensor nor a switch counts as a bridge. */
 export function detectDeviceType(composition: Composition): DeviceType {
   const modelIds = new Set(composition.elements.flatMap((element) => element.sigModelIds));
-  if (modelIds.has(ModelId.lightnessServer)) return 'fixture';
+  // A Power OnOff Server marks a switched load, even on a node that also has buttons or a meter.
+  if (modelIds.has(ModelId.lightnessServer) || modelIds.has(ModelId.powerOnOffServer))
+    return 'fixture';
 
   const hasWallButtons = modelIds.has(ModelId.levelClient) || modelIds.has(ModelId.sceneClient);
   if (modelIds.has(ModelId.sensorServer)) {

@@ -9,6 +9,8 @@ export interface GroupState {
   cctK: number | null;
   lightCount: number;
   onCount: number;
+  /** Lights that have neither reported nor timed out yet. */
+  unreadCount: number;
   /** Members of any type that are not responding. */
   offlineCount: number;
   control: ControlMode;
@@ -29,6 +31,7 @@ export function summarizeMembers(members: MemberState[]): GroupState {
     cctK: getMean(colourSources.map(({ cctK }) => cctK)),
     lightCount: lights.length,
     onCount: litLights.length,
+    unreadCount: lights.filter((light) => light.isOnline === null).length,
     offlineCount: members.filter((member) => member.isOnline === false).length,
     control: getControlMode(lights),
   };
