@@ -232,13 +232,8 @@ export const deviceStatusSchema = z.compile(
     bridgeInfo: bridgeInfoSchema.nullable(),
     /** Setting key to the value that the device confirmed; null while a write's outcome is unknown. */
     confirmed: z.record(z.string(), z.union([z.string(), z.number(), z.boolean(), z.null()])),
-    /** The settings that another phone planned, until this phone has read them back. */
-    inherited: z
-      .object({
-        settings: z.record(z.string(), z.union([z.string(), z.number(), z.boolean()])),
-        isFromMerge: z.boolean(),
-      })
-      .nullable(),
+    /** The planned value of each setting that read back differently, until the user chooses one. */
+    disputed: z.record(z.string(), z.union([z.string(), z.number(), z.boolean()])).optional(),
     /** Addresses per element, learned from a refused subscription. */
     subscriptionCapacity: z.int().min(0).nullable(),
     /** Subscriptions and publications from another tool's database, which this app leaves alone. */
@@ -251,7 +246,6 @@ export const EMPTY_DEVICE_STATUS: DeviceStatus = {
   batteryPct: null,
   bridgeInfo: null,
   confirmed: {},
-  inherited: null,
   subscriptionCapacity: null,
 };
 

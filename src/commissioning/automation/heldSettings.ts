@@ -1,6 +1,6 @@
 import type { DeviceStatus } from '../../domain/schemas';
 
-/** What a device holds as far as this phone knows: its confirmations, else what an import planned. */
-export function getHeldSettings({ confirmed, inherited }: DeviceStatus): DeviceStatus['confirmed'] {
-  return { ...inherited?.settings, ...confirmed };
+/** What a device holds as far as this phone knows: its confirmations, and the disputed settings. */
+export function getHeldSettings({ confirmed, disputed }: DeviceStatus): DeviceStatus['confirmed'] {
+  return { ...disputed, ...confirmed };
 }

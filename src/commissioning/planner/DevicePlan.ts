@@ -1,7 +1,5 @@
 import { createSettingKey, formatPublication, type SettingValue } from '../../domain/settingKeys';
 
-export { createSettingKey, parseSettingKey, type SettingValue } from '../../domain/settingKeys';
-
 /** The settings that one device should hold. */
 export class DevicePlan {
   readonly settings = new Map<string, SettingValue>();

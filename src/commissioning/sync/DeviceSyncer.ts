@@ -95,7 +95,7 @@ export class DeviceSyncer {
 
   /**
    * Reads every setting that the device is believed to hold. One that differs is stored as
-   * inherited: it no longer counts as confirmed, and is not written until the user chooses.
+   * disputed: it no longer counts as confirmed, and is not written until the user chooses.
    */
   async readBack(device: Device, options: RequestOptions): Promise<SettingDifference[]> {
     const { context, kinds } = this.dependencies;
@@ -108,15 +108,18 @@ export class DeviceSyncer {
 
     const status = context.statuses.get(device.id);
     const confirmed = { ...status.confirmed };
-    const settings = { ...status.inherited?.settings };
+    const disputed = { ...status.disputed };
     for (const [key, value] of link.plan.settings) {
       if (!keys.has(key) || confirmed[key] === null) continue;
-      const isDifferent = differences.some((difference) => difference.key === key);
-      delete (isDifferent ? confirmed : settings)[key];
-      (isDifferent ? settings : confirmed)[key] = value;
+      if (differences.some((difference) => difference.key === key)) {
+        disputed[key] = value;
+        delete confirmed[key];
+      } else {
+        confirmed[key] = value;
+        delete disputed[key];
+      }
     }
-    const inherited = Object.keys(settings).length > 0 ? { settings, isFromMerge: false } : null;
-    context.statuses.update(device.id, { confirmed, inherited });
+    context.statuses.update(device.id, { confirmed, disputed });
     this.memory.differences = differences;
     return differences;
   }

@@ -18,11 +18,11 @@ export type SyncStep =
 /** The difference between the plan and what the device has confirmed: undos, writes, read-backs. */
 export function listSyncSteps(
   plan: DevicePlan,
-  { confirmed, inherited }: DeviceStatus,
+  { confirmed, disputed }: DeviceStatus,
   kinds: KindRegistry,
 ): SyncStep[] {
   const undos: SyncStep[] = [];
-  for (const key of Object.keys({ ...inherited?.settings, ...confirmed })) {
+  for (const key of Object.keys({ ...disputed, ...confirmed })) {
     const kind = plan.settings.has(key) ? undefined : kinds.find(key);
     if (kind?.undo) undos.push({ operation: 'undo', key, kind });
   }
@@ -33,8 +33,8 @@ export function listSyncSteps(
     if (confirmed[key] === value) continue;
     const kind = kinds.find(key);
     if (!kind) throw new Error(`Planned setting ${key} has no kind`);
-    const isInherited = !(key in confirmed) && inherited?.settings[key] === value;
-    if (isInherited) readBacks.push({ operation: 'verify', key, kind, value });
+    const isDisputed = !(key in confirmed) && disputed?.[key] === value;
+    if (isDisputed) readBacks.push({ operation: 'verify', key, kind, value });
     else writes.push({ operation: 'write', key, kind, value });
   }
 
@@ -53,18 +53,14 @@ export function recordSettings(
   value: SettingValue | null | undefined,
 ): void {
   const status = statuses.get(deviceId);
-  const inheritedSettings = { ...status.inherited?.settings };
-  if (keys.every((key) => status.confirmed[key] === value && !(key in inheritedSettings))) return;
+  const disputed = { ...status.disputed };
+  if (keys.every((key) => status.confirmed[key] === value && !(key in disputed))) return;
 
   const confirmed = { ...status.confirmed };
   for (const key of keys) {
     if (value === undefined) delete confirmed[key];
     else confirmed[key] = value;
-    delete inheritedSettings[key];
+    delete disputed[key];
   }
-  const inherited =
-    status.inherited && Object.keys(inheritedSettings).length > 0
-      ? { ...status.inherited, settings: inheritedSettings }
-      : null;
-  statuses.update(deviceId, { confirmed, inherited });
+  statuses.update(deviceId, { confirmed, disputed });
 }

@@ -86,6 +86,18 @@ describe('Diagnostics', () => {
     expect(node.state.lc.properties.runTimeMs).toBe(300_000);
   });
 
+  it('still reports a difference after a restart, without writing it', async () => {
+    const { site, phone, node, deviceId, checkDevice } = await createRoom();
+    node.state.lc.properties.runTimeMs = 300_000;
+    await checkDevice();
+
+    const restarted = phone.restart();
+    restarted.app.openZone(phone.session.data.zone.id);
+    await site.waitForSync(restarted);
+
+    expect(restarted.session.sync.getDeviceState(deviceId).status).toBe('differs');
+  });
+
   it('repairs only the differing setting', async () => {
     const { site, phone, node, deviceId, diagnostics, checkDevice } = await createRoom();
     node.state.lc.properties.runTimeMs = 300_000;
