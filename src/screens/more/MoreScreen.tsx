@@ -1,0 +1,115 @@
+import { router } from 'expo-router';
+import FileDown from 'lucide-react-native/icons/file-down';
+import Info from 'lucide-react-native/icons/info';
+import LayoutTemplate from 'lucide-react-native/icons/layout-template';
+import Pencil from 'lucide-react-native/icons/pencil';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Share from 'lucide-react-native/icons/share';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { formatCount, joinDetails } from '../../domain/labels';
+import { Row } from '../../ui/Row';
+import { RowGroup } from '../../ui/RowGroup';
+import { Screen } from '../../ui/screen/Screen';
+import { Footnote, SectionHeader } from '../../ui/SectionHeader';
+import { ToneBadge } from '../../ui/SummaryCard';
+import { NameSheet } from '../common/NameSheet';
+import { useAppStore, useZoneSession } from '../common/storeHooks';
+import { useAction } from '../common/useAction';
+import { useNowMs } from '../common/useNowMs';
+import { useZonePath } from '../common/useZonePath';
+import { describeLastSync, describeSync } from '../syncStatus/describeSync';
+import { useZoneTabChrome } from '../zoneHome/useZoneTabChrome';
+import { ExportZoneSheet } from '../zones/ExportZoneSheet';
+import { ToolRows } from './ToolRows';
+
+const SyncRow = observer(function SyncRow(): ReactElement {
+  const session = useZoneSession();
+  const getPath = useZonePath();
+  const { icon, tone, title } = describeSync(session);
+  const lastSyncText = describeLastSync(session.sync.lastSyncedAt, useNowMs());
+  return (
+    <RowGroup>
+      <Row
+        leading={<ToneBadge icon={icon} tone={tone} size={40} />}
+        title={title}
+        subtitle={lastSyncText}
+        accessibilityLabel={`Sync status, ${title}, ${lastSyncText}`}
+        onPress={() => router.push(getPath('sync'))}
+      />
+    </RowGroup>
+  );
+});
+
+export const MoreScreen = observer(function MoreScreen(): ReactElement {
+  const app = useAppStore();
+  const session = useZoneSession();
+  const chrome = useZoneTabChrome();
+  const getPath = useZonePath();
+  const { runAction, isRunning } = useAction();
+  const [openSheet, setOpenSheet] = useState<'rename' | 'export' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const { deviceCount, groupCount, unexportedDeviceCount } = session.context.document.counts;
+
+  return (
+    <Screen
+      {...chrome}
+      subtitle={joinDetails(formatCount(deviceCount, 'device'), formatCount(groupCount, 'group'))}
+    >
+      <SyncRow />
+      <SectionHeader title="Check and hand over" />
+      <ToolRows />
+      <SectionHeader title="This zone" />
+      <RowGroup>
+        <Row
+          icon={Share}
+          title="Export zone"
+          subtitle={
+            unexportedDeviceCount > 0
+              ? `${formatCount(unexportedDeviceCount, 'device')} not backed up`
+              : 'For a backup, a co-worker or another app'
+          }
+          subtitleTone={unexportedDeviceCount > 0 ? 'warning' : 'neutral'}
+          onPress={() => setOpenSheet('export')}
+        />
+        <Row
+          icon={FileDown}
+          title="Import file"
+          subtitle="Bring in a co-worker’s changes"
+          onPress={() => router.push('/import')}
+        />
+        <Row
+          icon={LayoutTemplate}
+          title="Templates"
+          subtitle="Save these settings, or apply others"
+          onPress={() => router.push(getPath('templates'))}
+        />
+        <Row icon={Pencil} title="Rename zone" onPress={() => setOpenSheet('rename')} />
+      </RowGroup>
+      <SectionHeader title="This app" />
+      <RowGroup>
+        <Row
+          icon={ScrollText}
+          title="Export logs"
+          subtitle="For support. They hold no keys."
+          trailing={isRunning && <ActivityIndicator />}
+          isDisabled={isRunning}
+          onPress={() => void runAction(() => app.shareLog())}
+        />
+        <Row icon={Info} title="Version" value={app.services.system.appVersion} />
+      </RowGroup>
+      <Footnote>Everything stays on this phone. The app needs no account or internet.</Footnote>
+      {openSheet === 'rename' && (
+        <NameSheet
+          title="Rename zone"
+          label="Zone name"
+          initialName={session.data.zone.name}
+          onSave={(name) => session.renameZone(name)}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'export' && <ExportZoneSheet zoneId={session.zoneId} onClose={closeSheet} />}
+    </Screen>
+  );
+});

@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Leaf from 'lucide-react-native/icons/leaf';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { ENERGY_CODES } from '../../domain/energy/codes';
+import { formatCount, joinDetails } from '../../domain/labels';
+import { Row } from '../../ui/Row';
+import { RowGroup } from '../../ui/RowGroup';
+import { useZoneSession } from '../common/storeHooks';
+import { useZonePath } from '../common/useZonePath';
+
+/** The tools that check and finish a job, each with how it stands. */
+export const ToolRows = observer(function ToolRows(): ReactElement {
+  const { devices, compliance, groups } = useZoneSession();
+  const getPath = useZonePath();
+  const attentionCount = devices.attentionDeviceIds.length;
+  const { passing, total } = compliance.counts;
+  const calibratedCount = groups.list.filter((group) => group.calibration !== null).length;
+  return (
+    <RowGroup>
+      <Row
+        icon={Stethoscope}
+        title="Check devices"
+        subtitle={
+          attentionCount > 0
+            ? formatCount(attentionCount, 'needs attention', 'need attention')
+            : 'Find faults and repair them'
+        }
+        subtitleTone={attentionCount > 0 ? 'danger' : 'neutral'}
+        onPress={() => router.push(getPath('check-devices'))}
+      />
+      <Row
+        icon={Leaf}
+        title="Energy code check"
+        subtitle={joinDetails(
+          ENERGY_CODES[compliance.code].name,
+          total > 0 && `${passing} of ${total} pass`,
+        )}
+        onPress={() => router.push(getPath('energy-code'))}
+      />
+      <Row
+        icon={Gauge}
+        title="Calibration"
+        subtitle={
+          calibratedCount > 0
+            ? `${formatCount(calibratedCount, 'group')} calibrated`
+            : 'Dim the lights as daylight rises'
+        }
+        onPress={() => router.push(getPath('calibration'))}
+      />
+      <Row
+        icon={FileText}
+        title="Handover report"
+        subtitle="A PDF for the owner"
+        onPress={() => router.push(getPath('report'))}
+      />
+    </RowGroup>
+  );
+});

@@ -1,0 +1,80 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { formatCount } from '../../domain/labels';
+import type { Device } from '../../domain/schemas';
+import type { ZoneData } from '../../domain/zoneData';
+import type { ZoneSession } from '../../stores/ZoneSession';
+import type { IconSource } from '../../ui/Icon';
+import type { Tone } from '../../ui/theme/tokens';
+import { formatRelativeTime } from '../common/formatting';
+
+interface SyncSummary {
+  icon: IconSource;
+  tone: Tone;
+  title: string;
+  message: string;
+}
+
+/** How far the devices have confirmed the zone's settings. Being offline is no error. */
+export function describeSync({ sync, data, connectionState }: ZoneSession): SyncSummary {
+  const { total, waiting, failed } = sync.counts;
+  const conflictCount = listConflictingDevices(data).length;
+  const unmanagedCount = listUnmanagedDevices(data).length;
+  if (failed + conflictCount > 0) {
+    return {
+      icon: CircleAlert,
+      tone: 'danger',
+      title: `${formatCount(failed + conflictCount, 'device')} not saved`,
+      message: 'Your changes are kept on this phone until the devices confirm them.',
+    };
+  }
+  if (waiting > 0) {
+    return {
+      icon: RefreshCw,
+      tone: 'warning',
+      title: `${formatCount(waiting, 'device')} waiting`,
+      message:
+        connectionState === 'connected'
+          ? 'Changes are sent while this zone is open and the devices are in range.'
+          : 'Your changes are kept on this phone, and sent when it next connects.',
+    };
+  }
+  if (unmanagedCount > 0) {
+    return {
+      icon: CircleDashed,
+      tone: 'warning',
+      title: `${formatCount(unmanagedCount, 'device')} to take over`,
+      message:
+        'They keep their settings from the other app, and follow this zone once you take them over.',
+    };
+  }
+  if (total === 0) {
+    const message = 'Settings are saved in the devices once you add some.';
+    return { icon: CircleDashed, tone: 'neutral', title: 'Nothing to sync yet', message };
+  }
+  return {
+    icon: CircleCheck,
+    tone: 'success',
+    title: 'Everything is saved',
+    message: `${formatCount(total, 'device')} confirmed every setting. The lights run without this phone.`,
+  };
+}
+
+export function describeLastSync(lastSyncedAt: number | null, nowMs: number): string {
+  if (lastSyncedAt === null) return 'Not synced yet';
+  return `Last synced ${formatRelativeTime(lastSyncedAt, nowMs)}`;
+}
+
+/** Devices to which a merge found that another phone gave an address in use. */
+export function listConflictingDevices(data: ZoneData): Device[] {
+  return [...data.devices.values()].filter((device) => device.hasAddressConflict);
+}
+
+/** Devices from another app's database that the user has not taken over. */
+export function listUnmanagedDevices(data: ZoneData): Device[] {
+  return [...data.devices.values()].filter(
+    (device) => !device.isManaged && !device.hasAddressConflict,
+  );
+}
