@@ -4,7 +4,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import type { GroupState } from '../../commissioning/live/lightSummary';
 import { formatCount } from '../../domain/labels';
 import { Button } from '../../ui/Button';
@@ -14,9 +14,8 @@ import { IconButton } from '../../ui/IconButton';
 import { ActionSheet } from '../../ui/overlays/ActionSheet';
 import { ListScreen } from '../../ui/screen/ListScreen';
 import { Screen } from '../../ui/screen/Screen';
+import { getCellStyle, useColumnCount } from '../../ui/screen/tileGrid';
 import { VStack } from '../../ui/Stack';
-import { useTheme } from '../../ui/theme/ThemeProvider';
-import { spacing } from '../../ui/theme/tokens';
 import { ConnectionBanner } from '../common/ConnectionBanner';
 import { useZoneSession } from '../common/storeHooks';
 import { useZonePath } from '../common/useZonePath';
@@ -29,22 +28,20 @@ import { QuickActions } from './QuickActions';
 const MIN_TILE_WIDTH = 350;
 const MAX_COLUMN_COUNT = 3;
 
-function describeZoneLights({ lightCount, onCount, level }: GroupState): string {
+function describeZoneLights(
+  { lightCount, onCount, unreadCount, level }: GroupState,
+  isConnected: boolean,
+): string {
   if (lightCount === 0) return 'No lights yet';
   const lights = formatCount(lightCount, 'light');
-  return level === null ? lights : `${onCount} of ${lights} on`;
-}
-
-function useColumnCount(): number {
-  const { width } = useWindowDimensions();
-  const tileWidth = MIN_TILE_WIDTH * Math.max(1, useTheme().textScale);
-  return Math.min(MAX_COLUMN_COUNT, Math.max(1, Math.floor(width / tileWidth)));
+  if (isConnected && unreadCount > 0) return `Reading ${lights}… ${lightCount - unreadCount} done`;
+  return level === null || unreadCount > 0 ? lights : `${onCount} of ${lights} on`;
 }
 
 export const GroupsScreen = observer(function GroupsScreen(): ReactElement {
-  const { groups, live, data } = useZoneSession();
+  const { groups, live, data, connectionState } = useZoneSession();
   const getPath = useZonePath();
-  const columnCount = useColumnCount();
+  const columnCount = useColumnCount(MIN_TILE_WIDTH, MAX_COLUMN_COUNT);
   const [openSheet, setOpenSheet] = useState<'add' | 'createGroup' | null>(null);
   const chrome = useZoneTabChrome(
     <IconButton icon={Plus} label="Add" onPress={() => setOpenSheet('add')} />,
@@ -53,7 +50,7 @@ export const GroupsScreen = observer(function GroupsScreen(): ReactElement {
   const openCreateGroup = (): void => setOpenSheet('createGroup');
   const openDiscover = (): void => router.push(getPath('discover'));
   const hasDevices = data.devices.size > 0;
-  const subtitle = describeZoneLights(live.getZone());
+  const subtitle = describeZoneLights(live.getZone(), connectionState === 'connected');
 
   const renderContent = (): ReactElement => {
     if (groups.list.length > 0) {
@@ -74,7 +71,7 @@ export const GroupsScreen = observer(function GroupsScreen(): ReactElement {
             numColumns: columnCount,
             keyExtractor: (group) => group.id,
             renderItem: ({ item, index }) => (
-              <View style={getCellStyle(index % columnCount, columnCount)}>
+              <View style={getCellStyle(index, columnCount)}>
                 <GroupTile key={item.id} group={item} />
               </View>
             ),
@@ -148,13 +145,3 @@ export const GroupsScreen = observer(function GroupsScreen(): ReactElement {
     </>
   );
 });
-
-/** Splits the gutters between the cells so that all tiles of a row are equally wide. */
-function getCellStyle(columnIndex: number, columnCount: number): ViewStyle {
-  return {
-    flexGrow: 1,
-    paddingBottom: spacing.md,
-    paddingLeft: (spacing.md * columnIndex) / columnCount,
-    paddingRight: (spacing.md * (columnCount - 1 - columnIndex)) / columnCount,
-  };
-}

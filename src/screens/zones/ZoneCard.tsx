@@ -38,7 +38,8 @@ export const ZoneCard = observer(function ZoneCard({
 }: ZoneCardProps): ReactElement {
   const { colors } = useTheme();
   const nowMs = useNowMs();
-  const { groupLights, attentionCount, manualGroupCount } = readZoneOverview(zone.local);
+  const { groupLights, attentionCount, manualGroupIds } = readZoneOverview(zone.local);
+  const manualGroupCount = manualGroupIds.length;
 
   const counts = joinDetails(
     formatCount(zone.deviceCount, 'device'),

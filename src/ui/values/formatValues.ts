@@ -2,8 +2,9 @@ export function formatPercent(percent: number): string {
   return `${Math.round(percent)}%`;
 }
 
+/** With a no-break space, so that the unit never wraps alone. */
 export function formatKelvin(cctK: number): string {
-  return `${Math.round(cctK)} K`;
+  return `${Math.round(cctK)}\u00a0K`;
 }
 
 /** "7:30 pm" or "19:30". */
