@@ -22,7 +22,7 @@ export interface CurveStep {
 export const CCT_STEP_K = 50;
 export const SHORT_FADE_S = 2;
 /** A lower point would darken an occupied room. */
-const MIN_AUTOMATIC_POINT_LEVEL = 10;
+export const MIN_AUTOMATIC_POINT_LEVEL = 10;
 
 /** A transition time has at most 62 steps of 10 s or 10 min (Mesh Model 1.1, section 3.1.3). */
 const LONG_FADE_STEP_MINUTES = 10;

@@ -1,3 +1,4 @@
+import { describeAutomationError } from '../automation/automationErrorMessages';
 import { describeGroupError } from '../groups/groupErrorMessages';
 import { describeMeshError } from './meshErrorMessages';
 import { describeRecordError } from './recordErrorMessages';
@@ -7,6 +8,7 @@ const ERROR_DESCRIBERS: ((error: unknown) => string | undefined)[] = [
   describeMeshError,
   describeRecordError,
   describeGroupError,
+  describeAutomationError,
 ];
 
 const UNKNOWN_ERROR_MESSAGE =

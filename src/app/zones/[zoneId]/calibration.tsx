@@ -1,0 +1,1 @@
+export { CalibrationGroupsScreen as default } from '../../../screens/calibration/CalibrationGroupsScreen';

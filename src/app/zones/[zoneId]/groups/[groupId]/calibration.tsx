@@ -1,0 +1,1 @@
+export { CalibrationScreen as default } from '../../../../../screens/calibration/CalibrationScreen';

@@ -1,0 +1,1 @@
+export { CircadianScreen as default } from '../../../../../screens/circadian/CircadianScreen';

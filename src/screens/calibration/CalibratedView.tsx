@@ -1,0 +1,78 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { joinDetails } from '../../domain/labels';
+import type { Calibration, Group } from '../../domain/schemas';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { useConfirmation } from '../../ui/overlays/overlayContext';
+import { Screen } from '../../ui/screen/Screen';
+import { StoringNotice } from '../automation/StoringNotice';
+import { formatRelativeTime } from '../common/formatting';
+import { SavedStatus } from '../common/SavedStatus';
+import { useZoneSession } from '../common/storeHooks';
+import { useAction } from '../common/useAction';
+import { useNowMs } from '../common/useNowMs';
+import { FAILURE_MESSAGES } from './calibrationMessages';
+import { CalibrationResult } from './CalibrationResult';
+
+interface CalibratedViewProps {
+  group: Group;
+  result: Calibration;
+  onCalibrateAgain: () => void;
+}
+
+/** The calibration that a group has. It needs no connection. */
+export const CalibratedView = observer(function CalibratedView({
+  group,
+  result,
+  onCalibrateAgain,
+}: CalibratedViewProps): ReactElement {
+  const { calibration, sync } = useZoneSession();
+  const requestConfirmation = useConfirmation();
+  const { runAction } = useAction();
+  const measuredAt = formatRelativeTime(result.measuredAt, useNowMs());
+  const obstacle = calibration.getObstacle(group.id);
+
+  const confirmClearing = async (): Promise<void> => {
+    const isConfirmed = await requestConfirmation({
+      title: 'Clear the calibration?',
+      message: `The lights in “${group.name}” will stop dimming with daylight.`,
+      confirmLabel: 'Clear',
+      isDestructive: true,
+    });
+    if (isConfirmed) await runAction(() => calibration.clear(group.id));
+  };
+
+  return (
+    <Screen
+      title="Calibration"
+      subtitle={joinDetails(group.name, `calibrated ${measuredAt}`)}
+      bottomActions={
+        <>
+          <Button label="Calibrate again" variant="secondary" onPress={onCalibrateAgain} />
+          <Button
+            label="Clear calibration"
+            variant="plainDestructive"
+            size="small"
+            onPress={() => void confirmClearing()}
+          />
+        </>
+      }
+    >
+      {obstacle && <Banner tone="warning" {...FAILURE_MESSAGES[obstacle]} />}
+      <CalibrationResult
+        groupId={group.id}
+        result={result}
+        status={
+          <>
+            <SavedStatus
+              counts={calibration.getSavedCounts(group.id)}
+              onRetry={() => sync.retry()}
+            />
+            <StoringNotice />
+          </>
+        }
+      />
+    </Screen>
+  );
+});

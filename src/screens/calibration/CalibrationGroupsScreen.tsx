@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import Gauge from 'lucide-react-native/icons/gauge';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { formatCount } from '../../domain/labels';
+import type { Group } from '../../domain/schemas';
+import { IconTile } from '../../ui/IconTile';
+import { Row } from '../../ui/Row';
+import { getRowPosition, type RowPosition } from '../../ui/RowGroup';
+import { ListScreen } from '../../ui/screen/ListScreen';
+import { Footnote } from '../../ui/SectionHeader';
+import { NoGroupsScreen } from '../automation/NoGroupsScreen';
+import { formatRelativeTime } from '../common/formatting';
+import { useZoneSession } from '../common/storeHooks';
+import { useNowMs } from '../common/useNowMs';
+import { useZonePath } from '../common/useZonePath';
+import { FAILURE_MESSAGES, formatLux } from './calibrationMessages';
+
+const EXPLANATION = 'A calibrated group dims as daylight rises, and keeps the room equally bright.';
+
+interface GroupRowProps {
+  group: Group;
+  position: RowPosition;
+  nowMs: number;
+}
+
+const GroupRow = observer(function GroupRow({
+  group,
+  position,
+  nowMs,
+}: GroupRowProps): ReactElement {
+  const { calibration } = useZoneSession();
+  const getPath = useZonePath();
+  const result = group.calibration;
+  const obstacle = calibration.getObstacle(group.id);
+  const describeStatus = (): string => {
+    if (obstacle) return FAILURE_MESSAGES[obstacle].title;
+    if (result) return `Calibrated ${formatRelativeTime(result.measuredAt, nowMs)}`;
+    return `Ready · ${formatCount(calibration.listSensors(group.id).length, 'light sensor')}`;
+  };
+  return (
+    <Row
+      leading={<IconTile icon={Gauge} tone={result ? 'success' : 'neutral'} />}
+      title={group.name}
+      subtitle={describeStatus()}
+      value={result ? formatLux(result.targetLux) : undefined}
+      position={position}
+      onPress={() => router.push(getPath('groups', group.id, 'calibration'))}
+    />
+  );
+});
+
+export const CalibrationGroupsScreen = observer(function CalibrationGroupsScreen(): ReactElement {
+  const { list } = useZoneSession().groups;
+  const nowMs = useNowMs();
+  if (list.length === 0) {
+    return <NoGroupsScreen title="Calibration" drawing="groups" message={EXPLANATION} />;
+  }
+  return (
+    <ListScreen
+      title="Calibration"
+      subtitle="Choose a group to measure."
+      list={{
+        data: list,
+        keyExtractor: (group) => group.id,
+        renderItem: ({ item, index }) => (
+          <GroupRow group={item} position={getRowPosition(index, list.length)} nowMs={nowMs} />
+        ),
+      }}
+      footer={<Footnote>{EXPLANATION}</Footnote>}
+    />
+  );
+});

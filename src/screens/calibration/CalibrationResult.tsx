@@ -1,0 +1,71 @@
+import Radar from 'lucide-react-native/icons/radar';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Calibration } from '../../domain/schemas';
+import { Card } from '../../ui/Card';
+import { Row } from '../../ui/Row';
+import { RowGroup } from '../../ui/RowGroup';
+import { Footnote } from '../../ui/SectionHeader';
+import { HStack, VStack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/theme/tokens';
+import { useZoneSession } from '../common/storeHooks';
+import { formatFootcandles, formatLux } from './calibrationMessages';
+import { ReadingsChart } from './ReadingsChart';
+
+interface CalibrationResultProps {
+  groupId: string;
+  result: Calibration;
+  /** Under the chart. */
+  status?: ReactNode;
+}
+
+export const CalibrationResult = observer(function CalibrationResult({
+  groupId,
+  result,
+  status,
+}: CalibrationResultProps): ReactElement {
+  const { calibration, data } = useZoneSession();
+  const targetLux = Math.round(result.targetLux);
+  const heldLux = calibration.getHeldLux(groupId, result);
+  const sensor = data.devices.get(result.sensorDeviceId);
+  return (
+    <>
+      <Card>
+        <VStack
+          accessible
+          aria-label={`Target light level, ${formatLux(targetLux)}, ${formatFootcandles(targetLux)}`}
+          gap="none"
+          align="center"
+          style={styles.readout}
+        >
+          <Text variant="secondary" align="center">
+            Target light level
+          </Text>
+          <HStack gap="xs" align="baseline">
+            <Text variant="display">{targetLux}</Text>
+            <Text variant="heading" color="textSecondary" maxScale={1.2}>
+              lux
+            </Text>
+          </HStack>
+          <Text variant="secondary">{formatFootcandles(targetLux)}</Text>
+        </VStack>
+        {result.readings.length > 0 && <ReadingsChart readings={result.readings} />}
+      </Card>
+      {status}
+      <RowGroup>
+        <Row icon={Radar} title="Measured by" subtitle={sensor?.name ?? 'A removed sensor'} />
+      </RowGroup>
+      <Footnote>
+        {heldLux === targetLux
+          ? 'The lights dim as daylight rises, to hold this level.'
+          : `The target is for full brightness. With this group’s sensor settings, the lights dim as daylight rises, to hold ${formatLux(heldLux)}.`}
+      </Footnote>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  readout: { paddingTop: spacing.sm },
+});

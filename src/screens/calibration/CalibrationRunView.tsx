@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import { CALIBRATION_LEVELS } from '../../commissioning/calibration/measureGroup';
+import { formatCount, joinDetails } from '../../domain/labels';
+import type { Group } from '../../domain/schemas';
+import type { CalibrationRun } from '../../stores/CalibrationStore';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { playSuccessHaptic } from '../../ui/haptics';
+import { ProgressRing } from '../../ui/ProgressRing';
+import { Screen } from '../../ui/screen/Screen';
+import { Footnote } from '../../ui/SectionHeader';
+import { HStack, VStack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme/ThemeProvider';
+import { formatPercent } from '../../ui/values/formatValues';
+import { useAutomationEdit } from '../automation/useAutomationEdit';
+import { useZoneSession } from '../common/storeHooks';
+import { CalibrationResult } from './CalibrationResult';
+import { ReadingsChart } from './ReadingsChart';
+
+type RunWithStatus<Status> = Extract<CalibrationRun, { status: Status }>;
+
+function describeStep(run: RunWithStatus<'measuring' | 'restoring'>): string {
+  if (run.status === 'restoring') return 'Putting the lights back';
+  const level = CALIBRATION_LEVELS[run.readings.length];
+  if (level === undefined) return 'Checking the daylight again';
+  return level === 0 ? 'Measuring the daylight' : `Measuring at ${formatPercent(level)}`;
+}
+
+interface MeasuringViewProps {
+  group: Group;
+  run: RunWithStatus<'measuring' | 'restoring'>;
+}
+
+export function MeasuringView({ group, run }: MeasuringViewProps): ReactElement {
+  const { calibration } = useZoneSession();
+  const Stack = useTheme().isLargeText ? VStack : HStack;
+  const progress = run.status === 'measuring' ? run.progress : 1;
+  return (
+    <Screen
+      title="Calibration"
+      subtitle={joinDetails(group.name, 'measuring')}
+      bottomActions={
+        <Button label="Cancel" variant="secondary" onPress={() => void calibration.cancel()} />
+      }
+    >
+      <Card>
+        <Stack gap="lg">
+          <ProgressRing
+            label="Calibration"
+            progress={progress}
+            text={formatPercent(progress * 100)}
+          />
+          <VStack gap="xs" style={{ flexShrink: 1 }}>
+            <Text variant="cardTitle" aria-live="polite">
+              {describeStep(run)}
+            </Text>
+            <Text variant="secondary">Stand clear of the sensor. The screen stays on.</Text>
+          </VStack>
+        </Stack>
+      </Card>
+      <Card>
+        <ReadingsChart readings={run.readings} />
+      </Card>
+      <Footnote>The lights go back to how they were, also if you cancel.</Footnote>
+    </Screen>
+  );
+}
+
+interface FinishedViewProps {
+  group: Group;
+  run: RunWithStatus<'finished'>;
+}
+
+export function FinishedView({ group, run }: FinishedViewProps): ReactElement {
+  const { calibration } = useZoneSession();
+  const { runEdit, capacitySheet } = useAutomationEdit();
+  const acceptResult = (): void => {
+    if (runEdit(() => calibration.accept())) playSuccessHaptic();
+  };
+  return (
+    <Screen
+      title="Calibration"
+      subtitle={joinDetails(group.name, 'finished')}
+      bottomActions={
+        <>
+          <Button label="Accept" onPress={acceptResult} />
+          <Button label="Cancel" variant="secondary" onPress={() => void calibration.cancel()} />
+        </>
+      }
+    >
+      {run.unreachableLightCount > 0 && (
+        <Banner
+          tone="warning"
+          title={`${formatCount(run.unreachableLightCount, 'light')} didn’t answer`}
+          message="The target may be off. Check the power, then calibrate again."
+        />
+      )}
+      <CalibrationResult groupId={group.id} result={run.result} />
+      {capacitySheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,103 @@
+import { router } from 'expo-router';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { joinDetails } from '../../domain/labels';
+import type { Group } from '../../domain/schemas';
+import type { CalibrationRun } from '../../stores/CalibrationStore';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { EmptyState } from '../../ui/EmptyState';
+import { Screen } from '../../ui/screen/Screen';
+import { Footnote } from '../../ui/SectionHeader';
+import { VStack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { BluetoothGate } from '../common/BluetoothGate';
+import { ConnectionBanner } from '../common/ConnectionBanner';
+import { useZoneSession } from '../common/storeHooks';
+import { useZonePath } from '../common/useZonePath';
+import { FAILURE_MESSAGES } from './calibrationMessages';
+import { ReadingsChart } from './ReadingsChart';
+import { SensorPicker } from './SensorPicker';
+
+interface StartViewProps {
+  group: Group;
+  /** The last attempt, if it failed. */
+  failedRun: Extract<CalibrationRun, { status: 'failed' }> | null;
+  sensorId: string | null;
+  onSensorChange: (sensorId: string | null) => void;
+  onStart: () => void;
+  /** Returns to the calibration that the group has, if any. */
+  onCancel?: () => void;
+}
+
+export const StartView = observer(function StartView({
+  group,
+  failedRun,
+  sensorId,
+  onSensorChange,
+  onStart,
+  onCancel,
+}: StartViewProps): ReactElement {
+  const { calibration, connectionState } = useZoneSession();
+  const getPath = useZonePath();
+  const obstacle = calibration.getObstacle(group.id);
+  const cancelButton = onCancel && <Button label="Cancel" variant="secondary" onPress={onCancel} />;
+
+  if (obstacle) {
+    const openMembers = (): void => router.push(getPath('groups', group.id, 'members'));
+    return (
+      <Screen
+        title="Calibration"
+        subtitle={group.name}
+        bottomActions={
+          <>
+            <Button label="Edit members" onPress={openMembers} />
+            {cancelButton}
+          </>
+        }
+      >
+        <EmptyState drawing="problem" {...FAILURE_MESSAGES[obstacle]} />
+      </Screen>
+    );
+  }
+  return (
+    <BluetoothGate>
+      <Screen
+        title="Calibration"
+        subtitle={joinDetails(group.name, failedRun && 'not finished')}
+        bottomActions={
+          <>
+            <Button
+              label={failedRun ? 'Try again' : 'Start'}
+              isDisabled={connectionState !== 'connected'}
+              onPress={onStart}
+            />
+            {cancelButton}
+          </>
+        }
+      >
+        {failedRun && <Banner tone="danger" {...FAILURE_MESSAGES[failedRun.cause]} />}
+        <ConnectionBanner />
+        <Card>
+          {!failedRun && (
+            <VStack gap="xs">
+              <Text variant="heading">Dim as daylight rises</Text>
+              <Text color="textSecondary">
+                The lights step from off to full while a sensor measures the room. It takes about
+                half a minute.
+              </Text>
+            </VStack>
+          )}
+          <ReadingsChart readings={failedRun?.readings ?? []} />
+        </Card>
+        <SensorPicker groupId={group.id} sensorId={sensorId} onChange={onSensorChange} />
+        <Footnote>
+          {failedRun
+            ? 'The group’s settings are as they were.'
+            : 'The room goes dark twice, so warn anyone in it. Close the blinds on a bright day.'}
+        </Footnote>
+      </Screen>
+    </BluetoothGate>
+  );
+});

@@ -1,0 +1,54 @@
+import type { CalibrationFailureCause } from '../../commissioning/calibration/calibrationError';
+
+const LUX_PER_FOOTCANDLE = 10.764;
+
+export const FAILURE_MESSAGES: Record<CalibrationFailureCause, { title: string; message: string }> =
+  {
+    noLightSensor: {
+      title: 'No light sensor',
+      message: 'Add a ceiling sensor, or a fixture that measures light, to this group.',
+    },
+    noController: {
+      title: 'No lights that can follow daylight',
+      message: 'Add fixtures with built-in automatic control to this group.',
+    },
+    sensorNotResponding: {
+      title: 'The sensor didn’t answer',
+      message: 'Check its power and move closer, or measure with another sensor.',
+    },
+    lightsNotResponding: {
+      title: 'The lights didn’t answer',
+      message: 'Check their power and move closer.',
+    },
+    sensorCannotSeeLights: {
+      title: 'The sensor can’t see these lights',
+      message:
+        'Its reading hardly changed. Uncover it, or measure with a sensor nearer the lights.',
+    },
+    tooMuchDaylight: {
+      title: 'Too much daylight',
+      message: 'Daylight is brighter than the lights. Close the blinds, or try again after dark.',
+    },
+    unstableReadings: {
+      title: 'The light kept changing',
+      message:
+        'Passing clouds or people can do this. Close the blinds and stand clear of the sensor.',
+    },
+    connectionLost: {
+      title: 'The connection was lost',
+      message:
+        'Move closer to a light. The lights go back to how they were once the app reconnects.',
+    },
+    storage: {
+      title: 'This phone is out of space',
+      message: 'The lights weren’t changed. Free some space on this phone.',
+    },
+  };
+
+export function formatLux(lux: number): string {
+  return `${Math.round(lux)} lux`;
+}
+
+export function formatFootcandles(lux: number): string {
+  return `${Math.round(lux / LUX_PER_FOOTCANDLE)} footcandles`;
+}

@@ -1,0 +1,182 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { compareStructural } from 'mobx';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  MIN_AUTOMATIC_POINT_LEVEL,
+  sortPoints,
+  type CircadianPoint,
+} from '../../domain/automation/circadianCurve';
+import { suggestPoint } from '../../domain/automation/circadianEdits';
+import { formatCount, joinDetails } from '../../domain/labels';
+import {
+  MAX_CIRCADIAN_POINT_COUNT,
+  MIN_CIRCADIAN_POINT_COUNT,
+  type Group,
+} from '../../domain/schemas';
+import { Button } from '../../ui/Button';
+import { playSuccessHaptic } from '../../ui/haptics';
+import { useToast } from '../../ui/overlays/overlayContext';
+import { Screen } from '../../ui/screen/Screen';
+import { Footnote } from '../../ui/SectionHeader';
+import { HStack } from '../../ui/Stack';
+import { Toggle } from '../../ui/Toggle';
+import { formatKelvin, formatPercent } from '../../ui/values/formatValues';
+import { canShowCct } from '../automation/describeLimitations';
+import { LimitationsBanner } from '../automation/LimitationsBanner';
+import { StoringNotice } from '../automation/StoringNotice';
+import { useAutomationEdit } from '../automation/useAutomationEdit';
+import { ConnectionBanner } from '../common/ConnectionBanner';
+import { SavedStatus } from '../common/SavedStatus';
+import { useZoneSession } from '../common/storeHooks';
+import { useNowMs } from '../common/useNowMs';
+import { useUnsavedEditsGuard } from '../common/useUnsavedEditsGuard';
+import { GroupRoute } from '../groups/GroupRoute';
+import { CurveCard } from './CurveCard';
+import { PointRows } from './PointRows';
+import { PointSheet } from './PointSheet';
+
+const AUTOMATIC_EXPLANATION =
+  'With sensors, the lights change quickly at each point and never go below ' +
+  `${formatPercent(MIN_AUTOMATIC_POINT_LEVEL)}. In an empty room, each point turns them on until the sensors time out.`;
+const FADING_EXPLANATION =
+  'Without sensors, the lights fade slowly from point to point. The curve turns them on in an empty room too.';
+
+const CurveSavedStatus = observer(function CurveSavedStatus({
+  groupId,
+}: {
+  groupId: string;
+}): ReactElement | null {
+  const { circadian, sync } = useZoneSession();
+  const counts = circadian.getSavedCounts(groupId);
+  if (!circadian.getProfile(groupId).enabled && counts.saved === counts.total) return null;
+  return <SavedStatus counts={counts} onRetry={() => sync.retry()} />;
+});
+
+const CircadianEditor = observer(function CircadianEditor({
+  group,
+}: {
+  group: Group;
+}): ReactElement {
+  const { circadian } = useZoneSession();
+  const showToast = useToast();
+  const { runEdit, capacitySheet } = useAutomationEdit();
+  const [editedPoints, setEditedPoints] = useState<CircadianPoint[] | null>(null);
+  // `points.length` stands for a new point.
+  const [openIndex, setOpenIndex] = useState<number | null>(null);
+  // Moves the "Now" marker.
+  useNowMs();
+
+  const { enabled, points: savedPoints } = circadian.getProfile(group.id);
+  const points = editedPoints ?? savedPoints;
+  const hasEdits = !compareStructural(sortPoints(points), sortPoints(savedPoints));
+  useUnsavedEditsGuard(hasEdits);
+
+  const isAutomatic = circadian.isAutomatic(group.id);
+  const minLevel = isAutomatic ? MIN_AUTOMATIC_POINT_LEVEL : 0;
+  const limitations = circadian.getLimitations(group.id);
+  const { lightCount } = limitations;
+  const current = circadian.getCurrentValue(group.id, points);
+  const status = enabled
+    ? `now ${formatPercent(current.level)} at ${formatKelvin(current.cctK)}`
+    : 'switched off';
+  const saveLabel = lightCount > 0 ? `Save to ${formatCount(lightCount, 'light')}` : 'Save';
+
+  const listOtherPoints = (index: number): CircadianPoint[] =>
+    points.filter((_, otherIndex) => otherIndex !== index);
+  const setPoint = (index: number, point: CircadianPoint): void =>
+    setEditedPoints([...points.slice(0, index), point, ...points.slice(index + 1)]);
+  const saveCurve = (): void => {
+    if (!runEdit(() => circadian.save(group.id, { enabled: true, points }))) return;
+    setEditedPoints(null);
+    playSuccessHaptic();
+    showToast({ message: 'The curve takes effect at its next point.', tone: 'success' });
+  };
+  const changeEnabled = (isEnabled: boolean): void => {
+    if (isEnabled) saveCurve();
+    else runEdit(() => circadian.setEnabled(group.id, false));
+  };
+
+  const renderPointSheet = (index: number): ReactElement => {
+    const point = points[index];
+    const closeSheet = (): void => setOpenIndex(null);
+    const deletePoint = (): void => {
+      setEditedPoints(listOtherPoints(index));
+      closeSheet();
+    };
+    return (
+      <PointSheet
+        title={point ? 'Edit point' : 'New point'}
+        initialPoint={point ?? suggestPoint(points)}
+        takenTimes={listOtherPoints(index).map(({ time }) => time)}
+        minLevel={minLevel}
+        hasCct={canShowCct(limitations)}
+        onDone={(next) => {
+          setPoint(index, next);
+          closeSheet();
+        }}
+        onDelete={point && points.length > MIN_CIRCADIAN_POINT_COUNT ? deletePoint : undefined}
+        onClose={closeSheet}
+      />
+    );
+  };
+
+  return (
+    <>
+      <Screen
+        title="Circadian rhythm"
+        subtitle={joinDetails(group.name, status)}
+        headerActions={<Toggle label="Circadian rhythm" value={enabled} onChange={changeEnabled} />}
+        bottomActions={
+          <HStack gap="sm" align="stretch">
+            <Button
+              label="Point"
+              accessibilityLabel="Add point"
+              icon={Plus}
+              variant="secondary"
+              isDisabled={points.length >= MAX_CIRCADIAN_POINT_COUNT}
+              onPress={() => setOpenIndex(points.length)}
+            />
+            <Button
+              label={enabled ? saveLabel : 'Save and turn on'}
+              isDisabled={enabled && !hasEdits}
+              onPress={saveCurve}
+              style={styles.save}
+            />
+          </HStack>
+        }
+      >
+        <ConnectionBanner />
+        <CurveCard
+          groupId={group.id}
+          hasLights={lightCount > 0}
+          points={points}
+          minLevel={minLevel}
+          isEnabled={enabled}
+          onPointChange={setPoint}
+          onPointPress={setOpenIndex}
+        />
+        {!hasEdits && <CurveSavedStatus groupId={group.id} />}
+        <StoringNotice />
+        <LimitationsBanner limitations={limitations} feature="circadian" />
+        <Footnote>{isAutomatic ? AUTOMATIC_EXPLANATION : FADING_EXPLANATION}</Footnote>
+        <PointRows points={points} minLevel={minLevel} onPointPress={setOpenIndex} />
+        {points.length >= MAX_CIRCADIAN_POINT_COUNT && (
+          <Footnote>{`A curve has at most ${MAX_CIRCADIAN_POINT_COUNT} points.`}</Footnote>
+        )}
+        <Footnote>Saving changes each light for a moment, then puts it back.</Footnote>
+      </Screen>
+      {openIndex !== null && renderPointSheet(openIndex)}
+      {capacitySheet}
+    </>
+  );
+});
+
+export function CircadianScreen(): ReactElement {
+  return <GroupRoute content={CircadianEditor} />;
+}
+
+const styles = StyleSheet.create({
+  save: { flex: 1 },
+});

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sortPoints, type CircadianPoint } from '../../domain/automation/circadianCurve';
+import { parseTimeOfDay } from '../../domain/automation/localTime';
+import { Row } from '../../ui/Row';
+import { RowGroup } from '../../ui/RowGroup';
+import { getLightGradient, isLit } from '../../ui/theme/lightColor';
+import { useTheme } from '../../ui/theme/ThemeProvider';
+import { radius } from '../../ui/theme/tokens';
+import { formatLight, useClockTimeFormat } from '../common/formatting';
+
+interface PointRowsProps {
+  points: CircadianPoint[];
+  minLevel: number;
+  /** `index` is into `points`, whatever the order of the rows. */
+  onPointPress: (index: number) => void;
+}
+
+export function PointRows({ points, minLevel, onPointPress }: PointRowsProps): ReactElement {
+  const { colors } = useTheme();
+  const { formatValue } = useClockTimeFormat();
+  return (
+    <RowGroup>
+      {sortPoints(points).map((point) => {
+        const index = points.indexOf(point);
+        const light = { level: Math.max(minLevel, point.level), cctK: point.cctK };
+        const backgroundColor = isLit(light) ? getLightGradient(light)[0] : colors.surfaceRaised;
+        return (
+          <Row
+            key={index}
+            leading={<View style={[styles.swatch, { backgroundColor }]} />}
+            title={formatValue(parseTimeOfDay(point.time))}
+            value={formatLight(light)}
+            onPress={() => onPointPress(index)}
+          />
+        );
+      })}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  swatch: { width: 22, height: 22, borderRadius: radius.pill },
+});

@@ -1,0 +1,73 @@
+import { compareShallow } from 'mobx';
+import { useState, type ReactElement } from 'react';
+import { roundCct, type CircadianPoint } from '../../domain/automation/circadianCurve';
+import {
+  formatTimeOfDay,
+  MINUTES_PER_DAY,
+  parseTimeOfDay,
+} from '../../domain/automation/localTime';
+import { Sheet } from '../../ui/overlays/Sheet';
+import { RowGroup } from '../../ui/RowGroup';
+import { FieldError } from '../../ui/TextField';
+import { Stepper } from '../../ui/values/Stepper';
+import { DUPLICATE_POINT_MESSAGE } from '../automation/automationErrorMessages';
+import { LightValueFields } from '../automation/LightValueFields';
+import { useClockTimeFormat } from '../common/formatting';
+
+interface PointSheetProps {
+  title: string;
+  initialPoint: CircadianPoint;
+  /** The "HH:mm" of the curve's other points. */
+  takenTimes: string[];
+  minLevel: number;
+  hasCct: boolean;
+  onDone: (point: CircadianPoint) => void;
+  /** Leave it out when the point cannot be deleted. */
+  onDelete?: () => void;
+  onClose: () => void;
+}
+
+export function PointSheet(props: PointSheetProps): ReactElement {
+  const { title, initialPoint, takenTimes, minLevel, hasCct, onDone, onDelete, onClose } = props;
+  const timeFormat = useClockTimeFormat();
+  const [point, setPoint] = useState(initialPoint);
+  const isTimeTaken = takenTimes.includes(point.time);
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      hasUnsavedEdits={!compareShallow(point, initialPoint)}
+      primaryAction={{
+        label: 'Done',
+        isDisabled: isTimeTaken,
+        onPress: () => onDone({ ...point, cctK: roundCct(point.cctK) }),
+      }}
+      secondaryAction={
+        onDelete && {
+          label: 'Delete point',
+          variant: 'plainDestructive',
+          size: 'small',
+          onPress: onDelete,
+        }
+      }
+    >
+      <RowGroup>
+        <Stepper
+          label="Time"
+          value={parseTimeOfDay(point.time)}
+          min={0}
+          max={MINUTES_PER_DAY - 1}
+          format={timeFormat}
+          onChange={(minuteOfDay) => setPoint({ ...point, time: formatTimeOfDay(minuteOfDay) })}
+        />
+      </RowGroup>
+      {isTimeTaken && <FieldError message={DUPLICATE_POINT_MESSAGE} />}
+      <LightValueFields
+        value={{ ...point, level: Math.max(minLevel, point.level) }}
+        minLevel={minLevel}
+        hasCct={hasCct}
+        onChange={(fields) => setPoint({ ...point, ...fields })}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,52 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import type { SceneEntry } from '../../domain/automation/sceneEdits';
+import { Sheet } from '../../ui/overlays/Sheet';
+import { canShowCct } from '../automation/describeLimitations';
+import { LightValueFields } from '../automation/LightValueFields';
+import { LimitationsBanner } from '../automation/LimitationsBanner';
+import { useZoneSession } from '../common/storeHooks';
+import { CurrentLightButton } from './CurrentLightButton';
+import type { SceneEntriesDraft } from './useSceneEntries';
+
+interface SceneEntrySheetProps {
+  entry: SceneEntry;
+  draft: SceneEntriesDraft;
+  onClose: () => void;
+}
+
+/** Edits the scene's draft directly, so closing it loses nothing. */
+export const SceneEntrySheet = observer(function SceneEntrySheet({
+  entry,
+  draft,
+  onClose,
+}: SceneEntrySheetProps): ReactElement {
+  const { scenes, data } = useZoneSession();
+  const { groupId } = entry;
+  const limitations = scenes.getLimitations([groupId]);
+  const removeGroup = (): void => {
+    onClose();
+    draft.removeGroup(groupId);
+  };
+  return (
+    <Sheet
+      title={data.groups.get(groupId)?.name ?? ''}
+      onClose={onClose}
+      primaryAction={{ label: 'Done', onPress: onClose }}
+      secondaryAction={{
+        label: 'Remove from scene',
+        variant: 'plainDestructive',
+        size: 'small',
+        onPress: removeGroup,
+      }}
+    >
+      <LightValueFields
+        value={entry}
+        hasCct={canShowCct(limitations)}
+        onChange={(fields) => draft.changeEntry({ ...entry, ...fields })}
+      />
+      <CurrentLightButton draft={draft} groupIds={[groupId]} />
+      <LimitationsBanner limitations={limitations} feature="scene" />
+    </Sheet>
+  );
+});

@@ -1,0 +1,51 @@
+import Eye from 'lucide-react-native/icons/eye';
+import Star from 'lucide-react-native/icons/star';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { Row, ToggleRow } from '../../ui/Row';
+import { RowGroup } from '../../ui/RowGroup';
+import { useZoneSession } from '../common/storeHooks';
+import type { SceneEntriesDraft } from './useSceneEntries';
+
+interface SceneOptionsProps {
+  draft: SceneEntriesDraft;
+  /** The zone must have a default, so the scene that is the default cannot give it up. */
+  isCurrentDefault: boolean;
+  shouldBecomeDefault: boolean;
+  onDefaultChange: (shouldBecomeDefault: boolean) => void;
+}
+
+export const SceneOptions = observer(function SceneOptions({
+  draft,
+  isCurrentDefault,
+  shouldBecomeDefault,
+  onDefaultChange,
+}: SceneOptionsProps): ReactElement {
+  const isConnected = useZoneSession().connectionState === 'connected';
+  return (
+    <RowGroup>
+      {isCurrentDefault ? (
+        <Row icon={Star} title="Default scene" subtitle="Until you choose another." />
+      ) : (
+        <ToggleRow
+          icon={Star}
+          title="Default scene"
+          isChecked={shouldBecomeDefault}
+          onChange={onDefaultChange}
+        />
+      )}
+      <ToggleRow
+        icon={Eye}
+        title="Live preview"
+        subtitle={
+          isConnected
+            ? 'Lights follow as you adjust, and go back when you leave.'
+            : 'Needs a connection to the lights.'
+        }
+        isChecked={isConnected && draft.isPreviewEnabled}
+        isDisabled={!isConnected}
+        onChange={draft.setPreviewEnabled}
+      />
+    </RowGroup>
+  );
+});

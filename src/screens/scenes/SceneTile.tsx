@@ -1,0 +1,123 @@
+import { router } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Star from 'lucide-react-native/icons/star';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import type { Scene } from '../../domain/schemas';
+import { playSelectionHaptic } from '../../ui/haptics';
+import { Icon } from '../../ui/Icon';
+import { IconButton } from '../../ui/IconButton';
+import { useToast } from '../../ui/overlays/overlayContext';
+import { HStack, VStack } from '../../ui/Stack';
+import { StatusLine } from '../../ui/StatusLine';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme/ThemeProvider';
+import { MIN_TARGET_SIZE, radius, spacing } from '../../ui/theme/tokens';
+import { Touchable } from '../../ui/Touchable';
+import { MESH_ERROR_MESSAGES } from '../common/meshErrorMessages';
+import { useZoneSession } from '../common/storeHooks';
+import { useAction } from '../common/useAction';
+import { useZonePath } from '../common/useZonePath';
+import { describeSceneEntries } from './describeScene';
+import { SceneArtwork } from './SceneArtwork';
+
+const ARTWORK_HEIGHT = 124;
+
+/** A short form of `SavedStatus`, which the scene's editor shows in full. */
+const SceneSavedLine = observer(function SceneSavedLine({
+  scene,
+}: {
+  scene: Scene;
+}): ReactElement | null {
+  const { total, saved, waiting, failed } = useZoneSession().scenes.getSavedCounts(scene);
+  if (total === 0) return null;
+  if (failed > 0) return <StatusLine icon={CircleAlert} tone="danger" text={`${failed} failed`} />;
+  if (saved === total) return <StatusLine icon={CircleCheck} tone="neutral" text="Saved" />;
+  return <StatusLine icon={RefreshCw} tone="warning" text={`${waiting} waiting`} />;
+});
+
+/** Recalls the scene when pressed. */
+export const SceneTile = observer(function SceneTile({ scene }: { scene: Scene }): ReactElement {
+  const { colors } = useTheme();
+  const session = useZoneSession();
+  const getPath = useZonePath();
+  const showToast = useToast();
+  const { runAction, isRunning } = useAction();
+  const isDefault = scene.id === session.scenes.defaultSceneId;
+  const details = describeSceneEntries(session.data, scene.entries);
+  const openEditor = (): void => router.push(getPath('scenes', scene.id));
+
+  const recallScene = (): void => {
+    if (scene.entries.length === 0) return openEditor();
+    if (session.connectionState !== 'connected') {
+      return showToast({ message: MESH_ERROR_MESSAGES.disconnected, tone: 'warning' });
+    }
+    playSelectionHaptic();
+    const successMessage = `Recalled “${scene.name}”.`;
+    void runAction(() => session.scenes.recall(scene.id), { successMessage });
+  };
+
+  return (
+    <View style={[styles.tile, { backgroundColor: colors.surface }]}>
+      <Touchable
+        role="button"
+        label={`Recall ${scene.name}${isDefault ? ', the default scene' : ''}, ${details}`}
+        aria-busy={isRunning}
+        onPress={isRunning ? undefined : recallScene}
+        style={styles.recallTarget}
+      >
+        <View>
+          <SceneArtwork lights={scene.entries} height={ARTWORK_HEIGHT} />
+          {isDefault && (
+            <HStack gap="xs" style={[styles.badge, { backgroundColor: colors.surface }]}>
+              <Icon source={Star} size={14} />
+              <Text variant="caption" maxScale={1.5}>
+                Default
+              </Text>
+            </HStack>
+          )}
+        </View>
+        <VStack gap="none" style={styles.texts}>
+          <Text variant="cardTitle">{scene.name}</Text>
+          <Text variant="secondary">{details}</Text>
+        </VStack>
+      </Touchable>
+      <HStack gap="none" style={styles.footer}>
+        <View style={styles.status}>
+          {isRunning ? (
+            <ActivityIndicator color={colors.textSecondary} style={styles.spinner} />
+          ) : (
+            <SceneSavedLine scene={scene} />
+          )}
+        </View>
+        <IconButton
+          icon={Pencil}
+          label={`Edit ${scene.name}`}
+          variant="muted"
+          onPress={openEditor}
+        />
+      </HStack>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, borderRadius: radius.tile, overflow: 'hidden' },
+  recallTarget: { flexGrow: 1 },
+  badge: {
+    position: 'absolute',
+    left: spacing.md,
+    bottom: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.pill,
+  },
+  texts: { paddingHorizontal: 14, paddingTop: spacing.md },
+  footer: { minHeight: MIN_TARGET_SIZE, paddingLeft: 14 },
+  status: { flex: 1 },
+  spinner: { alignSelf: 'flex-start' },
+});

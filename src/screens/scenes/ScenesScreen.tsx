@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
+import { ListScreen } from '../../ui/screen/ListScreen';
+import { Screen } from '../../ui/screen/Screen';
+import { getCellStyle, useColumnCount } from '../../ui/screen/tileGrid';
+import { NEW_RECORD_ID } from '../automation/newRecordId';
+import { NoGroupsScreen } from '../automation/NoGroupsScreen';
+import { StoringNotice } from '../automation/StoringNotice';
+import { ConnectionBanner } from '../common/ConnectionBanner';
+import { useZoneSession } from '../common/storeHooks';
+import { useZonePath } from '../common/useZonePath';
+import { useZoneTabChrome } from '../zoneHome/useZoneTabChrome';
+import { SceneTile } from './SceneTile';
+
+const MIN_TILE_WIDTH = 160;
+const MAX_COLUMN_COUNT = 4;
+const EXPLANATION = 'A scene sets the level and colour of one or more groups with a single tap.';
+
+export const ScenesScreen = observer(function ScenesScreen(): ReactElement {
+  const { scenes, data } = useZoneSession();
+  const getPath = useZonePath();
+  const columnCount = useColumnCount(MIN_TILE_WIDTH, MAX_COLUMN_COUNT);
+  const hasGroups = data.groups.size > 0;
+  const openNewScene = (): void => router.push(getPath('scenes', NEW_RECORD_ID));
+  const chrome = useZoneTabChrome(
+    hasGroups && <IconButton icon={Plus} label="Add scene" onPress={openNewScene} />,
+  );
+
+  if (scenes.list.length === 0) {
+    if (!hasGroups) return <NoGroupsScreen {...chrome} drawing="scenes" message={EXPLANATION} />;
+    return (
+      <Screen
+        {...chrome}
+        bottomActions={<Button label="New scene" icon={Plus} onPress={openNewScene} />}
+      >
+        <EmptyState drawing="scenes" title="No scenes yet" message={EXPLANATION} />
+      </Screen>
+    );
+  }
+  return (
+    <ListScreen
+      {...chrome}
+      subtitle="Tap a scene to set the lights."
+      width="wide"
+      header={
+        <>
+          <ConnectionBanner />
+          <StoringNotice />
+        </>
+      }
+      list={{
+        data: scenes.list,
+        numColumns: columnCount,
+        keyExtractor: (scene) => scene.id,
+        renderItem: ({ item, index }) => (
+          <View style={getCellStyle(index, columnCount)}>
+            <SceneTile key={item.id} scene={item} />
+          </View>
+        ),
+      }}
+    />
+  );
+});

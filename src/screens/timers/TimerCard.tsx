@@ -1,0 +1,93 @@
+import { router } from 'expo-router';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { parseTimeOfDay } from '../../domain/automation/localTime';
+import type { Timer } from '../../domain/schemas';
+import { Card } from '../../ui/Card';
+import { HStack } from '../../ui/Stack';
+import { StatusLine } from '../../ui/StatusLine';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/theme/tokens';
+import { Toggle } from '../../ui/Toggle';
+import { Touchable } from '../../ui/Touchable';
+import { describeLimitations } from '../automation/describeLimitations';
+import { useClockTimeFormat } from '../common/formatting';
+import { SavedStatus } from '../common/SavedStatus';
+import { useZoneSession } from '../common/storeHooks';
+import { useNowMs } from '../common/useNowMs';
+import { useZonePath } from '../common/useZonePath';
+import {
+  describeNextRun,
+  describeTimerAction,
+  describeWeekdays,
+  TIMER_FEATURES,
+} from './describeTimer';
+import { TimeReadout } from './TimeReadout';
+import { WeekdayMarks } from './Weekdays';
+
+/** Nothing for a disabled timer that every light has dropped. */
+export const TimerSavedStatus = observer(function TimerSavedStatus({
+  timer,
+}: {
+  timer: Timer;
+}): ReactElement | null {
+  const { timers, sync } = useZoneSession();
+  const counts = timers.getSavedCounts(timer);
+  if (!timer.enabled && counts.saved === counts.total) return null;
+  return <SavedStatus counts={counts} onRetry={() => sync.retry()} />;
+});
+
+interface TimerCardProps {
+  timer: Timer;
+  onEnabledChange: (enabled: boolean) => void;
+}
+
+export const TimerCard = observer(function TimerCard({
+  timer,
+  onEnabledChange,
+}: TimerCardProps): ReactElement {
+  const { timers, scenes } = useZoneSession();
+  const getPath = useZonePath();
+  const time = useClockTimeFormat().formatValue(parseTimeOfDay(timer.time));
+  const nextRun = describeNextRun(timers.getNextRunMs(timer), useNowMs());
+  const targetName = timers.getTargetName(timer);
+  const action = describeTimerAction(timer, targetName, scenes.defaultSceneId);
+  const limitations = timer.enabled
+    ? describeLimitations(timers.getLimitations(timer), TIMER_FEATURES[timer.action])
+    : [];
+
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        role="button"
+        label={[time, action, describeWeekdays(timer.weekdays), nextRun].join(', ')}
+        onPress={() => router.push(getPath('timers', timer.id))}
+      >
+        <TimeReadout time={timer.time} variant="readout" isEnabled={timer.enabled} />
+        <Text color={targetName === undefined ? 'danger' : 'textPrimary'} style={styles.action}>
+          {action}
+        </Text>
+        <Text variant="secondary">{nextRun}</Text>
+        <HStack style={styles.weekdays}>
+          <WeekdayMarks weekdays={timer.weekdays} />
+        </HStack>
+      </Touchable>
+      <View style={styles.toggle}>
+        <Toggle label={`${action} at ${time}`} value={timer.enabled} onChange={onEnabledChange} />
+      </View>
+      <TimerSavedStatus timer={timer} />
+      {limitations.map((text) => (
+        <StatusLine key={text} icon={TriangleAlert} tone="warning" text={text} />
+      ))}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  action: { marginTop: spacing.xs },
+  weekdays: { marginTop: spacing.md },
+  toggle: { position: 'absolute', top: spacing.md, right: spacing.lg },
+});

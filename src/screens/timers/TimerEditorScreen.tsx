@@ -1,0 +1,166 @@
+import { useLocalSearchParams } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
+import { compareShallow } from 'mobx';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  formatTimeOfDay,
+  MINUTES_PER_DAY,
+  parseTimeOfDay,
+} from '../../domain/automation/localTime';
+import { listTimerGroupIds, type TimerDraft } from '../../domain/automation/timerEdits';
+import type { Timer } from '../../domain/schemas';
+import type { ZoneSession } from '../../stores/ZoneSession';
+import { Button } from '../../ui/Button';
+import { playSuccessHaptic } from '../../ui/haptics';
+import { IconButton } from '../../ui/IconButton';
+import { useConfirmation } from '../../ui/overlays/overlayContext';
+import { RowGroup, RowSurface } from '../../ui/RowGroup';
+import { Screen } from '../../ui/screen/Screen';
+import { Footnote, SectionHeader } from '../../ui/SectionHeader';
+import { VStack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/theme/tokens';
+import { Toggle } from '../../ui/Toggle';
+import { InvalidFieldCountContext, useFieldValidity } from '../../ui/values/fieldValidity';
+import { Stepper } from '../../ui/values/Stepper';
+import { LimitationsBanner } from '../automation/LimitationsBanner';
+import { NEW_RECORD_ID } from '../automation/newRecordId';
+import { useAutomationEdit } from '../automation/useAutomationEdit';
+import { DeletedScreen } from '../common/DeletedScreen';
+import { useClockTimeFormat } from '../common/formatting';
+import { useZoneSession } from '../common/storeHooks';
+import { useAction } from '../common/useAction';
+import { useNowMs } from '../common/useNowMs';
+import { useUnsavedEditsGuard } from '../common/useUnsavedEditsGuard';
+import { describeNextRun, MONDAY_TO_FRIDAY, TIMER_FEATURES } from './describeTimer';
+import { TimerSavedStatus } from './TimerCard';
+import { TimeReadout } from './TimeReadout';
+import { suggestTarget, TimerTargetFields } from './TimerTargetFields';
+import { WeekdayPicker } from './Weekdays';
+
+const SENSOR_EXPLANATIONS: Record<TimerDraft['action'], string> = {
+  recall: 'Sensors stay in control, so an empty room still goes dark after its timeout.',
+  on: 'Sensors stay in control, so an empty room still goes dark after its timeout.',
+  off: 'Sensors stay in control, so the lights work as usual when someone comes in.',
+};
+
+function suggestTimer(session: ZoneSession): TimerDraft {
+  const target = suggestTarget(session, session.scenes.list.length > 0 ? 'recall' : 'on');
+  return { time: '07:00', weekdays: MONDAY_TO_FRIDAY, enabled: true, ...target };
+}
+
+/** Creates a timer when `timer` is undefined. */
+const TimerEditor = observer(function TimerEditor({ timer }: { timer?: Timer }): ReactElement {
+  const session = useZoneSession();
+  const { timers, groups, data } = session;
+  const timeFormat = useClockTimeFormat();
+  const nowMs = useNowMs();
+  const requestConfirmation = useConfirmation();
+  const { runAction } = useAction();
+  const { runEdit, capacitySheet } = useAutomationEdit();
+  const [areFieldsValid, changeInvalidFieldCount] = useFieldValidity();
+  const [edits, setEdits] = useState<Partial<TimerDraft>>({});
+
+  const original = timer ?? suggestTimer(session);
+  const draft = { ...original, ...edits };
+  const updateDraft = (fields: Partial<TimerDraft>): void => setEdits({ ...edits, ...fields });
+  const hasEdits = !compareShallow(draft, original);
+  const isComplete = draft.weekdays !== 0 && timers.getTargetName(draft) !== undefined;
+  const hasSensors = listTimerGroupIds(data, draft).some((id) => groups.hasMotionSources(id));
+  const leaveScreen = useUnsavedEditsGuard(hasEdits || !areFieldsValid);
+
+  const saveTimer = (): void => {
+    if (!runEdit(() => (timer ? timers.edit(timer.id, edits) : timers.create(draft)))) return;
+    playSuccessHaptic();
+    leaveScreen();
+  };
+  const confirmDeletion = async ({ id, time }: Timer): Promise<void> => {
+    const isConfirmed = await requestConfirmation({
+      title: `Delete the ${timeFormat.formatValue(parseTimeOfDay(time))} timer?`,
+      message: 'Each light stops running it as soon as the app reaches that light.',
+      confirmLabel: 'Delete timer',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    const successMessage = 'Deleted the timer.';
+    if (await runAction(() => timers.delete(id), { successMessage })) leaveScreen();
+  };
+
+  return (
+    <InvalidFieldCountContext value={changeInvalidFieldCount}>
+      <Screen
+        title={timer ? 'Edit timer' : 'New timer'}
+        titleAccessory={
+          <Toggle
+            label="Timer enabled"
+            value={draft.enabled}
+            onChange={(enabled) => updateDraft({ enabled })}
+          />
+        }
+        headerActions={
+          timer && (
+            <IconButton
+              icon={Trash}
+              label="Delete timer"
+              onPress={() => void confirmDeletion(timer)}
+            />
+          )
+        }
+        bottomActions={
+          <Button
+            label="Save"
+            isDisabled={!isComplete || !areFieldsValid || (timer !== undefined && !hasEdits)}
+            onPress={saveTimer}
+          />
+        }
+      >
+        <RowGroup>
+          <RowSurface>
+            <VStack gap="none" align="center" style={styles.summary}>
+              <TimeReadout time={draft.time} variant="display" isEnabled={draft.enabled} />
+              <Text variant="secondary" align="center">
+                {draft.weekdays === 0
+                  ? 'No day chosen'
+                  : describeNextRun(timers.getNextRunMs(draft), nowMs)}
+              </Text>
+            </VStack>
+          </RowSurface>
+          <Stepper
+            label="Time"
+            value={parseTimeOfDay(draft.time)}
+            min={0}
+            max={MINUTES_PER_DAY - 1}
+            format={timeFormat}
+            onChange={(minuteOfDay) => updateDraft({ time: formatTimeOfDay(minuteOfDay) })}
+          />
+        </RowGroup>
+        <WeekdayPicker
+          weekdays={draft.weekdays}
+          onChange={(weekdays) => updateDraft({ weekdays })}
+        />
+        <SectionHeader title="What happens" />
+        <TimerTargetFields target={draft} onChange={updateDraft} />
+        <LimitationsBanner
+          limitations={timers.getLimitations(draft)}
+          feature={TIMER_FEATURES[draft.action]}
+        />
+        {hasSensors && <Footnote>{SENSOR_EXPLANATIONS[draft.action]}</Footnote>}
+        {timer && !hasEdits && <TimerSavedStatus timer={timer} />}
+      </Screen>
+      {capacitySheet}
+    </InvalidFieldCountContext>
+  );
+});
+
+export const TimerEditorScreen = observer(function TimerEditorScreen(): ReactElement {
+  const { timerId } = useLocalSearchParams<{ timerId: string }>();
+  const timer = useZoneSession().data.timers.get(timerId);
+  if (!timer && timerId !== NEW_RECORD_ID) return <DeletedScreen itemName="timer" />;
+  return <TimerEditor timer={timer} />;
+});
+
+const styles = StyleSheet.create({
+  summary: { padding: spacing.lg },
+});

@@ -1,0 +1,48 @@
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import Moon from 'lucide-react-native/icons/moon';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { NIGHTLY_RETURN_TIME } from '../../domain/automation/lightProgram';
+import { parseTimeOfDay } from '../../domain/automation/localTime';
+import { formatCount, formatList } from '../../domain/labels';
+import { Banner } from '../../ui/Banner';
+import { useClockTimeFormat } from '../common/formatting';
+import { useZoneSession } from '../common/storeHooks';
+
+const NIGHT_END_MINUTE = 6 * 60;
+
+export const LostClockNotice = observer(function LostClockNotice(): ReactElement | null {
+  const { timers, data } = useZoneSession();
+  const names = timers.lostClockDeviceIds.flatMap((id) => data.devices.get(id)?.name ?? []);
+  if (names.length === 0) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon={ClockAlert}
+      title={`${formatCount(names.length, 'light')} had lost the time`}
+      message={`${formatList(names)} may have missed timers, probably after a power cut. The app has set the time again.`}
+      action={{ label: 'Got it', onPress: () => timers.dismissLostClocks() }}
+    />
+  );
+});
+
+/** Tells of the entry that the app itself schedules in a group with sensors and a dim button. */
+export const NightlyReturnNotice = observer(function NightlyReturnNotice(): ReactElement | null {
+  const { timers, groups } = useZoneSession();
+  const { formatValue } = useClockTimeFormat();
+  const names = groups.list
+    .filter(({ id }) => timers.getNightlyReturnTime(id) !== null)
+    .map(({ name }) => name);
+  if (names.length === 0) return null;
+  return (
+    <Banner
+      icon={Moon}
+      title={`Back to Auto at ${formatValue(parseTimeOfDay(NIGHTLY_RETURN_TIME))}`}
+      message={
+        `Dimming from a wall switch in ${formatList(names)} ends every night, which lights the ` +
+        `empty room until its sensors time out. To avoid that, add a daily off timer between ` +
+        `midnight and ${formatValue(NIGHT_END_MINUTE)}.`
+      }
+    />
+  );
+});

@@ -1,0 +1,98 @@
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Star from 'lucide-react-native/icons/star';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactElement } from 'react';
+import type { TimerDraft } from '../../domain/automation/timerEdits';
+import { describeDevices, joinDetails } from '../../domain/labels';
+import type { ZoneSession } from '../../stores/ZoneSession';
+import { OptionSheet, type SheetOption } from '../../ui/overlays/OptionSheet';
+import { Row } from '../../ui/Row';
+import { RowGroup } from '../../ui/RowGroup';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { useZoneSession } from '../common/storeHooks';
+import { describeSceneEntries } from '../scenes/describeScene';
+
+type TimerTarget = Pick<TimerDraft, 'action' | 'targetType' | 'targetId'>;
+
+const ACTION_OPTIONS = [
+  { value: 'recall', label: 'Scene' },
+  { value: 'on', label: 'Turn on' },
+  { value: 'off', label: 'Turn off' },
+] as const;
+
+/** The default scene or the only group. `targetId` is empty when the user has to choose. */
+export function suggestTarget(session: ZoneSession, action: TimerDraft['action']): TimerTarget {
+  if (action === 'recall') {
+    return { action, targetType: 'scene', targetId: session.scenes.defaultSceneId ?? '' };
+  }
+  const [first, second] = session.groups.list;
+  return { action, targetType: 'group', targetId: first && !second ? first.id : '' };
+}
+
+function listTargetOptions(
+  { scenes, groups, data }: ZoneSession,
+  targetType: TimerDraft['targetType'],
+): SheetOption<string>[] {
+  if (targetType === 'group') {
+    return groups.list.map(({ id, name }) => {
+      const description = describeDevices(groups.getMembers(id));
+      return { value: id, label: name, description, icon: LayoutGrid };
+    });
+  }
+  return scenes.list.map(({ id, name, entries }) => {
+    const isDefault = id === scenes.defaultSceneId;
+    const description = joinDetails(isDefault && 'Default', describeSceneEntries(data, entries));
+    return { value: id, label: name, description, icon: isDefault ? Star : Sparkles };
+  });
+}
+
+interface TimerTargetFieldsProps {
+  target: TimerTarget;
+  onChange: (target: TimerTarget) => void;
+}
+
+export const TimerTargetFields = observer(function TimerTargetFields({
+  target: { action, targetType, targetId },
+  onChange,
+}: TimerTargetFieldsProps): ReactElement {
+  const session = useZoneSession();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const options = listTargetOptions(session, targetType);
+  const selected = options.find(({ value }) => value === targetId);
+  const prompt = `Choose a ${targetType}`;
+
+  const changeAction = (next: TimerDraft['action']): void => {
+    const keepsGroup = targetType === 'group' && next !== 'recall';
+    onChange(keepsGroup ? { action: next, targetType, targetId } : suggestTarget(session, next));
+  };
+
+  return (
+    <>
+      <SegmentedControl
+        label="Action"
+        options={ACTION_OPTIONS}
+        value={action}
+        onChange={changeAction}
+      />
+      <RowGroup>
+        <Row
+          icon={selected?.icon ?? (targetType === 'scene' ? Sparkles : LayoutGrid)}
+          title={selected?.label ?? prompt}
+          subtitle={selected?.description}
+          onPress={() => setIsPickerOpen(true)}
+        />
+      </RowGroup>
+      {isPickerOpen && (
+        <OptionSheet
+          title={prompt}
+          options={options}
+          selectedValue={targetId}
+          emptyMessage={`This zone has no ${targetType}s yet. Create one in its tab first.`}
+          onSelect={(id) => onChange({ action, targetType, targetId: id })}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+});

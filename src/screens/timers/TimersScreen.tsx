@@ -1,0 +1,84 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
+import { ListScreen } from '../../ui/screen/ListScreen';
+import { Screen } from '../../ui/screen/Screen';
+import { getCellStyle, useColumnCount } from '../../ui/screen/tileGrid';
+import { NEW_RECORD_ID } from '../automation/newRecordId';
+import { NoGroupsScreen } from '../automation/NoGroupsScreen';
+import { StoringNotice } from '../automation/StoringNotice';
+import { useAutomationEdit } from '../automation/useAutomationEdit';
+import { ConnectionBanner } from '../common/ConnectionBanner';
+import { useZoneSession } from '../common/storeHooks';
+import { useZonePath } from '../common/useZonePath';
+import { useZoneTabChrome } from '../zoneHome/useZoneTabChrome';
+import { TimerCard } from './TimerCard';
+import { LostClockNotice, NightlyReturnNotice } from './TimerNotices';
+
+const MIN_CARD_WIDTH = 350;
+const MAX_COLUMN_COUNT = 3;
+const EXPLANATION =
+  'A timer switches a group or recalls a scene. It runs in the lights, without this phone.';
+
+export const TimersScreen = observer(function TimersScreen(): ReactElement {
+  const { timers, data } = useZoneSession();
+  const getPath = useZonePath();
+  const columnCount = useColumnCount(MIN_CARD_WIDTH, MAX_COLUMN_COUNT);
+  const { runEdit, capacitySheet } = useAutomationEdit();
+  const hasGroups = data.groups.size > 0;
+  const openNewTimer = (): void => router.push(getPath('timers', NEW_RECORD_ID));
+  const chrome = useZoneTabChrome(
+    hasGroups && <IconButton icon={Plus} label="Add timer" onPress={openNewTimer} />,
+  );
+
+  if (timers.list.length === 0) {
+    if (!hasGroups) return <NoGroupsScreen {...chrome} drawing="timers" message={EXPLANATION} />;
+    return (
+      <Screen
+        {...chrome}
+        bottomActions={<Button label="New timer" icon={Plus} onPress={openNewTimer} />}
+      >
+        <LostClockNotice />
+        <EmptyState drawing="timers" title="No timers yet" message={EXPLANATION} />
+        <NightlyReturnNotice />
+      </Screen>
+    );
+  }
+  return (
+    <>
+      <ListScreen
+        {...chrome}
+        subtitle="Timers run in the lights, without this phone."
+        width={columnCount > 1 ? 'wide' : 'readable'}
+        header={
+          <>
+            <ConnectionBanner />
+            <LostClockNotice />
+            <StoringNotice />
+          </>
+        }
+        list={{
+          data: timers.list,
+          numColumns: columnCount,
+          keyExtractor: (timer) => timer.id,
+          renderItem: ({ item, index }) => (
+            <View style={getCellStyle(index, columnCount)}>
+              <TimerCard
+                key={item.id}
+                timer={item}
+                onEnabledChange={(enabled) => runEdit(() => timers.edit(item.id, { enabled }))}
+              />
+            </View>
+          ),
+        }}
+        footer={<NightlyReturnNotice />}
+      />
+      {capacitySheet}
+    </>
+  );
+});

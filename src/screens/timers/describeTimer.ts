@@ -1,0 +1,57 @@
+import dayjs from 'dayjs';
+import { EVERY_DAY } from '../../domain/automation/localTime';
+import type { TimerDraft } from '../../domain/automation/timerEdits';
+import { BUTTON_ACTION_LABELS, formatList } from '../../domain/labels';
+import type { AutomationFeature } from '../automation/describeLimitations';
+
+const MONDAY = dayjs('2024-01-01');
+
+/** In the order of a timer's `weekdays` mask, where bit 0 is Monday. */
+export const WEEKDAYS = Array.from({ length: 7 }, (_, index) => ({
+  bit: 1 << index,
+  name: MONDAY.add(index, 'day').format('dddd'),
+}));
+
+export const MONDAY_TO_FRIDAY = 0b0011111;
+
+export const WEEKDAY_PRESETS = [
+  { label: 'Every day', weekdays: EVERY_DAY },
+  { label: 'Weekdays', weekdays: MONDAY_TO_FRIDAY },
+  { label: 'Weekends', weekdays: EVERY_DAY - MONDAY_TO_FRIDAY },
+];
+
+export const TIMER_FEATURES: Record<TimerDraft['action'], AutomationFeature> = {
+  recall: 'sceneTimer',
+  on: 'onTimer',
+  off: 'offTimer',
+};
+
+/** "Weekdays", or "Monday and Thursday". */
+export function describeWeekdays(weekdays: number): string {
+  const preset = WEEKDAY_PRESETS.find((candidate) => candidate.weekdays === weekdays);
+  const names = WEEKDAYS.filter(({ bit }) => weekdays & bit).map(({ name }) => name);
+  return preset?.label ?? formatList(names, WEEKDAYS.length);
+}
+
+/** "Recall Workday (default scene)". `targetName` is undefined when the target has been removed. */
+export function describeTimerAction(
+  timer: TimerDraft,
+  targetName: string | undefined,
+  defaultSceneId: string | null,
+): string {
+  const action = BUTTON_ACTION_LABELS[timer.action];
+  if (targetName === undefined) return `${action} · Removed`;
+  return `${action} ${targetName}${timer.targetId === defaultSceneId ? ' (default scene)' : ''}`;
+}
+
+/** `runMs` is at most a week after `nowMs`, or null for a disabled timer. */
+export function describeNextRun(runMs: number | null, nowMs: number): string {
+  if (runMs === null) return 'Switched off';
+  const remainingMinutes = Math.ceil((runMs - nowMs) / 60_000);
+  if (remainingMinutes < 60) return `Runs in ${remainingMinutes} min`;
+  const run = dayjs(runMs);
+  const dayCount = run.startOf('day').diff(dayjs(nowMs).startOf('day'), 'day');
+  if (dayCount === 0) return 'Runs today';
+  if (dayCount === 1) return 'Runs tomorrow';
+  return `Runs ${dayCount < 7 ? 'on' : 'next'} ${run.format('dddd')}`;
+}
