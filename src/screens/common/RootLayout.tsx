@@ -2,9 +2,11 @@ import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } fro
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTheme } from '../../ui/theme/ThemeProvider';
+import { useImportNavigation } from '../importFile/useImportNavigation';
 import { ScreenStack } from './ScreenStack';
 
 export function RootLayout(): ReactElement {
+  useImportNavigation();
   const { colors, isDark } = useTheme();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const navigationTheme = {
