@@ -1,0 +1,74 @@
+import type { MeshTransport } from '../../src/mesh/transport';
+import type { ZoneSession } from '../../src/stores/ZoneSession';
+import type { TestPhone } from '../support/TestPhone';
+
+const ASYNC_TRANSPORT_METHODS = ['send', 'request', 'provision', 'connectToNode'] as const;
+
+/** One phone across all runs of its app, with its storage faults and its pending promises. */
+export class SoakPhone {
+  /** Writes fail while this is true. */
+  isDiskFull = false;
+  /** The app is killed in place of the write that this counts down to. */
+  writeCountUntilKill = Infinity;
+  private pendingPromises = new Set<{ label: string }>();
+
+  constructor(
+    readonly name: string,
+    private readonly zoneId: string,
+    public run: TestPhone,
+  ) {
+    this.instrumentRun();
+  }
+
+  get session(): ZoneSession {
+    return this.run.session;
+  }
+
+  /** Of the present run only: a killed process takes its promises with it. */
+  listPendingPromises(): string[] {
+    return [...this.pendingPromises].map(({ label }) => label);
+  }
+
+  /** The result rejects when `promise` does, so an unhandled rejection stays unhandled. */
+  trackPromise<Result>(label: string, promise: Promise<Result>): Promise<Result> {
+    const { pendingPromises } = this;
+    const entry = { label };
+    pendingPromises.add(entry);
+    return promise.finally(() => pendingPromises.delete(entry));
+  }
+
+  openZone(): void {
+    this.run.app.openZone(this.zoneId);
+  }
+
+  restartIfKilled(): void {
+    if (!this.run.isKilled) return;
+    this.run = this.run.restart();
+    this.pendingPromises = new Set();
+    this.writeCountUntilKill = Infinity;
+    this.instrumentRun();
+    this.openZone();
+  }
+
+  private instrumentRun(): void {
+    const { run } = this;
+    run.keyValueStore.beforeWrite = (key) => {
+      if (--this.writeCountUntilKill <= 0) run.kill();
+      if (run.isKilled || this.isDiskFull) throw new Error(`Write of "${key}" failed`);
+    };
+    const { transport } = run.services;
+    for (const method of ASYNC_TRANSPORT_METHODS) this.trackCalls(transport, method);
+  }
+
+  private trackCalls(
+    transport: MeshTransport,
+    method: (typeof ASYNC_TRANSPORT_METHODS)[number],
+  ): void {
+    const { run } = this;
+    const call = transport[method].bind(transport) as (...args: unknown[]) => Promise<unknown>;
+    Object.assign(transport, {
+      [method]: (...args: unknown[]) =>
+        run.isKilled ? call(...args) : this.trackPromise(`transport.${method}`, call(...args)),
+    });
+  }
+}

@@ -1,0 +1,93 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { getShortId } from '../../src/commissioning/adding/deviceNames';
+import { listGroupAddresses } from '../../src/domain/allocation';
+import { COLLECTION_NAMES } from '../../src/domain/zoneData';
+import { listNodeDifferences } from './nodeSettings';
+import type { SoakPhone } from './SoakPhone';
+import type { SoakSite } from './SoakSite';
+import { formatDevice } from './userActions';
+
+function listDuplicates(values: number[]): number[] {
+  return values.filter((value, index) => values.indexOf(value) !== index);
+}
+
+function checkZonesAreEqual({ phones }: SoakSite, reference: SoakPhone): string[] {
+  return phones.flatMap(({ name, session }) =>
+    COLLECTION_NAMES.filter(
+      (collection) =>
+        !isDeepStrictEqual(
+          Object.fromEntries(session.data[collection]),
+          Object.fromEntries(reference.session.data[collection]),
+        ),
+    ).map((collection) => `The ${collection} of ${name} and ${reference.name} differ`),
+  );
+}
+
+function checkDevicesHoldPlans({ mesh }: SoakSite, { session }: SoakPhone): string[] {
+  return [...session.data.devices.values()].flatMap((device) => {
+    const node = mesh.getNodeByUuid(device.macOrUuid);
+    const plan = session.sync.getPlan(device.id);
+    const isUsable = device.state === 'active' && node.credentials?.deviceKey === device.deviceKey;
+    const problems =
+      plan && isUsable
+        ? listNodeDifferences(node, plan)
+        : [`is unusable in state ${device.state}, isProvisioned=${node.isProvisioned}`];
+    return problems.map((problem) => `${formatDevice(device)} (${node.kind}) ${problem}`);
+  });
+}
+
+function checkPhonesShowSaved({ phones }: SoakSite): string[] {
+  return phones.flatMap(({ name, session: { sync } }) =>
+    sync.unsavedDeviceIds.map(
+      (id) => `${name} shows an unsaved device: ${JSON.stringify(sync.getDeviceState(id))}`,
+    ),
+  );
+}
+
+/** The key of a device that the user gave up stays in its tombstone. */
+function checkNoNodeIsStranded(site: SoakSite, { session: { data } }: SoakPhone): string[] {
+  const abandoned = [...data.removedDevices.values()].filter(({ deviceKey }) =>
+    site.abandonedDeviceKeys.has(deviceKey),
+  );
+  const keys = [...data.devices.values(), ...abandoned].map(({ deviceKey }) => deviceKey);
+  return site.mesh.nodes
+    .filter(({ credentials }) => credentials && !keys.includes(credentials.deviceKey))
+    .map(({ uuid, address }) => `Node ${getShortId(uuid)} @${address} is stranded`);
+}
+
+function checkAddressesAreUnique(site: SoakSite, { session: { data } }: SoakPhone): string[] {
+  const elementAddresses = site.mesh.nodes
+    .filter((node) => node.isProvisioned)
+    .flatMap((node) => node.composition.elements.map((_, index) => node.address + index));
+  const sourceAddresses = site.phones.flatMap(
+    ({ session }) => session.context.document.identity.sourceAddress ?? [],
+  );
+  const groupAddresses = [...data.groups.values()].flatMap(listGroupAddresses);
+  const sceneNumbers = [...data.scenes.values()].map(({ sceneNumber }) => sceneNumber);
+  return [
+    ...listDuplicates([...elementAddresses, ...sourceAddresses, ...groupAddresses]).map(
+      (address) => `Address ${address} is used twice`,
+    ),
+    ...listDuplicates(sceneNumbers).map((number) => `Scene number ${number} is used twice`),
+  ];
+}
+
+function checkSequencesAreUnique({ radio }: SoakSite): string[] {
+  const [first] = radio.log.reusedSequences;
+  return first ? [`A sequence number was reused: ${JSON.stringify(first)}`] : [];
+}
+
+/** Describes each invariant that the recovered site violates. */
+export function listViolations(site: SoakSite): string[] {
+  const [reference] = site.phones;
+  if (!reference) throw new Error('The site has not been set up');
+  return [
+    checkZonesAreEqual,
+    checkDevicesHoldPlans,
+    checkPhonesShowSaved,
+    checkNoNodeIsStranded,
+    checkAddressesAreUnique,
+    checkSequencesAreUnique,
+  ].flatMap((check) => check(site, reference));
+}

@@ -1,0 +1,11 @@
+import { runSeed } from './runSeed';
+
+// Jest fails a test on an unhandled rejection. `npm run test:soak` prints a failing seed's trace.
+test.each([1, 2, 3])(
+  'the site recovers from the random edits and faults of seed %i',
+  async (seed) => {
+    const { failures } = await runSeed(seed);
+
+    expect(failures).toEqual([]);
+  },
+);

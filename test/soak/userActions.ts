@@ -1,0 +1,273 @@
+import { isLight, isSwitch } from '../../src/domain/capabilities';
+import type { Device, SensorSettings } from '../../src/domain/schemas';
+import { waitFor } from '../../src/runtime/clock';
+import type { SoakPhone } from './SoakPhone';
+import type { SoakSite } from './SoakSite';
+
+/** Does nothing when the phone's zone offers no target for it. */
+type UserAction = (site: SoakSite, phone: SoakPhone) => void;
+
+const SCAN_DURATION_MS = 2000;
+const WALK_TEST_DURATION_MS = 20_000;
+/** Far from the simulation's 10:00, so that no timer runs while the nodes are compared. */
+const TIMER_TIMES = ['07:00', '18:30', '22:00'] as const;
+
+export function formatDevice({ name, unicastAddress }: Device): string {
+  return `${name} @${unicastAddress}`;
+}
+
+function listDevices({ session }: SoakPhone): Device[] {
+  return [...session.data.devices.values()];
+}
+
+function drawName(site: SoakSite, prefix: string): string {
+  return `${prefix} ${site.random.getInteger(1, 5)}`;
+}
+
+function drawLight(site: SoakSite): { level: number; cctK: number } {
+  return { level: site.pick([20, 50, 80, 100]), cctK: site.pick([2700, 4000, 6500]) };
+}
+
+/** Opens Discover, and returns one of the new devices that it lists. */
+async function discoverDevice(site: SoakSite, phone: SoakPhone): Promise<string | undefined> {
+  const { discovery, context } = phone.session;
+  discovery.start();
+  await waitFor(context.clock, SCAN_DURATION_MS);
+  discovery.stop();
+  return site.pick(discovery.uuids);
+}
+
+const addDevice: UserAction = (site, phone) => {
+  const { discovery, groups } = phone.session;
+  void site.perform(phone, 'discover', async () => {
+    const uuid = await discoverDevice(site, phone);
+    if (uuid === undefined) return;
+    const group = site.pick(groups.list);
+    site.record(`${phone.name}: add ${discovery.getDevice(uuid)?.shortId} to ${group?.name}`);
+    discovery.toggleSelection(uuid);
+    discovery.addSelected(group?.id ?? null);
+  });
+};
+
+const replaceFixture: UserAction = (site, phone) => {
+  const { discovery } = phone.session;
+  const device = site.pick(listDevices(phone).filter(isLight));
+  if (!device) return;
+  void site.perform(phone, 'discover', async () => {
+    const uuid = await discoverDevice(site, phone);
+    if (uuid === undefined || !site.mesh.getNodeByUuid(uuid).isLight) return;
+    const shortId = discovery.getDevice(uuid)?.shortId;
+    site.record(`${phone.name}: replace ${formatDevice(device)} with ${shortId}`);
+    site.abandonedDeviceKeys.add(device.deviceKey);
+    discovery.replaceFixture(device.id, uuid);
+  });
+};
+
+const removeDevice: UserAction = (site, phone) => {
+  const { removal } = phone.session;
+  const device = site.pick(listDevices(phone));
+  if (!device || removal.getState(device.id) === 'resetting') return;
+  void site.perform(phone, `remove ${formatDevice(device)}`, async () => {
+    if ((await removal.remove(device.id)) === 'removed') return;
+    if (site.drawBoolean()) return removal.keep(device.id);
+    site.record(`${phone.name}: force the removal of ${formatDevice(device)}`);
+    site.abandonedDeviceKeys.add(device.deviceKey);
+    removal.forceRemove(device.id);
+  });
+};
+
+const retryAdding: UserAction = (site, phone) => {
+  const device = site.pick(listDevices(phone).filter(({ state }) => state === 'failed'));
+  if (!device) return;
+  void site.perform(phone, `retry ${formatDevice(device)}`, () =>
+    phone.session.addQueue.resumeDevice(device.id),
+  );
+};
+
+const editDevice: UserAction = (site, phone) => {
+  const { devices } = phone.session;
+  const device = site.pick(listDevices(phone));
+  if (!device) return;
+  const isOn = site.drawBoolean();
+  const [description, edit] = site.pick<[string, () => void]>([
+    ['rename', () => devices.rename(device.id, `${device.name.slice(0, 20)}*`)],
+    [`set disableMotion=${isOn} of`, () => devices.setDisableMotion(device.id, isOn)],
+  ]);
+  void site.perform(phone, `${description} ${formatDevice(device)}`, edit);
+};
+
+const editGroups: UserAction = (site, phone) => {
+  const { groups } = phone.session;
+  const group = site.pick(groups.list);
+  const name = drawName(site, 'Room');
+  if (!group || groups.list.length === 1 || site.drawBoolean(0.3)) {
+    const roomType = site.pick([null, 'corridor', 'privateOffice'] as const);
+    void site.perform(phone, `create ${name} (${roomType})`, () => groups.create(name, roomType));
+  } else if (site.drawBoolean()) {
+    void site.perform(phone, `rename ${group.name} to ${name}`, () =>
+      groups.rename(group.id, name),
+    );
+  } else {
+    void site.perform(phone, `delete ${group.name}`, () => groups.delete(group.id));
+  }
+};
+
+const regroupDevice: UserAction = (site, phone) => {
+  const { groups, devices } = phone.session;
+  const device = site.pick(listDevices(phone));
+  const group = site.pick(groups.list);
+  if (!device || !group) return;
+  const ids = [device.id];
+  const [description, edit] = site.pick<[string, () => void]>([
+    ['move to', () => devices.move(ids, group.id)],
+    ['join', () => groups.changeMembers(group.id, { addedIds: ids, removedIds: [] })],
+    ['leave', () => groups.changeMembers(group.id, { addedIds: [], removedIds: ids })],
+  ]);
+  void site.perform(phone, `${formatDevice(device)}: ${description} ${group.name}`, edit);
+};
+
+const changeSensorSettings: UserAction = (site, phone) => {
+  const { groups } = phone.session;
+  const group = site.pick(groups.list);
+  if (!group) return;
+  const settings = site.pick<Partial<SensorSettings>>([
+    { mode: site.pick(['unified', 'independent'] as const) },
+    { turnOnMode: site.pick(['automatic', 'manual'] as const) },
+    { turnOnLevel: site.pick([50, 70, 100]) },
+    { occupancyTimeoutS: site.pick([60, 300, 900]) },
+    { dimmedLevel: site.pick([20, 40]), dimmedDurationS: site.pick([0, 60]) },
+    { vacancyLevel: site.pick([0, 10]) },
+    { highEndTrim: site.pick([80, 100]) },
+  ]);
+  void site.perform(phone, `set ${JSON.stringify(settings)} in ${group.name}`, () =>
+    groups.updateSensorSettings(group.id, settings),
+  );
+};
+
+const bindButton: UserAction = (site, phone) => {
+  const { switches, groups, scenes } = phone.session;
+  const device = site.pick(listDevices(phone).filter(isSwitch));
+  const button = device && site.pick(switches.listButtons(device.id));
+  const action = button && site.pick(button.actions);
+  if (!device || !button || !action) return;
+  const label = `button ${button.number} of ${formatDevice(device)}`;
+  if (site.drawBoolean(0.2)) {
+    void site.perform(phone, `unbind ${label}`, () => switches.unbind(device.id, button.number));
+    return;
+  }
+  const targetType = action === 'recall' ? 'scene' : site.pick(['group', 'fixture'] as const);
+  const lights = listDevices(phone).filter(isLight);
+  const targets = { scene: scenes.list, group: groups.list, fixture: lights }[targetType];
+  const target = site.pick<{ id: string; name: string }>(targets);
+  if (!target) return;
+  const draft = { switchDeviceId: device.id, button: button.number, action, targetType };
+  void site.perform(phone, `bind ${label}: ${action} ${target.name}`, () =>
+    switches.bind({ ...draft, targetId: target.id }),
+  );
+};
+
+const editScenes: UserAction = (site, phone) => {
+  const { scenes, groups } = phone.session;
+  const scene = site.pick(scenes.list);
+  const group = site.pick(groups.list);
+  if (!group) return;
+  const light = drawLight(site);
+  const draft = { name: drawName(site, 'Scene'), entries: [{ groupId: group.id, ...light }] };
+  const text = `${draft.name} ${JSON.stringify(light)} in ${group.name}`;
+  if (!scene || site.drawBoolean(0.3)) {
+    void site.perform(phone, `create ${text}`, () => scenes.create(draft));
+  } else if (site.drawBoolean()) {
+    void site.perform(phone, `change ${scene.name} to ${text}`, () => scenes.edit(scene.id, draft));
+  } else {
+    void site.perform(phone, `delete ${scene.name}`, () => scenes.delete(scene.id));
+  }
+};
+
+const editTimers: UserAction = (site, phone) => {
+  const { timers, groups, scenes } = phone.session;
+  const timer = site.pick(timers.list);
+  const time = site.pick(TIMER_TIMES);
+  if (timer && site.drawBoolean()) {
+    const [description, edit] = site.pick<[string, () => void]>([
+      ['delete', () => timers.delete(timer.id)],
+      ['toggle', () => timers.edit(timer.id, { enabled: !timer.enabled })],
+      [`move to ${time}`, () => timers.edit(timer.id, { time })],
+    ]);
+    void site.perform(phone, `timer at ${timer.time}: ${description}`, edit);
+    return;
+  }
+  const action = site.pick(['on', 'off', 'recall'] as const);
+  const targetType = action === 'recall' ? 'scene' : 'group';
+  const target = site.pick<{ id: string; name: string }>(
+    targetType === 'scene' ? scenes.list : groups.list,
+  );
+  if (!target) return;
+  void site.perform(phone, `create a timer at ${time}: ${action} ${target.name}`, () =>
+    timers.create({ time, weekdays: 0x1f, action, targetType, targetId: target.id, enabled: true }),
+  );
+};
+
+const editCircadian: UserAction = (site, phone) => {
+  const { circadian, groups } = phone.session;
+  const group = site.pick(groups.list);
+  if (!group) return;
+  const points = ['06:00', '20:00'].map((time) => ({ time, ...drawLight(site) }));
+  const enabled = !circadian.getProfile(group.id).enabled || site.drawBoolean();
+  void site.perform(phone, `save the curve of ${group.name}, enabled=${enabled}`, () =>
+    circadian.save(group.id, { enabled, points }),
+  );
+};
+
+const dimGroup: UserAction = (site, phone) => {
+  const { lights, groups } = phone.session;
+  const group = site.pick(groups.list);
+  if (!group) return;
+  const { level } = drawLight(site);
+  void site.perform(phone, `dim ${group.name} to ${level}`, () =>
+    lights.setLevel({ type: 'group', id: group.id }, level),
+  );
+};
+
+const runWalkTest: UserAction = (site, phone) => {
+  const { walkTest, groups, context } = phone.session;
+  const group = site.pick(groups.list.filter(({ id }) => walkTest.listSensors(id).length > 0));
+  if (!group) return;
+  void site.perform(phone, `walk test in ${group.name}`, async () => {
+    await walkTest.start(group.id);
+    site.pick(site.mesh.nodes.filter((node) => node.hasSensor))?.triggerMotion();
+    await waitFor(context.clock, WALK_TEST_DURATION_MS);
+    walkTest.finish();
+  });
+};
+
+const sendZone: UserAction = (site, phone) => {
+  const receiver = site.pick(site.phones.filter((other) => other !== phone));
+  if (receiver) void site.transferZone(phone, receiver);
+};
+
+/** An action that is listed several times is that much more likely. */
+export const USER_ACTIONS: [UserAction, ...UserAction[]] = [
+  addDevice,
+  addDevice,
+  addDevice,
+  replaceFixture,
+  removeDevice,
+  retryAdding,
+  editDevice,
+  editGroups,
+  editGroups,
+  regroupDevice,
+  regroupDevice,
+  changeSensorSettings,
+  changeSensorSettings,
+  bindButton,
+  editScenes,
+  editTimers,
+  editCircadian,
+  dimGroup,
+  runWalkTest,
+  sendZone,
+  sendZone,
+  sendZone,
+  sendZone,
+];
