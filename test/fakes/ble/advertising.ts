@@ -19,6 +19,10 @@ const NEARBY_AFTER_PROVISIONING_MS = 60_000;
 
 type AdvertisementKind = 'unprovisioned' | 'nodeIdentity' | 'networkId';
 
+export function getPeripheralId(node: SimulatedNode): string {
+  return PERIPHERAL_ID_PREFIX + node.uuid;
+}
+
 export function findPeripheral(
   radio: SimulatedRadio,
   peripheralId: string,
@@ -66,7 +70,7 @@ export function listenToAdvertisements(
       const { disconnectedAtMs } = radio.getNodeRadio(node);
       if (clock.getTimeMs() < disconnectedAtMs + ADVERTISING_RESTART_DELAY_MS) return;
       listener({
-        peripheralId: PERIPHERAL_ID_PREFIX + node.uuid,
+        peripheralId: getPeripheralId(node),
         service: kind === 'unprovisioned' ? 'provisioning' : 'proxy',
         serviceData: getServiceData(node, kind, disconnectedAtMs),
         name: kind === 'unprovisioned' ? node.name : null,
