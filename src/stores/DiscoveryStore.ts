@@ -40,6 +40,11 @@ export class DiscoveryStore {
   private readonly hasScannedLongEnough = computed(
     () => this.scanningTimeMs.get() >= NOTHING_FOUND_MS,
   );
+  private readonly possibleFixtureUuids = computed(
+    () =>
+      this.uuids.filter((uuid) => (this.devices.get(uuid)?.typeHint ?? 'fixture') === 'fixture'),
+    { equals: compareShallow },
+  );
   private readonly sightings = new Map<string, Sighting>();
   private readonly identityRssis = new Map<string, number>();
   private stopScan: Unsubscribe | null = null;
@@ -57,6 +62,11 @@ export class DiscoveryStore {
     return [...this.devices.keys()];
   }
 
+  /** The unprovisioned devices whose name says fixture, or gives no hint. */
+  get fixtureUuids(): string[] {
+    return this.possibleFixtureUuids.get();
+  }
+
   /** The zone's devices that advertise or have answered. */
   get zoneDeviceIds(): string[] {
     return [...this.zoneDeviceRssis.keys()];
@@ -70,6 +80,10 @@ export class DiscoveryStore {
   /** True after 15 s of real scanning without a new device. */
   get hasFoundNothing(): boolean {
     return this.devices.size === 0 && this.hasScannedLongEnough.get();
+  }
+
+  get hasFoundNoFixture(): boolean {
+    return this.fixtureUuids.length === 0 && this.hasScannedLongEnough.get();
   }
 
   getDevice(uuid: string): DiscoveredDevice | undefined {

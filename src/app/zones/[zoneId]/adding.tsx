@@ -1,0 +1,1 @@
+export { AddingScreen as default } from '../../../screens/adding/AddingScreen';

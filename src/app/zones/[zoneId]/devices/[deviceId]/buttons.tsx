@@ -1,0 +1,1 @@
+export { SwitchBindingScreen as default } from '../../../../../screens/switches/SwitchBindingScreen';

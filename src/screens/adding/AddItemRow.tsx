@@ -1,0 +1,105 @@
+import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import type { AddItem } from '../../commissioning/adding/addItem';
+import { RuleError } from '../../domain/errors';
+import { hasMeshErrorCode } from '../../mesh/errors';
+import { Button } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
+import { IconTile } from '../../ui/IconTile';
+import { Row } from '../../ui/Row';
+import type { RowPosition } from '../../ui/RowGroup';
+import { StepBar } from '../../ui/SegmentBar';
+import { useTheme } from '../../ui/theme/ThemeProvider';
+import type { Tone } from '../../ui/theme/tokens';
+import { DeviceIconTile } from '../common/DeviceIconTile';
+import { DEVICE_TYPE_ICONS } from '../common/deviceTypes';
+import { getErrorMessage } from '../common/errorMessages';
+import { useZoneSession } from '../common/storeHooks';
+import { useZonePath } from '../common/useZonePath';
+
+const STEP_COUNT = 3;
+const STEP_NUMBERS: Partial<Record<AddItem['state'], number>> = { provisioning: 1, verifying: 2 };
+
+/** A device that demands out-of-band authentication would only fail again. */
+export function canRetryItem({ state, failure }: AddItem): boolean {
+  return state === 'failed' && !hasMeshErrorCode(failure?.error, 'oobRequired');
+}
+
+function describeItem({ state, hasRetried, failure, groupViolation }: AddItem): {
+  text: string;
+  tone?: Tone;
+} {
+  switch (state) {
+    case 'discovered':
+      return { text: hasRetried ? 'Waiting to try again' : 'Waiting' };
+    case 'provisioning':
+      return { text: hasRetried ? 'Adding, second try…' : 'Adding…' };
+    case 'verifying':
+      return { text: hasRetried ? 'Verifying, second try…' : 'Verifying…' };
+    case 'active':
+      if (!groupViolation) return { text: 'Added and verified' };
+      return {
+        text: `Added, but not to the group. ${getErrorMessage(new RuleError(groupViolation))}`,
+        tone: 'warning',
+      };
+    case 'failed':
+      return {
+        text: failure?.error ? getErrorMessage(failure.error) : 'Stopped before it finished.',
+        tone: 'danger',
+      };
+  }
+}
+
+interface AddItemRowProps {
+  uuid: string;
+  position: RowPosition;
+}
+
+export const AddItemRow = observer(function AddItemRow({
+  uuid,
+  position,
+}: AddItemRowProps): ReactElement | null {
+  const { addQueue, data } = useZoneSession();
+  const getPath = useZonePath();
+  const { isLargeText } = useTheme();
+  const item = addQueue.getItem(uuid);
+  if (!item) return null;
+
+  const { text, tone } = describeItem(item);
+  const stepNumber = STEP_NUMBERS[item.state];
+  const device = item.deviceId === null ? undefined : data.devices.get(item.deviceId);
+  const name = device?.name ?? item.name;
+  const activeDevice = item.state === 'active' ? device : undefined;
+  const tile = activeDevice ? (
+    <DeviceIconTile device={activeDevice} />
+  ) : (
+    <IconTile icon={item.typeHint ? DEVICE_TYPE_ICONS[item.typeHint] : CircleQuestionMark} />
+  );
+  return (
+    <Row
+      position={position}
+      leading={!isLargeText && tile}
+      title={name}
+      subtitle={text}
+      subtitleTone={tone}
+      footer={stepNumber && <StepBar stepCount={STEP_COUNT} completedCount={stepNumber} />}
+      trailing={item.state === 'active' && <Icon source={CircleCheck} size={26} color="success" />}
+      hasChevron={false}
+      onPress={activeDevice && (() => router.push(getPath('devices', activeDevice.id)))}
+      action={
+        canRetryItem(item) && (
+          <Button
+            label="Retry"
+            accessibilityLabel={`Retry ${name}`}
+            variant="secondary"
+            size="small"
+            onPress={() => addQueue.retry(uuid)}
+          />
+        )
+      }
+    />
+  );
+});

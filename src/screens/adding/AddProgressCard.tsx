@@ -1,0 +1,69 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { formatCount } from '../../domain/labels';
+import type { ZoneSession } from '../../stores/ZoneSession';
+import { Card } from '../../ui/Card';
+import { ProgressRing } from '../../ui/ProgressRing';
+import { HStack, VStack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme/ThemeProvider';
+import { useZoneSession } from '../common/storeHooks';
+
+const ESTIMATE_STEP_S = 5;
+
+function describeTimeLeft(remainingS: number): string {
+  const roundedS = Math.max(1, Math.ceil(remainingS / ESTIMATE_STEP_S)) * ESTIMATE_STEP_S;
+  if (roundedS < 60) return `About ${roundedS} seconds left`;
+  return `About ${formatCount(Math.round(roundedS / 60), 'minute')} left`;
+}
+
+function describeProgress({ addQueue, connectionState }: ZoneSession): {
+  title: string;
+  message: string;
+} {
+  const { total, active, failed } = addQueue.counts;
+  if (addQueue.isRunning && connectionState === 'disconnected') {
+    return { title: 'Paused', message: 'Adding goes on by itself once Bluetooth is back.' };
+  }
+  if (addQueue.isRunning) {
+    return {
+      title: describeTimeLeft(addQueue.estimatedRemainingS),
+      message: 'Stay near the devices. The screen stays on.',
+    };
+  }
+  if (failed > 0) {
+    return {
+      title: `${formatCount(failed, 'device')} not added`,
+      message: active > 0 ? 'The rest are ready to use.' : 'The reason shows below.',
+    };
+  }
+  return {
+    title: total === 1 ? 'Ready to use' : `All ${total} are ready`,
+    message:
+      total === 1 ? 'It has confirmed its settings.' : 'Each one has confirmed its settings.',
+  };
+}
+
+export const AddProgressCard = observer(function AddProgressCard(): ReactElement {
+  const session = useZoneSession();
+  const { isLargeText } = useTheme();
+  const { total, active } = session.addQueue.counts;
+  const { title, message } = describeProgress(session);
+  const Stack = isLargeText ? VStack : HStack;
+  return (
+    <Card>
+      <Stack gap="lg">
+        <ProgressRing
+          label="Devices added"
+          progress={active / total}
+          text={`${active}/${total}`}
+          color={active === total ? 'success' : 'lightAccent'}
+        />
+        <VStack gap="none" fill={!isLargeText} aria-live="polite">
+          <Text variant="cardTitle">{title}</Text>
+          <Text variant="secondary">{message}</Text>
+        </VStack>
+      </Stack>
+    </Card>
+  );
+});

@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { ProgressRing } from '../../ui/ProgressRing';
+import { Row } from '../../ui/Row';
+import { useZoneSession } from '../common/storeHooks';
+import { useZonePath } from '../common/useZonePath';
+
+/** The way back to a queue that goes on while another screen shows. */
+export const AddQueueBanner = observer(function AddQueueBanner(): ReactElement | null {
+  const { total, remaining } = useZoneSession().addQueue.counts;
+  const getPath = useZonePath();
+  if (remaining === 0) return null;
+  const finishedCount = total - remaining;
+  return (
+    <Row
+      position="only"
+      title="Adding devices"
+      subtitle={`${finishedCount} of ${total} done`}
+      leading={<ProgressRing label="Progress" size={40} progress={finishedCount / total} />}
+      onPress={() => router.push(getPath('adding'))}
+    />
+  );
+});

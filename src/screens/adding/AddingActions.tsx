@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../ui/Button';
+import { navigateBack } from '../../ui/screen/ScreenFrame';
+import { HStack } from '../../ui/Stack';
+import { useZoneSession } from '../common/storeHooks';
+import { useZonePath } from '../common/useZonePath';
+import { canRetryItem } from './AddItemRow';
+
+/** Stop while the queue runs, and afterwards the next steps. */
+export const AddingActions = observer(function AddingActions(): ReactElement {
+  const { addQueue, data } = useZoneSession();
+  const getPath = useZonePath();
+  const items = addQueue.uuids.flatMap((uuid) => addQueue.getItem(uuid) ?? []);
+
+  if (addQueue.isRunning) {
+    const hasWaitingItems = items.some(({ state }) => state === 'discovered');
+    return (
+      <Button
+        label={hasWaitingItems ? 'Stop after this device' : 'Finishing…'}
+        variant="secondary"
+        isBusy={!hasWaitingItems}
+        onPress={() => addQueue.stop()}
+      />
+    );
+  }
+
+  // The screen underneath is then the detail of a fixture that no longer exists.
+  const hasReplaced = items.some(({ replacedDeviceId, deviceId }) => replacedDeviceId && deviceId);
+  if (hasReplaced) {
+    return <Button label="Done" onPress={() => router.dismissTo(getPath('devices'))} />;
+  }
+
+  const retryableItems = items.filter(canRetryItem);
+  const groupId = items.filter(({ state }) => state === 'active').at(-1)?.groupId;
+  const group = groupId ? data.groups.get(groupId) : undefined;
+  return (
+    <>
+      {retryableItems.length > 1 && (
+        <Button
+          label={`Retry ${retryableItems.length} devices`}
+          variant="secondary"
+          onPress={() => retryableItems.forEach(({ uuid }) => addQueue.retry(uuid))}
+        />
+      )}
+      <HStack gap="sm" align="stretch">
+        <Button
+          label="Add more"
+          variant="secondary"
+          style={styles.half}
+          onPress={() => router.replace(getPath('discover'))}
+        />
+        {group ? (
+          <Button
+            label="Open group"
+            style={styles.half}
+            onPress={() => router.dismissTo(getPath('groups', group.id))}
+          />
+        ) : (
+          <Button label="Done" style={styles.half} onPress={navigateBack} />
+        )}
+      </HStack>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  half: { flex: 1 },
+});

@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import { reaction } from 'mobx';
+import { observer } from 'mobx-react-lite';
+import { useEffect, type ReactElement } from 'react';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { playFailureHaptic, playSuccessHaptic } from '../../ui/haptics';
+import { getRowPosition } from '../../ui/RowGroup';
+import { ListScreen } from '../../ui/screen/ListScreen';
+import { Screen } from '../../ui/screen/Screen';
+import { ConnectionBanner } from '../common/ConnectionBanner';
+import { useServices, useZoneSession } from '../common/storeHooks';
+import { useZonePath } from '../common/useZonePath';
+import { AddingActions } from './AddingActions';
+import { AddItemRow } from './AddItemRow';
+import { AddProgressCard } from './AddProgressCard';
+
+export const AddingScreen = observer(function AddingScreen(): ReactElement {
+  const { addQueue, connectionState } = useZoneSession();
+  const { system } = useServices();
+  const getPath = useZonePath();
+  const { uuids, isRunning, counts } = addQueue;
+
+  useEffect(() => (isRunning ? system.keepScreenAwake() : undefined), [system, isRunning]);
+  useEffect(
+    () =>
+      reaction(
+        () => addQueue.isRunning,
+        (isStillRunning) => {
+          if (isStillRunning) return;
+          if (addQueue.counts.failed > 0) playFailureHaptic();
+          else playSuccessHaptic();
+        },
+      ),
+    [addQueue],
+  );
+
+  if (uuids.length === 0) {
+    const openDiscover = (): void => router.replace(getPath('discover'));
+    return (
+      <Screen bottomActions={<Button label="Find devices" onPress={openDiscover} />}>
+        <EmptyState
+          drawing="devices"
+          title="Nothing is being added"
+          message="Choose the devices to add, and their progress shows here."
+        />
+      </Screen>
+    );
+  }
+
+  const finishedTitle = counts.failed > 0 ? 'Adding finished' : 'Devices added';
+  return (
+    <ListScreen
+      title={isRunning ? 'Adding devices' : finishedTitle}
+      header={
+        <>
+          {connectionState === 'disconnected' && <ConnectionBanner />}
+          <AddProgressCard />
+        </>
+      }
+      list={{
+        data: uuids,
+        keyExtractor: (uuid) => uuid,
+        renderItem: ({ item, index }) => (
+          <AddItemRow uuid={item} position={getRowPosition(index, uuids.length)} />
+        ),
+      }}
+      bottomActions={<AddingActions />}
+    />
+  );
+});

@@ -1,0 +1,92 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { hasModel, isLight, isSwitch } from '../../domain/capabilities';
+import { DEVICE_TYPE_LABELS, formatList, joinDetails } from '../../domain/labels';
+import type { Device } from '../../domain/schemas';
+import { listDeviceGroups } from '../../domain/selectors';
+import { ModelId } from '../../mesh/models';
+import { Banner } from '../../ui/Banner';
+import { Screen } from '../../ui/screen/Screen';
+import { AddQueueBanner } from '../adding/AddQueueBanner';
+import { ConnectionBanner } from '../common/ConnectionBanner';
+import { useZoneSession } from '../common/storeHooks';
+import { LightControls } from '../groups/LightControls';
+import { LightGlow } from '../groups/LightGlow';
+import { LightToggle } from '../groups/LightToggle';
+import { SwitchButtons } from '../switches/SwitchButtons';
+import { BridgeDetails } from './BridgeDetails';
+import { DeviceFacts } from './DeviceFacts';
+import { DeviceFindings } from './DeviceFindings';
+import { DeviceGroups, UngroupedNotice } from './DeviceGroups';
+import { DeviceMenu } from './DeviceMenu';
+import { DeviceReadings } from './DeviceReadings';
+import { IdentifyButton } from './IdentifyButton';
+import { MotionControls } from './MotionControls';
+import { RemovalStatus } from './RemovalStatus';
+import { TakeOverNotice } from './TakeOverNotice';
+import { useDeviceDetails } from './useDeviceDetails';
+import { useDeviceRemoval } from './useDeviceRemoval';
+
+interface DeviceDetailProps {
+  device: Device;
+  /** Beside the list there is nothing to go back to. */
+  isBesideList?: boolean;
+  onRemoved?: () => void;
+}
+
+export const DeviceDetail = observer(function DeviceDetail({
+  device,
+  isBesideList = false,
+  onRemoved,
+}: DeviceDetailProps): ReactElement {
+  const { data, removal } = useZoneSession();
+  const detailsRead = useDeviceDetails(device.id);
+  const removalActions = useDeviceRemoval(device, onRemoved);
+  const groupNames = listDeviceGroups(data, device).map(({ name }) => name);
+  const chrome = {
+    title: device.name,
+    subtitle: joinDetails(DEVICE_TYPE_LABELS[device.type], formatList(groupNames, 2)),
+    ...(isBesideList && { onBack: null, hasTabBar: true }),
+  };
+
+  const removalState = removal.getState(device.id);
+  if (removalState !== null) {
+    return <RemovalStatus chrome={chrome} state={removalState} actions={removalActions} />;
+  }
+
+  const isActive = device.state === 'active';
+  const isActiveLight = isActive && isLight(device);
+  const canDim = hasModel(device, ModelId.lightnessServer);
+  const target = { type: 'device', id: device.id } as const;
+  return (
+    <Screen
+      {...chrome}
+      backdrop={isActiveLight && <LightGlow target={target} />}
+      titleAccessory={isActiveLight && <LightToggle target={target} label="Light" />}
+      headerActions={
+        <>
+          {isActive && <IdentifyButton device={device} />}
+          <DeviceMenu device={device} onRemove={removalActions.confirmRemoval} />
+        </>
+      }
+    >
+      {!isBesideList && <ConnectionBanner />}
+      {!isActive && <AddQueueBanner />}
+      <DeviceFindings device={device} />
+      {!device.isManaged && <TakeOverNotice deviceIds={[device.id]} />}
+      {isActive && (
+        <>
+          <UngroupedNotice device={device} />
+          {isLight(device) && canDim && <LightControls target={target} />}
+          {isLight(device) && !canDim && <Banner message="This fixture only turns on and off." />}
+          {isSwitch(device) && <SwitchButtons device={device} />}
+          {device.type === 'bridge' && <BridgeDetails device={device} read={detailsRead} />}
+          <DeviceReadings device={device} />
+          <MotionControls device={device} />
+        </>
+      )}
+      <DeviceGroups device={device} />
+      <DeviceFacts device={device} />
+    </Screen>
+  );
+});

@@ -1,0 +1,144 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { observable, type ObservableSet } from 'mobx';
+import { observer } from 'mobx-react-lite';
+import { useDeferredValue, useState, type ReactElement } from 'react';
+import { formatCount } from '../../domain/labels';
+import type { DeviceFilter } from '../../stores/DeviceStore';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
+import { ListScreen } from '../../ui/screen/ListScreen';
+import { Screen } from '../../ui/screen/Screen';
+import { SearchField } from '../../ui/SearchField';
+import { HStack, VStack } from '../../ui/Stack';
+import { useTheme } from '../../ui/theme/ThemeProvider';
+import { AddQueueBanner } from '../adding/AddQueueBanner';
+import { ConnectionBanner } from '../common/ConnectionBanner';
+import { useZoneSession } from '../common/storeHooks';
+import { useZonePath } from '../common/useZonePath';
+import { useZoneTabChrome } from '../zoneHome/useZoneTabChrome';
+import { DeviceFilterChips, parseDeviceFilter } from './DeviceFilterChips';
+import { listDeviceItems, type DeviceListItem } from './deviceListItems';
+import { DeviceRow } from './DeviceRow';
+import { DeviceSectionHeader, MoveSelectionButton } from './DeviceSelection';
+import { TakeOverNotice } from './TakeOverNotice';
+
+interface DeviceListProps {
+  /** The device whose detail shows beside the list. */
+  openDeviceId: string | null;
+  /** Must keep its identity, since every row receives it. */
+  onOpen: (deviceId: string) => void;
+}
+
+export const DeviceList = observer(function DeviceList({
+  openDeviceId,
+  onOpen,
+}: DeviceListProps): ReactElement {
+  const session = useZoneSession();
+  const getPath = useZonePath();
+  const { isLargeText } = useTheme();
+  const filter = parseDeviceFilter(useLocalSearchParams<{ filter?: string }>().filter);
+  const [searchText, setSearchText] = useState('');
+  const deferredSearchText = useDeferredValue(searchText);
+  const [selection, setSelection] = useState<ObservableSet<string> | null>(null);
+  const setFilter = (value: DeviceFilter): void => router.setParams({ filter: value });
+  const openDiscover = (): void => router.push(getPath('discover'));
+  const chrome = useZoneTabChrome(
+    <IconButton icon={Plus} label="Add devices" onPress={openDiscover} />,
+  );
+
+  const devices = [...session.data.devices.values()];
+  if (devices.length === 0) {
+    return (
+      <Screen
+        {...chrome}
+        bottomActions={<Button label="Find devices" icon={Plus} onPress={openDiscover} />}
+      >
+        <AddQueueBanner />
+        <EmptyState
+          drawing="devices"
+          title="No devices yet"
+          message="Power the fixtures, sensors and switches, then stand near them."
+        />
+      </Screen>
+    );
+  }
+
+  const showAll = (): void => {
+    setSearchText('');
+    setFilter('all');
+  };
+  const emptyState =
+    filter === 'needsAttention' && searchText === '' ? (
+      <EmptyState
+        drawing="allGood"
+        title="Nothing needs attention"
+        message="No problem is known. A check asks every device to be sure."
+        action={{ label: 'Check devices', onPress: () => router.push(getPath('check-devices')) }}
+      />
+    ) : (
+      <EmptyState
+        drawing="scan"
+        title="No devices match"
+        message="Search by a device’s name, group, ID or address."
+        action={{ label: 'Show all devices', onPress: showAll }}
+      />
+    );
+
+  const renderItem = ({ item }: { item: DeviceListItem }): ReactElement =>
+    item.type === 'section' ? (
+      <DeviceSectionHeader title={item.title} deviceIds={item.deviceIds} selection={selection} />
+    ) : (
+      <DeviceRow
+        deviceId={item.id}
+        position={item.position}
+        isHighlighted={!selection && item.id === openDeviceId}
+        selection={selection}
+        onOpen={onOpen}
+      />
+    );
+
+  return (
+    <ListScreen
+      {...chrome}
+      header={
+        <>
+          <HStack gap="xs">
+            <VStack fill>
+              <SearchField
+                label={isLargeText ? 'Search' : `Search ${formatCount(devices.length, 'device')}`}
+                value={searchText}
+                onChangeText={setSearchText}
+              />
+            </VStack>
+            <Button
+              label={selection ? 'Cancel' : 'Select'}
+              variant="plain"
+              size="small"
+              onPress={() => setSelection(selection ? null : observable.set<string>())}
+            />
+          </HStack>
+          <DeviceFilterChips filter={filter} onChange={setFilter} />
+          <ConnectionBanner />
+          <AddQueueBanner />
+          <TakeOverNotice
+            deviceIds={devices.filter(({ isManaged }) => !isManaged).map(({ id }) => id)}
+          />
+        </>
+      }
+      list={{
+        data: listDeviceItems(session, filter, deferredSearchText),
+        keyExtractor: (item) => item.id,
+        getItemType: (item) => item.type,
+        renderItem,
+      }}
+      empty={emptyState}
+      bottomActions={
+        selection && (
+          <MoveSelectionButton selection={selection} onMoved={() => setSelection(null)} />
+        )
+      }
+    />
+  );
+});

@@ -1,0 +1,25 @@
+import { useLocalSearchParams } from 'expo-router';
+import { observer } from 'mobx-react-lite';
+import type { ComponentType, ReactElement } from 'react';
+import type { Device } from '../../domain/schemas';
+import type { ZoneData } from '../../domain/zoneData';
+import { DeletedScreen } from '../common/DeletedScreen';
+import { useZoneSession } from '../common/storeHooks';
+
+/** Renders `content` with the device that the route names, or says that it was deleted. */
+export const DeviceRoute = observer(function DeviceRoute({
+  content: Content,
+}: {
+  content: ComponentType<{ device: Device }>;
+}): ReactElement {
+  const { deviceId } = useLocalSearchParams<{ deviceId: string }>();
+  const { data } = useZoneSession();
+  const device = data.devices.get(deviceId) ?? findSuccessor(data, deviceId);
+  return device ? <Content key={device.id} device={device} /> : <DeletedScreen itemName="device" />;
+});
+
+/** A device that is added again gets a new record, and its screen then shows that one. */
+function findSuccessor(data: ZoneData, deviceId: string): Device | undefined {
+  const uuid = data.removedDevices.get(deviceId)?.macOrUuid;
+  return [...data.devices.values()].find((device) => device.macOrUuid === uuid);
+}

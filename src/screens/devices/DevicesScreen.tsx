@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import { observer } from 'mobx-react-lite';
+import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../ui/EmptyState';
+import { Screen } from '../../ui/screen/Screen';
+import { HStack } from '../../ui/Stack';
+import { useTheme } from '../../ui/theme/ThemeProvider';
+import { useZoneSession } from '../common/storeHooks';
+import { getZonePath } from '../common/useZonePath';
+import { DeviceDetail } from './DeviceDetail';
+import { DeviceList } from './DeviceList';
+
+/** The Devices tab. A tablet shows the chosen device beside the list. */
+export const DevicesScreen = observer(function DevicesScreen(): ReactElement {
+  const { data, zoneId } = useZoneSession();
+  const { colors, isTablet } = useTheme();
+  const [openDeviceId, setOpenDeviceId] = useState<string | null>(null);
+  const pushDevice = useCallback(
+    (deviceId: string) => router.push(getZonePath(zoneId, 'devices', deviceId)),
+    [zoneId],
+  );
+  if (!isTablet || data.devices.size === 0) {
+    return <DeviceList openDeviceId={null} onOpen={pushDevice} />;
+  }
+
+  const device = openDeviceId === null ? undefined : data.devices.get(openDeviceId);
+  return (
+    <HStack gap="none" align="stretch" fill>
+      <View style={[styles.listPane, { borderRightColor: colors.separator }]}>
+        <DeviceList openDeviceId={openDeviceId} onOpen={setOpenDeviceId} />
+      </View>
+      <View style={styles.detailPane}>
+        {device ? (
+          <DeviceDetail key={device.id} device={device} isBesideList />
+        ) : (
+          <Screen onBack={null} hasTabBar>
+            <EmptyState
+              drawing="devices"
+              title="Choose a device"
+              message="Its controls and details show here."
+            />
+          </Screen>
+        )}
+      </View>
+    </HStack>
+  );
+});
+
+const styles = StyleSheet.create({
+  listPane: { width: '40%', minWidth: 360, borderRightWidth: 1 },
+  detailPane: { flex: 1 },
+});

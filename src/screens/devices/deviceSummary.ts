@@ -1,0 +1,58 @@
+import { isLight, isSwitch, listButtons } from '../../domain/capabilities';
+import { DEVICE_TYPE_LABELS, formatCount, joinDetails } from '../../domain/labels';
+import type { Device } from '../../domain/schemas';
+import type { ZoneSession } from '../../stores/ZoneSession';
+import type { Tone } from '../../ui/theme/tokens';
+import { formatLight, formatRelativeTime } from '../common/formatting';
+import { describeFinding } from './findingTexts';
+
+export function describeOccupancy(isOccupied: boolean): string {
+  return isOccupied ? 'Occupied' : 'Vacant';
+}
+
+export function formatLux(lux: number): string {
+  return `${Math.round(lux)}\u00a0lux`;
+}
+
+function describeActivity({ live, devices }: ZoneSession, device: Device): string {
+  const state = live.getDevice(device.id);
+  if (isLight(device)) return formatLight(state);
+  if (device.switchMode) return 'Acts as a switch';
+  const details = joinDetails(
+    isSwitch(device) && formatCount(listButtons(device).length, 'button'),
+    state.isOccupied !== null && describeOccupancy(state.isOccupied),
+    state.lux !== null && formatLux(state.lux),
+    devices.getStatus(device.id).bridgeInfo?.ip,
+  );
+  return details || DEVICE_TYPE_LABELS[device.type];
+}
+
+/** The line under a device's name: its first problem, else what it is doing. */
+export function summarizeDevice(
+  session: ZoneSession,
+  device: Device,
+  nowMs: number,
+): { text: string; tone: Tone } {
+  const removalState = session.removal.getState(device.id);
+  if (removalState === 'resetting') return { text: 'Removing…', tone: 'neutral' };
+  if (removalState === 'unconfirmed') return { text: 'Removal not confirmed', tone: 'danger' };
+  if (device.state !== 'active' && device.state !== 'failed') {
+    return { text: 'Being added…', tone: 'neutral' };
+  }
+
+  for (const finding of session.diagnostics.listFindings(device.id)) {
+    const { title, tone } = describeFinding(finding, device);
+    if (tone === 'neutral') continue;
+    const { lastSeen } = session.devices.getStatus(device.id);
+    const showsLastSeen = finding.kind === 'silent' && lastSeen !== null;
+    const text = joinDetails(title, showsLastSeen && `seen ${formatRelativeTime(lastSeen, nowMs)}`);
+    return { text, tone };
+  }
+
+  const text = joinDetails(
+    describeActivity(session, device),
+    !device.isManaged && 'Set up by another app',
+    session.sync.getDeviceState(device.id).status === 'waiting' && 'Changes waiting',
+  );
+  return { text, tone: 'neutral' };
+}

@@ -1,0 +1,68 @@
+import { listBindingsToTarget } from '../../domain/bindingEdits';
+import { isBatteryPowered } from '../../domain/capabilities';
+import { formatCount } from '../../domain/labels';
+import type { Device } from '../../domain/schemas';
+import { playFailureHaptic } from '../../ui/haptics';
+import { useConfirmation, useToast } from '../../ui/overlays/overlayContext';
+import { useZoneSession } from '../common/storeHooks';
+import { useAction } from '../common/useAction';
+import { describeWaking } from './findingTexts';
+
+export interface RemovalActions {
+  confirmRemoval: () => void;
+  retryRemoval: () => void;
+  confirmForcedRemoval: () => void;
+  keepDevice: () => void;
+}
+
+export function useDeviceRemoval(device: Device, onRemoved?: () => void): RemovalActions {
+  const { data, removal } = useZoneSession();
+  const requestConfirmation = useConfirmation();
+  const showToast = useToast();
+  const { runAction } = useAction();
+
+  const finishRemoval = (): void => {
+    showToast({ message: `Removed “${device.name}”.`, tone: 'success' });
+    onRemoved?.();
+  };
+  const removeDevice = async (): Promise<void> => {
+    if ((await removal.remove(device.id)) === 'removed') finishRemoval();
+    else playFailureHaptic();
+  };
+
+  const confirmRemoval = async (): Promise<void> => {
+    const bindingCount = listBindingsToTarget(data, device.id).length;
+    const sentences = [
+      'It is reset, loses its settings, and can then be added to any zone.',
+      bindingCount > 0 && `${formatCount(bindingCount, 'switch button')} will be cleared.`,
+      isBatteryPowered(device) && `It must be awake. ${describeWaking(device)}`,
+    ];
+    const isConfirmed = await requestConfirmation({
+      title: `Remove “${device.name}”?`,
+      message: sentences.filter(Boolean).join(' '),
+      confirmLabel: 'Remove device',
+      isDestructive: true,
+    });
+    if (isConfirmed) await removeDevice();
+  };
+
+  const confirmForcedRemoval = async (): Promise<void> => {
+    const isConfirmed = await requestConfirmation({
+      title: `Force remove “${device.name}”?`,
+      message:
+        'It leaves this zone without being reset. If it still works and answers later, it comes back by itself.',
+      confirmLabel: 'Force remove',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    removal.forceRemove(device.id);
+    finishRemoval();
+  };
+
+  return {
+    confirmRemoval: () => void runAction(confirmRemoval),
+    retryRemoval: () => void runAction(removeDevice),
+    confirmForcedRemoval: () => void runAction(confirmForcedRemoval),
+    keepDevice: () => void runAction(() => removal.keep(device.id)),
+  };
+}

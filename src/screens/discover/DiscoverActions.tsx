@@ -1,0 +1,93 @@
+import { router } from 'expo-router';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactElement } from 'react';
+import { getShortId } from '../../commissioning/adding/deviceNames';
+import { formatCount } from '../../domain/labels';
+import type { Device, Group } from '../../domain/schemas';
+import { Button } from '../../ui/Button';
+import { useConfirmation } from '../../ui/overlays/overlayContext';
+import { useZoneSession } from '../common/storeHooks';
+import { useAction } from '../common/useAction';
+import { useZonePath } from '../common/useZonePath';
+import { GroupPickerSheet } from '../devices/GroupPickerSheet';
+
+/** Returns a function that runs `enqueue` on a cleared queue, and shows the queue's progress. */
+function useStartAdding(): (enqueue: () => void) => void {
+  const { addQueue } = useZoneSession();
+  const getPath = useZonePath();
+  const { runAction } = useAction();
+  return (enqueue) =>
+    void runAction(() => {
+      if (!addQueue.isRunning) addQueue.clearFinished();
+      enqueue();
+      router.replace(getPath('adding'));
+    });
+}
+
+/** Adds the selected devices to `group`, or first asks for a group. */
+export const AddSelectedButtons = observer(function AddSelectedButtons({
+  group,
+}: {
+  group: Group | undefined;
+}): ReactElement {
+  const { discovery } = useZoneSession();
+  const startAdding = useStartAdding();
+  const [isChoosingGroup, setIsChoosingGroup] = useState(false);
+  const selectedCount = discovery.selectedUuids.length;
+  if (selectedCount === 0) {
+    return <Button label="Select devices to add" isDisabled onPress={() => {}} />;
+  }
+
+  const subject = formatCount(selectedCount, 'device');
+  const chooseGroup = (): void => setIsChoosingGroup(true);
+  const addSelected = (groupId: string | null): void =>
+    startAdding(() => discovery.addSelected(groupId));
+  return (
+    <>
+      {group ? (
+        <>
+          <Button label="Choose another group" variant="plain" size="small" onPress={chooseGroup} />
+          <Button
+            label={`Add ${selectedCount} to ${group.name}`}
+            onPress={() => addSelected(group.id)}
+          />
+        </>
+      ) : (
+        <Button label={`Add ${subject}`} onPress={chooseGroup} />
+      )}
+      {isChoosingGroup && (
+        <GroupPickerSheet
+          title={`Add ${subject} to…`}
+          subtitle="A group is the lights, sensors and switches of one room."
+          onSelect={addSelected}
+          onClose={() => setIsChoosingGroup(false)}
+        />
+      )}
+    </>
+  );
+});
+
+export const ReplaceButton = observer(function ReplaceButton({
+  replacedDevice,
+}: {
+  replacedDevice: Device;
+}): ReactElement {
+  const { discovery } = useZoneSession();
+  const startAdding = useStartAdding();
+  const requestConfirmation = useConfirmation();
+  const [uuid] = discovery.selectedUuids;
+  if (uuid === undefined) {
+    return <Button label="Select the new fixture" isDisabled onPress={() => {}} />;
+  }
+
+  const shortId = getShortId(uuid);
+  const confirmReplacement = async (): Promise<void> => {
+    const isConfirmed = await requestConfirmation({
+      title: `Replace “${replacedDevice.name}”?`,
+      message: `Fixture ${shortId} takes its name, groups, buttons and settings. The old fixture leaves this zone.`,
+      confirmLabel: 'Replace',
+    });
+    if (isConfirmed) startAdding(() => discovery.replaceFixture(replacedDevice.id, uuid));
+  };
+  return <Button label={`Replace with ${shortId}`} onPress={() => void confirmReplacement()} />;
+});

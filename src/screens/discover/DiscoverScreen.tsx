@@ -1,0 +1,179 @@
+import { useFocusEffect, useLocalSearchParams } from 'expo-router';
+import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { observer } from 'mobx-react-lite';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { formatCount } from '../../domain/labels';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
+import { getRowPosition } from '../../ui/RowGroup';
+import { ListScreen } from '../../ui/screen/ListScreen';
+import { SectionHeader } from '../../ui/SectionHeader';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { StatusChip } from '../../ui/StatusChip';
+import { AddQueueBanner } from '../adding/AddQueueBanner';
+import { BluetoothGate } from '../common/BluetoothGate';
+import { DeletedScreen } from '../common/DeletedScreen';
+import { useAppStore, useZoneSession } from '../common/storeHooks';
+import { AddSelectedButtons, ReplaceButton } from './DiscoverActions';
+import { NewDeviceRow } from './NewDeviceRow';
+import { ZoneDeviceRow } from './ZoneDeviceRow';
+
+const SelectionHeader = observer(function SelectionHeader(): ReactElement {
+  const { discovery } = useZoneSession();
+  const foundCount = discovery.uuids.length;
+  const selectedCount = discovery.selectedUuids.length;
+  return (
+    <SectionHeader
+      title={
+        selectedCount > 0
+          ? `${selectedCount} selected`
+          : `${formatCount(foundCount, 'device')} found`
+      }
+      action={
+        selectedCount === foundCount
+          ? { label: 'Clear', onPress: () => discovery.clearSelection() }
+          : { label: 'Select all', onPress: () => discovery.selectAll() }
+      }
+    />
+  );
+});
+
+function NoNewDevices({ hasFoundNothing }: { hasFoundNothing: boolean }): ReactElement {
+  const { discovery } = useZoneSession();
+  if (!hasFoundNothing) {
+    return (
+      <EmptyState
+        drawing="scan"
+        title="Looking for devices…"
+        message="Switch their power on, and stay in the same room."
+      />
+    );
+  }
+  return (
+    <EmptyState
+      drawing="problem"
+      title="No devices found. Check power and distance."
+      message="A device that is already in another zone or app shows here only after a reset."
+      action={{ label: 'Scan again', icon: RotateCw, onPress: () => discovery.start() }}
+    />
+  );
+}
+
+function ScanControls(): ReactElement {
+  const { discovery } = useZoneSession();
+  return (
+    <>
+      <StatusChip label="Scanning" icon={BluetoothSearching} />
+      <IconButton icon={RotateCw} label="Restart the scan" onPress={() => discovery.start()} />
+    </>
+  );
+}
+
+const AddDevices = observer(function AddDevices({ groupId }: { groupId?: string }): ReactElement {
+  const { discovery, data } = useZoneSession();
+  const [listName, setListName] = useState<'new' | 'zone'>('new');
+  const { uuids, zoneDeviceIds } = discovery;
+  const showsNew = listName === 'new';
+  const hasNewRows = showsNew && uuids.length > 0;
+  const ids = showsNew ? uuids : zoneDeviceIds;
+  const group = groupId === undefined ? undefined : data.groups.get(groupId);
+
+  const noZoneDevices = (
+    <EmptyState
+      drawing="devices"
+      title="None nearby"
+      message="The devices that you have added show here while they are in range."
+    />
+  );
+  return (
+    <ListScreen
+      title="Add devices"
+      subtitle="Nearest first. Tap the flash to see which one it is."
+      headerActions={<ScanControls />}
+      header={
+        <>
+          <SegmentedControl
+            label="Devices to show"
+            options={[
+              { value: 'new', label: `New · ${uuids.length}` },
+              { value: 'zone', label: `In this zone · ${zoneDeviceIds.length}` },
+            ]}
+            value={listName}
+            onChange={setListName}
+          />
+          <AddQueueBanner />
+          {hasNewRows && <SelectionHeader />}
+        </>
+      }
+      list={{
+        data: ids,
+        keyExtractor: (id) => id,
+        renderItem: ({ item, index }) => {
+          const position = getRowPosition(index, ids.length);
+          if (showsNew) return <NewDeviceRow uuid={item} position={position} />;
+          return <ZoneDeviceRow deviceId={item} position={position} />;
+        },
+      }}
+      empty={
+        showsNew ? <NoNewDevices hasFoundNothing={discovery.hasFoundNothing} /> : noZoneDevices
+      }
+      bottomActions={hasNewRows && <AddSelectedButtons group={group} />}
+    />
+  );
+});
+
+const ReplaceFixture = observer(function ReplaceFixture({
+  deviceId,
+}: {
+  deviceId: string;
+}): ReactElement {
+  const { discovery, data } = useZoneSession();
+  const replacedDevice = data.devices.get(deviceId);
+  if (!replacedDevice) return <DeletedScreen itemName="fixture" />;
+
+  const uuids = discovery.fixtureUuids;
+  return (
+    <ListScreen
+      title="Replace fixture"
+      subtitle={`Choose the new fixture for “${replacedDevice.name}”. Tap the flash to see which one it is.`}
+      headerActions={<ScanControls />}
+      list={{
+        data: uuids,
+        keyExtractor: (uuid) => uuid,
+        renderItem: ({ item, index }) => (
+          <NewDeviceRow uuid={item} position={getRowPosition(index, uuids.length)} isSingleChoice />
+        ),
+      }}
+      empty={<NoNewDevices hasFoundNothing={discovery.hasFoundNoFixture} />}
+      bottomActions={uuids.length > 0 && <ReplaceButton replacedDevice={replacedDevice} />}
+    />
+  );
+});
+
+/** Scans while it shows, which the gate allows only while Bluetooth works. */
+function Scan(): ReactElement {
+  const { discovery } = useZoneSession();
+  const { groupId, replaceDeviceId } = useLocalSearchParams<{
+    groupId?: string;
+    replaceDeviceId?: string;
+  }>();
+  useFocusEffect(
+    useCallback(() => {
+      discovery.start();
+      return () => discovery.stop();
+    }, [discovery]),
+  );
+  if (replaceDeviceId !== undefined) return <ReplaceFixture deviceId={replaceDeviceId} />;
+  return <AddDevices groupId={groupId} />;
+}
+
+export function DiscoverScreen(): ReactElement {
+  const { bluetooth } = useAppStore();
+  useEffect(() => void bluetooth.requestAccess(), [bluetooth]);
+  return (
+    <BluetoothGate>
+      <Scan />
+    </BluetoothGate>
+  );
+}

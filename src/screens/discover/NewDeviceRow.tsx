@@ -1,0 +1,64 @@
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import Zap from 'lucide-react-native/icons/zap';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { DEVICE_TYPE_LABELS, joinDetails } from '../../domain/labels';
+import { IconButton } from '../../ui/IconButton';
+import { CheckboxRow } from '../../ui/Row';
+import type { RowPosition } from '../../ui/RowGroup';
+import { SignalBars } from '../../ui/SignalBars';
+import { DEVICE_TYPE_ICONS } from '../common/deviceTypes';
+import { useZoneSession } from '../common/storeHooks';
+import { useAction } from '../common/useAction';
+
+/** In a narrower window the signal shows only as its number. */
+const MIN_WIDTH_FOR_BARS = 360;
+
+export function formatSignal(rssiDbm: number): string {
+  return `${String(rssiDbm).replace('-', '−')}\u00a0dBm`;
+}
+
+interface NewDeviceRowProps {
+  uuid: string;
+  position: RowPosition;
+  isSingleChoice?: boolean;
+}
+
+export const NewDeviceRow = observer(function NewDeviceRow({
+  uuid,
+  position,
+  isSingleChoice,
+}: NewDeviceRowProps): ReactElement | null {
+  const { discovery } = useZoneSession();
+  const { width } = useWindowDimensions();
+  const { runAction } = useAction();
+  const device = discovery.getDevice(uuid);
+  if (!device) return null;
+
+  const { typeHint, advertisedName, shortId, rssi } = device;
+  const title = typeHint ? DEVICE_TYPE_LABELS[typeHint] : advertisedName || 'Device';
+  const changeSelection = (isChecked: boolean): void => {
+    if (isSingleChoice && isChecked) discovery.clearSelection();
+    discovery.toggleSelection(uuid);
+  };
+  return (
+    <CheckboxRow
+      position={position}
+      icon={typeHint ? DEVICE_TYPE_ICONS[typeHint] : CircleQuestionMark}
+      title={title}
+      subtitle={joinDetails(shortId, formatSignal(rssi))}
+      trailing={width >= MIN_WIDTH_FOR_BARS && <SignalBars rssiDbm={rssi} />}
+      isChecked={discovery.isSelected(uuid)}
+      onChange={changeSelection}
+      action={
+        <IconButton
+          icon={Zap}
+          label={`Identify ${title} ${shortId}`}
+          variant={discovery.isIdentifying(uuid) ? 'active' : 'raised'}
+          onPress={() => void runAction(() => discovery.identify(uuid))}
+        />
+      }
+    />
+  );
+});

@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { getShortId } from '../../commissioning/adding/deviceNames';
+import { joinDetails } from '../../domain/labels';
+import { Row } from '../../ui/Row';
+import type { RowPosition } from '../../ui/RowGroup';
+import { SignalBars } from '../../ui/SignalBars';
+import { DeviceIconTile } from '../common/DeviceIconTile';
+import { useZoneSession } from '../common/storeHooks';
+import { useZonePath } from '../common/useZonePath';
+import { IdentifyButton } from '../devices/IdentifyButton';
+import { formatSignal } from './NewDeviceRow';
+
+interface ZoneDeviceRowProps {
+  deviceId: string;
+  position: RowPosition;
+}
+
+export const ZoneDeviceRow = observer(function ZoneDeviceRow({
+  deviceId,
+  position,
+}: ZoneDeviceRowProps): ReactElement | null {
+  const { data, discovery } = useZoneSession();
+  const getPath = useZonePath();
+  const device = data.devices.get(deviceId);
+  if (!device) return null;
+
+  const rssi = discovery.getZoneDeviceRssi(deviceId);
+  const signal = rssi === null ? 'Through other lights' : formatSignal(rssi);
+  return (
+    <Row
+      position={position}
+      leading={<DeviceIconTile device={device} />}
+      title={device.name}
+      subtitle={joinDetails(getShortId(device.macOrUuid), signal)}
+      trailing={rssi !== null && <SignalBars rssiDbm={rssi} />}
+      hasChevron={false}
+      onPress={() => router.push(getPath('devices', deviceId))}
+      action={<IdentifyButton key={deviceId} device={device} variant="raised" />}
+    />
+  );
+});

@@ -1,0 +1,129 @@
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { compareShallow } from 'mobx';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactElement } from 'react';
+import type { Device } from '../../domain/schemas';
+import type { SwitchButton } from '../../stores/SwitchStore';
+import { Chip } from '../../ui/Chip';
+import { OptionSheet } from '../../ui/overlays/OptionSheet';
+import { Sheet } from '../../ui/overlays/Sheet';
+import { Row } from '../../ui/Row';
+import { Footnote } from '../../ui/SectionHeader';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { HStack } from '../../ui/Stack';
+import { spacing } from '../../ui/theme/tokens';
+import { DEVICE_TYPE_ICONS } from '../common/deviceTypes';
+import { useZoneSession } from '../common/storeHooks';
+import { useAction } from '../common/useAction';
+import { createDraft, listActions, listTargets, listTargetTypes } from './bindingChoices';
+import { ACTION_ICONS, describePress, getActionLabel } from './buttonTexts';
+
+const TARGET_TYPES = {
+  group: { label: 'Group', icon: LayoutGrid },
+  fixture: { label: 'Fixture', icon: DEVICE_TYPE_ICONS.fixture },
+  scene: { label: 'Scene', icon: Sparkles },
+};
+
+interface ButtonSheetProps {
+  device: Device;
+  button: SwitchButton;
+  onClose: () => void;
+}
+
+/** Edits the target and the action of one button. */
+export const ButtonSheet = observer(function ButtonSheet({
+  device,
+  button,
+  onClose,
+}: ButtonSheetProps): ReactElement {
+  const session = useZoneSession();
+  const { data, switches } = session;
+  const { runAction } = useAction();
+  const [initialDraft] = useState(() => createDraft(data, device, button));
+  const [draft, setDraft] = useState(initialDraft);
+  const [isChoosingTarget, setIsChoosingTarget] = useState(false);
+
+  const { targetType } = draft;
+  const targets = listTargets(session, targetType);
+  const target = targets.find(({ value }) => value === draft.targetId);
+  const actions = listActions(data, button, draft);
+  const action = actions.find((candidate) => candidate === draft.action) ?? actions[0];
+  const chooseTitle = `Choose a ${targetType}`;
+
+  const commitEdit = (edit: () => void): void =>
+    void runAction(() => {
+      edit();
+      onClose();
+    });
+  const saveBinding = (): void => {
+    if (!target || !action) return;
+    const source = { switchDeviceId: device.id, button: button.number };
+    commitEdit(() => switches.bind({ ...source, targetType, targetId: target.value, action }));
+  };
+  const clearBinding = (): void => commitEdit(() => switches.unbind(device.id, button.number));
+
+  return (
+    <Sheet
+      title={`Button ${button.number}`}
+      subtitle={device.name}
+      onClose={onClose}
+      hasUnsavedEdits={!compareShallow(draft, initialDraft)}
+      primaryAction={{ label: 'Save', isDisabled: !target || !action, onPress: saveBinding }}
+      secondaryAction={
+        button.binding
+          ? { label: 'Clear button', variant: 'plainDestructive', onPress: clearBinding }
+          : undefined
+      }
+    >
+      <SegmentedControl
+        label="What it controls"
+        options={listTargetTypes(button).map((value) => ({
+          value,
+          label: TARGET_TYPES[value].label,
+        }))}
+        value={targetType}
+        onChange={(value) => {
+          const targetId = value === initialDraft.targetType ? initialDraft.targetId : null;
+          setDraft({ ...draft, targetType: value, targetId });
+        }}
+      />
+      <Row
+        position="only"
+        icon={TARGET_TYPES[targetType].icon}
+        title={target?.label ?? chooseTitle}
+        subtitle={target?.description}
+        onPress={() => setIsChoosingTarget(true)}
+      />
+      <HStack
+        wrap
+        gap="none"
+        role="radiogroup"
+        aria-label="Action"
+        style={{ columnGap: spacing.sm }}
+      >
+        {actions.map((option) => (
+          <Chip
+            key={option}
+            icon={ACTION_ICONS[option]}
+            label={getActionLabel(device, option)}
+            isSelected={option === action}
+            onPress={() => setDraft({ ...draft, action: option })}
+          />
+        ))}
+      </HStack>
+      {!action && <Footnote>This button only dims, and this fixture can’t be dimmed.</Footnote>}
+      {target && action && <Footnote>{describePress(device, action, target.label)}</Footnote>}
+      {isChoosingTarget && (
+        <OptionSheet
+          title={chooseTitle}
+          options={targets}
+          selectedValue={target?.value}
+          emptyMessage={`This zone has no ${targetType}s yet. Add one first.`}
+          onSelect={(targetId) => setDraft({ ...draft, targetId })}
+          onClose={() => setIsChoosingTarget(false)}
+        />
+      )}
+    </Sheet>
+  );
+});

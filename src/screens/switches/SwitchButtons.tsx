@@ -1,0 +1,84 @@
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactElement } from 'react';
+import type { Device } from '../../domain/schemas';
+import { Banner } from '../../ui/Banner';
+import { IconTile } from '../../ui/IconTile';
+import { Row } from '../../ui/Row';
+import { RowGroup } from '../../ui/RowGroup';
+import { Footnote } from '../../ui/SectionHeader';
+import { VStack } from '../../ui/Stack';
+import { spacing } from '../../ui/theme/tokens';
+import { SavedStatus } from '../common/SavedStatus';
+import { useZoneSession } from '../common/storeHooks';
+import { ButtonSheet } from './ButtonSheet';
+import { getActionLabel, isProgrammable } from './buttonTexts';
+import { SELECTED_BUTTON_LIGHT, SwitchDrawing } from './SwitchDrawing';
+
+/** The drawn switch and a row for each button. Either opens the button's editor. */
+export const SwitchButtons = observer(function SwitchButtons({
+  device,
+}: {
+  device: Device;
+}): ReactElement {
+  const { switches, sync } = useZoneSession();
+  const [selectedNumber, setSelectedNumber] = useState(1);
+  const [isEditing, setIsEditing] = useState(false);
+  const buttons = switches.listButtons(device.id).filter(({ actions }) => actions.length > 0);
+  const selectedButton = buttons.find(({ number }) => number === selectedNumber);
+  const editButton = (buttonNumber: number): void => {
+    setSelectedNumber(buttonNumber);
+    setIsEditing(true);
+  };
+
+  if (buttons.length === 0) {
+    return (
+      <Banner
+        title="No buttons to set"
+        message={
+          device.composition === null
+            ? 'Its buttons show once it has been added.'
+            : 'This device has no buttons that this app can assign.'
+        }
+      />
+    );
+  }
+  return (
+    <>
+      <SwitchDrawing
+        device={device}
+        buttons={buttons}
+        selectedNumber={selectedNumber}
+        onSelect={editButton}
+      />
+      <RowGroup>
+        {buttons.map(({ number, binding, targetName }) => {
+          const title = binding ? getActionLabel(device, binding.action) : 'Not assigned';
+          const subtitle = binding ? (targetName ?? 'Removed') : 'Does nothing';
+          const light = number === selectedNumber ? SELECTED_BUTTON_LIGHT : undefined;
+          return (
+            <Row
+              key={number}
+              leading={<IconTile icon={String(number)} light={light} />}
+              title={title}
+              subtitle={subtitle}
+              subtitleTone={binding && targetName === null ? 'danger' : 'neutral'}
+              accessibilityLabel={`Button ${number}, ${title}, ${subtitle}`}
+              onPress={() => editButton(number)}
+            />
+          );
+        })}
+      </RowGroup>
+      <VStack style={{ paddingHorizontal: spacing.xs }}>
+        <SavedStatus counts={sync.countDevices([device.id])} noun="device" />
+      </VStack>
+      {!isProgrammable(device) && (
+        <Footnote>
+          This switch’s maker fixes how each button behaves. You choose the lights that it controls.
+        </Footnote>
+      )}
+      {isEditing && selectedButton && (
+        <ButtonSheet device={device} button={selectedButton} onClose={() => setIsEditing(false)} />
+      )}
+    </>
+  );
+});

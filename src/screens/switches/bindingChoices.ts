@@ -1,0 +1,74 @@
+import { isDimAction } from '../../commissioning/planner/lightInputs';
+import type { ButtonAction } from '../../domain/bindingEdits';
+import { hasModel, isLight } from '../../domain/capabilities';
+import { describeDevices } from '../../domain/labels';
+import type { Device, SwitchBinding } from '../../domain/schemas';
+import { findPrimaryGroup } from '../../domain/selectors';
+import type { ZoneData } from '../../domain/zoneData';
+import { ModelId } from '../../mesh/models';
+import type { SwitchButton } from '../../stores/SwitchStore';
+import type { ZoneSession } from '../../stores/ZoneSession';
+import type { SheetOption } from '../../ui/overlays/OptionSheet';
+import { sortByName } from '../common/sortByName';
+
+export type TargetType = SwitchBinding['targetType'];
+
+export interface ButtonDraft {
+  targetType: TargetType;
+  /** Null until one is chosen. */
+  targetId: string | null;
+  action: ButtonAction | undefined;
+}
+
+export function listTargetTypes({ actions }: SwitchButton): TargetType[] {
+  const targetTypes: TargetType[] = [];
+  if (actions.some((action) => action !== 'recall')) targetTypes.push('group', 'fixture');
+  if (actions.includes('recall')) targetTypes.push('scene');
+  return targetTypes;
+}
+
+export function listTargets(
+  { data, groups, scenes }: ZoneSession,
+  targetType: TargetType,
+): SheetOption<string>[] {
+  switch (targetType) {
+    case 'group':
+      return groups.list.map(({ id, name }) => ({
+        value: id,
+        label: name,
+        description: describeDevices(groups.getMembers(id)),
+      }));
+    case 'fixture':
+      return sortByName([...data.devices.values()].filter(isLight)).map((fixture) => ({
+        value: fixture.id,
+        label: fixture.name,
+        description: findPrimaryGroup(data, fixture)?.name,
+      }));
+    case 'scene':
+      return scenes.list.map(({ id, name }) => ({ value: id, label: name }));
+  }
+}
+
+/** The button's actions that the draft's target can carry out. */
+export function listActions(
+  data: ZoneData,
+  { actions }: SwitchButton,
+  { targetType, targetId }: ButtonDraft,
+): ButtonAction[] {
+  if (targetType === 'scene') return actions.filter((action) => action === 'recall');
+  const fixture = targetId === null ? undefined : data.devices.get(targetId);
+  const canDim = fixture === undefined || hasModel(fixture, ModelId.lightnessServer);
+  return actions.filter((action) => action !== 'recall' && (canDim || !isDimAction(action)));
+}
+
+/** The present binding, or the switch's own group for a button that has none. */
+export function createDraft(data: ZoneData, device: Device, button: SwitchButton): ButtonDraft {
+  const { binding, targetName } = button;
+  if (binding) {
+    const { targetType, targetId, action } = binding;
+    return { targetType, targetId: targetName === null ? null : targetId, action };
+  }
+  const [targetType = 'group'] = listTargetTypes(button);
+  const group = targetType === 'group' ? findPrimaryGroup(data, device) : undefined;
+  return { targetType, targetId: group?.id ?? null, action: undefined };
+}
