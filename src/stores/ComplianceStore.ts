@@ -12,6 +12,7 @@ import { toFileName } from '../domain/names';
 import type { Device, EnergyCode } from '../domain/schemas';
 import { createReportHtml } from '../files/report/createReportHtml';
 import type { Verification } from '../files/report/reportInput';
+import { createReportSummary, type ReportSummary } from '../files/report/reportSummary';
 import type { Services } from '../services';
 import type { GroupStore } from './GroupStore';
 
@@ -57,6 +58,14 @@ export class ComplianceStore {
     const counts = { passing: 0, toFix: 0, notChecked: 0, total: checks.length };
     for (const { status } of checks) counts[status]++;
     return counts;
+  }
+
+  get reportSummary(): ReportSummary {
+    return createReportSummary({
+      data: this.context.document.data,
+      checks: this.checks,
+      getVerification: (device) => this.getVerification(device),
+    });
   }
 
   setCode(energyCode: EnergyCode): void {

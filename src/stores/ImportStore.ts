@@ -53,8 +53,11 @@ export class ImportStore {
     this.unsubscribe = services.files.onFileOpened((file) => void this.openFile(file));
   }
 
-  /** Never rejects. The state stays as it is when the user cancels the picker. */
-  async pickFile(expectedKind: ExpectedKind): Promise<void> {
+  /**
+   * Accepts any kind without `expectedKind`, and never rejects. The state stays as it is when the
+   * user cancels the picker.
+   */
+  async pickFile(expectedKind?: ExpectedKind): Promise<void> {
     try {
       const file = await this.services.files.pickFile();
       if (file !== null) await this.openFile(file, expectedKind);

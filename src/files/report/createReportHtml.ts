@@ -4,12 +4,14 @@ import { renderGroups } from './groupSection';
 import { html, type Html } from './html';
 import { renderName, renderSection } from './parts';
 import type { ReportInput } from './reportInput';
+import { createReportSummary } from './reportSummary';
 import { STYLES } from './styles';
 import { renderCodeCheck, renderOpenProblems, renderSummary } from './summarySections';
 
 /** Returns the handover report as one self-contained page. It holds no key. */
 export function createReportHtml(input: ReportInput): string {
   const { zone } = input.data;
+  const summary = createReportSummary(input);
   return html`<!doctype html>
     <html lang="en">
       <head>
@@ -24,8 +26,8 @@ export function createReportHtml(input: ReportInput): string {
       </head>
       <body>
         ${[
-          renderSummary(input),
-          renderOpenProblems(input),
+          renderSummary(input, summary),
+          renderOpenProblems(summary),
           renderCodeCheck(input),
           renderGroups(input),
           renderScenes(input),

@@ -8,7 +8,7 @@ export type Verification =
 export interface ReportInput {
   data: ZoneData;
   checks: GroupCheck[];
-  getVerification(device: Device): Verification;
+  getVerification: (device: Device) => Verification;
   createdAt: number;
   getUtcOffsetMinutes(timeMs: number): number;
   uses24HourClock: boolean;

@@ -1,0 +1,1 @@
+export { ApplyTemplateScreen as default } from '../../../screens/templates/ApplyTemplateScreen';

@@ -1,0 +1,1 @@
+export { CheckDevicesScreen as default } from '../../../screens/checkDevices/CheckDevicesScreen';

@@ -1,0 +1,1 @@
+export { EnergyCodeScreen as default } from '../../../screens/energyCode/EnergyCodeScreen';

@@ -1,0 +1,1 @@
+export { WalkTestScreen as default } from '../../../../../screens/walkTest/WalkTestScreen';

@@ -1,0 +1,156 @@
+import { router } from 'expo-router';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { compareStructural, computed } from 'mobx';
+import { observer } from 'mobx-react-lite';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import type { CheckProgress } from '../../commissioning/maintenance/Diagnostics';
+import { formatCount, joinDetails } from '../../domain/labels';
+import type { ZoneSession } from '../../stores/ZoneSession';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Screen } from '../../ui/screen/Screen';
+import { SectionListScreen, type ListSection } from '../../ui/screen/SectionListScreen';
+import { ConnectionBanner } from '../common/ConnectionBanner';
+import { ConnectionChip } from '../common/ConnectionChip';
+import { useZoneSession } from '../common/storeHooks';
+import { useAction } from '../common/useAction';
+import { useKeepScreenAwake } from '../common/useKeepScreenAwake';
+import { useZonePath } from '../common/useZonePath';
+import { CheckSummary } from './CheckSummary';
+import { DeviceProblems } from './DeviceProblems';
+
+const TITLE = 'Check devices';
+
+interface CheckState {
+  isChecking: boolean;
+  problemIds: string[];
+  differingIds: string[];
+  asleepIds: string[];
+}
+
+function readCheckState({ devices, diagnostics, sync }: ZoneSession): CheckState {
+  const problemIds = devices.listDeviceIds('needsAttention');
+  return {
+    isChecking: diagnostics.isChecking,
+    problemIds,
+    differingIds: problemIds.filter((id) => sync.getDeviceState(id).differences.length > 0),
+    asleepIds: [...devices.listDeviceIds('sensors'), ...devices.listDeviceIds('switches')].filter(
+      (id) => !devices.needsAttention(id) && diagnostics.listFindings(id).length > 0,
+    ),
+  };
+}
+
+function createSection(title: string, deviceIds: string[]): ListSection {
+  return {
+    title,
+    rows: deviceIds.map((id) => ({
+      key: id,
+      render: (position) => <DeviceProblems deviceId={id} position={position} />,
+    })),
+  };
+}
+
+export const CheckDevicesScreen = observer(function CheckDevicesScreen(): ReactElement {
+  const session = useZoneSession();
+  const { diagnostics, data } = session;
+  const getPath = useZonePath();
+  const { runAction } = useAction();
+  // Not the progress's own status, which a check of a single device also sets.
+  const [outcome, setOutcome] = useState<CheckProgress['status']>('idle');
+  // Compared by value, so that a device's answer renders the progress ring and not the list.
+  const state = useMemo(
+    () => computed(() => readCheckState(session), { equals: compareStructural }),
+    [session],
+  );
+  const { isChecking, problemIds, differingIds, asleepIds } = state.get();
+
+  useKeepScreenAwake(isChecking);
+  useEffect(() => () => diagnostics.stop(), [diagnostics]);
+
+  if (data.devices.size === 0) {
+    const button = <Button label="Add devices" onPress={() => router.push(getPath('discover'))} />;
+    return (
+      <Screen title={TITLE} bottomActions={button}>
+        <EmptyState
+          drawing="devices"
+          title="No devices to check"
+          message="Once the zone has devices, this finds the ones that need attention."
+        />
+      </Screen>
+    );
+  }
+
+  const checkZone = async (): Promise<void> => {
+    setOutcome('stopped');
+    await diagnostics.checkDevices();
+    if (!diagnostics.isChecking) setOutcome(diagnostics.progress.status);
+  };
+  const canRepair = differingIds.length > 0;
+  const idleButtons = (
+    <>
+      {canRepair && (
+        <Button
+          label={`Repair ${formatCount(differingIds.length, 'device')}`}
+          icon={Wrench}
+          onPress={() =>
+            void runAction(() => diagnostics.repair(differingIds), {
+              successMessage: 'Sending this zone’s values…',
+            })
+          }
+        />
+      )}
+      <Button
+        label={outcome === 'idle' ? 'Check all devices' : 'Check all again'}
+        icon={Stethoscope}
+        variant={canRepair || outcome === 'finished' ? 'secondary' : 'primary'}
+        isDisabled={session.connectionState !== 'connected'}
+        onPress={() => void checkZone()}
+      />
+    </>
+  );
+  const isAllGood = outcome === 'finished' && problemIds.length + asleepIds.length === 0;
+
+  return (
+    <SectionListScreen
+      title={TITLE}
+      subtitle={joinDetails(data.zone.name, formatCount(data.devices.size, 'device'))}
+      headerActions={<ConnectionChip />}
+      header={
+        <>
+          <ConnectionBanner />
+          <CheckSummary
+            outcome={outcome}
+            problemCount={problemIds.length}
+            asleepCount={asleepIds.length}
+          />
+        </>
+      }
+      sections={[
+        createSection(outcome === 'idle' ? 'Already known' : 'Needs attention', problemIds),
+        createSection('Asleep', asleepIds),
+      ]}
+      footer={
+        isAllGood &&
+        !isChecking && (
+          <EmptyState
+            drawing="allGood"
+            title="Ready for the next step"
+            message="See whether the settings meet your energy code."
+            action={{
+              label: 'Energy code check',
+              onPress: () => router.push(getPath('energy-code')),
+            }}
+          />
+        )
+      }
+      bottomActions={
+        isChecking ? (
+          <Button label="Stop" variant="secondary" onPress={() => diagnostics.stop()} />
+        ) : (
+          idleButtons
+        )
+      }
+    />
+  );
+});

@@ -1,0 +1,81 @@
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import type { CheckProgress } from '../../commissioning/maintenance/Diagnostics';
+import { formatCount } from '../../domain/labels';
+import { TONE_ICONS } from '../../ui/Banner';
+import { ProgressRing } from '../../ui/ProgressRing';
+import { SummaryCard, ToneBadge } from '../../ui/SummaryCard';
+import { useZoneSession } from '../common/storeHooks';
+
+interface CheckSummaryProps {
+  /** How the last check of the whole zone ended. */
+  outcome: CheckProgress['status'];
+  problemCount: number;
+  asleepCount: number;
+}
+
+const RunningCheck = observer(function RunningCheck(): ReactElement {
+  const { status, checkedCount, totalCount } = useZoneSession().diagnostics.progress;
+  const isContacting = status === 'contacting';
+  return (
+    <SummaryCard
+      figure={
+        <ProgressRing
+          label="Devices checked"
+          progress={checkedCount / (totalCount || 1)}
+          text={`${checkedCount}/${totalCount}`}
+        />
+      }
+      title={isContacting ? 'Calling each device' : 'Reading their settings'}
+      message={`Step ${isContacting ? 1 : 2} of 2. The lights don’t change, and the screen stays on.`}
+    />
+  );
+});
+
+export const CheckSummary = observer(function CheckSummary({
+  outcome,
+  problemCount,
+  asleepCount,
+}: CheckSummaryProps): ReactElement {
+  if (useZoneSession().diagnostics.isChecking) return <RunningCheck />;
+
+  if (outcome === 'idle') {
+    return (
+      <SummaryCard
+        figure={<ToneBadge icon={Stethoscope} tone="neutral" />}
+        title="Read every device back"
+        message="Finds what isn’t responding, is low on battery, reports a fault or holds other settings than this zone."
+      />
+    );
+  }
+  if (outcome !== 'finished') {
+    return (
+      <SummaryCard
+        figure={<ToneBadge icon={TONE_ICONS.warning} tone="warning" />}
+        title={outcome === 'interrupted' ? 'The connection was lost' : 'Check stopped'}
+        message="Some devices weren’t checked, so there may be more problems. Check again to cover them all."
+      />
+    );
+  }
+  if (problemCount > 0) {
+    return (
+      <SummaryCard
+        figure={<ToneBadge icon={TONE_ICONS.danger} tone="danger" />}
+        title={formatCount(problemCount, 'device needs attention', 'devices need attention')}
+        message="The check has finished. Each one’s next step is below."
+      />
+    );
+  }
+  return (
+    <SummaryCard
+      figure={<ToneBadge icon={TONE_ICONS.success} tone="success" />}
+      title="No problems found"
+      message={
+        asleepCount > 0
+          ? `${formatCount(asleepCount, 'battery device was', 'battery devices were')} asleep and couldn’t be checked. The rest answered.`
+          : 'Every device answered, and none reports a fault or a changed setting.'
+      }
+    />
+  );
+});

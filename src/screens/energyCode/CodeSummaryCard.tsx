@@ -1,0 +1,101 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { ENERGY_CODES } from '../../domain/energy/codes';
+import { formatCount } from '../../domain/labels';
+import { energyCodeSchema, type EnergyCode } from '../../domain/schemas';
+import { Card } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
+import { OptionSheet } from '../../ui/overlays/OptionSheet';
+import { SegmentBar } from '../../ui/SegmentBar';
+import { HStack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme/ThemeProvider';
+import { MIN_TARGET_SIZE, radius, spacing } from '../../ui/theme/tokens';
+import { Touchable } from '../../ui/Touchable';
+import { useZoneSession } from '../common/storeHooks';
+import { useAction } from '../common/useAction';
+
+const MAX_SEGMENT_COUNT = 40;
+
+const CODE_DESCRIPTIONS: Record<EnergyCode, string> = {
+  iecc2021: 'International Energy Conservation Code',
+  ashrae901: 'Energy Standard for Buildings',
+  title24: 'California Energy Code',
+};
+
+const CODE_OPTIONS = energyCodeSchema.options.map((value) => ({
+  value,
+  label: ENERGY_CODES[value].name,
+  description: CODE_DESCRIPTIONS[value],
+}));
+
+/** How many groups pass, and the choice of code. */
+export const CodeSummaryCard = observer(function CodeSummaryCard(): ReactElement {
+  const { compliance } = useZoneSession();
+  const { colors } = useTheme();
+  const { runAction } = useAction();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { passing, toFix, notChecked, total } = compliance.counts;
+  const codeName = ENERGY_CODES[compliance.code].name;
+
+  // Rounding up keeps a segment for the one failing group of a large zone.
+  const createSegments = (groupCount: number, color: string | null): (string | null)[] =>
+    Array.from(
+      { length: Math.ceil((groupCount * Math.min(total, MAX_SEGMENT_COUNT)) / total) },
+      () => color,
+    );
+
+  return (
+    <Card>
+      <HStack wrap gap="sm" justify="space-between">
+        <Text color="textSecondary" aria-live="polite">
+          <Text variant="readout">{passing}</Text> of{' '}
+          {formatCount(total, 'group passes', 'groups pass')}
+        </Text>
+        <Touchable
+          role="button"
+          label={`Energy code, ${codeName}`}
+          onPress={() => setIsPickerOpen(true)}
+          style={[styles.picker, { backgroundColor: colors.surfaceRaised }]}
+        >
+          <Text variant="label" style={styles.pickerLabel}>
+            {codeName}
+          </Text>
+          <Icon source={ChevronDown} size={16} />
+        </Touchable>
+      </HStack>
+      <SegmentBar
+        segmentColors={[
+          ...createSegments(passing, colors.success),
+          ...createSegments(notChecked, null),
+          ...createSegments(toFix, colors.danger),
+        ]}
+      />
+      {isPickerOpen && (
+        <OptionSheet
+          title="Energy code"
+          subtitle="The drawings or the permit name the one that applies."
+          options={CODE_OPTIONS}
+          selectedValue={compliance.code}
+          onSelect={(code) => void runAction(() => compliance.setCode(code))}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  picker: {
+    minHeight: MIN_TARGET_SIZE,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.field,
+  },
+  pickerLabel: { flexShrink: 1 },
+});

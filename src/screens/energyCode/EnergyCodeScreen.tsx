@@ -1,0 +1,128 @@
+import { router } from 'expo-router';
+import Share from 'lucide-react-native/icons/share';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactElement } from 'react';
+import { describeCheckLimits } from '../../domain/energy/codes';
+import type { CheckStatus, Fix } from '../../domain/energy/findings';
+import { joinDetails, ROOM_TYPE_LABELS } from '../../domain/labels';
+import { roomTypeSchema, type Group } from '../../domain/schemas';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
+import { OptionSheet } from '../../ui/overlays/OptionSheet';
+import { useToast } from '../../ui/overlays/overlayContext';
+import { Screen } from '../../ui/screen/Screen';
+import { SectionListScreen, type ListSection } from '../../ui/screen/SectionListScreen';
+import { Footnote } from '../../ui/SectionHeader';
+import { ConnectionBanner } from '../common/ConnectionBanner';
+import { formatRelativeTime } from '../common/formatting';
+import { MESH_ERROR_MESSAGES } from '../common/meshErrorMessages';
+import { useZoneSession } from '../common/storeHooks';
+import { useAction } from '../common/useAction';
+import { useNowMs } from '../common/useNowMs';
+import { useZonePath } from '../common/useZonePath';
+import { CodeSummaryCard } from './CodeSummaryCard';
+import { GroupCheckCard, PassingGroupRow } from './GroupCheckItems';
+
+const TITLE = 'Energy code check';
+const ROOM_TYPE_OPTIONS = roomTypeSchema.options.map((value) => ({
+  value,
+  label: ROOM_TYPE_LABELS[value],
+}));
+
+export const EnergyCodeScreen = observer(function EnergyCodeScreen(): ReactElement {
+  const session = useZoneSession();
+  const { compliance, groups, sync } = session;
+  const getPath = useZonePath();
+  const nowMs = useNowMs();
+  const showToast = useToast();
+  const { runAction } = useAction();
+  const [roomTypeGroup, setRoomTypeGroup] = useState<Group | null>(null);
+
+  if (compliance.checks.length === 0) {
+    const button = <Button label="Go to Groups" onPress={() => router.dismissTo(getPath())} />;
+    return (
+      <Screen title={TITLE} bottomActions={button}>
+        <EmptyState
+          drawing="groups"
+          title="No groups to check"
+          message="Create a group for each room, and this checks its settings against your energy code."
+        />
+      </Screen>
+    );
+  }
+
+  const applyFix = (group: Group, fix: Fix): void => {
+    if (fix.type === 'navigate') {
+      if (fix.screen === 'roomType') setRoomTypeGroup(group);
+      else router.push(getPath('groups', group.id, 'members'));
+      return;
+    }
+    if (fix.type !== 'changes' && session.connectionState !== 'connected') {
+      showToast({ message: MESH_ERROR_MESSAGES.disconnected, tone: 'warning' });
+      return;
+    }
+    const successMessage =
+      fix.type === 'changes'
+        ? `Changed “${group.name}”. It counts once the lights confirm.`
+        : `Sending to “${group.name}”…`;
+    void runAction(() => compliance.applyFix(group.id, fix), { successMessage });
+  };
+  const openGroup = (group: Group): void => router.push(getPath('groups', group.id));
+
+  const createSection = (title: string, status: CheckStatus): ListSection => {
+    const Item = status === 'passing' ? PassingGroupRow : GroupCheckCard;
+    const checks = compliance.checks.filter((check) => check.status === status);
+    return {
+      title,
+      rows: checks.map((check) => ({
+        key: check.group.id,
+        render: (position) => (
+          <Item check={check} position={position} onOpen={openGroup} onFix={applyFix} />
+        ),
+      })),
+    };
+  };
+
+  return (
+    <>
+      <SectionListScreen
+        title={TITLE}
+        subtitle={joinDetails(
+          session.data.zone.name,
+          sync.lastSyncedAt !== null && `synced ${formatRelativeTime(sync.lastSyncedAt, nowMs)}`,
+        )}
+        headerActions={
+          <IconButton
+            icon={Share}
+            label="Handover report"
+            onPress={() => router.navigate(getPath('report'))}
+          />
+        }
+        header={
+          <>
+            <CodeSummaryCard />
+            <ConnectionBanner />
+          </>
+        }
+        sections={[
+          createSection('To fix', 'toFix'),
+          createSection('Not checked', 'notChecked'),
+          createSection('Passing', 'passing'),
+        ]}
+        footer={<Footnote>{describeCheckLimits(compliance.code)}</Footnote>}
+      />
+      {roomTypeGroup && (
+        <OptionSheet
+          title="Room type"
+          subtitle={`What kind of room is “${roomTypeGroup.name}”? Its settings stay as they are.`}
+          options={ROOM_TYPE_OPTIONS}
+          onSelect={(roomType) =>
+            void runAction(() => groups.saveSensorForm(roomTypeGroup.id, { roomType }, new Map()))
+          }
+          onClose={() => setRoomTypeGroup(null)}
+        />
+      )}
+    </>
+  );
+});

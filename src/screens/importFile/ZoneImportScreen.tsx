@@ -1,0 +1,167 @@
+import { router } from 'expo-router';
+import FileDown from 'lucide-react-native/icons/file-down';
+import GitMerge from 'lucide-react-native/icons/git-merge';
+import type { ReactElement } from 'react';
+import type { MergeItem } from '../../domain/merge/describeChanges';
+import type { ImportPreview } from '../../stores/ImportStore';
+import { Banner, TONE_ICONS } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { CountRow, type Count } from '../../ui/CountRow';
+import { useConfirmation } from '../../ui/overlays/overlayContext';
+import { navigateBack } from '../../ui/screen/ScreenFrame';
+import { SectionListScreen, type ListSection } from '../../ui/screen/SectionListScreen';
+import { SummaryCard, ToneBadge } from '../../ui/SummaryCard';
+import { formatRelativeTime, useClockTimeFormat } from '../common/formatting';
+import { useAppStore } from '../common/storeHooks';
+import { useNowMs } from '../common/useNowMs';
+import { getZonePath } from '../common/useZonePath';
+import { describeImportError } from './importErrorTexts';
+import { createChangeSection, createConflictSection, createSkippedSection } from './importSections';
+
+type ZoneImportPreview = Exclude<ImportPreview, { kind: 'template' }>;
+
+interface ZoneImportScreenProps {
+  fileName: string;
+  preview: ZoneImportPreview;
+  status: 'preview' | 'applying' | 'done';
+  /** Why the last attempt failed, or null. */
+  error: unknown;
+}
+
+function describeImport(preview: ZoneImportPreview, isDone: boolean): string {
+  if (preview.kind === 'cdb') {
+    return 'A site set up by another app. No device changes until you take it over.';
+  }
+  if (preview.isNewZone) {
+    return isDone
+      ? 'You can work in this zone at the same time as its other phones.'
+      : 'A new zone for this phone.';
+  }
+  if (!preview.hasChanges) return 'This phone already has everything in the file.';
+  return isDone
+    ? 'The file’s work is merged with yours.'
+    : 'Merges with the zone on this phone. Only what is listed below changes.';
+}
+
+function listCounts({ isNewZone, added, changed, removed }: ZoneImportPreview): Count[] {
+  if (!isNewZone) {
+    return [
+      { label: 'added', count: added.length, tone: 'success' },
+      { label: 'changed', count: changed.length, tone: 'warning' },
+      { label: 'removed', count: removed.length, tone: 'danger' },
+    ];
+  }
+  return (['devices', 'groups', 'scenes'] as const).map((kind) => {
+    const count = added.filter((item) => item.kind === kind).length;
+    return { label: count === 1 ? kind.slice(0, -1) : kind, count };
+  });
+}
+
+/** What a zone file or a mesh configuration database adds, changes and removes, before and after. */
+export function ZoneImportScreen({
+  fileName,
+  preview,
+  status,
+  error,
+}: ZoneImportScreenProps): ReactElement {
+  const app = useAppStore();
+  const requestConfirmation = useConfirmation();
+  const timeFormat = useClockTimeFormat();
+  const editedText = formatRelativeTime(preview.fileUpdatedAt, useNowMs());
+  const { zoneId, zoneName, isNewZone, needsConfirmation, conflicts } = preview;
+  const isDone = status === 'done';
+
+  const importZone = async (): Promise<void> => {
+    const isOlderFileConfirmed =
+      needsConfirmation &&
+      (await requestConfirmation({
+        title: 'Import an older file?',
+        message: `It has a lower revision than “${zoneName}” on this phone, and was last edited ${editedText}. The items listed as changed or removed will be overwritten.`,
+        confirmLabel: 'Import anyway',
+        isDestructive: true,
+      }));
+    if (needsConfirmation && !isOlderFileConfirmed) return;
+    await app.imports.apply({ isOlderFileConfirmed });
+  };
+
+  const isZoneOpen = app.session?.zoneId === zoneId;
+  const openZone = (...segments: string[]): void => {
+    const path = getZonePath(zoneId, ...segments);
+    if (!isZoneOpen) return router.replace(path, { withAnchor: segments.length > 0 });
+    navigateBack();
+    if (segments.length > 0) router.push(path);
+  };
+
+  const renderButton = (): ReactElement => {
+    if (!isDone) {
+      const label = isNewZone ? 'Import zone' : 'Merge into zone';
+      return (
+        <Button label={label} isBusy={status === 'applying'} onPress={() => void importZone()} />
+      );
+    }
+    if (conflicts.some(({ kind }) => kind === 'unicastAddress')) {
+      return <Button label="Repair conflicts" onPress={() => openZone('sync')} />;
+    }
+    return <Button label={isZoneOpen ? 'Done' : 'Open zone'} onPress={() => openZone()} />;
+  };
+
+  const createSection = (title: string, items: MergeItem[]): ListSection =>
+    createChangeSection(title, items, timeFormat);
+  const changeSections = isNewZone
+    ? [
+        createSection(
+          'Groups',
+          preview.added.filter(({ kind }) => kind === 'groups'),
+        ),
+      ]
+    : [
+        createSection('Removed', preview.removed),
+        createSection('Changed', preview.changed),
+        createSection('Added', preview.added),
+      ];
+  const pendingIcon = isNewZone ? FileDown : GitMerge;
+
+  return (
+    <SectionListScreen
+      title={isDone ? 'Imported' : 'Import'}
+      subtitle={fileName}
+      header={
+        <>
+          {error !== null && <Banner tone="danger" {...describeImportError(error)} />}
+          <SummaryCard
+            figure={
+              <ToneBadge
+                icon={isDone ? TONE_ICONS.success : pendingIcon}
+                tone={isDone ? 'success' : 'neutral'}
+              />
+            }
+            title={zoneName}
+            message={describeImport(preview, isDone)}
+          >
+            <CountRow counts={listCounts(preview)} />
+          </SummaryCard>
+          {needsConfirmation && !isDone && (
+            <Banner
+              tone="warning"
+              title="Older than your copy"
+              message={`The file was last edited ${editedText}. It can still hold a co-worker’s work, so look through the changes first.`}
+            />
+          )}
+          {preview.kind === 'cdb' && preview.sameNetworkZoneName !== null && !isDone && (
+            <Banner
+              tone="warning"
+              title="This phone already has these lights"
+              message={`They are in “${preview.sameNetworkZoneName}”. Importing makes a second zone, whose settings can undo the first one’s.`}
+            />
+          )}
+        </>
+      }
+      sections={[
+        createConflictSection(conflicts),
+        createSkippedSection(preview.kind === 'cdb' ? preview.skipped : []),
+        ...changeSections,
+      ]}
+      bottomActions={renderButton()}
+    />
+  );
+}

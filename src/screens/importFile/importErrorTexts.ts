@@ -1,0 +1,167 @@
+import { ImportError, type ImportProblem } from '../../files/ImportError';
+import { getErrorMessage } from '../common/errorMessages';
+
+interface ImportErrorText {
+  title: string;
+  /** The cause and the next step. */
+  message: string;
+}
+
+const EXPORT_AGAIN = 'Ask for a fresh export.';
+
+const RECORD_NOUNS: Record<string, string> = {
+  zone: 'the zone',
+  devices: 'device',
+  nodes: 'device',
+  groups: 'group',
+  scenes: 'scene',
+  timers: 'timer',
+  bindings: 'switch button',
+  circadian: 'circadian curve',
+  walkTests: 'walk test',
+  installations: 'phone',
+  netKeys: 'network key',
+  appKeys: 'application key',
+};
+
+export const FIELD_LABELS: Record<string, string> = {
+  name: 'name',
+  groupIds: 'groups',
+  mode: 'sensor mode',
+  turnOnMode: 'turn-on mode',
+  turnOnLevel: 'turn-on level',
+  occupancyTimeoutS: 'timeout',
+  dimmedLevel: 'dimmed level',
+  dimmedDurationS: 'dimmed time',
+  vacancyLevel: 'vacancy level',
+  highEndTrim: 'high-end trim',
+  roomType: 'room type',
+  calibration: 'calibration',
+  disableMotion: 'motion trigger',
+  switchMode: 'switch mode',
+  unicastAddress: 'address',
+  groupAddress: 'address',
+  sceneNumber: 'scene number',
+  firmware: 'firmware',
+  entries: 'levels',
+  points: 'curve',
+  level: 'level',
+  cctK: 'colour temperature',
+  time: 'time',
+  weekdays: 'days',
+  enabled: 'on or off',
+  action: 'action',
+  targetId: 'target',
+  defaultSceneId: 'default scene',
+  energyCode: 'energy code',
+};
+
+/** `groups[2].occupancyTimeoutS` becomes "the timeout of group 3". */
+function describePath(path: string): string {
+  const segments = path.split('.').map((segment) => {
+    const [name = '', index] = segment.split(/[[\]]/);
+    return { name, index };
+  });
+  const record = segments.find(({ name }) => name in RECORD_NOUNS);
+  const field = segments.at(-1);
+  const fieldLabel = FIELD_LABELS[field?.name ?? ''] ?? `entry “${field?.name}”`;
+  if (!record) return `the ${fieldLabel}`;
+  const position = record.index === undefined ? '' : ` ${Number(record.index) + 1}`;
+  const recordLabel = `${RECORD_NOUNS[record.name]}${position}`;
+  return field === record ? recordLabel : `the ${fieldLabel} of ${recordLabel}`;
+}
+
+function describeProblem(problem: ImportProblem): ImportErrorText {
+  switch (problem.code) {
+    case 'empty':
+      return {
+        title: 'The file is empty',
+        message: 'It may not have finished downloading. Ask for it to be sent again.',
+      };
+    case 'notRecognized':
+      return {
+        title: 'This isn’t a lighting file',
+        message: 'Choose a zone or template from this app, or a mesh configuration database.',
+      };
+    case 'damaged':
+      return {
+        title: 'The file is damaged',
+        message: 'It was cut short or corrupted on the way. Ask for it to be sent again.',
+      };
+    case 'notUtf8':
+      return {
+        title: 'The file’s text can’t be read',
+        message: 'An editor saved it in another encoding. Save it as UTF-8, or use the original.',
+      };
+    case 'newerFormat':
+      return {
+        title: 'The file is from a newer app',
+        message: `This version can’t read format ${problem.format}. Update the app, then import it again.`,
+      };
+    case 'tooLarge':
+      return {
+        title: 'The file is too large',
+        message: `The limit is ${problem.maxBytes / 2 ** 20} MB unpacked. Check that it is the right file.`,
+      };
+    case 'tooManyDevices':
+      return {
+        title: 'Too many devices',
+        message: `The zone would have ${problem.deviceCount}, and the limit is ${problem.maxDeviceCount}. Split the site into several zones.`,
+      };
+    case 'invalidValue': {
+      const fault =
+        problem.value === undefined
+          ? 'is missing or wrong'
+          : `is ${problem.value}, which isn’t allowed`;
+      return {
+        title: 'The file has a wrong value',
+        message: `In the file, ${describePath(problem.path)} ${fault}. ${EXPORT_AGAIN}`,
+      };
+    }
+    case 'duplicateId':
+      return {
+        title: 'The file lists something twice',
+        message: `In the file, ${describePath(problem.path)} repeats an earlier one. ${EXPORT_AGAIN}`,
+      };
+    case 'duplicateAddress':
+      return {
+        title: 'An address is used twice',
+        message: `“${problem.otherName}” and “${problem.name}” both have address ${problem.address}. ${EXPORT_AGAIN}`,
+      };
+    case 'duplicateSceneNumber':
+      return {
+        title: 'A scene number is used twice',
+        message: `“${problem.otherName}” and “${problem.name}” are both scene ${problem.sceneNumber}. ${EXPORT_AGAIN}`,
+      };
+    case 'danglingReference':
+      return {
+        title: `A ${problem.target} is missing`,
+        message: `“${problem.name}” uses a ${problem.target} that isn’t in the file. ${EXPORT_AGAIN}`,
+      };
+    case 'wrongKind':
+      return problem.actual === 'template'
+        ? {
+            title: 'This is a template, not a zone',
+            message: 'It holds settings, and no devices. Import it from Templates.',
+          }
+        : {
+            title: 'This is a zone, not a template',
+            message: 'Import it from the Zone list. You can then save it as a template.',
+          };
+    case 'keyMismatch':
+      return {
+        title: 'The file doesn’t match this zone',
+        message: `“${problem.name}” has another key in the file than on this phone, so the file was edited. ${EXPORT_AGAIN}`,
+      };
+    case 'readFailed':
+      return {
+        title: 'The file couldn’t be opened',
+        message: 'If it is in cloud storage, download it to this phone first, then try again.',
+      };
+  }
+}
+
+export function describeImportError(error: unknown): ImportErrorText {
+  if (error instanceof ImportError) return describeProblem(error.problem);
+  return { title: 'The file wasn’t imported', message: getErrorMessage(error) };
+}

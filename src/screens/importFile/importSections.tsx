@@ -1,0 +1,139 @@
+import Building from 'lucide-react-native/icons/building';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
+import Clock from 'lucide-react-native/icons/clock';
+import Footprints from 'lucide-react-native/icons/footprints';
+import GitMerge from 'lucide-react-native/icons/git-merge';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import ToggleLeft from 'lucide-react-native/icons/toggle-left';
+import { parseTimeOfDay } from '../../domain/automation/localTime';
+import { formatList, joinDetails } from '../../domain/labels';
+import type { MergeItem } from '../../domain/merge/describeChanges';
+import type { MergeConflict } from '../../domain/merge/repairConflicts';
+import type { CdbSkippedItem, CdbSkipReason } from '../../files/cdb/parseCdb';
+import { TONE_ICONS } from '../../ui/Banner';
+import type { IconSource } from '../../ui/Icon';
+import { Row } from '../../ui/Row';
+import type { ListSection } from '../../ui/screen/SectionListScreen';
+import type { ValueFormat } from '../../ui/values/valueFormats';
+import { FIELD_LABELS } from './importErrorTexts';
+
+export const RECORD_KINDS: Record<MergeItem['kind'], { label: string; icon: IconSource }> = {
+  zone: { label: 'Zone', icon: Building },
+  devices: { label: 'Device', icon: Lightbulb },
+  groups: { label: 'Group', icon: LayoutGrid },
+  scenes: { label: 'Scene', icon: Sparkles },
+  timers: { label: 'Timer', icon: Clock },
+  bindings: { label: 'Switch button', icon: ToggleLeft },
+  circadian: { label: 'Circadian rhythm', icon: Sunrise },
+  walkTests: { label: 'Walk test', icon: Footprints },
+};
+
+const SKIP_REASONS: Record<CdbSkipReason, string> = {
+  provisioner: 'A phone or tool, not a device.',
+  excluded: 'The other app was removing it.',
+  noDeviceKey: 'The file lacks its key. Reset it and add it again.',
+  otherSubnet: 'It is on another network key than this zone.',
+  unsupportedAddress: 'This app can’t use this kind of group address.',
+  sceneWithoutLevels: 'The file has no levels for this scene. The lights keep it.',
+  buttonAssignments: 'Its buttons keep working, but aren’t shown in this app.',
+  extraNetworkKey: 'A zone has only one network key.',
+  extraApplicationKey: 'A zone has only one application key.',
+};
+
+function describeConflict(conflict: MergeConflict): { title: string; subtitle: string } {
+  switch (conflict.kind) {
+    case 'unicastAddress':
+      return {
+        title: conflict.name,
+        subtitle: `Has the same address as “${conflict.otherName}”. Add it again from Sync status. It keeps its name and groups.`,
+      };
+    case 'sameDevice':
+      return {
+        title: conflict.name,
+        subtitle: `Two phones added this device. It replaces “${conflict.otherName}”.`,
+      };
+    case 'groupAddress':
+      return {
+        title: conflict.name,
+        subtitle: `Shared an address with “${conflict.otherName}”, and gets a new one automatically.`,
+      };
+    case 'groupName':
+      return {
+        title: conflict.name,
+        subtitle: `Two groups had this name. The newer one becomes “${conflict.newName}”.`,
+      };
+    case 'sceneNumber':
+      return {
+        title: conflict.name,
+        subtitle: `Shared a scene number with “${conflict.otherName}”, and gets a new one automatically.`,
+      };
+    case 'sourceAddress':
+      return {
+        title: 'This phone',
+        subtitle: 'Shared an address with another phone, and gets a new one automatically.',
+      };
+  }
+}
+
+function describeFields(fields: readonly string[]): string {
+  const labels = new Set(fields.map((field) => FIELD_LABELS[field] ?? 'details'));
+  return formatList([...labels]);
+}
+
+export function createChangeSection(
+  title: string,
+  items: readonly MergeItem[],
+  timeFormat: ValueFormat,
+): ListSection {
+  return {
+    title,
+    rows: items.map(({ kind, id, name, fields }) => ({
+      key: `${kind}/${id}`,
+      render: (position) => (
+        <Row
+          icon={RECORD_KINDS[kind].icon}
+          title={
+            kind === 'timers' ? timeFormat.formatValue(parseTimeOfDay(name)) : name || 'Removed'
+          }
+          subtitle={joinDetails(RECORD_KINDS[kind].label, describeFields(fields))}
+          position={position}
+        />
+      ),
+    })),
+  };
+}
+
+export function createConflictSection(conflicts: readonly MergeConflict[]): ListSection {
+  return {
+    title: 'Conflicts',
+    rows: conflicts.map((conflict, index) => {
+      const needsUser = conflict.kind === 'unicastAddress';
+      return {
+        key: String(index),
+        render: (position) => (
+          <Row
+            {...describeConflict(conflict)}
+            icon={needsUser ? TONE_ICONS.danger : GitMerge}
+            subtitleTone={needsUser ? 'danger' : 'neutral'}
+            position={position}
+          />
+        ),
+      };
+    }),
+  };
+}
+
+export function createSkippedSection(items: readonly CdbSkippedItem[]): ListSection {
+  return {
+    title: `Skipped · ${items.length}`,
+    rows: items.map(({ name, reason }, index) => ({
+      key: String(index),
+      render: (position) => (
+        <Row icon={CircleMinus} title={name} subtitle={SKIP_REASONS[reason]} position={position} />
+      ),
+    })),
+  };
+}

@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { formatList } from '../../domain/labels';
+import type { OpenProblem } from '../../files/report/reportSummary';
+import { TONE_ICONS } from '../../ui/Banner';
+import { Row } from '../../ui/Row';
+import { RowGroup } from '../../ui/RowGroup';
+import { ToneBadge } from '../../ui/SummaryCard';
+import { useZonePath } from '../common/useZonePath';
+
+/** Each problem that the report will list. A tap leads to where it is fixed. */
+export function OpenProblems({ problems }: { problems: readonly OpenProblem[] }): ReactElement {
+  const getPath = useZonePath();
+
+  const getFixPath = ({ source, tone, records }: OpenProblem): string => {
+    if (source === 'energyCode') return getPath('energy-code');
+    if (source === 'walkTest') return getPath('groups', records[0]?.id ?? '', 'walk-test');
+    return getPath(tone === 'danger' ? 'check-devices' : 'sync');
+  };
+
+  return (
+    <RowGroup>
+      {problems.map((problem) => (
+        <Row
+          key={problem.label}
+          leading={<ToneBadge icon={TONE_ICONS[problem.tone]} tone={problem.tone} size={40} />}
+          title={problem.label}
+          subtitle={formatList(problem.records.map(({ name }) => name))}
+          onPress={() => router.navigate(getFixPath(problem))}
+        />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,121 @@
+import { router } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
+import Footprints from 'lucide-react-native/icons/footprints';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Leaf from 'lucide-react-native/icons/leaf';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Share from 'lucide-react-native/icons/share';
+import Signature from 'lucide-react-native/icons/signature';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactElement } from 'react';
+import { ENERGY_CODES } from '../../domain/energy/codes';
+import { formatCount, formatList } from '../../domain/labels';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Row } from '../../ui/Row';
+import { RowGroup } from '../../ui/RowGroup';
+import { Screen } from '../../ui/screen/Screen';
+import { Footnote, SectionHeader } from '../../ui/SectionHeader';
+import { SummaryCard } from '../../ui/SummaryCard';
+import { useZoneSession } from '../common/storeHooks';
+import { useAction } from '../common/useAction';
+import { useZonePath } from '../common/useZonePath';
+import { ExportZoneSheet } from '../zones/ExportZoneSheet';
+import { OpenProblems } from './OpenProblems';
+import { ReportDrawing } from './ReportDrawing';
+
+const TITLE = 'Handover report';
+
+export const ReportScreen = observer(function ReportScreen(): ReactElement {
+  const { compliance, data, zoneId } = useZoneSession();
+  const getPath = useZonePath();
+  const { runAction, isRunning } = useAction();
+  const [isExportOpen, setIsExportOpen] = useState(false);
+
+  if (data.devices.size === 0) {
+    const button = <Button label="Add devices" onPress={() => router.push(getPath('discover'))} />;
+    return (
+      <Screen title={TITLE} bottomActions={button}>
+        <EmptyState
+          drawing="devices"
+          title="Nothing to hand over yet"
+          message="Once the zone has devices, this makes a PDF of how they are set up."
+        />
+      </Screen>
+    );
+  }
+
+  const { verifiedDeviceCount, passingGroupCount, walkTestedGroupCount, problems } =
+    compliance.reportSummary;
+  const groupCount = data.groups.size;
+  const isReady = problems.length === 0;
+
+  return (
+    <Screen
+      title={TITLE}
+      subtitle={data.zone.name}
+      bottomActions={
+        <Button
+          label={isRunning ? 'Making the PDF…' : 'Share PDF'}
+          icon={Share}
+          isBusy={isRunning}
+          onPress={() => void runAction(() => compliance.shareReport())}
+        />
+      }
+    >
+      <SummaryCard
+        figure={<ReportDrawing />}
+        title={isReady ? 'Ready to hand over' : formatCount(problems.length, 'open problem')}
+        message={
+          isReady
+            ? 'A PDF of how the lighting is set up and what was checked.'
+            : 'The report lists them on its first page. Fix them first, or share it as it is.'
+        }
+      />
+      {!isReady && <OpenProblems problems={problems} />}
+      <SectionHeader title="In the report" />
+      <RowGroup>
+        <Row
+          icon={Leaf}
+          title="Energy code check"
+          subtitle={`${passingGroupCount} of ${groupCount} pass ${ENERGY_CODES[compliance.code].name}`}
+        />
+        <Row
+          icon={LayoutGrid}
+          title={formatCount(groupCount, 'group')}
+          subtitle="Behaviour, diagram and calibration"
+        />
+        <Row
+          icon={Footprints}
+          title="Walk tests"
+          subtitle={`Passed in ${walkTestedGroupCount} of ${formatCount(groupCount, 'group')}`}
+        />
+        <Row
+          icon={Clock}
+          title="Controls"
+          subtitle={formatList([
+            formatCount(data.scenes.size, 'scene'),
+            formatCount(data.timers.size, 'timer'),
+            formatCount(data.bindings.size, 'switch button'),
+          ])}
+        />
+        <Row
+          icon={Lightbulb}
+          title={formatCount(data.devices.size, 'device')}
+          subtitle={`${verifiedDeviceCount} verified, with address and firmware`}
+        />
+        <Row icon={Signature} title="Sign-off" subtitle="Lines for the installer and the owner" />
+      </RowGroup>
+      <Footnote>
+        The report holds no keys. To change the lighting later, the owner also needs the zone file.
+      </Footnote>
+      <Button
+        label="Export zone file"
+        variant="secondary"
+        size="small"
+        onPress={() => setIsExportOpen(true)}
+      />
+      {isExportOpen && <ExportZoneSheet zoneId={zoneId} onClose={() => setIsExportOpen(false)} />}
+    </Screen>
+  );
+});

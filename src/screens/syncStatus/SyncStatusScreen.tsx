@@ -1,0 +1,124 @@
+import { router } from 'expo-router';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { Button } from '../../ui/Button';
+import { CountRow } from '../../ui/CountRow';
+import { SectionListScreen, type ListSection } from '../../ui/screen/SectionListScreen';
+import { Footnote } from '../../ui/SectionHeader';
+import { SummaryCard, ToneBadge } from '../../ui/SummaryCard';
+import { DeviceProblems } from '../checkDevices/DeviceProblems';
+import { ConnectionBanner } from '../common/ConnectionBanner';
+import { ConnectionChip } from '../common/ConnectionChip';
+import { useZoneSession } from '../common/storeHooks';
+import { useNowMs } from '../common/useNowMs';
+import { useZonePath } from '../common/useZonePath';
+import { DeviceRow } from '../devices/DeviceRow';
+import { TakeOverNotice } from '../devices/TakeOverNotice';
+import {
+  describeLastSync,
+  describeSync,
+  listConflictingDevices,
+  listUnmanagedDevices,
+} from './describeSync';
+import { UnsavedDeviceRow } from './UnsavedDeviceRow';
+
+function createUnsavedSection(title: string, deviceIds: string[]): ListSection {
+  return {
+    title,
+    rows: deviceIds.map((id) => ({
+      key: id,
+      render: (position) => <UnsavedDeviceRow deviceId={id} position={position} />,
+    })),
+  };
+}
+
+export const SyncStatusScreen = observer(function SyncStatusScreen(): ReactElement {
+  const session = useZoneSession();
+  const { sync, data } = session;
+  const getPath = useZonePath();
+  const nowMs = useNowMs();
+  const { icon, tone, title, message } = describeSync(session);
+  const { counts, unsavedDeviceIds } = sync;
+  const conflictingDevices = listConflictingDevices(data);
+  const unmanagedIds = listUnmanagedDevices(data).map(({ id }) => id);
+  const openDevice = (deviceId: string): void => router.push(getPath('devices', deviceId));
+
+  const sections: ListSection[] = [
+    {
+      title: 'Conflicts with another phone',
+      rows: conflictingDevices.map(({ id }) => ({
+        key: id,
+        render: (position) => <DeviceProblems deviceId={id} position={position} />,
+      })),
+    },
+    createUnsavedSection('Failed', unsavedDeviceIds.slice(0, counts.failed)),
+    createUnsavedSection('Waiting', unsavedDeviceIds.slice(counts.failed)),
+    {
+      title: 'Not taken over yet',
+      rows: unmanagedIds.map((id) => ({
+        key: id,
+        render: (position) => <DeviceRow deviceId={id} position={position} onOpen={openDevice} />,
+      })),
+    },
+  ];
+
+  return (
+    <SectionListScreen
+      title="Sync status"
+      subtitle={describeLastSync(sync.lastSyncedAt, nowMs)}
+      headerActions={<ConnectionChip />}
+      header={
+        <>
+          <SummaryCard
+            figure={<ToneBadge icon={icon} tone={tone} />}
+            title={title}
+            message={message}
+          >
+            {counts.total > 0 && (
+              <CountRow
+                counts={[
+                  { label: 'saved', count: counts.saved, tone: 'success' },
+                  { label: 'waiting', count: counts.waiting, tone: 'warning' },
+                  {
+                    label: 'failed',
+                    count: counts.failed + conflictingDevices.length,
+                    tone: 'danger',
+                  },
+                ]}
+              />
+            )}
+          </SummaryCard>
+          {unsavedDeviceIds.length > 0 && <ConnectionBanner />}
+          <TakeOverNotice deviceIds={unmanagedIds} />
+        </>
+      }
+      sections={sections}
+      footer={
+        <Footnote>
+          A setting counts as saved once its device has confirmed it. “Last synced” is when they all
+          had.
+        </Footnote>
+      }
+      bottomActions={
+        counts.failed > 0 ? (
+          <Button
+            label="Retry all"
+            icon={RefreshCw}
+            isDisabled={session.connectionState !== 'connected'}
+            onPress={() => sync.retry()}
+          />
+        ) : (
+          counts.total > 0 &&
+          counts.waiting === 0 && (
+            <Button
+              label="Check devices"
+              variant="secondary"
+              onPress={() => router.push(getPath('check-devices'))}
+            />
+          )
+        )
+      }
+    />
+  );
+});

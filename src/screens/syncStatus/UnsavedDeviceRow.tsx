@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import type { DeviceSyncState } from '../../commissioning/sync/syncState';
+import type { Device } from '../../domain/schemas';
+import { Button } from '../../ui/Button';
+import { Row } from '../../ui/Row';
+import type { RowPosition } from '../../ui/RowGroup';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme/ThemeProvider';
+import type { Tone } from '../../ui/theme/tokens';
+import { DeviceIconTile } from '../common/DeviceIconTile';
+import { useZoneSession } from '../common/storeHooks';
+import { useZonePath } from '../common/useZonePath';
+import { describeFinding, describeWaking } from '../devices/findingTexts';
+import { describePendingSettings } from './describePendingSettings';
+
+function describeState(
+  { status, cause, isAsleep, pendingKeys }: DeviceSyncState,
+  device: Device,
+): { subtitle: string; tone: Tone; detail?: string } {
+  const settings = describePendingSettings(pendingKeys);
+  if (cause !== null) {
+    const { title, message, tone } = describeFinding({ kind: 'syncFailed', cause }, device);
+    return { subtitle: title, tone, detail: `Not saved: ${settings}. ${message}` };
+  }
+  if (status === 'differs') {
+    const detail = 'Open it to choose between its values and this zone’s.';
+    return { subtitle: 'Settings differ', tone: 'warning', detail };
+  }
+  if (isAsleep) {
+    const detail = `Waiting: ${settings}. ${describeWaking(device)}`;
+    return { subtitle: 'Asleep', tone: 'warning', detail };
+  }
+  if (status === 'checking') return { subtitle: 'Waiting to be read back', tone: 'neutral' };
+  const verb = status === 'sending' ? 'Sending' : 'Waiting:';
+  return { subtitle: `${verb} ${settings}`, tone: 'neutral' };
+}
+
+/** A device that has not confirmed every setting: which ones, and why. */
+export const UnsavedDeviceRow = observer(function UnsavedDeviceRow({
+  deviceId,
+  position,
+}: {
+  deviceId: string;
+  position: RowPosition;
+}): ReactElement | null {
+  const { data, sync, connectionState } = useZoneSession();
+  const { isLargeText } = useTheme();
+  const getPath = useZonePath();
+  const device = data.devices.get(deviceId);
+  if (!device) return null;
+
+  const state = sync.getDeviceState(deviceId);
+  const { subtitle, tone, detail } = describeState(state, device);
+  const hasRetry = (state.status === 'failed' || state.isAsleep) && !isLargeText;
+  return (
+    <Row
+      title={device.name}
+      subtitle={subtitle}
+      subtitleTone={tone}
+      accessibilityLabel={[device.name, subtitle, detail].filter(Boolean).join(', ')}
+      leading={!isLargeText && !hasRetry && <DeviceIconTile device={device} />}
+      footer={detail && <Text variant="secondary">{detail}</Text>}
+      hasChevron={!hasRetry}
+      action={
+        hasRetry && (
+          <Button
+            label="Retry"
+            accessibilityLabel={`Retry ${device.name}`}
+            variant="secondary"
+            size="small"
+            isDisabled={connectionState !== 'connected'}
+            onPress={() => sync.retry([deviceId])}
+          />
+        )
+      }
+      position={position}
+      onPress={() => router.push(getPath('devices', deviceId))}
+    />
+  );
+});

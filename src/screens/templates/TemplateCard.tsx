@@ -1,0 +1,123 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { formatList, joinDetails } from '../../domain/labels';
+import type { Template } from '../../domain/templates/template';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { IconButton } from '../../ui/IconButton';
+import { ActionSheet } from '../../ui/overlays/ActionSheet';
+import { useConfirmation } from '../../ui/overlays/overlayContext';
+import { SegmentBar } from '../../ui/SegmentBar';
+import { HStack, VStack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { getLightGradient, isLit } from '../../ui/theme/lightColor';
+import { spacing } from '../../ui/theme/tokens';
+import { formatRelativeTime } from '../common/formatting';
+import { NameSheet } from '../common/NameSheet';
+import { useAppStore } from '../common/storeHooks';
+import { useAction } from '../common/useAction';
+import { useNowMs } from '../common/useNowMs';
+import { listTemplateCounts } from './templateContents';
+
+const MAX_SEGMENT_COUNT = 24;
+
+interface TemplateCardProps {
+  template: Template;
+  onApply: () => void;
+}
+
+/** A template with its menu. The bar shows the colours of its default scene. */
+export function TemplateCard({ template, onApply }: TemplateCardProps): ReactElement {
+  const { templates } = useAppStore();
+  const requestConfirmation = useConfirmation();
+  const { runAction } = useAction();
+  const nowMs = useNowMs();
+  const [openSheet, setOpenSheet] = useState<'menu' | 'rename' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const { id, name, groups, scenes, createdAt } = template;
+  const entries = scenes.find((scene) => scene.isDefault)?.entries ?? [];
+
+  const confirmDeletion = async (): Promise<void> => {
+    const isConfirmed = await requestConfirmation({
+      title: `Delete “${name}”?`,
+      message: 'Zones that you applied it to keep their settings.',
+      confirmLabel: 'Delete template',
+      isDestructive: true,
+    });
+    if (isConfirmed) await runAction(() => templates.deleteTemplate(id));
+  };
+
+  return (
+    <Card>
+      <HStack gap="xs" align="flex-start" style={{ marginRight: -spacing.md }}>
+        <VStack gap="none" fill>
+          <Text variant="cardTitle">{name}</Text>
+          <Text variant="secondary">
+            {joinDetails(
+              ...listTemplateCounts(template).map(({ count, label }) => `${count}\u00a0${label}`),
+            )}
+          </Text>
+        </VStack>
+        <IconButton
+          icon={Ellipsis}
+          label={`Options for ${name}`}
+          variant="muted"
+          onPress={() => setOpenSheet('menu')}
+        />
+      </HStack>
+      {entries.length > 0 && (
+        <SegmentBar
+          segmentColors={entries
+            .slice(0, MAX_SEGMENT_COUNT)
+            .map((entry) => (isLit(entry) ? getLightGradient(entry)[0] : null))}
+        />
+      )}
+      <Text variant="secondary">
+        {joinDetails(
+          formatList(groups.map((group) => group.name)),
+          `Saved ${formatRelativeTime(createdAt, nowMs)}`,
+        )}
+      </Text>
+      <Button
+        label="Apply"
+        accessibilityLabel={`Apply ${name}`}
+        variant="secondary"
+        size="small"
+        onPress={onApply}
+      />
+      {openSheet === 'menu' && (
+        <ActionSheet
+          title={name}
+          onClose={closeSheet}
+          actions={[
+            { label: 'Rename', icon: Pencil, onPress: () => setOpenSheet('rename') },
+            {
+              label: 'Export',
+              description: 'It holds no keys or devices, so it is safe to share',
+              icon: Share,
+              onPress: () => void runAction(() => templates.exportTemplate(id)),
+            },
+            {
+              label: 'Delete',
+              icon: Trash,
+              isDestructive: true,
+              onPress: () => void confirmDeletion(),
+            },
+          ]}
+        />
+      )}
+      {openSheet === 'rename' && (
+        <NameSheet
+          title="Rename template"
+          label="Template name"
+          initialName={name}
+          onSave={(newName) => templates.renameTemplate(id, newName)}
+          onClose={closeSheet}
+        />
+      )}
+    </Card>
+  );
+}

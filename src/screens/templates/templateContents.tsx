@@ -1,0 +1,37 @@
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import { joinDetails, ROOM_TYPE_LABELS } from '../../domain/labels';
+import { formatDuration } from '../../domain/sensorBehaviour';
+import type { Template, TemplateGroup } from '../../domain/templates/template';
+import type { Count } from '../../ui/CountRow';
+import { Row } from '../../ui/Row';
+import type { ListSection } from '../../ui/screen/SectionListScreen';
+
+export function listTemplateCounts({ groups, scenes, timers }: Template): Count[] {
+  return Object.entries({ group: groups, scene: scenes, timer: timers }).map(
+    ([noun, { length }]) => ({ label: length === 1 ? noun : `${noun}s`, count: length }),
+  );
+}
+
+export function createTemplateGroupSection(
+  title: string,
+  groups: readonly TemplateGroup[],
+): ListSection {
+  return {
+    title,
+    rows: groups.map(({ name, roomType, settings, circadian }) => ({
+      key: name,
+      render: (position) => (
+        <Row
+          icon={LayoutGrid}
+          title={name}
+          subtitle={joinDetails(
+            roomType && ROOM_TYPE_LABELS[roomType],
+            `${formatDuration(settings.occupancyTimeoutS)} timeout`,
+            circadian?.enabled && 'circadian',
+          )}
+          position={position}
+        />
+      ),
+    })),
+  };
+}

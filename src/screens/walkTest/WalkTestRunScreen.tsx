@@ -1,0 +1,167 @@
+import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import LightbulbOff from 'lucide-react-native/icons/lightbulb-off';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { formatCount, joinDetails } from '../../domain/labels';
+import type { Group } from '../../domain/schemas';
+import { WALK_TEST_TIMEOUT_S, type WalkTestRun } from '../../stores/WalkTestStore';
+import { Banner, TONE_ICONS } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { useConfirmation } from '../../ui/overlays/overlayContext';
+import { ProgressRing } from '../../ui/ProgressRing';
+import type { RowPosition } from '../../ui/RowGroup';
+import { SectionListScreen } from '../../ui/screen/SectionListScreen';
+import { useLeaveGuard } from '../../ui/screen/useLeaveGuard';
+import { HStack } from '../../ui/Stack';
+import { StatusLine } from '../../ui/StatusLine';
+import { SummaryCard } from '../../ui/SummaryCard';
+import { useZoneSession } from '../common/storeHooks';
+import { useAction } from '../common/useAction';
+import { useKeepScreenAwake } from '../common/useKeepScreenAwake';
+import { LiveSensorRow } from './SensorRows';
+
+interface WalkTestRunProps {
+  group: Group;
+  run: WalkTestRun;
+}
+
+function describeNextStep(
+  { didLightsTimeOut }: WalkTestRun,
+  hasEverySensorDetected: boolean,
+): { title: string; message: string } {
+  if (!hasEverySensorDetected) {
+    return {
+      title: 'Walk past each sensor',
+      message: 'Each is ticked off below when it sees you. The screen stays on.',
+    };
+  }
+  if (!didLightsTimeOut) {
+    return {
+      title: 'Now leave the room',
+      message: `The lights should go down about ${WALK_TEST_TIMEOUT_S} seconds after the last motion.`,
+    };
+  }
+  return { title: 'Everything works', message: 'Finish to record the result.' };
+}
+
+const RunProgress = observer(function RunProgress({ group, run }: WalkTestRunProps): ReactElement {
+  const { walkTest } = useZoneSession();
+  const { saved, total } = walkTest.getTimeoutCounts(group.id);
+  if (run.status === 'preparing') {
+    const text = `${saved}/${total}`;
+    return (
+      <SummaryCard
+        figure={<ProgressRing label="Lights ready" progress={saved / (total || 1)} text={text} />}
+        title="Shortening the timeouts"
+        message="Stay near the lights."
+      />
+    );
+  }
+
+  const sensors = walkTest.listSensors(group.id);
+  const detectedCount = sensors.filter(
+    ({ id }) => walkTest.getDetections(id).detectionCount > 0,
+  ).length;
+  const hasEverySensorDetected = detectedCount === sensors.length;
+  const isRunning = run.status === 'running';
+  return (
+    <SummaryCard
+      figure={
+        <ProgressRing
+          label="Sensors that saw you"
+          progress={detectedCount / sensors.length}
+          text={`${detectedCount}/${sensors.length}`}
+          color={hasEverySensorDetected ? 'success' : 'lightAccent'}
+        />
+      }
+      {...(isRunning
+        ? describeNextStep(run, hasEverySensorDetected)
+        : { title: 'The test has stopped' })}
+    >
+      {isRunning && run.areLightsOn !== null && (
+        <StatusLine
+          icon={run.areLightsOn ? Lightbulb : LightbulbOff}
+          tone="neutral"
+          text={run.areLightsOn ? 'The lights are on' : 'The lights are down'}
+        />
+      )}
+      {run.didLightsTimeOut && (
+        <StatusLine icon={TONE_ICONS.success} tone="success" text="The timeout works" />
+      )}
+      {isRunning && saved < total && (
+        <StatusLine
+          icon={TONE_ICONS.warning}
+          tone="warning"
+          text={`${formatCount(total - saved, 'light')} didn’t take the short timeout`}
+        />
+      )}
+    </SummaryCard>
+  );
+});
+
+/** A walk test in progress. */
+export const WalkTestRunScreen = observer(function WalkTestRunScreen({
+  group,
+  run,
+}: WalkTestRunProps): ReactElement {
+  const { walkTest } = useZoneSession();
+  const requestConfirmation = useConfirmation();
+  const { runAction } = useAction();
+
+  useKeepScreenAwake(true);
+  useLeaveGuard(true, (leave) => {
+    void requestConfirmation({
+      title: 'Stop the walk test?',
+      message: 'Nothing is recorded, and the lights get their real timeouts back.',
+      confirmLabel: 'Stop test',
+      cancelLabel: 'Keep testing',
+    }).then((isConfirmed) => {
+      if (isConfirmed) leave();
+    });
+  });
+
+  const rows = walkTest.listSensors(group.id).map((device) => ({
+    key: device.id,
+    render: (position: RowPosition) => <LiveSensorRow device={device} position={position} />,
+  }));
+  return (
+    <SectionListScreen
+      title="Walk test"
+      subtitle={joinDetails(
+        group.name,
+        run.status === 'running' && `${WALK_TEST_TIMEOUT_S} s timeout`,
+      )}
+      header={
+        <>
+          <RunProgress group={group} run={run} />
+          {run.status === 'interrupted' && (
+            <Banner
+              tone="warning"
+              icon={BluetoothOff}
+              title="The connection was lost"
+              message="The real timeouts are sent as soon as the app connects, so stay near the lights. Finish to record what was seen so far."
+            />
+          )}
+        </>
+      }
+      sections={[{ title: 'Sensors', rows }]}
+      bottomActions={
+        <HStack gap="sm" align="stretch">
+          <Button
+            label="Cancel"
+            variant="secondary"
+            style={{ flex: 1 }}
+            onPress={() => walkTest.cancel()}
+          />
+          <Button
+            label="Finish"
+            isDisabled={run.status === 'preparing'}
+            style={{ flex: 1 }}
+            onPress={() => void runAction(() => walkTest.finish())}
+          />
+        </HStack>
+      }
+    />
+  );
+});

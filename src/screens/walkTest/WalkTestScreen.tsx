@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import Footprints from 'lucide-react-native/icons/footprints';
+import { observer } from 'mobx-react-lite';
+import { useEffect, type ReactElement } from 'react';
+import type { Group } from '../../domain/schemas';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import type { RowPosition } from '../../ui/RowGroup';
+import { Screen } from '../../ui/screen/Screen';
+import { navigateBack } from '../../ui/screen/ScreenFrame';
+import { SectionListScreen } from '../../ui/screen/SectionListScreen';
+import { ConnectionBanner } from '../common/ConnectionBanner';
+import { ConnectionChip } from '../common/ConnectionChip';
+import { useZoneSession } from '../common/storeHooks';
+import { useAction } from '../common/useAction';
+import { useZonePath } from '../common/useZonePath';
+import { GroupRoute } from '../groups/GroupRoute';
+import { RecordedSensorRow } from './SensorRows';
+import { RealTimeoutCard, WalkTestIntroduction, WalkTestResultCard } from './WalkTestOverview';
+import { WalkTestRunScreen } from './WalkTestRunScreen';
+
+const GroupWalkTest = observer(function GroupWalkTest({ group }: { group: Group }): ReactElement {
+  const { walkTest, data, connectionState } = useZoneSession();
+  const getPath = useZonePath();
+  const { runAction } = useAction();
+  useEffect(() => () => walkTest.cancel(), [walkTest]);
+
+  if (walkTest.listSensors(group.id).length === 0 && !walkTest.run) {
+    const openMembers = (): void => router.push(getPath('groups', group.id, 'members'));
+    return (
+      <Screen
+        title="Walk test"
+        subtitle={group.name}
+        bottomActions={<Button label="Add a sensor" onPress={openMembers} />}
+      >
+        <EmptyState
+          drawing="scan"
+          title="No sensor to test"
+          message="No motion sensor switches this group’s lights yet."
+        />
+      </Screen>
+    );
+  }
+  if (walkTest.run) return <WalkTestRunScreen group={group} run={walkTest.run} />;
+
+  const result = walkTest.getResult(group.id);
+  const rows = (result?.sensors ?? []).flatMap(({ deviceId, detectionCount }) => {
+    const device = data.devices.get(deviceId);
+    if (!device) return [];
+    const render = (position: RowPosition): ReactElement => (
+      <RecordedSensorRow device={device} detectionCount={detectionCount} position={position} />
+    );
+    return { key: deviceId, render };
+  });
+  return (
+    <SectionListScreen
+      title="Walk test"
+      subtitle={group.name}
+      headerActions={<ConnectionChip />}
+      header={
+        <>
+          <ConnectionBanner />
+          {result ? <WalkTestResultCard result={result} /> : <WalkTestIntroduction />}
+          <RealTimeoutCard group={group} />
+        </>
+      }
+      sections={[{ title: 'Sensors', rows }]}
+      bottomActions={
+        <>
+          {result && <Button label="Done" onPress={navigateBack} />}
+          <Button
+            label={result ? 'Test again' : 'Start walk test'}
+            variant={result ? 'secondary' : 'primary'}
+            icon={Footprints}
+            isDisabled={connectionState !== 'connected'}
+            onPress={() => void runAction(() => walkTest.start(group.id))}
+          />
+        </>
+      }
+    />
+  );
+});
+
+export function WalkTestScreen(): ReactElement {
+  return <GroupRoute content={GroupWalkTest} />;
+}
