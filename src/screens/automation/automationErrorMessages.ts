@@ -12,10 +12,12 @@ export const NO_WEEKDAYS_MESSAGE = 'Choose at least one day.';
 export function describeCapacityViolation(violation: CapacityViolation): string {
   const { resource, groupNames, capacity, requiredCount, usage } = violation;
   const lights = `The lights in ${formatList(groupNames.map((name) => `“${name}”`))}`;
-  const contents = resource === 'scenes' ? 'light settings' : 'timed changes';
+  const contents = resource === 'scenes' ? 'stored settings' : 'timed changes';
+  // A timer that recalls a scene takes no stored setting of its own.
+  const timerRemedy = resource === 'scenes' ? 'delete an on or off timer' : 'switch off a timer';
   const remedies = [
     usage.scenes > 0 && 'take the group out of a scene',
-    usage.timers > 0 && 'switch off a timer',
+    usage.timers > 0 && timerRemedy,
     usage.circadian > 0 && 'delete a circadian point',
   ].filter(Boolean);
   return (

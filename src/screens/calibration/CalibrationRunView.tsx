@@ -50,7 +50,7 @@ export function MeasuringView({ group, run }: MeasuringViewProps): ReactElement 
           <ProgressRing
             label="Calibration"
             progress={progress}
-            text={formatPercent(progress * 100)}
+            text={`${run.readings.length}/${CALIBRATION_LEVELS.length}`}
           />
           <VStack gap="xs" style={{ flexShrink: 1 }}>
             <Text variant="cardTitle" aria-live="polite">
@@ -63,7 +63,7 @@ export function MeasuringView({ group, run }: MeasuringViewProps): ReactElement 
       <Card>
         <ReadingsChart readings={run.readings} />
       </Card>
-      <Footnote>The lights go back to how they were, also if you cancel.</Footnote>
+      <Footnote>Afterwards the lights go back to how they were.</Footnote>
     </Screen>
   );
 }

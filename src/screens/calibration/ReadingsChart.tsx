@@ -4,26 +4,15 @@ import type { LuxReading } from '../../commissioning/calibration/luxAnalysis';
 import { CALIBRATION_LEVELS } from '../../commissioning/calibration/measureGroup';
 import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { getCctColor } from '../../ui/theme/lightColor';
 import { useTheme } from '../../ui/theme/ThemeProvider';
-import { radius, spacing } from '../../ui/theme/tokens';
 import { formatPercent } from '../../ui/values/formatValues';
 import { formatLux } from './calibrationMessages';
+import { FIXTURE_COLOR, LightSourceLegend } from './LightSourceLegend';
 
 const MAX_BAR_HEIGHT = 124;
 const MIN_BAR_HEIGHT = 4;
 /** The scale until the last reading is in: a typical office. */
 const EXPECTED_MAX_LUX = 600;
-const FIXTURE_COLOR = getCctColor(3000);
-
-function LegendItem({ color, label }: { color: string; label: string }): ReactElement {
-  return (
-    <HStack gap="sm">
-      <View style={[styles.legendDot, { backgroundColor: color }]} />
-      <Text variant="secondary">{label}</Text>
-    </HStack>
-  );
-}
 
 /** The sensor's reading at each level, split into daylight and fixture light. Levels to come are outlined. */
 export function ReadingsChart({ readings }: { readings: LuxReading[] }): ReactElement {
@@ -78,10 +67,7 @@ export function ReadingsChart({ readings }: { readings: LuxReading[] }): ReactEl
           </VStack>
         ))}
       </HStack>
-      <HStack wrap gap="none" justify="center" style={styles.legend}>
-        <LegendItem color={FIXTURE_COLOR} label="Fixtures" />
-        <LegendItem color={colors.daylight} label="Daylight" />
-      </HStack>
+      <LightSourceLegend />
     </VStack>
   );
 }
@@ -90,6 +76,4 @@ const styles = StyleSheet.create({
   bars: { minHeight: MAX_BAR_HEIGHT + 54 },
   bar: { borderRadius: 10, overflow: 'hidden' },
   pendingBar: { borderWidth: 1, borderStyle: 'dashed' },
-  legend: { columnGap: spacing.lg },
-  legendDot: { width: 10, height: 10, borderRadius: radius.pill },
 });

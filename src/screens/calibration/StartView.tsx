@@ -17,6 +17,7 @@ import { ConnectionBanner } from '../common/ConnectionBanner';
 import { useZoneSession } from '../common/storeHooks';
 import { useZonePath } from '../common/useZonePath';
 import { FAILURE_MESSAGES } from './calibrationMessages';
+import { DaylightDiagram } from './DaylightDiagram';
 import { ReadingsChart } from './ReadingsChart';
 import { SensorPicker } from './SensorPicker';
 
@@ -79,18 +80,22 @@ export const StartView = observer(function StartView({
       >
         {failedRun && <Banner tone="danger" {...FAILURE_MESSAGES[failedRun.cause]} />}
         <ConnectionBanner />
-        <Card>
-          {!failedRun && (
+        {failedRun && failedRun.readings.length > 0 ? (
+          <Card>
+            <ReadingsChart readings={failedRun.readings} />
+          </Card>
+        ) : (
+          <Card>
             <VStack gap="xs">
               <Text variant="heading">Dim as daylight rises</Text>
-              <Text color="textSecondary">
+              <Text variant="secondary">
                 The lights step from off to full while a sensor measures the room. It takes about
                 half a minute.
               </Text>
             </VStack>
-          )}
-          <ReadingsChart readings={failedRun?.readings ?? []} />
-        </Card>
+            <DaylightDiagram />
+          </Card>
+        )}
         <SensorPicker groupId={group.id} sensorId={sensorId} onChange={onSensorChange} />
         <Footnote>
           {failedRun

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   MIN_AUTOMATIC_POINT_LEVEL,
+  roundCct,
   sortPoints,
   type CircadianPoint,
 } from '../../domain/automation/circadianCurve';
@@ -25,7 +26,7 @@ import { Toggle } from '../../ui/Toggle';
 import { formatKelvin, formatPercent } from '../../ui/values/formatValues';
 import { canShowCct } from '../automation/describeLimitations';
 import { LimitationsBanner } from '../automation/LimitationsBanner';
-import { StoringNotice } from '../automation/StoringNotice';
+import { STORING_WARNING, StoringNotice } from '../automation/StoringNotice';
 import { useAutomationEdit } from '../automation/useAutomationEdit';
 import { ConnectionBanner } from '../common/ConnectionBanner';
 import { SavedStatus } from '../common/SavedStatus';
@@ -79,7 +80,7 @@ const CircadianEditor = observer(function CircadianEditor({
   const { lightCount } = limitations;
   const current = circadian.getCurrentValue(group.id, points);
   const status = enabled
-    ? `now ${formatPercent(current.level)} at ${formatKelvin(current.cctK)}`
+    ? `now ${formatPercent(current.level)} at ${formatKelvin(roundCct(current.cctK))}`
     : 'switched off';
   const saveLabel = lightCount > 0 ? `Save to ${formatCount(lightCount, 'light')}` : 'Save';
 
@@ -140,6 +141,7 @@ const CircadianEditor = observer(function CircadianEditor({
             />
             <Button
               label={enabled ? saveLabel : 'Save and turn on'}
+
               isDisabled={enabled && !hasEdits}
               onPress={saveCurve}
               style={styles.save}
@@ -153,7 +155,6 @@ const CircadianEditor = observer(function CircadianEditor({
           hasLights={lightCount > 0}
           points={points}
           minLevel={minLevel}
-          isEnabled={enabled}
           onPointChange={setPoint}
           onPointPress={setOpenIndex}
         />
@@ -165,7 +166,7 @@ const CircadianEditor = observer(function CircadianEditor({
         {points.length >= MAX_CIRCADIAN_POINT_COUNT && (
           <Footnote>{`A curve has at most ${MAX_CIRCADIAN_POINT_COUNT} points.`}</Footnote>
         )}
-        <Footnote>Saving changes each light for a moment, then puts it back.</Footnote>
+        <Footnote>{STORING_WARNING}</Footnote>
       </Screen>
       {openIndex !== null && renderPointSheet(openIndex)}
       {capacitySheet}

@@ -17,22 +17,18 @@ const HOURLY_MINUTES = Array.from({ length: 24 }, (_, hour) => hour * 60);
 interface CurveAreaProps {
   steps: CurveStep[];
   size: PlotSize;
-  isEnabled: boolean;
 }
 
 /** The day as the lights follow it: the height is the level, and the fill the colour temperature. */
-export function CurveArea({ steps, size, isEnabled }: CurveAreaProps): ReactElement {
+export function CurveArea({ steps, size }: CurveAreaProps): ReactElement {
   const { colors, isDark } = useTheme();
   const gradientId = useId();
   const vertices = listCurveVertices(steps);
-  const outline = [
-    [0, size.height],
-    ...vertices.map(({ minuteOfDay, level }) => [
-      getPlotX(minuteOfDay, size),
-      getPlotY(level, size),
-    ]),
-    [size.width, size.height],
-  ];
+  const line = vertices.map(({ minuteOfDay, level }) => [
+    getPlotX(minuteOfDay, size),
+    getPlotY(level, size),
+  ]);
+  const outline = [[0, size.height], ...line, [size.width, size.height]];
   const stopMinutes = [
     ...new Set([...HOURLY_MINUTES, ...vertices.map(({ minuteOfDay }) => minuteOfDay)]),
   ].sort((first, second) => first - second);
@@ -57,11 +53,7 @@ export function CurveArea({ steps, size, isEnabled }: CurveAreaProps): ReactElem
         const y = getPlotY(level, size) + 0.5;
         return <Line key={level} x1={0} x2={size.width} y1={y} y2={y} stroke={colors.separator} />;
       })}
-      <Polygon
-        points={outline.join(' ')}
-        fill={`url(#${gradientId})`}
-        opacity={isEnabled ? 1 : 0.6}
-      />
+      <Polygon points={outline.join(' ')} fill={`url(#${gradientId})`} />
     </Svg>
   );
 }

@@ -2,7 +2,7 @@ import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import { observer } from 'mobx-react-lite';
 import { useEffect, type ComponentProps, type ReactElement } from 'react';
-import { getCurveValue } from '../../domain/automation/circadianCurve';
+import { getCurveValue, roundCct } from '../../domain/automation/circadianCurve';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { formatLight, useClockTimeFormat } from '../common/formatting';
@@ -31,12 +31,13 @@ export const CurveCard = observer(function CurveCard({
   const marker = preview
     ? { minuteOfDay: preview.minuteOfDay, label: formatValue(preview.minuteOfDay) }
     : { minuteOfDay: circadian.getMinuteOfDay(), label: 'Now' };
+  const { level, cctK } = getCurveValue(steps, marker.minuteOfDay);
   return (
     <Card>
       <CurveChart {...chart} steps={steps} marker={marker} />
       {preview ? (
         <Button
-          label={`Stop · ${formatLight(getCurveValue(steps, preview.minuteOfDay))}`}
+          label={`Stop · ${formatLight({ level, cctK: roundCct(cctK) })}`}
           accessibilityLabel="Stop the preview"
           icon={Square}
           variant="secondary"

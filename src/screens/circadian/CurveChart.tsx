@@ -27,7 +27,6 @@ interface CurveChartProps {
   points: CircadianPoint[];
   steps: CurveStep[];
   minLevel: number;
-  isEnabled: boolean;
   marker: { minuteOfDay: number; label: string };
   onPointChange: (index: number, point: CircadianPoint) => void;
   onPointPress: (index: number) => void;
@@ -39,7 +38,7 @@ function CenteredLabel({ x, children }: { x: number; children: ReactNode }): Rea
 
 /** A screen reader takes it as one picture, and edits the points in the rows below it. */
 export function CurveChart(props: CurveChartProps): ReactElement {
-  const { points, steps, minLevel, isEnabled, onPointChange, onPointPress } = props;
+  const { points, steps, minLevel, onPointChange, onPointPress } = props;
   const { colors, isTablet } = useTheme();
   const { formatValue } = useClockTimeFormat();
   const uses24HourClock = useServices().system.uses24HourClock();
@@ -80,7 +79,7 @@ export function CurveChart(props: CurveChartProps): ReactElement {
         </CenteredLabel>
       </View>
       <View style={{ height: size.height, marginTop: MARKER_OVERHANG }}>
-        {width > 0 && <CurveArea steps={steps} size={size} isEnabled={isEnabled} />}
+        {width > 0 && <CurveArea steps={steps} size={size} />}
         <View style={[styles.marker, { left: markerX, backgroundColor: colors.outline }]} />
         {width > 0 &&
           points.map(({ time, level, cctK }, index) => (

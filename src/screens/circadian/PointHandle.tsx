@@ -77,7 +77,7 @@ export function PointHandle(props: PointHandleProps): ReactElement {
     const scale = draggedPoint.get() ? 1.35 : 1;
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
-  const dotColors = { backgroundColor: getCctColor(props.cctK), borderColor: colors.thumb };
+  const dotColors = { backgroundColor: getCctColor(props.cctK), borderColor: colors.textPrimary };
   return (
     <GestureDetector gesture={Gesture.Race(pan, tap)}>
       <Animated.View style={[styles.target, positionStyle]}>

@@ -1,6 +1,7 @@
 import { useId, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, G, LinearGradient, Polygon, Rect, Stop } from 'react-native-svg';
+import { GradientFill } from '../../ui/GradientFill';
 import {
   getLightGradient,
   isLit,
@@ -66,6 +67,12 @@ function Beam({ light, centerX, pitch }: BeamProps): ReactElement {
   );
 }
 
+/** The wall takes on a deep shade of the light that falls on it. */
+function getWallColor({ level, cctK }: LightAppearance): string {
+  const [deepShade] = getLightGradient({ level: 0, cctK });
+  return mixColors(WALL_COLOR, deepShade, 0.8 * (level / 100) ** 2);
+}
+
 /** Spreads the choice over a scene that has more entries than beams. */
 function sampleLights(lights: LightAppearance[]): LightAppearance[] {
   const stride = Math.ceil(lights.length / MAX_BEAM_COUNT);
@@ -83,16 +90,19 @@ export function SceneArtwork({ lights, height }: SceneArtworkProps): ReactElemen
   const pitch = Math.min(MAX_BEAM_PITCH, 100 / (beams.length + 0.6));
   return (
     <View aria-hidden style={{ height, backgroundColor: WALL_COLOR }}>
-      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
-        {beams.map((light, index) => (
-          <Beam
-            key={index}
-            light={light}
-            pitch={pitch}
-            centerX={50 + (index - (beams.length - 1) / 2) * pitch}
-          />
-        ))}
-      </Svg>
+      {beams.length > 0 && <GradientFill colors={beams.map(getWallColor)} />}
+      <View style={StyleSheet.absoluteFill}>
+        <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
+          {beams.map((light, index) => (
+            <Beam
+              key={index}
+              light={light}
+              pitch={pitch}
+              centerX={50 + (index - (beams.length - 1) / 2) * pitch}
+            />
+          ))}
+        </Svg>
+      </View>
     </View>
   );
 }

@@ -17,6 +17,7 @@ import { TextField } from '../../ui/TextField';
 import { radius } from '../../ui/theme/tokens';
 import { LimitationsBanner } from '../automation/LimitationsBanner';
 import { NEW_RECORD_ID } from '../automation/newRecordId';
+import { STORING_WARNING } from '../automation/StoringNotice';
 import { useAutomationEdit } from '../automation/useAutomationEdit';
 import { ConnectionBanner } from '../common/ConnectionBanner';
 import { DeletedScreen } from '../common/DeletedScreen';
@@ -33,7 +34,7 @@ import { SceneEntryTile } from './SceneEntryTile';
 import { SceneOptions } from './SceneOptions';
 import { useSceneEntries } from './useSceneEntries';
 
-const ARTWORK_HEIGHT = 112;
+const ARTWORK_HEIGHT = 88;
 
 type EditorItem = { key: string } & (
   | { type: 'entry'; entry: SceneEntry }
@@ -146,9 +147,11 @@ const SceneEditor = observer(function SceneEditor({ scene }: { scene?: Scene }):
         header={
           <>
             <ConnectionBanner />
-            <View style={styles.artwork}>
-              <SceneArtwork lights={entries} height={ARTWORK_HEIGHT} />
-            </View>
+            {entries.length > 0 && (
+              <View style={styles.artwork}>
+                <SceneArtwork lights={entries} height={ARTWORK_HEIGHT} />
+              </View>
+            )}
             {scene && <SceneSavedStatus scene={scene} />}
             <TextField
               label="Scene name"
@@ -186,9 +189,7 @@ const SceneEditor = observer(function SceneEditor({ scene }: { scene?: Scene }):
         }
         bottomActions={
           <>
-            {hasEntryEdits && entries.length > 0 && (
-              <Footnote>Saving changes each light for a moment, then puts it back.</Footnote>
-            )}
+            {hasEntryEdits && entries.length > 0 && <Footnote>{STORING_WARNING}</Footnote>}
             <Button
               label="Save"
               isDisabled={!hasEdits || entries.length === 0}

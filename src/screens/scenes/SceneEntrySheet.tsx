@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
+import { FIXTURE_CAPACITY } from '../../domain/automation/capacity';
 import type { SceneEntry } from '../../domain/automation/sceneEdits';
 import { Sheet } from '../../ui/overlays/Sheet';
 import { canShowCct } from '../automation/describeLimitations';
@@ -24,6 +25,7 @@ export const SceneEntrySheet = observer(function SceneEntrySheet({
   const { scenes, data } = useZoneSession();
   const { groupId } = entry;
   const limitations = scenes.getLimitations([groupId]);
+  const { usedCount } = scenes.getGroupCapacity(groupId).scenes;
   const removeGroup = (): void => {
     onClose();
     draft.removeGroup(groupId);
@@ -31,6 +33,7 @@ export const SceneEntrySheet = observer(function SceneEntrySheet({
   return (
     <Sheet
       title={data.groups.get(groupId)?.name ?? ''}
+      subtitle={`Its lights use ${usedCount} of their ${FIXTURE_CAPACITY} stored settings.`}
       onClose={onClose}
       primaryAction={{ label: 'Done', onPress: onClose }}
       secondaryAction={{

@@ -18,7 +18,7 @@ import { useZonePath } from '../common/useZonePath';
 import { useZoneTabChrome } from '../zoneHome/useZoneTabChrome';
 import { SceneTile } from './SceneTile';
 
-const MIN_TILE_WIDTH = 160;
+const MIN_TILE_WIDTH = 180;
 const MAX_COLUMN_COUNT = 4;
 const EXPLANATION = 'A scene sets the level and colour of one or more groups with a single tap.';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/Card';
-import { Chip } from '../../ui/Chip';
+import { Chip, ChipRow } from '../../ui/Chip';
 import { playSelectionHaptic } from '../../ui/haptics';
 import { HStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -10,7 +10,7 @@ import { useTheme } from '../../ui/theme/ThemeProvider';
 import { MIN_TARGET_SIZE, radius, spacing } from '../../ui/theme/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { NO_WEEKDAYS_MESSAGE } from '../automation/automationErrorMessages';
-import { WEEKDAY_PRESETS, WEEKDAYS } from './describeTimer';
+import { MONDAY_TO_FRIDAY, WEEKDAY_PRESETS, WEEKDAYS } from './describeTimer';
 
 interface WeekdayMarkProps {
   name: string;
@@ -55,50 +55,54 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
     playSelectionHaptic();
     onChange(weekdays ^ bit);
   };
+  const renderDay = ({ bit, name }: (typeof WEEKDAYS)[number]): ReactElement => (
+    <Touchable
+      key={bit}
+      role="checkbox"
+      label={name}
+      aria-checked={(weekdays & bit) !== 0}
+      onPress={() => toggleDay(bit)}
+      style={styles.dayTarget}
+    >
+      <WeekdayMark name={name} isSelected={(weekdays & bit) !== 0} isLarge />
+    </Touchable>
+  );
   return (
-    <Card style={styles.picker}>
-      <HStack wrap gap="none" justify="center">
-        {WEEKDAYS.map(({ bit, name }) => (
-          <Touchable
-            key={bit}
-            role="checkbox"
-            label={name}
-            aria-checked={(weekdays & bit) !== 0}
-            onPress={() => toggleDay(bit)}
-            style={styles.dayTarget}
-          >
-            <WeekdayMark name={name} isSelected={(weekdays & bit) !== 0} isLarge />
-          </Touchable>
-        ))}
-      </HStack>
-      <HStack wrap gap="none" justify="center" style={styles.presets}>
-        {WEEKDAY_PRESETS.map((preset) => (
-          <Chip
-            key={preset.label}
-            label={preset.label}
-            isRaised
-            onPress={() => onChange(preset.weekdays)}
-          />
-        ))}
-      </HStack>
-      {weekdays === 0 && (
-        <HStack justify="center">
-          <FieldError message={NO_WEEKDAYS_MESSAGE} />
+    <>
+      <Card style={styles.picker}>
+        {/* On a narrow phone the weekend wraps as a whole. */}
+        <HStack wrap gap="none" justify="center">
+          <HStack gap="none">
+            {WEEKDAYS.filter(({ bit }) => bit & MONDAY_TO_FRIDAY).map(renderDay)}
+          </HStack>
+          <HStack gap="none">
+            {WEEKDAYS.filter(({ bit }) => bit & ~MONDAY_TO_FRIDAY).map(renderDay)}
+          </HStack>
         </HStack>
-      )}
-    </Card>
+        {weekdays === 0 && <FieldError message={NO_WEEKDAYS_MESSAGE} />}
+      </Card>
+      <ChipRow>
+        {WEEKDAY_PRESETS.map((preset) => (
+          <Chip key={preset.label} label={preset.label} onPress={() => onChange(preset.weekdays)} />
+        ))}
+      </ChipRow>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   mark: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   marks: { flexDirection: 'row', gap: 6 },
-  picker: { gap: spacing.xs, paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
+  picker: {
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.md,
+  },
   dayTarget: {
     width: MIN_TARGET_SIZE,
     height: MIN_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  presets: { columnGap: spacing.sm },
 });

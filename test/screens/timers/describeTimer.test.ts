@@ -1,0 +1,23 @@
+import { describeNextRun, describeWeekdays } from '../../../src/screens/timers/describeTimer';
+
+const getLocalTimeMs = (dayOfMonth: number, hour: number, minute = 0) =>
+  new Date(2027, 0, dayOfMonth, hour, minute).getTime();
+const MONDAY_NOON_MS = getLocalTimeMs(11, 12);
+
+it.each([
+  [null, 'Switched off'],
+  [getLocalTimeMs(11, 12, 25), 'Runs in 25 min'],
+  [getLocalTimeMs(11, 23, 59), 'Runs today'],
+  [getLocalTimeMs(12, 0), 'Runs tomorrow'],
+  [getLocalTimeMs(16, 9), 'Runs on Saturday'],
+  [getLocalTimeMs(18, 7), 'Runs next Monday'],
+])('describes runMs=%s on Monday at noon as "%s"', (runMs, expected) => {
+  expect(describeNextRun(runMs, MONDAY_NOON_MS)).toBe(expected);
+});
+
+it.each([
+  [0b0011111, 'Weekdays'],
+  [0b1000001, 'Monday and Sunday'],
+])('describes weekdays=%d as "%s"', (weekdays, expected) => {
+  expect(describeWeekdays(weekdays)).toBe(expected);
+});
