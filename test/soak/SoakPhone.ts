@@ -16,6 +16,7 @@ export class SoakPhone {
     readonly name: string,
     private readonly zoneId: string,
     public run: TestPhone,
+    private readonly recordTrace: (text: string) => void,
   ) {
     this.instrumentRun();
   }
@@ -56,7 +57,12 @@ export class SoakPhone {
       if (--this.writeCountUntilKill <= 0) run.kill();
       if (run.isKilled || this.isDiskFull) throw new Error(`Write of "${key}" failed`);
     };
-    const { transport } = run.services;
+    const { transport, log } = run.services;
+    const warn = log.warn.bind(log);
+    log.warn = (message, fields) => {
+      this.recordTrace(`    log of ${this.name}: ${message} ${JSON.stringify(fields ?? {})}`);
+      warn(message, fields);
+    };
     for (const method of ASYNC_TRANSPORT_METHODS) this.trackCalls(transport, method);
   }
 

@@ -56,9 +56,10 @@ export class SoakSite {
 
     const { zoneId } = creator.session;
     const file = await exportZoneFile(testSite, creator);
-    this.phones.push(new SoakPhone('A', zoneId, creator));
+    const recordTrace = (text: string): void => this.record(text);
+    this.phones.push(new SoakPhone('A', zoneId, creator, recordTrace));
     for (const name of ['B', 'C']) {
-      const phone = new SoakPhone(name, zoneId, testSite.createPhone());
+      const phone = new SoakPhone(name, zoneId, testSite.createPhone(), recordTrace);
       await importAndOpenZone(testSite, phone.run, file);
       this.phones.push(phone);
     }

@@ -56,6 +56,15 @@ function readScene(
   return differences.map(([name, actual]) => `${name}=${String(actual)}`).join() || value;
 }
 
+/** By design, a scene's levels stay in the controller until the next recall. */
+function isPlannedSceneLevel(plan: DevicePlan, property: LcProperty, held: number): boolean {
+  return [...plan.settings].some(
+    ([key, value]) =>
+      parseSettingKey(key).kindName === 'scene' &&
+      parseSceneState(value, plan).lcLevels[property] === held,
+  );
+}
+
 function readSetting(
   node: SimulatedNode,
   plan: DevicePlan,
@@ -84,8 +93,11 @@ function readSetting(
     }
     case 'trim':
       return state.light.maxLevel;
-    case 'lcProperty':
-      return state.lc.properties[args[0] as LcProperty];
+    case 'lcProperty': {
+      const property = args[0] as LcProperty;
+      const held = state.lc.properties[property];
+      return isPlannedSceneLevel(plan, property, held) ? value : held;
+    }
     case 'occupancyMode':
       return state.lc.isOccupancyModeOn;
     case 'lcMode':

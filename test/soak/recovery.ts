@@ -108,7 +108,9 @@ export async function recoverSite(site: SoakSite): Promise<void> {
     const revisions = getRevisions(site);
     for (const phone of site.phones) await takeTurn(site, phone);
     const hasActed = await checkAndRepair(site, inspector);
-    if (!hasActed && revisions === getRevisions(site)) return returnToAuto(site, inspector);
+    const isSaved = site.phones.every(({ session }) => session.sync.unsavedDeviceIds.length === 0);
+    if (isSaved && !hasActed && revisions === getRevisions(site))
+      return returnToAuto(site, inspector);
   }
   site.failures.push(`The site still needs attention after ${MAX_ROUND_COUNT} rounds`);
 }

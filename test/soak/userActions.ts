@@ -183,6 +183,12 @@ const editScenes: UserAction = (site, phone) => {
   }
 };
 
+const recallScene: UserAction = (site, phone) => {
+  const { scenes } = phone.session;
+  const scene = site.pick(scenes.list);
+  if (scene) void site.perform(phone, `recall ${scene.name}`, () => scenes.recall(scene.id));
+};
+
 const editTimers: UserAction = (site, phone) => {
   const { timers, groups, scenes } = phone.session;
   const timer = site.pick(timers.list);
@@ -262,6 +268,8 @@ export const USER_ACTIONS: [UserAction, ...UserAction[]] = [
   changeSensorSettings,
   bindButton,
   editScenes,
+  editScenes,
+  recallScene,
   editTimers,
   editCircadian,
   dimGroup,

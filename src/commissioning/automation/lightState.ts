@@ -48,7 +48,9 @@ export function getPlannedLcLevels(plan: DevicePlan): LcLevels {
   const getValue = (property: LcProperty): number =>
     Number(plan.settings.get(createLcPropertyKey(property)) ?? 0);
   const properties: LcProperty[] =
-    getValue('runLux') > 0 ? ['runLux', 'prolongLux'] : ['runLevel', 'prolongLevel'];
+    getValue('runLux') > 0
+      ? ['runLux', 'prolongLux', 'standbyLux', 'standbyLevel']
+      : ['runLevel', 'prolongLevel', 'standbyLevel'];
   return Object.fromEntries(
     properties.filter((property) => getValue(property) > 0).map((each) => [each, getValue(each)]),
   );
@@ -112,28 +114,30 @@ export async function readLightState(link: DeviceLink): Promise<LightState> {
   return { ...output, isAutomatic, isOn, lcLevels: {} };
 }
 
-/** Sends what differs between `current` and `target`, without a fade, and acknowledged. */
+/**
+ * Sends what differs between `current` and `target`, without a fade, and acknowledged. Returns the
+ * colour temperature that the light then holds, which it may have clamped.
+ */
 export async function driveLight(
   link: DeviceLink,
   current: LightState,
   target: LightState,
-): Promise<void> {
+): Promise<number | null> {
   await writeLcLevels(link, current.lcLevels, target.lcLevels);
-  if (!target.isAutomatic) {
-    await setOutput(link, target);
-    return;
-  }
+  if (!target.isAutomatic) return (await setOutput(link, target)).cctK;
 
   const { device, request } = link;
-  let isAutomatic = current.isAutomatic;
+  let { isAutomatic, cctK } = current;
   if (target.cctK !== null && target.cctK !== current.cctK) {
     const temperatureAddress = findBoundTemperatureAddress(link);
     if (temperatureAddress === undefined) {
-      await setOutput(link, target);
+      cctK = (await setOutput(link, target)).cctK;
       isAutomatic = false;
     } else {
       const params = { cctK: target.cctK, transitionMs: 0 };
-      await request({ dst: temperatureAddress, opcode: 'LIGHT_CTL_TEMPERATURE_SET', params });
+      const opcode = 'LIGHT_CTL_TEMPERATURE_SET';
+      const reply = await request({ dst: temperatureAddress, opcode, params });
+      cctK = reply.params.targetCctK ?? reply.params.cctK;
     }
   }
   const dst = getModelAddress(device, ModelId.lcServer);
@@ -142,6 +146,7 @@ export async function driveLight(
   }
   const params = { isOn: target.isOn, transitionMs: 0 };
   await request({ dst, opcode: 'LIGHT_LC_ON_OFF_SET', params });
+  return cctK;
 }
 
 /** Ends automatic control. Returns the output that the light reports. */

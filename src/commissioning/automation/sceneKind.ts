@@ -1,16 +1,16 @@
 import { compareShallow } from 'mobx';
 
 import { parseSettingKey } from '../../domain/settingKeys';
-import { MeshError } from '../../mesh/errors';
 import { type LcProperty, SceneStatus } from '../../mesh/messageParams';
 import { ModelId } from '../../mesh/models';
+import type { DevicePlan } from '../planner/DevicePlan';
 import {
   LC_MODE_KEY,
   listSceneCapturedSettings,
   OCCUPANCY_MODE_KEY,
 } from '../planner/lightControl';
 import { assertSuccess } from '../sync/confirmation';
-import type { DeviceLink, Setting, SettingKind } from '../sync/settingKind';
+import type { DeviceLink, SettingKind } from '../sync/settingKind';
 import { recordSettings } from '../sync/syncSteps';
 import { getHeldSettings } from './heldSettings';
 import {
@@ -20,12 +20,8 @@ import {
   isPlannedAutomatic,
   type LcLevels,
   type LightState,
-  readIsAutomatic,
-  readIsControllerOn,
   readLcLevels,
   readLightState,
-  readOutput,
-  setOutput,
   UNKNOWN_LIGHT_STATE,
   writeLcLevels,
 } from './lightState';
@@ -37,9 +33,8 @@ import {
   parseSceneState,
   SCENE_KIND_NAME,
 } from './sceneSetting';
+import { storeScene } from './storeScene';
 import type { StoringSlots } from './StoringSlots';
-
-const MAX_STORE_ATTEMPT_COUNT = 3;
 
 /** The state of a light while its scenes are being stored. */
 interface StoringLight {
@@ -101,7 +96,8 @@ export function createSceneKind(slots: StoringSlots): SettingKind {
       const params = { sceneNumber: Number(args[0]) };
       const reply = await link.request({ dst, opcode: 'SCENE_DELETE', params });
       if (reply.params.status !== SceneStatus.notFound) assertSuccess(key, reply);
-      await resetDeletedSceneLevel(link);
+      const heldLevels = await readLcLevels(link);
+      await writeLcLevels(link, heldLevels, chooseLevelsToKeep(link.plan, heldLevels));
     },
 
     /** A recall of an outdated scene may have undone the settings that changed since it was stored. */
@@ -115,48 +111,21 @@ export function createSceneKind(slots: StoringSlots): SettingKind {
 }
 
 async function startStoring(link: DeviceLink): Promise<StoringLight> {
-  await rewriteRevertedSettings(link);
-  const original = { ...(await readLightState(link)), lcLevels: await readLcLevels(link) };
-  return { original, current: original, restoreKey: saveRestoreRecord(link, original) };
+  const register = isPlannedAutomatic(link.plan) ? await readSceneRegister(link) : [];
+  const heldKeys = register.map(createSceneKey);
+  if (!heldKeys.every((key) => isSceneUpToDate(link, key))) await rewriteRevertedSettings(link);
+
+  const current = { ...(await readLightState(link)), lcLevels: await readLcLevels(link) };
+  const lcLevels = heldKeys.some((key) => isSceneReplaced(link, key))
+    ? chooseLevelsToKeep(link.plan, current.lcLevels)
+    : current.lcLevels;
+  const original = { ...current, lcLevels };
+  return { original, current, restoreKey: saveRestoreRecord(link, original) };
 }
 
-/** Motion, a button or a slider can change the light just before Scene Store, so it is checked after. */
-async function storeScene(
-  link: DeviceLink,
-  { key, args }: Setting,
-  current: LightState,
-  target: LightState,
-): Promise<void> {
-  const dst = getModelAddress(link.device, ModelId.sceneSetupServer);
-  const params = { sceneNumber: Number(args[0]) };
-  for (let attempt = 0; attempt < MAX_STORE_ATTEMPT_COUNT; attempt++) {
-    const isUndisturbed = await driveToScene(
-      link,
-      attempt === 0 ? current : UNKNOWN_LIGHT_STATE,
-      target,
-    );
-    assertSuccess(key, await link.request({ dst, opcode: 'SCENE_STORE', params }));
-    if (await isUndisturbed()) return;
-  }
-  throw new MeshError('refused', `The light kept changing while setting ${key} was stored`);
-}
-
-/** Returns a function that tells whether the light is still in that state. */
-async function driveToScene(
-  link: DeviceLink,
-  current: LightState,
-  target: LightState,
-): Promise<() => Promise<boolean>> {
-  if (!target.isAutomatic) {
-    // The light may clamp or round the values, so its own status is the reference.
-    const output = await setOutput(link, target);
-    return async () => compareShallow(await readOutput(link), output);
-  }
-  await driveLight(link, current, target);
-  return async () => {
-    const isOn = await readIsControllerOn(link);
-    return isOn === target.isOn && (isOn || (await readIsAutomatic(link)));
-  };
+function isSceneReplaced({ context, device, plan }: DeviceLink, key: string): boolean {
+  const heldValue = getHeldSettings(context.statuses.get(device.id))[key];
+  return plan.settings.has(key) && plan.settings.get(key) !== heldValue;
 }
 
 function isSceneUpToDate({ context, device, plan }: DeviceLink, key: string): boolean {
@@ -166,10 +135,6 @@ function isSceneUpToDate({ context, device, plan }: DeviceLink, key: string): bo
 
 /** An outdated scene may have been recalled since the settings were confirmed, which undid them. */
 async function rewriteRevertedSettings(link: DeviceLink): Promise<void> {
-  if (!isPlannedAutomatic(link.plan)) return;
-  const register = await readSceneRegister(link);
-  if (register.every((sceneNumber) => isSceneUpToDate(link, createSceneKey(sceneNumber)))) return;
-
   const sceneLevels = getPlannedLcLevels(link.plan);
   const properties: LcLevels = {};
   for (const [key, value] of listSceneCapturedSettings(link.plan)) {
@@ -184,14 +149,12 @@ async function rewriteRevertedSettings(link: DeviceLink): Promise<void> {
   });
 }
 
-/** A scene's level stays the turn-on level until the next recall, which may now never come. */
-async function resetDeletedSceneLevel(link: DeviceLink): Promise<void> {
-  const { plan } = link;
-  const heldLevels = await readLcLevels(link);
+/** A scene's level stays the turn-on level until the next recall, but must not outlive the scene. */
+function chooseLevelsToKeep(plan: DevicePlan, heldLevels: LcLevels): LcLevels {
   const isFromRemainingScene = [...plan.settings].some(
     ([key, value]) =>
       parseSettingKey(key).kindName === SCENE_KIND_NAME &&
       compareShallow(parseSceneState(value, plan).lcLevels, heldLevels),
   );
-  if (!isFromRemainingScene) await writeLcLevels(link, heldLevels, getPlannedLcLevels(plan));
+  return isFromRemainingScene ? heldLevels : getPlannedLcLevels(plan);
 }

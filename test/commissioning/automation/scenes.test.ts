@@ -130,6 +130,19 @@ test.each(['fixture', 'oneElementFixture'])(
   },
 );
 
+test('the former level of an edited scene does not stay the turn-on level', async () => {
+  const office = await createTestRoom({ kinds: ['fixture'] });
+  const sceneId = office.createScene(20);
+  await office.waitForSync();
+  await recallScene(office, sceneId);
+
+  const entries = [{ groupId: office.groupId, level: 50, cctK: 3000 }];
+  office.session.scenes.edit(sceneId, { name: 'Scene', entries });
+  await office.waitForSync();
+
+  expect(office.lights[0].state.lc.properties.runLevel).toBe(100);
+});
+
 test('a recall does not undo a later change of the sensor settings', async () => {
   const office = await createTestRoom();
   const sceneId = office.createScene(40);

@@ -1,4 +1,4 @@
-import { WALK_TEST_TIMEOUT_S } from '../../../src/stores/WalkTestStore';
+import { WALK_TEST_TIMEOUT_S } from '../../../src/commissioning/walkTest/walkTestSettings';
 import { createTestRoom, MINUTE_MS, TIMEOUT_S } from '../automation/testRoom';
 
 async function startWalkTest({ clock, session, groupId }) {
