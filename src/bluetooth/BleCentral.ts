@@ -53,6 +53,8 @@ export interface ConnectOptions {
   /** Discards the cached GATT table before discovery. Takes 1 s on Android; iOS ignores it. */
   shouldRefreshGatt: boolean;
   timeoutMs: number;
+  /** Ends the attempt, which then rejects. It has no effect on an open connection. */
+  signal?: AbortSignal;
   /** Receives each Data Out notification. It can be called before `connect` resolves. */
   onNotification(value: Uint8Array): void;
   /** Called at most once, after `connect` has resolved, unless `disconnect` ended the connection. */
@@ -62,7 +64,7 @@ export interface ConnectOptions {
 export interface BleConnection {
   /** The longest value that `write` accepts: the ATT MTU minus 3. */
   readonly maxWriteLength: number;
-  /** Writes to Data In without response. The caller awaits each write before the next. */
+  /** Writes to Data In without response, and rejects if that stalls. The caller awaits each write. */
   write(value: Uint8Array): Promise<void>;
   /** Resolves once the connection has ended. It never rejects and may be called repeatedly. */
   disconnect(): Promise<void>;

@@ -22,7 +22,7 @@ export interface MeshNode {
 export interface NetworkCounters {
   ivIndex: number;
   isIvUpdateActive: boolean;
-  /** When the IV state last changed; null until a beacon has confirmed `ivIndex`. */
+  /** When the IV state last changed; null until a beacon has changed the zone's initial state. */
   ivChangedAt: number | null;
   /** Every sequence number below this one may have been used with the current source address. */
   sequenceLimit: number;
@@ -36,6 +36,8 @@ export interface MeshNetwork {
   readonly appKeyIndex: number;
   /** Finds the node that has an element at `elementAddress`, in constant time. Includes removed nodes. */
   findNode(elementAddress: number): MeshNode | undefined;
+  /** False for a node that is known to lack the Proxy feature, or to run on a battery. */
+  canBeProxy(address: number): boolean;
   /** The primary addresses that a Node Identity may name, most recently added first. */
   listNodeAddresses(): number[];
   getSourceAddress(): number;

@@ -1,6 +1,7 @@
 import { hexToBytes } from '@noble/hashes/utils.js';
 
 import { allocateSourceAddress, isSourceShared } from '../domain/allocation';
+import { isBatteryPowered } from '../domain/capabilities';
 import type { MeshNetwork } from '../mesh/transport';
 import type { RandomSource } from '../runtime/random';
 import type { ZoneDocument } from './ZoneDocument';
@@ -44,6 +45,12 @@ export function createMeshNetwork(document: ZoneDocument, random: RandomSource):
       if (device === undefined) return undefined;
       const { unicastAddress: address, elementCount } = device;
       return { address, elementCount, deviceKey: hexToBytes(device.deviceKey) };
+    },
+    canBeProxy: (address) => {
+      const device = document.findDeviceByAddress(address);
+      return (
+        !device?.composition || (device.composition.features.proxy && !isBatteryPowered(device))
+      );
     },
     listNodeAddresses: () =>
       [...data.removedDevices.values(), ...data.devices.values()]

@@ -14,6 +14,7 @@ export class MemoryMeshNetwork implements MeshNetwork, ProvisioningCallbacks {
   readonly netKeyIndex = 0;
   readonly appKey = hexToBytes(APP_KEY);
   readonly appKeyIndex = 0;
+  readonly nonProxyAddresses = new Set<number>();
   private counters: NetworkCounters = {
     ivIndex: 0,
     isIvUpdateActive: false,
@@ -31,6 +32,10 @@ export class MemoryMeshNetwork implements MeshNetwork, ProvisioningCallbacks {
       ({ address, elementCount }) =>
         elementAddress >= address && elementAddress < address + elementCount,
     );
+  }
+
+  canBeProxy(address: number): boolean {
+    return !this.nonProxyAddresses.has(address);
   }
 
   listNodeAddresses(): number[] {

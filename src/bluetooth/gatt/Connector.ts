@@ -83,26 +83,22 @@ export class Connector {
       if (request.signal.aborted) bearer.close();
       else request.resolve(bearer);
     } catch (error) {
-      const code =
-        (error instanceof BleError && MESH_ERROR_CODES[error.code]) || 'connectionFailed';
-      this.services.logger.warn('Connection failed', {
-        service: request.service,
-        reason: String(error),
-      });
-      request.reject(
-        new MeshError(code, `Could not connect to the ${request.service} service`, {
-          cause: error,
-        }),
-      );
+      if (!request.signal.aborted) this.rejectRequest(request, error);
     }
     this.isConnecting = false;
     this.startNextAttempt();
   }
 
+  private rejectRequest({ service, reject }: ConnectRequest, cause: unknown): void {
+    const code = (cause instanceof BleError && MESH_ERROR_CODES[cause.code]) || 'connectionFailed';
+    this.services.logger.warn('Connection failed', { service, reason: String(cause) });
+    reject(new MeshError(code, `Could not connect to the ${service} service`, { cause }));
+  }
+
   /** A node changes its service when it is provisioned or reset, which outdates the cached table. */
-  private async openBearer({ peripheralId, service }: ConnectRequest): Promise<GattBearer> {
+  private async openBearer({ peripheralId, service, signal }: ConnectRequest): Promise<GattBearer> {
     const open = async (shouldRefreshGatt: boolean): Promise<GattBearer> => {
-      const options = { service, shouldRefreshGatt, timeoutMs: CONNECT_TIMEOUT_MS };
+      const options = { service, shouldRefreshGatt, signal, timeoutMs: CONNECT_TIMEOUT_MS };
       const bearer = await GattBearer.connect(this.central, this.services, peripheralId, options);
       this.cachedServices.set(peripheralId, service);
       return bearer;

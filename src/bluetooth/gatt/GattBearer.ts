@@ -3,8 +3,6 @@ import type { BleCentral, BleConnection, ConnectOptions } from '../BleCentral';
 import { type ProxyMessage, ProxyReassembler, segmentProxyMessage } from '../proxy/proxyPdu';
 import type { StackServices } from '../stackServices';
 
-/** iOS waits for buffer space without a timeout of its own. */
-const WRITE_TIMEOUT_MS = 5_000;
 const MAX_EARLY_MESSAGE_COUNT = 8;
 
 /** One GATT connection that carries whole proxy messages, at any MTU. */
@@ -87,21 +85,14 @@ export class GattBearer {
   private async flushWrites(connection: BleConnection): Promise<void> {
     this.isWriting = true;
     for (let pdu = this.pendingWrites.shift(); pdu; pdu = this.pendingWrites.shift()) {
-      const cancelTimeout = this.services.clock.startTimer(WRITE_TIMEOUT_MS, () =>
-        this.handleWriteFailure(`No completion within ${WRITE_TIMEOUT_MS} ms`),
-      );
       try {
         await connection.write(pdu);
       } catch (error) {
-        this.handleWriteFailure(String(error));
+        if (this.isOpen())
+          this.services.logger.warn('GATT write failed', { reason: String(error) });
+        this.close();
       }
-      cancelTimeout();
     }
     this.isWriting = false;
-  }
-
-  private handleWriteFailure(reason: string): void {
-    if (this.isOpen()) this.services.logger.warn('GATT write failed', { reason });
-    this.close();
   }
 }

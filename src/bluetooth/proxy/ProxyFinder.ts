@@ -35,6 +35,11 @@ export class ProxyFinder {
     this.addressesByPeripheral.set(peripheralId, address);
   }
 
+  /** A node without the Proxy feature also accepts a connection for 60 s after provisioning. */
+  canBeProxy({ address }: { address: number | null }): boolean {
+    return address === null || this.network.canBeProxy(address);
+  }
+
   subscribe(listener: (proxy: ProxyAdvertisement) => void): Unsubscribe {
     return this.scanner.subscribe((advertisement) => {
       const identity = this.identify(advertisement);

@@ -23,7 +23,8 @@ interface ConnectAttempt {
 
 /**
  * The connections to one network. The primary link is the zone's proxy: it carries all messages,
- * except those for a node that has a direct link because it is being configured.
+ * except those for a node that has a direct link because it is being configured. A node that cannot
+ * be a proxy is the primary link only until the search finds one that can.
  */
 export class ProxyPool {
   /** In the order of connection, by peripheral. */
@@ -117,7 +118,7 @@ export class ProxyPool {
     if (this.primaryLink) this.closeUnneededConnections();
     const isSearching =
       isStarted &&
-      (!this.primaryLink || [...this.directRequests].some((request) => this.isUnmet(request)));
+      (!this.hasProxy() || [...this.directRequests].some((request) => this.isUnmet(request)));
     if (isSearching) {
       this.stopSearch ??= this.finder.subscribe((proxy) => this.handleAdvertisement(proxy));
     } else {
@@ -131,12 +132,15 @@ export class ProxyPool {
   private updatePrimaryLink(): void {
     const readyLinks = this.listReadyLinks();
     const current = this.primaryLink;
-    const successor = readyLinks.filter((link) => link !== current).at(-1) ?? null;
+    const otherLinks = readyLinks.filter((link) => link !== current);
+    const otherProxy = otherLinks.filter((link) => this.finder.canBeProxy(link)).at(-1);
     if (current && readyLinks.includes(current)) {
       // An idle primary link gives way when another connection waits for the limit.
-      const isIdle = !this.isRequested(current.address);
-      if (!isIdle || successor === null || !this.connector.isWaitingForLimit()) return;
+      const isIdleAtLimit =
+        !this.isRequested(current.address) && this.connector.isWaitingForLimit();
+      if (otherProxy === undefined || (this.hasProxy() && !isIdleAtLimit)) return;
     }
+    const successor = otherProxy ?? otherLinks.at(-1) ?? null;
     this.primaryLink = successor;
     if (successor === null) return;
     successor.requestAllMessages();
@@ -144,11 +148,14 @@ export class ProxyPool {
   }
 
   private closeUnneededConnections(): void {
+    const isNeeded = (connection: ProxyLink | ConnectAttempt): boolean =>
+      this.isRequested(connection.address) ||
+      (!this.hasProxy() && this.finder.canBeProxy(connection));
     for (const link of this.links.values()) {
-      if (link !== this.primaryLink && !this.isRequested(link.address)) this.closeLink(link);
+      if (link !== this.primaryLink && !isNeeded(link)) this.closeLink(link);
     }
     for (const [peripheralId, attempt] of this.attempts) {
-      if (this.isRequested(attempt.address)) continue;
+      if (isNeeded(attempt)) continue;
       this.attempts.delete(peripheralId);
       attempt.controller.abort();
     }
@@ -164,9 +171,17 @@ export class ProxyPool {
     if (request) {
       request.attemptCount++;
       void this.connect(proxy);
-    } else if (this.links.size === 0 && this.attempts.size === 0) {
+    } else if (this.isCandidate(proxy)) {
       this.selector.addCandidate(proxy);
     }
+  }
+
+  private isCandidate(proxy: ProxyAdvertisement): boolean {
+    const connections = this.listConnections();
+    if (connections.length === 0) return true;
+    return (
+      this.finder.canBeProxy(proxy) && !connections.some((each) => this.finder.canBeProxy(each))
+    );
   }
 
   private async connect({ peripheralId, address }: ProxyAdvertisement): Promise<void> {
@@ -213,6 +228,14 @@ export class ProxyPool {
     link.bearer.close();
   }
 
+  private hasProxy(): boolean {
+    return this.primaryLink !== null && this.finder.canBeProxy(this.primaryLink);
+  }
+
+  private listConnections(): (ProxyLink | ConnectAttempt)[] {
+    return [...this.links.values(), ...this.attempts.values()];
+  }
+
   private listReadyLinks(): ProxyLink[] {
     return [...this.links.values()].filter((link) => link.isReady);
   }
@@ -222,10 +245,8 @@ export class ProxyPool {
   }
 
   private isUnmet({ address, attemptCount }: DirectRequest): boolean {
-    const connections = [...this.links.values(), ...this.attempts.values()];
-    return (
-      attemptCount < MAX_DIRECT_ATTEMPTS && !connections.some((each) => each.address === address)
-    );
+    const hasConnection = this.listConnections().some((each) => each.address === address);
+    return attemptCount < MAX_DIRECT_ATTEMPTS && !hasConnection;
   }
 
   private setState(state: ConnectionState): void {

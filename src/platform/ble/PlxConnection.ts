@@ -39,6 +39,11 @@ export class PlxConnection implements BleConnection {
   }
 
   async open(): Promise<void> {
+    const { signal } = this.options;
+    if (signal?.aborted) throw new BleError('connectionFailed', 'the attempt was cancelled');
+    // iOS would complete the attempt for a suspended app, and so hold the node's only connection.
+    const cancelAttempt = (): void => void this.disconnect();
+    signal?.addEventListener('abort', cancelAttempt);
     try {
       await this.connectAndDiscover();
       this.subscribeToDataOut();
@@ -47,6 +52,8 @@ export class PlxConnection implements BleConnection {
       await this.disconnect();
       if (error instanceof BleError) throw error;
       throw new BleError('connectionFailed', `connect failed: ${String(error)}`, { cause: error });
+    } finally {
+      signal?.removeEventListener('abort', cancelAttempt);
     }
   }
 
@@ -81,19 +88,21 @@ export class PlxConnection implements BleConnection {
     if (wasOpen) this.options.onDisconnect();
   }
 
+  private async connect(timeoutMs: number): Promise<void> {
+    await this.dependencies.manager.connectToDevice(this.peripheralId, {
+      timeout: timeoutMs,
+      requestMTU: REQUESTED_MTU,
+      ...(this.options.shouldRefreshGatt && { refreshGatt: 'OnConnected' }),
+    });
+    // On Android, ble-plx starts the attempt asynchronously, so an early cancellation misses it.
+    if (this.disconnection !== null) await this.cancelConnection();
+  }
+
   private async connectAndDiscover(): Promise<void> {
     const { manager, logger } = this.dependencies;
-    const { shouldRefreshGatt, timeoutMs } = this.options;
-    const timeout = timeoutMs + (shouldRefreshGatt ? GATT_REFRESH_DURATION_MS : 0);
-    const refreshOption = shouldRefreshGatt ? { refreshGatt: 'OnConnected' as const } : {};
-    await this.awaitOperation(
-      manager.connectToDevice(this.peripheralId, {
-        timeout,
-        requestMTU: REQUESTED_MTU,
-        ...refreshOption,
-      }),
-      timeout,
-    );
+    const refreshDurationMs = this.options.shouldRefreshGatt ? GATT_REFRESH_DURATION_MS : 0;
+    const timeoutMs = this.options.timeoutMs + refreshDurationMs;
+    await this.awaitOperation(this.connect(timeoutMs), timeoutMs);
     // Subscribed only now, so that a late event of the previous connection is not taken for this one.
     this.subscriptions.push(
       manager.onDeviceDisconnected(this.peripheralId, () => this.handleLinkLoss()),

@@ -105,6 +105,54 @@ describe.each([
   });
 });
 
+test('cancels a connection attempt when the app goes to the background', async () => {
+  const bench = new BleBench();
+  bench.addFixture();
+  const connect = jest.spyOn(bench.central, 'connect');
+  bench.transport.open(bench.network);
+  await bench.clock.waitUntil(() => connect.mock.calls.length > 0);
+
+  bench.transport.setForeground(false);
+
+  expect(connect.mock.calls[0][1].signal.aborted).toBe(true);
+});
+
+describe('a new node without the Proxy feature', () => {
+  async function connectToNonProxy() {
+    const bench = new BleBench();
+    const node = bench.addFixture();
+    node.state.config.isProxyEnabled = false;
+    bench.network.nonProxyAddresses.add(node.address);
+    bench.transport.open(bench.network);
+    const release = await bench.resolve(bench.transport.connectToNode(node.address));
+    return { bench, node, release };
+  }
+
+  test('can be configured while no proxy is in range', async () => {
+    const { bench, node } = await connectToNonProxy();
+
+    expect((await bench.resolve(bench.requestTtl(node))).src).toBe(node.address);
+  });
+
+  test('gives way to a proxy that comes into range', async () => {
+    const { bench, release } = await connectToNonProxy();
+    release();
+
+    const proxy = bench.addFixture();
+    await bench.clock.advanceTime(5000);
+
+    expect(bench.central.connectedNodes).toEqual([proxy]);
+  });
+
+  test('carries no message for another node once a proxy is in range', async () => {
+    const { bench } = await connectToNonProxy();
+
+    const proxy = bench.addFixture();
+
+    expect((await bench.resolve(bench.requestTtl(proxy))).src).toBe(proxy.address);
+  });
+});
+
 describe('direct links', () => {
   async function connectToNewNodes(count) {
     const bench = new BleBench();

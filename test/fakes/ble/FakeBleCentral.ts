@@ -121,7 +121,9 @@ export class FakeBleCentral implements BleCentral {
   async connect(peripheralId: string, options: ConnectOptions): Promise<BleConnection> {
     this.connectAttemptCount++;
     const deadlineMs = this.clock.getTimeMs() + options.timeoutMs;
-    const attempt = this.lastAttempt.then(() => this.attemptConnection(peripheralId, deadlineMs));
+    const attempt = this.lastAttempt.then(() =>
+      this.attemptConnection(peripheralId, deadlineMs, options.signal),
+    );
     this.lastAttempt = Promise.allSettled([attempt]);
     const claim = await attempt;
     try {
@@ -178,8 +180,12 @@ export class FakeBleCentral implements BleCentral {
     return null;
   }
 
-  private async attemptConnection(peripheralId: string, deadlineMs: number): Promise<Claim> {
-    const claim = await this.waitForClaim(peripheralId, deadlineMs);
+  private async attemptConnection(
+    peripheralId: string,
+    deadlineMs: number,
+    signal?: AbortSignal,
+  ): Promise<Claim> {
+    const claim = await this.waitForClaim(peripheralId, deadlineMs, signal);
     await waitFor(this.clock, CONNECT_DURATION_MS);
     const nodeRadio = this.radio.getNodeRadio(claim.node);
     if (nodeRadio.failingConnectCount > 0) {
@@ -191,9 +197,14 @@ export class FakeBleCentral implements BleCentral {
   }
 
   /** A connection needs a connectable advertisement, so an attempt waits for one. */
-  private async waitForClaim(peripheralId: string, deadlineMs: number): Promise<Claim> {
+  private async waitForClaim(
+    peripheralId: string,
+    deadlineMs: number,
+    signal?: AbortSignal,
+  ): Promise<Claim> {
     while (this.clock.getTimeMs() < deadlineMs) {
       this.checkState();
+      if (signal?.aborted) throw new BleError('connectionFailed', 'The attempt was cancelled');
       if (this.claims.size >= MAX_CONNECTION_COUNT) {
         throw new BleError('connectionFailed', `${MAX_CONNECTION_COUNT} connections are open`);
       }

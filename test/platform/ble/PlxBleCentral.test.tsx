@@ -2,7 +2,7 @@ import { PermissionsAndroid, Platform } from 'react-native';
 import { BleErrorCode, ScanMode, State } from 'react-native-ble-plx';
 
 import { PlxBleCentral } from '../../../src/platform/ble/PlxBleCentral';
-import { systemClock } from '../../../src/runtime/clock';
+import { systemClock, waitFor } from '../../../src/runtime/clock';
 import { FakePhoneSystem } from '../../fakes/FakePhoneSystem';
 import { PROVISIONING_SERVICE, PROXY_SERVICE, StandInManager } from './StandInManager';
 
@@ -189,6 +189,29 @@ describe('connecting', () => {
     const failure = central.connect('node', options).catch((error) => error);
     await jest.runAllTimersAsync();
     expect(await failure).toMatchObject({ code: 'connectionFailed' });
+  });
+
+  test('cancels the native attempt when the signal aborts', async () => {
+    const { central, manager, options } = await createReadyCentral();
+    manager.connectToDevice.mockImplementation(stallForever);
+    const controller = new AbortController();
+    const attempt = central.connect('node', { ...options, signal: controller.signal });
+    await jest.advanceTimersByTimeAsync(100);
+    controller.abort();
+    await expect(attempt).rejects.toMatchObject({ code: 'connectionFailed' });
+    expect(manager.cancelDeviceConnection).toHaveBeenCalledWith('node');
+  });
+
+  test('ends a connection that opens after its attempt was cancelled', async () => {
+    const { central, manager, options } = await createReadyCentral();
+    manager.connectToDevice.mockImplementation(() => waitFor(systemClock, 500));
+    const controller = new AbortController();
+    central.connect('node', { ...options, signal: controller.signal }).catch(jest.fn());
+    await jest.advanceTimersByTimeAsync(100);
+    controller.abort();
+    manager.cancelDeviceConnection.mockClear();
+    await jest.advanceTimersByTimeAsync(500);
+    expect(manager.cancelDeviceConnection).toHaveBeenCalledWith('node');
   });
 
   test('delivers a notification once after five reconnections', async () => {
