@@ -148,6 +148,23 @@ describe('a connected transport', () => {
     expect(entries).toHaveLength(10);
   });
 
+  test.each([
+    ['a Heartbeat', { isControl: true, transportPdu: hexToBytes('0a050003') }],
+    ['a Friend Request', { isControl: true, transportPdu: hexToBytes('034b50057e400000010000') }],
+    ['a message under another application key', { transportPdu: hexToBytes('4100000000000000') }],
+    [
+      'a message to a virtual address',
+      { dst: 0xb529, transportPdu: Uint8Array.of(0x40 | appKey.aid, ...new Uint8Array(7)) },
+    ],
+  ])('ignores %s without a log entry', async (_name, pdu) => {
+    const { bench, notifyPdu } = await connectWithInjection();
+    bench.services.logEntries.length = 0;
+
+    notifyPdu({ seq: 1, ...pdu });
+
+    expect([...bench.messages, ...bench.services.logEntries]).toEqual([]);
+  });
+
   test('reports a replayed message once', async () => {
     const { bench, notifyAccessPdu } = await connectWithInjection();
     const onOffStatus = hexToBytes('820401');

@@ -93,7 +93,9 @@ export class NetworkState {
   }
 
   private shouldAdopt(beacon: NetworkBeacon): boolean {
-    const { ivIndex, ivChangedAt, sequenceLimit } = this.counters;
+    const { ivIndex, isIvUpdateActive, ivChangedAt, sequenceLimit } = this.counters;
+    // An equal state confirms nothing: the phone may have given it to the sender in provisioning.
+    if (beacon.ivIndex === ivIndex && beacon.isIvUpdateActive === isIvUpdateActive) return false;
     if (ivChangedAt === null) {
       // A zone file has no IV Update flag. The transmit index may go back only while it is unused.
       const isGoingBack = getTransmitIvIndex(beacon) < getTransmitIvIndex(this.counters);

@@ -12,9 +12,9 @@ const IdentificationType = {
   privateNodeIdentity: 3,
 } as const;
 
-/** Returns the device UUID as 32 hex digits. */
+/** Returns the device UUID as 32 hex digits. Some devices append a 4-octet URI hash. */
 export function decodeProvisioningServiceData(serviceData: Uint8Array): string {
-  checkLength('Mesh Provisioning service data', serviceData, 18);
+  checkLength('Mesh Provisioning service data', serviceData, 18, 22);
   return bytesToHex(serviceData.subarray(0, 16));
 }
 

@@ -3,7 +3,7 @@ import type { MeshNode } from '../../mesh/transport';
 import { decodeAccessPdu } from '../access/accessPdu';
 import { PduError } from '../bytes';
 import type { AccessKey } from '../crypto/keys';
-import { isUnicastAddress, type NetworkPdu } from '../network/networkPdu';
+import { isUnicastAddress, isVirtualAddress, type NetworkPdu } from '../network/networkPdu';
 import type { NetworkState } from '../network/NetworkState';
 import { ReplayList } from '../network/ReplayList';
 import type { StackServices } from '../stackServices';
@@ -105,6 +105,8 @@ export class MessageReceiver {
   /** Returns undefined for overheard traffic that is not meant for the phone's keys. */
   private findKey({ aid, src, dst }: EncryptedMessage): AccessKey | undefined {
     const { applicationKey } = this.keys;
+    // Decryption would need the address's Label UUID, and a zone has none.
+    if (isVirtualAddress(dst)) return undefined;
     if (aid !== null) return aid === applicationKey.aid ? applicationKey : undefined;
     if (!isUnicastAddress(dst)) throw new PduError(`A device key needs a unicast DST, got ${dst}`);
     return this.state.isOwnAddress(dst) ? this.keys.findDeviceKey(src) : undefined;

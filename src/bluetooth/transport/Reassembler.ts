@@ -11,7 +11,7 @@ const REORDERING_DELAY_MS = 30;
 const MIN_ACKNOWLEDGMENT_INTERVAL_MS = 150;
 /** The default of the SAR Discard Timeout state (Mesh Protocol 1.1, section 4.2.49.4). */
 const DISCARD_TIMEOUT_MS = 10_000;
-const MAX_SOURCE_COUNT = 256;
+const MAX_RECEPTION_COUNT = 256;
 
 /** An upper transport PDU with the fields that its decryption needs. */
 export interface EncryptedMessage {
@@ -27,6 +27,7 @@ export interface EncryptedMessage {
 }
 
 interface Reception {
+  src: number;
   ivIndex: number;
   seqAuth: number;
   buffer: SegmentBuffer;
@@ -38,10 +39,13 @@ interface Reception {
 /** Called with a segment of the message to acknowledge. */
 type Acknowledge = (pdu: NetworkPdu, seqZero: number, ackedSegments: number) => void;
 
-/** Reassembles segmented messages, one for each source (Mesh Protocol 1.1, section 3.5.3.4). */
+/**
+ * Reassembles segmented messages (Mesh Protocol 1.1, section 3.5.3.4). A node sends one at a time to
+ * each destination, so a publication or a reply to another phone can interleave with a reply.
+ */
 export class Reassembler {
-  /** The latest message of each source, least recent first. A complete one stays, to be acknowledged again. */
-  private readonly receptions = new Map<number, Reception>();
+  /** By source and destination, least recent first. A complete message stays, to be acknowledged again. */
+  private readonly receptions = new Map<string, Reception>();
 
   constructor(
     private readonly clock: Clock,
@@ -91,19 +95,26 @@ export class Reassembler {
   }
 
   removeSource(src: number): void {
-    this.receptions.get(src)?.cancelAcknowledgment?.();
-    this.receptions.delete(src);
+    for (const [key, reception] of this.receptions) {
+      if (reception.src === src) this.removeReception(key);
+    }
+  }
+
+  private removeReception(key: string): void {
+    this.receptions.get(key)?.cancelAcknowledgment?.();
+    this.receptions.delete(key);
   }
 
   /** Returns null for a segment of an outdated message. */
   private findReception(
-    { src, ivIndex, seq }: NetworkPdu,
+    { src, dst, ivIndex, seq }: NetworkPdu,
     segment: AccessSegment,
     isFresh: boolean,
   ): Reception | null {
     const seqAuth = getSeqAuth(seq, segment.seqZero);
     const nowMs = this.clock.getTimeMs();
-    const latest = this.receptions.get(src);
+    const key = `${src}/${dst}`;
+    const latest = this.receptions.get(key);
     if (latest?.ivIndex === ivIndex && seqAuth <= latest.seqAuth) {
       const hasExpired =
         !latest.buffer.isComplete() && nowMs - latest.lastSegmentAtMs > DISCARD_TIMEOUT_MS;
@@ -111,18 +122,19 @@ export class Reassembler {
     }
     if (!isFresh) return null;
 
-    this.removeSource(src);
-    const [oldestSrc] = this.receptions.keys();
-    if (oldestSrc !== undefined && this.receptions.size >= MAX_SOURCE_COUNT)
-      this.removeSource(oldestSrc);
+    this.removeReception(key);
+    const [oldestKey] = this.receptions.keys();
+    if (oldestKey !== undefined && this.receptions.size >= MAX_RECEPTION_COUNT)
+      this.removeReception(oldestKey);
     const reception = {
+      src,
       ivIndex,
       seqAuth,
       buffer: new SegmentBuffer(segment.segmentCount),
       lastSegmentAtMs: nowMs,
       acknowledgedAtMs: -Infinity,
     };
-    this.receptions.set(src, reception);
+    this.receptions.set(key, reception);
     return reception;
   }
 }

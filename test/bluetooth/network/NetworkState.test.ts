@@ -103,6 +103,15 @@ describe('IV index', () => {
     expect(state.getBeaconState()).toEqual(createBeacon(5, true));
   });
 
+  test('recovers any step after a new node has repeated the imported index', () => {
+    const { state } = createState({ ivChangedAt: null });
+    state.applyBeacon(createBeacon(0));
+
+    state.applyBeacon(createBeacon(100));
+
+    expect(state.getBeaconState().ivIndex).toBe(100);
+  });
+
   test('recovers any step from an unconfirmed index', () => {
     const { state } = createState({ ivChangedAt: null });
 

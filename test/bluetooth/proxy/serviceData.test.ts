@@ -21,6 +21,12 @@ describe('unprovisioned device', () => {
     expect(decodeProvisioningServiceData(hexToBytes(serviceData))).toBe(deviceUuid);
   });
 
+  test('reads the UUID of an advertisement that ends in a URI hash', () => {
+    const { serviceData, deviceUuid } = samples.provisioningService;
+
+    expect(decodeProvisioningServiceData(hexToBytes(`${serviceData}d97478b3`))).toBe(deviceUuid);
+  });
+
   test('reads the UUID of a recorded advertisement', () => {
     const uuid = decodeProvisioningServiceData(hexToBytes(recorded.provisioningServiceData));
 

@@ -1,7 +1,10 @@
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 
 import { createDeviceKey } from '../../../src/bluetooth/crypto/keys';
-import { decodeLowerTransportPdu } from '../../../src/bluetooth/transport/lowerTransport';
+import {
+  decodeLowerTransportPdu,
+  encodeAccessMessage,
+} from '../../../src/bluetooth/transport/lowerTransport';
 import { OutgoingAccessMessage } from '../../../src/bluetooth/transport/OutgoingAccessMessage';
 import { Reassembler } from '../../../src/bluetooth/transport/Reassembler';
 import { VirtualClock } from '../../fakes/VirtualClock';
@@ -76,9 +79,9 @@ describe('receiving sample message 6', () => {
     const reassembler = new Reassembler(clock, (_pdu, _seqZero, ackedSegments) =>
       acknowledgments.push(ackedSegments),
     );
-    const receive = ({ seq, lowerTransportPdu }, { isFresh = true, from = src } = {}) => {
+    const receive = ({ seq, lowerTransportPdu }, { isFresh = true, ...header } = {}) => {
       const segment = decodeLowerTransportPdu(hexToBytes(lowerTransportPdu), false);
-      return reassembler.addSegment({ ivIndex, src: from, dst, seq }, segment, isFresh);
+      return reassembler.addSegment({ ivIndex, src, dst, seq, ...header }, segment, isFresh);
     };
     return { clock, acknowledgments, receive };
   }
@@ -98,6 +101,18 @@ describe('receiving sample message 6', () => {
     receive(secondSegment);
 
     expect(receive(firstSegment, { isFresh: false })).not.toBeNull();
+  });
+
+  test("completes the message although the source's later message to a group interleaves", () => {
+    const { receive } = createReceiver();
+    const seq = secondSegment.seq + 1;
+    const [groupSegment] = encodeAccessMessage(new Uint8Array(20), { aid: 1, seq });
+    receive(firstSegment);
+    receive({ seq, lowerTransportPdu: bytesToHex(groupSegment) }, { dst: 0xc000 });
+
+    expect(receive({ ...secondSegment, seq: seq + 1 })).toMatchObject({
+      upperPdu: hexToBytes(access.upperTransportPdu),
+    });
   });
 
   test('acknowledges the segments received when the rest stays out', async () => {
@@ -142,7 +157,7 @@ describe('receiving sample message 6', () => {
     const { receive } = createReceiver();
     receive(firstSegment);
 
-    for (let from = 100; from < 1100; from++) receive(firstSegment, { from });
+    for (let otherSrc = 100; otherSrc < 1100; otherSrc++) receive(firstSegment, { src: otherSrc });
 
     expect(receive(secondSegment)).toBeNull();
   });
