@@ -2,6 +2,7 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 
 import { createUuid, type RandomSource } from '../runtime/random';
 import { RuleError } from './errors';
+import { isListField, listItemStampKeys } from './listFields';
 import { parseName } from './names';
 import { type Device, type DeviceStatus, recordSchemas, type Zone, zoneSchema } from './schemas';
 import { createStamp, createStamped, listChangedFields, type Stamp, type Stamped } from './stamps';
@@ -41,6 +42,7 @@ const COUPLED_FIELDS = [
   ['targetType', 'targetId', 'action'],
   ['composition', 'type'],
   ['groupAddress', 'controlAddress', 'sensorAddress'],
+  ['finishedAt', 'sensors', 'didLightsTimeOut'],
 ];
 
 export function createZone(name: string, random: RandomSource, timeMs: number): Zone {
@@ -171,9 +173,16 @@ function updateStamped<Value extends { id: string }>(
   if (changedFields.length === 0) return before;
 
   const fields = { ...before.stamps.fields };
-  for (const changedField of changedFields) {
-    const coupled = COUPLED_FIELDS.find((names) => names.includes(changedField));
-    for (const field of coupled ?? [changedField]) fields[field] = stamp;
+  for (const field of changedFields) {
+    for (const key of listStampKeys(field, before, record)) fields[key] = stamp;
   }
   return { record, stamps: { created: before.stamps.created, fields }, isDeleted };
+}
+
+function listStampKeys(changedField: string, before: Stamped<object>, after: object): string[] {
+  if (isListField(changedField)) return listItemStampKeys(changedField, before, after);
+  const coupled = COUPLED_FIELDS.find(
+    (fields) => fields.includes(changedField) && fields.every((field) => field in after),
+  );
+  return coupled ?? [changedField];
 }

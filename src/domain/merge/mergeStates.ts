@@ -1,4 +1,5 @@
 import { mapInSteps, type Steps } from '../../runtime/steps';
+import { isListField, mergeLists } from '../listFields';
 import type { Zone } from '../schemas';
 import {
   getField,
@@ -54,8 +55,12 @@ function mergeRecord<Value extends object>(
     const stamp = getFieldStamp(selectWinner(field).stamps, field);
     if (stamp > created) fields[field] = stamp;
   }
+  const mergeField = (field: string): unknown =>
+    isListField(field)
+      ? mergeLists(field, local, remote)
+      : getField(selectWinner(field).record, field);
   const entries = listFieldNames(local.record, remote.record)
-    .map((field) => [field, getField(selectWinner(field).record, field)])
+    .map((field) => [field, mergeField(field)])
     .filter(([, value]) => value !== undefined);
 
   const merged = {

@@ -1,8 +1,13 @@
 import fc from 'fast-check';
 
-import { deleteScene } from '../../../src/domain/automation/sceneEdits';
-import { deleteDevice, moveDevices, updateDevice } from '../../../src/domain/deviceEdits';
-import { deleteGroup, updateGroup } from '../../../src/domain/groupEdits';
+import { deleteScene, editScene } from '../../../src/domain/automation/sceneEdits';
+import {
+  deleteDevice,
+  moveDevices,
+  setPrimaryGroup,
+  updateDevice,
+} from '../../../src/domain/deviceEdits';
+import { changeGroupMembers, deleteGroup, updateGroup } from '../../../src/domain/groupEdits';
 import { mergeStates } from '../../../src/domain/merge/mergeStates';
 import { runStepsSync } from '../../../src/runtime/steps';
 import { createFurnishedPhone } from '../../storage/DataPhone';
@@ -34,6 +39,36 @@ const EDITS = {
       editRecord(phone.data.groups, number, (group) =>
         phone.commit(...moveDevices(phone.data, [device.id], group.id)),
       ),
+    ),
+  addMember: (phone, number) =>
+    editRecord(phone.data.devices, 0, (device) =>
+      editRecord(phone.data.groups, number, (group) =>
+        phone.commit(
+          ...changeGroupMembers(phone.data, group.id, { addedIds: [device.id], removedIds: [] }),
+        ),
+      ),
+    ),
+  setPrimaryGroup: (phone, number) =>
+    editRecord(phone.data.devices, 0, (device) =>
+      editRecord(phone.data.groups, number, (group) =>
+        phone.commit(...setPrimaryGroup(phone.data, device.id, group.id)),
+      ),
+    ),
+  setSceneEntry: (phone, number) =>
+    editRecord(phone.data.scenes, 0, ({ id, name, entries }) =>
+      editRecord(phone.data.groups, number, (group) => {
+        const entry = { groupId: group.id, level: number, cctK: 3000 };
+        phone.commit(...editScene(phone.data, id, { name, entries: [...entries, entry] }));
+      }),
+    ),
+  removeSceneEntry: (phone) =>
+    editRecord(phone.data.scenes, 0, ({ id, entries }) =>
+      phone.commit({
+        type: 'update',
+        collection: 'scenes',
+        id,
+        fields: { entries: entries.slice(1) },
+      }),
     ),
   deleteDevice: (phone, number) =>
     editRecord(phone.data.devices, number, ({ id }) =>

@@ -53,6 +53,17 @@ describe('edits', () => {
     });
   });
 
+  test("takes a walk test's results from the same phone", async () => {
+    const { local, remote, office, light, merge } = await createCrew();
+    const update = { type: 'update', collection: 'walkTests', id: office.id };
+    const sensors = [{ deviceId: light.id, detectionCount: 0 }];
+    local.commit({ ...update, fields: { finishedAt: 1, sensors } });
+    remote.addDevice();
+    remote.commit({ ...update, fields: { finishedAt: 2, didLightsTimeOut: false } });
+    merge();
+    expect(local.data.walkTests.get(office.id)).toEqual(remote.data.walkTests.get(office.id));
+  });
+
   test('does not bring back a removed device from an older file, and keeps its key', async () => {
     const { local, light, merge } = await createCrew();
     local.commit(...deleteDevice(local.data, light.id));

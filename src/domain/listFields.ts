@@ -1,0 +1,73 @@
+import { getField, getFieldStamp, isSameValue, type Stamp, type Stamped } from './stamps';
+
+// A device's groups and a scene's entries merge item by item, so that two phones can edit one
+// list. An item has one stamp for its addition or removal, and one for each addition's last edit.
+// A list is always in order of addition, which lets every phone restore the same order.
+
+/** A group ID, or a scene's entry for a group. */
+type ListItem = string | { groupId: string };
+
+export function isListField(field: string): boolean {
+  return field === 'groupIds' || field === 'entries';
+}
+
+/** The keys in `Stamps.fields` to write when the list `field` changes from `before` to `after`. */
+export function listItemStampKeys(field: string, before: Stamped<object>, after: object): string[] {
+  const beforeItems = indexItems(before.record, field);
+  const afterItems = indexItems(after, field);
+  const beforeKeys = [...beforeItems.keys()];
+  const stampKeys = beforeKeys.filter((key) => !afterItems.has(key));
+
+  // From the first item that is new or out of its old order, every item counts as added.
+  let previousIndex = -1;
+  let isInOrder = true;
+  for (const [key, item] of afterItems) {
+    const index = beforeKeys.indexOf(key);
+    isInOrder &&= index > previousIndex;
+    previousIndex = index;
+    if (!isInOrder) stampKeys.push(key);
+    else if (!isSameValue(item, beforeItems.get(key))) stampKeys.push(getEditKey(before, key));
+  }
+  return stampKeys;
+}
+
+/** The later addition or removal of an item wins. Within one addition, the later edit does. */
+export function mergeLists(
+  field: string,
+  local: Stamped<object>,
+  remote: Stamped<object>,
+): ListItem[] {
+  // Items of one edit take their order from the longer list, in case the other lost one.
+  const sides = [local, remote]
+    .map((stamped) => ({ stamped, items: indexItems(stamped.record, field) }))
+    .sort((first, second) => second.items.size - first.items.size);
+
+  const winners = new Map<string, { item: ListItem; added: Stamp; version: string }>();
+  for (const { stamped, items } of sides) {
+    for (const [key, item] of items) {
+      const added = getFieldStamp(stamped.stamps, key);
+      if (sides.some((side) => getFieldStamp(side.stamped.stamps, key) > added)) continue;
+      // Equal stamps with different values come from an edited file. Any fixed order converges.
+      const edited = getFieldStamp(stamped.stamps, getEditKey(stamped, key));
+      const version = `${edited} ${JSON.stringify(item)}`;
+      if (version > (winners.get(key)?.version ?? '')) winners.set(key, { item, added, version });
+    }
+  }
+  return [...winners.values()]
+    .sort(
+      (first, second) => Number(first.added > second.added) - Number(first.added < second.added),
+    )
+    .map(({ item }) => item);
+}
+
+/** Keyed by the stamp key of each item's addition. */
+function indexItems(record: object, field: string): Map<string, ListItem> {
+  const items = getField(record, field) as ListItem[];
+  return new Map(
+    items.map((item) => [`${field}/${typeof item === 'string' ? item : item.groupId}`, item]),
+  );
+}
+
+function getEditKey({ stamps }: Stamped<object>, itemKey: string): string {
+  return `${itemKey}/${getFieldStamp(stamps, itemKey)}`;
+}
