@@ -1,3 +1,5 @@
+import { getEventListeners } from 'node:events';
+
 import { ModelId } from '../../../src/mesh/models';
 import { BleBench, failWrites } from '../BleBench';
 
@@ -213,6 +215,18 @@ describe('settling', () => {
       { reason: { code: 'cancelled' } },
       { status: 'fulfilled' },
     ]);
+  });
+
+  test('leaves no listener on a signal that many requests shared', async () => {
+    const { bench, nodes } = await createSite(20);
+    nodes.find((node) => !node.isConnected).cutPower();
+    const { signal } = new AbortController();
+
+    await bench.resolve(
+      Promise.allSettled(nodes.map((node) => bench.requestTtl(node, { signal }))),
+    );
+
+    expect(getEventListeners(signal, 'abort')).toEqual([]);
   });
 
   test('rejects with the storage error when no sequence number can be reserved', async () => {
