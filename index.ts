@@ -20,9 +20,8 @@ import { PersistentLog } from './src/storage/PersistentLog';
 function createServices(): Services {
   const keyValueStore = openEncryptedStore(random);
   const log = new PersistentLog(keyValueStore, clock);
-  const storeCount = keyValueStore.countUnreadableStores();
-  if (storeCount > 0)
-    log.warn('Restored data has no encryption key and is kept unread', { storeCount });
+  const hasUndecryptableData = keyValueStore.hasUndecryptableData();
+  if (hasUndecryptableData) log.warn('Restored data has no encryption key and is kept unread');
 
   const system = createPhoneSystem(log);
   const createManager = (): BleManager => new BleManager();
@@ -31,6 +30,7 @@ function createServices(): Services {
     transport: new BleMeshTransport({ central, clock, random, logger: log }),
     keyValueStore,
     installationMarker: getOrCreateInstallationMarker(random),
+    hasUndecryptableData,
     log,
     clock,
     random,

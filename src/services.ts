@@ -14,6 +14,8 @@ export interface Services {
    * identity, the data was restored and its sequence numbers are stale.
    */
   installationMarker: string;
+  /** The phone holds data without its key, as after a restore from another phone's backup. */
+  hasUndecryptableData?: boolean;
   log: PersistentLog;
   clock: Clock;
   random: RandomSource;

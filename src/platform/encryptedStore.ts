@@ -14,8 +14,8 @@ const KEY_BYTE_COUNT = 24;
 const STORE_ID_PATTERN = /^store-[0-9a-f]{16}$/;
 
 export interface EncryptedStore extends KeyValueStore {
-  /** Counts the store files whose key is absent, as after a restore from another phone's backup. */
-  countUnreadableStores(): number;
+  /** True when the key of another store file is absent. That file is left as it is. */
+  hasUndecryptableData(): boolean;
 }
 
 export function openEncryptedStore(random: RandomSource): EncryptedStore {
@@ -35,7 +35,7 @@ export function openEncryptedStore(random: RandomSource): EncryptedStore {
       mmkv.remove(key);
     },
     listKeys: () => mmkv.getAllKeys(),
-    countUnreadableStores: () => listStoreIds().filter((storeId) => storeId !== id).length,
+    hasUndecryptableData: () => listStoreIds().some((storeId) => storeId !== id),
   };
 }
 

@@ -20,7 +20,7 @@ function openImport(): void {
 }
 
 export const ZoneListScreen = observer(function ZoneListScreen(): ReactElement {
-  const { library } = useAppStore();
+  const { library, services } = useAppStore();
   const [newZoneName, setNewZoneName] = useState<string | null>(null);
   const { zones, unreadableZoneIds } = library;
 
@@ -51,6 +51,14 @@ export const ZoneListScreen = observer(function ZoneListScreen(): ReactElement {
           tone="danger"
           title={`${formatCount(unreadableZoneIds.length, 'zone')} can’t be opened`}
           message="The saved data is damaged, or comes from a newer version of the app. Nothing was deleted. Update the app, or import an exported file."
+          action={{ label: 'Restore from a file', onPress: openImport }}
+        />
+      )}
+      {zones.length === 0 && services.hasUndecryptableData && (
+        <Banner
+          tone="warning"
+          title="A phone backup can’t restore your zones"
+          message="To protect your lights, saved zones open only on the phone that saved them. Export each zone from your previous phone, or find a file you exported earlier, and import it here."
           action={{ label: 'Restore from a file', onPress: openImport }}
         />
       )}

@@ -85,3 +85,13 @@ it('drops the backup reminder once the zone has been exported', async () => {
 
   expect(screen.queryByText(/not backed up/)).toBeNull();
 });
+
+it('says why there are no zones after a restore from another phone’s backup', async () => {
+  const site = createTestSite({ transport: 'fake' });
+  const phone = site.createPhone();
+  phone.services.hasUndecryptableData = true;
+
+  await renderApp(site, phone);
+
+  expect(screen.getByText('A phone backup can’t restore your zones')).toBeOnTheScreen();
+});
