@@ -23,6 +23,7 @@ import { DeviceReadings } from './DeviceReadings';
 import { IdentifyButton } from './IdentifyButton';
 import { MotionControls } from './MotionControls';
 import { RemovalStatus } from './RemovalStatus';
+import { SensorDrawing } from './SensorDrawing';
 import { TakeOverNotice } from './TakeOverNotice';
 import { useDeviceDetails } from './useDeviceDetails';
 import { useDeviceRemoval } from './useDeviceRemoval';
@@ -56,6 +57,7 @@ export const DeviceDetail = observer(function DeviceDetail({
 
   const isActive = device.state === 'active';
   const isActiveLight = isActive && isLight(device);
+  const isCeilingSensor = device.type === 'ceilingSensor' || device.type === 'batteryCeilingSensor';
   const canDim = hasModel(device, ModelId.lightnessServer);
   const target = { type: 'device', id: device.id } as const;
   return (
@@ -81,12 +83,13 @@ export const DeviceDetail = observer(function DeviceDetail({
           {isLight(device) && !canDim && <Banner message="This fixture only turns on and off." />}
           {isSwitch(device) && <SwitchButtons device={device} />}
           {device.type === 'bridge' && <BridgeDetails device={device} read={detailsRead} />}
+          {isCeilingSensor && <SensorDrawing deviceId={device.id} />}
           <DeviceReadings device={device} />
           <MotionControls device={device} />
         </>
       )}
       <DeviceGroups device={device} />
-      <DeviceFacts device={device} />
+      <DeviceFacts device={device} hasReadFailed={detailsRead.hasFailed} />
     </Screen>
   );
 });

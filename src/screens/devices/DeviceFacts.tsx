@@ -30,10 +30,15 @@ const SYNC_VALUES: Record<SyncStatus, RowValue> = {
   unmanaged: { value: 'Not sent' },
 };
 
-function describeOnlineState(session: ZoneSession, device: Device): RowValue {
+function describeOnlineState(
+  session: ZoneSession,
+  device: Device,
+  hasReadFailed: boolean,
+): RowValue {
   const { isOnline } = session.live.getDevice(device.id);
   if (session.connectionState !== 'connected') return { value: 'Phone not connected' };
-  const mayBeAsleep = isOnline !== true || session.sync.getDeviceState(device.id).isAsleep;
+  const mayBeAsleep =
+    hasReadFailed || isOnline !== true || session.sync.getDeviceState(device.id).isAsleep;
   if (isBatteryPowered(device) && mayBeAsleep) return { value: 'Asleep' };
   if (isOnline === null) return { value: 'Not heard yet' };
   return isOnline
@@ -45,11 +50,16 @@ function formatAddress(address: number): string {
   return `${address} (0x${address.toString(16).toUpperCase().padStart(4, '0')})`;
 }
 
+interface DeviceFactsProps {
+  device: Device;
+  /** Whether the device left this screen's own request unanswered. */
+  hasReadFailed: boolean;
+}
+
 export const DeviceFacts = observer(function DeviceFacts({
   device,
-}: {
-  device: Device;
-}): ReactElement {
+  hasReadFailed,
+}: DeviceFactsProps): ReactElement {
   const session = useZoneSession();
   const nowMs = useNowMs();
   const { lastSeen } = session.devices.getStatus(device.id);
@@ -57,7 +67,7 @@ export const DeviceFacts = observer(function DeviceFacts({
     <>
       <SectionHeader title="About this device" />
       <RowGroup>
-        <Row title="Status" {...describeOnlineState(session, device)} />
+        <Row title="Status" {...describeOnlineState(session, device, hasReadFailed)} />
         <Row
           title="Last seen"
           value={lastSeen === null ? 'Never' : formatRelativeTime(lastSeen, nowMs)}

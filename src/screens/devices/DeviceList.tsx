@@ -21,7 +21,7 @@ import { useZoneTabChrome } from '../zoneHome/useZoneTabChrome';
 import { DeviceFilterChips, parseDeviceFilter } from './DeviceFilterChips';
 import { listDeviceItems, type DeviceListItem } from './deviceListItems';
 import { DeviceRow } from './DeviceRow';
-import { DeviceSectionHeader, MoveSelectionButton } from './DeviceSelection';
+import { DeviceSectionHeader, SelectionActions } from './DeviceSelection';
 import { TakeOverNotice } from './TakeOverNotice';
 
 interface DeviceListProps {
@@ -135,9 +135,7 @@ export const DeviceList = observer(function DeviceList({
       }}
       empty={emptyState}
       bottomActions={
-        selection && (
-          <MoveSelectionButton selection={selection} onMoved={() => setSelection(null)} />
-        )
+        selection && <SelectionActions selection={selection} onEnd={() => setSelection(null)} />
       }
     />
   );

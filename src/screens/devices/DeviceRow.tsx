@@ -1,5 +1,4 @@
-import type { ObservableSet } from 'mobx';
-import { runInAction } from 'mobx';
+import { runInAction, type ObservableSet } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { CheckboxRow, Row } from '../../ui/Row';

@@ -1,8 +1,11 @@
+import X from 'lucide-react-native/icons/x';
 import { runInAction, type ObservableSet } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
 import { SectionHeader } from '../../ui/SectionHeader';
+import { HStack } from '../../ui/Stack';
 import { useZoneSession } from '../common/storeHooks';
 import { MoveDevicesSheet } from './MoveDevicesSheet';
 
@@ -31,34 +34,35 @@ export const DeviceSectionHeader = observer(function DeviceSectionHeader({
   return <SectionHeader title={title} action={action} isListItem />;
 });
 
-interface MoveSelectionButtonProps {
+interface SelectionActionsProps {
   selection: ObservableSet<string>;
-  onMoved: () => void;
+  /** Called after a move, and on cancel. */
+  onEnd: () => void;
 }
 
-export const MoveSelectionButton = observer(function MoveSelectionButton({
+export const SelectionActions = observer(function SelectionActions({
   selection,
-  onMoved,
-}: MoveSelectionButtonProps): ReactElement {
+  onEnd,
+}: SelectionActionsProps): ReactElement {
   const { data } = useZoneSession();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const deviceIds = [...selection].filter((id) => data.devices.has(id));
   return (
-    <>
+    <HStack gap="sm">
+      <IconButton icon={X} label="Cancel selection" variant="raised" onPress={onEnd} />
       <Button
-        label={
-          deviceIds.length > 0 ? `Move ${deviceIds.length} to a group` : 'Select devices to move'
-        }
+        style={{ flex: 1 }}
+        label={deviceIds.length > 0 ? `Move ${deviceIds.length} to a group` : 'Select devices'}
         isDisabled={deviceIds.length === 0}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
         <MoveDevicesSheet
           deviceIds={deviceIds}
-          onMoved={onMoved}
+          onMoved={onEnd}
           onClose={() => setIsSheetOpen(false)}
         />
       )}
-    </>
+    </HStack>
   );
 });

@@ -31,7 +31,7 @@ const AutoModeRow = observer(function AutoModeRow({
   const isInAutoMode = useIsInAutoMode(device);
   if (!group || !device.isManaged || !reportsMotion(device)) {
     return (
-      <Row icon={Radar} title="Auto mode is off" subtitle="Its motion reports go to no group" />
+      <Row icon={Radar} title="Auto mode is off" subtitle="Its motion doesn’t time any lights" />
     );
   }
   if (isInAutoMode) {
@@ -93,7 +93,7 @@ export const MotionControls = observer(function MotionControls({
         {canActAsSwitch && (
           <ToggleRow
             title="Act as a switch"
-            subtitle="Motion turns the group on, as a button would"
+            subtitle="Makes motion work like an On button"
             isChecked={device.switchMode}
             isDisabled={isDisabled}
             onChange={(isOn) => void runAction(() => devices.setSwitchMode(device.id, isOn))}
@@ -103,8 +103,8 @@ export const MotionControls = observer(function MotionControls({
           title="Disable motion trigger"
           subtitle={
             isLight(device)
-              ? 'Motion won’t turn this light on, and it won’t trigger others'
-              : 'The lights ignore this sensor'
+              ? 'Stops motion from turning this light on, and its sensor from triggering others'
+              : 'Makes the lights ignore this sensor'
           }
           isChecked={device.disableMotion}
           isDisabled={isDisabled}

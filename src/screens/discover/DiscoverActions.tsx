@@ -58,7 +58,7 @@ export const AddSelectedButtons = observer(function AddSelectedButtons({
       {isChoosingGroup && (
         <GroupPickerSheet
           title={`Add ${subject} to…`}
-          subtitle="A group is the lights, sensors and switches of one room."
+          subtitle="A group is usually one room."
           onSelect={addSelected}
           onClose={() => setIsChoosingGroup(false)}
         />

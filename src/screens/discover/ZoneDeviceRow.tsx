@@ -27,7 +27,7 @@ export const ZoneDeviceRow = observer(function ZoneDeviceRow({
   if (!device) return null;
 
   const rssi = discovery.getZoneDeviceRssi(deviceId);
-  const signal = rssi === null ? 'Through other lights' : formatSignal(rssi);
+  const signal = rssi === null ? 'Online' : formatSignal(rssi);
   return (
     <Row
       position={position}

@@ -1,14 +1,15 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import type { Device } from '../../domain/schemas';
-import { Banner } from '../../ui/Banner';
+import { Banner, TONE_ICONS } from '../../ui/Banner';
 import { IconTile } from '../../ui/IconTile';
 import { Row } from '../../ui/Row';
 import { RowGroup } from '../../ui/RowGroup';
 import { Footnote } from '../../ui/SectionHeader';
 import { VStack } from '../../ui/Stack';
+import { StatusLine } from '../../ui/StatusLine';
 import { spacing } from '../../ui/theme/tokens';
-import { SavedStatus } from '../common/SavedStatus';
 import { useZoneSession } from '../common/storeHooks';
 import { ButtonSheet } from './ButtonSheet';
 import { getActionLabel, isProgrammable } from './buttonTexts';
@@ -69,7 +70,11 @@ export const SwitchButtons = observer(function SwitchButtons({
         })}
       </RowGroup>
       <VStack style={{ paddingHorizontal: spacing.xs }}>
-        <SavedStatus counts={sync.countDevices([device.id])} noun="device" />
+        {sync.getDeviceState(device.id).status === 'saved' ? (
+          <StatusLine icon={TONE_ICONS.success} tone="success" text="Saved in the switch" />
+        ) : (
+          <StatusLine icon={RefreshCw} tone="warning" text="Not saved in the switch yet" />
+        )}
       </VStack>
       {!isProgrammable(device) && (
         <Footnote>

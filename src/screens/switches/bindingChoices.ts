@@ -1,5 +1,4 @@
-import { isDimAction } from '../../commissioning/planner/lightInputs';
-import type { ButtonAction } from '../../domain/bindingEdits';
+import { isDimAction, type ButtonAction } from '../../domain/bindingEdits';
 import { hasModel, isLight } from '../../domain/capabilities';
 import { describeDevices } from '../../domain/labels';
 import type { Device, SwitchBinding } from '../../domain/schemas';
