@@ -61,7 +61,7 @@ export class WalkTestMonitor {
   }
 
   private async pollUntilDisposed(requests: RequestMessage[]): Promise<void> {
-    const { transport, clock } = this.context;
+    const { transport, clock, logger } = this.context;
     const { signal } = this.abortController;
     while (!signal.aborted) {
       await forEachConcurrently(requests, CONCURRENT_POLL_LIMIT, async (request) => {
@@ -69,7 +69,8 @@ export class WalkTestMonitor {
           await transport.request(request, { timeoutMs: POLL_TIMEOUT_MS, signal });
         } catch (error) {
           // A silent sensor shows as one without detections.
-          if (!(error instanceof MeshError)) throw error;
+          if (error instanceof MeshError) return;
+          logger.error('Walk test request failed', { error: String(error) });
         }
       });
       await waitFor(clock, POLL_INTERVAL_MS);

@@ -1,4 +1,5 @@
 import { WALK_TEST_TIMEOUT_S } from '../../../src/commissioning/walkTest/walkTestSettings';
+import { StorageError } from '../../../src/storage/errors';
 import { createTestRoom, MINUTE_MS, TIMEOUT_S } from '../automation/testRoom';
 
 async function startWalkTest({ clock, session, groupId }) {
@@ -92,4 +93,17 @@ test('a scene that is saved during the test does not capture the short timeout',
   await office.waitForSync();
 
   expect(office.lights[0].state.scenes[1].properties.runTimeMs).toBe(TIMEOUT_S * 1000);
+});
+
+test('polling goes on after a request that a full disk kept from being sent', async () => {
+  const office = await createTestRoom();
+  await startWalkTest(office);
+  const request = jest.spyOn(office.phone.services.transport, 'request');
+  request.mockRejectedValue(new StorageError('writeFailed', 'No sequence number is reserved'));
+  await office.clock.advanceTime(5000);
+  request.mockRestore();
+
+  await office.clock.advanceTime(MINUTE_MS);
+
+  expect(office.session.walkTest.run.didLightsTimeOut).toBe(true);
 });
