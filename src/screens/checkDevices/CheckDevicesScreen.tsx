@@ -24,6 +24,7 @@ const TITLE = 'Check devices';
 
 interface CheckState {
   isChecking: boolean;
+  isZoneSaved: boolean;
   problemIds: string[];
   differingIds: string[];
   asleepIds: string[];
@@ -33,6 +34,7 @@ function readCheckState({ devices, diagnostics, sync }: ZoneSession): CheckState
   const problemIds = devices.listDeviceIds('needsAttention');
   return {
     isChecking: diagnostics.isChecking,
+    isZoneSaved: sync.counts.saved === sync.counts.total,
     problemIds,
     differingIds: problemIds.filter((id) => sync.getDeviceState(id).differences.length > 0),
     asleepIds: [...devices.listDeviceIds('sensors'), ...devices.listDeviceIds('switches')].filter(
@@ -63,7 +65,7 @@ export const CheckDevicesScreen = observer(function CheckDevicesScreen(): ReactE
     () => computed(() => readCheckState(session), { equals: compareStructural }),
     [session],
   );
-  const { isChecking, problemIds, differingIds, asleepIds } = state.get();
+  const { isChecking, isZoneSaved, problemIds, differingIds, asleepIds } = state.get();
 
   useKeepScreenAwake(isChecking);
   useEffect(() => () => diagnostics.stop(), [diagnostics]);
@@ -109,7 +111,8 @@ export const CheckDevicesScreen = observer(function CheckDevicesScreen(): ReactE
       />
     </>
   );
-  const isAllGood = outcome === 'finished' && problemIds.length + asleepIds.length === 0;
+  const isAllGood =
+    outcome === 'finished' && isZoneSaved && problemIds.length + asleepIds.length === 0;
 
   return (
     <SectionListScreen

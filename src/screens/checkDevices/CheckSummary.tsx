@@ -1,3 +1,4 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
@@ -27,7 +28,7 @@ const RunningCheck = observer(function RunningCheck(): ReactElement {
           text={`${checkedCount}/${totalCount}`}
         />
       }
-      title={isContacting ? 'Calling each device' : 'Reading their settings'}
+      title={isContacting ? 'Contacting each device' : 'Reading their settings'}
       message={`Step ${isContacting ? 1 : 2} of 2. The lights don’t change, and the screen stays on.`}
     />
   );
@@ -38,7 +39,8 @@ export const CheckSummary = observer(function CheckSummary({
   problemCount,
   asleepCount,
 }: CheckSummaryProps): ReactElement {
-  if (useZoneSession().diagnostics.isChecking) return <RunningCheck />;
+  const { diagnostics, sync } = useZoneSession();
+  if (diagnostics.isChecking) return <RunningCheck />;
 
   if (outcome === 'idle') {
     return (
@@ -64,6 +66,16 @@ export const CheckSummary = observer(function CheckSummary({
         figure={<ToneBadge icon={TONE_ICONS.danger} tone="danger" />}
         title={formatCount(problemCount, 'device needs attention', 'devices need attention')}
         message="The check has finished. Each one’s next step is below."
+      />
+    );
+  }
+  // A repair ends its finding at once, but is not done until the device has confirmed it.
+  if (sync.counts.waiting > 0) {
+    return (
+      <SummaryCard
+        figure={<ToneBadge icon={RefreshCw} tone="warning" />}
+        title={`${formatCount(sync.counts.waiting, 'device')} still to confirm`}
+        message="Nothing else was found. Stay in range until they have saved their settings."
       />
     );
   }

@@ -73,6 +73,7 @@ export const CodeSummaryCard = observer(function CodeSummaryCard(): ReactElement
           ...createSegments(toFix, colors.danger),
         ]}
       />
+      <Text variant="secondary">A check of the settings, not a certificate.</Text>
       {isPickerOpen && (
         <OptionSheet
           title="Energy code"

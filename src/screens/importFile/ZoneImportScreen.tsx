@@ -76,7 +76,7 @@ export function ZoneImportScreen({
       needsConfirmation &&
       (await requestConfirmation({
         title: 'Import an older file?',
-        message: `It has a lower revision than “${zoneName}” on this phone, and was last edited ${editedText}. The items listed as changed or removed will be overwritten.`,
+        message: `“${zoneName}” has had more edits on this phone than in the file. What is listed as changed or removed will be overwritten, and the rest of your work stays.`,
         confirmLabel: 'Import anyway',
         isDestructive: true,
       }));

@@ -10,7 +10,7 @@ interface ImportErrorText {
 const EXPORT_AGAIN = 'Ask for a fresh export.';
 
 const RECORD_NOUNS: Record<string, string> = {
-  zone: 'the zone',
+  zone: 'zone',
   devices: 'device',
   nodes: 'device',
   groups: 'group',
@@ -66,8 +66,11 @@ function describePath(path: string): string {
   const field = segments.at(-1);
   const fieldLabel = FIELD_LABELS[field?.name ?? ''] ?? `entry “${field?.name}”`;
   if (!record) return `the ${fieldLabel}`;
-  const position = record.index === undefined ? '' : ` ${Number(record.index) + 1}`;
-  const recordLabel = `${RECORD_NOUNS[record.name]}${position}`;
+  const noun = RECORD_NOUNS[record.name];
+  let recordLabel = `${noun} ${Number(record.index) + 1}`;
+  if (record.index === undefined) {
+    recordLabel = record.name === 'zone' ? 'the zone' : `the list of ${noun}s`;
+  }
   return field === record ? recordLabel : `the ${fieldLabel} of ${recordLabel}`;
 }
 
@@ -106,7 +109,7 @@ function describeProblem(problem: ImportProblem): ImportErrorText {
     case 'tooManyDevices':
       return {
         title: 'Too many devices',
-        message: `The zone would have ${problem.deviceCount}, and the limit is ${problem.maxDeviceCount}. Split the site into several zones.`,
+        message: `A zone can have ${problem.maxDeviceCount} devices, and this one would have ${problem.deviceCount ?? 'more'}. Split the site into several zones.`,
       };
     case 'invalidValue': {
       const fault =

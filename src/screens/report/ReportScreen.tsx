@@ -48,7 +48,8 @@ export const ReportScreen = observer(function ReportScreen(): ReactElement {
   const { verifiedDeviceCount, passingGroupCount, walkTestedGroupCount, problems } =
     compliance.reportSummary;
   const groupCount = data.groups.size;
-  const isReady = problems.length === 0;
+  const problemCount = problems.reduce((count, { records }) => count + records.length, 0);
+  const isReady = problemCount === 0;
 
   return (
     <Screen
@@ -65,11 +66,11 @@ export const ReportScreen = observer(function ReportScreen(): ReactElement {
     >
       <SummaryCard
         figure={<ReportDrawing />}
-        title={isReady ? 'Ready to hand over' : formatCount(problems.length, 'open problem')}
+        title={isReady ? 'Ready to hand over' : formatCount(problemCount, 'open problem')}
         message={
           isReady
             ? 'A PDF of how the lighting is set up and what was checked.'
-            : 'The report lists them on its first page. Fix them first, or share it as it is.'
+            : 'You can still share the report. Open problems go on its first page.'
         }
       />
       {!isReady && <OpenProblems problems={problems} />}

@@ -4,8 +4,8 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { Button } from '../../ui/Button';
 import { CountRow } from '../../ui/CountRow';
+import { EmptyState } from '../../ui/EmptyState';
 import { SectionListScreen, type ListSection } from '../../ui/screen/SectionListScreen';
-import { Footnote } from '../../ui/SectionHeader';
 import { SummaryCard, ToneBadge } from '../../ui/SummaryCard';
 import { DeviceProblems } from '../checkDevices/DeviceProblems';
 import { ConnectionBanner } from '../common/ConnectionBanner';
@@ -42,6 +42,9 @@ export const SyncStatusScreen = observer(function SyncStatusScreen(): ReactEleme
   const { counts, unsavedDeviceIds } = sync;
   const conflictingDevices = listConflictingDevices(data);
   const unmanagedIds = listUnmanagedDevices(data).map(({ id }) => id);
+  const failedIds = unsavedDeviceIds.slice(0, counts.failed);
+  // Settings that differ count as failed too, but wait for the user's choice.
+  const canRetry = failedIds.some((id) => sync.getDeviceState(id).status === 'failed');
   const openDevice = (deviceId: string): void => router.push(getPath('devices', deviceId));
 
   const sections: ListSection[] = [
@@ -52,7 +55,7 @@ export const SyncStatusScreen = observer(function SyncStatusScreen(): ReactEleme
         render: (position) => <DeviceProblems deviceId={id} position={position} />,
       })),
     },
-    createUnsavedSection('Failed', unsavedDeviceIds.slice(0, counts.failed)),
+    createUnsavedSection('Failed', failedIds),
     createUnsavedSection('Waiting', unsavedDeviceIds.slice(counts.failed)),
     {
       title: 'Not taken over yet',
@@ -95,13 +98,16 @@ export const SyncStatusScreen = observer(function SyncStatusScreen(): ReactEleme
       }
       sections={sections}
       footer={
-        <Footnote>
-          A setting counts as saved once its device has confirmed it. “Last synced” is when they all
-          had.
-        </Footnote>
+        tone === 'success' && (
+          <EmptyState
+            drawing="allGood"
+            title="Nothing left to send"
+            message="Changes that you make out of range wait here, and are sent when the app next connects."
+          />
+        )
       }
       bottomActions={
-        counts.failed > 0 ? (
+        canRetry ? (
           <Button
             label="Retry all"
             icon={RefreshCw}

@@ -46,8 +46,7 @@ export function describeSync({ sync, data, connectionState }: ZoneSession): Sync
       icon: CircleDashed,
       tone: 'warning',
       title: `${formatCount(unmanagedCount, 'device')} to take over`,
-      message:
-        'They keep their settings from the other app, and follow this zone once you take them over.',
+      message: 'Sensor settings, scenes and timers from this zone don’t apply there yet.',
     };
   }
   if (total === 0) {

@@ -5,7 +5,6 @@ import { useState, type ReactElement } from 'react';
 import { formatCount } from '../../domain/labels';
 import { normalizeNameForMatch } from '../../domain/names';
 import type { TemplateSummary } from '../../domain/templates/applyTemplate';
-import type { TemplateGroup } from '../../domain/templates/template';
 import { Button } from '../../ui/Button';
 import { CountRow } from '../../ui/CountRow';
 import { useToast } from '../../ui/overlays/overlayContext';
@@ -34,9 +33,11 @@ export const ApplyTemplateScreen = observer(function ApplyTemplateScreen(): Reac
   const template = templates.findTemplate(templateId);
   if (!template) return <DeletedScreen itemName="template" />;
 
+  const zoneGroupNames = new Set(groups.list.map(({ name }) => normalizeNameForMatch(name)));
+  const hasGroup = (name: string): boolean => zoneGroupNames.has(normalizeNameForMatch(name));
   const applyTemplate = (newGroupNames: string[] = []): void =>
     void runAction(async () => {
-      for (const name of newGroupNames) groups.create(name, null);
+      for (const name of newGroupNames) if (!hasGroup(name)) groups.create(name, null);
       setSummary(await templates.applyTemplate(templateId, context.document));
     });
   const subtitle = `“${template.name}” to ${data.zone.name}`;
@@ -51,11 +52,8 @@ export const ApplyTemplateScreen = observer(function ApplyTemplateScreen(): Reac
     );
   }
 
-  const zoneGroupNames = new Set(groups.list.map(({ name }) => normalizeNameForMatch(name)));
-  const isInZone = ({ name }: TemplateGroup): boolean =>
-    zoneGroupNames.has(normalizeNameForMatch(name));
-  const matchingGroups = template.groups.filter(isInZone);
-  const missingGroups = template.groups.filter((group) => !isInZone(group));
+  const matchingGroups = template.groups.filter(({ name }) => hasGroup(name));
+  const missingGroups = template.groups.filter(({ name }) => !hasGroup(name));
   return (
     <SectionListScreen
       title="Apply template"

@@ -75,12 +75,10 @@ export function TemplateCard({ template, onApply }: TemplateCardProps): ReactEle
             .map((entry) => (isLit(entry) ? getLightGradient(entry)[0] : null))}
         />
       )}
-      <Text variant="secondary">
-        {joinDetails(
-          formatList(groups.map((group) => group.name)),
-          `Saved ${formatRelativeTime(createdAt, nowMs)}`,
-        )}
-      </Text>
+      <VStack gap="none">
+        <Text variant="label">{formatList(groups.map((group) => group.name))}</Text>
+        <Text variant="secondary">{`Saved ${formatRelativeTime(createdAt, nowMs)}`}</Text>
+      </VStack>
       <Button
         label="Apply"
         accessibilityLabel={`Apply ${name}`}

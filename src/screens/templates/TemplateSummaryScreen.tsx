@@ -124,7 +124,7 @@ export function TemplateSummaryScreen({
       header={
         <SummaryCard
           figure={<ToneBadge icon={TONE_ICONS[tone]} tone={tone} />}
-          title={joinDetails(`${applied.length} applied`, `${skipped.length} skipped`)}
+          title={joinDetails(`${applied.length}\u00a0applied`, `${skipped.length}\u00a0skipped`)}
           message={
             hasChanges
               ? 'The lights get the changes while this zone is open.'

@@ -71,7 +71,7 @@ const RunProgress = observer(function RunProgress({ group, run }: WalkTestRunPro
       figure={
         <ProgressRing
           label="Sensors that saw you"
-          progress={detectedCount / sensors.length}
+          progress={detectedCount / (sensors.length || 1)}
           text={`${detectedCount}/${sensors.length}`}
           color={hasEverySensorDetected ? 'success' : 'lightAccent'}
         />
