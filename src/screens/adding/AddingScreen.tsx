@@ -9,7 +9,7 @@ import { getRowPosition } from '../../ui/RowGroup';
 import { ListScreen } from '../../ui/screen/ListScreen';
 import { Screen } from '../../ui/screen/Screen';
 import { ConnectionBanner } from '../common/ConnectionBanner';
-import { useServices, useZoneSession } from '../common/storeHooks';
+import { useZoneSession } from '../common/storeHooks';
 import { useZonePath } from '../common/useZonePath';
 import { AddingActions } from './AddingActions';
 import { AddItemRow } from './AddItemRow';
@@ -17,11 +17,9 @@ import { AddProgressCard } from './AddProgressCard';
 
 export const AddingScreen = observer(function AddingScreen(): ReactElement {
   const { addQueue, connectionState } = useZoneSession();
-  const { system } = useServices();
   const getPath = useZonePath();
   const { uuids, isRunning, counts } = addQueue;
 
-  useEffect(() => (isRunning ? system.keepScreenAwake() : undefined), [system, isRunning]);
   useEffect(
     () =>
       reaction(

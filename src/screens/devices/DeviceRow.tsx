@@ -3,7 +3,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { CheckboxRow, Row } from '../../ui/Row';
 import type { RowPosition } from '../../ui/RowGroup';
-import { HStack } from '../../ui/Stack';
+import { HStack, VStack } from '../../ui/Stack';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { DeviceIconTile } from '../common/DeviceIconTile';
 import { useZoneSession } from '../common/storeHooks';
@@ -37,11 +37,12 @@ export const DeviceRow = observer(function DeviceRow({
 
   const { text, tone } = summarizeDevice(session, device, nowMs);
   const { batteryPct } = session.devices.getStatus(deviceId);
+  const MarkStack = isLargeText ? HStack : VStack;
   const marks = (isInAutoMode || batteryPct !== null) && (
-    <HStack gap="sm">
+    <MarkStack gap="xs" align="flex-end">
       {batteryPct !== null && <BatteryLevel batteryPct={batteryPct} />}
       {isInAutoMode && <AutoBadge />}
-    </HStack>
+    </MarkStack>
   );
   const spokenParts = [
     device.name,

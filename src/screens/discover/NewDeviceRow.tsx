@@ -8,12 +8,13 @@ import { IconButton } from '../../ui/IconButton';
 import { CheckboxRow } from '../../ui/Row';
 import type { RowPosition } from '../../ui/RowGroup';
 import { SignalBars } from '../../ui/SignalBars';
+import { useTheme } from '../../ui/theme/ThemeProvider';
 import { DEVICE_TYPE_ICONS } from '../common/deviceTypes';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 
-/** In a narrower window the signal shows only as its number. */
-const MIN_WIDTH_FOR_BARS = 360;
+/** With less room, at normal text size, the signal shows only as its number. */
+const MIN_WIDTH_FOR_BARS = 340;
 
 export function formatSignal(rssiDbm: number): string {
   return `${String(rssiDbm).replace('-', '−')}\u00a0dBm`;
@@ -32,6 +33,7 @@ export const NewDeviceRow = observer(function NewDeviceRow({
 }: NewDeviceRowProps): ReactElement | null {
   const { discovery } = useZoneSession();
   const { width } = useWindowDimensions();
+  const { textScale } = useTheme();
   const { runAction } = useAction();
   const device = discovery.getDevice(uuid);
   if (!device) return null;
@@ -48,7 +50,7 @@ export const NewDeviceRow = observer(function NewDeviceRow({
       icon={typeHint ? DEVICE_TYPE_ICONS[typeHint] : CircleQuestionMark}
       title={title}
       subtitle={joinDetails(shortId, formatSignal(rssi))}
-      trailing={width >= MIN_WIDTH_FOR_BARS && <SignalBars rssiDbm={rssi} />}
+      trailing={width / textScale >= MIN_WIDTH_FOR_BARS && <SignalBars rssiDbm={rssi} />}
       isChecked={discovery.isSelected(uuid)}
       onChange={changeSelection}
       action={

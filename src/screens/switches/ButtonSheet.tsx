@@ -17,6 +17,7 @@ import { DEVICE_TYPE_ICONS } from '../common/deviceTypes';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { createDraft, listActions, listTargets, listTargetTypes } from './bindingChoices';
+import { BindingWarning } from './BindingWarning';
 import { ACTION_ICONS, describePress, getActionLabel } from './buttonTexts';
 
 const TARGET_TYPES = {
@@ -47,6 +48,7 @@ export const ButtonSheet = observer(function ButtonSheet({
   const { targetType } = draft;
   const targets = listTargets(session, targetType);
   const target = targets.find(({ value }) => value === draft.targetId);
+  const targetGroup = target && data.groups.get(target.value);
   const actions = listActions(data, button, draft);
   const action = actions.find((candidate) => candidate === draft.action) ?? actions[0];
   const chooseTitle = `Choose a ${targetType}`;
@@ -114,6 +116,7 @@ export const ButtonSheet = observer(function ButtonSheet({
       </HStack>
       {!action && <Footnote>This button only dims, and this fixture can’t be dimmed.</Footnote>}
       {target && action && <Footnote>{describePress(device, action, target.label)}</Footnote>}
+      {targetGroup && action && <BindingWarning group={targetGroup} action={action} />}
       {isChoosingTarget && (
         <OptionSheet
           title={chooseTitle}

@@ -6,11 +6,14 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/screen/Screen';
 import { getErrorMessage } from '../common/errorMessages';
 import { ScreenStack } from '../common/ScreenStack';
-import { useAppStore, ZoneSessionContext } from '../common/storeHooks';
+import { useAppStore, useZoneSession, ZoneSessionContext } from '../common/storeHooks';
+import { useKeepScreenAwake } from '../common/useKeepScreenAwake';
 import { useManualGroupsGuard } from './useManualGroupsGuard';
 
 const ZoneStack = observer(function ZoneStack(): ReactElement {
   useManualGroupsGuard();
+  // The add queue goes on under any screen, and would pause if the phone locked.
+  useKeepScreenAwake(useZoneSession().addQueue.isRunning);
   return <ScreenStack />;
 });
 

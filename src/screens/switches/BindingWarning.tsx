@@ -1,0 +1,48 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { NIGHTLY_RETURN_TIME } from '../../domain/automation/lightProgram';
+import { parseTimeOfDay } from '../../domain/automation/localTime';
+import { isDimAction, isSwitchOnAction, type ButtonAction } from '../../domain/bindingEdits';
+import { formatCount } from '../../domain/labels';
+import type { Group } from '../../domain/schemas';
+import { Banner } from '../../ui/Banner';
+import { useClockTimeFormat } from '../common/formatting';
+import { useZoneSession } from '../common/storeHooks';
+
+interface BindingWarningProps {
+  group: Group;
+  action: ButtonAction;
+}
+
+/** How a button with this action gets in the way of the group's sensors, if it does. */
+export const BindingWarning = observer(function BindingWarning({
+  group,
+  action,
+}: BindingWarningProps): ReactElement | null {
+  const { groups } = useZoneSession();
+  const { formatValue: formatTime } = useClockTimeFormat();
+  if (!groups.hasMotionSources(group.id)) return null;
+
+  if (isDimAction(action)) {
+    if (group.turnOnMode !== 'manual') {
+      return <Banner message="Dimming puts these lights in Manual, where they don’t time out." />;
+    }
+    const returnTime = formatTime(parseTimeOfDay(NIGHTLY_RETURN_TIME));
+    return (
+      <Banner
+        tone="warning"
+        message={`The lights return to Auto at ${returnTime}, which switches this room on once. A daily off timer between midnight and ${formatTime(6 * 60)} avoids it.`}
+      />
+    );
+  }
+
+  const { withoutTimeoutAfterSwitch } = groups.getSensorLimitations(group.id);
+  if (!isSwitchOnAction(action) || withoutTimeoutAfterSwitch === 0) return null;
+  const subject = formatCount(withoutTimeoutAfterSwitch, 'light stops', 'lights stop');
+  return (
+    <Banner
+      tone="warning"
+      message={`${subject} timing out once a button turns the group on, so an empty room can stay lit.`}
+    />
+  );
+});

@@ -1,0 +1,314 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getShortId } from '../../../src/commissioning/adding/deviceNames';
+import { getZonePath } from '../../../src/screens/common/useZonePath';
+import { Row } from '../../../src/ui/Row';
+import type { NodeKind } from '../../fakes/mesh/nodeKinds';
+import { renderApp, type AppUser } from '../../support/renderApp';
+import { createTestSite, findDevice } from '../../support/testSite';
+
+// Records each render of a row.
+jest.mock('../../../src/ui/Row', () => {
+  const rows = jest.requireActual('../../../src/ui/Row');
+  return { ...rows, Row: jest.fn(rows.Row) };
+});
+
+function createZone() {
+  const site = createTestSite({ transport: 'fake' });
+  const phone = site.createPhoneWithZone();
+  const openScreen = (...segments: string[]) =>
+    renderApp(site, phone, getZonePath(phone.session.zoneId, ...segments));
+  return { site, phone, session: phone.session, openScreen };
+}
+
+async function createOffice(...kinds: NodeKind[]) {
+  const zone = createZone();
+  const nodes = kinds.map((kind) => zone.site.mesh.addNode(kind));
+  const groupId = await zone.site.commissionGroup(zone.phone, 'Office', nodes);
+  return { ...zone, nodes, groupId, devices: nodes.map((node) => findDevice(zone.phone, node)) };
+}
+
+function matchStart(text: string) {
+  return new RegExp(`^${text}`);
+}
+
+async function addAllWithoutGroup(user: AppUser, deviceCount: number) {
+  await user.waitForText(new RegExp(`^${deviceCount} devices? found`));
+  await user.press('Select all');
+  await user.press(matchStart(`Add ${deviceCount} device`));
+  await user.press(/^No group/);
+}
+
+describe('Discover', () => {
+  it('takes 20 fixtures from "Create zone" to a verified group that passes the code in 8 taps', async () => {
+    const site = createTestSite({ transport: 'fake' });
+    const phone = site.createPhone();
+    site.mesh.addNodes('fixture', 20);
+    const user = await renderApp(site, phone);
+
+    for (const name of ['Create zone', 'Create', 'Add devices']) await user.press(name);
+    await user.waitForText('20 devices found');
+    for (const name of ['Select all', 'Add 20 devices', 'New group', 'Classroom', 'Create group']) {
+      await user.press(name);
+    }
+    await user.waitForText('All 20 are ready');
+
+    const { groups, compliance } = phone.session;
+    expect(groups.getMembers(groups.list[0].id)).toHaveLength(20);
+    expect(compliance.checks.map(({ status }) => status)).toEqual(['passing']);
+  });
+
+  it('says that no devices were found after 15 s, and not before', async () => {
+    const user = await createZone().openScreen('discover');
+    const message = 'No devices found. Check power and distance.';
+
+    await user.advanceTime(14_000);
+    expect(screen.queryByText(message)).toBeNull();
+    await user.advanceTime(2000);
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+
+  it('gives a replacement fixture the name and group of the old one', async () => {
+    const { site, phone, openScreen, devices, groupId } = await createOffice('fixture');
+    const newNode = site.mesh.addNode('fixture');
+    const user = await openScreen('devices', devices[0].id);
+
+    await user.press('Device options');
+    await user.press('Replace fixture');
+    await user.waitForText(matchStart(getShortId(newNode.uuid)));
+    await user.press(/^Fixture, /);
+    await user.press(/^Replace with/);
+    await user.press('Replace');
+    await user.waitForText('Ready to use');
+
+    expect(findDevice(phone, newNode)).toMatchObject({
+      name: devices[0].name,
+      groupIds: [groupId],
+    });
+  });
+});
+
+describe('Adding', () => {
+  it('keeps the screen awake only while the queue runs', async () => {
+    const { site, phone, openScreen } = createZone();
+    site.mesh.addNode('fixture');
+    const user = await openScreen('discover');
+
+    await addAllWithoutGroup(user, 1);
+    expect(phone.system.isScreenKeptAwake).toBe(true);
+    await user.waitForText('Ready to use');
+    expect(phone.system.isScreenKeptAwake).toBe(false);
+  });
+
+  it('leaves the waiting devices unprovisioned after Stop', async () => {
+    const { site, openScreen } = createZone();
+    const nodes = site.mesh.addNodes('fixture', 3);
+    const user = await openScreen('discover');
+    await addAllWithoutGroup(user, 3);
+
+    await user.press('Stop after this device');
+    await user.waitForText('Ready to use');
+
+    expect(nodes.filter(({ isProvisioned }) => isProvisioned)).toHaveLength(1);
+  });
+
+  it('explains a device that demands out-of-band authentication, and offers no Retry', async () => {
+    const { site, openScreen } = createZone();
+    site.mesh.addNode('fixture', { requiresOob: true });
+    const user = await openScreen('discover');
+
+    await addAllWithoutGroup(user, 1);
+    await user.waitForText(/asks for a security code/);
+
+    expect(screen.queryByRole('button', { name: /^Retry/ })).toBeNull();
+  });
+});
+
+describe('Devices tab', () => {
+  it('renders one row for a status from one device', async () => {
+    const { site, session, openScreen, devices } = await createOffice(
+      'fixture',
+      'fixture',
+      'fixture',
+      'ceilingSensor',
+    );
+    const user = await openScreen('devices');
+    await user.advanceTime(3000);
+    // The poller's own reads are statuses too.
+    session.poller.dispose();
+    await user.advanceTime(1000);
+    jest.mocked(Row).mockClear();
+
+    await act(() =>
+      site.clock.resolvePromise(
+        session.context.transport.request({
+          dst: devices[1].unicastAddress,
+          opcode: 'LIGHT_CTL_SET',
+          params: { level: 40, cctK: 3000 },
+        }),
+      ),
+    );
+    await user.advanceTime(1000);
+
+    const renderedTitles = jest.mocked(Row).mock.calls.map(([{ title }]) => title);
+    expect(renderedTitles).toEqual([devices[1].name]);
+  });
+
+  it('lists only the devices that match the search', async () => {
+    const { openScreen, devices } = await createOffice('fixture', 'wallSwitch');
+    const user = await openScreen('devices');
+
+    fireEvent.changeText(screen.getByLabelText(/^Search/), 'switch');
+    await user.advanceTime(300);
+
+    expect(screen.queryByText(devices[0].name)).toBeNull();
+    expect(screen.getByText(devices[1].name)).toBeOnTheScreen();
+  });
+
+  it('lists only the device without power under "Needs attention"', async () => {
+    const { openScreen, nodes, devices } = await createOffice('fixture', 'fixture');
+    nodes[1].cutPower();
+    const user = await openScreen('devices');
+    await user.waitForText('Needs attention 1');
+
+    await user.press('Needs attention 1');
+
+    expect(screen.queryByText(devices[0].name)).toBeNull();
+    expect(screen.getByText(devices[1].name)).toBeOnTheScreen();
+  });
+
+  it('moves the selected devices to another group', async () => {
+    const { session, openScreen, devices } = await createOffice('fixture', 'fixture');
+    const storeId = session.groups.create('Store');
+    const user = await openScreen('devices');
+
+    await user.press('Select');
+    await user.press(matchStart(devices[1].name));
+    await user.press('Move 1 to a group');
+    await user.press(/^Store/);
+
+    expect(session.groups.getMembers(storeId).map(({ id }) => id)).toEqual([devices[1].id]);
+  });
+});
+
+describe('Device detail', () => {
+  async function failRemoval() {
+    const office = await createOffice('fixture', 'fixture');
+    office.nodes[1].cutPower();
+    const user = await office.openScreen('devices', office.devices[1].id);
+    await user.press('Device options');
+    await user.press('Remove');
+    await user.press('Remove device');
+    await user.waitForText('Device did not confirm; retry or force remove');
+    return { ...office, user };
+  }
+
+  it('resets the device when an unconfirmed removal is retried', async () => {
+    const { user, nodes } = await failRemoval();
+    nodes[1].restorePower();
+
+    await user.press('Retry');
+    await user.waitForText(/^Removed/);
+
+    expect(nodes[1].isProvisioned).toBe(false);
+  });
+
+  it('erases a silent device on Force remove', async () => {
+    const { user, session, devices } = await failRemoval();
+    const { data } = session;
+
+    await user.press('Force remove');
+    await user.press('Force remove');
+
+    expect(data.devices.has(devices[1].id)).toBe(false);
+  });
+
+  it('shows a sensor’s motion without a refresh', async () => {
+    const { openScreen, nodes, devices } = await createOffice('ceilingSensor', 'fixture');
+    const user = await openScreen('devices', devices[0].id);
+    await user.waitForText('Vacant');
+
+    await act(async () => nodes[0].triggerMotion());
+    await user.advanceTime(1000);
+
+    expect(screen.getByText('Occupied')).toBeOnTheScreen();
+  });
+
+  it('says how to wake a sleeping sensor whose change is waiting', async () => {
+    const { site, openScreen, devices } = await createOffice('batteryCeilingSensor', 'fixture');
+    await site.clock.advanceTime(120_000);
+    const user = await openScreen('devices', devices[0].id);
+
+    await user.press(/^Act as a switch/);
+    await user.waitForText(/changes wait for it\. To wake it/);
+
+    expect(screen.getByText('Waiting to be sent')).toBeOnTheScreen();
+  });
+
+  it('copies a bridge’s IP address', async () => {
+    const { phone, session, openScreen, devices } = await createOffice('bridge');
+    const user = await openScreen('devices', devices[0].id);
+
+    await user.press(/^Copy IP address/);
+
+    expect(phone.system.copiedTexts).toEqual([
+      session.devices.getStatus(devices[0].id).bridgeInfo?.ip,
+    ]);
+  });
+
+  it('says "not supported" for a bridge without the vendor model', async () => {
+    const { site, phone, openScreen } = createZone();
+    const node = site.mesh.addNode('bridge', { hasVendorModel: false });
+    const [bridge] = await site.addDevices(phone, [node]);
+
+    await openScreen('devices', bridge.id);
+
+    expect(screen.getByText('Network details not supported')).toBeOnTheScreen();
+  });
+});
+
+describe('Switch binding', () => {
+  it('makes a button turn on the one fixture that it is bound to', async () => {
+    const { openScreen, nodes, devices } = await createOffice(
+      'wallSwitch',
+      'fixtureWithoutSensor',
+      'fixtureWithoutSensor',
+    );
+    const user = await openScreen('devices', devices[0].id, 'buttons');
+
+    await user.press('Button 3');
+    await user.press('Fixture');
+    await user.press('Choose a fixture');
+    await user.press(matchStart(devices[2].name));
+    await user.press('Turn on');
+    await user.press('Save');
+    await user.advanceTime(5000);
+    await act(async () => nodes[0].pressButton(3));
+    await user.advanceTime(2000);
+
+    expect(nodes.slice(1).map((node) => node.getLight().level > 0)).toEqual([false, true]);
+  });
+
+  it('shows a missing target as "Removed"', async () => {
+    const { session, openScreen, devices } = await createOffice('wallSwitch');
+    const id = `${devices[0].id}:1`;
+    session.context.document.commit([
+      { type: 'update', collection: 'bindings', id, fields: { targetId: 'deleted-group' } },
+    ]);
+
+    await openScreen('devices', devices[0].id, 'buttons');
+
+    expect(screen.getByRole('button', { name: 'Button 1, Turn on, Removed' })).toBeOnTheScreen();
+  });
+
+  it('offers a switch without the vendor model only the actions that its button has', async () => {
+    const { site, phone, openScreen } = createZone();
+    const node = site.mesh.addNode('wallSwitch', { hasVendorModel: false });
+    await site.commissionGroup(phone, 'Office', [node]);
+    const user = await openScreen('devices', findDevice(phone, node).id, 'buttons');
+
+    await user.press('Button 1');
+
+    const labels = screen.getAllByRole('radio').map((radio) => radio.props.accessibilityLabel);
+    expect(labels).toEqual(['Group', 'Fixture', 'On and off', 'Dim']);
+  });
+});
