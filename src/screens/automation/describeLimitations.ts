@@ -35,7 +35,7 @@ const LIMITATION_PHRASES: Record<AutomationFeature, Partial<Record<Limitation, s
   },
 };
 
-function describeShare(count: number, lightCount: number): string {
+export function describeShare(count: number, lightCount: number): string {
   if (count < lightCount) return `${count} of ${lightCount} lights`;
   return lightCount === 1 ? 'This light' : 'These lights';
 }

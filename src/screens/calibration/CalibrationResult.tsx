@@ -3,6 +3,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Calibration } from '../../domain/schemas';
+import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 import { RowGroup } from '../../ui/RowGroup';
@@ -10,6 +11,7 @@ import { Footnote } from '../../ui/SectionHeader';
 import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme/tokens';
+import { describeShare } from '../automation/describeLimitations';
 import { useZoneSession } from '../common/storeHooks';
 import { formatFootcandles, formatLux } from './calibrationMessages';
 import { ReadingsChart } from './ReadingsChart';
@@ -26,10 +28,11 @@ export const CalibrationResult = observer(function CalibrationResult({
   result,
   status,
 }: CalibrationResultProps): ReactElement {
-  const { calibration, data } = useZoneSession();
+  const { calibration, groups, data } = useZoneSession();
   const targetLux = Math.round(result.targetLux);
   const heldLux = calibration.getHeldLux(groupId, result);
   const sensor = data.devices.get(result.sensorDeviceId);
+  const { lightCount, withHoldTimeLimit } = groups.getSensorLimitations(groupId);
   return (
     <>
       <Card>
@@ -54,6 +57,12 @@ export const CalibrationResult = observer(function CalibrationResult({
         {result.readings.length > 0 && <ReadingsChart readings={result.readings} />}
       </Card>
       {status}
+      {withHoldTimeLimit > 0 && (
+        <Banner
+          tone="warning"
+          message={`${describeShare(withHoldTimeLimit, lightCount)} won’t get a motion signal, and will slowly fade out from 14 hours after being switched on.`}
+        />
+      )}
       <RowGroup>
         <Row icon={Radar} title="Measured by" subtitle={sensor?.name ?? 'A removed sensor'} />
       </RowGroup>

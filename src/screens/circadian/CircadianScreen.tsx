@@ -38,11 +38,15 @@ import { CurveCard } from './CurveCard';
 import { PointRows } from './PointRows';
 import { PointSheet } from './PointSheet';
 
-const AUTOMATIC_EXPLANATION =
-  'With sensors, the lights change quickly at each point and never go below ' +
-  `${formatPercent(MIN_AUTOMATIC_POINT_LEVEL)}. In an empty room, each point turns them on until the sensors time out.`;
-const FADING_EXPLANATION =
-  'Without sensors, the lights fade slowly from point to point. The curve turns them on in an empty room too.';
+function describeFollowing(isAutomatic: boolean, hasMotionSources: boolean): string {
+  const movement = isAutomatic
+    ? `With sensors, the lights change quickly at each point and never go below ${formatPercent(MIN_AUTOMATIC_POINT_LEVEL)}.`
+    : 'Without sensors, the lights fade slowly from point to point.';
+  const emptyRoom = hasMotionSources
+    ? 'In an empty room, each point turns them on until the sensors time out.'
+    : 'The curve turns them on in an empty room too.';
+  return `${movement} ${emptyRoom}`;
+}
 
 const CurveSavedStatus = observer(function CurveSavedStatus({
   groupId,
@@ -60,7 +64,7 @@ const CircadianEditor = observer(function CircadianEditor({
 }: {
   group: Group;
 }): ReactElement {
-  const { circadian } = useZoneSession();
+  const { circadian, groups } = useZoneSession();
   const showToast = useToast();
   const { runEdit, capacitySheet } = useAutomationEdit();
   const [editedPoints, setEditedPoints] = useState<CircadianPoint[] | null>(null);
@@ -161,7 +165,7 @@ const CircadianEditor = observer(function CircadianEditor({
         {!hasEdits && <CurveSavedStatus groupId={group.id} />}
         <StoringNotice />
         <LimitationsBanner limitations={limitations} feature="circadian" />
-        <Footnote>{isAutomatic ? AUTOMATIC_EXPLANATION : FADING_EXPLANATION}</Footnote>
+        <Footnote>{describeFollowing(isAutomatic, groups.hasMotionSources(group.id))}</Footnote>
         <PointRows points={points} minLevel={minLevel} onPointPress={setOpenIndex} />
         {points.length >= MAX_CIRCADIAN_POINT_COUNT && (
           <Footnote>{`A curve has at most ${MAX_CIRCADIAN_POINT_COUNT} points.`}</Footnote>

@@ -19,10 +19,8 @@ import { LimitationsBanner } from '../automation/LimitationsBanner';
 import { NEW_RECORD_ID } from '../automation/newRecordId';
 import { STORING_WARNING } from '../automation/StoringNotice';
 import { useAutomationEdit } from '../automation/useAutomationEdit';
-import { ConnectionBanner } from '../common/ConnectionBanner';
 import { DeletedScreen } from '../common/DeletedScreen';
 import { getErrorMessage } from '../common/errorMessages';
-import { SavedStatus } from '../common/SavedStatus';
 import { useZoneSession } from '../common/storeHooks';
 import { useUnsavedEditsGuard } from '../common/useUnsavedEditsGuard';
 import { CurrentLightButton } from './CurrentLightButton';
@@ -32,6 +30,7 @@ import { SceneArtwork } from './SceneArtwork';
 import { SceneEntrySheet } from './SceneEntrySheet';
 import { SceneEntryTile } from './SceneEntryTile';
 import { SceneOptions } from './SceneOptions';
+import { SceneSavedStatus } from './SceneSavedStatus';
 import { useSceneEntries } from './useSceneEntries';
 
 const ARTWORK_HEIGHT = 88;
@@ -57,15 +56,6 @@ function listEditorItems(entries: SceneEntry[], groups: Group[]): EditorItem[] {
     }),
   ];
 }
-
-const SceneSavedStatus = observer(function SceneSavedStatus({
-  scene,
-}: {
-  scene: Scene;
-}): ReactElement {
-  const { scenes, sync } = useZoneSession();
-  return <SavedStatus counts={scenes.getSavedCounts(scene)} onRetry={() => sync.retry()} />;
-});
 
 /** Creates a scene when `scene` is undefined. */
 const SceneEditor = observer(function SceneEditor({ scene }: { scene?: Scene }): ReactElement {
@@ -146,13 +136,12 @@ const SceneEditor = observer(function SceneEditor({ scene }: { scene?: Scene }):
         headerActions={scene && <DeleteSceneButton scene={scene} onDeleted={leaveScreen} />}
         header={
           <>
-            <ConnectionBanner />
             {entries.length > 0 && (
               <View style={styles.artwork}>
                 <SceneArtwork lights={entries} height={ARTWORK_HEIGHT} />
               </View>
             )}
-            {scene && <SceneSavedStatus scene={scene} />}
+            {scene && <SceneSavedStatus scene={scene} hasEdits={hasEdits} />}
             <TextField
               label="Scene name"
               value={name}
@@ -181,7 +170,7 @@ const SceneEditor = observer(function SceneEditor({ scene }: { scene?: Scene }):
             <LimitationsBanner limitations={scenes.getLimitations(groupIds)} feature="scene" />
             {groupIds.some((id) => groups.hasMotionSources(id)) && (
               <Footnote>
-                Sensors stay in control: an empty room still goes dark, and motion brings back this
+                Sensors stay in control: an empty room still times out, and motion brings back this
                 level until the next scene.
               </Footnote>
             )}

@@ -1,12 +1,12 @@
-import { parseTimeOfDay } from '../../domain/automation/localTime';
 import {
   findDefaultScene,
   getSceneUsage,
   listScenes,
   type SceneEntry,
 } from '../../domain/automation/sceneEdits';
-import { formatCount, formatList, joinDetails } from '../../domain/labels';
+import { formatCount, joinDetails } from '../../domain/labels';
 import type { ZoneData } from '../../domain/zoneData';
+import { describeDeletedUsage } from '../common/describeDeletedUsage';
 
 /** "3 groups · 20–80%", or "Boardroom · Off" for a single group. */
 export function describeSceneEntries(data: ZoneData, entries: SceneEntry[]): string {
@@ -29,19 +29,13 @@ export function describeSceneDeletion(
   sceneId: string,
   formatTime: (minuteOfDay: number) => string,
 ): string {
-  const { timers, bindings } = getSceneUsage(data, sceneId);
-  const times = timers.map((timer) => formatTime(parseTimeOfDay(timer.time)));
-  const switchIds = new Set(bindings.map((binding) => binding.switchDeviceId));
-  const switchNames = [...switchIds].flatMap((id) => data.devices.get(id)?.name ?? []);
+  const usage = describeDeletedUsage(data, getSceneUsage(data, sceneId), formatTime);
   const nextDefault =
     findDefaultScene(data)?.id === sceneId && listScenes(data).find(({ id }) => id !== sceneId);
 
   const paragraphs = [
-    timers.length + bindings.length === 0 && 'No timer or switch button uses it.',
-    timers.length > 0 &&
-      `This also deletes ${formatCount(timers.length, 'timer')}, at ${formatList(times)}.`,
-    bindings.length > 0 &&
-      `${formatCount(bindings.length, 'button')} on ${formatList(switchNames)} will do nothing.`,
+    usage.length === 0 && 'No timer or switch button uses it.',
+    ...usage,
     nextDefault && `“${nextDefault.name}” becomes the default scene.`,
   ];
   return paragraphs.filter(Boolean).join('\n\n');

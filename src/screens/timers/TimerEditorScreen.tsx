@@ -9,7 +9,7 @@ import {
   MINUTES_PER_DAY,
   parseTimeOfDay,
 } from '../../domain/automation/localTime';
-import { listTimerGroupIds, type TimerDraft } from '../../domain/automation/timerEdits';
+import type { TimerDraft } from '../../domain/automation/timerEdits';
 import type { Timer } from '../../domain/schemas';
 import type { ZoneSession } from '../../stores/ZoneSession';
 import { Button } from '../../ui/Button';
@@ -34,17 +34,16 @@ import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useNowMs } from '../common/useNowMs';
 import { useUnsavedEditsGuard } from '../common/useUnsavedEditsGuard';
-import { describeNextRun, MONDAY_TO_FRIDAY, TIMER_FEATURES } from './describeTimer';
+import {
+  describeNextRun,
+  describeSensorEffect,
+  MONDAY_TO_FRIDAY,
+  TIMER_FEATURES,
+} from './describeTimer';
 import { TimerSavedStatus } from './TimerCard';
 import { TimeReadout } from './TimeReadout';
 import { suggestTarget, TimerTargetFields } from './TimerTargetFields';
 import { WeekdayPicker } from './Weekdays';
-
-const SENSOR_EXPLANATIONS: Record<TimerDraft['action'], string> = {
-  recall: 'Sensors stay in control, so an empty room still goes dark after its timeout.',
-  on: 'Sensors stay in control, so an empty room still goes dark after its timeout.',
-  off: 'Sensors stay in control, so the lights work as usual when someone comes in.',
-};
 
 function suggestTimer(session: ZoneSession): TimerDraft {
   const target = suggestTarget(session, session.scenes.list.length > 0 ? 'recall' : 'on');
@@ -68,7 +67,7 @@ const TimerEditor = observer(function TimerEditor({ timer }: { timer?: Timer }):
   const updateDraft = (fields: Partial<TimerDraft>): void => setEdits({ ...edits, ...fields });
   const hasEdits = !compareShallow(draft, original);
   const isComplete = draft.weekdays !== 0 && timers.getTargetName(draft) !== undefined;
-  const hasSensors = listTimerGroupIds(data, draft).some((id) => groups.hasMotionSources(id));
+  const sensorEffect = describeSensorEffect(data, draft, (id) => groups.hasMotionSources(id));
   const leaveScreen = useUnsavedEditsGuard(hasEdits || !areFieldsValid);
 
   const saveTimer = (): void => {
@@ -146,7 +145,7 @@ const TimerEditor = observer(function TimerEditor({ timer }: { timer?: Timer }):
           limitations={timers.getLimitations(draft)}
           feature={TIMER_FEATURES[draft.action]}
         />
-        {hasSensors && <Footnote>{SENSOR_EXPLANATIONS[draft.action]}</Footnote>}
+        {sensorEffect !== null && <Footnote>{sensorEffect}</Footnote>}
         {timer && !hasEdits && <TimerSavedStatus timer={timer} />}
       </Screen>
       {capacitySheet}

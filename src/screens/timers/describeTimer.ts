@@ -1,7 +1,8 @@
 import dayjs from 'dayjs';
 import { EVERY_DAY } from '../../domain/automation/localTime';
-import type { TimerDraft } from '../../domain/automation/timerEdits';
+import { listTimerGroupIds, type TimerDraft } from '../../domain/automation/timerEdits';
 import { BUTTON_ACTION_LABELS, formatList } from '../../domain/labels';
+import type { ZoneData } from '../../domain/zoneData';
 import type { AutomationFeature } from '../automation/describeLimitations';
 
 const MONDAY = dayjs('2024-01-01');
@@ -42,6 +43,26 @@ export function describeTimerAction(
   const action = BUTTON_ACTION_LABELS[timer.action];
   if (targetName === undefined) return `${action} · Removed`;
   return `${action} ${targetName}${timer.targetId === defaultSceneId ? ' (default scene)' : ''}`;
+}
+
+/** What the timer does in rooms with motion sensors. Null when it acts on none. */
+export function describeSensorEffect(
+  data: ZoneData,
+  timer: TimerDraft,
+  hasMotionSources: (groupId: string) => boolean,
+): string | null {
+  const groupIds = listTimerGroupIds(data, timer).filter(hasMotionSources);
+  if (groupIds.length === 0) return null;
+  const entries = data.scenes.get(timer.targetId)?.entries ?? [];
+  const offGroupIds = groupIds.filter(
+    (id) => timer.action === 'off' || entries.find(({ groupId }) => groupId === id)?.level === 0,
+  );
+  if (offGroupIds.some((id) => (data.groups.get(id)?.vacancyLevel ?? 0) > 0)) {
+    return 'Lights that this turns off drop to their empty-room level. With an on timer as well, they stay off until then.';
+  }
+  return offGroupIds.length === groupIds.length
+    ? 'Sensors stay in control, so the lights work as usual when someone comes in.'
+    : 'Sensors stay in control, so the lights still time out in an empty room.';
 }
 
 /** `runMs` is at most a week after `nowMs`, or null for a disabled timer. */
