@@ -18,6 +18,8 @@ import { OutgoingAccessMessage } from './transport/OutgoingAccessMessage';
 /** Crosses a building of several hundred metres, at 20 to 30 m a hop. */
 const DEFAULT_TTL = 12;
 const MAX_TTL = 127;
+/** The last PDU of a node that has reset arrives within this time. */
+const MAX_PDU_DELAY_MS = 3_000;
 
 function createDisconnectedError(): MeshError {
   return new MeshError('disconnected', 'No proxy is connected');
@@ -96,7 +98,18 @@ export class MessageExchange {
       throw new RangeError(`A request needs a unicast dst, got ${request.dst}`);
     }
     const message = this.createMessage(request, true);
-    return this.scheduler.addRequest(request, message, this.getNodeAddress(request.dst), options);
+    try {
+      const nodeAddress = this.getNodeAddress(request.dst);
+      return await this.scheduler.addRequest(request, message, nodeAddress, options);
+    } finally {
+      if (request.opcode === 'CONFIG_NODE_RESET') this.scheduleReplayListReset(request.dst);
+    }
+  }
+
+  /** After an address conflict, another node keeps the address and may have lower sequence numbers. */
+  private scheduleReplayListReset(address: number): void {
+    const node = this.network.findNode(address);
+    if (node) this.services.clock.startTimer(MAX_PDU_DELAY_MS, () => this.resetNode(node));
   }
 
   private createMessage(request: AccessRequest, isAcknowledged: boolean): OutgoingAccessMessage {

@@ -65,3 +65,14 @@ test('adds the newer fixture again at a free address, with its name and group', 
   );
   expect(phone.session.sync.unsavedDeviceIds).toEqual([]);
 });
+
+test('hears the older fixture after the repair, although the newer had higher sequence numbers', async () => {
+  const { site, phone, older, newer } = await mergeWithSharedAddress();
+  newer.state.nextSequence += 100_000;
+  phone.session.addQueue.resumeDevice(findDevice(phone, newer).id);
+  await site.clock.advanceTime(120_000);
+
+  const identification = phone.session.identifyDevice(findDevice(phone, older).id);
+
+  await expect(site.clock.resolvePromise(identification)).resolves.toBeUndefined();
+});
