@@ -6,6 +6,8 @@ import { parseArgs } from 'node:util';
 import { runSeed } from './runSeed';
 import { formatError } from './SoakSite';
 
+const PROGRESS_INTERVAL = 25;
+
 function parseCount(name: string, text: string): number {
   if (!/^[1-9]\d*$/.test(text)) throw new Error(`--${name} must be 1 or more, got "${text}"`);
   return Number(text);
@@ -21,14 +23,19 @@ async function runSeeds(firstSeed: number, seedCount: number): Promise<boolean> 
   for (let seed = firstSeed; seed < firstSeed + seedCount; seed++) {
     const { failures, trace } = await runSeed(seed);
     const lines = [...failures, ...rejections.splice(0)].map((text) => `Seed ${seed}: ${text}`);
-    if (lines.length === 0) continue;
-    failedCount += 1;
-    console.log([`Trace of seed ${seed}`, ...trace, ...lines, ''].join('\n'));
+    if (lines.length > 0) {
+      failedCount += 1;
+      console.log([`Trace of seed ${seed}`, ...trace, ...lines, ''].join('\n'));
+    }
+    const doneCount = seed - firstSeed + 1;
+    if (doneCount === seedCount || doneCount % PROGRESS_INTERVAL === 0) {
+      const { user, system } = process.cpuUsage();
+      const cpuS = ((user + system) / 1e6 / doneCount).toFixed(2);
+      console.log(
+        `Seeds ${firstSeed} to ${seed}: ${failedCount} failed, ${cpuS} s of CPU per seed`,
+      );
+    }
   }
-  const { user, system } = process.cpuUsage();
-  const cpuS = ((user + system) / 1e6 / seedCount).toFixed(2);
-  const range = `${firstSeed} to ${firstSeed + seedCount - 1}`;
-  console.log(`Seeds ${range}: ${failedCount} failed, ${cpuS} s of processor time per seed`);
   return failedCount === 0;
 }
 
