@@ -9,7 +9,11 @@ export function listDeviceGroups(data: ZoneData, device: Device): Group[] {
 }
 
 export function findPrimaryGroup(data: ZoneData, device: Device): Group | undefined {
-  return listDeviceGroups(data, device)[0];
+  for (const groupId of device.groupIds) {
+    const group = data.groups.get(groupId);
+    if (group !== undefined) return group;
+  }
+  return undefined;
 }
 
 /** Takes time proportional to the zone. For more than one group, use `indexMembersByGroup`. */

@@ -40,8 +40,9 @@ export type AnyRecord = ZoneRecords[CollectionName];
 export function mapCollections<Value>(
   createValue: (collection: CollectionName) => Value,
 ): Record<CollectionName, Value> {
-  const entries = COLLECTION_NAMES.map((collection) => [collection, createValue(collection)]);
-  return Object.fromEntries(entries) as Record<CollectionName, Value>;
+  const values = {} as Record<CollectionName, Value>;
+  for (const collection of COLLECTION_NAMES) values[collection] = createValue(collection);
+  return values;
 }
 
 export type Collections = {

@@ -8,6 +8,7 @@ import { type Device, type DeviceStatus, recordSchemas, type Zone, zoneSchema } 
 import { createStamp, createStamped, listChangedFields, type Stamp, type Stamped } from './stamps';
 import {
   type AnyRecord,
+  COLLECTION_NAMES,
   type CollectionName,
   type Collections,
   mapCollections,
@@ -81,10 +82,11 @@ export function applyPatch(state: ZoneState, patch: ZonePatch): void {
 export function listRecords(
   state: ZoneState,
 ): { collection: CollectionName; stamped: StampedRecord }[] {
-  const lists = mapCollections((collection) =>
-    [...state.records[collection].values()].map((stamped) => ({ collection, stamped })),
-  );
-  return Object.values(lists).flat();
+  const records: { collection: CollectionName; stamped: StampedRecord }[] = [];
+  for (const collection of COLLECTION_NAMES) {
+    state.records[collection].forEach((stamped) => records.push({ collection, stamped }));
+  }
+  return records;
 }
 
 export function toZoneData(state: ZoneState): ZoneData {

@@ -1,4 +1,4 @@
-import { type IObservableValue, observable, type ObservableMap } from 'mobx';
+import { type IObservableValue, observable } from 'mobx';
 
 import type { Device, Zone } from '../domain/schemas';
 import {
@@ -9,19 +9,20 @@ import {
   type ZoneData,
 } from '../domain/zoneData';
 import { listRecords, type ZonePatch, type ZoneState } from '../domain/zoneState';
+import { ObservableRecords } from './ObservableRecords';
 
 /** The observable view of a zone's records, with an index of devices by element address. */
 export class ObservableZoneData {
   readonly data: ZoneData;
   private readonly zone: IObservableValue<Zone>;
-  private readonly collections: Record<CollectionName, ObservableMap<string, AnyRecord>>;
-  private readonly removedDevices = observable.map<string, Device>(undefined, { deep: false });
+  private readonly collections: Record<CollectionName, ObservableRecords<AnyRecord>>;
+  private readonly removedDevices = new ObservableRecords<Device>();
   private readonly deviceIdsByAddress = new Map<number, string[]>();
 
   constructor(state: ZoneState) {
     const zone = observable.box(state.zone.record, { deep: false });
     this.zone = zone;
-    this.collections = mapCollections(() => observable.map(undefined, { deep: false }));
+    this.collections = mapCollections(() => new ObservableRecords());
     const view = {
       removedDevices: this.removedDevices,
       get zone() {

@@ -10,7 +10,9 @@ const JOURNAL_KEY = 'journal';
 const JOURNAL_BATCH_SIZE = 200;
 const UNREADABLE_PREFIX = 'unreadable/';
 
-const envelopeSchema = z.object({ version: z.literal(RECORD_VERSION), value: z.unknown() });
+const envelopeSchema = z.compile(
+  z.object({ version: z.literal(RECORD_VERSION), value: z.unknown() }),
+);
 const journalSchema = z.array(z.tuple([z.string(), z.string()]));
 
 /** A key and its encoded record. */

@@ -14,6 +14,14 @@ import { getRecord, listDeviceGroups } from '../domain/selectors';
 export type DeviceCategory = 'lights' | 'sensors' | 'switches' | 'bridges';
 export type DeviceFilter = 'all' | DeviceCategory | 'ungrouped' | 'needsAttention';
 
+const ATTENTION_CHUNK_SIZE = 50;
+
+function splitIntoChunks<Item>(items: Item[], chunkSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}
+
 function getDeviceCategory(device: Device): DeviceCategory {
   if (isLight(device)) return 'lights';
   if (isSwitch(device)) return 'switches';
@@ -27,8 +35,15 @@ export class DeviceStore {
   );
   /** One computed value per device, so that a status re-evaluates only its own device. */
   private readonly attentionFlags = new Map<string, IComputedValue<boolean>>();
+  /** MobX checks every dependency of a computed value when one may have changed, so each has few. */
+  private readonly attentionIdChunks = computed(() =>
+    splitIntoChunks([...this.context.document.data.devices.keys()], ATTENTION_CHUNK_SIZE).map(
+      (ids) =>
+        computed(() => ids.filter((id) => this.needsAttention(id)), { equals: compareShallow }),
+    ),
+  );
   private readonly attentionIds = computed(
-    () => [...this.context.document.data.devices.keys()].filter((id) => this.needsAttention(id)),
+    () => this.attentionIdChunks.get().flatMap((chunk) => chunk.get()),
     { equals: compareShallow },
   );
 

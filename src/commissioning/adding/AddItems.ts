@@ -1,4 +1,4 @@
-import { computed, observable, runInAction } from 'mobx';
+import { compareShallow, computed, observable, runInAction } from 'mobx';
 
 import type { AddItem } from './addItem';
 
@@ -13,11 +13,16 @@ export interface AddCounts {
 /** The observable rows of the add queue, by device UUID, in queue order. */
 export class AddItems {
   private readonly items = observable.map<string, AddItem>(undefined, { deep: false });
-  private readonly computedCounts = computed((): AddCounts => {
-    const active = this.list('active').length;
-    const failed = this.list('failed').length;
-    return { total: this.items.size, active, failed, remaining: this.items.size - active - failed };
-  });
+  /** Kept alive, since the engines read it outside any reaction. */
+  private readonly computedCounts = computed(
+    (): AddCounts => {
+      const total = this.items.size;
+      const active = this.list('active').length;
+      const failed = this.list('failed').length;
+      return { total, active, failed, remaining: total - active - failed };
+    },
+    { keepAlive: true, equals: compareShallow },
+  );
 
   get uuids(): string[] {
     return [...this.items.keys()];

@@ -12,10 +12,17 @@ interface RefreshHost {
   isSyncing(deviceId: string): boolean;
 }
 
+interface Waiter {
+  deviceIds: readonly string[];
+  /** The device that was busy at the last check. While it still is, no other needs checking. */
+  busyDeviceId?: string;
+  resolve(): void;
+}
+
 /** The devices whose sync state must be computed again, in batches, and the callers that await them. */
 export class RefreshQueue {
   private readonly deviceIds = new Set<string>();
-  private waiters: { deviceIds: readonly string[]; resolve: () => void }[] = [];
+  private waiters: Waiter[] = [];
   private cancelTimer: CancelTimer | null = null;
   private isDisposed = false;
 
@@ -61,9 +68,17 @@ export class RefreshQueue {
     this.host.finishBatch(this.deviceIds.size === 0);
     if (this.deviceIds.size > 0) this.scheduleBatch();
 
+    this.resolveIdleWaiters();
+  }
+
+  private resolveIdleWaiters(): void {
     const isBusy = (id: string): boolean => this.deviceIds.has(id) || this.host.isSyncing(id);
-    const finished = this.waiters.filter((waiter) => !waiter.deviceIds.some(isBusy));
-    this.waiters = this.waiters.filter((waiter) => !finished.includes(waiter));
-    for (const waiter of finished) waiter.resolve();
+    for (const waiter of this.waiters) {
+      if (waiter.busyDeviceId !== undefined && isBusy(waiter.busyDeviceId)) continue;
+      // Devices are served in order, so the last busy one stays busy longest.
+      waiter.busyDeviceId = waiter.deviceIds.filter(isBusy).at(-1);
+      if (waiter.busyDeviceId === undefined) waiter.resolve();
+    }
+    this.waiters = this.waiters.filter((waiter) => waiter.busyDeviceId !== undefined);
   }
 }

@@ -1,5 +1,6 @@
 import { compareStructural, observable, runInAction } from 'mobx';
 
+import { ObservableRecords } from '../../storage/ObservableRecords';
 import type { DeviceSyncState, SettingDifference, SyncCounts, SyncFailureCause } from './syncState';
 import type { SyncStep } from './syncSteps';
 
@@ -45,7 +46,7 @@ function classifyState(
 
 /** The observable sync state of each device, and the zone's totals in constant time. */
 export class SyncStates {
-  private readonly states = observable.map<string, DeviceSyncState>(undefined, { deep: false });
+  private readonly states = new ObservableRecords<DeviceSyncState>();
   private readonly deviceIds = {
     saved: observable.set<string>(),
     waiting: observable.set<string>(),

@@ -1,0 +1,76 @@
+import { createAtom, type IAtom } from 'mobx';
+
+/**
+ * An observable map. A reaction that iterates over MobX's own map depends on every entry, which
+ * makes each pass over a zone several times slower. Here it depends on the map as a whole.
+ */
+export class ObservableRecords<Value> implements ReadonlyMap<string, Value> {
+  private readonly records = new Map<string, Value>();
+  private readonly atomsById = new Map<string, IAtom>();
+  private readonly keysAtom = createAtom('ObservableRecords.keys');
+  private readonly valuesAtom = createAtom('ObservableRecords.values');
+
+  get size(): number {
+    this.keysAtom.reportObserved();
+    return this.records.size;
+  }
+
+  /** Tracked for this ID alone, whether or not it has a record. */
+  get(id: string): Value | undefined {
+    let atom = this.atomsById.get(id);
+    if (atom === undefined) {
+      atom = createAtom('ObservableRecords.record');
+      this.atomsById.set(id, atom);
+    }
+    atom.reportObserved();
+    return this.records.get(id);
+  }
+
+  has(id: string): boolean {
+    return this.get(id) !== undefined;
+  }
+
+  keys(): MapIterator<string> {
+    this.keysAtom.reportObserved();
+    return this.records.keys();
+  }
+
+  values(): MapIterator<Value> {
+    this.valuesAtom.reportObserved();
+    return this.records.values();
+  }
+
+  entries(): MapIterator<[string, Value]> {
+    this.valuesAtom.reportObserved();
+    return this.records.entries();
+  }
+
+  [Symbol.iterator](): MapIterator<[string, Value]> {
+    return this.entries();
+  }
+
+  forEach(callback: (record: Value, id: string, map: ReadonlyMap<string, Value>) => void): void {
+    for (const [id, record] of this.entries()) callback(record, id, this);
+  }
+
+  /** Must run in an action. `record` must not be undefined. */
+  set(id: string, record: Value): void {
+    const previous = this.records.get(id);
+    if (previous === record) return;
+    this.records.set(id, record);
+    if (previous === undefined) this.keysAtom.reportChanged();
+    this.reportChanged(id);
+  }
+
+  /** Must run in an action. */
+  delete(id: string): void {
+    if (!this.records.delete(id)) return;
+    this.keysAtom.reportChanged();
+    this.reportChanged(id);
+  }
+
+  private reportChanged(id: string): void {
+    this.valuesAtom.reportChanged();
+    this.atomsById.get(id)?.reportChanged();
+  }
+}
