@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { observable, type ObservableSet } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { formatCount } from '../../domain/labels';
 import type { DeviceFilter } from '../../stores/DeviceStore';
 import { Button } from '../../ui/Button';
@@ -40,7 +40,6 @@ export const DeviceList = observer(function DeviceList({
   const { isLargeText } = useTheme();
   const filter = parseDeviceFilter(useLocalSearchParams<{ filter?: string }>().filter);
   const [searchText, setSearchText] = useState('');
-  const deferredSearchText = useDeferredValue(searchText);
   const [selection, setSelection] = useState<ObservableSet<string> | null>(null);
   const setFilter = (value: DeviceFilter): void => router.setParams({ filter: value });
   const openDiscover = (): void => router.push(getPath('discover'));
@@ -79,7 +78,7 @@ export const DeviceList = observer(function DeviceList({
       />
     ) : (
       <EmptyState
-        drawing="scan"
+        drawing="devices"
         title="No devices match"
         message="Search by a device’s name, group, ID or address."
         action={{ label: 'Show all devices', onPress: showAll }}
@@ -128,7 +127,7 @@ export const DeviceList = observer(function DeviceList({
         </>
       }
       list={{
-        data: listDeviceItems(session, filter, deferredSearchText),
+        data: listDeviceItems(session, filter, searchText),
         keyExtractor: (item) => item.id,
         getItemType: (item) => item.type,
         renderItem,
