@@ -1,19 +1,30 @@
 import { getLightAbilities } from '../../domain/automation/lightAbilities';
-import { planLightProgram, type ProgramScene } from '../../domain/automation/lightProgram';
-import { findModelAddress, isLight, listButtons } from '../../domain/capabilities';
+import {
+  hasLitRecall,
+  type LightProgram,
+  planLightProgram,
+  type ProgramScene,
+} from '../../domain/automation/lightProgram';
+import {
+  findModelAddress,
+  hasTelinkController,
+  isLight,
+  listButtons,
+} from '../../domain/capabilities';
 import type { Device, Scene } from '../../domain/schemas';
 import { findPrimaryGroup, listDeviceGroups } from '../../domain/selectors';
 import { ModelId } from '../../mesh/models';
 import { planButtonAction } from '../planner/buttons';
 import type { DevicePlan } from '../planner/DevicePlan';
-import { createLcPropertyKey } from '../planner/lightControl';
-import { findLightAutomation, type ZoneIndex } from '../planner/zoneIndex';
+import { createLcPropertyKey, getStandbyLevel, TRIM_KEY } from '../planner/lightControl';
+import { findLightAutomation, type LightAutomation, type ZoneIndex } from '../planner/zoneIndex';
 import { createLightProfile, memoizeByProfile } from './lightProfiles';
 import { getPlannedLcLevels, listLcLevels } from './lightState';
 import {
   createSceneKey,
   formatCapturedSettings,
   formatSceneState,
+  type OffMode,
   SCENE_NUMBERS_KEY,
 } from './sceneSetting';
 import { createScheduleKey } from './scheduleKind';
@@ -34,8 +45,9 @@ export function createAutomationPlanner(
   return (device, plan) => {
     planSceneButtons(plan, index, device);
     if (!isLight(device)) return;
-    const { scenes, entries } = getProgram(createLightProfile(index, device));
-    if (scenes.length > 0) planScenes(plan, index, device, scenes);
+    const program = getProgram(createLightProfile(index, device));
+    const { scenes, entries } = program;
+    if (scenes.length > 0) planScenes(plan, index, device, program);
     if (entries.length > 0) planClock(plan, index, device);
     for (const entry of entries) plan.set(createScheduleKey(entry), true);
   };
@@ -66,12 +78,24 @@ function planSceneButtons(plan: DevicePlan, index: ZoneIndex, device: Device): v
   }
 }
 
+/** A dark Standby is used only where the schedule also brings the vacancy level back. */
+function chooseOffMode(
+  light: Device,
+  automation: LightAutomation | undefined,
+  program: LightProgram,
+): OffMode {
+  if (!automation || hasTelinkController(light)) return 'standby';
+  if (automation.isLitInStandby) return 'disabled';
+  return getStandbyLevel(automation) > 0 && hasLitRecall(program) ? 'darkStandby' : 'standby';
+}
+
 function planScenes(
   plan: DevicePlan,
   index: ZoneIndex,
   light: Device,
-  scenes: ProgramScene[],
+  program: LightProgram,
 ): void {
+  const { scenes } = program;
   const automation = findLightAutomation(index, light);
   bindModels(plan, light, [ModelId.sceneServer, ModelId.sceneSetupServer]);
   if (automation && scenes.some((scene) => scene.cctK !== null)) {
@@ -79,9 +103,13 @@ function planScenes(
   }
   planUserSceneRecall(plan, index, light, scenes);
 
+  const offMode = chooseOffMode(light, automation, program);
   const capturedSettings = formatCapturedSettings(plan);
+  const maxLevel = Number(plan.settings.get(TRIM_KEY) ?? 100);
   for (const scene of scenes) {
-    const value = formatSceneState(scene, automation) + capturedSettings;
+    // Scene Store captures the trimmed level, so another trim needs the scene stored again.
+    const level = scene.level === null ? null : Math.min(scene.level, maxLevel);
+    const value = formatSceneState({ ...scene, level }, automation, offMode) + capturedSettings;
     plan.set(createSceneKey(scene.sceneNumber), value);
   }
   for (const [property] of listLcLevels(getPlannedLcLevels(plan))) {

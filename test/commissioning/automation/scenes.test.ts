@@ -187,6 +187,19 @@ test('the dimmed stage after a low scene is no brighter than the scene', async (
   expect(office.getLights()[0]).toMatchObject({ lcState: 'prolong', level: 20 });
 });
 
+test('a scene reaches its level once the high-end trim has been lifted', async () => {
+  const office = await createTestRoom({ kinds: ['oneElementFixture'] });
+  office.session.groups.updateSensorSettings(office.groupId, { highEndTrim: 80 });
+  const sceneId = office.createScene(100);
+  await office.waitForSync();
+  office.session.groups.updateSensorSettings(office.groupId, { highEndTrim: 100 });
+  await office.waitForSync();
+
+  await recallScene(office, sceneId);
+
+  expect(office.getLevels()).toEqual([100]);
+});
+
 test('a light without colour temperature or scenes does what it can', async () => {
   const office = await createTestRoom({ kinds: ['dimmableFixture', 'onOffFixture'] });
   const sceneId = office.createScene(40);
