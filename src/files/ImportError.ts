@@ -12,7 +12,8 @@ export type ImportProblem =
   | { code: 'notUtf8' }
   | { code: 'newerFormat'; format: string }
   | { code: 'tooLarge'; maxBytes: number }
-  | { code: 'tooManyDevices'; deviceCount: number; maxDeviceCount: number }
+  /** `deviceCount` is null when the file was refused before all of it was unpacked. */
+  | { code: 'tooManyDevices'; deviceCount: number | null; maxDeviceCount: number }
   /** `path` is like `groups[2].occupancyTimeoutS`. `value` is given for numbers only. */
   | { code: 'invalidValue'; path: string; rule: string; value?: number }
   | { code: 'duplicateId'; path: string }
@@ -66,7 +67,7 @@ function describeProblem(problem: ImportProblem): string {
     case 'tooLarge':
       return `File is too large: the limit is ${problem.maxBytes / 2 ** 20} MB unpacked`;
     case 'tooManyDevices':
-      return `Too many devices: ${problem.deviceCount}, and the limit is ${problem.maxDeviceCount}`;
+      return `Too many devices: ${problem.deviceCount ?? 'not counted'}, and the limit is ${problem.maxDeviceCount}`;
     case 'invalidValue':
       return `Invalid ${problem.path}${problem.value === undefined ? '' : `=${problem.value}`}: ${problem.rule}`;
     case 'duplicateId':

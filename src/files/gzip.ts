@@ -7,7 +7,7 @@ import { assertFileSize } from './limits';
 
 const HEADER_BYTES = 10;
 const TRAILER_BYTES = 8;
-const COMPRESS_STEP_BYTES = 16 * 1024;
+const COMPRESS_STEP_BYTES = 8 * 1024;
 /** Deflate expands at most 1,032 times, which bounds the work and memory of one input chunk. */
 const INFLATE_CHUNK_BYTES = 1024;
 const MAX_DEFLATE_RATIO = 1032;
@@ -35,8 +35,14 @@ export function* compressGzip(bytes: Uint8Array): Steps<Uint8Array> {
   return joinChunks(chunks);
 }
 
-/** Checks the size and CRC-32 in the trailer (RFC 1952, section 2.3.1), which fflate ignores. */
-export function* decompressGzip(bytes: Uint8Array): Steps<Uint8Array> {
+/**
+ * Checks the size and CRC-32 in the trailer (RFC 1952, section 2.3.1), which fflate ignores.
+ * `checkChunk` sees the output as it is unpacked, and may throw to refuse the rest.
+ */
+export function* decompressGzip(
+  bytes: Uint8Array,
+  checkChunk: (chunk: Uint8Array) => void,
+): Steps<Uint8Array> {
   if (bytes.length < HEADER_BYTES + TRAILER_BYTES) throw new ImportError({ code: 'damaged' });
   const trailer = new DataView(bytes.buffer, bytes.byteOffset + bytes.length - TRAILER_BYTES);
   const declaredSize = trailer.getUint32(4, true);
@@ -50,11 +56,13 @@ export function* decompressGzip(bytes: Uint8Array): Steps<Uint8Array> {
   });
   for (let offset = 0, sizeAtYield = 0; offset < bytes.length; offset += INFLATE_CHUNK_BYTES) {
     const end = offset + INFLATE_CHUNK_BYTES;
+    const checkedChunkCount = chunks.length;
     try {
       stream.push(bytes.subarray(offset, end), end >= bytes.length);
     } catch (cause) {
       throw new ImportError({ code: 'damaged' }, { cause });
     }
+    chunks.slice(checkedChunkCount).forEach(checkChunk);
     if (size > UNTRUSTED_OUTPUT_BYTES) {
       if (size > declaredSize || !isDeclaredSizePossible)
         throw new ImportError({ code: 'damaged' });

@@ -12,6 +12,7 @@ export function* decodeJsonObject(bytes: Uint8Array): Steps<Record<string, unkno
   const text = (yield* decodeText(bytes)).trim();
   if (text === '') throw new ImportError({ code: 'empty' });
   if (!text.startsWith('{')) throw new ImportError({ code: 'notRecognized' });
+  yield;
   try {
     return JSON.parse(text);
   } catch {

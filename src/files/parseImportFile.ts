@@ -7,7 +7,7 @@ import { type CdbNetwork, findCdb, parseCdb } from './cdb/parseCdb';
 import { decompressGzip, isGzip } from './gzip';
 import { ImportError, parseValue } from './ImportError';
 import { decodeJsonObject } from './json';
-import { assertFileSize, FILE_FORMAT } from './limits';
+import { assertFileSize, createDeviceLimitCheck, FILE_FORMAT } from './limits';
 import { parseTemplateFile } from './templateFile';
 import { parseZoneFile } from './zoneFile';
 
@@ -23,7 +23,8 @@ export function parseImportFile(bytes: Uint8Array): ImportFile {
 
 export function* parseImportFileInSteps(bytes: Uint8Array): Steps<ImportFile> {
   assertFileSize(bytes.length);
-  const json = yield* decodeJsonObject(isGzip(bytes) ? yield* decompressGzip(bytes) : bytes);
+  const content = isGzip(bytes) ? yield* decompressGzip(bytes, createDeviceLimitCheck()) : bytes;
+  const json = yield* decodeJsonObject(content);
   yield;
 
   const cdb = findCdb(json);

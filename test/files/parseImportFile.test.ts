@@ -1,7 +1,7 @@
 import { gzipSync } from 'node:zlib';
 
 import fc from 'fast-check';
-import { Gunzip } from 'fflate';
+import { Gunzip, zipSync } from 'fflate';
 
 import { parseImportFile } from '../../src/files/parseImportFile';
 import { DataPhone } from '../storage/DataPhone';
@@ -112,6 +112,7 @@ describe('refusals', () => {
     ['an empty file', Buffer.alloc(0), 'empty'],
     ['a photo', Buffer.from([0xff, 0xd8, 0xff, 0xe0, 0, 0x10]), 'notRecognized'],
     ['a text file', Buffer.from('name,address\n'), 'notRecognized'],
+    ['a zip archive', zipSync({ zone: readSample(ZONE_SAMPLE) }), 'notRecognized'],
     ['foreign JSON', Buffer.from('{"name":"x"}'), 'notRecognized'],
     ['truncated JSON', Buffer.from(readSampleText(ZONE_SAMPLE).slice(0, -20)), 'damaged'],
     ['UTF-16', Buffer.from(`\ufeff${readSampleText(ZONE_SAMPLE)}`, 'utf16le'), 'notUtf8'],
@@ -142,6 +143,19 @@ describe('refusals', () => {
   test('refuses 5,001 devices before it validates one', () => {
     const bytes = editSample(ZONE_SAMPLE, (json) => (json.devices = Array(5001).fill({})));
     expect(findProblem(bytes)).toMatchObject({ code: 'tooManyDevices', deviceCount: 5001 });
+  });
+
+  test('refuses 15,000 devices without unpacking the rest', () => {
+    const json = editSample(
+      ZONE_SAMPLE,
+      (file) => (file.devices = Array(15_000).fill(file.devices[0])),
+    );
+    const bytes = gzipSync(json);
+    const push = jest.spyOn(Gunzip.prototype, 'push');
+    expect(findProblem(bytes)).toMatchObject({ code: 'tooManyDevices' });
+    const pushedByteCount = push.mock.calls.reduce((total, [chunk]) => total + chunk.length, 0);
+    push.mockRestore();
+    expect(pushedByteCount).toBeLessThan(bytes.length / 2);
   });
 
   test('refuses more than 32 MB without unpacking the rest', () => {
