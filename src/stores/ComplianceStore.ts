@@ -10,9 +10,11 @@ import { checkZone } from '../domain/energy/checkZone';
 import type { CheckStatus, DeviceFacts, Fix, GroupCheck } from '../domain/energy/findings';
 import { toFileName } from '../domain/names';
 import type { Device, EnergyCode } from '../domain/schemas';
+import { toZoneData } from '../domain/zoneState';
 import { createReportHtml } from '../files/report/createReportHtml';
 import type { Verification } from '../files/report/reportInput';
 import { createReportSummary, type ReportSummary } from '../files/report/reportSummary';
+import { runSteps } from '../runtime/steps';
 import type { Services } from '../services';
 import type { GroupStore } from './GroupStore';
 
@@ -87,16 +89,22 @@ export class ComplianceStore {
   async shareReport(): Promise<void> {
     const { clock, document } = this.context;
     const { files, system } = this.services;
-    const html = createReportHtml({
-      data: document.data,
+    // The page is built over several tasks, so it reads copies that later changes leave alone.
+    const data = toZoneData(document.getState());
+    const verifications = new Map(
+      [...data.devices.values()].map((device) => [device, this.getVerification(device)]),
+    );
+    const steps = createReportHtml({
+      data,
       checks: this.checks,
-      getVerification: (device) => this.getVerification(device),
+      getVerification: (device) => verifications.get(device) ?? 'incomplete',
       createdAt: clock.getTimeMs(),
       getUtcOffsetMinutes: (timeMs) => clock.getUtcOffsetMinutes(timeMs),
       uses24HourClock: system.uses24HourClock(),
       appVersion: system.appVersion,
     });
-    await files.sharePdf(toFileName(`${document.data.zone.name} handover report`, 'pdf'), html);
+    const html = await runSteps(clock, steps);
+    await files.sharePdf(toFileName(`${data.zone.name} handover report`, 'pdf'), html);
   }
 
   private createDeviceFacts(): DeviceFacts {

@@ -73,8 +73,8 @@ describe.each(TRANSPORT_KINDS)('over the %s transport', (transport) => {
   });
 
   test('shares the report as a PDF named after the zone', async () => {
-    const { phone, compliance } = await createOffice();
-    await compliance.shareReport();
+    const { site, phone, compliance } = await createOffice();
+    await site.clock.resolvePromise(compliance.shareReport());
     expect(phone.files.sharedPdfs).toEqual([
       { name: 'My Lights handover report.pdf', html: expect.stringContaining('No open problems') },
     ]);

@@ -1,3 +1,4 @@
+import type { Steps } from '../../runtime/steps';
 import { renderScenes, renderTimers } from './automationSections';
 import { renderBindings, renderDevices } from './deviceSections';
 import { renderGroups } from './groupSection';
@@ -9,9 +10,13 @@ import { STYLES } from './styles';
 import { renderCodeCheck, renderOpenProblems, renderSummary } from './summarySections';
 
 /** Returns the handover report as one self-contained page. It holds no key. */
-export function createReportHtml(input: ReportInput): string {
+export function* createReportHtml(input: ReportInput): Steps<string> {
   const { zone } = input.data;
   const summary = createReportSummary(input);
+  yield;
+  const groups = yield* renderGroups(input);
+  const devices = yield* renderDevices(input);
+  yield;
   return html`<!doctype html>
     <html lang="en">
       <head>
@@ -29,11 +34,11 @@ export function createReportHtml(input: ReportInput): string {
           renderSummary(input, summary),
           renderOpenProblems(summary),
           renderCodeCheck(input),
-          renderGroups(input),
+          groups,
           renderScenes(input),
           renderTimers(input),
           renderBindings(input),
-          renderDevices(input),
+          devices,
         ]}
         <div class="signatures">
           ${renderSection('Sign-off', html`<div class="row">${['Installer', 'Owner or representative'].map(renderSignature)}</div>`)}

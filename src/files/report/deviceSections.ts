@@ -3,8 +3,17 @@ import { BUTTON_ACTION_LABELS, DEVICE_TYPE_LABELS } from '../../domain/labels';
 import type { Device } from '../../domain/schemas';
 import { listDeviceGroups } from '../../domain/selectors';
 import type { ZoneData } from '../../domain/zoneData';
+import { mapInSteps, type Steps } from '../../runtime/steps';
 import { html, type Html } from './html';
-import { renderName, renderSection, renderStatus, renderTable, type Tone } from './parts';
+import {
+  renderName,
+  renderSection,
+  renderStatus,
+  renderTable,
+  renderTableRow,
+  type Tone,
+  wrapTableRows,
+} from './parts';
 import type { ReportInput, Verification } from './reportInput';
 
 export const VERIFICATION_STATUSES: Record<Verification, [Tone, string]> = {
@@ -21,28 +30,31 @@ export function listDevicesByAddress(data: ZoneData): Device[] {
   return [...data.devices.values()].sort((a, b) => a.unicastAddress - b.unicastAddress);
 }
 
-export function renderDevices(input: ReportInput): Html {
-  const rows = listDevicesByAddress(input.data).map((device) => [
-    renderName(device.name),
-    DEVICE_TYPE_LABELS[device.type],
-    listDeviceGroups(input.data, device).map(({ name }) => html`<div dir="auto">${name}</div>`),
-    device.unicastAddress,
-    device.firmware,
-    renderStatus(...VERIFICATION_STATUSES[input.getVerification(device)]),
-  ]);
-  const columns = { Device: 24, Type: 18, Groups: 21, Address: 9, Firmware: 11, State: 17 };
-  return renderSection('Devices', renderTable(columns, rows));
+export function* renderDevices(input: ReportInput): Steps<Html> {
+  const rows = yield* mapInSteps(listDevicesByAddress(input.data), (device) =>
+    renderTableRow([
+      renderName(device.name),
+      DEVICE_TYPE_LABELS[device.type],
+      listDeviceGroups(input.data, device).map(({ name }) => html`<div dir="auto">${name}</div>`),
+      device.unicastAddress,
+      device.firmware,
+      renderStatus(...VERIFICATION_STATUSES[input.getVerification(device)]),
+    ]),
+  );
+  const columns = { Device: 22, Type: 19, Groups: 22, Address: 9, Firmware: 11, State: 17 };
+  return renderSection('Devices', wrapTableRows(columns, rows));
 }
 
 export function renderBindings({ data }: ReportInput): Html {
-  const rows = listDevicesByAddress(data).flatMap((device) =>
-    listSwitchBindings(data, device).map((binding) => [
-      renderName(device.name),
-      binding.button,
-      BUTTON_ACTION_LABELS[binding.action],
-      html`<bdi>${findBindingTargetName(data, binding) ?? 'Removed'}</bdi>`,
-    ]),
-  );
-  const columns = { Switch: 35, Button: 12, Action: 18, Target: 35 };
-  return renderSection('Switch buttons', renderTable(columns, rows));
+  const rows = listDevicesByAddress(data).flatMap((device) => {
+    const buttons = listSwitchBindings(data, device).map(
+      (binding) =>
+        html`<div class="button">
+          <b>${binding.button}</b> ${BUTTON_ACTION_LABELS[binding.action]}
+          <bdi>${findBindingTargetName(data, binding) ?? 'Removed'}</bdi>
+        </div>`,
+    );
+    return buttons.length === 0 ? [] : [[renderName(device.name), buttons]];
+  });
+  return renderSection('Switch buttons', renderTable({ Switch: 22, Buttons: 78 }, rows));
 }

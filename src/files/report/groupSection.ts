@@ -4,15 +4,30 @@ import { describeDevices, formatCount, joinDetails, ROOM_TYPE_LABELS } from '../
 import type { Device, Group } from '../../domain/schemas';
 import { indexMembersByGroup, listMotionSources } from '../../domain/selectors';
 import { describeSensorBehaviour } from '../../domain/sensorBehaviour';
+import { mapInSteps, type Steps } from '../../runtime/steps';
 import { html, type Html } from './html';
-import { formatDate, formatTime, renderCheckStatus, renderName, renderSection } from './parts';
+import {
+  formatDate,
+  formatNames,
+  formatTime,
+  renderCheckStatus,
+  renderLightChip,
+  renderName,
+  renderSection,
+  renderStatus,
+} from './parts';
 import type { ReportInput } from './reportInput';
+import { isWalkTestPassed } from './reportSummary';
 import { renderSensorDiagram } from './sensorDiagram';
 
-export function renderGroups(input: ReportInput): Html {
+const GROUP_BATCH_SIZE = 10;
+
+export function* renderGroups(input: ReportInput): Steps<Html> {
   const membersByGroup = indexMembersByGroup(input.data);
-  const cards = input.checks.map((check) =>
-    renderGroup(input, check, membersByGroup.get(check.group.id) ?? []),
+  const cards = yield* mapInSteps(
+    input.checks,
+    (check) => renderGroup(input, check, membersByGroup.get(check.group.id) ?? []),
+    GROUP_BATCH_SIZE,
   );
   return renderSection('Groups', cards.length > 0 ? cards : html`<p class="secondary">None.</p>`);
 }
@@ -26,7 +41,7 @@ function renderGroup(input: ReportInput, check: GroupCheck, members: Device[]): 
     'High-end trim': group.highEndTrim < 100 && `${group.highEndTrim}%`,
     Calibration: describeCalibration(input, group),
     Circadian: renderCircadian(input, group),
-    'Walk test': hasSensors && describeWalkTest(input, group),
+    'Walk test': hasSensors && renderWalkTest(input, group),
   }).map(
     ([label, text]) =>
       text &&
@@ -45,24 +60,28 @@ function renderGroup(input: ReportInput, check: GroupCheck, members: Device[]): 
       ${renderCheckStatus(check.status)}
     </div>
     <div class="row">
-      <div class="fill">
-        <p class="behaviour">
-          ${hasSensors ? describeSensorBehaviour(group) : 'This group has no motion sensor of its own.'}
-        </p>
-        <table class="details">
-          ${details}
-        </table>
-      </div>
+      <p class="behaviour fill">
+        ${hasSensors ? describeSensorBehaviour(group) : describeWithoutSensors(members)}
+      </p>
       ${hasSensors && renderSensorDiagram(group)}
     </div>
+    <table class="details">
+      ${details}
+    </table>
   </article>`;
 }
 
+function describeWithoutSensors(members: Device[]): string {
+  return members.length > 0 && members.every((device) => !device.isManaged)
+    ? 'This group has the settings that another app gave it.'
+    : 'This group has no motion sensor of its own.';
+}
+
 function describeSensorOptions(group: Group, members: Device[]): string {
-  const disabledCount = members.filter((device) => isLight(device) && device.disableMotion).length;
+  const disabled = members.filter((device) => isLight(device) && device.disableMotion);
   return joinDetails(
     group.mode === 'unified' ? 'All lights act as one' : 'Each light acts on its own',
-    disabledCount > 0 && `motion trigger off in ${formatCount(disabledCount, 'light')}`,
+    disabled.length > 0 && `motion trigger off in ${formatNames(disabled)}`,
   );
 }
 
@@ -77,19 +96,25 @@ function describeCalibration(input: ReportInput, { calibration }: Group): string
 function renderCircadian(input: ReportInput, group: Group): Html[] | null {
   const profile = input.data.circadian.get(group.id);
   if (!profile?.enabled) return null;
-  return profile.points.map(
-    ({ time, level, cctK }) =>
-      html`<span class="chip">${formatTime(input, time)} <b>${level}% · ${cctK} K</b></span>`,
-  );
+  return profile.points.map((point) => renderLightChip(formatTime(input, point.time), point));
 }
 
-function describeWalkTest(input: ReportInput, group: Group): string {
+function renderWalkTest(input: ReportInput, group: Group): Html {
   const walkTest = input.data.walkTests.get(group.id);
-  if (!walkTest) return 'Not done';
-  const detectedCount = walkTest.sensors.filter((sensor) => sensor.detectionCount > 0).length;
-  return joinDetails(
-    `${detectedCount} of ${formatCount(walkTest.sensors.length, 'sensor')} detected motion`,
-    walkTest.didLightsTimeOut ? 'lights timed out' : 'timeout not seen',
-    formatDate(input, walkTest.finishedAt),
+  if (!walkTest) return html`<span class="secondary">Not done</span>`;
+  const { sensors, didLightsTimeOut, finishedAt } = walkTest;
+  const silentSensors = sensors
+    .filter(({ detectionCount }) => detectionCount === 0)
+    .map(({ deviceId }) => input.data.devices.get(deviceId) ?? { name: 'a removed sensor' });
+  const details = joinDetails(
+    silentSensors.length === 0
+      ? `${formatCount(sensors.length, 'sensor')} detected motion`
+      : `no motion from ${formatNames(silentSensors)}`,
+    didLightsTimeOut ? 'lights timed out' : 'timeout not seen',
+    formatDate(input, finishedAt),
   );
+  const status = isWalkTestPassed(walkTest)
+    ? renderStatus('success', 'Passed')
+    : renderStatus('warning', 'Incomplete');
+  return html`${status} · ${details}`;
 }

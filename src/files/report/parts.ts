@@ -3,10 +3,14 @@ import utc from 'dayjs/plugin/utc';
 
 import { parseTimeOfDay } from '../../domain/automation/localTime';
 import type { CheckStatus } from '../../domain/energy/findings';
+import { formatList } from '../../domain/labels';
+import { MAX_CCT_K, MIN_CCT_K } from '../../domain/schemas';
 import { type Content, html, type Html } from './html';
 import type { ReportInput } from './reportInput';
 
 dayjs.extend(utc);
+
+const MAX_LISTED_NAME_COUNT = 12;
 
 export type Tone = 'success' | 'warning' | 'danger' | 'neutral';
 
@@ -37,6 +41,26 @@ export function renderName(name: string): Html {
   return html`<bdi class="name">${name}</bdi>`;
 }
 
+export function formatNames(records: { name: string }[]): string {
+  // U+2068 and U+2069 isolate each name's text direction.
+  return formatList(
+    records.map(({ name }) => `\u2068${name}\u2069`),
+    MAX_LISTED_NAME_COUNT,
+  );
+}
+
+/** The swatch shows one point of a gradient from the warmest light to the coolest. */
+export function renderLightChip(
+  label: string,
+  { level, cctK }: { level: number; cctK: number },
+): Html {
+  const positionPct = Math.round((100 * (cctK - MIN_CCT_K)) / (MAX_CCT_K - MIN_CCT_K));
+  const swatch =
+    level > 0 && html`<i class="swatch" style="background-position:${positionPct}% 0"></i>`;
+  const light = level === 0 ? 'Off' : `${level}% · ${cctK} K`;
+  return html`<span class="chip">${swatch}<bdi>${label}</bdi> <b>${light}</b></span>`;
+}
+
 export function renderSection(title: string, content: Content): Html {
   return html`<section>
     <h2>${title}</h2>
@@ -46,15 +70,19 @@ export function renderSection(title: string, content: Content): Html {
 
 /** `columns` maps each heading to its width in percent. */
 export function renderTable(columns: Record<string, number>, rows: Content[][]): Html {
+  return wrapTableRows(columns, rows.map(renderTableRow));
+}
+
+export function renderTableRow(cells: Content[]): Html {
+  return html`<tr>
+    ${cells.map((cell) => html`<td>${cell}</td>`)}
+  </tr>`;
+}
+
+export function wrapTableRows(columns: Record<string, number>, rows: Html[]): Html {
   if (rows.length === 0) return html`<p class="secondary">None.</p>`;
   const headings = Object.entries(columns).map(
     ([heading, width]) => html`<th style="width:${width}%">${heading}</th>`,
-  );
-  const body = rows.map(
-    (row) =>
-      html`<tr>
-        ${row.map((cell) => html`<td>${cell}</td>`)}
-      </tr>`,
   );
   return html`<table>
     <thead>
@@ -63,7 +91,7 @@ export function renderTable(columns: Record<string, number>, rows: Content[][]):
       </tr>
     </thead>
     <tbody>
-      ${body}
+      ${rows}
     </tbody>
   </table>`;
 }

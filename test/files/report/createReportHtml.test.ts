@@ -1,20 +1,23 @@
 import { createReportHtml } from '../../../src/files/report/createReportHtml';
 import type { ReportInput } from '../../../src/files/report/reportInput';
+import { runStepsSync } from '../../../src/runtime/steps';
 import { ROOM_ID, SampleRoom } from '../../domain/energy/sampleRoom';
 
 const createOffice = (fields = {}) => new SampleRoom('iecc2021', 'privateOffice', fields);
 
 function createReport(room: SampleRoom, input: Partial<ReportInput> = {}) {
-  return createReportHtml({
-    data: room.data,
-    checks: [room.checkGroup()],
-    getVerification: () => 'verified',
-    createdAt: Date.UTC(2027, 0, 1, 2),
-    getUtcOffsetMinutes: () => 0,
-    uses24HourClock: true,
-    appVersion: '1.0.0',
-    ...input,
-  });
+  return runStepsSync(
+    createReportHtml({
+      data: room.data,
+      checks: [room.checkGroup()],
+      getVerification: () => 'verified',
+      createdAt: Date.UTC(2027, 0, 1, 2),
+      getUtcOffsetMinutes: () => 0,
+      uses24HourClock: true,
+      appVersion: '1.0.0',
+      ...input,
+    }),
+  );
 }
 
 test('keeps every name as text', () => {
@@ -54,6 +57,13 @@ test('has an open problem when a sensor detected nothing in the walk test', () =
   const sensors = [{ deviceId: 'light', detectionCount: 0 }];
   const walkTest = { id: ROOM_ID, finishedAt: 0, sensors, didLightsTimeOut: true };
   expect(createReport(createOffice().put('walkTests', walkTest))).toContain('Walk test incomplete');
+});
+
+test('names the sensor that detected nothing in the walk test', () => {
+  const sensors = [{ deviceId: 'light', detectionCount: 0 }];
+  const walkTest = { id: ROOM_ID, finishedAt: 0, sensors, didLightsTimeOut: true };
+  const room = createOffice().putDevice({ name: 'Desk' }).put('walkTests', walkTest);
+  expect(createReport(room)).toMatch(/no motion from .Desk/);
 });
 
 test('is dated in the phone’s time zone', () => {
