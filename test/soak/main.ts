@@ -1,6 +1,6 @@
 // npm run test:soak -- [--seeds N] [--first-seed K] [--processes P]
 import { fork } from 'node:child_process';
-import { once } from 'node:events';
+import { once, setMaxListeners } from 'node:events';
 import { parseArgs } from 'node:util';
 
 import { runSeed } from './runSeed';
@@ -19,6 +19,8 @@ async function runSeeds(firstSeed: number, seedCount: number): Promise<boolean> 
   process.on('unhandledRejection', (error) => {
     rejections.push(`Unhandled rejection: ${formatError(error)}`);
   });
+  // Concurrent requests share an AbortSignal, for which Node's default limit of 10 prints warnings.
+  setMaxListeners(100);
   let failedCount = 0;
   for (let seed = firstSeed; seed < firstSeed + seedCount; seed++) {
     const { failures, trace } = await runSeed(seed);
