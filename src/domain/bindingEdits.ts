@@ -1,6 +1,6 @@
 import { type Button, findVendorModelAddress, isSwitch, listButtons } from './capabilities';
 import { RuleError } from './errors';
-import type { Device, SwitchBinding } from './schemas';
+import type { Device, Group, SwitchBinding } from './schemas';
 import { getRecord } from './selectors';
 import type { ZoneChange, ZoneData } from './zoneData';
 
@@ -8,6 +8,14 @@ export type ButtonAction = SwitchBinding['action'];
 export type BindingDraft = Omit<SwitchBinding, 'id'>;
 
 const TARGET_COLLECTIONS = { group: 'groups', fixture: 'devices', scene: 'scenes' } as const;
+
+export function isDimAction(action: ButtonAction): boolean {
+  return action === 'dimUp' || action === 'dimDown';
+}
+
+export function isSwitchOnAction(action: ButtonAction): boolean {
+  return action === 'on' || action === 'toggle';
+}
 
 export function getBindingId(switchDeviceId: string, button: number): string {
   return `${switchDeviceId}:${button}`;
@@ -55,8 +63,11 @@ export function unbindButton(switchDeviceId: string, button: number): ZoneChange
   return [{ type: 'delete', collection: 'bindings', id: getBindingId(switchDeviceId, button) }];
 }
 
-/** The bindings that a switch gets when it joins a group and has none. */
-export function createDefaultBindings(device: Device, groupId: string): ZoneChange[] {
+/**
+ * The bindings that a switch gets when it joins a group and has none. A manual-on group gets no dim
+ * buttons, since the nightly return that ends their override would light the empty room.
+ */
+export function createDefaultBindings(device: Device, group: Group): ZoneChange[] {
   if (!isSwitch(device)) return [];
   const buttons = listButtons(device);
   const layout = getDefaultLayout(buttons.length);
@@ -64,7 +75,8 @@ export function createDefaultBindings(device: Device, groupId: string): ZoneChan
     const supported = listButtonActions(device, button);
     const action = supported.find((candidate) => candidate === layout[index]) ?? supported[0];
     if (action === undefined || action === 'recall') return [];
-    const target = { targetType: 'group', targetId: groupId } as const;
+    if (group.turnOnMode === 'manual' && isDimAction(action)) return [];
+    const target = { targetType: 'group', targetId: group.id } as const;
     return putBinding({ switchDeviceId: device.id, button: button.number, action, ...target });
   });
 }

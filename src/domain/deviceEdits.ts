@@ -30,7 +30,9 @@ export function setDeviceGroups(data: ZoneData, device: Device, groupIds: string
 
   const membership = updateDevice(device.id, { groupIds });
   if (joinedGroupId === undefined) return [membership, ...deleteBindings(affectedBindings)];
-  if (bindings.length === 0) return [membership, ...createDefaultBindings(device, joinedGroupId)];
+  if (bindings.length === 0) {
+    return [membership, ...createDefaultBindings(device, getRecord(data, 'groups', joinedGroupId))];
+  }
   return [membership, ...retargetBindings(affectedBindings, joinedGroupId)];
 }
 

@@ -224,6 +224,8 @@ const bridgeInfoSchema = z.object({
   mac: z.string(),
 });
 
+const settingValueSchema = z.union([z.string(), z.number(), z.boolean()]);
+
 /** What this phone has learned from a device. It is stored, but not merged between phones. */
 export const deviceStatusSchema = z.compile(
   z.object({
@@ -233,7 +235,14 @@ export const deviceStatusSchema = z.compile(
     /** Setting key to the value that the device confirmed; null while a write's outcome is unknown. */
     confirmed: z.record(z.string(), z.union([z.string(), z.number(), z.boolean(), z.null()])),
     /** The planned value of each setting that read back differently, until the user chooses one. */
-    disputed: z.record(z.string(), z.union([z.string(), z.number(), z.boolean()])).optional(),
+    disputed: z.record(z.string(), settingValueSchema).optional(),
+    /** What each phone had confirmed for a setting that a merge made unknown, until it is read. */
+    mergedValues: z
+      .record(
+        z.string(),
+        z.object({ ownValue: settingValueSchema.optional(), fileValue: settingValueSchema }),
+      )
+      .optional(),
     /** Addresses per element, learned from a refused subscription. */
     subscriptionCapacity: z.int().min(0).nullable(),
     /** Subscriptions and publications from another tool's database, which this app leaves alone. */

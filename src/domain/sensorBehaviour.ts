@@ -51,8 +51,10 @@ export function describeSensorBehaviour(settings: SensorSettings): string {
   const { occupied, dimmed, vacant } = getStageLevels(settings);
   const trigger = settings.turnOnMode === 'manual' ? 'from a switch' : 'when someone walks in';
   const ending = vacant === 0 ? 'turn off' : `drop to ${vacant}%`;
-  const timeout = `${formatDuration(settings.occupancyTimeoutS)} after the last motion`;
+  const timeout = formatDuration(settings.occupancyTimeoutS);
   const start = `Lights come on to ${occupied}% ${trigger}`;
-  if (settings.dimmedDurationS === 0) return `${start}, and ${ending} ${timeout}.`;
-  return `${start}, dim to ${dimmed}% ${timeout}, and ${ending} ${formatDuration(settings.dimmedDurationS)} later.`;
+  if (settings.dimmedDurationS === 0) {
+    return `${start}, and ${ending} ${timeout} after the last motion.`;
+  }
+  return `${start}. After ${timeout} without motion they dim to ${dimmed}%, and ${ending} ${formatDuration(settings.dimmedDurationS)} later.`;
 }

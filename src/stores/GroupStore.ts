@@ -3,6 +3,10 @@ import { compareShallow, computed, makeObservable } from 'mobx';
 import type { LightControl } from '../commissioning/live/LightControl';
 import type { ControlMode } from '../commissioning/live/lightSummary';
 import type { LiveState } from '../commissioning/live/LiveState';
+import {
+  countSensorLimitations,
+  type SensorLimitations,
+} from '../commissioning/planner/sensorLimitations';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import { allocateGroupAddresses } from '../domain/allocation';
 import { setPrimaryGroup, updateDevice } from '../domain/deviceEdits';
@@ -61,6 +65,10 @@ export class GroupStore {
 
   hasMotionSources(groupId: string): boolean {
     return this.live.getIndex().sensorsByGroup.get(groupId)?.hasMotionSource ?? false;
+  }
+
+  getSensorLimitations(groupId: string): SensorLimitations {
+    return countSensorLimitations(this.live.getIndex(), groupId);
   }
 
   /** Returns the ID of the new group. */

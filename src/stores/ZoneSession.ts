@@ -8,6 +8,7 @@ import { LightControl } from '../commissioning/live/LightControl';
 import { LiveState } from '../commissioning/live/LiveState';
 import { StatePoller } from '../commissioning/live/StatePoller';
 import { StateReader } from '../commissioning/live/StateReader';
+import { BatteryMonitor } from '../commissioning/maintenance/BatteryMonitor';
 import { DeviceRemoval } from '../commissioning/maintenance/DeviceRemoval';
 import { Diagnostics } from '../commissioning/maintenance/Diagnostics';
 import { SyncEngine } from '../commissioning/sync/SyncEngine';
@@ -81,6 +82,7 @@ export class ZoneSession {
     this.sync = this.registerDisposable(new SyncEngine(context, [automation]));
     this.addQueue = this.registerDisposable(new AddQueue(context, this.sync));
     this.removal = this.registerDisposable(new DeviceRemoval(context));
+    this.registerDisposable(new BatteryMonitor(context));
     this.diagnostics = this.registerDisposable(new Diagnostics(context, this.sync, this.live));
     this.discovery = this.registerDisposable(
       new DiscoveryStore(context, this.addQueue, this.live, this.removal),

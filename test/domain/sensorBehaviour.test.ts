@@ -14,7 +14,7 @@ it('describes the default settings as 15 minutes, then off', () => {
 it('describes manual turn-on, a dimmed stage and a vacancy level', () => {
   const changes = { turnOnMode: 'manual', dimmedDurationS: 300, vacancyLevel: 10 } as const;
   expect(describeSensorBehaviour({ ...DEFAULT_SENSOR_SETTINGS, ...changes })).toBe(
-    'Lights come on to 100% from a switch, dim to 50% 15 min after the last motion, and drop to 10% 5 min later.',
+    'Lights come on to 100% from a switch. After 15 min without motion they dim to 50%, and drop to 10% 5 min later.',
   );
 });
 

@@ -11,6 +11,7 @@ import type { ZoneContext } from '../zoneContext';
 import type { AddCandidate, AddItem, AddTarget } from './addItem';
 import { type AddCounts, AddItems } from './AddItems';
 import { createDefaultName } from './deviceNames';
+import { holdRows, takeHeldRows } from './heldRows';
 import { provisionDevice } from './provisionDevice';
 import { prepareResume } from './resumeAdding';
 import { verifyDevice } from './verifyDevice';
@@ -42,6 +43,7 @@ export class AddQueue {
     private readonly context: ZoneContext,
     private readonly sync: SyncEngine,
   ) {
+    this.resumeHeldRows();
     this.recoverInterrupted();
     this.subscriptions = [
       context.document.onChange(() => this.dropRemovedDevices()),
@@ -124,7 +126,11 @@ export class AddQueue {
     this.items.delete([...this.items.list('active'), ...this.items.list('failed')]);
   }
 
+  /** Unfinished rows go on when the zone is opened again. */
   dispose(): void {
+    const unfinishedUuids = this.uuids.filter((uuid) => this.isInProgress(uuid));
+    const unfinishedItems = unfinishedUuids.flatMap((uuid) => this.items.get(uuid) ?? []);
+    if (unfinishedItems.length > 0) holdRows(this.context, unfinishedItems);
     this.abortController.abort();
     for (const unsubscribe of this.subscriptions) unsubscribe();
     this.context.transport.prepareProvisioning(null);
@@ -136,13 +142,23 @@ export class AddQueue {
     this.items.append({ ...row, state: 'failed', failure });
   }
 
+  /** The work starts with the transport's first change of state. */
+  private resumeHeldRows(): void {
+    this.startRun();
+    for (const row of takeHeldRows(this.context)) {
+      this.items.append(row);
+      this.requeue(row.uuid, {});
+    }
+  }
+
   /** Another phone's unfinished device is left alone: that phone may still be adding it. */
   private recoverInterrupted(): void {
     const { data, installationId } = this.context.document;
     const ownBlocks = data.installations.get(installationId)?.unicastBlocks ?? [];
     for (const device of [...data.devices.values()]) {
       if (device.state !== 'provisioning' && device.state !== 'verifying') continue;
-      if (!isOverlapping(getAddressBlock(device), ownBlocks)) continue;
+      const isOwnDevice = isOverlapping(getAddressBlock(device), ownBlocks);
+      if (!isOwnDevice || this.isInProgress(device.macOrUuid)) continue;
       this.appendFailed(device);
       this.fail(device.macOrUuid, { step: 'interrupted', error: null });
     }

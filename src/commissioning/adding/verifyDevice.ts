@@ -37,7 +37,7 @@ function storeCapabilities(verification: Verification, fields: Partial<Device>):
   const device = { ...getDevice(verification), ...fields };
   const group = findPrimaryGroup(document.data, device);
   const needsBindings = group && listSwitchBindings(document.data, device).length === 0;
-  const bindings = needsBindings ? createDefaultBindings(device, group.id) : [];
+  const bindings = needsBindings ? createDefaultBindings(device, group) : [];
   try {
     document.commit([updateDevice(device.id, fields), ...bindings]);
   } catch (error) {

@@ -5,9 +5,9 @@ import {
   type LightLimitations,
 } from '../../domain/automation/lightAbilities';
 import type { LightProfile } from '../../domain/automation/lightProgram';
+import { isDimAction } from '../../domain/bindingEdits';
 import { isLight } from '../../domain/capabilities';
 import type { Device } from '../../domain/schemas';
-import { isDimAction } from '../planner/lightInputs';
 import { findLightAutomation, type ZoneIndex } from '../planner/zoneIndex';
 
 /** Each light once, also when it is in several of the groups. */
@@ -18,11 +18,13 @@ export function listGroupLights(index: ZoneIndex, groupIds: string[]): Device[] 
 
 export function createLightProfile(index: ZoneIndex, light: Device): LightProfile {
   const groupIds = light.groupIds.filter((groupId) => index.data.groups.has(groupId));
+  const automation = findLightAutomation(index, light);
   return {
     ...getLightAbilities(light),
     groupIds,
-    isAutomatic: findLightAutomation(index, light) !== undefined,
-    hasDimButton: hasDimButton(index, [light.id, ...groupIds]),
+    isAutomatic: automation !== undefined,
+    hasDimButton:
+      automation?.hasMotionInput === true && hasDimButton(index, [light.id, ...groupIds]),
   };
 }
 
@@ -33,7 +35,7 @@ export function createGroupProfile(index: ZoneIndex, groupId: string): LightProf
     ...ALL_ABILITIES,
     groupIds: [groupId],
     isAutomatic: sensors !== undefined && (sensors.hasMotionSource || sensors.luxSource !== null),
-    hasDimButton: hasDimButton(index, [groupId]),
+    hasDimButton: sensors?.hasMotionSource === true && hasDimButton(index, [groupId]),
   };
 }
 

@@ -3,7 +3,12 @@ import { createSettingKey, type SettingValue } from '../../domain/settingKeys';
 import type { DevicePlan } from '../planner/DevicePlan';
 import { listSceneCapturedSettings, planLcLevel } from '../planner/lightControl';
 import type { LightAutomation } from '../planner/zoneIndex';
-import { getPlannedLcLevels, isPlannedAutomatic, type LightState } from './lightState';
+import {
+  getPlannedLcLevels,
+  isPlannedAutomatic,
+  type LightState,
+  listLcLevels,
+} from './lightState';
 
 export const SCENE_KIND_NAME = 'scene';
 /** Planned before the scenes; its value lists the numbers of the user's scenes. */
@@ -21,26 +26,45 @@ export function formatCapturedSettings(plan: DevicePlan): string {
   return `/${values.join()}`;
 }
 
-/** `isOn/level/lux/cctK`, where 0 stands for a value that the scene leaves as it is. */
-export function formatSceneState(scene: ProgramScene, automation?: LightAutomation): string {
+/** How a light under automatic control holds a scene that is off. */
+export type OffMode =
+  /** At the vacancy level. */
+  | 'standby'
+  /** In a Standby of level 0, until a lit scene brings the vacancy level back. */
+  | 'darkStandby'
+  /** At level 0, with the controller disabled. */
+  | 'disabled';
+
+/** `mode/level/lux/cctK`, where 0 stands for a value that the scene leaves as it is. */
+export function formatSceneState(
+  scene: ProgramScene,
+  automation: LightAutomation | undefined,
+  offMode: OffMode,
+): string {
   const { level, lux } =
     automation && scene.level !== null
       ? planLcLevel(Math.min(scene.level, automation.group.highEndTrim), automation.targetLux)
       : { level: scene.level ?? 0, lux: 0 };
-  return [Number(scene.isOn), level, lux, scene.cctK ?? 0].join('/');
+  return [scene.isOn ? 'on' : offMode, level, lux, scene.cctK ?? 0].join('/');
 }
 
 /** The state to drive the light to before Scene Store. */
 export function parseSceneState(value: SettingValue, plan: DevicePlan): LightState {
-  const [isOn, level = 0, lux = 0, cctK] = String(value).split('/').map(Number);
-  const lcLevels = getPlannedLcLevels(plan);
-  if (lcLevels.runLevel !== undefined && level > 0) lcLevels.runLevel = level;
-  if (lcLevels.runLux !== undefined && lux > 0) lcLevels.runLux = lux;
-  // The dimmed stage must not be brighter than the scene.
-  if (lcLevels.prolongLevel && level > 0 && level < lcLevels.prolongLevel) {
-    lcLevels.prolongLevel = level;
+  const [mode, ...numbers] = String(value).split('/');
+  const [level = 0, lux = 0, cctK] = numbers.map(Number);
+  if (mode === 'disabled') {
+    return { isAutomatic: false, isOn: false, level: 0, cctK: cctK || null, lcLevels: {} };
   }
-  if (lcLevels.prolongLux && lux > 0 && lux < lcLevels.prolongLux) lcLevels.prolongLux = lux;
+
+  const lcLevels = getPlannedLcLevels(plan);
+  for (const [property, plannedValue] of listLcLevels(lcLevels)) {
+    const sceneValue = (property.endsWith('Lux') ? lux : level) || plannedValue;
+    // The stages after Run must not be brighter than the scene.
+    lcLevels[property] = property.startsWith('run')
+      ? sceneValue
+      : Math.min(sceneValue, plannedValue);
+    if (mode === 'darkStandby' && property.startsWith('standby')) lcLevels[property] = 0;
+  }
   const isAutomatic = isPlannedAutomatic(plan);
-  return { isAutomatic, isOn: isOn === 1, level, cctK: cctK || null, lcLevels };
+  return { isAutomatic, isOn: mode === 'on', level, cctK: cctK || null, lcLevels };
 }

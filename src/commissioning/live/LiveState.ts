@@ -3,17 +3,17 @@ import {
   computed,
   createAtom,
   type IComputedValue,
-  observable,
   runInAction,
   untracked,
 } from 'mobx';
 
-import { hasModel, isLight } from '../../domain/capabilities';
+import { hasModel, hasTelinkController } from '../../domain/capabilities';
 import type { Device } from '../../domain/schemas';
 import type { IncomingMessage } from '../../mesh/messages';
 import { ModelId } from '../../mesh/models';
 import type { CancelTimer } from '../../runtime/clock';
 import type { Unsubscribe } from '../../runtime/Emitter';
+import { ObservableRecords } from '../../storage/ObservableRecords';
 import { createZoneIndex, findLightAutomation, type ZoneIndex } from '../planner/zoneIndex';
 import type { ZoneContext } from '../zoneContext';
 import {
@@ -23,16 +23,20 @@ import {
   UNKNOWN_DEVICE_STATE,
 } from './deviceState';
 import { type GroupState, summarizeMembers } from './lightSummary';
+import { StoppedControllers } from './StoppedControllers';
 
 /** Summaries take time proportional to the zone, so a burst of statuses updates them once. */
-const SUMMARY_INTERVAL_MS = 250;
+const MIN_SUMMARY_INTERVAL_MS = 250;
+/** Beyond 500 devices the interval grows, so that the summaries' share of the processor does not. */
+const SUMMARY_INTERVAL_PER_DEVICE_MS = 0.5;
 
 /** The state of the open zone's devices, learned from every message that the phone receives. */
 export class LiveState {
-  private readonly states = observable.map<string, DeviceState>({}, { deep: false });
+  private readonly states = new ObservableRecords<DeviceState>();
   private readonly summaryAtom = createAtom('LiveState.summaries');
   private readonly groupStates = new Map<string, IComputedValue<GroupState>>();
   private readonly occupancyTimers = new Map<string, CancelTimer>();
+  private readonly stoppedControllers = new StoppedControllers();
   private cancelSummaryUpdate: CancelTimer | null = null;
   private readonly unsubscribe: Unsubscribe;
 
@@ -75,17 +79,15 @@ export class LiveState {
     return this.zoneState.get();
   }
 
-  /** Within a reaction, the result updates at most every `SUMMARY_INTERVAL_MS`. */
+  /** Within a reaction, the result updates at most every `MIN_SUMMARY_INTERVAL_MS`. */
   summarizeDevices(devices: Device[]): GroupState {
     this.summaryAtom.reportObserved();
     const index = this.getIndex();
     return untracked(() =>
       summarizeMembers(
-        devices.map((device) => ({
-          ...this.getDevice(device.id),
-          isLight: isLight(device),
-          isPlannedAutomatic: device.isManaged && findLightAutomation(index, device) !== undefined,
-        })),
+        devices,
+        (device) => this.getDevice(device.id),
+        (light) => light.isManaged && findLightAutomation(index, light) !== undefined,
       ),
     );
   }
@@ -116,6 +118,11 @@ export class LiveState {
     if (message.opcode === 'ON_OFF_STATUS' && !hasModel(device, ModelId.lightnessServer)) {
       fields.level = (message.params.targetIsOn ?? message.params.isOn) ? 100 : 0;
     }
+    if (hasTelinkController(device)) {
+      const automation = findLightAutomation(this.getIndex(), device);
+      const light = { deviceId: device.id, level: this.getDevice(device.id).level, automation };
+      Object.assign(fields, this.stoppedControllers.extractMode(message, light));
+    }
     if (fields.isOccupied === true) this.restartOccupancyTimer(device.id);
     this.updateDevice(device.id, { ...fields, isOnline: true });
     statuses.markSeen(device.id, clock.getTimeMs());
@@ -134,8 +141,15 @@ export class LiveState {
     const next = { ...previous, ...fields };
     if (compareShallow(previous, next)) return;
     runInAction(() => this.states.set(deviceId, next));
-    this.cancelSummaryUpdate ??= this.context.clock.startTimer(SUMMARY_INTERVAL_MS, () =>
-      this.updateSummaries(),
+    this.scheduleSummaryUpdate();
+  }
+
+  private scheduleSummaryUpdate(): void {
+    const { clock, document } = this.context;
+    const intervalMs = Math.max(
+      MIN_SUMMARY_INTERVAL_MS,
+      document.data.devices.size * SUMMARY_INTERVAL_PER_DEVICE_MS,
     );
+    this.cancelSummaryUpdate ??= clock.startTimer(intervalMs, () => this.updateSummaries());
   }
 }

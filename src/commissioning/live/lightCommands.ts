@@ -2,6 +2,7 @@ import { findModelAddress, hasModel } from '../../domain/capabilities';
 import type { Device, Group } from '../../domain/schemas';
 import type { RequestMessage } from '../../mesh/messages';
 import { ModelId } from '../../mesh/models';
+import { getStandbyLevel } from '../planner/lightControl';
 import { findLightAutomation, type ZoneIndex } from '../planner/zoneIndex';
 import type { DeviceState } from './deviceState';
 
@@ -80,7 +81,7 @@ export function isCommandApplied({ device, state }: Light, command: LightCommand
 
 /**
  * The address of the light's controller, if switching through it works and so keeps automatic
- * control. It cannot switch off a light whose vacancy level is above 0.
+ * control. It cannot switch off a light whose Standby level is above 0.
  */
 function findSwitchableController(
   index: ZoneIndex,
@@ -89,7 +90,7 @@ function findSwitchableController(
 ): number | undefined {
   const automation = findLightAutomation(index, light.device);
   if (automation === undefined || light.state.isAutomatic === false) return undefined;
-  return isOn || automation.group.vacancyLevel === 0 ? automation.lcAddress : undefined;
+  return isOn || getStandbyLevel(automation) === 0 ? automation.lcAddress : undefined;
 }
 
 /** LC Mode Set enters standby at once, so a lit room needs Light OnOff Set after it. */

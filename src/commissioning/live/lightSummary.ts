@@ -1,3 +1,5 @@
+import { isLight } from '../../domain/capabilities';
+import type { Device } from '../../domain/schemas';
 import type { DeviceState } from './deviceState';
 
 /** Null when no light is planned for automatic control, or none has reported its mode. */
@@ -16,34 +18,35 @@ export interface GroupState {
   control: ControlMode;
 }
 
-export interface MemberState extends DeviceState {
-  isLight: boolean;
-  isPlannedAutomatic: boolean;
-}
-
-export function summarizeMembers(members: MemberState[]): GroupState {
-  const lights = members.filter((member) => member.isLight);
-  const reportedLights = lights.filter((light) => light.level !== null);
-  const litLights = reportedLights.filter((light) => light.level !== 0);
-  const colourSources = litLights.length > 0 ? litLights : reportedLights;
+export function summarizeMembers(
+  members: Device[],
+  getState: (device: Device) => DeviceState,
+  isPlannedAutomatic: (light: Device) => boolean,
+): GroupState {
+  const lights = members.filter(isLight);
+  const states = lights.map(getState);
+  const reportedStates = states.filter(({ level }) => level !== null);
+  const litStates = reportedStates.filter(({ level }) => level !== 0);
+  const colourSources = litStates.length > 0 ? litStates : reportedStates;
+  const hasLightInMode = (isAutomatic: boolean): boolean =>
+    lights.some(
+      (light, index) => states[index]?.isAutomatic === isAutomatic && isPlannedAutomatic(light),
+    );
   return {
-    level: reportedLights.length === 0 ? null : (getMean(litLights.map(({ level }) => level)) ?? 0),
+    level: reportedStates.length === 0 ? null : (getMean(litStates.map(({ level }) => level)) ?? 0),
     cctK: getMean(colourSources.map(({ cctK }) => cctK)),
     lightCount: lights.length,
-    onCount: litLights.length,
-    unreadCount: lights.filter((light) => light.isOnline === null).length,
-    offlineCount: members.filter((member) => member.isOnline === false).length,
-    control: getControlMode(lights),
+    onCount: litStates.length,
+    unreadCount: states.filter(({ isOnline }) => isOnline === null).length,
+    offlineCount: members.filter((member) => getState(member).isOnline === false).length,
+    control: getControlMode(hasLightInMode),
   };
 }
 
 /** One light out of automatic control makes the whole group manual, since it can stay on for good. */
-function getControlMode(lights: MemberState[]): ControlMode {
-  const modes = lights
-    .filter((light) => light.isPlannedAutomatic)
-    .map((light) => light.isAutomatic);
-  if (modes.includes(false)) return 'manual';
-  return modes.includes(true) ? 'automatic' : null;
+function getControlMode(hasLightInMode: (isAutomatic: boolean) => boolean): ControlMode {
+  if (hasLightInMode(false)) return 'manual';
+  return hasLightInMode(true) ? 'automatic' : null;
 }
 
 function getMean(values: (number | null)[]): number | null {

@@ -1,4 +1,4 @@
-import { findModelAddress } from '../../domain/capabilities';
+import { findModelAddress, hasTelinkController } from '../../domain/capabilities';
 import type { Device } from '../../domain/schemas';
 import type { RequestMessage } from '../../mesh/messages';
 import { ModelId } from '../../mesh/models';
@@ -39,5 +39,7 @@ export function listStateRequests(index: ZoneIndex, device: Device): RequestMess
   }
   const lcAddress = findLightAutomation(index, device)?.lcAddress;
   if (lcAddress === undefined) return [lightRequest];
-  return [lightRequest, { dst: lcAddress, opcode: 'LIGHT_LC_MODE_GET', params: {} }];
+  const modeRequest = { dst: lcAddress, opcode: 'LIGHT_LC_MODE_GET', params: {} } as const;
+  if (!hasTelinkController(device)) return [lightRequest, modeRequest];
+  return [lightRequest, { dst: lcAddress, opcode: 'LIGHT_LC_ON_OFF_GET', params: {} }, modeRequest];
 }

@@ -1,12 +1,14 @@
 import { observable, runInAction } from 'mobx';
 
-import { isBatteryPowered } from '../../domain/capabilities';
+import { hasModel, isBatteryPowered } from '../../domain/capabilities';
 import { updateGroup } from '../../domain/groupEdits';
 import type { Device, SensorSettings } from '../../domain/schemas';
 import { findPrimaryGroup, getRecord } from '../../domain/selectors';
 import { hasMeshErrorCode } from '../../mesh/errors';
+import { ModelId } from '../../mesh/models';
 import type { RequestOptions } from '../../mesh/transport';
 import { forEachConcurrently } from '../../runtime/concurrency';
+import { ObservableRecords } from '../../storage/ObservableRecords';
 import type { LiveState } from '../live/LiveState';
 import { createPingRequest } from '../live/stateRequests';
 import { findSilenceCause } from '../sync/failureCause';
@@ -51,7 +53,7 @@ const CONCURRENT_CHECK_COUNT = 12;
 
 /** "Check devices": asks every device, and says what is wrong with each. */
 export class Diagnostics {
-  private readonly results = observable.map<string, CheckResult>(undefined, { deep: false });
+  private readonly results = new ObservableRecords<CheckResult>();
   private readonly progressBox = observable.box<CheckProgress>(
     { status: 'idle', checkedCount: 0, totalCount: 0 },
     { deep: false },
@@ -79,7 +81,9 @@ export class Diagnostics {
     if (device.hasAddressConflict) return [{ kind: 'addressConflict' }];
     if (device.state === 'failed') return [{ kind: 'addFailed' }];
     const { cause, differences } = this.sync.getDeviceState(deviceId);
-    const { batteryPct } = this.context.statuses.get(deviceId);
+    // A status is loaded on first use, and loading every device's would delay opening the zone.
+    const hasBattery = hasModel(device, ModelId.batteryServer);
+    const batteryPct = hasBattery ? this.context.statuses.get(deviceId).batteryPct : null;
     const faultCodes = this.results.get(deviceId)?.faultCodes ?? [];
     const silenceCause = this.findKnownSilence(device);
 

@@ -11,7 +11,7 @@ export function isBatteryLow(batteryPct: number | null): boolean {
 }
 
 /** Stores the battery level of a device that has one. */
-async function readBattery(
+export async function readBattery(
   { transport, statuses }: ZoneContext,
   device: Device,
   options?: RequestOptions,

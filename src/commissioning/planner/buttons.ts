@@ -1,9 +1,10 @@
+import { isDimAction } from '../../domain/bindingEdits';
 import { findVendorModelAddress, listButtons } from '../../domain/capabilities';
 import type { Device, SwitchBinding } from '../../domain/schemas';
 import { ModelId, VENDOR_MODEL_ID } from '../../mesh/models';
 import { createSettingKey } from '../../domain/settingKeys';
 import type { DevicePlan } from './DevicePlan';
-import { findLightAddress, findSwitchInputAddress, isDimAction } from './lightInputs';
+import { findLightAddress, findSwitchInputAddress } from './lightInputs';
 import type { ZoneIndex } from './zoneIndex';
 
 /** The value of a `buttonAction` setting. */

@@ -45,23 +45,31 @@ export function listSceneCapturedSettings(plan: DevicePlan): [string, SettingVal
   );
 }
 
-/** A light that only follows daylight keeps its level for as long as the controller can count. */
-function removeTimeouts(settings: SensorSettings): SensorSettings {
+/** A light that only follows daylight cannot tell when the room is empty, so it keeps its level. */
+function removeTimeouts({ group, isLitInStandby }: LightAutomation): SensorSettings {
   return {
-    ...settings,
+    ...group,
     occupancyTimeoutS: MAX_LC_TIME_S,
-    dimmedLevel: settings.turnOnLevel,
+    dimmedLevel: group.turnOnLevel,
     dimmedDurationS: MAX_LC_TIME_S,
+    vacancyLevel: isLitInStandby ? group.turnOnLevel : 0,
   };
+}
+
+/** The level of the light in an empty room, and after an off command to its controller. */
+export function getStandbyLevel(automation: LightAutomation): number {
+  const { group, hasMotionInput } = automation;
+  return getStageLevels(hasMotionInput ? group : removeTimeouts(automation)).vacant;
 }
 
 /** Plans the controller's levels and times. `override` replaces some of the group's settings. */
 export function planLcProperties(
   plan: DevicePlan,
-  { group, hasMotionInput, targetLux }: LightAutomation,
+  automation: LightAutomation,
   override: Partial<SensorSettings> = {},
 ): void {
-  const settings = hasMotionInput ? { ...group, ...override } : removeTimeouts(group);
+  const { group, hasMotionInput, isLitInStandby, targetLux } = automation;
+  const settings = hasMotionInput ? { ...group, ...override } : removeTimeouts(automation);
   const levels = getStageLevels(settings);
   const setProperty = (property: LcProperty, value: number): void =>
     plan.set(createLcPropertyKey(property), value);
@@ -84,6 +92,12 @@ export function planLcProperties(
   const standby = planLcLevel(levels.vacant, targetLux);
   setProperty('standbyLevel', standby.level);
   if (targetLux !== null) setProperty('standbyLux', standby.lux);
+
+  // Run, Fade and Prolong then keep the level for 14 h, and the last fade takes hours.
+  if (!hasMotionInput && !isLitInStandby) {
+    setProperty('fadeProlongMs', MAX_LC_TIME_S * 1000);
+    setProperty('fadeStandbyAutoMs', MAX_LC_TIME_S * 1000);
+  }
 }
 
 /** Plans the high-end trim and the Light LC controller of a fixture. */

@@ -1,10 +1,11 @@
+import { isDimAction } from '../../domain/bindingEdits';
 import { findModelAddress } from '../../domain/capabilities';
-import type { Device, SwitchBinding } from '../../domain/schemas';
+import type { Device } from '../../domain/schemas';
 import { listDeviceGroups } from '../../domain/selectors';
 import type { ModelReference } from '../../mesh/messageParams';
 import { ModelId } from '../../mesh/models';
 import type { DevicePlan } from './DevicePlan';
-import { findLightAutomation, type ZoneIndex } from './zoneIndex';
+import { findLightAutomation, hasOnOffButton, type ZoneIndex } from './zoneIndex';
 
 /** The most capable first. That one subscribes, and the models that it extends share its list. */
 export function listLightModels(device: Device): ModelReference[] {
@@ -12,10 +13,6 @@ export function listLightModels(device: Device): ModelReference[] {
     const elementAddress = findModelAddress(device, modelId);
     return elementAddress === undefined ? [] : { elementAddress, modelId };
   });
-}
-
-export function isDimAction(action: SwitchBinding['action']): boolean {
-  return action === 'dimUp' || action === 'dimDown';
 }
 
 /** The address of the element that holds the light's lightness, or its on/off state. */
@@ -33,13 +30,11 @@ export function findSwitchInputAddress(index: ZoneIndex, device: Device): number
 
 /**
  * The model that passes sensor reports to the controller: the Sensor Client where there is one
- * (Telink), else the Light LC Server itself (Nordic). A Sensor Client's input ignores Occupancy
- * Mode 0, so such a light with `disableMotion` gets no reports at all.
+ * (Telink), else the Light LC Server itself (Nordic).
  */
 export function findSensorInput(device: Device): { address: number; modelId: number } | undefined {
   const clientAddress = findModelAddress(device, ModelId.sensorClient);
   if (clientAddress !== undefined) {
-    if (device.disableMotion) return undefined;
     return { address: clientAddress, modelId: ModelId.sensorClient };
   }
   const lcAddress = findModelAddress(device, ModelId.lcServer);
@@ -71,10 +66,7 @@ export function planLightInputs(plan: DevicePlan, index: ZoneIndex, device: Devi
   for (const group of groups) {
     if (mainModel) plan.subscribe(mainModel.elementAddress, mainModel.modelId, group.groupAddress);
     plan.subscribe(automation?.lcAddress, ModelId.lcServer, group.controlAddress);
-    const hasOnOffButton =
-      index.sensorsByGroup.get(group.id)?.hasSwitchSensor ||
-      index.bindingsByTarget.get(group.id)?.some(({ action }) => !isDimAction(action));
-    if (hasOnOffButton) {
+    if (hasOnOffButton(index, group.id)) {
       plan.subscribe(switchInputAddress, ModelId.onOffServer, group.controlAddress);
     }
   }

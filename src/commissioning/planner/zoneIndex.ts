@@ -1,4 +1,10 @@
-import { findModelAddress, hasSensor, isLight } from '../../domain/capabilities';
+import { isDimAction } from '../../domain/bindingEdits';
+import {
+  findModelAddress,
+  hasSensor,
+  hasTelinkController,
+  isLight,
+} from '../../domain/capabilities';
 import type { Device, Group, SwitchBinding } from '../../domain/schemas';
 import { findPrimaryGroup, indexMembersByGroup, listMotionSources } from '../../domain/selectors';
 import type { ZoneData } from '../../domain/zoneData';
@@ -28,8 +34,13 @@ export interface ZoneIndex {
 export interface LightAutomation {
   group: Group;
   lcAddress: number;
-  /** False for a light that only follows daylight, and so must not time out. */
+  /** False for a light that only follows daylight. */
   hasMotionInput: boolean;
+  /**
+   * Whether Standby has the turn-on level, so that no timeout darkens the light. True without motion
+   * input, unless a button needs a dark Standby to switch the light off.
+   */
+  isLitInStandby: boolean;
   /** The illuminance held at level 100; null when the light does not follow daylight. */
   targetLux: number | null;
 }
@@ -85,15 +96,26 @@ export function createZoneIndex(data: ZoneData): ZoneIndex {
   };
 }
 
+/** Whether a button, or a sensor in switch mode, switches the group or fixture on or off. */
+export function hasOnOffButton(index: ZoneIndex, targetId: string): boolean {
+  const bindings = index.bindingsByTarget.get(targetId) ?? [];
+  return (
+    index.sensorsByGroup.get(targetId)?.hasSwitchSensor === true ||
+    bindings.some(({ action }) => !isDimAction(action))
+  );
+}
+
 /**
- * Returns undefined for a device that is not under automatic control. That includes a light of an
- * independent group that no sensor reports to: its timeout would darken an occupied room.
+ * Returns undefined for a device that is not under automatic control. That includes a light that no
+ * sensor can report to, since its timeout would darken an occupied room: one of an independent group
+ * without a sensor, or a Telink one with `disableMotion`, which any report would switch on.
  */
 export function findLightAutomation(index: ZoneIndex, device: Device): LightAutomation | undefined {
   const group = findPrimaryGroup(index.data, device);
   const sensors = group && index.sensorsByGroup.get(group.id);
   const lcAddress = findModelAddress(device, ModelId.lcServer);
   if (!group || !sensors || lcAddress === undefined) return undefined;
+  if (device.disableMotion && hasTelinkController(device)) return undefined;
 
   const isUnified = group.mode === 'unified';
   const hasMotionInput =
@@ -105,5 +127,7 @@ export function findLightAutomation(index: ZoneIndex, device: Device): LightAuto
   if (!hasMotionInput && !hasLuxInput) return undefined;
 
   const targetLux = hasLuxInput ? (group.calibration?.targetLux ?? null) : null;
-  return { group, lcAddress, hasMotionInput, targetLux };
+  const isLitInStandby =
+    !hasMotionInput && ![device.id, ...device.groupIds].some((id) => hasOnOffButton(index, id));
+  return { group, lcAddress, hasMotionInput, isLitInStandby, targetLux };
 }

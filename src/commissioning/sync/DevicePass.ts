@@ -1,11 +1,13 @@
 import { hasMeshErrorCode, MeshError } from '../../mesh/errors';
 import { createPingRequest } from '../live/stateRequests';
 import { parseSettingKey } from '../../domain/settingKeys';
+import type { FlashChecks } from './FlashChecks';
 import { dependsOnProperties, type KindRegistry, needsBinding } from './KindRegistry';
+import { canConfirmByReading, isChangedSinceExport } from './mergedSettings';
 import { readDifference } from './readBack';
 import type { DeviceLink, SettingKind } from './settingKind';
 import type { SettingDifference } from './syncState';
-import { recordSettings, type SyncStep } from './syncSteps';
+import { recordDispute, recordSettings, type SyncStep } from './syncSteps';
 
 const PROBE_TIMEOUT_MS = 5000;
 
@@ -18,6 +20,7 @@ export interface PassMemory {
 
 export interface PassHost {
   kinds: KindRegistry;
+  flashChecks: FlashChecks;
   memory: PassMemory;
   /** The steps that may run now, for the present plan. Empty when the pass must end. */
   listSteps(): SyncStep[];
@@ -135,17 +138,27 @@ export class DevicePass {
   ): Promise<void> {
     const { key, kind, value } = step;
     const setting = { key, args: parseSettingKey(key).args, value };
+    const { statuses } = link.context;
     const { readFirstKeys } = this.host.memory;
-    const isAlreadyHeld = readFirstKeys.has(key) && (await kind.read(link, setting)) === value;
+    const merged = statuses.get(link.device.id).mergedValues?.[key];
+    const mustRead = readFirstKeys.has(key) || (merged && canConfirmByReading(kind, value, merged));
+    const deviceValue = mustRead ? await kind.read(link, setting) : undefined;
     readFirstKeys.delete(key);
-    if (!isAlreadyHeld) {
+
+    const canDispute = merged && deviceValue !== undefined && !link.plan.volatileKeys.has(key);
+    if (canDispute && isChangedSinceExport(deviceValue, value, merged)) {
+      recordDispute(statuses, link.device.id, key, value);
+      return;
+    }
+    if (deviceValue !== value) {
       this.markUnknown(link, step, 'write');
       if (kind.prepareWrites && !this.batch) {
         this.batch = { kind, finish: await kind.prepareWrites(link) };
       }
       await kind.write(link, setting);
+      this.host.flashChecks.noteWrite(link, kind, setting);
     }
-    recordSettings(link.context.statuses, link.device.id, [key], value);
+    recordSettings(statuses, link.device.id, [key], value);
   }
 
   private async verify(

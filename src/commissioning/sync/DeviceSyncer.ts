@@ -5,6 +5,7 @@ import type { RequestOptions } from '../../mesh/transport';
 import { DevicePlan } from '../planner/DevicePlan';
 import type { ZoneContext } from '../zoneContext';
 import { DevicePass, type PassMemory } from './DevicePass';
+import type { FlashChecks } from './FlashChecks';
 import { dependsOnProperties, type KindRegistry } from './KindRegistry';
 import { readDifferences } from './readBack';
 import type { DeviceLink } from './settingKind';
@@ -16,6 +17,7 @@ export interface SyncerDependencies {
   context: ZoneContext;
   plans: ZonePlans;
   kinds: KindRegistry;
+  flashChecks: FlashChecks;
 }
 
 interface PassOptions {
@@ -29,7 +31,8 @@ interface PassOptions {
 export class DeviceSyncer {
   private readonly memory: PassMemory = { readFirstKeys: new Set(), differences: [] };
   private lastPlan: DevicePlan | undefined;
-  private hasMerged = false;
+  /** True at first, since a file may have been merged while the zone was closed. */
+  private hasMerged = true;
 
   constructor(
     private readonly deviceId: string,
@@ -80,6 +83,7 @@ export class DeviceSyncer {
       this.dependencies.context.document.data.devices.get(this.deviceId);
     return new DevicePass({
       kinds: this.dependencies.kinds,
+      flashChecks: this.dependencies.flashChecks,
       memory: this.memory,
       listSteps: () => {
         const current = getDevice();
@@ -122,6 +126,12 @@ export class DeviceSyncer {
     context.statuses.update(device.id, { confirmed, disputed });
     this.memory.differences = differences;
     return differences;
+  }
+
+  /** Makes the next pass read the settings, and write those that the device does not hold. */
+  markForRecheck(keys: readonly string[]): void {
+    for (const key of keys) this.memory.readFirstKeys.add(key);
+    recordSettings(this.dependencies.context.statuses, this.deviceId, keys, null);
   }
 
   /** Marks the differing settings for writing. Those that could not be read are read first. */

@@ -11,6 +11,7 @@ import type { DevicePlan } from '../planner/DevicePlan';
 import type { ZoneContext } from '../zoneContext';
 import { DeviceSyncer, type SyncerDependencies } from './DeviceSyncer';
 import { findFailureCause } from './failureCause';
+import { FlashChecks } from './FlashChecks';
 import { KindRegistry } from './KindRegistry';
 import { PassScheduler, type PassType } from './PassScheduler';
 import { RefreshQueue } from './RefreshQueue';
@@ -23,7 +24,7 @@ import { ZonePlans } from './ZonePlans';
 const INTERRUPTED_PASS_DELAY_MS = 1000;
 const LAST_SYNCED_KEY = 'lastSyncedAt';
 
-function isSyncable(device: Device | undefined): device is Device {
+export function isSyncable(device: Device | undefined): device is Device {
   return device?.state === 'active' && device.isManaged;
 }
 
@@ -51,6 +52,10 @@ export class SyncEngine {
       context,
       plans: new ZonePlans(() => document.data, extensions, refreshLater),
       kinds: new KindRegistry(extensions),
+      flashChecks: new FlashChecks(context, (deviceId, keys) => {
+        this.getSyncer(deviceId).markForRecheck(keys);
+        refreshLater(deviceId);
+      }),
     };
     this.scheduler = new PassScheduler(clock, {
       canStart: () => this.canSend,
@@ -194,6 +199,7 @@ export class SyncEngine {
     for (const unsubscribe of this.subscriptions) unsubscribe();
     this.refreshQueue.dispose();
     this.scheduler.dispose();
+    this.dependencies.flashChecks.dispose();
   }
 
   private get isDisposed(): boolean {
@@ -234,7 +240,9 @@ export class SyncEngine {
     if (steps.length === 0) this.scheduler.clearFailure(deviceId);
     const nextStep = steps.find((step) => syncer.isRunnable(device, step));
     const passType = nextStep?.operation === 'verify' ? 'verify' : 'write';
-    this.scheduler.enqueue(deviceId, nextStep ? passType : null);
+    // A plan made without the device's group would erase that group's working settings from it.
+    const canRun = nextStep !== undefined && !this.context.document.hasOnlyUnreadableGroups(device);
+    this.scheduler.enqueue(deviceId, canRun ? passType : null);
     this.states.set(
       deviceId,
       createSyncState(steps, syncer.differences, {

@@ -37,6 +37,12 @@ const trim: SettingKind = {
   undo: (link) => setMaxLevel(link, 100),
 };
 
+/** What a property returns to when it is no longer planned; 0 for those that are not listed. */
+const UNPLANNED_LC_VALUES: Partial<Record<LcProperty, number>> = {
+  fadeProlongMs: 2000,
+  fadeStandbyAutoMs: 3000,
+};
+
 const lcProperty: SettingKind = {
   name: 'lcProperty',
   phase: 'property',
@@ -54,7 +60,8 @@ const lcProperty: SettingKind = {
   /** A controller that stays in use must not keep a level or target of a stage that was removed. */
   async undo(link, setting) {
     if (link.plan.settings.get(LC_MODE_KEY) !== true) return;
-    await lcProperty.write(link, { ...setting, value: 0 });
+    const value = UNPLANNED_LC_VALUES[setting.args[0] as LcProperty] ?? 0;
+    await lcProperty.write(link, { ...setting, value });
   },
 };
 

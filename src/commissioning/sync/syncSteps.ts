@@ -54,13 +54,33 @@ export function recordSettings(
 ): void {
   const status = statuses.get(deviceId);
   const disputed = { ...status.disputed };
-  if (keys.every((key) => status.confirmed[key] === value && !(key in disputed))) return;
+  const mergedValues = { ...status.mergedValues };
+  const isRecorded = (key: string): boolean =>
+    status.confirmed[key] === value && !(key in disputed) && !(key in mergedValues);
+  if (keys.every(isRecorded)) return;
 
   const confirmed = { ...status.confirmed };
   for (const key of keys) {
     if (value === undefined) delete confirmed[key];
     else confirmed[key] = value;
     delete disputed[key];
+    delete mergedValues[key];
   }
-  statuses.update(deviceId, { confirmed, disputed });
+  statuses.update(deviceId, { confirmed, disputed, mergedValues });
+}
+
+/** Stores that the device holds another value than `plannedValue`, which stays until the user chooses. */
+export function recordDispute(
+  statuses: DeviceStatuses,
+  deviceId: string,
+  key: string,
+  plannedValue: SettingValue,
+): void {
+  const status = statuses.get(deviceId);
+  const confirmed = { ...status.confirmed };
+  const mergedValues = { ...status.mergedValues };
+  delete confirmed[key];
+  delete mergedValues[key];
+  const disputed = { ...status.disputed, [key]: plannedValue };
+  statuses.update(deviceId, { confirmed, disputed, mergedValues });
 }

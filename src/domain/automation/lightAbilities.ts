@@ -1,6 +1,7 @@
 import { ModelId } from '../../mesh/models';
-import { findModelAddress, hasModel } from '../capabilities';
-import type { Device } from '../schemas';
+import { isSwitchOnAction } from '../bindingEdits';
+import { hasModel, hasTelinkController } from '../capabilities';
+import type { Device, SwitchBinding } from '../schemas';
 
 export interface LightAbilities {
   canDim: boolean;
@@ -60,10 +61,17 @@ export function canRecallLit(light: LightAbilities & { isAutomatic: boolean }): 
   return !light.isAutomatic || light.canTimeOutAfterRecall;
 }
 
-/** Products on Telink's SDK have their own company IDs, so it is recognised by its models' layout. */
-function hasTelinkController(light: Device): boolean {
+export function ignoresManualOn(light: Device): boolean {
+  return hasTelinkController(light) && !light.disableMotion;
+}
+
+/** Whether one of `bindings` switches the light on in a way that stops its timeout. */
+export function isSwitchedWithoutTimeout(light: Device, bindings: SwitchBinding[]): boolean {
+  const targetIds = [light.id, ...light.groupIds];
   return (
-    hasModel(light, ModelId.sensorClient) &&
-    findModelAddress(light, ModelId.lcServer) === findModelAddress(light, ModelId.lightnessServer)
+    hasTelinkController(light) &&
+    bindings.some(
+      ({ action, targetId }) => isSwitchOnAction(action) && targetIds.includes(targetId),
+    )
   );
 }

@@ -8,13 +8,14 @@ import {
   listCurveSteps,
   SHORT_FADE_S,
 } from './circadianCurve';
-import { canRecallLit, type LightAbilities } from './lightAbilities';
+import { ALL_ABILITIES, canRecallLit, type LightAbilities } from './lightAbilities';
 import { EVERY_DAY, parseTimeOfDay } from './localTime';
 
 /** All that a light's program depends on. Lights with equal profiles have equal programs. */
 export interface LightProfile extends LightAbilities {
   groupIds: string[];
   isAutomatic: boolean;
+  /** Whether a dim button can stop the timeout of a light with motion input. */
   hasDimButton: boolean;
 }
 
@@ -75,6 +76,16 @@ export function planLightProgram(data: ZoneData, light: LightProfile): LightProg
   return mergePrograms([program, planNightlyReturn(data, light, program)]);
 }
 
+/** The program of a light with every model, in a group with motion sensors. */
+export function planSensorGroupProgram(
+  data: ZoneData,
+  groupId: string,
+  { hasDimButton }: Pick<LightProfile, 'hasDimButton'>,
+): LightProgram {
+  const light = { ...ALL_ABILITIES, groupIds: [groupId], isAutomatic: true, hasDimButton };
+  return planLightProgram(data, light);
+}
+
 export function planScene(scene: Scene, light: LightProfile): LightProgram {
   const state = findSceneState(scene, light);
   if (!state || !light.canStoreScenes) return EMPTY_PROGRAM;
@@ -128,6 +139,13 @@ export function planTimer(data: ZoneData, timer: Timer, light: LightProfile): Li
     scenes: planScene(scene, light).scenes,
     entries: [{ ...timing, action: 'recall', sceneNumber, source: 'timers' }],
   };
+}
+
+/** Whether a scheduler entry recalls a scene that is on. */
+export function hasLitRecall({ scenes, entries }: LightProgram): boolean {
+  return scenes.some(
+    ({ isOn, sceneNumber }) => isOn && entries.some((entry) => entry.sceneNumber === sceneNumber),
+  );
 }
 
 /** Equal for two entries that do the same. */

@@ -5,9 +5,7 @@ import type { ZoneData } from '../zoneData';
 import { listRules, type Requirement } from './codes';
 import { checkControl } from './controlRules';
 import type { CheckStatus, DeviceFacts, Finding, GroupCheck, Room, Violation } from './findings';
-import { getHighestLevel } from './output';
-import { TITLE_24_PARTIAL_ON_LEVEL } from './presets';
-import { checkTurnOn } from './turnOnRules';
+import { checkManualOn, checkPartialOn, checkTurnOn } from './turnOnRules';
 import { checkScheduledOff, checkVacancy } from './vacancyRules';
 
 const STATUSES_BY_SEVERITY: CheckStatus[] = ['toFix', 'notChecked', 'passing'];
@@ -55,21 +53,34 @@ function listFindings(data: ZoneData, room: Room, facts: DeviceFacts): Finding[]
       : 'The group has no lights.';
     return [{ ...notChecked, reason, fix: null }];
   }
+  if (room.lights.every((light) => !light.isManaged && !light.hasAddressConflict)) {
+    const reason = 'Another app set up these lights. Take them over on the Devices tab first.';
+    return [{ ...notChecked, reason, fix: null }];
+  }
   if (roomType === null) {
     const reason = 'The rules depend on the room type, and none is set.';
     const fix = { type: 'navigate', screen: 'roomType', label: 'Choose a room type' } as const;
     return [{ ...notChecked, reason, fix }];
   }
 
-  const ruleFindings = listRules(data.zone.energyCode, roomType).flatMap((rule) =>
-    checkRequirement(data, room, rule).map(({ reason, fix }): Finding => {
+  const rules = listRules(data.zone.energyCode, roomType);
+  const ruleFindings = rules.flatMap((rule) =>
+    checkRequirement(data, room, rule).map(({ reason, fix, isUnconfirmed }): Finding => {
       const { section } = rule;
+      if (isUnconfirmed) return { status: 'notChecked', reason, section, fix };
       if (rule.roomTypes.includes(roomType)) return { status: 'toFix', reason, section, fix };
       const caveat = 'That may not apply to this kind of room: ask the designer.';
       return { status: 'notChecked', reason: `${reason} ${caveat}`, section, fix };
     }),
   );
-  return [...checkControl(data, room, facts), ...ruleFindings];
+  return [...checkControl(data, room, facts), ...ruleFindings, ...listNotes(data, room, rules)];
+}
+
+/** Where no rule limits the turn-on, what switches on a manual-on room is still pointed out. */
+function listNotes(data: ZoneData, room: Room, rules: Requirement[]): Finding[] {
+  const hasTurnOnRule = rules.some(({ kind }) => kind === 'turnOn' || kind === 'partialOn');
+  if (hasTurnOnRule || room.group.turnOnMode !== 'manual') return [];
+  return checkManualOn(data, room).map((note) => ({ ...note, status: 'passing', section: null }));
 }
 
 function checkRequirement(data: ZoneData, room: Room, requirement: Requirement): Violation[] {
@@ -77,17 +88,10 @@ function checkRequirement(data: ZoneData, room: Room, requirement: Requirement):
     case 'vacancy':
       return checkVacancy(room.group, requirement);
     case 'scheduledOff':
-      return checkScheduledOff(data, room.group);
-    case 'turnOn': {
-      const maxLevel = getHighestLevel(requirement.maxOutputPct);
-      const description = `The limit is ${requirement.maxOutputPct}% power.`;
-      return checkTurnOn(data, room, { maxLevel, fixLevel: maxLevel, description });
-    }
+      return checkScheduledOff(data, room);
+    case 'turnOn':
+      return checkTurnOn(data, room, requirement.maxOutputPct);
     case 'partialOn':
-      return checkTurnOn(data, room, {
-        maxLevel: 99,
-        fixLevel: TITLE_24_PARTIAL_ON_LEVEL,
-        description: 'Only a partial turn-on is allowed.',
-      });
+      return checkPartialOn(data, room, requirement);
   }
 }

@@ -7,8 +7,8 @@ export type Requirement =
   | { kind: 'scheduledOff' }
   /** Manual-on, or automatic to at most `maxOutputPct`. */
   | { kind: 'turnOn'; maxOutputPct: number }
-  /** Manual-on, or automatic to less than full. */
-  | { kind: 'partialOn' };
+  /** Manual-on, or automatic to less than full. No source confirmed the range, so it fails no group. */
+  | { kind: 'partialOn'; minOutputPct: number; maxOutputPct: number };
 
 export type Rule = Requirement & {
   section: string;
@@ -102,15 +102,22 @@ export const ENERGY_CODES: Record<EnergyCode, CodeDefinition> = {
         ...OFF,
         section: '130.1(c)',
         roomTypes: [...WORK_ROOMS, 'restroom'],
-        uncertainRoomTypes: ['openOffice', 'corridor', 'stairwell', 'storage', 'other'],
+        uncertainRoomTypes: ['openOffice', 'storage', 'other'],
       },
-      { kind: 'partialOn', section: '130.1(c)5', roomTypes: WORK_ROOMS },
+      { ...HALF_OFF, section: '130.1(c)', roomTypes: ['corridor', 'stairwell'] },
+      {
+        kind: 'partialOn',
+        minOutputPct: 50,
+        maxOutputPct: 70,
+        section: '130.1(c)5',
+        roomTypes: WORK_ROOMS,
+      },
       { ...HALF_OFF, section: '130.1(c)6A', roomTypes: ['warehouseAisle'] },
       {
         kind: 'scheduledOff',
         section: '130.1(c)',
         roomTypes: [],
-        uncertainRoomTypes: ['warehouseAisle'],
+        uncertainRoomTypes: ['corridor', 'stairwell', 'warehouseAisle'],
       },
     ],
   },

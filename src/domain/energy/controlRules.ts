@@ -1,5 +1,10 @@
-import { getLightAbilities } from '../automation/lightAbilities';
-import { deleteBindings } from '../bindingEdits';
+import {
+  getLightAbilities,
+  ignoresManualOn,
+  isSwitchedWithoutTimeout,
+} from '../automation/lightAbilities';
+import { planSensorGroupProgram } from '../automation/lightProgram';
+import { deleteBindings, isDimAction, isSwitchOnAction } from '../bindingEdits';
 import { updateGroup } from '../groupEdits';
 import { formatCount } from '../labels';
 import { listMotionSources } from '../selectors';
@@ -18,7 +23,9 @@ export function checkControl(data: ZoneData, room: Room, facts: DeviceFacts): Fi
     findUncontrolledLights(room, facts),
     findMissingOnButton(room),
     findManualMode(room, facts),
-    findDimOverride(room),
+    findIgnoredManualOn(room),
+    findSwitchOverride(room),
+    findDimOverride(data, room),
     findUnconfirmedDevices(data, room, facts),
   ];
   return findings.flatMap((finding) => (finding ? { ...finding, section: null } : []));
@@ -72,23 +79,50 @@ function findManualMode({ group }: Room, facts: DeviceFacts): ControlFinding {
   }
 }
 
-/** A dim button ends automatic control until the next scene recall. */
-function findDimOverride({ group, lights, bindings }: Room): ControlFinding {
-  const dimBindings = bindings.filter(({ action }) => action === 'dimUp' || action === 'dimDown');
-  if (dimBindings.length === 0) return null;
-  const hasNightlyReturn = lights
-    .map(getLightAbilities)
-    .every((abilities) => abilities.canSchedule && abilities.canStoreScenes);
-  const manualOnNote =
-    group.turnOnMode === 'manual'
-      ? ' That turns them on for one timeout, unless a daily off timer between midnight and 6:00 does it.'
-      : '';
+function findIgnoredManualOn({ group, lights }: Room): ControlFinding {
+  const count = lights.filter(ignoresManualOn).length;
+  if (group.turnOnMode !== 'manual' || count === 0) return null;
   return {
-    status: hasNightlyReturn ? 'passing' : 'toFix',
-    reason: hasNightlyReturn
-      ? `A dim button overrides the sensors until the lights return to auto overnight.${manualOnNote}`
-      : 'A dim button overrides the sensors, and these lights never return to auto by themselves.',
-    fix: createFix('Clear the dim buttons', ...deleteBindings(dimBindings)),
+    status: 'toFix',
+    reason: `Motion still switches on ${formatCount(count, 'light')} here: the model has no manual-on.`,
+    fix: createFix('Turn on with motion', updateGroup(group.id, { turnOnMode: 'automatic' })),
+  };
+}
+
+function findSwitchOverride({ lights, bindings }: Room): ControlFinding {
+  const onBindings = bindings.filter(({ action }) => isSwitchOnAction(action));
+  const count = lights.filter((light) => isSwitchedWithoutTimeout(light, onBindings)).length;
+  if (count === 0) return null;
+  return {
+    status: 'toFix',
+    reason: `A switch’s On stops the timeout of ${formatCount(count, 'light')} here, so an empty room can stay lit.`,
+    fix: createFix('Clear the on buttons', ...deleteBindings(onBindings)),
+  };
+}
+
+/** A dim button ends automatic control until the next scene recall. */
+function findDimOverride(data: ZoneData, { group, lights, bindings }: Room): ControlFinding {
+  const dimBindings = bindings.filter(({ action }) => isDimAction(action));
+  if (dimBindings.length === 0) return null;
+  const fix = createFix('Clear the dim buttons', ...deleteBindings(dimBindings));
+  const canReturn = lights
+    .map(getLightAbilities)
+    .every((light) => light.canSchedule && light.canStoreScenes && light.canTimeOutAfterRecall);
+  if (!canReturn) {
+    const reason =
+      'A dim button overrides the sensors, and these lights never return to auto by themselves.';
+    return { status: 'toFix', reason, fix };
+  }
+
+  const reason = 'A dim button overrides the sensors until the lights return to auto overnight.';
+  const { entries } = planSensorGroupProgram(data, group.id, { hasDimButton: true });
+  const lightsManualOnRoom =
+    group.turnOnMode === 'manual' && entries.some(({ source }) => source === 'nightlyReturn');
+  if (!lightsManualOnRoom) return { status: 'passing', reason, fix };
+  return {
+    status: 'toFix',
+    reason: `${reason} That switches on this manual-on room. A daily off timer between midnight and 6:00 avoids it.`,
+    fix,
   };
 }
 

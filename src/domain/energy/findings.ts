@@ -22,7 +22,10 @@ export interface Finding {
 }
 
 /** A missed requirement, before its rule gives it a status and a section. */
-export type Violation = Pick<Finding, 'reason' | 'fix'>;
+export interface Violation extends Pick<Finding, 'reason' | 'fix'> {
+  /** No source confirmed the limit, so the miss leaves the group not checked. */
+  isUnconfirmed?: boolean;
+}
 
 export interface GroupCheck {
   group: Group;

@@ -2,10 +2,12 @@ import type { SceneEntry } from '../automation/sceneEdits';
 import { updateGroup } from '../groupEdits';
 import type { CircadianProfile, Group, Scene, Timer } from '../schemas';
 import type { ZoneChange, ZoneData } from '../zoneData';
+import type { Requirement } from './codes';
 import { createFix, type Room, type Violation } from './findings';
-import { formatLevelWithPower } from './output';
+import { formatLevelWithPower, getHighestLevel, getOutputPct } from './output';
+import { TITLE_24_PARTIAL_ON_LEVEL } from './presets';
 
-export interface TurnOnLimit {
+interface TurnOnLimit {
   /** The highest level that the lights may reach by themselves. */
   maxLevel: number;
   /** The level that a fix sets. */
@@ -14,28 +16,56 @@ export interface TurnOnLimit {
   description: string;
 }
 
-export function checkTurnOn(data: ZoneData, room: Room, limit: TurnOnLimit): Violation[] {
-  if (room.group.turnOnMode === 'manual') {
-    return [...findTimersThatSwitchOn(data, room), ...findCurvesThatSwitchOn(data, room)];
-  }
+export function checkTurnOn(data: ZoneData, room: Room, maxOutputPct: number): Violation[] {
+  if (room.group.turnOnMode === 'manual') return checkManualOn(data, room);
+  const maxLevel = getHighestLevel(maxOutputPct);
+  const description = `The limit is ${maxOutputPct}% power.`;
+  return findHighLevels(data, room, { maxLevel, fixLevel: maxLevel, description });
+}
+
+export function checkPartialOn(
+  data: ZoneData,
+  room: Room,
+  { minOutputPct, maxOutputPct }: Extract<Requirement, { kind: 'partialOn' }>,
+): Violation[] {
+  if (room.group.turnOnMode === 'manual') return checkManualOn(data, room);
+  const fixLevel = TITLE_24_PARTIAL_ON_LEVEL;
+  const fullTurnOns = findHighLevels(data, room, {
+    maxLevel: 99,
+    fixLevel,
+    description: 'Only a partial turn-on is allowed.',
+  });
+  if (fullTurnOns.length > 0) return fullTurnOns;
+
+  const description = `The code may ask for ${minOutputPct} to ${maxOutputPct}% power: ask the designer.`;
+  const limit = { maxLevel: getHighestLevel(maxOutputPct), fixLevel, description };
+  const isTooLow = getOutputPct(room.group.turnOnLevel) < minOutputPct;
+  return [
+    ...(isTooLow ? [describeTurnOnLevel(room.group, limit)] : []),
+    ...findHighLevels(data, room, limit),
+  ].map((violation) => ({ ...violation, isUnconfirmed: true }));
+}
+
+export function checkManualOn(data: ZoneData, room: Room): Violation[] {
+  return [...findTimersThatSwitchOn(data, room), ...findCurvesThatSwitchOn(data, room)];
+}
+
+function findHighLevels(data: ZoneData, room: Room, limit: TurnOnLimit): Violation[] {
   if (room.group.highEndTrim <= limit.maxLevel) return [];
   return [
-    ...findHighTurnOnLevel(room.group, limit),
+    ...(room.group.turnOnLevel > limit.maxLevel ? [describeTurnOnLevel(room.group, limit)] : []),
     ...findHighScenes(data, room, limit),
     ...findHighCurves(data, room, limit),
   ];
 }
 
-function findHighTurnOnLevel(group: Group, limit: TurnOnLimit): Violation[] {
-  if (group.turnOnLevel <= limit.maxLevel) return [];
+function describeTurnOnLevel(group: Group, limit: TurnOnLimit): Violation {
   const level = formatLevelWithPower(Math.min(group.turnOnLevel, group.highEndTrim));
   const change = updateGroup(group.id, { turnOnLevel: limit.fixLevel });
-  return [
-    {
-      reason: `Lights switch on to ${level} by themselves. ${limit.description}`,
-      fix: createFix(`Set to ${formatLevelWithPower(limit.fixLevel)}`, change),
-    },
-  ];
+  return {
+    reason: `Lights switch on to ${level} by themselves. ${limit.description}`,
+    fix: createFix(`Set to ${formatLevelWithPower(limit.fixLevel)}`, change),
+  };
 }
 
 /** A recalled scene's level also stays the turn-on level until the next recall. */

@@ -1,10 +1,13 @@
+import { getLightAbilities } from '../automation/lightAbilities';
+import { hasLitRecall, planSensorGroupProgram } from '../automation/lightProgram';
 import { EVERY_DAY } from '../automation/localTime';
 import { updateGroup } from '../groupEdits';
+import { formatCount } from '../labels';
 import type { Group, Timer } from '../schemas';
 import { formatDuration, getStageLevels, listSensorStages } from '../sensorBehaviour';
 import type { ZoneData } from '../zoneData';
 import type { Requirement } from './codes';
-import { createFix, type Fix, type Violation } from './findings';
+import { createFix, type Fix, type Room, type Violation } from './findings';
 import { formatLevelWithPower, getHighestLevel, getOutputPct } from './output';
 
 type VacancyLimit = Extract<Requirement, { kind: 'vacancy' }>;
@@ -39,18 +42,25 @@ export function checkVacancy(group: Group, limit: VacancyLimit): Violation[] {
   return violations;
 }
 
-export function checkScheduledOff(data: ZoneData, group: Group): Violation[] {
+export function checkScheduledOff(data: ZoneData, { group, lights }: Room): Violation[] {
   if (getStageLevels(group).vacant === 0) return [];
   const offWeekdays = [...data.timers.values()]
     .filter((timer) => timer.enabled && turnsGroupOff(data, timer, group.id))
     .reduce((weekdays, timer) => weekdays | timer.weekdays, 0);
-  if (offWeekdays === EVERY_DAY) return [];
-  return [
-    {
-      reason: 'Lights never turn off by themselves, and no timer turns them off every day.',
-      fix: setVacancyLevel(group, 0),
-    },
-  ];
+  const fix = setVacancyLevel(group, 0);
+  if (offWeekdays !== EVERY_DAY) {
+    const reason = 'Lights never turn off by themselves, and no timer turns them off every day.';
+    return [{ reason, fix }];
+  }
+  const count = lights.filter((light) => !getLightAbilities(light).canSchedule).length;
+  if (count > 0) {
+    const reason = `${formatCount(count, 'light')} here can’t keep time, so the off timer has no effect.`;
+    return [{ reason, fix }];
+  }
+  if (hasLitRecall(planSensorGroupProgram(data, group.id, { hasDimButton: false }))) return [];
+  const reason =
+    'The off timer only lowers the lights to their empty-room level. With an on timer as well, it turns them off.';
+  return [{ reason, fix }];
 }
 
 function turnsGroupOff(data: ZoneData, timer: Timer, groupId: string): boolean {

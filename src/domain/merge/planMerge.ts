@@ -71,7 +71,9 @@ function* mergeStatuses(
       const disputedKeys = listChangedFields(status.confirmed, fileStatus.confirmed).filter(
         (key) => key in fileStatus.confirmed,
       );
-      if (disputedKeys.length > 0) statuses.set(deviceId, markUnknown(status, disputedKeys));
+      if (disputedKeys.length === 0) return;
+      const mergedValues = collectMergedValues(status, fileStatus, disputedKeys);
+      statuses.set(deviceId, { ...markUnknown(status, disputedKeys), mergedValues });
     },
     STATUS_BATCH_SIZE,
   );
@@ -90,4 +92,21 @@ function markUnknown(status: DeviceStatus, keys: string[]): DeviceStatus {
   const confirmed = { ...status.confirmed };
   for (const key of keys) confirmed[key] = null;
   return { ...status, confirmed };
+}
+
+/** Leaves out a setting whose value one of the phones does not know. */
+function collectMergedValues(
+  status: DeviceStatus,
+  fileStatus: DeviceStatus,
+  keys: string[],
+): DeviceStatus['mergedValues'] {
+  const mergedValues = { ...status.mergedValues };
+  for (const key of keys) {
+    const earlier = mergedValues[key];
+    const ownValue = earlier ? earlier.ownValue : status.confirmed[key];
+    const fileValue = fileStatus.confirmed[key] ?? null;
+    if (ownValue === null || fileValue === null) delete mergedValues[key];
+    else mergedValues[key] = ownValue === undefined ? { fileValue } : { ownValue, fileValue };
+  }
+  return mergedValues;
 }

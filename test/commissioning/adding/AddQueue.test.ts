@@ -132,6 +132,32 @@ describe.each(TRANSPORT_KINDS)('AddQueue over the %s transport', (transport) => 
     expect(listStates()).toEqual(['active', 'active', 'active']);
   });
 
+  it('goes on with its rows when the zone is closed and opened again', async () => {
+    const { site, phone, startAdding, listStates } = createSite();
+    const { zoneId } = phone.session;
+    startAdding(site.mesh.addNodes('fixture', 3));
+    await site.clock.waitUntil(() => listStates()[0] === 'verifying');
+    phone.app.closeZone();
+    await site.clock.advanceTime(60_000);
+
+    const { addQueue } = phone.app.openZone(zoneId);
+    await site.clock.waitUntil(() => !addQueue.isRunning);
+
+    expect(addQueue.counts).toMatchObject({ total: 3, active: 3 });
+  });
+
+  it('drops its waiting rows when the zone stays closed for a day', async () => {
+    const { site, phone, startAdding } = createSite();
+    const { zoneId } = phone.session;
+    startAdding(site.mesh.addNodes('fixture', 3));
+    phone.app.closeZone();
+    await site.clock.advanceTime(24 * 3600_000);
+
+    const { addQueue } = phone.app.openZone(zoneId);
+
+    expect(addQueue.isRunning).toBe(false);
+  });
+
   it('gives a replacement the name, group and bindings of the failed fixture', async () => {
     const { site, phone, addQueue, waitForQueue } = createSite();
     const [wallSwitch, failed] = [site.mesh.addNode('wallSwitch'), site.mesh.addNode('fixture')];

@@ -47,6 +47,74 @@ describe('sync with several phones', () => {
     expect(opcodes).not.toContain('LIGHT_LC_PROPERTY_SET');
   });
 
+  describe('after a merge into a closed zone', () => {
+    async function mergeIntoClosedZone(site: TestSite, phone: TestPhone, file: Uint8Array) {
+      phone.app.closeZone();
+      phone.fakeTransport.sentMessages.length = 0;
+      await importAndOpenZone(site, phone, file);
+      await site.waitForSync(phone);
+      return phone.fakeTransport.sentMessages.map(({ opcode }) => opcode);
+    }
+
+    it('writes no setting that the devices already hold', async () => {
+      const { site, first, second, setTimeoutS } = await createCrew();
+      await setTimeoutS(first, 300);
+
+      const opcodes = await mergeIntoClosedZone(site, second, await exportZoneFile(site, first));
+
+      expect(opcodes).not.toContain('LIGHT_LC_PROPERTY_SET');
+    });
+
+    it('writes no setting that the other phone sent after its export', async () => {
+      const { site, first, second, groupId } = await createCrew();
+      const resumeSync = await first.session.sync.pauseGroup(groupId);
+      first.session.groups.updateSensorSettings(groupId, { occupancyTimeoutS: 300 });
+      const file = await exportZoneFile(site, first);
+      resumeSync();
+      await site.waitForSync(first);
+
+      const opcodes = await mergeIntoClosedZone(site, second, file);
+
+      expect(opcodes).not.toContain('LIGHT_LC_PROPERTY_SET');
+    });
+
+    it('does not store again a scene that the other phone has stored', async () => {
+      const { site, first, second, groupId } = await createCrew();
+      first.session.scenes.create({ name: 'Talk', entries: [{ groupId, level: 40, cctK: 3000 }] });
+      await site.waitForSync(first);
+
+      const opcodes = await mergeIntoClosedZone(site, second, await exportZoneFile(site, first));
+
+      expect(opcodes).not.toContain('SCENE_STORE');
+      expect(second.session.sync.counts).toMatchObject({ total: 2, saved: 2 });
+    });
+
+    it('lets the user choose about a value that is newer than the file', async () => {
+      const { site, first, second, nodes, setTimeoutS } = await createCrew();
+      await setTimeoutS(first, 300);
+      const file = await exportZoneFile(site, first);
+      await setTimeoutS(first, 600);
+
+      await mergeIntoClosedZone(site, second, file);
+
+      expect(
+        second.session.diagnostics.listFindings(findDevice(second, nodes[0]).id),
+      ).toMatchObject([{ kind: 'settingsDiffer', deviceSettings: { occupancyTimeoutS: 600 } }]);
+    });
+
+    it("replaces this phone's own value when the merge has chosen the other's", async () => {
+      const { site, first, second, nodes, setTimeoutS } = await createCrew();
+      await setTimeoutS(first, 240);
+      await setTimeoutS(first, 270);
+      await setTimeoutS(first, 300);
+      await setTimeoutS(second, 600);
+
+      await mergeIntoClosedZone(site, second, await exportZoneFile(site, first));
+
+      expect(nodes[0].state.lc.properties.runTimeMs).toBe(300_000);
+    });
+  });
+
   it('repairs a device that the other phone added before it knew of a change', async () => {
     const { site, first, second, groupId, setTimeoutS } = await createCrew();
     const node = site.mesh.addNode('fixture');

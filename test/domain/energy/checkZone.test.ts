@@ -1,5 +1,7 @@
 import { ModelId } from '../../../src/mesh/models';
-import { ROOM_ID, SampleRoom } from './sampleRoom';
+import { ROOM_ID, SampleRoom, TELINK_MODEL_IDS } from './sampleRoom';
+
+const DIM_BUTTON = { id: 'switch:2', button: 2, action: 'dimUp' } as const;
 
 const createOffice = (fields = {}) => new SampleRoom('iecc2021', 'privateOffice', fields);
 const createManualOnOffice = () =>
@@ -11,6 +13,11 @@ describe('a group is not checked', () => {
       status: 'notChecked',
       findings: [{ fix: { type: 'navigate', screen: 'roomType' } }],
     });
+  });
+
+  test('while its lights have another app’s settings', () => {
+    const room = createOffice().putDevice({ isManaged: false, sensors: [] });
+    expect(room.checkGroup().status).toBe('notChecked');
   });
 
   test('without lights', () => {
@@ -52,6 +59,14 @@ describe('a group is to be fixed', () => {
 });
 
 describe('a group passes', () => {
+  test('with a note when a timer switches on a manual-on room that has no turn-on rule', () => {
+    const room = new SampleRoom('iecc2021', 'restroom', { turnOnMode: 'manual' });
+    room.putButton({ action: 'toggle' }).putTimer({ action: 'on' });
+    expect(room.checkGroup().findings).toMatchObject([
+      { status: 'passing', reason: 'A timer switches on this manual-on room.' },
+    ]);
+  });
+
   test('when it is manual-on at full level and has a switch', () => {
     expect(createManualOnOffice().checkGroup().findings).toEqual([]);
   });
@@ -82,6 +97,15 @@ describe.each<[string, () => SampleRoom]>([
   ],
   ['a timed scene above the turn-on limit', () => createOffice().putTimedScene(71)],
   ['a circadian point above the turn-on limit', () => createOffice().putCircadian(71)],
+  ['a dim button in a manual-on room', () => createManualOnOffice().putButton(DIM_BUTTON)],
+  [
+    'an on button of a Telink light',
+    () => createOffice().putDevice({}, TELINK_MODEL_IDS).putButton({ action: 'on' }),
+  ],
+  [
+    'a dim button of a Telink light',
+    () => createOffice().putDevice({}, TELINK_MODEL_IDS).putButton({ action: 'dimUp' }),
+  ],
   [
     'a dim button on a light that has no scheduler',
     () => createOffice().putDevice({}, [ModelId.lcServer]).putButton({ action: 'dimDown' }),
@@ -93,5 +117,20 @@ describe.each<[string, () => SampleRoom]>([
 
   test('passes after its fix', () => {
     expect(createRoom().applyFirstFix().checkGroup().findings).toEqual([]);
+  });
+});
+
+test('a manual-on room with a dim button passes with a daily off timer at night', () => {
+  const room = createManualOnOffice().putButton(DIM_BUTTON);
+
+  expect(room.putTimer({ time: '02:00', action: 'off' }).checkGroup().status).toBe('passing');
+});
+
+test('a manual-on room with a Telink light is to be fixed', () => {
+  const { findings } = createManualOnOffice().putDevice({}, TELINK_MODEL_IDS).checkGroup();
+
+  expect(findings[0]).toMatchObject({
+    status: 'toFix',
+    reason: expect.stringContaining('no manual-on'),
   });
 });

@@ -7,11 +7,13 @@ import {
   type RoomType,
   roomTypeSchema,
 } from '../../../src/domain/schemas';
+import { ModelId } from '../../../src/mesh/models';
 import { SampleRoom } from './sampleRoom';
 
 type Settings = Partial<Group>;
 type RuleCase = [EnergyCode, section: string, RoomType, atLimit: Settings, pastLimit: Settings];
 
+const ON_TIMER = { id: 'on', time: '06:00', action: 'on' } as const;
 const AT_20_MIN = { occupancyTimeoutS: 1200, dimmedDurationS: 0 };
 const PAST_20_MIN = { occupancyTimeoutS: 1201, dimmedDurationS: 0 };
 
@@ -27,13 +29,14 @@ const RULE_CASES: RuleCase[] = [
   ['ashrae901', '9.4.1.1(g)', 'corridor', { vacancyLevel: 70 }, { vacancyLevel: 71 }],
   ['ashrae901', '9.4.1.1(h)', 'storage', AT_20_MIN, PAST_20_MIN],
   ['title24', '130.1(c)', 'conferenceRoom', AT_20_MIN, PAST_20_MIN],
+  ['title24', '130.1(c)', 'stairwell', { vacancyLevel: 70 }, { vacancyLevel: 71 }],
   ['title24', '130.1(c)5', 'classroom', { turnOnLevel: 80 }, { turnOnLevel: 100 }],
   ['title24', '130.1(c)6A', 'warehouseAisle', { vacancyLevel: 70 }, { vacancyLevel: 71 }],
 ];
 
 describe.each(RULE_CASES)('%s %s in a %s', (code, section, roomType, atLimit, pastLimit) => {
   const createRoom = (settings: Settings) =>
-    new SampleRoom(code, roomType, settings).putTimer({ action: 'off' });
+    new SampleRoom(code, roomType, settings).putTimer({ action: 'off' }).putTimer(ON_TIMER);
 
   test(`passes with ${JSON.stringify(atLimit)}`, () => {
     expect(createRoom(atLimit).checkGroup().findings).toEqual([]);
@@ -52,11 +55,23 @@ describe.each([
   ['ashrae901', '9.4.1.1(i)', 'corridor', 'toFix'],
   ['title24', '130.1(c)', 'warehouseAisle', 'notChecked'],
 ] as const)('%s %s in a %s that stays dimmed', (code, section, roomType, status) => {
-  const createRoom = (weekdays: number) =>
+  const createRoomWithoutOnTimer = (weekdays: number) =>
     new SampleRoom(code, roomType, { vacancyLevel: 20 }).putTimer({ action: 'off', weekdays });
+  const createRoom = (weekdays: number) => createRoomWithoutOnTimer(weekdays).putTimer(ON_TIMER);
 
   test('passes with an off timer on every day', () => {
     expect(createRoom(0x7f).checkGroup().status).toBe('passing');
+  });
+
+  test('does not pass with only an off timer, which leaves the vacancy level', () => {
+    expect(createRoomWithoutOnTimer(0x7f).checkGroup().findings).toMatchObject([
+      { status, section },
+    ]);
+  });
+
+  test('does not pass with a light that has no scheduler', () => {
+    const room = createRoom(0x7f).putDevice({}, [ModelId.lcServer]);
+    expect(room.checkGroup().findings).toMatchObject([{ status, section }]);
   });
 
   test('does not pass when the off timer skips the weekend', () => {
@@ -87,8 +102,17 @@ test('accepts a full turn-on level that the trim holds at half power', () => {
   expect(new SampleRoom('iecc2021', 'classroom', settings).checkGroup().status).toBe('passing');
 });
 
+test.each([
+  [70, 'notChecked'],
+  [71, 'passing'],
+  [83, 'passing'],
+  [84, 'notChecked'],
+])('a Title 24 classroom that turns on to level %i is %s', (turnOnLevel, status) => {
+  expect(new SampleRoom('title24', 'classroom', { turnOnLevel }).checkGroup().status).toBe(status);
+});
+
 test('leaves a lit stairwell not checked, because no confirmed rule covers it', () => {
-  const room = new SampleRoom('title24', 'stairwell', { vacancyLevel: 30 });
+  const room = new SampleRoom('iecc2021', 'stairwell', { vacancyLevel: 30 });
   expect(room.checkGroup().status).toBe('notChecked');
 });
 

@@ -17,6 +17,10 @@ import { SeededRandom } from '../../fakes/SeededRandom';
 
 export const ROOM_ID = 'room';
 
+/** On one element, these make a light with Telink's controller. */
+export const TELINK_MODEL_IDS = Object.values(ModelId);
+const STANDARD_MODEL_IDS = TELINK_MODEL_IDS.filter((modelId) => modelId !== ModelId.sensorClient);
+
 const CONFIRMED_FACTS: DeviceFacts = {
   isConfirmed: () => true,
   hasMotionControl: () => true,
@@ -50,12 +54,13 @@ export class SampleRoom {
     return this;
   }
 
-  putDevice(fields: Partial<Device> = {}, sigModelIds: number[] = Object.values(ModelId)) {
+  putDevice(fields: Partial<Device> = {}, sigModelIds: number[] = STANDARD_MODEL_IDS) {
     return this.put('devices', {
       id: 'light',
       name: 'Light',
       type: 'fixture',
       state: 'active',
+      isManaged: true,
       unicastAddress: 1,
       deviceKey: 'd0'.repeat(16),
       firmware: '1.2',

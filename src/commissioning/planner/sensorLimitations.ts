@@ -1,0 +1,44 @@
+import { ignoresManualOn, isSwitchedWithoutTimeout } from '../../domain/automation/lightAbilities';
+import { isLight } from '../../domain/capabilities';
+import type { Device } from '../../domain/schemas';
+import { findPrimaryGroup } from '../../domain/selectors';
+import { findLightAutomation, type ZoneIndex } from './zoneIndex';
+
+/** How many of the lights that take their sensor behaviour from a group cannot follow a part of it. */
+export interface SensorLimitations {
+  lightCount: number;
+  /** The group has motion sensors, but none switches these lights on or off. */
+  withoutMotionControl: number;
+  /** The group is manual-on, but motion still switches these lights on. */
+  withoutManualOn: number;
+  /** A bound on or toggle button stops the timeout of these lights. */
+  withoutTimeoutAfterSwitch: number;
+  /** These follow only daylight, and begin to fade out 14 h after they were switched on. */
+  withHoldTimeLimit: number;
+}
+
+export function countSensorLimitations(index: ZoneIndex, groupId: string): SensorLimitations {
+  const lights = (index.membersByGroup.get(groupId) ?? []).filter(
+    (device) =>
+      isLight(device) &&
+      device.composition !== null &&
+      findPrimaryGroup(index.data, device)?.id === groupId,
+  );
+  const motionLights = lights.filter((light) => findLightAutomation(index, light)?.hasMotionInput);
+  const hasMotionSource = index.sensorsByGroup.get(groupId)?.hasMotionSource === true;
+  const isManualOn = index.data.groups.get(groupId)?.turnOnMode === 'manual';
+  const bindings = [...index.data.bindings.values()];
+  const hasHoldTimeLimit = (light: Device): boolean => {
+    const automation = findLightAutomation(index, light);
+    return automation !== undefined && !automation.hasMotionInput && !automation.isLitInStandby;
+  };
+  return {
+    lightCount: lights.length,
+    withoutMotionControl: hasMotionSource ? lights.length - motionLights.length : 0,
+    withoutManualOn: isManualOn ? motionLights.filter(ignoresManualOn).length : 0,
+    withoutTimeoutAfterSwitch: motionLights.filter((light) =>
+      isSwitchedWithoutTimeout(light, bindings),
+    ).length,
+    withHoldTimeLimit: lights.filter(hasHoldTimeLimit).length,
+  };
+}

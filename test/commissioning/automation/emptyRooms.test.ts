@@ -1,0 +1,59 @@
+import { createTestRoom, getTimeMs, UNTIL_VACANT_MS } from './testRoom';
+
+describe('a group with a vacancy level, an off timer and an on timer', () => {
+  async function createCorridor() {
+    const corridor = await createTestRoom({ transport: 'ble', kinds: ['fixture'] });
+    corridor.session.groups.updateSensorSettings(corridor.groupId, { vacancyLevel: 20 });
+    corridor.createTimer('22:00', { action: 'off' });
+    corridor.createTimer('06:00');
+    await corridor.disconnectPhone();
+    return corridor;
+  }
+
+  it('keeps its vacancy level while the timers are stored', async () => {
+    const corridor = await createCorridor();
+
+    expect(corridor.getLevels()).toEqual([20]);
+  });
+
+  it('is dark after the off timer', async () => {
+    const corridor = await createCorridor();
+
+    await corridor.advanceTo(getTimeMs(0, '22:01'));
+
+    expect(corridor.getLevels()).toEqual([0]);
+  });
+
+  it('still comes on with motion after the off timer', async () => {
+    const corridor = await createCorridor();
+    await corridor.advanceTo(getTimeMs(0, '23:00'));
+
+    corridor.room.triggerMotion();
+    await corridor.clock.advanceTime(5000);
+
+    expect(corridor.getLevels()).toEqual([100]);
+  });
+
+  it('has its vacancy level again after the on timer', async () => {
+    const corridor = await createCorridor();
+
+    await corridor.advanceTo(getTimeMs(1, '06:00') + UNTIL_VACANT_MS);
+
+    expect(corridor.getLevels()).toEqual([20]);
+  });
+});
+
+test('a manual-on room whose switch has the default bindings stays dark at night', async () => {
+  const office = await createTestRoom({ transport: 'ble', kinds: ['fixture'] });
+  office.session.groups.updateSensorSettings(office.groupId, { turnOnMode: 'manual' });
+  await office.site.addDevices(
+    office.phone,
+    [office.site.mesh.addNode('wallSwitch')],
+    office.groupId,
+  );
+  await office.disconnectPhone();
+
+  await office.advanceTo(getTimeMs(1, '04:01'));
+
+  expect(office.getLevels()).toEqual([0]);
+});

@@ -1,0 +1,42 @@
+import { ModelId } from '../../../src/mesh/models';
+import { createTestRoom, MINUTE_MS } from '../automation/testRoom';
+
+it.each([
+  ['at once', 100],
+  ['after a minute', MINUTE_MS],
+])(
+  'sends again a subscription that a power cut took, when the power returns %s',
+  async (_, outageMs) => {
+    const office = await createTestRoom({ transport: 'ble' });
+    const { session, clock } = office;
+    const light = office.lights[1];
+    const floorId = session.groups.create('Floor');
+    session.groups.changeMembers(floorId, {
+      addedIds: [office.getDeviceId(light)],
+      removedIds: [],
+    });
+    await clock.resolvePromise(session.sync.waitForZone());
+
+    light.cutPower();
+    await clock.advanceTime(outageMs);
+    light.restorePower();
+    await clock.advanceTime(2 * MINUTE_MS);
+
+    const { groupAddress } = session.data.groups.get(floorId);
+    expect(light.listSubscriptions(ModelId.ctlServer)).toContain(groupAddress);
+  },
+);
+
+it('configures again a light that lost power straight after it was added', async () => {
+  const office = await createTestRoom({ transport: 'ble' });
+  const { session, clock, groupId } = office;
+  const light = office.site.mesh.addNode('fixture');
+  session.addQueue.add([{ uuid: light.uuid, typeHint: null }], { groupId });
+  await clock.waitUntil(() => !session.addQueue.isRunning);
+
+  light.cutPower();
+  light.restorePower();
+  await clock.advanceTime(2 * MINUTE_MS);
+
+  expect(await clock.resolvePromise(session.sync.readBack(office.getDeviceId(light)))).toEqual([]);
+});
