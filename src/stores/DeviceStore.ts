@@ -70,7 +70,7 @@ export class DeviceStore {
     return flag.get();
   }
 
-  /** Sorted by name. Every word of `searchText` must be in the name, a group's name, the short ID or the address. */
+  /** Sorted by name. Every word of `searchText` must be in the name or a group's name, or be the short ID or the address. */
   listDeviceIds(filter: DeviceFilter = 'all', searchText = ''): string[] {
     const words = normalizeNameForMatch(searchText).split(/\s+/).filter(Boolean);
     return this.sortedDevices
@@ -126,9 +126,9 @@ export class DeviceStore {
     if (words.length === 0) return true;
     const groupNames = listDeviceGroups(this.context.document.data, device).map(({ name }) => name);
     const address = `0x${device.unicastAddress.toString(16).padStart(4, '0')}`;
-    const text = normalizeNameForMatch(
-      [device.name, ...groupNames, getShortId(device.macOrUuid), address].join(' '),
-    );
-    return words.every((word) => text.includes(word));
+    const identifiers = [getShortId(device.macOrUuid).toLowerCase(), address];
+    const names = normalizeNameForMatch([device.name, ...groupNames].join(' '));
+    // Whole identifiers only: the "4" of "Light 4" is in a quarter of them.
+    return words.every((word) => names.includes(word) || identifiers.includes(word));
   }
 }

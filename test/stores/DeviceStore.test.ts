@@ -19,6 +19,18 @@ describe('DeviceStore', () => {
     expect(devices.listDeviceIds('all', ' KITCHEN fixt')).toEqual([light.id]);
   });
 
+  it('finds a device by its whole address', async () => {
+    const { devices, light } = await createZone();
+
+    expect(devices.listDeviceIds('all', '0x0001')).toEqual([light.id]);
+  });
+
+  it('finds no device by a part of an address', async () => {
+    const { devices } = await createZone();
+
+    expect(devices.listDeviceIds('all', 'x00')).toEqual([]);
+  });
+
   it('lists as ungrouped only the devices that belong in a group', async () => {
     const { devices, wallSwitch } = await createZone();
 

@@ -5,7 +5,7 @@ import { formatList } from '../../domain/labels';
 import type { Device } from '../../domain/schemas';
 import type { Tone } from '../../ui/theme/tokens';
 
-export interface FindingText {
+interface FindingText {
   /** Short enough for a row's subtitle. */
   title: string;
   /** The cause and the next step. */

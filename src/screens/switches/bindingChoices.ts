@@ -10,9 +10,9 @@ import type { ZoneSession } from '../../stores/ZoneSession';
 import type { SheetOption } from '../../ui/overlays/OptionSheet';
 import { sortByName } from '../common/sortByName';
 
-export type TargetType = SwitchBinding['targetType'];
+type TargetType = SwitchBinding['targetType'];
 
-export interface ButtonDraft {
+interface ButtonDraft {
   targetType: TargetType;
   /** Null until one is chosen. */
   targetId: string | null;
