@@ -2,7 +2,7 @@ import { gunzipSync } from 'node:zlib';
 
 import { DataPhone } from '../storage/DataPhone';
 import { exportZoneFile, importAndOpenZone, pickFile } from '../stores/fileTransfer';
-import { createTestSite } from '../support/testSite';
+import { createTestSite, findDevice } from '../support/testSite';
 
 function countRenameCharacters(deviceCount) {
   const builder = DataPhone.createWithZone();
@@ -96,5 +96,16 @@ describe('a phone that takes over a site', () => {
     phone.session.lights.setLevel({ type: 'group', id: phone.session.groups.list[0].id }, 35);
     await site.clock.advanceTime(3000);
     expect(fixture.getLight().level).toBe(35);
+  });
+
+  test('configures a fixture from a configuration database without resetting it', async () => {
+    const { site, phone, fixture } = await takeOver((library, id) => library.exportCdb(id));
+    const { id, deviceKey } = findDevice(phone, fixture);
+    phone.session.devices.takeOver([id]);
+    await site.clock.waitUntil(
+      () => phone.session.sync.getDeviceState(id).status === 'saved',
+      60_000,
+    );
+    expect(findDevice(phone, fixture)).toMatchObject({ isManaged: true, deviceKey });
   });
 });

@@ -41,6 +41,11 @@ describe('export', () => {
     expect(cdb.networkExclusions).toEqual([{ ivIndex: 0, addresses: ['0004'] }]);
   });
 
+  test('gives the other tool a node at the start of its range', () => {
+    const node = cdb.nodes.find(({ UUID }) => UUID === cdb.provisioners[0].UUID);
+    expect(node.unicastAddress).toBe('6E00');
+  });
+
   test("offers the other tool addresses outside the app's", () => {
     expect(cdb.provisioners.map((provisioner) => provisioner.allocatedUnicastRange)).toEqual([
       [{ lowAddress: '6E00', highAddress: '6FFF' }],
@@ -60,6 +65,11 @@ describe('import', () => {
       false,
       'Open office',
     ]);
+  });
+
+  test("dates the groups in the file's order", () => {
+    const [first, second] = importEdited().data.groups.values();
+    expect(first.createdAt).toBeLessThan(second.createdAt);
   });
 
   test("folds a group's further addresses back into it", () => {

@@ -30,9 +30,10 @@ export function* createZoneFromCdb(
   state.records.installations.set(otherTool.id, createStamped(otherTool, stamp));
 
   const groupIds = new Map<number, string>();
-  yield* mapInSteps(network.groups, (group) => {
+  yield* mapInSteps(network.groups, (group, index) => {
     const id = createUuid(random);
-    const fields = { id, roomType: null, calibration: null, createdAt: timeMs };
+    // Groups are listed by `createdAt`, so this keeps the file's order.
+    const fields = { id, roomType: null, calibration: null, createdAt: timeMs + index };
     const record = groupSchema.parse({ ...DEFAULT_SENSOR_SETTINGS, ...group, ...fields });
     state.records.groups.set(id, createStamped(record, stamp));
     groupIds.set(group.groupAddress, id);

@@ -1,17 +1,6 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
-
-import {
-  createSingleBlock,
-  getAddressBlock,
-  GROUP_SPACE,
-  listElementAddresses,
-  listGroupAddresses,
-  mergeBlocks,
-  UNICAST_SPACE,
-} from '../../domain/allocation';
+import { listElementAddresses } from '../../domain/allocation';
 import { findModelAddress } from '../../domain/capabilities';
-import { type Block, type Device, EMPTY_DEVICE_STATUS, type Group } from '../../domain/schemas';
+import { type Device, EMPTY_DEVICE_STATUS, type Group } from '../../domain/schemas';
 import { createSettingKey } from '../../domain/settingKeys';
 import type { ZoneData } from '../../domain/zoneData';
 import { toZoneData, type ZoneSnapshot } from '../../domain/zoneState';
@@ -20,12 +9,10 @@ import { mapInSteps, type Steps } from '../../runtime/steps';
 import { encodeJson } from '../json';
 import { CHILD_GROUP_SUFFIXES } from './cdbSchema';
 import { encodeCdbNode } from './encodeCdbNode';
-import { formatHex, formatUuid } from './hex';
+import { encodeProvisioners } from './encodeProvisioners';
+import { deriveUuid, formatHex } from './hex';
 
 const NODE_BATCH_SIZE = 25;
-const OTHER_TOOL_RANGE_SIZE = 0x200;
-/** Above every scene number that this app uses. */
-const OTHER_TOOL_SCENE_RANGE = { firstScene: 'F000', lastScene: 'FFFF' };
 
 /** Encodes the zone as a Mesh Configuration Database 1.0.1, in JSON. */
 export function* encodeCdb({ state, statuses }: ZoneSnapshot): Steps<Uint8Array> {
@@ -51,6 +38,8 @@ export function* encodeCdb({ state, statuses }: ZoneSnapshot): Steps<Uint8Array>
     },
     5,
   );
+
+  const { provisioners, provisionerNodes } = encodeProvisioners(data);
 
   const database = {
     $schema: 'http://json-schema.org/draft-04/schema#',
@@ -78,69 +67,14 @@ export function* encodeCdb({ state, statuses }: ZoneSnapshot): Steps<Uint8Array>
         key: zone.appKey.toUpperCase(),
       },
     ],
-    provisioners: encodeProvisioners(data),
-    nodes,
+    provisioners,
+    nodes: [...nodes, ...provisionerNodes],
     groups: [...data.groups.values()].flatMap(encodeGroup),
     scenes,
     networkExclusions: encodeExclusions(data, devices),
   };
   yield;
   return encodeJson(database);
-}
-
-/**
- * A tool that imports the file acts as its first provisioner, so that one gets unused ranges. The
- * second holds everything that phones with this app have claimed.
- */
-function encodeProvisioners(data: ZoneData): object[] {
-  const installations = [...data.installations.values()];
-  const unicastBlocks = mergeBlocks([
-    ...installations.flatMap((installation) => installation.unicastBlocks),
-    ...[...data.devices.values(), ...data.removedDevices.values()].map(getAddressBlock),
-    ...installations.flatMap((installation) => installation.sourceAddresses.map(createSingleBlock)),
-  ]);
-  const groupBlocks = mergeBlocks([
-    ...installations.flatMap((installation) => installation.groupBlocks),
-    ...[...data.groups.values()].flatMap(listGroupAddresses).map(createSingleBlock),
-  ]);
-  return [
-    {
-      provisionerName: 'Other tool',
-      UUID: deriveUuid(`${data.zone.id}/other tool`),
-      allocatedUnicastRange: findFreeRange(UNICAST_SPACE, unicastBlocks).map(encodeRange),
-      allocatedGroupRange: findFreeRange(GROUP_SPACE, groupBlocks).map(encodeRange),
-      allocatedSceneRange: [OTHER_TOOL_SCENE_RANGE],
-    },
-    {
-      provisionerName: 'Lighting app',
-      UUID: deriveUuid(`${data.zone.id}/app`),
-      allocatedUnicastRange: unicastBlocks.map(encodeRange),
-      allocatedGroupRange: groupBlocks.map(encodeRange),
-      allocatedSceneRange: [{ firstScene: '0001', lastScene: 'EFFF' }],
-    },
-  ];
-}
-
-/** Returns the top of the largest gap between the sorted blocks `used`, if there is a gap. */
-function findFreeRange(space: Block, used: Block[]): Block[] {
-  let largest: Block = { first: 0, last: -1 };
-  let first = space.first;
-  for (const block of [...used, createSingleBlock(space.last + 1)]) {
-    const last = Math.min(block.first - 1, space.last);
-    if (last - first > largest.last - largest.first) largest = { first, last };
-    first = Math.max(first, block.last + 1);
-  }
-  if (largest.last < largest.first) return [];
-  return [
-    {
-      first: Math.max(largest.first, largest.last - OTHER_TOOL_RANGE_SIZE + 1),
-      last: largest.last,
-    },
-  ];
-}
-
-function encodeRange({ first, last }: Block): object {
-  return { lowAddress: formatHex(first), highAddress: formatHex(last) };
 }
 
 function encodeGroup(group: Group): object[] {
@@ -161,12 +95,6 @@ function encodeExclusions(data: ZoneData, devices: Device[]): object[] {
   return [
     { ivIndex: data.zone.ivIndex, addresses: [...addresses].map((address) => formatHex(address)) },
   ];
-}
-
-/** The same text gives the same UUID, so that a tool recognises a network that it has imported. */
-function deriveUuid(text: string): string {
-  const hex = bytesToHex(sha256(utf8ToBytes(text)));
-  return formatUuid(`${hex.slice(0, 12)}4${hex.slice(13, 16)}8${hex.slice(17, 32)}`);
 }
 
 function formatTimestamp(timeMs: number): string {
