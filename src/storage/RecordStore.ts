@@ -45,6 +45,10 @@ export class RecordStore {
     return [...this.unreadableKeys];
   }
 
+  isUnreadable(key: string): boolean {
+    return this.unreadableKeys.has(key);
+  }
+
   listKeys(): string[] {
     const keys = this.store
       .listKeys()

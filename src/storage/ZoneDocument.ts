@@ -171,6 +171,11 @@ export class ZoneDocument {
     return this.view.findDeviceByAddress(elementAddress);
   }
 
+  /** Whether the device has groups, and the stored record of each is unreadable. */
+  hasOnlyUnreadableGroups({ groupIds }: Device): boolean {
+    return groupIds.length > 0 && groupIds.every((id) => this.records.isUnreadable(`groups/${id}`));
+  }
+
   private validateChanges(changes: ZoneChange[]): ZonePatch | null {
     const author = {
       installationId: this.installationId,
