@@ -1,9 +1,14 @@
 import { html } from './html';
 
-// Older Android WebViews and iOS's print formatter lack flex gap and page margin boxes.
+// Older Android WebViews and iOS's print formatter lack flex gap, and leave out the page numbers.
 export const STYLES = html`<style>
   @page {
     margin: 40pt;
+    @bottom-right {
+      content: 'Page ' counter(page) ' of ' counter(pages);
+      color: #5f636d;
+      font: 7.5pt sans-serif;
+    }
   }
   * {
     box-sizing: border-box;
@@ -132,6 +137,9 @@ export const STYLES = html`<style>
   td [dir] {
     text-align: left;
   }
+  .section {
+    white-space: nowrap;
+  }
   .status {
     font-weight: 600;
     white-space: nowrap;
@@ -178,6 +186,29 @@ export const STYLES = html`<style>
     border-radius: 5pt;
     background: #f4f2ee;
   }
+  .swatch {
+    display: inline-block;
+    width: 7pt;
+    height: 7pt;
+    margin-right: 4pt;
+    border-radius: 50%;
+    background: linear-gradient(90deg, #ffa63d, #ffd08a 35%, #e9e4da 65%, #a9c8ff) 0 0 / 2000% 100%;
+    vertical-align: -0.5pt;
+  }
+  .button {
+    display: inline-block;
+    width: 49%;
+    margin-bottom: 3pt;
+    vertical-align: top;
+  }
+  .button b {
+    display: inline-block;
+    width: 12pt;
+    margin-right: 2pt;
+    border-radius: 3pt;
+    background: #f4f2ee;
+    text-align: center;
+  }
   .group {
     margin-bottom: 8pt;
     padding: 10pt 12pt 8pt;
@@ -186,24 +217,26 @@ export const STYLES = html`<style>
     border-radius: 10pt;
   }
   .behaviour {
-    margin: 6pt 0 4pt;
-    font-size: 9.5pt;
+    align-self: center;
+    margin: 4pt 0 6pt;
+    font-size: 10.5pt;
   }
   .details th,
   .details td {
-    padding: 1pt 0;
+    padding: 3pt 0;
     border: 0;
+    border-top: 0.5pt solid #e3e0d9;
     font-size: 8.5pt;
   }
   .details th {
     width: 68pt;
     font-weight: 400;
   }
-  .diagram {
+  .row > .diagram {
     flex: none;
     width: 180pt;
     height: 63pt;
-    margin-top: 4pt;
+    margin: -8pt 0 4pt 28pt;
   }
   .diagram text {
     font-size: 10px;

@@ -1,9 +1,10 @@
 import { describeCheckLimits, ENERGY_CODES, listRules } from '../../domain/energy/codes';
 import type { Finding } from '../../domain/energy/findings';
-import { describeDevices, formatList, ROOM_TYPE_LABELS } from '../../domain/labels';
+import { describeDevices, ROOM_TYPE_LABELS } from '../../domain/labels';
 import { html, type Html } from './html';
 import {
   formatDate,
+  formatNames,
   renderCheckStatus,
   renderName,
   renderSection,
@@ -12,8 +13,6 @@ import {
 } from './parts';
 import type { ReportInput } from './reportInput';
 import type { ReportSummary } from './reportSummary';
-
-const MAX_LISTED_NAME_COUNT = 12;
 
 export function renderSummary(input: ReportInput, summary: ReportSummary): Html {
   const { data, checks } = input;
@@ -40,15 +39,14 @@ function renderFigure(count: number, total: number, label: string): Html {
 }
 
 export function renderOpenProblems({ problems }: ReportSummary): Html {
-  const rows = problems.map(({ tone, label, records }) => {
-    // U+2068 and U+2069 isolate each name's text direction.
-    const names = records.map(({ name }) => `\u2068${name}\u2069`);
-    return [renderStatus(tone, label), formatList(names, MAX_LISTED_NAME_COUNT)];
-  });
+  const rows = problems.map(({ tone, label, records }) => [
+    renderStatus(tone, label),
+    formatNames(records),
+  ]);
   const content =
     rows.length === 0
       ? renderStatus('success', 'No open problems')
-      : renderTable({ Problem: 24, Affects: 76 }, rows);
+      : renderTable({ Problem: 22, Affects: 78 }, rows);
   return renderSection('Open problems', content);
 }
 
@@ -73,10 +71,12 @@ export function renderCodeCheck({ data, checks }: ReportInput): Html {
       ${describeCheckLimits(code)} Levels are perceived brightness; power is taken as the square of
       the level.
     </p>`,
-    renderTable({ Group: 24, 'Room type': 16, Result: 14, Findings: 46 }, rows),
+    renderTable({ Group: 22, 'Room type': 15, Result: 14, Findings: 49 }, rows),
   ]);
 }
 
 function renderFinding({ reason, section }: Finding): Html {
-  return html`<div>${reason} <span class="secondary">${section}</span></div>`;
+  return html`<div>
+    ${reason} ${section && html`<span class="secondary section">(${section})</span>`}
+  </div>`;
 }
