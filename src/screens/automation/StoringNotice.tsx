@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '../../ui/Banner';
 import { useZoneSession } from '../common/storeHooks';
 
-export const STORING_WARNING = 'Saving changes each light for a moment, then puts it back.';
+export const STORING_WARNING = 'Saving changes the lights for a moment.';
 
 /** Shown while storing a scene, timer or curve drives the lights. */
 export const StoringNotice = observer(function StoringNotice(): ReactElement | null {

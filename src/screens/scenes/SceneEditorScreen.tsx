@@ -15,7 +15,6 @@ import { ListScreen } from '../../ui/screen/ListScreen';
 import { Footnote, SectionHeader } from '../../ui/SectionHeader';
 import { TextField } from '../../ui/TextField';
 import { radius } from '../../ui/theme/tokens';
-import { LimitationsBanner } from '../automation/LimitationsBanner';
 import { NEW_RECORD_ID } from '../automation/newRecordId';
 import { STORING_WARNING } from '../automation/StoringNotice';
 import { useAutomationEdit } from '../automation/useAutomationEdit';
@@ -29,6 +28,7 @@ import { describeSceneEntries } from './describeScene';
 import { SceneArtwork } from './SceneArtwork';
 import { SceneEntrySheet } from './SceneEntrySheet';
 import { SceneEntryTile } from './SceneEntryTile';
+import { SceneNotices } from './SceneNotices';
 import { SceneOptions } from './SceneOptions';
 import { SceneSavedStatus } from './SceneSavedStatus';
 import { useSceneEntries } from './useSceneEntries';
@@ -165,17 +165,7 @@ const SceneEditor = observer(function SceneEditor({ scene }: { scene?: Scene }):
           getItemType: (item) => item.type,
           renderItem,
         }}
-        footer={
-          <>
-            <LimitationsBanner limitations={scenes.getLimitations(groupIds)} feature="scene" />
-            {groupIds.some((id) => groups.hasMotionSources(id)) && (
-              <Footnote>
-                Sensors stay in control: an empty room still times out, and motion brings back this
-                level until the next scene.
-              </Footnote>
-            )}
-          </>
-        }
+        footer={<SceneNotices groupIds={groupIds} />}
         bottomActions={
           <>
             {hasEntryEdits && entries.length > 0 && <Footnote>{STORING_WARNING}</Footnote>}
