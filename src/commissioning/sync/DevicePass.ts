@@ -110,8 +110,23 @@ export class DevicePass {
       });
       for (const key of keys) memory.readFirstKeys.add(key);
       recordSettings(link.context.statuses, link.device.id, keys, null);
+      if (step.operation === 'undo') await this.restoreUnplannedBindings(link);
     }
     return new MeshError('refused', `Device answers, but ignores setting ${step.key}`);
+  }
+
+  /** An undo may need a binding that has left the plan, and that no step would write again. */
+  private async restoreUnplannedBindings(link: DeviceLink): Promise<void> {
+    for (const key of Object.keys(link.context.statuses.get(link.device.id).confirmed)) {
+      const kind = this.host.kinds.find(key);
+      if (kind?.phase !== 'binding' || link.plan.settings.has(key)) continue;
+      try {
+        await kind.write(link, { key, args: parseSettingKey(key).args, value: true });
+      } catch (error) {
+        // The application key is lost too. This pass writes it, so the next one can bind.
+        if (!hasMeshErrorCode(error, 'refused')) throw error;
+      }
+    }
   }
 
   private markUnknown(

@@ -200,6 +200,18 @@ test('a scene reaches its level once the high-end trim has been lifted', async (
   expect(office.getLevels()).toEqual([100]);
 });
 
+test('the last scene is deleted from a light that has lost the binding of its scene models', async () => {
+  const office = await createTestRoom({ kinds: ['fixture'] });
+  const sceneId = office.createScene(40);
+  await office.waitForSync();
+  office.lights[0].clearBindings();
+
+  office.session.scenes.delete(sceneId);
+  await office.clock.advanceTime(5 * MINUTE_MS);
+
+  expect(office.lights[0].state.scenes).toEqual({});
+});
+
 test('a light without colour temperature or scenes does what it can', async () => {
   const office = await createTestRoom({ kinds: ['dimmableFixture', 'onOffFixture'] });
   const sceneId = office.createScene(40);
