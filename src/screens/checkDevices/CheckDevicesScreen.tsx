@@ -23,7 +23,6 @@ import { DeviceProblems } from './DeviceProblems';
 const TITLE = 'Check devices';
 
 interface CheckState {
-  isChecking: boolean;
   isZoneSaved: boolean;
   problemIds: string[];
   differingIds: string[];
@@ -33,7 +32,6 @@ interface CheckState {
 function readCheckState({ devices, diagnostics, sync }: ZoneSession): CheckState {
   const problemIds = devices.listDeviceIds('needsAttention');
   return {
-    isChecking: diagnostics.isChecking,
     isZoneSaved: sync.counts.saved === sync.counts.total,
     problemIds,
     differingIds: problemIds.filter((id) => sync.getDeviceState(id).differences.length > 0),
@@ -65,7 +63,8 @@ export const CheckDevicesScreen = observer(function CheckDevicesScreen(): ReactE
     () => computed(() => readCheckState(session), { equals: compareStructural }),
     [session],
   );
-  const { isChecking, isZoneSaved, problemIds, differingIds, asleepIds } = state.get();
+  const isChecking = useMemo(() => computed(() => diagnostics.isChecking), [diagnostics]).get();
+  const { isZoneSaved, problemIds, differingIds, asleepIds } = state.get();
 
   useKeepScreenAwake(isChecking);
   useEffect(() => () => diagnostics.stop(), [diagnostics]);

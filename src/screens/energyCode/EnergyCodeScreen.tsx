@@ -4,8 +4,8 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { describeCheckLimits } from '../../domain/energy/codes';
 import type { CheckStatus, Fix } from '../../domain/energy/findings';
-import { joinDetails, ROOM_TYPE_LABELS } from '../../domain/labels';
-import { roomTypeSchema, type Group } from '../../domain/schemas';
+import { joinDetails } from '../../domain/labels';
+import type { Group } from '../../domain/schemas';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
@@ -21,16 +21,14 @@ import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useNowMs } from '../common/useNowMs';
 import { useZonePath } from '../common/useZonePath';
+import { ROOM_TYPE_OPTIONS } from '../groups/SensorSettingsForm';
+import { ComparisonGate } from '../syncStatus/ComparisonGate';
 import { CodeSummaryCard } from './CodeSummaryCard';
 import { GroupCheckCard, PassingGroupRow } from './GroupCheckItems';
 
 const TITLE = 'Energy code check';
-const ROOM_TYPE_OPTIONS = roomTypeSchema.options.map((value) => ({
-  value,
-  label: ROOM_TYPE_LABELS[value],
-}));
 
-export const EnergyCodeScreen = observer(function EnergyCodeScreen(): ReactElement {
+const CodeCheck = observer(function CodeCheck(): ReactElement {
   const session = useZoneSession();
   const { compliance, groups, sync } = session;
   const getPath = useZonePath();
@@ -126,3 +124,11 @@ export const EnergyCodeScreen = observer(function EnergyCodeScreen(): ReactEleme
     </>
   );
 });
+
+export function EnergyCodeScreen(): ReactElement {
+  return (
+    <ComparisonGate title={TITLE}>
+      <CodeCheck />
+    </ComparisonGate>
+  );
+}

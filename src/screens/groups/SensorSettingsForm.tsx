@@ -21,7 +21,7 @@ import { SensorModeControl } from './SensorModeControl';
 
 const DEFAULT_DIMMED_DURATION_S = 2 * 60;
 const MIN_HIGH_END_TRIM = 10;
-const ROOM_TYPE_OPTIONS = roomTypeSchema.options.map((value) => ({
+export const ROOM_TYPE_OPTIONS = roomTypeSchema.options.map((value) => ({
   value,
   label: ROOM_TYPE_LABELS[value],
 }));

@@ -84,7 +84,8 @@ function describeProblem(problem: ImportProblem): ImportErrorText {
     case 'notRecognized':
       return {
         title: 'This isn’t a lighting file',
-        message: 'Choose a zone or template from this app, or a mesh configuration database.',
+        message:
+          'Choose a zone or template from this app, or a mesh configuration database. If it’s in a zip archive, unpack it first.',
       };
     case 'damaged':
       return {

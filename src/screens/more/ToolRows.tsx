@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Leaf from 'lucide-react-native/icons/leaf';
@@ -11,13 +11,17 @@ import { Row } from '../../ui/Row';
 import { RowGroup } from '../../ui/RowGroup';
 import { useZoneSession } from '../common/storeHooks';
 import { useZonePath } from '../common/useZonePath';
+import { countUncomparedDevices } from '../syncStatus/describeSync';
 
 /** The tools that check and finish a job, each with how it stands. */
 export const ToolRows = observer(function ToolRows(): ReactElement {
-  const { devices, compliance, groups } = useZoneSession();
+  const session = useZoneSession();
+  const { devices, compliance, groups } = session;
   const getPath = useZonePath();
   const attentionCount = devices.attentionDeviceIds.length;
-  const { passing, total } = compliance.counts;
+  // The check runs again on every confirmation, so a tab that is out of sight must not observe it.
+  const isCheckShown = useIsFocused() && countUncomparedDevices(session) === 0;
+  const counts = isCheckShown && groups.list.length > 0 && compliance.counts;
   const calibratedCount = groups.list.filter((group) => group.calibration !== null).length;
   return (
     <RowGroup>
@@ -37,7 +41,7 @@ export const ToolRows = observer(function ToolRows(): ReactElement {
         title="Energy code check"
         subtitle={joinDetails(
           ENERGY_CODES[compliance.code].name,
-          total > 0 && `${passing} of ${total} pass`,
+          counts && `${counts.passing} of ${counts.total} pass`,
         )}
         onPress={() => router.push(getPath('energy-code'))}
       />

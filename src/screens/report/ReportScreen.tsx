@@ -6,6 +6,7 @@ import Leaf from 'lucide-react-native/icons/leaf';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Share from 'lucide-react-native/icons/share';
 import Signature from 'lucide-react-native/icons/signature';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { ENERGY_CODES } from '../../domain/energy/codes';
@@ -20,14 +21,15 @@ import { SummaryCard } from '../../ui/SummaryCard';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useZonePath } from '../common/useZonePath';
+import { ComparisonGate } from '../syncStatus/ComparisonGate';
 import { ExportZoneSheet } from '../zones/ExportZoneSheet';
 import { OpenProblems } from './OpenProblems';
 import { ReportDrawing } from './ReportDrawing';
 
 const TITLE = 'Handover report';
 
-export const ReportScreen = observer(function ReportScreen(): ReactElement {
-  const { compliance, data, zoneId } = useZoneSession();
+const ReportPreview = observer(function ReportPreview(): ReactElement {
+  const { compliance, data, diagnostics, zoneId } = useZoneSession();
   const getPath = useZonePath();
   const { runAction, isRunning } = useAction();
   const [isExportOpen, setIsExportOpen] = useState(false);
@@ -66,7 +68,7 @@ export const ReportScreen = observer(function ReportScreen(): ReactElement {
     >
       <SummaryCard
         figure={<ReportDrawing />}
-        title={isReady ? 'Ready to hand over' : formatCount(problemCount, 'open problem')}
+        title={isReady ? 'No known problems' : formatCount(problemCount, 'open problem')}
         message={
           isReady
             ? 'A PDF of how the lighting is set up and what was checked.'
@@ -74,6 +76,16 @@ export const ReportScreen = observer(function ReportScreen(): ReactElement {
         }
       />
       {!isReady && <OpenProblems problems={problems} />}
+      {diagnostics.progress.status !== 'finished' && (
+        <RowGroup>
+          <Row
+            icon={Stethoscope}
+            title="Check devices first"
+            subtitle="So that the report shows how they are today"
+            onPress={() => router.navigate(getPath('check-devices'))}
+          />
+        </RowGroup>
+      )}
       <SectionHeader title="In the report" />
       <RowGroup>
         <Row
@@ -120,3 +132,11 @@ export const ReportScreen = observer(function ReportScreen(): ReactElement {
     </Screen>
   );
 });
+
+export function ReportScreen(): ReactElement {
+  return (
+    <ComparisonGate title={TITLE}>
+      <ReportPreview />
+    </ComparisonGate>
+  );
+}

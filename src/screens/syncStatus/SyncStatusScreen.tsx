@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../ui/Button';
 import { CountRow } from '../../ui/CountRow';
 import { EmptyState } from '../../ui/EmptyState';
+import { Screen } from '../../ui/screen/Screen';
 import { SectionListScreen, type ListSection } from '../../ui/screen/SectionListScreen';
 import { SummaryCard, ToneBadge } from '../../ui/SummaryCard';
 import { DeviceProblems } from '../checkDevices/DeviceProblems';
@@ -46,6 +47,15 @@ export const SyncStatusScreen = observer(function SyncStatusScreen(): ReactEleme
   // Settings that differ count as failed too, but wait for the user's choice.
   const canRetry = failedIds.some((id) => sync.getDeviceState(id).status === 'failed');
   const openDevice = (deviceId: string): void => router.push(getPath('devices', deviceId));
+
+  if (data.devices.size === 0) {
+    const button = <Button label="Add devices" onPress={() => router.push(getPath('discover'))} />;
+    return (
+      <Screen title="Sync status" bottomActions={button}>
+        <EmptyState drawing="devices" title={title} message={message} />
+      </Screen>
+    );
+  }
 
   const sections: ListSection[] = [
     {

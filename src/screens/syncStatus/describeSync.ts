@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { isSyncable } from '../../commissioning/sync/SyncEngine';
 import { formatCount } from '../../domain/labels';
 import type { Device } from '../../domain/schemas';
 import type { ZoneData } from '../../domain/zoneData';
@@ -17,8 +18,22 @@ interface SyncSummary {
   message: string;
 }
 
+export const COMPARING_TEXT = {
+  title: 'Going through the devices…',
+  message: 'Comparing this zone with what each one last confirmed.',
+};
+
+/** Above zero for a moment after a zone opens, while `sync.counts` covers only part of it. */
+export function countUncomparedDevices({ sync, data }: ZoneSession): number {
+  return Math.max(0, [...data.devices.values()].filter(isSyncable).length - sync.counts.total);
+}
+
 /** How far the devices have confirmed the zone's settings. Being offline is no error. */
-export function describeSync({ sync, data, connectionState }: ZoneSession): SyncSummary {
+export function describeSync(session: ZoneSession): SyncSummary {
+  if (countUncomparedDevices(session) > 0) {
+    return { ...COMPARING_TEXT, icon: RefreshCw, tone: 'neutral' };
+  }
+  const { sync, data, connectionState } = session;
   const { total, waiting, failed } = sync.counts;
   const conflictCount = listConflictingDevices(data).length;
   const unmanagedCount = listUnmanagedDevices(data).length;

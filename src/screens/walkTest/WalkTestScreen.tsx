@@ -34,7 +34,7 @@ const GroupWalkTest = observer(function GroupWalkTest({ group }: { group: Group 
         bottomActions={<Button label="Add a sensor" onPress={openMembers} />}
       >
         <EmptyState
-          drawing="scan"
+          drawing="devices"
           title="No sensor to test"
           message="No motion sensor switches this group’s lights yet."
         />

@@ -1,0 +1,293 @@
+import { act, screen } from '@testing-library/react-native';
+import { readFileSync } from 'node:fs';
+import { updateDevice } from '../../../src/domain/deviceEdits';
+import { getZonePath } from '../../../src/screens/common/useZonePath';
+import { COMPARING_TEXT, describeSync } from '../../../src/screens/syncStatus/describeSync';
+import { exportZoneFile, importAndOpenZone } from '../../stores/fileTransfer';
+import { renderApp } from '../../support/renderApp';
+import { createTestSite, findDevice } from '../../support/testSite';
+
+/** A synced zone with one light in the group "Office". */
+async function createOffice() {
+  const site = createTestSite({ transport: 'fake' });
+  const phone = site.createPhoneWithZone();
+  const node = site.mesh.addNode('fixture');
+  const groupId = await site.commissionGroup(phone, 'Office', [node], 'privateOffice');
+  const openScreen = (...segments: string[]) =>
+    renderApp(site, phone, getZonePath(phone.session.zoneId, ...segments));
+  const setTimeoutS = (occupancyTimeoutS: number) =>
+    phone.session.groups.updateSensorSettings(groupId, { occupancyTimeoutS });
+  return { site, phone, node, groupId, openScreen, setTimeoutS };
+}
+
+describe('More', () => {
+  it('shows an edit made with Bluetooth off as waiting, not as an error', async () => {
+    const { phone, openScreen, setTimeoutS } = await createOffice();
+    phone.fakeTransport.setBluetoothState('off');
+    setTimeoutS(300);
+
+    await openScreen('more');
+
+    expect(screen.getByText('1 device waiting')).toBeOnTheScreen();
+  });
+
+  it('shares the log', async () => {
+    const { phone, openScreen } = await createOffice();
+    const user = await openScreen('more');
+
+    await user.press(/^Export logs/);
+
+    expect(phone.files.sharedFiles.map(({ name }) => name)).toEqual(['Lighting Control log.txt']);
+  });
+});
+
+describe('Sync status', () => {
+  it('gives no verdict on a zone whose devices have not all been compared', async () => {
+    const { phone } = await createOffice();
+    const { zoneId } = phone.session;
+    phone.app.closeZone();
+
+    expect(describeSync(phone.app.openZone(zoneId))).toMatchObject(COMPARING_TEXT);
+  });
+
+  it('names what a silent device has not saved, and sends it on Retry', async () => {
+    const { site, phone, node, openScreen, setTimeoutS } = await createOffice();
+    const removeFault = node.addFault({ effect: 'ignore' });
+    setTimeoutS(300);
+    await site.waitForSync(phone);
+    const user = await openScreen('sync');
+    expect(screen.getByText(/^Not saved: sensor settings/)).toBeOnTheScreen();
+
+    removeFault();
+    await user.press('Retry all');
+    await user.waitForText('Everything is saved', 3000);
+
+    expect(node.state.lc.properties.runTimeMs).toBe(300_000);
+  });
+
+  it('adds a device with a conflicting address again', async () => {
+    const { phone, node, openScreen } = await createOffice();
+    const conflict = { hasAddressConflict: true, isManaged: false, state: 'failed' } as const;
+    phone.session.context.document.commit([updateDevice(findDevice(phone, node).id, conflict)]);
+    const user = await openScreen('sync');
+
+    await user.press('Add again');
+
+    expect(phone.session.addQueue.uuids).toEqual([node.uuid]);
+  });
+});
+
+describe('Check devices', () => {
+  async function checkDifferingLight() {
+    const office = await createOffice();
+    office.setTimeoutS(600);
+    await office.site.waitForSync(office.phone);
+    office.node.state.lc.properties.runTimeMs = 300_000;
+    const user = await office.openScreen('check-devices');
+    await user.press('Check all devices');
+    await user.waitForText('1 device needs attention');
+    return { ...office, user };
+  }
+
+  it('sends the zone’s value on Repair', async () => {
+    const { user, node } = await checkDifferingLight();
+
+    await user.press('Repair 1 device');
+    await user.waitForText('No problems found');
+
+    expect(node.state.lc.properties.runTimeMs).toBe(600_000);
+  });
+
+  it('shows a repair as unconfirmed while the device cannot be reached', async () => {
+    const { user, phone } = await checkDifferingLight();
+    await act(async () => phone.fakeTransport.setBluetoothState('off'));
+
+    await user.press('Repair 1 device');
+
+    expect(screen.getByText('1 device still to confirm')).toBeOnTheScreen();
+  });
+
+  it('gives the group the device’s value when the user keeps it', async () => {
+    const { user, phone, groupId } = await checkDifferingLight();
+
+    await user.press('Keep the device’s values');
+
+    expect(phone.session.data.groups.get(groupId)?.occupancyTimeoutS).toBe(300);
+  });
+
+  it('does not report a stopped check as free of problems', async () => {
+    const { node, openScreen } = await createOffice();
+    const user = await openScreen('check-devices');
+    node.addFault({ effect: 'ignore' });
+
+    await user.press('Check all devices');
+    await user.press('Stop');
+
+    expect(screen.getByText('Check stopped')).toBeOnTheScreen();
+  });
+});
+
+describe('Import', () => {
+  it('shows a file that another app opens over the current screen', async () => {
+    const { phone, openScreen } = await createOffice();
+    const user = await openScreen('more');
+
+    await act(async () => phone.files.openFile('notes.txt', new TextEncoder().encode('Hello')));
+    await user.waitForText('This isn’t a lighting file', 3000);
+
+    expect(user.getPathname()).toBe('/import');
+  });
+
+  it('shows the file that launched the app', async () => {
+    const { site, phone } = await createOffice();
+    const bytes = await exportZoneFile(site, phone);
+    const coworker = site.createPhone();
+    expect(coworker.app.library.zones).toEqual([]);
+    coworker.files.openFile('My Lights.zone', bytes);
+
+    const user = await renderApp(site, coworker);
+    await user.press('Import zone');
+
+    expect(coworker.app.library.zones.map(({ name }) => name)).toEqual(['My Lights']);
+  });
+
+  it('merges a file with a lower revision only after confirmation', async () => {
+    const { site, phone, groupId, openScreen, setTimeoutS } = await createOffice();
+    const coworker = site.createPhone();
+    await importAndOpenZone(site, coworker, await exportZoneFile(site, phone));
+    coworker.session.groups.rename(groupId, 'Studio');
+    phone.files.queuePickedFile('My Lights.zone', await exportZoneFile(site, coworker));
+    for (const timeoutS of [60, 120, 180, 240]) setTimeoutS(timeoutS);
+    const user = await openScreen('more');
+
+    await user.press(/^Import file/);
+    await user.press('Choose file');
+    await user.press('Merge into zone');
+    expect(phone.session.data.groups.get(groupId)?.name).toBe('Office');
+    await user.press('Import anyway');
+
+    expect(phone.session.data.groups.get(groupId)?.name).toBe('Studio');
+  });
+
+  it('lists what it skips of a mesh configuration database', async () => {
+    const site = createTestSite({ transport: 'fake' });
+    const phone = site.createPhone();
+    phone.files.queuePickedFile('site.json', readFileSync('test/files/samples/export.cdb.json'));
+    const user = await renderApp(site, phone, '/import');
+
+    await user.press('Choose file');
+
+    expect(screen.getByLabelText(/^Evening, The file has no levels/)).toBeOnTheScreen();
+  });
+});
+
+describe('Templates', () => {
+  it('saves the open zone under the typed name', async () => {
+    const { openScreen } = await createOffice();
+    const user = await openScreen('templates');
+
+    await user.press('Save this zone as a template');
+    await user.typeText('Template name', 'Standard floor');
+    await user.press('Save');
+
+    expect(screen.getByRole('button', { name: 'Apply Standard floor' })).toBeOnTheScreen();
+  });
+
+  it('restores a deleted template from its exported file', async () => {
+    const { phone, openScreen } = await createOffice();
+    phone.app.templates.saveZoneAsTemplate(phone.session.data, 'Standard floor');
+    const user = await openScreen('templates');
+    await user.press('Options for Standard floor');
+    await user.press('Export');
+    await user.press('Options for Standard floor');
+    await user.press('Delete');
+    await user.press('Delete template');
+    expect(screen.getByText('No templates yet')).toBeOnTheScreen();
+
+    const [file] = phone.files.sharedFiles;
+    phone.files.queuePickedFile(file.name, file.bytes);
+    await user.press('Import a template file');
+    await user.press('Import template');
+    await user.press('Done');
+
+    expect(screen.getByRole('button', { name: 'Apply Standard floor' })).toBeOnTheScreen();
+  });
+
+  it('creates the missing groups and applies their settings', async () => {
+    const { phone, openScreen } = await createOffice();
+    phone.app.templates.saveZoneAsTemplate(phone.session.data, 'Standard floor');
+    phone.app.openZone(phone.app.library.createZone());
+    const user = await openScreen('templates');
+    await user.press('Apply Standard floor');
+    await user.press('Apply template');
+
+    await user.press('Create 1 missing group');
+
+    expect(phone.session.groups.list).toMatchObject([
+      { name: 'Office', roomType: 'privateOffice' },
+    ]);
+  });
+});
+
+describe('Energy code check', () => {
+  it('passes a group once its one-tap fix has reached the light', async () => {
+    const { node, openScreen, setTimeoutS } = await createOffice();
+    setTimeoutS(1800);
+    const user = await openScreen('energy-code');
+
+    await user.press('Set to 20 min, Office');
+    await user.waitForText('Passing');
+
+    expect(node.state.lc.properties.runTimeMs).toBeLessThanOrEqual(20 * 60_000);
+  });
+});
+
+describe('Walk test', () => {
+  async function startWalkTest() {
+    const office = await createOffice();
+    const user = await office.openScreen('groups', office.groupId, 'walk-test');
+    await user.press('Start walk test');
+    await user.waitUntil(() => office.phone.session.walkTest.run?.status === 'running');
+    return { ...office, user };
+  }
+
+  it('records a detection and the timeout as passed', async () => {
+    const { user, node } = await startWalkTest();
+
+    node.triggerMotion();
+    await user.waitForText('Sees motion now');
+    await user.waitForText('Everything works');
+    await user.press('Finish');
+
+    expect(screen.getByText('Walk test passed')).toBeOnTheScreen();
+  });
+
+  it('keeps the screen awake only while it runs', async () => {
+    const { user, phone } = await startWalkTest();
+    expect(phone.system.isScreenKeptAwake).toBe(true);
+
+    await user.press('Cancel');
+
+    expect(phone.system.isScreenKeptAwake).toBe(false);
+  });
+
+  it('shows the real timeout as waiting after the connection is lost', async () => {
+    const { user, phone } = await startWalkTest();
+
+    await act(async () => phone.fakeTransport.setBluetoothState('off'));
+    await user.press('Finish');
+
+    expect(screen.getByText('Saved in 0 of 1 light · 1 waiting')).toBeOnTheScreen();
+  });
+});
+
+describe('Handover report', () => {
+  it('shares a PDF named after the zone', async () => {
+    const { phone, openScreen } = await createOffice();
+    const user = await openScreen('report');
+
+    await user.press('Share PDF');
+
+    expect(phone.files.sharedPdfs).toMatchObject([{ name: 'My Lights handover report.pdf' }]);
+  });
+});
