@@ -25,7 +25,7 @@ export function getPhaseIndex(kind: SettingKind): number {
 
 /** Whether the kind's messages use the application key, and so get no reply from an unbound model. */
 export function needsBinding(kind: SettingKind): boolean {
-  return getPhaseIndex(kind) > SETTING_PHASES.indexOf('publication');
+  return getPhaseIndex(kind) > SETTING_PHASES.indexOf('subscription');
 }
 
 export function isKeyOrBinding(kind: SettingKind | undefined): boolean {

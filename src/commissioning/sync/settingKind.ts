@@ -10,8 +10,9 @@ export const SETTING_PHASES = [
   'key',
   'reach',
   'binding',
-  'subscription',
   'publication',
+  /** The last configuration write is read again, and a subscription list is the shorter reply. */
+  'subscription',
   'property',
   'mode',
   'time',
@@ -49,6 +50,8 @@ export interface SettingKind {
   read(link: DeviceLink, setting: Setting): Promise<SettingValue>;
   /** Removes a setting that is no longer planned. Without it, the device keeps the setting. */
   undo?(link: DeviceLink, setting: Omit<Setting, 'value'>): Promise<void>;
+  /** What `read` returns after `undo`, for a kind whose undo a power cut can lose. */
+  readonly undoneValue?: SettingValue;
   /** The other settings that a write or undo may change. They are marked unknown before it. */
   listAffectedKeys?(link: DeviceLink, key: string, operation: 'write' | 'undo'): string[];
   /** Runs before the first of consecutive writes of this kind; its result runs after the last, also on failure. */
