@@ -50,6 +50,7 @@ async function setTimePublication(link: DeviceLink, publishAddress: number): Pro
 export const timePublicationKind: SettingKind = {
   name: TIME_PUBLICATION_KEY,
   phase: 'publication',
+  undoneValue: UNASSIGNED_ADDRESS,
   write: (link, { value }) => setTimePublication(link, Number(value)),
   async read(link) {
     const dst = link.device.unicastAddress;

@@ -143,7 +143,11 @@ export class DevicePass {
   private async undo(link: DeviceLink, step: SyncStep): Promise<void> {
     const { key, kind } = step;
     this.markUnknown(link, step, 'undo');
-    await kind.undo?.(link, { key, args: parseSettingKey(key).args });
+    const { args } = parseSettingKey(key);
+    await kind.undo?.(link, { key, args });
+    if (kind.undoneValue !== undefined) {
+      this.host.flashChecks.noteWrite(link, kind, { key, args, value: kind.undoneValue });
+    }
     recordSettings(link.context.statuses, link.device.id, [key], undefined);
   }
 

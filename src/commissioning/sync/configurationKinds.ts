@@ -95,6 +95,7 @@ async function readSubscriptions(link: DeviceLink, args: string[]): Promise<numb
 const subscription: SettingKind = {
   name: 'subscription',
   phase: 'subscription',
+  undoneValue: false,
   async write(link, { key, args }) {
     const params = { ...parseModel(args), address: Number(args[2]) };
     const dst = link.device.unicastAddress;
@@ -149,6 +150,7 @@ async function setPublication(
 const publication: SettingKind = {
   name: 'publication',
   phase: 'publication',
+  undoneValue: formatPublication(UNASSIGNED_ADDRESS, 0),
   write: (link, setting) => setPublication(link, setting, parsePublication(setting.value)),
   async read({ device, request }, { args }) {
     const dst = device.unicastAddress;
