@@ -8,6 +8,9 @@ import { TemplateStore } from './TemplateStore';
 import { ZoneLibraryStore } from './ZoneLibraryStore';
 import { ZoneSession } from './ZoneSession';
 
+/** iOS suspends an app about 5 s after it has left the foreground. */
+const BACKGROUND_RESTORE_TIMEOUT_MS = 4000;
+
 /** The root of the app's state. One zone is open at a time, because the phone has one radio. */
 export class AppStore {
   readonly bluetooth: BluetoothStore;
@@ -17,6 +20,7 @@ export class AppStore {
 
   private readonly openSession = observable.box<ZoneSession | null>(null, { deep: false });
   private readonly unsubscribe: Unsubscribe;
+  private isForeground = true;
 
   constructor(readonly services: Services) {
     this.bluetooth = new BluetoothStore(services);
@@ -24,8 +28,9 @@ export class AppStore {
     this.templates = new TemplateStore(services);
     this.imports = new ImportStore(services, this.library.repository, this.templates);
     this.unsubscribe = services.system.onForegroundChange((isForeground) => {
-      if (!isForeground) this.session?.saveOverview();
-      services.transport.setForeground(isForeground);
+      this.isForeground = isForeground;
+      if (isForeground) services.transport.setForeground(true);
+      else void this.enterBackground();
     });
   }
 
@@ -66,5 +71,16 @@ export class AppStore {
     this.bluetooth.dispose();
     this.imports.dispose();
     this.unsubscribe();
+  }
+
+  /** A light that the app is driving is out of automatic control, so it is restored first. */
+  private async enterBackground(): Promise<void> {
+    const { clock, transport } = this.services;
+    const releaseRadio = (): void => transport.setForeground(this.isForeground);
+    this.session?.saveOverview();
+    const cancelTimeout = clock.startTimer(BACKGROUND_RESTORE_TIMEOUT_MS, releaseRadio);
+    if (this.session?.isDrivingLights) await this.session.restoreLights();
+    cancelTimeout();
+    releaseRadio();
   }
 }

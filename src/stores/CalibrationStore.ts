@@ -88,6 +88,17 @@ export class CalibrationStore {
     return this.completion;
   }
 
+  /** Ends a measurement as a lost connection does. Resolves once the lights have been restored. */
+  interrupt(): Promise<void> {
+    const { run } = this;
+    if (run?.status === 'measuring') {
+      const { groupId, readings } = run;
+      this.abortController.abort();
+      this.setRun({ groupId, readings, status: 'failed', cause: 'connectionLost' });
+    }
+    return this.completion;
+  }
+
   accept(): void {
     const { run } = this;
     if (run?.status !== 'finished') throw new Error(`Cannot accept with status=${run?.status}`);

@@ -2,7 +2,11 @@ import { observable, runInAction } from 'mobx';
 
 import type { LightingEngines } from '../commissioning/automation/engines';
 import { LightPreview } from '../commissioning/automation/LightPreview';
-import { createGroupProfile, getGroupLimitations } from '../commissioning/automation/lightProfiles';
+import {
+  createGroupProfile,
+  getGroupLimitations,
+  listLightProfiles,
+} from '../commissioning/automation/lightProfiles';
 import { countSavedLights } from '../commissioning/automation/savedCounts';
 import type { SyncCounts } from '../commissioning/sync/syncState';
 import type { ZoneContext } from '../commissioning/zoneContext';
@@ -61,7 +65,10 @@ export class CircadianStore {
 
   /** Under automatic control, a point has a short fade and lights an empty room for one timeout. */
   isAutomatic(groupId: string): boolean {
-    return createGroupProfile(this.engines.live.getIndex(), groupId).isAutomatic;
+    const index = this.engines.live.getIndex();
+    // A light may take its automatic control from another of its groups.
+    const profiles = [createGroupProfile(index, groupId), ...listLightProfiles(index, [groupId])];
+    return profiles.some(({ isAutomatic }) => isAutomatic);
   }
 
   /** The curve as the group's lights will follow it. */

@@ -2,13 +2,20 @@ import { compareShallow, computed, makeObservable } from 'mobx';
 
 import { ClockKeeper } from '../commissioning/automation/ClockKeeper';
 import type { LightingEngines } from '../commissioning/automation/engines';
-import { getGroupLimitations } from '../commissioning/automation/lightProfiles';
-import { measureGroupUsage } from '../commissioning/automation/programCapacity';
+import {
+  getGroupLimitations,
+  listLightProfiles,
+  memoizeByProfile,
+} from '../commissioning/automation/lightProfiles';
 import { countSavedLights } from '../commissioning/automation/savedCounts';
 import type { SyncCounts } from '../commissioning/sync/syncState';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import type { LightLimitations } from '../domain/automation/lightAbilities';
-import { NIGHTLY_RETURN_TIME, planTimer } from '../domain/automation/lightProgram';
+import {
+  NIGHTLY_RETURN_TIME,
+  planLightProgram,
+  planTimer,
+} from '../domain/automation/lightProgram';
 import { findNextRunMs } from '../domain/automation/localTime';
 import {
   createTimer,
@@ -76,10 +83,15 @@ export class TimerStore {
     return getGroupLimitations(this.engines.live.getIndex(), groupIds);
   }
 
-  /** The "HH:mm" at which a dim button's override ends; null when the group needs no such entry. */
+  /** The "HH:mm" at which a dim button's override ends; null when none of the group's lights has such an entry. */
   getNightlyReturnTime(groupId: string): string | null {
-    const { usage } = measureGroupUsage(this.engines.live.getIndex(), groupId).schedule;
-    return usage.nightlyReturn > 0 ? NIGHTLY_RETURN_TIME : null;
+    const hasNightlyReturn = memoizeByProfile((profile) =>
+      planLightProgram(this.document.data, profile).entries.some(
+        ({ source }) => source === 'nightlyReturn',
+      ),
+    );
+    const profiles = listLightProfiles(this.engines.live.getIndex(), [groupId]);
+    return profiles.some(hasNightlyReturn) ? NIGHTLY_RETURN_TIME : null;
   }
 
   /** Returns the ID of the new timer. */

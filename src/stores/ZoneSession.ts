@@ -59,6 +59,7 @@ export class ZoneSession {
   readonly walkTest: WalkTestStore;
   readonly compliance: ComplianceStore;
 
+  private readonly reservations: LightReservations;
   private readonly connection = observable.box<ConnectionState>('disconnected');
   private readonly cleanups: Unsubscribe[] = [];
 
@@ -92,15 +93,19 @@ export class ZoneSession {
     this.setupGuide = new SetupGuideStore(context);
 
     const { sync, live, lights, poller } = this;
-    const reservations = new LightReservations(context, sync, live, lights);
-    const engines = { sync, live, lights, poller, reservations };
+    this.reservations = new LightReservations(context, sync, live, lights);
+    const engines = { sync, live, lights, poller, reservations: this.reservations };
     this.cleanups.push(followManualCct(context, engines));
     this.scenes = new SceneStore(context, engines, automation);
     this.timers = this.registerDisposable(new TimerStore(context, engines));
     this.circadian = this.registerDisposable(new CircadianStore(context, engines));
     this.calibration = this.registerDisposable(new CalibrationStore(context, engines));
     this.walkTest = this.registerDisposable(new WalkTestStore(context, engines));
-    this.compliance = new ComplianceStore(context, { ...engines, groups: this.groups }, services);
+    this.compliance = new ComplianceStore(
+      context,
+      { ...engines, groups: this.groups, diagnostics: this.diagnostics },
+      services,
+    );
 
     transport.open(createMeshNetwork(document, random));
   }
@@ -111,6 +116,11 @@ export class ZoneSession {
 
   get connectionState(): ConnectionState {
     return this.connection.get();
+  }
+
+  /** Whether a preview, a calibration or a walk test has changed lights that must be restored. */
+  get isDrivingLights(): boolean {
+    return this.reservations.hasReservations || this.walkTest.run !== null;
   }
 
   renameZone(name: string): void {
@@ -124,6 +134,16 @@ export class ZoneSession {
       { dst, opcode: 'HEALTH_ATTENTION_SET', params: { durationS: IDENTIFY_DURATION_S } },
       { priority: 'live' },
     );
+  }
+
+  /** Ends every preview, calibration and walk test. Resolves once their lights have been restored. */
+  async restoreLights(): Promise<void> {
+    await Promise.all([
+      this.scenes.endPreview(),
+      this.circadian.stopPreview(),
+      this.calibration.interrupt(),
+      this.walkTest.interrupt(),
+    ]);
   }
 
   /** Stores what the Zone list shows. A failed write only leaves the previous overview in place. */

@@ -34,6 +34,8 @@ interface SavedLight {
 
 /** Lets a preview or a calibration drive a group's lights, and restores them afterwards. */
 export class LightReservations {
+  private reservationCount = 0;
+
   constructor(
     private readonly context: ZoneContext,
     private readonly sync: SyncEngine,
@@ -41,12 +43,17 @@ export class LightReservations {
     private readonly lights: LightControl,
   ) {}
 
+  get hasReservations(): boolean {
+    return this.reservationCount > 0;
+  }
+
   /** Pauses the sync of the lights and stores their state. Rejects only when that cannot be stored. */
   async reserveGroup(groupId: string): Promise<LightReservation> {
     const lights = listGroupLights(this.live.getIndex(), [groupId]).filter(
       (light) => light.state === 'active' && light.composition !== null,
     );
     const deviceIds = lights.map(({ id }) => id);
+    this.reservationCount += 1;
     const resumeSync = await this.sync.pauseDevices(deviceIds);
     this.lights.cancelCommands(deviceIds);
 
@@ -57,6 +64,7 @@ export class LightReservations {
       await forEachConcurrently(savedLights, CONCURRENT_LIGHT_LIMIT, (light) =>
         this.restore(light),
       );
+      this.reservationCount -= 1;
       resumeSync();
     };
     try {

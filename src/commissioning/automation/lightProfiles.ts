@@ -39,9 +39,14 @@ export function createGroupProfile(index: ZoneIndex, groupId: string): LightProf
   };
 }
 
-export function getGroupLimitations(index: ZoneIndex, groupIds: string[]): LightLimitations {
+/** Leaves out the lights whose models are not known yet. */
+export function listLightProfiles(index: ZoneIndex, groupIds: string[]): LightProfile[] {
   const lights = listGroupLights(index, groupIds).filter((light) => light.composition !== null);
-  return countLimitations(lights.map((light) => createLightProfile(index, light)));
+  return lights.map((light) => createLightProfile(index, light));
+}
+
+export function getGroupLimitations(index: ZoneIndex, groupIds: string[]): LightLimitations {
+  return countLimitations(listLightProfiles(index, groupIds));
 }
 
 /** Returns `compute`, evaluated once for each distinct profile. */

@@ -1,11 +1,12 @@
-import { getLightAbilities } from '../../domain/automation/lightAbilities';
+import { canRecallLit } from '../../domain/automation/lightAbilities';
+import { findSceneEntry } from '../../domain/automation/lightProgram';
 import type { Scene } from '../../domain/schemas';
 import { getRecord } from '../../domain/selectors';
 import { waitFor } from '../../runtime/clock';
 import type { ZoneContext } from '../zoneContext';
 import type { LightingEngines } from './engines';
 import { getHeldSettings } from './heldSettings';
-import { listGroupLights } from './lightProfiles';
+import { createLightProfile, listGroupLights } from './lightProfiles';
 import { createSceneKey } from './sceneSetting';
 
 const RECALL_FADE_MS = 500;
@@ -47,11 +48,17 @@ export async function recallScene(
     }
   }
 
-  for (const light of members.filter((member) => !getLightAbilities(member).canStoreScenes)) {
-    const entry = scene.entries.find(({ groupId }) => light.groupIds.includes(groupId));
+  for (const light of members) {
+    const entry = findSceneEntry(scene, light.groupIds);
     if (!entry) continue;
-    lights.setCct({ type: 'device', id: light.id }, entry.cctK);
-    lights.setLevel({ type: 'device', id: light.id }, entry.level);
+    const profile = createLightProfile(live.getIndex(), light);
+    const target = { type: 'device', id: light.id } as const;
+    if (!profile.canStoreScenes) {
+      lights.setCct(target, entry.cctK);
+      lights.setLevel(target, entry.level);
+    } else if (!canRecallLit(profile)) {
+      lights.setOn(target, entry.level > 0);
+    }
   }
   void poller.refreshDevices(deviceIds);
 }

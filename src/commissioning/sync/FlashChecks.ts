@@ -1,6 +1,7 @@
 import { isBatteryPowered } from '../../domain/capabilities';
 import { hasMeshErrorCode } from '../../mesh/errors';
 import type { CancelTimer } from '../../runtime/clock';
+import { forEachConcurrently } from '../../runtime/concurrency';
 import type { ZoneContext } from '../zoneContext';
 import { needsBinding } from './KindRegistry';
 import type { DeviceLink, Setting, SettingKind } from './settingKind';
@@ -9,6 +10,7 @@ import type { DeviceLink, Setting, SettingKind } from './settingKind';
 const CHECK_DELAY_MS = 2200;
 /** A device cannot lose power and start again between two writes that are closer than this. */
 const MIN_RESTART_TIME_MS = 1500;
+const CONCURRENT_CHECK_COUNT = 4;
 
 interface ConfigurationWrite {
   link: DeviceLink;
@@ -19,12 +21,13 @@ interface ConfigurationWrite {
 
 /**
  * Finds confirmed configuration that a power cut took before it reached the flash memory. A cut takes
- * the latest writes, so only the last write before each pause is read again.
+ * the latest writes, so only the last write before each pause is read again. The reads wait until no
+ * device is being configured, so they do not slow that down.
  */
 export class FlashChecks {
   /** By device ID. */
   private readonly writes = new Map<string, ConfigurationWrite[]>();
-  private readonly timers = new Map<string, CancelTimer>();
+  private cancelTimer: CancelTimer | null = null;
   private isDisposed = false;
 
   /** `onSuspect` receives the keys of all the writes of a device that failed its check. */
@@ -41,26 +44,27 @@ export class FlashChecks {
 
   dispose(): void {
     this.isDisposed = true;
-    for (const cancelTimer of this.timers.values()) cancelTimer();
+    this.cancelTimer?.();
   }
 
   private scheduleCheck(deviceId: string, writes: ConfigurationWrite[]): void {
     const { clock, logger } = this.context;
     if (this.isDisposed) return;
     this.writes.set(deviceId, [...(this.writes.get(deviceId) ?? []), ...writes]);
-    this.timers.get(deviceId)?.();
-    const cancelTimer = clock.startTimer(CHECK_DELAY_MS, () => {
-      this.checkDevice(deviceId).catch((error: unknown) =>
-        logger.warn('Flash check failed', { deviceId, error: String(error) }),
-      );
+    this.cancelTimer?.();
+    this.cancelTimer = clock.startTimer(CHECK_DELAY_MS, () => {
+      this.cancelTimer = null;
+      forEachConcurrently([...this.writes.keys()], CONCURRENT_CHECK_COUNT, (id) =>
+        this.checkDevice(id),
+      ).catch((error: unknown) => logger.warn('Flash check failed', { error: String(error) }));
     });
-    this.timers.set(deviceId, cancelTimer);
   }
 
+  /** Does nothing once a later write has scheduled the next check. */
   private async checkDevice(deviceId: string): Promise<void> {
+    if (this.cancelTimer !== null || this.isDisposed) return;
     const writes = (this.writes.get(deviceId) ?? []).sort((a, b) => a.timeMs - b.timeMs);
     this.writes.delete(deviceId);
-    this.timers.delete(deviceId);
     try {
       if (await this.holdsWrites(deviceId, writes)) return;
     } catch (error) {

@@ -10,6 +10,7 @@ import {
 } from './circadianCurve';
 import { ALL_ABILITIES, canRecallLit, type LightAbilities } from './lightAbilities';
 import { EVERY_DAY, parseTimeOfDay } from './localTime';
+import type { SceneEntry } from './sceneEdits';
 
 /** All that a light's program depends on. Lights with equal profiles have equal programs. */
 export interface LightProfile extends LightAbilities {
@@ -204,10 +205,12 @@ function getHiddenSceneNumber({ isOn, level, cctK }: SceneState): number {
 }
 
 /** A light in several groups of a scene takes the entry of the first of them. */
+export function findSceneEntry(scene: Scene, groupIds: string[]): SceneEntry | undefined {
+  return groupIds.flatMap((id) => scene.entries.filter(({ groupId }) => groupId === id))[0];
+}
+
 function findSceneState(scene: Scene, light: LightProfile): SceneState | undefined {
-  const [entry] = light.groupIds.flatMap((groupId) =>
-    scene.entries.filter((candidate) => candidate.groupId === groupId),
-  );
+  const entry = findSceneEntry(scene, light.groupIds);
   if (!entry) return undefined;
   const isOn = entry.level > 0;
   return { isOn, level: isOn ? entry.level : null, cctK: entry.cctK };

@@ -1,4 +1,4 @@
-import { createTestRoom, HOUR_MS, UNTIL_VACANT_MS } from '../automation/testRoom';
+import { createTestRoom, HOUR_MS, recallScene, UNTIL_VACANT_MS } from '../automation/testRoom';
 
 const ON_BUTTON = 1;
 
@@ -61,6 +61,36 @@ describe('a group of Telink lights', () => {
     await office.clock.advanceTime(UNTIL_VACANT_MS);
 
     expect([office.getLevels(), office.getControlMode()]).toEqual([[0], 'automatic']);
+  });
+
+  it('comes on for one timeout when the app recalls a scene', async () => {
+    const office = await createTelinkRoom();
+    const sceneId = office.createScene(40);
+    await office.waitForSync();
+
+    await recallScene(office, sceneId);
+    const recalledLevels = office.getLevels();
+    await office.clock.advanceTime(UNTIL_VACANT_MS);
+
+    expect([recalledLevels, office.getLevels()]).toEqual([[100], [0]]);
+  });
+
+  it('goes off when the app recalls a scene at level 0', async () => {
+    const office = await createTelinkRoom();
+    const sceneId = office.createScene(0);
+    await office.waitForSync();
+    await office.clock.advanceTime(10_000);
+    office.room.triggerMotion();
+
+    await recallScene(office, sceneId);
+
+    expect(office.getLevels()).toEqual([0]);
+  });
+
+  it('reports no nightly return for its dim buttons', async () => {
+    const { session, groupId } = await createTelinkRoom(['twoElementFixture', 'wallSwitch']);
+
+    expect(session.timers.getNightlyReturnTime(groupId)).toBeNull();
   });
 
   it('reports the lights whose timeout an on button stops', async () => {
