@@ -2,6 +2,7 @@ import { computed } from 'mobx';
 
 import type { LightControl } from '../commissioning/live/LightControl';
 import type { LiveState } from '../commissioning/live/LiveState';
+import type { Diagnostics } from '../commissioning/maintenance/Diagnostics';
 import { findLightAutomation } from '../commissioning/planner/zoneIndex';
 import type { SyncEngine } from '../commissioning/sync/SyncEngine';
 import type { SyncStatus } from '../commissioning/sync/syncState';
@@ -33,6 +34,7 @@ interface Engines {
   live: LiveState;
   lights: LightControl;
   groups: GroupStore;
+  diagnostics: Diagnostics;
 }
 
 /** The energy code check of the open zone, its fixes, and the handover report. */
@@ -122,6 +124,10 @@ export class ComplianceStore {
   private getVerification(device: Device): Verification {
     if (device.state !== 'active') return 'incomplete';
     if (this.engines.live.getDevice(device.id).isOnline === false) return 'notResponding';
-    return VERIFICATIONS[this.engines.sync.getDeviceState(device.id).status];
+    const findingKinds = this.engines.diagnostics.listFindings(device.id).map(({ kind }) => kind);
+    if (findingKinds.includes('fault')) return 'fault';
+    const verification = VERIFICATIONS[this.engines.sync.getDeviceState(device.id).status];
+    const isBatteryLow = findingKinds.includes('lowBattery');
+    return verification === 'verified' && isBatteryLow ? 'lowBattery' : verification;
   }
 }

@@ -34,6 +34,13 @@ describe.each(TRANSPORT_KINDS)('over the %s transport', (transport) => {
     expect(compliance.counts).toEqual({ passing: 1, toFix: 0, notChecked: 0, total: 1 });
   });
 
+  test('a device that reports a fault is an open problem of the report', async () => {
+    const { site, phone, nodes, compliance } = await createOffice();
+    nodes[0].setHealthFaults([0x0d]);
+    await site.clock.resolvePromise(phone.session.diagnostics.checkDevices());
+    expect(compliance.reportSummary.problems).toMatchObject([{ label: 'Reports a fault' }]);
+  });
+
   test('after the timeout fix, the lights are off 20 minutes after the last motion', async () => {
     const { site, nodes, applyFirstFix, setTimeoutMinutes } = await createOffice();
     await setTimeoutMinutes(30);

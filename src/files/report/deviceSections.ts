@@ -22,6 +22,8 @@ export const VERIFICATION_STATUSES: Record<Verification, [Tone, string]> = {
   failed: ['danger', 'Settings failed'],
   differs: ['danger', 'Settings differ'],
   notResponding: ['danger', 'Not responding'],
+  fault: ['danger', 'Reports a fault'],
+  lowBattery: ['warning', 'Battery low'],
   incomplete: ['danger', 'Setup unfinished'],
   unmanaged: ['neutral', 'Not managed'],
 };

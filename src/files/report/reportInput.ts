@@ -3,7 +3,15 @@ import type { Device } from '../../domain/schemas';
 import type { ZoneData } from '../../domain/zoneData';
 
 export type Verification =
-  'verified' | 'waiting' | 'failed' | 'differs' | 'notResponding' | 'incomplete' | 'unmanaged';
+  | 'verified'
+  | 'waiting'
+  | 'failed'
+  | 'differs'
+  | 'notResponding'
+  | 'fault'
+  | 'lowBattery'
+  | 'incomplete'
+  | 'unmanaged';
 
 export interface ReportInput {
   data: ZoneData;

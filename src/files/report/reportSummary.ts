@@ -5,7 +5,7 @@ import type { Tone } from './parts';
 import type { ReportInput } from './reportInput';
 
 export interface OpenProblem {
-  source: 'devices' | 'energyCode' | 'walkTest';
+  source: 'sync' | 'devices' | 'energyCode' | 'walkTest';
   tone: Tone;
   label: string;
   /** The devices or groups that have the problem. */
@@ -42,7 +42,8 @@ export function createReportSummary({
     .filter(([verification]) => verification !== 'verified')
     .map(([verification, [tone, label]]): OpenProblem => {
       const records = devices.filter((_, index) => verifications[index] === verification);
-      return { source: 'devices', tone, label, records };
+      const isSyncProblem = verification === 'waiting' || verification === 'unmanaged';
+      return { source: isSyncProblem ? 'sync' : 'devices', tone, label, records };
     });
   const groupProblems: OpenProblem[] = [
     { source: 'energyCode', tone: 'danger', label: 'Code: to fix', records: listGroups('toFix') },

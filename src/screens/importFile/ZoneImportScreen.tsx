@@ -81,6 +81,9 @@ export function ZoneImportScreen({
         isDestructive: true,
       }));
     if (needsConfirmation && !isOlderFileConfirmed) return;
+    // Another app may have opened a different file while the confirmation was showing.
+    const { state } = app.imports;
+    if (state.status !== 'preview' || state.preview !== preview) return;
     await app.imports.apply({ isOlderFileConfirmed });
   };
 

@@ -12,10 +12,10 @@ import { useZonePath } from '../common/useZonePath';
 export function OpenProblems({ problems }: { problems: readonly OpenProblem[] }): ReactElement {
   const getPath = useZonePath();
 
-  const getFixPath = ({ source, tone, records }: OpenProblem): string => {
+  const getFixPath = ({ source, records }: OpenProblem): string => {
     if (source === 'energyCode') return getPath('energy-code');
     if (source === 'walkTest') return getPath('groups', records[0]?.id ?? '', 'walk-test');
-    return getPath(tone === 'danger' ? 'check-devices' : 'sync');
+    return getPath(source === 'sync' ? 'sync' : 'check-devices');
   };
 
   return (
