@@ -45,7 +45,10 @@ export async function storeScene(
     );
     assertSuccess(key, await link.request({ dst, opcode: 'SCENE_STORE', params }));
     if (target.isAutomatic) await assertNoWalkTest(link, key);
-    if (await isUndisturbed()) return;
+    if (!(await isUndisturbed())) continue;
+    // Firmware may end the current scene by itself, so the last attempt does not depend on it.
+    const isLastAttempt = attempt === MAX_STORE_ATTEMPT_COUNT - 1;
+    if (isLastAttempt || (await readCurrentScene(link)) === params.sceneNumber) return;
   }
   throw new MeshError('refused', `The light kept changing while setting ${key} was stored`);
 }
@@ -56,18 +59,29 @@ async function driveToScene(
   current: LightState,
   target: LightState,
 ): Promise<() => Promise<boolean>> {
-  // The light may clamp or round its output, so its own status is the reference.
+  // The light may clamp its output, so its own status is the reference. The status of a retransmitted
+  // Set can show another phone's value, so one that differs from the target is asked for again.
   if (!target.isAutomatic) {
-    const output = await setOutput(link, target);
+    let output = await setOutput(link, target);
+    if (output.level !== target.level || output.cctK !== target.cctK) {
+      output = await setOutput(link, target);
+    }
     return async () => compareShallow(await readOutput(link), output);
   }
-  const cctK = await driveLight(link, current, target);
+  let cctK = await driveLight(link, current, target);
+  if (cctK !== target.cctK) cctK = await driveLight(link, { ...target, cctK }, target);
   return async () => {
     if (!compareShallow(await readLcLevels(link), target.lcLevels)) return false;
     if (cctK !== null && (await readOutput(link)).cctK !== cctK) return false;
     const isOn = await readIsControllerOn(link);
     return isOn === target.isOn && (isOn || (await readIsAutomatic(link)));
   };
+}
+
+/** Any change after Scene Store ends the current scene, also one that has been undone since. */
+async function readCurrentScene({ device, request }: DeviceLink): Promise<number> {
+  const dst = getModelAddress(device, ModelId.sceneServer);
+  return (await request({ dst, opcode: 'SCENE_GET', params: {} })).params.currentScene;
 }
 
 /** Each recall would bring back the short times of another phone's walk test. */

@@ -20,6 +20,22 @@ test.each([
   expect(light.state.scenes[1]).toMatchObject({ cctK: 3000, properties: { runLevel: 40 } });
 });
 
+test('a scene is stored again when another phone changed the light and then put it back', async () => {
+  const office = await createTestRoom({ kinds: ['fixture'] });
+  const [light] = office.lights;
+  const { sentMessages } = office.phone.fakeTransport;
+  office.createScene(40);
+  await office.clock.waitUntil(() => sentMessages.at(-1)?.opcode === 'SCENE_STORE');
+  light.state.lc.properties.runLevel = 90;
+  await office.clock.waitUntil(() => 1 in light.state.scenes);
+
+  light.state.lc.properties.runLevel = 40;
+  light.state.activeScene.sceneNumber = 0;
+  await office.waitForSync();
+
+  expect(light.state.scenes[1].properties.runLevel).toBe(40);
+});
+
 test("a scene does not keep the short timeout of another phone's walk test", async () => {
   const office = await createTestRoom({ kinds: ['fixture'] });
   const { site, clock } = office;
