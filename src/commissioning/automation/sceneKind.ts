@@ -1,17 +1,14 @@
 import { compareShallow } from 'mobx';
 
 import { parseSettingKey } from '../../domain/settingKeys';
-import { type LcProperty, SceneStatus } from '../../mesh/messageParams';
+import { SceneStatus } from '../../mesh/messageParams';
 import { ModelId } from '../../mesh/models';
 import type { DevicePlan } from '../planner/DevicePlan';
-import {
-  LC_MODE_KEY,
-  listSceneCapturedSettings,
-  OCCUPANCY_MODE_KEY,
-} from '../planner/lightControl';
+import { LC_MODE_KEY, listSceneCapturedSettings } from '../planner/lightControl';
 import { assertSuccess } from '../sync/confirmation';
 import type { DeviceLink, SettingKind } from '../sync/settingKind';
 import { recordSettings } from '../sync/syncSteps';
+import { writeCapturedSettings } from './capturedSettings';
 import { getHeldSettings } from './heldSettings';
 import {
   driveLight,
@@ -40,6 +37,8 @@ import type { StoringSlots } from './StoringSlots';
 interface StoringLight {
   original: LightState;
   current: LightState;
+  /** Another phone that stores scenes at the same time writes its own captured settings. */
+  mustCheckSettings: boolean;
   restoreKey: string;
 }
 
@@ -78,9 +77,9 @@ export function createSceneKind(slots: StoringSlots): SettingKind {
       if (!light) throw new Error(`prepareWrites has not run for device ${link.device.id}`);
       const state = parseSceneState(setting.value, link.plan);
       const target = { ...state, cctK: state.cctK ?? light.original.cctK };
-      const { current } = light;
+      const { current, mustCheckSettings } = light;
       light.current = UNKNOWN_LIGHT_STATE;
-      await storeScene(link, setting, current, target);
+      await storeScene(link, setting, { current, target, mustCheckSettings });
       light.current = target;
       if (state.cctK === null && target.cctK !== null) {
         recordSettings(link.context.statuses, link.device.id, [CAPTURED_CCT_KEY], target.cctK);
@@ -113,14 +112,17 @@ export function createSceneKind(slots: StoringSlots): SettingKind {
 async function startStoring(link: DeviceLink): Promise<StoringLight> {
   const register = isPlannedAutomatic(link.plan) ? await readSceneRegister(link) : [];
   const heldKeys = register.map(createSceneKey);
-  if (!heldKeys.every((key) => isSceneUpToDate(link, key))) await rewriteRevertedSettings(link);
+  // An outdated scene may have been recalled since the settings were confirmed, which undid them.
+  const hasOutdatedScene = !heldKeys.every((key) => isSceneUpToDate(link, key));
+  if (hasOutdatedScene) await writeCapturedSettings(link);
+  const mustCheckSettings = hasOutdatedScene && link.context.document.data.installations.size > 1;
 
   const current = { ...(await readLightState(link)), lcLevels: await readLcLevels(link) };
   const lcLevels = heldKeys.some((key) => isSceneReplaced(link, key))
     ? chooseLevelsToKeep(link.plan, current.lcLevels)
     : current.lcLevels;
   const original = { ...current, lcLevels };
-  return { original, current, restoreKey: saveRestoreRecord(link, original) };
+  return { original, current, mustCheckSettings, restoreKey: saveRestoreRecord(link, original) };
 }
 
 function isSceneReplaced({ context, device, plan }: DeviceLink, key: string): boolean {
@@ -131,22 +133,6 @@ function isSceneReplaced({ context, device, plan }: DeviceLink, key: string): bo
 function isSceneUpToDate({ context, device, plan }: DeviceLink, key: string): boolean {
   const value = getHeldSettings(context.statuses.get(device.id))[key];
   return String(value).endsWith(formatCapturedSettings(plan));
-}
-
-/** An outdated scene may have been recalled since the settings were confirmed, which undid them. */
-async function rewriteRevertedSettings(link: DeviceLink): Promise<void> {
-  const sceneLevels = getPlannedLcLevels(link.plan);
-  const properties: LcLevels = {};
-  for (const [key, value] of listSceneCapturedSettings(link.plan)) {
-    const [property] = parseSettingKey(key).args as LcProperty[];
-    if (property && !(property in sceneLevels)) properties[property] = Number(value);
-  }
-  await writeLcLevels(link, {}, properties);
-  await link.request({
-    dst: getModelAddress(link.device, ModelId.lcServer),
-    opcode: 'LIGHT_LC_OCCUPANCY_MODE_SET',
-    params: { isEnabled: link.plan.settings.get(OCCUPANCY_MODE_KEY) === true },
-  });
 }
 
 /** A scene's level stays the turn-on level until the next recall, but must not outlive the scene. */

@@ -7,6 +7,7 @@ import { createLcPropertyKey } from '../planner/lightControl';
 import { assertSuccess } from '../sync/confirmation';
 import type { DeviceLink, Setting } from '../sync/settingKind';
 import { WALK_TEST_DIMMED_DURATION_S, WALK_TEST_TIMEOUT_S } from '../walkTest/walkTestSettings';
+import { holdsCapturedSettings, writeCapturedSettings } from './capturedSettings';
 import {
   driveLight,
   getModelAddress,
@@ -25,6 +26,13 @@ const WALK_TEST_TIMES_MS: [LcProperty, number][] = [
   ['prolongTimeMs', WALK_TEST_DIMMED_DURATION_S * 1000],
 ];
 
+interface StoreOptions {
+  current: LightState;
+  target: LightState;
+  /** Whether the scene is stored again unless the light holds all the planned captured settings. */
+  mustCheckSettings: boolean;
+}
+
 /**
  * Motion, a button or another phone can change the light just before Scene Store, and a stored
  * scene cannot be read, so the light is checked after it.
@@ -32,8 +40,7 @@ const WALK_TEST_TIMES_MS: [LcProperty, number][] = [
 export async function storeScene(
   link: DeviceLink,
   { key, args }: Setting,
-  current: LightState,
-  target: LightState,
+  { current, target, mustCheckSettings }: StoreOptions,
 ): Promise<void> {
   const dst = getModelAddress(link.device, ModelId.sceneSetupServer);
   const params = { sceneNumber: Number(args[0]) };
@@ -46,6 +53,10 @@ export async function storeScene(
     assertSuccess(key, await link.request({ dst, opcode: 'SCENE_STORE', params }));
     if (target.isAutomatic) await assertNoWalkTest(link, key);
     if (!(await isUndisturbed())) continue;
+    if (mustCheckSettings && target.isAutomatic && !(await holdsCapturedSettings(link))) {
+      await writeCapturedSettings(link);
+      continue;
+    }
     // Firmware may end the current scene by itself, so the last attempt does not depend on it.
     const isLastAttempt = attempt === MAX_STORE_ATTEMPT_COUNT - 1;
     if (isLastAttempt || (await readCurrentScene(link)) === params.sceneNumber) return;

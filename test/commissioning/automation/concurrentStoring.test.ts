@@ -36,6 +36,25 @@ test('a scene is stored again when another phone changed the light and then put 
   expect(light.state.scenes[1].properties.runLevel).toBe(40);
 });
 
+test('a scene is stored again when another phone wrote its outdated timeout just before', async () => {
+  const office = await createTestRoom({ kinds: ['fixture'] });
+  const { site, lights, groupId } = office;
+  office.createScene(40);
+  await office.waitForSync();
+  const phone = site.createPhone();
+  await importAndOpenZone(site, phone, await exportZoneFile(site, office.phone));
+  await site.waitForSync(phone);
+  phone.session.groups.create('Corridor');
+  phone.session.groups.updateSensorSettings(groupId, { occupancyTimeoutS: 60 });
+  const { sentMessages } = phone.fakeTransport;
+  await office.clock.waitUntil(() => sentMessages.at(-1)?.opcode === 'SCENE_STORE');
+
+  lights[0].state.lc.properties.runTimeMs = TIMEOUT_S * 1000;
+  await site.waitForSync(phone);
+
+  expect(lights[0].state.scenes[1].properties.runTimeMs).toBe(60_000);
+});
+
 test("a scene does not keep the short timeout of another phone's walk test", async () => {
   const office = await createTestRoom({ kinds: ['fixture'] });
   const { site, clock } = office;
