@@ -48,6 +48,7 @@ export function IconTile({
 }
 
 const styles = StyleSheet.create({
-  tile: { alignItems: 'center', justifyContent: 'center' },
+  // Android stores a removed borderWidth as NaN, which breaks the rounded background.
+  tile: { alignItems: 'center', justifyContent: 'center', borderWidth: 0 },
   unknown: { borderWidth: 1, borderStyle: 'dashed' },
 });

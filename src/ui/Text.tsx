@@ -18,22 +18,17 @@ interface TextProps extends NativeTextProps {
   maxScale?: number;
 }
 
-/** Font props for a native `Text` or `TextInput`. */
-export function useFontProps(
+/**
+ * The font at the system's font scale, for use with `allowFontScaling={false}`. Native scaling is
+ * off because Android applies `maxFontSizeMultiplier` to `fontSize` but not to `lineHeight`.
+ */
+export function useFontStyle(
   variant: TextVariant,
   maxScale = typography[variant].maxScale,
-): { style: TextStyle; maxFontSizeMultiplier: number } {
-  const scale = Math.min(useTheme().extraTextScale, maxScale);
+): TextStyle {
+  const scale = Math.min(useTheme().textScale, maxScale);
   const { fontFamily, fontSize, lineHeight, letterSpacing } = typography[variant];
-  return {
-    style: {
-      fontFamily,
-      fontSize: fontSize * scale,
-      lineHeight: lineHeight * scale,
-      letterSpacing,
-    },
-    maxFontSizeMultiplier: Math.max(1, maxScale / scale),
-  };
+  return { fontFamily, fontSize: fontSize * scale, lineHeight: lineHeight * scale, letterSpacing };
 }
 
 export function Text({
@@ -46,12 +41,12 @@ export function Text({
   ...nativeProps
 }: TextProps): ReactElement {
   const { colors } = useTheme();
-  const font = useFontProps(variant, maxScale);
+  const fontStyle = useFontStyle(variant, maxScale);
   return (
     <NativeText
-      maxFontSizeMultiplier={font.maxFontSizeMultiplier}
+      allowFontScaling={false}
       style={[
-        font.style,
+        fontStyle,
         { color: colors[color], textAlign: align },
         isTabular && { fontVariant: ['tabular-nums'] },
         style,

@@ -1,25 +1,44 @@
-import { useContext, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useContext, useEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  AccessibilityInfo,
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+} from 'react-native';
 import { FocusedInputContext } from './KeyboardViewport';
 import { VStack } from './Stack';
-import { Text, useFontProps } from './Text';
+import { Text, useFontStyle } from './Text';
 import { useTheme } from './theme/ThemeProvider';
 import { radius, spacing, type TextVariant } from './theme/tokens';
+
+/** Until the window of an enclosing Modal has focus, Android ignores a request for the keyboard. */
+const AUTO_FOCUS_DELAY_MS = 250;
 
 /** A `TextInput` in the theme's font and colours, with no frame. */
 export function BareInput({
   variant = 'body',
+  autoFocus,
   style,
   onFocus,
   onBlur,
   ...inputProps
 }: TextInputProps & { variant?: TextVariant; 'aria-label': string }): ReactElement {
   const { colors, isDark } = useTheme();
-  const font = useFontProps(variant);
   const inputRef = useRef<TextInput>(null);
   const setFocusedInput = useContext(FocusedInputContext);
   // iOS draws single-line input off centre when it has a lineHeight.
-  const { fontFamily, fontSize } = font.style;
+  const { fontFamily, fontSize } = useFontStyle(variant);
+  // Android fills the selection with this colour as it is, and iOS derives a translucent one.
+  const selectionColor = Platform.OS === 'android' ? `${colors.lightAccent}66` : colors.lightAccent;
+
+  // The native `autoFocus` is too early on Android, and skips `selectTextOnFocus` on iOS.
+  useEffect(() => {
+    if (!autoFocus) return;
+    const timer = setTimeout(() => inputRef.current?.focus(), AUTO_FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
+
   return (
     <TextInput
       ref={inputRef}
@@ -34,8 +53,10 @@ export function BareInput({
       autoCorrect={false}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       placeholderTextColor={colors.textSecondary}
-      selectionColor={colors.lightAccent}
-      maxFontSizeMultiplier={font.maxFontSizeMultiplier}
+      selectionColor={selectionColor}
+      cursorColor={colors.lightAccent}
+      selectionHandleColor={colors.lightAccent}
+      allowFontScaling={false}
       style={[styles.bare, { fontFamily, fontSize, color: colors.textPrimary }, style]}
       {...inputProps}
     />
@@ -43,6 +64,10 @@ export function BareInput({
 }
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  // Neither VoiceOver nor TalkBack announces an element because of its `alert` role.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
   return (
     <Text variant="secondary" color="danger" role="alert">
       {message}

@@ -50,17 +50,20 @@ export const CodeSummaryCard = observer(function CodeSummaryCard(): ReactElement
   return (
     <Card>
       <HStack wrap gap="sm" justify="space-between">
-        <Text color="textSecondary" aria-live="polite">
-          <Text variant="readout">{passing}</Text> of{' '}
-          {formatCount(total, 'group passes', 'groups pass')}
-        </Text>
+        {/* Not nested Texts: Android would clip the number to the smaller lineHeight. */}
+        <HStack accessible aria-live="polite" gap="xs" align="baseline" style={styles.shrink}>
+          <Text variant="readout">{passing}</Text>
+          <Text color="textSecondary" style={styles.shrink}>
+            of {formatCount(total, 'group passes', 'groups pass')}
+          </Text>
+        </HStack>
         <Touchable
           role="button"
           label={`Energy code, ${codeName}`}
           onPress={() => setIsPickerOpen(true)}
           style={[styles.picker, { backgroundColor: colors.surfaceRaised }]}
         >
-          <Text variant="label" style={styles.pickerLabel}>
+          <Text variant="label" style={styles.shrink}>
             {codeName}
           </Text>
           <Icon source={ChevronDown} size={16} />
@@ -98,5 +101,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radius.field,
   },
-  pickerLabel: { flexShrink: 1 },
+  shrink: { flexShrink: 1 },
 });

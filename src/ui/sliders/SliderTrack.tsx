@@ -14,7 +14,12 @@ export function SliderTrack({ slider, style, children }: SliderTrackProps): Reac
   const isDisabled = slider.trackProps['aria-disabled'];
   return (
     <GestureDetector gesture={slider.gesture} touchAction="pan-y">
-      <View {...slider.trackProps} style={[style, isDisabled && { opacity: 0.42 }]}>
+      <View
+        {...slider.trackProps}
+        // Otherwise Android fades each child separately, and covered text shows through the fill.
+        needsOffscreenAlphaCompositing={isDisabled}
+        style={[style, isDisabled && { opacity: 0.42 }]}
+      >
         {children}
       </View>
     </GestureDetector>

@@ -8,8 +8,6 @@ const TABLET_MIN_WIDTH = 700;
 export interface Theme {
   colors: Colors;
   isDark: boolean;
-  /** Multiplies font sizes on top of the system font scale. */
-  extraTextScale: number;
   /** The system font scale times `extraTextScale`. */
   textScale: number;
   /** True when a label and its value no longer fit side by side. */
@@ -20,6 +18,7 @@ export interface Theme {
 const ThemeContext = createContext<Theme | null>(null);
 
 interface ThemeProviderProps {
+  /** Multiplies font sizes on top of the system font scale. */
   extraTextScale?: number;
   children: ReactNode;
 }
@@ -33,7 +32,6 @@ export function ThemeProvider({ extraTextScale = 1, children }: ThemeProviderPro
     return {
       colors: isDark ? darkColors : lightColors,
       isDark,
-      extraTextScale,
       textScale,
       isLargeText: textScale >= LARGE_TEXT_SCALE,
       isTablet,
