@@ -2,6 +2,7 @@
 import './src/platform/installCrypto';
 
 import { registerRootComponent } from 'expo';
+import * as SplashScreen from 'expo-splash-screen';
 import { createElement } from 'react';
 import { BleManager } from 'react-native-ble-plx';
 
@@ -38,6 +39,9 @@ function createServices(): Services {
     system,
   };
 }
+
+// `App` renders nothing until its fonts have loaded, and then hides the splash screen.
+void SplashScreen.preventAutoHideAsync();
 
 const services = createServices();
 registerRootComponent(() => createElement(App, { services }));

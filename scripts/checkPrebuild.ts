@@ -35,9 +35,16 @@ function checkAndroid(mainManifest: string, releaseManifest: string): void {
   assert.match(mainManifest, /android:mimeType="application\/gzip"/);
 }
 
+function readPlistArray(plist: string, key: string): string {
+  return new RegExp(`<key>${key}</key>\\s*<array>(.*?)</array>`, 's').exec(plist)?.[1] ?? '';
+}
+
 function checkIos(infoPlist: string): void {
   assert.match(infoPlist, /NSBluetoothAlwaysUsageDescription/);
   assert.match(infoPlist, /CFBundleDocumentTypes/);
+  // An iPhone in landscape has no room for a field between a sheet's header and the keyboard.
+  assert.doesNotMatch(readPlistArray(infoPlist, 'UISupportedInterfaceOrientations'), /Landscape/);
+  assert.match(readPlistArray(infoPlist, 'UISupportedInterfaceOrientations~ipad'), /Landscape/);
   assert.doesNotMatch(infoPlist, /UIBackgroundModes|NSLocation|NSFaceID|UIFileSharingEnabled/);
 }
 

@@ -1,8 +1,11 @@
 import { ExpoRoot } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { AppProviders } from './AppProviders';
 import type { Services } from './services';
 import { AppStore } from './stores/AppStore';
+import { useTheme } from './ui/theme/ThemeProvider';
 import { useAppFonts } from './ui/theme/useAppFonts';
 
 const routeContext = require.context('./app', true, /\.tsx?$/);
@@ -14,13 +17,26 @@ interface AppProps {
   extraTextScale?: number;
 }
 
+/** The background covers the native root view, which is white on iOS in dark mode too. */
+function Routes(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View
+      onLayout={() => SplashScreen.hide()}
+      style={{ flex: 1, backgroundColor: colors.background }}
+    >
+      <ExpoRoot context={routeContext} />
+    </View>
+  );
+}
+
 export function App({ services, extraTextScale }: AppProps): ReactElement | null {
   const [app] = useState(() => new AppStore(services));
   const areFontsReady = useAppFonts();
   if (!areFontsReady) return null;
   return (
     <AppProviders app={app} extraTextScale={extraTextScale}>
-      <ExpoRoot context={routeContext} />
+      <Routes />
     </AppProviders>
   );
 }
