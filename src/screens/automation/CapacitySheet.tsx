@@ -2,9 +2,9 @@ import Clock from 'lucide-react-native/icons/clock';
 import Moon from 'lucide-react-native/icons/moon';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sunrise from 'lucide-react-native/icons/sunrise';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { Card } from '../../ui/Card';
-import { Sheet } from '../../ui/overlays/Sheet';
+import { Sheet, type SheetHandle } from '../../ui/overlays/Sheet';
 import { Row } from '../../ui/Row';
 import { RowGroup } from '../../ui/RowGroup';
 import { SegmentBar } from '../../ui/SegmentBar';
@@ -26,6 +26,7 @@ interface CapacitySheetProps {
 
 /** Explains a refused edit: what takes up the room in the lights, and what to free. */
 export function CapacitySheet({ violation, onClose }: CapacitySheetProps): ReactElement {
+  const sheetRef = useRef<SheetHandle>(null);
   const { colors } = useTheme();
   const { capacity, requiredCount, usage } = violation;
   const segmentColors = Array.from({ length: requiredCount }, (_, index) =>
@@ -33,10 +34,11 @@ export function CapacitySheet({ violation, onClose }: CapacitySheetProps): React
   );
   return (
     <Sheet
+      ref={sheetRef}
       title="This doesn’t fit in the lights"
       subtitle="Nothing was saved or sent."
       onClose={onClose}
-      primaryAction={{ label: 'OK', onPress: onClose }}
+      primaryAction={{ label: 'OK', onPress: () => sheetRef.current?.close() }}
     >
       <Card>
         <SegmentBar segmentColors={segmentColors} />

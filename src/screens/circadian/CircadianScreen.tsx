@@ -105,11 +105,7 @@ const CircadianEditor = observer(function CircadianEditor({
 
   const renderPointSheet = (index: number): ReactElement => {
     const point = points[index];
-    const closeSheet = (): void => setOpenIndex(null);
-    const deletePoint = (): void => {
-      setEditedPoints(listOtherPoints(index));
-      closeSheet();
-    };
+    const deletePoint = (): void => setEditedPoints(listOtherPoints(index));
     return (
       <PointSheet
         title={point ? 'Edit point' : 'New point'}
@@ -117,12 +113,9 @@ const CircadianEditor = observer(function CircadianEditor({
         takenTimes={listOtherPoints(index).map(({ time }) => time)}
         minLevel={minLevel}
         hasCct={canShowCct(limitations)}
-        onDone={(next) => {
-          setPoint(index, next);
-          closeSheet();
-        }}
+        onDone={(next) => setPoint(index, next)}
         onDelete={point && points.length > MIN_CIRCADIAN_POINT_COUNT ? deletePoint : undefined}
-        onClose={closeSheet}
+        onClose={() => setOpenIndex(null)}
       />
     );
   };

@@ -1,12 +1,12 @@
 import { compareShallow } from 'mobx';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { roundCct, type CircadianPoint } from '../../domain/automation/circadianCurve';
 import {
   formatTimeOfDay,
   MINUTES_PER_DAY,
   parseTimeOfDay,
 } from '../../domain/automation/localTime';
-import { Sheet } from '../../ui/overlays/Sheet';
+import { Sheet, type SheetHandle } from '../../ui/overlays/Sheet';
 import { RowGroup } from '../../ui/RowGroup';
 import { FieldError } from '../../ui/TextField';
 import { Stepper } from '../../ui/values/Stepper';
@@ -21,6 +21,7 @@ interface PointSheetProps {
   takenTimes: string[];
   minLevel: number;
   hasCct: boolean;
+  /** Called after `onClose`, as is `onDelete`. */
   onDone: (point: CircadianPoint) => void;
   /** Leave it out when the point cannot be deleted. */
   onDelete?: () => void;
@@ -30,24 +31,27 @@ interface PointSheetProps {
 export function PointSheet(props: PointSheetProps): ReactElement {
   const { title, initialPoint, takenTimes, minLevel, hasCct, onDone, onDelete, onClose } = props;
   const timeFormat = useClockTimeFormat();
+  const sheetRef = useRef<SheetHandle>(null);
   const [point, setPoint] = useState(initialPoint);
   const isTimeTaken = takenTimes.includes(point.time);
   return (
     <Sheet
+      ref={sheetRef}
       title={title}
       onClose={onClose}
       hasUnsavedEdits={!compareShallow(point, initialPoint)}
       primaryAction={{
         label: 'Done',
         isDisabled: isTimeTaken,
-        onPress: () => onDone({ ...point, cctK: roundCct(point.cctK) }),
+        onPress: () =>
+          sheetRef.current?.close(() => onDone({ ...point, cctK: roundCct(point.cctK) })),
       }}
       secondaryAction={
         onDelete && {
           label: 'Delete point',
           variant: 'plainDestructive',
           size: 'small',
-          onPress: onDelete,
+          onPress: () => sheetRef.current?.close(onDelete),
         }
       }
     >

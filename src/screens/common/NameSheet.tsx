@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { Sheet } from '../../ui/overlays/Sheet';
+import { useRef, useState, type ReactElement } from 'react';
+import { Sheet, type SheetHandle } from '../../ui/overlays/Sheet';
 import { TextField } from '../../ui/TextField';
 import { useErrorReporter } from './useAction';
 
@@ -22,13 +22,14 @@ export function NameSheet({
   ...sheet
 }: NameSheetProps): ReactElement {
   const reportError = useErrorReporter();
+  const sheetRef = useRef<SheetHandle>(null);
   const [name, setName] = useState(initialName);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   const saveName = (): void => {
     try {
       onSave(name);
-      sheet.onClose();
+      sheetRef.current?.close();
     } catch (error) {
       setErrorMessage(reportError(error));
     }
@@ -36,6 +37,7 @@ export function NameSheet({
 
   return (
     <Sheet
+      ref={sheetRef}
       {...sheet}
       hasUnsavedEdits={name !== initialName}
       primaryAction={{ label: saveLabel, onPress: saveName }}

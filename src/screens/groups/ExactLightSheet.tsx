@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { MAX_CCT_K, MIN_CCT_K } from '../../domain/schemas';
-import { Sheet } from '../../ui/overlays/Sheet';
+import { Sheet, type SheetHandle } from '../../ui/overlays/Sheet';
 import { RowGroup } from '../../ui/RowGroup';
 import type { LightAppearance } from '../../ui/theme/lightColor';
 import { Stepper } from '../../ui/values/Stepper';
@@ -19,6 +19,7 @@ export function ExactLightSheet({
   onApply,
   onClose,
 }: ExactLightSheetProps): ReactElement {
+  const sheetRef = useRef<SheetHandle>(null);
   const [light, setLight] = useState(initialLight);
   const [isEdited, setIsEdited] = useState(false);
   const updateLight = (fields: Partial<LightAppearance>): void => {
@@ -27,10 +28,11 @@ export function ExactLightSheet({
   };
   const applyLight = (): void => {
     onApply(light);
-    onClose();
+    sheetRef.current?.close();
   };
   return (
     <Sheet
+      ref={sheetRef}
       title="Exact values"
       onClose={onClose}
       hasUnsavedEdits={isEdited}

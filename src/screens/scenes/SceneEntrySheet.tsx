@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { FIXTURE_CAPACITY } from '../../domain/automation/capacity';
 import type { SceneEntry } from '../../domain/automation/sceneEdits';
-import { Sheet } from '../../ui/overlays/Sheet';
+import { Sheet, type SheetHandle } from '../../ui/overlays/Sheet';
 import { canShowCct } from '../automation/describeLimitations';
 import { LightValueFields } from '../automation/LightValueFields';
 import { LimitationsBanner } from '../automation/LimitationsBanner';
@@ -23,19 +23,18 @@ export const SceneEntrySheet = observer(function SceneEntrySheet({
   onClose,
 }: SceneEntrySheetProps): ReactElement {
   const { scenes, data } = useZoneSession();
+  const sheetRef = useRef<SheetHandle>(null);
   const { groupId } = entry;
   const limitations = scenes.getLimitations([groupId]);
   const { usedCount } = scenes.getGroupCapacity(groupId).scenes;
-  const removeGroup = (): void => {
-    onClose();
-    draft.removeGroup(groupId);
-  };
+  const removeGroup = (): void => sheetRef.current?.close(() => draft.removeGroup(groupId));
   return (
     <Sheet
+      ref={sheetRef}
       title={data.groups.get(groupId)?.name ?? ''}
       subtitle={`Its lights use ${usedCount} of their ${FIXTURE_CAPACITY} stored settings.`}
       onClose={onClose}
-      primaryAction={{ label: 'Done', onPress: onClose }}
+      primaryAction={{ label: 'Done', onPress: () => sheetRef.current?.close() }}
       secondaryAction={{
         label: 'Remove from scene',
         variant: 'plainDestructive',

@@ -2,12 +2,12 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { compareShallow } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import type { Device } from '../../domain/schemas';
 import type { SwitchButton } from '../../stores/SwitchStore';
 import { Chip } from '../../ui/Chip';
 import { OptionSheet } from '../../ui/overlays/OptionSheet';
-import { Sheet } from '../../ui/overlays/Sheet';
+import { Sheet, type SheetHandle } from '../../ui/overlays/Sheet';
 import { Row } from '../../ui/Row';
 import { Footnote } from '../../ui/SectionHeader';
 import { SegmentedControl } from '../../ui/SegmentedControl';
@@ -41,6 +41,7 @@ export const ButtonSheet = observer(function ButtonSheet({
   const session = useZoneSession();
   const { data, switches } = session;
   const { runAction } = useAction();
+  const sheetRef = useRef<SheetHandle>(null);
   const [initialDraft] = useState(() => createDraft(data, device, button));
   const [draft, setDraft] = useState(initialDraft);
   const [isChoosingTarget, setIsChoosingTarget] = useState(false);
@@ -56,7 +57,7 @@ export const ButtonSheet = observer(function ButtonSheet({
   const commitEdit = (edit: () => void): void =>
     void runAction(() => {
       edit();
-      onClose();
+      sheetRef.current?.close();
     });
   const saveBinding = (): void => {
     if (!target || !action) return;
@@ -67,6 +68,7 @@ export const ButtonSheet = observer(function ButtonSheet({
 
   return (
     <Sheet
+      ref={sheetRef}
       title={`Button ${button.number}`}
       subtitle={device.name}
       onClose={onClose}

@@ -1,11 +1,13 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Share from 'lucide-react-native/icons/share';
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { Banner } from '../../ui/Banner';
-import { Sheet } from '../../ui/overlays/Sheet';
+import { MODAL_DISMISS_MS } from '../../ui/overlays/modalLayers';
+import { Sheet, type SheetHandle } from '../../ui/overlays/Sheet';
 import { RadioRow } from '../../ui/Row';
 import { RowGroup } from '../../ui/RowGroup';
+import { Footnote } from '../../ui/SectionHeader';
 import { useAppStore } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 
@@ -19,21 +21,25 @@ export const ExportZoneSheet = observer(function ExportZoneSheet({
   onClose,
 }: ExportZoneSheetProps): ReactElement {
   const { library } = useAppStore();
-  const { runAction, isRunning } = useAction();
+  const { runAction } = useAction();
+  const sheetRef = useRef<SheetHandle>(null);
   const [format, setFormat] = useState<'zone' | 'cdb'>('zone');
 
   const shareFile = (): void =>
-    void runAction(async () => {
-      await (format === 'zone' ? library.exportZone(zoneId) : library.exportCdb(zoneId));
-      onClose();
-    });
+    void runAction(() =>
+      format === 'zone' ? library.exportZone(zoneId) : library.exportCdb(zoneId),
+    );
+  // On iOS, a Modal that unmounts under the share sheet stays presented and blocks the app.
+  const closeAndShare = (): void =>
+    sheetRef.current?.close(() => setTimeout(shareFile, MODAL_DISMISS_MS));
 
   return (
     <Sheet
+      ref={sheetRef}
       title="Export zone"
       subtitle={library.zones.find((zone) => zone.id === zoneId)?.name}
       onClose={onClose}
-      primaryAction={{ label: 'Share file', icon: Share, isBusy: isRunning, onPress: shareFile }}
+      primaryAction={{ label: 'Share file', icon: Share, onPress: closeAndShare }}
     >
       <Banner
         tone="warning"
@@ -55,6 +61,9 @@ export const ExportZoneSheet = observer(function ExportZoneSheet({
           onPress={() => setFormat('cdb')}
         />
       </RowGroup>
+      <Footnote>
+        The app can’t tell whether the file was saved or sent, so check that it arrived.
+      </Footnote>
     </Sheet>
   );
 });

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import type { IconSource } from '../Icon';
 import { Row } from '../Row';
 import { RowGroup } from '../RowGroup';
 import { MODAL_DISMISS_MS } from './modalLayers';
-import { Sheet } from './Sheet';
+import { Sheet, type SheetHandle } from './Sheet';
 
 export interface SheetAction {
   label: string;
@@ -23,8 +23,9 @@ interface ActionSheetProps {
 }
 
 export function ActionSheet({ actions, ...sheet }: ActionSheetProps): ReactElement {
+  const sheetRef = useRef<SheetHandle>(null);
   return (
-    <Sheet {...sheet}>
+    <Sheet ref={sheetRef} {...sheet}>
       <RowGroup>
         {actions.map(({ label, description, onPress, ...row }) => (
           <Row
@@ -33,10 +34,7 @@ export function ActionSheet({ actions, ...sheet }: ActionSheetProps): ReactEleme
             subtitle={description}
             accessibilityLabel={label}
             hasChevron={false}
-            onPress={() => {
-              sheet.onClose();
-              setTimeout(onPress, MODAL_DISMISS_MS);
-            }}
+            onPress={() => sheetRef.current?.close(() => setTimeout(onPress, MODAL_DISMISS_MS))}
             {...row}
           />
         ))}

@@ -6,6 +6,7 @@ import { spacing } from '../theme/tokens';
 import { ModalLayer } from './ModalLayer';
 import type { ConfirmationOptions } from './overlayContext';
 import { SheetPanel } from './SheetPanel';
+import { useSheetExit } from './useSheetExit';
 
 export type ConfirmationAnswer = 'confirm' | 'alternative' | 'cancel';
 
@@ -16,19 +17,21 @@ interface ConfirmationProps {
 
 export function Confirmation({ options, onAnswer }: ConfirmationProps): ReactElement {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', alternative } = options;
-  const cancel = (): void => onAnswer('cancel');
+  const { isExiting, startExit } = useSheetExit();
+  const submitAnswer = (answer: ConfirmationAnswer): void => startExit(() => onAnswer(answer));
+  const cancel = (): void => submitAnswer('cancel');
   const buttons = (
     <>
       <Button
         label={confirmLabel}
         variant={options.isDestructive ? 'destructive' : 'primary'}
-        onPress={() => onAnswer('confirm')}
+        onPress={() => submitAnswer('confirm')}
       />
       {alternative && (
         <Button
           label={alternative.label}
           variant="secondary"
-          onPress={() => onAnswer('alternative')}
+          onPress={() => submitAnswer('alternative')}
         />
       )}
       <Button label={cancelLabel} variant={alternative ? 'plain' : 'secondary'} onPress={cancel} />
@@ -36,7 +39,13 @@ export function Confirmation({ options, onAnswer }: ConfirmationProps): ReactEle
   );
   return (
     <ModalLayer isConfirmation onRequestClose={cancel}>
-      <SheetPanel title={title} hasCloseButton={false} onRequestClose={cancel} footer={buttons}>
+      <SheetPanel
+        title={title}
+        hasCloseButton={false}
+        isExiting={isExiting}
+        onRequestClose={cancel}
+        footer={buttons}
+      >
         <ScrollView alwaysBounceVertical={false} style={styles.scroll}>
           <Text color="textSecondary" style={styles.message}>
             {message}

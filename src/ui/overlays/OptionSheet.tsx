@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ButtonProps } from '../Button';
 import type { IconSource } from '../Icon';
@@ -7,7 +7,7 @@ import { RadioRow } from '../Row';
 import { getRowPosition } from '../RowGroup';
 import { SearchField } from '../SearchField';
 import { Footnote } from '../SectionHeader';
-import { Sheet } from './Sheet';
+import { Sheet, type SheetHandle } from './Sheet';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 12;
 
@@ -40,6 +40,7 @@ export function OptionSheet<Value extends string | number | null>({
   emptyMessage = 'There is nothing to choose from yet.',
   ...sheet
 }: OptionSheetProps<Value>): ReactElement {
+  const sheetRef = useRef<SheetHandle>(null);
   const [query, setQuery] = useState('');
   const isLong = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
   const searchText = query.trim().toLowerCase();
@@ -54,16 +55,13 @@ export function OptionSheet<Value extends string | number | null>({
       isDisabled={option.isDisabled}
       isChecked={option.value === selectedValue}
       position={getRowPosition(index, matches.length)}
-      onPress={() => {
-        sheet.onClose();
-        onSelect(option.value);
-      }}
+      onPress={() => sheetRef.current?.close(() => onSelect(option.value))}
     />
   );
 
   if (!isLong) {
     return (
-      <Sheet {...sheet}>
+      <Sheet ref={sheetRef} {...sheet}>
         {options.length === 0 ? (
           <Footnote>{emptyMessage}</Footnote>
         ) : (
@@ -73,7 +71,7 @@ export function OptionSheet<Value extends string | number | null>({
     );
   }
   return (
-    <Sheet {...sheet} hasList>
+    <Sheet ref={sheetRef} {...sheet} hasList>
       <SearchField label="Search" value={query} onChangeText={setQuery} />
       <FlashList
         data={matches}

@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useImperativeHandle, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from '../Button';
 import { FormScrollView } from '../FormScrollView';
@@ -7,6 +8,7 @@ import { InvalidFieldCountContext, useFieldValidity } from '../values/fieldValid
 import { ModalLayer } from './ModalLayer';
 import { useConfirmation, type ConfirmationOptions } from './overlayContext';
 import { SheetPanel } from './SheetPanel';
+import { useSheetExit } from './useSheetExit';
 
 export const DISCARD_CONFIRMATION: ConfirmationOptions = {
   title: 'Discard your changes?',
@@ -16,7 +18,13 @@ export const DISCARD_CONFIRMATION: ConfirmationOptions = {
   isDestructive: true,
 };
 
+export interface SheetHandle {
+  /** Plays the exit animation, then calls `onClose` and `onClosed`. */
+  close: (onClosed?: () => void) => void;
+}
+
 interface SheetProps {
+  ref?: Ref<SheetHandle>;
   title: string;
   subtitle?: string;
   /** Must unmount the sheet: a sheet is open for as long as it is mounted. */
@@ -33,6 +41,7 @@ interface SheetProps {
 
 /** A sheet that opens over another must be rendered inside that sheet's children. */
 export function Sheet({
+  ref,
   title,
   subtitle,
   onClose,
@@ -41,16 +50,28 @@ export function Sheet({
   secondaryAction,
   hasList,
   children,
-}: SheetProps): ReactElement {
+}: SheetProps): ReactElement | null {
+  const isScreenFocused = useIsFocused();
   const requestConfirmation = useConfirmation();
   const [areFieldsValid, changeInvalidFieldCount] = useFieldValidity();
+  const { isExiting, startExit } = useSheetExit();
+
+  const closeSheet: SheetHandle['close'] = (onClosed) =>
+    startExit(() => {
+      onClose();
+      onClosed?.();
+    });
+  useImperativeHandle(ref, () => ({ close: closeSheet }));
 
   const requestClose = (): void => {
-    if (!hasUnsavedEdits) return onClose();
+    if (!hasUnsavedEdits) return closeSheet();
     void requestConfirmation(DISCARD_CONFIRMATION).then((isConfirmed) => {
-      if (isConfirmed) onClose();
+      if (isConfirmed) closeSheet();
     });
   };
+
+  // A Modal would cover a screen that is pushed over this one, as when another app opens a file.
+  if (!isScreenFocused) return null;
 
   const footer = (primaryAction ?? secondaryAction) && (
     <>
@@ -66,6 +87,7 @@ export function Sheet({
         title={title}
         subtitle={subtitle}
         isFullHeight={hasList}
+        isExiting={isExiting}
         onRequestClose={requestClose}
         footer={footer}
       >

@@ -7,6 +7,7 @@ import Animated, {
   Easing,
   useAnimatedStyle,
   useSharedValue,
+  withDelay,
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,8 +17,10 @@ import { HStack, VStack } from '../Stack';
 import { Text } from '../Text';
 import { useTheme } from '../theme/ThemeProvider';
 import { FLOATING_SHADOW, radius, spacing } from '../theme/tokens';
+import { SHEET_EXIT_MS } from './useSheetExit';
 
 const ENTRY_TIMING = { duration: 240, easing: Easing.out(Easing.cubic) };
+const EXIT_TIMING = { duration: SHEET_EXIT_MS, easing: Easing.in(Easing.quad) };
 const ENTRY_DISTANCE = 160;
 const DISMISS_DISTANCE = 90;
 const CORNER_RADIUS = 28;
@@ -28,6 +31,7 @@ interface SheetPanelProps {
   hasCloseButton?: boolean;
   /** Takes all the height, for a virtualised list. */
   isFullHeight?: boolean;
+  isExiting: boolean;
   onRequestClose: () => void;
   footer?: ReactNode;
   children: ReactNode;
@@ -39,6 +43,7 @@ export function SheetPanel({
   subtitle,
   hasCloseButton = true,
   isFullHeight,
+  isExiting,
   onRequestClose,
   footer,
   children,
@@ -49,14 +54,18 @@ export function SheetPanel({
   const entryProgress = useSharedValue(0);
   const dragY = useSharedValue(0);
 
-  useEffect(() => entryProgress.set(withTiming(1, ENTRY_TIMING)), [entryProgress]);
+  useEffect(() => {
+    entryProgress.set(isExiting ? withTiming(0, EXIT_TIMING) : withTiming(1, ENTRY_TIMING));
+  }, [entryProgress, isExiting]);
 
   const headerDrag = Gesture.Pan()
     .activeOffsetY(8)
     .onUpdate(({ translationY }) => dragY.set(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
-      if (translationY > DISMISS_DISTANCE) scheduleOnRN(onRequestClose);
-      dragY.set(withTiming(0));
+      const isDismissed = translationY > DISMISS_DISTANCE;
+      if (isDismissed) scheduleOnRN(onRequestClose);
+      // A sheet with unsaved edits stays open, so even a dismissed panel moves back.
+      dragY.set(withDelay(isDismissed ? SHEET_EXIT_MS : 0, withTiming(0)));
     });
   const scrimStyle = useAnimatedStyle(() => ({ opacity: entryProgress.get() }));
   const panelStyle = useAnimatedStyle(() => ({
@@ -83,6 +92,7 @@ export function SheetPanel({
             styles.panel,
             isTablet && styles.tabletPanel,
             isFullHeight && styles.fill,
+            isExiting && styles.exitingPanel,
             {
               backgroundColor: colors.background,
               paddingBottom: Math.max(bottomInset, spacing.lg),
@@ -133,6 +143,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: CORNER_RADIUS,
     boxShadow: FLOATING_SHADOW,
   },
+  exitingPanel: { pointerEvents: 'none' },
   tabletPanel: { maxWidth: 520, maxHeight: 860, borderRadius: CORNER_RADIUS },
   header: { paddingLeft: 20, paddingRight: 14, paddingBottom: spacing.md },
   grabber: {
