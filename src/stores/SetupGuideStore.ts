@@ -2,12 +2,12 @@ import { computed, makeObservable } from 'mobx';
 import { z } from 'zod';
 
 import type { ZoneContext } from '../commissioning/zoneContext';
-import { isSwitch } from '../domain/capabilities';
+import { isLight, isSwitch } from '../domain/capabilities';
 import type { Device } from '../domain/schemas';
 import { findPrimaryGroup } from '../domain/selectors';
 
 const PROGRESS_KEY = 'setupGuide';
-const progressSchema = z.object({ isHidden: z.boolean(), openedSteps: z.array(z.string()) });
+const progressSchema = z.object({ isHidden: z.boolean(), doneSteps: z.array(z.string()) });
 
 export const SETUP_STEPS = ['add', 'group', 'behaviour', 'check', 'handOver'] as const;
 export type SetupStep = (typeof SETUP_STEPS)[number];
@@ -16,18 +16,18 @@ export type SetupStep = (typeof SETUP_STEPS)[number];
 export class SetupGuideStore {
   constructor(private readonly context: ZoneContext) {
     makeObservable(this, {
-      ungroupedDevices: computed,
+      ungroupedLightCount: computed,
       unboundSwitch: computed,
       nextStep: computed,
     });
   }
 
-  /** A bridge belongs in no group. */
-  get ungroupedDevices(): Device[] {
+  /** Only lights count, because a sensor or a switch may be a spare. */
+  get ungroupedLightCount(): number {
     const { data } = this.context.document;
     return [...data.devices.values()].filter(
-      (device) => device.type !== 'bridge' && findPrimaryGroup(data, device) === undefined,
-    );
+      (device) => isLight(device) && findPrimaryGroup(data, device) === undefined,
+    ).length;
   }
 
   get unboundSwitch(): Device | undefined {
@@ -38,34 +38,34 @@ export class SetupGuideStore {
 
   /** Null once every step is done, or the user has hidden the guide. */
   get nextStep(): SetupStep | null {
-    const { isHidden, openedSteps } = this.getProgress();
-    if (isHidden || openedSteps.includes('handOver')) return null;
+    const { isHidden, doneSteps } = this.getProgress();
+    if (isHidden || doneSteps.includes('handOver')) return null;
     return SETUP_STEPS.find((step) => !this.isStepDone(step)) ?? null;
   }
 
-  /** The zone's data shows the first steps. The others count as done once they have been opened. */
+  /** The zone's data shows the first steps. The screens report the others through `markStepDone`. */
   isStepDone(step: SetupStep): boolean {
     const { devices, groups } = this.context.document.data;
-    const hasBeenOpened = this.getProgress().openedSteps.includes(step);
+    const isMarkedDone = this.getProgress().doneSteps.includes(step);
     switch (step) {
       case 'add':
         return devices.size > 0;
       case 'group':
-        return devices.size > 0 && this.ungroupedDevices.length === 0;
+        return devices.size > 0 && groups.size > 0 && this.ungroupedLightCount === 0;
       case 'behaviour': {
         const havePresets =
           groups.size > 0 && [...groups.values()].every(({ roomType }) => roomType !== null);
-        return devices.size > 0 && !this.unboundSwitch && (hasBeenOpened || havePresets);
+        return devices.size > 0 && !this.unboundSwitch && (isMarkedDone || havePresets);
       }
       default:
-        return hasBeenOpened;
+        return isMarkedDone;
     }
   }
 
-  markStepOpened(step: SetupStep): void {
+  markStepDone(step: SetupStep): void {
     const progress = this.getProgress();
-    const openedSteps = [...new Set([...progress.openedSteps, step])];
-    this.context.document.local.set(PROGRESS_KEY, { ...progress, openedSteps });
+    const doneSteps = [...new Set([...progress.doneSteps, step])];
+    this.context.document.local.set(PROGRESS_KEY, { ...progress, doneSteps });
   }
 
   hideGuide(): void {
@@ -74,6 +74,6 @@ export class SetupGuideStore {
 
   private getProgress(): z.infer<typeof progressSchema> {
     const progress = this.context.document.local.get(PROGRESS_KEY, progressSchema);
-    return progress ?? { isHidden: false, openedSteps: [] };
+    return progress ?? { isHidden: false, doneSteps: [] };
   }
 }

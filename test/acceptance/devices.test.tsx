@@ -40,7 +40,7 @@ describe.each(TRANSPORT_KINDS)('over the %s transport', (transport) => {
       await user.waitForText('3 devices found');
       await user.press('Select all');
       await user.press('Add 3 devices');
-      await user.press(/^No group/);
+      await user.press('Add without a group');
       await user.waitForText('Add more');
     };
     return { phone, fixtures, addAllFixtures, statesByUuid: recordAddStates(phone) };

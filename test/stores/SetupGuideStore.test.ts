@@ -34,6 +34,15 @@ it('skips the sensor settings when every group has a preset', async () => {
   expect(guide.nextStep).toBe('check');
 });
 
+it('does not ask for a group for a spare sensor', async () => {
+  const { site, phone, guide } = createZone();
+  await site.commissionGroup(phone, 'Office', [site.mesh.addNode('fixture')], 'openOffice');
+
+  await site.addDevices(phone, [site.mesh.addNode('ceilingSensor')]);
+
+  expect(guide.nextStep).toBe('check');
+});
+
 it('stays hidden after a restart', () => {
   const { phone, guide } = createZone();
   const { zoneId } = phone.session;

@@ -9,7 +9,6 @@ import { formatCount, joinDetails } from '../../domain/labels';
 import type { ZoneSession } from '../../stores/ZoneSession';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { Screen } from '../../ui/screen/Screen';
 import { SectionListScreen, type ListSection } from '../../ui/screen/SectionListScreen';
 import { ConnectionBanner } from '../common/ConnectionBanner';
 import { ConnectionChip } from '../common/ConnectionChip';
@@ -17,6 +16,7 @@ import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useKeepScreenAwake } from '../common/useKeepScreenAwake';
 import { useZonePath } from '../common/useZonePath';
+import { NoDevicesScreen } from '../devices/NoDevicesScreen';
 import { CheckSummary } from './CheckSummary';
 import { DeviceProblems } from './DeviceProblems';
 
@@ -53,7 +53,7 @@ function createSection(title: string, deviceIds: string[]): ListSection {
 
 export const CheckDevicesScreen = observer(function CheckDevicesScreen(): ReactElement {
   const session = useZoneSession();
-  const { diagnostics, data } = session;
+  const { diagnostics, data, setupGuide } = session;
   const getPath = useZonePath();
   const { runAction } = useAction();
   // Not the progress's own status, which a check of a single device also sets.
@@ -70,22 +70,14 @@ export const CheckDevicesScreen = observer(function CheckDevicesScreen(): ReactE
   useEffect(() => () => diagnostics.stop(), [diagnostics]);
 
   if (data.devices.size === 0) {
-    const button = <Button label="Add devices" onPress={() => router.push(getPath('discover'))} />;
-    return (
-      <Screen title={TITLE} bottomActions={button}>
-        <EmptyState
-          drawing="devices"
-          title="No devices to check"
-          message="Once the zone has devices, this finds the ones that need attention."
-        />
-      </Screen>
-    );
+    return <NoDevicesScreen screenTitle={TITLE} title="No devices to check" message="Once the zone has devices, this finds the ones that need attention." />;
   }
 
   const checkZone = async (): Promise<void> => {
     setOutcome('stopped');
     await diagnostics.checkDevices();
     if (!diagnostics.isChecking) setOutcome(diagnostics.progress.status);
+    if (diagnostics.progress.status === 'finished') setupGuide.markStepDone('check');
   };
   const canRepair = differingIds.length > 0;
   const idleButtons = (
@@ -106,7 +98,7 @@ export const CheckDevicesScreen = observer(function CheckDevicesScreen(): ReactE
         icon={Stethoscope}
         variant={canRepair || outcome === 'finished' ? 'secondary' : 'primary'}
         isDisabled={session.connectionState !== 'connected'}
-        onPress={() => void checkZone()}
+        onPress={() => void runAction(checkZone)}
       />
     </>
   );

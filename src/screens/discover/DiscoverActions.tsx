@@ -10,6 +10,7 @@ import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useZonePath } from '../common/useZonePath';
 import { GroupPickerSheet } from '../devices/GroupPickerSheet';
+import { CreateGroupSheet } from '../groups/CreateGroupSheet';
 
 /** Returns a function that runs `enqueue` on a cleared queue, and shows the queue's progress. */
 function useStartAdding(): (enqueue: () => void) => void {
@@ -30,16 +31,18 @@ export const AddSelectedButtons = observer(function AddSelectedButtons({
 }: {
   group: Group | undefined;
 }): ReactElement {
-  const { discovery } = useZoneSession();
+  const { discovery, groups } = useZoneSession();
   const startAdding = useStartAdding();
-  const [isChoosingGroup, setIsChoosingGroup] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'pickGroup' | 'createGroup' | null>(null);
   const selectedCount = discovery.selectedUuids.length;
   if (selectedCount === 0) {
     return <Button label="Select devices to add" isDisabled onPress={() => {}} />;
   }
 
   const subject = formatCount(selectedCount, 'device');
-  const chooseGroup = (): void => setIsChoosingGroup(true);
+  const chooseGroup = (): void =>
+    setOpenSheet(groups.list.length > 0 ? 'pickGroup' : 'createGroup');
+  const closeSheet = (): void => setOpenSheet(null);
   const addSelected = (groupId: string | null): void =>
     startAdding(() => discovery.addSelected(groupId));
   return (
@@ -55,12 +58,20 @@ export const AddSelectedButtons = observer(function AddSelectedButtons({
       ) : (
         <Button label={`Add ${subject}`} onPress={chooseGroup} />
       )}
-      {isChoosingGroup && (
+      {openSheet === 'createGroup' && (
+        <CreateGroupSheet
+          subtitle={`Which room ${selectedCount === 1 ? 'is this device' : `are these ${subject}`} in?`}
+          onCreated={addSelected}
+          onSkip={() => addSelected(null)}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'pickGroup' && (
         <GroupPickerSheet
           title={`Add ${subject} to…`}
           subtitle="A group is usually one room."
           onSelect={addSelected}
-          onClose={() => setIsChoosingGroup(false)}
+          onClose={closeSheet}
         />
       )}
     </>

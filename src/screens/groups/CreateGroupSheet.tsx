@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { ENERGY_CODES } from '../../domain/energy/codes';
 import { getRoomPreset } from '../../domain/energy/presets';
 import { ROOM_TYPE_LABELS } from '../../domain/labels';
@@ -7,7 +7,7 @@ import { roomTypeSchema, type RoomType } from '../../domain/schemas';
 import { DEFAULT_SENSOR_SETTINGS, describeSensorBehaviour } from '../../domain/sensorBehaviour';
 import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
-import { Sheet } from '../../ui/overlays/Sheet';
+import { Sheet, type SheetHandle } from '../../ui/overlays/Sheet';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { HStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -19,12 +19,21 @@ interface CreateGroupSheetProps {
   /** Called after `onClose`. */
   onCreated: (groupId: string) => void;
   onClose: () => void;
+  subtitle?: string;
+  /** Offers to go on without a group. Called after `onClose`. */
+  onSkip?: () => void;
 }
 
 /** A room type is enough: it gives the group its name and sensor settings that pass the code. */
-export function CreateGroupSheet({ onCreated, onClose }: CreateGroupSheetProps): ReactElement {
+export function CreateGroupSheet({
+  subtitle,
+  onCreated,
+  onSkip,
+  onClose,
+}: CreateGroupSheetProps): ReactElement {
   const { groups, data } = useZoneSession();
   const reportError = useErrorReporter();
+  const sheetRef = useRef<SheetHandle>(null);
   const [roomType, setRoomType] = useState<RoomType | null>(null);
   const [typedName, setTypedName] = useState<string | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -44,8 +53,7 @@ export function CreateGroupSheet({ onCreated, onClose }: CreateGroupSheetProps):
   const createGroup = (): void => {
     try {
       const groupId = groups.create(name, roomType);
-      onClose();
-      onCreated(groupId);
+      sheetRef.current?.close(() => onCreated(groupId));
     } catch (error) {
       setErrorMessage(reportError(error));
     }
@@ -53,10 +61,20 @@ export function CreateGroupSheet({ onCreated, onClose }: CreateGroupSheetProps):
 
   return (
     <Sheet
+      ref={sheetRef}
       title="New group"
+      subtitle={subtitle}
       onClose={onClose}
       hasUnsavedEdits={typedName !== null}
       primaryAction={{ label: 'Create group', onPress: createGroup }}
+      secondaryAction={
+        onSkip && {
+          label: 'Add without a group',
+          variant: 'plain',
+          size: 'small',
+          onPress: () => sheetRef.current?.close(onSkip),
+        }
+      }
     >
       <TextField
         label="Group name"
@@ -83,8 +101,8 @@ export function CreateGroupSheet({ onCreated, onClose }: CreateGroupSheetProps):
       <Card style={{ gap: 2, minHeight: 110 }}>
         <Text variant="label">
           {roomType === null
-            ? 'Standard sensor settings'
-            : `Sensor settings for ${ENERGY_CODES[energyCode].name}`}
+            ? 'No room type: standard sensor settings'
+            : `Sensor settings for the ${ENERGY_CODES[energyCode].name} energy code`}
         </Text>
         <Text variant="secondary">{describeSensorBehaviour(settings)}</Text>
       </Card>

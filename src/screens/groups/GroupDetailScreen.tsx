@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { isLight } from '../../domain/capabilities';
 import { describeDevices } from '../../domain/labels';
 import type { Group } from '../../domain/schemas';
@@ -11,6 +12,8 @@ import { getRowPosition } from '../../ui/RowGroup';
 import { ListScreen } from '../../ui/screen/ListScreen';
 import { Screen } from '../../ui/screen/Screen';
 import { SectionHeader } from '../../ui/SectionHeader';
+import { HStack } from '../../ui/Stack';
+import { useTheme } from '../../ui/theme/ThemeProvider';
 import { ConnectionBanner } from '../common/ConnectionBanner';
 import { ConnectionChip } from '../common/ConnectionChip';
 import { sortByName } from '../common/sortByName';
@@ -28,21 +31,24 @@ import { SensorSummary } from './SensorSummary';
 const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): ReactElement {
   const { groups, data } = useZoneSession();
   const getPath = useZonePath();
+  const { colors, isTablet } = useTheme();
   const unsortedMembers = groups.getMembers(group.id);
   const members = useMemo(() => sortByName(unsortedMembers), [unsortedMembers]);
   const target = { type: 'group', id: group.id } as const;
   const hasLights = members.some(isLight);
   const openMembers = (): void => router.push(getPath('groups', group.id, 'members'));
-  const chrome = {
+  const heading = {
     title: group.name,
     subtitle: describeDevices(members),
-    headerActions: (
-      <>
-        <ConnectionChip />
-        <GroupMenu group={group} />
-      </>
-    ),
+    backdrop: <LightGlow target={target} />,
+    titleAccessory: hasLights && <LightToggle target={target} label={`${group.name} lights`} />,
   };
+  const headerActions = (
+    <>
+      <ConnectionChip />
+      <GroupMenu group={group} />
+    </>
+  );
 
   if (members.length === 0) {
     const openDiscover = (): void =>
@@ -56,7 +62,7 @@ const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): 
       </>
     );
     return (
-      <Screen {...chrome} bottomActions={buttons}>
+      <Screen {...heading} headerActions={headerActions} bottomActions={buttons}>
         <EmptyState
           drawing="groups"
           title="This group is empty"
@@ -66,17 +72,21 @@ const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): 
     );
   }
 
-  return (
+  const controls = (
+    <>
+      <ConnectionBanner />
+      {hasLights && <LightControls target={target} />}
+      <SectionHeader title="When someone walks in" />
+      <SensorSummary group={group} />
+    </>
+  );
+  const memberList = (
     <ListScreen
-      {...chrome}
-      backdrop={<LightGlow target={target} />}
-      titleAccessory={hasLights && <LightToggle target={target} label={`${group.name} lights`} />}
+      {...(isTablet ? { onBack: null } : heading)}
+      headerActions={headerActions}
       header={
         <>
-          <ConnectionBanner />
-          {hasLights && <LightControls target={target} />}
-          <SectionHeader title="When someone walks in" />
-          <SensorSummary group={group} />
+          {!isTablet && controls}
           <GroupTools group={group} />
           <SectionHeader title="Members" action={{ label: 'Edit members', onPress: openMembers }} />
         </>
@@ -90,8 +100,22 @@ const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): 
       }}
     />
   );
+  if (!isTablet) return memberList;
+  return (
+    <HStack gap="none" align="stretch" fill>
+      <View style={[styles.controlsPane, { borderRightColor: colors.separator }]}>
+        <Screen {...heading}>{controls}</Screen>
+      </View>
+      <View style={styles.membersPane}>{memberList}</View>
+    </HStack>
+  );
 });
 
 export function GroupDetailScreen(): ReactElement {
   return <GroupRoute content={GroupDetail} />;
 }
+
+const styles = StyleSheet.create({
+  controlsPane: { width: '55%', borderRightWidth: 1 },
+  membersPane: { flex: 1 },
+});

@@ -157,6 +157,8 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     justifyContent: 'space-between',
+    // Android clips all children of a view whose borderWidth prop is removed (it becomes NaN).
+    borderWidth: 0,
     borderRadius: radius.tile,
     overflow: 'hidden',
   },

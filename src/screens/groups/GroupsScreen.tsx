@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Plus from 'lucide-react-native/icons/plus';
+import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import type { GroupState } from '../../commissioning/live/lightSummary';
 import { formatCount } from '../../domain/labels';
+import type { ZoneSession } from '../../stores/ZoneSession';
 import { Button } from '../../ui/Button';
 import { Drawing } from '../../ui/drawings/Drawing';
 import { EmptyState } from '../../ui/EmptyState';
@@ -16,8 +18,9 @@ import { ListScreen } from '../../ui/screen/ListScreen';
 import { Screen } from '../../ui/screen/Screen';
 import { getCellStyle, useColumnCount } from '../../ui/screen/tileGrid';
 import { VStack } from '../../ui/Stack';
+import { AddQueueBanner } from '../adding/AddQueueBanner';
 import { ConnectionBanner } from '../common/ConnectionBanner';
-import { useZoneSession } from '../common/storeHooks';
+import { useAppStore, useZoneSession } from '../common/storeHooks';
 import { useZonePath } from '../common/useZonePath';
 import { SetupGuide, SetupOutline } from '../zoneHome/SetupGuide';
 import { useZoneTabChrome } from '../zoneHome/useZoneTabChrome';
@@ -28,10 +31,9 @@ import { QuickActions } from './QuickActions';
 const MIN_TILE_WIDTH = 350;
 const MAX_COLUMN_COUNT = 3;
 
-function describeZoneLights(
-  { lightCount, onCount, unreadCount, level }: GroupState,
-  isConnected: boolean,
-): string {
+function describeZoneLights({ live, connectionState }: ZoneSession): string {
+  const { lightCount, onCount, unreadCount, level } = live.getZone();
+  const isConnected = connectionState === 'connected';
   if (lightCount === 0) return 'No lights yet';
   const lights = formatCount(lightCount, 'light');
   if (isConnected && unreadCount > 0) return `Reading ${lights}… ${lightCount - unreadCount} done`;
@@ -39,7 +41,9 @@ function describeZoneLights(
 }
 
 export const GroupsScreen = observer(function GroupsScreen(): ReactElement {
-  const { groups, live, data, connectionState } = useZoneSession();
+  const session = useZoneSession();
+  const { groups, data } = session;
+  const { templates } = useAppStore();
   const getPath = useZonePath();
   const columnCount = useColumnCount(MIN_TILE_WIDTH, MAX_COLUMN_COUNT);
   const [openSheet, setOpenSheet] = useState<'add' | 'createGroup' | null>(null);
@@ -50,7 +54,8 @@ export const GroupsScreen = observer(function GroupsScreen(): ReactElement {
   const openCreateGroup = (): void => setOpenSheet('createGroup');
   const openDiscover = (): void => router.push(getPath('discover'));
   const hasDevices = data.devices.size > 0;
-  const subtitle = describeZoneLights(live.getZone(), connectionState === 'connected');
+  // Computed, so that a change of level that leaves the text the same does not render the list.
+  const subtitle = useMemo(() => computed(() => describeZoneLights(session)), [session]).get();
 
   const renderContent = (): ReactElement => {
     if (groups.list.length > 0) {
@@ -63,6 +68,7 @@ export const GroupsScreen = observer(function GroupsScreen(): ReactElement {
             <>
               {hasDevices && <QuickActions />}
               <ConnectionBanner />
+              <AddQueueBanner />
               <SetupGuide onCreateGroup={openCreateGroup} />
             </>
           }
@@ -84,7 +90,19 @@ export const GroupsScreen = observer(function GroupsScreen(): ReactElement {
         <Screen
           {...chrome}
           subtitle="Power the lights, then follow these steps."
-          bottomActions={<Button label="Add devices" icon={Plus} onPress={openDiscover} />}
+          bottomActions={
+            <>
+              {templates.templates.length > 0 && (
+                <Button
+                  label="Start from a template"
+                  icon={LayoutTemplate}
+                  variant="secondary"
+                  onPress={() => router.push(getPath('templates'))}
+                />
+              )}
+              <Button label="Add devices" icon={Plus} onPress={openDiscover} />
+            </>
+          }
         >
           <VStack align="center" justify="center" style={{ flexGrow: 1 }}>
             <Drawing name="devices" width={210} />
@@ -99,6 +117,7 @@ export const GroupsScreen = observer(function GroupsScreen(): ReactElement {
         subtitle={subtitle}
         bottomActions={<Button label="New group" icon={Plus} onPress={openCreateGroup} />}
       >
+        <AddQueueBanner />
         <SetupGuide onCreateGroup={openCreateGroup} />
         <EmptyState
           drawing="groups"

@@ -1,49 +1,74 @@
-import { findLightAutomation, type ZoneIndex } from '../../commissioning/planner/zoneIndex';
+import { countSensorLimitations } from '../../commissioning/planner/sensorLimitations';
+import type { ZoneIndex } from '../../commissioning/planner/zoneIndex';
 import { hasModel, isLight } from '../../domain/capabilities';
 import { formatCount, formatList } from '../../domain/labels';
 import type { Group } from '../../domain/schemas';
 import { findPrimaryGroup } from '../../domain/selectors';
 import { ModelId } from '../../mesh/models';
 
+const NO_SENSOR_NOTICE =
+  'No motion sensor drives this group, so its lights won’t switch by themselves.';
+
+/** "2 lights have …", or no sentence when `count` is 0. */
+function describeLights(
+  count: number,
+  [singularVerb, pluralVerb]: [string, string],
+  ending: string,
+): string[] {
+  if (count === 0) return [];
+  return [`${formatCount(count, `light ${singularVerb}`, `lights ${pluralVerb}`)} ${ending}`];
+}
+
 /** One sentence for each reason why some of the group's lights won't do what the diagram shows. */
 export function listSensorNotices(index: ZoneIndex, group: Group): string[] {
-  const members = index.membersByGroup.get(group.id) ?? [];
-  const lights = members.filter(isLight);
+  const lights = (index.membersByGroup.get(group.id) ?? []).filter(isLight);
   const ownLights = lights.filter((light) => findPrimaryGroup(index.data, light)?.id === group.id);
-  const primaryGroupNames = lights.flatMap(
-    (light) => findPrimaryGroup(index.data, light)?.name ?? [],
+  const otherGroupNames = new Set(
+    lights.flatMap((light) => findPrimaryGroup(index.data, light)?.name ?? []),
   );
-  const otherGroupNames = [...new Set(primaryGroupNames)].filter((name) => name !== group.name);
-  const notices: string[] = [];
+  otherGroupNames.delete(group.name);
+  const followsOtherGroupsOnly = lights.length > 0 && ownLights.length === 0;
+  const hasMotionSource = index.sensorsByGroup.get(group.id)?.hasMotionSource === true;
 
-  if (otherGroupNames.length > 0) {
-    const subject = formatCount(lights.length - ownLights.length, 'light follows', 'lights follow');
-    notices.push(`${subject} the sensor settings of ${formatList(otherGroupNames)}.`);
-  }
-  if (lights.length > 0 && ownLights.length === 0) return notices;
-  if (!index.sensorsByGroup.get(group.id)?.hasMotionSource) {
-    return [
-      ...notices,
-      'No motion sensor drives this group, so its lights won’t switch by themselves.',
-    ];
-  }
+  const limitations = countSensorLimitations(index, group.id);
+  const withoutControllerCount = hasMotionSource
+    ? ownLights.filter((light) => light.composition && !hasModel(light, ModelId.lcServer)).length
+    : 0;
+  const withoutSensorCount = limitations.withoutMotionControl - withoutControllerCount;
 
-  const capableLights = ownLights.filter((light) => hasModel(light, ModelId.lcServer));
-  if (capableLights.length < ownLights.length) {
-    const subject = formatCount(
-      ownLights.length - capableLights.length,
-      'light has',
-      'lights have',
-    );
-    notices.push(`${subject} no automatic control, and won’t react to motion.`);
-  }
-  const sensorlessCount = capableLights.filter(
-    (light) => !findLightAutomation(index, light)?.hasMotionInput,
-  ).length;
-  if (sensorlessCount > 0) {
-    notices.push(
-      `${formatCount(sensorlessCount, 'light has', 'lights have')} no sensor to follow. Choose Unified to share the group’s sensors.`,
-    );
-  }
-  return notices;
+  return [
+    ...describeLights(
+      lights.length - ownLights.length,
+      ['follows', 'follow'],
+      `the sensor settings of ${formatList([...otherGroupNames])}.`,
+    ),
+    ...(hasMotionSource || followsOtherGroupsOnly ? [] : [NO_SENSOR_NOTICE]),
+    ...describeLights(
+      withoutControllerCount,
+      ['has', 'have'],
+      'no automatic control, and won’t react to motion.',
+    ),
+    ...describeLights(
+      withoutSensorCount,
+      ['has', 'have'],
+      group.mode === 'independent'
+        ? 'no sensor to follow. Choose Unified to share the group’s sensors.'
+        : 'no way to follow the sensors, and won’t react to motion.',
+    ),
+    ...describeLights(
+      limitations.withoutManualOn,
+      ['has', 'have'],
+      'no manual-on, and will still turn on for motion.',
+    ),
+    ...describeLights(
+      limitations.withoutTimeoutAfterSwitch,
+      ['stops', 'stop'],
+      'timing out after a wall switch’s On, so an empty room can stay lit.',
+    ),
+    ...describeLights(
+      limitations.withHoldTimeLimit,
+      ['follows', 'follow'],
+      'only daylight, and will slowly fade out from 14 hours after being switched on.',
+    ),
+  ];
 }

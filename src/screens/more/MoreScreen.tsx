@@ -12,10 +12,9 @@ import { formatCount, joinDetails } from '../../domain/labels';
 import { Row } from '../../ui/Row';
 import { RowGroup } from '../../ui/RowGroup';
 import { Screen } from '../../ui/screen/Screen';
+import { TwoColumns } from '../../ui/screen/TwoColumns';
 import { Footnote, SectionHeader } from '../../ui/SectionHeader';
-import { HStack, VStack } from '../../ui/Stack';
 import { ToneBadge } from '../../ui/SummaryCard';
-import { useTheme } from '../../ui/theme/ThemeProvider';
 import { NameSheet } from '../common/NameSheet';
 import { useAppStore, useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
@@ -23,6 +22,7 @@ import { useNowMs } from '../common/useNowMs';
 import { useZonePath } from '../common/useZonePath';
 import { describeLastSync, describeSync } from '../syncStatus/describeSync';
 import { useZoneTabChrome } from '../zoneHome/useZoneTabChrome';
+import { describeUnexportedDevices } from '../zones/describeUnexportedDevices';
 import { ExportZoneSheet } from '../zones/ExportZoneSheet';
 import { ToolRows } from './ToolRows';
 
@@ -51,8 +51,7 @@ export const MoreScreen = observer(function MoreScreen(): ReactElement {
   const getPath = useZonePath();
   const { runAction, isRunning } = useAction();
   const [openSheet, setOpenSheet] = useState<'rename' | 'export' | null>(null);
-  const { isTablet } = useTheme();
-  const Columns = isTablet ? HStack : VStack;
+
   const closeSheet = (): void => setOpenSheet(null);
   const { deviceCount, groupCount, unexportedDeviceCount } = session.context.document.counts;
 
@@ -63,41 +62,45 @@ export const MoreScreen = observer(function MoreScreen(): ReactElement {
       subtitle={joinDetails(formatCount(deviceCount, 'device'), formatCount(groupCount, 'group'))}
     >
       <SyncRow />
-      <Columns align={isTablet ? 'flex-start' : 'stretch'}>
-        <VStack fill={isTablet}>
-          <SectionHeader title="Check and hand over" />
-          <ToolRows />
-        </VStack>
-        <VStack fill={isTablet}>
-          <SectionHeader title="This zone" />
-          <RowGroup>
-            <Row
-              icon={Share}
-              title="Export zone"
-              subtitle={
-                unexportedDeviceCount > 0
-                  ? `${formatCount(unexportedDeviceCount, 'device')} not backed up`
-                  : 'For a backup, a co-worker or another app'
-              }
-              subtitleTone={unexportedDeviceCount > 0 ? 'warning' : 'neutral'}
-              onPress={() => setOpenSheet('export')}
-            />
-            <Row
-              icon={FileDown}
-              title="Import file"
-              subtitle="Bring in a co-worker’s changes"
-              onPress={() => router.push('/import')}
-            />
-            <Row
-              icon={LayoutTemplate}
-              title="Templates"
-              subtitle="Save these settings, or apply others"
-              onPress={() => router.push(getPath('templates'))}
-            />
-            <Row icon={Pencil} title="Rename zone" onPress={() => setOpenSheet('rename')} />
-          </RowGroup>
-        </VStack>
-      </Columns>
+      <TwoColumns
+        first={
+          <>
+            <SectionHeader title="Check and hand over" />
+            <ToolRows />
+          </>
+        }
+        second={
+          <>
+            <SectionHeader title="This zone" />
+            <RowGroup>
+              <Row
+                icon={Share}
+                title="Export zone"
+                subtitle={
+                  unexportedDeviceCount > 0
+                    ? describeUnexportedDevices(unexportedDeviceCount)
+                    : 'For a backup, a co-worker or another app'
+                }
+                subtitleTone={unexportedDeviceCount > 0 ? 'warning' : 'neutral'}
+                onPress={() => setOpenSheet('export')}
+              />
+              <Row
+                icon={FileDown}
+                title="Import file"
+                subtitle="Bring in a co-worker’s changes"
+                onPress={() => router.push('/import')}
+              />
+              <Row
+                icon={LayoutTemplate}
+                title="Templates"
+                subtitle="Save these settings, or apply others"
+                onPress={() => router.push(getPath('templates'))}
+              />
+              <Row icon={Pencil} title="Rename zone" onPress={() => setOpenSheet('rename')} />
+            </RowGroup>
+          </>
+        }
+      />
       <SectionHeader title="This app" />
       <RowGroup>
         <Row

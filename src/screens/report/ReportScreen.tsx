@@ -12,7 +12,6 @@ import { useState, type ReactElement } from 'react';
 import { ENERGY_CODES } from '../../domain/energy/codes';
 import { formatCount, formatList } from '../../domain/labels';
 import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
 import { Row } from '../../ui/Row';
 import { RowGroup } from '../../ui/RowGroup';
 import { Screen } from '../../ui/screen/Screen';
@@ -21,6 +20,7 @@ import { SummaryCard } from '../../ui/SummaryCard';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useZonePath } from '../common/useZonePath';
+import { NoDevicesScreen } from '../devices/NoDevicesScreen';
 import { ComparisonGate } from '../syncStatus/ComparisonGate';
 import { ExportZoneSheet } from '../zones/ExportZoneSheet';
 import { OpenProblems } from './OpenProblems';
@@ -29,21 +29,18 @@ import { ReportDrawing } from './ReportDrawing';
 const TITLE = 'Handover report';
 
 const ReportPreview = observer(function ReportPreview(): ReactElement {
-  const { compliance, data, diagnostics, zoneId } = useZoneSession();
+  const { compliance, data, diagnostics, setupGuide, zoneId } = useZoneSession();
   const getPath = useZonePath();
   const { runAction, isRunning } = useAction();
   const [isExportOpen, setIsExportOpen] = useState(false);
 
   if (data.devices.size === 0) {
-    const button = <Button label="Add devices" onPress={() => router.push(getPath('discover'))} />;
     return (
-      <Screen title={TITLE} bottomActions={button}>
-        <EmptyState
-          drawing="devices"
-          title="Nothing to hand over yet"
-          message="Once the zone has devices, this makes a PDF of how they are set up."
-        />
-      </Screen>
+      <NoDevicesScreen
+        screenTitle={TITLE}
+        title="Nothing to hand over yet"
+        message="Once the zone has devices, this makes a PDF of how they are set up."
+      />
     );
   }
 
@@ -52,6 +49,10 @@ const ReportPreview = observer(function ReportPreview(): ReactElement {
   const groupCount = data.groups.size;
   const problemCount = problems.reduce((count, { records }) => count + records.length, 0);
   const isReady = problemCount === 0;
+  const shareReport = async (): Promise<void> => {
+    await compliance.shareReport();
+    setupGuide.markStepDone('handOver');
+  };
 
   return (
     <Screen
@@ -62,7 +63,7 @@ const ReportPreview = observer(function ReportPreview(): ReactElement {
           label={isRunning ? 'Making the PDF…' : 'Share PDF'}
           icon={Share}
           isBusy={isRunning}
-          onPress={() => void runAction(() => compliance.shareReport())}
+          onPress={() => void runAction(shareReport)}
         />
       }
     >

@@ -20,8 +20,8 @@ const STEP_TEXTS: Record<SetupStep, { title: string; description: string }> = {
   add: { title: 'Add lights', description: 'Sensors and switches too' },
   group: { title: 'Group them', description: 'One group for each room' },
   behaviour: { title: 'Set sensors and switches', description: 'Timeouts, levels and buttons' },
-  check: { title: 'Check the work', description: 'Read every device back' },
-  handOver: { title: 'Hand over', description: 'Share the report' },
+  check: { title: 'Check the work', description: 'Make sure that every device answers' },
+  handOver: { title: 'Hand over', description: 'Share the report with the owner' },
 };
 
 /** The steps of a first job, before the zone has anything to show. */
@@ -50,7 +50,7 @@ export const SetupGuide = observer(function SetupGuide({
   const getPath = useZonePath();
   const { runAction } = useAction();
   const [isExpanded, setIsExpanded] = useState(false);
-  const { nextStep, ungroupedDevices, unboundSwitch } = setupGuide;
+  const { nextStep, ungroupedLightCount, unboundSwitch } = setupGuide;
   if (nextStep === null) return null;
 
   const groupToSet = groups.list.find(({ roomType }) => roomType === null) ?? groups.list[0];
@@ -58,21 +58,21 @@ export const SetupGuide = observer(function SetupGuide({
     if (unboundSwitch) router.push(getPath('devices', unboundSwitch.id, 'buttons'));
     else if (groupToSet) router.push(getPath('groups', groupToSet.id, 'sensors'));
     else onCreateGroup();
+    // The standard settings may suit the room as they are, so seeing them completes this step.
+    void runAction(() => setupGuide.markStepDone('behaviour'));
   };
+  const openUngroupedDevices = (): void =>
+    router.navigate({ pathname: getPath('devices'), params: { filter: 'ungrouped' } });
   const stepActions: Record<SetupStep, () => void> = {
     add: () => router.push(getPath('discover')),
-    group: groups.list.length === 0 ? onCreateGroup : () => router.navigate(getPath('devices')),
+    group: groups.list.length === 0 ? onCreateGroup : openUngroupedDevices,
     behaviour: openBehaviour,
     check: () => router.push(getPath('check-devices')),
     handOver: () => router.push(getPath('report')),
   };
-  const openStep = (step: SetupStep): void => {
-    stepActions[step]();
-    void runAction(() => setupGuide.markStepOpened(step));
-  };
   const describeStep = (step: SetupStep): string => {
-    if (step === 'group' && ungroupedDevices.length > 0) {
-      return `${formatCount(ungroupedDevices.length, 'device is', 'devices are')} in no group`;
+    if (step === 'group' && ungroupedLightCount > 0) {
+      return `${formatCount(ungroupedLightCount, 'light is', 'lights are')} in no group`;
     }
     if (step === 'behaviour' && unboundSwitch) return `${unboundSwitch.name} controls nothing yet`;
     return STEP_TEXTS[step].description;
@@ -85,7 +85,7 @@ export const SetupGuide = observer(function SetupGuide({
         title={`Next: ${STEP_TEXTS[nextStep].title}`}
         subtitle={describeStep(nextStep)}
         hasChevron={false}
-        onPress={() => openStep(nextStep)}
+        onPress={stepActions[nextStep]}
         leading={
           <ProgressRing
             label="Setup"
@@ -119,7 +119,7 @@ export const SetupGuide = observer(function SetupGuide({
                     size={44}
                   />
                 }
-                onPress={() => openStep(step)}
+                onPress={stepActions[step]}
               />
             );
           })}

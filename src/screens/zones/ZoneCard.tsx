@@ -20,6 +20,7 @@ import { Touchable } from '../../ui/Touchable';
 import { formatRelativeTime } from '../common/formatting';
 import { toLightAppearance } from '../common/lightAppearance';
 import { useNowMs } from '../common/useNowMs';
+import { describeUnexportedDevices } from './describeUnexportedDevices';
 
 const MAX_SEGMENT_COUNT = 24;
 
@@ -55,7 +56,7 @@ export const ZoneCard = observer(function ZoneCard({
   const damageText =
     zone.unreadableRecordCount > 0 &&
     `${formatCount(zone.unreadableRecordCount, 'item')} can’t be read. Import this zone’s file to repair it.`;
-  const reminder = `${formatCount(zone.unexportedDeviceCount, 'device')} not backed up`;
+  const reminder = describeUnexportedDevices(zone.unexportedDeviceCount);
   const segmentCount = Math.min(MAX_SEGMENT_COUNT, Math.max(1, zone.groupCount));
   const segmentColors = Array.from({ length: segmentCount }, (_, index) => {
     const groupLight = groupLights[index];
@@ -119,8 +120,8 @@ export const ZoneCard = observer(function ZoneCard({
 });
 
 const styles = StyleSheet.create({
-  card: { padding: 0, gap: 0 },
-  body: { gap: 14, padding: spacing.lg },
+  card: { flexGrow: 1, padding: 0, gap: 0 },
+  body: { flexGrow: 1, gap: 14, padding: spacing.lg },
   titles: { paddingRight: 40 },
   menu: { position: 'absolute', top: spacing.md, right: spacing.xs },
   reminder: {

@@ -11,6 +11,7 @@ import { NameSheet } from '../common/NameSheet';
 import { useAppStore } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { getZonePath } from '../common/useZonePath';
+import { describeUnexportedDevices } from './describeUnexportedDevices';
 import { ExportZoneSheet } from './ExportZoneSheet';
 import { ZoneCard } from './ZoneCard';
 
@@ -20,8 +21,10 @@ function describeDeletion({ deviceCount, unexportedDeviceCount }: ZoneSummary): 
   const loss =
     `This phone loses the keys to ${formatCount(deviceCount, 'device')}. The lights keep running, ` +
     'but without an exported file, nobody can change them again until each device is reset by hand.';
-  if (unexportedDeviceCount === 0) return loss;
-  return `${loss}\n\n${formatCount(unexportedDeviceCount, 'device is', 'devices are')} in no export yet.`;
+  if (unexportedDeviceCount === 0) {
+    return `${loss}\n\nMake sure that you still have this zone’s file. The app can’t tell.`;
+  }
+  return `${loss}\n\n${describeUnexportedDevices(unexportedDeviceCount)}.`;
 }
 
 /** A zone's card with its menu and the sheets that the menu opens. */

@@ -4,30 +4,35 @@ import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { formatCount } from '../../domain/labels';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/screen/Screen';
+import { getCellStyle, useColumnCount } from '../../ui/screen/tileGrid';
+import { HStack } from '../../ui/Stack';
 import { NameSheet } from '../common/NameSheet';
 import { useAppStore } from '../common/storeHooks';
 import { getZonePath } from '../common/useZonePath';
 import { ZoneListItem } from './ZoneListItem';
 
-function openImport(): void {
-  router.push('/import');
-}
+const MIN_CARD_WIDTH = 350;
+const MAX_COLUMN_COUNT = 3;
 
 export const ZoneListScreen = observer(function ZoneListScreen(): ReactElement {
-  const { library, services } = useAppStore();
+  const { library, imports, services } = useAppStore();
   const [newZoneName, setNewZoneName] = useState<string | null>(null);
   const { zones, unreadableZoneIds } = library;
+  const columnCount = useColumnCount(MIN_CARD_WIDTH, MAX_COLUMN_COUNT);
+  const pickZoneFile = (): void => void imports.pickFile('zone');
 
   return (
     <Screen
       title="Zones"
       onBack={null}
+      width={columnCount > 1 ? 'wide' : 'readable'}
       headerActions={
         <>
           <IconButton
@@ -35,7 +40,7 @@ export const ZoneListScreen = observer(function ZoneListScreen(): ReactElement {
             label="Templates"
             onPress={() => router.push('/templates')}
           />
-          <IconButton icon={FileDown} label="Import file" onPress={openImport} />
+          <IconButton icon={FileDown} label="Import file" onPress={() => router.push('/import')} />
         </>
       }
       bottomActions={
@@ -51,7 +56,7 @@ export const ZoneListScreen = observer(function ZoneListScreen(): ReactElement {
           tone="danger"
           title={`${formatCount(unreadableZoneIds.length, 'zone')} can’t be opened`}
           message="The saved data is damaged, or comes from a newer version of the app. Nothing was deleted. Update the app, or import an exported file."
-          action={{ label: 'Restore from a file', onPress: openImport }}
+          action={{ label: 'Restore from a file', onPress: pickZoneFile }}
         />
       )}
       {zones.length === 0 && services.hasUndecryptableData && (
@@ -59,18 +64,28 @@ export const ZoneListScreen = observer(function ZoneListScreen(): ReactElement {
           tone="warning"
           title="A phone backup can’t restore your zones"
           message="To protect your lights, saved zones open only on the phone that saved them. Export each zone from your previous phone, or find a file you exported earlier, and import it here."
-          action={{ label: 'Restore from a file', onPress: openImport }}
+          action={{ label: 'Restore from a file', onPress: pickZoneFile }}
         />
       )}
-      {zones.map((zone) => (
-        <ZoneListItem key={zone.id} zone={zone} />
-      ))}
+      <HStack wrap gap="none" align="stretch">
+        {zones.map((zone, index) => (
+          <View
+            key={zone.id}
+            style={[
+              getCellStyle(index, columnCount),
+              { flexGrow: 0, width: `${100 / columnCount}%` },
+            ]}
+          >
+            <ZoneListItem zone={zone} />
+          </View>
+        ))}
+      </HStack>
       {zones.length === 0 && (
         <EmptyState
           drawing="zones"
           title="No zones yet"
           message="A zone is a floor or building whose lights work together."
-          action={{ label: 'Import a co-worker’s zone', icon: FileDown, onPress: openImport }}
+          action={{ label: 'Import a co-worker’s zone', icon: FileDown, onPress: pickZoneFile }}
         />
       )}
       {newZoneName !== null && (

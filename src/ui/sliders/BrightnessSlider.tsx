@@ -22,7 +22,13 @@ interface BrightnessSliderProps extends Omit<SliderProps, 'label' | 'value'> {
   cctK: number;
 }
 
-function Readout({ text, color }: { text: string; color: ColorName }): ReactElement {
+interface ReadoutProps {
+  text: string;
+  caption: string;
+  color: ColorName;
+}
+
+function Readout({ text, caption, color }: ReadoutProps): ReactElement {
   return (
     <View style={styles.readout}>
       <Icon source={Sun} size={28} color={color} />
@@ -31,7 +37,7 @@ function Readout({ text, color }: { text: string; color: ColorName }): ReactElem
           {text}
         </Text>
         <Text variant="label" color={color} maxScale={1.5}>
-          Brightness
+          {caption}
         </Text>
       </View>
     </View>
@@ -57,15 +63,18 @@ export function BrightnessSlider({
   const fillStyle = useAnimatedStyle(() => ({ width: ratio.get() * trackWidth.get() }));
   const gradientStyle = useAnimatedStyle(() => ({ width: trackWidth.get() }));
   const text = formatValue(slider.shownValue);
+  // With no fill, nothing else shows that the card is a slider.
+  const isOff = value !== null && slider.shownValue === 0;
+  const caption = isOff && !props.isDisabled ? 'Slide to brighten' : 'Brightness';
   return (
     <SliderTrack slider={slider} style={[styles.track, { backgroundColor: colors.surface }]}>
-      <Readout text={text} color="textPrimary" />
+      <Readout text={text} caption={caption} color="textPrimary" />
       {/* The fill clips a second readout, so each part of the text contrasts with its ground. */}
       <Animated.View aria-hidden style={[styles.fill, fillStyle]}>
         <Animated.View style={[styles.gradient, gradientStyle]}>
           <GradientFill colors={getLightGradient({ level: 100, cctK })} />
         </Animated.View>
-        <Readout text={text} color="onLight" />
+        <Readout text={text} caption={caption} color="onLight" />
         {slider.shownValue > 55 && (
           <View style={[styles.grip, { backgroundColor: `${colors.onLight}70` }]} />
         )}

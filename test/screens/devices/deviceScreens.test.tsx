@@ -35,7 +35,7 @@ async function addAllWithoutGroup(user: AppUser, deviceCount: number) {
   await user.waitForText(new RegExp(`^${deviceCount} devices? found`));
   await user.press('Select all');
   await user.press(matchStart(`Add ${deviceCount} device`));
-  await user.press(/^No group/);
+  await user.press('Add without a group');
 }
 
 describe('Discover', () => {
@@ -47,7 +47,7 @@ describe('Discover', () => {
 
     for (const name of ['Create zone', 'Create', 'Add devices']) await user.press(name);
     await user.waitForText('20 devices found');
-    for (const name of ['Select all', 'Add 20 devices', 'New group', 'Classroom', 'Create group']) {
+    for (const name of ['Select all', 'Add 20 devices', 'Classroom', 'Create group']) {
       await user.press(name);
     }
     await user.waitForText('All 20 are ready');

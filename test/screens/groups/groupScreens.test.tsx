@@ -84,6 +84,19 @@ describe('Groups tab', () => {
   });
 });
 
+describe('Setup guide', () => {
+  it('still asks for the check after its screen was only opened', async () => {
+    const { phone, renderGroupsTab } = await createOffice();
+    phone.session.setupGuide.markStepDone('behaviour');
+    const user = await renderGroupsTab();
+
+    await user.press(/^Next: Check the work/);
+    await user.press('Back');
+
+    expect(screen.getByText('Next: Check the work')).toBeOnTheScreen();
+  });
+});
+
 describe('Group detail', () => {
   it('dims by 10% for a screen reader’s decrement action', async () => {
     const { fixtures, renderGroup } = await createOffice();

@@ -3,13 +3,13 @@ import { listSensorNotices } from '../../../src/screens/groups/sensorNotices';
 import type { NodeKind } from '../../fakes/mesh/nodeKinds';
 import { createTestSite } from '../../support/testSite';
 
-async function createOffice(kinds: NodeKind[]) {
+async function createOffice(kinds: NodeKind[], nodeOptions = {}) {
   const site = createTestSite({ transport: 'fake' });
   const phone = site.createPhoneWithZone();
   const groupId = await site.commissionGroup(
     phone,
     'Office',
-    kinds.map((kind) => site.mesh.addNode(kind)),
+    kinds.map((kind) => site.mesh.addNode(kind, nodeOptions)),
   );
   const { live, data, groups } = phone.session;
   const listNotices = (id = groupId) =>
@@ -41,6 +41,24 @@ it('counts the lights of an independent group that have no sensor', async () => 
   groups.updateSensorSettings(groupId, { mode: 'independent' });
 
   expect(listNotices()).toEqual([expect.stringContaining('1 light has no sensor to follow')]);
+});
+
+it('counts the lights that have no manual-on', async () => {
+  const { groups, groupId, listNotices } = await createOffice(['twoElementFixture'], {
+    firmware: 'telink',
+  });
+
+  groups.updateSensorSettings(groupId, { turnOnMode: 'manual' });
+
+  expect(listNotices()).toEqual([expect.stringContaining('1 light has no manual-on')]);
+});
+
+it('counts the lights whose timeout a wall switch stops', async () => {
+  const { listNotices } = await createOffice(['twoElementFixture', 'wallSwitch'], {
+    firmware: 'telink',
+  });
+
+  expect(listNotices()).toEqual([expect.stringContaining('1 light stops timing out')]);
 });
 
 it('names the group that sets the behaviour of a shared light', async () => {

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { renderApp } from '../../support/renderApp';
+import { renderApp, SLIDER_WIDTH } from '../../support/renderApp';
 import { createTestSite } from '../../support/testSite';
 
 async function renderZoneList({ fixtureCount = 0 } = {}) {
@@ -76,14 +76,29 @@ it('deletes the zone after the confirmation', async () => {
   expect(screen.getByText('No zones yet')).toBeOnTheScreen();
 });
 
-it('drops the backup reminder once the zone has been exported', async () => {
+it('drops the export reminder once the zone has been exported', async () => {
   const { phone, user } = await renderZoneList({ fixtureCount: 2 });
 
-  await user.press(/^2 devices not backed up/);
+  await user.press(/^2 devices not exported yet/);
   await user.press('Share file');
   await user.waitUntil(() => phone.files.sharedFiles.length === 1);
 
-  expect(screen.queryByText(/not backed up/)).toBeNull();
+  expect(screen.queryByText(/not exported yet/)).toBeNull();
+});
+
+it('shows a group left in Manual on the card after the user leaves the zone', async () => {
+  const site = createTestSite({ transport: 'fake' });
+  const phone = site.createPhoneWithZone();
+  await site.commissionGroup(phone, 'Office', [site.mesh.addNode('fixture')]);
+  const user = await renderApp(site, phone);
+  await user.press(/^My Lights, /);
+  await user.press('Office lights');
+  await user.dragSlider('Office brightness', [SLIDER_WIDTH / 2]);
+
+  await user.press('Back');
+  await user.press('Leave in Manual');
+
+  expect(screen.getByRole('button', { name: /^My Lights, .*1 group in Manual/ })).toBeOnTheScreen();
 });
 
 it('says why there are no zones after a restore from another phone’s backup', async () => {
