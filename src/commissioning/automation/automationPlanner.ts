@@ -19,12 +19,13 @@ import type { DevicePlan } from '../planner/DevicePlan';
 import { createLcPropertyKey, getStandbyLevel, TRIM_KEY } from '../planner/lightControl';
 import { findLightAutomation, type LightAutomation, type ZoneIndex } from '../planner/zoneIndex';
 import { createLightProfile, memoizeByProfile } from './lightProfiles';
-import { getPlannedLcLevels, listLcLevels } from './lightState';
+import { type LcLevels, listLcLevels } from './lightState';
 import {
   createSceneKey,
   formatCapturedSettings,
   formatSceneState,
   type OffMode,
+  parseSceneState,
   SCENE_NUMBERS_KEY,
 } from './sceneSetting';
 import { createScheduleKey } from './scheduleKind';
@@ -111,9 +112,16 @@ function planScenes(
     const level = scene.level === null ? null : Math.min(scene.level, maxLevel);
     const value = formatSceneState({ ...scene, level }, automation, offMode) + capturedSettings;
     plan.set(createSceneKey(scene.sceneNumber), value);
+    markRecalledLevels(plan, parseSceneState(value, plan).lcLevels);
   }
-  for (const [property] of listLcLevels(getPlannedLcLevels(plan))) {
-    plan.volatileKeys.add(createLcPropertyKey(property));
+}
+
+/** Any scene may change the turn-on level, also another phone's. Few change the vacancy level. */
+function markRecalledLevels(plan: DevicePlan, sceneLevels: LcLevels): void {
+  for (const [property, value] of listLcLevels(sceneLevels)) {
+    const key = createLcPropertyKey(property);
+    const keepsVacancyLevel = property.startsWith('standby') && value === plan.settings.get(key);
+    if (!keepsVacancyLevel) plan.volatileKeys.add(key);
   }
 }
 

@@ -57,3 +57,15 @@ test('a manual-on room whose switch has the default bindings stays dark at night
 
   expect(office.getLevels()).toEqual([0]);
 });
+
+test('a read-back reports a changed vacancy level of a light that has scenes', async () => {
+  const { session, clock, groupId, lights, getDeviceId, ...office } = await createTestRoom();
+  session.groups.updateSensorSettings(groupId, { vacancyLevel: 20 });
+  office.createScene(60);
+  await office.waitForSync();
+  lights[0].state.lc.properties.standbyLevel = 5;
+
+  const differences = await clock.resolvePromise(session.sync.readBack(getDeviceId(lights[0])));
+
+  expect(differences).toMatchObject([{ plannedValue: 20, deviceValue: 5 }]);
+});
