@@ -1,6 +1,6 @@
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppProviders } from './AppProviders';
 import type { Services } from './services';
@@ -17,6 +17,11 @@ interface AppProps {
   extraTextScale?: number;
 }
 
+/** Each render of `ExpoRoot` remounts every screen, so a change of theme must not reach it. */
+const Router = memo(function Router(): ReactElement {
+  return <ExpoRoot context={routeContext} />;
+});
+
 /** The background covers the native root view, which is white on iOS in dark mode too. */
 function Routes(): ReactElement {
   const { colors } = useTheme();
@@ -25,7 +30,7 @@ function Routes(): ReactElement {
       onLayout={() => SplashScreen.hide()}
       style={{ flex: 1, backgroundColor: colors.background }}
     >
-      <ExpoRoot context={routeContext} />
+      <Router />
     </View>
   );
 }
