@@ -4,21 +4,24 @@ import './src/platform/installCrypto';
 import { registerRootComponent } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
 import { createElement } from 'react';
+import { Platform } from 'react-native';
 import { BleManager } from 'react-native-ble-plx';
 
 import { App } from './src/App';
 import { BleMeshTransport } from './src/bluetooth/BleMeshTransport';
+import { createAndroidClock } from './src/platform/androidClock';
 import { PlxBleCentral } from './src/platform/ble/PlxBleCentral';
 import { openEncryptedStore } from './src/platform/encryptedStore';
 import { ExpoFileExchange } from './src/platform/ExpoFileExchange';
 import { createPhoneSystem } from './src/platform/expoPhoneSystem';
 import { getOrCreateInstallationMarker } from './src/platform/installationMarker';
 import { secureRandom as random } from './src/platform/secureRandom';
-import { systemClock as clock } from './src/runtime/clock';
+import { systemClock } from './src/runtime/clock';
 import type { Services } from './src/services';
 import { PersistentLog } from './src/storage/PersistentLog';
 
 function createServices(): Services {
+  const clock = Platform.OS === 'android' ? createAndroidClock() : systemClock;
   const keyValueStore = openEncryptedStore(random);
   const log = new PersistentLog(keyValueStore, clock);
   const hasUndecryptableData = keyValueStore.hasUndecryptableData();
