@@ -258,10 +258,10 @@ export const EMPTY_DEVICE_STATUS: DeviceStatus = {
   subscriptionCapacity: null,
 };
 
-/** Compiling makes the device schema several times faster, and a zone holds thousands. */
+/** Compiling makes a schema several times faster, which pays for the records that a zone has many of. */
 export const recordSchemas = {
   devices: z.compile(deviceSchema),
-  groups: groupSchema,
+  groups: z.compile(groupSchema),
   scenes: sceneSchema,
   timers: timerSchema,
   bindings: switchBindingSchema,

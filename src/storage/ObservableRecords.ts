@@ -26,6 +26,11 @@ export class ObservableRecords<Value> implements ReadonlyMap<string, Value> {
     return this.records.get(id);
   }
 
+  /** Not tracked, and so faster than `get`. */
+  peek(id: string): Value | undefined {
+    return this.records.get(id);
+  }
+
   has(id: string): boolean {
     return this.get(id) !== undefined;
   }

@@ -86,7 +86,7 @@ export class LiveState {
     return untracked(() =>
       summarizeMembers(
         devices,
-        (device) => this.getDevice(device.id),
+        (device) => this.states.peek(device.id) ?? UNKNOWN_DEVICE_STATE,
         (light) => light.isManaged && findLightAutomation(index, light) !== undefined,
       ),
     );

@@ -1,7 +1,7 @@
 import type { CancelTimer, Clock } from '../../runtime/clock';
 
 /** Keeps one task under 50 ms without a JIT. */
-const BATCH_SIZE = 10;
+const BATCH_SIZE = 5;
 
 interface RefreshHost {
   /** May add devices to the queue. */
