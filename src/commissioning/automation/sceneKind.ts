@@ -19,6 +19,7 @@ import {
   type LightState,
   readLcLevels,
   readLightState,
+  readOutput,
   UNKNOWN_LIGHT_STATE,
   writeLcLevels,
 } from './lightState';
@@ -65,6 +66,8 @@ export function createSceneKind(slots: StoringSlots): SettingKind {
         try {
           await driveLight(link, light.current, light.original);
           deleteRestoreRecord(link, light.restoreKey);
+          // A controller's replies carry no output, so the app would go on showing the last scene.
+          if (light.original.isAutomatic) await readOutput(link);
         } finally {
           storingLights.delete(link.device.id);
           slots.releaseSlot();
