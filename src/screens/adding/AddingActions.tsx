@@ -27,12 +27,6 @@ export const AddingActions = observer(function AddingActions(): ReactElement {
     );
   }
 
-  // The screen underneath is then the detail of a fixture that no longer exists.
-  const hasReplaced = items.some(({ replacedDeviceId, deviceId }) => replacedDeviceId && deviceId);
-  if (hasReplaced) {
-    return <Button label="Done" onPress={() => router.dismissTo(getPath('devices'))} />;
-  }
-
   const retryableItems = items.filter(canRetryItem);
   const groupId = items.filter(({ state }) => state === 'active').at(-1)?.groupId;
   const group = groupId ? data.groups.get(groupId) : undefined;

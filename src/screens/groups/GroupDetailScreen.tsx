@@ -26,6 +26,7 @@ import { LightControls } from './LightControls';
 import { LightGlow } from './LightGlow';
 import { LightToggle } from './LightToggle';
 import { MemberRow } from './MemberRow';
+import { OfflineLightsRow } from './OfflineLightsRow';
 import { SensorSummary } from './SensorSummary';
 
 const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): ReactElement {
@@ -76,6 +77,7 @@ const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): 
     <>
       <ConnectionBanner />
       {hasLights && <LightControls target={target} />}
+      <OfflineLightsRow groupId={group.id} />
       <SectionHeader title="When someone walks in" />
       <SensorSummary group={group} />
     </>

@@ -1,13 +1,33 @@
+import { router } from 'expo-router';
 import Power from 'lucide-react-native/icons/power';
 import Star from 'lucide-react-native/icons/star';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
+import { formatCount } from '../../domain/labels';
+import { TONE_ICONS } from '../../ui/Banner';
 import { Chip, ChipRow } from '../../ui/Chip';
 import { playSelectionHaptic } from '../../ui/haptics';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
+import { useZonePath } from '../common/useZonePath';
 
-/** All off, and a chip that recalls each scene. */
+const AttentionChip = observer(function AttentionChip(): ReactElement | null {
+  const attentionCount = useZoneSession().devices.attentionDeviceIds.length;
+  const getPath = useZonePath();
+  if (attentionCount === 0) return null;
+  return (
+    <Chip
+      label={formatCount(attentionCount, 'needs attention', 'need attention')}
+      icon={TONE_ICONS.danger}
+      tone="danger"
+      onPress={() =>
+        router.navigate({ pathname: getPath('devices'), params: { filter: 'needsAttention' } })
+      }
+    />
+  );
+});
+
+/** All off, the devices that need attention, and a chip that recalls each scene. */
 export const QuickActions = observer(function QuickActions(): ReactElement {
   const { lights, scenes, connectionState } = useZoneSession();
   const { runAction } = useAction();
@@ -24,6 +44,7 @@ export const QuickActions = observer(function QuickActions(): ReactElement {
         isDisabled={isDisabled}
         onPress={() => runCommand(() => lights.turnAllOff())}
       />
+      <AttentionChip />
       {scenes.list.map((scene) => (
         <Chip
           key={scene.id}

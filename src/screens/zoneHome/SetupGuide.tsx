@@ -20,8 +20,8 @@ const STEP_TEXTS: Record<SetupStep, { title: string; description: string }> = {
   add: { title: 'Add lights', description: 'Sensors and switches too' },
   group: { title: 'Group them', description: 'One group for each room' },
   behaviour: { title: 'Set sensors and switches', description: 'Timeouts, levels and buttons' },
-  check: { title: 'Check the work', description: 'Make sure that every device answers' },
-  handOver: { title: 'Hand over', description: 'Share the report with the owner' },
+  check: { title: 'Check the work', description: 'Test every device' },
+  handOver: { title: 'Hand over', description: 'Send the owner a report' },
 };
 
 /** The steps of a first job, before the zone has anything to show. */

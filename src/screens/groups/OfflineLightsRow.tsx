@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { isLight } from '../../domain/capabilities';
+import { formatCount, formatList } from '../../domain/labels';
+import { TONE_ICONS } from '../../ui/Banner';
+import { IconTile } from '../../ui/IconTile';
+import { Row } from '../../ui/Row';
+import { useZoneSession } from '../common/storeHooks';
+import { useZonePath } from '../common/useZonePath';
+
+const MAX_NAME_COUNT = 2;
+
+/** Leads to the group's lights that do not answer, which the member list shows only further down. */
+export const OfflineLightsRow = observer(function OfflineLightsRow({
+  groupId,
+}: {
+  groupId: string;
+}): ReactElement | null {
+  const { groups, live } = useZoneSession();
+  const getPath = useZonePath();
+  const offlineLights = groups
+    .getMembers(groupId)
+    .filter((device) => isLight(device) && live.getDevice(device.id).isOnline === false);
+  const [firstLight] = offlineLights;
+  if (!firstLight) return null;
+
+  const openLights = (): void =>
+    router.push(
+      offlineLights.length === 1 ? getPath('devices', firstLight.id) : getPath('check-devices'),
+    );
+  return (
+    <Row
+      position="only"
+      leading={<IconTile icon={TONE_ICONS.danger} tone="danger" />}
+      title={`${formatCount(offlineLights.length, 'light')} not responding`}
+      subtitle={formatList(
+        offlineLights.map(({ name }) => name),
+        MAX_NAME_COUNT,
+      )}
+      onPress={openLights}
+    />
+  );
+});
