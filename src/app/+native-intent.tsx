@@ -1,6 +1,16 @@
 import { isFileUrl } from '../runtime/fileUrl';
 
-/** An opened file is not a route: `FileExchange.onFileOpened` reports it instead. */
-export function redirectSystemPath({ path }: { path: string }): string | null {
-  return isFileUrl(path) ? null : path;
+/**
+ * An opened file is not a route: `FileExchange.onFileOpened` reports it instead. At launch the
+ * router still needs a path to build its initial state from.
+ */
+export function redirectSystemPath({
+  path,
+  initial,
+}: {
+  path: string;
+  initial: boolean;
+}): string | null {
+  if (!isFileUrl(path)) return path;
+  return initial ? '/' : null;
 }
