@@ -165,6 +165,7 @@ describe('Import', () => {
     await user.press('Merge into zone');
     expect(phone.session.data.groups.get(groupId)?.name).toBe('Office');
     await user.press('Import anyway');
+    await user.waitForText('Imported');
 
     expect(phone.session.data.groups.get(groupId)?.name).toBe('Studio');
   });
