@@ -6,6 +6,10 @@ import { findChromium } from './test/e2e/findChromium';
 const port = process.env.E2E_PORT ?? '8099';
 const baseURL = `http://localhost:${port}`;
 
+/** A time zone in which it is now about noon, when none of the sample office's timers runs. */
+const hoursAfterNoonUtc = new Date().getUTCHours() - 12;
+const timezoneId = `Etc/GMT${hoursAfterNoonUtc >= 0 ? '+' : ''}${hoursAfterNoonUtc}`;
+
 export default defineConfig({
   testDir: 'test/e2e',
   testMatch: '*.spec.ts',
@@ -20,6 +24,8 @@ export default defineConfig({
     baseURL,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
+    timezoneId,
+    actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium() },
   },
