@@ -1,7 +1,10 @@
+import { compareShallow } from 'mobx';
+
 import { hasMeshErrorCode, MeshError } from '../../mesh/errors';
 import { createPingRequest } from '../live/stateRequests';
 import { parseSettingKey } from '../../domain/settingKeys';
 import type { FlashChecks } from './FlashChecks';
+import type { DevicePlan } from '../planner/DevicePlan';
 import { dependsOnProperties, type KindRegistry, needsBinding } from './KindRegistry';
 import { canConfirmByReading, isChangedSinceExport } from './mergedSettings';
 import { readDifference } from './readBack';
@@ -32,7 +35,7 @@ export interface PassHost {
 export class DevicePass {
   private readonly refusedSteps: SyncStep[] = [];
   private firstRefusal: unknown;
-  private batch: { kind: SettingKind; finish: () => Promise<void> } | undefined;
+  private batch: { kind: SettingKind; plan: DevicePlan; finish: () => Promise<void> } | undefined;
 
   constructor(private readonly host: PassHost) {}
 
@@ -63,12 +66,15 @@ export class DevicePass {
       );
   }
 
-  /** The writes of a prepared kind stay together, although they mark earlier settings unknown. */
+  /**
+   * The writes of a prepared kind stay together, although they mark earlier settings unknown. A new
+   * plan ends the batch, since its scenes must capture properties that have not been written yet.
+   */
   private async takeStep(): Promise<SyncStep | undefined> {
     if (this.batch) {
-      const { kind } = this.batch;
+      const { kind, plan } = this.batch;
       const step = this.findStep((each) => each.operation === 'write' && each.kind === kind);
-      if (step) return step;
+      if (step && compareShallow(this.host.createLink().plan.settings, plan.settings)) return step;
       await this.finishBatch();
     }
     return this.findStep(() => true);
@@ -172,7 +178,7 @@ export class DevicePass {
     if (deviceValue !== value) {
       this.markUnknown(link, step, 'write');
       if (kind.prepareWrites && !this.batch) {
-        this.batch = { kind, finish: await kind.prepareWrites(link) };
+        this.batch = { kind, plan: link.plan, finish: await kind.prepareWrites(link) };
       }
       await kind.write(link, setting);
       this.host.flashChecks.noteWrite(link, kind, setting);

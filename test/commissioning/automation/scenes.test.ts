@@ -212,6 +212,17 @@ test('the last scene is deleted from a light that has lost the binding of its sc
   expect(office.lights[0].state.scenes).toEqual({});
 });
 
+test('a timeout that is changed while a scene is being stored reaches the scene', async () => {
+  const office = await createTestRoom({ kinds: ['fixture'] });
+  office.createScene(40);
+  await office.clock.waitUntil(() => office.session.scenes.storingLightCount > 0);
+
+  office.session.groups.updateSensorSettings(office.groupId, { occupancyTimeoutS: 60 });
+  await office.waitForSync();
+
+  expect(office.lights[0].state.scenes[1].properties.runTimeMs).toBe(60_000);
+});
+
 test('a light without colour temperature or scenes does what it can', async () => {
   const office = await createTestRoom({ kinds: ['dimmableFixture', 'onOffFixture'] });
   const sceneId = office.createScene(40);
