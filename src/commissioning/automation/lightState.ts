@@ -6,8 +6,8 @@ import type { Message } from '../../mesh/messages';
 import { ModelId } from '../../mesh/models';
 import type { DevicePlan } from '../planner/DevicePlan';
 import { createLcPropertyKey, LC_MODE_KEY } from '../planner/lightControl';
-import { assertValue } from '../sync/confirmation';
 import type { DeviceLink } from '../sync/settingKind';
+import { writeLcProperty } from '../sync/writeLcProperty';
 
 export type LcLevels = Partial<Record<LcProperty, number>>;
 
@@ -71,16 +71,16 @@ export async function readLcLevels({ device, plan, request }: DeviceLink): Promi
 }
 
 export async function writeLcLevels(
-  { device, request }: DeviceLink,
+  link: DeviceLink,
   current: LcLevels,
   target: LcLevels,
 ): Promise<void> {
   for (const [property, value] of listLcLevels(target)) {
     if (current[property] === value) continue;
-    const dst = getModelAddress(device, ModelId.lcServer);
-    const params = { property, value };
-    const reply = await request({ dst, opcode: 'LIGHT_LC_PROPERTY_SET', params });
-    assertValue(createLcPropertyKey(property), value, reply.params.value);
+    await writeLcProperty(link, getModelAddress(link.device, ModelId.lcServer), {
+      property,
+      value,
+    });
   }
 }
 

@@ -5,6 +5,8 @@ export class DevicePlan {
   readonly settings = new Map<string, SettingValue>();
   /** Settings that normal use changes, so that another value in the device is no fault. */
   readonly volatileKeys = new Set<string>();
+  /** Whether the controller has a dark Standby and no motion input that would end it. */
+  needsButtonToLeaveStandby = false;
 
   set(key: string, value: SettingValue): void {
     this.settings.set(key, value);

@@ -95,6 +95,7 @@ export function planLcProperties(
 
   // Run, Fade and Prolong then keep the level for 14 h, and the last fade takes hours.
   if (!hasMotionInput && !isLitInStandby) {
+    plan.needsButtonToLeaveStandby = true;
     setProperty('fadeProlongMs', MAX_LC_TIME_S * 1000);
     setProperty('fadeStandbyAutoMs', MAX_LC_TIME_S * 1000);
   }

@@ -5,7 +5,8 @@ import { ModelId } from '../../mesh/models';
 import { formatButtonAction } from '../planner/buttons';
 import { LC_MODE_KEY, OCCUPANCY_MODE_KEY, TRIM_KEY } from '../planner/lightControl';
 import { assertSuccess, assertValue } from './confirmation';
-import type { DeviceLink, SettingKind } from './settingKind';
+import type { DeviceLink, Setting, SettingKind } from './settingKind';
+import { writeLcProperty } from './writeLcProperty';
 
 /** The planner plans a setting only for a device that has the setting's model. */
 function requireAddress(device: Device, address: number | undefined): number {
@@ -37,6 +38,26 @@ const trim: SettingKind = {
   undo: (link) => setMaxLevel(link, 100),
 };
 
+async function readIsLit({ device, request }: DeviceLink): Promise<boolean> {
+  const dst = getAddress(device, ModelId.lightnessServer);
+  const { params } = await request({ dst, opcode: 'LIGHT_LIGHTNESS_GET', params: {} });
+  return (params.targetLevel ?? params.level) > 0;
+}
+
+async function switchControllerOn({ device, request }: DeviceLink): Promise<void> {
+  const dst = getAddress(device, ModelId.lcServer);
+  await request(
+    { dst, opcode: 'LIGHT_LC_ON_OFF_SET', params: { isOn: true } },
+    { priority: 'live' },
+  );
+}
+
+/** A light that is lit in Standby would go dark with the new Standby level, and stay dark. */
+async function leaveLitStandby(link: DeviceLink, standbyLevel: Setting): Promise<void> {
+  const heldLevel = Number(await lcProperty.read(link, standbyLevel));
+  if (heldLevel > 0 && (await readIsLit(link))) await switchControllerOn(link);
+}
+
 /** What a property returns to when it is no longer planned; 0 for those that are not listed. */
 const UNPLANNED_LC_VALUES: Partial<Record<LcProperty, number>> = {
   fadeProlongMs: 2000,
@@ -46,11 +67,12 @@ const UNPLANNED_LC_VALUES: Partial<Record<LcProperty, number>> = {
 const lcProperty: SettingKind = {
   name: 'lcProperty',
   phase: 'property',
-  async write({ device, request }, { key, args, value }) {
-    const dst = getAddress(device, ModelId.lcServer);
-    const params = { property: args[0] as LcProperty, value: Number(value) };
-    const reply = await request({ dst, opcode: 'LIGHT_LC_PROPERTY_SET', params });
-    assertValue(key, value, reply.params.value);
+  async write(link, setting) {
+    const params = { property: setting.args[0] as LcProperty, value: Number(setting.value) };
+    if (params.property === 'standbyLevel' && link.plan.needsButtonToLeaveStandby) {
+      await leaveLitStandby(link, setting);
+    }
+    await writeLcProperty(link, getAddress(link.device, ModelId.lcServer), params);
   },
   async read({ device, request }, { args }) {
     const dst = getAddress(device, ModelId.lcServer);
@@ -81,12 +103,6 @@ const occupancyMode: SettingKind = {
   },
 };
 
-async function readIsLit({ device, request }: DeviceLink): Promise<boolean> {
-  const dst = getAddress(device, ModelId.lightnessServer);
-  const { params } = await request({ dst, opcode: 'LIGHT_LIGHTNESS_GET', params: {} });
-  return (params.targetLevel ?? params.level) > 0;
-}
-
 const lcMode: SettingKind = {
   name: LC_MODE_KEY,
   phase: 'mode',
@@ -97,11 +113,7 @@ const lcMode: SettingKind = {
     const mustStayLit = isEnabled && (await readIsLit(link));
     const reply = await link.request({ dst, opcode: 'LIGHT_LC_MODE_SET', params: { isEnabled } });
     assertValue(key, value, reply.params.isEnabled);
-    if (!mustStayLit) return;
-    await link.request(
-      { dst, opcode: 'LIGHT_LC_ON_OFF_SET', params: { isOn: true } },
-      { priority: 'live' },
-    );
+    if (mustStayLit) await switchControllerOn(link);
   },
   async read({ device, request }) {
     const dst = getAddress(device, ModelId.lcServer);

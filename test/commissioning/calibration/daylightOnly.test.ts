@@ -21,6 +21,11 @@ async function createDaylightRoom(otherKinds = []) {
   return office;
 }
 
+async function addWallSwitch({ site, phone, clock, groupId }) {
+  await site.addDevices(phone, [site.mesh.addNode('wallSwitch')], groupId);
+  await clock.advanceTime(5 * MINUTE_MS);
+}
+
 describe('a calibrated group without motion sensors', () => {
   it('holds its target for days', async () => {
     const office = await createDaylightRoom();
@@ -37,6 +42,25 @@ describe('a calibrated group without motion sensors', () => {
 
     office.session.lights.setOn({ type: 'group', id: office.groupId }, false);
     await office.clock.advanceTime(5 * MINUTE_MS);
+
+    expect(office.getLevels()).toEqual([0]);
+  });
+
+  it('stays lit when its first wall switch is added', async () => {
+    const office = await createDaylightRoom();
+    await office.clock.advanceTime(DAY_MS / 2);
+
+    await addWallSwitch(office);
+
+    expect(office.getLevels()).toEqual([REGULATED_LEVEL]);
+  });
+
+  it('stays off when its first wall switch is added', async () => {
+    const office = await createDaylightRoom();
+    office.session.lights.setOn({ type: 'group', id: office.groupId }, false);
+    await office.clock.advanceTime(MINUTE_MS);
+
+    await addWallSwitch(office);
 
     expect(office.getLevels()).toEqual([0]);
   });
