@@ -8,9 +8,6 @@ import { TemplateStore } from './TemplateStore';
 import { ZoneLibraryStore } from './ZoneLibraryStore';
 import { ZoneSession } from './ZoneSession';
 
-/** iOS suspends an app about 5 s after it has left the foreground. */
-const BACKGROUND_RESTORE_TIMEOUT_MS = 4000;
-
 /** The root of the app's state. One zone is open at a time, because the phone has one radio. */
 export class AppStore {
   readonly bluetooth: BluetoothStore;
@@ -20,6 +17,8 @@ export class AppStore {
 
   private readonly openSession = observable.box<ZoneSession | null>(null, { deep: false });
   private readonly unsubscribe: Unsubscribe;
+  /** A closed zone keeps the radio while it restores its lights. */
+  private closingSession: ZoneSession | null = null;
   private isForeground = true;
 
   constructor(readonly services: Services) {
@@ -30,7 +29,7 @@ export class AppStore {
     this.unsubscribe = services.system.onForegroundChange((isForeground) => {
       this.isForeground = isForeground;
       if (isForeground) services.transport.setForeground(true);
-      else void this.enterBackground();
+      else this.enterBackground();
     });
   }
 
@@ -40,9 +39,9 @@ export class AppStore {
 
   /** Returns the session that is already open for `zoneId`, if there is one. Throws a `StorageError`. */
   openZone(zoneId: string): ZoneSession {
-    if (this.session?.data.zone.id === zoneId) return this.session;
+    if (this.session?.zoneId === zoneId) return this.session;
     const document = this.library.repository.openZone(zoneId);
-    this.closeZone();
+    this.disposeConnectedSession();
     const session = new ZoneSession(this.services, document);
     runInAction(() => this.openSession.set(session));
     // An empty zone has nothing to connect to, so the permission request waits for Discover.
@@ -51,12 +50,17 @@ export class AppStore {
   }
 
   closeZone(): void {
-    this.session?.dispose();
+    const { session } = this;
+    if (!session) return;
+    this.closingSession = session;
     runInAction(() => this.openSession.set(null));
+    void session.restoreLightsBefore(() => {
+      if (this.closingSession === session) this.disposeConnectedSession();
+    });
   }
 
   deleteZone(zoneId: string): void {
-    if (this.session?.data.zone.id === zoneId) this.closeZone();
+    if (this.connectedSession?.zoneId === zoneId) this.disposeConnectedSession();
     this.library.deleteZone(zoneId);
   }
 
@@ -67,20 +71,28 @@ export class AppStore {
   }
 
   dispose(): void {
-    this.closeZone();
+    this.disposeConnectedSession();
     this.bluetooth.dispose();
     this.imports.dispose();
     this.unsubscribe();
   }
 
-  /** A light that the app is driving is out of automatic control, so it is restored first. */
-  private async enterBackground(): Promise<void> {
-    const { clock, transport } = this.services;
-    const releaseRadio = (): void => transport.setForeground(this.isForeground);
-    this.session?.saveOverview();
-    const cancelTimeout = clock.startTimer(BACKGROUND_RESTORE_TIMEOUT_MS, releaseRadio);
-    if (this.session?.isDrivingLights) await this.session.restoreLights();
-    cancelTimeout();
-    releaseRadio();
+  private get connectedSession(): ZoneSession | null {
+    return this.session ?? this.closingSession;
+  }
+
+  /** Frees the radio at once. The zone's next connection restores the lights that are left. */
+  private disposeConnectedSession(): void {
+    this.connectedSession?.dispose();
+    this.closingSession = null;
+    runInAction(() => this.openSession.set(null));
+  }
+
+  private enterBackground(): void {
+    const releaseRadio = (): void => this.services.transport.setForeground(this.isForeground);
+    const session = this.connectedSession;
+    if (!session) return releaseRadio();
+    session.saveOverview();
+    void session.restoreLightsBefore(releaseRadio);
   }
 }

@@ -1,12 +1,12 @@
 import { compareShallow, computed, makeObservable } from 'mobx';
 
-import type { AutomationExtension } from '../commissioning/automation/AutomationExtension';
 import type { LightingEngines } from '../commissioning/automation/engines';
 import { LightPreview } from '../commissioning/automation/LightPreview';
 import { getGroupLimitations, listGroupLights } from '../commissioning/automation/lightProfiles';
 import { measureGroupUsage } from '../commissioning/automation/programCapacity';
 import { listSceneGroupIds, recallScene } from '../commissioning/automation/recallScene';
 import { countSavedLights } from '../commissioning/automation/savedCounts';
+import type { StoringSlots } from '../commissioning/automation/StoringSlots';
 import type { SyncCounts } from '../commissioning/sync/syncState';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import { allocateSceneNumber } from '../domain/allocation';
@@ -40,7 +40,7 @@ export class SceneStore {
   constructor(
     private readonly context: ZoneContext,
     private readonly engines: LightingEngines,
-    private readonly automation: AutomationExtension,
+    private readonly storingSlots: StoringSlots,
   ) {
     this.document = context.document;
     this.preview = new LightPreview(context, engines.reservations, engines.lights);
@@ -59,7 +59,7 @@ export class SceneStore {
 
   /** How many lights are changing because scenes, timers or curves are being stored in them. */
   get storingLightCount(): number {
-    return this.automation.storingLightCount;
+    return this.storingSlots.lightCount;
   }
 
   getUsage(sceneId: string): SceneUsage {

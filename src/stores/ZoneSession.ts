@@ -4,6 +4,7 @@ import { AddQueue } from '../commissioning/adding/AddQueue';
 import { AutomationExtension } from '../commissioning/automation/AutomationExtension';
 import { followManualCct } from '../commissioning/automation/followManualCct';
 import { LightReservations } from '../commissioning/automation/LightReservations';
+import type { StoringSlots } from '../commissioning/automation/StoringSlots';
 import { LightControl } from '../commissioning/live/LightControl';
 import { LiveState } from '../commissioning/live/LiveState';
 import { StatePoller } from '../commissioning/live/StatePoller';
@@ -17,6 +18,7 @@ import { parseName } from '../domain/names';
 import { getRecord } from '../domain/selectors';
 import type { ZoneData } from '../domain/zoneData';
 import type { ConnectionState } from '../mesh/transport';
+import { waitFor } from '../runtime/clock';
 import type { Unsubscribe } from '../runtime/Emitter';
 import type { Services } from '../services';
 import { createMeshNetwork } from '../storage/meshNetwork';
@@ -35,6 +37,8 @@ import { WalkTestStore } from './WalkTestStore';
 import { writeZoneOverview } from './zoneOverview';
 
 export const IDENTIFY_DURATION_S = 5;
+/** iOS suspends an app about 5 s after it has left the foreground. */
+const RESTORE_TIMEOUT_MS = 4000;
 
 /** The open zone: its mesh connection, and the engines and stores that work on it. */
 export class ZoneSession {
@@ -60,6 +64,7 @@ export class ZoneSession {
   readonly compliance: ComplianceStore;
 
   private readonly reservations: LightReservations;
+  private readonly storingSlots: StoringSlots;
   private readonly connection = observable.box<ConnectionState>('disconnected');
   private readonly cleanups: Unsubscribe[] = [];
 
@@ -80,6 +85,7 @@ export class ZoneSession {
     this.groups = new GroupStore(context, this.live, this.lights);
 
     const automation = new AutomationExtension(context);
+    this.storingSlots = automation.slots;
     this.sync = this.registerDisposable(new SyncEngine(context, [automation]));
     this.addQueue = this.registerDisposable(new AddQueue(context, this.sync));
     this.removal = this.registerDisposable(new DeviceRemoval(context));
@@ -96,7 +102,7 @@ export class ZoneSession {
     this.reservations = new LightReservations(context, sync, live, lights);
     const engines = { sync, live, lights, poller, reservations: this.reservations };
     this.cleanups.push(followManualCct(context, engines));
-    this.scenes = new SceneStore(context, engines, automation);
+    this.scenes = new SceneStore(context, engines, this.storingSlots);
     this.timers = this.registerDisposable(new TimerStore(context, engines));
     this.circadian = this.registerDisposable(new CircadianStore(context, engines));
     this.calibration = this.registerDisposable(new CalibrationStore(context, engines));
@@ -118,11 +124,6 @@ export class ZoneSession {
     return this.connection.get();
   }
 
-  /** Whether a preview, a calibration or a walk test has changed lights that must be restored. */
-  get isDrivingLights(): boolean {
-    return this.reservations.hasReservations || this.walkTest.run !== null;
-  }
-
   renameZone(name: string): void {
     this.context.document.commit([{ type: 'updateZone', fields: { name: parseName(name) } }]);
   }
@@ -136,14 +137,23 @@ export class ZoneSession {
     );
   }
 
-  /** Ends every preview, calibration and walk test. Resolves once their lights have been restored. */
-  async restoreLights(): Promise<void> {
-    await Promise.all([
+  /**
+   * Ends whatever drives lights, and calls `disconnect` once they have been restored, or after
+   * `RESTORE_TIMEOUT_MS`. Calls it synchronously when no light is being driven.
+   */
+  async restoreLightsBefore(disconnect: () => void): Promise<void> {
+    if (!this.isDrivingLights) return disconnect();
+    const resumeStoring = this.storingSlots.suspend();
+    const restorations = Promise.allSettled([
       this.scenes.endPreview(),
       this.circadian.stopPreview(),
       this.calibration.interrupt(),
       this.walkTest.interrupt(),
+      this.storingSlots.waitUntilIdle(),
     ]);
+    await Promise.race([restorations, waitFor(this.context.clock, RESTORE_TIMEOUT_MS)]);
+    disconnect();
+    resumeStoring();
   }
 
   /** Stores what the Zone list shows. A failed write only leaves the previous overview in place. */
@@ -168,6 +178,15 @@ export class ZoneSession {
     for (const cleanup of this.cleanups.splice(0).reverse()) cleanup();
     this.context.transport.close();
     runInAction(() => this.connection.set('disconnected'));
+  }
+
+  /** Whether a preview, calibration, walk test or Scene Store has lights that must be restored. */
+  private get isDrivingLights(): boolean {
+    return (
+      this.reservations.hasReservations ||
+      this.walkTest.hasChangedLights ||
+      this.storingSlots.lightCount > 0
+    );
   }
 
   private registerDisposable<Part extends { dispose(): void }>(part: Part): Part {

@@ -13,7 +13,7 @@ import { timePublicationKind, timeRoleKind } from './timeSharingKinds';
 export class AutomationExtension implements SyncExtension {
   readonly kinds: readonly SettingKind[];
   readonly createPlanner = createAutomationPlanner;
-  private readonly slots = new StoringSlots();
+  readonly slots = new StoringSlots();
 
   constructor(context: ZoneContext) {
     this.kinds = [
@@ -25,10 +25,5 @@ export class AutomationExtension implements SyncExtension {
       createScheduleKind(),
     ];
     context.document.addValidator(checkProgramCapacity);
-  }
-
-  /** How many lights are being driven to store their scenes, or are next. */
-  get storingLightCount(): number {
-    return this.slots.lightCount;
   }
 }

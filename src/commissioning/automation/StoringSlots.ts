@@ -1,12 +1,15 @@
-import { observable, runInAction } from 'mobx';
+import { observable, runInAction, when } from 'mobx';
 
-/** Enough to keep the proxy busy. More would only keep each light away from its state for longer. */
+import { MeshError } from '../../mesh/errors';
+
+/** Enough to saturate the proxy. More would only keep each light away from its state for longer. */
 const SLOT_COUNT = 5;
 
 /** A semaphore, so that a large room does not go dark at once while its lights store a scene. */
 export class StoringSlots {
   private readonly requestCount = observable.box(0);
   private readonly waiters: (() => void)[] = [];
+  private suspensionCount = 0;
 
   /** The lights that hold a slot or wait for one. */
   get lightCount(): number {
@@ -22,5 +25,22 @@ export class StoringSlots {
   releaseSlot(): void {
     runInAction(() => this.requestCount.set(this.lightCount - 1));
     this.waiters.shift()?.();
+  }
+
+  /** Makes `assertNotSuspended` throw until the result is called. */
+  suspend(): () => void {
+    this.suspensionCount += 1;
+    return () => (this.suspensionCount -= 1);
+  }
+
+  /** The error is that of a lost connection, so the sync engine repeats the pass without backoff. */
+  assertNotSuspended(): void {
+    if (this.suspensionCount > 0) {
+      throw new MeshError('disconnected', 'Scene storing is suspended before a disconnection');
+    }
+  }
+
+  waitUntilIdle(): Promise<void> {
+    return when(() => this.lightCount === 0);
   }
 }

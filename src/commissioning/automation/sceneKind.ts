@@ -57,10 +57,14 @@ export function createSceneKind(slots: StoringSlots): SettingKind {
 
     async prepareWrites(link) {
       await slots.acquireSlot();
-      const light = await startStoring(link).catch((error: unknown) => {
+      let light: StoringLight;
+      try {
+        slots.assertNotSuspended();
+        light = await startStoring(link);
+      } catch (error) {
         slots.releaseSlot();
         throw error;
-      });
+      }
       storingLights.set(link.device.id, light);
       return async () => {
         try {
@@ -76,6 +80,7 @@ export function createSceneKind(slots: StoringSlots): SettingKind {
     },
 
     async write(link, setting) {
+      slots.assertNotSuspended();
       const light = storingLights.get(link.device.id);
       if (!light) throw new Error(`prepareWrites has not run for device ${link.device.id}`);
       const state = parseSceneState(setting.value, link.plan);
