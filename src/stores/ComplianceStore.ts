@@ -7,6 +7,7 @@ import { findLightAutomation } from '../commissioning/planner/zoneIndex';
 import type { SyncEngine } from '../commissioning/sync/SyncEngine';
 import type { SyncStatus } from '../commissioning/sync/syncState';
 import type { ZoneContext } from '../commissioning/zoneContext';
+import { isBatteryPowered } from '../domain/capabilities';
 import { checkZone } from '../domain/energy/checkZone';
 import type { CheckStatus, DeviceFacts, Fix, GroupCheck } from '../domain/energy/findings';
 import { toFileName } from '../domain/names';
@@ -123,7 +124,8 @@ export class ComplianceStore {
 
   private getVerification(device: Device): Verification {
     if (device.state !== 'active') return 'incomplete';
-    if (this.engines.live.getDevice(device.id).isOnline === false) return 'notResponding';
+    const isSilent = this.engines.live.getDevice(device.id).isOnline === false;
+    if (isSilent && !isBatteryPowered(device)) return 'notResponding';
     const findingKinds = this.engines.diagnostics.listFindings(device.id).map(({ kind }) => kind);
     if (findingKinds.includes('fault')) return 'fault';
     const verification = VERIFICATIONS[this.engines.sync.getDeviceState(device.id).status];

@@ -41,6 +41,13 @@ describe.each(TRANSPORT_KINDS)('over the %s transport', (transport) => {
     expect(compliance.reportSummary.problems).toMatchObject([{ label: 'Reports a fault' }]);
   });
 
+  test('a sleeping battery sensor is no problem of the report', async () => {
+    const { site, phone, compliance } = await createOffice('batteryCeilingSensor');
+    await site.clock.advanceTime(2 * MINUTE_MS);
+    await site.clock.resolvePromise(phone.session.diagnostics.checkDevices());
+    expect(compliance.reportSummary.problems).toEqual([]);
+  });
+
   test('after the timeout fix, the lights are off 20 minutes after the last motion', async () => {
     const { site, nodes, applyFirstFix, setTimeoutMinutes } = await createOffice();
     await setTimeoutMinutes(30);

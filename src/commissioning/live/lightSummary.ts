@@ -1,4 +1,4 @@
-import { isLight } from '../../domain/capabilities';
+import { isBatteryPowered, isLight } from '../../domain/capabilities';
 import type { Device } from '../../domain/schemas';
 import type { DeviceState } from './deviceState';
 
@@ -13,7 +13,7 @@ export interface GroupState {
   onCount: number;
   /** Lights that have neither reported nor timed out yet. */
   unreadCount: number;
-  /** Members of any type that are not responding. */
+  /** Members of any type that are not responding. A silent battery device counts as asleep. */
   offlineCount: number;
   control: ControlMode;
 }
@@ -38,7 +38,9 @@ export function summarizeMembers(
     lightCount: lights.length,
     onCount: litStates.length,
     unreadCount: states.filter(({ isOnline }) => isOnline === null).length,
-    offlineCount: members.filter((member) => getState(member).isOnline === false).length,
+    offlineCount: members.filter(
+      (member) => getState(member).isOnline === false && !isBatteryPowered(member),
+    ).length,
     control: getControlMode(hasLightInMode),
   };
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { isLight } from '../../domain/capabilities';
+import { isBatteryPowered, isLight } from '../../domain/capabilities';
 import { DEVICE_TYPE_LABELS, joinDetails } from '../../domain/labels';
 import type { Device } from '../../domain/schemas';
 import { Row } from '../../ui/Row';
@@ -22,9 +22,11 @@ export const MemberRow = observer(function MemberRow({
 }: MemberRowProps): ReactElement {
   const state = useZoneSession().live.getDevice(device.id);
   const getPath = useZonePath();
-  const isOffline = state.isOnline === false;
+  const isSilent = state.isOnline === false;
+  const isOffline = isSilent && !isBatteryPowered(device);
   const details = joinDetails(
     isLight(device) ? formatLight(state) : DEVICE_TYPE_LABELS[device.type],
+    isSilent && 'Asleep',
     device.disableMotion && 'Motion trigger off',
   );
   return (
