@@ -54,6 +54,8 @@ export const ApplyTemplateScreen = observer(function ApplyTemplateScreen(): Reac
 
   const matchingGroups = template.groups.filter(({ name }) => hasGroup(name));
   const missingGroups = template.groups.filter(({ name }) => !hasGroup(name));
+  // In a zone without groups, matching by name would skip everything.
+  const isNewJob = groups.list.length === 0;
   return (
     <SectionListScreen
       title="Apply template"
@@ -61,18 +63,37 @@ export const ApplyTemplateScreen = observer(function ApplyTemplateScreen(): Reac
       header={
         <SummaryCard
           figure={<ToneBadge icon={LayoutTemplate} tone="neutral" />}
-          title={`${matchingGroups.length} of ${formatCount(template.groups.length, 'group matches', 'groups match')}`}
-          message="Groups and scenes of the same name take the template’s settings. Its other scenes and timers are added."
+          title={
+            isNewJob
+              ? 'This zone has no groups yet'
+              : `${matchingGroups.length} of ${formatCount(template.groups.length, 'group matches', 'groups match')}`
+          }
+          message={
+            isNewJob
+              ? 'It gets the template’s groups, scenes and timers. Then add each room’s devices to its group.'
+              : 'Groups and scenes of the same name take the template’s settings. Its other scenes and timers are added.'
+          }
         >
           <CountRow counts={listTemplateCounts(template)} />
         </SummaryCard>
       }
       sections={[
-        createTemplateGroupSection('Not in this zone, so skipped', missingGroups),
+        createTemplateGroupSection(
+          isNewJob ? 'New groups' : 'Not in this zone, so skipped',
+          missingGroups,
+        ),
         createTemplateGroupSection('In this zone', matchingGroups),
       ]}
       bottomActions={
-        <Button label="Apply template" isBusy={isRunning} onPress={() => applyTemplate()} />
+        isNewJob ? (
+          <Button
+            label={`Create ${formatCount(missingGroups.length, 'group')} and apply`}
+            isBusy={isRunning}
+            onPress={() => applyTemplate(missingGroups.map(({ name }) => name))}
+          />
+        ) : (
+          <Button label="Apply template" isBusy={isRunning} onPress={() => applyTemplate()} />
+        )
       }
     />
   );

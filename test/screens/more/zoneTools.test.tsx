@@ -217,7 +217,7 @@ describe('Templates', () => {
   it('creates the missing groups and applies their settings', async () => {
     const { phone, openScreen } = await createOffice();
     phone.app.templates.saveZoneAsTemplate(phone.session.data, 'Standard floor');
-    phone.app.openZone(phone.app.library.createZone());
+    phone.app.openZone(phone.app.library.createZone()).groups.create('Lobby');
     const user = await openScreen('templates');
     await user.press('Apply Standard floor');
     await user.press('Apply template');
@@ -225,6 +225,7 @@ describe('Templates', () => {
     await user.press('Create 1 missing group');
 
     expect(phone.session.groups.list).toMatchObject([
+      { name: 'Lobby' },
       { name: 'Office', roomType: 'privateOffice' },
     ]);
   });
