@@ -51,7 +51,7 @@ const LaunchContent = observer(function LaunchContent({ launch }: DevAppProps): 
       </CenteredPage>
     );
   }
-  const app = <App services={status.simulator.services} extraTextScale={options.textScale} />;
+  const app = <App services={status.simulator.services} extraTextScale={launch.textScale} />;
   if (options.isPanelHidden) return app;
   return <SimulatorLayout simulator={status.simulator}>{app}</SimulatorLayout>;
 });

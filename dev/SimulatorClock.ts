@@ -20,7 +20,7 @@ async function flushMicrotasks(): Promise<void> {
 export class SimulatorClock implements Clock {
   readonly getUtcOffsetMinutes = systemClock.getUtcOffsetMinutes;
   private readonly timers = new Set<PendingTimer>();
-  /** Set while time is being skipped. */
+  /** Set while time is being skipped or is frozen. */
   private virtualTimeMs: number | null = null;
 
   /** `offsetMs` is how far this clock is ahead of the real time. */
@@ -51,8 +51,7 @@ export class SimulatorClock implements Clock {
   /** Skips from timer to timer until `task` has settled. */
   async runOnVirtualTime<Result>(task: () => Promise<Result>): Promise<Result> {
     if (this.isSkipping) throw new Error('The clock is already skipping time');
-    this.virtualTimeMs = this.getTimeMs();
-    for (const timer of this.timers) timer.cancelSystemTimer?.();
+    this.freeze();
     try {
       let isSettled = false;
       const markSettled = (): void => {
@@ -67,6 +66,12 @@ export class SimulatorClock implements Clock {
       this.virtualTimeMs = null;
       for (const timer of this.timers) this.startSystemTimer(timer);
     }
+  }
+
+  /** Stops time, so that an operation in progress keeps its present state. */
+  freeze(): void {
+    this.virtualTimeMs = this.getTimeMs();
+    for (const timer of this.timers) timer.cancelSystemTimer?.();
   }
 
   /** Cancels every timer. */

@@ -2,7 +2,14 @@ import type { BluetoothState } from '../src/mesh/transport';
 import type { KeyValueStore } from '../src/runtime/keyValueStore';
 import type { MeshSnapshot } from '../test/fakes/mesh/SimulatedMesh';
 
-export const SCENARIO_NAMES = ['office', 'fresh', 'large'] as const;
+export const SCENARIO_NAMES = [
+  'office',
+  'fresh',
+  'large',
+  'emptyZone',
+  'longNames',
+  'mixedBrands',
+] as const;
 export type ScenarioName = (typeof SCENARIO_NAMES)[number];
 
 export const INSTALLATION_MARKER = 'simulator';

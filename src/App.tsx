@@ -17,7 +17,7 @@ interface AppProps {
   extraTextScale?: number;
 }
 
-/** Each render of `ExpoRoot` remounts every screen, so a change of theme must not reach it. */
+/** Each render of `ExpoRoot` resets the nested navigators, so a change of theme must not reach it. */
 const Router = memo(function Router(): ReactElement {
   return <ExpoRoot context={routeContext} />;
 });

@@ -21,6 +21,9 @@ const SCENARIOS: { name: ScenarioName; label: string }[] = [
   { name: 'office', label: 'Sample office' },
   { name: 'fresh', label: 'Fresh install' },
   { name: 'large', label: '500 devices' },
+  { name: 'emptyZone', label: 'Empty zone' },
+  { name: 'longNames', label: 'Long names' },
+  { name: 'mixedBrands', label: 'Mixed brands' },
 ];
 
 export function SiteControls({ simulator }: { simulator: Simulator }): ReactElement {

@@ -18,16 +18,29 @@ import {
 import { SimulatorClock } from '../SimulatorClock';
 import { commissionSite } from './commissionSite';
 import { LARGE_SITE_PLAN } from './largeSite';
+import { LONG_NAMES_PLAN } from './longNames';
+import { MIXED_BRANDS_PLAN } from './mixedBrands';
 import { OFFICE_PLAN } from './office';
 import type { SitePlan } from './sitePlan';
 
 /** The set-up starts this long ago, so that it ends before the present. */
 const SETUP_DURATION_MS = 10 * 60_000;
 
+const EMPTY_ZONE_PLAN: SitePlan = {
+  zoneName: 'My Lights',
+  rooms: [],
+  ungroupedDevices: [],
+  configure: () => undefined,
+  injectFaults: () => undefined,
+};
+
 const SITE_PLANS: Record<ScenarioName, SitePlan | null> = {
   fresh: null,
   office: OFFICE_PLAN,
   large: LARGE_SITE_PLAN,
+  emptyZone: EMPTY_ZONE_PLAN,
+  longNames: LONG_NAMES_PLAN,
+  mixedBrands: MIXED_BRANDS_PLAN,
 };
 
 export const NEW_DEVICES_ROOM_NAME = 'New devices';

@@ -1,0 +1,42 @@
+import type { AppDriver } from '../AppDriver';
+import { defineCases } from '../defineCases';
+import { turnBluetoothOff } from '../faults';
+
+const CALIBRATION = 'groups/{Open Office}/calibration';
+
+async function measureRoom(app: AppDriver): Promise<void> {
+  await app.press('Start');
+  await app.advanceTime(90_000);
+}
+
+defineCases('calibration', {
+  groups: { path: 'calibration', expectedText: 'Choose a group' },
+  'no-groups': { scenario: 'emptyZone', path: 'calibration', expectedText: 'Create a group first' },
+  start: { path: CALIBRATION, expectedText: 'Dim as daylight rises' },
+  'in-progress': {
+    path: CALIBRATION,
+    act: async (app) => {
+      await app.press('Start');
+      await app.freezeAfter(14_000);
+    },
+    expectedText: 'Measuring',
+  },
+  finished: { path: CALIBRATION, act: measureRoom, expectedText: 'Accept', isMainScreen: true },
+  accepted: {
+    path: CALIBRATION,
+    act: async (app) => {
+      await measureRoom(app);
+      await app.press('Accept');
+      await app.advanceTime(60_000);
+    },
+    expectedText: 'Calibrate again',
+  },
+  failed: {
+    path: CALIBRATION,
+    arrange: ({ mesh }) => mesh.getRoom('Open Office').setDaylight(3000),
+    act: measureRoom,
+    expectedText: 'Too much daylight',
+  },
+  'bluetooth-off': { path: CALIBRATION, arrange: turnBluetoothOff, expectedText: 'Open settings' },
+  unsupported: { path: 'groups/{Reception}/calibration', expectedText: 'No light sensor' },
+});

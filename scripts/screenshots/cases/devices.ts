@@ -1,0 +1,79 @@
+import { LONG_NAMES } from '../../../dev/scenarios/longNames';
+import { defineCases } from '../defineCases';
+import { cutAllPower, turnBluetoothOff } from '../faults';
+
+const LIGHT = 'devices/{Open Office Light 1}';
+const UNPOWERED_LIGHT = 'devices/{Corridor Light 4}';
+const BRIDGE = 'devices/{Comms Room Bridge}';
+
+defineCases('devices', {
+  empty: { scenario: 'emptyZone', path: 'devices', expectedText: 'No devices yet' },
+  content: { path: 'devices', expectedText: 'Open Office Light 1', isMainScreen: true },
+  large: { scenario: 'large', path: 'devices', expectedText: 'Aisle 1 Light 1' },
+  'long-names': { scenario: 'longNames', path: 'devices', expectedText: LONG_NAMES.switch },
+  disconnected: { path: 'devices', arrange: cutAllPower, expectedText: 'Open Office Light 1' },
+  'needs-attention': { path: 'devices?filter=needsAttention', expectedText: 'Battery low' },
+  'no-match': {
+    path: 'devices',
+    act: (app) => app.typeText(/^Search/, 'Roof'),
+    expectedText: 'No devices match',
+  },
+  selection: {
+    path: 'devices',
+    act: (app) => app.press('Select', /^Open Office Light 2,/),
+    expectedText: 'Move 1 to a group',
+  },
+});
+
+defineCases('device', {
+  fixture: { path: LIGHT, expectedText: 'Brightness', isMainScreen: true },
+  sensor: { path: 'devices/{Boardroom Sensor}', expectedText: 'Auto mode', isMainScreen: true },
+  'ungrouped-sensor': { path: 'devices/{Spare Sensor}', expectedText: 'Not in a group' },
+  'battery-sensor': { path: 'devices/{Kitchen Battery Sensor}', expectedText: 'Battery low' },
+  bridge: { path: BRIDGE, expectedText: 'Subnet mask' },
+  'bridge-unsupported': {
+    scenario: 'mixedBrands',
+    path: 'devices/{Standard Bridge}',
+    expectedText: 'not supported',
+  },
+  'fixture-unsupported': {
+    scenario: 'mixedBrands',
+    path: 'devices/{Floodlight 1}',
+    expectedText: 'on and off',
+  },
+  'long-names': {
+    scenario: 'longNames',
+    path: `devices/{${LONG_NAMES.russianLight}}`,
+    expectedText: 'Brightness',
+  },
+  'bluetooth-off': { path: LIGHT, arrange: turnBluetoothOff, expectedText: 'Bluetooth is off' },
+  'not-responding': { path: UNPOWERED_LIGHT, expectedText: 'Not responding' },
+  move: {
+    path: LIGHT,
+    act: (app) => app.press('Device options', 'Move to group'),
+    expectedText: 'No group',
+  },
+  'remove-confirmation': {
+    path: LIGHT,
+    act: (app) => app.press('Device options', 'Remove'),
+    expectedText: 'Remove device',
+  },
+  removing: {
+    path: UNPOWERED_LIGHT,
+    act: async (app) => {
+      await app.press('Device options', 'Remove', 'Remove device');
+      await app.waitForText('Removing');
+      await app.freezeAfter(0);
+    },
+    expectedText: 'Waiting for the device',
+  },
+  'removal-failed': {
+    path: UNPOWERED_LIGHT,
+    act: async (app) => {
+      await app.press('Device options', 'Remove', 'Remove device');
+      await app.advanceTime(15_000);
+    },
+    expectedText: 'did not confirm',
+  },
+  deleted: { path: 'devices/deleted', expectedText: /deleted|removed/ },
+});

@@ -1,0 +1,45 @@
+import { LONG_NAMES } from '../../../dev/scenarios/longNames';
+import { defineCases } from '../defineCases';
+import { cutAllPower, denyBluetooth, turnBluetoothOff } from '../faults';
+
+const BOARDROOM = 'groups/{Boardroom}';
+const LONG_NAME_GROUP = `groups/{${LONG_NAMES.germanGroup}}`;
+
+defineCases('groups', {
+  empty: { scenario: 'emptyZone', path: '', expectedText: 'follow these steps' },
+  content: { path: '', expectedText: 'lights on', isMainScreen: true },
+  large: { scenario: 'large', path: '', expectedText: 'Aisle 1' },
+  'long-names': { scenario: 'longNames', path: '', expectedText: LONG_NAMES.germanGroup },
+  disconnected: { path: '', arrange: cutAllPower, expectedText: 'Open Office' },
+  'bluetooth-off': { path: '', arrange: turnBluetoothOff, expectedText: 'Bluetooth is off' },
+  'bluetooth-denied': { path: '', arrange: denyBluetooth, expectedText: 'Bluetooth' },
+  unsupported: { scenario: 'mixedBrands', path: '', expectedText: 'Loading Bay' },
+  create: {
+    path: '',
+    act: (app) => app.press('Add', 'New group', 'Classroom'),
+    expectedText: 'Sensor settings for',
+  },
+});
+
+defineCases('group', {
+  empty: { scenario: 'mixedBrands', path: 'groups/{Mezzanine}', expectedText: 'is empty' },
+  content: { path: BOARDROOM, expectedText: 'Brightness', isMainScreen: true },
+  'long-names': { scenario: 'longNames', path: LONG_NAME_GROUP, expectedText: 'Brightness' },
+  disconnected: { path: BOARDROOM, arrange: cutAllPower, expectedText: 'Brightness' },
+  'partly-failed': { path: 'groups/{Corridor}', expectedText: '1 light not responding' },
+  unsupported: { scenario: 'mixedBrands', path: 'groups/{Loading Bay}', expectedText: '2 lights' },
+  deleted: { path: 'groups/deleted', expectedText: 'deleted' },
+  'delete-confirmation': {
+    path: BOARDROOM,
+    act: (app) => app.press('Group options', 'Delete'),
+    expectedText: 'Delete group',
+  },
+  members: { path: `${BOARDROOM}/members`, expectedText: 'Boardroom Light 1' },
+  'members-large': { scenario: 'large', path: 'groups/{Aisle 1}/members', expectedText: 'Light 1' },
+  sensors: { path: `${BOARDROOM}/sensors`, expectedText: 'Unified', isMainScreen: true },
+  'sensors-unsupported': {
+    scenario: 'mixedBrands',
+    path: 'groups/{Loading Bay}/sensors',
+    expectedText: 'Sensor settings',
+  },
+});

@@ -1,0 +1,71 @@
+import type { AppDriver } from '../AppDriver';
+import { defineCases } from '../defineCases';
+import { cutAllPower, cutOneKitchenLight, turnBluetoothOff } from '../faults';
+
+async function checkAllDevices(app: AppDriver): Promise<void> {
+  await app.press('Check all devices');
+  await app.advanceTime(120_000);
+}
+
+/** Enables a timer whose scene includes the Kitchen, then opens Sync status. */
+async function enableTimerAndOpenSyncStatus(app: AppDriver): Promise<void> {
+  await app.press(/^Recall Cleaning at/, 'More', /^Sync status/);
+  await app.advanceTime(120_000);
+}
+
+defineCases('more', {
+  empty: { scenario: 'emptyZone', path: 'more', expectedText: 'Nothing to sync yet' },
+  content: { path: 'more', expectedText: 'Everything is saved', isMainScreen: true },
+  'bluetooth-off': { path: 'more', arrange: turnBluetoothOff, expectedText: 'Check devices' },
+});
+
+defineCases('sync', {
+  empty: { scenario: 'emptyZone', path: 'sync', expectedText: 'Nothing to sync yet' },
+  content: { path: 'sync', expectedText: 'Everything is saved' },
+  large: { scenario: 'large', path: 'sync', expectedText: '500' },
+  disconnected: {
+    path: 'timers',
+    arrange: cutAllPower,
+    act: enableTimerAndOpenSyncStatus,
+    expectedText: 'devices waiting',
+  },
+  'partly-failed': {
+    path: 'timers',
+    arrange: cutOneKitchenLight,
+    act: enableTimerAndOpenSyncStatus,
+    expectedText: 'Retry',
+    isMainScreen: true,
+  },
+});
+
+defineCases('check-devices', {
+  empty: { scenario: 'emptyZone', path: 'check-devices', expectedText: 'No devices to check' },
+  start: { path: 'check-devices', expectedText: 'Already known' },
+  'in-progress': {
+    scenario: 'large',
+    path: 'check-devices',
+    act: async (app) => {
+      await app.press('Check all devices');
+      await app.freezeAfter(5000);
+    },
+    expectedText: 'of 2',
+  },
+  problems: {
+    path: 'check-devices',
+    arrange: (simulator) => {
+      simulator.getNode('Boardroom Light 1').clearBindings();
+      simulator.getNode('Kitchen Light 2').setHealthFaults([0x0d]);
+    },
+    act: checkAllDevices,
+    expectedText: 'Settings differ',
+    isMainScreen: true,
+  },
+  'no-problems': {
+    scenario: 'mixedBrands',
+    path: 'check-devices',
+    act: checkAllDevices,
+    expectedText: 'No problems found',
+  },
+  'long-names': { scenario: 'longNames', path: 'check-devices', expectedText: 'Not responding' },
+  'bluetooth-off': { path: 'check-devices', arrange: turnBluetoothOff, expectedText: 'is off' },
+});

@@ -1,0 +1,51 @@
+import { LONG_NAMES } from '../../../dev/scenarios/longNames';
+import { defineCases } from '../defineCases';
+import { cutAllPower, cutOneKitchenLight } from '../faults';
+
+const FIRST_TIMER = /^7:00.am, /;
+
+defineCases('timers', {
+  empty: { scenario: 'large', path: 'timers', expectedText: 'No timers yet' },
+  content: { path: 'timers', expectedText: 'Recall Workday', isMainScreen: true },
+  'long-names': { scenario: 'longNames', path: 'timers', expectedText: LONG_NAMES.scene },
+  disconnected: {
+    path: 'timers',
+    arrange: cutAllPower,
+    act: (app) => app.press(/^Recall Cleaning at/),
+    expectedText: 'waiting',
+  },
+  'partly-failed': {
+    path: 'timers',
+    arrange: cutOneKitchenLight,
+    act: async (app) => {
+      await app.press(/^Recall Cleaning at/);
+      await app.advanceTime(120_000);
+    },
+    expectedText: /failed|waiting/,
+  },
+  'lost-clock': {
+    path: 'timers',
+    arrange: ({ mesh }) => {
+      for (const node of mesh.nodes) node.cutPower();
+      for (const node of mesh.nodes) node.restorePower();
+    },
+    expectedText: 'lost the time',
+  },
+  unsupported: { scenario: 'mixedBrands', path: 'timers', expectedText: 'can’t keep time' },
+});
+
+defineCases('timer', {
+  new: { path: 'timers/new', expectedText: 'New timer' },
+  content: {
+    path: 'timers',
+    act: (app) => app.press(FIRST_TIMER),
+    expectedText: 'Edit timer',
+    isMainScreen: true,
+  },
+  'delete-confirmation': {
+    path: 'timers',
+    act: (app) => app.press(FIRST_TIMER, 'Delete timer'),
+    expectedText: 'stops running it',
+  },
+  deleted: { path: 'timers/deleted', expectedText: 'deleted' },
+});

@@ -1,0 +1,35 @@
+import { defineCases } from '../defineCases';
+
+defineCases('zones', {
+  empty: { scenario: 'fresh', path: '/', expectedText: 'No zones yet' },
+  content: { path: '/', expectedText: 'Second Floor', isMainScreen: true },
+  large: { scenario: 'large', path: '/', expectedText: '500 devices' },
+  'long-names': { scenario: 'longNames', path: '/', expectedText: 'Hauptverwaltung' },
+  create: { path: '/', act: (app) => app.press('Create zone'), expectedText: 'New zone' },
+  export: { path: '/', act: (app) => app.press('Export'), expectedText: 'full control' },
+  'delete-confirmation': {
+    path: '/',
+    act: (app) => app.press(/^Options for/, 'Delete'),
+    expectedText: 'Export first',
+  },
+  deleted: { path: '/zones/deleted', expectedText: 'can’t be opened' },
+  unreadable: {
+    path: '/',
+    arrange: ({ services: { keyValueStore } }) => {
+      for (const key of keyValueStore.listKeys()) {
+        if (key.startsWith('zones/')) keyValueStore.set(key, 'damaged');
+      }
+    },
+    expectedText: 'can’t be opened',
+  },
+  'unknown-link': { path: '/unknown', expectedText: 'Nothing here' },
+  recovery: {
+    path: 'timers',
+    arrange: ({ services }) => {
+      services.system.uses24HourClock = () => {
+        throw new Error('Injected render failure');
+      };
+    },
+    expectedText: 'This screen stopped working',
+  },
+});

@@ -1,0 +1,20 @@
+import type { Simulator } from '../../dev/Simulator';
+
+// These functions run in the page, so they refer to nothing but their parameter.
+
+export function turnBluetoothOff({ transport }: Simulator): void {
+  transport.setBluetoothState('off');
+}
+
+export function denyBluetooth({ transport }: Simulator): void {
+  transport.setBluetoothState('denied');
+}
+
+/** Leaves the phone without a proxy to connect to. */
+export function cutAllPower({ mesh }: Simulator): void {
+  for (const node of mesh.nodes) node.cutPower();
+}
+
+export function cutOneKitchenLight(simulator: Simulator): void {
+  simulator.getNode('Kitchen Light 2').cutPower();
+}
