@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
   },
   listItem: { marginTop: spacing.xs },
   stackItem: { marginTop: -spacing.xs, marginBottom: -spacing.md },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   action: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', paddingLeft: spacing.lg },
   footnote: { paddingHorizontal: spacing.xs },
 });

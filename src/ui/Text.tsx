@@ -47,7 +47,8 @@ export function Text({
       allowFontScaling={false}
       style={[
         fontStyle,
-        { color: colors[color], textAlign: align },
+        // A name in a right-to-left script must not reorder the English text around it.
+        { color: colors[color], textAlign: align, writingDirection: 'ltr' },
         isTabular && { fontVariant: ['tabular-nums'] },
         style,
       ]}

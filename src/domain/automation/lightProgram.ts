@@ -58,7 +58,7 @@ const FIRST_HIDDEN_SCENE_NUMBER = 256;
 export const NIGHTLY_RETURN_TIME = '04:00';
 
 /** A daily recall up to this time already ends a manual override before the morning. */
-const MORNING_SECOND_OF_DAY = 6 * 3600;
+export const MORNING_MINUTE_OF_DAY = 6 * 60;
 /** Makes a timer prevail over a circadian point of the same minute. */
 const TIMER_DELAY_AFTER_POINT_S = 5;
 const LEVEL_CODE_COUNT = 102;
@@ -166,7 +166,7 @@ function planNightlyReturn(
   program: LightProgram,
 ): LightProgram {
   const hasNightlyRecall = program.entries.some(
-    (entry) => entry.weekdays === EVERY_DAY && entry.secondOfDay <= MORNING_SECOND_OF_DAY,
+    (entry) => entry.weekdays === EVERY_DAY && entry.secondOfDay <= MORNING_MINUTE_OF_DAY * 60,
   );
   const isNeeded = light.isAutomatic && light.hasDimButton && !hasNightlyRecall;
   if (!isNeeded || !canRecallLit(light)) return EMPTY_PROGRAM;

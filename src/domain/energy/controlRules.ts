@@ -68,7 +68,7 @@ function findManualMode({ group }: Room, facts: DeviceFacts): ControlFinding {
       return {
         status: 'toFix',
         reason: 'The lights were left in Manual, so the sensors won’t turn them off.',
-        fix: { type: 'returnToAuto', label: 'Return to auto' },
+        fix: { type: 'returnToAuto', label: 'Back to Auto' },
       };
     case null:
       return {
@@ -95,7 +95,7 @@ function findSwitchOverride({ lights, bindings }: Room): ControlFinding {
   if (count === 0) return null;
   return {
     status: 'toFix',
-    reason: `A switch’s On stops the timeout of ${formatCount(count, 'light')} here, so an empty room can stay lit.`,
+    reason: `After an On button, ${formatCount(count, 'light stops', 'lights stop')} timing out, so an empty room can stay lit.`,
     fix: createFix('Clear the on buttons', ...deleteBindings(onBindings)),
   };
 }
@@ -110,11 +110,11 @@ function findDimOverride(data: ZoneData, { group, lights, bindings }: Room): Con
     .every((light) => light.canSchedule && light.canStoreScenes && light.canTimeOutAfterRecall);
   if (!canReturn) {
     const reason =
-      'A dim button overrides the sensors, and these lights never return to auto by themselves.';
+      'A dim button overrides the sensors, and these lights never return to Auto by themselves.';
     return { status: 'toFix', reason, fix };
   }
 
-  const reason = 'A dim button overrides the sensors until the lights return to auto overnight.';
+  const reason = 'A dim button overrides the sensors until the lights return to Auto overnight.';
   const { entries } = planSensorGroupProgram(data, group.id, { hasDimButton: true });
   const lightsManualOnRoom =
     group.turnOnMode === 'manual' && entries.some(({ source }) => source === 'nightlyReturn');

@@ -46,11 +46,16 @@ export function createReportSummary({
       return { source: isSyncProblem ? 'sync' : 'devices', tone, label, records };
     });
   const groupProblems: OpenProblem[] = [
-    { source: 'energyCode', tone: 'danger', label: 'Code: to fix', records: listGroups('toFix') },
+    {
+      source: 'energyCode',
+      tone: 'danger',
+      label: 'Energy code: to fix',
+      records: listGroups('toFix'),
+    },
     {
       source: 'energyCode',
       tone: 'warning',
-      label: 'Code: not checked',
+      label: 'Energy code: not checked',
       records: listGroups('notChecked'),
     },
     {

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import type { LightLimitations } from '../../domain/automation/lightAbilities';
-import { Banner } from '../../ui/Banner';
+import { TONE_ICONS } from '../../ui/Banner';
+import { Card } from '../../ui/Card';
+import { StatusLine } from '../../ui/StatusLine';
 import { describeLimitations, type AutomationFeature } from './describeLimitations';
 
 interface LimitationsBannerProps {
@@ -13,5 +15,12 @@ export function LimitationsBanner({
   feature,
 }: LimitationsBannerProps): ReactElement | null {
   const sentences = describeLimitations(limitations, feature);
-  return sentences.length > 0 ? <Banner tone="warning" message={sentences.join('\n')} /> : null;
+  if (sentences.length === 0) return null;
+  return (
+    <Card aria-live="polite">
+      {sentences.map((text) => (
+        <StatusLine key={text} icon={TONE_ICONS.warning} tone="warning" text={text} />
+      ))}
+    </Card>
+  );
 }

@@ -1,9 +1,11 @@
+import Trash from 'lucide-react-native/icons/trash';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { joinDetails } from '../../domain/labels';
 import type { Calibration, Group } from '../../domain/schemas';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
 import { useConfirmation } from '../../ui/overlays/overlayContext';
 import { Screen } from '../../ui/screen/Screen';
 import { StoringNotice } from '../automation/StoringNotice';
@@ -47,16 +49,11 @@ export const CalibratedView = observer(function CalibratedView({
     <Screen
       title="Calibration"
       subtitle={joinDetails(group.name, `calibrated ${measuredAt}`)}
+      headerActions={
+        <IconButton icon={Trash} label="Clear calibration" onPress={() => void confirmClearing()} />
+      }
       bottomActions={
-        <>
-          <Button label="Calibrate again" variant="secondary" onPress={onCalibrateAgain} />
-          <Button
-            label="Clear calibration"
-            variant="plainDestructive"
-            size="small"
-            onPress={() => void confirmClearing()}
-          />
-        </>
+        <Button label="Calibrate again" variant="secondary" onPress={onCalibrateAgain} />
       }
     >
       {obstacle && <Banner tone="warning" {...FAILURE_MESSAGES[obstacle]} />}

@@ -9,12 +9,13 @@ import { Row } from '../../ui/Row';
 import { getRowPosition, type RowPosition } from '../../ui/RowGroup';
 import { ListScreen } from '../../ui/screen/ListScreen';
 import { Footnote } from '../../ui/SectionHeader';
+import { formatLux } from '../../ui/values/formatValues';
 import { NoGroupsScreen } from '../automation/NoGroupsScreen';
 import { formatRelativeTime } from '../common/formatting';
 import { useZoneSession } from '../common/storeHooks';
 import { useNowMs } from '../common/useNowMs';
 import { useZonePath } from '../common/useZonePath';
-import { FAILURE_MESSAGES, formatLux } from './calibrationMessages';
+import { FAILURE_MESSAGES } from './calibrationMessages';
 
 const EXPLANATION = 'A calibrated group dims as daylight rises, and keeps the room equally bright.';
 

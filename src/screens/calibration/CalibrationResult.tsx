@@ -11,9 +11,10 @@ import { Footnote } from '../../ui/SectionHeader';
 import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme/tokens';
+import { formatLux } from '../../ui/values/formatValues';
 import { describeShare } from '../automation/describeLimitations';
 import { useZoneSession } from '../common/storeHooks';
-import { formatFootcandles, formatLux } from './calibrationMessages';
+import { formatFootcandles } from './calibrationMessages';
 import { ReadingsChart } from './ReadingsChart';
 
 interface CalibrationResultProps {
@@ -63,14 +64,14 @@ export const CalibrationResult = observer(function CalibrationResult({
           message={`${describeShare(withHoldTimeLimit, lightCount)} won’t get a motion signal, and will slowly fade out from 14 hours after being switched on.`}
         />
       )}
-      <RowGroup>
-        <Row icon={Radar} title="Measured by" subtitle={sensor?.name ?? 'A removed sensor'} />
-      </RowGroup>
       <Footnote>
         {heldLux === targetLux
           ? 'The lights dim as daylight rises, to hold this level.'
-          : `The target is for full brightness. With this group’s sensor settings, the lights dim as daylight rises, to hold ${formatLux(heldLux)}.`}
+          : `The lights dim as daylight rises. With this group’s sensor settings, they hold ${formatLux(heldLux)}.`}
       </Footnote>
+      <RowGroup>
+        <Row icon={Radar} title="Measured by" subtitle={sensor?.name ?? 'A removed sensor'} />
+      </RowGroup>
     </>
   );
 });

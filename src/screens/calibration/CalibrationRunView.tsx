@@ -10,9 +10,7 @@ import { playSuccessHaptic } from '../../ui/haptics';
 import { ProgressRing } from '../../ui/ProgressRing';
 import { Screen } from '../../ui/screen/Screen';
 import { Footnote } from '../../ui/SectionHeader';
-import { HStack, VStack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
-import { useTheme } from '../../ui/theme/ThemeProvider';
+import { SummaryCard } from '../../ui/SummaryCard';
 import { formatPercent } from '../../ui/values/formatValues';
 import { useAutomationEdit } from '../automation/useAutomationEdit';
 import { useZoneSession } from '../common/storeHooks';
@@ -35,7 +33,7 @@ interface MeasuringViewProps {
 
 export function MeasuringView({ group, run }: MeasuringViewProps): ReactElement {
   const { calibration } = useZoneSession();
-  const Stack = useTheme().isLargeText ? VStack : HStack;
+
   const progress = run.status === 'measuring' ? run.progress : 1;
   return (
     <Screen
@@ -45,21 +43,17 @@ export function MeasuringView({ group, run }: MeasuringViewProps): ReactElement 
         <Button label="Cancel" variant="secondary" onPress={() => void calibration.cancel()} />
       }
     >
-      <Card>
-        <Stack gap="lg">
+      <SummaryCard
+        figure={
           <ProgressRing
             label="Calibration"
             progress={progress}
             text={`${run.readings.length}/${CALIBRATION_LEVELS.length}`}
           />
-          <VStack gap="xs" style={{ flexShrink: 1 }}>
-            <Text variant="cardTitle" aria-live="polite">
-              {describeStep(run)}
-            </Text>
-            <Text variant="secondary">Stand clear of the sensor. The screen stays on.</Text>
-          </VStack>
-        </Stack>
-      </Card>
+        }
+        title={describeStep(run)}
+        message="Stand clear of the sensor. The screen stays on."
+      />
       <Card>
         <ReadingsChart readings={run.readings} />
       </Card>

@@ -5,8 +5,7 @@ import { CALIBRATION_LEVELS } from '../../commissioning/calibration/measureGroup
 import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme/ThemeProvider';
-import { formatPercent } from '../../ui/values/formatValues';
-import { formatLux } from './calibrationMessages';
+import { formatLux, formatPercent } from '../../ui/values/formatValues';
 import { FIXTURE_COLOR, LightSourceLegend } from './LightSourceLegend';
 
 const MAX_BAR_HEIGHT = 124;

@@ -45,10 +45,6 @@ export const FAILURE_MESSAGES: Record<CalibrationFailureCause, { title: string; 
     },
   };
 
-export function formatLux(lux: number): string {
-  return `${Math.round(lux)} lux`;
-}
-
 export function formatFootcandles(lux: number): string {
   return `${Math.round(lux / LUX_PER_FOOTCANDLE)} footcandles`;
 }

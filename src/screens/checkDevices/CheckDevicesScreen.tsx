@@ -70,7 +70,13 @@ export const CheckDevicesScreen = observer(function CheckDevicesScreen(): ReactE
   useEffect(() => () => diagnostics.stop(), [diagnostics]);
 
   if (data.devices.size === 0) {
-    return <NoDevicesScreen screenTitle={TITLE} title="No devices to check" message="Once the zone has devices, this finds the ones that need attention." />;
+    return (
+      <NoDevicesScreen
+        screenTitle={TITLE}
+        title="No devices to check"
+        message="Once the zone has devices, this finds the ones that need attention."
+      />
+    );
   }
 
   const checkZone = async (): Promise<void> => {

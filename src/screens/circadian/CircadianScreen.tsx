@@ -11,15 +11,12 @@ import {
 } from '../../domain/automation/circadianCurve';
 import { suggestPoint } from '../../domain/automation/circadianEdits';
 import { formatCount, joinDetails } from '../../domain/labels';
-import {
-  MAX_CIRCADIAN_POINT_COUNT,
-  MIN_CIRCADIAN_POINT_COUNT,
-  type Group,
-} from '../../domain/schemas';
+import { MAX_CIRCADIAN_POINT_COUNT, type Group } from '../../domain/schemas';
 import { Button } from '../../ui/Button';
 import { playSuccessHaptic } from '../../ui/haptics';
 import { useToast } from '../../ui/overlays/overlayContext';
 import { Screen } from '../../ui/screen/Screen';
+import { TwoColumns } from '../../ui/screen/TwoColumns';
 import { Footnote } from '../../ui/SectionHeader';
 import { HStack } from '../../ui/Stack';
 import { Toggle } from '../../ui/Toggle';
@@ -114,7 +111,7 @@ const CircadianEditor = observer(function CircadianEditor({
         minLevel={minLevel}
         hasCct={canShowCct(limitations)}
         onDone={(next) => setPoint(index, next)}
-        onDelete={point && points.length > MIN_CIRCADIAN_POINT_COUNT ? deletePoint : undefined}
+        onDelete={point && deletePoint}
         onClose={() => setOpenIndex(null)}
       />
     );
@@ -124,6 +121,7 @@ const CircadianEditor = observer(function CircadianEditor({
     <>
       <Screen
         title="Circadian rhythm"
+        width="wide"
         subtitle={joinDetails(group.name, status)}
         headerActions={<Toggle label="Circadian rhythm" value={enabled} onChange={changeEnabled} />}
         bottomActions={
@@ -147,23 +145,35 @@ const CircadianEditor = observer(function CircadianEditor({
         }
       >
         <ConnectionBanner />
-        <CurveCard
-          groupId={group.id}
-          hasLights={lightCount > 0}
-          points={points}
-          minLevel={minLevel}
-          onPointChange={setPoint}
-          onPointPress={setOpenIndex}
+        <TwoColumns
+          first={
+            <>
+              <CurveCard
+                groupId={group.id}
+                hasLights={lightCount > 0}
+                points={points}
+                minLevel={minLevel}
+                onPointChange={setPoint}
+                onPointPress={setOpenIndex}
+              />
+              {!hasEdits && <CurveSavedStatus groupId={group.id} />}
+              <StoringNotice />
+              <LimitationsBanner limitations={limitations} feature="circadian" />
+              <Footnote>
+                {describeFollowing(isAutomatic, groups.hasMotionSources(group.id))}
+              </Footnote>
+            </>
+          }
+          second={
+            <>
+              <PointRows points={points} minLevel={minLevel} onPointPress={setOpenIndex} />
+              {points.length >= MAX_CIRCADIAN_POINT_COUNT && (
+                <Footnote>{`A curve has at most ${MAX_CIRCADIAN_POINT_COUNT} points.`}</Footnote>
+              )}
+              <Footnote>{STORING_WARNING}</Footnote>
+            </>
+          }
         />
-        {!hasEdits && <CurveSavedStatus groupId={group.id} />}
-        <StoringNotice />
-        <LimitationsBanner limitations={limitations} feature="circadian" />
-        <Footnote>{describeFollowing(isAutomatic, groups.hasMotionSources(group.id))}</Footnote>
-        <PointRows points={points} minLevel={minLevel} onPointPress={setOpenIndex} />
-        {points.length >= MAX_CIRCADIAN_POINT_COUNT && (
-          <Footnote>{`A curve has at most ${MAX_CIRCADIAN_POINT_COUNT} points.`}</Footnote>
-        )}
-        <Footnote>{STORING_WARNING}</Footnote>
       </Screen>
       {openIndex !== null && renderPointSheet(openIndex)}
       {capacitySheet}

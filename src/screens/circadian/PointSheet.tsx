@@ -6,6 +6,7 @@ import {
   MINUTES_PER_DAY,
   parseTimeOfDay,
 } from '../../domain/automation/localTime';
+import { MIN_CIRCADIAN_POINT_COUNT } from '../../domain/schemas';
 import { Sheet, type SheetHandle } from '../../ui/overlays/Sheet';
 import { RowGroup } from '../../ui/RowGroup';
 import { FieldError } from '../../ui/TextField';
@@ -23,7 +24,7 @@ interface PointSheetProps {
   hasCct: boolean;
   /** Called after `onClose`, as is `onDelete`. */
   onDone: (point: CircadianPoint) => void;
-  /** Leave it out when the point cannot be deleted. */
+  /** Leave it out for a new point. */
   onDelete?: () => void;
   onClose: () => void;
 }
@@ -34,10 +35,16 @@ export function PointSheet(props: PointSheetProps): ReactElement {
   const sheetRef = useRef<SheetHandle>(null);
   const [point, setPoint] = useState(initialPoint);
   const isTimeTaken = takenTimes.includes(point.time);
+  const isPointRequired = takenTimes.length < MIN_CIRCADIAN_POINT_COUNT;
   return (
     <Sheet
       ref={sheetRef}
       title={title}
+      subtitle={
+        isPointRequired
+          ? `A curve needs ${MIN_CIRCADIAN_POINT_COUNT} points, so this one can’t be deleted.`
+          : undefined
+      }
       onClose={onClose}
       hasUnsavedEdits={!compareShallow(point, initialPoint)}
       primaryAction={{
@@ -49,6 +56,7 @@ export function PointSheet(props: PointSheetProps): ReactElement {
       secondaryAction={
         onDelete && {
           label: 'Delete point',
+          isDisabled: isPointRequired,
           variant: 'plainDestructive',
           size: 'small',
           onPress: () => sheetRef.current?.close(onDelete),

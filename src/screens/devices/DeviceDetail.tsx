@@ -7,6 +7,7 @@ import { listDeviceGroups } from '../../domain/selectors';
 import { ModelId } from '../../mesh/models';
 import { Banner } from '../../ui/Banner';
 import { Screen } from '../../ui/screen/Screen';
+import { TwoColumns } from '../../ui/screen/TwoColumns';
 import { AddQueueBanner } from '../adding/AddQueueBanner';
 import { ConnectionBanner } from '../common/ConnectionBanner';
 import { useZoneSession } from '../common/storeHooks';
@@ -60,9 +61,28 @@ export const DeviceDetail = observer(function DeviceDetail({
   const isCeilingSensor = device.type === 'ceilingSensor' || device.type === 'batteryCeilingSensor';
   const canDim = hasModel(device, ModelId.lightnessServer);
   const target = { type: 'device', id: device.id } as const;
+  const controls = (
+    <>
+      {isLight(device) && canDim && <LightControls target={target} />}
+      {isLight(device) && !canDim && <Banner message="This fixture only turns on and off." />}
+      {isSwitch(device) && <SwitchButtons device={device} />}
+      {device.type === 'bridge' && <BridgeDetails device={device} read={detailsRead} />}
+      {isCeilingSensor && <SensorDrawing deviceId={device.id} />}
+      <DeviceReadings device={device} />
+      <MotionControls device={device} />
+    </>
+  );
+  const details = (
+    <>
+      <DeviceGroups device={device} />
+      <DeviceFacts device={device} hasReadFailed={detailsRead.hasFailed} />
+    </>
+  );
+  const hasTwoColumns = isActive && !isBesideList;
   return (
     <Screen
       {...chrome}
+      width={hasTwoColumns ? 'wide' : 'readable'}
       backdrop={isActiveLight && <LightGlow target={target} />}
       titleAccessory={isActiveLight && <LightToggle target={target} label="Light" />}
       headerActions={
@@ -76,20 +96,15 @@ export const DeviceDetail = observer(function DeviceDetail({
       {!isActive && <AddQueueBanner />}
       <DeviceFindings device={device} />
       {!device.isManaged && <TakeOverNotice deviceIds={[device.id]} />}
-      {isActive && (
+      {isActive && <UngroupedNotice device={device} />}
+      {hasTwoColumns ? (
+        <TwoColumns first={controls} second={details} />
+      ) : (
         <>
-          <UngroupedNotice device={device} />
-          {isLight(device) && canDim && <LightControls target={target} />}
-          {isLight(device) && !canDim && <Banner message="This fixture only turns on and off." />}
-          {isSwitch(device) && <SwitchButtons device={device} />}
-          {device.type === 'bridge' && <BridgeDetails device={device} read={detailsRead} />}
-          {isCeilingSensor && <SensorDrawing deviceId={device.id} />}
-          <DeviceReadings device={device} />
-          <MotionControls device={device} />
+          {isActive && controls}
+          {details}
         </>
       )}
-      <DeviceGroups device={device} />
-      <DeviceFacts device={device} hasReadFailed={detailsRead.hasFailed} />
     </Screen>
   );
 });

@@ -52,7 +52,7 @@ export const DeviceList = observer(function DeviceList({
     return (
       <Screen
         {...chrome}
-        bottomActions={<Button label="Find devices" icon={Plus} onPress={openDiscover} />}
+        bottomActions={<Button label="Add devices" icon={Plus} onPress={openDiscover} />}
       >
         <AddQueueBanner />
         <EmptyState

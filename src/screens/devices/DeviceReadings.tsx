@@ -13,10 +13,10 @@ import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import type { Tone } from '../../ui/theme/tokens';
-import { formatPercent } from '../../ui/values/formatValues';
+import { formatLux, formatPercent } from '../../ui/values/formatValues';
 import { useZoneSession } from '../common/storeHooks';
 import { getBatteryIcon } from './BatteryLevel';
-import { describeOccupancy, formatLux } from './deviceSummary';
+import { describeOccupancy } from './deviceSummary';
 
 const MIN_TILE_WIDTH = 130;
 

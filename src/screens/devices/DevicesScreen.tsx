@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/screen/Screen';
-import { HStack } from '../../ui/Stack';
+import { SplitPanes } from '../../ui/screen/SplitPanes';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { useZoneSession } from '../common/storeHooks';
 import { getZonePath } from '../common/useZonePath';
@@ -14,7 +13,7 @@ import { DeviceList } from './DeviceList';
 /** The Devices tab. A tablet shows the chosen device beside the list. */
 export const DevicesScreen = observer(function DevicesScreen(): ReactElement {
   const { data, zoneId } = useZoneSession();
-  const { colors, isTablet } = useTheme();
+  const { isTablet } = useTheme();
   const [openDeviceId, setOpenDeviceId] = useState<string | null>(null);
   const pushDevice = useCallback(
     (deviceId: string) => router.push(getZonePath(zoneId, 'devices', deviceId)),
@@ -26,12 +25,11 @@ export const DevicesScreen = observer(function DevicesScreen(): ReactElement {
 
   const device = openDeviceId === null ? undefined : data.devices.get(openDeviceId);
   return (
-    <HStack gap="none" align="stretch" fill>
-      <View style={[styles.listPane, { borderRightColor: colors.separator }]}>
-        <DeviceList openDeviceId={openDeviceId} onOpen={setOpenDeviceId} />
-      </View>
-      <View style={styles.detailPane}>
-        {device ? (
+    <SplitPanes
+      firstWidth="40%"
+      first={<DeviceList openDeviceId={openDeviceId} onOpen={setOpenDeviceId} />}
+      second={
+        device ? (
           <DeviceDetail key={device.id} device={device} isBesideList />
         ) : (
           <Screen onBack={null} hasTabBar>
@@ -41,13 +39,8 @@ export const DevicesScreen = observer(function DevicesScreen(): ReactElement {
               message="Its controls and details show here."
             />
           </Screen>
-        )}
-      </View>
-    </HStack>
+        )
+      }
+    />
   );
-});
-
-const styles = StyleSheet.create({
-  listPane: { width: '40%', minWidth: 360, borderRightWidth: 1 },
-  detailPane: { flex: 1 },
 });

@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Hand from 'lucide-react-native/icons/hand';
 import Radar from 'lucide-react-native/icons/radar';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import ToggleRight from 'lucide-react-native/icons/toggle-right';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { hasModel, hasSensor, isLight } from '../../domain/capabilities';
@@ -92,6 +94,7 @@ export const MotionControls = observer(function MotionControls({
         />
         {canActAsSwitch && (
           <ToggleRow
+            icon={ToggleRight}
             title="Act as a switch"
             subtitle="Makes motion work like an On button"
             isChecked={device.switchMode}
@@ -100,10 +103,11 @@ export const MotionControls = observer(function MotionControls({
           />
         )}
         <ToggleRow
+          icon={EyeOff}
           title="Disable motion trigger"
           subtitle={
             isLight(device)
-              ? 'Stops motion from turning this light on, and its sensor from triggering others'
+              ? 'It ignores motion, and its sensor triggers no other light'
               : 'Makes the lights ignore this sensor'
           }
           isChecked={device.disableMotion}

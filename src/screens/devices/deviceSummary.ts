@@ -3,15 +3,12 @@ import { DEVICE_TYPE_LABELS, formatCount, joinDetails } from '../../domain/label
 import type { Device } from '../../domain/schemas';
 import type { ZoneSession } from '../../stores/ZoneSession';
 import type { Tone } from '../../ui/theme/tokens';
+import { formatLux } from '../../ui/values/formatValues';
 import { formatLight, formatRelativeTime } from '../common/formatting';
 import { describeFinding } from './findingTexts';
 
 export function describeOccupancy(isOccupied: boolean): string {
   return isOccupied ? 'Occupied' : 'Vacant';
-}
-
-export function formatLux(lux: number): string {
-  return `${Math.round(lux)}\u00a0lux`;
 }
 
 function describeActivity({ live, devices }: ZoneSession, device: Device): string {

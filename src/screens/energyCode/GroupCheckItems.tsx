@@ -78,7 +78,7 @@ export function GroupCheckCard({ check, position, onOpen, onFix }: GroupCheckPro
         </HStack>
         <Icon source={ChevronRight} size={18} color="textSecondary" />
       </Touchable>
-      <VStack>
+      <VStack gap="lg">
         {findings.map((finding, index) => (
           <FindingItem key={index} finding={finding} group={group} onFix={onFix} />
         ))}

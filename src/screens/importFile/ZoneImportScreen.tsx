@@ -16,7 +16,12 @@ import { useAppStore } from '../common/storeHooks';
 import { useNowMs } from '../common/useNowMs';
 import { getZonePath } from '../common/useZonePath';
 import { describeImportError } from './importErrorTexts';
-import { createChangeSection, createConflictSection, createSkippedSection } from './importSections';
+import {
+  createChangeSection,
+  createConflictSection,
+  createNewZoneSection,
+  createSkippedSection,
+} from './importSections';
 
 type ZoneImportPreview = Exclude<ImportPreview, { kind: 'template' }>;
 
@@ -111,12 +116,7 @@ export function ZoneImportScreen({
   const createSection = (title: string, items: MergeItem[]): ListSection =>
     createChangeSection(title, items, timeFormat);
   const changeSections = isNewZone
-    ? [
-        createSection(
-          'Groups',
-          preview.added.filter(({ kind }) => kind === 'groups'),
-        ),
-      ]
+    ? [createNewZoneSection(preview.added)]
     : [
         createSection('Removed', preview.removed),
         createSection('Changed', preview.changed),

@@ -106,6 +106,20 @@ export function createChangeSection(
   };
 }
 
+export function createNewZoneSection(addedItems: readonly MergeItem[]): ListSection {
+  return {
+    title: 'Groups',
+    rows: addedItems
+      .filter(({ kind }) => kind === 'groups')
+      .map(({ id, name }) => ({
+        key: id,
+        render: (position) => (
+          <Row icon={RECORD_KINDS.groups.icon} title={name} position={position} />
+        ),
+      })),
+  };
+}
+
 export function createConflictSection(conflicts: readonly MergeConflict[]): ListSection {
   return {
     title: 'Conflicts',

@@ -1,19 +1,17 @@
 import { useLocalSearchParams } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import { compareStructural } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { SceneEntry } from '../../domain/automation/sceneEdits';
 import { createUniqueName, findNameProblem, NameError } from '../../domain/names';
-import type { Group, Scene } from '../../domain/schemas';
+import type { Scene } from '../../domain/schemas';
 import { Button } from '../../ui/Button';
 import { playSuccessHaptic } from '../../ui/haptics';
-import { Row } from '../../ui/Row';
-import { getRowPosition, type RowPosition } from '../../ui/RowGroup';
-import { ListScreen } from '../../ui/screen/ListScreen';
-import { Footnote, SectionHeader } from '../../ui/SectionHeader';
+import { Screen } from '../../ui/screen/Screen';
+import { SplitPanes } from '../../ui/screen/SplitPanes';
+import { Footnote } from '../../ui/SectionHeader';
 import { TextField } from '../../ui/TextField';
+import { useTheme } from '../../ui/theme/ThemeProvider';
 import { radius } from '../../ui/theme/tokens';
 import { NEW_RECORD_ID } from '../automation/newRecordId';
 import { STORING_WARNING } from '../automation/StoringNotice';
@@ -27,39 +25,18 @@ import { DeleteSceneButton } from './DeleteSceneButton';
 import { describeSceneEntries } from './describeScene';
 import { SceneArtwork } from './SceneArtwork';
 import { SceneEntrySheet } from './SceneEntrySheet';
-import { SceneEntryTile } from './SceneEntryTile';
+import { SceneGroupList } from './SceneGroupList';
 import { SceneNotices } from './SceneNotices';
 import { SceneOptions } from './SceneOptions';
 import { SceneSavedStatus } from './SceneSavedStatus';
 import { useSceneEntries } from './useSceneEntries';
 
-const ARTWORK_HEIGHT = 88;
-
-type EditorItem = { key: string } & (
-  | { type: 'entry'; entry: SceneEntry }
-  | { type: 'otherGroupsHeader'; groupIds: string[] }
-  | { type: 'otherGroup'; group: Group; position: RowPosition }
-);
-
-/** The scene's entries, then the groups that can still be added. */
-function listEditorItems(entries: SceneEntry[], groups: Group[]): EditorItem[] {
-  const includedIds = new Set(entries.map(({ groupId }) => groupId));
-  const others = groups.filter(({ id }) => !includedIds.has(id));
-  const items = entries.map((entry): EditorItem => ({ type: 'entry', key: entry.groupId, entry }));
-  if (others.length === 0) return items;
-  return [
-    ...items,
-    { type: 'otherGroupsHeader', key: 'header', groupIds: others.map(({ id }) => id) },
-    ...others.map((group, index): EditorItem => {
-      const position = getRowPosition(index, others.length);
-      return { type: 'otherGroup', key: `other-${group.id}`, group, position };
-    }),
-  ];
-}
+const ARTWORK_HEIGHT = { phone: 88, tablet: 200 };
 
 /** Creates a scene when `scene` is undefined. */
 const SceneEditor = observer(function SceneEditor({ scene }: { scene?: Scene }): ReactElement {
-  const { scenes, groups, data } = useZoneSession();
+  const { scenes, data } = useZoneSession();
+  const { isTablet } = useTheme();
   const { runEdit, capacitySheet } = useAutomationEdit();
   const [suggestedName] = useState(() =>
     createUniqueName(
@@ -94,89 +71,74 @@ const SceneEditor = observer(function SceneEditor({ scene }: { scene?: Scene }):
     leaveScreen();
   };
 
-  const renderItem = ({ item }: { item: EditorItem }): ReactElement => {
-    switch (item.type) {
-      case 'entry':
-        return (
-          <SceneEntryTile
-            key={item.key}
-            groupName={data.groups.get(item.entry.groupId)?.name ?? ''}
-            entry={item.entry}
-            onChange={draft.changeEntry}
-            onPress={() => setOpenGroupId(item.entry.groupId)}
-          />
-        );
-      case 'otherGroupsHeader':
-        return (
-          <SectionHeader
-            isListItem
-            title={entries.length > 0 ? 'Not in this scene' : 'Choose the groups'}
-            action={{ label: 'Add all', onPress: () => draft.addGroups(item.groupIds) }}
-          />
-        );
-      case 'otherGroup':
-        return (
-          <Row
-            icon={Plus}
-            title={item.group.name}
-            accessibilityLabel={`Add ${item.group.name}`}
-            position={item.position}
-            hasChevron={false}
-            onPress={() => draft.addGroups([item.group.id])}
-          />
-        );
-    }
+  const heading = {
+    title: scene ? 'Edit scene' : 'New scene',
+    subtitle: entries.length > 0 ? describeSceneEntries(data, entries) : undefined,
   };
+  const summary = (
+    <>
+      {entries.length > 0 && (
+        <View style={styles.artwork}>
+          <SceneArtwork
+            lights={entries}
+            height={isTablet ? ARTWORK_HEIGHT.tablet : ARTWORK_HEIGHT.phone}
+          />
+        </View>
+      )}
+      {scene && <SceneSavedStatus scene={scene} hasEdits={hasEdits} />}
+      <TextField
+        label="Scene name"
+        value={name}
+        error={nameProblem && getErrorMessage(new NameError(nameProblem))}
+        autoCapitalize="words"
+        selectTextOnFocus={!scene}
+        onChangeText={setEditedName}
+      />
+      {entries.length > 0 && <CurrentLightButton draft={draft} groupIds={groupIds} />}
+    </>
+  );
+  const options = (
+    <>
+      <SceneOptions
+        draft={draft}
+        isCurrentDefault={scenes.defaultSceneId === (scene?.id ?? null)}
+        shouldBecomeDefault={shouldBecomeDefault}
+        onDefaultChange={setShouldBecomeDefault}
+      />
+      <SceneNotices groupIds={groupIds} />
+    </>
+  );
+  const groupList = (
+    <SceneGroupList
+      {...(isTablet ? { onBack: null } : { ...heading, header: summary, footer: options })}
+      draft={draft}
+      onOpenEntry={setOpenGroupId}
+      headerActions={scene && <DeleteSceneButton scene={scene} onDeleted={leaveScreen} />}
+      bottomActions={
+        <>
+          {hasEntryEdits && entries.length > 0 && <Footnote>{STORING_WARNING}</Footnote>}
+          <Button label="Save" isDisabled={!hasEdits || entries.length === 0} onPress={saveScene} />
+        </>
+      }
+    />
+  );
 
   return (
     <>
-      <ListScreen
-        title={scene ? 'Edit scene' : 'New scene'}
-        subtitle={entries.length > 0 ? describeSceneEntries(data, entries) : undefined}
-        headerActions={scene && <DeleteSceneButton scene={scene} onDeleted={leaveScreen} />}
-        header={
-          <>
-            {entries.length > 0 && (
-              <View style={styles.artwork}>
-                <SceneArtwork lights={entries} height={ARTWORK_HEIGHT} />
-              </View>
-            )}
-            {scene && <SceneSavedStatus scene={scene} hasEdits={hasEdits} />}
-            <TextField
-              label="Scene name"
-              value={name}
-              error={nameProblem && getErrorMessage(new NameError(nameProblem))}
-              autoCapitalize="words"
-              selectTextOnFocus={!scene}
-              onChangeText={setEditedName}
-            />
-            <SceneOptions
-              draft={draft}
-              isCurrentDefault={scenes.defaultSceneId === (scene?.id ?? null)}
-              shouldBecomeDefault={shouldBecomeDefault}
-              onDefaultChange={setShouldBecomeDefault}
-            />
-            {entries.length > 0 && <CurrentLightButton draft={draft} groupIds={groupIds} />}
-          </>
-        }
-        list={{
-          data: listEditorItems(entries, groups.list),
-          keyExtractor: (item) => item.key,
-          getItemType: (item) => item.type,
-          renderItem,
-        }}
-        footer={<SceneNotices groupIds={groupIds} />}
-        bottomActions={
-          <>
-            {hasEntryEdits && entries.length > 0 && <Footnote>{STORING_WARNING}</Footnote>}
-            <Button
-              label="Save"
-              isDisabled={!hasEdits || entries.length === 0}
-              onPress={saveScene}
-            />
-          </>
-        }
-      />
+      {isTablet ? (
+        <SplitPanes
+          firstWidth="45%"
+          first={
+            <Screen {...heading}>
+              {summary}
+              {options}
+            </Screen>
+          }
+          second={groupList}
+        />
+      ) : (
+        groupList
+      )}
       {openEntry && (
         <SceneEntrySheet entry={openEntry} draft={draft} onClose={() => setOpenGroupId(null)} />
       )}

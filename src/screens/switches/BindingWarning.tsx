@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { NIGHTLY_RETURN_TIME } from '../../domain/automation/lightProgram';
+import { MORNING_MINUTE_OF_DAY, NIGHTLY_RETURN_TIME } from '../../domain/automation/lightProgram';
 import { parseTimeOfDay } from '../../domain/automation/localTime';
 import { isDimAction, isSwitchOnAction, type ButtonAction } from '../../domain/bindingEdits';
 import { formatCount } from '../../domain/labels';
@@ -31,7 +31,7 @@ export const BindingWarning = observer(function BindingWarning({
     return (
       <Banner
         tone="warning"
-        message={`The lights return to Auto at ${returnTime}, which switches this room on once. A daily off timer between midnight and ${formatTime(6 * 60)} avoids it.`}
+        message={`The lights return to Auto at ${returnTime}, which switches this room on once. A daily off timer between midnight and ${formatTime(MORNING_MINUTE_OF_DAY)} avoids it.`}
       />
     );
   }

@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { Button } from '../../ui/Button';
 import { CountRow } from '../../ui/CountRow';
 import { EmptyState } from '../../ui/EmptyState';
-import { Screen } from '../../ui/screen/Screen';
 import { SectionListScreen, type ListSection } from '../../ui/screen/SectionListScreen';
 import { SummaryCard, ToneBadge } from '../../ui/SummaryCard';
 import { DeviceProblems } from '../checkDevices/DeviceProblems';
@@ -15,6 +14,7 @@ import { useZoneSession } from '../common/storeHooks';
 import { useNowMs } from '../common/useNowMs';
 import { useZonePath } from '../common/useZonePath';
 import { DeviceRow } from '../devices/DeviceRow';
+import { NoDevicesScreen } from '../devices/NoDevicesScreen';
 import { TakeOverNotice } from '../devices/TakeOverNotice';
 import {
   describeLastSync,
@@ -49,12 +49,7 @@ export const SyncStatusScreen = observer(function SyncStatusScreen(): ReactEleme
   const openDevice = (deviceId: string): void => router.push(getPath('devices', deviceId));
 
   if (data.devices.size === 0) {
-    const button = <Button label="Add devices" onPress={() => router.push(getPath('discover'))} />;
-    return (
-      <Screen title="Sync status" bottomActions={button}>
-        <EmptyState drawing="devices" title={title} message={message} />
-      </Screen>
-    );
+    return <NoDevicesScreen screenTitle="Sync status" title={title} message={message} />;
   }
 
   const sections: ListSection[] = [

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import Building from 'lucide-react-native/icons/building';
 import FileDown from 'lucide-react-native/icons/file-down';
-import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import { useContext, useState, type ReactElement } from 'react';
 import { formatCount, joinDetails } from '../../domain/labels';
@@ -63,7 +62,7 @@ export const TemplatesScreen = observer(function TemplatesScreen(): ReactElement
       bottomActions={
         <Button
           label={session ? 'Save this zone as a template' : 'Save a zone as a template'}
-          icon={Plus}
+
           onPress={() => chooseZone({ title: 'Save which zone?', onSelect: startSaving })}
         />
       }

@@ -18,6 +18,7 @@ import { IconButton } from '../../ui/IconButton';
 import { useConfirmation } from '../../ui/overlays/overlayContext';
 import { RowGroup, RowSurface } from '../../ui/RowGroup';
 import { Screen } from '../../ui/screen/Screen';
+import { TwoColumns } from '../../ui/screen/TwoColumns';
 import { Footnote, SectionHeader } from '../../ui/SectionHeader';
 import { VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -91,6 +92,7 @@ const TimerEditor = observer(function TimerEditor({ timer }: { timer?: Timer }):
     <InvalidFieldCountContext value={changeInvalidFieldCount}>
       <Screen
         title={timer ? 'Edit timer' : 'New timer'}
+        width="wide"
         titleAccessory={
           <Toggle
             label="Timer enabled"
@@ -115,38 +117,49 @@ const TimerEditor = observer(function TimerEditor({ timer }: { timer?: Timer }):
           />
         }
       >
-        <RowGroup>
-          <RowSurface>
-            <VStack gap="none" align="center" style={styles.summary}>
-              <TimeReadout time={draft.time} variant="display" isEnabled={draft.enabled} />
-              <Text variant="secondary" align="center">
-                {draft.weekdays === 0
-                  ? 'No day chosen'
-                  : describeNextRun(timers.getNextRunMs(draft), nowMs)}
-              </Text>
-            </VStack>
-          </RowSurface>
-          <Stepper
-            label="Time"
-            value={parseTimeOfDay(draft.time)}
-            min={0}
-            max={MINUTES_PER_DAY - 1}
-            format={timeFormat}
-            onChange={(minuteOfDay) => updateDraft({ time: formatTimeOfDay(minuteOfDay) })}
-          />
-        </RowGroup>
-        <WeekdayPicker
-          weekdays={draft.weekdays}
-          onChange={(weekdays) => updateDraft({ weekdays })}
+        <TwoColumns
+          first={
+            <>
+              <SectionHeader title="When" />
+              <RowGroup>
+                <RowSurface>
+                  <VStack gap="none" align="center" style={styles.summary}>
+                    <TimeReadout time={draft.time} variant="display" isEnabled={draft.enabled} />
+                    <Text variant="secondary" align="center">
+                      {draft.weekdays === 0
+                        ? 'No day chosen'
+                        : describeNextRun(timers.getNextRunMs(draft), nowMs)}
+                    </Text>
+                  </VStack>
+                </RowSurface>
+                <Stepper
+                  label="Time"
+                  value={parseTimeOfDay(draft.time)}
+                  min={0}
+                  max={MINUTES_PER_DAY - 1}
+                  format={timeFormat}
+                  onChange={(minuteOfDay) => updateDraft({ time: formatTimeOfDay(minuteOfDay) })}
+                />
+              </RowGroup>
+              <WeekdayPicker
+                weekdays={draft.weekdays}
+                onChange={(weekdays) => updateDraft({ weekdays })}
+              />
+            </>
+          }
+          second={
+            <>
+              <SectionHeader title="What happens" />
+              <TimerTargetFields target={draft} onChange={updateDraft} />
+              <LimitationsBanner
+                limitations={timers.getLimitations(draft)}
+                feature={TIMER_FEATURES[draft.action]}
+              />
+              {sensorEffect !== null && <Footnote>{sensorEffect}</Footnote>}
+              {timer && !hasEdits && <TimerSavedStatus timer={timer} />}
+            </>
+          }
         />
-        <SectionHeader title="What happens" />
-        <TimerTargetFields target={draft} onChange={updateDraft} />
-        <LimitationsBanner
-          limitations={timers.getLimitations(draft)}
-          feature={TIMER_FEATURES[draft.action]}
-        />
-        {sensorEffect !== null && <Footnote>{sensorEffect}</Footnote>}
-        {timer && !hasEdits && <TimerSavedStatus timer={timer} />}
       </Screen>
       {capacitySheet}
     </InvalidFieldCountContext>

@@ -2,14 +2,12 @@ import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Moon from 'lucide-react-native/icons/moon';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { NIGHTLY_RETURN_TIME } from '../../domain/automation/lightProgram';
+import { MORNING_MINUTE_OF_DAY, NIGHTLY_RETURN_TIME } from '../../domain/automation/lightProgram';
 import { parseTimeOfDay } from '../../domain/automation/localTime';
 import { formatCount, formatList } from '../../domain/labels';
 import { Banner } from '../../ui/Banner';
 import { useClockTimeFormat } from '../common/formatting';
 import { useZoneSession } from '../common/storeHooks';
-
-const NIGHT_END_MINUTE = 6 * 60;
 
 export const LostClockNotice = observer(function LostClockNotice(): ReactElement | null {
   const { timers, data } = useZoneSession();
@@ -39,9 +37,9 @@ export const NightlyReturnNotice = observer(function NightlyReturnNotice(): Reac
       icon={Moon}
       title={`Back to Auto at ${formatValue(parseTimeOfDay(NIGHTLY_RETURN_TIME))}`}
       message={
-        `Dimming from a wall switch in ${formatList(names)} ends every night, which lights the ` +
-        `empty room until its sensors time out. To avoid that, add a daily off timer between ` +
-        `midnight and ${formatValue(NIGHT_END_MINUTE)}.`
+        `The lights in ${formatList(names)} return to Auto every night, in case a wall switch dimmed ` +
+        `them. That lights the empty room until it times out. To avoid it, add a daily off timer ` +
+        `between midnight and ${formatValue(MORNING_MINUTE_OF_DAY)}.`
       }
     />
   );

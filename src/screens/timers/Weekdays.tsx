@@ -83,7 +83,12 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
       </Card>
       <ChipRow>
         {WEEKDAY_PRESETS.map((preset) => (
-          <Chip key={preset.label} label={preset.label} onPress={() => onChange(preset.weekdays)} />
+          <Chip
+            key={preset.label}
+            label={preset.label}
+            isSelected={preset.weekdays === weekdays}
+            onPress={() => onChange(preset.weekdays)}
+          />
         ))}
       </ChipRow>
     </>

@@ -28,7 +28,11 @@ export const LiveSensorRow = observer(function LiveSensorRow({
   device,
   position,
 }: SensorRowProps): ReactElement {
-  const { detectionCount, isDetecting } = useZoneSession().walkTest.getDetections(device.id);
+  const { walkTest } = useZoneSession();
+  const detections = walkTest.getDetections(device.id);
+  const { detectionCount } = detections;
+  // Without a connection, the last report may be out of date.
+  const isDetecting = detections.isDetecting && walkTest.run?.status !== 'interrupted';
   const hasDetected = detectionCount > 0;
   const pastText = hasDetected ? describeDetections(detectionCount) : 'No motion yet';
 

@@ -9,9 +9,12 @@ import { HStack, VStack } from '../Stack';
 import { Text } from '../Text';
 import { useTheme } from '../theme/ThemeProvider';
 import { spacing } from '../theme/tokens';
+import { ScrollFade } from './ScrollFade';
 
 const MAX_CONTENT_WIDTH = { readable: 680, wide: 1120 };
 const TITLE_SCROLLED_OUT_Y = 36;
+/** A longer title is set smaller, so that a long word is not broken across lines. */
+const MAX_LARGE_TITLE_LENGTH = 22;
 
 export interface ScreenChromeProps {
   /** The large title. Leave it out where an `EmptyState` is the whole screen. */
@@ -70,7 +73,10 @@ export function ScreenFrame({
     <HStack style={title !== undefined && styles.heading}>
       <VStack gap="xs" fill>
         {title !== undefined && (
-          <Text variant="title" role="heading">
+          <Text
+            variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+            role="heading"
+          >
             {title}
           </Text>
         )}
@@ -130,6 +136,7 @@ export function ScreenFrame({
           <View
             style={{ paddingHorizontal: margin, paddingBottom: Math.max(bottomInset, spacing.lg) }}
           >
+            <ScrollFade />
             <VStack gap="sm" style={styles.bottomActions}>
               {bottomActions}
             </VStack>
@@ -150,6 +157,6 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH.readable,
     alignSelf: 'center',
-    paddingTop: spacing.md,
+    paddingTop: spacing.sm,
   },
 });

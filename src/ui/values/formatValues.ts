@@ -7,6 +7,10 @@ export function formatKelvin(cctK: number): string {
   return `${Math.round(cctK)}\u00a0K`;
 }
 
+export function formatLux(lux: number): string {
+  return `${Math.round(lux)}\u00a0lux`;
+}
+
 /** "7:30 pm" or "19:30". */
 export function formatClockTime(minuteOfDay: number, uses24HourClock: boolean): string {
   const hour = Math.floor(minuteOfDay / 60) % 24;
