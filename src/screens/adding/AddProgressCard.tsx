@@ -2,11 +2,8 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { formatCount } from '../../domain/labels';
 import type { ZoneSession } from '../../stores/ZoneSession';
-import { Card } from '../../ui/Card';
 import { ProgressRing } from '../../ui/ProgressRing';
-import { HStack, VStack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
-import { useTheme } from '../../ui/theme/ThemeProvider';
+import { SummaryCard } from '../../ui/SummaryCard';
 import { useZoneSession } from '../common/storeHooks';
 
 const ESTIMATE_STEP_S = 5;
@@ -46,24 +43,18 @@ function describeProgress({ addQueue, connectionState }: ZoneSession): {
 
 export const AddProgressCard = observer(function AddProgressCard(): ReactElement {
   const session = useZoneSession();
-  const { isLargeText } = useTheme();
   const { total, active } = session.addQueue.counts;
-  const { title, message } = describeProgress(session);
-  const Stack = isLargeText ? VStack : HStack;
   return (
-    <Card>
-      <Stack gap="lg">
+    <SummaryCard
+      figure={
         <ProgressRing
           label="Devices added"
           progress={active / total}
           text={`${active}/${total}`}
           color={active === total ? 'success' : 'lightAccent'}
         />
-        <VStack gap="none" fill={!isLargeText} aria-live="polite">
-          <Text variant="cardTitle">{title}</Text>
-          <Text variant="secondary">{message}</Text>
-        </VStack>
-      </Stack>
-    </Card>
+      }
+      {...describeProgress(session)}
+    />
   );
 });

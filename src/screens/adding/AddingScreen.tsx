@@ -36,7 +36,7 @@ export const AddingScreen = observer(function AddingScreen(): ReactElement {
   if (uuids.length === 0) {
     const openDiscover = (): void => router.replace(getPath('discover'));
     return (
-      <Screen bottomActions={<Button label="Find devices" onPress={openDiscover} />}>
+      <Screen bottomActions={<Button label="Add devices" onPress={openDiscover} />}>
         <EmptyState
           drawing="devices"
           title="Nothing is being added"

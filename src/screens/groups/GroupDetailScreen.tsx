@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { isLight } from '../../domain/capabilities';
 import { describeDevices } from '../../domain/labels';
 import type { Group } from '../../domain/schemas';
@@ -11,8 +10,8 @@ import { EmptyState } from '../../ui/EmptyState';
 import { getRowPosition } from '../../ui/RowGroup';
 import { ListScreen } from '../../ui/screen/ListScreen';
 import { Screen } from '../../ui/screen/Screen';
+import { SplitPanes } from '../../ui/screen/SplitPanes';
 import { SectionHeader } from '../../ui/SectionHeader';
-import { HStack } from '../../ui/Stack';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { ConnectionBanner } from '../common/ConnectionBanner';
 import { ConnectionChip } from '../common/ConnectionChip';
@@ -32,7 +31,7 @@ import { SensorSummary } from './SensorSummary';
 const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): ReactElement {
   const { groups, data } = useZoneSession();
   const getPath = useZonePath();
-  const { colors, isTablet } = useTheme();
+  const { isTablet } = useTheme();
   const unsortedMembers = groups.getMembers(group.id);
   const members = useMemo(() => sortByName(unsortedMembers), [unsortedMembers]);
   const target = { type: 'group', id: group.id } as const;
@@ -104,20 +103,14 @@ const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): 
   );
   if (!isTablet) return memberList;
   return (
-    <HStack gap="none" align="stretch" fill>
-      <View style={[styles.controlsPane, { borderRightColor: colors.separator }]}>
-        <Screen {...heading}>{controls}</Screen>
-      </View>
-      <View style={styles.membersPane}>{memberList}</View>
-    </HStack>
+    <SplitPanes
+      first={<Screen {...heading}>{controls}</Screen>}
+      second={memberList}
+      firstWidth="55%"
+    />
   );
 });
 
 export function GroupDetailScreen(): ReactElement {
   return <GroupRoute content={GroupDetail} />;
 }
-
-const styles = StyleSheet.create({
-  controlsPane: { width: '55%', borderRightWidth: 1 },
-  membersPane: { flex: 1 },
-});

@@ -105,7 +105,7 @@ const GroupMembers = observer(function GroupMembers({ group }: { group: Group })
         <SectionHeader
           isListItem
           title={item.id}
-          action={{ label: areAllChecked ? 'Select none' : 'Select all', onPress }}
+          action={{ label: areAllChecked ? 'Clear' : 'Select all', onPress }}
         />
       );
     }
@@ -155,7 +155,7 @@ const GroupMembers = observer(function GroupMembers({ group }: { group: Group })
             drawing="devices"
             title="No devices yet"
             message="Add lights to the zone, and they join this group."
-            action={{ label: 'Find devices', onPress: openDiscover }}
+            action={{ label: 'Add devices', onPress: openDiscover }}
           />
         ) : (
           <EmptyState drawing="scan" title="No match" message="No device has that in its name." />

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import type { Group } from '../../domain/schemas';
 import { Row } from '../../ui/Row';
 import { RowGroup } from '../../ui/RowGroup';
+import { formatLux } from '../../ui/values/formatValues';
 import { formatRelativeTime } from '../common/formatting';
 import { useZoneSession } from '../common/storeHooks';
 import { useNowMs } from '../common/useNowMs';
@@ -29,7 +30,7 @@ export const GroupTools = observer(function GroupTools({ group }: { group: Group
       <Row
         icon={Gauge}
         title="Calibration"
-        value={group.calibration ? `${Math.round(group.calibration.targetLux)} lux` : 'Not done'}
+        value={group.calibration ? formatLux(group.calibration.targetLux) : 'Not done'}
         onPress={() => openTool('calibration')}
       />
       <Row

@@ -16,25 +16,21 @@ import { NEUTRAL_CCT_K } from '../common/lightAppearance';
 import { useZoneSession } from '../common/storeHooks';
 import { ExactLightSheet } from './ExactLightSheet';
 
-/** Live brightness and colour temperature of a group or one fixture, and the way back to Auto. */
-export const LightControls = observer(function LightControls({
-  target,
-}: {
+interface LightSlidersProps {
   target: LightTarget;
-}): ReactElement {
+  hasCct: boolean;
+}
+
+const LightSliders = observer(function LightSliders({
+  target,
+  hasCct,
+}: LightSlidersProps): ReactElement {
   const session = useZoneSession();
   const { lights } = session;
   const [isExactSheetOpen, setIsExactSheetOpen] = useState(false);
   const light = lights.getLight(target);
   const cctK = light.cctK ?? NEUTRAL_CCT_K;
-  const controlMode =
-    target.type === 'group' ? session.groups.getControlMode(target.id) : light.control;
   const isDisabled = session.connectionState !== 'connected';
-  const devices =
-    target.type === 'group'
-      ? session.groups.getMembers(target.id)
-      : [session.data.devices.get(target.id)];
-  const hasCct = devices.some((device) => device && hasModel(device, ModelId.ctlServer));
 
   const applyLight = (exact: LightAppearance): void => {
     if (hasCct) lights.setCct(target, exact.cctK);
@@ -51,7 +47,7 @@ export const LightControls = observer(function LightControls({
   );
 
   return (
-    <VStack>
+    <>
       <BrightnessSlider
         value={light.level}
         cctK={cctK}
@@ -76,25 +72,51 @@ export const LightControls = observer(function LightControls({
           {exactValuesButton}
         </Card>
       )}
-      {controlMode === 'manual' && (
-        <Banner
-          tone="warning"
-          icon={Hand}
-          title="Manual"
-          message="The sensors won’t switch these lights until they are back in Auto."
-          action={
-            isDisabled
-              ? undefined
-              : { label: 'Back to Auto', onPress: () => lights.returnToAuto(target) }
-          }
-        />
-      )}
       {isExactSheetOpen && (
         <ExactLightSheet
           initialLight={{ level: light.level ?? 100, cctK }}
           hasCct={hasCct}
           onApply={applyLight}
           onClose={() => setIsExactSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+});
+
+/** Live brightness and colour temperature of a group or one fixture, and the way back to Auto. */
+export const LightControls = observer(function LightControls({
+  target,
+}: {
+  target: LightTarget;
+}): ReactElement {
+  const { groups, lights, data, connectionState } = useZoneSession();
+  const isGroup = target.type === 'group';
+  const controlMode = isGroup ? groups.getControlMode(target.id) : lights.getLight(target).control;
+  const devices = isGroup ? groups.getMembers(target.id) : [data.devices.get(target.id)];
+  // The models of a light that is still being added are unknown.
+  const isSupported = (modelId: number): boolean =>
+    devices.some((device) => device?.composition === null || (device && hasModel(device, modelId)));
+  const returnToAuto = { label: 'Back to Auto', onPress: () => lights.returnToAuto(target) };
+
+  return (
+    <VStack>
+      {isSupported(ModelId.lightnessServer) ? (
+        <LightSliders target={target} hasCct={isSupported(ModelId.ctlServer)} />
+      ) : (
+        <Banner
+          message={
+            isGroup ? 'These lights only turn on and off.' : 'This fixture only turns on and off.'
+          }
+        />
+      )}
+      {controlMode === 'manual' && (
+        <Banner
+          tone="warning"
+          icon={Hand}
+          title="Manual"
+          message="The sensors won’t switch these lights until they are back in Auto."
+          action={connectionState === 'connected' ? returnToAuto : undefined}
         />
       )}
     </VStack>

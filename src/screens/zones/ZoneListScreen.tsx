@@ -80,7 +80,7 @@ export const ZoneListScreen = observer(function ZoneListScreen(): ReactElement {
           </View>
         ))}
       </HStack>
-      {zones.length === 0 && (
+      {zones.length === 0 && unreadableZoneIds.length === 0 && (
         <EmptyState
           drawing="zones"
           title="No zones yet"
