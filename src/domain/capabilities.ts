@@ -19,6 +19,13 @@ export function findModelAddress(device: Device, modelId: number): number | unde
   return index === undefined || index < 0 ? undefined : device.unicastAddress + index;
 }
 
+/** For a model that the device is known to have, such as that of a planned setting. */
+export function getModelAddress(device: Device, modelId: number): number {
+  const address = findModelAddress(device, modelId);
+  if (address === undefined) throw new Error(`Device ${device.id} lacks model ${modelId}`);
+  return address;
+}
+
 export function hasModel(device: Device, modelId: number): boolean {
   return findModelAddress(device, modelId) !== undefined;
 }

@@ -233,7 +233,7 @@ export const deviceStatusSchema = z.compile(
     batteryPct: levelSchema.nullable(),
     bridgeInfo: bridgeInfoSchema.nullable(),
     /** Setting key to the value that the device confirmed; null while a write's outcome is unknown. */
-    confirmed: z.record(z.string(), z.union([z.string(), z.number(), z.boolean(), z.null()])),
+    confirmed: z.record(z.string(), settingValueSchema.nullable()),
     /** The planned value of each setting that read back differently, until the user chooses one. */
     disputed: z.record(z.string(), settingValueSchema).optional(),
     /** What each phone had confirmed for a setting that a merge made unknown, until it is read. */

@@ -95,11 +95,8 @@ export interface ConfigParams {
   CONFIG_FRIEND_GET: NoParams;
   CONFIG_FRIEND_SET: { isEnabled: boolean };
   CONFIG_FRIEND_STATUS: FeatureStatus;
-  CONFIG_NETWORK_TRANSMIT_GET: NoParams;
   CONFIG_NETWORK_TRANSMIT_SET: Retransmission;
   CONFIG_NETWORK_TRANSMIT_STATUS: Retransmission;
-  CONFIG_NODE_IDENTITY_SET: { netKeyIndex: number; isEnabled: boolean };
-  CONFIG_NODE_IDENTITY_STATUS: WithStatus & FeatureStatus & { netKeyIndex: number };
   CONFIG_NODE_RESET: NoParams;
   CONFIG_NODE_RESET_STATUS: NoParams;
 }
@@ -176,7 +173,6 @@ export interface LightingParams {
     targetLevel?: number;
     targetCctK?: number;
   } & Remaining;
-  LIGHT_CTL_TEMPERATURE_GET: NoParams;
   LIGHT_CTL_TEMPERATURE_SET: { cctK: number } & Transition;
   LIGHT_CTL_TEMPERATURE_STATUS: { cctK: number; targetCctK?: number } & Remaining;
   LIGHT_LC_MODE_GET: NoParams;
@@ -252,7 +248,6 @@ export interface SceneAndTimeParams {
   TIME_SET: MeshTime;
   /** `time` is null when the node does not know the time. */
   TIME_STATUS: { time: MeshTime | null };
-  TIME_ZONE_GET: NoParams;
   TIME_ZONE_SET: ZoneChange;
   TIME_ZONE_STATUS: { utcOffsetMinutes: number } & ZoneChange;
   TIME_ROLE_GET: NoParams;

@@ -101,12 +101,6 @@ export class ZoneDocument {
     runStepsSync(this.records.completeCommit());
   }
 
-  /** Returns the zone as it would be after `changes`, and throws what `commit` would throw. */
-  previewCommit(changes: ZoneChange[]): ZoneData {
-    const patch = this.validateChanges(changes);
-    return patch === null ? this.data : createPatchedData(this.data, patch);
-  }
-
   /**
    * Stores a merge that was planned on `baseState`. Returns false, and stores nothing, when the
    * zone has changed since. Validators do not run: another phone's work is never refused.

@@ -1,6 +1,5 @@
 import { compareShallow, computed, type IComputedValue } from 'mobx';
 
-import type { AddQueue } from '../commissioning/adding/AddQueue';
 import { getShortId } from '../commissioning/adding/deviceNames';
 import { readDetails } from '../commissioning/maintenance/deviceReads';
 import type { Diagnostics } from '../commissioning/maintenance/Diagnostics';
@@ -49,7 +48,6 @@ export class DeviceStore {
 
   constructor(
     private readonly context: ZoneContext,
-    private readonly addQueue: AddQueue,
     private readonly diagnostics: Diagnostics,
   ) {}
 
@@ -101,11 +99,6 @@ export class DeviceStore {
 
   setSwitchMode(deviceId: string, switchMode: boolean): void {
     this.context.document.commit([updateDevice(deviceId, { switchMode })]);
-  }
-
-  /** Configures devices from another app's database for this zone. Progress shows in the add queue. */
-  takeOver(deviceIds: readonly string[]): void {
-    for (const deviceId of deviceIds) this.addQueue.resumeDevice(deviceId);
   }
 
   /** Reads the battery level and a bridge's network details. Rejects when the device is silent. */

@@ -27,7 +27,7 @@ interface Sighting {
 const UPDATE_INTERVAL_MS = 500;
 const NOTHING_FOUND_MS = 15_000;
 const SIGHTING_LIFETIME_MS = 30_000;
-const IDENTIFY_DURATION_S = 5;
+export const IDENTIFY_DURATION_S = 5;
 const RSSI_SMOOTHING = 0.3;
 
 /** The devices nearby. Rows are sorted nearest first when they appear, and then keep their order. */

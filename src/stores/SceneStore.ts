@@ -18,11 +18,9 @@ import {
   deleteScene,
   editScene,
   findDefaultScene,
-  getSceneUsage,
   listScenes,
   type SceneDraft,
   type SceneEntry,
-  type SceneUsage,
   setDefaultScene,
 } from '../domain/automation/sceneEdits';
 import type { Scene } from '../domain/schemas';
@@ -60,10 +58,6 @@ export class SceneStore {
   /** How many lights are changing because scenes, timers or curves are being stored in them. */
   get storingLightCount(): number {
     return this.storingSlots.lightCount;
-  }
-
-  getUsage(sceneId: string): SceneUsage {
-    return getSceneUsage(this.document.data, sceneId);
   }
 
   getSavedCounts(scene: Scene): SyncCounts {

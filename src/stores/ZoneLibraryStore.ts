@@ -1,6 +1,7 @@
 import { computed, makeObservable } from 'mobx';
 import { z } from 'zod';
 
+import { LAST_SYNCED_KEY } from '../commissioning/sync/SyncEngine';
 import { createUniqueName, parseName, toFileName } from '../domain/names';
 import type { ZoneSnapshot } from '../domain/zoneState';
 import { encodeCdb } from '../files/cdb/encodeCdb';
@@ -125,7 +126,7 @@ function createSummary({
     deviceCount,
     groupCount,
     unexportedDeviceCount,
-    lastSyncedAt: local.get('lastSyncedAt', z.number()) ?? null,
+    lastSyncedAt: local.get(LAST_SYNCED_KEY, z.number()) ?? null,
     unreadableRecordCount,
     local,
   };

@@ -27,7 +27,7 @@ import { ComplianceStore } from './ComplianceStore';
 import { CalibrationStore } from './CalibrationStore';
 import { CircadianStore } from './CircadianStore';
 import { DeviceStore } from './DeviceStore';
-import { DiscoveryStore } from './DiscoveryStore';
+import { DiscoveryStore, IDENTIFY_DURATION_S } from './DiscoveryStore';
 import { GroupStore } from './GroupStore';
 import { SceneStore } from './SceneStore';
 import { SetupGuideStore } from './SetupGuideStore';
@@ -36,7 +36,6 @@ import { TimerStore } from './TimerStore';
 import { WalkTestStore } from './WalkTestStore';
 import { writeZoneOverview } from './zoneOverview';
 
-export const IDENTIFY_DURATION_S = 5;
 /** iOS suspends an app about 5 s after it has left the foreground. */
 const RESTORE_TIMEOUT_MS = 4000;
 
@@ -94,7 +93,7 @@ export class ZoneSession {
     this.discovery = this.registerDisposable(
       new DiscoveryStore(context, this.addQueue, this.live, this.removal),
     );
-    this.devices = new DeviceStore(context, this.addQueue, this.diagnostics);
+    this.devices = new DeviceStore(context, this.diagnostics);
     this.switches = new SwitchStore(context);
     this.setupGuide = new SetupGuideStore(context);
 

@@ -70,7 +70,7 @@ describe('adding that is interrupted', () => {
     const restarted = phone.restart();
     restarted.app.openZone(zoneId);
     if (restarted.session.data.devices.size === 0) startAdding(restarted, [node], groupId);
-    restarted.session.addQueue.retryFailed();
+    restarted.session.addQueue.retry(node.uuid);
     await waitForQueue(site, restarted);
 
     expect([...restarted.session.data.devices.values()]).toMatchObject([

@@ -101,7 +101,7 @@ describe('a phone that takes over a site', () => {
   test('configures a fixture from a configuration database without resetting it', async () => {
     const { site, phone, fixture } = await takeOver((library, id) => library.exportCdb(id));
     const { id, deviceKey } = findDevice(phone, fixture);
-    phone.session.devices.takeOver([id]);
+    phone.session.addQueue.resumeDevice(id);
     await site.clock.waitUntil(
       () => phone.session.sync.getDeviceState(id).status === 'saved',
       60_000,

@@ -137,33 +137,8 @@ export const configCodecs: Codecs<NodeOpcode> = {
   CONFIG_FRIEND_GET: { code: 0x800f, ...emptyLayout },
   CONFIG_FRIEND_SET: { code: 0x8010, ...enabledLayout },
   CONFIG_FRIEND_STATUS: { code: 0x8011, ...featureLayout },
-  CONFIG_NETWORK_TRANSMIT_GET: { code: 0x8023, ...emptyLayout },
   CONFIG_NETWORK_TRANSMIT_SET: { code: 0x8024, ...networkTransmitLayout },
   CONFIG_NETWORK_TRANSMIT_STATUS: { code: 0x8025, ...networkTransmitLayout },
-  CONFIG_NODE_IDENTITY_SET: {
-    code: 0x8047,
-    write: (writer, { netKeyIndex, isEnabled }) => {
-      writeKeyIndex(writer, netKeyIndex);
-      writer.writeFlag(8, isEnabled);
-    },
-    read: (reader) => ({
-      netKeyIndex: readKeyIndex(reader),
-      isEnabled: reader.readBoolean('isEnabled'),
-    }),
-  },
-  CONFIG_NODE_IDENTITY_STATUS: {
-    code: 0x8048,
-    write: (writer, params) => {
-      writer.writeUint('status', 8, params.status);
-      writeKeyIndex(writer, params.netKeyIndex);
-      writeFeature(writer, params);
-    },
-    read: (reader) => ({
-      status: reader.readUint(8),
-      netKeyIndex: readKeyIndex(reader),
-      ...readFeature(reader),
-    }),
-  },
   CONFIG_NODE_RESET: { code: 0x8049, ...emptyLayout },
   CONFIG_NODE_RESET_STATUS: { code: 0x804a, ...emptyLayout },
 };

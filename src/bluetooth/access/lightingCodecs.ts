@@ -164,7 +164,6 @@ export const lightingCodecs: Codecs<keyof LightingParams> = {
       }),
     }),
   },
-  LIGHT_CTL_TEMPERATURE_GET: { code: 0x8261, ...emptyLayout },
   LIGHT_CTL_TEMPERATURE_SET: {
     code: 0x8264,
     unacknowledgedCode: 0x8265,

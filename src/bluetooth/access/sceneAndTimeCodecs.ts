@@ -196,7 +196,6 @@ export const sceneAndTimeCodecs: Codecs<keyof SceneAndTimeParams> = {
       return { time: taiSeconds === 0 ? null : readTimeAfterSeconds(reader, taiSeconds) };
     },
   },
-  TIME_ZONE_GET: { code: 0x823b, ...emptyLayout },
   TIME_ZONE_SET: { code: 0x823c, write: writeZoneChange, read: readZoneChange },
   TIME_ZONE_STATUS: {
     code: 0x823d,

@@ -99,10 +99,6 @@ export class AddQueue {
     this.startWork();
   }
 
-  retryFailed(): void {
-    for (const { uuid } of this.items.list('failed')) this.retry(uuid);
-  }
-
   /** Finishes a device that has a record: a failed or unmanaged one, or one with an address conflict. */
   resumeDevice(deviceId: string): void {
     const device = getRecord(this.context.document.data, 'devices', deviceId);

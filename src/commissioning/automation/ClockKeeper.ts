@@ -1,5 +1,6 @@
 import { observable, runInAction } from 'mobx';
 
+import { getModelAddress } from '../../domain/capabilities';
 import type { Device } from '../../domain/schemas';
 import { findPrimaryGroup } from '../../domain/selectors';
 import { hasMeshErrorCode } from '../../mesh/errors';
@@ -13,7 +14,6 @@ import type { SyncEngine } from '../sync/SyncEngine';
 import type { ZoneContext } from '../zoneContext';
 import { getHeldSettings } from './heldSettings';
 import { listGroupLights } from './lightProfiles';
-import { getModelAddress } from './lightState';
 import { createTimeSet, createTimeZoneSet } from './meshTime';
 import { isScheduleKey, rearmEntries } from './scheduleKind';
 

@@ -1,16 +1,11 @@
+import { getModelAddress } from '../../domain/capabilities';
 import { parseSettingKey } from '../../domain/settingKeys';
 import type { LcProperty } from '../../mesh/messageParams';
 import { ModelId } from '../../mesh/models';
 import type { DevicePlan } from '../planner/DevicePlan';
 import { listSceneCapturedSettings, OCCUPANCY_MODE_KEY } from '../planner/lightControl';
 import type { DeviceLink } from '../sync/settingKind';
-import {
-  getModelAddress,
-  getPlannedLcLevels,
-  type LcLevels,
-  listLcLevels,
-  writeLcLevels,
-} from './lightState';
+import { getPlannedLcLevels, type LcLevels, listLcLevels, writeLcLevels } from './lightState';
 
 /** The planned properties that every scene of the light captures with the same value. */
 function getSharedProperties(plan: DevicePlan): LcLevels {

@@ -1,5 +1,4 @@
-import { findModelAddress } from '../../domain/capabilities';
-import type { Device } from '../../domain/schemas';
+import { findModelAddress, getModelAddress } from '../../domain/capabilities';
 import { createSettingKey } from '../../domain/settingKeys';
 import type { LcProperty } from '../../mesh/messageParams';
 import type { Message } from '../../mesh/messages';
@@ -32,12 +31,6 @@ export const UNKNOWN_LIGHT_STATE: LightState = {
   cctK: null,
   lcLevels: {},
 };
-
-export function getModelAddress(device: Device, modelId: number): number {
-  const address = findModelAddress(device, modelId);
-  if (address === undefined) throw new Error(`Device ${device.id} lacks model ${modelId}`);
-  return address;
-}
 
 export function isPlannedAutomatic(plan: DevicePlan): boolean {
   return plan.settings.get(LC_MODE_KEY) === true;
@@ -77,10 +70,7 @@ export async function writeLcLevels(
 ): Promise<void> {
   for (const [property, value] of listLcLevels(target)) {
     if (current[property] === value) continue;
-    await writeLcProperty(link, getModelAddress(link.device, ModelId.lcServer), {
-      property,
-      value,
-    });
+    await writeLcProperty(link, { property, value });
   }
 }
 

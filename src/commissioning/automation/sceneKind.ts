@@ -1,5 +1,6 @@
 import { compareShallow } from 'mobx';
 
+import { getModelAddress } from '../../domain/capabilities';
 import { parseSettingKey } from '../../domain/settingKeys';
 import { SceneStatus } from '../../mesh/messageParams';
 import { ModelId } from '../../mesh/models';
@@ -12,7 +13,6 @@ import { writeCapturedSettings } from './capturedSettings';
 import { getHeldSettings } from './heldSettings';
 import {
   driveLight,
-  getModelAddress,
   getPlannedLcLevels,
   isPlannedAutomatic,
   type LcLevels,

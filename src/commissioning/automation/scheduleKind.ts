@@ -1,11 +1,11 @@
 import { listActionFields, type WeeklyAction } from '../../domain/automation/lightProgram';
+import { getModelAddress } from '../../domain/capabilities';
 import { createSettingKey, parseSettingKey } from '../../domain/settingKeys';
 import { MeshError } from '../../mesh/errors';
 import type { ScheduleEntry } from '../../mesh/messageParams';
 import { ModelId } from '../../mesh/models';
 import { assertValue } from '../sync/confirmation';
 import type { DeviceLink, SettingKind } from '../sync/settingKind';
-import { getModelAddress } from './lightState';
 import { createTimeSet, createTimeZoneSet } from './meshTime';
 
 const KIND_NAME = 'schedule';

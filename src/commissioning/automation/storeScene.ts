@@ -1,5 +1,6 @@
 import { compareShallow } from 'mobx';
 
+import { getModelAddress } from '../../domain/capabilities';
 import { MeshError } from '../../mesh/errors';
 import type { LcProperty } from '../../mesh/messageParams';
 import { ModelId } from '../../mesh/models';
@@ -10,7 +11,6 @@ import { WALK_TEST_DIMMED_DURATION_S, WALK_TEST_TIMEOUT_S } from '../walkTest/wa
 import { holdsCapturedSettings, writeCapturedSettings } from './capturedSettings';
 import {
   driveLight,
-  getModelAddress,
   type LightState,
   readIsAutomatic,
   readIsControllerOn,

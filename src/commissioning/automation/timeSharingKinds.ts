@@ -1,8 +1,8 @@
+import { getModelAddress } from '../../domain/capabilities';
 import type { TimeRole } from '../../mesh/messageParams';
 import { ModelId } from '../../mesh/models';
 import { assertSuccess, assertValue } from '../sync/confirmation';
 import type { DeviceLink, SettingKind } from '../sync/settingKind';
-import { getModelAddress } from './lightState';
 
 export const TIME_ROLE_KEY = 'timeRole';
 /** Its value is the publish address. */

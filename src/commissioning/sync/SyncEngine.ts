@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { isBatteryPowered } from '../../domain/capabilities';
 import type { Device, SensorSettings } from '../../domain/schemas';
-import { getRecord, listGroupMembers } from '../../domain/selectors';
+import { getRecord } from '../../domain/selectors';
 import { hasMeshErrorCode } from '../../mesh/errors';
 import { waitFor } from '../../runtime/clock';
 import type { Unsubscribe } from '../../runtime/Emitter';
@@ -22,7 +22,7 @@ import { recordSettings } from './syncSteps';
 import { ZonePlans } from './ZonePlans';
 
 const INTERRUPTED_PASS_DELAY_MS = 1000;
-const LAST_SYNCED_KEY = 'lastSyncedAt';
+export const LAST_SYNCED_KEY = 'lastSyncedAt';
 
 export function isSyncable(device: Device | undefined): device is Device {
   return device?.state === 'active' && device.isManaged;
@@ -140,11 +140,6 @@ export class SyncEngine {
   /** Resolves to the resume function once nothing is being sent to the devices. */
   pauseDevices(deviceIds: readonly string[]): Promise<() => void> {
     return this.scheduler.pause(deviceIds);
-  }
-
-  pauseGroup(groupId: string): Promise<() => void> {
-    const members = listGroupMembers(this.context.document.data, groupId);
-    return this.pauseDevices(members.map(({ id }) => id));
   }
 
   /** Replaces levels and times of the group, in memory only, until the result is called. */

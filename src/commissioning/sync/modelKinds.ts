@@ -1,4 +1,4 @@
-import { findModelAddress, findVendorModelAddress } from '../../domain/capabilities';
+import { findVendorModelAddress, getModelAddress } from '../../domain/capabilities';
 import type { Device } from '../../domain/schemas';
 import type { ButtonAction, LcProperty } from '../../mesh/messageParams';
 import { ModelId } from '../../mesh/models';
@@ -8,18 +8,14 @@ import { assertSuccess, assertValue } from './confirmation';
 import type { DeviceLink, Setting, SettingKind } from './settingKind';
 import { writeLcProperty } from './writeLcProperty';
 
-/** The planner plans a setting only for a device that has the setting's model. */
-function requireAddress(device: Device, address: number | undefined): number {
-  if (address === undefined) throw new Error(`Device ${device.id} lacks a planned model`);
+function getVendorModelAddress(device: Device): number {
+  const address = findVendorModelAddress(device);
+  if (address === undefined) throw new Error(`Device ${device.id} lacks the vendor model`);
   return address;
 }
 
-function getAddress(device: Device, modelId: number): number {
-  return requireAddress(device, findModelAddress(device, modelId));
-}
-
 async function setMaxLevel({ device, request }: DeviceLink, maxLevel: number): Promise<void> {
-  const dst = getAddress(device, ModelId.lightnessSetupServer);
+  const dst = getModelAddress(device, ModelId.lightnessSetupServer);
   const params = { minLevel: 0, maxLevel };
   const reply = await request({ dst, opcode: 'LIGHT_LIGHTNESS_RANGE_SET', params });
   assertSuccess(TRIM_KEY, reply);
@@ -31,7 +27,7 @@ const trim: SettingKind = {
   phase: 'property',
   write: (link, { value }) => setMaxLevel(link, Number(value)),
   async read({ device, request }) {
-    const dst = getAddress(device, ModelId.lightnessServer);
+    const dst = getModelAddress(device, ModelId.lightnessServer);
     const reply = await request({ dst, opcode: 'LIGHT_LIGHTNESS_RANGE_GET', params: {} });
     return reply.params.maxLevel;
   },
@@ -39,13 +35,13 @@ const trim: SettingKind = {
 };
 
 async function readIsLit({ device, request }: DeviceLink): Promise<boolean> {
-  const dst = getAddress(device, ModelId.lightnessServer);
+  const dst = getModelAddress(device, ModelId.lightnessServer);
   const { params } = await request({ dst, opcode: 'LIGHT_LIGHTNESS_GET', params: {} });
   return (params.targetLevel ?? params.level) > 0;
 }
 
 async function switchControllerOn({ device, request }: DeviceLink): Promise<void> {
-  const dst = getAddress(device, ModelId.lcServer);
+  const dst = getModelAddress(device, ModelId.lcServer);
   await request(
     { dst, opcode: 'LIGHT_LC_ON_OFF_SET', params: { isOn: true } },
     { priority: 'live' },
@@ -72,10 +68,10 @@ const lcProperty: SettingKind = {
     if (params.property === 'standbyLevel' && link.plan.needsButtonToLeaveStandby) {
       await leaveLitStandby(link, setting);
     }
-    await writeLcProperty(link, getAddress(link.device, ModelId.lcServer), params);
+    await writeLcProperty(link, params);
   },
   async read({ device, request }, { args }) {
-    const dst = getAddress(device, ModelId.lcServer);
+    const dst = getModelAddress(device, ModelId.lcServer);
     const params = { property: args[0] as LcProperty };
     return (await request({ dst, opcode: 'LIGHT_LC_PROPERTY_GET', params })).params.value;
   },
@@ -91,13 +87,13 @@ const occupancyMode: SettingKind = {
   name: OCCUPANCY_MODE_KEY,
   phase: 'property',
   async write({ device, request }, { key, value }) {
-    const dst = getAddress(device, ModelId.lcServer);
+    const dst = getModelAddress(device, ModelId.lcServer);
     const params = { isEnabled: value === true };
     const reply = await request({ dst, opcode: 'LIGHT_LC_OCCUPANCY_MODE_SET', params });
     assertValue(key, value, reply.params.isEnabled);
   },
   async read({ device, request }) {
-    const dst = getAddress(device, ModelId.lcServer);
+    const dst = getModelAddress(device, ModelId.lcServer);
     const reply = await request({ dst, opcode: 'LIGHT_LC_OCCUPANCY_MODE_GET', params: {} });
     return reply.params.isEnabled;
   },
@@ -108,7 +104,7 @@ const lcMode: SettingKind = {
   phase: 'mode',
   /** LC mode starts in Standby, which would darken a lit room, so a lit light is switched on again. */
   async write(link, { key, value }) {
-    const dst = getAddress(link.device, ModelId.lcServer);
+    const dst = getModelAddress(link.device, ModelId.lcServer);
     const isEnabled = value === true;
     const mustStayLit = isEnabled && (await readIsLit(link));
     const reply = await link.request({ dst, opcode: 'LIGHT_LC_MODE_SET', params: { isEnabled } });
@@ -116,7 +112,7 @@ const lcMode: SettingKind = {
     if (mustStayLit) await switchControllerOn(link);
   },
   async read({ device, request }) {
-    const dst = getAddress(device, ModelId.lcServer);
+    const dst = getModelAddress(device, ModelId.lcServer);
     return (await request({ dst, opcode: 'LIGHT_LC_MODE_GET', params: {} })).params.isEnabled;
   },
 };
@@ -125,7 +121,7 @@ const buttonAction: SettingKind = {
   name: 'buttonAction',
   phase: 'property',
   async write({ device, request }, { key, args, value }) {
-    const dst = requireAddress(device, findVendorModelAddress(device));
+    const dst = getVendorModelAddress(device);
     const [action, sceneNumber] = String(value).split('/');
     const params = {
       button: Number(args[0]),
@@ -136,7 +132,7 @@ const buttonAction: SettingKind = {
     assertValue(key, value, formatButtonAction(reply.params.action, reply.params.sceneNumber));
   },
   async read({ device, request }, { args }) {
-    const dst = requireAddress(device, findVendorModelAddress(device));
+    const dst = getVendorModelAddress(device);
     const params = { button: Number(args[0]) };
     const reply = await request({ dst, opcode: 'BUTTON_ACTION_GET', params });
     return formatButtonAction(reply.params.action, reply.params.sceneNumber);

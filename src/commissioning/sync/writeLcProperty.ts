@@ -1,4 +1,6 @@
+import { getModelAddress } from '../../domain/capabilities';
 import type { LcProperty } from '../../mesh/messageParams';
+import { ModelId } from '../../mesh/models';
 import { createLcPropertyKey } from '../planner/lightControl';
 import { assertValue } from './confirmation';
 import type { DeviceLink } from './settingKind';
@@ -8,10 +10,10 @@ import type { DeviceLink } from './settingKind';
  * counts as refused only when a second reply differs too.
  */
 export async function writeLcProperty(
-  { request }: DeviceLink,
-  dst: number,
+  { device, request }: DeviceLink,
   params: { property: LcProperty; value: number },
 ): Promise<void> {
+  const dst = getModelAddress(device, ModelId.lcServer);
   const message = { dst, opcode: 'LIGHT_LC_PROPERTY_SET', params } as const;
   let reply = await request(message);
   if (reply.params.value !== params.value) reply = await request(message);

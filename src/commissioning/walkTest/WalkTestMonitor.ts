@@ -1,4 +1,4 @@
-import { isBatteryPowered } from '../../domain/capabilities';
+import { getModelAddress, isBatteryPowered } from '../../domain/capabilities';
 import type { Device } from '../../domain/schemas';
 import { MeshError } from '../../mesh/errors';
 import type { IncomingMessage, RequestMessage } from '../../mesh/messages';
@@ -6,7 +6,6 @@ import { ModelId } from '../../mesh/models';
 import { waitFor } from '../../runtime/clock';
 import { forEachConcurrently } from '../../runtime/concurrency';
 import type { Unsubscribe } from '../../runtime/Emitter';
-import { getModelAddress } from '../automation/lightState';
 import { extractDeviceState } from '../live/deviceState';
 import type { ZoneContext } from '../zoneContext';
 

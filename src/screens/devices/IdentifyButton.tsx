@@ -3,7 +3,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import type { Device } from '../../domain/schemas';
 import { waitFor } from '../../runtime/clock';
-import { IDENTIFY_DURATION_S } from '../../stores/ZoneSession';
+import { IDENTIFY_DURATION_S } from '../../stores/DiscoveryStore';
 import { IconButton } from '../../ui/IconButton';
 import { useServices, useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';

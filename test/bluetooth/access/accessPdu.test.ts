@@ -27,6 +27,17 @@ describe('recorded firmware', () => {
   it.each(FIRMWARE_EXCHANGES)('decodes the reply to $name', ({ reply }) => {
     expect(decodeHex(reply.hex)).toEqual({ ...reply.message, isAcknowledged: false });
   });
+
+  it.each([
+    ['80250a', 'CONFIG_NETWORK_TRANSMIT_STATUS', { retransmitCount: 2, retransmitIntervalMs: 20 }],
+    [
+      '823d44000000000000',
+      'TIME_ZONE_STATUS',
+      { utcOffsetMinutes: 60, newUtcOffsetMinutes: -960, changeTimeMs: null },
+    ],
+  ])('decodes %s as %s', (hex, opcode, params) => {
+    expect(decodeHex(hex)).toEqual({ opcode, params, isAcknowledged: false });
+  });
 });
 
 describe('encodeAccessPdu', () => {

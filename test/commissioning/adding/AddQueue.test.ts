@@ -211,7 +211,7 @@ describe.each(TRANSPORT_KINDS)('AddQueue over the %s transport', (transport) => 
     phone.session.context.document.commit([updateDevice(id, { isManaged: false, sensors: [] })]);
     node.clearBindings();
 
-    phone.session.devices.takeOver([id]);
+    phone.session.addQueue.resumeDevice(id);
     await waitForQueue();
 
     expect(findDevice(phone, node)).toMatchObject({ state: 'active', isManaged: true });

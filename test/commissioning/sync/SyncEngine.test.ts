@@ -177,9 +177,9 @@ describe('SyncEngine', () => {
     expect(listWrites(phone)).toEqual([]);
   });
 
-  it('writes an invalidated setting of a paused group only after it is resumed', async () => {
-    const { site, phone, groupId, deviceIds, sync } = await createRoom(['fixture']);
-    const resume = await sync.pauseGroup(groupId);
+  it('writes an invalidated setting of a paused device only after it is resumed', async () => {
+    const { site, phone, deviceIds, sync } = await createRoom(['fixture']);
+    const resume = await sync.pauseDevices(deviceIds);
     sync.invalidate(deviceIds[0], [LC_MODE_KEY]);
     await site.waitForSync(phone);
     expect(listWrites(phone)).toEqual([]);

@@ -67,7 +67,9 @@ describe('sync with several phones', () => {
 
     it('writes no setting that the other phone sent after its export', async () => {
       const { site, first, second, groupId } = await createCrew();
-      const resumeSync = await first.session.sync.pauseGroup(groupId);
+      const resumeSync = await first.session.sync.pauseDevices([
+        ...first.session.data.devices.keys(),
+      ]);
       first.session.groups.updateSensorSettings(groupId, { occupancyTimeoutS: 300 });
       const file = await exportZoneFile(site, first);
       resumeSync();

@@ -2,8 +2,7 @@ import type {
   FilterType,
   ProxyConfiguration,
 } from '../../../src/bluetooth/proxy/proxyConfiguration';
-
-const ALL_NODES_ADDRESS = 0xffff;
+import { ALL_NODES_ADDRESS } from '../mesh/packets';
 
 /** The filter of one proxy connection (Mesh Protocol 1.1, section 6.4). It starts as an empty accept list. */
 export class ProxyFilter {

@@ -107,12 +107,6 @@ export class SimulatedMesh {
     return node;
   }
 
-  /** Searches every network. */
-  findNodeByAddress(elementAddress: number): SimulatedNode | undefined {
-    const netKeys = [...this.routingTables.keys()];
-    return netKeys.flatMap((netKey) => this.findReceivers(netKey, elementAddress))[0];
-  }
-
   /** Creates the room at its first use. */
   getRoom(name: string): SimulatedRoom {
     const room = this.roomsByName.get(name) ?? new SimulatedRoom(name, this.clock, this.random);

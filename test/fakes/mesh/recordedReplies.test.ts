@@ -35,7 +35,6 @@ test.each([
   ['a model that cannot publish', ['03010001c000000500000413'], '8019070100000000000000000413'],
   ['Default TTL Get', ['800c'], '800e07'],
   ['Relay Get', ['8026'], '80280108'],
-  ['Network Transmit Get', ['8023'], '80250a'],
   ['Node Reset', ['8049'], '804a'],
 ])('answers %s as Zephyr does', (_, requests, expected) => {
   const bench = new TestBench();
@@ -54,7 +53,6 @@ test.each([
   ['a repeated TID with other values', [CTL_SET, '825e0010b80b0000050000'], '82609999a00f'],
   ['CTL Set with a transition', [CTL_SET, '825effffb80b0000060a00'], '82609999a00fffffb80b0a'],
   ['a temperature below the range', ['825effffd0070000070000'], '8260ffff8c0a'],
-  ['CTL Temperature Get on the primary element', ['8261'], null],
   ['LC Mode Get', ['8291'], '829400'],
   ['LC Occupancy Mode Get', ['8295'], '829801'],
   ['LC Property Set', ['623c00a0bb0d'], '643c00a0bb0d'],

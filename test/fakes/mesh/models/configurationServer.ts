@@ -270,19 +270,9 @@ export const configurationServer: ModelBehaviour = {
     if (node.composition.features.friend) editConfig(node).isFriendEnabled = isEnabled;
     return createFriendStatus(node);
   },
-  CONFIG_NETWORK_TRANSMIT_GET: (_, { node }) => createTransmitStatus(node),
   CONFIG_NETWORK_TRANSMIT_SET: (params, { node }) => {
     editConfig(node).networkTransmit = params;
     return createTransmitStatus(node);
-  },
-  CONFIG_NODE_IDENTITY_SET: ({ netKeyIndex, isEnabled }, { node }) => {
-    const status = checkNetKeyIndex(node, netKeyIndex);
-    if (status === ConfigStatus.success) {
-      const untilMs = node.clock.getTimeMs() + NODE_IDENTITY_DURATION_MS;
-      node.state.identityUntilMs = isEnabled ? untilMs : 0;
-    }
-    const params = { status, netKeyIndex, isEnabled, isSupported: true };
-    return { opcode: 'CONFIG_NODE_IDENTITY_STATUS', params };
   },
   // The access layer resets the node once this status has been transmitted.
   CONFIG_NODE_RESET: () => ({ opcode: 'CONFIG_NODE_RESET_STATUS', params: {} }),

@@ -177,7 +177,6 @@ export const ctlServer: ModelBehaviour = {
 };
 
 export const ctlTemperatureServer: ModelBehaviour = {
-  LIGHT_CTL_TEMPERATURE_GET: (_, { node }) => createTemperatureStatus(node),
   LIGHT_CTL_TEMPERATURE_SET: ({ cctK, transitionMs }, { node, isRepeat }) => {
     if (isProhibitedCct(cctK)) return undefined;
     if (!isRepeat) setCct(node, cctK, transitionMs);
