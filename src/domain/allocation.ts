@@ -16,7 +16,7 @@ type SpaceName = 'unicastAddress' | 'sourceAddress' | 'groupAddress' | 'sceneNum
 interface Space extends Block {
   name: SpaceName;
   blockSize: number;
-  /** Random blocks start here while there is room, which leaves the creator space to grow. */
+  /** Random blocks start here while any are free, so that the creator's blocks stay contiguous. */
   firstRandom: number;
 }
 
@@ -87,7 +87,7 @@ export function createEmptyInstallation(id: string): Installation {
 
 /**
  * Returns the block that the installation must claim before it can address `elementCount` more
- * elements, or null when its current block has room. `avoidedBlocks` are known to be in use.
+ * elements, or null when its current block has capacity. `avoidedBlocks` are known to be in use.
  */
 export function proposeUnicastBlock(
   data: ZoneData,
@@ -99,7 +99,7 @@ export function proposeUnicastBlock(
   const { unicastBlocks, nextAddress } = getInstallation(data, installationId);
   const current = unicastBlocks.at(-1);
   const used = [...listUsedUnicastBlocks(data, installationId), ...avoidedBlocks];
-  if (hasRoom(current, createBlock(nextAddress, elementCount), used)) return null;
+  if (hasCapacity(current, createBlock(nextAddress, elementCount), used)) return null;
   return chooseBlock(UNICAST_SPACE, elementCount, [...used, ...unicastBlocks], current, random);
 }
 
@@ -161,7 +161,7 @@ export function allocateGroupAddresses(
     ...listOtherInstallations(data, installationId).flatMap((other) => other.groupBlocks),
     ...[...data.groups.values()].flatMap(listGroupAddresses).map(createSingleBlock),
   ];
-  if (!hasRoom(current, createBlock(first, ADDRESSES_PER_GROUP), used)) {
+  if (!hasCapacity(current, createBlock(first, ADDRESSES_PER_GROUP), used)) {
     const claimed = [...used, ...groupBlocks];
     const block = chooseBlock(GROUP_SPACE, ADDRESSES_PER_GROUP, claimed, current, random);
     groupBlocks = appendBlock(groupBlocks, block);
@@ -269,7 +269,7 @@ function appendBlock(blocks: Block[], block: Block): Block[] {
   return [...blocks.slice(0, -1), { first: previous.first, last: block.last }];
 }
 
-function hasRoom(current: Block | undefined, needed: Block, used: Block[]): boolean {
+function hasCapacity(current: Block | undefined, needed: Block, used: Block[]): boolean {
   return current !== undefined && needed.last <= current.last && !isOverlapping(needed, used);
 }
 

@@ -9,7 +9,7 @@ import {
 import type { LuxReading } from '../commissioning/calibration/luxAnalysis';
 import {
   CALIBRATION_LEVELS,
-  findCalibrationObstacle,
+  findPreconditionFailure,
   listLuxSensors,
   measureGroup,
 } from '../commissioning/calibration/measureGroup';
@@ -56,8 +56,8 @@ export class CalibrationStore {
     return listLuxSensors(this.engines.live.getIndex(), groupId);
   }
 
-  getObstacle(groupId: string): CalibrationFailureCause | null {
-    return findCalibrationObstacle(this.engines.live.getIndex(), groupId);
+  getPreconditionFailure(groupId: string): CalibrationFailureCause | null {
+    return findPreconditionFailure(this.engines.live.getIndex(), groupId);
   }
 
   /** The illuminance that the group holds at its turn-on level and trim. */
@@ -155,14 +155,14 @@ export class CalibrationStore {
   }
 
   private chooseSensor(groupId: string, sensorDeviceId: string | undefined): Device {
-    const obstacle = this.getObstacle(groupId);
+    const preconditionFailure = this.getPreconditionFailure(groupId);
     const sensors = this.listSensors(groupId);
     const sensor =
       sensors.find(({ id }) => id === sensorDeviceId) ??
       sensors.find(({ id }) => this.engines.live.getDevice(id).isOnline !== false) ??
       sensors[0];
-    if (obstacle || !sensor) {
-      throw new CalibrationError(obstacle ?? 'noLightSensor', `groupId=${groupId}`);
+    if (preconditionFailure || !sensor) {
+      throw new CalibrationError(preconditionFailure ?? 'noLightSensor', `groupId=${groupId}`);
     }
     return sensor;
   }

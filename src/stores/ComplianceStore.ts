@@ -124,8 +124,8 @@ export class ComplianceStore {
 
   private getVerification(device: Device): Verification {
     if (device.state !== 'active') return 'incomplete';
-    const isSilent = this.engines.live.getDevice(device.id).isOnline === false;
-    if (isSilent && !isBatteryPowered(device)) return 'notResponding';
+    const isOffline = this.engines.live.getDevice(device.id).isOnline === false;
+    if (isOffline && !isBatteryPowered(device)) return 'notResponding';
     const findingKinds = this.engines.diagnostics.listFindings(device.id).map(({ kind }) => kind);
     if (findingKinds.includes('fault')) return 'fault';
     const verification = VERIFICATIONS[this.engines.sync.getDeviceState(device.id).status];

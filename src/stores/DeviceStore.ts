@@ -101,7 +101,7 @@ export class DeviceStore {
     this.context.document.commit([updateDevice(deviceId, { switchMode })]);
   }
 
-  /** Reads the battery level and a bridge's network details. Rejects when the device is silent. */
+  /** Reads the battery level and a bridge's network details. Rejects when the device does not respond. */
   async refreshDetails(deviceId: string): Promise<void> {
     const device = getRecord(this.context.document.data, 'devices', deviceId);
     await readDetails(this.context, device);

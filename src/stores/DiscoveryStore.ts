@@ -16,17 +16,17 @@ export interface DiscoveredDevice extends AddCandidate {
   rssi: number;
 }
 
-interface Sighting {
+interface Advertisement {
   name: string | null;
   rssi: number;
-  /** In scanning time, which stands still while the system keeps the scan from running. */
+  /** In scanning time, which does not advance while the system blocks the scan. */
   seenAtMs: number;
 }
 
 /** Advertisements arrive many times a second, so the lists change only at this interval. */
 const UPDATE_INTERVAL_MS = 500;
 const NOTHING_FOUND_MS = 15_000;
-const SIGHTING_LIFETIME_MS = 30_000;
+const ADVERTISEMENT_LIFETIME_MS = 30_000;
 export const IDENTIFY_DURATION_S = 5;
 const RSSI_SMOOTHING = 0.3;
 
@@ -45,7 +45,7 @@ export class DiscoveryStore {
       this.uuids.filter((uuid) => (this.devices.get(uuid)?.typeHint ?? 'fixture') === 'fixture'),
     { equals: compareShallow },
   );
-  private readonly sightings = new Map<string, Sighting>();
+  private readonly advertisements = new Map<string, Advertisement>();
   private readonly identityRssis = new Map<string, number>();
   private stopScan: Unsubscribe | null = null;
   private cancelUpdate: CancelTimer | null = null;
@@ -90,7 +90,7 @@ export class DiscoveryStore {
     return this.devices.get(uuid);
   }
 
-  /** Null for a device that was heard only through the mesh. */
+  /** Null for a device that responded only through the mesh. */
   getZoneDeviceRssi(deviceId: string): number | null {
     return this.zoneDeviceRssis.get(deviceId) ?? null;
   }
@@ -105,7 +105,7 @@ export class DiscoveryStore {
 
   /** Starts with empty lists. While a scan runs, this sorts the lists again without a new radio scan. */
   start(): void {
-    this.sightings.clear();
+    this.advertisements.clear();
     this.identityRssis.clear();
     runInAction(() => {
       this.devices.clear();
@@ -167,14 +167,14 @@ export class DiscoveryStore {
   private takeDevices(uuids: string[]): DiscoveredDevice[] {
     const devices = uuids.flatMap((uuid) => this.devices.get(uuid) ?? []);
     runInAction(() => {
-      for (const uuid of uuids) this.forget(uuid);
+      for (const uuid of uuids) this.deleteDevice(uuid);
       this.scanningTimeMs.set(0);
     });
     return devices;
   }
 
-  private forget(uuid: string): void {
-    this.sightings.delete(uuid);
+  private deleteDevice(uuid: string): void {
+    this.advertisements.delete(uuid);
     this.devices.delete(uuid);
     this.selection.delete(uuid);
   }
@@ -188,8 +188,8 @@ export class DiscoveryStore {
       return;
     }
     if (this.addQueue.isInProgress(result.uuid)) return;
-    const previous = this.sightings.get(result.uuid) ?? result;
-    this.sightings.set(result.uuid, {
+    const previous = this.advertisements.get(result.uuid) ?? result;
+    this.advertisements.set(result.uuid, {
       name: result.name ?? previous.name,
       rssi: previous.rssi + (result.rssi - previous.rssi) * RSSI_SMOOTHING,
       seenAtMs: this.scanningTimeMs.get(),
@@ -211,10 +211,10 @@ export class DiscoveryStore {
   }
 
   private updateNewDevices(): void {
-    const nearestFirst = [...this.sightings].sort(([, a], [, b]) => b.rssi - a.rssi);
+    const nearestFirst = [...this.advertisements].sort(([, a], [, b]) => b.rssi - a.rssi);
     for (const [uuid, { name, rssi, seenAtMs }] of nearestFirst) {
-      if (this.scanningTimeMs.get() - seenAtMs > SIGHTING_LIFETIME_MS) {
-        this.forget(uuid);
+      if (this.scanningTimeMs.get() - seenAtMs > ADVERTISEMENT_LIFETIME_MS) {
+        this.deleteDevice(uuid);
         continue;
       }
       const device: DiscoveredDevice = {
@@ -233,10 +233,10 @@ export class DiscoveryStore {
     for (const deviceId of this.zoneDeviceIds) {
       if (!devices.has(deviceId)) this.zoneDeviceRssis.delete(deviceId);
     }
-    const heard = [...devices.keys()]
+    const reachableDevices = [...devices.keys()]
       .map((id) => ({ id, rssi: this.identityRssis.get(id) ?? null }))
       .filter(({ id, rssi }) => rssi !== null || this.live.getDevice(id).isOnline === true)
       .sort((a, b) => (b.rssi ?? -128) - (a.rssi ?? -128));
-    for (const { id, rssi } of heard) this.zoneDeviceRssis.set(id, rssi);
+    for (const { id, rssi } of reachableDevices) this.zoneDeviceRssis.set(id, rssi);
   }
 }

@@ -15,7 +15,7 @@ import type { Services } from '../services';
 import type { ZoneRepository } from '../storage/ZoneRepository';
 import type { TemplateStore } from './TemplateStore';
 
-/** After this many plans were overtaken by edits, the merge runs without yielding. */
+/** After this many plans were invalidated by edits, the merge runs without yielding. */
 const MAX_STEPPED_ATTEMPT_COUNT = 3;
 
 /** A mesh configuration database counts as a zone. */
@@ -163,7 +163,7 @@ export class ImportStore {
     }
   }
 
-  /** Returns null when an edit overtook the plan. */
+  /** Returns null when an edit has invalidated the plan. */
   private *attemptMerge(
     snapshot: ZoneSnapshot,
     isOlderFileConfirmed: boolean,

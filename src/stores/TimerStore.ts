@@ -1,6 +1,6 @@
 import { compareShallow, computed, makeObservable } from 'mobx';
 
-import { ClockKeeper } from '../commissioning/automation/ClockKeeper';
+import { ClockSynchronizer } from '../commissioning/automation/ClockSynchronizer';
 import type { LightingEngines } from '../commissioning/automation/engines';
 import {
   getGroupLimitations,
@@ -33,14 +33,14 @@ import type { ZoneDocument } from '../storage/ZoneDocument';
 /** The timers of the open zone, and the clocks of the lights that run them. */
 export class TimerStore {
   private readonly document: ZoneDocument;
-  private readonly clockKeeper: ClockKeeper;
+  private readonly clockSynchronizer: ClockSynchronizer;
 
   constructor(
     private readonly context: ZoneContext,
     private readonly engines: LightingEngines,
   ) {
     this.document = context.document;
-    this.clockKeeper = new ClockKeeper(context, engines.sync, engines.live);
+    this.clockSynchronizer = new ClockSynchronizer(context, engines.sync, engines.live);
     makeObservable(this, { list: computed({ equals: compareShallow }) });
   }
 
@@ -51,11 +51,11 @@ export class TimerStore {
 
   /** The lights that were found without a time. Their clocks have been set again since. */
   get lostClockDeviceIds(): string[] {
-    return this.clockKeeper.lostClockDeviceIds;
+    return this.clockSynchronizer.lostClockDeviceIds;
   }
 
   dismissLostClocks(): void {
-    this.clockKeeper.dismissLostClocks();
+    this.clockSynchronizer.dismissLostClocks();
   }
 
   /** Undefined when the target has been removed. */
@@ -110,6 +110,6 @@ export class TimerStore {
   }
 
   dispose(): void {
-    this.clockKeeper.dispose();
+    this.clockSynchronizer.dispose();
   }
 }

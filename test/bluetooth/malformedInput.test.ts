@@ -134,7 +134,7 @@ describe('a connected transport', () => {
       notifyAccessPdu(seq + 2, createBytes(11));
     }
 
-    expect((await bench.resolve(bench.requestTtl(node))).src).toBe(node.address);
+    expect((await bench.resolvePromise(bench.requestTtl(node))).src).toBe(node.address);
   });
 
   test('logs at most ten drops a minute', async () => {

@@ -121,18 +121,18 @@ describe.each(['fake', 'ios', 'android'] as const)('MeshTransport (%s)', (kind) 
       ).rejects.toMatchObject({ code: 'cancelled' });
     });
 
-    it('answers a request to one node while another node is silent', async () => {
+    it('answers a request to one node while another node does not respond', async () => {
       farNode.cutPower();
-      const silentRequest = bench.transport
+      const unansweredRequest = bench.transport
         .request(createCtlGet(farNode))
-        .catch(() => 'silent node');
+        .catch(() => 'unresponsive node');
       const answeredRequest = bench.transport
         .request(createCtlGet(nearNode))
         .then(() => 'live node');
 
-      expect(await bench.clock.resolvePromise(Promise.race([silentRequest, answeredRequest]))).toBe(
-        'live node',
-      );
+      expect(
+        await bench.clock.resolvePromise(Promise.race([unansweredRequest, answeredRequest])),
+      ).toBe('live node');
     });
 
     it('answers each of 40 simultaneous requests with its own status, at 10% loss', async () => {

@@ -1,10 +1,10 @@
 import { editScene } from '../../src/domain/automation/sceneEdits';
 import { moveDevices, setPrimaryGroup } from '../../src/domain/deviceEdits';
 import { changeGroupMembers, deleteGroup } from '../../src/domain/groupEdits';
-import { DataPhone } from '../storage/DataPhone';
+import { DataPhone } from '../support/DataPhone';
 
 /** Two phones that hold a light in group A, and a scene at level 40 for groups A and B. */
-function createCrew() {
+function createTwoPhones() {
   const local = DataPhone.createWithZone();
   const [a, b, c] = ['A', 'B', 'C'].map((name) => local.addGroup(name));
   const light = local.addDevice({ groupIds: [a.id] });
@@ -38,7 +38,7 @@ function createCrew() {
 
 describe("a merge of a light's groups", () => {
   test('keeps the group that each phone added', () => {
-    const { local, remote, b, c, addToGroup, merge, listGroups } = createCrew();
+    const { local, remote, b, c, addToGroup, merge, listGroups } = createTwoPhones();
     addToGroup(local, b);
     addToGroup(remote, c);
     merge();
@@ -46,7 +46,7 @@ describe("a merge of a light's groups", () => {
   });
 
   test("keeps one phone's removal and the other's addition", () => {
-    const { local, remote, b, light, addToGroup, merge, listGroups } = createCrew();
+    const { local, remote, b, light, addToGroup, merge, listGroups } = createTwoPhones();
     local.commit(...moveDevices(local.data, [light.id], null));
     addToGroup(remote, b);
     merge();
@@ -54,7 +54,7 @@ describe("a merge of a light's groups", () => {
   });
 
   test('takes the primary group that the other phone chose', () => {
-    const { remote, b, light, addToGroup, merge, listGroups } = createCrew();
+    const { remote, b, light, addToGroup, merge, listGroups } = createTwoPhones();
     addToGroup(remote, b);
     merge();
     remote.commit(...setPrimaryGroup(remote.data, light.id, b.id));
@@ -65,7 +65,7 @@ describe("a merge of a light's groups", () => {
 
 describe("a merge of a scene's entries", () => {
   test('keeps the level that each phone set, in the same order', () => {
-    const { local, remote, a, b, setLevel, merge, listEntries } = createCrew();
+    const { local, remote, a, b, setLevel, merge, listEntries } = createTwoPhones();
     setLevel(local, b, 20);
     setLevel(remote, a, 10);
     merge();
@@ -73,7 +73,7 @@ describe("a merge of a scene's entries", () => {
   });
 
   test("keeps one phone's new entry when the other deletes a group", () => {
-    const { local, remote, a, c, setLevel, merge, listEntries } = createCrew();
+    const { local, remote, a, c, setLevel, merge, listEntries } = createTwoPhones();
     local.commit(...deleteGroup(local.data, a.id));
     setLevel(remote, c, 10);
     merge();
@@ -81,7 +81,7 @@ describe("a merge of a scene's entries", () => {
   });
 
   test('takes the later of two levels for one group', () => {
-    const { local, remote, a, setLevel, merge, listEntries } = createCrew();
+    const { local, remote, a, setLevel, merge, listEntries } = createTwoPhones();
     setLevel(local, a, 90);
     remote.addDevice();
     setLevel(remote, a, 10);

@@ -1,5 +1,5 @@
 import { ModelId } from '../../src/mesh/models';
-import { exportZoneFile, importAndOpenZone } from '../stores/fileTransfer';
+import { exportZoneFile, importAndOpenZone } from '../support/fileTransfer';
 import { createTestSite, findDevice } from '../support/testSite';
 
 /** Two phones claim one block, and the second adds its fixture while the first has no power. */
@@ -66,7 +66,7 @@ test('adds the newer fixture again at a free address, with its name and group', 
   expect(phone.session.sync.unsavedDeviceIds).toEqual([]);
 });
 
-test('hears the older fixture after the repair, although the newer had higher sequence numbers', async () => {
+test('receives from the older fixture after the repair, although the newer had higher sequence numbers', async () => {
   const { site, phone, older, newer } = await mergeWithSharedAddress();
   newer.state.nextSequence += 100_000;
   phone.session.addQueue.resumeDevice(findDevice(phone, newer).id);

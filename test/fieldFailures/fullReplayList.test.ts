@@ -1,4 +1,4 @@
-import { exportZoneFile, importAndOpenZone } from '../stores/fileTransfer';
+import { exportZoneFile, importAndOpenZone } from '../support/fileTransfer';
 import { createTestSite, findDevice } from '../support/testSite';
 
 test('names the full replay list when a fixture ignores a fourth phone', async () => {
@@ -20,5 +20,5 @@ test('names the full replay list when a fixture ignores a fourth phone', async (
     await site.disconnectPhone(phone);
   }
 
-  expect(findings).toEqual([[], [], [{ kind: 'silent', cause: 'replayListFull' }]]);
+  expect(findings).toEqual([[], [], [{ kind: 'noResponse', cause: 'replayListFull' }]]);
 });

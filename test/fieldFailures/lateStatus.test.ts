@@ -11,12 +11,12 @@ test("leaves a bind pending when another model's status arrives again", async ()
   const node = bench.addFixture();
   await bench.connect();
   bench.radio.duplicateStatuses('CONFIG_MODEL_APP_STATUS', 300);
-  await bench.resolve(bindModel(bench, node, ModelId.onOffServer));
+  await bench.resolvePromise(bindModel(bench, node, ModelId.onOffServer));
   node.addFault({ effect: 'ignore', opcode: 'CONFIG_MODEL_APP_BIND' });
 
   const secondBind = bindModel(bench, node, ModelId.ctlServer);
 
-  await expect(bench.resolve(secondBind)).rejects.toMatchObject({ code: 'timeout' });
+  await expect(bench.resolvePromise(secondBind)).rejects.toMatchObject({ code: 'timeout' });
   expect(bench.messages.map(({ params }) => params.modelId)).toEqual([
     ModelId.onOffServer,
     ModelId.onOffServer,
@@ -33,6 +33,6 @@ test('does not take a publication for the reply to a request', async () => {
   const request = bench.transport.request({ dst: node.address, opcode: 'SENSOR_GET', params: {} });
   node.triggerMotion();
 
-  await expect(bench.resolve(request)).rejects.toMatchObject({ code: 'timeout' });
+  await expect(bench.resolvePromise(request)).rejects.toMatchObject({ code: 'timeout' });
   expect(bench.messages[0]).toMatchObject({ opcode: 'SENSOR_STATUS', dst: 0xc000 });
 });

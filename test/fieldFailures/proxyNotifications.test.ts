@@ -19,7 +19,7 @@ test('reports each status once after five reconnections', async () => {
     await bench.waitForConnection();
   }
 
-  await bench.resolve(bench.requestTtl(node));
+  await bench.resolvePromise(bench.requestTtl(node));
   await bench.clock.advanceTime(2000);
 
   expect(bench.central.connectAttemptCount).toBe(6);

@@ -1,7 +1,7 @@
 import { gunzipSync } from 'node:zlib';
 
-import { DataPhone } from '../storage/DataPhone';
-import { exportZoneFile, importAndOpenZone, pickFile } from '../stores/fileTransfer';
+import { DataPhone } from '../support/DataPhone';
+import { exportZoneFile, importAndOpenZone, pickFile } from '../support/fileTransfer';
 import { createTestSite, findDevice } from '../support/testSite';
 
 function countRenameCharacters(deviceCount) {
@@ -65,7 +65,7 @@ test('exports the latest change, and again with equal content after an import', 
 });
 
 describe('a phone that takes over a site', () => {
-  async function takeOver(exportFile) {
+  async function importOnNewPhone(exportFile) {
     const site = createTestSite({ transport: 'fake' });
     const creator = site.createPhoneWithZone();
     const fixture = site.mesh.addNode('fixture');
@@ -84,7 +84,7 @@ describe('a phone that takes over a site', () => {
   ] as const;
 
   test.each(EXPORTS)('sends no setting after importing its %s', async (_title, exportFile) => {
-    const { phone } = await takeOver(exportFile);
+    const { phone } = await importOnNewPhone(exportFile);
     const opcodes = phone.fakeTransport.sentMessages.map((message) => message.opcode);
     expect(
       opcodes.filter((opcode) => !opcode.endsWith('_GET') && !opcode.startsWith('TIME')),
@@ -92,14 +92,14 @@ describe('a phone that takes over a site', () => {
   });
 
   test.each(EXPORTS)('dims a group after importing its %s', async (_title, exportFile) => {
-    const { site, phone, fixture } = await takeOver(exportFile);
+    const { site, phone, fixture } = await importOnNewPhone(exportFile);
     phone.session.lights.setLevel({ type: 'group', id: phone.session.groups.list[0].id }, 35);
     await site.clock.advanceTime(3000);
     expect(fixture.getLight().level).toBe(35);
   });
 
   test('configures a fixture from a configuration database without resetting it', async () => {
-    const { site, phone, fixture } = await takeOver((library, id) => library.exportCdb(id));
+    const { site, phone, fixture } = await importOnNewPhone((library, id) => library.exportCdb(id));
     const { id, deviceKey } = findDevice(phone, fixture);
     phone.session.addQueue.resumeDevice(id);
     await site.clock.waitUntil(

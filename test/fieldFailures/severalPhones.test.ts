@@ -1,6 +1,6 @@
 import { listElementAddresses, listGroupAddresses } from '../../src/domain/allocation';
 import { ModelId } from '../../src/mesh/models';
-import { exportZoneFile, importAndOpenZone } from '../stores/fileTransfer';
+import { exportZoneFile, importAndOpenZone } from '../support/fileTransfer';
 import { createTestSite, findDevice } from '../support/testSite';
 
 const COMMAND_INTERVAL_MS = 2000;
@@ -17,13 +17,13 @@ async function createCommissionedSite() {
     await site.clock.advanceTime(COMMAND_INTERVAL_MS);
     return fixtures[0].getLight().level;
   };
-  const joinSite = async (file) => {
+  const importZoneOnNewPhone = async (file) => {
     const phone = site.createPhone();
     await importAndOpenZone(site, phone, file);
     await site.waitForSync(phone);
     return phone;
   };
-  return { site, creator, fixtures, groupId, setLevel, joinSite };
+  return { site, creator, fixtures, groupId, setLevel, importZoneOnNewPhone };
 }
 
 async function sendManyCommands(phone, setLevel) {
@@ -31,11 +31,11 @@ async function sendManyCommands(phone, setLevel) {
 }
 
 test('controls the lights after a reinstall and an import', async () => {
-  const { site, creator, setLevel, joinSite } = await createCommissionedSite();
+  const { site, creator, setLevel, importZoneOnNewPhone } = await createCommissionedSite();
   await sendManyCommands(creator, setLevel);
   const file = await exportZoneFile(site, creator);
   creator.kill();
-  expect(await setLevel(await joinSite(file), 20)).toBe(20);
+  expect(await setLevel(await importZoneOnNewPhone(file), 20)).toBe(20);
 });
 
 test('controls the lights after an old backup is restored', async () => {
@@ -57,9 +57,9 @@ test('controls the lights after an old backup is restored', async () => {
 });
 
 test('applies all 60 commands that three phones send in turn', async () => {
-  const { site, creator, setLevel, joinSite } = await createCommissionedSite();
+  const { site, creator, setLevel, importZoneOnNewPhone } = await createCommissionedSite();
   const file = await exportZoneFile(site, creator);
-  const phones = [creator, await joinSite(file), await joinSite(file)];
+  const phones = [creator, await importZoneOnNewPhone(file), await importZoneOnNewPhone(file)];
   const expectedLevels = Array.from({ length: 60 }, (_, index) => 20 + index);
   const levels = [];
   for (const level of expectedLevels) levels.push(await setLevel(phones[level % 3], level));
@@ -67,13 +67,13 @@ test('applies all 60 commands that three phones send in turn', async () => {
 });
 
 describe('two phones that each add five fixtures, a group and a scene', () => {
-  async function workInParallel() {
+  async function commissionOnTwoPhones() {
     const context = await createCommissionedSite();
-    const { site, creator, groupId, joinSite } = context;
+    const { site, creator, groupId, importZoneOnNewPhone } = context;
     const file = await exportZoneFile(site, creator);
     const workers = [];
     for (const level of [30, 70]) {
-      const phone = await joinSite(file);
+      const phone = await importZoneOnNewPhone(file);
       await site.commissionGroup(phone, `Room ${level}`, site.mesh.addNodes('fixture', 5));
       const sceneId = phone.session.scenes.create({
         name: `Scene ${level}`,
@@ -86,7 +86,7 @@ describe('two phones that each add five fixtures, a group and a scene', () => {
   }
 
   test('use no address twice', async () => {
-    const { workers } = await workInParallel();
+    const { workers } = await commissionOnTwoPhones();
     const listRecords = (collection) => [
       ...new Map(workers.flatMap(({ phone }) => [...phone.session.data[collection]])).values(),
     ];
@@ -98,7 +98,7 @@ describe('two phones that each add five fixtures, a group and a scene', () => {
   });
 
   test("do not overwrite each other's scene", async () => {
-    const { site, fixtures, workers } = await workInParallel();
+    const { site, fixtures, workers } = await commissionOnTwoPhones();
     const levels = [];
     for (const { phone, sceneId } of workers) {
       await site.clock.resolvePromise(phone.session.scenes.recall(sceneId));
@@ -110,8 +110,8 @@ describe('two phones that each add five fixtures, a group and a scene', () => {
 });
 
 test("configures its own and a co-worker's new fixture after a merge", async () => {
-  const { site, creator, joinSite } = await createCommissionedSite();
-  const coWorker = await joinSite(await exportZoneFile(site, creator));
+  const { site, creator, importZoneOnNewPhone } = await createCommissionedSite();
+  const coWorker = await importZoneOnNewPhone(await exportZoneFile(site, creator));
   const [ownNode, otherNode] = site.mesh.addNodes('fixture', 2);
   await site.addDevices(creator, [ownNode]);
   await site.addDevices(coWorker, [otherNode]);

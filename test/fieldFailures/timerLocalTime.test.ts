@@ -4,7 +4,7 @@ import {
   HOUR_MS,
   listScheduledEntries,
   MINUTE_MS,
-} from '../commissioning/automation/testRoom';
+} from '../support/testRoom';
 
 async function createRoomWithMorningTimer(options = {}) {
   const office = await createTestRoom({ transport: 'ble', ...options });

@@ -3,7 +3,7 @@ import { encodeCdb } from '../../src/files/cdb/encodeCdb';
 import { parseImportFile } from '../../src/files/parseImportFile';
 import { planZoneImport } from '../../src/files/zoneImport';
 import { runStepsSync } from '../../src/runtime/steps';
-import { createFurnishedPhone, DataPhone } from '../storage/DataPhone';
+import { createPopulatedPhone, DataPhone } from '../support/DataPhone';
 import { CDB_SAMPLE, editSample, findProblem, readSample } from './sampleFiles';
 
 function exportCdb(phone) {
@@ -22,7 +22,7 @@ function importEdited(edit = () => undefined) {
 }
 
 describe('export', () => {
-  const cdb = exportCdb(createFurnishedPhone());
+  const cdb = exportCdb(createPopulatedPhone());
 
   test('lists only the bindings and subscriptions that the device confirmed', () => {
     expect(cdb.nodes[0].elements[0].models.slice(1)).toEqual([

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { Gunzip, zipSync } from 'fflate';
 
 import { parseImportFile } from '../../src/files/parseImportFile';
-import { DataPhone } from '../storage/DataPhone';
+import { DataPhone } from '../support/DataPhone';
 import {
   CDB_SAMPLE,
   editSample,

@@ -1,7 +1,7 @@
 // The samples stand for data that users hold. Add samples for a new format; never regenerate these.
 import { parseImportFile } from '../../src/files/parseImportFile';
 import { MemoryKeyValueStore } from '../fakes/MemoryKeyValueStore';
-import { DataPhone } from '../storage/DataPhone';
+import { DataPhone } from '../support/DataPhone';
 import { createTestSite } from '../support/testSite';
 import {
   CDB_SAMPLE,

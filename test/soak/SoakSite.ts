@@ -5,7 +5,7 @@ import { getRadio, type SimulatedRadio } from '../fakes/ble/SimulatedRadio';
 import type { SimulatedMesh } from '../fakes/mesh/SimulatedMesh';
 import { SeededRandom } from '../fakes/SeededRandom';
 import type { VirtualClock } from '../fakes/VirtualClock';
-import { exportZoneFile, importAndOpenZone } from '../stores/fileTransfer';
+import { exportZoneFile, importAndOpenZone } from '../support/fileTransfer';
 import { createTestSite, type TestSite } from '../support/testSite';
 import { SoakPhone } from './SoakPhone';
 

@@ -39,12 +39,12 @@ async function waitUntilIdle(site: SoakSite, phone: SoakPhone): Promise<void> {
 function attendToDevice(site: SoakSite, phone: SoakPhone, device: Device): boolean {
   const { removal, addQueue, diagnostics } = phone.session;
   const findings = diagnostics.listFindings(device.id);
-  const wasReset = findings.some((each) => each.kind === 'silent' && each.cause === 'wasReset');
+  const wasReset = findings.some((each) => each.kind === 'noResponse' && each.cause === 'wasReset');
   const perform = (verb: string, action: () => unknown): true => {
     void site.perform(phone, `${verb} ${formatDevice(device)}`, action);
     return true;
   };
-  if (device.state === 'removing') return perform('keep', () => removal.keep(device.id));
+  if (device.state === 'removing') return perform('keep', () => removal.cancel(device.id));
   if (device.state !== 'active' || wasReset) {
     return perform('retry', () => addQueue.resumeDevice(device.id));
   }
@@ -96,7 +96,7 @@ function getRevisions(site: SoakSite): string {
 }
 
 /**
- * What a crew does once the faults have stopped: merge, let each phone sync, then check and repair
+ * What a phones does once the faults have stopped: merge, let each phone sync, then check and repair
  * on one phone, until that finds nothing. It acts only on what the app shows.
  */
 export async function recoverSite(site: SoakSite): Promise<void> {

@@ -69,7 +69,7 @@ const removeDevice: UserAction = (site, phone) => {
   if (!device || removal.getState(device.id) === 'resetting') return;
   void site.perform(phone, `remove ${formatDevice(device)}`, async () => {
     if ((await removal.remove(device.id)) === 'removed') return;
-    if (site.drawBoolean()) return removal.keep(device.id);
+    if (site.drawBoolean()) return removal.cancel(device.id);
     site.record(`${phone.name}: force the removal of ${formatDevice(device)}`);
     site.abandonedDeviceKeys.add(device.deviceKey);
     removal.forceRemove(device.id);

@@ -2,11 +2,11 @@ import { autorun } from 'mobx';
 import { z } from 'zod';
 
 import { updateDevice } from '../../src/domain/deviceEdits';
-import { createFurnishedPhone, DataPhone } from './DataPhone';
+import { createPopulatedPhone, DataPhone } from '../support/DataPhone';
 
 describe('commit', () => {
   test('stores every record, stamp and status for the next run', () => {
-    const phone = createFurnishedPhone();
+    const phone = createPopulatedPhone();
     expect(phone.restart().createSnapshot()).toEqual(phone.createSnapshot());
   });
 
@@ -92,7 +92,7 @@ describe('local values and statuses', () => {
     expect([local.get('lastSyncedAt', z.number()), data.zone.revision]).toEqual([5, 0]);
   });
 
-  test('stores the first of many sightings in a minute, and shows the last', () => {
+  test('stores the first of many lastSeen times in a minute, and shows the last', () => {
     const phone = DataPhone.createWithZone();
     for (let second = 1; second <= 60; second++)
       phone.document.statuses.markSeen('device', second * 1000);

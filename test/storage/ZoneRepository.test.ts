@@ -1,5 +1,5 @@
 import { createMeshNetwork } from '../../src/storage/meshNetwork';
-import { createFurnishedPhone, DataPhone } from './DataPhone';
+import { createPopulatedPhone, DataPhone } from '../support/DataPhone';
 
 const DAMAGED_TEXT = '{"version":1,"val';
 
@@ -14,7 +14,7 @@ function listStoredValues({ keyValueStore }) {
 }
 
 test('lists a zone with its counts, and reads no device', () => {
-  const phone = createFurnishedPhone().restart();
+  const phone = createPopulatedPhone().restart();
   const get = jest.spyOn(phone.keyValueStore, 'get');
   expect(phone.repository.listZones()[0].content.counts).toMatchObject({
     deviceCount: 2,
@@ -25,18 +25,18 @@ test('lists a zone with its counts, and reads no device', () => {
 });
 
 test('returns one document per zone', () => {
-  const phone = createFurnishedPhone().restart();
+  const phone = createPopulatedPhone().restart();
   expect(phone.document).toBe(phone.document);
 });
 
 test('leaves no key of a deleted zone', () => {
-  const phone = createFurnishedPhone();
+  const phone = createPopulatedPhone();
   phone.repository.deleteZone(phone.data.zone.id);
   expect(phone.keyValueStore.listKeys()).toEqual([]);
 });
 
 test('refuses a late write to a deleted zone', () => {
-  const { document, repository } = createFurnishedPhone();
+  const { document, repository } = createPopulatedPhone();
   repository.deleteZone(document.data.zone.id);
   expect(() => document.local.set('lastSyncedAt', 1)).toThrow(
     expect.objectContaining({ code: 'zoneNotFound' }),
@@ -47,7 +47,7 @@ describe('unreadable data', () => {
   test.each([DAMAGED_TEXT, '{"version":2,"value":{}}', '{"version":1,"value":{"record":{}}}'])(
     'opens the zone without the device stored as %s, and reports it',
     (text) => {
-      const original = createFurnishedPhone();
+      const original = createPopulatedPhone();
       const phone = damageRecord(original, `devices/${original.addDevice().id}`, text);
       expect(phone.data.devices.size).toBe(2);
       expect(phone.repository.listZones()[0].unreadableRecordCount).toBe(1);
@@ -55,7 +55,7 @@ describe('unreadable data', () => {
   );
 
   test('keeps the damaged text when an import restores the device', () => {
-    const original = createFurnishedPhone();
+    const original = createPopulatedPhone();
     const device = original.addDevice();
     const file = original.exportZone();
     const phone = damageRecord(original, `devices/${device.id}`);
@@ -65,13 +65,13 @@ describe('unreadable data', () => {
   });
 
   test('lists a zone whose keys are unreadable, and refuses to open it', () => {
-    const phone = damageRecord(createFurnishedPhone(), '/zone');
+    const phone = damageRecord(createPopulatedPhone(), '/zone');
     expect(phone.repository.listZones()).toMatchObject([{ content: null }]);
     expect(() => phone.document).toThrow(expect.objectContaining({ code: 'zoneUnreadable' }));
   });
 
   test('recovers such a zone from an older file, with the devices added since', () => {
-    const original = createFurnishedPhone();
+    const original = createPopulatedPhone();
     const file = original.exportZone();
     original.addDevice();
     const phone = damageRecord(original, '/zone');
@@ -80,7 +80,7 @@ describe('unreadable data', () => {
   });
 
   test('exports an importable file when a group is unreadable', () => {
-    const original = createFurnishedPhone();
+    const original = createPopulatedPhone();
     const [groupId] = original.data.groups.keys();
     const phone = damageRecord(original, `groups/${groupId}`);
     expect(phone.createPeer(2).data.devices.size).toBe(2);

@@ -1,8 +1,8 @@
 import { deleteGroup } from '../../src/domain/groupEdits';
-import { createFurnishedPhone, DataPhone } from './DataPhone';
+import { createPopulatedPhone, DataPhone } from '../support/DataPhone';
 
 function createPeerFile() {
-  const peer = createFurnishedPhone().createPeer(2);
+  const peer = createPopulatedPhone().createPeer(2);
   peer.addDevice({ groupIds: [peer.addGroup('Lobby').id] });
   peer.commit({ type: 'updateZone', fields: { name: 'Head office' } });
   return peer.exportZone();
@@ -10,17 +10,17 @@ function createPeerFile() {
 
 const OPERATIONS = [
   ['creating a zone', () => new DataPhone(), (phone) => phone.repository.createZone('Office')],
-  ['adding a device', createFurnishedPhone, (phone) => phone.addDevice()],
+  ['adding a device', createPopulatedPhone, (phone) => phone.addDevice()],
   [
     'deleting a group',
-    createFurnishedPhone,
+    createPopulatedPhone,
     (phone) => phone.commit(...deleteGroup(phone.data, [...phone.data.groups.keys()][0])),
   ],
   ['importing a new zone', () => new DataPhone(), (phone) => phone.importZone(createPeerFile())],
-  ['merging a file', createFurnishedPhone, (phone) => phone.importZone(createPeerFile())],
+  ['merging a file', createPopulatedPhone, (phone) => phone.importZone(createPeerFile())],
   [
     'deleting a zone',
-    createFurnishedPhone,
+    createPopulatedPhone,
     (phone) => phone.repository.deleteZone(phone.data.zone.id),
   ],
 ] as const;
@@ -74,7 +74,7 @@ describe.each(OPERATIONS)('%s, interrupted at each write', (_title, createPhone,
 });
 
 test('keeps an edit made after an interrupted commit', () => {
-  const runs = listInterruptedRuns(createFurnishedPhone, (phone) =>
+  const runs = listInterruptedRuns(createPopulatedPhone, (phone) =>
     phone.importZone(createPeerFile()),
   );
   for (const phone of runs.flatMap((run) => [run.phone.restart(), run.phone])) {

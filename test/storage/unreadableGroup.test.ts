@@ -1,4 +1,4 @@
-import { exportZoneFile, importAndOpenZone } from '../stores/fileTransfer';
+import { exportZoneFile, importAndOpenZone } from '../support/fileTransfer';
 import { createTestSite, findDevice } from '../support/testSite';
 
 /** Commissions one fixture, truncates its group's stored record, and opens the zone again. */

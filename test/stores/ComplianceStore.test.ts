@@ -22,11 +22,11 @@ describe.each(TRANSPORT_KINDS)('over the %s transport', (transport) => {
       phone.session.groups.updateSensorSettings(groupId, { occupancyTimeoutS: minutes * 60 });
       await site.waitForSync(phone);
     };
-    const dimByHand = async () => {
+    const dimManually = async () => {
       phone.session.lights.setLevel({ type: 'group', id: groupId }, 30);
       await site.clock.advanceTime(5000);
     };
-    return { site, phone, nodes, compliance, applyFirstFix, setTimeoutMinutes, dimByHand };
+    return { site, phone, nodes, compliance, applyFirstFix, setTimeoutMinutes, dimManually };
   }
 
   test('a group that was commissioned with a room type passes', async () => {
@@ -68,15 +68,15 @@ describe.each(TRANSPORT_KINDS)('over the %s transport', (transport) => {
     expect(compliance.checks[0]?.status).toBe('notChecked');
   });
 
-  test('a group that was dimmed by hand is to be fixed', async () => {
-    const { compliance, dimByHand } = await createOffice();
-    await dimByHand();
+  test('a group that was dimmed manually is to be fixed', async () => {
+    const { compliance, dimManually } = await createOffice();
+    await dimManually();
     expect(compliance.checks[0]?.status).toBe('toFix');
   });
 
   test('the fix for Manual returns the lights to automatic control', async () => {
-    const { nodes, applyFirstFix, dimByHand } = await createOffice();
-    await dimByHand();
+    const { nodes, applyFirstFix, dimManually } = await createOffice();
+    await dimManually();
     await applyFirstFix();
     expect(nodes.map((node) => node.getLight().isAutomatic)).toEqual([true, true]);
   });

@@ -37,7 +37,7 @@ describe('DeviceStore', () => {
     expect(devices.listDeviceIds('ungrouped')).toEqual([wallSwitch.id]);
   });
 
-  it("knows a bridge's network details once it has been added", async () => {
+  it("stores a bridge's network details once it has been added", async () => {
     const { devices, bridge } = await createZone();
 
     expect(devices.getStatus(bridge.id).bridgeInfo?.ip).toBe('192.168.1.42');

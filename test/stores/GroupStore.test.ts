@@ -52,7 +52,7 @@ it('keeps the devices of a deleted group in the zone, ungrouped', async () => {
   expect([...data.devices.values()].map(({ groupIds }) => groupIds)).toEqual([[], [], []]);
 });
 
-it('remembers a group that was left in manual when the zone reopens', async () => {
+it('reports a group that was left in manual when the zone reopens', async () => {
   const site = createTestSite({ transport: 'fake' });
   const phone = site.createPhoneWithZone();
   const groupId = await site.commissionGroup(phone, 'Office', [site.mesh.addNode('fixture')]);

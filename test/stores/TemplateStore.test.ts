@@ -1,12 +1,12 @@
-import { createFurnishedPhone } from '../storage/DataPhone';
+import { createPopulatedPhone } from '../support/DataPhone';
 import { createTestSite } from '../support/testSite';
-import { pickFile } from './fileTransfer';
+import { pickFile } from '../support/fileTransfer';
 
 function createPhoneWithTemplate() {
   const site = createTestSite({ transport: 'fake' });
   const phone = site.createPhone();
   const { templates } = phone.app;
-  const template = templates.saveZoneAsTemplate(createFurnishedPhone().data, 'Small office');
+  const template = templates.saveZoneAsTemplate(createPopulatedPhone().data, 'Small office');
   const sendTo = async (receiver) => {
     await site.clock.resolvePromise(templates.exportTemplate(template.id));
     await pickFile(site, receiver, phone.files.sharedFiles[0].bytes, 'template');

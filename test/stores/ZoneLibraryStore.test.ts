@@ -1,11 +1,11 @@
-import { createFurnishedPhone } from '../storage/DataPhone';
+import { createPopulatedPhone } from '../support/DataPhone';
 import { createTestSite } from '../support/testSite';
-import { exportZoneFile } from './fileTransfer';
+import { exportZoneFile } from '../support/fileTransfer';
 
 function createPhoneWithDevices() {
   const site = createTestSite({ transport: 'fake' });
   const phone = site.createPhone({
-    keyValueStore: createFurnishedPhone().keyValueStore,
+    keyValueStore: createPopulatedPhone().keyValueStore,
     installationMarker: 'marker-1',
   });
   return { site, phone, library: phone.app.library };

@@ -7,7 +7,7 @@ import { AppProviders } from '../../src/AppProviders';
 import type { TestPhone } from './TestPhone';
 import type { TestSite } from './testSite';
 
-// expo-router's testing library installs Reanimated's mock, whose shared values forget their value
+// expo-router's testing library installs Reanimated's mock, whose shared values lose their value
 // on each render. The sliders need the real ones.
 jest.dontMock('react-native-reanimated');
 

@@ -4,8 +4,8 @@ import { createTestSite, findDevice } from '../support/testSite';
 import type { DissectedMessage } from './dissect';
 import { startWireRecording } from './recording';
 
-/** An installer's whole visit, through the actions that the screens call. */
-async function recordVisit() {
+/** A whole commissioning job, through the actions that the screens call. */
+async function recordCommissioning() {
   const site = createTestSite({ transport: 'ble' });
   const phone = site.createPhoneWithZone();
   const dissect = startWireRecording(site.mesh);
@@ -72,14 +72,14 @@ async function recordVisit() {
   };
 }
 
-let visit: Awaited<ReturnType<typeof recordVisit>>;
+let recording: Awaited<ReturnType<typeof recordCommissioning>>;
 
 beforeAll(async () => {
-  visit = await recordVisit();
+  recording = await recordCommissioning();
 });
 
 function listSent(name: string): DissectedMessage[] {
-  return visit.dissection.messages.filter(
+  return recording.dissection.messages.filter(
     (message) => message.direction === 'toNode' && message.name === name,
   );
 }
@@ -91,19 +91,19 @@ function listFields(name: string, dst: number | undefined): DissectedMessage['fi
 }
 
 it('has nothing that Wireshark finds malformed or cannot decrypt', () => {
-  expect(visit.dissection.problems).toEqual([]);
+  expect(recording.dissection.problems).toEqual([]);
 });
 
 it('has nothing that a node drops as malformed', () => {
-  expect(visit.log.rejections).toEqual([]);
+  expect(recording.log.rejections).toEqual([]);
 });
 
 it('uses no sequence number twice', () => {
-  expect(visit.log.reusedSequences).toEqual([]);
+  expect(recording.log.reusedSequences).toEqual([]);
 });
 
 it('provisions each device with the PDUs of the specification, in their order', () => {
-  const names = visit.dissection.messages
+  const names = recording.dissection.messages
     .filter(({ kind }) => kind === 'provisioning')
     .sort((first, second) => first.connectionIndex - second.connectionIndex)
     .map(({ name }) => name.replace(/^Provisioning | PDU$/g, ''));
@@ -121,11 +121,11 @@ it('provisions each device with the PDUs of the specification, in their order', 
     'Complete',
   ];
 
-  expect(names).toEqual(Array(visit.nodeCount).fill(expectedNames).flat());
+  expect(names).toEqual(Array(recording.nodeCount).fill(expectedNames).flat());
 });
 
 it('encrypts configuration messages with a device key, and all others with the application key', () => {
-  const wronglyEncrypted = visit.dissection.messages.filter(
+  const wronglyEncrypted = recording.dissection.messages.filter(
     ({ kind, name, keyType }) =>
       kind === 'access' && name.startsWith('Config ') !== (keyType === 'device'),
   );
@@ -134,37 +134,37 @@ it('encrypts configuration messages with a device key, and all others with the a
 });
 
 it('subscribes the fixture to its group', () => {
-  expect(listFields('Config Model Subscription Add', visit.fixtureAddress)).toContainEqual({
-    elementaddress: visit.fixtureAddress,
-    address: visit.groupAddress,
+  expect(listFields('Config Model Subscription Add', recording.fixtureAddress)).toContainEqual({
+    elementaddress: recording.fixtureAddress,
+    address: recording.groupAddress,
     modelidentifier: ModelId.ctlServer,
   });
 });
 
 it('sends the occupancy timeout to the controller as Time Run On', () => {
-  expect(listFields('Light LC Property Set', visit.fixtureAddress + 2)).toContainEqual(
+  expect(listFields('Light LC Property Set', recording.fixtureAddress + 2)).toContainEqual(
     expect.objectContaining({ light_lc_property_id: 0x3c, time_millisecond_24: 600_000 }),
   );
 });
 
 it('schedules the timer as a weekday recall of its scene', () => {
-  expect(listFields('Scheduler Action Set', visit.fixtureAddress)).toContainEqual(
+  expect(listFields('Scheduler Action Set', recording.fixtureAddress)).toContainEqual(
     expect.objectContaining({
       hour: 7,
       minute: 30,
       day_of_week: 0x1f,
       action: 2,
-      scene_number: visit.sceneNumber,
+      scene_number: recording.sceneNumber,
     }),
   );
 });
 
 it('sends the slider’s colour temperature to the group', () => {
-  expect(listFields('Light CTL Set Unacknowledged', visit.groupAddress)).toContainEqual(
+  expect(listFields('Light CTL Set Unacknowledged', recording.groupAddress)).toContainEqual(
     expect.objectContaining({ ctl_temperature: 3000 }),
   );
 });
 
 it('resets the removed fixture and no other', () => {
-  expect(listSent('Config Node Reset').map(({ dst }) => dst)).toEqual([visit.spareAddress]);
+  expect(listSent('Config Node Reset').map(({ dst }) => dst)).toEqual([recording.spareAddress]);
 });

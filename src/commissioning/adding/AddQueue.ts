@@ -11,7 +11,7 @@ import type { ZoneContext } from '../zoneContext';
 import type { AddCandidate, AddItem, AddTarget } from './addItem';
 import { type AddCounts, AddItems } from './AddItems';
 import { createDefaultName } from './deviceNames';
-import { holdRows, takeHeldRows } from './heldRows';
+import { storeUnfinishedRows, takeUnfinishedRows } from './unfinishedRows';
 import { provisionDevice } from './provisionDevice';
 import { prepareResume } from './resumeAdding';
 import { verifyDevice } from './verifyDevice';
@@ -43,7 +43,7 @@ export class AddQueue {
     private readonly context: ZoneContext,
     private readonly sync: SyncEngine,
   ) {
-    this.resumeHeldRows();
+    this.resumeUnfinishedRows();
     this.recoverInterrupted();
     this.subscriptions = [
       context.document.onChange(() => this.dropRemovedDevices()),
@@ -126,7 +126,7 @@ export class AddQueue {
   dispose(): void {
     const unfinishedUuids = this.uuids.filter((uuid) => this.isInProgress(uuid));
     const unfinishedItems = unfinishedUuids.flatMap((uuid) => this.items.get(uuid) ?? []);
-    if (unfinishedItems.length > 0) holdRows(this.context, unfinishedItems);
+    if (unfinishedItems.length > 0) storeUnfinishedRows(this.context, unfinishedItems);
     this.abortController.abort();
     for (const unsubscribe of this.subscriptions) unsubscribe();
     this.context.transport.prepareProvisioning(null);
@@ -139,9 +139,9 @@ export class AddQueue {
   }
 
   /** The work starts with the transport's first change of state. */
-  private resumeHeldRows(): void {
+  private resumeUnfinishedRows(): void {
     this.startRun();
-    for (const row of takeHeldRows(this.context)) {
+    for (const row of takeUnfinishedRows(this.context)) {
       this.items.append(row);
       this.requeue(row.uuid, {});
     }

@@ -1,7 +1,7 @@
 import type { Unsubscribe } from '../../runtime/Emitter';
 import type { ZoneContext } from '../zoneContext';
 
-/** Composition data crosses a busy but sound mesh within this time. */
+/** Composition data crosses a loaded but working mesh within this time. */
 const SLOW_REPLY_MS = 3000;
 
 /**

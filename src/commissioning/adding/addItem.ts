@@ -15,7 +15,7 @@ export interface AddTarget {
 /** One row of the add queue. */
 export interface AddItem extends AddCandidate, AddTarget {
   name: string;
-  /** `discovered` is waiting for its turn. */
+  /** `discovered` is queued. */
   state: 'discovered' | 'provisioning' | 'verifying' | 'active' | 'failed';
   /** Set once the device has an address and a key in the zone. */
   deviceId: string | null;

@@ -35,8 +35,8 @@ export function createDeviceRecord(context: ZoneContext, item: AddItem, node: Me
 }
 
 /**
- * Deletes `previous` and gives `device` its place in the zone. A record that was provisioned
- * earlier for the same hardware keeps its place too, unless the user has chosen another group.
+ * Deletes `previous` and gives `device` its name, groups and bindings. A record that was provisioned
+ * earlier for the same hardware passes them on too, unless the user has chosen another group.
  */
 export function supersedeDevice(data: ZoneData, previous: Device, device: Device): ZoneChange[] {
   const isSameHardware = previous.macOrUuid === device.macOrUuid;

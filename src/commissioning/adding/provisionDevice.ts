@@ -8,7 +8,7 @@ import type { AddItem } from './addItem';
 import { createDeviceRecord, supersedeDevice } from './deviceRecord';
 import { ensureUnicastBlock } from './unicastBlocks';
 
-/** One commit stores the key and hands over the replaced device's place, so a crash loses neither. */
+/** One commit stores the key and transfers the replaced device's settings, so a crash loses neither. */
 function saveNode(context: ZoneContext, item: AddItem, node: MeshNode): Device {
   const { document } = context;
   const { data } = document;

@@ -33,7 +33,7 @@ import { TIME_PUBLICATION_KEY, TIME_ROLE_KEY } from './timeSharingKinds';
 
 /** Carries the shared time, and the button recalls of scenes that span several groups. */
 const ZONE_ADDRESS = 0xfeff;
-/** Each publisher takes a replay list entry in every light that hears it, so there are few. */
+/** Each publisher takes a replay list entry in every light that receives it, so there are few. */
 const TIME_PUBLISHERS_PER_GROUP = 2;
 /** A shorter list could fill with time publishers, and would then ignore new phones and switches. */
 const MIN_TIME_SHARING_REPLAY_LIST_SIZE = 64;
@@ -160,7 +160,7 @@ function planClock(plan: DevicePlan, index: ZoneIndex, light: Device): void {
   const isPublisher = isTimePublisher(light, index.membersByGroup.get(group.id) ?? []);
   if (isPublisher) plan.set(TIME_PUBLICATION_KEY, ZONE_ADDRESS);
   plan.set(TIME_ROLE_KEY, isPublisher ? 'relay' : 'client');
-  // Telink firmware needs no role, and forgets it in a power cut.
+  // Telink firmware needs no role, and loses it in a power cut.
   plan.volatileKeys.add(TIME_ROLE_KEY);
 }
 

@@ -1,6 +1,6 @@
 import type { DeviceStatus } from '../../domain/schemas';
 
-/** What a device holds as far as this phone knows: its confirmations, and the disputed settings. */
+/** The last known values of a device: its confirmations, and the disputed settings. */
 export function getHeldSettings({ confirmed, disputed }: DeviceStatus): DeviceStatus['confirmed'] {
   return { ...disputed, ...confirmed };
 }

@@ -31,8 +31,8 @@ export function checkProgramCapacity(
   changes: readonly ZoneChange[],
 ): void {
   if (!changes.some(affectsCapacity) || !canExceedCapacity(after)) return;
-  const measureAfter = createMeter(after);
-  const measureBefore = createMeter(before);
+  const measureAfter = createUsageCounter(after);
+  const measureBefore = createUsageCounter(before);
   let profilesBefore: Map<string, LightProfile> | undefined;
 
   for (const [id, profile] of listProfiles(after)) {
@@ -68,7 +68,7 @@ function canExceedCapacity({ scenes, timers, circadian }: ZoneData): boolean {
   return scenes.size + timers.size + pointCount + nightlyReturnCount > FIXTURE_CAPACITY;
 }
 
-function createMeter(data: ZoneData): (profile: LightProfile) => ProgramUsage {
+function createUsageCounter(data: ZoneData): (profile: LightProfile) => ProgramUsage {
   return memoizeByProfile((profile) => measureProgram(planLightProgram(data, profile)));
 }
 

@@ -29,7 +29,7 @@ export async function recallScene(
   const deviceIds = members.map(({ id }) => id);
   lights.cancelCommands(deviceIds);
 
-  // A recall would spoil a Scene Store in progress. The number may change while the scene is stored.
+  // A recall would corrupt a Scene Store in progress. The number may change while the scene is stored.
   const key = createSceneKey(getScene().sceneNumber);
   const storingIds = deviceIds.filter((id) => {
     const isStored = getHeldSettings(statuses.get(id))[key] === sync.getPlan(id)?.settings.get(key);

@@ -45,14 +45,14 @@ export async function storeScene(
   const dst = getModelAddress(link.device, ModelId.sceneSetupServer);
   const params = { sceneNumber: Number(args[0]) };
   for (let attempt = 0; attempt < MAX_STORE_ATTEMPT_COUNT; attempt++) {
-    const isUndisturbed = await driveToScene(
+    const isUnchanged = await driveToScene(
       link,
       attempt === 0 ? current : UNKNOWN_LIGHT_STATE,
       target,
     );
     assertSuccess(key, await link.request({ dst, opcode: 'SCENE_STORE', params }));
     if (target.isAutomatic) await assertNoWalkTest(link, key);
-    if (!(await isUndisturbed())) continue;
+    if (!(await isUnchanged())) continue;
     if (mustCheckSettings && target.isAutomatic && !(await holdsCapturedSettings(link))) {
       await writeCapturedSettings(link);
       continue;
@@ -64,7 +64,7 @@ export async function storeScene(
   throw new MeshError('refused', `The light kept changing while setting ${key} was stored`);
 }
 
-/** Returns a function that tells whether the light is still in that state. */
+/** Returns a function that checks whether the light is still in that state. */
 async function driveToScene(
   link: DeviceLink,
   current: LightState,

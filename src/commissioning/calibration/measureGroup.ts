@@ -51,7 +51,7 @@ export function listLuxSensors(index: ZoneIndex, groupId: string): Device[] {
 }
 
 /** The reason why the group cannot be calibrated at all, or null. */
-export function findCalibrationObstacle(
+export function findPreconditionFailure(
   index: ZoneIndex,
   groupId: string,
 ): CalibrationFailureCause | null {
@@ -99,7 +99,7 @@ async function setLevel({ links, signal }: Measurement, level: number): Promise<
     await setOutput(link, { level, cctK: null }).catch((error: unknown) => errors.push(error));
   });
   if (signal.aborted) throw new MeshError('cancelled', 'Calibration was cancelled');
-  if (errors.length > 0) throw nameSilence(errors[0], 'lightsNotResponding');
+  if (errors.length > 0) throw convertTimeoutError(errors[0], 'lightsNotResponding');
 }
 
 async function readLux({ context, sensor, signal }: Measurement): Promise<number> {
@@ -107,13 +107,13 @@ async function readLux({ context, sensor, signal }: Measurement): Promise<number
   const dst = sensor.unicastAddress + elementIndex;
   const reply = await context.transport
     .request({ dst, opcode: 'SENSOR_GET', params: { property: 'lux' } }, { signal })
-    .catch((error: unknown) => Promise.reject(nameSilence(error, 'sensorNotResponding')));
+    .catch((error: unknown) => Promise.reject(convertTimeoutError(error, 'sensorNotResponding')));
   const { lux } = reply.params;
   if (typeof lux !== 'number') throw new CalibrationError('sensorNotResponding', 'lux is unknown');
   return lux;
 }
 
-function nameSilence(error: unknown, code: CalibrationFailureCause): Error {
+function convertTimeoutError(error: unknown, code: CalibrationFailureCause): Error {
   if (hasMeshErrorCode(error, 'timeout')) return new CalibrationError(code, String(error));
   return error instanceof Error ? error : new Error(String(error));
 }

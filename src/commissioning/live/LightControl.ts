@@ -194,7 +194,7 @@ export class LightControl {
     if (!signal.aborted) this.confirmations.emit({ target, command });
   }
 
-  /** A wall switch or another phone has the last word over a confirmation in progress. */
+  /** A wall switch or another phone takes precedence over a confirmation in progress. */
   private handleMessage(message: IncomingMessage): void {
     if (this.activeCommands.size === 0 || !isLightCommand(message)) return;
     const { document } = this.context;

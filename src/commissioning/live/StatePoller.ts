@@ -13,7 +13,7 @@ import { canPoll, CONCURRENT_READ_LIMIT, type StateReader } from './StateReader'
 const TICK_INTERVAL_MS = 500;
 const ROUTINE_SAMPLE_INTERVAL_MS = 2000;
 const WATCH_INTERVAL_MS = 3000;
-/** Smaller changes are the daylight regulator at work. */
+/** Smaller changes come from the daylight regulator. */
 const SIGNIFICANT_LEVEL_CHANGE = 4;
 const SIGNIFICANT_CCT_CHANGE_K = 100;
 

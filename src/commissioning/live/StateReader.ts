@@ -7,11 +7,11 @@ import type { ZoneContext } from '../zoneContext';
 import type { LiveState } from './LiveState';
 import { createPingRequest, listSensorRequests, listStateRequests } from './stateRequests';
 
-/** Enough to keep the proxy busy while several unreachable devices wait for their timeouts. */
+/** Enough to saturate the proxy while several unreachable devices wait for their timeouts. */
 export const CONCURRENT_READ_LIMIT = 32;
-const SILENT_MODEL_DELAY_MS = 5 * 60_000;
+const UNRESPONSIVE_MODEL_DELAY_MS = 5 * 60_000;
 
-/** A battery device sleeps, so its silence says nothing. */
+/** A battery device sleeps, so a timeout does not mean that it is offline. */
 export function canPoll(device: Device): boolean {
   return device.state === 'active' && !isBatteryPowered(device);
 }
@@ -83,7 +83,7 @@ export class StateReader {
       const isKnownOffline = this.live.getDevice(device.id).isOnline === false;
       if (!hasMeshErrorCode(error, 'timeout') || isKnownOffline) throw error;
       await this.pingDevice(device, options);
-      this.nextPollTimesMs.set(device.id, clock.getTimeMs() + SILENT_MODEL_DELAY_MS);
+      this.nextPollTimesMs.set(device.id, clock.getTimeMs() + UNRESPONSIVE_MODEL_DELAY_MS);
       await transport.request(request, options);
     }
     this.nextPollTimesMs.delete(device.id);

@@ -13,7 +13,7 @@ export interface GroupState {
   onCount: number;
   /** Lights that have neither reported nor timed out yet. */
   unreadCount: number;
-  /** Members of any type that are not responding. A silent battery device counts as asleep. */
+  /** Members of any type that are not responding. A battery device is left out, since it sleeps. */
   offlineCount: number;
   control: ControlMode;
 }

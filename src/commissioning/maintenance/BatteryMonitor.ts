@@ -9,7 +9,7 @@ const READ_INTERVAL_MS = 60 * 60_000;
 /** A sensor may go back to sleep straight after its report. */
 const RETRY_INTERVAL_MS = 60_000;
 
-/** Reads a device's battery level when the device is heard, since it sleeps at other times. */
+/** Reads a device's battery level when a message from it arrives, since it sleeps at other times. */
 export class BatteryMonitor {
   /** By device ID. */
   private readonly nextReadTimesMs = new Map<string, number>();

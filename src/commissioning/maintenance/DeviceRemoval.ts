@@ -78,8 +78,8 @@ export class DeviceRemoval {
     this.startProbeTimer();
   }
 
-  /** Gives up an unconfirmed removal. */
-  keep(deviceId: string): void {
+  /** Cancels an unconfirmed removal. */
+  cancel(deviceId: string): void {
     const device = getRecord(this.context.document.data, 'devices', deviceId);
     if (device.state === 'removing') this.restoreState(device);
     this.setState(deviceId, null);
@@ -89,7 +89,7 @@ export class DeviceRemoval {
   probeAddress(address: number): void {
     const { document } = this.context;
     const device = document.findDeviceByAddress(address);
-    if (device && !document.data.devices.has(device.id)) void this.probe(device);
+    if (device && !document.data.devices.has(device.id)) void this.probeDevice(device);
   }
 
   /** A light sends nothing by itself, so the devices that never confirmed their reset are asked. */
@@ -130,7 +130,7 @@ export class DeviceRemoval {
   }
 
   /** A message may have been sent before the reset, so only a reply under the device key counts. */
-  private async probe(device: Device): Promise<void> {
+  private async probeDevice(device: Device): Promise<void> {
     const { transport, logger } = this.context;
     if (this.probedIds.has(device.id)) return;
     this.probedIds.add(device.id);
@@ -140,7 +140,7 @@ export class DeviceRemoval {
         priority: 'background',
         signal: this.abortController.signal,
       });
-      this.readd(device);
+      this.restoreDevice(device);
     } catch (error) {
       logger.info('Removed device was not re-added', { address: dst, error: String(error) });
     } finally {
@@ -148,7 +148,7 @@ export class DeviceRemoval {
     }
   }
 
-  private readd(device: Device): void {
+  private restoreDevice(device: Device): void {
     const { document, logger } = this.context;
     if (!document.data.removedDevices.has(device.id) || device.hasAddressConflict) return;
     const groupIds = device.groupIds.filter((groupId) => document.data.groups.has(groupId));

@@ -11,7 +11,7 @@ import { forEachConcurrently } from '../../runtime/concurrency';
 import { ObservableRecords } from '../../storage/ObservableRecords';
 import type { LiveState } from '../live/LiveState';
 import { createPingRequest } from '../live/stateRequests';
-import { findSilenceCause } from '../sync/failureCause';
+import { findNoResponseCause } from '../sync/failureCause';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { SettingDifference, SyncFailureCause } from '../sync/syncState';
 import type { ZoneContext } from '../zoneContext';
@@ -19,10 +19,10 @@ import { isBatteryLow, readDetails, readFaults } from './deviceReads';
 import { convertToSensorSettings } from './keepDeviceValues';
 
 /** `wasReset`: the device advertises as new, so it has lost its keys and must be added again. */
-export type SilenceCause = 'notResponding' | 'replayListFull' | 'asleep' | 'wasReset';
+export type NoResponseCause = 'notResponding' | 'replayListFull' | 'asleep' | 'wasReset';
 
 export type Finding =
-  | { kind: 'silent'; cause: SilenceCause }
+  | { kind: 'noResponse'; cause: NoResponseCause }
   | { kind: 'addFailed' }
   /** Another phone gave the same address to an older device. Retrying its add resolves it. */
   | { kind: 'addressConflict' }
@@ -45,7 +45,7 @@ export interface CheckProgress {
 }
 
 interface CheckResult {
-  silence: SilenceCause | null;
+  noResponse: NoResponseCause | null;
   faultCodes: number[];
 }
 
@@ -85,10 +85,10 @@ export class Diagnostics {
     const hasBattery = hasModel(device, ModelId.batteryServer);
     const batteryPct = hasBattery ? this.context.statuses.get(deviceId).batteryPct : null;
     const faultCodes = this.results.get(deviceId)?.faultCodes ?? [];
-    const silenceCause = this.findKnownSilence(device);
+    const noResponseCause = this.findKnownNoResponseCause(device);
 
     const findings: Finding[] = [];
-    if (silenceCause) findings.push({ kind: 'silent', cause: silenceCause });
+    if (noResponseCause) findings.push({ kind: 'noResponse', cause: noResponseCause });
     else if (cause) findings.push({ kind: 'syncFailed', cause });
     if (faultCodes.length > 0) findings.push({ kind: 'fault', faultCodes });
     if (batteryPct !== null && isBatteryLow(batteryPct)) {
@@ -104,7 +104,7 @@ export class Diagnostics {
   /** A sleeping battery device is normal, and needs no attention by itself. */
   needsAttention(deviceId: string): boolean {
     return this.listFindings(deviceId).some(
-      (finding) => finding.kind !== 'silent' || finding.cause !== 'asleep',
+      (finding) => finding.kind !== 'noResponse' || finding.cause !== 'asleep',
     );
   }
 
@@ -125,10 +125,10 @@ export class Diagnostics {
     });
     try {
       await this.runStage('contacting', devices, signal, unprovisionedUuids, (device) =>
-        this.contact(device, { signal }),
+        this.contactDevice(device, { signal }),
       );
       const readable = devices.filter(
-        ({ id, isManaged }) => isManaged && !this.results.get(id)?.silence,
+        ({ id, isManaged }) => isManaged && !this.results.get(id)?.noResponse,
       );
       await this.runStage('readingSettings', readable, signal, unprovisionedUuids, ({ id }) =>
         this.sync.readBack(id, signal),
@@ -173,26 +173,26 @@ export class Diagnostics {
     return convertToSensorSettings(this.sync.getDeviceState(device.id).differences);
   }
 
-  private findKnownSilence(device: Device): SilenceCause | null {
+  private findKnownNoResponseCause(device: Device): NoResponseCause | null {
     const { cause, isAsleep } = this.sync.getDeviceState(device.id);
     const isOffline = this.live.getDevice(device.id).isOnline === false;
-    const silence = this.results.get(device.id)?.silence;
-    // A device with a full replay list still publishes, so hearing it does not end that finding.
-    if (silence && (isOffline || silence === 'replayListFull')) return silence;
+    const noResponse = this.results.get(device.id)?.noResponse;
+    // A device with a full replay list still publishes, so a message from it does not end that finding.
+    if (noResponse && (isOffline || noResponse === 'replayListFull')) return noResponse;
     if (cause === 'notResponding' || cause === 'replayListFull') return cause;
     if (isAsleep || (isOffline && isBatteryPowered(device))) return 'asleep';
     return isOffline ? 'notResponding' : null;
   }
 
-  private async contact(device: Device, options: RequestOptions): Promise<void> {
+  private async contactDevice(device: Device, options: RequestOptions): Promise<void> {
     await this.context.transport.request(createPingRequest(device), options);
-    this.setResult(device.id, { silence: null, faultCodes: [] });
+    this.setResult(device.id, { noResponse: null, faultCodes: [] });
     try {
       const faultCodes = await readFaults(this.context, device, options);
-      this.setResult(device.id, { silence: null, faultCodes });
+      this.setResult(device.id, { noResponse: null, faultCodes });
       await readDetails(this.context, device, options);
     } catch (error) {
-      // A model that lost its binding is silent. The read-back reports that.
+      // A model that lost its binding does not respond. The read-back reports that.
       if (!hasMeshErrorCode(error, 'timeout')) throw error;
     }
   }
@@ -212,18 +212,18 @@ export class Diagnostics {
         if (this.context.document.data.devices.has(device.id)) await checkDevice(device);
       } catch (error) {
         if (!hasMeshErrorCode(error, 'timeout')) throw error;
-        this.recordSilence(device, unprovisionedUuids.has(device.macOrUuid));
+        this.recordNoResponse(device, unprovisionedUuids.has(device.macOrUuid));
       }
       this.updateProgress({ checkedCount: this.progress.checkedCount + 1 });
     });
   }
 
-  private recordSilence(device: Device, isUnprovisioned: boolean): void {
-    let cause: SilenceCause = findSilenceCause(this.context, this.live.getIndex(), device);
+  private recordNoResponse(device: Device, isUnprovisioned: boolean): void {
+    let cause: NoResponseCause = findNoResponseCause(this.context, this.live.getIndex(), device);
     if (isBatteryPowered(device)) cause = 'asleep';
     if (isUnprovisioned) cause = 'wasReset';
     this.live.markUnreachable(device.id);
-    this.setResult(device.id, { silence: cause, faultCodes: [] });
+    this.setResult(device.id, { noResponse: cause, faultCodes: [] });
   }
 
   private setResult(deviceId: string, result: CheckResult): void {

@@ -3,9 +3,9 @@ import type { SettingValue } from '../../domain/settingKeys';
 import { createLcPropertyKey, OCCUPANCY_MODE_KEY, TRIM_KEY } from '../planner/lightControl';
 import type { SettingDifference } from '../sync/syncState';
 
-type ToFields = (value: SettingValue) => Partial<SensorSettings>;
+type ConvertValue = (value: SettingValue) => Partial<SensorSettings>;
 
-const GROUP_FIELDS = new Map<string, ToFields>([
+const GROUP_FIELDS = new Map<string, ConvertValue>([
   [createLcPropertyKey('runTimeMs'), (value) => ({ occupancyTimeoutS: Number(value) / 1000 })],
   [createLcPropertyKey('prolongTimeMs'), (value) => ({ dimmedDurationS: Number(value) / 1000 })],
   [createLcPropertyKey('runLevel'), (value) => ({ turnOnLevel: Number(value) })],
@@ -24,9 +24,9 @@ export function convertToSensorSettings(
 ): Partial<SensorSettings> | null {
   const fields: Partial<SensorSettings> = {};
   for (const { key, deviceValue } of differences) {
-    const toFields = GROUP_FIELDS.get(key);
-    if (!toFields || deviceValue === null) return null;
-    Object.assign(fields, toFields(deviceValue));
+    const convertValue = GROUP_FIELDS.get(key);
+    if (!convertValue || deviceValue === null) return null;
+    Object.assign(fields, convertValue(deviceValue));
   }
   const isValid =
     differences.length > 0 && sensorSettingsSchema.partial().safeParse(fields).success;

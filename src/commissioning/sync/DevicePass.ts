@@ -14,8 +14,8 @@ import { recordDispute, recordSettings, type SyncStep } from './syncSteps';
 
 const PROBE_TIMEOUT_MS = 5000;
 
-/** What the engine remembers about a device between passes, in memory only. */
-export interface PassMemory {
+/** The state of a device that lasts between passes, in memory only. */
+export interface DeviceSyncCache {
   /** Settings that may already be right, and are read before they are written. */
   readFirstKeys: Set<string>;
   differences: SettingDifference[];
@@ -24,7 +24,7 @@ export interface PassMemory {
 export interface PassHost {
   kinds: KindRegistry;
   flashChecks: FlashChecks;
-  memory: PassMemory;
+  cache: DeviceSyncCache;
   /** The steps that may run now, for the present plan. Empty when the pass must end. */
   listSteps(): SyncStep[];
   createLink(): DeviceLink;
@@ -96,25 +96,25 @@ export class DevicePass {
       const isIgnored = hasMeshErrorCode(error, 'timeout') && needsBinding(step.kind);
       if (!isIgnored && !hasMeshErrorCode(error, 'refused')) throw error;
       if (step.kind.phase === 'key') throw error;
-      const refusal = isIgnored ? await this.explainTimeout(link, step) : error;
+      const refusal = isIgnored ? await this.diagnoseTimeout(link, step) : error;
       this.firstRefusal ??= refusal;
       this.refusedSteps.push(step);
     }
   }
 
   /**
-   * Rejects when the whole device is silent. If only the model is, the device may have lost its
+   * Rejects when the whole device times out. If only the model does, the device may have lost its
    * configuration in a power cut, so that is checked once in this pass.
    */
-  private async explainTimeout(link: DeviceLink, step: SyncStep): Promise<MeshError> {
+  private async diagnoseTimeout(link: DeviceLink, step: SyncStep): Promise<MeshError> {
     await link.request(createPingRequest(link.device), { timeoutMs: PROBE_TIMEOUT_MS });
     if (this.refusedSteps.length === 0) {
-      const { kinds, memory } = this.host;
+      const { kinds, cache } = this.host;
       const keys = [...link.plan.settings.keys()].filter((key) => {
         const kind = kinds.find(key);
         return kind && !needsBinding(kind);
       });
-      for (const key of keys) memory.readFirstKeys.add(key);
+      for (const key of keys) cache.readFirstKeys.add(key);
       recordSettings(link.context.statuses, link.device.id, keys, null);
       if (step.operation === 'undo') await this.restoreUnplannedBindings(link);
     }
@@ -190,9 +190,9 @@ export class DevicePass {
     link: DeviceLink,
     step: Exclude<SyncStep, { operation: 'undo' }>,
   ): Promise<void> {
-    const { kinds, memory } = this.host;
-    const difference = await readDifference(link, kinds, step, memory.differences);
-    if (difference) memory.differences = [...memory.differences, difference];
+    const { kinds, cache } = this.host;
+    const difference = await readDifference(link, kinds, step, cache.differences);
+    if (difference) cache.differences = [...cache.differences, difference];
     else recordSettings(link.context.statuses, link.device.id, [step.key], step.value);
   }
 }

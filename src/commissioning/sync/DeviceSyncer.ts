@@ -4,7 +4,7 @@ import type { Device } from '../../domain/schemas';
 import type { RequestOptions } from '../../mesh/transport';
 import { DevicePlan } from '../planner/DevicePlan';
 import type { ZoneContext } from '../zoneContext';
-import { DevicePass, type PassMemory } from './DevicePass';
+import { DevicePass, type DeviceSyncCache } from './DevicePass';
 import type { FlashChecks } from './FlashChecks';
 import { dependsOnProperties, type KindRegistry } from './KindRegistry';
 import { readDifferences } from './readBack';
@@ -29,7 +29,7 @@ interface PassOptions {
 
 /** Compares one device with its plan, and writes or reads the difference. */
 export class DeviceSyncer {
-  private readonly memory: PassMemory = { readFirstKeys: new Set(), differences: [] };
+  private readonly cache: DeviceSyncCache = { readFirstKeys: new Set(), differences: [] };
   private lastPlan: DevicePlan | undefined;
   /** True at first, since a file may have been merged while the zone was closed. */
   private hasMerged = true;
@@ -40,13 +40,13 @@ export class DeviceSyncer {
   ) {}
 
   get differences(): readonly SettingDifference[] {
-    return this.memory.differences;
+    return this.cache.differences;
   }
 
   /** The other phone has probably sent what the merge brings, so that is read before it is written. */
   noteMerge(): void {
     this.hasMerged = true;
-    this.memory.differences = [];
+    this.cache.differences = [];
   }
 
   /** Returns whether the plan has changed since the last call. */
@@ -56,12 +56,12 @@ export class DeviceSyncer {
     this.lastPlan = plan;
     for (const { key, kind, operation } of this.hasMerged ? this.listPendingSteps(device) : []) {
       // A read shows that a scene exists, but not what it holds.
-      if (operation === 'write' && !dependsOnProperties(kind)) this.memory.readFirstKeys.add(key);
+      if (operation === 'write' && !dependsOnProperties(kind)) this.cache.readFirstKeys.add(key);
     }
     this.hasMerged = false;
     if (plan === previous || compareShallow(plan.settings, previous.settings)) return false;
 
-    this.memory.differences = this.memory.differences.filter(
+    this.cache.differences = this.cache.differences.filter(
       ({ key, plannedValue }) => plan.settings.get(key) === plannedValue,
     );
     return true;
@@ -84,7 +84,7 @@ export class DeviceSyncer {
     return new DevicePass({
       kinds: this.dependencies.kinds,
       flashChecks: this.dependencies.flashChecks,
-      memory: this.memory,
+      cache: this.cache,
       listSteps: () => {
         const current = getDevice();
         if (!current) return [];
@@ -124,13 +124,13 @@ export class DeviceSyncer {
       }
     }
     context.statuses.update(device.id, { confirmed, disputed });
-    this.memory.differences = differences;
+    this.cache.differences = differences;
     return differences;
   }
 
   /** Makes the next pass read the settings, and write those that the device does not hold. */
   markForRecheck(keys: readonly string[]): void {
-    for (const key of keys) this.memory.readFirstKeys.add(key);
+    for (const key of keys) this.cache.readFirstKeys.add(key);
     recordSettings(this.dependencies.context.statuses, this.deviceId, keys, null);
   }
 
@@ -142,7 +142,7 @@ export class DeviceSyncer {
     for (const { key, deviceValue } of differences) {
       if (deviceValue === null) readFirstKeys.add(key);
     }
-    this.memory.differences = [];
+    this.cache.differences = [];
   }
 
   private createLink(device: Device, options: RequestOptions): DeviceLink {

@@ -30,10 +30,10 @@ export class FlashChecks {
   private cancelTimer: CancelTimer | null = null;
   private isDisposed = false;
 
-  /** `onSuspect` receives the keys of all the writes of a device that failed its check. */
+  /** `onCheckFailed` receives the keys of all the writes of a device that failed its check. */
   constructor(
     private readonly context: ZoneContext,
-    private readonly onSuspect: (deviceId: string, keys: string[]) => void,
+    private readonly onCheckFailed: (deviceId: string, keys: string[]) => void,
   ) {}
 
   noteWrite(link: DeviceLink, kind: SettingKind, setting: Setting): void {
@@ -75,7 +75,7 @@ export class FlashChecks {
     }
     if (this.isDisposed || !this.isInZone(deviceId)) return;
     const keys = writes.map(({ setting }) => setting.key);
-    this.onSuspect(deviceId, keys);
+    this.onCheckFailed(deviceId, keys);
   }
 
   private async holdsWrites(deviceId: string, writes: ConfigurationWrite[]): Promise<boolean> {

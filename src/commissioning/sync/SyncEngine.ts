@@ -87,8 +87,9 @@ export class SyncEngine {
       }),
       transport.onMessage(({ src }) => {
         const deviceId = document.findDeviceByAddress(src)?.id;
-        const wasSilent = deviceId && this.scheduler.getFailureCause(deviceId) === 'notResponding';
-        if (wasSilent) this.scheduler.endBackoff(deviceId);
+        const wasUnresponsive =
+          deviceId && this.scheduler.getFailureCause(deviceId) === 'notResponding';
+        if (wasUnresponsive) this.scheduler.endBackoff(deviceId);
       }),
     ];
     this.replanAll();

@@ -69,7 +69,7 @@ export class SyncStates {
     return this.states.get(deviceId) ?? UNCHECKED_STATE;
   }
 
-  /** Undefined forgets the device. */
+  /** Undefined deletes the device's state. */
   set(deviceId: string, state: DeviceSyncState | undefined): void {
     if (compareStructural(this.states.get(deviceId), state)) return;
     const countName = state && classifyState(state);

@@ -2,7 +2,7 @@ import { MeshError } from '../../mesh/errors';
 import { ConfigStatus } from '../../mesh/messageParams';
 import type { SettingValue } from '../../domain/settingKeys';
 
-/** The device has no room for another subscription. */
+/** The device has no capacity for another subscription. */
 export class SubscriptionListFullError extends MeshError {
   constructor(key: string) {
     super('refused', `Subscription list is full for setting ${key}`);

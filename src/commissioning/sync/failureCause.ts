@@ -8,13 +8,13 @@ import type { ZoneContext } from '../zoneContext';
 import { SubscriptionListFullError } from './confirmation';
 import type { SyncFailureCause } from './syncState';
 
-/** Shorter than a request's timeout, so the device was heard while it ignored the request. */
-const RECENTLY_HEARD_MS = DEFAULT_REQUEST_TIMEOUT_MS - 2000;
+/** Shorter than a request's timeout, so the device sent a message while it ignored the request. */
+const RECENT_MESSAGE_MS = DEFAULT_REQUEST_TIMEOUT_MS - 2000;
 /** Zephyr's default. A shorter list soon fills with sources that the zone does not know of. */
 const DEFAULT_REPLAY_LIST_SIZE = 10;
 
 /** A full replay list silently ignores each new source, while the device goes on publishing. */
-export function findSilenceCause(
+export function findNoResponseCause(
   { statuses, clock }: ZoneContext,
   index: ZoneIndex,
   device: Device,
@@ -29,7 +29,7 @@ export function findSilenceCause(
   if (phoneSourceCount < 2) return 'notResponding';
 
   const { lastSeen } = statuses.get(device.id);
-  const isPublishing = lastSeen !== null && clock.getTimeMs() - lastSeen < RECENTLY_HEARD_MS;
+  const isPublishing = lastSeen !== null && clock.getTimeMs() - lastSeen < RECENT_MESSAGE_MS;
   const isKnownFull = createSourceCounter(index)(device) + phoneSourceCount > replayListSize;
   const isLikelyFull = isKnownFull || isPublishing || replayListSize < DEFAULT_REPLAY_LIST_SIZE;
   return isLikelyFull ? 'replayListFull' : 'notResponding';
@@ -43,5 +43,5 @@ export function findFailureCause(
 ): SyncFailureCause {
   if (error instanceof SubscriptionListFullError) return 'subscriptionListFull';
   if (!(error instanceof MeshError)) return 'storage';
-  return error.code === 'refused' ? 'refused' : findSilenceCause(context, index, device);
+  return error.code === 'refused' ? 'refused' : findNoResponseCause(context, index, device);
 }

@@ -34,7 +34,7 @@ export interface DeviceSyncState {
   status: SyncStatus;
   /** Set when `status` is `failed`. */
   cause: SyncFailureCause | null;
-  /** A waiting battery device that did not answer. It is synced when it is next heard. */
+  /** A waiting battery device that did not answer. It is synced after its next message. */
   isAsleep: boolean;
   /** The settings that the device has not confirmed, including those to be undone. */
   pendingKeys: readonly string[];

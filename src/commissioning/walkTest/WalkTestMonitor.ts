@@ -67,7 +67,7 @@ export class WalkTestMonitor {
         try {
           await transport.request(request, { timeoutMs: POLL_TIMEOUT_MS, signal });
         } catch (error) {
-          // A silent sensor shows as one without detections.
+          // An unresponsive sensor shows as one without detections.
           if (error instanceof MeshError) return;
           logger.error('Walk test request failed', { error: String(error) });
         }

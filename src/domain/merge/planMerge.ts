@@ -87,7 +87,7 @@ function* mergeStatuses(
   return statuses;
 }
 
-/** Neither phone knows which of them wrote last, so the sync engine settles it with the device. */
+/** The order of the two writes is unknown, so the sync engine reads the value from the device. */
 function markUnknown(status: DeviceStatus, keys: string[]): DeviceStatus {
   const confirmed = { ...status.confirmed };
   for (const key of keys) confirmed[key] = null;

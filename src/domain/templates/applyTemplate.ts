@@ -54,7 +54,7 @@ export function* applyTemplate(
   const summary: TemplateSummary = { applied: [], skipped: [] };
   let tasks = planner.listTasks(template);
 
-  // A later item can free the room that an earlier one lacked. Trying again until nothing changes
+  // A later item can free the capacity that an earlier one lacked. Trying again until nothing changes
   // leaves nothing for a second application to do.
   for (let hasZoneChanged = true; hasZoneChanged;) {
     hasZoneChanged = false;

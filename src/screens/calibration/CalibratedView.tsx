@@ -33,7 +33,7 @@ export const CalibratedView = observer(function CalibratedView({
   const requestConfirmation = useConfirmation();
   const { runAction } = useAction();
   const measuredAt = formatRelativeTime(result.measuredAt, useNowMs());
-  const obstacle = calibration.getObstacle(group.id);
+  const preconditionFailure = calibration.getPreconditionFailure(group.id);
 
   const confirmClearing = async (): Promise<void> => {
     const isConfirmed = await requestConfirmation({
@@ -56,7 +56,7 @@ export const CalibratedView = observer(function CalibratedView({
         <Button label="Calibrate again" variant="secondary" onPress={onCalibrateAgain} />
       }
     >
-      {obstacle && <Banner tone="warning" {...FAILURE_MESSAGES[obstacle]} />}
+      {preconditionFailure && <Banner tone="warning" {...FAILURE_MESSAGES[preconditionFailure]} />}
       <CalibrationResult
         groupId={group.id}
         result={result}

@@ -33,9 +33,9 @@ const GroupRow = observer(function GroupRow({
   const { calibration } = useZoneSession();
   const getPath = useZonePath();
   const result = group.calibration;
-  const obstacle = calibration.getObstacle(group.id);
+  const preconditionFailure = calibration.getPreconditionFailure(group.id);
   const describeStatus = (): string => {
-    if (obstacle) return FAILURE_MESSAGES[obstacle].title;
+    if (preconditionFailure) return FAILURE_MESSAGES[preconditionFailure].title;
     if (result) return `Calibrated ${formatRelativeTime(result.measuredAt, nowMs)}`;
     return `Ready · ${formatCount(calibration.listSensors(group.id).length, 'light sensor')}`;
   };

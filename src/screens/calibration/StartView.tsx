@@ -42,10 +42,10 @@ export const StartView = observer(function StartView({
 }: StartViewProps): ReactElement {
   const { calibration, connectionState } = useZoneSession();
   const getPath = useZonePath();
-  const obstacle = calibration.getObstacle(group.id);
+  const preconditionFailure = calibration.getPreconditionFailure(group.id);
   const cancelButton = onCancel && <Button label="Cancel" variant="secondary" onPress={onCancel} />;
 
-  if (obstacle) {
+  if (preconditionFailure) {
     const openMembers = (): void => router.push(getPath('groups', group.id, 'members'));
     return (
       <Screen
@@ -58,7 +58,7 @@ export const StartView = observer(function StartView({
           </>
         }
       >
-        <EmptyState drawing="problem" {...FAILURE_MESSAGES[obstacle]} />
+        <EmptyState drawing="problem" {...FAILURE_MESSAGES[preconditionFailure]} />
       </Screen>
     );
   }

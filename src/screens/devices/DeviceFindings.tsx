@@ -16,7 +16,7 @@ import { useDeviceNavigation } from './useDeviceNavigation';
 
 function findIcon(finding: Finding): IconSource | undefined {
   if (finding.kind === 'lowBattery') return BatteryLow;
-  return finding.kind === 'silent' && finding.cause === 'asleep' ? Moon : undefined;
+  return finding.kind === 'noResponse' && finding.cause === 'asleep' ? Moon : undefined;
 }
 
 /** One card for each thing that is wrong with the device, with its fix. */
@@ -45,7 +45,7 @@ export const DeviceFindings = observer(function DeviceFindings({
 
   const listActions = (finding: Finding): ButtonProps[] => {
     switch (finding.kind) {
-      case 'silent':
+      case 'noResponse':
         if (finding.cause === 'wasReset') return [addAgain];
         return isLight(device) ? [checkAgain, replace] : [checkAgain];
       case 'fault':

@@ -41,7 +41,7 @@ export function summarizeDevice(
     const { title, tone } = describeFinding(finding, device);
     if (tone === 'neutral') continue;
     const { lastSeen } = session.devices.getStatus(device.id);
-    const showsLastSeen = finding.kind === 'silent' && lastSeen !== null;
+    const showsLastSeen = finding.kind === 'noResponse' && lastSeen !== null;
     const text = joinDetails(title, showsLastSeen && `seen ${formatRelativeTime(lastSeen, nowMs)}`);
     return { text, tone };
   }

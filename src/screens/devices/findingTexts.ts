@@ -1,4 +1,4 @@
-import type { Finding, SilenceCause } from '../../commissioning/maintenance/Diagnostics';
+import type { Finding, NoResponseCause } from '../../commissioning/maintenance/Diagnostics';
 import type { SyncFailureCause } from '../../commissioning/sync/syncState';
 import { isSwitch } from '../../domain/capabilities';
 import { formatList } from '../../domain/labels';
@@ -13,7 +13,7 @@ interface FindingText {
   tone: Tone;
 }
 
-const CAUSE_TEXTS: Record<Exclude<SilenceCause, 'asleep'> | SyncFailureCause, FindingText> = {
+const CAUSE_TEXTS: Record<Exclude<NoResponseCause, 'asleep'> | SyncFailureCause, FindingText> = {
   notResponding: {
     title: 'Not responding',
     message: 'Check that it has power, then move closer and try again.',
@@ -76,7 +76,7 @@ export function describeWaking(device: Device): string {
 
 export function describeFinding(finding: Finding, device: Device): FindingText {
   switch (finding.kind) {
-    case 'silent':
+    case 'noResponse':
     case 'syncFailed':
       if (finding.cause !== 'asleep') return CAUSE_TEXTS[finding.cause];
       return {

@@ -63,6 +63,6 @@ export function useDeviceRemoval(device: Device, onRemoved?: () => void): Remova
     confirmRemoval: () => void runAction(confirmRemoval),
     retryRemoval: () => void runAction(removeDevice),
     confirmForcedRemoval: () => void runAction(confirmForcedRemoval),
-    keepDevice: () => void runAction(() => removal.keep(device.id)),
+    keepDevice: () => void runAction(() => removal.cancel(device.id)),
   };
 }

@@ -22,11 +22,15 @@ type Row = [
 ];
 
 function createExchange(name: string, request: Row, reply: Row): Exchange {
-  const toRecord = ([hex, opcode, params]: Row) => ({
+  const createRecord = ([hex, opcode, params]: Row) => ({
     hex,
     message: { opcode, params } as AccessMessage,
   });
-  return { name, request: { ...toRecord(request), tid: request[3] }, reply: toRecord(reply) };
+  return {
+    name,
+    request: { ...createRecord(request), tid: request[3] },
+    reply: createRecord(reply),
+  };
 }
 
 const ctlServer = { elementAddress: 1, modelId: 0x1303 };

@@ -6,13 +6,13 @@ import { decodeBeacon, encodeSecureNetworkBeacon } from '../../../src/bluetooth/
 import { recorded } from '../fixtures/recordedBytes';
 import samples from '../fixtures/specificationSamples.json';
 
-function toCase({ section, netKey, keyRefresh, ivUpdate, ivIndex, beacon }) {
+function createCase({ section, netKey, keyRefresh, ivUpdate, ivIndex, beacon }) {
   const state = { isKeyRefreshActive: keyRefresh, isIvUpdateActive: ivUpdate, ivIndex };
   return { section, keys: deriveNetworkKeys(hexToBytes(netKey)), state, beacon };
 }
 
-const secureCases = samples.secureNetworkBeacons.map(toCase);
-const allCases = [...secureCases, ...samples.privateBeacons.map(toCase)];
+const secureCases = samples.secureNetworkBeacons.map(createCase);
+const allCases = [...secureCases, ...samples.privateBeacons.map(createCase)];
 
 test.each(secureCases)('encodes the beacon of section $section', ({ keys, state, beacon }) => {
   expect(bytesToHex(encodeSecureNetworkBeacon(keys, state))).toBe(beacon);

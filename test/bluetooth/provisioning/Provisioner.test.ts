@@ -16,7 +16,7 @@ describe('provision', () => {
       const { bench, node, nodeRadio } = createBench();
       nodeRadio.algorithms = [algorithm];
 
-      const { deviceKey } = await bench.resolve(bench.provision(node));
+      const { deviceKey } = await bench.resolvePromise(bench.provision(node));
 
       expect(node.credentials.deviceKey).toBe(bytesToHex(deviceKey));
     },
@@ -26,7 +26,7 @@ describe('provision', () => {
     const { bench, node, nodeRadio } = createBench();
     nodeRadio.attMtu = 23;
 
-    const { address } = await bench.resolve(bench.provision(node));
+    const { address } = await bench.resolvePromise(bench.provision(node));
 
     expect(node.address).toBe(address);
   });
@@ -40,14 +40,14 @@ describe('provision', () => {
     const { bench, node, nodeRadio } = createBench();
     nodeRadio.provisioningFaults.push(fault);
 
-    await expect(bench.resolve(bench.provision(node))).rejects.toMatchObject({ code });
+    await expect(bench.resolvePromise(bench.provision(node))).rejects.toMatchObject({ code });
     expect(node.isProvisioned).toBe(false);
   });
 
   test('rejects a device that demands out-of-band authentication', async () => {
     const { bench, node } = createBench({ requiresOob: true });
 
-    await expect(bench.resolve(bench.provision(node))).rejects.toMatchObject({
+    await expect(bench.resolvePromise(bench.provision(node))).rejects.toMatchObject({
       code: 'oobRequired',
     });
   });
@@ -58,7 +58,9 @@ describe('provision', () => {
       throw new Error('Disk full');
     };
 
-    await expect(bench.resolve(bench.provision(node, { saveNode }))).rejects.toThrow('Disk full');
+    await expect(bench.resolvePromise(bench.provision(node, { saveNode }))).rejects.toThrow(
+      'Disk full',
+    );
     expect(node.isProvisioned).toBe(false);
   });
 
@@ -66,7 +68,7 @@ describe('provision', () => {
     const { bench, node } = createBench();
     node.cutPower();
 
-    await expect(bench.resolve(bench.provision(node))).rejects.toMatchObject({
+    await expect(bench.resolvePromise(bench.provision(node))).rejects.toMatchObject({
       code: 'deviceNotFound',
     });
   });
@@ -75,7 +77,7 @@ describe('provision', () => {
     const { bench, node, nodeRadio } = createBench();
     nodeRadio.failingConnectCount = 2;
 
-    await bench.resolve(bench.provision(node));
+    await bench.resolvePromise(bench.provision(node));
 
     expect(node.isProvisioned).toBe(true);
   });
@@ -84,7 +86,7 @@ describe('provision', () => {
     const { bench, node, nodeRadio } = createBench();
     nodeRadio.failingConnectCount = 3;
 
-    await expect(bench.resolve(bench.provision(node))).rejects.toMatchObject({
+    await expect(bench.resolvePromise(bench.provision(node))).rejects.toMatchObject({
       code: 'connectionFailed',
     });
   });
@@ -95,7 +97,7 @@ describe('provision', () => {
       const { bench, node } = createBench();
       bench.clock.startTimer(delayMs, () => bench.central.setState('off'));
 
-      await expect(bench.resolve(bench.provision(node))).rejects.toMatchObject({
+      await expect(bench.resolvePromise(bench.provision(node))).rejects.toMatchObject({
         code: 'bluetoothUnavailable',
       });
       expect(bench.central.connectedNodes).toEqual([]);
@@ -108,7 +110,7 @@ describe('provision', () => {
       const { bench, node } = createBench();
       bench.clock.startTimer(delayMs, () => bench.transport.close());
 
-      await expect(bench.resolve(bench.provision(node))).rejects.toMatchObject({
+      await expect(bench.resolvePromise(bench.provision(node))).rejects.toMatchObject({
         code: 'disconnected',
       });
       await bench.clock.advanceTime(2000);
@@ -124,7 +126,7 @@ describe('prepareProvisioning', () => {
     await bench.clock.advanceTime(2000);
     expect(node.isConnected).toBe(true);
 
-    await bench.resolve(bench.provision(node));
+    await bench.resolvePromise(bench.provision(node));
 
     expect(bench.central.connectAttemptCount).toBe(1);
   });
@@ -147,7 +149,7 @@ describe('prepareProvisioning', () => {
     bench.central.dropConnections();
     await bench.clock.advanceTime(100);
 
-    await bench.resolve(bench.provision(node));
+    await bench.resolvePromise(bench.provision(node));
 
     expect(node.isProvisioned).toBe(true);
   });
@@ -157,7 +159,7 @@ describe('identifyUnprovisioned', () => {
   test('releases the device after it has blinked', async () => {
     const { bench, node } = createBench();
 
-    await bench.resolve(bench.transport.identifyUnprovisioned(node.uuid, 5));
+    await bench.resolvePromise(bench.transport.identifyUnprovisioned(node.uuid, 5));
     await bench.clock.advanceTime(4000);
     expect(node.isIdentifying).toBe(true);
 
@@ -167,7 +169,7 @@ describe('identifyUnprovisioned', () => {
 
   test('lets a blinking device be provisioned', async () => {
     const { bench, node } = createBench();
-    await bench.resolve(bench.transport.identifyUnprovisioned(node.uuid, 30));
+    await bench.resolvePromise(bench.transport.identifyUnprovisioned(node.uuid, 30));
 
     await bench.clock.resolvePromise(bench.provision(node), 5000);
 
@@ -178,9 +180,9 @@ describe('identifyUnprovisioned', () => {
 describe('a cached GATT table', () => {
   test('is refreshed on Android', async () => {
     const { bench, node } = createBench({ platform: 'android' });
-    await bench.resolve(bench.provision(node));
+    await bench.resolvePromise(bench.provision(node));
 
-    await bench.resolve(bench.transport.connectToNode(node.address));
+    await bench.resolvePromise(bench.transport.connectToNode(node.address));
 
     expect(bench.central.connectedNodes).toEqual([node]);
   });
@@ -188,10 +190,12 @@ describe('a cached GATT table', () => {
   test('is reported when iOS keeps it', async () => {
     const { bench, node } = createBench();
     bench.central.isServiceChangeIndicated = false;
-    await bench.resolve(bench.provision(node));
+    await bench.resolvePromise(bench.provision(node));
 
     const connection = bench.transport.connectToNode(node.address);
 
-    await expect(bench.resolve(connection)).rejects.toMatchObject({ code: 'staleGattCache' });
+    await expect(bench.resolvePromise(connection)).rejects.toMatchObject({
+      code: 'staleGattCache',
+    });
   });
 });

@@ -62,7 +62,7 @@ describe('the published exchange without out-of-band authentication', () => {
   const [sample] = samples.provisioning;
 
   /** Plays the device's published PDUs, except those that `replacements` has by name. */
-  function playDevice(replacements = {}) {
+  function replayDevicePdus(replacements = {}) {
     const script = [...sample.pdus];
     const sentPdus = [];
     let notify;
@@ -100,7 +100,7 @@ describe('the published exchange without out-of-band authentication', () => {
   }
 
   test("sends the provisioner's published PDUs", async () => {
-    const { sentPdus, result } = playDevice();
+    const { sentPdus, result } = replayDevicePdus();
 
     await result;
 
@@ -109,11 +109,11 @@ describe('the published exchange without out-of-band authentication', () => {
   });
 
   test('returns the published device key', async () => {
-    expect(bytesToHex((await playDevice().result).deviceKey)).toBe(sample.deviceKey);
+    expect(bytesToHex((await replayDevicePdus().result).deviceKey)).toBe(sample.deviceKey);
   });
 
   test('rejects a device that reflects the confirmation and the random value', async () => {
-    const { result } = playDevice({
+    const { result } = replayDevicePdus({
       confirmation: `05${sample.provisionerConfirmation}`,
       random: `06${sample.provisionerRandom}`,
     });
@@ -122,7 +122,7 @@ describe('the published exchange without out-of-band authentication', () => {
   });
 
   test('names the error code of Provisioning Failed', async () => {
-    await expect(playDevice({ random: '0904' }).result).rejects.toThrow('errorCode=4');
+    await expect(replayDevicePdus({ random: '0904' }).result).rejects.toThrow('errorCode=4');
   });
 });
 

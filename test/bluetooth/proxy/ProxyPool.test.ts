@@ -14,7 +14,7 @@ describe('proxy choice', () => {
     expect(bench.central.connectedNodes).toEqual([nodes[1]]);
   });
 
-  test('moves on from a proxy that refuses connections', async () => {
+  test('skips a proxy that refuses connections', async () => {
     const bench = new BleBench();
     const [strong, weak] = [-50, -75].map((rssi) => bench.addFixture({ rssi }));
     bench.radio.getNodeRadio(strong).failingConnectCount = Infinity;
@@ -24,7 +24,7 @@ describe('proxy choice', () => {
     expect(bench.central.connectedNodes).toEqual([weak]);
   });
 
-  test('moves on from a proxy whose IV index is behind', async () => {
+  test('skips a proxy whose IV index is behind', async () => {
     const bench = new BleBench();
     const [, current] = [-50, -75].map((rssi) => bench.addFixture({ rssi }));
     current.setIvIndex(5);
@@ -58,7 +58,7 @@ describe('proxy choice', () => {
 
     await bench.connect();
 
-    expect((await bench.resolve(bench.requestTtl(node))).src).toBe(node.address);
+    expect((await bench.resolvePromise(bench.requestTtl(node))).src).toBe(node.address);
   });
 
   test('stops scanning once connected', async () => {
@@ -101,7 +101,7 @@ describe.each([
     setAvailable(bench, true);
     await bench.waitForConnection();
 
-    expect((await bench.resolve(bench.requestTtl(node))).src).toBe(node.address);
+    expect((await bench.resolvePromise(bench.requestTtl(node))).src).toBe(node.address);
   });
 });
 
@@ -124,17 +124,17 @@ describe('a new node without the Proxy feature', () => {
     node.state.config.isProxyEnabled = false;
     bench.network.nonProxyAddresses.add(node.address);
     bench.transport.open(bench.network);
-    const release = await bench.resolve(bench.transport.connectToNode(node.address));
+    const release = await bench.resolvePromise(bench.transport.connectToNode(node.address));
     return { bench, node, release };
   }
 
   test('can be configured while no proxy is in range', async () => {
     const { bench, node } = await connectToNonProxy();
 
-    expect((await bench.resolve(bench.requestTtl(node))).src).toBe(node.address);
+    expect((await bench.resolvePromise(bench.requestTtl(node))).src).toBe(node.address);
   });
 
-  test('gives way to a proxy that comes into range', async () => {
+  test('is replaced by a proxy that comes into range', async () => {
     const { bench, release } = await connectToNonProxy();
     release();
 
@@ -149,7 +149,7 @@ describe('a new node without the Proxy feature', () => {
 
     const proxy = bench.addFixture();
 
-    expect((await bench.resolve(bench.requestTtl(proxy))).src).toBe(proxy.address);
+    expect((await bench.resolvePromise(bench.requestTtl(proxy))).src).toBe(proxy.address);
   });
 });
 
@@ -159,7 +159,7 @@ describe('direct links', () => {
     const proxy = bench.addFixture();
     await bench.connect();
     const nodes = Array.from({ length: count }, () => bench.addFixture({ hopCount: 3 }));
-    const releases = await bench.resolve(
+    const releases = await bench.resolvePromise(
       Promise.all(nodes.map((node) => bench.transport.connectToNode(node.address))),
     );
     await bench.clock.advanceTime(8000);
@@ -170,7 +170,7 @@ describe('direct links', () => {
     const { bench, nodes } = await connectToNewNodes(1);
     bench.radio.lossRate = 1;
 
-    expect((await bench.resolve(bench.requestTtl(nodes[0]))).src).toBe(nodes[0].address);
+    expect((await bench.resolvePromise(bench.requestTtl(nodes[0]))).src).toBe(nodes[0].address);
   });
 
   test('close when released', async () => {

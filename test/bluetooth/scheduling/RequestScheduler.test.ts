@@ -31,7 +31,7 @@ describe('pacing', () => {
   test('overflows neither proxy queue with many segmented replies', async () => {
     const { bench, nodes } = await createSite(30);
 
-    await bench.resolve(
+    await bench.resolvePromise(
       Promise.all(
         nodes.flatMap((node) => [requestComposition(bench, node), bench.requestTtl(node)]),
       ),
@@ -44,7 +44,7 @@ describe('pacing', () => {
   test('overflows no queue with a burst of live commands', async () => {
     const { bench, nodes } = await createSite(1);
 
-    await bench.resolve(
+    await bench.resolvePromise(
       Promise.all(
         Array.from({ length: 30 }, (_, level) =>
           bench.sendLevel(nodes[0], level, { priority: 'live' }),
@@ -60,7 +60,7 @@ describe('pacing', () => {
     const packets = listReceivedPackets(bench);
 
     const requests = nodes.map((node) => bench.requestTtl(node));
-    await bench.resolve(
+    await bench.resolvePromise(
       Promise.all([...requests, bench.sendLevel(nodes[0], 50, { priority: 'live' })]),
     );
 
@@ -76,10 +76,10 @@ describe('pacing', () => {
       bench.requestTtl(node, { priority: 'background' }),
     );
 
-    await bench.resolve(bench.requestTtl(nodes.at(-1), { priority: 'live' }));
+    await bench.resolvePromise(bench.requestTtl(nodes.at(-1), { priority: 'live' }));
 
     expect(packets.length).toBeLessThan(10);
-    await bench.resolve(Promise.all(backgroundRequests));
+    await bench.resolvePromise(Promise.all(backgroundRequests));
   });
 
   test('keeps one request in flight for all elements of a node', async () => {
@@ -89,7 +89,7 @@ describe('pacing', () => {
     bench.transport.onMessage(() => events.push('reply'));
     const lcRequest = { dst: nodes[1].address + 2, opcode: 'LIGHT_LC_MODE_GET', params: {} };
 
-    await bench.resolve(
+    await bench.resolvePromise(
       Promise.all([bench.requestTtl(nodes[1]), bench.transport.request(lcRequest)]),
     );
 
@@ -111,7 +111,7 @@ describe("when publications exceed the proxy's capacity", () => {
   test('every request is answered', async () => {
     const { bench, nodes } = await createBusySite();
 
-    const replies = await bench.resolve(
+    const replies = await bench.resolvePromise(
       Promise.all(nodes.map((node) => requestComposition(bench, node))),
     );
 
@@ -120,7 +120,7 @@ describe("when publications exceed the proxy's capacity", () => {
 
   test('publications are reported again after the requests', async () => {
     const { bench, nodes } = await createBusySite();
-    await bench.resolve(Promise.all(nodes.map((node) => bench.requestTtl(node))));
+    await bench.resolvePromise(Promise.all(nodes.map((node) => bench.requestTtl(node))));
 
     await bench.clock.advanceTime(20_000);
 
@@ -134,7 +134,7 @@ describe('retransmission', () => {
     for (const node of nodes.slice(1, 11)) node.cutPower();
     bench.radio.lossRate = 0.1;
 
-    const results = await bench.resolve(
+    const results = await bench.resolvePromise(
       Promise.allSettled(nodes.map((node) => bench.requestTtl(node))),
     );
 
@@ -147,7 +147,7 @@ describe('retransmission', () => {
     const { bench, nodes } = await createSite(100);
     bench.radio.lossRate = 0.2;
 
-    const replies = await bench.resolve(
+    const replies = await bench.resolvePromise(
       Promise.all(nodes.map((node) => requestComposition(bench, node))),
     );
 
@@ -161,7 +161,7 @@ describe('retransmission', () => {
     const packets = listReceivedPackets(bench);
     nodes[0].addFault({ effect: 'dropReply', count: 1 });
 
-    await bench.resolve(
+    await bench.resolvePromise(
       bench.transport.request({
         dst: nodes[0].address,
         opcode: 'LIGHT_LIGHTNESS_SET',
@@ -176,7 +176,7 @@ describe('retransmission', () => {
   test('starts the timeout at the first transmission', async () => {
     const { bench, nodes } = await createSite(40);
 
-    const replies = await bench.resolve(
+    const replies = await bench.resolvePromise(
       Promise.all(nodes.map((node) => bench.requestTtl(node, { timeoutMs: 1000 }))),
     );
 
@@ -201,7 +201,7 @@ describe('settling', () => {
     expect(results.map(({ reason }) => reason?.code)).toEqual(Array(11).fill('disconnected'));
   });
 
-  test("goes on with the node's next request after a cancellation", async () => {
+  test("continues with the node's next request after a cancellation", async () => {
     const { bench, nodes } = await createSite(1);
     const controller = new AbortController();
     const requests = [
@@ -211,7 +211,7 @@ describe('settling', () => {
 
     controller.abort();
 
-    expect(await bench.resolve(Promise.allSettled(requests))).toMatchObject([
+    expect(await bench.resolvePromise(Promise.allSettled(requests))).toMatchObject([
       { reason: { code: 'cancelled' } },
       { status: 'fulfilled' },
     ]);
@@ -222,7 +222,7 @@ describe('settling', () => {
     nodes.find((node) => !node.isConnected).cutPower();
     const { signal } = new AbortController();
 
-    await bench.resolve(
+    await bench.resolvePromise(
       Promise.allSettled(nodes.map((node) => bench.requestTtl(node, { signal }))),
     );
 
@@ -235,6 +235,6 @@ describe('settling', () => {
     failWrites(bench.network);
     await bench.connect();
 
-    await expect(bench.resolve(bench.requestTtl(node))).rejects.toThrow('Disk full');
+    await expect(bench.resolvePromise(bench.requestTtl(node))).rejects.toThrow('Disk full');
   });
 });

@@ -115,7 +115,7 @@ describe('receiving sample message 6', () => {
     });
   });
 
-  test('acknowledges the segments received when the rest stays out', async () => {
+  test('acknowledges the segments received when the rest does not arrive', async () => {
     const { clock, acknowledgments, receive } = createReceiver();
 
     receive(secondSegment);

@@ -119,7 +119,7 @@ describe.each(TRANSPORT_KINDS)('AddQueue over the %s transport', (transport) => 
     expect(listStates()).toEqual(['active']);
   });
 
-  it('waits while the app is in the background, and then goes on', async () => {
+  it('waits while the app is in the background, and then resumes', async () => {
     const { site, phone, startAdding, waitForQueue, listStates } = createSite();
     startAdding(site.mesh.addNodes('fixture', 3));
     await site.clock.waitUntil(() => listStates()[0] === 'verifying');
@@ -132,7 +132,7 @@ describe.each(TRANSPORT_KINDS)('AddQueue over the %s transport', (transport) => 
     expect(listStates()).toEqual(['active', 'active', 'active']);
   });
 
-  it('goes on with its rows when the zone is closed and opened again', async () => {
+  it('resumes its rows when the zone is closed and opened again', async () => {
     const { site, phone, startAdding, listStates } = createSite();
     const { zoneId } = phone.session;
     startAdding(site.mesh.addNodes('fixture', 3));
@@ -189,7 +189,7 @@ describe.each(TRANSPORT_KINDS)('AddQueue over the %s transport', (transport) => 
     expect(replacement.getLight().level).toBe(100);
   });
 
-  it('keeps one record, with its name and group, for a device that was reset by hand', async () => {
+  it('keeps one record, with its name and group, for a device that was factory-reset', async () => {
     const { site, phone } = createSite();
     const node = site.mesh.addNode('fixture');
     const groupId = await site.commissionGroup(phone, 'Office', [node]);

@@ -1,5 +1,5 @@
-import { exportZoneFile, importAndOpenZone } from '../../stores/fileTransfer';
-import { createTestRoom, MINUTE_MS, TIMEOUT_S } from './testRoom';
+import { exportZoneFile, importAndOpenZone } from '../../support/fileTransfer';
+import { createTestRoom, MINUTE_MS, TIMEOUT_S } from '../../support/testRoom';
 
 test.each([
   ['level', (light) => (light.state.lc.properties.runLevel = 90)],
@@ -7,20 +7,23 @@ test.each([
     'colour temperature',
     (light) => Object.assign(light.state.light.cctK, { from: 6500, to: 6500 }),
   ],
-])('a scene is stored again when another phone changed its %s just before', async (_, disturb) => {
-  const office = await createTestRoom({ kinds: ['fixture'] });
-  const [light] = office.lights;
-  const { sentMessages } = office.phone.fakeTransport;
-  office.createScene(40, 3000);
-  await office.clock.waitUntil(() => sentMessages.at(-1)?.opcode === 'SCENE_STORE');
+])(
+  'a scene is stored again when another phone changed its %s just before',
+  async (_, changeLight) => {
+    const office = await createTestRoom({ kinds: ['fixture'] });
+    const [light] = office.lights;
+    const { sentMessages } = office.phone.fakeTransport;
+    office.createScene(40, 3000);
+    await office.clock.waitUntil(() => sentMessages.at(-1)?.opcode === 'SCENE_STORE');
 
-  disturb(light);
-  await office.waitForSync();
+    changeLight(light);
+    await office.waitForSync();
 
-  expect(light.state.scenes[1]).toMatchObject({ cctK: 3000, properties: { runLevel: 40 } });
-});
+    expect(light.state.scenes[1]).toMatchObject({ cctK: 3000, properties: { runLevel: 40 } });
+  },
+);
 
-test('a scene is stored again when another phone changed the light and then put it back', async () => {
+test('a scene is stored again when another phone changed the light and then restored it', async () => {
   const office = await createTestRoom({ kinds: ['fixture'] });
   const [light] = office.lights;
   const { sentMessages } = office.phone.fakeTransport;

@@ -1,5 +1,5 @@
 import { DEFAULT_CIRCADIAN_POINTS } from '../../../src/domain/automation/circadianEdits';
-import { createTestRoom, MINUTE_MS, TIMEOUT_S } from './testRoom';
+import { createTestRoom, MINUTE_MS, TIMEOUT_S } from '../../support/testRoom';
 
 const enterBackground = ({ phone }) => phone.system.setForeground(false);
 const closeZone = ({ phone }) => phone.app.closeZone();

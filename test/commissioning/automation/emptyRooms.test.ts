@@ -1,4 +1,4 @@
-import { createTestRoom, getTimeMs, UNTIL_VACANT_MS } from './testRoom';
+import { createTestRoom, getTimeMs, UNTIL_VACANT_MS } from '../../support/testRoom';
 
 describe('a group with a vacancy level, an off timer and an on timer', () => {
   async function createCorridor() {

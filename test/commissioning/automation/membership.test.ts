@@ -5,7 +5,7 @@ import {
   listScheduledEntries,
   MINUTE_MS,
   recallScene,
-} from './testRoom';
+} from '../../support/testRoom';
 
 describe.each([
   [

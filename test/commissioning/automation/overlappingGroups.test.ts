@@ -1,4 +1,4 @@
-import { createTestRoom } from './testRoom';
+import { createTestRoom } from '../../support/testRoom';
 
 /** "Floor" has no sensors of its own, and holds the lights of "Office" and a wall switch. */
 async function createFloor() {

@@ -1,4 +1,4 @@
-import { createTestRoom, MINUTE_MS } from './testRoom';
+import { createTestRoom, MINUTE_MS } from '../../support/testRoom';
 
 describe('a preview', () => {
   test('shows the entry on the lights, and restores them when it ends', async () => {

@@ -1,4 +1,4 @@
-import { createTestRoom } from './testRoom';
+import { createTestRoom } from '../../support/testRoom';
 
 function findViolation(edit) {
   try {

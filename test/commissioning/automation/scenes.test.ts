@@ -6,7 +6,7 @@ import {
   MINUTE_MS,
   recallScene,
   sampleOverTime,
-} from './testRoom';
+} from '../../support/testRoom';
 
 async function dimManually({ clock, session, groupId }, level) {
   session.lights.setLevel({ type: 'group', id: groupId }, level);
@@ -45,7 +45,7 @@ describe.each(TRANSPORT_KINDS)('over the %s transport', (transport) => {
   });
 });
 
-describe('storing a scene puts back', () => {
+describe('storing a scene restores', () => {
   test.each([
     ['a dark room', async () => undefined],
     ['a manual level', (office) => dimManually(office, 55)],
@@ -114,7 +114,7 @@ test('a recall right after saving waits for the scene to be stored', async () =>
 });
 
 test.each(['fixture', 'oneElementFixture'])(
-  'a level command that reaches a %s just before Scene Store does not spoil the scene',
+  'a level command that reaches a %s just before Scene Store does not corrupt the scene',
   async (kind) => {
     const office = await createTestRoom({ kinds: [kind] });
     const [light] = office.lights;
@@ -223,7 +223,7 @@ test('a timeout that is changed while a scene is being stored reaches the scene'
   expect(office.lights[0].state.scenes[1].properties.runTimeMs).toBe(60_000);
 });
 
-test('a light without colour temperature or scenes does what it can', async () => {
+test('a light without colour temperature or scenes takes the part of a scene that it supports', async () => {
   const office = await createTestRoom({ kinds: ['dimmableFixture', 'onOffFixture'] });
   const sceneId = office.createScene(40);
   await office.waitForSync();

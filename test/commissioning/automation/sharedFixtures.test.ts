@@ -1,5 +1,5 @@
 import { ModelId } from '../../../src/mesh/models';
-import { createTestRoom, listScheduledEntries, MINUTE_MS } from './testRoom';
+import { createTestRoom, listScheduledEntries, MINUTE_MS } from '../../support/testRoom';
 
 async function importZone({ site, clock, phone, zoneId }) {
   await clock.resolvePromise(phone.app.library.exportZone(zoneId));

@@ -1,4 +1,4 @@
-import { createTestRoom } from './testRoom';
+import { createTestRoom } from '../../support/testRoom';
 
 it('shows a dark light as off as soon as its scene has been stored', async () => {
   const { session, lights, getDeviceId, createScene, waitForSync } = await createTestRoom();

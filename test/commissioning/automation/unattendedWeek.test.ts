@@ -7,7 +7,7 @@ import {
   MINUTE_MS,
   sampleOverTime,
   UNTIL_VACANT_MS,
-} from './testRoom';
+} from '../../support/testRoom';
 
 const WEEK_DAY_INDEXES = [1, 2, 3, 4, 5, 6, 7];
 const MONDAY_WEDNESDAY_SUNDAY = 0b1000101;

@@ -1,4 +1,4 @@
-import { createTestRoom, MINUTE_MS } from '../automation/testRoom';
+import { createTestRoom, MINUTE_MS } from '../../support/testRoom';
 
 async function calibrate({ clock, session, groupId }) {
   await clock.resolvePromise(session.calibration.start(groupId));

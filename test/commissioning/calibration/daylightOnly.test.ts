@@ -1,5 +1,5 @@
 import { updateDevice } from '../../../src/domain/deviceEdits';
-import { createTestRoom, DAY_MS, getTimeMs, HOUR_MS, MINUTE_MS } from '../automation/testRoom';
+import { createTestRoom, DAY_MS, getTimeMs, HOUR_MS, MINUTE_MS } from '../../support/testRoom';
 
 const ON_BUTTON = 1;
 const OFF_BUTTON = 2;
@@ -104,7 +104,7 @@ describe('a calibrated group with a wall switch and without motion sensors', () 
     expect(office.getLevels()).toEqual([0]);
   });
 
-  it('reports the lights that cannot hold their level for ever', async () => {
+  it('reports the lights that cannot hold their level indefinitely', async () => {
     const { session, groupId } = await createDaylightRoom(['wallSwitch']);
 
     expect(session.groups.getSensorLimitations(groupId)).toMatchObject({ withHoldTimeLimit: 1 });

@@ -12,7 +12,7 @@ async function createRoom(transport) {
 }
 
 describe.each(TRANSPORT_KINDS)('StatePoller over the %s transport', (transport) => {
-  it('knows the state of lights that have just been added', async () => {
+  it('reads the state of lights that have just been added', async () => {
     const room = await createRoom(transport);
     expect(room.getGroup()).toMatchObject({ level: 0, lightCount: 3, control: 'automatic' });
   });

@@ -1,4 +1,4 @@
-import { createTestRoom, HOUR_MS, MINUTE_MS } from '../automation/testRoom';
+import { createTestRoom, HOUR_MS, MINUTE_MS } from '../../support/testRoom';
 
 async function createBatteryRoom() {
   const office = await createTestRoom({ kinds: ['fixture', 'batteryCeilingSensor'] });

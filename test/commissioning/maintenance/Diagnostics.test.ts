@@ -38,7 +38,7 @@ describe('Diagnostics', () => {
     const { phone, node, deviceId, checkDevice } = await createRoom();
     node.cutPower();
 
-    expect(await checkDevice()).toEqual([{ kind: 'silent', cause: 'notResponding' }]);
+    expect(await checkDevice()).toEqual([{ kind: 'noResponse', cause: 'notResponding' }]);
     expect(phone.session.devices.listDeviceIds('needsAttention')).toEqual([deviceId]);
   });
 
@@ -46,7 +46,7 @@ describe('Diagnostics', () => {
     const { node, checkDevice } = await createRoom();
     node.factoryReset();
 
-    expect(await checkDevice()).toEqual([{ kind: 'silent', cause: 'wasReset' }]);
+    expect(await checkDevice()).toEqual([{ kind: 'noResponse', cause: 'wasReset' }]);
   });
 
   it('reports a fault', async () => {

@@ -1,4 +1,4 @@
-import { createTestRoom, HOUR_MS, recallScene, UNTIL_VACANT_MS } from '../automation/testRoom';
+import { createTestRoom, HOUR_MS, recallScene, UNTIL_VACANT_MS } from '../../support/testRoom';
 
 const ON_BUTTON = 1;
 

@@ -1,5 +1,5 @@
 import { ModelId } from '../../../src/mesh/models';
-import { createTestRoom, MINUTE_MS } from '../automation/testRoom';
+import { createTestRoom, MINUTE_MS } from '../../support/testRoom';
 
 it.each([
   ['at once', 100],

@@ -127,7 +127,7 @@ describe('SyncEngine', () => {
     expect(sync.lastSyncedAt).toBeGreaterThan(lastSyncedAt ?? Infinity);
   });
 
-  it('keeps a sleeping sensor waiting, and syncs it when it is heard', async () => {
+  it('keeps a sleeping sensor waiting, and syncs it after its next message', async () => {
     const { site, phone, nodes, deviceIds, sync } = await createRoom([
       'fixture',
       'batteryCeilingSensor',

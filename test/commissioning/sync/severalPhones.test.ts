@@ -1,6 +1,6 @@
 import { ensureUnicastBlock } from '../../../src/commissioning/adding/unicastBlocks';
 import { SeededRandom } from '../../fakes/SeededRandom';
-import { exportZoneFile, importAndOpenZone } from '../../stores/fileTransfer';
+import { exportZoneFile, importAndOpenZone } from '../../support/fileTransfer';
 import type { TestPhone } from '../../support/TestPhone';
 import { createTestSite, findDevice, type TestSite } from '../../support/testSite';
 
@@ -9,7 +9,7 @@ async function transferZone(site: TestSite, sender: TestPhone, receiver: TestPho
 }
 
 describe('sync with several phones', () => {
-  async function createCrew() {
+  async function createTwoPhones() {
     const site = createTestSite({ transport: 'fake' });
     const first = site.createPhoneWithZone();
     const nodes = site.mesh.addNodes('fixture', 2);
@@ -25,7 +25,7 @@ describe('sync with several phones', () => {
   }
 
   it("leaves the other phone's setting alone when its own user changes another", async () => {
-    const { site, first, second, nodes, groupId, setTimeoutS } = await createCrew();
+    const { site, first, second, nodes, groupId, setTimeoutS } = await createTwoPhones();
     await setTimeoutS(first, 300);
 
     second.session.groups.updateSensorSettings(groupId, { turnOnLevel: 70 });
@@ -35,7 +35,7 @@ describe('sync with several phones', () => {
   });
 
   it('only reads back what a merge brings when the devices already hold it', async () => {
-    const { site, first, second, setTimeoutS } = await createCrew();
+    const { site, first, second, setTimeoutS } = await createTwoPhones();
     await setTimeoutS(first, 300);
     second.fakeTransport.sentMessages.length = 0;
 
@@ -57,7 +57,7 @@ describe('sync with several phones', () => {
     }
 
     it('writes no setting that the devices already hold', async () => {
-      const { site, first, second, setTimeoutS } = await createCrew();
+      const { site, first, second, setTimeoutS } = await createTwoPhones();
       await setTimeoutS(first, 300);
 
       const opcodes = await mergeIntoClosedZone(site, second, await exportZoneFile(site, first));
@@ -66,7 +66,7 @@ describe('sync with several phones', () => {
     });
 
     it('writes no setting that the other phone sent after its export', async () => {
-      const { site, first, second, groupId } = await createCrew();
+      const { site, first, second, groupId } = await createTwoPhones();
       const resumeSync = await first.session.sync.pauseDevices([
         ...first.session.data.devices.keys(),
       ]);
@@ -81,7 +81,7 @@ describe('sync with several phones', () => {
     });
 
     it('does not store again a scene that the other phone has stored', async () => {
-      const { site, first, second, groupId } = await createCrew();
+      const { site, first, second, groupId } = await createTwoPhones();
       first.session.scenes.create({ name: 'Talk', entries: [{ groupId, level: 40, cctK: 3000 }] });
       await site.waitForSync(first);
 
@@ -92,7 +92,7 @@ describe('sync with several phones', () => {
     });
 
     it('lets the user choose about a value that is newer than the file', async () => {
-      const { site, first, second, nodes, setTimeoutS } = await createCrew();
+      const { site, first, second, nodes, setTimeoutS } = await createTwoPhones();
       await setTimeoutS(first, 300);
       const file = await exportZoneFile(site, first);
       await setTimeoutS(first, 600);
@@ -105,7 +105,7 @@ describe('sync with several phones', () => {
     });
 
     it("replaces this phone's own value when the merge has chosen the other's", async () => {
-      const { site, first, second, nodes, setTimeoutS } = await createCrew();
+      const { site, first, second, nodes, setTimeoutS } = await createTwoPhones();
       await setTimeoutS(first, 240);
       await setTimeoutS(first, 270);
       await setTimeoutS(first, 300);
@@ -118,7 +118,7 @@ describe('sync with several phones', () => {
   });
 
   it('repairs a device that the other phone added before it knew of a change', async () => {
-    const { site, first, second, groupId, setTimeoutS } = await createCrew();
+    const { site, first, second, groupId, setTimeoutS } = await createTwoPhones();
     const node = site.mesh.addNode('fixture');
     await site.addDevices(first, [node], groupId);
     await setTimeoutS(second, 300);
@@ -136,12 +136,12 @@ describe('sync with several phones', () => {
   }
 
   async function createThreePhones() {
-    const crew = await createCrew();
-    const third = crew.site.createPhone();
-    await transferZone(crew.site, crew.first, third);
-    await crew.site.waitForSync(third);
-    await claimSeededBlock(crew.site, crew.second);
-    return { ...crew, third, added: crew.site.mesh.addNodes('oneElementFixture', 2) };
+    const phones = await createTwoPhones();
+    const third = phones.site.createPhone();
+    await transferZone(phones.site, phones.first, third);
+    await phones.site.waitForSync(third);
+    await claimSeededBlock(phones.site, phones.second);
+    return { ...phones, third, added: phones.site.mesh.addNodes('oneElementFixture', 2) };
   }
 
   it('avoids an address block in which an unknown device answers', async () => {

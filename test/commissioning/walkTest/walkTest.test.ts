@@ -1,6 +1,6 @@
 import { WALK_TEST_TIMEOUT_S } from '../../../src/commissioning/walkTest/walkTestSettings';
 import { StorageError } from '../../../src/storage/errors';
-import { createTestRoom, MINUTE_MS, TIMEOUT_S } from '../automation/testRoom';
+import { createTestRoom, MINUTE_MS, TIMEOUT_S } from '../../support/testRoom';
 
 async function startWalkTest({ clock, session, groupId }) {
   await clock.resolvePromise(session.walkTest.start(groupId));
@@ -60,7 +60,7 @@ test.each([
   ['Cancel', ({ session }) => session.walkTest.cancel()],
   ['a crash', (office) => office.restartPhone()],
   ['a lost connection', ({ phone }) => phone.central.dropConnections()],
-])('the real timeouts come back after %s', async (_, endWalkTest) => {
+])('the real timeouts are restored after %s', async (_, endWalkTest) => {
   const office = await createTestRoom({ transport: 'ble' });
   await startWalkTest(office);
   expect(listTimeoutsS(office)).toEqual([WALK_TEST_TIMEOUT_S, WALK_TEST_TIMEOUT_S]);
@@ -95,7 +95,7 @@ test('a scene that is saved during the test does not capture the short timeout',
   expect(office.lights[0].state.scenes[1].properties.runTimeMs).toBe(TIMEOUT_S * 1000);
 });
 
-test('polling goes on after a request that a full disk kept from being sent', async () => {
+test('polling continues after a request that a full disk kept from being sent', async () => {
   const office = await createTestRoom();
   await startWalkTest(office);
   const request = jest.spyOn(office.phone.services.transport, 'request');

@@ -10,7 +10,7 @@ import {
 import { changeGroupMembers, deleteGroup, updateGroup } from '../../../src/domain/groupEdits';
 import { mergeStates } from '../../../src/domain/merge/mergeStates';
 import { runStepsSync } from '../../../src/runtime/steps';
-import { createFurnishedPhone } from '../../storage/DataPhone';
+import { createPopulatedPhone } from '../../support/DataPhone';
 
 const PARAMETERS = { seed: 20270111, numRuns: 60 };
 
@@ -112,7 +112,7 @@ const historyArbitrary = fc.array(
 
 function checkProperty(assertProperty) {
   const property = fc.property(historyArbitrary, (history) => {
-    const creator = createFurnishedPhone();
+    const creator = createPopulatedPhone();
     const phones = [creator, creator.createPeer(2), creator.createPeer(3)];
     for (const { phoneIndex, editName, number } of history)
       EDITS[editName](phones[phoneIndex], number, phones);

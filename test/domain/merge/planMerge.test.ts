@@ -2,11 +2,11 @@ import { editTimer } from '../../../src/domain/automation/timerEdits';
 import { deleteDevice, updateDevice } from '../../../src/domain/deviceEdits';
 import { deleteGroup, updateGroup } from '../../../src/domain/groupEdits';
 import { createMeshNetwork } from '../../../src/storage/meshNetwork';
-import { createFurnishedPhone } from '../../storage/DataPhone';
+import { createPopulatedPhone } from '../../support/DataPhone';
 
 /** The second phone's clock is later, so what it creates is the newer of two records. */
-async function createCrew() {
-  const local = createFurnishedPhone();
+async function createTwoPhones() {
+  const local = createPopulatedPhone();
   const remote = local.createPeer(2);
   await remote.clock.advanceTime(1000);
   const [office, corridor] = local.data.groups.values();
@@ -17,7 +17,7 @@ async function createCrew() {
 
 describe('edits', () => {
   test("keeps one phone's rename and the other's timeout", async () => {
-    const { local, remote, office, merge } = await createCrew();
+    const { local, remote, office, merge } = await createTwoPhones();
     local.commit(updateGroup(office.id, { name: 'Studio' }));
     remote.commit(updateGroup(office.id, { occupancyTimeoutS: 120 }));
     merge();
@@ -28,7 +28,7 @@ describe('edits', () => {
   });
 
   test('takes the value with the higher revision', async () => {
-    const { local, remote, light, merge } = await createCrew();
+    const { local, remote, light, merge } = await createTwoPhones();
     local.commit(updateDevice(light.id, { name: 'Earlier' }));
     remote.addDevice();
     remote.commit(updateDevice(light.id, { name: 'Later' }));
@@ -37,7 +37,7 @@ describe('edits', () => {
   });
 
   test("takes a timer's target and action from the same phone", async () => {
-    const { local, remote, office, merge } = await createCrew();
+    const { local, remote, office, merge } = await createTwoPhones();
     const { id } = [...local.data.timers.values()].find((timer) => timer.targetId === office.id);
     const [sceneId] = local.data.scenes.keys();
     local.commit(
@@ -54,7 +54,7 @@ describe('edits', () => {
   });
 
   test("takes a walk test's results from the same phone", async () => {
-    const { local, remote, office, light, merge } = await createCrew();
+    const { local, remote, office, light, merge } = await createTwoPhones();
     const update = { type: 'update', collection: 'walkTests', id: office.id };
     const sensors = [{ deviceId: light.id, detectionCount: 0 }];
     local.commit({ ...update, fields: { finishedAt: 1, sensors } });
@@ -65,7 +65,7 @@ describe('edits', () => {
   });
 
   test('does not bring back a removed device from an older file, and keeps its key', async () => {
-    const { local, light, merge } = await createCrew();
+    const { local, light, merge } = await createTwoPhones();
     local.commit(...deleteDevice(local.data, light.id));
     merge();
     expect([local.data.devices.has(light.id), local.data.removedDevices.get(light.id)]).toEqual([
@@ -75,7 +75,7 @@ describe('edits', () => {
   });
 
   test('exports again after a device joined a group that the other phone deleted', async () => {
-    const { local, remote, corridor, merge } = await createCrew();
+    const { local, remote, corridor, merge } = await createTwoPhones();
     local.commit(...deleteGroup(local.data, corridor.id));
     const device = remote.addDevice({ groupIds: [corridor.id] });
     merge();
@@ -85,7 +85,7 @@ describe('edits', () => {
 
 describe('preview', () => {
   test('lists what is added, changed and removed', async () => {
-    const { remote, light, office, merge } = await createCrew();
+    const { remote, light, office, merge } = await createTwoPhones();
     remote.addGroup('Lobby');
     remote.commit(
       updateGroup(office.id, { occupancyTimeoutS: 120 }),
@@ -100,7 +100,7 @@ describe('preview', () => {
   });
 
   test('reports no change for a file that was imported before', async () => {
-    const { remote, merge } = await createCrew();
+    const { remote, merge } = await createTwoPhones();
     remote.addDevice();
     merge();
     expect(merge().hasChanges).toBe(false);
@@ -109,7 +109,7 @@ describe('preview', () => {
 
 describe('statuses', () => {
   test("takes a new device's confirmed settings from the file", async () => {
-    const { local, remote, merge } = await createCrew();
+    const { local, remote, merge } = await createTwoPhones();
     const { id } = remote.addDevice();
     remote.document.statuses.update(id, { confirmed: { appKey: true } });
     merge();
@@ -117,7 +117,7 @@ describe('statuses', () => {
   });
 
   test('marks a setting that the phones confirmed differently as unknown', async () => {
-    const { local, remote, light, merge } = await createCrew();
+    const { local, remote, light, merge } = await createTwoPhones();
     remote.commit(updateDevice(light.id, { disableMotion: true }));
     remote.document.statuses.update(light.id, { confirmed: { appKey: true, defaultTtl: 5 } });
     merge();
@@ -130,7 +130,7 @@ describe('statuses', () => {
 
 describe('conflicts', () => {
   test('marks the newer of two devices whose elements overlap', async () => {
-    const { local, remote, merge } = await createCrew();
+    const { local, remote, merge } = await createTwoPhones();
     const older = local.addDevice({ name: 'Older', elementCount: 3 });
     const newer = remote.addDevice({ name: 'Newer', unicastAddress: older.unicastAddress + 2 });
     expect(merge().conflicts).toMatchObject([
@@ -144,7 +144,7 @@ describe('conflicts', () => {
   });
 
   test('moves the newer of two groups to free addresses', async () => {
-    const { local, remote, merge } = await createCrew();
+    const { local, remote, merge } = await createTwoPhones();
     const older = local.addGroup('Older');
     const newer = remote.addGroup('Newer', { groupAddress: older.sensorAddress });
     expect(merge().conflicts).toMatchObject([{ kind: 'groupAddress', name: 'Newer' }]);
@@ -152,7 +152,7 @@ describe('conflicts', () => {
   });
 
   test('numbers the newer of two groups with one name', async () => {
-    const { local, remote, merge } = await createCrew();
+    const { local, remote, merge } = await createTwoPhones();
     local.addGroup('Lobby');
     const newer = remote.addGroup('lobby');
     merge();
@@ -160,7 +160,7 @@ describe('conflicts', () => {
   });
 
   test('renumbers the newer of two scenes', async () => {
-    const { local, remote, office, merge } = await createCrew();
+    const { local, remote, office, merge } = await createTwoPhones();
     const { sceneNumber } = local.addScene('Older', [office]);
     const newer = remote.addScene('Newer', [office], { sceneNumber });
     expect(merge().conflicts).toMatchObject([{ kind: 'sceneNumber', name: 'Newer' }]);
@@ -168,7 +168,7 @@ describe('conflicts', () => {
   });
 
   test('keeps the later record of a device that two phones added, with its bindings', async () => {
-    const { local, remote, wallSwitch, merge } = await createCrew();
+    const { local, remote, wallSwitch, merge } = await createTwoPhones();
     const older = local.addDevice();
     const bindingId = `${wallSwitch.id}:1`;
     local.commit({
@@ -186,7 +186,7 @@ describe('conflicts', () => {
   });
 
   test('replaces a source address that the other phone also used', async () => {
-    const { local, remote, merge } = await createCrew();
+    const { local, remote, merge } = await createTwoPhones();
     const network = createMeshNetwork(local.document, local.random);
     const address = network.getSourceAddress();
     remote.addDevice();

@@ -2,9 +2,9 @@ import { RuleError } from '../../../src/domain/errors';
 import { applyTemplate } from '../../../src/domain/templates/applyTemplate';
 import { createTemplate } from '../../../src/domain/templates/template';
 import { runStepsSync } from '../../../src/runtime/steps';
-import { createFurnishedPhone, DataPhone } from '../../storage/DataPhone';
+import { createPopulatedPhone, DataPhone } from '../../support/DataPhone';
 
-const source = createFurnishedPhone();
+const source = createPopulatedPhone();
 const template = createTemplate(source.data, { id: 'template', name: 'Office', createdAt: 0 });
 
 function createTarget(...groupNames) {

@@ -13,7 +13,7 @@ import type { RadioLog } from './RadioLog';
 
 /** An upper transport PDU. It is decrypted once per key, however many nodes receive it. */
 export class EncryptedMessage {
-  /** Set once the mesh has been told of the message. */
+  /** Set once the message has been announced to the mesh. */
   isAnnounced = false;
   private readonly results = new Map<AccessKey, DecodedAccessMessage | null>();
 

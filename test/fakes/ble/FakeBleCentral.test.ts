@@ -30,7 +30,7 @@ const APP_KEY_ADD: AccessMessage = {
   params: { netKeyIndex: 0, appKeyIndex: 0, appKey: APP_KEY },
 };
 
-/** A phone that writes PDUs by hand, so that it can break the rules that the app's stack keeps. */
+/** A phone that writes raw PDUs, so that it can break the rules that the app's stack keeps. */
 function createSite(platform: PhonePlatform = 'ios') {
   const bench = new TestBench();
   const { clock } = bench;

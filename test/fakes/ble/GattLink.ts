@@ -93,14 +93,14 @@ export class GattLink implements BleConnection {
     for (const pdu of this.segmentAndRecord(message)) this.client.onNotification(pdu);
   }
 
-  /** Ends the connection at once, and tells the phone unless it asked for that. */
+  /** Ends the connection at once, and notifies the phone unless it requested that. */
   drop(): void {
     if (!this.isOpen) return;
     this.close();
     if (!this.disconnection) this.client.onDisconnect();
   }
 
-  /** Ends the connection without telling the phone. */
+  /** Ends the connection without notifying the phone. */
   close(): void {
     if (!this.isOpen) return;
     this.isOpen = false;

@@ -109,7 +109,7 @@ export class NodeRadio {
     });
   }
 
-  /** Forgets the messages in progress, as a power cut or a reset does. */
+  /** Discards the messages in progress, as a power cut or a reset does. */
   clearTransfers(): void {
     this.segmentReceiver.clear();
     this.segmentSender.clear();

@@ -24,7 +24,7 @@ interface Transfer {
 
 /** Sends a node's segmented messages one at a time, each up to three times. */
 export class SegmentSender {
-  /** A message is created when its turn comes, because that takes its sequence number. */
+  /** A message is created when it is dequeued, because that takes its sequence number. */
   private readonly queue: (() => SegmentedMessage)[] = [];
   private transfer: Transfer | null = null;
   private cancelTimer: CancelTimer | null = null;

@@ -30,7 +30,7 @@ export function findPeripheral(
   return radio.mesh.findNodeByUuid(peripheralId.slice(PERIPHERAL_ID_PREFIX.length));
 }
 
-/** Returns null while the phone hears no connectable advertisement from `node`. */
+/** Returns null while the phone receives no connectable advertisement from `node`. */
 export function getAdvertisementKind(
   radio: SimulatedRadio,
   node: SimulatedNode,

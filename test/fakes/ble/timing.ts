@@ -9,7 +9,7 @@ export const DEFAULT_ATT_MTU = 33;
 export const CONNECT_DURATION_MS = 1000;
 export const MAX_CONNECTION_COUNT = 3;
 export const GATT_REFRESH_DURATION_MS = 1000;
-/** How long the phone takes to notice that a node has gone silent. */
+/** How long the phone takes to detect a lost link. */
 export const SUPERVISION_TIMEOUT_MS = 1000;
 export const P256_DURATION_MS = 1000;
 /** For an unprovisioned device and for Node Identity. */

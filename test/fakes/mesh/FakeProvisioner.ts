@@ -14,7 +14,7 @@ const DEVICE_SEARCH_TIMEOUT_MS = 10_000;
 /** Connecting and the provisioning exchange, each as a number of one-way delays. */
 const CONNECT_DELAY_COUNT = 4;
 const EXCHANGE_DELAY_COUNT = 12;
-/** A phone hears no advertisement from a node that is further away than this. */
+/** A phone receives no advertisement from a node that is further away than this. */
 const MAX_ADVERTISING_HOP_COUNT = 1;
 
 /** The scanning and provisioning of `FakeMeshTransport`. */
@@ -106,9 +106,9 @@ export class FakeProvisioner {
     const { uuid, name, rssi, credentials, isAdvertisingIdentity } = node;
     if (!node.isListening) return null;
     if (credentials === null) return { kind: 'unprovisioned', uuid, name, rssi };
-    const isHeard = node.hopCount <= MAX_ADVERTISING_HOP_COUNT;
+    const isInRange = node.hopCount <= MAX_ADVERTISING_HOP_COUNT;
     const isAdvertising = node.isProxyEnabled || isAdvertisingIdentity;
-    if (!isHeard || !isAdvertising || credentials.netKey !== this.connection.netKey) return null;
+    if (!isInRange || !isAdvertising || credentials.netKey !== this.connection.netKey) return null;
     return { kind: 'provisioned', address: isAdvertisingIdentity ? node.address : null, rssi };
   }
 }

@@ -99,7 +99,7 @@ describe('power', () => {
     expect(node.isBound(ModelId.ctlServer)).toBe(expected);
   });
 
-  test('a battery sensor stops answering when it falls asleep', async () => {
+  test('a battery sensor stops answering when it sleeps', async () => {
     const bench = new TestBench();
     const node = bench.addBoundNode('batteryCeilingSensor');
 
@@ -149,7 +149,7 @@ describe('buttons', () => {
   });
 });
 
-test('a mesh restored from JSON goes on with its timeouts', async () => {
+test('a mesh restored from JSON continues its timeouts', async () => {
   const bench = new TestBench();
   bench.addAutomaticFixture().triggerMotion();
   const restored = new SimulatedMesh(bench.clock, new SeededRandom(2));

@@ -53,7 +53,7 @@ export interface NodeTime {
   utcOffsetMinutes: number;
 }
 
-/** Everything that a node remembers, as plain JSON. A level is a percentage of Lightness Actual. */
+/** The whole state of a node, as plain JSON. A level is a percentage of Lightness Actual. */
 export interface NodeState {
   credentials: Credentials | null;
   config: NodeConfig;
@@ -89,7 +89,7 @@ export interface NodeState {
   zoneChange: { newUtcOffsetMinutes: number; changeTimeMs: number } | null;
   /** Keyed by button number. */
   buttonActions: Record<number, { action: ButtonAction; sceneNumber: number }>;
-  /** Keyed by button number: whether the button's target is on, as far as the switch knows. */
+  /** Keyed by button number: whether the button's target is on, according to its last status. */
   buttonTargetsOn: Record<number, boolean>;
 }
 

@@ -4,13 +4,13 @@ import { BleErrorCode, ScanMode, State } from 'react-native-ble-plx';
 import { PlxBleCentral } from '../../../src/platform/ble/PlxBleCentral';
 import { systemClock, waitFor } from '../../../src/runtime/clock';
 import { FakePhoneSystem } from '../../fakes/FakePhoneSystem';
-import { PROVISIONING_SERVICE, PROXY_SERVICE, StandInManager } from './StandInManager';
+import { PROVISIONING_SERVICE, PROXY_SERVICE, FakeBleManager } from './FakeBleManager';
 
 const TIMEOUT_MS = 4000;
-const stallForever = () => new Promise<never>(() => {});
+const createPendingPromise = () => new Promise<never>(() => {});
 
 function createCentral() {
-  const manager = new StandInManager();
+  const manager = new FakeBleManager();
   const system = new FakePhoneSystem();
   const createManager = jest.fn(() => manager as never);
   const logger = { info: jest.fn(), warn: jest.fn(), error: jest.fn() };
@@ -185,7 +185,7 @@ describe('connecting', () => {
 
   test('fails when discovery never finishes', async () => {
     const { central, manager, options } = await createReadyCentral();
-    manager.discoverAllServicesAndCharacteristicsForDevice.mockImplementation(stallForever);
+    manager.discoverAllServicesAndCharacteristicsForDevice.mockImplementation(createPendingPromise);
     const failure = central.connect('node', options).catch((error) => error);
     await jest.runAllTimersAsync();
     expect(await failure).toMatchObject({ code: 'connectionFailed' });
@@ -193,7 +193,7 @@ describe('connecting', () => {
 
   test('cancels the native attempt when the signal aborts', async () => {
     const { central, manager, options } = await createReadyCentral();
-    manager.connectToDevice.mockImplementation(stallForever);
+    manager.connectToDevice.mockImplementation(createPendingPromise);
     const controller = new AbortController();
     const attempt = central.connect('node', { ...options, signal: controller.signal });
     await jest.advanceTimersByTimeAsync(100);
@@ -239,7 +239,7 @@ describe('an open connection', () => {
 
   test('ends when a write stalls', async () => {
     const { connection, manager, options } = await createConnection();
-    manager.writeCharacteristicWithoutResponseForDevice.mockImplementation(stallForever);
+    manager.writeCharacteristicWithoutResponseForDevice.mockImplementation(createPendingPromise);
     const failure = connection.write(Uint8Array.of(1)).catch((error) => error);
     await jest.runAllTimersAsync();
     expect(await failure).toMatchObject({ code: 'disconnected' });

@@ -58,7 +58,7 @@ describe('scenes', () => {
     expect(screen.getByRole('button', { name: /^Recall Reading, the default/ })).toBeOnTheScreen();
   });
 
-  it('puts the lights back when a previewed edit is discarded', async () => {
+  it('restores the lights when a previewed edit is discarded', async () => {
     const { light, createScene, openScreen } = await createOffice();
     createScene();
     const user = await openScreen('scenes');
@@ -201,6 +201,21 @@ describe('circadian rhythm', () => {
     });
   }
 
+  it('says why a point of a two-point curve cannot be deleted', async () => {
+    const { session, groupId, openScreen } = await createOffice();
+    const points = [
+      { time: '08:00', level: 80, cctK: 4000 },
+      { time: '20:00', level: 30, cctK: 2700 },
+    ];
+    session.circadian.save(groupId, { enabled: false, points });
+    const user = await openScreen('groups', groupId, 'circadian');
+
+    await user.press(/, 80% · 4000/);
+
+    expect(screen.getByText('A curve needs 2 points, so this one can’t be deleted.')).toBeTruthy();
+    expect(screen.getByRole('button', { name: 'Delete point' })).toBeDisabled();
+  });
+
   it('wraps a point that is dragged past midnight', async () => {
     const { session, groupId, openScreen } = await createOffice();
     const user = await openScreen('groups', groupId, 'circadian');
@@ -223,7 +238,7 @@ describe('circadian rhythm', () => {
     expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
   });
 
-  it('puts the lights back when the screen is left during a preview', async () => {
+  it('restores the lights when the screen is left during a preview', async () => {
     const { light, groupId, openScreen } = await createOffice();
     const user = await openScreen('groups', groupId);
     await user.press(/^Circadian rhythm/);

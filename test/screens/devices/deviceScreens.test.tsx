@@ -27,14 +27,14 @@ async function createOffice(...kinds: NodeKind[]) {
   return { ...zone, nodes, groupId, devices: nodes.map((node) => findDevice(zone.phone, node)) };
 }
 
-function matchStart(text: string) {
+function createPrefixPattern(text: string) {
   return new RegExp(`^${text}`);
 }
 
 async function addAllWithoutGroup(user: AppUser, deviceCount: number) {
   await user.waitForText(new RegExp(`^${deviceCount} devices? found`));
   await user.press('Select all');
-  await user.press(matchStart(`Add ${deviceCount} device`));
+  await user.press(createPrefixPattern(`Add ${deviceCount} device`));
   await user.press('Add without a group');
 }
 
@@ -74,7 +74,7 @@ describe('Discover', () => {
 
     await user.press('Device options');
     await user.press('Replace fixture');
-    await user.waitForText(matchStart(getShortId(newNode.uuid)));
+    await user.waitForText(createPrefixPattern(getShortId(newNode.uuid)));
     await user.press(/^Fixture, /);
     await user.press(/^Replace with/);
     await user.press('Replace');
@@ -182,7 +182,7 @@ describe('Devices tab', () => {
     const user = await openScreen('devices');
 
     await user.press('Select');
-    await user.press(matchStart(devices[1].name));
+    await user.press(createPrefixPattern(devices[1].name));
     await user.press('Move 1 to a group');
     await user.press(/^Store/);
 
@@ -212,7 +212,7 @@ describe('Device detail', () => {
     expect(nodes[1].isProvisioned).toBe(false);
   });
 
-  it('erases a silent device on Force remove', async () => {
+  it('erases an unresponsive device on Force remove', async () => {
     const { user, session, devices } = await failRemoval();
     const { data } = session;
 
@@ -278,7 +278,7 @@ describe('Switch binding', () => {
     await user.press('Button 3');
     await user.press('Fixture');
     await user.press('Choose a fixture');
-    await user.press(matchStart(devices[2].name));
+    await user.press(createPrefixPattern(devices[2].name));
     await user.press('Turn on');
     await user.press('Save');
     await user.advanceTime(5000);

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { updateDevice } from '../../../src/domain/deviceEdits';
 import { getZonePath } from '../../../src/screens/common/useZonePath';
 import { COMPARING_TEXT, describeSync } from '../../../src/screens/syncStatus/describeSync';
-import { exportZoneFile, importAndOpenZone } from '../../stores/fileTransfer';
+import { exportZoneFile, importAndOpenZone } from '../../support/fileTransfer';
 import { renderApp } from '../../support/renderApp';
 import { createTestSite, findDevice } from '../../support/testSite';
 
@@ -42,7 +42,7 @@ describe('More', () => {
 });
 
 describe('Sync status', () => {
-  it('gives no verdict on a zone whose devices have not all been compared', async () => {
+  it('reports no result for a zone whose devices have not all been compared', async () => {
     const { phone } = await createOffice();
     const { zoneId } = phone.session;
     phone.app.closeZone();
@@ -50,7 +50,7 @@ describe('Sync status', () => {
     expect(describeSync(phone.app.openZone(zoneId))).toMatchObject(COMPARING_TEXT);
   });
 
-  it('names what a silent device has not saved, and sends it on Retry', async () => {
+  it('names what an unresponsive device has not saved, and sends it on Retry', async () => {
     const { site, phone, node, openScreen, setTimeoutS } = await createOffice();
     const removeFault = node.addFault({ effect: 'ignore' });
     setTimeoutS(300);

@@ -8,7 +8,7 @@ interface MessageContext {
   isRepeat: boolean;
 }
 
-/** Returns the status, or undefined when firmware stays silent, as for a prohibited value. */
+/** Returns the status, or undefined when firmware sends no reply, as for a prohibited value. */
 export type MessageHandler<Name extends AccessOpcode> = (
   params: ParamsOf<Name>,
   context: MessageContext,

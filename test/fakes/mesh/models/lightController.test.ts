@@ -105,7 +105,7 @@ test('the lightness range limits the controller', () => {
 });
 
 describe('the regulator', () => {
-  async function regulate(runLevel, daylightLux) {
+  async function runRegulator(runLevel, daylightLux) {
     const { bench, clock, node } = createRoom();
     Object.assign(node.state.lc.properties, { runLevel, runLux: 400 });
     const lcAddress = getModelAddress(node, ModelId.lcServer);
@@ -117,13 +117,13 @@ describe('the regulator', () => {
   }
 
   test('adds what the daylight lacks', async () => {
-    const node = await regulate(1, 250);
+    const node = await runRegulator(1, 250);
 
     expect(node.room.getLux()).toBeCloseTo(400, 0);
   });
 
   test("never dims below the state's lightness", async () => {
-    const node = await regulate(70, 1000);
+    const node = await runRegulator(70, 1000);
 
     expect(node.getLight().level).toBe(70);
   });

@@ -25,7 +25,7 @@ import { MemoryKeyValueStore } from '../fakes/MemoryKeyValueStore';
 import { SeededRandom } from '../fakes/SeededRandom';
 import { VirtualClock } from '../fakes/VirtualClock';
 
-const silentLog: Logger = { info: () => undefined, warn: () => undefined, error: () => undefined };
+const nullLogger: Logger = { info: () => undefined, warn: () => undefined, error: () => undefined };
 
 const COMPOSITION = {
   companyId: 0x0059,
@@ -64,7 +64,7 @@ export class DataPhone {
       installationMarker,
       clock,
       random,
-      log: silentLog,
+      log: nullLogger,
     });
   }
 
@@ -190,7 +190,7 @@ export class DataPhone {
 }
 
 /** A zone with a record in every collection, a tombstone and a device status. */
-export function createFurnishedPhone(): DataPhone {
+export function createPopulatedPhone(): DataPhone {
   const phone = DataPhone.createWithZone();
   const office = phone.addGroup('Open office');
   const corridor = phone.addGroup('Café 廊下');

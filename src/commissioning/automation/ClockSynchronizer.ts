@@ -17,7 +17,7 @@ import { listGroupLights } from './lightProfiles';
 import { createTimeSet, createTimeZoneSet } from './meshTime';
 import { isScheduleKey, rearmEntries } from './scheduleKind';
 
-/** Lets the first status refresh go ahead, and skips connections that end at once. */
+/** Lets the first status refresh run first, and skips connections that end at once. */
 const START_DELAY_MS = 2000;
 /** Replies to a group request come within 500 ms, plus the hops. */
 const GROUP_REPLY_WINDOW_MS = 1000;
@@ -30,7 +30,7 @@ type TimeMessage = Message<'TIME_GET' | 'TIME_SET' | 'TIME_ZONE_SET'>;
  * On every connection, checks and sets the clock of each light that has scheduler entries. It goes
  * group by group, since the replies to one all-nodes message would overflow the proxy.
  */
-export class ClockKeeper {
+export class ClockSynchronizer {
   private readonly lostIds = observable.set<string>();
   private readonly unsubscribe: Unsubscribe;
   private cancelStart: CancelTimer | undefined;
@@ -123,7 +123,7 @@ export class ClockKeeper {
     }
   }
 
-  /** Sends to the group, then asks each light whose reply is missing. Silent lights are left out. */
+  /** Sends to the group, then asks each light whose reply is missing. Omits lights that time out. */
   private async requestFromGroup(
     groupAddress: number,
     lights: Device[],

@@ -6,7 +6,7 @@ export const PROXY_SERVICE = '00001828-0000-1000-8000-00805f9b34fb';
 type Listener = (...args: unknown[]) => void;
 
 /** Stands in for ble-plx's BleManager, with the event behaviour of version 3.5.1. */
-export class StandInManager {
+export class FakeBleManager {
   state = State.PoweredOn;
   discoveredDevice = { mtu: 69, serviceUUIDs: [PROXY_SERVICE] };
   readonly scanListeners = new Set<Listener>();

@@ -1,5 +1,5 @@
-import { EVERY_DAY, parseTimeOfDay } from '../../../src/domain/automation/localTime';
-import { createTestSite, findDevice } from '../../support/testSite';
+import { EVERY_DAY, parseTimeOfDay } from '../../src/domain/automation/localTime';
+import { createTestSite, findDevice } from './testSite';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;

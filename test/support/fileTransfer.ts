@@ -1,6 +1,6 @@
 import type { ImportState } from '../../src/stores/ImportStore';
-import type { TestPhone } from '../support/TestPhone';
-import type { TestSite } from '../support/testSite';
+import type { TestPhone } from './TestPhone';
+import type { TestSite } from './testSite';
 
 /** Exports the phone's first zone, and returns the file that the share sheet received. */
 export async function exportZoneFile(site: TestSite, phone: TestPhone): Promise<Uint8Array> {
