@@ -164,7 +164,7 @@ export class DevicePass {
     const { key, kind, value } = step;
     const setting = { key, args: parseSettingKey(key).args, value };
     const { statuses } = link.context;
-    const { readFirstKeys } = this.host.memory;
+    const { readFirstKeys } = this.host.cache;
     const merged = statuses.get(link.device.id).mergedValues?.[key];
     const mustRead = readFirstKeys.has(key) || (merged && canConfirmByReading(kind, value, merged));
     const deviceValue = mustRead ? await kind.read(link, setting) : undefined;

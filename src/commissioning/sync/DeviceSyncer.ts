@@ -136,7 +136,7 @@ export class DeviceSyncer {
 
   /** Marks the differing settings for writing. Those that could not be read are read first. */
   repair(): void {
-    const { differences, readFirstKeys } = this.memory;
+    const { differences, readFirstKeys } = this.cache;
     const keys = differences.map(({ key }) => key);
     recordSettings(this.dependencies.context.statuses, this.deviceId, keys, null);
     for (const { key, deviceValue } of differences) {
