@@ -81,10 +81,14 @@ export class AppUser {
 
   /** Advances the clock until `text` shows, so that a slow operation takes little real time. */
   async waitForText(text: string | RegExp): Promise<void> {
-    await expect(async () => {
+    const advanceAndCheck = async (): Promise<boolean> => {
       await this.advanceTime(TIME_STEP_MS);
-      await expect(this.getText(text)).toBeVisible({ timeout: 100 });
-    }).toPass({ timeout: WAIT_TIMEOUT_MS, intervals: [0] });
+      return this.getText(text).isVisible();
+    };
+    const message = `expected text ${String(text)} to show`;
+    await expect
+      .poll(advanceAndCheck, { message, timeout: WAIT_TIMEOUT_MS, intervals: [100] })
+      .toBe(true);
   }
 
   /** The level of each powered light in the room, as the device itself has it. */

@@ -3,19 +3,25 @@ import { expect, test } from './fixtures';
 
 /** Each page simulates the devices itself, so the state of the building is copied between them. */
 async function copyDevices(source: AppUser, target: AppUser): Promise<void> {
-  const snapshot = await source.page.evaluate(() =>
+  const snapshotJson = await source.page.evaluate(() =>
     JSON.stringify(simulator.mesh.createSnapshot()),
   );
+  // A snapshot holds timestamps, so the target's clock must not be behind the source's.
+  const sourceTimeMs = await source.page.evaluate(() => simulator.clock.getTimeMs());
+  const targetTimeMs = await target.page.evaluate(() => simulator.clock.getTimeMs());
+  await target.advanceTime(Math.max(0, sourceTimeMs - targetTimeMs) + 1000);
   await target.page.evaluate((json) => {
     for (const node of [...simulator.mesh.nodes]) simulator.mesh.removeNode(node);
     simulator.mesh.loadSnapshot(JSON.parse(json));
-  }, snapshot);
+  }, snapshotJson);
 }
 
 test('a co-worker adds a room from a second phone, and both phones keep their work', async ({
   user,
   coworker,
 }) => {
+  // Tall enough for the virtualised list to render the seventh group.
+  await user.page.setViewportSize({ width: 390, height: 1400 });
   await Promise.all([user.launchApp('office'), coworker.launchApp('fresh')]);
   await copyDevices(user, coworker);
 

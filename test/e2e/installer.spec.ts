@@ -56,14 +56,25 @@ test('an installer takes a room from a fresh install to the handover', async ({ 
     await user.tap('Back', 'Open group', /^Calibration/, 'Start');
     await user.waitForText('Accept');
     await user.tap('Accept', 'Back');
-    await expect(user.getControl(/^Calibration, \d+ lux/)).toBeVisible();
+    await expect(user.getControl(/^Calibration, \d+\slux/)).toBeVisible();
     await user.waitForText('Saved in 7 devices');
+    await user.advanceTime(3 * MINUTE_MS);
+    const lux = await user.page.evaluate(
+      (room) => simulator.mesh.getRoom(room).getLux(),
+      ROOM_NAME,
+    );
+    // The preset's turn-on level of 70% is 49% of the 500 lux that the lights give.
+    expect(Math.abs(lux - 245)).toBeLessThan(15);
   });
 
   await test.step('follow the guide through the check and the handover', async () => {
     await user.tap('Back', /^Next: Check/, 'Check all devices');
     await user.waitForText('No problems found');
-    await user.tap('Back', /^Next: Hand over/, 'Share PDF');
+    await user.tap('Back');
+    await expect(user.getText(/not responding/)).toBeHidden();
+    await user.tap(/^Next: Hand over/);
+    await expect(user.getText('No known problems')).toBeVisible();
+    await user.tap('Share PDF');
     const report = user.page.frameLocator('iframe[data-print]');
     await expect(report.locator('body')).toContainText('Private office');
     await user.tap('Export zone file');

@@ -23,7 +23,7 @@ test('a sales agent demonstrates dimming, then starts a job from a template', as
 
   await test.step('apply it to a new zone', async () => {
     await user.tap('Create zone', 'Create', /^Start from a template/, 'Apply Second Floor');
-    await user.tap('Apply template', 'Create 6 missing groups');
+    await user.tap('Create 6 groups and apply');
     await user.waitForText(/ 0\sskipped$/);
     await user.tap('Show zone');
   });

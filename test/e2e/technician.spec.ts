@@ -24,7 +24,9 @@ test('a technician replaces a dead fixture and changes a timer', async ({ user }
 
   await test.step('move the nightly off timer to a few minutes from now', async () => {
     const time = await user.page.evaluate(() =>
-      new Date(simulator.clock.getTimeMs() + 5 * 60_000).toTimeString().slice(0, 5),
+      new Date(simulator.clock.getTimeMs() + 5 * 60_000).toLocaleTimeString('en-US', {
+        timeStyle: 'short',
+      }),
     );
     await user.tap('Timers', /, Turn off Reception, /);
     await user.typeText('Time', time);
