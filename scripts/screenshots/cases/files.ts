@@ -1,3 +1,5 @@
+import { test } from '@playwright/test';
+
 import type { AppDriver } from '../AppDriver';
 import { defineCases } from '../defineCases';
 
@@ -7,6 +9,16 @@ const ZONE_FILE = `${SAMPLE_DIRECTORY}/format1.zone.json.gz`;
 
 function saveTemplate(app: AppDriver): Promise<void> {
   return app.press('Save this zone as a template', 'Save');
+}
+
+/** Exports the zone from the More tab, and returns the path of the file. */
+async function exportZone(app: AppDriver): Promise<string> {
+  const pendingDownload = app.page.waitForEvent('download');
+  await app.press(/^Export zone,/, 'Share file');
+  const download = await pendingDownload;
+  const filePath = test.info().outputPath(download.suggestedFilename());
+  await download.saveAs(filePath);
+  return filePath;
 }
 
 async function openSampleTemplate(app: AppDriver): Promise<void> {
@@ -31,16 +43,24 @@ defineCases('import', {
     },
     expectedText: 'Open zone',
   },
-  'older-file': {
-    path: 'more',
+  merge: {
+    path: 'timers',
     act: async (app) => {
-      const download = app.page.waitForEvent('download');
-      await app.press(/^Export zone,/, 'Share file');
-      const filePath = await (await download).path();
-      await app.press('Timers', /^Recall Cleaning at/, 'More', /^Import file,/);
+      await app.press(/^Recall Cleaning at/, 'Add timer', 'Save', 'More');
+      const filePath = await exportZone(app);
+      await app.startApp({ path: '/import' });
       await app.pickFile('Choose file', filePath);
     },
-    expectedText: 'already has everything',
+    expectedText: 'Only what is listed',
+  },
+  'up-to-date': {
+    path: 'more',
+    act: async (app) => {
+      const filePath = await exportZone(app);
+      await app.press(/^Import file,/);
+      await app.pickFile('Choose file', filePath);
+    },
+    expectedText: 'Already up to date',
   },
   cdb: {
     path: '/import',

@@ -9,7 +9,7 @@ defineCases('groups', {
   empty: { scenario: 'emptyZone', path: '', expectedText: 'follow these steps' },
   content: { path: '', expectedText: 'lights on', isMainScreen: true },
   large: { scenario: 'large', path: '', expectedText: 'Aisle 1' },
-  'long-names': { scenario: 'longNames', path: '', expectedText: LONG_NAMES.germanGroup },
+  'long-names': { scenario: 'longNames', path: '', expectedText: LONG_NAMES.japaneseGroup },
   disconnected: { path: '', arrange: cutAllPower, expectedText: 'Open Office' },
   'bluetooth-off': { path: '', arrange: turnBluetoothOff, expectedText: 'Bluetooth is off' },
   'bluetooth-denied': { path: '', arrange: denyBluetooth, expectedText: 'Bluetooth' },

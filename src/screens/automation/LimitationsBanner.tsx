@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import type { LightLimitations } from '../../domain/automation/lightAbilities';
-import { TONE_ICONS } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
-import { StatusLine } from '../../ui/StatusLine';
 import { describeLimitations, type AutomationFeature } from './describeLimitations';
+import { LimitationLines } from './LimitationLines';
 
 interface LimitationsBannerProps {
   limitations: LightLimitations;
@@ -18,9 +17,7 @@ export function LimitationsBanner({
   if (sentences.length === 0) return null;
   return (
     <Card aria-live="polite">
-      {sentences.map((text) => (
-        <StatusLine key={text} icon={TONE_ICONS.warning} tone="warning" text={text} />
-      ))}
+      <LimitationLines sentences={sentences} />
     </Card>
   );
 }

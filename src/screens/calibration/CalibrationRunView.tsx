@@ -10,6 +10,7 @@ import { playSuccessHaptic } from '../../ui/haptics';
 import { ProgressRing } from '../../ui/ProgressRing';
 import { Screen } from '../../ui/screen/Screen';
 import { Footnote } from '../../ui/SectionHeader';
+import { HStack } from '../../ui/Stack';
 import { SummaryCard } from '../../ui/SummaryCard';
 import { formatPercent } from '../../ui/values/formatValues';
 import { useAutomationEdit } from '../automation/useAutomationEdit';
@@ -79,8 +80,18 @@ export function FinishedView({ group, run }: FinishedViewProps): ReactElement {
       subtitle={joinDetails(group.name, 'finished')}
       bottomActions={
         <>
-          <Button label="Accept" onPress={acceptResult} />
-          <Button label="Cancel" variant="secondary" onPress={() => void calibration.cancel()} />
+          <Footnote>
+            When you accept, the lights dip for up to half a minute, until the sensor reports.
+          </Footnote>
+          <HStack gap="sm" align="stretch">
+            <Button
+              label="Cancel"
+              variant="secondary"
+              style={{ flex: 1 }}
+              onPress={() => void calibration.cancel()}
+            />
+            <Button label="Accept" style={{ flex: 1 }} onPress={acceptResult} />
+          </HStack>
         </>
       }
     >

@@ -46,8 +46,8 @@ export const CheckSummary = observer(function CheckSummary({
     return (
       <SummaryCard
         figure={<ToneBadge icon={Stethoscope} tone="neutral" />}
-        title="Read every device back"
-        message="Finds what isn’t responding, is low on battery, reports a fault or holds other settings than this zone."
+        title="Find faults in this zone"
+        message="Shows what isn’t responding, is low on battery, reports a fault or holds other settings than this zone."
       />
     );
   }

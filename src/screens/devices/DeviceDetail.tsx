@@ -1,11 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { hasModel, isLight, isSwitch } from '../../domain/capabilities';
+import { isLight, isSwitch } from '../../domain/capabilities';
 import { DEVICE_TYPE_LABELS, formatList, joinDetails } from '../../domain/labels';
 import type { Device } from '../../domain/schemas';
 import { listDeviceGroups } from '../../domain/selectors';
-import { ModelId } from '../../mesh/models';
-import { Banner } from '../../ui/Banner';
 import { Screen } from '../../ui/screen/Screen';
 import { TwoColumns } from '../../ui/screen/TwoColumns';
 import { AddQueueBanner } from '../adding/AddQueueBanner';
@@ -59,12 +57,12 @@ export const DeviceDetail = observer(function DeviceDetail({
   const isActive = device.state === 'active';
   const isActiveLight = isActive && isLight(device);
   const isCeilingSensor = device.type === 'ceilingSensor' || device.type === 'batteryCeilingSensor';
-  const canDim = hasModel(device, ModelId.lightnessServer);
+
   const target = { type: 'device', id: device.id } as const;
   const controls = (
     <>
-      {isLight(device) && canDim && <LightControls target={target} />}
-      {isLight(device) && !canDim && <Banner message="This fixture only turns on and off." />}
+      {isLight(device) && <LightControls target={target} />}
+
       {isSwitch(device) && <SwitchButtons device={device} />}
       {device.type === 'bridge' && <BridgeDetails device={device} read={detailsRead} />}
       {isCeilingSensor && <SensorDrawing deviceId={device.id} />}

@@ -7,6 +7,7 @@ import type { ImportPreview } from '../../stores/ImportStore';
 import { Banner, TONE_ICONS } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { CountRow, type Count } from '../../ui/CountRow';
+import { EmptyState } from '../../ui/EmptyState';
 import { useConfirmation } from '../../ui/overlays/overlayContext';
 import { navigateBack } from '../../ui/screen/ScreenFrame';
 import { SectionListScreen, type ListSection } from '../../ui/screen/SectionListScreen';
@@ -164,6 +165,16 @@ export function ZoneImportScreen({
         createSkippedSection(preview.kind === 'cdb' ? preview.skipped : []),
         ...changeSections,
       ]}
+      footer={
+        !isNewZone &&
+        !preview.hasChanges && (
+          <EmptyState
+            drawing="allGood"
+            title="Already up to date"
+            message="If you expected changes, ask your co-worker to export the zone again."
+          />
+        )
+      }
       bottomActions={renderButton()}
     />
   );

@@ -9,7 +9,7 @@ import { Button } from '../../ui/Button';
 import { playSuccessHaptic } from '../../ui/haptics';
 import { Screen } from '../../ui/screen/Screen';
 import { SplitPanes } from '../../ui/screen/SplitPanes';
-import { Footnote } from '../../ui/SectionHeader';
+import { Footnote, SectionHeader } from '../../ui/SectionHeader';
 import { TextField } from '../../ui/TextField';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { radius } from '../../ui/theme/tokens';
@@ -99,6 +99,7 @@ const SceneEditor = observer(function SceneEditor({ scene }: { scene?: Scene }):
   );
   const options = (
     <>
+      <SectionHeader title="Options" />
       <SceneOptions
         draft={draft}
         isCurrentDefault={scenes.defaultSceneId === (scene?.id ?? null)}

@@ -1,10 +1,6 @@
-import {
-  findDefaultScene,
-  getSceneUsage,
-  listScenes,
-  type SceneEntry,
-} from '../../domain/automation/sceneEdits';
+import { findDefaultScene, listScenes, type SceneEntry } from '../../domain/automation/sceneEdits';
 import { formatCount, joinDetails } from '../../domain/labels';
+import { getTargetUsage } from '../../domain/targetUsage';
 import type { ZoneData } from '../../domain/zoneData';
 import { describeDeletedUsage } from '../common/describeDeletedUsage';
 
@@ -29,7 +25,7 @@ export function describeSceneDeletion(
   sceneId: string,
   formatTime: (minuteOfDay: number) => string,
 ): string {
-  const usage = describeDeletedUsage(data, getSceneUsage(data, sceneId), formatTime);
+  const usage = describeDeletedUsage(data, getTargetUsage(data, sceneId), formatTime);
   const nextDefault =
     findDefaultScene(data)?.id === sceneId && listScenes(data).find(({ id }) => id !== sceneId);
 

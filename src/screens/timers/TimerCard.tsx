@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,12 +6,12 @@ import { parseTimeOfDay } from '../../domain/automation/localTime';
 import type { Timer } from '../../domain/schemas';
 import { Card } from '../../ui/Card';
 import { HStack } from '../../ui/Stack';
-import { StatusLine } from '../../ui/StatusLine';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme/tokens';
 import { Toggle } from '../../ui/Toggle';
 import { Touchable } from '../../ui/Touchable';
 import { describeLimitations } from '../automation/describeLimitations';
+import { LimitationLines } from '../automation/LimitationLines';
 import { useClockTimeFormat } from '../common/formatting';
 import { SavedStatus } from '../common/SavedStatus';
 import { useZoneSession } from '../common/storeHooks';
@@ -78,9 +77,7 @@ export const TimerCard = observer(function TimerCard({
         <Toggle label={`${action} at ${time}`} value={timer.enabled} onChange={onEnabledChange} />
       </View>
       <TimerSavedStatus timer={timer} />
-      {limitations.map((text) => (
-        <StatusLine key={text} icon={TriangleAlert} tone="warning" text={text} />
-      ))}
+      <LimitationLines sentences={limitations} />
     </Card>
   );
 });

@@ -212,7 +212,9 @@ describe('circadian rhythm', () => {
 
     await user.press(/, 80% · 4000/);
 
-    expect(screen.getByText('A curve needs 2 points, so this one can’t be deleted.')).toBeTruthy();
+    expect(
+      screen.getByText('A curve needs 2 points, so this one can’t be deleted.'),
+    ).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Delete point' })).toBeDisabled();
   });
 
