@@ -1,4 +1,5 @@
 import { createRandomInteger, type RandomSource } from '../runtime/random';
+import { appendBlock, createBlock, createSingleBlock, hasCapacity, isOverlapping } from './blocks';
 import {
   type Block,
   type Device,
@@ -212,30 +213,6 @@ export function getAddressBlock(device: Device): Block {
   return createBlock(device.unicastAddress, device.elementCount);
 }
 
-export function createSingleBlock(value: number): Block {
-  return { first: value, last: value };
-}
-
-/** Returns the same values as sorted blocks that neither overlap nor touch. */
-export function mergeBlocks(blocks: Block[]): Block[] {
-  const merged: Block[] = [];
-  for (const { first, last } of [...blocks].sort((one, other) => one.first - other.first)) {
-    const previous = merged.at(-1);
-    if (previous !== undefined && first <= previous.last + 1)
-      previous.last = Math.max(previous.last, last);
-    else merged.push({ first, last });
-  }
-  return merged;
-}
-
-export function isOverlapping(block: Block, others: Block[]): boolean {
-  return others.some((other) => other.first <= block.last && block.first <= other.last);
-}
-
-function createBlock(first: number, size: number): Block {
-  return { first, last: first + size - 1 };
-}
-
 function getInstallation(data: ZoneData, id: string): Installation {
   return data.installations.get(id) ?? createEmptyInstallation(id);
 }
@@ -261,16 +238,6 @@ function listUsedUnicastBlocks(data: ZoneData, installationId: string): Block[] 
 function addUnicastBlock(installation: Installation, block: Block): Installation {
   const unicastBlocks = appendBlock(installation.unicastBlocks, block);
   return { ...installation, unicastBlocks, nextAddress: block.first };
-}
-
-function appendBlock(blocks: Block[], block: Block): Block[] {
-  const previous = blocks.at(-1);
-  if (previous?.last !== block.first - 1) return [...blocks, block];
-  return [...blocks.slice(0, -1), { first: previous.first, last: block.last }];
-}
-
-function hasCapacity(current: Block | undefined, needed: Block, used: Block[]): boolean {
-  return current !== undefined && needed.last <= current.last && !isOverlapping(needed, used);
 }
 
 /** Continues `previous` where it can: two contiguous runs meet less often than scattered blocks. */

@@ -1,22 +1,18 @@
-import { deleteBindings, listBindingsToTarget } from './bindingEdits';
+import { deleteBindings } from './bindingEdits';
 import { setDeviceGroups, updateDevice } from './deviceEdits';
 import { getRoomPreset } from './energy/presets';
 import { RuleError } from './errors';
 import { normalizeNameForMatch, parseName } from './names';
-import type { Group, SwitchBinding, Timer } from './schemas';
+import type { Group } from './schemas';
 import { getRecord, listGroupMembers } from './selectors';
 import { DEFAULT_SENSOR_SETTINGS } from './sensorBehaviour';
+import { getTargetUsage } from './targetUsage';
 import type { ZoneChange, ZoneData } from './zoneData';
 
 type NewGroup = Pick<
   Group,
   'id' | 'name' | 'roomType' | 'groupAddress' | 'controlAddress' | 'sensorAddress' | 'createdAt'
 >;
-
-export interface GroupUsage {
-  timers: Timer[];
-  bindings: SwitchBinding[];
-}
 
 export function updateGroup(id: string, fields: Partial<Group>): ZoneChange {
   return { type: 'update', collection: 'groups', id, fields };
@@ -55,16 +51,9 @@ export function changeGroupMembers(
   return [...additions, ...removals];
 }
 
-export function getGroupUsage(data: ZoneData, groupId: string): GroupUsage {
-  return {
-    timers: [...data.timers.values()].filter((timer) => timer.targetId === groupId),
-    bindings: listBindingsToTarget(data, groupId),
-  };
-}
-
 /** Deletes the group and every reference to it. Its devices stay in the zone. */
 export function deleteGroup(data: ZoneData, groupId: string): ZoneChange[] {
-  const { timers, bindings } = getGroupUsage(data, groupId);
+  const { timers, bindings } = getTargetUsage(data, groupId);
   const changes = deleteBindings(bindings);
   for (const { id } of timers) changes.push({ type: 'delete', collection: 'timers', id });
   for (const device of listGroupMembers(data, groupId)) {

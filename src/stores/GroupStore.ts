@@ -9,7 +9,7 @@ import {
 } from '../commissioning/planner/sensorLimitations';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import { allocateGroupAddresses } from '../domain/allocation';
-import { setPrimaryGroup, updateDevice } from '../domain/deviceEdits';
+import { updateDevice } from '../domain/deviceEdits';
 import {
   changeGroupMembers,
   createGroup,
@@ -108,9 +108,5 @@ export class GroupStore {
       updateDevice(id, { disableMotion }),
     );
     this.document.commit([updateGroup(groupId, fields), ...deviceChanges]);
-  }
-
-  setPrimaryGroup(deviceId: string, groupId: string): void {
-    this.document.commit(setPrimaryGroup(this.document.data, deviceId, groupId));
   }
 }

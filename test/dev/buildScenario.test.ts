@@ -5,10 +5,15 @@ import { VirtualClock } from '../fakes/VirtualClock';
 
 const ignoreProgress = () => undefined;
 
+let office;
+
+beforeAll(async () => {
+  office = await buildScenario('office', ignoreProgress);
+});
+
 test("the office's devices hold their configuration without the app", async () => {
-  const state = await buildScenario('office', ignoreProgress);
   const mesh = new SimulatedMesh(new VirtualClock(Date.now()), new SeededRandom(1));
-  mesh.loadSnapshot(JSON.parse(JSON.stringify(state.mesh)));
+  mesh.loadSnapshot(JSON.parse(JSON.stringify(office.mesh)));
   const [light] = mesh.getRoom('Corridor').nodes;
   expect(light.getLight().level).toBe(0);
 
@@ -19,10 +24,9 @@ test("the office's devices hold their configuration without the app", async () =
 });
 
 test('a scenario has the same IDs each time', async () => {
-  const first = await buildScenario('office', ignoreProgress);
   const second = await buildScenario('office', ignoreProgress);
 
-  expect(second.ids).toEqual(first.ids);
+  expect(second.ids).toEqual(office.ids);
 });
 
 test('a fresh install has empty storage and only unprovisioned devices', async () => {

@@ -1,10 +1,9 @@
 import {
   allocateSceneNumber,
-  createSingleBlock,
-  isOverlapping,
   listElementAddresses,
   proposeUnicastBlock,
 } from '../../src/domain/allocation';
+import { createSingleBlock, isOverlapping } from '../../src/domain/blocks';
 import { DataPhone } from '../support/DataPhone';
 
 test("gives the creator's first devices the addresses 1, 2 and 3", () => {
@@ -40,7 +39,7 @@ test('does not reuse the address of a deleted group', () => {
   expect(phone.addGroup('Lobby').groupAddress).toBe(0xc003);
 });
 
-test('leaves the addresses after the creator's block free when another phone allocates', () => {
+test("leaves the addresses after the creator's block free when another phone allocates", () => {
   const peer = DataPhone.createWithZone().createPeer(2);
   expect(peer.addDevice().unicastAddress).toBeGreaterThanOrEqual(0x800);
 });

@@ -1,11 +1,13 @@
-import { createTestSite, findDevice } from '../support/testSite';
+import { createCommissionedGroup } from '../support/commissionedGroup';
+import { findDevice } from '../support/testSite';
 
 async function createRoom(platform: 'ios' | 'android' = 'ios') {
-  const site = createTestSite({ transport: 'ble', platform });
-  const phone = site.createPhoneWithZone();
-  const [light, otherLight] = site.mesh.addNodes('fixture', 2);
-  const groupId = await site.commissionGroup(phone, 'Office', [light, otherLight]);
-  const deviceId = findDevice(phone, light).id;
+  const { site, phone, nodes, groupId, deviceIds } = await createCommissionedGroup(
+    ['fixture', 'fixture'],
+    { transport: 'ble', platform },
+  );
+  const [light] = nodes;
+  const [deviceId] = deviceIds;
   const remove = (id: string) => site.clock.resolvePromise(phone.session.removal.remove(id));
   return { site, phone, light, groupId, deviceId, remove };
 }

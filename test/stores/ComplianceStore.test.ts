@@ -1,14 +1,15 @@
 import type { NodeKind } from '../fakes/mesh/nodeKinds';
-import { createTestSite, TRANSPORT_KINDS } from '../support/testSite';
+import { createCommissionedGroup } from '../support/commissionedGroup';
+import { TRANSPORT_KINDS } from '../support/testSite';
 
 const MINUTE_MS = 60_000;
 
 describe.each(TRANSPORT_KINDS)('over the %s transport', (transport) => {
   async function createOffice(kind: NodeKind = 'fixture') {
-    const site = createTestSite({ transport });
-    const phone = site.createPhoneWithZone();
-    const nodes = [site.mesh.addNode('fixture'), site.mesh.addNode(kind)] as const;
-    const groupId = await site.commissionGroup(phone, 'Office', [...nodes], 'privateOffice');
+    const { site, phone, nodes, groupId } = await createCommissionedGroup(['fixture', kind], {
+      transport,
+      roomType: 'privateOffice',
+    });
     const { compliance } = phone.session;
 
     const applyFirstFix = async () => {

@@ -1,10 +1,12 @@
+import { createCommissionedGroup } from '../support/commissionedGroup';
 import { createTestSite, findDevice } from '../support/testSite';
 
 async function createZone() {
-  const site = createTestSite({ transport: 'fake' });
-  const phone = site.createPhoneWithZone();
-  const nodes = ['fixture', 'ceilingSensor', 'wallSwitch'].map((kind) => site.mesh.addNode(kind));
-  const groupId = await site.commissionGroup(phone, 'Office', nodes);
+  const { phone, nodes, groupId } = await createCommissionedGroup([
+    'fixture',
+    'ceilingSensor',
+    'wallSwitch',
+  ]);
   const [fixture, sensor, wallSwitch] = nodes.map((node) => findDevice(phone, node));
   const { groups, data } = phone.session;
   return { groups, data, groupId, fixture, sensor, wallSwitch };

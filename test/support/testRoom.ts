@@ -1,5 +1,10 @@
 import { EVERY_DAY, parseTimeOfDay } from '../../src/domain/automation/localTime';
-import { createTestSite, findDevice } from './testSite';
+import type { TimerDraft } from '../../src/domain/automation/timerEdits';
+import type { NodeKind, NodeOptions } from '../fakes/mesh/nodeKinds';
+import type { SimulatedNode } from '../fakes/mesh/SimulatedNode';
+import { VirtualClock } from '../fakes/VirtualClock';
+import { createCommissionedGroup } from './commissionedGroup';
+import { findDevice, type TestSiteOptions } from './testSite';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -12,9 +17,18 @@ export const UNTIL_VACANT_MS = (TIMEOUT_S + 30) * 1000;
 const MONDAY_MS = Date.UTC(2027, 0, 11);
 
 /** The UTC time of "HH:mm" on the day `dayIndex` days after the first Monday. */
-export function getTimeMs(dayIndex, time) {
+export function getTimeMs(dayIndex: number, time: string) {
   return MONDAY_MS + dayIndex * DAY_MS + parseTimeOfDay(time) * MINUTE_MS;
 }
+
+interface TestRoomOptions {
+  transport?: TestSiteOptions['transport'];
+  kinds?: NodeKind[];
+  nodeOptions?: NodeOptions;
+  getUtcOffsetMinutes?: (timeMs: number) => number;
+}
+
+type TestRoom = Awaited<ReturnType<typeof createTestRoom>>;
 
 /** A zone with one commissioned group, "Office". */
 export async function createTestRoom({
@@ -22,17 +36,17 @@ export async function createTestRoom({
   kinds = ['fixture', 'fixture'],
   nodeOptions = {},
   getUtcOffsetMinutes = () => 0,
-} = {}) {
-  const site = createTestSite({ transport });
-  const { clock, mesh } = site;
+}: TestRoomOptions = {}) {
+  const clock = new VirtualClock();
   clock.getUtcOffsetMinutes = getUtcOffsetMinutes;
-  const phone = site.createPhoneWithZone();
+  const { site, phone, nodes, groupId } = await createCommissionedGroup(kinds, {
+    transport,
+    clock,
+    nodeOptions: { room: 'Office', ...nodeOptions },
+    settings: { occupancyTimeoutS: TIMEOUT_S },
+  });
   const { session } = phone;
-  const zoneId = session.data.zone.id;
-  const nodes = kinds.map((kind) => mesh.addNode(kind, { room: 'Office', ...nodeOptions }));
-  const groupId = session.groups.create('Office');
-  session.groups.updateSensorSettings(groupId, { occupancyTimeoutS: TIMEOUT_S });
-  await site.addDevices(phone, nodes, groupId);
+  const { zoneId } = session;
   const lights = nodes.filter((node) => node.isLight);
 
   return {
@@ -44,16 +58,16 @@ export async function createTestRoom({
     groupId,
     nodes,
     lights,
-    room: mesh.getRoom('Office'),
-    getDeviceId: (node) => findDevice(phone, node).id,
+    room: site.mesh.getRoom('Office'),
+    getDeviceId: (node: SimulatedNode) => findDevice(phone, node).id,
     getLevels: () => lights.map((light) => light.getLight().level),
     getLights: () => lights.map((light) => light.getLight()),
     waitForSync: () => site.waitForSync(phone),
     disconnectPhone: () => site.disconnectPhone(phone),
-    advanceTo: (timeMs) => clock.advanceTime(timeMs - clock.getTimeMs()),
-    createScene: (level, cctK = 3000, name = 'Scene') =>
+    advanceTo: (timeMs: number) => clock.advanceTime(timeMs - clock.getTimeMs()),
+    createScene: (level: number, cctK = 3000, name = 'Scene') =>
       session.scenes.create({ name, entries: [{ groupId, level, cctK }] }),
-    createTimer: (time, fields = {}) =>
+    createTimer: (time: string, fields: Partial<TimerDraft> = {}) =>
       session.timers.create({
         time,
         weekdays: EVERY_DAY,
@@ -75,16 +89,28 @@ export async function createTestRoom({
   };
 }
 
-export function createSceneTarget(sceneId) {
+export async function createOccupiedRoom(options?: TestRoomOptions) {
+  const office = await createTestRoom(options);
+  office.room.setOccupied(true);
+  await office.clock.advanceTime(2000);
+  return office;
+}
+
+export function createSceneTarget(sceneId: string) {
   return { targetType: 'scene', targetId: sceneId, action: 'recall' };
 }
 
-export function listScheduledEntries(node) {
+export function listScheduledEntries(node: SimulatedNode) {
   return Object.values(node.state.schedule).filter((entry) => entry.action !== 'none');
 }
 
 /** Calls `read` every `stepMs` for `durationMs`, and returns the results. */
-export async function sampleOverTime(clock, durationMs, stepMs, read) {
+export async function sampleOverTime<Sample>(
+  clock: VirtualClock,
+  durationMs: number,
+  stepMs: number,
+  read: () => Sample,
+) {
   const samples = [];
   for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += stepMs) {
     await clock.advanceTime(stepMs);
@@ -93,7 +119,7 @@ export async function sampleOverTime(clock, durationMs, stepMs, read) {
   return samples;
 }
 
-export async function recallScene({ clock, session }, sceneId) {
+export async function recallScene({ clock, session }: TestRoom, sceneId: string) {
   await clock.resolvePromise(session.scenes.recall(sceneId));
   await clock.advanceTime(3000);
 }

@@ -1,6 +1,7 @@
 import { observable, runInAction } from 'mobx';
 
-import { getAddressBlock, isOverlapping } from '../../domain/allocation';
+import { getAddressBlock } from '../../domain/allocation';
+import { isOverlapping } from '../../domain/blocks';
 import { updateDevice } from '../../domain/deviceEdits';
 import type { Device } from '../../domain/schemas';
 import { getRecord } from '../../domain/selectors';

@@ -1,4 +1,5 @@
-import { allocateSceneNumber, createSingleBlock, isOverlapping } from '../../domain/allocation';
+import { allocateSceneNumber } from '../../domain/allocation';
+import { createSingleBlock, isOverlapping } from '../../domain/blocks';
 import type { Scene } from '../../domain/schemas';
 import type { DeviceLink, SettingKind } from '../sync/settingKind';
 import { getHeldSettings } from './heldSettings';

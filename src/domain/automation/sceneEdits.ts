@@ -1,18 +1,14 @@
-import { deleteBindings, listBindingsToTarget } from '../bindingEdits';
+import { deleteBindings } from '../bindingEdits';
 import { RuleError } from '../errors';
 import { parseName } from '../names';
-import type { Scene, SwitchBinding, Timer } from '../schemas';
+import type { Scene } from '../schemas';
 import { getRecord } from '../selectors';
+import { getTargetUsage } from '../targetUsage';
 import type { ZoneChange, ZoneData } from '../zoneData';
 import { deleteTimer } from './timerEdits';
 
 export type SceneEntry = Scene['entries'][number];
 export type SceneDraft = Pick<Scene, 'name' | 'entries'>;
-
-export interface SceneUsage {
-  timers: Timer[];
-  bindings: SwitchBinding[];
-}
 
 /** Oldest first. */
 export function listScenes(data: ZoneData): Scene[] {
@@ -41,16 +37,9 @@ export function setDefaultScene(data: ZoneData, sceneId: string): ZoneChange[] {
   return [updateDefaultScene(getRecord(data, 'scenes', sceneId).id)];
 }
 
-export function getSceneUsage(data: ZoneData, sceneId: string): SceneUsage {
-  return {
-    timers: [...data.timers.values()].filter((timer) => timer.targetId === sceneId),
-    bindings: listBindingsToTarget(data, sceneId),
-  };
-}
-
 /** Deletes the scene with its timers and bindings. The oldest remaining scene inherits the default. */
 export function deleteScene(data: ZoneData, sceneId: string): ZoneChange[] {
-  const { timers, bindings } = getSceneUsage(data, sceneId);
+  const { timers, bindings } = getTargetUsage(data, sceneId);
   const changes: ZoneChange[] = [
     ...timers.flatMap((timer) => deleteTimer(timer.id)),
     ...deleteBindings(bindings),

@@ -1,11 +1,10 @@
 import {
-  createSingleBlock,
   getAddressBlock,
   GROUP_SPACE,
   listGroupAddresses,
-  mergeBlocks,
   UNICAST_SPACE,
 } from '../../domain/allocation';
+import { createSingleBlock, mergeBlocks } from '../../domain/blocks';
 import type { Block, Zone } from '../../domain/schemas';
 import type { ZoneData } from '../../domain/zoneData';
 import { ModelId } from '../../mesh/models';

@@ -1,10 +1,5 @@
-import {
-  createSingleBlock,
-  GROUP_SPACE,
-  listGroupAddresses,
-  mergeBlocks,
-  UNICAST_SPACE,
-} from '../../domain/allocation';
+import { GROUP_SPACE, listGroupAddresses, UNICAST_SPACE } from '../../domain/allocation';
+import { createSingleBlock, mergeBlocks } from '../../domain/blocks';
 import { coerceName } from '../../domain/names';
 import type { Block, Installation } from '../../domain/schemas';
 import { ModelId } from '../../mesh/models';

@@ -28,7 +28,7 @@ const SensorSettingsEditor = observer(function SensorSettingsEditor({
 }: {
   group: Group;
 }): ReactElement {
-  const { groups, live, data } = useZoneSession();
+  const { devices, groups, live, data } = useZoneSession();
   const { runAction } = useAction();
   const [areFieldsValid, changeInvalidFieldCount] = useFieldValidity();
   // Only edited fields are kept and saved, so a co-worker's change to another field survives.
@@ -58,7 +58,7 @@ const SensorSettingsEditor = observer(function SensorSettingsEditor({
     const primaryGroup = findPrimaryGroup(data, light);
     if (primaryGroup && primaryGroup.id !== group.id) {
       const followThisGroup = (): void =>
-        void runAction(() => groups.setPrimaryGroup(light.id, group.id));
+        void runAction(() => devices.setPrimaryGroup(light.id, group.id));
       return (
         <Row
           {...row}

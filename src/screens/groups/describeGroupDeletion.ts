@@ -1,5 +1,5 @@
-import { getGroupUsage } from '../../domain/groupEdits';
 import { formatCount, formatList } from '../../domain/labels';
+import { getTargetUsage } from '../../domain/targetUsage';
 import type { ZoneData } from '../../domain/zoneData';
 import { describeDeletedUsage } from '../common/describeDeletedUsage';
 
@@ -15,7 +15,7 @@ export function describeGroupDeletion(
 
   const paragraphs = [
     'Its devices stay in the zone, and its sensors stop switching its lights.',
-    ...describeDeletedUsage(data, getGroupUsage(data, groupId), formatTime),
+    ...describeDeletedUsage(data, getTargetUsage(data, groupId), formatTime),
     sceneNames.length > 0 &&
       `It is taken out of ${formatCount(sceneNames.length, 'scene')}: ${formatList(sceneNames)}.`,
   ];

@@ -1,5 +1,5 @@
 import { DEFAULT_CIRCADIAN_POINTS } from '../../../src/domain/automation/circadianEdits';
-import { createTestRoom, MINUTE_MS, TIMEOUT_S } from '../../support/testRoom';
+import { createOccupiedRoom, MINUTE_MS, TIMEOUT_S } from '../../support/testRoom';
 
 const enterBackground = ({ phone }) => phone.system.setForeground(false);
 const closeZone = ({ phone }) => phone.app.closeZone();
@@ -11,18 +11,8 @@ const startScenePreview = ({ scenes }, groupId) =>
 const startCircadianPreview = ({ circadian }, groupId) =>
   circadian.playPreview(groupId, DEFAULT_CIRCADIAN_POINTS);
 
-async function createOccupiedRoom(lightCount) {
-  const office = await createTestRoom({
-    transport: 'ble',
-    kinds: Array(lightCount).fill('fixture'),
-  });
-  office.room.setOccupied(true);
-  await office.clock.advanceTime(2000);
-  return office;
-}
-
 async function createRoomDuring(startActivity) {
-  const office = await createOccupiedRoom(2);
+  const office = await createOccupiedRoom({ transport: 'ble' });
   void startActivity(office.session, office.groupId);
   await office.clock.advanceTime(3000);
   return office;
@@ -30,7 +20,7 @@ async function createRoomDuring(startActivity) {
 
 /** More lights than store at once, of which one shows the first of three scenes. */
 async function createRoomStoringScenes() {
-  const office = await createOccupiedRoom(8);
+  const office = await createOccupiedRoom({ transport: 'ble', kinds: Array(8).fill('fixture') });
   for (const level of [20, 30, 40]) office.createScene(level, 3000, `Level ${level}`);
   await office.clock.waitUntil(() => office.getLevels().includes(20));
   return office;

@@ -1,14 +1,22 @@
 import { createTestRoom, MINUTE_MS } from '../../support/testRoom';
 
 describe('a preview', () => {
-  test('shows the entry on the lights, and restores them when it ends', async () => {
+  test('shows the entry on the lights', async () => {
+    const office = await createTestRoom();
+
+    office.session.scenes.previewEntry({ groupId: office.groupId, level: 25, cctK: 6000 });
+    await office.clock.advanceTime(3000);
+
+    expect(office.getLights()[0]).toMatchObject({ level: 25, cctK: 6000 });
+  });
+
+  test('restores the lights when it ends', async () => {
     const office = await createTestRoom();
     const { scenes } = office.session;
     const before = office.getLights();
-
     scenes.previewEntry({ groupId: office.groupId, level: 25, cctK: 6000 });
-    await office.clock.advanceTime(3000);
-    expect(office.getLights()[0]).toMatchObject({ level: 25, cctK: 6000 });
+    await office.clock.waitUntil(() => office.getLights()[0].cctK === 6000, 3000);
+
     await office.clock.resolvePromise(scenes.endPreview());
     await office.clock.advanceTime(3000);
 

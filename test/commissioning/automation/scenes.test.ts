@@ -80,17 +80,28 @@ describe('storing a scene restores', () => {
   });
 });
 
-test('the store tells when lights are being driven, and counts those that have the scene', async () => {
-  const office = await createTestRoom();
-  const { scenes } = office.session;
+describe.each([
+  ['while a scene is being stored', async () => undefined, 2, { waiting: 2 }],
+  ['once a scene has been stored', (office) => office.waitForSync(), 0, { saved: 2 }],
+])('%s', (_, waitForStage, expectedStoringCount, expectedCounts) => {
+  async function createSceneStore() {
+    const office = await createTestRoom();
+    await startStoringScene(office);
+    await waitForStage(office);
+    return office.session.scenes;
+  }
 
-  await startStoringScene(office);
-  expect(scenes.storingLightCount).toBeGreaterThan(0);
-  expect(scenes.getSavedCounts(scenes.list[0])).toMatchObject({ total: 2, waiting: 2 });
-  await office.waitForSync();
+  test(`${expectedStoringCount} lights count as being driven`, async () => {
+    const scenes = await createSceneStore();
 
-  expect(scenes.storingLightCount).toBe(0);
-  expect(scenes.getSavedCounts(scenes.list[0])).toMatchObject({ total: 2, saved: 2 });
+    expect(scenes.storingLightCount).toBe(expectedStoringCount);
+  });
+
+  test(`the scene's counts are ${JSON.stringify(expectedCounts)}`, async () => {
+    const scenes = await createSceneStore();
+
+    expect(scenes.getSavedCounts(scenes.list[0])).toMatchObject({ total: 2, ...expectedCounts });
+  });
 });
 
 test('a large occupied room never goes wholly dark while an off timer is stored', async () => {
@@ -231,6 +242,11 @@ test('a light without colour temperature or scenes takes the part of a scene tha
   await recallScene(office, sceneId);
 
   expect(office.getLevels()).toEqual([40, 100]);
+});
+
+test('the lights that lack colour temperature or dimming are counted', async () => {
+  const office = await createTestRoom({ kinds: ['dimmableFixture', 'onOffFixture'] });
+
   expect(office.session.scenes.getLimitations([office.groupId])).toMatchObject({
     withoutCct: 2,
     withoutDimming: 1,

@@ -1,15 +1,10 @@
 import { ModelId } from '../../../src/mesh/models';
+import { exportZoneFile, importAndOpenZone } from '../../support/fileTransfer';
 import { createTestRoom, listScheduledEntries, MINUTE_MS } from '../../support/testRoom';
 
-async function importZone({ site, clock, phone, zoneId }) {
-  await clock.resolvePromise(phone.app.library.exportZone(zoneId));
-  const { name, bytes } = phone.files.sharedFiles.at(-1);
+async function importZone({ site, phone }) {
   const otherPhone = site.createPhone();
-  otherPhone.files.queuePickedFile(name, bytes);
-  await clock.resolvePromise(otherPhone.app.imports.pickFile('zone'));
-  await clock.resolvePromise(otherPhone.app.imports.apply());
-  otherPhone.app.openZone(zoneId);
-  await clock.resolvePromise(otherPhone.app.bluetooth.requestAccess());
+  await importAndOpenZone(site, otherPhone, await exportZoneFile(site, phone));
   await site.waitForSync(otherPhone);
   return otherPhone;
 }

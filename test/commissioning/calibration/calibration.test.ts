@@ -1,4 +1,4 @@
-import { createTestRoom, MINUTE_MS } from '../../support/testRoom';
+import { createOccupiedRoom, createTestRoom, MINUTE_MS } from '../../support/testRoom';
 
 async function calibrate({ clock, session, groupId }) {
   await clock.resolvePromise(session.calibration.start(groupId));
@@ -9,13 +9,6 @@ async function calibrate({ clock, session, groupId }) {
 async function startCalibration({ clock, session, groupId, getLevels }) {
   void session.calibration.start(groupId);
   await clock.waitUntil(() => getLevels().every((level) => level === 50));
-}
-
-async function createOccupiedRoom(options) {
-  const office = await createTestRoom(options);
-  office.room.setOccupied(true);
-  await office.clock.advanceTime(2000);
-  return office;
 }
 
 test('the result separates daylight from fixture light', async () => {
@@ -56,18 +49,30 @@ test('a ceiling sensor is preferred to the sensor of a fixture', async () => {
   expect(run.result.sensorDeviceId).toBe(office.getDeviceId(office.nodes[1]));
 });
 
-test('after Accept the lights dim as daylight rises, and after Clear they do not', async () => {
-  const office = await createOccupiedRoom();
-  await calibrate(office);
-  office.room.setDaylight(375);
+describe('with daylight after Accept', () => {
+  async function createRegulatedRoom() {
+    const office = await createOccupiedRoom();
+    await calibrate(office);
+    office.room.setDaylight(375);
+    office.session.calibration.accept();
+    await office.clock.advanceTime(5 * MINUTE_MS);
+    return office;
+  }
 
-  office.session.calibration.accept();
-  await office.clock.advanceTime(5 * MINUTE_MS);
-  expect(office.getLevels()).toEqual([50, 50]);
+  test('the lights dim', async () => {
+    const office = await createRegulatedRoom();
 
-  office.session.calibration.clear(office.groupId);
-  await office.clock.advanceTime(MINUTE_MS);
-  expect(office.getLevels()).toEqual([100, 100]);
+    expect(office.getLevels()).toEqual([50, 50]);
+  });
+
+  test('Clear returns the lights to their turn-on level', async () => {
+    const office = await createRegulatedRoom();
+
+    office.session.calibration.clear(office.groupId);
+    await office.clock.advanceTime(MINUTE_MS);
+
+    expect(office.getLevels()).toEqual([100, 100]);
+  });
 });
 
 test("a scene's level scales the target of a calibrated group", async () => {

@@ -48,7 +48,8 @@ describe('a calibrated group without motion sensors', () => {
 
   it('stays lit when its first wall switch is added', async () => {
     const office = await createDaylightRoom();
-    await office.clock.advanceTime(DAY_MS / 2);
+    await office.clock.advanceTime(5 * MINUTE_MS);
+    expect(office.getLights()).toMatchObject([{ level: REGULATED_LEVEL, lcState: 'standby' }]);
 
     await addWallSwitch(office);
 

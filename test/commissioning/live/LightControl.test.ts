@@ -1,10 +1,8 @@
-import { createTestSite, findDevice, TRANSPORT_KINDS } from '../../support/testSite';
+import { createCommissionedGroup } from '../../support/commissionedGroup';
+import { findDevice, TRANSPORT_KINDS } from '../../support/testSite';
 
 async function createRoom(transport, kinds) {
-  const site = createTestSite({ transport });
-  const phone = site.createPhoneWithZone();
-  const nodes = kinds.map((kind) => site.mesh.addNode(kind));
-  const groupId = await site.commissionGroup(phone, 'Office', nodes);
+  const { site, phone, nodes, groupId } = await createCommissionedGroup(kinds, { transport });
   await site.clock.advanceTime(5000);
   const target = { type: 'group', id: groupId } as const;
   const runCommand = async (action) => {

@@ -1,11 +1,10 @@
-import { createTestSite, findDevice, TRANSPORT_KINDS } from '../../support/testSite';
+import { createCommissionedGroup } from '../../support/commissionedGroup';
+import { findDevice, TRANSPORT_KINDS } from '../../support/testSite';
 
 async function createRoom(transport) {
-  const site = createTestSite({ transport });
-  const phone = site.createPhoneWithZone();
-  const fixtures = site.mesh.addNodes('fixture', 3);
-  const wallSwitch = site.mesh.addNode('wallSwitch');
-  const groupId = await site.commissionGroup(phone, 'Office', [...fixtures, wallSwitch]);
+  const kinds = ['fixture', 'fixture', 'fixture', 'wallSwitch'];
+  const { site, phone, nodes, groupId } = await createCommissionedGroup(kinds, { transport });
+  const [fixtures, wallSwitch] = [nodes.slice(0, 3), nodes[3]];
   await site.clock.advanceTime(5000);
   const getGroup = () => phone.session.live.getGroup(groupId);
   return { site, phone, fixtures, wallSwitch, groupId, getGroup };

@@ -1,22 +1,12 @@
 import { ModelId } from '../../../src/mesh/models';
-import { createTestSite, findDevice, TRANSPORT_KINDS } from '../../support/testSite';
+import { createCommissionedGroup } from '../../support/commissionedGroup';
+import { findDevice, TRANSPORT_KINDS } from '../../support/testSite';
 
 describe.each(TRANSPORT_KINDS)('DeviceRemoval over the %s transport', (transport) => {
   async function createRoom() {
-    const site = createTestSite({ transport });
-    const phone = site.createPhoneWithZone();
-    const nodes = [site.mesh.addNode('wallSwitch'), site.mesh.addNode('oneElementFixture')];
-    const groupId = await site.commissionGroup(phone, 'Office', nodes);
-    const [switchDeviceId, fixtureId] = nodes.map((node) => findDevice(phone, node).id);
-    return {
-      site,
-      phone,
-      nodes,
-      groupId,
-      switchDeviceId,
-      fixtureId,
-      removal: phone.session.removal,
-    };
+    const room = await createCommissionedGroup(['wallSwitch', 'oneElementFixture'], { transport });
+    const [switchDeviceId, fixtureId] = room.deviceIds;
+    return { ...room, switchDeviceId, fixtureId, removal: room.phone.session.removal };
   }
 
   it('removes every device, the connected proxy included', async () => {

@@ -1,12 +1,12 @@
 import type { NodeKind } from '../../fakes/mesh/nodeKinds';
-import { createTestSite, findDevice } from '../../support/testSite';
+import { createCommissionedGroup } from '../../support/commissionedGroup';
 
 async function createRoom(kind: NodeKind = 'fixture') {
-  const site = createTestSite({ transport: 'fake' });
-  const phone = site.createPhoneWithZone();
-  const node = site.mesh.addNode(kind);
-  const groupId = await site.commissionGroup(phone, 'Office', [site.mesh.addNode('fixture'), node]);
-  const deviceId = findDevice(phone, node).id;
+  const { site, phone, nodes, groupId, deviceIds } = await createCommissionedGroup([
+    'fixture',
+    kind,
+  ]);
+  const [node, deviceId] = [nodes[1], deviceIds[1]];
   const { diagnostics } = phone.session;
   const checkDevice = async () => {
     await site.clock.resolvePromise(diagnostics.checkDevices());
@@ -35,10 +35,18 @@ describe('Diagnostics', () => {
   });
 
   it('reports an unpowered device as not responding', async () => {
-    const { phone, node, deviceId, checkDevice } = await createRoom();
+    const { node, checkDevice } = await createRoom();
     node.cutPower();
 
     expect(await checkDevice()).toEqual([{ kind: 'noResponse', cause: 'notResponding' }]);
+  });
+
+  it('lists an unpowered device as needing attention', async () => {
+    const { phone, node, deviceId, checkDevice } = await createRoom();
+    node.cutPower();
+
+    await checkDevice();
+
     expect(phone.session.devices.listDeviceIds('needsAttention')).toEqual([deviceId]);
   });
 

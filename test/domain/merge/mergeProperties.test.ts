@@ -110,15 +110,28 @@ const historyArbitrary = fc.array(
   { maxLength: 40, size: 'max' },
 );
 
-function checkProperty(assertProperty) {
-  const property = fc.property(historyArbitrary, (history) => {
+/** Every property draws the same histories from the seed, so each is applied once. */
+const phonesByHistory = new Map();
+
+function applyHistory(history) {
+  const key = JSON.stringify(history);
+  if (!phonesByHistory.has(key)) {
     const creator = createPopulatedPhone();
     const phones = [creator, creator.createPeer(2), creator.createPeer(3)];
     for (const { phoneIndex, editName, number } of history)
       EDITS[editName](phones[phoneIndex], number, phones);
+    phonesByHistory.set(key, phones);
+  }
+  return phonesByHistory.get(key);
+}
+
+/** `assertProperty` receives the three zone states, and a copy of each phone that it may edit. */
+function checkProperty(assertProperty) {
+  const property = fc.property(historyArbitrary, (history) => {
+    const phones = applyHistory(history);
     assertProperty(
       phones.map((phone) => phone.document.getState()),
-      phones,
+      phones.map((phone) => phone.restart()),
     );
   });
   fc.assert(property, PARAMETERS);

@@ -9,6 +9,7 @@ import {
 } from '../../../src/bluetooth/transport/lowerTransport';
 import { encryptAccessPdu } from '../../../src/bluetooth/transport/upperTransport';
 import type { MeshPacket } from '../mesh/packets';
+import { acceptSequence, isReplay } from '../mesh/replayList';
 import type { SimulatedNode } from '../mesh/SimulatedNode';
 import type { EncryptedMessage } from './EncryptedMessage';
 import type { ProvisioningFault } from './ProvisioningServer';
@@ -72,11 +73,11 @@ export class NodeRadio {
     if (content.kind === 'unsegmented') {
       this.deliver(content.message, pdu, ttl);
     } else if (content.kind === 'segment') {
-      if (node.isReplay(pdu.src, pdu.ivIndex, pdu.seq)) return;
+      if (isReplay(node, pdu.src, pdu.ivIndex, pdu.seq)) return;
       const message = this.segmentReceiver.addSegment(pdu, content);
       if (message) this.deliver(message, pdu, ttl);
     } else if (content.kind === 'acknowledgment') {
-      if (!node.acceptSequence(pdu.src, pdu.ivIndex, pdu.seq)) return;
+      if (!acceptSequence(node, pdu.src, pdu.ivIndex, pdu.seq)) return;
       this.segmentSender.handleAcknowledgment(pdu.src, content);
     }
   }

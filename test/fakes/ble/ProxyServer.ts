@@ -13,6 +13,7 @@ import {
 } from '../../../src/bluetooth/proxy/proxyConfiguration';
 import { type ProxyMessage, ProxyMessageType } from '../../../src/bluetooth/proxy/proxyPdu';
 import { decodeLowerTransportPdu } from '../../../src/bluetooth/transport/lowerTransport';
+import { acceptSequence } from '../mesh/replayList';
 import type { SimulatedNode } from '../mesh/SimulatedNode';
 import { EncryptedMessage } from './EncryptedMessage';
 import type { GattLink, GattServer } from './GattLink';
@@ -88,7 +89,7 @@ export class ProxyServer implements GattServer {
         `Proxy configuration needs CTL=1, TTL=0 and DST=0, got TTL=${pdu.ttl} and DST=${pdu.dst}`,
       );
     }
-    if (!this.node.acceptSequence(pdu.src, pdu.ivIndex, pdu.seq)) return;
+    if (!acceptSequence(this.node, pdu.src, pdu.ivIndex, pdu.seq)) return;
     const status = this.filter.configure(decodeProxyConfiguration(pdu.transportPdu));
     const reply = {
       ...pdu,

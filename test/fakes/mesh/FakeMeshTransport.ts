@@ -1,14 +1,5 @@
-import { bytesToHex } from '@noble/hashes/utils.js';
-
-import {
-  decodeAccessPdu,
-  encodeAccessPdu,
-  type EncodeOptions,
-} from '../../../src/bluetooth/access/accessPdu';
-import { MalformedAccessPduError } from '../../../src/bluetooth/access/FieldReader';
 import { MeshError, type MeshErrorCode } from '../../../src/mesh/errors';
 import {
-  type AccessMessage,
   type AccessRequest,
   type IncomingMessage,
   type Opcode,
@@ -36,6 +27,7 @@ import { FakeProvisioner } from './FakeProvisioner';
 import { FakeRequestQueue } from './FakeRequestQueue';
 import { FakeSource } from './FakeSource';
 import { FaultList } from './FaultList';
+import { findKey, transcodeMessage } from './packetContent';
 import type { MeshPacket } from './packets';
 import type { SimulatedMesh } from './SimulatedMesh';
 import type { SimulatedNode } from './SimulatedNode';
@@ -226,7 +218,7 @@ export class FakeMeshTransport implements MeshTransport {
     const { dst, ttl = DEFAULT_TTL, opcode } = request;
     const key = findKey(network, usesDeviceKey(opcode) ? 'device' : 'application', dst);
     if (key === undefined) throw new Error(`No device key for ${opcode} to dst=${dst}`);
-    const content = transcode(request, { isAcknowledged, tid: this.source.takeTid() });
+    const content = transcodeMessage(request, { isAcknowledged, tid: this.source.takeTid() });
 
     return () => {
       const { netKey } = this.connection;
@@ -270,7 +262,7 @@ export class FakeMeshTransport implements MeshTransport {
     if (src === ownAddress || (key.kind === 'device' && dst !== ownAddress)) return;
     if (findKey(network, key.kind, src)?.value !== key.value || this.isLost()) return;
 
-    const content = transcode(packet.message, { tid: packet.message.tid });
+    const content = transcodeMessage(packet.message, { tid: packet.message.tid });
     if (content === null) return;
     const message: IncomingMessage = { ...content.message, src, dst };
     this.mesh.clock.startTimer(this.delayMs, () => {
@@ -284,32 +276,5 @@ export class FakeMeshTransport implements MeshTransport {
 
   private isLost(): boolean {
     return this.dropRate > 0 && this.random.getFraction() < this.dropRate;
-  }
-}
-
-function findKey(
-  network: MeshNetwork,
-  kind: MeshPacket['key']['kind'],
-  nodeAddress: number,
-): MeshPacket['key'] | undefined {
-  const key = kind === 'device' ? network.findNode(nodeAddress)?.deviceKey : network.appKey;
-  return key && { kind, value: bytesToHex(key) };
-}
-
-/**
- * Passes a message through the access codec, so that its values are checked and rounded as on the
- * real transport. Returns null for a prohibited value, which a receiver discards.
- */
-function transcode(
-  message: AccessMessage,
-  options: EncodeOptions,
-): Pick<MeshPacket, 'message' | 'isAcknowledged'> | null {
-  const bytes = encodeAccessPdu(message, options);
-  try {
-    const { isAcknowledged, ...decoded } = decodeAccessPdu(bytes);
-    return { message: decoded, isAcknowledged };
-  } catch (error) {
-    if (error instanceof MalformedAccessPduError) return null;
-    throw error;
   }
 }

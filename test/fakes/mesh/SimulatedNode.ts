@@ -1,6 +1,6 @@
 import type { Publication } from '../../../src/mesh/messageParams';
 import type { AccessMessage } from '../../../src/mesh/messages';
-import { type Composition, ModelId } from '../../../src/mesh/models';
+import { ModelId } from '../../../src/mesh/models';
 import type { Clock } from '../../../src/runtime/clock';
 import type { Unsubscribe } from '../../../src/runtime/Emitter';
 import { AccessLayer, type NodeFault } from './AccessLayer';
@@ -12,7 +12,8 @@ import { startPeriodicPublication } from './models/publication';
 import { detectMotion } from './models/sensorServer';
 import { findSubscriptionKey } from './models/subscriptionSharing';
 import { startTimeTimers } from './models/timeServer';
-import { createComposition, type NodeKind, type NodeSpecification } from './nodeKinds';
+import { type NodeSpecification } from './nodeKinds';
+import { NodeProduct } from './NodeProduct';
 import {
   createFactoryState,
   createModelKey,
@@ -23,6 +24,7 @@ import {
 } from './nodeState';
 import { NodeTimers } from './NodeTimers';
 import { isUnicastAddress, type MeshPacket } from './packets';
+import { acceptSequence } from './replayList';
 import type { NodeEventType, SimulatedMesh } from './SimulatedMesh';
 import type { SimulatedRoom } from './SimulatedRoom';
 
@@ -37,18 +39,9 @@ export interface LightReading {
 }
 
 const AWAKE_DURATION_MS = 60_000;
-const SEQUENCE_COUNT = 2 ** 24;
 
 /** One device. Its composition selects the behaviours in models/ that handle its messages. */
-export class SimulatedNode {
-  readonly uuid: string;
-  readonly name: string;
-  readonly kind: NodeKind;
-  readonly isTelink: boolean;
-  readonly composition: Composition;
-  readonly isLight: boolean;
-  readonly hasSensor: boolean;
-  readonly buttonCount: number;
+export class SimulatedNode extends NodeProduct {
   readonly room: SimulatedRoom;
   readonly clock: Clock;
   readonly timers: NodeTimers;
@@ -58,20 +51,11 @@ export class SimulatedNode {
 
   constructor(
     readonly mesh: SimulatedMesh,
-    readonly specification: NodeSpecification,
+    specification: NodeSpecification,
     readonly hardware: NodeHardware,
     state?: NodeState,
   ) {
-    this.uuid = specification.uuid;
-    this.name = specification.name;
-    this.kind = specification.kind;
-    this.isTelink = specification.firmware === 'telink';
-    this.composition = createComposition(specification);
-    this.isLight = this.hasModel(ModelId.onOffServer);
-    this.hasSensor = this.hasModel(ModelId.sensorServer);
-    this.buttonCount = this.composition.elements.filter(({ sigModelIds }) =>
-      sigModelIds.includes(ModelId.onOffClient),
-    ).length;
+    super(specification);
     this.room = mesh.getRoom(specification.room);
     this.clock = mesh.clock;
     this.timers = new NodeTimers(mesh.clock);
@@ -90,10 +74,6 @@ export class SimulatedNode {
   get address(): number {
     if (this.credentials === null) throw new Error(`Node uuid=${this.uuid} is not provisioned`);
     return this.credentials.address;
-  }
-
-  get requiresOob(): boolean {
-    return this.specification.requiresOob;
   }
 
   get rssi(): number {
@@ -143,19 +123,6 @@ export class SimulatedNode {
 
   get isIdentifying(): boolean {
     return this.clock.getTimeMs() < this.state.attentionUntilMs;
-  }
-
-  /** Looks on every element when `elementIndex` is left out. */
-  hasModel(modelId: number, elementIndex?: number): boolean {
-    if (elementIndex === undefined) return this.findElementIndex(modelId) >= 0;
-    const element = this.composition.elements[elementIndex];
-    const modelIds = modelId > 0xffff ? element?.vendorModelIds : element?.sigModelIds;
-    return modelIds?.includes(modelId) ?? false;
-  }
-
-  /** The first element that has the model; -1 for none. */
-  findElementIndex(modelId: number): number {
-    return this.composition.elements.findIndex((_, index) => this.hasModel(modelId, index));
   }
 
   isBound(modelId: number, elementIndex: number = this.findElementIndex(modelId)): boolean {
@@ -215,25 +182,9 @@ export class SimulatedNode {
     return this.state.nextSequence++;
   }
 
-  /** A full replay list treats every new source as a replay. */
-  isReplay(src: number, ivIndex: number, sequence: number): boolean {
-    const { replayList } = this.state;
-    const latest = replayList[src];
-    return latest === undefined
-      ? Object.keys(replayList).length >= this.specification.replayListSize
-      : ivIndex * SEQUENCE_COUNT + sequence <= latest;
-  }
-
-  /** Records the sequence number, unless it is a replay. */
-  acceptSequence(src: number, ivIndex: number, sequence: number): boolean {
-    if (this.isReplay(src, ivIndex, sequence)) return false;
-    this.state.replayList[src] = ivIndex * SEQUENCE_COUNT + sequence;
-    return true;
-  }
-
   receive(packet: MeshPacket): void {
     if (!this.isListening || !this.mesh.isReceiver(this, packet)) return;
-    if (!this.acceptSequence(packet.src, packet.ivIndex, packet.sequence)) return;
+    if (!acceptSequence(this, packet.src, packet.ivIndex, packet.sequence)) return;
     if (isUnicastAddress(packet.dst)) this.stayAwake();
     this.access.receive(packet);
   }

@@ -1,16 +1,10 @@
 import { getRecord } from '../../../src/domain/selectors';
 import { listSensorNotices } from '../../../src/screens/groups/sensorNotices';
 import type { NodeKind } from '../../fakes/mesh/nodeKinds';
-import { createTestSite } from '../../support/testSite';
+import { createCommissionedGroup } from '../../support/commissionedGroup';
 
 async function createOffice(kinds: NodeKind[], nodeOptions = {}) {
-  const site = createTestSite({ transport: 'fake' });
-  const phone = site.createPhoneWithZone();
-  const groupId = await site.commissionGroup(
-    phone,
-    'Office',
-    kinds.map((kind) => site.mesh.addNode(kind, nodeOptions)),
-  );
+  const { phone, groupId } = await createCommissionedGroup(kinds, { nodeOptions });
   const { live, data, groups } = phone.session;
   const listNotices = (id = groupId) =>
     listSensorNotices(live.getIndex(), getRecord(data, 'groups', id));

@@ -1,0 +1,29 @@
+import type { SimulatedNode } from './SimulatedNode';
+
+const SEQUENCE_COUNT = 2 ** 24;
+
+/** A full replay list treats every new source as a replay. */
+export function isReplay(
+  node: SimulatedNode,
+  src: number,
+  ivIndex: number,
+  sequence: number,
+): boolean {
+  const { replayList } = node.state;
+  const latest = replayList[src];
+  return latest === undefined
+    ? Object.keys(replayList).length >= node.specification.replayListSize
+    : ivIndex * SEQUENCE_COUNT + sequence <= latest;
+}
+
+/** Records the sequence number, unless it is a replay. */
+export function acceptSequence(
+  node: SimulatedNode,
+  src: number,
+  ivIndex: number,
+  sequence: number,
+): boolean {
+  if (isReplay(node, src, ivIndex, sequence)) return false;
+  node.state.replayList[src] = ivIndex * SEQUENCE_COUNT + sequence;
+  return true;
+}
