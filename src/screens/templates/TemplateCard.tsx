@@ -42,7 +42,7 @@ export function TemplateCard({ template, onApply }: TemplateCardProps): ReactEle
 
   const confirmDeletion = async (): Promise<void> => {
     const isConfirmed = await requestConfirmation({
-      title: `Delete “${name}”?`,
+      title: `Delete the template “${name}”?`,
       message: 'Zones that you applied it to keep their settings.',
       confirmLabel: 'Delete template',
       isDestructive: true,
