@@ -58,7 +58,7 @@ export const SensorSummary = observer(function SensorSummary({
               void runAction(() => groups.updateSensorSettings(group.id, { mode }))
             }
           />
-          <SensorDiagram settings={group} />
+          {groups.hasMotionSources(group.id) && <SensorDiagram settings={group} />}
           <GroupSavedStatus groupId={group.id} />
         </VStack>
       </RowSurface>
