@@ -68,8 +68,8 @@ test('applies all 60 commands that three phones send in turn', async () => {
 
 describe('two phones that each add five fixtures, a group and a scene', () => {
   async function commissionOnTwoPhones() {
-    const context = await createCommissionedSite();
-    const { site, creator, groupId, importZoneOnNewPhone } = context;
+    const { site, creator, fixtures, groupId, importZoneOnNewPhone } =
+      await createCommissionedSite();
     const file = await exportZoneFile(site, creator);
     const workers = [];
     for (const level of [30, 70]) {
@@ -82,11 +82,17 @@ describe('two phones that each add five fixtures, a group and a scene', () => {
       await site.waitForSync(phone);
       workers.push({ phone, sceneId });
     }
-    return { ...context, workers };
+    return { site, fixtures, workers };
   }
 
-  test('use no address twice', async () => {
-    const { workers } = await commissionOnTwoPhones();
+  let context;
+
+  beforeAll(async () => {
+    context = await commissionOnTwoPhones();
+  });
+
+  test('use no address twice', () => {
+    const { workers } = context;
     const listRecords = (collection) => [
       ...new Map(workers.flatMap(({ phone }) => [...phone.session.data[collection]])).values(),
     ];
@@ -98,7 +104,7 @@ describe('two phones that each add five fixtures, a group and a scene', () => {
   });
 
   test("do not overwrite each other's scene", async () => {
-    const { site, fixtures, workers } = await commissionOnTwoPhones();
+    const { site, fixtures, workers } = context;
     const levels = [];
     for (const { phone, sceneId } of workers) {
       await site.clock.resolvePromise(phone.session.scenes.recall(sceneId));

@@ -1,4 +1,3 @@
-import { ModelId } from '../../../src/mesh/models';
 import { exportZoneFile, importAndOpenZone } from '../../support/fileTransfer';
 import { createTestRoom, listScheduledEntries, MINUTE_MS } from '../../support/testRoom';
 
@@ -79,35 +78,6 @@ test('setting a lost clock does not bring back a timer that another phone delete
 
   expect(office.session.timers.lostClockDeviceIds).toHaveLength(2);
   expect(listScheduledEntries(office.lights[0])).toMatchObject([{ hour: 8 }]);
-});
-
-test('a connection sets the clocks of a group with one message', async () => {
-  const office = await createTestRoom({ kinds: Array(6).fill('fixture') });
-  office.createTimer('07:00');
-  await office.disconnectPhone();
-  const { sentMessages } = office.phone.fakeTransport;
-  sentMessages.length = 0;
-  office.clock.getUtcOffsetMinutes = () => 120;
-
-  office.phone.app.openZone(office.zoneId);
-  await office.clock.advanceTime(MINUTE_MS);
-
-  expect(sentMessages.filter(({ opcode }) => opcode === 'TIME_SET')).toHaveLength(1);
-  expect(office.lights.map((light) => light.state.time.utcOffsetMinutes)).toEqual(
-    Array(6).fill(120),
-  );
-});
-
-test('two lights of a group publish the time, and it is not relayed', async () => {
-  const office = await createTestRoom({ kinds: Array(4).fill('fixture') });
-
-  office.createTimer('07:00');
-  await office.waitForSync();
-
-  const ttls = office.lights.flatMap(
-    (light) => light.getPublication(ModelId.timeServer)?.ttl ?? [],
-  );
-  expect(ttls).toEqual([0, 0]);
 });
 
 test('Telink firmware reuses the indexes of cleared entries', async () => {

@@ -1,11 +1,13 @@
 import { ModelId } from '../../../src/mesh/models';
-import { createTestSite, findDevice } from '../../support/testSite';
+import { createCommissionedGroup } from '../../support/commissionedGroup';
+import { findDevice } from '../../support/testSite';
 
 test('a light leaves its group although a power cut lost the deleted subscription', async () => {
-  const site = createTestSite({ transport: 'fake' });
-  const phone = site.createPhoneWithZone();
-  const node = site.mesh.addNode('oneElementFixture');
-  await site.commissionGroup(phone, 'Office', [node, site.mesh.addNode('oneElementFixture')]);
+  const { site, phone, nodes } = await createCommissionedGroup([
+    'oneElementFixture',
+    'oneElementFixture',
+  ]);
+  const [node] = nodes;
   phone.session.devices.move([findDevice(phone, node).id], null);
   await site.clock.resolvePromise(phone.session.sync.waitForZone());
 
