@@ -135,7 +135,7 @@ export interface GenericParams {
   BATTERY_STATUS: { batteryPct: number | null; isLow: boolean };
 }
 
-/** The suffix is the unit of the value: `Level` 0..100, `Lux`, or `Ms`. */
+/** The suffix is the unit of the value: `Level` 0..100, `Lux`, or `Ms`. The rest are coefficients. */
 export type LcProperty =
   | 'runLevel'
   | 'prolongLevel'
@@ -143,6 +143,10 @@ export type LcProperty =
   | 'runLux'
   | 'prolongLux'
   | 'standbyLux'
+  | 'regulatorKiu'
+  | 'regulatorKid'
+  | 'regulatorKpu'
+  | 'regulatorKpd'
   | 'runTimeMs'
   | 'prolongTimeMs'
   | 'occupancyDelayMs'

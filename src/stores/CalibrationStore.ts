@@ -13,7 +13,7 @@ import {
   listLuxSensors,
   measureGroup,
 } from '../commissioning/calibration/measureGroup';
-import { planLcLevel } from '../commissioning/planner/lightControl';
+import { planLcLevel } from '../commissioning/planner/daylightRegulator';
 import type { SyncCounts } from '../commissioning/sync/syncState';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import { updateGroup } from '../domain/groupEdits';

@@ -24,6 +24,10 @@ const LC_PROPERTY_IDS: Record<LcProperty, number> = {
   runLevel: 0x2e,
   prolongLevel: 0x2f,
   standbyLevel: 0x30,
+  regulatorKid: 0x32,
+  regulatorKiu: 0x33,
+  regulatorKpd: 0x34,
+  regulatorKpu: 0x35,
   fadeProlongMs: 0x36,
   fadeOnMs: 0x37,
   fadeStandbyAutoMs: 0x38,
@@ -78,19 +82,34 @@ function readLcProperty(reader: FieldReader): LcProperty | undefined {
   return findNameByCode(LC_PROPERTY_IDS, reader.readUint(16));
 }
 
+/** A regulator coefficient is an IEEE 754 32-bit float. */
+function writeCoefficient(writer: FieldWriter, property: LcProperty, value: number): void {
+  const view = new DataView(new ArrayBuffer(4));
+  view.setFloat32(0, value);
+  writer.writeUint(property, 32, view.getUint32(0));
+}
+
+function readCoefficient(reader: FieldReader): number {
+  const view = new DataView(new ArrayBuffer(4));
+  view.setUint32(0, reader.readUint(32));
+  return view.getFloat32(0);
+}
+
 const lcPropertyLayout: Layout<LightingParams['LIGHT_LC_PROPERTY_SET']> = {
   write: (writer, { property, value }) => {
     writer.writeUint('propertyId', 16, LC_PROPERTY_IDS[property]);
     if (property.endsWith('Level')) writeLevel(writer, value);
     else if (property.endsWith('Lux')) writer.writeUint(property, 24, Math.round(value * 100));
-    else writer.writeUint(property, 24, Math.round(value));
+    else if (property.endsWith('Ms')) writer.writeUint(property, 24, Math.round(value));
+    else writeCoefficient(writer, property, value);
   },
   read: (reader) => {
     const property = readLcProperty(reader);
     if (property === undefined) return null;
     if (property.endsWith('Level')) return { property, value: readLevel(reader) };
     if (property.endsWith('Lux')) return { property, value: reader.readUint(24) / 100 };
-    return { property, value: reader.readUint(24) };
+    if (property.endsWith('Ms')) return { property, value: reader.readUint(24) };
+    return { property, value: readCoefficient(reader) };
   },
 };
 

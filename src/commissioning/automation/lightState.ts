@@ -10,6 +10,15 @@ import { writeLcProperty } from '../sync/writeLcProperty';
 
 export type LcLevels = Partial<Record<LcProperty, number>>;
 
+const SCENE_LEVEL_PROPERTIES: LcProperty[] = [
+  'runLevel',
+  'prolongLevel',
+  'standbyLevel',
+  'runLux',
+  'prolongLux',
+  'standbyLux',
+];
+
 interface LightOutput {
   level: number;
   cctK: number | null;
@@ -40,12 +49,11 @@ export function isPlannedAutomatic(plan: DevicePlan): boolean {
 export function getPlannedLcLevels(plan: DevicePlan): LcLevels {
   const getValue = (property: LcProperty): number =>
     Number(plan.settings.get(createLcPropertyKey(property)) ?? 0);
-  const properties: LcProperty[] =
-    getValue('runLux') > 0
-      ? ['runLux', 'prolongLux', 'standbyLux', 'standbyLevel']
-      : ['runLevel', 'prolongLevel', 'standbyLevel'];
   return Object.fromEntries(
-    properties.filter((property) => getValue(property) > 0).map((each) => [each, getValue(each)]),
+    SCENE_LEVEL_PROPERTIES.filter((property) => getValue(property) > 0).map((each) => [
+      each,
+      getValue(each),
+    ]),
   );
 }
 

@@ -1,7 +1,8 @@
 import type { ProgramScene } from '../../domain/automation/lightProgram';
 import { createSettingKey, type SettingValue } from '../../domain/settingKeys';
 import type { DevicePlan } from '../planner/DevicePlan';
-import { listSceneCapturedSettings, planLcLevel } from '../planner/lightControl';
+import { planLcLevel } from '../planner/daylightRegulator';
+import { listSceneCapturedSettings } from '../planner/lightControl';
 import type { LightAutomation } from '../planner/zoneIndex';
 import {
   getPlannedLcLevels,

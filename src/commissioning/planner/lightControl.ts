@@ -5,6 +5,7 @@ import { getStageLevels } from '../../domain/sensorBehaviour';
 import type { LcProperty } from '../../mesh/messageParams';
 import { ModelId } from '../../mesh/models';
 import { createSettingKey, parseSettingKey, type SettingValue } from '../../domain/settingKeys';
+import { listRegulatorCoefficients, planLcLevel } from './daylightRegulator';
 import type { DevicePlan } from './DevicePlan';
 import { findLightAutomation, type LightAutomation, type ZoneIndex } from './zoneIndex';
 
@@ -14,25 +15,9 @@ export const TRIM_KEY = 'trim';
 
 /** Just under the largest time that a Light LC property holds (24 bits of milliseconds). */
 const MAX_LC_TIME_S = 16_777;
-const MIN_LIT_LEVEL = 1;
 
 export function createLcPropertyKey(property: LcProperty): string {
   return createSettingKey('lcProperty', property);
-}
-
-/**
- * The lightness and illuminance properties that give `level`. The regulator only raises the output
- * above the lightness, so a calibrated light keeps that at its minimum. Output is the square of level.
- */
-export function planLcLevel(
-  level: number,
-  targetLux: number | null,
-): { level: number; lux: number } {
-  if (targetLux === null) return { level, lux: 0 };
-  return {
-    level: Math.min(level, MIN_LIT_LEVEL),
-    lux: Math.round(targetLux * (level / 100) ** 2 * 100) / 100,
-  };
 }
 
 /** The planned settings that Scene Store captures and Scene Recall restores. */
@@ -73,6 +58,10 @@ export function planLcProperties(
   const levels = getStageLevels(settings);
   const setProperty = (property: LcProperty, value: number): void =>
     plan.set(createLcPropertyKey(property), value);
+
+  if (targetLux !== null) {
+    for (const [name, value] of listRegulatorCoefficients(targetLux)) setProperty(name, value);
+  }
 
   const run = planLcLevel(levels.occupied, targetLux);
   setProperty('runTimeMs', settings.occupancyTimeoutS * 1000);

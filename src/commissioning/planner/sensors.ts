@@ -2,11 +2,10 @@ import { findModelAddress, isLight } from '../../domain/capabilities';
 import type { Device, Group } from '../../domain/schemas';
 import { findPrimaryGroup, reportsMotion } from '../../domain/selectors';
 import { ModelId } from '../../mesh/models';
+import { LUX_PERIOD_S } from './daylightRegulator';
 import type { DevicePlan } from './DevicePlan';
 import { findSensorInput } from './lightInputs';
 import { findLightAutomation, type ZoneIndex } from './zoneIndex';
-
-const LUX_PERIOD_S = 30;
 
 export function listSensorServerAddresses(device: Device): number[] {
   return (device.composition?.elements ?? []).flatMap(({ sigModelIds }, elementIndex) =>

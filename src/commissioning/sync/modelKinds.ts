@@ -58,6 +58,11 @@ async function leaveLitStandby(link: DeviceLink, standbyLevel: Setting): Promise
 const UNPLANNED_LC_VALUES: Partial<Record<LcProperty, number>> = {
   fadeProlongMs: 2000,
   fadeStandbyAutoMs: 3000,
+  // The specification's defaults. With 0, the regulator would keep its last output in every state.
+  regulatorKiu: 250,
+  regulatorKid: 25,
+  regulatorKpu: 80,
+  regulatorKpd: 80,
 };
 
 const lcProperty: SettingKind = {

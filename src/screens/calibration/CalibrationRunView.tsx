@@ -80,9 +80,7 @@ export function FinishedView({ group, run }: FinishedViewProps): ReactElement {
       subtitle={joinDetails(group.name, 'finished')}
       bottomActions={
         <>
-          <Footnote>
-            When you accept, the lights dip for up to half a minute, until the sensor reports.
-          </Footnote>
+          <Footnote>When you accept, the lights dim, then settle within a minute.</Footnote>
           <HStack gap="sm" align="stretch">
             <Button
               label="Cancel"

@@ -75,12 +75,14 @@ export interface NodeState {
     stateEndMs: number | null;
     ignoreMotionUntilMs: number;
     properties: LcProperties;
-    /** The latest lux report, and this light's linear output (0..1) when it arrived. */
-    ambient: { lux: number; output: number } | null;
+    /** The latest lux report, and the regulator's integral in linear lightness (0..65535). */
+    ambient: { lux: number; integral: number; nextStepMs: number } | null;
   };
   scenes: Record<number, StoredScene>;
   /** The scene that the light holds from `reachedAtMs`; 0 for none. */
   activeScene: { sceneNumber: number; reachedAtMs: number };
+  /** For tests only: no message reads it. */
+  hasRecalledScene: boolean;
   schedule: Record<number, ScheduleEntry>;
   /** Cleared entries that nRF Connect SDK 2.9 leaves armed: each switches the light on once. */
   staleEntries: Record<number, ScheduleEntry>;
@@ -109,6 +111,10 @@ const NORDIC_LC_PROPERTIES: LcProperties = {
   runLux: 500,
   prolongLux: 80,
   standbyLux: 0,
+  regulatorKiu: 250,
+  regulatorKid: 25,
+  regulatorKpu: 80,
+  regulatorKpd: 80,
   runTimeMs: 3000,
   prolongTimeMs: 3000,
   occupancyDelayMs: 0,
@@ -181,6 +187,7 @@ export function createFactoryState(
     },
     scenes: {},
     activeScene: { sceneNumber: 0, reachedAtMs: 0 },
+    hasRecalledScene: false,
     schedule: {},
     staleEntries: {},
     time: null,

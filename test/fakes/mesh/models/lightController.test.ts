@@ -105,9 +105,16 @@ test('the lightness range limits the controller', () => {
 });
 
 describe('the regulator', () => {
-  async function runRegulator(runLevel, daylightLux) {
+  const SLOW_COEFFICIENTS = {
+    regulatorKiu: 10,
+    regulatorKid: 10,
+    regulatorKpu: 0,
+    regulatorKpd: 0,
+  };
+
+  async function runRegulator(runLevel, daylightLux, coefficients = SLOW_COEFFICIENTS) {
     const { bench, clock, node } = createRoom();
-    Object.assign(node.state.lc.properties, { runLevel, runLux: 400 });
+    Object.assign(node.state.lc.properties, { runLevel, runLux: 400 }, coefficients);
     const lcAddress = getModelAddress(node, ModelId.lcServer);
     bench.setPublication(node, ModelId.sensorServer, lcAddress, 10_000);
     node.room.setDaylight(daylightLux);
@@ -120,6 +127,18 @@ describe('the regulator', () => {
     const node = await runRegulator(1, 250);
 
     expect(node.room.getLux()).toBeCloseTo(400, 0);
+  });
+
+  test('oscillates with the default coefficients and a report every 10 s', async () => {
+    const node = await runRegulator(1, 250, {});
+
+    const levels = [];
+    for (let second = 0; second < 60; second++) {
+      await node.clock.advanceTime(1000);
+      levels.push(node.getLight().level);
+    }
+
+    expect([Math.min(...levels), Math.max(...levels)]).toEqual([1, 100]);
   });
 
   test("never dims below the state's lightness", async () => {

@@ -3,15 +3,18 @@ import type { LcProperty, SensorReadings } from '../../../../src/mesh/messagePar
 import { clamp } from '../fade';
 import type { LcState } from '../nodeState';
 import type { SimulatedNode } from '../SimulatedNode';
-import { fadeLevel, getLinearOutput, getRemainingMs } from './lightOutput';
+import { fadeLevel, getRemainingMs } from './lightOutput';
 
 type ActiveState = Exclude<LcState, 'off'>;
 
 const STATE_TIMER = 'lcState';
 /** After an off command, motion is ignored for this long, so that the person can leave. */
 const MANUAL_OFF_HOLD_MS = 5000;
-/** The share of the lux error that is corrected between two reports. */
-const REGULATOR_GAIN = 0.7;
+const REGULATOR_TIMER = 'lcRegulator';
+/** Firmware steps every 100 ms, and has a dead band of 1% of the target. */
+const REGULATOR_STEP_MS = 1000;
+const DEAD_BAND_LUX = 0.1;
+const MAX_LINEAR_LIGHTNESS = 0xffff;
 
 const STATE_TARGETS: Record<ActiveState, { level: LcProperty; lux: LcProperty }> = {
   fadeOn: { level: 'runLevel', lux: 'runLux' },
@@ -28,8 +31,32 @@ function getTargetLevel(node: SimulatedNode, state: ActiveState): number {
   const level = properties[STATE_TARGETS[state].level];
   const targetLux = properties[STATE_TARGETS[state].lux];
   if (ambient === null || targetLux === 0) return level;
-  const correction = (REGULATOR_GAIN * (targetLux - ambient.lux)) / node.room.fullOutputLux;
-  return Math.max(level, 100 * Math.sqrt(clamp(ambient.output + correction, 0, 1)));
+  const errorLux = targetLux - ambient.lux;
+  const kp = errorLux >= 0 ? properties.regulatorKpu : properties.regulatorKpd;
+  const output = clamp(ambient.integral + kp * errorLux, 0, MAX_LINEAR_LIGHTNESS);
+  return Math.max(level, 100 * Math.sqrt(output / MAX_LINEAR_LIGHTNESS));
+}
+
+/** Integrates the error of the last report, however old, and stops when the integral is steady. */
+function stepRegulator(node: SimulatedNode): void {
+  const { state, properties, ambient } = node.state.lc;
+  if (state === 'off' || ambient === null) return;
+  const errorLux = properties[STATE_TARGETS[state].lux] - ambient.lux;
+  if (Math.abs(errorLux) < DEAD_BAND_LUX) return;
+  const ki = errorLux >= 0 ? properties.regulatorKiu : properties.regulatorKid;
+  const change = (ki * errorLux * REGULATOR_STEP_MS) / 1000;
+  const integral = clamp(ambient.integral + change, 0, MAX_LINEAR_LIGHTNESS);
+  if (integral === ambient.integral) return;
+  ambient.integral = integral;
+  updateControllerOutput(node);
+}
+
+function scheduleRegulatorStep(node: SimulatedNode): void {
+  const { ambient } = node.state.lc;
+  const timeMs = node.clock.getTimeMs();
+  if (ambient === null || ambient.nextStepMs > timeMs) return;
+  ambient.nextStepMs = timeMs + REGULATOR_STEP_MS;
+  node.timers.set(REGULATOR_TIMER, ambient.nextStepMs, () => stepRegulator(node));
 }
 
 function setState(node: SimulatedNode, state: LcState, durationMs: number | null): void {
@@ -41,6 +68,7 @@ function setState(node: SimulatedNode, state: LcState, durationMs: number | null
 function startFade(node: SimulatedNode, state: ActiveState, durationMs: number): void {
   setState(node, state, durationMs);
   fadeLevel(node, getTargetLevel(node, state), durationMs);
+  scheduleRegulatorStep(node);
   if (durationMs === 0) endState(node);
 }
 
@@ -79,6 +107,7 @@ export function stopController(node: SimulatedNode): void {
 
 export function disableController(node: SimulatedNode): void {
   node.state.lc.isEnabled = false;
+  node.state.lc.ambient = null;
   stopController(node);
   node.reportEvent('changed');
 }
@@ -104,11 +133,13 @@ export function updateControllerOutput(node: SimulatedNode): void {
   if (lc.state === 'off') return;
   const level = getTargetLevel(node, lc.state);
   if (level !== light.level.to) fadeLevel(node, level, getRemainingMs(node, light.level));
+  scheduleRegulatorStep(node);
 }
 
 export function applySensorReadings(node: SimulatedNode, readings: SensorReadings): void {
-  if (typeof readings.lux === 'number') {
-    node.state.lc.ambient = { lux: readings.lux, output: getLinearOutput(node) };
+  const { lc } = node.state;
+  if (typeof readings.lux === 'number' && lc.isEnabled) {
+    lc.ambient = { integral: 0, nextStepMs: 0, ...lc.ambient, lux: readings.lux };
     updateControllerOutput(node);
   }
   const isOccupied = node.isTelink
