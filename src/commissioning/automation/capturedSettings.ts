@@ -7,36 +7,43 @@ import { listSceneCapturedSettings, OCCUPANCY_MODE_KEY } from '../planner/lightC
 import type { DeviceLink } from '../sync/settingKind';
 import { getPlannedLcLevels, type LcLevels, listLcLevels, writeLcLevels } from './lightState';
 
-/** The planned properties that every scene of the light captures with the same value. */
-function getSharedProperties(plan: DevicePlan): LcLevels {
+/** The settings that every scene of an automatic light captures with the same value. */
+export interface CapturedSettings {
+  properties: LcLevels;
+  isOccupancyModeOn: boolean;
+}
+
+export function getPlannedCapturedSettings(plan: DevicePlan): CapturedSettings {
   const sceneLevels = getPlannedLcLevels(plan);
   const properties: LcLevels = {};
   for (const [key, value] of listSceneCapturedSettings(plan)) {
     const [property] = parseSettingKey(key).args as LcProperty[];
     if (property && !(property in sceneLevels)) properties[property] = Number(value);
   }
-  return properties;
+  return { properties, isOccupancyModeOn: plan.settings.get(OCCUPANCY_MODE_KEY) === true };
 }
 
 export async function writeCapturedSettings(link: DeviceLink): Promise<void> {
-  await writeLcLevels(link, {}, getSharedProperties(link.plan));
+  const { properties, isOccupancyModeOn } = getPlannedCapturedSettings(link.plan);
+  await writeLcLevels(link, {}, properties);
   await link.request({
     dst: getModelAddress(link.device, ModelId.lcServer),
     opcode: 'LIGHT_LC_OCCUPANCY_MODE_SET',
-    params: { isEnabled: link.plan.settings.get(OCCUPANCY_MODE_KEY) === true },
+    params: { isEnabled: isOccupancyModeOn },
   });
 }
 
-export async function holdsCapturedSettings({
+export async function readCapturedSettings({
   device,
   plan,
   request,
-}: DeviceLink): Promise<boolean> {
+}: DeviceLink): Promise<CapturedSettings> {
   const dst = getModelAddress(device, ModelId.lcServer);
-  for (const [property, value] of listLcLevels(getSharedProperties(plan))) {
+  const properties: LcLevels = {};
+  for (const [property] of listLcLevels(getPlannedCapturedSettings(plan).properties)) {
     const reply = await request({ dst, opcode: 'LIGHT_LC_PROPERTY_GET', params: { property } });
-    if (reply.params.value !== value) return false;
+    properties[property] = reply.params.value;
   }
   const reply = await request({ dst, opcode: 'LIGHT_LC_OCCUPANCY_MODE_GET', params: {} });
-  return reply.params.isEnabled === plan.settings.get(OCCUPANCY_MODE_KEY);
+  return { properties, isOccupancyModeOn: reply.params.isEnabled };
 }

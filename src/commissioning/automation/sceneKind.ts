@@ -4,7 +4,6 @@ import { getModelAddress } from '../../domain/capabilities';
 import { parseSettingKey } from '../../domain/settingKeys';
 import { SceneStatus } from '../../mesh/messageParams';
 import { ModelId } from '../../mesh/models';
-import type { DevicePlan } from '../planner/DevicePlan';
 import { LC_MODE_KEY, listSceneCapturedSettings } from '../planner/lightControl';
 import { assertSuccess } from '../sync/confirmation';
 import type { DeviceLink, SettingKind } from '../sync/settingKind';
@@ -38,8 +37,6 @@ import type { StoringSlots } from './StoringSlots';
 interface StoringLight {
   original: LightState;
   current: LightState;
-  /** Another phone that stores scenes at the same time writes its own captured settings. */
-  mustCheckSettings: boolean;
   restoreKey: string;
 }
 
@@ -85,9 +82,12 @@ export function createSceneKind(slots: StoringSlots): SettingKind {
       if (!light) throw new Error(`prepareWrites has not run for device ${link.device.id}`);
       const state = parseSceneState(setting.value, link.plan);
       const target = { ...state, cctK: state.cctK ?? light.original.cctK };
-      const { current, mustCheckSettings } = light;
+      const { current, original } = light;
+      // A light that changes meanwhile may have been read while it held another phone's scene.
+      light.original = { ...original, lcLevels: getPlannedLcLevels(link.plan) };
       light.current = UNKNOWN_LIGHT_STATE;
-      await storeScene(link, setting, { current, target, mustCheckSettings });
+      const attemptCount = await storeScene(link, setting, current, target);
+      if (attemptCount === 1) light.original = original;
       light.current = target;
       if (state.cctK === null && target.cctK !== null) {
         recordSettings(link.context.statuses, link.device.id, [CAPTURED_CCT_KEY], target.cctK);
@@ -104,7 +104,7 @@ export function createSceneKind(slots: StoringSlots): SettingKind {
       const reply = await link.request({ dst, opcode: 'SCENE_DELETE', params });
       if (reply.params.status !== SceneStatus.notFound) assertSuccess(key, reply);
       const heldLevels = await readLcLevels(link);
-      await writeLcLevels(link, heldLevels, chooseLevelsToKeep(link.plan, heldLevels));
+      await writeLcLevels(link, heldLevels, chooseLevelsToKeep(link, heldLevels));
     },
 
     /** A recall of an outdated scene may have undone the settings that changed since it was stored. */
@@ -121,21 +121,11 @@ async function startStoring(link: DeviceLink): Promise<StoringLight> {
   const register = isPlannedAutomatic(link.plan) ? await readSceneRegister(link) : [];
   const heldKeys = register.map(createSceneKey);
   // An outdated scene may have been recalled since the settings were confirmed, which undid them.
-  const hasOutdatedScene = !heldKeys.every((key) => isSceneUpToDate(link, key));
-  if (hasOutdatedScene) await writeCapturedSettings(link);
-  const mustCheckSettings = hasOutdatedScene && link.context.document.data.installations.size > 1;
+  if (!heldKeys.every((key) => isSceneUpToDate(link, key))) await writeCapturedSettings(link);
 
   const current = { ...(await readLightState(link)), lcLevels: await readLcLevels(link) };
-  const lcLevels = heldKeys.some((key) => isSceneReplaced(link, key))
-    ? chooseLevelsToKeep(link.plan, current.lcLevels)
-    : current.lcLevels;
-  const original = { ...current, lcLevels };
-  return { original, current, mustCheckSettings, restoreKey: saveRestoreRecord(link, original) };
-}
-
-function isSceneReplaced({ context, device, plan }: DeviceLink, key: string): boolean {
-  const heldValue = getHeldSettings(context.statuses.get(device.id))[key];
-  return plan.settings.has(key) && plan.settings.get(key) !== heldValue;
+  const original = { ...current, lcLevels: chooseLevelsToKeep(link, current.lcLevels) };
+  return { original, current, restoreKey: saveRestoreRecord(link, original) };
 }
 
 function isSceneUpToDate({ context, device, plan }: DeviceLink, key: string): boolean {
@@ -143,12 +133,18 @@ function isSceneUpToDate({ context, device, plan }: DeviceLink, key: string): bo
   return String(value).endsWith(formatCapturedSettings(plan));
 }
 
-/** A scene's level stays the turn-on level until the next recall, but must not outlive the scene. */
-function chooseLevelsToKeep(plan: DevicePlan, heldLevels: LcLevels): LcLevels {
-  const isFromRemainingScene = [...plan.settings].some(
-    ([key, value]) =>
-      parseSettingKey(key).kindName === SCENE_KIND_NAME &&
-      compareShallow(parseSceneState(value, plan).lcLevels, heldLevels),
+/**
+ * A recalled scene's level stays the turn-on level, but must not outlive the scene. A light looks
+ * the same while another phone stores a scene in it, so any doubt gives the planned levels.
+ */
+function chooseLevelsToKeep({ context, device, plan }: DeviceLink, heldLevels: LcLevels): LcLevels {
+  const heldSettings = getHeldSettings(context.statuses.get(device.id));
+  const scenes = [...plan.settings].filter(
+    ([key]) => parseSettingKey(key).kindName === SCENE_KIND_NAME && key in heldSettings,
   );
-  return isFromRemainingScene ? heldLevels : getPlannedLcLevels(plan);
+  const hasUnknownScene = scenes.some(([key]) => heldSettings[key] === null);
+  const isFromRemainingScene = scenes.some(([, value]) =>
+    compareShallow(parseSceneState(value, plan).lcLevels, heldLevels),
+  );
+  return isFromRemainingScene && !hasUnknownScene ? heldLevels : getPlannedLcLevels(plan);
 }

@@ -1,16 +1,22 @@
-import { compareShallow } from 'mobx';
+import { compareShallow, compareStructural } from 'mobx';
 
 import { getModelAddress } from '../../domain/capabilities';
 import { MeshError } from '../../mesh/errors';
 import type { LcProperty } from '../../mesh/messageParams';
 import { ModelId } from '../../mesh/models';
-import { createLcPropertyKey } from '../planner/lightControl';
+import { createLcPropertyKey, LC_MODE_KEY } from '../planner/lightControl';
 import { assertSuccess } from '../sync/confirmation';
 import type { DeviceLink, Setting } from '../sync/settingKind';
 import { WALK_TEST_DIMMED_DURATION_S, WALK_TEST_TIMEOUT_S } from '../walkTest/walkTestSettings';
-import { holdsCapturedSettings, writeCapturedSettings } from './capturedSettings';
+import {
+  type CapturedSettings,
+  getPlannedCapturedSettings,
+  readCapturedSettings,
+  writeCapturedSettings,
+} from './capturedSettings';
 import {
   driveLight,
+  isPlannedAutomatic,
   type LightState,
   readIsAutomatic,
   readIsControllerOn,
@@ -26,42 +32,52 @@ const WALK_TEST_TIMES_MS: [LcProperty, number][] = [
   ['prolongTimeMs', WALK_TEST_DIMMED_DURATION_S * 1000],
 ];
 
-interface StoreOptions {
-  current: LightState;
-  target: LightState;
-  /** Whether the scene is stored again unless the light holds all the planned captured settings. */
-  mustCheckSettings: boolean;
-}
-
 /**
- * Motion, a button or another phone can change the light just before Scene Store, and a stored
- * scene cannot be read, so the light is checked after it.
+ * Motion, a button or another phone can change the light before Scene Store, and a stored scene
+ * cannot be read, so everything that it captures is read after it. Returns the number of attempts.
  */
 export async function storeScene(
   link: DeviceLink,
   { key, args }: Setting,
-  { current, target, mustCheckSettings }: StoreOptions,
-): Promise<void> {
+  current: LightState,
+  target: LightState,
+): Promise<number> {
   const dst = getModelAddress(link.device, ModelId.sceneSetupServer);
   const params = { sceneNumber: Number(args[0]) };
-  for (let attempt = 0; attempt < MAX_STORE_ATTEMPT_COUNT; attempt++) {
+  for (let attempt = 1; attempt <= MAX_STORE_ATTEMPT_COUNT; attempt++) {
     const isUnchanged = await driveToScene(
       link,
-      attempt === 0 ? current : UNKNOWN_LIGHT_STATE,
+      attempt === 1 ? current : UNKNOWN_LIGHT_STATE,
       target,
     );
     assertSuccess(key, await link.request({ dst, opcode: 'SCENE_STORE', params }));
-    if (target.isAutomatic) await assertNoWalkTest(link, key);
+    if (await correctCapturedSettings(link, key)) continue;
+    if (!target.isAutomatic && (await correctLcMode(link))) continue;
     if (!(await isUnchanged())) continue;
-    if (mustCheckSettings && target.isAutomatic && !(await holdsCapturedSettings(link))) {
-      await writeCapturedSettings(link);
-      continue;
-    }
     // Firmware may end the current scene by itself, so the last attempt does not depend on it.
-    const isLastAttempt = attempt === MAX_STORE_ATTEMPT_COUNT - 1;
-    if (isLastAttempt || (await readCurrentScene(link)) === params.sceneNumber) return;
+    const isLastAttempt = attempt === MAX_STORE_ATTEMPT_COUNT;
+    if (isLastAttempt || (await readCurrentScene(link)) === params.sceneNumber) return attempt;
   }
   throw new MeshError('refused', `The light kept changing while setting ${key} was stored`);
+}
+
+/** Returns whether the light held other settings than planned, as after another phone's edit. */
+async function correctCapturedSettings(link: DeviceLink, key: string): Promise<boolean> {
+  if (!isPlannedAutomatic(link.plan)) return false;
+  const held = await readCapturedSettings(link);
+  if (compareStructural(held, getPlannedCapturedSettings(link.plan))) return false;
+  assertNoWalkTest(link, key, held);
+  await writeCapturedSettings(link);
+  return true;
+}
+
+/** Returns whether LC Mode was on. A direct command does not end it in Telink firmware. */
+async function correctLcMode({ device, plan, request }: DeviceLink): Promise<boolean> {
+  if (!plan.settings.has(LC_MODE_KEY)) return false;
+  const dst = getModelAddress(device, ModelId.lcServer);
+  const { isEnabled } = (await request({ dst, opcode: 'LIGHT_LC_MODE_GET', params: {} })).params;
+  if (isEnabled) await request({ dst, opcode: 'LIGHT_LC_MODE_SET', params: { isEnabled: false } });
+  return isEnabled;
 }
 
 /** Returns a function that checks whether the light is still in that state. */
@@ -96,16 +112,10 @@ async function readCurrentScene({ device, request }: DeviceLink): Promise<number
 }
 
 /** Each recall would bring back the short times of another phone's walk test. */
-async function assertNoWalkTest({ device, plan, request }: DeviceLink, key: string): Promise<void> {
-  const dst = getModelAddress(device, ModelId.lcServer);
+function assertNoWalkTest({ plan }: DeviceLink, key: string, held: CapturedSettings): void {
   for (const [property, walkTestMs] of WALK_TEST_TIMES_MS) {
-    if (Number(plan.settings.get(createLcPropertyKey(property))) <= walkTestMs) continue;
-    const { params } = await request({
-      dst,
-      opcode: 'LIGHT_LC_PROPERTY_GET',
-      params: { property },
-    });
-    if (params.value === walkTestMs) {
+    const plannedMs = Number(plan.settings.get(createLcPropertyKey(property)));
+    if (plannedMs > walkTestMs && held.properties[property] === walkTestMs) {
       throw new MeshError('refused', `Setting ${key} captured the ${property} of a walk test`);
     }
   }

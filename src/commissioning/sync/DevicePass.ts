@@ -176,10 +176,10 @@ export class DevicePass {
       return;
     }
     if (deviceValue !== value) {
-      this.markUnknown(link, step, 'write');
       if (kind.prepareWrites && !this.batch) {
         this.batch = { kind, plan: link.plan, finish: await kind.prepareWrites(link) };
       }
+      this.markUnknown(link, step, 'write');
       await kind.write(link, setting);
       this.host.flashChecks.noteWrite(link, kind, setting);
     }

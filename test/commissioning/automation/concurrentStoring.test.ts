@@ -1,5 +1,5 @@
 import { exportZoneFile, importAndOpenZone } from '../../support/fileTransfer';
-import { createTestRoom, MINUTE_MS, TIMEOUT_S } from '../../support/testRoom';
+import { createTestRoom, MINUTE_MS, recallScene, TIMEOUT_S } from '../../support/testRoom';
 
 test.each([
   ['level', (light) => (light.state.lc.properties.runLevel = 90)],
@@ -72,4 +72,83 @@ test("a scene does not keep the short timeout of another phone's walk test", asy
   await clock.advanceTime(MINUTE_MS);
 
   expect(office.lights[0].state.scenes[1].properties.runTimeMs).toBe(TIMEOUT_S * 1000);
+});
+
+test("a scene holds the planned timeout although the light held another phone's", async () => {
+  const office = await createTestRoom({ kinds: ['fixture'] });
+  const [light] = office.lights;
+  light.state.lc.properties.runTimeMs = 60_000;
+
+  office.createScene(40);
+  await office.waitForSync();
+
+  expect(light.state.scenes[1].properties.runTimeMs).toBe(TIMEOUT_S * 1000);
+});
+
+test('a manual scene does not capture the LC Mode that another phone gave a Telink light', async () => {
+  const office = await createTestRoom({
+    kinds: ['twoElementFixture'],
+    nodeOptions: { firmware: 'telink' },
+  });
+  const [light] = office.lights;
+  office.session.devices.setDisableMotion(office.getDeviceId(light), true);
+  await office.waitForSync();
+  light.state.lc.isEnabled = true;
+
+  office.createScene(40);
+  await office.waitForSync();
+
+  expect(light.state.scenes[1]).toMatchObject({ isLcEnabled: false, level: 40 });
+});
+
+describe('the turn-on level after storing a scene', () => {
+  async function createRoomWithScene() {
+    const office = await createTestRoom({ kinds: ['fixture'] });
+    const sceneId = office.createScene(40);
+    await office.waitForSync();
+    return { office, sceneId, light: office.lights[0] };
+  }
+
+  test('stays that of a recalled scene', async () => {
+    const { office, sceneId, light } = await createRoomWithScene();
+    await recallScene(office, sceneId);
+
+    office.createScene(70, 3000, 'Other scene');
+    await office.waitForSync();
+
+    expect(light.state.lc.properties.runLevel).toBe(40);
+  });
+
+  test('is not that of a new scene that another phone was storing', async () => {
+    const { office, light } = await createRoomWithScene();
+    light.state.lc.properties.runLevel = 55;
+
+    office.createScene(70, 3000, 'Other scene');
+    await office.waitForSync();
+
+    expect(light.state.lc.properties.runLevel).toBe(100);
+  });
+
+  test('is not that of a shared scene that another phone finished storing meanwhile', async () => {
+    const { office, light } = await createRoomWithScene();
+    const { sentMessages } = office.phone.fakeTransport;
+    light.state.lc.properties.runLevel = 40;
+    office.createScene(70, 3000, 'Other scene');
+    await office.clock.waitUntil(() => sentMessages.at(-1)?.opcode === 'SCENE_STORE');
+
+    light.state.lc.properties.runLevel = 100;
+    await office.waitForSync();
+
+    expect(light.state.lc.properties.runLevel).toBe(100);
+  });
+
+  test('is not that of a scene whose content is unknown, as after a merge', async () => {
+    const { office, light } = await createRoomWithScene();
+    light.state.lc.properties.runLevel = 40;
+
+    office.session.sync.invalidate(office.getDeviceId(light), ['scene:1']);
+    await office.waitForSync();
+
+    expect(light.state.lc.properties.runLevel).toBe(100);
+  });
 });
