@@ -86,8 +86,8 @@ export function createSceneKind(slots: StoringSlots): SettingKind {
       // A light that changes meanwhile may have been read while it held another phone's scene.
       light.original = { ...original, lcLevels: getPlannedLcLevels(link.plan) };
       light.current = UNKNOWN_LIGHT_STATE;
-      const attemptCount = await storeScene(link, setting, current, target);
-      if (attemptCount === 1) light.original = original;
+      const { wasDisturbed } = await storeScene(link, setting, current, target);
+      if (!wasDisturbed) light.original = original;
       light.current = target;
       if (state.cctK === null && target.cctK !== null) {
         recordSettings(link.context.statuses, link.device.id, [CAPTURED_CCT_KEY], target.cctK);

@@ -34,16 +34,17 @@ const WALK_TEST_TIMES_MS: [LcProperty, number][] = [
 
 /**
  * Motion, a button or another phone can change the light before Scene Store, and a stored scene
- * cannot be read, so everything that it captures is read after it. Returns the number of attempts.
+ * cannot be read, so everything that it captures is read after it.
  */
 export async function storeScene(
   link: DeviceLink,
   { key, args }: Setting,
   current: LightState,
   target: LightState,
-): Promise<number> {
+): Promise<{ wasDisturbed: boolean }> {
   const dst = getModelAddress(link.device, ModelId.sceneSetupServer);
   const params = { sceneNumber: Number(args[0]) };
+  let hasSeenChange = false;
   for (let attempt = 1; attempt <= MAX_STORE_ATTEMPT_COUNT; attempt++) {
     const isUnchanged = await driveToScene(
       link,
@@ -51,13 +52,17 @@ export async function storeScene(
       target,
     );
     assertSuccess(key, await link.request({ dst, opcode: 'SCENE_STORE', params }));
-    if (await correctCapturedSettings(link, key)) continue;
-    if (!target.isAutomatic && (await correctLcMode(link))) continue;
-    if (!(await isUnchanged())) continue;
-    // Firmware may end the current scene by itself, so the last attempt does not depend on it.
-    const isLastAttempt = attempt === MAX_STORE_ATTEMPT_COUNT;
-    if (isLastAttempt || (await readCurrentScene(link)) === params.sceneNumber) return attempt;
+    const hasChanged =
+      !(await isUnchanged()) ||
+      (await correctCapturedSettings(link, key)) ||
+      (!target.isAutomatic && (await correctLcMode(link)));
+    if (hasChanged) hasSeenChange = true;
+    else if ((await readCurrentScene(link)) === params.sceneNumber) {
+      return { wasDisturbed: attempt > 1 };
+    }
   }
+  // Firmware may end the current scene by itself, which shows as no change in any attempt.
+  if (!hasSeenChange) return { wasDisturbed: false };
   throw new MeshError('refused', `The light kept changing while setting ${key} was stored`);
 }
 
@@ -98,10 +103,10 @@ async function driveToScene(
   let cctK = await driveLight(link, current, target);
   if (cctK !== target.cctK) cctK = await driveLight(link, { ...target, cctK }, target);
   return async () => {
-    if (!compareShallow(await readLcLevels(link), target.lcLevels)) return false;
-    if (cctK !== null && (await readOutput(link)).cctK !== cctK) return false;
     const isOn = await readIsControllerOn(link);
-    return isOn === target.isOn && (isOn || (await readIsAutomatic(link)));
+    if (isOn !== target.isOn || (!isOn && !(await readIsAutomatic(link)))) return false;
+    if (!compareShallow(await readLcLevels(link), target.lcLevels)) return false;
+    return cctK === null || (await readOutput(link)).cctK === cctK;
   };
 }
 

@@ -39,6 +39,26 @@ test('a scene is stored again when another phone changed the light and then rest
   expect(light.state.scenes[1].properties.runLevel).toBe(40);
 });
 
+test('a scene is stored again when another phone disturbed the last attempt and restored the light', async () => {
+  const office = await createTestRoom({ kinds: ['fixture'] });
+  const [light] = office.lights;
+  const { sentMessages } = office.phone.fakeTransport;
+  const countStores = () => sentMessages.filter(({ opcode }) => opcode === 'SCENE_STORE').length;
+  const earlierStoreCount = countStores();
+  office.createScene(40);
+  for (const attempt of [1, 2, 3]) {
+    await office.clock.waitUntil(() => countStores() === earlierStoreCount + attempt);
+    light.state.lc.properties.runLevel = 90 + attempt;
+  }
+  await office.clock.waitUntil(() => light.state.scenes[1].properties.runLevel === 93);
+
+  light.state.lc.properties.runLevel = 40;
+  light.state.activeScene.sceneNumber = 0;
+  await office.clock.advanceTime(MINUTE_MS);
+
+  expect(light.state.scenes[1].properties.runLevel).toBe(40);
+});
+
 test('a scene is stored again when another phone wrote its outdated timeout just before', async () => {
   const office = await createTestRoom({ kinds: ['fixture'] });
   const { site, lights, groupId } = office;
