@@ -55,7 +55,7 @@ function readScene(
   return differences.map(([name, actual]) => `${name}=${String(actual)}`).join() || value;
 }
 
-/** By design, a scene's levels stay in the controller until the next recall. */
+/** By design, a recalled scene's levels stay in the controller until the next recall. */
 function isPlannedSceneLevel(plan: DevicePlan, property: LcProperty, held: number): boolean {
   return [...plan.settings].some(
     ([key, value]) =>
@@ -95,7 +95,7 @@ function readSetting(
     case 'lcProperty': {
       const property = args[0] as LcProperty;
       const held = state.lc.properties[property];
-      return isPlannedSceneLevel(plan, property, held) ? value : held;
+      return state.hasRecalledScene && isPlannedSceneLevel(plan, property, held) ? value : held;
     }
     case 'occupancyMode':
       return state.lc.isOccupancyModeOn;

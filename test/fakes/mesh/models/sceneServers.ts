@@ -29,6 +29,7 @@ export function recallScene(node: SimulatedNode, sceneNumber: number, durationMs
   const scene = state.scenes[sceneNumber];
   if (scene === undefined) return false;
 
+  state.hasRecalledScene = true;
   if (!node.isTelink) {
     state.lc.isOccupancyModeOn = scene.isOccupancyModeOn;
     state.lc.properties = { ...scene.properties };
