@@ -105,6 +105,8 @@ export class AppUser {
 
   /** Simulates one person walking through the room, and lets the lights finish their fade. */
   async triggerMotion(roomName: string): Promise<void> {
+    // A controller ignores motion for 5 s after an off command, such as the one that ends scene storing.
+    await this.advanceTime(TIME_STEP_MS);
     await this.page.evaluate((name) => simulator.mesh.getRoom(name).triggerMotion(), roomName);
     await this.advanceTime(TIME_STEP_MS);
   }
