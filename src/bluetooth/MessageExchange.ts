@@ -67,6 +67,8 @@ export class MessageExchange {
         if (isRetransmission) this.queue.recordRetransmittedSegment();
         this.scheduler.findRequestInFlight(this.getNodeAddress(src))?.handleReplySegment();
       },
+      onOverheardSegment: (src) =>
+        this.scheduler.findRequestInFlight(this.getNodeAddress(src))?.handleOverheardSegment(),
       onAcknowledgment: (src, acknowledgment) =>
         this.scheduler
           .findRequestInFlight(this.getNodeAddress(src))

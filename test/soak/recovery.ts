@@ -96,7 +96,7 @@ function getRevisions(site: SoakSite): string {
 }
 
 /**
- * What a phones does once the faults have stopped: merge, let each phone sync, then check and repair
+ * What a crew does once the faults have stopped: merge, let each phone sync, then check and repair
  * on one phone, until that finds nothing. It acts only on what the app shows.
  */
 export async function recoverSite(site: SoakSite): Promise<void> {

@@ -90,6 +90,14 @@ export class PendingRequest implements Transmission {
     this.scheduleRetransmission(SEGMENTED_REPLY_DELAY_MS);
   }
 
+  /**
+   * A node sends one segmented message at a time, so a segmented reply waits behind this one. A
+   * retransmission would only lengthen the node's queue, for this phone and the next.
+   */
+  handleOverheardSegment(): void {
+    if (this.fields.replyPduCount > 1) this.scheduleRetransmission(SEGMENTED_REPLY_DELAY_MS);
+  }
+
   handleAcknowledgment(acknowledgment: SegmentAcknowledgment): void {
     if (this.fields.message.applyAcknowledgment(acknowledgment)) this.scheduleRetransmission(0);
   }

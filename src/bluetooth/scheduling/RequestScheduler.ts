@@ -9,6 +9,7 @@ import { PendingRequest, type RequestContext } from './PendingRequest';
 const PRIORITY_RANKS = { live: 0, normal: 1, background: 2 } as const;
 /** The length of a typical luminaire's composition data, until a reply has been measured. */
 const COMPOSITION_PDU_COUNT = 7;
+const PUBLICATION_PDU_COUNT = 2;
 
 /**
  * Keeps one request in flight for each node, because a relay can reorder two and the node then
@@ -20,6 +21,8 @@ export class RequestScheduler {
   private readonly unresponsiveNodes = new Set<number>();
   private readonly replyPduCounts = new Map<RequestOpcode, number>([
     ['CONFIG_COMPOSITION_GET', COMPOSITION_PDU_COUNT],
+    ['CONFIG_PUBLICATION_GET', PUBLICATION_PDU_COUNT],
+    ['CONFIG_PUBLICATION_SET', PUBLICATION_PDU_COUNT],
   ]);
 
   constructor(private readonly context: RequestContext) {}

@@ -21,6 +21,8 @@ export interface ReceiverListener {
   onMessage(message: IncomingMessage, pduCount: number): void;
   /** A part of a message for the phone has arrived from `src`. */
   onSegment(src: number, isRetransmission: boolean): void;
+  /** `src` is sending a segmented message to another destination. */
+  onOverheardSegment(src: number): void;
   onAcknowledgment(src: number, acknowledgment: SegmentAcknowledgment): void;
   /** A PDU that is not addressed to the phone has used the proxy's queue. */
   onOverheardPdu(): void;
@@ -81,6 +83,8 @@ export class MessageReceiver {
           // The segments of a first transmission have consecutive sequence numbers.
           const offset = pdu.seq - getSeqAuth(pdu.seq, lowerPdu.seqZero);
           this.listener.onSegment(pdu.src, offset >= lowerPdu.segmentCount);
+        } else if (isFresh) {
+          this.listener.onOverheardSegment(pdu.src);
         }
         return this.reassembler.addSegment(pdu, lowerPdu, isFresh);
       case 'acknowledgment':
