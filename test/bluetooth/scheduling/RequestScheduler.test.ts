@@ -1,7 +1,7 @@
 import { getEventListeners } from 'node:events';
 
 import { ModelId } from '../../../src/mesh/models';
-import { BleBench, failWrites } from '../BleBench';
+import { BleBench, failWrites, PHONE_ADDRESS } from '../BleBench';
 
 /** The first node is the proxy; the others are 2 to 4 hops away. */
 async function createSite(nodeCount) {
@@ -129,6 +129,17 @@ describe("when publications exceed the proxy's capacity", () => {
 });
 
 describe('retransmission', () => {
+  test('waits while the node sends segmented replies to another phone', async () => {
+    const { bench, nodes } = await createSite(2);
+    const packets = listReceivedPackets(bench);
+    const compositionGet = { opcode: 'CONFIG_COMPOSITION_GET', params: {} };
+    for (let count = 0; count < 3; count++) bench.nodes.send(nodes[1].address, compositionGet);
+
+    await bench.resolvePromise(requestComposition(bench, nodes[1]));
+
+    expect(packets.filter(({ src }) => src === PHONE_ADDRESS)).toHaveLength(1);
+  });
+
   test('reaches every live node at 10% loss while others are unreachable', async () => {
     const { bench, nodes } = await createSite(60);
     for (const node of nodes.slice(1, 11)) node.cutPower();
