@@ -52,14 +52,12 @@ export const AddingScreen = observer(function AddingScreen(): ReactElement {
       const item = addQueue.getItem(uuid);
       return item?.replacedDeviceId && item.deviceId;
     });
-  // After a replacement, the screen underneath is the detail of a fixture that no longer exists.
   const openDevices = (): void => router.dismissTo(getPath('devices'));
   const successTitle = hasReplaced ? 'Fixture replaced' : 'Devices added';
   const finishedTitle = counts.failed > 0 ? 'Adding finished' : successTitle;
   return (
     <ListScreen
       title={isRunning ? 'Adding devices' : finishedTitle}
-      onBack={hasReplaced ? openDevices : undefined}
       header={
         <>
           {connectionState === 'disconnected' && <ConnectionBanner />}

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ComponentType, ReactElement } from 'react';
 import type { Device } from '../../domain/schemas';
-import type { ZoneData } from '../../domain/zoneData';
+import type { ZoneSession } from '../../stores/ZoneSession';
 import { DeletedScreen } from '../common/DeletedScreen';
 import { useZoneSession } from '../common/storeHooks';
 
@@ -13,13 +13,16 @@ export const DeviceRoute = observer(function DeviceRoute({
   content: ComponentType<{ device: Device }>;
 }): ReactElement {
   const { deviceId } = useLocalSearchParams<{ deviceId: string }>();
-  const { data } = useZoneSession();
-  const device = data.devices.get(deviceId) ?? findSuccessor(data, deviceId);
+  const session = useZoneSession();
+  const device = session.data.devices.get(deviceId) ?? findSuccessor(session, deviceId);
   return device ? <Content key={device.id} device={device} /> : <DeletedScreen itemName="device" />;
 });
 
-/** A device that is added again gets a new record, and its screen then shows that one. */
-function findSuccessor(data: ZoneData, deviceId: string): Device | undefined {
-  const uuid = data.removedDevices.get(deviceId)?.macOrUuid;
+/** A device that is replaced or added again gets a new record, and its screen then shows that one. */
+function findSuccessor({ data, addQueue }: ZoneSession, deviceId: string): Device | undefined {
+  const replacementUuid = addQueue.uuids.find(
+    (uuid) => addQueue.getItem(uuid)?.replacedDeviceId === deviceId,
+  );
+  const uuid = replacementUuid ?? data.removedDevices.get(deviceId)?.macOrUuid;
   return [...data.devices.values()].find((device) => device.macOrUuid === uuid);
 }
