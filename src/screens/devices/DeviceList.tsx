@@ -1,10 +1,9 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { observable, type ObservableSet } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { formatCount } from '../../domain/labels';
-import type { DeviceFilter } from '../../stores/DeviceStore';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
@@ -18,11 +17,12 @@ import { ConnectionBanner } from '../common/ConnectionBanner';
 import { useZoneSession } from '../common/storeHooks';
 import { useZonePath } from '../common/useZonePath';
 import { useZoneTabChrome } from '../zoneHome/useZoneTabChrome';
-import { DeviceFilterChips, parseDeviceFilter } from './DeviceFilterChips';
+import { DeviceFilterChips } from './DeviceFilterChips';
 import { listDeviceItems, type DeviceListItem } from './deviceListItems';
 import { DeviceRow } from './DeviceRow';
 import { DeviceSectionHeader, SelectionActions } from './DeviceSelection';
 import { TakeOverNotice } from './TakeOverNotice';
+import { useDeviceFilter } from './useDeviceFilter';
 
 interface DeviceListProps {
   /** The device whose detail shows beside the list. */
@@ -38,10 +38,9 @@ export const DeviceList = observer(function DeviceList({
   const session = useZoneSession();
   const getPath = useZonePath();
   const { isLargeText } = useTheme();
-  const filter = parseDeviceFilter(useLocalSearchParams<{ filter?: string }>().filter);
+  const [filter, setFilter] = useDeviceFilter();
   const [searchText, setSearchText] = useState('');
   const [selection, setSelection] = useState<ObservableSet<string> | null>(null);
-  const setFilter = (value: DeviceFilter): void => router.setParams({ filter: value });
   const openDiscover = (): void => router.push(getPath('discover'));
   const chrome = useZoneTabChrome(
     <IconButton icon={Plus} label="Add devices" onPress={openDiscover} />,

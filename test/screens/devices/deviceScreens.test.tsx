@@ -85,6 +85,20 @@ describe('Discover', () => {
       groupIds: [groupId],
     });
   });
+
+  it('goes back from a replacement to the detail of the new fixture', async () => {
+    const { site, openScreen, devices } = await createOffice('fixture');
+    const newNode = site.mesh.addNode('fixture');
+    const user = await openScreen('devices', devices[0].id);
+    for (const name of ['Device options', 'Replace fixture']) await user.press(name);
+    await user.waitForText(createPrefixPattern(getShortId(newNode.uuid)));
+    for (const name of [/^Fixture, /, /^Replace with/, 'Replace']) await user.press(name);
+    await user.waitForText('Ready to use');
+
+    await user.press('Back');
+
+    expect(screen.getByRole('button', { name: 'Device options' })).toBeOnTheScreen();
+  });
 });
 
 describe('Adding', () => {
@@ -174,6 +188,19 @@ describe('Devices tab', () => {
 
     expect(screen.queryByText(devices[0].name)).toBeNull();
     expect(screen.getByText(devices[1].name)).toBeOnTheScreen();
+  });
+
+  it('replaces the filter of a link with the one that the user selects', async () => {
+    const { openScreen, nodes, devices } = await createOffice('fixture', 'fixture');
+    nodes[1].cutPower();
+    const user = await openScreen();
+    await user.waitForText('1 needs attention');
+    await user.press('1 needs attention');
+    expect(screen.queryByText(devices[0].name)).toBeNull();
+
+    await user.press('All');
+
+    expect(screen.getByText(devices[0].name)).toBeOnTheScreen();
   });
 
   it('moves the selected devices to another group', async () => {
