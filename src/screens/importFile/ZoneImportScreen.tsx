@@ -16,6 +16,7 @@ import { formatRelativeTime, useClockTimeFormat } from '../common/formatting';
 import { useAppStore } from '../common/storeHooks';
 import { useNowMs } from '../common/useNowMs';
 import { getZonePath } from '../common/useZonePath';
+import { useLeaveZone } from '../zoneHome/useManualGroupsGuard';
 import { describeImportError } from './importErrorTexts';
 import {
   createChangeSection,
@@ -72,6 +73,7 @@ export function ZoneImportScreen({
 }: ZoneImportScreenProps): ReactElement {
   const app = useAppStore();
   const requestConfirmation = useConfirmation();
+  const leaveZone = useLeaveZone();
   const timeFormat = useClockTimeFormat();
   const editedText = formatRelativeTime(preview.fileUpdatedAt, useNowMs());
   const { zoneId, zoneName, isNewZone, needsConfirmation, conflicts } = preview;
@@ -96,9 +98,15 @@ export function ZoneImportScreen({
   const isZoneOpen = app.session?.zoneId === zoneId;
   const openZone = (...segments: string[]): void => {
     const path = getZonePath(zoneId, ...segments);
-    if (!isZoneOpen) return router.replace(path, { withAnchor: segments.length > 0 });
-    navigateBack();
-    if (segments.length > 0) router.push(path);
+    if (isZoneOpen) {
+      navigateBack();
+      if (segments.length > 0) router.push(path);
+      return;
+    }
+    const showZone = (): void => router.replace(path, { withAnchor: segments.length > 0 });
+    // Opening a zone closes the open one, whose route stays in the stack and so runs no leave guard.
+    if (app.session) void leaveZone(app.session, showZone);
+    else showZone();
   };
 
   const renderButton = (): ReactElement => {
@@ -148,7 +156,7 @@ export function ZoneImportScreen({
             <Banner
               tone="warning"
               title="Older than your copy"
-              message={`The file was last edited ${editedText}. It can still hold a co-worker’s work, so look through the changes first.`}
+              message={`The file has fewer edits, and its last was ${editedText}. It can still hold a co-worker’s work, so look through the changes first.`}
             />
           )}
           {preview.kind === 'cdb' && preview.sameNetworkZoneName !== null && !isDone && (

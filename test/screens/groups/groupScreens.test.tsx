@@ -1,9 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { readFileSync } from 'node:fs';
 import { getZonePath } from '../../../src/screens/common/useZonePath';
 import { renderApp, SLIDER_WIDTH } from '../../support/renderApp';
 import { createTestSite, findDevice } from '../../support/testSite';
 
 /** A zone whose "Office" group has two lit fixtures in Auto and a ceiling sensor. */
+const OTHER_ZONE_FILE = 'test/files/samples/format1.zone.json.gz';
+
 async function createOffice() {
   const site = createTestSite({ transport: 'fake' });
   const phone = site.createPhoneWithZone();
@@ -42,6 +45,19 @@ describe('Groups tab', () => {
     await user.dragSlider('Office brightness', [SLIDER_WIDTH / 2]);
 
     await user.press('Back');
+
+    expect(screen.getByText('1 group is still in Manual')).toBeOnTheScreen();
+  });
+
+  it('warns about a group in Manual before it opens an imported zone', async () => {
+    const { phone, renderGroupsTab } = await createOffice();
+    const user = await renderGroupsTab();
+    await user.dragSlider('Office brightness', [SLIDER_WIDTH / 2]);
+    phone.files.queuePickedFile('other.zone.json.gz', readFileSync(OTHER_ZONE_FILE));
+    for (const name of ['More', /^Import file/, 'Choose file', 'Import zone'])
+      await user.press(name);
+
+    await user.press('Open zone');
 
     expect(screen.getByText('1 group is still in Manual')).toBeOnTheScreen();
   });
