@@ -48,6 +48,18 @@ defineCases('device', {
   },
   'bluetooth-off': { path: LIGHT, arrange: turnBluetoothOff, expectedText: 'Bluetooth is off' },
   'not-responding': { path: UNPOWERED_LIGHT, expectedText: 'Not responding' },
+  'settings-differ': {
+    path: 'check-devices',
+    arrange: (simulator) => {
+      simulator.getNode('Boardroom Light 1').state.lc.properties.runTimeMs = 300_000;
+    },
+    act: async (app) => {
+      await app.press('Check all devices');
+      await app.advanceTime(120_000);
+      await app.press(/^Boardroom Light 1/);
+    },
+    expectedText: 'Keep the device’s values',
+  },
   move: {
     path: LIGHT,
     act: (app) => app.press('Device options', 'Move to group'),

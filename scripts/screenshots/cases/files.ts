@@ -5,6 +5,7 @@ import { defineCases } from '../defineCases';
 
 const SAMPLE_DIRECTORY = 'test/files/samples';
 const TEMPLATE_FILE = `${SAMPLE_DIRECTORY}/format1.template.json.gz`;
+const CDB_FILE = `${SAMPLE_DIRECTORY}/export.cdb.json`;
 const ZONE_FILE = `${SAMPLE_DIRECTORY}/format1.zone.json.gz`;
 
 function saveTemplate(app: AppDriver): Promise<void> {
@@ -19,6 +20,56 @@ async function exportZone(app: AppDriver): Promise<string> {
   const filePath = test.info().outputPath(download.suggestedFilename());
   await download.saveAs(filePath);
   return filePath;
+}
+
+/** Each edit starts and ends on a tab of the zone. */
+type ZoneEdit = (app: AppDriver) => Promise<void>;
+
+const addTimer: ZoneEdit = (app) => app.press('Timers', 'Add timer', 'Save');
+const enableTimer: ZoneEdit = (app) => app.press('Timers', /^Recall Cleaning at/);
+const deleteTimer: ZoneEdit = (app) =>
+  app.press('Timers', /^6:30.pm, /, 'Delete timer', 'Delete timer');
+const createGroup: ZoneEdit = async (app) => {
+  await app.press('Groups', 'Add', 'New group', 'Classroom', 'Create group');
+  await app.waitForText('Boardroom Light 1');
+  await app.press('Back');
+};
+const deleteEveningScene: ZoneEdit = (app) =>
+  app.press('Scenes', 'Edit Evening', 'Delete scene', 'Delete scene');
+const bindEveningScene: ZoneEdit = async (app) => {
+  await openBoardroomSwitch(app);
+  await app.press('Button 5', 'Presentation', 'Evening');
+  await app.page.getByText('Choose a scene').waitFor({ state: 'hidden' });
+  await app.press('Save', 'Back');
+};
+
+async function openBoardroomSwitch(app: AppDriver): Promise<void> {
+  await app.press('Devices');
+  await app.typeText(/^Search/, 'Boardroom Switch');
+  await app.press(/^Boardroom Switch,/);
+}
+
+/** Edits two copies of the sample office, then opens the file of one in the other. */
+async function previewMerge(
+  app: AppDriver,
+  { fileEdits, localEdits }: { fileEdits: ZoneEdit[]; localEdits: ZoneEdit[] },
+): Promise<void> {
+  for (const edit of fileEdits) await edit(app);
+  await app.press('More');
+  const filePath = await exportZone(app);
+  await app.startApp({ path: '' });
+  for (const edit of localEdits) await edit(app);
+  await app.press('More', /^Import file,/);
+  await app.pickFile('Choose file', filePath);
+}
+
+function previewOlderFile(app: AppDriver): Promise<void> {
+  return previewMerge(app, { fileEdits: [enableTimer], localEdits: [addTimer, createGroup] });
+}
+
+async function openCdbSyncStatus(app: AppDriver): Promise<void> {
+  await app.pickFile('Choose file', CDB_FILE);
+  await app.press('Import zone', 'Open zone', 'More', /^Sync status/);
 }
 
 async function openSampleTemplate(app: AppDriver): Promise<void> {
@@ -44,14 +95,33 @@ defineCases('import', {
     expectedText: 'Open zone',
   },
   merge: {
-    path: 'timers',
-    act: async (app) => {
-      await app.press(/^Recall Cleaning at/, 'Add timer', 'Save', 'More');
-      const filePath = await exportZone(app);
-      await app.startApp({ path: '/import' });
-      await app.pickFile('Choose file', filePath);
-    },
+    path: '',
+    act: (app) =>
+      previewMerge(app, { fileEdits: [enableTimer, deleteTimer, addTimer], localEdits: [] }),
     expectedText: 'Only what is listed',
+  },
+  conflicts: {
+    path: '',
+    act: (app) => previewMerge(app, { fileEdits: [createGroup], localEdits: [createGroup] }),
+    expectedText: 'Two groups had this name',
+  },
+  'older-file': { path: '', act: previewOlderFile, expectedText: 'Older than your copy' },
+  'older-file-confirmation': {
+    path: '',
+    act: async (app) => {
+      await previewOlderFile(app);
+      await app.press('Merge into zone');
+    },
+    expectedText: 'Import an older file?',
+  },
+  'removed-binding-target': {
+    path: '',
+    act: async (app) => {
+      await previewMerge(app, { fileEdits: [deleteEveningScene], localEdits: [bindEveningScene] });
+      await app.press('Merge into zone', 'Done');
+      await openBoardroomSwitch(app);
+    },
+    expectedText: /^Removed$/,
   },
   'up-to-date': {
     path: 'more',
@@ -64,8 +134,21 @@ defineCases('import', {
   },
   cdb: {
     path: '/import',
-    act: (app) => app.pickFile('Choose file', `${SAMPLE_DIRECTORY}/export.cdb.json`),
+    act: (app) => app.pickFile('Choose file', CDB_FILE),
     expectedText: 'another app',
+  },
+  'cdb-sync-status': {
+    path: '/import',
+    act: openCdbSyncStatus,
+    expectedText: 'Not taken over yet',
+  },
+  'cdb-take-over': {
+    path: '/import',
+    act: async (app) => {
+      await openCdbSyncStatus(app);
+      await app.press(/^Take over \d+ device/);
+    },
+    expectedText: 'replace the ones from the other app',
   },
   template: {
     path: '/templates',

@@ -47,8 +47,7 @@ export function summarizeDevice(
   }
 
   const text = joinDetails(
-    describeActivity(session, device),
-    !device.isManaged && 'Set up by another app',
+    device.isManaged ? describeActivity(session, device) : 'Set up by another app',
     session.sync.getDeviceState(device.id).status === 'waiting' && 'Changes waiting',
   );
   return { text, tone: 'neutral' };

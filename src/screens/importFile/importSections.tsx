@@ -58,7 +58,7 @@ function describeConflict(conflict: MergeConflict): { title: string; subtitle: s
     case 'groupAddress':
       return {
         title: conflict.name,
-        subtitle: `Shared an address with “${conflict.otherName}”, and gets a new one automatically.`,
+        subtitle: 'Shared an address with another group, and gets a new one automatically.',
       };
     case 'groupName':
       return {
