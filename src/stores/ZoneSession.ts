@@ -14,7 +14,6 @@ import { DeviceRemoval } from '../commissioning/maintenance/DeviceRemoval';
 import { Diagnostics } from '../commissioning/maintenance/Diagnostics';
 import { SyncEngine } from '../commissioning/sync/SyncEngine';
 import type { ZoneContext } from '../commissioning/zoneContext';
-import { parseName } from '../domain/names';
 import { getRecord } from '../domain/selectors';
 import type { ZoneData } from '../domain/zoneData';
 import type { ConnectionState } from '../mesh/transport';
@@ -121,10 +120,6 @@ export class ZoneSession {
 
   get connectionState(): ConnectionState {
     return this.connection.get();
-  }
-
-  renameZone(name: string): void {
-    this.context.document.commit([{ type: 'updateZone', fields: { name: parseName(name) } }]);
   }
 
   /** Makes the device blink. Rejects with a `MeshError` when it does not answer. */

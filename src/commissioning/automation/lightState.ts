@@ -3,6 +3,7 @@ import { createSettingKey } from '../../domain/settingKeys';
 import type { LcProperty } from '../../mesh/messageParams';
 import type { Message } from '../../mesh/messages';
 import { ModelId } from '../../mesh/models';
+import { createLightRequest } from '../live/stateRequests';
 import type { DevicePlan } from '../planner/DevicePlan';
 import { createLcPropertyKey, LC_MODE_KEY } from '../planner/lightControl';
 import type { DeviceLink } from '../sync/settingKind';
@@ -89,17 +90,9 @@ export async function readIsControllerOn({ device, request }: DeviceLink): Promi
 }
 
 export async function readOutput({ device, request }: DeviceLink): Promise<LightOutput> {
-  const ctlAddress = findModelAddress(device, ModelId.ctlServer);
-  const lightnessAddress = findModelAddress(device, ModelId.lightnessServer);
-  if (ctlAddress !== undefined) {
-    return parseOutput(await request({ dst: ctlAddress, opcode: 'LIGHT_CTL_GET', params: {} }));
-  }
-  if (lightnessAddress !== undefined) {
-    const dst = lightnessAddress;
-    return parseOutput(await request({ dst, opcode: 'LIGHT_LIGHTNESS_GET', params: {} }));
-  }
-  const dst = getModelAddress(device, ModelId.onOffServer);
-  return parseOutput(await request({ dst, opcode: 'ON_OFF_GET', params: {} }));
+  const lightRequest = createLightRequest(device);
+  if (lightRequest === undefined) throw new Error(`Device ${device.id} has no light model`);
+  return parseOutput(await request(lightRequest));
 }
 
 /** Leaves out `lcLevels`, which only a scene changes. */

@@ -5,7 +5,9 @@ import { ModelId } from '../../mesh/models';
 import { findLightAutomation, type ZoneIndex } from '../planner/zoneIndex';
 
 /** The richest Get that the light's models support; undefined for a device without a light. */
-function createLightRequest(device: Device): RequestMessage | undefined {
+export function createLightRequest(
+  device: Device,
+): RequestMessage<'LIGHT_CTL_GET' | 'LIGHT_LIGHTNESS_GET' | 'ON_OFF_GET'> | undefined {
   const ctlAddress = findModelAddress(device, ModelId.ctlServer);
   if (ctlAddress !== undefined) return { dst: ctlAddress, opcode: 'LIGHT_CTL_GET', params: {} };
   const lightnessAddress = findModelAddress(device, ModelId.lightnessServer);

@@ -119,7 +119,7 @@ export const MoreScreen = observer(function MoreScreen(): ReactElement {
           title="Rename zone"
           label="Zone name"
           initialName={session.data.zone.name}
-          onSave={(name) => session.renameZone(name)}
+          onSave={(name) => app.library.renameZone(session.zoneId, name)}
           onClose={closeSheet}
         />
       )}
