@@ -19,6 +19,7 @@ async function flushMicrotasks(): Promise<void> {
 /** Runs in real time, and can skip ahead, firing every timer on the way in order. */
 export class SimulatorClock implements Clock {
   readonly getUtcOffsetMinutes = systemClock.getUtcOffsetMinutes;
+  readonly getProcessorTimeMs = systemClock.getProcessorTimeMs;
   private readonly timers = new Set<PendingTimer>();
   /** Set while time is being skipped or is frozen. */
   private virtualTimeMs: number | null = null;

@@ -2,11 +2,12 @@ import { createRandomInteger, type RandomSource } from '../runtime/random';
 import { appendBlock, createBlock, createSingleBlock, hasCapacity, isOverlapping } from './blocks';
 import {
   type Block,
-  type Device,
   type Group,
   type Installation,
   MAX_DEVICE_COUNT,
+  type NodeRecord,
 } from './schemas';
+import { listKnownNodes } from './selectors';
 import type { ZoneChange, ZoneData } from './zoneData';
 
 // Phones with no link between them allocate from blocks of their own. The creator's blocks start
@@ -120,7 +121,7 @@ export function allocateUnicastAddress(
   random: RandomSource,
 ): { address: number; changes: ZoneChange[] } {
   // A larger zone could not be imported again.
-  if (data.devices.size >= MAX_DEVICE_COUNT) throw new AllocationError('unicastAddress');
+  if (data.nodes.size >= MAX_DEVICE_COUNT) throw new AllocationError('unicastAddress');
   const block = proposeUnicastBlock(data, installationId, elementCount, random);
   const before = getInstallation(data, installationId);
   const installation = block === null ? before : addUnicastBlock(before, block);
@@ -205,12 +206,12 @@ export function listGroupAddresses(group: GroupAddresses): number[] {
   return [group.groupAddress, group.controlAddress, group.sensorAddress];
 }
 
-export function listElementAddresses({ unicastAddress, elementCount }: Device): number[] {
+export function listElementAddresses({ unicastAddress, elementCount }: NodeRecord): number[] {
   return Array.from({ length: elementCount }, (_, index) => unicastAddress + index);
 }
 
-export function getAddressBlock(device: Device): Block {
-  return createBlock(device.unicastAddress, device.elementCount);
+export function getAddressBlock(node: NodeRecord): Block {
+  return createBlock(node.unicastAddress, node.elementCount);
 }
 
 function getInstallation(data: ZoneData, id: string): Installation {
@@ -227,7 +228,7 @@ function putInstallation(record: Installation): ZoneChange {
 
 function listUsedUnicastBlocks(data: ZoneData, installationId: string): Block[] {
   return [
-    ...[...data.devices.values(), ...data.removedDevices.values()].map(getAddressBlock),
+    ...listKnownNodes(data).map(getAddressBlock),
     ...[...data.installations.values()].flatMap((one) =>
       one.sourceAddresses.map(createSingleBlock),
     ),

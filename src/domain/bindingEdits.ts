@@ -1,4 +1,6 @@
-import { type Button, findVendorModelAddress, isSwitch, listButtons } from './capabilities';
+import { VENDOR_MODEL_ID } from '../mesh/models';
+import { type Button, hasModel, isLight, listButtons } from './capabilities';
+import { getTarget } from './collections';
 import { RuleError } from './errors';
 import type { Device, Group, SwitchBinding } from './schemas';
 import { getRecord } from './selectors';
@@ -6,8 +8,6 @@ import type { ZoneChange, ZoneData } from './zoneData';
 
 export type ButtonAction = SwitchBinding['action'];
 export type BindingDraft = Omit<SwitchBinding, 'id'>;
-
-const TARGET_COLLECTIONS = { group: 'groups', fixture: 'devices', scene: 'scenes' } as const;
 
 export function isDimAction(action: ButtonAction): boolean {
   return action === 'dimUp' || action === 'dimDown';
@@ -27,17 +27,12 @@ export function listSwitchBindings(data: ZoneData, device: Device): SwitchBindin
   );
 }
 
-/** Returns undefined when the target has been removed. */
-export function findBindingTargetName(data: ZoneData, binding: SwitchBinding): string | undefined {
-  return data[TARGET_COLLECTIONS[binding.targetType]].get(binding.targetId)?.name;
-}
-
 /**
  * Without the vendor model, the firmware decides what a client model sends, so `toggle` stands for
  * the button's own on/off behaviour and `dimUp` for its own dimming. Its scene number is unknown.
  */
 export function listButtonActions(device: Device, button: Button): ButtonAction[] {
-  const isProgrammable = findVendorModelAddress(device) !== undefined;
+  const isProgrammable = hasModel(device, VENDOR_MODEL_ID);
   const actions: ButtonAction[] = [];
   if (button.canSwitch) actions.push('toggle');
   if (button.canSwitch && isProgrammable) actions.push('on', 'off');
@@ -49,7 +44,7 @@ export function listButtonActions(device: Device, button: Button): ButtonAction[
 
 export function bindButton(data: ZoneData, draft: BindingDraft): ZoneChange[] {
   const device = getRecord(data, 'devices', draft.switchDeviceId);
-  getRecord(data, TARGET_COLLECTIONS[draft.targetType], draft.targetId);
+  getRecord(data, getTarget(draft).collection, draft.targetId);
   const button = listButtons(device)[draft.button - 1];
   const fitsTarget = (draft.action === 'recall') === (draft.targetType === 'scene');
   if (!button || !fitsTarget || !listButtonActions(device, button).includes(draft.action)) {
@@ -68,7 +63,8 @@ export function unbindButton(switchDeviceId: string, button: number): ZoneChange
  * buttons, since the nightly return that ends their override would light the empty room.
  */
 export function createDefaultBindings(device: Device, group: Group): ZoneChange[] {
-  if (!isSwitch(device)) return [];
+  // A luminaire may list client models without having a button.
+  if (isLight(device)) return [];
   const buttons = listButtons(device);
   const layout = getDefaultLayout(buttons.length);
   return buttons.slice(0, layout.length).flatMap((button, index) => {
@@ -105,7 +101,7 @@ function getDefaultLayout(buttonCount: number): ButtonAction[] {
   return ['on', 'off', 'dimUp', 'dimDown'];
 }
 
-function putBinding(draft: BindingDraft): ZoneChange {
+export function putBinding(draft: BindingDraft): ZoneChange {
   const id = getBindingId(draft.switchDeviceId, draft.button);
   return { type: 'put', collection: 'bindings', record: { ...draft, id } };
 }

@@ -1,4 +1,4 @@
-import { type Composition, ModelId, VENDOR_MODEL_ID } from '../mesh/models';
+import { type Composition, ModelId } from '../mesh/models';
 import { type Device, type DeviceType, MAX_BUTTON_COUNT } from './schemas';
 
 /** One button of a switch: an element that has at least one client model. */
@@ -11,12 +11,21 @@ export interface Button {
   canRecall: boolean;
 }
 
-/** Returns the address of the first element that has the SIG model, or undefined. */
+/** Returns the address of the first of the device's elements that has the model, or undefined. */
 export function findModelAddress(device: Device, modelId: number): number | undefined {
-  const index = device.composition?.elements.findIndex((element) =>
-    element.sigModelIds.includes(modelId),
-  );
-  return index === undefined || index < 0 ? undefined : device.unicastAddress + index;
+  const { composition, unicastAddress } = device.node;
+  const list = modelId > 0xffff ? 'vendorModelIds' : 'sigModelIds';
+  for (const index of device.elementIndexes) {
+    if (composition?.elements[index]?.[list].includes(modelId)) return unicastAddress + index;
+  }
+  return undefined;
+}
+
+/** The addresses of all of the device's elements that have the SIG model. */
+export function listModelAddresses({ node, elementIndexes }: Device, modelId: number): number[] {
+  return elementIndexes
+    .filter((index) => node.composition?.elements[index]?.sigModelIds.includes(modelId))
+    .map((index) => node.unicastAddress + index);
 }
 
 /** For a model that the device is known to have, such as that of a planned setting. */
@@ -30,26 +39,19 @@ export function hasModel(device: Device, modelId: number): boolean {
   return findModelAddress(device, modelId) !== undefined;
 }
 
-/** Returns the address of the element that has the project's vendor model, or undefined. */
-export function findVendorModelAddress(device: Device): number | undefined {
-  const index = device.composition?.elements.findIndex((element) =>
-    element.vendorModelIds.includes(VENDOR_MODEL_ID),
-  );
-  return index === undefined || index < 0 ? undefined : device.unicastAddress + index;
-}
-
 export function isLight(device: Device): boolean {
-  return device.type === 'fixture';
+  if (device.node.composition === null) return device.type === 'fixture';
+  return hasOutput((modelId) => hasModel(device, modelId));
 }
 
+/** The user's word for the device. `listButtons` says whether a device has buttons. */
 export function isSwitch(device: Device): boolean {
   return device.type === 'wallSwitch' || device.type === 'pirWallSwitch';
 }
 
 export function isBatteryPowered(device: Device): boolean {
-  if (device.composition === null) return false;
   return (
-    device.composition.features.lowPower ||
+    device.node.composition?.features.lowPower === true ||
     (!isLight(device) && hasModel(device, ModelId.batteryServer))
   );
 }
@@ -72,31 +74,61 @@ export function hasSensor(device: Device, kind: 'motion' | 'lux'): boolean {
 }
 
 export function listButtons(device: Device): Button[] {
-  const elements = device.composition?.elements ?? [];
-  return elements
-    .map(({ sigModelIds }, index) => ({
-      elementAddress: device.unicastAddress + index,
-      canSwitch: sigModelIds.includes(ModelId.onOffClient),
-      canDim: sigModelIds.includes(ModelId.levelClient),
-      canRecall: sigModelIds.includes(ModelId.sceneClient),
-    }))
+  if (!hasButtons((modelId) => hasModel(device, modelId))) return [];
+  const { composition, unicastAddress } = device.node;
+  return device.elementIndexes
+    .map((index) => {
+      const modelIds = composition?.elements[index]?.sigModelIds ?? [];
+      return {
+        elementAddress: unicastAddress + index,
+        canSwitch: modelIds.includes(ModelId.onOffClient),
+        canDim: modelIds.includes(ModelId.levelClient),
+        canRecall: modelIds.includes(ModelId.sceneClient),
+      };
+    })
     .filter((button) => button.canSwitch || button.canDim || button.canRecall)
     .slice(0, MAX_BUTTON_COUNT)
     .map((button, index) => ({ ...button, number: index + 1 }));
 }
 
-/** A node that is neither a light, a sensor nor a switch counts as a bridge. */
-export function detectDeviceType(composition: Composition): DeviceType {
-  const modelIds = new Set(composition.elements.flatMap((element) => element.sigModelIds));
-  // A Power OnOff Server marks a switched load, even on a node that also has buttons or a meter.
-  if (modelIds.has(ModelId.lightnessServer) || modelIds.has(ModelId.powerOnOffServer))
-    return 'fixture';
+/**
+ * The element indexes of each of a node's devices. An output starts at an element with a Lightness or
+ * OnOff Server, and takes the elements that extend it. All others go with the first output.
+ */
+export function listOutputElements(composition: Composition): number[][] {
+  const isFixture = detectDeviceType(composition) === 'fixture';
+  const primary: number[] = [];
+  const outputs: number[][] = [];
+  composition.elements.forEach(({ sigModelIds }, index) => {
+    const has = (modelId: number): boolean => isFixture && sigModelIds.includes(modelId);
+    const isOutput =
+      has(ModelId.lightnessServer) || (has(ModelId.onOffServer) && !has(ModelId.lcServer));
+    if (isOutput) outputs.push(outputs.length === 0 ? primary : []);
+    const belongsToOutput = isOutput || has(ModelId.levelServer) || has(ModelId.lcServer);
+    ((belongsToOutput && outputs.at(-1)) || primary).push(index);
+  });
+  return [primary, ...outputs.slice(1)];
+}
 
-  const hasWallButtons = modelIds.has(ModelId.levelClient) || modelIds.has(ModelId.sceneClient);
-  if (modelIds.has(ModelId.sensorServer)) {
-    if (hasWallButtons) return 'pirWallSwitch';
-    return modelIds.has(ModelId.batteryServer) ? 'batteryCeilingSensor' : 'ceilingSensor';
-  }
-  if (hasWallButtons || modelIds.has(ModelId.onOffClient)) return 'wallSwitch';
-  return modelIds.has(ModelId.onOffServer) ? 'fixture' : 'bridge';
+/** A node that is neither a light, a sensor nor a switch counts as a bridge. */
+export function detectDeviceType({ elements }: Composition): DeviceType {
+  const has: HasModel = (modelId) => elements.some((each) => each.sigModelIds.includes(modelId));
+  if (hasOutput(has)) return 'fixture';
+  if (!has(ModelId.sensorServer)) return hasButtons(has) ? 'wallSwitch' : 'bridge';
+  if (hasButtons(has)) return 'pirWallSwitch';
+  return has(ModelId.batteryServer) ? 'batteryCeilingSensor' : 'ceilingSensor';
+}
+
+type HasModel = (modelId: number) => boolean;
+
+/** On a sensor or a switch, an OnOff Server without a Power OnOff Server is an indicator. */
+function hasOutput(has: HasModel): boolean {
+  if (has(ModelId.lightnessServer) || has(ModelId.powerOnOffServer)) return true;
+  return has(ModelId.onOffServer) && !has(ModelId.sensorServer) && !hasButtons(has);
+}
+
+/** The OnOff Client of a sensor sends its detections. */
+function hasButtons(has: HasModel): boolean {
+  if (has(ModelId.levelClient) || has(ModelId.sceneClient)) return true;
+  return has(ModelId.onOffClient) && !has(ModelId.sensorServer);
 }

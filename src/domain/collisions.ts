@@ -1,6 +1,7 @@
 import { listElementAddresses, listGroupAddresses } from './allocation';
 import { normalizeNameForMatch } from './names';
 import type { Device, Group, Scene } from './schemas';
+import { listPrimaryDevices } from './selectors';
 import type { ZoneData } from './zoneData';
 
 /** Two records that use one value. */
@@ -10,14 +11,14 @@ export interface Collision<Item, Value = number> {
   newer: Item;
 }
 
-/** Devices that are already marked as conflicting are left out. */
+/** Between primary devices. Nodes that are already marked as conflicting are left out. */
 export function findUnicastCollisions(data: ZoneData): Collision<Device>[] {
-  const devices = [...data.devices.values()].filter((device) => !device.hasAddressConflict);
-  return findCollisions(devices, listElementAddresses);
+  const devices = listPrimaryDevices(data).filter(({ node }) => !node.hasAddressConflict);
+  return findCollisions(devices, ({ node }) => listElementAddresses(node));
 }
 
 export function findUuidCollisions(data: ZoneData): Collision<Device, string>[] {
-  return findCollisions(data.devices.values(), (device) => [device.macOrUuid]);
+  return findCollisions(listPrimaryDevices(data), ({ node }) => [node.macOrUuid]);
 }
 
 export function findGroupAddressCollisions(data: ZoneData): Collision<Group>[] {

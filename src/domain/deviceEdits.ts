@@ -1,16 +1,15 @@
 import {
   createDefaultBindings,
   deleteBindings,
-  listBindingsToTarget,
   listSwitchBindings,
   retargetBindings,
 } from './bindingEdits';
 import { parseName } from './names';
-import type { Device } from './schemas';
+import type { Device, DeviceRecord } from './schemas';
 import { getRecord } from './selectors';
 import type { ZoneChange, ZoneData } from './zoneData';
 
-export function updateDevice(id: string, fields: Partial<Device>): ZoneChange {
+export function updateDevice(id: string, fields: Partial<DeviceRecord>): ZoneChange {
   return { type: 'update', collection: 'devices', id, fields };
 }
 
@@ -51,29 +50,4 @@ export function setPrimaryGroup(data: ZoneData, deviceId: string, groupId: strin
   const device = getRecord(data, 'devices', deviceId);
   const otherGroupIds = device.groupIds.filter((id) => id !== groupId);
   return setDeviceGroups(data, device, [getRecord(data, 'groups', groupId).id, ...otherGroupIds]);
-}
-
-/** Deletes the device, its own bindings and the bindings that target it. */
-export function deleteDevice(data: ZoneData, deviceId: string): ZoneChange[] {
-  const device = getRecord(data, 'devices', deviceId);
-  return [
-    ...deleteBindings([
-      ...listSwitchBindings(data, device),
-      ...listBindingsToTarget(data, deviceId),
-    ]),
-    { type: 'delete', collection: 'devices', id: deviceId },
-  ];
-}
-
-/** Gives the new fixture the name, groups, options and bindings of the one that it replaces. */
-export function inheritFromDevice(
-  data: ZoneData,
-  oldDeviceId: string,
-  newDeviceId: string,
-): ZoneChange[] {
-  const { name, groupIds, disableMotion } = getRecord(data, 'devices', oldDeviceId);
-  return [
-    updateDevice(newDeviceId, { name, groupIds, disableMotion }),
-    ...retargetBindings(listBindingsToTarget(data, oldDeviceId), newDeviceId),
-  ];
 }

@@ -1,5 +1,5 @@
 import type { AutomationViolation } from './automation/violations';
-import type { CollectionName } from './zoneData';
+import type { CollectionName } from './collections';
 
 /** Why a rule refused an edit. It holds what a screen needs to name the cause. */
 export type RuleViolation =

@@ -1,12 +1,10 @@
-import { deleteBindings } from './bindingEdits';
-import { setDeviceGroups, updateDevice } from './deviceEdits';
+import { setDeviceGroups } from './deviceEdits';
 import { getRoomPreset } from './energy/presets';
 import { RuleError } from './errors';
 import { normalizeNameForMatch, parseName } from './names';
 import type { Group } from './schemas';
-import { getRecord, listGroupMembers } from './selectors';
+import { getRecord } from './selectors';
 import { DEFAULT_SENSOR_SETTINGS } from './sensorBehaviour';
-import { getTargetUsage } from './targetUsage';
 import type { ZoneChange, ZoneData } from './zoneData';
 
 type NewGroup = Pick<
@@ -47,27 +45,14 @@ export function changeGroupMembers(
     .flatMap((device) => setDeviceGroups(data, device, [...device.groupIds, groupId]));
   const removals = members.removedIds
     .map((id) => getRecord(data, 'devices', id))
-    .flatMap((device) => setDeviceGroups(data, device, excludeId(device.groupIds, groupId)));
+    .flatMap((device) =>
+      setDeviceGroups(
+        data,
+        device,
+        device.groupIds.filter((id) => id !== groupId),
+      ),
+    );
   return [...additions, ...removals];
-}
-
-/** Deletes the group and every reference to it. Its devices stay in the zone. */
-export function deleteGroup(data: ZoneData, groupId: string): ZoneChange[] {
-  const { timers, bindings } = getTargetUsage(data, groupId);
-  const changes = deleteBindings(bindings);
-  for (const { id } of timers) changes.push({ type: 'delete', collection: 'timers', id });
-  for (const device of listGroupMembers(data, groupId)) {
-    changes.push(updateDevice(device.id, { groupIds: excludeId(device.groupIds, groupId) }));
-  }
-  for (const scene of data.scenes.values()) {
-    const entries = scene.entries.filter((entry) => entry.groupId !== groupId);
-    if (entries.length === scene.entries.length) continue;
-    changes.push({ type: 'update', collection: 'scenes', id: scene.id, fields: { entries } });
-  }
-  for (const collection of ['circadian', 'walkTests', 'groups'] as const) {
-    if (data[collection].has(groupId)) changes.push({ type: 'delete', collection, id: groupId });
-  }
-  return changes;
 }
 
 /** Group names are unique in a zone, because templates find groups by name. */
@@ -79,8 +64,4 @@ function parseGroupName(data: ZoneData, groupId: string, text: string): string {
   );
   if (isTaken) throw new RuleError({ code: 'duplicateGroupName', name });
   return name;
-}
-
-function excludeId(ids: string[], excludedId: string): string[] {
-  return ids.filter((id) => id !== excludedId);
 }

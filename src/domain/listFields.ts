@@ -1,20 +1,19 @@
-import { getField, getFieldStamp, isSameValue, type Stamp, type Stamped } from './stamps';
+import type { ListField } from './collections';
+import { getFieldStamp, getList, isSameValue, type Stamp, type Stamped } from './stamps';
 
-// A device's groups and a scene's entries merge item by item, so that two phones can edit one
-// list. An item has one stamp for its addition or removal, and one for each addition's last edit.
-// A list is always in order of addition, which lets every phone restore the same order.
-
-/** A group ID, or a scene's entry for a group. */
-type ListItem = string | { groupId: string };
-
-export function isListField(field: string): boolean {
-  return field === 'groupIds' || field === 'entries';
-}
+// A list field merges item by item, so that two phones can edit one list. An item has one stamp for
+// its addition or removal, and one for each addition's last edit. A list is always in order of
+// addition, which lets every phone restore the same order.
 
 /** The keys in `Stamps.fields` to write when the list `field` changes from `before` to `after`. */
-export function listItemStampKeys(field: string, before: Stamped<object>, after: object): string[] {
-  const beforeItems = indexItems(before.record, field);
-  const afterItems = indexItems(after, field);
+export function listItemStampKeys(
+  field: string,
+  list: ListField,
+  before: Stamped<object>,
+  after: object,
+): string[] {
+  const beforeItems = indexItems(before.record, field, list);
+  const afterItems = indexItems(after, field, list);
   const beforeKeys = [...beforeItems.keys()];
   const stampKeys = beforeKeys.filter((key) => !afterItems.has(key));
 
@@ -34,15 +33,16 @@ export function listItemStampKeys(field: string, before: Stamped<object>, after:
 /** The later addition or removal of an item wins. Within one addition, the later edit does. */
 export function mergeLists(
   field: string,
+  list: ListField,
   local: Stamped<object>,
   remote: Stamped<object>,
-): ListItem[] {
+): unknown[] {
   // Items of one edit take their order from the longer list, in case the other lost one.
   const sides = [local, remote]
-    .map((stamped) => ({ stamped, items: indexItems(stamped.record, field) }))
+    .map((stamped) => ({ stamped, items: indexItems(stamped.record, field, list) }))
     .sort((first, second) => second.items.size - first.items.size);
 
-  const winners = new Map<string, { item: ListItem; added: Stamp; version: string }>();
+  const winners = new Map<string, { item: unknown; added: Stamp; version: string }>();
   for (const { stamped, items } of sides) {
     for (const [key, item] of items) {
       const added = getFieldStamp(stamped.stamps, key);
@@ -61,11 +61,8 @@ export function mergeLists(
 }
 
 /** Keyed by the stamp key of each item's addition. */
-function indexItems(record: object, field: string): Map<string, ListItem> {
-  const items = getField(record, field) as ListItem[];
-  return new Map(
-    items.map((item) => [`${field}/${typeof item === 'string' ? item : item.groupId}`, item]),
-  );
+function indexItems(record: object, field: string, { getId }: ListField): Map<string, unknown> {
+  return new Map(getList(record, field).map((item) => [`${field}/${getId(item)}`, item]));
 }
 
 function getEditKey({ stamps }: Stamped<object>, itemKey: string): string {

@@ -2,6 +2,12 @@ import { z } from 'zod';
 
 import { nameSchema } from './names';
 
+/**
+ * The version of stored records and of zone files. Any new field raises it, so that an older app
+ * refuses the data instead of dropping the field.
+ */
+export const DATA_FORMAT = 2;
+
 export const MIN_CCT_K = 2700;
 export const MAX_CCT_K = 6500;
 export const MIN_OCCUPANCY_TIMEOUT_S = 30;
@@ -22,6 +28,7 @@ const timestampSchema = z.int().min(0).max(Date.UTC(9999, 0));
 const uint16Schema = z.int().min(0).max(0xffff);
 const keyIndexSchema = z.int().min(0).max(0xfff);
 const unicastAddressSchema = z.int().min(1).max(0x7fff);
+const elementIndexSchema = z.int().min(0).max(254);
 const groupAddressSchema = z.int().min(0xc000).max(0xfeff);
 /** Percent of Light Lightness Actual, which is perceptual: light output is its square. */
 const levelSchema = z.int().min(0).max(100);
@@ -77,30 +84,42 @@ const compositionSchema = z.object({
     .max(255),
 });
 
-/** Each provisioning creates a record with a new `id`, so no merge can overwrite a device key. */
-export const deviceSchema = z.object({
+/** What is provisioned. Each provisioning creates a new `id`, so no merge can overwrite a device key. */
+export const nodeSchema = z.object({
   id: idSchema,
   /** The device UUID. */
   macOrUuid: hex16Schema,
   unicastAddress: unicastAddressSchema,
   elementCount: z.int().min(1).max(255),
   deviceKey: hex16Schema,
-  /** Null until it has been read; `type` is then a guess from the advertised name. */
+  /** Null until it has been read. */
   composition: compositionSchema.nullable(),
+  firmware: z.string().max(64),
+  state: z.enum(['discovered', 'provisioning', 'verifying', 'active', 'failed', 'removing']),
+  /** False for a node from another app's database: no setting is sent until the user takes it over. */
+  isManaged: z.boolean(),
+  /** Set by a merge when an older node has the same address. This one must be added again. */
+  hasAddressConflict: z.boolean().optional(),
+});
+
+/** What the user names and puts in a group: a node, or one output of a node that has several. */
+export const deviceSchema = z.object({
+  /** From `getDeviceId`. */
+  id: idSchema,
+  nodeId: idSchema,
+  /** 0 for the primary device, which also holds the settings of the node as a whole. */
+  outputIndex: elementIndexSchema,
+  /** The elements of the node that belong to this device. */
+  elementIndexes: z.array(elementIndexSchema),
   /** What each Sensor Server measures, from its descriptors. */
   sensors: z.array(z.object({ elementIndex: z.int().min(0), kind: z.enum(['motion', 'lux']) })),
+  /** Chooses the icon and the word. A guess from the advertised name until the composition is read. */
   type: deviceTypeSchema,
   name: nameSchema,
-  firmware: z.string().max(64),
   /** The first group sets the device's sensor behaviour. */
   groupIds: z.array(idSchema),
-  state: z.enum(['discovered', 'provisioning', 'verifying', 'active', 'failed', 'removing']),
   switchMode: z.boolean(),
   disableMotion: z.boolean(),
-  /** False for a device from another app's database: no setting is sent until the user takes it over. */
-  isManaged: z.boolean(),
-  /** Set by a merge when an older device has the same address. This one must be added again. */
-  hasAddressConflict: z.boolean().optional(),
   createdAt: timestampSchema,
 });
 
@@ -258,23 +277,26 @@ export const EMPTY_DEVICE_STATUS: DeviceStatus = {
   subscriptionCapacity: null,
 };
 
-/** Compiling makes a schema several times faster, which pays for the records that a zone has many of. */
-export const recordSchemas = {
-  devices: z.compile(deviceSchema),
-  groups: z.compile(groupSchema),
-  scenes: sceneSchema,
-  timers: timerSchema,
-  bindings: switchBindingSchema,
-  circadian: circadianProfileSchema,
-  walkTests: walkTestSchema,
-  installations: installationSchema,
-};
+/** The record type of each collection of a zone. */
+export interface ZoneRecords {
+  nodes: NodeRecord;
+  devices: DeviceRecord;
+  groups: Group;
+  scenes: Scene;
+  timers: Timer;
+  bindings: SwitchBinding;
+  circadian: CircadianProfile;
+  walkTests: WalkTest;
+  installations: Installation;
+}
 
 export type Block = z.infer<typeof blockSchema>;
 export type EnergyCode = z.infer<typeof energyCodeSchema>;
 export type Zone = z.infer<typeof zoneSchema>;
 export type DeviceType = z.infer<typeof deviceTypeSchema>;
-export type Device = z.infer<typeof deviceSchema>;
+export type NodeRecord = z.infer<typeof nodeSchema>;
+export type DeviceRecord = z.infer<typeof deviceSchema>;
+export type Device = DeviceRecord & { node: NodeRecord };
 export type RoomType = z.infer<typeof roomTypeSchema>;
 export type SensorSettings = z.infer<typeof sensorSettingsSchema>;
 export type Calibration = z.infer<typeof calibrationSchema>;

@@ -1,7 +1,8 @@
 import { hasSensor } from './capabilities';
+import type { CollectionName } from './collections';
 import { RuleError } from './errors';
-import type { Device, Group } from './schemas';
-import type { CollectionName, Collections, ZoneData, ZoneRecords } from './zoneData';
+import type { Device, Group, NodeRecord } from './schemas';
+import type { Collections, ZoneData, ZoneItems } from './zoneData';
 
 /** The device's groups that exist. The first one sets its sensor behaviour. */
 export function listDeviceGroups(data: ZoneData, device: Device): Group[] {
@@ -30,6 +31,23 @@ export function indexMembersByGroup(data: ZoneData): Map<string, Device[]> {
   return members;
 }
 
+/** Takes time proportional to the zone. The primary device is first. */
+export function listNodeDevices(data: ZoneData, nodeId: string): Device[] {
+  return [...data.devices.values()]
+    .filter((device) => device.nodeId === nodeId)
+    .sort((first, second) => first.outputIndex - second.outputIndex);
+}
+
+/** Removed nodes first, and then the others in order of creation. */
+export function listKnownNodes(data: ZoneData): NodeRecord[] {
+  return [...[...data.removedDevices.values()].map(({ node }) => node), ...data.nodes.values()];
+}
+
+/** One device for each node. */
+export function listPrimaryDevices(data: ZoneData): Device[] {
+  return [...data.devices.values()].filter(({ outputIndex }) => outputIndex === 0);
+}
+
 /** Whether the device sends motion reports to its primary group. */
 export function reportsMotion(device: Device): boolean {
   return hasSensor(device, 'motion') && !device.disableMotion && !device.switchMode;
@@ -47,7 +65,7 @@ export function getRecord<Name extends CollectionName>(
   data: ZoneData,
   collection: Name,
   id: string,
-): ZoneRecords[Name] {
+): ZoneItems[Name] {
   const collections: Collections = data;
   const record = collections[collection].get(id);
   if (record === undefined) throw new RuleError({ code: 'recordNotFound', collection, id });

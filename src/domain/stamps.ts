@@ -74,6 +74,10 @@ export function getField(record: object, field: string): unknown {
   return (record as Record<string, unknown>)[field];
 }
 
+export function getList(record: object, field: string): unknown[] {
+  return getField(record, field) as unknown[];
+}
+
 export function listChangedFields(before: object, after: object): string[] {
   return listFieldNames(before, after).filter(
     (field) => !isSameValue(getField(before, field), getField(after, field)),

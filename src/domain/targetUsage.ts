@@ -1,10 +1,20 @@
 import { listBindingsToTarget } from './bindingEdits';
+import { getTarget } from './collections';
 import type { SwitchBinding, Timer } from './schemas';
 import type { ZoneData } from './zoneData';
 
 export interface TargetUsage {
   timers: Timer[];
   bindings: SwitchBinding[];
+}
+
+/** Returns undefined when the target has been removed. */
+export function findTargetName(
+  data: ZoneData,
+  source: Pick<SwitchBinding, 'targetType' | 'targetId'>,
+): string | undefined {
+  const { collection, id } = getTarget(source);
+  return data[collection].get(id)?.name;
 }
 
 /** The timers and buttons that target a group or a scene. */

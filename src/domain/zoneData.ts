@@ -1,52 +1,11 @@
-import type {
-  CircadianProfile,
-  Device,
-  Group,
-  Installation,
-  Scene,
-  SwitchBinding,
-  Timer,
-  WalkTest,
-  Zone,
-} from './schemas';
+import type { CollectionName } from './collections';
+import type { Device, Zone, ZoneRecords } from './schemas';
 
-/** The record type of each collection of a zone. */
-export interface ZoneRecords {
-  devices: Device;
-  groups: Group;
-  scenes: Scene;
-  timers: Timer;
-  bindings: SwitchBinding;
-  circadian: CircadianProfile;
-  walkTests: WalkTest;
-  installations: Installation;
-}
-
-export type CollectionName = keyof ZoneRecords;
-
-export const COLLECTION_NAMES: readonly CollectionName[] = [
-  'devices',
-  'groups',
-  'scenes',
-  'timers',
-  'bindings',
-  'circadian',
-  'walkTests',
-  'installations',
-];
-
-export type AnyRecord = ZoneRecords[CollectionName];
-
-export function mapCollections<Value>(
-  createValue: (collection: CollectionName) => Value,
-): Record<CollectionName, Value> {
-  const values = {} as Record<CollectionName, Value>;
-  for (const collection of COLLECTION_NAMES) values[collection] = createValue(collection);
-  return values;
-}
+/** What `ZoneData` holds: the records, with each device joined to its node. */
+export type ZoneItems = Omit<ZoneRecords, 'devices'> & { devices: Device };
 
 export type Collections = {
-  readonly [Name in CollectionName]: ReadonlyMap<string, ZoneRecords[Name]>;
+  readonly [Name in CollectionName]: ReadonlyMap<string, ZoneItems[Name]>;
 };
 
 /**
@@ -55,7 +14,7 @@ export type Collections = {
  */
 export interface ZoneData extends Collections {
   readonly zone: Zone;
-  /** Deleted devices keep their keys, so that they can be re-added when they answer again. */
+  /** Deleted devices keep their nodes' keys, so that they can be re-added when they answer again. */
   readonly removedDevices: ReadonlyMap<string, Device>;
 }
 
@@ -69,3 +28,15 @@ type RecordChange<Name extends CollectionName> =
 export type ZoneChange =
   | { [Name in CollectionName]: RecordChange<Name> }[CollectionName]
   | { type: 'updateZone'; fields: Partial<Pick<Zone, 'name' | 'defaultSceneId' | 'energyCode'>> };
+
+/** By collection: the fields whose update counts, or `all` for every put and update. */
+export type ChangeFilter = { [Name in CollectionName]?: (keyof ZoneRecords[Name])[] | 'all' };
+
+export function includesChange(changes: readonly ZoneChange[], filter: ChangeFilter): boolean {
+  return changes.some((change) => {
+    if (change.type !== 'put' && change.type !== 'update') return false;
+    const fields = filter[change.collection] ?? [];
+    if (fields === 'all') return true;
+    return change.type === 'update' && fields.some((field) => field in change.fields);
+  });
+}

@@ -1,20 +1,27 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 
 import { createUuid, type RandomSource } from '../runtime/random';
-import { RuleError } from './errors';
-import { isListField, listItemStampKeys } from './listFields';
-import { parseName } from './names';
-import { type Device, type DeviceStatus, recordSchemas, type Zone, zoneSchema } from './schemas';
-import { createStamp, createStamped, listChangedFields, type Stamp, type Stamped } from './stamps';
 import {
+  type AnyCollection,
   type AnyRecord,
   COLLECTION_NAMES,
   type CollectionName,
-  type Collections,
+  getCollection,
   mapCollections,
-  type ZoneChange,
-  type ZoneData,
-} from './zoneData';
+} from './collections';
+import { RuleError } from './errors';
+import { listItemStampKeys } from './listFields';
+import { parseName } from './names';
+import {
+  type Device,
+  type DeviceRecord,
+  type DeviceStatus,
+  type NodeRecord,
+  type Zone,
+  zoneSchema,
+} from './schemas';
+import { createStamp, createStamped, listChangedFields, type Stamp, type Stamped } from './stamps';
+import type { Collections, ZoneChange, ZoneData } from './zoneData';
 
 export type StampedRecord = Stamped<AnyRecord>;
 
@@ -30,21 +37,13 @@ export type ZonePatch = ZoneState;
 /** What a zone file holds. */
 export interface ZoneSnapshot {
   state: ZoneState;
-  statuses: Map<string, DeviceStatus>;
+  statuses: { get(deviceId: string): DeviceStatus | undefined };
 }
 
 export interface Author {
   installationId: string;
   timeMs: number;
 }
-
-/** Fields that are valid only together, so that a merge takes all of them from one phone. */
-const COUPLED_FIELDS = [
-  ['targetType', 'targetId', 'action'],
-  ['composition', 'type'],
-  ['groupAddress', 'controlAddress', 'sensorAddress'],
-  ['finishedAt', 'sensors', 'didLightsTimeOut'],
-];
 
 export function createZone(name: string, random: RandomSource, timeMs: number): Zone {
   return {
@@ -71,12 +70,13 @@ export function copyState(state: ZoneState): ZoneState {
   return { zone: state.zone, records: mapCollections((name) => new Map(state.records[name])) };
 }
 
-/** Modifies `state`. */
-export function applyPatch(state: ZoneState, patch: ZonePatch): void {
+/** Modifies and returns `state`. */
+export function applyPatch(state: ZoneState, patch: ZonePatch): ZoneState {
   state.zone = patch.zone;
   for (const { collection, stamped } of listRecords(patch)) {
     state.records[collection].set(stamped.record.id, stamped);
   }
+  return state;
 }
 
 export function listRecords(
@@ -89,22 +89,33 @@ export function listRecords(
   return records;
 }
 
-export function toZoneData(state: ZoneState): ZoneData {
-  const selectRecords = (
-    collection: CollectionName,
-    isDeleted: boolean,
-  ): Map<string, AnyRecord> => {
-    const records = new Map<string, AnyRecord>();
-    state.records[collection].forEach((stamped, id) => {
-      if (stamped.isDeleted === isDeleted) records.set(id, stamped.record);
-    });
-    return records;
-  };
+/** Undefined when the node is unknown. A device counts as deleted when its node is. */
+export function joinDevice(
+  state: ZoneState,
+  deviceId: string,
+): { device: Device; isDeleted: boolean } | undefined {
+  const device = state.records.devices.get(deviceId) as Stamped<DeviceRecord> | undefined;
+  const node = device && state.records.nodes.get(device.record.nodeId);
+  if (!device || !node) return undefined;
   return {
-    ...(mapCollections((collection) => selectRecords(collection, false)) as Collections),
-    zone: state.zone.record,
-    removedDevices: selectRecords('devices', true) as Map<string, Device>,
+    device: { ...device.record, node: node.record as NodeRecord },
+    isDeleted: device.isDeleted || node.isDeleted,
   };
+}
+
+export function toZoneData(state: ZoneState): ZoneData {
+  const collections = mapCollections(() => new Map<string, AnyRecord>());
+  const removedDevices = new Map<string, Device>();
+  for (const { collection, stamped } of listRecords(state)) {
+    const { id } = stamped.record;
+    if (collection === 'devices') {
+      const joined = joinDevice(state, id);
+      if (joined) (joined.isDeleted ? removedDevices : collections.devices).set(id, joined.device);
+    } else if (!stamped.isDeleted) {
+      collections[collection].set(id, stamped.record);
+    }
+  }
+  return { ...(collections as unknown as Collections), zone: state.zone.record, removedDevices };
 }
 
 /**
@@ -148,17 +159,19 @@ function applyRecordChange(
   change: Exclude<ZoneChange, { type: 'updateZone' }>,
   stamp: Stamp,
 ): StampedRecord | undefined {
-  const schema = recordSchemas[change.collection];
+  const collection = getCollection(change.collection);
+  const { schema } = collection;
   if (change.type === 'delete') return before && updateStamped(before, before.record, true, stamp);
   if (change.type === 'put') {
     const record = schema.parse(change.record);
-    return before ? updateStamped(before, record, false, stamp) : createStamped(record, stamp);
+    if (!before) return createStamped(record, stamp);
+    return updateStamped(before, record, false, stamp, collection);
   }
   if (before === undefined || before.isDeleted) {
     throw new RuleError({ code: 'recordNotFound', collection: change.collection, id: change.id });
   }
   const record = schema.parse({ ...before.record, ...change.fields, id: change.id });
-  return updateStamped(before, record, false, stamp);
+  return updateStamped(before, record, false, stamp, collection);
 }
 
 function updateStamped<Value extends { id: string }>(
@@ -166,25 +179,20 @@ function updateStamped<Value extends { id: string }>(
   record: Value,
   isDeleted: boolean,
   stamp: Stamp,
+  { listFields = {}, coupledFields = [], immutableFields = [] }: Partial<AnyCollection> = {},
 ): Stamped<Value> {
   const changedFields = listChangedFields(before.record, record);
-  if (changedFields.includes('deviceKey')) {
-    throw new Error(`deviceKey of device ${record.id} is immutable: create a record with a new id`);
-  }
+  const immutableField = immutableFields.find((field) => changedFields.includes(field));
+  if (immutableField) throw new Error(`${immutableField} of record ${record.id} is immutable`);
   if (isDeleted !== before.isDeleted) changedFields.push('isDeleted');
   if (changedFields.length === 0) return before;
 
   const fields = { ...before.stamps.fields };
   for (const field of changedFields) {
-    for (const key of listStampKeys(field, before, record)) fields[key] = stamp;
+    const list = listFields[field];
+    const fieldKeys = coupledFields.includes(field) ? coupledFields : [field];
+    const keys = list ? listItemStampKeys(field, list, before, record) : fieldKeys;
+    for (const key of keys) fields[key] = stamp;
   }
   return { record, stamps: { created: before.stamps.created, fields }, isDeleted };
-}
-
-function listStampKeys(changedField: string, before: Stamped<object>, after: object): string[] {
-  if (isListField(changedField)) return listItemStampKeys(changedField, before, after);
-  const coupled = COUPLED_FIELDS.find(
-    (fields) => fields.includes(changedField) && fields.every((field) => field in after),
-  );
-  return coupled ?? [changedField];
 }

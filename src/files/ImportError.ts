@@ -5,22 +5,20 @@ export type ImportKind = 'zone' | 'template' | 'cdb';
 /** Why a file was refused. It never holds a key. */
 export type ImportProblem =
   | { code: 'empty' }
-  /** The file is not a zone, a template or a mesh configuration database. */
+  /** The file is not a zone, a template or a mesh configuration database in UTF-8. */
   | { code: 'notRecognized' }
   /** Cut short or corrupted. */
   | { code: 'damaged' }
-  | { code: 'notUtf8' }
   | { code: 'newerFormat'; format: string }
   | { code: 'tooLarge'; maxBytes: number }
-  /** `deviceCount` is null when the file was refused before all of it was unpacked. */
-  | { code: 'tooManyDevices'; deviceCount: number | null; maxDeviceCount: number }
+  | { code: 'tooManyDevices'; deviceCount: number; maxDeviceCount: number }
   /** `path` is like `groups[2].occupancyTimeoutS`. `value` is given for numbers only. */
   | { code: 'invalidValue'; path: string; rule: string; value?: number }
   | { code: 'duplicateId'; path: string }
   | { code: 'duplicateAddress'; address: number; name: string; otherName: string }
   | { code: 'duplicateSceneNumber'; sceneNumber: number; name: string; otherName: string }
-  /** The record `name` refers to a group or scene that the file does not hold. */
-  | { code: 'danglingReference'; target: 'group' | 'scene'; name: string }
+  /** The record `name` refers to a record that the file does not hold. `target` is the user's word for it. */
+  | { code: 'danglingReference'; target: string; name: string }
   | { code: 'wrongKind'; expected: 'zone' | 'template'; actual: ImportKind }
   /** The phone holds the same zone or device under another key. */
   | { code: 'keyMismatch'; name: string }
@@ -60,14 +58,12 @@ function describeProblem(problem: ImportProblem): string {
       return 'File is not a zone, a template or a mesh configuration database';
     case 'damaged':
       return 'File is truncated or corrupted: it is not valid gzip or JSON';
-    case 'notUtf8':
-      return 'File is not encoded as UTF-8';
     case 'newerFormat':
       return `File has format version ${problem.format}, which is newer than this release supports`;
     case 'tooLarge':
       return `File is too large: the limit is ${problem.maxBytes / 2 ** 20} MB unpacked`;
     case 'tooManyDevices':
-      return `Too many devices: ${problem.deviceCount ?? 'not counted'}, and the limit is ${problem.maxDeviceCount}`;
+      return `Too many devices: ${problem.deviceCount}, and the limit is ${problem.maxDeviceCount}`;
     case 'invalidValue':
       return `Invalid ${problem.path}${problem.value === undefined ? '' : `=${problem.value}`}: ${problem.rule}`;
     case 'duplicateId':

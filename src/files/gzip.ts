@@ -11,7 +11,6 @@ const COMPRESS_STEP_BYTES = 8 * 1024;
 /** Deflate expands at most 1,032 times, which bounds the work and memory of one input chunk. */
 const INFLATE_CHUNK_BYTES = 1024;
 const MAX_DEFLATE_RATIO = 1032;
-const INFLATE_STEP_BYTES = 96 * 1024;
 /**
  * The last bytes of a truncated file read as a random size, so the declared size is acted on only
  * once this much has been unpacked. Beyond it, no file is unpacked past the size that it declares.
@@ -22,27 +21,22 @@ export function isGzip(bytes: Uint8Array): boolean {
   return bytes[0] === 0x1f && bytes[1] === 0x8b;
 }
 
-export function* compressGzip(bytes: Uint8Array): Steps<Uint8Array> {
+/** The progress goes from `startProgress` to 1. */
+export function* compressGzip(bytes: Uint8Array, startProgress = 0): Steps<Uint8Array> {
   const chunks: Uint8Array[] = [];
   const stream = new Gzip({ level: 3, mtime: 0 }, (chunk) => chunks.push(chunk));
   for (let offset = 0; offset < bytes.length; offset += COMPRESS_STEP_BYTES) {
     stream.push(bytes.subarray(offset, offset + COMPRESS_STEP_BYTES));
     // Otherwise fflate collects its first 96 KB and compresses them in one step.
     stream.flush();
-    yield;
+    yield startProgress + ((1 - startProgress) * offset) / bytes.length;
   }
   stream.push(new Uint8Array(0), true);
   return joinChunks(chunks);
 }
 
-/**
- * Checks the size and CRC-32 in the trailer (RFC 1952, section 2.3.1), which fflate ignores.
- * `checkChunk` sees the output as it is unpacked, and may throw to refuse the rest.
- */
-export function* decompressGzip(
-  bytes: Uint8Array,
-  checkChunk: (chunk: Uint8Array) => void,
-): Steps<Uint8Array> {
+/** Checks the size and CRC-32 in the trailer (RFC 1952, section 2.3.1), which fflate ignores. */
+export function* decompressGzip(bytes: Uint8Array): Steps<Uint8Array> {
   if (bytes.length < HEADER_BYTES + TRAILER_BYTES) throw new ImportError({ code: 'damaged' });
   const trailer = new DataView(bytes.buffer, bytes.byteOffset + bytes.length - TRAILER_BYTES);
   const declaredSize = trailer.getUint32(4, true);
@@ -50,38 +44,29 @@ export function* decompressGzip(
 
   const chunks: Uint8Array[] = [];
   let size = 0;
+  let crc = 0;
   const stream = new Gunzip((chunk) => {
     chunks.push(chunk);
     size += chunk.length;
+    crc = updateCrc32(chunk, crc);
   });
-  for (let offset = 0, sizeAtYield = 0; offset < bytes.length; offset += INFLATE_CHUNK_BYTES) {
+  for (let offset = 0; offset < bytes.length; offset += INFLATE_CHUNK_BYTES) {
     const end = offset + INFLATE_CHUNK_BYTES;
-    const checkedChunkCount = chunks.length;
     try {
       stream.push(bytes.subarray(offset, end), end >= bytes.length);
     } catch (cause) {
       throw new ImportError({ code: 'damaged' }, { cause });
     }
-    chunks.slice(checkedChunkCount).forEach(checkChunk);
     if (size > UNTRUSTED_OUTPUT_BYTES) {
       if (size > declaredSize || !isDeclaredSizePossible)
         throw new ImportError({ code: 'damaged' });
       assertFileSize(declaredSize);
     }
-    if (size - sizeAtYield < INFLATE_STEP_BYTES) continue;
-    sizeAtYield = size;
     yield;
   }
-  if (size !== declaredSize) throw new ImportError({ code: 'damaged' });
-
-  const output = joinChunks(chunks);
-  let crc = 0;
-  for (let offset = 0; offset < size; offset += 2 * INFLATE_STEP_BYTES) {
-    yield;
-    crc = updateCrc32(output.subarray(offset, offset + 2 * INFLATE_STEP_BYTES), crc);
-  }
-  if (crc !== trailer.getInt32(0, true)) throw new ImportError({ code: 'damaged' });
-  return output;
+  const isIntact = size === declaredSize && crc === trailer.getInt32(0, true);
+  if (!isIntact) throw new ImportError({ code: 'damaged' });
+  return joinChunks(chunks);
 }
 
 function joinChunks(chunks: Uint8Array[]): Uint8Array {

@@ -1,18 +1,15 @@
-import type { Steps } from '../runtime/steps';
+import type { JsonObject } from '../domain/migrations/migrations';
 import { ImportError } from './ImportError';
-
-const DECODE_STEP_BYTES = 256 * 1024;
 
 export function encodeJson(value: unknown): Uint8Array {
   return new TextEncoder().encode(JSON.stringify(value));
 }
 
 /** Decodes a JSON object from UTF-8, with or without a byte order mark. */
-export function* decodeJsonObject(bytes: Uint8Array): Steps<Record<string, unknown>> {
-  const text = (yield* decodeText(bytes)).trim();
+export function decodeJsonObject(bytes: Uint8Array): JsonObject {
+  const text = decodeText(bytes).trim();
   if (text === '') throw new ImportError({ code: 'empty' });
   if (!text.startsWith('{')) throw new ImportError({ code: 'notRecognized' });
-  yield;
   try {
     return JSON.parse(text);
   } catch {
@@ -21,20 +18,10 @@ export function* decodeJsonObject(bytes: Uint8Array): Steps<Record<string, unkno
   }
 }
 
-function* decodeText(bytes: Uint8Array): Steps<string> {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
-  const parts: string[] = [];
-  for (let offset = 0; offset < bytes.length; offset += DECODE_STEP_BYTES) {
-    try {
-      parts.push(
-        decoder.decode(bytes.subarray(offset, offset + DECODE_STEP_BYTES), { stream: true }),
-      );
-    } catch (cause) {
-      // In any encoding, a JSON object has its brace among the first four bytes.
-      const isJsonObject = bytes.subarray(0, 4).includes('{'.charCodeAt(0));
-      throw new ImportError({ code: isJsonObject ? 'notUtf8' : 'notRecognized' }, { cause });
-    }
-    yield;
+function decodeText(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch (cause) {
+    throw new ImportError({ code: 'notRecognized' }, { cause });
   }
-  return parts.join('');
 }

@@ -1,13 +1,12 @@
 import { normalizeNameForMatch } from '../domain/names';
-import { type Template, templateSchema } from '../domain/templates/template';
+import { type Template, TEMPLATE_FORMAT, templateSchema } from '../domain/templates/template';
 import type { Steps } from '../runtime/steps';
 import { compressGzip } from './gzip';
 import { ImportError, parseValue } from './ImportError';
 import { encodeJson } from './json';
-import { FILE_FORMAT } from './limits';
 
 export function encodeTemplateFile(template: Template): Steps<Uint8Array> {
-  return compressGzip(encodeJson({ format: FILE_FORMAT, template }));
+  return compressGzip(encodeJson({ format: TEMPLATE_FORMAT, template }));
 }
 
 /** Returns the whole template, or throws an `ImportError`. */

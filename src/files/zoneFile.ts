@@ -1,19 +1,21 @@
 import { z } from 'zod';
 
 import {
+  type AnyRecord,
+  COLLECTION_NAMES,
+  type CollectionName,
+  getCollection,
+  mapCollections,
+} from '../domain/collections';
+import {
   findGroupAddressCollisions,
   findSceneNumberCollisions,
   findUnicastCollisions,
 } from '../domain/collisions';
-import { getRecordName } from '../domain/merge/describeChanges';
-import {
-  type DeviceStatus,
-  deviceStatusSchema,
-  recordSchemas,
-  zoneSchema,
-} from '../domain/schemas';
+import type { JsonObject } from '../domain/migrations/migrations';
+import { getRecordName, listReferences, removeReferences } from '../domain/references';
+import { DATA_FORMAT, type DeviceStatus, deviceStatusSchema, zoneSchema } from '../domain/schemas';
 import { compareByCreation, getLatestRevision, type Stamped, stampsSchema } from '../domain/stamps';
-import { type AnyRecord, COLLECTION_NAMES, mapCollections } from '../domain/zoneData';
 import {
   createEmptyState,
   listRecords,
@@ -25,14 +27,13 @@ import { mapInSteps, type Steps } from '../runtime/steps';
 import { compressGzip } from './gzip';
 import { ImportError, parseValue } from './ImportError';
 import { encodeJson } from './json';
-import { assertDeviceCount, FILE_FORMAT } from './limits';
-import { findUnknownReference, removeUnknownReferences } from './zoneReferences';
 
 /** Leaves every later edit room in a stamp's ten digits. */
 const MAX_FILE_REVISION = 1_000_000_000;
-const RECORD_BATCH_SIZE = 25;
+/** The share of an export's time that passes before the compression. */
+const ENCODING_SHARE = 0.4;
 
-const listsSchema = z.object(mapCollections(() => z.array(z.unknown())));
+const listsSchema = z.object(mapCollections(() => z.array(z.unknown()).default([])));
 const fileSchema = listsSchema.extend({ zone: z.unknown(), deleted: listsSchema });
 const stampsFieldSchema = z.object({ stamps: stampsSchema });
 const statusFieldSchema = z.object({ status: deviceStatusSchema });
@@ -40,28 +41,26 @@ const statusFieldSchema = z.object({ status: deviceStatusSchema });
 export function* encodeZoneFile({ state, statuses }: ZoneSnapshot): Steps<Uint8Array> {
   const live = mapCollections((): object[] => []);
   const deleted = mapCollections((): object[] => []);
-  for (const collection of COLLECTION_NAMES) {
-    const records = [...state.records[collection].values()].sort(compareByCreation);
-    yield* mapInSteps(
-      records,
-      ({ record: original, stamps, isDeleted }) => {
-        const record = isDeleted ? original : removeUnknownReferences(state, original);
-        if (record === null) return;
-        const status = collection === 'devices' && !isDeleted ? statuses.get(record.id) : undefined;
-        (isDeleted ? deleted : live)[collection].push({ ...record, stamps, status });
-      },
-      10 * RECORD_BATCH_SIZE,
-    );
-  }
+  const records = listRecords(state).sort((a, b) => compareByCreation(a.stamped, b.stamped));
+  const encodeRecord = ({ collection, stamped }: (typeof records)[number]): void => {
+    const { record, stamps, isDeleted } = stamped;
+    const rest = isDeleted ? record : removeUnknownReferences(state, collection, record);
+    const status = collection === 'devices' && !isDeleted ? statuses.get(record.id) : undefined;
+    if (rest)
+      (isDeleted ? deleted : live)[collection].push({
+        ...rest,
+        stamps,
+        status: status && omitUnknownSettings(status),
+      });
+  };
+  yield* mapInSteps(records, encodeRecord, { from: 0, to: ENCODING_SHARE });
   const zone = { ...state.zone.record, stamps: state.zone.stamps };
-  const bytes = encodeJson({ format: FILE_FORMAT, zone, ...live, deleted });
-  yield;
-  return yield* compressGzip(bytes);
+  const bytes = encodeJson({ format: DATA_FORMAT, zone, ...live, deleted });
+  return yield* compressGzip(bytes, ENCODING_SHARE);
 }
 
 /** Returns the whole zone, or throws an `ImportError`. */
-export function* parseZoneFile(json: Record<string, unknown>): Steps<ZoneSnapshot> {
-  if (Array.isArray(json.devices)) assertDeviceCount(json.devices.length);
+export function* parseZoneFile(json: JsonObject): Steps<ZoneSnapshot> {
   const file = parseValue(fileSchema, json, '');
   const state = createEmptyState(parseStamped(zoneSchema, file.zone, 'zone', false));
   const statuses = new Map<string, DeviceStatus>();
@@ -70,33 +69,22 @@ export function* parseZoneFile(json: Record<string, unknown>): Steps<ZoneSnapsho
   for (const collection of COLLECTION_NAMES) {
     const records = state.records[collection];
     for (const isDeleted of [false, true]) {
-      const inputs = (isDeleted ? file.deleted : file)[collection];
-      yield* mapInSteps(
-        inputs,
-        (input, index) => {
-          const path = `${isDeleted ? 'deleted.' : ''}${collection}[${index}]`;
-          const stamped = parseStamped<AnyRecord>(
-            recordSchemas[collection],
-            input,
-            path,
-            isDeleted,
-          );
-          const { id } = stamped.record;
-          if (records.has(id)) throw new ImportError({ code: 'duplicateId', path });
-          records.set(id, stamped);
-          revision = Math.max(revision, getLatestRevision(stamped.stamps));
-          if (collection === 'devices' && !isDeleted) {
-            statuses.set(id, parseValue(statusFieldSchema, input, path).status);
-          }
-        },
-        RECORD_BATCH_SIZE,
-      );
+      yield* mapInSteps((isDeleted ? file.deleted : file)[collection], (input, index) => {
+        const path = `${isDeleted ? 'deleted.' : ''}${collection}[${index}]`;
+        const stamped = parseStamped(getCollection(collection).schema, input, path, isDeleted);
+        const { id } = stamped.record;
+        if (records.has(id)) throw new ImportError({ code: 'duplicateId', path });
+        records.set(id, stamped);
+        revision = Math.max(revision, getLatestRevision(stamped.stamps));
+        if (collection === 'devices' && !isDeleted) {
+          statuses.set(id, parseValue(statusFieldSchema, input, path).status);
+        }
+      });
     }
   }
   parseValue(z.int().max(MAX_FILE_REVISION), revision, 'zone.revision');
   state.zone = { ...state.zone, record: { ...state.zone.record, revision } };
 
-  yield;
   assertKnownReferences(state);
   yield;
   assertNoDuplicates(state);
@@ -113,12 +101,32 @@ function parseStamped<Value>(
   return { record, stamps: parseValue(stampsFieldSchema, input, path).stamps, isDeleted };
 }
 
+/** A stored record may be unreadable, which must not keep the rest from being exported. */
+function removeUnknownReferences(
+  state: ZoneState,
+  name: CollectionName,
+  record: AnyRecord,
+): AnyRecord | null {
+  return removeReferences(name, record, ({ collection, id }) => {
+    const target = state.records[collection].get(id);
+    return (
+      !target || !(target.isDeleted || removeUnknownReferences(state, collection, target.record))
+    );
+  });
+}
+
+/** A deleted record counts as known: one phone may use a group that another deletes. */
 function assertKnownReferences(state: ZoneState): void {
-  for (const { stamped } of listRecords(state)) {
-    const reference = stamped.isDeleted ? undefined : findUnknownReference(state, stamped.record);
-    if (reference === undefined) continue;
-    const name = getRecordName(state, stamped.record) || stamped.record.id;
-    throw new ImportError({ code: 'danglingReference', target: reference.target, name });
+  for (const {
+    collection,
+    stamped: { record, isDeleted },
+  } of listRecords(state)) {
+    const references = isDeleted ? [] : listReferences(collection, record);
+    const unknown = references.find((each) => !state.records[each.collection].has(each.id));
+    if (unknown === undefined) continue;
+    const name = getRecordName(state, { collection, id: record.id }) || record.id;
+    const target = getCollection(unknown.collection).label.toLowerCase();
+    throw new ImportError({ code: 'danglingReference', target, name });
   }
 }
 
@@ -134,4 +142,10 @@ function assertNoDuplicates(state: ZoneState): void {
     const names = { name: scene.newer.name, otherName: scene.older.name };
     throw new ImportError({ code: 'duplicateSceneNumber', sceneNumber: scene.value, ...names });
   }
+}
+
+/** A write whose outcome is unknown is this phone's to finish, not another's. */
+function omitUnknownSettings(status: DeviceStatus): DeviceStatus {
+  const entries = Object.entries(status.confirmed).filter(([, value]) => value !== null);
+  return { ...status, confirmed: Object.fromEntries(entries) };
 }

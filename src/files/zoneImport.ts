@@ -1,11 +1,15 @@
-import type { MergeChanges } from '../domain/merge/describeChanges';
-import { type MergePlan, planMerge } from '../domain/merge/planMerge';
-import type { MergeConflict } from '../domain/merge/repairConflicts';
-import type { ZoneSnapshot, ZoneState } from '../domain/zoneState';
+import { getCollection } from '../domain/collections';
+import { describeChanges, type MergeChanges } from '../domain/merge/describeChanges';
+import { extractPatch, mergeStates } from '../domain/merge/mergeStates';
+import { markUnknown, mergeStatus } from '../domain/merge/mergeStatus';
+import { type MergeConflict, repairConflicts } from '../domain/merge/repairConflicts';
+import { getRecordName } from '../domain/references';
+import type { DeviceStatus } from '../domain/schemas';
+import { getField } from '../domain/stamps';
+import { listRecords, toZoneData, type ZoneSnapshot, type ZoneState } from '../domain/zoneState';
 import type { Clock } from '../runtime/clock';
 import type { RandomSource } from '../runtime/random';
-import type { Steps } from '../runtime/steps';
-import type { ZoneDocument } from '../storage/ZoneDocument';
+import { mapInSteps, type Steps } from '../runtime/steps';
 import type { ZoneRepository } from '../storage/ZoneRepository';
 import { ImportError } from './ImportError';
 import { assertDeviceCount } from './limits';
@@ -28,9 +32,10 @@ export interface ZonePreview extends MergeChanges {
 export interface PlannedImport {
   preview: ZonePreview;
   /** Returns false, and stores nothing, if the zone has been edited since the plan was made. */
-  commit(): Steps<boolean>;
+  commit(): boolean;
 }
 
+/** Works out what importing `file` does, conflicts repaired, and changes nothing. */
 export function* planZoneImport(
   file: ZoneSnapshot,
   repository: ZoneRepository,
@@ -39,20 +44,54 @@ export function* planZoneImport(
   const fileZone = file.state.zone.record;
   const existing = repository.findZone(fileZone.id);
   const document = existing ?? repository.prepareZone(file.state.zone);
-  yield;
   const local = document.getState();
   assertSameKeys(local, file.state);
-
-  const plan = yield* planMerge(local, file, {
-    installationId: document.installationId,
-    timeMs: clock.getTimeMs(),
-    random,
-    getStatus: (deviceId) => document.statuses.get(deviceId),
+  yield;
+  const merged = mergeStates(local, file.state);
+  yield;
+  const { installationId } = document;
+  const conflicts = repairConflicts(merged, { installationId, timeMs: clock.getTimeMs(), random });
+  yield;
+  const { nodes, devices } = toZoneData(merged);
+  assertDeviceCount(nodes.size);
+  const changes = describeChanges(local, merged);
+  const patch = extractPatch(local, merged);
+  // A file that brings no edit is not newer than this phone, and neither is what it says of devices.
+  const deviceIds = listRecords(patch).length > 0 ? [...devices.keys()] : [];
+  const conflictingNodeIds = conflicts.flatMap((conflict) =>
+    conflict.kind === 'unicastAddress' ? conflict.otherDeviceId : [],
+  );
+  const statuses = new Map<string, DeviceStatus>();
+  yield* mapInSteps(deviceIds, (id) => {
+    const own = document.statuses.get(id);
+    const other = file.statuses.get(id);
+    let status = own;
+    if (other) status = local.records.devices.has(id) ? mergeStatus(own, other) : other;
+    // The node that keeps a shared address also received the settings meant for the other one.
+    if (conflictingNodeIds.includes(devices.get(id)?.nodeId ?? ''))
+      status = markUnknown(status, Object.keys(status.confirmed));
+    if (status !== own) statuses.set(id, status);
   });
-  assertDeviceCount(plan.deviceCount);
+
+  const hasChanges = !existing || Object.values(changes).some((items) => items.length > 0);
+  const isOlder = existing !== undefined && fileZone.revision < local.zone.record.revision;
   return {
-    preview: createPreview(plan, existing, file.state),
-    commit: () => document.commitImport(local, plan.patch, plan.statuses),
+    preview: {
+      ...changes,
+      zoneId: fileZone.id,
+      zoneName: merged.zone.record.name,
+      isNewZone: !existing,
+      deviceCount: devices.size,
+      conflicts,
+      hasChanges,
+      fileUpdatedAt: fileZone.updatedAt,
+      needsConfirmation: hasChanges && isOlder,
+    },
+    commit: () => {
+      if (document.data.zone !== local.zone.record) return false;
+      document.commitImport(patch, statuses);
+      return true;
+    },
   };
 }
 
@@ -63,37 +102,15 @@ function assertSameKeys(local: ZoneState, file: ZoneState): void {
   if (keyFields.some((field) => zone[field] !== file.zone.record[field])) {
     throw new ImportError({ code: 'keyMismatch', name: zone.name });
   }
-  local.records.devices.forEach(({ record }, id) => {
-    const other = file.records.devices.get(id)?.record;
-    if (
-      other &&
-      'deviceKey' in other &&
-      'deviceKey' in record &&
-      other.deviceKey !== record.deviceKey
-    ) {
-      throw new ImportError({ code: 'keyMismatch', name: record.name });
-    }
-  });
-}
-
-function createPreview(
-  plan: MergePlan,
-  existing: ZoneDocument | undefined,
-  file: ZoneState,
-): ZonePreview {
-  const { changes, conflicts, deviceCount } = plan;
-  const { id, revision, updatedAt } = file.zone.record;
-  const hasChanges = !existing || Object.values(changes).some((items) => items.length > 0);
-  return {
-    ...changes,
-    zoneId: id,
-    zoneName: plan.patch.zone.record.name,
-    isNewZone: !existing,
-    deviceCount,
-    conflicts,
-    hasChanges,
-    fileUpdatedAt: updatedAt,
-    needsConfirmation:
-      hasChanges && existing !== undefined && revision < existing.data.zone.revision,
-  };
+  for (const {
+    collection,
+    stamped: { record },
+  } of listRecords(local)) {
+    const other = file.records[collection].get(record.id)?.record ?? record;
+    const { immutableFields = [] } = getCollection(collection);
+    if (immutableFields.every((field) => getField(record, field) === getField(other, field)))
+      continue;
+    const name = getRecordName(local, { collection, id: record.id });
+    throw new ImportError({ code: 'keyMismatch', name });
+  }
 }

@@ -6,12 +6,15 @@ export interface Clock {
   getTimeMs(): number;
   /** Offset of the phone's time zone from UTC at `timeMs`; positive east of Greenwich. */
   getUtcOffsetMinutes(timeMs: number): number;
+  /** Monotonic, from an arbitrary origin. Unlike virtual time, it advances within a task. */
+  getProcessorTimeMs(): number;
   startTimer(delayMs: number, callback: () => void): CancelTimer;
 }
 
 export const systemClock: Clock = {
   getTimeMs: () => Date.now(),
   getUtcOffsetMinutes: (timeMs) => 0 - new Date(timeMs).getTimezoneOffset(),
+  getProcessorTimeMs: () => performance.now(),
   startTimer: (delayMs, callback) => {
     const timer = setTimeout(callback, delayMs);
     return () => clearTimeout(timer);

@@ -1,9 +1,10 @@
 import { type Clock, yieldToEventLoop } from './clock';
 
-/** A long computation that yields after each few milliseconds of work. */
-export type Steps<Result> = Generator<void, Result, void>;
+/** A long computation. It yields wherever it may pause, with its progress from 0 to 1 if known. */
+export type Steps<Result> = Generator<number | void, Result, void>;
 
-const DEFAULT_BATCH_SIZE = 50;
+/** On a phone each pause waits for the next frame, so shorter tasks would mostly wait. */
+const TASK_DURATION_MS = 8;
 
 export function runStepsSync<Result>(steps: Steps<Result>): Result {
   for (;;) {
@@ -12,24 +13,33 @@ export function runStepsSync<Result>(steps: Steps<Result>): Result {
   }
 }
 
-/** Lets rendering and input run between the steps. */
-export async function runSteps<Result>(clock: Clock, steps: Steps<Result>): Promise<Result> {
-  for (;;) {
+/** Pauses for rendering and input after each `TASK_DURATION_MS` of work. */
+export async function runSteps<Result>(
+  clock: Clock,
+  steps: Steps<Result>,
+  onProgress?: (progress: number) => void,
+): Promise<Result> {
+  for (let taskStartMs = clock.getProcessorTimeMs(); ;) {
     const step = steps.next();
     if (step.done) return step.value;
+    if (clock.getProcessorTimeMs() - taskStartMs < TASK_DURATION_MS) continue;
+    if (step.value !== undefined) onProgress?.(step.value);
     await yieldToEventLoop(clock);
+    taskStartMs = clock.getProcessorTimeMs();
   }
 }
 
+/** One step for each item. With `progressRange`, the progress moves evenly through that range. */
 export function* mapInSteps<Item, Result>(
-  items: Iterable<Item>,
+  items: readonly Item[],
   mapItem: (item: Item, index: number) => Result,
-  batchSize: number = DEFAULT_BATCH_SIZE,
+  progressRange?: { from: number; to: number },
 ): Steps<Result[]> {
   const results: Result[] = [];
   for (const item of items) {
     results.push(mapItem(item, results.length));
-    if (results.length % batchSize === 0) yield;
+    const share = results.length / items.length;
+    yield progressRange && progressRange.from + share * (progressRange.to - progressRange.from);
   }
   return results;
 }

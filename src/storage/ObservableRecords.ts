@@ -58,23 +58,13 @@ export class ObservableRecords<Value> implements ReadonlyMap<string, Value> {
     for (const [id, record] of this.entries()) callback(record, id, this);
   }
 
-  /** Must run in an action. `record` must not be undefined. */
-  set(id: string, record: Value): void {
+  /** Must run in an action. Undefined deletes the record. */
+  set(id: string, record: Value | undefined): void {
     const previous = this.records.get(id);
     if (previous === record) return;
-    this.records.set(id, record);
-    if (previous === undefined) this.keysAtom.reportChanged();
-    this.reportChanged(id);
-  }
-
-  /** Must run in an action. */
-  delete(id: string): void {
-    if (!this.records.delete(id)) return;
-    this.keysAtom.reportChanged();
-    this.reportChanged(id);
-  }
-
-  private reportChanged(id: string): void {
+    if (record === undefined) this.records.delete(id);
+    else this.records.set(id, record);
+    if (previous === undefined || record === undefined) this.keysAtom.reportChanged();
     this.valuesAtom.reportChanged();
     this.atomsById.get(id)?.reportChanged();
   }

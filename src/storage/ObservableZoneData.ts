@@ -1,28 +1,25 @@
 import { type IObservableValue, observable } from 'mobx';
 
-import type { Device, Zone } from '../domain/schemas';
-import {
-  type AnyRecord,
-  type CollectionName,
-  type Collections,
-  mapCollections,
-  type ZoneData,
-} from '../domain/zoneData';
-import { listRecords, type ZonePatch, type ZoneState } from '../domain/zoneState';
+import { listElementAddresses } from '../domain/allocation';
+import { type AnyRecord, mapCollections } from '../domain/collections';
+import type { Device, DeviceRecord, NodeRecord, Zone } from '../domain/schemas';
+import type { Collections, ZoneData } from '../domain/zoneData';
+import { joinDevice, listRecords, type ZonePatch, type ZoneState } from '../domain/zoneState';
 import { ObservableRecords } from './ObservableRecords';
 
 /** The observable view of a zone's records, with an index of devices by element address. */
 export class ObservableZoneData {
   readonly data: ZoneData;
   private readonly zone: IObservableValue<Zone>;
-  private readonly collections: Record<CollectionName, ObservableRecords<AnyRecord>>;
+  private readonly collections = mapCollections(() => new ObservableRecords<AnyRecord>());
   private readonly removedDevices = new ObservableRecords<Device>();
-  private readonly deviceIdsByAddress = new Map<number, string[]>();
+  private readonly deviceIdsByNode = new Map<string, string[]>();
+  private readonly nodeIdsByAddress = new Map<number, string[]>();
 
-  constructor(state: ZoneState) {
+  /** `state` is the document's, which holds each patch before `applyPatch` is called. */
+  constructor(private readonly state: ZoneState) {
     const zone = observable.box(state.zone.record, { deep: false });
     this.zone = zone;
-    this.collections = mapCollections(() => new ObservableRecords());
     const view = {
       removedDevices: this.removedDevices,
       get zone() {
@@ -36,44 +33,57 @@ export class ObservableZoneData {
   /** Must run in an action. */
   applyPatch(patch: ZonePatch): void {
     this.zone.set(patch.zone.record);
+    const deviceIds = new Set<string>();
     for (const { collection, stamped } of listRecords(patch)) {
       const { record, isDeleted } = stamped;
-      if (isDeleted) this.collections[collection].delete(record.id);
-      else this.collections[collection].set(record.id, record);
-      if ('deviceKey' in record) this.indexDevice(record, isDeleted);
+      if (collection === 'devices') {
+        addToIndex(this.deviceIdsByNode, (record as DeviceRecord).nodeId, record.id);
+        deviceIds.add(record.id);
+        continue;
+      }
+      this.collections[collection].set(record.id, isDeleted ? undefined : record);
+      if (collection !== 'nodes') continue;
+      for (const id of this.listNodeDeviceIds(record.id)) deviceIds.add(id);
+      for (const address of listElementAddresses(record as NodeRecord)) {
+        addToIndex(this.nodeIdsByAddress, address, record.id);
+      }
     }
+    for (const id of deviceIds) {
+      const { device, isDeleted } = joinDevice(this.state, id) ?? {};
+      this.collections.devices.set(id, isDeleted ? undefined : device);
+      this.removedDevices.set(id, isDeleted ? device : undefined);
+    }
+  }
+
+  /** Includes removed devices. */
+  listNodeDeviceIds(nodeId: string): string[] {
+    return this.deviceIdsByNode.get(nodeId) ?? [];
   }
 
   findDeviceByAddress(address: number): Device | undefined {
     let best: Device | undefined;
-    for (const id of this.deviceIdsByAddress.get(address) ?? []) {
-      const device = this.data.devices.get(id) ?? this.removedDevices.get(id);
-      if (device === undefined) continue;
-      const elementIndex = address - device.unicastAddress;
-      if (elementIndex < 0 || elementIndex >= device.elementCount) continue;
-      if (best === undefined || this.getPriority(device) >= this.getPriority(best)) best = device;
+    for (const nodeId of this.nodeIdsByAddress.get(address) ?? []) {
+      for (const id of this.listNodeDeviceIds(nodeId)) {
+        const device = this.data.devices.get(id) ?? this.removedDevices.get(id);
+        if (!device?.elementIndexes.includes(address - device.node.unicastAddress)) continue;
+        if (best === undefined || this.getPriority(device) >= this.getPriority(best)) best = device;
+      }
     }
     return best;
   }
 
   /**
-   * Of two devices with one address, the one in conflict is addressed only while it is being
-   * removed. Its reset is encrypted with its own key, so the other device ignores it.
+   * Of two nodes with one address, the one in conflict is addressed only while it is being removed.
+   * Its reset is encrypted with its own key, so the other node ignores it.
    */
-  private getPriority(device: Device): number {
-    if (this.removedDevices.has(device.id)) return 0;
-    if (!device.hasAddressConflict) return 2;
-    return device.state === 'removing' ? 3 : 1;
+  private getPriority({ id, node }: Device): number {
+    if (this.removedDevices.has(id)) return 0;
+    if (!node.hasAddressConflict) return 2;
+    return node.state === 'removing' ? 3 : 1;
   }
+}
 
-  private indexDevice(device: Device, isDeleted: boolean): void {
-    if (isDeleted) this.removedDevices.set(device.id, device);
-    else this.removedDevices.delete(device.id);
-    for (let offset = 0; offset < device.elementCount; offset++) {
-      const ids = this.deviceIdsByAddress.get(device.unicastAddress + offset);
-      if (ids === undefined)
-        this.deviceIdsByAddress.set(device.unicastAddress + offset, [device.id]);
-      else if (!ids.includes(device.id)) ids.push(device.id);
-    }
-  }
+function addToIndex<Key>(index: Map<Key, string[]>, key: Key, id: string): void {
+  const ids = index.get(key) ?? [];
+  if (!ids.includes(id)) index.set(key, [...ids, id]);
 }

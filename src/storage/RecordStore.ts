@@ -1,25 +1,31 @@
 import { z } from 'zod';
 
+import { type JsonObject, migrate, type Migrations } from '../domain/migrations/migrations';
+import { DATA_FORMAT } from '../domain/schemas';
 import type { KeyValueStore } from '../runtime/keyValueStore';
 import type { Logger } from '../runtime/logger';
-import { mapInSteps, runStepsSync, type Steps } from '../runtime/steps';
 import { StorageError } from './errors';
 
-const RECORD_VERSION = 1;
 const JOURNAL_KEY = 'journal';
-const JOURNAL_BATCH_SIZE = 200;
 const UNREADABLE_PREFIX = 'unreadable/';
 
-const envelopeSchema = z.compile(
-  z.object({ version: z.literal(RECORD_VERSION), value: z.unknown() }),
-);
+const envelopeSchema = z.compile(z.object({ version: z.int(), value: z.unknown() }));
 const journalSchema = z.array(z.tuple([z.string(), z.string()]));
 
 /** A key and its encoded record. */
 export type RecordEntry = [key: string, text: string];
 
 export function encodeRecord(key: string, value: unknown): RecordEntry {
-  return [key, JSON.stringify({ version: RECORD_VERSION, value })];
+  return [key, JSON.stringify({ version: DATA_FORMAT, value })];
+}
+
+/** Returns undefined for damaged text. A syntax error would quote it, and it may hold a key. */
+function decodeRecord(text: string | undefined): z.infer<typeof envelopeSchema> | undefined {
+  try {
+    return text === undefined ? undefined : envelopeSchema.parse(JSON.parse(text));
+  } catch {
+    return undefined;
+  }
 }
 
 /**
@@ -29,15 +35,21 @@ export function encodeRecord(key: string, value: unknown): RecordEntry {
 export class RecordStore {
   private readonly unreadableKeys = new Set<string>();
   private journal: Map<string, string> | null = null;
+  /** Migrated records, which reads see at once and the next successful write stores. */
+  private unstoredRecords = new Map<string, string>();
   private isClosed = false;
 
   constructor(
     private readonly store: KeyValueStore,
     private readonly prefix: string,
     private readonly logger: Logger,
+    migrations: Migrations,
   ) {
-    const entries = this.read(JOURNAL_KEY, journalSchema);
-    if (entries !== undefined) this.journal = new Map(entries);
+    // The journal of an earlier version has the same shape, and its entries migrate with the rest.
+    const journal = journalSchema.safeParse(decodeRecord(this.readText(JOURNAL_KEY))?.value);
+    if (journal.success) this.journal = new Map(journal.data);
+    else if (this.has(JOURNAL_KEY)) this.reportUnreadable(JOURNAL_KEY);
+    this.migrateRecords(migrations);
   }
 
   /** The keys that failed validation when they were read, and have not been written since. */
@@ -54,7 +66,7 @@ export class RecordStore {
       .listKeys()
       .filter((key) => key.startsWith(this.prefix))
       .map((key) => key.slice(this.prefix.length));
-    return [...new Set([...keys, ...(this.journal?.keys() ?? [])])];
+    return [...new Set([...keys, ...(this.journal?.keys() ?? []), ...this.unstoredRecords.keys()])];
   }
 
   has(key: string): boolean {
@@ -65,16 +77,11 @@ export class RecordStore {
   read<Value>(key: string, schema: z.ZodType<Value>): Value | undefined {
     const text = this.readText(key);
     if (text === undefined) return undefined;
-    try {
-      return schema.parse(envelopeSchema.parse(JSON.parse(text)).value);
-    } catch {
-      // The error is left out of the log, because a JSON syntax error quotes text that may be a key.
-      if (!this.unreadableKeys.has(key)) {
-        this.logger.error('Stored record is unreadable', { key: this.prefix + key });
-      }
-      this.unreadableKeys.add(key);
-      return undefined;
-    }
+    const envelope = decodeRecord(text);
+    const result = schema.safeParse(envelope?.value);
+    if (envelope?.version === DATA_FORMAT && result.success) return result.data;
+    this.reportUnreadable(key);
+    return undefined;
   }
 
   write(key: string, value: unknown): void {
@@ -82,38 +89,30 @@ export class RecordStore {
   }
 
   /** Stores every entry, or throws a `StorageError` and stores none. */
-  writeAll(entries: RecordEntry[]): void {
-    this.commit(entries);
-    runStepsSync(this.completeCommit());
-  }
-
-  /** Like `writeAll`, but leaves copying the journal to `completeCommit` or to the next write. */
-  commit(entries: RecordEntry[]): void {
+  writeAll(newEntries: RecordEntry[]): void {
+    const entries = [...this.unstoredRecords, ...newEntries];
     this.runWrite(() => {
-      for (const [key] of entries) this.preserveUnreadable(key);
-      const [firstEntry] = entries;
-      if (firstEntry === undefined) return;
-      if (entries.length === 1) {
-        this.store.set(this.prefix + firstEntry[0], firstEntry[1]);
+      for (const [key] of newEntries) this.preserveUnreadable(key);
+      if (entries.length <= 1) {
+        for (const [key, text] of entries) this.store.set(this.prefix + key, text);
         return;
       }
       this.preserveUnreadable(JOURNAL_KEY);
       this.store.set(this.prefix + JOURNAL_KEY, encodeRecord(JOURNAL_KEY, entries)[1]);
       this.journal = new Map(entries);
     });
-    for (const [key] of entries) this.unreadableKeys.delete(key);
-  }
-
-  /** A failure loses nothing: the journal stays, and the next write copies it first. */
-  *completeCommit(): Steps<void> {
+    this.unstoredRecords.clear();
+    for (const [key] of newEntries) this.unreadableKeys.delete(key);
     try {
-      yield* this.copyJournal();
+      this.copyJournal();
     } catch (error) {
+      // Nothing is lost: the journal stays, and the next write copies it first.
       this.logger.warn('Journal is not copied yet', { prefix: this.prefix, error: String(error) });
     }
   }
 
   remove(key: string): void {
+    this.writeAll([]);
     this.runWrite(() => this.store.remove(this.prefix + key));
     this.unreadableKeys.delete(key);
   }
@@ -125,31 +124,55 @@ export class RecordStore {
   }
 
   private readText(key: string): string | undefined {
-    return this.journal?.get(key) ?? this.store.get(this.prefix + key);
+    return (
+      this.unstoredRecords.get(key) ?? this.journal?.get(key) ?? this.store.get(this.prefix + key)
+    );
+  }
+
+  private reportUnreadable(key: string): void {
+    if (this.unreadableKeys.has(key)) return;
+    this.unreadableKeys.add(key);
+    this.logger.error('Stored record is unreadable', { key: this.prefix + key });
+  }
+
+  /** One commit migrates all records, so any record that has the current version ends the search. */
+  private migrateRecords(migrations: Migrations): void {
+    const values: JsonObject = {};
+    let version = DATA_FORMAT;
+    for (const key of this.listKeys()) {
+      if (key === JOURNAL_KEY || key.startsWith(UNREADABLE_PREFIX)) continue;
+      const envelope = decodeRecord(this.readText(key));
+      if (envelope === undefined) continue;
+      if (envelope.version >= DATA_FORMAT) return;
+      version = envelope.version;
+      values[key] = envelope.value;
+    }
+    if (version === DATA_FORMAT) return;
+    const migrated = Object.entries(migrate(values, version, migrations));
+    this.unstoredRecords = new Map(migrated.map(([key, value]) => encodeRecord(key, value)));
+    try {
+      this.writeAll([]);
+    } catch (error) {
+      this.logger.warn('Migration is not stored yet', {
+        prefix: this.prefix,
+        error: String(error),
+      });
+    }
   }
 
   private runWrite(write: () => void): void {
     if (this.isClosed) throw new StorageError('zoneNotFound', `${this.prefix} has been deleted`);
     try {
-      runStepsSync(this.copyJournal());
+      this.copyJournal();
       write();
     } catch (cause) {
       throw new StorageError('writeFailed', `Writing under ${this.prefix} failed`, { cause });
     }
   }
 
-  private *copyJournal(): Steps<void> {
-    const { journal } = this;
-    if (journal === null) return;
-    // A write between two steps finishes this journal, and may then have replaced its values.
-    yield* mapInSteps(
-      journal,
-      ([key, text]) => {
-        if (this.journal === journal) this.store.set(this.prefix + key, text);
-      },
-      JOURNAL_BATCH_SIZE,
-    );
-    if (this.journal !== journal) return;
+  private copyJournal(): void {
+    if (this.journal === null) return;
+    for (const [key, text] of this.journal) this.store.set(this.prefix + key, text);
     this.store.remove(this.prefix + JOURNAL_KEY);
     this.journal = null;
     this.unreadableKeys.delete(JOURNAL_KEY);

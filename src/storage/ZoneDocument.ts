@@ -1,15 +1,18 @@
 import { type IObservableValue, observable, runInAction, untracked } from 'mobx';
 
-import { createPatchedData } from '../domain/patchedData';
+import type { CollectionName, Reference } from '../domain/collections';
+import { checkListCapacities } from '../domain/planning/capacity';
+import { checkProgramCapacity } from '../domain/planning/programCapacity';
 import type { Device, DeviceStatus } from '../domain/schemas';
 import { getStampInstallationId, getStampRevision, isSameValue } from '../domain/stamps';
-import type { CollectionName, ZoneChange, ZoneData } from '../domain/zoneData';
+import type { ZoneChange, ZoneData } from '../domain/zoneData';
 import {
   applyPatch,
   copyState,
   createPatch,
   listRecords,
   type StampedRecord,
+  toZoneData,
   type ZonePatch,
   type ZoneSnapshot,
   type ZoneState,
@@ -18,11 +21,10 @@ import type { Clock } from '../runtime/clock';
 import { Emitter, type Unsubscribe } from '../runtime/Emitter';
 import type { Logger } from '../runtime/logger';
 import type { RandomSource } from '../runtime/random';
-import { mapInSteps, runStepsSync, type Steps } from '../runtime/steps';
 import { DeviceStatuses, encodeStatus } from './DeviceStatuses';
 import type { LocalZoneState } from './LocalZoneState';
 import { ObservableZoneData } from './ObservableZoneData';
-import { encodeRecord, type RecordEntry, type RecordStore } from './RecordStore';
+import { encodeRecord, type RecordStore } from './RecordStore';
 import { ZoneIdentity } from './ZoneIdentity';
 import {
   COUNTS_KEY,
@@ -32,16 +34,12 @@ import {
   type ZoneCounts,
 } from './zoneRecords';
 
-const STATUS_BATCH_SIZE = 20;
-
 export interface ZoneChangeEvent {
   origin: 'edit' | 'import';
-  /** Empty when only the zone's own fields changed. */
-  changed: { collection: CollectionName; id: string }[];
+  changed: Reference[];
+  /** Whether the zone's own fields changed. */
+  hasZoneChanged: boolean;
 }
-
-/** Throws to refuse the commit. */
-export type ZoneValidator = (before: ZoneData, after: ZoneData, changes: ZoneChange[]) => void;
 
 export interface DocumentEnvironment {
   installationMarker: string;
@@ -58,7 +56,6 @@ export class ZoneDocument {
   readonly identity: ZoneIdentity;
   private readonly view: ObservableZoneData;
   private readonly countsBox: IObservableValue<ZoneCounts>;
-  private readonly validators = new Set<ZoneValidator>();
   private readonly changeEvents = new Emitter<ZoneChangeEvent>();
 
   constructor(
@@ -90,37 +87,19 @@ export class ZoneDocument {
     return this.countsBox.get();
   }
 
-  /** Validates and stores all of `changes`, or throws and changes nothing. */
+  /** Stores all of `changes`, or throws and changes nothing. Refuses what the lights cannot hold. */
   commit(changes: ZoneChange[]): void {
-    const patch = this.validateChanges(changes);
+    const { installationId, environment } = this;
+    const author = { installationId, timeMs: environment.clock.getTimeMs() };
+    const patch = createPatch(this.state, changes, author);
     if (patch === null) return;
-    const entries = runStepsSync(this.encodePatch(patch));
-    // Renaming a record leaves the zone's stamps alone, and is then a single write.
-    if (patch.zone.stamps !== this.state.zone.stamps) entries.push(encodeZone(patch.zone));
-    this.storePatch(patch, entries, new Map(), 'edit');
-    runStepsSync(this.records.completeCommit());
+    untracked(() => this.checkCapacities(patch, changes));
+    this.storePatch(patch, new Map(), 'edit');
   }
 
-  /**
-   * Stores a merge that was planned on `baseState`. Returns false, and stores nothing, when the
-   * zone has changed since. Validators do not run: another phone's work is never refused.
-   */
-  *commitImport(
-    baseState: ZoneState,
-    patch: ZonePatch,
-    statuses: Map<string, DeviceStatus>,
-  ): Steps<boolean> {
-    const entries = [
-      encodeZone(patch.zone),
-      ...(yield* this.encodePatch(patch)),
-      ...(yield* mapInSteps(statuses, ([deviceId, status]) => encodeStatus(deviceId, status))),
-    ];
-    yield;
-    if (this.state.zone !== baseState.zone) return false;
-    this.storePatch(patch, entries, statuses, 'import');
-    yield;
-    yield* this.records.completeCommit();
-    return true;
+  /** Stores a merge. Capacities are not checked: another phone's work is never refused. */
+  commitImport(patch: ZonePatch, statuses: Map<string, DeviceStatus>): void {
+    this.storePatch(patch, statuses, 'import');
   }
 
   /** A copy of the zone with its stamps and tombstones, which later commits do not affect. */
@@ -128,18 +107,12 @@ export class ZoneDocument {
     return copyState(this.state);
   }
 
-  /** The zone with the statuses of its devices and the latest IV index, as a file holds it. */
-  *createSnapshot(): Steps<ZoneSnapshot> {
+  /** The zone with the latest IV index, as a file holds it. */
+  createSnapshot(): ZoneSnapshot {
     const state = this.getState();
     const ivIndex = Math.max(state.zone.record.ivIndex, this.identity.counters.ivIndex);
     state.zone = { ...state.zone, record: { ...state.zone.record, ivIndex } };
-    const devices = [...state.records.devices.values()].filter((device) => !device.isDeleted);
-    const statuses = yield* mapInSteps(
-      devices,
-      ({ record: { id } }) => [id, omitUnknownSettings(this.statuses.get(id))] as const,
-      STATUS_BATCH_SIZE,
-    );
-    return { state, statuses: new Map(statuses) };
+    return { state, statuses: this.statuses };
   }
 
   /** Records that a shared file holds every device up to `revision`. */
@@ -147,13 +120,6 @@ export class ZoneDocument {
     const counts = this.countRecords(this.state, revision);
     this.records.write(COUNTS_KEY, counts);
     runInAction(() => this.countsBox.set(counts));
-  }
-
-  addValidator(validator: ZoneValidator): Unsubscribe {
-    this.validators.add(validator);
-    return () => {
-      this.validators.delete(validator);
-    };
   }
 
   onChange(listener: (event: ZoneChangeEvent) => void): Unsubscribe {
@@ -165,48 +131,54 @@ export class ZoneDocument {
     return this.view.findDeviceByAddress(elementAddress);
   }
 
+  /** Takes constant time. */
+  listNodeDevices(nodeId: string): Device[] {
+    return this.view.listNodeDeviceIds(nodeId).flatMap((id) => this.data.devices.get(id) ?? []);
+  }
+
   /** Whether the device has groups, and the stored record of each is unreadable. */
   hasOnlyUnreadableGroups({ groupIds }: Device): boolean {
     return groupIds.length > 0 && groupIds.every((id) => this.records.isUnreadable(`groups/${id}`));
   }
 
-  private validateChanges(changes: ZoneChange[]): ZonePatch | null {
-    const author = {
-      installationId: this.installationId,
-      timeMs: this.environment.clock.getTimeMs(),
-    };
-    const patch = createPatch(this.state, changes, author);
-    if (patch === null) return null;
-    untracked(() => {
-      const after = createPatchedData(this.data, patch);
-      for (const validate of this.validators) validate(this.data, after, changes);
-    });
-    return patch;
-  }
-
-  private encodePatch(patch: ZonePatch): Steps<RecordEntry[]> {
-    return mapInSteps(listRecords(patch), ({ collection, stamped }) =>
-      encodeZoneRecord(collection, stamped, patch.zone.record.updatedAt),
+  private checkCapacities(patch: ZonePatch, changes: ZoneChange[]): void {
+    let after: ZoneData | undefined;
+    const getAfter = (): ZoneData => (after ??= toZoneData(applyPatch(this.getState(), patch)));
+    checkProgramCapacity(this.data, getAfter, changes);
+    checkListCapacities(
+      this.data,
+      getAfter,
+      changes,
+      (id) => this.statuses.get(id).subscriptionCapacity,
     );
   }
 
   private storePatch(
     patch: ZonePatch,
-    entries: RecordEntry[],
     statuses: Map<string, DeviceStatus>,
     origin: ZoneChangeEvent['origin'],
   ): void {
+    const changedRecords = listRecords(patch);
+    const hasZoneChanged = origin === 'import' || patch.zone.stamps !== this.state.zone.stamps;
     const previousCounts = untracked(() => this.counts);
     const counts = this.changesCounts(patch)
       ? this.countRecords(patch, previousCounts.exportedRevision)
       : previousCounts;
     const hasNewCounts = origin === 'import' || !isSameValue(counts, previousCounts);
-    const countEntries = hasNewCounts ? [encodeRecord(COUNTS_KEY, counts)] : [];
-    this.records.commit([...entries, ...countEntries, ...this.identity.listUnstoredEntries()]);
+    // Renaming a record changes neither the zone nor its counts, and is then a single write.
+    this.records.writeAll([
+      ...(hasZoneChanged ? [encodeZone(patch.zone)] : []),
+      ...changedRecords.map(({ collection, stamped }) =>
+        encodeZoneRecord(collection, stamped, patch.zone.record.updatedAt),
+      ),
+      ...[...statuses].map(([deviceId, status]) => encodeStatus(deviceId, status)),
+      ...(hasNewCounts ? [encodeRecord(COUNTS_KEY, counts)] : []),
+      ...this.identity.listUnstoredEntries(),
+    ]);
     this.identity.markStored();
 
     applyPatch(this.state, patch);
-    const changed = listRecords(patch).map(({ collection, stamped }) => ({
+    const changed = changedRecords.map(({ collection, stamped }) => ({
       collection,
       id: stamped.record.id,
     }));
@@ -214,7 +186,7 @@ export class ZoneDocument {
       this.view.applyPatch(patch);
       if (hasNewCounts) this.countsBox.set(counts);
       statuses.forEach((status, deviceId) => this.statuses.publish(deviceId, status));
-      this.changeEvents.emit({ origin, changed });
+      this.changeEvents.emit({ origin, changed, hasZoneChanged });
     });
   }
 
@@ -247,10 +219,4 @@ export class ZoneDocument {
       exportedRevision,
     };
   }
-}
-
-/** A write whose outcome is unknown is this phone's to finish, not another's. */
-function omitUnknownSettings(status: DeviceStatus): DeviceStatus {
-  const entries = Object.entries(status.confirmed).filter(([, value]) => value !== null);
-  return { ...status, confirmed: Object.fromEntries(entries) };
 }

@@ -1,11 +1,11 @@
 import { createAtom } from 'mobx';
 
 import { createCreatorInstallation } from '../domain/allocation';
+import { ZONE_STORAGE_MIGRATIONS } from '../domain/migrations/migrations';
 import type { Zone } from '../domain/schemas';
 import { createStamp, createStamped, type Stamped } from '../domain/stamps';
 import { createEmptyState, createZone } from '../domain/zoneState';
 import type { KeyValueStore } from '../runtime/keyValueStore';
-import { runStepsSync } from '../runtime/steps';
 import { StorageError } from './errors';
 import { LocalZoneState } from './LocalZoneState';
 import { RecordStore } from './RecordStore';
@@ -67,7 +67,7 @@ export class ZoneRepository {
     const installation = createCreatorInstallation(document.installationId);
     const patch = createEmptyState(zone);
     patch.records.installations.set(installation.id, createStamped(installation, stamp));
-    runStepsSync(document.commitImport(document.getState(), patch, new Map()));
+    document.commitImport(patch, new Map());
     return document;
   }
 
@@ -161,7 +161,12 @@ export class ZoneRepository {
     let storage = this.storages.get(id);
     if (storage === undefined) {
       const { keyValueStore, log } = this.environment;
-      const records = new RecordStore(keyValueStore, `${ZONE_PREFIX}${id}/`, log);
+      const records = new RecordStore(
+        keyValueStore,
+        `${ZONE_PREFIX}${id}/`,
+        log,
+        ZONE_STORAGE_MIGRATIONS,
+      );
       storage = { records, local: new LocalZoneState(records) };
       this.storages.set(id, storage);
     }

@@ -2,6 +2,7 @@ import { hexToBytes } from '@noble/hashes/utils.js';
 
 import { allocateSourceAddress, isSourceShared } from '../domain/allocation';
 import { isBatteryPowered } from '../domain/capabilities';
+import { listKnownNodes } from '../domain/selectors';
 import type { MeshNetwork } from '../mesh/transport';
 import type { RandomSource } from '../runtime/random';
 import type { ZoneDocument } from './ZoneDocument';
@@ -41,20 +42,19 @@ export function createMeshNetwork(document: ZoneDocument, random: RandomSource):
     appKey: hexToBytes(data.zone.appKey),
     appKeyIndex: data.zone.appKeyIndex,
     findNode: (elementAddress) => {
-      const device = document.findDeviceByAddress(elementAddress);
-      if (device === undefined) return undefined;
-      const { unicastAddress: address, elementCount } = device;
-      return { address, elementCount, deviceKey: hexToBytes(device.deviceKey) };
+      const node = document.findDeviceByAddress(elementAddress)?.node;
+      if (node === undefined) return undefined;
+      const { unicastAddress: address, elementCount } = node;
+      return { address, elementCount, deviceKey: hexToBytes(node.deviceKey) };
     },
     canBeProxy: (address) => {
       const device = document.findDeviceByAddress(address);
-      return (
-        !device?.composition || (device.composition.features.proxy && !isBatteryPowered(device))
-      );
+      const features = device?.node.composition?.features;
+      return !features || (features.proxy && !isBatteryPowered(device));
     },
     listNodeAddresses: () =>
-      [...data.removedDevices.values(), ...data.devices.values()]
-        .map((device) => device.unicastAddress)
+      listKnownNodes(data)
+        .map((node) => node.unicastAddress)
         .reverse(),
     getSourceAddress,
     replaceSourceAddress: () => claimSourceAddress(0),

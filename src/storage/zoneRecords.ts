@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { recordSchemas, type Zone, zoneSchema } from '../domain/schemas';
-import { compareByCreation, getLatestRevision, type Stamped, stampsSchema } from '../domain/stamps';
 import {
-  type AnyRecord,
   COLLECTION_NAMES,
   type CollectionName,
+  getCollection,
   mapCollections,
-} from '../domain/zoneData';
+} from '../domain/collections';
+import { type Zone, zoneSchema } from '../domain/schemas';
+import { compareByCreation, getLatestRevision, type Stamped, stampsSchema } from '../domain/stamps';
 import { createEmptyState, type StampedRecord, type ZoneState } from '../domain/zoneState';
 import { encodeRecord, type RecordEntry, type RecordStore } from './RecordStore';
 
@@ -30,7 +30,7 @@ function createStoredSchema<Value>(
 
 const storedZoneSchema = createStoredSchema(zoneSchema);
 const storedRecordSchemas = mapCollections((name) =>
-  createStoredSchema<AnyRecord>(recordSchemas[name]),
+  z.compile(createStoredSchema(getCollection(name).schema)),
 );
 
 /** What the zone list shows, kept so that it need not load the devices. */

@@ -1,7 +1,7 @@
 import { observable, runInAction } from 'mobx';
 
 import type { LightingEngines } from '../commissioning/automation/engines';
-import { listGroupLights } from '../commissioning/automation/lightProfiles';
+import { listGroupLights } from '../domain/planning/lightProfiles';
 import {
   CalibrationError,
   type CalibrationFailureCause,
@@ -13,7 +13,7 @@ import {
   listLuxSensors,
   measureGroup,
 } from '../commissioning/calibration/measureGroup';
-import { planLcLevel } from '../commissioning/planner/daylightRegulator';
+import { planLcLevel } from '../domain/planning/daylightRegulator';
 import type { SyncCounts } from '../commissioning/sync/syncState';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import { updateGroup } from '../domain/groupEdits';

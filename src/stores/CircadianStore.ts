@@ -6,7 +6,7 @@ import {
   createGroupProfile,
   getGroupLimitations,
   listLightProfiles,
-} from '../commissioning/automation/lightProfiles';
+} from '../domain/planning/lightProfiles';
 import { countSavedLights } from '../commissioning/automation/savedCounts';
 import type { SyncCounts } from '../commissioning/sync/syncState';
 import type { ZoneContext } from '../commissioning/zoneContext';

@@ -3,7 +3,7 @@ import { computed } from 'mobx';
 import type { LightControl } from '../commissioning/live/LightControl';
 import type { LiveState } from '../commissioning/live/LiveState';
 import type { Diagnostics } from '../commissioning/maintenance/Diagnostics';
-import { findLightAutomation } from '../commissioning/planner/zoneIndex';
+import { findLightAutomation } from '../domain/planning/zoneIndex';
 import type { SyncEngine } from '../commissioning/sync/SyncEngine';
 import type { SyncStatus } from '../commissioning/sync/syncState';
 import type { ZoneContext } from '../commissioning/zoneContext';
@@ -117,13 +117,14 @@ export class ComplianceStore {
       isConfirmed: (device) => sync.getDeviceState(device.id).status === 'saved',
       // The models of a device that is still being added are unknown; it counts as unconfirmed.
       hasMotionControl: (light) =>
-        light.composition === null || findLightAutomation(index, light)?.hasMotionInput === true,
+        light.node.composition === null ||
+        findLightAutomation(index, light)?.hasMotionInput === true,
       getControlMode: (groupId) => groups.getControlMode(groupId),
     };
   }
 
   private getVerification(device: Device): Verification {
-    if (device.state !== 'active') return 'incomplete';
+    if (device.node.state !== 'active') return 'incomplete';
     const isOffline = this.engines.live.getDevice(device.id).isOnline === false;
     if (isOffline && !isBatteryPowered(device)) return 'notResponding';
     const findingKinds = this.engines.diagnostics.listFindings(device.id).map(({ kind }) => kind);

@@ -118,8 +118,8 @@ export class DeviceStore {
   private matchesWords(device: Device, words: string[]): boolean {
     if (words.length === 0) return true;
     const groupNames = listDeviceGroups(this.context.document.data, device).map(({ name }) => name);
-    const address = `0x${device.unicastAddress.toString(16).padStart(4, '0')}`;
-    const identifiers = [getShortId(device.macOrUuid).toLowerCase(), address];
+    const address = `0x${device.node.unicastAddress.toString(16).padStart(4, '0')}`;
+    const identifiers = [getShortId(device.node.macOrUuid).toLowerCase(), address];
     const names = normalizeNameForMatch([device.name, ...groupNames].join(' '));
     // Whole identifiers only: the "4" of "Light 4" is in a quarter of them.
     return words.every((word) => names.includes(word) || identifiers.includes(word));

@@ -6,17 +6,12 @@ import type { LiveState } from '../commissioning/live/LiveState';
 import {
   countSensorLimitations,
   type SensorLimitations,
-} from '../commissioning/planner/sensorLimitations';
+} from '../domain/planning/sensorLimitations';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import { allocateGroupAddresses } from '../domain/allocation';
 import { updateDevice } from '../domain/deviceEdits';
-import {
-  changeGroupMembers,
-  createGroup,
-  deleteGroup,
-  renameGroup,
-  updateGroup,
-} from '../domain/groupEdits';
+import { changeGroupMembers, createGroup, renameGroup, updateGroup } from '../domain/groupEdits';
+import { deleteRecord } from '../domain/references';
 import type { Device, Group, RoomType, SensorSettings } from '../domain/schemas';
 import { createUuid } from '../runtime/random';
 import type { ZoneDocument } from '../storage/ZoneDocument';
@@ -87,7 +82,7 @@ export class GroupStore {
   }
 
   delete(groupId: string): void {
-    this.document.commit(deleteGroup(this.document.data, groupId));
+    this.document.commit(deleteRecord(this.document.data, 'groups', groupId));
   }
 
   changeMembers(groupId: string, members: { addedIds: string[]; removedIds: string[] }): void {

@@ -6,7 +6,7 @@ import { createZoneFromCdb } from '../files/cdb/createZoneFromCdb';
 import type { CdbSkippedItem } from '../files/cdb/parseCdb';
 import { ImportError } from '../files/ImportError';
 import { assertFileSize } from '../files/limits';
-import { type ImportFile, parseImportFileInSteps } from '../files/parseImportFile';
+import { type ImportFile, parseImportFile } from '../files/parseImportFile';
 import { planZoneImport, type ZonePreview } from '../files/zoneImport';
 import type { Unsubscribe } from '../runtime/Emitter';
 import type { IncomingFile } from '../runtime/phone';
@@ -115,7 +115,7 @@ export class ImportStore {
     this.setState(reading);
     try {
       const bytes = await readFile(file);
-      const parsed = await runSteps(this.services.clock, parseImportFileInSteps(bytes));
+      const parsed = await runSteps(this.services.clock, parseImportFile(bytes));
       if (expectedKind && (parsed.kind === 'template') !== (expectedKind === 'template')) {
         throw new ImportError({ code: 'wrongKind', expected: expectedKind, actual: parsed.kind });
       }
@@ -171,7 +171,7 @@ export class ImportStore {
     const { preview, commit } = yield* planZoneImport(snapshot, this.repository, this.services);
     if (preview.needsConfirmation && !isOlderFileConfirmed)
       return { zonePreview: preview, isStored: false };
-    if (!(yield* commit())) return null;
+    if (!commit()) return null;
     const { zoneId, added, changed, removed, conflicts } = preview;
     this.services.log.info('Zone imported', {
       zoneId,

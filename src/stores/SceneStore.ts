@@ -2,8 +2,8 @@ import { compareShallow, computed, makeObservable } from 'mobx';
 
 import type { LightingEngines } from '../commissioning/automation/engines';
 import { LightPreview } from '../commissioning/automation/LightPreview';
-import { getGroupLimitations, listGroupLights } from '../commissioning/automation/lightProfiles';
-import { measureGroupUsage } from '../commissioning/automation/programCapacity';
+import { getGroupLimitations, listGroupLights } from '../domain/planning/lightProfiles';
+import { measureGroupUsage } from '../domain/planning/programCapacity';
 import { listSceneGroupIds, recallScene } from '../commissioning/automation/recallScene';
 import { countSavedLights } from '../commissioning/automation/savedCounts';
 import type { StoringSlots } from '../commissioning/automation/StoringSlots';

@@ -3,13 +3,13 @@ import {
   bindButton,
   type BindingDraft,
   type ButtonAction,
-  findBindingTargetName,
   getBindingId,
   listButtonActions,
   unbindButton,
 } from '../domain/bindingEdits';
 import { listButtons } from '../domain/capabilities';
 import type { SwitchBinding } from '../domain/schemas';
+import { findTargetName } from '../domain/targetUsage';
 
 export interface SwitchButton {
   number: number;
@@ -33,7 +33,7 @@ export class SwitchStore {
         number: button.number,
         actions: listButtonActions(device, button),
         binding,
-        targetName: (binding && findBindingTargetName(data, binding)) ?? null,
+        targetName: (binding && findTargetName(data, binding)) ?? null,
       };
     });
   }

@@ -1,5 +1,6 @@
 import { computed, makeObservable, observable, runInAction } from 'mobx';
 
+import { TEMPLATE_STORAGE_MIGRATIONS } from '../domain/migrations/migrations';
 import { compareNames, createUniqueName, parseName, toFileName } from '../domain/names';
 import { isSameValue } from '../domain/stamps';
 import { applyTemplate, type TemplateSummary } from '../domain/templates/applyTemplate';
@@ -25,7 +26,12 @@ export class TemplateStore {
   private readonly templatesById = observable.map<string, Template>(undefined, { deep: false });
 
   constructor(private readonly services: Services) {
-    this.records = new RecordStore(services.keyValueStore, STORE_PREFIX, services.log);
+    this.records = new RecordStore(
+      services.keyValueStore,
+      STORE_PREFIX,
+      services.log,
+      TEMPLATE_STORAGE_MIGRATIONS,
+    );
     runInAction(() => {
       for (const key of this.records.listKeys()) {
         const template = this.records.read(key, templateSchema);
@@ -89,7 +95,6 @@ export class TemplateStore {
     });
   }
 
-  /** `document` must be the open zone's, because its session adds the capacity checks. */
   async applyTemplate(id: string, document: ZoneDocument): Promise<TemplateSummary> {
     const { clock, random, log } = this.services;
     const steps = applyTemplate(this.getTemplate(id), document, random, clock.getTimeMs());

@@ -6,7 +6,7 @@ import {
   getGroupLimitations,
   listLightProfiles,
   memoizeByProfile,
-} from '../commissioning/automation/lightProfiles';
+} from '../domain/planning/lightProfiles';
 import { countSavedLights } from '../commissioning/automation/savedCounts';
 import type { SyncCounts } from '../commissioning/sync/syncState';
 import type { ZoneContext } from '../commissioning/zoneContext';
@@ -21,12 +21,12 @@ import {
   createTimer,
   deleteTimer,
   editTimer,
-  findTimerTargetName,
   listTimerGroupIds,
   listTimers,
   type TimerDraft,
 } from '../domain/automation/timerEdits';
 import type { Timer } from '../domain/schemas';
+import { findTargetName } from '../domain/targetUsage';
 import { createUuid } from '../runtime/random';
 import type { ZoneDocument } from '../storage/ZoneDocument';
 
@@ -60,7 +60,7 @@ export class TimerStore {
 
   /** Undefined when the target has been removed. */
   getTargetName(timer: TimerDraft): string | undefined {
-    return findTimerTargetName(this.document.data, timer);
+    return findTargetName(this.document.data, timer);
   }
 
   /** Null when the timer is disabled. */

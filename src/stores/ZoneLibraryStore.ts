@@ -7,7 +7,6 @@ import type { ZoneSnapshot } from '../domain/zoneState';
 import { encodeCdb } from '../files/cdb/encodeCdb';
 import { CDB_FILE_TYPE, type FileType, ZONE_FILE_TYPE } from '../files/fileTypes';
 import { encodeZoneFile } from '../files/zoneFile';
-import { yieldToEventLoop } from '../runtime/clock';
 import { runSteps, type Steps } from '../runtime/steps';
 import type { Services } from '../services';
 import type { LocalZoneState } from '../storage/LocalZoneState';
@@ -101,8 +100,7 @@ export class ZoneLibraryStore {
     { extension, mimeType }: FileType,
   ): Promise<number> {
     const { clock, files, log } = this.services;
-    await yieldToEventLoop(clock);
-    const snapshot = await runSteps(clock, document.createSnapshot());
+    const snapshot = document.createSnapshot();
     const bytes = await runSteps(clock, encode(snapshot));
     const { id, name, revision } = snapshot.state.zone.record;
     await files.shareFile({ name: toFileName(name, extension), mimeType, bytes });

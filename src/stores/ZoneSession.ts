@@ -82,7 +82,7 @@ export class ZoneSession {
     this.lights = this.registerDisposable(new LightControl(context, this.live, reader));
     this.groups = new GroupStore(context, this.live, this.lights);
 
-    const automation = new AutomationExtension(context);
+    const automation = new AutomationExtension();
     this.storingSlots = automation.slots;
     this.sync = this.registerDisposable(new SyncEngine(context, [automation]));
     this.addQueue = this.registerDisposable(new AddQueue(context, this.sync));
@@ -124,7 +124,7 @@ export class ZoneSession {
 
   /** Makes the device blink. Rejects with a `MeshError` when it does not answer. */
   async identifyDevice(deviceId: string): Promise<void> {
-    const dst = getRecord(this.data, 'devices', deviceId).unicastAddress;
+    const dst = getRecord(this.data, 'devices', deviceId).node.unicastAddress;
     await this.context.transport.request(
       { dst, opcode: 'HEALTH_ATTENTION_SET', params: { durationS: IDENTIFY_DURATION_S } },
       { priority: 'live' },

@@ -68,7 +68,7 @@ describe.each(TRANSPORT_KINDS)('over the %s transport', (transport) => {
     for (const fixture of fixtures) {
       const states = statesByUuid.get(fixture.uuid);
       expect(states?.slice(-3)).toEqual(['provisioning', 'verifying', 'active']);
-      expect(findDevice(phone, fixture).state).toBe('active');
+      expect(findDevice(phone, fixture).node.state).toBe('active');
     }
   });
 

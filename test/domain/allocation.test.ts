@@ -8,25 +8,25 @@ import { DataPhone } from '../support/DataPhone';
 
 test("gives the creator's first devices the addresses 1, 2 and 3", () => {
   const phone = DataPhone.createWithZone();
-  expect([1, 2, 3].map(() => phone.addDevice().unicastAddress)).toEqual([1, 2, 3]);
+  expect([1, 2, 3].map(() => phone.addDevice().node.unicastAddress)).toEqual([1, 2, 3]);
 });
 
 test('advances by the element count', () => {
   const phone = DataPhone.createWithZone();
   phone.addDevice({ elementCount: 3 });
-  expect(phone.addDevice().unicastAddress).toBe(4);
+  expect(phone.addDevice().node.unicastAddress).toBe(4);
 });
 
 test('does not reuse the address of a removed device', () => {
   const phone = DataPhone.createWithZone();
   phone.commit({ type: 'delete', collection: 'devices', id: phone.addDevice().id });
-  expect(phone.restart().addDevice().unicastAddress).toBe(2);
+  expect(phone.restart().addDevice().node.unicastAddress).toBe(2);
 });
 
 test('gives distinct addresses across blocks, also to a device larger than a block', () => {
   const phone = DataPhone.createWithZone();
   const devices = [30, 3, 255, 3].map((elementCount) => phone.addDevice({ elementCount }));
-  expect(new Set(devices.flatMap(listElementAddresses)).size).toBe(291);
+  expect(new Set(devices.flatMap(({ node }) => listElementAddresses(node))).size).toBe(291);
 });
 
 test("gives the creator's first group the address 0xC000", () => {
@@ -41,7 +41,7 @@ test('does not reuse the address of a deleted group', () => {
 
 test("leaves the addresses after the creator's block free when another phone allocates", () => {
   const peer = DataPhone.createWithZone().createPeer(2);
-  expect(peer.addDevice().unicastAddress).toBeGreaterThanOrEqual(0x800);
+  expect(peer.addDevice().node.unicastAddress).toBeGreaterThanOrEqual(0x800);
 });
 
 test('proposes a block outside those that a probe found in use', () => {
@@ -58,9 +58,9 @@ test("skips scene numbers found in a fixture's register", () => {
 
 test('refuses a 256th scene', () => {
   const phone = DataPhone.createWithZone().createPeer(2);
-  const group = phone.addGroup('Lobby');
-  for (let index = 0; index < 255; index++) phone.addScene('Scene', [group]);
-  expect(() => phone.addScene('Scene', [group])).toThrow(
+  const groups = Array.from({ length: 16 }, (_, index) => phone.addGroup(`Room ${index}`));
+  for (let index = 0; index < 255; index++) phone.addScene('Scene', [groups[index % 16]]);
+  expect(() => phone.addScene('Scene', [groups[15]])).toThrow(
     expect.objectContaining({ code: 'sceneNumber' }),
   );
 });

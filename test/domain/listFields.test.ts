@@ -1,6 +1,7 @@
 import { editScene } from '../../src/domain/automation/sceneEdits';
 import { moveDevices, setPrimaryGroup } from '../../src/domain/deviceEdits';
-import { changeGroupMembers, deleteGroup } from '../../src/domain/groupEdits';
+import { changeGroupMembers } from '../../src/domain/groupEdits';
+import { deleteRecord } from '../../src/domain/references';
 import { DataPhone } from '../support/DataPhone';
 
 /** Two phones that hold a light in group A, and a scene at level 40 for groups A and B. */
@@ -74,7 +75,7 @@ describe("a merge of a scene's entries", () => {
 
   test("keeps one phone's new entry when the other deletes a group", () => {
     const { local, remote, a, c, setLevel, merge, listEntries } = createTwoPhones();
-    local.commit(...deleteGroup(local.data, a.id));
+    local.commit(...deleteRecord(local.data, 'groups', a.id));
     setLevel(remote, c, 10);
     merge();
     expect(listEntries()).toEqual(['B 40', 'C 10']);

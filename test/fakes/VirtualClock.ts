@@ -22,11 +22,17 @@ export class VirtualClock implements Clock {
   getUtcOffsetMinutes: (timeMs: number) => number = () => 0;
   /** Ordered so that the next timer to fire is the last. */
   private readonly timers: PendingTimer[] = [];
+  private processorTimeMs = 0;
 
   constructor(private timeMs: number = DEFAULT_START_MS) {}
 
   getTimeMs(): number {
     return this.timeMs;
+  }
+
+  /** Each reading stands for 4 ms of work, so that a long job pauses at the same steps in every run. */
+  getProcessorTimeMs(): number {
+    return (this.processorTimeMs += 4);
   }
 
   startTimer(delayMs: number, callback: () => void): CancelTimer {

@@ -44,7 +44,10 @@ async function mergeWithSharedAddress() {
 test('marks the newer of two fixtures that two phones gave one address', async () => {
   const { phone, older, newer } = await mergeWithSharedAddress();
   expect(newer.address).toBe(older.address);
-  expect([older, newer].map((node) => findDevice(phone, node).state)).toEqual(['active', 'failed']);
+  expect([older, newer].map((node) => findDevice(phone, node).node.state)).toEqual([
+    'active',
+    'failed',
+  ]);
 });
 
 test('adds the newer fixture again at a free address, with its name and group', async () => {
@@ -57,8 +60,7 @@ test('adds the newer fixture again at a free address, with its name and group', 
   expect([older.address, newer.address === sharedAddress]).toEqual([sharedAddress, false]);
   expect(findDevice(phone, newer)).toMatchObject({
     name: 'Entrance',
-    state: 'active',
-    isManaged: true,
+    node: { state: 'active', isManaged: true },
   });
   expect(newer.listSubscriptions(ModelId.lightnessServer)).toContain(
     phone.session.data.groups.get(groupId).groupAddress,

@@ -22,13 +22,13 @@ describe('when reconnecting after provisioning fails', () => {
     async (failingConnectCount) => {
       const device = await addFixture({ failingConnectCount, hasOtherProxy: true });
 
-      expect(device.state).toBe('active');
+      expect(device.node.state).toBe('active');
     },
   );
 
   test("connects to the zone's only node at the third attempt, by its Network ID", async () => {
     const device = await addFixture({ failingConnectCount: 2, hasOtherProxy: false });
 
-    expect(device.state).toBe('active');
+    expect(device.node.state).toBe('active');
   });
 });

@@ -22,13 +22,13 @@ describe('adding that is interrupted', () => {
     phone.central.radio.getNodeRadio(nodes[1]).provisioningFaults.push('powerCutAfterComplete');
     startAdding(phone, nodes);
     await waitForQueue(site, phone);
-    expect(listDevices().map(({ state }) => state)).toEqual(['active', 'failed', 'active']);
+    expect(listDevices().map(({ node }) => node.state)).toEqual(['active', 'failed', 'active']);
 
     nodes[1].restorePower();
     phone.session.addQueue.retry(nodes[1].uuid);
     await waitForQueue(site, phone);
 
-    expect(listDevices().map(({ state }) => state)).toEqual(['active', 'active', 'active']);
+    expect(listDevices().map(({ node }) => node.state)).toEqual(['active', 'active', 'active']);
     expect(nodes.map(({ address }) => address)).toEqual([1, 2, 3]);
   });
 
@@ -45,7 +45,7 @@ describe('adding that is interrupted', () => {
     await waitForQueue(site, phone);
 
     expect([...phone.session.data.devices.values()]).toMatchObject([
-      { state: 'active', unicastAddress },
+      { node: { state: 'active', unicastAddress } },
     ]);
   });
 
@@ -74,7 +74,7 @@ describe('adding that is interrupted', () => {
     await waitForQueue(site, restarted);
 
     expect([...restarted.session.data.devices.values()]).toMatchObject([
-      { state: 'active', unicastAddress: node.address, groupIds: [groupId] },
+      { node: { state: 'active', unicastAddress: node.address }, groupIds: [groupId] },
     ]);
     return true;
   }

@@ -12,5 +12,5 @@ test.each([
 
   const devices = await site.addDevices(phone, fixtures, groupId);
 
-  expect(devices.map(({ state }) => state)).toEqual(Array(10).fill('active'));
+  expect(devices.map(({ node }) => node.state)).toEqual(Array(10).fill('active'));
 });

@@ -21,7 +21,7 @@ describe('a device that is added again', () => {
 
     for (const button of [1, 2, 1]) {
       const [device] = await site.addDevices(phone, [wallSwitch], groupId);
-      addresses.add(device.unicastAddress);
+      addresses.add(device.node.unicastAddress);
       wallSwitch.pressButton(button);
       await site.clock.advanceTime(10_000);
       levels.push(light.getLight().level);
@@ -38,7 +38,7 @@ describe('a device that is added again', () => {
 
     const [device] = await site.addDevices(phone, [light], groupId);
 
-    expect(device.state).toBe('active');
+    expect(device.node.state).toBe('active');
   });
 });
 
@@ -58,7 +58,7 @@ describe('a reset without a status', () => {
 
     expect(await remove(deviceId)).toBe('unconfirmed');
     expect(site.clock.getTimeMs() - startMs).toBe(10_000);
-    expect(findDevice(phone, light).state).toBe('active');
+    expect(findDevice(phone, light).node.state).toBe('active');
   });
 });
 

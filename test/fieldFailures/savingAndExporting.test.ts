@@ -100,12 +100,12 @@ describe('a phone that takes over a site', () => {
 
   test('configures a fixture from a configuration database without resetting it', async () => {
     const { site, phone, fixture } = await importOnNewPhone((library, id) => library.exportCdb(id));
-    const { id, deviceKey } = findDevice(phone, fixture);
+    const { id, deviceKey } = findDevice(phone, fixture).node;
     phone.session.addQueue.resumeDevice(id);
     await site.clock.waitUntil(
       () => phone.session.sync.getDeviceState(id).status === 'saved',
       60_000,
     );
-    expect(findDevice(phone, fixture)).toMatchObject({ isManaged: true, deviceKey });
+    expect(findDevice(phone, fixture).node).toMatchObject({ isManaged: true, deviceKey });
   });
 });

@@ -42,6 +42,6 @@ describe("Android's limit of five scan starts in 30 s", () => {
 
     const [device] = await site.addDevices(phone, [site.mesh.addNode('fixture')]);
 
-    expect(device.state).toBe('active');
+    expect(device.node.state).toBe('active');
   });
 });

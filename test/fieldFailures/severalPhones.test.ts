@@ -97,7 +97,7 @@ describe('two phones that each add five fixtures, a group and a scene', () => {
       ...new Map(workers.flatMap(({ phone }) => [...phone.session.data[collection]])).values(),
     ];
     const addresses = [
-      ...listRecords('devices').flatMap(listElementAddresses),
+      ...listRecords('nodes').flatMap(listElementAddresses),
       ...listRecords('groups').flatMap(listGroupAddresses),
     ];
     expect(new Set(addresses).size).toBe(4 + 10 * 3 + 3 * 3);

@@ -1,23 +1,22 @@
 import { createZoneFromCdb } from '../../src/files/cdb/createZoneFromCdb';
 import { encodeCdb } from '../../src/files/cdb/encodeCdb';
-import { parseImportFile } from '../../src/files/parseImportFile';
 import { planZoneImport } from '../../src/files/zoneImport';
 import { runStepsSync } from '../../src/runtime/steps';
 import { createPopulatedPhone, DataPhone } from '../support/DataPhone';
-import { CDB_SAMPLE, editSample, findProblem, readSample } from './sampleFiles';
+import { CDB_SAMPLE, editSample, findProblem, parseFile, readSample } from './sampleFiles';
 
 function exportCdb(phone) {
   return JSON.parse(Buffer.from(runStepsSync(encodeCdb(phone.createSnapshot()))).toString());
 }
 
 function parseEdited(edit) {
-  return parseImportFile(editSample(CDB_SAMPLE, edit)).network;
+  return parseFile(editSample(CDB_SAMPLE, edit)).network;
 }
 
 function importEdited(edit = () => undefined) {
   const phone = new DataPhone(2);
   const snapshot = runStepsSync(createZoneFromCdb(parseEdited(edit), phone.random, 0));
-  runStepsSync(runStepsSync(planZoneImport(snapshot, phone.repository, phone)).commit());
+  runStepsSync(planZoneImport(snapshot, phone.repository, phone)).commit();
   return phone;
 }
 
@@ -61,7 +60,7 @@ describe('import', () => {
   test('creates unmanaged devices in the groups that they subscribe to', () => {
     const { data } = importEdited();
     const light = [...data.devices.values()].find(({ name }) => name === 'Desk light');
-    expect([light.isManaged, data.groups.get(light.groupIds[0]).name]).toEqual([
+    expect([light.node.isManaged, data.groups.get(light.groupIds[0]).name]).toEqual([
       false,
       'Open office',
     ]);
@@ -91,7 +90,7 @@ describe('import', () => {
       json.meshNetwork = { ...json, version: '1.0.0' };
       delete json.nodes;
     });
-    expect(network).toEqual(parseImportFile(readSample(CDB_SAMPLE)).network);
+    expect(network).toEqual(parseFile(readSample(CDB_SAMPLE)).network);
   });
 
   test.each([
@@ -121,7 +120,7 @@ describe('import', () => {
           { lowAddress: '0001', highAddress: '5000' },
         ]),
     );
-    expect(phone.addDevice().unicastAddress).toBeGreaterThan(0x5000);
+    expect(phone.addDevice().node.unicastAddress).toBeGreaterThan(0x5000);
   });
 
   test('still allocates when the other tool claims every address', () => {
@@ -131,7 +130,7 @@ describe('import', () => {
           { lowAddress: '0001', highAddress: '7FFF' },
         ]),
     );
-    expect(phone.addDevice().unicastAddress).toBeGreaterThan(4);
+    expect(phone.addDevice().node.unicastAddress).toBeGreaterThan(4);
   });
 
   test("exports the other tool's publication again", () => {

@@ -1,10 +1,10 @@
 // The samples stand for data that users hold. Add samples for a new format; never regenerate these.
-import { parseImportFile } from '../../src/files/parseImportFile';
 import { MemoryKeyValueStore } from '../fakes/MemoryKeyValueStore';
 import { DataPhone } from '../support/DataPhone';
 import { createTestSite } from '../support/testSite';
 import {
   CDB_SAMPLE,
+  parseFile,
   readSample,
   readSampleText,
   TEMPLATE_SAMPLE,
@@ -28,8 +28,10 @@ function expectSampleZone({ data, statuses }) {
   ).toEqual([2, 1, 2, 1, 2, 1, 1, 1]);
   expect(light).toMatchObject({
     name: 'Desk light',
-    unicastAddress: 1,
-    deviceKey: JSON.parse(readSampleText(ZONE_SAMPLE)).devices[0].deviceKey,
+    node: {
+      unicastAddress: 1,
+      deviceKey: JSON.parse(readSampleText(ZONE_SAMPLE)).devices[0].deviceKey,
+    },
   });
   expect(groups.get(light.groupIds[0])).toMatchObject({
     name: 'Open office',
@@ -46,14 +48,14 @@ test('opens a zone file of format 1', () => {
 
 test('opens a template file of format 1', () => {
   const { template } = JSON.parse(readSampleText(TEMPLATE_SAMPLE));
-  expect(parseImportFile(readSample(TEMPLATE_SAMPLE))).toMatchObject({
+  expect(parseFile(readSample(TEMPLATE_SAMPLE))).toMatchObject({
     kind: 'template',
     template,
   });
 });
 
 test('opens a configuration database that the app exported', () => {
-  expect(parseImportFile(readSample(CDB_SAMPLE))).toMatchObject({
+  expect(parseFile(readSample(CDB_SAMPLE))).toMatchObject({
     kind: 'cdb',
     network: {
       name: 'Office',

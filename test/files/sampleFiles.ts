@@ -3,9 +3,11 @@ import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
 import { ImportError, type ImportProblem } from '../../src/files/ImportError';
-import { parseImportFile } from '../../src/files/parseImportFile';
+import { type ImportFile, parseImportFile } from '../../src/files/parseImportFile';
+import { runStepsSync } from '../../src/runtime/steps';
 
 export const ZONE_SAMPLE = 'format1.zone.json.gz';
+export const CURRENT_ZONE_SAMPLE = 'format2.zone.json.gz';
 export const TEMPLATE_SAMPLE = 'format1.template.json.gz';
 export const CDB_SAMPLE = 'export.cdb.json';
 
@@ -27,10 +29,14 @@ export function editSample(
   return Buffer.from(JSON.stringify(json));
 }
 
+export function parseFile(bytes: Uint8Array): ImportFile {
+  return runStepsSync(parseImportFile(bytes));
+}
+
 /** Returns null for a file that is accepted. Any error but an `ImportError` fails the test. */
 export function findProblem(bytes: Uint8Array): ImportProblem | null {
   try {
-    parseImportFile(bytes);
+    parseFile(bytes);
     return null;
   } catch (error) {
     if (error instanceof ImportError) return error.problem;

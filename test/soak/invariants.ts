@@ -2,7 +2,8 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { getShortId } from '../../src/commissioning/adding/deviceNames';
 import { listGroupAddresses } from '../../src/domain/allocation';
-import { COLLECTION_NAMES } from '../../src/domain/zoneData';
+import { COLLECTION_NAMES } from '../../src/domain/collections';
+import { listKnownNodes } from '../../src/domain/selectors';
 import { listNodeDifferences } from './nodeSettings';
 import type { SoakPhone } from './SoakPhone';
 import type { SoakSite } from './SoakSite';
@@ -26,13 +27,14 @@ function checkZonesAreEqual({ phones }: SoakSite, reference: SoakPhone): string[
 
 function checkDevicesHoldPlans({ mesh }: SoakSite, { session }: SoakPhone): string[] {
   return [...session.data.devices.values()].flatMap((device) => {
-    const node = mesh.getNodeByUuid(device.macOrUuid);
+    const node = mesh.getNodeByUuid(device.node.macOrUuid);
     const plan = session.sync.getPlan(device.id);
-    const isUsable = device.state === 'active' && node.credentials?.deviceKey === device.deviceKey;
+    const isUsable =
+      device.node.state === 'active' && node.credentials?.deviceKey === device.node.deviceKey;
     const problems =
       plan && isUsable
         ? listNodeDifferences(node, plan)
-        : [`is unusable in state ${device.state}, isProvisioned=${node.isProvisioned}`];
+        : [`is unusable in state ${device.node.state}, isProvisioned=${node.isProvisioned}`];
     return problems.map((problem) => `${formatDevice(device)} (${node.kind}) ${problem}`);
   });
 }
@@ -47,10 +49,10 @@ function checkPhonesShowSaved({ phones }: SoakSite): string[] {
 
 /** The key of a device that the user gave up stays in its tombstone. */
 function checkNoNodeIsStranded(site: SoakSite, { session: { data } }: SoakPhone): string[] {
-  const abandoned = [...data.removedDevices.values()].filter(({ deviceKey }) =>
+  const abandoned = listKnownNodes(data).filter(({ deviceKey }) =>
     site.abandonedDeviceKeys.has(deviceKey),
   );
-  const keys = [...data.devices.values(), ...abandoned].map(({ deviceKey }) => deviceKey);
+  const keys = [...data.nodes.values(), ...abandoned].map(({ deviceKey }) => deviceKey);
   return site.mesh.nodes
     .filter(({ credentials }) => credentials && !keys.includes(credentials.deviceKey))
     .map(({ uuid, address }) => `Node ${getShortId(uuid)} @${address} is stranded`);

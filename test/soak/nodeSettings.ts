@@ -1,6 +1,6 @@
 import { parseSceneState } from '../../src/commissioning/automation/sceneSetting';
 import { createScheduleKey } from '../../src/commissioning/automation/scheduleKind';
-import type { DevicePlan } from '../../src/commissioning/planner/DevicePlan';
+import type { DevicePlan } from '../../src/domain/planning/DevicePlan';
 import {
   createSettingKey,
   formatPublication,

@@ -44,8 +44,8 @@ function attendToDevice(site: SoakSite, phone: SoakPhone, device: Device): boole
     void site.perform(phone, `${verb} ${formatDevice(device)}`, action);
     return true;
   };
-  if (device.state === 'removing') return perform('keep', () => removal.cancel(device.id));
-  if (device.state !== 'active' || wasReset) {
+  if (device.node.state === 'removing') return perform('keep', () => removal.cancel(device.id));
+  if (device.node.state !== 'active' || wasReset) {
     return perform('retry', () => addQueue.resumeDevice(device.id));
   }
   if (findings.some(({ kind }) => kind === 'settingsDiffer')) {

@@ -12,8 +12,8 @@ const WALK_TEST_DURATION_MS = 20_000;
 /** Far from the simulation's 10:00, so that no timer runs while the nodes are compared. */
 const TIMER_TIMES = ['07:00', '18:30', '22:00'] as const;
 
-export function formatDevice({ name, unicastAddress }: Device): string {
-  return `${name} @${unicastAddress}`;
+export function formatDevice({ name, node }: Device): string {
+  return `${name} @${node.unicastAddress}`;
 }
 
 function listDevices({ session }: SoakPhone): Device[] {
@@ -58,7 +58,7 @@ const replaceFixture: UserAction = (site, phone) => {
     if (uuid === undefined || !site.mesh.getNodeByUuid(uuid).isLight) return;
     const shortId = discovery.getDevice(uuid)?.shortId;
     site.record(`${phone.name}: replace ${formatDevice(device)} with ${shortId}`);
-    site.abandonedDeviceKeys.add(device.deviceKey);
+    site.abandonedDeviceKeys.add(device.node.deviceKey);
     discovery.replaceFixture(device.id, uuid);
   });
 };
@@ -71,7 +71,7 @@ const removeDevice: UserAction = (site, phone) => {
     if ((await removal.remove(device.id)) === 'removed') return;
     if (site.drawBoolean()) return removal.cancel(device.id);
     site.record(`${phone.name}: force the removal of ${formatDevice(device)}`);
-    site.abandonedDeviceKeys.add(device.deviceKey);
+    site.abandonedDeviceKeys.add(device.node.deviceKey);
     removal.forceRemove(device.id);
   });
 };

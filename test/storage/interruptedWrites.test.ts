@@ -1,4 +1,4 @@
-import { deleteGroup } from '../../src/domain/groupEdits';
+import { deleteRecord } from '../../src/domain/references';
 import { createPopulatedPhone, DataPhone } from '../support/DataPhone';
 
 function createPeerFile() {
@@ -14,7 +14,8 @@ const OPERATIONS = [
   [
     'deleting a group',
     createPopulatedPhone,
-    (phone) => phone.commit(...deleteGroup(phone.data, [...phone.data.groups.keys()][0])),
+    (phone) =>
+      phone.commit(...deleteRecord(phone.data, 'groups', [...phone.data.groups.keys()][0])),
   ],
   ['importing a new zone', () => new DataPhone(), (phone) => phone.importZone(createPeerFile())],
   ['merging a file', createPopulatedPhone, (phone) => phone.importZone(createPeerFile())],

@@ -8,7 +8,16 @@ import {
 import { createScene } from '../../src/domain/automation/sceneEdits';
 import { createTimer } from '../../src/domain/automation/timerEdits';
 import { createGroup } from '../../src/domain/groupEdits';
-import type { Device, Group, Scene, Timer } from '../../src/domain/schemas';
+import { createPrimaryDevice } from '../../src/domain/nodeEdits';
+import { deleteRecord } from '../../src/domain/references';
+import type {
+  Device,
+  DeviceRecord,
+  Group,
+  NodeRecord,
+  Scene,
+  Timer,
+} from '../../src/domain/schemas';
 import { getRecord } from '../../src/domain/selectors';
 import type { ZoneChange, ZoneData } from '../../src/domain/zoneData';
 import type { ZoneSnapshot } from '../../src/domain/zoneState';
@@ -98,7 +107,8 @@ export class DataPhone {
     this.document.commit(changes);
   }
 
-  addDevice(fields: Partial<Device> = {}): Device {
+  /** Each of `fields` goes to the record that has it: the device or its node. */
+  addDevice(fields: Partial<DeviceRecord & NodeRecord> = {}): Device {
     const { elementCount = 1 } = fields;
     const { address, changes } = allocateUnicastAddress(
       this.data,
@@ -106,27 +116,31 @@ export class DataPhone {
       elementCount,
       this.random,
     );
-    const record: Device = {
+    const node: NodeRecord = {
       id: createUuid(this.random),
       macOrUuid: bytesToHex(this.random.getBytes(16)),
       unicastAddress: address,
       elementCount,
       deviceKey: bytesToHex(this.random.getBytes(16)),
       composition: COMPOSITION,
-      sensors: [],
-      type: 'fixture',
-      name: 'Light',
       firmware: '1.0',
-      groupIds: [],
       state: 'active',
-      switchMode: false,
-      disableMotion: false,
       isManaged: true,
-      createdAt: this.clock.getTimeMs(),
       ...fields,
     };
-    this.commit(...changes, { type: 'put', collection: 'devices', record });
-    return getRecord(this.data, 'devices', record.id);
+    const createdAt = this.clock.getTimeMs();
+    const device = createPrimaryDevice(node, {
+      type: 'fixture',
+      name: 'Light',
+      groupIds: [],
+      createdAt,
+    });
+    this.commit(
+      ...changes,
+      { type: 'put', collection: 'nodes', record: node },
+      { type: 'put', collection: 'devices', record: { ...device, ...fields } },
+    );
+    return getRecord(this.data, 'devices', node.id);
   }
 
   addGroup(name: string, fields: Partial<Group> = {}): Group {
@@ -173,7 +187,9 @@ export class DataPhone {
   }
 
   createSnapshot(): ZoneSnapshot {
-    return runStepsSync(this.document.createSnapshot());
+    const { state, statuses } = this.document.createSnapshot();
+    const deviceIds = [...this.data.devices.keys()];
+    return { state, statuses: new Map(deviceIds.map((id) => [id, statuses.get(id)])) };
   }
 
   exportZone(): Uint8Array {
@@ -181,10 +197,10 @@ export class DataPhone {
   }
 
   importZone(bytes: Uint8Array): ZonePreview {
-    const file = parseImportFile(bytes);
+    const file = runStepsSync(parseImportFile(bytes));
     if (file.kind !== 'zone') throw new Error(`Expected a zone file, got kind=${file.kind}`);
     const { preview, commit } = runStepsSync(planZoneImport(file.snapshot, this.repository, this));
-    runStepsSync(commit());
+    commit();
     return preview;
   }
 }
@@ -217,7 +233,7 @@ export function createPopulatedPhone(): DataPhone {
     didLightsTimeOut: true,
   };
   phone.commit(
-    { type: 'delete', collection: 'devices', id: removed.id },
+    ...deleteRecord(phone.data, 'nodes', removed.id),
     { type: 'update', collection: 'groups', id: office.id, fields: { occupancyTimeoutS: 600 } },
     { type: 'put', collection: 'circadian', record: { id: corridor.id, enabled: true, points } },
     { type: 'put', collection: 'bindings', record: { id: `${wallSwitch.id}:1`, ...binding } },

@@ -116,6 +116,7 @@ export class TestPhone {
     return {
       getTimeMs: () => clock.getTimeMs(),
       getUtcOffsetMinutes: (timeMs) => clock.getUtcOffsetMinutes(timeMs),
+      getProcessorTimeMs: () => clock.getProcessorTimeMs(),
       startTimer: (delayMs, callback) =>
         clock.startTimer(delayMs, () => {
           if (!this.isKilled) callback();

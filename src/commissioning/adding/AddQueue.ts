@@ -2,9 +2,9 @@ import { observable, runInAction } from 'mobx';
 
 import { getAddressBlock } from '../../domain/allocation';
 import { isOverlapping } from '../../domain/blocks';
-import { updateDevice } from '../../domain/deviceEdits';
-import type { Device } from '../../domain/schemas';
-import { getRecord } from '../../domain/selectors';
+import { updateNode } from '../../domain/nodeEdits';
+import type { Device, NodeRecord } from '../../domain/schemas';
+import { getRecord, listPrimaryDevices } from '../../domain/selectors';
 import { hasMeshErrorCode } from '../../mesh/errors';
 import type { Unsubscribe } from '../../runtime/Emitter';
 import type { SyncEngine } from '../sync/SyncEngine';
@@ -15,7 +15,7 @@ import { createDefaultName } from './deviceNames';
 import { storeUnfinishedRows, takeUnfinishedRows } from './unfinishedRows';
 import { provisionDevice } from './provisionDevice';
 import { prepareResume } from './resumeAdding';
-import { verifyDevice } from './verifyDevice';
+import { verifyNode } from './verifyNode';
 
 /** Provisioning waits while this many devices are being verified, since they share the proxy. */
 const MAX_VERIFYING_COUNT = 6;
@@ -102,10 +102,11 @@ export class AddQueue {
 
   /** Finishes a device that has a record: a failed or unmanaged one, or one with an address conflict. */
   resumeDevice(deviceId: string): void {
-    const device = getRecord(this.context.document.data, 'devices', deviceId);
-    if (this.isInProgress(device.macOrUuid)) return;
-    this.appendFailed(device);
-    this.retry(device.macOrUuid);
+    const { data } = this.context.document;
+    const { node } = getRecord(data, 'devices', deviceId);
+    if (this.isInProgress(node.macOrUuid)) return;
+    this.appendFailed(getRecord(data, 'devices', node.id));
+    this.retry(node.macOrUuid);
   }
 
   /** Drops the rows that have not started. A device that has started is finished. */
@@ -133,9 +134,9 @@ export class AddQueue {
     this.context.transport.prepareProvisioning(null);
   }
 
-  private appendFailed({ id, macOrUuid, type, name }: Device): void {
+  private appendFailed({ id, node, type, name }: Device): void {
     const failure = { step: 'interrupted', error: null } as const;
-    const row = { uuid: macOrUuid, typeHint: type, name, groupId: null, deviceId: id };
+    const row = { uuid: node.macOrUuid, typeHint: type, name, groupId: null, deviceId: id };
     this.items.append({ ...row, state: 'failed', failure });
   }
 
@@ -152,12 +153,13 @@ export class AddQueue {
   private recoverInterrupted(): void {
     const { data, installationId } = this.context.document;
     const ownBlocks = data.installations.get(installationId)?.unicastBlocks ?? [];
-    for (const device of [...data.devices.values()]) {
-      if (device.state !== 'provisioning' && device.state !== 'verifying') continue;
-      const isOwnDevice = isOverlapping(getAddressBlock(device), ownBlocks);
-      if (!isOwnDevice || this.isInProgress(device.macOrUuid)) continue;
+    for (const device of listPrimaryDevices(data)) {
+      const { node } = device;
+      if (node.state !== 'provisioning' && node.state !== 'verifying') continue;
+      const isOwnNode = isOverlapping(getAddressBlock(node), ownBlocks);
+      if (!isOwnNode || this.isInProgress(node.macOrUuid)) continue;
       this.appendFailed(device);
-      this.fail(device.macOrUuid, { step: 'interrupted', error: null });
+      this.fail(node.macOrUuid, { step: 'interrupted', error: null });
     }
   }
 
@@ -228,11 +230,11 @@ export class AddQueue {
         this.items.update(uuid, { state: 'discovered' });
         return;
       }
-      this.setDeviceFields(deviceId, { state: 'verifying', isManaged: true });
+      this.setNodeFields(deviceId, { state: 'verifying', isManaged: true });
       const onGroupRefused = (groupViolation: AddItem['groupViolation']): void =>
         this.items.update(uuid, { groupViolation });
-      await verifyDevice({ context, sync, deviceId, isResumed, signal, onGroupRefused });
-      this.setDeviceFields(deviceId, { state: 'active' });
+      await verifyNode({ context, sync, nodeId: deviceId, isResumed, signal, onGroupRefused });
+      this.setNodeFields(deviceId, { state: 'active' });
       this.finish(uuid, getRecord(context.document.data, 'devices', deviceId));
     } catch (error) {
       this.handleError(uuid, 'verifying', error);
@@ -242,17 +244,17 @@ export class AddQueue {
     }
   }
 
-  /** Leaves alone a device that the user has begun to remove, and a zone that has been closed. */
-  private setDeviceFields(deviceId: string, fields: Partial<Device>): void {
+  /** Leaves alone a node that the user has begun to remove, and a zone that has been closed. */
+  private setNodeFields(nodeId: string, fields: Partial<NodeRecord>): void {
     const { document } = this.context;
-    const device = document.data.devices.get(deviceId);
-    if (!device || device.state === 'removing' || this.abortController.signal.aborted) return;
-    document.commit([updateDevice(deviceId, fields)]);
+    const node = document.data.nodes.get(nodeId);
+    if (!node || node.state === 'removing' || this.abortController.signal.aborted) return;
+    document.commit([updateNode(nodeId, fields)]);
   }
 
-  private finish(uuid: string, { name, type, unicastAddress }: Device): void {
+  private finish(uuid: string, { name, type, node }: Device): void {
     const { clock, logger } = this.context;
-    logger.info('Device added', { address: unicastAddress, type });
+    logger.info('Device added', { address: node.unicastAddress, type });
     this.run.finishedCount += 1;
     runInAction(() => {
       this.items.update(uuid, { state: 'active', name, typeHint: type });
@@ -273,7 +275,7 @@ export class AddQueue {
     const deviceId = this.items.get(uuid)?.deviceId;
     this.items.update(uuid, { state: 'failed', failure });
     try {
-      if (deviceId) this.setDeviceFields(deviceId, { state: 'failed' });
+      if (deviceId) this.setNodeFields(deviceId, { state: 'failed' });
     } catch (error) {
       this.context.logger.error('Failed state was not stored', { uuid, error: String(error) });
     }

@@ -17,7 +17,7 @@ export interface AddItem extends AddCandidate, AddTarget {
   name: string;
   /** `discovered` is queued. */
   state: 'discovered' | 'provisioning' | 'verifying' | 'active' | 'failed';
-  /** Set once the device has an address and a key in the zone. */
+  /** The ID of the node and its primary device, once it has an address and a key in the zone. */
   deviceId: string | null;
   /** True from the automatic retry on. */
   hasRetried: boolean;

@@ -1,36 +1,60 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
+
 import { allocateUnicastAddress } from '../../domain/allocation';
-import type { Device } from '../../domain/schemas';
+import { createPrimaryDevice, supersedeNode } from '../../domain/nodeEdits';
+import type { NodeRecord } from '../../domain/schemas';
 import type { ZoneChange } from '../../domain/zoneData';
 import type { MeshNode } from '../../mesh/transport';
-import { resetDevice } from '../maintenance/resetDevice';
+import { createUuid } from '../../runtime/random';
+import { resetNode } from '../maintenance/resetNode';
 import type { ZoneContext } from '../zoneContext';
 import type { AddItem } from './addItem';
-import { createDeviceRecord, supersedeDevice } from './deviceRecord';
+import { createDefaultName } from './deviceNames';
 import { ensureUnicastBlock } from './unicastBlocks';
 
 /** One commit stores the key and transfers the replaced device's settings, so a crash loses neither. */
-function saveNode(context: ZoneContext, item: AddItem, node: MeshNode): Device {
-  const { document } = context;
+function saveNode(context: ZoneContext, item: AddItem, provisioned: MeshNode): string {
+  const { document, random, clock } = context;
   const { data } = document;
-  const record = createDeviceRecord(context, item, node);
-  const changes: ZoneChange[] = [{ type: 'put', collection: 'devices', record }];
+  const node: NodeRecord = {
+    id: createUuid(random),
+    macOrUuid: item.uuid,
+    unicastAddress: provisioned.address,
+    elementCount: provisioned.elementCount,
+    deviceKey: bytesToHex(provisioned.deviceKey),
+    composition: null,
+    firmware: '',
+    state: 'provisioning',
+    isManaged: true,
+  };
+  const type = item.typeHint ?? 'fixture';
+  const record = createPrimaryDevice(node, {
+    type,
+    name: createDefaultName(type, item.uuid),
+    groupIds: item.groupId !== null && data.groups.has(item.groupId) ? [item.groupId] : [],
+    createdAt: clock.getTimeMs(),
+  });
+  const changes: ZoneChange[] = [
+    { type: 'put', collection: 'nodes', record: node },
+    { type: 'put', collection: 'devices', record },
+  ];
 
-  const replaced = data.devices.get(item.replacedDeviceId ?? '');
-  const earlier = [...data.devices.values()].find(({ macOrUuid }) => macOrUuid === item.uuid);
+  const replaced = data.devices.get(item.replacedDeviceId ?? '')?.node;
+  const earlier = [...data.nodes.values()].find(({ macOrUuid }) => macOrUuid === item.uuid);
   for (const previous of new Set([earlier, replaced])) {
-    if (previous) changes.push(...supersedeDevice(data, previous, record));
+    if (previous) changes.push(...supersedeNode(data, previous, { ...record, node }));
   }
   document.commit(changes);
   // A replaced fixture that still works would otherwise keep following its groups.
-  if (replaced && replaced !== earlier) void resetDevice(context, replaced);
-  return record;
+  if (replaced && replaced !== earlier) void resetNode(context, replaced);
+  return node.id;
 }
 
 /** `onSaved` is called before Provisioning Data is sent, so also when provisioning then fails. */
 export async function provisionDevice(
   context: ZoneContext,
   item: AddItem,
-  onSaved: (deviceId: string) => void,
+  onSaved: (nodeId: string) => void,
 ): Promise<void> {
   const { document, transport, random } = context;
   await ensureUnicastBlock(context);
@@ -41,6 +65,6 @@ export async function provisionDevice(
       document.commit(allocation.changes);
       return allocation.address;
     },
-    saveNode: (node) => onSaved(saveNode(context, item, node).id),
+    saveNode: (node) => onSaved(saveNode(context, item, node)),
   });
 }

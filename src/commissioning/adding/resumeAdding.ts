@@ -1,38 +1,38 @@
-import { updateDevice } from '../../domain/deviceEdits';
+import { updateNode } from '../../domain/nodeEdits';
 import { getRecord } from '../../domain/selectors';
 import { MeshError } from '../../mesh/errors';
 import { waitForUnprovisioned } from '../maintenance/advertisements';
-import { resetDevice } from '../maintenance/resetDevice';
+import { resetNode } from '../maintenance/resetNode';
 import type { ZoneContext } from '../zoneContext';
 
 const ADVERTISEMENT_WAIT_MS = 2000;
 
 /**
- * Resolves to whether a device that has a record must be provisioned again. The key is stored
- * before it is sent, so the device may never have received it. A device that shares its address
+ * Resolves to whether a node that has a record must be provisioned again. The key is stored
+ * before it is sent, so the node may never have received it. A node that shares its address
  * with another, which a merge can show, is reset here to get a new one.
  */
 export async function prepareResume(
   context: ZoneContext,
-  deviceId: string,
+  nodeId: string,
   signal: AbortSignal,
 ): Promise<{ needsProvisioning: boolean }> {
   const { document } = context;
-  const device = getRecord(document.data, 'devices', deviceId);
+  const node = getRecord(document.data, 'nodes', nodeId);
   const isUnprovisioned = await waitForUnprovisioned(
     context,
-    device.macOrUuid,
+    node.macOrUuid,
     ADVERTISEMENT_WAIT_MS,
     signal,
   );
-  if (isUnprovisioned || !device.hasAddressConflict) return { needsProvisioning: isUnprovisioned };
+  if (isUnprovisioned || !node.hasAddressConflict) return { needsProvisioning: isUnprovisioned };
 
   if (signal.aborted) throw new MeshError('cancelled', 'The zone was closed');
-  // Only in this state does the shared address stand for this device and its key.
-  document.commit([updateDevice(deviceId, { state: 'removing' })]);
-  const isReset = await resetDevice(context, device);
-  document.commit([updateDevice(deviceId, { state: 'failed' })]);
+  // Only in this state does the shared address stand for this node and its key.
+  document.commit([updateNode(nodeId, { state: 'removing' })]);
+  const isReset = await resetNode(context, node);
+  document.commit([updateNode(nodeId, { state: 'failed' })]);
   if (!isReset)
-    throw new MeshError('timeout', `Node ${device.unicastAddress} did not confirm its reset`);
+    throw new MeshError('timeout', `Node ${node.unicastAddress} did not confirm its reset`);
   return { needsProvisioning: true };
 }

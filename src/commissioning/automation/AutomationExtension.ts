@@ -1,7 +1,5 @@
 import type { SettingKind, SyncExtension } from '../sync/settingKind';
-import type { ZoneContext } from '../zoneContext';
 import { createAutomationPlanner } from './automationPlanner';
-import { checkProgramCapacity } from './programCapacity';
 import { restoreKind } from './restoreKind';
 import { createSceneKind } from './sceneKind';
 import { sceneNumbersKind } from './sceneNumbersKind';
@@ -9,13 +7,13 @@ import { createScheduleKind } from './scheduleKind';
 import { StoringSlots } from './StoringSlots';
 import { timePublicationKind, timeRoleKind } from './timeSharingKinds';
 
-/** Adds scenes, scheduler entries and time sharing to the sync engine, and guards their capacity. */
+/** Adds scenes, scheduler entries and time sharing to the sync engine. */
 export class AutomationExtension implements SyncExtension {
   readonly kinds: readonly SettingKind[];
   readonly createPlanner = createAutomationPlanner;
   readonly slots = new StoringSlots();
 
-  constructor(context: ZoneContext) {
+  constructor() {
     this.kinds = [
       restoreKind,
       timePublicationKind,
@@ -24,6 +22,5 @@ export class AutomationExtension implements SyncExtension {
       createSceneKind(this.slots),
       createScheduleKind(),
     ];
-    context.document.addValidator(checkProgramCapacity);
   }
 }

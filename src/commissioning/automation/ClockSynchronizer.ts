@@ -13,7 +13,7 @@ import type { LiveState } from '../live/LiveState';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { ZoneContext } from '../zoneContext';
 import { getHeldSettings } from './heldSettings';
-import { listGroupLights } from './lightProfiles';
+import { listGroupLights } from '../../domain/planning/lightProfiles';
 import { createTimeSet, createTimeZoneSet } from './meshTime';
 import { isScheduleKey, rearmEntries } from './scheduleKind';
 
@@ -99,7 +99,7 @@ export class ClockSynchronizer {
       return reply?.opcode === 'TIME_STATUS' && reply.params.time === null;
     });
     for (const light of lostLights) {
-      logger.warn('Light has lost its clock', { address: light.unicastAddress });
+      logger.warn('Light has lost its clock', { address: light.node.unicastAddress });
       runInAction(() => this.lostIds.add(light.id));
     }
 

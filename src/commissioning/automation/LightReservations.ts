@@ -3,11 +3,11 @@ import { MeshError } from '../../mesh/errors';
 import { forEachConcurrently } from '../../runtime/concurrency';
 import type { LightControl } from '../live/LightControl';
 import type { LiveState } from '../live/LiveState';
-import { DevicePlan } from '../planner/DevicePlan';
+import { DevicePlan } from '../../domain/planning/DevicePlan';
 import type { DeviceLink } from '../sync/settingKind';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { ZoneContext } from '../zoneContext';
-import { listGroupLights } from './lightProfiles';
+import { listGroupLights } from '../../domain/planning/lightProfiles';
 import { driveLight, type LightState, readLightState, UNKNOWN_LIGHT_STATE } from './lightState';
 import {
   deleteRestoreRecord,
@@ -50,7 +50,7 @@ export class LightReservations {
   /** Pauses the sync of the lights and stores their state. Rejects only when that cannot be stored. */
   async reserveGroup(groupId: string): Promise<LightReservation> {
     const lights = listGroupLights(this.live.getIndex(), [groupId]).filter(
-      (light) => light.state === 'active' && light.composition !== null,
+      (light) => light.node.state === 'active' && light.node.composition !== null,
     );
     const deviceIds = lights.map(({ id }) => id);
     this.reservationCount += 1;
@@ -110,7 +110,7 @@ export class LightReservations {
       await driveLight(link, UNKNOWN_LIGHT_STATE, state);
       deleteRestoreRecord(link, restoreKey);
     } catch (error) {
-      const address = link.device.unicastAddress;
+      const address = link.device.node.unicastAddress;
       this.context.logger.warn('Light is not restored yet', { address, error: String(error) });
     }
   }

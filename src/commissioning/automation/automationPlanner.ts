@@ -14,11 +14,15 @@ import {
 import type { Device, Scene } from '../../domain/schemas';
 import { findPrimaryGroup, listDeviceGroups } from '../../domain/selectors';
 import { ModelId } from '../../mesh/models';
-import { planButtonAction } from '../planner/buttons';
-import type { DevicePlan } from '../planner/DevicePlan';
-import { createLcPropertyKey, getStandbyLevel, TRIM_KEY } from '../planner/lightControl';
-import { findLightAutomation, type LightAutomation, type ZoneIndex } from '../planner/zoneIndex';
-import { createLightProfile, memoizeByProfile } from './lightProfiles';
+import { planButtonAction } from '../../domain/planning/buttons';
+import type { DevicePlan } from '../../domain/planning/DevicePlan';
+import { createLcPropertyKey, getStandbyLevel, TRIM_KEY } from '../../domain/planning/lightControl';
+import {
+  findLightAutomation,
+  type LightAutomation,
+  type ZoneIndex,
+} from '../../domain/planning/zoneIndex';
+import { createLightProfile, memoizeByProfile } from '../../domain/planning/lightProfiles';
 import { type LcLevels, listLcLevels } from './lightState';
 import {
   createSceneKey,
@@ -153,7 +157,7 @@ function planClock(plan: DevicePlan, index: ZoneIndex, light: Device): void {
   bindModels(plan, light, [ModelId.schedulerServer, ModelId.schedulerSetupServer]);
   subscribeModel(plan, light, ModelId.timeServer, group.groupAddress);
   subscribeModel(plan, light, ModelId.timeSetupServer, group.groupAddress);
-  if ((light.composition?.replayListSize ?? 0) >= MIN_TIME_SHARING_REPLAY_LIST_SIZE) {
+  if ((light.node.composition?.replayListSize ?? 0) >= MIN_TIME_SHARING_REPLAY_LIST_SIZE) {
     subscribeModel(plan, light, ModelId.timeServer, ZONE_ADDRESS);
   }
 
@@ -168,7 +172,7 @@ function planClock(plan: DevicePlan, index: ZoneIndex, light: Device): void {
 function isTimePublisher(light: Device, members: Device[]): boolean {
   let precedingCount = 0;
   for (const member of members) {
-    const precedes = member.unicastAddress < light.unicastAddress;
+    const precedes = member.node.unicastAddress < light.node.unicastAddress;
     if (precedes && isLight(member) && getLightAbilities(member).canSchedule) precedingCount++;
     if (precedingCount === TIME_PUBLISHERS_PER_GROUP) return false;
   }

@@ -2,8 +2,8 @@ import { getModelAddress } from '../../domain/capabilities';
 import { parseSettingKey } from '../../domain/settingKeys';
 import type { LcProperty } from '../../mesh/messageParams';
 import { ModelId } from '../../mesh/models';
-import type { DevicePlan } from '../planner/DevicePlan';
-import { listSceneCapturedSettings, OCCUPANCY_MODE_KEY } from '../planner/lightControl';
+import type { DevicePlan } from '../../domain/planning/DevicePlan';
+import { listSceneCapturedSettings, OCCUPANCY_MODE_KEY } from '../../domain/planning/lightControl';
 import type { DeviceLink } from '../sync/settingKind';
 import { getPlannedLcLevels, type LcLevels, listLcLevels, writeLcLevels } from './lightState';
 

@@ -4,8 +4,8 @@ import type { LcProperty } from '../../mesh/messageParams';
 import type { Message } from '../../mesh/messages';
 import { ModelId } from '../../mesh/models';
 import { createLightRequest } from '../live/stateRequests';
-import type { DevicePlan } from '../planner/DevicePlan';
-import { createLcPropertyKey, LC_MODE_KEY } from '../planner/lightControl';
+import type { DevicePlan } from '../../domain/planning/DevicePlan';
+import { createLcPropertyKey, LC_MODE_KEY } from '../../domain/planning/lightControl';
 import type { DeviceLink } from '../sync/settingKind';
 import { writeLcProperty } from '../sync/writeLcProperty';
 
@@ -175,7 +175,7 @@ function parseOutput(
 
 export async function readIsAutomatic({ device, plan, request }: DeviceLink): Promise<boolean> {
   const dst = findModelAddress(device, ModelId.lcServer);
-  if (dst === undefined || (device.isManaged && !isPlannedAutomatic(plan))) return false;
+  if (dst === undefined || (device.node.isManaged && !isPlannedAutomatic(plan))) return false;
   return (await request({ dst, opcode: 'LIGHT_LC_MODE_GET', params: {} })).params.isEnabled;
 }
 

@@ -6,7 +6,7 @@ import { waitFor } from '../../runtime/clock';
 import type { ZoneContext } from '../zoneContext';
 import type { LightingEngines } from './engines';
 import { getHeldSettings } from './heldSettings';
-import { createLightProfile, listGroupLights } from './lightProfiles';
+import { createLightProfile, listGroupLights } from '../../domain/planning/lightProfiles';
 import { createSceneKey } from './sceneSetting';
 
 const RECALL_FADE_MS = 500;

@@ -1,8 +1,12 @@
 import type { LightProfile, LightProgram } from '../../domain/automation/lightProgram';
-import type { ZoneIndex } from '../planner/zoneIndex';
+import type { ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { SyncCounts } from '../sync/syncState';
-import { createLightProfile, listGroupLights, memoizeByProfile } from './lightProfiles';
+import {
+  createLightProfile,
+  listGroupLights,
+  memoizeByProfile,
+} from '../../domain/planning/lightProfiles';
 import { createSceneKey } from './sceneSetting';
 import { createScheduleKey } from './scheduleKind';
 

@@ -4,7 +4,7 @@ import { getModelAddress } from '../../domain/capabilities';
 import { parseSettingKey } from '../../domain/settingKeys';
 import { SceneStatus } from '../../mesh/messageParams';
 import { ModelId } from '../../mesh/models';
-import { LC_MODE_KEY, listSceneCapturedSettings } from '../planner/lightControl';
+import { LC_MODE_KEY, listSceneCapturedSettings } from '../../domain/planning/lightControl';
 import { assertSuccess } from '../sync/confirmation';
 import type { DeviceLink, SettingKind } from '../sync/settingKind';
 import { recordSettings } from '../sync/syncSteps';

@@ -1,9 +1,9 @@
 import type { ProgramScene } from '../../domain/automation/lightProgram';
 import { createSettingKey, type SettingValue } from '../../domain/settingKeys';
-import type { DevicePlan } from '../planner/DevicePlan';
-import { planLcLevel } from '../planner/daylightRegulator';
-import { listSceneCapturedSettings } from '../planner/lightControl';
-import type { LightAutomation } from '../planner/zoneIndex';
+import type { DevicePlan } from '../../domain/planning/DevicePlan';
+import { planLcLevel } from '../../domain/planning/daylightRegulator';
+import { listSceneCapturedSettings } from '../../domain/planning/lightControl';
+import type { LightAutomation } from '../../domain/planning/zoneIndex';
 import {
   getPlannedLcLevels,
   isPlannedAutomatic,

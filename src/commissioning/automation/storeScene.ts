@@ -4,7 +4,7 @@ import { getModelAddress } from '../../domain/capabilities';
 import { MeshError } from '../../mesh/errors';
 import type { LcProperty } from '../../mesh/messageParams';
 import { ModelId } from '../../mesh/models';
-import { createLcPropertyKey, LC_MODE_KEY } from '../planner/lightControl';
+import { createLcPropertyKey, LC_MODE_KEY } from '../../domain/planning/lightControl';
 import { assertSuccess } from '../sync/confirmation';
 import type { DeviceLink, Setting } from '../sync/settingKind';
 import { WALK_TEST_DIMMED_DURATION_S, WALK_TEST_TIMEOUT_S } from '../walkTest/walkTestSettings';

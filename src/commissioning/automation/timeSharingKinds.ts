@@ -42,7 +42,7 @@ async function setTimePublication(link: DeviceLink, publishAddress: number): Pro
     retransmitCount: 0,
     retransmitIntervalMs: 50,
   };
-  const dst = link.device.unicastAddress;
+  const dst = link.device.node.unicastAddress;
   const reply = await link.request({ dst, opcode: 'CONFIG_PUBLICATION_SET', params });
   assertSuccess(TIME_PUBLICATION_KEY, reply);
 }
@@ -53,7 +53,7 @@ export const timePublicationKind: SettingKind = {
   undoneValue: UNASSIGNED_ADDRESS,
   write: (link, { value }) => setTimePublication(link, Number(value)),
   async read(link) {
-    const dst = link.device.unicastAddress;
+    const dst = link.device.node.unicastAddress;
     const params = getTimeServer(link);
     const reply = await link.request({ dst, opcode: 'CONFIG_PUBLICATION_GET', params });
     return reply.params.publishAddress;

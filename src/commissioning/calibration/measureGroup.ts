@@ -5,10 +5,10 @@ import { hasMeshErrorCode, MeshError } from '../../mesh/errors';
 import { ModelId } from '../../mesh/models';
 import { waitFor } from '../../runtime/clock';
 import { forEachConcurrently } from '../../runtime/concurrency';
-import { listGroupLights } from '../automation/lightProfiles';
+import { listGroupLights } from '../../domain/planning/lightProfiles';
 import { CONCURRENT_LIGHT_LIMIT } from '../automation/LightReservations';
 import { setOutput } from '../automation/lightState';
-import type { ZoneIndex } from '../planner/zoneIndex';
+import type { ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { DeviceLink } from '../sync/settingKind';
 import type { ZoneContext } from '../zoneContext';
 import { CalibrationError, type CalibrationFailureCause } from './calibrationError';
@@ -40,7 +40,7 @@ export function listLuxSensors(index: ZoneIndex, groupId: string): Device[] {
   return (index.membersByGroup.get(groupId) ?? [])
     .filter(
       (device) =>
-        device.state === 'active' &&
+        device.node.state === 'active' &&
         hasSensor(device, 'lux') &&
         findPrimaryGroup(index.data, device)?.id === groupId &&
         !device.switchMode &&
@@ -104,7 +104,7 @@ async function setLevel({ links, signal }: Measurement, level: number): Promise<
 
 async function readLux({ context, sensor, signal }: Measurement): Promise<number> {
   const elementIndex = sensor.sensors.find(({ kind }) => kind === 'lux')?.elementIndex ?? 0;
-  const dst = sensor.unicastAddress + elementIndex;
+  const dst = sensor.node.unicastAddress + elementIndex;
   const reply = await context.transport
     .request({ dst, opcode: 'SENSOR_GET', params: { property: 'lux' } }, { signal })
     .catch((error: unknown) => Promise.reject(convertTimeoutError(error, 'sensorNotResponding')));

@@ -3,7 +3,7 @@ import type { Device } from '../../domain/schemas';
 import type { RequestOptions } from '../../mesh/transport';
 import { waitFor } from '../../runtime/clock';
 import { forEachConcurrently } from '../../runtime/concurrency';
-import { findLightAutomation } from '../planner/zoneIndex';
+import { findLightAutomation } from '../../domain/planning/zoneIndex';
 import type { ZoneContext } from '../zoneContext';
 import {
   isCommandApplied,

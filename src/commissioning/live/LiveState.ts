@@ -14,7 +14,11 @@ import { ModelId } from '../../mesh/models';
 import type { CancelTimer } from '../../runtime/clock';
 import type { Unsubscribe } from '../../runtime/Emitter';
 import { ObservableRecords } from '../../storage/ObservableRecords';
-import { createZoneIndex, findLightAutomation, type ZoneIndex } from '../planner/zoneIndex';
+import {
+  createZoneIndex,
+  findLightAutomation,
+  type ZoneIndex,
+} from '../../domain/planning/zoneIndex';
 import type { ZoneContext } from '../zoneContext';
 import {
   type DeviceState,
@@ -87,7 +91,7 @@ export class LiveState {
       summarizeMembers(
         devices,
         (device) => this.states.peek(device.id) ?? UNKNOWN_DEVICE_STATE,
-        (light) => light.isManaged && findLightAutomation(index, light) !== undefined,
+        (light) => light.node.isManaged && findLightAutomation(index, light) !== undefined,
       ),
     );
   }

@@ -45,8 +45,10 @@ export class StatePoller {
       context.transport.onConnectionState(() => this.handleConnectionState()),
       context.transport.onMessage((message) => this.handleMessage(message)),
       context.document.onChange(({ changed }) => {
-        for (const { collection, id } of changed) {
-          if (collection === 'devices' && live.getDevice(id).level === null) this.sampleDevice(id);
+        for (const { id: nodeId } of changed.filter(({ collection }) => collection === 'nodes')) {
+          for (const { id } of context.document.listNodeDevices(nodeId)) {
+            if (live.getDevice(id).level === null) this.sampleDevice(id);
+          }
         }
       }),
     ];

@@ -1,6 +1,6 @@
 import type { IncomingMessage } from '../../mesh/messages';
-import { getStandbyLevel } from '../planner/lightControl';
-import type { LightAutomation } from '../planner/zoneIndex';
+import { getStandbyLevel } from '../../domain/planning/lightControl';
+import type { LightAutomation } from '../../domain/planning/zoneIndex';
 import type { DeviceState } from './deviceState';
 
 /** The daylight regulator may take Standby slightly above its level. */

@@ -2,8 +2,8 @@ import { findModelAddress, hasModel } from '../../domain/capabilities';
 import type { Device, Group } from '../../domain/schemas';
 import type { RequestMessage } from '../../mesh/messages';
 import { ModelId } from '../../mesh/models';
-import { getStandbyLevel } from '../planner/lightControl';
-import { findLightAutomation, type ZoneIndex } from '../planner/zoneIndex';
+import { getStandbyLevel } from '../../domain/planning/lightControl';
+import { findLightAutomation, type ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { DeviceState } from './deviceState';
 
 /** One step of a drag fades into the next. */

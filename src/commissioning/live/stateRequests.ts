@@ -1,8 +1,8 @@
-import { findModelAddress, hasTelinkController } from '../../domain/capabilities';
+import { findModelAddress, hasTelinkController, isLight } from '../../domain/capabilities';
 import type { Device } from '../../domain/schemas';
 import type { RequestMessage } from '../../mesh/messages';
 import { ModelId } from '../../mesh/models';
-import { findLightAutomation, type ZoneIndex } from '../planner/zoneIndex';
+import { findLightAutomation, type ZoneIndex } from '../../domain/planning/zoneIndex';
 
 /** The richest Get that the light's models support; undefined for a device without a light. */
 export function createLightRequest(
@@ -15,19 +15,19 @@ export function createLightRequest(
     return { dst: lightnessAddress, opcode: 'LIGHT_LIGHTNESS_GET', params: {} };
   }
   const onOffAddress = findModelAddress(device, ModelId.onOffServer);
-  if (onOffAddress === undefined || device.type !== 'fixture') return undefined;
+  if (onOffAddress === undefined || !isLight(device)) return undefined;
   return { dst: onOffAddress, opcode: 'ON_OFF_GET', params: {} };
 }
 
 /** A request that every node answers, whatever its bindings. */
 export function createPingRequest(device: Device): RequestMessage {
-  return { dst: device.unicastAddress, opcode: 'CONFIG_DEFAULT_TTL_GET', params: {} };
+  return { dst: device.node.unicastAddress, opcode: 'CONFIG_DEFAULT_TTL_GET', params: {} };
 }
 
 export function listSensorRequests(device: Device): RequestMessage[] {
   const elementIndexes = new Set(device.sensors.map((sensor) => sensor.elementIndex));
   return [...elementIndexes].map((elementIndex) => ({
-    dst: device.unicastAddress + elementIndex,
+    dst: device.node.unicastAddress + elementIndex,
     opcode: 'SENSOR_GET',
     params: {},
   }));

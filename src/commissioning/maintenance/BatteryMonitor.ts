@@ -32,12 +32,15 @@ export class BatteryMonitor {
 
   private readIfDue(device: Device): void {
     const { document, clock, logger } = this.context;
-    const isActive = document.data.devices.get(device.id)?.state === 'active';
+    const isActive = document.data.nodes.get(device.nodeId)?.state === 'active';
     if (!isActive || clock.getTimeMs() < (this.nextReadTimesMs.get(device.id) ?? 0)) return;
     this.postponeRead(device, RETRY_INTERVAL_MS);
     const options = { priority: 'background', signal: this.abortController.signal } as const;
     readBattery(this.context, device, options).catch((error: unknown) =>
-      logger.info('Battery was not read', { address: device.unicastAddress, error: String(error) }),
+      logger.info('Battery was not read', {
+        address: device.node.unicastAddress,
+        error: String(error),
+      }),
     );
   }
 

@@ -1,17 +1,19 @@
 import { observable, runInAction } from 'mobx';
 import { z } from 'zod';
 
-import { listSwitchBindings } from '../../domain/bindingEdits';
-import { deleteDevice, updateDevice } from '../../domain/deviceEdits';
-import { type Device, switchBindingSchema } from '../../domain/schemas';
-import { getRecord } from '../../domain/selectors';
+import { listSwitchBindings, putBinding } from '../../domain/bindingEdits';
+import { updateNode } from '../../domain/nodeEdits';
+import { deleteRecord } from '../../domain/references';
+import { type Device, type NodeRecord, switchBindingSchema } from '../../domain/schemas';
+import { getRecord, listNodeDevices } from '../../domain/selectors';
+import type { ZoneChange } from '../../domain/zoneData';
 import type { CancelTimer } from '../../runtime/clock';
 import type { Unsubscribe } from '../../runtime/Emitter';
 import { createPingRequest } from '../live/stateRequests';
 import type { ZoneContext } from '../zoneContext';
-import { resetDevice } from './resetDevice';
+import { resetNode } from './resetNode';
 
-/** The devices that were most recently removed without a confirmed reset, with their buttons. */
+/** The primary devices of the nodes that were most recently removed without a confirmed reset, with their buttons. */
 const UNCONFIRMED_KEY = 'unconfirmedRemovals';
 const unconfirmedSchema = z.array(
   z.object({ deviceId: z.string(), bindings: z.array(switchBindingSchema) }),
@@ -21,6 +23,7 @@ const PROBE_INTERVAL_MS = 120_000;
 
 /** Removes devices from the zone, and re-adds a removed one that turns out to still hold its keys. */
 export class DeviceRemoval {
+  /** By node ID. */
   private readonly states = observable.map<string, 'resetting' | 'unconfirmed'>();
   private readonly probedIds = new Set<string>();
   private readonly abortController = new AbortController();
@@ -35,61 +38,63 @@ export class DeviceRemoval {
     ];
   }
 
-  /** A device that a crash left in `removing` counts as unconfirmed. */
+  /** A node that a crash left in `removing` counts as unconfirmed. */
   getState(deviceId: string): 'resetting' | 'unconfirmed' | null {
-    const isRemoving = this.context.document.data.devices.get(deviceId)?.state === 'removing';
-    return this.states.get(deviceId) ?? (isRemoving ? 'unconfirmed' : null);
+    const node = this.context.document.data.devices.get(deviceId)?.node;
+    if (!node) return null;
+    return this.states.get(node.id) ?? (node.state === 'removing' ? 'unconfirmed' : null);
   }
 
-  /** The device is erased only when it confirms its reset; otherwise it stays as it was. */
+  /** Erases the device's node, with all its devices, only when the node confirms its reset. */
   async remove(deviceId: string): Promise<'removed' | 'unconfirmed'> {
     const { document } = this.context;
-    const device = getRecord(document.data, 'devices', deviceId);
-    document.commit([updateDevice(deviceId, { state: 'removing' })]);
-    this.setState(deviceId, 'resetting');
+    const { node } = getRecord(document.data, 'devices', deviceId);
+    document.commit([updateNode(node.id, { state: 'removing' })]);
+    this.setState(node.id, 'resetting');
     try {
-      const isConfirmed = await resetDevice(this.context, device);
+      const isConfirmed = await resetNode(this.context, node);
       if (this.abortController.signal.aborted) return 'unconfirmed';
-      if (!document.data.devices.has(deviceId)) return 'removed';
+      if (!document.data.nodes.has(node.id)) return 'removed';
       if (isConfirmed) {
-        document.commit(deleteDevice(document.data, deviceId));
+        document.commit(deleteRecord(document.data, 'nodes', node.id));
         return 'removed';
       }
-      this.restoreState(device);
+      this.restoreState(node);
       return 'unconfirmed';
     } finally {
-      this.setState(deviceId, document.data.devices.has(deviceId) ? 'unconfirmed' : null);
+      this.setState(node.id, document.data.nodes.has(node.id) ? 'unconfirmed' : null);
     }
   }
 
   forceRemove(deviceId: string): void {
     const { document } = this.context;
-    const bindings = listSwitchBindings(
-      document.data,
-      getRecord(document.data, 'devices', deviceId),
+    const { data } = document;
+    const { nodeId } = getRecord(data, 'devices', deviceId);
+    const bindings = listNodeDevices(data, nodeId).flatMap((each) =>
+      listSwitchBindings(data, each),
     );
     const removals = [
-      ...this.listUnconfirmed().filter((each) => each.deviceId !== deviceId),
-      { deviceId, bindings },
+      ...this.listUnconfirmed().filter((each) => each.deviceId !== nodeId),
+      { deviceId: nodeId, bindings },
     ];
     document.local.set(UNCONFIRMED_KEY, removals.slice(-MAX_UNCONFIRMED_COUNT));
-    document.commit(deleteDevice(document.data, deviceId));
-    this.setState(deviceId, null);
+    document.commit(deleteRecord(data, 'nodes', nodeId));
+    this.setState(nodeId, null);
     this.startProbeTimer();
   }
 
   /** Cancels an unconfirmed removal. */
   cancel(deviceId: string): void {
-    const device = getRecord(this.context.document.data, 'devices', deviceId);
-    if (device.state === 'removing') this.restoreState(device);
-    this.setState(deviceId, null);
+    const { node } = getRecord(this.context.document.data, 'devices', deviceId);
+    if (node.state === 'removing') this.restoreState(node);
+    this.setState(node.id, null);
   }
 
   /** Asks the removed device at `address`, if there is one, whether it still holds its keys. */
   probeAddress(address: number): void {
     const { document } = this.context;
     const device = document.findDeviceByAddress(address);
-    if (device && !document.data.devices.has(device.id)) void this.probeDevice(device);
+    if (device && !document.data.nodes.has(device.nodeId)) void this.probeDevice(device);
   }
 
   /** A light sends nothing by itself, so the devices that never confirmed their reset are asked. */
@@ -99,7 +104,7 @@ export class DeviceRemoval {
     const devices = this.listUnconfirmed().flatMap(
       ({ deviceId }) => document.data.removedDevices.get(deviceId) ?? [],
     );
-    for (const device of devices) this.probeAddress(device.unicastAddress);
+    for (const device of devices) this.probeAddress(device.node.unicastAddress);
     if (devices.length > 0) this.startProbeTimer();
   }
 
@@ -109,13 +114,13 @@ export class DeviceRemoval {
     for (const unsubscribe of this.subscriptions) unsubscribe();
   }
 
-  private setState(deviceId: string, state: 'resetting' | 'unconfirmed' | null): void {
-    runInAction(() => (state ? this.states.set(deviceId, state) : this.states.delete(deviceId)));
+  private setState(nodeId: string, state: 'resetting' | 'unconfirmed' | null): void {
+    runInAction(() => (state ? this.states.set(nodeId, state) : this.states.delete(nodeId)));
   }
 
-  private restoreState({ id, state, composition }: Device): void {
+  private restoreState({ id, state, composition }: NodeRecord): void {
     const isActive = state === 'active' || (state === 'removing' && composition !== null);
-    this.context.document.commit([updateDevice(id, { state: isActive ? 'active' : 'failed' })]);
+    this.context.document.commit([updateNode(id, { state: isActive ? 'active' : 'failed' })]);
   }
 
   private listUnconfirmed(): z.infer<typeof unconfirmedSchema> {
@@ -134,13 +139,13 @@ export class DeviceRemoval {
     const { transport, logger } = this.context;
     if (this.probedIds.has(device.id)) return;
     this.probedIds.add(device.id);
-    const dst = device.unicastAddress;
+    const dst = device.node.unicastAddress;
     try {
       await transport.request(createPingRequest(device), {
         priority: 'background',
         signal: this.abortController.signal,
       });
-      this.restoreDevice(device);
+      this.restoreNode(device.node);
     } catch (error) {
       logger.info('Removed device was not re-added', { address: dst, error: String(error) });
     } finally {
@@ -148,22 +153,21 @@ export class DeviceRemoval {
     }
   }
 
-  private restoreDevice(device: Device): void {
+  private restoreNode(node: NodeRecord): void {
     const { document, logger } = this.context;
-    if (!document.data.removedDevices.has(device.id) || device.hasAddressConflict) return;
-    const groupIds = device.groupIds.filter((groupId) => document.data.groups.has(groupId));
-    const state = device.composition === null ? 'failed' : 'active';
-    const bindings = this.listUnconfirmed().find(
-      ({ deviceId }) => deviceId === device.id,
-    )?.bindings;
-    document.commit([
-      { type: 'put', collection: 'devices', record: { ...device, groupIds, state } },
-      ...(bindings ?? []).map(
-        (record) => ({ type: 'put', collection: 'bindings', record }) as const,
-      ),
-    ]);
-    logger.info('Removed device still answers and was re-added', {
-      address: device.unicastAddress,
-    });
+    const { data } = document;
+    if (data.nodes.has(node.id) || node.hasAddressConflict) return;
+    const state = node.composition === null ? 'failed' : 'active';
+    const changes: ZoneChange[] = [
+      { type: 'put', collection: 'nodes', record: { ...node, state } },
+    ];
+    for (const device of data.removedDevices.values()) {
+      if (device.nodeId !== node.id || device.elementIndexes.length === 0) continue;
+      const groupIds = device.groupIds.filter((groupId) => data.groups.has(groupId));
+      changes.push({ type: 'put', collection: 'devices', record: { ...device, groupIds } });
+    }
+    const removal = this.listUnconfirmed().find(({ deviceId }) => deviceId === node.id);
+    document.commit([...changes, ...(removal?.bindings ?? []).map(putBinding)]);
+    logger.info('Removed node still answers and was re-added', { address: node.unicastAddress });
   }
 }

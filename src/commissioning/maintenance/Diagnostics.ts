@@ -78,8 +78,8 @@ export class Diagnostics {
   listFindings(deviceId: string): Finding[] {
     const device = this.context.document.data.devices.get(deviceId);
     if (!device) return [];
-    if (device.hasAddressConflict) return [{ kind: 'addressConflict' }];
-    if (device.state === 'failed') return [{ kind: 'addFailed' }];
+    if (device.node.hasAddressConflict) return [{ kind: 'addressConflict' }];
+    if (device.node.state === 'failed') return [{ kind: 'addFailed' }];
     const { cause, differences } = this.sync.getDeviceState(deviceId);
     // A status is loaded on first use, and loading every device's would delay opening the zone.
     const hasBattery = hasModel(device, ModelId.batteryServer);
@@ -117,7 +117,7 @@ export class Diagnostics {
     const { signal } = abortController;
     const devices = (deviceIds ?? [...document.data.devices.keys()])
       .flatMap((deviceId) => document.data.devices.get(deviceId) ?? [])
-      .filter((device) => device.state === 'active');
+      .filter((device) => device.node.state === 'active');
 
     const unprovisionedUuids = new Set<string>();
     const stopScan = transport.startScan((result) => {
@@ -128,7 +128,7 @@ export class Diagnostics {
         this.contactDevice(device, { signal }),
       );
       const readable = devices.filter(
-        ({ id, isManaged }) => isManaged && !this.results.get(id)?.noResponse,
+        ({ id, node }) => node.isManaged && !this.results.get(id)?.noResponse,
       );
       await this.runStage('readingSettings', readable, signal, unprovisionedUuids, ({ id }) =>
         this.sync.readBack(id, signal),
@@ -212,7 +212,7 @@ export class Diagnostics {
         if (this.context.document.data.devices.has(device.id)) await checkDevice(device);
       } catch (error) {
         if (!hasMeshErrorCode(error, 'timeout')) throw error;
-        this.recordNoResponse(device, unprovisionedUuids.has(device.macOrUuid));
+        this.recordNoResponse(device, unprovisionedUuids.has(device.node.macOrUuid));
       }
       this.updateProgress({ checkedCount: this.progress.checkedCount + 1 });
     });

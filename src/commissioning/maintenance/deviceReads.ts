@@ -1,6 +1,6 @@
-import { findModelAddress, findVendorModelAddress } from '../../domain/capabilities';
+import { findModelAddress } from '../../domain/capabilities';
 import type { Device } from '../../domain/schemas';
-import { ModelId } from '../../mesh/models';
+import { ModelId, VENDOR_MODEL_ID } from '../../mesh/models';
 import type { RequestOptions } from '../../mesh/transport';
 import type { ZoneContext } from '../zoneContext';
 
@@ -28,7 +28,7 @@ async function readBridgeInfo(
   device: Device,
   options?: RequestOptions,
 ): Promise<void> {
-  const dst = findVendorModelAddress(device);
+  const dst = findModelAddress(device, VENDOR_MODEL_ID);
   if (device.type !== 'bridge' || dst === undefined) return;
   const reply = await transport.request({ dst, opcode: 'BRIDGE_INFO_GET', params: {} }, options);
   statuses.update(device.id, { bridgeInfo: reply.params });
@@ -51,8 +51,8 @@ export async function readFaults(
   options?: RequestOptions,
 ): Promise<number[]> {
   const dst = findModelAddress(device, ModelId.healthServer);
-  if (dst === undefined || device.composition === null) return [];
-  const params = { companyId: device.composition.companyId };
+  if (dst === undefined || device.node.composition === null) return [];
+  const params = { companyId: device.node.composition.companyId };
   const reply = await transport.request({ dst, opcode: 'HEALTH_FAULT_GET', params }, options);
   return reply.params.faults.filter((code) => code !== 0);
 }

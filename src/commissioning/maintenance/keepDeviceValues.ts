@@ -1,6 +1,10 @@
 import { type SensorSettings, sensorSettingsSchema } from '../../domain/schemas';
 import type { SettingValue } from '../../domain/settingKeys';
-import { createLcPropertyKey, OCCUPANCY_MODE_KEY, TRIM_KEY } from '../planner/lightControl';
+import {
+  createLcPropertyKey,
+  OCCUPANCY_MODE_KEY,
+  TRIM_KEY,
+} from '../../domain/planning/lightControl';
 import type { SettingDifference } from '../sync/syncState';
 
 type ConvertValue = (value: SettingValue) => Partial<SensorSettings>;

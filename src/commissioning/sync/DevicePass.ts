@@ -4,7 +4,7 @@ import { hasMeshErrorCode, MeshError } from '../../mesh/errors';
 import { createPingRequest } from '../live/stateRequests';
 import { parseSettingKey } from '../../domain/settingKeys';
 import type { FlashChecks } from './FlashChecks';
-import type { DevicePlan } from '../planner/DevicePlan';
+import type { DevicePlan } from '../../domain/planning/DevicePlan';
 import { dependsOnProperties, type KindRegistry, needsBinding } from './KindRegistry';
 import { canConfirmByReading, isChangedSinceExport } from './mergedSettings';
 import { readDifference } from './readBack';

@@ -2,7 +2,7 @@ import { compareShallow } from 'mobx';
 
 import type { Device } from '../../domain/schemas';
 import type { RequestOptions } from '../../mesh/transport';
-import { DevicePlan } from '../planner/DevicePlan';
+import { DevicePlan } from '../../domain/planning/DevicePlan';
 import type { ZoneContext } from '../zoneContext';
 import { DevicePass, type DeviceSyncCache } from './DevicePass';
 import type { FlashChecks } from './FlashChecks';

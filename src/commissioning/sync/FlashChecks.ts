@@ -91,6 +91,6 @@ export class FlashChecks {
 
   private isInZone(deviceId: string): boolean {
     const device = this.context.document.data.devices.get(deviceId);
-    return device !== undefined && device.state !== 'removing';
+    return device !== undefined && device.node.state !== 'removing';
   }
 }

@@ -6,8 +6,7 @@ import { getRecord } from '../../domain/selectors';
 import { hasMeshErrorCode } from '../../mesh/errors';
 import { waitFor } from '../../runtime/clock';
 import type { Unsubscribe } from '../../runtime/Emitter';
-import { checkListCapacities } from '../planner/capacity';
-import type { DevicePlan } from '../planner/DevicePlan';
+import type { DevicePlan } from '../../domain/planning/DevicePlan';
 import type { ZoneContext } from '../zoneContext';
 import { DeviceSyncer, type SyncerDependencies } from './DeviceSyncer';
 import { findFailureCause } from './failureCause';
@@ -25,7 +24,7 @@ const INTERRUPTED_PASS_DELAY_MS = 1000;
 export const LAST_SYNCED_KEY = 'lastSyncedAt';
 
 export function isSyncable(device: Device | undefined): device is Device {
-  return device?.state === 'active' && device.isManaged;
+  return device?.node.state === 'active' && device.node.isManaged;
 }
 
 /**
@@ -46,7 +45,7 @@ export class SyncEngine {
     private readonly context: ZoneContext,
     extensions: readonly SyncExtension[] = [],
   ) {
-    const { document, statuses, transport, clock } = context;
+    const { document, transport, clock } = context;
     const refreshLater = (deviceId: string): void => this.refreshQueue.add(deviceId);
     this.dependencies = {
       context,
@@ -73,11 +72,9 @@ export class SyncEngine {
         this.scheduler.isRunning(deviceId) || (this.canSend && this.scheduler.isQueued(deviceId)),
     });
     this.subscriptions = [
-      document.addValidator((before, after, changes) =>
-        checkListCapacities(before, after, changes, (id) => statuses.get(id).subscriptionCapacity),
-      ),
-      document.onChange(({ origin, changed }) => {
+      document.onChange(({ origin, changed, hasZoneChanged }) => {
         if (origin === 'import') this.handleMerge();
+        else if (hasZoneChanged) this.replanAll();
         this.dependencies.plans.noteChanges(changed);
         this.refreshQueue.scheduleBatch();
       }),
@@ -285,7 +282,7 @@ export class SyncEngine {
     const { index } = this.dependencies.plans.update();
     const cause = findFailureCause(this.context, index, device, error);
     this.scheduler.recordFailure(device.id, cause);
-    const fields = { address: device.unicastAddress, cause, error: String(error) };
+    const fields = { address: device.node.unicastAddress, cause, error: String(error) };
     this.context.logger.warn('Device sync failed', fields);
   }
 

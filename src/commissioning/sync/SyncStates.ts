@@ -74,8 +74,7 @@ export class SyncStates {
     if (compareStructural(this.states.get(deviceId), state)) return;
     const countName = state && classifyState(state);
     runInAction(() => {
-      if (state) this.states.set(deviceId, state);
-      else this.states.delete(deviceId);
+      this.states.set(deviceId, state);
       for (const [name, ids] of Object.entries(this.deviceIds)) {
         if (name === countName) ids.add(deviceId);
         else ids.delete(deviceId);

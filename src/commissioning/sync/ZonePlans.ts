@@ -1,25 +1,22 @@
 import { compareShallow } from 'mobx';
 
+import { getCollection, type Reference } from '../../domain/collections';
 import type { Device, SensorSettings } from '../../domain/schemas';
 import type { ZoneData } from '../../domain/zoneData';
-import type { DevicePlan } from '../planner/DevicePlan';
-import { planLcProperties } from '../planner/lightControl';
-import { planDeviceConfig } from '../planner/planDeviceConfig';
-import { createZoneIndex, findLightAutomation, type ZoneIndex } from '../planner/zoneIndex';
+import type { DevicePlan } from '../../domain/planning/DevicePlan';
+import { planLcProperties } from '../../domain/planning/lightControl';
+import { planDeviceConfig } from '../../domain/planning/planDeviceConfig';
+import {
+  createZoneIndex,
+  findLightAutomation,
+  type ZoneIndex,
+} from '../../domain/planning/zoneIndex';
 import type { SyncExtension } from './settingKind';
-
-interface ChangedRecord {
-  collection: string;
-  id: string;
-}
 
 interface Planner {
   index: ZoneIndex;
   planDevice(device: Device): DevicePlan;
 }
-
-/** Changes to these collections affect no device's plan. */
-const UNPLANNED_COLLECTIONS = ['zone', 'installations', 'walkTests'];
 
 function createPlanner(data: ZoneData, extensions: readonly SyncExtension[]): Planner {
   const index = createZoneIndex(data);
@@ -28,7 +25,7 @@ function createPlanner(data: ZoneData, extensions: readonly SyncExtension[]): Pl
     index,
     planDevice: (device) => {
       const plan = planDeviceConfig(index, device);
-      if (device.composition !== null) for (const extend of extenders) extend(device, plan);
+      if (device.node.composition !== null) for (const extend of extenders) extend(device, plan);
       return plan;
     },
   };
@@ -37,7 +34,7 @@ function createPlanner(data: ZoneData, extensions: readonly SyncExtension[]): Pl
 /** The plans of a zone's devices. Each is computed when needed, and kept until a change affects it. */
 export class ZonePlans {
   private planner: Planner | undefined;
-  private changedRecords: ChangedRecord[] = [];
+  private changedRecords: Reference[] = [];
   private readonly plans = new Map<string, DevicePlan>();
   private readonly overrides = new Map<string, Partial<SensorSettings>>();
 
@@ -53,9 +50,10 @@ export class ZonePlans {
   }
 
   /** Takes constant time per record, so that saving an edit stays fast. */
-  noteChanges(records: readonly ChangedRecord[]): void {
+  noteChanges(records: readonly Reference[]): void {
     for (const record of records) {
-      if (!UNPLANNED_COLLECTIONS.includes(record.collection)) this.changedRecords.push(record);
+      if (getCollection(record.collection).affectedPlans !== 'none')
+        this.changedRecords.push(record);
     }
   }
 
@@ -82,7 +80,9 @@ export class ZonePlans {
     const records = this.changedRecords;
     this.changedRecords = [];
     this.planner = createPlanner(this.getData(), this.extensions);
-    for (const deviceId of listAffectedDevices(previous?.index, this.planner.index, records)) {
+    const { index } = this.planner;
+    for (const deviceId of listAffectedIds(previous?.index, index, records)) {
+      if (!index.data.devices.has(deviceId) && !index.data.removedDevices.has(deviceId)) continue;
       this.plans.delete(deviceId);
       this.onOutdated(deviceId);
     }
@@ -104,32 +104,24 @@ export class ZonePlans {
   }
 }
 
-function listAffectedDevices(
+/** The IDs of the devices whose plans `records` may change, among those of other records. */
+function listAffectedIds(
   previous: ZoneIndex | undefined,
   current: ZoneIndex,
-  records: ChangedRecord[],
-): Set<string> {
-  const deviceIds = new Set<string>();
-  const groupIds = new Set<string>();
-  let affectsEveryDevice = false;
-  for (const { collection, id } of records) {
-    if (collection === 'devices') deviceIds.add(id);
-    else if (collection === 'groups') groupIds.add(id);
-    else affectsEveryDevice = true;
+  records: Reference[],
+): string[] {
+  const devices = [...current.data.devices.values()];
+  const changedIds = new Set(records.map(({ id }) => id));
+  if (records.some(({ collection }) => getCollection(collection).affectedPlans === 'all')) {
+    return [...changedIds, ...devices.map(({ id }) => id)];
   }
   for (const [groupId, sensors] of current.sensorsByGroup) {
-    if (!compareShallow(sensors, previous?.sensorsByGroup.get(groupId))) groupIds.add(groupId);
+    if (!compareShallow(sensors, previous?.sensorsByGroup.get(groupId))) changedIds.add(groupId);
   }
-
-  for (const groupId of groupIds) {
-    const members = current.membersByGroup.get(groupId) ?? previous?.membersByGroup.get(groupId);
-    for (const member of members ?? []) deviceIds.add(member.id);
-  }
-  for (const targetId of [...groupIds, ...deviceIds]) {
-    for (const binding of current.bindingsByTarget.get(targetId) ?? []) {
-      deviceIds.add(binding.switchDeviceId);
-    }
-  }
-  if (affectsEveryDevice) for (const id of current.data.devices.keys()) deviceIds.add(id);
-  return deviceIds;
+  const members = devices.filter(
+    ({ nodeId, groupIds }) => changedIds.has(nodeId) || groupIds.some((id) => changedIds.has(id)),
+  );
+  const targetIds = [...changedIds, ...members.map(({ id }) => id)];
+  const bindings = targetIds.flatMap((id) => current.bindingsByTarget.get(id) ?? []);
+  return [...targetIds, ...bindings.map(({ switchDeviceId }) => switchDeviceId)];
 }

@@ -16,12 +16,12 @@ const appKey: SettingKind = {
   async write({ context, device, request }, { key }) {
     const { netKeyIndex, appKeyIndex, appKey } = context.document.data.zone;
     const params = { netKeyIndex, appKeyIndex, appKey };
-    const dst = device.unicastAddress;
+    const dst = device.node.unicastAddress;
     assertSuccess(key, await request({ dst, opcode: 'CONFIG_APP_KEY_ADD', params }));
   },
   async read({ context, device, request }) {
     const { netKeyIndex, appKeyIndex } = context.document.data.zone;
-    const dst = device.unicastAddress;
+    const dst = device.node.unicastAddress;
     const reply = await request({ dst, opcode: 'CONFIG_APP_KEY_GET', params: { netKeyIndex } });
     return reply.params.appKeyIndexes.includes(appKeyIndex);
   },
@@ -32,12 +32,12 @@ const defaultTtl: SettingKind = {
   phase: 'reach',
   async write({ device, request }, { key, value }) {
     const params = { ttl: Number(value) };
-    const dst = device.unicastAddress;
+    const dst = device.node.unicastAddress;
     const reply = await request({ dst, opcode: 'CONFIG_DEFAULT_TTL_SET', params });
     assertValue(key, value, reply.params.ttl);
   },
   async read({ device, request }) {
-    const dst = device.unicastAddress;
+    const dst = device.node.unicastAddress;
     return (await request({ dst, opcode: 'CONFIG_DEFAULT_TTL_GET', params: {} })).params.ttl;
   },
 };
@@ -54,7 +54,7 @@ const feature: SettingKind = {
   name: 'feature',
   phase: 'reach',
   async write({ device, request }, { key, args, value }) {
-    const dst = device.unicastAddress;
+    const dst = device.node.unicastAddress;
     const opcode = FEATURE_OPCODES[args[0] as Feature].set;
     const isEnabled = value === true;
     // Where every luminaire relays, neighbours already repeat each message, so a relay sends it once.
@@ -66,7 +66,8 @@ const feature: SettingKind = {
   },
   async read({ device, request }, { args }) {
     const opcode = FEATURE_OPCODES[args[0] as Feature].get;
-    return (await request({ dst: device.unicastAddress, opcode, params: {} })).params.isEnabled;
+    return (await request({ dst: device.node.unicastAddress, opcode, params: {} })).params
+      .isEnabled;
   },
 };
 
@@ -76,18 +77,18 @@ const binding: SettingKind = {
   phase: 'binding',
   async write({ context, device, request }, { key, args }) {
     const params = { ...parseModel(args), appKeyIndex: context.document.data.zone.appKeyIndex };
-    const dst = device.unicastAddress;
+    const dst = device.node.unicastAddress;
     assertSuccess(key, await request({ dst, opcode: 'CONFIG_MODEL_APP_BIND', params }));
   },
   async read({ context, device, request }, { args }) {
-    const dst = device.unicastAddress;
+    const dst = device.node.unicastAddress;
     const reply = await request({ dst, opcode: 'CONFIG_MODEL_APP_GET', params: parseModel(args) });
     return reply.params.appKeyIndexes.includes(context.document.data.zone.appKeyIndex);
   },
 };
 
 async function readSubscriptions(link: DeviceLink, args: string[]): Promise<number[]> {
-  const dst = link.device.unicastAddress;
+  const dst = link.device.node.unicastAddress;
   const params = parseModel(args);
   return (await link.request({ dst, opcode: 'CONFIG_SUBSCRIPTION_GET', params })).params.addresses;
 }
@@ -98,7 +99,7 @@ const subscription: SettingKind = {
   undoneValue: false,
   async write(link, { key, args }) {
     const params = { ...parseModel(args), address: Number(args[2]) };
-    const dst = link.device.unicastAddress;
+    const dst = link.device.node.unicastAddress;
     const reply = await link.request({ dst, opcode: 'CONFIG_SUBSCRIPTION_ADD', params });
     if (reply.params.status === ConfigStatus.insufficientResources) {
       const subscriptionCapacity = (await readSubscriptions(link, args)).length;
@@ -112,7 +113,7 @@ const subscription: SettingKind = {
   },
   async undo({ device, request }, { key, args }) {
     const params = { ...parseModel(args), address: Number(args[2]) };
-    const dst = device.unicastAddress;
+    const dst = device.node.unicastAddress;
     assertSuccess(key, await request({ dst, opcode: 'CONFIG_SUBSCRIPTION_DELETE', params }));
   },
   /** Related models share one list, so deleting an address from one may delete it from the others. */
@@ -141,7 +142,7 @@ async function setPublication(
     retransmitCount: periodS === 0 ? 1 : 0,
     retransmitIntervalMs: 50,
   };
-  const dst = device.unicastAddress;
+  const dst = device.node.unicastAddress;
   const reply = await request({ dst, opcode: 'CONFIG_PUBLICATION_SET', params });
   assertSuccess(key, reply);
   assertValue(key, address, reply.params.publishAddress);
@@ -153,7 +154,7 @@ const publication: SettingKind = {
   undoneValue: formatPublication(UNASSIGNED_ADDRESS, 0),
   write: (link, setting) => setPublication(link, setting, parsePublication(setting.value)),
   async read({ device, request }, { args }) {
-    const dst = device.unicastAddress;
+    const dst = device.node.unicastAddress;
     const params = parseModel(args);
     const reply = await request({ dst, opcode: 'CONFIG_PUBLICATION_GET', params });
     return formatPublication(reply.params.publishAddress, reply.params.periodMs / 1000);

@@ -2,8 +2,8 @@ import { isBatteryPowered } from '../../domain/capabilities';
 import type { Device } from '../../domain/schemas';
 import { MeshError } from '../../mesh/errors';
 import { DEFAULT_REQUEST_TIMEOUT_MS } from '../../mesh/transport';
-import { createSourceCounter } from '../planner/capacity';
-import type { ZoneIndex } from '../planner/zoneIndex';
+import { createSourceCounter } from '../../domain/planning/capacity';
+import type { ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { ZoneContext } from '../zoneContext';
 import { SubscriptionListFullError } from './confirmation';
 import type { SyncFailureCause } from './syncState';
@@ -19,8 +19,8 @@ export function findNoResponseCause(
   index: ZoneIndex,
   device: Device,
 ): 'notResponding' | 'replayListFull' {
-  if (device.composition === null || isBatteryPowered(device)) return 'notResponding';
-  const { replayListSize } = device.composition;
+  if (device.node.composition === null || isBatteryPowered(device)) return 'notResponding';
+  const { replayListSize } = device.node.composition;
   const phoneSourceCount = [...index.data.installations.values()].reduce(
     (count, installation) => count + installation.sourceAddresses.length,
     0,

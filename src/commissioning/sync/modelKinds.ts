@@ -1,15 +1,15 @@
-import { findVendorModelAddress, getModelAddress } from '../../domain/capabilities';
+import { findModelAddress, getModelAddress } from '../../domain/capabilities';
 import type { Device } from '../../domain/schemas';
 import type { ButtonAction, LcProperty } from '../../mesh/messageParams';
-import { ModelId } from '../../mesh/models';
-import { formatButtonAction } from '../planner/buttons';
-import { LC_MODE_KEY, OCCUPANCY_MODE_KEY, TRIM_KEY } from '../planner/lightControl';
+import { ModelId, VENDOR_MODEL_ID } from '../../mesh/models';
+import { formatButtonAction } from '../../domain/planning/buttons';
+import { LC_MODE_KEY, OCCUPANCY_MODE_KEY, TRIM_KEY } from '../../domain/planning/lightControl';
 import { assertSuccess, assertValue } from './confirmation';
 import type { DeviceLink, Setting, SettingKind } from './settingKind';
 import { writeLcProperty } from './writeLcProperty';
 
 function getVendorModelAddress(device: Device): number {
-  const address = findVendorModelAddress(device);
+  const address = findModelAddress(device, VENDOR_MODEL_ID);
   if (address === undefined) throw new Error(`Device ${device.id} lacks the vendor model`);
   return address;
 }

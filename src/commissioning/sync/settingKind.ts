@@ -1,8 +1,8 @@
 import type { Device } from '../../domain/schemas';
 import type { MeshTransport } from '../../mesh/transport';
 import type { SettingValue } from '../../domain/settingKeys';
-import type { DevicePlan } from '../planner/DevicePlan';
-import type { ZoneIndex } from '../planner/zoneIndex';
+import type { DevicePlan } from '../../domain/planning/DevicePlan';
+import type { ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { ZoneContext } from '../zoneContext';
 
 /** Settings are written in this order. Settings that are no longer planned are undone first, in reverse. */

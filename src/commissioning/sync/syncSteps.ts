@@ -1,7 +1,7 @@
 import type { DeviceStatus } from '../../domain/schemas';
 import type { DeviceStatuses } from '../../storage/DeviceStatuses';
 import type { SettingValue } from '../../domain/settingKeys';
-import type { DevicePlan } from '../planner/DevicePlan';
+import type { DevicePlan } from '../../domain/planning/DevicePlan';
 import { getPhaseIndex, type KindRegistry } from './KindRegistry';
 import type { SettingKind } from './settingKind';
 

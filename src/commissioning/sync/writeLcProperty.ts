@@ -1,7 +1,7 @@
 import { getModelAddress } from '../../domain/capabilities';
 import type { LcProperty } from '../../mesh/messageParams';
 import { ModelId } from '../../mesh/models';
-import { createLcPropertyKey } from '../planner/lightControl';
+import { createLcPropertyKey } from '../../domain/planning/lightControl';
 import { assertValue } from './confirmation';
 import type { DeviceLink } from './settingKind';
 

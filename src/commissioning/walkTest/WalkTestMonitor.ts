@@ -81,7 +81,7 @@ function listMotionRequests(device: Device): RequestMessage[] {
   return device.sensors
     .filter(({ kind }) => kind === 'motion')
     .map(({ elementIndex }) => ({
-      dst: device.unicastAddress + elementIndex,
+      dst: device.node.unicastAddress + elementIndex,
       opcode: 'SENSOR_GET',
       params: {},
     }));

@@ -1,11 +1,9 @@
-import { deleteBindings } from '../bindingEdits';
 import { RuleError } from '../errors';
 import { parseName } from '../names';
+import { deleteRecord } from '../references';
 import type { Scene } from '../schemas';
 import { getRecord } from '../selectors';
-import { getTargetUsage } from '../targetUsage';
 import type { ZoneChange, ZoneData } from '../zoneData';
-import { deleteTimer } from './timerEdits';
 
 export type SceneEntry = Scene['entries'][number];
 export type SceneDraft = Pick<Scene, 'name' | 'entries'>;
@@ -39,12 +37,7 @@ export function setDefaultScene(data: ZoneData, sceneId: string): ZoneChange[] {
 
 /** Deletes the scene with its timers and bindings. The oldest remaining scene inherits the default. */
 export function deleteScene(data: ZoneData, sceneId: string): ZoneChange[] {
-  const { timers, bindings } = getTargetUsage(data, sceneId);
-  const changes: ZoneChange[] = [
-    ...timers.flatMap((timer) => deleteTimer(timer.id)),
-    ...deleteBindings(bindings),
-    { type: 'delete', collection: 'scenes', id: sceneId },
-  ];
+  const changes = deleteRecord(data, 'scenes', sceneId);
   if (findDefaultScene(data)?.id !== sceneId) return changes;
   const successor = listScenes(data).find((scene) => scene.id !== sceneId);
   return [...changes, updateDefaultScene(successor?.id ?? null)];

@@ -1,3 +1,4 @@
+import { getTarget } from '../collections';
 import { RuleError } from '../errors';
 import type { Timer } from '../schemas';
 import { getRecord } from '../selectors';
@@ -5,18 +6,11 @@ import type { ZoneChange, ZoneData } from '../zoneData';
 
 export type TimerDraft = Omit<Timer, 'id'>;
 
-const TARGET_COLLECTIONS = { group: 'groups', scene: 'scenes' } as const;
-
 /** In order of their time of day. */
 export function listTimers(data: ZoneData): Timer[] {
   return [...data.timers.values()].sort(
     (first, second) => first.time.localeCompare(second.time) || first.id.localeCompare(second.id),
   );
-}
-
-/** Returns undefined when the target has been removed. */
-export function findTimerTargetName(data: ZoneData, timer: TimerDraft): string | undefined {
-  return data[TARGET_COLLECTIONS[timer.targetType]].get(timer.targetId)?.name;
 }
 
 export function listTimerGroupIds(data: ZoneData, timer: TimerDraft): string[] {
@@ -42,7 +36,7 @@ export function deleteTimer(timerId: string): ZoneChange[] {
 }
 
 function parseTimerDraft(data: ZoneData, draft: TimerDraft): TimerDraft {
-  getRecord(data, TARGET_COLLECTIONS[draft.targetType], draft.targetId);
+  getRecord(data, getTarget(draft).collection, draft.targetId);
   if (draft.weekdays === 0) throw new RuleError({ code: 'timerWithoutWeekdays' });
   if ((draft.action === 'recall') !== (draft.targetType === 'scene')) {
     throw new RangeError(`action=${draft.action} is invalid for targetType=${draft.targetType}`);

@@ -53,7 +53,7 @@ function listFindings(data: ZoneData, room: Room, facts: DeviceFacts): Finding[]
       : 'The group has no lights.';
     return [{ ...notChecked, reason, fix: null }];
   }
-  if (room.lights.every((light) => !light.isManaged && !light.hasAddressConflict)) {
+  if (room.lights.every((light) => !light.node.isManaged && !light.node.hasAddressConflict)) {
     const reason = 'Another app set up these lights. Take them over on the Devices tab first.';
     return [{ ...notChecked, reason, fix: null }];
   }

@@ -1,15 +1,13 @@
-import { mapInSteps, type Steps } from '../../runtime/steps';
+import { type CollectionName, getCollection } from '../collections';
+import { getRecordName } from '../references';
 import { listChangedFields } from '../stamps';
-import type { AnyRecord, CollectionName } from '../zoneData';
-import { listRecords, type ZonePatch, type ZoneState } from '../zoneState';
+import { listRecords, type StampedRecord, type ZoneState } from '../zoneState';
 
-const BATCH_SIZE = 200;
 const EDITABLE_ZONE_FIELDS = ['name', 'defaultSceneId', 'energyCode'];
 
 export interface MergeItem {
-  kind: Exclude<CollectionName, 'installations'> | 'zone';
+  kind: CollectionName | 'zone';
   id: string;
-  /** A timer's time; the switch of a binding; the group of a circadian profile or walk test. */
   name: string;
   /** The fields that change; empty for an added or removed record. */
   fields: string[];
@@ -18,11 +16,7 @@ export interface MergeItem {
 export type MergeChanges = Record<'added' | 'changed' | 'removed', MergeItem[]>;
 
 /** Lists what the user will see change. */
-export function* describeChanges(
-  local: ZoneState,
-  merged: ZoneState,
-  patch: ZonePatch,
-): Steps<MergeChanges> {
+export function describeChanges(local: ZoneState, merged: ZoneState): MergeChanges {
   const changes: MergeChanges = { added: [], changed: [], removed: [] };
   const zone = merged.zone.record;
   const zoneFields = listChangedFields(local.zone.record, zone).filter((field) =>
@@ -32,37 +26,28 @@ export function* describeChanges(
     changes.changed.push({ kind: 'zone', id: zone.id, name: zone.name, fields: zoneFields });
   }
 
-  yield* mapInSteps(
-    listRecords(patch),
-    ({ collection, stamped: { record, isDeleted } }) => {
-      if (collection === 'installations') return;
-      const before = local.records[collection].get(record.id);
-      const item = {
-        kind: collection,
-        id: record.id,
-        name: getRecordName(merged, record),
-        fields: [],
-      };
-      if (before === undefined || before.isDeleted) {
-        if (!isDeleted) changes.added.push(item);
-      } else if (isDeleted) {
-        changes.removed.push(item);
-      } else {
-        const fields = listChangedFields(before.record, record);
-        if (fields.length > 0) changes.changed.push({ ...item, fields });
-      }
-    },
-    BATCH_SIZE,
-  );
+  // A node and its primary device have one label and one ID, and so are one item.
+  const items = new Map<string, MergeItem & { change: keyof MergeChanges }>();
+  for (const { collection, stamped } of listRecords(merged)) {
+    const { label, getName } = getCollection(collection);
+    const { id } = stamped.record;
+    const difference = getName && compareRecords(local.records[collection].get(id), stamped);
+    if (!difference) continue;
+    const fields = [...(items.get(label + id)?.fields ?? []), ...difference.fields];
+    const name = getRecordName(merged, { collection, id });
+    items.set(label + id, { change: difference.change, kind: collection, id, name, fields });
+  }
+  for (const { change, ...item } of items.values()) changes[change].push(item);
   return changes;
 }
 
-export function getRecordName(state: ZoneState, record: AnyRecord): string {
-  if ('name' in record) return record.name;
-  if ('time' in record) return record.time;
-  const owner =
-    'switchDeviceId' in record
-      ? state.records.devices.get(record.switchDeviceId)
-      : state.records.groups.get(record.id);
-  return owner === undefined ? '' : getRecordName(state, owner.record);
+function compareRecords(
+  before: StampedRecord | undefined,
+  after: StampedRecord,
+): { change: keyof MergeChanges; fields: string[] } | null {
+  if (before === after) return null;
+  if (!before || before.isDeleted) return after.isDeleted ? null : { change: 'added', fields: [] };
+  if (after.isDeleted) return { change: 'removed', fields: [] };
+  const fields = listChangedFields(before.record, after.record);
+  return fields.length > 0 ? { change: 'changed', fields } : null;
 }

@@ -1,5 +1,5 @@
-import { mapInSteps, type Steps } from '../../runtime/steps';
-import { isListField, mergeLists } from '../listFields';
+import { type AnyCollection, COLLECTION_NAMES, getCollection } from '../collections';
+import { mergeLists } from '../listFields';
 import type { Zone } from '../schemas';
 import {
   getField,
@@ -9,24 +9,40 @@ import {
   type Stamp,
   type Stamped,
 } from '../stamps';
-import { COLLECTION_NAMES } from '../zoneData';
-import { copyState, type ZoneState } from '../zoneState';
+import {
+  copyState,
+  createEmptyState,
+  listRecords,
+  type ZonePatch,
+  type ZoneState,
+} from '../zoneState';
 
 /**
  * Merges two copies of a zone field by field; the later stamp wins. The result does not depend on
  * the order of merges. A record that the merge leaves as it is keeps its identity from `local`.
  */
-export function* mergeStates(local: ZoneState, remote: ZoneState): Steps<ZoneState> {
+export function mergeStates(local: ZoneState, remote: ZoneState): ZoneState {
   const merged = copyState(local);
   merged.zone = mergeZone(local.zone, remote.zone);
   for (const collection of COLLECTION_NAMES) {
     const records = merged.records[collection];
-    yield* mapInSteps(remote.records[collection], ([id, remoteRecord]) => {
-      const localRecord = records.get(id);
-      records.set(id, localRecord ? mergeRecord(localRecord, remoteRecord) : remoteRecord);
+    const { listFields } = getCollection(collection);
+    remote.records[collection].forEach((remoteRecord, id) => {
+      const own = records.get(id);
+      records.set(id, own ? mergeRecord(own, remoteRecord, listFields) : remoteRecord);
     });
   }
   return merged;
+}
+
+/** The records of `merged` that are not those of `local`. */
+export function extractPatch(local: ZoneState, merged: ZoneState): ZonePatch {
+  const patch = createEmptyState(merged.zone);
+  for (const { collection, stamped } of listRecords(merged)) {
+    const { id } = stamped.record;
+    if (stamped !== local.records[collection].get(id)) patch.records[collection].set(id, stamped);
+  }
+  return patch;
 }
 
 function mergeZone(local: Stamped<Zone>, remote: Stamped<Zone>): Stamped<Zone> {
@@ -43,6 +59,7 @@ function mergeZone(local: Stamped<Zone>, remote: Stamped<Zone>): Stamped<Zone> {
 function mergeRecord<Value extends object>(
   local: Stamped<Value>,
   remote: Stamped<Value>,
+  listFields: AnyCollection['listFields'] = {},
 ): Stamped<Value> {
   if (isSameValue(local, remote)) return local;
   const selectWinner = (field: string): Stamped<Value> =>
@@ -55,10 +72,12 @@ function mergeRecord<Value extends object>(
     const stamp = getFieldStamp(selectWinner(field).stamps, field);
     if (stamp > created) fields[field] = stamp;
   }
-  const mergeField = (field: string): unknown =>
-    isListField(field)
-      ? mergeLists(field, local, remote)
+  const mergeField = (field: string): unknown => {
+    const list = listFields[field];
+    return list
+      ? mergeLists(field, list, local, remote)
       : getField(selectWinner(field).record, field);
+  };
   const entries = listFieldNames(local.record, remote.record)
     .map((field) => [field, mergeField(field)])
     .filter(([, value]) => value !== undefined);

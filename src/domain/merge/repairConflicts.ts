@@ -1,12 +1,5 @@
 import type { RandomSource } from '../../runtime/random';
-import type { Steps } from '../../runtime/steps';
 import { allocateGroupAddresses, allocateSceneNumber, isSourceShared } from '../allocation';
-import {
-  deleteBindings,
-  listBindingsToTarget,
-  listSwitchBindings,
-  retargetBindings,
-} from '../bindingEdits';
 import {
   findGroupAddressCollisions,
   findGroupNameCollisions,
@@ -14,9 +7,9 @@ import {
   findUnicastCollisions,
   findUuidCollisions,
 } from '../collisions';
-import { updateDevice } from '../deviceEdits';
 import { updateGroup } from '../groupEdits';
 import { createUniqueName } from '../names';
+import { deleteReplacedNode, retargetNode, updateNode } from '../nodeEdits';
 import type { ZoneChange, ZoneData } from '../zoneData';
 import { applyPatch, type Author, createPatch, toZoneData, type ZoneState } from '../zoneState';
 
@@ -55,7 +48,7 @@ interface Repair {
 type FindRepair = (data: ZoneData, context: RepairContext) => Repair | null;
 
 /** Repairs `state` in place, as edits of this installation. */
-export function* repairConflicts(state: ZoneState, context: RepairContext): Steps<MergeConflict[]> {
+export function repairConflicts(state: ZoneState, context: RepairContext): MergeConflict[] {
   const conflicts: MergeConflict[] = [];
   let data = toZoneData(state);
   const finders = [
@@ -67,7 +60,6 @@ export function* repairConflicts(state: ZoneState, context: RepairContext): Step
   ];
   for (const findRepair of finders) {
     for (;;) {
-      yield;
       const repair = findRepair(data, context);
       const patch = repair && createPatch(state, repair.changes, context);
       if (!repair || !patch) break;
@@ -92,13 +84,8 @@ const repairSameDevices: FindRepair = (data) => {
       otherName: older.name,
     })),
     changes: [
-      ...pairs.flatMap(({ older, newer }) =>
-        retargetBindings(listBindingsToTarget(data, older.id), newer.id),
-      ),
-      ...pairs.flatMap(({ older }): ZoneChange[] => [
-        ...deleteBindings(listSwitchBindings(data, older)),
-        { type: 'delete', collection: 'devices', id: older.id },
-      ]),
+      ...pairs.flatMap(({ older, newer }) => retargetNode(data, older.nodeId, newer.nodeId)),
+      ...pairs.flatMap(({ older }) => deleteReplacedNode(data, older.nodeId)),
     ],
   };
 };
@@ -116,7 +103,7 @@ const repairUnicastAddresses: FindRepair = (data) => {
       otherName: older.name,
     })),
     changes: collisions.map(({ newer }) =>
-      updateDevice(newer.id, { hasAddressConflict: true, isManaged: false, state: 'failed' }),
+      updateNode(newer.nodeId, { hasAddressConflict: true, isManaged: false, state: 'failed' }),
     ),
   };
 };

@@ -39,6 +39,9 @@ const templateTimerSchema = timerSchema
   });
 
 /** Settings by group name. It holds no key, address or device, and no calibration. */
+/** The version of template files. Any new field raises it, and `DATA_FORMAT` too. */
+export const TEMPLATE_FORMAT = 1;
+
 export const templateSchema = z.object({
   id: zoneSchema.shape.id,
   name: nameSchema,

@@ -1,6 +1,11 @@
-import { detectDeviceType } from '../../domain/capabilities';
 import { coerceName } from '../../domain/names';
-import { type Device, type DeviceStatus, EMPTY_DEVICE_STATUS } from '../../domain/schemas';
+import { assignOutputs, createPrimaryDevice } from '../../domain/nodeEdits';
+import {
+  type Device,
+  type DeviceStatus,
+  EMPTY_DEVICE_STATUS,
+  type NodeRecord,
+} from '../../domain/schemas';
 import { createSettingKey, formatPublication } from '../../domain/settingKeys';
 import { type Composition, ModelId } from '../../mesh/models';
 import type { CdbGroup } from './cdbGroups';
@@ -14,8 +19,9 @@ const UNKNOWN_REPLAY_LIST_SIZE = 0x7fff;
 /** The models whose subscriptions this app plans, and so may remove once it manages the device. */
 const GROUP_MODEL_IDS: number[] = [ModelId.onOffServer, ModelId.lightnessServer, ModelId.ctlServer];
 
+/** The device's IDs, groups and creation time are placeholders until the zone is created. */
 export interface CdbDevice {
-  device: Omit<Device, 'id' | 'groupIds' | 'createdAt'>;
+  device: Device;
   groups: CdbGroup[];
   status: DeviceStatus;
 }
@@ -29,29 +35,31 @@ export function getElementCount(node: CdbNode): number {
   return Math.max(1, node.elements.length);
 }
 
-export function readCdbDevice(
-  node: CdbNode,
+/** One for each output of the node. */
+export function readCdbDevices(
+  cdbNode: CdbNode,
   deviceKey: string,
   appKeyIndex: number,
   groupsByAddress: Map<number, CdbGroup>,
-): CdbDevice {
-  const composition = readComposition(node);
-  const device = {
-    macOrUuid: node.UUID,
-    unicastAddress: node.unicastAddress,
-    elementCount: getElementCount(node),
+): CdbDevice[] {
+  const composition = readComposition(cdbNode);
+  const node: NodeRecord = {
+    id: cdbNode.UUID,
+    macOrUuid: cdbNode.UUID,
+    unicastAddress: cdbNode.unicastAddress,
+    elementCount: getElementCount(cdbNode),
     deviceKey,
     composition,
-    sensors: [],
-    type: composition === null ? 'fixture' : detectDeviceType(composition),
-    name: getNodeName(node),
     firmware: '',
     state: 'active',
-    switchMode: false,
-    disableMotion: false,
     isManaged: false,
-  } satisfies CdbDevice['device'];
-  return { device, ...readConfiguration(node, appKeyIndex, groupsByAddress) };
+  };
+  const name = getNodeName(cdbNode);
+  const primary = createPrimaryDevice(node, { type: 'fixture', name, groupIds: [], createdAt: 0 });
+  return (composition ? assignOutputs(composition, [primary]) : [primary]).map((record) => ({
+    device: { ...record, node },
+    ...readConfiguration(cdbNode, record.elementIndexes, appKeyIndex, groupsByAddress),
+  }));
 }
 
 function readComposition(node: CdbNode): Composition | null {
@@ -82,6 +90,7 @@ function readComposition(node: CdbNode): Composition | null {
 
 function readConfiguration(
   node: CdbNode,
+  elementIndexes: number[],
   appKeyIndex: number,
   groupsByAddress: Map<number, CdbGroup>,
 ): Omit<CdbDevice, 'device'> {
@@ -91,7 +100,8 @@ function readConfiguration(
   const foreignSettings: Record<string, string | boolean> = {};
   const groups = new Set<CdbGroup>();
 
-  node.elements.forEach(({ models }, index) => {
+  elementIndexes.forEach((index) => {
+    const models = node.elements[index]?.models ?? [];
     const elementAddress = node.unicastAddress + index;
     for (const { modelId: modelIdText, bind, subscribe, publish } of models) {
       const modelId = parseInt(modelIdText, 16);

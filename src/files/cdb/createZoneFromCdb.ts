@@ -1,5 +1,6 @@
 import { createEmptyInstallation } from '../../domain/allocation';
-import { type DeviceStatus, deviceSchema, groupSchema } from '../../domain/schemas';
+import { getDeviceId } from '../../domain/nodeEdits';
+import { deviceSchema, type DeviceStatus, groupSchema, nodeSchema } from '../../domain/schemas';
 import { DEFAULT_SENSOR_SETTINGS } from '../../domain/sensorBehaviour';
 import { createStamp, createStamped } from '../../domain/stamps';
 import { createEmptyState, createZone, type ZoneSnapshot } from '../../domain/zoneState';
@@ -40,10 +41,16 @@ export function* createZoneFromCdb(
   });
 
   const statuses = new Map<string, DeviceStatus>();
+  let nodeId = '';
   yield* mapInSteps(network.devices, ({ device, groups, status }) => {
-    const id = createUuid(random);
+    if (device.outputIndex === 0) {
+      nodeId = createUuid(random);
+      const node = nodeSchema.parse({ ...device.node, id: nodeId });
+      state.records.nodes.set(nodeId, createStamped(node, stamp));
+    }
+    const id = getDeviceId(nodeId, device.outputIndex);
     const ids = groups.flatMap((group) => groupIds.get(group.groupAddress) ?? []);
-    const record = deviceSchema.parse({ ...device, id, groupIds: ids, createdAt: timeMs });
+    const record = deviceSchema.parse({ ...device, id, nodeId, groupIds: ids, createdAt: timeMs });
     state.records.devices.set(id, createStamped(record, stamp));
     statuses.set(id, status);
   });

@@ -1,10 +1,11 @@
 import { listElementAddresses } from '../../domain/allocation';
 import { findModelAddress } from '../../domain/capabilities';
-import { type Device, EMPTY_DEVICE_STATUS, type Group } from '../../domain/schemas';
+import type { Device, Group } from '../../domain/schemas';
 import { createSettingKey } from '../../domain/settingKeys';
 import type { ZoneData } from '../../domain/zoneData';
 import { toZoneData, type ZoneSnapshot } from '../../domain/zoneState';
 import { ModelId } from '../../mesh/models';
+import { groupBy } from '../../runtime/groupBy';
 import { mapInSteps, type Steps } from '../../runtime/steps';
 import { encodeJson } from '../json';
 import { CHILD_GROUP_SUFFIXES } from './cdbSchema';
@@ -12,32 +13,32 @@ import { encodeCdbNode } from './encodeCdbNode';
 import { encodeProvisioners } from './encodeProvisioners';
 import { deriveUuid, formatHex } from './hex';
 
-const NODE_BATCH_SIZE = 25;
-
 /** Encodes the zone as a Mesh Configuration Database 1.0.1, in JSON. */
 export function* encodeCdb({ state, statuses }: ZoneSnapshot): Steps<Uint8Array> {
   const data = toZoneData(state);
   const { zone } = data;
   // The format has no way to describe two nodes at one address.
-  const devices = [...data.devices.values()].filter((device) => !device.hasAddressConflict);
-  const nodes = yield* mapInSteps(
-    devices,
-    (device) => encodeCdbNode(zone, device, statuses.get(device.id) ?? EMPTY_DEVICE_STATUS),
-    NODE_BATCH_SIZE,
-  );
-  const scenes = yield* mapInSteps(
-    data.scenes.values(),
-    ({ name, sceneNumber }) => {
-      const key = createSettingKey('scene', sceneNumber);
-      const addresses = devices
-        .filter((device) => statuses.get(device.id)?.confirmed[key])
-        .map((device) =>
-          formatHex(findModelAddress(device, ModelId.sceneServer) ?? device.unicastAddress),
-        );
-      return { name, number: formatHex(sceneNumber), addresses };
-    },
-    5,
-  );
+  const devices = [...data.devices.values()].filter(({ node }) => !node.hasAddressConflict);
+  const devicesByNode = groupBy(devices, ({ nodeId }) => nodeId);
+  const encodeNode = (primary: Device): object => {
+    const nodeDevices = devicesByNode.get(primary.nodeId) ?? [];
+    return encodeCdbNode(
+      zone,
+      primary,
+      nodeDevices.flatMap(({ id }) => statuses.get(id) ?? []),
+    );
+  };
+  const primaryDevices = devices.filter(({ outputIndex }) => outputIndex === 0);
+  const nodes = yield* mapInSteps(primaryDevices, encodeNode, { from: 0, to: 1 });
+  const scenes = yield* mapInSteps([...data.scenes.values()], ({ name, sceneNumber }) => {
+    const key = createSettingKey('scene', sceneNumber);
+    const addresses = devices
+      .filter((device) => statuses.get(device.id)?.confirmed[key])
+      .map((device) =>
+        formatHex(findModelAddress(device, ModelId.sceneServer) ?? device.node.unicastAddress),
+      );
+    return { name, number: formatHex(sceneNumber), addresses };
+  });
 
   const { provisioners, provisionerNodes } = encodeProvisioners(data);
 
@@ -89,8 +90,9 @@ function encodeGroup(group: Group): object[] {
 
 /** Other nodes still hold the sequence numbers of removed devices, so their addresses stay unused. */
 function encodeExclusions(data: ZoneData, devices: Device[]): object[] {
-  const addresses = new Set([...data.removedDevices.values()].flatMap(listElementAddresses));
-  for (const address of devices.flatMap(listElementAddresses)) addresses.delete(address);
+  const listAddresses = ({ node }: Device): number[] => listElementAddresses(node);
+  const addresses = new Set([...data.removedDevices.values()].flatMap(listAddresses));
+  for (const address of devices.flatMap(listAddresses)) addresses.delete(address);
   if (addresses.size === 0) return [];
   return [
     { ivIndex: data.zone.ivIndex, addresses: [...addresses].map((address) => formatHex(address)) },

@@ -16,9 +16,16 @@ const VENDOR_MODEL_ID_DIGITS = 8;
 type Settings = Record<string, SettingValue | null>;
 
 /** Describes the device as it has confirmed itself to be, not as the zone plans it. */
-export function encodeCdbNode(zone: Zone, device: Device, status: DeviceStatus): object {
-  const settings: Settings = { ...status.foreignSettings, ...status.confirmed };
-  const { composition } = device;
+export function encodeCdbNode(
+  zone: Zone,
+  { name, node }: Device,
+  statuses: DeviceStatus[],
+): object {
+  const settings: Settings = Object.assign(
+    {},
+    ...statuses.flatMap((s) => [s.foreignSettings, s.confirmed]),
+  );
+  const { composition } = node;
   const subscriptions = indexSubscriptions(settings);
 
   const encodeModel = (elementAddress: number, modelId: number, digitCount?: number): object => {
@@ -33,9 +40,9 @@ export function encodeCdbNode(zone: Zone, device: Device, status: DeviceStatus):
       publish: publication ? encodePublication(publication, zone.appKeyIndex) : undefined,
     };
   };
-  const elements = Array.from({ length: device.elementCount }, (_, index) => {
+  const elements = Array.from({ length: node.elementCount }, (_, index) => {
     const { sigModelIds = [], vendorModelIds = [] } = composition?.elements[index] ?? {};
-    const address = device.unicastAddress + index;
+    const address = node.unicastAddress + index;
     const models = [
       ...sigModelIds.map((modelId) => encodeModel(address, modelId)),
       ...vendorModelIds.map((modelId) => encodeModel(address, modelId, VENDOR_MODEL_ID_DIGITS)),
@@ -44,12 +51,12 @@ export function encodeCdbNode(zone: Zone, device: Device, status: DeviceStatus):
   });
 
   return {
-    UUID: formatUuid(device.macOrUuid),
-    name: device.name,
-    unicastAddress: formatHex(device.unicastAddress),
-    deviceKey: device.deviceKey.toUpperCase(),
+    UUID: formatUuid(node.macOrUuid),
+    name,
+    unicastAddress: formatHex(node.unicastAddress),
+    deviceKey: node.deviceKey.toUpperCase(),
     security: 'insecure',
-    configComplete: device.state === 'active',
+    configComplete: node.state === 'active',
     excluded: false,
     ...(composition && {
       cid: formatHex(composition.companyId),

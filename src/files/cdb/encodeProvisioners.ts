@@ -6,6 +6,7 @@ import {
 } from '../../domain/allocation';
 import { createSingleBlock, mergeBlocks } from '../../domain/blocks';
 import type { Block, Zone } from '../../domain/schemas';
+import { listKnownNodes } from '../../domain/selectors';
 import type { ZoneData } from '../../domain/zoneData';
 import { ModelId } from '../../mesh/models';
 import { deriveHex, deriveUuid, formatHex } from './hex';
@@ -29,7 +30,7 @@ export function encodeProvisioners(data: ZoneData): {
   const installations = [...data.installations.values()];
   const unicastBlocks = mergeBlocks([
     ...installations.flatMap((installation) => installation.unicastBlocks),
-    ...[...data.devices.values(), ...data.removedDevices.values()].map(getAddressBlock),
+    ...listKnownNodes(data).map(getAddressBlock),
     ...installations.flatMap((installation) => installation.sourceAddresses.map(createSingleBlock)),
   ]);
   const groupBlocks = mergeBlocks([

@@ -6,11 +6,10 @@ import { ModelId } from '../../mesh/models';
 import { mapInSteps, type Steps } from '../../runtime/steps';
 import { ImportError, parseValue } from '../ImportError';
 import { assertDeviceCount } from '../limits';
-import { type CdbDevice, getElementCount, getNodeName, readCdbDevice } from './cdbDevices';
+import { type CdbDevice, getElementCount, getNodeName, readCdbDevices } from './cdbDevices';
 import { type CdbGroup, isGroupAddress, readCdbGroups } from './cdbGroups';
 import { type Cdb, type CdbNode, cdbNodeSchema, cdbSchema } from './cdbSchema';
 
-const NODE_BATCH_SIZE = 10;
 const MAX_UNICAST_ADDRESS = 0x7fff;
 /** In this phase of a key refresh, nodes still transmit with the old keys. */
 const KEY_DISTRIBUTION_PHASE = 1;
@@ -68,10 +67,8 @@ export function* parseCdb(json: Record<string, unknown>): Steps<CdbNetwork> {
   }
   const cdb = parseValue(cdbSchema, json, '');
   assertDeviceCount(cdb.nodes.length - cdb.provisioners.length);
-  const nodes = yield* mapInSteps(
-    cdb.nodes,
-    (node, index) => parseValue(cdbNodeSchema, node, `nodes[${index}]`),
-    NODE_BATCH_SIZE,
+  const nodes = yield* mapInSteps(cdb.nodes, (node, index) =>
+    parseValue(cdbNodeSchema, node, `nodes[${index}]`),
   );
 
   const { netKey, appKey } = selectKeys(cdb, nodes);
@@ -86,22 +83,19 @@ export function* parseCdb(json: Record<string, unknown>): Steps<CdbNetwork> {
 
   const devices: CdbDevice[] = [];
   const skipped: CdbSkippedItem[] = [];
-  yield* mapInSteps(
-    nodes,
-    (node) => {
-      const name = getNodeName(node);
-      const reason = findSkipReason(cdb, node, netKey.index);
-      if (reason !== null || !node.deviceKey) {
-        skipped.push({ name, reason: reason ?? 'noDeviceKey' });
-        return;
-      }
-      devices.push(readCdbDevice(node, node.deviceKey, appKey.index, groupsByAddress));
-      if (hasButtonAssignments(node)) skipped.push({ name, reason: 'buttonAssignments' });
-    },
-    2 * NODE_BATCH_SIZE,
-  );
-  assertDeviceCount(devices.length);
-  assertDistinctDevices(devices);
+  yield* mapInSteps(nodes, (node) => {
+    const name = getNodeName(node);
+    const reason = findSkipReason(cdb, node, netKey.index);
+    if (reason !== null || !node.deviceKey) {
+      skipped.push({ name, reason: reason ?? 'noDeviceKey' });
+      return;
+    }
+    devices.push(...readCdbDevices(node, node.deviceKey, appKey.index, groupsByAddress));
+    if (hasButtonAssignments(node)) skipped.push({ name, reason: 'buttonAssignments' });
+  });
+  const primaryDevices = devices.filter(({ device }) => device.outputIndex === 0);
+  assertDeviceCount(primaryDevices.length);
+  assertDistinctDevices(primaryDevices);
 
   return {
     name: coerceName(cdb.meshName, 'Imported network'),
@@ -175,7 +169,8 @@ function assertDistinctDevices(devices: CdbDevice[]): void {
   const namesByAddress = new Map<number, string>();
   const uuids = new Set<string>();
   for (const { device } of devices) {
-    const { name, unicastAddress, elementCount, macOrUuid } = device;
+    const { name, node } = device;
+    const { unicastAddress, elementCount, macOrUuid } = node;
     for (let address = unicastAddress; address < unicastAddress + elementCount; address++) {
       const otherName = namesByAddress.get(address);
       if (otherName !== undefined)

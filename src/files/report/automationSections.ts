@@ -1,7 +1,8 @@
 import { EVERY_DAY } from '../../domain/automation/localTime';
 import { findDefaultScene, listScenes } from '../../domain/automation/sceneEdits';
-import { findTimerTargetName, listTimers } from '../../domain/automation/timerEdits';
+import { listTimers } from '../../domain/automation/timerEdits';
 import { BUTTON_ACTION_LABELS } from '../../domain/labels';
+import { findTargetName } from '../../domain/targetUsage';
 import { html, type Html } from './html';
 import {
   formatTime,
@@ -34,7 +35,7 @@ export function renderTimers(input: ReportInput): Html {
       ? 'Every day'
       : WEEKDAY_NAMES.filter((_, index) => timer.weekdays & (1 << index)).join(', '),
     html`${BUTTON_ACTION_LABELS[timer.action]}
-      <bdi>${findTimerTargetName(input.data, timer) ?? 'Removed'}</bdi>`,
+      <bdi>${findTargetName(input.data, timer) ?? 'Removed'}</bdi>`,
     timer.enabled ? renderStatus('success', 'Enabled') : renderStatus('neutral', 'Disabled'),
   ]);
   return renderSection('Timers', renderTable({ Time: 22, Days: 29, Action: 32, State: 17 }, rows));

@@ -1,7 +1,8 @@
-import { findBindingTargetName, listSwitchBindings } from '../../domain/bindingEdits';
+import { listSwitchBindings } from '../../domain/bindingEdits';
 import { BUTTON_ACTION_LABELS, DEVICE_TYPE_LABELS } from '../../domain/labels';
 import type { Device } from '../../domain/schemas';
 import { listDeviceGroups } from '../../domain/selectors';
+import { findTargetName } from '../../domain/targetUsage';
 import type { ZoneData } from '../../domain/zoneData';
 import { mapInSteps, type Steps } from '../../runtime/steps';
 import { html, type Html } from './html';
@@ -29,7 +30,7 @@ export const VERIFICATION_STATUSES: Record<Verification, [Tone, string]> = {
 };
 
 export function listDevicesByAddress(data: ZoneData): Device[] {
-  return [...data.devices.values()].sort((a, b) => a.unicastAddress - b.unicastAddress);
+  return [...data.devices.values()].sort((a, b) => a.node.unicastAddress - b.node.unicastAddress);
 }
 
 export function* renderDevices(input: ReportInput): Steps<Html> {
@@ -38,8 +39,8 @@ export function* renderDevices(input: ReportInput): Steps<Html> {
       renderName(device.name),
       DEVICE_TYPE_LABELS[device.type],
       listDeviceGroups(input.data, device).map(({ name }) => html`<div dir="auto">${name}</div>`),
-      device.unicastAddress,
-      device.firmware,
+      device.node.unicastAddress,
+      device.node.firmware,
       renderStatus(...VERIFICATION_STATUSES[input.getVerification(device)]),
     ]),
   );
@@ -53,7 +54,7 @@ export function renderBindings({ data }: ReportInput): Html {
       (binding) =>
         html`<div class="button">
           <b>${binding.button}</b> ${BUTTON_ACTION_LABELS[binding.action]}
-          <bdi>${findBindingTargetName(data, binding) ?? 'Removed'}</bdi>
+          <bdi>${findTargetName(data, binding) ?? 'Removed'}</bdi>
         </div>`,
     );
     return buttons.length === 0 ? [] : [[renderName(device.name), buttons]];

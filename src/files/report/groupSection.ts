@@ -20,14 +20,10 @@ import type { ReportInput } from './reportInput';
 import { isWalkTestPassed } from './reportSummary';
 import { renderSensorDiagram } from './sensorDiagram';
 
-const GROUP_BATCH_SIZE = 10;
-
 export function* renderGroups(input: ReportInput): Steps<Html> {
   const membersByGroup = indexMembersByGroup(input.data);
-  const cards = yield* mapInSteps(
-    input.checks,
-    (check) => renderGroup(input, check, membersByGroup.get(check.group.id) ?? []),
-    GROUP_BATCH_SIZE,
+  const cards = yield* mapInSteps(input.checks, (check) =>
+    renderGroup(input, check, membersByGroup.get(check.group.id) ?? []),
   );
   return renderSection('Groups', cards.length > 0 ? cards : html`<p class="secondary">None.</p>`);
 }
@@ -72,7 +68,7 @@ function renderGroup(input: ReportInput, check: GroupCheck, members: Device[]): 
 }
 
 function describeWithoutSensors(members: Device[]): string {
-  return members.length > 0 && members.every((device) => !device.isManaged)
+  return members.length > 0 && members.every((device) => !device.node.isManaged)
     ? 'This group has the settings that another app gave it.'
     : 'This group has no motion sensor of its own.';
 }

@@ -15,7 +15,8 @@ export function useIsInAutoMode(device: Device | undefined): boolean {
   const isInAutoMode = useMemo(
     () =>
       computed(() => {
-        if (!device || isLight(device) || !device.isManaged || !reportsMotion(device)) return false;
+        if (!device || isLight(device) || !device.node.isManaged || !reportsMotion(device))
+          return false;
         const group = findPrimaryGroup(data, device);
         return group !== undefined && groups.getControlMode(group.id) === 'automatic';
       }),

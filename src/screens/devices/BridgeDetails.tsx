@@ -1,8 +1,9 @@
 import Copy from 'lucide-react-native/icons/copy';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { findVendorModelAddress } from '../../domain/capabilities';
+import { findModelAddress } from '../../domain/capabilities';
 import type { BridgeInfo, Device } from '../../domain/schemas';
+import { VENDOR_MODEL_ID } from '../../mesh/models';
 import { Banner } from '../../ui/Banner';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
@@ -34,7 +35,7 @@ export const BridgeDetails = observer(function BridgeDetails({
   const { runAction } = useAction();
   const { bridgeInfo } = devices.getStatus(device.id);
 
-  if (findVendorModelAddress(device) === undefined) {
+  if (findModelAddress(device, VENDOR_MODEL_ID) === undefined) {
     return (
       <Banner
         title="Network details not supported"

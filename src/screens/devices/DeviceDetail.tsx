@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { isLight, isSwitch } from '../../domain/capabilities';
+import { isLight, listButtons } from '../../domain/capabilities';
 import { DEVICE_TYPE_LABELS, formatList, joinDetails } from '../../domain/labels';
 import type { Device } from '../../domain/schemas';
 import { listDeviceGroups } from '../../domain/selectors';
@@ -54,7 +54,7 @@ export const DeviceDetail = observer(function DeviceDetail({
     return <RemovalStatus chrome={chrome} state={removalState} actions={removalActions} />;
   }
 
-  const isActive = device.state === 'active';
+  const isActive = device.node.state === 'active';
   const isActiveLight = isActive && isLight(device);
   const isCeilingSensor = device.type === 'ceilingSensor' || device.type === 'batteryCeilingSensor';
 
@@ -63,7 +63,7 @@ export const DeviceDetail = observer(function DeviceDetail({
     <>
       {isLight(device) && <LightControls target={target} />}
 
-      {isSwitch(device) && <SwitchButtons device={device} />}
+      {listButtons(device).length > 0 && <SwitchButtons device={device} />}
       {device.type === 'bridge' && <BridgeDetails device={device} read={detailsRead} />}
       {isCeilingSensor && <SensorDrawing deviceId={device.id} />}
       <DeviceReadings device={device} />
@@ -93,7 +93,7 @@ export const DeviceDetail = observer(function DeviceDetail({
       {!isBesideList && <ConnectionBanner />}
       {!isActive && <AddQueueBanner />}
       <DeviceFindings device={device} />
-      {!device.isManaged && <TakeOverNotice deviceIds={[device.id]} />}
+      {!device.node.isManaged && <TakeOverNotice deviceIds={[device.id]} />}
       {isActive && <UngroupedNotice device={device} />}
       {hasTwoColumns ? (
         <TwoColumns first={controls} second={details} />

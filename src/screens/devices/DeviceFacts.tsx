@@ -74,9 +74,9 @@ export const DeviceFacts = observer(function DeviceFacts({
         />
         <Row title="Settings" {...SYNC_VALUES[session.sync.getDeviceState(device.id).status]} />
         <Row title="Type" value={DEVICE_TYPE_LABELS[device.type]} />
-        <Row title="ID" value={getShortId(device.macOrUuid)} />
-        <Row title="Address" value={formatAddress(device.unicastAddress)} />
-        <Row title="Firmware" value={device.firmware || 'Unknown'} />
+        <Row title="ID" value={getShortId(device.node.macOrUuid)} />
+        <Row title="Address" value={formatAddress(device.node.unicastAddress)} />
+        <Row title="Firmware" value={device.node.firmware || 'Unknown'} />
       </RowGroup>
       {isBatteryPowered(device) && (
         <Footnote>{`It takes changes only while awake. ${describeWaking(device)}`}</Footnote>

@@ -121,7 +121,7 @@ export const DeviceList = observer(function DeviceList({
           <ConnectionBanner />
           <AddQueueBanner />
           <TakeOverNotice
-            deviceIds={devices.filter(({ isManaged }) => !isManaged).map(({ id }) => id)}
+            deviceIds={devices.filter(({ node }) => !node.isManaged).map(({ id }) => id)}
           />
         </>
       }

@@ -23,6 +23,6 @@ function findSuccessor({ data, addQueue }: ZoneSession, deviceId: string): Devic
   const replacementUuid = addQueue.uuids.find(
     (uuid) => addQueue.getItem(uuid)?.replacedDeviceId === deviceId,
   );
-  const uuid = replacementUuid ?? data.removedDevices.get(deviceId)?.macOrUuid;
-  return [...data.devices.values()].find((device) => device.macOrUuid === uuid);
+  const uuid = replacementUuid ?? data.removedDevices.get(deviceId)?.node.macOrUuid;
+  return [...data.devices.values()].find((device) => device.node.macOrUuid === uuid);
 }

@@ -31,7 +31,7 @@ const AutoModeRow = observer(function AutoModeRow({
 }: AutoModeRowProps): ReactElement {
   const { groups, lights, connectionState } = useZoneSession();
   const isInAutoMode = useIsInAutoMode(device);
-  if (!group || !device.isManaged || !reportsMotion(device)) {
+  if (!group || !device.node.isManaged || !reportsMotion(device)) {
     return (
       <Row icon={Radar} title="Auto mode is off" subtitle="Its motion doesn’t time any lights" />
     );
@@ -76,7 +76,7 @@ export const MotionControls = observer(function MotionControls({
   if (!hasSensor(device, 'motion') && !hasModel(device, ModelId.lcServer)) return null;
 
   const group = findPrimaryGroup(data, device);
-  const isDisabled = group === undefined || !device.isManaged;
+  const isDisabled = group === undefined || !device.node.isManaged;
   const canActAsSwitch =
     device.type === 'batteryCeilingSensor' && hasModel(device, ModelId.onOffClient);
   return (

@@ -3,7 +3,7 @@ import {
   LC_MODE_KEY,
   OCCUPANCY_MODE_KEY,
   TRIM_KEY,
-} from '../../commissioning/planner/lightControl';
+} from '../../domain/planning/lightControl';
 import type { SettingDifference } from '../../commissioning/sync/syncState';
 import { formatCount } from '../../domain/labels';
 import { formatDuration } from '../../domain/sensorBehaviour';

@@ -33,7 +33,7 @@ export function summarizeDevice(
   const removalState = session.removal.getState(device.id);
   if (removalState === 'resetting') return { text: 'Removing…', tone: 'neutral' };
   if (removalState === 'unconfirmed') return { text: 'Removal not confirmed', tone: 'danger' };
-  if (device.state !== 'active' && device.state !== 'failed') {
+  if (device.node.state !== 'active' && device.node.state !== 'failed') {
     return { text: 'Being added…', tone: 'neutral' };
   }
 
@@ -47,7 +47,7 @@ export function summarizeDevice(
   }
 
   const text = joinDetails(
-    device.isManaged ? describeActivity(session, device) : 'Set up by another app',
+    device.node.isManaged ? describeActivity(session, device) : 'Set up by another app',
     session.sync.getDeviceState(device.id).status === 'waiting' && 'Changes waiting',
   );
   return { text, tone: 'neutral' };

@@ -1,7 +1,8 @@
 import { listBindingsToTarget } from '../../domain/bindingEdits';
 import { isBatteryPowered } from '../../domain/capabilities';
-import { formatCount } from '../../domain/labels';
+import { formatCount, formatList } from '../../domain/labels';
 import type { Device } from '../../domain/schemas';
+import { listNodeDevices } from '../../domain/selectors';
 import { playFailureHaptic } from '../../ui/haptics';
 import { useConfirmation, useToast } from '../../ui/overlays/overlayContext';
 import { useZoneSession } from '../common/storeHooks';
@@ -30,10 +31,18 @@ export function useDeviceRemoval(device: Device, onRemoved?: () => void): Remova
     else playFailureHaptic();
   };
 
+  const describeOtherOutputs = (): string | false => {
+    const others = listNodeDevices(data, device.nodeId).filter(({ id }) => id !== device.id);
+    const names = formatList(others.map(({ name }) => `“${name}”`));
+    return others.length > 0 && `This also removes ${names}, in the same unit.`;
+  };
+
   const confirmRemoval = async (): Promise<void> => {
-    const bindingCount = listBindingsToTarget(data, device.id).length;
+    const devices = listNodeDevices(data, device.nodeId);
+    const bindingCount = devices.flatMap(({ id }) => listBindingsToTarget(data, id)).length;
     const sentences = [
       'It is reset, loses its settings, and can then be added to any zone.',
+      describeOtherOutputs(),
       bindingCount > 0 && `${formatCount(bindingCount, 'switch button')} will be cleared.`,
       isBatteryPowered(device) && `It must be awake. ${describeWaking(device)}`,
     ];
@@ -50,7 +59,7 @@ export function useDeviceRemoval(device: Device, onRemoved?: () => void): Remova
     const isConfirmed = await requestConfirmation({
       title: `Force remove “${device.name}”?`,
       message:
-        'It leaves this zone without being reset. If it still works and answers later, it comes back by itself.',
+        `It leaves this zone without being reset. If it still works and answers later, it comes back by itself. ${describeOtherOutputs() || ''}`.trim(),
       confirmLabel: 'Force remove',
       isDestructive: true,
     });

@@ -33,7 +33,7 @@ export const ZoneDeviceRow = observer(function ZoneDeviceRow({
       position={position}
       leading={<DeviceIconTile device={device} />}
       title={device.name}
-      subtitle={joinDetails(getShortId(device.macOrUuid), signal)}
+      subtitle={joinDetails(getShortId(device.node.macOrUuid), signal)}
       trailing={rssi !== null && <SignalBars rssiDbm={rssi} />}
       hasChevron={false}
       onPress={() => router.push(getPath('devices', deviceId))}

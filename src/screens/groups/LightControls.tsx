@@ -96,7 +96,9 @@ export const LightControls = observer(function LightControls({
   const devices = isGroup ? groups.getMembers(target.id) : [data.devices.get(target.id)];
   // The models of a light that is still being added are unknown.
   const isSupported = (modelId: number): boolean =>
-    devices.some((device) => device?.composition === null || (device && hasModel(device, modelId)));
+    devices.some(
+      (device) => device?.node.composition === null || (device && hasModel(device, modelId)),
+    );
   const returnToAuto = { label: 'Back to Auto', onPress: () => lights.returnToAuto(target) };
 
   return (

@@ -1,5 +1,5 @@
-import { countSensorLimitations } from '../../commissioning/planner/sensorLimitations';
-import type { ZoneIndex } from '../../commissioning/planner/zoneIndex';
+import { countSensorLimitations } from '../../domain/planning/sensorLimitations';
+import type { ZoneIndex } from '../../domain/planning/zoneIndex';
 import { hasModel, isLight } from '../../domain/capabilities';
 import { formatCount, formatList } from '../../domain/labels';
 import type { Group } from '../../domain/schemas';
@@ -32,7 +32,8 @@ export function listSensorNotices(index: ZoneIndex, group: Group): string[] {
 
   const limitations = countSensorLimitations(index, group.id);
   const withoutControllerCount = hasMotionSource
-    ? ownLights.filter((light) => light.composition && !hasModel(light, ModelId.lcServer)).length
+    ? ownLights.filter((light) => light.node.composition && !hasModel(light, ModelId.lcServer))
+        .length
     : 0;
   const withoutSensorCount = limitations.withoutMotionControl - withoutControllerCount;
 

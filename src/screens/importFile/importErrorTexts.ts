@@ -1,3 +1,4 @@
+import { getCollection, mapCollections } from '../../domain/collections';
 import { ImportError, type ImportProblem } from '../../files/ImportError';
 import { getErrorMessage } from '../common/errorMessages';
 
@@ -10,16 +11,8 @@ interface ImportErrorText {
 const EXPORT_AGAIN = 'Ask for a fresh export.';
 
 const RECORD_NOUNS: Record<string, string> = {
+  ...mapCollections((name) => getCollection(name).label.toLowerCase()),
   zone: 'zone',
-  devices: 'device',
-  nodes: 'device',
-  groups: 'group',
-  scenes: 'scene',
-  timers: 'timer',
-  bindings: 'switch button',
-  circadian: 'circadian curve',
-  walkTests: 'walk test',
-  installations: 'phone',
   netKeys: 'network key',
   appKeys: 'application key',
 };
@@ -87,17 +80,12 @@ function describeProblem(problem: ImportProblem): ImportErrorText {
       return {
         title: 'This isn’t a lighting file',
         message:
-          'Choose a zone or template from this app, or a mesh configuration database. If it’s in a zip archive, unpack it first.',
+          'Choose a zone or template from this app, or a mesh configuration database. If it’s in a zip archive, unpack it first. If you edited it, save it as UTF-8.',
       };
     case 'damaged':
       return {
         title: 'The file is damaged',
         message: 'It was cut short or corrupted on the way. Ask for it to be sent again.',
-      };
-    case 'notUtf8':
-      return {
-        title: 'The file’s text can’t be read',
-        message: 'An editor saved it in another encoding. Save it as UTF-8, or use the original.',
       };
     case 'newerFormat':
       return {
@@ -112,7 +100,7 @@ function describeProblem(problem: ImportProblem): ImportErrorText {
     case 'tooManyDevices':
       return {
         title: 'Too many devices',
-        message: `A zone can have ${problem.maxDeviceCount} devices, and this one would have ${problem.deviceCount ?? 'more'}. Split the site into several zones.`,
+        message: `A zone can have ${problem.maxDeviceCount} devices, and this one would have ${problem.deviceCount}. Split the site into several zones.`,
       };
     case 'invalidValue': {
       const fault =

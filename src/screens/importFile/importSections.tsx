@@ -9,6 +9,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import ToggleLeft from 'lucide-react-native/icons/toggle-left';
 import { parseTimeOfDay } from '../../domain/automation/localTime';
+import { getCollection } from '../../domain/collections';
 import { formatList, joinDetails } from '../../domain/labels';
 import type { MergeItem } from '../../domain/merge/describeChanges';
 import type { MergeConflict } from '../../domain/merge/repairConflicts';
@@ -20,16 +21,22 @@ import type { ListSection } from '../../ui/screen/SectionListScreen';
 import type { ValueFormat } from '../../ui/values/valueFormats';
 import { FIELD_LABELS } from './importErrorTexts';
 
-export const RECORD_KINDS: Record<MergeItem['kind'], { label: string; icon: IconSource }> = {
-  zone: { label: 'Zone', icon: Building },
-  devices: { label: 'Device', icon: Lightbulb },
-  groups: { label: 'Group', icon: LayoutGrid },
-  scenes: { label: 'Scene', icon: Sparkles },
-  timers: { label: 'Timer', icon: Clock },
-  bindings: { label: 'Switch button', icon: ToggleLeft },
-  circadian: { label: 'Circadian rhythm', icon: Sunrise },
-  walkTests: { label: 'Walk test', icon: Footprints },
+const RECORD_ICONS: Partial<Record<MergeItem['kind'], IconSource>> = {
+  zone: Building,
+  nodes: Lightbulb,
+  devices: Lightbulb,
+  groups: LayoutGrid,
+  scenes: Sparkles,
+  timers: Clock,
+  bindings: ToggleLeft,
+  circadian: Sunrise,
+  walkTests: Footprints,
 };
+
+export function describeRecordKind(kind: MergeItem['kind']): { label: string; icon: IconSource } {
+  const label = kind === 'zone' ? 'Zone' : getCollection(kind).label;
+  return { label, icon: RECORD_ICONS[kind] ?? GitMerge };
+}
 
 const SKIP_REASONS: Record<CdbSkipReason, string> = {
   provisioner: 'A phone or tool, not a device.',
@@ -94,11 +101,11 @@ export function createChangeSection(
       key: `${kind}/${id}`,
       render: (position) => (
         <Row
-          icon={RECORD_KINDS[kind].icon}
+          icon={describeRecordKind(kind).icon}
           title={
             kind === 'timers' ? timeFormat.formatValue(parseTimeOfDay(name)) : name || 'Removed'
           }
-          subtitle={joinDetails(RECORD_KINDS[kind].label, describeFields(fields))}
+          subtitle={joinDetails(describeRecordKind(kind).label, describeFields(fields))}
           position={position}
         />
       ),
@@ -113,9 +120,7 @@ export function createNewZoneSection(addedItems: readonly MergeItem[]): ListSect
       .filter(({ kind }) => kind === 'groups')
       .map(({ id, name }) => ({
         key: id,
-        render: (position) => (
-          <Row icon={RECORD_KINDS.groups.icon} title={name} position={position} />
-        ),
+        render: (position) => <Row icon={LayoutGrid} title={name} position={position} />,
       })),
   };
 }

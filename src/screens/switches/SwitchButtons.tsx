@@ -36,7 +36,7 @@ export const SwitchButtons = observer(function SwitchButtons({
       <Banner
         title="No buttons to set"
         message={
-          device.composition === null
+          device.node.composition === null
             ? 'Its buttons show once it has been added.'
             : 'This device has no buttons that this app can assign.'
         }

@@ -5,9 +5,10 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sun from 'lucide-react-native/icons/sun';
 import SunDim from 'lucide-react-native/icons/sun-dim';
 import type { ButtonAction } from '../../domain/bindingEdits';
-import { findVendorModelAddress } from '../../domain/capabilities';
+import { findModelAddress } from '../../domain/capabilities';
 import { BUTTON_ACTION_LABELS } from '../../domain/labels';
 import type { Device } from '../../domain/schemas';
+import { VENDOR_MODEL_ID } from '../../mesh/models';
 import type { IconSource } from '../../ui/Icon';
 
 export const ACTION_ICONS: Record<ButtonAction, IconSource> = {
@@ -21,7 +22,7 @@ export const ACTION_ICONS: Record<ButtonAction, IconSource> = {
 
 /** Whether the app chooses what a button sends. Otherwise the switch's firmware does. */
 export function isProgrammable(device: Device): boolean {
-  return findVendorModelAddress(device) !== undefined;
+  return findModelAddress(device, VENDOR_MODEL_ID) !== undefined;
 }
 
 export function getActionLabel(device: Device, action: ButtonAction): string {

@@ -83,12 +83,12 @@ export function describeLastSync(lastSyncedAt: number | null, nowMs: number): st
 
 /** Devices to which a merge found that another phone gave an address in use. */
 export function listConflictingDevices(data: ZoneData): Device[] {
-  return [...data.devices.values()].filter((device) => device.hasAddressConflict);
+  return [...data.devices.values()].filter((device) => device.node.hasAddressConflict);
 }
 
 /** Devices from another app's database that the user has not taken over. */
 export function listUnmanagedDevices(data: ZoneData): Device[] {
   return [...data.devices.values()].filter(
-    (device) => !device.isManaged && !device.hasAddressConflict,
+    (device) => !device.node.isManaged && !device.node.hasAddressConflict,
   );
 }

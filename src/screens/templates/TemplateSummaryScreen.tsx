@@ -22,14 +22,14 @@ import { useClockTimeFormat } from '../common/formatting';
 import { SavedStatus } from '../common/SavedStatus';
 import { useZoneSession } from '../common/storeHooks';
 import { useZonePath } from '../common/useZonePath';
-import { RECORD_KINDS } from '../importFile/importSections';
+import { describeRecordKind } from '../importFile/importSections';
 import { describeWeekdays } from '../timers/describeTimer';
 
 const ITEM_KINDS = {
-  group: { ...RECORD_KINDS.groups, label: 'Group settings' },
-  circadian: RECORD_KINDS.circadian,
-  scene: RECORD_KINDS.scenes,
-  timer: RECORD_KINDS.timers,
+  group: { ...describeRecordKind('groups'), label: 'Group settings' },
+  circadian: describeRecordKind('circadian'),
+  scene: describeRecordKind('scenes'),
+  timer: describeRecordKind('timers'),
 };
 
 function describeSkipReason(reason: SkipReason): string {

@@ -1,6 +1,7 @@
 import { autorun } from 'mobx';
 
 import { updateDevice } from '../../../src/domain/deviceEdits';
+import { updateNode } from '../../../src/domain/nodeEdits';
 import { ModelId } from '../../../src/mesh/models';
 import type { SimulatedNode } from '../../fakes/mesh/SimulatedNode';
 import { createTestSite, findDevice, TRANSPORT_KINDS } from '../../support/testSite';
@@ -29,7 +30,7 @@ describe.each(TRANSPORT_KINDS)('AddQueue over the %s transport', (transport) => 
       kinds.map((kind) => site.mesh.addNode(kind)),
     );
 
-    expect(devices.map(({ unicastAddress }) => unicastAddress)).toEqual([1, 4, 6]);
+    expect(devices.map(({ node }) => node.unicastAddress)).toEqual([1, 4, 6]);
   });
 
   it('detects each device type from its composition', async () => {
@@ -93,7 +94,7 @@ describe.each(TRANSPORT_KINDS)('AddQueue over the %s transport', (transport) => 
     await waitForQueue();
 
     expect(listStates()).toEqual(['active', 'failed', 'active']);
-    expect(findDevice(phone, nodes[1]).state).toBe('failed');
+    expect(findDevice(phone, nodes[1]).node.state).toBe('failed');
   });
 
   it('does not retry a device that demands out-of-band authentication', async () => {
@@ -208,13 +209,16 @@ describe.each(TRANSPORT_KINDS)('AddQueue over the %s transport', (transport) => 
     const node = site.mesh.addNode('fixture');
     await site.commissionGroup(phone, 'Office', [node]);
     const { id } = findDevice(phone, node);
-    phone.session.context.document.commit([updateDevice(id, { isManaged: false, sensors: [] })]);
+    phone.session.context.document.commit([
+      updateNode(id, { isManaged: false }),
+      updateDevice(id, { sensors: [] }),
+    ]);
     node.clearBindings();
 
     phone.session.addQueue.resumeDevice(id);
     await waitForQueue();
 
-    expect(findDevice(phone, node)).toMatchObject({ state: 'active', isManaged: true });
+    expect(findDevice(phone, node).node).toMatchObject({ state: 'active', isManaged: true });
     expect(node.listSubscriptions(ModelId.ctlServer)).toEqual([0xc000]);
   });
 });

@@ -46,7 +46,10 @@ describe.each(TRANSPORT_KINDS)('DeviceRemoval over the %s transport', (transport
     nodes[1].restorePower();
     await site.clock.advanceTime(150_000);
 
-    expect(findDevice(phone, nodes[1])).toMatchObject({ state: 'active', groupIds: [groupId] });
+    expect(findDevice(phone, nodes[1])).toMatchObject({
+      node: { state: 'active' },
+      groupIds: [groupId],
+    });
   });
 
   it('re-adds a force-removed switch when its button is pressed', async () => {

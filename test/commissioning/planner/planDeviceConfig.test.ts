@@ -1,7 +1,7 @@
-import { createLcPropertyKey, LC_MODE_KEY } from '../../../src/commissioning/planner/lightControl';
-import { planDeviceConfig } from '../../../src/commissioning/planner/planDeviceConfig';
-import { planLcLevel } from '../../../src/commissioning/planner/daylightRegulator';
-import { createZoneIndex } from '../../../src/commissioning/planner/zoneIndex';
+import { createLcPropertyKey, LC_MODE_KEY } from '../../../src/domain/planning/lightControl';
+import { planDeviceConfig } from '../../../src/domain/planning/planDeviceConfig';
+import { planLcLevel } from '../../../src/domain/planning/daylightRegulator';
+import { createZoneIndex } from '../../../src/domain/planning/zoneIndex';
 import { updateGroup } from '../../../src/domain/groupEdits';
 import type { Group } from '../../../src/domain/schemas';
 import type { NodeKind } from '../../fakes/mesh/nodeKinds';

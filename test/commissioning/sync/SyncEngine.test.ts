@@ -1,5 +1,5 @@
-import { LC_MODE_KEY } from '../../../src/commissioning/planner/lightControl';
-import { updateDevice } from '../../../src/domain/deviceEdits';
+import { updateNode } from '../../../src/domain/nodeEdits';
+import { LC_MODE_KEY } from '../../../src/domain/planning/lightControl';
 import { ModelId } from '../../../src/mesh/models';
 import type { NodeKind } from '../../fakes/mesh/nodeKinds';
 import { createCommissionedGroup } from '../../support/commissionedGroup';
@@ -165,7 +165,7 @@ describe('SyncEngine', () => {
 
   it('leaves an unmanaged device alone', async () => {
     const { site, phone, groupId, deviceIds } = await createRoom(['fixture']);
-    phone.session.context.document.commit([updateDevice(deviceIds[0], { isManaged: false })]);
+    phone.session.context.document.commit([updateNode(deviceIds[0], { isManaged: false })]);
 
     phone.session.groups.updateSensorSettings(groupId, { occupancyTimeoutS: 300 });
     await site.waitForSync(phone);

@@ -168,6 +168,9 @@ describe('sync with several phones', () => {
     await site.clock.waitUntil(() => !second.session.addQueue.isRunning);
 
     expect(added[1].address).not.toBe(added[0].address);
-    expect(findDevice(second, added[1])).toMatchObject({ state: 'active', groupIds: [groupId] });
+    expect(findDevice(second, added[1])).toMatchObject({
+      node: { state: 'active' },
+      groupIds: [groupId],
+    });
   });
 });

@@ -44,8 +44,11 @@ describe('the default scene', () => {
 test('deleting a scene deletes its timers and bindings, and no others', () => {
   const data = createZoneData({
     scenes: SCENES,
-    timers: [createSampleTimer('07:00', { targetId: 'scene2' }), createSampleTimer('08:00')],
-    bindings: [{ id: 'switch:1', targetId: 'scene2' }],
+    timers: [
+      createSampleTimer('07:00', { targetType: 'scene', targetId: 'scene2' }),
+      createSampleTimer('08:00'),
+    ],
+    bindings: [{ id: 'switch:1', targetType: 'scene', targetId: 'scene2' }],
   });
 
   expect(deleteScene(data, 'scene2').map(({ id }) => id)).toEqual(['07:00', 'switch:1', 'scene2']);

@@ -1,5 +1,6 @@
 import { ALL_ABILITIES } from '../../../src/domain/automation/lightAbilities';
 import { EVERY_DAY } from '../../../src/domain/automation/localTime';
+import { mapCollections } from '../../../src/domain/collections';
 
 function indexById(records) {
   return new Map(records.map((record) => [record.id, record]));
@@ -14,6 +15,7 @@ export function createZoneData({
   defaultSceneId = null,
 } = {}) {
   return {
+    ...mapCollections(() => new Map()),
     zone: { defaultSceneId },
     groups: indexById([{ id: 'office' }, { id: 'hall' }]),
     scenes: indexById(scenes),

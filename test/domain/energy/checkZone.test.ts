@@ -108,7 +108,10 @@ describe.each<[string, () => SampleRoom]>([
   ],
   [
     'a dim button on a light that has no scheduler',
-    () => createOffice().putDevice({}, [ModelId.lcServer]).putButton({ action: 'dimDown' }),
+    () =>
+      createOffice()
+        .putDevice({}, [ModelId.lightnessServer, ModelId.lcServer])
+        .putButton({ action: 'dimDown' }),
   ],
 ])('%s', (_title, createRoom) => {
   test('is to be fixed', () => {

@@ -70,7 +70,7 @@ describe.each([
   });
 
   test('does not pass with a light that has no scheduler', () => {
-    const room = createRoom(0x7f).putDevice({}, [ModelId.lcServer]);
+    const room = createRoom(0x7f).putDevice({}, [ModelId.lightnessServer, ModelId.lcServer]);
     expect(room.checkGroup().findings).toMatchObject([{ status, section }]);
   });
 

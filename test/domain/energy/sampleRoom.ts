@@ -1,16 +1,18 @@
+import { type CollectionName, mapCollections } from '../../../src/domain/collections';
 import { checkZone } from '../../../src/domain/energy/checkZone';
 import type { DeviceFacts, GroupCheck } from '../../../src/domain/energy/findings';
 import { getRoomPreset } from '../../../src/domain/energy/presets';
 import type {
-  Device,
+  DeviceRecord,
   EnergyCode,
   Group,
+  NodeRecord,
   RoomType,
   Scene,
   SwitchBinding,
   Timer,
 } from '../../../src/domain/schemas';
-import { type CollectionName, mapCollections, type ZoneData } from '../../../src/domain/zoneData';
+import type { ZoneData } from '../../../src/domain/zoneData';
 import { createZone } from '../../../src/domain/zoneState';
 import { ModelId } from '../../../src/mesh/models';
 import { SeededRandom } from '../../fakes/SeededRandom';
@@ -54,27 +56,37 @@ export class SampleRoom {
     return this;
   }
 
-  putDevice(fields: Partial<Device> = {}, sigModelIds: number[] = STANDARD_MODEL_IDS) {
+  /** Each of `fields` goes to both the device and its node. */
+  putDevice(
+    fields: Partial<DeviceRecord & NodeRecord> = {},
+    sigModelIds: number[] = STANDARD_MODEL_IDS,
+  ) {
     return this.put('devices', {
       id: 'light',
       name: 'Light',
       type: 'fixture',
-      state: 'active',
-      isManaged: true,
-      unicastAddress: 1,
-      deviceKey: 'd0'.repeat(16),
-      firmware: '1.2',
-      composition: { elements: [{ sigModelIds, vendorModelIds: [] }] },
+      elementIndexes: [0],
       sensors: [{ elementIndex: 0, kind: 'motion' }],
       groupIds: [ROOM_ID],
       switchMode: false,
       disableMotion: false,
       ...fields,
+      node: {
+        state: 'active',
+        isManaged: true,
+        unicastAddress: 1,
+        deviceKey: 'd0'.repeat(16),
+        firmware: '1.2',
+        composition: { elements: [{ sigModelIds, vendorModelIds: [] }] },
+        ...fields,
+      },
     });
   }
 
   putButton(fields: Partial<SwitchBinding>) {
-    this.putDevice({ id: 'switch', type: 'wallSwitch', sensors: [], groupIds: [] });
+    this.putDevice({ id: 'switch', type: 'wallSwitch', sensors: [], groupIds: [] }, [
+      ModelId.onOffClient,
+    ]);
     const target = { targetType: 'group', targetId: ROOM_ID };
     return this.put('bindings', {
       id: 'switch:1',

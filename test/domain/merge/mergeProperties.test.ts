@@ -1,15 +1,10 @@
 import fc from 'fast-check';
 
 import { deleteScene, editScene } from '../../../src/domain/automation/sceneEdits';
-import {
-  deleteDevice,
-  moveDevices,
-  setPrimaryGroup,
-  updateDevice,
-} from '../../../src/domain/deviceEdits';
-import { changeGroupMembers, deleteGroup, updateGroup } from '../../../src/domain/groupEdits';
+import { moveDevices, setPrimaryGroup, updateDevice } from '../../../src/domain/deviceEdits';
+import { changeGroupMembers, updateGroup } from '../../../src/domain/groupEdits';
 import { mergeStates } from '../../../src/domain/merge/mergeStates';
-import { runStepsSync } from '../../../src/runtime/steps';
+import { deleteRecord } from '../../../src/domain/references';
 import { createPopulatedPhone } from '../../support/DataPhone';
 
 const PARAMETERS = { seed: 20270111, numRuns: 60 };
@@ -27,7 +22,7 @@ const EDITS = {
   },
   addSameDevice: (phone) => {
     const macOrUuid = 'a'.repeat(32);
-    if (![...phone.data.devices.values()].some((device) => device.macOrUuid === macOrUuid))
+    if (![...phone.data.devices.values()].some((device) => device.node.macOrUuid === macOrUuid))
       phone.addDevice({ macOrUuid });
   },
   renameDevice: (phone, number) =>
@@ -72,12 +67,15 @@ const EDITS = {
     ),
   deleteDevice: (phone, number) =>
     editRecord(phone.data.devices, number, ({ id }) =>
-      phone.commit(...deleteDevice(phone.data, id)),
+      phone.commit(...deleteRecord(phone.data, 'nodes', id)),
     ),
   restoreDevice: (phone, number) =>
     editRecord(phone.data.removedDevices, number, (record) => {
-      if (phone.document.findDeviceByAddress(record.unicastAddress) === record)
-        phone.commit({ type: 'put', collection: 'devices', record });
+      if (phone.document.findDeviceByAddress(record.node.unicastAddress) === record)
+        phone.commit(
+          { type: 'put', collection: 'nodes', record: record.node },
+          { type: 'put', collection: 'devices', record },
+        );
     }),
   addGroup: (phone, number) => {
     const name = `Room ${number % 3}`;
@@ -88,7 +86,9 @@ const EDITS = {
       phone.commit(updateGroup(id, { occupancyTimeoutS: 60 + number })),
     ),
   deleteGroup: (phone, number) =>
-    editRecord(phone.data.groups, number, ({ id }) => phone.commit(...deleteGroup(phone.data, id))),
+    editRecord(phone.data.groups, number, ({ id }) =>
+      phone.commit(...deleteRecord(phone.data, 'groups', id)),
+    ),
   addScene: (phone, number) =>
     editRecord(phone.data.groups, number, (group) => phone.addScene('Scene', [group])),
   deleteScene: (phone, number) =>
@@ -138,11 +138,11 @@ function checkProperty(assertProperty) {
 }
 
 function merge(local, remote) {
-  return runStepsSync(mergeStates(local, remote));
+  return mergeStates(local, remote);
 }
 
 function listDeviceKeys(state) {
-  return [...state.records.devices.values()].map(({ record }) => record.deviceKey);
+  return [...state.records.nodes.values()].map(({ record }) => record.deviceKey);
 }
 
 test('merge is commutative', () => {

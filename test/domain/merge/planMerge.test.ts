@@ -1,6 +1,7 @@
 import { editTimer } from '../../../src/domain/automation/timerEdits';
-import { deleteDevice, updateDevice } from '../../../src/domain/deviceEdits';
-import { deleteGroup, updateGroup } from '../../../src/domain/groupEdits';
+import { updateDevice } from '../../../src/domain/deviceEdits';
+import { updateGroup } from '../../../src/domain/groupEdits';
+import { deleteRecord } from '../../../src/domain/references';
 import { createMeshNetwork } from '../../../src/storage/meshNetwork';
 import { createPopulatedPhone } from '../../support/DataPhone';
 
@@ -66,7 +67,7 @@ describe('edits', () => {
 
   test('does not bring back a removed device from an older file, and keeps its key', async () => {
     const { local, light, merge } = await createTwoPhones();
-    local.commit(...deleteDevice(local.data, light.id));
+    local.commit(...deleteRecord(local.data, 'nodes', light.id));
     merge();
     expect([local.data.devices.has(light.id), local.data.removedDevices.get(light.id)]).toEqual([
       false,
@@ -76,7 +77,7 @@ describe('edits', () => {
 
   test('exports again after a device joined a group that the other phone deleted', async () => {
     const { local, remote, corridor, merge } = await createTwoPhones();
-    local.commit(...deleteGroup(local.data, corridor.id));
+    local.commit(...deleteRecord(local.data, 'groups', corridor.id));
     const device = remote.addDevice({ groupIds: [corridor.id] });
     merge();
     expect(local.createPeer(3).data.devices.has(device.id)).toBe(true);
@@ -89,7 +90,7 @@ describe('preview', () => {
     remote.addGroup('Lobby');
     remote.commit(
       updateGroup(office.id, { occupancyTimeoutS: 120 }),
-      ...deleteDevice(remote.data, light.id),
+      ...deleteRecord(remote.data, 'nodes', light.id),
     );
     expect(merge()).toMatchObject({
       added: [{ kind: 'groups', name: 'Lobby' }],
@@ -132,11 +133,14 @@ describe('conflicts', () => {
   test('marks the newer of two devices whose elements overlap', async () => {
     const { local, remote, merge } = await createTwoPhones();
     const older = local.addDevice({ name: 'Older', elementCount: 3 });
-    const newer = remote.addDevice({ name: 'Newer', unicastAddress: older.unicastAddress + 2 });
+    const newer = remote.addDevice({
+      name: 'Newer',
+      unicastAddress: older.node.unicastAddress + 2,
+    });
     expect(merge().conflicts).toMatchObject([
       { kind: 'unicastAddress', name: 'Newer', otherName: 'Older' },
     ]);
-    expect(local.data.devices.get(newer.id)).toMatchObject({
+    expect(local.data.nodes.get(newer.id)).toMatchObject({
       hasAddressConflict: true,
       isManaged: false,
       state: 'failed',
@@ -177,7 +181,7 @@ describe('conflicts', () => {
       id: bindingId,
       fields: { targetType: 'fixture', targetId: older.id },
     });
-    const newer = remote.addDevice({ macOrUuid: older.macOrUuid });
+    const newer = remote.addDevice({ macOrUuid: older.node.macOrUuid });
     expect(merge().conflicts).toMatchObject([{ kind: 'sameDevice' }]);
     expect([
       local.data.removedDevices.has(older.id),

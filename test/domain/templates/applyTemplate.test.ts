@@ -1,6 +1,7 @@
 import { RuleError } from '../../../src/domain/errors';
 import { applyTemplate } from '../../../src/domain/templates/applyTemplate';
 import { createTemplate } from '../../../src/domain/templates/template';
+import { includesChange } from '../../../src/domain/zoneData';
 import { runStepsSync } from '../../../src/runtime/steps';
 import { createPopulatedPhone, DataPhone } from '../../support/DataPhone';
 
@@ -69,7 +70,7 @@ test("keeps an existing scene's entries for other groups", () => {
   ]);
 });
 
-test('skips an item that a validator refuses, and applies the rest', () => {
+test('skips an item that the zone refuses, and applies the rest', () => {
   const { phone, apply } = createTarget('Open office', 'Café 廊下');
   const violation = {
     code: 'subscriptionListFull',
@@ -77,9 +78,11 @@ test('skips an item that a validator refuses, and applies the rest', () => {
     requiredCount: 9,
     capacity: 8,
   } as const;
-  phone.document.addValidator((_before, after) => {
-    if (after.circadian.size > 0) throw new RuleError(violation);
-  });
+  const commit = phone.document.commit.bind(phone.document);
+  phone.document.commit = (changes) => {
+    if (includesChange(changes, { circadian: 'all' })) throw new RuleError(violation);
+    commit(changes);
+  };
   const summary = apply();
   expect(summary.skipped).toEqual([
     { kind: 'circadian', name: 'Café 廊下', reason: { code: 'refused', violation } },

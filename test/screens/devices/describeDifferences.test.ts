@@ -1,4 +1,4 @@
-import { createLcPropertyKey } from '../../../src/commissioning/planner/lightControl';
+import { createLcPropertyKey } from '../../../src/domain/planning/lightControl';
 import { describeDifferences } from '../../../src/screens/devices/describeDifferences';
 
 describe('describeDifferences', () => {

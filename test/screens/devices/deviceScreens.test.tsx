@@ -155,7 +155,7 @@ describe('Devices tab', () => {
     await act(() =>
       site.clock.resolvePromise(
         session.context.transport.request({
-          dst: devices[1].unicastAddress,
+          dst: devices[1].node.unicastAddress,
           opcode: 'LIGHT_CTL_SET',
           params: { level: 40, cctK: 3000 },
         }),

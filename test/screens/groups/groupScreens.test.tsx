@@ -163,10 +163,9 @@ describe('Members', () => {
     await user.press(new RegExp(`^${findDevice(phone, fixtures[0]).name},`));
     await user.press('Save');
 
-    expect(phone.session.groups.getMembers(groupId).map((device) => device.macOrUuid)).toEqual([
-      fixtures[1].uuid,
-      sensor.uuid,
-    ]);
+    expect(phone.session.groups.getMembers(groupId).map((device) => device.node.macOrUuid)).toEqual(
+      [fixtures[1].uuid, sensor.uuid],
+    );
   });
 });
 

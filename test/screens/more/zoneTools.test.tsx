@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
-import { updateDevice } from '../../../src/domain/deviceEdits';
+import { updateNode } from '../../../src/domain/nodeEdits';
 import { getZonePath } from '../../../src/screens/common/useZonePath';
 import { COMPARING_TEXT, describeSync } from '../../../src/screens/syncStatus/describeSync';
 import { exportZoneFile, importAndOpenZone } from '../../support/fileTransfer';
@@ -68,7 +68,7 @@ describe('Sync status', () => {
   it('adds a device with a conflicting address again', async () => {
     const { phone, node, openScreen } = await createOffice();
     const conflict = { hasAddressConflict: true, isManaged: false, state: 'failed' } as const;
-    phone.session.context.document.commit([updateDevice(findDevice(phone, node).id, conflict)]);
+    phone.session.context.document.commit([updateNode(findDevice(phone, node).id, conflict)]);
     const user = await openScreen('sync');
 
     await user.press('Add again');

@@ -1,20 +1,20 @@
-import {
-  FIXTURE_CAPACITY,
-  measureProgram,
-  type ProgramUsage,
-} from '../../domain/automation/capacity';
-import { type LightProfile, planLightProgram } from '../../domain/automation/lightProgram';
-import { isLight } from '../../domain/capabilities';
-import { RuleError } from '../../domain/errors';
-import type { ZoneChange, ZoneData } from '../../domain/zoneData';
-import { createZoneIndex, type ZoneIndex } from '../planner/zoneIndex';
+import { FIXTURE_CAPACITY, measureProgram, type ProgramUsage } from '../automation/capacity';
+import { type LightProfile, planLightProgram } from '../automation/lightProgram';
+import { isLight } from '../capabilities';
+import { RuleError } from '../errors';
+import { type ChangeFilter, includesChange, type ZoneChange, type ZoneData } from '../zoneData';
+import { createZoneIndex, type ZoneIndex } from './zoneIndex';
 import { createGroupProfile, createLightProfile, memoizeByProfile } from './lightProfiles';
 
 /** What is read from a device that is being added is left out, since refusing it would fail the add. */
-const CAPACITY_FIELDS = [
-  ...['groupIds', 'disableMotion', 'switchMode', 'mode', 'calibration'],
-  ...['entries', 'points', 'enabled', 'time', 'weekdays', 'targetId', 'action'],
-];
+const CAPACITY_INPUTS: ChangeFilter = {
+  devices: ['groupIds', 'disableMotion', 'switchMode'],
+  groups: ['mode', 'calibration'],
+  scenes: 'all',
+  timers: 'all',
+  circadian: 'all',
+  bindings: 'all',
+};
 
 /** What a light that is only in this group holds. */
 export function measureGroupUsage(index: ZoneIndex, groupId: string): ProgramUsage {
@@ -27,10 +27,12 @@ export function measureGroupUsage(index: ZoneIndex, groupId: string): ProgramUsa
  */
 export function checkProgramCapacity(
   before: ZoneData,
-  after: ZoneData,
+  getAfter: () => ZoneData,
   changes: readonly ZoneChange[],
 ): void {
-  if (!changes.some(affectsCapacity) || !canExceedCapacity(after)) return;
+  if (!includesChange(changes, CAPACITY_INPUTS)) return;
+  const after = getAfter();
+  if (!canExceedCapacity(after)) return;
   const measureAfter = createUsageCounter(after);
   const measureBefore = createUsageCounter(before);
   let profilesBefore: Map<string, LightProfile> | undefined;
@@ -52,13 +54,6 @@ export function checkProgramCapacity(
       });
     }
   }
-}
-
-function affectsCapacity(change: ZoneChange): boolean {
-  if (change.type === 'put') {
-    return ['scenes', 'timers', 'circadian', 'bindings'].includes(change.collection);
-  }
-  return change.type === 'update' && CAPACITY_FIELDS.some((field) => field in change.fields);
 }
 
 /** An upper bound that needs no look at the devices. */

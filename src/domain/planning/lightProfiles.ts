@@ -3,12 +3,12 @@ import {
   countLimitations,
   getLightAbilities,
   type LightLimitations,
-} from '../../domain/automation/lightAbilities';
-import type { LightProfile } from '../../domain/automation/lightProgram';
-import { isDimAction } from '../../domain/bindingEdits';
-import { isLight } from '../../domain/capabilities';
-import type { Device } from '../../domain/schemas';
-import { findLightAutomation, type ZoneIndex } from '../planner/zoneIndex';
+} from '../automation/lightAbilities';
+import type { LightProfile } from '../automation/lightProgram';
+import { isDimAction } from '../bindingEdits';
+import { isLight } from '../capabilities';
+import type { Device } from '../schemas';
+import { findLightAutomation, type ZoneIndex } from './zoneIndex';
 
 /** Each light once, also when it is in several of the groups. */
 export function listGroupLights(index: ZoneIndex, groupIds: string[]): Device[] {
@@ -41,7 +41,9 @@ export function createGroupProfile(index: ZoneIndex, groupId: string): LightProf
 
 /** Leaves out the lights whose models are not known yet. */
 export function listLightProfiles(index: ZoneIndex, groupIds: string[]): LightProfile[] {
-  const lights = listGroupLights(index, groupIds).filter((light) => light.composition !== null);
+  const lights = listGroupLights(index, groupIds).filter(
+    (light) => light.node.composition !== null,
+  );
   return lights.map((light) => createLightProfile(index, light));
 }
 

@@ -1,10 +1,10 @@
-import { isLight } from '../../domain/capabilities';
-import { RuleError } from '../../domain/errors';
-import type { Device } from '../../domain/schemas';
-import { findPrimaryGroup, listMotionSources } from '../../domain/selectors';
-import type { ZoneChange, ZoneData } from '../../domain/zoneData';
+import { isLight } from '../capabilities';
+import { RuleError } from '../errors';
+import type { Device } from '../schemas';
+import { findPrimaryGroup, listMotionSources } from '../selectors';
+import { type ChangeFilter, includesChange, type ZoneChange, type ZoneData } from '../zoneData';
 import { ModelId } from '../../mesh/models';
-import { parseSettingKey } from '../../domain/settingKeys';
+import { parseSettingKey } from '../settingKeys';
 import { findLightAddress, followsGroupSensors } from './lightInputs';
 import { planDeviceConfig } from './planDeviceConfig';
 import { reportsToGroup } from './sensors';
@@ -16,15 +16,12 @@ const DEFAULT_SUBSCRIPTION_CAPACITIES = new Map([
   [0x0211, 8], // Telink
 ]);
 
-const CAPACITY_FIELDS = [
-  'groupIds',
-  'composition',
-  'sensors',
-  'disableMotion',
-  'switchMode',
-  'mode',
-  'targetId',
-];
+const CAPACITY_INPUTS: ChangeFilter = {
+  nodes: ['composition'],
+  devices: ['groupIds', 'sensors', 'disableMotion', 'switchMode'],
+  groups: ['mode'],
+  bindings: 'all',
+};
 
 /** Returns a function that counts the sensors and buttons that address a light, each a replay entry. */
 export function createSourceCounter(index: ZoneIndex): (light: Device) => number {
@@ -63,13 +60,8 @@ function countSubscriptions(index: ZoneIndex, light: Device): number {
   return Math.max(0, ...[...lists.values()].map((addresses) => addresses.size));
 }
 
-function affectsCapacity(change: ZoneChange): boolean {
-  if (change.type === 'put') return change.collection === 'bindings';
-  return change.type === 'update' && CAPACITY_FIELDS.some((field) => field in change.fields);
-}
-
 function listLights(data: ZoneData): Device[] {
-  return [...data.devices.values()].filter((device) => isLight(device) && device.isManaged);
+  return [...data.devices.values()].filter((device) => isLight(device) && device.node.isManaged);
 }
 
 function checkReplayLists(getBefore: () => ZoneIndex, after: ZoneIndex): void {
@@ -77,7 +69,7 @@ function checkReplayLists(getBefore: () => ZoneIndex, after: ZoneIndex): void {
   const phoneCount = Math.max(1, after.data.installations.size);
   let countSourcesBefore: typeof countSources | undefined;
   for (const light of listLights(after.data)) {
-    const capacity = light.composition?.replayListSize ?? Infinity;
+    const capacity = light.node.composition?.replayListSize ?? Infinity;
     const sourceCount = countSources(light);
     if (sourceCount + phoneCount <= capacity) continue;
 
@@ -102,7 +94,7 @@ function checkSubscriptionLists(
   for (const light of listLights(after.data)) {
     const capacity =
       getLearnedCapacity(light.id) ??
-      DEFAULT_SUBSCRIPTION_CAPACITIES.get(light.composition?.companyId ?? 0) ??
+      DEFAULT_SUBSCRIPTION_CAPACITIES.get(light.node.composition?.companyId ?? 0) ??
       Infinity;
     // No list takes more than two addresses per group, so most lights need no plan.
     if (light.groupIds.length * 2 <= capacity) continue;
@@ -122,12 +114,12 @@ function checkSubscriptionLists(
  */
 export function checkListCapacities(
   before: ZoneData,
-  after: ZoneData,
+  getAfter: () => ZoneData,
   changes: readonly ZoneChange[],
   getLearnedCapacity: (deviceId: string) => number | null,
 ): void {
-  if (!changes.some(affectsCapacity)) return;
-  const afterIndex = createZoneIndex(after);
+  if (!includesChange(changes, CAPACITY_INPUTS)) return;
+  const afterIndex = createZoneIndex(getAfter());
   let beforeIndex: ZoneIndex | undefined;
   const getBefore = (): ZoneIndex => (beforeIndex ??= createZoneIndex(before));
   checkReplayLists(getBefore, afterIndex);

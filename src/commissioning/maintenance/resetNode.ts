@@ -1,21 +1,21 @@
-import type { Device } from '../../domain/schemas';
+import type { NodeRecord } from '../../domain/schemas';
 import type { ZoneContext } from '../zoneContext';
 import { waitForUnprovisioned } from './advertisements';
 
 const RESET_TIMEOUT_MS = 10_000;
 
 /**
- * Resolves to whether the device confirmed its reset in time. A node that has reset answers no
+ * Resolves to whether the node confirmed its reset in time. A node that has reset answers no
  * repeated request, so its unprovisioned advertisement counts as the confirmation too.
  */
-export async function resetDevice(context: ZoneContext, device: Device): Promise<boolean> {
+export async function resetNode(context: ZoneContext, node: NodeRecord): Promise<boolean> {
   const { transport, logger } = context;
   const abortController = new AbortController();
   const { signal } = abortController;
   let hasStatus = false;
 
   const sendReset = async (): Promise<void> => {
-    const dst = device.unicastAddress;
+    const dst = node.unicastAddress;
     try {
       const options = { signal, priority: 'live' } as const;
       await transport.request({ dst, opcode: 'CONFIG_NODE_RESET', params: {} }, options);
@@ -30,7 +30,7 @@ export async function resetDevice(context: ZoneContext, device: Device): Promise
   });
   if (transport.getConnectionState() === 'connected') void sendReset();
 
-  const wasSeen = await waitForUnprovisioned(context, device.macOrUuid, RESET_TIMEOUT_MS, signal);
+  const wasSeen = await waitForUnprovisioned(context, node.macOrUuid, RESET_TIMEOUT_MS, signal);
   unsubscribe();
   abortController.abort();
   return hasStatus || wasSeen;

@@ -1,4 +1,4 @@
-import { createSettingKey, formatPublication, type SettingValue } from '../../domain/settingKeys';
+import { createSettingKey, formatPublication, type SettingValue } from '../settingKeys';
 
 /** The settings that one device should hold. */
 export class DevicePlan {

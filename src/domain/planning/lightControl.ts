@@ -1,10 +1,10 @@
-import { findModelAddress } from '../../domain/capabilities';
-import type { Device, SensorSettings } from '../../domain/schemas';
-import { findPrimaryGroup } from '../../domain/selectors';
-import { getStageLevels } from '../../domain/sensorBehaviour';
+import { findModelAddress } from '../capabilities';
+import type { Device, SensorSettings } from '../schemas';
+import { findPrimaryGroup } from '../selectors';
+import { getStageLevels } from '../sensorBehaviour';
 import type { LcProperty } from '../../mesh/messageParams';
 import { ModelId } from '../../mesh/models';
-import { createSettingKey, parseSettingKey, type SettingValue } from '../../domain/settingKeys';
+import { createSettingKey, parseSettingKey, type SettingValue } from '../settingKeys';
 import { listRegulatorCoefficients, planLcLevel } from './daylightRegulator';
 import type { DevicePlan } from './DevicePlan';
 import { findLightAutomation, type LightAutomation, type ZoneIndex } from './zoneIndex';

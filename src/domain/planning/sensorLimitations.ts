@@ -1,7 +1,7 @@
-import { ignoresManualOn, isSwitchedWithoutTimeout } from '../../domain/automation/lightAbilities';
-import { isLight } from '../../domain/capabilities';
-import type { Device } from '../../domain/schemas';
-import { findPrimaryGroup } from '../../domain/selectors';
+import { ignoresManualOn, isSwitchedWithoutTimeout } from '../automation/lightAbilities';
+import { isLight } from '../capabilities';
+import type { Device } from '../schemas';
+import { findPrimaryGroup } from '../selectors';
 import { findLightAutomation, type ZoneIndex } from './zoneIndex';
 
 /** How many of the lights that take their sensor behaviour from a group cannot follow a part of it. */
@@ -21,7 +21,7 @@ export function countSensorLimitations(index: ZoneIndex, groupId: string): Senso
   const lights = (index.membersByGroup.get(groupId) ?? []).filter(
     (device) =>
       isLight(device) &&
-      device.composition !== null &&
+      device.node.composition !== null &&
       findPrimaryGroup(index.data, device)?.id === groupId,
   );
   const motionLights = lights.filter((light) => findLightAutomation(index, light)?.hasMotionInput);

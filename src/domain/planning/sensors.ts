@@ -1,17 +1,11 @@
-import { findModelAddress, isLight } from '../../domain/capabilities';
-import type { Device, Group } from '../../domain/schemas';
-import { findPrimaryGroup, reportsMotion } from '../../domain/selectors';
+import { findModelAddress, isLight, listModelAddresses } from '../capabilities';
+import type { Device, Group } from '../schemas';
+import { findPrimaryGroup, reportsMotion } from '../selectors';
 import { ModelId } from '../../mesh/models';
 import { LUX_PERIOD_S } from './daylightRegulator';
 import type { DevicePlan } from './DevicePlan';
 import { findSensorInput } from './lightInputs';
 import { findLightAutomation, type ZoneIndex } from './zoneIndex';
-
-export function listSensorServerAddresses(device: Device): number[] {
-  return (device.composition?.elements ?? []).flatMap(({ sigModelIds }, elementIndex) =>
-    sigModelIds.includes(ModelId.sensorServer) ? device.unicastAddress + elementIndex : [],
-  );
-}
 
 /** The device's own controller, when that is in use. */
 function findOwnInputAddress(index: ZoneIndex, device: Device): number | undefined {
@@ -43,10 +37,11 @@ export function planSensors(plan: DevicePlan, index: ZoneIndex, device: Device):
   const listAddresses = (kind: 'motion' | 'lux'): number[] =>
     device.sensors
       .filter((sensor) => sensor.kind === kind)
-      .map((sensor) => device.unicastAddress + sensor.elementIndex);
+      .map((sensor) => device.node.unicastAddress + sensor.elementIndex);
   const motionElements = listAddresses('motion');
   const luxElements = listAddresses('lux');
-  for (const address of listSensorServerAddresses(device)) plan.bind(address, ModelId.sensorServer);
+  for (const address of listModelAddresses(device, ModelId.sensorServer))
+    plan.bind(address, ModelId.sensorServer);
 
   const group = findPrimaryGroup(index.data, device);
   if (!group) return;

@@ -1,13 +1,9 @@
-import { isDimAction } from '../../domain/bindingEdits';
-import {
-  findModelAddress,
-  hasSensor,
-  hasTelinkController,
-  isLight,
-} from '../../domain/capabilities';
-import type { Device, Group, SwitchBinding } from '../../domain/schemas';
-import { findPrimaryGroup, indexMembersByGroup, listMotionSources } from '../../domain/selectors';
-import type { ZoneData } from '../../domain/zoneData';
+import { groupBy } from '../../runtime/groupBy';
+import { isDimAction } from '../bindingEdits';
+import { findModelAddress, hasSensor, hasTelinkController, isLight } from '../capabilities';
+import type { Device, Group, SwitchBinding } from '../schemas';
+import { findPrimaryGroup, indexMembersByGroup, listMotionSources } from '../selectors';
+import type { ZoneData } from '../zoneData';
 import { ModelId } from '../../mesh/models';
 
 /** What a device's plan needs to know about the other members of its primary group. */
@@ -60,19 +56,6 @@ function findLuxSource(data: ZoneData, group: Group): GroupSensors['luxSource'] 
   return isLight(device) ? 'fixture' : 'standalone';
 }
 
-function indexBindings(
-  data: ZoneData,
-  field: 'switchDeviceId' | 'targetId',
-): Map<string, SwitchBinding[]> {
-  const index = new Map<string, SwitchBinding[]>();
-  for (const binding of data.bindings.values()) {
-    const bindings = index.get(binding[field]);
-    if (bindings) bindings.push(binding);
-    else index.set(binding[field], [binding]);
-  }
-  return index;
-}
-
 /** Takes time proportional to the zone. The index is valid until the next change of `data`. */
 export function createZoneIndex(data: ZoneData): ZoneIndex {
   const membersByGroup = indexMembersByGroup(data);
@@ -91,8 +74,8 @@ export function createZoneIndex(data: ZoneData): ZoneIndex {
     data,
     membersByGroup,
     sensorsByGroup,
-    bindingsBySwitch: indexBindings(data, 'switchDeviceId'),
-    bindingsByTarget: indexBindings(data, 'targetId'),
+    bindingsBySwitch: groupBy(data.bindings.values(), ({ switchDeviceId }) => switchDeviceId),
+    bindingsByTarget: groupBy(data.bindings.values(), ({ targetId }) => targetId),
   };
 }
 

@@ -1,8 +1,8 @@
-import { isDimAction } from '../../domain/bindingEdits';
-import { findVendorModelAddress, listButtons } from '../../domain/capabilities';
-import type { Device, SwitchBinding } from '../../domain/schemas';
+import { isDimAction } from '../bindingEdits';
+import { findModelAddress, listButtons } from '../capabilities';
+import type { Device, SwitchBinding } from '../schemas';
 import { ModelId, VENDOR_MODEL_ID } from '../../mesh/models';
-import { createSettingKey } from '../../domain/settingKeys';
+import { createSettingKey } from '../settingKeys';
 import type { DevicePlan } from './DevicePlan';
 import { findLightAddress, findSwitchInputAddress } from './lightInputs';
 import type { ZoneIndex } from './zoneIndex';
@@ -20,7 +20,7 @@ export function planButtonAction(
   action: SwitchBinding['action'],
   sceneNumber = 0,
 ): void {
-  const vendorAddress = findVendorModelAddress(device);
+  const vendorAddress = findModelAddress(device, VENDOR_MODEL_ID);
   if (vendorAddress === undefined) return;
   plan.bind(vendorAddress, VENDOR_MODEL_ID);
   plan.set(createSettingKey('buttonAction', buttonNumber), formatButtonAction(action, sceneNumber));
@@ -40,10 +40,9 @@ function findTargetAddress(index: ZoneIndex, binding: SwitchBinding): number | u
 
 /** Plans the buttons that target a group or a fixture. Scene buttons are planned with the scenes. */
 export function planButtons(plan: DevicePlan, index: ZoneIndex, device: Device): void {
-  const buttons = listButtons(device);
   for (const binding of index.bindingsBySwitch.get(device.id) ?? []) {
     if (binding.targetType === 'scene') continue;
-    const button = buttons[binding.button - 1];
+    const button = listButtons(device)[binding.button - 1];
     const address = findTargetAddress(index, binding);
     if (!button || address === undefined) continue;
 

@@ -1,7 +1,7 @@
-import { isDimAction } from '../../domain/bindingEdits';
-import { findModelAddress } from '../../domain/capabilities';
-import type { Device } from '../../domain/schemas';
-import { listDeviceGroups } from '../../domain/selectors';
+import { isDimAction } from '../bindingEdits';
+import { findModelAddress } from '../capabilities';
+import type { Device } from '../schemas';
+import { listDeviceGroups } from '../selectors';
 import type { ModelReference } from '../../mesh/messageParams';
 import { ModelId } from '../../mesh/models';
 import type { DevicePlan } from './DevicePlan';

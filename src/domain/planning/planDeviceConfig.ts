@@ -1,14 +1,8 @@
-import {
-  findModelAddress,
-  findVendorModelAddress,
-  isBatteryPowered,
-  isLight,
-  isSwitch,
-} from '../../domain/capabilities';
-import type { Device } from '../../domain/schemas';
+import { findModelAddress, isBatteryPowered, isLight } from '../capabilities';
+import type { Device } from '../schemas';
 import { ModelId, VENDOR_MODEL_ID } from '../../mesh/models';
 import { planButtons } from './buttons';
-import { createSettingKey } from '../../domain/settingKeys';
+import { createSettingKey } from '../settingKeys';
 import { DevicePlan } from './DevicePlan';
 import { planLightControl } from './lightControl';
 import { planLightInputs } from './lightInputs';
@@ -25,25 +19,27 @@ function planReach(plan: DevicePlan, device: Device): void {
   plan.set('defaultTtl', DEFAULT_TTL);
   if (isBatteryPowered(device)) return;
   for (const feature of ['proxy', 'relay', 'friend'] as const) {
-    if (device.composition?.features[feature]) plan.set(createSettingKey('feature', feature), true);
+    if (device.node.composition?.features[feature])
+      plan.set(createSettingKey('feature', feature), true);
   }
 }
 
 /** The settings that `device` should hold. Empty until its composition has been read. */
 export function planDeviceConfig(index: ZoneIndex, device: Device): DevicePlan {
   const plan = new DevicePlan();
-  if (device.composition === null) return plan;
+  if (device.node.composition === null) return plan;
 
   plan.set(APP_KEY_KEY, true);
-  planReach(plan, device);
+  if (device.outputIndex === 0) planReach(plan, device);
   plan.bind(findModelAddress(device, ModelId.healthServer), ModelId.healthServer);
   plan.bind(findModelAddress(device, ModelId.batteryServer), ModelId.batteryServer);
-  if (device.type === 'bridge') plan.bind(findVendorModelAddress(device), VENDOR_MODEL_ID);
+  if (device.type === 'bridge')
+    plan.bind(findModelAddress(device, VENDOR_MODEL_ID), VENDOR_MODEL_ID);
   if (isLight(device)) {
     planLightInputs(plan, index, device);
     planLightControl(plan, index, device);
   }
-  if (isSwitch(device)) planButtons(plan, index, device);
+  planButtons(plan, index, device);
   planSensors(plan, index, device);
   return plan;
 }

@@ -1,0 +1,164 @@
+import { createDefaultBindings, listSwitchBindings } from '../../domain/bindingEdits';
+import { detectDeviceType, isLight, listModelAddresses } from '../../domain/capabilities';
+import { updateDevice } from '../../domain/deviceEdits';
+import { RuleError, type RuleViolation } from '../../domain/errors';
+import { assignOutputs, updateNode } from '../../domain/nodeEdits';
+import { deleteRecord } from '../../domain/references';
+import type { Device } from '../../domain/schemas';
+import {
+  findPrimaryGroup,
+  getRecord,
+  listDeviceGroups,
+  listNodeDevices,
+} from '../../domain/selectors';
+import type { ZoneChange } from '../../domain/zoneData';
+import { MeshError } from '../../mesh/errors';
+import { ModelId } from '../../mesh/models';
+import { readDetails } from '../maintenance/deviceReads';
+import { createSettingKey } from '../../domain/settingKeys';
+import { listLightModels } from '../../domain/planning/lightInputs';
+import { APP_KEY_KEY } from '../../domain/planning/planDeviceConfig';
+import type { SyncEngine } from '../sync/SyncEngine';
+import type { ZoneContext } from '../zoneContext';
+import { createDefaultName } from './deviceNames';
+import { DirectLink } from './DirectLink';
+
+interface Verification {
+  context: ZoneContext;
+  sync: SyncEngine;
+  nodeId: string;
+  /** Whether an earlier attempt has failed. */
+  isResumed: boolean;
+  signal: AbortSignal;
+  /** Called when the device stays outside its group, because the group cannot take it. */
+  onGroupRefused(violation: RuleViolation): void;
+}
+
+function getDevice({ context }: Verification, deviceId: string): Device {
+  return getRecord(context.document.data, 'devices', deviceId);
+}
+
+/** Stores what was read. Only now can it show that `devices` do not fit into their groups. */
+function storeCapabilities(
+  verification: Verification,
+  devices: Device[],
+  changes: ZoneChange[],
+): void {
+  const { document } = verification.context;
+  const bindings = devices.flatMap((device) => {
+    const group = findPrimaryGroup(document.data, device);
+    const needsBindings = group && listSwitchBindings(document.data, device).length === 0;
+    return needsBindings ? createDefaultBindings(device, group) : [];
+  });
+  try {
+    document.commit([...changes, ...bindings]);
+  } catch (error) {
+    if (!(error instanceof RuleError)) throw error;
+    document.commit([...changes, ...devices.map(({ id }) => updateDevice(id, { groupIds: [] }))]);
+    verification.onGroupRefused(error.violation);
+  }
+}
+
+async function readComposition(verification: Verification): Promise<void> {
+  const { context, nodeId, signal } = verification;
+  const { data } = context.document;
+  const dst = getRecord(data, 'nodes', nodeId).unicastAddress;
+  const request = { dst, opcode: 'CONFIG_COMPOSITION_GET', params: {} } as const;
+  const { composition } = (await context.transport.request(request, { signal })).params;
+
+  const { node, ...primary } = getDevice(verification, nodeId);
+  const { length } = composition.elements;
+  if (length !== node.elementCount) {
+    const message = `Composition has ${length} elements, expected ${node.elementCount}`;
+    throw new MeshError('refused', message);
+  }
+  if (primary.name === createDefaultName(primary.type, node.macOrUuid)) {
+    primary.name = createDefaultName(detectDeviceType(composition), node.macOrUuid);
+  }
+  const others = listNodeDevices(data, nodeId).slice(1);
+  const records = assignOutputs(composition, [primary, ...others]);
+  const firmware = `${composition.versionId >> 8}.${composition.versionId & 0xff}`;
+  storeCapabilities(
+    verification,
+    records.map((record) => ({ ...record, node: { ...node, composition } })),
+    [
+      updateNode(nodeId, { composition, firmware }),
+      ...records.map((record) => ({ type: 'put', collection: 'devices', record }) as const),
+      // A replaced node may have had more outputs.
+      ...others.slice(records.length - 1).flatMap(({ id }) => deleteRecord(data, 'devices', id)),
+    ],
+  );
+}
+
+/** The rest of the plan depends on the sensors, so only what their descriptors need is sent first. */
+async function readSensors(verification: Verification, deviceId: string): Promise<void> {
+  const { context, sync, signal } = verification;
+  const device = getDevice(verification, deviceId);
+  const addresses = listModelAddresses(device, ModelId.sensorServer);
+  if (addresses.length === 0) return;
+  const keys = addresses.map((address) =>
+    createSettingKey('binding', address, ModelId.sensorServer),
+  );
+  await sync.configureDevice(deviceId, (key) => [APP_KEY_KEY, 'defaultTtl', ...keys].includes(key));
+
+  const sensors: Device['sensors'] = [];
+  for (const dst of addresses) {
+    const request = { dst, opcode: 'SENSOR_DESCRIPTOR_GET', params: {} } as const;
+    const { properties } = (await context.transport.request(request, { signal })).params;
+    const elementIndex = dst - device.node.unicastAddress;
+    const hasMotion = properties.some((property) => property !== 'lux');
+    if (hasMotion) sensors.push({ elementIndex, kind: 'motion' });
+    if (properties.includes('lux')) sensors.push({ elementIndex, kind: 'lux' });
+  }
+  storeCapabilities(
+    verification,
+    [getDevice(verification, deviceId)],
+    [updateDevice(deviceId, { sensors })],
+  );
+}
+
+async function checkGroupSubscriptions(
+  { context, signal }: Verification,
+  device: Device,
+): Promise<void> {
+  const [params] = listLightModels(device);
+  if (!isLight(device) || !params) return;
+
+  const groups = listDeviceGroups(context.document.data, device);
+  const request = {
+    dst: device.node.unicastAddress,
+    opcode: 'CONFIG_SUBSCRIPTION_GET',
+    params,
+  } as const;
+  const { addresses } = (await context.transport.request(request, { signal })).params;
+  const missing = groups.find((group) => !addresses.includes(group.groupAddress));
+  if (missing) {
+    throw new MeshError('refused', `Subscription to ${missing.groupAddress} did not read back`);
+  }
+}
+
+/** Reads what a provisioned node is, configures its devices, and reads back their subscriptions. */
+export async function verifyNode(verification: Verification): Promise<void> {
+  const { context, sync, nodeId, signal } = verification;
+  const { data } = context.document;
+  // An earlier attempt's settings may not have reached the node's flash before a power cut.
+  for (const { id } of listNodeDevices(data, nodeId)) {
+    sync.invalidate(id, Object.keys(context.statuses.get(id).confirmed));
+  }
+
+  const link = new DirectLink(context, getRecord(data, 'nodes', nodeId).unicastAddress);
+  try {
+    if (verification.isResumed || context.transport.getConnectionState() !== 'connected') {
+      await link.open();
+    }
+    await link.openIfSlow(readComposition(verification));
+    for (const { id } of listNodeDevices(data, nodeId)) {
+      await readSensors(verification, id);
+      await sync.configureDevice(id);
+      await checkGroupSubscriptions(verification, getDevice(verification, id));
+      await readDetails(context, getDevice(verification, id), { signal });
+    }
+  } finally {
+    link.close();
+  }
+}

@@ -1,0 +1,150 @@
+import { z } from 'zod';
+
+import {
+  circadianProfileSchema,
+  deviceSchema,
+  groupSchema,
+  installationSchema,
+  nodeSchema,
+  sceneSchema,
+  type SwitchBinding,
+  switchBindingSchema,
+  timerSchema,
+  walkTestSchema,
+  type ZoneRecords,
+} from './schemas';
+
+export type CollectionName = keyof ZoneRecords;
+export type AnyRecord = ZoneRecords[CollectionName];
+
+export interface Reference {
+  collection: CollectionName;
+  id: string;
+}
+
+/** A list whose items each refer to a record of `collection`. It merges item by item. */
+export interface ListField<Item = unknown> {
+  collection: CollectionName;
+  getId(item: Item): string;
+}
+
+/** All that generic code knows about a record type. */
+interface Collection<Item, Field = keyof Item> {
+  schema: z.ZodType<Item>;
+  /** The user's word for one record. */
+  label: string;
+  /** The record's name, or the record that lends it its name. Without it, no preview lists the record. */
+  getName?(record: Item): string | Reference;
+  /** The records that this one cannot exist without: deleting one of them deletes it. */
+  listRequiredRecords?(record: Item): Reference[];
+  /** Deleting a referenced record removes its item. */
+  listFields?: {
+    [Name in keyof Item]?: Item[Name] extends (infer Each)[] ? ListField<Each> : never;
+  };
+  /** Fields that are valid only together, so that a merge takes all of them from one phone. */
+  coupledFields?: Field[];
+  /** No edit changes them, so a file that differs in one has been tampered with. */
+  immutableFields?: Field[];
+  /** Whose plans a change affects. `related` is the devices that are the record, or refer to it. */
+  affectedPlans: 'none' | 'related' | 'all';
+}
+
+const TARGET_COLLECTIONS = { group: 'groups', fixture: 'devices', scene: 'scenes' } as const;
+
+export function getTarget({
+  targetType,
+  targetId,
+}: Pick<SwitchBinding, 'targetType' | 'targetId'>): {
+  collection: 'groups' | 'devices' | 'scenes';
+  id: string;
+} {
+  return { collection: TARGET_COLLECTIONS[targetType], id: targetId };
+}
+
+/** `z.compile` makes a schema several times faster, which pays for the largest collections. */
+const COLLECTIONS: { [Name in CollectionName]: Collection<ZoneRecords[Name]> } = {
+  nodes: {
+    schema: z.compile(nodeSchema),
+    label: 'Device',
+    getName: ({ id }) => ({ collection: 'devices', id }),
+    immutableFields: ['deviceKey'],
+    affectedPlans: 'related',
+  },
+  devices: {
+    schema: z.compile(deviceSchema),
+    label: 'Device',
+    getName: ({ name }) => name,
+    listRequiredRecords: ({ nodeId }) => [{ collection: 'nodes', id: nodeId }],
+    listFields: { groupIds: { collection: 'groups', getId: (groupId) => groupId } },
+    coupledFields: ['type', 'elementIndexes'],
+    affectedPlans: 'related',
+  },
+  groups: {
+    schema: z.compile(groupSchema),
+    label: 'Group',
+    getName: ({ name }) => name,
+    coupledFields: ['groupAddress', 'controlAddress', 'sensorAddress'],
+    affectedPlans: 'related',
+  },
+  scenes: {
+    schema: sceneSchema,
+    label: 'Scene',
+    getName: ({ name }) => name,
+    listFields: { entries: { collection: 'groups', getId: ({ groupId }) => groupId } },
+    affectedPlans: 'all',
+  },
+  timers: {
+    schema: timerSchema,
+    label: 'Timer',
+    getName: ({ time }) => time,
+    listRequiredRecords: (timer) => [getTarget(timer)],
+    coupledFields: ['targetType', 'targetId', 'action'],
+    affectedPlans: 'all',
+  },
+  bindings: {
+    schema: switchBindingSchema,
+    label: 'Switch button',
+    getName: ({ switchDeviceId }) => ({ collection: 'devices', id: switchDeviceId }),
+    listRequiredRecords: (binding) => [
+      { collection: 'devices', id: binding.switchDeviceId },
+      getTarget(binding),
+    ],
+    coupledFields: ['targetType', 'targetId', 'action'],
+    affectedPlans: 'all',
+  },
+  circadian: {
+    schema: circadianProfileSchema,
+    label: 'Circadian rhythm',
+    getName: ({ id }) => ({ collection: 'groups', id }),
+    listRequiredRecords: ({ id }) => [{ collection: 'groups', id }],
+    affectedPlans: 'all',
+  },
+  walkTests: {
+    schema: walkTestSchema,
+    label: 'Walk test',
+    getName: ({ id }) => ({ collection: 'groups', id }),
+    listRequiredRecords: ({ id }) => [{ collection: 'groups', id }],
+    coupledFields: ['finishedAt', 'sensors', 'didLightsTimeOut'],
+    affectedPlans: 'none',
+  },
+  installations: { schema: installationSchema, label: 'Phone', affectedPlans: 'none' },
+};
+
+export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as CollectionName[];
+
+export type AnyCollection = Omit<Collection<AnyRecord, string>, 'listFields'> & {
+  listFields?: Record<string, ListField>;
+};
+
+/** The caller must pass it records of the collection `name` only. */
+export function getCollection(name: CollectionName): AnyCollection {
+  return COLLECTIONS[name] as AnyCollection;
+}
+
+export function mapCollections<Value>(
+  createValue: (collection: CollectionName) => Value,
+): Record<CollectionName, Value> {
+  const values = {} as Record<CollectionName, Value>;
+  for (const collection of COLLECTION_NAMES) values[collection] = createValue(collection);
+  return values;
+}

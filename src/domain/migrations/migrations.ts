@@ -1,0 +1,23 @@
+import { migrateFormat1File, migrateFormat1Storage } from './format1';
+
+export type JsonObject = Record<string, unknown>;
+
+/**
+ * The steps that bring data up to date, each under the version that it reads. They run before
+ * validation, so they pass on what they do not understand. A version that only adds a collection, or
+ * a field with a default, needs no step.
+ */
+export type Migrations = Record<number, (json: JsonObject) => JsonObject>;
+
+export const ZONE_FILE_MIGRATIONS: Migrations = { 1: migrateFormat1File };
+export const TEMPLATE_FILE_MIGRATIONS: Migrations = {};
+/** For storage, `json` holds the value of each record under its key. */
+export const ZONE_STORAGE_MIGRATIONS: Migrations = { 1: migrateFormat1Storage };
+export const TEMPLATE_STORAGE_MIGRATIONS: Migrations = {};
+
+export function migrate(json: JsonObject, version: number, migrations: Migrations): JsonObject {
+  // Integer keys are listed in ascending order.
+  return Object.entries(migrations)
+    .filter(([stepVersion]) => Number(stepVersion) >= version)
+    .reduce((result, [, runStep]) => runStep(result), json);
+}
