@@ -4,6 +4,8 @@ import type { Logger } from '../runtime/logger';
 import type { RandomSource } from '../runtime/random';
 import type { DeviceStatuses } from '../storage/DeviceStatuses';
 import type { ZoneDocument } from '../storage/ZoneDocument';
+import type { LightOperations } from './lights/LightOperations';
+import type { StoringSlots } from './scenes/StoringSlots';
 
 /** What every engine of an open zone works on. */
 export interface ZoneContext {
@@ -13,4 +15,6 @@ export interface ZoneContext {
   clock: Clock;
   random: RandomSource;
   logger: Logger;
+  operations: LightOperations;
+  storingSlots: StoringSlots;
 }

@@ -56,19 +56,6 @@ export function isBatteryPowered(device: Device): boolean {
   );
 }
 
-/**
- * Telink's controller ignores Occupancy Mode 0, and any direct command stops its timeout while LC
- * Mode stays 1. Products on that SDK have their own company IDs, so the models' layout identifies it.
- */
-export function hasTelinkController(light: Device): boolean {
-  const lcAddress = findModelAddress(light, ModelId.lcServer);
-  return (
-    lcAddress !== undefined &&
-    lcAddress === findModelAddress(light, ModelId.lightnessServer) &&
-    hasModel(light, ModelId.sensorClient)
-  );
-}
-
 export function hasSensor(device: Device, kind: 'motion' | 'lux'): boolean {
   return device.sensors.some((sensor) => sensor.kind === kind);
 }

@@ -24,14 +24,14 @@ const idSchema = z.string().min(1).max(80);
 /** 16 bytes as lower-case hex. */
 const hex16Schema = z.string().regex(/^[0-9a-f]{32}$/);
 /** Milliseconds since the Unix epoch. */
-const timestampSchema = z.int().min(0).max(Date.UTC(9999, 0));
+export const timestampSchema = z.int().min(0).max(Date.UTC(9999, 0));
 const uint16Schema = z.int().min(0).max(0xffff);
 const keyIndexSchema = z.int().min(0).max(0xfff);
 const unicastAddressSchema = z.int().min(1).max(0x7fff);
 const elementIndexSchema = z.int().min(0).max(254);
 const groupAddressSchema = z.int().min(0xc000).max(0xfeff);
 /** Percent of Light Lightness Actual, which is perceptual: light output is its square. */
-const levelSchema = z.int().min(0).max(100);
+export const levelSchema = z.int().min(0).max(100);
 const cctSchema = z.int().min(MIN_CCT_K).max(MAX_CCT_K);
 const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 
@@ -84,6 +84,16 @@ const compositionSchema = z.object({
     .max(255),
 });
 
+/** Where one firmware differs from another. */
+const firmwareProfileSchema = z.object({
+  /** A direct command or a recall stops the controller's timeout, while LC Mode stays 1. */
+  stopsTimeoutOnCommand: z.boolean(),
+  /** Motion switches the light on although Occupancy Mode is 0. */
+  ignoresOccupancyMode: z.boolean(),
+  /** Addresses per subscription list; null when unknown. */
+  subscriptionCapacity: z.int().min(0).nullable(),
+});
+
 /** What is provisioned. Each provisioning creates a new `id`, so no merge can overwrite a device key. */
 export const nodeSchema = z.object({
   id: idSchema,
@@ -95,6 +105,8 @@ export const nodeSchema = z.object({
   /** Null until it has been read. */
   composition: compositionSchema.nullable(),
   firmware: z.string().max(64),
+  /** What the node has been seen to do. Read it through `getFirmwareProfile`. */
+  observedProfile: firmwareProfileSchema.partial().optional(),
   state: z.enum(['discovered', 'provisioning', 'verifying', 'active', 'failed', 'removing']),
   /** False for a node from another app's database: no setting is sent until the user takes it over. */
   isManaged: z.boolean(),
@@ -235,48 +247,6 @@ export const installationSchema = z.object({
   sceneBlocks: z.array(blockSchema),
 });
 
-const bridgeInfoSchema = z.object({
-  ip: z.string(),
-  mask: z.string(),
-  gateway: z.string(),
-  dns: z.string(),
-  mac: z.string(),
-});
-
-const settingValueSchema = z.union([z.string(), z.number(), z.boolean()]);
-
-/** What this phone has learned from a device. It is stored, but not merged between phones. */
-export const deviceStatusSchema = z.compile(
-  z.object({
-    lastSeen: timestampSchema.nullable(),
-    batteryPct: levelSchema.nullable(),
-    bridgeInfo: bridgeInfoSchema.nullable(),
-    /** Setting key to the value that the device confirmed; null while a write's outcome is unknown. */
-    confirmed: z.record(z.string(), settingValueSchema.nullable()),
-    /** The planned value of each setting that read back differently, until the user chooses one. */
-    disputed: z.record(z.string(), settingValueSchema).optional(),
-    /** What each phone had confirmed for a setting that a merge made unknown, until it is read. */
-    mergedValues: z
-      .record(
-        z.string(),
-        z.object({ ownValue: settingValueSchema.optional(), fileValue: settingValueSchema }),
-      )
-      .optional(),
-    /** Addresses per element, learned from a refused subscription. */
-    subscriptionCapacity: z.int().min(0).nullable(),
-    /** Subscriptions and publications from another tool's database, which this app leaves alone. */
-    foreignSettings: z.record(z.string(), z.union([z.string(), z.boolean()])).optional(),
-  }),
-);
-
-export const EMPTY_DEVICE_STATUS: DeviceStatus = {
-  lastSeen: null,
-  batteryPct: null,
-  bridgeInfo: null,
-  confirmed: {},
-  subscriptionCapacity: null,
-};
-
 /** The record type of each collection of a zone. */
 export interface ZoneRecords {
   nodes: NodeRecord;
@@ -307,5 +277,4 @@ export type SwitchBinding = z.infer<typeof switchBindingSchema>;
 export type CircadianProfile = z.infer<typeof circadianProfileSchema>;
 export type WalkTest = z.infer<typeof walkTestSchema>;
 export type Installation = z.infer<typeof installationSchema>;
-export type BridgeInfo = z.infer<typeof bridgeInfoSchema>;
-export type DeviceStatus = z.infer<typeof deviceStatusSchema>;
+export type FirmwareProfile = z.infer<typeof firmwareProfileSchema>;

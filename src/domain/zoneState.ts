@@ -12,14 +12,8 @@ import {
 import { RuleError } from './errors';
 import { listItemStampKeys } from './listFields';
 import { parseName } from './names';
-import {
-  type Device,
-  type DeviceRecord,
-  type DeviceStatus,
-  type NodeRecord,
-  type Zone,
-  zoneSchema,
-} from './schemas';
+import { type Device, type DeviceRecord, type NodeRecord, type Zone, zoneSchema } from './schemas';
+import type { DeviceStatus } from './settings/deviceStatus';
 import { createStamp, createStamped, listChangedFields, type Stamp, type Stamped } from './stamps';
 import type { Collections, ZoneChange, ZoneData } from './zoneData';
 

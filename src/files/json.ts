@@ -1,4 +1,4 @@
-import type { JsonObject } from '../domain/migrations/migrations';
+import type { JsonObject } from '../domain/migrations/json';
 import { ImportError } from './ImportError';
 
 export function encodeJson(value: unknown): Uint8Array {

@@ -12,9 +12,10 @@ import {
   findSceneNumberCollisions,
   findUnicastCollisions,
 } from '../domain/collisions';
-import type { JsonObject } from '../domain/migrations/migrations';
+import type { JsonObject } from '../domain/migrations/json';
 import { getRecordName, listReferences, removeReferences } from '../domain/references';
-import { DATA_FORMAT, type DeviceStatus, deviceStatusSchema, zoneSchema } from '../domain/schemas';
+import { DATA_FORMAT, zoneSchema } from '../domain/schemas';
+import type { DeviceStatus } from '../domain/settings/deviceStatus';
 import { compareByCreation, getLatestRevision, type Stamped, stampsSchema } from '../domain/stamps';
 import {
   createEmptyState,
@@ -24,6 +25,7 @@ import {
   type ZoneState,
 } from '../domain/zoneState';
 import { mapInSteps, type Steps } from '../runtime/steps';
+import { parseSettingStates, parseStatus, StatusEncoder } from './fileStatuses';
 import { compressGzip } from './gzip';
 import { ImportError, parseValue } from './ImportError';
 import { encodeJson } from './json';
@@ -34,13 +36,17 @@ const MAX_FILE_REVISION = 1_000_000_000;
 const ENCODING_SHARE = 0.4;
 
 const listsSchema = z.object(mapCollections(() => z.array(z.unknown()).default([])));
-const fileSchema = listsSchema.extend({ zone: z.unknown(), deleted: listsSchema });
-const stampsFieldSchema = z.object({ stamps: stampsSchema });
-const statusFieldSchema = z.object({ status: deviceStatusSchema });
+const fileSchema = listsSchema.extend({
+  zone: z.unknown(),
+  deleted: listsSchema,
+  settings: z.array(z.unknown()),
+});
+const stampsFieldSchema = z.compile(z.object({ stamps: stampsSchema }));
 
 export function* encodeZoneFile({ state, statuses }: ZoneSnapshot): Steps<Uint8Array> {
   const live = mapCollections((): object[] => []);
   const deleted = mapCollections((): object[] => []);
+  const encoder = new StatusEncoder();
   const records = listRecords(state).sort((a, b) => compareByCreation(a.stamped, b.stamped));
   const encodeRecord = ({ collection, stamped }: (typeof records)[number]): void => {
     const { record, stamps, isDeleted } = stamped;
@@ -50,12 +56,18 @@ export function* encodeZoneFile({ state, statuses }: ZoneSnapshot): Steps<Uint8A
       (isDeleted ? deleted : live)[collection].push({
         ...rest,
         stamps,
-        status: status && omitUnknownSettings(status),
+        status: status && encoder.encodeStatus(status),
       });
   };
   yield* mapInSteps(records, encodeRecord, { from: 0, to: ENCODING_SHARE });
   const zone = { ...state.zone.record, stamps: state.zone.stamps };
-  const bytes = encodeJson({ format: DATA_FORMAT, zone, ...live, deleted });
+  const bytes = encodeJson({
+    format: DATA_FORMAT,
+    zone,
+    ...live,
+    deleted,
+    settings: encoder.settings,
+  });
   return yield* compressGzip(bytes, ENCODING_SHARE);
 }
 
@@ -63,6 +75,7 @@ export function* encodeZoneFile({ state, statuses }: ZoneSnapshot): Steps<Uint8A
 export function* parseZoneFile(json: JsonObject): Steps<ZoneSnapshot> {
   const file = parseValue(fileSchema, json, '');
   const state = createEmptyState(parseStamped(zoneSchema, file.zone, 'zone', false));
+  const settingStates = yield* parseSettingStates(file.settings);
   const statuses = new Map<string, DeviceStatus>();
   let revision = Math.max(state.zone.record.revision, getLatestRevision(state.zone.stamps));
 
@@ -77,7 +90,7 @@ export function* parseZoneFile(json: JsonObject): Steps<ZoneSnapshot> {
         records.set(id, stamped);
         revision = Math.max(revision, getLatestRevision(stamped.stamps));
         if (collection === 'devices' && !isDeleted) {
-          statuses.set(id, parseValue(statusFieldSchema, input, path).status);
+          statuses.set(id, parseStatus(input, settingStates, path));
         }
       });
     }
@@ -142,10 +155,4 @@ function assertNoDuplicates(state: ZoneState): void {
     const names = { name: scene.newer.name, otherName: scene.older.name };
     throw new ImportError({ code: 'duplicateSceneNumber', sceneNumber: scene.value, ...names });
   }
-}
-
-/** A write whose outcome is unknown is this phone's to finish, not another's. */
-function omitUnknownSettings(status: DeviceStatus): DeviceStatus {
-  const entries = Object.entries(status.confirmed).filter(([, value]) => value !== null);
-  return { ...status, confirmed: Object.fromEntries(entries) };
 }

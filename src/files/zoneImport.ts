@@ -1,10 +1,10 @@
 import { getCollection } from '../domain/collections';
 import { describeChanges, type MergeChanges } from '../domain/merge/describeChanges';
 import { extractPatch, mergeStates } from '../domain/merge/mergeStates';
-import { markUnknown, mergeStatus } from '../domain/merge/mergeStatus';
 import { type MergeConflict, repairConflicts } from '../domain/merge/repairConflicts';
 import { getRecordName } from '../domain/references';
-import type { DeviceStatus } from '../domain/schemas';
+import { type DeviceStatus, mergeStatus } from '../domain/settings/deviceStatus';
+import { markAllUnknown } from '../domain/settings/settingState';
 import { getField } from '../domain/stamps';
 import { listRecords, toZoneData, type ZoneSnapshot, type ZoneState } from '../domain/zoneState';
 import type { Clock } from '../runtime/clock';
@@ -69,7 +69,7 @@ export function* planZoneImport(
     if (other) status = local.records.devices.has(id) ? mergeStatus(own, other) : other;
     // The node that keeps a shared address also received the settings meant for the other one.
     if (conflictingNodeIds.includes(devices.get(id)?.nodeId ?? ''))
-      status = markUnknown(status, Object.keys(status.confirmed));
+      status = { ...status, settings: markAllUnknown(status.settings) };
     if (status !== own) statuses.set(id, status);
   });
 

@@ -32,11 +32,13 @@ export interface ModelReference {
   modelId: number;
 }
 
+/** The `ttl` of a publication that selects the node's default TTL. */
+export const USE_DEFAULT_TTL = 0xff;
+
 export interface Publication extends ModelReference {
   /** 0 disables the publication. */
   publishAddress: number;
   appKeyIndex: number;
-  /** 0xFF selects the node's default TTL. */
   ttl: number;
   /** 0 is not periodic. Must be up to 63 steps of 100 ms, 1 s, 10 s or 10 min. */
   periodMs: number;
@@ -136,24 +138,26 @@ export interface GenericParams {
 }
 
 /** The suffix is the unit of the value: `Level` 0..100, `Lux`, or `Ms`. The rest are coefficients. */
-export type LcProperty =
-  | 'runLevel'
-  | 'prolongLevel'
-  | 'standbyLevel'
-  | 'runLux'
-  | 'prolongLux'
-  | 'standbyLux'
-  | 'regulatorKiu'
-  | 'regulatorKid'
-  | 'regulatorKpu'
-  | 'regulatorKpd'
-  | 'runTimeMs'
-  | 'prolongTimeMs'
-  | 'occupancyDelayMs'
-  | 'fadeOnMs'
-  | 'fadeProlongMs'
-  | 'fadeStandbyAutoMs'
-  | 'fadeStandbyManualMs';
+export const LC_PROPERTIES = [
+  'runLevel',
+  'prolongLevel',
+  'standbyLevel',
+  'runLux',
+  'prolongLux',
+  'standbyLux',
+  'regulatorKiu',
+  'regulatorKid',
+  'regulatorKpu',
+  'regulatorKpd',
+  'runTimeMs',
+  'prolongTimeMs',
+  'occupancyDelayMs',
+  'fadeOnMs',
+  'fadeProlongMs',
+  'fadeStandbyAutoMs',
+  'fadeStandbyManualMs',
+] as const;
+export type LcProperty = (typeof LC_PROPERTIES)[number];
 
 interface LevelRange {
   /** 0 stands for the lowest lightness above off. */
@@ -232,7 +236,8 @@ interface ZoneChange {
   changeTimeMs: number | null;
 }
 
-export type TimeRole = 'none' | 'authority' | 'relay' | 'client';
+export const TIME_ROLES = ['none', 'authority', 'relay', 'client'] as const;
+export type TimeRole = (typeof TIME_ROLES)[number];
 
 export interface SceneAndTimeParams {
   SCENE_GET: NoParams;
@@ -278,7 +283,16 @@ export interface SensorParams {
   SENSOR_STATUS: SensorReadings;
 }
 
-export type ButtonAction = 'none' | 'toggle' | 'on' | 'off' | 'dimUp' | 'dimDown' | 'recall';
+export const BUTTON_ACTIONS = [
+  'none',
+  'toggle',
+  'on',
+  'off',
+  'dimUp',
+  'dimDown',
+  'recall',
+] as const;
+export type ButtonAction = (typeof BUTTON_ACTIONS)[number];
 
 interface ButtonSetting {
   /** 1..8. */

@@ -1,6 +1,12 @@
 import { type IObservableValue, observable, runInAction, untracked } from 'mobx';
+import { z } from 'zod';
 
-import { type DeviceStatus, deviceStatusSchema, EMPTY_DEVICE_STATUS } from '../domain/schemas';
+import {
+  type DeviceStatus,
+  deviceStatusSchema,
+  EMPTY_DEVICE_STATUS,
+} from '../domain/settings/deviceStatus';
+import { indexSettingStates, type SettingStates } from '../domain/settings/settingState';
 import type { Logger } from '../runtime/logger';
 import { encodeRecord, type RecordEntry, type RecordStore } from './RecordStore';
 
@@ -9,8 +15,13 @@ const LAST_SEEN_WRITE_INTERVAL_MS = 10 * 60_000;
 /** Sightings closer together than this do not re-render the device's row. */
 const LAST_SEEN_RESOLUTION_MS = 1000;
 
+const storedStatusSchema = z.compile(deviceStatusSchema);
+
 export function encodeStatus(deviceId: string, status: DeviceStatus): RecordEntry {
-  return encodeRecord(KEY_PREFIX + deviceId, status);
+  return encodeRecord(KEY_PREFIX + deviceId, {
+    ...status,
+    settings: [...status.settings.values()],
+  });
 }
 
 /** What this phone has learned from each device. A status is loaded on first use. */
@@ -35,6 +46,13 @@ export class DeviceStatuses {
     this.publish(deviceId, status);
   }
 
+  /** Stores the result of a transition of `settingState.ts`, like `update`. */
+  updateSettings(deviceId: string, transition: (states: SettingStates) => SettingStates): void {
+    const before = untracked(() => this.get(deviceId).settings);
+    const settings = transition(before);
+    if (settings !== before) this.update(deviceId, { settings });
+  }
+
   /** Never throws, since it runs for every incoming message. */
   markSeen(deviceId: string, timeMs: number): void {
     const status = untracked(() => this.get(deviceId));
@@ -52,7 +70,7 @@ export class DeviceStatuses {
     }
   }
 
-  /** Shows a status that the caller has stored as part of a larger commit. */
+  /** Shows a status without storing it. */
   publish(deviceId: string, status: DeviceStatus): void {
     const box = this.boxes.get(deviceId);
     if (box === undefined) this.boxes.set(deviceId, observable.box(status, { deep: false }));
@@ -62,7 +80,8 @@ export class DeviceStatuses {
   private getBox(deviceId: string): IObservableValue<DeviceStatus> {
     let box = this.boxes.get(deviceId);
     if (box === undefined) {
-      const status = this.records.read(KEY_PREFIX + deviceId, deviceStatusSchema);
+      const stored = this.records.read(KEY_PREFIX + deviceId, storedStatusSchema);
+      const status = stored && { ...stored, settings: indexSettingStates(stored.settings) };
       box = observable.box(status ?? EMPTY_DEVICE_STATUS, { deep: false });
       this.boxes.set(deviceId, box);
     }

@@ -3,7 +3,8 @@ import { type IObservableValue, observable, runInAction, untracked } from 'mobx'
 import type { CollectionName, Reference } from '../domain/collections';
 import { checkListCapacities } from '../domain/planning/capacity';
 import { checkProgramCapacity } from '../domain/planning/programCapacity';
-import type { Device, DeviceStatus } from '../domain/schemas';
+import type { Device } from '../domain/schemas';
+import type { DeviceStatus } from '../domain/settings/deviceStatus';
 import { getStampInstallationId, getStampRevision, isSameValue } from '../domain/stamps';
 import type { ZoneChange, ZoneData } from '../domain/zoneData';
 import {
@@ -145,12 +146,7 @@ export class ZoneDocument {
     let after: ZoneData | undefined;
     const getAfter = (): ZoneData => (after ??= toZoneData(applyPatch(this.getState(), patch)));
     checkProgramCapacity(this.data, getAfter, changes);
-    checkListCapacities(
-      this.data,
-      getAfter,
-      changes,
-      (id) => this.statuses.get(id).subscriptionCapacity,
-    );
+    checkListCapacities(this.data, getAfter, changes);
   }
 
   private storePatch(

@@ -54,7 +54,7 @@ export class AppStore {
     if (!session) return;
     this.closingSession = session;
     runInAction(() => this.openSession.set(null));
-    void session.restoreLightsBefore(() => {
+    void session.context.operations.interruptBefore(() => {
       if (this.closingSession === session) this.disposeConnectedSession();
     });
   }
@@ -93,6 +93,6 @@ export class AppStore {
     const session = this.connectedSession;
     if (!session) return releaseRadio();
     session.saveOverview();
-    void session.restoreLightsBefore(releaseRadio);
+    void session.context.operations.interruptBefore(releaseRadio);
   }
 }

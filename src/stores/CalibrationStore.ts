@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { observable, runInAction } from 'mobx';
 
 import type { LightingEngines } from '../commissioning/automation/engines';
@@ -21,6 +22,7 @@ import type { Calibration, Device } from '../domain/schemas';
 import { getRecord } from '../domain/selectors';
 import { getStageLevels } from '../domain/sensorBehaviour';
 import { MeshError } from '../mesh/errors';
+import { StorageError } from '../storage/errors';
 
 export type CalibrationRun = {
   groupId: string;
@@ -40,12 +42,18 @@ const STEP_COUNT = CALIBRATION_LEVELS.length + 2;
 export class CalibrationStore {
   private readonly runState = observable.box<CalibrationRun | null>(null, { deep: false });
   private abortController = new AbortController();
-  private completion: Promise<void> = Promise.resolve();
+  /** Locked until the lights of every run have been restored. */
+  private readonly mutex = new Mutex();
 
   constructor(
     private readonly context: ZoneContext,
     private readonly engines: LightingEngines,
-  ) {}
+  ) {
+    context.operations.register({
+      isActive: () => this.mutex.isLocked(),
+      interrupt: () => this.interrupt(),
+    });
+  }
 
   get run(): CalibrationRun | null {
     return this.runState.get();
@@ -77,15 +85,14 @@ export class CalibrationStore {
     this.abortController = new AbortController();
     const { signal } = this.abortController;
     this.setRun({ groupId, readings: [], status: 'measuring', progress: 0 });
-    this.completion = this.completion.then(() => this.calibrate(groupId, sensorDeviceId, signal));
-    return this.completion;
+    return this.mutex.runExclusive(() => this.calibrate(groupId, sensorDeviceId, signal));
   }
 
   /** Stops measuring, or discards the result. Resolves once the lights have been restored. */
   cancel(): Promise<void> {
     this.abortController.abort();
     this.setRun(null);
-    return this.completion;
+    return this.mutex.waitForUnlock();
   }
 
   /** Ends a measurement as a lost connection does. Resolves once the lights have been restored. */
@@ -96,7 +103,7 @@ export class CalibrationStore {
       this.abortController.abort();
       this.setRun({ groupId, readings, status: 'failed', cause: 'connectionLost' });
     }
-    return this.completion;
+    return this.mutex.waitForUnlock();
   }
 
   accept(): void {
@@ -169,7 +176,8 @@ export class CalibrationStore {
 
   private findFailureCause(error: unknown): CalibrationFailureCause {
     if (error instanceof MeshError) return 'connectionLost';
-    if (!(error instanceof CalibrationError)) return 'storage';
+    if (error instanceof StorageError) return 'storage';
+    if (!(error instanceof CalibrationError)) return 'unexpected';
     const isConnected = this.context.transport.getConnectionState() === 'connected';
     return error.code === 'lightsNotResponding' && !isConnected ? 'connectionLost' : error.code;
   }

@@ -51,6 +51,10 @@ export class CircadianStore {
   ) {
     this.document = context.document;
     this.lightPreview = new LightPreview(context, engines.reservations, engines.lights);
+    context.operations.register({
+      isActive: () => this.preview !== null,
+      interrupt: () => this.stopPreview(),
+    });
   }
 
   /** The time of day that the lights show; null when no preview is playing. */

@@ -7,8 +7,9 @@ import type { ZoneContext } from '../commissioning/zoneContext';
 import { isLight, isSwitch } from '../domain/capabilities';
 import { moveDevices, renameDevice, setPrimaryGroup, updateDevice } from '../domain/deviceEdits';
 import { compareNames, normalizeNameForMatch } from '../domain/names';
-import type { Device, DeviceStatus } from '../domain/schemas';
+import type { Device } from '../domain/schemas';
 import { getRecord, listDeviceGroups } from '../domain/selectors';
+import type { DeviceStatus } from '../domain/settings/deviceStatus';
 
 export type DeviceCategory = 'lights' | 'sensors' | 'switches' | 'bridges';
 export type DeviceFilter = 'all' | DeviceCategory | 'ungrouped' | 'needsAttention';

@@ -5,6 +5,7 @@ import type { AddQueue } from '../commissioning/adding/AddQueue';
 import { getShortId, guessDeviceType } from '../commissioning/adding/deviceNames';
 import type { LiveState } from '../commissioning/live/LiveState';
 import type { DeviceRemoval } from '../commissioning/maintenance/DeviceRemoval';
+import { IDENTIFY_DURATION_S } from '../commissioning/maintenance/identifyNode';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import type { ScanResult } from '../mesh/transport';
 import { type CancelTimer, waitFor } from '../runtime/clock';
@@ -27,7 +28,6 @@ interface Advertisement {
 const UPDATE_INTERVAL_MS = 500;
 const NOTHING_FOUND_MS = 15_000;
 const ADVERTISEMENT_LIFETIME_MS = 30_000;
-export const IDENTIFY_DURATION_S = 5;
 const RSSI_SMOOTHING = 0.3;
 
 /** The devices nearby. Rows are sorted nearest first when they appear, and then keep their order. */

@@ -6,7 +6,6 @@ import { getGroupLimitations, listGroupLights } from '../domain/planning/lightPr
 import { measureGroupUsage } from '../domain/planning/programCapacity';
 import { listSceneGroupIds, recallScene } from '../commissioning/automation/recallScene';
 import { countSavedLights } from '../commissioning/automation/savedCounts';
-import type { StoringSlots } from '../commissioning/automation/StoringSlots';
 import type { SyncCounts } from '../commissioning/sync/syncState';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import { allocateSceneNumber } from '../domain/allocation';
@@ -38,7 +37,6 @@ export class SceneStore {
   constructor(
     private readonly context: ZoneContext,
     private readonly engines: LightingEngines,
-    private readonly storingSlots: StoringSlots,
   ) {
     this.document = context.document;
     this.preview = new LightPreview(context, engines.reservations, engines.lights);
@@ -57,7 +55,7 @@ export class SceneStore {
 
   /** How many lights are changing because scenes, timers or curves are being stored in them. */
   get storingLightCount(): number {
-    return this.storingSlots.lightCount;
+    return this.context.storingSlots.lightCount;
   }
 
   getSavedCounts(scene: Scene): SyncCounts {

@@ -1,10 +1,8 @@
 import { observable, runInAction } from 'mobx';
 
 import { AddQueue } from '../commissioning/adding/AddQueue';
-import { AutomationExtension } from '../commissioning/automation/AutomationExtension';
-import { followManualCct } from '../commissioning/automation/followManualCct';
 import { LightReservations } from '../commissioning/automation/LightReservations';
-import type { StoringSlots } from '../commissioning/automation/StoringSlots';
+import { LightOperations } from '../commissioning/lights/LightOperations';
 import { LightControl } from '../commissioning/live/LightControl';
 import { LiveState } from '../commissioning/live/LiveState';
 import { StatePoller } from '../commissioning/live/StatePoller';
@@ -12,12 +10,14 @@ import { StateReader } from '../commissioning/live/StateReader';
 import { BatteryMonitor } from '../commissioning/maintenance/BatteryMonitor';
 import { DeviceRemoval } from '../commissioning/maintenance/DeviceRemoval';
 import { Diagnostics } from '../commissioning/maintenance/Diagnostics';
+import { identifyNode } from '../commissioning/maintenance/identifyNode';
+import { invalidateScenesOnCctChange } from '../commissioning/scenes/invalidateScenesOnCctChange';
+import { StoringSlots } from '../commissioning/scenes/StoringSlots';
 import { SyncEngine } from '../commissioning/sync/SyncEngine';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import { getRecord } from '../domain/selectors';
 import type { ZoneData } from '../domain/zoneData';
 import type { ConnectionState } from '../mesh/transport';
-import { waitFor } from '../runtime/clock';
 import type { Unsubscribe } from '../runtime/Emitter';
 import type { Services } from '../services';
 import { createMeshNetwork } from '../storage/meshNetwork';
@@ -26,7 +26,7 @@ import { ComplianceStore } from './ComplianceStore';
 import { CalibrationStore } from './CalibrationStore';
 import { CircadianStore } from './CircadianStore';
 import { DeviceStore } from './DeviceStore';
-import { DiscoveryStore, IDENTIFY_DURATION_S } from './DiscoveryStore';
+import { DiscoveryStore } from './DiscoveryStore';
 import { GroupStore } from './GroupStore';
 import { SceneStore } from './SceneStore';
 import { SetupGuideStore } from './SetupGuideStore';
@@ -34,9 +34,6 @@ import { SwitchStore } from './SwitchStore';
 import { TimerStore } from './TimerStore';
 import { WalkTestStore } from './WalkTestStore';
 import { writeZoneOverview } from './zoneOverview';
-
-/** iOS suspends an app about 5 s after it has left the foreground. */
-const RESTORE_TIMEOUT_MS = 4000;
 
 /** The open zone: its mesh connection, and the engines and stores that work on it. */
 export class ZoneSession {
@@ -61,14 +58,24 @@ export class ZoneSession {
   readonly walkTest: WalkTestStore;
   readonly compliance: ComplianceStore;
 
-  private readonly reservations: LightReservations;
-  private readonly storingSlots: StoringSlots;
   private readonly connection = observable.box<ConnectionState>('disconnected');
   private readonly cleanups: Unsubscribe[] = [];
 
   constructor(services: Services, document: ZoneDocument) {
     const { transport, clock, random, log: logger } = services;
-    const context = { document, statuses: document.statuses, transport, clock, random, logger };
+    const { statuses } = document;
+    const operations = new LightOperations(clock);
+    const storingSlots = new StoringSlots(operations);
+    const context = {
+      document,
+      statuses,
+      transport,
+      clock,
+      random,
+      logger,
+      operations,
+      storingSlots,
+    };
     this.zoneId = document.data.zone.id;
     this.context = context;
     this.cleanups.push(
@@ -82,9 +89,7 @@ export class ZoneSession {
     this.lights = this.registerDisposable(new LightControl(context, this.live, reader));
     this.groups = new GroupStore(context, this.live, this.lights);
 
-    const automation = new AutomationExtension();
-    this.storingSlots = automation.slots;
-    this.sync = this.registerDisposable(new SyncEngine(context, [automation]));
+    this.sync = this.registerDisposable(new SyncEngine(context));
     this.addQueue = this.registerDisposable(new AddQueue(context, this.sync));
     this.removal = this.registerDisposable(new DeviceRemoval(context));
     this.registerDisposable(new BatteryMonitor(context));
@@ -97,10 +102,10 @@ export class ZoneSession {
     this.setupGuide = new SetupGuideStore(context);
 
     const { sync, live, lights, poller } = this;
-    this.reservations = new LightReservations(context, sync, live, lights);
-    const engines = { sync, live, lights, poller, reservations: this.reservations };
-    this.cleanups.push(followManualCct(context, engines));
-    this.scenes = new SceneStore(context, engines, this.storingSlots);
+    const reservations = new LightReservations(context, sync, live, lights);
+    const engines = { sync, live, lights, poller, reservations };
+    this.cleanups.push(invalidateScenesOnCctChange(context, engines));
+    this.scenes = new SceneStore(context, engines);
     this.timers = this.registerDisposable(new TimerStore(context, engines));
     this.circadian = this.registerDisposable(new CircadianStore(context, engines));
     this.calibration = this.registerDisposable(new CalibrationStore(context, engines));
@@ -124,30 +129,7 @@ export class ZoneSession {
 
   /** Makes the device blink. Rejects with a `MeshError` when it does not answer. */
   async identifyDevice(deviceId: string): Promise<void> {
-    const dst = getRecord(this.data, 'devices', deviceId).node.unicastAddress;
-    await this.context.transport.request(
-      { dst, opcode: 'HEALTH_ATTENTION_SET', params: { durationS: IDENTIFY_DURATION_S } },
-      { priority: 'live' },
-    );
-  }
-
-  /**
-   * Ends whatever drives lights, and calls `disconnect` once they have been restored, or after
-   * `RESTORE_TIMEOUT_MS`. Calls it synchronously when no light is being driven.
-   */
-  async restoreLightsBefore(disconnect: () => void): Promise<void> {
-    if (!this.isDrivingLights) return disconnect();
-    const resumeStoring = this.storingSlots.suspend();
-    const restorations = Promise.allSettled([
-      this.scenes.endPreview(),
-      this.circadian.stopPreview(),
-      this.calibration.interrupt(),
-      this.walkTest.interrupt(),
-      this.storingSlots.waitUntilIdle(),
-    ]);
-    await Promise.race([restorations, waitFor(this.context.clock, RESTORE_TIMEOUT_MS)]);
-    disconnect();
-    resumeStoring();
+    await identifyNode(this.context, getRecord(this.data, 'devices', deviceId).node);
   }
 
   /** Stores what the Zone list shows. A failed write only leaves the previous overview in place. */
@@ -172,15 +154,6 @@ export class ZoneSession {
     for (const cleanup of this.cleanups.splice(0).reverse()) cleanup();
     this.context.transport.close();
     runInAction(() => this.connection.set('disconnected'));
-  }
-
-  /** Whether a preview, calibration, walk test or Scene Store has lights that must be restored. */
-  private get isDrivingLights(): boolean {
-    return (
-      this.reservations.hasReservations ||
-      this.walkTest.hasChangedLights ||
-      this.storingSlots.lightCount > 0
-    );
   }
 
   private registerDisposable<Part extends { dispose(): void }>(part: Part): Part {

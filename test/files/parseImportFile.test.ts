@@ -3,6 +3,7 @@ import { gzipSync } from 'node:zlib';
 import fc from 'fast-check';
 import { Gunzip, zipSync } from 'fflate';
 
+import { indexSettingStates } from '../../src/domain/settings/settingState';
 import { DataPhone } from '../support/DataPhone';
 import {
   CDB_SAMPLE,
@@ -87,6 +88,12 @@ describe('a mutated value', () => {
           stamps,
           status: collection === 'devices' ? statuses.get(record.id) : undefined,
         }));
+        for (const { status } of json[collection] ?? []) {
+          if (status)
+            status.settings = indexSettingStates(
+              status.settings.map((index) => json.settings[index]),
+            );
+        }
         expect(entries).toEqual([...(json[collection] ?? []), ...(json.deleted[collection] ?? [])]);
       }
     });

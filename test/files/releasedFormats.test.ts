@@ -1,4 +1,5 @@
 // The samples stand for data that users hold. Add samples for a new format; never regenerate these.
+import { getLastKnownSettings } from '../../src/domain/settings/settingState';
 import { MemoryKeyValueStore } from '../fakes/MemoryKeyValueStore';
 import { DataPhone } from '../support/DataPhone';
 import { createTestSite } from '../support/testSite';
@@ -37,7 +38,9 @@ function expectSampleZone({ data, statuses }) {
     name: 'Open office',
     occupancyTimeoutS: 600,
   });
-  expect(statuses.get(light.id).confirmed.defaultTtl).toBe(12);
+  expect(
+    getLastKnownSettings(statuses.get(light.id).settings).getValue({ kind: 'defaultTtl' }),
+  ).toBe(12);
 }
 
 test('opens a zone file of format 1', () => {

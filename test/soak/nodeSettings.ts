@@ -1,14 +1,9 @@
-import { parseSceneState } from '../../src/commissioning/automation/sceneSetting';
-import { createScheduleKey } from '../../src/commissioning/automation/scheduleKind';
+import { compareStructural } from 'mobx';
+
 import type { DevicePlan } from '../../src/domain/planning/DevicePlan';
-import {
-  createSettingKey,
-  formatPublication,
-  parseSettingKey,
-  type SettingValue,
-} from '../../src/domain/settingKeys';
+import { getSceneState } from '../../src/domain/planning/sceneState';
+import { getSettingKey, type SceneValue, type Setting } from '../../src/domain/settings/setting';
 import type { LcProperty } from '../../src/mesh/messageParams';
-import { ModelId } from '../../src/mesh/models';
 import { findSubscriptionKey } from '../fakes/mesh/models/subscriptionSharing';
 import type { SimulatedNode } from '../fakes/mesh/SimulatedNode';
 
@@ -21,7 +16,13 @@ function listScheduleKeys({ state }: SimulatedNode): string[] {
     const { hour, minute, second, action, transitionMs } = entry;
     if (action === 'none' || entry.year !== ANY_YEAR) return [];
     const secondOfDay = hour * 3600 + minute * 60 + second;
-    return createScheduleKey({ ...entry, action, secondOfDay, fadeS: transitionMs / 1000 });
+    return getSettingKey({
+      ...entry,
+      kind: 'schedule',
+      action,
+      secondOfDay,
+      fadeS: transitionMs / 1000,
+    });
   });
 }
 
@@ -30,22 +31,25 @@ function readScene(
   node: SimulatedNode,
   plan: DevicePlan,
   sceneNumber: number,
-  value: SettingValue,
-): SettingValue | undefined {
+  value: SceneValue,
+): SceneValue | string | undefined {
   const scene = node.state.scenes[sceneNumber];
   if (!scene) return undefined;
-  const planned = parseSceneState(value, plan);
+  const planned = getSceneState(value, plan);
   const pairs: [name: string, actual: unknown, expected: unknown][] = [
     ['isLcEnabled', scene.isLcEnabled, planned.isAutomatic],
     ['cctK', Math.round(scene.cctK), planned.cctK ?? Math.round(scene.cctK)],
   ];
   if (planned.isAutomatic) {
     pairs.push(['isLcLightOn', scene.isLcLightOn, planned.isOn]);
-    pairs.push(['occupancyMode', scene.isOccupancyModeOn, plan.settings.get('occupancyMode')]);
+    pairs.push([
+      'occupancyMode',
+      scene.isOccupancyModeOn,
+      plan.getValue({ kind: 'occupancyMode' }),
+    ]);
     for (const [property, actual] of Object.entries(scene.properties)) {
       const expected =
-        planned.lcLevels[property as LcProperty] ??
-        plan.settings.get(createSettingKey('lcProperty', property));
+        planned.lcLevels[property as LcProperty] ?? plan.getLcProperty(property as LcProperty);
       pairs.push([property, actual, expected ?? actual]);
     }
   } else {
@@ -57,43 +61,34 @@ function readScene(
 
 /** By design, a recalled scene's levels stay in the controller until the next recall. */
 function isPlannedSceneLevel(plan: DevicePlan, property: LcProperty, held: number): boolean {
-  return [...plan.settings].some(
-    ([key, value]) =>
-      parseSettingKey(key).kindName === 'scene' &&
-      parseSceneState(value, plan).lcLevels[property] === held,
-  );
+  return plan
+    .list('scene')
+    .some(({ value }) => getSceneState(value, plan).lcLevels[property] === held);
 }
 
-function readSetting(
-  node: SimulatedNode,
-  plan: DevicePlan,
-  key: string,
-  value: SettingValue,
-): SettingValue | undefined {
+function readSetting(node: SimulatedNode, plan: DevicePlan, setting: Setting): unknown {
   const { state } = node;
-  const { kindName, args } = parseSettingKey(key);
-  const [firstArgument = 0, modelId = 0, address = 0] = args.map(Number);
-  const elementIndex = firstArgument - node.address;
-  switch (kindName) {
+  const elementIndex = 'elementAddress' in setting ? setting.elementAddress - node.address : 0;
+  switch (setting.kind) {
     case 'appKey':
       return node.listAppKeys().length === 1;
     case 'defaultTtl':
       return node.defaultTtl;
     case 'feature':
-      if (args[0] === 'proxy') return node.isProxyEnabled;
-      return args[0] === 'relay' ? node.isRelayEnabled : state.config.isFriendEnabled;
+      if (setting.feature === 'proxy') return node.isProxyEnabled;
+      return setting.feature === 'relay' ? node.isRelayEnabled : state.config.isFriendEnabled;
     case 'binding':
-      return node.isBound(modelId, elementIndex);
+      return node.isBound(setting.modelId, elementIndex);
     case 'subscription':
-      return node.listSubscriptions(modelId, elementIndex).includes(address);
+      return node.listSubscriptions(setting.modelId, elementIndex).includes(setting.address);
     case 'publication': {
-      const held = node.getPublication(modelId, elementIndex);
-      return held && formatPublication(held.publishAddress, held.periodMs / 1000);
+      const held = node.getPublication(setting.modelId, elementIndex);
+      return held && { address: held.publishAddress, periodS: held.periodMs / 1000, ttl: held.ttl };
     }
     case 'trim':
       return state.light.maxLevel;
     case 'lcProperty': {
-      const property = args[0] as LcProperty;
+      const { property, value } = setting;
       const held = state.lc.properties[property];
       return state.hasRecalledScene && isPlannedSceneLevel(plan, property, held) ? value : held;
     }
@@ -101,33 +96,21 @@ function readSetting(
       return state.lc.isOccupancyModeOn;
     case 'lcMode':
       return state.lc.isEnabled;
-    case 'buttonAction': {
-      const held = state.buttonActions[firstArgument];
-      return held && `${held.action}/${held.sceneNumber}`;
-    }
+    case 'buttonAction':
+      return state.buttonActions[setting.button];
     case 'scene':
-      return readScene(node, plan, firstArgument, value);
+      return readScene(node, plan, setting.sceneNumber, setting.value);
     case 'schedule':
-      return listScheduleKeys(node).includes(key);
-    case 'timePublication':
-      return node.getPublication(ModelId.timeServer)?.publishAddress;
+      return listScheduleKeys(node).includes(getSettingKey(setting));
     case 'timeRole':
       // Telink firmware needs no role, and forgets it in a power cut.
-      return node.isTelink ? value : state.timeRole;
-    case 'sceneNumbers':
-      // A step of the sync, which leaves nothing in the node.
-      return value;
-    default:
-      throw new Error(`The soak test cannot read setting ${key}`);
+      return node.isTelink ? setting.value : state.timeRole;
   }
 }
 
 function listUnplannedSubscriptions(node: SimulatedNode, plan: DevicePlan): string[] {
   const planned = new Set<string>();
-  for (const key of plan.settings.keys()) {
-    const { kindName, args } = parseSettingKey(key);
-    if (kindName !== 'subscription') continue;
-    const [elementAddress = 0, modelId = 0, address] = args.map(Number);
+  for (const { elementAddress, modelId, address } of plan.list('subscription')) {
     planned.add(`${findSubscriptionKey(node, elementAddress - node.address, modelId)}:${address}`);
   }
   return Object.entries(node.state.config.subscriptions)
@@ -142,13 +125,13 @@ function listUnplannedSettings(node: SimulatedNode, plan: DevicePlan): string[] 
   const publicationKeys = Object.values(config.publications)
     .filter(({ publishAddress }) => publishAddress !== 0)
     .map(({ elementAddress, modelId }) =>
-      modelId === ModelId.timeServer
-        ? 'timePublication'
-        : createSettingKey('publication', elementAddress, modelId),
+      getSettingKey({ kind: 'publication', elementAddress, modelId }),
     );
   const heldKeys = [
     ...publicationKeys,
-    ...Object.keys(scenes).map((sceneNumber) => createSettingKey('scene', sceneNumber)),
+    ...Object.keys(scenes).map((sceneNumber) =>
+      getSettingKey({ kind: 'scene', sceneNumber: Number(sceneNumber) }),
+    ),
     ...listScheduleKeys(node),
     ...(light.maxLevel < 100 ? ['trim'] : []),
   ];
@@ -160,9 +143,10 @@ function listUnplannedSettings(node: SimulatedNode, plan: DevicePlan): string[] 
 
 /** Describes each way in which the node differs from `plan`. */
 export function listNodeDifferences(node: SimulatedNode, plan: DevicePlan): string[] {
-  const differences = [...plan.settings].flatMap(([key, value]) => {
-    const actual = readSetting(node, plan, key, value);
-    return actual === value ? [] : `holds ${key} = ${actual}, expected ${value}`;
+  const differences = [...plan.settings].flatMap(([key, setting]) => {
+    const actual = readSetting(node, plan, setting);
+    if (compareStructural(actual, setting.value)) return [];
+    return `holds ${key} = ${JSON.stringify(actual)}, expected ${JSON.stringify(setting.value)}`;
   });
   return [...differences, ...listUnplannedSettings(node, plan).map((key) => `holds extra ${key}`)];
 }

@@ -19,6 +19,8 @@ import type {
   Timer,
 } from '../../src/domain/schemas';
 import { getRecord } from '../../src/domain/selectors';
+import type { Setting } from '../../src/domain/settings/setting';
+import { markConfirmed, type SettingState } from '../../src/domain/settings/settingState';
 import type { ZoneChange, ZoneData } from '../../src/domain/zoneData';
 import type { ZoneSnapshot } from '../../src/domain/zoneState';
 import { parseImportFile } from '../../src/files/parseImportFile';
@@ -186,6 +188,16 @@ export class DataPhone {
     return getRecord(this.data, 'timers', id);
   }
 
+  confirmSettings(deviceId: string, settings: Setting[]): void {
+    this.document.statuses.updateSettings(deviceId, (states) =>
+      settings.reduce(markConfirmed, states),
+    );
+  }
+
+  listSettingStates(deviceId: string): SettingState[] {
+    return [...this.document.statuses.get(deviceId).settings.values()];
+  }
+
   createSnapshot(): ZoneSnapshot {
     const { state, statuses } = this.document.createSnapshot();
     const deviceIds = [...this.data.devices.keys()];
@@ -239,14 +251,14 @@ export function createPopulatedPhone(): DataPhone {
     { type: 'put', collection: 'bindings', record: { id: `${wallSwitch.id}:1`, ...binding } },
     { type: 'put', collection: 'walkTests', record: walkTest },
   );
-  phone.document.statuses.update(light.id, {
-    confirmed: {
-      appKey: true,
-      defaultTtl: 12,
-      'binding:1:4096': true,
-      'subscription:1:4096:49152': true,
-      'scene:1': '1/40/0/3000',
-    },
-  });
+  const model = { elementAddress: 1, modelId: ModelId.onOffServer };
+  const scene = { mode: 'on', level: 40, lux: 0, cctK: 3000, controller: null } as const;
+  phone.confirmSettings(light.id, [
+    { kind: 'appKey', value: true },
+    { kind: 'defaultTtl', value: 12 },
+    { kind: 'binding', ...model, value: true },
+    { kind: 'subscription', ...model, address: office.groupAddress, value: true },
+    { kind: 'scene', sceneNumber: 1, value: scene },
+  ]);
   return phone;
 }

@@ -11,13 +11,12 @@ import {
   listDeviceGroups,
   listNodeDevices,
 } from '../../domain/selectors';
+import { markAllUnknown } from '../../domain/settings/settingState';
 import type { ZoneChange } from '../../domain/zoneData';
 import { MeshError } from '../../mesh/errors';
 import { ModelId } from '../../mesh/models';
 import { readDetails } from '../maintenance/deviceReads';
-import { createSettingKey } from '../../domain/settingKeys';
 import { listLightModels } from '../../domain/planning/lightInputs';
-import { APP_KEY_KEY } from '../../domain/planning/planDeviceConfig';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { ZoneContext } from '../zoneContext';
 import { createDefaultName } from './deviceNames';
@@ -96,10 +95,11 @@ async function readSensors(verification: Verification, deviceId: string): Promis
   const device = getDevice(verification, deviceId);
   const addresses = listModelAddresses(device, ModelId.sensorServer);
   if (addresses.length === 0) return;
-  const keys = addresses.map((address) =>
-    createSettingKey('binding', address, ModelId.sensorServer),
+  await sync.configureDevice(deviceId, ({ setting }) =>
+    setting?.kind === 'binding'
+      ? setting.modelId === ModelId.sensorServer
+      : setting?.kind === 'appKey' || setting?.kind === 'defaultTtl',
   );
-  await sync.configureDevice(deviceId, (key) => [APP_KEY_KEY, 'defaultTtl', ...keys].includes(key));
 
   const sensors: Device['sensors'] = [];
   for (const dst of addresses) {
@@ -142,9 +142,8 @@ export async function verifyNode(verification: Verification): Promise<void> {
   const { context, sync, nodeId, signal } = verification;
   const { data } = context.document;
   // An earlier attempt's settings may not have reached the node's flash before a power cut.
-  for (const { id } of listNodeDevices(data, nodeId)) {
-    sync.invalidate(id, Object.keys(context.statuses.get(id).confirmed));
-  }
+  for (const { id } of listNodeDevices(data, nodeId))
+    context.statuses.updateSettings(id, markAllUnknown);
 
   const link = new DirectLink(context, getRecord(data, 'nodes', nodeId).unicastAddress);
   try {

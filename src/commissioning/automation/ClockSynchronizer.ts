@@ -3,19 +3,20 @@ import { observable, runInAction } from 'mobx';
 import { getModelAddress } from '../../domain/capabilities';
 import type { Device } from '../../domain/schemas';
 import { findPrimaryGroup } from '../../domain/selectors';
+import { getLastKnownSettings } from '../../domain/settings/settingState';
 import { hasMeshErrorCode } from '../../mesh/errors';
 import { type IncomingMessage, type Message, STATUS_OPCODES } from '../../mesh/messages';
 import { ModelId } from '../../mesh/models';
 import { type CancelTimer, waitFor, yieldToEventLoop } from '../../runtime/clock';
 import { forEachConcurrently } from '../../runtime/concurrency';
 import type { Unsubscribe } from '../../runtime/Emitter';
+import { createDeviceLink } from '../clients/deviceLink';
+import { schedulerClient } from '../clients/schedulerClient';
 import type { LiveState } from '../live/LiveState';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { ZoneContext } from '../zoneContext';
-import { getHeldSettings } from './heldSettings';
 import { listGroupLights } from '../../domain/planning/lightProfiles';
 import { createTimeSet, createTimeZoneSet } from './meshTime';
-import { isScheduleKey, rearmEntries } from './scheduleKind';
 
 /** Lets the first status refresh run first, and skips connections that end at once. */
 const START_DELAY_MS = 2000;
@@ -110,12 +111,13 @@ export class ClockSynchronizer {
     );
   }
 
-  /** Some firmware does not arm its entries when it learns the time. */
+  /** Some firmware arms an entry only when it is written, so each is written again, another phone's too. */
   private async rearmLight(device: Device, signal: AbortSignal): Promise<void> {
-    const { transport } = this.context;
+    const link = createDeviceLink(this.context, device, { signal });
     const resumeSync = await this.sync.pauseDevices([device.id]);
     try {
-      await rearmEntries({ device, request: (message) => transport.request(message, { signal }) });
+      for (const entry of await schedulerClient.getEntries(link))
+        await schedulerClient.setEntry(link, entry);
     } catch (error) {
       if (!hasMeshErrorCode(error, 'timeout')) throw error;
     } finally {
@@ -158,8 +160,8 @@ export class ClockSynchronizer {
   }
 
   private hasEntries(light: Device): boolean {
-    const settings = getHeldSettings(this.context.statuses.get(light.id));
-    return Object.keys(settings).some((key) => isScheduleKey(key) && settings[key] === true);
+    const { settings } = this.context.statuses.get(light.id);
+    return getLastKnownSettings(settings).list('schedule').length > 0;
   }
 }
 

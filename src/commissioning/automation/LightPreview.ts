@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 import type { CurveValue } from '../../domain/automation/circadianCurve';
 import type { LightControl } from '../live/LightControl';
 import type { ZoneContext } from '../zoneContext';
@@ -13,13 +15,18 @@ export class LightPreview {
   /** By group ID. */
   private readonly groups = new Map<string, PreviewedGroup>();
   /** Reservations and releases run in turn, since groups may share lights. */
-  private lastOperation: Promise<unknown> = Promise.resolve();
+  private readonly mutex = new Mutex();
 
   constructor(
     private readonly context: ZoneContext,
     private readonly reservations: LightReservations,
     private readonly lights: LightControl,
-  ) {}
+  ) {
+    context.operations.register({
+      isActive: () => this.groups.size > 0 || this.mutex.isLocked(),
+      interrupt: () => this.end(),
+    });
+  }
 
   /** Does nothing without a connection. Resolves once the value is being sent. */
   async showValue(groupId: string, value: CurveValue): Promise<void> {
@@ -35,22 +42,20 @@ export class LightPreview {
     this.lights.setLevel(target, value.level);
   }
 
-  async end(): Promise<void> {
-    for (const { reservation } of this.groups.values()) {
-      this.lastOperation = this.lastOperation.then(async () => (await reservation)?.release());
-    }
+  end(): Promise<void> {
+    const groups = [...this.groups.values()];
     this.groups.clear();
-    await this.lastOperation;
+    return this.mutex.runExclusive(async () => {
+      for (const { reservation } of groups) await (await reservation)?.release();
+    });
   }
 
   private reserveGroup(groupId: string): PreviewedGroup['reservation'] {
-    const reservation = this.lastOperation
-      .then(() => this.reservations.reserveGroup(groupId))
+    return this.mutex
+      .runExclusive(() => this.reservations.reserveGroup(groupId))
       .catch((error: unknown) => {
         this.context.logger.warn('Preview could not start', { error: String(error) });
         return undefined;
       });
-    this.lastOperation = reservation;
-    return reservation;
   }
 }

@@ -1,20 +1,15 @@
-import type { Device } from '../../domain/schemas';
+import type { LightState } from '../../domain/planning/sceneState';
 import { MeshError } from '../../mesh/errors';
 import { forEachConcurrently } from '../../runtime/concurrency';
+import { createDeviceLink, type DeviceLink, type PlannedLink } from '../clients/deviceLink';
+import { clearLightRestore, saveLightRestore } from '../lights/lightRestore';
+import { applyLightState, readLightState, UNKNOWN_LIGHT_STATE } from '../lights/lightState';
 import type { LightControl } from '../live/LightControl';
 import type { LiveState } from '../live/LiveState';
 import { DevicePlan } from '../../domain/planning/DevicePlan';
-import type { DeviceLink } from '../sync/settingKind';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { ZoneContext } from '../zoneContext';
 import { listGroupLights } from '../../domain/planning/lightProfiles';
-import { driveLight, type LightState, readLightState, UNKNOWN_LIGHT_STATE } from './lightState';
-import {
-  deleteRestoreRecord,
-  hasRestoreRecord,
-  saveRestoreRecord,
-  saveReturnToAutomaticRecord,
-} from './restoreKind';
 
 export const CONCURRENT_LIGHT_LIMIT = 6;
 
@@ -29,13 +24,10 @@ export interface LightReservation {
 interface SavedLight {
   link: DeviceLink;
   state: LightState;
-  restoreKey: string;
 }
 
-/** Lets a preview or a calibration drive a group's lights, and restores them afterwards. */
+/** Lets a preview or a calibration change a group's lights, and restores them afterwards. */
 export class LightReservations {
-  private reservationCount = 0;
-
   constructor(
     private readonly context: ZoneContext,
     private readonly sync: SyncEngine,
@@ -43,17 +35,12 @@ export class LightReservations {
     private readonly lights: LightControl,
   ) {}
 
-  get hasReservations(): boolean {
-    return this.reservationCount > 0;
-  }
-
   /** Pauses the sync of the lights and stores their state. Rejects only when that cannot be stored. */
   async reserveGroup(groupId: string): Promise<LightReservation> {
     const lights = listGroupLights(this.live.getIndex(), [groupId]).filter(
       (light) => light.node.state === 'active' && light.node.composition !== null,
     );
     const deviceIds = lights.map(({ id }) => id);
-    this.reservationCount += 1;
     const resumeSync = await this.sync.pauseDevices(deviceIds);
     this.lights.cancelCommands(deviceIds);
 
@@ -64,18 +51,18 @@ export class LightReservations {
       await forEachConcurrently(savedLights, CONCURRENT_LIGHT_LIMIT, (light) =>
         this.restore(light),
       );
-      this.reservationCount -= 1;
       resumeSync();
     };
     try {
       await forEachConcurrently(lights, CONCURRENT_LIGHT_LIMIT, async (light) => {
-        const link = this.createLink(light);
+        const plan = this.sync.getPlan(light.id) ?? new DevicePlan();
+        const link = { ...createDeviceLink(this.context, light), plan };
         const state = await this.findState(link);
         if (state) links.push(link);
         // An earlier record, from the light's other group or from a failure, holds the original state.
-        if (hasRestoreRecord(link)) return;
-        if (state) savedLights.push({ link, state, restoreKey: saveRestoreRecord(link, state) });
-        else saveReturnToAutomaticRecord(link);
+        if (this.context.statuses.get(light.id).pendingRestore) return;
+        if (state || plan.isAutomatic) saveLightRestore(link, state ?? null);
+        if (state) savedLights.push({ link, state });
       });
     } catch (error) {
       await release();
@@ -84,18 +71,8 @@ export class LightReservations {
     return { links, unreachableCount: lights.length - links.length, release };
   }
 
-  private createLink(device: Device): DeviceLink {
-    const { context } = this;
-    return {
-      context,
-      device,
-      plan: this.sync.getPlan(device.id) ?? new DevicePlan(),
-      request: (message) => context.transport.request(message),
-    };
-  }
-
   /** Returns undefined when the light does not answer. */
-  private async findState(link: DeviceLink): Promise<LightState | undefined> {
+  private async findState(link: PlannedLink): Promise<LightState | undefined> {
     if (this.live.getDevice(link.device.id).isOnline === false) return undefined;
     try {
       return await readLightState(link);
@@ -105,10 +82,10 @@ export class LightReservations {
     }
   }
 
-  private async restore({ link, state, restoreKey }: SavedLight): Promise<void> {
+  private async restore({ link, state }: SavedLight): Promise<void> {
     try {
-      await driveLight(link, UNKNOWN_LIGHT_STATE, state);
-      deleteRestoreRecord(link, restoreKey);
+      await applyLightState(link, UNKNOWN_LIGHT_STATE, state);
+      clearLightRestore(link);
     } catch (error) {
       const address = link.device.node.unicastAddress;
       this.context.logger.warn('Light is not restored yet', { address, error: String(error) });

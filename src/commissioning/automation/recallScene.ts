@@ -1,13 +1,14 @@
+import { compareStructural } from 'mobx';
+
 import { canRecallLit } from '../../domain/automation/lightAbilities';
 import { findSceneEntry } from '../../domain/automation/lightProgram';
 import type { Scene } from '../../domain/schemas';
 import { getRecord } from '../../domain/selectors';
+import { getLastKnownSettings } from '../../domain/settings/settingState';
 import { waitFor } from '../../runtime/clock';
 import type { ZoneContext } from '../zoneContext';
 import type { LightingEngines } from './engines';
-import { getHeldSettings } from './heldSettings';
 import { createLightProfile, listGroupLights } from '../../domain/planning/lightProfiles';
-import { createSceneKey } from './sceneSetting';
 
 const RECALL_FADE_MS = 500;
 /** A recall is unacknowledged, so it is repeated for the lights that missed it. */
@@ -30,9 +31,10 @@ export async function recallScene(
   lights.cancelCommands(deviceIds);
 
   // A recall would corrupt a Scene Store in progress. The number may change while the scene is stored.
-  const key = createSceneKey(getScene().sceneNumber);
+  const subject = { kind: 'scene', sceneNumber: getScene().sceneNumber } as const;
   const storingIds = deviceIds.filter((id) => {
-    const isStored = getHeldSettings(statuses.get(id))[key] === sync.getPlan(id)?.settings.get(key);
+    const stored = getLastKnownSettings(statuses.get(id).settings).getValue(subject);
+    const isStored = compareStructural(stored, sync.getPlan(id)?.getValue(subject));
     const isBusy = !isStored || sync.getDeviceState(id).status === 'sending';
     return isBusy && live.getDevice(id).isOnline !== false;
   });

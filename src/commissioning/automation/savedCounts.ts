@@ -1,5 +1,6 @@
 import type { LightProfile, LightProgram } from '../../domain/automation/lightProgram';
 import type { ZoneIndex } from '../../domain/planning/zoneIndex';
+import { getSettingKey } from '../../domain/settings/setting';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { SyncCounts } from '../sync/syncState';
 import {
@@ -7,8 +8,6 @@ import {
   listGroupLights,
   memoizeByProfile,
 } from '../../domain/planning/lightProfiles';
-import { createSceneKey } from './sceneSetting';
-import { createScheduleKey } from './scheduleKind';
 
 /** Counts the lights that have confirmed one part of their program. Lights that cannot hold it are left out. */
 export function countSavedLights(
@@ -20,12 +19,12 @@ export function countSavedLights(
   const keys = new Set<string>();
   const canHoldPart = memoizeByProfile((profile) => {
     const { scenes, entries } = planPart(profile);
-    for (const scene of scenes) keys.add(createSceneKey(scene.sceneNumber));
-    for (const entry of entries) keys.add(createScheduleKey(entry));
+    for (const scene of scenes) keys.add(getSettingKey({ kind: 'scene', ...scene }));
+    for (const entry of entries) keys.add(getSettingKey({ kind: 'schedule', ...entry }));
     return scenes.length + entries.length > 0;
   });
   const deviceIds = listGroupLights(index, groupIds)
     .filter((light) => canHoldPart(createLightProfile(index, light)))
     .map(({ id }) => id);
-  return sync.countDevices(deviceIds, (key) => keys.has(key));
+  return sync.countDevices(deviceIds, ({ key }) => keys.has(key));
 }

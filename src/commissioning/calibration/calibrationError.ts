@@ -9,8 +9,10 @@ export type CalibrationFailureCause =
   | 'tooMuchDaylight'
   | 'unstableReadings'
   | 'connectionLost'
-  /** The phone could not store the state of the lights, so they were not driven. */
-  | 'storage';
+  /** The phone could not store the state of the lights, so they were not changed. */
+  | 'storage'
+  /** A fault of the app, which the log has. */
+  | 'unexpected';
 
 export class CalibrationError extends Error {
   constructor(

@@ -7,9 +7,9 @@ import { waitFor } from '../../runtime/clock';
 import { forEachConcurrently } from '../../runtime/concurrency';
 import { listGroupLights } from '../../domain/planning/lightProfiles';
 import { CONCURRENT_LIGHT_LIMIT } from '../automation/LightReservations';
-import { setOutput } from '../automation/lightState';
 import type { ZoneIndex } from '../../domain/planning/zoneIndex';
-import type { DeviceLink } from '../sync/settingKind';
+import type { DeviceLink } from '../clients/deviceLink';
+import { lightClient } from '../clients/lightClient';
 import type { ZoneContext } from '../zoneContext';
 import { CalibrationError, type CalibrationFailureCause } from './calibrationError';
 import { analyzeReadings, findStableLux, type LuxReading } from './luxAnalysis';
@@ -96,7 +96,9 @@ async function setLevel({ links, signal }: Measurement, level: number): Promise<
   const errors: unknown[] = [];
   await forEachConcurrently(links, CONCURRENT_LIGHT_LIMIT, async (link) => {
     if (signal.aborted || errors.length > 0) return;
-    await setOutput(link, { level, cctK: null }).catch((error: unknown) => errors.push(error));
+    await lightClient
+      .setOutput(link, { level, cctK: null })
+      .catch((error: unknown) => errors.push(error));
   });
   if (signal.aborted) throw new MeshError('cancelled', 'Calibration was cancelled');
   if (errors.length > 0) throw convertTimeoutError(errors[0], 'lightsNotResponding');

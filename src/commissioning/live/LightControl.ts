@@ -65,7 +65,7 @@ export class LightControl {
 
   setLevel(target: LightTarget, level: number): void {
     const previous = this.activeCommands.get(target.id)?.command;
-    const cctK = previous?.type === 'level' ? previous.cctK : undefined;
+    const cctK = previous?.type === 'level' ? previous.cctK : null;
     this.startLevelCommand(target, level, cctK);
   }
 
@@ -116,7 +116,7 @@ export class LightControl {
     this.cancelAllCommands();
   }
 
-  private startLevelCommand(target: LightTarget, level: number, cctK: number | undefined): void {
+  private startLevelCommand(target: LightTarget, level: number, cctK: number | null): void {
     const light = this.getLight(target);
     const expected: DisplayedLight = {
       level,

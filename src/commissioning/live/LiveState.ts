@@ -7,7 +7,8 @@ import {
   untracked,
 } from 'mobx';
 
-import { hasModel, hasTelinkController } from '../../domain/capabilities';
+import { hasModel } from '../../domain/capabilities';
+import { getFirmwareProfile } from '../../domain/firmwareProfile';
 import type { Device } from '../../domain/schemas';
 import type { IncomingMessage } from '../../mesh/messages';
 import { ModelId } from '../../mesh/models';
@@ -19,6 +20,7 @@ import {
   findLightAutomation,
   type ZoneIndex,
 } from '../../domain/planning/zoneIndex';
+import { lightClient } from '../clients/lightClient';
 import type { ZoneContext } from '../zoneContext';
 import {
   type DeviceState,
@@ -120,9 +122,9 @@ export class LiveState {
 
     const fields = extractDeviceState(message);
     if (message.opcode === 'ON_OFF_STATUS' && !hasModel(device, ModelId.lightnessServer)) {
-      fields.level = (message.params.targetIsOn ?? message.params.isOn) ? 100 : 0;
+      fields.level = lightClient.parseOutput(message).level;
     }
-    if (hasTelinkController(device)) {
+    if (getFirmwareProfile(device.node).stopsTimeoutOnCommand) {
       const automation = findLightAutomation(this.getIndex(), device);
       const light = { deviceId: device.id, level: this.getDevice(device.id).level, automation };
       Object.assign(fields, this.stoppedControllers.extractMode(message, light));

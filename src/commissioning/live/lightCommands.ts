@@ -1,9 +1,12 @@
-import { findModelAddress, hasModel } from '../../domain/capabilities';
+import { hasModel } from '../../domain/capabilities';
+import { findLightAddress } from '../../domain/planning/lightInputs';
 import type { Device, Group } from '../../domain/schemas';
 import type { RequestMessage } from '../../mesh/messages';
 import { ModelId } from '../../mesh/models';
 import { getStandbyLevel } from '../../domain/planning/lightControl';
 import { findLightAutomation, type ZoneIndex } from '../../domain/planning/zoneIndex';
+import { lcClient } from '../clients/lcClient';
+import { lightClient } from '../clients/lightClient';
 import type { DeviceState } from './deviceState';
 
 /** One step of a drag fades into the next. */
@@ -13,8 +16,8 @@ const SWITCH_TRANSITION_MS = 300;
 const CCT_TOLERANCE_K = 20;
 
 export type LightCommand =
-  /** Ends automatic control. Without `cctK`, each light keeps its colour temperature. */
-  | { type: 'level'; level: number; cctK?: number }
+  /** Ends automatic control. With a `cctK` of null, each light keeps its colour temperature. */
+  | { type: 'level'; level: number; cctK: number | null }
   | { type: 'onOff'; isOn: boolean }
   /** Returns to automatic control, lit or in standby. */
   | { type: 'automatic'; isOn: boolean };
@@ -34,14 +37,14 @@ export function listGroupMessages(
   const { groupAddress, controlAddress } = group;
   if (command.type === 'automatic') return listAutomaticMessages(controlAddress, command.isOn);
   if (command.type === 'level')
-    return [createLevelMessage(groupAddress, command.level, command.cctK)];
+    return [lightClient.createLevelSet(groupAddress, command, SLIDER_TRANSITION_MS)];
   const keepsAutomatic = lights.some((light) =>
     findSwitchableController(index, light, command.isOn),
   );
   return [
     keepsAutomatic
-      ? createOnOffMessage('LIGHT_LC_ON_OFF_SET', controlAddress, command.isOn)
-      : createOnOffMessage('ON_OFF_SET', groupAddress, command.isOn),
+      ? lcClient.createOnOffSet(controlAddress, command.isOn, SWITCH_TRANSITION_MS)
+      : lightClient.createOnOffSet(groupAddress, command.isOn, SWITCH_TRANSITION_MS),
   ];
 }
 
@@ -57,17 +60,13 @@ export function listLightMessages(
     return lcAddress === undefined ? [] : listAutomaticMessages(lcAddress, command.isOn);
   }
 
-  const lightnessAddress = findModelAddress(device, ModelId.lightnessServer);
-  if (command.type === 'level' && lightnessAddress !== undefined) {
-    const cctK = hasModel(device, ModelId.ctlServer) ? command.cctK : undefined;
-    return [createLevelMessage(lightnessAddress, command.level, cctK)];
-  }
-
-  const isOn = command.type === 'level' ? command.level > 0 : command.isOn;
-  const lcAddress = findSwitchableController(index, light, isOn);
-  if (lcAddress !== undefined) return [createOnOffMessage('LIGHT_LC_ON_OFF_SET', lcAddress, isOn)];
-  const onOffAddress = lightnessAddress ?? findModelAddress(device, ModelId.onOffServer);
-  return onOffAddress === undefined ? [] : [createOnOffMessage('ON_OFF_SET', onOffAddress, isOn)];
+  const address = findLightAddress(device);
+  if (address === undefined) return [];
+  if (command.type === 'level')
+    return [lightClient.createSet(device, command, SLIDER_TRANSITION_MS)];
+  const lcAddress = findSwitchableController(index, light, command.isOn);
+  const client = lcAddress === undefined ? lightClient : lcClient;
+  return [client.createOnOffSet(lcAddress ?? address, command.isOn, SWITCH_TRANSITION_MS)];
 }
 
 export function isCommandApplied({ device, state }: Light, command: LightCommand): boolean {
@@ -95,25 +94,6 @@ function findSwitchableController(
 
 /** LC Mode Set enters standby at once, so a lit room needs Light OnOff Set after it. */
 function listAutomaticMessages(dst: number, isOn: boolean): RequestMessage[] {
-  const modeMessage: RequestMessage = {
-    dst,
-    opcode: 'LIGHT_LC_MODE_SET',
-    params: { isEnabled: true },
-  };
-  return isOn ? [modeMessage, createOnOffMessage('LIGHT_LC_ON_OFF_SET', dst, true)] : [modeMessage];
-}
-
-function createLevelMessage(dst: number, level: number, cctK: number | undefined): RequestMessage {
-  const transitionMs = SLIDER_TRANSITION_MS;
-  return cctK === undefined
-    ? { dst, opcode: 'LIGHT_LIGHTNESS_SET', params: { level, transitionMs } }
-    : { dst, opcode: 'LIGHT_CTL_SET', params: { level, cctK, transitionMs } };
-}
-
-function createOnOffMessage(
-  opcode: 'ON_OFF_SET' | 'LIGHT_LC_ON_OFF_SET',
-  dst: number,
-  isOn: boolean,
-): RequestMessage {
-  return { dst, opcode, params: { isOn, transitionMs: SWITCH_TRANSITION_MS } };
+  const modeSet = lcClient.createModeSet(dst, true);
+  return isOn ? [modeSet, lcClient.createOnOffSet(dst, true, SWITCH_TRANSITION_MS)] : [modeSet];
 }

@@ -1,23 +1,11 @@
-import { findModelAddress, hasTelinkController, isLight } from '../../domain/capabilities';
+import { isLight } from '../../domain/capabilities';
+import { getFirmwareProfile } from '../../domain/firmwareProfile';
+import { findLightAddress } from '../../domain/planning/lightInputs';
 import type { Device } from '../../domain/schemas';
 import type { RequestMessage } from '../../mesh/messages';
-import { ModelId } from '../../mesh/models';
 import { findLightAutomation, type ZoneIndex } from '../../domain/planning/zoneIndex';
-
-/** The richest Get that the light's models support; undefined for a device without a light. */
-export function createLightRequest(
-  device: Device,
-): RequestMessage<'LIGHT_CTL_GET' | 'LIGHT_LIGHTNESS_GET' | 'ON_OFF_GET'> | undefined {
-  const ctlAddress = findModelAddress(device, ModelId.ctlServer);
-  if (ctlAddress !== undefined) return { dst: ctlAddress, opcode: 'LIGHT_CTL_GET', params: {} };
-  const lightnessAddress = findModelAddress(device, ModelId.lightnessServer);
-  if (lightnessAddress !== undefined) {
-    return { dst: lightnessAddress, opcode: 'LIGHT_LIGHTNESS_GET', params: {} };
-  }
-  const onOffAddress = findModelAddress(device, ModelId.onOffServer);
-  if (onOffAddress === undefined || !isLight(device)) return undefined;
-  return { dst: onOffAddress, opcode: 'ON_OFF_GET', params: {} };
-}
+import { lcClient } from '../clients/lcClient';
+import { lightClient } from '../clients/lightClient';
 
 /** A request that every node answers, whatever its bindings. */
 export function createPingRequest(device: Device): RequestMessage {
@@ -35,13 +23,13 @@ export function listSensorRequests(device: Device): RequestMessage[] {
 
 /** The requests whose replies give what the device's row and its group's tile show. */
 export function listStateRequests(index: ZoneIndex, device: Device): RequestMessage[] {
-  const lightRequest = createLightRequest(device);
-  if (lightRequest === undefined) {
+  if (findLightAddress(device) === undefined || !isLight(device)) {
     return device.sensors.length > 0 ? listSensorRequests(device) : [createPingRequest(device)];
   }
+  const outputGet = lightClient.createGet(device);
   const lcAddress = findLightAutomation(index, device)?.lcAddress;
-  if (lcAddress === undefined) return [lightRequest];
-  const modeRequest = { dst: lcAddress, opcode: 'LIGHT_LC_MODE_GET', params: {} } as const;
-  if (!hasTelinkController(device)) return [lightRequest, modeRequest];
-  return [lightRequest, { dst: lcAddress, opcode: 'LIGHT_LC_ON_OFF_GET', params: {} }, modeRequest];
+  if (lcAddress === undefined) return [outputGet];
+  const modeGet = lcClient.createModeGet(lcAddress);
+  if (!getFirmwareProfile(device.node).stopsTimeoutOnCommand) return [outputGet, modeGet];
+  return [outputGet, lcClient.createOnOffGet(lcAddress), modeGet];
 }

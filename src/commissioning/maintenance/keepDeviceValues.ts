@@ -1,23 +1,25 @@
 import { type SensorSettings, sensorSettingsSchema } from '../../domain/schemas';
-import type { SettingValue } from '../../domain/settingKeys';
-import {
-  createLcPropertyKey,
-  OCCUPANCY_MODE_KEY,
-  TRIM_KEY,
-} from '../../domain/planning/lightControl';
-import type { SettingDifference } from '../sync/syncState';
+import type { SettingSubject, SettingValue } from '../../domain/settings/setting';
+import type { SettingDifference } from '../../domain/settings/settingState';
+import type { LcProperty } from '../../mesh/messageParams';
 
-type ConvertValue = (value: SettingValue) => Partial<SensorSettings>;
-
-const GROUP_FIELDS = new Map<string, ConvertValue>([
-  [createLcPropertyKey('runTimeMs'), (value) => ({ occupancyTimeoutS: Number(value) / 1000 })],
-  [createLcPropertyKey('prolongTimeMs'), (value) => ({ dimmedDurationS: Number(value) / 1000 })],
-  [createLcPropertyKey('runLevel'), (value) => ({ turnOnLevel: Number(value) })],
-  [createLcPropertyKey('prolongLevel'), (value) => ({ dimmedLevel: Number(value) })],
-  [createLcPropertyKey('standbyLevel'), (value) => ({ vacancyLevel: Number(value) })],
-  [OCCUPANCY_MODE_KEY, (value) => ({ turnOnMode: value === true ? 'automatic' : 'manual' })],
-  [TRIM_KEY, (value) => ({ highEndTrim: Number(value) })],
-]);
+/** Undefined for a setting that stands for no field of a group. */
+function convertValue(
+  setting: SettingSubject,
+  value: SettingValue,
+): Partial<SensorSettings> | undefined {
+  if (setting.kind === 'occupancyMode') return { turnOnMode: value ? 'automatic' : 'manual' };
+  if (typeof value !== 'number') return undefined;
+  if (setting.kind === 'trim') return { highEndTrim: value };
+  const fields: Partial<Record<LcProperty, Partial<SensorSettings>>> = {
+    runTimeMs: { occupancyTimeoutS: value / 1000 },
+    prolongTimeMs: { dimmedDurationS: value / 1000 },
+    runLevel: { turnOnLevel: value },
+    prolongLevel: { dimmedLevel: value },
+    standbyLevel: { vacancyLevel: value },
+  };
+  return setting.kind === 'lcProperty' ? fields[setting.property] : undefined;
+}
 
 /**
  * The group's sensor settings that the device's values stand for. Null when one of the differences
@@ -27,10 +29,10 @@ export function convertToSensorSettings(
   differences: readonly SettingDifference[],
 ): Partial<SensorSettings> | null {
   const fields: Partial<SensorSettings> = {};
-  for (const { key, deviceValue } of differences) {
-    const convertValue = GROUP_FIELDS.get(key);
-    if (!convertValue || deviceValue === null) return null;
-    Object.assign(fields, convertValue(deviceValue));
+  for (const { setting, deviceValue } of differences) {
+    const field = deviceValue === null ? undefined : convertValue(setting, deviceValue);
+    if (!field) return null;
+    Object.assign(fields, field);
   }
   const isValid =
     differences.length > 0 && sensorSettingsSchema.partial().safeParse(fields).success;

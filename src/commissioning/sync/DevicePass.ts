@@ -1,33 +1,46 @@
-import { compareShallow } from 'mobx';
+import { compareStructural } from 'mobx';
 
-import { hasMeshErrorCode, MeshError } from '../../mesh/errors';
-import { createPingRequest } from '../live/stateRequests';
-import { parseSettingKey } from '../../domain/settingKeys';
-import type { FlashChecks } from './FlashChecks';
 import type { DevicePlan } from '../../domain/planning/DevicePlan';
-import { dependsOnProperties, type KindRegistry, needsBinding } from './KindRegistry';
-import { canConfirmByReading, isChangedSinceExport } from './mergedSettings';
-import { readDifference } from './readBack';
-import type { DeviceLink, SettingKind } from './settingKind';
-import type { SettingDifference } from './syncState';
-import { recordDispute, recordSettings, type SyncStep } from './syncSteps';
+import {
+  getSettingKey,
+  type Setting,
+  type SettingKind,
+  type SettingSubject,
+} from '../../domain/settings/setting';
+import {
+  applyReadBack,
+  isChangedSinceExport,
+  markConfirmed,
+  markUndone,
+  markUnknown,
+  type SettingState,
+  type SettingStates,
+} from '../../domain/settings/settingState';
+import { hasMeshErrorCode, MeshError } from '../../mesh/errors';
+import type { DeviceLink, PlannedLink } from '../clients/deviceLink';
+import { applyLightRestore } from '../lights/lightRestore';
+import { createPingRequest } from '../live/stateRequests';
+import type { FlashChecks } from './FlashChecks';
+import { CONFIGURATION_HANDLERS } from './handlers/configurationHandlers';
+import { getHandler } from './handlers/getHandler';
+import {
+  dependsOnProperties,
+  needsBinding,
+  type SettingBatch,
+  type SettingWriter,
+} from './handlers/settingHandler';
+import type { SyncStep } from './syncSteps';
+import { verifySetting } from './verifySetting';
 
 const PROBE_TIMEOUT_MS = 5000;
 
-/** The state of a device that lasts between passes, in memory only. */
-export interface DeviceSyncCache {
-  /** Settings that may already be right, and are read before they are written. */
-  readFirstKeys: Set<string>;
-  differences: SettingDifference[];
-}
-
 export interface PassHost {
-  kinds: KindRegistry;
   flashChecks: FlashChecks;
-  cache: DeviceSyncCache;
   /** The steps that may run now, for the present plan. Empty when the pass must end. */
   listSteps(): SyncStep[];
-  createLink(): DeviceLink;
+  createLink(): PlannedLink;
+  /** Whether another phone has probably sent what is pending. */
+  expectsOtherWrites(): boolean;
   onProgress(): void;
 }
 
@@ -35,7 +48,7 @@ export interface PassHost {
 export class DevicePass {
   private readonly refusedSteps: SyncStep[] = [];
   private firstRefusal: unknown;
-  private batch: { kind: SettingKind; plan: DevicePlan; finish: () => Promise<void> } | undefined;
+  private batch: (SettingBatch<SettingKind> & { kind: SettingKind; plan: DevicePlan }) | undefined;
 
   constructor(private readonly host: PassHost) {}
 
@@ -55,47 +68,49 @@ export class DevicePass {
   }
 
   private findStep(isCandidate: (step: SyncStep) => boolean): SyncStep | undefined {
-    const hasRefusedProperty = this.refusedSteps.some(({ kind }) => kind.phase === 'property');
+    const hasRefusedProperty = this.refusedSteps.some(({ phase }) => phase === 'property');
     return this.host
       .listSteps()
       .find(
         (step) =>
           isCandidate(step) &&
           !this.refusedSteps.some(({ key }) => key === step.key) &&
-          !(hasRefusedProperty && dependsOnProperties(step.kind)),
+          !(hasRefusedProperty && dependsOnProperties(step.phase)),
       );
   }
 
-  /**
-   * The writes of a prepared kind stay together, although they mark earlier settings unknown. A new
-   * plan ends the batch, since its scenes must capture properties that have not been written yet.
-   */
+  /** The writes of a batch stay together, although they mark earlier settings unknown. */
   private async takeStep(): Promise<SyncStep | undefined> {
-    if (this.batch) {
-      const { kind, plan } = this.batch;
-      const step = this.findStep((each) => each.operation === 'write' && each.kind === kind);
-      if (step && compareShallow(this.host.createLink().plan.settings, plan.settings)) return step;
-      await this.finishBatch();
-    }
+    const kind = this.batch?.kind;
+    const step =
+      kind && this.findStep((each) => each.operation === 'write' && each.setting.kind === kind);
+    if (step && this.isBatchCurrent()) return step;
+    await this.finishBatch();
     return this.findStep(() => true);
+  }
+
+  /** A new plan ends a batch, since its scenes must capture properties that are not written yet. */
+  private isBatchCurrent(): boolean {
+    return compareStructural(this.host.createLink().plan.settings, this.batch?.plan.settings);
   }
 
   private async finishBatch(): Promise<void> {
     const { batch } = this;
     this.batch = undefined;
-    await batch?.finish();
+    await batch?.finish?.();
   }
 
   private async tryStep(step: SyncStep): Promise<void> {
     const link = this.host.createLink();
     try {
-      if (step.operation === 'undo') await this.undo(link, step);
-      else if (step.operation === 'verify') await this.verify(link, step);
-      else await this.write(link, step);
+      if (step.operation === 'restore') await applyLightRestore(link, step.restore);
+      else if (step.operation === 'undo') await this.undo(link, step.setting);
+      else if (step.operation === 'verify') await verifySetting(link, step.setting);
+      else await this.write(link, step.setting);
     } catch (error) {
-      const isIgnored = hasMeshErrorCode(error, 'timeout') && needsBinding(step.kind);
+      const isIgnored = hasMeshErrorCode(error, 'timeout') && needsBinding(step.phase);
       if (!isIgnored && !hasMeshErrorCode(error, 'refused')) throw error;
-      if (step.kind.phase === 'key') throw error;
+      if (step.phase === 'key') throw error;
       const refusal = isIgnored ? await this.diagnoseTimeout(link, step) : error;
       this.firstRefusal ??= refusal;
       this.refusedSteps.push(step);
@@ -106,93 +121,86 @@ export class DevicePass {
    * Rejects when the whole device times out. If only the model does, the device may have lost its
    * configuration in a power cut, so that is checked once in this pass.
    */
-  private async diagnoseTimeout(link: DeviceLink, step: SyncStep): Promise<MeshError> {
+  private async diagnoseTimeout(link: PlannedLink, step: SyncStep): Promise<MeshError> {
     await link.request(createPingRequest(link.device), { timeoutMs: PROBE_TIMEOUT_MS });
     if (this.refusedSteps.length === 0) {
-      const { kinds, cache } = this.host;
-      const keys = [...link.plan.settings.keys()].filter((key) => {
-        const kind = kinds.find(key);
-        return kind && !needsBinding(kind);
-      });
-      for (const key of keys) cache.readFirstKeys.add(key);
-      recordSettings(link.context.statuses, link.device.id, keys, null);
-      if (step.operation === 'undo') await this.restoreUnplannedBindings(link);
+      const planned = [...link.plan.settings.values()];
+      const configuration = planned.filter((setting) => !needsBinding(getHandler(setting).phase));
+      updateStates(link, (states) => markUnknown(states, configuration, { mustRead: true }));
+      if (step.operation === 'undo' || step.operation === 'restore')
+        await writeUnplannedBindings(link);
     }
-    return new MeshError('refused', `Device answers, but ignores setting ${step.key}`);
+    return new MeshError('refused', `Device answers, but ignores step ${step.key}`);
   }
 
-  /** An undo may need a binding that has left the plan, and that no step would write again. */
-  private async restoreUnplannedBindings(link: DeviceLink): Promise<void> {
-    for (const key of Object.keys(link.context.statuses.get(link.device.id).confirmed)) {
-      const kind = this.host.kinds.find(key);
-      if (kind?.phase !== 'binding' || link.plan.settings.has(key)) continue;
-      try {
-        await kind.write(link, { key, args: parseSettingKey(key).args, value: true });
-      } catch (error) {
-        // The application key is lost too. This pass writes it, so the next one can bind.
-        if (!hasMeshErrorCode(error, 'refused')) throw error;
+  private async undo(link: PlannedLink, subject: SettingSubject): Promise<void> {
+    const handler = getHandler(subject);
+    const affected = handler.listAffectedByUndo?.(link, subject) ?? [];
+    updateStates(link, (states) => markUnknown(states, [subject, ...affected]));
+    await handler.undo?.(link, subject);
+    this.host.flashChecks.recordWrite(link, subject, false);
+    updateStates(link, (states) => markUndone(states, subject));
+  }
+
+  private async write(link: PlannedLink, setting: Setting): Promise<void> {
+    const handler = getHandler(setting);
+    const state = link.context.statuses.get(link.device.id).settings.get(getSettingKey(setting));
+    if (this.shouldReadFirst(state, setting)) {
+      const deviceValue = await handler.read(link, setting);
+      if (compareStructural(deviceValue, setting.value)) {
+        return updateStates(link, (states) => markConfirmed(states, setting));
+      }
+      if (!link.plan.isVolatile(setting) && isChangedSinceExport(state, setting, deviceValue)) {
+        return updateStates(link, (states) => applyReadBack(states, setting, deviceValue));
       }
     }
+    let writer: SettingWriter<SettingKind>;
+    if ('startBatch' in handler) {
+      writer = this.batch ??= {
+        ...(await handler.startBatch(link)),
+        kind: setting.kind,
+        plan: link.plan,
+      };
+      if (!this.isBatchCurrent()) return;
+    } else {
+      writer = handler;
+    }
+    updateStates(link, (states) => markUnknown(states, [setting]));
+    await writer.write(link, setting);
+    this.host.flashChecks.recordWrite(link, setting, setting.value);
+    updateStates(link, (states) => markConfirmed(states, setting));
   }
 
-  private markUnknown(
-    link: DeviceLink,
-    { key, kind }: SyncStep,
-    operation: 'write' | 'undo',
-  ): void {
-    const affectedKeys = (kind.listAffectedKeys?.(link, key, operation) ?? []).filter((each) =>
-      link.plan.settings.has(each),
+  private shouldReadFirst(state: SettingState | undefined, setting: Setting): boolean {
+    if (state?.state === 'unknown' && state.mustRead) return true;
+    if (!dependsOnProperties(getHandler(setting).phase)) {
+      return state?.state === 'merged' || this.host.expectsOtherWrites();
+    }
+    // A read cannot show what a scene holds, so it counts only if the other phone alone stored it.
+    return (
+      state?.state === 'merged' &&
+      state.ownValue === undefined &&
+      compareStructural(state.setting.value, setting.value)
     );
-    recordSettings(link.context.statuses, link.device.id, [key, ...affectedKeys], null);
   }
+}
 
-  private async undo(link: DeviceLink, step: SyncStep): Promise<void> {
-    const { key, kind } = step;
-    this.markUnknown(link, step, 'undo');
-    const { args } = parseSettingKey(key);
-    await kind.undo?.(link, { key, args });
-    if (kind.undoneValue !== undefined) {
-      this.host.flashChecks.noteWrite(link, kind, { key, args, value: kind.undoneValue });
+function updateStates(
+  { context, device }: DeviceLink,
+  transition: (states: SettingStates) => SettingStates,
+): void {
+  context.statuses.updateSettings(device.id, transition);
+}
+
+/** An undo may need a binding that has left the plan, and that no step would write again. */
+async function writeUnplannedBindings(link: PlannedLink): Promise<void> {
+  for (const { setting } of link.context.statuses.get(link.device.id).settings.values()) {
+    if (setting.kind !== 'binding' || link.plan.has(setting)) continue;
+    try {
+      await CONFIGURATION_HANDLERS.binding.write(link, { ...setting, value: true });
+    } catch (error) {
+      // The application key is lost too. This pass writes it, so the next one can bind.
+      if (!hasMeshErrorCode(error, 'refused')) throw error;
     }
-    recordSettings(link.context.statuses, link.device.id, [key], undefined);
-  }
-
-  private async write(
-    link: DeviceLink,
-    step: Exclude<SyncStep, { operation: 'undo' }>,
-  ): Promise<void> {
-    const { key, kind, value } = step;
-    const setting = { key, args: parseSettingKey(key).args, value };
-    const { statuses } = link.context;
-    const { readFirstKeys } = this.host.cache;
-    const merged = statuses.get(link.device.id).mergedValues?.[key];
-    const mustRead = readFirstKeys.has(key) || (merged && canConfirmByReading(kind, value, merged));
-    const deviceValue = mustRead ? await kind.read(link, setting) : undefined;
-    readFirstKeys.delete(key);
-
-    const canDispute = merged && deviceValue !== undefined && !link.plan.volatileKeys.has(key);
-    if (canDispute && isChangedSinceExport(deviceValue, value, merged)) {
-      recordDispute(statuses, link.device.id, key, value);
-      return;
-    }
-    if (deviceValue !== value) {
-      if (kind.prepareWrites && !this.batch) {
-        this.batch = { kind, plan: link.plan, finish: await kind.prepareWrites(link) };
-      }
-      this.markUnknown(link, step, 'write');
-      await kind.write(link, setting);
-      this.host.flashChecks.noteWrite(link, kind, setting);
-    }
-    recordSettings(statuses, link.device.id, [key], value);
-  }
-
-  private async verify(
-    link: DeviceLink,
-    step: Exclude<SyncStep, { operation: 'undo' }>,
-  ): Promise<void> {
-    const { kinds, cache } = this.host;
-    const difference = await readDifference(link, kinds, step, cache.differences);
-    if (difference) cache.differences = [...cache.differences, difference];
-    else recordSettings(link.context.statuses, link.device.id, [step.key], step.value);
   }
 }

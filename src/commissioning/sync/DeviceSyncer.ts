@@ -1,24 +1,23 @@
-import { compareShallow } from 'mobx';
+import { compareStructural } from 'mobx';
 
+import type { DevicePlan } from '../../domain/planning/DevicePlan';
 import type { Device } from '../../domain/schemas';
+import {
+  chooseOperation,
+  clearDeviceValues,
+  listDifferences,
+  type SettingDifference,
+  type SettingStates,
+} from '../../domain/settings/settingState';
 import type { RequestOptions } from '../../mesh/transport';
-import { DevicePlan } from '../../domain/planning/DevicePlan';
+import { createDeviceLink, type PlannedLink } from '../clients/deviceLink';
 import type { ZoneContext } from '../zoneContext';
-import { DevicePass, type DeviceSyncCache } from './DevicePass';
+import { DevicePass } from './DevicePass';
 import type { FlashChecks } from './FlashChecks';
-import { dependsOnProperties, type KindRegistry } from './KindRegistry';
-import { readDifferences } from './readBack';
-import type { DeviceLink } from './settingKind';
-import type { SettingDifference } from './syncState';
-import { listSyncSteps, recordSettings, type SyncStep } from './syncSteps';
+import { getHandler } from './handlers/getHandler';
+import { listSyncSteps, sortByPhase, type SyncStep } from './syncSteps';
+import { verifySetting } from './verifySetting';
 import type { ZonePlans } from './ZonePlans';
-
-export interface SyncerDependencies {
-  context: ZoneContext;
-  plans: ZonePlans;
-  kinds: KindRegistry;
-  flashChecks: FlashChecks;
-}
 
 interface PassOptions {
   request: RequestOptions;
@@ -29,130 +28,89 @@ interface PassOptions {
 
 /** Compares one device with its plan, and writes or reads the difference. */
 export class DeviceSyncer {
-  private readonly cache: DeviceSyncCache = { readFirstKeys: new Set(), differences: [] };
   private lastPlan: DevicePlan | undefined;
   /** True at first, since a file may have been merged while the zone was closed. */
-  private hasMerged = true;
+  private hasUnseenMerge = true;
+  /** True from a merge until nothing is pending: the other phone has probably sent the same. */
+  private expectsOtherWrites = false;
 
   constructor(
     private readonly deviceId: string,
-    private readonly dependencies: SyncerDependencies,
+    private readonly context: ZoneContext,
+    private readonly plans: ZonePlans,
+    private readonly flashChecks: FlashChecks,
   ) {}
 
-  get differences(): readonly SettingDifference[] {
-    return this.cache.differences;
+  recordMerge(): void {
+    this.hasUnseenMerge = true;
   }
 
-  /** The other phone has probably sent what the merge brings, so that is read before it is written. */
-  noteMerge(): void {
-    this.hasMerged = true;
-    this.cache.differences = [];
-  }
-
-  /** Returns whether the plan has changed since the last call. */
-  updatePlan(device: Device): boolean {
-    const previous = this.lastPlan ?? new DevicePlan();
-    const plan = this.dependencies.plans.getPlan(device);
-    this.lastPlan = plan;
-    for (const { key, kind, operation } of this.hasMerged ? this.listPendingSteps(device) : []) {
-      // A read shows that a scene exists, but not what it holds.
-      if (operation === 'write' && !dependsOnProperties(kind)) this.cache.readFirstKeys.add(key);
+  /** Compares the device with its present plan. */
+  compare(device: Device): {
+    hasNewPlan: boolean;
+    steps: SyncStep[];
+    differences: SettingDifference[];
+  } {
+    const { statuses } = this.context;
+    if (this.hasUnseenMerge) {
+      const status = statuses.get(device.id);
+      const settings = clearDeviceValues(status.settings);
+      if (settings !== status.settings) statuses.publish(device.id, { ...status, settings });
     }
-    this.hasMerged = false;
-    if (plan === previous || compareShallow(plan.settings, previous.settings)) return false;
-
-    this.cache.differences = this.cache.differences.filter(
-      ({ key, plannedValue }) => plan.settings.get(key) === plannedValue,
-    );
-    return true;
+    const plan = this.plans.getPlan(device);
+    const status = statuses.get(device.id);
+    const steps = listSyncSteps(plan, status);
+    const hasNewPlan = !compareStructural(plan.settings, this.lastPlan?.settings);
+    this.lastPlan = plan;
+    this.expectsOtherWrites =
+      (this.hasUnseenMerge || this.expectsOtherWrites) &&
+      steps.some(({ operation }) => operation === 'write');
+    this.hasUnseenMerge = false;
+    return { hasNewPlan, steps, differences: listDifferences(status.settings, plan) };
   }
 
-  listPendingSteps(device: Device): SyncStep[] {
-    const { context, plans, kinds } = this.dependencies;
-    return listSyncSteps(plans.getPlan(device), context.statuses.get(device.id), kinds);
-  }
-
-  /** False for a step that waits for the user's choice, or for the end of an override. */
-  isRunnable(device: Device, step: SyncStep): boolean {
-    if (step.operation === 'verify') return !this.differences.some(({ key }) => key === step.key);
-    return !(dependsOnProperties(step.kind) && this.dependencies.plans.isOverridden(device));
+  /** False for a disputed setting that has been read, and waits for the user's choice. */
+  isRunnable({ operation, key }: SyncStep): boolean {
+    if (operation !== 'verify') return true;
+    const state = this.context.statuses.get(this.deviceId).settings.get(key);
+    return state?.state === 'disputed' && state.deviceValue === undefined;
   }
 
   runPass(device: Device, options: PassOptions): Promise<void> {
-    const getDevice = (): Device | undefined =>
-      this.dependencies.context.document.data.devices.get(this.deviceId);
+    const { document, statuses } = this.context;
+    const findDevice = (): Device | undefined => document.data.devices.get(this.deviceId);
     return new DevicePass({
-      kinds: this.dependencies.kinds,
-      flashChecks: this.dependencies.flashChecks,
-      cache: this.cache,
+      flashChecks: this.flashChecks,
       listSteps: () => {
-        const current = getDevice();
-        if (!current) return [];
-        return this.listPendingSteps(current).filter(
-          (step) => this.isRunnable(current, step) && options.canRun(step),
-        );
+        const current = findDevice();
+        const steps = current
+          ? listSyncSteps(this.plans.getPlan(current), statuses.get(current.id))
+          : [];
+        return steps.filter((step) => this.isRunnable(step) && options.canRun(step));
       },
-      createLink: () => this.createLink(getDevice() ?? device, options.request),
+      createLink: () => this.createLink(findDevice() ?? device, options.request),
+      expectsOtherWrites: () => this.expectsOtherWrites,
       onProgress: options.onProgress,
     }).run();
   }
 
-  /**
-   * Reads every setting that the device is believed to hold. One that differs is stored as
-   * disputed: it no longer counts as confirmed, and is not written until the user chooses.
-   */
+  /** Reads every planned setting that awaits no write, and returns those that differ. */
   async readBack(device: Device, options: RequestOptions): Promise<SettingDifference[]> {
-    const { context, kinds } = this.dependencies;
     const link = this.createLink(device, options);
-    const keys = new Set(link.plan.settings.keys());
-    for (const step of this.listPendingSteps(device)) {
-      if (step.operation !== 'verify') keys.delete(step.key);
+    const getStates = (): SettingStates => this.context.statuses.get(device.id).settings;
+    const planned = [...link.plan.settings].map(([key, setting]) => ({
+      key,
+      setting,
+      phase: getHandler(setting).phase,
+    }));
+    for (const { key, setting } of sortByPhase(planned)) {
+      if (chooseOperation(getStates().get(key), setting) !== 'write')
+        await verifySetting(link, setting);
     }
-    const differences = await readDifferences(link, kinds, [...keys]);
-
-    const status = context.statuses.get(device.id);
-    const confirmed = { ...status.confirmed };
-    const disputed = { ...status.disputed };
-    for (const [key, value] of link.plan.settings) {
-      if (!keys.has(key) || confirmed[key] === null) continue;
-      if (differences.some((difference) => difference.key === key)) {
-        disputed[key] = value;
-        delete confirmed[key];
-      } else {
-        confirmed[key] = value;
-        delete disputed[key];
-      }
-    }
-    context.statuses.update(device.id, { confirmed, disputed });
-    this.cache.differences = differences;
-    return differences;
+    return listDifferences(getStates(), link.plan);
   }
 
-  /** Makes the next pass read the settings, and write those that the device does not hold. */
-  markForRecheck(keys: readonly string[]): void {
-    for (const key of keys) this.cache.readFirstKeys.add(key);
-    recordSettings(this.dependencies.context.statuses, this.deviceId, keys, null);
-  }
-
-  /** Marks the differing settings for writing. Those that could not be read are read first. */
-  repair(): void {
-    const { differences, readFirstKeys } = this.cache;
-    const keys = differences.map(({ key }) => key);
-    recordSettings(this.dependencies.context.statuses, this.deviceId, keys, null);
-    for (const { key, deviceValue } of differences) {
-      if (deviceValue === null) readFirstKeys.add(key);
-    }
-    this.cache.differences = [];
-  }
-
-  private createLink(device: Device, options: RequestOptions): DeviceLink {
-    const { context, plans } = this.dependencies;
-    return {
-      context,
-      device,
-      plan: plans.getPlan(device),
-      request: (message, overrides) =>
-        context.transport.request(message, { ...options, ...overrides }),
-    };
+  private createLink(device: Device, options: RequestOptions): PlannedLink {
+    return { ...createDeviceLink(this.context, device, options), plan: this.plans.getPlan(device) };
   }
 }

@@ -1,10 +1,14 @@
+import { compareStructural } from 'mobx';
+
 import { isBatteryPowered } from '../../domain/capabilities';
+import type { SettingSubject, SettingValue } from '../../domain/settings/setting';
 import { hasMeshErrorCode } from '../../mesh/errors';
 import type { CancelTimer } from '../../runtime/clock';
 import { forEachConcurrently } from '../../runtime/concurrency';
+import type { DeviceLink, PlannedLink } from '../clients/deviceLink';
 import type { ZoneContext } from '../zoneContext';
-import { needsBinding } from './KindRegistry';
-import type { DeviceLink, Setting, SettingKind } from './settingKind';
+import { getHandler } from './handlers/getHandler';
+import { needsBinding } from './handlers/settingHandler';
 
 /** Zephyr writes its configuration to flash 2 s after it has confirmed it. */
 const CHECK_DELAY_MS = 2200;
@@ -13,16 +17,16 @@ const MIN_RESTART_TIME_MS = 1500;
 const CONCURRENT_CHECK_COUNT = 4;
 
 interface ConfigurationWrite {
-  link: DeviceLink;
-  kind: SettingKind;
-  setting: Setting;
+  link: PlannedLink;
+  subject: SettingSubject;
+  value: SettingValue;
   timeMs: number;
 }
 
 /**
- * Finds confirmed configuration that a power cut took before it reached the flash memory. A cut takes
- * the latest writes, so only the last write before each pause is read again. The reads wait until no
- * device is being configured, so they do not slow that down.
+ * Reads the last Config write back after `CHECK_DELAY_MS`, to detect writes that were not persisted.
+ * A power cut loses the latest writes, so that covers each run of writes without a pause. The reads
+ * wait until no device is being configured, so they do not slow that down.
  */
 export class FlashChecks {
   /** By device ID. */
@@ -30,16 +34,16 @@ export class FlashChecks {
   private cancelTimer: CancelTimer | null = null;
   private isDisposed = false;
 
-  /** `onCheckFailed` receives the keys of all the writes of a device that failed its check. */
+  /** `onCheckFailed` receives the subjects of all the writes of a device that failed its check. */
   constructor(
     private readonly context: ZoneContext,
-    private readonly onCheckFailed: (deviceId: string, keys: string[]) => void,
+    private readonly onCheckFailed: (deviceId: string, subjects: SettingSubject[]) => void,
   ) {}
 
-  noteWrite(link: DeviceLink, kind: SettingKind, setting: Setting): void {
-    if (needsBinding(kind) || isBatteryPowered(link.device)) return;
+  recordWrite(link: PlannedLink, subject: SettingSubject, value: SettingValue): void {
+    if (needsBinding(getHandler(subject).phase) || isBatteryPowered(link.device)) return;
     const timeMs = this.context.clock.getTimeMs();
-    this.scheduleCheck(link.device.id, [{ link, kind, setting, timeMs }]);
+    this.scheduleCheck(link.device.id, [{ link, subject, value, timeMs }]);
   }
 
   dispose(): void {
@@ -66,7 +70,7 @@ export class FlashChecks {
     const writes = (this.writes.get(deviceId) ?? []).sort((a, b) => a.timeMs - b.timeMs);
     this.writes.delete(deviceId);
     try {
-      if (await this.holdsWrites(deviceId, writes)) return;
+      if (await this.verifyWritesPersisted(deviceId, writes)) return;
     } catch (error) {
       if (!hasMeshErrorCode(error, 'timeout', 'refused')) {
         this.scheduleCheck(deviceId, writes);
@@ -74,17 +78,23 @@ export class FlashChecks {
       }
     }
     if (this.isDisposed || !this.isInZone(deviceId)) return;
-    const keys = writes.map(({ setting }) => setting.key);
-    this.onCheckFailed(deviceId, keys);
+    this.onCheckFailed(
+      deviceId,
+      writes.map(({ subject }) => subject),
+    );
   }
 
-  private async holdsWrites(deviceId: string, writes: ConfigurationWrite[]): Promise<boolean> {
-    for (const [index, { link, kind, setting, timeMs }] of writes.entries()) {
+  private async verifyWritesPersisted(
+    deviceId: string,
+    writes: ConfigurationWrite[],
+  ): Promise<boolean> {
+    for (const [index, { link, subject, value, timeMs }] of writes.entries()) {
       const pauseMs = (writes[index + 1]?.timeMs ?? Infinity) - timeMs;
       if (pauseMs < MIN_RESTART_TIME_MS || !this.isInZone(deviceId)) continue;
       const request: DeviceLink['request'] = (message) =>
         link.request(message, { priority: 'background' });
-      if ((await kind.read({ ...link, request }, setting)) !== setting.value) return false;
+      const deviceValue = await getHandler(subject).read({ ...link, request }, subject);
+      if (!compareStructural(deviceValue, value)) return false;
     }
     return true;
   }

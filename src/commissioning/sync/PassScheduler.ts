@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 import type { CancelTimer, Clock } from '../../runtime/clock';
 import type { SyncFailureCause } from './syncState';
 
@@ -26,7 +28,7 @@ interface SchedulerHost {
 /** Decides when each device's pass runs: several at once, none while paused or in backoff. */
 export class PassScheduler {
   private readonly queues = { write: new Set<string>(), verify: new Set<string>() };
-  private readonly running = new Map<string, Promise<void>>();
+  private readonly running = new Map<string, Mutex>();
   private readonly failures = new Map<string, Failure>();
   private readonly pauseCounts = new Map<string, number>();
 
@@ -74,15 +76,13 @@ export class PassScheduler {
 
   /** Runs `task` as the device's only pass, once a running one has ended. */
   async runExclusively<Result>(deviceId: string, task: () => Promise<Result>): Promise<Result> {
-    while (this.isRunning(deviceId)) await this.running.get(deviceId);
+    const mutex = this.running.get(deviceId) ?? new Mutex();
+    this.running.set(deviceId, mutex);
     this.enqueue(deviceId, null);
-    let release = (): void => undefined;
-    this.running.set(deviceId, new Promise((resolve) => (release = resolve)));
     try {
-      return await task();
+      return await mutex.runExclusive(task);
     } finally {
-      this.running.delete(deviceId);
-      release();
+      if (!mutex.isLocked()) this.running.delete(deviceId);
       this.host.onDue(deviceId);
     }
   }
@@ -93,7 +93,9 @@ export class PassScheduler {
       this.pauseCounts.set(deviceId, (this.pauseCounts.get(deviceId) ?? 0) + 1);
       this.enqueue(deviceId, null);
     }
-    await Promise.all(deviceIds.flatMap((deviceId) => this.running.get(deviceId) ?? []));
+    await Promise.all(
+      deviceIds.flatMap((deviceId) => this.running.get(deviceId)?.waitForUnlock() ?? []),
+    );
 
     const pausedIds = [...deviceIds];
     return () => {

@@ -1,23 +1,27 @@
 import { z } from 'zod';
 
 import { isBatteryPowered } from '../../domain/capabilities';
-import type { Device, SensorSettings } from '../../domain/schemas';
+import type { Device } from '../../domain/schemas';
 import { getRecord } from '../../domain/selectors';
+import type { SettingSubject } from '../../domain/settings/setting';
+import {
+  markUnknown,
+  rejectDeviceValues,
+  type SettingDifference,
+} from '../../domain/settings/settingState';
 import { hasMeshErrorCode } from '../../mesh/errors';
 import { waitFor } from '../../runtime/clock';
 import type { Unsubscribe } from '../../runtime/Emitter';
 import type { DevicePlan } from '../../domain/planning/DevicePlan';
 import type { ZoneContext } from '../zoneContext';
-import { DeviceSyncer, type SyncerDependencies } from './DeviceSyncer';
+import { DeviceSyncer } from './DeviceSyncer';
 import { findFailureCause } from './failureCause';
 import { FlashChecks } from './FlashChecks';
-import { KindRegistry } from './KindRegistry';
 import { PassScheduler, type PassType } from './PassScheduler';
 import { RefreshQueue } from './RefreshQueue';
-import type { SyncExtension } from './settingKind';
-import type { DeviceSyncState, SettingDifference, SyncCounts } from './syncState';
+import type { DeviceSyncState, SyncCounts } from './syncState';
 import { createSyncState, SyncStates, UNMANAGED_STATE } from './SyncStates';
-import { recordSettings } from './syncSteps';
+import type { SyncStep } from './syncSteps';
 import { ZonePlans } from './ZonePlans';
 
 const INTERRUPTED_PASS_DELAY_MS = 1000;
@@ -32,7 +36,8 @@ export function isSyncable(device: Device | undefined): device is Device {
  * unicast: the status is the confirmation, so a group message first would only add traffic.
  */
 export class SyncEngine {
-  private readonly dependencies: SyncerDependencies;
+  private readonly plans: ZonePlans;
+  private readonly flashChecks: FlashChecks;
   private readonly scheduler: PassScheduler;
   private readonly states = new SyncStates();
   private readonly syncers = new Map<string, DeviceSyncer>();
@@ -41,28 +46,23 @@ export class SyncEngine {
   private readonly subscriptions: Unsubscribe[];
   private hasNewConfirmation = false;
 
-  constructor(
-    private readonly context: ZoneContext,
-    extensions: readonly SyncExtension[] = [],
-  ) {
-    const { document, transport, clock } = context;
+  constructor(private readonly context: ZoneContext) {
+    const { document, statuses, transport, clock } = context;
     const refreshLater = (deviceId: string): void => this.refreshQueue.add(deviceId);
-    this.dependencies = {
-      context,
-      plans: new ZonePlans(() => document.data, extensions, refreshLater),
-      kinds: new KindRegistry(extensions),
-      flashChecks: new FlashChecks(context, (deviceId, keys) => {
-        this.getSyncer(deviceId).markForRecheck(keys);
-        refreshLater(deviceId);
-      }),
-    };
+    this.plans = new ZonePlans(() => document.data, refreshLater);
+    this.flashChecks = new FlashChecks(context, (deviceId, subjects) => {
+      statuses.updateSettings(deviceId, (states) =>
+        markUnknown(states, subjects, { mustRead: true }),
+      );
+      refreshLater(deviceId);
+    });
     this.scheduler = new PassScheduler(clock, {
       canStart: () => this.canSend,
       runPass: (deviceId, type) => this.runScheduledPass(deviceId, type),
       onDue: refreshLater,
     });
     this.refreshQueue = new RefreshQueue(clock, {
-      startBatch: () => this.dependencies.plans.update(),
+      startBatch: () => this.plans.update(),
       refreshDevice: (deviceId) => this.refreshDevice(deviceId),
       finishBatch: (isQueueEmpty) => {
         this.scheduler.startPasses();
@@ -75,7 +75,7 @@ export class SyncEngine {
       document.onChange(({ origin, changed, hasZoneChanged }) => {
         if (origin === 'import') this.handleMerge();
         else if (hasZoneChanged) this.replanAll();
-        this.dependencies.plans.noteChanges(changed);
+        this.plans.recordChanges(changed);
         this.refreshQueue.scheduleBatch();
       }),
       transport.onConnectionState((state) => {
@@ -109,20 +109,17 @@ export class SyncEngine {
     return this.states.get(deviceId);
   }
 
-  /** With `isRelevantKey`, a device counts as saved once it has confirmed those settings. */
-  countDevices(deviceIds: Iterable<string>, isRelevantKey?: (key: string) => boolean): SyncCounts {
-    return this.states.count(deviceIds, isRelevantKey);
+  /** With `isRelevantStep`, a device counts as saved once none of those steps is pending. */
+  countDevices(
+    deviceIds: Iterable<string>,
+    isRelevantStep?: (step: SyncStep) => boolean,
+  ): SyncCounts {
+    return this.states.count(deviceIds, isRelevantStep);
   }
 
   getPlan(deviceId: string): DevicePlan | undefined {
     const device = this.context.document.data.devices.get(deviceId);
-    return device && this.dependencies.plans.getPlan(device);
-  }
-
-  /** For a change that is not in the zone's records, such as the next daylight saving change. */
-  replanAll(): void {
-    this.dependencies.plans.discardAll();
-    this.refreshQueue.scheduleBatch();
+    return device && this.plans.getPlan(device);
   }
 
   retry(deviceIds: Iterable<string> = this.scheduler.listFailedDeviceIds()): void {
@@ -130,24 +127,14 @@ export class SyncEngine {
   }
 
   /** Stores that the settings' values are unknown, so they are written again, after a crash too. */
-  invalidate(deviceId: string, keys: readonly string[]): void {
-    recordSettings(this.context.statuses, deviceId, keys, null);
+  invalidate(deviceId: string, subjects: readonly SettingSubject[]): void {
+    this.context.statuses.updateSettings(deviceId, (states) => markUnknown(states, subjects));
     this.refreshQueue.add(deviceId);
   }
 
   /** Resolves to the resume function once nothing is being sent to the devices. */
   pauseDevices(deviceIds: readonly string[]): Promise<() => void> {
     return this.scheduler.pause(deviceIds);
-  }
-
-  /** Replaces levels and times of the group, in memory only, until the result is called. */
-  overrideSensorSettings(groupId: string, override: Partial<SensorSettings>): () => void {
-    const setOverride = (value: Partial<SensorSettings> | null): void => {
-      this.dependencies.plans.setOverride(groupId, value);
-      this.refreshQueue.scheduleBatch();
-    };
-    setOverride(override);
-    return () => setOverride(null);
   }
 
   /** Resolves when nothing more can be sent to the devices now, whether or not they are saved. */
@@ -160,13 +147,16 @@ export class SyncEngine {
     return this.waitForDevices([...this.context.document.data.devices.keys()]);
   }
 
-  /** Sends the difference to a device that is being added. Rejects when it is not confirmed. */
-  configureDevice(deviceId: string, isIncludedKey?: (key: string) => boolean): Promise<void> {
+  /** Sends the difference to a device that is being added or is paused. Rejects when it is not confirmed. */
+  configureDevice(
+    deviceId: string,
+    canRun: (step: SyncStep) => boolean = () => true,
+  ): Promise<void> {
     return this.scheduler.runExclusively(deviceId, async () => {
       const device = getRecord(this.context.document.data, 'devices', deviceId);
       await this.getSyncer(deviceId).runPass(device, {
         request: { signal: this.abortController.signal },
-        canRun: ({ key }) => isIncludedKey?.(key) ?? true,
+        canRun,
         onProgress: () => (this.hasNewConfirmation = true),
       });
     });
@@ -182,7 +172,7 @@ export class SyncEngine {
 
   /** Writes the zone's value of each setting that differs. */
   repair(deviceId: string): void {
-    this.getSyncer(deviceId).repair();
+    this.context.statuses.updateSettings(deviceId, rejectDeviceValues);
     this.retry([deviceId]);
     this.refreshQueue.add(deviceId);
   }
@@ -192,7 +182,7 @@ export class SyncEngine {
     for (const unsubscribe of this.subscriptions) unsubscribe();
     this.refreshQueue.dispose();
     this.scheduler.dispose();
-    this.dependencies.flashChecks.dispose();
+    this.flashChecks.dispose();
   }
 
   private get isDisposed(): boolean {
@@ -204,15 +194,22 @@ export class SyncEngine {
   }
 
   private getSyncer(deviceId: string): DeviceSyncer {
-    const syncer = this.syncers.get(deviceId) ?? new DeviceSyncer(deviceId, this.dependencies);
+    const syncer =
+      this.syncers.get(deviceId) ??
+      new DeviceSyncer(deviceId, this.context, this.plans, this.flashChecks);
     this.syncers.set(deviceId, syncer);
     return syncer;
+  }
+
+  private replanAll(): void {
+    this.plans.discardAll();
+    this.refreshQueue.scheduleBatch();
   }
 
   /** A merge changes device statuses too, which no changed record shows. */
   private handleMerge(): void {
     for (const deviceId of this.context.document.data.devices.keys()) {
-      this.getSyncer(deviceId).noteMerge();
+      this.getSyncer(deviceId).recordMerge();
     }
     this.replanAll();
   }
@@ -228,17 +225,17 @@ export class SyncEngine {
     }
 
     const syncer = this.getSyncer(deviceId);
-    if (syncer.updatePlan(device)) this.scheduler.endBackoff(deviceId);
-    const steps = syncer.listPendingSteps(device);
+    const { hasNewPlan, steps, differences } = syncer.compare(device);
+    if (hasNewPlan) this.scheduler.endBackoff(deviceId);
     if (steps.length === 0) this.scheduler.clearFailure(deviceId);
-    const nextStep = steps.find((step) => syncer.isRunnable(device, step));
+    const nextStep = steps.find((step) => syncer.isRunnable(step));
     const passType = nextStep?.operation === 'verify' ? 'verify' : 'write';
     // A plan made without the device's group would erase that group's working settings from it.
     const canRun = nextStep !== undefined && !this.context.document.hasOnlyUnreadableGroups(device);
     this.scheduler.enqueue(deviceId, canRun ? passType : null);
     this.states.set(
       deviceId,
-      createSyncState(steps, syncer.differences, {
+      createSyncState(steps, differences, {
         isRunning: this.scheduler.isRunning(deviceId),
         isBatteryPowered: isBatteryPowered(device),
         cause: this.scheduler.getFailureCause(deviceId),
@@ -279,7 +276,7 @@ export class SyncEngine {
   }
 
   private recordFailure(device: Device, error: unknown): void {
-    const { index } = this.dependencies.plans.update();
+    const { index } = this.plans.update();
     const cause = findFailureCause(this.context, index, device, error);
     this.scheduler.recordFailure(device.id, cause);
     const fields = { address: device.node.unicastAddress, cause, error: String(error) };

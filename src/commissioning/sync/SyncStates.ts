@@ -1,14 +1,15 @@
 import { compareStructural, observable, runInAction } from 'mobx';
 
+import type { SettingDifference } from '../../domain/settings/settingState';
 import { ObservableRecords } from '../../storage/ObservableRecords';
-import type { DeviceSyncState, SettingDifference, SyncCounts, SyncFailureCause } from './syncState';
+import type { DeviceSyncState, SyncCounts, SyncFailureCause } from './syncState';
 import type { SyncStep } from './syncSteps';
 
 const UNCHECKED_STATE: DeviceSyncState = {
   status: 'checking',
   cause: null,
   isAsleep: false,
-  pendingKeys: [],
+  pendingSteps: [],
   differences: [],
 };
 
@@ -19,7 +20,7 @@ export function createSyncState(
   differences: readonly SettingDifference[],
   device: { isRunning: boolean; isBatteryPowered: boolean; cause: SyncFailureCause | null },
 ): DeviceSyncState {
-  const state = { ...UNCHECKED_STATE, pendingKeys: steps.map(({ key }) => key), differences };
+  const state = { ...UNCHECKED_STATE, pendingSteps: steps, differences };
   if (steps.length === 0) return { ...state, status: 'saved' };
 
   const hasWrites = steps.some((step) => step.operation !== 'verify');
@@ -34,13 +35,13 @@ export function createSyncState(
 type CountName = Exclude<keyof SyncCounts, 'total'>;
 
 function classifyState(
-  { status, pendingKeys }: DeviceSyncState,
-  isRelevantKey?: (key: string) => boolean,
+  { status, pendingSteps }: DeviceSyncState,
+  isRelevantStep?: (step: SyncStep) => boolean,
 ): CountName | undefined {
   if (status === 'unmanaged') return undefined;
   if (status === 'saved') return 'saved';
-  const isCompared = pendingKeys.length > 0;
-  if (isRelevantKey && isCompared && !pendingKeys.some(isRelevantKey)) return 'saved';
+  const isCompared = pendingSteps.length > 0;
+  if (isRelevantStep && isCompared && !pendingSteps.some(isRelevantStep)) return 'saved';
   return status === 'failed' || status === 'differs' ? 'failed' : 'waiting';
 }
 
@@ -82,10 +83,10 @@ export class SyncStates {
     });
   }
 
-  count(deviceIds: Iterable<string>, isRelevantKey?: (key: string) => boolean): SyncCounts {
+  count(deviceIds: Iterable<string>, isRelevantStep?: (step: SyncStep) => boolean): SyncCounts {
     const counts = { total: 0, saved: 0, waiting: 0, failed: 0 };
     for (const deviceId of deviceIds) {
-      const countName = classifyState(this.get(deviceId), isRelevantKey);
+      const countName = classifyState(this.get(deviceId), isRelevantStep);
       if (countName === undefined) continue;
       counts[countName] += 1;
       counts.total += 1;

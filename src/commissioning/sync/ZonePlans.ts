@@ -1,34 +1,15 @@
 import { compareShallow } from 'mobx';
 
 import { getCollection, type Reference } from '../../domain/collections';
-import type { Device, SensorSettings } from '../../domain/schemas';
+import { createDevicePlanner } from '../../domain/planning/programSettings';
+import type { Device } from '../../domain/schemas';
 import type { ZoneData } from '../../domain/zoneData';
 import type { DevicePlan } from '../../domain/planning/DevicePlan';
-import { planLcProperties } from '../../domain/planning/lightControl';
-import { planDeviceConfig } from '../../domain/planning/planDeviceConfig';
-import {
-  createZoneIndex,
-  findLightAutomation,
-  type ZoneIndex,
-} from '../../domain/planning/zoneIndex';
-import type { SyncExtension } from './settingKind';
+import { createZoneIndex, type ZoneIndex } from '../../domain/planning/zoneIndex';
 
 interface Planner {
   index: ZoneIndex;
   planDevice(device: Device): DevicePlan;
-}
-
-function createPlanner(data: ZoneData, extensions: readonly SyncExtension[]): Planner {
-  const index = createZoneIndex(data);
-  const extenders = extensions.map((extension) => extension.createPlanner(index));
-  return {
-    index,
-    planDevice: (device) => {
-      const plan = planDeviceConfig(index, device);
-      if (device.node.composition !== null) for (const extend of extenders) extend(device, plan);
-      return plan;
-    },
-  };
 }
 
 /** The plans of a zone's devices. Each is computed when needed, and kept until a change affects it. */
@@ -36,35 +17,19 @@ export class ZonePlans {
   private planner: Planner | undefined;
   private changedRecords: Reference[] = [];
   private readonly plans = new Map<string, DevicePlan>();
-  private readonly overrides = new Map<string, Partial<SensorSettings>>();
 
   /** `onOutdated` is called for each device whose plan may have changed. */
   constructor(
     private readonly getData: () => ZoneData,
-    private readonly extensions: readonly SyncExtension[],
     private readonly onOutdated: (deviceId: string) => void,
   ) {}
 
-  get hasChanges(): boolean {
-    return this.changedRecords.length > 0;
-  }
-
   /** Takes constant time per record, so that saving an edit stays fast. */
-  noteChanges(records: readonly Reference[]): void {
+  recordChanges(records: readonly Reference[]): void {
     for (const record of records) {
       if (getCollection(record.collection).affectedPlans !== 'none')
         this.changedRecords.push(record);
     }
-  }
-
-  setOverride(groupId: string, override: Partial<SensorSettings> | null): void {
-    if (override) this.overrides.set(groupId, override);
-    else this.overrides.delete(groupId);
-    this.noteChanges([{ collection: 'groups', id: groupId }]);
-  }
-
-  isOverridden(device: Device): boolean {
-    return device.groupIds.some((groupId) => this.overrides.has(groupId));
   }
 
   discardAll(): void {
@@ -73,14 +38,14 @@ export class ZonePlans {
     for (const deviceId of this.getData().devices.keys()) this.onOutdated(deviceId);
   }
 
-  /** Applies the noted changes, and returns the planner for the present state of the zone. */
+  /** Applies the recorded changes, and returns the planner for the present state of the zone. */
   update(): Planner {
-    if (this.planner && !this.hasChanges) return this.planner;
+    if (this.planner && this.changedRecords.length === 0) return this.planner;
     const previous = this.planner;
     const records = this.changedRecords;
     this.changedRecords = [];
-    this.planner = createPlanner(this.getData(), this.extensions);
-    const { index } = this.planner;
+    const index = createZoneIndex(this.getData());
+    this.planner = { index, planDevice: createDevicePlanner(index) };
     for (const deviceId of listAffectedIds(previous?.index, index, records)) {
       if (!index.data.devices.has(deviceId) && !index.data.removedDevices.has(deviceId)) continue;
       this.plans.delete(deviceId);
@@ -91,15 +56,8 @@ export class ZonePlans {
 
   getPlan(device: Device): DevicePlan {
     const planner = this.update();
-    let plan = this.plans.get(device.id);
-    if (!plan) {
-      plan = planner.planDevice(device);
-      // The override comes last, so that extensions plan their scenes from the stored settings.
-      const automation = findLightAutomation(planner.index, device);
-      const override = automation && this.overrides.get(automation.group.id);
-      if (automation && override) planLcProperties(plan, automation, override);
-      this.plans.set(device.id, plan);
-    }
+    const plan = this.plans.get(device.id) ?? planner.planDevice(device);
+    this.plans.set(device.id, plan);
     return plan;
   }
 }

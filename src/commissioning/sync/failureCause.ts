@@ -4,8 +4,9 @@ import { MeshError } from '../../mesh/errors';
 import { DEFAULT_REQUEST_TIMEOUT_MS } from '../../mesh/transport';
 import { createSourceCounter } from '../../domain/planning/capacity';
 import type { ZoneIndex } from '../../domain/planning/zoneIndex';
+import { StorageError } from '../../storage/errors';
 import type { ZoneContext } from '../zoneContext';
-import { SubscriptionListFullError } from './confirmation';
+import { SubscriptionListFullError } from './handlers/configurationHandlers';
 import type { SyncFailureCause } from './syncState';
 
 /** Shorter than a request's timeout, so the device sent a message while it ignored the request. */
@@ -42,6 +43,7 @@ export function findFailureCause(
   error: unknown,
 ): SyncFailureCause {
   if (error instanceof SubscriptionListFullError) return 'subscriptionListFull';
-  if (!(error instanceof MeshError)) return 'storage';
+  if (error instanceof StorageError) return 'storage';
+  if (!(error instanceof MeshError)) return 'unexpected';
   return error.code === 'refused' ? 'refused' : findNoResponseCause(context, index, device);
 }

@@ -1,4 +1,5 @@
-import type { SettingValue } from '../../domain/settingKeys';
+import type { SettingDifference } from '../../domain/settings/settingState';
+import type { SyncStep } from './syncSteps';
 
 export type SyncFailureCause =
   | 'notResponding'
@@ -8,7 +9,9 @@ export type SyncFailureCause =
   /** The device answered with an error or another value, or ignores one of the settings. */
   | 'refused'
   /** The phone could not store the result. */
-  | 'storage';
+  | 'storage'
+  /** A fault of the app, which the log has. */
+  | 'unexpected';
 
 export type SyncStatus =
   /** The device has confirmed every planned setting. */
@@ -23,21 +26,13 @@ export type SyncStatus =
   /** The device belongs to another app's database, or is still being added or removed. */
   | 'unmanaged';
 
-export interface SettingDifference {
-  key: string;
-  plannedValue: SettingValue;
-  /** Null when a missing key or binding prevents reading the setting. */
-  deviceValue: SettingValue | null;
-}
-
 export interface DeviceSyncState {
   status: SyncStatus;
   /** Set when `status` is `failed`. */
   cause: SyncFailureCause | null;
   /** A waiting battery device that did not answer. It is synced after its next message. */
   isAsleep: boolean;
-  /** The settings that the device has not confirmed, including those to be undone. */
-  pendingKeys: readonly string[];
+  pendingSteps: readonly SyncStep[];
   differences: readonly SettingDifference[];
 }
 

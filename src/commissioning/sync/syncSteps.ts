@@ -1,86 +1,56 @@
-import type { DeviceStatus } from '../../domain/schemas';
-import type { DeviceStatuses } from '../../storage/DeviceStatuses';
-import type { SettingValue } from '../../domain/settingKeys';
 import type { DevicePlan } from '../../domain/planning/DevicePlan';
-import { getPhaseIndex, type KindRegistry } from './KindRegistry';
-import type { SettingKind } from './settingKind';
+import type { DeviceStatus, LightRestore } from '../../domain/settings/deviceStatus';
+import type { Setting, SettingSubject } from '../../domain/settings/setting';
+import { chooseOperation } from '../../domain/settings/settingState';
+import { getHandler } from './handlers/getHandler';
+import { SETTING_PHASES, type SettingPhase } from './handlers/settingHandler';
 
-interface StepTarget {
-  key: string;
-  kind: SettingKind;
+export type SyncStep = { key: string; phase: SettingPhase } &
+  /** Comes first: a light that an operation left changed is not saved, and must store no scene. */
+  (
+    | { operation: 'restore'; setting?: undefined; restore: LightRestore }
+    | { operation: 'undo'; setting: SettingSubject }
+    /** `verify` reads again a setting that differed, and leaves the device as it is. */
+    | { operation: 'write' | 'verify'; setting: Setting }
+  );
+
+export function sortByPhase<Item extends { phase: SettingPhase }>(items: Item[]): Item[] {
+  return items.sort((a, b) => SETTING_PHASES.indexOf(a.phase) - SETTING_PHASES.indexOf(b.phase));
 }
 
-export type SyncStep =
-  | (StepTarget & { operation: 'undo' })
-  /** `verify` reads again a setting that differed, and leaves the device as it is. */
-  | (StepTarget & { operation: 'write' | 'verify'; value: SettingValue });
-
-/** The difference between the plan and what the device has confirmed: undos, writes, read-backs. */
+/** The difference between the plan and what the device has confirmed, in the order of sending. */
 export function listSyncSteps(
   plan: DevicePlan,
-  { confirmed, disputed }: DeviceStatus,
-  kinds: KindRegistry,
+  { settings, pendingRestore }: DeviceStatus,
 ): SyncStep[] {
-  const undos: SyncStep[] = [];
-  for (const key of Object.keys({ ...disputed, ...confirmed })) {
-    const kind = plan.settings.has(key) ? undefined : kinds.find(key);
-    if (kind?.undo) undos.push({ operation: 'undo', key, kind });
+  const steps: Record<SyncStep['operation'], SyncStep[]> = {
+    restore: [],
+    undo: [],
+    write: [],
+    verify: [],
+  };
+  if (pendingRestore) {
+    steps.restore.push({
+      operation: 'restore',
+      key: 'restore',
+      phase: 'property',
+      restore: pendingRestore,
+    });
   }
-
-  const writes: SyncStep[] = [];
-  const readBacks: SyncStep[] = [];
-  for (const [key, value] of plan.settings) {
-    if (confirmed[key] === value) continue;
-    const kind = kinds.find(key);
-    if (!kind) throw new Error(`Planned setting ${key} has no kind`);
-    const isDisputed = !(key in confirmed) && disputed?.[key] === value;
-    if (isDisputed) readBacks.push({ operation: 'verify', key, kind, value });
-    else writes.push({ operation: 'write', key, kind, value });
-  }
-
-  const byPhase = (a: SyncStep, b: SyncStep): number =>
-    getPhaseIndex(a.kind) - getPhaseIndex(b.kind);
-  return [...undos.sort(byPhase).reverse(), ...writes.sort(byPhase), ...readBacks.sort(byPhase)];
-}
-
-/**
- * Stores what the device holds: a value, null for unknown, or undefined for a setting that is gone.
- */
-export function recordSettings(
-  statuses: DeviceStatuses,
-  deviceId: string,
-  keys: readonly string[],
-  value: SettingValue | null | undefined,
-): void {
-  const status = statuses.get(deviceId);
-  const disputed = { ...status.disputed };
-  const mergedValues = { ...status.mergedValues };
-  const isRecorded = (key: string): boolean =>
-    status.confirmed[key] === value && !(key in disputed) && !(key in mergedValues);
-  if (keys.every(isRecorded)) return;
-
-  const confirmed = { ...status.confirmed };
-  for (const key of keys) {
-    if (value === undefined) delete confirmed[key];
-    else confirmed[key] = value;
-    delete disputed[key];
-    delete mergedValues[key];
-  }
-  statuses.update(deviceId, { confirmed, disputed, mergedValues });
-}
-
-/** Stores that the device holds another value than `plannedValue`, which stays until the user chooses. */
-export function recordDispute(
-  statuses: DeviceStatuses,
-  deviceId: string,
-  key: string,
-  plannedValue: SettingValue,
-): void {
-  const status = statuses.get(deviceId);
-  const confirmed = { ...status.confirmed };
-  const mergedValues = { ...status.mergedValues };
-  delete confirmed[key];
-  delete mergedValues[key];
-  const disputed = { ...status.disputed, [key]: plannedValue };
-  statuses.update(deviceId, { confirmed, disputed, mergedValues });
+  settings.forEach(({ setting }, key) => {
+    if (plan.settings.has(key)) return;
+    const { phase, undo } = getHandler(setting);
+    if (undo) steps.undo.push({ operation: 'undo', key, phase, setting });
+  });
+  plan.settings.forEach((setting, key) => {
+    const operation = chooseOperation(settings.get(key), setting);
+    if (operation)
+      steps[operation].push({ operation, key, phase: getHandler(setting).phase, setting });
+  });
+  return [
+    ...steps.restore,
+    ...sortByPhase(steps.undo).reverse(),
+    ...sortByPhase(steps.write),
+    ...sortByPhase(steps.verify),
+  ];
 }

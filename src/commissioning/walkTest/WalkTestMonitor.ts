@@ -6,6 +6,7 @@ import { ModelId } from '../../mesh/models';
 import { waitFor } from '../../runtime/clock';
 import { forEachConcurrently } from '../../runtime/concurrency';
 import type { Unsubscribe } from '../../runtime/Emitter';
+import { lcClient } from '../clients/lcClient';
 import { extractDeviceState } from '../live/deviceState';
 import type { ZoneContext } from '../zoneContext';
 
@@ -38,7 +39,7 @@ export class WalkTestMonitor {
     this.unsubscribe = context.transport.onMessage((message) => this.handleMessage(message));
     void this.pollUntilDisposed([
       ...sensors.filter((sensor) => !isBatteryPowered(sensor)).flatMap(listMotionRequests),
-      ...lights.map(createControllerRequest),
+      ...lights.map((light) => lcClient.createOnOffGet(getModelAddress(light, ModelId.lcServer))),
     ]);
   }
 
@@ -85,9 +86,4 @@ function listMotionRequests(device: Device): RequestMessage[] {
       opcode: 'SENSOR_GET',
       params: {},
     }));
-}
-
-function createControllerRequest(light: Device): RequestMessage {
-  const dst = getModelAddress(light, ModelId.lcServer);
-  return { dst, opcode: 'LIGHT_LC_ON_OFF_GET', params: {} };
 }

@@ -1,6 +1,7 @@
 import { ModelId } from '../../mesh/models';
 import { isSwitchOnAction } from '../bindingEdits';
-import { hasModel, hasTelinkController } from '../capabilities';
+import { hasModel } from '../capabilities';
+import { getFirmwareProfile } from '../firmwareProfile';
 import type { Device, SwitchBinding } from '../schemas';
 
 export interface LightAbilities {
@@ -37,7 +38,7 @@ export function getLightAbilities(light: Device): LightAbilities {
     canStoreScenes: hasModel(light, ModelId.sceneSetupServer),
     canSchedule:
       hasModel(light, ModelId.schedulerSetupServer) && hasModel(light, ModelId.timeSetupServer),
-    canTimeOutAfterRecall: !hasTelinkController(light),
+    canTimeOutAfterRecall: !getFirmwareProfile(light.node).stopsTimeoutOnCommand,
   };
 }
 
@@ -62,14 +63,14 @@ export function canRecallLit(light: LightAbilities & { isAutomatic: boolean }): 
 }
 
 export function ignoresManualOn(light: Device): boolean {
-  return hasTelinkController(light) && !light.disableMotion;
+  return getFirmwareProfile(light.node).ignoresOccupancyMode && !light.disableMotion;
 }
 
 /** Whether one of `bindings` switches the light on in a way that stops its timeout. */
 export function isSwitchedWithoutTimeout(light: Device, bindings: SwitchBinding[]): boolean {
   const targetIds = [light.id, ...light.groupIds];
   return (
-    hasTelinkController(light) &&
+    getFirmwareProfile(light.node).stopsTimeoutOnCommand &&
     bindings.some(
       ({ action, targetId }) => isSwitchOnAction(action) && targetIds.includes(targetId),
     )

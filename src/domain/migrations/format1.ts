@@ -1,6 +1,7 @@
 // Format 1 has one record for a node and its device. This file describes released data, so it uses
 // none of the current schemas.
-import type { JsonObject } from './migrations';
+import { convertStatus } from './format1Settings';
+import { type JsonObject, toList, toObject } from './json';
 
 const NODE_FIELDS = [
   ...['macOrUuid', 'unicastAddress', 'elementCount', 'deviceKey', 'composition'],
@@ -8,15 +9,6 @@ const NODE_FIELDS = [
 ];
 /** The `id` field, and the stamp of a deletion, go to both records. */
 const SHARED_FIELDS = ['id', 'isDeleted'];
-
-/** Damaged input becomes an empty object or list, which validation then refuses. */
-function toObject(value: unknown): JsonObject {
-  return Object(value);
-}
-
-function toList(value: unknown): JsonObject[] {
-  return Array.isArray(value) ? value.map(toObject) : [];
-}
 
 function splitFields(fields: unknown): { node: JsonObject; device: JsonObject } {
   const node: JsonObject = {};
@@ -32,8 +24,10 @@ function splitFields(fields: unknown): { node: JsonObject; device: JsonObject } 
 function splitDevice(
   record: JsonObject,
   stamps: JsonObject,
+  { subscriptionCapacity }: JsonObject,
 ): Record<'node' | 'device', { record: JsonObject; stamps: JsonObject }> {
   const { node, device } = splitFields(record);
+  if (typeof subscriptionCapacity === 'number') node.observedProfile = { subscriptionCapacity };
   const stampFields = splitFields(stamps.fields);
   const length = Math.min(Number(record.elementCount), 255);
   const elementIndexes = Array.from({ length }, (_, index) => index);
@@ -51,21 +45,33 @@ export function migrateFormat1Storage(values: JsonObject): JsonObject {
   for (const key of Object.keys(values).filter((each) => each.startsWith('devices/'))) {
     const id = key.slice('devices/'.length);
     const stored = toObject(values[key]);
-    const { node, device } = splitDevice(toObject(stored.record), toObject(stored.stamps));
+    const record = toObject(stored.record);
+    const status = toObject(values[`status/${id}`]);
+    const { node, device } = splitDevice(record, toObject(stored.stamps), status);
     migrated[`nodes/${id}`] = { ...stored, ...node };
     migrated[key] = { ...stored, ...device };
+  }
+  // A status outlives an unreadable device record, which importing the zone's file restores.
+  for (const key of Object.keys(values).filter((each) => each.startsWith('status/'))) {
+    const { record } = toObject(values[key.replace('status/', 'devices/')]);
+    migrated[key] = convertStatus(toObject(values[key]), toObject(record));
   }
   return migrated;
 }
 
-function migrateLists(lists: JsonObject): JsonObject {
+/** Appends the devices' settings to `settings`. */
+function migrateLists(lists: JsonObject, settings: JsonObject[]): JsonObject {
   if (!Array.isArray(lists.devices)) return lists;
-  const pairs = toList(lists.devices).map((record) => splitDevice(record, toObject(record.stamps)));
-  return {
-    ...lists,
-    nodes: pairs.map(({ node }) => ({ ...node.record, stamps: node.stamps })),
-    devices: pairs.map(({ device }) => ({ ...device.record, stamps: device.stamps })),
-  };
+  const nodes: JsonObject[] = [];
+  const devices = toList(lists.devices).map((record) => {
+    const oldStatus = toObject(record.status);
+    const { node, device } = splitDevice(record, toObject(record.stamps), oldStatus);
+    nodes.push({ ...node.record, stamps: node.stamps });
+    const status = convertStatus(oldStatus, record);
+    const indexes = status.settings.map((state) => settings.push(state) - 1);
+    return { ...device.record, stamps: device.stamps, status: { ...status, settings: indexes } };
+  });
+  return { ...lists, nodes, devices };
 }
 
 export function migrateFormat1File(file: JsonObject): JsonObject {
@@ -78,5 +84,12 @@ export function migrateFormat1File(file: JsonObject): JsonObject {
       ids.has(switchDeviceId) && (targetType !== 'fixture' || ids.has(targetId)),
   );
   const walkTests = toList(file.walkTests).filter(({ id }) => ids.has(id));
-  return { ...migrateLists(file), bindings, walkTests, deleted: migrateLists(deleted) };
+  const settings: JsonObject[] = [];
+  return {
+    ...migrateLists(file, settings),
+    bindings,
+    walkTests,
+    deleted: migrateLists(deleted, []),
+    settings,
+  };
 }

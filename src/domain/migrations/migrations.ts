@@ -1,6 +1,5 @@
 import { migrateFormat1File, migrateFormat1Storage } from './format1';
-
-export type JsonObject = Record<string, unknown>;
+import type { JsonObject } from './json';
 
 /**
  * The steps that bring data up to date, each under the version that it reads. They run before

@@ -1,37 +1,63 @@
-import { createSettingKey, formatPublication, type SettingValue } from '../settingKeys';
+import { type LcProperty, USE_DEFAULT_TTL } from '../../mesh/messageParams';
+import { type ControllerSettings, getSettingKey, type SettingSubject } from '../settings/setting';
+import { SettingSet } from '../settings/SettingSet';
 
 /** The settings that one device should hold. */
-export class DevicePlan {
-  readonly settings = new Map<string, SettingValue>();
-  /** Settings that normal use changes, so that another value in the device is no fault. */
-  readonly volatileKeys = new Set<string>();
+export class DevicePlan extends SettingSet {
   /** Whether the controller has a dark Standby and no motion input that would end it. */
   needsButtonToLeaveStandby = false;
+  private readonly volatileKeys = new Set<string>();
 
-  set(key: string, value: SettingValue): void {
-    this.settings.set(key, value);
+  /** Whether the light is under sensor control. */
+  get isAutomatic(): boolean {
+    return this.getValue({ kind: 'lcMode' }) === true;
+  }
+
+  getLcProperty(property: LcProperty): number | undefined {
+    return this.getValue({ kind: 'lcProperty', property });
+  }
+
+  /** Null for a light without sensor control. */
+  getControllerSettings(): ControllerSettings | null {
+    if (!this.isAutomatic) return null;
+    const entries = this.list('lcProperty').map(({ property, value }) => [property, value]);
+    return {
+      isOccupancyModeOn: this.getValue({ kind: 'occupancyMode' }) === true,
+      properties: Object.fromEntries(entries),
+    };
+  }
+
+  /** For a setting that normal use changes, so that another value in the device is no fault. */
+  markVolatile(subject: SettingSubject): void {
+    this.volatileKeys.add(getSettingKey(subject));
+  }
+
+  isVolatile(subject: SettingSubject): boolean {
+    return this.volatileKeys.has(getSettingKey(subject));
   }
 
   /** Like `subscribe` and `publish`, does nothing when `elementAddress` is undefined. */
   bind(elementAddress: number | undefined, modelId: number): void {
     if (elementAddress === undefined) return;
-    this.set(createSettingKey('binding', elementAddress, modelId), true);
+    this.add({ kind: 'binding', elementAddress, modelId, value: true });
   }
 
   /** Also binds the model. */
   subscribe(elementAddress: number | undefined, modelId: number, address: number): void {
     if (elementAddress === undefined) return;
     this.bind(elementAddress, modelId);
-    this.set(createSettingKey('subscription', elementAddress, modelId, address), true);
+    this.add({ kind: 'subscription', elementAddress, modelId, address, value: true });
   }
 
-  /** Also binds the model. A `periodS` of 0 publishes on change only. */
-  publish(elementAddress: number | undefined, modelId: number, address: number, periodS = 0): void {
+  /** Also binds the model. */
+  publish(
+    elementAddress: number | undefined,
+    modelId: number,
+    address: number,
+    { periodS = 0, ttl = USE_DEFAULT_TTL } = {},
+  ): void {
     if (elementAddress === undefined) return;
     this.bind(elementAddress, modelId);
-    this.set(
-      createSettingKey('publication', elementAddress, modelId),
-      formatPublication(address, periodS),
-    );
+    this.add({ kind: 'publication', elementAddress, modelId, value: { address, periodS, ttl } });
   }
 }

@@ -2,28 +2,22 @@ import { isDimAction } from '../bindingEdits';
 import { findModelAddress, listButtons } from '../capabilities';
 import type { Device, SwitchBinding } from '../schemas';
 import { ModelId, VENDOR_MODEL_ID } from '../../mesh/models';
-import { createSettingKey } from '../settingKeys';
 import type { DevicePlan } from './DevicePlan';
 import { findLightAddress, findSwitchInputAddress } from './lightInputs';
 import type { ZoneIndex } from './zoneIndex';
-
-/** The value of a `buttonAction` setting. */
-export function formatButtonAction(action: string, sceneNumber: number): string {
-  return `${action}/${sceneNumber}`;
-}
 
 /** Does nothing for a switch without the vendor model, whose firmware decides the action. */
 export function planButtonAction(
   plan: DevicePlan,
   device: Device,
-  buttonNumber: number,
+  button: number,
   action: SwitchBinding['action'],
   sceneNumber = 0,
 ): void {
   const vendorAddress = findModelAddress(device, VENDOR_MODEL_ID);
   if (vendorAddress === undefined) return;
   plan.bind(vendorAddress, VENDOR_MODEL_ID);
-  plan.set(createSettingKey('buttonAction', buttonNumber), formatButtonAction(action, sceneNumber));
+  plan.add({ kind: 'buttonAction', button, value: { action, sceneNumber } });
 }
 
 /** Returns undefined when the target has been removed. */

@@ -1,20 +1,14 @@
 import { isLight } from '../capabilities';
 import { RuleError } from '../errors';
+import { getFirmwareProfile } from '../firmwareProfile';
 import type { Device } from '../schemas';
 import { findPrimaryGroup, listMotionSources } from '../selectors';
 import { type ChangeFilter, includesChange, type ZoneChange, type ZoneData } from '../zoneData';
 import { ModelId } from '../../mesh/models';
-import { parseSettingKey } from '../settingKeys';
 import { findLightAddress, followsGroupSensors } from './lightInputs';
 import { planDeviceConfig } from './planDeviceConfig';
 import { reportsToGroup } from './sensors';
 import { createZoneIndex, type ZoneIndex } from './zoneIndex';
-
-/** Composition data has no subscription list size. These are the SDK defaults by company ID. */
-const DEFAULT_SUBSCRIPTION_CAPACITIES = new Map([
-  [0x0059, 32], // Nordic
-  [0x0211, 8], // Telink
-]);
 
 const CAPACITY_INPUTS: ChangeFilter = {
   nodes: ['composition'],
@@ -48,10 +42,8 @@ export function createSourceCounter(index: ZoneIndex): (light: Device) => number
 function countSubscriptions(index: ZoneIndex, light: Device): number {
   const lightAddress = findLightAddress(light);
   const lists = new Map<'light' | 'controller' | 'sensorClient', Set<number>>();
-  for (const key of planDeviceConfig(index, light).settings.keys()) {
-    const { kindName, args } = parseSettingKey(key);
-    if (kindName !== 'subscription') continue;
-    const [elementAddress, modelId, address = 0] = args.map(Number);
+  const subscriptions = planDeviceConfig(index, light).list('subscription');
+  for (const { elementAddress, modelId, address } of subscriptions) {
     const isLightModel = elementAddress === lightAddress && modelId !== ModelId.lcServer;
     const sharedList = isLightModel ? 'light' : 'controller';
     const list = modelId === ModelId.sensorClient ? 'sensorClient' : sharedList;
@@ -86,16 +78,9 @@ function checkReplayLists(getBefore: () => ZoneIndex, after: ZoneIndex): void {
   }
 }
 
-function checkSubscriptionLists(
-  getBefore: () => ZoneIndex,
-  after: ZoneIndex,
-  getLearnedCapacity: (deviceId: string) => number | null,
-): void {
+function checkSubscriptionLists(getBefore: () => ZoneIndex, after: ZoneIndex): void {
   for (const light of listLights(after.data)) {
-    const capacity =
-      getLearnedCapacity(light.id) ??
-      DEFAULT_SUBSCRIPTION_CAPACITIES.get(light.node.composition?.companyId ?? 0) ??
-      Infinity;
+    const capacity = getFirmwareProfile(light.node).subscriptionCapacity ?? Infinity;
     // No list takes more than two addresses per group, so most lights need no plan.
     if (light.groupIds.length * 2 <= capacity) continue;
     const requiredCount = countSubscriptions(after, light);
@@ -116,12 +101,11 @@ export function checkListCapacities(
   before: ZoneData,
   getAfter: () => ZoneData,
   changes: readonly ZoneChange[],
-  getLearnedCapacity: (deviceId: string) => number | null,
 ): void {
   if (!includesChange(changes, CAPACITY_INPUTS)) return;
   const afterIndex = createZoneIndex(getAfter());
   let beforeIndex: ZoneIndex | undefined;
   const getBefore = (): ZoneIndex => (beforeIndex ??= createZoneIndex(before));
   checkReplayLists(getBefore, afterIndex);
-  checkSubscriptionLists(getBefore, afterIndex, getLearnedCapacity);
+  checkSubscriptionLists(getBefore, afterIndex);
 }

@@ -4,31 +4,12 @@ import { findPrimaryGroup } from '../selectors';
 import { getStageLevels } from '../sensorBehaviour';
 import type { LcProperty } from '../../mesh/messageParams';
 import { ModelId } from '../../mesh/models';
-import { createSettingKey, parseSettingKey, type SettingValue } from '../settingKeys';
 import { listRegulatorCoefficients, planLcLevel } from './daylightRegulator';
 import type { DevicePlan } from './DevicePlan';
 import { findLightAutomation, type LightAutomation, type ZoneIndex } from './zoneIndex';
 
-export const LC_MODE_KEY = 'lcMode';
-export const OCCUPANCY_MODE_KEY = 'occupancyMode';
-export const TRIM_KEY = 'trim';
-
 /** Just under the largest time that a Light LC property holds (24 bits of milliseconds). */
 const MAX_LC_TIME_S = 16_777;
-
-export function createLcPropertyKey(property: LcProperty): string {
-  return createSettingKey('lcProperty', property);
-}
-
-/** The planned settings that Scene Store captures and Scene Recall restores. */
-export function listSceneCapturedSettings(plan: DevicePlan): [string, SettingValue][] {
-  return [...plan.settings].filter(
-    ([key]) =>
-      key === LC_MODE_KEY ||
-      key === OCCUPANCY_MODE_KEY ||
-      parseSettingKey(key).kindName === 'lcProperty',
-  );
-}
 
 /** A light that only follows daylight cannot tell when the room is empty, so it keeps its level. */
 function removeTimeouts({ group, isLitInStandby }: LightAutomation): SensorSettings {
@@ -47,17 +28,13 @@ export function getStandbyLevel(automation: LightAutomation): number {
   return getStageLevels(hasMotionInput ? group : removeTimeouts(automation)).vacant;
 }
 
-/** Plans the controller's levels and times. `override` replaces some of the group's settings. */
-export function planLcProperties(
-  plan: DevicePlan,
-  automation: LightAutomation,
-  override: Partial<SensorSettings> = {},
-): void {
+/** Plans the controller's levels and times. */
+function planLcProperties(plan: DevicePlan, automation: LightAutomation): void {
   const { group, hasMotionInput, isLitInStandby, targetLux } = automation;
-  const settings = hasMotionInput ? { ...group, ...override } : removeTimeouts(automation);
+  const settings = hasMotionInput ? group : removeTimeouts(automation);
   const levels = getStageLevels(settings);
   const setProperty = (property: LcProperty, value: number): void =>
-    plan.set(createLcPropertyKey(property), value);
+    plan.add({ kind: 'lcProperty', property, value });
 
   if (targetLux !== null) {
     for (const [name, value] of listRegulatorCoefficients(targetLux)) setProperty(name, value);
@@ -96,20 +73,20 @@ export function planLightControl(plan: DevicePlan, index: ZoneIndex, device: Dev
   const rangeAddress = findModelAddress(device, ModelId.lightnessSetupServer);
   if (highEndTrim < 100 && rangeAddress !== undefined) {
     plan.bind(rangeAddress, ModelId.lightnessSetupServer);
-    plan.set(TRIM_KEY, highEndTrim);
+    plan.add({ kind: 'trim', value: highEndTrim });
   }
 
   const lcAddress = findModelAddress(device, ModelId.lcServer);
   if (lcAddress === undefined) return;
   const automation = findLightAutomation(index, device);
   plan.bind(lcAddress, ModelId.lcServer);
-  plan.set(LC_MODE_KEY, automation !== undefined);
+  plan.add({ kind: 'lcMode', value: automation !== undefined });
   if (!automation) return;
 
   // Manual dimming ends LC mode.
-  plan.volatileKeys.add(LC_MODE_KEY);
+  plan.markVolatile({ kind: 'lcMode' });
   plan.bind(lcAddress, ModelId.lcSetupServer);
   planLcProperties(plan, automation);
   const isAutomaticOn = automation.group.turnOnMode === 'automatic' && !device.disableMotion;
-  plan.set(OCCUPANCY_MODE_KEY, isAutomaticOn);
+  plan.add({ kind: 'occupancyMode', value: isAutomaticOn });
 }

@@ -2,25 +2,22 @@ import { findModelAddress, isBatteryPowered, isLight } from '../capabilities';
 import type { Device } from '../schemas';
 import { ModelId, VENDOR_MODEL_ID } from '../../mesh/models';
 import { planButtons } from './buttons';
-import { createSettingKey } from '../settingKeys';
 import { DevicePlan } from './DevicePlan';
 import { planLightControl } from './lightControl';
 import { planLightInputs } from './lightInputs';
 import { planSensors } from './sensors';
 import type { ZoneIndex } from './zoneIndex';
 
-export const APP_KEY_KEY = 'appKey';
-
 /** Enough hops for replies and publications to cross a large floor. */
 const DEFAULT_TTL = 12;
 
 /** Every mains-powered device relays, accepts a phone and keeps messages for battery devices. */
-function planReach(plan: DevicePlan, device: Device): void {
-  plan.set('defaultTtl', DEFAULT_TTL);
+function planNetworkFeatures(plan: DevicePlan, device: Device): void {
+  plan.add({ kind: 'defaultTtl', value: DEFAULT_TTL });
   if (isBatteryPowered(device)) return;
   for (const feature of ['proxy', 'relay', 'friend'] as const) {
     if (device.node.composition?.features[feature])
-      plan.set(createSettingKey('feature', feature), true);
+      plan.add({ kind: 'feature', feature, value: true });
   }
 }
 
@@ -29,8 +26,8 @@ export function planDeviceConfig(index: ZoneIndex, device: Device): DevicePlan {
   const plan = new DevicePlan();
   if (device.node.composition === null) return plan;
 
-  plan.set(APP_KEY_KEY, true);
-  if (device.outputIndex === 0) planReach(plan, device);
+  plan.add({ kind: 'appKey', value: true });
+  if (device.outputIndex === 0) planNetworkFeatures(plan, device);
   plan.bind(findModelAddress(device, ModelId.healthServer), ModelId.healthServer);
   plan.bind(findModelAddress(device, ModelId.batteryServer), ModelId.batteryServer);
   if (device.type === 'bridge')

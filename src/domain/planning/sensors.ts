@@ -60,6 +60,6 @@ export function planSensors(plan: DevicePlan, index: ZoneIndex, device: Device):
   // On an element that senses both, this replaces the publication above and carries motion too.
   const luxAddress = findLuxAddress(index, device, group);
   if (luxAddress !== undefined) {
-    plan.publish(luxElements[0], ModelId.sensorServer, luxAddress, LUX_PERIOD_S);
+    plan.publish(luxElements[0], ModelId.sensorServer, luxAddress, { periodS: LUX_PERIOD_S });
   }
 }

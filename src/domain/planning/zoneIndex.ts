@@ -1,6 +1,7 @@
 import { groupBy } from '../../runtime/groupBy';
 import { isDimAction } from '../bindingEdits';
-import { findModelAddress, hasSensor, hasTelinkController, isLight } from '../capabilities';
+import { findModelAddress, hasSensor, isLight } from '../capabilities';
+import { getFirmwareProfile } from '../firmwareProfile';
 import type { Device, Group, SwitchBinding } from '../schemas';
 import { findPrimaryGroup, indexMembersByGroup, listMotionSources } from '../selectors';
 import type { ZoneData } from '../zoneData';
@@ -91,14 +92,15 @@ export function hasOnOffButton(index: ZoneIndex, targetId: string): boolean {
 /**
  * Returns undefined for a device that is not under automatic control. That includes a light that no
  * sensor can report to, since its timeout would darken an occupied room: one of an independent group
- * without a sensor, or a Telink one with `disableMotion`, which any report would switch on.
+ * without a sensor, or one with `disableMotion` whose firmware `ignoresOccupancyMode`.
  */
 export function findLightAutomation(index: ZoneIndex, device: Device): LightAutomation | undefined {
   const group = findPrimaryGroup(index.data, device);
   const sensors = group && index.sensorsByGroup.get(group.id);
   const lcAddress = findModelAddress(device, ModelId.lcServer);
   if (!group || !sensors || lcAddress === undefined) return undefined;
-  if (device.disableMotion && hasTelinkController(device)) return undefined;
+  if (device.disableMotion && getFirmwareProfile(device.node).ignoresOccupancyMode)
+    return undefined;
 
   const isUnified = group.mode === 'unified';
   const hasMotionInput =

@@ -1,12 +1,9 @@
 import { coerceName } from '../../domain/names';
 import { assignOutputs, createPrimaryDevice } from '../../domain/nodeEdits';
-import {
-  type Device,
-  type DeviceStatus,
-  EMPTY_DEVICE_STATUS,
-  type NodeRecord,
-} from '../../domain/schemas';
-import { createSettingKey, formatPublication } from '../../domain/settingKeys';
+import type { Device, NodeRecord } from '../../domain/schemas';
+import { type DeviceStatus, EMPTY_DEVICE_STATUS } from '../../domain/settings/deviceStatus';
+import type { Setting } from '../../domain/settings/setting';
+import { indexSettingStates } from '../../domain/settings/settingState';
 import { type Composition, ModelId } from '../../mesh/models';
 import type { CdbGroup } from './cdbGroups';
 import type { CdbNode } from './cdbSchema';
@@ -94,10 +91,10 @@ function readConfiguration(
   appKeyIndex: number,
   groupsByAddress: Map<number, CdbGroup>,
 ): Omit<CdbDevice, 'device'> {
-  const confirmed: DeviceStatus['confirmed'] = node.appKeys.includes(appKeyIndex)
-    ? { appKey: true }
-    : {};
-  const foreignSettings: Record<string, string | boolean> = {};
+  const confirmed: Setting[] = node.appKeys.includes(appKeyIndex)
+    ? [{ kind: 'appKey', value: true }]
+    : [];
+  const foreignSettings: Setting[] = [];
   const groups = new Set<CdbGroup>();
 
   elementIndexes.forEach((index) => {
@@ -105,8 +102,8 @@ function readConfiguration(
     const elementAddress = node.unicastAddress + index;
     for (const { modelId: modelIdText, bind, subscribe, publish } of models) {
       const modelId = parseInt(modelIdText, 16);
-      if (bind.includes(appKeyIndex))
-        confirmed[createSettingKey('binding', elementAddress, modelId)] = true;
+      const model = { elementAddress, modelId };
+      if (bind.includes(appKeyIndex)) confirmed.push({ kind: 'binding', ...model, value: true });
       for (const address of subscribe) {
         if (address === null) continue;
         const group = groupsByAddress.get(address);
@@ -114,14 +111,17 @@ function readConfiguration(
         if (isMembership) groups.add(group);
         const settings =
           isMembership && GROUP_MODEL_IDS.includes(modelId) ? confirmed : foreignSettings;
-        settings[createSettingKey('subscription', elementAddress, modelId, address)] = true;
+        settings.push({ kind: 'subscription', ...model, address, value: true });
       }
       if (!publish?.address || publish.index !== appKeyIndex) continue;
-      const key = createSettingKey('publication', elementAddress, modelId);
-      foreignSettings[key] = formatPublication(publish.address, publish.period / 1000);
+      const value = { address: publish.address, periodS: publish.period / 1000, ttl: publish.ttl };
+      foreignSettings.push({ kind: 'publication', ...model, value });
       const group = groupsByAddress.get(publish.address);
       if (group && modelId === ModelId.sensorServer) groups.add(group);
     }
   });
-  return { groups: [...groups], status: { ...EMPTY_DEVICE_STATUS, confirmed, foreignSettings } };
+  const settings = indexSettingStates(
+    confirmed.map((setting) => ({ state: 'confirmed', setting })),
+  );
+  return { groups: [...groups], status: { ...EMPTY_DEVICE_STATUS, settings, foreignSettings } };
 }

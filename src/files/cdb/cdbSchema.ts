@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { USE_DEFAULT_TTL } from '../../mesh/messageParams';
+
 // The parts of the Mesh Configuration Database that the import reads. It accepts version 1.0.1,
 // and the 1.0.0 drafts that apps wrote before it.
 
@@ -45,7 +47,12 @@ const modelSchema = z.object({
   bind: z.array(keyIndexSchema).default([]),
   subscribe: z.array(addressSchema).default([]),
   publish: z
-    .object({ address: addressSchema, index: keyIndexSchema, period: periodMsSchema.default(0) })
+    .object({
+      address: addressSchema,
+      index: keyIndexSchema,
+      ttl: z.int().min(0).max(0xff).catch(USE_DEFAULT_TTL),
+      period: periodMsSchema.default(0),
+    })
     .nullish(),
 });
 

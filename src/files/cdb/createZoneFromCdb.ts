@@ -1,7 +1,8 @@
 import { createEmptyInstallation } from '../../domain/allocation';
 import { getDeviceId } from '../../domain/nodeEdits';
-import { deviceSchema, type DeviceStatus, groupSchema, nodeSchema } from '../../domain/schemas';
+import { deviceSchema, groupSchema, nodeSchema } from '../../domain/schemas';
 import { DEFAULT_SENSOR_SETTINGS } from '../../domain/sensorBehaviour';
+import type { DeviceStatus } from '../../domain/settings/deviceStatus';
 import { createStamp, createStamped } from '../../domain/stamps';
 import { createEmptyState, createZone, type ZoneSnapshot } from '../../domain/zoneState';
 import { createUuid, type RandomSource } from '../../runtime/random';

@@ -1,7 +1,7 @@
 import { listElementAddresses } from '../../domain/allocation';
 import { findModelAddress } from '../../domain/capabilities';
 import type { Device, Group } from '../../domain/schemas';
-import { createSettingKey } from '../../domain/settingKeys';
+import { getSettingKey } from '../../domain/settings/setting';
 import type { ZoneData } from '../../domain/zoneData';
 import { toZoneData, type ZoneSnapshot } from '../../domain/zoneState';
 import { ModelId } from '../../mesh/models';
@@ -31,9 +31,9 @@ export function* encodeCdb({ state, statuses }: ZoneSnapshot): Steps<Uint8Array>
   const primaryDevices = devices.filter(({ outputIndex }) => outputIndex === 0);
   const nodes = yield* mapInSteps(primaryDevices, encodeNode, { from: 0, to: 1 });
   const scenes = yield* mapInSteps([...data.scenes.values()], ({ name, sceneNumber }) => {
-    const key = createSettingKey('scene', sceneNumber);
+    const key = getSettingKey({ kind: 'scene', sceneNumber });
     const addresses = devices
-      .filter((device) => statuses.get(device.id)?.confirmed[key])
+      .filter((device) => statuses.get(device.id)?.settings.get(key)?.state === 'confirmed')
       .map((device) =>
         formatHex(findModelAddress(device, ModelId.sceneServer) ?? device.node.unicastAddress),
       );

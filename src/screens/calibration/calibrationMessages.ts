@@ -1,4 +1,5 @@
 import type { CalibrationFailureCause } from '../../commissioning/calibration/calibrationError';
+import { UNKNOWN_ERROR_MESSAGE } from '../common/errorMessages';
 
 const LUX_PER_FOOTCANDLE = 10.764;
 
@@ -43,6 +44,7 @@ export const FAILURE_MESSAGES: Record<CalibrationFailureCause, { title: string; 
       title: 'This phone is out of space',
       message: 'The lights weren’t changed. Free some space on this phone.',
     },
+    unexpected: { title: 'The calibration stopped', message: UNKNOWN_ERROR_MESSAGE },
   };
 
 export function formatFootcandles(lux: number): string {

@@ -11,7 +11,7 @@ const ERROR_DESCRIBERS: ((error: unknown) => string | undefined)[] = [
   describeAutomationError,
 ];
 
-const UNKNOWN_ERROR_MESSAGE =
+export const UNKNOWN_ERROR_MESSAGE =
   'That didn’t work. Try again, and if it keeps happening, export the logs from More.';
 
 /** The cause and the next step in the installer's words, never the error's own message. */

@@ -1,9 +1,9 @@
 import Zap from 'lucide-react-native/icons/zap';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
+import { IDENTIFY_DURATION_S } from '../../commissioning/maintenance/identifyNode';
 import type { Device } from '../../domain/schemas';
 import { waitFor } from '../../runtime/clock';
-import { IDENTIFY_DURATION_S } from '../../stores/DiscoveryStore';
 import { IconButton } from '../../ui/IconButton';
 import { useServices, useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';

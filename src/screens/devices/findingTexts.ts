@@ -4,6 +4,7 @@ import { isSwitch } from '../../domain/capabilities';
 import { formatList } from '../../domain/labels';
 import type { Device } from '../../domain/schemas';
 import type { Tone } from '../../ui/theme/tokens';
+import { UNKNOWN_ERROR_MESSAGE } from '../common/errorMessages';
 
 interface FindingText {
   /** Short enough for a row's subtitle. */
@@ -45,6 +46,7 @@ const CAUSE_TEXTS: Record<Exclude<NoResponseCause, 'asleep'> | SyncFailureCause,
     message: 'This phone is out of space. Free some, then try again.',
     tone: 'danger',
   },
+  unexpected: { title: 'Settings not saved', message: UNKNOWN_ERROR_MESSAGE, tone: 'danger' },
 };
 
 /** By the warning's code; its error is the next code (Bluetooth Assigned Numbers, section 4.2.1). */

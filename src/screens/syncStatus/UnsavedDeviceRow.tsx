@@ -16,10 +16,10 @@ import { describeFinding, describeWaking } from '../devices/findingTexts';
 import { describePendingSettings } from './describePendingSettings';
 
 function describeState(
-  { status, cause, isAsleep, pendingKeys }: DeviceSyncState,
+  { status, cause, isAsleep, pendingSteps }: DeviceSyncState,
   device: Device,
 ): { subtitle: string; tone: Tone; detail?: string } {
-  const settings = describePendingSettings(pendingKeys);
+  const settings = describePendingSettings(pendingSteps);
   if (cause !== null) {
     const { title, message, tone } = describeFinding({ kind: 'syncFailed', cause }, device);
     return { subtitle: title, tone, detail: `Not saved: ${settings}. ${message}` };

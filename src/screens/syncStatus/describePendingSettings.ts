@@ -1,27 +1,27 @@
+import type { SyncStep } from '../../commissioning/sync/syncSteps';
 import { formatList } from '../../domain/labels';
-import { parseSettingKey } from '../../domain/settingKeys';
+import type { SettingKind } from '../../domain/settings/setting';
 
-const OTHER_TOPIC = 'basic setup';
-
-/** The kinds of setting that stand behind each thing that the installer edits. */
-const KIND_NAMES_BY_TOPIC: Record<string, string[]> = {
-  'sensor settings': ['lcProperty', 'lcMode', 'occupancyMode', 'trim'],
-  'group links': ['subscription', 'publication'],
-  buttons: ['buttonAction'],
-  scenes: ['scene', 'sceneNumbers', 'capturedCct', 'lightRestore'],
-  schedule: ['schedule', 'timeRole', 'timePublication'],
+/** What the installer edits to change each kind of setting. */
+const TOPICS: Record<SettingKind, string> = {
+  appKey: 'basic setup',
+  defaultTtl: 'basic setup',
+  feature: 'basic setup',
+  binding: 'basic setup',
+  subscription: 'group links',
+  publication: 'group links',
+  trim: 'sensor settings',
+  lcProperty: 'sensor settings',
+  occupancyMode: 'sensor settings',
+  lcMode: 'sensor settings',
+  buttonAction: 'buttons',
+  scene: 'scenes',
+  timeRole: 'schedule',
+  schedule: 'schedule',
 };
 
-const TOPICS_BY_KIND_NAME = new Map(
-  Object.entries(KIND_NAMES_BY_TOPIC).flatMap(([topic, kindNames]) =>
-    kindNames.map((kindName) => [kindName, topic]),
-  ),
-);
-
 /** Such as "sensor settings and scenes". */
-export function describePendingSettings(pendingKeys: readonly string[]): string {
-  const topics = new Set(
-    pendingKeys.map((key) => TOPICS_BY_KIND_NAME.get(parseSettingKey(key).kindName) ?? OTHER_TOPIC),
-  );
+export function describePendingSettings(steps: readonly SyncStep[]): string {
+  const topics = new Set(steps.map(({ setting }) => TOPICS[setting?.kind ?? 'scene']));
   return formatList([...topics], topics.size);
 }

@@ -1,11 +1,11 @@
 import Footprints from 'lucide-react-native/icons/footprints';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
+import { WALK_TEST_TIMEOUT_S } from '../../commissioning/walkTest/walkTestTimes';
 import { formatCount } from '../../domain/labels';
 import type { Group, WalkTest } from '../../domain/schemas';
 import { formatDuration } from '../../domain/sensorBehaviour';
 import { isWalkTestPassed } from '../../files/report/reportSummary';
-import { WALK_TEST_TIMEOUT_S } from '../../commissioning/walkTest/walkTestSettings';
 import { TONE_ICONS } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';

@@ -3,9 +3,9 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import LightbulbOff from 'lucide-react-native/icons/lightbulb-off';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
+import { WALK_TEST_TIMEOUT_S } from '../../commissioning/walkTest/walkTestTimes';
 import { formatCount, joinDetails } from '../../domain/labels';
 import type { Group } from '../../domain/schemas';
-import { WALK_TEST_TIMEOUT_S } from '../../commissioning/walkTest/walkTestSettings';
 import type { WalkTestRun } from '../../stores/WalkTestStore';
 import { Banner, TONE_ICONS } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -48,12 +48,18 @@ function describeNextStep(
 
 const RunProgress = observer(function RunProgress({ group, run }: WalkTestRunProps): ReactElement {
   const { walkTest } = useZoneSession();
-  const { saved, total } = walkTest.getTimeoutCounts(group.id);
+  const { total } = walkTest.getTimeoutCounts(group.id);
   if (run.status === 'preparing') {
-    const text = `${saved}/${total}`;
+    const text = `${run.readyLightCount}/${total}`;
     return (
       <SummaryCard
-        figure={<ProgressRing label="Lights ready" progress={saved / (total || 1)} text={text} />}
+        figure={
+          <ProgressRing
+            label="Lights ready"
+            progress={run.readyLightCount / (total || 1)}
+            text={text}
+          />
+        }
         title="Shortening the timeouts"
         message="Stay near the lights."
       />
@@ -90,11 +96,11 @@ const RunProgress = observer(function RunProgress({ group, run }: WalkTestRunPro
       {run.didLightsTimeOut && (
         <StatusLine icon={TONE_ICONS.success} tone="success" text="The timeout works" />
       )}
-      {isRunning && saved < total && (
+      {isRunning && run.readyLightCount < total && (
         <StatusLine
           icon={TONE_ICONS.warning}
           tone="warning"
-          text={`${formatCount(total - saved, 'light')} didn’t take the short timeout`}
+          text={`${formatCount(total - run.readyLightCount, 'light')} didn’t take the short timeout`}
         />
       )}
     </SummaryCard>

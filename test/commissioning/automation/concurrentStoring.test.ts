@@ -166,7 +166,7 @@ describe('the turn-on level after storing a scene', () => {
     const { office, light } = await createRoomWithScene();
     light.state.lc.properties.runLevel = 40;
 
-    office.session.sync.invalidate(office.getDeviceId(light), ['scene:1']);
+    office.session.sync.invalidate(office.getDeviceId(light), [{ kind: 'scene', sceneNumber: 1 }]);
     await office.waitForSync();
 
     expect(light.state.lc.properties.runLevel).toBe(100);

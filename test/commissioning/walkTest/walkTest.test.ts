@@ -1,4 +1,4 @@
-import { WALK_TEST_TIMEOUT_S } from '../../../src/commissioning/walkTest/walkTestSettings';
+import { WALK_TEST_TIMEOUT_S } from '../../../src/commissioning/walkTest/walkTestTimes';
 import { StorageError } from '../../../src/storage/errors';
 import { createTestRoom, MINUTE_MS, TIMEOUT_S } from '../../support/testRoom';
 

@@ -112,20 +112,22 @@ describe('statuses', () => {
   test("takes a new device's confirmed settings from the file", async () => {
     const { local, remote, merge } = await createTwoPhones();
     const { id } = remote.addDevice();
-    remote.document.statuses.update(id, { confirmed: { appKey: true } });
+    remote.confirmSettings(id, [{ kind: 'appKey', value: true }]);
     merge();
-    expect(local.restart().document.statuses.get(id).confirmed).toEqual({ appKey: true });
+    expect(local.restart().listSettingStates(id)).toEqual([
+      { state: 'confirmed', setting: { kind: 'appKey', value: true } },
+    ]);
   });
 
-  test('marks a setting that the phones confirmed differently as unknown', async () => {
+  test('marks a setting that the phones confirmed differently as merged', async () => {
     const { local, remote, light, merge } = await createTwoPhones();
     remote.commit(updateDevice(light.id, { disableMotion: true }));
-    remote.document.statuses.update(light.id, { confirmed: { appKey: true, defaultTtl: 5 } });
+    remote.confirmSettings(light.id, [{ kind: 'defaultTtl', value: 5 }]);
     merge();
-    expect(local.document.statuses.get(light.id).confirmed).toMatchObject({
-      appKey: true,
-      defaultTtl: null,
-    });
+    expect(local.listSettingStates(light.id).slice(0, 2)).toMatchObject([
+      { state: 'confirmed', setting: { kind: 'appKey' } },
+      { state: 'merged', setting: { kind: 'defaultTtl' } },
+    ]);
   });
 });
 

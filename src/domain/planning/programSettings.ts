@@ -5,35 +5,24 @@ import {
   planLightProgram,
   type ProgramScene,
 } from '../../domain/automation/lightProgram';
-import {
-  findModelAddress,
-  hasTelinkController,
-  isLight,
-  listButtons,
-} from '../../domain/capabilities';
+import { findModelAddress, isLight, listButtons } from '../../domain/capabilities';
 import type { Device, Scene } from '../../domain/schemas';
 import { findPrimaryGroup, listDeviceGroups } from '../../domain/selectors';
 import { ModelId } from '../../mesh/models';
 import { planButtonAction } from '../../domain/planning/buttons';
 import type { DevicePlan } from '../../domain/planning/DevicePlan';
-import { createLcPropertyKey, getStandbyLevel, TRIM_KEY } from '../../domain/planning/lightControl';
+import { getStandbyLevel } from '../../domain/planning/lightControl';
 import {
   findLightAutomation,
   type LightAutomation,
   type ZoneIndex,
 } from '../../domain/planning/zoneIndex';
 import { createLightProfile, memoizeByProfile } from '../../domain/planning/lightProfiles';
-import { type LcLevels, listLcLevels } from './lightState';
-import {
-  createSceneKey,
-  formatCapturedSettings,
-  formatSceneState,
-  type OffMode,
-  parseSceneState,
-  SCENE_NUMBERS_KEY,
-} from './sceneSetting';
-import { createScheduleKey } from './scheduleKind';
-import { TIME_PUBLICATION_KEY, TIME_ROLE_KEY } from './timeSharingKinds';
+import { getFirmwareProfile } from '../firmwareProfile';
+import { type LcProperties, listLcProperties, type SceneValue } from '../settings/setting';
+import { planLcLevel } from './daylightRegulator';
+import { planDeviceConfig } from './planDeviceConfig';
+import { getSceneState } from './sceneState';
 
 /** Carries the shared time, and the button recalls of scenes that span several groups. */
 const ZONE_ADDRESS = 0xfeff;
@@ -41,20 +30,23 @@ const ZONE_ADDRESS = 0xfeff;
 const TIME_PUBLISHERS_PER_GROUP = 2;
 /** A shorter list could fill with time publishers, and would then ignore new phones and switches. */
 const MIN_TIME_SHARING_REPLAY_LIST_SIZE = 64;
+const TIME_PUBLICATION_PERIOD_S = 600;
+/** Time Status is not relayed (Mesh Model 1.1, section 5.3.1.2.2), so it cannot flood the mesh. */
+const SINGLE_HOP_TTL = 0;
 
-/** A light with no scene and no scheduler entry gets no setting. */
-export function createAutomationPlanner(
-  index: ZoneIndex,
-): (device: Device, plan: DevicePlan) => void {
+/** Returns the function that gives every setting of a device, its scenes and schedule included. */
+export function createDevicePlanner(index: ZoneIndex): (device: Device) => DevicePlan {
   const getProgram = memoizeByProfile((profile) => planLightProgram(index.data, profile));
-  return (device, plan) => {
+  return (device) => {
+    const plan = planDeviceConfig(index, device);
     planSceneButtons(plan, index, device);
-    if (!isLight(device)) return;
+    if (!isLight(device)) return plan;
     const program = getProgram(createLightProfile(index, device));
-    const { scenes, entries } = program;
-    if (scenes.length > 0) planScenes(plan, index, device, program);
-    if (entries.length > 0) planClock(plan, index, device);
-    for (const entry of entries) plan.set(createScheduleKey(entry), true);
+    if (program.scenes.length > 0) planScenes(plan, index, device, program);
+    if (program.entries.length > 0) planClock(plan, index, device);
+    for (const { source, ...action } of program.entries)
+      plan.add({ kind: 'schedule', ...action, value: true });
+    return plan;
   };
 }
 
@@ -88,8 +80,8 @@ function chooseOffMode(
   light: Device,
   automation: LightAutomation | undefined,
   program: LightProgram,
-): OffMode {
-  if (!automation || hasTelinkController(light)) return 'standby';
+): SceneValue['mode'] {
+  if (!automation || getFirmwareProfile(light.node).stopsTimeoutOnCommand) return 'standby';
   if (automation.isLitInStandby) return 'disabled';
   return getStandbyLevel(automation) > 0 && hasLitRecall(program) ? 'darkStandby' : 'standby';
 }
@@ -109,23 +101,23 @@ function planScenes(
   planUserSceneRecall(plan, index, light, scenes);
 
   const offMode = chooseOffMode(light, automation, program);
-  const capturedSettings = formatCapturedSettings(plan);
-  const maxLevel = Number(plan.settings.get(TRIM_KEY) ?? 100);
-  for (const scene of scenes) {
+  const controller = plan.getControllerSettings();
+  const maxLevel = automation?.group.highEndTrim ?? plan.getValue({ kind: 'trim' }) ?? 100;
+  for (const { sceneNumber, isOn, level, cctK } of scenes) {
     // Scene Store captures the trimmed level, so another trim needs the scene stored again.
-    const level = scene.level === null ? null : Math.min(scene.level, maxLevel);
-    const value = formatSceneState({ ...scene, level }, automation, offMode) + capturedSettings;
-    plan.set(createSceneKey(scene.sceneNumber), value);
-    markRecalledLevels(plan, parseSceneState(value, plan).lcLevels);
+    const levels = planLcLevel(Math.min(level ?? 0, maxLevel), automation?.targetLux ?? null);
+    const value: SceneValue = { mode: isOn ? 'on' : offMode, ...levels, cctK, controller };
+    plan.add({ kind: 'scene', sceneNumber, value });
+    markRecalledLevels(plan, getSceneState(value, plan).lcLevels);
   }
 }
 
 /** Any scene may change the turn-on level, also another phone's. Few change the vacancy level. */
-function markRecalledLevels(plan: DevicePlan, sceneLevels: LcLevels): void {
-  for (const [property, value] of listLcLevels(sceneLevels)) {
-    const key = createLcPropertyKey(property);
-    const keepsVacancyLevel = property.startsWith('standby') && value === plan.settings.get(key);
-    if (!keepsVacancyLevel) plan.volatileKeys.add(key);
+function markRecalledLevels(plan: DevicePlan, sceneLevels: LcProperties): void {
+  for (const [property, value] of listLcProperties(sceneLevels)) {
+    const keepsVacancyLevel =
+      property.startsWith('standby') && value === plan.getLcProperty(property);
+    if (!keepsVacancyLevel) plan.markVolatile({ kind: 'lcProperty', property });
   }
 }
 
@@ -140,7 +132,6 @@ function planUserSceneRecall(
     .filter(({ source }) => source === 'scenes')
     .map((each) => each.sceneNumber);
   if (numbers.length === 0) return;
-  plan.set(SCENE_NUMBERS_KEY, numbers.sort((first, second) => first - second).join());
   for (const group of listDeviceGroups(index.data, light)) {
     subscribeModel(plan, light, ModelId.sceneServer, group.groupAddress);
   }
@@ -162,10 +153,18 @@ function planClock(plan: DevicePlan, index: ZoneIndex, light: Device): void {
   }
 
   const isPublisher = isTimePublisher(light, index.membersByGroup.get(group.id) ?? []);
-  if (isPublisher) plan.set(TIME_PUBLICATION_KEY, ZONE_ADDRESS);
-  plan.set(TIME_ROLE_KEY, isPublisher ? 'relay' : 'client');
+  if (isPublisher) {
+    const options = { periodS: TIME_PUBLICATION_PERIOD_S, ttl: SINGLE_HOP_TTL };
+    plan.publish(
+      findModelAddress(light, ModelId.timeServer),
+      ModelId.timeServer,
+      ZONE_ADDRESS,
+      options,
+    );
+  }
+  plan.add({ kind: 'timeRole', value: isPublisher ? 'relay' : 'client' });
   // Telink firmware needs no role, and loses it in a power cut.
-  plan.volatileKeys.add(TIME_ROLE_KEY);
+  plan.markVolatile({ kind: 'timeRole' });
 }
 
 /** The lights with the lowest addresses publish, so that every phone chooses the same ones. */

@@ -1,0 +1,100 @@
+import { getModelAddress } from '../../domain/capabilities';
+import { type LcProperties, listLcProperties } from '../../domain/settings/setting';
+import type { LcProperty } from '../../mesh/messageParams';
+import type { RequestMessage } from '../../mesh/messages';
+import { ModelId } from '../../mesh/models';
+import type { RequestOptions } from '../../mesh/transport';
+import { assertValue, type DeviceLink } from './deviceLink';
+
+function getAddress({ device }: DeviceLink): number {
+  return getModelAddress(device, ModelId.lcServer);
+}
+
+/** The Light LC Server. `setMode` and `setOccupancyMode` return the value that it then reports. */
+export const lcClient = {
+  createModeGet(dst: number): RequestMessage<'LIGHT_LC_MODE_GET'> {
+    return { dst, opcode: 'LIGHT_LC_MODE_GET', params: {} };
+  },
+
+  /** Enabling enters Standby at once. */
+  createModeSet(dst: number, isEnabled: boolean): RequestMessage<'LIGHT_LC_MODE_SET'> {
+    return { dst, opcode: 'LIGHT_LC_MODE_SET', params: { isEnabled } };
+  },
+
+  createOnOffGet(dst: number): RequestMessage<'LIGHT_LC_ON_OFF_GET'> {
+    return { dst, opcode: 'LIGHT_LC_ON_OFF_GET', params: {} };
+  },
+
+  createOnOffSet(
+    dst: number,
+    isOn: boolean,
+    transitionMs?: number,
+  ): RequestMessage<'LIGHT_LC_ON_OFF_SET'> {
+    return { dst, opcode: 'LIGHT_LC_ON_OFF_SET', params: { isOn, transitionMs } };
+  },
+
+  async getMode(link: DeviceLink): Promise<boolean> {
+    return (await link.request(this.createModeGet(getAddress(link)))).params.isEnabled;
+  },
+
+  async setMode(link: DeviceLink, isEnabled: boolean): Promise<boolean> {
+    return (await link.request(this.createModeSet(getAddress(link), isEnabled))).params.isEnabled;
+  },
+
+  async getOnOff(link: DeviceLink): Promise<boolean> {
+    const { params } = await link.request(this.createOnOffGet(getAddress(link)));
+    return params.targetIsOn ?? params.isOn;
+  },
+
+  async setOnOff(
+    link: DeviceLink,
+    isOn: boolean,
+    { transitionMs, ...options }: RequestOptions & { transitionMs?: number },
+  ): Promise<void> {
+    await link.request(this.createOnOffSet(getAddress(link), isOn, transitionMs), options);
+  },
+
+  async getOccupancyMode(link: DeviceLink): Promise<boolean> {
+    const opcode = 'LIGHT_LC_OCCUPANCY_MODE_GET';
+    return (await link.request({ dst: getAddress(link), opcode, params: {} })).params.isEnabled;
+  },
+
+  async setOccupancyMode(link: DeviceLink, isEnabled: boolean): Promise<boolean> {
+    const opcode = 'LIGHT_LC_OCCUPANCY_MODE_SET';
+    return (await link.request({ dst: getAddress(link), opcode, params: { isEnabled } })).params
+      .isEnabled;
+  },
+
+  async getProperty(link: DeviceLink, property: LcProperty): Promise<number> {
+    const opcode = 'LIGHT_LC_PROPERTY_GET';
+    return (await link.request({ dst: getAddress(link), opcode, params: { property } })).params
+      .value;
+  },
+
+  /** Reads the properties that `template` has. */
+  async getProperties(link: DeviceLink, template: LcProperties): Promise<LcProperties> {
+    const properties: LcProperties = {};
+    for (const [name] of listLcProperties(template))
+      properties[name] = await this.getProperty(link, name);
+    return properties;
+  },
+
+  /**
+   * Sends those of `target` that differ from `current`. A late status of the previous request for a
+   * property looks like the reply, so a Set counts as refused only when a second reply differs too.
+   */
+  async setProperties(
+    link: DeviceLink,
+    target: LcProperties,
+    current: LcProperties = {},
+  ): Promise<void> {
+    for (const [property, value] of listLcProperties(target)) {
+      if (current[property] === value) continue;
+      const params = { property, value };
+      const message = { dst: getAddress(link), opcode: 'LIGHT_LC_PROPERTY_SET', params } as const;
+      let reply = await link.request(message);
+      if (reply.params.value !== value) reply = await link.request(message);
+      assertValue(property, value, reply.params.value);
+    }
+  },
+};

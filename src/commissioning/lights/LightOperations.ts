@@ -1,0 +1,43 @@
+import { type Clock, waitFor } from '../../runtime/clock';
+
+/** iOS suspends an app about 5 s after it has left the foreground. */
+const RESTORE_TIMEOUT_MS = 4000;
+
+/** Something that changes lights for a while: a preview, a calibration, a walk test or Scene Store. */
+interface LightOperation {
+  /** True until the lights have been restored. */
+  isActive(): boolean;
+  /** Resolves once the lights have been restored. */
+  interrupt(): Promise<unknown>;
+}
+
+/** Each operation registers in its constructor, so that none outlasts the connection. */
+export class LightOperations {
+  private readonly operations: LightOperation[] = [];
+  private interruptionCount = 0;
+
+  constructor(private readonly clock: Clock) {}
+
+  /** While true, an operation that starts by itself must not. */
+  get isInterrupted(): boolean {
+    return this.interruptionCount > 0;
+  }
+
+  register(operation: LightOperation): void {
+    this.operations.push(operation);
+  }
+
+  /**
+   * Interrupts the operations, and calls `disconnect` once their lights have been restored, or after
+   * `RESTORE_TIMEOUT_MS`. Calls it synchronously when none is active.
+   */
+  async interruptBefore(disconnect: () => void): Promise<void> {
+    const active = this.operations.filter((operation) => operation.isActive());
+    if (active.length === 0) return disconnect();
+    this.interruptionCount += 1;
+    const restorations = Promise.allSettled(active.map((operation) => operation.interrupt()));
+    await Promise.race([restorations, waitFor(this.clock, RESTORE_TIMEOUT_MS)]);
+    disconnect();
+    this.interruptionCount -= 1;
+  }
+}

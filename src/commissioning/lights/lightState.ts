@@ -1,0 +1,70 @@
+import { hasModel } from '../../domain/capabilities';
+import { getPlannedLcLevels, type LightState } from '../../domain/planning/sceneState';
+import type { LcProperties } from '../../domain/settings/setting';
+import { listConfirmedSettings } from '../../domain/settings/settingState';
+import { ModelId } from '../../mesh/models';
+import type { DeviceLink, PlannedLink } from '../clients/deviceLink';
+import { lcClient } from '../clients/lcClient';
+import { lightClient } from '../clients/lightClient';
+
+/** Makes `applyLightState` send every part of the target state. */
+export const UNKNOWN_LIGHT_STATE: LightState = {
+  isAutomatic: false,
+  isOn: false,
+  level: 0,
+  cctK: null,
+  lcLevels: {},
+};
+
+export async function readIsAutomatic(link: PlannedLink): Promise<boolean> {
+  const { device, plan } = link;
+  const canBeAutomatic =
+    hasModel(device, ModelId.lcServer) && (plan.isAutomatic || !device.node.isManaged);
+  return canBeAutomatic && lcClient.getMode(link);
+}
+
+export function readLcLevels(link: PlannedLink): Promise<LcProperties> {
+  return lcClient.getProperties(link, getPlannedLcLevels(link.plan));
+}
+
+/** Leaves out `lcLevels`, which only a scene changes. */
+export async function readLightState(link: PlannedLink): Promise<LightState> {
+  const output = await lightClient.getOutput(link);
+  const isAutomatic = await readIsAutomatic(link);
+  const standbyLevel = link.plan.getLcProperty('standbyLevel') ?? 0;
+  const mayBeStandby = isAutomatic && output.level > 0 && output.level <= standbyLevel;
+  const isOn = mayBeStandby ? await lcClient.getOnOff(link) : output.level > 0;
+  return { ...output, isAutomatic, isOn, lcLevels: {} };
+}
+
+/**
+ * Sends what differs between `current` and `target`, without a fade, and acknowledged. Returns the
+ * colour temperature that the light then holds, which it may have clamped.
+ */
+export async function applyLightState(
+  link: DeviceLink,
+  current: LightState,
+  target: LightState,
+): Promise<number | null> {
+  await lcClient.setProperties(link, target.lcLevels, current.lcLevels);
+  if (!target.isAutomatic) return (await lightClient.setOutput(link, target)).cctK;
+
+  let { isAutomatic, cctK } = current;
+  if (target.cctK !== null && target.cctK !== current.cctK) {
+    if (isTemperatureServerBound(link)) {
+      cctK = await lightClient.setTemperature(link, target.cctK);
+    } else {
+      cctK = (await lightClient.setOutput(link, target)).cctK;
+      isAutomatic = false;
+    }
+  }
+  if (!isAutomatic) await lcClient.setMode(link, true);
+  await lcClient.setOnOff(link, target.isOn, { transitionMs: 0 });
+  return cctK;
+}
+
+function isTemperatureServerBound({ context, device }: DeviceLink): boolean {
+  return listConfirmedSettings(context.statuses.get(device.id).settings).some(
+    (setting) => setting.kind === 'binding' && setting.modelId === ModelId.ctlTemperatureServer,
+  );
+}

@@ -1,0 +1,13 @@
+import type { NodeRecord } from '../../domain/schemas';
+import type { ZoneContext } from '../zoneContext';
+
+export const IDENTIFY_DURATION_S = 5;
+
+/** Starts the node's attention timer, which makes all its outputs blink. */
+export async function identifyNode({ transport }: ZoneContext, node: NodeRecord): Promise<void> {
+  const params = { durationS: IDENTIFY_DURATION_S };
+  await transport.request(
+    { dst: node.unicastAddress, opcode: 'HEALTH_ATTENTION_SET', params },
+    { priority: 'live' },
+  );
+}

@@ -1,0 +1,35 @@
+import { Semaphore } from 'async-mutex';
+import { observable, runInAction, when } from 'mobx';
+
+import type { LightOperations } from '../lights/LightOperations';
+
+/** Enough to saturate the proxy. More would only keep each light away from its state for longer. */
+const SLOT_COUNT = 5;
+
+/** Limits the lights that store scenes at once, so that a large room does not go dark as a whole. */
+export class StoringSlots {
+  private readonly semaphore = new Semaphore(SLOT_COUNT);
+  private readonly requestCount = observable.box(0);
+
+  constructor(operations: LightOperations) {
+    operations.register({
+      isActive: () => this.lightCount > 0,
+      interrupt: () => when(() => this.lightCount === 0),
+    });
+  }
+
+  /** The lights that hold a slot or wait for one. */
+  get lightCount(): number {
+    return this.requestCount.get();
+  }
+
+  /** Resolves to the function that releases the slot. */
+  async acquireSlot(): Promise<() => void> {
+    runInAction(() => this.requestCount.set(this.lightCount + 1));
+    const [, release] = await this.semaphore.acquire();
+    return () => {
+      runInAction(() => this.requestCount.set(this.lightCount - 1));
+      release();
+    };
+  }
+}

@@ -1,0 +1,154 @@
+import { updateNode } from '../../../domain/nodeEdits';
+import type { Setting, SettingKind } from '../../../domain/settings/setting';
+import { MeshError } from '../../../mesh/errors';
+import { ConfigStatus, type ModelReference, USE_DEFAULT_TTL } from '../../../mesh/messageParams';
+import type { ParamsOf, ReplyTo, RequestMessage, RequestOpcode } from '../../../mesh/messages';
+import { assertSuccess, assertValue, type DeviceLink } from '../../clients/deviceLink';
+import type { SettingHandlers } from './settingHandler';
+
+const NO_PUBLICATION = { address: 0, periodS: 0, ttl: USE_DEFAULT_TTL };
+const FEATURE_OPCODES = {
+  proxy: { get: 'CONFIG_GATT_PROXY_GET', set: 'CONFIG_GATT_PROXY_SET' },
+  relay: { get: 'CONFIG_RELAY_GET', set: 'CONFIG_RELAY_SET' },
+  friend: { get: 'CONFIG_FRIEND_GET', set: 'CONFIG_FRIEND_SET' },
+} as const;
+
+/** The device has no capacity for another subscription. */
+export class SubscriptionListFullError extends MeshError {}
+
+/** Sends a request to the node's Configuration Server. */
+function configure<Name extends RequestOpcode>(
+  { device, request }: DeviceLink,
+  opcode: Name,
+  params: ParamsOf<Name>,
+): Promise<ReplyTo<{ opcode: Name }>> {
+  return request({ dst: device.node.unicastAddress, opcode, params } as RequestMessage & {
+    opcode: Name;
+  });
+}
+
+function getAppKeyIndex({ context }: DeviceLink): number {
+  return context.document.data.zone.appKeyIndex;
+}
+
+async function readSubscriptions(
+  link: DeviceLink,
+  { elementAddress, modelId }: ModelReference,
+): Promise<number[]> {
+  return (await configure(link, 'CONFIG_SUBSCRIPTION_GET', { elementAddress, modelId })).params
+    .addresses;
+}
+
+async function setPublication(
+  link: DeviceLink,
+  { elementAddress, modelId, value: { address, periodS, ttl } }: Setting<'publication'>,
+): Promise<void> {
+  const reply = await configure(link, 'CONFIG_PUBLICATION_SET', {
+    elementAddress,
+    modelId,
+    publishAddress: address,
+    appKeyIndex: getAppKeyIndex(link),
+    ttl,
+    periodMs: periodS * 1000,
+    // A button press or a detection is unacknowledged and has no next period, so it is sent twice.
+    retransmitCount: periodS === 0 ? 1 : 0,
+    retransmitIntervalMs: 50,
+  });
+  assertSuccess(reply);
+  assertValue('publishAddress', address, reply.params.publishAddress);
+}
+
+/** The settings of the Configuration Server. */
+export const CONFIGURATION_HANDLERS = {
+  appKey: {
+    phase: 'key',
+    async write(link) {
+      const { netKeyIndex, appKeyIndex, appKey } = link.context.document.data.zone;
+      assertSuccess(
+        await configure(link, 'CONFIG_APP_KEY_ADD', { netKeyIndex, appKeyIndex, appKey }),
+      );
+    },
+    async read(link) {
+      const { netKeyIndex } = link.context.document.data.zone;
+      const reply = await configure(link, 'CONFIG_APP_KEY_GET', { netKeyIndex });
+      return reply.params.appKeyIndexes.includes(getAppKeyIndex(link));
+    },
+  },
+
+  defaultTtl: {
+    phase: 'network',
+    async write(link, { value: ttl }) {
+      assertValue(
+        'ttl',
+        ttl,
+        (await configure(link, 'CONFIG_DEFAULT_TTL_SET', { ttl })).params.ttl,
+      );
+    },
+    read: async (link) => (await configure(link, 'CONFIG_DEFAULT_TTL_GET', {})).params.ttl,
+  },
+
+  feature: {
+    phase: 'network',
+    async write(link, { feature, value: isEnabled }) {
+      const opcode = FEATURE_OPCODES[feature].set;
+      // Where every luminaire relays, neighbours already repeat each message, so a relay sends it once.
+      const reply = await (opcode === 'CONFIG_RELAY_SET'
+        ? configure(link, opcode, { isEnabled, retransmitCount: 0, retransmitIntervalMs: 10 })
+        : configure(link, opcode, { isEnabled }));
+      assertValue(feature, isEnabled, reply.params.isEnabled);
+    },
+    read: async (link, { feature }) =>
+      (await configure(link, FEATURE_OPCODES[feature].get, {})).params.isEnabled,
+  },
+
+  /** A binding that is no longer planned does nothing by itself, so it has no `undo`. */
+  binding: {
+    phase: 'binding',
+    async write(link, { elementAddress, modelId }) {
+      const params = { elementAddress, modelId, appKeyIndex: getAppKeyIndex(link) };
+      assertSuccess(await configure(link, 'CONFIG_MODEL_APP_BIND', params));
+    },
+    async read(link, { elementAddress, modelId }) {
+      const reply = await configure(link, 'CONFIG_MODEL_APP_GET', { elementAddress, modelId });
+      return reply.params.appKeyIndexes.includes(getAppKeyIndex(link));
+    },
+  },
+
+  subscription: {
+    phase: 'subscription',
+    async write(link, { elementAddress, modelId, address }) {
+      const params = { elementAddress, modelId, address };
+      const reply = await configure(link, 'CONFIG_SUBSCRIPTION_ADD', params);
+      if (reply.params.status !== ConfigStatus.insufficientResources) return assertSuccess(reply);
+      const subscriptionCapacity = (await readSubscriptions(link, params)).length;
+      const { node } = link.device;
+      const observedProfile = { ...node.observedProfile, subscriptionCapacity };
+      link.context.document.commit([updateNode(node.id, { observedProfile })]);
+      throw new SubscriptionListFullError(
+        'refused',
+        `Subscription list of model ${modelId} is full`,
+      );
+    },
+    read: async (link, subject) =>
+      (await readSubscriptions(link, subject)).includes(subject.address),
+    async undo(link, { elementAddress, modelId, address }) {
+      assertSuccess(
+        await configure(link, 'CONFIG_SUBSCRIPTION_DELETE', { elementAddress, modelId, address }),
+      );
+    },
+    /** Related models share one list, so deleting an address from one may delete it from the others. */
+    listAffectedByUndo: ({ plan }, { address }) =>
+      plan.list('subscription').filter((other) => other.address === address),
+  },
+
+  publication: {
+    phase: 'publication',
+    write: setPublication,
+    async read(link, { elementAddress, modelId }) {
+      const reply = await configure(link, 'CONFIG_PUBLICATION_GET', { elementAddress, modelId });
+      const { publishAddress: address, periodMs, ttl } = reply.params;
+      return address !== NO_PUBLICATION.address && { address, periodS: periodMs / 1000, ttl };
+    },
+    undo: (link, subject) => setPublication(link, { ...subject, value: NO_PUBLICATION }),
+  },
+} satisfies Partial<SettingHandlers<SettingKind>>;

@@ -1,0 +1,107 @@
+import { getModelAddress } from '../../../domain/capabilities';
+import type { LcProperties, Setting, SettingKind } from '../../../domain/settings/setting';
+import { ModelId, VENDOR_MODEL_ID } from '../../../mesh/models';
+import { assertValue, type DeviceLink } from '../../clients/deviceLink';
+import { lcClient } from '../../clients/lcClient';
+import { lightClient } from '../../clients/lightClient';
+import type { SettingHandlers } from './settingHandler';
+
+/** What a property returns to when it is no longer planned; 0 for those that are not listed. */
+const UNPLANNED_LC_VALUES: LcProperties = {
+  fadeProlongMs: 2000,
+  fadeStandbyAutoMs: 3000,
+  // The specification's defaults. With 0, the regulator would keep its last output in every state.
+  regulatorKiu: 250,
+  regulatorKid: 25,
+  regulatorKpu: 80,
+  regulatorKpd: 80,
+};
+
+async function readIsLit(link: DeviceLink): Promise<boolean> {
+  return (await lightClient.getOutput(link)).level > 0;
+}
+
+async function setButtonAction(
+  { device, request }: DeviceLink,
+  { button, value }: Setting<'buttonAction'>,
+): Promise<void> {
+  const dst = getModelAddress(device, VENDOR_MODEL_ID);
+  const params = { button, ...value };
+  assertValue(
+    'action',
+    params,
+    (await request({ dst, opcode: 'BUTTON_ACTION_SET', params })).params,
+  );
+}
+
+/** The settings of the lighting models, the Time Server and the vendor model. */
+export const MODEL_HANDLERS = {
+  trim: {
+    phase: 'property',
+    write: (link, { value }) => lightClient.setMaxLevel(link, value),
+    read: (link) => lightClient.getMaxLevel(link),
+    undo: (link) => lightClient.setMaxLevel(link, 100),
+  },
+
+  lcProperty: {
+    phase: 'property',
+    async write(link, { property, value }) {
+      // A light that is lit in Standby would go dark with the new Standby level, and stay dark.
+      if (property === 'standbyLevel' && link.plan.needsButtonToLeaveStandby) {
+        const isLitInStandby =
+          (await lcClient.getProperty(link, property)) > 0 && (await readIsLit(link));
+        if (isLitInStandby) await lcClient.setOnOff(link, true, { priority: 'live' });
+      }
+      await lcClient.setProperties(link, { [property]: value });
+    },
+    read: (link, { property }) => lcClient.getProperty(link, property),
+    /** A controller that stays in use must not keep a level or target of a stage that was removed. */
+    async undo(link, { property }) {
+      if (!link.plan.isAutomatic) return;
+      await lcClient.setProperties(link, { [property]: UNPLANNED_LC_VALUES[property] ?? 0 });
+    },
+  },
+
+  occupancyMode: {
+    phase: 'property',
+    write: async (link, { kind, value }) =>
+      assertValue(kind, value, await lcClient.setOccupancyMode(link, value)),
+    read: (link) => lcClient.getOccupancyMode(link),
+  },
+
+  lcMode: {
+    phase: 'mode',
+    /** LC mode starts in Standby, which would darken a lit room, so a lit light is switched on again. */
+    async write(link, { kind, value }) {
+      const mustStayLit = value && (await readIsLit(link));
+      assertValue(kind, value, await lcClient.setMode(link, value));
+      if (mustStayLit) await lcClient.setOnOff(link, true, { priority: 'live' });
+    },
+    read: (link) => lcClient.getMode(link),
+  },
+
+  buttonAction: {
+    phase: 'property',
+    write: setButtonAction,
+    async read({ device, request }, { button }) {
+      const dst = getModelAddress(device, VENDOR_MODEL_ID);
+      const { params } = await request({ dst, opcode: 'BUTTON_ACTION_GET', params: { button } });
+      return { action: params.action, sceneNumber: params.sceneNumber };
+    },
+    undo: (link, subject) =>
+      setButtonAction(link, { ...subject, value: { action: 'none', sceneNumber: 0 } }),
+  },
+
+  timeRole: {
+    phase: 'time',
+    async write({ device, request }, { value: role }) {
+      const dst = getModelAddress(device, ModelId.timeSetupServer);
+      const reply = await request({ dst, opcode: 'TIME_ROLE_SET', params: { role } });
+      assertValue('role', role, reply.params.role);
+    },
+    async read({ device, request }) {
+      const dst = getModelAddress(device, ModelId.timeSetupServer);
+      return (await request({ dst, opcode: 'TIME_ROLE_GET', params: {} })).params.role;
+    },
+  },
+} satisfies Partial<SettingHandlers<SettingKind>>;

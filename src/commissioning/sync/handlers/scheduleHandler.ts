@@ -1,0 +1,119 @@
+import type { WeeklyAction } from '../../../domain/automation/lightProgram';
+import { getModelAddress } from '../../../domain/capabilities';
+import { getSettingKey, type SettingSubject } from '../../../domain/settings/setting';
+import { MeshError } from '../../../mesh/errors';
+import type { ScheduleEntry } from '../../../mesh/messageParams';
+import { ModelId } from '../../../mesh/models';
+import { createTimeSet, createTimeZoneSet } from '../../automation/meshTime';
+import { assertValue, type DeviceLink } from '../../clients/deviceLink';
+import { schedulerClient } from '../../clients/schedulerClient';
+import type { SettingHandler } from './settingHandler';
+
+const ENTRY_COUNT = 16;
+const ANY_YEAR = 0x64;
+const EVERY_MONTH = 0xfff;
+const ANY_DAY = 0;
+const LAST_YEAR = 99;
+
+export const scheduleHandler: SettingHandler<'schedule'> = {
+  phase: 'schedule',
+
+  /** Some firmware arms an entry only when it is written, so the time comes first. */
+  async startBatch(link) {
+    const { context, device, request } = link;
+    const dst = getModelAddress(device, ModelId.timeSetupServer);
+    await request({ ...createTimeSet(context.clock), dst });
+    await request({ ...createTimeZoneSet(context.clock), dst });
+    const entries = await schedulerClient.getEntries(link);
+    const keysByIndex = new Map(entries.map((entry) => [entry.index, getEntryKey(entry)]));
+    return {
+      /** Never takes an index that holds another action: it may be another phone's. */
+      async write(_link, setting) {
+        const key = getSettingKey(setting);
+        const indexes = listIndexesInProbeOrder(key);
+        const index =
+          indexes.find((each) => keysByIndex.get(each) === key) ??
+          indexes.find((each) => !keysByIndex.has(each));
+        if (index === undefined) throw new MeshError('refused', `No free index for setting ${key}`);
+        keysByIndex.set(index, key);
+        assertValue(
+          'entry',
+          key,
+          getEntryKey(await schedulerClient.setEntry(link, createEntry(setting, index))),
+        );
+      },
+    };
+  },
+
+  read: async (link, subject) => (await findEntry(link, subject))?.year === ANY_YEAR,
+
+  /**
+   * nRF Connect SDK 2.9 runs a cleared entry once more, as a switch-on that ends automatic control.
+   * Arming the entry for 2099 first postpones that.
+   */
+  async undo(link, subject) {
+    const entry = await findEntry(link, subject);
+    if (!entry) return;
+    await schedulerClient.setEntry(link, { ...entry, year: LAST_YEAR });
+    const cleared = { ...entry, months: 0, weekdays: 0, action: 'none', sceneNumber: 0 } as const;
+    assertValue('action', cleared.action, (await schedulerClient.setEntry(link, cleared)).action);
+  },
+};
+
+function createEntry(
+  { secondOfDay, weekdays, action, sceneNumber, fadeS }: WeeklyAction,
+  index: number,
+): ScheduleEntry {
+  return {
+    index,
+    year: ANY_YEAR,
+    months: EVERY_MONTH,
+    day: ANY_DAY,
+    hour: Math.floor(secondOfDay / 3600),
+    minute: Math.floor(secondOfDay / 60) % 60,
+    second: secondOfDay % 60,
+    weekdays,
+    action,
+    transitionMs: fadeS * 1000,
+    sceneNumber,
+  };
+}
+
+function getEntryKey(entry: ScheduleEntry): string {
+  const { hour, minute, second, action, transitionMs } = entry;
+  if (action === 'none') return action;
+  const secondOfDay = hour * 3600 + minute * 60 + second;
+  return getSettingKey({
+    ...entry,
+    kind: 'schedule',
+    action,
+    secondOfDay,
+    fadeS: transitionMs / 1000,
+  });
+}
+
+/**
+ * Starts at a hash of the key. An entry is then usually found with one read, and two phones that
+ * write at the same moment rarely choose the same free index.
+ */
+function listIndexesInProbeOrder(key: string): number[] {
+  const hash = [...key].reduce(
+    (sum, character) => (sum * 31 + character.charCodeAt(0)) % 65_521,
+    0,
+  );
+  return Array.from({ length: ENTRY_COUNT }, (_, offset) => (hash + offset) % ENTRY_COUNT);
+}
+
+async function findEntry(
+  link: DeviceLink,
+  subject: SettingSubject,
+): Promise<ScheduleEntry | undefined> {
+  const key = getSettingKey(subject);
+  const definedIndexes = await schedulerClient.getDefinedIndexes(link);
+  for (const index of listIndexesInProbeOrder(key)) {
+    if (!definedIndexes.includes(index)) continue;
+    const entry = await schedulerClient.getEntry(link, index);
+    if (getEntryKey(entry) === key) return entry;
+  }
+  return undefined;
+}

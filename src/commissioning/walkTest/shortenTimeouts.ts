@@ -1,0 +1,45 @@
+import type { Device } from '../../domain/schemas';
+import { listLcProperties } from '../../domain/settings/setting';
+import { forEachConcurrently } from '../../runtime/concurrency';
+import { createDeviceLink } from '../clients/deviceLink';
+import { lcClient } from '../clients/lcClient';
+import { CONCURRENT_READ_LIMIT } from '../live/StateReader';
+import { dependsOnProperties } from '../sync/handlers/settingHandler';
+import type { SyncEngine } from '../sync/SyncEngine';
+import type { ZoneContext } from '../zoneContext';
+import { WALK_TEST_TIMES_MS } from './walkTestTimes';
+
+/**
+ * Writes the short times to `lights`, whose sync the caller has paused. The real times are stored as
+ * unknown first, so the sync engine writes them again however the test ends. Never rejects.
+ */
+export function shortenTimeouts(
+  context: ZoneContext,
+  sync: SyncEngine,
+  lights: Device[],
+  { signal, onLightReady }: { signal: AbortSignal; onLightReady(): void },
+): Promise<void> {
+  return forEachConcurrently(lights, CONCURRENT_READ_LIMIT, async (light) => {
+    try {
+      // The test should show the latest sensor settings, and need not wait for scenes.
+      await sync.configureDevice(
+        light.id,
+        ({ phase }) => !signal.aborted && !dependsOnProperties(phase),
+      );
+      for (const [property, timeMs] of listLcProperties(WALK_TEST_TIMES_MS)) {
+        if (signal.aborted || (sync.getPlan(light.id)?.getLcProperty(property) ?? 0) <= timeMs)
+          continue;
+        sync.invalidate(light.id, [{ kind: 'lcProperty', property }]);
+        await lcClient.setProperties(createDeviceLink(context, light, { signal }), {
+          [property]: timeMs,
+        });
+      }
+      onLightReady();
+    } catch (error) {
+      context.logger.warn('Timeout was not shortened', {
+        deviceId: light.id,
+        error: String(error),
+      });
+    }
+  });
+}

@@ -1,0 +1,53 @@
+import { type LcProperties, listLcProperties, type SceneValue } from '../settings/setting';
+import type { DevicePlan } from './DevicePlan';
+
+export interface LightOutput {
+  level: number;
+  cctK: number | null;
+}
+
+export interface LightState extends LightOutput {
+  isAutomatic: boolean;
+  /** Under automatic control, false is Standby. */
+  isOn: boolean;
+  /** The controller properties to hold; one that is left out is left alone. */
+  lcLevels: LcProperties;
+}
+
+const LEVEL_PROPERTIES = [
+  'runLevel',
+  'prolongLevel',
+  'standbyLevel',
+  'runLux',
+  'prolongLux',
+  'standbyLux',
+] as const;
+
+/** The planned values of the properties in which one scene differs from another. */
+export function getPlannedLcLevels(plan: DevicePlan): LcProperties {
+  const levels: LcProperties = {};
+  for (const property of LEVEL_PROPERTIES) {
+    const value = plan.getLcProperty(property);
+    if (value) levels[property] = value;
+  }
+  return levels;
+}
+
+/** The state that the light must be in at Scene Store. */
+export function getSceneState(
+  { mode, level, lux, cctK }: SceneValue,
+  plan: DevicePlan,
+): LightState {
+  if (mode === 'disabled') return { isAutomatic: false, isOn: false, level: 0, cctK, lcLevels: {} };
+
+  const lcLevels = getPlannedLcLevels(plan);
+  for (const [property, plannedValue] of listLcProperties(lcLevels)) {
+    const sceneValue = (property.endsWith('Lux') ? lux : level) || plannedValue;
+    // The stages after Run must not be brighter than the scene.
+    lcLevels[property] = property.startsWith('run')
+      ? sceneValue
+      : Math.min(sceneValue, plannedValue);
+    if (mode === 'darkStandby' && property.startsWith('standby')) lcLevels[property] = 0;
+  }
+  return { isAutomatic: plan.isAutomatic, isOn: mode === 'on', level, cctK, lcLevels };
+}

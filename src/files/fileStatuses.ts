@@ -1,0 +1,57 @@
+// The lights of a room share most settings, so a file lists each distinct state once, in
+// `settings`, and a device's status holds indexes into that list.
+import { z } from 'zod';
+
+import { type DeviceStatus, deviceStatusSchema } from '../domain/settings/deviceStatus';
+import {
+  indexSettingStates,
+  type SettingState,
+  settingStateSchema,
+} from '../domain/settings/settingState';
+import { mapInSteps, type Steps } from '../runtime/steps';
+import { ImportError, parseValue } from './ImportError';
+
+const compiledStateSchema = z.compile(settingStateSchema);
+const statusFieldSchema = z.compile(
+  z.object({
+    status: deviceStatusSchema
+      .omit({ pendingRestore: true })
+      .extend({ settings: z.array(z.int()) }),
+  }),
+);
+
+export class StatusEncoder {
+  readonly settings: SettingState[] = [];
+  private readonly indexesByJson = new Map<string, number>();
+
+  /** Leaves out what this phone has to finish: a pending restore, and writes with an open outcome. */
+  encodeStatus({ pendingRestore, settings, ...status }: DeviceStatus): object {
+    const indexes = [...settings.values()]
+      .filter(({ state }) => state !== 'unknown')
+      .map((state) => {
+        const json = JSON.stringify(state);
+        const index = this.indexesByJson.get(json) ?? this.settings.push(state) - 1;
+        this.indexesByJson.set(json, index);
+        return index;
+      });
+    return { ...status, settings: indexes };
+  }
+}
+
+export function parseSettingStates(inputs: unknown[]): Steps<SettingState[]> {
+  return mapInSteps(inputs, (input, index) =>
+    parseValue(compiledStateSchema, input, `settings[${index}]`),
+  );
+}
+
+/** `device` is a device of the file, and `states` the result of `parseSettingStates`. */
+export function parseStatus(device: unknown, states: SettingState[], path: string): DeviceStatus {
+  const { status } = parseValue(statusFieldSchema, device, path);
+  const settings = status.settings.map((value) => {
+    const state = states[value];
+    if (state) return state;
+    const rule = 'must be an index of the settings list';
+    throw new ImportError({ code: 'invalidValue', path: `${path}.status.settings`, rule, value });
+  });
+  return { ...status, settings: indexSettingStates(settings) };
+}
