@@ -1,5 +1,5 @@
-import type { LcProperty, SensorConfig } from './messageParams';
 import type { AccessRequest, IncomingMessage, OutgoingMessage, RequestMessage } from './messages';
+import type { LcProperty, SensorConfig } from './tables/lighting';
 
 interface PropertySetting {
   name: Exclude<keyof SensorConfig, 'disableMotion'>;

@@ -3,8 +3,8 @@ import { bytesToHex, concatBytes, hexToBytes } from '@noble/hashes/utils.js';
 import {
   type AccessMessage,
   type AccessOpcode,
-  type AccessParams,
   hasTid,
+  type ParamsOf,
   STATUS_OPCODES,
 } from '../../mesh/messages';
 import type { Codec, Codecs } from './codec';
@@ -106,7 +106,7 @@ export function decodeAccessPdu(bytes: Uint8Array): DecodedAccessMessage {
 function writeParams<Name extends KnownOpcode>(
   writer: FieldWriter,
   opcode: Name,
-  params: AccessParams[Name],
+  params: ParamsOf<Name>,
 ): void {
   CODECS[opcode].write(writer, params);
 }

@@ -1,4 +1,4 @@
-import type { AccessOpcode, AccessParams } from '../../mesh/messages';
+import type { AccessOpcode, ParamsOf } from '../../mesh/messages';
 import type { FieldReader } from './FieldReader';
 import type { FieldWriter } from './FieldWriter';
 
@@ -17,7 +17,8 @@ export interface Codec<Params> extends Layout<Params> {
   vendorModelCode?: number;
 }
 
-export type Codecs<Name extends AccessOpcode> = { [Each in Name]: Codec<AccessParams[Each]> };
+/** Requires a codec for each opcode in `Name`, and allows no other. */
+export type Codecs<Name extends AccessOpcode> = { [Each in Name]: Codec<ParamsOf<Each>> };
 
 export const emptyLayout: Layout<Record<string, never>> = {
   write: () => undefined,

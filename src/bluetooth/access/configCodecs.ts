@@ -1,6 +1,7 @@
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 
-import type { ConfigParams, Retransmission } from '../../mesh/messageParams';
+import type { ParamsOf } from '../../mesh/messages';
+import type { NODE_CONFIG_MESSAGES, Retransmission } from '../../mesh/tables/configuration';
 import { type Codecs, createUintLayout, emptyLayout, enabledLayout, type Layout } from './codec';
 import { compositionLayout } from './compositionLayout';
 import {
@@ -19,7 +20,7 @@ const FEATURE_NOT_SUPPORTED = 2;
 const RETRANSMIT_STEP_MS = 10;
 const MAX_TTL = 127;
 
-type FeatureStatus = ConfigParams['CONFIG_FRIEND_STATUS'];
+type FeatureStatus = ParamsOf<'CONFIG_FRIEND_STATUS'>;
 
 function writeFeature(writer: FieldWriter, { isEnabled, isSupported }: FeatureStatus): void {
   writer.writeUint('feature', 8, isSupported ? Number(isEnabled) : FEATURE_NOT_SUPPORTED);
@@ -49,13 +50,8 @@ const defaultTtlLayout: Layout<{ ttl: number }> = {
   },
 };
 
-type NodeOpcode = Exclude<
-  keyof ConfigParams,
-  `CONFIG_${'MODEL' | 'SUBSCRIPTION' | 'PUBLICATION'}_${string}`
->;
-
 /** The configuration messages about a whole node (Mesh Protocol 1.1, section 4.3.2). */
-export const configCodecs: Codecs<NodeOpcode> = {
+export const configCodecs: Codecs<keyof typeof NODE_CONFIG_MESSAGES> = {
   CONFIG_COMPOSITION_GET: {
     code: 0x8008,
     write: (writer) => writer.writeUint('page', 8, 0),

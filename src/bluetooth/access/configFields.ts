@@ -1,4 +1,4 @@
-import type { Retransmission } from '../../mesh/messageParams';
+import type { Retransmission } from '../../mesh/tables/configuration';
 import type { FieldReader } from './FieldReader';
 import type { FieldWriter } from './FieldWriter';
 

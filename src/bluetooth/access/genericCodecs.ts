@@ -1,4 +1,10 @@
-import type { GenericParams } from '../../mesh/messageParams';
+import type { ParamsOf } from '../../mesh/messages';
+import type {
+  BATTERY_MESSAGES,
+  HEALTH_MESSAGES,
+  LEVEL_MESSAGES,
+  ON_OFF_MESSAGES,
+} from '../../mesh/tables/generic';
 import { type Codecs, createUintLayout, emptyLayout, type Layout } from './codec';
 import { type FieldReader, MalformedAccessPduError } from './FieldReader';
 import type { FieldWriter } from './FieldWriter';
@@ -22,7 +28,7 @@ export const onOffLayout: Layout<{ isOn: boolean }> = {
   read: (reader) => ({ isOn: reader.readBoolean('isOn') }),
 };
 
-export const onOffStatusLayout: Layout<GenericParams['ON_OFF_STATUS']> = {
+export const onOffStatusLayout: Layout<ParamsOf<'ON_OFF_STATUS'>> = {
   write: (writer, { isOn, targetIsOn, remainingMs = null }) => {
     writer.writeFlag(8, isOn);
     if (targetIsOn === undefined) return;
@@ -38,7 +44,7 @@ export const onOffStatusLayout: Layout<GenericParams['ON_OFF_STATUS']> = {
   }),
 };
 
-const healthFaultsLayout: Layout<GenericParams['HEALTH_FAULT_STATUS']> = {
+const healthFaultsLayout: Layout<ParamsOf<'HEALTH_FAULT_STATUS'>> = {
   write: (writer, { testId, companyId, faults }) => {
     writer.writeUint('testId', 8, testId);
     writer.writeUint('companyId', 16, companyId);
@@ -70,7 +76,7 @@ function readGenericLevel(reader: FieldReader): number {
 }
 
 /** Mesh Model 1.1, section 3.1.6. */
-const batteryStatusLayout: Layout<GenericParams['BATTERY_STATUS']> = {
+const batteryStatusLayout: Layout<ParamsOf<'BATTERY_STATUS'>> = {
   write: (writer, { batteryPct, isLow }) => {
     writer.writeUint('batteryPct', 8, batteryPct ?? UNKNOWN_BATTERY_LEVEL);
     writer.writeUint('timeToDischarge', 24, UNKNOWN_BATTERY_TIME);
@@ -100,7 +106,12 @@ const batteryStatusLayout: Layout<GenericParams['BATTERY_STATUS']> = {
 };
 
 /** Health (Mesh Protocol 1.1, section 4.3.3) and generic (Mesh Model 1.1, section 3.2) messages. */
-export const genericCodecs: Codecs<keyof GenericParams> = {
+export const genericCodecs: Codecs<
+  | keyof typeof HEALTH_MESSAGES
+  | keyof typeof ON_OFF_MESSAGES
+  | keyof typeof LEVEL_MESSAGES
+  | keyof typeof BATTERY_MESSAGES
+> = {
   HEALTH_ATTENTION_SET: {
     code: 0x8005,
     unacknowledgedCode: 0x8006,

@@ -1,4 +1,10 @@
-import type { LcProperty, LightingParams } from '../../mesh/messageParams';
+import type { ParamsOf } from '../../mesh/messages';
+import type {
+  CTL_MESSAGES,
+  LC_MESSAGES,
+  LcProperty,
+  LIGHTNESS_MESSAGES,
+} from '../../mesh/tables/lighting';
 import { type Codecs, emptyLayout, enabledLayout, type Layout } from './codec';
 import { type FieldReader, findNameByCode, MalformedAccessPduError } from './FieldReader';
 import { assertInRange, type FieldWriter } from './FieldWriter';
@@ -57,7 +63,7 @@ function readCctWithDeltaUv(reader: FieldReader): number {
   return cctK;
 }
 
-type LevelRange = LightingParams['LIGHT_LIGHTNESS_RANGE_SET'];
+type LevelRange = ParamsOf<'LIGHT_LIGHTNESS_RANGE_SET'>;
 
 function writeRange(writer: FieldWriter, { minLevel, maxLevel }: LevelRange): void {
   assertInRange('maxLevel', maxLevel, minLevel, 100);
@@ -95,7 +101,7 @@ function readCoefficient(reader: FieldReader): number {
   return view.getFloat32(0);
 }
 
-const lcPropertyLayout: Layout<LightingParams['LIGHT_LC_PROPERTY_SET']> = {
+const lcPropertyLayout: Layout<ParamsOf<'LIGHT_LC_PROPERTY_SET'>> = {
   write: (writer, { property, value }) => {
     writer.writeUint('propertyId', 16, LC_PROPERTY_IDS[property]);
     if (property.endsWith('Level')) writeLevel(writer, value);
@@ -114,7 +120,9 @@ const lcPropertyLayout: Layout<LightingParams['LIGHT_LC_PROPERTY_SET']> = {
 };
 
 /** Mesh Model 1.1, section 6.3. */
-export const lightingCodecs: Codecs<keyof LightingParams> = {
+export const lightingCodecs: Codecs<
+  keyof typeof LIGHTNESS_MESSAGES | keyof typeof CTL_MESSAGES | keyof typeof LC_MESSAGES
+> = {
   LIGHT_LIGHTNESS_GET: { code: 0x824b, ...emptyLayout },
   LIGHT_LIGHTNESS_SET: {
     code: 0x824c,

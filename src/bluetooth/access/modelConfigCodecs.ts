@@ -1,4 +1,9 @@
-import type { ConfigParams, ModelReference, Publication } from '../../mesh/messageParams';
+import type { ParamsOf } from '../../mesh/messages';
+import type {
+  MODEL_CONFIG_MESSAGES,
+  ModelReference,
+  Publication,
+} from '../../mesh/tables/configuration';
 import type { Codecs, Layout } from './codec';
 import { readVendorModelId, writeVendorModelId } from './compositionLayout';
 import {
@@ -47,7 +52,7 @@ const modelReferenceLayout: Layout<ModelReference> = {
   read: readModelReference,
 };
 
-const bindingLayout: Layout<ConfigParams['CONFIG_MODEL_APP_BIND']> = {
+const bindingLayout: Layout<ParamsOf<'CONFIG_MODEL_APP_BIND'>> = {
   write: (writer, { elementAddress, appKeyIndex, modelId }) => {
     writer.writeUint('elementAddress', 16, elementAddress);
     writeKeyIndex(writer, appKeyIndex);
@@ -60,7 +65,7 @@ const bindingLayout: Layout<ConfigParams['CONFIG_MODEL_APP_BIND']> = {
   }),
 };
 
-const subscriptionLayout: Layout<ConfigParams['CONFIG_SUBSCRIPTION_ADD']> = {
+const subscriptionLayout: Layout<ParamsOf<'CONFIG_SUBSCRIPTION_ADD'>> = {
   write: (writer, { elementAddress, address, modelId }) => {
     writer.writeUint('elementAddress', 16, elementAddress);
     writer.writeUint('address', 16, address);
@@ -110,13 +115,8 @@ function prependStatus<Params>(layout: Layout<Params>): Layout<Params & { status
   };
 }
 
-type ModelOpcode = Extract<
-  keyof ConfigParams,
-  `CONFIG_${'MODEL' | 'SUBSCRIPTION' | 'PUBLICATION'}_${string}`
->;
-
 /** The configuration messages about one model (Mesh Protocol 1.1, section 4.3.2). */
-export const modelConfigCodecs: Codecs<ModelOpcode> = {
+export const modelConfigCodecs: Codecs<keyof typeof MODEL_CONFIG_MESSAGES> = {
   CONFIG_MODEL_APP_BIND: { code: 0x803d, ...bindingLayout },
   CONFIG_MODEL_APP_STATUS: { code: 0x803e, ...prependStatus(bindingLayout) },
   CONFIG_MODEL_APP_GET: { code: 0x804b, vendorModelCode: 0x804d, ...modelReferenceLayout },

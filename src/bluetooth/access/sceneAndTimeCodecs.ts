@@ -1,10 +1,13 @@
+import type { ParamsOf } from '../../mesh/messages';
 import {
   type MeshTime,
-  type SceneAndTimeParams,
+  type SCENE_MESSAGES,
   type ScheduleEntry,
+  type SCHEDULER_MESSAGES,
   TAI_UTC_DELTA_S,
+  type TIME_MESSAGES,
   type TimeRole,
-} from '../../mesh/messageParams';
+} from '../../mesh/tables/sceneAndTime';
 import { type Codecs, emptyLayout, type Layout } from './codec';
 import type { FieldReader } from './FieldReader';
 import { assertInRange, type FieldWriter } from './FieldWriter';
@@ -97,7 +100,7 @@ function readTimeAfterSeconds(reader: FieldReader, taiSeconds: number): MeshTime
   return { timeMs, uncertaintyMs, isAuthority, taiUtcDeltaS, utcOffsetMinutes };
 }
 
-type ZoneChange = SceneAndTimeParams['TIME_ZONE_SET'];
+type ZoneChange = ParamsOf<'TIME_ZONE_SET'>;
 
 function writeZoneChange(writer: FieldWriter, change: ZoneChange): void {
   const { newUtcOffsetMinutes, changeTimeMs } = change;
@@ -121,7 +124,9 @@ const timeRoleLayout: Layout<{ role: TimeRole }> = {
 };
 
 /** Mesh Model 1.1, section 5.2. */
-export const sceneAndTimeCodecs: Codecs<keyof SceneAndTimeParams> = {
+export const sceneAndTimeCodecs: Codecs<
+  keyof typeof SCENE_MESSAGES | keyof typeof SCHEDULER_MESSAGES | keyof typeof TIME_MESSAGES
+> = {
   SCENE_GET: { code: 0x8241, ...emptyLayout },
   SCENE_RECALL: { code: 0x8242, unacknowledgedCode: 0x8243, ...sceneNumberLayout },
   SCENE_STATUS: {

@@ -1,4 +1,4 @@
-import type { SensorParams, SensorProperty, SensorReadings } from '../../mesh/messageParams';
+import type { SENSOR_MESSAGES, SensorProperty, SensorReadings } from '../../mesh/tables/sensor';
 import { type Codecs, emptyLayout } from './codec';
 import { type FieldReader, findNameByCode, MalformedAccessPduError } from './FieldReader';
 import type { FieldWriter } from './FieldWriter';
@@ -101,7 +101,7 @@ function readDescribedProperties(reader: FieldReader): SensorProperty[] {
 }
 
 /** Mesh Model 1.1, section 4.2. */
-export const sensorCodecs: Codecs<keyof SensorParams> = {
+export const sensorCodecs: Codecs<keyof typeof SENSOR_MESSAGES> = {
   SENSOR_DESCRIPTOR_GET: { code: 0x8230, ...emptyLayout },
   SENSOR_DESCRIPTOR_STATUS: {
     code: 0x51,

@@ -1,4 +1,5 @@
-import type { ButtonAction, VendorParams } from '../../mesh/messageParams';
+import type { ParamsOf } from '../../mesh/messages';
+import type { ButtonAction, VENDOR_MESSAGES } from '../../mesh/tables/vendor';
 import { type Codecs, createUintLayout, emptyLayout, type Layout } from './codec';
 import type { FieldReader } from './FieldReader';
 import type { FieldWriter } from './FieldWriter';
@@ -33,7 +34,7 @@ function readMacAddress(reader: FieldReader): string {
     .join(':');
 }
 
-const buttonActionLayout: Layout<VendorParams['BUTTON_ACTION_SET']> = {
+const buttonActionLayout: Layout<ParamsOf<'BUTTON_ACTION_SET'>> = {
   write: (writer, { button, action, sceneNumber }) => {
     writer.writeUint('button', 8, button);
     writer.writeUint('action', 8, BUTTON_ACTION_CODES[action]);
@@ -47,7 +48,7 @@ const buttonActionLayout: Layout<VendorParams['BUTTON_ACTION_SET']> = {
 };
 
 /** The project's own vendor model. An opcode is one byte followed by the company ID 0xFFFF. */
-export const vendorCodecs: Codecs<keyof VendorParams> = {
+export const vendorCodecs: Codecs<keyof typeof VENDOR_MESSAGES> = {
   BRIDGE_INFO_GET: { code: 0xc1ffff, ...emptyLayout },
   BRIDGE_INFO_STATUS: {
     code: 0xc2ffff,

@@ -1,5 +1,10 @@
 import { hasMeshErrorCode, type MeshError } from '../../mesh/errors';
-import type { AccessRequest, IncomingMessage, RequestOpcode } from '../../mesh/messages';
+import {
+  type AccessRequest,
+  getDefinition,
+  type IncomingMessage,
+  type Opcode,
+} from '../../mesh/messages';
 import { isReplyTo } from '../../mesh/replyMatching';
 import { DEFAULT_REQUEST_TIMEOUT_MS, type RequestOptions } from '../../mesh/transport';
 import type { OutgoingAccessMessage } from '../transport/OutgoingAccessMessage';
@@ -7,9 +12,6 @@ import { createCancelledError } from '../waitForResult';
 import { PendingRequest, type RequestContext } from './PendingRequest';
 
 const PRIORITY_RANKS = { live: 0, normal: 1, background: 2 } as const;
-/** The length of a typical luminaire's composition data, until a reply has been measured. */
-const COMPOSITION_PDU_COUNT = 7;
-const PUBLICATION_PDU_COUNT = 2;
 
 /**
  * Keeps one request in flight for each node, because a relay can reorder two and the node then
@@ -19,11 +21,8 @@ export class RequestScheduler {
   /** The first request of a node is the active one; the rest wait in order of priority. */
   private readonly requestsByNode = new Map<number, PendingRequest[]>();
   private readonly unresponsiveNodes = new Set<number>();
-  private readonly replyPduCounts = new Map<RequestOpcode, number>([
-    ['CONFIG_COMPOSITION_GET', COMPOSITION_PDU_COUNT],
-    ['CONFIG_PUBLICATION_GET', PUBLICATION_PDU_COUNT],
-    ['CONFIG_PUBLICATION_SET', PUBLICATION_PDU_COUNT],
-  ]);
+  /** The number of PDUs of the latest reply to each request. */
+  private readonly replyPduCounts = new Map<Opcode, number>();
 
   constructor(private readonly context: RequestContext) {}
 
@@ -34,6 +33,9 @@ export class RequestScheduler {
     { priority = 'normal', timeoutMs = DEFAULT_REQUEST_TIMEOUT_MS, signal }: RequestOptions,
   ): Promise<IncomingMessage> {
     if (signal?.aborted) return Promise.reject(createCancelledError());
+    const { opcode } = request;
+    const replyPduCount =
+      this.replyPduCounts.get(opcode) ?? getDefinition(opcode).replyPduCount ?? 1;
     return new Promise((resolve, reject) => {
       const cancel = (): void => pending.fields.reject(createCancelledError());
       const finish = (): void => {
@@ -47,7 +49,7 @@ export class RequestScheduler {
           nodeAddress,
           priority,
           timeoutMs,
-          replyPduCount: this.replyPduCounts.get(request.opcode) ?? 1,
+          replyPduCount,
           resolve: (reply) => {
             finish();
             resolve(reply);

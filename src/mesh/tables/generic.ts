@@ -1,0 +1,50 @@
+import { defineMessages, type Remaining, type Transition } from '../messageTable';
+
+interface HealthFaults {
+  testId: number;
+  companyId: number;
+  faults: number[];
+}
+
+export const HEALTH_MESSAGES = defineMessages('application', {
+  HEALTH_ATTENTION_SET: { params: {} as { durationS: number }, status: 'HEALTH_ATTENTION_STATUS' },
+  HEALTH_ATTENTION_STATUS: { params: {} as { durationS: number } },
+  HEALTH_FAULT_GET: {
+    params: {} as { companyId: number },
+    status: 'HEALTH_FAULT_STATUS',
+    matchingFields: ['companyId'],
+  },
+  HEALTH_FAULT_STATUS: { params: {} as HealthFaults },
+  HEALTH_CURRENT_STATUS: { params: {} as HealthFaults },
+});
+
+export const ON_OFF_MESSAGES = defineMessages('application', {
+  ON_OFF_GET: { status: 'ON_OFF_STATUS' },
+  ON_OFF_SET: {
+    params: {} as { isOn: boolean } & Transition,
+    status: 'ON_OFF_STATUS',
+    hasTid: true,
+  },
+  ON_OFF_STATUS: { params: {} as { isOn: boolean; targetIsOn?: boolean } & Remaining },
+});
+
+export const LEVEL_MESSAGES = defineMessages('application', {
+  /** `deltaLevel` is -100..100, from the level at the start of the transaction. */
+  LEVEL_DELTA_SET: {
+    params: {} as { deltaLevel: number } & Transition,
+    status: 'LEVEL_STATUS',
+    hasTid: true,
+  },
+  /** Changes by `deltaLevel` (-50..50) in each `transitionMs`; 0 stops the change. */
+  LEVEL_MOVE_SET: {
+    params: {} as { deltaLevel: number } & Transition,
+    status: 'LEVEL_STATUS',
+    hasTid: true,
+  },
+  LEVEL_STATUS: { params: {} as { level: number; targetLevel?: number } & Remaining },
+});
+
+export const BATTERY_MESSAGES = defineMessages('application', {
+  BATTERY_GET: { status: 'BATTERY_STATUS' },
+  BATTERY_STATUS: { params: {} as { batteryPct: number | null; isLow: boolean } },
+});
