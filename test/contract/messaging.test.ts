@@ -1,5 +1,5 @@
-import { ConfigStatus } from '../../src/mesh/messageParams';
 import { ModelId } from '../../src/mesh/models';
+import { ConfigStatus } from '../../src/mesh/tables/configuration';
 import type { SimulatedNode } from '../fakes/mesh/SimulatedNode';
 import { getModelAddress } from '../fakes/mesh/testBench';
 import { TransportBench } from './TransportBench';

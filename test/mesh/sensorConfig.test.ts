@@ -1,5 +1,5 @@
-import type { SensorConfig } from '../../src/mesh/messageParams';
 import { expandMessage } from '../../src/mesh/sensorConfig';
+import type { SensorConfig } from '../../src/mesh/tables/lighting';
 
 function expandConfig(config: SensorConfig) {
   const requests = expandMessage({ dst: 12, opcode: 'SENSOR_CFG_SET', params: config });

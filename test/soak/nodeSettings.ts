@@ -7,8 +7,8 @@ import {
   parseSettingKey,
   type SettingValue,
 } from '../../src/domain/settingKeys';
-import type { LcProperty } from '../../src/mesh/messageParams';
 import { ModelId } from '../../src/mesh/models';
+import type { LcProperty } from '../../src/mesh/tables/lighting';
 import { findSubscriptionKey } from '../fakes/mesh/models/subscriptionSharing';
 import type { SimulatedNode } from '../fakes/mesh/SimulatedNode';
 

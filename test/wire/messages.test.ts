@@ -1,6 +1,6 @@
-import type { LcProperty } from '../../src/mesh/messageParams';
 import type { RequestMessage } from '../../src/mesh/messages';
 import { ModelId, VENDOR_MODEL_ID } from '../../src/mesh/models';
+import type { LcProperty } from '../../src/mesh/tables/lighting';
 import { TransportBench } from '../contract/TransportBench';
 import type { DissectedMessage, Dissection } from './dissect';
 import { startWireRecording } from './recording';

@@ -1,7 +1,7 @@
 import { getModelAddress } from '../../domain/capabilities';
 import { parseSettingKey } from '../../domain/settingKeys';
-import type { LcProperty } from '../../mesh/messageParams';
 import { ModelId } from '../../mesh/models';
+import type { LcProperty } from '../../mesh/tables/lighting';
 import type { DevicePlan } from '../planner/DevicePlan';
 import { listSceneCapturedSettings, OCCUPANCY_MODE_KEY } from '../planner/lightControl';
 import type { DeviceLink } from '../sync/settingKind';

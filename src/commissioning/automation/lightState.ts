@@ -1,8 +1,8 @@
 import { findModelAddress, getModelAddress } from '../../domain/capabilities';
 import { createSettingKey } from '../../domain/settingKeys';
-import type { LcProperty } from '../../mesh/messageParams';
 import type { Message } from '../../mesh/messages';
 import { ModelId } from '../../mesh/models';
+import type { LcProperty } from '../../mesh/tables/lighting';
 import { createLightRequest } from '../live/stateRequests';
 import type { DevicePlan } from '../planner/DevicePlan';
 import { createLcPropertyKey, LC_MODE_KEY } from '../planner/lightControl';

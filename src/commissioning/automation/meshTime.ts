@@ -1,6 +1,6 @@
 import { findNextOffsetChange } from '../../domain/automation/localTime';
-import { TAI_UTC_DELTA_S } from '../../mesh/messageParams';
 import type { Message } from '../../mesh/messages';
+import { TAI_UTC_DELTA_S } from '../../mesh/tables/sceneAndTime';
 import type { Clock } from '../../runtime/clock';
 
 const PHONE_TIME_UNCERTAINTY_MS = 1000;

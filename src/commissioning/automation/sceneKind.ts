@@ -2,8 +2,8 @@ import { compareShallow } from 'mobx';
 
 import { getModelAddress } from '../../domain/capabilities';
 import { parseSettingKey } from '../../domain/settingKeys';
-import { SceneStatus } from '../../mesh/messageParams';
 import { ModelId } from '../../mesh/models';
+import { SceneStatus } from '../../mesh/tables/sceneAndTime';
 import { LC_MODE_KEY, listSceneCapturedSettings } from '../planner/lightControl';
 import { assertSuccess } from '../sync/confirmation';
 import type { DeviceLink, SettingKind } from '../sync/settingKind';

@@ -2,8 +2,8 @@ import { listActionFields, type WeeklyAction } from '../../domain/automation/lig
 import { getModelAddress } from '../../domain/capabilities';
 import { createSettingKey, parseSettingKey } from '../../domain/settingKeys';
 import { MeshError } from '../../mesh/errors';
-import type { ScheduleEntry } from '../../mesh/messageParams';
 import { ModelId } from '../../mesh/models';
+import type { ScheduleEntry } from '../../mesh/tables/sceneAndTime';
 import { assertValue } from '../sync/confirmation';
 import type { DeviceLink, SettingKind } from '../sync/settingKind';
 import { createTimeSet, createTimeZoneSet } from './meshTime';

@@ -2,8 +2,8 @@ import { compareShallow, compareStructural } from 'mobx';
 
 import { getModelAddress } from '../../domain/capabilities';
 import { MeshError } from '../../mesh/errors';
-import type { LcProperty } from '../../mesh/messageParams';
 import { ModelId } from '../../mesh/models';
+import type { LcProperty } from '../../mesh/tables/lighting';
 import { createLcPropertyKey, LC_MODE_KEY } from '../planner/lightControl';
 import { assertSuccess } from '../sync/confirmation';
 import type { DeviceLink, Setting } from '../sync/settingKind';

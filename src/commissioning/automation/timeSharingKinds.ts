@@ -1,6 +1,6 @@
 import { getModelAddress } from '../../domain/capabilities';
-import type { TimeRole } from '../../mesh/messageParams';
 import { ModelId } from '../../mesh/models';
+import type { TimeRole } from '../../mesh/tables/sceneAndTime';
 import { assertSuccess, assertValue } from '../sync/confirmation';
 import type { DeviceLink, SettingKind } from '../sync/settingKind';
 

@@ -1,6 +1,6 @@
 import { MAX_CCT_K, MIN_CCT_K } from '../../domain/schemas';
-import type { SensorReadings } from '../../mesh/messageParams';
 import type { IncomingMessage } from '../../mesh/messages';
+import type { SensorReadings } from '../../mesh/tables/sensor';
 
 /** What a device last reported. Null means unknown. */
 export interface DeviceState {

@@ -1,5 +1,5 @@
 // The Light LC PI regulator (Mesh Model 1.1, section 6.2.6) of a calibrated light.
-import type { LcProperty } from '../../mesh/messageParams';
+import type { LcProperty } from '../../mesh/tables/lighting';
 
 /** Each calibrated group sends one report per period through every relay of the zone. */
 export const LUX_PERIOD_S = 10;

@@ -2,8 +2,8 @@ import { isDimAction } from '../../domain/bindingEdits';
 import { findModelAddress } from '../../domain/capabilities';
 import type { Device } from '../../domain/schemas';
 import { listDeviceGroups } from '../../domain/selectors';
-import type { ModelReference } from '../../mesh/messageParams';
 import { ModelId } from '../../mesh/models';
+import type { ModelReference } from '../../mesh/tables/configuration';
 import type { DevicePlan } from './DevicePlan';
 import { findLightAutomation, hasOnOffButton, type ZoneIndex } from './zoneIndex';
 

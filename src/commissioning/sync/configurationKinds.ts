@@ -1,4 +1,8 @@
-import { ConfigStatus, type ModelReference, type Publication } from '../../mesh/messageParams';
+import {
+  ConfigStatus,
+  type ModelReference,
+  type Publication,
+} from '../../mesh/tables/configuration';
 import { formatPublication, parsePublication, parseSettingKey } from '../../domain/settingKeys';
 import { assertSuccess, assertValue, SubscriptionListFullError } from './confirmation';
 import type { DeviceLink, SettingKind } from './settingKind';

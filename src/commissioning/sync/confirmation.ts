@@ -1,5 +1,5 @@
 import { MeshError } from '../../mesh/errors';
-import { ConfigStatus } from '../../mesh/messageParams';
+import { ConfigStatus } from '../../mesh/tables/configuration';
 import type { SettingValue } from '../../domain/settingKeys';
 
 /** The device has no capacity for another subscription. */

@@ -1,7 +1,8 @@
 import { findVendorModelAddress, getModelAddress } from '../../domain/capabilities';
 import type { Device } from '../../domain/schemas';
-import type { ButtonAction, LcProperty } from '../../mesh/messageParams';
 import { ModelId } from '../../mesh/models';
+import type { LcProperty } from '../../mesh/tables/lighting';
+import type { ButtonAction } from '../../mesh/tables/vendor';
 import { formatButtonAction } from '../planner/buttons';
 import { LC_MODE_KEY, OCCUPANCY_MODE_KEY, TRIM_KEY } from '../planner/lightControl';
 import { assertSuccess, assertValue } from './confirmation';

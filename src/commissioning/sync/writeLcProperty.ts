@@ -1,6 +1,6 @@
 import { getModelAddress } from '../../domain/capabilities';
-import type { LcProperty } from '../../mesh/messageParams';
 import { ModelId } from '../../mesh/models';
+import type { LcProperty } from '../../mesh/tables/lighting';
 import { createLcPropertyKey } from '../planner/lightControl';
 import { assertValue } from './confirmation';
 import type { DeviceLink } from './settingKind';

@@ -1,7 +1,7 @@
 import { hexToBytes } from '@noble/hashes/utils.js';
 
-import { ConfigStatus } from '../../../src/mesh/messageParams';
 import { ModelId } from '../../../src/mesh/models';
+import { ConfigStatus } from '../../../src/mesh/tables/configuration';
 import { FakeMeshTransport } from './FakeMeshTransport';
 import { APP_KEY, DEVICE_KEY, NET_KEY, TestBench } from './testBench';
 

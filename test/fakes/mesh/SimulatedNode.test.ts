@@ -1,6 +1,6 @@
 import { detectDeviceType } from '../../../src/domain/capabilities';
-import { ConfigStatus } from '../../../src/mesh/messageParams';
 import { ModelId } from '../../../src/mesh/models';
+import { ConfigStatus } from '../../../src/mesh/tables/configuration';
 import { SeededRandom } from '../SeededRandom';
 import { SimulatedMesh } from './SimulatedMesh';
 import { TestBench } from './testBench';

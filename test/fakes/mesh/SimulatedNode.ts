@@ -1,6 +1,6 @@
-import type { Publication } from '../../../src/mesh/messageParams';
 import type { AccessMessage } from '../../../src/mesh/messages';
 import { ModelId } from '../../../src/mesh/models';
+import type { Publication } from '../../../src/mesh/tables/configuration';
 import type { Clock } from '../../../src/runtime/clock';
 import type { Unsubscribe } from '../../../src/runtime/Emitter';
 import { AccessLayer, type NodeFault } from './AccessLayer';

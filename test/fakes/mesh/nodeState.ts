@@ -1,11 +1,7 @@
-import type {
-  ButtonAction,
-  LcProperty,
-  Publication,
-  Retransmission,
-  ScheduleEntry,
-  TimeRole,
-} from '../../../src/mesh/messageParams';
+import type { Publication, Retransmission } from '../../../src/mesh/tables/configuration';
+import type { LcProperty } from '../../../src/mesh/tables/lighting';
+import type { ScheduleEntry, TimeRole } from '../../../src/mesh/tables/sceneAndTime';
+import type { ButtonAction } from '../../../src/mesh/tables/vendor';
 import { createSteadyFade, type Fade } from './fade';
 import type { NodeSpecification } from './nodeKinds';
 

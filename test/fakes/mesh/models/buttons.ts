@@ -1,5 +1,5 @@
-import type { ButtonAction } from '../../../../src/mesh/messageParams';
 import { ModelId, VENDOR_MODEL_ID } from '../../../../src/mesh/models';
+import type { ButtonAction } from '../../../../src/mesh/tables/vendor';
 import type { SimulatedNode } from '../SimulatedNode';
 import type { ModelBehaviour } from './behaviour';
 

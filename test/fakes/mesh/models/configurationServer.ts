@@ -1,10 +1,10 @@
+import type { AccessMessage, ParamsOf } from '../../../../src/mesh/messages';
+import { ModelId } from '../../../../src/mesh/models';
 import {
   ConfigStatus,
   type ModelReference,
   type Publication,
-} from '../../../../src/mesh/messageParams';
-import type { AccessMessage, ParamsOf } from '../../../../src/mesh/messages';
-import { ModelId } from '../../../../src/mesh/models';
+} from '../../../../src/mesh/tables/configuration';
 import { createModelKey, type NodeConfig } from '../nodeState';
 import { ALL_NODES_ADDRESS } from '../packets';
 import type { SimulatedNode } from '../SimulatedNode';

@@ -1,5 +1,5 @@
-import type { LcProperty } from '../../../../src/mesh/messageParams';
 import type { AccessMessage } from '../../../../src/mesh/messages';
+import type { LcProperty } from '../../../../src/mesh/tables/lighting';
 import type { SimulatedNode } from '../SimulatedNode';
 import type { ModelBehaviour } from './behaviour';
 import {

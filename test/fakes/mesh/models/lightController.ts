@@ -1,5 +1,6 @@
 // The Light LC state machine and regulator (Mesh Model 1.1, sections 6.2.5 and 6.2.6).
-import type { LcProperty, SensorReadings } from '../../../../src/mesh/messageParams';
+import type { LcProperty } from '../../../../src/mesh/tables/lighting';
+import type { SensorReadings } from '../../../../src/mesh/tables/sensor';
 import { clamp } from '../fade';
 import type { LcState } from '../nodeState';
 import type { SimulatedNode } from '../SimulatedNode';

@@ -1,4 +1,4 @@
-import { SceneStatus } from '../../../../src/mesh/messageParams';
+import { SceneStatus } from '../../../../src/mesh/tables/sceneAndTime';
 import { TestBench } from '../testBench';
 
 const STORE = { opcode: 'SCENE_STORE', params: { sceneNumber: 1 } };

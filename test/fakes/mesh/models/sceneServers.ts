@@ -1,5 +1,5 @@
-import { SceneStatus } from '../../../../src/mesh/messageParams';
 import type { AccessMessage } from '../../../../src/mesh/messages';
+import { SceneStatus } from '../../../../src/mesh/tables/sceneAndTime';
 import type { StoredScene } from '../nodeState';
 import type { SimulatedNode } from '../SimulatedNode';
 import type { ModelBehaviour } from './behaviour';

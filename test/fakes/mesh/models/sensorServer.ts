@@ -1,6 +1,6 @@
-import type { SensorProperty, SensorReadings } from '../../../../src/mesh/messageParams';
 import type { AccessMessage } from '../../../../src/mesh/messages';
 import { ModelId } from '../../../../src/mesh/models';
+import type { SensorProperty, SensorReadings } from '../../../../src/mesh/tables/sensor';
 import { listSensorKinds } from '../nodeKinds';
 import type { SimulatedNode } from '../SimulatedNode';
 import type { ModelBehaviour } from './behaviour';

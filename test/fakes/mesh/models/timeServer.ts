@@ -1,5 +1,5 @@
-import type { MeshTime } from '../../../../src/mesh/messageParams';
 import type { AccessMessage } from '../../../../src/mesh/messages';
+import type { MeshTime } from '../../../../src/mesh/tables/sceneAndTime';
 import type { SimulatedNode } from '../SimulatedNode';
 import type { ModelBehaviour } from './behaviour';
 import { startScheduleTimer } from './schedulerServers';
