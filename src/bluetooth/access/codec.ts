@@ -1,6 +1,8 @@
 import type { AccessOpcode, ParamsOf } from '../../mesh/messages';
+import type { Remaining } from '../../mesh/messageTable';
 import type { FieldReader } from './FieldReader';
 import type { FieldWriter } from './FieldWriter';
+import { readTransitionTime, writeTransitionTime } from './units';
 
 /** The layout of a message's parameters, without the TID and transition that may follow them. */
 export interface Layout<Params> {
@@ -38,5 +40,58 @@ export function createUintLayout<Name extends string>(
   return {
     write: (writer, params) => writer.writeUint(name, bitCount, params[name]),
     read: (reader) => ({ [name]: reader.readUint(bitCount) }) as Record<Name, number>,
+  };
+}
+
+export const statusCodeLayout = createUintLayout('status', 8);
+
+/** A layout that is unsigned integers up to the end of the message, as the parameter `name`. */
+export function createListLayout<Name extends string>(
+  name: Name,
+  bitCount: number,
+): Layout<Record<Name, number[]>> {
+  return {
+    write: (writer, params) => writer.writeList(name, bitCount, params[name]),
+    read: (reader) =>
+      ({ [name]: reader.readRemaining(() => reader.readUint(bitCount)) }) as Record<Name, number[]>,
+  };
+}
+
+/** The layout whose fields are those of `layouts`, in that order. */
+export function joinLayouts<First, Second, Third = unknown>(
+  ...layouts: [Layout<First>, Layout<Second>, ...Layout<Third>[]]
+): Layout<NoInfer<First & Second & Third>> {
+  return {
+    write: (writer, params) => layouts.forEach((layout) => layout.write(writer, params)),
+    read: (reader, isVendorModel) => {
+      const parts = layouts.map((layout) => layout.read(reader, isVendorModel));
+      return parts.includes(null) ? null : Object.assign({}, ...parts);
+    },
+  };
+}
+
+/** The status of one state: `name`, followed during a transition by `targetName` and `remainingMs`. */
+export function createStateLayout<Name extends string, TargetName extends string, Value>(
+  name: Name,
+  targetName: TargetName,
+  writeValue: (writer: FieldWriter, value: Value) => void,
+  readValue: (reader: FieldReader) => Value,
+): Layout<Record<Name, Value> & Partial<Record<TargetName, Value>> & Remaining> {
+  return {
+    write: (writer, params) => {
+      const target: Value | undefined = params[targetName];
+      writeValue(writer, params[name]);
+      if (target === undefined) return;
+      writeValue(writer, target);
+      writeTransitionTime(writer, params.remainingMs ?? null);
+    },
+    read: (reader) =>
+      ({
+        [name]: readValue(reader),
+        ...(reader.remainingByteCount > 0 && {
+          [targetName]: readValue(reader),
+          remainingMs: readTransitionTime(reader),
+        }),
+      }) as Record<Name | TargetName, Value>,
   };
 }

@@ -1,22 +1,25 @@
 import type { Retransmission } from '../../mesh/tables/configuration';
+import type { Layout } from './codec';
 import type { FieldReader } from './FieldReader';
 import type { FieldWriter } from './FieldWriter';
 
 /** Key indexes have 12 bits: two share three bytes, and an odd one is padded to two bytes. */
-export function writeKeyIndexList(writer: FieldWriter, keyIndexes: number[]): void {
-  writer.writeList('keyIndex', 12, keyIndexes);
-  if (keyIndexes.length % 2 === 1) writer.writeZeros(4);
-}
-
-export function readKeyIndexList(reader: FieldReader): number[] {
-  const keyIndexes: number[] = [];
-  while (reader.remainingByteCount >= 3) keyIndexes.push(...reader.readList(2, 12));
-  if (reader.remainingByteCount > 0) keyIndexes.push(readKeyIndex(reader));
-  return keyIndexes;
-}
+export const appKeyIndexesLayout: Layout<{ appKeyIndexes: number[] }> = {
+  write: (writer, { appKeyIndexes }) => {
+    writer.writeList('keyIndex', 12, appKeyIndexes);
+    if (appKeyIndexes.length % 2 === 1) writer.writeZeros(4);
+  },
+  read: (reader) => {
+    const appKeyIndexes: number[] = [];
+    while (reader.remainingByteCount >= 3) appKeyIndexes.push(...reader.readList(2, 12));
+    if (reader.remainingByteCount > 0) appKeyIndexes.push(readKeyIndex(reader));
+    return { appKeyIndexes };
+  },
+};
 
 export function writeKeyIndex(writer: FieldWriter, keyIndex: number): void {
-  writeKeyIndexList(writer, [keyIndex]);
+  writer.writeUint('keyIndex', 12, keyIndex);
+  writer.writeZeros(4);
 }
 
 export function readKeyIndex(reader: FieldReader): number {

@@ -5,16 +5,18 @@ import type {
   LEVEL_MESSAGES,
   ON_OFF_MESSAGES,
 } from '../../mesh/tables/generic';
-import { type Codecs, createUintLayout, emptyLayout, type Layout } from './codec';
+import {
+  type Codecs,
+  createListLayout,
+  createStateLayout,
+  createUintLayout,
+  emptyLayout,
+  joinLayouts,
+  type Layout,
+} from './codec';
 import { type FieldReader, MalformedAccessPduError } from './FieldReader';
 import type { FieldWriter } from './FieldWriter';
-import {
-  convertLevelToLightness,
-  convertLightnessToLevel,
-  LIGHTNESS_PER_LEVEL,
-  readTransitionTime,
-  writeTransitionTime,
-} from './units';
+import { convertLevelToLightness, convertLightnessToLevel, LIGHTNESS_PER_LEVEL } from './units';
 
 /** Generic Level is Light Lightness Actual minus this offset (Mesh Model 1.1, section 6.1.2.2.2). */
 const GENERIC_LEVEL_OFFSET = 0x8000;
@@ -28,34 +30,18 @@ export const onOffLayout: Layout<{ isOn: boolean }> = {
   read: (reader) => ({ isOn: reader.readBoolean('isOn') }),
 };
 
-export const onOffStatusLayout: Layout<ParamsOf<'ON_OFF_STATUS'>> = {
-  write: (writer, { isOn, targetIsOn, remainingMs = null }) => {
-    writer.writeFlag(8, isOn);
-    if (targetIsOn === undefined) return;
-    writer.writeFlag(8, targetIsOn);
-    writeTransitionTime(writer, remainingMs);
-  },
-  read: (reader) => ({
-    isOn: reader.readBoolean('isOn'),
-    ...(reader.remainingByteCount > 0 && {
-      targetIsOn: reader.readBoolean('targetIsOn'),
-      remainingMs: readTransitionTime(reader),
-    }),
-  }),
-};
+export const onOffStatusLayout = createStateLayout(
+  'isOn',
+  'targetIsOn',
+  (writer, isOn: boolean) => writer.writeFlag(8, isOn),
+  (reader) => reader.readBoolean('isOn'),
+);
 
-const healthFaultsLayout: Layout<ParamsOf<'HEALTH_FAULT_STATUS'>> = {
-  write: (writer, { testId, companyId, faults }) => {
-    writer.writeUint('testId', 8, testId);
-    writer.writeUint('companyId', 16, companyId);
-    writer.writeList('faults', 8, faults);
-  },
-  read: (reader) => ({
-    testId: reader.readUint(8),
-    companyId: reader.readUint(16),
-    faults: reader.readRemaining(() => reader.readUint(8)),
-  }),
-};
+const healthFaultsLayout = joinLayouts(
+  createUintLayout('testId', 8),
+  createUintLayout('companyId', 16),
+  createListLayout('faults', 8),
+);
 
 function createDeltaLayout(bitCount: number): Layout<{ deltaLevel: number }> {
   return {
@@ -128,19 +114,7 @@ export const genericCodecs: Codecs<
   LEVEL_MOVE_SET: { code: 0x820b, unacknowledgedCode: 0x820c, ...createDeltaLayout(16) },
   LEVEL_STATUS: {
     code: 0x8208,
-    write: (writer, { level, targetLevel, remainingMs = null }) => {
-      writeGenericLevel(writer, level);
-      if (targetLevel === undefined) return;
-      writeGenericLevel(writer, targetLevel);
-      writeTransitionTime(writer, remainingMs);
-    },
-    read: (reader) => ({
-      level: readGenericLevel(reader),
-      ...(reader.remainingByteCount > 0 && {
-        targetLevel: readGenericLevel(reader),
-        remainingMs: readTransitionTime(reader),
-      }),
-    }),
+    ...createStateLayout('level', 'targetLevel', writeGenericLevel, readGenericLevel),
   },
   BATTERY_GET: { code: 0x8223, ...emptyLayout },
   BATTERY_STATUS: { code: 0x8224, ...batteryStatusLayout },

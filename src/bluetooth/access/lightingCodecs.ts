@@ -5,7 +5,15 @@ import type {
   LcProperty,
   LIGHTNESS_MESSAGES,
 } from '../../mesh/tables/lighting';
-import { type Codecs, emptyLayout, enabledLayout, type Layout } from './codec';
+import {
+  type Codecs,
+  createStateLayout,
+  emptyLayout,
+  enabledLayout,
+  joinLayouts,
+  type Layout,
+  statusCodeLayout,
+} from './codec';
 import { type FieldReader, findNameByCode, MalformedAccessPduError } from './FieldReader';
 import { assertInRange, type FieldWriter } from './FieldWriter';
 import { onOffLayout, onOffStatusLayout } from './genericCodecs';
@@ -63,26 +71,25 @@ function readCctWithDeltaUv(reader: FieldReader): number {
   return cctK;
 }
 
-type LevelRange = ParamsOf<'LIGHT_LIGHTNESS_RANGE_SET'>;
-
-function writeRange(writer: FieldWriter, { minLevel, maxLevel }: LevelRange): void {
-  assertInRange('maxLevel', maxLevel, minLevel, 100);
-  // A range limit of 0 is prohibited.
-  writer.writeUint('minLevel', 16, Math.max(1, convertLevelToLightness(minLevel)));
-  writer.writeUint('maxLevel', 16, Math.max(1, convertLevelToLightness(maxLevel)));
-}
-
-function readRange(reader: FieldReader): LevelRange {
-  const minimum = reader.readUint(16);
-  const maximum = reader.readUint(16);
-  if (minimum > maximum) {
-    throw new MalformedAccessPduError(`Range minimum ${minimum} is above maximum ${maximum}`);
-  }
-  return {
-    minLevel: Math.round(minimum / LIGHTNESS_PER_LEVEL),
-    maxLevel: Math.round(maximum / LIGHTNESS_PER_LEVEL),
-  };
-}
+const rangeLayout: Layout<ParamsOf<'LIGHT_LIGHTNESS_RANGE_SET'>> = {
+  write: (writer, { minLevel, maxLevel }) => {
+    assertInRange('maxLevel', maxLevel, minLevel, 100);
+    // A range limit of 0 is prohibited.
+    writer.writeUint('minLevel', 16, Math.max(1, convertLevelToLightness(minLevel)));
+    writer.writeUint('maxLevel', 16, Math.max(1, convertLevelToLightness(maxLevel)));
+  },
+  read: (reader) => {
+    const minimum = reader.readUint(16);
+    const maximum = reader.readUint(16);
+    if (minimum > maximum) {
+      throw new MalformedAccessPduError(`Range minimum ${minimum} is above maximum ${maximum}`);
+    }
+    return {
+      minLevel: Math.round(minimum / LIGHTNESS_PER_LEVEL),
+      maxLevel: Math.round(maximum / LIGHTNESS_PER_LEVEL),
+    };
+  },
+};
 
 function readLcProperty(reader: FieldReader): LcProperty | undefined {
   return findNameByCode(LC_PROPERTY_IDS, reader.readUint(16));
@@ -132,35 +139,11 @@ export const lightingCodecs: Codecs<
   },
   LIGHT_LIGHTNESS_STATUS: {
     code: 0x824e,
-    write: (writer, { level, targetLevel, remainingMs = null }) => {
-      writeLevel(writer, level);
-      if (targetLevel === undefined) return;
-      writeLevel(writer, targetLevel);
-      writeTransitionTime(writer, remainingMs);
-    },
-    read: (reader) => ({
-      level: readLevel(reader),
-      ...(reader.remainingByteCount > 0 && {
-        targetLevel: readLevel(reader),
-        remainingMs: readTransitionTime(reader),
-      }),
-    }),
+    ...createStateLayout('level', 'targetLevel', writeLevel, readLevel),
   },
   LIGHT_LIGHTNESS_RANGE_GET: { code: 0x8257, ...emptyLayout },
-  LIGHT_LIGHTNESS_RANGE_SET: {
-    code: 0x825b,
-    unacknowledgedCode: 0x825c,
-    write: writeRange,
-    read: readRange,
-  },
-  LIGHT_LIGHTNESS_RANGE_STATUS: {
-    code: 0x8258,
-    write: (writer, params) => {
-      writer.writeUint('status', 8, params.status);
-      writeRange(writer, params);
-    },
-    read: (reader) => ({ status: reader.readUint(8), ...readRange(reader) }),
-  },
+  LIGHT_LIGHTNESS_RANGE_SET: { code: 0x825b, unacknowledgedCode: 0x825c, ...rangeLayout },
+  LIGHT_LIGHTNESS_RANGE_STATUS: { code: 0x8258, ...joinLayouts(statusCodeLayout, rangeLayout) },
   LIGHT_CTL_GET: { code: 0x825d, ...emptyLayout },
   LIGHT_CTL_SET: {
     code: 0x825e,
@@ -199,19 +182,7 @@ export const lightingCodecs: Codecs<
   },
   LIGHT_CTL_TEMPERATURE_STATUS: {
     code: 0x8266,
-    write: (writer, { cctK, targetCctK, remainingMs = null }) => {
-      writeCctWithDeltaUv(writer, cctK);
-      if (targetCctK === undefined) return;
-      writeCctWithDeltaUv(writer, targetCctK);
-      writeTransitionTime(writer, remainingMs);
-    },
-    read: (reader) => ({
-      cctK: readCctWithDeltaUv(reader),
-      ...(reader.remainingByteCount > 0 && {
-        targetCctK: readCctWithDeltaUv(reader),
-        remainingMs: readTransitionTime(reader),
-      }),
-    }),
+    ...createStateLayout('cctK', 'targetCctK', writeCctWithDeltaUv, readCctWithDeltaUv),
   },
   LIGHT_LC_MODE_GET: { code: 0x8291, ...emptyLayout },
   LIGHT_LC_MODE_SET: { code: 0x8292, unacknowledgedCode: 0x8293, ...enabledLayout },

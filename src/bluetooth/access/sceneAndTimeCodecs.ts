@@ -8,7 +8,16 @@ import {
   type TIME_MESSAGES,
   type TimeRole,
 } from '../../mesh/tables/sceneAndTime';
-import { type Codecs, emptyLayout, type Layout } from './codec';
+import {
+  type Codecs,
+  createListLayout,
+  createStateLayout,
+  createUintLayout,
+  emptyLayout,
+  joinLayouts,
+  type Layout,
+  statusCodeLayout,
+} from './codec';
 import type { FieldReader } from './FieldReader';
 import { assertInRange, type FieldWriter } from './FieldWriter';
 import { readTransitionTime, writeTransitionTime } from './units';
@@ -34,6 +43,13 @@ const sceneNumberLayout: Layout<{ sceneNumber: number }> = {
   },
   read: (reader) => ({ sceneNumber: reader.readInRange('sceneNumber', 16, 1, 0xffff) }),
 };
+
+const currentSceneLayout = createStateLayout(
+  'currentScene',
+  'targetScene',
+  (writer, sceneNumber: number) => writer.writeUint('sceneNumber', 16, sceneNumber),
+  (reader) => reader.readUint(16),
+);
 
 const scheduleEntryLayout: Layout<ScheduleEntry> = {
   write: (writer, entry) => {
@@ -129,39 +145,17 @@ export const sceneAndTimeCodecs: Codecs<
 > = {
   SCENE_GET: { code: 0x8241, ...emptyLayout },
   SCENE_RECALL: { code: 0x8242, unacknowledgedCode: 0x8243, ...sceneNumberLayout },
-  SCENE_STATUS: {
-    code: 0x5e,
-    write: (writer, { status, currentScene, targetScene, remainingMs = null }) => {
-      writer.writeUint('status', 8, status);
-      writer.writeUint('currentScene', 16, currentScene);
-      if (targetScene === undefined) return;
-      writer.writeUint('targetScene', 16, targetScene);
-      writeTransitionTime(writer, remainingMs);
-    },
-    read: (reader) => ({
-      status: reader.readUint(8),
-      currentScene: reader.readUint(16),
-      ...(reader.remainingByteCount > 0 && {
-        targetScene: reader.readUint(16),
-        remainingMs: readTransitionTime(reader),
-      }),
-    }),
-  },
+  SCENE_STATUS: { code: 0x5e, ...joinLayouts(statusCodeLayout, currentSceneLayout) },
   SCENE_STORE: { code: 0x8246, unacknowledgedCode: 0x8247, ...sceneNumberLayout },
   SCENE_DELETE: { code: 0x829e, unacknowledgedCode: 0x829f, ...sceneNumberLayout },
   SCENE_REGISTER_GET: { code: 0x8244, ...emptyLayout },
   SCENE_REGISTER_STATUS: {
     code: 0x8245,
-    write: (writer, { status, currentScene, sceneNumbers }) => {
-      writer.writeUint('status', 8, status);
-      writer.writeUint('currentScene', 16, currentScene);
-      writer.writeList('sceneNumbers', 16, sceneNumbers);
-    },
-    read: (reader) => ({
-      status: reader.readUint(8),
-      currentScene: reader.readUint(16),
-      sceneNumbers: reader.readRemaining(() => reader.readUint(16)),
-    }),
+    ...joinLayouts(
+      statusCodeLayout,
+      createUintLayout('currentScene', 16),
+      createListLayout('sceneNumbers', 16),
+    ),
   },
   SCHEDULER_GET: { code: 0x8249, ...emptyLayout },
   SCHEDULER_STATUS: {
