@@ -1,9 +1,10 @@
 import type { ParamsOf } from '../../mesh/messages';
-import type {
-  CTL_MESSAGES,
-  LC_MESSAGES,
-  LcProperty,
-  LIGHTNESS_MESSAGES,
+import {
+  type CTL_MESSAGES,
+  type LC_MESSAGES,
+  LC_PROPERTY_IDS,
+  type LcProperty,
+  type LIGHTNESS_MESSAGES,
 } from '../../mesh/tables/lighting';
 import {
   type Codecs,
@@ -29,27 +30,6 @@ import {
 const MIN_CCT_K = 800;
 const MAX_CCT_K = 20_000;
 const DELTA_UV_BIT_COUNT = 16;
-
-/** Bluetooth Assigned Numbers, section 3.9 (device properties). */
-const LC_PROPERTY_IDS: Record<LcProperty, number> = {
-  runLux: 0x2b,
-  prolongLux: 0x2c,
-  standbyLux: 0x2d,
-  runLevel: 0x2e,
-  prolongLevel: 0x2f,
-  standbyLevel: 0x30,
-  regulatorKid: 0x32,
-  regulatorKiu: 0x33,
-  regulatorKpd: 0x34,
-  regulatorKpu: 0x35,
-  fadeProlongMs: 0x36,
-  fadeOnMs: 0x37,
-  fadeStandbyAutoMs: 0x38,
-  fadeStandbyManualMs: 0x39,
-  occupancyDelayMs: 0x3a,
-  prolongTimeMs: 0x3b,
-  runTimeMs: 0x3c,
-};
 
 function writeCct(writer: FieldWriter, cctK: number): void {
   assertInRange('cctK', cctK, MIN_CCT_K, MAX_CCT_K);

@@ -43,25 +43,29 @@ export const CTL_MESSAGES = defineMessages('application', {
   LIGHT_CTL_TEMPERATURE_STATUS: { params: {} as { cctK: number; targetCctK?: number } & Remaining },
 });
 
+/** Bluetooth Assigned Numbers, section 3.9 (device properties). */
+export const LC_PROPERTY_IDS = {
+  runLux: 0x2b,
+  prolongLux: 0x2c,
+  standbyLux: 0x2d,
+  runLevel: 0x2e,
+  prolongLevel: 0x2f,
+  standbyLevel: 0x30,
+  regulatorKid: 0x32,
+  regulatorKiu: 0x33,
+  regulatorKpd: 0x34,
+  regulatorKpu: 0x35,
+  fadeProlongMs: 0x36,
+  fadeOnMs: 0x37,
+  fadeStandbyAutoMs: 0x38,
+  fadeStandbyManualMs: 0x39,
+  occupancyDelayMs: 0x3a,
+  prolongTimeMs: 0x3b,
+  runTimeMs: 0x3c,
+};
+
 /** The suffix is the unit of the value: `Level` 0..100, `Lux`, or `Ms`. The rest are coefficients. */
-export type LcProperty =
-  | 'runLevel'
-  | 'prolongLevel'
-  | 'standbyLevel'
-  | 'runLux'
-  | 'prolongLux'
-  | 'standbyLux'
-  | 'regulatorKiu'
-  | 'regulatorKid'
-  | 'regulatorKpu'
-  | 'regulatorKpd'
-  | 'runTimeMs'
-  | 'prolongTimeMs'
-  | 'occupancyDelayMs'
-  | 'fadeOnMs'
-  | 'fadeProlongMs'
-  | 'fadeStandbyAutoMs'
-  | 'fadeStandbyManualMs';
+export type LcProperty = keyof typeof LC_PROPERTY_IDS;
 
 export const LC_MESSAGES = defineMessages('application', {
   LIGHT_LC_MODE_GET: { status: 'LIGHT_LC_MODE_STATUS' },
