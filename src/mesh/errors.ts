@@ -34,3 +34,7 @@ export class MeshError extends Error {
 export function hasMeshErrorCode(error: unknown, ...codes: MeshErrorCode[]): boolean {
   return error instanceof MeshError && codes.includes(error.code);
 }
+
+export function createCancelledError(): MeshError {
+  return new MeshError('cancelled', 'The operation was cancelled');
+}

@@ -1,8 +1,7 @@
-import { MeshError, type MeshErrorCode } from '../../mesh/errors';
+import { createCancelledError, MeshError, type MeshErrorCode } from '../../mesh/errors';
 import { Emitter, type Unsubscribe } from '../../runtime/Emitter';
 import { type BleCentral, BleError, type BleErrorCode, type MeshService } from '../BleCentral';
 import type { StackServices } from '../stackServices';
-import { createCancelledError } from '../waitForResult';
 import { GattBearer } from './GattBearer';
 
 const MAX_OPEN_CONNECTIONS = 3;

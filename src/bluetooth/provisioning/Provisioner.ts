@@ -1,13 +1,13 @@
-import { hasMeshErrorCode, MeshError } from '../../mesh/errors';
+import { createCancelledError, hasMeshErrorCode, MeshError } from '../../mesh/errors';
 import type { MeshNode } from '../../mesh/transport';
 import { type CancelTimer, waitFor } from '../../runtime/clock';
+import { waitForResult } from '../../runtime/waitForResult';
 import { PduError } from '../bytes';
 import { createKeyPair, type KeyPair } from '../crypto/p256';
 import type { Connector } from '../gatt/Connector';
 import type { Scanner } from '../gatt/Scanner';
 import { decodeProvisioningServiceData } from '../proxy/serviceData';
 import type { StackServices } from '../stackServices';
-import { waitForResult } from '../waitForResult';
 import { ProvisioningLink } from './ProvisioningLink';
 import { type Invitation, type ProvisioningTarget, runProvisioning } from './runProvisioning';
 
@@ -182,25 +182,21 @@ export class Provisioner {
   }
 
   /** A new advertisement shows that the device accepts a connection now, and under which identifier. */
-  private findPeripheral(uuid: string, signal: AbortSignal): Promise<string> {
+  private async findPeripheral(uuid: string, signal: AbortSignal): Promise<string> {
     const { clock, dropLog } = this.services;
-    return waitForResult(clock, {
-      signal,
-      timeoutMs: this.scanner.getStartDelayMs() + ADVERTISEMENT_TIMEOUT_MS,
-      createTimeoutError: () =>
-        new MeshError(
-          'deviceNotFound',
-          `uuid=${uuid} did not advertise within ${ADVERTISEMENT_TIMEOUT_MS} ms`,
-        ),
-      subscribe: (resolve) =>
-        this.scanner.subscribe(({ service, serviceData, peripheralId }) => {
-          if (service !== 'provisioning') return;
-          const advertisedUuid = dropLog.tryDecode('advertising', () =>
-            decodeProvisioningServiceData(serviceData),
-          );
-          if (advertisedUuid === uuid) resolve(peripheralId);
-        }),
-    });
+    const timeoutMs = this.scanner.getStartDelayMs() + ADVERTISEMENT_TIMEOUT_MS;
+    const result = await waitForResult<string>(clock, { timeoutMs, signal }, (resolve) =>
+      this.scanner.subscribe(({ service, serviceData, peripheralId }) => {
+        if (service !== 'provisioning') return;
+        const advertisedUuid = dropLog.tryDecode('advertising', () =>
+          decodeProvisioningServiceData(serviceData),
+        );
+        if (advertisedUuid === uuid) resolve(peripheralId);
+      }),
+    );
+    if (result !== null) return result;
+    if (signal.aborted) throw createCancelledError();
+    throw new MeshError('deviceNotFound', `uuid=${uuid} did not advertise within ${timeoutMs} ms`);
   }
 
   /** A key pair is used for one device only. */

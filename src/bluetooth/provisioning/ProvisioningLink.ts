@@ -1,10 +1,10 @@
 import { MeshError } from '../../mesh/errors';
 import type { Clock } from '../../runtime/clock';
 import { Emitter } from '../../runtime/Emitter';
+import { waitForResult } from '../../runtime/waitForResult';
 import { readUint } from '../bytes';
 import type { GattBearer } from '../gatt/GattBearer';
 import { ProxyMessageType } from '../proxy/proxyPdu';
-import { waitForResult } from '../waitForResult';
 import {
   decodeProvisioningPdu,
   encodeProvisioningPdu,
@@ -42,21 +42,18 @@ export class ProvisioningLink {
     const createDisconnectedError = (): MeshError =>
       new MeshError('disconnected', `The connection ended before Provisioning ${replyType}`);
     if (!this.bearer.isOpen()) throw createDisconnectedError();
-    const pendingReply = waitForResult<Uint8Array>(this.clock, {
-      timeoutMs,
-      createTimeoutError: () =>
-        new MeshError('timeout', `No Provisioning ${replyType} within ${timeoutMs} ms`),
-      subscribe: (resolve, reject) => {
-        const subscriptions = [
-          this.pdus.subscribe(resolve),
-          this.bearer.onClose(() => reject(createDisconnectedError())),
-        ];
-        return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-      },
+    const pendingPdu = waitForResult<Uint8Array>(this.clock, { timeoutMs }, (resolve, reject) => {
+      const subscriptions = [
+        this.pdus.subscribe(resolve),
+        this.bearer.onClose(() => reject(createDisconnectedError())),
+      ];
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
     });
     this.send(type, parameters);
 
-    const reply = decodeProvisioningPdu(await pendingReply);
+    const pdu = await pendingPdu;
+    if (!pdu) throw new MeshError('timeout', `No Provisioning ${replyType} within ${timeoutMs} ms`);
+    const reply = decodeProvisioningPdu(pdu);
     if (reply.type === replyType) return reply.parameters;
     const received =
       reply.type === 'failed' ? `errorCode=${readUint(reply.parameters, 0, 1)}` : reply.type;

@@ -1,9 +1,9 @@
 import { MeshError } from '../../mesh/errors';
 import type { ConnectionState } from '../../mesh/transport';
 import { Emitter, type Unsubscribe } from '../../runtime/Emitter';
+import { waitForResult } from '../../runtime/waitForResult';
 import type { Connector } from '../gatt/Connector';
 import type { GattBearer } from '../gatt/GattBearer';
-import { waitForResult } from '../waitForResult';
 import type { ProxyAdvertisement, ProxyFinder } from './ProxyFinder';
 import { type LinkContext, ProxyLink } from './ProxyLink';
 import { ProxySelector } from './ProxySelector';
@@ -95,20 +95,18 @@ export class ProxyPool {
   }
 
   async waitUntilConnected(timeoutMs: number): Promise<void> {
-    const createStoppedError = (): MeshError =>
-      new MeshError('disconnected', 'The transport is not searching for a proxy');
-    if (this.state === 'connected') return;
-    if (this.state === 'disconnected') throw createStoppedError();
-    await waitForResult<void>(this.context.services.clock, {
-      timeoutMs,
-      createTimeoutError: () =>
-        this.lastConnectError ??
-        new MeshError('deviceNotFound', `No proxy advertised within ${timeoutMs} ms`),
-      subscribe: (resolve, reject) =>
-        this.onStateChange((state) =>
-          state === 'connected' ? resolve() : reject(createStoppedError()),
-        ),
-    });
+    let state: ConnectionState | null = this.state;
+    if (state === 'connecting') {
+      state = await waitForResult(this.context.services.clock, { timeoutMs }, (resolve) =>
+        this.onStateChange(resolve),
+      );
+    }
+    if (state === 'connected') return;
+    if (state === 'disconnected')
+      throw new MeshError('disconnected', 'The proxy search has stopped');
+    throw (
+      this.lastConnectError ?? new MeshError('deviceNotFound', `No proxy within ${timeoutMs} ms`)
+    );
   }
 
   /** Brings the links, the search and the state in line with the requests. */

@@ -1,4 +1,4 @@
-import { hasMeshErrorCode, type MeshError } from '../../mesh/errors';
+import { createCancelledError, hasMeshErrorCode, type MeshError } from '../../mesh/errors';
 import {
   type AccessRequest,
   getDefinition,
@@ -8,7 +8,6 @@ import {
 import { isReplyTo } from '../../mesh/replyMatching';
 import { DEFAULT_REQUEST_TIMEOUT_MS, type RequestOptions } from '../../mesh/transport';
 import type { OutgoingAccessMessage } from '../transport/OutgoingAccessMessage';
-import { createCancelledError } from '../waitForResult';
 import { PendingRequest, type RequestContext } from './PendingRequest';
 
 const PRIORITY_RANKS = { live: 0, normal: 1, background: 2 } as const;

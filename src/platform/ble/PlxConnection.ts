@@ -5,6 +5,7 @@ import { type BleConnection, BleError, type ConnectOptions } from '../../bluetoo
 import type { Clock } from '../../runtime/clock';
 import { Emitter } from '../../runtime/Emitter';
 import type { Logger } from '../../runtime/logger';
+import { waitForResult } from '../../runtime/waitForResult';
 import { GATT_UUIDS, type GattUuids, type PlxManager } from './plxManager';
 
 const DEFAULT_MTU = 23;
@@ -67,7 +68,6 @@ export class PlxConnection implements BleConnection {
           this.uuids.dataIn,
           fromByteArray(value),
         ),
-        OPERATION_TIMEOUT_MS,
       );
     } catch (error) {
       this.handleLinkLoss();
@@ -114,7 +114,6 @@ export class PlxConnection implements BleConnection {
 
     const device = await this.awaitOperation(
       manager.discoverAllServicesAndCharacteristicsForDevice(this.peripheralId),
-      OPERATION_TIMEOUT_MS,
     );
     if (!device.serviceUUIDs?.includes(this.uuids.service)) {
       throw new BleError('serviceNotFound', `the GATT table lacks service ${this.uuids.service}`);
@@ -145,8 +144,7 @@ export class PlxConnection implements BleConnection {
     this.ended.emit();
     for (const subscription of this.subscriptions) subscription.remove();
     try {
-      const cancellation = manager.cancelDeviceConnection(this.peripheralId);
-      await this.awaitOperation(cancellation, OPERATION_TIMEOUT_MS);
+      await this.awaitOperation(manager.cancelDeviceConnection(this.peripheralId));
     } catch (error) {
       // ble-plx rejects when the peripheral has disconnected first.
       logger.info('Connection was not cancelled', { error: String(error) });
@@ -154,16 +152,16 @@ export class PlxConnection implements BleConnection {
   }
 
   /** Settles with `operation`, or rejects after `timeoutMs` or when the connection ends. */
-  private awaitOperation<Result>(operation: Promise<Result>, timeoutMs: number): Promise<Result> {
-    let release: (() => void)[] = [];
-    return new Promise<Result>((resolve, reject) => {
-      release = [
-        this.dependencies.clock.startTimer(timeoutMs, () =>
-          reject(new Error(`no result within ${timeoutMs} ms`)),
-        ),
-        this.ended.subscribe(() => reject(new Error('the connection ended'))),
-      ];
+  private async awaitOperation<Result>(
+    operation: Promise<Result>,
+    timeoutMs = OPERATION_TIMEOUT_MS,
+  ): Promise<Result> {
+    const { clock } = this.dependencies;
+    const result = await waitForResult<Result>(clock, { timeoutMs }, (resolve, reject) => {
       operation.then(resolve, reject);
-    }).finally(() => release.forEach((unsubscribe) => unsubscribe()));
+      return this.ended.subscribe(() => reject(new Error('the connection ended')));
+    });
+    if (result === null) throw new Error(`no result within ${timeoutMs} ms`);
+    return result;
   }
 }
