@@ -7,6 +7,10 @@ import { PduError } from '../bytes';
 const UNCOMPRESSED_POINT_PREFIX = Uint8Array.of(0x04);
 const PRIVATE_KEY_SEED_LENGTH = 48;
 
+// By default, noble's first key pair builds a table of 2,080 points, which blocks Hermes for about
+// 500 ms. A window size of 1 uses no table, so each key pair costs as much as one ECDH secret.
+p256.Point.BASE.precompute(1);
+
 export interface KeyPair {
   privateKey: Uint8Array;
   /** X followed by Y, 64 octets. */
