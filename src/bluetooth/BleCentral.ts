@@ -82,6 +82,9 @@ export interface BleCentral {
   requestAccess(): Promise<BluetoothState>;
   /** Scans for both mesh services and reports every advertisement. At most one scan runs at a time. */
   startScan(listener: ScanListener): Unsubscribe;
-  /** Connects, discovers `service` and subscribes to Data Out. A failure leaves no connection open. */
+  /**
+   * Connects, discovers `service` and subscribes to Data Out, so that the node has the subscription
+   * before the first `write`. A failure leaves no connection open.
+   */
   connect(peripheralId: string, options: ConnectOptions): Promise<BleConnection>;
 }

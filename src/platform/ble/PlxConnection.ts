@@ -1,8 +1,9 @@
 import { fromByteArray, toByteArray } from 'base64-js';
+import { Platform } from 'react-native';
 import { ConnectionPriority, type Subscription } from 'react-native-ble-plx';
 
 import { type BleConnection, BleError, type ConnectOptions } from '../../bluetooth/BleCentral';
-import type { Clock } from '../../runtime/clock';
+import { type Clock, waitFor } from '../../runtime/clock';
 import { Emitter } from '../../runtime/Emitter';
 import type { Logger } from '../../runtime/logger';
 import { waitForResult } from '../../runtime/waitForResult';
@@ -14,6 +15,7 @@ const ATT_HEADER_LENGTH = 3;
 const GATT_REFRESH_DURATION_MS = 1000;
 /** ble-plx sets no timeout on discovery, writes or disconnection, and iOS can stall in each. */
 const OPERATION_TIMEOUT_MS = 5000;
+const SUBSCRIPTION_POLL_INTERVAL_MS = 15;
 
 interface Dependencies {
   manager: PlxManager;
@@ -48,6 +50,8 @@ export class PlxConnection implements BleConnection {
     try {
       await this.connectAndDiscover();
       this.subscribeToDataOut();
+      // Zephyr drops a write that precedes the subscription. Only Android queues the two in order.
+      if (Platform.OS === 'ios') await this.awaitOperation(this.waitUntilSubscribed());
       this.isOpen = true;
     } catch (error) {
       await this.disconnect();
@@ -137,6 +141,18 @@ export class PlxConnection implements BleConnection {
       },
     );
     this.subscriptions.push(subscription);
+  }
+
+  /** ble-plx has no event for the node's confirmation. Reading `isNotifying` sends no packet. */
+  private async waitUntilSubscribed(): Promise<void> {
+    const { manager, clock } = this.dependencies;
+    const { service, dataOut } = this.uuids;
+    while (this.disconnection === null) {
+      const characteristics = await manager.characteristicsForDevice(this.peripheralId, service);
+      if (characteristics.some(({ uuid, isNotifying }) => uuid === dataOut && isNotifying)) return;
+      await waitFor(clock, SUBSCRIPTION_POLL_INTERVAL_MS);
+    }
+    throw new Error('the connection ended');
   }
 
   private async cancelConnection(): Promise<void> {

@@ -11,6 +11,7 @@ export type PlxManager = Pick<
   | 'connectToDevice'
   | 'requestConnectionPriorityForDevice'
   | 'discoverAllServicesAndCharacteristicsForDevice'
+  | 'characteristicsForDevice'
   | 'monitorCharacteristicForDevice'
   | 'writeCharacteristicWithoutResponseForDevice'
   | 'onDeviceDisconnected'

@@ -1,10 +1,16 @@
 import { PermissionsAndroid, Platform } from 'react-native';
 import { BleErrorCode, ScanMode, State } from 'react-native-ble-plx';
 
+import type { ConnectOptions } from '../../../src/bluetooth/BleCentral';
 import { PlxBleCentral } from '../../../src/platform/ble/PlxBleCentral';
 import { systemClock, waitFor } from '../../../src/runtime/clock';
 import { FakePhoneSystem } from '../../fakes/FakePhoneSystem';
-import { PROVISIONING_SERVICE, PROXY_SERVICE, FakeBleManager } from './FakeBleManager';
+import {
+  FakeBleManager,
+  PROVISIONING_SERVICE,
+  PROXY_SERVICE,
+  SUBSCRIBE_DURATION_MS,
+} from './FakeBleManager';
 
 const TIMEOUT_MS = 4000;
 const createPendingPromise = () => new Promise<never>(() => {});
@@ -32,9 +38,15 @@ async function createReadyCentral() {
   return setup;
 }
 
+async function openConnection(central: PlxBleCentral, options: ConnectOptions) {
+  const connection = central.connect('node', options);
+  await jest.advanceTimersByTimeAsync(2 * SUBSCRIBE_DURATION_MS);
+  return connection;
+}
+
 async function createConnection() {
   const setup = await createReadyCentral();
-  return { ...setup, connection: await setup.central.connect('node', setup.options) };
+  return { ...setup, connection: await openConnection(setup.central, setup.options) };
 }
 
 function setAndroid(apiLevel: number, isGranted: boolean) {
@@ -153,7 +165,7 @@ describe('scanning', () => {
 describe('connecting', () => {
   test('passes a timeout, an MTU and the GATT refresh to ble-plx', async () => {
     const { central, manager, options } = await createReadyCentral();
-    await central.connect('node', { ...options, shouldRefreshGatt: true });
+    await openConnection(central, { ...options, shouldRefreshGatt: true });
     expect(manager.connectToDevice).toHaveBeenCalledWith('node', {
       timeout: TIMEOUT_MS + 1000,
       requestMTU: 247,
@@ -218,10 +230,62 @@ describe('connecting', () => {
     const { central, manager, options } = await createConnection();
     for (let count = 0; count < 5; count++) {
       manager.emitDisconnect();
-      await central.connect('node', options);
+      await openConnection(central, options);
     }
     manager.emitNotification('AQI=');
     expect(options.onNotification.mock.calls).toEqual([[Uint8Array.of(1, 2)]]);
+  });
+});
+
+describe('subscribing to Data Out', () => {
+  test.each([
+    ['provisioning', PROVISIONING_SERVICE],
+    ['proxy', PROXY_SERVICE],
+  ] as const)('delivers the first write to the %s service', async (service, serviceUuid) => {
+    const { central, manager, options } = await createReadyCentral();
+    manager.discoveredDevice.serviceUUIDs = [serviceUuid];
+    void central
+      .connect('node', { ...options, service })
+      .then((connection) => connection.write(Uint8Array.of(1, 2, 255)));
+    await jest.advanceTimersByTimeAsync(2 * SUBSCRIBE_DURATION_MS);
+    expect(manager.acceptedWrites).toEqual(['AQL/']);
+  });
+
+  describe('on iOS, before the node has confirmed', () => {
+    async function startSubscribing() {
+      jest.replaceProperty(Platform, 'OS', 'ios');
+      const setup = await createReadyCentral();
+      setup.manager.confirmsSubscription = false;
+      const outcome = setup.central.connect('node', setup.options).catch((error) => error);
+      await jest.advanceTimersByTimeAsync(SUBSCRIBE_DURATION_MS);
+      return { ...setup, outcome };
+    }
+
+    test('fails the connection at the timeout', async () => {
+      const { outcome } = await startSubscribing();
+      await jest.runAllTimersAsync();
+      expect(await outcome).toMatchObject({ code: 'connectionFailed' });
+    });
+
+    test('fails the connection when the node refuses the subscription', async () => {
+      const { manager, outcome } = await startSubscribing();
+      manager.emitSubscriptionError();
+      expect(await outcome).toMatchObject({ code: 'connectionFailed' });
+    });
+
+    test('stops polling when the link is lost', async () => {
+      const { manager } = await startSubscribing();
+      manager.emitDisconnect();
+      manager.characteristicsForDevice.mockClear();
+      await jest.advanceTimersByTimeAsync(TIMEOUT_MS);
+      expect(manager.characteristicsForDevice).not.toHaveBeenCalled();
+    });
+
+    test('delivers a notification, such as the beacon of a proxy', async () => {
+      const { manager, options } = await startSubscribing();
+      manager.emitNotification('AQI=');
+      expect(options.onNotification).toHaveBeenCalledWith(Uint8Array.of(1, 2));
+    });
   });
 });
 
