@@ -2,7 +2,7 @@ import { hexToBytes } from '@noble/hashes/utils.js';
 
 import { deriveNetworkKeys } from '../../src/bluetooth/crypto/keys';
 import { ProxyFinder } from '../../src/bluetooth/proxy/ProxyFinder';
-import { encodeNodeIdentity } from '../../src/bluetooth/proxy/serviceData';
+import { encodeNodeIdentity } from '../fakes/ble/nodePdus';
 import { SeededRandom } from '../fakes/SeededRandom';
 import { BleBench } from './BleBench';
 

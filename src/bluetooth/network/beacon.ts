@@ -1,8 +1,7 @@
 /** Secure Network and Mesh Private beacons (Mesh Protocol 1.1, sections 3.10.3 and 3.10.4). */
 import { equalBytes } from '@noble/ciphers/utils.js';
-import { concatBytes } from '@noble/hashes/utils.js';
 
-import { checkLength, encodeUint, PduError, readUint } from '../bytes';
+import { checkLength, PduError, readUint } from '../bytes';
 import type { NetworkKeys } from '../crypto/keys';
 import { computeCmac } from '../crypto/securityFunctions';
 
@@ -26,25 +25,13 @@ export function decodeNetworkFlags(octet: number): NetworkFlags {
   return { isKeyRefreshActive: (octet & 1) !== 0, isIvUpdateActive: (octet & 2) !== 0 };
 }
 
-export function encodeSecureNetworkBeacon(keys: NetworkKeys, beacon: NetworkBeacon): Uint8Array {
-  const fields = concatBytes(
-    Uint8Array.of(encodeNetworkFlags(beacon)),
-    keys.networkId,
-    encodeUint(beacon.ivIndex, 4),
-  );
-  return concatBytes(
-    Uint8Array.of(BeaconType.secureNetwork),
-    fields,
-    computeAuthenticationValue(keys, fields),
-  );
-}
-
 /** Throws a `PduError` unless the beacon is authenticated with `keys`. */
 export function decodeBeacon(keys: NetworkKeys, bytes: Uint8Array): NetworkBeacon {
   const type = readUint(bytes, 0, 1);
   if (type === BeaconType.secureNetwork) {
     checkLength('Secure Network beacon', bytes, 22);
-    if (!equalBytes(computeAuthenticationValue(keys, bytes.subarray(1, 14)), bytes.subarray(14))) {
+    const expectedValue = computeCmac(keys.beaconKey, bytes.subarray(1, 14)).subarray(0, 8);
+    if (!equalBytes(expectedValue, bytes.subarray(14))) {
       throw new PduError('Beacon authentication value does not match');
     }
     return { ...decodeNetworkFlags(readUint(bytes, 1, 1)), ivIndex: readUint(bytes, 10, 4) };
@@ -59,8 +46,4 @@ export function decodeBeacon(keys: NetworkKeys, bytes: Uint8Array): NetworkBeaco
     return { ...decodeNetworkFlags(readUint(data, 0, 1)), ivIndex: readUint(data, 1, 4) };
   }
   throw new PduError(`Beacon Type must be 1 or 2, got ${type}`);
-}
-
-function computeAuthenticationValue(keys: NetworkKeys, fields: Uint8Array): Uint8Array {
-  return computeCmac(keys.beaconKey, fields).subarray(0, 8);
 }

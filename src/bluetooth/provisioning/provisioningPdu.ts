@@ -1,8 +1,8 @@
 /** Provisioning PDUs (Mesh Protocol 1.1, section 5.4.1). */
 import { concatBytes } from '@noble/hashes/utils.js';
 
-import { checkLength, encodeUint, PduError, readUint } from '../bytes';
-import { decodeNetworkFlags, encodeNetworkFlags, type NetworkBeacon } from '../network/beacon';
+import { encodeUint, PduError, readUint } from '../bytes';
+import { encodeNetworkFlags, type NetworkBeacon } from '../network/beacon';
 
 /** The lengths that each PDU's parameters may have. A PDU's index is its type octet. */
 const PDU_FORMATS = [
@@ -87,15 +87,4 @@ export function encodeProvisioningData(data: ProvisioningData): Uint8Array {
     encodeUint(data.ivIndex, 4),
     encodeUint(data.address, 2),
   );
-}
-
-export function decodeProvisioningData(bytes: Uint8Array): ProvisioningData {
-  checkLength('Provisioning Data', bytes, 25);
-  return {
-    netKey: bytes.slice(0, 16),
-    netKeyIndex: readUint(bytes, 16, 2),
-    ...decodeNetworkFlags(readUint(bytes, 18, 1)),
-    ivIndex: readUint(bytes, 19, 4),
-    address: readUint(bytes, 23, 2),
-  };
 }

@@ -18,20 +18,6 @@ export function decodeProvisioningServiceData(serviceData: Uint8Array): string {
   return bytesToHex(serviceData.subarray(0, 16));
 }
 
-export function encodeNetworkId(keys: NetworkKeys): Uint8Array {
-  return concatBytes(Uint8Array.of(IdentificationType.networkId), keys.networkId);
-}
-
-/** `random` has 8 octets. */
-export function encodeNodeIdentity(
-  keys: NetworkKeys,
-  address: number,
-  random: Uint8Array,
-): Uint8Array {
-  const hash = computeHash(keys, concatBytes(new Uint8Array(6), random, encodeUint(address, 2)));
-  return concatBytes(Uint8Array.of(IdentificationType.nodeIdentity), hash, random);
-}
-
 /**
  * Returns null for a proxy of another network. A Node Identity is recognised only if it names one
  * of the addresses that `listNodeAddresses` returns; a network identity gives no address.

@@ -2,7 +2,8 @@ import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 
 import { PduError } from '../../../src/bluetooth/bytes';
 import { deriveNetworkKeys } from '../../../src/bluetooth/crypto/keys';
-import { decodeBeacon, encodeSecureNetworkBeacon } from '../../../src/bluetooth/network/beacon';
+import { decodeBeacon } from '../../../src/bluetooth/network/beacon';
+import { encodeSecureNetworkBeacon } from '../../fakes/ble/nodePdus';
 import { recorded } from '../fixtures/recordedBytes';
 import samples from '../fixtures/specificationSamples.json';
 

@@ -3,10 +3,9 @@ import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import { deriveNetworkKeys } from '../../../src/bluetooth/crypto/keys';
 import {
   decodeProvisioningServiceData,
-  encodeNetworkId,
-  encodeNodeIdentity,
   identifyProxy,
 } from '../../../src/bluetooth/proxy/serviceData';
+import { encodeNetworkId, encodeNodeIdentity } from '../../fakes/ble/nodePdus';
 import { recorded } from '../fixtures/recordedBytes';
 import samples from '../fixtures/specificationSamples.json';
 

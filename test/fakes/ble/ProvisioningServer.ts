@@ -4,7 +4,6 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import { PduError, readUint } from '../../../src/bluetooth/bytes';
 import { isUnicastAddress } from '../../../src/bluetooth/network/networkPdu';
 import {
-  decodeProvisioningData,
   decodeProvisioningPdu,
   encodeProvisioningPdu,
   type ProvisioningAlgorithm,
@@ -20,6 +19,7 @@ import { type ProxyMessage, ProxyMessageType } from '../../../src/bluetooth/prox
 import type { CancelTimer } from '../../../src/runtime/clock';
 import { exchangeKeys } from './exchangeKeys';
 import type { GattLink, GattServer } from './GattLink';
+import { decodeProvisioningData } from './nodePdus';
 import type { NodeRadio } from './NodeRadio';
 import type { SimulatedRadio } from './SimulatedRadio';
 import { CONNECTION_INTERVAL_MS, P256_DURATION_MS } from './timing';

@@ -1,6 +1,5 @@
 import { PduError } from '../../../src/bluetooth/bytes';
 import type { NetworkKeys } from '../../../src/bluetooth/crypto/keys';
-import { encodeSecureNetworkBeacon } from '../../../src/bluetooth/network/beacon';
 import {
   decodeNetworkPdu,
   encodeNetworkPdu,
@@ -17,6 +16,7 @@ import { acceptSequence } from '../mesh/replayList';
 import type { SimulatedNode } from '../mesh/SimulatedNode';
 import { EncryptedMessage } from './EncryptedMessage';
 import type { GattLink, GattServer } from './GattLink';
+import { encodeSecureNetworkBeacon } from './nodePdus';
 import type { NodeRadio, ParsedPdu } from './NodeRadio';
 import type { PacedQueue } from './PacedQueue';
 import { ProxyFilter } from './ProxyFilter';

@@ -1,9 +1,9 @@
 import { concatBytes, hexToBytes } from '@noble/hashes/utils.js';
 
 import type { Advertisement } from '../../../src/bluetooth/BleCentral';
-import { encodeNetworkId, encodeNodeIdentity } from '../../../src/bluetooth/proxy/serviceData';
 import type { CancelTimer } from '../../../src/runtime/clock';
 import type { SimulatedNode } from '../mesh/SimulatedNode';
+import { encodeNetworkId, encodeNodeIdentity } from './nodePdus';
 import type { SimulatedRadio } from './SimulatedRadio';
 import {
   ADVERTISING_RESTART_DELAY_MS,
