@@ -71,7 +71,7 @@ export interface BleConnection {
 }
 
 /**
- * The phone's Bluetooth LE radio. An implementation holds no policy: rate limits, retries and
+ * The phone's Bluetooth LE radio. An implementation applies no policy: rate limits, retries and
  * connection limits are the caller's. Failures are `BleError`s.
  */
 export interface BleCentral {

@@ -9,13 +9,13 @@ import type { ProxyPool } from './proxy/ProxyPool';
 import { OverloadDetector } from './scheduling/OverloadDetector';
 import { RequestScheduler } from './scheduling/RequestScheduler';
 import { RoundTripEstimator } from './scheduling/RoundTripEstimator';
-import { type Lane, type Transmission, TransmitQueue } from './scheduling/TransmitQueue';
+import { type PriorityClass, type Transmission, TransmitQueue } from './scheduling/TransmitQueue';
 import type { StackServices } from './stackServices';
 import { AccessKeys } from './transport/AccessKeys';
 import { MessageReceiver } from './transport/MessageReceiver';
 import { OutgoingAccessMessage } from './transport/OutgoingAccessMessage';
 
-/** Crosses a building of several hundred metres, at 20 to 30 m a hop. */
+/** At 20 to 30 m per hop, this gives a range of about 300 m. */
 const DEFAULT_TTL = 12;
 const MAX_TTL = 127;
 /** The last PDU of a node that has reset arrives within this time. */
@@ -44,7 +44,7 @@ export class MessageExchange {
     onMessage: (message: IncomingMessage) => void,
   ) {
     const estimators = { direct: new RoundTripEstimator(), relayed: new RoundTripEstimator() };
-    // A random start keeps the first command after a restart from repeating the last one's TID.
+    // A random start makes it unlikely that `nextTid` repeats the last TID before a restart.
     this.nextTid = createRandomInteger(services.random, 0, 255);
     this.keys = new AccessKeys(network);
     this.overload = new OverloadDetector(services.clock);
@@ -90,9 +90,11 @@ export class MessageExchange {
     this.receiver.resetNode(node);
   }
 
-  async send(request: AccessRequest, lane: Lane): Promise<void> {
+  async send(request: AccessRequest, priorityClass: PriorityClass): Promise<void> {
     const message = this.createMessage(request, false);
-    await this.queueSend(this.getNodeAddress(request.dst), lane, () => message.createNetworkPdus());
+    await this.queueSend(this.getNodeAddress(request.dst), priorityClass, () =>
+      message.createNetworkPdus(),
+    );
   }
 
   async request(request: AccessRequest, options: RequestOptions): Promise<IncomingMessage> {
@@ -130,7 +132,7 @@ export class MessageExchange {
     return new OutgoingAccessMessage(this.state, { accessPdu, key, dst, ttl });
   }
 
-  /** A busy site's sensors, or another phone's sync, would otherwise crowd out the replies. */
+  /** Under overload, overheard PDUs would fill the proxy's queue and make it drop replies. */
   private handleOverheardPdu(): void {
     this.queue.recordOverheardPdu();
     this.overload.recordOverheardPdu();
@@ -151,10 +153,10 @@ export class MessageExchange {
     });
   }
 
-  /** `createPdus` runs at the time of transmission, so that sequence numbers go out in order. */
+  /** `createPdus` runs at the time of transmission, so that sequence numbers are sent in order. */
   private queueSend(
     nodeAddress: number,
-    lane: Lane,
+    priorityClass: PriorityClass,
     createPdus: () => NetworkPdu[],
   ): Promise<void> {
     return new Promise((resolve, reject) => {
@@ -173,7 +175,7 @@ export class MessageExchange {
         },
       };
       this.pendingSends.set(transmission, reject);
-      this.queue.add(transmission, lane);
+      this.queue.add(transmission, priorityClass);
     });
   }
 

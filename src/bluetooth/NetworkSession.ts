@@ -18,7 +18,7 @@ const IV_CHECK_TIMEOUT_MS = 8_000;
 /** An IV state lasts at least 96 hours, so a check this recent is not repeated. */
 const IV_CHECK_VALIDITY_MS = 3_600_000;
 
-/** The parts of the stack that exist for the open network. */
+/** The stack components whose lifetime is that of the open `MeshNetwork`. */
 export class NetworkSession {
   readonly finder: ProxyFinder;
   readonly pool: ProxyPool;
@@ -70,12 +70,12 @@ export class NetworkSession {
     };
   }
 
-  /** `scanDurationMs` does not count the time for which the scan has to wait. */
+  /** `scanDurationMs` excludes the scanner's `getStartDelayMs()`. */
   private waitForProxy(scanDurationMs: number): Promise<void> {
     return this.pool.waitUntilConnected(this.radio.scanner.getStartDelayMs() + scanDurationMs);
   }
 
-  /** The stored IV state may be stale, so a zone that has nodes first hears a proxy's beacon. */
+  /** The stored IV state may be stale, so it waits for a proxy's beacon if the network has nodes. */
   private async checkIvState(): Promise<void> {
     const { clock, logger } = this.services;
     const isCheckDue = clock.getTimeMs() - this.ivCheckedAtMs > IV_CHECK_VALIDITY_MS;

@@ -6,7 +6,7 @@ export type MeshErrorCode =
   /** The device did not advertise in time. */
   | 'deviceNotFound'
   | 'connectionFailed'
-  /** The phone still serves the device's previous GATT table. */
+  /** The system's GATT cache holds the device's previous table. */
   | 'staleGattCache'
   /** No status arrived before the timeout. */
   | 'timeout'

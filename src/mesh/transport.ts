@@ -99,7 +99,7 @@ export interface MeshTransport {
 
   /** Makes an unprovisioned device blink, through the attention timer of Provisioning Invite. */
   identifyUnprovisioned(uuid: string, durationS: number): Promise<void>;
-  /** A hint that `uuid` is provisioned next, so that its connection can open early; null withdraws it. */
+  /** A hint that `uuid` is provisioned next, so that its connection can open early; null cancels it. */
   prepareProvisioning(uuid: string | null): void;
   /** Provisions the device into the open network, without out-of-band authentication. */
   provision(uuid: string, callbacks: ProvisioningCallbacks): Promise<MeshNode>;
@@ -109,7 +109,7 @@ export interface MeshTransport {
    */
   connectToNode(address: number): Promise<Unsubscribe>;
 
-  /** Transmits once and expects no reply; a Set goes out as its unacknowledged form. */
+  /** Transmits once and expects no reply; a Set is sent in its unacknowledged form. */
   send(message: OutgoingMessage, options?: SendOptions): Promise<void>;
   /** Sends to a unicast address and retransmits until the matching status arrives. */
   request<Request extends RequestMessage>(

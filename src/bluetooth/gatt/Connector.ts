@@ -20,7 +20,7 @@ interface ConnectRequest {
   reject(error: MeshError): void;
 }
 
-/** Opens GATT connections in the order asked: one attempt at a time, and a few open at once. */
+/** Opens GATT connections in FIFO order: one attempt at a time, and up to `MAX_OPEN_CONNECTIONS`. */
 export class Connector {
   private readonly requests = new Set<ConnectRequest>();
   private readonly limitEvents = new Emitter<void>();
@@ -94,7 +94,7 @@ export class Connector {
     reject(new MeshError(code, `Could not connect to the ${service} service`, { cause }));
   }
 
-  /** A node changes its service when it is provisioned or reset, which outdates the cached table. */
+  /** A node changes its service when it is provisioned or reset, which makes the cached table stale. */
   private async openBearer({ peripheralId, service, signal }: ConnectRequest): Promise<GattBearer> {
     const open = async (shouldRefreshGatt: boolean): Promise<GattBearer> => {
       const options = { service, shouldRefreshGatt, signal, timeoutMs: CONNECT_TIMEOUT_MS };

@@ -3,7 +3,7 @@ import type { BleCentral, BleConnection, ConnectOptions } from '../BleCentral';
 import { type ProxyMessage, ProxyReassembler, segmentProxyMessage } from '../proxy/proxyPdu';
 import type { StackServices } from '../stackServices';
 
-const MAX_EARLY_MESSAGE_COUNT = 8;
+const MAX_BUFFERED_MESSAGE_COUNT = 8;
 
 /** One GATT connection that carries whole proxy messages, at any MTU. */
 export class GattBearer {
@@ -12,11 +12,11 @@ export class GattBearer {
   private markDisconnected: () => void = () => undefined;
   private connection: BleConnection | null = null;
   private readonly reassembler = new ProxyReassembler();
-  private readonly closures = new Emitter<void>();
+  private readonly closeEvents = new Emitter<void>();
   private readonly pendingWrites: Uint8Array[] = [];
   private isWriting = false;
   /** Messages that arrived before the listener, such as the beacon sent on subscription. */
-  private readonly earlyMessages: ProxyMessage[] = [];
+  private readonly bufferedMessages: ProxyMessage[] = [];
   private messageListener: ((message: ProxyMessage) => void) | null = null;
 
   private constructor(
@@ -51,11 +51,11 @@ export class GattBearer {
   /** Delivers the messages received so far, and then each new one. */
   setMessageListener(listener: (message: ProxyMessage) => void): void {
     this.messageListener = listener;
-    for (const message of this.earlyMessages.splice(0)) listener(message);
+    for (const message of this.bufferedMessages.splice(0)) listener(message);
   }
 
   onClose(listener: () => void): Unsubscribe {
-    return this.closures.subscribe(listener);
+    return this.closeEvents.subscribe(listener);
   }
 
   /** Queues the message's segments together. A failed write closes the bearer. */
@@ -72,14 +72,15 @@ export class GattBearer {
     this.messageListener = null;
     this.pendingWrites.length = 0;
     void connection.disconnect().then(this.markDisconnected);
-    this.closures.emit();
+    this.closeEvents.emit();
   }
 
   private receivePdu(pdu: Uint8Array): void {
     const message = this.services.dropLog.tryDecode('proxy', () => this.reassembler.addPdu(pdu));
     if (message === null) return;
     if (this.messageListener) this.messageListener(message);
-    else if (this.earlyMessages.length < MAX_EARLY_MESSAGE_COUNT) this.earlyMessages.push(message);
+    else if (this.bufferedMessages.length < MAX_BUFFERED_MESSAGE_COUNT)
+      this.bufferedMessages.push(message);
   }
 
   private async flushWrites(connection: BleConnection): Promise<void> {

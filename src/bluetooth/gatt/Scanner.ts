@@ -3,13 +3,13 @@ import { Emitter, type Unsubscribe } from '../../runtime/Emitter';
 import type { Advertisement, BleCentral, BleError } from '../BleCentral';
 import type { StackServices } from '../stackServices';
 
-/** Android refuses a sixth scan start within 30 s. The extra second covers its own timing. */
+/** Android refuses a sixth scan start within 30 s. The extra second is a margin. */
 const MAX_STARTS_PER_WINDOW = 5;
 const START_WINDOW_MS = 31_000;
-/** The scan outlasts its last listener, so that consecutive operations share one start. */
+/** From the last unsubscribe to the scan's end, so that consecutive operations share one start. */
 const STOP_DELAY_MS = 10_000;
 const RETRY_DELAY_MS = 3_000;
-/** Android downgrades a long scan to one that reports almost nothing, so it is restarted. */
+/** Android downgrades a long scan to opportunistic mode, so it is restarted. */
 const MAX_SCAN_DURATION_MS = 4 * 60_000;
 
 /** Shares one radio scan among its listeners, within the system's limit on scan starts. */
@@ -31,7 +31,7 @@ export class Scanner {
     return this.stopRadioScan !== null;
   }
 
-  /** How long the limit on scan starts keeps the scan from running. */
+  /** The time until `MAX_STARTS_PER_WINDOW` allows a start; 0 while the scan runs. */
   getStartDelayMs(): number {
     if (this.isRunning()) return 0;
     const nowMs = this.services.clock.getTimeMs();

@@ -45,7 +45,7 @@ export class NetworkState {
     this.counters = network.getCounters();
   }
 
-  /** The state that the phone would announce in a beacon, and gives to a new node. */
+  /** The IV index and flags, as a beacon or Provisioning Data carries them. */
   getBeaconState(): NetworkBeacon {
     const { ivIndex, isIvUpdateActive } = this.counters;
     return { ivIndex, isIvUpdateActive, isKeyRefreshActive: this.isKeyRefreshActive };
@@ -55,7 +55,7 @@ export class NetworkState {
     return this.ownAddresses.has(address);
   }
 
-  /** Follows an authenticated beacon. Returns whether its sender accepts the phone's messages. */
+  /** Applies an authenticated beacon. Returns whether its sender accepts the phone's messages. */
   applyBeacon(beacon: NetworkBeacon): boolean {
     this.isKeyRefreshActive = beacon.isKeyRefreshActive;
     if (this.shouldAdopt(beacon)) this.adoptIvState(beacon);
@@ -79,8 +79,8 @@ export class NetworkState {
   }
 
   /**
-   * Returns true for an echo of one of the phone's own PDUs. A PDU from its address with a number
-   * that it has not reached comes from another device, and the phone then takes a new address.
+   * Returns true for an echo of one of the phone's own PDUs. A PDU from `src` with a `seq` of at
+   * least `nextSeq` comes from another device, and the source address is then replaced.
    */
   checkForEcho({ src, seq, ivIndex }: PduOrigin): boolean {
     if (src !== this.src) return false;
@@ -97,11 +97,11 @@ export class NetworkState {
     // An equal state confirms nothing: the phone may have given it to the sender in provisioning.
     if (beacon.ivIndex === ivIndex && beacon.isIvUpdateActive === isIvUpdateActive) return false;
     if (ivChangedAt === null) {
-      // A zone file has no IV Update flag. The transmit index may go back only while it is unused.
-      const isGoingBack = getTransmitIvIndex(beacon) < getTransmitIvIndex(this.counters);
-      return beacon.ivIndex >= ivIndex && (!isGoingBack || sequenceLimit === 0);
+      // A zone file has no IV Update flag. The transmit index may decrease only while it is unused.
+      const isDecrease = getTransmitIvIndex(beacon) < getTransmitIvIndex(this.counters);
+      return beacon.ivIndex >= ivIndex && (!isDecrease || sequenceLimit === 0);
     }
-    // A phone can be away for years, so the limit grows at the fastest rate that a network may update.
+    // `elapsedMs` can be years, so `maxStep` grows at the maximum rate of IV updates.
     const elapsedMs = Math.max(0, this.services.clock.getTimeMs() - ivChangedAt);
     const maxStep = MAX_IV_RECOVERY_STEP + Math.floor(elapsedMs / MIN_IV_UPDATE_PERIOD_MS);
     return isLaterIvState(beacon, this.counters) && beacon.ivIndex <= ivIndex + maxStep;

@@ -18,7 +18,7 @@ const CONNECT_RETRY_DELAY_MS = 500;
 const CAPABILITIES_TIMEOUT_MS = 3_000;
 /** A device ends the session after 60 s without a PDU, and does not advertise until then. */
 const PREPARED_LINK_LIFETIME_MS = 30_000;
-/** The next key pair is computed this long into a wait on the radio. */
+/** Defers computing `nextKeyPair` to a time when the session is waiting for the device. */
 const KEY_PAIR_DELAY_MS = 300;
 
 /** A connection to one device, open or being opened. Aborting `controller` closes it. */
@@ -49,7 +49,7 @@ export class Provisioner {
     private readonly services: StackServices,
   ) {}
 
-  /** Resolves when the device starts to blink. It stops when the connection closes, so that stays open. */
+  /** Resolves when the attention timer starts, and stays connected, since a disconnect stops it. */
   async identify(uuid: string, durationS: number): Promise<void> {
     this.closeSession(this.identifySession);
     if (this.preparedSession?.uuid === uuid) this.closeSession(this.preparedSession);
@@ -107,12 +107,12 @@ export class Provisioner {
     if (uuid === null || isBeingProvisioned) return;
     const session = this.openProvisioningSession(uuid);
     this.preparedSession = session;
-    const withdraw = (): void => {
+    const closeIfPrepared = (): void => {
       if (this.preparedSession === session) this.closeSession(session);
     };
-    // After a failure, `provision` connects anew and reports its own error.
-    session.invitation.then(({ link }) => link.bearer.onClose(withdraw), withdraw);
-    this.services.clock.startTimer(PREPARED_LINK_LIFETIME_MS, withdraw);
+    // After a failure, `provision` opens a new session and reports its own error.
+    session.invitation.then(({ link }) => link.bearer.onClose(closeIfPrepared), closeIfPrepared);
+    this.services.clock.startTimer(PREPARED_LINK_LIFETIME_MS, closeIfPrepared);
   }
 
   private takePreparedSession(uuid: string): Session | null {
@@ -151,7 +151,7 @@ export class Provisioner {
   ): Promise<Invitation> {
     for (let attempt = 1; ; attempt++) {
       try {
-        return await this.invite(uuid, attentionS, signal);
+        return await this.inviteDevice(uuid, attentionS, signal);
       } catch (error) {
         const isTransient = hasMeshErrorCode(error, 'connectionFailed', 'disconnected', 'timeout');
         if (!isTransient || attempt === MAX_CONNECT_ATTEMPTS) throw error;
@@ -160,7 +160,11 @@ export class Provisioner {
     }
   }
 
-  private async invite(uuid: string, attentionS: number, signal: AbortSignal): Promise<Invitation> {
+  private async inviteDevice(
+    uuid: string,
+    attentionS: number,
+    signal: AbortSignal,
+  ): Promise<Invitation> {
     const peripheralId = await this.findPeripheral(uuid, signal);
     const bearer = await this.connector.connect(peripheralId, 'provisioning', signal);
     if (signal.aborted) bearer.close();

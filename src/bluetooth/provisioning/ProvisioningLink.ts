@@ -11,10 +11,10 @@ import {
   type ProvisioningPduType,
 } from './provisioningPdu';
 
-/** The specification allows 60 s. The slowest step, the device's P-256 work, takes a few. */
+/** The specification allows 60 s. The slowest step, the device's P-256 work, takes a few seconds. */
 const STEP_TIMEOUT_MS = 20_000;
 
-/** Exchanges provisioning PDUs over PB-GATT, where each PDU of the device answers one of ours. */
+/** Exchanges provisioning PDUs over PB-GATT, where each PDU of the device is a reply. */
 export class ProvisioningLink {
   private readonly pdus = new Emitter<Uint8Array>();
 

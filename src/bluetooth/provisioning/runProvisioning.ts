@@ -86,7 +86,7 @@ async function authenticateDevice(
 ): Promise<SessionKeys> {
   const confirmation = secrets.computeConfirmation(provisionerRandom);
   const deviceConfirmation = await link.exchangePdus('confirmation', confirmation, 'confirmation');
-  // A peer that reflects our confirmation and then our random value would otherwise pass.
+  // A peer that reflects `confirmation` and then `provisionerRandom` would otherwise pass.
   if (equalBytes(deviceConfirmation, confirmation)) {
     throw new MeshError(
       'authenticationFailed',

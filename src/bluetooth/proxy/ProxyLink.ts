@@ -73,7 +73,7 @@ export class ProxyLink {
     if (this.requestedFilterType === null) this.setFilterType('reject');
   }
 
-  /** Selects an accept list for a while. The proxy adds the phone's address when it next sends. */
+  /** Selects an accept list for `OVERHEARING_PAUSE_MS`. The proxy adds the source of each PDU to it. */
   pauseOverhearing(): void {
     if (this.requestedFilterType !== 'reject') return;
     this.setFilterType('accept');

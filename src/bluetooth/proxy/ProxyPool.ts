@@ -37,7 +37,7 @@ export class ProxyPool {
   private state: ConnectionState = 'disconnected';
   private lastConnectError: MeshError | null = null;
   private stopSearch: Unsubscribe | null = null;
-  private stopWatchingLimit: Unsubscribe | null = null;
+  private unsubscribeFromLimit: Unsubscribe | null = null;
 
   constructor(
     private readonly finder: ProxyFinder,
@@ -56,18 +56,18 @@ export class ProxyPool {
   }
 
   start(): void {
-    this.stopWatchingLimit ??= this.connector.onLimitReached(() => this.update());
-    this.update();
+    this.unsubscribeFromLimit ??= this.connector.onLimitReached(() => this.updateLinks());
+    this.updateLinks();
   }
 
   stop(): void {
-    this.stopWatchingLimit?.();
-    this.stopWatchingLimit = null;
+    this.unsubscribeFromLimit?.();
+    this.unsubscribeFromLimit = null;
     this.selector.clearCandidates();
     for (const attempt of this.attempts.values()) attempt.controller.abort();
     this.attempts.clear();
     for (const link of this.links.values()) this.closeLink(link);
-    this.update();
+    this.updateLinks();
   }
 
   hasDirectLink(nodeAddress: number): boolean {
@@ -87,10 +87,10 @@ export class ProxyPool {
   requestDirectLink(address: number): Unsubscribe {
     const request = { address, attemptCount: 0 };
     this.directRequests.add(request);
-    this.update();
+    this.updateLinks();
     return () => {
       this.directRequests.delete(request);
-      this.update();
+      this.updateLinks();
     };
   }
 
@@ -109,14 +109,14 @@ export class ProxyPool {
     );
   }
 
-  /** Brings the links, the search and the state in line with the requests. */
-  private update(): void {
-    const isStarted = this.stopWatchingLimit !== null;
+  /** Derives `primaryLink`, the proxy search and `state` from `links` and `directRequests`. */
+  private updateLinks(): void {
+    const isStarted = this.unsubscribeFromLimit !== null;
     this.updatePrimaryLink();
     if (this.primaryLink) this.closeUnneededConnections();
     const isSearching =
       isStarted &&
-      (!this.hasProxy() || [...this.directRequests].some((request) => this.isUnmet(request)));
+      (!this.hasProxy() || [...this.directRequests].some((request) => this.needsAttempt(request)));
     if (isSearching) {
       this.stopSearch ??= this.finder.subscribe((proxy) => this.handleAdvertisement(proxy));
     } else {
@@ -133,7 +133,7 @@ export class ProxyPool {
     const otherLinks = readyLinks.filter((link) => link !== current);
     const otherProxy = otherLinks.filter((link) => this.finder.canBeProxy(link)).at(-1);
     if (current && readyLinks.includes(current)) {
-      // An idle primary link gives way when another connection waits for the limit.
+      // An idle `primaryLink` is replaced when the connection limit blocks another request.
       const isIdleAtLimit =
         !this.isRequested(current.address) && this.connector.isWaitingForLimit();
       if (otherProxy === undefined || (this.hasProxy() && !isIdleAtLimit)) return;
@@ -164,7 +164,7 @@ export class ProxyPool {
     if (this.links.has(peripheralId) || this.attempts.has(peripheralId)) return;
     if (this.selector.isBackingOff(peripheralId)) return;
     const request = [...this.directRequests].find(
-      (each) => each.address === address && this.isUnmet(each),
+      (each) => each.address === address && this.needsAttempt(each),
     );
     if (request) {
       request.attemptCount++;
@@ -200,7 +200,7 @@ export class ProxyPool {
     this.attempts.delete(peripheralId);
     if (bearer?.isOpen()) this.addLink(new ProxyLink(bearer, address, this.context));
     else this.selector.recordFailure(peripheralId);
-    this.update();
+    this.updateLinks();
   }
 
   private addLink(link: ProxyLink): void {
@@ -212,12 +212,12 @@ export class ProxyPool {
       this.context.services.logger.info('Proxy disconnected', { address: link.address });
       this.links.delete(peripheralId);
       this.selector.recordFailure(peripheralId);
-      this.update();
+      this.updateLinks();
     });
     link.start(() => {
       this.lastConnectError = null;
       this.selector.recordSuccess(peripheralId);
-      this.update();
+      this.updateLinks();
     });
   }
 
@@ -242,7 +242,7 @@ export class ProxyPool {
     return [...this.directRequests].some((request) => request.address === address);
   }
 
-  private isUnmet({ address, attemptCount }: DirectRequest): boolean {
+  private needsAttempt({ address, attemptCount }: DirectRequest): boolean {
     const hasConnection = this.listConnections().some((each) => each.address === address);
     return attemptCount < MAX_DIRECT_ATTEMPTS && !hasConnection;
   }

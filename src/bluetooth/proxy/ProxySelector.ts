@@ -3,7 +3,7 @@ import type { ProxyAdvertisement } from './ProxyFinder';
 
 /** Proxies advertise once a second, so this compares about half of those in range. */
 const SELECTION_WINDOW_MS = 500;
-/** A signal this strong is taken without waiting for a better one. */
+/** A candidate with at least this score is selected without waiting for `SELECTION_WINDOW_MS`. */
 const SUFFICIENT_RSSI = -60;
 const FAILURE_PENALTY_DB = 20;
 const FIRST_RETRY_DELAY_MS = 500;
@@ -22,14 +22,14 @@ export class ProxySelector {
 
   addCandidate(proxy: ProxyAdvertisement): void {
     if (this.getScore(proxy) >= SUFFICIENT_RSSI) {
-      this.select(proxy);
+      this.selectProxy(proxy);
       return;
     }
     if (this.bestCandidate === null || this.getScore(proxy) > this.getScore(this.bestCandidate)) {
       this.bestCandidate = proxy;
     }
     this.cancelWindow ??= this.clock.startTimer(SELECTION_WINDOW_MS, () =>
-      this.select(this.bestCandidate ?? proxy),
+      this.selectProxy(this.bestCandidate ?? proxy),
     );
   }
 
@@ -63,7 +63,7 @@ export class ProxySelector {
     return rssi - FAILURE_PENALTY_DB * this.getFailureCount(peripheralId);
   }
 
-  private select(proxy: ProxyAdvertisement): void {
+  private selectProxy(proxy: ProxyAdvertisement): void {
     this.clearCandidates();
     this.onSelected(proxy);
   }

@@ -5,7 +5,12 @@ import type { CancelTimer, Clock } from '../../runtime/clock';
 import type { SegmentAcknowledgment } from '../transport/lowerTransport';
 import type { OutgoingAccessMessage } from '../transport/OutgoingAccessMessage';
 import type { RoundTripEstimator } from './RoundTripEstimator';
-import { type Lane, PDU_INTERVAL_MS, type Transmission, type TransmitQueue } from './TransmitQueue';
+import {
+  PDU_INTERVAL_MS,
+  type PriorityClass,
+  type Transmission,
+  type TransmitQueue,
+} from './TransmitQueue';
 
 /**
  * Loss on a mesh is mostly random, so the delay grows slowly: a 10 s timeout allows about ten
@@ -39,7 +44,7 @@ export interface RequestFields {
 export class PendingRequest implements Transmission {
   private firstTransmission: { timeMs: number; estimator: RoundTripEstimator } | null = null;
   private transmissionCount = 0;
-  private retransmissionLane: Lane = 'retransmission';
+  private retransmissionClass: PriorityClass = 'retransmission';
   private cancelRetransmission: CancelTimer | null = null;
   private cancelTimeout: CancelTimer | null = null;
 
@@ -59,7 +64,7 @@ export class PendingRequest implements Transmission {
 
   enqueue(isNodeUnresponsive: boolean): void {
     const { priority } = this.fields;
-    if (priority === 'live') this.retransmissionLane = 'live';
+    if (priority === 'live') this.retransmissionClass = 'live';
     const isDeferred = isNodeUnresponsive && priority === 'background';
     this.context.queue.add(this, isDeferred ? 'unresponsive' : priority);
   }
@@ -85,14 +90,14 @@ export class PendingRequest implements Transmission {
     }
   }
 
-  /** A segment from the node shows that the reply is on its way. */
+  /** A segment from the node shows that it is sending the reply. */
   handleReplySegment(): void {
     this.scheduleRetransmission(SEGMENTED_REPLY_DELAY_MS);
   }
 
   /**
-   * A node sends one segmented message at a time, so a segmented reply waits behind this one. A
-   * retransmission would only lengthen the node's queue, for this phone and the next.
+   * A node sends one segmented message at a time, so a segmented reply is queued after the overheard
+   * one. A retransmission would only add another reply to that queue.
    */
   handleOverheardSegment(): void {
     if (this.fields.replyPduCount > 1) this.scheduleRetransmission(SEGMENTED_REPLY_DELAY_MS);
@@ -135,7 +140,7 @@ export class PendingRequest implements Transmission {
     queue.remove(this);
     this.cancelRetransmission?.();
     this.cancelRetransmission = clock.startTimer(delayMs, () =>
-      queue.add(this, this.retransmissionLane),
+      queue.add(this, this.retransmissionClass),
     );
   }
 }

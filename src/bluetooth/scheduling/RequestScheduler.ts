@@ -76,7 +76,7 @@ export class RequestScheduler {
     return active?.hasStarted() ? active : undefined;
   }
 
-  /** Takes a message that the node addressed to the phone. */
+  /** Handles a `message` whose `dst` is the phone. */
   handleMessage(nodeAddress: number, message: IncomingMessage, pduCount: number): void {
     this.unresponsiveNodes.delete(nodeAddress);
     const pending = this.findRequestInFlight(nodeAddress);
@@ -95,12 +95,12 @@ export class RequestScheduler {
     const { nodeAddress, priority } = pending.fields;
     const requests = this.requestsByNode.get(nodeAddress) ?? [];
     this.requestsByNode.set(nodeAddress, requests);
-    const overtakenIndex = requests.findIndex(
+    const lowerPriorityIndex = requests.findIndex(
       (other) =>
         !other.hasStarted() && PRIORITY_RANKS[other.fields.priority] > PRIORITY_RANKS[priority],
     );
-    if (overtakenIndex === 0) requests[0]?.stop();
-    requests.splice(overtakenIndex < 0 ? requests.length : overtakenIndex, 0, pending);
+    if (lowerPriorityIndex === 0) requests[0]?.stop();
+    requests.splice(lowerPriorityIndex < 0 ? requests.length : lowerPriorityIndex, 0, pending);
     if (requests[0] === pending) pending.enqueue(this.unresponsiveNodes.has(nodeAddress));
   }
 

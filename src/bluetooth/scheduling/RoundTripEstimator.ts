@@ -1,5 +1,5 @@
 const INITIAL_ROUND_TRIP_MS = 400;
-/** Covers the reply delay and the connection interval when the samples happen to agree. */
+/** Covers the reply delay and the connection interval when `variationMs` is near 0. */
 const MIN_MARGIN_MS = 150;
 
 /** Derives the retransmission delay from measured round trips, as TCP does (RFC 6298). */

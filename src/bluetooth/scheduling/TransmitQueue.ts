@@ -1,22 +1,22 @@
 import type { CancelTimer, Clock } from '../../runtime/clock';
 
-/** A proxy passes on one network PDU in this time, in each direction, and queues about 8. */
+/** A proxy forwards one network PDU in this time, in each direction, and queues about 8. */
 export const PDU_INTERVAL_MS = 60;
 const PROXY_QUEUE_MS = 8 * PDU_INTERVAL_MS;
-/** Enough to keep the proxy busy despite timer jitter, and little enough not to delay live control. */
+/** Keeps the proxy's queue non-empty despite timer jitter, and adds little delay to `live` messages. */
 const UPLINK_BACKLOG_MS = PDU_INTERVAL_MS / 2;
 const LIVE_UPLINK_BACKLOG_MS = 3 * PDU_INTERVAL_MS;
 const DOWNLINK_BACKLOG_MS = 2 * PDU_INTERVAL_MS;
-/** Less than a whole interval, so that requests slow down but go on when publications fill the queue. */
+/** Below `PDU_INTERVAL_MS`, so that publications at full rate slow requests but do not starve them. */
 const OVERHEARD_PDU_COST_MS = 0.75 * PDU_INTERVAL_MS;
-/** More than an interval: a full queue delays acknowledgments, and the retransmissions keep it full. */
+/** Above `PDU_INTERVAL_MS`: a full queue delays acknowledgments, and the retransmissions keep it full. */
 const RETRANSMITTED_SEGMENT_COST_MS = 1.5 * PDU_INTERVAL_MS;
 
 /**
  * In order of precedence. Retransmissions go before new requests because their timeout is running;
  * `unresponsive` is for nodes whose previous request timed out.
  */
-const LANES = [
+const PRIORITY_CLASSES = [
   'live',
   'acknowledgment',
   'retransmission',
@@ -25,7 +25,7 @@ const LANES = [
   'unresponsive',
 ] as const;
 
-export type Lane = (typeof LANES)[number];
+export type PriorityClass = (typeof PRIORITY_CLASSES)[number];
 
 export interface Transmission {
   /** The number of PDUs that the reply is expected to have; 0 for none. */
@@ -39,24 +39,26 @@ export interface Transmission {
  * apply, and not in the proxy, which keeps their order and drops the excess.
  */
 export class TransmitQueue {
-  private readonly lanes = new Map(LANES.map((lane) => [lane, new Set<Transmission>()]));
+  private readonly queues = new Map(
+    PRIORITY_CLASSES.map((name) => [name, new Set<Transmission>()]),
+  );
   /** The time that each of the proxy's queues needs to drain, as of `updatedAtMs`. */
   private uplinkBacklogMs = 0;
   private downlinkBacklogMs = 0;
   private updatedAtMs = 0;
   private cancelWait: CancelTimer | null = null;
-  private isDraining = false;
+  private isTransmitting = false;
 
   constructor(private readonly clock: Clock) {}
 
-  /** Transmits at once if the proxy has room. */
-  add(transmission: Transmission, lane: Lane): void {
-    this.lanes.get(lane)?.add(transmission);
-    this.drain();
+  /** Transmits synchronously if the backlogs allow it. */
+  add(transmission: Transmission, priorityClass: PriorityClass): void {
+    this.queues.get(priorityClass)?.add(transmission);
+    this.transmitQueued();
   }
 
   remove(transmission: Transmission): void {
-    for (const transmissions of this.lanes.values()) transmissions.delete(transmission);
+    for (const transmissions of this.queues.values()) transmissions.delete(transmission);
   }
 
   recordOverheardPdu(): void {
@@ -73,38 +75,39 @@ export class TransmitQueue {
     this.downlinkBacklogMs = Math.min(limitMs, this.downlinkBacklogMs + costMs);
   }
 
-  private drain(): void {
-    if (this.isDraining) return;
-    this.isDraining = true;
+  private transmitQueued(): void {
+    if (this.isTransmitting) return;
+    this.isTransmitting = true;
     this.cancelWait?.();
     for (let next = this.findNext(); next; next = this.findNext()) {
-      const { transmission, lane } = next;
-      const waitMs = this.getWaitMs(transmission, lane);
+      const { transmission, priorityClass } = next;
+      const waitMs = this.getWaitMs(transmission, priorityClass);
       if (waitMs > 0) {
-        this.cancelWait = this.clock.startTimer(Math.ceil(waitMs), () => this.drain());
+        this.cancelWait = this.clock.startTimer(Math.ceil(waitMs), () => this.transmitQueued());
         break;
       }
       this.remove(transmission);
       this.downlinkBacklogMs += transmission.replyPduCount * PDU_INTERVAL_MS;
       this.uplinkBacklogMs += transmission.transmit() * PDU_INTERVAL_MS;
     }
-    this.isDraining = false;
+    this.isTransmitting = false;
   }
 
-  private findNext(): { transmission: Transmission; lane: Lane } | null {
-    for (const [lane, [transmission]] of this.lanes) {
-      if (transmission) return { transmission, lane };
+  private findNext(): { transmission: Transmission; priorityClass: PriorityClass } | null {
+    for (const [priorityClass, [transmission]] of this.queues) {
+      if (transmission) return { transmission, priorityClass };
     }
     return null;
   }
 
-  private getWaitMs({ replyPduCount }: Transmission, lane: Lane): number {
+  private getWaitMs({ replyPduCount }: Transmission, priorityClass: PriorityClass): number {
     this.updateBacklogs();
-    if (lane === 'live') return this.uplinkBacklogMs - LIVE_UPLINK_BACKLOG_MS;
+    if (priorityClass === 'live') return this.uplinkBacklogMs - LIVE_UPLINK_BACKLOG_MS;
     const uplinkWaitMs = this.uplinkBacklogMs - UPLINK_BACKLOG_MS;
     if (replyPduCount === 0) return uplinkWaitMs;
-    const roomMs = Math.max(0, PROXY_QUEUE_MS - replyPduCount * PDU_INTERVAL_MS);
-    return Math.max(uplinkWaitMs, this.downlinkBacklogMs - Math.min(DOWNLINK_BACKLOG_MS, roomMs));
+    const freeCapacityMs = Math.max(0, PROXY_QUEUE_MS - replyPduCount * PDU_INTERVAL_MS);
+    const maxBacklogMs = Math.min(DOWNLINK_BACKLOG_MS, freeCapacityMs);
+    return Math.max(uplinkWaitMs, this.downlinkBacklogMs - maxBacklogMs);
   }
 
   /** Works on elapsed time, so that setting the phone's clock back cannot stall the queue. */

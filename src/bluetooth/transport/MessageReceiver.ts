@@ -19,7 +19,7 @@ import { decryptAccessPdu } from './upperTransport';
 
 export interface ReceiverListener {
   onMessage(message: IncomingMessage, pduCount: number): void;
-  /** A part of a message for the phone has arrived from `src`. */
+  /** A segment of a message for the phone has arrived from `src`. */
   onSegment(src: number, isRetransmission: boolean): void;
   /** `src` is sending a segmented message to another destination. */
   onOverheardSegment(src: number): void;
@@ -56,7 +56,7 @@ export class MessageReceiver {
     if (message) this.listener.onMessage(message, encrypted.pduCount);
   }
 
-  /** Removes what is known of the node's addresses, whose sequence numbers restart. */
+  /** Clears the replay and reassembly state of the node's elements, whose sequence numbers restart. */
   resetNode({ address, elementCount }: MeshNode): void {
     for (let src = address; src < address + elementCount; src++) {
       this.replayList.removeSource(src);
@@ -106,7 +106,7 @@ export class MessageReceiver {
     return { ...message, src: encrypted.src, dst: encrypted.dst };
   }
 
-  /** Returns undefined for overheard traffic that is not meant for the phone's keys. */
+  /** Returns undefined for an overheard message whose key the phone does not use. */
   private findKey({ aid, src, dst }: EncryptedMessage): AccessKey | undefined {
     const { applicationKey } = this.keys;
     // Decryption would need the address's Label UUID, and a zone has none.

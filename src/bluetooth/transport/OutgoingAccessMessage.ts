@@ -18,7 +18,7 @@ interface Fields {
   ttl: number;
 }
 
-/** One access message on its way out: encryption, segmentation and the segments still missing. */
+/** Encrypts and segments one access message, and tracks which segments are acknowledged. */
 export class OutgoingAccessMessage {
   readonly pduCount: number;
   /** The origin of the latest encryption, which gives its segments their SeqZero. */
@@ -35,12 +35,12 @@ export class OutgoingAccessMessage {
 
   /**
    * Returns the PDUs to transmit now, under new sequence numbers: the missing segments if the
-   * receiver holds some, else the whole message, encrypted anew. Throws if storage fails.
+   * receiver has some, else the whole message, encrypted again. Throws if storage fails.
    */
   createNetworkPdus(): NetworkPdu[] {
     const { accessPdu, key, dst, ttl } = this.fields;
     const origin = this.state.takeSequenceNumbers(this.pduCount);
-    if (!this.isPartlyAcknowledged() || !this.canContinueWith(origin)) {
+    if (!this.isPartlyAcknowledged() || !this.canReuseSeqZero(origin)) {
       const upperPdu = encryptAccessPdu(key, { ...origin, dst }, accessPdu);
       this.lowerPdus = encodeAccessMessage(upperPdu, { aid: key.aid, seq: origin.seq });
       this.origin = origin;
@@ -74,7 +74,7 @@ export class OutgoingAccessMessage {
   }
 
   /** The receiver derives the first segment's nonce from each later segment's header. */
-  private canContinueWith({ src, ivIndex, seq }: PduOrigin): boolean {
+  private canReuseSeqZero({ src, ivIndex, seq }: PduOrigin): boolean {
     const first = this.origin;
     return (
       first?.src === src &&

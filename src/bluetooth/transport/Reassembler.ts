@@ -5,7 +5,7 @@ import { SegmentBuffer } from './SegmentBuffer';
 
 /** Missing segments are reported once none has arrived for this long. */
 const ACKNOWLEDGMENT_DELAY_MS = 200;
-/** After the last segment that the sender had left, only a reordered one can still come. */
+/** Applies when no segment with a higher index is missing, so only a reordered one can still arrive. */
 const REORDERING_DELAY_MS = 30;
 /** A repetition of a complete message is acknowledged at its first segment, and not at each. */
 const MIN_ACKNOWLEDGMENT_INTERVAL_MS = 150;
@@ -69,7 +69,7 @@ export class Reassembler {
 
     const acknowledge = (): void => this.acknowledge(pdu, segment.seqZero, buffer.ackedSegments);
     if (!buffer.isComplete()) {
-      const delayMs = buffer.lacksSegmentAfter(segment.segmentIndex)
+      const delayMs = buffer.hasMissingSegmentAfter(segment.segmentIndex)
         ? ACKNOWLEDGMENT_DELAY_MS
         : REORDERING_DELAY_MS;
       reception.cancelAcknowledgment = this.clock.startTimer(delayMs, acknowledge);

@@ -25,7 +25,7 @@ export class SegmentBuffer {
     return this.ackedSegments === 2 ** this.segmentCount - 1;
   }
 
-  lacksSegmentAfter(segmentIndex: number): boolean {
+  hasMissingSegmentAfter(segmentIndex: number): boolean {
     for (let index = segmentIndex + 1; index < this.segmentCount; index++) {
       if (this.segments[index] === undefined) return true;
     }

@@ -1,7 +1,7 @@
 import { defineMessages, type Remaining, type Transition, type WithStatus } from '../messageTable';
 
 interface LevelRange {
-  /** 0 stands for the lowest lightness above off. */
+  /** 0 is encoded as the lowest lightness above off. */
   minLevel: number;
   maxLevel: number;
 }
