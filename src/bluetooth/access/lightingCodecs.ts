@@ -51,6 +51,16 @@ function readCctWithDeltaUv(reader: FieldReader): number {
   return cctK;
 }
 
+const levelLayout: Layout<{ level: number }> = {
+  write: (writer, { level }) => writeLevel(writer, level),
+  read: (reader) => ({ level: readLevel(reader) }),
+};
+
+const temperatureLayout: Layout<{ cctK: number }> = {
+  write: (writer, { cctK }) => writeCctWithDeltaUv(writer, cctK),
+  read: (reader) => ({ cctK: readCctWithDeltaUv(reader) }),
+};
+
 const rangeLayout: Layout<ParamsOf<'LIGHT_LIGHTNESS_RANGE_SET'>> = {
   write: (writer, { minLevel, maxLevel }) => {
     assertInRange('maxLevel', maxLevel, minLevel, 100);
@@ -111,12 +121,7 @@ export const lightingCodecs: Codecs<
   keyof typeof LIGHTNESS_MESSAGES | keyof typeof CTL_MESSAGES | keyof typeof LC_MESSAGES
 > = {
   LIGHT_LIGHTNESS_GET: { code: 0x824b, ...emptyLayout },
-  LIGHT_LIGHTNESS_SET: {
-    code: 0x824c,
-    unacknowledgedCode: 0x824d,
-    write: (writer, { level }) => writeLevel(writer, level),
-    read: (reader) => ({ level: readLevel(reader) }),
-  },
+  LIGHT_LIGHTNESS_SET: { code: 0x824c, unacknowledgedCode: 0x824d, ...levelLayout },
   LIGHT_LIGHTNESS_STATUS: {
     code: 0x824e,
     ...createStateLayout('level', 'targetLevel', writeLevel, readLevel),
@@ -128,11 +133,7 @@ export const lightingCodecs: Codecs<
   LIGHT_CTL_SET: {
     code: 0x825e,
     unacknowledgedCode: 0x825f,
-    write: (writer, { level, cctK }) => {
-      writeLevel(writer, level);
-      writeCctWithDeltaUv(writer, cctK);
-    },
-    read: (reader) => ({ level: readLevel(reader), cctK: readCctWithDeltaUv(reader) }),
+    ...joinLayouts(levelLayout, temperatureLayout),
   },
   LIGHT_CTL_STATUS: {
     code: 0x8260,
@@ -154,12 +155,7 @@ export const lightingCodecs: Codecs<
       }),
     }),
   },
-  LIGHT_CTL_TEMPERATURE_SET: {
-    code: 0x8264,
-    unacknowledgedCode: 0x8265,
-    write: (writer, { cctK }) => writeCctWithDeltaUv(writer, cctK),
-    read: (reader) => ({ cctK: readCctWithDeltaUv(reader) }),
-  },
+  LIGHT_CTL_TEMPERATURE_SET: { code: 0x8264, unacknowledgedCode: 0x8265, ...temperatureLayout },
   LIGHT_CTL_TEMPERATURE_STATUS: {
     code: 0x8266,
     ...createStateLayout('cctK', 'targetCctK', writeCctWithDeltaUv, readCctWithDeltaUv),

@@ -116,23 +116,26 @@ function readTimeAfterSeconds(reader: FieldReader, taiSeconds: number): MeshTime
   return { timeMs, uncertaintyMs, isAuthority, taiUtcDeltaS, utcOffsetMinutes };
 }
 
-type ZoneChange = ParamsOf<'TIME_ZONE_SET'>;
+const zoneChangeLayout: Layout<ParamsOf<'TIME_ZONE_SET'>> = {
+  write: (writer, { newUtcOffsetMinutes, changeTimeMs }) => {
+    writeUtcOffset(writer, newUtcOffsetMinutes);
+    const taiSeconds =
+      changeTimeMs === null ? 0 : convertUtcToTaiSeconds(changeTimeMs, TAI_UTC_DELTA_S);
+    writer.writeUint('taiOfZoneChange', 40, taiSeconds);
+  },
+  read: (reader) => {
+    const newUtcOffsetMinutes = readUtcOffset(reader);
+    const taiSeconds = reader.readUint(40);
+    const changeTimeMs =
+      taiSeconds === 0 ? null : convertTaiSecondsToUtc(taiSeconds, TAI_UTC_DELTA_S);
+    return { newUtcOffsetMinutes, changeTimeMs };
+  },
+};
 
-function writeZoneChange(writer: FieldWriter, change: ZoneChange): void {
-  const { newUtcOffsetMinutes, changeTimeMs } = change;
-  writeUtcOffset(writer, newUtcOffsetMinutes);
-  const taiSeconds =
-    changeTimeMs === null ? 0 : convertUtcToTaiSeconds(changeTimeMs, TAI_UTC_DELTA_S);
-  writer.writeUint('taiOfZoneChange', 40, taiSeconds);
-}
-
-function readZoneChange(reader: FieldReader): ZoneChange {
-  const newUtcOffsetMinutes = readUtcOffset(reader);
-  const taiSeconds = reader.readUint(40);
-  const changeTimeMs =
-    taiSeconds === 0 ? null : convertTaiSecondsToUtc(taiSeconds, TAI_UTC_DELTA_S);
-  return { newUtcOffsetMinutes, changeTimeMs };
-}
+const utcOffsetLayout: Layout<{ utcOffsetMinutes: number }> = {
+  write: (writer, { utcOffsetMinutes }) => writeUtcOffset(writer, utcOffsetMinutes),
+  read: (reader) => ({ utcOffsetMinutes: readUtcOffset(reader) }),
+};
 
 const timeRoleLayout: Layout<{ role: TimeRole }> = {
   write: (writer, { role }) => writer.writeUint('role', 8, TIME_ROLE_CODES[role]),
@@ -195,15 +198,8 @@ export const sceneAndTimeCodecs: Codecs<
       return { time: taiSeconds === 0 ? null : readTimeAfterSeconds(reader, taiSeconds) };
     },
   },
-  TIME_ZONE_SET: { code: 0x823c, write: writeZoneChange, read: readZoneChange },
-  TIME_ZONE_STATUS: {
-    code: 0x823d,
-    write: (writer, params) => {
-      writeUtcOffset(writer, params.utcOffsetMinutes);
-      writeZoneChange(writer, params);
-    },
-    read: (reader) => ({ utcOffsetMinutes: readUtcOffset(reader), ...readZoneChange(reader) }),
-  },
+  TIME_ZONE_SET: { code: 0x823c, ...zoneChangeLayout },
+  TIME_ZONE_STATUS: { code: 0x823d, ...joinLayouts(utcOffsetLayout, zoneChangeLayout) },
   TIME_ROLE_GET: { code: 0x8238, ...emptyLayout },
   TIME_ROLE_SET: { code: 0x8239, ...timeRoleLayout },
   TIME_ROLE_STATUS: { code: 0x823a, ...timeRoleLayout },

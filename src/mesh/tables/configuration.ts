@@ -23,7 +23,7 @@ export interface ModelReference {
   modelId: number;
 }
 
-export interface Publication extends ModelReference {
+export interface Publication extends ModelReference, Retransmission {
   /** 0 disables the publication. */
   publishAddress: number;
   appKeyIndex: number;
@@ -31,16 +31,12 @@ export interface Publication extends ModelReference {
   ttl: number;
   /** 0 is not periodic. Must be up to 63 steps of 100 ms, 1 s, 10 s or 10 min. */
   periodMs: number;
-  /** 0..7. */
-  retransmitCount: number;
-  /** 50..1600 in steps of 50. */
-  retransmitIntervalMs: number;
 }
 
 export interface Retransmission {
   /** Transmissions after the first, 0..7. */
   retransmitCount: number;
-  /** 10..320 in steps of 10. */
+  /** 10..320 in steps of 10; in a `Publication`, 50..1600 in steps of 50. */
   retransmitIntervalMs: number;
 }
 
