@@ -3,7 +3,7 @@ import { compareStructural } from 'mobx';
 import type { DevicePlan } from '../../src/domain/planning/DevicePlan';
 import { getSceneState } from '../../src/domain/planning/sceneState';
 import { getSettingKey, type SceneValue, type Setting } from '../../src/domain/settings/setting';
-import type { LcProperty } from '../../src/mesh/messageParams';
+import type { LcProperty } from '../../src/mesh/tables/lighting';
 import { findSubscriptionKey } from '../fakes/mesh/models/subscriptionSharing';
 import type { SimulatedNode } from '../fakes/mesh/SimulatedNode';
 

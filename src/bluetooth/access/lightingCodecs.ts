@@ -1,5 +1,20 @@
-import type { LcProperty, LightingParams } from '../../mesh/messageParams';
-import { type Codecs, emptyLayout, enabledLayout, type Layout } from './codec';
+import type { ParamsOf } from '../../mesh/messages';
+import {
+  type CTL_MESSAGES,
+  type LC_MESSAGES,
+  LC_PROPERTY_IDS,
+  type LcProperty,
+  type LIGHTNESS_MESSAGES,
+} from '../../mesh/tables/lighting';
+import {
+  type Codecs,
+  createStateLayout,
+  emptyLayout,
+  enabledLayout,
+  joinLayouts,
+  type Layout,
+  statusCodeLayout,
+} from './codec';
 import { type FieldReader, findNameByCode, MalformedAccessPduError } from './FieldReader';
 import { assertInRange, type FieldWriter } from './FieldWriter';
 import { onOffLayout, onOffStatusLayout } from './genericCodecs';
@@ -15,27 +30,6 @@ import {
 const MIN_CCT_K = 800;
 const MAX_CCT_K = 20_000;
 const DELTA_UV_BIT_COUNT = 16;
-
-/** Bluetooth Assigned Numbers, section 3.9 (device properties). */
-const LC_PROPERTY_IDS: Record<LcProperty, number> = {
-  runLux: 0x2b,
-  prolongLux: 0x2c,
-  standbyLux: 0x2d,
-  runLevel: 0x2e,
-  prolongLevel: 0x2f,
-  standbyLevel: 0x30,
-  regulatorKid: 0x32,
-  regulatorKiu: 0x33,
-  regulatorKpd: 0x34,
-  regulatorKpu: 0x35,
-  fadeProlongMs: 0x36,
-  fadeOnMs: 0x37,
-  fadeStandbyAutoMs: 0x38,
-  fadeStandbyManualMs: 0x39,
-  occupancyDelayMs: 0x3a,
-  prolongTimeMs: 0x3b,
-  runTimeMs: 0x3c,
-};
 
 function writeCct(writer: FieldWriter, cctK: number): void {
   assertInRange('cctK', cctK, MIN_CCT_K, MAX_CCT_K);
@@ -57,26 +51,35 @@ function readCctWithDeltaUv(reader: FieldReader): number {
   return cctK;
 }
 
-type LevelRange = LightingParams['LIGHT_LIGHTNESS_RANGE_SET'];
+const levelLayout: Layout<{ level: number }> = {
+  write: (writer, { level }) => writeLevel(writer, level),
+  read: (reader) => ({ level: readLevel(reader) }),
+};
 
-function writeRange(writer: FieldWriter, { minLevel, maxLevel }: LevelRange): void {
-  assertInRange('maxLevel', maxLevel, minLevel, 100);
-  // A range limit of 0 is prohibited.
-  writer.writeUint('minLevel', 16, Math.max(1, convertLevelToLightness(minLevel)));
-  writer.writeUint('maxLevel', 16, Math.max(1, convertLevelToLightness(maxLevel)));
-}
+const temperatureLayout: Layout<{ cctK: number }> = {
+  write: (writer, { cctK }) => writeCctWithDeltaUv(writer, cctK),
+  read: (reader) => ({ cctK: readCctWithDeltaUv(reader) }),
+};
 
-function readRange(reader: FieldReader): LevelRange {
-  const minimum = reader.readUint(16);
-  const maximum = reader.readUint(16);
-  if (minimum > maximum) {
-    throw new MalformedAccessPduError(`Range minimum ${minimum} is above maximum ${maximum}`);
-  }
-  return {
-    minLevel: Math.round(minimum / LIGHTNESS_PER_LEVEL),
-    maxLevel: Math.round(maximum / LIGHTNESS_PER_LEVEL),
-  };
-}
+const rangeLayout: Layout<ParamsOf<'LIGHT_LIGHTNESS_RANGE_SET'>> = {
+  write: (writer, { minLevel, maxLevel }) => {
+    assertInRange('maxLevel', maxLevel, minLevel, 100);
+    // A range limit of 0 is prohibited.
+    writer.writeUint('minLevel', 16, Math.max(1, convertLevelToLightness(minLevel)));
+    writer.writeUint('maxLevel', 16, Math.max(1, convertLevelToLightness(maxLevel)));
+  },
+  read: (reader) => {
+    const minimum = reader.readUint(16);
+    const maximum = reader.readUint(16);
+    if (minimum > maximum) {
+      throw new MalformedAccessPduError(`Range minimum ${minimum} is above maximum ${maximum}`);
+    }
+    return {
+      minLevel: Math.round(minimum / LIGHTNESS_PER_LEVEL),
+      maxLevel: Math.round(maximum / LIGHTNESS_PER_LEVEL),
+    };
+  },
+};
 
 function readLcProperty(reader: FieldReader): LcProperty | undefined {
   return findNameByCode(LC_PROPERTY_IDS, reader.readUint(16));
@@ -95,7 +98,7 @@ function readCoefficient(reader: FieldReader): number {
   return view.getFloat32(0);
 }
 
-const lcPropertyLayout: Layout<LightingParams['LIGHT_LC_PROPERTY_SET']> = {
+const lcPropertyLayout: Layout<ParamsOf<'LIGHT_LC_PROPERTY_SET'>> = {
   write: (writer, { property, value }) => {
     writer.writeUint('propertyId', 16, LC_PROPERTY_IDS[property]);
     if (property.endsWith('Level')) writeLevel(writer, value);
@@ -114,54 +117,23 @@ const lcPropertyLayout: Layout<LightingParams['LIGHT_LC_PROPERTY_SET']> = {
 };
 
 /** Mesh Model 1.1, section 6.3. */
-export const lightingCodecs: Codecs<keyof LightingParams> = {
+export const lightingCodecs: Codecs<
+  keyof typeof LIGHTNESS_MESSAGES | keyof typeof CTL_MESSAGES | keyof typeof LC_MESSAGES
+> = {
   LIGHT_LIGHTNESS_GET: { code: 0x824b, ...emptyLayout },
-  LIGHT_LIGHTNESS_SET: {
-    code: 0x824c,
-    unacknowledgedCode: 0x824d,
-    write: (writer, { level }) => writeLevel(writer, level),
-    read: (reader) => ({ level: readLevel(reader) }),
-  },
+  LIGHT_LIGHTNESS_SET: { code: 0x824c, unacknowledgedCode: 0x824d, ...levelLayout },
   LIGHT_LIGHTNESS_STATUS: {
     code: 0x824e,
-    write: (writer, { level, targetLevel, remainingMs = null }) => {
-      writeLevel(writer, level);
-      if (targetLevel === undefined) return;
-      writeLevel(writer, targetLevel);
-      writeTransitionTime(writer, remainingMs);
-    },
-    read: (reader) => ({
-      level: readLevel(reader),
-      ...(reader.remainingByteCount > 0 && {
-        targetLevel: readLevel(reader),
-        remainingMs: readTransitionTime(reader),
-      }),
-    }),
+    ...createStateLayout('level', 'targetLevel', writeLevel, readLevel),
   },
   LIGHT_LIGHTNESS_RANGE_GET: { code: 0x8257, ...emptyLayout },
-  LIGHT_LIGHTNESS_RANGE_SET: {
-    code: 0x825b,
-    unacknowledgedCode: 0x825c,
-    write: writeRange,
-    read: readRange,
-  },
-  LIGHT_LIGHTNESS_RANGE_STATUS: {
-    code: 0x8258,
-    write: (writer, params) => {
-      writer.writeUint('status', 8, params.status);
-      writeRange(writer, params);
-    },
-    read: (reader) => ({ status: reader.readUint(8), ...readRange(reader) }),
-  },
+  LIGHT_LIGHTNESS_RANGE_SET: { code: 0x825b, unacknowledgedCode: 0x825c, ...rangeLayout },
+  LIGHT_LIGHTNESS_RANGE_STATUS: { code: 0x8258, ...joinLayouts(statusCodeLayout, rangeLayout) },
   LIGHT_CTL_GET: { code: 0x825d, ...emptyLayout },
   LIGHT_CTL_SET: {
     code: 0x825e,
     unacknowledgedCode: 0x825f,
-    write: (writer, { level, cctK }) => {
-      writeLevel(writer, level);
-      writeCctWithDeltaUv(writer, cctK);
-    },
-    read: (reader) => ({ level: readLevel(reader), cctK: readCctWithDeltaUv(reader) }),
+    ...joinLayouts(levelLayout, temperatureLayout),
   },
   LIGHT_CTL_STATUS: {
     code: 0x8260,
@@ -183,27 +155,10 @@ export const lightingCodecs: Codecs<keyof LightingParams> = {
       }),
     }),
   },
-  LIGHT_CTL_TEMPERATURE_SET: {
-    code: 0x8264,
-    unacknowledgedCode: 0x8265,
-    write: (writer, { cctK }) => writeCctWithDeltaUv(writer, cctK),
-    read: (reader) => ({ cctK: readCctWithDeltaUv(reader) }),
-  },
+  LIGHT_CTL_TEMPERATURE_SET: { code: 0x8264, unacknowledgedCode: 0x8265, ...temperatureLayout },
   LIGHT_CTL_TEMPERATURE_STATUS: {
     code: 0x8266,
-    write: (writer, { cctK, targetCctK, remainingMs = null }) => {
-      writeCctWithDeltaUv(writer, cctK);
-      if (targetCctK === undefined) return;
-      writeCctWithDeltaUv(writer, targetCctK);
-      writeTransitionTime(writer, remainingMs);
-    },
-    read: (reader) => ({
-      cctK: readCctWithDeltaUv(reader),
-      ...(reader.remainingByteCount > 0 && {
-        targetCctK: readCctWithDeltaUv(reader),
-        remainingMs: readTransitionTime(reader),
-      }),
-    }),
+    ...createStateLayout('cctK', 'targetCctK', writeCctWithDeltaUv, readCctWithDeltaUv),
   },
   LIGHT_LC_MODE_GET: { code: 0x8291, ...emptyLayout },
   LIGHT_LC_MODE_SET: { code: 0x8292, unacknowledgedCode: 0x8293, ...enabledLayout },

@@ -1,8 +1,8 @@
 import { getModelAddress } from '../../domain/capabilities';
 import { type LcProperties, listLcProperties } from '../../domain/settings/setting';
-import type { LcProperty } from '../../mesh/messageParams';
 import type { RequestMessage } from '../../mesh/messages';
 import { ModelId } from '../../mesh/models';
+import type { LcProperty } from '../../mesh/tables/lighting';
 import type { RequestOptions } from '../../mesh/transport';
 import { assertValue, type DeviceLink } from './deviceLink';
 

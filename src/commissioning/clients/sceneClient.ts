@@ -1,6 +1,6 @@
 import { getModelAddress } from '../../domain/capabilities';
-import { SceneStatus } from '../../mesh/messageParams';
 import { ModelId } from '../../mesh/models';
+import { SceneStatus } from '../../mesh/tables/sceneAndTime';
 import { assertSuccess, type DeviceLink } from './deviceLink';
 
 /** The Scene Server and its Setup Server. */

@@ -1,6 +1,6 @@
 import { getModelAddress } from '../../domain/capabilities';
-import type { ScheduleEntry } from '../../mesh/messageParams';
 import { ModelId } from '../../mesh/models';
+import type { ScheduleEntry } from '../../mesh/tables/sceneAndTime';
 import type { DeviceLink } from './deviceLink';
 
 /** The Scheduler Server and its Setup Server. */

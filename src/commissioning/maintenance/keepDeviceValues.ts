@@ -1,7 +1,7 @@
 import { type SensorSettings, sensorSettingsSchema } from '../../domain/schemas';
 import type { SettingSubject, SettingValue } from '../../domain/settings/setting';
 import type { SettingDifference } from '../../domain/settings/settingState';
-import type { LcProperty } from '../../mesh/messageParams';
+import type { LcProperty } from '../../mesh/tables/lighting';
 
 /** Undefined for a setting that stands for no field of a group. */
 function convertValue(

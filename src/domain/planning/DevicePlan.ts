@@ -1,4 +1,5 @@
-import { type LcProperty, USE_DEFAULT_TTL } from '../../mesh/messageParams';
+import { USE_DEFAULT_TTL } from '../../mesh/tables/configuration';
+import type { LcProperty } from '../../mesh/tables/lighting';
 import { type ControllerSettings, getSettingKey, type SettingSubject } from '../settings/setting';
 import { SettingSet } from '../settings/SettingSet';
 

@@ -1,8 +1,8 @@
+import type { LcProperty } from '../../mesh/tables/lighting';
 import { findModelAddress } from '../capabilities';
 import type { Device, SensorSettings } from '../schemas';
 import { findPrimaryGroup } from '../selectors';
 import { getStageLevels } from '../sensorBehaviour';
-import type { LcProperty } from '../../mesh/messageParams';
 import { ModelId } from '../../mesh/models';
 import { listRegulatorCoefficients, planLcLevel } from './daylightRegulator';
 import type { DevicePlan } from './DevicePlan';

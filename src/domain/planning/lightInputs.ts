@@ -1,8 +1,8 @@
+import type { ModelReference } from '../../mesh/tables/configuration';
 import { isDimAction } from '../bindingEdits';
 import { findModelAddress } from '../capabilities';
 import type { Device } from '../schemas';
 import { listDeviceGroups } from '../selectors';
-import type { ModelReference } from '../../mesh/messageParams';
 import { ModelId } from '../../mesh/models';
 import type { DevicePlan } from './DevicePlan';
 import { findLightAutomation, hasOnOffButton, type ZoneIndex } from './zoneIndex';

@@ -1,11 +1,8 @@
 import { z } from 'zod';
 
-import {
-  BUTTON_ACTIONS,
-  LC_PROPERTIES,
-  type LcProperty,
-  TIME_ROLES,
-} from '../../mesh/messageParams';
+import { LC_PROPERTIES, type LcProperty } from '../../mesh/tables/lighting';
+import { TIME_ROLES } from '../../mesh/tables/sceneAndTime';
+import { BUTTON_ACTIONS } from '../../mesh/tables/vendor';
 import { listActionFields } from '../automation/lightProgram';
 
 const addressSchema = z.int().min(0).max(0xffff);

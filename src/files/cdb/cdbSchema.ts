@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { USE_DEFAULT_TTL } from '../../mesh/messageParams';
+import { USE_DEFAULT_TTL } from '../../mesh/tables/configuration';
 
 // The parts of the Mesh Configuration Database that the import reads. It accepts version 1.0.1,
 // and the 1.0.0 drafts that apps wrote before it.

@@ -2,7 +2,7 @@ import { formatCount } from '../../domain/labels';
 import { formatDuration } from '../../domain/sensorBehaviour';
 import type { SettingKind, SettingValue } from '../../domain/settings/setting';
 import type { SettingDifference } from '../../domain/settings/settingState';
-import type { LcProperty } from '../../mesh/messageParams';
+import type { LcProperty } from '../../mesh/tables/lighting';
 import { formatPercent } from '../../ui/values/formatValues';
 
 interface NamedSetting {

@@ -1,8 +1,12 @@
 import { updateNode } from '../../../domain/nodeEdits';
 import type { Setting, SettingKind } from '../../../domain/settings/setting';
 import { MeshError } from '../../../mesh/errors';
-import { ConfigStatus, type ModelReference, USE_DEFAULT_TTL } from '../../../mesh/messageParams';
 import type { ParamsOf, ReplyTo, RequestMessage, RequestOpcode } from '../../../mesh/messages';
+import {
+  ConfigStatus,
+  type ModelReference,
+  USE_DEFAULT_TTL,
+} from '../../../mesh/tables/configuration';
 import { assertSuccess, assertValue, type DeviceLink } from '../../clients/deviceLink';
 import type { SettingHandlers } from './settingHandler';
 
