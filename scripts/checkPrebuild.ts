@@ -1,4 +1,4 @@
-// Generates the native projects in a temporary copy, and checks their permissions and backup rules.
+// Generates the native projects in a temporary copy, and checks what the config plugins wrote.
 import assert from 'node:assert/strict';
 import { cpSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
@@ -39,7 +39,13 @@ function readPlistArray(plist: string, key: string): string {
   return new RegExp(`<key>${key}</key>\\s*<array>(.*?)</array>`, 's').exec(plist)?.[1] ?? '';
 }
 
-function checkIos(infoPlist: string): void {
+function checkIos(infoPlist: string, appDelegate: string): void {
+  // iOS 27 ends an app at launch unless it adopts the scene life cycle.
+  assert.match(
+    readPlistArray(infoPlist, 'UIWindowSceneSessionRoleApplication'),
+    /ExpoAppSceneDelegate/,
+  );
+  assert.match(appDelegate, /class AppDelegate: .*ExpoReactNativeFactoryProvider/);
   assert.match(infoPlist, /NSBluetoothAlwaysUsageDescription/);
   assert.match(infoPlist, /CFBundleDocumentTypes/);
   // An iPhone in landscape has no room for a field between a sheet's header and the keyboard.
@@ -60,6 +66,9 @@ withTemporaryDirectory((projectCopy) => {
     readText('android/app/src/main/AndroidManifest.xml'),
     readText('android/app/src/release/AndroidManifest.xml'),
   );
-  checkIos(readText('ios/LightingControl/Info.plist'));
-  console.log('The native projects have the expected permissions and backup rules');
+  checkIos(
+    readText('ios/LightingControl/Info.plist'),
+    readText('ios/LightingControl/AppDelegate.swift'),
+  );
+  console.log('The native projects have the expected configuration');
 });
