@@ -14,7 +14,7 @@ export interface Services {
    * identity, the data was restored and its sequence numbers are stale.
    */
   installationMarker: string;
-  /** The phone holds data without its key, as after a restore from another phone's backup. */
+  /** The phone holds data without its key: another phone's backup, or the Keystore lost the key. */
   hasUndecryptableData?: boolean;
   log: PersistentLog;
   clock: Clock;

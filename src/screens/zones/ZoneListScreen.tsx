@@ -62,8 +62,8 @@ export const ZoneListScreen = observer(function ZoneListScreen(): ReactElement {
       {zones.length === 0 && services.hasUndecryptableData && (
         <Banner
           tone="warning"
-          title="A phone backup can’t restore your zones"
-          message="To protect your lights, saved zones open only on the phone that saved them. Export each zone from your previous phone, or find a file you exported earlier, and import it here."
+          title="This phone can’t unlock your saved zones"
+          message="Their key is missing: they came from another phone’s backup, or this phone’s secure storage was reset. Your lights keep running. Import a file you exported earlier, or export one from a phone that still has the zone."
           action={{ label: 'Restore from a file', onPress: pickZoneFile }}
         />
       )}

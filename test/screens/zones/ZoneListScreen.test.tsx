@@ -108,5 +108,5 @@ it('says why there are no zones after a restore from another phone’s backup', 
 
   await renderApp(site, phone);
 
-  expect(screen.getByText('A phone backup can’t restore your zones')).toBeOnTheScreen();
+  expect(screen.getByText('This phone can’t unlock your saved zones')).toBeOnTheScreen();
 });
