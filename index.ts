@@ -19,13 +19,18 @@ import { secureRandom as random } from './src/platform/secureRandom';
 import { systemClock } from './src/runtime/clock';
 import type { Services } from './src/services';
 import { PersistentLog } from './src/storage/PersistentLog';
+import { AppLauncher } from './src/stores/AppLauncher';
 
+const clock = Platform.OS === 'android' ? createAndroidClock() : systemClock;
+
+/** Runs again on Retry, so the calls that can throw come before those that add listeners. */
 function createServices(): Services {
-  const clock = Platform.OS === 'android' ? createAndroidClock() : systemClock;
+  const installationMarker = getOrCreateInstallationMarker(random);
+  const files = new ExpoFileExchange(clock);
   const keyValueStore = openEncryptedStore(random);
   const log = new PersistentLog(keyValueStore, clock);
   const hasUndecryptableData = keyValueStore.hasUndecryptableData();
-  if (hasUndecryptableData) log.warn('Restored data has no encryption key and is kept unread');
+  if (hasUndecryptableData) log.warn('Stored data has no encryption key and is kept unread');
 
   const system = createPhoneSystem(log);
   const createManager = (): BleManager => new BleManager();
@@ -33,12 +38,12 @@ function createServices(): Services {
   return {
     transport: new BleMeshTransport({ central, clock, random, logger: log }),
     keyValueStore,
-    installationMarker: getOrCreateInstallationMarker(random),
+    installationMarker,
     hasUndecryptableData,
     log,
     clock,
     random,
-    files: new ExpoFileExchange(clock),
+    files,
     system,
   };
 }
@@ -46,5 +51,5 @@ function createServices(): Services {
 // `App` renders nothing until its fonts have loaded, and then hides the splash screen.
 void SplashScreen.preventAutoHideAsync();
 
-const services = createServices();
-registerRootComponent(() => createElement(App, { services }));
+const launcher = new AppLauncher(createServices);
+registerRootComponent(() => createElement(App, { launcher }));

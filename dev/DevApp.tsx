@@ -51,7 +51,7 @@ const LaunchContent = observer(function LaunchContent({ launch }: DevAppProps): 
       </CenteredPage>
     );
   }
-  const app = <App services={status.simulator.services} extraTextScale={launch.textScale} />;
+  const app = <App launcher={status.simulator.launcher} extraTextScale={launch.textScale} />;
   if (options.isPanelHidden) return app;
   return <SimulatorLayout simulator={status.simulator}>{app}</SimulatorLayout>;
 });

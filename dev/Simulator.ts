@@ -3,6 +3,7 @@ import { systemClock } from '../src/runtime/clock';
 import { createRandomInteger } from '../src/runtime/random';
 import type { Services } from '../src/services';
 import { PersistentLog } from '../src/storage/PersistentLog';
+import { AppLauncher } from '../src/stores/AppLauncher';
 import { MemoryKeyValueStore } from '../test/fakes/MemoryKeyValueStore';
 import { FakeMeshTransport } from '../test/fakes/mesh/FakeMeshTransport';
 import { SimulatedMesh } from '../test/fakes/mesh/SimulatedMesh';
@@ -26,6 +27,7 @@ import { SimulatorClock } from './SimulatorClock';
  * - `getNode(name)`: one device, as in `getNode('Boardroom Light 1').getLight()`
  * - `transport`: the phone's radio, as in `transport.setBluetoothState('off')`
  * - `clock`: `await clock.advanceTime(ms)` moves the app and the devices alike
+ * - `launchError`: while it is set, creating the services throws it
  */
 export class Simulator {
   readonly scenario: ScenarioName;
@@ -34,6 +36,11 @@ export class Simulator {
   readonly mesh: SimulatedMesh;
   readonly transport: FakeMeshTransport;
   readonly services: Services;
+  readonly launcher = new AppLauncher(() => {
+    if (this.launchError) throw this.launchError;
+    return this.services;
+  });
+  launchError: Error | null = null;
 
   constructor(
     private readonly host: Host,

@@ -1,18 +1,17 @@
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppProviders } from './AppProviders';
-import type { Services } from './services';
-import { AppStore } from './stores/AppStore';
+import { routeContext } from './routeContext';
+import { LaunchErrorScreen } from './screens/common/LaunchErrorScreen';
+import type { AppLauncher } from './stores/AppLauncher';
 import { useTheme } from './ui/theme/ThemeProvider';
 import { useAppFonts } from './ui/theme/useAppFonts';
 
-const routeContext = require.context('./app', true, /\.tsx?$/);
-
 interface AppProps {
   /** Read once, on mount. */
-  services: Services;
+  launcher: AppLauncher;
   /** Multiplies font sizes on top of the system font scale. */
   extraTextScale?: number;
 }
@@ -23,25 +22,33 @@ const Router = memo(function Router(): ReactElement {
 });
 
 /** The background covers the native root view, which is white on iOS in dark mode too. */
-function Routes(): ReactElement {
+function RootView({ children }: { children: ReactNode }): ReactElement {
   const { colors } = useTheme();
   return (
     <View
       onLayout={() => SplashScreen.hide()}
       style={{ flex: 1, backgroundColor: colors.background }}
     >
-      <Router />
+      {children}
     </View>
   );
 }
 
-export function App({ services, extraTextScale }: AppProps): ReactElement | null {
-  const [app] = useState(() => new AppStore(services));
+export function App({ launcher, extraTextScale }: AppProps): ReactElement | null {
+  const [launch, setLaunch] = useState(() => launcher.launchApp());
   const areFontsReady = useAppFonts();
   if (!areFontsReady) return null;
+
+  const retryLaunch = (): boolean => {
+    const nextLaunch = launcher.launchApp();
+    setLaunch(nextLaunch);
+    return nextLaunch.app !== null;
+  };
   return (
-    <AppProviders app={app} extraTextScale={extraTextScale}>
-      <Routes />
+    <AppProviders app={launch.app} extraTextScale={extraTextScale}>
+      <RootView>
+        {launch.app ? <Router /> : <LaunchErrorScreen error={launch.error} onRetry={retryLaunch} />}
+      </RootView>
     </AppProviders>
   );
 }

@@ -8,12 +8,12 @@ import { OverlayProvider } from './ui/overlays/OverlayProvider';
 import { ThemeProvider } from './ui/theme/ThemeProvider';
 
 interface AppProvidersProps {
-  app: AppStore;
+  app: AppStore | null;
   extraTextScale?: number;
   children: ReactNode;
 }
 
-/** Separate from `App` because screen tests need it, and Jest has no `require.context`. */
+/** Separate from `App` because screen tests render it around a router of their own. */
 export function AppProviders({ app, extraTextScale, children }: AppProvidersProps): ReactElement {
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>

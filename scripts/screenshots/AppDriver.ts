@@ -62,7 +62,7 @@ export class AppDriver {
     );
     if (arrange) await created.evaluate(arrange);
     await created.evaluate((created) => simulatorLaunch.mountApp(created));
-    await this.waitForText('Create zone');
+    await this.waitForText(/Create zone|The app can’t open its data/);
     if (url === '/') return;
     await this.page.evaluate((url) => simulatorLaunch.openPath(url), url);
     await this.page.getByText('Create zone').waitFor({ state: 'hidden' });

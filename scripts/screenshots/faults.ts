@@ -18,3 +18,9 @@ export function cutAllPower({ mesh }: Simulator): void {
 export function cutOneKitchenLight(simulator: Simulator): void {
   simulator.getNode('Kitchen Light 2').cutPower();
 }
+
+export function failKeystore(simulator: Simulator): void {
+  simulator.launchError = new Error(
+    "Could not decrypt the value for key 'storageEncryptionKey' under keychain 'key_v1'. Caused by: Keystore operation failed",
+  );
+}

@@ -1,4 +1,5 @@
 import { defineCases } from '../defineCases';
+import { failKeystore } from '../faults';
 
 defineCases('zones', {
   empty: { scenario: 'fresh', path: '/', expectedText: 'No zones yet' },
@@ -21,6 +22,26 @@ defineCases('zones', {
       }
     },
     expectedText: 'can’t be opened',
+  },
+  'key-missing': {
+    scenario: 'fresh',
+    path: '/',
+    arrange: ({ services }) => {
+      services.hasUndecryptableData = true;
+    },
+    expectedText: 'This phone can’t unlock',
+  },
+  'launch-error': {
+    path: '/',
+    arrange: failKeystore,
+    expectedText: 'Details for support',
+    isMainScreen: true,
+  },
+  'launch-error-again': {
+    path: '/',
+    arrange: failKeystore,
+    act: (app) => app.press('Retry'),
+    expectedText: 'still can’t start',
   },
   'unknown-link': { path: '/unknown', expectedText: 'Nothing here' },
   recovery: {
