@@ -59,7 +59,10 @@ export function createUniqueName(baseName: string, existingNames: Iterable<strin
 
 /** Returns a file name that iOS, Android and Windows accept. `extension` has no leading dot. */
 export function toFileName(name: string, extension: string): string {
-  const safeName = cleanName(name).replace(/[<>:"/\\|?*%#\u202a-\u202e\u2066-\u2069]/g, '-');
+  const safeName = cleanName(name).replace(
+    /[<>:"/\\|?*%#\u202a-\u202e\u2066-\u2069\p{Cs}\p{Cn}]/gu,
+    '-',
+  );
   const shortName = truncateText(safeName, MAX_FILE_STEM_CODE_UNITS, MAX_FILE_STEM_CODE_UNITS);
   const stem = shortName.replace(/^[. ]+|[. ]+$/g, '') || 'Lights';
   return `${WINDOWS_DEVICE_NAME.test(stem) ? '_' : ''}${stem}.${extension}`;

@@ -49,6 +49,7 @@ test.each([
   ['../Floor 1/2: "East"', '-Floor 1-2- -East-.pdf'],
   ['...', 'Lights.pdf'],
   ['CON', '_CON.pdf'],
+  ['Cut \ud83d \uffff 💡', 'Cut - - 💡.pdf'],
   ['Büro 廊下', 'Büro 廊下.pdf'],
 ])('turns %j into the file name %j', (name, expected) => {
   expect(toFileName(name, 'pdf')).toBe(expected);
