@@ -1,7 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { playSelectionHaptic } from '../haptics';
 import { IconButton } from '../IconButton';
 import { RowSurface } from '../RowGroup';
@@ -79,6 +79,9 @@ export function Stepper(props: StepperProps): ReactElement {
               inputMode={format.inputMode}
               autoCapitalize="none"
               returnKeyType="done"
+              // Android takes a centred single line for scrollable, and keeps drags from the screen.
+              multiline={Platform.OS === 'android'}
+              submitBehavior="blurAndSubmit"
               selectTextOnFocus
               maxLength={24}
               onChangeText={changeText}
