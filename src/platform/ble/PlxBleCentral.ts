@@ -1,4 +1,5 @@
 import { toByteArray } from 'base64-js';
+import { AppState, Platform } from 'react-native';
 import {
   type BleError as PlxError,
   BleErrorCode,
@@ -59,10 +60,14 @@ export class PlxBleCentral implements BleCentral {
   private readonly connections = new Map<string, PlxConnection>();
 
   constructor(private readonly dependencies: Dependencies) {
+    const handleReturnFromSettings = (): void => {
+      if (this.manager) void this.refreshAccess();
+    };
     dependencies.system.onForegroundChange((isForeground) => {
-      // The user may have come back from the system settings.
-      if (isForeground && this.manager) void this.refreshAccess();
+      if (isForeground) handleReturnFromSettings();
     });
+    // Quick Settings takes only the window's focus: the app stays in the foreground.
+    if (Platform.OS === 'android') AppState.addEventListener('focus', handleReturnFromSettings);
   }
 
   getState(): BluetoothState {

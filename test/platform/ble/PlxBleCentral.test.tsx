@@ -1,4 +1,4 @@
-import { PermissionsAndroid, Platform } from 'react-native';
+import { AppState, PermissionsAndroid, Platform } from 'react-native';
 import { BleErrorCode, ScanMode, State } from 'react-native-ble-plx';
 
 import { PlxBleCentral } from '../../../src/platform/ble/PlxBleCentral';
@@ -87,6 +87,19 @@ describe('access', () => {
     const { central, system } = await createReadyCentral();
     setAndroid(34, true);
     system.setForeground(true);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(central.getState()).toBe('ready');
+  });
+
+  test('becomes ready when Quick Settings closes after location was off', async () => {
+    setAndroid(30, true);
+    jest.mocked(AppState.addEventListener).mockClear();
+    const { central, manager, scanListener } = await createReadyCentral();
+    central.startScan(scanListener);
+    manager.emitScanResult({ errorCode: BleErrorCode.LocationServicesDisabled });
+    for (const [type, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
+      if (type === 'focus') listener('active');
+    }
     await jest.advanceTimersByTimeAsync(0);
     expect(central.getState()).toBe('ready');
   });
