@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import * as Linking from 'expo-linking';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import type { Clock } from '../runtime/clock';
 import type { Unsubscribe } from '../runtime/Emitter';
@@ -18,7 +18,6 @@ const PDF_MARGINS = { top: 40, right: 40, bottom: 40, left: 40 };
 export class ExpoFileExchange implements FileExchange {
   /** Holds one directory per shared file, named by the time at which it expires. */
   private readonly outbox = new Directory(Paths.cache, 'outbox');
-  private hasReportedLaunchUrl = false;
 
   constructor(private readonly clock: Clock) {
     // The previous process may have ended before its copies expired.
@@ -33,7 +32,8 @@ export class ExpoFileExchange implements FileExchange {
   }
 
   async sharePdf(name: string, html: string): Promise<void> {
-    const { uri } = await printToFileAsync({ html, margins: PDF_MARGINS });
+    // Without `textZoom`, Android scales the text by the phone's font size.
+    const { uri } = await printToFileAsync({ html, margins: PDF_MARGINS, textZoom: 100 });
     await this.shareTemporaryFile(name, 'application/pdf', (file) => new File(uri).moveSync(file));
   }
 
@@ -45,15 +45,20 @@ export class ExpoFileExchange implements FileExchange {
   }
 
   onFileOpened(listener: (file: IncomingFile) => void): Unsubscribe {
-    const reportUrl = (url: string | null): void => {
-      if (url !== null && isFileUrl(url)) listener(createIncomingFile(url));
+    const reportLatestUrl = (): void => {
+      const url = Linking.getLinkingURL();
+      if (url === null || !isFileUrl(url)) return;
+      Linking.clearInitialURL();
+      // A `content:` URL ends in an ID, and expo-file-system does not expose the display name.
+      listener(createIncomingFile(url, url.startsWith('content:') ? '' : Paths.basename(url)));
     };
-    const subscription = Linking.addEventListener('url', ({ url }) => reportUrl(url));
-    if (!this.hasReportedLaunchUrl) {
-      this.hasReportedLaunchUrl = true;
-      reportUrl(Linking.getLinkingURL());
-    }
-    return () => subscription.remove();
+    const subscriptions = [
+      Linking.addEventListener('url', reportLatestUrl),
+      // A file that starts a new Android activity in a running process sends no `url` event.
+      AppState.addEventListener('change', reportLatestUrl),
+    ];
+    reportLatestUrl();
+    return () => subscriptions.forEach((subscription) => subscription.remove());
   }
 
   private async shareTemporaryFile(
@@ -65,7 +70,8 @@ export class ExpoFileExchange implements FileExchange {
     const directory = new Directory(this.outbox, String(this.clock.getTimeMs() + retentionMs));
     directory.create({ intermediates: true, idempotent: true });
     try {
-      const file = new File(directory, name);
+      // `File` leaves characters such as brackets in a name unescaped, and Android rejects that URI.
+      const file = new File(`${directory.uri}/${encodeURIComponent(name)}`);
       writeFile(file);
       await shareAsync(file.uri, { mimeType });
     } finally {
@@ -79,10 +85,10 @@ export class ExpoFileExchange implements FileExchange {
   }
 }
 
-function createIncomingFile(uri: string, name?: string): IncomingFile {
+function createIncomingFile(uri: string, name: string): IncomingFile {
   const file = new File(uri);
   return {
-    name: name ?? file.name,
+    name,
     sizeBytes: file.size,
     readBytes: () => file.bytes(),
     discard: () => {

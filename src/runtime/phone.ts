@@ -8,6 +8,7 @@ export interface OutgoingFile {
 
 /** A file that the user chose. It is read only after its size has been checked. */
 export interface IncomingFile {
+  /** Empty when the system does not tell it. */
   name: string;
   sizeBytes: number;
   readBytes(): Promise<Uint8Array>;

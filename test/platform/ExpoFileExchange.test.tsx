@@ -1,8 +1,10 @@
-import { getLinkingURL } from 'expo-linking';
+import * as Linking from 'expo-linking';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import fc from 'fast-check';
+import { AppState, Platform } from 'react-native';
 
+import { toFileName } from '../../src/domain/names';
 import { ExpoFileExchange } from '../../src/platform/ExpoFileExchange';
 import { systemClock } from '../../src/runtime/clock';
 import { storedFiles } from './memoryFileSystem';
@@ -12,7 +14,8 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({
   getLinkingURL: jest.fn(),
-  addEventListener: () => ({ remove() {} }),
+  clearInitialURL: jest.fn(),
+  addEventListener: jest.fn(() => ({ remove() {} })),
 }));
 
 const ZONE_FILE = { name: 'Office.gz', mimeType: 'application/gzip', bytes: Uint8Array.of(1) };
@@ -23,9 +26,33 @@ function createExchange(platform: 'ios' | 'android') {
   return new ExpoFileExchange(systemClock);
 }
 
-function launchWithUrl(platform: 'ios' | 'android', url: string) {
-  storedFiles.set(url, 'content');
-  jest.mocked(getLinkingURL).mockReturnValue(url);
+/** As expo-linking does for each new activity or intent, before any event. */
+function setLinkingUrl(url: string | null) {
+  if (url !== null) storedFiles.set(url, 'content');
+  jest.mocked(Linking.getLinkingURL).mockReturnValue(url);
+}
+
+function resumeActivity() {
+  for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener('active');
+}
+
+function sendNewIntent(url: string) {
+  setLinkingUrl(url);
+  for (const [, listener] of jest.mocked(Linking.addEventListener).mock.calls) listener({ url });
+}
+
+function getSharedFileName() {
+  const [uri] = jest.mocked(shareAsync).mock.lastCall;
+  return decodeURIComponent(uri.slice(uri.lastIndexOf('/') + 1));
+}
+
+function printToCache() {
+  storedFiles.set('file:///cache/Print/1.pdf', 'pdf');
+  return Promise.resolve({ uri: 'file:///cache/Print/1.pdf', numberOfPages: 1 });
+}
+
+function launchWithUrl(platform: 'ios' | 'android', url: string | null) {
+  setLinkingUrl(url);
   const listener = jest.fn();
   const exchange = createExchange(platform);
   exchange.onFileOpened(listener);
@@ -34,7 +61,10 @@ function launchWithUrl(platform: 'ios' | 'android', url: string) {
 
 beforeEach(() => {
   jest.useFakeTimers();
+  jest.clearAllMocks();
   jest.mocked(shareAsync).mockReset();
+  jest.mocked(printToFileAsync).mockImplementation(printToCache);
+  jest.mocked(Linking.clearInitialURL).mockImplementation(() => setLinkingUrl(null));
   storedFiles.clear();
 });
 
@@ -69,12 +99,64 @@ test('deletes the file when sharing fails', async () => {
 });
 
 test('moves the printed PDF to the requested name', async () => {
-  storedFiles.set('file:///cache/Print/1.pdf', 'pdf');
-  jest
-    .mocked(printToFileAsync)
-    .mockResolvedValue({ uri: 'file:///cache/Print/1.pdf', numberOfPages: 1 });
   await createExchange('android').sharePdf('Office.pdf', '<p></p>');
   expect([...storedFiles.keys()]).toEqual([expect.stringMatching(/\/Office\.pdf$/)]);
+});
+
+test('prints at a text size that ignores Android’s font size', async () => {
+  await createExchange('android').sharePdf('Office.pdf', '<p></p>');
+  expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ textZoom: 100 }));
+});
+
+test('shares a PDF whose name has brackets', async () => {
+  await createExchange('android').sharePdf('Floor 2 [East].pdf', '<p></p>');
+  expect(getSharedFileName()).toBe('Floor 2 [East].pdf');
+});
+
+test('shares a file under the file name of any zone name', async () => {
+  const exchange = createExchange('android');
+  const zoneNames = fc.oneof(fc.string(), fc.string({ unit: 'binary' }));
+  const property = fc.asyncProperty(zoneNames, async (zoneName) => {
+    const name = toFileName(zoneName, 'gz');
+    await exchange.shareFile({ ...ZONE_FILE, name });
+    expect(getSharedFileName()).toBe(name);
+  });
+  await fc.assert(property, { examples: [['Floor 2 [East]'], ['A^B {`C`}'], ['Cut \ud83d']] });
+});
+
+test('reports a file that starts a new activity in the running process', () => {
+  const { listener } = launchWithUrl('android', null);
+  setLinkingUrl('content://mail/7');
+  resumeActivity();
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('reports a file again when it is opened again', () => {
+  const { listener } = launchWithUrl('android', 'content://mail/7');
+  setLinkingUrl('content://mail/7');
+  resumeActivity();
+  expect(listener).toHaveBeenCalledTimes(2);
+});
+
+test('reports a file once when its intent also resumes the activity', () => {
+  const { listener } = launchWithUrl('android', null);
+  sendNewIntent('content://mail/7');
+  resumeActivity();
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('reports a file that arrives while the app is active', () => {
+  const { listener } = launchWithUrl('ios', null);
+  sendNewIntent('file:///documents/Inbox/Office.gz');
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['ios', 'file:///documents/Inbox/Floor%202.gz', 'Floor 2.gz'],
+  ['android', 'content://mail/1234', ''],
+] as const)('names the file that %s opens at %s %j', (platform, url, name) => {
+  const { listener } = launchWithUrl(platform, url);
+  expect(listener).toHaveBeenCalledWith(expect.objectContaining({ name }));
 });
 
 test('reports the file that launched the app once', () => {

@@ -1,17 +1,23 @@
 /** Stands in for the part of expo-file-system that the adapters use. */
 export const storedFiles = new Map<string, string | Uint8Array>();
 
-export const Paths = { cache: 'file:///cache', document: 'file:///documents' };
+const { basename, join: joinPaths } = jest.requireActual('expo-file-system').Paths;
+
+export const Paths = { cache: 'file:///cache', document: 'file:///documents', basename };
+
+/** The ASCII characters that Android's `java.net.URI` accepts in a path. */
+const JAVA_URI_PATTERN = /^([\w\-.!~*'():@&=+$,;/]|%[0-9a-f]{2})*$/i;
 
 class Entry {
   readonly uri: string;
 
   constructor(...segments: (string | Entry)[]) {
-    this.uri = segments.map((part) => (part instanceof Entry ? part.uri : part)).join('/');
+    this.uri = joinPaths(...segments.map((part) => (part instanceof Entry ? part.uri : part)));
+    if (!JAVA_URI_PATTERN.test(this.uri)) throw new Error(`Illegal character in path: ${this.uri}`);
   }
 
   get name() {
-    return this.uri.slice(this.uri.lastIndexOf('/') + 1);
+    return basename(this.uri);
   }
 
   get exists() {

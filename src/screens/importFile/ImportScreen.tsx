@@ -65,7 +65,7 @@ export const ImportScreen = observer(function ImportScreen(): ReactElement {
       return (
         <Screen
           title="Import"
-          subtitle={state.fileName || undefined}
+          subtitle={state.fileName}
           bottomActions={
             <Button
               label="Choose another file"

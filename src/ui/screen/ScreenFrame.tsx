@@ -80,7 +80,7 @@ export function ScreenFrame({
             {title}
           </Text>
         )}
-        {subtitle !== undefined && <Text variant="secondary">{subtitle}</Text>}
+        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
       </VStack>
       {chrome.titleAccessory}
     </HStack>
