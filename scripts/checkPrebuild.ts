@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { cpSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 
+import appConfig from '../app.json';
 import { PROJECT_ROOT, runExpo, withTemporaryDirectory } from './expoCli';
 
 const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets', 'plugins'];
@@ -33,6 +34,16 @@ function checkAndroid(mainManifest: string, releaseManifest: string): void {
   assert.match(parsePermissions(releaseManifest).get('INTERNET') ?? '', /tools:node="remove"/);
   assert.match(mainManifest, /android:allowBackup="false"/);
   assert.match(mainManifest, /android:mimeType="application\/gzip"/);
+}
+
+function checkMainActivity(source: string): void {
+  assert.match(source, /intent\.data = null.*super\.onCreate/s);
+}
+
+/** The sliders and the circadian chart measure a touch from their left edge. */
+function checkLayoutDirection(androidStrings: string, infoPlist: string): void {
+  assert.match(androidStrings, /"ExpoLocalization_supportsRTL"[^>]*>false</);
+  assert.match(infoPlist, /<key>ExpoLocalization_supportsRTL<\/key>\s*<false\/>/);
 }
 
 function readPlistArray(plist: string, key: string): string {
@@ -66,9 +77,10 @@ withTemporaryDirectory((projectCopy) => {
     readText('android/app/src/main/AndroidManifest.xml'),
     readText('android/app/src/release/AndroidManifest.xml'),
   );
-  checkIos(
-    readText('ios/LightingControl/Info.plist'),
-    readText('ios/LightingControl/AppDelegate.swift'),
-  );
+  const activityDirectory = `android/app/src/main/java/${appConfig.expo.android.package.replaceAll('.', '/')}`;
+  checkMainActivity(readText(`${activityDirectory}/MainActivity.kt`));
+  const infoPlist = readText('ios/LightingControl/Info.plist');
+  checkLayoutDirection(readText('android/app/src/main/res/values/strings.xml'), infoPlist);
+  checkIos(infoPlist, readText('ios/LightingControl/AppDelegate.swift'));
   console.log('The native projects have the expected configuration');
 });
