@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import { observable, runInAction } from 'mobx';
 
 import { systemClock, waitFor } from '../src/runtime/clock';
@@ -77,7 +77,7 @@ export class SimulatorLaunch {
 
   /** The app always mounts on the URL that the page was loaded with. */
   openPath(path: string): void {
-    router.push(path, { withAnchor: true });
+    router.push(path as Href, { withAnchor: true });
   }
 
   private async start(): Promise<void> {

@@ -1,11 +1,26 @@
+import type { Href, RoutePath, RouteSegments } from 'expo-router';
 import { useZoneSession } from './storeHooks';
 
-export function getZonePath(zoneId: string, ...segments: string[]): string {
-  return ['/zones', ...[zoneId, ...segments].map(encodeURIComponent)].join('/');
+/** `['groups', '[groupId]']` becomes `['groups', string]`. */
+type WithIds<Segments> = {
+  [Index in keyof Segments]: Segments[Index] extends `[${string}]` ? string : Segments[Index];
+};
+
+/** The routes in a zone. `Href` alone would accept any string that starts with "/zones/". */
+type ZoneSegments<Route = RouteSegments<RoutePath>> = Route extends [
+  'zones',
+  '[zoneId]',
+  ...infer Rest,
+]
+  ? WithIds<Rest>
+  : never;
+
+export function getZonePath(zoneId: string, ...segments: ZoneSegments): Href {
+  return `/zones/${[zoneId, ...segments].map(encodeURIComponent).join('/')}`;
 }
 
 /** Returns a function that builds the path of a route in the open zone. */
-export function useZonePath(): (...segments: string[]) => string {
+export function useZonePath(): (...segments: ZoneSegments) => Href {
   const session = useZoneSession();
   return (...segments) => getZonePath(session.zoneId, ...segments);
 }

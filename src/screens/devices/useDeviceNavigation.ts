@@ -11,12 +11,12 @@ interface DeviceNavigation {
 
 /** The ways from a device into Discover and the add queue. */
 export function useDeviceNavigation(): DeviceNavigation {
-  const { addQueue } = useZoneSession();
+  const { zoneId, addQueue } = useZoneSession();
   const getPath = useZonePath();
   const { runAction } = useAction();
   return {
     openReplacement: (replaceDeviceId) =>
-      router.push({ pathname: getPath('discover'), params: { replaceDeviceId } }),
+      router.push({ pathname: '/zones/[zoneId]/discover', params: { zoneId, replaceDeviceId } }),
     resumeAdding: (deviceIds) =>
       void runAction(() => {
         if (!addQueue.isRunning) addQueue.clearFinished();

@@ -29,7 +29,7 @@ import { OfflineLightsRow } from './OfflineLightsRow';
 import { SensorSummary } from './SensorSummary';
 
 const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): ReactElement {
-  const { groups, data } = useZoneSession();
+  const { zoneId, groups, data } = useZoneSession();
   const getPath = useZonePath();
   const { isTablet } = useTheme();
   const unsortedMembers = groups.getMembers(group.id);
@@ -52,7 +52,7 @@ const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): 
 
   if (members.length === 0) {
     const openDiscover = (): void =>
-      router.push({ pathname: getPath('discover'), params: { groupId: group.id } });
+      router.push({ pathname: '/zones/[zoneId]/discover', params: { zoneId, groupId: group.id } });
     const buttons = (
       <>
         <Button label="Add new devices" icon={Plus} onPress={openDiscover} />

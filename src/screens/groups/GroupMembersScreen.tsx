@@ -21,7 +21,6 @@ import { sortByName } from '../common/sortByName';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useUnsavedEditsGuard } from '../common/useUnsavedEditsGuard';
-import { useZonePath } from '../common/useZonePath';
 import { GroupRoute } from './GroupRoute';
 
 const MAX_DEVICES_WITHOUT_SEARCH = 8;
@@ -67,8 +66,7 @@ function listItems(
 }
 
 const GroupMembers = observer(function GroupMembers({ group }: { group: Group }): ReactElement {
-  const { data, groups } = useZoneSession();
-  const getPath = useZonePath();
+  const { zoneId, data, groups } = useZoneSession();
   const { runAction } = useAction();
   const [query, setQuery] = useState('');
   /** Only the memberships that the user has changed, by device ID. */
@@ -131,7 +129,7 @@ const GroupMembers = observer(function GroupMembers({ group }: { group: Group })
   };
 
   const openDiscover = (): void =>
-    router.push({ pathname: getPath('discover'), params: { groupId: group.id } });
+    router.push({ pathname: '/zones/[zoneId]/discover', params: { zoneId, groupId: group.id } });
   const memberCount = groups.getMembers(group.id).length + addedIds.length - removedIds.length;
   return (
     <ListScreen

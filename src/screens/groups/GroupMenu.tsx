@@ -19,7 +19,7 @@ import { describeGroupDeletion } from './describeGroupDeletion';
 
 /** The header button of Group detail, and the sheets that it opens. */
 export function GroupMenu({ group }: { group: Group }): ReactElement {
-  const { groups, data } = useZoneSession();
+  const { zoneId, groups, data } = useZoneSession();
   const getPath = useZonePath();
   const timeFormat = useClockTimeFormat();
   const requestConfirmation = useConfirmation();
@@ -57,7 +57,10 @@ export function GroupMenu({ group }: { group: Group }): ReactElement {
               label: 'Add new devices',
               icon: BluetoothSearching,
               onPress: () =>
-                router.push({ pathname: getPath('discover'), params: { groupId: group.id } }),
+                router.push({
+                  pathname: '/zones/[zoneId]/discover',
+                  params: { zoneId, groupId: group.id },
+                }),
             },
             {
               label: 'Delete',

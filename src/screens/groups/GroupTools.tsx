@@ -18,7 +18,8 @@ export const GroupTools = observer(function GroupTools({ group }: { group: Group
   const getPath = useZonePath();
   const nowMs = useNowMs();
   const walkTest = data.walkTests.get(group.id);
-  const openTool = (routeName: string): void => router.push(getPath('groups', group.id, routeName));
+  const openTool = (routeName: 'calibration' | 'circadian' | 'walk-test'): void =>
+    router.push(getPath('groups', group.id, routeName));
   return (
     <RowGroup>
       <Row

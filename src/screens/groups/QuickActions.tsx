@@ -9,11 +9,10 @@ import { Chip, ChipRow } from '../../ui/Chip';
 import { playSelectionHaptic } from '../../ui/haptics';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
-import { useZonePath } from '../common/useZonePath';
 
 const AttentionChip = observer(function AttentionChip(): ReactElement | null {
-  const attentionCount = useZoneSession().devices.attentionDeviceIds.length;
-  const getPath = useZonePath();
+  const { zoneId, devices } = useZoneSession();
+  const attentionCount = devices.attentionDeviceIds.length;
   if (attentionCount === 0) return null;
   return (
     <Chip
@@ -21,7 +20,10 @@ const AttentionChip = observer(function AttentionChip(): ReactElement | null {
       icon={TONE_ICONS.danger}
       tone="danger"
       onPress={() =>
-        router.navigate({ pathname: getPath('devices'), params: { filter: 'needsAttention' } })
+        router.navigate({
+          pathname: '/zones/[zoneId]/devices',
+          params: { zoneId, filter: 'needsAttention' },
+        })
       }
     />
   );

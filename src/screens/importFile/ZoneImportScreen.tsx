@@ -96,7 +96,7 @@ export function ZoneImportScreen({
   };
 
   const isZoneOpen = app.session?.zoneId === zoneId;
-  const openZone = (...segments: string[]): void => {
+  const openZone = (...segments: [] | ['sync']): void => {
     const path = getZonePath(zoneId, ...segments);
     if (isZoneOpen) {
       navigateBack();

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { formatList } from '../../domain/labels';
 import type { OpenProblem } from '../../files/report/reportSummary';
@@ -12,7 +12,7 @@ import { useZonePath } from '../common/useZonePath';
 export function OpenProblems({ problems }: { problems: readonly OpenProblem[] }): ReactElement {
   const getPath = useZonePath();
 
-  const getFixPath = ({ source, records }: OpenProblem): string => {
+  const getFixPath = ({ source, records }: OpenProblem): Href => {
     if (source === 'energyCode') return getPath('energy-code');
     if (source === 'walkTest') return getPath('groups', records[0]?.id ?? '', 'walk-test');
     return getPath(source === 'sync' ? 'sync' : 'check-devices');

@@ -15,7 +15,6 @@ import { Screen } from '../../ui/screen/Screen';
 import { NameSheet } from '../common/NameSheet';
 import { useAppStore, ZoneSessionContext } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
-import { getZonePath } from '../common/useZonePath';
 import { TemplateCard } from './TemplateCard';
 
 interface ZoneChoice {
@@ -48,7 +47,7 @@ export const TemplatesScreen = observer(function TemplatesScreen(): ReactElement
     chooseZone({
       title: 'Apply to which zone?',
       onSelect: (zoneId) =>
-        router.push({ pathname: getZonePath(zoneId, 'apply-template'), params: { templateId } }),
+        router.push({ pathname: '/zones/[zoneId]/apply-template', params: { zoneId, templateId } }),
     });
   const importTemplate = (): void => void imports.pickFile('template');
 

@@ -46,7 +46,7 @@ export const SetupGuide = observer(function SetupGuide({
 }: {
   onCreateGroup: () => void;
 }): ReactElement | null {
-  const { setupGuide, groups } = useZoneSession();
+  const { zoneId, setupGuide, groups } = useZoneSession();
   const getPath = useZonePath();
   const { runAction } = useAction();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -62,7 +62,10 @@ export const SetupGuide = observer(function SetupGuide({
     void runAction(() => setupGuide.markStepDone('behaviour'));
   };
   const openUngroupedDevices = (): void =>
-    router.navigate({ pathname: getPath('devices'), params: { filter: 'ungrouped' } });
+    router.navigate({
+      pathname: '/zones/[zoneId]/devices',
+      params: { zoneId, filter: 'ungrouped' },
+    });
   const stepActions: Record<SetupStep, () => void> = {
     add: () => router.push(getPath('discover')),
     group: groups.list.length === 0 ? onCreateGroup : openUngroupedDevices,
