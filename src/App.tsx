@@ -1,5 +1,6 @@
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
 import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppProviders } from './AppProviders';
@@ -23,12 +24,13 @@ const Router = memo(function Router(): ReactElement {
 
 /** The background covers the native root view, which is white on iOS in dark mode too. */
 function RootView({ children }: { children: ReactNode }): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   return (
     <View
       onLayout={() => SplashScreen.hide()}
       style={{ flex: 1, backgroundColor: colors.background }}
     >
+      <StatusBar style={isDark ? 'light' : 'dark'} />
       {children}
     </View>
   );

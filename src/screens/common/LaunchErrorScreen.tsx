@@ -23,7 +23,7 @@ export function LaunchErrorScreen({ error, onRetry }: LaunchErrorScreenProps): R
       <EmptyState
         drawing="problem"
         title="The app can’t open its data"
-        message="Your lights keep running. If Retry doesn’t help, free up some space and restart the phone. Don’t reinstall the app: that deletes your zones."
+        message="Your lights keep running. If Retry doesn’t help, free up some space and restart the phone. Reinstall the app only as a last resort: it deletes the zones on this phone."
       />
       <Card>
         <Text variant="row">Details for support</Text>

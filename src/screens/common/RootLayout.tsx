@@ -1,5 +1,4 @@
 import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { useImportNavigation } from '../importFile/useImportNavigation';
@@ -15,7 +14,6 @@ export function RootLayout(): ReactElement {
   };
   return (
     <NavigationThemeProvider value={navigationTheme}>
-      <StatusBar style={isDark ? 'light' : 'dark'} />
       <ScreenStack />
     </NavigationThemeProvider>
   );

@@ -62,8 +62,8 @@ export const ZoneListScreen = observer(function ZoneListScreen(): ReactElement {
       {zones.length === 0 && services.hasUndecryptableData && (
         <Banner
           tone="warning"
-          title="This phone can’t unlock your saved zones"
-          message="Their key is missing: they came from another phone’s backup, or this phone’s secure storage was reset. Your lights keep running. Import a file you exported earlier, or export one from a phone that still has the zone."
+          title="Your zones can’t be unlocked"
+          message="Their key is missing: they came from another phone’s backup, or this phone’s secure storage was reset. Your lights keep running. Import a file you exported earlier, or one from a phone that still has the zone."
           action={{ label: 'Restore from a file', onPress: pickZoneFile }}
         />
       )}
@@ -80,7 +80,7 @@ export const ZoneListScreen = observer(function ZoneListScreen(): ReactElement {
           </View>
         ))}
       </HStack>
-      {zones.length === 0 && unreadableZoneIds.length === 0 && (
+      {zones.length === 0 && unreadableZoneIds.length === 0 && !services.hasUndecryptableData && (
         <EmptyState
           drawing="zones"
           title="No zones yet"

@@ -108,5 +108,5 @@ it('says why there are no zones after a restore from another phone’s backup', 
 
   await renderApp(site, phone);
 
-  expect(screen.getByText('This phone can’t unlock your saved zones')).toBeOnTheScreen();
+  expect(screen.getByText('Your zones can’t be unlocked')).toBeOnTheScreen();
 });
