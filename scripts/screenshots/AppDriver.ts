@@ -1,4 +1,5 @@
 import type { CDPSession, JSHandle, Locator, Page } from '@playwright/test';
+import { readFileSync } from 'node:fs';
 
 import type { ScenarioIds, ScenarioName, SimulationState } from '../../dev/simulationState';
 import type { Simulator } from '../../dev/Simulator';
@@ -97,6 +98,18 @@ export class AppDriver {
     const chooser = this.page.waitForEvent('filechooser');
     await this.press(name);
     await (await chooser).setFiles(filePath);
+  }
+
+  /** Opens a file as another Android app does, which passes no name. */
+  async openUnnamedFile(filePath: string): Promise<void> {
+    await this.page.evaluate(
+      (bytes) => {
+        const dataTransfer = new DataTransfer();
+        dataTransfer.items.add(new File([Uint8Array.from(bytes)], ''));
+        dispatchEvent(new DragEvent('drop', { dataTransfer }));
+      },
+      [...readFileSync(filePath)],
+    );
   }
 
   /** `change` runs in the page, so it is no closure. */

@@ -105,6 +105,12 @@ defineCases('import', {
     act: (app) => previewMerge(app, { fileEdits: [createGroup], localEdits: [createGroup] }),
     expectedText: 'Two groups had this name',
   },
+  'unnamed-file': {
+    scenario: 'fresh',
+    path: '/',
+    act: (app) => app.openUnnamedFile(ZONE_FILE),
+    expectedText: 'Import zone',
+  },
   'older-file': { path: '', act: previewOlderFile, expectedText: 'Older than your copy' },
   'older-file-confirmation': {
     path: '',

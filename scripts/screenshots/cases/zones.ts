@@ -29,7 +29,7 @@ defineCases('zones', {
     arrange: ({ services }) => {
       services.hasUndecryptableData = true;
     },
-    expectedText: 'This phone can’t unlock',
+    expectedText: 'can’t be unlocked',
   },
   'launch-error': {
     path: '/',
