@@ -11,7 +11,7 @@ jest.mock('expo-linking', () => ({
   createURL: (path: string) => `lightingcontrol://${path}`,
 }));
 jest.mock('../../src/routeContext', () => ({
-  routeContext: require('expo-router/testing-library').getMockContext('./src/app'),
+  routeContext: jest.requireActual('expo-router/testing-library').getMockContext('./src/app'),
 }));
 
 /** Returns a function that mounts the root component, as Android does for each activity. */
