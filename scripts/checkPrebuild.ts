@@ -1,8 +1,9 @@
-// Generates the native projects in a temporary copy, and checks their permissions and backup rules.
+// Generates the native projects in a temporary copy, and checks what the config plugins wrote.
 import assert from 'node:assert/strict';
 import { cpSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 
+import appConfig from '../app.json';
 import { PROJECT_ROOT, runExpo, withTemporaryDirectory } from './expoCli';
 
 const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets', 'plugins'];
@@ -35,11 +36,27 @@ function checkAndroid(mainManifest: string, releaseManifest: string): void {
   assert.match(mainManifest, /android:mimeType="application\/gzip"/);
 }
 
+function checkMainActivity(source: string): void {
+  assert.match(source, /intent\.data = null.*super\.onCreate/s);
+}
+
+/** The sliders and the circadian chart measure a touch from their left edge. */
+function checkLayoutDirection(androidStrings: string, infoPlist: string): void {
+  assert.match(androidStrings, /"ExpoLocalization_supportsRTL"[^>]*>false</);
+  assert.match(infoPlist, /<key>ExpoLocalization_supportsRTL<\/key>\s*<false\/>/);
+}
+
 function readPlistArray(plist: string, key: string): string {
   return new RegExp(`<key>${key}</key>\\s*<array>(.*?)</array>`, 's').exec(plist)?.[1] ?? '';
 }
 
-function checkIos(infoPlist: string): void {
+function checkIos(infoPlist: string, appDelegate: string): void {
+  // iOS 27 ends an app at launch unless it adopts the scene life cycle.
+  assert.match(
+    readPlistArray(infoPlist, 'UIWindowSceneSessionRoleApplication'),
+    /ExpoAppSceneDelegate/,
+  );
+  assert.match(appDelegate, /class AppDelegate: .*ExpoReactNativeFactoryProvider/);
   assert.match(infoPlist, /NSBluetoothAlwaysUsageDescription/);
   assert.match(infoPlist, /CFBundleDocumentTypes/);
   // An iPhone in landscape has no room for a field between a sheet's header and the keyboard.
@@ -60,6 +77,10 @@ withTemporaryDirectory((projectCopy) => {
     readText('android/app/src/main/AndroidManifest.xml'),
     readText('android/app/src/release/AndroidManifest.xml'),
   );
-  checkIos(readText('ios/LightingControl/Info.plist'));
-  console.log('The native projects have the expected permissions and backup rules');
+  const activityDirectory = `android/app/src/main/java/${appConfig.expo.android.package.replaceAll('.', '/')}`;
+  checkMainActivity(readText(`${activityDirectory}/MainActivity.kt`));
+  const infoPlist = readText('ios/LightingControl/Info.plist');
+  checkLayoutDirection(readText('android/app/src/main/res/values/strings.xml'), infoPlist);
+  checkIos(infoPlist, readText('ios/LightingControl/AppDelegate.swift'));
+  console.log('The native projects have the expected configuration');
 });

@@ -62,8 +62,8 @@ export const ZoneListScreen = observer(function ZoneListScreen(): ReactElement {
       {zones.length === 0 && services.hasUndecryptableData && (
         <Banner
           tone="warning"
-          title="A phone backup can’t restore your zones"
-          message="To protect your lights, saved zones open only on the phone that saved them. Export each zone from your previous phone, or find a file you exported earlier, and import it here."
+          title="Your zones can’t be unlocked"
+          message="Their key is missing: they came from another phone’s backup, or this phone’s secure storage was reset. Your lights keep running. Import a file you exported earlier, or one from a phone that still has the zone."
           action={{ label: 'Restore from a file', onPress: pickZoneFile }}
         />
       )}
@@ -80,7 +80,7 @@ export const ZoneListScreen = observer(function ZoneListScreen(): ReactElement {
           </View>
         ))}
       </HStack>
-      {zones.length === 0 && unreadableZoneIds.length === 0 && (
+      {zones.length === 0 && unreadableZoneIds.length === 0 && !services.hasUndecryptableData && (
         <EmptyState
           drawing="zones"
           title="No zones yet"
