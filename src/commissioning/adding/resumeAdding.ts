@@ -19,12 +19,10 @@ export async function prepareResume(
 ): Promise<{ needsProvisioning: boolean }> {
   const { document } = context;
   const node = getRecord(document.data, 'nodes', nodeId);
-  const isUnprovisioned = await waitForUnprovisioned(
-    context,
-    node.macOrUuid,
-    ADVERTISEMENT_WAIT_MS,
+  const isUnprovisioned = await waitForUnprovisioned(context, node.macOrUuid, {
+    timeoutMs: ADVERTISEMENT_WAIT_MS,
     signal,
-  );
+  });
   if (isUnprovisioned || !node.hasAddressConflict) return { needsProvisioning: isUnprovisioned };
 
   if (signal.aborted) throw new MeshError('cancelled', 'The zone was closed');

@@ -1,4 +1,5 @@
-import { type Clock, waitFor } from '../../runtime/clock';
+import type { Clock } from '../../runtime/clock';
+import { waitForResult } from '../../runtime/waitForResult';
 
 /** iOS suspends an app about 5 s after it has left the foreground. */
 const RESTORE_TIMEOUT_MS = 4000;
@@ -36,7 +37,10 @@ export class LightOperations {
     if (active.length === 0) return disconnect();
     this.interruptionCount += 1;
     const restorations = Promise.allSettled(active.map((operation) => operation.interrupt()));
-    await Promise.race([restorations, waitFor(this.clock, RESTORE_TIMEOUT_MS)]);
+    await waitForResult(this.clock, { timeoutMs: RESTORE_TIMEOUT_MS }, (resolve) => {
+      void restorations.then(resolve);
+      return () => undefined;
+    });
     disconnect();
     this.interruptionCount -= 1;
   }

@@ -30,7 +30,10 @@ export async function resetNode(context: ZoneContext, node: NodeRecord): Promise
   });
   if (transport.getConnectionState() === 'connected') void sendReset();
 
-  const wasSeen = await waitForUnprovisioned(context, node.macOrUuid, RESET_TIMEOUT_MS, signal);
+  const wasSeen = await waitForUnprovisioned(context, node.macOrUuid, {
+    timeoutMs: RESET_TIMEOUT_MS,
+    signal,
+  });
   unsubscribe();
   abortController.abort();
   return hasStatus || wasSeen;

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { LC_PROPERTIES, type LcProperty } from '../../mesh/tables/lighting';
+import { LC_PROPERTY_IDS, type LcProperty } from '../../mesh/tables/lighting';
 import { TIME_ROLES } from '../../mesh/tables/sceneAndTime';
 import { BUTTON_ACTIONS } from '../../mesh/tables/vendor';
 import { listActionFields } from '../automation/lightProgram';
 
 const addressSchema = z.int().min(0).max(0xffff);
 const modelFields = { elementAddress: addressSchema, modelId: z.int().min(0).max(0xffffffff) };
-const lcPropertySchema = z.enum(LC_PROPERTIES);
+const lcPropertySchema = z.enum(Object.keys(LC_PROPERTY_IDS) as LcProperty[]);
 
 /** What Scene Store captures of a controller, and Scene Recall restores. */
 const controllerSettingsSchema = z.object({

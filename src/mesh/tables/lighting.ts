@@ -65,8 +65,7 @@ export const LC_PROPERTY_IDS = {
 };
 
 /** The suffix is the unit of the value: `Level` 0..100, `Lux`, or `Ms`. The rest are coefficients. */
-export const LC_PROPERTIES = [] as const;
-export type LcProperty = (typeof LC_PROPERTIES)[number];
+export type LcProperty = keyof typeof LC_PROPERTY_IDS;
 
 export const LC_MESSAGES = defineMessages('application', {
   LIGHT_LC_MODE_GET: { status: 'LIGHT_LC_MODE_STATUS' },
