@@ -64,6 +64,12 @@ const packageRootImports = ['lucide-react-native', '@expo-google-fonts/inter'].m
   message: 'Import one icon or weight: the package root bundles all of them.',
 }));
 
+const mobxAnnotations = {
+  name: 'mobx',
+  importNames: ['makeObservable', 'makeAutoObservable'],
+  message: 'Declare state as a field: observable.box, observable.map or computed.',
+};
+
 module.exports = defineConfig([
   globalIgnores(['**/.expo', '**/dist', 'android', 'ios', 'test-results', 'playwright-report']),
   expoConfig,
@@ -105,7 +111,10 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [{ regex: '^(node:|react|expo|mobx-react)', message: 'Inject a service.' }] },
+        {
+          paths: [mobxAnnotations],
+          patterns: [{ regex: '^(node:|react|expo|mobx-react)', message: 'Inject a service.' }],
+        },
       ],
       'no-restricted-globals': [
         'error',
@@ -116,6 +125,19 @@ module.exports = defineConfig([
         'error',
         { object: 'Date', property: 'now', message: 'Use the Clock.' },
         { object: 'Math', property: 'random', message: 'Use the RandomSource.' },
+      ],
+    },
+  },
+  {
+    files: ['src/{stores,screens}/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...syntaxMissingInHermes,
+        {
+          selector: "Property[key.name='opcode']",
+          message: 'Only src/commissioning builds messages.',
+        },
       ],
     },
   },

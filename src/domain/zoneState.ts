@@ -32,6 +32,8 @@ export type ZonePatch = ZoneState;
 export interface ZoneSnapshot {
   state: ZoneState;
   statuses: { get(deviceId: string): DeviceStatus | undefined };
+  /** Base64 by content hash. */
+  blobs: Record<string, string>;
 }
 
 export interface Author {

@@ -1,3 +1,4 @@
+import { toByteArray } from 'base64-js';
 import { z } from 'zod';
 
 import {
@@ -25,6 +26,7 @@ import {
   type ZoneState,
 } from '../domain/zoneState';
 import { mapInSteps, type Steps } from '../runtime/steps';
+import { hashBlob } from '../storage/BlobStore';
 import { parseSettingStates, parseStatus, StatusEncoder } from './fileStatuses';
 import { compressGzip } from './gzip';
 import { ImportError, parseValue } from './ImportError';
@@ -40,10 +42,11 @@ const fileSchema = listsSchema.extend({
   zone: z.unknown(),
   deleted: listsSchema,
   settings: z.array(z.unknown()),
+  blobs: z.record(z.string(), z.base64()).default({}),
 });
 const stampsFieldSchema = z.compile(z.object({ stamps: stampsSchema }));
 
-export function* encodeZoneFile({ state, statuses }: ZoneSnapshot): Steps<Uint8Array> {
+export function* encodeZoneFile({ state, statuses, blobs }: ZoneSnapshot): Steps<Uint8Array> {
   const live = mapCollections((): object[] => []);
   const deleted = mapCollections((): object[] => []);
   const encoder = new StatusEncoder();
@@ -67,6 +70,7 @@ export function* encodeZoneFile({ state, statuses }: ZoneSnapshot): Steps<Uint8A
     ...live,
     deleted,
     settings: encoder.settings,
+    blobs,
   });
   return yield* compressGzip(bytes, ENCODING_SHARE);
 }
@@ -101,7 +105,10 @@ export function* parseZoneFile(json: JsonObject): Steps<ZoneSnapshot> {
   assertKnownReferences(state);
   yield;
   assertNoDuplicates(state);
-  return { state, statuses };
+  yield* mapInSteps(Object.entries(file.blobs), ([hash, base64]) => {
+    if (hashBlob(toByteArray(base64)) !== hash) throw new ImportError({ code: 'damaged' });
+  });
+  return { state, statuses, blobs: file.blobs };
 }
 
 function parseStamped<Value>(

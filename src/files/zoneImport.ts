@@ -89,7 +89,7 @@ export function* planZoneImport(
     },
     commit: () => {
       if (document.data.zone !== local.zone.record) return false;
-      document.commitImport(patch, statuses);
+      document.commitImport(patch, statuses, file.blobs);
       return true;
     },
   };

@@ -22,10 +22,11 @@ import type { Clock } from '../runtime/clock';
 import { Emitter, type Unsubscribe } from '../runtime/Emitter';
 import type { Logger } from '../runtime/logger';
 import type { RandomSource } from '../runtime/random';
+import { BlobStore, encodeBlob } from './BlobStore';
 import { DeviceStatuses, encodeStatus } from './DeviceStatuses';
 import type { LocalZoneState } from './LocalZoneState';
 import { ObservableZoneData } from './ObservableZoneData';
-import { encodeRecord, type RecordStore } from './RecordStore';
+import { encodeRecord, type RecordEntry, type RecordStore } from './RecordStore';
 import { ZoneIdentity } from './ZoneIdentity';
 import {
   COUNTS_KEY,
@@ -54,6 +55,7 @@ export class ZoneDocument {
   /** Observable: a read of one record is tracked for that record alone. */
   readonly data: ZoneData;
   readonly statuses: DeviceStatuses;
+  readonly blobs: BlobStore;
   readonly identity: ZoneIdentity;
   private readonly view: ObservableZoneData;
   private readonly countsBox: IObservableValue<ZoneCounts>;
@@ -73,6 +75,7 @@ export class ZoneDocument {
       state.zone.record.ivIndex,
     );
     this.statuses = new DeviceStatuses(records, log);
+    this.blobs = new BlobStore(records);
     this.view = new ObservableZoneData(state);
     runInAction(() => this.view.applyPatch(state));
     this.data = this.view.data;
@@ -95,12 +98,23 @@ export class ZoneDocument {
     const patch = createPatch(this.state, changes, author);
     if (patch === null) return;
     untracked(() => this.checkCapacities(patch, changes));
-    this.storePatch(patch, new Map(), 'edit');
+    this.storePatch(patch, 'edit', []);
   }
 
   /** Stores a merge. Capacities are not checked: another phone's work is never refused. */
-  commitImport(patch: ZonePatch, statuses: Map<string, DeviceStatus>): void {
-    this.storePatch(patch, statuses, 'import');
+  commitImport(
+    patch: ZonePatch,
+    statuses = new Map<string, DeviceStatus>(),
+    blobs: ZoneSnapshot['blobs'] = {},
+  ): void {
+    const entries = [
+      ...[...statuses].map(([deviceId, status]) => encodeStatus(deviceId, status)),
+      ...Object.entries(blobs).map(([hash, base64]) => encodeBlob(hash, base64)),
+    ];
+    runInAction(() => {
+      this.storePatch(patch, 'import', entries);
+      statuses.forEach((status, deviceId) => this.statuses.publish(deviceId, status));
+    });
   }
 
   /** A copy of the zone with its stamps and tombstones, which later commits do not affect. */
@@ -113,7 +127,7 @@ export class ZoneDocument {
     const state = this.getState();
     const ivIndex = Math.max(state.zone.record.ivIndex, this.identity.counters.ivIndex);
     state.zone = { ...state.zone, record: { ...state.zone.record, ivIndex } };
-    return { state, statuses: this.statuses };
+    return { state, statuses: this.statuses, blobs: this.blobs.readAll() };
   }
 
   /** Records that a shared file holds every device up to `revision`. */
@@ -151,8 +165,8 @@ export class ZoneDocument {
 
   private storePatch(
     patch: ZonePatch,
-    statuses: Map<string, DeviceStatus>,
     origin: ZoneChangeEvent['origin'],
+    otherEntries: RecordEntry[],
   ): void {
     const changedRecords = listRecords(patch);
     const hasZoneChanged = origin === 'import' || patch.zone.stamps !== this.state.zone.stamps;
@@ -167,7 +181,7 @@ export class ZoneDocument {
       ...changedRecords.map(({ collection, stamped }) =>
         encodeZoneRecord(collection, stamped, patch.zone.record.updatedAt),
       ),
-      ...[...statuses].map(([deviceId, status]) => encodeStatus(deviceId, status)),
+      ...otherEntries,
       ...(hasNewCounts ? [encodeRecord(COUNTS_KEY, counts)] : []),
       ...this.identity.listUnstoredEntries(),
     ]);
@@ -181,7 +195,6 @@ export class ZoneDocument {
     runInAction(() => {
       this.view.applyPatch(patch);
       if (hasNewCounts) this.countsBox.set(counts);
-      statuses.forEach((status, deviceId) => this.statuses.publish(deviceId, status));
       this.changeEvents.emit({ origin, changed, hasZoneChanged });
     });
   }

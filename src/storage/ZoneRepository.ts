@@ -67,7 +67,7 @@ export class ZoneRepository {
     const installation = createCreatorInstallation(document.installationId);
     const patch = createEmptyState(zone);
     patch.records.installations.set(installation.id, createStamped(installation, stamp));
-    document.commitImport(patch, new Map());
+    document.commitImport(patch);
     return document;
   }
 

@@ -1,4 +1,4 @@
-import { compareShallow, computed, makeObservable } from 'mobx';
+import { compareShallow, computed } from 'mobx';
 
 import type { LightControl } from '../commissioning/live/LightControl';
 import type { ControlMode } from '../commissioning/live/lightSummary';
@@ -20,6 +20,18 @@ import { readZoneOverview } from './zoneOverview';
 /** The groups of the open zone, and their edits. */
 export class GroupStore {
   private readonly document: ZoneDocument;
+  private readonly sortedGroups = computed(
+    () =>
+      [...this.document.data.groups.values()].sort(
+        (first, second) =>
+          first.createdAt - second.createdAt || first.groupAddress - second.groupAddress,
+      ),
+    { equals: compareShallow },
+  );
+  private readonly groupsInManual = computed(
+    () => this.list.filter(({ id }) => this.getControlMode(id) === 'manual'),
+    { equals: compareShallow },
+  );
 
   constructor(
     private readonly context: ZoneContext,
@@ -27,23 +39,16 @@ export class GroupStore {
     private readonly lights: LightControl,
   ) {
     this.document = context.document;
-    makeObservable(this, {
-      list: computed({ equals: compareShallow }),
-      manualGroups: computed({ equals: compareShallow }),
-    });
   }
 
   /** Oldest first. */
   get list(): Group[] {
-    return [...this.document.data.groups.values()].sort(
-      (first, second) =>
-        first.createdAt - second.createdAt || first.groupAddress - second.groupAddress,
-    );
+    return this.sortedGroups.get();
   }
 
   /** The groups with a light that has left automatic control. */
   get manualGroups(): Group[] {
-    return this.list.filter(({ id }) => this.getControlMode(id) === 'manual');
+    return this.groupsInManual.get();
   }
 
   /** Until the lights report, a group that was manual when the zone was closed still counts as such. */

@@ -1,4 +1,4 @@
-import { makeObservable, observableRef, runInAction } from 'mobx';
+import { observable, runInAction } from 'mobx';
 
 import type { Template } from '../domain/templates/template';
 import type { ZoneSnapshot } from '../domain/zoneState';
@@ -38,7 +38,7 @@ export type ImportState =
 
 /** One import at a time, from the picker or from another app: read, preview, apply. */
 export class ImportStore {
-  state: ImportState = { status: 'idle' };
+  private readonly currentState = observable.box<ImportState>({ status: 'idle' }, { deep: false });
   private snapshot: ZoneSnapshot | null = null;
   /** A file that another app opened while an import was being applied. */
   private queuedFile: IncomingFile | null = null;
@@ -49,8 +49,11 @@ export class ImportStore {
     private readonly repository: ZoneRepository,
     private readonly templates: TemplateStore,
   ) {
-    makeObservable(this, { state: observableRef });
     this.unsubscribe = services.files.onFileOpened((file) => void this.openFile(file));
+  }
+
+  get state(): ImportState {
+    return this.currentState.get();
   }
 
   /**
@@ -189,9 +192,7 @@ export class ImportStore {
   }
 
   private setState(state: ImportState): void {
-    runInAction(() => {
-      this.state = state;
-    });
+    runInAction(() => this.currentState.set(state));
   }
 }
 

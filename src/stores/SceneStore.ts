@@ -1,4 +1,4 @@
-import { compareShallow, computed, makeObservable } from 'mobx';
+import { compareShallow, computed } from 'mobx';
 
 import type { LightingEngines } from '../commissioning/automation/engines';
 import { LightPreview } from '../commissioning/automation/LightPreview';
@@ -33,6 +33,9 @@ const NEUTRAL_CCT_K = 4000;
 export class SceneStore {
   private readonly document: ZoneDocument;
   private readonly preview: LightPreview;
+  private readonly sortedScenes = computed(() => listScenes(this.document.data), {
+    equals: compareShallow,
+  });
 
   constructor(
     private readonly context: ZoneContext,
@@ -40,12 +43,11 @@ export class SceneStore {
   ) {
     this.document = context.document;
     this.preview = new LightPreview(context, engines.reservations, engines.lights);
-    makeObservable(this, { list: computed({ equals: compareShallow }), defaultSceneId: computed });
   }
 
   /** Oldest first. */
   get list(): Scene[] {
-    return listScenes(this.document.data);
+    return this.sortedScenes.get();
   }
 
   /** Null only when there is no scene. */

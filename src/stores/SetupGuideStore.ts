@@ -1,4 +1,4 @@
-import { computed, makeObservable } from 'mobx';
+import { computed } from 'mobx';
 import { z } from 'zod';
 
 import type { ZoneContext } from '../commissioning/zoneContext';
@@ -14,26 +14,27 @@ export type SetupStep = (typeof SETUP_STEPS)[number];
 
 /** What is left to do in a new zone. */
 export class SetupGuideStore {
-  constructor(private readonly context: ZoneContext) {
-    makeObservable(this, {
-      ungroupedLightCount: computed,
-      unboundSwitch: computed,
-      nextStep: computed,
-    });
-  }
-
-  /** Only lights count, because a sensor or a switch may be a spare. */
-  get ungroupedLightCount(): number {
+  private readonly lightCountWithoutGroup = computed((): number => {
     const { data } = this.context.document;
     return [...data.devices.values()].filter(
       (device) => isLight(device) && findPrimaryGroup(data, device) === undefined,
     ).length;
-  }
-
-  get unboundSwitch(): Device | undefined {
+  });
+  private readonly firstUnboundSwitch = computed((): Device | undefined => {
     const { devices, bindings } = this.context.document.data;
     const boundIds = new Set([...bindings.values()].map((binding) => binding.switchDeviceId));
     return [...devices.values()].find((device) => isSwitch(device) && !boundIds.has(device.id));
+  });
+
+  constructor(private readonly context: ZoneContext) {}
+
+  /** Only lights count, because a sensor or a switch may be a spare. */
+  get ungroupedLightCount(): number {
+    return this.lightCountWithoutGroup.get();
+  }
+
+  get unboundSwitch(): Device | undefined {
+    return this.firstUnboundSwitch.get();
   }
 
   /** Null once every step is done, or the user has hidden the guide. */

@@ -1,4 +1,4 @@
-import { computed, makeObservable, observable, runInAction } from 'mobx';
+import { observable, runInAction } from 'mobx';
 
 import { TEMPLATE_STORAGE_MIGRATIONS } from '../domain/migrations/migrations';
 import { compareNames, createUniqueName, parseName, toFileName } from '../domain/names';
@@ -39,7 +39,6 @@ export class TemplateStore {
       }
     });
     this.unreadableCount = this.records.listUnreadableKeys().length;
-    makeObservable(this, { templates: computed });
   }
 
   /** In order of name. */

@@ -1,4 +1,4 @@
-import { compareShallow, computed, makeObservable } from 'mobx';
+import { compareShallow, computed } from 'mobx';
 
 import { ClockSynchronizer } from '../commissioning/automation/ClockSynchronizer';
 import type { LightingEngines } from '../commissioning/automation/engines';
@@ -34,6 +34,9 @@ import type { ZoneDocument } from '../storage/ZoneDocument';
 export class TimerStore {
   private readonly document: ZoneDocument;
   private readonly clockSynchronizer: ClockSynchronizer;
+  private readonly sortedTimers = computed(() => listTimers(this.document.data), {
+    equals: compareShallow,
+  });
 
   constructor(
     private readonly context: ZoneContext,
@@ -41,12 +44,11 @@ export class TimerStore {
   ) {
     this.document = context.document;
     this.clockSynchronizer = new ClockSynchronizer(context, engines.sync, engines.live);
-    makeObservable(this, { list: computed({ equals: compareShallow }) });
   }
 
   /** In order of their time of day. */
   get list(): Timer[] {
-    return listTimers(this.document.data);
+    return this.sortedTimers.get();
   }
 
   /** The lights that were found without a time. Their clocks have been set again since. */

@@ -1,4 +1,3 @@
-import { computed, makeObservable } from 'mobx';
 import { z } from 'zod';
 
 import { LAST_SYNCED_KEY } from '../commissioning/sync/SyncEngine';
@@ -29,13 +28,19 @@ export interface ZoneSummary {
   local: LocalZoneState;
 }
 
+interface ExportHooks {
+  /** From 0 to 1, while the file is being made. */
+  onProgress?(progress: number): void;
+  /** Awaited once the file is ready. False cancels the export. */
+  beforeSharing?(): Promise<boolean>;
+}
+
 /** The zones on this phone. */
 export class ZoneLibraryStore {
   readonly repository: ZoneRepository;
 
   constructor(private readonly services: Services) {
     this.repository = new ZoneRepository(services);
-    makeObservable(this, { zones: computed, unreadableZoneIds: computed });
   }
 
   /** Oldest first. */
@@ -82,30 +87,31 @@ export class ZoneLibraryStore {
   }
 
   /** Opens the share sheet with the zone file, which holds every key. */
-  async exportZone(id: string): Promise<void> {
+  async exportZone(id: string, hooks: ExportHooks = {}): Promise<void> {
     const document = this.repository.openZone(id);
-    const revision = await this.shareZone(document, encodeZoneFile, ZONE_FILE_TYPE);
-    document.markExported(revision);
+    const { revision } = document.data.zone;
+    const isShared = await this.shareZone(document, encodeZoneFile, ZONE_FILE_TYPE, hooks);
+    if (isShared) document.markExported(revision);
   }
 
   /** Opens the share sheet with a Mesh Configuration Database, which also holds every key. */
-  async exportCdb(id: string): Promise<void> {
-    await this.shareZone(this.repository.openZone(id), encodeCdb, CDB_FILE_TYPE);
+  async exportCdb(id: string, hooks: ExportHooks = {}): Promise<void> {
+    await this.shareZone(this.repository.openZone(id), encodeCdb, CDB_FILE_TYPE, hooks);
   }
 
-  /** Returns the revision that was shared. */
   private async shareZone(
     document: ZoneDocument,
     encode: (snapshot: ZoneSnapshot) => Steps<Uint8Array>,
     { extension, mimeType }: FileType,
-  ): Promise<number> {
+    { onProgress, beforeSharing }: ExportHooks,
+  ): Promise<boolean> {
     const { clock, files, log } = this.services;
-    const snapshot = document.createSnapshot();
-    const bytes = await runSteps(clock, encode(snapshot));
-    const { id, name, revision } = snapshot.state.zone.record;
+    const { id, name, revision } = document.data.zone;
+    const bytes = await runSteps(clock, encode(document.createSnapshot()), onProgress);
+    if ((await beforeSharing?.()) === false) return false;
     await files.shareFile({ name: toFileName(name, extension), mimeType, bytes });
     log.info('Zone exported', { zoneId: id, revision, extension });
-    return revision;
+    return true;
   }
 }
 

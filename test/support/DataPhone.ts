@@ -199,9 +199,9 @@ export class DataPhone {
   }
 
   createSnapshot(): ZoneSnapshot {
-    const { state, statuses } = this.document.createSnapshot();
+    const { statuses, ...snapshot } = this.document.createSnapshot();
     const deviceIds = [...this.data.devices.keys()];
-    return { state, statuses: new Map(deviceIds.map((id) => [id, statuses.get(id)])) };
+    return { ...snapshot, statuses: new Map(deviceIds.map((id) => [id, statuses.get(id)])) };
   }
 
   exportZone(): Uint8Array {

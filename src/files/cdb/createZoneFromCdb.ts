@@ -55,5 +55,5 @@ export function* createZoneFromCdb(
     state.records.devices.set(id, createStamped(record, stamp));
     statuses.set(id, status);
   });
-  return { state, statuses };
+  return { state, statuses, blobs: {} };
 }

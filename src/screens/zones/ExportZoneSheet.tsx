@@ -21,17 +21,23 @@ export const ExportZoneSheet = observer(function ExportZoneSheet({
   onClose,
 }: ExportZoneSheetProps): ReactElement {
   const { library } = useAppStore();
-  const { runAction } = useAction();
+  const { runAction, isRunning } = useAction();
   const sheetRef = useRef<SheetHandle>(null);
   const [format, setFormat] = useState<'zone' | 'cdb'>('zone');
+  const [percent, setPercent] = useState(0);
 
-  const shareFile = (): void =>
-    void runAction(() =>
-      format === 'zone' ? library.exportZone(zoneId) : library.exportCdb(zoneId),
-    );
   // On iOS, a Modal that unmounts under the share sheet stays presented and blocks the app.
-  const closeAndShare = (): void =>
-    sheetRef.current?.close(() => setTimeout(shareFile, MODAL_DISMISS_MS));
+  const closeSheet = (): Promise<boolean> =>
+    new Promise((resolve) => {
+      if (sheetRef.current === null) resolve(false);
+      sheetRef.current?.close(() => setTimeout(() => resolve(true), MODAL_DISMISS_MS));
+    });
+  const shareFile = (): Promise<void> => {
+    setPercent(0);
+    const onProgress = (progress: number): void => setPercent(Math.floor(progress * 10) * 10);
+    const hooks = { onProgress, beforeSharing: closeSheet };
+    return format === 'zone' ? library.exportZone(zoneId, hooks) : library.exportCdb(zoneId, hooks);
+  };
 
   return (
     <Sheet
@@ -39,7 +45,12 @@ export const ExportZoneSheet = observer(function ExportZoneSheet({
       title="Export zone"
       subtitle={library.zones.find((zone) => zone.id === zoneId)?.name}
       onClose={onClose}
-      primaryAction={{ label: 'Share file', icon: Share, onPress: closeAndShare }}
+      primaryAction={{
+        label: isRunning && percent > 0 ? `Making the file… ${percent}%` : 'Share file',
+        icon: Share,
+        isBusy: isRunning,
+        onPress: () => void runAction(shareFile),
+      }}
     >
       <Banner
         tone="warning"
