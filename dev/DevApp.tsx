@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '../src/App';
-import { Button } from '../src/ui/Button';
-import { ProgressRing } from '../src/ui/ProgressRing';
+import { Button } from '../src/ui/inputs/Button';
+import { ProgressRing } from '../src/ui/status/ProgressRing';
 import { Text } from '../src/ui/Text';
 import { ThemeProvider, useTheme } from '../src/ui/theme/ThemeProvider';
 import { spacing } from '../src/ui/theme/tokens';

@@ -5,7 +5,7 @@ import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppProviders } from './AppProviders';
 import { routeContext } from './routeContext';
-import { LaunchErrorScreen } from './screens/common/LaunchErrorScreen';
+import { LaunchErrorScreen } from './screens/shell/LaunchErrorScreen';
 import type { AppLauncher } from './stores/AppLauncher';
 import { useTheme } from './ui/theme/ThemeProvider';
 import { useAppFonts } from './ui/theme/useAppFonts';

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getShortId } from '../../src/commissioning/adding/deviceNames';
-import { detectDeviceType } from '../../src/domain/capabilities';
-import { DEVICE_TYPE_ICONS } from '../../src/screens/common/deviceTypes';
+import { detectDeviceType } from '../../src/domain/devices/capabilities';
+import { DEVICE_TYPE_ICONS } from '../../src/screens/devices/deviceTypes';
 import { darkColors, radius } from '../../src/ui/theme/tokens';
-import { Touchable } from '../../src/ui/Touchable';
+import { Touchable } from '../../src/ui/inputs/Touchable';
 import type { SimulatedNode } from '../../test/fakes/mesh/SimulatedNode';
 import { getAppearance, LightGlow } from './LightGlow';
 import { usePolledState } from './usePolledState';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { joinDetails } from '../../src/domain/labels';
-import { Chip } from '../../src/ui/Chip';
+import { Chip } from '../../src/ui/inputs/Chip';
 import { VStack } from '../../src/ui/Stack';
 import { Text } from '../../src/ui/Text';
 import type { SimulatedNode } from '../../test/fakes/mesh/SimulatedNode';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { BluetoothState } from '../../src/mesh/transport';
-import { Chip } from '../../src/ui/Chip';
+import { Chip } from '../../src/ui/inputs/Chip';
 import type { Simulator } from '../Simulator';
 import { ChipGroup } from './ChipGroup';
 import { usePolledState } from './usePolledState';

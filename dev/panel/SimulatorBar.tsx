@@ -7,7 +7,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { HStack } from '../../src/ui/Stack';
 import { darkColors, fontFamily, spacing } from '../../src/ui/theme/tokens';
-import { Touchable } from '../../src/ui/Touchable';
+import { Touchable } from '../../src/ui/inputs/Touchable';
 import type { SimulatedMesh } from '../../test/fakes/mesh/SimulatedMesh';
 import type { SimulatedNode } from '../../test/fakes/mesh/SimulatedNode';
 import type { Simulator } from '../Simulator';

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { SegmentedControl } from '../../src/ui/SegmentedControl';
+import { SegmentedControl } from '../../src/ui/inputs/SegmentedControl';
 import { useTheme } from '../../src/ui/theme/ThemeProvider';
 import { spacing } from '../../src/ui/theme/tokens';
 import type { Simulator } from '../Simulator';

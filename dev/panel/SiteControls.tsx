@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Chip } from '../../src/ui/Chip';
+import { Chip } from '../../src/ui/inputs/Chip';
 import { Text } from '../../src/ui/Text';
 import { NEW_DEVICES_ROOM_NAME } from '../scenarios/buildScenario';
 import type { ScenarioName } from '../simulationState';

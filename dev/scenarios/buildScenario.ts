@@ -1,4 +1,4 @@
-import type { ZoneData } from '../../src/domain/zoneData';
+import type { ZoneData } from '../../src/domain/records/zoneData';
 import { PersistentLog } from '../../src/storage/PersistentLog';
 import { AppStore } from '../../src/stores/AppStore';
 import { FakeFileExchange } from '../../test/fakes/FakeFileExchange';

@@ -1,4 +1,4 @@
-import { EVERY_DAY } from '../../src/domain/automation/localTime';
+import { EVERY_DAY } from '../../src/domain/programs/localTime';
 import type { ZoneSession } from '../../src/stores/ZoneSession';
 import { planDevices, type RoomPlan, type SitePlan } from './sitePlan';
 

@@ -1,4 +1,4 @@
-import type { RoomType, SensorSettings } from '../../src/domain/schemas';
+import type { RoomType, SensorSettings } from '../../src/domain/records/schemas';
 import type { ZoneSession } from '../../src/stores/ZoneSession';
 import type { NodeKind, NodeOptions } from '../../test/fakes/mesh/nodeKinds';
 import type { SimulatedMesh } from '../../test/fakes/mesh/SimulatedMesh';

@@ -2,7 +2,7 @@ import type { MeshTransport } from '../mesh/transport';
 import type { Clock } from '../runtime/clock';
 import type { Logger } from '../runtime/logger';
 import type { RandomSource } from '../runtime/random';
-import type { DeviceStatuses } from '../storage/DeviceStatuses';
+import type { StoredStatuses } from '../storage/StoredStatuses';
 import type { ZoneDocument } from '../storage/ZoneDocument';
 import type { LightOperations } from './lights/LightOperations';
 import type { StoringSlots } from './scenes/StoringSlots';
@@ -10,7 +10,7 @@ import type { StoringSlots } from './scenes/StoringSlots';
 /** What every engine of an open zone works on. */
 export interface ZoneContext {
   document: ZoneDocument;
-  statuses: DeviceStatuses;
+  statuses: StoredStatuses;
   transport: MeshTransport;
   clock: Clock;
   random: RandomSource;

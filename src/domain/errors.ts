@@ -1,9 +1,9 @@
-import type { AutomationViolation } from './automation/violations';
-import type { CollectionName } from './collections';
+import type { ProgramViolation } from './programs/violations';
+import type { CollectionName } from './records/collections';
 
 /** Why a rule refused an edit. It holds what a screen needs to name the cause. */
 export type RuleViolation =
-  | AutomationViolation
+  | ProgramViolation
   | { code: 'recordNotFound'; collection: CollectionName; id: string }
   | { code: 'duplicateGroupName'; name: string }
   | {

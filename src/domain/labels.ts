@@ -1,5 +1,5 @@
 // The installer's words that the screens, the energy code check and the report share.
-import type { Device, DeviceType, RoomType, SwitchBinding } from './schemas';
+import type { Device, DeviceType, RoomType, SwitchBinding } from './records/schemas';
 
 export const DEVICE_TYPE_LABELS: Record<DeviceType, string> = {
   fixture: 'Fixture',

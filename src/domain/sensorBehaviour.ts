@@ -1,4 +1,4 @@
-import type { SensorSettings } from './schemas';
+import type { SensorSettings } from './records/schemas';
 
 export const DEFAULT_SENSOR_SETTINGS: SensorSettings = {
   mode: 'unified',

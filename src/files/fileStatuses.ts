@@ -2,7 +2,7 @@
 // `settings`, and a device's status holds indexes into that list.
 import { z } from 'zod';
 
-import { type DeviceStatus, deviceStatusSchema } from '../domain/settings/deviceStatus';
+import { type StoredStatus, storedStatusSchema } from '../domain/settings/storedStatus';
 import {
   indexSettingStates,
   type SettingState,
@@ -14,7 +14,7 @@ import { ImportError, parseValue } from './ImportError';
 const compiledStateSchema = z.compile(settingStateSchema);
 const statusFieldSchema = z.compile(
   z.object({
-    status: deviceStatusSchema
+    status: storedStatusSchema
       .omit({ pendingRestore: true })
       .extend({ settings: z.array(z.int()) }),
   }),
@@ -25,7 +25,7 @@ export class StatusEncoder {
   private readonly indexesByJson = new Map<string, number>();
 
   /** Leaves out what this phone has to finish: a pending restore, and writes with an open outcome. */
-  encodeStatus({ pendingRestore, settings, ...status }: DeviceStatus): object {
+  encodeStatus({ pendingRestore, settings, ...status }: StoredStatus): object {
     const indexes = [...settings.values()]
       .filter(({ state }) => state !== 'unknown')
       .map((state) => {
@@ -45,7 +45,7 @@ export function parseSettingStates(inputs: unknown[]): Steps<SettingState[]> {
 }
 
 /** `device` is a device of the file, and `states` the result of `parseSettingStates`. */
-export function parseStatus(device: unknown, states: SettingState[], path: string): DeviceStatus {
+export function parseStatus(device: unknown, states: SettingState[], path: string): StoredStatus {
   const { status } = parseValue(statusFieldSchema, device, path);
   const settings = status.settings.map((value) => {
     const state = states[value];

@@ -1,4 +1,4 @@
-import { MAX_DEVICE_COUNT } from '../domain/schemas';
+import { MAX_DEVICE_COUNT } from '../domain/records/schemas';
 import { ImportError } from './ImportError';
 
 const MAX_FILE_BYTES = 32 * 2 ** 20;

@@ -5,9 +5,9 @@ import {
   TEMPLATE_FILE_MIGRATIONS,
   ZONE_FILE_MIGRATIONS,
 } from '../domain/migrations/migrations';
-import { DATA_FORMAT } from '../domain/schemas';
+import { DATA_FORMAT } from '../domain/records/schemas';
 import { type Template, TEMPLATE_FORMAT } from '../domain/templates/template';
-import type { ZoneSnapshot } from '../domain/zoneState';
+import type { ZoneFileContent } from '../domain/records/stampedZone';
 import type { Steps } from '../runtime/steps';
 import { type CdbNetwork, findCdb, parseCdb } from './cdb/parseCdb';
 import { decompressGzip, isGzip } from './gzip';
@@ -18,7 +18,7 @@ import { parseTemplateFile } from './templateFile';
 import { parseZoneFile } from './zoneFile';
 
 export type ImportFile =
-  | { kind: 'zone'; snapshot: ZoneSnapshot }
+  | { kind: 'zone'; snapshot: ZoneFileContent }
   | { kind: 'template'; template: Template }
   | { kind: 'cdb'; network: CdbNetwork };
 

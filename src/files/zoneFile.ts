@@ -7,24 +7,29 @@ import {
   type CollectionName,
   getCollection,
   mapCollections,
-} from '../domain/collections';
+} from '../domain/records/collections';
 import {
   findGroupAddressCollisions,
   findSceneNumberCollisions,
   findUnicastCollisions,
-} from '../domain/collisions';
+} from '../domain/addresses/collisions';
 import type { JsonObject } from '../domain/migrations/json';
-import { getRecordName, listReferences, removeReferences } from '../domain/references';
-import { DATA_FORMAT, zoneSchema } from '../domain/schemas';
-import type { DeviceStatus } from '../domain/settings/deviceStatus';
-import { compareByCreation, getLatestRevision, type Stamped, stampsSchema } from '../domain/stamps';
+import { getRecordName, listReferences, removeReferences } from '../domain/records/references';
+import { DATA_FORMAT, zoneSchema } from '../domain/records/schemas';
+import type { StoredStatus } from '../domain/settings/storedStatus';
 import {
-  createEmptyState,
+  compareByCreation,
+  getLatestRevision,
+  type Stamped,
+  stampsSchema,
+} from '../domain/records/stamps';
+import {
+  createStampedZone,
   listRecords,
   toZoneData,
-  type ZoneSnapshot,
-  type ZoneState,
-} from '../domain/zoneState';
+  type ZoneFileContent,
+  type StampedZone,
+} from '../domain/records/stampedZone';
 import { mapInSteps, type Steps } from '../runtime/steps';
 import { hashBlob } from '../storage/BlobStore';
 import { parseSettingStates, parseStatus, StatusEncoder } from './fileStatuses';
@@ -46,7 +51,7 @@ const fileSchema = listsSchema.extend({
 });
 const stampsFieldSchema = z.compile(z.object({ stamps: stampsSchema }));
 
-export function* encodeZoneFile({ state, statuses, blobs }: ZoneSnapshot): Steps<Uint8Array> {
+export function* encodeZoneFile({ state, statuses, blobs }: ZoneFileContent): Steps<Uint8Array> {
   const live = mapCollections((): object[] => []);
   const deleted = mapCollections((): object[] => []);
   const encoder = new StatusEncoder();
@@ -76,11 +81,11 @@ export function* encodeZoneFile({ state, statuses, blobs }: ZoneSnapshot): Steps
 }
 
 /** Returns the whole zone, or throws an `ImportError`. */
-export function* parseZoneFile(json: JsonObject): Steps<ZoneSnapshot> {
+export function* parseZoneFile(json: JsonObject): Steps<ZoneFileContent> {
   const file = parseValue(fileSchema, json, '');
-  const state = createEmptyState(parseStamped(zoneSchema, file.zone, 'zone', false));
+  const state = createStampedZone(parseStamped(zoneSchema, file.zone, 'zone', false));
   const settingStates = yield* parseSettingStates(file.settings);
-  const statuses = new Map<string, DeviceStatus>();
+  const statuses = new Map<string, StoredStatus>();
   let revision = Math.max(state.zone.record.revision, getLatestRevision(state.zone.stamps));
 
   for (const collection of COLLECTION_NAMES) {
@@ -123,7 +128,7 @@ function parseStamped<Value>(
 
 /** A stored record may be unreadable, which must not keep the rest from being exported. */
 function removeUnknownReferences(
-  state: ZoneState,
+  state: StampedZone,
   name: CollectionName,
   record: AnyRecord,
 ): AnyRecord | null {
@@ -136,7 +141,7 @@ function removeUnknownReferences(
 }
 
 /** A deleted record counts as known: one phone may use a group that another deletes. */
-function assertKnownReferences(state: ZoneState): void {
+function assertKnownReferences(state: StampedZone): void {
   for (const {
     collection,
     stamped: { record, isDeleted },
@@ -150,7 +155,7 @@ function assertKnownReferences(state: ZoneState): void {
   }
 }
 
-function assertNoDuplicates(state: ZoneState): void {
+function assertNoDuplicates(state: StampedZone): void {
   const data = toZoneData(state);
   const [address] = [...findUnicastCollisions(data), ...findGroupAddressCollisions(data)];
   if (address !== undefined) {

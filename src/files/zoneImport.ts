@@ -1,12 +1,17 @@
-import { getCollection } from '../domain/collections';
+import { getCollection } from '../domain/records/collections';
 import { describeChanges, type MergeChanges } from '../domain/merge/describeChanges';
 import { extractPatch, mergeStates } from '../domain/merge/mergeStates';
 import { type MergeConflict, repairConflicts } from '../domain/merge/repairConflicts';
-import { getRecordName } from '../domain/references';
-import { type DeviceStatus, mergeStatus } from '../domain/settings/deviceStatus';
+import { getRecordName } from '../domain/records/references';
+import { type StoredStatus, mergeStatus } from '../domain/settings/storedStatus';
 import { markAllUnknown } from '../domain/settings/settingState';
-import { getField } from '../domain/stamps';
-import { listRecords, toZoneData, type ZoneSnapshot, type ZoneState } from '../domain/zoneState';
+import { getField } from '../domain/records/stamps';
+import {
+  listRecords,
+  toZoneData,
+  type ZoneFileContent,
+  type StampedZone,
+} from '../domain/records/stampedZone';
 import type { Clock } from '../runtime/clock';
 import type { RandomSource } from '../runtime/random';
 import { mapInSteps, type Steps } from '../runtime/steps';
@@ -37,7 +42,7 @@ export interface PlannedImport {
 
 /** Works out what importing `file` does, conflicts repaired, and changes nothing. */
 export function* planZoneImport(
-  file: ZoneSnapshot,
+  file: ZoneFileContent,
   repository: ZoneRepository,
   { clock, random }: { clock: Clock; random: RandomSource },
 ): Steps<PlannedImport> {
@@ -61,7 +66,7 @@ export function* planZoneImport(
   const conflictingNodeIds = conflicts.flatMap((conflict) =>
     conflict.kind === 'unicastAddress' ? conflict.otherDeviceId : [],
   );
-  const statuses = new Map<string, DeviceStatus>();
+  const statuses = new Map<string, StoredStatus>();
   yield* mapInSteps(deviceIds, (id) => {
     const own = document.statuses.get(id);
     const other = file.statuses.get(id);
@@ -96,7 +101,7 @@ export function* planZoneImport(
 }
 
 /** Keys never change, so a file that differs in one has been edited, and a merge would lose a key. */
-function assertSameKeys(local: ZoneState, file: ZoneState): void {
+function assertSameKeys(local: StampedZone, file: StampedZone): void {
   const zone = local.zone.record;
   const keyFields = ['meshNetworkKey', 'netKeyIndex', 'appKey', 'appKeyIndex'] as const;
   if (keyFields.some((field) => zone[field] !== file.zone.record[field])) {

@@ -1,10 +1,15 @@
 import { type IObservableValue, observable } from 'mobx';
 
-import { listElementAddresses } from '../domain/allocation';
-import { type AnyRecord, mapCollections } from '../domain/collections';
-import type { Device, DeviceRecord, NodeRecord, Zone } from '../domain/schemas';
-import type { Collections, ZoneData } from '../domain/zoneData';
-import { joinDevice, listRecords, type ZonePatch, type ZoneState } from '../domain/zoneState';
+import { listElementAddresses } from '../domain/addresses/allocation';
+import { type AnyRecord, mapCollections } from '../domain/records/collections';
+import type { Device, DeviceRecord, NodeRecord, Zone } from '../domain/records/schemas';
+import type { Collections, ZoneData } from '../domain/records/zoneData';
+import {
+  joinDevice,
+  listRecords,
+  type ZonePatch,
+  type StampedZone,
+} from '../domain/records/stampedZone';
 import { ObservableRecords } from './ObservableRecords';
 
 /** The observable view of a zone's records, with an index of devices by element address. */
@@ -17,7 +22,7 @@ export class ObservableZoneData {
   private readonly nodeIdsByAddress = new Map<number, string[]>();
 
   /** `state` is the document's, which holds each patch before `applyPatch` is called. */
-  constructor(private readonly state: ZoneState) {
+  constructor(private readonly state: StampedZone) {
     const zone = observable.box(state.zone.record, { deep: false });
     this.zone = zone;
     const view = {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { JsonObject } from '../domain/migrations/json';
 import { migrate, type Migrations } from '../domain/migrations/migrations';
-import { DATA_FORMAT } from '../domain/schemas';
+import { DATA_FORMAT } from '../domain/records/schemas';
 import type { KeyValueStore } from '../runtime/keyValueStore';
 import type { Logger } from '../runtime/logger';
 import { StorageError } from './errors';

@@ -1,12 +1,12 @@
 import { type IObservableValue, observable, runInAction, untracked } from 'mobx';
 
-import type { CollectionName, Reference } from '../domain/collections';
+import type { CollectionName, Reference } from '../domain/records/collections';
 import { checkListCapacities } from '../domain/planning/capacity';
 import { checkProgramCapacity } from '../domain/planning/programCapacity';
-import type { Device } from '../domain/schemas';
-import type { DeviceStatus } from '../domain/settings/deviceStatus';
-import { getStampInstallationId, getStampRevision, isSameValue } from '../domain/stamps';
-import type { ZoneChange, ZoneData } from '../domain/zoneData';
+import type { Device } from '../domain/records/schemas';
+import type { StoredStatus } from '../domain/settings/storedStatus';
+import { getStampInstallationId, getStampRevision, isSameValue } from '../domain/records/stamps';
+import type { ZoneChange, ZoneData } from '../domain/records/zoneData';
 import {
   applyPatch,
   copyState,
@@ -15,16 +15,16 @@ import {
   type StampedRecord,
   toZoneData,
   type ZonePatch,
-  type ZoneSnapshot,
-  type ZoneState,
-} from '../domain/zoneState';
+  type ZoneFileContent,
+  type StampedZone,
+} from '../domain/records/stampedZone';
 import type { Clock } from '../runtime/clock';
 import { Emitter, type Unsubscribe } from '../runtime/Emitter';
 import type { Logger } from '../runtime/logger';
 import type { RandomSource } from '../runtime/random';
 import { BlobStore, encodeBlob } from './BlobStore';
-import { DeviceStatuses, encodeStatus } from './DeviceStatuses';
-import type { LocalZoneState } from './LocalZoneState';
+import { StoredStatuses, encodeStatus } from './StoredStatuses';
+import type { LocalValues } from './LocalValues';
 import { ObservableZoneData } from './ObservableZoneData';
 import { encodeRecord, type RecordEntry, type RecordStore } from './RecordStore';
 import { ZoneIdentity } from './ZoneIdentity';
@@ -54,7 +54,7 @@ export interface DocumentEnvironment {
 export class ZoneDocument {
   /** Observable: a read of one record is tracked for that record alone. */
   readonly data: ZoneData;
-  readonly statuses: DeviceStatuses;
+  readonly statuses: StoredStatuses;
   readonly blobs: BlobStore;
   readonly identity: ZoneIdentity;
   private readonly view: ObservableZoneData;
@@ -62,9 +62,9 @@ export class ZoneDocument {
   private readonly changeEvents = new Emitter<ZoneChangeEvent>();
 
   constructor(
-    private readonly state: ZoneState,
+    private readonly state: StampedZone,
     private readonly records: RecordStore,
-    readonly local: LocalZoneState,
+    readonly local: LocalValues,
     private readonly environment: DocumentEnvironment,
   ) {
     const { installationMarker, random, log } = environment;
@@ -74,7 +74,7 @@ export class ZoneDocument {
       random,
       state.zone.record.ivIndex,
     );
-    this.statuses = new DeviceStatuses(records, log);
+    this.statuses = new StoredStatuses(records, log);
     this.blobs = new BlobStore(records);
     this.view = new ObservableZoneData(state);
     runInAction(() => this.view.applyPatch(state));
@@ -104,8 +104,8 @@ export class ZoneDocument {
   /** Stores a merge. Capacities are not checked: another phone's work is never refused. */
   commitImport(
     patch: ZonePatch,
-    statuses = new Map<string, DeviceStatus>(),
-    blobs: ZoneSnapshot['blobs'] = {},
+    statuses = new Map<string, StoredStatus>(),
+    blobs: ZoneFileContent['blobs'] = {},
   ): void {
     const entries = [
       ...[...statuses].map(([deviceId, status]) => encodeStatus(deviceId, status)),
@@ -118,12 +118,12 @@ export class ZoneDocument {
   }
 
   /** A copy of the zone with its stamps and tombstones, which later commits do not affect. */
-  getState(): ZoneState {
+  getState(): StampedZone {
     return copyState(this.state);
   }
 
   /** The zone with the latest IV index, as a file holds it. */
-  createSnapshot(): ZoneSnapshot {
+  createSnapshot(): ZoneFileContent {
     const state = this.getState();
     const ivIndex = Math.max(state.zone.record.ivIndex, this.identity.counters.ivIndex);
     state.zone = { ...state.zone, record: { ...state.zone.record, ivIndex } };

@@ -1,16 +1,16 @@
 import { createAtom } from 'mobx';
 
-import { createCreatorInstallation } from '../domain/allocation';
+import { createCreatorInstallation } from '../domain/addresses/allocation';
 import { ZONE_STORAGE_MIGRATIONS } from '../domain/migrations/migrations';
-import type { Zone } from '../domain/schemas';
-import { createStamp, createStamped, type Stamped } from '../domain/stamps';
-import { createEmptyState, createZone } from '../domain/zoneState';
+import type { Zone } from '../domain/records/schemas';
+import { createStamp, createStamped, type Stamped } from '../domain/records/stamps';
+import { createStampedZone, createZone } from '../domain/records/stampedZone';
 import type { KeyValueStore } from '../runtime/keyValueStore';
 import { StorageError } from './errors';
-import { LocalZoneState } from './LocalZoneState';
+import { LocalValues } from './LocalValues';
 import { RecordStore } from './RecordStore';
 import { type DocumentEnvironment, ZoneDocument } from './ZoneDocument';
-import { readCounts, readZone, readZoneState, ZONE_KEY, type ZoneCounts } from './zoneRecords';
+import { readCounts, readZone, readStampedZone, ZONE_KEY, type ZoneCounts } from './zoneRecords';
 
 const ZONE_PREFIX = 'zones/';
 /** Present from the start of a deletion until its last record is gone. */
@@ -20,14 +20,14 @@ export interface StoredZone {
   id: string;
   /** Null when the record with the zone's name and keys is unreadable. */
   content: { zone: Zone; counts: ZoneCounts } | null;
-  local: LocalZoneState;
+  local: LocalValues;
   /** Records that were left out because they are unreadable. Known once the zone has been opened. */
   unreadableRecordCount: number;
 }
 
 interface ZoneStorage {
   records: RecordStore;
-  local: LocalZoneState;
+  local: LocalValues;
   document?: ZoneDocument;
 }
 
@@ -65,7 +65,7 @@ export class ZoneRepository {
     const zone = createStamped(createZone(name, random, clock.getTimeMs()), stamp);
     const document = this.prepareZone(zone);
     const installation = createCreatorInstallation(document.installationId);
-    const patch = createEmptyState(zone);
+    const patch = createStampedZone(zone);
     patch.records.installations.set(installation.id, createStamped(installation, stamp));
     document.commitImport(patch);
     return document;
@@ -146,7 +146,7 @@ export class ZoneRepository {
 
   private loadDocument(zone: Stamped<Zone>): ZoneDocument {
     const { records, local } = this.getStorage(zone.record.id);
-    return new ZoneDocument(readZoneState(records, zone), records, local, this.environment);
+    return new ZoneDocument(readStampedZone(records, zone), records, local, this.environment);
   }
 
   private registerDocument(document: ZoneDocument): ZoneDocument {
@@ -167,7 +167,7 @@ export class ZoneRepository {
         log,
         ZONE_STORAGE_MIGRATIONS,
       );
-      storage = { records, local: new LocalZoneState(records) };
+      storage = { records, local: new LocalValues(records) };
       this.storages.set(id, storage);
     }
     return storage;

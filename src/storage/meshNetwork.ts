@@ -1,8 +1,8 @@
 import { hexToBytes } from '@noble/hashes/utils.js';
 
-import { allocateSourceAddress, isSourceShared } from '../domain/allocation';
-import { isBatteryPowered } from '../domain/capabilities';
-import { listKnownNodes } from '../domain/selectors';
+import { allocateSourceAddress, isSourceShared } from '../domain/addresses/allocation';
+import { isBatteryPowered } from '../domain/devices/capabilities';
+import { listKnownNodes } from '../domain/records/selectors';
 import type { MeshNetwork } from '../mesh/transport';
 import type { RandomSource } from '../runtime/random';
 import type { ZoneDocument } from './ZoneDocument';

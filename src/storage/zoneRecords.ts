@@ -5,10 +5,19 @@ import {
   type CollectionName,
   getCollection,
   mapCollections,
-} from '../domain/collections';
-import { type Zone, zoneSchema } from '../domain/schemas';
-import { compareByCreation, getLatestRevision, type Stamped, stampsSchema } from '../domain/stamps';
-import { createEmptyState, type StampedRecord, type ZoneState } from '../domain/zoneState';
+} from '../domain/records/collections';
+import { type Zone, zoneSchema } from '../domain/records/schemas';
+import {
+  compareByCreation,
+  getLatestRevision,
+  type Stamped,
+  stampsSchema,
+} from '../domain/records/stamps';
+import {
+  createStampedZone,
+  type StampedRecord,
+  type StampedZone,
+} from '../domain/records/stampedZone';
 import { encodeRecord, type RecordEntry, type RecordStore } from './RecordStore';
 
 // The zone's revision and `updatedAt` are derived from its records when it is opened. An edit of
@@ -66,8 +75,8 @@ export function encodeZoneRecord(
 }
 
 /** Leaves out unreadable records. Each collection is in order of creation. */
-export function readZoneState(records: RecordStore, zone: Stamped<Zone>): ZoneState {
-  const state = createEmptyState(zone);
+export function readStampedZone(records: RecordStore, zone: Stamped<Zone>): StampedZone {
+  const state = createStampedZone(zone);
   const keys = records.listKeys();
   let { revision, updatedAt } = zone.record;
 

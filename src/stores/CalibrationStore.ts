@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { observable, runInAction } from 'mobx';
 
-import type { LightingEngines } from '../commissioning/automation/engines';
+import type { LightingEngines } from '../commissioning/lights/engines';
 import { listGroupLights } from '../domain/planning/lightProfiles';
 import {
   CalibrationError,
@@ -15,11 +15,11 @@ import {
   measureGroup,
 } from '../commissioning/calibration/measureGroup';
 import { planLcLevel } from '../domain/planning/daylightRegulator';
-import type { SyncCounts } from '../commissioning/sync/syncState';
+import type { SyncCounts } from '../commissioning/sync/syncProgress';
 import type { ZoneContext } from '../commissioning/zoneContext';
-import { updateGroup } from '../domain/groupEdits';
-import type { Calibration, Device } from '../domain/schemas';
-import { getRecord } from '../domain/selectors';
+import { updateGroup } from '../domain/edits/groupEdits';
+import type { Calibration, Device } from '../domain/records/schemas';
+import { getRecord } from '../domain/records/selectors';
 import { getStageLevels } from '../domain/sensorBehaviour';
 import { MeshError } from '../mesh/errors';
 import { StorageError } from '../storage/errors';
@@ -69,7 +69,7 @@ export class CalibrationStore {
   }
 
   /** The illuminance that the group holds at its turn-on level and trim. */
-  getHeldLux(groupId: string, { targetLux }: Calibration): number {
+  getSetpointLux(groupId: string, { targetLux }: Calibration): number {
     const group = getRecord(this.context.document.data, 'groups', groupId);
     return Math.round(planLcLevel(getStageLevels(group).occupied, targetLux).lux);
   }

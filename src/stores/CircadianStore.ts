@@ -1,14 +1,14 @@
 import { observable, runInAction } from 'mobx';
 
-import type { LightingEngines } from '../commissioning/automation/engines';
-import { LightPreview } from '../commissioning/automation/LightPreview';
+import type { LightingEngines } from '../commissioning/lights/engines';
+import { LightPreview } from '../commissioning/lights/LightPreview';
 import {
   createGroupProfile,
   getGroupLimitations,
   listLightProfiles,
 } from '../domain/planning/lightProfiles';
-import { countSavedLights } from '../commissioning/automation/savedCounts';
-import type { SyncCounts } from '../commissioning/sync/syncState';
+import { countSavedLights } from '../commissioning/scenes/savedCounts';
+import type { SyncCounts } from '../commissioning/sync/syncProgress';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import {
   type CircadianPoint,
@@ -16,16 +16,16 @@ import {
   type CurveValue,
   getCurveValue,
   listCurveSteps,
-} from '../domain/automation/circadianCurve';
+} from '../domain/programs/circadianCurve';
 import {
   type CircadianDraft,
   getCircadianProfile,
   saveCircadianProfile,
-} from '../domain/automation/circadianEdits';
-import type { LightLimitations } from '../domain/automation/lightAbilities';
-import { planCircadian } from '../domain/automation/lightProgram';
-import { getMinuteOfDay, MINUTES_PER_DAY } from '../domain/automation/localTime';
-import type { CircadianProfile } from '../domain/schemas';
+} from '../domain/edits/circadianEdits';
+import type { LightLimitations } from '../domain/devices/lightCapabilities';
+import { planCircadian } from '../domain/programs/lightProgram';
+import { getMinuteOfDay, MINUTES_PER_DAY } from '../domain/programs/localTime';
+import type { CircadianProfile } from '../domain/records/schemas';
 import { waitFor } from '../runtime/clock';
 import type { ZoneDocument } from '../storage/ZoneDocument';
 

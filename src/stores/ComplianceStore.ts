@@ -3,16 +3,16 @@ import { computed } from 'mobx';
 import type { LightControl } from '../commissioning/live/LightControl';
 import type { LiveState } from '../commissioning/live/LiveState';
 import type { Diagnostics } from '../commissioning/maintenance/Diagnostics';
-import { findLightAutomation } from '../domain/planning/zoneIndex';
+import { findSensorControl } from '../domain/planning/zoneIndex';
 import type { SyncEngine } from '../commissioning/sync/SyncEngine';
-import type { SyncStatus } from '../commissioning/sync/syncState';
+import type { SyncStatus } from '../commissioning/sync/syncProgress';
 import type { ZoneContext } from '../commissioning/zoneContext';
-import { isBatteryPowered } from '../domain/capabilities';
+import { isBatteryPowered } from '../domain/devices/capabilities';
 import { checkZone } from '../domain/energy/checkZone';
 import type { CheckStatus, DeviceFacts, Fix, GroupCheck } from '../domain/energy/findings';
 import { toFileName } from '../domain/names';
-import type { Device, EnergyCode } from '../domain/schemas';
-import { toZoneData } from '../domain/zoneState';
+import type { Device, EnergyCode } from '../domain/records/schemas';
+import { toZoneData } from '../domain/records/stampedZone';
 import { createReportHtml } from '../files/report/createReportHtml';
 import type { Verification } from '../files/report/reportInput';
 import { createReportSummary, type ReportSummary } from '../files/report/reportSummary';
@@ -114,11 +114,10 @@ export class ComplianceStore {
     const { live, sync, groups } = this.engines;
     const index = live.getIndex();
     return {
-      isConfirmed: (device) => sync.getDeviceState(device.id).status === 'saved',
+      isConfirmed: (device) => sync.getProgress(device.id).status === 'saved',
       // The models of a device that is still being added are unknown; it counts as unconfirmed.
       hasMotionControl: (light) =>
-        light.node.composition === null ||
-        findLightAutomation(index, light)?.hasMotionInput === true,
+        light.node.composition === null || findSensorControl(index, light)?.hasMotionInput === true,
       getControlMode: (groupId) => groups.getControlMode(groupId),
     };
   }
@@ -129,7 +128,7 @@ export class ComplianceStore {
     if (isOffline && !isBatteryPowered(device)) return 'notResponding';
     const findingKinds = this.engines.diagnostics.listFindings(device.id).map(({ kind }) => kind);
     if (findingKinds.includes('fault')) return 'fault';
-    const verification = VERIFICATIONS[this.engines.sync.getDeviceState(device.id).status];
+    const verification = VERIFICATIONS[this.engines.sync.getProgress(device.id).status];
     const isBatteryLow = findingKinds.includes('lowBattery');
     return verification === 'verified' && isBatteryLow ? 'lowBattery' : verification;
   }

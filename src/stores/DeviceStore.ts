@@ -4,12 +4,17 @@ import { getShortId } from '../commissioning/adding/deviceNames';
 import { readDetails } from '../commissioning/maintenance/deviceReads';
 import type { Diagnostics } from '../commissioning/maintenance/Diagnostics';
 import type { ZoneContext } from '../commissioning/zoneContext';
-import { isLight, isSwitch } from '../domain/capabilities';
-import { moveDevices, renameDevice, setPrimaryGroup, updateDevice } from '../domain/deviceEdits';
+import { isLight, isSwitch } from '../domain/devices/capabilities';
+import {
+  moveDevices,
+  renameDevice,
+  setPrimaryGroup,
+  updateDevice,
+} from '../domain/edits/deviceEdits';
 import { compareNames, normalizeNameForMatch } from '../domain/names';
-import type { Device } from '../domain/schemas';
-import { getRecord, listDeviceGroups } from '../domain/selectors';
-import type { DeviceStatus } from '../domain/settings/deviceStatus';
+import type { Device } from '../domain/records/schemas';
+import { getRecord, listDeviceGroups } from '../domain/records/selectors';
+import type { StoredStatus } from '../domain/settings/storedStatus';
 
 export type DeviceCategory = 'lights' | 'sensors' | 'switches' | 'bridges';
 export type DeviceFilter = 'all' | DeviceCategory | 'ungrouped' | 'needsAttention';
@@ -56,7 +61,7 @@ export class DeviceStore {
     return this.attentionIds.get();
   }
 
-  getStatus(deviceId: string): DeviceStatus {
+  getStatus(deviceId: string): StoredStatus {
     return this.context.statuses.get(deviceId);
   }
 

@@ -37,7 +37,7 @@ export class DiscoveryStore {
   private readonly selection = observable.set<string>();
   private readonly identifying = observable.set<string>();
   private readonly scanningTimeMs = observable.box(0);
-  private readonly hasScannedLongEnough = computed(
+  private readonly isScanTimeoutElapsed = computed(
     () => this.scanningTimeMs.get() >= NOTHING_FOUND_MS,
   );
   private readonly possibleFixtureUuids = computed(
@@ -79,11 +79,11 @@ export class DiscoveryStore {
 
   /** True after 15 s of real scanning without a new device. */
   get hasFoundNothing(): boolean {
-    return this.devices.size === 0 && this.hasScannedLongEnough.get();
+    return this.devices.size === 0 && this.isScanTimeoutElapsed.get();
   }
 
   get hasFoundNoFixture(): boolean {
-    return this.fixtureUuids.length === 0 && this.hasScannedLongEnough.get();
+    return this.fixtureUuids.length === 0 && this.isScanTimeoutElapsed.get();
   }
 
   getDevice(uuid: string): DiscoveredDevice | undefined {

@@ -8,11 +8,16 @@ import {
   type SensorLimitations,
 } from '../domain/planning/sensorLimitations';
 import type { ZoneContext } from '../commissioning/zoneContext';
-import { allocateGroupAddresses } from '../domain/allocation';
-import { updateDevice } from '../domain/deviceEdits';
-import { changeGroupMembers, createGroup, renameGroup, updateGroup } from '../domain/groupEdits';
-import { deleteRecord } from '../domain/references';
-import type { Device, Group, RoomType, SensorSettings } from '../domain/schemas';
+import { allocateGroupAddresses } from '../domain/addresses/allocation';
+import { updateDevice } from '../domain/edits/deviceEdits';
+import {
+  changeGroupMembers,
+  createGroup,
+  renameGroup,
+  updateGroup,
+} from '../domain/edits/groupEdits';
+import { deleteRecord } from '../domain/records/references';
+import type { Device, Group, RoomType, SensorSettings } from '../domain/records/schemas';
 import { createUuid } from '../runtime/random';
 import type { ZoneDocument } from '../storage/ZoneDocument';
 import { readZoneOverview } from './zoneOverview';

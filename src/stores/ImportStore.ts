@@ -1,7 +1,7 @@
 import { observable, runInAction } from 'mobx';
 
 import type { Template } from '../domain/templates/template';
-import type { ZoneSnapshot } from '../domain/zoneState';
+import type { ZoneFileContent } from '../domain/records/stampedZone';
 import { createZoneFromCdb } from '../files/cdb/createZoneFromCdb';
 import type { CdbSkippedItem } from '../files/cdb/parseCdb';
 import { ImportError } from '../files/ImportError';
@@ -39,7 +39,7 @@ export type ImportState =
 /** One import at a time, from the picker or from another app: read, preview, apply. */
 export class ImportStore {
   private readonly currentState = observable.box<ImportState>({ status: 'idle' }, { deep: false });
-  private snapshot: ZoneSnapshot | null = null;
+  private snapshot: ZoneFileContent | null = null;
   /** A file that another app opened while an import was being applied. */
   private queuedFile: IncomingFile | null = null;
   private readonly unsubscribe: Unsubscribe;
@@ -133,7 +133,7 @@ export class ImportStore {
 
   private *createPreview(
     file: ImportFile,
-  ): Steps<{ preview: ImportPreview; snapshot: ZoneSnapshot | null }> {
+  ): Steps<{ preview: ImportPreview; snapshot: ZoneFileContent | null }> {
     if (file.kind === 'template') return { preview: file, snapshot: null };
     const { random, clock } = this.services;
     const snapshot =
@@ -168,7 +168,7 @@ export class ImportStore {
 
   /** Returns null when an edit has invalidated the plan. */
   private *attemptMerge(
-    snapshot: ZoneSnapshot,
+    snapshot: ZoneFileContent,
     isOlderFileConfirmed: boolean,
   ): Steps<{ zonePreview: ZonePreview; isStored: boolean } | null> {
     const { preview, commit } = yield* planZoneImport(snapshot, this.repository, this.services);

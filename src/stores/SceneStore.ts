@@ -1,17 +1,17 @@
 import { compareShallow, computed } from 'mobx';
 
-import type { LightingEngines } from '../commissioning/automation/engines';
-import { LightPreview } from '../commissioning/automation/LightPreview';
+import type { LightingEngines } from '../commissioning/lights/engines';
+import { LightPreview } from '../commissioning/lights/LightPreview';
 import { getGroupLimitations, listGroupLights } from '../domain/planning/lightProfiles';
 import { measureGroupUsage } from '../domain/planning/programCapacity';
-import { listSceneGroupIds, recallScene } from '../commissioning/automation/recallScene';
-import { countSavedLights } from '../commissioning/automation/savedCounts';
-import type { SyncCounts } from '../commissioning/sync/syncState';
+import { listSceneGroupIds, recallScene } from '../commissioning/scenes/recallScene';
+import { countSavedLights } from '../commissioning/scenes/savedCounts';
+import type { SyncCounts } from '../commissioning/sync/syncProgress';
 import type { ZoneContext } from '../commissioning/zoneContext';
-import { allocateSceneNumber } from '../domain/allocation';
-import type { ProgramUsage } from '../domain/automation/capacity';
-import type { LightLimitations } from '../domain/automation/lightAbilities';
-import { planScene } from '../domain/automation/lightProgram';
+import { allocateSceneNumber } from '../domain/addresses/allocation';
+import type { ProgramUsage } from '../domain/programs/capacity';
+import type { LightLimitations } from '../domain/devices/lightCapabilities';
+import { planScene } from '../domain/programs/lightProgram';
 import {
   createScene,
   deleteScene,
@@ -21,8 +21,8 @@ import {
   type SceneDraft,
   type SceneEntry,
   setDefaultScene,
-} from '../domain/automation/sceneEdits';
-import type { Scene } from '../domain/schemas';
+} from '../domain/edits/sceneEdits';
+import type { Scene } from '../domain/records/schemas';
 import { createUuid } from '../runtime/random';
 import type { ZoneDocument } from '../storage/ZoneDocument';
 

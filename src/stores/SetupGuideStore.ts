@@ -2,9 +2,9 @@ import { computed } from 'mobx';
 import { z } from 'zod';
 
 import type { ZoneContext } from '../commissioning/zoneContext';
-import { isLight, isSwitch } from '../domain/capabilities';
-import type { Device } from '../domain/schemas';
-import { findPrimaryGroup } from '../domain/selectors';
+import { isLight, isSwitch } from '../domain/devices/capabilities';
+import type { Device } from '../domain/records/schemas';
+import { findPrimaryGroup } from '../domain/records/selectors';
 
 const PROGRESS_KEY = 'setupGuide';
 const progressSchema = z.object({ isHidden: z.boolean(), doneSteps: z.array(z.string()) });

@@ -6,10 +6,10 @@ import {
   getBindingId,
   listButtonActions,
   unbindButton,
-} from '../domain/bindingEdits';
-import { listButtons } from '../domain/capabilities';
-import type { SwitchBinding } from '../domain/schemas';
-import { findTargetName } from '../domain/targetUsage';
+} from '../domain/edits/bindingEdits';
+import { listButtons } from '../domain/devices/capabilities';
+import type { SwitchBinding } from '../domain/records/schemas';
+import { findTargetName } from '../domain/edits/targetUsage';
 
 export interface SwitchButton {
   number: number;

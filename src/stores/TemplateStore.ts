@@ -2,10 +2,10 @@ import { observable, runInAction } from 'mobx';
 
 import { TEMPLATE_STORAGE_MIGRATIONS } from '../domain/migrations/migrations';
 import { compareNames, createUniqueName, parseName, toFileName } from '../domain/names';
-import { isSameValue } from '../domain/stamps';
+import { isSameValue } from '../domain/records/stamps';
 import { applyTemplate, type TemplateSummary } from '../domain/templates/applyTemplate';
 import { createTemplate, type Template, templateSchema } from '../domain/templates/template';
-import type { ZoneData } from '../domain/zoneData';
+import type { ZoneData } from '../domain/records/zoneData';
 import { TEMPLATE_FILE_TYPE } from '../files/fileTypes';
 import { encodeTemplateFile } from '../files/templateFile';
 import { createUuid } from '../runtime/random';

@@ -1,22 +1,18 @@
 import { compareShallow, computed } from 'mobx';
 
-import { ClockSynchronizer } from '../commissioning/automation/ClockSynchronizer';
-import type { LightingEngines } from '../commissioning/automation/engines';
+import { ClockSynchronizer } from '../commissioning/time/ClockSynchronizer';
+import type { LightingEngines } from '../commissioning/lights/engines';
 import {
   getGroupLimitations,
   listLightProfiles,
   memoizeByProfile,
 } from '../domain/planning/lightProfiles';
-import { countSavedLights } from '../commissioning/automation/savedCounts';
-import type { SyncCounts } from '../commissioning/sync/syncState';
+import { countSavedLights } from '../commissioning/scenes/savedCounts';
+import type { SyncCounts } from '../commissioning/sync/syncProgress';
 import type { ZoneContext } from '../commissioning/zoneContext';
-import type { LightLimitations } from '../domain/automation/lightAbilities';
-import {
-  NIGHTLY_RETURN_TIME,
-  planLightProgram,
-  planTimer,
-} from '../domain/automation/lightProgram';
-import { findNextRunMs } from '../domain/automation/localTime';
+import type { LightLimitations } from '../domain/devices/lightCapabilities';
+import { NIGHTLY_RETURN_TIME, planLightProgram, planTimer } from '../domain/programs/lightProgram';
+import { findNextRunMs } from '../domain/programs/localTime';
 import {
   createTimer,
   deleteTimer,
@@ -24,9 +20,9 @@ import {
   listTimerGroupIds,
   listTimers,
   type TimerDraft,
-} from '../domain/automation/timerEdits';
-import type { Timer } from '../domain/schemas';
-import { findTargetName } from '../domain/targetUsage';
+} from '../domain/edits/timerEdits';
+import type { Timer } from '../domain/records/schemas';
+import { findTargetName } from '../domain/edits/targetUsage';
 import { createUuid } from '../runtime/random';
 import type { ZoneDocument } from '../storage/ZoneDocument';
 

@@ -2,13 +2,13 @@ import { z } from 'zod';
 
 import { LAST_SYNCED_KEY } from '../commissioning/sync/SyncEngine';
 import { createUniqueName, parseName, toFileName } from '../domain/names';
-import type { ZoneSnapshot } from '../domain/zoneState';
+import type { ZoneFileContent } from '../domain/records/stampedZone';
 import { encodeCdb } from '../files/cdb/encodeCdb';
 import { CDB_FILE_TYPE, type FileType, ZONE_FILE_TYPE } from '../files/fileTypes';
 import { encodeZoneFile } from '../files/zoneFile';
 import { runSteps, type Steps } from '../runtime/steps';
 import type { Services } from '../services';
-import type { LocalZoneState } from '../storage/LocalZoneState';
+import type { LocalValues } from '../storage/LocalValues';
 import type { ZoneDocument } from '../storage/ZoneDocument';
 import { type StoredZone, ZoneRepository } from '../storage/ZoneRepository';
 
@@ -25,7 +25,7 @@ export interface ZoneSummary {
   lastSyncedAt: number | null;
   /** Damaged records that the zone opens without. Known once the zone has been opened. */
   unreadableRecordCount: number;
-  local: LocalZoneState;
+  local: LocalValues;
 }
 
 interface ExportHooks {
@@ -101,7 +101,7 @@ export class ZoneLibraryStore {
 
   private async shareZone(
     document: ZoneDocument,
-    encode: (snapshot: ZoneSnapshot) => Steps<Uint8Array>,
+    encode: (snapshot: ZoneFileContent) => Steps<Uint8Array>,
     { extension, mimeType }: FileType,
     { onProgress, beforeSharing }: ExportHooks,
   ): Promise<boolean> {

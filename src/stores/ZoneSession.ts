@@ -1,7 +1,7 @@
 import { observable, runInAction } from 'mobx';
 
 import { AddQueue } from '../commissioning/adding/AddQueue';
-import { LightReservations } from '../commissioning/automation/LightReservations';
+import { LightReservations } from '../commissioning/lights/LightReservations';
 import { LightOperations } from '../commissioning/lights/LightOperations';
 import { LightControl } from '../commissioning/live/LightControl';
 import { LiveState } from '../commissioning/live/LiveState';
@@ -15,8 +15,8 @@ import { invalidateScenesOnCctChange } from '../commissioning/scenes/invalidateS
 import { StoringSlots } from '../commissioning/scenes/StoringSlots';
 import { SyncEngine } from '../commissioning/sync/SyncEngine';
 import type { ZoneContext } from '../commissioning/zoneContext';
-import { getRecord } from '../domain/selectors';
-import type { ZoneData } from '../domain/zoneData';
+import { getRecord } from '../domain/records/selectors';
+import type { ZoneData } from '../domain/records/zoneData';
 import type { ConnectionState } from '../mesh/transport';
 import type { Unsubscribe } from '../runtime/Emitter';
 import type { Services } from '../services';

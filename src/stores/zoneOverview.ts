@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { LocalZoneState } from '../storage/LocalZoneState';
+import type { LocalValues } from '../storage/LocalValues';
 
 const OVERVIEW_KEY = 'overview';
 
@@ -16,10 +16,10 @@ export type ZoneOverview = z.infer<typeof zoneOverviewSchema>;
 
 const EMPTY_OVERVIEW: ZoneOverview = { groupLights: [], attentionCount: 0, manualGroupIds: [] };
 
-export function readZoneOverview(local: LocalZoneState): ZoneOverview {
+export function readZoneOverview(local: LocalValues): ZoneOverview {
   return local.get(OVERVIEW_KEY, zoneOverviewSchema) ?? EMPTY_OVERVIEW;
 }
 
-export function writeZoneOverview(local: LocalZoneState, overview: ZoneOverview): void {
+export function writeZoneOverview(local: LocalValues, overview: ZoneOverview): void {
   local.set(OVERVIEW_KEY, overview);
 }

@@ -102,10 +102,7 @@ describe('a phone that takes over a site', () => {
     const { site, phone, fixture } = await importOnNewPhone((library, id) => library.exportCdb(id));
     const { id, deviceKey } = findDevice(phone, fixture).node;
     phone.session.addQueue.resumeDevice(id);
-    await site.clock.waitUntil(
-      () => phone.session.sync.getDeviceState(id).status === 'saved',
-      60_000,
-    );
+    await site.clock.waitUntil(() => phone.session.sync.getProgress(id).status === 'saved', 60_000);
     expect(findDevice(phone, fixture).node).toMatchObject({ isManaged: true, deviceKey });
   });
 });

@@ -1,4 +1,4 @@
-import { listElementAddresses, listGroupAddresses } from '../../src/domain/allocation';
+import { listElementAddresses, listGroupAddresses } from '../../src/domain/addresses/allocation';
 import { ModelId } from '../../src/mesh/models';
 import { exportZoneFile, importAndOpenZone } from '../support/fileTransfer';
 import { createTestSite, findDevice } from '../support/testSite';

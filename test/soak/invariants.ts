@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { getShortId } from '../../src/commissioning/adding/deviceNames';
-import { listGroupAddresses } from '../../src/domain/allocation';
-import { COLLECTION_NAMES } from '../../src/domain/collections';
-import { listKnownNodes } from '../../src/domain/selectors';
+import { listGroupAddresses } from '../../src/domain/addresses/allocation';
+import { COLLECTION_NAMES } from '../../src/domain/records/collections';
+import { listKnownNodes } from '../../src/domain/records/selectors';
 import { listNodeDifferences } from './nodeSettings';
 import type { SoakPhone } from './SoakPhone';
 import type { SoakSite } from './SoakSite';
@@ -42,7 +42,7 @@ function checkDevicesHoldPlans({ mesh }: SoakSite, { session }: SoakPhone): stri
 function checkPhonesShowSaved({ phones }: SoakSite): string[] {
   return phones.flatMap(({ name, session: { sync } }) =>
     sync.unsavedDeviceIds.map(
-      (id) => `${name} shows an unsaved device: ${JSON.stringify(sync.getDeviceState(id))}`,
+      (id) => `${name} shows an unsaved device: ${JSON.stringify(sync.getProgress(id))}`,
     ),
   );
 }

@@ -1,4 +1,4 @@
-import type { Device } from '../../src/domain/schemas';
+import type { Device } from '../../src/domain/records/schemas';
 import type { SoakPhone } from './SoakPhone';
 import type { SoakSite } from './SoakSite';
 import { formatDevice } from './userActions';
@@ -36,7 +36,7 @@ async function waitUntilIdle(site: SoakSite, phone: SoakPhone): Promise<void> {
 }
 
 /** Does what the device's row offers. Returns whether there was anything to do. */
-function attendToDevice(site: SoakSite, phone: SoakPhone, device: Device): boolean {
+function repairDevice(site: SoakSite, phone: SoakPhone, device: Device): boolean {
   const { removal, addQueue, diagnostics } = phone.session;
   const findings = diagnostics.listFindings(device.id);
   const wasReset = findings.some((each) => each.kind === 'noResponse' && each.cause === 'wasReset');
@@ -56,7 +56,7 @@ function attendToDevice(site: SoakSite, phone: SoakPhone, device: Device): boole
 
 function attendToDevices(site: SoakSite, phone: SoakPhone): boolean {
   const devices = [...phone.session.data.devices.values()];
-  return devices.filter((device) => attendToDevice(site, phone, device)).length > 0;
+  return devices.filter((device) => repairDevice(site, phone, device)).length > 0;
 }
 
 /** A node has one connection and the site may have few nodes left, so phones take turns. */

@@ -1,5 +1,5 @@
-import { isLight, isSwitch } from '../../src/domain/capabilities';
-import type { Device, SensorSettings } from '../../src/domain/schemas';
+import { isLight, isSwitch } from '../../src/domain/devices/capabilities';
+import type { Device, SensorSettings } from '../../src/domain/records/schemas';
 import { waitFor } from '../../src/runtime/clock';
 import type { SoakPhone } from './SoakPhone';
 import type { SoakSite } from './SoakSite';

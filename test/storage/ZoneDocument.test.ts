@@ -1,9 +1,9 @@
 import { autorun } from 'mobx';
 import { z } from 'zod';
 
-import { updateDevice } from '../../src/domain/deviceEdits';
-import { updateNode } from '../../src/domain/nodeEdits';
-import { deleteRecord } from '../../src/domain/references';
+import { updateDevice } from '../../src/domain/edits/deviceEdits';
+import { updateNode } from '../../src/domain/edits/nodeEdits';
+import { deleteRecord } from '../../src/domain/records/references';
 import { createPopulatedPhone, DataPhone } from '../support/DataPhone';
 
 describe('commit', () => {

@@ -1,4 +1,4 @@
-import { deleteRecord } from '../../src/domain/references';
+import { deleteRecord } from '../../src/domain/records/references';
 import { createPopulatedPhone, DataPhone } from '../support/DataPhone';
 
 function createPeerFile() {

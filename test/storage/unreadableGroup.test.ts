@@ -16,7 +16,7 @@ async function createDamagedSite() {
   phone.app.openZone(zoneId);
   await site.waitForSync(phone);
   const deviceId = findDevice(phone, fixture).id;
-  const getSyncStatus = () => phone.session.sync.getDeviceState(deviceId).status;
+  const getSyncStatus = () => phone.session.sync.getProgress(deviceId).status;
   return { site, phone, zoneFile, deviceId, getSyncStatus };
 }
 

@@ -4,12 +4,12 @@ import {
   allocateGroupAddresses,
   allocateSceneNumber,
   allocateUnicastAddress,
-} from '../../src/domain/allocation';
-import { createScene } from '../../src/domain/automation/sceneEdits';
-import { createTimer } from '../../src/domain/automation/timerEdits';
-import { createGroup } from '../../src/domain/groupEdits';
-import { createPrimaryDevice } from '../../src/domain/nodeEdits';
-import { deleteRecord } from '../../src/domain/references';
+} from '../../src/domain/addresses/allocation';
+import { createScene } from '../../src/domain/edits/sceneEdits';
+import { createTimer } from '../../src/domain/edits/timerEdits';
+import { createGroup } from '../../src/domain/edits/groupEdits';
+import { createPrimaryDevice } from '../../src/domain/edits/nodeEdits';
+import { deleteRecord } from '../../src/domain/records/references';
 import type {
   Device,
   DeviceRecord,
@@ -17,12 +17,12 @@ import type {
   NodeRecord,
   Scene,
   Timer,
-} from '../../src/domain/schemas';
-import { getRecord } from '../../src/domain/selectors';
+} from '../../src/domain/records/schemas';
+import { getRecord } from '../../src/domain/records/selectors';
 import type { Setting } from '../../src/domain/settings/setting';
 import { markConfirmed, type SettingState } from '../../src/domain/settings/settingState';
-import type { ZoneChange, ZoneData } from '../../src/domain/zoneData';
-import type { ZoneSnapshot } from '../../src/domain/zoneState';
+import type { ZoneChange, ZoneData } from '../../src/domain/records/zoneData';
+import type { ZoneFileContent } from '../../src/domain/records/stampedZone';
 import { parseImportFile } from '../../src/files/parseImportFile';
 import { encodeZoneFile } from '../../src/files/zoneFile';
 import { planZoneImport, type ZonePreview } from '../../src/files/zoneImport';
@@ -198,7 +198,7 @@ export class DataPhone {
     return [...this.document.statuses.get(deviceId).settings.values()];
   }
 
-  createSnapshot(): ZoneSnapshot {
+  createSnapshot(): ZoneFileContent {
     const { statuses, ...snapshot } = this.document.createSnapshot();
     const deviceIds = [...this.data.devices.keys()];
     return { ...snapshot, statuses: new Map(deviceIds.map((id) => [id, statuses.get(id)])) };

@@ -1,4 +1,4 @@
-import type { RoomType, SensorSettings } from '../../src/domain/schemas';
+import type { RoomType, SensorSettings } from '../../src/domain/records/schemas';
 import type { NodeKind, NodeOptions } from '../fakes/mesh/nodeKinds';
 import { createTestSite, findDevice, type TestSiteOptions } from './testSite';
 

@@ -1,5 +1,5 @@
 import { BleMeshTransport } from '../../src/bluetooth/BleMeshTransport';
-import type { Device, RoomType } from '../../src/domain/schemas';
+import type { Device, RoomType } from '../../src/domain/records/schemas';
 import type { Clock } from '../../src/runtime/clock';
 import type { Logger } from '../../src/runtime/logger';
 import { FakeBleCentral } from '../fakes/ble/FakeBleCentral';

@@ -1,10 +1,10 @@
 import { observable, runInAction } from 'mobx';
 
-import { getAddressBlock } from '../../domain/allocation';
-import { isOverlapping } from '../../domain/blocks';
-import { updateNode } from '../../domain/nodeEdits';
-import type { Device, NodeRecord } from '../../domain/schemas';
-import { getRecord, listPrimaryDevices } from '../../domain/selectors';
+import { getAddressBlock } from '../../domain/addresses/allocation';
+import { isOverlapping } from '../../domain/addresses/blocks';
+import { updateNode } from '../../domain/edits/nodeEdits';
+import type { Device, NodeRecord } from '../../domain/records/schemas';
+import { getRecord, listPrimaryDevices } from '../../domain/records/selectors';
 import { hasMeshErrorCode } from '../../mesh/errors';
 import type { Unsubscribe } from '../../runtime/Emitter';
 import type { SyncEngine } from '../sync/SyncEngine';

@@ -1,5 +1,5 @@
 import type { RuleViolation } from '../../domain/errors';
-import type { DeviceType } from '../../domain/schemas';
+import type { DeviceType } from '../../domain/records/schemas';
 
 export interface AddCandidate {
   uuid: string;

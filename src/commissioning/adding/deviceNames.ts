@@ -1,4 +1,4 @@
-import type { DeviceType } from '../../domain/schemas';
+import type { DeviceType } from '../../domain/records/schemas';
 
 const TYPE_NAMES: Record<DeviceType, string> = {
   fixture: 'Fixture',

@@ -1,9 +1,9 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 
-import { allocateUnicastAddress } from '../../domain/allocation';
-import { createPrimaryDevice, supersedeNode } from '../../domain/nodeEdits';
-import type { NodeRecord } from '../../domain/schemas';
-import type { ZoneChange } from '../../domain/zoneData';
+import { allocateUnicastAddress } from '../../domain/addresses/allocation';
+import { createPrimaryDevice, supersedeNode } from '../../domain/edits/nodeEdits';
+import type { NodeRecord } from '../../domain/records/schemas';
+import type { ZoneChange } from '../../domain/records/zoneData';
 import type { MeshNode } from '../../mesh/transport';
 import { createUuid } from '../../runtime/random';
 import { resetNode } from '../maintenance/resetNode';

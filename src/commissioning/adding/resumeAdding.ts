@@ -1,5 +1,5 @@
-import { updateNode } from '../../domain/nodeEdits';
-import { getRecord } from '../../domain/selectors';
+import { updateNode } from '../../domain/edits/nodeEdits';
+import { getRecord } from '../../domain/records/selectors';
 import { MeshError } from '../../mesh/errors';
 import { waitForUnprovisioned } from '../maintenance/advertisements';
 import { resetNode } from '../maintenance/resetNode';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { deviceTypeSchema } from '../../domain/schemas';
+import { deviceTypeSchema } from '../../domain/records/schemas';
 import type { ZoneContext } from '../zoneContext';
 import type { AddItem } from './addItem';
 

@@ -1,5 +1,5 @@
-import { claimUnicastBlock, proposeUnicastBlock } from '../../domain/allocation';
-import type { Block } from '../../domain/schemas';
+import { claimUnicastBlock, proposeUnicastBlock } from '../../domain/addresses/allocation';
+import type { Block } from '../../domain/records/schemas';
 import { waitFor } from '../../runtime/clock';
 import type { ZoneContext } from '../zoneContext';
 

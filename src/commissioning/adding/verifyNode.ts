@@ -1,18 +1,18 @@
-import { createDefaultBindings, listSwitchBindings } from '../../domain/bindingEdits';
-import { detectDeviceType, isLight, listModelAddresses } from '../../domain/capabilities';
-import { updateDevice } from '../../domain/deviceEdits';
+import { createDefaultBindings, listSwitchBindings } from '../../domain/edits/bindingEdits';
+import { detectDeviceType, isLight, listModelAddresses } from '../../domain/devices/capabilities';
+import { updateDevice } from '../../domain/edits/deviceEdits';
 import { RuleError, type RuleViolation } from '../../domain/errors';
-import { assignOutputs, updateNode } from '../../domain/nodeEdits';
-import { deleteRecord } from '../../domain/references';
-import type { Device } from '../../domain/schemas';
+import { assignOutputs, updateNode } from '../../domain/edits/nodeEdits';
+import { deleteRecord } from '../../domain/records/references';
+import type { Device } from '../../domain/records/schemas';
 import {
   findPrimaryGroup,
   getRecord,
   listDeviceGroups,
   listNodeDevices,
-} from '../../domain/selectors';
+} from '../../domain/records/selectors';
 import { markAllUnknown } from '../../domain/settings/settingState';
-import type { ZoneChange } from '../../domain/zoneData';
+import type { ZoneChange } from '../../domain/records/zoneData';
 import { MeshError } from '../../mesh/errors';
 import { ModelId } from '../../mesh/models';
 import { readDetails } from '../maintenance/deviceReads';

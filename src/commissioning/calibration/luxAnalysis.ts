@@ -1,4 +1,4 @@
-import type { Calibration } from '../../domain/schemas';
+import type { Calibration } from '../../domain/records/schemas';
 import { CalibrationError } from './calibrationError';
 
 export type LuxReading = Calibration['readings'][number];

@@ -1,7 +1,7 @@
 import { compareStructural } from 'mobx';
 
 import type { DevicePlan } from '../../domain/planning/DevicePlan';
-import type { Device } from '../../domain/schemas';
+import type { Device } from '../../domain/records/schemas';
 import { MeshError } from '../../mesh/errors';
 import type { Opcode } from '../../mesh/messages';
 import type { MeshTransport, RequestOptions } from '../../mesh/transport';

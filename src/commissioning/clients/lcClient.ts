@@ -1,4 +1,4 @@
-import { getModelAddress } from '../../domain/capabilities';
+import { getModelAddress } from '../../domain/devices/capabilities';
 import { type LcProperties, listLcProperties } from '../../domain/settings/setting';
 import type { RequestMessage } from '../../mesh/messages';
 import { ModelId } from '../../mesh/models';

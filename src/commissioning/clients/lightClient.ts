@@ -1,6 +1,6 @@
-import { findModelAddress, getModelAddress, hasModel } from '../../domain/capabilities';
+import { findModelAddress, getModelAddress, hasModel } from '../../domain/devices/capabilities';
 import type { LightOutput } from '../../domain/planning/sceneState';
-import type { Device } from '../../domain/schemas';
+import type { Device } from '../../domain/records/schemas';
 import type { Message, RequestMessage } from '../../mesh/messages';
 import { ModelId } from '../../mesh/models';
 import { assertSuccess, assertValue, type DeviceLink } from './deviceLink';

@@ -1,4 +1,4 @@
-import { getModelAddress } from '../../domain/capabilities';
+import { getModelAddress } from '../../domain/devices/capabilities';
 import { ModelId } from '../../mesh/models';
 import { SceneStatus } from '../../mesh/tables/sceneAndTime';
 import { assertSuccess, type DeviceLink } from './deviceLink';

@@ -1,4 +1,4 @@
-import { getModelAddress } from '../../domain/capabilities';
+import { getModelAddress } from '../../domain/devices/capabilities';
 import { ModelId } from '../../mesh/models';
 import type { ScheduleEntry } from '../../mesh/tables/sceneAndTime';
 import type { DeviceLink } from './deviceLink';

@@ -1,5 +1,5 @@
 import { getPlannedLcLevels } from '../../domain/planning/sceneState';
-import type { LightRestore } from '../../domain/settings/deviceStatus';
+import type { LightRestore } from '../../domain/settings/storedStatus';
 import type { DeviceLink, PlannedLink } from '../clients/deviceLink';
 import { lightClient } from '../clients/lightClient';
 import { applyLightState, UNKNOWN_LIGHT_STATE } from './lightState';

@@ -1,4 +1,4 @@
-import { hasModel } from '../../domain/capabilities';
+import { hasModel } from '../../domain/devices/capabilities';
 import { getPlannedLcLevels, type LightState } from '../../domain/planning/sceneState';
 import type { LcProperties } from '../../domain/settings/setting';
 import { listConfirmedSettings } from '../../domain/settings/settingState';

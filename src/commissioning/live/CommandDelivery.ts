@@ -1,9 +1,9 @@
-import { isLight } from '../../domain/capabilities';
-import type { Device } from '../../domain/schemas';
+import { isLight } from '../../domain/devices/capabilities';
+import type { Device } from '../../domain/records/schemas';
 import type { RequestOptions } from '../../mesh/transport';
 import { waitFor } from '../../runtime/clock';
 import { forEachConcurrently } from '../../runtime/concurrency';
-import { findLightAutomation } from '../../domain/planning/zoneIndex';
+import { findSensorControl } from '../../domain/planning/zoneIndex';
 import type { ZoneContext } from '../zoneContext';
 import {
   isCommandApplied,
@@ -74,7 +74,7 @@ export class CommandDelivery {
     const index = this.live.getIndex();
     const devices = this.listLights(target)
       .filter((device) => canPoll(device) && this.live.getDevice(device.id).isOnline !== false)
-      .filter((device) => command.type !== 'automatic' || findLightAutomation(index, device));
+      .filter((device) => command.type !== 'automatic' || findSensorControl(index, device));
     await forEachConcurrently(devices, CONCURRENT_READ_LIMIT, (device) =>
       this.confirmLight(device, command, signal),
     );

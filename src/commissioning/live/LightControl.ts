@@ -1,7 +1,7 @@
 import { compareShallow, observable, runInAction } from 'mobx';
 
-import { isLight } from '../../domain/capabilities';
-import { findPrimaryGroup } from '../../domain/selectors';
+import { isLight } from '../../domain/devices/capabilities';
+import { findPrimaryGroup } from '../../domain/records/selectors';
 import { getStageLevels } from '../../domain/sensorBehaviour';
 import type { IncomingMessage } from '../../mesh/messages';
 import { waitFor } from '../../runtime/clock';

@@ -7,9 +7,9 @@ import {
   untracked,
 } from 'mobx';
 
-import { hasModel } from '../../domain/capabilities';
-import { getFirmwareProfile } from '../../domain/firmwareProfile';
-import type { Device } from '../../domain/schemas';
+import { hasModel } from '../../domain/devices/capabilities';
+import { getFirmwareProfile } from '../../domain/devices/firmwareProfile';
+import type { Device } from '../../domain/records/schemas';
 import type { IncomingMessage } from '../../mesh/messages';
 import { ModelId } from '../../mesh/models';
 import type { CancelTimer } from '../../runtime/clock';
@@ -17,17 +17,17 @@ import type { Unsubscribe } from '../../runtime/Emitter';
 import { ObservableRecords } from '../../storage/ObservableRecords';
 import {
   createZoneIndex,
-  findLightAutomation,
+  findSensorControl,
   type ZoneIndex,
 } from '../../domain/planning/zoneIndex';
 import { lightClient } from '../clients/lightClient';
 import type { ZoneContext } from '../zoneContext';
 import {
-  type DeviceState,
-  extractDeviceState,
+  type LiveReadings,
+  extractReadings,
   OCCUPANCY_HOLD_S,
-  UNKNOWN_DEVICE_STATE,
-} from './deviceState';
+  UNKNOWN_READINGS,
+} from './liveReadings';
 import { type GroupState, summarizeMembers } from './lightSummary';
 import { StoppedControllers } from './StoppedControllers';
 
@@ -38,7 +38,7 @@ const SUMMARY_INTERVAL_PER_DEVICE_MS = 0.5;
 
 /** The state of the open zone's devices, learned from every message that the phone receives. */
 export class LiveState {
-  private readonly states = new ObservableRecords<DeviceState>();
+  private readonly states = new ObservableRecords<LiveReadings>();
   private readonly summaryAtom = createAtom('LiveState.summaries');
   private readonly groupStates = new Map<string, IComputedValue<GroupState>>();
   private readonly occupancyTimers = new Map<string, CancelTimer>();
@@ -66,8 +66,8 @@ export class LiveState {
     return this.getIndex().membersByGroup.get(groupId) ?? [];
   }
 
-  getDevice(deviceId: string): DeviceState {
-    return this.states.get(deviceId) ?? UNKNOWN_DEVICE_STATE;
+  getDevice(deviceId: string): LiveReadings {
+    return this.states.get(deviceId) ?? UNKNOWN_READINGS;
   }
 
   getGroup(groupId: string): GroupState {
@@ -92,8 +92,8 @@ export class LiveState {
     return untracked(() =>
       summarizeMembers(
         devices,
-        (device) => this.states.peek(device.id) ?? UNKNOWN_DEVICE_STATE,
-        (light) => light.node.isManaged && findLightAutomation(index, light) !== undefined,
+        (device) => this.states.peek(device.id) ?? UNKNOWN_READINGS,
+        (light) => light.node.isManaged && findSensorControl(index, light) !== undefined,
       ),
     );
   }
@@ -106,7 +106,7 @@ export class LiveState {
   }
 
   markUnreachable(deviceId: string): void {
-    this.updateDevice(deviceId, { ...UNKNOWN_DEVICE_STATE, isOnline: false });
+    this.updateDevice(deviceId, { ...UNKNOWN_READINGS, isOnline: false });
   }
 
   dispose(): void {
@@ -120,13 +120,13 @@ export class LiveState {
     const device = document.findDeviceByAddress(message.src);
     if (device === undefined || !document.data.devices.has(device.id)) return;
 
-    const fields = extractDeviceState(message);
+    const fields = extractReadings(message);
     if (message.opcode === 'ON_OFF_STATUS' && !hasModel(device, ModelId.lightnessServer)) {
       fields.level = lightClient.parseOutput(message).level;
     }
     if (getFirmwareProfile(device.node).stopsTimeoutOnCommand) {
-      const automation = findLightAutomation(this.getIndex(), device);
-      const light = { deviceId: device.id, level: this.getDevice(device.id).level, automation };
+      const sensorControl = findSensorControl(this.getIndex(), device);
+      const light = { deviceId: device.id, level: this.getDevice(device.id).level, sensorControl };
       Object.assign(fields, this.stoppedControllers.extractMode(message, light));
     }
     if (fields.isOccupied === true) this.restartOccupancyTimer(device.id);
@@ -142,7 +142,7 @@ export class LiveState {
     this.occupancyTimers.set(deviceId, cancelTimer);
   }
 
-  private updateDevice(deviceId: string, fields: Partial<DeviceState>): void {
+  private updateDevice(deviceId: string, fields: Partial<LiveReadings>): void {
     const previous = this.getDevice(deviceId);
     const next = { ...previous, ...fields };
     if (compareShallow(previous, next)) return;

@@ -1,11 +1,11 @@
-import { isLight } from '../../domain/capabilities';
-import type { Device } from '../../domain/schemas';
+import { isLight } from '../../domain/devices/capabilities';
+import type { Device } from '../../domain/records/schemas';
 import type { IncomingMessage } from '../../mesh/messages';
 import type { CancelTimer } from '../../runtime/clock';
 import { forEachConcurrently } from '../../runtime/concurrency';
 import type { Unsubscribe } from '../../runtime/Emitter';
 import type { ZoneContext } from '../zoneContext';
-import { type DeviceState, extractDeviceState } from './deviceState';
+import { type LiveReadings, extractReadings } from './liveReadings';
 import type { LiveState } from './LiveState';
 import { isLightCommand, listAddressedGroups } from './overheardCommands';
 import { canPoll, CONCURRENT_READ_LIMIT, type StateReader } from './StateReader';
@@ -128,7 +128,7 @@ export class StatePoller {
         this.sampleGroup(group.id);
       const target = document.findDeviceByAddress(message.dst);
       if (target !== undefined) this.sampleDevice(target.id);
-    } else if (message.opcode === 'SENSOR_STATUS' && extractDeviceState(message).isOccupied) {
+    } else if (message.opcode === 'SENSOR_STATUS' && extractReadings(message).isOccupied) {
       const groupId = document.findDeviceByAddress(message.src)?.groupIds[0];
       if (groupId !== undefined) this.handleMotion(groupId);
     }
@@ -222,7 +222,7 @@ export class StatePoller {
 }
 
 /** A first report is no change. */
-function hasChanged(previous: DeviceState, next: DeviceState): boolean {
+function hasChanged(previous: LiveReadings, next: LiveReadings): boolean {
   if (previous.level === null || next.level === null) return false;
   return (
     Math.abs(next.level - previous.level) >= SIGNIFICANT_LEVEL_CHANGE ||

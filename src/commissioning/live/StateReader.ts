@@ -1,5 +1,5 @@
-import { isBatteryPowered } from '../../domain/capabilities';
-import type { Device } from '../../domain/schemas';
+import { isBatteryPowered } from '../../domain/devices/capabilities';
+import type { Device } from '../../domain/records/schemas';
 import { hasMeshErrorCode, MeshError } from '../../mesh/errors';
 import type { RequestMessage } from '../../mesh/messages';
 import type { RequestOptions } from '../../mesh/transport';

@@ -1,7 +1,7 @@
 import type { IncomingMessage } from '../../mesh/messages';
 import { getStandbyLevel } from '../../domain/planning/lightControl';
-import type { LightAutomation } from '../../domain/planning/zoneIndex';
-import type { DeviceState } from './deviceState';
+import type { SensorControl } from '../../domain/planning/zoneIndex';
+import type { LiveReadings } from './liveReadings';
 
 /** The daylight regulator may take Standby slightly above its level. */
 const STANDBY_LEVEL_TOLERANCE = 1.1;
@@ -9,7 +9,7 @@ const STANDBY_LEVEL_TOLERANCE = 1.1;
 interface ReportingLight {
   deviceId: string;
   level: number | null;
-  automation: LightAutomation | undefined;
+  sensorControl: SensorControl | undefined;
 }
 
 /**
@@ -23,16 +23,16 @@ export class StoppedControllers {
 
   extractMode(
     message: IncomingMessage,
-    { deviceId, level, automation }: ReportingLight,
-  ): Partial<DeviceState> {
-    if (!automation) return {};
+    { deviceId, level, sensorControl }: ReportingLight,
+  ): Partial<LiveReadings> {
+    if (!sensorControl) return {};
     if (message.opcode === 'LIGHT_LC_ON_OFF_STATUS') {
       if (message.params.targetIsOn ?? message.params.isOn) this.offDeviceIds.delete(deviceId);
       else this.offDeviceIds.add(deviceId);
     }
     if (message.opcode !== 'LIGHT_LC_MODE_STATUS') return {};
     const isControllerOff = this.offDeviceIds.delete(deviceId);
-    const isLit = (level ?? 0) > getStandbyLevel(automation) * STANDBY_LEVEL_TOLERANCE;
+    const isLit = (level ?? 0) > getStandbyLevel(sensorControl) * STANDBY_LEVEL_TOLERANCE;
     return isControllerOff && isLit ? { isAutomatic: false } : {};
   }
 }

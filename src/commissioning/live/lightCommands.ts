@@ -1,13 +1,13 @@
-import { hasModel } from '../../domain/capabilities';
+import { hasModel } from '../../domain/devices/capabilities';
 import { findLightAddress } from '../../domain/planning/lightInputs';
-import type { Device, Group } from '../../domain/schemas';
+import type { Device, Group } from '../../domain/records/schemas';
 import type { RequestMessage } from '../../mesh/messages';
 import { ModelId } from '../../mesh/models';
 import { getStandbyLevel } from '../../domain/planning/lightControl';
-import { findLightAutomation, type ZoneIndex } from '../../domain/planning/zoneIndex';
+import { findSensorControl, type ZoneIndex } from '../../domain/planning/zoneIndex';
 import { lcClient } from '../clients/lcClient';
 import { lightClient } from '../clients/lightClient';
-import type { DeviceState } from './deviceState';
+import type { LiveReadings } from './liveReadings';
 
 /** One step of a drag fades into the next. */
 const SLIDER_TRANSITION_MS = 100;
@@ -24,7 +24,7 @@ export type LightCommand =
 
 export interface Light {
   device: Device;
-  state: DeviceState;
+  state: LiveReadings;
 }
 
 /** The messages that give the command to a whole group. `isCommandApplied` finds the lights they miss. */
@@ -56,7 +56,7 @@ export function listLightMessages(
 ): RequestMessage[] {
   const { device } = light;
   if (command.type === 'automatic') {
-    const lcAddress = findLightAutomation(index, device)?.lcAddress;
+    const lcAddress = findSensorControl(index, device)?.lcAddress;
     return lcAddress === undefined ? [] : listAutomaticMessages(lcAddress, command.isOn);
   }
 
@@ -87,9 +87,9 @@ function findSwitchableController(
   light: Light,
   isOn: boolean,
 ): number | undefined {
-  const automation = findLightAutomation(index, light.device);
-  if (automation === undefined || light.state.isAutomatic === false) return undefined;
-  return isOn || getStandbyLevel(automation) === 0 ? automation.lcAddress : undefined;
+  const sensorControl = findSensorControl(index, light.device);
+  if (sensorControl === undefined || light.state.isAutomatic === false) return undefined;
+  return isOn || getStandbyLevel(sensorControl) === 0 ? sensorControl.lcAddress : undefined;
 }
 
 /** LC Mode Set enters standby at once, so a lit room needs Light OnOff Set after it. */

@@ -1,6 +1,6 @@
-import { isBatteryPowered, isLight } from '../../domain/capabilities';
-import type { Device } from '../../domain/schemas';
-import type { DeviceState } from './deviceState';
+import { isBatteryPowered, isLight } from '../../domain/devices/capabilities';
+import type { Device } from '../../domain/records/schemas';
+import type { LiveReadings } from './liveReadings';
 
 /** Null when no light is planned for automatic control, or none has reported its mode. */
 export type ControlMode = 'automatic' | 'manual' | null;
@@ -20,7 +20,7 @@ export interface GroupState {
 
 export function summarizeMembers(
   members: Device[],
-  getState: (device: Device) => DeviceState,
+  getState: (device: Device) => LiveReadings,
   isPlannedAutomatic: (light: Device) => boolean,
 ): GroupState {
   const lights = members.filter(isLight);

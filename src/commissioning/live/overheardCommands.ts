@@ -1,5 +1,5 @@
-import type { Group } from '../../domain/schemas';
-import type { ZoneData } from '../../domain/zoneData';
+import type { Group } from '../../domain/records/schemas';
+import type { ZoneData } from '../../domain/records/zoneData';
 import { hasTid, type IncomingMessage } from '../../mesh/messages';
 
 /** Whether a switch or another phone sent the message in order to change lights. */

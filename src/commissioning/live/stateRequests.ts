@@ -1,9 +1,9 @@
-import { isLight } from '../../domain/capabilities';
-import { getFirmwareProfile } from '../../domain/firmwareProfile';
+import { isLight } from '../../domain/devices/capabilities';
+import { getFirmwareProfile } from '../../domain/devices/firmwareProfile';
 import { findLightAddress } from '../../domain/planning/lightInputs';
-import type { Device } from '../../domain/schemas';
+import type { Device } from '../../domain/records/schemas';
 import type { RequestMessage } from '../../mesh/messages';
-import { findLightAutomation, type ZoneIndex } from '../../domain/planning/zoneIndex';
+import { findSensorControl, type ZoneIndex } from '../../domain/planning/zoneIndex';
 import { lcClient } from '../clients/lcClient';
 import { lightClient } from '../clients/lightClient';
 
@@ -27,7 +27,7 @@ export function listStateRequests(index: ZoneIndex, device: Device): RequestMess
     return device.sensors.length > 0 ? listSensorRequests(device) : [createPingRequest(device)];
   }
   const outputGet = lightClient.createGet(device);
-  const lcAddress = findLightAutomation(index, device)?.lcAddress;
+  const lcAddress = findSensorControl(index, device)?.lcAddress;
   if (lcAddress === undefined) return [outputGet];
   const modeGet = lcClient.createModeGet(lcAddress);
   if (!getFirmwareProfile(device.node).stopsTimeoutOnCommand) return [outputGet, modeGet];

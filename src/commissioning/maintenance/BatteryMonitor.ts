@@ -1,5 +1,5 @@
-import { hasModel } from '../../domain/capabilities';
-import type { Device } from '../../domain/schemas';
+import { hasModel } from '../../domain/devices/capabilities';
+import type { Device } from '../../domain/records/schemas';
 import { ModelId } from '../../mesh/models';
 import type { Unsubscribe } from '../../runtime/Emitter';
 import type { ZoneContext } from '../zoneContext';

@@ -1,12 +1,12 @@
 import { observable, runInAction } from 'mobx';
 import { z } from 'zod';
 
-import { listSwitchBindings, putBinding } from '../../domain/bindingEdits';
-import { updateNode } from '../../domain/nodeEdits';
-import { deleteRecord } from '../../domain/references';
-import { type Device, type NodeRecord, switchBindingSchema } from '../../domain/schemas';
-import { getRecord, listNodeDevices } from '../../domain/selectors';
-import type { ZoneChange } from '../../domain/zoneData';
+import { listSwitchBindings, putBinding } from '../../domain/edits/bindingEdits';
+import { updateNode } from '../../domain/edits/nodeEdits';
+import { deleteRecord } from '../../domain/records/references';
+import { type Device, type NodeRecord, switchBindingSchema } from '../../domain/records/schemas';
+import { getRecord, listNodeDevices } from '../../domain/records/selectors';
+import type { ZoneChange } from '../../domain/records/zoneData';
 import type { CancelTimer } from '../../runtime/clock';
 import type { Unsubscribe } from '../../runtime/Emitter';
 import { createPingRequest } from '../live/stateRequests';

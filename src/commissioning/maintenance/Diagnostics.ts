@@ -1,9 +1,9 @@
 import { observable, runInAction } from 'mobx';
 
-import { hasModel, isBatteryPowered } from '../../domain/capabilities';
-import { updateGroup } from '../../domain/groupEdits';
-import type { Device, SensorSettings } from '../../domain/schemas';
-import { findPrimaryGroup, getRecord } from '../../domain/selectors';
+import { hasModel, isBatteryPowered } from '../../domain/devices/capabilities';
+import { updateGroup } from '../../domain/edits/groupEdits';
+import type { Device, SensorSettings } from '../../domain/records/schemas';
+import { findPrimaryGroup, getRecord } from '../../domain/records/selectors';
 import type { SettingDifference } from '../../domain/settings/settingState';
 import { hasMeshErrorCode } from '../../mesh/errors';
 import { ModelId } from '../../mesh/models';
@@ -14,7 +14,7 @@ import type { LiveState } from '../live/LiveState';
 import { createPingRequest } from '../live/stateRequests';
 import { findNoResponseCause } from '../sync/failureCause';
 import type { SyncEngine } from '../sync/SyncEngine';
-import type { SyncFailureCause } from '../sync/syncState';
+import type { SyncFailureCause } from '../sync/syncProgress';
 import type { ZoneContext } from '../zoneContext';
 import { isBatteryLow, readDetails, readFaults } from './deviceReads';
 import { convertToSensorSettings } from './keepDeviceValues';
@@ -81,7 +81,7 @@ export class Diagnostics {
     if (!device) return [];
     if (device.node.hasAddressConflict) return [{ kind: 'addressConflict' }];
     if (device.node.state === 'failed') return [{ kind: 'addFailed' }];
-    const { cause, differences } = this.sync.getDeviceState(deviceId);
+    const { cause, differences } = this.sync.getProgress(deviceId);
     // A status is loaded on first use, and loading every device's would delay opening the zone.
     const hasBattery = hasModel(device, ModelId.batteryServer);
     const batteryPct = hasBattery ? this.context.statuses.get(deviceId).batteryPct : null;
@@ -171,11 +171,11 @@ export class Diagnostics {
   /** A calibrated light's levels stand for illuminance targets, which cannot be converted back. */
   private findDeviceSettings(device: Device): Partial<SensorSettings> | null {
     if (findPrimaryGroup(this.context.document.data, device)?.calibration !== null) return null;
-    return convertToSensorSettings(this.sync.getDeviceState(device.id).differences);
+    return convertToSensorSettings(this.sync.getProgress(device.id).differences);
   }
 
   private findKnownNoResponseCause(device: Device): NoResponseCause | null {
-    const { cause, isAsleep } = this.sync.getDeviceState(device.id);
+    const { cause, isAsleep } = this.sync.getProgress(device.id);
     const isOffline = this.live.getDevice(device.id).isOnline === false;
     const noResponse = this.results.get(device.id)?.noResponse;
     // A device with a full replay list still publishes, so a message from it does not end that finding.

@@ -1,5 +1,5 @@
-import { findModelAddress } from '../../domain/capabilities';
-import type { Device } from '../../domain/schemas';
+import { findModelAddress } from '../../domain/devices/capabilities';
+import type { Device } from '../../domain/records/schemas';
 import { ModelId, VENDOR_MODEL_ID } from '../../mesh/models';
 import type { RequestOptions } from '../../mesh/transport';
 import type { ZoneContext } from '../zoneContext';

@@ -1,4 +1,4 @@
-import type { NodeRecord } from '../../domain/schemas';
+import type { NodeRecord } from '../../domain/records/schemas';
 import type { ZoneContext } from '../zoneContext';
 
 export const IDENTIFY_DURATION_S = 5;

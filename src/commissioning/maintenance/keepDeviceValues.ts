@@ -1,4 +1,4 @@
-import { type SensorSettings, sensorSettingsSchema } from '../../domain/schemas';
+import { type SensorSettings, sensorSettingsSchema } from '../../domain/records/schemas';
 import type { SettingSubject, SettingValue } from '../../domain/settings/setting';
 import type { SettingDifference } from '../../domain/settings/settingState';
 import type { LcProperty } from '../../mesh/tables/lighting';

@@ -1,5 +1,5 @@
 import type { Unsubscribe } from '../../runtime/Emitter';
-import type { LightingEngines } from '../automation/engines';
+import type { LightingEngines } from '../lights/engines';
 import type { ZoneContext } from '../zoneContext';
 
 /**

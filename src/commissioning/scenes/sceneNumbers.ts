@@ -1,6 +1,6 @@
-import { allocateSceneNumber } from '../../domain/allocation';
-import { createSingleBlock, isOverlapping } from '../../domain/blocks';
-import type { Scene } from '../../domain/schemas';
+import { allocateSceneNumber } from '../../domain/addresses/allocation';
+import { createSingleBlock, isOverlapping } from '../../domain/addresses/blocks';
+import type { Scene } from '../../domain/records/schemas';
 import { getSettingKey } from '../../domain/settings/setting';
 import type { PlannedLink } from '../clients/deviceLink';
 

@@ -1,6 +1,6 @@
 import { compareStructural } from 'mobx';
 
-import { isBatteryPowered } from '../../domain/capabilities';
+import { isBatteryPowered } from '../../domain/devices/capabilities';
 import type { SettingSubject, SettingValue } from '../../domain/settings/setting';
 import { hasMeshErrorCode } from '../../mesh/errors';
 import type { CancelTimer } from '../../runtime/clock';

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import type { CancelTimer, Clock } from '../../runtime/clock';
-import type { SyncFailureCause } from './syncState';
+import type { SyncFailureCause } from './syncProgress';
 
 /** `write` passes change a device. `verify` passes only read settings again that differed. */
 export type PassType = 'write' | 'verify';

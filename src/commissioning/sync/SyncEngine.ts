@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { isBatteryPowered } from '../../domain/capabilities';
-import type { Device } from '../../domain/schemas';
-import { getRecord } from '../../domain/selectors';
+import { isBatteryPowered } from '../../domain/devices/capabilities';
+import type { Device } from '../../domain/records/schemas';
+import { getRecord } from '../../domain/records/selectors';
 import type { SettingSubject } from '../../domain/settings/setting';
 import {
   markUnknown,
@@ -19,8 +19,8 @@ import { findFailureCause } from './failureCause';
 import { FlashChecks } from './FlashChecks';
 import { PassScheduler, type PassType } from './PassScheduler';
 import { RefreshQueue } from './RefreshQueue';
-import type { DeviceSyncState, SyncCounts } from './syncState';
-import { createSyncState, SyncStates, UNMANAGED_STATE } from './SyncStates';
+import type { SyncProgress, SyncCounts } from './syncProgress';
+import { createSyncProgress, ZoneProgress, UNMANAGED_PROGRESS } from './ZoneProgress';
 import type { SyncStep } from './syncSteps';
 import { ZonePlans } from './ZonePlans';
 
@@ -39,7 +39,7 @@ export class SyncEngine {
   private readonly plans: ZonePlans;
   private readonly flashChecks: FlashChecks;
   private readonly scheduler: PassScheduler;
-  private readonly states = new SyncStates();
+  private readonly states = new ZoneProgress();
   private readonly syncers = new Map<string, DeviceSyncer>();
   private readonly refreshQueue: RefreshQueue;
   private readonly abortController = new AbortController();
@@ -105,7 +105,7 @@ export class SyncEngine {
     return this.context.document.local.get(LAST_SYNCED_KEY, z.number()) ?? null;
   }
 
-  getDeviceState(deviceId: string): DeviceSyncState {
+  getProgress(deviceId: string): SyncProgress {
     return this.states.get(deviceId);
   }
 
@@ -219,7 +219,7 @@ export class SyncEngine {
     if (!isSyncable(device)) {
       this.scheduler.enqueue(deviceId, null);
       this.scheduler.clearFailure(deviceId);
-      this.states.set(deviceId, device && UNMANAGED_STATE);
+      this.states.set(deviceId, device && UNMANAGED_PROGRESS);
       if (!device) this.syncers.delete(deviceId);
       return;
     }
@@ -235,7 +235,7 @@ export class SyncEngine {
     this.scheduler.enqueue(deviceId, canRun ? passType : null);
     this.states.set(
       deviceId,
-      createSyncState(steps, differences, {
+      createSyncProgress(steps, differences, {
         isRunning: this.scheduler.isRunning(deviceId),
         isBatteryPowered: isBatteryPowered(device),
         cause: this.scheduler.getFailureCause(deviceId),

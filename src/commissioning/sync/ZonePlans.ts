@@ -1,9 +1,9 @@
 import { compareShallow } from 'mobx';
 
-import { getCollection, type Reference } from '../../domain/collections';
+import { getCollection, type Reference } from '../../domain/records/collections';
 import { createDevicePlanner } from '../../domain/planning/programSettings';
-import type { Device } from '../../domain/schemas';
-import type { ZoneData } from '../../domain/zoneData';
+import type { Device } from '../../domain/records/schemas';
+import type { ZoneData } from '../../domain/records/zoneData';
 import type { DevicePlan } from '../../domain/planning/DevicePlan';
 import { createZoneIndex, type ZoneIndex } from '../../domain/planning/zoneIndex';
 

@@ -1,5 +1,5 @@
-import { isBatteryPowered } from '../../domain/capabilities';
-import type { Device } from '../../domain/schemas';
+import { isBatteryPowered } from '../../domain/devices/capabilities';
+import type { Device } from '../../domain/records/schemas';
 import { MeshError } from '../../mesh/errors';
 import { DEFAULT_REQUEST_TIMEOUT_MS } from '../../mesh/transport';
 import { createSourceCounter } from '../../domain/planning/capacity';
@@ -7,7 +7,7 @@ import type { ZoneIndex } from '../../domain/planning/zoneIndex';
 import { StorageError } from '../../storage/errors';
 import type { ZoneContext } from '../zoneContext';
 import { SubscriptionListFullError } from './handlers/configurationHandlers';
-import type { SyncFailureCause } from './syncState';
+import type { SyncFailureCause } from './syncProgress';
 
 /** Shorter than a request's timeout, so the device sent a message while it ignored the request. */
 const RECENT_MESSAGE_MS = DEFAULT_REQUEST_TIMEOUT_MS - 2000;

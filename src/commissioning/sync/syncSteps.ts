@@ -1,5 +1,5 @@
 import type { DevicePlan } from '../../domain/planning/DevicePlan';
-import type { DeviceStatus, LightRestore } from '../../domain/settings/deviceStatus';
+import type { StoredStatus, LightRestore } from '../../domain/settings/storedStatus';
 import type { Setting, SettingSubject } from '../../domain/settings/setting';
 import { chooseOperation } from '../../domain/settings/settingState';
 import { getHandler } from './handlers/getHandler';
@@ -21,7 +21,7 @@ export function sortByPhase<Item extends { phase: SettingPhase }>(items: Item[])
 /** The difference between the plan and what the device has confirmed, in the order of sending. */
 export function listSyncSteps(
   plan: DevicePlan,
-  { settings, pendingRestore }: DeviceStatus,
+  { settings, pendingRestore }: StoredStatus,
 ): SyncStep[] {
   const steps: Record<SyncStep['operation'], SyncStep[]> = {
     restore: [],

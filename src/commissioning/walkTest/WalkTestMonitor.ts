@@ -1,5 +1,5 @@
-import { getModelAddress, isBatteryPowered } from '../../domain/capabilities';
-import type { Device } from '../../domain/schemas';
+import { getModelAddress, isBatteryPowered } from '../../domain/devices/capabilities';
+import type { Device } from '../../domain/records/schemas';
 import { MeshError } from '../../mesh/errors';
 import type { IncomingMessage, RequestMessage } from '../../mesh/messages';
 import { ModelId } from '../../mesh/models';
@@ -7,7 +7,7 @@ import { waitFor } from '../../runtime/clock';
 import { forEachConcurrently } from '../../runtime/concurrency';
 import type { Unsubscribe } from '../../runtime/Emitter';
 import { lcClient } from '../clients/lcClient';
-import { extractDeviceState } from '../live/deviceState';
+import { extractReadings } from '../live/liveReadings';
 import type { ZoneContext } from '../zoneContext';
 
 const POLL_INTERVAL_MS = 1000;
@@ -54,7 +54,7 @@ export class WalkTestMonitor {
     if (message.opcode === 'LIGHT_LC_ON_OFF_STATUS') {
       this.events.onLight(device.id, message.params.targetIsOn ?? message.params.isOn);
     }
-    const { isOccupied } = extractDeviceState(message);
+    const { isOccupied } = extractReadings(message);
     if (typeof isOccupied === 'boolean' && this.sensorIds.has(device.id)) {
       this.events.onMotion(device.id, isOccupied);
     }

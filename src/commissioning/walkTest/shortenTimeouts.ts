@@ -1,4 +1,4 @@
-import type { Device } from '../../domain/schemas';
+import type { Device } from '../../domain/records/schemas';
 import { listLcProperties } from '../../domain/settings/setting';
 import { forEachConcurrently } from '../../runtime/concurrency';
 import { createDeviceLink } from '../clients/deviceLink';

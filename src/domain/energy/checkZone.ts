@@ -1,7 +1,7 @@
-import { isLight } from '../capabilities';
-import type { Device, Group, SwitchBinding } from '../schemas';
-import { findPrimaryGroup, indexMembersByGroup } from '../selectors';
-import type { ZoneData } from '../zoneData';
+import { isLight } from '../devices/capabilities';
+import type { Device, Group, SwitchBinding } from '../records/schemas';
+import { findPrimaryGroup, indexMembersByGroup } from '../records/selectors';
+import type { ZoneData } from '../records/zoneData';
 import { listRules, type Requirement } from './codes';
 import { checkControl } from './controlRules';
 import type { CheckStatus, DeviceFacts, Finding, GroupCheck, Room, Violation } from './findings';

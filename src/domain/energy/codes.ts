@@ -1,4 +1,4 @@
-import type { EnergyCode, RoomType } from '../schemas';
+import type { EnergyCode, RoomType } from '../records/schemas';
 
 export type Requirement =
   /** Within `withinS` of the last motion, output is at most `maxOutputPct`; 0 means off. */

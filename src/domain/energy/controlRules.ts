@@ -1,14 +1,14 @@
 import {
-  getLightAbilities,
+  getLightCapabilities,
   ignoresManualOn,
   isSwitchedWithoutTimeout,
-} from '../automation/lightAbilities';
-import { planSensorGroupProgram } from '../automation/lightProgram';
-import { deleteBindings, isDimAction, isSwitchOnAction } from '../bindingEdits';
-import { updateGroup } from '../groupEdits';
+} from '../devices/lightCapabilities';
+import { planSensorGroupProgram } from '../programs/lightProgram';
+import { deleteBindings, isDimAction, isSwitchOnAction } from '../edits/bindingEdits';
+import { updateGroup } from '../edits/groupEdits';
 import { formatCount } from '../labels';
-import { listMotionSources } from '../selectors';
-import type { ZoneData } from '../zoneData';
+import { listMotionSources } from '../records/selectors';
+import type { ZoneData } from '../records/zoneData';
 import { createFix, type DeviceFacts, type Finding, type Fix, type Room } from './findings';
 
 const ADD_SENSOR: Fix = { type: 'navigate', screen: 'members', label: 'Add a sensor' };
@@ -106,7 +106,7 @@ function findDimOverride(data: ZoneData, { group, lights, bindings }: Room): Con
   if (dimBindings.length === 0) return null;
   const fix = createFix('Clear the dim buttons', ...deleteBindings(dimBindings));
   const canReturn = lights
-    .map(getLightAbilities)
+    .map(getLightCapabilities)
     .every((light) => light.canSchedule && light.canStoreScenes && light.canTimeOutAfterRecall);
   if (!canReturn) {
     const reason =

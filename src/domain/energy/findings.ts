@@ -1,5 +1,5 @@
-import type { Device, Group, SwitchBinding } from '../schemas';
-import type { ZoneChange } from '../zoneData';
+import type { Device, Group, SwitchBinding } from '../records/schemas';
+import type { ZoneChange } from '../records/zoneData';
 
 export type CheckStatus = 'passing' | 'toFix' | 'notChecked';
 

@@ -1,4 +1,4 @@
-import type { EnergyCode, RoomType, SensorSettings } from '../schemas';
+import type { EnergyCode, RoomType, SensorSettings } from '../records/schemas';
 import { DEFAULT_SENSOR_SETTINGS } from '../sensorBehaviour';
 
 /** Output is the square of the level: 70 gives 49%, under the 50% limit of IECC and ASHRAE. */

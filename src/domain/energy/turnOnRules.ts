@@ -1,7 +1,7 @@
-import type { SceneEntry } from '../automation/sceneEdits';
-import { updateGroup } from '../groupEdits';
-import type { CircadianProfile, Group, Scene, Timer } from '../schemas';
-import type { ZoneChange, ZoneData } from '../zoneData';
+import type { SceneEntry } from '../edits/sceneEdits';
+import { updateGroup } from '../edits/groupEdits';
+import type { CircadianProfile, Group, Scene, Timer } from '../records/schemas';
+import type { ZoneChange, ZoneData } from '../records/zoneData';
 import type { Requirement } from './codes';
 import { createFix, type Room, type Violation } from './findings';
 import { formatLevelWithPower, getHighestLevel, getOutputPct } from './output';

@@ -1,11 +1,11 @@
-import { getLightAbilities } from '../automation/lightAbilities';
-import { hasLitRecall, planSensorGroupProgram } from '../automation/lightProgram';
-import { EVERY_DAY } from '../automation/localTime';
-import { updateGroup } from '../groupEdits';
+import { getLightCapabilities } from '../devices/lightCapabilities';
+import { hasLitRecall, planSensorGroupProgram } from '../programs/lightProgram';
+import { EVERY_DAY } from '../programs/localTime';
+import { updateGroup } from '../edits/groupEdits';
 import { formatCount } from '../labels';
-import type { Group, Timer } from '../schemas';
+import type { Group, Timer } from '../records/schemas';
 import { formatDuration, getStageLevels, listSensorStages } from '../sensorBehaviour';
-import type { ZoneData } from '../zoneData';
+import type { ZoneData } from '../records/zoneData';
 import type { Requirement } from './codes';
 import { createFix, type Fix, type Room, type Violation } from './findings';
 import { formatLevelWithPower, getHighestLevel, getOutputPct } from './output';
@@ -52,7 +52,7 @@ export function checkScheduledOff(data: ZoneData, { group, lights }: Room): Viol
     const reason = 'Lights never turn off by themselves, and no timer turns them off every day.';
     return [{ reason, fix }];
   }
-  const count = lights.filter((light) => !getLightAbilities(light).canSchedule).length;
+  const count = lights.filter((light) => !getLightCapabilities(light).canSchedule).length;
   if (count > 0) {
     const reason = `${formatCount(count, 'light')} here can’t keep time, so the off timer has no effect.`;
     return [{ reason, fix }];

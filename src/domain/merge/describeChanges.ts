@@ -1,7 +1,7 @@
-import { type CollectionName, getCollection } from '../collections';
-import { getRecordName } from '../references';
-import { listChangedFields } from '../stamps';
-import { listRecords, type StampedRecord, type ZoneState } from '../zoneState';
+import { type CollectionName, getCollection } from '../records/collections';
+import { getRecordName } from '../records/references';
+import { listChangedFields } from '../records/stamps';
+import { listRecords, type StampedRecord, type StampedZone } from '../records/stampedZone';
 
 const EDITABLE_ZONE_FIELDS = ['name', 'defaultSceneId', 'energyCode'];
 
@@ -16,7 +16,7 @@ export interface MergeItem {
 export type MergeChanges = Record<'added' | 'changed' | 'removed', MergeItem[]>;
 
 /** Lists what the user will see change. */
-export function describeChanges(local: ZoneState, merged: ZoneState): MergeChanges {
+export function describeChanges(local: StampedZone, merged: StampedZone): MergeChanges {
   const changes: MergeChanges = { added: [], changed: [], removed: [] };
   const zone = merged.zone.record;
   const zoneFields = listChangedFields(local.zone.record, zone).filter((field) =>

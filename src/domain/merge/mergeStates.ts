@@ -1,6 +1,6 @@
-import { type AnyCollection, COLLECTION_NAMES, getCollection } from '../collections';
-import { mergeLists } from '../listFields';
-import type { Zone } from '../schemas';
+import { type AnyCollection, COLLECTION_NAMES, getCollection } from '../records/collections';
+import { mergeLists } from '../records/listFields';
+import type { Zone } from '../records/schemas';
 import {
   getField,
   getFieldStamp,
@@ -8,20 +8,20 @@ import {
   listFieldNames,
   type Stamp,
   type Stamped,
-} from '../stamps';
+} from '../records/stamps';
 import {
   copyState,
-  createEmptyState,
+  createStampedZone,
   listRecords,
   type ZonePatch,
-  type ZoneState,
-} from '../zoneState';
+  type StampedZone,
+} from '../records/stampedZone';
 
 /**
  * Merges two copies of a zone field by field; the later stamp wins. The result does not depend on
  * the order of merges. A record that the merge leaves as it is keeps its identity from `local`.
  */
-export function mergeStates(local: ZoneState, remote: ZoneState): ZoneState {
+export function mergeStates(local: StampedZone, remote: StampedZone): StampedZone {
   const merged = copyState(local);
   merged.zone = mergeZone(local.zone, remote.zone);
   for (const collection of COLLECTION_NAMES) {
@@ -36,8 +36,8 @@ export function mergeStates(local: ZoneState, remote: ZoneState): ZoneState {
 }
 
 /** The records of `merged` that are not those of `local`. */
-export function extractPatch(local: ZoneState, merged: ZoneState): ZonePatch {
-  const patch = createEmptyState(merged.zone);
+export function extractPatch(local: StampedZone, merged: StampedZone): ZonePatch {
+  const patch = createStampedZone(merged.zone);
   for (const { collection, stamped } of listRecords(merged)) {
     const { id } = stamped.record;
     if (stamped !== local.records[collection].get(id)) patch.records[collection].set(id, stamped);

@@ -1,17 +1,27 @@
 import type { RandomSource } from '../../runtime/random';
-import { allocateGroupAddresses, allocateSceneNumber, isSourceShared } from '../allocation';
+import {
+  allocateGroupAddresses,
+  allocateSceneNumber,
+  isSourceShared,
+} from '../addresses/allocation';
 import {
   findGroupAddressCollisions,
   findGroupNameCollisions,
   findSceneNumberCollisions,
   findUnicastCollisions,
   findUuidCollisions,
-} from '../collisions';
-import { updateGroup } from '../groupEdits';
+} from '../addresses/collisions';
+import { updateGroup } from '../edits/groupEdits';
 import { createUniqueName } from '../names';
-import { deleteReplacedNode, retargetNode, updateNode } from '../nodeEdits';
-import type { ZoneChange, ZoneData } from '../zoneData';
-import { applyPatch, type Author, createPatch, toZoneData, type ZoneState } from '../zoneState';
+import { deleteReplacedNode, retargetNode, updateNode } from '../edits/nodeEdits';
+import type { ZoneChange, ZoneData } from '../records/zoneData';
+import {
+  applyPatch,
+  type Author,
+  createPatch,
+  toZoneData,
+  type StampedZone,
+} from '../records/stampedZone';
 
 /** Something that two phones both used, and how the merge repairs it. */
 export type MergeConflict =
@@ -48,7 +58,7 @@ interface Repair {
 type FindRepair = (data: ZoneData, context: RepairContext) => Repair | null;
 
 /** Repairs `state` in place, as edits of this installation. */
-export function repairConflicts(state: ZoneState, context: RepairContext): MergeConflict[] {
+export function repairConflicts(state: StampedZone, context: RepairContext): MergeConflict[] {
   const conflicts: MergeConflict[] = [];
   let data = toZoneData(state);
   const finders = [

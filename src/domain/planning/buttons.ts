@@ -1,6 +1,6 @@
-import { isDimAction } from '../bindingEdits';
-import { findModelAddress, listButtons } from '../capabilities';
-import type { Device, SwitchBinding } from '../schemas';
+import { isDimAction } from '../edits/bindingEdits';
+import { findModelAddress, listButtons } from '../devices/capabilities';
+import type { Device, SwitchBinding } from '../records/schemas';
 import { ModelId, VENDOR_MODEL_ID } from '../../mesh/models';
 import type { DevicePlan } from './DevicePlan';
 import { findLightAddress, findSwitchInputAddress } from './lightInputs';

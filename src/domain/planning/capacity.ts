@@ -1,9 +1,14 @@
-import { isLight } from '../capabilities';
+import { isLight } from '../devices/capabilities';
 import { RuleError } from '../errors';
-import { getFirmwareProfile } from '../firmwareProfile';
-import type { Device } from '../schemas';
-import { findPrimaryGroup, listMotionSources } from '../selectors';
-import { type ChangeFilter, includesChange, type ZoneChange, type ZoneData } from '../zoneData';
+import { getFirmwareProfile } from '../devices/firmwareProfile';
+import type { Device } from '../records/schemas';
+import { findPrimaryGroup, listMotionSources } from '../records/selectors';
+import {
+  type ChangeFilter,
+  includesChange,
+  type ZoneChange,
+  type ZoneData,
+} from '../records/zoneData';
 import { ModelId } from '../../mesh/models';
 import { findLightAddress, followsGroupSensors } from './lightInputs';
 import { planDeviceConfig } from './planDeviceConfig';

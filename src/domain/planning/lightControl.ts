@@ -1,18 +1,18 @@
 import type { LcProperty } from '../../mesh/tables/lighting';
-import { findModelAddress } from '../capabilities';
-import type { Device, SensorSettings } from '../schemas';
-import { findPrimaryGroup } from '../selectors';
+import { findModelAddress } from '../devices/capabilities';
+import type { Device, SensorSettings } from '../records/schemas';
+import { findPrimaryGroup } from '../records/selectors';
 import { getStageLevels } from '../sensorBehaviour';
 import { ModelId } from '../../mesh/models';
 import { listRegulatorCoefficients, planLcLevel } from './daylightRegulator';
 import type { DevicePlan } from './DevicePlan';
-import { findLightAutomation, type LightAutomation, type ZoneIndex } from './zoneIndex';
+import { findSensorControl, type SensorControl, type ZoneIndex } from './zoneIndex';
 
 /** Just under the largest time that a Light LC property holds (24 bits of milliseconds). */
 const MAX_LC_TIME_S = 16_777;
 
 /** A light that only follows daylight cannot tell when the room is empty, so it keeps its level. */
-function removeTimeouts({ group, isLitInStandby }: LightAutomation): SensorSettings {
+function removeTimeouts({ group, isLitInStandby }: SensorControl): SensorSettings {
   return {
     ...group,
     occupancyTimeoutS: MAX_LC_TIME_S,
@@ -23,15 +23,15 @@ function removeTimeouts({ group, isLitInStandby }: LightAutomation): SensorSetti
 }
 
 /** The level of the light in an empty room, and after an off command to its controller. */
-export function getStandbyLevel(automation: LightAutomation): number {
-  const { group, hasMotionInput } = automation;
-  return getStageLevels(hasMotionInput ? group : removeTimeouts(automation)).vacant;
+export function getStandbyLevel(sensorControl: SensorControl): number {
+  const { group, hasMotionInput } = sensorControl;
+  return getStageLevels(hasMotionInput ? group : removeTimeouts(sensorControl)).vacant;
 }
 
 /** Plans the controller's levels and times. */
-function planLcProperties(plan: DevicePlan, automation: LightAutomation): void {
-  const { group, hasMotionInput, isLitInStandby, targetLux } = automation;
-  const settings = hasMotionInput ? group : removeTimeouts(automation);
+function planLcProperties(plan: DevicePlan, sensorControl: SensorControl): void {
+  const { group, hasMotionInput, isLitInStandby, targetLux } = sensorControl;
+  const settings = hasMotionInput ? group : removeTimeouts(sensorControl);
   const levels = getStageLevels(settings);
   const setProperty = (property: LcProperty, value: number): void =>
     plan.add({ kind: 'lcProperty', property, value });
@@ -78,15 +78,15 @@ export function planLightControl(plan: DevicePlan, index: ZoneIndex, device: Dev
 
   const lcAddress = findModelAddress(device, ModelId.lcServer);
   if (lcAddress === undefined) return;
-  const automation = findLightAutomation(index, device);
+  const sensorControl = findSensorControl(index, device);
   plan.bind(lcAddress, ModelId.lcServer);
-  plan.add({ kind: 'lcMode', value: automation !== undefined });
-  if (!automation) return;
+  plan.add({ kind: 'lcMode', value: sensorControl !== undefined });
+  if (!sensorControl) return;
 
   // Manual dimming ends LC mode.
   plan.markVolatile({ kind: 'lcMode' });
   plan.bind(lcAddress, ModelId.lcSetupServer);
-  planLcProperties(plan, automation);
-  const isAutomaticOn = automation.group.turnOnMode === 'automatic' && !device.disableMotion;
+  planLcProperties(plan, sensorControl);
+  const isAutomaticOn = sensorControl.group.turnOnMode === 'automatic' && !device.disableMotion;
   plan.add({ kind: 'occupancyMode', value: isAutomaticOn });
 }

@@ -1,11 +1,11 @@
 import type { ModelReference } from '../../mesh/tables/configuration';
-import { isDimAction } from '../bindingEdits';
-import { findModelAddress } from '../capabilities';
-import type { Device } from '../schemas';
-import { listDeviceGroups } from '../selectors';
+import { isDimAction } from '../edits/bindingEdits';
+import { findModelAddress } from '../devices/capabilities';
+import type { Device } from '../records/schemas';
+import { listDeviceGroups } from '../records/selectors';
 import { ModelId } from '../../mesh/models';
 import type { DevicePlan } from './DevicePlan';
-import { findLightAutomation, hasOnOffButton, type ZoneIndex } from './zoneIndex';
+import { findSensorControl, hasOnOffButton, type ZoneIndex } from './zoneIndex';
 
 /** The most capable first. That one subscribes, and the models that it extends share its list. */
 export function listLightModels(device: Device): ModelReference[] {
@@ -25,7 +25,7 @@ export function findLightAddress(device: Device): number | undefined {
 
 /** The element whose Generic OnOff Server switches the light without ending automatic control. */
 export function findSwitchInputAddress(index: ZoneIndex, device: Device): number | undefined {
-  return findLightAutomation(index, device)?.lcAddress ?? findLightAddress(device);
+  return findSensorControl(index, device)?.lcAddress ?? findLightAddress(device);
 }
 
 /**
@@ -43,7 +43,7 @@ export function findSensorInput(device: Device): { address: number; modelId: num
 
 /** Whether a light under automatic control subscribes to its primary group's sensor address. */
 export function followsGroupSensors(index: ZoneIndex, device: Device): boolean {
-  const group = findLightAutomation(index, device)?.group;
+  const group = findSensorControl(index, device)?.group;
   const sensors = group && index.sensorsByGroup.get(group.id);
   if (!group || !sensors) return false;
   return (
@@ -55,7 +55,7 @@ export function followsGroupSensors(index: ZoneIndex, device: Device): boolean {
 
 /** Plans the bindings and subscriptions through which the app, buttons and sensors reach a light. */
 export function planLightInputs(plan: DevicePlan, index: ZoneIndex, device: Device): void {
-  const automation = findLightAutomation(index, device);
+  const sensorControl = findSensorControl(index, device);
   const groups = listDeviceGroups(index.data, device);
   const switchInputAddress = findSwitchInputAddress(index, device);
 
@@ -65,7 +65,7 @@ export function planLightInputs(plan: DevicePlan, index: ZoneIndex, device: Devi
   const [mainModel] = lightModels;
   for (const group of groups) {
     if (mainModel) plan.subscribe(mainModel.elementAddress, mainModel.modelId, group.groupAddress);
-    plan.subscribe(automation?.lcAddress, ModelId.lcServer, group.controlAddress);
+    plan.subscribe(sensorControl?.lcAddress, ModelId.lcServer, group.controlAddress);
     if (hasOnOffButton(index, group.id)) {
       plan.subscribe(switchInputAddress, ModelId.onOffServer, group.controlAddress);
     }
@@ -79,9 +79,9 @@ export function planLightInputs(plan: DevicePlan, index: ZoneIndex, device: Devi
   }
 
   const sensorInput = findSensorInput(device);
-  if (!automation || !sensorInput) return;
+  if (!sensorControl || !sensorInput) return;
   plan.bind(sensorInput.address, sensorInput.modelId);
   if (followsGroupSensors(index, device)) {
-    plan.subscribe(sensorInput.address, sensorInput.modelId, automation.group.sensorAddress);
+    plan.subscribe(sensorInput.address, sensorInput.modelId, sensorControl.group.sensorAddress);
   }
 }

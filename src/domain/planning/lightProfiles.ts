@@ -1,14 +1,14 @@
 import {
-  ALL_ABILITIES,
+  ALL_CAPABILITIES,
   countLimitations,
-  getLightAbilities,
+  getLightCapabilities,
   type LightLimitations,
-} from '../automation/lightAbilities';
-import type { LightProfile } from '../automation/lightProgram';
-import { isDimAction } from '../bindingEdits';
-import { isLight } from '../capabilities';
-import type { Device } from '../schemas';
-import { findLightAutomation, type ZoneIndex } from './zoneIndex';
+} from '../devices/lightCapabilities';
+import type { LightProfile } from '../programs/lightProgram';
+import { isDimAction } from '../edits/bindingEdits';
+import { isLight } from '../devices/capabilities';
+import type { Device } from '../records/schemas';
+import { findSensorControl, type ZoneIndex } from './zoneIndex';
 
 /** Each light once, also when it is in several of the groups. */
 export function listGroupLights(index: ZoneIndex, groupIds: string[]): Device[] {
@@ -18,13 +18,13 @@ export function listGroupLights(index: ZoneIndex, groupIds: string[]): Device[] 
 
 export function createLightProfile(index: ZoneIndex, light: Device): LightProfile {
   const groupIds = light.groupIds.filter((groupId) => index.data.groups.has(groupId));
-  const automation = findLightAutomation(index, light);
+  const sensorControl = findSensorControl(index, light);
   return {
-    ...getLightAbilities(light),
+    ...getLightCapabilities(light),
     groupIds,
-    isAutomatic: automation !== undefined,
+    isAutomatic: sensorControl !== undefined,
     hasDimButton:
-      automation?.hasMotionInput === true && hasDimButton(index, [light.id, ...groupIds]),
+      sensorControl?.hasMotionInput === true && hasDimButton(index, [light.id, ...groupIds]),
   };
 }
 
@@ -32,7 +32,7 @@ export function createLightProfile(index: ZoneIndex, light: Device): LightProfil
 export function createGroupProfile(index: ZoneIndex, groupId: string): LightProfile {
   const sensors = index.sensorsByGroup.get(groupId);
   return {
-    ...ALL_ABILITIES,
+    ...ALL_CAPABILITIES,
     groupIds: [groupId],
     isAutomatic: sensors !== undefined && (sensors.hasMotionSource || sensors.luxSource !== null),
     hasDimButton: sensors?.hasMotionSource === true && hasDimButton(index, [groupId]),

@@ -1,5 +1,5 @@
-import { findModelAddress, isBatteryPowered, isLight } from '../capabilities';
-import type { Device } from '../schemas';
+import { findModelAddress, isBatteryPowered, isLight } from '../devices/capabilities';
+import type { Device } from '../records/schemas';
 import { ModelId, VENDOR_MODEL_ID } from '../../mesh/models';
 import { planButtons } from './buttons';
 import { DevicePlan } from './DevicePlan';

@@ -1,8 +1,13 @@
-import { FIXTURE_CAPACITY, measureProgram, type ProgramUsage } from '../automation/capacity';
-import { type LightProfile, planLightProgram } from '../automation/lightProgram';
-import { isLight } from '../capabilities';
+import { FIXTURE_CAPACITY, measureProgram, type ProgramUsage } from '../programs/capacity';
+import { type LightProfile, planLightProgram } from '../programs/lightProgram';
+import { isLight } from '../devices/capabilities';
 import { RuleError } from '../errors';
-import { type ChangeFilter, includesChange, type ZoneChange, type ZoneData } from '../zoneData';
+import {
+  type ChangeFilter,
+  includesChange,
+  type ZoneChange,
+  type ZoneData,
+} from '../records/zoneData';
 import { createZoneIndex, type ZoneIndex } from './zoneIndex';
 import { createGroupProfile, createLightProfile, memoizeByProfile } from './lightProfiles';
 

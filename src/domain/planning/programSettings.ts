@@ -1,24 +1,24 @@
-import { getLightAbilities } from '../../domain/automation/lightAbilities';
+import { getLightCapabilities } from '../devices/lightCapabilities';
 import {
   hasLitRecall,
   type LightProgram,
   planLightProgram,
   type ProgramScene,
-} from '../../domain/automation/lightProgram';
-import { findModelAddress, isLight, listButtons } from '../../domain/capabilities';
-import type { Device, Scene } from '../../domain/schemas';
-import { findPrimaryGroup, listDeviceGroups } from '../../domain/selectors';
+} from '../programs/lightProgram';
+import { findModelAddress, isLight, listButtons } from '../devices/capabilities';
+import type { Device, Scene } from '../records/schemas';
+import { findPrimaryGroup, listDeviceGroups } from '../records/selectors';
 import { ModelId } from '../../mesh/models';
 import { planButtonAction } from '../../domain/planning/buttons';
 import type { DevicePlan } from '../../domain/planning/DevicePlan';
 import { getStandbyLevel } from '../../domain/planning/lightControl';
 import {
-  findLightAutomation,
-  type LightAutomation,
+  findSensorControl,
+  type SensorControl,
   type ZoneIndex,
 } from '../../domain/planning/zoneIndex';
 import { createLightProfile, memoizeByProfile } from '../../domain/planning/lightProfiles';
-import { getFirmwareProfile } from '../firmwareProfile';
+import { getFirmwareProfile } from '../devices/firmwareProfile';
 import { type LcProperties, listLcProperties, type SceneValue } from '../settings/setting';
 import { planLcLevel } from './daylightRegulator';
 import { planDeviceConfig } from './planDeviceConfig';
@@ -78,12 +78,12 @@ function planSceneButtons(plan: DevicePlan, index: ZoneIndex, device: Device): v
 /** A dark Standby is used only where the schedule also brings the vacancy level back. */
 function chooseOffMode(
   light: Device,
-  automation: LightAutomation | undefined,
+  sensorControl: SensorControl | undefined,
   program: LightProgram,
 ): SceneValue['mode'] {
-  if (!automation || getFirmwareProfile(light.node).stopsTimeoutOnCommand) return 'standby';
-  if (automation.isLitInStandby) return 'disabled';
-  return getStandbyLevel(automation) > 0 && hasLitRecall(program) ? 'darkStandby' : 'standby';
+  if (!sensorControl || getFirmwareProfile(light.node).stopsTimeoutOnCommand) return 'standby';
+  if (sensorControl.isLitInStandby) return 'disabled';
+  return getStandbyLevel(sensorControl) > 0 && hasLitRecall(program) ? 'darkStandby' : 'standby';
 }
 
 function planScenes(
@@ -93,19 +93,19 @@ function planScenes(
   program: LightProgram,
 ): void {
   const { scenes } = program;
-  const automation = findLightAutomation(index, light);
+  const sensorControl = findSensorControl(index, light);
   bindModels(plan, light, [ModelId.sceneServer, ModelId.sceneSetupServer]);
-  if (automation && scenes.some((scene) => scene.cctK !== null)) {
+  if (sensorControl && scenes.some((scene) => scene.cctK !== null)) {
     bindModels(plan, light, [ModelId.ctlTemperatureServer]);
   }
   planUserSceneRecall(plan, index, light, scenes);
 
-  const offMode = chooseOffMode(light, automation, program);
+  const offMode = chooseOffMode(light, sensorControl, program);
   const controller = plan.getControllerSettings();
-  const maxLevel = automation?.group.highEndTrim ?? plan.getValue({ kind: 'trim' }) ?? 100;
+  const maxLevel = sensorControl?.group.highEndTrim ?? plan.getValue({ kind: 'trim' }) ?? 100;
   for (const { sceneNumber, isOn, level, cctK } of scenes) {
     // Scene Store captures the trimmed level, so another trim needs the scene stored again.
-    const levels = planLcLevel(Math.min(level ?? 0, maxLevel), automation?.targetLux ?? null);
+    const levels = planLcLevel(Math.min(level ?? 0, maxLevel), sensorControl?.targetLux ?? null);
     const value: SceneValue = { mode: isOn ? 'on' : offMode, ...levels, cctK, controller };
     plan.add({ kind: 'scene', sceneNumber, value });
     markRecalledLevels(plan, getSceneState(value, plan).lcLevels);
@@ -172,7 +172,7 @@ function isTimePublisher(light: Device, members: Device[]): boolean {
   let precedingCount = 0;
   for (const member of members) {
     const precedes = member.node.unicastAddress < light.node.unicastAddress;
-    if (precedes && isLight(member) && getLightAbilities(member).canSchedule) precedingCount++;
+    if (precedes && isLight(member) && getLightCapabilities(member).canSchedule) precedingCount++;
     if (precedingCount === TIME_PUBLISHERS_PER_GROUP) return false;
   }
   return true;

@@ -1,8 +1,8 @@
-import { ignoresManualOn, isSwitchedWithoutTimeout } from '../automation/lightAbilities';
-import { isLight } from '../capabilities';
-import type { Device } from '../schemas';
-import { findPrimaryGroup } from '../selectors';
-import { findLightAutomation, type ZoneIndex } from './zoneIndex';
+import { ignoresManualOn, isSwitchedWithoutTimeout } from '../devices/lightCapabilities';
+import { isLight } from '../devices/capabilities';
+import type { Device } from '../records/schemas';
+import { findPrimaryGroup } from '../records/selectors';
+import { findSensorControl, type ZoneIndex } from './zoneIndex';
 
 /** How many of the lights that take their sensor behaviour from a group cannot follow a part of it. */
 export interface SensorLimitations {
@@ -24,13 +24,15 @@ export function countSensorLimitations(index: ZoneIndex, groupId: string): Senso
       device.node.composition !== null &&
       findPrimaryGroup(index.data, device)?.id === groupId,
   );
-  const motionLights = lights.filter((light) => findLightAutomation(index, light)?.hasMotionInput);
+  const motionLights = lights.filter((light) => findSensorControl(index, light)?.hasMotionInput);
   const hasMotionSource = index.sensorsByGroup.get(groupId)?.hasMotionSource === true;
   const isManualOn = index.data.groups.get(groupId)?.turnOnMode === 'manual';
   const bindings = [...index.data.bindings.values()];
   const hasHoldTimeLimit = (light: Device): boolean => {
-    const automation = findLightAutomation(index, light);
-    return automation !== undefined && !automation.hasMotionInput && !automation.isLitInStandby;
+    const sensorControl = findSensorControl(index, light);
+    return (
+      sensorControl !== undefined && !sensorControl.hasMotionInput && !sensorControl.isLitInStandby
+    );
   };
   return {
     lightCount: lights.length,

@@ -1,15 +1,15 @@
-import { findModelAddress, isLight, listModelAddresses } from '../capabilities';
-import type { Device, Group } from '../schemas';
-import { findPrimaryGroup, reportsMotion } from '../selectors';
+import { findModelAddress, isLight, listModelAddresses } from '../devices/capabilities';
+import type { Device, Group } from '../records/schemas';
+import { findPrimaryGroup, reportsMotion } from '../records/selectors';
 import { ModelId } from '../../mesh/models';
 import { LUX_PERIOD_S } from './daylightRegulator';
 import type { DevicePlan } from './DevicePlan';
 import { findSensorInput } from './lightInputs';
-import { findLightAutomation, type ZoneIndex } from './zoneIndex';
+import { findSensorControl, type ZoneIndex } from './zoneIndex';
 
 /** The device's own controller, when that is in use. */
 function findOwnInputAddress(index: ZoneIndex, device: Device): number | undefined {
-  return findLightAutomation(index, device) && findSensorInput(device)?.address;
+  return findSensorControl(index, device) && findSensorInput(device)?.address;
 }
 
 /** Whether the device's reports drive the whole group, and not only its own light. */

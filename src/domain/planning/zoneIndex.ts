@@ -1,10 +1,10 @@
 import { groupBy } from '../../runtime/groupBy';
-import { isDimAction } from '../bindingEdits';
-import { findModelAddress, hasSensor, isLight } from '../capabilities';
-import { getFirmwareProfile } from '../firmwareProfile';
-import type { Device, Group, SwitchBinding } from '../schemas';
-import { findPrimaryGroup, indexMembersByGroup, listMotionSources } from '../selectors';
-import type { ZoneData } from '../zoneData';
+import { isDimAction } from '../edits/bindingEdits';
+import { findModelAddress, hasSensor, isLight } from '../devices/capabilities';
+import { getFirmwareProfile } from '../devices/firmwareProfile';
+import type { Device, Group, SwitchBinding } from '../records/schemas';
+import { findPrimaryGroup, indexMembersByGroup, listMotionSources } from '../records/selectors';
+import type { ZoneData } from '../records/zoneData';
 import { ModelId } from '../../mesh/models';
 
 /** What a device's plan needs to know about the other members of its primary group. */
@@ -28,7 +28,7 @@ export interface ZoneIndex {
 }
 
 /** How a light under automatic control is driven. */
-export interface LightAutomation {
+export interface SensorControl {
   group: Group;
   lcAddress: number;
   /** False for a light that only follows daylight. */
@@ -94,7 +94,7 @@ export function hasOnOffButton(index: ZoneIndex, targetId: string): boolean {
  * sensor can report to, since its timeout would darken an occupied room: one of an independent group
  * without a sensor, or one with `disableMotion` whose firmware `ignoresOccupancyMode`.
  */
-export function findLightAutomation(index: ZoneIndex, device: Device): LightAutomation | undefined {
+export function findSensorControl(index: ZoneIndex, device: Device): SensorControl | undefined {
   const group = findPrimaryGroup(index.data, device);
   const sensors = group && index.sensorsByGroup.get(group.id);
   const lcAddress = findModelAddress(device, ModelId.lcServer);

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { LC_PROPERTY_IDS, type LcProperty } from '../../mesh/tables/lighting';
 import { TIME_ROLES } from '../../mesh/tables/sceneAndTime';
 import { BUTTON_ACTIONS } from '../../mesh/tables/vendor';
-import { listActionFields } from '../automation/lightProgram';
+import { listActionFields } from '../programs/lightProgram';
 
 const addressSchema = z.int().min(0).max(0xffff);
 const modelFields = { elementAddress: addressSchema, modelId: z.int().min(0).max(0xffffffff) };

@@ -1,14 +1,14 @@
 import { createUuid, type RandomSource } from '../../runtime/random';
 import type { Steps } from '../../runtime/steps';
-import { allocateSceneNumber, AllocationError } from '../allocation';
-import { saveCircadianProfile } from '../automation/circadianEdits';
-import { createScene, editScene, listScenes, setDefaultScene } from '../automation/sceneEdits';
-import { createTimer, editTimer } from '../automation/timerEdits';
+import { allocateSceneNumber, AllocationError } from '../addresses/allocation';
+import { saveCircadianProfile } from '../edits/circadianEdits';
+import { createScene, editScene, listScenes, setDefaultScene } from '../edits/sceneEdits';
+import { createTimer, editTimer } from '../edits/timerEdits';
 import { RuleError, type RuleViolation } from '../errors';
-import { updateGroup } from '../groupEdits';
+import { updateGroup } from '../edits/groupEdits';
 import { normalizeNameForMatch } from '../names';
-import type { Scene } from '../schemas';
-import type { ZoneChange, ZoneData } from '../zoneData';
+import type { Scene } from '../records/schemas';
+import type { ZoneChange, ZoneData } from '../records/zoneData';
 import type { Template, TemplateGroup, TemplateScene, TemplateTimer } from './template';
 
 export type TemplateItem =

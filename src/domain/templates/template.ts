@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { findDefaultScene, listScenes } from '../automation/sceneEdits';
-import { listTimers } from '../automation/timerEdits';
+import { findDefaultScene, listScenes } from '../edits/sceneEdits';
+import { listTimers } from '../edits/timerEdits';
 import { createUniqueName, nameSchema } from '../names';
 import {
   circadianProfileSchema,
@@ -10,8 +10,8 @@ import {
   sensorSettingsSchema,
   timerSchema,
   zoneSchema,
-} from '../schemas';
-import type { ZoneData } from '../zoneData';
+} from '../records/schemas';
+import type { ZoneData } from '../records/zoneData';
 
 const MAX_ITEM_COUNT = 2000;
 

@@ -1,7 +1,7 @@
 import { coerceName } from '../../domain/names';
-import { assignOutputs, createPrimaryDevice } from '../../domain/nodeEdits';
-import type { Device, NodeRecord } from '../../domain/schemas';
-import { type DeviceStatus, EMPTY_DEVICE_STATUS } from '../../domain/settings/deviceStatus';
+import { assignOutputs, createPrimaryDevice } from '../../domain/edits/nodeEdits';
+import type { Device, NodeRecord } from '../../domain/records/schemas';
+import { type StoredStatus, EMPTY_STATUS } from '../../domain/settings/storedStatus';
 import type { Setting } from '../../domain/settings/setting';
 import { indexSettingStates } from '../../domain/settings/settingState';
 import { type Composition, ModelId } from '../../mesh/models';
@@ -20,7 +20,7 @@ const GROUP_MODEL_IDS: number[] = [ModelId.onOffServer, ModelId.lightnessServer,
 export interface CdbDevice {
   device: Device;
   groups: CdbGroup[];
-  status: DeviceStatus;
+  status: StoredStatus;
 }
 
 export function getNodeName(node: CdbNode): string {
@@ -123,5 +123,5 @@ function readConfiguration(
   const settings = indexSettingStates(
     confirmed.map((setting) => ({ state: 'confirmed', setting })),
   );
-  return { groups: [...groups], status: { ...EMPTY_DEVICE_STATUS, settings, foreignSettings } };
+  return { groups: [...groups], status: { ...EMPTY_STATUS, settings, foreignSettings } };
 }

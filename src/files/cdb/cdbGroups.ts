@@ -1,6 +1,6 @@
-import { GROUP_SPACE, type GroupAddresses } from '../../domain/allocation';
+import { GROUP_SPACE, type GroupAddresses } from '../../domain/addresses/allocation';
 import { coerceName, createUniqueName, normalizeNameForMatch } from '../../domain/names';
-import type { Block } from '../../domain/schemas';
+import type { Block } from '../../domain/records/schemas';
 import { ImportError } from '../ImportError';
 import { type Cdb, CHILD_GROUP_SUFFIXES } from './cdbSchema';
 import { formatHex } from './hex';

@@ -1,10 +1,14 @@
-import { createEmptyInstallation } from '../../domain/allocation';
-import { getDeviceId } from '../../domain/nodeEdits';
-import { deviceSchema, groupSchema, nodeSchema } from '../../domain/schemas';
+import { createEmptyInstallation } from '../../domain/addresses/allocation';
+import { getDeviceId } from '../../domain/edits/nodeEdits';
+import { deviceSchema, groupSchema, nodeSchema } from '../../domain/records/schemas';
 import { DEFAULT_SENSOR_SETTINGS } from '../../domain/sensorBehaviour';
-import type { DeviceStatus } from '../../domain/settings/deviceStatus';
-import { createStamp, createStamped } from '../../domain/stamps';
-import { createEmptyState, createZone, type ZoneSnapshot } from '../../domain/zoneState';
+import type { StoredStatus } from '../../domain/settings/storedStatus';
+import { createStamp, createStamped } from '../../domain/records/stamps';
+import {
+  createStampedZone,
+  createZone,
+  type ZoneFileContent,
+} from '../../domain/records/stampedZone';
 import { createUuid, type RandomSource } from '../../runtime/random';
 import { mapInSteps, type Steps } from '../../runtime/steps';
 import type { CdbNetwork } from './parseCdb';
@@ -16,7 +20,7 @@ export function* createZoneFromCdb(
   network: CdbNetwork,
   random: RandomSource,
   timeMs: number,
-): Steps<ZoneSnapshot> {
+): Steps<ZoneFileContent> {
   const stamp = createStamp(0, '');
   const newZone = createZone(network.name, random, timeMs);
   const zone = {
@@ -27,7 +31,7 @@ export function* createZoneFromCdb(
     appKeyIndex: network.appKey.index,
     ivIndex: network.ivIndex,
   };
-  const state = createEmptyState(createStamped(zone, stamp));
+  const state = createStampedZone(createStamped(zone, stamp));
   const otherTool = { ...createEmptyInstallation(OTHER_TOOL_INSTALLATION_ID), ...network.reserved };
   state.records.installations.set(otherTool.id, createStamped(otherTool, stamp));
 
@@ -41,7 +45,7 @@ export function* createZoneFromCdb(
     groupIds.set(group.groupAddress, id);
   });
 
-  const statuses = new Map<string, DeviceStatus>();
+  const statuses = new Map<string, StoredStatus>();
   let nodeId = '';
   yield* mapInSteps(network.devices, ({ device, groups, status }) => {
     if (device.outputIndex === 0) {

@@ -1,9 +1,9 @@
-import { listElementAddresses } from '../../domain/allocation';
-import { findModelAddress } from '../../domain/capabilities';
-import type { Device, Group } from '../../domain/schemas';
+import { listElementAddresses } from '../../domain/addresses/allocation';
+import { findModelAddress } from '../../domain/devices/capabilities';
+import type { Device, Group } from '../../domain/records/schemas';
 import { getSettingKey } from '../../domain/settings/setting';
-import type { ZoneData } from '../../domain/zoneData';
-import { toZoneData, type ZoneSnapshot } from '../../domain/zoneState';
+import type { ZoneData } from '../../domain/records/zoneData';
+import { toZoneData, type ZoneFileContent } from '../../domain/records/stampedZone';
 import { ModelId } from '../../mesh/models';
 import { groupBy } from '../../runtime/groupBy';
 import { mapInSteps, type Steps } from '../../runtime/steps';
@@ -14,7 +14,7 @@ import { encodeProvisioners } from './encodeProvisioners';
 import { deriveUuid, formatHex } from './hex';
 
 /** Encodes the zone as a Mesh Configuration Database 1.0.1, in JSON. */
-export function* encodeCdb({ state, statuses }: ZoneSnapshot): Steps<Uint8Array> {
+export function* encodeCdb({ state, statuses }: ZoneFileContent): Steps<Uint8Array> {
   const data = toZoneData(state);
   const { zone } = data;
   // The format has no way to describe two nodes at one address.

@@ -1,5 +1,5 @@
-import type { Device, Zone } from '../../domain/schemas';
-import type { DeviceStatus } from '../../domain/settings/deviceStatus';
+import type { Device, Zone } from '../../domain/records/schemas';
+import type { StoredStatus } from '../../domain/settings/storedStatus';
 import type { Setting } from '../../domain/settings/setting';
 import { SettingSet } from '../../domain/settings/SettingSet';
 import { listConfirmedSettings } from '../../domain/settings/settingState';
@@ -14,7 +14,7 @@ const VENDOR_MODEL_ID_DIGITS = 8;
 export function encodeCdbNode(
   zone: Zone,
   { name, node }: Device,
-  statuses: DeviceStatus[],
+  statuses: StoredStatus[],
 ): object {
   const settings = new SettingSet(
     statuses.flatMap((status) => [

@@ -3,11 +3,11 @@ import {
   GROUP_SPACE,
   listGroupAddresses,
   UNICAST_SPACE,
-} from '../../domain/allocation';
-import { createSingleBlock, mergeBlocks } from '../../domain/blocks';
-import type { Block, Zone } from '../../domain/schemas';
-import { listKnownNodes } from '../../domain/selectors';
-import type { ZoneData } from '../../domain/zoneData';
+} from '../../domain/addresses/allocation';
+import { createSingleBlock, mergeBlocks } from '../../domain/addresses/blocks';
+import type { Block, Zone } from '../../domain/records/schemas';
+import { listKnownNodes } from '../../domain/records/selectors';
+import type { ZoneData } from '../../domain/records/zoneData';
 import { ModelId } from '../../mesh/models';
 import { deriveHex, deriveUuid, formatHex } from './hex';
 

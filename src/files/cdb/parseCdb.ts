@@ -1,7 +1,7 @@
-import { GROUP_SPACE, listGroupAddresses, UNICAST_SPACE } from '../../domain/allocation';
-import { createSingleBlock, mergeBlocks } from '../../domain/blocks';
+import { GROUP_SPACE, listGroupAddresses, UNICAST_SPACE } from '../../domain/addresses/allocation';
+import { createSingleBlock, mergeBlocks } from '../../domain/addresses/blocks';
 import { coerceName } from '../../domain/names';
-import type { Block, Installation } from '../../domain/schemas';
+import type { Block, Installation } from '../../domain/records/schemas';
 import { ModelId } from '../../mesh/models';
 import { mapInSteps, type Steps } from '../../runtime/steps';
 import { ImportError, parseValue } from '../ImportError';

@@ -1,5 +1,5 @@
 import type { Steps } from '../../runtime/steps';
-import { renderScenes, renderTimers } from './automationSections';
+import { renderScenes, renderTimers } from './programSections';
 import { renderBindings, renderDevices } from './deviceSections';
 import { renderGroups } from './groupSection';
 import { html, type Html } from './html';

@@ -1,8 +1,8 @@
-import { isLight } from '../../domain/capabilities';
+import { isLight } from '../../domain/devices/capabilities';
 import type { GroupCheck } from '../../domain/energy/findings';
 import { describeDevices, formatCount, joinDetails, ROOM_TYPE_LABELS } from '../../domain/labels';
-import type { Device, Group } from '../../domain/schemas';
-import { indexMembersByGroup, listMotionSources } from '../../domain/selectors';
+import type { Device, Group } from '../../domain/records/schemas';
+import { indexMembersByGroup, listMotionSources } from '../../domain/records/selectors';
 import { describeSensorBehaviour } from '../../domain/sensorBehaviour';
 import { mapInSteps, type Steps } from '../../runtime/steps';
 import { html, type Html } from './html';

@@ -1,6 +1,6 @@
 import type { GroupCheck } from '../../domain/energy/findings';
-import type { Device } from '../../domain/schemas';
-import type { ZoneData } from '../../domain/zoneData';
+import type { Device } from '../../domain/records/schemas';
+import type { ZoneData } from '../../domain/records/zoneData';
 
 export type Verification =
   | 'verified'

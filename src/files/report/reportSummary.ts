@@ -1,5 +1,5 @@
 import type { CheckStatus } from '../../domain/energy/findings';
-import type { Group, WalkTest } from '../../domain/schemas';
+import type { Group, WalkTest } from '../../domain/records/schemas';
 import { listDevicesByAddress, VERIFICATION_STATUSES } from './deviceSections';
 import type { Tone } from './parts';
 import type { ReportInput } from './reportInput';

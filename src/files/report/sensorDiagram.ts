@@ -1,4 +1,4 @@
-import type { SensorSettings } from '../../domain/schemas';
+import type { SensorSettings } from '../../domain/records/schemas';
 import { formatDuration, listSensorStages, type SensorStage } from '../../domain/sensorBehaviour';
 import { html, type Html } from './html';
 

@@ -2,8 +2,8 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { formatCount } from '../../domain/labels';
 import type { ZoneSession } from '../../stores/ZoneSession';
-import { ProgressRing } from '../../ui/ProgressRing';
-import { SummaryCard } from '../../ui/SummaryCard';
+import { ProgressRing } from '../../ui/status/ProgressRing';
+import { SummaryCard } from '../../ui/status/SummaryCard';
 import { useZoneSession } from '../common/storeHooks';
 
 const ESTIMATE_STEP_S = 5;

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { ProgressRing } from '../../ui/ProgressRing';
-import { Row } from '../../ui/Row';
+import { ProgressRing } from '../../ui/status/ProgressRing';
+import { Row } from '../../ui/rows/Row';
 import { useZoneSession } from '../common/storeHooks';
 import { useZonePath } from '../common/useZonePath';
 

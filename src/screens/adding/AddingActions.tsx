@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../ui/Button';
+import { Button } from '../../ui/inputs/Button';
 import { navigateBack } from '../../ui/screen/ScreenFrame';
 import { HStack } from '../../ui/Stack';
 import { useZoneSession } from '../common/storeHooks';

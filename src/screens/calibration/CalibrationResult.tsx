@@ -2,17 +2,17 @@ import Radar from 'lucide-react-native/icons/radar';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Calibration } from '../../domain/schemas';
-import { Banner } from '../../ui/Banner';
-import { Card } from '../../ui/Card';
-import { Row } from '../../ui/Row';
-import { RowGroup } from '../../ui/RowGroup';
-import { Footnote } from '../../ui/SectionHeader';
+import type { Calibration } from '../../domain/records/schemas';
+import { Banner } from '../../ui/status/Banner';
+import { Card } from '../../ui/rows/Card';
+import { Row } from '../../ui/rows/Row';
+import { RowGroup } from '../../ui/rows/RowGroup';
+import { Footnote } from '../../ui/rows/SectionHeader';
 import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme/tokens';
 import { formatLux } from '../../ui/values/formatValues';
-import { describeShare } from '../automation/describeLimitations';
+import { describeShare } from '../programs/describeLimitations';
 import { useZoneSession } from '../common/storeHooks';
 import { formatFootcandles } from './calibrationMessages';
 import { ReadingsChart } from './ReadingsChart';
@@ -31,7 +31,7 @@ export const CalibrationResult = observer(function CalibrationResult({
 }: CalibrationResultProps): ReactElement {
   const { calibration, groups, data } = useZoneSession();
   const targetLux = Math.round(result.targetLux);
-  const heldLux = calibration.getHeldLux(groupId, result);
+  const setpointLux = calibration.getSetpointLux(groupId, result);
   const sensor = data.devices.get(result.sensorDeviceId);
   const { lightCount, withHoldTimeLimit } = groups.getSensorLimitations(groupId);
   return (
@@ -65,9 +65,9 @@ export const CalibrationResult = observer(function CalibrationResult({
         />
       )}
       <Footnote>
-        {heldLux === targetLux
+        {setpointLux === targetLux
           ? 'The lights dim as daylight rises, to hold this level.'
-          : `The lights dim as daylight rises. With this group’s sensor settings, they hold ${formatLux(heldLux)}.`}
+          : `The lights dim as daylight rises. With this group’s sensor settings, they hold ${formatLux(setpointLux)}.`}
       </Footnote>
       <RowGroup>
         <Row icon={Radar} title="Measured by" subtitle={sensor?.name ?? 'A removed sensor'} />

@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { CALIBRATION_LEVELS } from '../../commissioning/calibration/measureGroup';
 import { formatCount, joinDetails } from '../../domain/labels';
-import type { Group } from '../../domain/schemas';
+import type { Group } from '../../domain/records/schemas';
 import type { CalibrationRun } from '../../stores/CalibrationStore';
-import { Banner } from '../../ui/Banner';
-import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
+import { Banner } from '../../ui/status/Banner';
+import { Button } from '../../ui/inputs/Button';
+import { Card } from '../../ui/rows/Card';
 import { playSuccessHaptic } from '../../ui/haptics';
-import { ProgressRing } from '../../ui/ProgressRing';
+import { ProgressRing } from '../../ui/status/ProgressRing';
 import { Screen } from '../../ui/screen/Screen';
-import { Footnote } from '../../ui/SectionHeader';
+import { Footnote } from '../../ui/rows/SectionHeader';
 import { HStack } from '../../ui/Stack';
-import { SummaryCard } from '../../ui/SummaryCard';
+import { SummaryCard } from '../../ui/status/SummaryCard';
 import { formatPercent } from '../../ui/values/formatValues';
-import { useAutomationEdit } from '../automation/useAutomationEdit';
+import { useProgramEdit } from '../programs/useProgramEdit';
 import { useZoneSession } from '../common/storeHooks';
 import { CalibrationResult } from './CalibrationResult';
 import { ReadingsChart } from './ReadingsChart';
@@ -70,7 +70,7 @@ interface FinishedViewProps {
 
 export function FinishedView({ group, run }: FinishedViewProps): ReactElement {
   const { calibration } = useZoneSession();
-  const { runEdit, capacitySheet } = useAutomationEdit();
+  const { runEdit, capacitySheet } = useProgramEdit();
   const acceptResult = (): void => {
     if (runEdit(() => calibration.accept())) playSuccessHaptic();
   };

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactElement } from 'react';
-import type { Group } from '../../domain/schemas';
+import type { Group } from '../../domain/records/schemas';
 import { playFailureHaptic, playSuccessHaptic } from '../../ui/haptics';
 import { useConfirmation, type ConfirmationOptions } from '../../ui/overlays/overlayContext';
 import { useLeaveGuard } from '../../ui/screen/useLeaveGuard';

@@ -3,9 +3,9 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { DEVICE_TYPE_LABELS, joinDetails } from '../../domain/labels';
 import { OptionSheet, type SheetOption } from '../../ui/overlays/OptionSheet';
-import { Row } from '../../ui/Row';
-import { RowGroup } from '../../ui/RowGroup';
-import { DEVICE_TYPE_ICONS } from '../common/deviceTypes';
+import { Row } from '../../ui/rows/Row';
+import { RowGroup } from '../../ui/rows/RowGroup';
+import { DEVICE_TYPE_ICONS } from '../devices/deviceTypes';
 import { useZoneSession } from '../common/storeHooks';
 
 interface SensorPickerProps {

@@ -1,5 +1,5 @@
 import type { CalibrationFailureCause } from '../../commissioning/calibration/calibrationError';
-import { UNKNOWN_ERROR_MESSAGE } from '../common/errorMessages';
+import { UNKNOWN_ERROR_MESSAGE } from '../errors/errorMessages';
 
 const LUX_PER_FOOTCANDLE = 10.764;
 

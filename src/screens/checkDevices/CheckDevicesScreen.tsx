@@ -7,16 +7,16 @@ import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import type { CheckProgress } from '../../commissioning/maintenance/Diagnostics';
 import { formatCount, joinDetails } from '../../domain/labels';
 import type { ZoneSession } from '../../stores/ZoneSession';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
+import { Button } from '../../ui/inputs/Button';
+import { EmptyState } from '../../ui/status/EmptyState';
 import { SectionListScreen, type ListSection } from '../../ui/screen/SectionListScreen';
-import { ConnectionBanner } from '../common/ConnectionBanner';
-import { ConnectionChip } from '../common/ConnectionChip';
+import { ConnectionBanner } from '../connection/ConnectionBanner';
+import { ConnectionChip } from '../connection/ConnectionChip';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useKeepScreenAwake } from '../common/useKeepScreenAwake';
 import { useZonePath } from '../common/useZonePath';
-import { NoDevicesScreen } from '../devices/NoDevicesScreen';
+import { NoDevicesScreen } from '../deviceList/NoDevicesScreen';
 import { CheckSummary } from './CheckSummary';
 import { DeviceProblems } from './DeviceProblems';
 
@@ -34,7 +34,7 @@ function readCheckState({ devices, diagnostics, sync }: ZoneSession): CheckState
   return {
     isZoneSaved: sync.counts.saved === sync.counts.total,
     problemIds,
-    differingIds: problemIds.filter((id) => sync.getDeviceState(id).differences.length > 0),
+    differingIds: problemIds.filter((id) => sync.getProgress(id).differences.length > 0),
     asleepIds: [...devices.listDeviceIds('sensors'), ...devices.listDeviceIds('switches')].filter(
       (id) => !devices.needsAttention(id) && diagnostics.listFindings(id).length > 0,
     ),
@@ -108,7 +108,7 @@ export const CheckDevicesScreen = observer(function CheckDevicesScreen(): ReactE
       />
     </>
   );
-  const isAllGood =
+  const hasNoFindings =
     outcome === 'finished' && isZoneSaved && problemIds.length + asleepIds.length === 0;
 
   return (
@@ -131,7 +131,7 @@ export const CheckDevicesScreen = observer(function CheckDevicesScreen(): ReactE
         createSection('Asleep', asleepIds),
       ]}
       footer={
-        isAllGood &&
+        hasNoFindings &&
         !isChecking && (
           <EmptyState
             drawing="allGood"

@@ -4,9 +4,9 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import type { CheckProgress } from '../../commissioning/maintenance/Diagnostics';
 import { formatCount } from '../../domain/labels';
-import { TONE_ICONS } from '../../ui/Banner';
-import { ProgressRing } from '../../ui/ProgressRing';
-import { SummaryCard, ToneBadge } from '../../ui/SummaryCard';
+import { TONE_ICONS } from '../../ui/status/Banner';
+import { ProgressRing } from '../../ui/status/ProgressRing';
+import { SummaryCard, ToneBadge } from '../../ui/status/SummaryCard';
 import { useZoneSession } from '../common/storeHooks';
 
 interface CheckSummaryProps {

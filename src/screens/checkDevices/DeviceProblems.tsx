@@ -3,15 +3,15 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DEVICE_TYPE_LABELS, joinDetails } from '../../domain/labels';
-import { findPrimaryGroup } from '../../domain/selectors';
-import { Card } from '../../ui/Card';
-import { Row } from '../../ui/Row';
-import type { RowPosition } from '../../ui/RowGroup';
+import { findPrimaryGroup } from '../../domain/records/selectors';
+import { Card } from '../../ui/rows/Card';
+import { Row } from '../../ui/rows/Row';
+import type { RowPosition } from '../../ui/rows/RowGroup';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { spacing } from '../../ui/theme/tokens';
 import { useZoneSession } from '../common/storeHooks';
 import { useZonePath } from '../common/useZonePath';
-import { DeviceFindings } from '../devices/DeviceFindings';
+import { DeviceFindings } from '../findings/DeviceFindings';
 
 interface DeviceProblemsProps {
   deviceId: string;

@@ -8,24 +8,24 @@ import {
   roundCct,
   sortPoints,
   type CircadianPoint,
-} from '../../domain/automation/circadianCurve';
-import { suggestPoint } from '../../domain/automation/circadianEdits';
+} from '../../domain/programs/circadianCurve';
+import { suggestPoint } from '../../domain/edits/circadianEdits';
 import { formatCount, joinDetails } from '../../domain/labels';
-import { MAX_CIRCADIAN_POINT_COUNT, type Group } from '../../domain/schemas';
-import { Button } from '../../ui/Button';
+import { MAX_CIRCADIAN_POINT_COUNT, type Group } from '../../domain/records/schemas';
+import { Button } from '../../ui/inputs/Button';
 import { playSuccessHaptic } from '../../ui/haptics';
 import { useToast } from '../../ui/overlays/overlayContext';
 import { Screen } from '../../ui/screen/Screen';
 import { TwoColumns } from '../../ui/screen/TwoColumns';
-import { Footnote } from '../../ui/SectionHeader';
+import { Footnote } from '../../ui/rows/SectionHeader';
 import { HStack } from '../../ui/Stack';
-import { Toggle } from '../../ui/Toggle';
+import { Toggle } from '../../ui/inputs/Toggle';
 import { formatKelvin, formatPercent } from '../../ui/values/formatValues';
-import { canShowCct } from '../automation/describeLimitations';
-import { LimitationsBanner } from '../automation/LimitationsBanner';
-import { STORING_WARNING, StoringNotice } from '../automation/StoringNotice';
-import { useAutomationEdit } from '../automation/useAutomationEdit';
-import { ConnectionBanner } from '../common/ConnectionBanner';
+import { canShowCct } from '../programs/describeLimitations';
+import { LimitationsBanner } from '../programs/LimitationsBanner';
+import { STORING_WARNING, StoringNotice } from '../programs/StoringNotice';
+import { useProgramEdit } from '../programs/useProgramEdit';
+import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { SavedStatus } from '../common/SavedStatus';
 import { useZoneSession } from '../common/storeHooks';
 import { useNowMs } from '../common/useNowMs';
@@ -63,7 +63,7 @@ const CircadianEditor = observer(function CircadianEditor({
 }): ReactElement {
   const { circadian, groups } = useZoneSession();
   const showToast = useToast();
-  const { runEdit, capacitySheet } = useAutomationEdit();
+  const { runEdit, capacitySheet } = useProgramEdit();
   const [editedPoints, setEditedPoints] = useState<CircadianPoint[] | null>(null);
   // `points.length` stands for a new point.
   const [openIndex, setOpenIndex] = useState<number | null>(null);

@@ -4,8 +4,8 @@ import {
   getCurveValue,
   listCurveVertices,
   type CurveStep,
-} from '../../domain/automation/circadianCurve';
-import { MINUTES_PER_DAY } from '../../domain/automation/localTime';
+} from '../../domain/programs/circadianCurve';
+import { MINUTES_PER_DAY } from '../../domain/programs/localTime';
 import { getCctColor, getLightGradient } from '../../ui/theme/lightColor';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { getPlotX, getPlotY, type PlotSize } from './plotGeometry';

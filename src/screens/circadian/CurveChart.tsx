@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { CircadianPoint, CurveStep } from '../../domain/automation/circadianCurve';
-import { formatTimeOfDay, parseTimeOfDay } from '../../domain/automation/localTime';
+import type { CircadianPoint, CurveStep } from '../../domain/programs/circadianCurve';
+import { formatTimeOfDay, parseTimeOfDay } from '../../domain/programs/localTime';
 import { playSelectionHaptic } from '../../ui/haptics';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme/ThemeProvider';

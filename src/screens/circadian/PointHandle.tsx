@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { MINUTES_PER_DAY } from '../../domain/automation/localTime';
+import { MINUTES_PER_DAY } from '../../domain/programs/localTime';
 import { getCctColor } from '../../ui/theme/lightColor';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { MIN_TARGET_SIZE, radius, THUMB_SHADOW } from '../../ui/theme/tokens';

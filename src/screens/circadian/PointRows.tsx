@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sortPoints, type CircadianPoint } from '../../domain/automation/circadianCurve';
-import { parseTimeOfDay } from '../../domain/automation/localTime';
-import { Row } from '../../ui/Row';
-import { RowGroup } from '../../ui/RowGroup';
+import { sortPoints, type CircadianPoint } from '../../domain/programs/circadianCurve';
+import { parseTimeOfDay } from '../../domain/programs/localTime';
+import { Row } from '../../ui/rows/Row';
+import { RowGroup } from '../../ui/rows/RowGroup';
 import { getLightGradient, isLit } from '../../ui/theme/lightColor';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { radius } from '../../ui/theme/tokens';

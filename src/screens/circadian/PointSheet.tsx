@@ -1,18 +1,14 @@
 import { compareShallow } from 'mobx';
 import { useRef, useState, type ReactElement } from 'react';
-import { roundCct, type CircadianPoint } from '../../domain/automation/circadianCurve';
-import {
-  formatTimeOfDay,
-  MINUTES_PER_DAY,
-  parseTimeOfDay,
-} from '../../domain/automation/localTime';
-import { MIN_CIRCADIAN_POINT_COUNT } from '../../domain/schemas';
+import { roundCct, type CircadianPoint } from '../../domain/programs/circadianCurve';
+import { formatTimeOfDay, MINUTES_PER_DAY, parseTimeOfDay } from '../../domain/programs/localTime';
+import { MIN_CIRCADIAN_POINT_COUNT } from '../../domain/records/schemas';
 import { Sheet, type SheetHandle } from '../../ui/overlays/Sheet';
-import { RowGroup } from '../../ui/RowGroup';
-import { FieldError } from '../../ui/TextField';
+import { RowGroup } from '../../ui/rows/RowGroup';
+import { FieldError } from '../../ui/inputs/TextField';
 import { Stepper } from '../../ui/values/Stepper';
-import { DUPLICATE_POINT_MESSAGE } from '../automation/automationErrorMessages';
-import { LightValueFields } from '../automation/LightValueFields';
+import { DUPLICATE_POINT_MESSAGE } from '../programs/programErrorMessages';
+import { LightValueFields } from '../programs/LightValueFields';
 import { useClockTimeFormat } from '../common/formatting';
 
 interface PointSheetProps {

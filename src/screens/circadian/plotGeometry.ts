@@ -1,4 +1,4 @@
-import { MINUTES_PER_DAY } from '../../domain/automation/localTime';
+import { MINUTES_PER_DAY } from '../../domain/programs/localTime';
 
 export interface PlotSize {
   width: number;

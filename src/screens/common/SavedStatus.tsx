@@ -3,11 +3,11 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { SyncCounts } from '../../commissioning/sync/syncState';
+import type { SyncCounts } from '../../commissioning/sync/syncProgress';
 import { formatCount, joinDetails } from '../../domain/labels';
-import { Button } from '../../ui/Button';
+import { Button } from '../../ui/inputs/Button';
 import { HStack } from '../../ui/Stack';
-import { StatusLine } from '../../ui/StatusLine';
+import { StatusLine } from '../../ui/status/StatusLine';
 
 interface SavedStatusProps {
   counts: SyncCounts;

@@ -1,7 +1,7 @@
-import { parseTimeOfDay } from '../../domain/automation/localTime';
+import { parseTimeOfDay } from '../../domain/programs/localTime';
 import { formatCount, formatList } from '../../domain/labels';
-import type { SwitchBinding, Timer } from '../../domain/schemas';
-import type { ZoneData } from '../../domain/zoneData';
+import type { SwitchBinding, Timer } from '../../domain/records/schemas';
+import type { ZoneData } from '../../domain/records/zoneData';
 
 /** One sentence each on the timers and the buttons that are deleted with their target. */
 export function describeDeletedUsage(

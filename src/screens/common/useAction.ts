@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useToast } from '../../ui/overlays/overlayContext';
-import { getErrorMessage } from './errorMessages';
+import { getErrorMessage } from '../errors/errorMessages';
 import { useServices } from './storeHooks';
 
 interface ActionRunner {

@@ -1,9 +1,9 @@
 import { computed } from 'mobx';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isLight } from '../../domain/capabilities';
-import type { Device } from '../../domain/schemas';
-import { findPrimaryGroup, reportsMotion } from '../../domain/selectors';
+import { isLight } from '../../domain/devices/capabilities';
+import type { Device } from '../../domain/records/schemas';
+import { findPrimaryGroup, reportsMotion } from '../../domain/records/selectors';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { useZoneSession } from '../common/storeHooks';

@@ -1,11 +1,11 @@
-import { isLight, isSwitch, listButtons } from '../../domain/capabilities';
+import { isLight, isSwitch, listButtons } from '../../domain/devices/capabilities';
 import { DEVICE_TYPE_LABELS, formatCount, joinDetails } from '../../domain/labels';
-import type { Device } from '../../domain/schemas';
+import type { Device } from '../../domain/records/schemas';
 import type { ZoneSession } from '../../stores/ZoneSession';
 import type { Tone } from '../../ui/theme/tokens';
 import { formatLux } from '../../ui/values/formatValues';
 import { formatLight, formatRelativeTime } from '../common/formatting';
-import { describeFinding } from './findingTexts';
+import { describeFinding } from '../findings/findingTexts';
 
 export function describeOccupancy(isOccupied: boolean): string {
   return isOccupied ? 'Occupied' : 'Vacant';
@@ -48,7 +48,7 @@ export function summarizeDevice(
 
   const text = joinDetails(
     device.node.isManaged ? describeActivity(session, device) : 'Set up by another app',
-    session.sync.getDeviceState(device.id).status === 'waiting' && 'Changes waiting',
+    session.sync.getProgress(device.id).status === 'waiting' && 'Changes waiting',
   );
   return { text, tone: 'neutral' };
 }

@@ -4,12 +4,12 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { DEVICE_TYPE_LABELS, joinDetails } from '../../domain/labels';
-import { IconButton } from '../../ui/IconButton';
-import { CheckboxRow } from '../../ui/Row';
-import type { RowPosition } from '../../ui/RowGroup';
-import { SignalBars } from '../../ui/SignalBars';
+import { IconButton } from '../../ui/inputs/IconButton';
+import { CheckboxRow } from '../../ui/rows/Row';
+import type { RowPosition } from '../../ui/rows/RowGroup';
+import { SignalBars } from '../../ui/status/SignalBars';
 import { useTheme } from '../../ui/theme/ThemeProvider';
-import { DEVICE_TYPE_ICONS } from '../common/deviceTypes';
+import { DEVICE_TYPE_ICONS } from '../devices/deviceTypes';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 

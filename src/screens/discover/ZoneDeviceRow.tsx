@@ -3,13 +3,13 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { getShortId } from '../../commissioning/adding/deviceNames';
 import { joinDetails } from '../../domain/labels';
-import { Row } from '../../ui/Row';
-import type { RowPosition } from '../../ui/RowGroup';
-import { SignalBars } from '../../ui/SignalBars';
-import { DeviceIconTile } from '../common/DeviceIconTile';
+import { Row } from '../../ui/rows/Row';
+import type { RowPosition } from '../../ui/rows/RowGroup';
+import { SignalBars } from '../../ui/status/SignalBars';
+import { DeviceIconTile } from '../devices/DeviceIconTile';
 import { useZoneSession } from '../common/storeHooks';
 import { useZonePath } from '../common/useZonePath';
-import { IdentifyButton } from '../devices/IdentifyButton';
+import { IdentifyButton } from '../deviceDetail/IdentifyButton';
 import { formatSignal } from './NewDeviceRow';
 
 interface ZoneDeviceRowProps {

@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { MAX_CCT_K, MIN_CCT_K } from '../../domain/schemas';
+import { MAX_CCT_K, MIN_CCT_K } from '../../domain/records/schemas';
 import { Sheet, type SheetHandle } from '../../ui/overlays/Sheet';
-import { RowGroup } from '../../ui/RowGroup';
+import { RowGroup } from '../../ui/rows/RowGroup';
 import type { LightAppearance } from '../../ui/theme/lightColor';
 import { Stepper } from '../../ui/values/Stepper';
 import { KELVIN_FORMAT, PERCENT_FORMAT } from '../../ui/values/valueFormats';

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ComponentType, ReactElement } from 'react';
-import type { Group } from '../../domain/schemas';
+import type { Group } from '../../domain/records/schemas';
 import { DeletedScreen } from '../common/DeletedScreen';
 import { useZoneSession } from '../common/storeHooks';
 

@@ -4,7 +4,7 @@ import type { LightTarget } from '../../commissioning/live/CommandDelivery';
 import { VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme/tokens';
-import { Toggle } from '../../ui/Toggle';
+import { Toggle } from '../../ui/inputs/Toggle';
 import { useZoneSession } from '../common/storeHooks';
 
 const CONTROL_LABELS = { automatic: 'Auto', manual: 'Manual' };

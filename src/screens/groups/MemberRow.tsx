@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { isBatteryPowered, isLight } from '../../domain/capabilities';
+import { isBatteryPowered, isLight } from '../../domain/devices/capabilities';
 import { DEVICE_TYPE_LABELS, joinDetails } from '../../domain/labels';
-import type { Device } from '../../domain/schemas';
-import { Row } from '../../ui/Row';
-import type { RowPosition } from '../../ui/RowGroup';
-import { DeviceIconTile } from '../common/DeviceIconTile';
+import type { Device } from '../../domain/records/schemas';
+import { Row } from '../../ui/rows/Row';
+import type { RowPosition } from '../../ui/rows/RowGroup';
+import { DeviceIconTile } from '../devices/DeviceIconTile';
 import { formatLight } from '../common/formatting';
 import { useZoneSession } from '../common/storeHooks';
 import { useZonePath } from '../common/useZonePath';

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { isLight } from '../../domain/capabilities';
+import { isLight } from '../../domain/devices/capabilities';
 import { formatCount, formatList } from '../../domain/labels';
-import { TONE_ICONS } from '../../ui/Banner';
+import { TONE_ICONS } from '../../ui/status/Banner';
 import { IconTile } from '../../ui/IconTile';
-import { Row } from '../../ui/Row';
+import { Row } from '../../ui/rows/Row';
 import { useZoneSession } from '../common/storeHooks';
 import { useZonePath } from '../common/useZonePath';
 

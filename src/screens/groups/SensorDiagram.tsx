@@ -1,7 +1,7 @@
 import { useId, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
-import type { SensorSettings } from '../../domain/schemas';
+import type { SensorSettings } from '../../domain/records/schemas';
 import {
   describeSensorBehaviour,
   formatDuration,

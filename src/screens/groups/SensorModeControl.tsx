@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import type { SensorSettings } from '../../domain/schemas';
-import { SegmentedControl } from '../../ui/SegmentedControl';
+import type { SensorSettings } from '../../domain/records/schemas';
+import { SegmentedControl } from '../../ui/inputs/SegmentedControl';
 import { VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 

@@ -6,12 +6,12 @@ import {
   roomTypeSchema,
   type RoomType,
   type SensorSettings,
-} from '../../domain/schemas';
-import { Card } from '../../ui/Card';
+} from '../../domain/records/schemas';
+import { Card } from '../../ui/rows/Card';
 import { OptionSheet } from '../../ui/overlays/OptionSheet';
-import { Row, ToggleRow } from '../../ui/Row';
-import { RowGroup } from '../../ui/RowGroup';
-import { SectionHeader } from '../../ui/SectionHeader';
+import { Row, ToggleRow } from '../../ui/rows/Row';
+import { RowGroup } from '../../ui/rows/RowGroup';
+import { SectionHeader } from '../../ui/rows/SectionHeader';
 import { VStack } from '../../ui/Stack';
 import { Stepper } from '../../ui/values/Stepper';
 import { PERCENT_FORMAT } from '../../ui/values/valueFormats';

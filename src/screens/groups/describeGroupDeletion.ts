@@ -1,6 +1,6 @@
 import { formatCount, formatList } from '../../domain/labels';
-import { getTargetUsage } from '../../domain/targetUsage';
-import type { ZoneData } from '../../domain/zoneData';
+import { getTargetUsage } from '../../domain/edits/targetUsage';
+import type { ZoneData } from '../../domain/records/zoneData';
 import { describeDeletedUsage } from '../common/describeDeletedUsage';
 
 /** What deleting the group takes with it: the timers, buttons and scenes that use it. */

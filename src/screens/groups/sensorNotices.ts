@@ -1,9 +1,9 @@
 import { countSensorLimitations } from '../../domain/planning/sensorLimitations';
 import type { ZoneIndex } from '../../domain/planning/zoneIndex';
-import { hasModel, isLight } from '../../domain/capabilities';
+import { hasModel, isLight } from '../../domain/devices/capabilities';
 import { formatCount, formatList } from '../../domain/labels';
-import type { Group } from '../../domain/schemas';
-import { findPrimaryGroup } from '../../domain/selectors';
+import type { Group } from '../../domain/records/schemas';
+import { findPrimaryGroup } from '../../domain/records/selectors';
 import { ModelId } from '../../mesh/models';
 
 const NO_SENSOR_NOTICE =

@@ -1,6 +1,6 @@
-import { getCollection, mapCollections } from '../../domain/collections';
+import { getCollection, mapCollections } from '../../domain/records/collections';
 import { ImportError, type ImportProblem } from '../../files/ImportError';
-import { getErrorMessage } from '../common/errorMessages';
+import { getErrorMessage } from '../errors/errorMessages';
 
 interface ImportErrorText {
   title: string;

@@ -2,10 +2,10 @@ import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { formatList } from '../../domain/labels';
 import type { OpenProblem } from '../../files/report/reportSummary';
-import { TONE_ICONS } from '../../ui/Banner';
-import { Row } from '../../ui/Row';
-import { RowGroup } from '../../ui/RowGroup';
-import { ToneBadge } from '../../ui/SummaryCard';
+import { TONE_ICONS } from '../../ui/status/Banner';
+import { Row } from '../../ui/rows/Row';
+import { RowGroup } from '../../ui/rows/RowGroup';
+import { ToneBadge } from '../../ui/status/SummaryCard';
 import { useZonePath } from '../common/useZonePath';
 
 /** Each problem that the report will list. A tap leads to where it is fixed. */

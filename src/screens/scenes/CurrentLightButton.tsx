@@ -2,7 +2,7 @@ import Pipette from 'lucide-react-native/icons/pipette';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { formatList } from '../../domain/labels';
-import { Button } from '../../ui/Button';
+import { Button } from '../../ui/inputs/Button';
 import { playSuccessHaptic } from '../../ui/haptics';
 import { useToast } from '../../ui/overlays/overlayContext';
 import { useZoneSession } from '../common/storeHooks';

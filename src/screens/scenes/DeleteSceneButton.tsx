@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import type { Scene } from '../../domain/schemas';
-import { IconButton } from '../../ui/IconButton';
+import type { Scene } from '../../domain/records/schemas';
+import { IconButton } from '../../ui/inputs/IconButton';
 import { useConfirmation } from '../../ui/overlays/overlayContext';
 import { useClockTimeFormat } from '../common/formatting';
 import { useZoneSession } from '../common/storeHooks';

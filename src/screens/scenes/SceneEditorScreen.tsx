@@ -4,20 +4,20 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createUniqueName, findNameProblem, NameError } from '../../domain/names';
-import type { Scene } from '../../domain/schemas';
-import { Button } from '../../ui/Button';
+import type { Scene } from '../../domain/records/schemas';
+import { Button } from '../../ui/inputs/Button';
 import { playSuccessHaptic } from '../../ui/haptics';
 import { Screen } from '../../ui/screen/Screen';
 import { SplitPanes } from '../../ui/screen/SplitPanes';
-import { Footnote, SectionHeader } from '../../ui/SectionHeader';
-import { TextField } from '../../ui/TextField';
+import { Footnote, SectionHeader } from '../../ui/rows/SectionHeader';
+import { TextField } from '../../ui/inputs/TextField';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { radius } from '../../ui/theme/tokens';
-import { NEW_RECORD_ID } from '../automation/newRecordId';
-import { STORING_WARNING } from '../automation/StoringNotice';
-import { useAutomationEdit } from '../automation/useAutomationEdit';
+import { NEW_RECORD_ID } from '../programs/newRecordId';
+import { STORING_WARNING } from '../programs/StoringNotice';
+import { useProgramEdit } from '../programs/useProgramEdit';
 import { DeletedScreen } from '../common/DeletedScreen';
-import { getErrorMessage } from '../common/errorMessages';
+import { getErrorMessage } from '../errors/errorMessages';
 import { useZoneSession } from '../common/storeHooks';
 import { useUnsavedEditsGuard } from '../common/useUnsavedEditsGuard';
 import { CurrentLightButton } from './CurrentLightButton';
@@ -37,7 +37,7 @@ const ARTWORK_HEIGHT = { phone: 88, tablet: 200 };
 const SceneEditor = observer(function SceneEditor({ scene }: { scene?: Scene }): ReactElement {
   const { scenes, data } = useZoneSession();
   const { isTablet } = useTheme();
-  const { runEdit, capacitySheet } = useAutomationEdit();
+  const { runEdit, capacitySheet } = useProgramEdit();
   const [suggestedName] = useState(() =>
     createUniqueName(
       'New scene',

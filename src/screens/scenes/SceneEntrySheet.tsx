@@ -1,11 +1,11 @@
 import { observer } from 'mobx-react-lite';
 import { useRef, type ReactElement } from 'react';
-import { FIXTURE_CAPACITY } from '../../domain/automation/capacity';
-import type { SceneEntry } from '../../domain/automation/sceneEdits';
+import { FIXTURE_CAPACITY } from '../../domain/programs/capacity';
+import type { SceneEntry } from '../../domain/edits/sceneEdits';
 import { Sheet, type SheetHandle } from '../../ui/overlays/Sheet';
-import { canShowCct } from '../automation/describeLimitations';
-import { LightValueFields } from '../automation/LightValueFields';
-import { LimitationsBanner } from '../automation/LimitationsBanner';
+import { canShowCct } from '../programs/describeLimitations';
+import { LightValueFields } from '../programs/LightValueFields';
+import { LimitationsBanner } from '../programs/LimitationsBanner';
 import { useZoneSession } from '../common/storeHooks';
 import { CurrentLightButton } from './CurrentLightButton';
 import type { SceneEntriesDraft } from './useSceneEntries';

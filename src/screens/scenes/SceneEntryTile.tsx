@@ -1,7 +1,7 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { SceneEntry } from '../../domain/automation/sceneEdits';
+import type { SceneEntry } from '../../domain/edits/sceneEdits';
 import { GradientFill } from '../../ui/GradientFill';
 import { Icon } from '../../ui/Icon';
 import { LevelSlider } from '../../ui/sliders/LevelSlider';
@@ -10,7 +10,7 @@ import { Text } from '../../ui/Text';
 import { getLightGradient } from '../../ui/theme/lightColor';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { radius, spacing } from '../../ui/theme/tokens';
-import { Touchable } from '../../ui/Touchable';
+import { Touchable } from '../../ui/inputs/Touchable';
 import { formatLight } from '../common/formatting';
 
 interface SceneEntryTileProps {

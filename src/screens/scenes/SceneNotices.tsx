@@ -1,8 +1,8 @@
 import { compareShallow } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { memo, type ReactElement } from 'react';
-import { Footnote } from '../../ui/SectionHeader';
-import { LimitationsBanner } from '../automation/LimitationsBanner';
+import { Footnote } from '../../ui/rows/SectionHeader';
+import { LimitationsBanner } from '../programs/LimitationsBanner';
 import { useZoneSession } from '../common/storeHooks';
 
 const Notices = observer(function Notices({ groupIds }: { groupIds: string[] }): ReactElement {

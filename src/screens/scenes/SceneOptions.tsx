@@ -2,8 +2,8 @@ import Eye from 'lucide-react-native/icons/eye';
 import Star from 'lucide-react-native/icons/star';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { Row, ToggleRow } from '../../ui/Row';
-import { RowGroup } from '../../ui/RowGroup';
+import { Row, ToggleRow } from '../../ui/rows/Row';
+import { RowGroup } from '../../ui/rows/RowGroup';
 import { useZoneSession } from '../common/storeHooks';
 import type { SceneEntriesDraft } from './useSceneEntries';
 

@@ -1,8 +1,8 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import type { Scene } from '../../domain/schemas';
-import { StatusLine } from '../../ui/StatusLine';
+import type { Scene } from '../../domain/records/schemas';
+import { StatusLine } from '../../ui/status/StatusLine';
 import { SavedStatus } from '../common/SavedStatus';
 import { useZoneSession } from '../common/storeHooks';
 

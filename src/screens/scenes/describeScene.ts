@@ -1,7 +1,7 @@
-import { findDefaultScene, listScenes, type SceneEntry } from '../../domain/automation/sceneEdits';
+import { findDefaultScene, listScenes, type SceneEntry } from '../../domain/edits/sceneEdits';
 import { formatCount, joinDetails } from '../../domain/labels';
-import { getTargetUsage } from '../../domain/targetUsage';
-import type { ZoneData } from '../../domain/zoneData';
+import { getTargetUsage } from '../../domain/edits/targetUsage';
+import type { ZoneData } from '../../domain/records/zoneData';
 import { describeDeletedUsage } from '../common/describeDeletedUsage';
 
 /** "3 groups · 20–80%", or "Boardroom · Off" for a single group. */

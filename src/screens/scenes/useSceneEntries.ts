@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import type { SceneEntry } from '../../domain/automation/sceneEdits';
+import type { SceneEntry } from '../../domain/edits/sceneEdits';
 import { isLit, type LightAppearance } from '../../ui/theme/lightColor';
 import { NEUTRAL_CCT_K, toLightAppearance } from '../common/lightAppearance';
 import { useZoneSession } from '../common/storeHooks';

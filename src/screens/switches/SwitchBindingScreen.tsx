@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import type { Device } from '../../domain/schemas';
+import type { Device } from '../../domain/records/schemas';
 import { Screen } from '../../ui/screen/Screen';
-import { ConnectionBanner } from '../common/ConnectionBanner';
-import { DeviceFindings } from '../devices/DeviceFindings';
-import { DeviceRoute } from '../devices/DeviceRoute';
-import { IdentifyButton } from '../devices/IdentifyButton';
-import { MotionControls } from '../devices/MotionControls';
+import { ConnectionBanner } from '../connection/ConnectionBanner';
+import { DeviceFindings } from '../findings/DeviceFindings';
+import { DeviceRoute } from '../deviceDetail/DeviceRoute';
+import { IdentifyButton } from '../deviceDetail/IdentifyButton';
+import { MotionControls } from '../deviceDetail/MotionControls';
 import { SwitchButtons } from './SwitchButtons';
 
 function SwitchBinding({ device }: { device: Device }): ReactElement {

@@ -1,14 +1,14 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
-import type { Device } from '../../domain/schemas';
-import { Banner, TONE_ICONS } from '../../ui/Banner';
+import type { Device } from '../../domain/records/schemas';
+import { Banner, TONE_ICONS } from '../../ui/status/Banner';
 import { IconTile } from '../../ui/IconTile';
-import { Row } from '../../ui/Row';
-import { RowGroup } from '../../ui/RowGroup';
-import { Footnote } from '../../ui/SectionHeader';
+import { Row } from '../../ui/rows/Row';
+import { RowGroup } from '../../ui/rows/RowGroup';
+import { Footnote } from '../../ui/rows/SectionHeader';
 import { VStack } from '../../ui/Stack';
-import { StatusLine } from '../../ui/StatusLine';
+import { StatusLine } from '../../ui/status/StatusLine';
 import { spacing } from '../../ui/theme/tokens';
 import { useZoneSession } from '../common/storeHooks';
 import { ButtonSheet } from './ButtonSheet';
@@ -70,7 +70,7 @@ export const SwitchButtons = observer(function SwitchButtons({
         })}
       </RowGroup>
       <VStack style={{ paddingHorizontal: spacing.xs }}>
-        {sync.getDeviceState(device.id).status === 'saved' ? (
+        {sync.getProgress(device.id).status === 'saved' ? (
           <StatusLine icon={TONE_ICONS.success} tone="success" text="Saved in the switch" />
         ) : (
           <StatusLine icon={RefreshCw} tone="warning" text="Not saved in the switch yet" />

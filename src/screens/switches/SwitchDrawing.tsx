@@ -1,8 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { hasSensor } from '../../domain/capabilities';
-import type { Device } from '../../domain/schemas';
+import { hasSensor } from '../../domain/devices/capabilities';
+import type { Device } from '../../domain/records/schemas';
 import type { SwitchButton } from '../../stores/SwitchStore';
 import { Icon } from '../../ui/Icon';
 import { HStack } from '../../ui/Stack';
@@ -10,7 +10,7 @@ import { Text } from '../../ui/Text';
 import { getLightGradient } from '../../ui/theme/lightColor';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { FLOATING_SHADOW, radius, spacing } from '../../ui/theme/tokens';
-import { Touchable } from '../../ui/Touchable';
+import { Touchable } from '../../ui/inputs/Touchable';
 import { ACTION_ICONS } from './buttonTexts';
 
 const MAX_BUTTONS_IN_ONE_COLUMN = 4;

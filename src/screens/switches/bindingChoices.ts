@@ -1,9 +1,9 @@
-import { isDimAction, type ButtonAction } from '../../domain/bindingEdits';
-import { hasModel, isLight } from '../../domain/capabilities';
+import { isDimAction, type ButtonAction } from '../../domain/edits/bindingEdits';
+import { hasModel, isLight } from '../../domain/devices/capabilities';
 import { describeDevices } from '../../domain/labels';
-import type { Device, SwitchBinding } from '../../domain/schemas';
-import { findPrimaryGroup } from '../../domain/selectors';
-import type { ZoneData } from '../../domain/zoneData';
+import type { Device, SwitchBinding } from '../../domain/records/schemas';
+import { findPrimaryGroup } from '../../domain/records/selectors';
+import type { ZoneData } from '../../domain/records/zoneData';
 import { ModelId } from '../../mesh/models';
 import type { SwitchButton } from '../../stores/SwitchStore';
 import type { ZoneSession } from '../../stores/ZoneSession';

@@ -4,10 +4,10 @@ import LightbulbOff from 'lucide-react-native/icons/lightbulb-off';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sun from 'lucide-react-native/icons/sun';
 import SunDim from 'lucide-react-native/icons/sun-dim';
-import type { ButtonAction } from '../../domain/bindingEdits';
-import { findModelAddress } from '../../domain/capabilities';
+import type { ButtonAction } from '../../domain/edits/bindingEdits';
+import { findModelAddress } from '../../domain/devices/capabilities';
 import { BUTTON_ACTION_LABELS } from '../../domain/labels';
-import type { Device } from '../../domain/schemas';
+import type { Device } from '../../domain/records/schemas';
 import { VENDOR_MODEL_ID } from '../../mesh/models';
 import type { IconSource } from '../../ui/Icon';
 

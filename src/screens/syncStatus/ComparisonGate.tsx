@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { ProgressRing } from '../../ui/ProgressRing';
+import { ProgressRing } from '../../ui/status/ProgressRing';
 import { Screen } from '../../ui/screen/Screen';
-import { SummaryCard } from '../../ui/SummaryCard';
+import { SummaryCard } from '../../ui/status/SummaryCard';
 import { useZoneSession } from '../common/storeHooks';
 import { COMPARING_TEXT, countUncomparedDevices } from './describeSync';
 

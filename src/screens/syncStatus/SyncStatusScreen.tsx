@@ -2,20 +2,20 @@ import { router } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { Button } from '../../ui/Button';
-import { CountRow } from '../../ui/CountRow';
-import { EmptyState } from '../../ui/EmptyState';
+import { Button } from '../../ui/inputs/Button';
+import { CountRow } from '../../ui/rows/CountRow';
+import { EmptyState } from '../../ui/status/EmptyState';
 import { SectionListScreen, type ListSection } from '../../ui/screen/SectionListScreen';
-import { SummaryCard, ToneBadge } from '../../ui/SummaryCard';
+import { SummaryCard, ToneBadge } from '../../ui/status/SummaryCard';
 import { DeviceProblems } from '../checkDevices/DeviceProblems';
-import { ConnectionBanner } from '../common/ConnectionBanner';
-import { ConnectionChip } from '../common/ConnectionChip';
+import { ConnectionBanner } from '../connection/ConnectionBanner';
+import { ConnectionChip } from '../connection/ConnectionChip';
 import { useZoneSession } from '../common/storeHooks';
 import { useNowMs } from '../common/useNowMs';
 import { useZonePath } from '../common/useZonePath';
-import { DeviceRow } from '../devices/DeviceRow';
-import { NoDevicesScreen } from '../devices/NoDevicesScreen';
-import { TakeOverNotice } from '../devices/TakeOverNotice';
+import { DeviceRow } from '../deviceList/DeviceRow';
+import { NoDevicesScreen } from '../deviceList/NoDevicesScreen';
+import { TakeOverNotice } from '../findings/TakeOverNotice';
 import {
   describeLastSync,
   describeSync,
@@ -45,7 +45,7 @@ export const SyncStatusScreen = observer(function SyncStatusScreen(): ReactEleme
   const unmanagedIds = listUnmanagedDevices(data).map(({ id }) => id);
   const failedIds = unsavedDeviceIds.slice(0, counts.failed);
   // Settings that differ count as failed too, but wait for the user's choice.
-  const canRetry = failedIds.some((id) => sync.getDeviceState(id).status === 'failed');
+  const canRetry = failedIds.some((id) => sync.getProgress(id).status === 'failed');
   const openDevice = (deviceId: string): void => router.push(getPath('devices', deviceId));
 
   if (data.devices.size === 0) {

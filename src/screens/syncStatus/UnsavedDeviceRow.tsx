@@ -1,22 +1,22 @@
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import type { DeviceSyncState } from '../../commissioning/sync/syncState';
-import type { Device } from '../../domain/schemas';
-import { Button } from '../../ui/Button';
-import { Row } from '../../ui/Row';
-import type { RowPosition } from '../../ui/RowGroup';
+import type { SyncProgress } from '../../commissioning/sync/syncProgress';
+import type { Device } from '../../domain/records/schemas';
+import { Button } from '../../ui/inputs/Button';
+import { Row } from '../../ui/rows/Row';
+import type { RowPosition } from '../../ui/rows/RowGroup';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import type { Tone } from '../../ui/theme/tokens';
-import { DeviceIconTile } from '../common/DeviceIconTile';
+import { DeviceIconTile } from '../devices/DeviceIconTile';
 import { useZoneSession } from '../common/storeHooks';
 import { useZonePath } from '../common/useZonePath';
-import { describeFinding, describeWaking } from '../devices/findingTexts';
+import { describeFinding, describeWaking } from '../findings/findingTexts';
 import { describePendingSettings } from './describePendingSettings';
 
 function describeState(
-  { status, cause, isAsleep, pendingSteps }: DeviceSyncState,
+  { status, cause, isAsleep, pendingSteps }: SyncProgress,
   device: Device,
 ): { subtitle: string; tone: Tone; detail?: string } {
   const settings = describePendingSettings(pendingSteps);
@@ -51,7 +51,7 @@ export const UnsavedDeviceRow = observer(function UnsavedDeviceRow({
   const device = data.devices.get(deviceId);
   if (!device) return null;
 
-  const state = sync.getDeviceState(deviceId);
+  const state = sync.getProgress(deviceId);
   const { subtitle, tone, detail } = describeState(state, device);
   const hasRetry = (state.status === 'failed' || state.isAsleep) && !isLargeText;
   return (

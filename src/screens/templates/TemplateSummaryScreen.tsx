@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { parseTimeOfDay } from '../../domain/automation/localTime';
+import { parseTimeOfDay } from '../../domain/programs/localTime';
 import { RuleError } from '../../domain/errors';
 import { formatCount, joinDetails } from '../../domain/labels';
 import type {
@@ -10,14 +10,14 @@ import type {
   TemplateItem,
   TemplateSummary,
 } from '../../domain/templates/applyTemplate';
-import { TONE_ICONS } from '../../ui/Banner';
-import { Button } from '../../ui/Button';
+import { TONE_ICONS } from '../../ui/status/Banner';
+import { Button } from '../../ui/inputs/Button';
 import { Icon } from '../../ui/Icon';
-import { Row } from '../../ui/Row';
+import { Row } from '../../ui/rows/Row';
 import { SectionListScreen, type ListSection } from '../../ui/screen/SectionListScreen';
-import { SummaryCard, ToneBadge } from '../../ui/SummaryCard';
+import { SummaryCard, ToneBadge } from '../../ui/status/SummaryCard';
 import { Text } from '../../ui/Text';
-import { getErrorMessage } from '../common/errorMessages';
+import { getErrorMessage } from '../errors/errorMessages';
 import { useClockTimeFormat } from '../common/formatting';
 import { SavedStatus } from '../common/SavedStatus';
 import { useZoneSession } from '../common/storeHooks';

@@ -2,8 +2,8 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { joinDetails, ROOM_TYPE_LABELS } from '../../domain/labels';
 import { formatDuration } from '../../domain/sensorBehaviour';
 import type { Template, TemplateGroup } from '../../domain/templates/template';
-import type { Count } from '../../ui/CountRow';
-import { Row } from '../../ui/Row';
+import type { Count } from '../../ui/rows/CountRow';
+import { Row } from '../../ui/rows/Row';
 import type { ListSection } from '../../ui/screen/SectionListScreen';
 
 export function listTemplateCounts({ groups, scenes, timers }: Template): Count[] {

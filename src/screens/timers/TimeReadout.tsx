@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { parseTimeOfDay } from '../../domain/automation/localTime';
+import { parseTimeOfDay } from '../../domain/programs/localTime';
 import { HStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useClockTimeFormat } from '../common/formatting';

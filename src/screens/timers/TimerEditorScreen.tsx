@@ -4,31 +4,27 @@ import { compareShallow } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  formatTimeOfDay,
-  MINUTES_PER_DAY,
-  parseTimeOfDay,
-} from '../../domain/automation/localTime';
-import type { TimerDraft } from '../../domain/automation/timerEdits';
-import type { Timer } from '../../domain/schemas';
+import { formatTimeOfDay, MINUTES_PER_DAY, parseTimeOfDay } from '../../domain/programs/localTime';
+import type { TimerDraft } from '../../domain/edits/timerEdits';
+import type { Timer } from '../../domain/records/schemas';
 import type { ZoneSession } from '../../stores/ZoneSession';
-import { Button } from '../../ui/Button';
+import { Button } from '../../ui/inputs/Button';
 import { playSuccessHaptic } from '../../ui/haptics';
-import { IconButton } from '../../ui/IconButton';
+import { IconButton } from '../../ui/inputs/IconButton';
 import { useConfirmation } from '../../ui/overlays/overlayContext';
-import { RowGroup, RowSurface } from '../../ui/RowGroup';
+import { RowGroup, RowSurface } from '../../ui/rows/RowGroup';
 import { Screen } from '../../ui/screen/Screen';
 import { TwoColumns } from '../../ui/screen/TwoColumns';
-import { Footnote, SectionHeader } from '../../ui/SectionHeader';
+import { Footnote, SectionHeader } from '../../ui/rows/SectionHeader';
 import { VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme/tokens';
-import { Toggle } from '../../ui/Toggle';
+import { Toggle } from '../../ui/inputs/Toggle';
 import { InvalidFieldCountContext, useFieldValidity } from '../../ui/values/fieldValidity';
 import { Stepper } from '../../ui/values/Stepper';
-import { LimitationsBanner } from '../automation/LimitationsBanner';
-import { NEW_RECORD_ID } from '../automation/newRecordId';
-import { useAutomationEdit } from '../automation/useAutomationEdit';
+import { LimitationsBanner } from '../programs/LimitationsBanner';
+import { NEW_RECORD_ID } from '../programs/newRecordId';
+import { useProgramEdit } from '../programs/useProgramEdit';
 import { DeletedScreen } from '../common/DeletedScreen';
 import { useClockTimeFormat } from '../common/formatting';
 import { useZoneSession } from '../common/storeHooks';
@@ -59,7 +55,7 @@ const TimerEditor = observer(function TimerEditor({ timer }: { timer?: Timer }):
   const nowMs = useNowMs();
   const requestConfirmation = useConfirmation();
   const { runAction } = useAction();
-  const { runEdit, capacitySheet } = useAutomationEdit();
+  const { runEdit, capacitySheet } = useProgramEdit();
   const [areFieldsValid, changeInvalidFieldCount] = useFieldValidity();
   const [edits, setEdits] = useState<Partial<TimerDraft>>({});
 

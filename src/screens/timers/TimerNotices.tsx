@@ -2,10 +2,10 @@ import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Moon from 'lucide-react-native/icons/moon';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { MORNING_MINUTE_OF_DAY, NIGHTLY_RETURN_TIME } from '../../domain/automation/lightProgram';
-import { parseTimeOfDay } from '../../domain/automation/localTime';
+import { MORNING_MINUTE_OF_DAY, NIGHTLY_RETURN_TIME } from '../../domain/programs/lightProgram';
+import { parseTimeOfDay } from '../../domain/programs/localTime';
 import { formatCount, formatList } from '../../domain/labels';
-import { Banner } from '../../ui/Banner';
+import { Banner } from '../../ui/status/Banner';
 import { useClockTimeFormat } from '../common/formatting';
 import { useZoneSession } from '../common/storeHooks';
 

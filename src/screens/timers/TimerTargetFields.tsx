@@ -3,13 +3,13 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Star from 'lucide-react-native/icons/star';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
-import type { TimerDraft } from '../../domain/automation/timerEdits';
+import type { TimerDraft } from '../../domain/edits/timerEdits';
 import { describeDevices, joinDetails } from '../../domain/labels';
 import type { ZoneSession } from '../../stores/ZoneSession';
 import { OptionSheet, type SheetOption } from '../../ui/overlays/OptionSheet';
-import { Row } from '../../ui/Row';
-import { RowGroup } from '../../ui/RowGroup';
-import { SegmentedControl } from '../../ui/SegmentedControl';
+import { Row } from '../../ui/rows/Row';
+import { RowGroup } from '../../ui/rows/RowGroup';
+import { SegmentedControl } from '../../ui/inputs/SegmentedControl';
 import { useZoneSession } from '../common/storeHooks';
 import { describeSceneEntries } from '../scenes/describeScene';
 

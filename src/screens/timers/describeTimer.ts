@@ -1,9 +1,9 @@
 import dayjs from 'dayjs';
-import { EVERY_DAY } from '../../domain/automation/localTime';
-import { listTimerGroupIds, type TimerDraft } from '../../domain/automation/timerEdits';
+import { EVERY_DAY } from '../../domain/programs/localTime';
+import { listTimerGroupIds, type TimerDraft } from '../../domain/edits/timerEdits';
 import { BUTTON_ACTION_LABELS, formatList } from '../../domain/labels';
-import type { ZoneData } from '../../domain/zoneData';
-import type { AutomationFeature } from '../automation/describeLimitations';
+import type { ZoneData } from '../../domain/records/zoneData';
+import type { ProgramFeature } from '../programs/describeLimitations';
 
 const MONDAY = dayjs('2024-01-01');
 
@@ -21,7 +21,7 @@ export const WEEKDAY_PRESETS = [
   { label: 'Weekends', weekdays: EVERY_DAY - MONDAY_TO_FRIDAY },
 ];
 
-export const TIMER_FEATURES: Record<TimerDraft['action'], AutomationFeature> = {
+export const TIMER_FEATURES: Record<TimerDraft['action'], ProgramFeature> = {
   recall: 'sceneTimer',
   on: 'onTimer',
   off: 'offTimer',

@@ -1,11 +1,11 @@
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
+import { Button } from '../../ui/inputs/Button';
+import { EmptyState } from '../../ui/status/EmptyState';
 import { Screen } from '../../ui/screen/Screen';
-import { getErrorMessage } from '../common/errorMessages';
-import { ScreenStack } from '../common/ScreenStack';
+import { getErrorMessage } from '../errors/errorMessages';
+import { ScreenStack } from '../shell/ScreenStack';
 import { useAppStore, useZoneSession, ZoneSessionContext } from '../common/storeHooks';
 import { useKeepScreenAwake } from '../common/useKeepScreenAwake';
 import { useManualGroupsGuard } from './useManualGroupsGuard';

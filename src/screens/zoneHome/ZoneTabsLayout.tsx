@@ -5,7 +5,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
-import { TabBar, type Tab } from '../../ui/TabBar';
+import { TabBar, type Tab } from '../../ui/screen/TabBar';
 import { useZoneSession } from '../common/storeHooks';
 
 const TABS: Tab[] = [

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { computed } from 'mobx';
 import { useMemo, type ReactNode } from 'react';
 import type { ScreenChromeProps } from '../../ui/screen/ScreenFrame';
-import { ConnectionChip } from '../common/ConnectionChip';
+import { ConnectionChip } from '../connection/ConnectionChip';
 import { useZoneSession } from '../common/storeHooks';
 
 /** The header that all tabs of a zone share. Call it in an `observer`. */

@@ -1,7 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import type { IconSource } from '../Icon';
-import { Row } from '../Row';
-import { RowGroup } from '../RowGroup';
+import { Row } from '../rows/Row';
+import { RowGroup } from '../rows/RowGroup';
 import { MODAL_DISMISS_MS } from './modalLayers';
 import { Sheet, type SheetHandle } from './Sheet';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Button } from '../Button';
+import { Button } from '../inputs/Button';
 import { Text } from '../Text';
 import { spacing } from '../theme/tokens';
 import { ModalLayer } from './ModalLayer';

@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import type { ButtonProps } from '../Button';
+import type { ButtonProps } from '../inputs/Button';
 import type { IconSource } from '../Icon';
-import { RadioRow } from '../Row';
-import { getRowPosition } from '../RowGroup';
-import { SearchField } from '../SearchField';
-import { Footnote } from '../SectionHeader';
+import { RadioRow } from '../rows/Row';
+import { getRowPosition } from '../rows/RowGroup';
+import { SearchField } from '../inputs/SearchField';
+import { Footnote } from '../rows/SectionHeader';
 import { Sheet, type SheetHandle } from './Sheet';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 12;

@@ -1,8 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import { useImperativeHandle, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, type ButtonProps } from '../Button';
-import { FormScrollView } from '../FormScrollView';
+import { Button, type ButtonProps } from '../inputs/Button';
+import { FormScrollView } from '../screen/FormScrollView';
 import { spacing } from '../theme/tokens';
 import { InvalidFieldCountContext, useFieldValidity } from '../values/fieldValidity';
 import { ModalLayer } from './ModalLayer';

@@ -12,7 +12,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
-import { IconButton } from '../IconButton';
+import { IconButton } from '../inputs/IconButton';
 import { HStack, VStack } from '../Stack';
 import { Text } from '../Text';
 import { useTheme } from '../theme/ThemeProvider';

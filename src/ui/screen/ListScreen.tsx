@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardViewport } from '../KeyboardViewport';
+import { KeyboardViewport } from './KeyboardViewport';
 import { VStack } from '../Stack';
 import { spacing } from '../theme/tokens';
 import { ScreenFrame, type ScreenChromeProps } from './ScreenFrame';

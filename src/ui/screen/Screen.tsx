@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { FormScrollView } from '../FormScrollView';
+import { FormScrollView } from './FormScrollView';
 import { spacing } from '../theme/tokens';
 import { ScreenFrame, type ScreenChromeProps } from './ScreenFrame';
 

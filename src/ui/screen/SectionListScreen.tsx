@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { getRowPosition, type RowPosition } from '../RowGroup';
-import { SectionHeader } from '../SectionHeader';
+import { getRowPosition, type RowPosition } from '../rows/RowGroup';
+import { SectionHeader } from '../rows/SectionHeader';
 import { ListScreen } from './ListScreen';
 import type { ScreenChromeProps } from './ScreenFrame';
 

@@ -1,7 +1,7 @@
 import { autorun } from 'mobx';
 
-import { updateDevice } from '../../../src/domain/deviceEdits';
-import { updateNode } from '../../../src/domain/nodeEdits';
+import { updateDevice } from '../../../src/domain/edits/deviceEdits';
+import { updateNode } from '../../../src/domain/edits/nodeEdits';
 import { ModelId } from '../../../src/mesh/models';
 import type { SimulatedNode } from '../../fakes/mesh/SimulatedNode';
 import { createTestSite, findDevice, TRANSPORT_KINDS } from '../../support/testSite';

@@ -38,7 +38,7 @@ test('a trimmed group holds the light that it gave without daylight', async () =
 
   const run = await calibrate(office);
 
-  expect(office.session.calibration.getHeldLux(office.groupId, run.result)).toBe(320);
+  expect(office.session.calibration.getSetpointLux(office.groupId, run.result)).toBe(320);
 });
 
 test('a ceiling sensor is preferred to the sensor of a fixture', async () => {

@@ -1,4 +1,4 @@
-import { updateDevice } from '../../../src/domain/deviceEdits';
+import { updateDevice } from '../../../src/domain/edits/deviceEdits';
 import { createTestRoom, DAY_MS, getTimeMs, HOUR_MS, MINUTE_MS } from '../../support/testRoom';
 
 const ON_BUTTON = 1;

@@ -103,7 +103,7 @@ describe('Diagnostics', () => {
     restarted.app.openZone(phone.session.data.zone.id);
     await site.waitForSync(restarted);
 
-    expect(restarted.session.sync.getDeviceState(deviceId).status).toBe('differs');
+    expect(restarted.session.sync.getProgress(deviceId).status).toBe('differs');
   });
 
   it('repairs only the differing setting', async () => {

@@ -1,4 +1,4 @@
-import { updateNode } from '../../../src/domain/nodeEdits';
+import { updateNode } from '../../../src/domain/edits/nodeEdits';
 import { ModelId } from '../../../src/mesh/models';
 import type { NodeKind } from '../../fakes/mesh/nodeKinds';
 import { createCommissionedGroup } from '../../support/commissionedGroup';
@@ -92,7 +92,7 @@ describe('SyncEngine', () => {
     await site.waitForSync(phone);
 
     expect(sync.countDevices(deviceIds)).toEqual({ total: 2, saved: 1, waiting: 0, failed: 1 });
-    expect(sync.getDeviceState(deviceIds[1]).cause).toBe('notResponding');
+    expect(sync.getProgress(deviceIds[1]).cause).toBe('notResponding');
   });
 
   it('syncs a failed device by itself once it has power again', async () => {
@@ -104,7 +104,7 @@ describe('SyncEngine', () => {
     nodes[1].restorePower();
     await site.clock.advanceTime(30_000);
 
-    expect(sync.getDeviceState(deviceIds[1]).status).toBe('saved');
+    expect(sync.getProgress(deviceIds[1]).status).toBe('saved');
   });
 
   it('advances the last synced time only when every device has confirmed', async () => {
@@ -130,13 +130,13 @@ describe('SyncEngine', () => {
     await site.clock.advanceTime(120_000);
     phone.session.devices.setSwitchMode(deviceIds[1], true);
     await site.clock.advanceTime(12_000);
-    expect(sync.getDeviceState(deviceIds[1])).toMatchObject({ status: 'waiting', isAsleep: true });
+    expect(sync.getProgress(deviceIds[1])).toMatchObject({ status: 'waiting', isAsleep: true });
 
     nodes[1].wake();
     nodes[1].triggerMotion();
     await site.clock.advanceTime(2000);
 
-    expect(sync.getDeviceState(deviceIds[1]).status).toBe('saved');
+    expect(sync.getProgress(deviceIds[1]).status).toBe('saved');
   });
 
   it('binds again a device that lost its bindings, when a setting gets no reply', async () => {
@@ -158,7 +158,7 @@ describe('SyncEngine', () => {
 
     await site.waitForSync(phone);
 
-    expect(sync.getDeviceState(deviceIds[0]).cause).toBe('storage');
+    expect(sync.getProgress(deviceIds[0]).cause).toBe('storage');
     expect(listWrites(phone)).toEqual([]);
   });
 

@@ -6,7 +6,7 @@ import {
   type Group,
   type RoomType,
   roomTypeSchema,
-} from '../../../src/domain/schemas';
+} from '../../../src/domain/records/schemas';
 import { ModelId } from '../../../src/mesh/models';
 import { SampleRoom } from './sampleRoom';
 

@@ -1,4 +1,4 @@
-import { type CollectionName, mapCollections } from '../../../src/domain/collections';
+import { type CollectionName, mapCollections } from '../../../src/domain/records/collections';
 import { checkZone } from '../../../src/domain/energy/checkZone';
 import type { DeviceFacts, GroupCheck } from '../../../src/domain/energy/findings';
 import { getRoomPreset } from '../../../src/domain/energy/presets';
@@ -11,9 +11,9 @@ import type {
   Scene,
   SwitchBinding,
   Timer,
-} from '../../../src/domain/schemas';
-import type { ZoneData } from '../../../src/domain/zoneData';
-import { createZone } from '../../../src/domain/zoneState';
+} from '../../../src/domain/records/schemas';
+import type { ZoneData } from '../../../src/domain/records/zoneData';
+import { createZone } from '../../../src/domain/records/stampedZone';
 import { ModelId } from '../../../src/mesh/models';
 import { SeededRandom } from '../../fakes/SeededRandom';
 

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import { deleteScene, editScene } from '../../../src/domain/automation/sceneEdits';
-import { moveDevices, setPrimaryGroup, updateDevice } from '../../../src/domain/deviceEdits';
-import { changeGroupMembers, updateGroup } from '../../../src/domain/groupEdits';
+import { deleteScene, editScene } from '../../../src/domain/edits/sceneEdits';
+import { moveDevices, setPrimaryGroup, updateDevice } from '../../../src/domain/edits/deviceEdits';
+import { changeGroupMembers, updateGroup } from '../../../src/domain/edits/groupEdits';
 import { mergeStates } from '../../../src/domain/merge/mergeStates';
-import { deleteRecord } from '../../../src/domain/references';
+import { deleteRecord } from '../../../src/domain/records/references';
 import { createPopulatedPhone } from '../../support/DataPhone';
 
 const PARAMETERS = { seed: 20270111, numRuns: 60 };

@@ -1,7 +1,7 @@
-import { editTimer } from '../../../src/domain/automation/timerEdits';
-import { updateDevice } from '../../../src/domain/deviceEdits';
-import { updateGroup } from '../../../src/domain/groupEdits';
-import { deleteRecord } from '../../../src/domain/references';
+import { editTimer } from '../../../src/domain/edits/timerEdits';
+import { updateDevice } from '../../../src/domain/edits/deviceEdits';
+import { updateGroup } from '../../../src/domain/edits/groupEdits';
+import { deleteRecord } from '../../../src/domain/records/references';
 import { createMeshNetwork } from '../../../src/storage/meshNetwork';
 import { createPopulatedPhone } from '../../support/DataPhone';
 

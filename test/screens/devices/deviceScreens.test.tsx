@@ -1,14 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getShortId } from '../../../src/commissioning/adding/deviceNames';
 import { getZonePath } from '../../../src/screens/common/useZonePath';
-import { Row } from '../../../src/ui/Row';
+import { Row } from '../../../src/ui/rows/Row';
 import type { NodeKind } from '../../fakes/mesh/nodeKinds';
 import { renderApp, type AppUser } from '../../support/renderApp';
 import { createTestSite, findDevice } from '../../support/testSite';
 
 // Records each render of a row.
-jest.mock('../../../src/ui/Row', () => {
-  const rows = jest.requireActual('../../../src/ui/Row');
+jest.mock('../../../src/ui/rows/Row', () => {
+  const rows = jest.requireActual('../../../src/ui/rows/Row');
   return { ...rows, Row: jest.fn(rows.Row) };
 });
 

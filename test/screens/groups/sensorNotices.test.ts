@@ -1,4 +1,4 @@
-import { getRecord } from '../../../src/domain/selectors';
+import { getRecord } from '../../../src/domain/records/selectors';
 import { listSensorNotices } from '../../../src/screens/groups/sensorNotices';
 import type { NodeKind } from '../../fakes/mesh/nodeKinds';
 import { createCommissionedGroup } from '../../support/commissionedGroup';

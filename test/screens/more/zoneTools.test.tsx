@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
-import { updateNode } from '../../../src/domain/nodeEdits';
+import { updateNode } from '../../../src/domain/edits/nodeEdits';
 import { getZonePath } from '../../../src/screens/common/useZonePath';
 import { COMPARING_TEXT, describeSync } from '../../../src/screens/syncStatus/describeSync';
 import { exportZoneFile, importAndOpenZone } from '../../support/fileTransfer';

@@ -1,4 +1,4 @@
-import { updateNode } from '../../../domain/nodeEdits';
+import { updateNode } from '../../../domain/edits/nodeEdits';
 import type { Setting, SettingKind } from '../../../domain/settings/setting';
 import { MeshError } from '../../../mesh/errors';
 import type { ParamsOf, ReplyTo, RequestMessage, RequestOpcode } from '../../../mesh/messages';

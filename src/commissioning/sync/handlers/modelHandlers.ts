@@ -1,4 +1,4 @@
-import { getModelAddress } from '../../../domain/capabilities';
+import { getModelAddress } from '../../../domain/devices/capabilities';
 import type { LcProperties, Setting, SettingKind } from '../../../domain/settings/setting';
 import { ModelId, VENDOR_MODEL_ID } from '../../../mesh/models';
 import { assertValue, type DeviceLink } from '../../clients/deviceLink';

@@ -1,1 +1,1 @@
-export { DeviceDetailScreen as default } from '../../../../../screens/devices/DeviceDetailScreen';
+export { DeviceDetailScreen as default } from '../../../../../screens/deviceDetail/DeviceDetailScreen';

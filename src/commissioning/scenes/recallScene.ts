@@ -1,0 +1,66 @@
+import { compareStructural } from 'mobx';
+
+import { canRecallLit } from '../../domain/devices/lightCapabilities';
+import { findSceneEntry } from '../../domain/programs/lightProgram';
+import type { Scene } from '../../domain/records/schemas';
+import { getRecord } from '../../domain/records/selectors';
+import { getLastKnownSettings } from '../../domain/settings/settingState';
+import { waitFor } from '../../runtime/clock';
+import type { ZoneContext } from '../zoneContext';
+import type { LightingEngines } from '../lights/engines';
+import { createLightProfile, listGroupLights } from '../../domain/planning/lightProfiles';
+
+const RECALL_FADE_MS = 500;
+/** A recall is unacknowledged, so it is repeated for the lights that missed it. */
+const TRANSMISSION_COUNT = 3;
+const REPEAT_INTERVAL_MS = 200;
+
+export function listSceneGroupIds(scene: Scene): string[] {
+  return scene.entries.map((entry) => entry.groupId);
+}
+
+/** Resolves once the recall has been sent. Rejects with a `MeshError` without a connection. */
+export async function recallScene(
+  { document, statuses, transport, clock }: ZoneContext,
+  { sync, live, lights, poller }: LightingEngines,
+  sceneId: string,
+): Promise<void> {
+  const getScene = (): Scene => getRecord(document.data, 'scenes', sceneId);
+  const members = listGroupLights(live.getIndex(), listSceneGroupIds(getScene()));
+  const deviceIds = members.map(({ id }) => id);
+  lights.cancelCommands(deviceIds);
+
+  // A recall would corrupt a Scene Store in progress. The number may change while the scene is stored.
+  const subject = { kind: 'scene', sceneNumber: getScene().sceneNumber } as const;
+  const storingIds = deviceIds.filter((id) => {
+    const stored = getLastKnownSettings(statuses.get(id).settings).getValue(subject);
+    const isStored = compareStructural(stored, sync.getPlan(id)?.getValue(subject));
+    const isBusy = !isStored || sync.getProgress(id).status === 'sending';
+    return isBusy && live.getDevice(id).isOnline !== false;
+  });
+  await sync.waitForDevices(storingIds);
+
+  const scene = getScene();
+  const params = { sceneNumber: scene.sceneNumber, transitionMs: RECALL_FADE_MS };
+  const groups = scene.entries.flatMap(({ groupId }) => document.data.groups.get(groupId) ?? []);
+  for (let count = 0; count < TRANSMISSION_COUNT; count++) {
+    if (count > 0) await waitFor(clock, REPEAT_INTERVAL_MS);
+    for (const { groupAddress: dst } of groups) {
+      await transport.send({ dst, opcode: 'SCENE_RECALL', params }, { priority: 'live' });
+    }
+  }
+
+  for (const light of members) {
+    const entry = findSceneEntry(scene, light.groupIds);
+    if (!entry) continue;
+    const profile = createLightProfile(live.getIndex(), light);
+    const target = { type: 'device', id: light.id } as const;
+    if (!profile.canStoreScenes) {
+      lights.setCct(target, entry.cctK);
+      lights.setLevel(target, entry.level);
+    } else if (!canRecallLit(profile)) {
+      lights.setOn(target, entry.level > 0);
+    }
+  }
+  void poller.refreshDevices(deviceIds);
+}

@@ -1,0 +1,121 @@
+import { type Composition, ModelId } from '../../mesh/models';
+import { type Device, type DeviceType, MAX_BUTTON_COUNT } from '../records/schemas';
+
+/** One button of a switch: an element that has at least one client model. */
+export interface Button {
+  /** 1 to 8, in element order. */
+  number: number;
+  elementAddress: number;
+  canSwitch: boolean;
+  canDim: boolean;
+  canRecall: boolean;
+}
+
+/** Returns the address of the first of the device's elements that has the model, or undefined. */
+export function findModelAddress(device: Device, modelId: number): number | undefined {
+  const { composition, unicastAddress } = device.node;
+  const list = modelId > 0xffff ? 'vendorModelIds' : 'sigModelIds';
+  for (const index of device.elementIndexes) {
+    if (composition?.elements[index]?.[list].includes(modelId)) return unicastAddress + index;
+  }
+  return undefined;
+}
+
+/** The addresses of all of the device's elements that have the SIG model. */
+export function listModelAddresses({ node, elementIndexes }: Device, modelId: number): number[] {
+  return elementIndexes
+    .filter((index) => node.composition?.elements[index]?.sigModelIds.includes(modelId))
+    .map((index) => node.unicastAddress + index);
+}
+
+/** For a model that the device is known to have, such as that of a planned setting. */
+export function getModelAddress(device: Device, modelId: number): number {
+  const address = findModelAddress(device, modelId);
+  if (address === undefined) throw new Error(`Device ${device.id} lacks model ${modelId}`);
+  return address;
+}
+
+export function hasModel(device: Device, modelId: number): boolean {
+  return findModelAddress(device, modelId) !== undefined;
+}
+
+export function isLight(device: Device): boolean {
+  if (device.node.composition === null) return device.type === 'fixture';
+  return hasOutput((modelId) => hasModel(device, modelId));
+}
+
+/** The user's word for the device. `listButtons` says whether a device has buttons. */
+export function isSwitch(device: Device): boolean {
+  return device.type === 'wallSwitch' || device.type === 'pirWallSwitch';
+}
+
+export function isBatteryPowered(device: Device): boolean {
+  return (
+    device.node.composition?.features.lowPower === true ||
+    (!isLight(device) && hasModel(device, ModelId.batteryServer))
+  );
+}
+
+export function hasSensor(device: Device, kind: 'motion' | 'lux'): boolean {
+  return device.sensors.some((sensor) => sensor.kind === kind);
+}
+
+export function listButtons(device: Device): Button[] {
+  if (!hasButtons((modelId) => hasModel(device, modelId))) return [];
+  const { composition, unicastAddress } = device.node;
+  return device.elementIndexes
+    .map((index) => {
+      const modelIds = composition?.elements[index]?.sigModelIds ?? [];
+      return {
+        elementAddress: unicastAddress + index,
+        canSwitch: modelIds.includes(ModelId.onOffClient),
+        canDim: modelIds.includes(ModelId.levelClient),
+        canRecall: modelIds.includes(ModelId.sceneClient),
+      };
+    })
+    .filter((button) => button.canSwitch || button.canDim || button.canRecall)
+    .slice(0, MAX_BUTTON_COUNT)
+    .map((button, index) => ({ ...button, number: index + 1 }));
+}
+
+/**
+ * The element indexes of each of a node's devices. An output starts at an element with a Lightness or
+ * OnOff Server, and takes the elements that extend it. All others go with the first output.
+ */
+export function listOutputElements(composition: Composition): number[][] {
+  const isFixture = detectDeviceType(composition) === 'fixture';
+  const primary: number[] = [];
+  const outputs: number[][] = [];
+  composition.elements.forEach(({ sigModelIds }, index) => {
+    const has = (modelId: number): boolean => isFixture && sigModelIds.includes(modelId);
+    const isOutput =
+      has(ModelId.lightnessServer) || (has(ModelId.onOffServer) && !has(ModelId.lcServer));
+    if (isOutput) outputs.push(outputs.length === 0 ? primary : []);
+    const belongsToOutput = isOutput || has(ModelId.levelServer) || has(ModelId.lcServer);
+    ((belongsToOutput && outputs.at(-1)) || primary).push(index);
+  });
+  return [primary, ...outputs.slice(1)];
+}
+
+/** A node that is neither a light, a sensor nor a switch counts as a bridge. */
+export function detectDeviceType({ elements }: Composition): DeviceType {
+  const has: HasModel = (modelId) => elements.some((each) => each.sigModelIds.includes(modelId));
+  if (hasOutput(has)) return 'fixture';
+  if (!has(ModelId.sensorServer)) return hasButtons(has) ? 'wallSwitch' : 'bridge';
+  if (hasButtons(has)) return 'pirWallSwitch';
+  return has(ModelId.batteryServer) ? 'batteryCeilingSensor' : 'ceilingSensor';
+}
+
+type HasModel = (modelId: number) => boolean;
+
+/** On a sensor or a switch, an OnOff Server without a Power OnOff Server is an indicator. */
+function hasOutput(has: HasModel): boolean {
+  if (has(ModelId.lightnessServer) || has(ModelId.powerOnOffServer)) return true;
+  return has(ModelId.onOffServer) && !has(ModelId.sensorServer) && !hasButtons(has);
+}
+
+/** The OnOff Client of a sensor sends its detections. */
+function hasButtons(has: HasModel): boolean {
+  if (has(ModelId.levelClient) || has(ModelId.sceneClient)) return true;
+  return has(ModelId.onOffClient) && !has(ModelId.sensorServer);
+}

@@ -1,0 +1,67 @@
+import { setDeviceGroups } from './deviceEdits';
+import { getRoomPreset } from '../energy/presets';
+import { RuleError } from '../errors';
+import { normalizeNameForMatch, parseName } from '../names';
+import type { Group } from '../records/schemas';
+import { getRecord } from '../records/selectors';
+import { DEFAULT_SENSOR_SETTINGS } from '../sensorBehaviour';
+import type { ZoneChange, ZoneData } from '../records/zoneData';
+
+type NewGroup = Pick<
+  Group,
+  'id' | 'name' | 'roomType' | 'groupAddress' | 'controlAddress' | 'sensorAddress' | 'createdAt'
+>;
+
+export function updateGroup(id: string, fields: Partial<Group>): ZoneChange {
+  return { type: 'update', collection: 'groups', id, fields };
+}
+
+/** A group with a room type starts from that room's preset for the zone's energy code. */
+export function createGroup(data: ZoneData, group: NewGroup): ZoneChange[] {
+  const record: Group = {
+    ...DEFAULT_SENSOR_SETTINGS,
+    ...(group.roomType === null ? {} : getRoomPreset(group.roomType, data.zone.energyCode)),
+    ...group,
+    name: parseGroupName(data, group.id, group.name),
+    calibration: null,
+  };
+  return [{ type: 'put', collection: 'groups', record }];
+}
+
+export function renameGroup(data: ZoneData, groupId: string, name: string): ZoneChange[] {
+  return [updateGroup(groupId, { name: parseGroupName(data, groupId, name) })];
+}
+
+/** Changes only the named devices, so every other member, sensors included, stays in the group. */
+export function changeGroupMembers(
+  data: ZoneData,
+  groupId: string,
+  members: { addedIds: string[]; removedIds: string[] },
+): ZoneChange[] {
+  getRecord(data, 'groups', groupId);
+  const additions = members.addedIds
+    .map((id) => getRecord(data, 'devices', id))
+    .filter((device) => !device.groupIds.includes(groupId))
+    .flatMap((device) => setDeviceGroups(data, device, [...device.groupIds, groupId]));
+  const removals = members.removedIds
+    .map((id) => getRecord(data, 'devices', id))
+    .flatMap((device) =>
+      setDeviceGroups(
+        data,
+        device,
+        device.groupIds.filter((id) => id !== groupId),
+      ),
+    );
+  return [...additions, ...removals];
+}
+
+/** Group names are unique in a zone, because templates find groups by name. */
+function parseGroupName(data: ZoneData, groupId: string, text: string): string {
+  const name = parseName(text);
+  const key = normalizeNameForMatch(name);
+  const isTaken = [...data.groups.values()].some(
+    (group) => group.id !== groupId && normalizeNameForMatch(group.name) === key,
+  );
+  if (isTaken) throw new RuleError({ code: 'duplicateGroupName', name });
+  return name;
+}

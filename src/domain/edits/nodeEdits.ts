@@ -1,0 +1,120 @@
+import type { Composition } from '../../mesh/models';
+import {
+  deleteBindings,
+  listBindingsToTarget,
+  listSwitchBindings,
+  putBinding,
+  retargetBindings,
+} from './bindingEdits';
+import { detectDeviceType, listOutputElements } from '../devices/capabilities';
+import { updateGroup } from './groupEdits';
+import { createUniqueName } from '../names';
+import type { Device, DeviceRecord, NodeRecord } from '../records/schemas';
+import { listNodeDevices } from '../records/selectors';
+import type { ZoneChange, ZoneData } from '../records/zoneData';
+
+export function updateNode(id: string, fields: Partial<NodeRecord>): ZoneChange {
+  return { type: 'update', collection: 'nodes', id, fields };
+}
+
+/** Derived, so that two phones that find a node's second output create one record. */
+export function getDeviceId(nodeId: string, outputIndex: number): string {
+  return outputIndex === 0 ? nodeId : `${nodeId}:${outputIndex}`;
+}
+
+/** A device that owns every element of `node`, until `listOutputElements` divides them. */
+export function createPrimaryDevice(
+  node: NodeRecord,
+  fields: Pick<DeviceRecord, 'type' | 'name' | 'groupIds' | 'createdAt'>,
+): DeviceRecord {
+  return {
+    id: node.id,
+    nodeId: node.id,
+    outputIndex: 0,
+    elementIndexes: Array.from({ length: node.elementCount }, (_, index) => index),
+    sensors: [],
+    switchMode: false,
+    disableMotion: false,
+    ...fields,
+  };
+}
+
+/** One record for each output, from the node's `devices`. A new one follows the primary device. */
+export function assignOutputs(
+  composition: Composition,
+  devices: [DeviceRecord, ...DeviceRecord[]],
+): DeviceRecord[] {
+  const [primary] = devices;
+  const names = devices.map(({ name }) => name);
+  return listOutputElements(composition).map((elementIndexes, outputIndex) => {
+    const existing = devices.find((device) => device.outputIndex === outputIndex);
+    const name = existing?.name ?? createUniqueName(primary.name, names);
+    names.push(name);
+    const id = getDeviceId(primary.nodeId, outputIndex);
+    const type = detectDeviceType(composition);
+    return {
+      ...(existing ?? { ...primary, sensors: [] }),
+      id,
+      outputIndex,
+      elementIndexes,
+      type,
+      name,
+    };
+  });
+}
+
+/** Moves the bindings that target a device of `previousId` to the same output of `nodeId`. */
+export function retargetNode(data: ZoneData, previousId: string, nodeId: string): ZoneChange[] {
+  return listNodeDevices(data, previousId).flatMap(({ id, outputIndex }) =>
+    retargetBindings(listBindingsToTarget(data, id), getDeviceId(nodeId, outputIndex)),
+  );
+}
+
+/** Unlike `deleteRecord`, leaves the bindings that `retargetNode` moves. */
+export function deleteReplacedNode(data: ZoneData, nodeId: string): ZoneChange[] {
+  const deviceChanges = listNodeDevices(data, nodeId).flatMap((device): ZoneChange[] => [
+    ...deleteBindings(listSwitchBindings(data, device)),
+    { type: 'delete', collection: 'devices', id: device.id },
+  ]);
+  return [...deviceChanges, { type: 'delete', collection: 'nodes', id: nodeId }];
+}
+
+/**
+ * Deletes `previous`, and gives the node of `primary` its devices' names, groups, options and
+ * bindings. The same hardware keeps the group of `primary` instead, if the user has chosen a new one.
+ */
+export function supersedeNode(data: ZoneData, previous: NodeRecord, primary: Device): ZoneChange[] {
+  const isSameHardware = previous.macOrUuid === primary.node.macOrUuid;
+  const changes: ZoneChange[] = [];
+  for (const device of listNodeDevices(data, previous.id)) {
+    const { outputIndex, name, disableMotion } = device;
+    const id = getDeviceId(primary.nodeId, outputIndex);
+    const keepsChosenGroup =
+      isSameHardware && primary.groupIds.some((groupId) => !device.groupIds.includes(groupId));
+    const record = {
+      ...primary,
+      ...{ id, outputIndex, name, disableMotion },
+      elementIndexes: outputIndex === 0 ? primary.elementIndexes : [],
+      groupIds: keepsChosenGroup ? primary.groupIds : device.groupIds,
+      switchMode: isSameHardware && device.switchMode,
+    };
+    changes.push({ type: 'put', collection: 'devices', record });
+    for (const binding of keepsChosenGroup ? [] : listSwitchBindings(data, device)) {
+      const target = data.devices.get(binding.targetId);
+      const targetId =
+        target?.nodeId === previous.id
+          ? getDeviceId(primary.nodeId, target.outputIndex)
+          : binding.targetId;
+      changes.push(putBinding({ ...binding, switchDeviceId: id, targetId }));
+    }
+    for (const { id: groupId, calibration } of data.groups.values()) {
+      if (calibration?.sensorDeviceId !== device.id) continue;
+      changes.push(updateGroup(groupId, { calibration: { ...calibration, sensorDeviceId: id } }));
+    }
+  }
+  return [
+    ...changes,
+    ...retargetNode(data, previous.id, primary.nodeId),
+    ...deleteReplacedNode(data, previous.id),
+  ];
+}

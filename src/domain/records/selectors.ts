@@ -1,0 +1,73 @@
+import { hasSensor } from '../devices/capabilities';
+import type { CollectionName } from './collections';
+import { RuleError } from '../errors';
+import type { Device, Group, NodeRecord } from './schemas';
+import type { Collections, ZoneData, ZoneItems } from './zoneData';
+
+/** The device's groups that exist. The first one sets its sensor behaviour. */
+export function listDeviceGroups(data: ZoneData, device: Device): Group[] {
+  return device.groupIds.flatMap((groupId) => data.groups.get(groupId) ?? []);
+}
+
+export function findPrimaryGroup(data: ZoneData, device: Device): Group | undefined {
+  for (const groupId of device.groupIds) {
+    const group = data.groups.get(groupId);
+    if (group !== undefined) return group;
+  }
+  return undefined;
+}
+
+/** Takes time proportional to the zone. For more than one group, use `indexMembersByGroup`. */
+export function listGroupMembers(data: ZoneData, groupId: string): Device[] {
+  return [...data.devices.values()].filter((device) => device.groupIds.includes(groupId));
+}
+
+export function indexMembersByGroup(data: ZoneData): Map<string, Device[]> {
+  const members = new Map<string, Device[]>();
+  for (const groupId of data.groups.keys()) members.set(groupId, []);
+  for (const device of data.devices.values()) {
+    for (const groupId of device.groupIds) members.get(groupId)?.push(device);
+  }
+  return members;
+}
+
+/** Takes time proportional to the zone. The primary device is first. */
+export function listNodeDevices(data: ZoneData, nodeId: string): Device[] {
+  return [...data.devices.values()]
+    .filter((device) => device.nodeId === nodeId)
+    .sort((first, second) => first.outputIndex - second.outputIndex);
+}
+
+/** Removed nodes first, and then the others in order of creation. */
+export function listKnownNodes(data: ZoneData): NodeRecord[] {
+  return [...[...data.removedDevices.values()].map(({ node }) => node), ...data.nodes.values()];
+}
+
+/** One device for each node. */
+export function listPrimaryDevices(data: ZoneData): Device[] {
+  return [...data.devices.values()].filter(({ outputIndex }) => outputIndex === 0);
+}
+
+/** Whether the device sends motion reports to its primary group. */
+export function reportsMotion(device: Device): boolean {
+  return hasSensor(device, 'motion') && !device.disableMotion && !device.switchMode;
+}
+
+/** The members whose motion reports drive the group. A group with any is under automatic control. */
+export function listMotionSources(data: ZoneData, groupId: string, members: Device[]): Device[] {
+  return members.filter(
+    (device) => reportsMotion(device) && findPrimaryGroup(data, device)?.id === groupId,
+  );
+}
+
+/** Throws a `RuleError` when the record does not exist, for example because an import deleted it. */
+export function getRecord<Name extends CollectionName>(
+  data: ZoneData,
+  collection: Name,
+  id: string,
+): ZoneItems[Name] {
+  const collections: Collections = data;
+  const record = collections[collection].get(id);
+  if (record === undefined) throw new RuleError({ code: 'recordNotFound', collection, id });
+  return record;
+}

@@ -1,0 +1,194 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
+
+import { createUuid, type RandomSource } from '../../runtime/random';
+import {
+  type AnyCollection,
+  type AnyRecord,
+  COLLECTION_NAMES,
+  type CollectionName,
+  getCollection,
+  mapCollections,
+} from './collections';
+import { RuleError } from '../errors';
+import { listItemStampKeys } from './listFields';
+import { parseName } from '../names';
+import { type Device, type DeviceRecord, type NodeRecord, type Zone, zoneSchema } from './schemas';
+import type { StoredStatus } from '../settings/storedStatus';
+import { createStamp, createStamped, listChangedFields, type Stamp, type Stamped } from './stamps';
+import type { Collections, ZoneChange, ZoneData } from './zoneData';
+
+export type StampedRecord = Stamped<AnyRecord>;
+
+/** A zone with its stamps and tombstones: what is stored, exported and merged. */
+export interface StampedZone {
+  zone: Stamped<Zone>;
+  records: Record<CollectionName, Map<string, StampedRecord>>;
+}
+
+/** The zone after an edit or a merge, with only the records that changed. */
+export type ZonePatch = StampedZone;
+
+/** What a zone file holds. */
+export interface ZoneFileContent {
+  state: StampedZone;
+  statuses: { get(deviceId: string): StoredStatus | undefined };
+  /** Base64 by content hash. */
+  blobs: Record<string, string>;
+}
+
+export interface Author {
+  installationId: string;
+  timeMs: number;
+}
+
+export function createZone(name: string, random: RandomSource, timeMs: number): Zone {
+  return {
+    id: createUuid(random),
+    name: parseName(name),
+    meshNetworkKey: bytesToHex(random.getBytes(16)),
+    netKeyIndex: 0,
+    appKey: bytesToHex(random.getBytes(16)),
+    appKeyIndex: 0,
+    ivIndex: 0,
+    createdAt: timeMs,
+    updatedAt: timeMs,
+    revision: 0,
+    defaultSceneId: null,
+    energyCode: 'iecc2021',
+  };
+}
+
+export function createStampedZone(zone: Stamped<Zone>): StampedZone {
+  return { zone, records: mapCollections(() => new Map()) };
+}
+
+export function copyState(state: StampedZone): StampedZone {
+  return { zone: state.zone, records: mapCollections((name) => new Map(state.records[name])) };
+}
+
+/** Modifies and returns `state`. */
+export function applyPatch(state: StampedZone, patch: ZonePatch): StampedZone {
+  state.zone = patch.zone;
+  for (const { collection, stamped } of listRecords(patch)) {
+    state.records[collection].set(stamped.record.id, stamped);
+  }
+  return state;
+}
+
+export function listRecords(
+  state: StampedZone,
+): { collection: CollectionName; stamped: StampedRecord }[] {
+  const records: { collection: CollectionName; stamped: StampedRecord }[] = [];
+  for (const collection of COLLECTION_NAMES) {
+    state.records[collection].forEach((stamped) => records.push({ collection, stamped }));
+  }
+  return records;
+}
+
+/** Undefined when the node is unknown. A device counts as deleted when its node is. */
+export function joinDevice(
+  state: StampedZone,
+  deviceId: string,
+): { device: Device; isDeleted: boolean } | undefined {
+  const device = state.records.devices.get(deviceId) as Stamped<DeviceRecord> | undefined;
+  const node = device && state.records.nodes.get(device.record.nodeId);
+  if (!device || !node) return undefined;
+  return {
+    device: { ...device.record, node: node.record as NodeRecord },
+    isDeleted: device.isDeleted || node.isDeleted,
+  };
+}
+
+export function toZoneData(state: StampedZone): ZoneData {
+  const collections = mapCollections(() => new Map<string, AnyRecord>());
+  const removedDevices = new Map<string, Device>();
+  for (const { collection, stamped } of listRecords(state)) {
+    const { id } = stamped.record;
+    if (collection === 'devices') {
+      const joined = joinDevice(state, id);
+      if (joined) (joined.isDeleted ? removedDevices : collections.devices).set(id, joined.device);
+    } else if (!stamped.isDeleted) {
+      collections[collection].set(id, stamped.record);
+    }
+  }
+  return { ...(collections as unknown as Collections), zone: state.zone.record, removedDevices };
+}
+
+/**
+ * Validates `changes`, and stamps the fields that they alter with the next revision. Returns null
+ * when they alter nothing.
+ */
+export function createPatch(
+  state: StampedZone,
+  changes: ZoneChange[],
+  author: Author,
+): ZonePatch | null {
+  const revision = state.zone.record.revision + 1;
+  const stamp = createStamp(revision, author.installationId);
+  const patch = createStampedZone(state.zone);
+  let hasChanged = false;
+
+  for (const change of changes) {
+    if (change.type === 'updateZone') {
+      const zone = zoneSchema.parse({ ...patch.zone.record, ...change.fields });
+      const after = updateStamped(patch.zone, zone, false, stamp);
+      hasChanged ||= after !== patch.zone;
+      patch.zone = after;
+      continue;
+    }
+    const id = change.type === 'put' ? change.record.id : change.id;
+    const before =
+      patch.records[change.collection].get(id) ?? state.records[change.collection].get(id);
+    const after = applyRecordChange(before, change, stamp);
+    if (after === undefined || after === before) continue;
+    patch.records[change.collection].set(id, after);
+    hasChanged = true;
+  }
+  if (!hasChanged) return null;
+  const updatedAt = Math.max(author.timeMs, state.zone.record.updatedAt);
+  patch.zone = { ...patch.zone, record: { ...patch.zone.record, revision, updatedAt } };
+  return patch;
+}
+
+function applyRecordChange(
+  before: StampedRecord | undefined,
+  change: Exclude<ZoneChange, { type: 'updateZone' }>,
+  stamp: Stamp,
+): StampedRecord | undefined {
+  const collection = getCollection(change.collection);
+  const { schema } = collection;
+  if (change.type === 'delete') return before && updateStamped(before, before.record, true, stamp);
+  if (change.type === 'put') {
+    const record = schema.parse(change.record);
+    if (!before) return createStamped(record, stamp);
+    return updateStamped(before, record, false, stamp, collection);
+  }
+  if (before === undefined || before.isDeleted) {
+    throw new RuleError({ code: 'recordNotFound', collection: change.collection, id: change.id });
+  }
+  const record = schema.parse({ ...before.record, ...change.fields, id: change.id });
+  return updateStamped(before, record, false, stamp, collection);
+}
+
+function updateStamped<Value extends { id: string }>(
+  before: Stamped<Value>,
+  record: Value,
+  isDeleted: boolean,
+  stamp: Stamp,
+  { listFields = {}, coupledFields = [], immutableFields = [] }: Partial<AnyCollection> = {},
+): Stamped<Value> {
+  const changedFields = listChangedFields(before.record, record);
+  const immutableField = immutableFields.find((field) => changedFields.includes(field));
+  if (immutableField) throw new Error(`${immutableField} of record ${record.id} is immutable`);
+  if (isDeleted !== before.isDeleted) changedFields.push('isDeleted');
+  if (changedFields.length === 0) return before;
+
+  const fields = { ...before.stamps.fields };
+  for (const field of changedFields) {
+    const list = listFields[field];
+    const fieldKeys = coupledFields.includes(field) ? coupledFields : [field];
+    const keys = list ? listItemStampKeys(field, list, before, record) : fieldKeys;
+    for (const key of keys) fields[key] = stamp;
+  }
+  return { record, stamps: { created: before.stamps.created, fields }, isDeleted };
+}

@@ -1,0 +1,42 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { Button } from '../../ui/inputs/Button';
+import { EmptyState } from '../../ui/status/EmptyState';
+import { Screen } from '../../ui/screen/Screen';
+import { navigateBack } from '../../ui/screen/ScreenFrame';
+import { findBluetoothProblem } from './bluetoothProblems';
+import { useAppStore } from '../common/storeHooks';
+import { useAction } from '../common/useAction';
+
+/** Replaces a screen that needs the radio for as long as Bluetooth is unavailable. */
+export const BluetoothGate = observer(function BluetoothGate({
+  children,
+}: {
+  children: ReactNode;
+}): ReactNode {
+  const { bluetooth } = useAppStore();
+  const { runAction } = useAction();
+  const problem = findBluetoothProblem(bluetooth.state);
+  if (!problem) return children;
+
+  const buttons = (
+    <>
+      {problem.canOpenSettings && (
+        <Button
+          label="Open settings"
+          onPress={() => void runAction(() => bluetooth.openSettings())}
+        />
+      )}
+      <Button label="Not now" variant="secondary" onPress={navigateBack} />
+    </>
+  );
+  return (
+    <Screen bottomActions={buttons}>
+      <EmptyState
+        drawing="bluetooth"
+        title={problem.title}
+        message={`${problem.message} You can still look through your zones.`}
+      />
+    </Screen>
+  );
+});

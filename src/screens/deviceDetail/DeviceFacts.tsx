@@ -1,0 +1,86 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { getShortId } from '../../commissioning/adding/deviceNames';
+import type { SyncStatus } from '../../commissioning/sync/syncProgress';
+import { isBatteryPowered } from '../../domain/devices/capabilities';
+import { DEVICE_TYPE_LABELS } from '../../domain/labels';
+import type { Device } from '../../domain/records/schemas';
+import type { ZoneSession } from '../../stores/ZoneSession';
+import { Row } from '../../ui/rows/Row';
+import { RowGroup } from '../../ui/rows/RowGroup';
+import { Footnote, SectionHeader } from '../../ui/rows/SectionHeader';
+import type { Tone } from '../../ui/theme/tokens';
+import { formatRelativeTime } from '../common/formatting';
+import { useZoneSession } from '../common/storeHooks';
+import { useNowMs } from '../common/useNowMs';
+import { describeWaking } from '../findings/findingTexts';
+
+interface RowValue {
+  value: string;
+  valueTone?: Tone;
+}
+
+const SYNC_VALUES: Record<SyncStatus, RowValue> = {
+  saved: { value: 'Saved', valueTone: 'success' },
+  waiting: { value: 'Waiting to be sent', valueTone: 'warning' },
+  sending: { value: 'Sending…' },
+  failed: { value: 'Not saved', valueTone: 'danger' },
+  checking: { value: 'Checking…' },
+  differs: { value: 'Differ from this zone', valueTone: 'warning' },
+  unmanaged: { value: 'Not sent' },
+};
+
+function describeOnlineState(
+  session: ZoneSession,
+  device: Device,
+  hasReadFailed: boolean,
+): RowValue {
+  const { isOnline } = session.live.getDevice(device.id);
+  if (session.connectionState !== 'connected') return { value: 'Phone not connected' };
+  const mayBeAsleep =
+    hasReadFailed || isOnline !== true || session.sync.getProgress(device.id).isAsleep;
+  if (isBatteryPowered(device) && mayBeAsleep) return { value: 'Asleep' };
+  if (isOnline === null) return { value: 'Not heard yet' };
+  return isOnline
+    ? { value: 'Online', valueTone: 'success' }
+    : { value: 'Offline', valueTone: 'danger' };
+}
+
+function formatAddress(address: number): string {
+  return `${address} (0x${address.toString(16).toUpperCase().padStart(4, '0')})`;
+}
+
+interface DeviceFactsProps {
+  device: Device;
+  /** Whether the device left this screen's own request unanswered. */
+  hasReadFailed: boolean;
+}
+
+export const DeviceFacts = observer(function DeviceFacts({
+  device,
+  hasReadFailed,
+}: DeviceFactsProps): ReactElement {
+  const session = useZoneSession();
+  const nowMs = useNowMs();
+  const { lastSeen } = session.devices.getStatus(device.id);
+  return (
+    <>
+      <SectionHeader title="About this device" />
+      <RowGroup>
+        <Row title="Status" {...describeOnlineState(session, device, hasReadFailed)} />
+        <Row
+          title="Last seen"
+          value={lastSeen === null ? 'Never' : formatRelativeTime(lastSeen, nowMs)}
+        />
+        <Row title="Settings" {...SYNC_VALUES[session.sync.getProgress(device.id).status]} />
+        <Row title="Type" value={DEVICE_TYPE_LABELS[device.type]} />
+        <Row title="ID" value={getShortId(device.node.macOrUuid)} />
+        <Row title="Address" value={formatAddress(device.node.unicastAddress)} />
+        <Row title="Firmware" value={device.node.firmware || 'Unknown'} />
+      </RowGroup>
+      {isBatteryPowered(device) && (
+        <Footnote>{`It takes changes only while awake. ${describeWaking(device)}`}</Footnote>
+      )}
+    </>
+  );
+});

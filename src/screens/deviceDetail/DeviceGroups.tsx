@@ -1,0 +1,101 @@
+import { router } from 'expo-router';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Radar from 'lucide-react-native/icons/radar';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactElement } from 'react';
+import { describeDevices } from '../../domain/labels';
+import type { Device } from '../../domain/records/schemas';
+import { listDeviceGroups } from '../../domain/records/selectors';
+import { describeSensorBehaviour } from '../../domain/sensorBehaviour';
+import { OptionSheet } from '../../ui/overlays/OptionSheet';
+import { Row } from '../../ui/rows/Row';
+import { RowGroup } from '../../ui/rows/RowGroup';
+import { SectionHeader } from '../../ui/rows/SectionHeader';
+import { useZoneSession } from '../common/storeHooks';
+import { useAction } from '../common/useAction';
+import { useZonePath } from '../common/useZonePath';
+import { MoveDevicesSheet } from '../deviceList/MoveDevicesSheet';
+import { NoticeCard } from '../findings/NoticeCard';
+
+export const UngroupedNotice = observer(function UngroupedNotice({
+  device,
+}: {
+  device: Device;
+}): ReactElement | null {
+  const { data } = useZoneSession();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  if (device.type === 'bridge' || listDeviceGroups(data, device).length > 0) return null;
+  return (
+    <>
+      <NoticeCard
+        tone="neutral"
+        icon={LayoutGrid}
+        title="Not in a group"
+        message="Put it in a room’s group, so that it works with the lights there."
+        actions={[{ label: 'Choose a group', onPress: () => setIsSheetOpen(true) }]}
+      />
+      {isSheetOpen && (
+        <MoveDevicesSheet deviceIds={[device.id]} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
+  );
+});
+
+/** The device's groups and, when it has several, the one that sets its sensor behaviour. */
+export const DeviceGroups = observer(function DeviceGroups({
+  device,
+}: {
+  device: Device;
+}): ReactElement | null {
+  const { data, devices, groups } = useZoneSession();
+  const getPath = useZonePath();
+  const { runAction } = useAction();
+  const [openSheet, setOpenSheet] = useState<'move' | 'primaryGroup' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const deviceGroups = listDeviceGroups(data, device);
+  const [primaryGroup] = deviceGroups;
+  if (!primaryGroup) return null;
+
+  return (
+    <>
+      <SectionHeader
+        title={deviceGroups.length > 1 ? 'Groups' : 'Group'}
+        action={{ label: 'Move', onPress: () => setOpenSheet('move') }}
+      />
+      <RowGroup>
+        {deviceGroups.map(({ id, name }) => (
+          <Row
+            key={id}
+            icon={LayoutGrid}
+            title={name}
+            subtitle={describeDevices(groups.getMembers(id))}
+            onPress={() => router.push(getPath('groups', id))}
+          />
+        ))}
+        {deviceGroups.length > 1 && (
+          <Row
+            icon={Radar}
+            title="Sensor behaviour"
+            subtitle={`Follows ${primaryGroup.name}`}
+            onPress={() => setOpenSheet('primaryGroup')}
+          />
+        )}
+      </RowGroup>
+      {openSheet === 'move' && <MoveDevicesSheet deviceIds={[device.id]} onClose={closeSheet} />}
+      {openSheet === 'primaryGroup' && (
+        <OptionSheet
+          title="Sensor behaviour"
+          subtitle="A device follows the sensors and sensor settings of one group."
+          options={deviceGroups.map((group) => ({
+            value: group.id,
+            label: group.name,
+            description: describeSensorBehaviour(group),
+          }))}
+          selectedValue={primaryGroup.id}
+          onSelect={(groupId) => void runAction(() => devices.setPrimaryGroup(device.id, groupId))}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+});

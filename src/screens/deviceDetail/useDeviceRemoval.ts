@@ -1,0 +1,77 @@
+import { listBindingsToTarget } from '../../domain/edits/bindingEdits';
+import { isBatteryPowered } from '../../domain/devices/capabilities';
+import { formatCount, formatList } from '../../domain/labels';
+import type { Device } from '../../domain/records/schemas';
+import { listNodeDevices } from '../../domain/records/selectors';
+import { playFailureHaptic } from '../../ui/haptics';
+import { useConfirmation, useToast } from '../../ui/overlays/overlayContext';
+import { useZoneSession } from '../common/storeHooks';
+import { useAction } from '../common/useAction';
+import { describeWaking } from '../findings/findingTexts';
+
+export interface RemovalActions {
+  confirmRemoval: () => void;
+  retryRemoval: () => void;
+  confirmForcedRemoval: () => void;
+  keepDevice: () => void;
+}
+
+export function useDeviceRemoval(device: Device, onRemoved?: () => void): RemovalActions {
+  const { data, removal } = useZoneSession();
+  const requestConfirmation = useConfirmation();
+  const showToast = useToast();
+  const { runAction } = useAction();
+
+  const finishRemoval = (): void => {
+    showToast({ message: `Removed “${device.name}”.`, tone: 'success' });
+    onRemoved?.();
+  };
+  const removeDevice = async (): Promise<void> => {
+    if ((await removal.remove(device.id)) === 'removed') finishRemoval();
+    else playFailureHaptic();
+  };
+
+  const describeOtherOutputs = (): string | false => {
+    const others = listNodeDevices(data, device.nodeId).filter(({ id }) => id !== device.id);
+    const names = formatList(others.map(({ name }) => `“${name}”`));
+    return others.length > 0 && `This also removes ${names}, in the same unit.`;
+  };
+
+  const confirmRemoval = async (): Promise<void> => {
+    const devices = listNodeDevices(data, device.nodeId);
+    const bindingCount = devices.flatMap(({ id }) => listBindingsToTarget(data, id)).length;
+    const sentences = [
+      'It is reset, loses its settings, and can then be added to any zone.',
+      describeOtherOutputs(),
+      bindingCount > 0 && `${formatCount(bindingCount, 'switch button')} will be cleared.`,
+      isBatteryPowered(device) && `It must be awake. ${describeWaking(device)}`,
+    ];
+    const isConfirmed = await requestConfirmation({
+      title: `Remove “${device.name}”?`,
+      message: sentences.filter(Boolean).join(' '),
+      confirmLabel: 'Remove device',
+      isDestructive: true,
+    });
+    if (isConfirmed) await removeDevice();
+  };
+
+  const confirmForcedRemoval = async (): Promise<void> => {
+    const isConfirmed = await requestConfirmation({
+      title: `Force remove “${device.name}”?`,
+      message:
+        `It leaves this zone without being reset. If it still works and answers later, it comes back by itself. ${describeOtherOutputs() || ''}`.trim(),
+      confirmLabel: 'Force remove',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    removal.forceRemove(device.id);
+    finishRemoval();
+  };
+
+  return {
+    confirmRemoval: () => void runAction(confirmRemoval),
+    retryRemoval: () => void runAction(removeDevice),
+    confirmForcedRemoval: () => void runAction(confirmForcedRemoval),
+    keepDevice: () => void runAction(() => removal.cancel(device.id)),
+  };
+}

@@ -1,0 +1,34 @@
+import { findPrimaryGroup } from '../../domain/records/selectors';
+import type { DeviceFilter } from '../../stores/DeviceStore';
+import type { ZoneSession } from '../../stores/ZoneSession';
+import { getRowPosition, type RowPosition } from '../../ui/rows/RowGroup';
+
+export type DeviceListItem =
+  | { type: 'section'; id: string; title: string; deviceIds: string[] }
+  | { type: 'device'; id: string; position: RowPosition };
+
+const UNGROUPED_SECTION = { id: 'ungrouped', name: 'Not in a group' };
+
+/** One section for each group, then the rest. A device is listed once, under its first group. */
+export function listDeviceItems(
+  { data, devices, groups }: ZoneSession,
+  filter: DeviceFilter,
+  searchText: string,
+): DeviceListItem[] {
+  const sections = [...groups.list, UNGROUPED_SECTION];
+  const deviceIdsBySection = new Map(sections.map(({ id }) => [id, [] as string[]]));
+  for (const deviceId of devices.listDeviceIds(filter, searchText)) {
+    const device = data.devices.get(deviceId);
+    const section = (device && findPrimaryGroup(data, device)) ?? UNGROUPED_SECTION;
+    deviceIdsBySection.get(section.id)?.push(deviceId);
+  }
+
+  return sections.flatMap(({ id, name }): DeviceListItem[] => {
+    const deviceIds = deviceIdsBySection.get(id) ?? [];
+    if (deviceIds.length === 0) return [];
+    const rows = deviceIds.map((deviceId, index): DeviceListItem => {
+      return { type: 'device', id: deviceId, position: getRowPosition(index, deviceIds.length) };
+    });
+    return [{ type: 'section', id, title: name, deviceIds }, ...rows];
+  });
+}

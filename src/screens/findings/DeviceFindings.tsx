@@ -1,0 +1,86 @@
+import BatteryLow from 'lucide-react-native/icons/battery-low';
+import Moon from 'lucide-react-native/icons/moon';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import type { Finding } from '../../commissioning/maintenance/Diagnostics';
+import { isLight } from '../../domain/devices/capabilities';
+import type { Device } from '../../domain/records/schemas';
+import type { ButtonProps } from '../../ui/inputs/Button';
+import type { IconSource } from '../../ui/Icon';
+import { useZoneSession } from '../common/storeHooks';
+import { useAction } from '../common/useAction';
+import { describeDifferences } from './describeDifferences';
+import { describeFinding } from './findingTexts';
+import { NoticeCard } from './NoticeCard';
+import { useDeviceNavigation } from '../devices/useDeviceNavigation';
+
+function findIcon(finding: Finding): IconSource | undefined {
+  if (finding.kind === 'lowBattery') return BatteryLow;
+  return finding.kind === 'noResponse' && finding.cause === 'asleep' ? Moon : undefined;
+}
+
+/** One card for each thing that is wrong with the device, with its fix. */
+export const DeviceFindings = observer(function DeviceFindings({
+  device,
+}: {
+  device: Device;
+}): ReactElement[] {
+  const { diagnostics, sync, connectionState } = useZoneSession();
+  const { openReplacement, resumeAdding } = useDeviceNavigation();
+  const { runAction, isRunning } = useAction();
+
+  const checkAgain: ButtonProps = {
+    label: 'Check again',
+    isBusy: isRunning,
+    // A second check would stop the one that is running.
+    isDisabled: connectionState !== 'connected' || (diagnostics.isChecking && !isRunning),
+    onPress: () =>
+      void runAction(() => {
+        sync.retry([device.id]);
+        return diagnostics.checkDevices([device.id]);
+      }),
+  };
+  const addAgain = { label: 'Add again', onPress: () => resumeAdding([device.id]) };
+  const replace = { label: 'Replace fixture', onPress: () => openReplacement(device.id) };
+
+  const listActions = (finding: Finding): ButtonProps[] => {
+    switch (finding.kind) {
+      case 'noResponse':
+        if (finding.cause === 'wasReset') return [addAgain];
+        return isLight(device) ? [checkAgain, replace] : [checkAgain];
+      case 'fault':
+        return isLight(device) ? [checkAgain, replace] : [checkAgain];
+      case 'addFailed':
+        return [{ ...addAgain, label: 'Retry' }];
+      case 'addressConflict':
+        return [addAgain];
+      case 'syncFailed':
+        return [{ label: 'Retry', onPress: () => sync.retry([device.id]) }];
+      case 'lowBattery':
+        return [];
+      case 'settingsDiffer': {
+        const repair = {
+          label: 'Repair',
+          onPress: () => void runAction(() => diagnostics.repair([device.id])),
+        };
+        const keep = {
+          label: 'Keep the device’s values',
+          onPress: () => void runAction(() => diagnostics.keepDeviceValues(device.id)),
+        };
+        return finding.deviceSettings ? [repair, keep] : [repair];
+      }
+    }
+  };
+
+  return diagnostics
+    .listFindings(device.id)
+    .map((finding) => (
+      <NoticeCard
+        key={finding.kind}
+        {...describeFinding(finding, device)}
+        icon={findIcon(finding)}
+        details={finding.kind === 'settingsDiffer' ? describeDifferences(finding.differences) : []}
+        actions={listActions(finding)}
+      />
+    ));
+});

@@ -1,0 +1,123 @@
+import type { Finding, NoResponseCause } from '../../commissioning/maintenance/Diagnostics';
+import type { SyncFailureCause } from '../../commissioning/sync/syncProgress';
+import { isSwitch } from '../../domain/devices/capabilities';
+import { formatList } from '../../domain/labels';
+import type { Device } from '../../domain/records/schemas';
+import type { Tone } from '../../ui/theme/tokens';
+import { UNKNOWN_ERROR_MESSAGE } from '../errors/errorMessages';
+
+interface FindingText {
+  /** Short enough for a row's subtitle. */
+  title: string;
+  /** The cause and the next step. */
+  message: string;
+  tone: Tone;
+}
+
+const CAUSE_TEXTS: Record<Exclude<NoResponseCause, 'asleep'> | SyncFailureCause, FindingText> = {
+  notResponding: {
+    title: 'Not responding',
+    message: 'Check that it has power, then move closer and try again.',
+    tone: 'danger',
+  },
+  replayListFull: {
+    title: 'Ignores this phone',
+    message:
+      'It listens to as many sensors, buttons and phones as it can. Split its group or set it to Independent, then reset the device and add it again.',
+    tone: 'danger',
+  },
+  wasReset: {
+    title: 'Was reset',
+    message: 'It has lost its settings. Add it again, and it keeps its name and groups.',
+    tone: 'danger',
+  },
+  subscriptionListFull: {
+    title: 'In too many groups',
+    message: 'It has no room for all of its groups. Take it out of one.',
+    tone: 'danger',
+  },
+  refused: {
+    title: 'Refused a setting',
+    message: 'Switch its power off and on, then try again.',
+    tone: 'danger',
+  },
+  storage: {
+    title: 'Settings not saved',
+    message: 'This phone is out of space. Free some, then try again.',
+    tone: 'danger',
+  },
+  unexpected: { title: 'Settings not saved', message: UNKNOWN_ERROR_MESSAGE, tone: 'danger' },
+};
+
+/** By the warning's code; its error is the next code (Bluetooth Assigned Numbers, section 4.2.1). */
+const FAULT_NAMES: Record<number, string> = {
+  0x01: 'a low battery',
+  0x03: 'low supply voltage',
+  0x05: 'high supply voltage',
+  0x07: 'a power interruption',
+  0x09: 'no lamp connected',
+  0x0b: 'an overload',
+  0x0d: 'overheating',
+  0x0f: 'condensation',
+  0x17: 'a memory fault',
+  0x19: 'a failed self-test',
+  0x23: 'an open housing',
+  0x25: 'tampering',
+};
+
+function describeFault(faultCode: number): string {
+  const warningCode = faultCode % 2 === 0 ? faultCode - 1 : faultCode;
+  return FAULT_NAMES[warningCode] ?? `fault ${faultCode}`;
+}
+
+export function describeWaking(device: Device): string {
+  return isSwitch(device)
+    ? 'To wake it, press one of its buttons.'
+    : 'To wake it, press its setup button, or take its battery out and put it back.';
+}
+
+export function describeFinding(finding: Finding, device: Device): FindingText {
+  switch (finding.kind) {
+    case 'noResponse':
+    case 'syncFailed':
+      if (finding.cause !== 'asleep') return CAUSE_TEXTS[finding.cause];
+      return {
+        title: 'Asleep',
+        message: `It sleeps to save its battery, and any changes wait for it. ${describeWaking(device)}`,
+        tone: 'neutral',
+      };
+    case 'addFailed':
+      return {
+        title: 'Adding didn’t finish',
+        message: 'It isn’t set up yet. Check that it has power, move closer and retry.',
+        tone: 'danger',
+      };
+    case 'addressConflict':
+      return {
+        title: 'Needs adding again',
+        message:
+          'Two phones gave the same address to two devices. Stand near this one and add it again. It keeps its name and groups.',
+        tone: 'danger',
+      };
+    case 'fault':
+      return {
+        title: 'Reports a fault',
+        message: `It reports ${formatList([...new Set(finding.faultCodes.map(describeFault))])}. Inspect it and its wiring, then check again.`,
+        tone: 'danger',
+      };
+    case 'lowBattery':
+      return {
+        title: 'Battery low',
+        message: `${finding.batteryPct}% is left. Change the battery soon. Its settings are kept.`,
+        tone: 'warning',
+      };
+    case 'settingsDiffer':
+      return {
+        title: 'Settings differ',
+        message: finding.deviceSettings
+          ? 'Another phone may have changed it. Repair sends this zone’s values. Keeping the device’s values applies them to its whole group.'
+          : 'It doesn’t hold what this zone says. Repair sends only what differs.',
+        tone: 'warning',
+      };
+  }
+}

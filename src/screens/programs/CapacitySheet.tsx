@@ -1,0 +1,54 @@
+import Clock from 'lucide-react-native/icons/clock';
+import Moon from 'lucide-react-native/icons/moon';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import { useRef, type ReactElement } from 'react';
+import { Card } from '../../ui/rows/Card';
+import { Sheet, type SheetHandle } from '../../ui/overlays/Sheet';
+import { Row } from '../../ui/rows/Row';
+import { RowGroup } from '../../ui/rows/RowGroup';
+import { SegmentBar } from '../../ui/status/SegmentBar';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme/ThemeProvider';
+import { describeCapacityViolation, type CapacityViolation } from './programErrorMessages';
+
+const USAGE_ROWS = [
+  { source: 'scenes', title: 'Scenes', icon: Sparkles },
+  { source: 'timers', title: 'Timers', icon: Clock },
+  { source: 'circadian', title: 'Circadian points', icon: Sunrise },
+  { source: 'nightlyReturn', title: 'Nightly return to Auto', icon: Moon },
+] as const;
+
+interface CapacitySheetProps {
+  violation: CapacityViolation;
+  onClose: () => void;
+}
+
+/** Explains a refused edit: what takes up the room in the lights, and what to free. */
+export function CapacitySheet({ violation, onClose }: CapacitySheetProps): ReactElement {
+  const sheetRef = useRef<SheetHandle>(null);
+  const { colors } = useTheme();
+  const { capacity, requiredCount, usage } = violation;
+  const segmentColors = Array.from({ length: requiredCount }, (_, index) =>
+    index < capacity ? colors.outline : colors.danger,
+  );
+  return (
+    <Sheet
+      ref={sheetRef}
+      title="This doesn’t fit in the lights"
+      subtitle="Nothing was saved or sent."
+      onClose={onClose}
+      primaryAction={{ label: 'OK', onPress: () => sheetRef.current?.close() }}
+    >
+      <Card>
+        <SegmentBar segmentColors={segmentColors} />
+        <Text>{describeCapacityViolation(violation)}</Text>
+      </Card>
+      <RowGroup>
+        {USAGE_ROWS.filter(({ source }) => usage[source] > 0).map(({ source, ...row }) => (
+          <Row key={source} {...row} value={String(usage[source])} />
+        ))}
+      </RowGroup>
+    </Sheet>
+  );
+}

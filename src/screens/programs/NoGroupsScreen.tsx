@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button } from '../../ui/inputs/Button';
+import type { DrawingName } from '../../ui/drawings/Drawing';
+import { EmptyState } from '../../ui/status/EmptyState';
+import { Screen } from '../../ui/screen/Screen';
+import type { ScreenChromeProps } from '../../ui/screen/ScreenFrame';
+import { useZonePath } from '../common/useZonePath';
+
+interface NoGroupsScreenProps extends ScreenChromeProps {
+  drawing: DrawingName;
+  message: string;
+}
+
+/** Stands in for a feature that acts on groups while the zone has none. */
+export function NoGroupsScreen({ drawing, message, ...chrome }: NoGroupsScreenProps): ReactElement {
+  const getPath = useZonePath();
+  const openGroups = (): void =>
+    chrome.hasTabBar ? router.navigate(getPath()) : router.dismissTo(getPath());
+  return (
+    <Screen {...chrome} bottomActions={<Button label="Go to Groups" onPress={openGroups} />}>
+      <EmptyState drawing={drawing} title="Create a group first" message={message} />
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button } from '../../ui/inputs/Button';
+import { EmptyState } from '../../ui/status/EmptyState';
+import { Screen } from '../../ui/screen/Screen';
+
+export function NotFoundScreen(): ReactElement {
+  return (
+    <Screen bottomActions={<Button label="Show my zones" onPress={() => router.dismissTo('/')} />}>
+      <EmptyState
+        drawing="deleted"
+        title="Nothing here"
+        message="That link doesn’t lead to a screen of this app."
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../rows/Card';
+import { Icon, type IconSource } from '../Icon';
+import { HStack, VStack } from '../Stack';
+import { Text } from '../Text';
+import { mixColors } from '../theme/lightColor';
+import { useTheme } from '../theme/ThemeProvider';
+import { getToneColorName, radius, type Tone } from '../theme/tokens';
+
+interface ToneBadgeProps {
+  icon: IconSource;
+  tone: Tone;
+  size?: number;
+}
+
+/** A round icon, tinted by its status. */
+export function ToneBadge({ icon, tone, size = 56 }: ToneBadgeProps): ReactElement {
+  const { colors } = useTheme();
+  const color = getToneColorName(tone);
+  const backgroundColor = mixColors(colors.surface, colors[color], 0.14);
+  return (
+    <View style={[styles.badge, { width: size, height: size, backgroundColor }]}>
+      <Icon source={icon} size={size / 2} color={tone === 'neutral' ? 'textPrimary' : color} />
+    </View>
+  );
+}
+
+interface SummaryCardProps {
+  /** A `ToneBadge` or a `ProgressRing`. */
+  figure: ReactElement;
+  title: string;
+  message?: string;
+  children?: ReactNode;
+}
+
+/** The card at the top of a screen that says how its job stands. */
+export function SummaryCard({ figure, title, message, children }: SummaryCardProps): ReactElement {
+  const { isLargeText } = useTheme();
+  const Stack = isLargeText ? VStack : HStack;
+  return (
+    <Card>
+      <Stack gap="lg">
+        {figure}
+        <VStack gap="xs" fill={!isLargeText}>
+          <Text variant="cardTitle" aria-live="polite">
+            {title}
+          </Text>
+          {message !== undefined && <Text variant="secondary">{message}</Text>}
+        </VStack>
+      </Stack>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+});

@@ -1,0 +1,112 @@
+import { planLightProgram } from '../../../src/domain/programs/lightProgram';
+import {
+  createSampleLight,
+  createSampleScene,
+  createSampleTimer,
+  createZoneData,
+} from './sampleZone';
+
+const CURVE = {
+  id: 'office',
+  enabled: true,
+  points: [
+    { time: '08:00', level: 90, cctK: 5000 },
+    { time: '18:00', level: 30, cctK: 2700 },
+  ],
+};
+const EMPTY_PROGRAM = { scenes: [], entries: [] };
+
+function planProgram(records, lightFields = {}) {
+  return planLightProgram(createZoneData(records), createSampleLight(lightFields));
+}
+
+test("without automatic control, a timer uses the scheduler's own action", () => {
+  const program = planProgram({ timers: [createSampleTimer('07:00')] }, { isAutomatic: false });
+
+  expect(program).toMatchObject({ scenes: [], entries: [{ action: 'on' }] });
+});
+
+test('under automatic control, on timers share one hidden scene', () => {
+  const program = planProgram({ timers: [createSampleTimer('07:00'), createSampleTimer('13:00')] });
+
+  expect(program.entries).toMatchObject([{ action: 'recall' }, { action: 'recall' }]);
+  expect(program.scenes).toMatchObject([{ isOn: true, level: null }]);
+});
+
+test('hidden scenes have distinct 16-bit numbers above those of the user', () => {
+  const numbers = [];
+  for (let level = 0; level <= 100; level++) {
+    const points = Array.from({ length: 77 }, (_, index) => ({
+      time: `${10 + Math.floor(index / 40)}:${10 + (index % 40)}`,
+      level,
+      cctK: 2700 + index * 50,
+    }));
+    const { scenes } = planProgram({ circadian: [{ ...CURVE, points }] }, { isAutomatic: false });
+    numbers.push(...scenes.map(({ sceneNumber }) => sceneNumber));
+  }
+
+  expect(new Set(numbers).size).toBe(101 * 77);
+  expect(numbers.every((number) => number > 255 && number <= 0xffff)).toBe(true);
+});
+
+test("an off timer keeps the curve's turn-on level and colour temperature", () => {
+  const timers = [createSampleTimer('20:00', { action: 'off' })];
+
+  const { scenes } = planProgram({ timers, circadian: [CURVE] });
+
+  expect(scenes.at(-1)).toMatchObject({ isOn: false, level: 30, cctK: 2700 });
+});
+
+test('a timer runs after a circadian point of the same minute', () => {
+  const timers = [createSampleTimer('18:00', { action: 'off' })];
+
+  const [, point, timer] = planProgram({ timers, circadian: [CURVE] }).entries;
+
+  expect(timer.secondOfDay).toBeGreaterThan(point.secondOfDay);
+});
+
+test('a light in two groups of a scene takes the entry of its first group', () => {
+  const entries = [
+    { groupId: 'office', level: 40, cctK: 3000 },
+    { groupId: 'hall', level: 70, cctK: 3000 },
+  ];
+
+  const { scenes } = planProgram(
+    { scenes: [createSampleScene(1, { entries })] },
+    { groupIds: ['hall', 'office'] },
+  );
+
+  expect(scenes).toMatchObject([{ level: 70 }]);
+});
+
+test('a timer whose scene a merge deleted plans nothing', () => {
+  const timers = [createSampleTimer('07:00', { targetType: 'scene', targetId: 'deleted' })];
+
+  expect(planProgram({ timers })).toEqual(EMPTY_PROGRAM);
+});
+
+test.each(['canSchedule', 'canStoreScenes'])(
+  'a light under automatic control runs no timer or curve without %s',
+  (capability) => {
+    const records = { timers: [createSampleTimer('07:00')], circadian: [CURVE] };
+
+    expect(planProgram(records, { [capability]: false })).toEqual(EMPTY_PROGRAM);
+  },
+);
+
+test.each([
+  ['is planned for a dim button', true, {}, {}],
+  ['is not planned without automatic control', false, {}, { isAutomatic: false }],
+  ['is replaced by a daily timer at night', false, { timers: [createSampleTimer('02:00')] }, {}],
+  ['is not replaced by a timer by day', true, { timers: [createSampleTimer('09:00')] }, {}],
+  [
+    'is not replaced by a timer on some nights',
+    true,
+    { timers: [createSampleTimer('02:00', { weekdays: 0x1f })] },
+    {},
+  ],
+])('the nightly return %s', (_, expected, records, lightFields) => {
+  const { entries } = planProgram(records, { hasDimButton: true, ...lightFields });
+
+  expect(entries.some(({ source }) => source === 'nightlyReturn')).toBe(expected);
+});

@@ -1,0 +1,305 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State, type PanGesture } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { FIXTURE_CAPACITY } from '../../../src/domain/programs/capacity';
+import { EVERY_DAY } from '../../../src/domain/programs/localTime';
+import { getZonePath } from '../../../src/screens/common/useZonePath';
+import type { NodeKind } from '../../fakes/mesh/nodeKinds';
+import { renderApp, SLIDER_WIDTH } from '../../support/renderApp';
+import { createTestSite } from '../../support/testSite';
+
+/** One point of the plot is then five minutes. */
+const PLOT_WIDTH = 288;
+const HOUR_WIDTH = PLOT_WIDTH / 24;
+
+/** A group "Office" with one light of `kind`, at 60% and 3500 K, on a phone with a 12-hour clock. */
+async function createOffice(kind: NodeKind = 'oneElementFixture') {
+  const site = createTestSite({ transport: 'fake' });
+  const phone = site.createPhoneWithZone();
+  phone.system.has24HourClock = false;
+  const { session } = phone;
+  const light = site.mesh.addNode(kind);
+  const groupId = await site.commissionGroup(phone, 'Office', [light]);
+  session.lights.setLevel({ type: 'group', id: groupId }, 60);
+  session.lights.setCct({ type: 'group', id: groupId }, 3500);
+  await site.clock.advanceTime(5000);
+
+  const createScene = (name = 'Evening') =>
+    session.scenes.create({ name, entries: [{ groupId, level: 20, cctK: 2700 }] });
+  const createOffTimer = (time = '20:30') =>
+    session.timers.create({
+      time,
+      weekdays: EVERY_DAY,
+      targetType: 'group',
+      targetId: groupId,
+      action: 'off',
+      enabled: true,
+    });
+  const openScreen = async (...segments: string[]) => {
+    await site.waitForSync(phone);
+    return renderApp(site, phone, getZonePath(session.zoneId, ...segments));
+  };
+  return { site, phone, session, light, groupId, createScene, createOffTimer, openScreen };
+}
+
+describe('scenes', () => {
+  it('creates a scene from a group’s light', async () => {
+    const { session, groupId, openScreen } = await createOffice();
+    const user = await openScreen('scenes');
+
+    await user.press('New scene');
+    await user.typeText('Scene name', 'Reading');
+    await user.press('Add Office');
+    await user.press('Save');
+
+    expect(session.scenes.list).toMatchObject([
+      { name: 'Reading', entries: [{ groupId, level: 60, cctK: 3500 }] },
+    ]);
+    expect(screen.getByRole('button', { name: /^Recall Reading, the default/ })).toBeOnTheScreen();
+  });
+
+  it('restores the lights when a previewed edit is discarded', async () => {
+    const { light, createScene, openScreen } = await createOffice();
+    createScene();
+    const user = await openScreen('scenes');
+    await user.press('Edit Evening');
+    await user.dragSlider('Office level', [100, SLIDER_WIDTH]);
+    await user.waitUntil(() => light.getLight().level === 100);
+
+    await user.press('Back');
+    await user.press('Discard');
+    await user.advanceTime(3000);
+
+    expect(light.getLight()).toMatchObject({ level: 60, cctK: 3500 });
+  });
+
+  it('copies the room’s light, and not the preview, with "Use the current light"', async () => {
+    const { createScene, openScreen } = await createOffice();
+    const user = await openScreen('scenes', createScene());
+    await user.dragSlider('Office level', [100, SLIDER_WIDTH]);
+    await user.advanceTime(1000);
+
+    await user.press('Use the current light');
+    await user.waitForText('Copied the current light.');
+
+    expect(screen.getByText('60% · 3500 K')).toBeOnTheScreen();
+  });
+
+  it('makes another scene the default', async () => {
+    const { session, createScene, openScreen } = await createOffice();
+    createScene();
+    const sceneId = createScene('Cleaning');
+    const user = await openScreen('scenes', sceneId);
+
+    await user.press('Default scene');
+    await user.press('Save');
+
+    expect(session.scenes.defaultSceneId).toBe(sceneId);
+  });
+
+  it('names the timers that use a scene before deleting it', async () => {
+    const { session, createScene, createOffTimer, openScreen } = await createOffice();
+    const targetId = createScene();
+    session.timers.edit(createOffTimer(), { targetType: 'scene', targetId, action: 'recall' });
+    const user = await openScreen('scenes', targetId);
+
+    await user.press('Delete scene');
+
+    expect(screen.getByText('This also deletes 1 timer, at 8:30 pm.')).toBeOnTheScreen();
+  });
+
+  it('returns to the list after deleting a scene with unsaved edits', async () => {
+    const { createScene, openScreen } = await createOffice();
+    createScene();
+    const user = await openScreen('scenes');
+    await user.press('Edit Evening');
+    await user.typeText('Scene name', 'Night');
+
+    await user.press('Delete scene');
+    await user.press('Delete scene');
+
+    expect(screen.getByText('No scenes yet')).toBeOnTheScreen();
+  });
+});
+
+describe('timers', () => {
+  it('saves a typed time and the chosen days in the lights', async () => {
+    const { session, openScreen } = await createOffice();
+    const user = await openScreen('timers');
+
+    await user.press('New timer');
+    await user.typeText('Time', '7:40 pm');
+    await user.press('Weekends');
+    await user.press('Monday');
+    await user.press('Turn off');
+    await user.press('Save');
+    await user.waitForText('Saved in 1 light');
+
+    expect(session.timers.list).toMatchObject([
+      { time: '19:40', weekdays: 0b1100001, action: 'off' },
+    ]);
+  });
+
+  it('follows the phone’s 24-hour setting', async () => {
+    const { phone, createOffTimer, openScreen } = await createOffice();
+    phone.system.has24HourClock = true;
+    createOffTimer();
+
+    await openScreen('timers');
+
+    expect(screen.getByText('20:30')).toBeOnTheScreen();
+  });
+
+  it('names the group and what to free when a timer does not fit', async () => {
+    const { createOffTimer, openScreen } = await createOffice();
+    for (let index = 0; index < FIXTURE_CAPACITY; index++) createOffTimer(`20:${10 + index}`);
+    const user = await openScreen('timers', 'new');
+
+    await user.press('Save');
+
+    expect(screen.getByText(/“Office”.*To free 1, switch off a timer\./)).toBeOnTheScreen();
+  });
+
+  it('says that a light without a scheduler will not run the timer', async () => {
+    const { createOffTimer, openScreen } = await createOffice('fixtureWithoutScheduler');
+    createOffTimer();
+
+    await openScreen('timers');
+
+    expect(screen.getByText(/This light can’t keep time/)).toBeOnTheScreen();
+  });
+
+  it('names a light that lost its clock in a power cut', async () => {
+    const { site, phone, light, createOffTimer, openScreen } = await createOffice();
+    createOffTimer();
+    const user = await openScreen('timers');
+
+    await act(async () => {
+      light.cutPower();
+      phone.fakeTransport.dropConnection();
+      await site.clock.advanceTime(1000);
+      light.restorePower();
+    });
+    await user.waitForText('1 light had lost the time');
+
+    expect(screen.getByText(/may have missed timers/)).toBeOnTheScreen();
+  });
+});
+
+describe('circadian rhythm', () => {
+  async function dragPoint(index: number, translationX: number) {
+    const layout = { width: PLOT_WIDTH };
+    fireEvent(screen.getByLabelText(/^Day curve/), 'layout', { nativeEvent: { layout } });
+    await act(async () => {
+      fireGestureHandler<PanGesture>(getByGestureTestId(`point-${index}`), [
+        { state: State.BEGAN },
+        { state: State.ACTIVE },
+        { state: State.ACTIVE, translationX },
+        { state: State.END, translationX },
+      ]);
+      await jest.advanceTimersByTimeAsync(100);
+    });
+  }
+
+  it('says why a point of a two-point curve cannot be deleted', async () => {
+    const { session, groupId, openScreen } = await createOffice();
+    const points = [
+      { time: '08:00', level: 80, cctK: 4000 },
+      { time: '20:00', level: 30, cctK: 2700 },
+    ];
+    session.circadian.save(groupId, { enabled: false, points });
+    const user = await openScreen('groups', groupId, 'circadian');
+
+    await user.press(/, 80% · 4000/);
+
+    expect(
+      screen.getByText('A curve needs 2 points, so this one can’t be deleted.'),
+    ).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Delete point' })).toBeDisabled();
+  });
+
+  it('wraps a point that is dragged past midnight', async () => {
+    const { session, groupId, openScreen } = await createOffice();
+    const user = await openScreen('groups', groupId, 'circadian');
+
+    await dragPoint(4, 5 * HOUR_WIDTH);
+    await user.press('Save and turn on');
+
+    const { points } = session.circadian.getProfile(groupId);
+    expect(points[0]).toEqual({ time: '01:00', level: 35, cctK: 2700 });
+  });
+
+  it('refuses a typed time that another point has', async () => {
+    const { groupId, openScreen } = await createOffice();
+    const user = await openScreen('groups', groupId, 'circadian');
+
+    await user.press(/^6:00 am/);
+    await user.typeText('Time', '9 am');
+
+    expect(screen.getByText(/Another point is at this time/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
+  });
+
+  it('restores the lights when the screen is left during a preview', async () => {
+    const { light, groupId, openScreen } = await createOffice();
+    const user = await openScreen('groups', groupId);
+    await user.press(/^Circadian rhythm/);
+    await user.press('Preview the day');
+    await user.waitUntil(() => light.getLight().cctK === 2700);
+
+    await user.press('Back');
+    await user.advanceTime(3000);
+
+    expect(light.getLight()).toMatchObject({ level: 60, cctK: 3500 });
+  });
+});
+
+describe('calibration', () => {
+  it('sets the measured target when it is accepted', async () => {
+    const { session, light, groupId, openScreen } = await createOffice('fixture');
+    light.room.setDaylight(100);
+    const user = await openScreen('calibration');
+
+    await user.press(/^Office/);
+    await user.press('Start');
+    await user.waitForText('Accept');
+    await user.press('Accept');
+    await user.waitForText('Saved in 1 light');
+
+    expect(session.data.groups.get(groupId)?.calibration?.targetLux).toBe(light.room.fullOutputLux);
+  });
+
+  it('keeps the screen awake only while measuring', async () => {
+    const { phone, groupId, openScreen } = await createOffice('fixture');
+    const user = await openScreen('groups', groupId, 'calibration');
+
+    await user.press('Start');
+    expect(phone.system.isScreenKeptAwake).toBe(true);
+
+    await user.press('Cancel');
+    expect(phone.system.isScreenKeptAwake).toBe(false);
+  });
+
+  it('names too much daylight as the cause of a failure', async () => {
+    const { light, groupId, openScreen } = await createOffice('fixture');
+    light.room.setDaylight(2000);
+    const user = await openScreen('groups', groupId, 'calibration');
+
+    await user.press('Start');
+    await user.waitForText('Try again');
+
+    expect(screen.getByText('Too much daylight')).toBeOnTheScreen();
+  });
+
+  it('clears a calibration after a confirmation', async () => {
+    const { site, session, groupId, openScreen } = await createOffice('fixture');
+    await site.clock.resolvePromise(session.calibration.start(groupId));
+    session.calibration.accept();
+    const user = await openScreen('groups', groupId, 'calibration');
+
+    await user.press('Clear calibration');
+    await user.press('Clear');
+
+    expect(session.data.groups.get(groupId)?.calibration).toBeNull();
+  });
+});
