@@ -1,10 +1,18 @@
 // The samples stand for data that users hold. Add samples for a new format; never regenerate these.
+import { createHash } from 'node:crypto';
+import { z } from 'zod';
+
+import { COLLECTION_NAMES, getCollection } from '../../src/domain/records/collections';
+import { DATA_FORMAT, zoneSchema } from '../../src/domain/records/schemas';
 import { getLastKnownSettings } from '../../src/domain/settings/settingState';
+import { storedStatusSchema } from '../../src/domain/settings/storedStatus';
+import { TEMPLATE_FORMAT, templateSchema } from '../../src/domain/templates/template';
 import { MemoryKeyValueStore } from '../fakes/MemoryKeyValueStore';
 import { DataPhone } from '../support/DataPhone';
 import { createTestSite } from '../support/testSite';
 import {
   CDB_SAMPLE,
+  CURRENT_ZONE_SAMPLE,
   parseFile,
   readSample,
   readSampleText,
@@ -81,4 +89,29 @@ test('opens a template stored as version 1', () => {
   expect(phone.app.templates.templates).toMatchObject([
     JSON.parse(readSampleText(TEMPLATE_SAMPLE)).template,
   ]);
+});
+
+test('opens a zone file of format 2', () => {
+  const phone = new DataPhone(2);
+  phone.importZone(readSample(CURRENT_ZONE_SAMPLE));
+  expectSampleZone(phone.document);
+});
+
+/** When a field changes, raise the format and add its hash. Only a zod upgrade may change a hash. */
+test.each([
+  [
+    'zone',
+    DATA_FORMAT,
+    [
+      zoneSchema,
+      storedStatusSchema,
+      templateSchema,
+      ...COLLECTION_NAMES.map((name) => getCollection(name).schema),
+    ],
+    { 2: 'ee4bac737964' },
+  ],
+  ['template', TEMPLATE_FORMAT, [templateSchema], { 1: '6eec44bb6353' }],
+])('the %s fields are those of format %i', (_kind, format, schemas, hashes) => {
+  const description = JSON.stringify(schemas.map((schema) => z.toJSONSchema(schema)));
+  expect(createHash('sha256').update(description).digest('hex').slice(0, 12)).toBe(hashes[format]);
 });

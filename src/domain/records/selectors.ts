@@ -17,11 +17,6 @@ export function findPrimaryGroup(data: ZoneData, device: Device): Group | undefi
   return undefined;
 }
 
-/** Takes time proportional to the zone. For more than one group, use `indexMembersByGroup`. */
-export function listGroupMembers(data: ZoneData, groupId: string): Device[] {
-  return [...data.devices.values()].filter((device) => device.groupIds.includes(groupId));
-}
-
 export function indexMembersByGroup(data: ZoneData): Map<string, Device[]> {
   const members = new Map<string, Device[]>();
   for (const groupId of data.groups.keys()) members.set(groupId, []);

@@ -14,6 +14,7 @@ export type NodeKind =
   | 'dimmableFixture'
   | 'fixtureWithoutScheduler'
   | 'onOffFixture'
+  | 'twoOutputActuator'
   | 'ceilingSensor'
   | 'batteryCeilingSensor'
   | 'wallSwitch'
@@ -62,6 +63,7 @@ const PRODUCTS: Record<NodeKind, { productId: number; name: string }> = {
   wallSwitch: { productId: 10, name: 'Wall Switch' },
   pirWallSwitch: { productId: 11, name: 'PIR Switch' },
   bridge: { productId: 12, name: 'Bridge' },
+  twoOutputActuator: { productId: 13, name: 'Light Actuator' },
 };
 
 const FOUNDATION = [ModelId.configurationServer, ModelId.healthServer];
@@ -82,6 +84,7 @@ const SCHEDULING = [
   ModelId.schedulerServer,
   ModelId.schedulerSetupServer,
 ];
+const RELAY = [ModelId.onOffServer, ModelId.powerOnOffServer];
 const CTL = [ModelId.ctlServer, ModelId.ctlSetupServer];
 const TEMPERATURE = [ModelId.levelServer, ModelId.ctlTemperatureServer];
 const SENSOR = [ModelId.sensorServer, ModelId.sensorSetupServer];
@@ -188,6 +191,8 @@ function listElementModels({ kind, buttonCount, hasVendorModel }: NodeSpecificat
       return [[...LIGHTNESS, ...CTL, ...SENSOR], TEMPERATURE, CONTROLLER];
     case 'onOffFixture':
       return [[ModelId.onOffServer]];
+    case 'twoOutputActuator':
+      return [RELAY, RELAY, button];
     case 'ceilingSensor':
       return [SENSOR, SENSOR];
     case 'batteryCeilingSensor':

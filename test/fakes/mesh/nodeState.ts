@@ -64,6 +64,8 @@ export interface NodeState {
   awakeUntilMs: number;
   motionUntilMs: number;
   light: { level: Fade; cctK: Fade; lastLevel: number; minLevel: number; maxLevel: number };
+  /** Of a `twoOutputActuator`, whose first output is `light`. */
+  isSecondOutputOn: boolean;
   lc: {
     isEnabled: boolean;
     isOccupancyModeOn: boolean;
@@ -172,6 +174,7 @@ export function createFactoryState(
       minLevel: 0,
       maxLevel: 100,
     },
+    isSecondOutputOn: false,
     lc: {
       isEnabled: isLcEnabled,
       isOccupancyModeOn: isTelink,

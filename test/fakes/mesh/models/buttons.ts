@@ -5,21 +5,29 @@ import type { ModelBehaviour } from './behaviour';
 
 const DIM_STEP_LEVEL = 10;
 
+/** The buttons are on consecutive elements. */
+function getButtonElementIndex(node: SimulatedNode, button: number): number {
+  return node.findElementIndex(ModelId.onOffClient) + button - 1;
+}
+
 /** Without the vendor model, a button toggles; if only its Level Client publishes, it dims. */
 function getButtonAction(node: SimulatedNode, button: number): ButtonAction {
   if (node.hasModel(VENDOR_MODEL_ID)) return node.state.buttonActions[button]?.action ?? 'none';
-  if (node.getPublication(ModelId.onOffClient, button - 1)) return 'toggle';
+  if (node.getPublication(ModelId.onOffClient, getButtonElementIndex(node, button)))
+    return 'toggle';
   return button % 2 === 1 ? 'dimUp' : 'dimDown';
 }
 
 function publishOnOff(node: SimulatedNode, button: number, isOn: boolean): void {
   node.state.buttonTargetsOn[button] = isOn;
-  node.publish(button - 1, ModelId.onOffClient, { opcode: 'ON_OFF_SET', params: { isOn } });
+  node.publish(getButtonElementIndex(node, button), ModelId.onOffClient, {
+    opcode: 'ON_OFF_SET',
+    params: { isOn },
+  });
 }
 
-/** Button `n` is on element `n - 1`. */
 export function runButtonAction(node: SimulatedNode, button: number): void {
-  const elementIndex = button - 1;
+  const elementIndex = getButtonElementIndex(node, button);
   const action = getButtonAction(node, button);
   switch (action) {
     case 'toggle':
@@ -49,7 +57,8 @@ export function runButtonAction(node: SimulatedNode, button: number): void {
 
 export const onOffClient: ModelBehaviour = {
   ON_OFF_STATUS: ({ isOn, targetIsOn }, { node, elementIndex }) => {
-    node.state.buttonTargetsOn[elementIndex + 1] = targetIsOn ?? isOn;
+    const button = elementIndex - node.findElementIndex(ModelId.onOffClient) + 1;
+    node.state.buttonTargetsOn[button] = targetIsOn ?? isOn;
     return undefined;
   },
 };

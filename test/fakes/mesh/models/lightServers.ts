@@ -75,7 +75,14 @@ function createTemperatureStatus(node: SimulatedNode): AccessMessage {
   return { opcode: 'LIGHT_CTL_TEMPERATURE_STATUS', params };
 }
 
+function isSecondOutput(node: SimulatedNode, elementIndex: number): boolean {
+  return node.kind === 'twoOutputActuator' && elementIndex === 1;
+}
+
 function createOnOffStatus(node: SimulatedNode, elementIndex: number): AccessMessage {
+  if (isSecondOutput(node, elementIndex)) {
+    return { opcode: 'ON_OFF_STATUS', params: { isOn: node.state.isSecondOutputOn } };
+  }
   if (isControllerElement(node, elementIndex)) {
     return { opcode: 'ON_OFF_STATUS', params: { isOn: isControllerLightOn(node) } };
   }
@@ -118,7 +125,8 @@ export const onOffServer: ModelBehaviour = {
   ON_OFF_GET: (_, { node, elementIndex }) => createOnOffStatus(node, elementIndex),
   ON_OFF_SET: ({ isOn, transitionMs }, { node, elementIndex, isRepeat }) => {
     if (isRepeat) return createOnOffStatus(node, elementIndex);
-    if (!isControllerElement(node, elementIndex)) switchLight(node, isOn, transitionMs);
+    if (isSecondOutput(node, elementIndex)) node.state.isSecondOutputOn = isOn;
+    else if (!isControllerElement(node, elementIndex)) switchLight(node, isOn, transitionMs);
     else if (isOn) switchControllerOn(node, transitionMs);
     else switchControllerOff(node, transitionMs);
     return createOnOffStatus(node, elementIndex);
