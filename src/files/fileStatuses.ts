@@ -11,14 +11,9 @@ import {
 import { mapInSteps, type Steps } from '../runtime/steps';
 import { ImportError, parseValue } from './ImportError';
 
-const compiledStateSchema = z.compile(settingStateSchema);
-const statusFieldSchema = z.compile(
-  z.object({
-    status: storedStatusSchema
-      .omit({ pendingRestore: true })
-      .extend({ settings: z.array(z.int()) }),
-  }),
-);
+const statusFieldSchema = z.object({
+  status: storedStatusSchema.omit({ pendingRestore: true }).extend({ settings: z.array(z.int()) }),
+});
 
 export class StatusEncoder {
   readonly settings: SettingState[] = [];
@@ -40,7 +35,7 @@ export class StatusEncoder {
 
 export function parseSettingStates(inputs: unknown[]): Steps<SettingState[]> {
   return mapInSteps(inputs, (input, index) =>
-    parseValue(compiledStateSchema, input, `settings[${index}]`),
+    parseValue(settingStateSchema, input, `settings[${index}]`),
   );
 }
 

@@ -49,7 +49,7 @@ const fileSchema = listsSchema.extend({
   settings: z.array(z.unknown()),
   blobs: z.record(z.string(), z.base64()).default({}),
 });
-const stampsFieldSchema = z.compile(z.object({ stamps: stampsSchema }));
+const stampsFieldSchema = z.object({ stamps: stampsSchema });
 
 export function* encodeZoneFile({ state, statuses, blobs }: ZoneFileContent): Steps<Uint8Array> {
   const live = mapCollections((): object[] => []);

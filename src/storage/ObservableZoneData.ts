@@ -48,7 +48,7 @@ export class ObservableZoneData {
       }
       this.collections[collection].set(record.id, isDeleted ? undefined : record);
       if (collection !== 'nodes') continue;
-      for (const id of this.listNodeDeviceIds(record.id)) deviceIds.add(id);
+      for (const id of this.deviceIdsByNode.get(record.id) ?? []) deviceIds.add(id);
       for (const address of listElementAddresses(record as NodeRecord)) {
         addToIndex(this.nodeIdsByAddress, address, record.id);
       }
@@ -60,15 +60,10 @@ export class ObservableZoneData {
     }
   }
 
-  /** Includes removed devices. */
-  listNodeDeviceIds(nodeId: string): string[] {
-    return this.deviceIdsByNode.get(nodeId) ?? [];
-  }
-
   findDeviceByAddress(address: number): Device | undefined {
     let best: Device | undefined;
     for (const nodeId of this.nodeIdsByAddress.get(address) ?? []) {
-      for (const id of this.listNodeDeviceIds(nodeId)) {
+      for (const id of this.deviceIdsByNode.get(nodeId) ?? []) {
         const device = this.data.devices.get(id) ?? this.removedDevices.get(id);
         if (!device?.elementIndexes.includes(address - device.node.unicastAddress)) continue;
         if (best === undefined || this.getPriority(device) >= this.getPriority(best)) best = device;

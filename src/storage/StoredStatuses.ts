@@ -1,5 +1,4 @@
 import { type IObservableValue, observable, runInAction, untracked } from 'mobx';
-import { z } from 'zod';
 
 import {
   type StoredStatus,
@@ -14,8 +13,6 @@ const KEY_PREFIX = 'status/';
 const LAST_SEEN_WRITE_INTERVAL_MS = 10 * 60_000;
 /** Sightings closer together than this do not re-render the device's row. */
 const LAST_SEEN_RESOLUTION_MS = 1000;
-
-const compiledStatusSchema = z.compile(storedStatusSchema);
 
 export function encodeStatus(deviceId: string, status: StoredStatus): RecordEntry {
   return encodeRecord(KEY_PREFIX + deviceId, {
@@ -80,7 +77,7 @@ export class StoredStatuses {
   private getBox(deviceId: string): IObservableValue<StoredStatus> {
     let box = this.boxes.get(deviceId);
     if (box === undefined) {
-      const stored = this.records.read(KEY_PREFIX + deviceId, compiledStatusSchema);
+      const stored = this.records.read(KEY_PREFIX + deviceId, storedStatusSchema);
       const status = stored && { ...stored, settings: indexSettingStates(stored.settings) };
       box = observable.box(status ?? EMPTY_STATUS, { deep: false });
       this.boxes.set(deviceId, box);

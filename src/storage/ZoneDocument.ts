@@ -146,11 +146,6 @@ export class ZoneDocument {
     return this.view.findDeviceByAddress(elementAddress);
   }
 
-  /** Takes constant time. */
-  listNodeDevices(nodeId: string): Device[] {
-    return this.view.listNodeDeviceIds(nodeId).flatMap((id) => this.data.devices.get(id) ?? []);
-  }
-
   /** Whether the device has groups, and the stored record of each is unreadable. */
   hasOnlyUnreadableGroups({ groupIds }: Device): boolean {
     return groupIds.length > 0 && groupIds.every((id) => this.records.isUnreadable(`groups/${id}`));

@@ -19,7 +19,7 @@ export class LightOperations {
 
   constructor(private readonly clock: Clock) {}
 
-  /** While true, an operation that starts by itself must not. */
+  /** True during `interruptBefore`. No Scene Store starts then. */
   get isInterrupted(): boolean {
     return this.interruptionCount > 0;
   }

@@ -35,7 +35,7 @@ export class LightReservations {
     private readonly lights: LightControl,
   ) {}
 
-  /** Pauses the sync of the lights and stores their state. Rejects only when that cannot be stored. */
+  /** Pauses the lights' sync and stores each one's `pendingRestore`. Rejects only if that write fails. */
   async reserveGroup(groupId: string): Promise<LightReservation> {
     const lights = listGroupLights(this.live.getIndex(), [groupId]).filter(
       (light) => light.node.state === 'active' && light.node.composition !== null,
@@ -59,7 +59,7 @@ export class LightReservations {
         const link = { ...createDeviceLink(this.context, light), plan };
         const state = await this.findState(link);
         if (state) links.push(link);
-        // An earlier record, from the light's other group or from a failure, holds the original state.
+        // An existing `pendingRestore`, from another group or a failure, has the original state.
         if (this.context.statuses.get(light.id).pendingRestore) return;
         if (state || plan.isAutomatic) saveLightRestore(link, state ?? null);
         if (state) savedLights.push({ link, state });

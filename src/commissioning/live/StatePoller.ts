@@ -45,10 +45,13 @@ export class StatePoller {
       context.transport.onConnectionState(() => this.handleConnectionState()),
       context.transport.onMessage((message) => this.handleMessage(message)),
       context.document.onChange(({ changed }) => {
-        for (const { id: nodeId } of changed.filter(({ collection }) => collection === 'nodes')) {
-          for (const { id } of context.document.listNodeDevices(nodeId)) {
-            if (live.getDevice(id).level === null) this.sampleDevice(id);
-          }
+        const nodeIds = new Set(
+          changed.flatMap(({ collection, id }) => (collection === 'nodes' ? id : [])),
+        );
+        for (const { id, nodeId } of nodeIds.size > 0
+          ? context.document.data.devices.values()
+          : []) {
+          if (nodeIds.has(nodeId) && live.getDevice(id).level === null) this.sampleDevice(id);
         }
       }),
     ];

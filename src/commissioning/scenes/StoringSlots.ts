@@ -3,7 +3,7 @@ import { observable, runInAction, when } from 'mobx';
 
 import type { LightOperations } from '../lights/LightOperations';
 
-/** Enough to saturate the proxy. More would only keep each light away from its state for longer. */
+/** Saturates the proxy. A higher count only lengthens each light's `pendingRestore`. */
 const SLOT_COUNT = 5;
 
 /** Limits the lights that store scenes at once, so that a large room does not go dark as a whole. */

@@ -45,7 +45,7 @@ export async function storeScene(
       return { hadConcurrentChange: attempt > 1 };
     }
   }
-  // Firmware may end the current scene by itself, which shows as no change in any attempt.
+  // Firmware may clear Current Scene by itself. `hasSeenChange` is then false.
   if (!hasSeenChange) return { hadConcurrentChange: false };
   throw new MeshError(
     'refused',
@@ -75,7 +75,7 @@ async function correctCommonSettings(link: PlannedLink): Promise<boolean> {
   const properties = await lcClient.getProperties(link, planned.properties);
   const isOccupancyModeOn = await lcClient.getOccupancyMode(link);
   if (compareStructural({ properties, isOccupancyModeOn }, planned)) return false;
-  // Each recall would bring back the short times of another phone's walk test.
+  // Scene Recall would restore the `WALK_TEST_TIMES_MS` that another phone has written.
   for (const [property, timeMs] of listLcProperties(WALK_TEST_TIMES_MS)) {
     if (properties[property] === timeMs && (planned.properties[property] ?? 0) > timeMs) {
       throw new MeshError('refused', `Scene Store captured the ${property} of a walk test`);

@@ -60,7 +60,7 @@ export class DevicePass {
         this.host.onProgress();
       }
     } catch (error) {
-      // The first error names the cause; a device that stopped answering fails here again.
+      // `error` is the cause. After a timeout, `finishBatch` times out too.
       await Promise.allSettled([this.finishBatch()]);
       throw error;
     }
@@ -79,7 +79,7 @@ export class DevicePass {
       );
   }
 
-  /** The writes of a batch stay together, although they mark earlier settings unknown. */
+  /** Prefers the writes of the open `batch` to steps of earlier phases. */
   private async takeStep(): Promise<SyncStep | undefined> {
     const kind = this.batch?.kind;
     const step =
@@ -192,14 +192,14 @@ function updateStates(
   context.statuses.updateSettings(device.id, transition);
 }
 
-/** An undo may need a binding that has left the plan, and that no step would write again. */
+/** An `undo` may need a `binding` that is no longer planned, and so has no step. */
 async function writeUnplannedBindings(link: PlannedLink): Promise<void> {
   for (const { setting } of link.context.statuses.get(link.device.id).settings.values()) {
     if (setting.kind !== 'binding' || link.plan.has(setting)) continue;
     try {
       await CONFIGURATION_HANDLERS.binding.write(link, { ...setting, value: true });
     } catch (error) {
-      // The application key is lost too. This pass writes it, so the next one can bind.
+      // `appKey` is lost too. This pass writes it, so the next pass can bind.
       if (!hasMeshErrorCode(error, 'refused')) throw error;
     }
   }

@@ -12,7 +12,7 @@ import { needsBinding } from './handlers/settingHandler';
 
 /** Zephyr writes its configuration to flash 2 s after it has confirmed it. */
 const CHECK_DELAY_MS = 2200;
-/** A device cannot lose power and start again between two writes that are closer than this. */
+/** Minimum interval between two writes in which a node can restart. */
 const MIN_RESTART_TIME_MS = 1500;
 const CONCURRENT_CHECK_COUNT = 4;
 

@@ -6,7 +6,7 @@ import type { SyncFailureCause } from './syncProgress';
 /** `write` passes change a device. `verify` passes only read settings again that differed. */
 export type PassType = 'write' | 'verify';
 
-/** The transport paces the messages; these limits keep it busy while some devices time out. */
+/** The transport paces the messages; these limits keep it saturated while some requests time out. */
 const MAX_RUNNING_COUNTS: Record<PassType, number> = { write: 24, verify: 4 };
 const FIRST_BACKOFF_MS = 15_000;
 const MAX_BACKOFF_MS = 15 * 60_000;
@@ -14,7 +14,7 @@ const MAX_BACKOFF_MS = 15 * 60_000;
 interface Failure {
   cause: SyncFailureCause;
   count: number;
-  /** Null once the device may be tried again. */
+  /** Null once the backoff has ended. */
   cancelBackoff: CancelTimer | null;
 }
 
@@ -54,7 +54,7 @@ export class PassScheduler {
     return failure?.cancelBackoff ? failure.cause : null;
   }
 
-  /** Null takes the device out of the queues. */
+  /** A `type` of null removes the device from both queues. */
   enqueue(deviceId: string, type: PassType | null): void {
     const isBlocked =
       this.isRunning(deviceId) || this.isPaused(deviceId) || this.getFailureCause(deviceId);
@@ -108,7 +108,7 @@ export class PassScheduler {
     };
   }
 
-  /** Holds the device back for a time that doubles with each consecutive failure. */
+  /** Starts a backoff that doubles with each consecutive failure, up to `MAX_BACKOFF_MS`. */
   recordFailure(deviceId: string, cause: SyncFailureCause): void {
     const previous = this.failures.get(deviceId);
     previous?.cancelBackoff?.();

@@ -14,12 +14,12 @@ interface RefreshHost {
 
 interface Waiter {
   deviceIds: readonly string[];
-  /** The device that was busy at the last check. While it still is, no other needs checking. */
+  /** The last of `deviceIds` that was busy. The others are not checked until it is idle. */
   busyDeviceId?: string;
   resolve(): void;
 }
 
-/** The devices whose sync state must be computed again, in batches, and the callers that await them. */
+/** The devices whose `SyncProgress` is recomputed, in batches, and the callers of `waitUntilIdle`. */
 export class RefreshQueue {
   private readonly deviceIds = new Set<string>();
   private waiters: Waiter[] = [];
@@ -75,7 +75,7 @@ export class RefreshQueue {
     const isBusy = (id: string): boolean => this.deviceIds.has(id) || this.host.isSyncing(id);
     for (const waiter of this.waiters) {
       if (waiter.busyDeviceId !== undefined && isBusy(waiter.busyDeviceId)) continue;
-      // Devices are served in order, so the last busy one stays busy longest.
+      // The queues are FIFO, so the last busy device is the last to become idle.
       waiter.busyDeviceId = waiter.deviceIds.filter(isBusy).at(-1);
       if (waiter.busyDeviceId === undefined) waiter.resolve();
     }

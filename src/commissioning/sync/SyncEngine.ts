@@ -100,7 +100,7 @@ export class SyncEngine {
     return this.states.unsavedDeviceIds;
   }
 
-  /** When the devices last confirmed everything. */
+  /** The last time at which `counts.saved` reached `counts.total`. */
   get lastSyncedAt(): number | null {
     return this.context.document.local.get(LAST_SYNCED_KEY, z.number()) ?? null;
   }
@@ -126,7 +126,7 @@ export class SyncEngine {
     for (const deviceId of deviceIds) this.scheduler.endBackoff(deviceId);
   }
 
-  /** Stores that the settings' values are unknown, so they are written again, after a crash too. */
+  /** Stores `subjects` as `unknown`, so that they are written again, after a crash too. */
   invalidate(deviceId: string, subjects: readonly SettingSubject[]): void {
     this.context.statuses.updateSettings(deviceId, (states) => markUnknown(states, subjects));
     this.refreshQueue.add(deviceId);
@@ -206,7 +206,7 @@ export class SyncEngine {
     this.refreshQueue.scheduleBatch();
   }
 
-  /** A merge changes device statuses too, which no changed record shows. */
+  /** A merge also changes `statuses`, which `ZoneChangeEvent.changed` does not list. */
   private handleMerge(): void {
     for (const deviceId of this.context.document.data.devices.keys()) {
       this.getSyncer(deviceId).recordMerge();
@@ -230,7 +230,7 @@ export class SyncEngine {
     if (steps.length === 0) this.scheduler.clearFailure(deviceId);
     const nextStep = steps.find((step) => syncer.isRunnable(step));
     const passType = nextStep?.operation === 'verify' ? 'verify' : 'write';
-    // A plan made without the device's group would erase that group's working settings from it.
+    // The plan lacks the settings of an unreadable group, so a pass would undo them.
     const canRun = nextStep !== undefined && !this.context.document.hasOnlyUnreadableGroups(device);
     this.scheduler.enqueue(deviceId, canRun ? passType : null);
     this.states.set(

@@ -1,7 +1,7 @@
 import { compareShallow } from 'mobx';
 
 import { getCollection, type Reference } from '../../domain/records/collections';
-import { createDevicePlanner } from '../../domain/planning/programSettings';
+import { createDevicePlanner, listTimePublishers } from '../../domain/planning/programSettings';
 import type { Device } from '../../domain/records/schemas';
 import type { ZoneData } from '../../domain/records/zoneData';
 import type { DevicePlan } from '../../domain/planning/DevicePlan';
@@ -75,6 +75,9 @@ function listAffectedIds(
   }
   for (const [groupId, sensors] of current.sensorsByGroup) {
     if (!compareShallow(sensors, previous?.sensorsByGroup.get(groupId))) changedIds.add(groupId);
+    const versions = [previous, current].map((index) => index?.membersByGroup.get(groupId));
+    if (!previous || compareShallow(versions[0], versions[1])) continue;
+    for (const { id } of versions.flatMap((each) => listTimePublishers(each))) changedIds.add(id);
   }
   const members = devices.filter(
     ({ nodeId, groupIds }) => changedIds.has(nodeId) || groupIds.some((id) => changedIds.has(id)),

@@ -34,7 +34,7 @@ export function createSyncProgress(
 
 type CountName = Exclude<keyof SyncCounts, 'total'>;
 
-function classifyState(
+function classifyProgress(
   { status, pendingSteps }: SyncProgress,
   isRelevantStep?: (step: SyncStep) => boolean,
 ): CountName | undefined {
@@ -45,7 +45,7 @@ function classifyState(
   return status === 'failed' || status === 'differs' ? 'failed' : 'waiting';
 }
 
-/** The observable sync state of each device, and the zone's totals in constant time. */
+/** The observable `SyncProgress` of each device, and the zone's totals in constant time. */
 export class ZoneProgress {
   private readonly states = new ObservableRecords<SyncProgress>();
   private readonly deviceIds = {
@@ -73,7 +73,7 @@ export class ZoneProgress {
   /** Undefined deletes the device's state. */
   set(deviceId: string, state: SyncProgress | undefined): void {
     if (compareStructural(this.states.get(deviceId), state)) return;
-    const countName = state && classifyState(state);
+    const countName = state && classifyProgress(state);
     runInAction(() => {
       this.states.set(deviceId, state);
       for (const [name, ids] of Object.entries(this.deviceIds)) {
@@ -86,7 +86,7 @@ export class ZoneProgress {
   count(deviceIds: Iterable<string>, isRelevantStep?: (step: SyncStep) => boolean): SyncCounts {
     const counts = { total: 0, saved: 0, waiting: 0, failed: 0 };
     for (const deviceId of deviceIds) {
-      const countName = classifyState(this.get(deviceId), isRelevantStep);
+      const countName = classifyProgress(this.get(deviceId), isRelevantStep);
       if (countName === undefined) continue;
       counts[countName] += 1;
       counts.total += 1;

@@ -9,7 +9,7 @@ import type { ZoneContext } from '../zoneContext';
 import { SubscriptionListFullError } from './handlers/configurationHandlers';
 import type { SyncFailureCause } from './syncProgress';
 
-/** Shorter than a request's timeout, so the device sent a message while it ignored the request. */
+/** Maximum age of a `lastSeen` that falls within the request that timed out. */
 const RECENT_MESSAGE_MS = DEFAULT_REQUEST_TIMEOUT_MS - 2000;
 /** Zephyr's default. A shorter list soon fills with sources that the zone does not know of. */
 const DEFAULT_REPLAY_LIST_SIZE = 10;

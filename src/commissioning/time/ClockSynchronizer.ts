@@ -46,7 +46,7 @@ export class ClockSynchronizer {
     this.restart();
   }
 
-  /** The lights that had no time when they were asked: their timers were not running. */
+  /** The lights whose Time Status had no time, so that their schedule was not running. */
   get lostClockDeviceIds(): string[] {
     return [...this.lostIds].filter((id) => this.context.document.data.devices.has(id));
   }

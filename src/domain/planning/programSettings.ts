@@ -152,7 +152,9 @@ function planClock(plan: DevicePlan, index: ZoneIndex, light: Device): void {
     subscribeModel(plan, light, ModelId.timeServer, ZONE_ADDRESS);
   }
 
-  const isPublisher = isTimePublisher(light, index.membersByGroup.get(group.id) ?? []);
+  const isPublisher = listTimePublishers(index.membersByGroup.get(group.id)).some(
+    ({ id }) => id === light.id,
+  );
   if (isPublisher) {
     const options = { periodS: TIME_PUBLICATION_PERIOD_S, ttl: SINGLE_HOP_TTL };
     plan.publish(
@@ -168,12 +170,11 @@ function planClock(plan: DevicePlan, index: ZoneIndex, light: Device): void {
 }
 
 /** The lights with the lowest addresses publish, so that every phone chooses the same ones. */
-function isTimePublisher(light: Device, members: Device[]): boolean {
-  let precedingCount = 0;
-  for (const member of members) {
-    const precedes = member.node.unicastAddress < light.node.unicastAddress;
-    if (precedes && isLight(member) && getLightCapabilities(member).canSchedule) precedingCount++;
-    if (precedingCount === TIME_PUBLISHERS_PER_GROUP) return false;
+export function listTimePublishers(members: Device[] = []): Device[] {
+  const publishers: Device[] = [];
+  for (const member of [...members].sort((a, b) => a.node.unicastAddress - b.node.unicastAddress)) {
+    if (publishers.length === TIME_PUBLISHERS_PER_GROUP) break;
+    if (isLight(member) && getLightCapabilities(member).canSchedule) publishers.push(member);
   }
-  return true;
+  return publishers;
 }

@@ -39,7 +39,7 @@ function defineKind<Kind extends string, Fields extends z.ZodRawShape, Value ext
 }
 
 /** Each kind: the fields that tell its settings apart, and its value. */
-export const settingSchema = z.discriminatedUnion('kind', [
+const kindsSchema = z.discriminatedUnion('kind', [
   defineKind('appKey', {}, z.literal(true)),
   defineKind('defaultTtl', {}, z.int()),
   defineKind('feature', { feature: z.enum(['proxy', 'relay', 'friend']) }, z.boolean()),
@@ -76,7 +76,9 @@ export const settingSchema = z.discriminatedUnion('kind', [
   ),
 ]);
 
-type AnySetting = z.infer<typeof settingSchema>;
+export const settingSchema = z.compile(kindsSchema);
+
+type AnySetting = z.infer<typeof kindsSchema>;
 export type SettingKind = AnySetting['kind'];
 export type Setting<Kind extends SettingKind = SettingKind> = Extract<AnySetting, { kind: Kind }>;
 /** Which setting of a device is meant. */
@@ -90,11 +92,11 @@ export type ControllerSettings = z.infer<typeof controllerSettingsSchema>;
 export type LcProperties = ControllerSettings['properties'];
 
 export const settingSubjectSchema = z.union(
-  settingSchema.options.map((option) => (option as z.ZodObject).omit({ value: true })),
+  kindsSchema.options.map((option) => (option as z.ZodObject).omit({ value: true })),
 ) as unknown as z.ZodType<SettingSubject>;
 export const settingValueSchema: z.ZodType<SettingValue> = z.union([
   z.literal(false),
-  ...settingSchema.options.map(({ shape }) => shape.value),
+  ...kindsSchema.options.map(({ shape }) => shape.value),
 ]);
 
 /** Equal for equal subjects. It only indexes maps: it is neither stored nor parsed. */

@@ -1,4 +1,6 @@
+import { ModelId } from '../../../src/mesh/models';
 import { createCommissionedGroup } from '../../support/commissionedGroup';
+import { createTestRoom } from '../../support/testRoom';
 
 test('a changed zone field discards the plans', async () => {
   const { phone, deviceIds } = await createCommissionedGroup(['fixture']);
@@ -18,4 +20,17 @@ test('a change to another group keeps the plan', async () => {
   groups.updateSensorSettings(groups.create('Hall'), { occupancyTimeoutS: 60 });
 
   expect(sync.getPlan(deviceIds[0])).toBe(plan);
+});
+
+test('another light publishes the time when a publisher leaves the group', async () => {
+  const office = await createTestRoom({ kinds: Array(3).fill('oneElementFixture') });
+  office.createTimer('07:00');
+  await office.waitForSync();
+
+  office.session.devices.move([office.getDeviceId(office.lights[0])], null);
+  await office.waitForSync();
+
+  const isPublishing = (light) =>
+    (light.getPublication(ModelId.timeServer)?.publishAddress ?? 0) > 0;
+  expect(office.lights.map(isPublishing)).toEqual([false, true, true]);
 });

@@ -54,7 +54,7 @@ async function setPublication(
     appKeyIndex: getAppKeyIndex(link),
     ttl,
     periodMs: periodS * 1000,
-    // A button press or a detection is unacknowledged and has no next period, so it is sent twice.
+    // With a `periodS` of 0, nothing repeats a lost message, so it is transmitted twice.
     retransmitCount: periodS === 0 ? 1 : 0,
     retransmitIntervalMs: 50,
   });
@@ -95,7 +95,7 @@ export const CONFIGURATION_HANDLERS = {
     phase: 'network',
     async write(link, { feature, value: isEnabled }) {
       const opcode = FEATURE_OPCODES[feature].set;
-      // Where every luminaire relays, neighbours already repeat each message, so a relay sends it once.
+      // `retransmitCount` is 0 because every mains node relays, which already gives redundancy.
       const reply = await (opcode === 'CONFIG_RELAY_SET'
         ? configure(link, opcode, { isEnabled, retransmitCount: 0, retransmitIntervalMs: 10 })
         : configure(link, opcode, { isEnabled }));

@@ -46,7 +46,7 @@ export const MODEL_HANDLERS = {
   lcProperty: {
     phase: 'property',
     async write(link, { property, value }) {
-      // A light that is lit in Standby would go dark with the new Standby level, and stay dark.
+      // Without motion input, a light in a lit Standby would drop to the new `standbyLevel` and stay.
       if (property === 'standbyLevel' && link.plan.needsButtonToLeaveStandby) {
         const isLitInStandby =
           (await lcClient.getProperty(link, property)) > 0 && (await readIsLit(link));
@@ -71,7 +71,7 @@ export const MODEL_HANDLERS = {
 
   lcMode: {
     phase: 'mode',
-    /** LC mode starts in Standby, which would darken a lit room, so a lit light is switched on again. */
+    /** LC Mode Set 1 enters Standby, so Light OnOff Set 1 follows it for a light that is on. */
     async write(link, { kind, value }) {
       const mustStayLit = value && (await readIsLit(link));
       assertValue(kind, value, await lcClient.setMode(link, value));

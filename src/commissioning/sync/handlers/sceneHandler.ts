@@ -34,7 +34,7 @@ export const sceneHandler: SettingHandler<'scene'> = {
     }
   },
 
-  /** The register shows that a scene exists, but not what it holds, so that counts as planned. */
+  /** Scene Register Status has no scene content, so a listed `sceneNumber` reads as the planned value. */
   async read(link, subject) {
     const isStored = (await sceneClient.getRegister(link)).includes(subject.sceneNumber);
     return isStored && (link.plan.getValue(subject) ?? false);
@@ -46,14 +46,14 @@ export const sceneHandler: SettingHandler<'scene'> = {
     await lcClient.setProperties(link, chooseLevelsToKeep(link, levels), levels);
   },
 
-  /** A recall of an outdated scene may have undone the settings that changed since it was stored. */
+  /** Scene Recall of a scene with an outdated `controller` may have overwritten these settings. */
   listAffectedByUndo(link, { sceneNumber }) {
     if (isSceneUpToDate(link, sceneNumber)) return [];
     return [...link.plan.list('lcProperty'), ...link.plan.list('occupancyMode')];
   },
 };
 
-/** The error is that of a lost connection, so the sync engine repeats the pass without backoff. */
+/** Throws with the code `disconnected`, so that `SyncEngine` repeats the pass without backoff. */
 function assertNotInterrupted({ context }: DeviceLink): void {
   if (!context.operations.isInterrupted) return;
   throw new MeshError('disconnected', 'Scene Store does not start before a disconnection');
@@ -65,7 +65,7 @@ async function startStoring(
   const needsRegister = link.plan.isAutomatic || listNewOwnScenes(link).length > 0;
   const register = needsRegister ? await sceneClient.getRegister(link) : [];
   renumberConflictingScenes(link, register);
-  // An outdated scene may have been recalled since the settings were confirmed, which undid them.
+  // Scene Recall of a scene with an outdated `controller` may have overwritten confirmed settings.
   if (!register.every((number) => isSceneUpToDate(link, number))) await writeCommonSettings(link);
 
   let current = { ...(await readLightState(link)), lcLevels: await readLcLevels(link) };
@@ -76,7 +76,7 @@ async function startStoring(
       assertNotInterrupted(link);
       const target = { ...getSceneState(value, link.plan), cctK: value.cctK ?? original.cctK };
       const before = { current, original };
-      // A light that changes meanwhile may have been read while it held another phone's scene.
+      // After a concurrent change or an error, `original.lcLevels` may be those of another phone's scene.
       original = { ...original, lcLevels: getPlannedLcLevels(link.plan) };
       current = UNKNOWN_LIGHT_STATE;
       const { hadConcurrentChange } = await storeScene(link, sceneNumber, before.current, target);
@@ -89,7 +89,7 @@ async function startStoring(
     async restoreLight() {
       await applyLightState(link, current, original);
       clearLightRestore(link);
-      // A controller's replies carry no output, so the app would go on showing the last scene.
+      // Light LC statuses carry no level, so `LiveState` would keep that of the last scene.
       if (original.isAutomatic) await lightClient.getOutput(link);
     },
   };
@@ -102,8 +102,8 @@ function isSceneUpToDate({ context, device, plan }: PlannedLink, sceneNumber: nu
 }
 
 /**
- * A recalled scene's level stays the turn-on level, but must not outlive the scene. A light looks
- * the same while another phone stores a scene in it, so any doubt gives the planned levels.
+ * Returns `levels` if they equal those of a planned scene, which was then recalled, and every stored
+ * scene is known. Else they may come from another phone's Scene Store, and the planned ones apply.
  */
 function chooseLevelsToKeep(
   { context, device, plan }: PlannedLink,

@@ -18,7 +18,7 @@ const LAST_YEAR = 99;
 export const scheduleHandler: SettingHandler<'schedule'> = {
   phase: 'schedule',
 
-  /** Some firmware arms an entry only when it is written, so the time comes first. */
+  /** Some firmware arms an entry only when it is written, so Time Set precedes the entries. */
   async startBatch(link) {
     const { context, device, request } = link;
     const dst = getModelAddress(device, ModelId.timeSetupServer);

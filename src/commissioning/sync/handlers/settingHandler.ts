@@ -12,12 +12,12 @@ export const SETTING_PHASES = [
   'network',
   'binding',
   'publication',
-  /** The last configuration write is read again, and a subscription list is the shorter reply. */
+  /** After `publication`: `FlashChecks` reads the last Config write, and this status is shorter. */
   'subscription',
   'property',
   'mode',
   'time',
-  /** Captures the light's state, so it waits while a property is unconfirmed. */
+  /** Scene Store captures the `property` settings, so it is skipped while one is refused. */
   'scene',
   'schedule',
 ] as const;
