@@ -13,7 +13,7 @@ function configureSite({ data, scenes, timers }: ZoneSession): void {
   timers.create({ ...schedule, targetType: 'scene', targetId, action: 'recall' });
 }
 
-/** Devices that lack optional models, and a group without devices. */
+/** Devices that lack optional models, a node with two outputs, and a group without devices. */
 export const MIXED_BRANDS_PLAN: SitePlan = {
   zoneName: 'Depot',
   rooms: [
@@ -36,7 +36,10 @@ export const MIXED_BRANDS_PLAN: SitePlan = {
     },
     { name: 'Mezzanine', roomType: 'storage', light: null, devices: [] },
   ],
-  ungroupedDevices: [{ kind: 'bridge', name: 'Standard Bridge', hasVendorModel: false }],
+  ungroupedDevices: [
+    { kind: 'bridge', name: 'Standard Bridge', hasVendorModel: false },
+    { kind: 'twoOutputActuator', name: 'Yard Lights' },
+  ],
   configure: configureSite,
   injectFaults: () => undefined,
 };

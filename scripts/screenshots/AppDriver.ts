@@ -130,6 +130,15 @@ export class AppDriver {
     }, durationMs);
   }
 
+  /** Holds an operation in progress in the first frame that shows `text`. */
+  async freezeOnText(text: string): Promise<void> {
+    await this.page.waitForFunction((text) => {
+      const isShown = document.body.innerText.includes(text);
+      if (isShown) simulator.clock.freeze();
+      return isShown;
+    }, text);
+  }
+
   async setSafeAreaInsets(insets: { top: number; bottom: number }): Promise<void> {
     await this.devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
   }

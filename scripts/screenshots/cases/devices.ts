@@ -4,6 +4,7 @@ import { cutAllPower, turnBluetoothOff } from '../faults';
 
 const LIGHT = 'devices/{Open Office Light 1}';
 const UNPOWERED_LIGHT = 'devices/{Corridor Light 4}';
+const ACTUATOR = 'devices/{Yard Lights}';
 const BRIDGE = 'devices/{Comms Room Bridge}';
 
 defineCases('devices', {
@@ -11,6 +12,7 @@ defineCases('devices', {
   content: { path: 'devices', expectedText: 'Open Office Light 1', isMainScreen: true },
   large: { scenario: 'large', path: 'devices', expectedText: 'Aisle 1 Light 1' },
   'long-names': { scenario: 'longNames', path: 'devices', expectedText: LONG_NAMES.switch },
+  'mixed-brands': { scenario: 'mixedBrands', path: 'devices', expectedText: 'Yard Lights' },
   disconnected: { path: 'devices', arrange: cutAllPower, expectedText: 'Open Office Light 1' },
   'needs-attention': { path: 'devices?filter=needsAttention', expectedText: 'Battery low' },
   'no-match': {
@@ -40,6 +42,13 @@ defineCases('device', {
     scenario: 'mixedBrands',
     path: 'devices/{Floodlight 1}',
     expectedText: 'on and off',
+  },
+  'two-outputs': { scenario: 'mixedBrands', path: ACTUATOR, expectedText: 'Not assigned' },
+  'remove-two-outputs': {
+    scenario: 'mixedBrands',
+    path: ACTUATOR,
+    act: (app) => app.press('Device options', 'Remove'),
+    expectedText: 'This also removes',
   },
   'long-names': {
     scenario: 'longNames',

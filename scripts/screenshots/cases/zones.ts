@@ -8,6 +8,15 @@ defineCases('zones', {
   'long-names': { scenario: 'longNames', path: '/', expectedText: 'Hauptverwaltung' },
   create: { path: '/', act: (app) => app.press('Create zone'), expectedText: 'New zone' },
   export: { path: '/', act: (app) => app.press('Export'), expectedText: 'full control' },
+  exporting: {
+    scenario: 'large',
+    path: '/',
+    act: async (app) => {
+      await app.press('Export');
+      await Promise.all([app.freezeOnText('Making the file'), app.press('Share file')]);
+    },
+    expectedText: 'Making the file',
+  },
   'delete-confirmation': {
     path: '/',
     act: (app) => app.press(/^Options for/, 'Delete'),
