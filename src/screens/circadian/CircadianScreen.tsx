@@ -136,7 +136,6 @@ const CircadianEditor = observer(function CircadianEditor({
             />
             <Button
               label={enabled ? saveLabel : 'Save and turn on'}
-
               isDisabled={enabled && !hasEdits}
               onPress={saveCurve}
               style={styles.save}

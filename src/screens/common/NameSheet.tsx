@@ -6,7 +6,7 @@ import { useErrorReporter } from './useAction';
 interface NameSheetProps {
   title: string;
   subtitle?: string;
-  label?: string;
+  label: string;
   initialName: string;
   saveLabel?: string;
   /** If it throws, the sheet stays open and shows the cause at the field. */
@@ -15,7 +15,7 @@ interface NameSheetProps {
 }
 
 export function NameSheet({
-  label = 'Name',
+  label,
   initialName,
   saveLabel = 'Save',
   onSave,

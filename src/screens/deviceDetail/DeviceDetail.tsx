@@ -62,7 +62,6 @@ export const DeviceDetail = observer(function DeviceDetail({
   const controls = (
     <>
       {isLight(device) && <LightControls target={target} />}
-
       {listButtons(device).length > 0 && <SwitchButtons device={device} />}
       {device.type === 'bridge' && <BridgeDetails device={device} read={detailsRead} />}
       {isCeilingSensor && <SensorDrawing deviceId={device.id} />}

@@ -7,17 +7,13 @@ import { DEVICE_TYPE_ICONS } from './deviceTypes';
 import { toLightAppearance } from '../common/lightAppearance';
 import { useZoneSession } from '../common/storeHooks';
 
-interface DeviceIconTileProps {
-  device: Device;
-  size?: number;
-}
-
 /** The device's type icon. A light's icon has the colour that the light reports. */
 export const DeviceIconTile = observer(function DeviceIconTile({
   device,
-  size,
-}: DeviceIconTileProps): ReactElement {
+}: {
+  device: Device;
+}): ReactElement {
   const { live } = useZoneSession();
   const light = isLight(device) ? toLightAppearance(live.getDevice(device.id)) : undefined;
-  return <IconTile icon={DEVICE_TYPE_ICONS[device.type]} light={light} size={size} />;
+  return <IconTile icon={DEVICE_TYPE_ICONS[device.type]} light={light} />;
 });

@@ -20,7 +20,7 @@ const [SELECTED_FILL] = getLightGradient(SELECTED_BUTTON_LIGHT);
 interface SwitchDrawingProps {
   device: Device;
   buttons: SwitchButton[];
-  selectedNumber: number | null;
+  selectedNumber: number;
   onSelect: (buttonNumber: number) => void;
 }
 

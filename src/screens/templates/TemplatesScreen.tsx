@@ -61,7 +61,6 @@ export const TemplatesScreen = observer(function TemplatesScreen(): ReactElement
       bottomActions={
         <Button
           label={session ? 'Save this zone as a template' : 'Save a zone as a template'}
-
           onPress={() => chooseZone({ title: 'Save which zone?', onSelect: startSaving })}
         />
       }

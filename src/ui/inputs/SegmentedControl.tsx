@@ -11,7 +11,6 @@ interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
-  isDisabled?: boolean;
 }
 
 export function SegmentedControl<Value extends string>({
@@ -19,7 +18,6 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
-  isDisabled,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors, isLargeText } = useTheme();
   return (
@@ -39,7 +37,6 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             label={option.label}
             aria-checked={isSelected}
-            isDisabled={isDisabled}
             onPress={() => {
               if (isSelected) return;
               playSelectionHaptic();

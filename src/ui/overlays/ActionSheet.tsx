@@ -12,12 +12,10 @@ export interface SheetAction {
   /** Runs after the sheet has closed, so it may open another sheet or a system picker. */
   onPress: () => void;
   isDestructive?: boolean;
-  isDisabled?: boolean;
 }
 
 interface ActionSheetProps {
   title: string;
-  subtitle?: string;
   actions: readonly SheetAction[];
   onClose: () => void;
 }

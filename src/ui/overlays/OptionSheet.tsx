@@ -16,7 +16,6 @@ export interface SheetOption<Value> {
   label: string;
   description?: string;
   icon?: IconSource;
-  isDisabled?: boolean;
 }
 
 interface OptionSheetProps<Value> {
@@ -52,7 +51,6 @@ export function OptionSheet<Value extends string | number | null>({
       title={option.label}
       subtitle={option.description}
       icon={option.icon}
-      isDisabled={option.isDisabled}
       isChecked={option.value === selectedValue}
       position={getRowPosition(index, matches.length)}
       onPress={() => sheetRef.current?.close(() => onSelect(option.value))}

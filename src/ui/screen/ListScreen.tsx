@@ -7,10 +7,9 @@ import { spacing } from '../theme/tokens';
 import { ScreenFrame, type ScreenChromeProps } from './ScreenFrame';
 
 interface ListScreenProps<Item> extends ScreenChromeProps {
-  list: Pick<
-    FlashListProps<Item>,
-    'data' | 'renderItem' | 'getItemType' | 'numColumns' | 'extraData' | 'ItemSeparatorComponent'
-  > & { keyExtractor: (item: Item) => string };
+  list: Pick<FlashListProps<Item>, 'data' | 'renderItem' | 'getItemType' | 'numColumns'> & {
+    keyExtractor: (item: Item) => string;
+  };
   /** Between the title and the first item. It scrolls with the list. */
   header?: ReactNode;
   footer?: ReactNode;

@@ -15,7 +15,6 @@ import { useSlider, type SliderProps } from './useSlider';
 const READOUT_WIDTH = 280;
 
 interface BrightnessSliderProps extends Omit<SliderProps, 'label' | 'value'> {
-  label?: string;
   /** 0 to 100, or `null` while the light's state is unknown. */
   value: number | null;
   /** Colours the fill. */
@@ -44,19 +43,14 @@ function Readout({ text, caption, color }: ReadoutProps): ReactElement {
   );
 }
 
-export function BrightnessSlider({
-  label = 'Brightness',
-  value,
-  cctK,
-  ...props
-}: BrightnessSliderProps): ReactElement {
+export function BrightnessSlider({ value, cctK, ...props }: BrightnessSliderProps): ReactElement {
   const { colors } = useTheme();
   const formatValue = (level: number): string => {
     if (level > 0) return formatPercent(level);
     return value === null ? 'Unknown' : 'Off';
   };
   const slider = useSlider(
-    { ...props, label, value: value ?? 0 },
+    { ...props, label: 'Brightness', value: value ?? 0 },
     { min: 0, max: 100, step: 1, detentStep: 10, endInset: 0, formatValue },
   );
   const { ratio, trackWidth } = slider;

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { MAX_CCT_K, MIN_CCT_K } from '../../domain/records/schemas';
 import { GradientFill } from '../GradientFill';
 import { HStack, VStack } from '../Stack';
 import { Text } from '../Text';
@@ -11,8 +12,6 @@ import { formatKelvin } from '../values/formatValues';
 import { SliderTrack } from './SliderTrack';
 import { useSlider, type SliderProps } from './useSlider';
 
-const MIN_CCT_K = 2700;
-const MAX_CCT_K = 6500;
 const THUMB_MARGIN = 4;
 const TRACK_COLORS = CCT_COLOR_STOPS.map(({ color }) => color);
 const TRACK_OFFSETS = CCT_COLOR_STOPS.map(
@@ -20,7 +19,6 @@ const TRACK_OFFSETS = CCT_COLOR_STOPS.map(
 );
 
 interface CctSliderProps extends Omit<SliderProps, 'label'> {
-  label?: string;
   /** Hides the thumb and readout until a light has reported its colour temperature. */
   isUnknown?: boolean;
   /** Between the end labels. */
@@ -28,15 +26,10 @@ interface CctSliderProps extends Omit<SliderProps, 'label'> {
 }
 
 /** The colour temperature slider with its title, readout and end labels. It goes in a `Card`. */
-export function CctSlider({
-  label = 'Colour temperature',
-  isUnknown,
-  accessory,
-  ...props
-}: CctSliderProps): ReactElement {
+export function CctSlider({ isUnknown, accessory, ...props }: CctSliderProps): ReactElement {
   const { colors } = useTheme();
   const slider = useSlider(
-    { ...props, label },
+    { ...props, label: 'Colour temperature' },
     {
       min: MIN_CCT_K,
       max: MAX_CCT_K,

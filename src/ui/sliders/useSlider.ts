@@ -11,8 +11,6 @@ export interface SliderProps {
   value: number;
   /** Called for every new value during a drag, and for the final one. */
   onChange: (value: number) => void;
-  /** Called once with the final value. */
-  onCommit?: (value: number) => void;
   isDisabled?: boolean;
 }
 
@@ -39,7 +37,7 @@ export interface Slider {
 
 /** The gesture, position and accessibility that all sliders share. */
 export function useSlider(props: SliderProps, scale: SliderScale): Slider {
-  const { label, value, onChange, onCommit, isDisabled = false } = props;
+  const { label, value, onChange, isDisabled = false } = props;
   const { min, max, step, detentStep, endInset, formatValue } = scale;
   const valueRatio = clamp((value - min) / (max - min), 0, 1);
   const [dragValue, setDragValue] = useState<number | null>(null);
@@ -61,7 +59,6 @@ export function useSlider(props: SliderProps, scale: SliderScale): Slider {
   };
   const commitValue = (next: number): void => {
     onChange(next);
-    onCommit?.(next);
     setDragValue(null);
   };
   const moveThumb = (x: number): number => {

@@ -24,7 +24,7 @@ interface BannerProps {
   icon?: IconSource;
   title?: string;
   message: string;
-  action?: Pick<ButtonProps, 'label' | 'onPress' | 'isBusy' | 'accessibilityLabel'>;
+  action?: Pick<ButtonProps, 'label' | 'onPress'>;
 }
 
 /** A notice that stays on the screen for as long as its cause does. */

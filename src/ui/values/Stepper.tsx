@@ -20,7 +20,6 @@ interface StepperProps extends ValueRange {
   format: ValueFormat;
   /** Also called for each valid value while typing, so it should update a draft. */
   onChange: (value: number) => void;
-  isDisabled?: boolean;
 }
 
 interface TypedText {
@@ -31,7 +30,7 @@ interface TypedText {
 
 /** A row for a `RowGroup` whose value can be stepped or typed. */
 export function Stepper(props: StepperProps): ReactElement {
-  const { label, description, value, format, onChange, min, max, isDisabled } = props;
+  const { label, description, value, format, onChange, min, max } = props;
   const { colors, textScale } = useTheme();
   const [typed, setTyped] = useState<TypedText | null>(null);
   const error = typed && readTypedValue(typed.text, format, props).error;
@@ -58,9 +57,7 @@ export function Stepper(props: StepperProps): ReactElement {
       <VStack gap="xs" style={styles.row}>
         <HStack wrap gap="sm" justify="space-between">
           <View style={[styles.label, { flexBasis: 104 * textScale }]}>
-            <Text variant="row" color={isDisabled ? 'textSecondary' : 'textPrimary'}>
-              {label}
-            </Text>
+            <Text variant="row">{label}</Text>
             {description !== undefined && <Text variant="secondary">{description}</Text>}
           </View>
           <HStack gap="none" style={[styles.control, { backgroundColor: colors.surfaceRaised }]}>
@@ -68,14 +65,13 @@ export function Stepper(props: StepperProps): ReactElement {
               icon={Minus}
               label={`Decrease ${label}`}
               variant="plain"
-              isDisabled={isDisabled || (!format.isCyclic && value <= min)}
+              isDisabled={!format.isCyclic && value <= min}
               onPress={() => step(-1)}
             />
             <BareInput
               variant="row"
               aria-label={label}
               value={typed?.text ?? format.formatValue(value)}
-              readOnly={isDisabled}
               inputMode={format.inputMode}
               autoCapitalize="none"
               returnKeyType="done"
@@ -86,17 +82,13 @@ export function Stepper(props: StepperProps): ReactElement {
               maxLength={24}
               onChangeText={changeText}
               onBlur={finishTyping}
-              style={[
-                styles.input,
-                { width: 84 * Math.min(textScale, 1.9) },
-                isDisabled && { color: colors.textSecondary },
-              ]}
+              style={[styles.input, { width: 84 * Math.min(textScale, 1.9) }]}
             />
             <IconButton
               icon={Plus}
               label={`Increase ${label}`}
               variant="plain"
-              isDisabled={isDisabled || (!format.isCyclic && value >= max)}
+              isDisabled={!format.isCyclic && value >= max}
               onPress={() => step(1)}
             />
           </HStack>
