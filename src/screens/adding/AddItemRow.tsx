@@ -4,7 +4,6 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import type { AddItem } from '../../commissioning/adding/addItem';
-import { RuleError } from '../../domain/errors';
 import { hasMeshErrorCode } from '../../mesh/errors';
 import { Button } from '../../ui/inputs/Button';
 import { Icon } from '../../ui/Icon';
@@ -16,7 +15,7 @@ import { useTheme } from '../../ui/theme/ThemeProvider';
 import type { Tone } from '../../ui/theme/tokens';
 import { DeviceIconTile } from '../devices/DeviceIconTile';
 import { DEVICE_TYPE_ICONS } from '../devices/deviceTypes';
-import { getErrorMessage } from '../errors/errorMessages';
+import { describeViolation, getErrorMessage } from '../errors/errorMessages';
 import { useZoneSession } from '../common/storeHooks';
 import { useZonePath } from '../common/useZonePath';
 
@@ -42,7 +41,7 @@ function describeItem({ state, hasRetried, failure, groupViolation }: AddItem): 
     case 'active':
       if (!groupViolation) return { text: 'Added and verified' };
       return {
-        text: `Added, but not to the group. ${getErrorMessage(new RuleError(groupViolation))}`,
+        text: `Added, but not to the group. ${describeViolation(groupViolation)}`,
         tone: 'warning',
       };
     case 'failed':

@@ -7,7 +7,7 @@ import { Sheet, type SheetHandle } from '../../ui/overlays/Sheet';
 import { RowGroup } from '../../ui/rows/RowGroup';
 import { FieldError } from '../../ui/inputs/TextField';
 import { Stepper } from '../../ui/values/Stepper';
-import { DUPLICATE_POINT_MESSAGE } from '../programs/programErrorMessages';
+import { DUPLICATE_POINT_MESSAGE } from '../errors/errorMessages';
 import { LightValueFields } from '../programs/LightValueFields';
 import { useClockTimeFormat } from '../common/formatting';
 

@@ -16,7 +16,7 @@ import { SectionListScreen, type ListSection } from '../../ui/screen/SectionList
 import { Footnote } from '../../ui/rows/SectionHeader';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { formatRelativeTime } from '../common/formatting';
-import { MESH_ERROR_MESSAGES } from '../errors/meshErrorMessages';
+import { MESH_ERROR_MESSAGES } from '../errors/errorMessages';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useNowMs } from '../common/useNowMs';

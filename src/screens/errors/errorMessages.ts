@@ -1,24 +1,104 @@
-import { describeProgramError } from '../programs/programErrorMessages';
-import { describeGroupError } from '../groups/groupErrorMessages';
-import { describeMeshError } from './meshErrorMessages';
-import { describeRecordError } from './recordErrorMessages';
+import { AllocationError } from '../../domain/addresses/allocation';
+import { RuleError, type RuleViolation } from '../../domain/errors';
+import { formatList } from '../../domain/labels';
+import { MAX_NAME_LENGTH, NameError, type NameProblem } from '../../domain/names';
+import { MAX_CIRCADIAN_POINT_COUNT, MIN_CIRCADIAN_POINT_COUNT } from '../../domain/records/schemas';
+import { MeshError, type MeshErrorCode } from '../../mesh/errors';
+import { StorageError, type StorageErrorCode } from '../../storage/errors';
 
-/** Each feature describes its own errors, and returns undefined for the rest. */
-const ERROR_DESCRIBERS: ((error: unknown) => string | undefined)[] = [
-  describeMeshError,
-  describeRecordError,
-  describeGroupError,
-  describeProgramError,
-];
+export type CapacityViolation = Extract<RuleViolation, { code: 'capacityExceeded' }>;
 
+export const DUPLICATE_POINT_MESSAGE = 'Another point is at this time. Choose a different time.';
+export const NO_WEEKDAYS_MESSAGE = 'Choose at least one day.';
 export const UNKNOWN_ERROR_MESSAGE =
   'That didn’t work. Try again, and if it keeps happening, export the logs from More.';
 
+export const MESH_ERROR_MESSAGES: Record<MeshErrorCode, string> = {
+  bluetoothUnavailable: 'Bluetooth isn’t available. Turn it on and try again.',
+  disconnected: 'Not connected to the lights. Move closer to one and try again.',
+  deviceNotFound: 'Not found. Check its power and move closer.',
+  connectionFailed: 'Couldn’t connect. Move closer and try again.',
+  staleGattCache: 'Couldn’t connect. Turn Bluetooth off and on in Settings, then try again.',
+  timeout: 'Didn’t answer. Move closer.',
+  cancelled: 'Stopped before it finished.',
+  oobRequired: 'It asks for a security code, which this app can’t enter. Use its maker’s app.',
+  authenticationFailed:
+    'It failed the security check. Switch its power off and on, then try again.',
+  provisioningFailed: 'It refused to join. Switch its power off and on, then try again.',
+  refused: 'The device refused the change. Check devices to see what it holds.',
+};
+
+const NAME_MESSAGES: Record<NameProblem, string> = {
+  empty: 'Enter a name.',
+  tooLong: `Use ${MAX_NAME_LENGTH} characters or fewer.`,
+};
+
+const STORAGE_MESSAGES: Record<StorageErrorCode, string> = {
+  writeFailed: 'Couldn’t save, so nothing changed. Free some space on this phone and try again.',
+  zoneNotFound: 'This zone is no longer on this phone. Import its file to get it back.',
+  zoneUnreadable:
+    'This zone can’t be read. Update the app, or import the zone’s file to restore it.',
+};
+
+const ALLOCATION_MESSAGES: Record<AllocationError['code'], string> = {
+  unicastAddress: 'This zone has no room for more devices. Add them to a new zone.',
+  sourceAddress: 'This zone has no room for another phone. Use one that already has the zone.',
+  groupAddress: 'This zone has no room for more groups. Reuse one, or start a new zone.',
+  sceneNumber: 'This zone has no room for more scenes. Change one that you no longer need.',
+};
+
+/** Names the group, and what to free there. */
+function describeCapacityViolation(violation: CapacityViolation): string {
+  const { resource, groupNames, capacity, requiredCount, usage } = violation;
+  const lights = `The lights in ${formatList(groupNames.map((name) => `“${name}”`))}`;
+  const contents = resource === 'scenes' ? 'stored settings' : 'timed changes';
+  // A timer that recalls a scene takes no stored setting of its own.
+  const timerRemedy = resource === 'scenes' ? 'delete an on or off timer' : 'switch off a timer';
+  const remedies = [
+    usage.scenes > 0 && 'take the group out of a scene',
+    usage.timers > 0 && timerRemedy,
+    usage.circadian > 0 && 'delete a circadian point',
+  ].filter(Boolean);
+  return (
+    `${lights} have room for ${capacity} ${contents}, and this needs ${requiredCount}. ` +
+    `To free ${requiredCount - capacity}, ${remedies.join(', or ')}.`
+  );
+}
+
+export function describeViolation(violation: RuleViolation): string {
+  switch (violation.code) {
+    case 'recordNotFound':
+      return 'Something that this change needs has been deleted. Go back and choose again.';
+    case 'duplicateGroupName':
+      return `There is already a group called “${violation.name}”. Choose another name.`;
+    case 'replayListFull':
+      return (
+        `“${violation.deviceName}” can listen to ${violation.capacity} sensors, buttons and phones, ` +
+        `and this needs ${violation.requiredCount}. Split the group, or set it to Independent.`
+      );
+    case 'subscriptionListFull':
+      return `“${violation.deviceName}” has no room for another group. Take it out of one first.`;
+    case 'capacityExceeded':
+      return describeCapacityViolation(violation);
+    case 'sceneWithoutGroups':
+      return 'Add at least one group to the scene.';
+    case 'timerWithoutWeekdays':
+      return NO_WEEKDAYS_MESSAGE;
+    case 'circadianPointCount':
+      return `A curve needs ${MIN_CIRCADIAN_POINT_COUNT} to ${MAX_CIRCADIAN_POINT_COUNT} points.`;
+    case 'duplicateCircadianTime':
+      return DUPLICATE_POINT_MESSAGE;
+    default:
+      return UNKNOWN_ERROR_MESSAGE;
+  }
+}
+
 /** The cause and the next step in the installer's words, never the error's own message. */
 export function getErrorMessage(error: unknown): string {
-  for (const describeError of ERROR_DESCRIBERS) {
-    const message = describeError(error);
-    if (message !== undefined) return message;
-  }
+  if (error instanceof MeshError) return MESH_ERROR_MESSAGES[error.code];
+  if (error instanceof NameError) return NAME_MESSAGES[error.code];
+  if (error instanceof StorageError) return STORAGE_MESSAGES[error.code];
+  if (error instanceof AllocationError) return ALLOCATION_MESSAGES[error.code];
+  if (error instanceof RuleError) return describeViolation(error.violation);
   return UNKNOWN_ERROR_MESSAGE;
 }

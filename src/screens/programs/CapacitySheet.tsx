@@ -10,7 +10,7 @@ import { RowGroup } from '../../ui/rows/RowGroup';
 import { SegmentBar } from '../../ui/status/SegmentBar';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme/ThemeProvider';
-import { describeCapacityViolation, type CapacityViolation } from './programErrorMessages';
+import { describeViolation, type CapacityViolation } from '../errors/errorMessages';
 
 const USAGE_ROWS = [
   { source: 'scenes', title: 'Scenes', icon: Sparkles },
@@ -42,7 +42,7 @@ export function CapacitySheet({ violation, onClose }: CapacitySheetProps): React
     >
       <Card>
         <SegmentBar segmentColors={segmentColors} />
-        <Text>{describeCapacityViolation(violation)}</Text>
+        <Text>{describeViolation(violation)}</Text>
       </Card>
       <RowGroup>
         {USAGE_ROWS.filter(({ source }) => usage[source] > 0).map(({ source, ...row }) => (

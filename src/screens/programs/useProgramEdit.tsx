@@ -3,7 +3,7 @@ import { RuleError } from '../../domain/errors';
 import { playFailureHaptic } from '../../ui/haptics';
 import { useToast } from '../../ui/overlays/overlayContext';
 import { useErrorReporter } from '../common/useAction';
-import type { CapacityViolation } from './programErrorMessages';
+import type { CapacityViolation } from '../errors/errorMessages';
 import { CapacitySheet } from './CapacitySheet';
 
 interface ProgramEdit {

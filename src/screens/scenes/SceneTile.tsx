@@ -18,7 +18,7 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { MIN_TARGET_SIZE, radius, spacing } from '../../ui/theme/tokens';
 import { Touchable } from '../../ui/inputs/Touchable';
-import { MESH_ERROR_MESSAGES } from '../errors/meshErrorMessages';
+import { MESH_ERROR_MESSAGES } from '../errors/errorMessages';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useZonePath } from '../common/useZonePath';

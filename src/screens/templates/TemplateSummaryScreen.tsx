@@ -3,7 +3,6 @@ import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { parseTimeOfDay } from '../../domain/programs/localTime';
-import { RuleError } from '../../domain/errors';
 import { formatCount, joinDetails } from '../../domain/labels';
 import type {
   SkipReason,
@@ -17,7 +16,7 @@ import { Row } from '../../ui/rows/Row';
 import { SectionListScreen, type ListSection } from '../../ui/screen/SectionListScreen';
 import { SummaryCard, ToneBadge } from '../../ui/status/SummaryCard';
 import { Text } from '../../ui/Text';
-import { getErrorMessage } from '../errors/errorMessages';
+import { describeViolation } from '../errors/errorMessages';
 import { useClockTimeFormat } from '../common/formatting';
 import { SavedStatus } from '../common/SavedStatus';
 import { useZoneSession } from '../common/storeHooks';
@@ -43,7 +42,7 @@ function describeSkipReason(reason: SkipReason): string {
     case 'noSceneNumber':
       return 'This zone has no room for more scenes.';
     case 'refused':
-      return getErrorMessage(new RuleError(reason.violation));
+      return describeViolation(reason.violation);
   }
 }
 

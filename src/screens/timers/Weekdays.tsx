@@ -9,7 +9,7 @@ import { FieldError } from '../../ui/inputs/TextField';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { MIN_TARGET_SIZE, radius, spacing } from '../../ui/theme/tokens';
 import { Touchable } from '../../ui/inputs/Touchable';
-import { NO_WEEKDAYS_MESSAGE } from '../programs/programErrorMessages';
+import { NO_WEEKDAYS_MESSAGE } from '../errors/errorMessages';
 import { MONDAY_TO_FRIDAY, WEEKDAY_PRESETS, WEEKDAYS } from './describeTimer';
 
 interface WeekdayMarkProps {
