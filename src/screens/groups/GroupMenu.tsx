@@ -1,17 +1,12 @@
 import { router } from 'expo-router';
 import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { Group } from '../../domain/records/schemas';
-import { IconButton } from '../../ui/inputs/IconButton';
-import { ActionSheet } from '../../ui/overlays/ActionSheet';
 import { useConfirmation } from '../../ui/overlays/overlayContext';
 import { navigateBack } from '../../ui/screen/ScreenFrame';
 import { useClockTimeFormat } from '../common/formatting';
-import { NameSheet } from '../common/NameSheet';
+import { RecordMenu } from '../common/RecordMenu';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useZonePath } from '../common/useZonePath';
@@ -24,8 +19,8 @@ export function GroupMenu({ group }: { group: Group }): ReactElement {
   const timeFormat = useClockTimeFormat();
   const requestConfirmation = useConfirmation();
   const { runAction } = useAction();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'rename' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const openDiscover = (): void =>
+    router.push({ pathname: '/zones/[zoneId]/discover', params: { zoneId, groupId: group.id } });
 
   const confirmDeletion = async (): Promise<void> => {
     const isConfirmed = await requestConfirmation({
@@ -40,46 +35,19 @@ export function GroupMenu({ group }: { group: Group }): ReactElement {
   };
 
   return (
-    <>
-      <IconButton icon={Ellipsis} label="Group options" onPress={() => setOpenSheet('menu')} />
-      {openSheet === 'menu' && (
-        <ActionSheet
-          title={group.name}
-          onClose={closeSheet}
-          actions={[
-            { label: 'Rename', icon: Pencil, onPress: () => setOpenSheet('rename') },
-            {
-              label: 'Edit members',
-              icon: ListChecks,
-              onPress: () => router.push(getPath('groups', group.id, 'members')),
-            },
-            {
-              label: 'Add new devices',
-              icon: BluetoothSearching,
-              onPress: () =>
-                router.push({
-                  pathname: '/zones/[zoneId]/discover',
-                  params: { zoneId, groupId: group.id },
-                }),
-            },
-            {
-              label: 'Delete',
-              icon: Trash,
-              isDestructive: true,
-              onPress: () => void confirmDeletion(),
-            },
-          ]}
-        />
-      )}
-      {openSheet === 'rename' && (
-        <NameSheet
-          title="Rename group"
-          label="Group name"
-          initialName={group.name}
-          onSave={(name) => groups.rename(group.id, name)}
-          onClose={closeSheet}
-        />
-      )}
-    </>
+    <RecordMenu
+      kind="Group"
+      name={group.name}
+      actions={[
+        {
+          label: 'Edit members',
+          icon: ListChecks,
+          onPress: () => router.push(getPath('groups', group.id, 'members')),
+        },
+        { label: 'Add new devices', icon: BluetoothSearching, onPress: openDiscover },
+      ]}
+      onRename={(name) => groups.rename(group.id, name)}
+      onDelete={() => void confirmDeletion()}
+    />
   );
 }

@@ -1,14 +1,9 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
-import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { formatList, joinDetails } from '../../domain/labels';
 import type { Template } from '../../domain/templates/template';
 import { Button } from '../../ui/inputs/Button';
 import { Card } from '../../ui/rows/Card';
-import { IconButton } from '../../ui/inputs/IconButton';
-import { ActionSheet } from '../../ui/overlays/ActionSheet';
 import { useConfirmation } from '../../ui/overlays/overlayContext';
 import { SegmentBar } from '../../ui/status/SegmentBar';
 import { HStack, VStack } from '../../ui/Stack';
@@ -16,7 +11,7 @@ import { Text } from '../../ui/Text';
 import { getLightGradient, isLit } from '../../ui/theme/lightColor';
 import { spacing } from '../../ui/theme/tokens';
 import { formatRelativeTime } from '../common/formatting';
-import { NameSheet } from '../common/NameSheet';
+import { RecordMenu } from '../common/RecordMenu';
 import { useAppStore } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useNowMs } from '../common/useNowMs';
@@ -35,8 +30,6 @@ export function TemplateCard({ template, onApply }: TemplateCardProps): ReactEle
   const requestConfirmation = useConfirmation();
   const { runAction } = useAction();
   const nowMs = useNowMs();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'rename' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
   const { id, name, groups, scenes, createdAt } = template;
   const entries = scenes.find((scene) => scene.isDefault)?.entries ?? [];
 
@@ -61,11 +54,20 @@ export function TemplateCard({ template, onApply }: TemplateCardProps): ReactEle
             )}
           </Text>
         </VStack>
-        <IconButton
-          icon={Ellipsis}
-          label={`Options for ${name}`}
-          variant="muted"
-          onPress={() => setOpenSheet('menu')}
+        <RecordMenu
+          kind="Template"
+          name={name}
+          isInCard
+          actions={[
+            {
+              label: 'Export',
+              description: 'It holds no keys or devices, so it is safe to share',
+              icon: Share,
+              onPress: () => void runAction(() => templates.exportTemplate(id)),
+            },
+          ]}
+          onRename={(newName) => templates.renameTemplate(id, newName)}
+          onDelete={() => void confirmDeletion()}
         />
       </HStack>
       {entries.length > 0 && (
@@ -86,36 +88,6 @@ export function TemplateCard({ template, onApply }: TemplateCardProps): ReactEle
         size="small"
         onPress={onApply}
       />
-      {openSheet === 'menu' && (
-        <ActionSheet
-          title={name}
-          onClose={closeSheet}
-          actions={[
-            { label: 'Rename', icon: Pencil, onPress: () => setOpenSheet('rename') },
-            {
-              label: 'Export',
-              description: 'It holds no keys or devices, so it is safe to share',
-              icon: Share,
-              onPress: () => void runAction(() => templates.exportTemplate(id)),
-            },
-            {
-              label: 'Delete',
-              icon: Trash,
-              isDestructive: true,
-              onPress: () => void confirmDeletion(),
-            },
-          ]}
-        />
-      )}
-      {openSheet === 'rename' && (
-        <NameSheet
-          title="Rename template"
-          label="Template name"
-          initialName={name}
-          onSave={(newName) => templates.renameTemplate(id, newName)}
-          onClose={closeSheet}
-        />
-      )}
     </Card>
   );
 }

@@ -1,4 +1,3 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
@@ -8,7 +7,6 @@ import type { ZoneSummary } from '../../stores/ZoneLibraryStore';
 import { readZoneOverview } from '../../stores/zoneOverview';
 import { TONE_ICONS } from '../../ui/status/Banner';
 import { Card } from '../../ui/rows/Card';
-import { IconButton } from '../../ui/inputs/IconButton';
 import { SegmentBar } from '../../ui/status/SegmentBar';
 import { HStack, VStack } from '../../ui/Stack';
 import { StatusLine } from '../../ui/status/StatusLine';
@@ -26,15 +24,15 @@ const MAX_SEGMENT_COUNT = 24;
 
 interface ZoneCardProps {
   zone: ZoneSummary;
+  menu: ReactElement;
   onOpen: () => void;
-  onOpenMenu: () => void;
   onExport: () => void;
 }
 
 export const ZoneCard = observer(function ZoneCard({
   zone,
+  menu,
   onOpen,
-  onOpenMenu,
   onExport,
 }: ZoneCardProps): ReactElement {
   const { colors } = useTheme();
@@ -94,14 +92,7 @@ export const ZoneCard = observer(function ZoneCard({
         </HStack>
         {damageText && <StatusLine icon={TONE_ICONS.danger} tone="danger" text={damageText} />}
       </Touchable>
-      <View style={styles.menu}>
-        <IconButton
-          icon={Ellipsis}
-          label={`Options for ${zone.name}`}
-          variant="muted"
-          onPress={onOpenMenu}
-        />
-      </View>
+      <View style={styles.menu}>{menu}</View>
       {zone.unexportedDeviceCount > 0 && (
         <Touchable
           role="button"

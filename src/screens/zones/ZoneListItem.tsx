@@ -1,13 +1,10 @@
 import { router } from 'expo-router';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { formatCount } from '../../domain/labels';
 import type { ZoneSummary } from '../../stores/ZoneLibraryStore';
-import { ActionSheet } from '../../ui/overlays/ActionSheet';
 import { useConfirmation } from '../../ui/overlays/overlayContext';
-import { NameSheet } from '../common/NameSheet';
+import { RecordMenu } from '../common/RecordMenu';
 import { useAppStore } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { getZonePath } from '../common/useZonePath';
@@ -32,9 +29,8 @@ export function ZoneListItem({ zone }: { zone: ZoneSummary }): ReactElement {
   const app = useAppStore();
   const requestConfirmation = useConfirmation();
   const { runAction } = useAction();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'rename' | 'export' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
-  const openExport = (): void => setOpenSheet('export');
+  const [isExportOpen, setIsExportOpen] = useState(false);
+  const openExport = (): void => setIsExportOpen(true);
 
   const confirmDeletion = async (): Promise<void> => {
     const isConfirmed = await requestConfirmation({
@@ -53,40 +49,26 @@ export function ZoneListItem({ zone }: { zone: ZoneSummary }): ReactElement {
       <ZoneCard
         zone={zone}
         onOpen={() => router.push(getZonePath(zone.id))}
-        onOpenMenu={() => setOpenSheet('menu')}
         onExport={openExport}
+        menu={
+          <RecordMenu
+            kind="Zone"
+            name={zone.name}
+            isInCard
+            actions={[
+              {
+                label: 'Export',
+                description: 'Back it up, or share it with a co-worker',
+                icon: Share,
+                onPress: openExport,
+              },
+            ]}
+            onRename={(name) => app.library.renameZone(zone.id, name)}
+            onDelete={() => void confirmDeletion()}
+          />
+        }
       />
-      {openSheet === 'menu' && (
-        <ActionSheet
-          title={zone.name}
-          onClose={closeSheet}
-          actions={[
-            { label: 'Rename', icon: Pencil, onPress: () => setOpenSheet('rename') },
-            {
-              label: 'Export',
-              description: 'Back it up, or share it with a co-worker',
-              icon: Share,
-              onPress: openExport,
-            },
-            {
-              label: 'Delete',
-              icon: Trash,
-              isDestructive: true,
-              onPress: () => void confirmDeletion(),
-            },
-          ]}
-        />
-      )}
-      {openSheet === 'rename' && (
-        <NameSheet
-          title="Rename zone"
-          label="Zone name"
-          initialName={zone.name}
-          onSave={(name) => app.library.renameZone(zone.id, name)}
-          onClose={closeSheet}
-        />
-      )}
-      {openSheet === 'export' && <ExportZoneSheet zoneId={zone.id} onClose={closeSheet} />}
+      {isExportOpen && <ExportZoneSheet zoneId={zone.id} onClose={() => setIsExportOpen(false)} />}
     </>
   );
 }
