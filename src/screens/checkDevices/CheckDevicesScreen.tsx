@@ -9,7 +9,7 @@ import { formatCount, joinDetails } from '../../domain/labels';
 import type { ZoneSession } from '../../stores/ZoneSession';
 import { Button } from '../../ui/inputs/Button';
 import { EmptyState } from '../../ui/status/EmptyState';
-import { SectionListScreen, type ListSection } from '../../ui/screen/SectionListScreen';
+import { SectionListScreen } from '../../ui/screen/SectionListScreen';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { ConnectionChip } from '../connection/ConnectionChip';
 import { useZoneSession } from '../common/storeHooks';
@@ -18,7 +18,7 @@ import { useKeepScreenAwake } from '../common/useKeepScreenAwake';
 import { useZonePath } from '../common/useZonePath';
 import { NoDevicesScreen } from '../deviceList/NoDevicesScreen';
 import { CheckSummary } from './CheckSummary';
-import { DeviceProblems } from './DeviceProblems';
+import { createProblemSection } from './DeviceProblems';
 
 const TITLE = 'Check devices';
 
@@ -38,16 +38,6 @@ function readCheckState({ devices, diagnostics, sync }: ZoneSession): CheckState
     asleepIds: [...devices.listDeviceIds('sensors'), ...devices.listDeviceIds('switches')].filter(
       (id) => !devices.needsAttention(id) && diagnostics.listFindings(id).length > 0,
     ),
-  };
-}
-
-function createSection(title: string, deviceIds: string[]): ListSection {
-  return {
-    title,
-    rows: deviceIds.map((id) => ({
-      key: id,
-      render: (position) => <DeviceProblems deviceId={id} position={position} />,
-    })),
   };
 }
 
@@ -127,8 +117,8 @@ export const CheckDevicesScreen = observer(function CheckDevicesScreen(): ReactE
         </>
       }
       sections={[
-        createSection(outcome === 'idle' ? 'Already known' : 'Needs attention', problemIds),
-        createSection('Asleep', asleepIds),
+        createProblemSection(outcome === 'idle' ? 'Already known' : 'Needs attention', problemIds),
+        createProblemSection('Asleep', asleepIds),
       ]}
       footer={
         hasNoFindings &&

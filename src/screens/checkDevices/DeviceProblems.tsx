@@ -7,6 +7,7 @@ import { findPrimaryGroup } from '../../domain/records/selectors';
 import { Card } from '../../ui/rows/Card';
 import { Row } from '../../ui/rows/Row';
 import type { RowPosition } from '../../ui/rows/RowGroup';
+import { createSection, type ListSection } from '../../ui/screen/SectionListScreen';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { spacing } from '../../ui/theme/tokens';
 import { useZoneSession } from '../common/storeHooks';
@@ -19,7 +20,7 @@ interface DeviceProblemsProps {
 }
 
 /** One card that names a device, and holds each of its problems with the fix. */
-export const DeviceProblems = observer(function DeviceProblems({
+const DeviceProblems = observer(function DeviceProblems({
   deviceId,
   position,
 }: DeviceProblemsProps): ReactElement | null {
@@ -46,6 +47,15 @@ export const DeviceProblems = observer(function DeviceProblems({
     </Card>
   );
 });
+
+export function createProblemSection(title: string, deviceIds: string[]): ListSection {
+  return createSection({
+    title,
+    items: deviceIds,
+    getKey: (id) => id,
+    renderRow: (id, position) => <DeviceProblems deviceId={id} position={position} />,
+  });
+}
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },

@@ -12,7 +12,11 @@ import { IconButton } from '../../ui/inputs/IconButton';
 import { OptionSheet } from '../../ui/overlays/OptionSheet';
 import { useToast } from '../../ui/overlays/overlayContext';
 import { Screen } from '../../ui/screen/Screen';
-import { SectionListScreen, type ListSection } from '../../ui/screen/SectionListScreen';
+import {
+  createSection,
+  SectionListScreen,
+  type ListSection,
+} from '../../ui/screen/SectionListScreen';
 import { Footnote } from '../../ui/rows/SectionHeader';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { formatRelativeTime } from '../common/formatting';
@@ -68,18 +72,16 @@ const CodeCheck = observer(function CodeCheck(): ReactElement {
   };
   const openGroup = (group: Group): void => router.push(getPath('groups', group.id));
 
-  const createSection = (title: string, status: CheckStatus): ListSection => {
+  const createCheckSection = (title: string, status: CheckStatus): ListSection => {
     const Item = status === 'passing' ? PassingGroupRow : GroupCheckCard;
-    const checks = compliance.checks.filter((check) => check.status === status);
-    return {
+    return createSection({
       title,
-      rows: checks.map((check) => ({
-        key: check.group.id,
-        render: (position) => (
-          <Item check={check} position={position} onOpen={openGroup} onFix={applyFix} />
-        ),
-      })),
-    };
+      items: compliance.checks.filter((check) => check.status === status),
+      getKey: (check) => check.group.id,
+      renderRow: (check, position) => (
+        <Item check={check} position={position} onOpen={openGroup} onFix={applyFix} />
+      ),
+    });
   };
 
   return (
@@ -104,9 +106,9 @@ const CodeCheck = observer(function CodeCheck(): ReactElement {
           </>
         }
         sections={[
-          createSection('To fix', 'toFix'),
-          createSection('Not checked', 'notChecked'),
-          createSection('Passing', 'passing'),
+          createCheckSection('To fix', 'toFix'),
+          createCheckSection('Not checked', 'notChecked'),
+          createCheckSection('Passing', 'passing'),
         ]}
         footer={<Footnote>{describeCheckLimits(compliance.code)}</Footnote>}
       />

@@ -12,10 +12,14 @@ import { Button } from '../../ui/inputs/Button';
 import { EmptyState } from '../../ui/status/EmptyState';
 import { IconButton } from '../../ui/inputs/IconButton';
 import { CheckboxRow } from '../../ui/rows/Row';
-import { getRowPosition, type RowPosition } from '../../ui/rows/RowGroup';
-import { ListScreen } from '../../ui/screen/ListScreen';
+import type { RowPosition } from '../../ui/rows/RowGroup';
+import {
+  createSection,
+  SectionListScreen,
+  type ListSection,
+} from '../../ui/screen/SectionListScreen';
 import { SearchField } from '../../ui/inputs/SearchField';
-import { Footnote, SectionHeader } from '../../ui/rows/SectionHeader';
+import { Footnote } from '../../ui/rows/SectionHeader';
 import { DeviceIconTile } from '../devices/DeviceIconTile';
 import { sortByName } from '../common/sortByName';
 import { useZoneSession } from '../common/storeHooks';
@@ -26,10 +30,7 @@ import { GroupRoute } from './GroupRoute';
 const MAX_DEVICES_WITHOUT_SEARCH = 8;
 const SECTION_TITLES = ['In this group', 'Not in a group', 'In other groups'] as const;
 
-type Item =
-  | { type: 'header'; id: string; devices: Device[] }
-  | { type: 'device'; id: string; device: Device; position: RowPosition };
-
+/** Sections follow the stored membership, so that a row does not move when it is ticked. */
 function getSectionTitle(
   data: ZoneData,
   device: Device,
@@ -39,30 +40,14 @@ function getSectionTitle(
   return findPrimaryGroup(data, device) ? 'In other groups' : 'Not in a group';
 }
 
-/** Sections follow the stored membership, so that a row does not move when it is ticked. */
-function listItems(
-  data: ZoneData,
-  sortedDevices: Device[],
-  groupId: string,
-  query: string,
-): Item[] {
+/** A bridge is listed only while it is a member. */
+function listCandidates(devices: Device[], groupId: string, query: string): Device[] {
   const searchText = normalizeNameForMatch(query);
-  const matches = sortedDevices
+  return devices
     .filter((device) => device.type !== 'bridge' || device.groupIds.includes(groupId))
     .filter(
       (device) => searchText === '' || normalizeNameForMatch(device.name).includes(searchText),
     );
-  return SECTION_TITLES.flatMap((title): Item[] => {
-    const devices = matches.filter((device) => getSectionTitle(data, device, groupId) === title);
-    if (devices.length === 0) return [];
-    const rows = devices.map((device, index): Item => ({
-      type: 'device',
-      id: device.id,
-      device,
-      position: getRowPosition(index, devices.length),
-    }));
-    return [{ type: 'header', id: title, devices }, ...rows];
-  });
 }
 
 const GroupMembers = observer(function GroupMembers({ group }: { group: Group }): ReactElement {
@@ -76,7 +61,7 @@ const GroupMembers = observer(function GroupMembers({ group }: { group: Group })
     () => computed(() => sortByName([...data.devices.values()])),
     [data],
   );
-  const items = listItems(data, sortedDevices.get(), group.id, query);
+  const candidates = listCandidates(sortedDevices.get(), group.id, query);
 
   const isMember = (device: Device): boolean =>
     edits.get(device.id) ?? device.groupIds.includes(group.id);
@@ -95,29 +80,16 @@ const GroupMembers = observer(function GroupMembers({ group }: { group: Group })
       leaveScreen();
   };
 
-  const renderItem = ({ item }: { item: Item }): ReactElement => {
-    if (item.type === 'header') {
-      const areAllChecked = item.devices.every(isMember);
-      const onPress = (): void => setMembership(item.devices, !areAllChecked);
-      return (
-        <SectionHeader
-          isListItem
-          title={item.id}
-          action={{ label: areAllChecked ? 'Clear' : 'Select all', onPress }}
-        />
-      );
-    }
-    const { device, position } = item;
-    const otherGroups = listDeviceGroups(data, device).filter(({ id }) => id !== group.id);
+  const renderRow = (device: Device, position: RowPosition): ReactElement => {
+    const otherGroupNames = listDeviceGroups(data, device)
+      .filter(({ id }) => id !== group.id)
+      .map(({ name }) => name);
     return (
       <CheckboxRow
         title={device.name}
         subtitle={
-          otherGroups.length > 0
-            ? `${isMember(device) ? 'Also in' : 'In'} ${formatList(
-                otherGroups.map(({ name }) => name),
-                2,
-              )}`
+          otherGroupNames.length > 0
+            ? `${isMember(device) ? 'Also in' : 'In'} ${formatList(otherGroupNames, 2)}`
             : DEVICE_TYPE_LABELS[device.type]
         }
         leading={<DeviceIconTile device={device} />}
@@ -128,11 +100,21 @@ const GroupMembers = observer(function GroupMembers({ group }: { group: Group })
     );
   };
 
+  const sections = SECTION_TITLES.map((title): ListSection => {
+    const items = candidates.filter((device) => getSectionTitle(data, device, group.id) === title);
+    const areAllChecked = items.every(isMember);
+    const action = {
+      label: areAllChecked ? 'Clear' : 'Select all',
+      onPress: (): void => setMembership(items, !areAllChecked),
+    };
+    return createSection({ title, action, items, getKey: (device) => device.id, renderRow });
+  });
+
   const openDiscover = (): void =>
     router.push({ pathname: '/zones/[zoneId]/discover', params: { zoneId, groupId: group.id } });
   const memberCount = groups.getMembers(group.id).length + addedIds.length - removedIds.length;
   return (
-    <ListScreen
+    <SectionListScreen
       title="Members"
       subtitle={joinDetails(group.name, `${formatCount(memberCount, 'device')} selected`)}
       headerActions={<IconButton icon={Plus} label="Add new devices" onPress={openDiscover} />}
@@ -141,12 +123,7 @@ const GroupMembers = observer(function GroupMembers({ group }: { group: Group })
           <SearchField label="Search devices" value={query} onChangeText={setQuery} />
         )
       }
-      list={{
-        data: items,
-        keyExtractor: (item) => item.id,
-        getItemType: (item) => item.type,
-        renderItem,
-      }}
+      sections={sections}
       empty={
         query === '' ? (
           <EmptyState
@@ -160,7 +137,7 @@ const GroupMembers = observer(function GroupMembers({ group }: { group: Group })
         )
       }
       footer={
-        items.length > 0 && (
+        candidates.length > 0 && (
           <Footnote>
             A light can be in several groups. The first one that it joined sets its sensor
             behaviour, and Sensor settings can change that.

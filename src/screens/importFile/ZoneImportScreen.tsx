@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import FileDown from 'lucide-react-native/icons/file-down';
 import GitMerge from 'lucide-react-native/icons/git-merge';
 import type { ReactElement } from 'react';
-import type { MergeItem } from '../../domain/merge/describeChanges';
 import type { ImportPreview } from '../../stores/ImportStore';
 import { Banner, TONE_ICONS } from '../../ui/status/Banner';
 import { Button } from '../../ui/inputs/Button';
@@ -10,7 +9,7 @@ import { CountRow, type Count } from '../../ui/rows/CountRow';
 import { EmptyState } from '../../ui/status/EmptyState';
 import { useConfirmation } from '../../ui/overlays/overlayContext';
 import { navigateBack } from '../../ui/screen/ScreenFrame';
-import { SectionListScreen, type ListSection } from '../../ui/screen/SectionListScreen';
+import { SectionListScreen } from '../../ui/screen/SectionListScreen';
 import { SummaryCard, ToneBadge } from '../../ui/status/SummaryCard';
 import { formatRelativeTime, useClockTimeFormat } from '../common/formatting';
 import { useAppStore } from '../common/storeHooks';
@@ -122,14 +121,12 @@ export function ZoneImportScreen({
     return <Button label={isZoneOpen ? 'Done' : 'Open zone'} onPress={() => openZone()} />;
   };
 
-  const createSection = (title: string, items: MergeItem[]): ListSection =>
-    createChangeSection(title, items, timeFormat);
   const changeSections = isNewZone
     ? [createNewZoneSection(preview.added)]
     : [
-        createSection('Removed', preview.removed),
-        createSection('Changed', preview.changed),
-        createSection('Added', preview.added),
+        createChangeSection('Removed', preview.removed, timeFormat),
+        createChangeSection('Changed', preview.changed, timeFormat),
+        createChangeSection('Added', preview.added, timeFormat),
       ];
   const pendingIcon = isNewZone ? FileDown : GitMerge;
 

@@ -17,7 +17,7 @@ import type { CdbSkippedItem, CdbSkipReason } from '../../files/cdb/parseCdb';
 import { TONE_ICONS } from '../../ui/status/Banner';
 import type { IconSource } from '../../ui/Icon';
 import { Row } from '../../ui/rows/Row';
-import type { ListSection } from '../../ui/screen/SectionListScreen';
+import { createSection, type ListSection } from '../../ui/screen/SectionListScreen';
 import type { ValueFormat } from '../../ui/values/valueFormats';
 import { FIELD_LABELS } from './importErrorTexts';
 
@@ -50,38 +50,20 @@ const SKIP_REASONS: Record<CdbSkipReason, string> = {
   extraApplicationKey: 'A zone has only one application key.',
 };
 
-function describeConflict(conflict: MergeConflict): { title: string; subtitle: string } {
+function describeConflict(conflict: MergeConflict): string {
   switch (conflict.kind) {
     case 'unicastAddress':
-      return {
-        title: conflict.name,
-        subtitle: `Has the same address as “${conflict.otherName}”. Add it again from Sync status. It keeps its name and groups.`,
-      };
+      return `Has the same address as “${conflict.otherName}”. Add it again from Sync status. It keeps its name and groups.`;
     case 'sameDevice':
-      return {
-        title: conflict.name,
-        subtitle: `Two phones added this device. It replaces “${conflict.otherName}”.`,
-      };
+      return `Two phones added this device. It replaces “${conflict.otherName}”.`;
     case 'groupAddress':
-      return {
-        title: conflict.name,
-        subtitle: 'Shared an address with another group, and gets a new one automatically.',
-      };
+      return 'Shared an address with another group, and gets a new one automatically.';
     case 'groupName':
-      return {
-        title: conflict.name,
-        subtitle: `Two groups had this name. The newer one becomes “${conflict.newName}”.`,
-      };
+      return `Two groups had this name. The newer one becomes “${conflict.newName}”.`;
     case 'sceneNumber':
-      return {
-        title: conflict.name,
-        subtitle: `Shared a scene number with “${conflict.otherName}”, and gets a new one automatically.`,
-      };
+      return `Shared a scene number with “${conflict.otherName}”, and gets a new one automatically.`;
     case 'sourceAddress':
-      return {
-        title: 'This phone',
-        subtitle: 'Shared an address with another phone, and gets a new one automatically.',
-      };
+      return 'Shared an address with another phone, and gets a new one automatically.';
   }
 }
 
@@ -95,64 +77,53 @@ export function createChangeSection(
   items: readonly MergeItem[],
   timeFormat: ValueFormat,
 ): ListSection {
-  return {
+  return createSection({
     title,
-    rows: items.map(({ kind, id, name, fields }) => ({
-      key: `${kind}/${id}`,
-      render: (position) => (
-        <Row
-          icon={describeRecordKind(kind).icon}
-          title={
-            kind === 'timers' ? timeFormat.formatValue(parseTimeOfDay(name)) : name || 'Removed'
-          }
-          subtitle={joinDetails(describeRecordKind(kind).label, describeFields(fields))}
-          position={position}
-        />
-      ),
-    })),
-  };
+    items,
+    renderRow: ({ kind, name, fields }, position) => (
+      <Row
+        icon={describeRecordKind(kind).icon}
+        title={kind === 'timers' ? timeFormat.formatValue(parseTimeOfDay(name)) : name || 'Removed'}
+        subtitle={joinDetails(describeRecordKind(kind).label, describeFields(fields))}
+        position={position}
+      />
+    ),
+  });
 }
 
 export function createNewZoneSection(addedItems: readonly MergeItem[]): ListSection {
-  return {
+  return createSection({
     title: 'Groups',
-    rows: addedItems
-      .filter(({ kind }) => kind === 'groups')
-      .map(({ id, name }) => ({
-        key: id,
-        render: (position) => <Row icon={LayoutGrid} title={name} position={position} />,
-      })),
-  };
+    items: addedItems.filter(({ kind }) => kind === 'groups'),
+    renderRow: ({ name }, position) => <Row icon={LayoutGrid} title={name} position={position} />,
+  });
 }
 
 export function createConflictSection(conflicts: readonly MergeConflict[]): ListSection {
-  return {
+  return createSection({
     title: 'Conflicts',
-    rows: conflicts.map((conflict, index) => {
+    items: conflicts,
+    renderRow: (conflict, position) => {
       const needsUser = conflict.kind === 'unicastAddress';
-      return {
-        key: String(index),
-        render: (position) => (
-          <Row
-            {...describeConflict(conflict)}
-            icon={needsUser ? TONE_ICONS.danger : GitMerge}
-            subtitleTone={needsUser ? 'danger' : 'neutral'}
-            position={position}
-          />
-        ),
-      };
-    }),
-  };
+      return (
+        <Row
+          icon={needsUser ? TONE_ICONS.danger : GitMerge}
+          title={conflict.kind === 'sourceAddress' ? 'This phone' : conflict.name}
+          subtitle={describeConflict(conflict)}
+          subtitleTone={needsUser ? 'danger' : 'neutral'}
+          position={position}
+        />
+      );
+    },
+  });
 }
 
 export function createSkippedSection(items: readonly CdbSkippedItem[]): ListSection {
-  return {
+  return createSection({
     title: `Skipped · ${items.length}`,
-    rows: items.map(({ name, reason }, index) => ({
-      key: String(index),
-      render: (position) => (
-        <Row icon={CircleMinus} title={name} subtitle={SKIP_REASONS[reason]} position={position} />
-      ),
-    })),
-  };
+    items,
+    renderRow: ({ name, reason }, position) => (
+      <Row icon={CircleMinus} title={name} subtitle={SKIP_REASONS[reason]} position={position} />
+    ),
+  });
 }

@@ -1,38 +1,13 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement, ReactNode } from 'react';
-import type { SceneEntry } from '../../domain/edits/sceneEdits';
-import type { Group } from '../../domain/records/schemas';
 import { IconTile } from '../../ui/IconTile';
 import { Row } from '../../ui/rows/Row';
-import { getRowPosition, type RowPosition } from '../../ui/rows/RowGroup';
-import { ListScreen } from '../../ui/screen/ListScreen';
 import type { ScreenChromeProps } from '../../ui/screen/ScreenFrame';
-import { SectionHeader } from '../../ui/rows/SectionHeader';
+import { createSection, SectionListScreen, type ListItem } from '../../ui/screen/SectionListScreen';
 import { useZoneSession } from '../common/storeHooks';
 import { SceneEntryTile } from './SceneEntryTile';
 import type { SceneEntriesDraft } from './useSceneEntries';
-
-type ListItem = { key: string } & (
-  | { type: 'entry'; entry: SceneEntry }
-  | { type: 'otherGroupsHeader'; groupIds: string[] }
-  | { type: 'otherGroup'; group: Group; position: RowPosition }
-);
-
-function listItems(entries: SceneEntry[], groups: Group[]): ListItem[] {
-  const includedIds = new Set(entries.map(({ groupId }) => groupId));
-  const others = groups.filter(({ id }) => !includedIds.has(id));
-  const items = entries.map((entry): ListItem => ({ type: 'entry', key: entry.groupId, entry }));
-  if (others.length === 0) return items;
-  return [
-    ...items,
-    { type: 'otherGroupsHeader', key: 'header', groupIds: others.map(({ id }) => id) },
-    ...others.map((group, index): ListItem => {
-      const position = getRowPosition(index, others.length);
-      return { type: 'otherGroup', key: `other-${group.id}`, group, position };
-    }),
-  ];
-}
 
 interface SceneGroupListProps extends ScreenChromeProps {
   draft: SceneEntriesDraft;
@@ -48,50 +23,38 @@ export const SceneGroupList = observer(function SceneGroupList({
   ...screen
 }: SceneGroupListProps): ReactElement {
   const { groups, data } = useZoneSession();
+  const includedIds = new Set(draft.entries.map(({ groupId }) => groupId));
+  const otherGroups = groups.list.filter(({ id }) => !includedIds.has(id));
 
-  const renderItem = ({ item }: { item: ListItem }): ReactElement => {
-    switch (item.type) {
-      case 'entry':
-        return (
-          <SceneEntryTile
-            key={item.key}
-            groupName={data.groups.get(item.entry.groupId)?.name ?? ''}
-            entry={item.entry}
-            onChange={draft.changeEntry}
-            onPress={() => onOpenEntry(item.entry.groupId)}
-          />
-        );
-      case 'otherGroupsHeader':
-        return (
-          <SectionHeader
-            isListItem
-            title={draft.entries.length > 0 ? 'Not in this scene' : 'Choose the groups'}
-            action={{ label: 'Add all', onPress: () => draft.addGroups(item.groupIds) }}
-          />
-        );
-      case 'otherGroup':
-        return (
-          <Row
-            leading={<IconTile icon={Plus} />}
-            title={item.group.name}
-            accessibilityLabel={`Add ${item.group.name}`}
-            position={item.position}
-            hasChevron={false}
-            onPress={() => draft.addGroups([item.group.id])}
-          />
-        );
-    }
-  };
+  const entryItems = draft.entries.map((entry): ListItem => ({
+    key: entry.groupId,
+    type: 'entry',
+    render: () => (
+      <SceneEntryTile
+        key={entry.groupId}
+        groupName={data.groups.get(entry.groupId)?.name ?? ''}
+        entry={entry}
+        onChange={draft.changeEntry}
+        onPress={() => onOpenEntry(entry.groupId)}
+      />
+    ),
+  }));
+  const otherGroupSection = createSection({
+    title: draft.entries.length > 0 ? 'Not in this scene' : 'Choose the groups',
+    action: { label: 'Add all', onPress: () => draft.addGroups(otherGroups.map(({ id }) => id)) },
+    items: otherGroups,
+    getKey: (group) => group.id,
+    renderRow: ({ id, name }, position) => (
+      <Row
+        leading={<IconTile icon={Plus} />}
+        title={name}
+        accessibilityLabel={`Add ${name}`}
+        position={position}
+        hasChevron={false}
+        onPress={() => draft.addGroups([id])}
+      />
+    ),
+  });
 
-  return (
-    <ListScreen
-      {...screen}
-      list={{
-        data: listItems(draft.entries, groups.list),
-        keyExtractor: (item) => item.key,
-        getItemType: (item) => item.type,
-        renderItem,
-      }}
-    />
-  );
+  return <SectionListScreen {...screen} sections={[entryItems, otherGroupSection]} />;
 });

@@ -5,9 +5,13 @@ import type { ReactElement } from 'react';
 import { Button } from '../../ui/inputs/Button';
 import { CountRow } from '../../ui/rows/CountRow';
 import { EmptyState } from '../../ui/status/EmptyState';
-import { SectionListScreen, type ListSection } from '../../ui/screen/SectionListScreen';
+import {
+  createSection,
+  SectionListScreen,
+  type ListSection,
+} from '../../ui/screen/SectionListScreen';
 import { SummaryCard, ToneBadge } from '../../ui/status/SummaryCard';
-import { DeviceProblems } from '../checkDevices/DeviceProblems';
+import { createProblemSection } from '../checkDevices/DeviceProblems';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { ConnectionChip } from '../connection/ConnectionChip';
 import { useZoneSession } from '../common/storeHooks';
@@ -25,13 +29,12 @@ import {
 import { UnsavedDeviceRow } from './UnsavedDeviceRow';
 
 function createUnsavedSection(title: string, deviceIds: string[]): ListSection {
-  return {
+  return createSection({
     title,
-    rows: deviceIds.map((id) => ({
-      key: id,
-      render: (position) => <UnsavedDeviceRow deviceId={id} position={position} />,
-    })),
-  };
+    items: deviceIds,
+    getKey: (id) => id,
+    renderRow: (id, position) => <UnsavedDeviceRow deviceId={id} position={position} />,
+  });
 }
 
 export const SyncStatusScreen = observer(function SyncStatusScreen(): ReactElement {
@@ -41,7 +44,7 @@ export const SyncStatusScreen = observer(function SyncStatusScreen(): ReactEleme
   const nowMs = useNowMs();
   const { icon, tone, title, message } = describeSync(session);
   const { counts, unsavedDeviceIds } = sync;
-  const conflictingDevices = listConflictingDevices(data);
+  const conflictingIds = listConflictingDevices(data).map(({ id }) => id);
   const unmanagedIds = listUnmanagedDevices(data).map(({ id }) => id);
   const failedIds = unsavedDeviceIds.slice(0, counts.failed);
   // Settings that differ count as failed too, but wait for the user's choice.
@@ -53,22 +56,17 @@ export const SyncStatusScreen = observer(function SyncStatusScreen(): ReactEleme
   }
 
   const sections: ListSection[] = [
-    {
-      title: 'Conflicts with another phone',
-      rows: conflictingDevices.map(({ id }) => ({
-        key: id,
-        render: (position) => <DeviceProblems deviceId={id} position={position} />,
-      })),
-    },
+    createProblemSection('Conflicts with another phone', conflictingIds),
     createUnsavedSection('Failed', failedIds),
     createUnsavedSection('Waiting', unsavedDeviceIds.slice(counts.failed)),
-    {
+    createSection({
       title: 'Not taken over yet',
-      rows: unmanagedIds.map((id) => ({
-        key: id,
-        render: (position) => <DeviceRow deviceId={id} position={position} onOpen={openDevice} />,
-      })),
-    },
+      items: unmanagedIds,
+      getKey: (id) => id,
+      renderRow: (id, position) => (
+        <DeviceRow deviceId={id} position={position} onOpen={openDevice} />
+      ),
+    }),
   ];
 
   return (
@@ -88,11 +86,7 @@ export const SyncStatusScreen = observer(function SyncStatusScreen(): ReactEleme
                 counts={[
                   { label: 'saved', count: counts.saved, tone: 'success' },
                   { label: 'waiting', count: counts.waiting, tone: 'warning' },
-                  {
-                    label: 'failed',
-                    count: counts.failed + conflictingDevices.length,
-                    tone: 'danger',
-                  },
+                  { label: 'failed', count: counts.failed + conflictingIds.length, tone: 'danger' },
                 ]}
               />
             )}

@@ -13,7 +13,7 @@ import { TONE_ICONS } from '../../ui/status/Banner';
 import { Button } from '../../ui/inputs/Button';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/rows/Row';
-import { SectionListScreen, type ListSection } from '../../ui/screen/SectionListScreen';
+import { createSection, SectionListScreen } from '../../ui/screen/SectionListScreen';
 import { SummaryCard, ToneBadge } from '../../ui/status/SummaryCard';
 import { Text } from '../../ui/Text';
 import { describeViolation } from '../errors/errorMessages';
@@ -79,42 +79,38 @@ export function TemplateSummaryScreen({
       item.kind === 'timer' && timeFormat.formatValue(parseTimeOfDay(item.time)),
       item.kind === 'timer' && describeWeekdays(item.weekdays),
     );
-  const skippedSection: ListSection = {
+  const skippedSection = createSection({
     title: 'Skipped',
-    rows: skipped.map((item, index) => ({
-      key: String(index),
-      render: (position) => (
-        <Row
-          icon={ITEM_KINDS[item.kind].icon}
-          title={item.name}
-          subtitle={describeItem(item)}
-          accessibilityLabel={`${item.name}, ${describeItem(item)}, ${describeSkipReason(item.reason)}`}
-          footer={
-            <Text variant="secondary" color="warning">
-              {describeSkipReason(item.reason)}
-            </Text>
-          }
-          trailing={<Icon source={CircleMinus} color="warning" />}
-          position={position}
-        />
-      ),
-    })),
-  };
-  const appliedSection: ListSection = {
+    items: skipped,
+    renderRow: (item, position) => (
+      <Row
+        icon={ITEM_KINDS[item.kind].icon}
+        title={item.name}
+        subtitle={describeItem(item)}
+        accessibilityLabel={`${item.name}, ${describeItem(item)}, ${describeSkipReason(item.reason)}`}
+        footer={
+          <Text variant="secondary" color="warning">
+            {describeSkipReason(item.reason)}
+          </Text>
+        }
+        trailing={<Icon source={CircleMinus} color="warning" />}
+        position={position}
+      />
+    ),
+  });
+  const appliedSection = createSection({
     title: 'Applied',
-    rows: applied.map((item, index) => ({
-      key: String(index),
-      render: (position) => (
-        <Row
-          icon={ITEM_KINDS[item.kind].icon}
-          title={item.name}
-          subtitle={joinDetails(describeItem(item), !item.hasChanged && 'already set')}
-          trailing={<Icon source={TONE_ICONS.success} color="success" />}
-          position={position}
-        />
-      ),
-    })),
-  };
+    items: applied,
+    renderRow: (item, position) => (
+      <Row
+        icon={ITEM_KINDS[item.kind].icon}
+        title={item.name}
+        subtitle={joinDetails(describeItem(item), !item.hasChanged && 'already set')}
+        trailing={<Icon source={TONE_ICONS.success} color="success" />}
+        position={position}
+      />
+    ),
+  });
 
   return (
     <SectionListScreen

@@ -4,7 +4,7 @@ import { formatDuration } from '../../domain/sensorBehaviour';
 import type { Template, TemplateGroup } from '../../domain/templates/template';
 import type { Count } from '../../ui/rows/CountRow';
 import { Row } from '../../ui/rows/Row';
-import type { ListSection } from '../../ui/screen/SectionListScreen';
+import { createSection, type ListSection } from '../../ui/screen/SectionListScreen';
 
 export function listTemplateCounts({ groups, scenes, timers }: Template): Count[] {
   return Object.entries({ group: groups, scene: scenes, timer: timers }).map(
@@ -16,22 +16,20 @@ export function createTemplateGroupSection(
   title: string,
   groups: readonly TemplateGroup[],
 ): ListSection {
-  return {
+  return createSection({
     title,
-    rows: groups.map(({ name, roomType, settings, circadian }) => ({
-      key: name,
-      render: (position) => (
-        <Row
-          icon={LayoutGrid}
-          title={name}
-          subtitle={joinDetails(
-            roomType && ROOM_TYPE_LABELS[roomType],
-            `${formatDuration(settings.occupancyTimeoutS)} timeout`,
-            circadian?.enabled && 'circadian',
-          )}
-          position={position}
-        />
-      ),
-    })),
-  };
+    items: groups,
+    renderRow: ({ name, roomType, settings, circadian }, position) => (
+      <Row
+        icon={LayoutGrid}
+        title={name}
+        subtitle={joinDetails(
+          roomType && ROOM_TYPE_LABELS[roomType],
+          `${formatDuration(settings.occupancyTimeoutS)} timeout`,
+          circadian?.enabled && 'circadian',
+        )}
+        position={position}
+      />
+    ),
+  });
 }

@@ -11,8 +11,7 @@ import { Banner, TONE_ICONS } from '../../ui/status/Banner';
 import { Button } from '../../ui/inputs/Button';
 import { useConfirmation } from '../../ui/overlays/overlayContext';
 import { ProgressRing } from '../../ui/status/ProgressRing';
-import type { RowPosition } from '../../ui/rows/RowGroup';
-import { SectionListScreen } from '../../ui/screen/SectionListScreen';
+import { createSection, SectionListScreen } from '../../ui/screen/SectionListScreen';
 import { useLeaveGuard } from '../../ui/screen/useLeaveGuard';
 import { HStack } from '../../ui/Stack';
 import { StatusLine } from '../../ui/status/StatusLine';
@@ -128,10 +127,12 @@ export const WalkTestRunScreen = observer(function WalkTestRunScreen({
     });
   });
 
-  const rows = walkTest.listSensors(group.id).map((device) => ({
-    key: device.id,
-    render: (position: RowPosition) => <LiveSensorRow device={device} position={position} />,
-  }));
+  const sensorSection = createSection({
+    title: 'Sensors',
+    items: walkTest.listSensors(group.id),
+    getKey: (device) => device.id,
+    renderRow: (device, position) => <LiveSensorRow device={device} position={position} />,
+  });
   return (
     <SectionListScreen
       title="Walk test"
@@ -152,7 +153,7 @@ export const WalkTestRunScreen = observer(function WalkTestRunScreen({
           )}
         </>
       }
-      sections={[{ title: 'Sensors', rows }]}
+      sections={[sensorSection]}
       bottomActions={
         <HStack gap="sm" align="stretch">
           <Button

@@ -5,10 +5,9 @@ import { useEffect, type ReactElement } from 'react';
 import type { Group } from '../../domain/records/schemas';
 import { Button } from '../../ui/inputs/Button';
 import { EmptyState } from '../../ui/status/EmptyState';
-import type { RowPosition } from '../../ui/rows/RowGroup';
 import { Screen } from '../../ui/screen/Screen';
 import { navigateBack } from '../../ui/screen/ScreenFrame';
-import { SectionListScreen } from '../../ui/screen/SectionListScreen';
+import { createSection, SectionListScreen } from '../../ui/screen/SectionListScreen';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { ConnectionChip } from '../connection/ConnectionChip';
 import { useZoneSession } from '../common/storeHooks';
@@ -44,13 +43,14 @@ const GroupWalkTest = observer(function GroupWalkTest({ group }: { group: Group 
   if (walkTest.run) return <WalkTestRunScreen group={group} run={walkTest.run} />;
 
   const result = walkTest.getResult(group.id);
-  const rows = (result?.sensors ?? []).flatMap(({ deviceId, detectionCount }) => {
+  const sensors = (result?.sensors ?? []).flatMap(({ deviceId, detectionCount }) => {
     const device = data.devices.get(deviceId);
-    if (!device) return [];
-    const render = (position: RowPosition): ReactElement => (
-      <RecordedSensorRow device={device} detectionCount={detectionCount} position={position} />
-    );
-    return { key: deviceId, render };
+    return device ? { device, detectionCount } : [];
+  });
+  const sensorSection = createSection({
+    title: 'Sensors',
+    items: sensors,
+    renderRow: (sensor, position) => <RecordedSensorRow {...sensor} position={position} />,
   });
   return (
     <SectionListScreen
@@ -64,7 +64,7 @@ const GroupWalkTest = observer(function GroupWalkTest({ group }: { group: Group 
           <RealTimeoutCard group={group} />
         </>
       }
-      sections={[{ title: 'Sensors', rows }]}
+      sections={[sensorSection]}
       bottomActions={
         <>
           {result && <Button label="Done" onPress={navigateBack} />}

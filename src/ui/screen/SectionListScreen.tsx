@@ -4,38 +4,46 @@ import { SectionHeader } from '../rows/SectionHeader';
 import { ListScreen } from './ListScreen';
 import type { ScreenChromeProps } from './ScreenFrame';
 
-export interface ListSection {
-  title: string;
-  action?: { label: string; onPress: () => void };
-  /** Each `key` must be unique in its section. A section without rows is left out. */
-  rows: readonly { key: string; render: (position: RowPosition) => ReactElement }[];
-}
-
-interface ListItem {
+export interface ListItem {
   key: string;
+  /** The list recycles a cell only for an item of the same type. */
   type: string;
   render: () => ReactElement;
+}
+
+export type ListSection = readonly ListItem[];
+
+interface SectionOptions<Item> {
+  title: string;
+  action?: { label: string; onPress: () => void };
+  items: readonly Item[];
+  /** Must be unique in the section. Defaults to the index, for items that never move. */
+  getKey?: (item: Item) => string;
+  renderRow: (item: Item, position: RowPosition) => ReactElement;
+}
+
+/** A header and a row for each item. A section without items is left out. */
+export function createSection<Item>(options: SectionOptions<Item>): ListSection {
+  const { title, action, items, getKey, renderRow } = options;
+  if (items.length === 0) return [];
+  const renderHeader = (): ReactElement => (
+    <SectionHeader title={title} action={action} isListItem />
+  );
+  return [
+    { key: title, type: 'header', render: renderHeader },
+    ...items.map((item, index) => ({
+      key: `${title}/${getKey?.(item) ?? index}`,
+      type: title,
+      render: () => renderRow(item, getRowPosition(index, items.length)),
+    })),
+  ];
 }
 
 interface SectionListScreenProps extends ScreenChromeProps {
   sections: readonly ListSection[];
   header?: ReactNode;
   footer?: ReactNode;
-}
-
-function listSectionItems({ title, action, rows }: ListSection): ListItem[] {
-  if (rows.length === 0) return [];
-  const renderHeader = (): ReactElement => (
-    <SectionHeader title={title} action={action} isListItem />
-  );
-  return [
-    { key: title, type: 'header', render: renderHeader },
-    ...rows.map((row, index) => ({
-      key: `${title}/${row.key}`,
-      type: title,
-      render: () => row.render(getRowPosition(index, rows.length)),
-    })),
-  ];
+  empty?: ReactElement;
 }
 
 /** A virtualised screen of titled sections. */
@@ -44,7 +52,7 @@ export function SectionListScreen({ sections, ...screen }: SectionListScreenProp
     <ListScreen
       {...screen}
       list={{
-        data: sections.flatMap(listSectionItems),
+        data: sections.flat(),
         keyExtractor: (item) => item.key,
         getItemType: (item) => item.type,
         renderItem: ({ item }) => item.render(),
