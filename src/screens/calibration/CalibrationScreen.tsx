@@ -2,10 +2,10 @@ import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactElement } from 'react';
 import type { Group } from '../../domain/records/schemas';
 import { playFailureHaptic, playSuccessHaptic } from '../../ui/haptics';
-import { useConfirmation, type ConfirmationOptions } from '../../ui/overlays/overlayContext';
-import { useLeaveGuard } from '../../ui/screen/useLeaveGuard';
+import type { ConfirmationOptions } from '../../ui/overlays/overlayContext';
 import { useZoneSession } from '../common/storeHooks';
 import { useKeepScreenAwake } from '../common/useKeepScreenAwake';
+import { useLeaveConfirmation } from '../common/useLeaveConfirmation';
 import { GroupRoute } from '../groups/GroupRoute';
 import { CalibratedView } from './CalibratedView';
 import { FinishedView, MeasuringView } from './CalibrationRunView';
@@ -33,7 +33,6 @@ const GroupCalibration = observer(function GroupCalibration({
   group: Group;
 }): ReactElement {
   const { calibration } = useZoneSession();
-  const requestConfirmation = useConfirmation();
   const [sensorId, setSensorId] = useState<string | null>(null);
   const [isPreparingAgain, setIsPreparingAgain] = useState(false);
   const run = calibration.run?.groupId === group.id ? calibration.run : null;
@@ -46,12 +45,10 @@ const GroupCalibration = observer(function GroupCalibration({
     if (status === 'finished') playSuccessHaptic();
     if (status === 'failed') playFailureHaptic();
   }, [status]);
-  useLeaveGuard(isRunning || status === 'finished', (leave) => {
-    const confirmation = isRunning ? STOP_CONFIRMATION : DISCARD_RESULT_CONFIRMATION;
-    void requestConfirmation(confirmation).then((isConfirmed) => {
-      if (isConfirmed) leave();
-    });
-  });
+  useLeaveConfirmation(
+    isRunning || status === 'finished',
+    isRunning ? STOP_CONFIRMATION : DISCARD_RESULT_CONFIRMATION,
+  );
 
   const startCalibration = (): void => {
     setIsPreparingAgain(false);

@@ -29,7 +29,7 @@ import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { SavedStatus } from '../common/SavedStatus';
 import { useZoneSession } from '../common/storeHooks';
 import { useNowMs } from '../common/useNowMs';
-import { useUnsavedEditsGuard } from '../common/useUnsavedEditsGuard';
+import { useLeaveConfirmation } from '../common/useLeaveConfirmation';
 import { GroupRoute } from '../groups/GroupRoute';
 import { CurveCard } from './CurveCard';
 import { PointRows } from './PointRows';
@@ -73,7 +73,7 @@ const CircadianEditor = observer(function CircadianEditor({
   const { enabled, points: savedPoints } = circadian.getProfile(group.id);
   const points = editedPoints ?? savedPoints;
   const hasEdits = !compareStructural(sortPoints(points), sortPoints(savedPoints));
-  useUnsavedEditsGuard(hasEdits);
+  useLeaveConfirmation(hasEdits);
 
   const isAutomatic = circadian.isAutomatic(group.id);
   const minLevel = isAutomatic ? MIN_AUTOMATIC_POINT_LEVEL : 0;

@@ -24,7 +24,7 @@ import { DeviceIconTile } from '../devices/DeviceIconTile';
 import { sortByName } from '../common/sortByName';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
-import { useUnsavedEditsGuard } from '../common/useUnsavedEditsGuard';
+import { useLeaveConfirmation } from '../common/useLeaveConfirmation';
 import { GroupRoute } from './GroupRoute';
 
 const MAX_DEVICES_WITHOUT_SEARCH = 8;
@@ -56,7 +56,7 @@ const GroupMembers = observer(function GroupMembers({ group }: { group: Group })
   const [query, setQuery] = useState('');
   /** Only the memberships that the user has changed, by device ID. */
   const [edits, setEdits] = useState<ReadonlyMap<string, boolean>>(new Map());
-  const leaveScreen = useUnsavedEditsGuard(edits.size > 0);
+  const leaveScreen = useLeaveConfirmation(edits.size > 0);
   const sortedDevices = useMemo(
     () => computed(() => sortByName([...data.devices.values()])),
     [data],

@@ -16,7 +16,7 @@ import { DeviceIconTile } from '../devices/DeviceIconTile';
 import { sortByName } from '../common/sortByName';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
-import { useUnsavedEditsGuard } from '../common/useUnsavedEditsGuard';
+import { useLeaveConfirmation } from '../common/useLeaveConfirmation';
 import { GroupRoute } from './GroupRoute';
 import { listSensorNotices } from './sensorNotices';
 import { SensorSettingsForm } from './SensorSettingsForm';
@@ -43,7 +43,7 @@ const SensorSettingsEditor = observer(function SensorSettingsEditor({
   const hasEdits =
     !compareShallow(draft, group) ||
     lights.some((light) => isMotionDisabled(light) !== light.disableMotion);
-  const leaveScreen = useUnsavedEditsGuard(hasEdits || !areFieldsValid);
+  const leaveScreen = useLeaveConfirmation(hasEdits || !areFieldsValid);
 
   const saveSettings = async (): Promise<void> => {
     if (await runAction(() => groups.saveSensorForm(group.id, edits, motionEdits))) leaveScreen();

@@ -19,7 +19,7 @@ import { useProgramEdit } from '../programs/useProgramEdit';
 import { DeletedScreen } from '../common/DeletedScreen';
 import { getErrorMessage } from '../errors/errorMessages';
 import { useZoneSession } from '../common/storeHooks';
-import { useUnsavedEditsGuard } from '../common/useUnsavedEditsGuard';
+import { useLeaveConfirmation } from '../common/useLeaveConfirmation';
 import { CurrentLightButton } from './CurrentLightButton';
 import { DeleteSceneButton } from './DeleteSceneButton';
 import { describeSceneEntries } from './describeScene';
@@ -58,7 +58,7 @@ const SceneEditor = observer(function SceneEditor({ scene }: { scene?: Scene }):
   const nameProblem = findNameProblem(name);
   const hasEntryEdits = !compareStructural(entries, savedEntries);
   const hasEdits = hasEntryEdits || name !== savedName || shouldBecomeDefault;
-  const leaveScreen = useUnsavedEditsGuard(hasEdits);
+  const leaveScreen = useLeaveConfirmation(hasEdits);
 
   const storeScene = (): void => {
     const sceneId = scene?.id ?? scenes.create({ name, entries });

@@ -30,7 +30,7 @@ import { useClockTimeFormat } from '../common/formatting';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useNowMs } from '../common/useNowMs';
-import { useUnsavedEditsGuard } from '../common/useUnsavedEditsGuard';
+import { useLeaveConfirmation } from '../common/useLeaveConfirmation';
 import {
   describeNextRun,
   describeSensorEffect,
@@ -65,7 +65,7 @@ const TimerEditor = observer(function TimerEditor({ timer }: { timer?: Timer }):
   const hasEdits = !compareShallow(draft, original);
   const isComplete = draft.weekdays !== 0 && timers.getTargetName(draft) !== undefined;
   const sensorEffect = describeSensorEffect(data, draft, (id) => groups.hasMotionSources(id));
-  const leaveScreen = useUnsavedEditsGuard(hasEdits || !areFieldsValid);
+  const leaveScreen = useLeaveConfirmation(hasEdits || !areFieldsValid);
 
   const saveTimer = (): void => {
     if (!runEdit(() => (timer ? timers.edit(timer.id, edits) : timers.create(draft)))) return;

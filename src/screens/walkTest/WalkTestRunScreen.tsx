@@ -9,16 +9,15 @@ import type { Group } from '../../domain/records/schemas';
 import type { WalkTestRun } from '../../stores/WalkTestStore';
 import { Banner, TONE_ICONS } from '../../ui/status/Banner';
 import { Button } from '../../ui/inputs/Button';
-import { useConfirmation } from '../../ui/overlays/overlayContext';
 import { ProgressRing } from '../../ui/status/ProgressRing';
 import { createSection, SectionListScreen } from '../../ui/screen/SectionListScreen';
-import { useLeaveGuard } from '../../ui/screen/useLeaveGuard';
 import { HStack } from '../../ui/Stack';
 import { StatusLine } from '../../ui/status/StatusLine';
 import { SummaryCard } from '../../ui/status/SummaryCard';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useKeepScreenAwake } from '../common/useKeepScreenAwake';
+import { useLeaveConfirmation } from '../common/useLeaveConfirmation';
 import { LiveSensorRow } from './SensorRows';
 
 interface WalkTestRunProps {
@@ -112,19 +111,14 @@ export const WalkTestRunScreen = observer(function WalkTestRunScreen({
   run,
 }: WalkTestRunProps): ReactElement {
   const { walkTest } = useZoneSession();
-  const requestConfirmation = useConfirmation();
   const { runAction } = useAction();
 
   useKeepScreenAwake(true);
-  useLeaveGuard(true, (leave) => {
-    void requestConfirmation({
-      title: 'Stop the walk test?',
-      message: 'Nothing is recorded, and the lights get their real timeouts back.',
-      confirmLabel: 'Stop test',
-      cancelLabel: 'Keep testing',
-    }).then((isConfirmed) => {
-      if (isConfirmed) leave();
-    });
+  useLeaveConfirmation(true, {
+    title: 'Stop the walk test?',
+    message: 'Nothing is recorded, and the lights get their real timeouts back.',
+    confirmLabel: 'Stop test',
+    cancelLabel: 'Keep testing',
   });
 
   const sensorSection = createSection({

@@ -4,14 +4,17 @@ import { DISCARD_CONFIRMATION } from '../../ui/overlays/Sheet';
 import { navigateBack } from '../../ui/screen/ScreenFrame';
 import { useLeaveGuard } from '../../ui/screen/useLeaveGuard';
 
-/** Asks before unsaved edits are lost. Returns a function that goes back without asking. */
-export function useUnsavedEditsGuard(hasUnsavedEdits: boolean): () => void {
+/** Asks before unsaved work is lost. Returns a function that goes back without asking. */
+export function useLeaveConfirmation(
+  hasUnsavedWork: boolean,
+  confirmation = DISCARD_CONFIRMATION,
+): () => void {
   const requestConfirmation = useConfirmation();
   const isLeavingRef = useRef(false);
 
-  useLeaveGuard(hasUnsavedEdits, (leave) => {
+  useLeaveGuard(hasUnsavedWork, (leave) => {
     if (isLeavingRef.current) return leave();
-    void requestConfirmation(DISCARD_CONFIRMATION).then((isConfirmed) => {
+    void requestConfirmation(confirmation).then((isConfirmed) => {
       if (isConfirmed) leave();
     });
   });
