@@ -29,7 +29,7 @@ export const CalibratedView = observer(function CalibratedView({
   result,
   onCalibrateAgain,
 }: CalibratedViewProps): ReactElement {
-  const { calibration, sync } = useZoneSession();
+  const { calibration } = useZoneSession();
   const requestConfirmation = useConfirmation();
   const { runAction } = useAction();
   const measuredAt = formatRelativeTime(result.measuredAt, useNowMs());
@@ -62,10 +62,7 @@ export const CalibratedView = observer(function CalibratedView({
         result={result}
         status={
           <>
-            <SavedStatus
-              counts={calibration.getSavedCounts(group.id)}
-              onRetry={() => sync.retry()}
-            />
+            <SavedStatus counts={calibration.getSavedCounts(group.id)} />
             <StoringNotice />
           </>
         }

@@ -4,7 +4,6 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import type { CheckProgress } from '../../commissioning/maintenance/Diagnostics';
 import { formatCount } from '../../domain/labels';
-import { TONE_ICONS } from '../../ui/status/Banner';
 import { ProgressRing } from '../../ui/status/ProgressRing';
 import { SummaryCard, ToneBadge } from '../../ui/status/SummaryCard';
 import { useZoneSession } from '../common/storeHooks';
@@ -54,7 +53,7 @@ export const CheckSummary = observer(function CheckSummary({
   if (outcome !== 'finished') {
     return (
       <SummaryCard
-        figure={<ToneBadge icon={TONE_ICONS.warning} tone="warning" />}
+        figure={<ToneBadge tone="warning" />}
         title={outcome === 'interrupted' ? 'The connection was lost' : 'Check stopped'}
         message="Some devices weren’t checked, so there may be more problems. Check again to cover them all."
       />
@@ -63,7 +62,7 @@ export const CheckSummary = observer(function CheckSummary({
   if (problemCount > 0) {
     return (
       <SummaryCard
-        figure={<ToneBadge icon={TONE_ICONS.danger} tone="danger" />}
+        figure={<ToneBadge tone="danger" />}
         title={formatCount(problemCount, 'device needs attention', 'devices need attention')}
         message="The check has finished. Each one’s next step is below."
       />
@@ -81,7 +80,7 @@ export const CheckSummary = observer(function CheckSummary({
   }
   return (
     <SummaryCard
-      figure={<ToneBadge icon={TONE_ICONS.success} tone="success" />}
+      figure={<ToneBadge tone="success" />}
       title="No problems found"
       message={
         asleepCount > 0

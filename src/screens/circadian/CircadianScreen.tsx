@@ -50,10 +50,10 @@ const CurveSavedStatus = observer(function CurveSavedStatus({
 }: {
   groupId: string;
 }): ReactElement | null {
-  const { circadian, sync } = useZoneSession();
+  const { circadian } = useZoneSession();
   const counts = circadian.getSavedCounts(groupId);
   if (!circadian.getProfile(groupId).enabled && counts.saved === counts.total) return null;
-  return <SavedStatus counts={counts} onRetry={() => sync.retry()} />;
+  return <SavedStatus counts={counts} />;
 });
 
 const CircadianEditor = observer(function CircadianEditor({

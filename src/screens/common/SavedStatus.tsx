@@ -1,5 +1,4 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useZoneSession } from './storeHooks';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -12,22 +11,21 @@ import { StatusLine } from '../../ui/status/StatusLine';
 interface SavedStatusProps {
   counts: SyncCounts;
   noun?: 'light' | 'device';
-  /** Offered while a device has failed. */
-  onRetry?: () => void;
+  /** The devices that Retry sends to. Defaults to all that have failed. */
+  deviceIds?: string[];
 }
 
 /** "Saved in 23 of 24 lights · 1 waiting": how many devices have confirmed a setting. */
 export function SavedStatus({
   counts,
   noun = 'light',
-  onRetry,
+  deviceIds,
 }: SavedStatusProps): ReactElement | null {
+  const { sync } = useZoneSession();
   const { total, saved, waiting, failed } = counts;
   if (total === 0) return null;
   if (saved === total) {
-    return (
-      <StatusLine icon={CircleCheck} tone="success" text={`Saved in ${formatCount(total, noun)}`} />
-    );
+    return <StatusLine tone="success" text={`Saved in ${formatCount(total, noun)}`} />;
   }
   const text = joinDetails(
     `Saved in ${saved} of ${formatCount(total, noun)}`,
@@ -38,9 +36,14 @@ export function SavedStatus({
   return (
     <HStack>
       <View style={{ flex: 1 }}>
-        <StatusLine icon={CircleAlert} tone="danger" text={text} />
+        <StatusLine tone="danger" text={text} />
       </View>
-      {onRetry && <Button label="Retry" variant="secondary" size="small" onPress={onRetry} />}
+      <Button
+        label="Retry"
+        variant="secondary"
+        size="small"
+        onPress={() => sync.retry(deviceIds)}
+      />
     </HStack>
   );
 }

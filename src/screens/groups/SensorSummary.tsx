@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { isLight } from '../../domain/devices/capabilities';
 import type { Group } from '../../domain/records/schemas';
 import { formatDuration } from '../../domain/sensorBehaviour';
-import { TONE_ICONS } from '../../ui/status/Banner';
 import { Row } from '../../ui/rows/Row';
 import { RowGroup, RowSurface } from '../../ui/rows/RowGroup';
 import { VStack } from '../../ui/Stack';
@@ -31,7 +30,7 @@ const GroupSavedStatus = observer(function GroupSavedStatus({
     <SavedStatus
       counts={sync.countDevices(memberIds)}
       noun={members.every(isLight) ? 'light' : 'device'}
-      onRetry={() => sync.retry(memberIds)}
+      deviceIds={memberIds}
     />
   );
 });
@@ -50,7 +49,7 @@ export const SensorSummary = observer(function SensorSummary({
       <RowSurface>
         <VStack style={{ padding: spacing.lg }}>
           {listSensorNotices(live.getIndex(), group).map((notice) => (
-            <StatusLine key={notice} icon={TONE_ICONS.warning} tone="warning" text={notice} />
+            <StatusLine key={notice} tone="warning" text={notice} />
           ))}
           <SensorModeControl
             mode={group.mode}

@@ -2,7 +2,6 @@ import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { formatList } from '../../domain/labels';
 import type { OpenProblem } from '../../files/report/reportSummary';
-import { TONE_ICONS } from '../../ui/status/Banner';
 import { Row } from '../../ui/rows/Row';
 import { RowGroup } from '../../ui/rows/RowGroup';
 import { ToneBadge } from '../../ui/status/SummaryCard';
@@ -23,7 +22,7 @@ export function OpenProblems({ problems }: { problems: readonly OpenProblem[] })
       {problems.map((problem) => (
         <Row
           key={problem.label}
-          leading={<ToneBadge icon={TONE_ICONS[problem.tone]} tone={problem.tone} size={40} />}
+          leading={<ToneBadge tone={problem.tone} size={40} />}
           title={problem.label}
           subtitle={formatList(problem.records.map(({ name }) => name))}
           onPress={() => router.navigate(getFixPath(problem))}

@@ -15,7 +15,7 @@ export const SceneSavedStatus = observer(function SceneSavedStatus({
   scene,
   hasEdits,
 }: SceneSavedStatusProps): ReactElement {
-  const { scenes, sync } = useZoneSession();
+  const { scenes } = useZoneSession();
   if (hasEdits) return <StatusLine icon={Pencil} tone="neutral" text="Changes not saved yet" />;
-  return <SavedStatus counts={scenes.getSavedCounts(scene)} onRetry={() => sync.retry()} />;
+  return <SavedStatus counts={scenes.getSavedCounts(scene)} />;
 });

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -35,7 +34,7 @@ const SceneSavedLine = observer(function SceneSavedLine({
 }): ReactElement | null {
   const { total, saved, waiting, failed } = useZoneSession().scenes.getSavedCounts(scene);
   if (total === 0) return null;
-  if (failed > 0) return <StatusLine icon={CircleAlert} tone="danger" text={`${failed} failed`} />;
+  if (failed > 0) return <StatusLine tone="danger" text={`${failed} failed`} />;
   if (saved === total) return <StatusLine icon={CircleCheck} tone="neutral" text="Saved" />;
   return <StatusLine icon={RefreshCw} tone="warning" text={`${waiting} waiting`} />;
 });

@@ -2,7 +2,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import type { Device } from '../../domain/records/schemas';
-import { Banner, TONE_ICONS } from '../../ui/status/Banner';
+import { Banner } from '../../ui/status/Banner';
 import { IconTile } from '../../ui/IconTile';
 import { Row } from '../../ui/rows/Row';
 import { RowGroup } from '../../ui/rows/RowGroup';
@@ -71,7 +71,7 @@ export const SwitchButtons = observer(function SwitchButtons({
       </RowGroup>
       <VStack style={{ paddingHorizontal: spacing.xs }}>
         {sync.getProgress(device.id).status === 'saved' ? (
-          <StatusLine icon={TONE_ICONS.success} tone="success" text="Saved in the switch" />
+          <StatusLine tone="success" text="Saved in the switch" />
         ) : (
           <StatusLine icon={RefreshCw} tone="warning" text="Not saved in the switch yet" />
         )}

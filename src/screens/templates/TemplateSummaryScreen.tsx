@@ -48,7 +48,7 @@ function describeSkipReason(reason: SkipReason): string {
 
 const SavedInDevices = observer(function SavedInDevices(): ReactElement {
   const { sync } = useZoneSession();
-  return <SavedStatus counts={sync.counts} noun="device" onRetry={() => sync.retry()} />;
+  return <SavedStatus counts={sync.counts} noun="device" />;
 });
 
 interface TemplateSummaryScreenProps {
@@ -118,7 +118,7 @@ export function TemplateSummaryScreen({
       subtitle={subtitle}
       header={
         <SummaryCard
-          figure={<ToneBadge icon={TONE_ICONS[tone]} tone={tone} />}
+          figure={<ToneBadge tone={tone} />}
           title={joinDetails(`${applied.length}\u00a0applied`, `${skipped.length}\u00a0skipped`)}
           message={
             hasChanges

@@ -32,10 +32,10 @@ export const TimerSavedStatus = observer(function TimerSavedStatus({
 }: {
   timer: Timer;
 }): ReactElement | null {
-  const { timers, sync } = useZoneSession();
+  const { timers } = useZoneSession();
   const counts = timers.getSavedCounts(timer);
   if (!timer.enabled && counts.saved === counts.total) return null;
-  return <SavedStatus counts={counts} onRetry={() => sync.retry()} />;
+  return <SavedStatus counts={counts} />;
 });
 
 interface TimerCardProps {

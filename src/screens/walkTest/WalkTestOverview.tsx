@@ -6,7 +6,6 @@ import { formatCount } from '../../domain/labels';
 import type { Group, WalkTest } from '../../domain/records/schemas';
 import { formatDuration } from '../../domain/sensorBehaviour';
 import { isWalkTestPassed } from '../../files/report/reportSummary';
-import { TONE_ICONS } from '../../ui/status/Banner';
 import { Card } from '../../ui/rows/Card';
 import { IconTile } from '../../ui/IconTile';
 import { Row } from '../../ui/rows/Row';
@@ -56,12 +55,10 @@ export function WalkTestResultCard({ result }: { result: WalkTest }): ReactEleme
       message={`Recorded ${formatRelativeTime(finishedAt, nowMs)}, for the handover report.`}
     >
       <StatusLine
-        icon={TONE_ICONS[sensorTone]}
         tone={sensorTone}
         text={`${detectedCount} of ${formatCount(sensors.length, 'sensor')} saw motion`}
       />
       <StatusLine
-        icon={TONE_ICONS[timeoutTone]}
         tone={timeoutTone}
         text={didLightsTimeOut ? 'The timeout works' : 'The lights weren’t seen to go down'}
       />
@@ -75,13 +72,13 @@ export const RealTimeoutCard = observer(function RealTimeoutCard({
 }: {
   group: Group;
 }): ReactElement | null {
-  const { walkTest, sync } = useZoneSession();
+  const { walkTest } = useZoneSession();
   const counts = walkTest.getTimeoutCounts(group.id);
   if (counts.total === 0) return null;
   return (
     <Card>
       <Text variant="row">{`Real timeout: ${formatDuration(group.occupancyTimeoutS)}`}</Text>
-      <SavedStatus counts={counts} onRetry={() => sync.retry()} />
+      <SavedStatus counts={counts} />
       {counts.saved < counts.total && (
         <Text variant="secondary">
           Stay in range until every light has confirmed it. The others may still go off early.

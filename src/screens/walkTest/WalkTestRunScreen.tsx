@@ -7,7 +7,7 @@ import { WALK_TEST_TIMEOUT_S } from '../../commissioning/walkTest/walkTestTimes'
 import { formatCount, joinDetails } from '../../domain/labels';
 import type { Group } from '../../domain/records/schemas';
 import type { WalkTestRun } from '../../stores/WalkTestStore';
-import { Banner, TONE_ICONS } from '../../ui/status/Banner';
+import { Banner } from '../../ui/status/Banner';
 import { Button } from '../../ui/inputs/Button';
 import { ProgressRing } from '../../ui/status/ProgressRing';
 import { createSection, SectionListScreen } from '../../ui/screen/SectionListScreen';
@@ -91,12 +91,9 @@ const RunProgress = observer(function RunProgress({ group, run }: WalkTestRunPro
           text={run.areLightsOn ? 'The lights are on' : 'The lights are down'}
         />
       )}
-      {run.didLightsTimeOut && (
-        <StatusLine icon={TONE_ICONS.success} tone="success" text="The timeout works" />
-      )}
+      {run.didLightsTimeOut && <StatusLine tone="success" text="The timeout works" />}
       {isRunning && run.readyLightCount < total && (
         <StatusLine
-          icon={TONE_ICONS.warning}
           tone="warning"
           text={`${formatCount(total - run.readyLightCount, 'light')} didn’t take the short timeout`}
         />

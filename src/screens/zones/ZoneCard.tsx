@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { formatCount, joinDetails } from '../../domain/labels';
 import type { ZoneSummary } from '../../stores/ZoneLibraryStore';
 import { readZoneOverview } from '../../stores/zoneOverview';
-import { TONE_ICONS } from '../../ui/status/Banner';
 import { Card } from '../../ui/rows/Card';
 import { SegmentBar } from '../../ui/status/SegmentBar';
 import { HStack, VStack } from '../../ui/Stack';
@@ -90,7 +89,7 @@ export const ZoneCard = observer(function ZoneCard({
             </Text>
           )}
         </HStack>
-        {damageText && <StatusLine icon={TONE_ICONS.danger} tone="danger" text={damageText} />}
+        {damageText && <StatusLine tone="danger" text={damageText} />}
       </Touchable>
       <View style={styles.menu}>{menu}</View>
       {zone.unexportedDeviceCount > 0 && (

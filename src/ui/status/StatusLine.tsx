@@ -1,3 +1,4 @@
+import { TONE_ICONS } from './Banner';
 import type { ReactElement } from 'react';
 import { Icon, type IconSource } from '../Icon';
 import { HStack } from '../Stack';
@@ -5,12 +6,13 @@ import { Text } from '../Text';
 import { getToneColorName, type Tone } from '../theme/tokens';
 
 interface StatusLineProps {
-  icon: IconSource;
+  /** Defaults to the tone's icon. */
+  icon?: IconSource;
   tone: Tone;
   text: string;
 }
 
-export function StatusLine({ icon, tone, text }: StatusLineProps): ReactElement {
+export function StatusLine({ tone, icon = TONE_ICONS[tone], text }: StatusLineProps): ReactElement {
   const color = getToneColorName(tone);
   return (
     <HStack gap="sm">

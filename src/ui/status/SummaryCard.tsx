@@ -1,3 +1,4 @@
+import { TONE_ICONS } from './Banner';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../rows/Card';
@@ -9,13 +10,18 @@ import { useTheme } from '../theme/ThemeProvider';
 import { getToneColorName, radius, type Tone } from '../theme/tokens';
 
 interface ToneBadgeProps {
-  icon: IconSource;
+  /** Defaults to the tone's icon. */
+  icon?: IconSource;
   tone: Tone;
   size?: number;
 }
 
 /** A round icon, tinted by its status. */
-export function ToneBadge({ icon, tone, size = 56 }: ToneBadgeProps): ReactElement {
+export function ToneBadge({
+  tone,
+  icon = TONE_ICONS[tone],
+  size = 56,
+}: ToneBadgeProps): ReactElement {
   const { colors } = useTheme();
   const color = getToneColorName(tone);
   const backgroundColor = mixColors(colors.surface, colors[color], 0.14);
