@@ -5,7 +5,6 @@ import { useEffect, type ReactElement } from 'react';
 import { Button } from '../../ui/inputs/Button';
 import { EmptyState } from '../../ui/status/EmptyState';
 import { playFailureHaptic, playSuccessHaptic } from '../../ui/haptics';
-import { getRowPosition } from '../../ui/rows/RowGroup';
 import { ListScreen } from '../../ui/screen/ListScreen';
 import { Screen } from '../../ui/screen/Screen';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
@@ -64,13 +63,9 @@ export const AddingScreen = observer(function AddingScreen(): ReactElement {
           <AddProgressCard />
         </>
       }
-      list={{
-        data: uuids,
-        keyExtractor: (uuid) => uuid,
-        renderItem: ({ item, index }) => (
-          <AddItemRow uuid={item} position={getRowPosition(index, uuids.length)} />
-        ),
-      }}
+      items={uuids}
+      getKey={(uuid) => uuid}
+      renderItem={(uuid, position) => <AddItemRow uuid={uuid} position={position} />}
       bottomActions={
         hasReplaced ? <Button label="Done" onPress={openDevices} /> : <AddingActions />
       }

@@ -6,7 +6,7 @@ import { formatCount } from '../../domain/labels';
 import type { Group } from '../../domain/records/schemas';
 import { IconTile } from '../../ui/IconTile';
 import { Row } from '../../ui/rows/Row';
-import { getRowPosition, type RowPosition } from '../../ui/rows/RowGroup';
+import type { RowPosition } from '../../ui/rows/RowGroup';
 import { ListScreen } from '../../ui/screen/ListScreen';
 import { Footnote } from '../../ui/rows/SectionHeader';
 import { formatLux } from '../../ui/values/formatValues';
@@ -61,13 +61,9 @@ export const CalibrationGroupsScreen = observer(function CalibrationGroupsScreen
     <ListScreen
       title="Calibration"
       subtitle="Choose a group to measure."
-      list={{
-        data: list,
-        keyExtractor: (group) => group.id,
-        renderItem: ({ item, index }) => (
-          <GroupRow group={item} position={getRowPosition(index, list.length)} nowMs={nowMs} />
-        ),
-      }}
+      items={list}
+      getKey={(group) => group.id}
+      renderItem={(group, position) => <GroupRow group={group} position={position} nowMs={nowMs} />}
       footer={<Footnote>{EXPLANATION}</Footnote>}
     />
   );

@@ -84,7 +84,7 @@ export const DeviceList = observer(function DeviceList({
       />
     );
 
-  const renderItem = ({ item }: { item: DeviceListItem }): ReactElement =>
+  const renderItem = (item: DeviceListItem): ReactElement =>
     item.type === 'section' ? (
       <DeviceSectionHeader title={item.title} deviceIds={item.deviceIds} selection={selection} />
     ) : (
@@ -125,12 +125,10 @@ export const DeviceList = observer(function DeviceList({
           />
         </>
       }
-      list={{
-        data: listDeviceItems(session, filter, searchText),
-        keyExtractor: (item) => item.id,
-        getItemType: (item) => item.type,
-        renderItem,
-      }}
+      items={listDeviceItems(session, filter, searchText)}
+      getKey={(item) => item.id}
+      getItemType={(item) => item.type}
+      renderItem={renderItem}
       empty={emptyState}
       bottomActions={
         selection && <SelectionActions selection={selection} onEnd={() => setSelection(null)} />

@@ -6,7 +6,6 @@ import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { formatCount } from '../../domain/labels';
 import { EmptyState } from '../../ui/status/EmptyState';
 import { IconButton } from '../../ui/inputs/IconButton';
-import { getRowPosition } from '../../ui/rows/RowGroup';
 import { ListScreen } from '../../ui/screen/ListScreen';
 import { SectionHeader } from '../../ui/rows/SectionHeader';
 import { SegmentedControl } from '../../ui/inputs/SegmentedControl';
@@ -76,7 +75,6 @@ const AddDevices = observer(function AddDevices({ groupId }: { groupId?: string 
   const { uuids, zoneDeviceIds } = discovery;
   const showsNew = listName === 'new';
   const hasNewRows = showsNew && uuids.length > 0;
-  const ids = showsNew ? uuids : zoneDeviceIds;
   const group = groupId === undefined ? undefined : data.groups.get(groupId);
 
   const noZoneDevices = (
@@ -106,14 +104,11 @@ const AddDevices = observer(function AddDevices({ groupId }: { groupId?: string 
           {hasNewRows && <SelectionHeader />}
         </>
       }
-      list={{
-        data: ids,
-        keyExtractor: (id) => id,
-        renderItem: ({ item, index }) => {
-          const position = getRowPosition(index, ids.length);
-          if (showsNew) return <NewDeviceRow uuid={item} position={position} />;
-          return <ZoneDeviceRow deviceId={item} position={position} />;
-        },
+      items={showsNew ? uuids : zoneDeviceIds}
+      getKey={(id) => id}
+      renderItem={(id, position) => {
+        if (showsNew) return <NewDeviceRow uuid={id} position={position} />;
+        return <ZoneDeviceRow deviceId={id} position={position} />;
       }}
       empty={
         showsNew ? <NoNewDevices hasFoundNothing={discovery.hasFoundNothing} /> : noZoneDevices
@@ -138,13 +133,11 @@ const ReplaceFixture = observer(function ReplaceFixture({
       title="Replace fixture"
       subtitle={`Choose the new fixture for “${replacedDevice.name}”. Tap the flash to see which one it is.`}
       headerActions={<ScanControls />}
-      list={{
-        data: uuids,
-        keyExtractor: (uuid) => uuid,
-        renderItem: ({ item, index }) => (
-          <NewDeviceRow uuid={item} position={getRowPosition(index, uuids.length)} isSingleChoice />
-        ),
-      }}
+      items={uuids}
+      getKey={(uuid) => uuid}
+      renderItem={(uuid, position) => (
+        <NewDeviceRow uuid={uuid} position={position} isSingleChoice />
+      )}
       empty={<NoNewDevices hasFoundNothing={discovery.hasFoundNoFixture} />}
       bottomActions={uuids.length > 0 && <ReplaceButton replacedDevice={replacedDevice} />}
     />

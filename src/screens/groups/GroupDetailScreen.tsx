@@ -7,7 +7,6 @@ import { describeDevices } from '../../domain/labels';
 import type { Group } from '../../domain/records/schemas';
 import { Button } from '../../ui/inputs/Button';
 import { EmptyState } from '../../ui/status/EmptyState';
-import { getRowPosition } from '../../ui/rows/RowGroup';
 import { ListScreen } from '../../ui/screen/ListScreen';
 import { Screen } from '../../ui/screen/Screen';
 import { SplitPanes } from '../../ui/screen/SplitPanes';
@@ -92,13 +91,9 @@ const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): 
           <SectionHeader title="Members" action={{ label: 'Edit members', onPress: openMembers }} />
         </>
       }
-      list={{
-        data: members,
-        keyExtractor: (device) => device.id,
-        renderItem: ({ item, index }) => (
-          <MemberRow device={item} position={getRowPosition(index, members.length)} />
-        ),
-      }}
+      items={members}
+      getKey={(device) => device.id}
+      renderItem={(device, position) => <MemberRow device={device} position={position} />}
     />
   );
   if (!isTablet) return memberList;

@@ -6,7 +6,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { formatCount } from '../../domain/labels';
 import type { ZoneSession } from '../../stores/ZoneSession';
 import { Button } from '../../ui/inputs/Button';
@@ -16,7 +15,7 @@ import { IconButton } from '../../ui/inputs/IconButton';
 import { ActionSheet } from '../../ui/overlays/ActionSheet';
 import { ListScreen } from '../../ui/screen/ListScreen';
 import { Screen } from '../../ui/screen/Screen';
-import { getCellStyle, useColumnCount } from '../../ui/screen/tileGrid';
+import { useColumnCount } from '../../ui/screen/tileGrid';
 import { VStack } from '../../ui/Stack';
 import { AddQueueBanner } from '../adding/AddQueueBanner';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
@@ -72,16 +71,10 @@ export const GroupsScreen = observer(function GroupsScreen(): ReactElement {
               <SetupGuide onCreateGroup={openCreateGroup} />
             </>
           }
-          list={{
-            data: groups.list,
-            numColumns: columnCount,
-            keyExtractor: (group) => group.id,
-            renderItem: ({ item, index }) => (
-              <View style={getCellStyle(index, columnCount)}>
-                <GroupTile key={item.id} group={item} />
-              </View>
-            ),
-          }}
+          items={groups.list}
+          columnCount={columnCount}
+          getKey={(group) => group.id}
+          renderItem={(group) => <GroupTile key={group.id} group={group} />}
         />
       );
     }

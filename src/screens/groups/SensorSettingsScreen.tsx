@@ -8,7 +8,7 @@ import { findPrimaryGroup } from '../../domain/records/selectors';
 import { Banner } from '../../ui/status/Banner';
 import { Button } from '../../ui/inputs/Button';
 import { Row, ToggleRow } from '../../ui/rows/Row';
-import { getRowPosition } from '../../ui/rows/RowGroup';
+import type { RowPosition } from '../../ui/rows/RowGroup';
 import { ListScreen } from '../../ui/screen/ListScreen';
 import { Footnote, SectionHeader } from '../../ui/rows/SectionHeader';
 import { InvalidFieldCountContext, useFieldValidity } from '../../ui/values/fieldValidity';
@@ -49,12 +49,8 @@ const SensorSettingsEditor = observer(function SensorSettingsEditor({
     if (await runAction(() => groups.saveSensorForm(group.id, edits, motionEdits))) leaveScreen();
   };
 
-  const renderLight = ({ item: light, index }: { item: Device; index: number }): ReactElement => {
-    const row = {
-      title: light.name,
-      leading: <DeviceIconTile device={light} />,
-      position: getRowPosition(index, lights.length),
-    };
+  const renderLight = (light: Device, position: RowPosition): ReactElement => {
+    const row = { title: light.name, leading: <DeviceIconTile device={light} />, position };
     const primaryGroup = findPrimaryGroup(data, light);
     if (primaryGroup && primaryGroup.id !== group.id) {
       const followThisGroup = (): void =>
@@ -115,7 +111,9 @@ const SensorSettingsEditor = observer(function SensorSettingsEditor({
             )}
           </>
         }
-        list={{ data: lights, keyExtractor: (light) => light.id, renderItem: renderLight }}
+        items={lights}
+        getKey={(light) => light.id}
+        renderItem={renderLight}
         bottomActions={
           <Button
             label="Save"

@@ -2,13 +2,12 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Button } from '../../ui/inputs/Button';
 import { EmptyState } from '../../ui/status/EmptyState';
 import { IconButton } from '../../ui/inputs/IconButton';
 import { ListScreen } from '../../ui/screen/ListScreen';
 import { Screen } from '../../ui/screen/Screen';
-import { getCellStyle, useColumnCount } from '../../ui/screen/tileGrid';
+import { useColumnCount } from '../../ui/screen/tileGrid';
 import { NEW_RECORD_ID } from '../programs/newRecordId';
 import { NoGroupsScreen } from '../programs/NoGroupsScreen';
 import { StoringNotice } from '../programs/StoringNotice';
@@ -54,16 +53,10 @@ export const ScenesScreen = observer(function ScenesScreen(): ReactElement {
           <StoringNotice />
         </>
       }
-      list={{
-        data: scenes.list,
-        numColumns: columnCount,
-        keyExtractor: (scene) => scene.id,
-        renderItem: ({ item, index }) => (
-          <View style={getCellStyle(index, columnCount)}>
-            <SceneTile key={item.id} scene={item} />
-          </View>
-        ),
-      }}
+      items={scenes.list}
+      columnCount={columnCount}
+      getKey={(scene) => scene.id}
+      renderItem={(scene) => <SceneTile key={scene.id} scene={scene} />}
     />
   );
 });

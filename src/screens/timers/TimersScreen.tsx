@@ -2,13 +2,12 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Button } from '../../ui/inputs/Button';
 import { EmptyState } from '../../ui/status/EmptyState';
 import { IconButton } from '../../ui/inputs/IconButton';
 import { ListScreen } from '../../ui/screen/ListScreen';
 import { Screen } from '../../ui/screen/Screen';
-import { getCellStyle, useColumnCount } from '../../ui/screen/tileGrid';
+import { useColumnCount } from '../../ui/screen/tileGrid';
 import { NEW_RECORD_ID } from '../programs/newRecordId';
 import { NoGroupsScreen } from '../programs/NoGroupsScreen';
 import { StoringNotice } from '../programs/StoringNotice';
@@ -62,20 +61,16 @@ export const TimersScreen = observer(function TimersScreen(): ReactElement {
             <StoringNotice />
           </>
         }
-        list={{
-          data: timers.list,
-          numColumns: columnCount,
-          keyExtractor: (timer) => timer.id,
-          renderItem: ({ item, index }) => (
-            <View style={getCellStyle(index, columnCount)}>
-              <TimerCard
-                key={item.id}
-                timer={item}
-                onEnabledChange={(enabled) => runEdit(() => timers.edit(item.id, { enabled }))}
-              />
-            </View>
-          ),
-        }}
+        items={timers.list}
+        columnCount={columnCount}
+        getKey={(timer) => timer.id}
+        renderItem={(timer) => (
+          <TimerCard
+            key={timer.id}
+            timer={timer}
+            onEnabledChange={(enabled) => runEdit(() => timers.edit(timer.id, { enabled }))}
+          />
+        )}
         footer={<NightlyReturnNotice />}
       />
       {capacitySheet}

@@ -1,15 +1,20 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardViewport } from './KeyboardViewport';
+import { getRowPosition, type RowPosition } from '../rows/RowGroup';
 import { VStack } from '../Stack';
 import { spacing } from '../theme/tokens';
 import { ScreenFrame, type ScreenChromeProps } from './ScreenFrame';
+import { getCellStyle } from './tileGrid';
 
 interface ListScreenProps<Item> extends ScreenChromeProps {
-  list: Pick<FlashListProps<Item>, 'data' | 'renderItem' | 'getItemType' | 'numColumns'> & {
-    keyExtractor: (item: Item) => string;
-  };
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  getItemType?: (item: Item) => string;
+  renderItem: (item: Item, position: RowPosition) => ReactElement;
+  /** Lays the items out as a grid of tiles. */
+  columnCount?: number;
   /** Between the title and the first item. It scrolls with the list. */
   header?: ReactNode;
   footer?: ReactNode;
@@ -19,7 +24,11 @@ interface ListScreenProps<Item> extends ScreenChromeProps {
 
 /** A screen whose content is one virtualised list. */
 export function ListScreen<Item>({
-  list,
+  items,
+  getKey,
+  getItemType,
+  renderItem,
+  columnCount,
   header,
   footer,
   empty,
@@ -30,6 +39,10 @@ export function ListScreen<Item>({
     const offset = (listRef.current?.getAbsoluteLastScrollOffset() ?? 0) + distance;
     listRef.current?.scrollToOffset({ offset, animated: true });
   };
+  const renderCell: ListRenderItem<Item> = ({ item, index }) => {
+    const content = renderItem(item, getRowPosition(index, items.length));
+    return columnCount ? <View style={getCellStyle(index, columnCount)}>{content}</View> : content;
+  };
   return (
     <ScreenFrame
       chrome={chrome}
@@ -37,7 +50,11 @@ export function ListScreen<Item>({
         <KeyboardViewport scrollBy={scrollBy} style={styles.viewport}>
           <FlashList
             ref={listRef}
-            {...list}
+            data={items}
+            keyExtractor={getKey}
+            getItemType={getItemType}
+            numColumns={columnCount}
+            renderItem={renderCell}
             {...scrollProps}
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={contentPadding}

@@ -51,12 +51,10 @@ export function SectionListScreen({ sections, ...screen }: SectionListScreenProp
   return (
     <ListScreen
       {...screen}
-      list={{
-        data: sections.flat(),
-        keyExtractor: (item) => item.key,
-        getItemType: (item) => item.type,
-        renderItem: ({ item }) => item.render(),
-      }}
+      items={sections.flat()}
+      getKey={(item) => item.key}
+      getItemType={(item) => item.type}
+      renderItem={(item) => item.render()}
     />
   );
 }
