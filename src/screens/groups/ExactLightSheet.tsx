@@ -1,10 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { MAX_CCT_K, MIN_CCT_K } from '../../domain/records/schemas';
 import { Sheet, type SheetHandle } from '../../ui/overlays/Sheet';
-import { RowGroup } from '../../ui/rows/RowGroup';
 import type { LightAppearance } from '../../ui/theme/lightColor';
-import { Stepper } from '../../ui/values/Stepper';
-import { KELVIN_FORMAT, PERCENT_FORMAT } from '../../ui/values/valueFormats';
+import { LightSteppers } from '../programs/LightValueFields';
 
 interface ExactLightSheetProps {
   initialLight: LightAppearance;
@@ -38,26 +35,7 @@ export function ExactLightSheet({
       hasUnsavedEdits={isEdited}
       primaryAction={{ label: 'Set lights', onPress: applyLight }}
     >
-      <RowGroup>
-        <Stepper
-          label="Level"
-          value={light.level}
-          min={0}
-          max={100}
-          format={PERCENT_FORMAT}
-          onChange={(level) => updateLight({ level })}
-        />
-        {hasCct && (
-          <Stepper
-            label="Colour"
-            value={light.cctK}
-            min={MIN_CCT_K}
-            max={MAX_CCT_K}
-            format={KELVIN_FORMAT}
-            onChange={(cctK) => updateLight({ cctK })}
-          />
-        )}
-      </RowGroup>
+      <LightSteppers value={light} hasCct={hasCct} onChange={updateLight} />
     </Sheet>
   );
 }

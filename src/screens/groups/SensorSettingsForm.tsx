@@ -13,8 +13,7 @@ import { Row, ToggleRow } from '../../ui/rows/Row';
 import { RowGroup } from '../../ui/rows/RowGroup';
 import { SectionHeader } from '../../ui/rows/SectionHeader';
 import { VStack } from '../../ui/Stack';
-import { Stepper } from '../../ui/values/Stepper';
-import { PERCENT_FORMAT } from '../../ui/values/valueFormats';
+import { PercentStepper, Stepper } from '../../ui/values/Stepper';
 import { DURATION_FORMAT } from '../common/formatting';
 import { SensorDiagram } from './SensorDiagram';
 import { SensorModeControl } from './SensorModeControl';
@@ -76,12 +75,11 @@ export function SensorSettingsForm({
         />
         {hasDimmedStage && (
           <>
-            <Stepper
+            <PercentStepper
               label="Dimmed level"
               value={settings.dimmedLevel}
               min={0}
-              max={100}
-              format={PERCENT_FORMAT}
+
               onChange={(dimmedLevel) => onChange({ dimmedLevel })}
             />
             <Stepper
@@ -94,13 +92,12 @@ export function SensorSettingsForm({
             />
           </>
         )}
-        <Stepper
+        <PercentStepper
           label="Vacancy level"
           description="0% is off"
           value={settings.vacancyLevel}
           min={0}
-          max={100}
-          format={PERCENT_FORMAT}
+
           onChange={(vacancyLevel) => onChange({ vacancyLevel })}
         />
       </RowGroup>
@@ -118,21 +115,19 @@ export function SensorSettingsForm({
           isChecked={isAutomaticOn}
           onChange={(isChecked) => onChange({ turnOnMode: isChecked ? 'automatic' : 'manual' })}
         />
-        <Stepper
+        <PercentStepper
           label="Turn-on level"
           value={settings.turnOnLevel}
           min={1}
-          max={100}
-          format={PERCENT_FORMAT}
+
           onChange={(turnOnLevel) => onChange({ turnOnLevel })}
         />
-        <Stepper
+        <PercentStepper
           label="High-end trim"
           description="Never brighter"
           value={settings.highEndTrim}
           min={MIN_HIGH_END_TRIM}
-          max={100}
-          format={PERCENT_FORMAT}
+
           onChange={(highEndTrim) => onChange({ highEndTrim })}
         />
       </RowGroup>

@@ -5,8 +5,8 @@ import { RowGroup } from '../../ui/rows/RowGroup';
 import { BrightnessSlider } from '../../ui/sliders/BrightnessSlider';
 import { CctSlider } from '../../ui/sliders/CctSlider';
 import type { LightAppearance } from '../../ui/theme/lightColor';
-import { Stepper } from '../../ui/values/Stepper';
-import { KELVIN_FORMAT, PERCENT_FORMAT } from '../../ui/values/valueFormats';
+import { PercentStepper, Stepper } from '../../ui/values/Stepper';
+import { KELVIN_FORMAT } from '../../ui/values/valueFormats';
 
 interface LightValueFieldsProps {
   value: LightAppearance;
@@ -15,43 +15,47 @@ interface LightValueFieldsProps {
   onChange: (fields: Partial<LightAppearance>) => void;
 }
 
-/** Level and colour temperature of a scene entry or a circadian point: dragged, stepped or typed. */
-export function LightValueFields({
-  value: { level, cctK },
+export function LightSteppers({
+  value,
   minLevel = 0,
   hasCct,
   onChange,
 }: LightValueFieldsProps): ReactElement {
-  const changeLevel = (next: number): void => onChange({ level: Math.max(minLevel, next) });
-  const changeCct = (next: number): void => onChange({ cctK: next });
+  return (
+    <RowGroup>
+      <PercentStepper
+        label="Level"
+        value={value.level}
+        min={minLevel}
+        onChange={(level) => onChange({ level })}
+      />
+      {hasCct && (
+        <Stepper
+          label="Colour"
+          value={value.cctK}
+          min={MIN_CCT_K}
+          max={MAX_CCT_K}
+          format={KELVIN_FORMAT}
+          onChange={(cctK) => onChange({ cctK })}
+        />
+      )}
+    </RowGroup>
+  );
+}
+
+/** Level and colour temperature of a scene entry or a circadian point: dragged, stepped or typed. */
+export function LightValueFields(props: LightValueFieldsProps): ReactElement {
+  const { value, minLevel = 0, hasCct, onChange } = props;
+  const changeLevel = (level: number): void => onChange({ level: Math.max(minLevel, level) });
   return (
     <>
-      <BrightnessSlider value={level} cctK={cctK} onChange={changeLevel} />
+      <BrightnessSlider value={value.level} cctK={value.cctK} onChange={changeLevel} />
       {hasCct && (
         <Card>
-          <CctSlider value={cctK} onChange={changeCct} />
+          <CctSlider value={value.cctK} onChange={(cctK) => onChange({ cctK })} />
         </Card>
       )}
-      <RowGroup>
-        <Stepper
-          label="Level"
-          value={level}
-          min={minLevel}
-          max={100}
-          format={PERCENT_FORMAT}
-          onChange={changeLevel}
-        />
-        {hasCct && (
-          <Stepper
-            label="Colour"
-            value={cctK}
-            min={MIN_CCT_K}
-            max={MAX_CCT_K}
-            format={KELVIN_FORMAT}
-            onChange={changeCct}
-          />
-        )}
-      </RowGroup>
+      <LightSteppers {...props} />
     </>
   );
 }

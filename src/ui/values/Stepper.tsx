@@ -11,7 +11,13 @@ import { BareInput, FieldError } from '../inputs/TextField';
 import { useTheme } from '../theme/ThemeProvider';
 import { MIN_TARGET_SIZE, radius, spacing } from '../theme/tokens';
 import { useReportInvalidField } from './fieldValidity';
-import { readTypedValue, stepValue, type ValueFormat, type ValueRange } from './valueFormats';
+import {
+  PERCENT_FORMAT,
+  readTypedValue,
+  stepValue,
+  type ValueFormat,
+  type ValueRange,
+} from './valueFormats';
 
 interface StepperProps extends ValueRange {
   label: string;
@@ -97,6 +103,10 @@ export function Stepper(props: StepperProps): ReactElement {
       </VStack>
     </RowSurface>
   );
+}
+
+export function PercentStepper(props: Omit<StepperProps, 'max' | 'format'>): ReactElement {
+  return <Stepper {...props} max={100} format={PERCENT_FORMAT} />;
 }
 
 const styles = StyleSheet.create({
