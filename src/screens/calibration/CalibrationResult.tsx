@@ -6,7 +6,6 @@ import type { Calibration } from '../../domain/records/schemas';
 import { Banner } from '../../ui/status/Banner';
 import { Card } from '../../ui/rows/Card';
 import { Row } from '../../ui/rows/Row';
-import { RowGroup } from '../../ui/rows/RowGroup';
 import { Footnote } from '../../ui/rows/SectionHeader';
 import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -69,9 +68,12 @@ export const CalibrationResult = observer(function CalibrationResult({
           ? 'The lights dim as daylight rises, to hold this level.'
           : `The lights dim as daylight rises. With this group’s sensor settings, they hold ${formatLux(setpointLux)}.`}
       </Footnote>
-      <RowGroup>
-        <Row icon={Radar} title="Measured by" subtitle={sensor?.name ?? 'A removed sensor'} />
-      </RowGroup>
+      <Row
+        position="only"
+        icon={Radar}
+        title="Measured by"
+        subtitle={sensor?.name ?? 'A removed sensor'}
+      />
     </>
   );
 });

@@ -46,13 +46,12 @@ export function SensorSettingsForm({
       <Card>
         <SensorDiagram settings={settings} />
       </Card>
-      <RowGroup>
-        <Row
-          title="Room type"
-          value={roomType === null ? 'Not set' : ROOM_TYPE_LABELS[roomType]}
-          onPress={() => setIsRoomSheetOpen(true)}
-        />
-      </RowGroup>
+      <Row
+        position="only"
+        title="Room type"
+        value={roomType === null ? 'Not set' : ROOM_TYPE_LABELS[roomType]}
+        onPress={() => setIsRoomSheetOpen(true)}
+      />
 
       <SectionHeader title="When the room empties" />
       <RowGroup>

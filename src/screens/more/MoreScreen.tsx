@@ -32,15 +32,14 @@ const SyncRow = observer(function SyncRow(): ReactElement {
   const { icon, tone, title } = describeSync(session);
   const lastSyncText = describeLastSync(session.sync.lastSyncedAt, useNowMs());
   return (
-    <RowGroup>
-      <Row
-        leading={<ToneBadge icon={icon} tone={tone} size={40} />}
-        title={title}
-        subtitle={lastSyncText}
-        accessibilityLabel={`Sync status, ${title}, ${lastSyncText}`}
-        onPress={() => router.push(getPath('sync'))}
-      />
-    </RowGroup>
+    <Row
+      position="only"
+      leading={<ToneBadge icon={icon} tone={tone} size={40} />}
+      title={title}
+      subtitle={lastSyncText}
+      accessibilityLabel={`Sync status, ${title}, ${lastSyncText}`}
+      onPress={() => router.push(getPath('sync'))}
+    />
   );
 });
 

@@ -78,14 +78,13 @@ const ReportPreview = observer(function ReportPreview(): ReactElement {
       />
       {!isReady && <OpenProblems problems={problems} />}
       {diagnostics.progress.status !== 'finished' && (
-        <RowGroup>
-          <Row
-            icon={Stethoscope}
-            title="Check devices first"
-            subtitle="So that the report shows how they are today"
-            onPress={() => router.navigate(getPath('check-devices'))}
-          />
-        </RowGroup>
+        <Row
+          position="only"
+          icon={Stethoscope}
+          title="Check devices first"
+          subtitle="So that the report shows how they are today"
+          onPress={() => router.navigate(getPath('check-devices'))}
+        />
       )}
       <SectionHeader title="In the report" />
       <RowGroup>

@@ -8,7 +8,6 @@ import { describeDevices, joinDetails } from '../../domain/labels';
 import type { ZoneSession } from '../../stores/ZoneSession';
 import { OptionSheet, type SheetOption } from '../../ui/overlays/OptionSheet';
 import { Row } from '../../ui/rows/Row';
-import { RowGroup } from '../../ui/rows/RowGroup';
 import { SegmentedControl } from '../../ui/inputs/SegmentedControl';
 import { useZoneSession } from '../common/storeHooks';
 import { describeSceneEntries } from '../scenes/describeScene';
@@ -75,14 +74,13 @@ export const TimerTargetFields = observer(function TimerTargetFields({
         value={action}
         onChange={changeAction}
       />
-      <RowGroup>
-        <Row
-          icon={selected?.icon ?? (targetType === 'scene' ? Sparkles : LayoutGrid)}
-          title={selected?.label ?? prompt}
-          subtitle={selected?.description}
-          onPress={() => setIsPickerOpen(true)}
-        />
-      </RowGroup>
+      <Row
+        position="only"
+        icon={selected?.icon ?? (targetType === 'scene' ? Sparkles : LayoutGrid)}
+        title={selected?.label ?? prompt}
+        subtitle={selected?.description}
+        onPress={() => setIsPickerOpen(true)}
+      />
       {isPickerOpen && (
         <OptionSheet
           title={prompt}
