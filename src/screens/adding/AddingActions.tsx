@@ -1,10 +1,8 @@
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button } from '../../ui/inputs/Button';
+import { Button, ButtonRow } from '../../ui/inputs/Button';
 import { navigateBack } from '../../ui/screen/ScreenFrame';
-import { HStack } from '../../ui/Stack';
 import { useZoneSession } from '../common/storeHooks';
 import { useZonePath } from '../common/useZonePath';
 import { canRetryItem } from './AddItemRow';
@@ -30,6 +28,7 @@ export const AddingActions = observer(function AddingActions(): ReactElement {
   const retryableItems = items.filter(canRetryItem);
   const groupId = items.filter(({ state }) => state === 'active').at(-1)?.groupId;
   const group = groupId ? data.groups.get(groupId) : undefined;
+  const openDiscover = (): void => router.replace(getPath('discover'));
   return (
     <>
       {retryableItems.length > 1 && (
@@ -39,27 +38,14 @@ export const AddingActions = observer(function AddingActions(): ReactElement {
           onPress={() => retryableItems.forEach(({ uuid }) => addQueue.retry(uuid))}
         />
       )}
-      <HStack gap="sm" align="stretch">
-        <Button
-          label="Add more"
-          variant="secondary"
-          style={styles.half}
-          onPress={() => router.replace(getPath('discover'))}
-        />
-        {group ? (
-          <Button
-            label="Open group"
-            style={styles.half}
-            onPress={() => router.dismissTo(getPath('groups', group.id))}
-          />
-        ) : (
-          <Button label="Done" style={styles.half} onPress={navigateBack} />
-        )}
-      </HStack>
+      <ButtonRow
+        buttons={[
+          { label: 'Add more', variant: 'secondary', onPress: openDiscover },
+          group
+            ? { label: 'Open group', onPress: () => router.dismissTo(getPath('groups', group.id)) }
+            : { label: 'Done', onPress: navigateBack },
+        ]}
+      />
     </>
   );
-});
-
-const styles = StyleSheet.create({
-  half: { flex: 1 },
 });

@@ -4,13 +4,12 @@ import { formatCount, joinDetails } from '../../domain/labels';
 import type { Group } from '../../domain/records/schemas';
 import type { CalibrationRun } from '../../stores/CalibrationStore';
 import { Banner } from '../../ui/status/Banner';
-import { Button } from '../../ui/inputs/Button';
+import { Button, ButtonRow } from '../../ui/inputs/Button';
 import { Card } from '../../ui/rows/Card';
 import { playSuccessHaptic } from '../../ui/haptics';
 import { ProgressRing } from '../../ui/status/ProgressRing';
 import { Screen } from '../../ui/screen/Screen';
 import { Footnote } from '../../ui/rows/SectionHeader';
-import { HStack } from '../../ui/Stack';
 import { SummaryCard } from '../../ui/status/SummaryCard';
 import { formatPercent } from '../../ui/values/formatValues';
 import { useProgramEdit } from '../programs/useProgramEdit';
@@ -81,15 +80,12 @@ export function FinishedView({ group, run }: FinishedViewProps): ReactElement {
       bottomActions={
         <>
           <Footnote>When you accept, the lights dim, then settle within a minute.</Footnote>
-          <HStack gap="sm" align="stretch">
-            <Button
-              label="Cancel"
-              variant="secondary"
-              style={{ flex: 1 }}
-              onPress={() => void calibration.cancel()}
-            />
-            <Button label="Accept" style={{ flex: 1 }} onPress={acceptResult} />
-          </HStack>
+          <ButtonRow
+            buttons={[
+              { label: 'Cancel', variant: 'secondary', onPress: () => void calibration.cancel() },
+              { label: 'Accept', onPress: acceptResult },
+            ]}
+          />
         </>
       }
     >

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button } from '../../ui/inputs/Button';
+import { Button, ButtonRow } from '../../ui/inputs/Button';
 import { EmptyState } from '../../ui/status/EmptyState';
 import { Screen } from '../../ui/screen/Screen';
 import type { ScreenChromeProps } from '../../ui/screen/ScreenFrame';
-import { HStack } from '../../ui/Stack';
 import type { RemovalActions } from './useDeviceRemoval';
 
 interface RemovalStatusProps {
@@ -30,15 +28,16 @@ export function RemovalStatus({ chrome, state, actions }: RemovalStatusProps): R
   const buttons = (
     <>
       <Button label="Retry" onPress={actions.retryRemoval} />
-      <HStack gap="sm" align="stretch">
-        <Button label="Keep it" variant="plain" style={styles.half} onPress={actions.keepDevice} />
-        <Button
-          label="Force remove"
-          variant="plainDestructive"
-          style={styles.half}
-          onPress={actions.confirmForcedRemoval}
-        />
-      </HStack>
+      <ButtonRow
+        buttons={[
+          { label: 'Keep it', variant: 'plain', onPress: actions.keepDevice },
+          {
+            label: 'Force remove',
+            variant: 'plainDestructive',
+            onPress: actions.confirmForcedRemoval,
+          },
+        ]}
+      />
     </>
   );
   return (
@@ -51,7 +50,3 @@ export function RemovalStatus({ chrome, state, actions }: RemovalStatusProps): R
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  half: { flex: 1 },
-});

@@ -8,10 +8,9 @@ import { formatCount, joinDetails } from '../../domain/labels';
 import type { Group } from '../../domain/records/schemas';
 import type { WalkTestRun } from '../../stores/WalkTestStore';
 import { Banner } from '../../ui/status/Banner';
-import { Button } from '../../ui/inputs/Button';
+import { ButtonRow } from '../../ui/inputs/Button';
 import { ProgressRing } from '../../ui/status/ProgressRing';
 import { createSection, SectionListScreen } from '../../ui/screen/SectionListScreen';
-import { HStack } from '../../ui/Stack';
 import { StatusLine } from '../../ui/status/StatusLine';
 import { SummaryCard } from '../../ui/status/SummaryCard';
 import { useZoneSession } from '../common/storeHooks';
@@ -118,6 +117,7 @@ export const WalkTestRunScreen = observer(function WalkTestRunScreen({
     cancelLabel: 'Keep testing',
   });
 
+  const finishTest = (): void => void runAction(() => walkTest.finish());
   const sensorSection = createSection({
     title: 'Sensors',
     items: walkTest.listSensors(group.id),
@@ -146,20 +146,12 @@ export const WalkTestRunScreen = observer(function WalkTestRunScreen({
       }
       sections={[sensorSection]}
       bottomActions={
-        <HStack gap="sm" align="stretch">
-          <Button
-            label="Cancel"
-            variant="secondary"
-            style={{ flex: 1 }}
-            onPress={() => walkTest.cancel()}
-          />
-          <Button
-            label="Finish"
-            isDisabled={run.status === 'preparing'}
-            style={{ flex: 1 }}
-            onPress={() => void runAction(() => walkTest.finish())}
-          />
-        </HStack>
+        <ButtonRow
+          buttons={[
+            { label: 'Cancel', variant: 'secondary', onPress: () => walkTest.cancel() },
+            { label: 'Finish', isDisabled: run.status === 'preparing', onPress: finishTest },
+          ]}
+        />
       }
     />
   );

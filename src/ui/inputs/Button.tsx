@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconSource } from '../Icon';
+import { HStack } from '../Stack';
 import { Text } from '../Text';
 import { useTheme } from '../theme/ThemeProvider';
 import { MIN_TARGET_SIZE, radius, spacing, type ColorName } from '../theme/tokens';
@@ -65,6 +66,17 @@ export function Button({
   );
 }
 
+/** Buttons of equal width, side by side. */
+export function ButtonRow({ buttons }: { buttons: readonly ButtonProps[] }): ReactElement {
+  return (
+    <HStack gap="sm" align="stretch">
+      {buttons.map((button) => (
+        <Button key={button.label} style={styles.equalWidth} {...button} />
+      ))}
+    </HStack>
+  );
+}
+
 const styles = StyleSheet.create({
   base: {
     flexDirection: 'row',
@@ -77,4 +89,5 @@ const styles = StyleSheet.create({
   large: { minHeight: 56, borderRadius: radius.button },
   small: { minHeight: MIN_TARGET_SIZE, borderRadius: radius.field },
   label: { flexShrink: 1 },
+  equalWidth: { flex: 1 },
 });
