@@ -2,8 +2,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { formatCount } from '../../domain/labels';
 import type { ZoneSession } from '../../stores/ZoneSession';
-import { ProgressRing } from '../../ui/status/ProgressRing';
-import { SummaryCard } from '../../ui/status/SummaryCard';
+import { ProgressCard } from '../../ui/status/SummaryCard';
 import { useZoneSession } from '../common/storeHooks';
 
 const ESTIMATE_STEP_S = 5;
@@ -45,15 +44,11 @@ export const AddProgressCard = observer(function AddProgressCard(): ReactElement
   const session = useZoneSession();
   const { total, active } = session.addQueue.counts;
   return (
-    <SummaryCard
-      figure={
-        <ProgressRing
-          label="Devices added"
-          progress={active / total}
-          text={`${active}/${total}`}
-          color={active === total ? 'success' : 'lightAccent'}
-        />
-      }
+    <ProgressCard
+      label="Devices added"
+      count={active}
+      total={total}
+      color={active === total ? 'success' : 'lightAccent'}
       {...describeProgress(session)}
     />
   );

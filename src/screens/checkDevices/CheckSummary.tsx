@@ -4,8 +4,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import type { CheckProgress } from '../../commissioning/maintenance/Diagnostics';
 import { formatCount } from '../../domain/labels';
-import { ProgressRing } from '../../ui/status/ProgressRing';
-import { SummaryCard, ToneBadge } from '../../ui/status/SummaryCard';
+import { ProgressCard, SummaryCard, ToneBadge } from '../../ui/status/SummaryCard';
 import { useZoneSession } from '../common/storeHooks';
 
 interface CheckSummaryProps {
@@ -19,14 +18,10 @@ const RunningCheck = observer(function RunningCheck(): ReactElement {
   const { status, checkedCount, totalCount } = useZoneSession().diagnostics.progress;
   const isContacting = status === 'contacting';
   return (
-    <SummaryCard
-      figure={
-        <ProgressRing
-          label="Devices checked"
-          progress={checkedCount / (totalCount || 1)}
-          text={`${checkedCount}/${totalCount}`}
-        />
-      }
+    <ProgressCard
+      label="Devices checked"
+      count={checkedCount}
+      total={totalCount}
       title={isContacting ? 'Contacting each device' : 'Reading their settings'}
       message={`Step ${isContacting ? 1 : 2} of 2. The lights don’t change, and the screen stays on.`}
     />

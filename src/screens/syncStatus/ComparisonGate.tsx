@@ -1,8 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { ProgressRing } from '../../ui/status/ProgressRing';
 import { Screen } from '../../ui/screen/Screen';
-import { SummaryCard } from '../../ui/status/SummaryCard';
+import { ProgressCard } from '../../ui/status/SummaryCard';
 import { useZoneSession } from '../common/storeHooks';
 import { COMPARING_TEXT, countUncomparedDevices } from './describeSync';
 
@@ -22,15 +21,11 @@ export const ComparisonGate = observer(function ComparisonGate({
   const totalCount = comparedCount + uncomparedCount;
   return (
     <Screen title={title} subtitle={session.data.zone.name}>
-      <SummaryCard
+      <ProgressCard
+        label="Devices compared"
+        count={comparedCount}
+        total={totalCount}
         {...COMPARING_TEXT}
-        figure={
-          <ProgressRing
-            label="Devices compared"
-            progress={comparedCount / totalCount}
-            text={`${comparedCount}/${totalCount}`}
-          />
-        }
       />
     </Screen>
   );

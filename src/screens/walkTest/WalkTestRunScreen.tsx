@@ -9,10 +9,9 @@ import type { Group } from '../../domain/records/schemas';
 import type { WalkTestRun } from '../../stores/WalkTestStore';
 import { Banner } from '../../ui/status/Banner';
 import { ButtonRow } from '../../ui/inputs/Button';
-import { ProgressRing } from '../../ui/status/ProgressRing';
 import { createSection, SectionListScreen } from '../../ui/screen/SectionListScreen';
 import { StatusLine } from '../../ui/status/StatusLine';
-import { SummaryCard } from '../../ui/status/SummaryCard';
+import { ProgressCard } from '../../ui/status/SummaryCard';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useKeepScreenAwake } from '../common/useKeepScreenAwake';
@@ -47,16 +46,11 @@ const RunProgress = observer(function RunProgress({ group, run }: WalkTestRunPro
   const { walkTest } = useZoneSession();
   const { total } = walkTest.getTimeoutCounts(group.id);
   if (run.status === 'preparing') {
-    const text = `${run.readyLightCount}/${total}`;
     return (
-      <SummaryCard
-        figure={
-          <ProgressRing
-            label="Lights ready"
-            progress={run.readyLightCount / (total || 1)}
-            text={text}
-          />
-        }
+      <ProgressCard
+        label="Lights ready"
+        count={run.readyLightCount}
+        total={total}
         title="Shortening the timeouts"
         message="Stay near the lights."
       />
@@ -70,15 +64,11 @@ const RunProgress = observer(function RunProgress({ group, run }: WalkTestRunPro
   const hasEverySensorDetected = detectedCount === sensors.length;
   const isRunning = run.status === 'running';
   return (
-    <SummaryCard
-      figure={
-        <ProgressRing
-          label="Sensors that saw you"
-          progress={detectedCount / (sensors.length || 1)}
-          text={`${detectedCount}/${sensors.length}`}
-          color={hasEverySensorDetected ? 'success' : 'lightAccent'}
-        />
-      }
+    <ProgressCard
+      label="Sensors that saw you"
+      count={detectedCount}
+      total={sensors.length}
+      color={hasEverySensorDetected ? 'success' : 'lightAccent'}
       {...(isRunning
         ? describeNextStep(run, hasEverySensorDetected)
         : { title: 'The test has stopped' })}
@@ -97,7 +87,7 @@ const RunProgress = observer(function RunProgress({ group, run }: WalkTestRunPro
           text={`${formatCount(total - run.readyLightCount, 'light')} didn’t take the short timeout`}
         />
       )}
-    </SummaryCard>
+    </ProgressCard>
   );
 });
 

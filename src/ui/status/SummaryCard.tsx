@@ -1,4 +1,5 @@
 import { TONE_ICONS } from './Banner';
+import { ProgressRing } from './ProgressRing';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../rows/Card';
@@ -7,7 +8,7 @@ import { HStack, VStack } from '../Stack';
 import { Text } from '../Text';
 import { mixColors } from '../theme/lightColor';
 import { useTheme } from '../theme/ThemeProvider';
-import { getToneColorName, radius, type Tone } from '../theme/tokens';
+import { getToneColorName, radius, type ColorName, type Tone } from '../theme/tokens';
 
 interface ToneBadgeProps {
   /** Defaults to the tone's icon. */
@@ -58,6 +59,26 @@ export function SummaryCard({ figure, title, message, children }: SummaryCardPro
       {children}
     </Card>
   );
+}
+
+interface ProgressCardProps extends Omit<SummaryCardProps, 'figure'> {
+  /** The accessible name of the ring. */
+  label: string;
+  count: number;
+  total: number;
+  color?: ColorName;
+}
+
+/** A `SummaryCard` whose figure counts up to `total`. */
+export function ProgressCard({
+  label,
+  count,
+  total,
+  color,
+  ...card
+}: ProgressCardProps): ReactElement {
+  const ring = { label, color, progress: count / (total || 1), text: `${count}/${total}` };
+  return <SummaryCard {...card} figure={<ProgressRing {...ring} />} />;
 }
 
 const styles = StyleSheet.create({
