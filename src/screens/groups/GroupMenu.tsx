@@ -5,12 +5,12 @@ import type { ReactElement } from 'react';
 import type { Group } from '../../domain/records/schemas';
 import { useConfirmation } from '../../ui/overlays/overlayContext';
 import { navigateBack } from '../../ui/screen/ScreenFrame';
+import { describeGroupDeletion } from '../common/describeDeletion';
 import { useClockTimeFormat } from '../common/formatting';
 import { RecordMenu } from '../common/RecordMenu';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useZonePath } from '../common/useZonePath';
-import { describeGroupDeletion } from './describeGroupDeletion';
 
 /** The header button of Group detail, and the sheets that it opens. */
 export function GroupMenu({ group }: { group: Group }): ReactElement {

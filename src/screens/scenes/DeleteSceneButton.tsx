@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import type { Scene } from '../../domain/records/schemas';
 import { IconButton } from '../../ui/inputs/IconButton';
 import { useConfirmation } from '../../ui/overlays/overlayContext';
+import { describeSceneDeletion } from '../common/describeDeletion';
 import { useClockTimeFormat } from '../common/formatting';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
-import { describeSceneDeletion } from './describeScene';
 
 interface DeleteSceneButtonProps {
   scene: Scene;

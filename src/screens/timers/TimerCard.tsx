@@ -11,7 +11,7 @@ import { spacing } from '../../ui/theme/tokens';
 import { Toggle } from '../../ui/inputs/Toggle';
 import { Touchable } from '../../ui/inputs/Touchable';
 import { describeLimitations } from '../programs/describeLimitations';
-import { LimitationLines } from '../programs/LimitationLines';
+import { LimitationLines } from '../programs/LimitationsBanner';
 import { useClockTimeFormat } from '../common/formatting';
 import { SavedStatus } from '../common/SavedStatus';
 import { useZoneSession } from '../common/storeHooks';

@@ -1,0 +1,60 @@
+import { findDefaultScene, listScenes } from '../../domain/edits/sceneEdits';
+import { getTargetUsage } from '../../domain/edits/targetUsage';
+import { parseTimeOfDay } from '../../domain/programs/localTime';
+import { formatCount, formatList } from '../../domain/labels';
+import type { ZoneData } from '../../domain/records/zoneData';
+
+/** One sentence each on the timers and the buttons that are deleted with their target. */
+function describeDeletedUsage(
+  data: ZoneData,
+  targetId: string,
+  formatTime: (minuteOfDay: number) => string,
+): string[] {
+  const { timers, bindings } = getTargetUsage(data, targetId);
+  const times = timers.map((timer) => formatTime(parseTimeOfDay(timer.time)));
+  const switchIds = new Set(bindings.map((binding) => binding.switchDeviceId));
+  const switchNames = [...switchIds].flatMap((id) => data.devices.get(id)?.name ?? []);
+  return [
+    timers.length > 0 &&
+      `This also deletes ${formatCount(timers.length, 'timer')}, at ${formatList(times)}.`,
+    bindings.length > 0 &&
+      `${formatCount(bindings.length, 'button')} on ${formatList(switchNames)} will do nothing.`,
+  ].filter((sentence) => sentence !== false);
+}
+
+/** What deleting the group takes with it: the timers, buttons and scenes that use it. */
+export function describeGroupDeletion(
+  data: ZoneData,
+  groupId: string,
+  formatTime: (minuteOfDay: number) => string,
+): string {
+  const sceneNames = [...data.scenes.values()]
+    .filter((scene) => scene.entries.some((entry) => entry.groupId === groupId))
+    .map((scene) => scene.name);
+
+  const paragraphs = [
+    'Its devices stay in the zone, and its sensors stop switching its lights.',
+    ...describeDeletedUsage(data, groupId, formatTime),
+    sceneNames.length > 0 &&
+      `It is taken out of ${formatCount(sceneNames.length, 'scene')}: ${formatList(sceneNames)}.`,
+  ];
+  return paragraphs.filter(Boolean).join('\n\n');
+}
+
+/** What deleting the scene takes with it: the timers and buttons that use it, and the default. */
+export function describeSceneDeletion(
+  data: ZoneData,
+  sceneId: string,
+  formatTime: (minuteOfDay: number) => string,
+): string {
+  const usage = describeDeletedUsage(data, sceneId, formatTime);
+  const nextDefault =
+    findDefaultScene(data)?.id === sceneId && listScenes(data).find(({ id }) => id !== sceneId);
+
+  const paragraphs = [
+    usage.length === 0 && 'No timer or switch button uses it.',
+    ...usage,
+    nextDefault && `“${nextDefault.name}” becomes the default scene.`,
+  ];
+  return paragraphs.filter(Boolean).join('\n\n');
+}
