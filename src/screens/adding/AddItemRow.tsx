@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { observer } from 'mobx-react-lite';
@@ -17,7 +16,7 @@ import { DeviceIconTile } from '../devices/DeviceIconTile';
 import { DEVICE_TYPE_ICONS } from '../devices/deviceTypes';
 import { describeViolation, getErrorMessage } from '../errors/errorMessages';
 import { useZoneSession } from '../common/storeHooks';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 
 const STEP_COUNT = 3;
 const STEP_NUMBERS: Partial<Record<AddItem['state'], number>> = { provisioning: 1, verifying: 2 };
@@ -62,7 +61,7 @@ export const AddItemRow = observer(function AddItemRow({
   position,
 }: AddItemRowProps): ReactElement | null {
   const { addQueue, data } = useZoneSession();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const { isLargeText } = useTheme();
   const item = addQueue.getItem(uuid);
   if (!item) return null;
@@ -87,7 +86,7 @@ export const AddItemRow = observer(function AddItemRow({
       footer={stepNumber && <StepBar stepCount={STEP_COUNT} completedCount={stepNumber} />}
       trailing={item.state === 'active' && <Icon source={CircleCheck} size={26} color="success" />}
       hasChevron={false}
-      onPress={activeDevice && (() => router.push(getPath('devices', activeDevice.id)))}
+      onPress={activeDevice && (() => openScreen('devices', activeDevice.id))}
       action={
         canRetryItem(item) && (
           <Button

@@ -1,15 +1,14 @@
-import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { ProgressRing } from '../../ui/status/ProgressRing';
 import { Row } from '../../ui/rows/Row';
 import { useZoneSession } from '../common/storeHooks';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 
 /** The way back to a queue that goes on while another screen shows. */
 export const AddQueueBanner = observer(function AddQueueBanner(): ReactElement | null {
   const { total, remaining } = useZoneSession().addQueue.counts;
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   if (remaining === 0) return null;
   const finishedCount = total - remaining;
   return (
@@ -18,7 +17,7 @@ export const AddQueueBanner = observer(function AddQueueBanner(): ReactElement |
       title="Adding devices"
       subtitle={`${finishedCount} of ${total} done`}
       leading={<ProgressRing label="Progress" size={40} progress={finishedCount / total} />}
-      onPress={() => router.push(getPath('adding'))}
+      onPress={() => openScreen('adding')}
     />
   );
 });

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Gauge from 'lucide-react-native/icons/gauge';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
@@ -14,7 +13,7 @@ import { NoGroupsScreen } from '../programs/NoGroupsScreen';
 import { formatRelativeTime } from '../common/formatting';
 import { useZoneSession } from '../common/storeHooks';
 import { useNowMs } from '../common/useNowMs';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 import { FAILURE_MESSAGES } from './calibrationMessages';
 
 const EXPLANATION = 'A calibrated group dims as daylight rises, and keeps the room equally bright.';
@@ -31,7 +30,7 @@ const GroupRow = observer(function GroupRow({
   nowMs,
 }: GroupRowProps): ReactElement {
   const { calibration } = useZoneSession();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const result = group.calibration;
   const preconditionFailure = calibration.getPreconditionFailure(group.id);
   const describeStatus = (): string => {
@@ -46,7 +45,7 @@ const GroupRow = observer(function GroupRow({
       subtitle={describeStatus()}
       value={result ? formatLux(result.targetLux) : undefined}
       position={position}
-      onPress={() => router.push(getPath('groups', group.id, 'calibration'))}
+      onPress={() => openScreen('groups', group.id, 'calibration')}
     />
   );
 });

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { joinDetails } from '../../domain/labels';
@@ -15,7 +14,7 @@ import { Text } from '../../ui/Text';
 import { BluetoothGate } from '../connection/BluetoothGate';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { useZoneSession } from '../common/storeHooks';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 import { FAILURE_MESSAGES } from './calibrationMessages';
 import { DaylightDiagram } from './DaylightDiagram';
 import { ReadingsChart } from './ReadingsChart';
@@ -41,12 +40,12 @@ export const StartView = observer(function StartView({
   onCancel,
 }: StartViewProps): ReactElement {
   const { calibration, connectionState } = useZoneSession();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const preconditionFailure = calibration.getPreconditionFailure(group.id);
   const cancelButton = onCancel && <Button label="Cancel" variant="secondary" onPress={onCancel} />;
 
   if (preconditionFailure) {
-    const openMembers = (): void => router.push(getPath('groups', group.id, 'members'));
+    const openMembers = (): void => openScreen('groups', group.id, 'members');
     return (
       <Screen
         title="Calibration"

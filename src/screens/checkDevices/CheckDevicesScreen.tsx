@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { compareStructural, computed } from 'mobx';
@@ -15,7 +14,7 @@ import { ConnectionChip } from '../connection/ConnectionChip';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useKeepScreenAwake } from '../common/useKeepScreenAwake';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 import { NoDevicesScreen } from '../deviceList/NoDevicesScreen';
 import { CheckSummary } from './CheckSummary';
 import { createProblemSection } from './DeviceProblems';
@@ -44,7 +43,7 @@ function readCheckState({ devices, diagnostics, sync }: ZoneSession): CheckState
 export const CheckDevicesScreen = observer(function CheckDevicesScreen(): ReactElement {
   const session = useZoneSession();
   const { diagnostics, data, setupGuide } = session;
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const { runAction } = useAction();
   // Not the progress's own status, which a check of a single device also sets.
   const [outcome, setOutcome] = useState<CheckProgress['status']>('idle');
@@ -129,7 +128,7 @@ export const CheckDevicesScreen = observer(function CheckDevicesScreen(): ReactE
             message="See whether the settings meet your energy code."
             action={{
               label: 'Energy code check',
-              onPress: () => router.push(getPath('energy-code')),
+              onPress: () => openScreen('energy-code'),
             }}
           />
         )

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,7 +10,7 @@ import { createSection, type ListSection } from '../../ui/screen/SectionListScre
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { spacing } from '../../ui/theme/tokens';
 import { useZoneSession } from '../common/storeHooks';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 import { DeviceFindings } from '../findings/DeviceFindings';
 
 interface DeviceProblemsProps {
@@ -26,7 +25,7 @@ const DeviceProblems = observer(function DeviceProblems({
 }: DeviceProblemsProps): ReactElement | null {
   const { data } = useZoneSession();
   const { colors } = useTheme();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const device = data.devices.get(deviceId);
   if (!device) return null;
 
@@ -40,7 +39,7 @@ const DeviceProblems = observer(function DeviceProblems({
           findPrimaryGroup(data, device)?.name,
         )}
         position="first"
-        onPress={() => router.push(getPath('devices', deviceId))}
+        onPress={() => openScreen('devices', deviceId)}
       />
       <View style={[styles.separator, { backgroundColor: colors.separator }]} />
       <DeviceFindings key={deviceId} device={device} />

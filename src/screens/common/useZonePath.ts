@@ -1,4 +1,4 @@
-import type { Href, RoutePath, RouteSegments } from 'expo-router';
+import { router, type Href, type RoutePath, type RouteSegments } from 'expo-router';
 import { useZoneSession } from './storeHooks';
 
 /** `['groups', '[groupId]']` becomes `['groups', string]`. */
@@ -23,4 +23,10 @@ export function getZonePath(zoneId: string, ...segments: ZoneSegments): Href {
 export function useZonePath(): (...segments: ZoneSegments) => Href {
   const session = useZoneSession();
   return (...segments) => getZonePath(session.zoneId, ...segments);
+}
+
+/** Returns a function that pushes a route of the open zone. */
+export function useOpenScreen(): (...segments: ZoneSegments) => void {
+  const getPath = useZonePath();
+  return (...segments) => router.push(getPath(...segments));
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Radar from 'lucide-react-native/icons/radar';
 import { observer } from 'mobx-react-lite';
@@ -13,7 +12,7 @@ import { RowGroup } from '../../ui/rows/RowGroup';
 import { SectionHeader } from '../../ui/rows/SectionHeader';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 import { MoveDevicesSheet } from '../deviceList/MoveDevicesSheet';
 import { NoticeCard } from '../findings/NoticeCard';
 
@@ -48,7 +47,7 @@ export const DeviceGroups = observer(function DeviceGroups({
   device: Device;
 }): ReactElement | null {
   const { data, devices, groups } = useZoneSession();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const { runAction } = useAction();
   const [openSheet, setOpenSheet] = useState<'move' | 'primaryGroup' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -69,7 +68,7 @@ export const DeviceGroups = observer(function DeviceGroups({
             icon={LayoutGrid}
             title={name}
             subtitle={describeDevices(groups.getMembers(id))}
-            onPress={() => router.push(getPath('groups', id))}
+            onPress={() => openScreen('groups', id)}
           />
         ))}
         {deviceGroups.length > 1 && (

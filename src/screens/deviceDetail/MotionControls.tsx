@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Hand from 'lucide-react-native/icons/hand';
 import Radar from 'lucide-react-native/icons/radar';
@@ -17,7 +16,7 @@ import { RowGroup } from '../../ui/rows/RowGroup';
 import { Footnote, SectionHeader } from '../../ui/rows/SectionHeader';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 import { AutoBadge, useIsInAutoMode } from '../devices/AutoBadge';
 
 interface AutoModeRowProps {
@@ -71,7 +70,7 @@ export const MotionControls = observer(function MotionControls({
   device: Device;
 }): ReactElement | null {
   const { data, devices } = useZoneSession();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const { runAction } = useAction();
   if (!hasSensor(device, 'motion') && !hasModel(device, ModelId.lcServer)) return null;
 
@@ -90,7 +89,7 @@ export const MotionControls = observer(function MotionControls({
           subtitle={group && `Set by ${group.name}`}
           value={group && formatDuration(group.occupancyTimeoutS)}
           isDisabled={isDisabled}
-          onPress={() => group && router.push(getPath('groups', group.id, 'sensors'))}
+          onPress={() => group && openScreen('groups', group.id, 'sensors')}
         />
         {canActAsSwitch && (
           <ToggleRow

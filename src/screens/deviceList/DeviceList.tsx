@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { observable, type ObservableSet } from 'mobx';
 import { observer } from 'mobx-react-lite';
@@ -15,7 +14,7 @@ import { useTheme } from '../../ui/theme/ThemeProvider';
 import { AddQueueBanner } from '../adding/AddQueueBanner';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { useZoneSession } from '../common/storeHooks';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 import { useZoneTabChrome } from '../zoneHome/useZoneTabChrome';
 import { DeviceFilterChips } from './DeviceFilterChips';
 import { listDeviceItems, type DeviceListItem } from './deviceListItems';
@@ -36,12 +35,12 @@ export const DeviceList = observer(function DeviceList({
   onOpen,
 }: DeviceListProps): ReactElement {
   const session = useZoneSession();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const { isLargeText } = useTheme();
   const [filter, setFilter] = useDeviceFilter();
   const [searchText, setSearchText] = useState('');
   const [selection, setSelection] = useState<ObservableSet<string> | null>(null);
-  const openDiscover = (): void => router.push(getPath('discover'));
+  const openDiscover = (): void => openScreen('discover');
   const chrome = useZoneTabChrome(
     <IconButton icon={Plus} label="Add devices" onPress={openDiscover} />,
   );
@@ -73,7 +72,7 @@ export const DeviceList = observer(function DeviceList({
         drawing="allGood"
         title="Nothing needs attention"
         message="No problem is known. A check asks every device to be sure."
-        action={{ label: 'Check devices', onPress: () => router.push(getPath('check-devices')) }}
+        action={{ label: 'Check devices', onPress: () => openScreen('check-devices') }}
       />
     ) : (
       <EmptyState

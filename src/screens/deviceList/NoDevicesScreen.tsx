@@ -1,10 +1,9 @@
-import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { Button } from '../../ui/inputs/Button';
 import { EmptyState } from '../../ui/status/EmptyState';
 import { Screen } from '../../ui/screen/Screen';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 
 interface NoDevicesScreenProps {
   screenTitle: string;
@@ -14,8 +13,8 @@ interface NoDevicesScreenProps {
 
 /** Replaces a screen that reports on devices while the zone has none. */
 export function NoDevicesScreen({ screenTitle, ...texts }: NoDevicesScreenProps): ReactElement {
-  const getPath = useZonePath();
-  const openDiscover = (): void => router.push(getPath('discover'));
+  const openScreen = useOpenScreen();
+  const openDiscover = (): void => openScreen('discover');
   return (
     <Screen
       title={screenTitle}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { getShortId } from '../../commissioning/adding/deviceNames';
@@ -8,7 +7,7 @@ import type { RowPosition } from '../../ui/rows/RowGroup';
 import { SignalBars } from '../../ui/status/SignalBars';
 import { DeviceIconTile } from '../devices/DeviceIconTile';
 import { useZoneSession } from '../common/storeHooks';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 import { IdentifyButton } from '../deviceDetail/IdentifyButton';
 import { formatSignal } from './NewDeviceRow';
 
@@ -22,7 +21,7 @@ export const ZoneDeviceRow = observer(function ZoneDeviceRow({
   position,
 }: ZoneDeviceRowProps): ReactElement | null {
   const { data, discovery } = useZoneSession();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const device = data.devices.get(deviceId);
   if (!device) return null;
 
@@ -36,7 +35,7 @@ export const ZoneDeviceRow = observer(function ZoneDeviceRow({
       subtitle={joinDetails(getShortId(device.node.macOrUuid), signal)}
       trailing={rssi !== null && <SignalBars rssiDbm={rssi} />}
       hasChevron={false}
-      onPress={() => router.push(getPath('devices', deviceId))}
+      onPress={() => openScreen('devices', deviceId)}
       action={<IdentifyButton key={deviceId} device={device} variant="raised" />}
     />
   );

@@ -16,7 +16,7 @@ import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { ConnectionChip } from '../connection/ConnectionChip';
 import { sortByName } from '../common/sortByName';
 import { useZoneSession } from '../common/storeHooks';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 import { GroupMenu } from './GroupMenu';
 import { GroupRoute } from './GroupRoute';
 import { GroupTools } from './GroupTools';
@@ -29,13 +29,13 @@ import { SensorSummary } from './SensorSummary';
 
 const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): ReactElement {
   const { zoneId, groups, data } = useZoneSession();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const { isTablet } = useTheme();
   const unsortedMembers = groups.getMembers(group.id);
   const members = useMemo(() => sortByName(unsortedMembers), [unsortedMembers]);
   const target = { type: 'group', id: group.id } as const;
   const hasLights = members.some(isLight);
-  const openMembers = (): void => router.push(getPath('groups', group.id, 'members'));
+  const openMembers = (): void => openScreen('groups', group.id, 'members');
   const heading = {
     title: group.name,
     subtitle: describeDevices(members),

@@ -10,12 +10,12 @@ import { useClockTimeFormat } from '../common/formatting';
 import { RecordMenu } from '../common/RecordMenu';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 
 /** The header button of Group detail, and the sheets that it opens. */
 export function GroupMenu({ group }: { group: Group }): ReactElement {
   const { zoneId, groups, data } = useZoneSession();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const timeFormat = useClockTimeFormat();
   const requestConfirmation = useConfirmation();
   const { runAction } = useAction();
@@ -42,7 +42,7 @@ export function GroupMenu({ group }: { group: Group }): ReactElement {
         {
           label: 'Edit members',
           icon: ListChecks,
-          onPress: () => router.push(getPath('groups', group.id, 'members')),
+          onPress: () => openScreen('groups', group.id, 'members'),
         },
         { label: 'Add new devices', icon: BluetoothSearching, onPress: openDiscover },
       ]}

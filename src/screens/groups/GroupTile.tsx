@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Hand from 'lucide-react-native/icons/hand';
 import LampCeiling from 'lucide-react-native/icons/lamp-ceiling';
 import { observer } from 'mobx-react-lite';
@@ -19,7 +18,7 @@ import { Touchable } from '../../ui/inputs/Touchable';
 import { formatLight } from '../common/formatting';
 import { toLightAppearance } from '../common/lightAppearance';
 import { useZoneSession } from '../common/storeHooks';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 
 const MIN_WIDTH_FOR_ICON = 375;
 
@@ -65,7 +64,7 @@ export const GroupTile = observer(function GroupTile({ group }: { group: Group }
   const { colors, isLargeText } = useTheme();
   const hasRoomForIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON && !isLargeText;
   const { groups, lights, live, connectionState } = useZoneSession();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const target = { type: 'group', id: group.id } as const;
   const light = lights.getLight(target);
   const controlMode = groups.getControlMode(group.id);
@@ -97,7 +96,7 @@ export const GroupTile = observer(function GroupTile({ group }: { group: Group }
         <Touchable
           role="button"
           label={[group.name, details, problem].filter(Boolean).join(', ')}
-          onPress={() => router.push(getPath('groups', group.id))}
+          onPress={() => openScreen('groups', group.id)}
           style={[styles.summary, isOn && styles.summaryAboveSlider]}
         >
           {hasRoomForIcon && (

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Sunrise from 'lucide-react-native/icons/sunrise';
@@ -11,15 +10,15 @@ import { formatLux } from '../../ui/values/formatValues';
 import { formatRelativeTime } from '../common/formatting';
 import { useZoneSession } from '../common/storeHooks';
 import { useNowMs } from '../common/useNowMs';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 
 export const GroupTools = observer(function GroupTools({ group }: { group: Group }): ReactElement {
   const { data } = useZoneSession();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const nowMs = useNowMs();
   const walkTest = data.walkTests.get(group.id);
   const openTool = (routeName: 'calibration' | 'circadian' | 'walk-test'): void =>
-    router.push(getPath('groups', group.id, routeName));
+    openScreen('groups', group.id, routeName);
   return (
     <RowGroup>
       <Row

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
@@ -20,7 +19,7 @@ import { VStack } from '../../ui/Stack';
 import { AddQueueBanner } from '../adding/AddQueueBanner';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { useAppStore, useZoneSession } from '../common/storeHooks';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 import { SetupGuide, SetupOutline } from '../zoneHome/SetupGuide';
 import { useZoneTabChrome } from '../zoneHome/useZoneTabChrome';
 import { CreateGroupSheet } from './CreateGroupSheet';
@@ -43,7 +42,7 @@ export const GroupsScreen = observer(function GroupsScreen(): ReactElement {
   const session = useZoneSession();
   const { groups, data } = session;
   const { templates } = useAppStore();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const columnCount = useColumnCount(MIN_TILE_WIDTH, MAX_COLUMN_COUNT);
   const [openSheet, setOpenSheet] = useState<'add' | 'createGroup' | null>(null);
   const chrome = useZoneTabChrome(
@@ -51,7 +50,7 @@ export const GroupsScreen = observer(function GroupsScreen(): ReactElement {
   );
   const closeSheet = (): void => setOpenSheet(null);
   const openCreateGroup = (): void => setOpenSheet('createGroup');
-  const openDiscover = (): void => router.push(getPath('discover'));
+  const openDiscover = (): void => openScreen('discover');
   const hasDevices = data.devices.size > 0;
   // Computed, so that a change of level that leaves the text the same does not render the list.
   const subtitle = useMemo(() => computed(() => describeZoneLights(session)), [session]).get();
@@ -90,7 +89,7 @@ export const GroupsScreen = observer(function GroupsScreen(): ReactElement {
                   label="Start from a template"
                   icon={LayoutTemplate}
                   variant="secondary"
-                  onPress={() => router.push(getPath('templates'))}
+                  onPress={() => openScreen('templates')}
                 />
               )}
               <Button label="Add devices" icon={Plus} onPress={openDiscover} />
@@ -148,9 +147,7 @@ export const GroupsScreen = observer(function GroupsScreen(): ReactElement {
         <CreateGroupSheet
           onClose={closeSheet}
           onCreated={(groupId) =>
-            router.push(
-              hasDevices ? getPath('groups', groupId, 'members') : getPath('groups', groupId),
-            )
+            hasDevices ? openScreen('groups', groupId, 'members') : openScreen('groups', groupId)
           }
         />
       )}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { isBatteryPowered, isLight } from '../../domain/devices/capabilities';
@@ -9,7 +8,7 @@ import type { RowPosition } from '../../ui/rows/RowGroup';
 import { DeviceIconTile } from '../devices/DeviceIconTile';
 import { formatLight } from '../common/formatting';
 import { useZoneSession } from '../common/storeHooks';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 
 interface MemberRowProps {
   device: Device;
@@ -21,7 +20,7 @@ export const MemberRow = observer(function MemberRow({
   position,
 }: MemberRowProps): ReactElement {
   const state = useZoneSession().live.getDevice(device.id);
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const isSilent = state.isOnline === false;
   const isOffline = isSilent && !isBatteryPowered(device);
   const details = joinDetails(
@@ -36,7 +35,7 @@ export const MemberRow = observer(function MemberRow({
       subtitleTone={isOffline ? 'danger' : 'neutral'}
       leading={<DeviceIconTile device={device} />}
       position={position}
-      onPress={() => router.push(getPath('devices', device.id))}
+      onPress={() => openScreen('devices', device.id)}
     />
   );
 });

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { isLight } from '../../domain/devices/capabilities';
@@ -7,7 +6,7 @@ import { TONE_ICONS } from '../../ui/status/Banner';
 import { IconTile } from '../../ui/IconTile';
 import { Row } from '../../ui/rows/Row';
 import { useZoneSession } from '../common/storeHooks';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 
 const MAX_NAME_COUNT = 2;
 
@@ -18,7 +17,7 @@ export const OfflineLightsRow = observer(function OfflineLightsRow({
   groupId: string;
 }): ReactElement | null {
   const { groups, live } = useZoneSession();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const offlineLights = groups
     .getMembers(groupId)
     .filter((device) => isLight(device) && live.getDevice(device.id).isOnline === false);
@@ -26,9 +25,7 @@ export const OfflineLightsRow = observer(function OfflineLightsRow({
   if (!firstLight) return null;
 
   const openLights = (): void =>
-    router.push(
-      offlineLights.length === 1 ? getPath('devices', firstLight.id) : getPath('check-devices'),
-    );
+    offlineLights.length === 1 ? openScreen('devices', firstLight.id) : openScreen('check-devices');
   return (
     <Row
       position="only"

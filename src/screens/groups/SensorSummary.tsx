@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
@@ -13,7 +12,7 @@ import { spacing } from '../../ui/theme/tokens';
 import { SavedStatus } from '../common/SavedStatus';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 import { SensorDiagram } from './SensorDiagram';
 import { SensorModeControl } from './SensorModeControl';
 import { listSensorNotices } from './sensorNotices';
@@ -42,7 +41,7 @@ export const SensorSummary = observer(function SensorSummary({
   group: Group;
 }): ReactElement {
   const { groups, live } = useZoneSession();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const { runAction } = useAction();
   return (
     <RowGroup>
@@ -65,7 +64,7 @@ export const SensorSummary = observer(function SensorSummary({
         icon={SlidersHorizontal}
         title="Sensor settings"
         value={formatDuration(group.occupancyTimeoutS)}
-        onPress={() => router.push(getPath('groups', group.id, 'sensors'))}
+        onPress={() => openScreen('groups', group.id, 'sensors')}
       />
     </RowGroup>
   );

@@ -19,7 +19,7 @@ import { NameSheet } from '../common/NameSheet';
 import { useAppStore, useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useNowMs } from '../common/useNowMs';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 import { describeLastSync, describeSync } from '../syncStatus/describeSync';
 import { useZoneTabChrome } from '../zoneHome/useZoneTabChrome';
 import { describeUnexportedDevices } from '../zones/describeUnexportedDevices';
@@ -28,7 +28,7 @@ import { ToolRows } from './ToolRows';
 
 const SyncRow = observer(function SyncRow(): ReactElement {
   const session = useZoneSession();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const { icon, tone, title } = describeSync(session);
   const lastSyncText = describeLastSync(session.sync.lastSyncedAt, useNowMs());
   return (
@@ -38,7 +38,7 @@ const SyncRow = observer(function SyncRow(): ReactElement {
       title={title}
       subtitle={lastSyncText}
       accessibilityLabel={`Sync status, ${title}, ${lastSyncText}`}
-      onPress={() => router.push(getPath('sync'))}
+      onPress={() => openScreen('sync')}
     />
   );
 });
@@ -47,7 +47,7 @@ export const MoreScreen = observer(function MoreScreen(): ReactElement {
   const app = useAppStore();
   const session = useZoneSession();
   const chrome = useZoneTabChrome();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const { runAction, isRunning } = useAction();
   const [openSheet, setOpenSheet] = useState<'rename' | 'export' | null>(null);
 
@@ -93,7 +93,7 @@ export const MoreScreen = observer(function MoreScreen(): ReactElement {
                 icon={LayoutTemplate}
                 title="Templates"
                 subtitle="Save these settings, or apply others"
-                onPress={() => router.push(getPath('templates'))}
+                onPress={() => openScreen('templates')}
               />
               <Row icon={Pencil} title="Rename zone" onPress={() => setOpenSheet('rename')} />
             </RowGroup>

@@ -1,4 +1,4 @@
-import { router, useIsFocused } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Leaf from 'lucide-react-native/icons/leaf';
@@ -10,14 +10,14 @@ import { formatCount, joinDetails } from '../../domain/labels';
 import { Row } from '../../ui/rows/Row';
 import { RowGroup } from '../../ui/rows/RowGroup';
 import { useZoneSession } from '../common/storeHooks';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 import { countUncomparedDevices } from '../syncStatus/describeSync';
 
 /** The tools that check and finish a job, each with how it stands. */
 export const ToolRows = observer(function ToolRows(): ReactElement {
   const session = useZoneSession();
   const { devices, compliance, groups } = session;
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const attentionCount = devices.attentionDeviceIds.length;
   // The check runs again on every confirmation, so a tab that is out of sight must not observe it.
   const isCheckShown = useIsFocused() && countUncomparedDevices(session) === 0;
@@ -34,7 +34,7 @@ export const ToolRows = observer(function ToolRows(): ReactElement {
             : 'Find faults and repair them'
         }
         subtitleTone={attentionCount > 0 ? 'danger' : 'neutral'}
-        onPress={() => router.push(getPath('check-devices'))}
+        onPress={() => openScreen('check-devices')}
       />
       <Row
         icon={Leaf}
@@ -43,7 +43,7 @@ export const ToolRows = observer(function ToolRows(): ReactElement {
           ENERGY_CODES[compliance.code].name,
           counts && `${counts.passing} of ${counts.total} pass`,
         )}
-        onPress={() => router.push(getPath('energy-code'))}
+        onPress={() => openScreen('energy-code')}
       />
       <Row
         icon={Gauge}
@@ -53,13 +53,13 @@ export const ToolRows = observer(function ToolRows(): ReactElement {
             ? `${formatCount(calibratedCount, 'group')} calibrated`
             : 'Dim the lights as daylight rises'
         }
-        onPress={() => router.push(getPath('calibration'))}
+        onPress={() => openScreen('calibration')}
       />
       <Row
         icon={FileText}
         title="Handover report"
         subtitle="A PDF for the owner"
-        onPress={() => router.push(getPath('report'))}
+        onPress={() => openScreen('report')}
       />
     </RowGroup>
   );

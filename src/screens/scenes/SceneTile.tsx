@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -20,7 +19,7 @@ import { Touchable } from '../../ui/inputs/Touchable';
 import { MESH_ERROR_MESSAGES } from '../errors/errorMessages';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 import { describeSceneEntries } from './describeScene';
 import { SceneArtwork } from './SceneArtwork';
 
@@ -43,12 +42,12 @@ const SceneSavedLine = observer(function SceneSavedLine({
 export const SceneTile = observer(function SceneTile({ scene }: { scene: Scene }): ReactElement {
   const { colors } = useTheme();
   const session = useZoneSession();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const showToast = useToast();
   const { runAction, isRunning } = useAction();
   const isDefault = scene.id === session.scenes.defaultSceneId;
   const details = describeSceneEntries(session.data, scene.entries);
-  const openEditor = (): void => router.push(getPath('scenes', scene.id));
+  const openEditor = (): void => openScreen('scenes', scene.id);
 
   const recallScene = (): void => {
     if (scene.entries.length === 0) return openEditor();

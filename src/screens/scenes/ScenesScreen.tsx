@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
@@ -13,7 +12,7 @@ import { NoGroupsScreen } from '../programs/NoGroupsScreen';
 import { StoringNotice } from '../programs/StoringNotice';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { useZoneSession } from '../common/storeHooks';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 import { useZoneTabChrome } from '../zoneHome/useZoneTabChrome';
 import { SceneTile } from './SceneTile';
 
@@ -23,10 +22,10 @@ const EXPLANATION = 'A scene sets the level and colour of one or more groups wit
 
 export const ScenesScreen = observer(function ScenesScreen(): ReactElement {
   const { scenes, data } = useZoneSession();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const columnCount = useColumnCount(MIN_TILE_WIDTH, MAX_COLUMN_COUNT);
   const hasGroups = data.groups.size > 0;
-  const openNewScene = (): void => router.push(getPath('scenes', NEW_RECORD_ID));
+  const openNewScene = (): void => openScreen('scenes', NEW_RECORD_ID);
   const chrome = useZoneTabChrome(
     hasGroups && <IconButton icon={Plus} label="Add scene" onPress={openNewScene} />,
   );

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
@@ -16,7 +15,7 @@ import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { ConnectionChip } from '../connection/ConnectionChip';
 import { useZoneSession } from '../common/storeHooks';
 import { useNowMs } from '../common/useNowMs';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 import { DeviceRow } from '../deviceList/DeviceRow';
 import { NoDevicesScreen } from '../deviceList/NoDevicesScreen';
 import { TakeOverNotice } from '../findings/TakeOverNotice';
@@ -40,7 +39,7 @@ function createUnsavedSection(title: string, deviceIds: string[]): ListSection {
 export const SyncStatusScreen = observer(function SyncStatusScreen(): ReactElement {
   const session = useZoneSession();
   const { sync, data } = session;
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const nowMs = useNowMs();
   const { icon, tone, title, message } = describeSync(session);
   const { counts, unsavedDeviceIds } = sync;
@@ -49,7 +48,7 @@ export const SyncStatusScreen = observer(function SyncStatusScreen(): ReactEleme
   const failedIds = unsavedDeviceIds.slice(0, counts.failed);
   // Settings that differ count as failed too, but wait for the user's choice.
   const canRetry = failedIds.some((id) => sync.getProgress(id).status === 'failed');
-  const openDevice = (deviceId: string): void => router.push(getPath('devices', deviceId));
+  const openDevice = (deviceId: string): void => openScreen('devices', deviceId);
 
   if (data.devices.size === 0) {
     return <NoDevicesScreen screenTitle="Sync status" title={title} message={message} />;
@@ -119,7 +118,7 @@ export const SyncStatusScreen = observer(function SyncStatusScreen(): ReactEleme
             <Button
               label="Check devices"
               variant="secondary"
-              onPress={() => router.push(getPath('check-devices'))}
+              onPress={() => openScreen('check-devices')}
             />
           )
         )

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import type { SyncProgress } from '../../commissioning/sync/syncProgress';
@@ -11,7 +10,7 @@ import { useTheme } from '../../ui/theme/ThemeProvider';
 import type { Tone } from '../../ui/theme/tokens';
 import { DeviceIconTile } from '../devices/DeviceIconTile';
 import { useZoneSession } from '../common/storeHooks';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 import { describeFinding, describeWaking } from '../findings/findingTexts';
 import { describePendingSettings } from './describePendingSettings';
 
@@ -47,7 +46,7 @@ export const UnsavedDeviceRow = observer(function UnsavedDeviceRow({
 }): ReactElement | null {
   const { data, sync, connectionState } = useZoneSession();
   const { isLargeText } = useTheme();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const device = data.devices.get(deviceId);
   if (!device) return null;
 
@@ -76,7 +75,7 @@ export const UnsavedDeviceRow = observer(function UnsavedDeviceRow({
         )
       }
       position={position}
-      onPress={() => router.push(getPath('devices', deviceId))}
+      onPress={() => openScreen('devices', deviceId)}
     />
   );
 });

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,7 +15,7 @@ import { useClockTimeFormat } from '../common/formatting';
 import { SavedStatus } from '../common/SavedStatus';
 import { useZoneSession } from '../common/storeHooks';
 import { useNowMs } from '../common/useNowMs';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 import {
   describeNextRun,
   describeTimerAction,
@@ -48,7 +47,7 @@ export const TimerCard = observer(function TimerCard({
   onEnabledChange,
 }: TimerCardProps): ReactElement {
   const { timers, scenes } = useZoneSession();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const time = useClockTimeFormat().formatValue(parseTimeOfDay(timer.time));
   const nextRun = describeNextRun(timers.getNextRunMs(timer), useNowMs());
   const targetName = timers.getTargetName(timer);
@@ -62,7 +61,7 @@ export const TimerCard = observer(function TimerCard({
       <Touchable
         role="button"
         label={[time, action, describeWeekdays(timer.weekdays), nextRun].join(', ')}
-        onPress={() => router.push(getPath('timers', timer.id))}
+        onPress={() => openScreen('timers', timer.id)}
       >
         <TimeReadout time={timer.time} variant="readout" isEnabled={timer.enabled} />
         <Text color={targetName === undefined ? 'danger' : 'textPrimary'} style={styles.action}>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
@@ -14,7 +13,7 @@ import { StoringNotice } from '../programs/StoringNotice';
 import { useProgramEdit } from '../programs/useProgramEdit';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { useZoneSession } from '../common/storeHooks';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 import { useZoneTabChrome } from '../zoneHome/useZoneTabChrome';
 import { TimerCard } from './TimerCard';
 import { LostClockNotice, NightlyReturnNotice } from './TimerNotices';
@@ -26,11 +25,11 @@ const EXPLANATION =
 
 export const TimersScreen = observer(function TimersScreen(): ReactElement {
   const { timers, data } = useZoneSession();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const columnCount = useColumnCount(MIN_CARD_WIDTH, MAX_COLUMN_COUNT);
   const { runEdit, capacitySheet } = useProgramEdit();
   const hasGroups = data.groups.size > 0;
-  const openNewTimer = (): void => router.push(getPath('timers', NEW_RECORD_ID));
+  const openNewTimer = (): void => openScreen('timers', NEW_RECORD_ID);
   const chrome = useZoneTabChrome(
     hasGroups && <IconButton icon={Plus} label="Add timer" onPress={openNewTimer} />,
   );

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Footprints from 'lucide-react-native/icons/footprints';
 import { observer } from 'mobx-react-lite';
 import { useEffect, type ReactElement } from 'react';
@@ -12,7 +11,7 @@ import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { ConnectionChip } from '../connection/ConnectionChip';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 import { GroupRoute } from '../groups/GroupRoute';
 import { RecordedSensorRow } from './SensorRows';
 import { RealTimeoutCard, WalkTestIntroduction, WalkTestResultCard } from './WalkTestOverview';
@@ -20,12 +19,12 @@ import { WalkTestRunScreen } from './WalkTestRunScreen';
 
 const GroupWalkTest = observer(function GroupWalkTest({ group }: { group: Group }): ReactElement {
   const { walkTest, data, connectionState } = useZoneSession();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const { runAction } = useAction();
   useEffect(() => () => walkTest.cancel(), [walkTest]);
 
   if (walkTest.listSensors(group.id).length === 0 && !walkTest.run) {
-    const openMembers = (): void => router.push(getPath('groups', group.id, 'members'));
+    const openMembers = (): void => openScreen('groups', group.id, 'members');
     return (
       <Screen
         title="Walk test"

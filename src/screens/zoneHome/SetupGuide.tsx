@@ -14,7 +14,7 @@ import { Row } from '../../ui/rows/Row';
 import { RowGroup, RowSurface } from '../../ui/rows/RowGroup';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 
 const STEP_TEXTS: Record<SetupStep, { title: string; description: string }> = {
   add: { title: 'Add lights', description: 'Sensors and switches too' },
@@ -47,7 +47,7 @@ export const SetupGuide = observer(function SetupGuide({
   onCreateGroup: () => void;
 }): ReactElement | null {
   const { zoneId, setupGuide, groups } = useZoneSession();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const { runAction } = useAction();
   const [isExpanded, setIsExpanded] = useState(false);
   const { nextStep, ungroupedLightCount, unboundSwitch } = setupGuide;
@@ -55,8 +55,8 @@ export const SetupGuide = observer(function SetupGuide({
 
   const groupToSet = groups.list.find(({ roomType }) => roomType === null) ?? groups.list[0];
   const openBehaviour = (): void => {
-    if (unboundSwitch) router.push(getPath('devices', unboundSwitch.id, 'buttons'));
-    else if (groupToSet) router.push(getPath('groups', groupToSet.id, 'sensors'));
+    if (unboundSwitch) openScreen('devices', unboundSwitch.id, 'buttons');
+    else if (groupToSet) openScreen('groups', groupToSet.id, 'sensors');
     else onCreateGroup();
     // The standard settings may suit the room as they are, so seeing them completes this step.
     void runAction(() => setupGuide.markStepDone('behaviour'));
@@ -67,11 +67,11 @@ export const SetupGuide = observer(function SetupGuide({
       params: { zoneId, filter: 'ungrouped' },
     });
   const stepActions: Record<SetupStep, () => void> = {
-    add: () => router.push(getPath('discover')),
+    add: () => openScreen('discover'),
     group: groups.list.length === 0 ? onCreateGroup : openUngroupedDevices,
     behaviour: openBehaviour,
-    check: () => router.push(getPath('check-devices')),
-    handOver: () => router.push(getPath('report')),
+    check: () => openScreen('check-devices'),
+    handOver: () => openScreen('report'),
   };
   const describeStep = (step: SetupStep): string => {
     if (step === 'group' && ungroupedLightCount > 0) {
