@@ -3,6 +3,19 @@ import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useZonePath } from '../common/useZonePath';
 
+/** Returns a function that runs `enqueue` on a cleared queue, and shows the queue's progress. */
+export function useStartAdding(navigation: 'push' | 'replace'): (enqueue: () => void) => void {
+  const { addQueue } = useZoneSession();
+  const getPath = useZonePath();
+  const { runAction } = useAction();
+  return (enqueue) =>
+    void runAction(() => {
+      if (!addQueue.isRunning) addQueue.clearFinished();
+      enqueue();
+      router[navigation](getPath('adding'));
+    });
+}
+
 interface DeviceNavigation {
   openReplacement: (deviceId: string) => void;
   /** Queues devices that already have a record, and shows their progress. */
@@ -12,16 +25,11 @@ interface DeviceNavigation {
 /** The ways from a device into Discover and the add queue. */
 export function useDeviceNavigation(): DeviceNavigation {
   const { zoneId, addQueue } = useZoneSession();
-  const getPath = useZonePath();
-  const { runAction } = useAction();
+  const startAdding = useStartAdding('push');
   return {
     openReplacement: (replaceDeviceId) =>
       router.push({ pathname: '/zones/[zoneId]/discover', params: { zoneId, replaceDeviceId } }),
     resumeAdding: (deviceIds) =>
-      void runAction(() => {
-        if (!addQueue.isRunning) addQueue.clearFinished();
-        for (const deviceId of deviceIds) addQueue.resumeDevice(deviceId);
-        router.push(getPath('adding'));
-      }),
+      startAdding(() => deviceIds.forEach((id) => addQueue.resumeDevice(id))),
   };
 }

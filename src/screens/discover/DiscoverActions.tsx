@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { getShortId } from '../../commissioning/adding/deviceNames';
@@ -7,23 +6,9 @@ import type { Device, Group } from '../../domain/records/schemas';
 import { Button } from '../../ui/inputs/Button';
 import { useConfirmation } from '../../ui/overlays/overlayContext';
 import { useZoneSession } from '../common/storeHooks';
-import { useAction } from '../common/useAction';
-import { useZonePath } from '../common/useZonePath';
 import { GroupPickerSheet } from '../devices/GroupPickerSheet';
+import { useStartAdding } from '../devices/useDeviceNavigation';
 import { CreateGroupSheet } from '../groups/CreateGroupSheet';
-
-/** Returns a function that runs `enqueue` on a cleared queue, and shows the queue's progress. */
-function useStartAdding(): (enqueue: () => void) => void {
-  const { addQueue } = useZoneSession();
-  const getPath = useZonePath();
-  const { runAction } = useAction();
-  return (enqueue) =>
-    void runAction(() => {
-      if (!addQueue.isRunning) addQueue.clearFinished();
-      enqueue();
-      router.replace(getPath('adding'));
-    });
-}
 
 /** Adds the selected devices to `group`, or first asks for a group. */
 export const AddSelectedButtons = observer(function AddSelectedButtons({
@@ -32,7 +17,7 @@ export const AddSelectedButtons = observer(function AddSelectedButtons({
   group: Group | undefined;
 }): ReactElement {
   const { discovery, groups } = useZoneSession();
-  const startAdding = useStartAdding();
+  const startAdding = useStartAdding('replace');
   const [openSheet, setOpenSheet] = useState<'pickGroup' | 'createGroup' | null>(null);
   const selectedCount = discovery.selectedUuids.length;
   if (selectedCount === 0) {
@@ -84,7 +69,7 @@ export const ReplaceButton = observer(function ReplaceButton({
   replacedDevice: Device;
 }): ReactElement {
   const { discovery } = useZoneSession();
-  const startAdding = useStartAdding();
+  const startAdding = useStartAdding('replace');
   const requestConfirmation = useConfirmation();
   const [uuid] = discovery.selectedUuids;
   if (uuid === undefined) {
