@@ -4,9 +4,7 @@ import { Button } from '../../ui/inputs/Button';
 import { EmptyState } from '../../ui/status/EmptyState';
 import { Screen } from '../../ui/screen/Screen';
 import { navigateBack } from '../../ui/screen/ScreenFrame';
-import { findBluetoothProblem } from './bluetoothProblems';
-import { useAppStore } from '../common/storeHooks';
-import { useAction } from '../common/useAction';
+import { useBluetoothProblem } from './useBluetoothProblem';
 
 /** Replaces a screen that needs the radio for as long as Bluetooth is unavailable. */
 export const BluetoothGate = observer(function BluetoothGate({
@@ -14,19 +12,12 @@ export const BluetoothGate = observer(function BluetoothGate({
 }: {
   children: ReactNode;
 }): ReactNode {
-  const { bluetooth } = useAppStore();
-  const { runAction } = useAction();
-  const problem = findBluetoothProblem(bluetooth.state);
+  const problem = useBluetoothProblem();
   if (!problem) return children;
 
   const buttons = (
     <>
-      {problem.canOpenSettings && (
-        <Button
-          label="Open settings"
-          onPress={() => void runAction(() => bluetooth.openSettings())}
-        />
-      )}
+      {problem.openSettings && <Button label="Open settings" onPress={problem.openSettings} />}
       <Button label="Not now" variant="secondary" onPress={navigateBack} />
     </>
   );

@@ -3,9 +3,8 @@ import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Banner } from '../../ui/status/Banner';
-import { findBluetoothProblem } from './bluetoothProblems';
-import { useAppStore, useServices, useZoneSession } from '../common/storeHooks';
-import { useAction } from '../common/useAction';
+import { useBluetoothProblem } from './useBluetoothProblem';
+import { useServices, useZoneSession } from '../common/storeHooks';
 
 /** A normal connection takes less, and a banner that flashes by would move the controls. */
 const SEARCH_NOTICE_DELAY_MS = 5000;
@@ -25,21 +24,16 @@ function SearchingBanner(): ReactElement | null {
 
 /** Says why live controls are disabled, and how to fix it. Nothing while the mesh is connected. */
 export const ConnectionBanner = observer(function ConnectionBanner(): ReactElement | null {
-  const { bluetooth } = useAppStore();
   const session = useZoneSession();
-  const { runAction } = useAction();
-  const problem = findBluetoothProblem(bluetooth.state);
+  const problem = useBluetoothProblem();
   if (problem) {
-    const openSettings = (): void => void runAction(() => bluetooth.openSettings());
     return (
       <Banner
         tone="warning"
         icon={BluetoothOff}
         title={problem.title}
         message={problem.message}
-        action={
-          problem.canOpenSettings ? { label: 'Open settings', onPress: openSettings } : undefined
-        }
+        action={problem.openSettings && { label: 'Open settings', onPress: problem.openSettings }}
       />
     );
   }

@@ -3,30 +3,27 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useConfirmation, useToast } from '../../ui/overlays/overlayContext';
 import { StatusChip } from '../../ui/status/StatusChip';
-import { findBluetoothProblem, type BluetoothProblem } from './bluetoothProblems';
+import { useBluetoothProblem, type BluetoothProblem } from './useBluetoothProblem';
 import { SEARCHING_MESSAGE } from './ConnectionBanner';
-import { useAppStore, useZoneSession } from '../common/storeHooks';
-import { useAction } from '../common/useAction';
+import { useZoneSession } from '../common/storeHooks';
 
 /** The mesh connection state. While there is a problem, a tap explains it. */
 export const ConnectionChip = observer(function ConnectionChip(): ReactElement {
-  const { bluetooth } = useAppStore();
+  const problem = useBluetoothProblem();
   const session = useZoneSession();
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
-  const { runAction } = useAction();
 
   const explainProblem = async ({
     title,
     message,
-    canOpenSettings,
+    openSettings,
   }: BluetoothProblem): Promise<void> => {
-    if (!canOpenSettings) return showToast({ message: `${title}. ${message}`, tone: 'warning' });
+    if (!openSettings) return showToast({ message: `${title}. ${message}`, tone: 'warning' });
     const options = { title, message, confirmLabel: 'Open settings', cancelLabel: 'Not now' };
-    if (await requestConfirmation(options)) await runAction(() => bluetooth.openSettings());
+    if (await requestConfirmation(options)) openSettings();
   };
 
-  const problem = findBluetoothProblem(bluetooth.state);
   if (problem) {
     return (
       <StatusChip
