@@ -84,11 +84,11 @@ export const ImportScreen = observer(function ImportScreen(): ReactElement {
     }
     default: {
       const { fileName, preview, status } = state;
-      const shared = { fileName, status, error: state.status === 'preview' ? state.error : null };
+      const progress = { fileName, status, error: state.status === 'preview' ? state.error : null };
       return preview.kind === 'template' ? (
-        <TemplateImportScreen {...shared} template={preview.template} />
+        <TemplateImportScreen progress={progress} template={preview.template} />
       ) : (
-        <ZoneImportScreen {...shared} preview={preview} />
+        <ZoneImportScreen progress={progress} preview={preview} />
       );
     }
   }

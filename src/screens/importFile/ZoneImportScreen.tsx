@@ -3,20 +3,18 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import GitMerge from 'lucide-react-native/icons/git-merge';
 import type { ReactElement } from 'react';
 import type { ImportPreview } from '../../stores/ImportStore';
-import { Banner, TONE_ICONS } from '../../ui/status/Banner';
+import { Banner } from '../../ui/status/Banner';
 import { Button } from '../../ui/inputs/Button';
-import { CountRow, type Count } from '../../ui/rows/CountRow';
+import type { Count } from '../../ui/rows/CountRow';
 import { EmptyState } from '../../ui/status/EmptyState';
 import { useConfirmation } from '../../ui/overlays/overlayContext';
 import { navigateBack } from '../../ui/screen/ScreenFrame';
-import { SectionListScreen } from '../../ui/screen/SectionListScreen';
-import { SummaryCard, ToneBadge } from '../../ui/status/SummaryCard';
 import { formatRelativeTime, useClockTimeFormat } from '../common/formatting';
 import { useAppStore } from '../common/storeHooks';
 import { useNowMs } from '../common/useNowMs';
 import { getZonePath } from '../common/useZonePath';
 import { useLeaveZone } from '../zoneHome/useManualGroupsGuard';
-import { describeImportError } from './importErrorTexts';
+import { ImportPreviewScreen, type ImportProgress } from './ImportPreviewScreen';
 import {
   createChangeSection,
   createConflictSection,
@@ -27,11 +25,8 @@ import {
 type ZoneImportPreview = Exclude<ImportPreview, { kind: 'template' }>;
 
 interface ZoneImportScreenProps {
-  fileName: string;
+  progress: ImportProgress;
   preview: ZoneImportPreview;
-  status: 'preview' | 'applying' | 'done';
-  /** Why the last attempt failed, or null. */
-  error: unknown;
 }
 
 function describeImport(preview: ZoneImportPreview, isDone: boolean): string {
@@ -64,19 +59,14 @@ function listCounts({ isNewZone, added, changed, removed }: ZoneImportPreview): 
 }
 
 /** What a zone file or a mesh configuration database adds, changes and removes, before and after. */
-export function ZoneImportScreen({
-  fileName,
-  preview,
-  status,
-  error,
-}: ZoneImportScreenProps): ReactElement {
+export function ZoneImportScreen({ progress, preview }: ZoneImportScreenProps): ReactElement {
   const app = useAppStore();
   const requestConfirmation = useConfirmation();
   const leaveZone = useLeaveZone();
   const timeFormat = useClockTimeFormat();
   const editedText = formatRelativeTime(preview.fileUpdatedAt, useNowMs());
   const { zoneId, zoneName, isNewZone, needsConfirmation, conflicts } = preview;
-  const isDone = status === 'done';
+  const isDone = progress.status === 'done';
 
   const importZone = async (): Promise<void> => {
     const isOlderFileConfirmed =
@@ -110,10 +100,9 @@ export function ZoneImportScreen({
 
   const renderButton = (): ReactElement => {
     if (!isDone) {
+      const isBusy = progress.status === 'applying';
       const label = isNewZone ? 'Import zone' : 'Merge into zone';
-      return (
-        <Button label={label} isBusy={status === 'applying'} onPress={() => void importZone()} />
-      );
+      return <Button label={label} isBusy={isBusy} onPress={() => void importZone()} />;
     }
     if (conflicts.some(({ kind }) => kind === 'unicastAddress')) {
       return <Button label="Repair conflicts" onPress={() => openZone('sync')} />;
@@ -128,27 +117,18 @@ export function ZoneImportScreen({
         createChangeSection('Changed', preview.changed, timeFormat),
         createChangeSection('Added', preview.added, timeFormat),
       ];
-  const pendingIcon = isNewZone ? FileDown : GitMerge;
 
   return (
-    <SectionListScreen
-      title={isDone ? 'Imported' : 'Import'}
-      subtitle={fileName}
-      header={
+    <ImportPreviewScreen
+      progress={progress}
+      summary={{
+        icon: isNewZone ? FileDown : GitMerge,
+        title: zoneName,
+        message: describeImport(preview, isDone),
+        counts: listCounts(preview),
+      }}
+      warnings={
         <>
-          {error !== null && <Banner tone="danger" {...describeImportError(error)} />}
-          <SummaryCard
-            figure={
-              <ToneBadge
-                icon={isDone ? TONE_ICONS.success : pendingIcon}
-                tone={isDone ? 'success' : 'neutral'}
-              />
-            }
-            title={zoneName}
-            message={describeImport(preview, isDone)}
-          >
-            <CountRow counts={listCounts(preview)} />
-          </SummaryCard>
           {needsConfirmation && !isDone && (
             <Banner
               tone="warning"

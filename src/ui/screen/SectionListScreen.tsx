@@ -39,7 +39,7 @@ export function createSection<Item>(options: SectionOptions<Item>): ListSection 
   ];
 }
 
-interface SectionListScreenProps extends ScreenChromeProps {
+export interface SectionListScreenProps extends ScreenChromeProps {
   sections: readonly ListSection[];
   header?: ReactNode;
   footer?: ReactNode;
