@@ -14,39 +14,35 @@ interface FindingText {
   tone: Tone;
 }
 
-const CAUSE_TEXTS: Record<Exclude<NoResponseCause, 'asleep'> | SyncFailureCause, FindingText> = {
+type FailureCause = Exclude<NoResponseCause, 'asleep'> | SyncFailureCause;
+
+const CAUSE_TEXTS: Record<FailureCause, Omit<FindingText, 'tone'>> = {
   notResponding: {
     title: 'Not responding',
     message: 'Check that it has power, then move closer and try again.',
-    tone: 'danger',
   },
   replayListFull: {
     title: 'Ignores this phone',
     message:
       'It listens to as many sensors, buttons and phones as it can. Split its group or set it to Independent, then reset the device and add it again.',
-    tone: 'danger',
   },
   wasReset: {
     title: 'Was reset',
     message: 'It has lost its settings. Add it again, and it keeps its name and groups.',
-    tone: 'danger',
   },
   subscriptionListFull: {
     title: 'In too many groups',
     message: 'It has no room for all of its groups. Take it out of one.',
-    tone: 'danger',
   },
   refused: {
     title: 'Refused a setting',
     message: 'Switch its power off and on, then try again.',
-    tone: 'danger',
   },
   storage: {
     title: 'Settings not saved',
     message: 'This phone is out of space. Free some, then try again.',
-    tone: 'danger',
   },
-  unexpected: { title: 'Settings not saved', message: UNKNOWN_ERROR_MESSAGE, tone: 'danger' },
+  unexpected: { title: 'Settings not saved', message: UNKNOWN_ERROR_MESSAGE },
 };
 
 /** By the warning's code; its error is the next code (Bluetooth Assigned Numbers, section 4.2.1). */
@@ -80,7 +76,7 @@ export function describeFinding(finding: Finding, device: Device): FindingText {
   switch (finding.kind) {
     case 'noResponse':
     case 'syncFailed':
-      if (finding.cause !== 'asleep') return CAUSE_TEXTS[finding.cause];
+      if (finding.cause !== 'asleep') return { ...CAUSE_TEXTS[finding.cause], tone: 'danger' };
       return {
         title: 'Asleep',
         message: `It sleeps to save its battery, and any changes wait for it. ${describeWaking(device)}`,

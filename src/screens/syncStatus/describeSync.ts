@@ -1,5 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { isSyncable } from '../../commissioning/sync/SyncEngine';
@@ -12,7 +10,7 @@ import type { Tone } from '../../ui/theme/tokens';
 import { formatRelativeTime } from '../common/formatting';
 
 interface SyncSummary {
-  icon: IconSource;
+  icon?: IconSource;
   tone: Tone;
   title: string;
   message: string;
@@ -39,7 +37,6 @@ export function describeSync(session: ZoneSession): SyncSummary {
   const unmanagedCount = listUnmanagedDevices(data).length;
   if (failed + conflictCount > 0) {
     return {
-      icon: CircleAlert,
       tone: 'danger',
       title: `${formatCount(failed + conflictCount, 'device')} not saved`,
       message: 'Your changes are kept on this phone until the devices confirm them.',
@@ -69,7 +66,6 @@ export function describeSync(session: ZoneSession): SyncSummary {
     return { icon: CircleDashed, tone: 'neutral', title: 'Nothing to sync yet', message };
   }
   return {
-    icon: CircleCheck,
     tone: 'success',
     title: 'Everything is saved',
     message: `${formatCount(total, 'device')} confirmed every setting. The lights run without this phone.`,
