@@ -13,7 +13,6 @@ import { suggestPoint } from '../../domain/edits/circadianEdits';
 import { formatCount, joinDetails } from '../../domain/labels';
 import { MAX_CIRCADIAN_POINT_COUNT, type Group } from '../../domain/records/schemas';
 import { Button } from '../../ui/inputs/Button';
-import { playSuccessHaptic } from '../../ui/haptics';
 import { useToast } from '../../ui/overlays/overlayContext';
 import { Screen } from '../../ui/screen/Screen';
 import { TwoColumns } from '../../ui/screen/TwoColumns';
@@ -92,7 +91,6 @@ const CircadianEditor = observer(function CircadianEditor({
   const saveCurve = (): void => {
     if (!runEdit(() => circadian.save(group.id, { enabled: true, points }))) return;
     setEditedPoints(null);
-    playSuccessHaptic();
     showToast({ message: 'The curve takes effect at its next point.', tone: 'success' });
   };
   const changeEnabled = (isEnabled: boolean): void => {

@@ -24,8 +24,8 @@ export function useProgramEdit(): ProgramEdit {
       edit();
       return true;
     } catch (error) {
-      playFailureHaptic();
       if (error instanceof RuleError && error.violation.code === 'capacityExceeded') {
+        playFailureHaptic();
         setViolation(error.violation);
       } else {
         showToast({ message: reportError(error), tone: 'danger' });

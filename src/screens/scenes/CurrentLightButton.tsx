@@ -3,7 +3,6 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { formatList } from '../../domain/labels';
 import { Button } from '../../ui/inputs/Button';
-import { playSuccessHaptic } from '../../ui/haptics';
 import { useToast } from '../../ui/overlays/overlayContext';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
@@ -26,7 +25,6 @@ export const CurrentLightButton = observer(function CurrentLightButton({
   const copyCurrentLight = async (): Promise<void> => {
     const unansweredGroupIds = await draft.copyCurrentLight(groupIds);
     if (unansweredGroupIds.length === 0) {
-      playSuccessHaptic();
       return showToast({ message: 'Copied the current light.', tone: 'success' });
     }
     const names = formatList(unansweredGroupIds.flatMap((id) => data.groups.get(id)?.name ?? []));
