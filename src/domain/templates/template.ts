@@ -38,10 +38,10 @@ const templateTimerSchema = timerSchema
     error: 'must be "recall" for a scene, and "on" or "off" for a group',
   });
 
-/** Settings by group name. It holds no key, address or device, and no calibration. */
 /** The version of template files. Any new field raises it, and `DATA_FORMAT` too. */
 export const TEMPLATE_FORMAT = 1;
 
+/** Settings by group name. It holds no key, address or device, and no calibration. */
 export const templateSchema = z.object({
   id: zoneSchema.shape.id,
   name: nameSchema,
