@@ -1,10 +1,10 @@
 import Radar from 'lucide-react-native/icons/radar';
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { DEVICE_TYPE_LABELS, joinDetails } from '../../domain/labels';
-import { OptionSheet, type SheetOption } from '../../ui/overlays/OptionSheet';
+import type { SheetOption } from '../../ui/overlays/OptionSheet';
+import { PickerRow } from '../../ui/rows/PickerRow';
 import { Row } from '../../ui/rows/Row';
-import { RowGroup } from '../../ui/rows/RowGroup';
 import { DEVICE_TYPE_ICONS } from '../devices/deviceTypes';
 import { useZoneSession } from '../common/storeHooks';
 
@@ -21,12 +21,12 @@ export const SensorPicker = observer(function SensorPicker({
   onChange,
 }: SensorPickerProps): ReactElement {
   const { calibration, live } = useZoneSession();
-  const [isOpen, setIsOpen] = useState(false);
   const sensors = calibration.listSensors(groupId);
-  const hasChoice = sensors.length > 1;
-  const selected = hasChoice ? sensors.find(({ id }) => id === sensorId) : sensors[0];
+  const selected = sensors.length > 1 ? sensors.find(({ id }) => id === sensorId) : sensors[0];
+  const row = { icon: Radar, title: 'Measure with', subtitle: selected?.name ?? 'Any sensor' };
+  if (sensors.length <= 1) return <Row {...row} position="only" />;
 
-  const listOptions = (): SheetOption<string | null>[] => [
+  const options: SheetOption<string | null>[] = [
     { value: null, label: 'Any sensor', description: 'The first that answers', icon: Radar },
     ...sensors.map(({ id, name, type }) => ({
       value: id,
@@ -39,23 +39,16 @@ export const SensorPicker = observer(function SensorPicker({
     })),
   ];
   return (
-    <RowGroup>
-      <Row
-        icon={Radar}
-        title="Measure with"
-        subtitle={selected?.name ?? 'Any sensor'}
-        onPress={hasChoice ? () => setIsOpen(true) : undefined}
-      />
-      {isOpen && (
-        <OptionSheet
-          title="Measure with"
-          subtitle="Choose a sensor away from the windows."
-          options={listOptions()}
-          selectedValue={sensorId}
-          onSelect={onChange}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </RowGroup>
+    <PickerRow
+      {...row}
+      position="only"
+      picker={{
+        title: row.title,
+        subtitle: 'Choose a sensor away from the windows.',
+        options,
+        selectedValue: sensorId,
+        onSelect: onChange,
+      }}
+    />
   );
 });

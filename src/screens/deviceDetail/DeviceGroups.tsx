@@ -6,7 +6,7 @@ import { describeDevices } from '../../domain/labels';
 import type { Device } from '../../domain/records/schemas';
 import { listDeviceGroups } from '../../domain/records/selectors';
 import { describeSensorBehaviour } from '../../domain/sensorBehaviour';
-import { OptionSheet } from '../../ui/overlays/OptionSheet';
+import { PickerRow } from '../../ui/rows/PickerRow';
 import { Row } from '../../ui/rows/Row';
 import { RowGroup } from '../../ui/rows/RowGroup';
 import { SectionHeader } from '../../ui/rows/SectionHeader';
@@ -49,8 +49,7 @@ export const DeviceGroups = observer(function DeviceGroups({
   const { data, devices, groups } = useZoneSession();
   const openScreen = useOpenScreen();
   const { runAction } = useAction();
-  const [openSheet, setOpenSheet] = useState<'move' | 'primaryGroup' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const [isMoving, setIsMoving] = useState(false);
   const deviceGroups = listDeviceGroups(data, device);
   const [primaryGroup] = deviceGroups;
   if (!primaryGroup) return null;
@@ -59,7 +58,7 @@ export const DeviceGroups = observer(function DeviceGroups({
     <>
       <SectionHeader
         title={deviceGroups.length > 1 ? 'Groups' : 'Group'}
-        action={{ label: 'Move', onPress: () => setOpenSheet('move') }}
+        action={{ label: 'Move', onPress: () => setIsMoving(true) }}
       />
       <RowGroup>
         {deviceGroups.map(({ id, name }) => (
@@ -72,29 +71,25 @@ export const DeviceGroups = observer(function DeviceGroups({
           />
         ))}
         {deviceGroups.length > 1 && (
-          <Row
+          <PickerRow
             icon={Radar}
             title="Sensor behaviour"
             subtitle={`Follows ${primaryGroup.name}`}
-            onPress={() => setOpenSheet('primaryGroup')}
+            picker={{
+              title: 'Sensor behaviour',
+              subtitle: 'A device follows the sensors and sensor settings of one group.',
+              options: deviceGroups.map((group) => ({
+                value: group.id,
+                label: group.name,
+                description: describeSensorBehaviour(group),
+              })),
+              selectedValue: primaryGroup.id,
+              onSelect: (id) => void runAction(() => devices.setPrimaryGroup(device.id, id)),
+            }}
           />
         )}
       </RowGroup>
-      {openSheet === 'move' && <MoveDevicesSheet deviceIds={[device.id]} onClose={closeSheet} />}
-      {openSheet === 'primaryGroup' && (
-        <OptionSheet
-          title="Sensor behaviour"
-          subtitle="A device follows the sensors and sensor settings of one group."
-          options={deviceGroups.map((group) => ({
-            value: group.id,
-            label: group.name,
-            description: describeSensorBehaviour(group),
-          }))}
-          selectedValue={primaryGroup.id}
-          onSelect={(groupId) => void runAction(() => devices.setPrimaryGroup(device.id, groupId))}
-          onClose={closeSheet}
-        />
-      )}
+      {isMoving && <MoveDevicesSheet deviceIds={[device.id]} onClose={() => setIsMoving(false)} />}
     </>
   );
 });

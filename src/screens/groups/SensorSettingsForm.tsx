@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ROOM_TYPE_LABELS } from '../../domain/labels';
 import {
   MAX_OCCUPANCY_TIMEOUT_S,
@@ -8,8 +8,8 @@ import {
   type SensorSettings,
 } from '../../domain/records/schemas';
 import { Card } from '../../ui/rows/Card';
-import { OptionSheet } from '../../ui/overlays/OptionSheet';
-import { Row, ToggleRow } from '../../ui/rows/Row';
+import { PickerRow } from '../../ui/rows/PickerRow';
+import { ToggleRow } from '../../ui/rows/Row';
 import { RowGroup } from '../../ui/rows/RowGroup';
 import { SectionHeader } from '../../ui/rows/SectionHeader';
 import { VStack } from '../../ui/Stack';
@@ -38,7 +38,6 @@ export function SensorSettingsForm({
   onChange,
   onRoomTypeChange,
 }: SensorSettingsFormProps): ReactElement {
-  const [isRoomSheetOpen, setIsRoomSheetOpen] = useState(false);
   const hasDimmedStage = settings.dimmedDurationS > 0;
   const isAutomaticOn = settings.turnOnMode === 'automatic';
   return (
@@ -46,11 +45,17 @@ export function SensorSettingsForm({
       <Card>
         <SensorDiagram settings={settings} />
       </Card>
-      <Row
+      <PickerRow
         position="only"
         title="Room type"
         value={roomType === null ? 'Not set' : ROOM_TYPE_LABELS[roomType]}
-        onPress={() => setIsRoomSheetOpen(true)}
+        picker={{
+          title: 'Room type',
+          subtitle: 'Fills in settings for the zone’s energy code.',
+          options: ROOM_TYPE_OPTIONS,
+          selectedValue: roomType ?? undefined,
+          onSelect: onRoomTypeChange,
+        }}
       />
 
       <SectionHeader title="When the room empties" />
@@ -130,17 +135,6 @@ export function SensorSettingsForm({
           onChange={(highEndTrim) => onChange({ highEndTrim })}
         />
       </RowGroup>
-
-      {isRoomSheetOpen && (
-        <OptionSheet
-          title="Room type"
-          subtitle="Fills in settings for the zone’s energy code."
-          options={ROOM_TYPE_OPTIONS}
-          selectedValue={roomType ?? undefined}
-          onSelect={onRoomTypeChange}
-          onClose={() => setIsRoomSheetOpen(false)}
-        />
-      )}
     </VStack>
   );
 }

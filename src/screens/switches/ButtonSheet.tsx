@@ -6,9 +6,8 @@ import { useRef, useState, type ReactElement } from 'react';
 import type { Device } from '../../domain/records/schemas';
 import type { SwitchButton } from '../../stores/SwitchStore';
 import { Chip } from '../../ui/inputs/Chip';
-import { OptionSheet } from '../../ui/overlays/OptionSheet';
 import { Sheet, type SheetHandle } from '../../ui/overlays/Sheet';
-import { Row } from '../../ui/rows/Row';
+import { PickerRow } from '../../ui/rows/PickerRow';
 import { Footnote } from '../../ui/rows/SectionHeader';
 import { SegmentedControl } from '../../ui/inputs/SegmentedControl';
 import { HStack } from '../../ui/Stack';
@@ -44,7 +43,6 @@ export const ButtonSheet = observer(function ButtonSheet({
   const sheetRef = useRef<SheetHandle>(null);
   const [initialDraft] = useState(() => createDraft(data, device, button));
   const [draft, setDraft] = useState(initialDraft);
-  const [isChoosingTarget, setIsChoosingTarget] = useState(false);
 
   const { targetType } = draft;
   const targets = listTargets(session, targetType);
@@ -92,12 +90,18 @@ export const ButtonSheet = observer(function ButtonSheet({
           setDraft({ ...draft, targetType: value, targetId });
         }}
       />
-      <Row
+      <PickerRow
         position="only"
         icon={TARGET_TYPES[targetType].icon}
         title={target?.label ?? chooseTitle}
         subtitle={target?.description}
-        onPress={() => setIsChoosingTarget(true)}
+        picker={{
+          title: chooseTitle,
+          options: targets,
+          selectedValue: target?.value,
+          emptyMessage: `This zone has no ${targetType}s yet. Add one first.`,
+          onSelect: (targetId) => setDraft({ ...draft, targetId }),
+        }}
       />
       <HStack
         wrap
@@ -119,16 +123,6 @@ export const ButtonSheet = observer(function ButtonSheet({
       {!action && <Footnote>This button only dims, and this fixture can’t be dimmed.</Footnote>}
       {target && action && <Footnote>{describePress(device, action, target.label)}</Footnote>}
       {targetGroup && action && <BindingWarning group={targetGroup} action={action} />}
-      {isChoosingTarget && (
-        <OptionSheet
-          title={chooseTitle}
-          options={targets}
-          selectedValue={target?.value}
-          emptyMessage={`This zone has no ${targetType}s yet. Add one first.`}
-          onSelect={(targetId) => setDraft({ ...draft, targetId })}
-          onClose={() => setIsChoosingTarget(false)}
-        />
-      )}
     </Sheet>
   );
 });

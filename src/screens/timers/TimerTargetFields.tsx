@@ -2,12 +2,12 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Star from 'lucide-react-native/icons/star';
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { TimerDraft } from '../../domain/edits/timerEdits';
 import { describeDevices, joinDetails } from '../../domain/labels';
 import type { ZoneSession } from '../../stores/ZoneSession';
-import { OptionSheet, type SheetOption } from '../../ui/overlays/OptionSheet';
-import { Row } from '../../ui/rows/Row';
+import type { SheetOption } from '../../ui/overlays/OptionSheet';
+import { PickerRow } from '../../ui/rows/PickerRow';
 import { SegmentedControl } from '../../ui/inputs/SegmentedControl';
 import { useZoneSession } from '../common/storeHooks';
 import { describeSceneEntries } from '../scenes/describeScene';
@@ -56,7 +56,6 @@ export const TimerTargetFields = observer(function TimerTargetFields({
   onChange,
 }: TimerTargetFieldsProps): ReactElement {
   const session = useZoneSession();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const options = listTargetOptions(session, targetType);
   const selected = options.find(({ value }) => value === targetId);
   const prompt = `Choose a ${targetType}`;
@@ -74,23 +73,19 @@ export const TimerTargetFields = observer(function TimerTargetFields({
         value={action}
         onChange={changeAction}
       />
-      <Row
+      <PickerRow
         position="only"
         icon={selected?.icon ?? (targetType === 'scene' ? Sparkles : LayoutGrid)}
         title={selected?.label ?? prompt}
         subtitle={selected?.description}
-        onPress={() => setIsPickerOpen(true)}
+        picker={{
+          title: prompt,
+          options,
+          selectedValue: targetId,
+          emptyMessage: `This zone has no ${targetType}s yet. Create one in its tab first.`,
+          onSelect: (id) => onChange({ action, targetType, targetId: id }),
+        }}
       />
-      {isPickerOpen && (
-        <OptionSheet
-          title={prompt}
-          options={options}
-          selectedValue={targetId}
-          emptyMessage={`This zone has no ${targetType}s yet. Create one in its tab first.`}
-          onSelect={(id) => onChange({ action, targetType, targetId: id })}
-          onClose={() => setIsPickerOpen(false)}
-        />
-      )}
     </>
   );
 });

@@ -18,7 +18,7 @@ export interface SheetOption<Value> {
   icon?: IconSource;
 }
 
-interface OptionSheetProps<Value> {
+export interface OptionSheetProps<Value> {
   title: string;
   subtitle?: string;
   options: readonly SheetOption<Value>[];

@@ -107,7 +107,7 @@ function BaseRow({ control, ...row }: BaseRowProps & { control?: RowControl }): 
   );
 }
 
-interface RowProps extends BaseRowProps {
+export interface RowProps extends BaseRowProps {
   onPress?: () => void;
   /** Turn it off for a row that runs an action and opens nothing. */
   hasChevron?: boolean;
