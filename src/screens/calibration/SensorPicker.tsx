@@ -22,9 +22,10 @@ export const SensorPicker = observer(function SensorPicker({
 }: SensorPickerProps): ReactElement {
   const { calibration, live } = useZoneSession();
   const sensors = calibration.listSensors(groupId);
-  const selected = sensors.length > 1 ? sensors.find(({ id }) => id === sensorId) : sensors[0];
+  const hasChoice = sensors.length > 1;
+  const selected = hasChoice ? sensors.find(({ id }) => id === sensorId) : sensors[0];
   const row = { icon: Radar, title: 'Measure with', subtitle: selected?.name ?? 'Any sensor' };
-  if (sensors.length <= 1) return <Row {...row} position="only" />;
+  if (!hasChoice) return <Row {...row} position="only" />;
 
   const options: SheetOption<string | null>[] = [
     { value: null, label: 'Any sensor', description: 'The first that answers', icon: Radar },

@@ -1,4 +1,3 @@
-import { useZoneSession } from './storeHooks';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -7,6 +6,7 @@ import { formatCount, joinDetails } from '../../domain/labels';
 import { Button } from '../../ui/inputs/Button';
 import { HStack } from '../../ui/Stack';
 import { StatusLine } from '../../ui/status/StatusLine';
+import { useZoneSession } from './storeHooks';
 
 interface SavedStatusProps {
   counts: SyncCounts;

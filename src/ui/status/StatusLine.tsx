@@ -1,9 +1,9 @@
-import { TONE_ICONS } from './Banner';
 import type { ReactElement } from 'react';
 import { Icon, type IconSource } from '../Icon';
 import { HStack } from '../Stack';
 import { Text } from '../Text';
 import { getToneColorName, type Tone } from '../theme/tokens';
+import { TONE_ICONS } from './Banner';
 
 interface StatusLineProps {
   /** Defaults to the tone's icon. */

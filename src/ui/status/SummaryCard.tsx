@@ -1,5 +1,3 @@
-import { TONE_ICONS } from './Banner';
-import { ProgressRing } from './ProgressRing';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../rows/Card';
@@ -9,6 +7,8 @@ import { Text } from '../Text';
 import { mixColors } from '../theme/lightColor';
 import { useTheme } from '../theme/ThemeProvider';
 import { getToneColorName, radius, type ColorName, type Tone } from '../theme/tokens';
+import { TONE_ICONS } from './Banner';
+import { ProgressRing } from './ProgressRing';
 
 interface ToneBadgeProps {
   /** Defaults to the tone's icon. */
