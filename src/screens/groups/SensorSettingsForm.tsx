@@ -83,7 +83,6 @@ export function SensorSettingsForm({
               label="Dimmed level"
               value={settings.dimmedLevel}
               min={0}
-
               onChange={(dimmedLevel) => onChange({ dimmedLevel })}
             />
             <Stepper
@@ -101,7 +100,6 @@ export function SensorSettingsForm({
           description="0% is off"
           value={settings.vacancyLevel}
           min={0}
-
           onChange={(vacancyLevel) => onChange({ vacancyLevel })}
         />
       </RowGroup>
@@ -123,7 +121,6 @@ export function SensorSettingsForm({
           label="Turn-on level"
           value={settings.turnOnLevel}
           min={1}
-
           onChange={(turnOnLevel) => onChange({ turnOnLevel })}
         />
         <PercentStepper
@@ -131,7 +128,6 @@ export function SensorSettingsForm({
           description="Never brighter"
           value={settings.highEndTrim}
           min={MIN_HIGH_END_TRIM}
-
           onChange={(highEndTrim) => onChange({ highEndTrim })}
         />
       </RowGroup>
