@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { compareStructural, computed } from 'mobx';
@@ -9,16 +8,16 @@ import { formatCount, joinDetails } from '../../domain/labels';
 import type { ZoneSession } from '../../stores/ZoneSession';
 import { Button } from '../../ui/inputs/Button';
 import { EmptyState } from '../../ui/status/EmptyState';
-import { SectionListScreen, type ListSection } from '../../ui/screen/SectionListScreen';
+import { SectionListScreen } from '../../ui/screen/SectionListScreen';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { ConnectionChip } from '../connection/ConnectionChip';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useKeepScreenAwake } from '../common/useKeepScreenAwake';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 import { NoDevicesScreen } from '../deviceList/NoDevicesScreen';
 import { CheckSummary } from './CheckSummary';
-import { DeviceProblems } from './DeviceProblems';
+import { createProblemSection } from './DeviceProblems';
 
 const TITLE = 'Check devices';
 
@@ -41,20 +40,10 @@ function readCheckState({ devices, diagnostics, sync }: ZoneSession): CheckState
   };
 }
 
-function createSection(title: string, deviceIds: string[]): ListSection {
-  return {
-    title,
-    rows: deviceIds.map((id) => ({
-      key: id,
-      render: (position) => <DeviceProblems deviceId={id} position={position} />,
-    })),
-  };
-}
-
 export const CheckDevicesScreen = observer(function CheckDevicesScreen(): ReactElement {
   const session = useZoneSession();
   const { diagnostics, data, setupGuide } = session;
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const { runAction } = useAction();
   // Not the progress's own status, which a check of a single device also sets.
   const [outcome, setOutcome] = useState<CheckProgress['status']>('idle');
@@ -127,8 +116,8 @@ export const CheckDevicesScreen = observer(function CheckDevicesScreen(): ReactE
         </>
       }
       sections={[
-        createSection(outcome === 'idle' ? 'Already known' : 'Needs attention', problemIds),
-        createSection('Asleep', asleepIds),
+        createProblemSection(outcome === 'idle' ? 'Already known' : 'Needs attention', problemIds),
+        createProblemSection('Asleep', asleepIds),
       ]}
       footer={
         hasNoFindings &&
@@ -139,7 +128,7 @@ export const CheckDevicesScreen = observer(function CheckDevicesScreen(): ReactE
             message="See whether the settings meet your energy code."
             action={{
               label: 'Energy code check',
-              onPress: () => router.push(getPath('energy-code')),
+              onPress: () => openScreen('energy-code'),
             }}
           />
         )

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Radar from 'lucide-react-native/icons/radar';
 import { observer } from 'mobx-react-lite';
@@ -7,13 +6,13 @@ import { describeDevices } from '../../domain/labels';
 import type { Device } from '../../domain/records/schemas';
 import { listDeviceGroups } from '../../domain/records/selectors';
 import { describeSensorBehaviour } from '../../domain/sensorBehaviour';
-import { OptionSheet } from '../../ui/overlays/OptionSheet';
+import { PickerRow } from '../../ui/rows/PickerRow';
 import { Row } from '../../ui/rows/Row';
 import { RowGroup } from '../../ui/rows/RowGroup';
 import { SectionHeader } from '../../ui/rows/SectionHeader';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 import { MoveDevicesSheet } from '../deviceList/MoveDevicesSheet';
 import { NoticeCard } from '../findings/NoticeCard';
 
@@ -48,10 +47,9 @@ export const DeviceGroups = observer(function DeviceGroups({
   device: Device;
 }): ReactElement | null {
   const { data, devices, groups } = useZoneSession();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const { runAction } = useAction();
-  const [openSheet, setOpenSheet] = useState<'move' | 'primaryGroup' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const [isMoving, setIsMoving] = useState(false);
   const deviceGroups = listDeviceGroups(data, device);
   const [primaryGroup] = deviceGroups;
   if (!primaryGroup) return null;
@@ -60,7 +58,7 @@ export const DeviceGroups = observer(function DeviceGroups({
     <>
       <SectionHeader
         title={deviceGroups.length > 1 ? 'Groups' : 'Group'}
-        action={{ label: 'Move', onPress: () => setOpenSheet('move') }}
+        action={{ label: 'Move', onPress: () => setIsMoving(true) }}
       />
       <RowGroup>
         {deviceGroups.map(({ id, name }) => (
@@ -69,33 +67,29 @@ export const DeviceGroups = observer(function DeviceGroups({
             icon={LayoutGrid}
             title={name}
             subtitle={describeDevices(groups.getMembers(id))}
-            onPress={() => router.push(getPath('groups', id))}
+            onPress={() => openScreen('groups', id)}
           />
         ))}
         {deviceGroups.length > 1 && (
-          <Row
+          <PickerRow
             icon={Radar}
             title="Sensor behaviour"
             subtitle={`Follows ${primaryGroup.name}`}
-            onPress={() => setOpenSheet('primaryGroup')}
+            picker={{
+              title: 'Sensor behaviour',
+              subtitle: 'A device follows the sensors and sensor settings of one group.',
+              options: deviceGroups.map((group) => ({
+                value: group.id,
+                label: group.name,
+                description: describeSensorBehaviour(group),
+              })),
+              selectedValue: primaryGroup.id,
+              onSelect: (id) => void runAction(() => devices.setPrimaryGroup(device.id, id)),
+            }}
           />
         )}
       </RowGroup>
-      {openSheet === 'move' && <MoveDevicesSheet deviceIds={[device.id]} onClose={closeSheet} />}
-      {openSheet === 'primaryGroup' && (
-        <OptionSheet
-          title="Sensor behaviour"
-          subtitle="A device follows the sensors and sensor settings of one group."
-          options={deviceGroups.map((group) => ({
-            value: group.id,
-            label: group.name,
-            description: describeSensorBehaviour(group),
-          }))}
-          selectedValue={primaryGroup.id}
-          onSelect={(groupId) => void runAction(() => devices.setPrimaryGroup(device.id, groupId))}
-          onClose={closeSheet}
-        />
-      )}
+      {isMoving && <MoveDevicesSheet deviceIds={[device.id]} onClose={() => setIsMoving(false)} />}
     </>
   );
 });

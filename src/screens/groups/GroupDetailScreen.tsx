@@ -7,7 +7,6 @@ import { describeDevices } from '../../domain/labels';
 import type { Group } from '../../domain/records/schemas';
 import { Button } from '../../ui/inputs/Button';
 import { EmptyState } from '../../ui/status/EmptyState';
-import { getRowPosition } from '../../ui/rows/RowGroup';
 import { ListScreen } from '../../ui/screen/ListScreen';
 import { Screen } from '../../ui/screen/Screen';
 import { SplitPanes } from '../../ui/screen/SplitPanes';
@@ -17,7 +16,7 @@ import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { ConnectionChip } from '../connection/ConnectionChip';
 import { sortByName } from '../common/sortByName';
 import { useZoneSession } from '../common/storeHooks';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 import { GroupMenu } from './GroupMenu';
 import { GroupRoute } from './GroupRoute';
 import { GroupTools } from './GroupTools';
@@ -30,13 +29,13 @@ import { SensorSummary } from './SensorSummary';
 
 const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): ReactElement {
   const { zoneId, groups, data } = useZoneSession();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const { isTablet } = useTheme();
   const unsortedMembers = groups.getMembers(group.id);
   const members = useMemo(() => sortByName(unsortedMembers), [unsortedMembers]);
   const target = { type: 'group', id: group.id } as const;
   const hasLights = members.some(isLight);
-  const openMembers = (): void => router.push(getPath('groups', group.id, 'members'));
+  const openMembers = (): void => openScreen('groups', group.id, 'members');
   const heading = {
     title: group.name,
     subtitle: describeDevices(members),
@@ -92,13 +91,9 @@ const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): 
           <SectionHeader title="Members" action={{ label: 'Edit members', onPress: openMembers }} />
         </>
       }
-      list={{
-        data: members,
-        keyExtractor: (device) => device.id,
-        renderItem: ({ item, index }) => (
-          <MemberRow device={item} position={getRowPosition(index, members.length)} />
-        ),
-      }}
+      items={members}
+      getKey={(device) => device.id}
+      renderItem={(device, position) => <MemberRow device={device} position={position} />}
     />
   );
   if (!isTablet) return memberList;

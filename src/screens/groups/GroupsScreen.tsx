@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
@@ -6,7 +5,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { formatCount } from '../../domain/labels';
 import type { ZoneSession } from '../../stores/ZoneSession';
 import { Button } from '../../ui/inputs/Button';
@@ -16,12 +14,12 @@ import { IconButton } from '../../ui/inputs/IconButton';
 import { ActionSheet } from '../../ui/overlays/ActionSheet';
 import { ListScreen } from '../../ui/screen/ListScreen';
 import { Screen } from '../../ui/screen/Screen';
-import { getCellStyle, useColumnCount } from '../../ui/screen/tileGrid';
+import { useColumnCount } from '../../ui/screen/tileGrid';
 import { VStack } from '../../ui/Stack';
 import { AddQueueBanner } from '../adding/AddQueueBanner';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { useAppStore, useZoneSession } from '../common/storeHooks';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 import { SetupGuide, SetupOutline } from '../zoneHome/SetupGuide';
 import { useZoneTabChrome } from '../zoneHome/useZoneTabChrome';
 import { CreateGroupSheet } from './CreateGroupSheet';
@@ -44,7 +42,7 @@ export const GroupsScreen = observer(function GroupsScreen(): ReactElement {
   const session = useZoneSession();
   const { groups, data } = session;
   const { templates } = useAppStore();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const columnCount = useColumnCount(MIN_TILE_WIDTH, MAX_COLUMN_COUNT);
   const [openSheet, setOpenSheet] = useState<'add' | 'createGroup' | null>(null);
   const chrome = useZoneTabChrome(
@@ -52,7 +50,7 @@ export const GroupsScreen = observer(function GroupsScreen(): ReactElement {
   );
   const closeSheet = (): void => setOpenSheet(null);
   const openCreateGroup = (): void => setOpenSheet('createGroup');
-  const openDiscover = (): void => router.push(getPath('discover'));
+  const openDiscover = (): void => openScreen('discover');
   const hasDevices = data.devices.size > 0;
   // Computed, so that a change of level that leaves the text the same does not render the list.
   const subtitle = useMemo(() => computed(() => describeZoneLights(session)), [session]).get();
@@ -72,16 +70,10 @@ export const GroupsScreen = observer(function GroupsScreen(): ReactElement {
               <SetupGuide onCreateGroup={openCreateGroup} />
             </>
           }
-          list={{
-            data: groups.list,
-            numColumns: columnCount,
-            keyExtractor: (group) => group.id,
-            renderItem: ({ item, index }) => (
-              <View style={getCellStyle(index, columnCount)}>
-                <GroupTile key={item.id} group={item} />
-              </View>
-            ),
-          }}
+          items={groups.list}
+          columnCount={columnCount}
+          getKey={(group) => group.id}
+          renderItem={(group) => <GroupTile key={group.id} group={group} />}
         />
       );
     }
@@ -97,7 +89,7 @@ export const GroupsScreen = observer(function GroupsScreen(): ReactElement {
                   label="Start from a template"
                   icon={LayoutTemplate}
                   variant="secondary"
-                  onPress={() => router.push(getPath('templates'))}
+                  onPress={() => openScreen('templates')}
                 />
               )}
               <Button label="Add devices" icon={Plus} onPress={openDiscover} />
@@ -155,9 +147,7 @@ export const GroupsScreen = observer(function GroupsScreen(): ReactElement {
         <CreateGroupSheet
           onClose={closeSheet}
           onCreated={(groupId) =>
-            router.push(
-              hasDevices ? getPath('groups', groupId, 'members') : getPath('groups', groupId),
-            )
+            hasDevices ? openScreen('groups', groupId, 'members') : openScreen('groups', groupId)
           }
         />
       )}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ROOM_TYPE_LABELS } from '../../domain/labels';
 import {
   MAX_OCCUPANCY_TIMEOUT_S,
@@ -8,13 +8,12 @@ import {
   type SensorSettings,
 } from '../../domain/records/schemas';
 import { Card } from '../../ui/rows/Card';
-import { OptionSheet } from '../../ui/overlays/OptionSheet';
-import { Row, ToggleRow } from '../../ui/rows/Row';
+import { PickerRow } from '../../ui/rows/PickerRow';
+import { ToggleRow } from '../../ui/rows/Row';
 import { RowGroup } from '../../ui/rows/RowGroup';
 import { SectionHeader } from '../../ui/rows/SectionHeader';
 import { VStack } from '../../ui/Stack';
-import { Stepper } from '../../ui/values/Stepper';
-import { PERCENT_FORMAT } from '../../ui/values/valueFormats';
+import { PercentStepper, Stepper } from '../../ui/values/Stepper';
 import { DURATION_FORMAT } from '../common/formatting';
 import { SensorDiagram } from './SensorDiagram';
 import { SensorModeControl } from './SensorModeControl';
@@ -39,7 +38,6 @@ export function SensorSettingsForm({
   onChange,
   onRoomTypeChange,
 }: SensorSettingsFormProps): ReactElement {
-  const [isRoomSheetOpen, setIsRoomSheetOpen] = useState(false);
   const hasDimmedStage = settings.dimmedDurationS > 0;
   const isAutomaticOn = settings.turnOnMode === 'automatic';
   return (
@@ -47,13 +45,18 @@ export function SensorSettingsForm({
       <Card>
         <SensorDiagram settings={settings} />
       </Card>
-      <RowGroup>
-        <Row
-          title="Room type"
-          value={roomType === null ? 'Not set' : ROOM_TYPE_LABELS[roomType]}
-          onPress={() => setIsRoomSheetOpen(true)}
-        />
-      </RowGroup>
+      <PickerRow
+        position="only"
+        title="Room type"
+        value={roomType === null ? 'Not set' : ROOM_TYPE_LABELS[roomType]}
+        picker={{
+          title: 'Room type',
+          subtitle: 'Fills in settings for the zone’s energy code.',
+          options: ROOM_TYPE_OPTIONS,
+          selectedValue: roomType ?? undefined,
+          onSelect: onRoomTypeChange,
+        }}
+      />
 
       <SectionHeader title="When the room empties" />
       <RowGroup>
@@ -76,12 +79,10 @@ export function SensorSettingsForm({
         />
         {hasDimmedStage && (
           <>
-            <Stepper
+            <PercentStepper
               label="Dimmed level"
               value={settings.dimmedLevel}
               min={0}
-              max={100}
-              format={PERCENT_FORMAT}
               onChange={(dimmedLevel) => onChange({ dimmedLevel })}
             />
             <Stepper
@@ -94,13 +95,11 @@ export function SensorSettingsForm({
             />
           </>
         )}
-        <Stepper
+        <PercentStepper
           label="Vacancy level"
           description="0% is off"
           value={settings.vacancyLevel}
           min={0}
-          max={100}
-          format={PERCENT_FORMAT}
           onChange={(vacancyLevel) => onChange({ vacancyLevel })}
         />
       </RowGroup>
@@ -118,35 +117,20 @@ export function SensorSettingsForm({
           isChecked={isAutomaticOn}
           onChange={(isChecked) => onChange({ turnOnMode: isChecked ? 'automatic' : 'manual' })}
         />
-        <Stepper
+        <PercentStepper
           label="Turn-on level"
           value={settings.turnOnLevel}
           min={1}
-          max={100}
-          format={PERCENT_FORMAT}
           onChange={(turnOnLevel) => onChange({ turnOnLevel })}
         />
-        <Stepper
+        <PercentStepper
           label="High-end trim"
           description="Never brighter"
           value={settings.highEndTrim}
           min={MIN_HIGH_END_TRIM}
-          max={100}
-          format={PERCENT_FORMAT}
           onChange={(highEndTrim) => onChange({ highEndTrim })}
         />
       </RowGroup>
-
-      {isRoomSheetOpen && (
-        <OptionSheet
-          title="Room type"
-          subtitle="Fills in settings for the zone’s energy code."
-          options={ROOM_TYPE_OPTIONS}
-          selectedValue={roomType ?? undefined}
-          onSelect={onRoomTypeChange}
-          onClose={() => setIsRoomSheetOpen(false)}
-        />
-      )}
     </VStack>
   );
 }

@@ -3,7 +3,7 @@ import { RuleError } from '../../domain/errors';
 import { playFailureHaptic } from '../../ui/haptics';
 import { useToast } from '../../ui/overlays/overlayContext';
 import { useErrorReporter } from '../common/useAction';
-import type { CapacityViolation } from './programErrorMessages';
+import type { CapacityViolation } from '../errors/errorMessages';
 import { CapacitySheet } from './CapacitySheet';
 
 interface ProgramEdit {
@@ -24,8 +24,8 @@ export function useProgramEdit(): ProgramEdit {
       edit();
       return true;
     } catch (error) {
-      playFailureHaptic();
       if (error instanceof RuleError && error.violation.code === 'capacityExceeded') {
+        playFailureHaptic();
         setViolation(error.violation);
       } else {
         showToast({ message: reportError(error), tone: 'danger' });

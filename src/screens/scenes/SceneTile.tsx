@@ -1,5 +1,3 @@
-import { router } from 'expo-router';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -18,10 +16,10 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { MIN_TARGET_SIZE, radius, spacing } from '../../ui/theme/tokens';
 import { Touchable } from '../../ui/inputs/Touchable';
-import { MESH_ERROR_MESSAGES } from '../errors/meshErrorMessages';
+import { MESH_ERROR_MESSAGES } from '../errors/errorMessages';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 import { describeSceneEntries } from './describeScene';
 import { SceneArtwork } from './SceneArtwork';
 
@@ -35,7 +33,7 @@ const SceneSavedLine = observer(function SceneSavedLine({
 }): ReactElement | null {
   const { total, saved, waiting, failed } = useZoneSession().scenes.getSavedCounts(scene);
   if (total === 0) return null;
-  if (failed > 0) return <StatusLine icon={CircleAlert} tone="danger" text={`${failed} failed`} />;
+  if (failed > 0) return <StatusLine tone="danger" text={`${failed} failed`} />;
   if (saved === total) return <StatusLine icon={CircleCheck} tone="neutral" text="Saved" />;
   return <StatusLine icon={RefreshCw} tone="warning" text={`${waiting} waiting`} />;
 });
@@ -44,12 +42,12 @@ const SceneSavedLine = observer(function SceneSavedLine({
 export const SceneTile = observer(function SceneTile({ scene }: { scene: Scene }): ReactElement {
   const { colors } = useTheme();
   const session = useZoneSession();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const showToast = useToast();
   const { runAction, isRunning } = useAction();
   const isDefault = scene.id === session.scenes.defaultSceneId;
   const details = describeSceneEntries(session.data, scene.entries);
-  const openEditor = (): void => router.push(getPath('scenes', scene.id));
+  const openEditor = (): void => openScreen('scenes', scene.id);
 
   const recallScene = (): void => {
     if (scene.entries.length === 0) return openEditor();

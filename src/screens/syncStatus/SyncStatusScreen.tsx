@@ -1,18 +1,21 @@
-import { router } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { Button } from '../../ui/inputs/Button';
 import { CountRow } from '../../ui/rows/CountRow';
 import { EmptyState } from '../../ui/status/EmptyState';
-import { SectionListScreen, type ListSection } from '../../ui/screen/SectionListScreen';
+import {
+  createSection,
+  SectionListScreen,
+  type ListSection,
+} from '../../ui/screen/SectionListScreen';
 import { SummaryCard, ToneBadge } from '../../ui/status/SummaryCard';
-import { DeviceProblems } from '../checkDevices/DeviceProblems';
+import { createProblemSection } from '../checkDevices/DeviceProblems';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { ConnectionChip } from '../connection/ConnectionChip';
 import { useZoneSession } from '../common/storeHooks';
 import { useNowMs } from '../common/useNowMs';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 import { DeviceRow } from '../deviceList/DeviceRow';
 import { NoDevicesScreen } from '../deviceList/NoDevicesScreen';
 import { TakeOverNotice } from '../findings/TakeOverNotice';
@@ -25,50 +28,44 @@ import {
 import { UnsavedDeviceRow } from './UnsavedDeviceRow';
 
 function createUnsavedSection(title: string, deviceIds: string[]): ListSection {
-  return {
+  return createSection({
     title,
-    rows: deviceIds.map((id) => ({
-      key: id,
-      render: (position) => <UnsavedDeviceRow deviceId={id} position={position} />,
-    })),
-  };
+    items: deviceIds,
+    getKey: (id) => id,
+    renderRow: (id, position) => <UnsavedDeviceRow deviceId={id} position={position} />,
+  });
 }
 
 export const SyncStatusScreen = observer(function SyncStatusScreen(): ReactElement {
   const session = useZoneSession();
   const { sync, data } = session;
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const nowMs = useNowMs();
   const { icon, tone, title, message } = describeSync(session);
   const { counts, unsavedDeviceIds } = sync;
-  const conflictingDevices = listConflictingDevices(data);
+  const conflictingIds = listConflictingDevices(data).map(({ id }) => id);
   const unmanagedIds = listUnmanagedDevices(data).map(({ id }) => id);
   const failedIds = unsavedDeviceIds.slice(0, counts.failed);
   // Settings that differ count as failed too, but wait for the user's choice.
   const canRetry = failedIds.some((id) => sync.getProgress(id).status === 'failed');
-  const openDevice = (deviceId: string): void => router.push(getPath('devices', deviceId));
+  const openDevice = (deviceId: string): void => openScreen('devices', deviceId);
 
   if (data.devices.size === 0) {
     return <NoDevicesScreen screenTitle="Sync status" title={title} message={message} />;
   }
 
   const sections: ListSection[] = [
-    {
-      title: 'Conflicts with another phone',
-      rows: conflictingDevices.map(({ id }) => ({
-        key: id,
-        render: (position) => <DeviceProblems deviceId={id} position={position} />,
-      })),
-    },
+    createProblemSection('Conflicts with another phone', conflictingIds),
     createUnsavedSection('Failed', failedIds),
     createUnsavedSection('Waiting', unsavedDeviceIds.slice(counts.failed)),
-    {
+    createSection({
       title: 'Not taken over yet',
-      rows: unmanagedIds.map((id) => ({
-        key: id,
-        render: (position) => <DeviceRow deviceId={id} position={position} onOpen={openDevice} />,
-      })),
-    },
+      items: unmanagedIds,
+      getKey: (id) => id,
+      renderRow: (id, position) => (
+        <DeviceRow deviceId={id} position={position} onOpen={openDevice} />
+      ),
+    }),
   ];
 
   return (
@@ -88,11 +85,7 @@ export const SyncStatusScreen = observer(function SyncStatusScreen(): ReactEleme
                 counts={[
                   { label: 'saved', count: counts.saved, tone: 'success' },
                   { label: 'waiting', count: counts.waiting, tone: 'warning' },
-                  {
-                    label: 'failed',
-                    count: counts.failed + conflictingDevices.length,
-                    tone: 'danger',
-                  },
+                  { label: 'failed', count: counts.failed + conflictingIds.length, tone: 'danger' },
                 ]}
               />
             )}
@@ -125,7 +118,7 @@ export const SyncStatusScreen = observer(function SyncStatusScreen(): ReactEleme
             <Button
               label="Check devices"
               variant="secondary"
-              onPress={() => router.push(getPath('check-devices'))}
+              onPress={() => openScreen('check-devices')}
             />
           )
         )

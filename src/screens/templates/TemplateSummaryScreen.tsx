@@ -3,7 +3,6 @@ import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { parseTimeOfDay } from '../../domain/programs/localTime';
-import { RuleError } from '../../domain/errors';
 import { formatCount, joinDetails } from '../../domain/labels';
 import type {
   SkipReason,
@@ -14,10 +13,10 @@ import { TONE_ICONS } from '../../ui/status/Banner';
 import { Button } from '../../ui/inputs/Button';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/rows/Row';
-import { SectionListScreen, type ListSection } from '../../ui/screen/SectionListScreen';
+import { createSection, SectionListScreen } from '../../ui/screen/SectionListScreen';
 import { SummaryCard, ToneBadge } from '../../ui/status/SummaryCard';
 import { Text } from '../../ui/Text';
-import { getErrorMessage } from '../errors/errorMessages';
+import { describeViolation } from '../errors/errorMessages';
 import { useClockTimeFormat } from '../common/formatting';
 import { SavedStatus } from '../common/SavedStatus';
 import { useZoneSession } from '../common/storeHooks';
@@ -43,13 +42,13 @@ function describeSkipReason(reason: SkipReason): string {
     case 'noSceneNumber':
       return 'This zone has no room for more scenes.';
     case 'refused':
-      return getErrorMessage(new RuleError(reason.violation));
+      return describeViolation(reason.violation);
   }
 }
 
 const SavedInDevices = observer(function SavedInDevices(): ReactElement {
   const { sync } = useZoneSession();
-  return <SavedStatus counts={sync.counts} noun="device" onRetry={() => sync.retry()} />;
+  return <SavedStatus counts={sync.counts} noun="device" />;
 });
 
 interface TemplateSummaryScreenProps {
@@ -80,42 +79,38 @@ export function TemplateSummaryScreen({
       item.kind === 'timer' && timeFormat.formatValue(parseTimeOfDay(item.time)),
       item.kind === 'timer' && describeWeekdays(item.weekdays),
     );
-  const skippedSection: ListSection = {
+  const skippedSection = createSection({
     title: 'Skipped',
-    rows: skipped.map((item, index) => ({
-      key: String(index),
-      render: (position) => (
-        <Row
-          icon={ITEM_KINDS[item.kind].icon}
-          title={item.name}
-          subtitle={describeItem(item)}
-          accessibilityLabel={`${item.name}, ${describeItem(item)}, ${describeSkipReason(item.reason)}`}
-          footer={
-            <Text variant="secondary" color="warning">
-              {describeSkipReason(item.reason)}
-            </Text>
-          }
-          trailing={<Icon source={CircleMinus} color="warning" />}
-          position={position}
-        />
-      ),
-    })),
-  };
-  const appliedSection: ListSection = {
+    items: skipped,
+    renderRow: (item, position) => (
+      <Row
+        icon={ITEM_KINDS[item.kind].icon}
+        title={item.name}
+        subtitle={describeItem(item)}
+        accessibilityLabel={`${item.name}, ${describeItem(item)}, ${describeSkipReason(item.reason)}`}
+        footer={
+          <Text variant="secondary" color="warning">
+            {describeSkipReason(item.reason)}
+          </Text>
+        }
+        trailing={<Icon source={CircleMinus} color="warning" />}
+        position={position}
+      />
+    ),
+  });
+  const appliedSection = createSection({
     title: 'Applied',
-    rows: applied.map((item, index) => ({
-      key: String(index),
-      render: (position) => (
-        <Row
-          icon={ITEM_KINDS[item.kind].icon}
-          title={item.name}
-          subtitle={joinDetails(describeItem(item), !item.hasChanged && 'already set')}
-          trailing={<Icon source={TONE_ICONS.success} color="success" />}
-          position={position}
-        />
-      ),
-    })),
-  };
+    items: applied,
+    renderRow: (item, position) => (
+      <Row
+        icon={ITEM_KINDS[item.kind].icon}
+        title={item.name}
+        subtitle={joinDetails(describeItem(item), !item.hasChanged && 'already set')}
+        trailing={<Icon source={TONE_ICONS.success} color="success" />}
+        position={position}
+      />
+    ),
+  });
 
   return (
     <SectionListScreen
@@ -123,7 +118,7 @@ export function TemplateSummaryScreen({
       subtitle={subtitle}
       header={
         <SummaryCard
-          figure={<ToneBadge icon={TONE_ICONS[tone]} tone={tone} />}
+          figure={<ToneBadge tone={tone} />}
           title={joinDetails(`${applied.length}\u00a0applied`, `${skipped.length}\u00a0skipped`)}
           message={
             hasChanges

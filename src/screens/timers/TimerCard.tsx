@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,12 +10,12 @@ import { spacing } from '../../ui/theme/tokens';
 import { Toggle } from '../../ui/inputs/Toggle';
 import { Touchable } from '../../ui/inputs/Touchable';
 import { describeLimitations } from '../programs/describeLimitations';
-import { LimitationLines } from '../programs/LimitationLines';
+import { LimitationLines } from '../programs/LimitationsBanner';
 import { useClockTimeFormat } from '../common/formatting';
 import { SavedStatus } from '../common/SavedStatus';
 import { useZoneSession } from '../common/storeHooks';
 import { useNowMs } from '../common/useNowMs';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 import {
   describeNextRun,
   describeTimerAction,
@@ -32,10 +31,10 @@ export const TimerSavedStatus = observer(function TimerSavedStatus({
 }: {
   timer: Timer;
 }): ReactElement | null {
-  const { timers, sync } = useZoneSession();
+  const { timers } = useZoneSession();
   const counts = timers.getSavedCounts(timer);
   if (!timer.enabled && counts.saved === counts.total) return null;
-  return <SavedStatus counts={counts} onRetry={() => sync.retry()} />;
+  return <SavedStatus counts={counts} />;
 });
 
 interface TimerCardProps {
@@ -48,7 +47,7 @@ export const TimerCard = observer(function TimerCard({
   onEnabledChange,
 }: TimerCardProps): ReactElement {
   const { timers, scenes } = useZoneSession();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const time = useClockTimeFormat().formatValue(parseTimeOfDay(timer.time));
   const nextRun = describeNextRun(timers.getNextRunMs(timer), useNowMs());
   const targetName = timers.getTargetName(timer);
@@ -62,7 +61,7 @@ export const TimerCard = observer(function TimerCard({
       <Touchable
         role="button"
         label={[time, action, describeWeekdays(timer.weekdays), nextRun].join(', ')}
-        onPress={() => router.push(getPath('timers', timer.id))}
+        onPress={() => openScreen('timers', timer.id)}
       >
         <TimeReadout time={timer.time} variant="readout" isEnabled={timer.enabled} />
         <Text color={targetName === undefined ? 'danger' : 'textPrimary'} style={styles.action}>

@@ -1,21 +1,19 @@
-import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Button } from '../../ui/inputs/Button';
 import { EmptyState } from '../../ui/status/EmptyState';
 import { IconButton } from '../../ui/inputs/IconButton';
 import { ListScreen } from '../../ui/screen/ListScreen';
 import { Screen } from '../../ui/screen/Screen';
-import { getCellStyle, useColumnCount } from '../../ui/screen/tileGrid';
+import { useColumnCount } from '../../ui/screen/tileGrid';
 import { NEW_RECORD_ID } from '../programs/newRecordId';
 import { NoGroupsScreen } from '../programs/NoGroupsScreen';
 import { StoringNotice } from '../programs/StoringNotice';
 import { useProgramEdit } from '../programs/useProgramEdit';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { useZoneSession } from '../common/storeHooks';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 import { useZoneTabChrome } from '../zoneHome/useZoneTabChrome';
 import { TimerCard } from './TimerCard';
 import { LostClockNotice, NightlyReturnNotice } from './TimerNotices';
@@ -27,11 +25,11 @@ const EXPLANATION =
 
 export const TimersScreen = observer(function TimersScreen(): ReactElement {
   const { timers, data } = useZoneSession();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const columnCount = useColumnCount(MIN_CARD_WIDTH, MAX_COLUMN_COUNT);
   const { runEdit, capacitySheet } = useProgramEdit();
   const hasGroups = data.groups.size > 0;
-  const openNewTimer = (): void => router.push(getPath('timers', NEW_RECORD_ID));
+  const openNewTimer = (): void => openScreen('timers', NEW_RECORD_ID);
   const chrome = useZoneTabChrome(
     hasGroups && <IconButton icon={Plus} label="Add timer" onPress={openNewTimer} />,
   );
@@ -62,20 +60,16 @@ export const TimersScreen = observer(function TimersScreen(): ReactElement {
             <StoringNotice />
           </>
         }
-        list={{
-          data: timers.list,
-          numColumns: columnCount,
-          keyExtractor: (timer) => timer.id,
-          renderItem: ({ item, index }) => (
-            <View style={getCellStyle(index, columnCount)}>
-              <TimerCard
-                key={item.id}
-                timer={item}
-                onEnabledChange={(enabled) => runEdit(() => timers.edit(item.id, { enabled }))}
-              />
-            </View>
-          ),
-        }}
+        items={timers.list}
+        columnCount={columnCount}
+        getKey={(timer) => timer.id}
+        renderItem={(timer) => (
+          <TimerCard
+            key={timer.id}
+            timer={timer}
+            onEnabledChange={(enabled) => runEdit(() => timers.edit(timer.id, { enabled }))}
+          />
+        )}
         footer={<NightlyReturnNotice />}
       />
       {capacitySheet}

@@ -7,19 +7,15 @@ import { WALK_TEST_TIMEOUT_S } from '../../commissioning/walkTest/walkTestTimes'
 import { formatCount, joinDetails } from '../../domain/labels';
 import type { Group } from '../../domain/records/schemas';
 import type { WalkTestRun } from '../../stores/WalkTestStore';
-import { Banner, TONE_ICONS } from '../../ui/status/Banner';
-import { Button } from '../../ui/inputs/Button';
-import { useConfirmation } from '../../ui/overlays/overlayContext';
-import { ProgressRing } from '../../ui/status/ProgressRing';
-import type { RowPosition } from '../../ui/rows/RowGroup';
-import { SectionListScreen } from '../../ui/screen/SectionListScreen';
-import { useLeaveGuard } from '../../ui/screen/useLeaveGuard';
-import { HStack } from '../../ui/Stack';
+import { Banner } from '../../ui/status/Banner';
+import { ButtonRow } from '../../ui/inputs/Button';
+import { createSection, SectionListScreen } from '../../ui/screen/SectionListScreen';
 import { StatusLine } from '../../ui/status/StatusLine';
-import { SummaryCard } from '../../ui/status/SummaryCard';
+import { ProgressCard } from '../../ui/status/SummaryCard';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useKeepScreenAwake } from '../common/useKeepScreenAwake';
+import { useLeaveConfirmation } from '../common/useLeaveConfirmation';
 import { LiveSensorRow } from './SensorRows';
 
 interface WalkTestRunProps {
@@ -50,16 +46,11 @@ const RunProgress = observer(function RunProgress({ group, run }: WalkTestRunPro
   const { walkTest } = useZoneSession();
   const { total } = walkTest.getTimeoutCounts(group.id);
   if (run.status === 'preparing') {
-    const text = `${run.readyLightCount}/${total}`;
     return (
-      <SummaryCard
-        figure={
-          <ProgressRing
-            label="Lights ready"
-            progress={run.readyLightCount / (total || 1)}
-            text={text}
-          />
-        }
+      <ProgressCard
+        label="Lights ready"
+        count={run.readyLightCount}
+        total={total}
         title="Shortening the timeouts"
         message="Stay near the lights."
       />
@@ -73,15 +64,11 @@ const RunProgress = observer(function RunProgress({ group, run }: WalkTestRunPro
   const hasEverySensorDetected = detectedCount === sensors.length;
   const isRunning = run.status === 'running';
   return (
-    <SummaryCard
-      figure={
-        <ProgressRing
-          label="Sensors that saw you"
-          progress={detectedCount / (sensors.length || 1)}
-          text={`${detectedCount}/${sensors.length}`}
-          color={hasEverySensorDetected ? 'success' : 'lightAccent'}
-        />
-      }
+    <ProgressCard
+      label="Sensors that saw you"
+      count={detectedCount}
+      total={sensors.length}
+      color={hasEverySensorDetected ? 'success' : 'lightAccent'}
       {...(isRunning
         ? describeNextStep(run, hasEverySensorDetected)
         : { title: 'The test has stopped' })}
@@ -93,17 +80,14 @@ const RunProgress = observer(function RunProgress({ group, run }: WalkTestRunPro
           text={run.areLightsOn ? 'The lights are on' : 'The lights are down'}
         />
       )}
-      {run.didLightsTimeOut && (
-        <StatusLine icon={TONE_ICONS.success} tone="success" text="The timeout works" />
-      )}
+      {run.didLightsTimeOut && <StatusLine tone="success" text="The timeout works" />}
       {isRunning && run.readyLightCount < total && (
         <StatusLine
-          icon={TONE_ICONS.warning}
           tone="warning"
           text={`${formatCount(total - run.readyLightCount, 'light')} didn’t take the short timeout`}
         />
       )}
-    </SummaryCard>
+    </ProgressCard>
   );
 });
 
@@ -113,25 +97,23 @@ export const WalkTestRunScreen = observer(function WalkTestRunScreen({
   run,
 }: WalkTestRunProps): ReactElement {
   const { walkTest } = useZoneSession();
-  const requestConfirmation = useConfirmation();
   const { runAction } = useAction();
 
   useKeepScreenAwake(true);
-  useLeaveGuard(true, (leave) => {
-    void requestConfirmation({
-      title: 'Stop the walk test?',
-      message: 'Nothing is recorded, and the lights get their real timeouts back.',
-      confirmLabel: 'Stop test',
-      cancelLabel: 'Keep testing',
-    }).then((isConfirmed) => {
-      if (isConfirmed) leave();
-    });
+  useLeaveConfirmation(true, {
+    title: 'Stop the walk test?',
+    message: 'Nothing is recorded, and the lights get their real timeouts back.',
+    confirmLabel: 'Stop test',
+    cancelLabel: 'Keep testing',
   });
 
-  const rows = walkTest.listSensors(group.id).map((device) => ({
-    key: device.id,
-    render: (position: RowPosition) => <LiveSensorRow device={device} position={position} />,
-  }));
+  const finishTest = (): void => void runAction(() => walkTest.finish());
+  const sensorSection = createSection({
+    title: 'Sensors',
+    items: walkTest.listSensors(group.id),
+    getKey: (device) => device.id,
+    renderRow: (device, position) => <LiveSensorRow device={device} position={position} />,
+  });
   return (
     <SectionListScreen
       title="Walk test"
@@ -152,22 +134,14 @@ export const WalkTestRunScreen = observer(function WalkTestRunScreen({
           )}
         </>
       }
-      sections={[{ title: 'Sensors', rows }]}
+      sections={[sensorSection]}
       bottomActions={
-        <HStack gap="sm" align="stretch">
-          <Button
-            label="Cancel"
-            variant="secondary"
-            style={{ flex: 1 }}
-            onPress={() => walkTest.cancel()}
-          />
-          <Button
-            label="Finish"
-            isDisabled={run.status === 'preparing'}
-            style={{ flex: 1 }}
-            onPress={() => void runAction(() => walkTest.finish())}
-          />
-        </HStack>
+        <ButtonRow
+          buttons={[
+            { label: 'Cancel', variant: 'secondary', onPress: () => walkTest.cancel() },
+            { label: 'Finish', isDisabled: run.status === 'preparing', onPress: finishTest },
+          ]}
+        />
       }
     />
   );

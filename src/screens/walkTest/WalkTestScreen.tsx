@@ -1,19 +1,17 @@
-import { router } from 'expo-router';
 import Footprints from 'lucide-react-native/icons/footprints';
 import { observer } from 'mobx-react-lite';
 import { useEffect, type ReactElement } from 'react';
 import type { Group } from '../../domain/records/schemas';
 import { Button } from '../../ui/inputs/Button';
 import { EmptyState } from '../../ui/status/EmptyState';
-import type { RowPosition } from '../../ui/rows/RowGroup';
 import { Screen } from '../../ui/screen/Screen';
 import { navigateBack } from '../../ui/screen/ScreenFrame';
-import { SectionListScreen } from '../../ui/screen/SectionListScreen';
+import { createSection, SectionListScreen } from '../../ui/screen/SectionListScreen';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { ConnectionChip } from '../connection/ConnectionChip';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 import { GroupRoute } from '../groups/GroupRoute';
 import { RecordedSensorRow } from './SensorRows';
 import { RealTimeoutCard, WalkTestIntroduction, WalkTestResultCard } from './WalkTestOverview';
@@ -21,12 +19,12 @@ import { WalkTestRunScreen } from './WalkTestRunScreen';
 
 const GroupWalkTest = observer(function GroupWalkTest({ group }: { group: Group }): ReactElement {
   const { walkTest, data, connectionState } = useZoneSession();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const { runAction } = useAction();
   useEffect(() => () => walkTest.cancel(), [walkTest]);
 
   if (walkTest.listSensors(group.id).length === 0 && !walkTest.run) {
-    const openMembers = (): void => router.push(getPath('groups', group.id, 'members'));
+    const openMembers = (): void => openScreen('groups', group.id, 'members');
     return (
       <Screen
         title="Walk test"
@@ -44,13 +42,14 @@ const GroupWalkTest = observer(function GroupWalkTest({ group }: { group: Group 
   if (walkTest.run) return <WalkTestRunScreen group={group} run={walkTest.run} />;
 
   const result = walkTest.getResult(group.id);
-  const rows = (result?.sensors ?? []).flatMap(({ deviceId, detectionCount }) => {
+  const sensors = (result?.sensors ?? []).flatMap(({ deviceId, detectionCount }) => {
     const device = data.devices.get(deviceId);
-    if (!device) return [];
-    const render = (position: RowPosition): ReactElement => (
-      <RecordedSensorRow device={device} detectionCount={detectionCount} position={position} />
-    );
-    return { key: deviceId, render };
+    return device ? { device, detectionCount } : [];
+  });
+  const sensorSection = createSection({
+    title: 'Sensors',
+    items: sensors,
+    renderRow: (sensor, position) => <RecordedSensorRow {...sensor} position={position} />,
   });
   return (
     <SectionListScreen
@@ -64,7 +63,7 @@ const GroupWalkTest = observer(function GroupWalkTest({ group }: { group: Group 
           <RealTimeoutCard group={group} />
         </>
       }
-      sections={[{ title: 'Sensors', rows }]}
+      sections={[sensorSection]}
       bottomActions={
         <>
           {result && <Button label="Done" onPress={navigateBack} />}

@@ -16,10 +16,9 @@ export interface SheetOption<Value> {
   label: string;
   description?: string;
   icon?: IconSource;
-  isDisabled?: boolean;
 }
 
-interface OptionSheetProps<Value> {
+export interface OptionSheetProps<Value> {
   title: string;
   subtitle?: string;
   options: readonly SheetOption<Value>[];
@@ -52,7 +51,6 @@ export function OptionSheet<Value extends string | number | null>({
       title={option.label}
       subtitle={option.description}
       icon={option.icon}
-      isDisabled={option.isDisabled}
       isChecked={option.value === selectedValue}
       position={getRowPosition(index, matches.length)}
       onPress={() => sheetRef.current?.close(() => onSelect(option.value))}

@@ -3,14 +3,16 @@ import { Icon, type IconSource } from '../Icon';
 import { HStack } from '../Stack';
 import { Text } from '../Text';
 import { getToneColorName, type Tone } from '../theme/tokens';
+import { TONE_ICONS } from './Banner';
 
 interface StatusLineProps {
-  icon: IconSource;
+  /** Defaults to the tone's icon. */
+  icon?: IconSource;
   tone: Tone;
   text: string;
 }
 
-export function StatusLine({ icon, tone, text }: StatusLineProps): ReactElement {
+export function StatusLine({ tone, icon = TONE_ICONS[tone], text }: StatusLineProps): ReactElement {
   const color = getToneColorName(tone);
   return (
     <HStack gap="sm">

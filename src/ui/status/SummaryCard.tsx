@@ -6,16 +6,23 @@ import { HStack, VStack } from '../Stack';
 import { Text } from '../Text';
 import { mixColors } from '../theme/lightColor';
 import { useTheme } from '../theme/ThemeProvider';
-import { getToneColorName, radius, type Tone } from '../theme/tokens';
+import { getToneColorName, radius, type ColorName, type Tone } from '../theme/tokens';
+import { TONE_ICONS } from './Banner';
+import { ProgressRing } from './ProgressRing';
 
 interface ToneBadgeProps {
-  icon: IconSource;
+  /** Defaults to the tone's icon. */
+  icon?: IconSource;
   tone: Tone;
   size?: number;
 }
 
 /** A round icon, tinted by its status. */
-export function ToneBadge({ icon, tone, size = 56 }: ToneBadgeProps): ReactElement {
+export function ToneBadge({
+  tone,
+  icon = TONE_ICONS[tone],
+  size = 56,
+}: ToneBadgeProps): ReactElement {
   const { colors } = useTheme();
   const color = getToneColorName(tone);
   const backgroundColor = mixColors(colors.surface, colors[color], 0.14);
@@ -52,6 +59,26 @@ export function SummaryCard({ figure, title, message, children }: SummaryCardPro
       {children}
     </Card>
   );
+}
+
+interface ProgressCardProps extends Omit<SummaryCardProps, 'figure'> {
+  /** The accessible name of the ring. */
+  label: string;
+  count: number;
+  total: number;
+  color?: ColorName;
+}
+
+/** A `SummaryCard` whose figure counts up to `total`. */
+export function ProgressCard({
+  label,
+  count,
+  total,
+  color,
+  ...card
+}: ProgressCardProps): ReactElement {
+  const ring = { label, color, progress: count / (total || 1), text: `${count}/${total}` };
+  return <SummaryCard {...card} figure={<ProgressRing {...ring} />} />;
 }
 
 const styles = StyleSheet.create({
