@@ -78,10 +78,10 @@ describe.each(TRANSPORT_KINDS)('over the %s transport', (transport) => {
 
     await addAllFixtures();
 
-    const { name, state } = findDevice(phone, fixtures[1]);
+    const { name, node } = findDevice(phone, fixtures[1]);
     const states = statesByUuid.get(fixtures[1].uuid);
     expect(states?.slice(-3)).toEqual(['verifying', 'verifying again', 'failed']);
-    expect(state).toBe('failed');
+    expect(node.state).toBe('failed');
     expect(screen.getByRole('button', { name: `Retry ${name}` })).toBeEnabled();
     expect(screen.getAllByText('Added and verified')).toHaveLength(2);
   });
