@@ -12,24 +12,23 @@ import { mapInSteps, type Steps } from '../runtime/steps';
 import { ImportError, parseValue } from './ImportError';
 
 const statusFieldSchema = z.object({
-  status: storedStatusSchema.omit({ pendingRestore: true }).extend({ settings: z.array(z.int()) }),
+  status: storedStatusSchema.extend({ settings: z.array(z.int()) }),
 });
 
 export class StatusEncoder {
   readonly settings: SettingState[] = [];
   private readonly indexesByJson = new Map<string, number>();
 
-  /** Leaves out what this phone has to finish: a pending restore, and writes with an open outcome. */
-  encodeStatus({ pendingRestore, settings, ...status }: StoredStatus): object {
-    const indexes = [...settings.values()]
-      .filter(({ state }) => state !== 'unknown')
-      .map((state) => {
-        const json = JSON.stringify(state);
-        const index = this.indexesByJson.get(json) ?? this.settings.push(state) - 1;
-        this.indexesByJson.set(json, index);
-        return index;
-      });
-    return { ...status, settings: indexes };
+  /** A `pendingRestore` loses its `state`, which is out of date when the file is read. */
+  encodeStatus(status: StoredStatus): object {
+    const settings = [...status.settings.values()].map((state) => {
+      const json = JSON.stringify(state);
+      const index = this.indexesByJson.get(json) ?? this.settings.push(state) - 1;
+      this.indexesByJson.set(json, index);
+      return index;
+    });
+    const pendingRestore = status.pendingRestore && { ...status.pendingRestore, state: null };
+    return { ...status, settings, pendingRestore };
   }
 }
 

@@ -47,6 +47,6 @@ export function* parseImportFile(bytes: Uint8Array): Steps<ImportFile> {
   if (Array.isArray(nodes)) assertDeviceCount(nodes.length);
   return {
     kind: 'zone',
-    snapshot: yield* parseZoneFile(migrate(json, version, ZONE_FILE_MIGRATIONS)),
+    snapshot: yield* parseZoneFile(migrate(json, version, ZONE_FILE_MIGRATIONS), version),
   };
 }

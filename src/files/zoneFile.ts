@@ -13,7 +13,7 @@ import {
   findSceneNumberCollisions,
   findUnicastCollisions,
 } from '../domain/addresses/collisions';
-import type { JsonObject } from '../domain/migrations/json';
+import { type JsonObject, toObject } from '../domain/migrations/json';
 import { getRecordName, listReferences, removeReferences } from '../domain/records/references';
 import { DATA_FORMAT, zoneSchema } from '../domain/records/schemas';
 import type { StoredStatus } from '../domain/settings/storedStatus';
@@ -42,7 +42,7 @@ const MAX_FILE_REVISION = 1_000_000_000;
 /** The share of an export's time that passes before the compression. */
 const ENCODING_SHARE = 0.4;
 
-const listsSchema = z.object(mapCollections(() => z.array(z.unknown()).default([])));
+const listsSchema = z.object(mapCollections(() => z.array(z.unknown())));
 const fileSchema = listsSchema.extend({
   zone: z.unknown(),
   deleted: listsSchema,
@@ -80,9 +80,14 @@ export function* encodeZoneFile({ state, statuses, blobs }: ZoneFileContent): St
   return yield* compressGzip(bytes, ENCODING_SHARE);
 }
 
-/** Returns the whole zone, or throws an `ImportError`. */
-export function* parseZoneFile(json: JsonObject): Steps<ZoneFileContent> {
-  const file = parseValue(fileSchema, json, '');
+/** `json` has been migrated from `format`. Returns the whole zone, or throws an `ImportError`. */
+export function* parseZoneFile(json: JsonObject, format: number): Steps<ZoneFileContent> {
+  const laterNames = COLLECTION_NAMES.filter(
+    (name) => (getCollection(name).firstFormat ?? 1) > format,
+  );
+  const emptyLists = Object.fromEntries(laterNames.map((name) => [name, []]));
+  const deleted = { ...emptyLists, ...toObject(json.deleted) };
+  const file = parseValue(fileSchema, { ...emptyLists, ...json, deleted }, '');
   const state = createStampedZone(parseStamped(zoneSchema, file.zone, 'zone', false));
   const settingStates = yield* parseSettingStates(file.settings);
   const statuses = new Map<string, StoredStatus>();

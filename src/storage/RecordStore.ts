@@ -143,8 +143,8 @@ export class RecordStore {
     for (const key of this.listKeys()) {
       if (key === JOURNAL_KEY || key.startsWith(UNREADABLE_PREFIX)) continue;
       const envelope = decodeRecord(this.readText(key));
-      if (envelope === undefined) continue;
-      if (envelope.version >= DATA_FORMAT) return;
+      if (envelope === undefined || envelope.version > DATA_FORMAT) continue;
+      if (envelope.version === DATA_FORMAT) return;
       version = envelope.version;
       values[key] = envelope.value;
     }

@@ -3,7 +3,7 @@ import { type IObservableValue, observable, runInAction, untracked } from 'mobx'
 import type { CollectionName, Reference } from '../domain/records/collections';
 import { checkListCapacities } from '../domain/planning/capacity';
 import { checkProgramCapacity } from '../domain/planning/programCapacity';
-import type { Device } from '../domain/records/schemas';
+import type { Device, DeviceRecord } from '../domain/records/schemas';
 import type { StoredStatus } from '../domain/settings/storedStatus';
 import { getStampInstallationId, getStampRevision, isSameValue } from '../domain/records/stamps';
 import type { ZoneChange, ZoneData } from '../domain/records/zoneData';
@@ -195,7 +195,7 @@ export class ZoneDocument {
   }
 
   private changesCounts(patch: ZonePatch): boolean {
-    return (['devices', 'groups'] as const).some((collection) =>
+    return (['nodes', 'devices', 'groups'] as const).some((collection) =>
       [...patch.records[collection].values()].some(
         ({ record, isDeleted }) =>
           this.state.records[collection].get(record.id)?.isDeleted !== isDeleted,
@@ -210,7 +210,10 @@ export class ZoneDocument {
       patch.records[collection].forEach((stamped, id) => records.set(id, stamped));
       return [...records.values()].filter((stamped) => !stamped.isDeleted);
     };
-    const devices = listLive('devices');
+    const nodeIds = new Set(listLive('nodes').map(({ record }) => record.id));
+    const devices = listLive('devices').filter(({ record }) =>
+      nodeIds.has((record as DeviceRecord).nodeId),
+    );
     const unexportedDevices = devices.filter(
       ({ stamps: { created } }) =>
         getStampRevision(created) > exportedRevision &&

@@ -1,5 +1,14 @@
-import { createDefaultBindings, listSwitchBindings } from '../../domain/edits/bindingEdits';
-import { detectDeviceType, isLight, listModelAddresses } from '../../domain/devices/capabilities';
+import {
+  createDefaultBindings,
+  deleteBindings,
+  listSwitchBindings,
+} from '../../domain/edits/bindingEdits';
+import {
+  detectDeviceType,
+  isLight,
+  listButtons,
+  listModelAddresses,
+} from '../../domain/devices/capabilities';
 import { updateDevice } from '../../domain/edits/deviceEdits';
 import { RuleError, type RuleViolation } from '../../domain/errors';
 import { assignOutputs, updateNode } from '../../domain/edits/nodeEdits';
@@ -77,16 +86,17 @@ async function readComposition(verification: Verification): Promise<void> {
   const others = listNodeDevices(data, nodeId).slice(1);
   const records = assignOutputs(composition, [primary, ...others]);
   const firmware = `${composition.versionId >> 8}.${composition.versionId & 0xff}`;
-  storeCapabilities(
-    verification,
-    records.map((record) => ({ ...record, node: { ...node, composition } })),
-    [
-      updateNode(nodeId, { composition, firmware }),
-      ...records.map((record) => ({ type: 'put', collection: 'devices', record }) as const),
-      // A replaced node may have had more outputs.
-      ...others.slice(records.length - 1).flatMap(({ id }) => deleteRecord(data, 'devices', id)),
-    ],
+  const devices = records.map((record) => ({ ...record, node: { ...node, composition } }));
+  const surplusBindings = [...data.bindings.values()].filter(({ switchDeviceId, button }) =>
+    devices.some((device) => device.id === switchDeviceId && button > listButtons(device).length),
   );
+  storeCapabilities(verification, devices, [
+    updateNode(nodeId, { composition, firmware }),
+    ...records.map((record) => ({ type: 'put', collection: 'devices', record }) as const),
+    // A replaced node may have had more buttons or outputs.
+    ...deleteBindings(surplusBindings),
+    ...others.slice(records.length - 1).flatMap(({ id }) => deleteRecord(data, 'devices', id)),
+  ]);
 }
 
 /** The rest of the plan depends on the sensors, so only what their descriptors need is sent first. */

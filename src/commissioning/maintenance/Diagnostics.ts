@@ -85,7 +85,7 @@ export class Diagnostics {
     // A status is loaded on first use, and loading every device's would delay opening the zone.
     const hasBattery = hasModel(device, ModelId.batteryServer);
     const batteryPct = hasBattery ? this.context.statuses.get(deviceId).batteryPct : null;
-    const faultCodes = this.results.get(deviceId)?.faultCodes ?? [];
+    const faultCodes = this.results.get(device.nodeId)?.faultCodes ?? [];
     const noResponseCause = this.findKnownNoResponseCause(device);
 
     const findings: Finding[] = [];

@@ -41,6 +41,8 @@ export interface PassHost {
   createLink(): PlannedLink;
   /** Whether another phone has probably sent what is pending. */
   expectsOtherWrites(): boolean;
+  /** True for a setting of an element that has passed to another device of the node, which plans it. */
+  isPlannedInNode(subject: SettingSubject): boolean;
   onProgress(): void;
 }
 
@@ -134,11 +136,13 @@ export class DevicePass {
   }
 
   private async undo(link: PlannedLink, subject: SettingSubject): Promise<void> {
-    const handler = getHandler(subject);
-    const affected = handler.listAffectedByUndo?.(link, subject) ?? [];
-    updateStates(link, (states) => markUnknown(states, [subject, ...affected]));
-    await handler.undo?.(link, subject);
-    this.host.flashChecks.recordWrite(link, subject, false);
+    if (!this.host.isPlannedInNode(subject)) {
+      const handler = getHandler(subject);
+      const affected = handler.listAffectedByUndo?.(link, subject) ?? [];
+      updateStates(link, (states) => markUnknown(states, [subject, ...affected]));
+      await handler.undo?.(link, subject);
+      this.host.flashChecks.recordWrite(link, subject, false);
+    }
     updateStates(link, (states) => markUndone(states, subject));
   }
 
@@ -172,9 +176,9 @@ export class DevicePass {
   }
 
   private shouldReadFirst(state: SettingState | undefined, setting: Setting): boolean {
-    if (state?.state === 'unknown' && state.mustRead) return true;
     if (!dependsOnProperties(getHandler(setting).phase)) {
-      return state?.state === 'merged' || this.host.expectsOtherWrites();
+      const mustRead = state?.state === 'merged' || (state?.state === 'unknown' && state.mustRead);
+      return mustRead || this.host.expectsOtherWrites();
     }
     // A read cannot show what a scene holds, so it counts only if the other phone alone stored it.
     return (

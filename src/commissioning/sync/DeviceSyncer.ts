@@ -2,6 +2,7 @@ import { compareStructural } from 'mobx';
 
 import type { DevicePlan } from '../../domain/planning/DevicePlan';
 import type { Device } from '../../domain/records/schemas';
+import { listNodeDevices } from '../../domain/records/selectors';
 import {
   chooseOperation,
   clearDeviceValues,
@@ -90,6 +91,11 @@ export class DeviceSyncer {
       },
       createLink: () => this.createLink(findDevice() ?? device, options.request),
       expectsOtherWrites: () => this.expectsOtherWrites,
+      isPlannedInNode: (subject) =>
+        'elementAddress' in subject &&
+        listNodeDevices(document.data, device.nodeId).some((each) =>
+          this.plans.getPlan(each).has(subject),
+        ),
       onProgress: options.onProgress,
     }).run();
   }

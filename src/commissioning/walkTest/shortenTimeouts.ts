@@ -1,5 +1,6 @@
 import type { Device } from '../../domain/records/schemas';
 import { listLcProperties } from '../../domain/settings/setting';
+import { hasMeshErrorCode } from '../../mesh/errors';
 import { forEachConcurrently } from '../../runtime/concurrency';
 import { createDeviceLink } from '../clients/deviceLink';
 import { lcClient } from '../clients/lcClient';
@@ -10,36 +11,36 @@ import type { ZoneContext } from '../zoneContext';
 import { WALK_TEST_TIMES_MS } from './walkTestTimes';
 
 /**
- * Writes the short times to `lights`, whose sync the caller has paused. The real times are stored as
- * unknown first, so the sync engine writes them again however the test ends. Never rejects.
+ * Writes the short times to `lights`, whose sync the caller has paused, and returns those that failed.
+ * The real times are stored as unknown first, so the sync engine writes them however the test ends.
  */
-export function shortenTimeouts(
+export async function shortenTimeouts(
   context: ZoneContext,
   sync: SyncEngine,
   lights: Device[],
   { signal, onLightReady }: { signal: AbortSignal; onLightReady(): void },
-): Promise<void> {
-  return forEachConcurrently(lights, CONCURRENT_READ_LIMIT, async (light) => {
+): Promise<Device[]> {
+  const failedLights: Device[] = [];
+  await forEachConcurrently(lights, CONCURRENT_READ_LIMIT, async (light) => {
     try {
       // The test should show the latest sensor settings, and need not wait for scenes.
-      await sync.configureDevice(
-        light.id,
-        ({ phase }) => !signal.aborted && !dependsOnProperties(phase),
-      );
-      for (const [property, timeMs] of listLcProperties(WALK_TEST_TIMES_MS)) {
-        if (signal.aborted || (sync.getPlan(light.id)?.getLcProperty(property) ?? 0) <= timeMs)
-          continue;
-        sync.invalidate(light.id, [{ kind: 'lcProperty', property }]);
-        await lcClient.setProperties(createDeviceLink(context, light, { signal }), {
-          [property]: timeMs,
+      await sync
+        .configureDevice(light.id, ({ phase }) => !signal.aborted && !dependsOnProperties(phase))
+        .catch((error: unknown) => {
+          if (!hasMeshErrorCode(error, 'refused')) throw error;
         });
+      const link = createDeviceLink(context, light, { signal });
+      for (const [property, timeMs] of listLcProperties(WALK_TEST_TIMES_MS)) {
+        if (signal.aborted) return;
+        if ((sync.getPlan(light.id)?.getLcProperty(property) ?? 0) <= timeMs) continue;
+        sync.invalidate(light.id, [{ kind: 'lcProperty', property }]);
+        await lcClient.setProperties(link, { [property]: timeMs });
       }
       onLightReady();
     } catch (error) {
-      context.logger.warn('Timeout was not shortened', {
-        deviceId: light.id,
-        error: String(error),
-      });
+      failedLights.push(light);
+      context.logger.warn('Timeout was not shortened', { id: light.id, error: String(error) });
     }
   });
+  return failedLights;
 }

@@ -92,7 +92,8 @@ export function listOutputElements(composition: Composition): number[][] {
       has(ModelId.lightnessServer) || (has(ModelId.onOffServer) && !has(ModelId.lcServer));
     if (isOutput) outputs.push(outputs.length === 0 ? primary : []);
     const belongsToOutput = isOutput || has(ModelId.levelServer) || has(ModelId.lcServer);
-    ((belongsToOutput && outputs.at(-1)) || primary).push(index);
+    const owner = belongsToOutput ? (outputs.at(-1) ?? primary) : primary;
+    owner.push(index);
   });
   return [primary, ...outputs.slice(1)];
 }

@@ -9,17 +9,12 @@ import {
 import { detectDeviceType, listOutputElements } from '../devices/capabilities';
 import { updateGroup } from './groupEdits';
 import { createUniqueName } from '../names';
-import type { Device, DeviceRecord, NodeRecord } from '../records/schemas';
+import { type Device, type DeviceRecord, getDeviceId, type NodeRecord } from '../records/schemas';
 import { listNodeDevices } from '../records/selectors';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
 
 export function updateNode(id: string, fields: Partial<NodeRecord>): ZoneChange {
   return { type: 'update', collection: 'nodes', id, fields };
-}
-
-/** Derived, so that two phones that find a node's second output create one record. */
-export function getDeviceId(nodeId: string, outputIndex: number): string {
-  return outputIndex === 0 ? nodeId : `${nodeId}:${outputIndex}`;
 }
 
 /** A device that owns every element of `node`, until `listOutputElements` divides them. */
@@ -93,7 +88,10 @@ export function supersedeNode(data: ZoneData, previous: NodeRecord, primary: Dev
       isSameHardware && primary.groupIds.some((groupId) => !device.groupIds.includes(groupId));
     const record = {
       ...primary,
-      ...{ id, outputIndex, name, disableMotion },
+      id,
+      outputIndex,
+      name,
+      disableMotion,
       elementIndexes: outputIndex === 0 ? primary.elementIndexes : [],
       groupIds: keepsChosenGroup ? primary.groupIds : device.groupIds,
       switchMode: isSameHardware && device.switchMode,

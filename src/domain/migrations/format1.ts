@@ -4,8 +4,15 @@ import { convertStatus } from './format1Settings';
 import { type JsonObject, toList, toObject } from './json';
 
 const NODE_FIELDS = [
-  ...['macOrUuid', 'unicastAddress', 'elementCount', 'deviceKey', 'composition'],
-  ...['firmware', 'state', 'isManaged', 'hasAddressConflict'],
+  'macOrUuid',
+  'unicastAddress',
+  'elementCount',
+  'deviceKey',
+  'composition',
+  'firmware',
+  'state',
+  'isManaged',
+  'hasAddressConflict',
 ];
 /** The `id` field, and the stamp of a deletion, go to both records. */
 const SHARED_FIELDS = ['id', 'isDeleted'];
@@ -46,6 +53,7 @@ export function migrateFormat1Storage(values: JsonObject): JsonObject {
     const id = key.slice('devices/'.length);
     const stored = toObject(values[key]);
     const record = toObject(stored.record);
+    if (record.id !== id) continue;
     const status = toObject(values[`status/${id}`]);
     const { node, device } = splitDevice(record, toObject(stored.stamps), status);
     migrated[`nodes/${id}`] = { ...stored, ...node };
@@ -87,8 +95,8 @@ export function migrateFormat1File(file: JsonObject): JsonObject {
   const settings: JsonObject[] = [];
   return {
     ...migrateLists(file, settings),
-    bindings,
-    walkTests,
+    bindings: Array.isArray(file.bindings) ? bindings : file.bindings,
+    walkTests: Array.isArray(file.walkTests) ? walkTests : file.walkTests,
     deleted: migrateLists(deleted, []),
     settings,
   };

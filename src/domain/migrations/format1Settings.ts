@@ -116,7 +116,6 @@ export function convertStatus(
   status: JsonObject,
   device: JsonObject,
 ): JsonObject & { settings: JsonObject[] } {
-  const { lastSeen, batteryPct, bridgeInfo } = status;
   const confirmed = toObject(status.confirmed);
   const keys = Object.keys({
     ...confirmed,
@@ -125,7 +124,9 @@ export function convertStatus(
   });
   const restoreKey = keys.find((key) => key.startsWith('lightRestore:'));
   return {
-    ...{ lastSeen, batteryPct, bridgeInfo },
+    lastSeen: status.lastSeen,
+    batteryPct: status.batteryPct,
+    bridgeInfo: status.bridgeInfo,
     settings: keys.flatMap((key): JsonObject[] => {
       const subject = convertKey(key, device);
       return subject ? [convertState(key, subject, status)] : [];

@@ -2,7 +2,7 @@ import { isLight } from '../devices/capabilities';
 import { RuleError } from '../errors';
 import { getFirmwareProfile } from '../devices/firmwareProfile';
 import type { Device } from '../records/schemas';
-import { findPrimaryGroup, listMotionSources } from '../records/selectors';
+import { findPrimaryGroup, listMotionSources, listNodeDevices } from '../records/selectors';
 import {
   type ChangeFilter,
   includesChange,
@@ -22,7 +22,7 @@ const CAPACITY_INPUTS: ChangeFilter = {
   bindings: 'all',
 };
 
-/** Returns a function that counts the sensors and buttons that address a light, each a replay entry. */
+/** Returns a function that counts the sensors and buttons that address a light's node, each a replay entry. */
 export function createSourceCounter(index: ZoneIndex): (light: Device) => number {
   const sensorIdsByGroup = new Map<string, Set<string>>();
   for (const group of index.data.groups.values()) {
@@ -32,14 +32,18 @@ export function createSourceCounter(index: ZoneIndex): (light: Device) => number
     sensorIdsByGroup.set(group.id, new Set(ids));
   }
 
-  return (light) => {
-    const buttonCount = [light.id, ...light.groupIds].reduce(
-      (count, targetId) => count + (index.bindingsByTarget.get(targetId)?.length ?? 0),
-      0,
-    );
-    const sensorIds = sensorIdsByGroup.get(findPrimaryGroup(index.data, light)?.id ?? '');
-    if (!sensorIds || !followsGroupSensors(index, light)) return buttonCount;
-    return buttonCount + sensorIds.size - (sensorIds.has(light.id) ? 1 : 0);
+  return ({ nodeId }) => {
+    const outputs = listNodeDevices(index.data, nodeId);
+    let count = 0;
+    for (const targetId of new Set(outputs.flatMap(({ id, groupIds }) => [id, ...groupIds]))) {
+      count += index.bindingsByTarget.get(targetId)?.length ?? 0;
+    }
+    const followers = outputs.filter((output) => followsGroupSensors(index, output));
+    for (const group of new Set(followers.map((each) => findPrimaryGroup(index.data, each)))) {
+      const sensorIds = sensorIdsByGroup.get(group?.id ?? '') ?? new Set();
+      count += sensorIds.size - outputs.filter(({ id }) => sensorIds.has(id)).length;
+    }
+    return count;
   };
 }
 

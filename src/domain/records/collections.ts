@@ -31,6 +31,8 @@ export interface ListField<Item = unknown> {
 /** All that generic code knows about a record type. */
 interface Collection<Item, Field = keyof Item> {
   schema: z.ZodType<Item>;
+  /** The `DATA_FORMAT` that added the collection, if not 1. Earlier files lack its list. */
+  firstFormat?: number;
   /** The user's word for one record. */
   label: string;
   /** The record's name, or the record that lends it its name. Without it, no preview lists the record. */
@@ -65,6 +67,7 @@ export function getTarget({
 const COLLECTIONS: { [Name in CollectionName]: Collection<ZoneRecords[Name]> } = {
   nodes: {
     schema: z.compile(nodeSchema),
+    firstFormat: 2,
     label: 'Device',
     getName: ({ id }) => ({ collection: 'devices', id }),
     immutableFields: ['deviceKey'],

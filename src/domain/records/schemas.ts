@@ -115,8 +115,12 @@ export const nodeSchema = z.object({
 });
 
 /** What the user names and puts in a group: a node, or one output of a node that has several. */
-export const deviceSchema = z.object({
-  /** From `getDeviceId`. */
+/** Derived, so that two phones that find a node's second output create one record. */
+export function getDeviceId(nodeId: string, outputIndex: number): string {
+  return outputIndex === 0 ? nodeId : `${nodeId}:${outputIndex}`;
+}
+
+const deviceFieldsSchema = z.object({
   id: idSchema,
   nodeId: idSchema,
   /** 0 for the primary device, which also holds the settings of the node as a whole. */
@@ -134,6 +138,11 @@ export const deviceSchema = z.object({
   disableMotion: z.boolean(),
   createdAt: timestampSchema,
 });
+
+export const deviceSchema = deviceFieldsSchema.refine(
+  ({ id, nodeId, outputIndex }) => id === getDeviceId(nodeId, outputIndex),
+  { path: ['id'], error: 'must follow from nodeId and outputIndex' },
+);
 
 export const roomTypeSchema = z.enum([
   'privateOffice',

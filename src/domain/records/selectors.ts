@@ -1,7 +1,7 @@
 import { hasSensor } from '../devices/capabilities';
 import type { CollectionName } from './collections';
 import { RuleError } from '../errors';
-import type { Device, Group, NodeRecord } from './schemas';
+import { type Device, getDeviceId, type Group, type NodeRecord } from './schemas';
 import type { Collections, ZoneData, ZoneItems } from './zoneData';
 
 /** The device's groups that exist. The first one sets its sensor behaviour. */
@@ -28,9 +28,12 @@ export function indexMembersByGroup(data: ZoneData): Map<string, Device[]> {
 
 /** Takes time proportional to the zone. The primary device is first. */
 export function listNodeDevices(data: ZoneData, nodeId: string): Device[] {
-  return [...data.devices.values()]
-    .filter((device) => device.nodeId === nodeId)
-    .sort((first, second) => first.outputIndex - second.outputIndex);
+  const devices: Device[] = [];
+  for (;;) {
+    const device = data.devices.get(getDeviceId(nodeId, devices.length));
+    if (!device) return devices;
+    devices.push(device);
+  }
 }
 
 /** Removed nodes first, and then the others in order of creation. */

@@ -123,12 +123,19 @@ export function rejectDeviceValues(states: SettingStates): SettingStates {
   return result;
 }
 
-/** The order of two phones' writes is unknown, so a setting that they confirmed differently is read. */
+/**
+ * The order of two phones' writes is unknown, so a setting that they confirmed differently is read.
+ * A write that either phone left open stays open.
+ */
 export function mergeSettingStates(own: SettingStates, file: SettingStates): SettingStates {
   const updates: SettingState[] = [];
   for (const [key, fileState] of file) {
     const ownState = own.get(key);
-    if (fileState.state !== 'confirmed' || ownState?.state === 'unknown') continue;
+    if (fileState.state === 'disputed' || ownState?.state === 'unknown') continue;
+    if (fileState.state === 'unknown') {
+      updates.push(fileState);
+      continue;
+    }
     const { setting } = fileState;
     if (ownState?.state === 'merged') updates.push({ ...ownState, setting });
     else if (ownState?.state !== 'confirmed') updates.push({ state: 'merged', setting });

@@ -1,3 +1,4 @@
+import { compareShallow } from 'mobx';
 import { z } from 'zod';
 
 import { levelSchema, timestampSchema } from '../records/schemas';
@@ -15,7 +16,7 @@ const bridgeInfoSchema = z.object({
 /** The state of a light before the app changed it for a preview, a calibration or Scene Store. */
 const lightRestoreSchema = z.object({
   savedAt: timestampSchema,
-  /** Null for a light that did not answer, but which a group command may have reached. */
+  /** Null if it is not known. A light under sensor control then returns to Auto. */
   state: z
     .object({
       isAutomatic: z.boolean(),
@@ -26,7 +27,7 @@ const lightRestoreSchema = z.object({
     .nullable(),
 });
 
-/** What this phone has learned from a device. It has no stamps: a merge compares `settings` only. */
+/** What this phone has learned from a device. It has no stamps, and merges by `mergeStatus`. */
 export const storedStatusSchema = z.object({
   lastSeen: timestampSchema.nullable(),
   batteryPct: levelSchema.nullable(),
@@ -36,7 +37,7 @@ export const storedStatusSchema = z.object({
   foreignSettings: z.array(settingSchema).optional(),
   /** The colour temperature in those of the light's scenes that have none of their own. */
   capturedCctK: z.number().optional(),
-  /** Present until the light has been restored. Never exported. */
+  /** Present until the light has been restored. */
   pendingRestore: lightRestoreSchema.optional(),
 });
 
@@ -53,10 +54,10 @@ export const EMPTY_STATUS: StoredStatus = {
   settings: new Map(),
 };
 
-/** Returns `own` itself when `file` confirms nothing else. */
+/** Returns `own` itself when `file` adds nothing. */
 export function mergeStatus(own: StoredStatus, file: StoredStatus): StoredStatus {
-  const settings = mergeSettingStates(own.settings, file.settings);
-  const isSameCct = (file.capturedCctK ?? own.capturedCctK) === own.capturedCctK;
-  if (settings === own.settings && (isSameCct || own.capturedCctK === undefined)) return own;
-  return { ...own, settings, capturedCctK: isSameCct ? own.capturedCctK : undefined };
+  const merged = { ...own, settings: mergeSettingStates(own.settings, file.settings) };
+  if (file.pendingRestore) merged.pendingRestore ??= file.pendingRestore;
+  if (file.capturedCctK && file.capturedCctK !== own.capturedCctK) delete merged.capturedCctK;
+  return compareShallow(merged, own) ? own : merged;
 }

@@ -1,6 +1,5 @@
 import { createEmptyInstallation } from '../../domain/addresses/allocation';
-import { getDeviceId } from '../../domain/edits/nodeEdits';
-import { deviceSchema, groupSchema, nodeSchema } from '../../domain/records/schemas';
+import { deviceSchema, getDeviceId, groupSchema, nodeSchema } from '../../domain/records/schemas';
 import { DEFAULT_SENSOR_SETTINGS } from '../../domain/sensorBehaviour';
 import type { StoredStatus } from '../../domain/settings/storedStatus';
 import { createStamp, createStamped } from '../../domain/records/stamps';

@@ -116,8 +116,15 @@ test.each([
     createMerged(50, 10),
   ],
   ['keeps an open write unknown', UNKNOWN, createConfirmed(50), UNKNOWN],
+  ['takes over the open write of the file', createConfirmed(10), UNKNOWN, UNKNOWN],
   [
-    'ignores what the file has not confirmed',
+    'reads what the file has merged',
+    createConfirmed(10),
+    createMerged(50, 20),
+    createMerged(50, 10),
+  ],
+  [
+    'ignores a dispute of the file',
     createConfirmed(10),
     createDisputed(50, 20),
     createConfirmed(10),

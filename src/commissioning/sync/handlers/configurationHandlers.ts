@@ -21,7 +21,7 @@ const FEATURE_OPCODES = {
 export class SubscriptionListFullError extends MeshError {}
 
 /** Sends a request to the node's Configuration Server. */
-function configure<Name extends RequestOpcode>(
+function requestConfiguration<Name extends RequestOpcode>(
   { device, request }: DeviceLink,
   opcode: Name,
   params: ParamsOf<Name>,
@@ -39,15 +39,15 @@ async function readSubscriptions(
   link: DeviceLink,
   { elementAddress, modelId }: ModelReference,
 ): Promise<number[]> {
-  return (await configure(link, 'CONFIG_SUBSCRIPTION_GET', { elementAddress, modelId })).params
-    .addresses;
+  return (await requestConfiguration(link, 'CONFIG_SUBSCRIPTION_GET', { elementAddress, modelId }))
+    .params.addresses;
 }
 
 async function setPublication(
   link: DeviceLink,
   { elementAddress, modelId, value: { address, periodS, ttl } }: Setting<'publication'>,
 ): Promise<void> {
-  const reply = await configure(link, 'CONFIG_PUBLICATION_SET', {
+  const reply = await requestConfiguration(link, 'CONFIG_PUBLICATION_SET', {
     elementAddress,
     modelId,
     publishAddress: address,
@@ -69,12 +69,16 @@ export const CONFIGURATION_HANDLERS = {
     async write(link) {
       const { netKeyIndex, appKeyIndex, appKey } = link.context.document.data.zone;
       assertSuccess(
-        await configure(link, 'CONFIG_APP_KEY_ADD', { netKeyIndex, appKeyIndex, appKey }),
+        await requestConfiguration(link, 'CONFIG_APP_KEY_ADD', {
+          netKeyIndex,
+          appKeyIndex,
+          appKey,
+        }),
       );
     },
     async read(link) {
       const { netKeyIndex } = link.context.document.data.zone;
-      const reply = await configure(link, 'CONFIG_APP_KEY_GET', { netKeyIndex });
+      const reply = await requestConfiguration(link, 'CONFIG_APP_KEY_GET', { netKeyIndex });
       return reply.params.appKeyIndexes.includes(getAppKeyIndex(link));
     },
   },
@@ -85,10 +89,11 @@ export const CONFIGURATION_HANDLERS = {
       assertValue(
         'ttl',
         ttl,
-        (await configure(link, 'CONFIG_DEFAULT_TTL_SET', { ttl })).params.ttl,
+        (await requestConfiguration(link, 'CONFIG_DEFAULT_TTL_SET', { ttl })).params.ttl,
       );
     },
-    read: async (link) => (await configure(link, 'CONFIG_DEFAULT_TTL_GET', {})).params.ttl,
+    read: async (link) =>
+      (await requestConfiguration(link, 'CONFIG_DEFAULT_TTL_GET', {})).params.ttl,
   },
 
   feature: {
@@ -97,12 +102,16 @@ export const CONFIGURATION_HANDLERS = {
       const opcode = FEATURE_OPCODES[feature].set;
       // `retransmitCount` is 0 because every mains node relays, which already gives redundancy.
       const reply = await (opcode === 'CONFIG_RELAY_SET'
-        ? configure(link, opcode, { isEnabled, retransmitCount: 0, retransmitIntervalMs: 10 })
-        : configure(link, opcode, { isEnabled }));
+        ? requestConfiguration(link, opcode, {
+            isEnabled,
+            retransmitCount: 0,
+            retransmitIntervalMs: 10,
+          })
+        : requestConfiguration(link, opcode, { isEnabled }));
       assertValue(feature, isEnabled, reply.params.isEnabled);
     },
     read: async (link, { feature }) =>
-      (await configure(link, FEATURE_OPCODES[feature].get, {})).params.isEnabled,
+      (await requestConfiguration(link, FEATURE_OPCODES[feature].get, {})).params.isEnabled,
   },
 
   /** A binding that is no longer planned does nothing by itself, so it has no `undo`. */
@@ -110,10 +119,13 @@ export const CONFIGURATION_HANDLERS = {
     phase: 'binding',
     async write(link, { elementAddress, modelId }) {
       const params = { elementAddress, modelId, appKeyIndex: getAppKeyIndex(link) };
-      assertSuccess(await configure(link, 'CONFIG_MODEL_APP_BIND', params));
+      assertSuccess(await requestConfiguration(link, 'CONFIG_MODEL_APP_BIND', params));
     },
     async read(link, { elementAddress, modelId }) {
-      const reply = await configure(link, 'CONFIG_MODEL_APP_GET', { elementAddress, modelId });
+      const reply = await requestConfiguration(link, 'CONFIG_MODEL_APP_GET', {
+        elementAddress,
+        modelId,
+      });
       return reply.params.appKeyIndexes.includes(getAppKeyIndex(link));
     },
   },
@@ -122,7 +134,7 @@ export const CONFIGURATION_HANDLERS = {
     phase: 'subscription',
     async write(link, { elementAddress, modelId, address }) {
       const params = { elementAddress, modelId, address };
-      const reply = await configure(link, 'CONFIG_SUBSCRIPTION_ADD', params);
+      const reply = await requestConfiguration(link, 'CONFIG_SUBSCRIPTION_ADD', params);
       if (reply.params.status !== ConfigStatus.insufficientResources) return assertSuccess(reply);
       const subscriptionCapacity = (await readSubscriptions(link, params)).length;
       const { node } = link.device;
@@ -137,7 +149,11 @@ export const CONFIGURATION_HANDLERS = {
       (await readSubscriptions(link, subject)).includes(subject.address),
     async undo(link, { elementAddress, modelId, address }) {
       assertSuccess(
-        await configure(link, 'CONFIG_SUBSCRIPTION_DELETE', { elementAddress, modelId, address }),
+        await requestConfiguration(link, 'CONFIG_SUBSCRIPTION_DELETE', {
+          elementAddress,
+          modelId,
+          address,
+        }),
       );
     },
     /** Related models share one list, so deleting an address from one may delete it from the others. */
@@ -149,7 +165,10 @@ export const CONFIGURATION_HANDLERS = {
     phase: 'publication',
     write: setPublication,
     async read(link, { elementAddress, modelId }) {
-      const reply = await configure(link, 'CONFIG_PUBLICATION_GET', { elementAddress, modelId });
+      const reply = await requestConfiguration(link, 'CONFIG_PUBLICATION_GET', {
+        elementAddress,
+        modelId,
+      });
       const { publishAddress: address, periodMs, ttl } = reply.params;
       return address !== NO_PUBLICATION.address && { address, periodS: periodMs / 1000, ttl };
     },
