@@ -109,7 +109,9 @@ export async function recoverSite(site: SoakSite): Promise<void> {
     for (const phone of site.phones) await takeTurn(site, phone);
     const hasActed = await checkAndRepair(site, inspector);
     const isSaved = site.phones.every(({ session }) => session.sync.unsavedDeviceIds.length === 0);
-    if (isSaved && !hasActed && revisions === getRevisions(site))
+    // A walk test that is still running records its result later, which needs another exchange.
+    const isIdle = site.phones.every((phone) => phone.listPendingPromises().length === 0);
+    if (isSaved && isIdle && !hasActed && revisions === getRevisions(site))
       return returnToAuto(site, inspector);
   }
   site.failures.push(`The site still needs attention after ${MAX_ROUND_COUNT} rounds`);
