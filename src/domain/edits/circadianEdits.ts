@@ -1,6 +1,9 @@
 import { RuleError } from '../errors';
-import { MAX_CIRCADIAN_POINT_COUNT, MIN_CIRCADIAN_POINT_COUNT } from '../records/schemas';
-import type { CircadianProfile } from '../records/schemas';
+import {
+  type CircadianProfile,
+  MAX_CIRCADIAN_POINT_COUNT,
+  MIN_CIRCADIAN_POINT_COUNT,
+} from '../records/schemas';
 import { getRecord } from '../records/selectors';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
 import {

@@ -9,15 +9,11 @@ import { findModelAddress, isLight, listButtons } from '../devices/capabilities'
 import type { Device, Scene } from '../records/schemas';
 import { findPrimaryGroup, listDeviceGroups } from '../records/selectors';
 import { ModelId } from '../../mesh/models';
-import { planButtonAction } from '../../domain/planning/buttons';
-import type { DevicePlan } from '../../domain/planning/DevicePlan';
-import { getStandbyLevel } from '../../domain/planning/lightControl';
-import {
-  findSensorControl,
-  type SensorControl,
-  type ZoneIndex,
-} from '../../domain/planning/zoneIndex';
-import { createLightProfile, memoizeByProfile } from '../../domain/planning/lightProfiles';
+import { planButtonAction } from './buttons';
+import type { DevicePlan } from './DevicePlan';
+import { getStandbyLevel } from './lightControl';
+import { findSensorControl, type SensorControl, type ZoneIndex } from './zoneIndex';
+import { createLightProfile, memoizeByProfile } from './lightProfiles';
 import { getFirmwareProfile } from '../devices/firmwareProfile';
 import { type LcProperties, listLcProperties, type SceneValue } from '../settings/setting';
 import { planLcLevel } from './daylightRegulator';
