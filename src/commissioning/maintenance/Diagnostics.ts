@@ -116,10 +116,11 @@ export class Diagnostics {
     const abortController = new AbortController();
     this.abortController = abortController;
     const { signal } = abortController;
-    const devices = (deviceIds ?? [...document.data.devices.keys()])
-      .flatMap((deviceId) => document.data.devices.get(deviceId) ?? [])
-      .filter((device) => device.node.state === 'active');
-
+    // Only the primary device has the Health Server, so each device of a node is checked.
+    const nodeIds = deviceIds?.map((deviceId) => document.data.devices.get(deviceId)?.nodeId);
+    const devices = [...document.data.devices.values()].filter(
+      ({ node }) => node.state === 'active' && (nodeIds?.includes(node.id) ?? true),
+    );
     const unprovisionedUuids = new Set<string>();
     const stopScan = transport.startScan((result) => {
       if (result.kind === 'unprovisioned') unprovisionedUuids.add(result.uuid);
