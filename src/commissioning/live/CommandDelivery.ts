@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 import { isLight } from '../../domain/devices/capabilities';
 import type { Device } from '../../domain/records/schemas';
 import type { RequestOptions } from '../../mesh/transport';
@@ -13,11 +15,12 @@ import {
   listLightMessages,
 } from './lightCommands';
 import type { LiveState } from './LiveState';
-import { RateLimiter } from './RateLimiter';
 import { canPoll, CONCURRENT_READ_LIMIT, type StateReader } from './StateReader';
 
 /** The specification's limit of 10 sends a second. */
 const SEND_INTERVAL_MS = 100;
+/** A higher number is sent first. */
+const SEND_PRIORITIES = { command: 1, repair: 0 };
 /** Long enough for a fade to end, and for a drag that only paused to continue. */
 export const SETTLING_TIME_MS = 400;
 
@@ -28,15 +31,14 @@ export interface LightTarget {
 
 /** Sends light commands within the rate limit, and confirms them light by light. */
 export class CommandDelivery {
-  private readonly rateLimiter: RateLimiter;
+  /** Locked for `SEND_INTERVAL_MS` from each send. */
+  private readonly sendSlot = new Mutex();
 
   constructor(
     private readonly context: ZoneContext,
     private readonly live: LiveState,
     private readonly reader: StateReader,
-  ) {
-    this.rateLimiter = new RateLimiter(context.clock, SEND_INTERVAL_MS);
-  }
+  ) {}
 
   listLights(target: LightTarget): Device[] {
     if (target.type === 'group') return this.live.getMembers(target.id).filter(isLight);
@@ -49,7 +51,7 @@ export class CommandDelivery {
     target: LightTarget,
     getCommand: () => LightCommand | undefined,
   ): Promise<void> {
-    await this.rateLimiter.waitForSlot('high');
+    await this.waitForSlot('command');
     const command = getCommand();
     if (command === undefined) return;
 
@@ -60,7 +62,7 @@ export class CommandDelivery {
       ? listGroupMessages(index, group, lights, command)
       : lights.flatMap((light) => listLightMessages(index, light, command));
     for (const [messageIndex, message] of messages.entries()) {
-      if (messageIndex > 0) await this.rateLimiter.waitForSlot('high');
+      if (messageIndex > 0) await this.waitForSlot('command');
       await this.context.transport.send(message, { priority: 'live' });
     }
   }
@@ -91,11 +93,16 @@ export class CommandDelivery {
     if (isCommandApplied(light, command)) return;
 
     for (const message of listLightMessages(this.live.getIndex(), light, command)) {
-      await this.rateLimiter.waitForSlot('low');
+      await this.waitForSlot('repair');
       if (signal.aborted || !(await this.reader.sendRequests(device, [message], options))) return;
     }
     await waitFor(this.context.clock, SETTLING_TIME_MS);
     if (!signal.aborted) await this.reader.readDevice(device, options);
+  }
+
+  private async waitForSlot(priority: keyof typeof SEND_PRIORITIES): Promise<void> {
+    const release = await this.sendSlot.acquire(SEND_PRIORITIES[priority]);
+    this.context.clock.startTimer(SEND_INTERVAL_MS, release);
   }
 
   private getLight(device: Device): Light {
