@@ -1,5 +1,5 @@
 import { MeshError } from '../mesh/errors';
-import type { IncomingMessage, OutgoingMessage, ReplyTo, RequestMessage } from '../mesh/messages';
+import type { IncomingMessage, ReplyTo, RequestMessage } from '../mesh/messages';
 import { expandMessage, requestSensorConfig } from '../mesh/sensorConfig';
 import type {
   BluetoothState,
@@ -12,10 +12,7 @@ import type {
   ScanResult,
   SendOptions,
 } from '../mesh/transport';
-import type { Clock } from '../runtime/clock';
 import { Emitter, type Unsubscribe } from '../runtime/Emitter';
-import type { Logger } from '../runtime/logger';
-import type { RandomSource } from '../runtime/random';
 import type { Advertisement, BleCentral } from './BleCentral';
 import { DropLog } from './DropLog';
 import { Connector } from './gatt/Connector';
@@ -25,12 +22,7 @@ import { Provisioner } from './provisioning/Provisioner';
 import { decodeProvisioningServiceData } from './proxy/serviceData';
 import type { StackServices } from './stackServices';
 
-interface BleMeshTransportOptions {
-  central: BleCentral;
-  clock: Clock;
-  random: RandomSource;
-  logger: Logger;
-}
+type BleMeshTransportOptions = Omit<StackServices, 'dropLog'> & { central: BleCentral };
 
 /** A Mesh Protocol 1.1 provisioner and proxy client. */
 export class BleMeshTransport implements MeshTransport {
@@ -127,7 +119,7 @@ export class BleMeshTransport implements MeshTransport {
     return this.getSession().connectToNode(address);
   }
 
-  async send(message: OutgoingMessage, { priority = 'normal' }: SendOptions = {}): Promise<void> {
+  async send(message: RequestMessage, { priority = 'normal' }: SendOptions = {}): Promise<void> {
     const { messages } = this.getSession();
     await Promise.all(expandMessage(message).map((part) => messages.send(part, priority)));
   }

@@ -1,6 +1,5 @@
 import type { Clock } from '../runtime/clock';
 import type { Logger } from '../runtime/logger';
-import { MalformedAccessPduError } from './access/FieldReader';
 import { PduError } from './bytes';
 
 const WINDOW_MS = 60_000;
@@ -22,7 +21,7 @@ export class DropLog {
     try {
       return decode();
     } catch (error) {
-      if (!(error instanceof PduError || error instanceof MalformedAccessPduError)) throw error;
+      if (!(error instanceof PduError)) throw error;
       this.logDrop(layer, error.message);
       return null;
     }

@@ -49,7 +49,7 @@ export type Message<Name extends Opcode = Opcode> = {
 
 export type AccessMessage = Message<AccessOpcode>;
 
-/** When `ttl` is left out, the transport chooses it. */
+/** Everything that the app sends has an acknowledged form. Without `ttl`, the transport chooses it. */
 export type RequestMessage<Name extends RequestOpcode = RequestOpcode> = Message<Name> & {
   dst: number;
   ttl?: number;
@@ -57,9 +57,6 @@ export type RequestMessage<Name extends RequestOpcode = RequestOpcode> = Message
 
 /** A request that is one access PDU, which is every request but `SENSOR_CFG_SET`. */
 export type AccessRequest = RequestMessage<RequestOpcode & AccessOpcode>;
-
-/** Everything that the app sends has an acknowledged form, so any of it can be a request. */
-export type OutgoingMessage = RequestMessage;
 
 /** A reply, a publication, or another source's command. */
 export type IncomingMessage<Name extends Opcode = Opcode> = Message<Name> & {

@@ -23,7 +23,6 @@ export const ModelId = {
   schedulerSetupServer: 0x1207,
   lightnessServer: 0x1300,
   lightnessSetupServer: 0x1301,
-  lightnessClient: 0x1302,
   ctlServer: 0x1303,
   ctlSetupServer: 0x1304,
   ctlTemperatureServer: 0x1306,

@@ -1,4 +1,4 @@
-import type { AccessRequest, IncomingMessage, OutgoingMessage, RequestMessage } from './messages';
+import type { AccessRequest, IncomingMessage, RequestMessage } from './messages';
 import type { LcProperty, SensorConfig } from './tables/lighting';
 
 interface PropertySetting {
@@ -17,7 +17,7 @@ const PROPERTY_SETTINGS: PropertySetting[] = [
 ];
 
 /** Returns the standard messages that `message` is sent as: itself, unless it is `SENSOR_CFG_SET`. */
-export function expandMessage(message: OutgoingMessage): AccessRequest[] {
+export function expandMessage(message: RequestMessage): AccessRequest[] {
   if (message.opcode !== 'SENSOR_CFG_SET') return [message];
   const { dst, ttl, params: config } = message;
   const requests: AccessRequest[] = [];

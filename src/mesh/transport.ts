@@ -1,5 +1,5 @@
 import type { Unsubscribe } from '../runtime/Emitter';
-import type { IncomingMessage, OutgoingMessage, ReplyTo, RequestMessage } from './messages';
+import type { IncomingMessage, ReplyTo, RequestMessage } from './messages';
 
 export type BluetoothState = 'unknown' | 'ready' | 'off' | 'denied' | 'locationOff' | 'unsupported';
 
@@ -110,7 +110,7 @@ export interface MeshTransport {
   connectToNode(address: number): Promise<Unsubscribe>;
 
   /** Transmits once and expects no reply; a Set is sent in its unacknowledged form. */
-  send(message: OutgoingMessage, options?: SendOptions): Promise<void>;
+  send(message: RequestMessage, options?: SendOptions): Promise<void>;
   /** Sends to a unicast address and retransmits until the matching status arrives. */
   request<Request extends RequestMessage>(
     message: Request,

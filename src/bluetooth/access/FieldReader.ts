@@ -1,10 +1,7 @@
+import { PduError } from '../bytes';
+
 /** Thrown for an access PDU that has the wrong length or a prohibited value. */
-export class MalformedAccessPduError extends Error {
-  constructor(message: string) {
-    super(message);
-    this.name = 'MalformedAccessPduError';
-  }
-}
+export class MalformedAccessPduError extends PduError {}
 
 /** Reads the little-endian fields of an access message, least significant bit first. */
 export class FieldReader {

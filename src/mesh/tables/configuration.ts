@@ -14,7 +14,6 @@ export const ConfigStatus = {
   notASubscribeModel: 0x08,
   storageFailure: 0x09,
   cannotBind: 0x0d,
-  unspecifiedError: 0x10,
 } as const;
 
 export interface ModelReference {

@@ -3,7 +3,6 @@ import {
   type AccessRequest,
   type IncomingMessage,
   type Opcode,
-  type OutgoingMessage,
   type ReplyTo,
   type RequestMessage,
   usesDeviceKey,
@@ -55,7 +54,7 @@ const NODE_SEARCH_TIMEOUT_MS = 10_000;
 /** One phone's `MeshTransport`, which hands messages to the simulated nodes with no radio stack. */
 export class FakeMeshTransport implements MeshTransport {
   /** Each message that the app sent or requested, once. */
-  readonly sentMessages: OutgoingMessage[] = [];
+  readonly sentMessages: RequestMessage[] = [];
   /** Counts retransmissions too. */
   transmissionCount = 0;
   /** One way. */
@@ -173,7 +172,7 @@ export class FakeMeshTransport implements MeshTransport {
     throw new MeshError('deviceNotFound', `Neither address=${address} nor a proxy is reachable`);
   }
 
-  async send(message: OutgoingMessage): Promise<void> {
+  async send(message: RequestMessage): Promise<void> {
     this.getConnectedNetwork();
     this.sentMessages.push(message);
     for (const part of expandMessage(message)) this.prepareTransmission(part, false)();
