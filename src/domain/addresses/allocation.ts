@@ -65,12 +65,10 @@ export type GroupAddresses = Pick<Group, 'groupAddress' | 'controlAddress' | 'se
 
 export function createCreatorInstallation(id: string): Installation {
   return {
-    id,
+    ...createEmptyInstallation(id),
     sourceAddresses: [SOURCE_SPACE.last],
     unicastBlocks: [createBlock(UNICAST_SPACE.first, UNICAST_SPACE.blockSize)],
-    nextAddress: UNICAST_SPACE.first,
     groupBlocks: [createBlock(GROUP_SPACE.first, GROUP_SPACE.blockSize)],
-    nextGroupAddress: GROUP_SPACE.first,
     sceneBlocks: [{ first: SCENE_SPACE.first, last: SCENE_SPACE.firstRandom - 1 }],
   };
 }
@@ -159,10 +157,7 @@ export function allocateGroupAddresses(
   const installation = getInstallation(data, installationId);
   let { groupBlocks, nextGroupAddress: first } = installation;
   const current = groupBlocks.at(-1);
-  const used = [
-    ...listOtherInstallations(data, installationId).flatMap((other) => other.groupBlocks),
-    ...[...data.groups.values()].flatMap(listGroupAddresses).map(createSingleBlock),
-  ];
+  const used = listUsedGroupBlocks(data, installationId);
   if (!hasCapacity(current, createBlock(first, ADDRESSES_PER_GROUP), used)) {
     const claimed = [...used, ...groupBlocks];
     const block = chooseBlock(GROUP_SPACE, ADDRESSES_PER_GROUP, claimed, current, random);
@@ -218,7 +213,7 @@ function getInstallation(data: ZoneData, id: string): Installation {
   return data.installations.get(id) ?? createEmptyInstallation(id);
 }
 
-function listOtherInstallations(data: ZoneData, id: string): Installation[] {
+function listOtherInstallations(data: ZoneData, id?: string): Installation[] {
   return [...data.installations.values()].filter((installation) => installation.id !== id);
 }
 
@@ -226,13 +221,21 @@ function putInstallation(record: Installation): ZoneChange {
   return { type: 'put', collection: 'installations', record };
 }
 
-function listUsedUnicastBlocks(data: ZoneData, installationId: string): Block[] {
+/** The addresses in use, and the blocks that any installation but `installationId` has claimed. */
+export function listUsedUnicastBlocks(data: ZoneData, installationId?: string): Block[] {
   return [
     ...listKnownNodes(data).map(getAddressBlock),
     ...[...data.installations.values()].flatMap((one) =>
       one.sourceAddresses.map(createSingleBlock),
     ),
     ...listOtherInstallations(data, installationId).flatMap((other) => other.unicastBlocks),
+  ];
+}
+
+export function listUsedGroupBlocks(data: ZoneData, installationId?: string): Block[] {
+  return [
+    ...listOtherInstallations(data, installationId).flatMap((other) => other.groupBlocks),
+    ...[...data.groups.values()].flatMap(listGroupAddresses).map(createSingleBlock),
   ];
 }
 

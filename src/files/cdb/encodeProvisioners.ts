@@ -1,17 +1,15 @@
 import {
-  getAddressBlock,
   GROUP_SPACE,
-  listGroupAddresses,
+  listUsedGroupBlocks,
+  listUsedUnicastBlocks,
   UNICAST_SPACE,
 } from '../../domain/addresses/allocation';
 import { createSingleBlock, mergeBlocks } from '../../domain/addresses/blocks';
 import type { Block, Zone } from '../../domain/records/schemas';
-import { listKnownNodes } from '../../domain/records/selectors';
 import type { ZoneData } from '../../domain/records/zoneData';
 import { ModelId } from '../../mesh/models';
 import { deriveHex, deriveUuid, formatHex } from './hex';
 
-const CONFIGURATION_CLIENT_MODEL_ID = 0x0001;
 const OTHER_TOOL_NAME = 'Other tool';
 /** nRF Mesh would otherwise use 5, which does not cross a large site. */
 const OTHER_TOOL_TTL = 12;
@@ -27,16 +25,8 @@ export function encodeProvisioners(data: ZoneData): {
   provisioners: object[];
   provisionerNodes: object[];
 } {
-  const installations = [...data.installations.values()];
-  const unicastBlocks = mergeBlocks([
-    ...installations.flatMap((installation) => installation.unicastBlocks),
-    ...listKnownNodes(data).map(getAddressBlock),
-    ...installations.flatMap((installation) => installation.sourceAddresses.map(createSingleBlock)),
-  ]);
-  const groupBlocks = mergeBlocks([
-    ...installations.flatMap((installation) => installation.groupBlocks),
-    ...[...data.groups.values()].flatMap(listGroupAddresses).map(createSingleBlock),
-  ]);
+  const unicastBlocks = mergeBlocks(listUsedUnicastBlocks(data));
+  const groupBlocks = mergeBlocks(listUsedGroupBlocks(data));
   const otherToolRanges = findFreeRange(UNICAST_SPACE, unicastBlocks);
   const provisioners = [
     {
@@ -62,7 +52,7 @@ export function encodeProvisioners(data: ZoneData): {
 
 /** A provisioner's node gives it its address. nRF Mesh sends nothing as a provisioner without one. */
 function encodeOtherToolNode(zone: Zone, address: number): object {
-  const models = [ModelId.configurationServer, CONFIGURATION_CLIENT_MODEL_ID].map((modelId) => ({
+  const models = [ModelId.configurationServer, ModelId.configurationClient].map((modelId) => ({
     modelId: formatHex(modelId),
     bind: [],
     subscribe: [],
