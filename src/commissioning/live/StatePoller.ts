@@ -1,5 +1,6 @@
 import { isLight } from '../../domain/devices/capabilities';
 import type { Device } from '../../domain/records/schemas';
+import { listNodeDevices } from '../../domain/records/selectors';
 import type { IncomingMessage } from '../../mesh/messages';
 import type { CancelTimer } from '../../runtime/clock';
 import { forEachConcurrently } from '../../runtime/concurrency';
@@ -45,14 +46,9 @@ export class StatePoller {
       context.transport.onConnectionState(() => this.handleConnectionState()),
       context.transport.onMessage((message) => this.handleMessage(message)),
       context.document.onChange(({ changed }) => {
-        const nodeIds = new Set(
-          changed.flatMap(({ collection, id }) => (collection === 'nodes' ? id : [])),
-        );
-        for (const { id, nodeId } of nodeIds.size > 0
-          ? context.document.data.devices.values()
-          : []) {
-          if (nodeIds.has(nodeId) && live.getDevice(id).level === null) this.sampleDevice(id);
-        }
+        const nodes = changed.filter(({ collection }) => collection === 'nodes');
+        const devices = nodes.flatMap(({ id }) => listNodeDevices(context.document.data, id));
+        for (const { id } of devices) if (live.getDevice(id).level === null) this.sampleDevice(id);
       }),
     ];
   }

@@ -114,12 +114,12 @@ export const nodeSchema = z.object({
   hasAddressConflict: z.boolean().optional(),
 });
 
-/** What the user names and puts in a group: a node, or one output of a node that has several. */
 /** Derived, so that two phones that find a node's second output create one record. */
 export function getDeviceId(nodeId: string, outputIndex: number): string {
   return outputIndex === 0 ? nodeId : `${nodeId}:${outputIndex}`;
 }
 
+/** What the user names and puts in a group: a node, or one output of a node that has several. */
 const deviceFieldsSchema = z.object({
   id: idSchema,
   nodeId: idSchema,

@@ -26,7 +26,7 @@ export function indexMembersByGroup(data: ZoneData): Map<string, Device[]> {
   return members;
 }
 
-/** Takes time proportional to the zone. The primary device is first. */
+/** The primary device is first. */
 export function listNodeDevices(data: ZoneData, nodeId: string): Device[] {
   const devices: Device[] = [];
   for (;;) {

@@ -1,11 +1,11 @@
 import { listElementAddresses } from '../../domain/addresses/allocation';
 import { findModelAddress } from '../../domain/devices/capabilities';
 import type { Device, Group } from '../../domain/records/schemas';
+import { listNodeDevices } from '../../domain/records/selectors';
 import { getSettingKey } from '../../domain/settings/setting';
 import type { ZoneData } from '../../domain/records/zoneData';
 import { toZoneData, type ZoneFileContent } from '../../domain/records/stampedZone';
 import { ModelId } from '../../mesh/models';
-import { groupBy } from '../../runtime/groupBy';
 import { mapInSteps, type Steps } from '../../runtime/steps';
 import { encodeJson } from '../json';
 import { CHILD_GROUP_SUFFIXES } from './cdbSchema';
@@ -19,14 +19,11 @@ export function* encodeCdb({ state, statuses }: ZoneFileContent): Steps<Uint8Arr
   const { zone } = data;
   // The format has no way to describe two nodes at one address.
   const devices = [...data.devices.values()].filter(({ node }) => !node.hasAddressConflict);
-  const devicesByNode = groupBy(devices, ({ nodeId }) => nodeId);
   const encodeNode = (primary: Device): object => {
-    const nodeDevices = devicesByNode.get(primary.nodeId) ?? [];
-    return encodeCdbNode(
-      zone,
-      primary,
-      nodeDevices.flatMap(({ id }) => statuses.get(id) ?? []),
+    const nodeStatuses = listNodeDevices(data, primary.nodeId).flatMap(
+      ({ id }) => statuses.get(id) ?? [],
     );
+    return encodeCdbNode(zone, primary, nodeStatuses);
   };
   const primaryDevices = devices.filter(({ outputIndex }) => outputIndex === 0);
   const nodes = yield* mapInSteps(primaryDevices, encodeNode, { from: 0, to: 1 });
