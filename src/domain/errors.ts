@@ -1,9 +1,21 @@
-import type { ProgramViolation } from './programs/violations';
+import type { CapacityUsage } from './programs/capacity';
 import type { CollectionName } from './records/collections';
 
 /** Why a rule refused an edit. It holds what a screen needs to name the cause. */
 export type RuleViolation =
-  | ProgramViolation
+  | {
+      code: 'capacityExceeded';
+      resource: 'scenes' | 'schedule';
+      /** More than one when the lights that do not fit are in several groups. */
+      groupNames: string[];
+      capacity: number;
+      requiredCount: number;
+      usage: CapacityUsage;
+    }
+  | { code: 'sceneWithoutGroups' }
+  | { code: 'timerWithoutWeekdays' }
+  | { code: 'circadianPointCount'; pointCount: number }
+  | { code: 'duplicateCircadianTime'; time: string }
   | { code: 'recordNotFound'; collection: CollectionName; id: string }
   | { code: 'duplicateGroupName'; name: string }
   | {

@@ -15,12 +15,12 @@ import { NIGHTLY_RETURN_TIME, planLightProgram, planTimer } from '../domain/prog
 import { findNextRunMs } from '../domain/programs/localTime';
 import {
   createTimer,
-  deleteTimer,
   editTimer,
   listTimerGroupIds,
   listTimers,
   type TimerDraft,
 } from '../domain/edits/timerEdits';
+import { deleteRecord } from '../domain/records/references';
 import type { Timer } from '../domain/records/schemas';
 import { findTargetName } from '../domain/edits/targetUsage';
 import { createUuid } from '../runtime/random';
@@ -104,7 +104,7 @@ export class TimerStore {
   }
 
   delete(timerId: string): void {
-    this.document.commit(deleteTimer(timerId));
+    this.document.commit(deleteRecord(this.document.data, 'timers', timerId));
   }
 
   dispose(): void {

@@ -31,10 +31,6 @@ export function editTimer(
   return [{ type: 'update', collection: 'timers', id, fields: parseTimerDraft(data, draft) }];
 }
 
-export function deleteTimer(timerId: string): ZoneChange[] {
-  return [{ type: 'delete', collection: 'timers', id: timerId }];
-}
-
 function parseTimerDraft(data: ZoneData, draft: TimerDraft): TimerDraft {
   getRecord(data, getTarget(draft).collection, draft.targetId);
   if (draft.weekdays === 0) throw new RuleError({ code: 'timerWithoutWeekdays' });

@@ -1,7 +1,7 @@
 import { ignoresManualOn, isSwitchedWithoutTimeout } from '../devices/lightCapabilities';
-import { isLight } from '../devices/capabilities';
 import type { Device } from '../records/schemas';
 import { findPrimaryGroup } from '../records/selectors';
+import { listGroupLights } from './lightProfiles';
 import { findSensorControl, type ZoneIndex } from './zoneIndex';
 
 /** How many of the lights that take their sensor behaviour from a group cannot follow a part of it. */
@@ -18,11 +18,9 @@ export interface SensorLimitations {
 }
 
 export function countSensorLimitations(index: ZoneIndex, groupId: string): SensorLimitations {
-  const lights = (index.membersByGroup.get(groupId) ?? []).filter(
-    (device) =>
-      isLight(device) &&
-      device.node.composition !== null &&
-      findPrimaryGroup(index.data, device)?.id === groupId,
+  const lights = listGroupLights(index, [groupId]).filter(
+    (light) =>
+      light.node.composition !== null && findPrimaryGroup(index.data, light)?.id === groupId,
   );
   const motionLights = lights.filter((light) => findSensorControl(index, light)?.hasMotionInput);
   const hasMotionSource = index.sensorsByGroup.get(groupId)?.hasMotionSource === true;

@@ -1,8 +1,10 @@
 import type { LightProgram, ProgramSource } from './lightProgram';
-import type { CapacityUsage } from './violations';
 
 /** The Scheduler has 16 entries (Mesh Model 1.1, section 5.1.4); known firmware has 16 scenes. */
 export const FIXTURE_CAPACITY = 16;
+
+/** What takes up a fixture's scenes or scheduler entries, so that a screen can say what to free. */
+export type CapacityUsage = Record<ProgramSource, number>;
 
 export interface ResourceUsage {
   usedCount: number;

@@ -151,8 +151,9 @@ export function chooseOperation(
   state: SettingState | undefined,
   planned: Setting,
 ): 'write' | 'verify' | null {
-  if (!compareStructural(findLastKnownValue(state), planned.value)) return 'write';
-  return state?.state === 'disputed' ? 'verify' : null;
+  if (state?.state !== 'confirmed' && state?.state !== 'disputed') return 'write';
+  if (!compareStructural(state.setting.value, planned.value)) return 'write';
+  return state.state === 'disputed' ? 'verify' : null;
 }
 
 /**
@@ -168,12 +169,6 @@ export function isChangedSinceExport(
   const isKnown = (value: SettingValue): boolean =>
     compareStructural(value, state.ownValue) || compareStructural(value, state.setting.value);
   return isKnown(planned.value) && !isKnown(deviceValue);
-}
-
-function findLastKnownValue(state: SettingState | undefined): SettingValue | undefined {
-  return state?.state === 'confirmed' || state?.state === 'disputed'
-    ? state.setting.value
-    : undefined;
 }
 
 /** The settings that the device has confirmed, also if one is disputed since. */
