@@ -1,10 +1,8 @@
 import { computed } from 'mobx';
 
-import type { LightControl } from '../commissioning/live/LightControl';
-import type { LiveState } from '../commissioning/live/LiveState';
+import type { LightingEngines } from '../commissioning/lights/engines';
 import type { Diagnostics } from '../commissioning/maintenance/Diagnostics';
 import { findSensorControl } from '../domain/planning/zoneIndex';
-import type { SyncEngine } from '../commissioning/sync/SyncEngine';
 import type { SyncStatus } from '../commissioning/sync/syncProgress';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import { isBatteryPowered } from '../domain/devices/capabilities';
@@ -30,10 +28,7 @@ const VERIFICATIONS: Record<SyncStatus, Verification> = {
   unmanaged: 'unmanaged',
 };
 
-interface Engines {
-  sync: SyncEngine;
-  live: LiveState;
-  lights: LightControl;
+interface Engines extends LightingEngines {
   groups: GroupStore;
   diagnostics: Diagnostics;
 }

@@ -12,8 +12,9 @@ export function createPingRequest(device: Device): RequestMessage {
   return { dst: device.node.unicastAddress, opcode: 'CONFIG_DEFAULT_TTL_GET', params: {} };
 }
 
-export function listSensorRequests(device: Device): RequestMessage[] {
-  const elementIndexes = new Set(device.sensors.map((sensor) => sensor.elementIndex));
+export function listSensorRequests(device: Device, kind?: 'motion'): RequestMessage[] {
+  const sensors = device.sensors.filter((sensor) => kind === undefined || sensor.kind === kind);
+  const elementIndexes = new Set(sensors.map((sensor) => sensor.elementIndex));
   return [...elementIndexes].map((elementIndex) => ({
     dst: device.node.unicastAddress + elementIndex,
     opcode: 'SENSOR_GET',

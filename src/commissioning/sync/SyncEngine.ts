@@ -47,15 +47,12 @@ export class SyncEngine {
   private hasNewConfirmation = false;
 
   constructor(private readonly context: ZoneContext) {
-    const { document, statuses, transport, clock } = context;
+    const { document, transport, clock } = context;
     const refreshLater = (deviceId: string): void => this.refreshQueue.add(deviceId);
     this.plans = new ZonePlans(() => document.data, refreshLater);
-    this.flashChecks = new FlashChecks(context, (deviceId, subjects) => {
-      statuses.updateSettings(deviceId, (states) =>
-        markUnknown(states, subjects, { mustRead: true }),
-      );
-      refreshLater(deviceId);
-    });
+    this.flashChecks = new FlashChecks(context, (deviceId, subjects) =>
+      this.invalidate(deviceId, subjects, { mustRead: true }),
+    );
     this.scheduler = new PassScheduler(clock, {
       canStart: () => this.canSend,
       runPass: (deviceId, type) => this.runScheduledPass(deviceId, type),
@@ -74,7 +71,7 @@ export class SyncEngine {
     this.subscriptions = [
       document.onChange(({ origin, changed, hasZoneChanged }) => {
         if (origin === 'import') this.handleMerge();
-        else if (hasZoneChanged) this.replanAll();
+        else if (hasZoneChanged) this.plans.discardAll();
         this.plans.recordChanges(changed);
         this.refreshQueue.scheduleBatch();
       }),
@@ -89,7 +86,7 @@ export class SyncEngine {
         if (wasUnresponsive) this.scheduler.endBackoff(deviceId);
       }),
     ];
-    this.replanAll();
+    this.plans.discardAll();
   }
 
   get counts(): SyncCounts {
@@ -127,8 +124,14 @@ export class SyncEngine {
   }
 
   /** Stores `subjects` as `unknown`, so that they are written again, after a crash too. */
-  invalidate(deviceId: string, subjects: readonly SettingSubject[]): void {
-    this.context.statuses.updateSettings(deviceId, (states) => markUnknown(states, subjects));
+  invalidate(
+    deviceId: string,
+    subjects: readonly SettingSubject[],
+    options?: { mustRead: true },
+  ): void {
+    this.context.statuses.updateSettings(deviceId, (states) =>
+      markUnknown(states, subjects, options),
+    );
     this.refreshQueue.add(deviceId);
   }
 
@@ -201,17 +204,12 @@ export class SyncEngine {
     return syncer;
   }
 
-  private replanAll(): void {
-    this.plans.discardAll();
-    this.refreshQueue.scheduleBatch();
-  }
-
   /** A merge also changes `statuses`, which `ZoneChangeEvent.changed` does not list. */
   private handleMerge(): void {
     for (const deviceId of this.context.document.data.devices.keys()) {
       this.getSyncer(deviceId).recordMerge();
     }
-    this.replanAll();
+    this.plans.discardAll();
   }
 
   private refreshDevice(deviceId: string): void {

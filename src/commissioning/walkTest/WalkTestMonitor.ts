@@ -8,6 +8,7 @@ import { forEachConcurrently } from '../../runtime/concurrency';
 import type { Unsubscribe } from '../../runtime/Emitter';
 import { lcClient } from '../clients/lcClient';
 import { extractReadings } from '../live/liveReadings';
+import { listSensorRequests } from '../live/stateRequests';
 import type { ZoneContext } from '../zoneContext';
 
 const POLL_INTERVAL_MS = 1000;
@@ -37,8 +38,9 @@ export class WalkTestMonitor {
   ) {
     this.sensorIds = new Set(sensors.map(({ id }) => id));
     this.unsubscribe = context.transport.onMessage((message) => this.handleMessage(message));
+    const mainsSensors = sensors.filter((sensor) => !isBatteryPowered(sensor));
     void this.pollUntilDisposed([
-      ...sensors.filter((sensor) => !isBatteryPowered(sensor)).flatMap(listMotionRequests),
+      ...mainsSensors.flatMap((sensor) => listSensorRequests(sensor, 'motion')),
       ...lights.map((light) => lcClient.createOnOffGet(getModelAddress(light, ModelId.lcServer))),
     ]);
   }
@@ -76,14 +78,4 @@ export class WalkTestMonitor {
       await waitFor(clock, POLL_INTERVAL_MS);
     }
   }
-}
-
-function listMotionRequests(device: Device): RequestMessage[] {
-  return device.sensors
-    .filter(({ kind }) => kind === 'motion')
-    .map(({ elementIndex }) => ({
-      dst: device.node.unicastAddress + elementIndex,
-      opcode: 'SENSOR_GET',
-      params: {},
-    }));
 }
