@@ -1,6 +1,7 @@
 import { compareShallow, computed, type IComputedValue } from 'mobx';
 
 import { getShortId } from '../commissioning/adding/deviceNames';
+import { createDeviceLink } from '../commissioning/clients/deviceLink';
 import { readDetails } from '../commissioning/maintenance/deviceReads';
 import type { Diagnostics } from '../commissioning/maintenance/Diagnostics';
 import type { ZoneContext } from '../commissioning/zoneContext';
@@ -110,7 +111,7 @@ export class DeviceStore {
   /** Reads the battery level and a bridge's network details. Rejects when the device does not respond. */
   async refreshDetails(deviceId: string): Promise<void> {
     const device = getRecord(this.context.document.data, 'devices', deviceId);
-    await readDetails(this.context, device);
+    await readDetails(createDeviceLink(this.context, device));
   }
 
   private matchesFilter(device: Device, filter: DeviceFilter): boolean {

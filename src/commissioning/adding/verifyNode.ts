@@ -24,8 +24,10 @@ import { markAllUnknown } from '../../domain/settings/settingState';
 import type { ZoneChange } from '../../domain/records/zoneData';
 import { MeshError } from '../../mesh/errors';
 import { ModelId } from '../../mesh/models';
+import { createDeviceLink, type DeviceLink } from '../clients/deviceLink';
 import { readDetails } from '../maintenance/deviceReads';
 import { listLightModels } from '../../domain/planning/lightInputs';
+import { readSubscriptions } from '../sync/handlers/configurationHandlers';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { ZoneContext } from '../zoneContext';
 import { createDefaultName } from './deviceNames';
@@ -127,20 +129,12 @@ async function readSensors(verification: Verification, deviceId: string): Promis
   );
 }
 
-async function checkGroupSubscriptions(
-  { context, signal }: Verification,
-  device: Device,
-): Promise<void> {
-  const [params] = listLightModels(device);
-  if (!isLight(device) || !params) return;
-
+async function checkGroupSubscriptions(link: DeviceLink): Promise<void> {
+  const { context, device } = link;
+  const [model] = listLightModels(device);
+  if (!isLight(device) || !model) return;
   const groups = listDeviceGroups(context.document.data, device);
-  const request = {
-    dst: device.node.unicastAddress,
-    opcode: 'CONFIG_SUBSCRIPTION_GET',
-    params,
-  } as const;
-  const { addresses } = (await context.transport.request(request, { signal })).params;
+  const addresses = await readSubscriptions(link, model);
   const missing = groups.find((group) => !addresses.includes(group.groupAddress));
   if (missing) {
     throw new MeshError('refused', `Subscription to ${missing.groupAddress} did not read back`);
@@ -155,19 +149,20 @@ export async function verifyNode(verification: Verification): Promise<void> {
   for (const { id } of listNodeDevices(data, nodeId))
     context.statuses.updateSettings(id, markAllUnknown);
 
-  const link = new DirectLink(context, getRecord(data, 'nodes', nodeId).unicastAddress);
+  const directLink = new DirectLink(context, getRecord(data, 'nodes', nodeId).unicastAddress);
   try {
     if (verification.isResumed || context.transport.getConnectionState() !== 'connected') {
-      await link.open();
+      await directLink.open();
     }
-    await link.openIfSlow(readComposition(verification));
+    await directLink.openIfSlow(readComposition(verification));
     for (const { id } of listNodeDevices(data, nodeId)) {
       await readSensors(verification, id);
       await sync.configureDevice(id);
-      await checkGroupSubscriptions(verification, getDevice(verification, id));
-      await readDetails(context, getDevice(verification, id), { signal });
+      const link = createDeviceLink(context, getDevice(verification, id), { signal });
+      await checkGroupSubscriptions(link);
+      await readDetails(link);
     }
   } finally {
-    link.close();
+    directLink.close();
   }
 }

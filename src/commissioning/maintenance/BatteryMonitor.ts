@@ -2,6 +2,7 @@ import { hasModel } from '../../domain/devices/capabilities';
 import type { Device } from '../../domain/records/schemas';
 import { ModelId } from '../../mesh/models';
 import type { Unsubscribe } from '../../runtime/Emitter';
+import { createDeviceLink } from '../clients/deviceLink';
 import type { ZoneContext } from '../zoneContext';
 import { readBattery } from './deviceReads';
 
@@ -36,7 +37,7 @@ export class BatteryMonitor {
     if (!isActive || clock.getTimeMs() < (this.nextReadTimesMs.get(device.id) ?? 0)) return;
     this.postponeRead(device, RETRY_INTERVAL_MS);
     const options = { priority: 'background', signal: this.abortController.signal } as const;
-    readBattery(this.context, device, options).catch((error: unknown) =>
+    readBattery(createDeviceLink(this.context, device, options)).catch((error: unknown) =>
       logger.info('Battery was not read', {
         address: device.node.unicastAddress,
         error: String(error),

@@ -7,9 +7,9 @@ import { findPrimaryGroup, getRecord } from '../../domain/records/selectors';
 import type { SettingDifference } from '../../domain/settings/settingState';
 import { hasMeshErrorCode } from '../../mesh/errors';
 import { ModelId } from '../../mesh/models';
-import type { RequestOptions } from '../../mesh/transport';
 import { forEachConcurrently } from '../../runtime/concurrency';
 import { ObservableRecords } from '../../storage/ObservableRecords';
+import { createDeviceLink } from '../clients/deviceLink';
 import type { LiveState } from '../live/LiveState';
 import { createPingRequest } from '../live/stateRequests';
 import { findNoResponseCause } from '../sync/failureCause';
@@ -127,7 +127,7 @@ export class Diagnostics {
     });
     try {
       await this.runStage('contacting', devices, signal, unprovisionedUuids, (device) =>
-        this.contactDevice(device, { signal }),
+        this.contactDevice(device, signal),
       );
       const readable = devices.filter(
         ({ id, node }) => node.isManaged && !this.results.get(id)?.noResponse,
@@ -186,13 +186,14 @@ export class Diagnostics {
     return isOffline ? 'notResponding' : null;
   }
 
-  private async contactDevice(device: Device, options: RequestOptions): Promise<void> {
-    await this.context.transport.request(createPingRequest(device), options);
+  private async contactDevice(device: Device, signal: AbortSignal): Promise<void> {
+    const link = createDeviceLink(this.context, device, { signal });
+    await link.request(createPingRequest(device));
     this.setResult(device.id, { noResponse: null, faultCodes: [] });
     try {
-      const faultCodes = await readFaults(this.context, device, options);
+      const faultCodes = await readFaults(link);
       this.setResult(device.id, { noResponse: null, faultCodes });
-      await readDetails(this.context, device, options);
+      await readDetails(link);
     } catch (error) {
       // A model that lost its binding does not respond. The read-back reports that.
       if (!hasMeshErrorCode(error, 'timeout')) throw error;

@@ -35,7 +35,7 @@ function getAppKeyIndex({ context }: DeviceLink): number {
   return context.document.data.zone.appKeyIndex;
 }
 
-async function readSubscriptions(
+export async function readSubscriptions(
   link: DeviceLink,
   { elementAddress, modelId }: ModelReference,
 ): Promise<number[]> {
