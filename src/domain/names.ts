@@ -22,13 +22,18 @@ export class NameError extends Error {
 
 /** Returns null when `text` is a valid name once it is trimmed. */
 export function findNameProblem(text: string): NameProblem | null {
-  return findCleanNameProblem(cleanName(text));
+  const name = cleanName(text);
+  if (INVISIBLE_TEXT.test(name)) return 'empty';
+  // A cluster has at least one code unit, so a short name needs no segmentation.
+  if (name.length <= MAX_NAME_LENGTH) return null;
+  const isTooLong = name.length > MAX_NAME_CODE_UNITS || countGraphemes(name) > MAX_NAME_LENGTH;
+  return isTooLong ? 'tooLong' : null;
 }
 
 export const nameSchema = z
   .string()
   .overwrite(cleanName)
-  .refine((name) => findCleanNameProblem(name) === null, {
+  .refine((name) => findNameProblem(name) === null, {
     error: `must have 1 to ${MAX_NAME_LENGTH} characters`,
   });
 
@@ -82,14 +87,6 @@ export function compareNames(first: string, second: string): number {
 
 function cleanName(text: string): string {
   return text.replace(CONTROL_CHARACTERS, ' ').trim();
-}
-
-function findCleanNameProblem(name: string): NameProblem | null {
-  if (INVISIBLE_TEXT.test(name)) return 'empty';
-  // A cluster has at least one code unit, so a short name needs no segmentation.
-  if (name.length <= MAX_NAME_LENGTH) return null;
-  const isTooLong = name.length > MAX_NAME_CODE_UNITS || countGraphemes(name) > MAX_NAME_LENGTH;
-  return isTooLong ? 'tooLong' : null;
 }
 
 function truncateText(text: string, maxClusterCount: number, maxCodeUnits: number): string {

@@ -33,16 +33,13 @@ import type { ZoneDocument } from '../storage/ZoneDocument';
 const PREVIEW_STEP_MINUTES = 15;
 const PREVIEW_STEP_MS = 250;
 
-export interface DayPreview {
-  groupId: string;
-  minuteOfDay: number;
-}
-
 /** The circadian curves of the open zone's groups. */
 export class CircadianStore {
   private readonly document: ZoneDocument;
   private readonly lightPreview: LightPreview;
-  private readonly previewState = observable.box<DayPreview | null>(null, { deep: false });
+  private readonly previewState = observable.box<{ minuteOfDay: number } | null>(null, {
+    deep: false,
+  });
   private playback = new AbortController();
 
   constructor(
@@ -58,7 +55,7 @@ export class CircadianStore {
   }
 
   /** The time of day that the lights show; null when no preview is playing. */
-  get preview(): DayPreview | null {
+  get preview(): { minuteOfDay: number } | null {
     return this.previewState.get();
   }
 
@@ -121,7 +118,7 @@ export class CircadianStore {
     const steps = this.getSteps(groupId, points);
     for (let minuteOfDay = 0; minuteOfDay < MINUTES_PER_DAY; minuteOfDay += PREVIEW_STEP_MINUTES) {
       if (transport.getConnectionState() !== 'connected') break;
-      runInAction(() => this.previewState.set({ groupId, minuteOfDay }));
+      runInAction(() => this.previewState.set({ minuteOfDay }));
       await this.lightPreview.showValue(groupId, getCurveValue(steps, minuteOfDay));
       await waitFor(clock, PREVIEW_STEP_MS);
       if (signal.aborted) return;

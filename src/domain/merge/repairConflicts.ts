@@ -26,14 +26,7 @@ import {
 /** Something that two phones both used, and how the merge repairs it. */
 export type MergeConflict =
   /** The device `name` must be reset and added again; until then it receives no settings. */
-  | {
-      kind: 'unicastAddress';
-      address: number;
-      deviceId: string;
-      name: string;
-      otherDeviceId: string;
-      otherName: string;
-    }
+  | { kind: 'unicastAddress'; name: string; otherName: string; otherDeviceId: string }
   /** One physical device was added by two phones. The later record replaces `otherName`. */
   | { kind: 'sameDevice'; name: string; otherName: string }
   /** The group `name` gets new addresses. */
@@ -104,10 +97,8 @@ const repairUnicastAddresses: FindRepair = (data) => {
   const collisions = findUnicastCollisions(data);
   if (collisions.length === 0) return null;
   return {
-    conflicts: collisions.map(({ value, older, newer }) => ({
+    conflicts: collisions.map(({ older, newer }) => ({
       kind: 'unicastAddress',
-      address: value,
-      deviceId: newer.id,
       name: newer.name,
       otherDeviceId: older.id,
       otherName: older.name,
