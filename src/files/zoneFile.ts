@@ -147,10 +147,8 @@ function removeUnknownReferences(
 
 /** A deleted record counts as known: one phone may use a group that another deletes. */
 function assertKnownReferences(state: StampedZone): void {
-  for (const {
-    collection,
-    stamped: { record, isDeleted },
-  } of listRecords(state)) {
+  for (const { collection, stamped } of listRecords(state)) {
+    const { record, isDeleted } = stamped;
     const references = isDeleted ? [] : listReferences(collection, record);
     const unknown = references.find((each) => !state.records[each.collection].has(each.id));
     if (unknown === undefined) continue;

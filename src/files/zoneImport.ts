@@ -107,10 +107,8 @@ function assertSameKeys(local: StampedZone, file: StampedZone): void {
   if (keyFields.some((field) => zone[field] !== file.zone.record[field])) {
     throw new ImportError({ code: 'keyMismatch', name: zone.name });
   }
-  for (const {
-    collection,
-    stamped: { record },
-  } of listRecords(local)) {
+  for (const { collection, stamped } of listRecords(local)) {
+    const { record } = stamped;
     const other = file.records[collection].get(record.id)?.record ?? record;
     const { immutableFields = [] } = getCollection(collection);
     if (immutableFields.every((field) => getField(record, field) === getField(other, field)))

@@ -11,6 +11,8 @@ import { assertSuccess, assertValue, type DeviceLink } from '../../clients/devic
 import type { SettingHandlers } from './settingHandler';
 
 const NO_PUBLICATION = { address: 0, periodS: 0, ttl: USE_DEFAULT_TTL };
+/** `retransmitCount` is 0 because every mains node relays, which already gives redundancy. */
+const RELAY_RETRANSMISSION = { retransmitCount: 0, retransmitIntervalMs: 10 };
 const FEATURE_OPCODES = {
   proxy: { get: 'CONFIG_GATT_PROXY_GET', set: 'CONFIG_GATT_PROXY_SET' },
   relay: { get: 'CONFIG_RELAY_GET', set: 'CONFIG_RELAY_SET' },
@@ -68,13 +70,8 @@ export const CONFIGURATION_HANDLERS = {
     phase: 'key',
     async write(link) {
       const { netKeyIndex, appKeyIndex, appKey } = link.context.document.data.zone;
-      assertSuccess(
-        await requestConfiguration(link, 'CONFIG_APP_KEY_ADD', {
-          netKeyIndex,
-          appKeyIndex,
-          appKey,
-        }),
-      );
+      const params = { netKeyIndex, appKeyIndex, appKey };
+      assertSuccess(await requestConfiguration(link, 'CONFIG_APP_KEY_ADD', params));
     },
     async read(link) {
       const { netKeyIndex } = link.context.document.data.zone;
@@ -86,11 +83,8 @@ export const CONFIGURATION_HANDLERS = {
   defaultTtl: {
     phase: 'network',
     async write(link, { value: ttl }) {
-      assertValue(
-        'ttl',
-        ttl,
-        (await requestConfiguration(link, 'CONFIG_DEFAULT_TTL_SET', { ttl })).params.ttl,
-      );
+      const reply = await requestConfiguration(link, 'CONFIG_DEFAULT_TTL_SET', { ttl });
+      assertValue('ttl', ttl, reply.params.ttl);
     },
     read: async (link) =>
       (await requestConfiguration(link, 'CONFIG_DEFAULT_TTL_GET', {})).params.ttl,
@@ -100,13 +94,8 @@ export const CONFIGURATION_HANDLERS = {
     phase: 'network',
     async write(link, { feature, value: isEnabled }) {
       const opcode = FEATURE_OPCODES[feature].set;
-      // `retransmitCount` is 0 because every mains node relays, which already gives redundancy.
       const reply = await (opcode === 'CONFIG_RELAY_SET'
-        ? requestConfiguration(link, opcode, {
-            isEnabled,
-            retransmitCount: 0,
-            retransmitIntervalMs: 10,
-          })
+        ? requestConfiguration(link, opcode, { isEnabled, ...RELAY_RETRANSMISSION })
         : requestConfiguration(link, opcode, { isEnabled }));
       assertValue(feature, isEnabled, reply.params.isEnabled);
     },
@@ -122,10 +111,8 @@ export const CONFIGURATION_HANDLERS = {
       assertSuccess(await requestConfiguration(link, 'CONFIG_MODEL_APP_BIND', params));
     },
     async read(link, { elementAddress, modelId }) {
-      const reply = await requestConfiguration(link, 'CONFIG_MODEL_APP_GET', {
-        elementAddress,
-        modelId,
-      });
+      const params = { elementAddress, modelId };
+      const reply = await requestConfiguration(link, 'CONFIG_MODEL_APP_GET', params);
       return reply.params.appKeyIndexes.includes(getAppKeyIndex(link));
     },
   },
@@ -148,13 +135,8 @@ export const CONFIGURATION_HANDLERS = {
     read: async (link, subject) =>
       (await readSubscriptions(link, subject)).includes(subject.address),
     async undo(link, { elementAddress, modelId, address }) {
-      assertSuccess(
-        await requestConfiguration(link, 'CONFIG_SUBSCRIPTION_DELETE', {
-          elementAddress,
-          modelId,
-          address,
-        }),
-      );
+      const params = { elementAddress, modelId, address };
+      assertSuccess(await requestConfiguration(link, 'CONFIG_SUBSCRIPTION_DELETE', params));
     },
     /** Related models share one list, so deleting an address from one may delete it from the others. */
     listAffectedByUndo: ({ plan }, { address }) =>
@@ -165,10 +147,8 @@ export const CONFIGURATION_HANDLERS = {
     phase: 'publication',
     write: setPublication,
     async read(link, { elementAddress, modelId }) {
-      const reply = await requestConfiguration(link, 'CONFIG_PUBLICATION_GET', {
-        elementAddress,
-        modelId,
-      });
+      const params = { elementAddress, modelId };
+      const reply = await requestConfiguration(link, 'CONFIG_PUBLICATION_GET', params);
       const { publishAddress: address, periodMs, ttl } = reply.params;
       return address !== NO_PUBLICATION.address && { address, periodS: periodMs / 1000, ttl };
     },

@@ -27,11 +27,8 @@ async function setButtonAction(
 ): Promise<void> {
   const dst = getModelAddress(device, VENDOR_MODEL_ID);
   const params = { button, ...value };
-  assertValue(
-    'action',
-    params,
-    (await request({ dst, opcode: 'BUTTON_ACTION_SET', params })).params,
-  );
+  const reply = await request({ dst, opcode: 'BUTTON_ACTION_SET', params });
+  assertValue('action', params, reply.params);
 }
 
 /** The settings of the lighting models, the Time Server and the vendor model. */

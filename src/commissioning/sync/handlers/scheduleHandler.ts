@@ -36,11 +36,8 @@ export const scheduleHandler: SettingHandler<'schedule'> = {
           indexes.find((each) => !keysByIndex.has(each));
         if (index === undefined) throw new MeshError('refused', `No free index for setting ${key}`);
         keysByIndex.set(index, key);
-        assertValue(
-          'entry',
-          key,
-          getEntryKey(await schedulerClient.setEntry(link, createEntry(setting, index))),
-        );
+        const entry = await schedulerClient.setEntry(link, createEntry(setting, index));
+        assertValue('entry', key, getEntryKey(entry));
       },
     };
   },
