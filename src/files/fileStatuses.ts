@@ -3,12 +3,7 @@
 import { z } from 'zod';
 
 import { type StoredStatus, storedStatusSchema } from '../domain/settings/storedStatus';
-import {
-  indexSettingStates,
-  type SettingState,
-  settingStateSchema,
-} from '../domain/settings/settingState';
-import { mapInSteps, type Steps } from '../runtime/steps';
+import { indexSettingStates, type SettingState } from '../domain/settings/settingState';
 import { ImportError, parseValue } from './ImportError';
 
 const statusFieldSchema = z.object({
@@ -32,13 +27,7 @@ export class StatusEncoder {
   }
 }
 
-export function parseSettingStates(inputs: unknown[]): Steps<SettingState[]> {
-  return mapInSteps(inputs, (input, index) =>
-    parseValue(settingStateSchema, input, `settings[${index}]`),
-  );
-}
-
-/** `device` is a device of the file, and `states` the result of `parseSettingStates`. */
+/** `device` is a device of the file, and `states` the file's `settings`. */
 export function parseStatus(device: unknown, states: SettingState[], path: string): StoredStatus {
   const { status } = parseValue(statusFieldSchema, device, path);
   const settings = status.settings.map((value) => {

@@ -16,6 +16,7 @@ import {
 import { type JsonObject, toObject } from '../domain/migrations/json';
 import { getRecordName, listReferences, removeReferences } from '../domain/records/references';
 import { DATA_FORMAT, zoneSchema } from '../domain/records/schemas';
+import { settingStateSchema } from '../domain/settings/settingState';
 import type { StoredStatus } from '../domain/settings/storedStatus';
 import {
   compareByCreation,
@@ -32,7 +33,7 @@ import {
 } from '../domain/records/stampedZone';
 import { mapInSteps, type Steps } from '../runtime/steps';
 import { hashBlob } from '../storage/BlobStore';
-import { parseSettingStates, parseStatus, StatusEncoder } from './fileStatuses';
+import { parseStatus, StatusEncoder } from './fileStatuses';
 import { compressGzip } from './gzip';
 import { ImportError, parseValue } from './ImportError';
 import { encodeJson } from './json';
@@ -89,7 +90,9 @@ export function* parseZoneFile(json: JsonObject, format: number): Steps<ZoneFile
   const deleted = { ...emptyLists, ...toObject(json.deleted) };
   const file = parseValue(fileSchema, { ...emptyLists, ...json, deleted }, '');
   const state = createStampedZone(parseStamped(zoneSchema, file.zone, 'zone', false));
-  const settingStates = yield* parseSettingStates(file.settings);
+  const settingStates = yield* mapInSteps(file.settings, (input, index) =>
+    parseValue(settingStateSchema, input, `settings[${index}]`),
+  );
   const statuses = new Map<string, StoredStatus>();
   let revision = Math.max(state.zone.record.revision, getLatestRevision(state.zone.stamps));
 

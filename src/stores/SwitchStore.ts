@@ -5,9 +5,9 @@ import {
   type ButtonAction,
   getBindingId,
   listButtonActions,
-  unbindButton,
 } from '../domain/edits/bindingEdits';
 import { listButtons } from '../domain/devices/capabilities';
+import { deleteRecord } from '../domain/records/references';
 import type { SwitchBinding } from '../domain/records/schemas';
 import { findTargetName } from '../domain/edits/targetUsage';
 
@@ -44,6 +44,7 @@ export class SwitchStore {
   }
 
   unbind(switchDeviceId: string, button: number): void {
-    this.context.document.commit(unbindButton(switchDeviceId, button));
+    const { document } = this.context;
+    document.commit(deleteRecord(document.data, 'bindings', getBindingId(switchDeviceId, button)));
   }
 }

@@ -36,8 +36,8 @@ export class AddItems {
     return this.items.get(uuid);
   }
 
-  list(state: AddItem['state']): AddItem[] {
-    return [...this.items.values()].filter((item) => item.state === state);
+  list(...states: AddItem['state'][]): AddItem[] {
+    return [...this.items.values()].filter((item) => states.includes(item.state));
   }
 
   /** Puts the row at the end of the queue. */

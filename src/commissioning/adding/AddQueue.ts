@@ -121,13 +121,12 @@ export class AddQueue {
 
   /** Failed devices that have a record stay in the zone's device list. */
   clearFinished(): void {
-    this.items.delete([...this.items.list('active'), ...this.items.list('failed')]);
+    this.items.delete(this.items.list('active', 'failed'));
   }
 
   /** Unfinished rows go on when the zone is opened again. */
   dispose(): void {
-    const unfinishedUuids = this.uuids.filter((uuid) => this.isInProgress(uuid));
-    const unfinishedItems = unfinishedUuids.flatMap((uuid) => this.items.get(uuid) ?? []);
+    const unfinishedItems = this.items.list('discovered', 'provisioning', 'verifying');
     if (unfinishedItems.length > 0) storeUnfinishedRows(this.context, unfinishedItems);
     this.abortController.abort();
     for (const unsubscribe of this.subscriptions) unsubscribe();

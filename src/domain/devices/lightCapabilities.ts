@@ -42,21 +42,6 @@ export function getLightCapabilities(light: Device): LightCapabilities {
   };
 }
 
-export function countLimitations(
-  lights: (LightCapabilities & { isAutomatic: boolean })[],
-): LightLimitations {
-  const countWithout = (capability: keyof LightCapabilities): number =>
-    lights.filter((light) => !light[capability]).length;
-  return {
-    lightCount: lights.length,
-    withoutDimming: countWithout('canDim'),
-    withoutCct: countWithout('canChangeCct'),
-    withoutScenes: countWithout('canStoreScenes'),
-    withoutScheduler: countWithout('canSchedule'),
-    withoutLitRecall: lights.filter((light) => !canRecallLit(light)).length,
-  };
-}
-
 /** False for a light that a lit scene would keep on in an empty room. Its scenes are stored dark. */
 export function canRecallLit(light: LightCapabilities & { isAutomatic: boolean }): boolean {
   return !light.isAutomatic || light.canTimeOutAfterRecall;

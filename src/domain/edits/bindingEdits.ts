@@ -54,10 +54,6 @@ export function bindButton(data: ZoneData, draft: BindingDraft): ZoneChange[] {
   return [putBinding(draft)];
 }
 
-export function unbindButton(switchDeviceId: string, button: number): ZoneChange[] {
-  return [{ type: 'delete', collection: 'bindings', id: getBindingId(switchDeviceId, button) }];
-}
-
 /**
  * The bindings that a switch gets when it joins a group and has none. A manual-on group gets no dim
  * buttons, since the nightly return that ends their override would light the empty room.

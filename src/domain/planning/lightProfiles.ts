@@ -1,7 +1,8 @@
 import {
   ALL_CAPABILITIES,
-  countLimitations,
+  canRecallLit,
   getLightCapabilities,
+  type LightCapabilities,
   type LightLimitations,
 } from '../devices/lightCapabilities';
 import type { LightProfile } from '../programs/lightProgram';
@@ -48,7 +49,17 @@ export function listLightProfiles(index: ZoneIndex, groupIds: string[]): LightPr
 }
 
 export function getGroupLimitations(index: ZoneIndex, groupIds: string[]): LightLimitations {
-  return countLimitations(listLightProfiles(index, groupIds));
+  const lights = listLightProfiles(index, groupIds);
+  const countWithout = (capability: keyof LightCapabilities): number =>
+    lights.filter((light) => !light[capability]).length;
+  return {
+    lightCount: lights.length,
+    withoutDimming: countWithout('canDim'),
+    withoutCct: countWithout('canChangeCct'),
+    withoutScenes: countWithout('canStoreScenes'),
+    withoutScheduler: countWithout('canSchedule'),
+    withoutLitRecall: lights.filter((light) => !canRecallLit(light)).length,
+  };
 }
 
 /** Returns `compute`, evaluated once for each distinct profile. */
