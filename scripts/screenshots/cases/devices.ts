@@ -43,7 +43,12 @@ defineCases('device', {
     path: 'devices/{Floodlight 1}',
     expectedText: 'on and off',
   },
-  'two-outputs': { scenario: 'mixedBrands', path: ACTUATOR, expectedText: 'Not assigned' },
+  'two-outputs': {
+    scenario: 'mixedBrands',
+    path: ACTUATOR,
+    expectedText: 'Same unit as',
+    isMainScreen: true,
+  },
   'remove-two-outputs': {
     scenario: 'mixedBrands',
     path: ACTUATOR,
@@ -69,6 +74,7 @@ defineCases('device', {
     },
     expectedText: 'Keep the device’s values',
   },
+  menu: { path: LIGHT, act: (app) => app.press('Device options'), expectedText: 'Rename' },
   move: {
     path: LIGHT,
     act: (app) => app.press('Device options', 'Move to group'),

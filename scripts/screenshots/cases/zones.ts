@@ -8,6 +8,7 @@ defineCases('zones', {
   'long-names': { scenario: 'longNames', path: '/', expectedText: 'Hauptverwaltung' },
   create: { path: '/', act: (app) => app.press('Create zone'), expectedText: 'New zone' },
   export: { path: '/', act: (app) => app.press('Export'), expectedText: 'full control' },
+  menu: { path: '/', act: (app) => app.press(/^Options for/), expectedText: 'Rename' },
   exporting: {
     scenario: 'large',
     path: '/',

@@ -36,6 +36,10 @@ export function listNodeDevices(data: ZoneData, nodeId: string): Device[] {
   }
 }
 
+export function listOtherOutputs(data: ZoneData, device: Device): Device[] {
+  return listNodeDevices(data, device.nodeId).filter(({ id }) => id !== device.id);
+}
+
 /** Removed nodes first, and then the others in order of creation. */
 export function listKnownNodes(data: ZoneData): NodeRecord[] {
   return [...[...data.removedDevices.values()].map(({ node }) => node), ...data.nodes.values()];

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { getShortId } from '../../commissioning/adding/deviceNames';
 import type { SyncStatus } from '../../commissioning/sync/syncProgress';
 import { isBatteryPowered } from '../../domain/devices/capabilities';
-import { DEVICE_TYPE_LABELS } from '../../domain/labels';
+import { DEVICE_TYPE_LABELS, formatList } from '../../domain/labels';
 import type { Device } from '../../domain/records/schemas';
+import { listOtherOutputs } from '../../domain/records/selectors';
 import type { ZoneSession } from '../../stores/ZoneSession';
 import { Row } from '../../ui/rows/Row';
 import { RowGroup } from '../../ui/rows/RowGroup';
@@ -63,6 +64,7 @@ export const DeviceFacts = observer(function DeviceFacts({
   const session = useZoneSession();
   const nowMs = useNowMs();
   const { lastSeen } = session.devices.getStatus(device.id);
+  const otherNames = listOtherOutputs(session.data, device).map(({ name }) => name);
   return (
     <>
       <SectionHeader title="About this device" />
@@ -74,6 +76,7 @@ export const DeviceFacts = observer(function DeviceFacts({
         />
         <Row title="Settings" {...SYNC_VALUES[session.sync.getProgress(device.id).status]} />
         <Row title="Type" value={DEVICE_TYPE_LABELS[device.type]} />
+        {otherNames.length > 0 && <Row title="Same unit as" value={formatList(otherNames, 2)} />}
         <Row title="ID" value={getShortId(device.node.macOrUuid)} />
         <Row title="Address" value={formatAddress(device.node.unicastAddress)} />
         <Row title="Firmware" value={device.node.firmware || 'Unknown'} />

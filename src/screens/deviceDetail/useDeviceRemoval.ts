@@ -2,7 +2,7 @@ import { listBindingsToTarget } from '../../domain/edits/bindingEdits';
 import { isBatteryPowered } from '../../domain/devices/capabilities';
 import { formatCount, formatList } from '../../domain/labels';
 import type { Device } from '../../domain/records/schemas';
-import { listNodeDevices } from '../../domain/records/selectors';
+import { listNodeDevices, listOtherOutputs } from '../../domain/records/selectors';
 import { playFailureHaptic } from '../../ui/haptics';
 import { useConfirmation, useToast } from '../../ui/overlays/overlayContext';
 import { useZoneSession } from '../common/storeHooks';
@@ -32,7 +32,7 @@ export function useDeviceRemoval(device: Device, onRemoved?: () => void): Remova
   };
 
   const describeOtherOutputs = (): string | false => {
-    const others = listNodeDevices(data, device.nodeId).filter(({ id }) => id !== device.id);
+    const others = listOtherOutputs(data, device);
     const names = formatList(others.map(({ name }) => `“${name}”`));
     return others.length > 0 && `This also removes ${names}, in the same unit.`;
   };
@@ -49,7 +49,7 @@ export function useDeviceRemoval(device: Device, onRemoved?: () => void): Remova
     const isConfirmed = await requestConfirmation({
       title: `Remove “${device.name}”?`,
       message: sentences.filter(Boolean).join(' '),
-      confirmLabel: 'Remove device',
+      confirmLabel: devices.length > 1 ? `Remove ${devices.length} devices` : 'Remove device',
       isDestructive: true,
     });
     if (isConfirmed) await removeDevice();

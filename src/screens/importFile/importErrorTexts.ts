@@ -44,7 +44,7 @@ export const FIELD_LABELS: Record<string, string> = {
   cctK: 'colour temperature',
   time: 'time',
   weekdays: 'days',
-  enabled: 'switched on or off',
+  enabled: 'enabled or disabled',
   action: 'action',
   targetId: 'target',
   defaultSceneId: 'default scene',

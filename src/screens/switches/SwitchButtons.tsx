@@ -1,6 +1,7 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
+import { isSwitch } from '../../domain/devices/capabilities';
 import type { Device } from '../../domain/records/schemas';
 import { Banner } from '../../ui/status/Banner';
 import { IconTile } from '../../ui/IconTile';
@@ -26,6 +27,7 @@ export const SwitchButtons = observer(function SwitchButtons({
   const [isEditing, setIsEditing] = useState(false);
   const buttons = switches.listButtons(device.id).filter(({ actions }) => actions.length > 0);
   const selectedButton = buttons.find(({ number }) => number === selectedNumber);
+  const noun = isSwitch(device) ? 'switch' : 'fixture';
   const editButton = (buttonNumber: number): void => {
     setSelectedNumber(buttonNumber);
     setIsEditing(true);
@@ -71,14 +73,14 @@ export const SwitchButtons = observer(function SwitchButtons({
       </RowGroup>
       <VStack style={{ paddingHorizontal: spacing.xs }}>
         {sync.getProgress(device.id).status === 'saved' ? (
-          <StatusLine tone="success" text="Saved in the switch" />
+          <StatusLine tone="success" text={`Saved in the ${noun}`} />
         ) : (
-          <StatusLine icon={RefreshCw} tone="warning" text="Not saved in the switch yet" />
+          <StatusLine icon={RefreshCw} tone="warning" text={`Not saved in the ${noun} yet`} />
         )}
       </VStack>
       {!isProgrammable(device) && (
         <Footnote>
-          This switch’s maker fixes how each button behaves. You choose the lights that it controls.
+          {`This ${noun}’s maker fixes how each button behaves. You choose the lights that it controls.`}
         </Footnote>
       )}
       {isEditing && selectedButton && (
