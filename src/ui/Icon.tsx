@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTheme } from './theme/ThemeProvider';
 import type { ColorName } from './theme/tokens';
@@ -14,7 +14,7 @@ interface IconProps {
 }
 
 /** Decorative: the text or control beside it carries the accessible name. */
-export function Icon({
+export const Icon = memo(function Icon({
   source: Source,
   size = 22,
   color = 'textPrimary',
@@ -26,4 +26,4 @@ export function Icon({
       <Source size={size} color={colors[color]} strokeWidth={strokeWidth} />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { Halo, Pendant, Rings, usePalette, type Palette } from './shapes';
@@ -166,7 +166,7 @@ const DRAWINGS = {
 
 export type DrawingName = keyof typeof DRAWINGS;
 
-export function Drawing({
+export const Drawing = memo(function Drawing({
   name,
   width = WIDTH,
 }: {
@@ -183,4 +183,4 @@ export function Drawing({
       </Svg>
     </View>
   );
-}
+});

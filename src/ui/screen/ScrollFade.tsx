@@ -1,4 +1,4 @@
-import { useId, type ReactElement } from 'react';
+import { memo, useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useTheme } from '../theme/ThemeProvider';
@@ -8,7 +8,7 @@ import { spacing } from '../theme/tokens';
 const HEIGHT = spacing.lg;
 
 /** Fades out the content that scrolls under the top edge of its parent. */
-export function ScrollFade(): ReactElement {
+export const ScrollFade = memo(function ScrollFade(): ReactElement {
   const gradientId = useId();
   const { background } = useTheme().colors;
   return (
@@ -24,7 +24,7 @@ export function ScrollFade(): ReactElement {
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fade: {
