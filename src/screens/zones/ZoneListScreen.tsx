@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import FileDown from 'lucide-react-native/icons/file-down';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Plus from 'lucide-react-native/icons/plus';
+import { compareStructural, computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatCount } from '../../domain/labels';
 import { Banner } from '../../ui/Banner';
@@ -24,7 +25,14 @@ const MAX_COLUMN_COUNT = 3;
 export const ZoneListScreen = observer(function ZoneListScreen(): ReactElement {
   const { library, imports, services } = useAppStore();
   const [newZoneName, setNewZoneName] = useState<string | null>(null);
-  const { zones, unreadableZoneIds } = library;
+  // Compared by value: this screen stays mounted behind the open zone, whose record changes often.
+  const { zones, unreadableZoneIds } = useMemo(
+    () =>
+      computed(() => ({ zones: library.zones, unreadableZoneIds: library.unreadableZoneIds }), {
+        equals: compareStructural,
+      }),
+    [library],
+  ).get();
   const columnCount = useColumnCount(MIN_CARD_WIDTH, MAX_COLUMN_COUNT);
   const pickZoneFile = (): void => void imports.pickFile('zone');
 
