@@ -5,6 +5,10 @@ jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
 
+// expo-router's testing library installs Reanimated's mock, whose shared values lose their value on
+// each render. The sliders need the real ones.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+
 // FlashList's own jestSetup needs an export that 2.0.2 lacks. Without sizes it renders every row.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

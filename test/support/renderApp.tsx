@@ -7,10 +7,6 @@ import { AppProviders } from '../../src/AppProviders';
 import type { TestPhone } from './TestPhone';
 import type { TestSite } from './testSite';
 
-// expo-router's testing library installs Reanimated's mock, whose shared values lose their value
-// on each render. The sliders need the real ones.
-jest.dontMock('react-native-reanimated');
-
 const ROUTE_DIRECTORY = './src/app';
 
 // With a cold cache, transforming the routes takes minutes. Here no test's timeout counts it.
