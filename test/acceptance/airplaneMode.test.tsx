@@ -25,7 +25,8 @@ afterEach(() => {
 });
 
 describe.each(TRANSPORT_KINDS)('over the %s transport', (transport) => {
-  it('acceptance 10: in airplane mode, renaming a zone and editing a scene succeed with no network request', async () => {
+  /** Shows the Zone list, with a zone that has the scene "Workday" for two fixtures. */
+  async function launchInAirplaneMode() {
     const requestMock = enterAirplaneMode();
     const site = createTestSite({ transport });
     const phone = site.createPhoneWithZone();
@@ -33,15 +34,28 @@ describe.each(TRANSPORT_KINDS)('over the %s transport', (transport) => {
     const groupId = await site.commissionGroup(phone, 'Office', fixtures);
     phone.session.scenes.create({ name: 'Workday', entries: [{ groupId, level: 80, cctK: 4000 }] });
     await site.disconnectPhone(phone);
-    const user = await renderApp(site, phone);
+    return { user: await renderApp(site, phone), fixtures, requestMock };
+  }
+
+  it('acceptance 10: in airplane mode, renaming a zone succeeds with no network request', async () => {
+    const { user, requestMock } = await launchInAirplaneMode();
 
     await user.press(/options/i);
     await user.press('Rename');
     await user.typeText('Zone name', 'Second Floor');
     await user.press('Save');
     await user.press(/^Second Floor, /);
+
+    expect(screen.getByRole('heading', { name: 'Second Floor' })).toBeOnTheScreen();
+    expect(requestMock).not.toHaveBeenCalled();
+  });
+
+  it('acceptance 10: in airplane mode, editing a scene succeeds with no network request', async () => {
+    const { user, fixtures, requestMock } = await launchInAirplaneMode();
+    await user.press(/^My Lights, /);
     await user.waitForText('Connected');
     await user.press('Scenes');
+
     await user.press('Edit Workday');
     await user.press(/^Adjust Office/);
     await user.typeText('Level', '40 %');
@@ -52,7 +66,6 @@ describe.each(TRANSPORT_KINDS)('over the %s transport', (transport) => {
     await user.press(/^Recall Workday, the default scene, Office · 40%/);
     await user.advanceTime(3000);
 
-    expect(screen.getByRole('heading', { name: 'Second Floor' })).toBeOnTheScreen();
     for (const fixture of fixtures)
       expect(fixture.getLight()).toMatchObject({ level: 40, cctK: 3000 });
     expect(requestMock).not.toHaveBeenCalled();

@@ -14,21 +14,31 @@ function waitForQueue(site: TestSite, phone: TestPhone) {
 }
 
 describe('adding that is interrupted', () => {
-  it('adds the next fixture after a power cut, and finishes the interrupted one on Retry', async () => {
+  async function addWithPowerCut() {
     const site = createTestSite({ transport: 'ble' });
     const phone = site.createPhoneWithZone();
     const nodes = site.mesh.addNodes('oneElementFixture', 3);
-    const listDevices = () => nodes.map((node) => findDevice(phone, node));
+    const listStates = () => nodes.map((node) => findDevice(phone, node).state);
     phone.central.radio.getNodeRadio(nodes[1]).provisioningFaults.push('powerCutAfterComplete');
     startAdding(phone, nodes);
     await waitForQueue(site, phone);
-    expect(listDevices().map(({ state }) => state)).toEqual(['active', 'failed', 'active']);
+    return { site, phone, nodes, listStates };
+  }
+
+  it('adds the next fixture after a power cut', async () => {
+    const { listStates } = await addWithPowerCut();
+
+    expect(listStates()).toEqual(['active', 'failed', 'active']);
+  });
+
+  it('finishes the fixture that lost power on Retry, at the address that it was given', async () => {
+    const { site, phone, nodes, listStates } = await addWithPowerCut();
 
     nodes[1].restorePower();
     phone.session.addQueue.retry(nodes[1].uuid);
     await waitForQueue(site, phone);
 
-    expect(listDevices().map(({ state }) => state)).toEqual(['active', 'active', 'active']);
+    expect(listStates()).toEqual(['active', 'active', 'active']);
     expect(nodes.map(({ address }) => address)).toEqual([1, 2, 3]);
   });
 

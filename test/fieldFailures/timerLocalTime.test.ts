@@ -47,17 +47,29 @@ test.each([0, 2])('a 07:00 timer fires at 07:00 after a power cut of fixture %i'
   await expectSwitchOnAt(office, getTimeMs(1, '07:00'));
 });
 
-test('after a power cut of every fixture, the next connection reports and sets the clocks', async () => {
-  const office = await createRoomWithMorningTimer();
-  for (const light of office.lights) light.cutPower();
-  for (const light of office.lights) light.restorePower();
+describe('the next connection after a power cut of every fixture', () => {
+  async function connectAfterPowerCut() {
+    const office = await createRoomWithMorningTimer();
+    for (const light of office.lights) light.cutPower();
+    for (const light of office.lights) light.restorePower();
+    const { timers } = office.phone.app.openZone(office.zoneId);
+    await office.clock.advanceTime(MINUTE_MS);
+    return { office, timers };
+  }
 
-  const { timers } = office.phone.app.openZone(office.zoneId);
-  await office.clock.advanceTime(MINUTE_MS);
+  test('reports the lost clocks', async () => {
+    const { timers } = await connectAfterPowerCut();
 
-  expect(timers.lostClockDeviceIds).toHaveLength(2);
-  await office.disconnectPhone();
-  await expectSwitchOnAt(office, getTimeMs(1, '07:00'));
+    expect(timers.lostClockDeviceIds).toHaveLength(2);
+  });
+
+  test('sets the clocks, so that a 07:00 timer fires at 07:00', async () => {
+    const { office } = await connectAfterPowerCut();
+
+    await office.disconnectPhone();
+
+    await expectSwitchOnAt(office, getTimeMs(1, '07:00'));
+  });
 });
 
 test("a timer past the scheduler's capacity is refused with the reason", async () => {

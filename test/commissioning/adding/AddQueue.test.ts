@@ -147,9 +147,10 @@ describe.each(TRANSPORT_KINDS)('AddQueue over the %s transport', (transport) => 
   });
 
   it('drops its waiting rows when the zone stays closed for a day', async () => {
-    const { site, phone, startAdding } = createSite();
+    const { site, phone, startAdding, listStates } = createSite();
     const { zoneId } = phone.session;
     startAdding(site.mesh.addNodes('fixture', 3));
+    expect(listStates()).toEqual(['provisioning', 'discovered', 'discovered']);
     phone.app.closeZone();
     await site.clock.advanceTime(24 * 3600_000);
 
@@ -158,35 +159,56 @@ describe.each(TRANSPORT_KINDS)('AddQueue over the %s transport', (transport) => 
     expect(addQueue.isRunning).toBe(false);
   });
 
-  it('gives a replacement the name, group and bindings of the failed fixture', async () => {
-    const { site, phone, addQueue, waitForQueue } = createSite();
-    const [wallSwitch, failed] = [site.mesh.addNode('wallSwitch'), site.mesh.addNode('fixture')];
-    const groupId = await site.commissionGroup(phone, 'Office', [wallSwitch, failed]);
-    const { id, name } = findDevice(phone, failed);
-    const switchDeviceId = findDevice(phone, wallSwitch).id;
-    phone.session.switches.bind({
-      switchDeviceId,
-      button: 1,
-      targetType: 'fixture',
-      targetId: id,
-      action: 'on',
-    });
-    await site.waitForSync(phone);
-    failed.cutPower();
-    const replacement = site.mesh.addNode('fixture');
+  describe('when a failed fixture is replaced', () => {
+    async function replaceBoundFixture() {
+      const { site, phone, addQueue, waitForQueue } = createSite();
+      const [wallSwitch, failed] = [site.mesh.addNode('wallSwitch'), site.mesh.addNode('fixture')];
+      const groupId = await site.commissionGroup(phone, 'Office', [wallSwitch, failed]);
+      const { id, name } = findDevice(phone, failed);
+      const switchDeviceId = findDevice(phone, wallSwitch).id;
+      phone.session.switches.bind({
+        switchDeviceId,
+        button: 1,
+        targetType: 'fixture',
+        targetId: id,
+        action: 'on',
+      });
+      await site.waitForSync(phone);
+      failed.cutPower();
+      const replacement = site.mesh.addNode('fixture');
 
-    addQueue.add([{ uuid: replacement.uuid, typeHint: 'fixture' }], {
-      groupId: null,
-      replacedDeviceId: id,
-    });
-    await waitForQueue();
-    await site.waitForSync(phone);
-    wallSwitch.pressButton(1);
-    await site.clock.advanceTime(5000);
+      addQueue.add([{ uuid: replacement.uuid, typeHint: 'fixture' }], {
+        groupId: null,
+        replacedDeviceId: id,
+      });
+      await waitForQueue();
+      await site.waitForSync(phone);
+      return { site, phone, wallSwitch, replacement, groupId, failedId: id, failedName: name };
+    }
 
-    expect(phone.session.data.devices.has(id)).toBe(false);
-    expect(findDevice(phone, replacement)).toMatchObject({ name, groupIds: [groupId] });
-    expect(replacement.getLight().level).toBe(100);
+    it('removes the failed fixture from the zone', async () => {
+      const { phone, failedId } = await replaceBoundFixture();
+
+      expect(phone.session.data.devices.has(failedId)).toBe(false);
+    });
+
+    it('gives the replacement its name and group', async () => {
+      const { phone, replacement, failedName, groupId } = await replaceBoundFixture();
+
+      expect(findDevice(phone, replacement)).toMatchObject({
+        name: failedName,
+        groupIds: [groupId],
+      });
+    });
+
+    it('switches the replacement with the button that was bound to it', async () => {
+      const { site, wallSwitch, replacement } = await replaceBoundFixture();
+
+      wallSwitch.pressButton(1);
+      await site.clock.advanceTime(5000);
+
+      expect(replacement.getLight().level).toBe(100);
+    });
   });
 
   it('keeps one record, with its name and group, for a device that was factory-reset', async () => {

@@ -28,6 +28,7 @@ describe('a preview', () => {
     const before = office.getLights();
     office.session.scenes.previewEntry({ groupId: office.groupId, level: 25, cctK: 6000 });
     await office.clock.advanceTime(3000);
+    expect(office.getLights()).not.toEqual(before);
 
     await office.restartPhone();
 
@@ -46,21 +47,33 @@ describe('a preview', () => {
     expect(office.getLights()[0]).toMatchObject({ level: 100, isAutomatic: true });
   });
 
-  test('of the day passes through the curve, and restores the lights', async () => {
-    const office = await createTestRoom();
-    const { circadian } = office.session;
-    const before = office.getLights();
+  describe('of the day', () => {
+    async function playUntilAfternoon() {
+      const office = await createTestRoom();
+      const { circadian } = office.session;
+      const before = office.getLights();
+      const playback = circadian.playPreview(
+        office.groupId,
+        circadian.getProfile(office.groupId).points,
+      );
+      await office.clock.waitUntil(() => circadian.preview?.minuteOfDay === 15 * 60);
+      return { office, before, playback };
+    }
 
-    const playback = circadian.playPreview(
-      office.groupId,
-      circadian.getProfile(office.groupId).points,
-    );
-    await office.clock.waitUntil(() => circadian.preview?.minuteOfDay === 15 * 60);
-    expect(office.getLights()[0]).toMatchObject({ level: 100, cctK: 6500 });
-    await office.clock.resolvePromise(playback);
+    test('passes through the curve', async () => {
+      const { office } = await playUntilAfternoon();
 
-    expect(circadian.preview).toBeNull();
-    expect(office.getLights()).toEqual(before);
+      expect(office.getLights()[0]).toMatchObject({ level: 100, cctK: 6500 });
+    });
+
+    test('restores the lights when it ends', async () => {
+      const { office, before, playback } = await playUntilAfternoon();
+
+      await office.clock.resolvePromise(playback);
+
+      expect(office.session.circadian.preview).toBeNull();
+      expect(office.getLights()).toEqual(before);
+    });
   });
 });
 
