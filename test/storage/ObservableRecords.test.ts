@@ -10,10 +10,11 @@ function observeRecords<Result>(read: (records: ObservableRecords<number>) => Re
   return { records, results };
 }
 
-test('a reader of one ID ignores the other records', () => {
+test('a reader of one ID sees that record change, and ignores the others', () => {
   const { records, results } = observeRecords((each) => each.get('a'));
   runInAction(() => records.set('b', 2));
-  expect(results).toEqual([1]);
+  runInAction(() => records.set('a', 3));
+  expect(results).toEqual([1, 3]);
 });
 
 test('a reader of an absent ID sees it added and deleted', () => {

@@ -58,8 +58,9 @@ describe('commit', () => {
     const observe = jest.fn(() => devices.get(observed.id));
     const dispose = autorun(observe);
     phone.commit(updateDevice(edited.id, { name: 'Desk' }));
+    phone.commit(updateDevice(observed.id, { name: 'Door' }));
     dispose();
-    expect(observe).toHaveBeenCalledTimes(1);
+    expect(observe.mock.results.map(({ value }) => value.name)).toEqual(['Light', 'Door']);
   });
 });
 

@@ -31,6 +31,7 @@ test('returns one document per zone', () => {
 
 test('leaves no key of a deleted zone', () => {
   const phone = createPopulatedPhone();
+  expect(phone.keyValueStore.listKeys()).not.toEqual([]);
   phone.repository.deleteZone(phone.data.zone.id);
   expect(phone.keyValueStore.listKeys()).toEqual([]);
 });

@@ -46,6 +46,7 @@ function listInterruptedRuns(createPhone, runOperation) {
     } catch (error) {
       errorCode = error.code ?? String(error);
     }
+    if (writeCount === 0) throw new Error('runOperation made no storage write');
     if (writeCount <= failingIndex) return runs;
     phone.keyValueStore.beforeWrite = () => undefined;
     runs.push({ phone, errorCode });

@@ -28,6 +28,7 @@ test('sends no setting to a device whose group is unreadable', async () => {
 
 test('counts the device as saved once an import restores its group', async () => {
   const { site, phone, zoneFile, getSyncStatus } = await createDamagedSite();
+  expect(getSyncStatus()).not.toBe('saved');
   await importAndOpenZone(site, phone, zoneFile);
   await site.waitForSync(phone);
   expect(getSyncStatus()).toBe('saved');
@@ -35,6 +36,7 @@ test('counts the device as saved once an import restores its group', async () =>
 
 test('configures the device once it joins another group', async () => {
   const { site, phone, deviceId, getSyncStatus } = await createDamagedSite();
+  expect(getSyncStatus()).not.toBe('saved');
   const { groups } = phone.session;
   groups.changeMembers(groups.create('Studio'), { addedIds: [deviceId], removedIds: [] });
   await site.waitForSync(phone);

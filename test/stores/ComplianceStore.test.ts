@@ -46,6 +46,7 @@ describe.each(TRANSPORT_KINDS)('over the %s transport', (transport) => {
     const { site, phone, compliance } = await createOffice('batteryCeilingSensor');
     await site.clock.advanceTime(2 * MINUTE_MS);
     await site.clock.resolvePromise(phone.session.diagnostics.checkDevices());
+    expect(phone.session.diagnostics.progress.status).toBe('finished');
     expect(compliance.reportSummary.problems).toEqual([]);
   });
 

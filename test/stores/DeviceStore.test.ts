@@ -26,7 +26,8 @@ describe('DeviceStore', () => {
   });
 
   it('finds no device by a part of an address', async () => {
-    const { devices } = await createZone();
+    const { devices, light } = await createZone();
+    expect(devices.listDeviceIds('all', '0x0001')).toEqual([light.id]);
 
     expect(devices.listDeviceIds('all', 'x00')).toEqual([]);
   });

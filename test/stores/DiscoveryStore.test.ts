@@ -48,8 +48,13 @@ describe('DiscoveryStore', () => {
 
     discovery.start();
     await site.clock.advanceTime(60_000);
-
     expect(discovery.hasFoundNothing).toBe(false);
+
+    phone.central.setState('ready');
+    await site.clock.advanceTime(14_000);
+    expect(discovery.hasFoundNothing).toBe(false);
+    await site.clock.advanceTime(2000);
+    expect(discovery.hasFoundNothing).toBe(true);
   });
 
   it("moves an added device to the zone's list", async () => {

@@ -18,9 +18,9 @@ it('refuses a name that another group has, in any case', async () => {
 });
 
 it('keeps the sensors of a group when a light is removed from it', async () => {
-  const { groups, groupId, fixture, sensor } = await createZone();
+  const { groups, groupId, fixture, sensor, wallSwitch } = await createZone();
   groups.changeMembers(groupId, { addedIds: [], removedIds: [fixture.id] });
-  expect(groups.getMembers(groupId).map(({ id }) => id)).toContain(sensor.id);
+  expect(groups.getMembers(groupId).map(({ id }) => id)).toEqual([sensor.id, wallSwitch.id]);
 });
 
 it('keeps the first group of a light as the one that sets its sensor behaviour', async () => {

@@ -63,6 +63,7 @@ test('stays idle when the picker is cancelled', async () => {
 test('shows no preview for a file dismissed while it is read', async () => {
   const { site, phone, imports } = createPhone();
   phone.files.openFile('mail.gz', readSample(ZONE_SAMPLE));
+  expect(imports.state.status).toBe('reading');
   imports.dismiss();
   await site.clock.advanceTime(1000);
   expect(imports.state.status).toBe('idle');

@@ -46,6 +46,7 @@ it('does not ask for a group for a spare sensor', async () => {
 it('stays hidden after a restart', () => {
   const { phone, guide } = createZone();
   const { zoneId } = phone.session;
+  expect(guide.nextStep).toBe('add');
 
   guide.hideGuide();
 

@@ -23,6 +23,7 @@ test('keeps a renamed template across a restart', () => {
 
 test('deletes a template', () => {
   const { phone, templates, template } = createPhoneWithTemplate();
+  expect(phone.keyValueStore.listKeys()).toContainEqual(expect.stringContaining(template.id));
   templates.deleteTemplate(template.id);
   expect(phone.restart().app.templates.templates).toEqual([]);
 });
@@ -37,5 +38,6 @@ test('gives another phone the same template', async () => {
 test('does not add a template that the phone has', async () => {
   const { phone, templates, sendTo } = createPhoneWithTemplate();
   await sendTo(phone);
+  expect(phone.app.imports.state.status).toBe('done');
   expect(templates.templates).toHaveLength(1);
 });

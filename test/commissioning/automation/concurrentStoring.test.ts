@@ -126,6 +126,7 @@ describe('the turn-on level after storing a scene', () => {
     const office = await createTestRoom({ kinds: ['fixture'] });
     const sceneId = office.createScene(40);
     await office.waitForSync();
+    expect(Object.keys(office.lights[0].state.scenes)).toHaveLength(1);
     return { office, sceneId, light: office.lights[0] };
   }
 

@@ -13,8 +13,14 @@ const startCircadianPreview = ({ circadian }, groupId) =>
 
 async function createRoomDuring(startActivity) {
   const office = await createOccupiedRoom({ transport: 'ble' });
+  const readLight = () => [
+    office.lights[0].getLight(),
+    office.lights[0].state.lc.properties.runTimeMs,
+  ];
+  const lightBefore = readLight();
   void startActivity(office.session, office.groupId);
   await office.clock.advanceTime(3000);
+  expect(readLight()).not.toEqual(lightBefore);
   return office;
 }
 

@@ -1,4 +1,9 @@
-import { createTestRoom, getTimeMs, UNTIL_VACANT_MS } from '../../support/testRoom';
+import {
+  createTestRoom,
+  getTimeMs,
+  listScheduledEntries,
+  UNTIL_VACANT_MS,
+} from '../../support/testRoom';
 
 describe('a group with a vacancy level, an off timer and an on timer', () => {
   async function createCorridor() {
@@ -7,6 +12,7 @@ describe('a group with a vacancy level, an off timer and an on timer', () => {
     corridor.createTimer('22:00', { action: 'off' });
     corridor.createTimer('06:00');
     await corridor.disconnectPhone();
+    expect(listScheduledEntries(corridor.lights[0])).toHaveLength(2);
     return corridor;
   }
 
@@ -63,6 +69,7 @@ test('a read-back reports a changed vacancy level of a light that has scenes', a
   session.groups.updateSensorSettings(groupId, { vacancyLevel: 20 });
   office.createScene(60);
   await office.waitForSync();
+  expect(lights[0].state.scenes).not.toEqual({});
   lights[0].state.lc.properties.standbyLevel = 5;
 
   const differences = await clock.resolvePromise(session.sync.readBack(getDeviceId(lights[0])));

@@ -55,6 +55,8 @@ describe('nothing stays in a light', () => {
     office.session.circadian.setEnabled(office.groupId, true);
     await office.waitForSync();
     await recallScene(office, sceneId);
+    expect(office.lights[0].state.scenes).not.toEqual({});
+    expect(listScheduledEntries(office.lights[0])).not.toEqual([]);
     return { ...office, sceneId, timerId };
   }
 
@@ -88,6 +90,7 @@ describe('nothing stays in a light', () => {
     const office = await createTestRoom();
     const sceneId = office.createScene(40);
     await recallScene(office, sceneId);
+    expect(office.lights[0].state.lc.properties.runLevel).toBe(40);
 
     office.session.scenes.delete(sceneId);
     await office.waitForSync();

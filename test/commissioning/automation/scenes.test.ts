@@ -6,6 +6,7 @@ import {
   MINUTE_MS,
   recallScene,
   sampleOverTime,
+  TIMEOUT_S,
 } from '../../support/testRoom';
 
 async function dimManually({ clock, session, groupId }, level) {
@@ -63,6 +64,7 @@ describe('storing a scene restores', () => {
     const before = office.getLights();
 
     office.createScene(80, 6000);
+    await office.clock.waitUntil(() => office.lights[0].getLight().cctK === 6000);
     await office.waitForSync();
 
     expect(office.getLights()).toEqual(before);
@@ -146,6 +148,7 @@ test('the former level of an edited scene does not stay the turn-on level', asyn
   const sceneId = office.createScene(20);
   await office.waitForSync();
   await recallScene(office, sceneId);
+  expect(office.lights[0].state.lc.properties.runLevel).toBe(20);
 
   const entries = [{ groupId: office.groupId, level: 50, cctK: 3000 }];
   office.session.scenes.edit(sceneId, { name: 'Scene', entries });
@@ -166,7 +169,7 @@ test('a recall does not undo a later change of the sensor settings', async () =>
 
   expect(office.lights[0].state.lc).toMatchObject({
     isOccupancyModeOn: false,
-    properties: { runTimeMs: 60_000 },
+    properties: { runLevel: 40, runTimeMs: 60_000 },
   });
 });
 
@@ -179,6 +182,7 @@ test('a setting that a timer undid before its scene was stored again is written 
   office.session.groups.updateSensorSettings(office.groupId, { occupancyTimeoutS: 60 });
   await office.disconnectPhone();
   await office.advanceTo(getTimeMs(0, '12:00'));
+  expect(light.state.lc.properties.runTimeMs).toBe(TIMEOUT_S * 1000);
   removeFault();
 
   office.phone.app.openZone(office.zoneId);
@@ -215,6 +219,7 @@ test('the last scene is deleted from a light that has lost the binding of its sc
   const office = await createTestRoom({ kinds: ['fixture'] });
   const sceneId = office.createScene(40);
   await office.waitForSync();
+  expect(Object.keys(office.lights[0].state.scenes)).toHaveLength(1);
   office.lights[0].clearBindings();
 
   office.session.scenes.delete(sceneId);

@@ -41,6 +41,8 @@ test('a phone that imports the zone neither stores its scenes again nor duplicat
   office.createScene(40);
   office.createTimer('07:00');
   await office.waitForSync();
+  expect(Object.keys(office.lights[0].state.scenes)).not.toEqual([]);
+  expect(listScheduledEntries(office.lights[0])).not.toEqual([]);
 
   const otherPhone = await importZone(office);
 
@@ -55,6 +57,7 @@ test('a timer that one phone stored is cleared by the other', async () => {
   const timerId = office.createTimer('07:00');
   await office.waitForSync();
   const otherPhone = await importZone(office);
+  expect(listScheduledEntries(office.lights[0])).toHaveLength(1);
 
   otherPhone.session.timers.delete(timerId);
   await office.site.waitForSync(otherPhone);

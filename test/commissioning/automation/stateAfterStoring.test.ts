@@ -1,9 +1,10 @@
 import { createTestRoom } from '../../support/testRoom';
 
 it('shows a dark light as off as soon as its scene has been stored', async () => {
-  const { session, lights, getDeviceId, createScene, waitForSync } = await createTestRoom();
+  const { session, clock, lights, getDeviceId, createScene, waitForSync } = await createTestRoom();
 
   createScene(30, 2700);
+  await clock.waitUntil(() => lights[0].getLight().level === 30);
   await waitForSync();
 
   expect(lights.map((light) => session.live.getDevice(getDeviceId(light)))).toMatchObject([

@@ -4,6 +4,7 @@ import {
   createSceneTarget,
   createTestRoom,
   getTimeMs,
+  listScheduledEntries,
   MINUTE_MS,
   sampleOverTime,
   UNTIL_VACANT_MS,
@@ -11,6 +12,7 @@ import {
 
 const WEEK_DAY_INDEXES = [1, 2, 3, 4, 5, 6, 7];
 const MONDAY_WEDNESDAY_SUNDAY = 0b1000101;
+const DIM_UP_BUTTON = 3;
 const WITH_SENSORS = ['fixture', 'fixture'];
 const WITHOUT_SENSORS = ['fixtureWithoutSensor', 'oneElementFixture'];
 const CURVE = { enabled: true, points: DEFAULT_CIRCADIAN_POINTS };
@@ -77,6 +79,7 @@ describe.each([
     const office = await createRoom(kinds);
     const timerId = office.createTimer('07:00');
     await office.waitForSync();
+    expect(listScheduledEntries(office.lights[0])).not.toEqual([]);
 
     changeTimer(office.session.timers, timerId);
     await office.disconnectPhone();
@@ -154,6 +157,10 @@ test('motion still switches the lights on after an off timer', async () => {
   const office = await createRoom();
   office.createTimer('20:00', { action: 'off' });
   await office.disconnectPhone();
+  await office.advanceTo(getTimeMs(0, '19:59'));
+  office.room.triggerMotion();
+  await office.advanceTo(getTimeMs(0, '20:01'));
+  expect(office.getLevels()).toEqual([0, 0]);
   await office.advanceTo(getTimeMs(0, '21:00'));
 
   office.room.triggerMotion();
@@ -169,12 +176,13 @@ test('no circadian point darkens an occupied room, not even one at level 0', asy
   await office.disconnectPhone();
 
   for (const dayIndex of WEEK_DAY_INDEXES) {
-    for (const { time } of points) {
+    for (const { time, cctK } of points) {
       await office.advanceTo(getTimeMs(dayIndex, time) - 3000);
       office.room.triggerMotion();
       await office.clock.advanceTime(2000);
       const levels = await sampleOverTime(office.clock, 5000, 250, office.getLevels);
       expect(Math.min(...levels.flat())).toBeGreaterThanOrEqual(10);
+      expect(office.getLights()[0].cctK).toBeCloseTo(cctK, -1);
     }
   }
 });
@@ -203,8 +211,6 @@ test.each(['unified', 'independent'])(
 );
 
 describe('a group that was dimmed from a wall switch', () => {
-  const DIM_UP_BUTTON = 3;
-
   async function createDimmedRoom() {
     const office = await createRoom([...WITH_SENSORS, 'wallSwitch']);
     await office.disconnectPhone();
@@ -232,6 +238,7 @@ describe('a group that was dimmed from a wall switch', () => {
     const levels = await sampleOverTime(office.clock, 2 * MINUTE_MS, 500, office.getLevels);
 
     expect(levels.flat()).not.toContain(0);
+    expect(office.getLights()).toMatchObject([{ isAutomatic: true }, { isAutomatic: true }]);
   });
 });
 
@@ -243,10 +250,12 @@ test('the nightly return keeps the colour temperature that the installer chose',
   office.session.lights.returnToAuto(target);
   await office.clock.advanceTime(3000);
   await office.disconnectPhone();
+  office.nodes[2].pressButton(DIM_UP_BUTTON);
 
   await office.advanceTo(getTimeMs(1, '06:00'));
 
-  expect(office.getLights()).toMatchObject([{ cctK: 3000 }, { cctK: 3000 }]);
+  const expected = { cctK: 3000, isAutomatic: true };
+  expect(office.getLights()).toMatchObject([expected, expected]);
 });
 
 describe('with Telink firmware', () => {
@@ -261,6 +270,7 @@ describe('with Telink firmware', () => {
     office.createTimer('12:00', createSceneTarget(office.createScene(70)));
     office.session.circadian.save(office.groupId, CURVE);
     await office.disconnectPhone();
+    expect(listScheduledEntries(office.lights[0])).not.toEqual([]);
     await office.advanceTo(getTimeMs(1, '00:30'));
 
     const levels = await sampleOverTime(

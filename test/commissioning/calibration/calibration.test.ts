@@ -92,7 +92,7 @@ test("a scene's level scales the target of a calibrated group", async () => {
 
 test('Cancel discards a result', async () => {
   const office = await createTestRoom();
-  await calibrate(office);
+  expect(await calibrate(office)).toHaveProperty('result');
 
   await office.clock.resolvePromise(office.session.calibration.cancel());
 

@@ -39,6 +39,7 @@ describe('a calibrated group without motion sensors', () => {
   it('goes off when the app switches it off', async () => {
     const office = await createDaylightRoom();
     await office.clock.advanceTime(5 * MINUTE_MS);
+    expect(office.getLevels()).toEqual([REGULATED_LEVEL]);
 
     office.session.lights.setOn({ type: 'group', id: office.groupId }, false);
     await office.clock.advanceTime(5 * MINUTE_MS);
@@ -58,6 +59,8 @@ describe('a calibrated group without motion sensors', () => {
 
   it('stays off when its first wall switch is added', async () => {
     const office = await createDaylightRoom();
+    await office.clock.advanceTime(5 * MINUTE_MS);
+    expect(office.getLevels()).toEqual([REGULATED_LEVEL]);
     office.session.lights.setOn({ type: 'group', id: office.groupId }, false);
     await office.clock.advanceTime(MINUTE_MS);
 
@@ -97,7 +100,8 @@ describe('a calibrated group with a wall switch and without motion sensors', () 
     const office = await createDaylightRoom(['wallSwitch']);
     await office.disconnectPhone();
     office.nodes[2].pressButton(ON_BUTTON);
-    await office.clock.advanceTime(MINUTE_MS);
+    await office.clock.advanceTime(5 * MINUTE_MS);
+    expect(office.getLevels()).toEqual([REGULATED_LEVEL]);
 
     office.nodes[2].pressButton(OFF_BUTTON);
     await office.advanceTo(getTimeMs(1, '04:30'));

@@ -23,6 +23,7 @@ async function createCalibratedRoom(fullOutputLux?: number) {
   const office = await createMeasuredRoom(fullOutputLux);
   office.session.calibration.accept();
   await office.clock.advanceTime(2 * MINUTE_MS);
+  expect(office.lights[0].state.lc.properties.runLux).toBe(office.room.fullOutputLux);
   return office;
 }
 
@@ -53,8 +54,9 @@ describe('an occupied room without daylight', () => {
     const office = await createMeasuredRoom();
 
     office.session.calibration.accept();
-    await office.clock.advanceTime(40_000);
+    const levels = await sampleLevels(office, 40_000);
 
+    expect(levels).toContain(MIN_LEVEL);
     expect(office.room.getLux()).toBeGreaterThanOrEqual(450);
   });
 

@@ -52,6 +52,7 @@ describe.each(TRANSPORT_KINDS)('DeviceRemoval over the %s transport', (transport
   it('re-adds a force-removed switch when its button is pressed', async () => {
     const { site, phone, nodes, switchDeviceId, removal } = await createRoom();
     removal.forceRemove(switchDeviceId);
+    expect(phone.session.data.devices.has(switchDeviceId)).toBe(false);
 
     nodes[0].pressButton(1);
     await site.clock.advanceTime(2000);

@@ -1,6 +1,8 @@
 import type { NodeKind } from '../../fakes/mesh/nodeKinds';
 import { createCommissionedGroup } from '../../support/commissionedGroup';
 
+const FINISHED_PROGRESS = { status: 'finished', checkedCount: 2, totalCount: 2 };
+
 async function createRoom(kind: NodeKind = 'fixture') {
   const { site, phone, nodes, groupId, deviceIds } = await createCommissionedGroup([
     'fixture',
@@ -20,18 +22,21 @@ describe('Diagnostics', () => {
   it.each(['fixture', 'twoElementFixture', 'ceilingSensor', 'pirWallSwitch', 'bridge'] as const)(
     'finds nothing wrong with a working %s',
     async (kind) => {
-      const { checkDevice } = await createRoom(kind);
+      const { diagnostics, checkDevice } = await createRoom(kind);
 
       expect(await checkDevice()).toEqual([]);
+      expect(diagnostics.progress).toEqual(FINISHED_PROGRESS);
     },
   );
 
   it('does not report a manually dimmed light as differing', async () => {
-    const { site, phone, groupId, checkDevice } = await createRoom();
+    const { site, phone, node, groupId, diagnostics, checkDevice } = await createRoom();
     phone.session.lights.setLevel({ type: 'group', id: groupId }, 40);
     await site.clock.advanceTime(5000);
+    expect(node.getLight().level).toBe(40);
 
     expect(await checkDevice()).toEqual([]);
+    expect(diagnostics.progress).toEqual(FINISHED_PROGRESS);
   });
 
   it('reports an unpowered device as not responding', async () => {

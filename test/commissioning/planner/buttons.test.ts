@@ -70,8 +70,9 @@ describe.each(['fixture', 'oneElementFixture'] as const)(
     });
 
     it('leaves the colour temperature alone while dimming', async () => {
-      const { lights } = await pressButtons([1, 4, 4, 3]);
+      const { lights, levels } = await pressButtons([1, 4, 4, 3]);
 
+      expect(new Set(levels.flat()).size).toBeGreaterThan(2);
       expect(new Set(lights.flat().map(({ cctK }) => cctK)).size).toBe(1);
     });
   },
@@ -95,13 +96,15 @@ describe('buttons, with the phone disconnected', () => {
     const { site, phone, nodes } = await createCommissionedGroup(['fixture', 'wallSwitch'], {
       transport: 'ble',
     });
-    phone.session.switches.unbind(findDevice(phone, nodes[1]).id, 1);
-    await site.disconnectPhone(phone);
-
     nodes[1].pressButton(1);
     await site.clock.advanceTime(FADE_MS);
+    phone.session.switches.unbind(findDevice(phone, nodes[1]).id, 2);
+    await site.disconnectPhone(phone);
 
-    expect(nodes[0].getLight().level).toBe(0);
+    nodes[1].pressButton(2);
+    await site.clock.advanceTime(FADE_MS);
+
+    expect(nodes[0].getLight().level).toBe(100);
   });
 
   it('keeps the controller subscribed after the last switch has left the group', async () => {

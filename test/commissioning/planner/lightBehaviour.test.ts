@@ -71,8 +71,12 @@ describe('motion, with the phone disconnected', () => {
 
     nodes[1].triggerMotion();
     await site.clock.advanceTime(FADE_MS);
+    const levelsAfterDisabledSensor = getLevels(nodes);
+    nodes[0].triggerMotion();
+    await site.clock.advanceTime(FADE_MS);
 
-    expect(getLevels(nodes)).toEqual([0, 0]);
+    expect(levelsAfterDisabledSensor).toEqual([0, 0]);
+    expect(getLevels(nodes)).toEqual([100, 0]);
   });
 
   it('lights one fixture only after a unified group has become independent', async () => {
@@ -100,7 +104,14 @@ describe('motion, with the phone disconnected', () => {
   );
 
   it('leaves a manual-on group off', async () => {
-    const { site, phone, nodes } = await createRoom(['fixture'], { turnOnMode: 'manual' });
+    const { site, phone, nodes, groupId } = await createRoom(['fixture'], {
+      occupancyTimeoutS: 60,
+    });
+    nodes[0].triggerMotion();
+    await site.clock.advanceTime(FADE_MS);
+    expect(getLevels(nodes)).toEqual([100]);
+    await site.clock.advanceTime(90_000);
+    phone.session.groups.updateSensorSettings(groupId, { turnOnMode: 'manual' });
     await site.disconnectPhone(phone);
 
     nodes[0].triggerMotion();
@@ -152,7 +163,9 @@ describe('timeouts, with the phone disconnected', () => {
     await site.disconnectPhone(phone);
 
     nodes[0].triggerMotion();
-    await site.clock.advanceTime(90_000);
+    await site.clock.advanceTime(FADE_MS);
+    expect(getLevels(nodes)).toEqual([100]);
+    await site.clock.advanceTime(90_000 - FADE_MS);
 
     expect(getLevels(nodes)).toEqual([20]);
   });

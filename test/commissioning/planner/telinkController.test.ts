@@ -39,7 +39,7 @@ describe('a group of Telink lights', () => {
     office.room.triggerMotion();
     await office.clock.advanceTime(10_000);
 
-    expect(office.getControlMode()).toBe('automatic');
+    expect([office.getLevels(), office.getControlMode()]).toEqual([[100], 'automatic']);
   });
 
   it('shows as automatic at a vacancy level above 0', async () => {

@@ -62,6 +62,7 @@ describe('sync with several phones', () => {
 
       const opcodes = await mergeIntoClosedZone(site, second, await exportZoneFile(site, first));
 
+      expect(opcodes).toContain('LIGHT_LC_PROPERTY_GET');
       expect(opcodes).not.toContain('LIGHT_LC_PROPERTY_SET');
     });
 
@@ -77,6 +78,7 @@ describe('sync with several phones', () => {
 
       const opcodes = await mergeIntoClosedZone(site, second, file);
 
+      expect(opcodes).toContain('LIGHT_LC_PROPERTY_GET');
       expect(opcodes).not.toContain('LIGHT_LC_PROPERTY_SET');
     });
 

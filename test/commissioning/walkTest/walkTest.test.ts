@@ -86,6 +86,7 @@ test('without a connection, the real timeouts show as waiting', async () => {
 test('a scene that is saved during the test does not capture the short timeout', async () => {
   const office = await createTestRoom();
   await startWalkTest(office);
+  expect(listTimeoutsS(office)).toEqual([WALK_TEST_TIMEOUT_S, WALK_TEST_TIMEOUT_S]);
   office.createScene(40);
   await office.clock.advanceTime(MINUTE_MS);
 
