@@ -1,4 +1,5 @@
 import type { CDPSession, JSHandle, Locator, Page } from '@playwright/test';
+import { readFileSync } from 'node:fs';
 
 import type { ScenarioIds, ScenarioName, SimulationState } from '../../dev/simulationState';
 import type { Simulator } from '../../dev/Simulator';
@@ -62,7 +63,7 @@ export class AppDriver {
     );
     if (arrange) await created.evaluate(arrange);
     await created.evaluate((created) => simulatorLaunch.mountApp(created));
-    await this.waitForText('Create zone');
+    await this.waitForText(/Create zone|The app can’t open its data/);
     if (url === '/') return;
     await this.page.evaluate((url) => simulatorLaunch.openPath(url), url);
     await this.page.getByText('Create zone').waitFor({ state: 'hidden' });
@@ -99,6 +100,18 @@ export class AppDriver {
     await (await chooser).setFiles(filePath);
   }
 
+  /** Opens a file as another Android app does, which passes no name. */
+  async openUnnamedFile(filePath: string): Promise<void> {
+    await this.page.evaluate(
+      (bytes) => {
+        const dataTransfer = new DataTransfer();
+        dataTransfer.items.add(new File([Uint8Array.from(bytes)], ''));
+        dispatchEvent(new DragEvent('drop', { dataTransfer }));
+      },
+      [...readFileSync(filePath)],
+    );
+  }
+
   /** `change` runs in the page, so it is no closure. */
   async simulate(change: (simulator: Simulator) => void): Promise<void> {
     const handle = await this.page.evaluateHandle(() => simulator);
@@ -115,6 +128,15 @@ export class AppDriver {
       await simulator.clock.advanceTime(durationMs);
       simulator.clock.freeze();
     }, durationMs);
+  }
+
+  /** Holds an operation in progress in the first frame that shows `text`. */
+  async freezeOnText(text: string): Promise<void> {
+    await this.page.waitForFunction((text) => {
+      const isShown = document.body.innerText.includes(text);
+      if (isShown) simulator.clock.freeze();
+      return isShown;
+    }, text);
   }
 
   async setSafeAreaInsets(insets: { top: number; bottom: number }): Promise<void> {

@@ -4,11 +4,17 @@ import { getShortId } from '../commissioning/adding/deviceNames';
 import { readDetails } from '../commissioning/maintenance/deviceReads';
 import type { Diagnostics } from '../commissioning/maintenance/Diagnostics';
 import type { ZoneContext } from '../commissioning/zoneContext';
-import { isLight, isSwitch } from '../domain/capabilities';
-import { moveDevices, renameDevice, setPrimaryGroup, updateDevice } from '../domain/deviceEdits';
+import { isLight, isSwitch } from '../domain/devices/capabilities';
+import {
+  moveDevices,
+  renameDevice,
+  setPrimaryGroup,
+  updateDevice,
+} from '../domain/edits/deviceEdits';
 import { compareNames, normalizeNameForMatch } from '../domain/names';
-import type { Device, DeviceStatus } from '../domain/schemas';
-import { getRecord, listDeviceGroups } from '../domain/selectors';
+import type { Device } from '../domain/records/schemas';
+import { getRecord, listDeviceGroups } from '../domain/records/selectors';
+import type { StoredStatus } from '../domain/settings/storedStatus';
 
 export type DeviceCategory = 'lights' | 'sensors' | 'switches' | 'bridges';
 export type DeviceFilter = 'all' | DeviceCategory | 'ungrouped' | 'needsAttention';
@@ -55,7 +61,7 @@ export class DeviceStore {
     return this.attentionIds.get();
   }
 
-  getStatus(deviceId: string): DeviceStatus {
+  getStatus(deviceId: string): StoredStatus {
     return this.context.statuses.get(deviceId);
   }
 
@@ -118,8 +124,8 @@ export class DeviceStore {
   private matchesWords(device: Device, words: string[]): boolean {
     if (words.length === 0) return true;
     const groupNames = listDeviceGroups(this.context.document.data, device).map(({ name }) => name);
-    const address = `0x${device.unicastAddress.toString(16).padStart(4, '0')}`;
-    const identifiers = [getShortId(device.macOrUuid).toLowerCase(), address];
+    const address = `0x${device.node.unicastAddress.toString(16).padStart(4, '0')}`;
+    const identifiers = [getShortId(device.node.macOrUuid).toLowerCase(), address];
     const names = normalizeNameForMatch([device.name, ...groupNames].join(' '));
     // Whole identifiers only: the "4" of "Light 4" is in a quarter of them.
     return words.every((word) => names.includes(word) || identifiers.includes(word));

@@ -5,6 +5,7 @@ import type { AddQueue } from '../commissioning/adding/AddQueue';
 import { getShortId, guessDeviceType } from '../commissioning/adding/deviceNames';
 import type { LiveState } from '../commissioning/live/LiveState';
 import type { DeviceRemoval } from '../commissioning/maintenance/DeviceRemoval';
+import { IDENTIFY_DURATION_S } from '../commissioning/maintenance/identifyNode';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import type { ScanResult } from '../mesh/transport';
 import { type CancelTimer, waitFor } from '../runtime/clock';
@@ -27,7 +28,6 @@ interface Advertisement {
 const UPDATE_INTERVAL_MS = 500;
 const NOTHING_FOUND_MS = 15_000;
 const ADVERTISEMENT_LIFETIME_MS = 30_000;
-export const IDENTIFY_DURATION_S = 5;
 const RSSI_SMOOTHING = 0.3;
 
 /** The devices nearby. Rows are sorted nearest first when they appear, and then keep their order. */
@@ -37,7 +37,7 @@ export class DiscoveryStore {
   private readonly selection = observable.set<string>();
   private readonly identifying = observable.set<string>();
   private readonly scanningTimeMs = observable.box(0);
-  private readonly hasScannedLongEnough = computed(
+  private readonly isScanTimeoutElapsed = computed(
     () => this.scanningTimeMs.get() >= NOTHING_FOUND_MS,
   );
   private readonly possibleFixtureUuids = computed(
@@ -79,11 +79,11 @@ export class DiscoveryStore {
 
   /** True after 15 s of real scanning without a new device. */
   get hasFoundNothing(): boolean {
-    return this.devices.size === 0 && this.hasScannedLongEnough.get();
+    return this.devices.size === 0 && this.isScanTimeoutElapsed.get();
   }
 
   get hasFoundNoFixture(): boolean {
-    return this.fixtureUuids.length === 0 && this.hasScannedLongEnough.get();
+    return this.fixtureUuids.length === 0 && this.isScanTimeoutElapsed.get();
   }
 
   getDevice(uuid: string): DiscoveredDevice | undefined {

@@ -1,4 +1,4 @@
-import { compareShallow, computed, makeObservable } from 'mobx';
+import { compareShallow, computed } from 'mobx';
 
 import type { LightControl } from '../commissioning/live/LightControl';
 import type { ControlMode } from '../commissioning/live/lightSummary';
@@ -6,18 +6,18 @@ import type { LiveState } from '../commissioning/live/LiveState';
 import {
   countSensorLimitations,
   type SensorLimitations,
-} from '../commissioning/planner/sensorLimitations';
+} from '../domain/planning/sensorLimitations';
 import type { ZoneContext } from '../commissioning/zoneContext';
-import { allocateGroupAddresses } from '../domain/allocation';
-import { updateDevice } from '../domain/deviceEdits';
+import { allocateGroupAddresses } from '../domain/addresses/allocation';
+import { updateDevice } from '../domain/edits/deviceEdits';
 import {
   changeGroupMembers,
   createGroup,
-  deleteGroup,
   renameGroup,
   updateGroup,
-} from '../domain/groupEdits';
-import type { Device, Group, RoomType, SensorSettings } from '../domain/schemas';
+} from '../domain/edits/groupEdits';
+import { deleteRecord } from '../domain/records/references';
+import type { Device, Group, RoomType, SensorSettings } from '../domain/records/schemas';
 import { createUuid } from '../runtime/random';
 import type { ZoneDocument } from '../storage/ZoneDocument';
 import { readZoneOverview } from './zoneOverview';
@@ -25,6 +25,18 @@ import { readZoneOverview } from './zoneOverview';
 /** The groups of the open zone, and their edits. */
 export class GroupStore {
   private readonly document: ZoneDocument;
+  private readonly sortedGroups = computed(
+    () =>
+      [...this.document.data.groups.values()].sort(
+        (first, second) =>
+          first.createdAt - second.createdAt || first.groupAddress - second.groupAddress,
+      ),
+    { equals: compareShallow },
+  );
+  private readonly groupsInManual = computed(
+    () => this.list.filter(({ id }) => this.getControlMode(id) === 'manual'),
+    { equals: compareShallow },
+  );
 
   constructor(
     private readonly context: ZoneContext,
@@ -32,23 +44,16 @@ export class GroupStore {
     private readonly lights: LightControl,
   ) {
     this.document = context.document;
-    makeObservable(this, {
-      list: computed({ equals: compareShallow }),
-      manualGroups: computed({ equals: compareShallow }),
-    });
   }
 
   /** Oldest first. */
   get list(): Group[] {
-    return [...this.document.data.groups.values()].sort(
-      (first, second) =>
-        first.createdAt - second.createdAt || first.groupAddress - second.groupAddress,
-    );
+    return this.sortedGroups.get();
   }
 
   /** The groups with a light that has left automatic control. */
   get manualGroups(): Group[] {
-    return this.list.filter(({ id }) => this.getControlMode(id) === 'manual');
+    return this.groupsInManual.get();
   }
 
   /** Until the lights report, a group that was manual when the zone was closed still counts as such. */
@@ -87,7 +92,7 @@ export class GroupStore {
   }
 
   delete(groupId: string): void {
-    this.document.commit(deleteGroup(this.document.data, groupId));
+    this.document.commit(deleteRecord(this.document.data, 'groups', groupId));
   }
 
   changeMembers(groupId: string, members: { addedIds: string[]; removedIds: string[] }): void {

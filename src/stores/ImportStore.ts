@@ -1,12 +1,12 @@
-import { makeObservable, observableRef, runInAction } from 'mobx';
+import { observable, runInAction } from 'mobx';
 
 import type { Template } from '../domain/templates/template';
-import type { ZoneSnapshot } from '../domain/zoneState';
+import type { ZoneFileContent } from '../domain/records/stampedZone';
 import { createZoneFromCdb } from '../files/cdb/createZoneFromCdb';
 import type { CdbSkippedItem } from '../files/cdb/parseCdb';
 import { ImportError } from '../files/ImportError';
 import { assertFileSize } from '../files/limits';
-import { type ImportFile, parseImportFileInSteps } from '../files/parseImportFile';
+import { type ImportFile, parseImportFile } from '../files/parseImportFile';
 import { planZoneImport, type ZonePreview } from '../files/zoneImport';
 import type { Unsubscribe } from '../runtime/Emitter';
 import type { IncomingFile } from '../runtime/phone';
@@ -38,8 +38,8 @@ export type ImportState =
 
 /** One import at a time, from the picker or from another app: read, preview, apply. */
 export class ImportStore {
-  state: ImportState = { status: 'idle' };
-  private snapshot: ZoneSnapshot | null = null;
+  private readonly currentState = observable.box<ImportState>({ status: 'idle' }, { deep: false });
+  private snapshot: ZoneFileContent | null = null;
   /** A file that another app opened while an import was being applied. */
   private queuedFile: IncomingFile | null = null;
   private readonly unsubscribe: Unsubscribe;
@@ -49,8 +49,11 @@ export class ImportStore {
     private readonly repository: ZoneRepository,
     private readonly templates: TemplateStore,
   ) {
-    makeObservable(this, { state: observableRef });
     this.unsubscribe = services.files.onFileOpened((file) => void this.openFile(file));
+  }
+
+  get state(): ImportState {
+    return this.currentState.get();
   }
 
   /**
@@ -115,7 +118,7 @@ export class ImportStore {
     this.setState(reading);
     try {
       const bytes = await readFile(file);
-      const parsed = await runSteps(this.services.clock, parseImportFileInSteps(bytes));
+      const parsed = await runSteps(this.services.clock, parseImportFile(bytes));
       if (expectedKind && (parsed.kind === 'template') !== (expectedKind === 'template')) {
         throw new ImportError({ code: 'wrongKind', expected: expectedKind, actual: parsed.kind });
       }
@@ -130,7 +133,7 @@ export class ImportStore {
 
   private *createPreview(
     file: ImportFile,
-  ): Steps<{ preview: ImportPreview; snapshot: ZoneSnapshot | null }> {
+  ): Steps<{ preview: ImportPreview; snapshot: ZoneFileContent | null }> {
     if (file.kind === 'template') return { preview: file, snapshot: null };
     const { random, clock } = this.services;
     const snapshot =
@@ -165,13 +168,13 @@ export class ImportStore {
 
   /** Returns null when an edit has invalidated the plan. */
   private *attemptMerge(
-    snapshot: ZoneSnapshot,
+    snapshot: ZoneFileContent,
     isOlderFileConfirmed: boolean,
   ): Steps<{ zonePreview: ZonePreview; isStored: boolean } | null> {
     const { preview, commit } = yield* planZoneImport(snapshot, this.repository, this.services);
     if (preview.needsConfirmation && !isOlderFileConfirmed)
       return { zonePreview: preview, isStored: false };
-    if (!(yield* commit())) return null;
+    if (!commit()) return null;
     const { zoneId, added, changed, removed, conflicts } = preview;
     this.services.log.info('Zone imported', {
       zoneId,
@@ -189,9 +192,7 @@ export class ImportStore {
   }
 
   private setState(state: ImportState): void {
-    runInAction(() => {
-      this.state = state;
-    });
+    runInAction(() => this.currentState.set(state));
   }
 }
 

@@ -1,18 +1,17 @@
-import { compareShallow, computed, makeObservable } from 'mobx';
+import { compareShallow, computed } from 'mobx';
 
-import type { LightingEngines } from '../commissioning/automation/engines';
-import { LightPreview } from '../commissioning/automation/LightPreview';
-import { getGroupLimitations, listGroupLights } from '../commissioning/automation/lightProfiles';
-import { measureGroupUsage } from '../commissioning/automation/programCapacity';
-import { listSceneGroupIds, recallScene } from '../commissioning/automation/recallScene';
-import { countSavedLights } from '../commissioning/automation/savedCounts';
-import type { StoringSlots } from '../commissioning/automation/StoringSlots';
-import type { SyncCounts } from '../commissioning/sync/syncState';
+import type { LightingEngines } from '../commissioning/lights/engines';
+import { LightPreview } from '../commissioning/lights/LightPreview';
+import { getGroupLimitations, listGroupLights } from '../domain/planning/lightProfiles';
+import { measureGroupUsage } from '../domain/planning/programCapacity';
+import { listSceneGroupIds, recallScene } from '../commissioning/scenes/recallScene';
+import { countSavedLights } from '../commissioning/scenes/savedCounts';
+import type { SyncCounts } from '../commissioning/sync/syncProgress';
 import type { ZoneContext } from '../commissioning/zoneContext';
-import { allocateSceneNumber } from '../domain/allocation';
-import type { ProgramUsage } from '../domain/automation/capacity';
-import type { LightLimitations } from '../domain/automation/lightAbilities';
-import { planScene } from '../domain/automation/lightProgram';
+import { allocateSceneNumber } from '../domain/addresses/allocation';
+import type { ProgramUsage } from '../domain/programs/capacity';
+import type { LightLimitations } from '../domain/devices/lightCapabilities';
+import { planScene } from '../domain/programs/lightProgram';
 import {
   createScene,
   deleteScene,
@@ -22,8 +21,8 @@ import {
   type SceneDraft,
   type SceneEntry,
   setDefaultScene,
-} from '../domain/automation/sceneEdits';
-import type { Scene } from '../domain/schemas';
+} from '../domain/edits/sceneEdits';
+import type { Scene } from '../domain/records/schemas';
 import { createUuid } from '../runtime/random';
 import type { ZoneDocument } from '../storage/ZoneDocument';
 
@@ -34,20 +33,21 @@ const NEUTRAL_CCT_K = 4000;
 export class SceneStore {
   private readonly document: ZoneDocument;
   private readonly preview: LightPreview;
+  private readonly sortedScenes = computed(() => listScenes(this.document.data), {
+    equals: compareShallow,
+  });
 
   constructor(
     private readonly context: ZoneContext,
     private readonly engines: LightingEngines,
-    private readonly storingSlots: StoringSlots,
   ) {
     this.document = context.document;
     this.preview = new LightPreview(context, engines.reservations, engines.lights);
-    makeObservable(this, { list: computed({ equals: compareShallow }), defaultSceneId: computed });
   }
 
   /** Oldest first. */
   get list(): Scene[] {
-    return listScenes(this.document.data);
+    return this.sortedScenes.get();
   }
 
   /** Null only when there is no scene. */
@@ -57,7 +57,7 @@ export class SceneStore {
 
   /** How many lights are changing because scenes, timers or curves are being stored in them. */
   get storingLightCount(): number {
-    return this.storingSlots.lightCount;
+    return this.context.storingSlots.lightCount;
   }
 
   getSavedCounts(scene: Scene): SyncCounts {

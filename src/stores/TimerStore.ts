@@ -1,32 +1,28 @@
-import { compareShallow, computed, makeObservable } from 'mobx';
+import { compareShallow, computed } from 'mobx';
 
-import { ClockSynchronizer } from '../commissioning/automation/ClockSynchronizer';
-import type { LightingEngines } from '../commissioning/automation/engines';
+import { ClockSynchronizer } from '../commissioning/time/ClockSynchronizer';
+import type { LightingEngines } from '../commissioning/lights/engines';
 import {
   getGroupLimitations,
   listLightProfiles,
   memoizeByProfile,
-} from '../commissioning/automation/lightProfiles';
-import { countSavedLights } from '../commissioning/automation/savedCounts';
-import type { SyncCounts } from '../commissioning/sync/syncState';
+} from '../domain/planning/lightProfiles';
+import { countSavedLights } from '../commissioning/scenes/savedCounts';
+import type { SyncCounts } from '../commissioning/sync/syncProgress';
 import type { ZoneContext } from '../commissioning/zoneContext';
-import type { LightLimitations } from '../domain/automation/lightAbilities';
-import {
-  NIGHTLY_RETURN_TIME,
-  planLightProgram,
-  planTimer,
-} from '../domain/automation/lightProgram';
-import { findNextRunMs } from '../domain/automation/localTime';
+import type { LightLimitations } from '../domain/devices/lightCapabilities';
+import { NIGHTLY_RETURN_TIME, planLightProgram, planTimer } from '../domain/programs/lightProgram';
+import { findNextRunMs } from '../domain/programs/localTime';
 import {
   createTimer,
   deleteTimer,
   editTimer,
-  findTimerTargetName,
   listTimerGroupIds,
   listTimers,
   type TimerDraft,
-} from '../domain/automation/timerEdits';
-import type { Timer } from '../domain/schemas';
+} from '../domain/edits/timerEdits';
+import type { Timer } from '../domain/records/schemas';
+import { findTargetName } from '../domain/edits/targetUsage';
 import { createUuid } from '../runtime/random';
 import type { ZoneDocument } from '../storage/ZoneDocument';
 
@@ -34,6 +30,9 @@ import type { ZoneDocument } from '../storage/ZoneDocument';
 export class TimerStore {
   private readonly document: ZoneDocument;
   private readonly clockSynchronizer: ClockSynchronizer;
+  private readonly sortedTimers = computed(() => listTimers(this.document.data), {
+    equals: compareShallow,
+  });
 
   constructor(
     private readonly context: ZoneContext,
@@ -41,12 +40,11 @@ export class TimerStore {
   ) {
     this.document = context.document;
     this.clockSynchronizer = new ClockSynchronizer(context, engines.sync, engines.live);
-    makeObservable(this, { list: computed({ equals: compareShallow }) });
   }
 
   /** In order of their time of day. */
   get list(): Timer[] {
-    return listTimers(this.document.data);
+    return this.sortedTimers.get();
   }
 
   /** The lights that were found without a time. Their clocks have been set again since. */
@@ -60,7 +58,7 @@ export class TimerStore {
 
   /** Undefined when the target has been removed. */
   getTargetName(timer: TimerDraft): string | undefined {
-    return findTimerTargetName(this.document.data, timer);
+    return findTargetName(this.document.data, timer);
   }
 
   /** Null when the timer is disabled. */

@@ -18,7 +18,7 @@ describe('adding that is interrupted', () => {
     const site = createTestSite({ transport: 'ble' });
     const phone = site.createPhoneWithZone();
     const nodes = site.mesh.addNodes('oneElementFixture', 3);
-    const listStates = () => nodes.map((node) => findDevice(phone, node).state);
+    const listStates = () => nodes.map((node) => findDevice(phone, node).node.state);
     phone.central.radio.getNodeRadio(nodes[1]).provisioningFaults.push('powerCutAfterComplete');
     startAdding(phone, nodes);
     await waitForQueue(site, phone);
@@ -55,7 +55,7 @@ describe('adding that is interrupted', () => {
     await waitForQueue(site, phone);
 
     expect([...phone.session.data.devices.values()]).toMatchObject([
-      { state: 'active', unicastAddress },
+      { node: { state: 'active', unicastAddress } },
     ]);
   });
 
@@ -84,7 +84,7 @@ describe('adding that is interrupted', () => {
     await waitForQueue(site, restarted);
 
     expect([...restarted.session.data.devices.values()]).toMatchObject([
-      { state: 'active', unicastAddress: node.address, groupIds: [groupId] },
+      { node: { state: 'active', unicastAddress: node.address }, groupIds: [groupId] },
     ]);
     return true;
   }

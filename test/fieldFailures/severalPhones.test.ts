@@ -1,4 +1,4 @@
-import { listElementAddresses, listGroupAddresses } from '../../src/domain/allocation';
+import { listElementAddresses, listGroupAddresses } from '../../src/domain/addresses/allocation';
 import { ModelId } from '../../src/mesh/models';
 import { exportZoneFile, importAndOpenZone } from '../support/fileTransfer';
 import { createTestSite, findDevice } from '../support/testSite';
@@ -97,7 +97,7 @@ describe('two phones that each add five fixtures, a group and a scene', () => {
       ...new Map(workers.flatMap(({ phone }) => [...phone.session.data[collection]])).values(),
     ];
     const addresses = [
-      ...listRecords('devices').flatMap(listElementAddresses),
+      ...listRecords('nodes').flatMap(listElementAddresses),
       ...listRecords('groups').flatMap(listGroupAddresses),
     ];
     expect(new Set(addresses).size).toBe(4 + 10 * 3 + 3 * 3);

@@ -1,4 +1,4 @@
-import type { Device } from '../../src/domain/schemas';
+import type { Device } from '../../src/domain/records/schemas';
 import type { SoakPhone } from './SoakPhone';
 import type { SoakSite } from './SoakSite';
 import { formatDevice } from './userActions';
@@ -36,7 +36,7 @@ async function waitUntilIdle(site: SoakSite, phone: SoakPhone): Promise<void> {
 }
 
 /** Does what the device's row offers. Returns whether there was anything to do. */
-function attendToDevice(site: SoakSite, phone: SoakPhone, device: Device): boolean {
+function repairDevice(site: SoakSite, phone: SoakPhone, device: Device): boolean {
   const { removal, addQueue, diagnostics } = phone.session;
   const findings = diagnostics.listFindings(device.id);
   const wasReset = findings.some((each) => each.kind === 'noResponse' && each.cause === 'wasReset');
@@ -44,8 +44,8 @@ function attendToDevice(site: SoakSite, phone: SoakPhone, device: Device): boole
     void site.perform(phone, `${verb} ${formatDevice(device)}`, action);
     return true;
   };
-  if (device.state === 'removing') return perform('keep', () => removal.cancel(device.id));
-  if (device.state !== 'active' || wasReset) {
+  if (device.node.state === 'removing') return perform('keep', () => removal.cancel(device.id));
+  if (device.node.state !== 'active' || wasReset) {
     return perform('retry', () => addQueue.resumeDevice(device.id));
   }
   if (findings.some(({ kind }) => kind === 'settingsDiffer')) {
@@ -56,7 +56,7 @@ function attendToDevice(site: SoakSite, phone: SoakPhone, device: Device): boole
 
 function attendToDevices(site: SoakSite, phone: SoakPhone): boolean {
   const devices = [...phone.session.data.devices.values()];
-  return devices.filter((device) => attendToDevice(site, phone, device)).length > 0;
+  return devices.filter((device) => repairDevice(site, phone, device)).length > 0;
 }
 
 /** A node has one connection and the site may have few nodes left, so phones take turns. */
@@ -109,7 +109,9 @@ export async function recoverSite(site: SoakSite): Promise<void> {
     for (const phone of site.phones) await takeTurn(site, phone);
     const hasActed = await checkAndRepair(site, inspector);
     const isSaved = site.phones.every(({ session }) => session.sync.unsavedDeviceIds.length === 0);
-    if (isSaved && !hasActed && revisions === getRevisions(site))
+    // A walk test that is still running records its result later, which needs another exchange.
+    const isIdle = site.phones.every((phone) => phone.listPendingPromises().length === 0);
+    if (isSaved && isIdle && !hasActed && revisions === getRevisions(site))
       return returnToAuto(site, inspector);
   }
   site.failures.push(`The site still needs attention after ${MAX_ROUND_COUNT} rounds`);

@@ -4,14 +4,25 @@ import {
   allocateGroupAddresses,
   allocateSceneNumber,
   allocateUnicastAddress,
-} from '../../src/domain/allocation';
-import { createScene } from '../../src/domain/automation/sceneEdits';
-import { createTimer } from '../../src/domain/automation/timerEdits';
-import { createGroup } from '../../src/domain/groupEdits';
-import type { Device, Group, Scene, Timer } from '../../src/domain/schemas';
-import { getRecord } from '../../src/domain/selectors';
-import type { ZoneChange, ZoneData } from '../../src/domain/zoneData';
-import type { ZoneSnapshot } from '../../src/domain/zoneState';
+} from '../../src/domain/addresses/allocation';
+import { createScene } from '../../src/domain/edits/sceneEdits';
+import { createTimer } from '../../src/domain/edits/timerEdits';
+import { createGroup } from '../../src/domain/edits/groupEdits';
+import { createPrimaryDevice } from '../../src/domain/edits/nodeEdits';
+import { deleteRecord } from '../../src/domain/records/references';
+import type {
+  Device,
+  DeviceRecord,
+  Group,
+  NodeRecord,
+  Scene,
+  Timer,
+} from '../../src/domain/records/schemas';
+import { getRecord } from '../../src/domain/records/selectors';
+import type { Setting } from '../../src/domain/settings/setting';
+import { markConfirmed, type SettingState } from '../../src/domain/settings/settingState';
+import type { ZoneChange, ZoneData } from '../../src/domain/records/zoneData';
+import type { ZoneFileContent } from '../../src/domain/records/stampedZone';
 import { parseImportFile } from '../../src/files/parseImportFile';
 import { encodeZoneFile } from '../../src/files/zoneFile';
 import { planZoneImport, type ZonePreview } from '../../src/files/zoneImport';
@@ -98,7 +109,8 @@ export class DataPhone {
     this.document.commit(changes);
   }
 
-  addDevice(fields: Partial<Device> = {}): Device {
+  /** Each of `fields` goes to the record that has it: the device or its node. */
+  addDevice(fields: Partial<DeviceRecord & NodeRecord> = {}): Device {
     const { elementCount = 1 } = fields;
     const { address, changes } = allocateUnicastAddress(
       this.data,
@@ -106,27 +118,31 @@ export class DataPhone {
       elementCount,
       this.random,
     );
-    const record: Device = {
+    const node: NodeRecord = {
       id: createUuid(this.random),
       macOrUuid: bytesToHex(this.random.getBytes(16)),
       unicastAddress: address,
       elementCount,
       deviceKey: bytesToHex(this.random.getBytes(16)),
       composition: COMPOSITION,
-      sensors: [],
-      type: 'fixture',
-      name: 'Light',
       firmware: '1.0',
-      groupIds: [],
       state: 'active',
-      switchMode: false,
-      disableMotion: false,
       isManaged: true,
-      createdAt: this.clock.getTimeMs(),
       ...fields,
     };
-    this.commit(...changes, { type: 'put', collection: 'devices', record });
-    return getRecord(this.data, 'devices', record.id);
+    const createdAt = this.clock.getTimeMs();
+    const device = createPrimaryDevice(node, {
+      type: 'fixture',
+      name: 'Light',
+      groupIds: [],
+      createdAt,
+    });
+    this.commit(
+      ...changes,
+      { type: 'put', collection: 'nodes', record: node },
+      { type: 'put', collection: 'devices', record: { ...device, ...fields } },
+    );
+    return getRecord(this.data, 'devices', node.id);
   }
 
   addGroup(name: string, fields: Partial<Group> = {}): Group {
@@ -172,8 +188,20 @@ export class DataPhone {
     return getRecord(this.data, 'timers', id);
   }
 
-  createSnapshot(): ZoneSnapshot {
-    return runStepsSync(this.document.createSnapshot());
+  confirmSettings(deviceId: string, settings: Setting[]): void {
+    this.document.statuses.updateSettings(deviceId, (states) =>
+      settings.reduce(markConfirmed, states),
+    );
+  }
+
+  listSettingStates(deviceId: string): SettingState[] {
+    return [...this.document.statuses.get(deviceId).settings.values()];
+  }
+
+  createSnapshot(): ZoneFileContent {
+    const { statuses, ...snapshot } = this.document.createSnapshot();
+    const deviceIds = [...this.data.devices.keys()];
+    return { ...snapshot, statuses: new Map(deviceIds.map((id) => [id, statuses.get(id)])) };
   }
 
   exportZone(): Uint8Array {
@@ -181,10 +209,10 @@ export class DataPhone {
   }
 
   importZone(bytes: Uint8Array): ZonePreview {
-    const file = parseImportFile(bytes);
+    const file = runStepsSync(parseImportFile(bytes));
     if (file.kind !== 'zone') throw new Error(`Expected a zone file, got kind=${file.kind}`);
     const { preview, commit } = runStepsSync(planZoneImport(file.snapshot, this.repository, this));
-    runStepsSync(commit());
+    commit();
     return preview;
   }
 }
@@ -217,20 +245,20 @@ export function createPopulatedPhone(): DataPhone {
     didLightsTimeOut: true,
   };
   phone.commit(
-    { type: 'delete', collection: 'devices', id: removed.id },
+    ...deleteRecord(phone.data, 'nodes', removed.id),
     { type: 'update', collection: 'groups', id: office.id, fields: { occupancyTimeoutS: 600 } },
     { type: 'put', collection: 'circadian', record: { id: corridor.id, enabled: true, points } },
     { type: 'put', collection: 'bindings', record: { id: `${wallSwitch.id}:1`, ...binding } },
     { type: 'put', collection: 'walkTests', record: walkTest },
   );
-  phone.document.statuses.update(light.id, {
-    confirmed: {
-      appKey: true,
-      defaultTtl: 12,
-      'binding:1:4096': true,
-      'subscription:1:4096:49152': true,
-      'scene:1': '1/40/0/3000',
-    },
-  });
+  const model = { elementAddress: 1, modelId: ModelId.onOffServer };
+  const scene = { mode: 'on', level: 40, lux: 0, cctK: 3000, controller: null } as const;
+  phone.confirmSettings(light.id, [
+    { kind: 'appKey', value: true },
+    { kind: 'defaultTtl', value: 12 },
+    { kind: 'binding', ...model, value: true },
+    { kind: 'subscription', ...model, address: office.groupAddress, value: true },
+    { kind: 'scene', sceneNumber: 1, value: scene },
+  ]);
   return phone;
 }

@@ -1,5 +1,5 @@
 import { BleMeshTransport } from '../../src/bluetooth/BleMeshTransport';
-import type { Device, RoomType } from '../../src/domain/schemas';
+import type { Device, RoomType } from '../../src/domain/records/schemas';
 import type { Clock } from '../../src/runtime/clock';
 import type { Logger } from '../../src/runtime/logger';
 import { FakeBleCentral } from '../fakes/ble/FakeBleCentral';
@@ -130,7 +130,7 @@ export function createTestSite(options: TestSiteOptions): TestSite {
 /** The record of `node` in the phone's open zone. */
 export function findDevice(phone: TestPhone, node: SimulatedNode): Device {
   const device = [...phone.session.data.devices.values()].find(
-    ({ macOrUuid }) => macOrUuid === node.uuid,
+    (each) => each.node.macOrUuid === node.uuid,
   );
   if (device === undefined) throw new Error(`The zone has no device with UUID ${node.uuid}`);
   return device;

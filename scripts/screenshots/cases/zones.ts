@@ -1,4 +1,5 @@
 import { defineCases } from '../defineCases';
+import { failKeystore } from '../faults';
 
 defineCases('zones', {
   empty: { scenario: 'fresh', path: '/', expectedText: 'No zones yet' },
@@ -7,6 +8,15 @@ defineCases('zones', {
   'long-names': { scenario: 'longNames', path: '/', expectedText: 'Hauptverwaltung' },
   create: { path: '/', act: (app) => app.press('Create zone'), expectedText: 'New zone' },
   export: { path: '/', act: (app) => app.press('Export'), expectedText: 'full control' },
+  exporting: {
+    scenario: 'large',
+    path: '/',
+    act: async (app) => {
+      await app.press('Export');
+      await Promise.all([app.freezeOnText('Making the file'), app.press('Share file')]);
+    },
+    expectedText: 'Making the file',
+  },
   'delete-confirmation': {
     path: '/',
     act: (app) => app.press(/^Options for/, 'Delete'),
@@ -21,6 +31,26 @@ defineCases('zones', {
       }
     },
     expectedText: 'can’t be opened',
+  },
+  'key-missing': {
+    scenario: 'fresh',
+    path: '/',
+    arrange: ({ services }) => {
+      services.hasUndecryptableData = true;
+    },
+    expectedText: 'can’t be unlocked',
+  },
+  'launch-error': {
+    path: '/',
+    arrange: failKeystore,
+    expectedText: 'Details for support',
+    isMainScreen: true,
+  },
+  'launch-error-again': {
+    path: '/',
+    arrange: failKeystore,
+    act: (app) => app.press('Retry'),
+    expectedText: 'still can’t start',
   },
   'unknown-link': { path: '/unknown', expectedText: 'Nothing here' },
   recovery: {

@@ -1,14 +1,22 @@
-import type { GenericParams } from '../../mesh/messageParams';
-import { type Codecs, createUintLayout, emptyLayout, type Layout } from './codec';
+import type { ParamsOf } from '../../mesh/messages';
+import type {
+  BATTERY_MESSAGES,
+  HEALTH_MESSAGES,
+  LEVEL_MESSAGES,
+  ON_OFF_MESSAGES,
+} from '../../mesh/tables/generic';
+import {
+  type Codecs,
+  createListLayout,
+  createStateLayout,
+  createUintLayout,
+  emptyLayout,
+  joinLayouts,
+  type Layout,
+} from './codec';
 import { type FieldReader, MalformedAccessPduError } from './FieldReader';
 import type { FieldWriter } from './FieldWriter';
-import {
-  convertLevelToLightness,
-  convertLightnessToLevel,
-  LIGHTNESS_PER_LEVEL,
-  readTransitionTime,
-  writeTransitionTime,
-} from './units';
+import { convertLevelToLightness, convertLightnessToLevel, LIGHTNESS_PER_LEVEL } from './units';
 
 /** Generic Level is Light Lightness Actual minus this offset (Mesh Model 1.1, section 6.1.2.2.2). */
 const GENERIC_LEVEL_OFFSET = 0x8000;
@@ -22,34 +30,18 @@ export const onOffLayout: Layout<{ isOn: boolean }> = {
   read: (reader) => ({ isOn: reader.readBoolean('isOn') }),
 };
 
-export const onOffStatusLayout: Layout<GenericParams['ON_OFF_STATUS']> = {
-  write: (writer, { isOn, targetIsOn, remainingMs = null }) => {
-    writer.writeFlag(8, isOn);
-    if (targetIsOn === undefined) return;
-    writer.writeFlag(8, targetIsOn);
-    writeTransitionTime(writer, remainingMs);
-  },
-  read: (reader) => ({
-    isOn: reader.readBoolean('isOn'),
-    ...(reader.remainingByteCount > 0 && {
-      targetIsOn: reader.readBoolean('targetIsOn'),
-      remainingMs: readTransitionTime(reader),
-    }),
-  }),
-};
+export const onOffStatusLayout = createStateLayout(
+  'isOn',
+  'targetIsOn',
+  (writer, isOn: boolean) => writer.writeFlag(8, isOn),
+  (reader) => reader.readBoolean('isOn'),
+);
 
-const healthFaultsLayout: Layout<GenericParams['HEALTH_FAULT_STATUS']> = {
-  write: (writer, { testId, companyId, faults }) => {
-    writer.writeUint('testId', 8, testId);
-    writer.writeUint('companyId', 16, companyId);
-    writer.writeList('faults', 8, faults);
-  },
-  read: (reader) => ({
-    testId: reader.readUint(8),
-    companyId: reader.readUint(16),
-    faults: reader.readRemaining(() => reader.readUint(8)),
-  }),
-};
+const healthFaultsLayout = joinLayouts(
+  createUintLayout('testId', 8),
+  createUintLayout('companyId', 16),
+  createListLayout('faults', 8),
+);
 
 function createDeltaLayout(bitCount: number): Layout<{ deltaLevel: number }> {
   return {
@@ -70,7 +62,7 @@ function readGenericLevel(reader: FieldReader): number {
 }
 
 /** Mesh Model 1.1, section 3.1.6. */
-const batteryStatusLayout: Layout<GenericParams['BATTERY_STATUS']> = {
+const batteryStatusLayout: Layout<ParamsOf<'BATTERY_STATUS'>> = {
   write: (writer, { batteryPct, isLow }) => {
     writer.writeUint('batteryPct', 8, batteryPct ?? UNKNOWN_BATTERY_LEVEL);
     writer.writeUint('timeToDischarge', 24, UNKNOWN_BATTERY_TIME);
@@ -100,7 +92,12 @@ const batteryStatusLayout: Layout<GenericParams['BATTERY_STATUS']> = {
 };
 
 /** Health (Mesh Protocol 1.1, section 4.3.3) and generic (Mesh Model 1.1, section 3.2) messages. */
-export const genericCodecs: Codecs<keyof GenericParams> = {
+export const genericCodecs: Codecs<
+  | keyof typeof HEALTH_MESSAGES
+  | keyof typeof ON_OFF_MESSAGES
+  | keyof typeof LEVEL_MESSAGES
+  | keyof typeof BATTERY_MESSAGES
+> = {
   HEALTH_ATTENTION_SET: {
     code: 0x8005,
     unacknowledgedCode: 0x8006,
@@ -117,19 +114,7 @@ export const genericCodecs: Codecs<keyof GenericParams> = {
   LEVEL_MOVE_SET: { code: 0x820b, unacknowledgedCode: 0x820c, ...createDeltaLayout(16) },
   LEVEL_STATUS: {
     code: 0x8208,
-    write: (writer, { level, targetLevel, remainingMs = null }) => {
-      writeGenericLevel(writer, level);
-      if (targetLevel === undefined) return;
-      writeGenericLevel(writer, targetLevel);
-      writeTransitionTime(writer, remainingMs);
-    },
-    read: (reader) => ({
-      level: readGenericLevel(reader),
-      ...(reader.remainingByteCount > 0 && {
-        targetLevel: readGenericLevel(reader),
-        remainingMs: readTransitionTime(reader),
-      }),
-    }),
+    ...createStateLayout('level', 'targetLevel', writeGenericLevel, readGenericLevel),
   },
   BATTERY_GET: { code: 0x8223, ...emptyLayout },
   BATTERY_STATUS: { code: 0x8224, ...batteryStatusLayout },

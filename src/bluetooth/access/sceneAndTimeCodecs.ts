@@ -1,11 +1,23 @@
+import type { ParamsOf } from '../../mesh/messages';
 import {
   type MeshTime,
-  type SceneAndTimeParams,
+  type SCENE_MESSAGES,
   type ScheduleEntry,
+  type SCHEDULER_MESSAGES,
   TAI_UTC_DELTA_S,
+  type TIME_MESSAGES,
   type TimeRole,
-} from '../../mesh/messageParams';
-import { type Codecs, emptyLayout, type Layout } from './codec';
+} from '../../mesh/tables/sceneAndTime';
+import {
+  type Codecs,
+  createListLayout,
+  createStateLayout,
+  createUintLayout,
+  emptyLayout,
+  joinLayouts,
+  type Layout,
+  statusCodeLayout,
+} from './codec';
 import type { FieldReader } from './FieldReader';
 import { assertInRange, type FieldWriter } from './FieldWriter';
 import { readTransitionTime, writeTransitionTime } from './units';
@@ -31,6 +43,13 @@ const sceneNumberLayout: Layout<{ sceneNumber: number }> = {
   },
   read: (reader) => ({ sceneNumber: reader.readInRange('sceneNumber', 16, 1, 0xffff) }),
 };
+
+const currentSceneLayout = createStateLayout(
+  'currentScene',
+  'targetScene',
+  (writer, sceneNumber: number) => writer.writeUint('sceneNumber', 16, sceneNumber),
+  (reader) => reader.readUint(16),
+);
 
 const scheduleEntryLayout: Layout<ScheduleEntry> = {
   write: (writer, entry) => {
@@ -97,23 +116,26 @@ function readTimeAfterSeconds(reader: FieldReader, taiSeconds: number): MeshTime
   return { timeMs, uncertaintyMs, isAuthority, taiUtcDeltaS, utcOffsetMinutes };
 }
 
-type ZoneChange = SceneAndTimeParams['TIME_ZONE_SET'];
+const zoneChangeLayout: Layout<ParamsOf<'TIME_ZONE_SET'>> = {
+  write: (writer, { newUtcOffsetMinutes, changeTimeMs }) => {
+    writeUtcOffset(writer, newUtcOffsetMinutes);
+    const taiSeconds =
+      changeTimeMs === null ? 0 : convertUtcToTaiSeconds(changeTimeMs, TAI_UTC_DELTA_S);
+    writer.writeUint('taiOfZoneChange', 40, taiSeconds);
+  },
+  read: (reader) => {
+    const newUtcOffsetMinutes = readUtcOffset(reader);
+    const taiSeconds = reader.readUint(40);
+    const changeTimeMs =
+      taiSeconds === 0 ? null : convertTaiSecondsToUtc(taiSeconds, TAI_UTC_DELTA_S);
+    return { newUtcOffsetMinutes, changeTimeMs };
+  },
+};
 
-function writeZoneChange(writer: FieldWriter, change: ZoneChange): void {
-  const { newUtcOffsetMinutes, changeTimeMs } = change;
-  writeUtcOffset(writer, newUtcOffsetMinutes);
-  const taiSeconds =
-    changeTimeMs === null ? 0 : convertUtcToTaiSeconds(changeTimeMs, TAI_UTC_DELTA_S);
-  writer.writeUint('taiOfZoneChange', 40, taiSeconds);
-}
-
-function readZoneChange(reader: FieldReader): ZoneChange {
-  const newUtcOffsetMinutes = readUtcOffset(reader);
-  const taiSeconds = reader.readUint(40);
-  const changeTimeMs =
-    taiSeconds === 0 ? null : convertTaiSecondsToUtc(taiSeconds, TAI_UTC_DELTA_S);
-  return { newUtcOffsetMinutes, changeTimeMs };
-}
+const utcOffsetLayout: Layout<{ utcOffsetMinutes: number }> = {
+  write: (writer, { utcOffsetMinutes }) => writeUtcOffset(writer, utcOffsetMinutes),
+  read: (reader) => ({ utcOffsetMinutes: readUtcOffset(reader) }),
+};
 
 const timeRoleLayout: Layout<{ role: TimeRole }> = {
   write: (writer, { role }) => writer.writeUint('role', 8, TIME_ROLE_CODES[role]),
@@ -121,42 +143,22 @@ const timeRoleLayout: Layout<{ role: TimeRole }> = {
 };
 
 /** Mesh Model 1.1, section 5.2. */
-export const sceneAndTimeCodecs: Codecs<keyof SceneAndTimeParams> = {
+export const sceneAndTimeCodecs: Codecs<
+  keyof typeof SCENE_MESSAGES | keyof typeof SCHEDULER_MESSAGES | keyof typeof TIME_MESSAGES
+> = {
   SCENE_GET: { code: 0x8241, ...emptyLayout },
   SCENE_RECALL: { code: 0x8242, unacknowledgedCode: 0x8243, ...sceneNumberLayout },
-  SCENE_STATUS: {
-    code: 0x5e,
-    write: (writer, { status, currentScene, targetScene, remainingMs = null }) => {
-      writer.writeUint('status', 8, status);
-      writer.writeUint('currentScene', 16, currentScene);
-      if (targetScene === undefined) return;
-      writer.writeUint('targetScene', 16, targetScene);
-      writeTransitionTime(writer, remainingMs);
-    },
-    read: (reader) => ({
-      status: reader.readUint(8),
-      currentScene: reader.readUint(16),
-      ...(reader.remainingByteCount > 0 && {
-        targetScene: reader.readUint(16),
-        remainingMs: readTransitionTime(reader),
-      }),
-    }),
-  },
+  SCENE_STATUS: { code: 0x5e, ...joinLayouts(statusCodeLayout, currentSceneLayout) },
   SCENE_STORE: { code: 0x8246, unacknowledgedCode: 0x8247, ...sceneNumberLayout },
   SCENE_DELETE: { code: 0x829e, unacknowledgedCode: 0x829f, ...sceneNumberLayout },
   SCENE_REGISTER_GET: { code: 0x8244, ...emptyLayout },
   SCENE_REGISTER_STATUS: {
     code: 0x8245,
-    write: (writer, { status, currentScene, sceneNumbers }) => {
-      writer.writeUint('status', 8, status);
-      writer.writeUint('currentScene', 16, currentScene);
-      writer.writeList('sceneNumbers', 16, sceneNumbers);
-    },
-    read: (reader) => ({
-      status: reader.readUint(8),
-      currentScene: reader.readUint(16),
-      sceneNumbers: reader.readRemaining(() => reader.readUint(16)),
-    }),
+    ...joinLayouts(
+      statusCodeLayout,
+      createUintLayout('currentScene', 16),
+      createListLayout('sceneNumbers', 16),
+    ),
   },
   SCHEDULER_GET: { code: 0x8249, ...emptyLayout },
   SCHEDULER_STATUS: {
@@ -196,15 +198,8 @@ export const sceneAndTimeCodecs: Codecs<keyof SceneAndTimeParams> = {
       return { time: taiSeconds === 0 ? null : readTimeAfterSeconds(reader, taiSeconds) };
     },
   },
-  TIME_ZONE_SET: { code: 0x823c, write: writeZoneChange, read: readZoneChange },
-  TIME_ZONE_STATUS: {
-    code: 0x823d,
-    write: (writer, params) => {
-      writeUtcOffset(writer, params.utcOffsetMinutes);
-      writeZoneChange(writer, params);
-    },
-    read: (reader) => ({ utcOffsetMinutes: readUtcOffset(reader), ...readZoneChange(reader) }),
-  },
+  TIME_ZONE_SET: { code: 0x823c, ...zoneChangeLayout },
+  TIME_ZONE_STATUS: { code: 0x823d, ...joinLayouts(utcOffsetLayout, zoneChangeLayout) },
   TIME_ROLE_GET: { code: 0x8238, ...emptyLayout },
   TIME_ROLE_SET: { code: 0x8239, ...timeRoleLayout },
   TIME_ROLE_STATUS: { code: 0x823a, ...timeRoleLayout },

@@ -1,15 +1,16 @@
-import { hasMeshErrorCode, type MeshError } from '../../mesh/errors';
-import type { AccessRequest, IncomingMessage, RequestOpcode } from '../../mesh/messages';
+import { createCancelledError, hasMeshErrorCode, type MeshError } from '../../mesh/errors';
+import {
+  type AccessRequest,
+  getDefinition,
+  type IncomingMessage,
+  type Opcode,
+} from '../../mesh/messages';
 import { isReplyTo } from '../../mesh/replyMatching';
 import { DEFAULT_REQUEST_TIMEOUT_MS, type RequestOptions } from '../../mesh/transport';
 import type { OutgoingAccessMessage } from '../transport/OutgoingAccessMessage';
-import { createCancelledError } from '../waitForResult';
 import { PendingRequest, type RequestContext } from './PendingRequest';
 
 const PRIORITY_RANKS = { live: 0, normal: 1, background: 2 } as const;
-/** The length of a typical luminaire's composition data, until a reply has been measured. */
-const COMPOSITION_PDU_COUNT = 7;
-const PUBLICATION_PDU_COUNT = 2;
 
 /**
  * Keeps one request in flight for each node, because a relay can reorder two and the node then
@@ -19,11 +20,8 @@ export class RequestScheduler {
   /** The first request of a node is the active one; the rest wait in order of priority. */
   private readonly requestsByNode = new Map<number, PendingRequest[]>();
   private readonly unresponsiveNodes = new Set<number>();
-  private readonly replyPduCounts = new Map<RequestOpcode, number>([
-    ['CONFIG_COMPOSITION_GET', COMPOSITION_PDU_COUNT],
-    ['CONFIG_PUBLICATION_GET', PUBLICATION_PDU_COUNT],
-    ['CONFIG_PUBLICATION_SET', PUBLICATION_PDU_COUNT],
-  ]);
+  /** The number of PDUs of the latest reply to each request. */
+  private readonly replyPduCounts = new Map<Opcode, number>();
 
   constructor(private readonly context: RequestContext) {}
 
@@ -34,6 +32,9 @@ export class RequestScheduler {
     { priority = 'normal', timeoutMs = DEFAULT_REQUEST_TIMEOUT_MS, signal }: RequestOptions,
   ): Promise<IncomingMessage> {
     if (signal?.aborted) return Promise.reject(createCancelledError());
+    const { opcode } = request;
+    const replyPduCount =
+      this.replyPduCounts.get(opcode) ?? getDefinition(opcode).replyPduCount ?? 1;
     return new Promise((resolve, reject) => {
       const cancel = (): void => pending.fields.reject(createCancelledError());
       const finish = (): void => {
@@ -47,7 +48,7 @@ export class RequestScheduler {
           nodeAddress,
           priority,
           timeoutMs,
-          replyPduCount: this.replyPduCounts.get(request.opcode) ?? 1,
+          replyPduCount,
           resolve: (reply) => {
             finish();
             resolve(reply);
@@ -75,7 +76,7 @@ export class RequestScheduler {
     return active?.hasStarted() ? active : undefined;
   }
 
-  /** Takes a message that the node addressed to the phone. */
+  /** Handles a `message` whose `dst` is the phone. */
   handleMessage(nodeAddress: number, message: IncomingMessage, pduCount: number): void {
     this.unresponsiveNodes.delete(nodeAddress);
     const pending = this.findRequestInFlight(nodeAddress);
@@ -94,12 +95,12 @@ export class RequestScheduler {
     const { nodeAddress, priority } = pending.fields;
     const requests = this.requestsByNode.get(nodeAddress) ?? [];
     this.requestsByNode.set(nodeAddress, requests);
-    const overtakenIndex = requests.findIndex(
+    const lowerPriorityIndex = requests.findIndex(
       (other) =>
         !other.hasStarted() && PRIORITY_RANKS[other.fields.priority] > PRIORITY_RANKS[priority],
     );
-    if (overtakenIndex === 0) requests[0]?.stop();
-    requests.splice(overtakenIndex < 0 ? requests.length : overtakenIndex, 0, pending);
+    if (lowerPriorityIndex === 0) requests[0]?.stop();
+    requests.splice(lowerPriorityIndex < 0 ? requests.length : lowerPriorityIndex, 0, pending);
     if (requests[0] === pending) pending.enqueue(this.unresponsiveNodes.has(nodeAddress));
   }
 

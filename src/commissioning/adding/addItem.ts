@@ -1,5 +1,5 @@
 import type { RuleViolation } from '../../domain/errors';
-import type { DeviceType } from '../../domain/schemas';
+import type { DeviceType } from '../../domain/records/schemas';
 
 export interface AddCandidate {
   uuid: string;
@@ -17,7 +17,7 @@ export interface AddItem extends AddCandidate, AddTarget {
   name: string;
   /** `discovered` is queued. */
   state: 'discovered' | 'provisioning' | 'verifying' | 'active' | 'failed';
-  /** Set once the device has an address and a key in the zone. */
+  /** The ID of the node and its primary device, once it has an address and a key in the zone. */
   deviceId: string | null;
   /** True from the automatic retry on. */
   hasRetried: boolean;

@@ -1,15 +1,15 @@
-import { hasModel, hasSensor, isBatteryPowered, isLight } from '../../domain/capabilities';
-import type { Calibration, Device, Group } from '../../domain/schemas';
-import { findPrimaryGroup } from '../../domain/selectors';
+import { hasModel, hasSensor, isBatteryPowered, isLight } from '../../domain/devices/capabilities';
+import type { Calibration, Device, Group } from '../../domain/records/schemas';
+import { findPrimaryGroup } from '../../domain/records/selectors';
 import { hasMeshErrorCode, MeshError } from '../../mesh/errors';
 import { ModelId } from '../../mesh/models';
 import { waitFor } from '../../runtime/clock';
 import { forEachConcurrently } from '../../runtime/concurrency';
-import { listGroupLights } from '../automation/lightProfiles';
-import { CONCURRENT_LIGHT_LIMIT } from '../automation/LightReservations';
-import { setOutput } from '../automation/lightState';
-import type { ZoneIndex } from '../planner/zoneIndex';
-import type { DeviceLink } from '../sync/settingKind';
+import { listGroupLights } from '../../domain/planning/lightProfiles';
+import { CONCURRENT_LIGHT_LIMIT } from '../lights/LightReservations';
+import type { ZoneIndex } from '../../domain/planning/zoneIndex';
+import type { DeviceLink } from '../clients/deviceLink';
+import { lightClient } from '../clients/lightClient';
 import type { ZoneContext } from '../zoneContext';
 import { CalibrationError, type CalibrationFailureCause } from './calibrationError';
 import { analyzeReadings, findStableLux, type LuxReading } from './luxAnalysis';
@@ -40,7 +40,7 @@ export function listLuxSensors(index: ZoneIndex, groupId: string): Device[] {
   return (index.membersByGroup.get(groupId) ?? [])
     .filter(
       (device) =>
-        device.state === 'active' &&
+        device.node.state === 'active' &&
         hasSensor(device, 'lux') &&
         findPrimaryGroup(index.data, device)?.id === groupId &&
         !device.switchMode &&
@@ -96,7 +96,9 @@ async function setLevel({ links, signal }: Measurement, level: number): Promise<
   const errors: unknown[] = [];
   await forEachConcurrently(links, CONCURRENT_LIGHT_LIMIT, async (link) => {
     if (signal.aborted || errors.length > 0) return;
-    await setOutput(link, { level, cctK: null }).catch((error: unknown) => errors.push(error));
+    await lightClient
+      .setOutput(link, { level, cctK: null })
+      .catch((error: unknown) => errors.push(error));
   });
   if (signal.aborted) throw new MeshError('cancelled', 'Calibration was cancelled');
   if (errors.length > 0) throw convertTimeoutError(errors[0], 'lightsNotResponding');
@@ -104,7 +106,7 @@ async function setLevel({ links, signal }: Measurement, level: number): Promise<
 
 async function readLux({ context, sensor, signal }: Measurement): Promise<number> {
   const elementIndex = sensor.sensors.find(({ kind }) => kind === 'lux')?.elementIndex ?? 0;
-  const dst = sensor.unicastAddress + elementIndex;
+  const dst = sensor.node.unicastAddress + elementIndex;
   const reply = await context.transport
     .request({ dst, opcode: 'SENSOR_GET', params: { property: 'lux' } }, { signal })
     .catch((error: unknown) => Promise.reject(convertTimeoutError(error, 'sensorNotResponding')));

@@ -1,5 +1,5 @@
-import { isBatteryPowered } from '../../domain/capabilities';
-import type { Device } from '../../domain/schemas';
+import { isBatteryPowered } from '../../domain/devices/capabilities';
+import type { Device } from '../../domain/records/schemas';
 import { hasMeshErrorCode, MeshError } from '../../mesh/errors';
 import type { RequestMessage } from '../../mesh/messages';
 import type { RequestOptions } from '../../mesh/transport';
@@ -13,7 +13,7 @@ const UNRESPONSIVE_MODEL_DELAY_MS = 5 * 60_000;
 
 /** A battery device sleeps, so a timeout does not mean that it is offline. */
 export function canPoll(device: Device): boolean {
-  return device.state === 'active' && !isBatteryPowered(device);
+  return device.node.state === 'active' && !isBatteryPowered(device);
 }
 
 /** Asks devices for their state. `LiveState` receives the replies from the transport. */

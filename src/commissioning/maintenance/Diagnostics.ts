@@ -1,9 +1,10 @@
 import { observable, runInAction } from 'mobx';
 
-import { hasModel, isBatteryPowered } from '../../domain/capabilities';
-import { updateGroup } from '../../domain/groupEdits';
-import type { Device, SensorSettings } from '../../domain/schemas';
-import { findPrimaryGroup, getRecord } from '../../domain/selectors';
+import { hasModel, isBatteryPowered } from '../../domain/devices/capabilities';
+import { updateGroup } from '../../domain/edits/groupEdits';
+import type { Device, SensorSettings } from '../../domain/records/schemas';
+import { findPrimaryGroup, getRecord } from '../../domain/records/selectors';
+import type { SettingDifference } from '../../domain/settings/settingState';
 import { hasMeshErrorCode } from '../../mesh/errors';
 import { ModelId } from '../../mesh/models';
 import type { RequestOptions } from '../../mesh/transport';
@@ -13,7 +14,7 @@ import type { LiveState } from '../live/LiveState';
 import { createPingRequest } from '../live/stateRequests';
 import { findNoResponseCause } from '../sync/failureCause';
 import type { SyncEngine } from '../sync/SyncEngine';
-import type { SettingDifference, SyncFailureCause } from '../sync/syncState';
+import type { SyncFailureCause } from '../sync/syncProgress';
 import type { ZoneContext } from '../zoneContext';
 import { isBatteryLow, readDetails, readFaults } from './deviceReads';
 import { convertToSensorSettings } from './keepDeviceValues';
@@ -78,13 +79,13 @@ export class Diagnostics {
   listFindings(deviceId: string): Finding[] {
     const device = this.context.document.data.devices.get(deviceId);
     if (!device) return [];
-    if (device.hasAddressConflict) return [{ kind: 'addressConflict' }];
-    if (device.state === 'failed') return [{ kind: 'addFailed' }];
-    const { cause, differences } = this.sync.getDeviceState(deviceId);
+    if (device.node.hasAddressConflict) return [{ kind: 'addressConflict' }];
+    if (device.node.state === 'failed') return [{ kind: 'addFailed' }];
+    const { cause, differences } = this.sync.getProgress(deviceId);
     // A status is loaded on first use, and loading every device's would delay opening the zone.
     const hasBattery = hasModel(device, ModelId.batteryServer);
     const batteryPct = hasBattery ? this.context.statuses.get(deviceId).batteryPct : null;
-    const faultCodes = this.results.get(deviceId)?.faultCodes ?? [];
+    const faultCodes = this.results.get(device.nodeId)?.faultCodes ?? [];
     const noResponseCause = this.findKnownNoResponseCause(device);
 
     const findings: Finding[] = [];
@@ -117,7 +118,7 @@ export class Diagnostics {
     const { signal } = abortController;
     const devices = (deviceIds ?? [...document.data.devices.keys()])
       .flatMap((deviceId) => document.data.devices.get(deviceId) ?? [])
-      .filter((device) => device.state === 'active');
+      .filter((device) => device.node.state === 'active');
 
     const unprovisionedUuids = new Set<string>();
     const stopScan = transport.startScan((result) => {
@@ -128,7 +129,7 @@ export class Diagnostics {
         this.contactDevice(device, { signal }),
       );
       const readable = devices.filter(
-        ({ id, isManaged }) => isManaged && !this.results.get(id)?.noResponse,
+        ({ id, node }) => node.isManaged && !this.results.get(id)?.noResponse,
       );
       await this.runStage('readingSettings', readable, signal, unprovisionedUuids, ({ id }) =>
         this.sync.readBack(id, signal),
@@ -170,11 +171,11 @@ export class Diagnostics {
   /** A calibrated light's levels stand for illuminance targets, which cannot be converted back. */
   private findDeviceSettings(device: Device): Partial<SensorSettings> | null {
     if (findPrimaryGroup(this.context.document.data, device)?.calibration !== null) return null;
-    return convertToSensorSettings(this.sync.getDeviceState(device.id).differences);
+    return convertToSensorSettings(this.sync.getProgress(device.id).differences);
   }
 
   private findKnownNoResponseCause(device: Device): NoResponseCause | null {
-    const { cause, isAsleep } = this.sync.getDeviceState(device.id);
+    const { cause, isAsleep } = this.sync.getProgress(device.id);
     const isOffline = this.live.getDevice(device.id).isOnline === false;
     const noResponse = this.results.get(device.id)?.noResponse;
     // A device with a full replay list still publishes, so a message from it does not end that finding.
@@ -212,7 +213,7 @@ export class Diagnostics {
         if (this.context.document.data.devices.has(device.id)) await checkDevice(device);
       } catch (error) {
         if (!hasMeshErrorCode(error, 'timeout')) throw error;
-        this.recordNoResponse(device, unprovisionedUuids.has(device.macOrUuid));
+        this.recordNoResponse(device, unprovisionedUuids.has(device.node.macOrUuid));
       }
       this.updateProgress({ checkedCount: this.progress.checkedCount + 1 });
     });

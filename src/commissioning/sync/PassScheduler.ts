@@ -1,10 +1,12 @@
+import { Mutex } from 'async-mutex';
+
 import type { CancelTimer, Clock } from '../../runtime/clock';
-import type { SyncFailureCause } from './syncState';
+import type { SyncFailureCause } from './syncProgress';
 
 /** `write` passes change a device. `verify` passes only read settings again that differed. */
 export type PassType = 'write' | 'verify';
 
-/** The transport paces the messages; these limits keep it busy while some devices time out. */
+/** The transport paces the messages; these limits keep it saturated while some requests time out. */
 const MAX_RUNNING_COUNTS: Record<PassType, number> = { write: 24, verify: 4 };
 const FIRST_BACKOFF_MS = 15_000;
 const MAX_BACKOFF_MS = 15 * 60_000;
@@ -12,7 +14,7 @@ const MAX_BACKOFF_MS = 15 * 60_000;
 interface Failure {
   cause: SyncFailureCause;
   count: number;
-  /** Null once the device may be tried again. */
+  /** Null once the backoff has ended. */
   cancelBackoff: CancelTimer | null;
 }
 
@@ -26,7 +28,7 @@ interface SchedulerHost {
 /** Decides when each device's pass runs: several at once, none while paused or in backoff. */
 export class PassScheduler {
   private readonly queues = { write: new Set<string>(), verify: new Set<string>() };
-  private readonly running = new Map<string, Promise<void>>();
+  private readonly running = new Map<string, Mutex>();
   private readonly failures = new Map<string, Failure>();
   private readonly pauseCounts = new Map<string, number>();
 
@@ -52,7 +54,7 @@ export class PassScheduler {
     return failure?.cancelBackoff ? failure.cause : null;
   }
 
-  /** Null takes the device out of the queues. */
+  /** A `type` of null removes the device from both queues. */
   enqueue(deviceId: string, type: PassType | null): void {
     const isBlocked =
       this.isRunning(deviceId) || this.isPaused(deviceId) || this.getFailureCause(deviceId);
@@ -74,15 +76,13 @@ export class PassScheduler {
 
   /** Runs `task` as the device's only pass, once a running one has ended. */
   async runExclusively<Result>(deviceId: string, task: () => Promise<Result>): Promise<Result> {
-    while (this.isRunning(deviceId)) await this.running.get(deviceId);
+    const mutex = this.running.get(deviceId) ?? new Mutex();
+    this.running.set(deviceId, mutex);
     this.enqueue(deviceId, null);
-    let release = (): void => undefined;
-    this.running.set(deviceId, new Promise((resolve) => (release = resolve)));
     try {
-      return await task();
+      return await mutex.runExclusive(task);
     } finally {
-      this.running.delete(deviceId);
-      release();
+      if (!mutex.isLocked()) this.running.delete(deviceId);
       this.host.onDue(deviceId);
     }
   }
@@ -93,7 +93,9 @@ export class PassScheduler {
       this.pauseCounts.set(deviceId, (this.pauseCounts.get(deviceId) ?? 0) + 1);
       this.enqueue(deviceId, null);
     }
-    await Promise.all(deviceIds.flatMap((deviceId) => this.running.get(deviceId) ?? []));
+    await Promise.all(
+      deviceIds.flatMap((deviceId) => this.running.get(deviceId)?.waitForUnlock() ?? []),
+    );
 
     const pausedIds = [...deviceIds];
     return () => {
@@ -106,7 +108,7 @@ export class PassScheduler {
     };
   }
 
-  /** Holds the device back for a time that doubles with each consecutive failure. */
+  /** Starts a backoff that doubles with each consecutive failure, up to `MAX_BACKOFF_MS`. */
   recordFailure(deviceId: string, cause: SyncFailureCause): void {
     const previous = this.failures.get(deviceId);
     previous?.cancelBackoff?.();

@@ -1,72 +1,35 @@
 import { compareShallow } from 'mobx';
 
-import type { Device, SensorSettings } from '../../domain/schemas';
-import type { ZoneData } from '../../domain/zoneData';
-import type { DevicePlan } from '../planner/DevicePlan';
-import { planLcProperties } from '../planner/lightControl';
-import { planDeviceConfig } from '../planner/planDeviceConfig';
-import { createZoneIndex, findLightAutomation, type ZoneIndex } from '../planner/zoneIndex';
-import type { SyncExtension } from './settingKind';
-
-interface ChangedRecord {
-  collection: string;
-  id: string;
-}
+import { getCollection, type Reference } from '../../domain/records/collections';
+import { createDevicePlanner, listTimePublishers } from '../../domain/planning/programSettings';
+import type { Device } from '../../domain/records/schemas';
+import type { ZoneData } from '../../domain/records/zoneData';
+import type { DevicePlan } from '../../domain/planning/DevicePlan';
+import { createZoneIndex, type ZoneIndex } from '../../domain/planning/zoneIndex';
 
 interface Planner {
   index: ZoneIndex;
   planDevice(device: Device): DevicePlan;
 }
 
-/** Changes to these collections affect no device's plan. */
-const UNPLANNED_COLLECTIONS = ['zone', 'installations', 'walkTests'];
-
-function createPlanner(data: ZoneData, extensions: readonly SyncExtension[]): Planner {
-  const index = createZoneIndex(data);
-  const extenders = extensions.map((extension) => extension.createPlanner(index));
-  return {
-    index,
-    planDevice: (device) => {
-      const plan = planDeviceConfig(index, device);
-      if (device.composition !== null) for (const extend of extenders) extend(device, plan);
-      return plan;
-    },
-  };
-}
-
 /** The plans of a zone's devices. Each is computed when needed, and kept until a change affects it. */
 export class ZonePlans {
   private planner: Planner | undefined;
-  private changedRecords: ChangedRecord[] = [];
+  private changedRecords: Reference[] = [];
   private readonly plans = new Map<string, DevicePlan>();
-  private readonly overrides = new Map<string, Partial<SensorSettings>>();
 
   /** `onOutdated` is called for each device whose plan may have changed. */
   constructor(
     private readonly getData: () => ZoneData,
-    private readonly extensions: readonly SyncExtension[],
     private readonly onOutdated: (deviceId: string) => void,
   ) {}
 
-  get hasChanges(): boolean {
-    return this.changedRecords.length > 0;
-  }
-
   /** Takes constant time per record, so that saving an edit stays fast. */
-  noteChanges(records: readonly ChangedRecord[]): void {
+  recordChanges(records: readonly Reference[]): void {
     for (const record of records) {
-      if (!UNPLANNED_COLLECTIONS.includes(record.collection)) this.changedRecords.push(record);
+      if (getCollection(record.collection).affectedPlans !== 'none')
+        this.changedRecords.push(record);
     }
-  }
-
-  setOverride(groupId: string, override: Partial<SensorSettings> | null): void {
-    if (override) this.overrides.set(groupId, override);
-    else this.overrides.delete(groupId);
-    this.noteChanges([{ collection: 'groups', id: groupId }]);
-  }
-
-  isOverridden(device: Device): boolean {
-    return device.groupIds.some((groupId) => this.overrides.has(groupId));
   }
 
   discardAll(): void {
@@ -75,14 +38,16 @@ export class ZonePlans {
     for (const deviceId of this.getData().devices.keys()) this.onOutdated(deviceId);
   }
 
-  /** Applies the noted changes, and returns the planner for the present state of the zone. */
+  /** Applies the recorded changes, and returns the planner for the present state of the zone. */
   update(): Planner {
-    if (this.planner && !this.hasChanges) return this.planner;
+    if (this.planner && this.changedRecords.length === 0) return this.planner;
     const previous = this.planner;
     const records = this.changedRecords;
     this.changedRecords = [];
-    this.planner = createPlanner(this.getData(), this.extensions);
-    for (const deviceId of listAffectedDevices(previous?.index, this.planner.index, records)) {
+    const index = createZoneIndex(this.getData());
+    this.planner = { index, planDevice: createDevicePlanner(index) };
+    for (const deviceId of listAffectedIds(previous?.index, index, records)) {
+      if (!index.data.devices.has(deviceId) && !index.data.removedDevices.has(deviceId)) continue;
       this.plans.delete(deviceId);
       this.onOutdated(deviceId);
     }
@@ -91,45 +56,33 @@ export class ZonePlans {
 
   getPlan(device: Device): DevicePlan {
     const planner = this.update();
-    let plan = this.plans.get(device.id);
-    if (!plan) {
-      plan = planner.planDevice(device);
-      // The override comes last, so that extensions plan their scenes from the stored settings.
-      const automation = findLightAutomation(planner.index, device);
-      const override = automation && this.overrides.get(automation.group.id);
-      if (automation && override) planLcProperties(plan, automation, override);
-      this.plans.set(device.id, plan);
-    }
+    const plan = this.plans.get(device.id) ?? planner.planDevice(device);
+    this.plans.set(device.id, plan);
     return plan;
   }
 }
 
-function listAffectedDevices(
+/** The IDs of the devices whose plans `records` may change, among those of other records. */
+function listAffectedIds(
   previous: ZoneIndex | undefined,
   current: ZoneIndex,
-  records: ChangedRecord[],
-): Set<string> {
-  const deviceIds = new Set<string>();
-  const groupIds = new Set<string>();
-  let affectsEveryDevice = false;
-  for (const { collection, id } of records) {
-    if (collection === 'devices') deviceIds.add(id);
-    else if (collection === 'groups') groupIds.add(id);
-    else affectsEveryDevice = true;
+  records: Reference[],
+): string[] {
+  const devices = [...current.data.devices.values()];
+  const changedIds = new Set(records.map(({ id }) => id));
+  if (records.some(({ collection }) => getCollection(collection).affectedPlans === 'all')) {
+    return [...changedIds, ...devices.map(({ id }) => id)];
   }
   for (const [groupId, sensors] of current.sensorsByGroup) {
-    if (!compareShallow(sensors, previous?.sensorsByGroup.get(groupId))) groupIds.add(groupId);
+    if (!compareShallow(sensors, previous?.sensorsByGroup.get(groupId))) changedIds.add(groupId);
+    const versions = [previous, current].map((index) => index?.membersByGroup.get(groupId));
+    if (!previous || compareShallow(versions[0], versions[1])) continue;
+    for (const { id } of versions.flatMap((each) => listTimePublishers(each))) changedIds.add(id);
   }
-
-  for (const groupId of groupIds) {
-    const members = current.membersByGroup.get(groupId) ?? previous?.membersByGroup.get(groupId);
-    for (const member of members ?? []) deviceIds.add(member.id);
-  }
-  for (const targetId of [...groupIds, ...deviceIds]) {
-    for (const binding of current.bindingsByTarget.get(targetId) ?? []) {
-      deviceIds.add(binding.switchDeviceId);
-    }
-  }
-  if (affectsEveryDevice) for (const id of current.data.devices.keys()) deviceIds.add(id);
-  return deviceIds;
+  const members = devices.filter(
+    ({ nodeId, groupIds }) => changedIds.has(nodeId) || groupIds.some((id) => changedIds.has(id)),
+  );
+  const targetIds = [...changedIds, ...members.map(({ id }) => id)];
+  const bindings = targetIds.flatMap((id) => current.bindingsByTarget.get(id) ?? []);
+  return [...targetIds, ...bindings.map(({ switchDeviceId }) => switchDeviceId)];
 }

@@ -1,14 +1,15 @@
-import { isBatteryPowered } from '../../domain/capabilities';
-import type { Device } from '../../domain/schemas';
+import { isBatteryPowered } from '../../domain/devices/capabilities';
+import type { Device } from '../../domain/records/schemas';
 import { MeshError } from '../../mesh/errors';
 import { DEFAULT_REQUEST_TIMEOUT_MS } from '../../mesh/transport';
-import { createSourceCounter } from '../planner/capacity';
-import type { ZoneIndex } from '../planner/zoneIndex';
+import { createSourceCounter } from '../../domain/planning/capacity';
+import type { ZoneIndex } from '../../domain/planning/zoneIndex';
+import { StorageError } from '../../storage/errors';
 import type { ZoneContext } from '../zoneContext';
-import { SubscriptionListFullError } from './confirmation';
-import type { SyncFailureCause } from './syncState';
+import { SubscriptionListFullError } from './handlers/configurationHandlers';
+import type { SyncFailureCause } from './syncProgress';
 
-/** Shorter than a request's timeout, so the device sent a message while it ignored the request. */
+/** Maximum age of a `lastSeen` that falls within the request that timed out. */
 const RECENT_MESSAGE_MS = DEFAULT_REQUEST_TIMEOUT_MS - 2000;
 /** Zephyr's default. A shorter list soon fills with sources that the zone does not know of. */
 const DEFAULT_REPLAY_LIST_SIZE = 10;
@@ -19,8 +20,8 @@ export function findNoResponseCause(
   index: ZoneIndex,
   device: Device,
 ): 'notResponding' | 'replayListFull' {
-  if (device.composition === null || isBatteryPowered(device)) return 'notResponding';
-  const { replayListSize } = device.composition;
+  if (device.node.composition === null || isBatteryPowered(device)) return 'notResponding';
+  const { replayListSize } = device.node.composition;
   const phoneSourceCount = [...index.data.installations.values()].reduce(
     (count, installation) => count + installation.sourceAddresses.length,
     0,
@@ -42,6 +43,7 @@ export function findFailureCause(
   error: unknown,
 ): SyncFailureCause {
   if (error instanceof SubscriptionListFullError) return 'subscriptionListFull';
-  if (!(error instanceof MeshError)) return 'storage';
+  if (error instanceof StorageError) return 'storage';
+  if (!(error instanceof MeshError)) return 'unexpected';
   return error.code === 'refused' ? 'refused' : findNoResponseCause(context, index, device);
 }

@@ -1,12 +1,13 @@
-import { getModelAddress, isBatteryPowered } from '../../domain/capabilities';
-import type { Device } from '../../domain/schemas';
+import { getModelAddress, isBatteryPowered } from '../../domain/devices/capabilities';
+import type { Device } from '../../domain/records/schemas';
 import { MeshError } from '../../mesh/errors';
 import type { IncomingMessage, RequestMessage } from '../../mesh/messages';
 import { ModelId } from '../../mesh/models';
 import { waitFor } from '../../runtime/clock';
 import { forEachConcurrently } from '../../runtime/concurrency';
 import type { Unsubscribe } from '../../runtime/Emitter';
-import { extractDeviceState } from '../live/deviceState';
+import { lcClient } from '../clients/lcClient';
+import { extractReadings } from '../live/liveReadings';
 import type { ZoneContext } from '../zoneContext';
 
 const POLL_INTERVAL_MS = 1000;
@@ -38,7 +39,7 @@ export class WalkTestMonitor {
     this.unsubscribe = context.transport.onMessage((message) => this.handleMessage(message));
     void this.pollUntilDisposed([
       ...sensors.filter((sensor) => !isBatteryPowered(sensor)).flatMap(listMotionRequests),
-      ...lights.map(createControllerRequest),
+      ...lights.map((light) => lcClient.createOnOffGet(getModelAddress(light, ModelId.lcServer))),
     ]);
   }
 
@@ -53,7 +54,7 @@ export class WalkTestMonitor {
     if (message.opcode === 'LIGHT_LC_ON_OFF_STATUS') {
       this.events.onLight(device.id, message.params.targetIsOn ?? message.params.isOn);
     }
-    const { isOccupied } = extractDeviceState(message);
+    const { isOccupied } = extractReadings(message);
     if (typeof isOccupied === 'boolean' && this.sensorIds.has(device.id)) {
       this.events.onMotion(device.id, isOccupied);
     }
@@ -81,13 +82,8 @@ function listMotionRequests(device: Device): RequestMessage[] {
   return device.sensors
     .filter(({ kind }) => kind === 'motion')
     .map(({ elementIndex }) => ({
-      dst: device.unicastAddress + elementIndex,
+      dst: device.node.unicastAddress + elementIndex,
       opcode: 'SENSOR_GET',
       params: {},
     }));
-}
-
-function createControllerRequest(light: Device): RequestMessage {
-  const dst = getModelAddress(light, ModelId.lcServer);
-  return { dst, opcode: 'LIGHT_LC_ON_OFF_GET', params: {} };
 }

@@ -1,7 +1,7 @@
-import { isLight } from '../capabilities';
-import type { Device, Group, SwitchBinding } from '../schemas';
-import { findPrimaryGroup, indexMembersByGroup } from '../selectors';
-import type { ZoneData } from '../zoneData';
+import { isLight } from '../devices/capabilities';
+import type { Device, Group, SwitchBinding } from '../records/schemas';
+import { findPrimaryGroup, indexMembersByGroup } from '../records/selectors';
+import type { ZoneData } from '../records/zoneData';
 import { listRules, type Requirement } from './codes';
 import { checkControl } from './controlRules';
 import type { CheckStatus, DeviceFacts, Finding, GroupCheck, Room, Violation } from './findings';
@@ -53,7 +53,7 @@ function listFindings(data: ZoneData, room: Room, facts: DeviceFacts): Finding[]
       : 'The group has no lights.';
     return [{ ...notChecked, reason, fix: null }];
   }
-  if (room.lights.every((light) => !light.isManaged && !light.hasAddressConflict)) {
+  if (room.lights.every((light) => !light.node.isManaged && !light.node.hasAddressConflict)) {
     const reason = 'Another app set up these lights. Take them over on the Devices tab first.';
     return [{ ...notChecked, reason, fix: null }];
   }

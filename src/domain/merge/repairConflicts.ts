@@ -1,24 +1,27 @@
 import type { RandomSource } from '../../runtime/random';
-import type { Steps } from '../../runtime/steps';
-import { allocateGroupAddresses, allocateSceneNumber, isSourceShared } from '../allocation';
 import {
-  deleteBindings,
-  listBindingsToTarget,
-  listSwitchBindings,
-  retargetBindings,
-} from '../bindingEdits';
+  allocateGroupAddresses,
+  allocateSceneNumber,
+  isSourceShared,
+} from '../addresses/allocation';
 import {
   findGroupAddressCollisions,
   findGroupNameCollisions,
   findSceneNumberCollisions,
   findUnicastCollisions,
   findUuidCollisions,
-} from '../collisions';
-import { updateDevice } from '../deviceEdits';
-import { updateGroup } from '../groupEdits';
+} from '../addresses/collisions';
+import { updateGroup } from '../edits/groupEdits';
 import { createUniqueName } from '../names';
-import type { ZoneChange, ZoneData } from '../zoneData';
-import { applyPatch, type Author, createPatch, toZoneData, type ZoneState } from '../zoneState';
+import { deleteReplacedNode, retargetNode, updateNode } from '../edits/nodeEdits';
+import type { ZoneChange, ZoneData } from '../records/zoneData';
+import {
+  applyPatch,
+  type Author,
+  createPatch,
+  toZoneData,
+  type StampedZone,
+} from '../records/stampedZone';
 
 /** Something that two phones both used, and how the merge repairs it. */
 export type MergeConflict =
@@ -55,7 +58,7 @@ interface Repair {
 type FindRepair = (data: ZoneData, context: RepairContext) => Repair | null;
 
 /** Repairs `state` in place, as edits of this installation. */
-export function* repairConflicts(state: ZoneState, context: RepairContext): Steps<MergeConflict[]> {
+export function repairConflicts(state: StampedZone, context: RepairContext): MergeConflict[] {
   const conflicts: MergeConflict[] = [];
   let data = toZoneData(state);
   const finders = [
@@ -67,7 +70,6 @@ export function* repairConflicts(state: ZoneState, context: RepairContext): Step
   ];
   for (const findRepair of finders) {
     for (;;) {
-      yield;
       const repair = findRepair(data, context);
       const patch = repair && createPatch(state, repair.changes, context);
       if (!repair || !patch) break;
@@ -92,13 +94,8 @@ const repairSameDevices: FindRepair = (data) => {
       otherName: older.name,
     })),
     changes: [
-      ...pairs.flatMap(({ older, newer }) =>
-        retargetBindings(listBindingsToTarget(data, older.id), newer.id),
-      ),
-      ...pairs.flatMap(({ older }): ZoneChange[] => [
-        ...deleteBindings(listSwitchBindings(data, older)),
-        { type: 'delete', collection: 'devices', id: older.id },
-      ]),
+      ...pairs.flatMap(({ older, newer }) => retargetNode(data, older.nodeId, newer.nodeId)),
+      ...pairs.flatMap(({ older }) => deleteReplacedNode(data, older.nodeId)),
     ],
   };
 };
@@ -116,7 +113,7 @@ const repairUnicastAddresses: FindRepair = (data) => {
       otherName: older.name,
     })),
     changes: collisions.map(({ newer }) =>
-      updateDevice(newer.id, { hasAddressConflict: true, isManaged: false, state: 'failed' }),
+      updateNode(newer.nodeId, { hasAddressConflict: true, isManaged: false, state: 'failed' }),
     ),
   };
 };

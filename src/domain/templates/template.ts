@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { findDefaultScene, listScenes } from '../automation/sceneEdits';
-import { listTimers } from '../automation/timerEdits';
+import { findDefaultScene, listScenes } from '../edits/sceneEdits';
+import { listTimers } from '../edits/timerEdits';
 import { createUniqueName, nameSchema } from '../names';
 import {
   circadianProfileSchema,
@@ -10,8 +10,8 @@ import {
   sensorSettingsSchema,
   timerSchema,
   zoneSchema,
-} from '../schemas';
-import type { ZoneData } from '../zoneData';
+} from '../records/schemas';
+import type { ZoneData } from '../records/zoneData';
 
 const MAX_ITEM_COUNT = 2000;
 
@@ -37,6 +37,9 @@ const templateTimerSchema = timerSchema
     path: ['action'],
     error: 'must be "recall" for a scene, and "on" or "off" for a group',
   });
+
+/** The version of template files. Any new field raises it, and `DATA_FORMAT` too. */
+export const TEMPLATE_FORMAT = 1;
 
 /** Settings by group name. It holds no key, address or device, and no calibration. */
 export const templateSchema = z.object({

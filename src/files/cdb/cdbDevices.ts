@@ -1,7 +1,9 @@
-import { detectDeviceType } from '../../domain/capabilities';
 import { coerceName } from '../../domain/names';
-import { type Device, type DeviceStatus, EMPTY_DEVICE_STATUS } from '../../domain/schemas';
-import { createSettingKey, formatPublication } from '../../domain/settingKeys';
+import { assignOutputs, createPrimaryDevice } from '../../domain/edits/nodeEdits';
+import type { Device, NodeRecord } from '../../domain/records/schemas';
+import { type StoredStatus, EMPTY_STATUS } from '../../domain/settings/storedStatus';
+import type { Setting } from '../../domain/settings/setting';
+import { indexSettingStates } from '../../domain/settings/settingState';
 import { type Composition, ModelId } from '../../mesh/models';
 import type { CdbGroup } from './cdbGroups';
 import type { CdbNode } from './cdbSchema';
@@ -14,10 +16,11 @@ const UNKNOWN_REPLAY_LIST_SIZE = 0x7fff;
 /** The models whose subscriptions this app plans, and so may remove once it manages the device. */
 const GROUP_MODEL_IDS: number[] = [ModelId.onOffServer, ModelId.lightnessServer, ModelId.ctlServer];
 
+/** The device's IDs, groups and creation time are placeholders until the zone is created. */
 export interface CdbDevice {
-  device: Omit<Device, 'id' | 'groupIds' | 'createdAt'>;
+  device: Device;
   groups: CdbGroup[];
-  status: DeviceStatus;
+  status: StoredStatus;
 }
 
 export function getNodeName(node: CdbNode): string {
@@ -29,29 +32,31 @@ export function getElementCount(node: CdbNode): number {
   return Math.max(1, node.elements.length);
 }
 
-export function readCdbDevice(
-  node: CdbNode,
+/** One for each output of the node. */
+export function readCdbDevices(
+  cdbNode: CdbNode,
   deviceKey: string,
   appKeyIndex: number,
   groupsByAddress: Map<number, CdbGroup>,
-): CdbDevice {
-  const composition = readComposition(node);
-  const device = {
-    macOrUuid: node.UUID,
-    unicastAddress: node.unicastAddress,
-    elementCount: getElementCount(node),
+): CdbDevice[] {
+  const composition = readComposition(cdbNode);
+  const node: NodeRecord = {
+    id: cdbNode.UUID,
+    macOrUuid: cdbNode.UUID,
+    unicastAddress: cdbNode.unicastAddress,
+    elementCount: getElementCount(cdbNode),
     deviceKey,
     composition,
-    sensors: [],
-    type: composition === null ? 'fixture' : detectDeviceType(composition),
-    name: getNodeName(node),
     firmware: '',
     state: 'active',
-    switchMode: false,
-    disableMotion: false,
     isManaged: false,
-  } satisfies CdbDevice['device'];
-  return { device, ...readConfiguration(node, appKeyIndex, groupsByAddress) };
+  };
+  const name = getNodeName(cdbNode);
+  const primary = createPrimaryDevice(node, { type: 'fixture', name, groupIds: [], createdAt: 0 });
+  return (composition ? assignOutputs(composition, [primary]) : [primary]).map((record) => ({
+    device: { ...record, node },
+    ...readConfiguration(cdbNode, record.elementIndexes, appKeyIndex, groupsByAddress),
+  }));
 }
 
 function readComposition(node: CdbNode): Composition | null {
@@ -82,21 +87,23 @@ function readComposition(node: CdbNode): Composition | null {
 
 function readConfiguration(
   node: CdbNode,
+  elementIndexes: number[],
   appKeyIndex: number,
   groupsByAddress: Map<number, CdbGroup>,
 ): Omit<CdbDevice, 'device'> {
-  const confirmed: DeviceStatus['confirmed'] = node.appKeys.includes(appKeyIndex)
-    ? { appKey: true }
-    : {};
-  const foreignSettings: Record<string, string | boolean> = {};
+  const confirmed: Setting[] = node.appKeys.includes(appKeyIndex)
+    ? [{ kind: 'appKey', value: true }]
+    : [];
+  const foreignSettings: Setting[] = [];
   const groups = new Set<CdbGroup>();
 
-  node.elements.forEach(({ models }, index) => {
+  elementIndexes.forEach((index) => {
+    const models = node.elements[index]?.models ?? [];
     const elementAddress = node.unicastAddress + index;
     for (const { modelId: modelIdText, bind, subscribe, publish } of models) {
       const modelId = parseInt(modelIdText, 16);
-      if (bind.includes(appKeyIndex))
-        confirmed[createSettingKey('binding', elementAddress, modelId)] = true;
+      const model = { elementAddress, modelId };
+      if (bind.includes(appKeyIndex)) confirmed.push({ kind: 'binding', ...model, value: true });
       for (const address of subscribe) {
         if (address === null) continue;
         const group = groupsByAddress.get(address);
@@ -104,14 +111,17 @@ function readConfiguration(
         if (isMembership) groups.add(group);
         const settings =
           isMembership && GROUP_MODEL_IDS.includes(modelId) ? confirmed : foreignSettings;
-        settings[createSettingKey('subscription', elementAddress, modelId, address)] = true;
+        settings.push({ kind: 'subscription', ...model, address, value: true });
       }
       if (!publish?.address || publish.index !== appKeyIndex) continue;
-      const key = createSettingKey('publication', elementAddress, modelId);
-      foreignSettings[key] = formatPublication(publish.address, publish.period / 1000);
+      const value = { address: publish.address, periodS: publish.period / 1000, ttl: publish.ttl };
+      foreignSettings.push({ kind: 'publication', ...model, value });
       const group = groupsByAddress.get(publish.address);
       if (group && modelId === ModelId.sensorServer) groups.add(group);
     }
   });
-  return { groups: [...groups], status: { ...EMPTY_DEVICE_STATUS, confirmed, foreignSettings } };
+  const settings = indexSettingStates(
+    confirmed.map((setting) => ({ state: 'confirmed', setting })),
+  );
+  return { groups: [...groups], status: { ...EMPTY_STATUS, settings, foreignSettings } };
 }

@@ -1,8 +1,13 @@
-import { createEmptyInstallation } from '../../domain/allocation';
-import { type DeviceStatus, deviceSchema, groupSchema } from '../../domain/schemas';
+import { createEmptyInstallation } from '../../domain/addresses/allocation';
+import { deviceSchema, getDeviceId, groupSchema, nodeSchema } from '../../domain/records/schemas';
 import { DEFAULT_SENSOR_SETTINGS } from '../../domain/sensorBehaviour';
-import { createStamp, createStamped } from '../../domain/stamps';
-import { createEmptyState, createZone, type ZoneSnapshot } from '../../domain/zoneState';
+import type { StoredStatus } from '../../domain/settings/storedStatus';
+import { createStamp, createStamped } from '../../domain/records/stamps';
+import {
+  createStampedZone,
+  createZone,
+  type ZoneFileContent,
+} from '../../domain/records/stampedZone';
 import { createUuid, type RandomSource } from '../../runtime/random';
 import { mapInSteps, type Steps } from '../../runtime/steps';
 import type { CdbNetwork } from './parseCdb';
@@ -14,7 +19,7 @@ export function* createZoneFromCdb(
   network: CdbNetwork,
   random: RandomSource,
   timeMs: number,
-): Steps<ZoneSnapshot> {
+): Steps<ZoneFileContent> {
   const stamp = createStamp(0, '');
   const newZone = createZone(network.name, random, timeMs);
   const zone = {
@@ -25,7 +30,7 @@ export function* createZoneFromCdb(
     appKeyIndex: network.appKey.index,
     ivIndex: network.ivIndex,
   };
-  const state = createEmptyState(createStamped(zone, stamp));
+  const state = createStampedZone(createStamped(zone, stamp));
   const otherTool = { ...createEmptyInstallation(OTHER_TOOL_INSTALLATION_ID), ...network.reserved };
   state.records.installations.set(otherTool.id, createStamped(otherTool, stamp));
 
@@ -39,13 +44,19 @@ export function* createZoneFromCdb(
     groupIds.set(group.groupAddress, id);
   });
 
-  const statuses = new Map<string, DeviceStatus>();
+  const statuses = new Map<string, StoredStatus>();
+  let nodeId = '';
   yield* mapInSteps(network.devices, ({ device, groups, status }) => {
-    const id = createUuid(random);
+    if (device.outputIndex === 0) {
+      nodeId = createUuid(random);
+      const node = nodeSchema.parse({ ...device.node, id: nodeId });
+      state.records.nodes.set(nodeId, createStamped(node, stamp));
+    }
+    const id = getDeviceId(nodeId, device.outputIndex);
     const ids = groups.flatMap((group) => groupIds.get(group.groupAddress) ?? []);
-    const record = deviceSchema.parse({ ...device, id, groupIds: ids, createdAt: timeMs });
+    const record = deviceSchema.parse({ ...device, id, nodeId, groupIds: ids, createdAt: timeMs });
     state.records.devices.set(id, createStamped(record, stamp));
     statuses.set(id, status);
   });
-  return { state, statuses };
+  return { state, statuses, blobs: {} };
 }

@@ -1,41 +1,44 @@
-import type { Device, DeviceStatus, Zone } from '../../domain/schemas';
-import {
-  createSettingKey,
-  parsePublication,
-  parseSettingKey,
-  type SettingValue,
-} from '../../domain/settingKeys';
+import type { Device, Zone } from '../../domain/records/schemas';
+import type { StoredStatus } from '../../domain/settings/storedStatus';
+import type { Setting } from '../../domain/settings/setting';
+import { SettingSet } from '../../domain/settings/SettingSet';
+import { listConfirmedSettings } from '../../domain/settings/settingState';
 import { formatHex, formatUuid } from './hex';
 
 const FeatureState = { disabled: 0, enabled: 1, unsupported: 2 } as const;
-const USE_DEFAULT_TTL = 255;
 const MAX_PERIOD_STEP_COUNT = 63;
 const PERIOD_RESOLUTIONS_MS = [100, 1000, 10_000, 600_000];
 const VENDOR_MODEL_ID_DIGITS = 8;
 
-type Settings = Record<string, SettingValue | null>;
-
 /** Describes the device as it has confirmed itself to be, not as the zone plans it. */
-export function encodeCdbNode(zone: Zone, device: Device, status: DeviceStatus): object {
-  const settings: Settings = { ...status.foreignSettings, ...status.confirmed };
-  const { composition } = device;
-  const subscriptions = indexSubscriptions(settings);
+export function encodeCdbNode(
+  zone: Zone,
+  { name, node }: Device,
+  statuses: StoredStatus[],
+): object {
+  const settings = new SettingSet(
+    statuses.flatMap((status) => [
+      ...(status.foreignSettings ?? []),
+      ...listConfirmedSettings(status.settings),
+    ]),
+  );
+  const { composition } = node;
+  const subscriptions = settings.list('subscription');
 
   const encodeModel = (elementAddress: number, modelId: number, digitCount?: number): object => {
-    const publication = settings[createSettingKey('publication', elementAddress, modelId)];
+    const publication = settings.getValue({ kind: 'publication', elementAddress, modelId });
     return {
       modelId: formatHex(modelId, digitCount),
-      bind:
-        settings[createSettingKey('binding', elementAddress, modelId)] === true
-          ? [zone.appKeyIndex]
-          : [],
-      subscribe: subscriptions.get(`${elementAddress}:${modelId}`) ?? [],
-      publish: publication ? encodePublication(publication, zone.appKeyIndex) : undefined,
+      bind: settings.has({ kind: 'binding', elementAddress, modelId }) ? [zone.appKeyIndex] : [],
+      subscribe: subscriptions
+        .filter((each) => each.elementAddress === elementAddress && each.modelId === modelId)
+        .map(({ address }) => formatHex(address)),
+      publish: publication && encodePublication(publication, zone.appKeyIndex),
     };
   };
-  const elements = Array.from({ length: device.elementCount }, (_, index) => {
+  const elements = Array.from({ length: node.elementCount }, (_, index) => {
     const { sigModelIds = [], vendorModelIds = [] } = composition?.elements[index] ?? {};
-    const address = device.unicastAddress + index;
+    const address = node.unicastAddress + index;
     const models = [
       ...sigModelIds.map((modelId) => encodeModel(address, modelId)),
       ...vendorModelIds.map((modelId) => encodeModel(address, modelId, VENDOR_MODEL_ID_DIGITS)),
@@ -44,12 +47,12 @@ export function encodeCdbNode(zone: Zone, device: Device, status: DeviceStatus):
   });
 
   return {
-    UUID: formatUuid(device.macOrUuid),
-    name: device.name,
-    unicastAddress: formatHex(device.unicastAddress),
-    deviceKey: device.deviceKey.toUpperCase(),
+    UUID: formatUuid(node.macOrUuid),
+    name,
+    unicastAddress: formatHex(node.unicastAddress),
+    deviceKey: node.deviceKey.toUpperCase(),
     security: 'insecure',
-    configComplete: device.state === 'active',
+    configComplete: node.state === 'active',
     excluded: false,
     ...(composition && {
       cid: formatHex(composition.companyId),
@@ -58,40 +61,31 @@ export function encodeCdbNode(zone: Zone, device: Device, status: DeviceStatus):
       crpl: formatHex(composition.replayListSize),
       features: encodeFeatures(composition.features, settings),
     }),
-    defaultTTL: settings.defaultTtl ?? undefined,
+    defaultTTL: settings.getValue({ kind: 'defaultTtl' }),
     netKeys: [{ index: zone.netKeyIndex, updated: false }],
-    appKeys: settings.appKey === true ? [{ index: zone.appKeyIndex, updated: false }] : [],
+    appKeys: settings.has({ kind: 'appKey' }) ? [{ index: zone.appKeyIndex, updated: false }] : [],
     elements,
   };
 }
 
-function indexSubscriptions(settings: Settings): Map<string, string[]> {
-  const subscriptions = new Map<string, string[]>();
-  for (const [key, value] of Object.entries(settings)) {
-    const { kindName, args } = parseSettingKey(key);
-    if (kindName !== 'subscription' || value !== true) continue;
-    const model = `${args[0]}:${args[1]}`;
-    subscriptions.set(model, [...(subscriptions.get(model) ?? []), formatHex(Number(args[2]))]);
-  }
-  return subscriptions;
-}
-
 function encodeFeatures(
   supported: Record<string, boolean>,
-  settings: Settings,
+  settings: SettingSet,
 ): Record<string, number> {
   const entries = Object.entries(supported).map(([feature, isSupported]) => {
     if (!isSupported) return [feature, FeatureState.unsupported];
     const isEnabled =
-      feature === 'lowPower' || settings[createSettingKey('feature', feature)] === true;
+      feature === 'lowPower' ||
+      settings.list('feature').some((each) => each.feature === feature && each.value);
     return [feature, isEnabled ? FeatureState.enabled : FeatureState.disabled];
   });
   return Object.fromEntries(entries);
 }
 
-function encodePublication(value: SettingValue, appKeyIndex: number): object | undefined {
-  const { address, periodS } = parsePublication(value);
-  if (address === 0) return undefined;
+function encodePublication(
+  { address, periodS, ttl }: Setting<'publication'>['value'],
+  appKeyIndex: number,
+): object {
   const periodMs = periodS * 1000;
   const resolution =
     PERIOD_RESOLUTIONS_MS.find((stepMs) => periodMs <= stepMs * MAX_PERIOD_STEP_COUNT) ??
@@ -99,7 +93,7 @@ function encodePublication(value: SettingValue, appKeyIndex: number): object | u
   return {
     address: formatHex(address),
     index: appKeyIndex,
-    ttl: USE_DEFAULT_TTL,
+    ttl,
     period: { numberOfSteps: Math.round(periodMs / resolution), resolution },
     credentials: 0,
     retransmit: { count: periodS === 0 ? 1 : 0, interval: 50 },

@@ -3,10 +3,11 @@ import {
   GROUP_SPACE,
   listGroupAddresses,
   UNICAST_SPACE,
-} from '../../domain/allocation';
-import { createSingleBlock, mergeBlocks } from '../../domain/blocks';
-import type { Block, Zone } from '../../domain/schemas';
-import type { ZoneData } from '../../domain/zoneData';
+} from '../../domain/addresses/allocation';
+import { createSingleBlock, mergeBlocks } from '../../domain/addresses/blocks';
+import type { Block, Zone } from '../../domain/records/schemas';
+import { listKnownNodes } from '../../domain/records/selectors';
+import type { ZoneData } from '../../domain/records/zoneData';
 import { ModelId } from '../../mesh/models';
 import { deriveHex, deriveUuid, formatHex } from './hex';
 
@@ -29,7 +30,7 @@ export function encodeProvisioners(data: ZoneData): {
   const installations = [...data.installations.values()];
   const unicastBlocks = mergeBlocks([
     ...installations.flatMap((installation) => installation.unicastBlocks),
-    ...[...data.devices.values(), ...data.removedDevices.values()].map(getAddressBlock),
+    ...listKnownNodes(data).map(getAddressBlock),
     ...installations.flatMap((installation) => installation.sourceAddresses.map(createSingleBlock)),
   ]);
   const groupBlocks = mergeBlocks([

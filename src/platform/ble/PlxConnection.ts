@@ -1,10 +1,12 @@
 import { fromByteArray, toByteArray } from 'base64-js';
+import { Platform } from 'react-native';
 import { ConnectionPriority, type Subscription } from 'react-native-ble-plx';
 
 import { type BleConnection, BleError, type ConnectOptions } from '../../bluetooth/BleCentral';
-import type { Clock } from '../../runtime/clock';
+import { type Clock, waitFor } from '../../runtime/clock';
 import { Emitter } from '../../runtime/Emitter';
 import type { Logger } from '../../runtime/logger';
+import { waitForResult } from '../../runtime/waitForResult';
 import { GATT_UUIDS, type GattUuids, type PlxManager } from './plxManager';
 
 const DEFAULT_MTU = 23;
@@ -13,6 +15,7 @@ const ATT_HEADER_LENGTH = 3;
 const GATT_REFRESH_DURATION_MS = 1000;
 /** ble-plx sets no timeout on discovery, writes or disconnection, and iOS can stall in each. */
 const OPERATION_TIMEOUT_MS = 5000;
+const SUBSCRIPTION_POLL_INTERVAL_MS = 15;
 
 interface Dependencies {
   manager: PlxManager;
@@ -47,6 +50,8 @@ export class PlxConnection implements BleConnection {
     try {
       await this.connectAndDiscover();
       this.subscribeToDataOut();
+      // Zephyr drops a write that precedes the subscription. Only Android queues the two in order.
+      if (Platform.OS === 'ios') await this.awaitOperation(this.waitUntilSubscribed());
       this.isOpen = true;
     } catch (error) {
       await this.disconnect();
@@ -67,7 +72,6 @@ export class PlxConnection implements BleConnection {
           this.uuids.dataIn,
           fromByteArray(value),
         ),
-        OPERATION_TIMEOUT_MS,
       );
     } catch (error) {
       this.handleLinkLoss();
@@ -114,7 +118,6 @@ export class PlxConnection implements BleConnection {
 
     const device = await this.awaitOperation(
       manager.discoverAllServicesAndCharacteristicsForDevice(this.peripheralId),
-      OPERATION_TIMEOUT_MS,
     );
     if (!device.serviceUUIDs?.includes(this.uuids.service)) {
       throw new BleError('serviceNotFound', `the GATT table lacks service ${this.uuids.service}`);
@@ -140,13 +143,24 @@ export class PlxConnection implements BleConnection {
     this.subscriptions.push(subscription);
   }
 
+  /** ble-plx has no event for the node's confirmation. Reading `isNotifying` sends no packet. */
+  private async waitUntilSubscribed(): Promise<void> {
+    const { manager, clock } = this.dependencies;
+    const { service, dataOut } = this.uuids;
+    while (this.disconnection === null) {
+      const characteristics = await manager.characteristicsForDevice(this.peripheralId, service);
+      if (characteristics.some(({ uuid, isNotifying }) => uuid === dataOut && isNotifying)) return;
+      await waitFor(clock, SUBSCRIPTION_POLL_INTERVAL_MS);
+    }
+    throw new Error('the connection ended');
+  }
+
   private async cancelConnection(): Promise<void> {
     const { manager, logger } = this.dependencies;
     this.ended.emit();
     for (const subscription of this.subscriptions) subscription.remove();
     try {
-      const cancellation = manager.cancelDeviceConnection(this.peripheralId);
-      await this.awaitOperation(cancellation, OPERATION_TIMEOUT_MS);
+      await this.awaitOperation(manager.cancelDeviceConnection(this.peripheralId));
     } catch (error) {
       // ble-plx rejects when the peripheral has disconnected first.
       logger.info('Connection was not cancelled', { error: String(error) });
@@ -154,16 +168,16 @@ export class PlxConnection implements BleConnection {
   }
 
   /** Settles with `operation`, or rejects after `timeoutMs` or when the connection ends. */
-  private awaitOperation<Result>(operation: Promise<Result>, timeoutMs: number): Promise<Result> {
-    let release: (() => void)[] = [];
-    return new Promise<Result>((resolve, reject) => {
-      release = [
-        this.dependencies.clock.startTimer(timeoutMs, () =>
-          reject(new Error(`no result within ${timeoutMs} ms`)),
-        ),
-        this.ended.subscribe(() => reject(new Error('the connection ended'))),
-      ];
+  private async awaitOperation<Result>(
+    operation: Promise<Result>,
+    timeoutMs = OPERATION_TIMEOUT_MS,
+  ): Promise<Result> {
+    const { clock } = this.dependencies;
+    const result = await waitForResult<Result>(clock, { timeoutMs }, (resolve, reject) => {
       operation.then(resolve, reject);
-    }).finally(() => release.forEach((unsubscribe) => unsubscribe()));
+      return this.ended.subscribe(() => reject(new Error('the connection ended')));
+    });
+    if (result === null) throw new Error(`no result within ${timeoutMs} ms`);
+    return result;
   }
 }

@@ -1,24 +1,22 @@
-import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import type { AddItem } from '../../commissioning/adding/addItem';
-import { RuleError } from '../../domain/errors';
 import { hasMeshErrorCode } from '../../mesh/errors';
-import { Button } from '../../ui/Button';
+import { Button } from '../../ui/inputs/Button';
 import { Icon } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
-import { Row } from '../../ui/Row';
-import type { RowPosition } from '../../ui/RowGroup';
-import { StepBar } from '../../ui/SegmentBar';
+import { Row } from '../../ui/rows/Row';
+import type { RowPosition } from '../../ui/rows/RowGroup';
+import { StepBar } from '../../ui/status/SegmentBar';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import type { Tone } from '../../ui/theme/tokens';
-import { DeviceIconTile } from '../common/DeviceIconTile';
-import { DEVICE_TYPE_ICONS } from '../common/deviceTypes';
-import { getErrorMessage } from '../common/errorMessages';
+import { DeviceIconTile } from '../devices/DeviceIconTile';
+import { DEVICE_TYPE_ICONS } from '../devices/deviceTypes';
+import { describeViolation, getErrorMessage } from '../errors/errorMessages';
 import { useZoneSession } from '../common/storeHooks';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 
 const STEP_COUNT = 3;
 const STEP_NUMBERS: Partial<Record<AddItem['state'], number>> = { provisioning: 1, verifying: 2 };
@@ -42,7 +40,7 @@ function describeItem({ state, hasRetried, failure, groupViolation }: AddItem): 
     case 'active':
       if (!groupViolation) return { text: 'Added and verified' };
       return {
-        text: `Added, but not to the group. ${getErrorMessage(new RuleError(groupViolation))}`,
+        text: `Added, but not to the group. ${describeViolation(groupViolation)}`,
         tone: 'warning',
       };
     case 'failed':
@@ -63,7 +61,7 @@ export const AddItemRow = observer(function AddItemRow({
   position,
 }: AddItemRowProps): ReactElement | null {
   const { addQueue, data } = useZoneSession();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const { isLargeText } = useTheme();
   const item = addQueue.getItem(uuid);
   if (!item) return null;
@@ -88,7 +86,7 @@ export const AddItemRow = observer(function AddItemRow({
       footer={stepNumber && <StepBar stepCount={STEP_COUNT} completedCount={stepNumber} />}
       trailing={item.state === 'active' && <Icon source={CircleCheck} size={26} color="success" />}
       hasChevron={false}
-      onPress={activeDevice && (() => router.push(getPath('devices', activeDevice.id)))}
+      onPress={activeDevice && (() => openScreen('devices', activeDevice.id))}
       action={
         canRetryItem(item) && (
           <Button

@@ -2,13 +2,12 @@ import { router } from 'expo-router';
 import { reaction } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useEffect, type ReactElement } from 'react';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
+import { Button } from '../../ui/inputs/Button';
+import { EmptyState } from '../../ui/status/EmptyState';
 import { playFailureHaptic, playSuccessHaptic } from '../../ui/haptics';
-import { getRowPosition } from '../../ui/RowGroup';
 import { ListScreen } from '../../ui/screen/ListScreen';
 import { Screen } from '../../ui/screen/Screen';
-import { ConnectionBanner } from '../common/ConnectionBanner';
+import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { useZoneSession } from '../common/storeHooks';
 import { useZonePath } from '../common/useZonePath';
 import { AddingActions } from './AddingActions';
@@ -64,13 +63,9 @@ export const AddingScreen = observer(function AddingScreen(): ReactElement {
           <AddProgressCard />
         </>
       }
-      list={{
-        data: uuids,
-        keyExtractor: (uuid) => uuid,
-        renderItem: ({ item, index }) => (
-          <AddItemRow uuid={item} position={getRowPosition(index, uuids.length)} />
-        ),
-      }}
+      items={uuids}
+      getKey={(uuid) => uuid}
+      renderItem={(uuid, position) => <AddItemRow uuid={uuid} position={position} />}
       bottomActions={
         hasReplaced ? <Button label="Done" onPress={openDevices} /> : <AddingActions />
       }

@@ -2,13 +2,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { joinDetails } from '../../domain/labels';
-import type { Calibration, Group } from '../../domain/schemas';
-import { Banner } from '../../ui/Banner';
-import { Button } from '../../ui/Button';
-import { IconButton } from '../../ui/IconButton';
+import type { Calibration, Group } from '../../domain/records/schemas';
+import { Banner } from '../../ui/status/Banner';
+import { Button } from '../../ui/inputs/Button';
+import { IconButton } from '../../ui/inputs/IconButton';
 import { useConfirmation } from '../../ui/overlays/overlayContext';
 import { Screen } from '../../ui/screen/Screen';
-import { StoringNotice } from '../automation/StoringNotice';
+import { StoringNotice } from '../programs/StoringNotice';
 import { formatRelativeTime } from '../common/formatting';
 import { SavedStatus } from '../common/SavedStatus';
 import { useZoneSession } from '../common/storeHooks';
@@ -29,7 +29,7 @@ export const CalibratedView = observer(function CalibratedView({
   result,
   onCalibrateAgain,
 }: CalibratedViewProps): ReactElement {
-  const { calibration, sync } = useZoneSession();
+  const { calibration } = useZoneSession();
   const requestConfirmation = useConfirmation();
   const { runAction } = useAction();
   const measuredAt = formatRelativeTime(result.measuredAt, useNowMs());
@@ -62,10 +62,7 @@ export const CalibratedView = observer(function CalibratedView({
         result={result}
         status={
           <>
-            <SavedStatus
-              counts={calibration.getSavedCounts(group.id)}
-              onRetry={() => sync.retry()}
-            />
+            <SavedStatus counts={calibration.getSavedCounts(group.id)} />
             <StoringNotice />
           </>
         }

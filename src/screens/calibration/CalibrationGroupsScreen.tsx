@@ -1,20 +1,19 @@
-import { router } from 'expo-router';
 import Gauge from 'lucide-react-native/icons/gauge';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { formatCount } from '../../domain/labels';
-import type { Group } from '../../domain/schemas';
+import type { Group } from '../../domain/records/schemas';
 import { IconTile } from '../../ui/IconTile';
-import { Row } from '../../ui/Row';
-import { getRowPosition, type RowPosition } from '../../ui/RowGroup';
+import { Row } from '../../ui/rows/Row';
+import type { RowPosition } from '../../ui/rows/RowGroup';
 import { ListScreen } from '../../ui/screen/ListScreen';
-import { Footnote } from '../../ui/SectionHeader';
+import { Footnote } from '../../ui/rows/SectionHeader';
 import { formatLux } from '../../ui/values/formatValues';
-import { NoGroupsScreen } from '../automation/NoGroupsScreen';
+import { NoGroupsScreen } from '../programs/NoGroupsScreen';
 import { formatRelativeTime } from '../common/formatting';
 import { useZoneSession } from '../common/storeHooks';
 import { useNowMs } from '../common/useNowMs';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 import { FAILURE_MESSAGES } from './calibrationMessages';
 
 const EXPLANATION = 'A calibrated group dims as daylight rises, and keeps the room equally bright.';
@@ -31,7 +30,7 @@ const GroupRow = observer(function GroupRow({
   nowMs,
 }: GroupRowProps): ReactElement {
   const { calibration } = useZoneSession();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const result = group.calibration;
   const preconditionFailure = calibration.getPreconditionFailure(group.id);
   const describeStatus = (): string => {
@@ -46,7 +45,7 @@ const GroupRow = observer(function GroupRow({
       subtitle={describeStatus()}
       value={result ? formatLux(result.targetLux) : undefined}
       position={position}
-      onPress={() => router.push(getPath('groups', group.id, 'calibration'))}
+      onPress={() => openScreen('groups', group.id, 'calibration')}
     />
   );
 });
@@ -61,13 +60,9 @@ export const CalibrationGroupsScreen = observer(function CalibrationGroupsScreen
     <ListScreen
       title="Calibration"
       subtitle="Choose a group to measure."
-      list={{
-        data: list,
-        keyExtractor: (group) => group.id,
-        renderItem: ({ item, index }) => (
-          <GroupRow group={item} position={getRowPosition(index, list.length)} nowMs={nowMs} />
-        ),
-      }}
+      items={list}
+      getKey={(group) => group.id}
+      renderItem={(group, position) => <GroupRow group={group} position={position} nowMs={nowMs} />}
       footer={<Footnote>{EXPLANATION}</Footnote>}
     />
   );

@@ -4,9 +4,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import type { CheckProgress } from '../../commissioning/maintenance/Diagnostics';
 import { formatCount } from '../../domain/labels';
-import { TONE_ICONS } from '../../ui/Banner';
-import { ProgressRing } from '../../ui/ProgressRing';
-import { SummaryCard, ToneBadge } from '../../ui/SummaryCard';
+import { ProgressCard, SummaryCard, ToneBadge } from '../../ui/status/SummaryCard';
 import { useZoneSession } from '../common/storeHooks';
 
 interface CheckSummaryProps {
@@ -20,14 +18,10 @@ const RunningCheck = observer(function RunningCheck(): ReactElement {
   const { status, checkedCount, totalCount } = useZoneSession().diagnostics.progress;
   const isContacting = status === 'contacting';
   return (
-    <SummaryCard
-      figure={
-        <ProgressRing
-          label="Devices checked"
-          progress={checkedCount / (totalCount || 1)}
-          text={`${checkedCount}/${totalCount}`}
-        />
-      }
+    <ProgressCard
+      label="Devices checked"
+      count={checkedCount}
+      total={totalCount}
       title={isContacting ? 'Contacting each device' : 'Reading their settings'}
       message={`Step ${isContacting ? 1 : 2} of 2. The lights don’t change, and the screen stays on.`}
     />
@@ -54,7 +48,7 @@ export const CheckSummary = observer(function CheckSummary({
   if (outcome !== 'finished') {
     return (
       <SummaryCard
-        figure={<ToneBadge icon={TONE_ICONS.warning} tone="warning" />}
+        figure={<ToneBadge tone="warning" />}
         title={outcome === 'interrupted' ? 'The connection was lost' : 'Check stopped'}
         message="Some devices weren’t checked, so there may be more problems. Check again to cover them all."
       />
@@ -63,7 +57,7 @@ export const CheckSummary = observer(function CheckSummary({
   if (problemCount > 0) {
     return (
       <SummaryCard
-        figure={<ToneBadge icon={TONE_ICONS.danger} tone="danger" />}
+        figure={<ToneBadge tone="danger" />}
         title={formatCount(problemCount, 'device needs attention', 'devices need attention')}
         message="The check has finished. Each one’s next step is below."
       />
@@ -81,7 +75,7 @@ export const CheckSummary = observer(function CheckSummary({
   }
   return (
     <SummaryCard
-      figure={<ToneBadge icon={TONE_ICONS.success} tone="success" />}
+      figure={<ToneBadge tone="success" />}
       title="No problems found"
       message={
         asleepCount > 0

@@ -1,17 +1,17 @@
-import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DEVICE_TYPE_LABELS, joinDetails } from '../../domain/labels';
-import { findPrimaryGroup } from '../../domain/selectors';
-import { Card } from '../../ui/Card';
-import { Row } from '../../ui/Row';
-import type { RowPosition } from '../../ui/RowGroup';
+import { findPrimaryGroup } from '../../domain/records/selectors';
+import { Card } from '../../ui/rows/Card';
+import { Row } from '../../ui/rows/Row';
+import type { RowPosition } from '../../ui/rows/RowGroup';
+import { createSection, type ListSection } from '../../ui/screen/SectionListScreen';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { spacing } from '../../ui/theme/tokens';
 import { useZoneSession } from '../common/storeHooks';
-import { useZonePath } from '../common/useZonePath';
-import { DeviceFindings } from '../devices/DeviceFindings';
+import { useOpenScreen } from '../common/useZonePath';
+import { DeviceFindings } from '../findings/DeviceFindings';
 
 interface DeviceProblemsProps {
   deviceId: string;
@@ -19,13 +19,13 @@ interface DeviceProblemsProps {
 }
 
 /** One card that names a device, and holds each of its problems with the fix. */
-export const DeviceProblems = observer(function DeviceProblems({
+const DeviceProblems = observer(function DeviceProblems({
   deviceId,
   position,
 }: DeviceProblemsProps): ReactElement | null {
   const { data } = useZoneSession();
   const { colors } = useTheme();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const device = data.devices.get(deviceId);
   if (!device) return null;
 
@@ -39,13 +39,22 @@ export const DeviceProblems = observer(function DeviceProblems({
           findPrimaryGroup(data, device)?.name,
         )}
         position="first"
-        onPress={() => router.push(getPath('devices', deviceId))}
+        onPress={() => openScreen('devices', deviceId)}
       />
       <View style={[styles.separator, { backgroundColor: colors.separator }]} />
       <DeviceFindings key={deviceId} device={device} />
     </Card>
   );
 });
+
+export function createProblemSection(title: string, deviceIds: string[]): ListSection {
+  return createSection({
+    title,
+    items: deviceIds,
+    getKey: (id) => id,
+    renderRow: (id, position) => <DeviceProblems deviceId={id} position={position} />,
+  });
+}
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },

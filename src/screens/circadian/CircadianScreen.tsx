@@ -8,28 +8,27 @@ import {
   roundCct,
   sortPoints,
   type CircadianPoint,
-} from '../../domain/automation/circadianCurve';
-import { suggestPoint } from '../../domain/automation/circadianEdits';
+} from '../../domain/programs/circadianCurve';
+import { suggestPoint } from '../../domain/edits/circadianEdits';
 import { formatCount, joinDetails } from '../../domain/labels';
-import { MAX_CIRCADIAN_POINT_COUNT, type Group } from '../../domain/schemas';
-import { Button } from '../../ui/Button';
-import { playSuccessHaptic } from '../../ui/haptics';
+import { MAX_CIRCADIAN_POINT_COUNT, type Group } from '../../domain/records/schemas';
+import { Button } from '../../ui/inputs/Button';
 import { useToast } from '../../ui/overlays/overlayContext';
 import { Screen } from '../../ui/screen/Screen';
 import { TwoColumns } from '../../ui/screen/TwoColumns';
-import { Footnote } from '../../ui/SectionHeader';
+import { Footnote } from '../../ui/rows/SectionHeader';
 import { HStack } from '../../ui/Stack';
-import { Toggle } from '../../ui/Toggle';
+import { Toggle } from '../../ui/inputs/Toggle';
 import { formatKelvin, formatPercent } from '../../ui/values/formatValues';
-import { canShowCct } from '../automation/describeLimitations';
-import { LimitationsBanner } from '../automation/LimitationsBanner';
-import { STORING_WARNING, StoringNotice } from '../automation/StoringNotice';
-import { useAutomationEdit } from '../automation/useAutomationEdit';
-import { ConnectionBanner } from '../common/ConnectionBanner';
+import { canShowCct } from '../programs/describeLimitations';
+import { LimitationsBanner } from '../programs/LimitationsBanner';
+import { STORING_WARNING, StoringNotice } from '../programs/StoringNotice';
+import { useProgramEdit } from '../programs/useProgramEdit';
+import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { SavedStatus } from '../common/SavedStatus';
 import { useZoneSession } from '../common/storeHooks';
 import { useNowMs } from '../common/useNowMs';
-import { useUnsavedEditsGuard } from '../common/useUnsavedEditsGuard';
+import { useLeaveConfirmation } from '../common/useLeaveConfirmation';
 import { GroupRoute } from '../groups/GroupRoute';
 import { CurveCard } from './CurveCard';
 import { PointRows } from './PointRows';
@@ -50,10 +49,10 @@ const CurveSavedStatus = observer(function CurveSavedStatus({
 }: {
   groupId: string;
 }): ReactElement | null {
-  const { circadian, sync } = useZoneSession();
+  const { circadian } = useZoneSession();
   const counts = circadian.getSavedCounts(groupId);
   if (!circadian.getProfile(groupId).enabled && counts.saved === counts.total) return null;
-  return <SavedStatus counts={counts} onRetry={() => sync.retry()} />;
+  return <SavedStatus counts={counts} />;
 });
 
 const CircadianEditor = observer(function CircadianEditor({
@@ -63,7 +62,7 @@ const CircadianEditor = observer(function CircadianEditor({
 }): ReactElement {
   const { circadian, groups } = useZoneSession();
   const showToast = useToast();
-  const { runEdit, capacitySheet } = useAutomationEdit();
+  const { runEdit, capacitySheet } = useProgramEdit();
   const [editedPoints, setEditedPoints] = useState<CircadianPoint[] | null>(null);
   // `points.length` stands for a new point.
   const [openIndex, setOpenIndex] = useState<number | null>(null);
@@ -73,7 +72,7 @@ const CircadianEditor = observer(function CircadianEditor({
   const { enabled, points: savedPoints } = circadian.getProfile(group.id);
   const points = editedPoints ?? savedPoints;
   const hasEdits = !compareStructural(sortPoints(points), sortPoints(savedPoints));
-  useUnsavedEditsGuard(hasEdits);
+  useLeaveConfirmation(hasEdits);
 
   const isAutomatic = circadian.isAutomatic(group.id);
   const minLevel = isAutomatic ? MIN_AUTOMATIC_POINT_LEVEL : 0;
@@ -92,7 +91,6 @@ const CircadianEditor = observer(function CircadianEditor({
   const saveCurve = (): void => {
     if (!runEdit(() => circadian.save(group.id, { enabled: true, points }))) return;
     setEditedPoints(null);
-    playSuccessHaptic();
     showToast({ message: 'The curve takes effect at its next point.', tone: 'success' });
   };
   const changeEnabled = (isEnabled: boolean): void => {
@@ -136,7 +134,6 @@ const CircadianEditor = observer(function CircadianEditor({
             />
             <Button
               label={enabled ? saveLabel : 'Save and turn on'}
-
               isDisabled={enabled && !hasEdits}
               onPress={saveCurve}
               style={styles.save}

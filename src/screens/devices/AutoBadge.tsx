@@ -1,9 +1,9 @@
 import { computed } from 'mobx';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isLight } from '../../domain/capabilities';
-import type { Device } from '../../domain/schemas';
-import { findPrimaryGroup, reportsMotion } from '../../domain/selectors';
+import { isLight } from '../../domain/devices/capabilities';
+import type { Device } from '../../domain/records/schemas';
+import { findPrimaryGroup, reportsMotion } from '../../domain/records/selectors';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { useZoneSession } from '../common/storeHooks';
@@ -15,7 +15,8 @@ export function useIsInAutoMode(device: Device | undefined): boolean {
   const isInAutoMode = useMemo(
     () =>
       computed(() => {
-        if (!device || isLight(device) || !device.isManaged || !reportsMotion(device)) return false;
+        if (!device || isLight(device) || !device.node.isManaged || !reportsMotion(device))
+          return false;
         const group = findPrimaryGroup(data, device);
         return group !== undefined && groups.getControlMode(group.id) === 'automatic';
       }),

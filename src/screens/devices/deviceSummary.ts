@@ -1,11 +1,11 @@
-import { isLight, isSwitch, listButtons } from '../../domain/capabilities';
+import { isLight, isSwitch, listButtons } from '../../domain/devices/capabilities';
 import { DEVICE_TYPE_LABELS, formatCount, joinDetails } from '../../domain/labels';
-import type { Device } from '../../domain/schemas';
+import type { Device } from '../../domain/records/schemas';
 import type { ZoneSession } from '../../stores/ZoneSession';
 import type { Tone } from '../../ui/theme/tokens';
 import { formatLux } from '../../ui/values/formatValues';
 import { formatLight, formatRelativeTime } from '../common/formatting';
-import { describeFinding } from './findingTexts';
+import { describeFinding } from '../findings/findingTexts';
 
 export function describeOccupancy(isOccupied: boolean): string {
   return isOccupied ? 'Occupied' : 'Vacant';
@@ -33,7 +33,7 @@ export function summarizeDevice(
   const removalState = session.removal.getState(device.id);
   if (removalState === 'resetting') return { text: 'Removing…', tone: 'neutral' };
   if (removalState === 'unconfirmed') return { text: 'Removal not confirmed', tone: 'danger' };
-  if (device.state !== 'active' && device.state !== 'failed') {
+  if (device.node.state !== 'active' && device.node.state !== 'failed') {
     return { text: 'Being added…', tone: 'neutral' };
   }
 
@@ -47,8 +47,8 @@ export function summarizeDevice(
   }
 
   const text = joinDetails(
-    device.isManaged ? describeActivity(session, device) : 'Set up by another app',
-    session.sync.getDeviceState(device.id).status === 'waiting' && 'Changes waiting',
+    device.node.isManaged ? describeActivity(session, device) : 'Set up by another app',
+    session.sync.getProgress(device.id).status === 'waiting' && 'Changes waiting',
   );
   return { text, tone: 'neutral' };
 }

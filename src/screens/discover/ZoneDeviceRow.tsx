@@ -1,15 +1,14 @@
-import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { getShortId } from '../../commissioning/adding/deviceNames';
 import { joinDetails } from '../../domain/labels';
-import { Row } from '../../ui/Row';
-import type { RowPosition } from '../../ui/RowGroup';
-import { SignalBars } from '../../ui/SignalBars';
-import { DeviceIconTile } from '../common/DeviceIconTile';
+import { Row } from '../../ui/rows/Row';
+import type { RowPosition } from '../../ui/rows/RowGroup';
+import { SignalBars } from '../../ui/status/SignalBars';
+import { DeviceIconTile } from '../devices/DeviceIconTile';
 import { useZoneSession } from '../common/storeHooks';
-import { useZonePath } from '../common/useZonePath';
-import { IdentifyButton } from '../devices/IdentifyButton';
+import { useOpenScreen } from '../common/useZonePath';
+import { IdentifyButton } from '../deviceDetail/IdentifyButton';
 import { formatSignal } from './NewDeviceRow';
 
 interface ZoneDeviceRowProps {
@@ -22,7 +21,7 @@ export const ZoneDeviceRow = observer(function ZoneDeviceRow({
   position,
 }: ZoneDeviceRowProps): ReactElement | null {
   const { data, discovery } = useZoneSession();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const device = data.devices.get(deviceId);
   if (!device) return null;
 
@@ -33,10 +32,10 @@ export const ZoneDeviceRow = observer(function ZoneDeviceRow({
       position={position}
       leading={<DeviceIconTile device={device} />}
       title={device.name}
-      subtitle={joinDetails(getShortId(device.macOrUuid), signal)}
+      subtitle={joinDetails(getShortId(device.node.macOrUuid), signal)}
       trailing={rssi !== null && <SignalBars rssiDbm={rssi} />}
       hasChevron={false}
-      onPress={() => router.push(getPath('devices', deviceId))}
+      onPress={() => openScreen('devices', deviceId)}
       action={<IdentifyButton key={deviceId} device={device} variant="raised" />}
     />
   );

@@ -2,22 +2,21 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import { useMemo, type ReactElement } from 'react';
-import { isLight } from '../../domain/capabilities';
+import { isLight } from '../../domain/devices/capabilities';
 import { describeDevices } from '../../domain/labels';
-import type { Group } from '../../domain/schemas';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
-import { getRowPosition } from '../../ui/RowGroup';
+import type { Group } from '../../domain/records/schemas';
+import { Button } from '../../ui/inputs/Button';
+import { EmptyState } from '../../ui/status/EmptyState';
 import { ListScreen } from '../../ui/screen/ListScreen';
 import { Screen } from '../../ui/screen/Screen';
 import { SplitPanes } from '../../ui/screen/SplitPanes';
-import { SectionHeader } from '../../ui/SectionHeader';
+import { SectionHeader } from '../../ui/rows/SectionHeader';
 import { useTheme } from '../../ui/theme/ThemeProvider';
-import { ConnectionBanner } from '../common/ConnectionBanner';
-import { ConnectionChip } from '../common/ConnectionChip';
+import { ConnectionBanner } from '../connection/ConnectionBanner';
+import { ConnectionChip } from '../connection/ConnectionChip';
 import { sortByName } from '../common/sortByName';
 import { useZoneSession } from '../common/storeHooks';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 import { GroupMenu } from './GroupMenu';
 import { GroupRoute } from './GroupRoute';
 import { GroupTools } from './GroupTools';
@@ -29,14 +28,14 @@ import { OfflineLightsRow } from './OfflineLightsRow';
 import { SensorSummary } from './SensorSummary';
 
 const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): ReactElement {
-  const { groups, data } = useZoneSession();
-  const getPath = useZonePath();
+  const { zoneId, groups, data } = useZoneSession();
+  const openScreen = useOpenScreen();
   const { isTablet } = useTheme();
   const unsortedMembers = groups.getMembers(group.id);
   const members = useMemo(() => sortByName(unsortedMembers), [unsortedMembers]);
   const target = { type: 'group', id: group.id } as const;
   const hasLights = members.some(isLight);
-  const openMembers = (): void => router.push(getPath('groups', group.id, 'members'));
+  const openMembers = (): void => openScreen('groups', group.id, 'members');
   const heading = {
     title: group.name,
     subtitle: describeDevices(members),
@@ -52,7 +51,7 @@ const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): 
 
   if (members.length === 0) {
     const openDiscover = (): void =>
-      router.push({ pathname: getPath('discover'), params: { groupId: group.id } });
+      router.push({ pathname: '/zones/[zoneId]/discover', params: { zoneId, groupId: group.id } });
     const buttons = (
       <>
         <Button label="Add new devices" icon={Plus} onPress={openDiscover} />
@@ -92,13 +91,9 @@ const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): 
           <SectionHeader title="Members" action={{ label: 'Edit members', onPress: openMembers }} />
         </>
       }
-      list={{
-        data: members,
-        keyExtractor: (device) => device.id,
-        renderItem: ({ item, index }) => (
-          <MemberRow device={item} position={getRowPosition(index, members.length)} />
-        ),
-      }}
+      items={members}
+      getKey={(device) => device.id}
+      renderItem={(device, position) => <MemberRow device={device} position={position} />}
     />
   );
   if (!isTablet) return memberList;

@@ -5,32 +5,32 @@ import { observer } from 'mobx-react-lite';
 import { useMemo, useState, type ReactElement } from 'react';
 import { DEVICE_TYPE_LABELS, formatCount, formatList, joinDetails } from '../../domain/labels';
 import { normalizeNameForMatch } from '../../domain/names';
-import type { Device, Group } from '../../domain/schemas';
-import { findPrimaryGroup, listDeviceGroups } from '../../domain/selectors';
-import type { ZoneData } from '../../domain/zoneData';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
-import { IconButton } from '../../ui/IconButton';
-import { CheckboxRow } from '../../ui/Row';
-import { getRowPosition, type RowPosition } from '../../ui/RowGroup';
-import { ListScreen } from '../../ui/screen/ListScreen';
-import { SearchField } from '../../ui/SearchField';
-import { Footnote, SectionHeader } from '../../ui/SectionHeader';
-import { DeviceIconTile } from '../common/DeviceIconTile';
+import type { Device, Group } from '../../domain/records/schemas';
+import { findPrimaryGroup, listDeviceGroups } from '../../domain/records/selectors';
+import type { ZoneData } from '../../domain/records/zoneData';
+import { Button } from '../../ui/inputs/Button';
+import { EmptyState } from '../../ui/status/EmptyState';
+import { IconButton } from '../../ui/inputs/IconButton';
+import { CheckboxRow } from '../../ui/rows/Row';
+import type { RowPosition } from '../../ui/rows/RowGroup';
+import {
+  createSection,
+  SectionListScreen,
+  type ListSection,
+} from '../../ui/screen/SectionListScreen';
+import { SearchField } from '../../ui/inputs/SearchField';
+import { Footnote } from '../../ui/rows/SectionHeader';
+import { DeviceIconTile } from '../devices/DeviceIconTile';
 import { sortByName } from '../common/sortByName';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
-import { useUnsavedEditsGuard } from '../common/useUnsavedEditsGuard';
-import { useZonePath } from '../common/useZonePath';
+import { useLeaveConfirmation } from '../common/useLeaveConfirmation';
 import { GroupRoute } from './GroupRoute';
 
 const MAX_DEVICES_WITHOUT_SEARCH = 8;
 const SECTION_TITLES = ['In this group', 'Not in a group', 'In other groups'] as const;
 
-type Item =
-  | { type: 'header'; id: string; devices: Device[] }
-  | { type: 'device'; id: string; device: Device; position: RowPosition };
-
+/** Sections follow the stored membership, so that a row does not move when it is ticked. */
 function getSectionTitle(
   data: ZoneData,
   device: Device,
@@ -40,45 +40,28 @@ function getSectionTitle(
   return findPrimaryGroup(data, device) ? 'In other groups' : 'Not in a group';
 }
 
-/** Sections follow the stored membership, so that a row does not move when it is ticked. */
-function listItems(
-  data: ZoneData,
-  sortedDevices: Device[],
-  groupId: string,
-  query: string,
-): Item[] {
+/** A bridge is listed only while it is a member. */
+function listCandidates(devices: Device[], groupId: string, query: string): Device[] {
   const searchText = normalizeNameForMatch(query);
-  const matches = sortedDevices
+  return devices
     .filter((device) => device.type !== 'bridge' || device.groupIds.includes(groupId))
     .filter(
       (device) => searchText === '' || normalizeNameForMatch(device.name).includes(searchText),
     );
-  return SECTION_TITLES.flatMap((title): Item[] => {
-    const devices = matches.filter((device) => getSectionTitle(data, device, groupId) === title);
-    if (devices.length === 0) return [];
-    const rows = devices.map((device, index): Item => ({
-      type: 'device',
-      id: device.id,
-      device,
-      position: getRowPosition(index, devices.length),
-    }));
-    return [{ type: 'header', id: title, devices }, ...rows];
-  });
 }
 
 const GroupMembers = observer(function GroupMembers({ group }: { group: Group }): ReactElement {
-  const { data, groups } = useZoneSession();
-  const getPath = useZonePath();
+  const { zoneId, data, groups } = useZoneSession();
   const { runAction } = useAction();
   const [query, setQuery] = useState('');
   /** Only the memberships that the user has changed, by device ID. */
   const [edits, setEdits] = useState<ReadonlyMap<string, boolean>>(new Map());
-  const leaveScreen = useUnsavedEditsGuard(edits.size > 0);
+  const leaveScreen = useLeaveConfirmation(edits.size > 0);
   const sortedDevices = useMemo(
     () => computed(() => sortByName([...data.devices.values()])),
     [data],
   );
-  const items = listItems(data, sortedDevices.get(), group.id, query);
+  const candidates = listCandidates(sortedDevices.get(), group.id, query);
 
   const isMember = (device: Device): boolean =>
     edits.get(device.id) ?? device.groupIds.includes(group.id);
@@ -97,29 +80,16 @@ const GroupMembers = observer(function GroupMembers({ group }: { group: Group })
       leaveScreen();
   };
 
-  const renderItem = ({ item }: { item: Item }): ReactElement => {
-    if (item.type === 'header') {
-      const areAllChecked = item.devices.every(isMember);
-      const onPress = (): void => setMembership(item.devices, !areAllChecked);
-      return (
-        <SectionHeader
-          isListItem
-          title={item.id}
-          action={{ label: areAllChecked ? 'Clear' : 'Select all', onPress }}
-        />
-      );
-    }
-    const { device, position } = item;
-    const otherGroups = listDeviceGroups(data, device).filter(({ id }) => id !== group.id);
+  const renderRow = (device: Device, position: RowPosition): ReactElement => {
+    const otherGroupNames = listDeviceGroups(data, device)
+      .filter(({ id }) => id !== group.id)
+      .map(({ name }) => name);
     return (
       <CheckboxRow
         title={device.name}
         subtitle={
-          otherGroups.length > 0
-            ? `${isMember(device) ? 'Also in' : 'In'} ${formatList(
-                otherGroups.map(({ name }) => name),
-                2,
-              )}`
+          otherGroupNames.length > 0
+            ? `${isMember(device) ? 'Also in' : 'In'} ${formatList(otherGroupNames, 2)}`
             : DEVICE_TYPE_LABELS[device.type]
         }
         leading={<DeviceIconTile device={device} />}
@@ -130,11 +100,21 @@ const GroupMembers = observer(function GroupMembers({ group }: { group: Group })
     );
   };
 
+  const sections = SECTION_TITLES.map((title): ListSection => {
+    const items = candidates.filter((device) => getSectionTitle(data, device, group.id) === title);
+    const areAllChecked = items.every(isMember);
+    const action = {
+      label: areAllChecked ? 'Clear' : 'Select all',
+      onPress: (): void => setMembership(items, !areAllChecked),
+    };
+    return createSection({ title, action, items, getKey: (device) => device.id, renderRow });
+  });
+
   const openDiscover = (): void =>
-    router.push({ pathname: getPath('discover'), params: { groupId: group.id } });
+    router.push({ pathname: '/zones/[zoneId]/discover', params: { zoneId, groupId: group.id } });
   const memberCount = groups.getMembers(group.id).length + addedIds.length - removedIds.length;
   return (
-    <ListScreen
+    <SectionListScreen
       title="Members"
       subtitle={joinDetails(group.name, `${formatCount(memberCount, 'device')} selected`)}
       headerActions={<IconButton icon={Plus} label="Add new devices" onPress={openDiscover} />}
@@ -143,12 +123,7 @@ const GroupMembers = observer(function GroupMembers({ group }: { group: Group })
           <SearchField label="Search devices" value={query} onChangeText={setQuery} />
         )
       }
-      list={{
-        data: items,
-        keyExtractor: (item) => item.id,
-        getItemType: (item) => item.type,
-        renderItem,
-      }}
+      sections={sections}
       empty={
         query === '' ? (
           <EmptyState
@@ -162,7 +137,7 @@ const GroupMembers = observer(function GroupMembers({ group }: { group: Group })
         )
       }
       footer={
-        items.length > 0 && (
+        candidates.length > 0 && (
           <Footnote>
             A light can be in several groups. The first one that it joined sets its sensor
             behaviour, and Sensor settings can change that.

@@ -1,11 +1,10 @@
-import { router } from 'expo-router';
 import Hand from 'lucide-react-native/icons/hand';
 import LampCeiling from 'lucide-react-native/icons/lamp-ceiling';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatCount, joinDetails } from '../../domain/labels';
-import type { Group } from '../../domain/schemas';
+import type { Group } from '../../domain/records/schemas';
 import { GradientFill } from '../../ui/GradientFill';
 import { Icon } from '../../ui/Icon';
 import { LevelSlider } from '../../ui/sliders/LevelSlider';
@@ -14,12 +13,12 @@ import { Text } from '../../ui/Text';
 import { getLightGradient, isLit } from '../../ui/theme/lightColor';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { MIN_TARGET_SIZE, radius, spacing } from '../../ui/theme/tokens';
-import { Toggle } from '../../ui/Toggle';
-import { Touchable } from '../../ui/Touchable';
+import { Toggle } from '../../ui/inputs/Toggle';
+import { Touchable } from '../../ui/inputs/Touchable';
 import { formatLight } from '../common/formatting';
 import { toLightAppearance } from '../common/lightAppearance';
 import { useZoneSession } from '../common/storeHooks';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 
 const MIN_WIDTH_FOR_ICON = 375;
 
@@ -65,7 +64,7 @@ export const GroupTile = observer(function GroupTile({ group }: { group: Group }
   const { colors, isLargeText } = useTheme();
   const hasRoomForIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON && !isLargeText;
   const { groups, lights, live, connectionState } = useZoneSession();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const target = { type: 'group', id: group.id } as const;
   const light = lights.getLight(target);
   const controlMode = groups.getControlMode(group.id);
@@ -97,7 +96,7 @@ export const GroupTile = observer(function GroupTile({ group }: { group: Group }
         <Touchable
           role="button"
           label={[group.name, details, problem].filter(Boolean).join(', ')}
-          onPress={() => router.push(getPath('groups', group.id))}
+          onPress={() => openScreen('groups', group.id)}
           style={[styles.summary, isOn && styles.summaryAboveSlider]}
         >
           {hasRoomForIcon && (

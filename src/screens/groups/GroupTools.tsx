@@ -1,24 +1,24 @@
-import { router } from 'expo-router';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import type { Group } from '../../domain/schemas';
-import { Row } from '../../ui/Row';
-import { RowGroup } from '../../ui/RowGroup';
+import type { Group } from '../../domain/records/schemas';
+import { Row } from '../../ui/rows/Row';
+import { RowGroup } from '../../ui/rows/RowGroup';
 import { formatLux } from '../../ui/values/formatValues';
 import { formatRelativeTime } from '../common/formatting';
 import { useZoneSession } from '../common/storeHooks';
 import { useNowMs } from '../common/useNowMs';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 
 export const GroupTools = observer(function GroupTools({ group }: { group: Group }): ReactElement {
   const { data } = useZoneSession();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const nowMs = useNowMs();
   const walkTest = data.walkTests.get(group.id);
-  const openTool = (routeName: string): void => router.push(getPath('groups', group.id, routeName));
+  const openTool = (routeName: 'calibration' | 'circadian' | 'walk-test'): void =>
+    openScreen('groups', group.id, routeName);
   return (
     <RowGroup>
       <Row

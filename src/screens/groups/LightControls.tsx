@@ -2,11 +2,11 @@ import Hand from 'lucide-react-native/icons/hand';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import type { LightTarget } from '../../commissioning/live/CommandDelivery';
-import { hasModel } from '../../domain/capabilities';
+import { hasModel } from '../../domain/devices/capabilities';
 import { ModelId } from '../../mesh/models';
-import { Banner } from '../../ui/Banner';
-import { Card } from '../../ui/Card';
-import { Chip } from '../../ui/Chip';
+import { Banner } from '../../ui/status/Banner';
+import { Card } from '../../ui/rows/Card';
+import { Chip } from '../../ui/inputs/Chip';
 import { BrightnessSlider } from '../../ui/sliders/BrightnessSlider';
 import { CctSlider } from '../../ui/sliders/CctSlider';
 import { VStack } from '../../ui/Stack';
@@ -96,7 +96,9 @@ export const LightControls = observer(function LightControls({
   const devices = isGroup ? groups.getMembers(target.id) : [data.devices.get(target.id)];
   // The models of a light that is still being added are unknown.
   const isSupported = (modelId: number): boolean =>
-    devices.some((device) => device?.composition === null || (device && hasModel(device, modelId)));
+    devices.some(
+      (device) => device?.node.composition === null || (device && hasModel(device, modelId)),
+    );
   const returnToAuto = { label: 'Back to Auto', onPress: () => lights.returnToAuto(target) };
 
   return (

@@ -1,15 +1,14 @@
-import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { isBatteryPowered, isLight } from '../../domain/capabilities';
+import { isBatteryPowered, isLight } from '../../domain/devices/capabilities';
 import { DEVICE_TYPE_LABELS, joinDetails } from '../../domain/labels';
-import type { Device } from '../../domain/schemas';
-import { Row } from '../../ui/Row';
-import type { RowPosition } from '../../ui/RowGroup';
-import { DeviceIconTile } from '../common/DeviceIconTile';
+import type { Device } from '../../domain/records/schemas';
+import { Row } from '../../ui/rows/Row';
+import type { RowPosition } from '../../ui/rows/RowGroup';
+import { DeviceIconTile } from '../devices/DeviceIconTile';
 import { formatLight } from '../common/formatting';
 import { useZoneSession } from '../common/storeHooks';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 
 interface MemberRowProps {
   device: Device;
@@ -21,7 +20,7 @@ export const MemberRow = observer(function MemberRow({
   position,
 }: MemberRowProps): ReactElement {
   const state = useZoneSession().live.getDevice(device.id);
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const isSilent = state.isOnline === false;
   const isOffline = isSilent && !isBatteryPowered(device);
   const details = joinDetails(
@@ -36,7 +35,7 @@ export const MemberRow = observer(function MemberRow({
       subtitleTone={isOffline ? 'danger' : 'neutral'}
       leading={<DeviceIconTile device={device} />}
       position={position}
-      onPress={() => router.push(getPath('devices', device.id))}
+      onPress={() => openScreen('devices', device.id)}
     />
   );
 });

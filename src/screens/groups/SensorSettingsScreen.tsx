@@ -1,22 +1,22 @@
 import { compareShallow } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useMemo, useState, type ReactElement } from 'react';
-import { isLight } from '../../domain/capabilities';
+import { isLight } from '../../domain/devices/capabilities';
 import { getRoomPreset } from '../../domain/energy/presets';
-import type { Device, Group, SensorSettings } from '../../domain/schemas';
-import { findPrimaryGroup } from '../../domain/selectors';
-import { Banner } from '../../ui/Banner';
-import { Button } from '../../ui/Button';
-import { Row, ToggleRow } from '../../ui/Row';
-import { getRowPosition } from '../../ui/RowGroup';
+import type { Device, Group, SensorSettings } from '../../domain/records/schemas';
+import { findPrimaryGroup } from '../../domain/records/selectors';
+import { Banner } from '../../ui/status/Banner';
+import { Button } from '../../ui/inputs/Button';
+import { Row, ToggleRow } from '../../ui/rows/Row';
+import type { RowPosition } from '../../ui/rows/RowGroup';
 import { ListScreen } from '../../ui/screen/ListScreen';
-import { Footnote, SectionHeader } from '../../ui/SectionHeader';
+import { Footnote, SectionHeader } from '../../ui/rows/SectionHeader';
 import { InvalidFieldCountContext, useFieldValidity } from '../../ui/values/fieldValidity';
-import { DeviceIconTile } from '../common/DeviceIconTile';
+import { DeviceIconTile } from '../devices/DeviceIconTile';
 import { sortByName } from '../common/sortByName';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
-import { useUnsavedEditsGuard } from '../common/useUnsavedEditsGuard';
+import { useLeaveConfirmation } from '../common/useLeaveConfirmation';
 import { GroupRoute } from './GroupRoute';
 import { listSensorNotices } from './sensorNotices';
 import { SensorSettingsForm } from './SensorSettingsForm';
@@ -43,18 +43,14 @@ const SensorSettingsEditor = observer(function SensorSettingsEditor({
   const hasEdits =
     !compareShallow(draft, group) ||
     lights.some((light) => isMotionDisabled(light) !== light.disableMotion);
-  const leaveScreen = useUnsavedEditsGuard(hasEdits || !areFieldsValid);
+  const leaveScreen = useLeaveConfirmation(hasEdits || !areFieldsValid);
 
   const saveSettings = async (): Promise<void> => {
     if (await runAction(() => groups.saveSensorForm(group.id, edits, motionEdits))) leaveScreen();
   };
 
-  const renderLight = ({ item: light, index }: { item: Device; index: number }): ReactElement => {
-    const row = {
-      title: light.name,
-      leading: <DeviceIconTile device={light} />,
-      position: getRowPosition(index, lights.length),
-    };
+  const renderLight = (light: Device, position: RowPosition): ReactElement => {
+    const row = { title: light.name, leading: <DeviceIconTile device={light} />, position };
     const primaryGroup = findPrimaryGroup(data, light);
     if (primaryGroup && primaryGroup.id !== group.id) {
       const followThisGroup = (): void =>
@@ -115,7 +111,9 @@ const SensorSettingsEditor = observer(function SensorSettingsEditor({
             )}
           </>
         }
-        list={{ data: lights, keyExtractor: (light) => light.id, renderItem: renderLight }}
+        items={lights}
+        getKey={(light) => light.id}
+        renderItem={renderLight}
         bottomActions={
           <Button
             label="Save"

@@ -1,20 +1,18 @@
-import { router } from 'expo-router';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { isLight } from '../../domain/capabilities';
-import type { Group } from '../../domain/schemas';
+import { isLight } from '../../domain/devices/capabilities';
+import type { Group } from '../../domain/records/schemas';
 import { formatDuration } from '../../domain/sensorBehaviour';
-import { TONE_ICONS } from '../../ui/Banner';
-import { Row } from '../../ui/Row';
-import { RowGroup, RowSurface } from '../../ui/RowGroup';
+import { Row } from '../../ui/rows/Row';
+import { RowGroup, RowSurface } from '../../ui/rows/RowGroup';
 import { VStack } from '../../ui/Stack';
-import { StatusLine } from '../../ui/StatusLine';
+import { StatusLine } from '../../ui/status/StatusLine';
 import { spacing } from '../../ui/theme/tokens';
 import { SavedStatus } from '../common/SavedStatus';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 import { SensorDiagram } from './SensorDiagram';
 import { SensorModeControl } from './SensorModeControl';
 import { listSensorNotices } from './sensorNotices';
@@ -31,7 +29,7 @@ const GroupSavedStatus = observer(function GroupSavedStatus({
     <SavedStatus
       counts={sync.countDevices(memberIds)}
       noun={members.every(isLight) ? 'light' : 'device'}
-      onRetry={() => sync.retry(memberIds)}
+      deviceIds={memberIds}
     />
   );
 });
@@ -43,14 +41,14 @@ export const SensorSummary = observer(function SensorSummary({
   group: Group;
 }): ReactElement {
   const { groups, live } = useZoneSession();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const { runAction } = useAction();
   return (
     <RowGroup>
       <RowSurface>
         <VStack style={{ padding: spacing.lg }}>
           {listSensorNotices(live.getIndex(), group).map((notice) => (
-            <StatusLine key={notice} icon={TONE_ICONS.warning} tone="warning" text={notice} />
+            <StatusLine key={notice} tone="warning" text={notice} />
           ))}
           <SensorModeControl
             mode={group.mode}
@@ -66,7 +64,7 @@ export const SensorSummary = observer(function SensorSummary({
         icon={SlidersHorizontal}
         title="Sensor settings"
         value={formatDuration(group.occupancyTimeoutS)}
-        onPress={() => router.push(getPath('groups', group.id, 'sensors'))}
+        onPress={() => openScreen('groups', group.id, 'sensors')}
       />
     </RowGroup>
   );

@@ -2,13 +2,13 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { observer } from 'mobx-react-lite';
 import { useEffect, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
+import { Button } from '../../ui/inputs/Button';
+import { EmptyState } from '../../ui/status/EmptyState';
 import { useToast } from '../../ui/overlays/overlayContext';
 import { Screen } from '../../ui/screen/Screen';
 import { navigateBack } from '../../ui/screen/ScreenFrame';
 import { useLeaveGuard } from '../../ui/screen/useLeaveGuard';
-import { SummaryCard } from '../../ui/SummaryCard';
+import { SummaryCard } from '../../ui/status/SummaryCard';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { useAppStore } from '../common/storeHooks';
 import { describeImportError } from './importErrorTexts';
@@ -65,7 +65,7 @@ export const ImportScreen = observer(function ImportScreen(): ReactElement {
       return (
         <Screen
           title="Import"
-          subtitle={state.fileName || undefined}
+          subtitle={state.fileName}
           bottomActions={
             <Button
               label="Choose another file"
@@ -84,11 +84,11 @@ export const ImportScreen = observer(function ImportScreen(): ReactElement {
     }
     default: {
       const { fileName, preview, status } = state;
-      const shared = { fileName, status, error: state.status === 'preview' ? state.error : null };
+      const progress = { fileName, status, error: state.status === 'preview' ? state.error : null };
       return preview.kind === 'template' ? (
-        <TemplateImportScreen {...shared} template={preview.template} />
+        <TemplateImportScreen progress={progress} template={preview.template} />
       ) : (
-        <ZoneImportScreen {...shared} preview={preview} />
+        <ZoneImportScreen progress={progress} preview={preview} />
       );
     }
   }

@@ -9,17 +9,17 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { formatCount, joinDetails } from '../../domain/labels';
-import { Row } from '../../ui/Row';
-import { RowGroup } from '../../ui/RowGroup';
+import { Row } from '../../ui/rows/Row';
+import { RowGroup } from '../../ui/rows/RowGroup';
 import { Screen } from '../../ui/screen/Screen';
 import { TwoColumns } from '../../ui/screen/TwoColumns';
-import { Footnote, SectionHeader } from '../../ui/SectionHeader';
-import { ToneBadge } from '../../ui/SummaryCard';
+import { Footnote, SectionHeader } from '../../ui/rows/SectionHeader';
+import { ToneBadge } from '../../ui/status/SummaryCard';
 import { NameSheet } from '../common/NameSheet';
 import { useAppStore, useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useNowMs } from '../common/useNowMs';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 import { describeLastSync, describeSync } from '../syncStatus/describeSync';
 import { useZoneTabChrome } from '../zoneHome/useZoneTabChrome';
 import { describeUnexportedDevices } from '../zones/describeUnexportedDevices';
@@ -28,19 +28,18 @@ import { ToolRows } from './ToolRows';
 
 const SyncRow = observer(function SyncRow(): ReactElement {
   const session = useZoneSession();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const { icon, tone, title } = describeSync(session);
   const lastSyncText = describeLastSync(session.sync.lastSyncedAt, useNowMs());
   return (
-    <RowGroup>
-      <Row
-        leading={<ToneBadge icon={icon} tone={tone} size={40} />}
-        title={title}
-        subtitle={lastSyncText}
-        accessibilityLabel={`Sync status, ${title}, ${lastSyncText}`}
-        onPress={() => router.push(getPath('sync'))}
-      />
-    </RowGroup>
+    <Row
+      position="only"
+      leading={<ToneBadge icon={icon} tone={tone} size={40} />}
+      title={title}
+      subtitle={lastSyncText}
+      accessibilityLabel={`Sync status, ${title}, ${lastSyncText}`}
+      onPress={() => openScreen('sync')}
+    />
   );
 });
 
@@ -48,7 +47,7 @@ export const MoreScreen = observer(function MoreScreen(): ReactElement {
   const app = useAppStore();
   const session = useZoneSession();
   const chrome = useZoneTabChrome();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const { runAction, isRunning } = useAction();
   const [openSheet, setOpenSheet] = useState<'rename' | 'export' | null>(null);
 
@@ -94,7 +93,7 @@ export const MoreScreen = observer(function MoreScreen(): ReactElement {
                 icon={LayoutTemplate}
                 title="Templates"
                 subtitle="Save these settings, or apply others"
-                onPress={() => router.push(getPath('templates'))}
+                onPress={() => openScreen('templates')}
               />
               <Row icon={Pencil} title="Rename zone" onPress={() => setOpenSheet('rename')} />
             </RowGroup>

@@ -1,18 +1,17 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { formatList } from '../../domain/labels';
 import type { OpenProblem } from '../../files/report/reportSummary';
-import { TONE_ICONS } from '../../ui/Banner';
-import { Row } from '../../ui/Row';
-import { RowGroup } from '../../ui/RowGroup';
-import { ToneBadge } from '../../ui/SummaryCard';
+import { Row } from '../../ui/rows/Row';
+import { RowGroup } from '../../ui/rows/RowGroup';
+import { ToneBadge } from '../../ui/status/SummaryCard';
 import { useZonePath } from '../common/useZonePath';
 
 /** Each problem that the report will list. A tap leads to where it is fixed. */
 export function OpenProblems({ problems }: { problems: readonly OpenProblem[] }): ReactElement {
   const getPath = useZonePath();
 
-  const getFixPath = ({ source, records }: OpenProblem): string => {
+  const getFixPath = ({ source, records }: OpenProblem): Href => {
     if (source === 'energyCode') return getPath('energy-code');
     if (source === 'walkTest') return getPath('groups', records[0]?.id ?? '', 'walk-test');
     return getPath(source === 'sync' ? 'sync' : 'check-devices');
@@ -23,7 +22,7 @@ export function OpenProblems({ problems }: { problems: readonly OpenProblem[] })
       {problems.map((problem) => (
         <Row
           key={problem.label}
-          leading={<ToneBadge icon={TONE_ICONS[problem.tone]} tone={problem.tone} size={40} />}
+          leading={<ToneBadge tone={problem.tone} size={40} />}
           title={problem.label}
           subtitle={formatList(problem.records.map(({ name }) => name))}
           onPress={() => router.navigate(getFixPath(problem))}

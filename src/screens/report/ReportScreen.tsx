@@ -11,16 +11,16 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { ENERGY_CODES } from '../../domain/energy/codes';
 import { formatCount, formatList } from '../../domain/labels';
-import { Button } from '../../ui/Button';
-import { Row } from '../../ui/Row';
-import { RowGroup } from '../../ui/RowGroup';
+import { Button } from '../../ui/inputs/Button';
+import { Row } from '../../ui/rows/Row';
+import { RowGroup } from '../../ui/rows/RowGroup';
 import { Screen } from '../../ui/screen/Screen';
-import { Footnote, SectionHeader } from '../../ui/SectionHeader';
-import { SummaryCard } from '../../ui/SummaryCard';
+import { Footnote, SectionHeader } from '../../ui/rows/SectionHeader';
+import { SummaryCard } from '../../ui/status/SummaryCard';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useZonePath } from '../common/useZonePath';
-import { NoDevicesScreen } from '../devices/NoDevicesScreen';
+import { NoDevicesScreen } from '../deviceList/NoDevicesScreen';
 import { ComparisonGate } from '../syncStatus/ComparisonGate';
 import { ExportZoneSheet } from '../zones/ExportZoneSheet';
 import { OpenProblems } from './OpenProblems';
@@ -78,14 +78,13 @@ const ReportPreview = observer(function ReportPreview(): ReactElement {
       />
       {!isReady && <OpenProblems problems={problems} />}
       {diagnostics.progress.status !== 'finished' && (
-        <RowGroup>
-          <Row
-            icon={Stethoscope}
-            title="Check devices first"
-            subtitle="So that the report shows how they are today"
-            onPress={() => router.navigate(getPath('check-devices'))}
-          />
-        </RowGroup>
+        <Row
+          position="only"
+          icon={Stethoscope}
+          title="Check devices first"
+          subtitle="So that the report shows how they are today"
+          onPress={() => router.navigate(getPath('check-devices'))}
+        />
       )}
       <SectionHeader title="In the report" />
       <RowGroup>

@@ -1,20 +1,18 @@
-import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
-import { IconButton } from '../../ui/IconButton';
+import { Button } from '../../ui/inputs/Button';
+import { EmptyState } from '../../ui/status/EmptyState';
+import { IconButton } from '../../ui/inputs/IconButton';
 import { ListScreen } from '../../ui/screen/ListScreen';
 import { Screen } from '../../ui/screen/Screen';
-import { getCellStyle, useColumnCount } from '../../ui/screen/tileGrid';
-import { NEW_RECORD_ID } from '../automation/newRecordId';
-import { NoGroupsScreen } from '../automation/NoGroupsScreen';
-import { StoringNotice } from '../automation/StoringNotice';
-import { ConnectionBanner } from '../common/ConnectionBanner';
+import { useColumnCount } from '../../ui/screen/tileGrid';
+import { NEW_RECORD_ID } from '../programs/newRecordId';
+import { NoGroupsScreen } from '../programs/NoGroupsScreen';
+import { StoringNotice } from '../programs/StoringNotice';
+import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { useZoneSession } from '../common/storeHooks';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 import { useZoneTabChrome } from '../zoneHome/useZoneTabChrome';
 import { SceneTile } from './SceneTile';
 
@@ -24,10 +22,10 @@ const EXPLANATION = 'A scene sets the level and colour of one or more groups wit
 
 export const ScenesScreen = observer(function ScenesScreen(): ReactElement {
   const { scenes, data } = useZoneSession();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const columnCount = useColumnCount(MIN_TILE_WIDTH, MAX_COLUMN_COUNT);
   const hasGroups = data.groups.size > 0;
-  const openNewScene = (): void => router.push(getPath('scenes', NEW_RECORD_ID));
+  const openNewScene = (): void => openScreen('scenes', NEW_RECORD_ID);
   const chrome = useZoneTabChrome(
     hasGroups && <IconButton icon={Plus} label="Add scene" onPress={openNewScene} />,
   );
@@ -54,16 +52,10 @@ export const ScenesScreen = observer(function ScenesScreen(): ReactElement {
           <StoringNotice />
         </>
       }
-      list={{
-        data: scenes.list,
-        numColumns: columnCount,
-        keyExtractor: (scene) => scene.id,
-        renderItem: ({ item, index }) => (
-          <View style={getCellStyle(index, columnCount)}>
-            <SceneTile key={item.id} scene={item} />
-          </View>
-        ),
-      }}
+      items={scenes.list}
+      columnCount={columnCount}
+      getKey={(scene) => scene.id}
+      renderItem={(scene) => <SceneTile key={scene.id} scene={scene} />}
     />
   );
 });

@@ -1,25 +1,24 @@
-import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import type { DeviceSyncState } from '../../commissioning/sync/syncState';
-import type { Device } from '../../domain/schemas';
-import { Button } from '../../ui/Button';
-import { Row } from '../../ui/Row';
-import type { RowPosition } from '../../ui/RowGroup';
+import type { SyncProgress } from '../../commissioning/sync/syncProgress';
+import type { Device } from '../../domain/records/schemas';
+import { Button } from '../../ui/inputs/Button';
+import { Row } from '../../ui/rows/Row';
+import type { RowPosition } from '../../ui/rows/RowGroup';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import type { Tone } from '../../ui/theme/tokens';
-import { DeviceIconTile } from '../common/DeviceIconTile';
+import { DeviceIconTile } from '../devices/DeviceIconTile';
 import { useZoneSession } from '../common/storeHooks';
-import { useZonePath } from '../common/useZonePath';
-import { describeFinding, describeWaking } from '../devices/findingTexts';
+import { useOpenScreen } from '../common/useZonePath';
+import { describeFinding, describeWaking } from '../findings/findingTexts';
 import { describePendingSettings } from './describePendingSettings';
 
 function describeState(
-  { status, cause, isAsleep, pendingKeys }: DeviceSyncState,
+  { status, cause, isAsleep, pendingSteps }: SyncProgress,
   device: Device,
 ): { subtitle: string; tone: Tone; detail?: string } {
-  const settings = describePendingSettings(pendingKeys);
+  const settings = describePendingSettings(pendingSteps);
   if (cause !== null) {
     const { title, message, tone } = describeFinding({ kind: 'syncFailed', cause }, device);
     return { subtitle: title, tone, detail: `Not saved: ${settings}. ${message}` };
@@ -47,11 +46,11 @@ export const UnsavedDeviceRow = observer(function UnsavedDeviceRow({
 }): ReactElement | null {
   const { data, sync, connectionState } = useZoneSession();
   const { isLargeText } = useTheme();
-  const getPath = useZonePath();
+  const openScreen = useOpenScreen();
   const device = data.devices.get(deviceId);
   if (!device) return null;
 
-  const state = sync.getDeviceState(deviceId);
+  const state = sync.getProgress(deviceId);
   const { subtitle, tone, detail } = describeState(state, device);
   const hasRetry = (state.status === 'failed' || state.isAsleep) && !isLargeText;
   return (
@@ -76,7 +75,7 @@ export const UnsavedDeviceRow = observer(function UnsavedDeviceRow({
         )
       }
       position={position}
-      onPress={() => router.push(getPath('devices', deviceId))}
+      onPress={() => openScreen('devices', deviceId)}
     />
   );
 });

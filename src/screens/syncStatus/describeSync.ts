@@ -1,18 +1,16 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { isSyncable } from '../../commissioning/sync/SyncEngine';
 import { formatCount } from '../../domain/labels';
-import type { Device } from '../../domain/schemas';
-import type { ZoneData } from '../../domain/zoneData';
+import type { Device } from '../../domain/records/schemas';
+import type { ZoneData } from '../../domain/records/zoneData';
 import type { ZoneSession } from '../../stores/ZoneSession';
 import type { IconSource } from '../../ui/Icon';
 import type { Tone } from '../../ui/theme/tokens';
 import { formatRelativeTime } from '../common/formatting';
 
 interface SyncSummary {
-  icon: IconSource;
+  icon?: IconSource;
   tone: Tone;
   title: string;
   message: string;
@@ -39,7 +37,6 @@ export function describeSync(session: ZoneSession): SyncSummary {
   const unmanagedCount = listUnmanagedDevices(data).length;
   if (failed + conflictCount > 0) {
     return {
-      icon: CircleAlert,
       tone: 'danger',
       title: `${formatCount(failed + conflictCount, 'device')} not saved`,
       message: 'Your changes are kept on this phone until the devices confirm them.',
@@ -69,7 +66,6 @@ export function describeSync(session: ZoneSession): SyncSummary {
     return { icon: CircleDashed, tone: 'neutral', title: 'Nothing to sync yet', message };
   }
   return {
-    icon: CircleCheck,
     tone: 'success',
     title: 'Everything is saved',
     message: `${formatCount(total, 'device')} confirmed every setting. The lights run without this phone.`,
@@ -83,12 +79,12 @@ export function describeLastSync(lastSyncedAt: number | null, nowMs: number): st
 
 /** Devices to which a merge found that another phone gave an address in use. */
 export function listConflictingDevices(data: ZoneData): Device[] {
-  return [...data.devices.values()].filter((device) => device.hasAddressConflict);
+  return [...data.devices.values()].filter((device) => device.node.hasAddressConflict);
 }
 
 /** Devices from another app's database that the user has not taken over. */
 export function listUnmanagedDevices(data: ZoneData): Device[] {
   return [...data.devices.values()].filter(
-    (device) => !device.isManaged && !device.hasAddressConflict,
+    (device) => !device.node.isManaged && !device.node.hasAddressConflict,
   );
 }

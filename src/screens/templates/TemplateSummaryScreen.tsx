@@ -2,34 +2,33 @@ import { router } from 'expo-router';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { parseTimeOfDay } from '../../domain/automation/localTime';
-import { RuleError } from '../../domain/errors';
+import { parseTimeOfDay } from '../../domain/programs/localTime';
 import { formatCount, joinDetails } from '../../domain/labels';
 import type {
   SkipReason,
   TemplateItem,
   TemplateSummary,
 } from '../../domain/templates/applyTemplate';
-import { TONE_ICONS } from '../../ui/Banner';
-import { Button } from '../../ui/Button';
+import { TONE_ICONS } from '../../ui/status/Banner';
+import { Button } from '../../ui/inputs/Button';
 import { Icon } from '../../ui/Icon';
-import { Row } from '../../ui/Row';
-import { SectionListScreen, type ListSection } from '../../ui/screen/SectionListScreen';
-import { SummaryCard, ToneBadge } from '../../ui/SummaryCard';
+import { Row } from '../../ui/rows/Row';
+import { createSection, SectionListScreen } from '../../ui/screen/SectionListScreen';
+import { SummaryCard, ToneBadge } from '../../ui/status/SummaryCard';
 import { Text } from '../../ui/Text';
-import { getErrorMessage } from '../common/errorMessages';
+import { describeViolation } from '../errors/errorMessages';
 import { useClockTimeFormat } from '../common/formatting';
 import { SavedStatus } from '../common/SavedStatus';
 import { useZoneSession } from '../common/storeHooks';
 import { useZonePath } from '../common/useZonePath';
-import { RECORD_KINDS } from '../importFile/importSections';
+import { describeRecordKind } from '../importFile/importSections';
 import { describeWeekdays } from '../timers/describeTimer';
 
 const ITEM_KINDS = {
-  group: { ...RECORD_KINDS.groups, label: 'Group settings' },
-  circadian: RECORD_KINDS.circadian,
-  scene: RECORD_KINDS.scenes,
-  timer: RECORD_KINDS.timers,
+  group: { ...describeRecordKind('groups'), label: 'Group settings' },
+  circadian: describeRecordKind('circadian'),
+  scene: describeRecordKind('scenes'),
+  timer: describeRecordKind('timers'),
 };
 
 function describeSkipReason(reason: SkipReason): string {
@@ -43,13 +42,13 @@ function describeSkipReason(reason: SkipReason): string {
     case 'noSceneNumber':
       return 'This zone has no room for more scenes.';
     case 'refused':
-      return getErrorMessage(new RuleError(reason.violation));
+      return describeViolation(reason.violation);
   }
 }
 
 const SavedInDevices = observer(function SavedInDevices(): ReactElement {
   const { sync } = useZoneSession();
-  return <SavedStatus counts={sync.counts} noun="device" onRetry={() => sync.retry()} />;
+  return <SavedStatus counts={sync.counts} noun="device" />;
 });
 
 interface TemplateSummaryScreenProps {
@@ -80,42 +79,38 @@ export function TemplateSummaryScreen({
       item.kind === 'timer' && timeFormat.formatValue(parseTimeOfDay(item.time)),
       item.kind === 'timer' && describeWeekdays(item.weekdays),
     );
-  const skippedSection: ListSection = {
+  const skippedSection = createSection({
     title: 'Skipped',
-    rows: skipped.map((item, index) => ({
-      key: String(index),
-      render: (position) => (
-        <Row
-          icon={ITEM_KINDS[item.kind].icon}
-          title={item.name}
-          subtitle={describeItem(item)}
-          accessibilityLabel={`${item.name}, ${describeItem(item)}, ${describeSkipReason(item.reason)}`}
-          footer={
-            <Text variant="secondary" color="warning">
-              {describeSkipReason(item.reason)}
-            </Text>
-          }
-          trailing={<Icon source={CircleMinus} color="warning" />}
-          position={position}
-        />
-      ),
-    })),
-  };
-  const appliedSection: ListSection = {
+    items: skipped,
+    renderRow: (item, position) => (
+      <Row
+        icon={ITEM_KINDS[item.kind].icon}
+        title={item.name}
+        subtitle={describeItem(item)}
+        accessibilityLabel={`${item.name}, ${describeItem(item)}, ${describeSkipReason(item.reason)}`}
+        footer={
+          <Text variant="secondary" color="warning">
+            {describeSkipReason(item.reason)}
+          </Text>
+        }
+        trailing={<Icon source={CircleMinus} color="warning" />}
+        position={position}
+      />
+    ),
+  });
+  const appliedSection = createSection({
     title: 'Applied',
-    rows: applied.map((item, index) => ({
-      key: String(index),
-      render: (position) => (
-        <Row
-          icon={ITEM_KINDS[item.kind].icon}
-          title={item.name}
-          subtitle={joinDetails(describeItem(item), !item.hasChanged && 'already set')}
-          trailing={<Icon source={TONE_ICONS.success} color="success" />}
-          position={position}
-        />
-      ),
-    })),
-  };
+    items: applied,
+    renderRow: (item, position) => (
+      <Row
+        icon={ITEM_KINDS[item.kind].icon}
+        title={item.name}
+        subtitle={joinDetails(describeItem(item), !item.hasChanged && 'already set')}
+        trailing={<Icon source={TONE_ICONS.success} color="success" />}
+        position={position}
+      />
+    ),
+  });
 
   return (
     <SectionListScreen
@@ -123,7 +118,7 @@ export function TemplateSummaryScreen({
       subtitle={subtitle}
       header={
         <SummaryCard
-          figure={<ToneBadge icon={TONE_ICONS[tone]} tone={tone} />}
+          figure={<ToneBadge tone={tone} />}
           title={joinDetails(`${applied.length}\u00a0applied`, `${skipped.length}\u00a0skipped`)}
           message={
             hasChanges

@@ -4,18 +4,17 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import { observer } from 'mobx-react-lite';
 import { useContext, useState, type ReactElement } from 'react';
 import { formatCount, joinDetails } from '../../domain/labels';
-import type { ZoneData } from '../../domain/zoneData';
-import { Banner } from '../../ui/Banner';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
-import { IconButton } from '../../ui/IconButton';
+import type { ZoneData } from '../../domain/records/zoneData';
+import { Banner } from '../../ui/status/Banner';
+import { Button } from '../../ui/inputs/Button';
+import { EmptyState } from '../../ui/status/EmptyState';
+import { IconButton } from '../../ui/inputs/IconButton';
 import { OptionSheet } from '../../ui/overlays/OptionSheet';
 import { useToast } from '../../ui/overlays/overlayContext';
 import { Screen } from '../../ui/screen/Screen';
 import { NameSheet } from '../common/NameSheet';
 import { useAppStore, ZoneSessionContext } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
-import { getZonePath } from '../common/useZonePath';
 import { TemplateCard } from './TemplateCard';
 
 interface ZoneChoice {
@@ -48,7 +47,7 @@ export const TemplatesScreen = observer(function TemplatesScreen(): ReactElement
     chooseZone({
       title: 'Apply to which zone?',
       onSelect: (zoneId) =>
-        router.push({ pathname: getZonePath(zoneId, 'apply-template'), params: { templateId } }),
+        router.push({ pathname: '/zones/[zoneId]/apply-template', params: { zoneId, templateId } }),
     });
   const importTemplate = (): void => void imports.pickFile('template');
 
@@ -62,7 +61,6 @@ export const TemplatesScreen = observer(function TemplatesScreen(): ReactElement
       bottomActions={
         <Button
           label={session ? 'Save this zone as a template' : 'Save a zone as a template'}
-
           onPress={() => chooseZone({ title: 'Save which zone?', onSelect: startSaving })}
         />
       }

@@ -1,18 +1,17 @@
 import Footprints from 'lucide-react-native/icons/footprints';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
+import { WALK_TEST_TIMEOUT_S } from '../../commissioning/walkTest/walkTestTimes';
 import { formatCount } from '../../domain/labels';
-import type { Group, WalkTest } from '../../domain/schemas';
+import type { Group, WalkTest } from '../../domain/records/schemas';
 import { formatDuration } from '../../domain/sensorBehaviour';
 import { isWalkTestPassed } from '../../files/report/reportSummary';
-import { WALK_TEST_TIMEOUT_S } from '../../commissioning/walkTest/walkTestSettings';
-import { TONE_ICONS } from '../../ui/Banner';
-import { Card } from '../../ui/Card';
+import { Card } from '../../ui/rows/Card';
 import { IconTile } from '../../ui/IconTile';
-import { Row } from '../../ui/Row';
-import { RowGroup } from '../../ui/RowGroup';
-import { StatusLine } from '../../ui/StatusLine';
-import { SummaryCard, ToneBadge } from '../../ui/SummaryCard';
+import { Row } from '../../ui/rows/Row';
+import { RowGroup } from '../../ui/rows/RowGroup';
+import { StatusLine } from '../../ui/status/StatusLine';
+import { SummaryCard, ToneBadge } from '../../ui/status/SummaryCard';
 import { Text } from '../../ui/Text';
 import { formatRelativeTime } from '../common/formatting';
 import { SavedStatus } from '../common/SavedStatus';
@@ -56,12 +55,10 @@ export function WalkTestResultCard({ result }: { result: WalkTest }): ReactEleme
       message={`Recorded ${formatRelativeTime(finishedAt, nowMs)}, for the handover report.`}
     >
       <StatusLine
-        icon={TONE_ICONS[sensorTone]}
         tone={sensorTone}
         text={`${detectedCount} of ${formatCount(sensors.length, 'sensor')} saw motion`}
       />
       <StatusLine
-        icon={TONE_ICONS[timeoutTone]}
         tone={timeoutTone}
         text={didLightsTimeOut ? 'The timeout works' : 'The lights weren’t seen to go down'}
       />
@@ -75,13 +72,13 @@ export const RealTimeoutCard = observer(function RealTimeoutCard({
 }: {
   group: Group;
 }): ReactElement | null {
-  const { walkTest, sync } = useZoneSession();
+  const { walkTest } = useZoneSession();
   const counts = walkTest.getTimeoutCounts(group.id);
   if (counts.total === 0) return null;
   return (
     <Card>
       <Text variant="row">{`Real timeout: ${formatDuration(group.occupancyTimeoutS)}`}</Text>
-      <SavedStatus counts={counts} onRetry={() => sync.retry()} />
+      <SavedStatus counts={counts} />
       {counts.saved < counts.total && (
         <Text variant="secondary">
           Stay in range until every light has confirmed it. The others may still go off early.

@@ -6,15 +6,15 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { formatCount } from '../../domain/labels';
 import { SETUP_STEPS, type SetupStep } from '../../stores/SetupGuideStore';
-import { Button } from '../../ui/Button';
-import { IconButton } from '../../ui/IconButton';
+import { Button } from '../../ui/inputs/Button';
+import { IconButton } from '../../ui/inputs/IconButton';
 import { IconTile } from '../../ui/IconTile';
-import { ProgressRing } from '../../ui/ProgressRing';
-import { Row } from '../../ui/Row';
-import { RowGroup, RowSurface } from '../../ui/RowGroup';
+import { ProgressRing } from '../../ui/status/ProgressRing';
+import { Row } from '../../ui/rows/Row';
+import { RowGroup, RowSurface } from '../../ui/rows/RowGroup';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
-import { useZonePath } from '../common/useZonePath';
+import { useOpenScreen } from '../common/useZonePath';
 
 const STEP_TEXTS: Record<SetupStep, { title: string; description: string }> = {
   add: { title: 'Add lights', description: 'Sensors and switches too' },
@@ -46,8 +46,8 @@ export const SetupGuide = observer(function SetupGuide({
 }: {
   onCreateGroup: () => void;
 }): ReactElement | null {
-  const { setupGuide, groups } = useZoneSession();
-  const getPath = useZonePath();
+  const { zoneId, setupGuide, groups } = useZoneSession();
+  const openScreen = useOpenScreen();
   const { runAction } = useAction();
   const [isExpanded, setIsExpanded] = useState(false);
   const { nextStep, ungroupedLightCount, unboundSwitch } = setupGuide;
@@ -55,20 +55,23 @@ export const SetupGuide = observer(function SetupGuide({
 
   const groupToSet = groups.list.find(({ roomType }) => roomType === null) ?? groups.list[0];
   const openBehaviour = (): void => {
-    if (unboundSwitch) router.push(getPath('devices', unboundSwitch.id, 'buttons'));
-    else if (groupToSet) router.push(getPath('groups', groupToSet.id, 'sensors'));
+    if (unboundSwitch) openScreen('devices', unboundSwitch.id, 'buttons');
+    else if (groupToSet) openScreen('groups', groupToSet.id, 'sensors');
     else onCreateGroup();
     // The standard settings may suit the room as they are, so seeing them completes this step.
     void runAction(() => setupGuide.markStepDone('behaviour'));
   };
   const openUngroupedDevices = (): void =>
-    router.navigate({ pathname: getPath('devices'), params: { filter: 'ungrouped' } });
+    router.navigate({
+      pathname: '/zones/[zoneId]/devices',
+      params: { zoneId, filter: 'ungrouped' },
+    });
   const stepActions: Record<SetupStep, () => void> = {
-    add: () => router.push(getPath('discover')),
+    add: () => openScreen('discover'),
     group: groups.list.length === 0 ? onCreateGroup : openUngroupedDevices,
     behaviour: openBehaviour,
-    check: () => router.push(getPath('check-devices')),
-    handOver: () => router.push(getPath('report')),
+    check: () => openScreen('check-devices'),
+    handOver: () => openScreen('report'),
   };
   const describeStep = (step: SetupStep): string => {
     if (step === 'group' && ungroupedLightCount > 0) {

@@ -1,4 +1,3 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
@@ -6,17 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { formatCount, joinDetails } from '../../domain/labels';
 import type { ZoneSummary } from '../../stores/ZoneLibraryStore';
 import { readZoneOverview } from '../../stores/zoneOverview';
-import { TONE_ICONS } from '../../ui/Banner';
-import { Card } from '../../ui/Card';
-import { IconButton } from '../../ui/IconButton';
-import { SegmentBar } from '../../ui/SegmentBar';
+import { Card } from '../../ui/rows/Card';
+import { SegmentBar } from '../../ui/status/SegmentBar';
 import { HStack, VStack } from '../../ui/Stack';
-import { StatusLine } from '../../ui/StatusLine';
+import { StatusLine } from '../../ui/status/StatusLine';
 import { Text } from '../../ui/Text';
 import { getLightGradient, isLit } from '../../ui/theme/lightColor';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { MIN_TARGET_SIZE, spacing } from '../../ui/theme/tokens';
-import { Touchable } from '../../ui/Touchable';
+import { Touchable } from '../../ui/inputs/Touchable';
 import { formatRelativeTime } from '../common/formatting';
 import { toLightAppearance } from '../common/lightAppearance';
 import { useNowMs } from '../common/useNowMs';
@@ -26,15 +23,15 @@ const MAX_SEGMENT_COUNT = 24;
 
 interface ZoneCardProps {
   zone: ZoneSummary;
+  menu: ReactElement;
   onOpen: () => void;
-  onOpenMenu: () => void;
   onExport: () => void;
 }
 
 export const ZoneCard = observer(function ZoneCard({
   zone,
+  menu,
   onOpen,
-  onOpenMenu,
   onExport,
 }: ZoneCardProps): ReactElement {
   const { colors } = useTheme();
@@ -92,16 +89,9 @@ export const ZoneCard = observer(function ZoneCard({
             </Text>
           )}
         </HStack>
-        {damageText && <StatusLine icon={TONE_ICONS.danger} tone="danger" text={damageText} />}
+        {damageText && <StatusLine tone="danger" text={damageText} />}
       </Touchable>
-      <View style={styles.menu}>
-        <IconButton
-          icon={Ellipsis}
-          label={`Options for ${zone.name}`}
-          variant="muted"
-          onPress={onOpenMenu}
-        />
-      </View>
+      <View style={styles.menu}>{menu}</View>
       {zone.unexportedDeviceCount > 0 && (
         <Touchable
           role="button"

@@ -7,10 +7,10 @@ import { observer } from 'mobx-react-lite';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatCount } from '../../domain/labels';
-import { Banner } from '../../ui/Banner';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
-import { IconButton } from '../../ui/IconButton';
+import { Banner } from '../../ui/status/Banner';
+import { Button } from '../../ui/inputs/Button';
+import { EmptyState } from '../../ui/status/EmptyState';
+import { IconButton } from '../../ui/inputs/IconButton';
 import { Screen } from '../../ui/screen/Screen';
 import { getCellStyle, useColumnCount } from '../../ui/screen/tileGrid';
 import { HStack } from '../../ui/Stack';
@@ -70,8 +70,8 @@ export const ZoneListScreen = observer(function ZoneListScreen(): ReactElement {
       {zones.length === 0 && services.hasUndecryptableData && (
         <Banner
           tone="warning"
-          title="A phone backup can’t restore your zones"
-          message="To protect your lights, saved zones open only on the phone that saved them. Export each zone from your previous phone, or find a file you exported earlier, and import it here."
+          title="Your zones can’t be unlocked"
+          message="Their key is missing: they came from another phone’s backup, or this phone’s secure storage was reset. Your lights keep running. Import a file you exported earlier, or one from a phone that still has the zone."
           action={{ label: 'Restore from a file', onPress: pickZoneFile }}
         />
       )}
@@ -88,7 +88,7 @@ export const ZoneListScreen = observer(function ZoneListScreen(): ReactElement {
           </View>
         ))}
       </HStack>
-      {zones.length === 0 && unreadableZoneIds.length === 0 && (
+      {zones.length === 0 && unreadableZoneIds.length === 0 && !services.hasUndecryptableData && (
         <EmptyState
           drawing="zones"
           title="No zones yet"

@@ -1,7 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import type { IconSource } from '../Icon';
-import { Row } from '../Row';
-import { RowGroup } from '../RowGroup';
+import { Row } from '../rows/Row';
+import { RowGroup } from '../rows/RowGroup';
 import { MODAL_DISMISS_MS } from './modalLayers';
 import { Sheet, type SheetHandle } from './Sheet';
 
@@ -12,12 +12,10 @@ export interface SheetAction {
   /** Runs after the sheet has closed, so it may open another sheet or a system picker. */
   onPress: () => void;
   isDestructive?: boolean;
-  isDisabled?: boolean;
 }
 
 interface ActionSheetProps {
   title: string;
-  subtitle?: string;
   actions: readonly SheetAction[];
   onClose: () => void;
 }

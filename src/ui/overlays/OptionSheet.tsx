@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import type { ButtonProps } from '../Button';
+import type { ButtonProps } from '../inputs/Button';
 import type { IconSource } from '../Icon';
-import { RadioRow } from '../Row';
-import { getRowPosition } from '../RowGroup';
-import { SearchField } from '../SearchField';
-import { Footnote } from '../SectionHeader';
+import { RadioRow } from '../rows/Row';
+import { getRowPosition } from '../rows/RowGroup';
+import { SearchField } from '../inputs/SearchField';
+import { Footnote } from '../rows/SectionHeader';
 import { Sheet, type SheetHandle } from './Sheet';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 12;
@@ -16,10 +16,9 @@ export interface SheetOption<Value> {
   label: string;
   description?: string;
   icon?: IconSource;
-  isDisabled?: boolean;
 }
 
-interface OptionSheetProps<Value> {
+export interface OptionSheetProps<Value> {
   title: string;
   subtitle?: string;
   options: readonly SheetOption<Value>[];
@@ -52,7 +51,6 @@ export function OptionSheet<Value extends string | number | null>({
       title={option.label}
       subtitle={option.description}
       icon={option.icon}
-      isDisabled={option.isDisabled}
       isChecked={option.value === selectedValue}
       position={getRowPosition(index, matches.length)}
       onPress={() => sheetRef.current?.close(() => onSelect(option.value))}

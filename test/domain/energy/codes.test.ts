@@ -6,7 +6,7 @@ import {
   type Group,
   type RoomType,
   roomTypeSchema,
-} from '../../../src/domain/schemas';
+} from '../../../src/domain/records/schemas';
 import { ModelId } from '../../../src/mesh/models';
 import { SampleRoom } from './sampleRoom';
 
@@ -70,7 +70,7 @@ describe.each([
   });
 
   test('does not pass with a light that has no scheduler', () => {
-    const room = createRoom(0x7f).putDevice({}, [ModelId.lcServer]);
+    const room = createRoom(0x7f).putDevice({}, [ModelId.lightnessServer, ModelId.lcServer]);
     expect(room.checkGroup().findings).toMatchObject([{ status, section }]);
   });
 

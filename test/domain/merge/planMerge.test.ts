@@ -1,6 +1,7 @@
-import { editTimer } from '../../../src/domain/automation/timerEdits';
-import { deleteDevice, updateDevice } from '../../../src/domain/deviceEdits';
-import { deleteGroup, updateGroup } from '../../../src/domain/groupEdits';
+import { editTimer } from '../../../src/domain/edits/timerEdits';
+import { updateDevice } from '../../../src/domain/edits/deviceEdits';
+import { updateGroup } from '../../../src/domain/edits/groupEdits';
+import { deleteRecord } from '../../../src/domain/records/references';
 import { createMeshNetwork } from '../../../src/storage/meshNetwork';
 import { createPopulatedPhone } from '../../support/DataPhone';
 
@@ -66,7 +67,7 @@ describe('edits', () => {
 
   test('does not bring back a removed device from an older file, and keeps its key', async () => {
     const { local, light, merge } = await createTwoPhones();
-    local.commit(...deleteDevice(local.data, light.id));
+    local.commit(...deleteRecord(local.data, 'nodes', light.id));
     merge();
     expect([local.data.devices.has(light.id), local.data.removedDevices.get(light.id)]).toEqual([
       false,
@@ -76,7 +77,7 @@ describe('edits', () => {
 
   test('exports again after a device joined a group that the other phone deleted', async () => {
     const { local, remote, corridor, merge } = await createTwoPhones();
-    local.commit(...deleteGroup(local.data, corridor.id));
+    local.commit(...deleteRecord(local.data, 'groups', corridor.id));
     const device = remote.addDevice({ groupIds: [corridor.id] });
     merge();
     expect(local.createPeer(3).data.devices.has(device.id)).toBe(true);
@@ -89,7 +90,7 @@ describe('preview', () => {
     remote.addGroup('Lobby');
     remote.commit(
       updateGroup(office.id, { occupancyTimeoutS: 120 }),
-      ...deleteDevice(remote.data, light.id),
+      ...deleteRecord(remote.data, 'nodes', light.id),
     );
     expect(merge()).toMatchObject({
       added: [{ kind: 'groups', name: 'Lobby' }],
@@ -111,20 +112,22 @@ describe('statuses', () => {
   test("takes a new device's confirmed settings from the file", async () => {
     const { local, remote, merge } = await createTwoPhones();
     const { id } = remote.addDevice();
-    remote.document.statuses.update(id, { confirmed: { appKey: true } });
+    remote.confirmSettings(id, [{ kind: 'appKey', value: true }]);
     merge();
-    expect(local.restart().document.statuses.get(id).confirmed).toEqual({ appKey: true });
+    expect(local.restart().listSettingStates(id)).toEqual([
+      { state: 'confirmed', setting: { kind: 'appKey', value: true } },
+    ]);
   });
 
-  test('marks a setting that the phones confirmed differently as unknown', async () => {
+  test('marks a setting that the phones confirmed differently as merged', async () => {
     const { local, remote, light, merge } = await createTwoPhones();
     remote.commit(updateDevice(light.id, { disableMotion: true }));
-    remote.document.statuses.update(light.id, { confirmed: { appKey: true, defaultTtl: 5 } });
+    remote.confirmSettings(light.id, [{ kind: 'defaultTtl', value: 5 }]);
     merge();
-    expect(local.document.statuses.get(light.id).confirmed).toMatchObject({
-      appKey: true,
-      defaultTtl: null,
-    });
+    expect(local.listSettingStates(light.id).slice(0, 2)).toMatchObject([
+      { state: 'confirmed', setting: { kind: 'appKey' } },
+      { state: 'merged', setting: { kind: 'defaultTtl' } },
+    ]);
   });
 });
 
@@ -132,11 +135,14 @@ describe('conflicts', () => {
   test('marks the newer of two devices whose elements overlap', async () => {
     const { local, remote, merge } = await createTwoPhones();
     const older = local.addDevice({ name: 'Older', elementCount: 3 });
-    const newer = remote.addDevice({ name: 'Newer', unicastAddress: older.unicastAddress + 2 });
+    const newer = remote.addDevice({
+      name: 'Newer',
+      unicastAddress: older.node.unicastAddress + 2,
+    });
     expect(merge().conflicts).toMatchObject([
       { kind: 'unicastAddress', name: 'Newer', otherName: 'Older' },
     ]);
-    expect(local.data.devices.get(newer.id)).toMatchObject({
+    expect(local.data.nodes.get(newer.id)).toMatchObject({
       hasAddressConflict: true,
       isManaged: false,
       state: 'failed',
@@ -177,7 +183,7 @@ describe('conflicts', () => {
       id: bindingId,
       fields: { targetType: 'fixture', targetId: older.id },
     });
-    const newer = remote.addDevice({ macOrUuid: older.macOrUuid });
+    const newer = remote.addDevice({ macOrUuid: older.node.macOrUuid });
     expect(merge().conflicts).toMatchObject([{ kind: 'sameDevice' }]);
     expect([
       local.data.removedDevices.has(older.id),

@@ -1,11 +1,7 @@
-import type {
-  ButtonAction,
-  LcProperty,
-  Publication,
-  Retransmission,
-  ScheduleEntry,
-  TimeRole,
-} from '../../../src/mesh/messageParams';
+import type { Publication, Retransmission } from '../../../src/mesh/tables/configuration';
+import type { LcProperty } from '../../../src/mesh/tables/lighting';
+import type { ScheduleEntry, TimeRole } from '../../../src/mesh/tables/sceneAndTime';
+import type { ButtonAction } from '../../../src/mesh/tables/vendor';
 import { createSteadyFade, type Fade } from './fade';
 import type { NodeSpecification } from './nodeKinds';
 
@@ -68,6 +64,8 @@ export interface NodeState {
   awakeUntilMs: number;
   motionUntilMs: number;
   light: { level: Fade; cctK: Fade; lastLevel: number; minLevel: number; maxLevel: number };
+  /** Of a `twoOutputActuator`, whose first output is `light`. */
+  isSecondOutputOn: boolean;
   lc: {
     isEnabled: boolean;
     isOccupancyModeOn: boolean;
@@ -176,6 +174,7 @@ export function createFactoryState(
       minLevel: 0,
       maxLevel: 100,
     },
+    isSecondOutputOn: false,
     lc: {
       isEnabled: isLcEnabled,
       isOccupancyModeOn: isTelink,

@@ -1,14 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getShortId } from '../../../src/commissioning/adding/deviceNames';
 import { getZonePath } from '../../../src/screens/common/useZonePath';
-import { Row } from '../../../src/ui/Row';
+import { Row } from '../../../src/ui/rows/Row';
 import type { NodeKind } from '../../fakes/mesh/nodeKinds';
 import { renderApp, type AppUser } from '../../support/renderApp';
 import { createTestSite, findDevice } from '../../support/testSite';
 
 // Records each render of a row.
-jest.mock('../../../src/ui/Row', () => {
-  const rows = jest.requireActual('../../../src/ui/Row');
+jest.mock('../../../src/ui/rows/Row', () => {
+  const rows = jest.requireActual('../../../src/ui/rows/Row');
   return { ...rows, Row: jest.fn(rows.Row) };
 });
 
@@ -155,7 +155,7 @@ describe('Devices tab', () => {
     await act(() =>
       site.clock.resolvePromise(
         session.context.transport.request({
-          dst: devices[1].unicastAddress,
+          dst: devices[1].node.unicastAddress,
           opcode: 'LIGHT_CTL_SET',
           params: { level: 40, cctK: 3000 },
         }),

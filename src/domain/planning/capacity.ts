@@ -1,0 +1,120 @@
+import { isLight } from '../devices/capabilities';
+import { RuleError } from '../errors';
+import { getFirmwareProfile } from '../devices/firmwareProfile';
+import type { Device } from '../records/schemas';
+import { findPrimaryGroup, listMotionSources, listNodeDevices } from '../records/selectors';
+import {
+  type ChangeFilter,
+  includesChange,
+  type ZoneChange,
+  type ZoneData,
+} from '../records/zoneData';
+import { ModelId } from '../../mesh/models';
+import { findLightAddress, followsGroupSensors } from './lightInputs';
+import { planDeviceConfig } from './planDeviceConfig';
+import { reportsToGroup } from './sensors';
+import { createZoneIndex, type ZoneIndex } from './zoneIndex';
+
+const CAPACITY_INPUTS: ChangeFilter = {
+  nodes: ['composition'],
+  devices: ['groupIds', 'sensors', 'disableMotion', 'switchMode'],
+  groups: ['mode'],
+  bindings: 'all',
+};
+
+/** Returns a function that counts the sensors and buttons that address a light's node, each a replay entry. */
+export function createSourceCounter(index: ZoneIndex): (light: Device) => number {
+  const sensorIdsByGroup = new Map<string, Set<string>>();
+  for (const group of index.data.groups.values()) {
+    const members = index.membersByGroup.get(group.id) ?? [];
+    const sources = listMotionSources(index.data, group.id, members);
+    const ids = sources.filter((source) => reportsToGroup(source, group)).map(({ id }) => id);
+    sensorIdsByGroup.set(group.id, new Set(ids));
+  }
+
+  return ({ nodeId }) => {
+    const outputs = listNodeDevices(index.data, nodeId);
+    let count = 0;
+    for (const targetId of new Set(outputs.flatMap(({ id, groupIds }) => [id, ...groupIds]))) {
+      count += index.bindingsByTarget.get(targetId)?.length ?? 0;
+    }
+    const followers = outputs.filter((output) => followsGroupSensors(index, output));
+    for (const group of new Set(followers.map((each) => findPrimaryGroup(index.data, each)))) {
+      const sensorIds = sensorIdsByGroup.get(group?.id ?? '') ?? new Set();
+      count += sensorIds.size - outputs.filter(({ id }) => sensorIds.has(id)).length;
+    }
+    return count;
+  };
+}
+
+/** The length of the light's longest subscription list. */
+function countSubscriptions(index: ZoneIndex, light: Device): number {
+  const lightAddress = findLightAddress(light);
+  const lists = new Map<'light' | 'controller' | 'sensorClient', Set<number>>();
+  const subscriptions = planDeviceConfig(index, light).list('subscription');
+  for (const { elementAddress, modelId, address } of subscriptions) {
+    const isLightModel = elementAddress === lightAddress && modelId !== ModelId.lcServer;
+    const sharedList = isLightModel ? 'light' : 'controller';
+    const list = modelId === ModelId.sensorClient ? 'sensorClient' : sharedList;
+    lists.set(list, (lists.get(list) ?? new Set<number>()).add(address));
+  }
+  return Math.max(0, ...[...lists.values()].map((addresses) => addresses.size));
+}
+
+function listLights(data: ZoneData): Device[] {
+  return [...data.devices.values()].filter((device) => isLight(device) && device.node.isManaged);
+}
+
+function checkReplayLists(getBefore: () => ZoneIndex, after: ZoneIndex): void {
+  const countSources = createSourceCounter(after);
+  const phoneCount = Math.max(1, after.data.installations.size);
+  let countSourcesBefore: typeof countSources | undefined;
+  for (const light of listLights(after.data)) {
+    const capacity = light.node.composition?.replayListSize ?? Infinity;
+    const sourceCount = countSources(light);
+    if (sourceCount + phoneCount <= capacity) continue;
+
+    const previous = getBefore().data.devices.get(light.id);
+    countSourcesBefore ??= createSourceCounter(getBefore());
+    if (sourceCount <= (previous ? countSourcesBefore(previous) : 0)) continue;
+    throw new RuleError({
+      code: 'replayListFull',
+      deviceName: light.name,
+      groupName: findPrimaryGroup(after.data, light)?.name ?? null,
+      requiredCount: sourceCount + phoneCount,
+      capacity,
+    });
+  }
+}
+
+function checkSubscriptionLists(getBefore: () => ZoneIndex, after: ZoneIndex): void {
+  for (const light of listLights(after.data)) {
+    const capacity = getFirmwareProfile(light.node).subscriptionCapacity ?? Infinity;
+    // No list takes more than two addresses per group, so most lights need no plan.
+    if (light.groupIds.length * 2 <= capacity) continue;
+    const requiredCount = countSubscriptions(after, light);
+    if (requiredCount <= capacity) continue;
+
+    const previous = getBefore().data.devices.get(light.id);
+    if (previous && requiredCount <= countSubscriptions(getBefore(), previous)) continue;
+    const deviceName = light.name;
+    throw new RuleError({ code: 'subscriptionListFull', deviceName, requiredCount, capacity });
+  }
+}
+
+/**
+ * Throws a `RuleError` for an edit that needs more entries than a light's replay list or
+ * subscription list holds. An edit that makes an existing excess no worse passes.
+ */
+export function checkListCapacities(
+  before: ZoneData,
+  getAfter: () => ZoneData,
+  changes: readonly ZoneChange[],
+): void {
+  if (!includesChange(changes, CAPACITY_INPUTS)) return;
+  const afterIndex = createZoneIndex(getAfter());
+  let beforeIndex: ZoneIndex | undefined;
+  const getBefore = (): ZoneIndex => (beforeIndex ??= createZoneIndex(before));
+  checkReplayLists(getBefore, afterIndex);
+  checkSubscriptionLists(getBefore, afterIndex);
+}

@@ -1,0 +1,42 @@
+import { findModelAddress, isBatteryPowered, isLight } from '../devices/capabilities';
+import type { Device } from '../records/schemas';
+import { ModelId, VENDOR_MODEL_ID } from '../../mesh/models';
+import { planButtons } from './buttons';
+import { DevicePlan } from './DevicePlan';
+import { planLightControl } from './lightControl';
+import { planLightInputs } from './lightInputs';
+import { planSensors } from './sensors';
+import type { ZoneIndex } from './zoneIndex';
+
+/** Enough hops for replies and publications to cross a large floor. */
+const DEFAULT_TTL = 12;
+
+/** Every mains-powered device relays, accepts a phone and keeps messages for battery devices. */
+function planNetworkFeatures(plan: DevicePlan, device: Device): void {
+  plan.add({ kind: 'defaultTtl', value: DEFAULT_TTL });
+  if (isBatteryPowered(device)) return;
+  for (const feature of ['proxy', 'relay', 'friend'] as const) {
+    if (device.node.composition?.features[feature])
+      plan.add({ kind: 'feature', feature, value: true });
+  }
+}
+
+/** The settings that `device` should hold. Empty until its composition has been read. */
+export function planDeviceConfig(index: ZoneIndex, device: Device): DevicePlan {
+  const plan = new DevicePlan();
+  if (device.node.composition === null) return plan;
+
+  plan.add({ kind: 'appKey', value: true });
+  if (device.outputIndex === 0) planNetworkFeatures(plan, device);
+  plan.bind(findModelAddress(device, ModelId.healthServer), ModelId.healthServer);
+  plan.bind(findModelAddress(device, ModelId.batteryServer), ModelId.batteryServer);
+  if (device.type === 'bridge')
+    plan.bind(findModelAddress(device, VENDOR_MODEL_ID), VENDOR_MODEL_ID);
+  if (isLight(device)) {
+    planLightInputs(plan, index, device);
+    planLightControl(plan, index, device);
+  }
+  planButtons(plan, index, device);
+  planSensors(plan, index, device);
+  return plan;
+}

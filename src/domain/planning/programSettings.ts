@@ -1,0 +1,176 @@
+import { getLightCapabilities } from '../devices/lightCapabilities';
+import {
+  hasLitRecall,
+  type LightProgram,
+  planLightProgram,
+  type ProgramScene,
+} from '../programs/lightProgram';
+import { findModelAddress, isLight, listButtons } from '../devices/capabilities';
+import type { Device, Scene } from '../records/schemas';
+import { findPrimaryGroup, listDeviceGroups } from '../records/selectors';
+import { ModelId } from '../../mesh/models';
+import { planButtonAction } from './buttons';
+import type { DevicePlan } from './DevicePlan';
+import { getStandbyLevel } from './lightControl';
+import { findSensorControl, type SensorControl, type ZoneIndex } from './zoneIndex';
+import { createLightProfile, memoizeByProfile } from './lightProfiles';
+import { getFirmwareProfile } from '../devices/firmwareProfile';
+import { type LcProperties, listLcProperties, type SceneValue } from '../settings/setting';
+import { planLcLevel } from './daylightRegulator';
+import { planDeviceConfig } from './planDeviceConfig';
+import { getSceneState } from './sceneState';
+
+/** Carries the shared time, and the button recalls of scenes that span several groups. */
+const ZONE_ADDRESS = 0xfeff;
+/** Each publisher takes a replay list entry in every light that receives it, so there are few. */
+const TIME_PUBLISHERS_PER_GROUP = 2;
+/** A shorter list could fill with time publishers, and would then ignore new phones and switches. */
+const MIN_TIME_SHARING_REPLAY_LIST_SIZE = 64;
+const TIME_PUBLICATION_PERIOD_S = 600;
+/** Time Status is not relayed (Mesh Model 1.1, section 5.3.1.2.2), so it cannot flood the mesh. */
+const SINGLE_HOP_TTL = 0;
+
+/** Returns the function that gives every setting of a device, its scenes and schedule included. */
+export function createDevicePlanner(index: ZoneIndex): (device: Device) => DevicePlan {
+  const getProgram = memoizeByProfile((profile) => planLightProgram(index.data, profile));
+  return (device) => {
+    const plan = planDeviceConfig(index, device);
+    planSceneButtons(plan, index, device);
+    if (!isLight(device)) return plan;
+    const program = getProgram(createLightProfile(index, device));
+    if (program.scenes.length > 0) planScenes(plan, index, device, program);
+    if (program.entries.length > 0) planClock(plan, index, device);
+    for (const { source, ...action } of program.entries)
+      plan.add({ kind: 'schedule', ...action, value: true });
+    return plan;
+  };
+}
+
+function bindModels(plan: DevicePlan, device: Device, modelIds: number[]): void {
+  for (const modelId of modelIds) plan.bind(findModelAddress(device, modelId), modelId);
+}
+
+function subscribeModel(plan: DevicePlan, device: Device, modelId: number, address: number): void {
+  plan.subscribe(findModelAddress(device, modelId), modelId, address);
+}
+
+function getButtonAddress(index: ZoneIndex, scene: Scene): number {
+  const [group, ...otherGroups] = scene.entries.flatMap(
+    (entry) => index.data.groups.get(entry.groupId) ?? [],
+  );
+  return group && otherGroups.length === 0 ? group.groupAddress : ZONE_ADDRESS;
+}
+
+function planSceneButtons(plan: DevicePlan, index: ZoneIndex, device: Device): void {
+  for (const binding of index.bindingsBySwitch.get(device.id) ?? []) {
+    const scene = binding.targetType === 'scene' && index.data.scenes.get(binding.targetId);
+    const button = listButtons(device)[binding.button - 1];
+    if (!scene || !button) continue;
+    plan.publish(button.elementAddress, ModelId.sceneClient, getButtonAddress(index, scene));
+    planButtonAction(plan, device, button.number, 'recall', scene.sceneNumber);
+  }
+}
+
+/** A dark Standby is used only where the schedule also brings the vacancy level back. */
+function chooseOffMode(
+  light: Device,
+  sensorControl: SensorControl | undefined,
+  program: LightProgram,
+): SceneValue['mode'] {
+  if (!sensorControl || getFirmwareProfile(light.node).stopsTimeoutOnCommand) return 'standby';
+  if (sensorControl.isLitInStandby) return 'disabled';
+  return getStandbyLevel(sensorControl) > 0 && hasLitRecall(program) ? 'darkStandby' : 'standby';
+}
+
+function planScenes(
+  plan: DevicePlan,
+  index: ZoneIndex,
+  light: Device,
+  program: LightProgram,
+): void {
+  const { scenes } = program;
+  const sensorControl = findSensorControl(index, light);
+  bindModels(plan, light, [ModelId.sceneServer, ModelId.sceneSetupServer]);
+  if (sensorControl && scenes.some((scene) => scene.cctK !== null)) {
+    bindModels(plan, light, [ModelId.ctlTemperatureServer]);
+  }
+  planUserSceneRecall(plan, index, light, scenes);
+
+  const offMode = chooseOffMode(light, sensorControl, program);
+  const controller = plan.getControllerSettings();
+  const maxLevel = sensorControl?.group.highEndTrim ?? plan.getValue({ kind: 'trim' }) ?? 100;
+  for (const { sceneNumber, isOn, level, cctK } of scenes) {
+    // Scene Store captures the trimmed level, so another trim needs the scene stored again.
+    const levels = planLcLevel(Math.min(level ?? 0, maxLevel), sensorControl?.targetLux ?? null);
+    const value: SceneValue = { mode: isOn ? 'on' : offMode, ...levels, cctK, controller };
+    plan.add({ kind: 'scene', sceneNumber, value });
+    markRecalledLevels(plan, getSceneState(value, plan).lcLevels);
+  }
+}
+
+/** Any scene may change the turn-on level, also another phone's. Few change the vacancy level. */
+function markRecalledLevels(plan: DevicePlan, sceneLevels: LcProperties): void {
+  for (const [property, value] of listLcProperties(sceneLevels)) {
+    const keepsVacancyLevel =
+      property.startsWith('standby') && value === plan.getLcProperty(property);
+    if (!keepsVacancyLevel) plan.markVolatile({ kind: 'lcProperty', property });
+  }
+}
+
+/** Only the user's scenes are recalled by a message; the scheduler needs no subscription. */
+function planUserSceneRecall(
+  plan: DevicePlan,
+  index: ZoneIndex,
+  light: Device,
+  scenes: ProgramScene[],
+): void {
+  const numbers = scenes
+    .filter(({ source }) => source === 'scenes')
+    .map((each) => each.sceneNumber);
+  if (numbers.length === 0) return;
+  for (const group of listDeviceGroups(index.data, light)) {
+    subscribeModel(plan, light, ModelId.sceneServer, group.groupAddress);
+  }
+  for (const scene of index.data.scenes.values()) {
+    if (!numbers.includes(scene.sceneNumber) || !index.bindingsByTarget.has(scene.id)) continue;
+    if (getButtonAddress(index, scene) !== ZONE_ADDRESS) continue;
+    subscribeModel(plan, light, ModelId.sceneServer, ZONE_ADDRESS);
+  }
+}
+
+function planClock(plan: DevicePlan, index: ZoneIndex, light: Device): void {
+  const group = findPrimaryGroup(index.data, light);
+  if (!group) return;
+  bindModels(plan, light, [ModelId.schedulerServer, ModelId.schedulerSetupServer]);
+  subscribeModel(plan, light, ModelId.timeServer, group.groupAddress);
+  subscribeModel(plan, light, ModelId.timeSetupServer, group.groupAddress);
+  if ((light.node.composition?.replayListSize ?? 0) >= MIN_TIME_SHARING_REPLAY_LIST_SIZE) {
+    subscribeModel(plan, light, ModelId.timeServer, ZONE_ADDRESS);
+  }
+
+  const isPublisher = listTimePublishers(index.membersByGroup.get(group.id)).some(
+    ({ id }) => id === light.id,
+  );
+  if (isPublisher) {
+    const options = { periodS: TIME_PUBLICATION_PERIOD_S, ttl: SINGLE_HOP_TTL };
+    plan.publish(
+      findModelAddress(light, ModelId.timeServer),
+      ModelId.timeServer,
+      ZONE_ADDRESS,
+      options,
+    );
+  }
+  plan.add({ kind: 'timeRole', value: isPublisher ? 'relay' : 'client' });
+  // Telink firmware needs no role, and loses it in a power cut.
+  plan.markVolatile({ kind: 'timeRole' });
+}
+
+/** The lights with the lowest addresses publish, so that every phone chooses the same ones. */
+export function listTimePublishers(members: Device[] = []): Device[] {
+  const publishers: Device[] = [];
+  for (const member of [...members].sort((a, b) => a.node.unicastAddress - b.node.unicastAddress)) {
+    if (publishers.length === TIME_PUBLISHERS_PER_GROUP) break;
+    if (isLight(member) && getLightCapabilities(member).canSchedule) publishers.push(member);
+  }
+  return publishers;
+}

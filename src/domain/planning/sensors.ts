@@ -1,0 +1,65 @@
+import { findModelAddress, isLight, listModelAddresses } from '../devices/capabilities';
+import type { Device, Group } from '../records/schemas';
+import { findPrimaryGroup, reportsMotion } from '../records/selectors';
+import { ModelId } from '../../mesh/models';
+import { LUX_PERIOD_S } from './daylightRegulator';
+import type { DevicePlan } from './DevicePlan';
+import { findSensorInput } from './lightInputs';
+import { findSensorControl, type ZoneIndex } from './zoneIndex';
+
+/** The device's own controller, when that is in use. */
+function findOwnInputAddress(index: ZoneIndex, device: Device): number | undefined {
+  return findSensorControl(index, device) && findSensorInput(device)?.address;
+}
+
+/** Whether the device's reports drive the whole group, and not only its own light. */
+export function reportsToGroup(device: Device, group: Group): boolean {
+  return group.mode === 'unified' || !isLight(device);
+}
+
+/** With `disableMotion`, a light's sensor still keeps that light on once it has been switched on. */
+function findMotionAddress(index: ZoneIndex, device: Device, group: Group): number | undefined {
+  if (reportsMotion(device) && reportsToGroup(device, group)) return group.sensorAddress;
+  return findOwnInputAddress(index, device);
+}
+
+function findLuxAddress(index: ZoneIndex, device: Device, group: Group): number | undefined {
+  const luxSource = index.sensorsByGroup.get(group.id)?.luxSource;
+  if (luxSource === 'fixture' && group.mode === 'independent') {
+    return findOwnInputAddress(index, device);
+  }
+  const isCalibrationSensor = luxSource && group.calibration?.sensorDeviceId === device.id;
+  return isCalibrationSensor ? group.sensorAddress : undefined;
+}
+
+/** Plans where the device's sensors report. */
+export function planSensors(plan: DevicePlan, index: ZoneIndex, device: Device): void {
+  const listAddresses = (kind: 'motion' | 'lux'): number[] =>
+    device.sensors
+      .filter((sensor) => sensor.kind === kind)
+      .map((sensor) => device.node.unicastAddress + sensor.elementIndex);
+  const motionElements = listAddresses('motion');
+  const luxElements = listAddresses('lux');
+  for (const address of listModelAddresses(device, ModelId.sensorServer))
+    plan.bind(address, ModelId.sensorServer);
+
+  const group = findPrimaryGroup(index.data, device);
+  if (!group) return;
+  if (device.switchMode) {
+    const clientAddress = findModelAddress(device, ModelId.onOffClient);
+    plan.publish(clientAddress, ModelId.onOffClient, group.controlAddress);
+    return;
+  }
+
+  const motionAddress = findMotionAddress(index, device, group);
+  if (motionAddress !== undefined) {
+    for (const element of motionElements) {
+      plan.publish(element, ModelId.sensorServer, motionAddress);
+    }
+  }
+  // On an element that senses both, this replaces the publication above and carries motion too.
+  const luxAddress = findLuxAddress(index, device, group);
+  if (luxAddress !== undefined) {
+    plan.publish(luxElements[0], ModelId.sensorServer, luxAddress, { periodS: LUX_PERIOD_S });
+  }
+}

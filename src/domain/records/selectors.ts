@@ -1,0 +1,71 @@
+import { hasSensor } from '../devices/capabilities';
+import type { CollectionName } from './collections';
+import { RuleError } from '../errors';
+import { type Device, getDeviceId, type Group, type NodeRecord } from './schemas';
+import type { Collections, ZoneData, ZoneItems } from './zoneData';
+
+/** The device's groups that exist. The first one sets its sensor behaviour. */
+export function listDeviceGroups(data: ZoneData, device: Device): Group[] {
+  return device.groupIds.flatMap((groupId) => data.groups.get(groupId) ?? []);
+}
+
+export function findPrimaryGroup(data: ZoneData, device: Device): Group | undefined {
+  for (const groupId of device.groupIds) {
+    const group = data.groups.get(groupId);
+    if (group !== undefined) return group;
+  }
+  return undefined;
+}
+
+export function indexMembersByGroup(data: ZoneData): Map<string, Device[]> {
+  const members = new Map<string, Device[]>();
+  for (const groupId of data.groups.keys()) members.set(groupId, []);
+  for (const device of data.devices.values()) {
+    for (const groupId of device.groupIds) members.get(groupId)?.push(device);
+  }
+  return members;
+}
+
+/** Takes time proportional to the zone. The primary device is first. */
+export function listNodeDevices(data: ZoneData, nodeId: string): Device[] {
+  const devices: Device[] = [];
+  for (;;) {
+    const device = data.devices.get(getDeviceId(nodeId, devices.length));
+    if (!device) return devices;
+    devices.push(device);
+  }
+}
+
+/** Removed nodes first, and then the others in order of creation. */
+export function listKnownNodes(data: ZoneData): NodeRecord[] {
+  return [...[...data.removedDevices.values()].map(({ node }) => node), ...data.nodes.values()];
+}
+
+/** One device for each node. */
+export function listPrimaryDevices(data: ZoneData): Device[] {
+  return [...data.devices.values()].filter(({ outputIndex }) => outputIndex === 0);
+}
+
+/** Whether the device sends motion reports to its primary group. */
+export function reportsMotion(device: Device): boolean {
+  return hasSensor(device, 'motion') && !device.disableMotion && !device.switchMode;
+}
+
+/** The members whose motion reports drive the group. A group with any is under automatic control. */
+export function listMotionSources(data: ZoneData, groupId: string, members: Device[]): Device[] {
+  return members.filter(
+    (device) => reportsMotion(device) && findPrimaryGroup(data, device)?.id === groupId,
+  );
+}
+
+/** Throws a `RuleError` when the record does not exist, for example because an import deleted it. */
+export function getRecord<Name extends CollectionName>(
+  data: ZoneData,
+  collection: Name,
+  id: string,
+): ZoneItems[Name] {
+  const collections: Collections = data;
+  const record = collections[collection].get(id);
+  if (record === undefined) throw new RuleError({ code: 'recordNotFound', collection, id });
+  return record;
+}

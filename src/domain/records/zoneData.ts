@@ -1,0 +1,42 @@
+import type { CollectionName } from './collections';
+import type { Device, Zone, ZoneRecords } from './schemas';
+
+/** What `ZoneData` holds: the records, with each device joined to its node. */
+export type ZoneItems = Omit<ZoneRecords, 'devices'> & { devices: Device };
+
+export type Collections = {
+  readonly [Name in CollectionName]: ReadonlyMap<string, ZoneItems[Name]>;
+};
+
+/**
+ * The desired state of a zone. Records are immutable and keyed by ID. After a merge, a reference
+ * may name a record that another phone deleted.
+ */
+export interface ZoneData extends Collections {
+  readonly zone: Zone;
+  /** Deleted devices keep their nodes' keys, so that they can be re-added when they answer again. */
+  readonly removedDevices: ReadonlyMap<string, Device>;
+}
+
+type RecordChange<Name extends CollectionName> =
+  /** Creates the record, or replaces it, or restores it if it was deleted. */
+  | { type: 'put'; collection: Name; record: ZoneRecords[Name] }
+  | { type: 'update'; collection: Name; id: string; fields: Partial<ZoneRecords[Name]> }
+  | { type: 'delete'; collection: Name; id: string };
+
+/** An edit is a pure function from `ZoneData` to a list of changes. */
+export type ZoneChange =
+  | { [Name in CollectionName]: RecordChange<Name> }[CollectionName]
+  | { type: 'updateZone'; fields: Partial<Pick<Zone, 'name' | 'defaultSceneId' | 'energyCode'>> };
+
+/** By collection: the fields whose update counts, or `all` for every put and update. */
+export type ChangeFilter = { [Name in CollectionName]?: (keyof ZoneRecords[Name])[] | 'all' };
+
+export function includesChange(changes: readonly ZoneChange[], filter: ChangeFilter): boolean {
+  return changes.some((change) => {
+    if (change.type !== 'put' && change.type !== 'update') return false;
+    const fields = filter[change.collection] ?? [];
+    if (fields === 'all') return true;
+    return change.type === 'update' && fields.some((field) => field in change.fields);
+  });
+}

@@ -1,0 +1,63 @@
+import { compareShallow } from 'mobx';
+import { z } from 'zod';
+
+import { levelSchema, timestampSchema } from '../records/schemas';
+import { settingSchema } from './setting';
+import { mergeSettingStates, type SettingStates, settingStateSchema } from './settingState';
+
+const bridgeInfoSchema = z.object({
+  ip: z.string(),
+  mask: z.string(),
+  gateway: z.string(),
+  dns: z.string(),
+  mac: z.string(),
+});
+
+/** The state of a light before the app changed it for a preview, a calibration or Scene Store. */
+const lightRestoreSchema = z.object({
+  savedAt: timestampSchema,
+  /** Null if it is not known. A light under sensor control then returns to Auto. */
+  state: z
+    .object({
+      isAutomatic: z.boolean(),
+      isOn: z.boolean(),
+      level: z.number(),
+      cctK: z.number().nullable(),
+    })
+    .nullable(),
+});
+
+/** What this phone has learned from a device. It has no stamps, and merges by `mergeStatus`. */
+export const storedStatusSchema = z.object({
+  lastSeen: timestampSchema.nullable(),
+  batteryPct: levelSchema.nullable(),
+  bridgeInfo: bridgeInfoSchema.nullable(),
+  settings: z.array(settingStateSchema),
+  /** Subscriptions and publications from another tool's database, which this app leaves alone. */
+  foreignSettings: z.array(settingSchema).optional(),
+  /** The colour temperature in those of the light's scenes that have none of their own. */
+  capturedCctK: z.number().optional(),
+  /** Present until the light has been restored. */
+  pendingRestore: lightRestoreSchema.optional(),
+});
+
+export type BridgeInfo = z.infer<typeof bridgeInfoSchema>;
+export type LightRestore = z.infer<typeof lightRestoreSchema>;
+export type StoredStatus = Omit<z.infer<typeof storedStatusSchema>, 'settings'> & {
+  settings: SettingStates;
+};
+
+export const EMPTY_STATUS: StoredStatus = {
+  lastSeen: null,
+  batteryPct: null,
+  bridgeInfo: null,
+  settings: new Map(),
+};
+
+/** Returns `own` itself when `file` adds nothing. */
+export function mergeStatus(own: StoredStatus, file: StoredStatus): StoredStatus {
+  const merged = { ...own, settings: mergeSettingStates(own.settings, file.settings) };
+  if (file.pendingRestore) merged.pendingRestore ??= file.pendingRestore;
+  if (file.capturedCctK && file.capturedCctK !== own.capturedCctK) delete merged.capturedCctK;
+  return compareShallow(merged, own) ? own : merged;
+}

@@ -1,0 +1,42 @@
+import { formatCount } from '../../domain/labels';
+import { formatDuration } from '../../domain/sensorBehaviour';
+import type { SettingKind, SettingValue } from '../../domain/settings/setting';
+import type { SettingDifference } from '../../domain/settings/settingState';
+import type { LcProperty } from '../../mesh/tables/lighting';
+import { formatPercent } from '../../ui/values/formatValues';
+
+interface NamedSetting {
+  name: string;
+  formatValue: (value: SettingValue) => string;
+}
+
+const formatTime = (timeMs: SettingValue): string =>
+  formatDuration(Math.round(Number(timeMs) / 1000));
+const formatLevel = (level: SettingValue): string => formatPercent(Number(level));
+const formatOnOff = (isOn: SettingValue): string => (isOn === true ? 'on' : 'off');
+
+/** The settings that the user sets directly. The rest only connect devices to each other. */
+const NAMED_SETTINGS: Partial<Record<SettingKind | LcProperty, NamedSetting>> = {
+  runTimeMs: { name: 'Timeout', formatValue: formatTime },
+  prolongTimeMs: { name: 'Dimmed time', formatValue: formatTime },
+  runLevel: { name: 'Turn-on level', formatValue: formatLevel },
+  prolongLevel: { name: 'Dimmed level', formatValue: formatLevel },
+  standbyLevel: { name: 'Vacancy level', formatValue: formatLevel },
+  trim: { name: 'High-end trim', formatValue: formatLevel },
+  occupancyMode: { name: 'Turn on by motion', formatValue: formatOnOff },
+  lcMode: { name: 'Automatic control', formatValue: formatOnOff },
+};
+
+/** One line for each named setting, then one for all the others. */
+export function describeDifferences(differences: readonly SettingDifference[]): string[] {
+  const lines = differences.flatMap(({ setting, deviceValue, plannedValue }) => {
+    const named = NAMED_SETTINGS[setting.kind === 'lcProperty' ? setting.property : setting.kind];
+    if (!named || deviceValue === null) return [];
+    const { name, formatValue } = named;
+    return `${name}: ${formatValue(deviceValue)} in the device, ${formatValue(plannedValue)} in this zone`;
+  });
+  const otherCount = differences.length - lines.length;
+  if (otherCount === 0) return lines;
+  const noun = lines.length > 0 ? 'other setting' : 'setting';
+  return [...lines, `${formatCount(otherCount, noun)} missing or changed`];
+}

@@ -1,0 +1,175 @@
+import { exportZoneFile, importAndOpenZone } from '../../support/fileTransfer';
+import { createTestRoom, MINUTE_MS, recallScene, TIMEOUT_S } from '../../support/testRoom';
+
+test.each([
+  ['level', (light) => (light.state.lc.properties.runLevel = 90)],
+  [
+    'colour temperature',
+    (light) => Object.assign(light.state.light.cctK, { from: 6500, to: 6500 }),
+  ],
+])(
+  'a scene is stored again when another phone changed its %s just before',
+  async (_, changeLight) => {
+    const office = await createTestRoom({ kinds: ['fixture'] });
+    const [light] = office.lights;
+    const { sentMessages } = office.phone.fakeTransport;
+    office.createScene(40, 3000);
+    await office.clock.waitUntil(() => sentMessages.at(-1)?.opcode === 'SCENE_STORE');
+
+    changeLight(light);
+    await office.waitForSync();
+
+    expect(light.state.scenes[1]).toMatchObject({ cctK: 3000, properties: { runLevel: 40 } });
+  },
+);
+
+test('a scene is stored again when another phone changed the light and then restored it', async () => {
+  const office = await createTestRoom({ kinds: ['fixture'] });
+  const [light] = office.lights;
+  const { sentMessages } = office.phone.fakeTransport;
+  office.createScene(40);
+  await office.clock.waitUntil(() => sentMessages.at(-1)?.opcode === 'SCENE_STORE');
+  light.state.lc.properties.runLevel = 90;
+  await office.clock.waitUntil(() => 1 in light.state.scenes);
+
+  light.state.lc.properties.runLevel = 40;
+  light.state.activeScene.sceneNumber = 0;
+  await office.waitForSync();
+
+  expect(light.state.scenes[1].properties.runLevel).toBe(40);
+});
+
+test('a scene is stored again when another phone disturbed the last attempt and restored the light', async () => {
+  const office = await createTestRoom({ kinds: ['fixture'] });
+  const [light] = office.lights;
+  const { sentMessages } = office.phone.fakeTransport;
+  const countStores = () => sentMessages.filter(({ opcode }) => opcode === 'SCENE_STORE').length;
+  const earlierStoreCount = countStores();
+  office.createScene(40);
+  for (const attempt of [1, 2, 3]) {
+    await office.clock.waitUntil(() => countStores() === earlierStoreCount + attempt);
+    light.state.lc.properties.runLevel = 90 + attempt;
+  }
+  await office.clock.waitUntil(() => light.state.scenes[1].properties.runLevel === 93);
+
+  light.state.lc.properties.runLevel = 40;
+  light.state.activeScene.sceneNumber = 0;
+  await office.clock.advanceTime(MINUTE_MS);
+
+  expect(light.state.scenes[1].properties.runLevel).toBe(40);
+});
+
+test('a scene is stored again when another phone wrote its outdated timeout just before', async () => {
+  const office = await createTestRoom({ kinds: ['fixture'] });
+  const { site, lights, groupId } = office;
+  office.createScene(40);
+  await office.waitForSync();
+  const phone = site.createPhone();
+  await importAndOpenZone(site, phone, await exportZoneFile(site, office.phone));
+  await site.waitForSync(phone);
+  phone.session.groups.create('Corridor');
+  phone.session.groups.updateSensorSettings(groupId, { occupancyTimeoutS: 60 });
+  const { sentMessages } = phone.fakeTransport;
+  await office.clock.waitUntil(() => sentMessages.at(-1)?.opcode === 'SCENE_STORE');
+
+  lights[0].state.lc.properties.runTimeMs = TIMEOUT_S * 1000;
+  await site.waitForSync(phone);
+
+  expect(lights[0].state.scenes[1].properties.runTimeMs).toBe(60_000);
+});
+
+test("a scene does not keep the short timeout of another phone's walk test", async () => {
+  const office = await createTestRoom({ kinds: ['fixture'] });
+  const { site, clock } = office;
+  const otherPhone = site.createPhone();
+  await importAndOpenZone(site, otherPhone, await exportZoneFile(site, office.phone));
+  await site.waitForSync(otherPhone);
+  await clock.resolvePromise(otherPhone.session.walkTest.start(office.groupId));
+  office.createScene(40);
+  await office.waitForSync();
+
+  otherPhone.session.walkTest.finish();
+  await clock.advanceTime(MINUTE_MS);
+
+  expect(office.lights[0].state.scenes[1].properties.runTimeMs).toBe(TIMEOUT_S * 1000);
+});
+
+test("a scene holds the planned timeout although the light held another phone's", async () => {
+  const office = await createTestRoom({ kinds: ['fixture'] });
+  const [light] = office.lights;
+  light.state.lc.properties.runTimeMs = 60_000;
+
+  office.createScene(40);
+  await office.waitForSync();
+
+  expect(light.state.scenes[1].properties.runTimeMs).toBe(TIMEOUT_S * 1000);
+});
+
+test('a manual scene does not capture the LC Mode that another phone gave a Telink light', async () => {
+  const office = await createTestRoom({
+    kinds: ['twoElementFixture'],
+    nodeOptions: { firmware: 'telink' },
+  });
+  const [light] = office.lights;
+  office.session.devices.setDisableMotion(office.getDeviceId(light), true);
+  await office.waitForSync();
+  light.state.lc.isEnabled = true;
+
+  office.createScene(40);
+  await office.waitForSync();
+
+  expect(light.state.scenes[1]).toMatchObject({ isLcEnabled: false, level: 40 });
+});
+
+describe('the turn-on level after storing a scene', () => {
+  async function createRoomWithScene() {
+    const office = await createTestRoom({ kinds: ['fixture'] });
+    const sceneId = office.createScene(40);
+    await office.waitForSync();
+    expect(Object.keys(office.lights[0].state.scenes)).toHaveLength(1);
+    return { office, sceneId, light: office.lights[0] };
+  }
+
+  test('stays that of a recalled scene', async () => {
+    const { office, sceneId, light } = await createRoomWithScene();
+    await recallScene(office, sceneId);
+
+    office.createScene(70, 3000, 'Other scene');
+    await office.waitForSync();
+
+    expect(light.state.lc.properties.runLevel).toBe(40);
+  });
+
+  test('is not that of a new scene that another phone was storing', async () => {
+    const { office, light } = await createRoomWithScene();
+    light.state.lc.properties.runLevel = 55;
+
+    office.createScene(70, 3000, 'Other scene');
+    await office.waitForSync();
+
+    expect(light.state.lc.properties.runLevel).toBe(100);
+  });
+
+  test('is not that of a shared scene that another phone finished storing meanwhile', async () => {
+    const { office, light } = await createRoomWithScene();
+    const { sentMessages } = office.phone.fakeTransport;
+    light.state.lc.properties.runLevel = 40;
+    office.createScene(70, 3000, 'Other scene');
+    await office.clock.waitUntil(() => sentMessages.at(-1)?.opcode === 'SCENE_STORE');
+
+    light.state.lc.properties.runLevel = 100;
+    await office.waitForSync();
+
+    expect(light.state.lc.properties.runLevel).toBe(100);
+  });
+
+  test('is not that of a scene whose content is unknown, as after a merge', async () => {
+    const { office, light } = await createRoomWithScene();
+    light.state.lc.properties.runLevel = 40;
+
+    office.session.sync.invalidate(office.getDeviceId(light), [{ kind: 'scene', sceneNumber: 1 }]);
+    await office.waitForSync();
+
+    expect(light.state.lc.properties.runLevel).toBe(100);
+  });
+});
