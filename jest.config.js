@@ -1,6 +1,11 @@
 // `npm test` selects logic, ios and android. The wire project needs tshark: `npm run test:wire`.
-// It also limits heap growth: Jest kills a worker that takes over 500 ms to exit, and freeing the
-// 2 GB that V8 would otherwise let accumulate takes that long.
+
+// Jest starts its workers with the V8 options in `execArgv`. It kills a worker that takes over 500 ms
+// to exit, and freeing the 2 GB that the heap would otherwise grow to takes that long.
+process.execArgv.push('--heap-growing-percent=50');
+// Optimized code is discarded with each test file, so only the hottest functions repay it. Later
+// versions of Node refuse this option.
+if (process.versions.node.startsWith('20.')) process.execArgv.push('--interrupt-budget=2500000');
 
 const ABORT_LISTENER_LIMIT = '<rootDir>/test/setup/abortListenerLimit.js';
 const ESBUILD_TRANSFORMER = '<rootDir>/test/setup/esbuildTransformer.js';
@@ -45,7 +50,11 @@ const nodeProject = {
 
 function createPhoneProject(platform) {
   const babel = ['<rootDir>/test/setup/babelTransformer.js', { platform }];
-  const esbuild = [ESBUILD_TRANSFORMER, { define: { 'process.env.EXPO_OS': `"${platform}"` } }];
+  // Without inline source maps, which would stay in each worker's memory.
+  const esbuild = [
+    ESBUILD_TRANSFORMER,
+    { sourcemap: 'external', define: { 'process.env.EXPO_OS': `"${platform}"` } },
+  ];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
