@@ -18,7 +18,7 @@ import { parseTemplateFile } from './templateFile';
 import { parseZoneFile } from './zoneFile';
 
 export type ImportFile =
-  | { kind: 'zone'; snapshot: ZoneFileContent }
+  | { kind: 'zone'; content: ZoneFileContent }
   | { kind: 'template'; template: Template }
   | { kind: 'cdb'; network: CdbNetwork };
 
@@ -47,6 +47,6 @@ export function* parseImportFile(bytes: Uint8Array): Steps<ImportFile> {
   if (Array.isArray(nodes)) assertDeviceCount(nodes.length);
   return {
     kind: 'zone',
-    snapshot: yield* parseZoneFile(migrate(json, version, ZONE_FILE_MIGRATIONS), version),
+    content: yield* parseZoneFile(migrate(json, version, ZONE_FILE_MIGRATIONS), version),
   };
 }

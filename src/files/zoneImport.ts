@@ -1,6 +1,6 @@
 import { getCollection } from '../domain/records/collections';
 import { describeChanges, type MergeChanges } from '../domain/merge/describeChanges';
-import { extractPatch, mergeStates } from '../domain/merge/mergeStates';
+import { extractPatch, mergeZones } from '../domain/merge/mergeZones';
 import { type MergeConflict, repairConflicts } from '../domain/merge/repairConflicts';
 import { getRecordName } from '../domain/records/references';
 import { type StoredStatus, mergeStatus } from '../domain/settings/storedStatus';
@@ -49,10 +49,10 @@ export function* planZoneImport(
   const fileZone = file.state.zone.record;
   const existing = repository.findZone(fileZone.id);
   const document = existing ?? repository.prepareZone(file.state.zone);
-  const local = document.getState();
+  const local = document.copyStampedZone();
   assertSameKeys(local, file.state);
   yield;
-  const merged = mergeStates(local, file.state);
+  const merged = mergeZones(local, file.state);
   yield;
   const { installationId } = document;
   const conflicts = repairConflicts(merged, { installationId, timeMs: clock.getTimeMs(), random });

@@ -9,7 +9,7 @@ import { getStampInstallationId, getStampRevision, isSameValue } from '../domain
 import type { ZoneChange, ZoneData } from '../domain/records/zoneData';
 import {
   applyPatch,
-  copyState,
+  copyZone,
   createPatch,
   listRecords,
   type StampedRecord,
@@ -118,13 +118,13 @@ export class ZoneDocument {
   }
 
   /** A copy of the zone with its stamps and tombstones, which later commits do not affect. */
-  getState(): StampedZone {
-    return copyState(this.state);
+  copyStampedZone(): StampedZone {
+    return copyZone(this.state);
   }
 
   /** The zone with the latest IV index, as a file holds it. */
-  createSnapshot(): ZoneFileContent {
-    const state = this.getState();
+  createFileContent(): ZoneFileContent {
+    const state = this.copyStampedZone();
     const ivIndex = Math.max(state.zone.record.ivIndex, this.identity.counters.ivIndex);
     state.zone = { ...state.zone, record: { ...state.zone.record, ivIndex } };
     return { state, statuses: this.statuses, blobs: this.blobs.readAll() };
@@ -153,7 +153,8 @@ export class ZoneDocument {
 
   private checkCapacities(patch: ZonePatch, changes: ZoneChange[]): void {
     let after: ZoneData | undefined;
-    const getAfter = (): ZoneData => (after ??= toZoneData(applyPatch(this.getState(), patch)));
+    const getAfter = (): ZoneData =>
+      (after ??= toZoneData(applyPatch(this.copyStampedZone(), patch)));
     checkProgramCapacity(this.data, getAfter, changes);
     checkListCapacities(this.data, getAfter, changes);
   }

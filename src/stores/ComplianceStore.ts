@@ -88,7 +88,7 @@ export class ComplianceStore {
     const { clock, document } = this.context;
     const { files, system } = this.services;
     // The page is built over several tasks, so it reads copies that later changes leave alone.
-    const data = toZoneData(document.getState());
+    const data = toZoneData(document.copyStampedZone());
     const verifications = new Map(
       [...data.devices.values()].map((device) => [device, this.getVerification(device)]),
     );

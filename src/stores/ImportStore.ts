@@ -39,7 +39,7 @@ export type ImportState =
 /** One import at a time, from the picker or from another app: read, preview, apply. */
 export class ImportStore {
   private readonly currentState = observable.box<ImportState>({ status: 'idle' }, { deep: false });
-  private snapshot: ZoneFileContent | null = null;
+  private content: ZoneFileContent | null = null;
   /** A file that another app opened while an import was being applied. */
   private queuedFile: IncomingFile | null = null;
   private readonly unsubscribe: Unsubscribe;
@@ -83,7 +83,7 @@ export class ImportStore {
         this.setState({ status: 'done', fileName, preview: { kind: 'template', template } });
         return;
       }
-      const { zonePreview, isStored } = await this.mergeSnapshot(isOlderFileConfirmed);
+      const { zonePreview, isStored } = await this.mergeContent(isOlderFileConfirmed);
       const result = { fileName, preview: { ...preview, ...zonePreview } };
       this.setState(
         isStored ? { status: 'done', ...result } : { status: 'preview', ...result, error: null },
@@ -98,7 +98,7 @@ export class ImportStore {
   dismiss(): void {
     if (this.state.status === 'applying') return;
     const file = this.queuedFile;
-    this.snapshot = null;
+    this.content = null;
     this.queuedFile = null;
     this.setState({ status: 'idle' });
     if (file !== null) void this.openFile(file);
@@ -122,9 +122,9 @@ export class ImportStore {
       if (expectedKind && (parsed.kind === 'template') !== (expectedKind === 'template')) {
         throw new ImportError({ code: 'wrongKind', expected: expectedKind, actual: parsed.kind });
       }
-      const { preview, snapshot } = await runSteps(this.services.clock, this.createPreview(parsed));
+      const { preview, content } = await runSteps(this.services.clock, this.createPreview(parsed));
       if (!Object.is(this.state, reading)) return;
-      this.snapshot = snapshot;
+      this.content = content;
       this.setState({ status: 'preview', fileName, preview, error: null });
     } catch (error) {
       if (Object.is(this.state, reading)) this.fail(fileName, error);
@@ -133,31 +133,31 @@ export class ImportStore {
 
   private *createPreview(
     file: ImportFile,
-  ): Steps<{ preview: ImportPreview; snapshot: ZoneFileContent | null }> {
-    if (file.kind === 'template') return { preview: file, snapshot: null };
+  ): Steps<{ preview: ImportPreview; content: ZoneFileContent | null }> {
+    if (file.kind === 'template') return { preview: file, content: null };
     const { random, clock } = this.services;
-    const snapshot =
+    const content =
       file.kind === 'zone'
-        ? file.snapshot
+        ? file.content
         : yield* createZoneFromCdb(file.network, random, clock.getTimeMs());
-    const { preview } = yield* planZoneImport(snapshot, this.repository, this.services);
-    if (file.kind === 'zone') return { preview: { kind: 'zone', ...preview }, snapshot };
+    const { preview } = yield* planZoneImport(content, this.repository, this.services);
+    if (file.kind === 'zone') return { preview: { kind: 'zone', ...preview }, content };
 
     const { skipped, netKey } = file.network;
     const zones = this.repository.listZones().flatMap((stored) => stored.content?.zone ?? []);
     const sameNetworkZoneName =
       zones.find((zone) => zone.meshNetworkKey === netKey.key)?.name ?? null;
-    return { preview: { kind: 'cdb', skipped, sameNetworkZoneName, ...preview }, snapshot };
+    return { preview: { kind: 'cdb', skipped, sameNetworkZoneName, ...preview }, content };
   }
 
   /** Plans again, because the zone may have been edited since the preview. */
-  private async mergeSnapshot(
+  private async mergeContent(
     isOlderFileConfirmed: boolean,
   ): Promise<{ zonePreview: ZonePreview; isStored: boolean }> {
-    const { snapshot, services } = this;
-    if (snapshot === null) throw new Error('A zone preview has no snapshot');
+    const { content, services } = this;
+    if (content === null) throw new Error('A zone preview has no content');
     for (let attemptCount = 1; ; attemptCount++) {
-      const steps = this.attemptMerge(snapshot, isOlderFileConfirmed);
+      const steps = this.attemptMerge(content, isOlderFileConfirmed);
       const result =
         attemptCount > MAX_STEPPED_ATTEMPT_COUNT
           ? runStepsSync(steps)
@@ -168,10 +168,10 @@ export class ImportStore {
 
   /** Returns null when an edit has invalidated the plan. */
   private *attemptMerge(
-    snapshot: ZoneFileContent,
+    content: ZoneFileContent,
     isOlderFileConfirmed: boolean,
   ): Steps<{ zonePreview: ZonePreview; isStored: boolean } | null> {
-    const { preview, commit } = yield* planZoneImport(snapshot, this.repository, this.services);
+    const { preview, commit } = yield* planZoneImport(content, this.repository, this.services);
     if (preview.needsConfirmation && !isOlderFileConfirmed)
       return { zonePreview: preview, isStored: false };
     if (!commit()) return null;

@@ -1,3 +1,4 @@
+import { compareStructural, computed } from 'mobx';
 import { z } from 'zod';
 
 import { LAST_SYNCED_KEY } from '../commissioning/sync/SyncEngine';
@@ -38,6 +39,8 @@ interface ExportHooks {
 /** The zones on this phone. */
 export class ZoneLibraryStore {
   readonly repository: ZoneRepository;
+  /** Compared by value: the Zone list stays mounted behind the open zone, which changes often. */
+  private readonly summaries = computed(() => this.listSummaries(), { equals: compareStructural });
 
   constructor(private readonly services: Services) {
     this.repository = new ZoneRepository(services);
@@ -45,18 +48,12 @@ export class ZoneLibraryStore {
 
   /** Oldest first. */
   get zones(): ZoneSummary[] {
-    return this.repository
-      .listZones()
-      .flatMap((stored) => createSummary(stored) ?? [])
-      .sort((first, second) => first.createdAt - second.createdAt);
+    return this.summaries.get().zones;
   }
 
   /** Zones that cannot be opened. Their data is kept, and importing their file restores them. */
   get unreadableZoneIds(): string[] {
-    return this.repository
-      .listZones()
-      .filter((stored) => stored.content === null)
-      .map((stored) => stored.id);
+    return this.summaries.get().unreadableZoneIds;
   }
 
   /** "My Lights", or "My Lights 2" and so on when that name is taken. */
@@ -99,15 +96,24 @@ export class ZoneLibraryStore {
     await this.shareZone(this.repository.openZone(id), encodeCdb, CDB_FILE_TYPE, hooks);
   }
 
+  private listSummaries(): { zones: ZoneSummary[]; unreadableZoneIds: string[] } {
+    const stored = this.repository.listZones();
+    const zones = stored.flatMap((zone) => createSummary(zone) ?? []);
+    return {
+      zones: zones.sort((first, second) => first.createdAt - second.createdAt),
+      unreadableZoneIds: stored.filter(({ content }) => content === null).map(({ id }) => id),
+    };
+  }
+
   private async shareZone(
     document: ZoneDocument,
-    encode: (snapshot: ZoneFileContent) => Steps<Uint8Array>,
+    encode: (content: ZoneFileContent) => Steps<Uint8Array>,
     { extension, mimeType }: FileType,
     { onProgress, beforeSharing }: ExportHooks,
   ): Promise<boolean> {
     const { clock, files, log } = this.services;
     const { id, name, revision } = document.data.zone;
-    const bytes = await runSteps(clock, encode(document.createSnapshot()), onProgress);
+    const bytes = await runSteps(clock, encode(document.createFileContent()), onProgress);
     if ((await beforeSharing?.()) === false) return false;
     await files.shareFile({ name: toFileName(name, extension), mimeType, bytes });
     log.info('Zone exported', { zoneId: id, revision, extension });

@@ -6,7 +6,7 @@ import { createPopulatedPhone, DataPhone } from '../support/DataPhone';
 import { CDB_SAMPLE, editSample, findProblem, parseFile, readSample } from './sampleFiles';
 
 function exportCdb(phone) {
-  return JSON.parse(Buffer.from(runStepsSync(encodeCdb(phone.createSnapshot()))).toString());
+  return JSON.parse(Buffer.from(runStepsSync(encodeCdb(phone.createFileContent()))).toString());
 }
 
 function parseEdited(edit) {
@@ -15,8 +15,8 @@ function parseEdited(edit) {
 
 function importEdited(edit = () => undefined) {
   const phone = new DataPhone(2);
-  const snapshot = runStepsSync(createZoneFromCdb(parseEdited(edit), phone.random, 0));
-  runStepsSync(planZoneImport(snapshot, phone.repository, phone)).commit();
+  const content = runStepsSync(createZoneFromCdb(parseEdited(edit), phone.random, 0));
+  runStepsSync(planZoneImport(content, phone.repository, phone)).commit();
   return phone;
 }
 

@@ -83,10 +83,10 @@ test('a migrated zone and its format 1 file have no difference to merge', () => 
 
 test('a later start finds the migration stored, and writes nothing', () => {
   const migrated = new DataPhone(1, createStore());
-  const snapshot = migrated.createSnapshot();
+  const content = migrated.createFileContent();
   const restarted = migrated.restart();
 
-  expect(restarted.createSnapshot()).toEqual(snapshot);
+  expect(restarted.createFileContent()).toEqual(content);
   expect(restarted.keyValueStore.writtenCharacterCount).toBe(0);
 });
 
@@ -100,16 +100,16 @@ describe.each([0, 1, 2, 20])(
         if (writeCount++ >= failingIndex) throw new Error('No space left on device');
       };
       const phone = new DataPhone(1, store);
-      return { phone, snapshot: phone.createSnapshot() };
+      return { phone, content: phone.createFileContent() };
     }
-    const expected = new DataPhone(1, createStore()).createSnapshot();
+    const expected = new DataPhone(1, createStore()).createFileContent();
 
     test('opens the whole zone', () => {
-      expect(openInterrupted().snapshot).toEqual(expected);
+      expect(openInterrupted().content).toEqual(expected);
     });
 
     test('is finished by the next start', () => {
-      expect(openInterrupted().phone.restart().createSnapshot()).toEqual(expected);
+      expect(openInterrupted().phone.restart().createFileContent()).toEqual(expected);
     });
 
     test('is finished by the next edit', () => {
@@ -119,7 +119,7 @@ describe.each([0, 1, 2, 20])(
 
       phone.commit(updateDevice(id, { name: 'Desk' }));
 
-      expect(phone.restart().createSnapshot()).toEqual(phone.createSnapshot());
+      expect(phone.restart().createFileContent()).toEqual(phone.createFileContent());
     });
   },
 );

@@ -81,7 +81,7 @@ describe('a mutated value', () => {
   }
 
   test('in a zone file is refused, or every record is read as written', () => {
-    checkMutations(CURRENT_ZONE_SAMPLE, ({ snapshot: { state, statuses } }, json) => {
+    checkMutations(CURRENT_ZONE_SAMPLE, ({ content: { state, statuses } }, json) => {
       for (const [collection, records] of Object.entries(state.records)) {
         const entries = [...records.values()].map(({ record, stamps }) => ({
           ...record,

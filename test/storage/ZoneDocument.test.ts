@@ -9,7 +9,7 @@ import { createPopulatedPhone, DataPhone } from '../support/DataPhone';
 describe('commit', () => {
   test('stores every record, stamp and status for the next run', () => {
     const phone = createPopulatedPhone();
-    expect(phone.restart().createSnapshot()).toEqual(phone.createSnapshot());
+    expect(phone.restart().createFileContent()).toEqual(phone.createFileContent());
   });
 
   test('increments the revision', () => {

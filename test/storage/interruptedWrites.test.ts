@@ -29,7 +29,7 @@ const OPERATIONS = [
 function readContent(phone) {
   return phone.repository
     .listZones()
-    .map(({ content }) => ({ counts: content?.counts, ...phone.createSnapshot() }));
+    .map(({ content }) => ({ counts: content?.counts, ...phone.createFileContent() }));
 }
 
 /** Runs the operation once for each of its writes, failing that write and all that follow. */

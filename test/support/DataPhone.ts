@@ -198,20 +198,20 @@ export class DataPhone {
     return [...this.document.statuses.get(deviceId).settings.values()];
   }
 
-  createSnapshot(): ZoneFileContent {
-    const { statuses, ...snapshot } = this.document.createSnapshot();
+  createFileContent(): ZoneFileContent {
+    const { statuses, ...content } = this.document.createFileContent();
     const deviceIds = [...this.data.devices.keys()];
-    return { ...snapshot, statuses: new Map(deviceIds.map((id) => [id, statuses.get(id)])) };
+    return { ...content, statuses: new Map(deviceIds.map((id) => [id, statuses.get(id)])) };
   }
 
   exportZone(): Uint8Array {
-    return runStepsSync(encodeZoneFile(this.createSnapshot()));
+    return runStepsSync(encodeZoneFile(this.createFileContent()));
   }
 
   importZone(bytes: Uint8Array): ZonePreview {
     const file = runStepsSync(parseImportFile(bytes));
     if (file.kind !== 'zone') throw new Error(`Expected a zone file, got kind=${file.kind}`);
-    const { preview, commit } = runStepsSync(planZoneImport(file.snapshot, this.repository, this));
+    const { preview, commit } = runStepsSync(planZoneImport(file.content, this.repository, this));
     commit();
     return preview;
   }

@@ -62,7 +62,7 @@ export function createStampedZone(zone: Stamped<Zone>): StampedZone {
   return { zone, records: mapCollections(() => new Map()) };
 }
 
-export function copyState(state: StampedZone): StampedZone {
+export function copyZone(state: StampedZone): StampedZone {
   return { zone: state.zone, records: mapCollections((name) => new Map(state.records[name])) };
 }
 

@@ -2,9 +2,8 @@ import { router } from 'expo-router';
 import FileDown from 'lucide-react-native/icons/file-down';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Plus from 'lucide-react-native/icons/plus';
-import { compareStructural, computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatCount } from '../../domain/labels';
 import { Banner } from '../../ui/status/Banner';
@@ -25,14 +24,7 @@ const MAX_COLUMN_COUNT = 3;
 export const ZoneListScreen = observer(function ZoneListScreen(): ReactElement {
   const { library, imports, services } = useAppStore();
   const [newZoneName, setNewZoneName] = useState<string | null>(null);
-  // Compared by value: this screen stays mounted behind the open zone, whose record changes often.
-  const { zones, unreadableZoneIds } = useMemo(
-    () =>
-      computed(() => ({ zones: library.zones, unreadableZoneIds: library.unreadableZoneIds }), {
-        equals: compareStructural,
-      }),
-    [library],
-  ).get();
+  const { zones, unreadableZoneIds } = library;
   const columnCount = useColumnCount(MIN_CARD_WIDTH, MAX_COLUMN_COUNT);
   const pickZoneFile = (): void => void imports.pickFile('zone');
 

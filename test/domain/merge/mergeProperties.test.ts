@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { deleteScene, editScene } from '../../../src/domain/edits/sceneEdits';
 import { moveDevices, setPrimaryGroup, updateDevice } from '../../../src/domain/edits/deviceEdits';
 import { changeGroupMembers, updateGroup } from '../../../src/domain/edits/groupEdits';
-import { mergeStates } from '../../../src/domain/merge/mergeStates';
+import { mergeZones } from '../../../src/domain/merge/mergeZones';
 import { deleteRecord } from '../../../src/domain/records/references';
 import { createPopulatedPhone } from '../../support/DataPhone';
 
@@ -130,7 +130,7 @@ function checkProperty(assertProperty) {
   const property = fc.property(historyArbitrary, (history) => {
     const phones = applyHistory(history);
     assertProperty(
-      phones.map((phone) => phone.document.getState()),
+      phones.map((phone) => phone.document.copyStampedZone()),
       phones.map((phone) => phone.restart()),
     );
   });
@@ -138,7 +138,7 @@ function checkProperty(assertProperty) {
 }
 
 function merge(local, remote) {
-  return mergeStates(local, remote);
+  return mergeZones(local, remote);
 }
 
 function listDeviceKeys(state) {
@@ -160,7 +160,7 @@ test('merge is idempotent', () => {
 test('an import never loses a device key', () => {
   checkProperty((states, [first, ...others]) => {
     for (const other of others) first.importZone(other.exportZone());
-    const keys = listDeviceKeys(first.restart().document.getState());
+    const keys = listDeviceKeys(first.restart().document.copyStampedZone());
     expect(new Set(keys)).toEqual(new Set(states.flatMap(listDeviceKeys)));
   });
 });
@@ -175,9 +175,9 @@ test('phones that exchange files converge on one zone', () => {
       [c, a],
     ])
       receiver.importZone(sender.exportZone());
-    expect([b.document.getState(), c.document.getState()]).toEqual([
-      a.document.getState(),
-      a.document.getState(),
+    expect([b.document.copyStampedZone(), c.document.copyStampedZone()]).toEqual([
+      a.document.copyStampedZone(),
+      a.document.copyStampedZone(),
     ]);
   });
 });

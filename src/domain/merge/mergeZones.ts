@@ -10,7 +10,7 @@ import {
   type Stamped,
 } from '../records/stamps';
 import {
-  copyState,
+  copyZone,
   createStampedZone,
   listRecords,
   type ZonePatch,
@@ -21,8 +21,8 @@ import {
  * Merges two copies of a zone field by field; the later stamp wins. The result does not depend on
  * the order of merges. A record that the merge leaves as it is keeps its identity from `local`.
  */
-export function mergeStates(local: StampedZone, remote: StampedZone): StampedZone {
-  const merged = copyState(local);
+export function mergeZones(local: StampedZone, remote: StampedZone): StampedZone {
+  const merged = copyZone(local);
   merged.zone = mergeZone(local.zone, remote.zone);
   for (const collection of COLLECTION_NAMES) {
     const records = merged.records[collection];
