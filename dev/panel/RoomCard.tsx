@@ -5,8 +5,8 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '../../src/ui/rows/Card';
 import { Chip } from '../../src/ui/inputs/Chip';
+import { Card } from '../../src/ui/rows/Card';
 import { HStack } from '../../src/ui/Stack';
 import { Text } from '../../src/ui/Text';
 import { darkColors, radius, spacing } from '../../src/ui/theme/tokens';

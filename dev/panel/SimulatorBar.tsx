@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { Touchable } from '../../src/ui/inputs/Touchable';
 import { HStack } from '../../src/ui/Stack';
 import { darkColors, fontFamily, spacing } from '../../src/ui/theme/tokens';
-import { Touchable } from '../../src/ui/inputs/Touchable';
 import type { SimulatedMesh } from '../../test/fakes/mesh/SimulatedMesh';
 import type { SimulatedNode } from '../../test/fakes/mesh/SimulatedNode';
 import type { Simulator } from '../Simulator';

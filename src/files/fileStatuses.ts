@@ -2,8 +2,8 @@
 // `settings`, and a device's status holds indexes into that list.
 import { z } from 'zod';
 
-import { type StoredStatus, storedStatusSchema } from '../domain/settings/storedStatus';
 import { indexSettingStates, type SettingState } from '../domain/settings/settingState';
+import { type StoredStatus, storedStatusSchema } from '../domain/settings/storedStatus';
 import { ImportError, parseValue } from './ImportError';
 
 const statusFieldSchema = z.object({

@@ -6,8 +6,8 @@ import {
   ZONE_FILE_MIGRATIONS,
 } from '../domain/migrations/migrations';
 import { DATA_FORMAT } from '../domain/records/schemas';
-import { type Template, TEMPLATE_FORMAT } from '../domain/templates/template';
 import type { ZoneFileContent } from '../domain/records/stampedZone';
+import { type Template, TEMPLATE_FORMAT } from '../domain/templates/template';
 import type { Steps } from '../runtime/steps';
 import { type CdbNetwork, findCdb, parseCdb } from './cdb/parseCdb';
 import { decompressGzip, isGzip } from './gzip';

@@ -2,28 +2,20 @@ import { toByteArray } from 'base64-js';
 import { z } from 'zod';
 
 import {
+  findGroupAddressCollisions,
+  findSceneNumberCollisions,
+  findUnicastCollisions,
+} from '../domain/addresses/collisions';
+import { type JsonObject, toObject } from '../domain/migrations/json';
+import {
   type AnyRecord,
   COLLECTION_NAMES,
   type CollectionName,
   getCollection,
   mapCollections,
 } from '../domain/records/collections';
-import {
-  findGroupAddressCollisions,
-  findSceneNumberCollisions,
-  findUnicastCollisions,
-} from '../domain/addresses/collisions';
-import { type JsonObject, toObject } from '../domain/migrations/json';
 import { getRecordName, listReferences, removeReferences } from '../domain/records/references';
 import { DATA_FORMAT, zoneSchema } from '../domain/records/schemas';
-import { settingStateSchema } from '../domain/settings/settingState';
-import type { StoredStatus } from '../domain/settings/storedStatus';
-import {
-  compareByCreation,
-  getLatestRevision,
-  type Stamped,
-  stampsSchema,
-} from '../domain/records/stamps';
 import {
   createStampedZone,
   listRecords,
@@ -31,6 +23,14 @@ import {
   type ZoneFileContent,
   type StampedZone,
 } from '../domain/records/stampedZone';
+import {
+  compareByCreation,
+  getLatestRevision,
+  type Stamped,
+  stampsSchema,
+} from '../domain/records/stamps';
+import { settingStateSchema } from '../domain/settings/settingState';
+import type { StoredStatus } from '../domain/settings/storedStatus';
 import { mapInSteps, type Steps } from '../runtime/steps';
 import { hashBlob } from '../storage/BlobStore';
 import { parseStatus, StatusEncoder } from './fileStatuses';

@@ -1,17 +1,17 @@
-import { getCollection } from '../domain/records/collections';
 import { describeChanges, type MergeChanges } from '../domain/merge/describeChanges';
 import { extractPatch, mergeZones } from '../domain/merge/mergeZones';
 import { type MergeConflict, repairConflicts } from '../domain/merge/repairConflicts';
+import { getCollection } from '../domain/records/collections';
 import { getRecordName } from '../domain/records/references';
-import { type StoredStatus, mergeStatus } from '../domain/settings/storedStatus';
-import { markAllUnknown } from '../domain/settings/settingState';
-import { getField } from '../domain/records/stamps';
 import {
   listRecords,
   toZoneData,
   type ZoneFileContent,
   type StampedZone,
 } from '../domain/records/stampedZone';
+import { getField } from '../domain/records/stamps';
+import { markAllUnknown } from '../domain/settings/settingState';
+import { type StoredStatus, mergeStatus } from '../domain/settings/storedStatus';
 import type { Clock } from '../runtime/clock';
 import type { RandomSource } from '../runtime/random';
 import { mapInSteps, type Steps } from '../runtime/steps';

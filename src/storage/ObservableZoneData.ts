@@ -3,13 +3,13 @@ import { type IObservableValue, observable } from 'mobx';
 import { listElementAddresses } from '../domain/addresses/allocation';
 import { type AnyRecord, mapCollections } from '../domain/records/collections';
 import type { Device, DeviceRecord, NodeRecord, Zone } from '../domain/records/schemas';
-import type { Collections, ZoneData } from '../domain/records/zoneData';
 import {
   joinDevice,
   listRecords,
   type ZonePatch,
   type StampedZone,
 } from '../domain/records/stampedZone';
+import type { Collections, ZoneData } from '../domain/records/zoneData';
 import { ObservableRecords } from './ObservableRecords';
 
 /** The observable view of a zone's records, with an index of devices by element address. */

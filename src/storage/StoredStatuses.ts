@@ -1,11 +1,11 @@
 import { type IObservableValue, observable, runInAction, untracked } from 'mobx';
 
+import { indexSettingStates, type SettingStates } from '../domain/settings/settingState';
 import {
   type StoredStatus,
   storedStatusSchema,
   EMPTY_STATUS,
 } from '../domain/settings/storedStatus';
-import { indexSettingStates, type SettingStates } from '../domain/settings/settingState';
 import type { Logger } from '../runtime/logger';
 import { encodeRecord, type RecordEntry, type RecordStore } from './RecordStore';
 

@@ -1,12 +1,9 @@
 import { type IObservableValue, observable, runInAction, untracked } from 'mobx';
 
-import type { CollectionName, Reference } from '../domain/records/collections';
 import { checkListCapacities } from '../domain/planning/capacity';
 import { checkProgramCapacity } from '../domain/planning/programCapacity';
+import type { CollectionName, Reference } from '../domain/records/collections';
 import type { Device, DeviceRecord } from '../domain/records/schemas';
-import type { StoredStatus } from '../domain/settings/storedStatus';
-import { getStampInstallationId, getStampRevision, isSameValue } from '../domain/records/stamps';
-import type { ZoneChange, ZoneData } from '../domain/records/zoneData';
 import {
   applyPatch,
   copyZone,
@@ -18,15 +15,18 @@ import {
   type ZoneFileContent,
   type StampedZone,
 } from '../domain/records/stampedZone';
+import { getStampInstallationId, getStampRevision, isSameValue } from '../domain/records/stamps';
+import type { ZoneChange, ZoneData } from '../domain/records/zoneData';
+import type { StoredStatus } from '../domain/settings/storedStatus';
 import type { Clock } from '../runtime/clock';
 import { Emitter, type Unsubscribe } from '../runtime/Emitter';
 import type { Logger } from '../runtime/logger';
 import type { RandomSource } from '../runtime/random';
 import { BlobStore, encodeBlob } from './BlobStore';
-import { StoredStatuses, encodeStatus } from './StoredStatuses';
 import type { LocalValues } from './LocalValues';
 import { ObservableZoneData } from './ObservableZoneData';
 import { encodeRecord, type RecordEntry, type RecordStore } from './RecordStore';
+import { StoredStatuses, encodeStatus } from './StoredStatuses';
 import { ZoneIdentity } from './ZoneIdentity';
 import {
   COUNTS_KEY,

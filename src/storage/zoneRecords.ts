@@ -8,16 +8,16 @@ import {
 } from '../domain/records/collections';
 import { type Zone, zoneSchema } from '../domain/records/schemas';
 import {
+  createStampedZone,
+  type StampedRecord,
+  type StampedZone,
+} from '../domain/records/stampedZone';
+import {
   compareByCreation,
   getLatestRevision,
   type Stamped,
   stampsSchema,
 } from '../domain/records/stamps';
-import {
-  createStampedZone,
-  type StampedRecord,
-  type StampedZone,
-} from '../domain/records/stampedZone';
 import { encodeRecord, type RecordEntry, type RecordStore } from './RecordStore';
 
 // The zone's revision and `updatedAt` are derived from its records when it is opened. An edit of

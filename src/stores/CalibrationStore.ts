@@ -1,8 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { observable, runInAction } from 'mobx';
 
-import type { LightingEngines } from '../commissioning/lights/engines';
-import { listGroupLights } from '../domain/planning/lightProfiles';
 import {
   CalibrationError,
   type CalibrationFailureCause,
@@ -14,10 +12,12 @@ import {
   listLuxSensors,
   measureGroup,
 } from '../commissioning/calibration/measureGroup';
-import { planLcLevel } from '../domain/planning/daylightRegulator';
+import type { LightingEngines } from '../commissioning/lights/engines';
 import type { SyncCounts } from '../commissioning/sync/syncProgress';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import { updateGroup } from '../domain/edits/groupEdits';
+import { planLcLevel } from '../domain/planning/daylightRegulator';
+import { listGroupLights } from '../domain/planning/lightProfiles';
 import type { Calibration, Device } from '../domain/records/schemas';
 import { getRecord } from '../domain/records/selectors';
 import { getStageLevels } from '../domain/sensorBehaviour';

@@ -2,14 +2,20 @@ import { observable, runInAction } from 'mobx';
 
 import type { LightingEngines } from '../commissioning/lights/engines';
 import { LightPreview } from '../commissioning/lights/LightPreview';
+import { countSavedLights } from '../commissioning/scenes/savedCounts';
+import type { SyncCounts } from '../commissioning/sync/syncProgress';
+import type { ZoneContext } from '../commissioning/zoneContext';
+import type { LightLimitations } from '../domain/devices/lightCapabilities';
+import {
+  type CircadianDraft,
+  getCircadianProfile,
+  saveCircadianProfile,
+} from '../domain/edits/circadianEdits';
 import {
   createGroupProfile,
   getGroupLimitations,
   listLightProfiles,
 } from '../domain/planning/lightProfiles';
-import { countSavedLights } from '../commissioning/scenes/savedCounts';
-import type { SyncCounts } from '../commissioning/sync/syncProgress';
-import type { ZoneContext } from '../commissioning/zoneContext';
 import {
   type CircadianPoint,
   type CurveStep,
@@ -17,12 +23,6 @@ import {
   getCurveValue,
   listCurveSteps,
 } from '../domain/programs/circadianCurve';
-import {
-  type CircadianDraft,
-  getCircadianProfile,
-  saveCircadianProfile,
-} from '../domain/edits/circadianEdits';
-import type { LightLimitations } from '../domain/devices/lightCapabilities';
 import { planCircadian } from '../domain/programs/lightProgram';
 import { getMinuteOfDay, MINUTES_PER_DAY } from '../domain/programs/localTime';
 import type { CircadianProfile } from '../domain/records/schemas';

@@ -2,13 +2,13 @@ import { computed } from 'mobx';
 
 import type { LightingEngines } from '../commissioning/lights/engines';
 import type { Diagnostics } from '../commissioning/maintenance/Diagnostics';
-import { findSensorControl } from '../domain/planning/zoneIndex';
 import type { SyncStatus } from '../commissioning/sync/syncProgress';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import { isBatteryPowered } from '../domain/devices/capabilities';
 import { checkZone } from '../domain/energy/checkZone';
 import type { CheckStatus, DeviceFacts, Fix, GroupCheck } from '../domain/energy/findings';
 import { toFileName } from '../domain/names';
+import { findSensorControl } from '../domain/planning/zoneIndex';
 import type { Device, EnergyCode } from '../domain/records/schemas';
 import { toZoneData } from '../domain/records/stampedZone';
 import { createReportHtml } from '../files/report/createReportHtml';

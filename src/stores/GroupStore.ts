@@ -3,10 +3,6 @@ import { compareShallow, computed } from 'mobx';
 import type { LightControl } from '../commissioning/live/LightControl';
 import type { ControlMode } from '../commissioning/live/lightSummary';
 import type { LiveState } from '../commissioning/live/LiveState';
-import {
-  countSensorLimitations,
-  type SensorLimitations,
-} from '../domain/planning/sensorLimitations';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import { allocateGroupAddresses } from '../domain/addresses/allocation';
 import { updateDevice } from '../domain/edits/deviceEdits';
@@ -16,6 +12,10 @@ import {
   renameGroup,
   updateGroup,
 } from '../domain/edits/groupEdits';
+import {
+  countSensorLimitations,
+  type SensorLimitations,
+} from '../domain/planning/sensorLimitations';
 import { deleteRecord } from '../domain/records/references';
 import type { Device, Group, RoomType, SensorSettings } from '../domain/records/schemas';
 import { createUuid } from '../runtime/random';

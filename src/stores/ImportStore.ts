@@ -1,7 +1,7 @@
 import { observable, runInAction } from 'mobx';
 
-import type { Template } from '../domain/templates/template';
 import type { ZoneFileContent } from '../domain/records/stampedZone';
+import type { Template } from '../domain/templates/template';
 import { createZoneFromCdb } from '../files/cdb/createZoneFromCdb';
 import type { CdbSkippedItem } from '../files/cdb/parseCdb';
 import { ImportError } from '../files/ImportError';

@@ -2,16 +2,12 @@ import { compareShallow, computed } from 'mobx';
 
 import type { LightingEngines } from '../commissioning/lights/engines';
 import { LightPreview } from '../commissioning/lights/LightPreview';
-import { getGroupLimitations, listGroupLights } from '../domain/planning/lightProfiles';
-import { measureGroupUsage } from '../domain/planning/programCapacity';
 import { listSceneGroupIds, recallScene } from '../commissioning/scenes/recallScene';
 import { countSavedLights } from '../commissioning/scenes/savedCounts';
 import type { SyncCounts } from '../commissioning/sync/syncProgress';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import { allocateSceneNumber } from '../domain/addresses/allocation';
-import type { ProgramUsage } from '../domain/programs/capacity';
 import type { LightLimitations } from '../domain/devices/lightCapabilities';
-import { planScene } from '../domain/programs/lightProgram';
 import {
   createScene,
   deleteScene,
@@ -22,6 +18,10 @@ import {
   type SceneEntry,
   setDefaultScene,
 } from '../domain/edits/sceneEdits';
+import { getGroupLimitations, listGroupLights } from '../domain/planning/lightProfiles';
+import { measureGroupUsage } from '../domain/planning/programCapacity';
+import type { ProgramUsage } from '../domain/programs/capacity';
+import { planScene } from '../domain/programs/lightProgram';
 import type { Scene } from '../domain/records/schemas';
 import { createUuid } from '../runtime/random';
 import type { ZoneDocument } from '../storage/ZoneDocument';

@@ -1,4 +1,5 @@
 import type { ZoneContext } from '../commissioning/zoneContext';
+import { listButtons } from '../domain/devices/capabilities';
 import {
   bindButton,
   type BindingDraft,
@@ -6,10 +7,9 @@ import {
   getBindingId,
   listButtonActions,
 } from '../domain/edits/bindingEdits';
-import { listButtons } from '../domain/devices/capabilities';
+import { findTargetName } from '../domain/edits/targetUsage';
 import { deleteRecord } from '../domain/records/references';
 import type { SwitchBinding } from '../domain/records/schemas';
-import { findTargetName } from '../domain/edits/targetUsage';
 
 export interface SwitchButton {
   number: number;

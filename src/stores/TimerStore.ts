@@ -1,18 +1,12 @@
 import { compareShallow, computed } from 'mobx';
 
-import { ClockSynchronizer } from '../commissioning/time/ClockSynchronizer';
 import type { LightingEngines } from '../commissioning/lights/engines';
-import {
-  getGroupLimitations,
-  listLightProfiles,
-  memoizeByProfile,
-} from '../domain/planning/lightProfiles';
 import { countSavedLights } from '../commissioning/scenes/savedCounts';
 import type { SyncCounts } from '../commissioning/sync/syncProgress';
+import { ClockSynchronizer } from '../commissioning/time/ClockSynchronizer';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import type { LightLimitations } from '../domain/devices/lightCapabilities';
-import { NIGHTLY_RETURN_TIME, planLightProgram, planTimer } from '../domain/programs/lightProgram';
-import { findNextRunMs } from '../domain/programs/localTime';
+import { findTargetName } from '../domain/edits/targetUsage';
 import {
   createTimer,
   editTimer,
@@ -20,9 +14,15 @@ import {
   listTimers,
   type TimerDraft,
 } from '../domain/edits/timerEdits';
+import {
+  getGroupLimitations,
+  listLightProfiles,
+  memoizeByProfile,
+} from '../domain/planning/lightProfiles';
+import { NIGHTLY_RETURN_TIME, planLightProgram, planTimer } from '../domain/programs/lightProgram';
+import { findNextRunMs } from '../domain/programs/localTime';
 import { deleteRecord } from '../domain/records/references';
 import type { Timer } from '../domain/records/schemas';
-import { findTargetName } from '../domain/edits/targetUsage';
 import { createUuid } from '../runtime/random';
 import type { ZoneDocument } from '../storage/ZoneDocument';
 

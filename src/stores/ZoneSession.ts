@@ -1,8 +1,8 @@
 import { observable, runInAction } from 'mobx';
 
 import { AddQueue } from '../commissioning/adding/AddQueue';
-import { LightReservations } from '../commissioning/lights/LightReservations';
 import { LightOperations } from '../commissioning/lights/LightOperations';
+import { LightReservations } from '../commissioning/lights/LightReservations';
 import { LightControl } from '../commissioning/live/LightControl';
 import { LiveState } from '../commissioning/live/LiveState';
 import { StatePoller } from '../commissioning/live/StatePoller';
@@ -22,9 +22,9 @@ import type { Unsubscribe } from '../runtime/Emitter';
 import type { Services } from '../services';
 import { createMeshNetwork } from '../storage/meshNetwork';
 import type { ZoneDocument } from '../storage/ZoneDocument';
-import { ComplianceStore } from './ComplianceStore';
 import { CalibrationStore } from './CalibrationStore';
 import { CircadianStore } from './CircadianStore';
+import { ComplianceStore } from './ComplianceStore';
 import { DeviceStore } from './DeviceStore';
 import { DiscoveryStore } from './DiscoveryStore';
 import { GroupStore } from './GroupStore';

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { reaction } from 'mobx';
 import { getZonePath } from '../../src/screens/common/useZonePath';
 import { renderApp } from '../support/renderApp';
-import { createTestSite, findDevice, TRANSPORT_KINDS } from '../support/testSite';
 import type { TestPhone } from '../support/TestPhone';
+import { createTestSite, findDevice, TRANSPORT_KINDS } from '../support/testSite';
 
 /** The distinct states that each row of the add queue goes through, by device UUID. */
 function recordAddStates({ session: { addQueue } }: TestPhone) {

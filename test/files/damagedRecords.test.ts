@@ -1,4 +1,5 @@
 import { MemoryKeyValueStore } from '../fakes/MemoryKeyValueStore';
+import { DataPhone } from '../support/DataPhone';
 import {
   CURRENT_ZONE_SAMPLE,
   editSample,
@@ -6,7 +7,6 @@ import {
   readSampleText,
   ZONE_SAMPLE,
 } from './sampleFiles';
-import { DataPhone } from '../support/DataPhone';
 
 function createVersion1Store() {
   return new MemoryKeyValueStore(

@@ -1,7 +1,7 @@
 import { CDB_SAMPLE, readSample, TEMPLATE_SAMPLE, ZONE_SAMPLE } from '../files/sampleFiles';
 import { DataPhone } from '../support/DataPhone';
-import { createTestSite } from '../support/testSite';
 import { importAndOpenZone, pickFile } from '../support/fileTransfer';
+import { createTestSite } from '../support/testSite';
 
 function createPhone() {
   const site = createTestSite({ transport: 'fake' });

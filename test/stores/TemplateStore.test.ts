@@ -1,6 +1,6 @@
 import { createPopulatedPhone } from '../support/DataPhone';
-import { createTestSite } from '../support/testSite';
 import { pickFile } from '../support/fileTransfer';
+import { createTestSite } from '../support/testSite';
 
 function createPhoneWithTemplate() {
   const site = createTestSite({ transport: 'fake' });

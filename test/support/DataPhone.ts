@@ -5,10 +5,10 @@ import {
   allocateSceneNumber,
   allocateUnicastAddress,
 } from '../../src/domain/addresses/allocation';
-import { createScene } from '../../src/domain/edits/sceneEdits';
-import { createTimer } from '../../src/domain/edits/timerEdits';
 import { createGroup } from '../../src/domain/edits/groupEdits';
 import { createPrimaryDevice } from '../../src/domain/edits/nodeEdits';
+import { createScene } from '../../src/domain/edits/sceneEdits';
+import { createTimer } from '../../src/domain/edits/timerEdits';
 import { deleteRecord } from '../../src/domain/records/references';
 import type {
   Device,
@@ -19,10 +19,10 @@ import type {
   Timer,
 } from '../../src/domain/records/schemas';
 import { getRecord } from '../../src/domain/records/selectors';
+import type { ZoneFileContent } from '../../src/domain/records/stampedZone';
+import type { ZoneChange, ZoneData } from '../../src/domain/records/zoneData';
 import type { Setting } from '../../src/domain/settings/setting';
 import { markConfirmed, type SettingState } from '../../src/domain/settings/settingState';
-import type { ZoneChange, ZoneData } from '../../src/domain/records/zoneData';
-import type { ZoneFileContent } from '../../src/domain/records/stampedZone';
 import { parseImportFile } from '../../src/files/parseImportFile';
 import { encodeZoneFile } from '../../src/files/zoneFile';
 import { planZoneImport, type ZonePreview } from '../../src/files/zoneImport';

@@ -1,5 +1,5 @@
-import { EVERY_DAY, parseTimeOfDay } from '../../src/domain/programs/localTime';
 import type { TimerDraft } from '../../src/domain/edits/timerEdits';
+import { EVERY_DAY, parseTimeOfDay } from '../../src/domain/programs/localTime';
 import type { NodeKind, NodeOptions } from '../fakes/mesh/nodeKinds';
 import type { SimulatedNode } from '../fakes/mesh/SimulatedNode';
 import { VirtualClock } from '../fakes/VirtualClock';

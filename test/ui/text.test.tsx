@@ -1,7 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Dimensions, TextInput } from 'react-native';
-import { Text } from '../../src/ui/Text';
 import { TextField } from '../../src/ui/inputs/TextField';
+import { Text } from '../../src/ui/Text';
 import { ThemeProvider } from '../../src/ui/theme/ThemeProvider';
 import { typography } from '../../src/ui/theme/tokens';
 

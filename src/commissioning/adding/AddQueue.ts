@@ -12,9 +12,9 @@ import type { ZoneContext } from '../zoneContext';
 import type { AddCandidate, AddItem, AddTarget } from './addItem';
 import { type AddCounts, AddItems } from './AddItems';
 import { createDefaultName } from './deviceNames';
-import { storeUnfinishedRows, takeUnfinishedRows } from './unfinishedRows';
 import { provisionDevice } from './provisionDevice';
 import { prepareResume } from './resumeAdding';
+import { storeUnfinishedRows, takeUnfinishedRows } from './unfinishedRows';
 import { verifyNode } from './verifyNode';
 
 /** Provisioning waits while this many devices are being verified, since they share the proxy. */

@@ -1,17 +1,18 @@
 import {
-  createDefaultBindings,
-  deleteBindings,
-  listSwitchBindings,
-} from '../../domain/edits/bindingEdits';
-import {
   detectDeviceType,
   isLight,
   listButtons,
   listModelAddresses,
 } from '../../domain/devices/capabilities';
+import {
+  createDefaultBindings,
+  deleteBindings,
+  listSwitchBindings,
+} from '../../domain/edits/bindingEdits';
 import { updateDevice } from '../../domain/edits/deviceEdits';
-import { RuleError, type RuleViolation } from '../../domain/errors';
 import { assignOutputs, updateNode } from '../../domain/edits/nodeEdits';
+import { RuleError, type RuleViolation } from '../../domain/errors';
+import { listLightModels } from '../../domain/planning/lightInputs';
 import { deleteRecord } from '../../domain/records/references';
 import type { Device } from '../../domain/records/schemas';
 import {
@@ -20,13 +21,12 @@ import {
   listDeviceGroups,
   listNodeDevices,
 } from '../../domain/records/selectors';
-import { markAllUnknown } from '../../domain/settings/settingState';
 import type { ZoneChange } from '../../domain/records/zoneData';
+import { markAllUnknown } from '../../domain/settings/settingState';
 import { MeshError } from '../../mesh/errors';
 import { ModelId } from '../../mesh/models';
 import { createDeviceLink, type DeviceLink } from '../clients/deviceLink';
 import { readDetails } from '../maintenance/deviceReads';
-import { listLightModels } from '../../domain/planning/lightInputs';
 import { readSubscriptions } from '../sync/handlers/configurationHandlers';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { ZoneContext } from '../zoneContext';

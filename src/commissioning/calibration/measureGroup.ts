@@ -1,15 +1,15 @@
 import { hasModel, hasSensor, isBatteryPowered, isLight } from '../../domain/devices/capabilities';
+import { listGroupLights } from '../../domain/planning/lightProfiles';
+import type { ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { Calibration, Device, Group } from '../../domain/records/schemas';
 import { findPrimaryGroup } from '../../domain/records/selectors';
 import { hasMeshErrorCode, MeshError } from '../../mesh/errors';
 import { ModelId } from '../../mesh/models';
 import { waitFor } from '../../runtime/clock';
 import { forEachConcurrently } from '../../runtime/concurrency';
-import { listGroupLights } from '../../domain/planning/lightProfiles';
-import { CONCURRENT_LIGHT_LIMIT } from '../lights/LightReservations';
-import type { ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { DeviceLink } from '../clients/deviceLink';
 import { lightClient } from '../clients/lightClient';
+import { CONCURRENT_LIGHT_LIMIT } from '../lights/LightReservations';
 import type { ZoneContext } from '../zoneContext';
 import { CalibrationError, type CalibrationFailureCause } from './calibrationError';
 import { analyzeReadings, findStableLux, type LuxReading } from './luxAnalysis';

@@ -1,15 +1,15 @@
+import { DevicePlan } from '../../domain/planning/DevicePlan';
+import { listGroupLights } from '../../domain/planning/lightProfiles';
 import type { LightState } from '../../domain/planning/sceneState';
 import { MeshError } from '../../mesh/errors';
 import { forEachConcurrently } from '../../runtime/concurrency';
 import { createDeviceLink, type DeviceLink, type PlannedLink } from '../clients/deviceLink';
-import { clearLightRestore, saveLightRestore } from './lightRestore';
-import { applyLightState, readLightState, UNKNOWN_LIGHT_STATE } from './lightState';
 import type { LightControl } from '../live/LightControl';
 import type { LiveState } from '../live/LiveState';
-import { DevicePlan } from '../../domain/planning/DevicePlan';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { ZoneContext } from '../zoneContext';
-import { listGroupLights } from '../../domain/planning/lightProfiles';
+import { clearLightRestore, saveLightRestore } from './lightRestore';
+import { applyLightState, readLightState, UNKNOWN_LIGHT_STATE } from './lightState';
 
 export const CONCURRENT_LIGHT_LIMIT = 6;
 

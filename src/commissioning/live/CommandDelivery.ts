@@ -1,11 +1,11 @@
 import { Mutex } from 'async-mutex';
 
 import { isLight } from '../../domain/devices/capabilities';
+import { findSensorControl } from '../../domain/planning/zoneIndex';
 import type { Device } from '../../domain/records/schemas';
 import type { RequestOptions } from '../../mesh/transport';
 import { waitFor } from '../../runtime/clock';
 import { forEachConcurrently } from '../../runtime/concurrency';
-import { findSensorControl } from '../../domain/planning/zoneIndex';
 import type { ZoneContext } from '../zoneContext';
 import {
   isCommandApplied,

@@ -9,26 +9,26 @@ import {
 
 import { hasModel } from '../../domain/devices/capabilities';
 import { getFirmwareProfile } from '../../domain/devices/firmwareProfile';
+import {
+  createZoneIndex,
+  findSensorControl,
+  type ZoneIndex,
+} from '../../domain/planning/zoneIndex';
 import type { Device } from '../../domain/records/schemas';
 import type { IncomingMessage } from '../../mesh/messages';
 import { ModelId } from '../../mesh/models';
 import type { CancelTimer } from '../../runtime/clock';
 import type { Unsubscribe } from '../../runtime/Emitter';
 import { ObservableRecords } from '../../storage/ObservableRecords';
-import {
-  createZoneIndex,
-  findSensorControl,
-  type ZoneIndex,
-} from '../../domain/planning/zoneIndex';
 import { lightClient } from '../clients/lightClient';
 import type { ZoneContext } from '../zoneContext';
+import { type GroupState, summarizeMembers } from './lightSummary';
 import {
   type LiveReadings,
   extractReadings,
   OCCUPANCY_HOLD_S,
   UNKNOWN_READINGS,
 } from './liveReadings';
-import { type GroupState, summarizeMembers } from './lightSummary';
 import { StoppedControllers } from './StoppedControllers';
 
 /** Summaries take time proportional to the zone, so a burst of statuses updates them once. */

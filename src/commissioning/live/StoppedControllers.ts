@@ -1,6 +1,6 @@
-import type { IncomingMessage } from '../../mesh/messages';
 import { getStandbyLevel } from '../../domain/planning/lightControl';
 import type { SensorControl } from '../../domain/planning/zoneIndex';
+import type { IncomingMessage } from '../../mesh/messages';
 import type { LiveReadings } from './liveReadings';
 
 /** The daylight regulator may take Standby slightly above its level. */

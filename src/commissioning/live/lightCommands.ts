@@ -1,10 +1,10 @@
 import { hasModel } from '../../domain/devices/capabilities';
+import { getStandbyLevel } from '../../domain/planning/lightControl';
 import { findLightAddress } from '../../domain/planning/lightInputs';
+import { findSensorControl, type ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { Device, Group } from '../../domain/records/schemas';
 import type { RequestMessage } from '../../mesh/messages';
 import { ModelId } from '../../mesh/models';
-import { getStandbyLevel } from '../../domain/planning/lightControl';
-import { findSensorControl, type ZoneIndex } from '../../domain/planning/zoneIndex';
 import { lcClient } from '../clients/lcClient';
 import { lightClient } from '../clients/lightClient';
 import type { LiveReadings } from './liveReadings';

@@ -1,9 +1,9 @@
 import { isLight } from '../../domain/devices/capabilities';
 import { getFirmwareProfile } from '../../domain/devices/firmwareProfile';
 import { findLightAddress } from '../../domain/planning/lightInputs';
+import { findSensorControl, type ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { Device } from '../../domain/records/schemas';
 import type { RequestMessage } from '../../mesh/messages';
-import { findSensorControl, type ZoneIndex } from '../../domain/planning/zoneIndex';
 import { lcClient } from '../clients/lcClient';
 import { lightClient } from '../clients/lightClient';
 

@@ -1,14 +1,14 @@
 import { compareStructural } from 'mobx';
 
 import { canRecallLit } from '../../domain/devices/lightCapabilities';
+import { createLightProfile, listGroupLights } from '../../domain/planning/lightProfiles';
 import { findSceneEntry } from '../../domain/programs/lightProgram';
 import type { Scene } from '../../domain/records/schemas';
 import { getRecord } from '../../domain/records/selectors';
 import { getLastKnownSettings } from '../../domain/settings/settingState';
 import { waitFor } from '../../runtime/clock';
-import type { ZoneContext } from '../zoneContext';
 import type { LightingEngines } from '../lights/engines';
-import { createLightProfile, listGroupLights } from '../../domain/planning/lightProfiles';
+import type { ZoneContext } from '../zoneContext';
 
 const RECALL_FADE_MS = 500;
 /** A recall is unacknowledged, so it is repeated for the lights that missed it. */

@@ -1,13 +1,13 @@
-import type { LightProfile, LightProgram } from '../../domain/programs/lightProgram';
-import type { ZoneIndex } from '../../domain/planning/zoneIndex';
-import { getSettingKey } from '../../domain/settings/setting';
-import type { SyncEngine } from '../sync/SyncEngine';
-import type { SyncCounts } from '../sync/syncProgress';
 import {
   createLightProfile,
   listGroupLights,
   memoizeByProfile,
 } from '../../domain/planning/lightProfiles';
+import type { ZoneIndex } from '../../domain/planning/zoneIndex';
+import type { LightProfile, LightProgram } from '../../domain/programs/lightProgram';
+import { getSettingKey } from '../../domain/settings/setting';
+import type { SyncEngine } from '../sync/SyncEngine';
+import type { SyncCounts } from '../sync/syncProgress';
 
 /** Counts the lights that have confirmed one part of their program. Lights that cannot hold it are left out. */
 export function countSavedLights(

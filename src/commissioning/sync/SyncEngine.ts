@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { isBatteryPowered } from '../../domain/devices/capabilities';
+import type { DevicePlan } from '../../domain/planning/DevicePlan';
 import type { Device } from '../../domain/records/schemas';
 import { getRecord } from '../../domain/records/selectors';
 import type { SettingSubject } from '../../domain/settings/setting';
@@ -12,7 +13,6 @@ import {
 import { hasMeshErrorCode } from '../../mesh/errors';
 import { waitFor } from '../../runtime/clock';
 import type { Unsubscribe } from '../../runtime/Emitter';
-import type { DevicePlan } from '../../domain/planning/DevicePlan';
 import type { ZoneContext } from '../zoneContext';
 import { DeviceSyncer } from './DeviceSyncer';
 import { findFailureCause } from './failureCause';
@@ -20,9 +20,9 @@ import { FlashChecks } from './FlashChecks';
 import { PassScheduler, type PassType } from './PassScheduler';
 import { RefreshQueue } from './RefreshQueue';
 import type { SyncProgress, SyncCounts } from './syncProgress';
-import { createSyncProgress, ZoneProgress, UNMANAGED_PROGRESS } from './ZoneProgress';
 import type { SyncStep } from './syncSteps';
 import { ZonePlans } from './ZonePlans';
+import { createSyncProgress, ZoneProgress, UNMANAGED_PROGRESS } from './ZoneProgress';
 
 const INTERRUPTED_PASS_DELAY_MS = 1000;
 export const LAST_SYNCED_KEY = 'lastSyncedAt';

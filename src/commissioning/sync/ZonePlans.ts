@@ -1,11 +1,11 @@
 import { compareShallow } from 'mobx';
 
-import { getCollection, type Reference } from '../../domain/records/collections';
+import type { DevicePlan } from '../../domain/planning/DevicePlan';
 import { createDevicePlanner, listTimePublishers } from '../../domain/planning/programSettings';
+import { createZoneIndex, type ZoneIndex } from '../../domain/planning/zoneIndex';
+import { getCollection, type Reference } from '../../domain/records/collections';
 import type { Device } from '../../domain/records/schemas';
 import type { ZoneData } from '../../domain/records/zoneData';
-import type { DevicePlan } from '../../domain/planning/DevicePlan';
-import { createZoneIndex, type ZoneIndex } from '../../domain/planning/zoneIndex';
 
 interface Planner {
   index: ZoneIndex;

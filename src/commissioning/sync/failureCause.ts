@@ -1,9 +1,9 @@
 import { isBatteryPowered } from '../../domain/devices/capabilities';
+import { createSourceCounter } from '../../domain/planning/capacity';
+import type { ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { Device } from '../../domain/records/schemas';
 import { MeshError } from '../../mesh/errors';
 import { DEFAULT_REQUEST_TIMEOUT_MS } from '../../mesh/transport';
-import { createSourceCounter } from '../../domain/planning/capacity';
-import type { ZoneIndex } from '../../domain/planning/zoneIndex';
 import { StorageError } from '../../storage/errors';
 import type { ZoneContext } from '../zoneContext';
 import { SubscriptionListFullError } from './handlers/configurationHandlers';

@@ -1,7 +1,7 @@
 import type { DevicePlan } from '../../domain/planning/DevicePlan';
-import type { StoredStatus, LightRestore } from '../../domain/settings/storedStatus';
 import type { Setting, SettingSubject } from '../../domain/settings/setting';
 import { chooseOperation } from '../../domain/settings/settingState';
+import type { StoredStatus, LightRestore } from '../../domain/settings/storedStatus';
 import { getHandler } from './handlers/getHandler';
 import { SETTING_PHASES, type SettingPhase } from './handlers/settingHandler';
 

@@ -1,6 +1,7 @@
 import { observable, runInAction } from 'mobx';
 
 import { getModelAddress } from '../../domain/devices/capabilities';
+import { listGroupLights } from '../../domain/planning/lightProfiles';
 import type { Device } from '../../domain/records/schemas';
 import { findPrimaryGroup } from '../../domain/records/selectors';
 import { getLastKnownSettings } from '../../domain/settings/settingState';
@@ -15,7 +16,6 @@ import { schedulerClient } from '../clients/schedulerClient';
 import type { LiveState } from '../live/LiveState';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { ZoneContext } from '../zoneContext';
-import { listGroupLights } from '../../domain/planning/lightProfiles';
 import { createTimeSet, createTimeZoneSet } from './meshTime';
 
 /** Lets the first status refresh run first, and skips connections that end at once. */

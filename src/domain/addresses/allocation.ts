@@ -1,5 +1,4 @@
 import { createRandomInteger, type RandomSource } from '../../runtime/random';
-import { appendBlock, createBlock, createSingleBlock, hasCapacity, isOverlapping } from './blocks';
 import {
   type Block,
   type Group,
@@ -9,6 +8,7 @@ import {
 } from '../records/schemas';
 import { listKnownNodes } from '../records/selectors';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
+import { appendBlock, createBlock, createSingleBlock, hasCapacity, isOverlapping } from './blocks';
 
 // Phones with no link between them allocate from blocks of their own. The creator's blocks start
 // at the bottom of each space, and every other installation starts at a random free block.

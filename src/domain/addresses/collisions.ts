@@ -1,8 +1,8 @@
-import { listElementAddresses, listGroupAddresses } from './allocation';
 import { normalizeNameForMatch } from '../names';
 import type { Device, Group, Scene } from '../records/schemas';
 import { listPrimaryDevices } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
+import { listElementAddresses, listGroupAddresses } from './allocation';
 
 /** Two records that use one value. */
 export interface Collision<Item, Value = number> {

@@ -1,8 +1,8 @@
 import { ModelId } from '../../mesh/models';
 import { isSwitchOnAction } from '../edits/bindingEdits';
+import type { Device, SwitchBinding } from '../records/schemas';
 import { hasModel } from './capabilities';
 import { getFirmwareProfile } from './firmwareProfile';
-import type { Device, SwitchBinding } from '../records/schemas';
 
 export interface LightCapabilities {
   canDim: boolean;

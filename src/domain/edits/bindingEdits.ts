@@ -1,7 +1,7 @@
 import { VENDOR_MODEL_ID } from '../../mesh/models';
 import { type Button, hasModel, isLight, listButtons } from '../devices/capabilities';
-import { getTarget } from '../records/collections';
 import { RuleError } from '../errors';
+import { getTarget } from '../records/collections';
 import type { Device, Group, SwitchBinding } from '../records/schemas';
 import { getRecord } from '../records/selectors';
 import type { ZoneChange, ZoneData } from '../records/zoneData';

@@ -1,12 +1,5 @@
 import { RuleError } from '../errors';
 import {
-  type CircadianProfile,
-  MAX_CIRCADIAN_POINT_COUNT,
-  MIN_CIRCADIAN_POINT_COUNT,
-} from '../records/schemas';
-import { getRecord } from '../records/selectors';
-import type { ZoneChange, ZoneData } from '../records/zoneData';
-import {
   type CircadianPoint,
   getCurveValue,
   listCurveSteps,
@@ -14,6 +7,13 @@ import {
   sortPoints,
 } from '../programs/circadianCurve';
 import { formatTimeOfDay } from '../programs/localTime';
+import {
+  type CircadianProfile,
+  MAX_CIRCADIAN_POINT_COUNT,
+  MIN_CIRCADIAN_POINT_COUNT,
+} from '../records/schemas';
+import { getRecord } from '../records/selectors';
+import type { ZoneChange, ZoneData } from '../records/zoneData';
 
 export type CircadianDraft = Omit<CircadianProfile, 'id'>;
 

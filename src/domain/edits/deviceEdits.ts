@@ -1,13 +1,13 @@
+import { parseName } from '../names';
+import type { Device, DeviceRecord } from '../records/schemas';
+import { getRecord } from '../records/selectors';
+import type { ZoneChange, ZoneData } from '../records/zoneData';
 import {
   createDefaultBindings,
   deleteBindings,
   listSwitchBindings,
   retargetBindings,
 } from './bindingEdits';
-import { parseName } from '../names';
-import type { Device, DeviceRecord } from '../records/schemas';
-import { getRecord } from '../records/selectors';
-import type { ZoneChange, ZoneData } from '../records/zoneData';
 
 export function updateDevice(id: string, fields: Partial<DeviceRecord>): ZoneChange {
   return { type: 'update', collection: 'devices', id, fields };

@@ -1,11 +1,11 @@
-import { setDeviceGroups } from './deviceEdits';
 import { getRoomPreset } from '../energy/presets';
 import { RuleError } from '../errors';
 import { normalizeNameForMatch, parseName } from '../names';
 import type { Group } from '../records/schemas';
 import { getRecord } from '../records/selectors';
-import { DEFAULT_SENSOR_SETTINGS } from '../sensorBehaviour';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
+import { DEFAULT_SENSOR_SETTINGS } from '../sensorBehaviour';
+import { setDeviceGroups } from './deviceEdits';
 
 type NewGroup = Pick<
   Group,

@@ -1,4 +1,9 @@
 import type { Composition } from '../../mesh/models';
+import { detectDeviceType, listOutputElements } from '../devices/capabilities';
+import { createUniqueName } from '../names';
+import { type Device, type DeviceRecord, getDeviceId, type NodeRecord } from '../records/schemas';
+import { listNodeDevices } from '../records/selectors';
+import type { ZoneChange, ZoneData } from '../records/zoneData';
 import {
   deleteBindings,
   listBindingsToTarget,
@@ -6,12 +11,7 @@ import {
   putBinding,
   retargetBindings,
 } from './bindingEdits';
-import { detectDeviceType, listOutputElements } from '../devices/capabilities';
 import { updateGroup } from './groupEdits';
-import { createUniqueName } from '../names';
-import { type Device, type DeviceRecord, getDeviceId, type NodeRecord } from '../records/schemas';
-import { listNodeDevices } from '../records/selectors';
-import type { ZoneChange, ZoneData } from '../records/zoneData';
 
 export function updateNode(id: string, fields: Partial<NodeRecord>): ZoneChange {
   return { type: 'update', collection: 'nodes', id, fields };

@@ -1,7 +1,7 @@
-import { listBindingsToTarget } from './bindingEdits';
 import { getTarget } from '../records/collections';
 import type { SwitchBinding, Timer } from '../records/schemas';
 import type { ZoneData } from '../records/zoneData';
+import { listBindingsToTarget } from './bindingEdits';
 
 export interface TargetUsage {
   timers: Timer[];

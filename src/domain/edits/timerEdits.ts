@@ -1,5 +1,5 @@
-import { getTarget } from '../records/collections';
 import { RuleError } from '../errors';
+import { getTarget } from '../records/collections';
 import type { Timer } from '../records/schemas';
 import { getRecord } from '../records/selectors';
 import type { ZoneChange, ZoneData } from '../records/zoneData';

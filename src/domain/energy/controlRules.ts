@@ -3,10 +3,10 @@ import {
   ignoresManualOn,
   isSwitchedWithoutTimeout,
 } from '../devices/lightCapabilities';
-import { planSensorGroupProgram } from '../programs/lightProgram';
 import { deleteBindings, isDimAction, isSwitchOnAction } from '../edits/bindingEdits';
 import { updateGroup } from '../edits/groupEdits';
 import { formatCount } from '../labels';
+import { planSensorGroupProgram } from '../programs/lightProgram';
 import { listMotionSources } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
 import { createFix, type DeviceFacts, type Finding, type Fix, type Room } from './findings';

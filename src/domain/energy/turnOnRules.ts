@@ -1,5 +1,5 @@
-import type { SceneEntry } from '../edits/sceneEdits';
 import { updateGroup } from '../edits/groupEdits';
+import type { SceneEntry } from '../edits/sceneEdits';
 import type { CircadianProfile, Group, Scene, Timer } from '../records/schemas';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
 import type { Requirement } from './codes';

@@ -1,11 +1,11 @@
 import { getLightCapabilities } from '../devices/lightCapabilities';
-import { hasLitRecall, planSensorGroupProgram } from '../programs/lightProgram';
-import { EVERY_DAY } from '../programs/localTime';
 import { updateGroup } from '../edits/groupEdits';
 import { formatCount } from '../labels';
+import { hasLitRecall, planSensorGroupProgram } from '../programs/lightProgram';
+import { EVERY_DAY } from '../programs/localTime';
 import type { Group, Timer } from '../records/schemas';
-import { formatDuration, getStageLevels, listSensorStages } from '../sensorBehaviour';
 import type { ZoneData } from '../records/zoneData';
+import { formatDuration, getStageLevels, listSensorStages } from '../sensorBehaviour';
 import type { Requirement } from './codes';
 import { createFix, type Fix, type Room, type Violation } from './findings';
 import { formatLevelWithPower, getHighestLevel, getOutputPct } from './output';

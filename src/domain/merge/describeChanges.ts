@@ -1,7 +1,7 @@
 import { type CollectionName, getCollection } from '../records/collections';
 import { getRecordName } from '../records/references';
-import { listChangedFields } from '../records/stamps';
 import { listRecords, type StampedRecord, type StampedZone } from '../records/stampedZone';
+import { listChangedFields } from '../records/stamps';
 
 const EDITABLE_ZONE_FIELDS = ['name', 'defaultSceneId', 'energyCode'];
 

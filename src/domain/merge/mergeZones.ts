@@ -2,6 +2,13 @@ import { type AnyCollection, COLLECTION_NAMES, getCollection } from '../records/
 import { mergeLists } from '../records/listFields';
 import type { Zone } from '../records/schemas';
 import {
+  copyZone,
+  createStampedZone,
+  listRecords,
+  type ZonePatch,
+  type StampedZone,
+} from '../records/stampedZone';
+import {
   getField,
   getFieldStamp,
   isSameValue,
@@ -9,13 +16,6 @@ import {
   type Stamp,
   type Stamped,
 } from '../records/stamps';
-import {
-  copyZone,
-  createStampedZone,
-  listRecords,
-  type ZonePatch,
-  type StampedZone,
-} from '../records/stampedZone';
 
 /**
  * Merges two copies of a zone field by field; the later stamp wins. The result does not depend on

@@ -12,9 +12,8 @@ import {
   findUuidCollisions,
 } from '../addresses/collisions';
 import { updateGroup } from '../edits/groupEdits';
-import { createUniqueName } from '../names';
 import { deleteReplacedNode, retargetNode, updateNode } from '../edits/nodeEdits';
-import type { ZoneChange, ZoneData } from '../records/zoneData';
+import { createUniqueName } from '../names';
 import {
   applyPatch,
   type Author,
@@ -22,6 +21,7 @@ import {
   toZoneData,
   type StampedZone,
 } from '../records/stampedZone';
+import type { ZoneChange, ZoneData } from '../records/zoneData';
 
 /** Something that two phones both used, and how the merge repairs it. */
 export type MergeConflict =

@@ -1,7 +1,7 @@
-import { isDimAction } from '../edits/bindingEdits';
-import { findModelAddress, listButtons } from '../devices/capabilities';
-import type { Device, SwitchBinding } from '../records/schemas';
 import { ModelId, VENDOR_MODEL_ID } from '../../mesh/models';
+import { findModelAddress, listButtons } from '../devices/capabilities';
+import { isDimAction } from '../edits/bindingEdits';
+import type { Device, SwitchBinding } from '../records/schemas';
 import type { DevicePlan } from './DevicePlan';
 import { findLightAddress, findSwitchInputAddress } from './lightInputs';
 import type { ZoneIndex } from './zoneIndex';

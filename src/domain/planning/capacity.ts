@@ -1,6 +1,7 @@
+import { ModelId } from '../../mesh/models';
 import { isLight } from '../devices/capabilities';
-import { RuleError } from '../errors';
 import { getFirmwareProfile } from '../devices/firmwareProfile';
+import { RuleError } from '../errors';
 import type { Device } from '../records/schemas';
 import { findPrimaryGroup, listMotionSources, listNodeDevices } from '../records/selectors';
 import {
@@ -9,7 +10,6 @@ import {
   type ZoneChange,
   type ZoneData,
 } from '../records/zoneData';
-import { ModelId } from '../../mesh/models';
 import { findLightAddress, followsGroupSensors } from './lightInputs';
 import { planDeviceConfig } from './planDeviceConfig';
 import { reportsToGroup } from './sensors';

@@ -1,9 +1,9 @@
+import { ModelId } from '../../mesh/models';
 import type { LcProperty } from '../../mesh/tables/lighting';
 import { findModelAddress } from '../devices/capabilities';
 import type { Device, SensorSettings } from '../records/schemas';
 import { findPrimaryGroup } from '../records/selectors';
 import { getStageLevels } from '../sensorBehaviour';
-import { ModelId } from '../../mesh/models';
 import { listRegulatorCoefficients, planLcLevel } from './daylightRegulator';
 import type { DevicePlan } from './DevicePlan';
 import { findSensorControl, type SensorControl, type ZoneIndex } from './zoneIndex';

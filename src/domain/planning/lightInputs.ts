@@ -1,9 +1,9 @@
+import { ModelId } from '../../mesh/models';
 import type { ModelReference } from '../../mesh/tables/configuration';
-import { isDimAction } from '../edits/bindingEdits';
 import { findModelAddress } from '../devices/capabilities';
+import { isDimAction } from '../edits/bindingEdits';
 import type { Device } from '../records/schemas';
 import { listDeviceGroups } from '../records/selectors';
-import { ModelId } from '../../mesh/models';
 import type { DevicePlan } from './DevicePlan';
 import { findSensorControl, hasOnOffButton, type ZoneIndex } from './zoneIndex';
 

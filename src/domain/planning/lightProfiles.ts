@@ -1,3 +1,4 @@
+import { isLight } from '../devices/capabilities';
 import {
   ALL_CAPABILITIES,
   canRecallLit,
@@ -5,9 +6,8 @@ import {
   type LightCapabilities,
   type LightLimitations,
 } from '../devices/lightCapabilities';
-import type { LightProfile } from '../programs/lightProgram';
 import { isDimAction } from '../edits/bindingEdits';
-import { isLight } from '../devices/capabilities';
+import type { LightProfile } from '../programs/lightProgram';
 import type { Device } from '../records/schemas';
 import { findSensorControl, type ZoneIndex } from './zoneIndex';
 

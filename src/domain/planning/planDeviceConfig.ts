@@ -1,6 +1,6 @@
+import { ModelId, VENDOR_MODEL_ID } from '../../mesh/models';
 import { findModelAddress, isBatteryPowered, isLight } from '../devices/capabilities';
 import type { Device } from '../records/schemas';
-import { ModelId, VENDOR_MODEL_ID } from '../../mesh/models';
 import { planButtons } from './buttons';
 import { DevicePlan } from './DevicePlan';
 import { planLightControl } from './lightControl';

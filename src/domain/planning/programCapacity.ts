@@ -1,15 +1,15 @@
-import { FIXTURE_CAPACITY, measureProgram, type ProgramUsage } from '../programs/capacity';
-import { type LightProfile, planLightProgram } from '../programs/lightProgram';
 import { isLight } from '../devices/capabilities';
 import { RuleError } from '../errors';
+import { FIXTURE_CAPACITY, measureProgram, type ProgramUsage } from '../programs/capacity';
+import { type LightProfile, planLightProgram } from '../programs/lightProgram';
 import {
   type ChangeFilter,
   includesChange,
   type ZoneChange,
   type ZoneData,
 } from '../records/zoneData';
-import { createZoneIndex, type ZoneIndex } from './zoneIndex';
 import { createGroupProfile, createLightProfile, memoizeByProfile } from './lightProfiles';
+import { createZoneIndex, type ZoneIndex } from './zoneIndex';
 
 /** What is read from a device that is being added is left out, since refusing it would fail the add. */
 const CAPACITY_INPUTS: ChangeFilter = {

@@ -1,3 +1,6 @@
+import { ModelId } from '../../mesh/models';
+import { findModelAddress, isLight, listButtons } from '../devices/capabilities';
+import { getFirmwareProfile } from '../devices/firmwareProfile';
 import { getLightCapabilities } from '../devices/lightCapabilities';
 import {
   hasLitRecall,
@@ -5,20 +8,17 @@ import {
   planLightProgram,
   type ProgramScene,
 } from '../programs/lightProgram';
-import { findModelAddress, isLight, listButtons } from '../devices/capabilities';
 import type { Device, Scene } from '../records/schemas';
 import { findPrimaryGroup, listDeviceGroups } from '../records/selectors';
-import { ModelId } from '../../mesh/models';
+import { type LcProperties, listLcProperties, type SceneValue } from '../settings/setting';
 import { planButtonAction } from './buttons';
+import { planLcLevel } from './daylightRegulator';
 import type { DevicePlan } from './DevicePlan';
 import { getStandbyLevel } from './lightControl';
-import { findSensorControl, type SensorControl, type ZoneIndex } from './zoneIndex';
 import { createLightProfile, memoizeByProfile } from './lightProfiles';
-import { getFirmwareProfile } from '../devices/firmwareProfile';
-import { type LcProperties, listLcProperties, type SceneValue } from '../settings/setting';
-import { planLcLevel } from './daylightRegulator';
 import { planDeviceConfig } from './planDeviceConfig';
 import { getSceneState } from './sceneState';
+import { findSensorControl, type SensorControl, type ZoneIndex } from './zoneIndex';
 
 /** Carries the shared time, and the button recalls of scenes that span several groups. */
 const ZONE_ADDRESS = 0xfeff;

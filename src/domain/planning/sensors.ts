@@ -1,7 +1,7 @@
+import { ModelId } from '../../mesh/models';
 import { findModelAddress, isLight, listModelAddresses } from '../devices/capabilities';
 import type { Device, Group } from '../records/schemas';
 import { findPrimaryGroup, reportsMotion } from '../records/selectors';
-import { ModelId } from '../../mesh/models';
 import { LUX_PERIOD_S } from './daylightRegulator';
 import type { DevicePlan } from './DevicePlan';
 import { findSensorInput } from './lightInputs';

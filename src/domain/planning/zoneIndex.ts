@@ -1,11 +1,11 @@
+import { ModelId } from '../../mesh/models';
 import { groupBy } from '../../runtime/groupBy';
-import { isDimAction } from '../edits/bindingEdits';
 import { findModelAddress, hasSensor, isLight } from '../devices/capabilities';
 import { getFirmwareProfile } from '../devices/firmwareProfile';
+import { isDimAction } from '../edits/bindingEdits';
 import type { Device, Group, SwitchBinding } from '../records/schemas';
 import { findPrimaryGroup, indexMembersByGroup, listMotionSources } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
-import { ModelId } from '../../mesh/models';
 
 /** What a device's plan needs to know about the other members of its primary group. */
 interface GroupSensors {

@@ -1,3 +1,9 @@
+import {
+  ALL_CAPABILITIES,
+  canRecallLit,
+  type LightCapabilities,
+} from '../devices/lightCapabilities';
+import type { SceneEntry } from '../edits/sceneEdits';
 import { MAX_CCT_K, MIN_CCT_K, type Scene, type Timer } from '../records/schemas';
 import type { ZoneData } from '../records/zoneData';
 import {
@@ -8,13 +14,7 @@ import {
   listCurveSteps,
   SHORT_FADE_S,
 } from './circadianCurve';
-import {
-  ALL_CAPABILITIES,
-  canRecallLit,
-  type LightCapabilities,
-} from '../devices/lightCapabilities';
 import { EVERY_DAY, parseTimeOfDay } from './localTime';
-import type { SceneEntry } from '../edits/sceneEdits';
 
 /** All that a light's program depends on. Lights with equal profiles have equal programs. */
 export interface LightProfile extends LightCapabilities {

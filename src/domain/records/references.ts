@@ -5,9 +5,9 @@ import {
   getCollection,
   type Reference,
 } from './collections';
+import type { StampedZone } from './stampedZone';
 import { getList } from './stamps';
 import type { ZoneChange, ZoneData } from './zoneData';
-import type { StampedZone } from './stampedZone';
 
 /** Every record that `record` names. */
 export function listReferences(name: CollectionName, record: AnyRecord): Reference[] {

@@ -1,6 +1,6 @@
 import { hasSensor } from '../devices/capabilities';
-import type { CollectionName } from './collections';
 import { RuleError } from '../errors';
+import type { CollectionName } from './collections';
 import { type Device, getDeviceId, type Group, type NodeRecord } from './schemas';
 import type { Collections, ZoneData, ZoneItems } from './zoneData';
 

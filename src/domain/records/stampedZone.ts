@@ -1,6 +1,9 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 
 import { createUuid, type RandomSource } from '../../runtime/random';
+import { RuleError } from '../errors';
+import { parseName } from '../names';
+import type { StoredStatus } from '../settings/storedStatus';
 import {
   type AnyCollection,
   type AnyRecord,
@@ -9,11 +12,8 @@ import {
   getCollection,
   mapCollections,
 } from './collections';
-import { RuleError } from '../errors';
 import { listItemStampKeys } from './listFields';
-import { parseName } from '../names';
 import { type Device, type DeviceRecord, type NodeRecord, type Zone, zoneSchema } from './schemas';
-import type { StoredStatus } from '../settings/storedStatus';
 import { createStamp, createStamped, listChangedFields, type Stamp, type Stamped } from './stamps';
 import type { Collections, ZoneChange, ZoneData } from './zoneData';
 

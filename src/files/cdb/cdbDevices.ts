@@ -1,9 +1,9 @@
-import { coerceName } from '../../domain/names';
 import { assignOutputs, createPrimaryDevice } from '../../domain/edits/nodeEdits';
+import { coerceName } from '../../domain/names';
 import type { Device, NodeRecord } from '../../domain/records/schemas';
-import { type StoredStatus, EMPTY_STATUS } from '../../domain/settings/storedStatus';
 import type { Setting } from '../../domain/settings/setting';
 import { indexSettingStates } from '../../domain/settings/settingState';
+import { type StoredStatus, EMPTY_STATUS } from '../../domain/settings/storedStatus';
 import { type Composition, ModelId } from '../../mesh/models';
 import type { CdbGroup } from './cdbGroups';
 import type { CdbNode } from './cdbSchema';

@@ -1,13 +1,13 @@
 import { createEmptyInstallation } from '../../domain/addresses/allocation';
 import { deviceSchema, getDeviceId, groupSchema, nodeSchema } from '../../domain/records/schemas';
-import { DEFAULT_SENSOR_SETTINGS } from '../../domain/sensorBehaviour';
-import type { StoredStatus } from '../../domain/settings/storedStatus';
-import { createStamp, createStamped } from '../../domain/records/stamps';
 import {
   createStampedZone,
   createZone,
   type ZoneFileContent,
 } from '../../domain/records/stampedZone';
+import { createStamp, createStamped } from '../../domain/records/stamps';
+import { DEFAULT_SENSOR_SETTINGS } from '../../domain/sensorBehaviour';
+import type { StoredStatus } from '../../domain/settings/storedStatus';
 import { createUuid, type RandomSource } from '../../runtime/random';
 import { mapInSteps, type Steps } from '../../runtime/steps';
 import type { CdbNetwork } from './parseCdb';

@@ -1,8 +1,8 @@
 import type { Device, Zone } from '../../domain/records/schemas';
-import type { StoredStatus } from '../../domain/settings/storedStatus';
 import type { Setting } from '../../domain/settings/setting';
 import { SettingSet } from '../../domain/settings/SettingSet';
 import { listConfirmedSettings } from '../../domain/settings/settingState';
+import type { StoredStatus } from '../../domain/settings/storedStatus';
 import { formatHex, formatUuid } from './hex';
 
 const FeatureState = { disabled: 0, enabled: 1, unsupported: 2 } as const;

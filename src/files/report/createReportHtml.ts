@@ -1,9 +1,9 @@
 import type { Steps } from '../../runtime/steps';
-import { renderScenes, renderTimers } from './programSections';
 import { renderBindings, renderDevices } from './deviceSections';
 import { renderGroups } from './groupSection';
 import { html, type Html } from './html';
 import { renderName, renderSection } from './parts';
+import { renderScenes, renderTimers } from './programSections';
 import type { ReportInput } from './reportInput';
 import { createReportSummary } from './reportSummary';
 import { STYLES } from './styles';

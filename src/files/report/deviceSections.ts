@@ -1,8 +1,8 @@
 import { listSwitchBindings } from '../../domain/edits/bindingEdits';
+import { findTargetName } from '../../domain/edits/targetUsage';
 import { BUTTON_ACTION_LABELS, DEVICE_TYPE_LABELS } from '../../domain/labels';
 import type { Device } from '../../domain/records/schemas';
 import { listDeviceGroups } from '../../domain/records/selectors';
-import { findTargetName } from '../../domain/edits/targetUsage';
 import type { ZoneData } from '../../domain/records/zoneData';
 import { mapInSteps, type Steps } from '../../runtime/steps';
 import { html, type Html } from './html';

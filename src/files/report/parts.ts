@@ -1,9 +1,9 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 
-import { parseTimeOfDay } from '../../domain/programs/localTime';
 import type { CheckStatus } from '../../domain/energy/findings';
 import { formatList } from '../../domain/labels';
+import { parseTimeOfDay } from '../../domain/programs/localTime';
 import { MAX_CCT_K, MIN_CCT_K } from '../../domain/records/schemas';
 import { type Content, html, type Html } from './html';
 import type { ReportInput } from './reportInput';

@@ -1,8 +1,8 @@
-import { EVERY_DAY } from '../../domain/programs/localTime';
 import { findDefaultScene, listScenes } from '../../domain/edits/sceneEdits';
+import { findTargetName } from '../../domain/edits/targetUsage';
 import { listTimers } from '../../domain/edits/timerEdits';
 import { BUTTON_ACTION_LABELS } from '../../domain/labels';
-import { findTargetName } from '../../domain/edits/targetUsage';
+import { EVERY_DAY } from '../../domain/programs/localTime';
 import { html, type Html } from './html';
 import {
   formatTime,

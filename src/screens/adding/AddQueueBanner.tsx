@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { ProgressRing } from '../../ui/status/ProgressRing';
 import { Row } from '../../ui/rows/Row';
+import { ProgressRing } from '../../ui/status/ProgressRing';
 import { useZoneSession } from '../common/storeHooks';
 import { useOpenScreen } from '../common/useZonePath';
 

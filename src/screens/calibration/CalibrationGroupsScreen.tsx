@@ -6,14 +6,14 @@ import type { Group } from '../../domain/records/schemas';
 import { IconTile } from '../../ui/IconTile';
 import { Row } from '../../ui/rows/Row';
 import type { RowPosition } from '../../ui/rows/RowGroup';
-import { ListScreen } from '../../ui/screen/ListScreen';
 import { Footnote } from '../../ui/rows/SectionHeader';
+import { ListScreen } from '../../ui/screen/ListScreen';
 import { formatLux } from '../../ui/values/formatValues';
-import { NoGroupsScreen } from '../programs/NoGroupsScreen';
 import { formatRelativeTime } from '../common/formatting';
 import { useZoneSession } from '../common/storeHooks';
 import { useNowMs } from '../common/useNowMs';
 import { useOpenScreen } from '../common/useZonePath';
+import { NoGroupsScreen } from '../programs/NoGroupsScreen';
 import { FAILURE_MESSAGES } from './calibrationMessages';
 
 const EXPLANATION = 'A calibrated group dims as daylight rises, and keeps the room equally bright.';

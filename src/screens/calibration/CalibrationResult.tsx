@@ -3,16 +3,16 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Calibration } from '../../domain/records/schemas';
-import { Banner } from '../../ui/status/Banner';
 import { Card } from '../../ui/rows/Card';
 import { Row } from '../../ui/rows/Row';
 import { Footnote } from '../../ui/rows/SectionHeader';
 import { HStack, VStack } from '../../ui/Stack';
+import { Banner } from '../../ui/status/Banner';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme/tokens';
 import { formatLux } from '../../ui/values/formatValues';
-import { describeShare } from '../programs/describeLimitations';
 import { useZoneSession } from '../common/storeHooks';
+import { describeShare } from '../programs/describeLimitations';
 import { formatFootcandles } from './calibrationMessages';
 import { ReadingsChart } from './ReadingsChart';
 

@@ -3,17 +3,17 @@ import { CALIBRATION_LEVELS } from '../../commissioning/calibration/measureGroup
 import { formatCount, joinDetails } from '../../domain/labels';
 import type { Group } from '../../domain/records/schemas';
 import type { CalibrationRun } from '../../stores/CalibrationStore';
-import { Banner } from '../../ui/status/Banner';
+import { playSuccessHaptic } from '../../ui/haptics';
 import { Button, ButtonRow } from '../../ui/inputs/Button';
 import { Card } from '../../ui/rows/Card';
-import { playSuccessHaptic } from '../../ui/haptics';
-import { ProgressRing } from '../../ui/status/ProgressRing';
-import { Screen } from '../../ui/screen/Screen';
 import { Footnote } from '../../ui/rows/SectionHeader';
+import { Screen } from '../../ui/screen/Screen';
+import { Banner } from '../../ui/status/Banner';
+import { ProgressRing } from '../../ui/status/ProgressRing';
 import { SummaryCard } from '../../ui/status/SummaryCard';
 import { formatPercent } from '../../ui/values/formatValues';
-import { useProgramEdit } from '../programs/useProgramEdit';
 import { useZoneSession } from '../common/storeHooks';
+import { useProgramEdit } from '../programs/useProgramEdit';
 import { CalibrationResult } from './CalibrationResult';
 import { ReadingsChart } from './ReadingsChart';
 

@@ -5,8 +5,8 @@ import { DEVICE_TYPE_LABELS, joinDetails } from '../../domain/labels';
 import type { SheetOption } from '../../ui/overlays/OptionSheet';
 import { PickerRow } from '../../ui/rows/PickerRow';
 import { Row } from '../../ui/rows/Row';
-import { DEVICE_TYPE_ICONS } from '../devices/deviceTypes';
 import { useZoneSession } from '../common/storeHooks';
+import { DEVICE_TYPE_ICONS } from '../devices/deviceTypes';
 
 interface SensorPickerProps {
   groupId: string;

@@ -7,14 +7,14 @@ import type { CheckProgress } from '../../commissioning/maintenance/Diagnostics'
 import { formatCount, joinDetails } from '../../domain/labels';
 import type { ZoneSession } from '../../stores/ZoneSession';
 import { Button } from '../../ui/inputs/Button';
-import { EmptyState } from '../../ui/status/EmptyState';
 import { SectionListScreen } from '../../ui/screen/SectionListScreen';
-import { ConnectionBanner } from '../connection/ConnectionBanner';
-import { ConnectionChip } from '../connection/ConnectionChip';
+import { EmptyState } from '../../ui/status/EmptyState';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useKeepScreenAwake } from '../common/useKeepScreenAwake';
 import { useOpenScreen } from '../common/useZonePath';
+import { ConnectionBanner } from '../connection/ConnectionBanner';
+import { ConnectionChip } from '../connection/ConnectionChip';
 import { NoDevicesScreen } from '../deviceList/NoDevicesScreen';
 import { CheckSummary } from './CheckSummary';
 import { createProblemSection } from './DeviceProblems';

@@ -3,33 +3,33 @@ import { compareStructural } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { suggestPoint } from '../../domain/edits/circadianEdits';
+import { formatCount, joinDetails } from '../../domain/labels';
 import {
   MIN_AUTOMATIC_POINT_LEVEL,
   roundCct,
   sortPoints,
   type CircadianPoint,
 } from '../../domain/programs/circadianCurve';
-import { suggestPoint } from '../../domain/edits/circadianEdits';
-import { formatCount, joinDetails } from '../../domain/labels';
 import { MAX_CIRCADIAN_POINT_COUNT, type Group } from '../../domain/records/schemas';
 import { Button } from '../../ui/inputs/Button';
+import { Toggle } from '../../ui/inputs/Toggle';
 import { useToast } from '../../ui/overlays/overlayContext';
+import { Footnote } from '../../ui/rows/SectionHeader';
 import { Screen } from '../../ui/screen/Screen';
 import { TwoColumns } from '../../ui/screen/TwoColumns';
-import { Footnote } from '../../ui/rows/SectionHeader';
 import { HStack } from '../../ui/Stack';
-import { Toggle } from '../../ui/inputs/Toggle';
 import { formatKelvin, formatPercent } from '../../ui/values/formatValues';
+import { SavedStatus } from '../common/SavedStatus';
+import { useZoneSession } from '../common/storeHooks';
+import { useLeaveConfirmation } from '../common/useLeaveConfirmation';
+import { useNowMs } from '../common/useNowMs';
+import { ConnectionBanner } from '../connection/ConnectionBanner';
+import { GroupRoute } from '../groups/GroupRoute';
 import { canShowCct } from '../programs/describeLimitations';
 import { LimitationsBanner } from '../programs/LimitationsBanner';
 import { STORING_WARNING, StoringNotice } from '../programs/StoringNotice';
 import { useProgramEdit } from '../programs/useProgramEdit';
-import { ConnectionBanner } from '../connection/ConnectionBanner';
-import { SavedStatus } from '../common/SavedStatus';
-import { useZoneSession } from '../common/storeHooks';
-import { useNowMs } from '../common/useNowMs';
-import { useLeaveConfirmation } from '../common/useLeaveConfirmation';
-import { GroupRoute } from '../groups/GroupRoute';
 import { CurveCard } from './CurveCard';
 import { PointRows } from './PointRows';
 import { PointSheet } from './PointSheet';

@@ -3,13 +3,13 @@ import { useRef, useState, type ReactElement } from 'react';
 import { roundCct, type CircadianPoint } from '../../domain/programs/circadianCurve';
 import { formatTimeOfDay, MINUTES_PER_DAY, parseTimeOfDay } from '../../domain/programs/localTime';
 import { MIN_CIRCADIAN_POINT_COUNT } from '../../domain/records/schemas';
+import { FieldError } from '../../ui/inputs/TextField';
 import { Sheet, type SheetHandle } from '../../ui/overlays/Sheet';
 import { RowGroup } from '../../ui/rows/RowGroup';
-import { FieldError } from '../../ui/inputs/TextField';
 import { Stepper } from '../../ui/values/Stepper';
+import { useClockTimeFormat } from '../common/formatting';
 import { DUPLICATE_POINT_MESSAGE } from '../errors/errorMessages';
 import { LightValueFields } from '../programs/LightValueFields';
-import { useClockTimeFormat } from '../common/formatting';
 
 interface PointSheetProps {
   title: string;

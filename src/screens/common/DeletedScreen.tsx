@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../ui/inputs/Button';
-import { EmptyState } from '../../ui/status/EmptyState';
 import { Screen } from '../../ui/screen/Screen';
 import { navigateBack } from '../../ui/screen/ScreenFrame';
+import { EmptyState } from '../../ui/status/EmptyState';
 
 /** Stands in for the screen of a record that no longer exists. `itemName` is such as "group". */
 export function DeletedScreen({ itemName }: { itemName: string }): ReactElement {

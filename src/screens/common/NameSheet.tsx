@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { Sheet, type SheetHandle } from '../../ui/overlays/Sheet';
 import { TextField } from '../../ui/inputs/TextField';
+import { Sheet, type SheetHandle } from '../../ui/overlays/Sheet';
 import { useErrorReporter } from './useAction';
 
 interface NameSheetProps {

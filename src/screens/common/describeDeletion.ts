@@ -1,7 +1,7 @@
 import { findDefaultScene, listScenes } from '../../domain/edits/sceneEdits';
 import { getTargetUsage } from '../../domain/edits/targetUsage';
-import { parseTimeOfDay } from '../../domain/programs/localTime';
 import { formatCount, formatList } from '../../domain/labels';
+import { parseTimeOfDay } from '../../domain/programs/localTime';
 import type { ZoneData } from '../../domain/records/zoneData';
 
 /** One sentence each on the timers and the buttons that are deleted with their target. */

@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/inputs/Button';
-import { EmptyState } from '../../ui/status/EmptyState';
 import { Screen } from '../../ui/screen/Screen';
 import { navigateBack } from '../../ui/screen/ScreenFrame';
+import { EmptyState } from '../../ui/status/EmptyState';
 import { useBluetoothProblem } from './useBluetoothProblem';
 
 /** Replaces a screen that needs the radio for as long as Bluetooth is unavailable. */

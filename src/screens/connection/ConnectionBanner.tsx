@@ -3,8 +3,8 @@ import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Banner } from '../../ui/status/Banner';
-import { useBluetoothProblem } from './useBluetoothProblem';
 import { useServices, useZoneSession } from '../common/storeHooks';
+import { useBluetoothProblem } from './useBluetoothProblem';
 
 /** A normal connection takes less, and a banner that flashes by would move the controls. */
 const SEARCH_NOTICE_DELAY_MS = 5000;

@@ -3,9 +3,9 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useConfirmation, useToast } from '../../ui/overlays/overlayContext';
 import { StatusChip } from '../../ui/status/StatusChip';
-import { useBluetoothProblem, type BluetoothProblem } from './useBluetoothProblem';
-import { SEARCHING_MESSAGE } from './ConnectionBanner';
 import { useZoneSession } from '../common/storeHooks';
+import { SEARCHING_MESSAGE } from './ConnectionBanner';
+import { useBluetoothProblem, type BluetoothProblem } from './useBluetoothProblem';
 
 /** The mesh connection state. While there is a problem, a tap explains it. */
 export const ConnectionChip = observer(function ConnectionChip(): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Button, ButtonRow } from '../../ui/inputs/Button';
-import { EmptyState } from '../../ui/status/EmptyState';
 import { Screen } from '../../ui/screen/Screen';
 import type { ScreenChromeProps } from '../../ui/screen/ScreenFrame';
+import { EmptyState } from '../../ui/status/EmptyState';
 import type { RemovalActions } from './useDeviceRemoval';
 
 interface RemovalStatusProps {

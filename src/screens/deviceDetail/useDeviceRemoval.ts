@@ -1,5 +1,5 @@
-import { listBindingsToTarget } from '../../domain/edits/bindingEdits';
 import { isBatteryPowered } from '../../domain/devices/capabilities';
+import { listBindingsToTarget } from '../../domain/edits/bindingEdits';
 import { formatCount, formatList } from '../../domain/labels';
 import type { Device } from '../../domain/records/schemas';
 import { listNodeDevices, listOtherOutputs } from '../../domain/records/selectors';

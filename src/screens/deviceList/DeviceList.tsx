@@ -4,23 +4,23 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { formatCount } from '../../domain/labels';
 import { Button } from '../../ui/inputs/Button';
-import { EmptyState } from '../../ui/status/EmptyState';
 import { IconButton } from '../../ui/inputs/IconButton';
+import { SearchField } from '../../ui/inputs/SearchField';
 import { ListScreen } from '../../ui/screen/ListScreen';
 import { Screen } from '../../ui/screen/Screen';
-import { SearchField } from '../../ui/inputs/SearchField';
 import { HStack, VStack } from '../../ui/Stack';
+import { EmptyState } from '../../ui/status/EmptyState';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { AddQueueBanner } from '../adding/AddQueueBanner';
-import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { useZoneSession } from '../common/storeHooks';
 import { useOpenScreen } from '../common/useZonePath';
+import { ConnectionBanner } from '../connection/ConnectionBanner';
+import { TakeOverNotice } from '../findings/TakeOverNotice';
 import { useZoneTabChrome } from '../zoneHome/useZoneTabChrome';
 import { DeviceFilterChips } from './DeviceFilterChips';
 import { listDeviceItems, type DeviceListItem } from './deviceListItems';
 import { DeviceRow } from './DeviceRow';
 import { DeviceSectionHeader, SelectionActions } from './DeviceSelection';
-import { TakeOverNotice } from '../findings/TakeOverNotice';
 import { useDeviceFilter } from './useDeviceFilter';
 
 interface DeviceListProps {

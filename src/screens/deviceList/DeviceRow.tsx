@@ -5,11 +5,11 @@ import { CheckboxRow, Row } from '../../ui/rows/Row';
 import type { RowPosition } from '../../ui/rows/RowGroup';
 import { HStack, VStack } from '../../ui/Stack';
 import { useTheme } from '../../ui/theme/ThemeProvider';
-import { DeviceIconTile } from '../devices/DeviceIconTile';
 import { useZoneSession } from '../common/storeHooks';
 import { useNowMs } from '../common/useNowMs';
 import { AutoBadge, useIsInAutoMode } from '../devices/AutoBadge';
 import { BatteryLevel } from '../devices/BatteryLevel';
+import { DeviceIconTile } from '../devices/DeviceIconTile';
 import { summarizeDevice } from '../devices/deviceSummary';
 
 interface DeviceRowProps {

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useState, type ReactElement } from 'react';
-import { EmptyState } from '../../ui/status/EmptyState';
 import { Screen } from '../../ui/screen/Screen';
 import { SplitPanes } from '../../ui/screen/SplitPanes';
+import { EmptyState } from '../../ui/status/EmptyState';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { useZoneSession } from '../common/storeHooks';
 import { getZonePath } from '../common/useZonePath';

@@ -1,8 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { Button } from '../../ui/inputs/Button';
-import { EmptyState } from '../../ui/status/EmptyState';
 import { Screen } from '../../ui/screen/Screen';
+import { EmptyState } from '../../ui/status/EmptyState';
 import { useOpenScreen } from '../common/useZonePath';
 
 interface NoDevicesScreenProps {

@@ -9,9 +9,9 @@ import { CheckboxRow } from '../../ui/rows/Row';
 import type { RowPosition } from '../../ui/rows/RowGroup';
 import { SignalBars } from '../../ui/status/SignalBars';
 import { useTheme } from '../../ui/theme/ThemeProvider';
-import { DEVICE_TYPE_ICONS } from '../devices/deviceTypes';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
+import { DEVICE_TYPE_ICONS } from '../devices/deviceTypes';
 
 /** With less room, at normal text size, the signal shows only as its number. */
 const MIN_WIDTH_FOR_BARS = 340;

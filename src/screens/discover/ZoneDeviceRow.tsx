@@ -5,10 +5,10 @@ import { joinDetails } from '../../domain/labels';
 import { Row } from '../../ui/rows/Row';
 import type { RowPosition } from '../../ui/rows/RowGroup';
 import { SignalBars } from '../../ui/status/SignalBars';
-import { DeviceIconTile } from '../devices/DeviceIconTile';
 import { useZoneSession } from '../common/storeHooks';
 import { useOpenScreen } from '../common/useZonePath';
 import { IdentifyButton } from '../deviceDetail/IdentifyButton';
+import { DeviceIconTile } from '../devices/DeviceIconTile';
 import { formatSignal } from './NewDeviceRow';
 
 interface ZoneDeviceRowProps {

@@ -5,15 +5,15 @@ import { StyleSheet } from 'react-native';
 import { ENERGY_CODES } from '../../domain/energy/codes';
 import { formatCount } from '../../domain/labels';
 import { energyCodeSchema, type EnergyCode } from '../../domain/records/schemas';
-import { Card } from '../../ui/rows/Card';
 import { Icon } from '../../ui/Icon';
+import { Touchable } from '../../ui/inputs/Touchable';
 import { OptionSheet } from '../../ui/overlays/OptionSheet';
-import { SegmentBar } from '../../ui/status/SegmentBar';
+import { Card } from '../../ui/rows/Card';
 import { HStack } from '../../ui/Stack';
+import { SegmentBar } from '../../ui/status/SegmentBar';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { MIN_TARGET_SIZE, radius, spacing } from '../../ui/theme/tokens';
-import { Touchable } from '../../ui/inputs/Touchable';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 

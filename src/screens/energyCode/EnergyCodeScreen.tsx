@@ -7,24 +7,24 @@ import type { CheckStatus, Fix } from '../../domain/energy/findings';
 import { joinDetails } from '../../domain/labels';
 import type { Group } from '../../domain/records/schemas';
 import { Button } from '../../ui/inputs/Button';
-import { EmptyState } from '../../ui/status/EmptyState';
 import { IconButton } from '../../ui/inputs/IconButton';
 import { OptionSheet } from '../../ui/overlays/OptionSheet';
 import { useToast } from '../../ui/overlays/overlayContext';
+import { Footnote } from '../../ui/rows/SectionHeader';
 import { Screen } from '../../ui/screen/Screen';
 import {
   createSection,
   SectionListScreen,
   type ListSection,
 } from '../../ui/screen/SectionListScreen';
-import { Footnote } from '../../ui/rows/SectionHeader';
-import { ConnectionBanner } from '../connection/ConnectionBanner';
+import { EmptyState } from '../../ui/status/EmptyState';
 import { formatRelativeTime } from '../common/formatting';
-import { MESH_ERROR_MESSAGES } from '../errors/errorMessages';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useNowMs } from '../common/useNowMs';
 import { useZonePath } from '../common/useZonePath';
+import { ConnectionBanner } from '../connection/ConnectionBanner';
+import { MESH_ERROR_MESSAGES } from '../errors/errorMessages';
 import { ROOM_TYPE_OPTIONS } from '../groups/SensorSettingsForm';
 import { ComparisonGate } from '../syncStatus/ComparisonGate';
 import { CodeSummaryCard } from './CodeSummaryCard';

@@ -5,16 +5,16 @@ import { StyleSheet } from 'react-native';
 import type { Finding, Fix, GroupCheck } from '../../domain/energy/findings';
 import { ROOM_TYPE_LABELS } from '../../domain/labels';
 import type { Group } from '../../domain/records/schemas';
-import { TONE_ICONS } from '../../ui/status/Banner';
-import { Button } from '../../ui/inputs/Button';
-import { Card } from '../../ui/rows/Card';
 import { Icon } from '../../ui/Icon';
+import { Button } from '../../ui/inputs/Button';
+import { Touchable } from '../../ui/inputs/Touchable';
+import { Card } from '../../ui/rows/Card';
 import { Row } from '../../ui/rows/Row';
 import type { RowPosition } from '../../ui/rows/RowGroup';
 import { HStack, VStack } from '../../ui/Stack';
+import { TONE_ICONS } from '../../ui/status/Banner';
 import { Text } from '../../ui/Text';
 import { MIN_TARGET_SIZE, spacing } from '../../ui/theme/tokens';
-import { Touchable } from '../../ui/inputs/Touchable';
 
 interface GroupCheckProps {
   check: GroupCheck;

@@ -5,14 +5,14 @@ import type { ReactElement } from 'react';
 import type { Finding } from '../../commissioning/maintenance/Diagnostics';
 import { isLight } from '../../domain/devices/capabilities';
 import type { Device } from '../../domain/records/schemas';
-import type { ButtonProps } from '../../ui/inputs/Button';
 import type { IconSource } from '../../ui/Icon';
+import type { ButtonProps } from '../../ui/inputs/Button';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
+import { useDeviceNavigation } from '../devices/useDeviceNavigation';
 import { describeDifferences } from './describeDifferences';
 import { describeFinding } from './findingTexts';
 import { NoticeCard } from './NoticeCard';
-import { useDeviceNavigation } from '../devices/useDeviceNavigation';
 
 function findIcon(finding: Finding): IconSource | undefined {
   if (finding.kind === 'lowBattery') return BatteryLow;

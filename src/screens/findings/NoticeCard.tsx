@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { TONE_ICONS } from '../../ui/status/Banner';
-import { Button, type ButtonProps } from '../../ui/inputs/Button';
-import { Card } from '../../ui/rows/Card';
 import type { IconSource } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
+import { Button, type ButtonProps } from '../../ui/inputs/Button';
+import { Card } from '../../ui/rows/Card';
 import { HStack, VStack } from '../../ui/Stack';
+import { TONE_ICONS } from '../../ui/status/Banner';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import type { Tone } from '../../ui/theme/tokens';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { formatCount } from '../../domain/labels';
 import { useConfirmation } from '../../ui/overlays/overlayContext';
-import { NoticeCard } from './NoticeCard';
 import { useDeviceNavigation } from '../devices/useDeviceNavigation';
+import { NoticeCard } from './NoticeCard';
 
 /** Offers to configure devices that came from another app's file. */
 export function TakeOverNotice({ deviceIds }: { deviceIds: string[] }): ReactElement | null {

@@ -5,13 +5,13 @@ import { ROOM_TYPE_LABELS } from '../../domain/labels';
 import { createUniqueName } from '../../domain/names';
 import { roomTypeSchema, type RoomType } from '../../domain/records/schemas';
 import { DEFAULT_SENSOR_SETTINGS, describeSensorBehaviour } from '../../domain/sensorBehaviour';
-import { Card } from '../../ui/rows/Card';
 import { Chip } from '../../ui/inputs/Chip';
+import { TextField } from '../../ui/inputs/TextField';
 import { Sheet, type SheetHandle } from '../../ui/overlays/Sheet';
+import { Card } from '../../ui/rows/Card';
 import { SectionHeader } from '../../ui/rows/SectionHeader';
 import { HStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { TextField } from '../../ui/inputs/TextField';
 import { useZoneSession } from '../common/storeHooks';
 import { useErrorReporter } from '../common/useAction';
 

@@ -9,22 +9,22 @@ import type { Device, Group } from '../../domain/records/schemas';
 import { findPrimaryGroup, listDeviceGroups } from '../../domain/records/selectors';
 import type { ZoneData } from '../../domain/records/zoneData';
 import { Button } from '../../ui/inputs/Button';
-import { EmptyState } from '../../ui/status/EmptyState';
 import { IconButton } from '../../ui/inputs/IconButton';
+import { SearchField } from '../../ui/inputs/SearchField';
 import { CheckboxRow } from '../../ui/rows/Row';
 import type { RowPosition } from '../../ui/rows/RowGroup';
+import { Footnote } from '../../ui/rows/SectionHeader';
 import {
   createSection,
   SectionListScreen,
   type ListSection,
 } from '../../ui/screen/SectionListScreen';
-import { SearchField } from '../../ui/inputs/SearchField';
-import { Footnote } from '../../ui/rows/SectionHeader';
-import { DeviceIconTile } from '../devices/DeviceIconTile';
+import { EmptyState } from '../../ui/status/EmptyState';
 import { sortByName } from '../common/sortByName';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useLeaveConfirmation } from '../common/useLeaveConfirmation';
+import { DeviceIconTile } from '../devices/DeviceIconTile';
 import { GroupRoute } from './GroupRoute';
 
 const MAX_DEVICES_WITHOUT_SEARCH = 8;

@@ -1,10 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import type { LightTarget } from '../../commissioning/live/CommandDelivery';
+import { Toggle } from '../../ui/inputs/Toggle';
 import { VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme/tokens';
-import { Toggle } from '../../ui/inputs/Toggle';
 import { useZoneSession } from '../common/storeHooks';
 
 const CONTROL_LABELS = { automatic: 'Auto', manual: 'Manual' };

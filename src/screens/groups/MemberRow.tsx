@@ -5,10 +5,10 @@ import { DEVICE_TYPE_LABELS, joinDetails } from '../../domain/labels';
 import type { Device } from '../../domain/records/schemas';
 import { Row } from '../../ui/rows/Row';
 import type { RowPosition } from '../../ui/rows/RowGroup';
-import { DeviceIconTile } from '../devices/DeviceIconTile';
 import { formatLight } from '../common/formatting';
 import { useZoneSession } from '../common/storeHooks';
 import { useOpenScreen } from '../common/useZonePath';
+import { DeviceIconTile } from '../devices/DeviceIconTile';
 
 interface MemberRowProps {
   device: Device;

@@ -2,9 +2,9 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { isLight } from '../../domain/devices/capabilities';
 import { formatCount, formatList } from '../../domain/labels';
-import { TONE_ICONS } from '../../ui/status/Banner';
 import { IconTile } from '../../ui/IconTile';
 import { Row } from '../../ui/rows/Row';
+import { TONE_ICONS } from '../../ui/status/Banner';
 import { useZoneSession } from '../common/storeHooks';
 import { useOpenScreen } from '../common/useZonePath';
 

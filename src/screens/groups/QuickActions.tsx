@@ -4,9 +4,9 @@ import Star from 'lucide-react-native/icons/star';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { formatCount } from '../../domain/labels';
-import { TONE_ICONS } from '../../ui/status/Banner';
-import { Chip, ChipRow } from '../../ui/inputs/Chip';
 import { playSelectionHaptic } from '../../ui/haptics';
+import { Chip, ChipRow } from '../../ui/inputs/Chip';
+import { TONE_ICONS } from '../../ui/status/Banner';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 

@@ -1,7 +1,7 @@
-import { countSensorLimitations } from '../../domain/planning/sensorLimitations';
-import type { ZoneIndex } from '../../domain/planning/zoneIndex';
 import { hasModel, isLight } from '../../domain/devices/capabilities';
 import { formatCount, formatList } from '../../domain/labels';
+import { countSensorLimitations } from '../../domain/planning/sensorLimitations';
+import type { ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { Group } from '../../domain/records/schemas';
 import { findPrimaryGroup } from '../../domain/records/selectors';
 import { ModelId } from '../../mesh/models';

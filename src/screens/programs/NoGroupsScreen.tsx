@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Button } from '../../ui/inputs/Button';
 import type { DrawingName } from '../../ui/drawings/Drawing';
-import { EmptyState } from '../../ui/status/EmptyState';
+import { Button } from '../../ui/inputs/Button';
 import { Screen } from '../../ui/screen/Screen';
 import type { ScreenChromeProps } from '../../ui/screen/ScreenFrame';
+import { EmptyState } from '../../ui/status/EmptyState';
 import { useZonePath } from '../common/useZonePath';
 
 interface NoGroupsScreenProps extends ScreenChromeProps {

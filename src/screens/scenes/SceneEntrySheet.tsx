@@ -1,12 +1,12 @@
 import { observer } from 'mobx-react-lite';
 import { useRef, type ReactElement } from 'react';
-import { FIXTURE_CAPACITY } from '../../domain/programs/capacity';
 import type { SceneEntry } from '../../domain/edits/sceneEdits';
+import { FIXTURE_CAPACITY } from '../../domain/programs/capacity';
 import { Sheet, type SheetHandle } from '../../ui/overlays/Sheet';
+import { useZoneSession } from '../common/storeHooks';
 import { canShowCct } from '../programs/describeLimitations';
 import { LightValueFields } from '../programs/LightValueFields';
 import { LimitationsBanner } from '../programs/LimitationsBanner';
-import { useZoneSession } from '../common/storeHooks';
 import { CurrentLightButton } from './CurrentLightButton';
 import type { SceneEntriesDraft } from './useSceneEntries';
 

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import type { SceneEntry } from '../../domain/edits/sceneEdits';
 import { GradientFill } from '../../ui/GradientFill';
 import { Icon } from '../../ui/Icon';
+import { Touchable } from '../../ui/inputs/Touchable';
 import { LevelSlider } from '../../ui/sliders/LevelSlider';
 import { VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { getLightGradient } from '../../ui/theme/lightColor';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { radius, spacing } from '../../ui/theme/tokens';
-import { Touchable } from '../../ui/inputs/Touchable';
 import { formatLight } from '../common/formatting';
 
 interface SceneEntryTileProps {

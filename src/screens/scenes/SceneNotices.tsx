@@ -2,8 +2,8 @@ import { compareShallow } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { memo, type ReactElement } from 'react';
 import { Footnote } from '../../ui/rows/SectionHeader';
-import { LimitationsBanner } from '../programs/LimitationsBanner';
 import { useZoneSession } from '../common/storeHooks';
+import { LimitationsBanner } from '../programs/LimitationsBanner';
 
 const Notices = observer(function Notices({ groupIds }: { groupIds: string[] }): ReactElement {
   const { scenes, groups } = useZoneSession();

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../ui/inputs/Button';
-import { Card } from '../../ui/rows/Card';
-import { EmptyState } from '../../ui/status/EmptyState';
 import { useToast } from '../../ui/overlays/overlayContext';
+import { Card } from '../../ui/rows/Card';
 import { Screen } from '../../ui/screen/Screen';
+import { EmptyState } from '../../ui/status/EmptyState';
 import { Text } from '../../ui/Text';
 
 interface LaunchErrorScreenProps {

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '../../ui/inputs/Button';
-import { EmptyState } from '../../ui/status/EmptyState';
 import { Screen } from '../../ui/screen/Screen';
+import { EmptyState } from '../../ui/status/EmptyState';
 
 export function NotFoundScreen(): ReactElement {
   return (

@@ -2,8 +2,8 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import { useEffect, type ReactElement } from 'react';
 import { Button } from '../../ui/inputs/Button';
-import { EmptyState } from '../../ui/status/EmptyState';
 import { Screen } from '../../ui/screen/Screen';
+import { EmptyState } from '../../ui/status/EmptyState';
 import { useAppStore } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 

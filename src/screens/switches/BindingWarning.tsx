@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { MORNING_MINUTE_OF_DAY, NIGHTLY_RETURN_TIME } from '../../domain/programs/lightProgram';
-import { parseTimeOfDay } from '../../domain/programs/localTime';
 import { isDimAction, isSwitchOnAction, type ButtonAction } from '../../domain/edits/bindingEdits';
 import { formatCount } from '../../domain/labels';
+import { MORNING_MINUTE_OF_DAY, NIGHTLY_RETURN_TIME } from '../../domain/programs/lightProgram';
+import { parseTimeOfDay } from '../../domain/programs/localTime';
 import type { Group } from '../../domain/records/schemas';
 import { Banner } from '../../ui/status/Banner';
 import { useClockTimeFormat } from '../common/formatting';

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import type { Device } from '../../domain/records/schemas';
 import { Screen } from '../../ui/screen/Screen';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
-import { DeviceFindings } from '../findings/DeviceFindings';
 import { DeviceRoute } from '../deviceDetail/DeviceRoute';
 import { IdentifyButton } from '../deviceDetail/IdentifyButton';
 import { MotionControls } from '../deviceDetail/MotionControls';
+import { DeviceFindings } from '../findings/DeviceFindings';
 import { SwitchButtons } from './SwitchButtons';
 
 function SwitchBinding({ device }: { device: Device }): ReactElement {

@@ -5,12 +5,12 @@ import { hasSensor } from '../../domain/devices/capabilities';
 import type { Device } from '../../domain/records/schemas';
 import type { SwitchButton } from '../../stores/SwitchStore';
 import { Icon } from '../../ui/Icon';
+import { Touchable } from '../../ui/inputs/Touchable';
 import { HStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { getLightGradient } from '../../ui/theme/lightColor';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { FLOATING_SHADOW, radius, spacing } from '../../ui/theme/tokens';
-import { Touchable } from '../../ui/inputs/Touchable';
 import { ACTION_ICONS } from './buttonTexts';
 
 const MAX_BUTTONS_IN_ONE_COLUMN = 4;

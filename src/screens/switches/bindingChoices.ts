@@ -1,5 +1,5 @@
-import { isDimAction, type ButtonAction } from '../../domain/edits/bindingEdits';
 import { hasModel, isLight } from '../../domain/devices/capabilities';
+import { isDimAction, type ButtonAction } from '../../domain/edits/bindingEdits';
 import { describeDevices } from '../../domain/labels';
 import type { Device, SwitchBinding } from '../../domain/records/schemas';
 import { findPrimaryGroup } from '../../domain/records/selectors';

@@ -3,19 +3,19 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { Button } from '../../ui/inputs/Button';
 import { CountRow } from '../../ui/rows/CountRow';
-import { EmptyState } from '../../ui/status/EmptyState';
 import {
   createSection,
   SectionListScreen,
   type ListSection,
 } from '../../ui/screen/SectionListScreen';
+import { EmptyState } from '../../ui/status/EmptyState';
 import { SummaryCard, ToneBadge } from '../../ui/status/SummaryCard';
 import { createProblemSection } from '../checkDevices/DeviceProblems';
-import { ConnectionBanner } from '../connection/ConnectionBanner';
-import { ConnectionChip } from '../connection/ConnectionChip';
 import { useZoneSession } from '../common/storeHooks';
 import { useNowMs } from '../common/useNowMs';
 import { useOpenScreen } from '../common/useZonePath';
+import { ConnectionBanner } from '../connection/ConnectionBanner';
+import { ConnectionChip } from '../connection/ConnectionChip';
 import { DeviceRow } from '../deviceList/DeviceRow';
 import { NoDevicesScreen } from '../deviceList/NoDevicesScreen';
 import { TakeOverNotice } from '../findings/TakeOverNotice';

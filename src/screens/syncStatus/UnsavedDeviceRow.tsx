@@ -8,9 +8,9 @@ import type { RowPosition } from '../../ui/rows/RowGroup';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import type { Tone } from '../../ui/theme/tokens';
-import { DeviceIconTile } from '../devices/DeviceIconTile';
 import { useZoneSession } from '../common/storeHooks';
 import { useOpenScreen } from '../common/useZonePath';
+import { DeviceIconTile } from '../devices/DeviceIconTile';
 import { describeFinding, describeWaking } from '../findings/findingTexts';
 import { describePendingSettings } from './describePendingSettings';
 

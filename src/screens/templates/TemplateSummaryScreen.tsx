@@ -2,25 +2,25 @@ import { router } from 'expo-router';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { parseTimeOfDay } from '../../domain/programs/localTime';
 import { formatCount, joinDetails } from '../../domain/labels';
+import { parseTimeOfDay } from '../../domain/programs/localTime';
 import type {
   SkipReason,
   TemplateItem,
   TemplateSummary,
 } from '../../domain/templates/applyTemplate';
-import { TONE_ICONS } from '../../ui/status/Banner';
-import { Button } from '../../ui/inputs/Button';
 import { Icon } from '../../ui/Icon';
+import { Button } from '../../ui/inputs/Button';
 import { Row } from '../../ui/rows/Row';
 import { createSection, SectionListScreen } from '../../ui/screen/SectionListScreen';
+import { TONE_ICONS } from '../../ui/status/Banner';
 import { SummaryCard, ToneBadge } from '../../ui/status/SummaryCard';
 import { Text } from '../../ui/Text';
-import { describeViolation } from '../errors/errorMessages';
 import { useClockTimeFormat } from '../common/formatting';
 import { SavedStatus } from '../common/SavedStatus';
 import { useZoneSession } from '../common/storeHooks';
 import { useZonePath } from '../common/useZonePath';
+import { describeViolation } from '../errors/errorMessages';
 import { describeRecordKind } from '../importFile/importSections';
 import { describeWeekdays } from '../timers/describeTimer';
 

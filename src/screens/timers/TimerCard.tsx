@@ -3,19 +3,19 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { parseTimeOfDay } from '../../domain/programs/localTime';
 import type { Timer } from '../../domain/records/schemas';
+import { Toggle } from '../../ui/inputs/Toggle';
+import { Touchable } from '../../ui/inputs/Touchable';
 import { Card } from '../../ui/rows/Card';
 import { HStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme/tokens';
-import { Toggle } from '../../ui/inputs/Toggle';
-import { Touchable } from '../../ui/inputs/Touchable';
-import { describeLimitations } from '../programs/describeLimitations';
-import { LimitationLines } from '../programs/LimitationsBanner';
 import { useClockTimeFormat } from '../common/formatting';
 import { SavedStatus } from '../common/SavedStatus';
 import { useZoneSession } from '../common/storeHooks';
 import { useNowMs } from '../common/useNowMs';
 import { useOpenScreen } from '../common/useZonePath';
+import { describeLimitations } from '../programs/describeLimitations';
+import { LimitationLines } from '../programs/LimitationsBanner';
 import {
   describeNextRun,
   describeTimerAction,

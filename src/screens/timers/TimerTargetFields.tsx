@@ -6,9 +6,9 @@ import type { ReactElement } from 'react';
 import type { TimerDraft } from '../../domain/edits/timerEdits';
 import { describeDevices, joinDetails } from '../../domain/labels';
 import type { ZoneSession } from '../../stores/ZoneSession';
+import { SegmentedControl } from '../../ui/inputs/SegmentedControl';
 import type { SheetOption } from '../../ui/overlays/OptionSheet';
 import { PickerRow } from '../../ui/rows/PickerRow';
-import { SegmentedControl } from '../../ui/inputs/SegmentedControl';
 import { useZoneSession } from '../common/storeHooks';
 import { describeSceneEntries } from '../scenes/describeScene';
 

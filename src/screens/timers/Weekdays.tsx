@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../ui/rows/Card';
-import { Chip, ChipRow } from '../../ui/inputs/Chip';
 import { playSelectionHaptic } from '../../ui/haptics';
+import { Chip, ChipRow } from '../../ui/inputs/Chip';
+import { FieldError } from '../../ui/inputs/TextField';
+import { Touchable } from '../../ui/inputs/Touchable';
+import { Card } from '../../ui/rows/Card';
 import { HStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { FieldError } from '../../ui/inputs/TextField';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { MIN_TARGET_SIZE, radius, spacing } from '../../ui/theme/tokens';
-import { Touchable } from '../../ui/inputs/Touchable';
 import { NO_WEEKDAYS_MESSAGE } from '../errors/errorMessages';
 import { MONDAY_TO_FRIDAY, WEEKDAY_PRESETS, WEEKDAYS } from './describeTimer';
 

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
-import { EVERY_DAY } from '../../domain/programs/localTime';
 import { listTimerGroupIds, type TimerDraft } from '../../domain/edits/timerEdits';
 import { BUTTON_ACTION_LABELS, formatList } from '../../domain/labels';
+import { EVERY_DAY } from '../../domain/programs/localTime';
 import type { ZoneData } from '../../domain/records/zoneData';
 import type { ProgramFeature } from '../programs/describeLimitations';
 

@@ -4,14 +4,14 @@ import { observer } from 'mobx-react-lite';
 import { useEffect, type ReactElement } from 'react';
 import { formatCount } from '../../domain/labels';
 import type { Device } from '../../domain/records/schemas';
-import { TONE_ICONS } from '../../ui/status/Banner';
 import { playSelectionHaptic } from '../../ui/haptics';
 import { Icon } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
 import { Row } from '../../ui/rows/Row';
 import type { RowPosition } from '../../ui/rows/RowGroup';
-import { DEVICE_TYPE_ICONS } from '../devices/deviceTypes';
+import { TONE_ICONS } from '../../ui/status/Banner';
 import { useZoneSession } from '../common/storeHooks';
+import { DEVICE_TYPE_ICONS } from '../devices/deviceTypes';
 
 const DETECTION_GLOW = { level: 100, cctK: 2700 };
 

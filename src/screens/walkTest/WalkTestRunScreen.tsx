@@ -7,9 +7,9 @@ import { WALK_TEST_TIMEOUT_S } from '../../commissioning/walkTest/walkTestTimes'
 import { formatCount, joinDetails } from '../../domain/labels';
 import type { Group } from '../../domain/records/schemas';
 import type { WalkTestRun } from '../../stores/WalkTestStore';
-import { Banner } from '../../ui/status/Banner';
 import { ButtonRow } from '../../ui/inputs/Button';
 import { createSection, SectionListScreen } from '../../ui/screen/SectionListScreen';
+import { Banner } from '../../ui/status/Banner';
 import { StatusLine } from '../../ui/status/StatusLine';
 import { ProgressCard } from '../../ui/status/SummaryCard';
 import { useZoneSession } from '../common/storeHooks';

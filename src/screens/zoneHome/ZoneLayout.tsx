@@ -2,12 +2,12 @@ import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { Button } from '../../ui/inputs/Button';
-import { EmptyState } from '../../ui/status/EmptyState';
 import { Screen } from '../../ui/screen/Screen';
-import { getErrorMessage } from '../errors/errorMessages';
-import { ScreenStack } from '../shell/ScreenStack';
+import { EmptyState } from '../../ui/status/EmptyState';
 import { useAppStore, useZoneSession, ZoneSessionContext } from '../common/storeHooks';
 import { useKeepScreenAwake } from '../common/useKeepScreenAwake';
+import { getErrorMessage } from '../errors/errorMessages';
+import { ScreenStack } from '../shell/ScreenStack';
 import { useManualGroupsGuard } from './useManualGroupsGuard';
 
 const ZoneStack = observer(function ZoneStack(): ReactElement {

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { computed } from 'mobx';
 import { useMemo, type ReactNode } from 'react';
 import type { ScreenChromeProps } from '../../ui/screen/ScreenFrame';
-import { ConnectionChip } from '../connection/ConnectionChip';
 import { useZoneSession } from '../common/storeHooks';
+import { ConnectionChip } from '../connection/ConnectionChip';
 
 /** The header that all tabs of a zone share. Call it in an `observer`. */
 export function useZoneTabChrome(headerAction?: ReactNode): ScreenChromeProps {

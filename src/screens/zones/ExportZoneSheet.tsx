@@ -2,12 +2,12 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Share from 'lucide-react-native/icons/share';
 import { observer } from 'mobx-react-lite';
 import { useRef, useState, type ReactElement } from 'react';
-import { Banner } from '../../ui/status/Banner';
 import { MODAL_DISMISS_MS } from '../../ui/overlays/modalLayers';
 import { Sheet, type SheetHandle } from '../../ui/overlays/Sheet';
 import { RadioRow } from '../../ui/rows/Row';
 import { RowGroup } from '../../ui/rows/RowGroup';
 import { Footnote } from '../../ui/rows/SectionHeader';
+import { Banner } from '../../ui/status/Banner';
 import { useAppStore } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 

@@ -3,10 +3,10 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../Icon';
-import { IconButton } from './IconButton';
-import { BareInput } from './TextField';
 import { useTheme } from '../theme/ThemeProvider';
 import { MIN_TARGET_SIZE, radius, spacing } from '../theme/tokens';
+import { IconButton } from './IconButton';
+import { BareInput } from './TextField';
 
 interface SearchFieldProps {
   /** The placeholder and the accessible name. */

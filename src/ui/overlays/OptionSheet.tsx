@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import type { ButtonProps } from '../inputs/Button';
 import type { IconSource } from '../Icon';
+import type { ButtonProps } from '../inputs/Button';
+import { SearchField } from '../inputs/SearchField';
 import { RadioRow } from '../rows/Row';
 import { getRowPosition } from '../rows/RowGroup';
-import { SearchField } from '../inputs/SearchField';
 import { Footnote } from '../rows/SectionHeader';
 import { Sheet, type SheetHandle } from './Sheet';
 

@@ -2,16 +2,16 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Checkbox } from '../inputs/Checkbox';
 import { playSelectionHaptic } from '../haptics';
 import { Icon, type IconSource } from '../Icon';
 import { IconTile } from '../IconTile';
-import { RowSurface, type RowPosition } from './RowGroup';
+import { Checkbox } from '../inputs/Checkbox';
+import { ToggleMark } from '../inputs/Toggle';
+import { Touchable } from '../inputs/Touchable';
 import { Text } from '../Text';
 import { useTheme } from '../theme/ThemeProvider';
 import { getToneColorName, spacing, type Tone } from '../theme/tokens';
-import { ToggleMark } from '../inputs/Toggle';
-import { Touchable } from '../inputs/Touchable';
+import { RowSurface, type RowPosition } from './RowGroup';
 
 interface BaseRowProps {
   title: string;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Touchable } from '../inputs/Touchable';
 import { Text } from '../Text';
 import { MIN_TARGET_SIZE, spacing } from '../theme/tokens';
-import { Touchable } from '../inputs/Touchable';
 
 interface SectionHeaderProps {
   title: string;

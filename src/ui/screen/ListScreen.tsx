@@ -1,10 +1,10 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardViewport } from './KeyboardViewport';
 import { getRowPosition, type RowPosition } from '../rows/RowGroup';
 import { VStack } from '../Stack';
 import { spacing } from '../theme/tokens';
+import { KeyboardViewport } from './KeyboardViewport';
 import { ScreenFrame, type ScreenChromeProps } from './ScreenFrame';
 import { getCellStyle } from './tileGrid';
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { FormScrollView } from './FormScrollView';
 import { spacing } from '../theme/tokens';
+import { FormScrollView } from './FormScrollView';
 import { ScreenFrame, type ScreenChromeProps } from './ScreenFrame';
 
 /** A scrolling screen. Its children are stacked with the standard gap. */

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconSource } from '../Icon';
+import { Touchable } from '../inputs/Touchable';
 import { Text } from '../Text';
 import { useTheme } from '../theme/ThemeProvider';
 import { spacing } from '../theme/tokens';
-import { Touchable } from '../inputs/Touchable';
 
 export interface Tab {
   name: string;

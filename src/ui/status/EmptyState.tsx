@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Button, type ButtonProps } from '../inputs/Button';
 import { Drawing, type DrawingName } from '../drawings/Drawing';
+import { Button, type ButtonProps } from '../inputs/Button';
 import { VStack } from '../Stack';
 import { Text } from '../Text';
 import { useTheme } from '../theme/ThemeProvider';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconSource } from '../Icon';
+import { Touchable } from '../inputs/Touchable';
 import { Text } from '../Text';
 import { useTheme } from '../theme/ThemeProvider';
 import { getToneColorName, MIN_TARGET_SIZE, radius, spacing, type Tone } from '../theme/tokens';
-import { Touchable } from '../inputs/Touchable';
 
 interface StatusChipProps {
   label: string;

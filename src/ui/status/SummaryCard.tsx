@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../rows/Card';
 import { Icon, type IconSource } from '../Icon';
+import { Card } from '../rows/Card';
 import { HStack, VStack } from '../Stack';
 import { Text } from '../Text';
 import { mixColors } from '../theme/lightColor';

@@ -1,4 +1,3 @@
-import { TRANSPORT_KINDS } from '../../support/testSite';
 import {
   createSceneTarget,
   createTestRoom,
@@ -8,6 +7,7 @@ import {
   sampleOverTime,
   TIMEOUT_S,
 } from '../../support/testRoom';
+import { TRANSPORT_KINDS } from '../../support/testSite';
 
 async function dimManually({ clock, session, groupId }, level) {
   session.lights.setLevel({ type: 'group', id: groupId }, level);

@@ -1,7 +1,7 @@
-import { type CollectionName, mapCollections } from '../../../src/domain/records/collections';
 import { checkZone } from '../../../src/domain/energy/checkZone';
 import type { DeviceFacts, GroupCheck } from '../../../src/domain/energy/findings';
 import { getRoomPreset } from '../../../src/domain/energy/presets';
+import { type CollectionName, mapCollections } from '../../../src/domain/records/collections';
 import type {
   DeviceRecord,
   EnergyCode,
@@ -12,8 +12,8 @@ import type {
   SwitchBinding,
   Timer,
 } from '../../../src/domain/records/schemas';
-import type { ZoneData } from '../../../src/domain/records/zoneData';
 import { createZone } from '../../../src/domain/records/stampedZone';
+import type { ZoneData } from '../../../src/domain/records/zoneData';
 import { ModelId } from '../../../src/mesh/models';
 import { SeededRandom } from '../../fakes/SeededRandom';
 

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { deleteScene, editScene } from '../../../src/domain/edits/sceneEdits';
 import { moveDevices, setPrimaryGroup, updateDevice } from '../../../src/domain/edits/deviceEdits';
 import { changeGroupMembers, updateGroup } from '../../../src/domain/edits/groupEdits';
+import { deleteScene, editScene } from '../../../src/domain/edits/sceneEdits';
 import { mergeZones } from '../../../src/domain/merge/mergeZones';
 import { deleteRecord } from '../../../src/domain/records/references';
 import { createPopulatedPhone } from '../../support/DataPhone';

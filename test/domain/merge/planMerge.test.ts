@@ -1,6 +1,6 @@
-import { editTimer } from '../../../src/domain/edits/timerEdits';
 import { updateDevice } from '../../../src/domain/edits/deviceEdits';
 import { updateGroup } from '../../../src/domain/edits/groupEdits';
+import { editTimer } from '../../../src/domain/edits/timerEdits';
 import { deleteRecord } from '../../../src/domain/records/references';
 import { createMeshNetwork } from '../../../src/storage/meshNetwork';
 import { createPopulatedPhone } from '../../support/DataPhone';

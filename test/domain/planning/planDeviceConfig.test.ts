@@ -1,7 +1,7 @@
-import { planDeviceConfig } from '../../../src/domain/planning/planDeviceConfig';
-import { planLcLevel } from '../../../src/domain/planning/daylightRegulator';
-import { createZoneIndex } from '../../../src/domain/planning/zoneIndex';
 import { updateGroup } from '../../../src/domain/edits/groupEdits';
+import { planLcLevel } from '../../../src/domain/planning/daylightRegulator';
+import { planDeviceConfig } from '../../../src/domain/planning/planDeviceConfig';
+import { createZoneIndex } from '../../../src/domain/planning/zoneIndex';
 import type { Group } from '../../../src/domain/records/schemas';
 import type { NodeKind } from '../../fakes/mesh/nodeKinds';
 import { createTestSite } from '../../support/testSite';

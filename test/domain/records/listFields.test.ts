@@ -1,6 +1,6 @@
-import { editScene } from '../../../src/domain/edits/sceneEdits';
 import { moveDevices, setPrimaryGroup } from '../../../src/domain/edits/deviceEdits';
 import { changeGroupMembers } from '../../../src/domain/edits/groupEdits';
+import { editScene } from '../../../src/domain/edits/sceneEdits';
 import { deleteRecord } from '../../../src/domain/records/references';
 import { DataPhone } from '../../support/DataPhone';
 

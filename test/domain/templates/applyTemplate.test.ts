@@ -1,7 +1,7 @@
 import { RuleError } from '../../../src/domain/errors';
+import { includesChange } from '../../../src/domain/records/zoneData';
 import { applyTemplate } from '../../../src/domain/templates/applyTemplate';
 import { createTemplate } from '../../../src/domain/templates/template';
-import { includesChange } from '../../../src/domain/records/zoneData';
 import { runStepsSync } from '../../../src/runtime/steps';
 import { createPopulatedPhone, DataPhone } from '../../support/DataPhone';
 

@@ -1,12 +1,12 @@
-import type { WeeklyAction } from '../../../domain/programs/lightProgram';
 import { getModelAddress } from '../../../domain/devices/capabilities';
+import type { WeeklyAction } from '../../../domain/programs/lightProgram';
 import { getSettingKey, type SettingSubject } from '../../../domain/settings/setting';
 import { MeshError } from '../../../mesh/errors';
 import { ModelId } from '../../../mesh/models';
 import type { ScheduleEntry } from '../../../mesh/tables/sceneAndTime';
-import { createTimeSet, createTimeZoneSet } from '../../time/meshTime';
 import { assertValue, type DeviceLink } from '../../clients/deviceLink';
 import { schedulerClient } from '../../clients/schedulerClient';
+import { createTimeSet, createTimeZoneSet } from '../../time/meshTime';
 import type { SettingHandler } from './settingHandler';
 
 const ENTRY_COUNT = 16;
