@@ -161,6 +161,8 @@ describe('timeouts, with the phone disconnected', () => {
       vacancyLevel: 20,
     });
     await site.disconnectPhone(phone);
+    // The light is on after adding, so it has to time out before motion can show an effect.
+    await site.clock.advanceTime(1000_000);
 
     nodes[0].triggerMotion();
     await site.clock.advanceTime(FADE_MS);
