@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import {
-  migrate,
+  migrateJson,
   TEMPLATE_FILE_MIGRATIONS,
   ZONE_FILE_MIGRATIONS,
 } from '../domain/migrations/migrations';
@@ -40,13 +40,13 @@ export function* parseImportFile(bytes: Uint8Array): Steps<ImportFile> {
   if ('template' in json) {
     return {
       kind: 'template',
-      template: parseTemplateFile(migrate(json, version, TEMPLATE_FILE_MIGRATIONS)),
+      template: parseTemplateFile(migrateJson(json, version, TEMPLATE_FILE_MIGRATIONS)),
     };
   }
   const nodes = json.nodes ?? json.devices;
   if (Array.isArray(nodes)) assertDeviceCount(nodes.length);
   return {
     kind: 'zone',
-    content: yield* parseZoneFile(migrate(json, version, ZONE_FILE_MIGRATIONS), version),
+    content: yield* parseZoneFile(migrateJson(json, version, ZONE_FILE_MIGRATIONS), version),
   };
 }

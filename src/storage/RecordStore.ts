@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { JsonObject } from '../domain/migrations/json';
-import { migrate, type Migrations } from '../domain/migrations/migrations';
+import { migrateJson, type Migrations } from '../domain/migrations/migrations';
 import { DATA_FORMAT } from '../domain/records/schemas';
 import type { KeyValueStore } from '../runtime/keyValueStore';
 import type { Logger } from '../runtime/logger';
@@ -44,13 +44,40 @@ export class RecordStore {
     private readonly store: KeyValueStore,
     private readonly prefix: string,
     private readonly logger: Logger,
-    migrations: Migrations,
   ) {
     // The journal of an earlier version has the same shape, and its entries migrate with the rest.
     const journal = journalSchema.safeParse(decodeRecord(this.readText(JOURNAL_KEY))?.value);
     if (journal.success) this.journal = new Map(journal.data);
     else if (this.has(JOURNAL_KEY)) this.reportUnreadable(JOURNAL_KEY);
-    this.migrateRecords(migrations);
+  }
+
+  hasCurrentVersion(key: string): boolean {
+    return decodeRecord(this.readText(key))?.version === DATA_FORMAT;
+  }
+
+  /** Call it before any read. One commit migrates all records, so a current one ends the search. */
+  migrateRecords(migrations: Migrations): void {
+    const values: JsonObject = {};
+    let version = DATA_FORMAT;
+    for (const key of this.listKeys()) {
+      if (key === JOURNAL_KEY || key.startsWith(UNREADABLE_PREFIX)) continue;
+      const envelope = decodeRecord(this.readText(key));
+      if (envelope === undefined || envelope.version > DATA_FORMAT) continue;
+      if (envelope.version === DATA_FORMAT) return;
+      version = envelope.version;
+      values[key] = envelope.value;
+    }
+    if (version === DATA_FORMAT) return;
+    const migrated = Object.entries(migrateJson(values, version, migrations));
+    this.unstoredRecords = new Map(migrated.map(([key, value]) => encodeRecord(key, value)));
+    try {
+      this.writeAll([]);
+    } catch (error) {
+      this.logger.warn('Migration is not stored yet', {
+        prefix: this.prefix,
+        error: String(error),
+      });
+    }
   }
 
   /** The keys that failed validation when they were read, and have not been written since. */
@@ -134,31 +161,6 @@ export class RecordStore {
     if (this.unreadableKeys.has(key)) return;
     this.unreadableKeys.add(key);
     this.logger.error('Stored record is unreadable', { key: this.prefix + key });
-  }
-
-  /** One commit migrates all records, so any record that has the current version ends the search. */
-  private migrateRecords(migrations: Migrations): void {
-    const values: JsonObject = {};
-    let version = DATA_FORMAT;
-    for (const key of this.listKeys()) {
-      if (key === JOURNAL_KEY || key.startsWith(UNREADABLE_PREFIX)) continue;
-      const envelope = decodeRecord(this.readText(key));
-      if (envelope === undefined || envelope.version > DATA_FORMAT) continue;
-      if (envelope.version === DATA_FORMAT) return;
-      version = envelope.version;
-      values[key] = envelope.value;
-    }
-    if (version === DATA_FORMAT) return;
-    const migrated = Object.entries(migrate(values, version, migrations));
-    this.unstoredRecords = new Map(migrated.map(([key, value]) => encodeRecord(key, value)));
-    try {
-      this.writeAll([]);
-    } catch (error) {
-      this.logger.warn('Migration is not stored yet', {
-        prefix: this.prefix,
-        error: String(error),
-      });
-    }
   }
 
   private runWrite(write: () => void): void {

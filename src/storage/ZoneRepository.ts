@@ -161,12 +161,9 @@ export class ZoneRepository {
     let storage = this.storages.get(id);
     if (storage === undefined) {
       const { keyValueStore, log } = this.environment;
-      const records = new RecordStore(
-        keyValueStore,
-        `${ZONE_PREFIX}${id}/`,
-        log,
-        ZONE_STORAGE_MIGRATIONS,
-      );
+      const records = new RecordStore(keyValueStore, `${ZONE_PREFIX}${id}/`, log);
+      // `migrateRecords` lists the keys of every zone, which each start would repeat for each zone.
+      if (!records.hasCurrentVersion(ZONE_KEY)) records.migrateRecords(ZONE_STORAGE_MIGRATIONS);
       storage = { records, local: new LocalValues(records) };
       this.storages.set(id, storage);
     }

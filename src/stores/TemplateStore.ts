@@ -26,12 +26,8 @@ export class TemplateStore {
   private readonly templatesById = observable.map<string, Template>(undefined, { deep: false });
 
   constructor(private readonly services: Services) {
-    this.records = new RecordStore(
-      services.keyValueStore,
-      STORE_PREFIX,
-      services.log,
-      TEMPLATE_STORAGE_MIGRATIONS,
-    );
+    this.records = new RecordStore(services.keyValueStore, STORE_PREFIX, services.log);
+    this.records.migrateRecords(TEMPLATE_STORAGE_MIGRATIONS);
     runInAction(() => {
       for (const key of this.records.listKeys()) {
         const template = this.records.read(key, templateSchema);

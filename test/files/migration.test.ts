@@ -3,7 +3,7 @@
 import { getFirmwareProfile } from '../../src/domain/devices/firmwareProfile';
 import { updateDevice } from '../../src/domain/edits/deviceEdits';
 import { convertStatus } from '../../src/domain/migrations/format1Settings';
-import { migrate } from '../../src/domain/migrations/migrations';
+import { migrateJson } from '../../src/domain/migrations/migrations';
 import { MemoryKeyValueStore } from '../fakes/MemoryKeyValueStore';
 import { DataPhone } from '../support/DataPhone';
 import { importAndOpenZone } from '../support/fileTransfer';
@@ -211,5 +211,5 @@ test('migration steps run in order, from the version of the data', () => {
   const createStep = (name) => (json) => ({ steps: [...json.steps, name] });
   const migrations = { 10: createStep('ten'), 1: createStep('one'), 2: createStep('two') };
 
-  expect(migrate({ steps: [] }, 2, migrations)).toEqual({ steps: ['two', 'ten'] });
+  expect(migrateJson({ steps: [] }, 2, migrations)).toEqual({ steps: ['two', 'ten'] });
 });

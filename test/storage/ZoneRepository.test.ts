@@ -24,6 +24,15 @@ test('lists a zone with its counts, and reads no device', () => {
   expect(get.mock.calls.filter(([key]) => key.includes('/devices/'))).toEqual([]);
 });
 
+test('lists a zone without listing the stored keys again', () => {
+  const phone = createPopulatedPhone().restart();
+  const listKeys = jest.spyOn(phone.keyValueStore, 'listKeys');
+
+  expect(phone.repository.listZones()).toHaveLength(1);
+
+  expect(listKeys).not.toHaveBeenCalled();
+});
+
 test('returns one document per zone', () => {
   const phone = createPopulatedPhone().restart();
   expect(phone.document).toBe(phone.document);

@@ -14,7 +14,7 @@ export const TEMPLATE_FILE_MIGRATIONS: Migrations = {};
 export const ZONE_STORAGE_MIGRATIONS: Migrations = { 1: migrateFormat1Storage };
 export const TEMPLATE_STORAGE_MIGRATIONS: Migrations = {};
 
-export function migrate(json: JsonObject, version: number, migrations: Migrations): JsonObject {
+export function migrateJson(json: JsonObject, version: number, migrations: Migrations): JsonObject {
   // Integer keys are listed in ascending order.
   return Object.entries(migrations)
     .filter(([stepVersion]) => Number(stepVersion) >= version)
