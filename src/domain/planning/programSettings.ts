@@ -8,7 +8,7 @@ import {
   planLightProgram,
   type ProgramScene,
 } from '../programs/lightProgram';
-import type { Device, Scene } from '../records/schemas';
+import type { Device, Group, Scene } from '../records/schemas';
 import { findPrimaryGroup, listDeviceGroups } from '../records/selectors';
 import { type LcProperties, listLcProperties, type SceneValue } from '../settings/setting';
 import { planButtonAction } from './buttons';
@@ -33,13 +33,23 @@ const SINGLE_HOP_TTL = 0;
 /** Returns the function that gives every setting of a device, its scenes and schedule included. */
 export function createDevicePlanner(index: ZoneIndex): (device: Device) => DevicePlan {
   const getProgram = memoizeByProfile((profile) => planLightProgram(index.data, profile));
+  const publishersByGroup = new Map<string, Device[]>();
+  const isTimePublisher = (light: Device, groupId: string): boolean => {
+    const publishers =
+      publishersByGroup.get(groupId) ?? listTimePublishers(index.membersByGroup.get(groupId));
+    publishersByGroup.set(groupId, publishers);
+    return publishers.some(({ id }) => id === light.id);
+  };
   return (device) => {
     const plan = planDeviceConfig(index, device);
     planSceneButtons(plan, index, device);
     if (!isLight(device)) return plan;
     const program = getProgram(createLightProfile(index, device));
     if (program.scenes.length > 0) planScenes(plan, index, device, program);
-    if (program.entries.length > 0) planClock(plan, index, device);
+    const group = findPrimaryGroup(index.data, device);
+    if (group && program.entries.length > 0) {
+      planClock(plan, device, group, isTimePublisher(device, group.id));
+    }
     for (const { source, ...action } of program.entries)
       plan.add({ kind: 'schedule', ...action, value: true });
     return plan;
@@ -138,9 +148,7 @@ function planUserSceneRecall(
   }
 }
 
-function planClock(plan: DevicePlan, index: ZoneIndex, light: Device): void {
-  const group = findPrimaryGroup(index.data, light);
-  if (!group) return;
+function planClock(plan: DevicePlan, light: Device, group: Group, isPublisher: boolean): void {
   bindModels(plan, light, [ModelId.schedulerServer, ModelId.schedulerSetupServer]);
   subscribeModel(plan, light, ModelId.timeServer, group.groupAddress);
   subscribeModel(plan, light, ModelId.timeSetupServer, group.groupAddress);
@@ -148,9 +156,6 @@ function planClock(plan: DevicePlan, index: ZoneIndex, light: Device): void {
     subscribeModel(plan, light, ModelId.timeServer, ZONE_ADDRESS);
   }
 
-  const isPublisher = listTimePublishers(index.membersByGroup.get(group.id)).some(
-    ({ id }) => id === light.id,
-  );
   if (isPublisher) {
     const options = { periodS: TIME_PUBLICATION_PERIOD_S, ttl: SINGLE_HOP_TTL };
     plan.publish(
