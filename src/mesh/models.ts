@@ -36,6 +36,10 @@ export const ModelId = {
  */
 export const VENDOR_MODEL_ID = 0xffff_0001;
 
+export function isVendorModelId(modelId: number): boolean {
+  return modelId > 0xffff;
+}
+
 export interface CompositionElement {
   sigModelIds: number[];
   vendorModelIds: number[];

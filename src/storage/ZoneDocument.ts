@@ -2,14 +2,14 @@ import { type IObservableValue, observable, runInAction, untracked } from 'mobx'
 
 import { checkListCapacities } from '../domain/planning/capacity';
 import { checkProgramCapacity } from '../domain/planning/programCapacity';
-import type { CollectionName, Reference } from '../domain/records/collections';
-import type { Device, DeviceRecord } from '../domain/records/schemas';
+import type { Reference } from '../domain/records/collections';
+import type { Device } from '../domain/records/schemas';
 import {
   applyPatch,
   copyZone,
   createPatch,
+  joinDevice,
   listRecords,
-  type StampedRecord,
   toZoneData,
   type ZonePatch,
   type ZoneFileContent,
@@ -168,7 +168,10 @@ export class ZoneDocument {
     const hasZoneChanged = origin === 'import' || patch.zone.stamps !== this.state.zone.stamps;
     const previousCounts = untracked(() => this.counts);
     const counts = this.changesCounts(patch)
-      ? this.countRecords(patch, previousCounts.exportedRevision)
+      ? this.countRecords(
+          applyPatch(this.copyStampedZone(), patch),
+          previousCounts.exportedRevision,
+        )
       : previousCounts;
     const hasNewCounts = origin === 'import' || !isSameValue(counts, previousCounts);
     // Renaming a record changes neither the zone nor its counts, and is then a single write.
@@ -204,16 +207,9 @@ export class ZoneDocument {
     );
   }
 
-  /** Counts the records as they are after `patch`. */
-  private countRecords(patch: ZonePatch, exportedRevision: number): ZoneCounts {
-    const listLive = (collection: CollectionName): StampedRecord[] => {
-      const records = new Map(this.state.records[collection]);
-      patch.records[collection].forEach((stamped, id) => records.set(id, stamped));
-      return [...records.values()].filter((stamped) => !stamped.isDeleted);
-    };
-    const nodeIds = new Set(listLive('nodes').map(({ record }) => record.id));
-    const devices = listLive('devices').filter(({ record }) =>
-      nodeIds.has((record as DeviceRecord).nodeId),
+  private countRecords(state: StampedZone, exportedRevision: number): ZoneCounts {
+    const devices = [...state.records.devices.values()].filter(
+      ({ record }) => joinDevice(state, record.id)?.isDeleted === false,
     );
     const unexportedDevices = devices.filter(
       ({ stamps: { created } }) =>
@@ -222,7 +218,7 @@ export class ZoneDocument {
     );
     return {
       deviceCount: devices.length,
-      groupCount: listLive('groups').length,
+      groupCount: [...state.records.groups.values()].filter(({ isDeleted }) => !isDeleted).length,
       unexportedDeviceCount: unexportedDevices.length,
       exportedRevision,
     };

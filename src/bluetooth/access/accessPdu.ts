@@ -7,13 +7,14 @@ import {
   type ParamsOf,
   STATUS_OPCODES,
 } from '../../mesh/messages';
+import { isVendorModelId } from '../../mesh/models';
 import type { Codec, Codecs } from './codec';
 import { configCodecs } from './configCodecs';
 import { FieldReader, MalformedAccessPduError } from './FieldReader';
 import { FieldWriter } from './FieldWriter';
 import { genericCodecs } from './genericCodecs';
 import { lightingCodecs } from './lightingCodecs';
-import { isVendorModelId, modelConfigCodecs } from './modelConfigCodecs';
+import { modelConfigCodecs } from './modelConfigCodecs';
 import { sceneAndTimeCodecs } from './sceneAndTimeCodecs';
 import { sensorCodecs } from './sensorCodecs';
 import { readTransitionTime, writeTransitionTime } from './units';

@@ -1,3 +1,4 @@
+import { isVendorModelId } from '../../mesh/models';
 import type {
   MODEL_CONFIG_MESSAGES,
   ModelReference,
@@ -22,10 +23,6 @@ import {
 import { readPeriod, writePeriod } from './units';
 
 const PUBLISH_RETRANSMIT_STEP_MS = 50;
-
-export function isVendorModelId(modelId: number): boolean {
-  return modelId > 0xffff;
-}
 
 /** For a message whose opcode tells a vendor model from a SIG model. */
 const modelIdLayout: Layout<{ modelId: number }> = {

@@ -1,4 +1,4 @@
-import { type Composition, ModelId } from '../../mesh/models';
+import { type Composition, isVendorModelId, ModelId, VENDOR_MODEL_ID } from '../../mesh/models';
 import { type Device, type DeviceType, MAX_BUTTON_COUNT } from '../records/schemas';
 
 /** One button of a switch: an element that has at least one client model. */
@@ -14,7 +14,7 @@ export interface Button {
 /** Returns the address of the first of the device's elements that has the model, or undefined. */
 export function findModelAddress(device: Device, modelId: number): number | undefined {
   const { composition, unicastAddress } = device.node;
-  const list = modelId > 0xffff ? 'vendorModelIds' : 'sigModelIds';
+  const list = isVendorModelId(modelId) ? 'vendorModelIds' : 'sigModelIds';
   for (const index of device.elementIndexes) {
     if (composition?.elements[index]?.[list].includes(modelId)) return unicastAddress + index;
   }
@@ -47,6 +47,11 @@ export function isLight(device: Device): boolean {
 /** The user's word for the device. `listButtons` says whether a device has buttons. */
 export function isSwitch(device: Device): boolean {
   return device.type === 'wallSwitch' || device.type === 'pirWallSwitch';
+}
+
+/** Whether the app chooses what a button sends. Otherwise the switch's firmware does. */
+export function isProgrammable(device: Device): boolean {
+  return hasModel(device, VENDOR_MODEL_ID);
 }
 
 export function isBatteryPowered(device: Device): boolean {

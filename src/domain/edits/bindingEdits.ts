@@ -1,5 +1,4 @@
-import { VENDOR_MODEL_ID } from '../../mesh/models';
-import { type Button, hasModel, isLight, listButtons } from '../devices/capabilities';
+import { type Button, isLight, isProgrammable, listButtons } from '../devices/capabilities';
 import { RuleError } from '../errors';
 import { getTarget } from '../records/collections';
 import type { Device, Group, SwitchBinding } from '../records/schemas';
@@ -32,13 +31,12 @@ export function listSwitchBindings(data: ZoneData, device: Device): SwitchBindin
  * the button's own on/off behaviour and `dimUp` for its own dimming. Its scene number is unknown.
  */
 export function listButtonActions(device: Device, button: Button): ButtonAction[] {
-  const isProgrammable = hasModel(device, VENDOR_MODEL_ID);
   const actions: ButtonAction[] = [];
   if (button.canSwitch) actions.push('toggle');
-  if (button.canSwitch && isProgrammable) actions.push('on', 'off');
+  if (button.canSwitch && isProgrammable(device)) actions.push('on', 'off');
   if (button.canDim) actions.push('dimUp');
-  if (button.canDim && isProgrammable) actions.push('dimDown');
-  if (button.canRecall && isProgrammable) actions.push('recall');
+  if (button.canDim && isProgrammable(device)) actions.push('dimDown');
+  if (button.canRecall && isProgrammable(device)) actions.push('recall');
   return actions;
 }
 

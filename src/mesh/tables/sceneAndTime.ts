@@ -79,7 +79,7 @@ export interface MeshTime {
 /** TAI minus UTC since 2017. */
 export const TAI_UTC_DELTA_S = 37;
 
-interface ZoneChange {
+interface TimeZoneChange {
   newUtcOffsetMinutes: number;
   /** UTC, in milliseconds since the Unix epoch; null when no change is scheduled. */
   changeTimeMs: number | null;
@@ -93,8 +93,8 @@ export const TIME_MESSAGES = defineMessages('application', {
   TIME_SET: { params: {} as MeshTime, status: 'TIME_STATUS' },
   /** `time` is null when the node does not know the time. */
   TIME_STATUS: { params: {} as { time: MeshTime | null } },
-  TIME_ZONE_SET: { params: {} as ZoneChange, status: 'TIME_ZONE_STATUS' },
-  TIME_ZONE_STATUS: { params: {} as { utcOffsetMinutes: number } & ZoneChange },
+  TIME_ZONE_SET: { params: {} as TimeZoneChange, status: 'TIME_ZONE_STATUS' },
+  TIME_ZONE_STATUS: { params: {} as { utcOffsetMinutes: number } & TimeZoneChange },
   TIME_ROLE_GET: { status: 'TIME_ROLE_STATUS' },
   TIME_ROLE_SET: { params: {} as { role: TimeRole }, status: 'TIME_ROLE_STATUS' },
   TIME_ROLE_STATUS: { params: {} as { role: TimeRole } },

@@ -1,7 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { findModelAddress } from '../../domain/devices/capabilities';
+import { hasModel } from '../../domain/devices/capabilities';
 import type { Device } from '../../domain/records/schemas';
 import type { BridgeInfo } from '../../domain/settings/storedStatus';
 import { VENDOR_MODEL_ID } from '../../mesh/models';
@@ -36,7 +36,7 @@ export const BridgeDetails = observer(function BridgeDetails({
   const { runAction } = useAction();
   const { bridgeInfo } = devices.getStatus(device.id);
 
-  if (findModelAddress(device, VENDOR_MODEL_ID) === undefined) {
+  if (!hasModel(device, VENDOR_MODEL_ID)) {
     return (
       <Banner
         title="Network details not supported"

@@ -33,3 +33,9 @@ export function useDeviceNavigation(): DeviceNavigation {
       startAdding(() => deviceIds.forEach((id) => addQueue.resumeDevice(id))),
   };
 }
+
+/** Returns a function that opens Discover, whose new devices then join the group. */
+export function useOpenDiscover(groupId: string): () => void {
+  const { zoneId } = useZoneSession();
+  return () => router.push({ pathname: '/zones/[zoneId]/discover', params: { zoneId, groupId } });
+}

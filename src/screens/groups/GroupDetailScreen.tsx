@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import { useMemo, type ReactElement } from 'react';
@@ -17,6 +16,7 @@ import { useZoneSession } from '../common/storeHooks';
 import { useOpenScreen } from '../common/useZonePath';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { ConnectionChip } from '../connection/ConnectionChip';
+import { useOpenDiscover } from '../devices/useDeviceNavigation';
 import { GroupMenu } from './GroupMenu';
 import { GroupRoute } from './GroupRoute';
 import { GroupTools } from './GroupTools';
@@ -28,7 +28,8 @@ import { OfflineLightsRow } from './OfflineLightsRow';
 import { SensorSummary } from './SensorSummary';
 
 const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): ReactElement {
-  const { zoneId, groups, data } = useZoneSession();
+  const { groups, data } = useZoneSession();
+  const openDiscover = useOpenDiscover(group.id);
   const openScreen = useOpenScreen();
   const { isTablet } = useTheme();
   const unsortedMembers = groups.getMembers(group.id);
@@ -50,8 +51,6 @@ const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): 
   );
 
   if (members.length === 0) {
-    const openDiscover = (): void =>
-      router.push({ pathname: '/zones/[zoneId]/discover', params: { zoneId, groupId: group.id } });
     const buttons = (
       <>
         <Button label="Add new devices" icon={Plus} onPress={openDiscover} />

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
@@ -25,6 +24,7 @@ import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useLeaveConfirmation } from '../common/useLeaveConfirmation';
 import { DeviceIconTile } from '../devices/DeviceIconTile';
+import { useOpenDiscover } from '../devices/useDeviceNavigation';
 import { GroupRoute } from './GroupRoute';
 
 const MAX_DEVICES_WITHOUT_SEARCH = 8;
@@ -51,7 +51,8 @@ function listCandidates(devices: Device[], groupId: string, query: string): Devi
 }
 
 const GroupMembers = observer(function GroupMembers({ group }: { group: Group }): ReactElement {
-  const { zoneId, data, groups } = useZoneSession();
+  const { data, groups } = useZoneSession();
+  const openDiscover = useOpenDiscover(group.id);
   const { runAction } = useAction();
   const [query, setQuery] = useState('');
   /** Only the memberships that the user has changed, by device ID. */
@@ -110,8 +111,6 @@ const GroupMembers = observer(function GroupMembers({ group }: { group: Group })
     return createSection({ title, action, items, getKey: (device) => device.id, renderRow });
   });
 
-  const openDiscover = (): void =>
-    router.push({ pathname: '/zones/[zoneId]/discover', params: { zoneId, groupId: group.id } });
   const memberCount = groups.getMembers(group.id).length + addedIds.length - removedIds.length;
   return (
     <SectionListScreen

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
@@ -11,16 +10,16 @@ import { RecordMenu } from '../common/RecordMenu';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useOpenScreen } from '../common/useZonePath';
+import { useOpenDiscover } from '../devices/useDeviceNavigation';
 
 /** The header button of Group detail, and the sheets that it opens. */
 export function GroupMenu({ group }: { group: Group }): ReactElement {
-  const { zoneId, groups, data } = useZoneSession();
+  const { groups, data } = useZoneSession();
+  const openDiscover = useOpenDiscover(group.id);
   const openScreen = useOpenScreen();
   const timeFormat = useClockTimeFormat();
   const requestConfirmation = useConfirmation();
   const { runAction } = useAction();
-  const openDiscover = (): void =>
-    router.push({ pathname: '/zones/[zoneId]/discover', params: { zoneId, groupId: group.id } });
 
   const confirmDeletion = async (): Promise<void> => {
     const isConfirmed = await requestConfirmation({

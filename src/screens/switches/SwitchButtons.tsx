@@ -1,7 +1,7 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
-import { isSwitch } from '../../domain/devices/capabilities';
+import { isProgrammable, isSwitch } from '../../domain/devices/capabilities';
 import type { Device } from '../../domain/records/schemas';
 import { IconTile } from '../../ui/IconTile';
 import { Row } from '../../ui/rows/Row';
@@ -13,7 +13,7 @@ import { StatusLine } from '../../ui/status/StatusLine';
 import { spacing } from '../../ui/theme/tokens';
 import { useZoneSession } from '../common/storeHooks';
 import { ButtonSheet } from './ButtonSheet';
-import { getActionLabel, isProgrammable } from './buttonTexts';
+import { getActionLabel } from './buttonTexts';
 import { SELECTED_BUTTON_LIGHT, SwitchDrawing } from './SwitchDrawing';
 
 /** The drawn switch and a row for each button. Either opens the button's editor. */

@@ -4,11 +4,10 @@ import LightbulbOff from 'lucide-react-native/icons/lightbulb-off';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sun from 'lucide-react-native/icons/sun';
 import SunDim from 'lucide-react-native/icons/sun-dim';
-import { findModelAddress } from '../../domain/devices/capabilities';
+import { isProgrammable } from '../../domain/devices/capabilities';
 import type { ButtonAction } from '../../domain/edits/bindingEdits';
 import { BUTTON_ACTION_LABELS } from '../../domain/labels';
 import type { Device } from '../../domain/records/schemas';
-import { VENDOR_MODEL_ID } from '../../mesh/models';
 import type { IconSource } from '../../ui/Icon';
 
 export const ACTION_ICONS: Record<ButtonAction, IconSource> = {
@@ -19,11 +18,6 @@ export const ACTION_ICONS: Record<ButtonAction, IconSource> = {
   dimDown: SunDim,
   recall: Sparkles,
 };
-
-/** Whether the app chooses what a button sends. Otherwise the switch's firmware does. */
-export function isProgrammable(device: Device): boolean {
-  return findModelAddress(device, VENDOR_MODEL_ID) !== undefined;
-}
 
 export function getActionLabel(device: Device, action: ButtonAction): string {
   if (!isProgrammable(device)) return action === 'toggle' ? 'On and off' : 'Dim';
