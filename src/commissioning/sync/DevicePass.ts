@@ -147,10 +147,9 @@ export class DevicePass {
   }
 
   private async write(link: PlannedLink, setting: Setting): Promise<void> {
-    const handler = getHandler(setting);
     const state = link.context.statuses.get(link.device.id).settings.get(getSettingKey(setting));
     if (this.shouldReadFirst(state, setting)) {
-      const deviceValue = await handler.read(link, setting);
+      const deviceValue = await getHandler(setting).read(link, setting);
       if (compareStructural(deviceValue, setting.value)) {
         return updateStates(link, (states) => markConfirmed(states, setting));
       }
@@ -158,21 +157,23 @@ export class DevicePass {
         return updateStates(link, (states) => applyReadBack(states, setting, deviceValue));
       }
     }
-    let writer: SettingWriter<SettingKind>;
-    if ('startBatch' in handler) {
-      writer = this.batch ??= {
-        ...(await handler.startBatch(link)),
-        kind: setting.kind,
-        plan: link.plan,
-      };
-      if (!this.isBatchCurrent()) return;
-    } else {
-      writer = handler;
-    }
+    const writer = await this.openWriter(link, setting);
+    if (writer === null) return;
     updateStates(link, (states) => markUnknown(states, [setting]));
     await writer.write(link, setting);
     this.host.flashChecks.recordWrite(link, setting, setting.value);
     updateStates(link, (states) => markConfirmed(states, setting));
+  }
+
+  /** Resolves to null if the plan changed while a batch was starting, so that `setting` is outdated. */
+  private async openWriter(
+    link: PlannedLink,
+    setting: Setting,
+  ): Promise<SettingWriter<SettingKind> | null> {
+    const handler = getHandler(setting);
+    if (!('startBatch' in handler)) return handler;
+    this.batch ??= { ...(await handler.startBatch(link)), kind: setting.kind, plan: link.plan };
+    return this.isBatchCurrent() ? this.batch : null;
   }
 
   private shouldReadFirst(state: SettingState | undefined, setting: Setting): boolean {

@@ -99,7 +99,7 @@ export const settingValueSchema: z.ZodType<SettingValue> = z.union([
   ...kindsSchema.options.map(({ shape }) => shape.value),
 ]);
 
-/** Equal for equal subjects. It only indexes maps: it is neither stored nor parsed. */
+/** Equal for equal subjects. It is neither stored nor parsed, but its hash picks a schedule index. */
 export function getSettingKey(subject: SettingSubject): string {
   switch (subject.kind) {
     case 'appKey':
