@@ -58,8 +58,8 @@ function lightRoom(session: ZoneSession, mesh: SimulatedMesh, plan: RoomPlan, id
   }
   room.setOccupied(true);
   for (const node of room.nodes.filter(({ isLight }) => isLight)) {
-    switchControllerOn(node);
-    fadeCct(node, light.cctK, 0);
+    switchControllerOn(node.output);
+    fadeCct(node.output, light.cctK, 0);
   }
 }
 

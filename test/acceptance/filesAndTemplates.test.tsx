@@ -69,6 +69,6 @@ describe.each(TRANSPORT_KINDS)('over the %s transport', (transport) => {
       screen.getByLabelText('Kitchen, Group settings, This zone has no group of that name.'),
     ).toBeOnTheScreen();
     await user.waitForText('Saved in 1 device');
-    expect(node.state.lc.properties.runTimeMs).toBe(300_000);
+    expect(node.output.state.lc.properties.runTimeMs).toBe(300_000);
   });
 });

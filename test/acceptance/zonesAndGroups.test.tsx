@@ -56,7 +56,7 @@ describe.each(TRANSPORT_KINDS)('over the %s transport', (transport) => {
     await user.press('Save');
     await user.waitForText('Saved in 2 lights');
 
-    expect(doorLight.state.lc.properties.runTimeMs).toBe(5 * 60_000);
+    expect(doorLight.output.state.lc.properties.runTimeMs).toBe(5 * 60_000);
     expect(findDevice(phone, doorLight).disableMotion).toBe(true);
     expect(doorLight.getLight().isOccupancyModeOn).toBe(false);
   });

@@ -18,7 +18,7 @@ async function createActuator(transport = 'ble') {
   await site.waitForSync(phone);
   return {
     ...{ site, phone, session, node, groupId, hallId, initialOutputs, listOutputs },
-    getOutputStates: () => [node.getLight().level > 0, node.state.isSecondOutputOn],
+    getOutputStates: () => node.outputs.map((output) => output.getLight().level > 0),
     async switchGroupOn(id) {
       session.lights.setOn({ type: 'group', id }, true);
       await site.clock.advanceTime(5000);

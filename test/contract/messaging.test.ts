@@ -163,7 +163,7 @@ describe.each(['fake', 'ios', 'android'] as const)('MeshTransport (%s)', (kind) 
       });
 
       expect(reply).toMatchObject({ opcode: 'SENSOR_CFG_STATUS', params });
-      expect(farNode.state.lc).toMatchObject({
+      expect(farNode.output.state.lc).toMatchObject({
         isOccupancyModeOn: false,
         properties: { runTimeMs: 900_000, standbyLevel: 10 },
       });

@@ -11,8 +11,8 @@ import type { SimulatedNode } from '../fakes/mesh/SimulatedNode';
 
 const ANY_YEAR = 0x64;
 
-function listScheduleKeys({ state }: SimulatedNode): string[] {
-  return Object.values(state.schedule).flatMap((entry) => {
+function listScheduleKeys({ output }: SimulatedNode): string[] {
+  return Object.values(output.state.schedule).flatMap((entry) => {
     const { hour, minute, second, action, transitionMs } = entry;
     if (action === 'none' || entry.year !== ANY_YEAR) return [];
     const secondOfDay = hour * 3600 + minute * 60 + second;
@@ -33,7 +33,7 @@ function readScene(
   sceneNumber: number,
   value: SceneValue,
 ): SceneValue | string | undefined {
-  const scene = node.state.scenes[sceneNumber];
+  const scene = node.output.state.scenes[sceneNumber];
   if (!scene) return undefined;
   const planned = getSceneState(value, plan);
   const pairs: [name: string, actual: unknown, expected: unknown][] = [
@@ -86,16 +86,18 @@ function readSetting(node: SimulatedNode, plan: DevicePlan, setting: Setting): u
       return held && { address: held.publishAddress, periodS: held.periodMs / 1000, ttl: held.ttl };
     }
     case 'trim':
-      return state.light.maxLevel;
+      return node.output.state.light.maxLevel;
     case 'lcProperty': {
       const { property, value } = setting;
-      const held = state.lc.properties[property];
-      return state.hasRecalledScene && isPlannedSceneLevel(plan, property, held) ? value : held;
+      const held = node.output.state.lc.properties[property];
+      return node.output.state.hasRecalledScene && isPlannedSceneLevel(plan, property, held)
+        ? value
+        : held;
     }
     case 'occupancyMode':
-      return state.lc.isOccupancyModeOn;
+      return node.output.state.lc.isOccupancyModeOn;
     case 'lcMode':
-      return state.lc.isEnabled;
+      return node.output.state.lc.isEnabled;
     case 'buttonAction':
       return state.buttonActions[setting.button];
     case 'scene':
@@ -121,7 +123,8 @@ function listUnplannedSubscriptions(node: SimulatedNode, plan: DevicePlan): stri
 
 /** The settings that would make the node act although its plan does not have them. */
 function listUnplannedSettings(node: SimulatedNode, plan: DevicePlan): string[] {
-  const { config, scenes, light } = node.state;
+  const { config } = node.state;
+  const { scenes, light } = node.output.state;
   const publicationKeys = Object.values(config.publications)
     .filter(({ publishAddress }) => publishAddress !== 0)
     .map(({ elementAddress, modelId }) =>

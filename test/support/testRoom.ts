@@ -101,7 +101,7 @@ export function createSceneTarget(sceneId: string) {
 }
 
 export function listScheduledEntries(node: SimulatedNode) {
-  return Object.values(node.state.schedule).filter((entry) => entry.action !== 'none');
+  return Object.values(node.output.state.schedule).filter((entry) => entry.action !== 'none');
 }
 
 /** Calls `read` every `stepMs` for `durationMs`, and returns the results. */

@@ -23,7 +23,7 @@ async function createCalibratedRoom(fullOutputLux?: number) {
   const office = await createMeasuredRoom(fullOutputLux);
   office.session.calibration.accept();
   await office.clock.advanceTime(2 * MINUTE_MS);
-  expect(office.lights[0].state.lc.properties.runLux).toBe(office.room.fullOutputLux);
+  expect(office.lights[0].output.state.lc.properties.runLux).toBe(office.room.fullOutputLux);
   return office;
 }
 
@@ -152,7 +152,7 @@ describe('the regulator', () => {
     office.session.calibration.clear(office.groupId);
     await office.clock.advanceTime(MINUTE_MS);
 
-    expect(office.lights[0].state.lc.properties).toMatchObject({
+    expect(office.lights[0].output.state.lc.properties).toMatchObject({
       regulatorKiu: 250,
       regulatorKid: 25,
       regulatorKpu: 80,

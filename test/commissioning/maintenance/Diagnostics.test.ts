@@ -88,7 +88,7 @@ describe('Diagnostics', () => {
 
   it('leaves a differing value in the device until the user chooses', async () => {
     const { site, phone, node, checkDevice } = await createRoom();
-    node.state.lc.properties.runTimeMs = 300_000;
+    node.output.state.lc.properties.runTimeMs = 300_000;
 
     const findings = await checkDevice();
     await site.waitForSync(phone);
@@ -96,12 +96,12 @@ describe('Diagnostics', () => {
     expect(findings).toMatchObject([
       { kind: 'settingsDiffer', deviceSettings: { occupancyTimeoutS: 300 } },
     ]);
-    expect(node.state.lc.properties.runTimeMs).toBe(300_000);
+    expect(node.output.state.lc.properties.runTimeMs).toBe(300_000);
   });
 
   it('still reports a difference after a restart, without writing it', async () => {
     const { site, phone, node, deviceId, checkDevice } = await createRoom();
-    node.state.lc.properties.runTimeMs = 300_000;
+    node.output.state.lc.properties.runTimeMs = 300_000;
     await checkDevice();
 
     const restarted = phone.restart();
@@ -113,7 +113,7 @@ describe('Diagnostics', () => {
 
   it('repairs only the differing setting', async () => {
     const { site, phone, node, deviceId, diagnostics, checkDevice } = await createRoom();
-    node.state.lc.properties.runTimeMs = 300_000;
+    node.output.state.lc.properties.runTimeMs = 300_000;
     await checkDevice();
     phone.fakeTransport.sentMessages.length = 0;
 
@@ -129,7 +129,7 @@ describe('Diagnostics', () => {
 
   it("gives the group the device's value when the user keeps it", async () => {
     const { site, phone, node, groupId, deviceId, diagnostics, checkDevice } = await createRoom();
-    node.state.lc.properties.runTimeMs = 300_000;
+    node.output.state.lc.properties.runTimeMs = 300_000;
     await checkDevice();
 
     diagnostics.keepDeviceValues(deviceId);

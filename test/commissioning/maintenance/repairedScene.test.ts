@@ -7,7 +7,7 @@ test('a scene that is edited after Repair, with the app restarted, is stored aga
   await office.waitForSync();
   lights[0].clearBindings();
   await clock.resolvePromise(session.diagnostics.checkDevices());
-  const sceneBefore = JSON.stringify(lights[0].state.scenes[1]);
+  const sceneBefore = JSON.stringify(lights[0].output.state.scenes[1]);
   phone.fakeTransport.setBluetoothState('off');
   session.diagnostics.repair([office.getDeviceId(lights[0])]);
   session.scenes.edit(sceneId, { name: 'Scene', entries: [{ groupId, level: 90, cctK: 5000 }] });
@@ -15,5 +15,5 @@ test('a scene that is edited after Repair, with the app restarted, is stored aga
   const restarted = await office.restartPhone();
 
   expect(restarted.session.sync.counts).toMatchObject({ total: 1, saved: 1 });
-  expect(JSON.stringify(lights[0].state.scenes[1])).not.toEqual(sceneBefore);
+  expect(JSON.stringify(lights[0].output.state.scenes[1])).not.toEqual(sceneBefore);
 });

@@ -2,10 +2,10 @@ import { exportZoneFile, importAndOpenZone } from '../../support/fileTransfer';
 import { createTestRoom, MINUTE_MS, recallScene, TIMEOUT_S } from '../../support/testRoom';
 
 test.each([
-  ['level', (light) => (light.state.lc.properties.runLevel = 90)],
+  ['level', (light) => (light.output.state.lc.properties.runLevel = 90)],
   [
     'colour temperature',
-    (light) => Object.assign(light.state.light.cctK, { from: 6500, to: 6500 }),
+    (light) => Object.assign(light.output.state.light.cctK, { from: 6500, to: 6500 }),
   ],
 ])(
   'a scene is stored again when another phone changed its %s just before',
@@ -19,7 +19,10 @@ test.each([
     changeLight(light);
     await office.waitForSync();
 
-    expect(light.state.scenes[1]).toMatchObject({ cctK: 3000, properties: { runLevel: 40 } });
+    expect(light.output.state.scenes[1]).toMatchObject({
+      cctK: 3000,
+      properties: { runLevel: 40 },
+    });
   },
 );
 
@@ -29,14 +32,14 @@ test('a scene is stored again when another phone changed the light and then rest
   const { sentMessages } = office.phone.fakeTransport;
   office.createScene(40);
   await office.clock.waitUntil(() => sentMessages.at(-1)?.opcode === 'SCENE_STORE');
-  light.state.lc.properties.runLevel = 90;
-  await office.clock.waitUntil(() => 1 in light.state.scenes);
+  light.output.state.lc.properties.runLevel = 90;
+  await office.clock.waitUntil(() => 1 in light.output.state.scenes);
 
-  light.state.lc.properties.runLevel = 40;
-  light.state.activeScene.sceneNumber = 0;
+  light.output.state.lc.properties.runLevel = 40;
+  light.output.state.activeScene.sceneNumber = 0;
   await office.waitForSync();
 
-  expect(light.state.scenes[1].properties.runLevel).toBe(40);
+  expect(light.output.state.scenes[1].properties.runLevel).toBe(40);
 });
 
 test('a scene is stored again when another phone disturbed the last attempt and restored the light', async () => {
@@ -48,15 +51,15 @@ test('a scene is stored again when another phone disturbed the last attempt and 
   office.createScene(40);
   for (const attempt of [1, 2, 3]) {
     await office.clock.waitUntil(() => countStores() === earlierStoreCount + attempt);
-    light.state.lc.properties.runLevel = 90 + attempt;
+    light.output.state.lc.properties.runLevel = 90 + attempt;
   }
-  await office.clock.waitUntil(() => light.state.scenes[1].properties.runLevel === 93);
+  await office.clock.waitUntil(() => light.output.state.scenes[1].properties.runLevel === 93);
 
-  light.state.lc.properties.runLevel = 40;
-  light.state.activeScene.sceneNumber = 0;
+  light.output.state.lc.properties.runLevel = 40;
+  light.output.state.activeScene.sceneNumber = 0;
   await office.clock.advanceTime(MINUTE_MS);
 
-  expect(light.state.scenes[1].properties.runLevel).toBe(40);
+  expect(light.output.state.scenes[1].properties.runLevel).toBe(40);
 });
 
 test('a scene is stored again when another phone wrote its outdated timeout just before', async () => {
@@ -72,10 +75,10 @@ test('a scene is stored again when another phone wrote its outdated timeout just
   const { sentMessages } = phone.fakeTransport;
   await office.clock.waitUntil(() => sentMessages.at(-1)?.opcode === 'SCENE_STORE');
 
-  lights[0].state.lc.properties.runTimeMs = TIMEOUT_S * 1000;
+  lights[0].output.state.lc.properties.runTimeMs = TIMEOUT_S * 1000;
   await site.waitForSync(phone);
 
-  expect(lights[0].state.scenes[1].properties.runTimeMs).toBe(60_000);
+  expect(lights[0].output.state.scenes[1].properties.runTimeMs).toBe(60_000);
 });
 
 test("a scene does not keep the short timeout of another phone's walk test", async () => {
@@ -91,18 +94,18 @@ test("a scene does not keep the short timeout of another phone's walk test", asy
   otherPhone.session.walkTest.finish();
   await clock.advanceTime(MINUTE_MS);
 
-  expect(office.lights[0].state.scenes[1].properties.runTimeMs).toBe(TIMEOUT_S * 1000);
+  expect(office.lights[0].output.state.scenes[1].properties.runTimeMs).toBe(TIMEOUT_S * 1000);
 });
 
 test("a scene holds the planned timeout although the light held another phone's", async () => {
   const office = await createTestRoom({ kinds: ['fixture'] });
   const [light] = office.lights;
-  light.state.lc.properties.runTimeMs = 60_000;
+  light.output.state.lc.properties.runTimeMs = 60_000;
 
   office.createScene(40);
   await office.waitForSync();
 
-  expect(light.state.scenes[1].properties.runTimeMs).toBe(TIMEOUT_S * 1000);
+  expect(light.output.state.scenes[1].properties.runTimeMs).toBe(TIMEOUT_S * 1000);
 });
 
 test('a manual scene does not capture the LC Mode that another phone gave a Telink light', async () => {
@@ -113,12 +116,12 @@ test('a manual scene does not capture the LC Mode that another phone gave a Teli
   const [light] = office.lights;
   office.session.devices.setDisableMotion(office.getDeviceId(light), true);
   await office.waitForSync();
-  light.state.lc.isEnabled = true;
+  light.output.state.lc.isEnabled = true;
 
   office.createScene(40);
   await office.waitForSync();
 
-  expect(light.state.scenes[1]).toMatchObject({ isLcEnabled: false, level: 40 });
+  expect(light.output.state.scenes[1]).toMatchObject({ isLcEnabled: false, level: 40 });
 });
 
 describe('the turn-on level after storing a scene', () => {
@@ -126,7 +129,7 @@ describe('the turn-on level after storing a scene', () => {
     const office = await createTestRoom({ kinds: ['fixture'] });
     const sceneId = office.createScene(40);
     await office.waitForSync();
-    expect(Object.keys(office.lights[0].state.scenes)).toHaveLength(1);
+    expect(Object.keys(office.lights[0].output.state.scenes)).toHaveLength(1);
     return { office, sceneId, light: office.lights[0] };
   }
 
@@ -137,39 +140,39 @@ describe('the turn-on level after storing a scene', () => {
     office.createScene(70, 3000, 'Other scene');
     await office.waitForSync();
 
-    expect(light.state.lc.properties.runLevel).toBe(40);
+    expect(light.output.state.lc.properties.runLevel).toBe(40);
   });
 
   test('is not that of a new scene that another phone was storing', async () => {
     const { office, light } = await createRoomWithScene();
-    light.state.lc.properties.runLevel = 55;
+    light.output.state.lc.properties.runLevel = 55;
 
     office.createScene(70, 3000, 'Other scene');
     await office.waitForSync();
 
-    expect(light.state.lc.properties.runLevel).toBe(100);
+    expect(light.output.state.lc.properties.runLevel).toBe(100);
   });
 
   test('is not that of a shared scene that another phone finished storing meanwhile', async () => {
     const { office, light } = await createRoomWithScene();
     const { sentMessages } = office.phone.fakeTransport;
-    light.state.lc.properties.runLevel = 40;
+    light.output.state.lc.properties.runLevel = 40;
     office.createScene(70, 3000, 'Other scene');
     await office.clock.waitUntil(() => sentMessages.at(-1)?.opcode === 'SCENE_STORE');
 
-    light.state.lc.properties.runLevel = 100;
+    light.output.state.lc.properties.runLevel = 100;
     await office.waitForSync();
 
-    expect(light.state.lc.properties.runLevel).toBe(100);
+    expect(light.output.state.lc.properties.runLevel).toBe(100);
   });
 
   test('is not that of a scene whose content is unknown, as after a merge', async () => {
     const { office, light } = await createRoomWithScene();
-    light.state.lc.properties.runLevel = 40;
+    light.output.state.lc.properties.runLevel = 40;
 
     office.session.sync.invalidate(office.getDeviceId(light), [{ kind: 'scene', sceneNumber: 1 }]);
     await office.waitForSync();
 
-    expect(light.state.lc.properties.runLevel).toBe(100);
+    expect(light.output.state.lc.properties.runLevel).toBe(100);
   });
 });

@@ -15,7 +15,7 @@ async function createRoomDuring(startActivity) {
   const office = await createOccupiedRoom({ transport: 'ble' });
   const readLight = () => [
     office.lights[0].getLight(),
-    office.lights[0].state.lc.properties.runTimeMs,
+    office.lights[0].output.state.lc.properties.runTimeMs,
   ];
   const lightBefore = readLight();
   void startActivity(office.session, office.groupId);
@@ -68,7 +68,7 @@ describe.each([
 
     await disconnectAndWait(office);
 
-    expect(office.lights[0].state.lc.properties.runTimeMs).toBe(TIMEOUT_S * 1000);
+    expect(office.lights[0].output.state.lc.properties.runTimeMs).toBe(TIMEOUT_S * 1000);
   });
 
   it('the lights of a walk test that was just cancelled get their real timeout', async () => {
@@ -77,7 +77,7 @@ describe.each([
 
     await disconnectAndWait(office);
 
-    expect(office.lights[0].state.lc.properties.runTimeMs).toBe(TIMEOUT_S * 1000);
+    expect(office.lights[0].output.state.lc.properties.runTimeMs).toBe(TIMEOUT_S * 1000);
   });
 
   it('the connection ends after the lights have been restored', async () => {

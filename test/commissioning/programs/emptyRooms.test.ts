@@ -69,8 +69,8 @@ test('a read-back reports a changed vacancy level of a light that has scenes', a
   session.groups.updateSensorSettings(groupId, { vacancyLevel: 20 });
   office.createScene(60);
   await office.waitForSync();
-  expect(lights[0].state.scenes).not.toEqual({});
-  lights[0].state.lc.properties.standbyLevel = 5;
+  expect(lights[0].output.state.scenes).not.toEqual({});
+  lights[0].output.state.lc.properties.standbyLevel = 5;
 
   const differences = await clock.resolvePromise(session.sync.readBack(getDeviceId(lights[0])));
 

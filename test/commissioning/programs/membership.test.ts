@@ -55,7 +55,7 @@ describe('nothing stays in a light', () => {
     office.session.circadian.setEnabled(office.groupId, true);
     await office.waitForSync();
     await recallScene(office, sceneId);
-    expect(office.lights[0].state.scenes).not.toEqual({});
+    expect(office.lights[0].output.state.scenes).not.toEqual({});
     expect(listScheduledEntries(office.lights[0])).not.toEqual([]);
     return { ...office, sceneId, timerId };
   }
@@ -81,7 +81,7 @@ describe('nothing stays in a light', () => {
     removeProgram(office);
     await office.waitForSync();
 
-    expect(light.state.scenes).toEqual({});
+    expect(light.output.state.scenes).toEqual({});
     expect(listScheduledEntries(light)).toEqual([]);
     expect(office.session.sync.counts).toMatchObject({ waiting: 0, failed: 0 });
   });
@@ -90,11 +90,11 @@ describe('nothing stays in a light', () => {
     const office = await createTestRoom();
     const sceneId = office.createScene(40);
     await recallScene(office, sceneId);
-    expect(office.lights[0].state.lc.properties.runLevel).toBe(40);
+    expect(office.lights[0].output.state.lc.properties.runLevel).toBe(40);
 
     office.session.scenes.delete(sceneId);
     await office.waitForSync();
 
-    expect(office.lights[0].state.lc.properties.runLevel).toBe(100);
+    expect(office.lights[0].output.state.lc.properties.runLevel).toBe(100);
   });
 });

@@ -87,5 +87,5 @@ test('a full light takes a changed program', async () => {
   await office.waitForSync();
 
   expect(sync.counts).toMatchObject({ saved: 1, failed: 0 });
-  expect(Object.keys(office.lights[0].state.scenes)).toHaveLength(16);
+  expect(Object.keys(office.lights[0].output.state.scenes)).toHaveLength(16);
 });

@@ -42,7 +42,7 @@ describe.each(TRANSPORT_KINDS)('over the %s transport', (transport) => {
     await office.restartPhone();
 
     expect(office.getLights()).toEqual(before);
-    expect(office.lights[0].state.lc.properties.runLevel).toBe(100);
+    expect(office.lights[0].output.state.lc.properties.runLevel).toBe(100);
   });
 });
 
@@ -148,13 +148,13 @@ test('the former level of an edited scene does not stay the turn-on level', asyn
   const sceneId = office.createScene(20);
   await office.waitForSync();
   await recallScene(office, sceneId);
-  expect(office.lights[0].state.lc.properties.runLevel).toBe(20);
+  expect(office.lights[0].output.state.lc.properties.runLevel).toBe(20);
 
   const entries = [{ groupId: office.groupId, level: 50, cctK: 3000 }];
   office.session.scenes.edit(sceneId, { name: 'Scene', entries });
   await office.waitForSync();
 
-  expect(office.lights[0].state.lc.properties.runLevel).toBe(100);
+  expect(office.lights[0].output.state.lc.properties.runLevel).toBe(100);
 });
 
 test('a recall does not undo a later change of the sensor settings', async () => {
@@ -167,7 +167,7 @@ test('a recall does not undo a later change of the sensor settings', async () =>
 
   await recallScene(office, sceneId);
 
-  expect(office.lights[0].state.lc).toMatchObject({
+  expect(office.lights[0].output.state.lc).toMatchObject({
     isOccupancyModeOn: false,
     properties: { runLevel: 40, runTimeMs: 60_000 },
   });
@@ -182,14 +182,14 @@ test('a setting that a timer undid before its scene was stored again is written 
   office.session.groups.updateSensorSettings(office.groupId, { occupancyTimeoutS: 60 });
   await office.disconnectPhone();
   await office.advanceTo(getTimeMs(0, '12:00'));
-  expect(light.state.lc.properties.runTimeMs).toBe(TIMEOUT_S * 1000);
+  expect(light.output.state.lc.properties.runTimeMs).toBe(TIMEOUT_S * 1000);
   removeFault();
 
   office.phone.app.openZone(office.zoneId);
   await office.disconnectPhone();
   await office.advanceTo(getTimeMs(1, '12:00'));
 
-  expect(light.state.lc.properties.runTimeMs).toBe(60_000);
+  expect(light.output.state.lc.properties.runTimeMs).toBe(60_000);
 });
 
 test('the dimmed stage after a low scene is no brighter than the scene', async () => {
@@ -219,13 +219,13 @@ test('the last scene is deleted from a light that has lost the binding of its sc
   const office = await createTestRoom({ kinds: ['fixture'] });
   const sceneId = office.createScene(40);
   await office.waitForSync();
-  expect(Object.keys(office.lights[0].state.scenes)).toHaveLength(1);
+  expect(Object.keys(office.lights[0].output.state.scenes)).toHaveLength(1);
   office.lights[0].clearBindings();
 
   office.session.scenes.delete(sceneId);
   await office.clock.advanceTime(5 * MINUTE_MS);
 
-  expect(office.lights[0].state.scenes).toEqual({});
+  expect(office.lights[0].output.state.scenes).toEqual({});
 });
 
 test('a timeout that is changed while a scene is being stored reaches the scene', async () => {
@@ -236,7 +236,7 @@ test('a timeout that is changed while a scene is being stored reaches the scene'
   office.session.groups.updateSensorSettings(office.groupId, { occupancyTimeoutS: 60 });
   await office.waitForSync();
 
-  expect(office.lights[0].state.scenes[1].properties.runTimeMs).toBe(60_000);
+  expect(office.lights[0].output.state.scenes[1].properties.runTimeMs).toBe(60_000);
 });
 
 test('a light without colour temperature or scenes takes the part of a scene that it supports', async () => {

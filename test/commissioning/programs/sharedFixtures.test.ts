@@ -11,14 +11,14 @@ async function importZone({ site, phone }) {
 test("a scene takes another number when a light holds another phone's scene under it", async () => {
   const office = await createTestRoom({ kinds: ['fixture'] });
   const [light] = office.lights;
-  const foreignScene = { level: 11, cctK: 2700, properties: light.state.lc.properties };
-  light.state.scenes[1] = foreignScene;
+  const foreignScene = { level: 11, cctK: 2700, properties: light.output.state.lc.properties };
+  light.output.state.scenes[1] = foreignScene;
 
   office.createScene(40);
   await office.waitForSync();
 
   expect(office.session.scenes.list[0].sceneNumber).toBe(2);
-  expect(light.state.scenes).toMatchObject({ 1: foreignScene, 2: { level: 40 } });
+  expect(light.output.state.scenes).toMatchObject({ 1: foreignScene, 2: { level: 40 } });
 });
 
 test('the timers of two phones do not overwrite each other', async () => {
@@ -41,7 +41,7 @@ test('a phone that imports the zone neither stores its scenes again nor duplicat
   office.createScene(40);
   office.createTimer('07:00');
   await office.waitForSync();
-  expect(Object.keys(office.lights[0].state.scenes)).not.toEqual([]);
+  expect(Object.keys(office.lights[0].output.state.scenes)).not.toEqual([]);
   expect(listScheduledEntries(office.lights[0])).not.toEqual([]);
 
   const otherPhone = await importZone(office);

@@ -70,7 +70,7 @@ describe('SyncEngine', () => {
 
     await site.waitForSync(reopenZone(phone));
 
-    expect(nodes[0].state.lc.properties.runTimeMs).toBe(300_000);
+    expect(nodes[0].output.state.lc.properties.runTimeMs).toBe(300_000);
   });
 
   it('writes the old value again when an edit with an unknown outcome is reverted', async () => {
@@ -78,13 +78,13 @@ describe('SyncEngine', () => {
     nodes[0].addFault({ effect: 'dropReply', opcode: 'LIGHT_LC_PROPERTY_SET' });
     phone.session.groups.updateSensorSettings(groupId, { occupancyTimeoutS: 300 });
     await site.waitForSync(phone);
-    expect(nodes[0].state.lc.properties.runTimeMs).toBe(300_000);
+    expect(nodes[0].output.state.lc.properties.runTimeMs).toBe(300_000);
     nodes[0].clearFaults();
 
     phone.session.groups.updateSensorSettings(groupId, { occupancyTimeoutS: 900 });
     await site.waitForSync(phone);
 
-    expect(nodes[0].state.lc.properties.runTimeMs).toBe(900_000);
+    expect(nodes[0].output.state.lc.properties.runTimeMs).toBe(900_000);
   });
 
   it('fails only the unreachable device', async () => {
@@ -150,7 +150,7 @@ describe('SyncEngine', () => {
     phone.session.groups.updateSensorSettings(groupId, { occupancyTimeoutS: 300 });
     await site.clock.advanceTime(60_000);
 
-    expect(nodes[0].state.lc.properties.runTimeMs).toBe(300_000);
+    expect(nodes[0].output.state.lc.properties.runTimeMs).toBe(300_000);
   });
 
   it('reports a storage failure, and sends nothing that it could not mark', async () => {
@@ -174,7 +174,9 @@ describe('SyncEngine', () => {
     await site.waitForSync(phone);
 
     expect(listWrites(phone)).toHaveLength(1);
-    expect(nodes.map((node) => node.state.lc.properties.runTimeMs)).toEqual([900_000, 300_000]);
+    expect(nodes.map((node) => node.output.state.lc.properties.runTimeMs)).toEqual([
+      900_000, 300_000,
+    ]);
   });
 
   it('writes an invalidated setting of a paused device only after it is resumed', async () => {
@@ -193,10 +195,10 @@ describe('SyncEngine', () => {
   it('restores the timeout of a walk test after a crash', async () => {
     const { site, phone, nodes, groupId } = await createRoom(['fixture']);
     await site.clock.resolvePromise(phone.session.walkTest.start(groupId));
-    expect(nodes[0].state.lc.properties.runTimeMs).toBe(15_000);
+    expect(nodes[0].output.state.lc.properties.runTimeMs).toBe(15_000);
 
     await site.waitForSync(reopenZone(phone));
 
-    expect(nodes[0].state.lc.properties.runTimeMs).toBe(900_000);
+    expect(nodes[0].output.state.lc.properties.runTimeMs).toBe(900_000);
   });
 });

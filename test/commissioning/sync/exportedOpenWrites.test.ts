@@ -17,7 +17,9 @@ test('an importing phone deletes a timer whose deletion was open', async () => {
   await site.waitForSync(other);
 
   expect(other.session.sync.counts).toMatchObject({ total: 2, saved: 2 });
-  expect(Object.values(light.state.schedule).filter(({ action }) => action !== 'none')).toEqual([]);
+  expect(
+    Object.values(light.output.state.schedule).filter(({ action }) => action !== 'none'),
+  ).toEqual([]);
 });
 
 test('a merging phone restores the timeouts that an interrupted walk test left short', async () => {
@@ -35,7 +37,7 @@ test('a merging phone restores the timeouts that an interrupted walk test left s
   await site.waitForSync(other);
 
   expect(other.session.sync.counts).toMatchObject({ total: 2, saved: 2 });
-  expect(office.lights[0].state.lc.properties.runTimeMs).toBe(TIMEOUT_S * 1000);
+  expect(office.lights[0].output.state.lc.properties.runTimeMs).toBe(TIMEOUT_S * 1000);
 });
 
 test('an importing phone restores a light that a killed calibration left dark', async () => {

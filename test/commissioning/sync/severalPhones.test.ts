@@ -31,7 +31,7 @@ describe('sync with several phones', () => {
     second.session.groups.updateSensorSettings(groupId, { turnOnLevel: 70 });
     await site.waitForSync(second);
 
-    expect(nodes[0].state.lc.properties).toMatchObject({ runTimeMs: 300_000, runLevel: 70 });
+    expect(nodes[0].output.state.lc.properties).toMatchObject({ runTimeMs: 300_000, runLevel: 70 });
   });
 
   it('only reads back what a merge brings when the devices already hold it', async () => {
@@ -115,7 +115,7 @@ describe('sync with several phones', () => {
 
       await mergeIntoClosedZone(site, second, await exportZoneFile(site, first));
 
-      expect(nodes[0].state.lc.properties.runTimeMs).toBe(300_000);
+      expect(nodes[0].output.state.lc.properties.runTimeMs).toBe(300_000);
     });
   });
 
@@ -128,7 +128,7 @@ describe('sync with several phones', () => {
     await transferZone(site, first, second);
     await site.waitForSync(second);
 
-    expect(node.state.lc.properties.runTimeMs).toBe(300_000);
+    expect(node.output.state.lc.properties.runTimeMs).toBe(300_000);
   });
 
   /** With equal seeds, two phones that do not know of each other propose the same block. */

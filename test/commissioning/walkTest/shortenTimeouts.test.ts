@@ -10,7 +10,9 @@ test('a light that refuses an unrelated setting still takes the short timeout', 
   await clock.resolvePromise(session.walkTest.start(groupId));
   await clock.advanceTime(60_000);
 
-  expect(lights.map((light) => light.state.lc.properties.runTimeMs)).toEqual([15_000, 15_000]);
+  expect(lights.map((light) => light.output.state.lc.properties.runTimeMs)).toEqual([
+    15_000, 15_000,
+  ]);
 });
 
 test('a light that answers only after the start takes the short timeout then', async () => {
@@ -22,7 +24,9 @@ test('a light that answers only after the start takes the short timeout then', a
   removeFault();
   await clock.advanceTime(60_000);
 
-  expect(lights.map((light) => light.state.lc.properties.runTimeMs)).toEqual([15_000, 15_000]);
+  expect(lights.map((light) => light.output.state.lc.properties.runTimeMs)).toEqual([
+    15_000, 15_000,
+  ]);
 });
 
 test('an unresponsive light does not delay the real timeout of the others', async () => {
@@ -35,5 +39,5 @@ test('an unresponsive light does not delay the real timeout of the others', asyn
   phone.app.closeZone();
   await clock.advanceTime(60_000);
 
-  expect(lights[0].state.lc.properties.runTimeMs).toBe(TIMEOUT_S * 1000);
+  expect(lights[0].output.state.lc.properties.runTimeMs).toBe(TIMEOUT_S * 1000);
 });

@@ -28,6 +28,7 @@ import { timeServer, timeSetupServer } from './models/timeServer';
 import { createModelKey } from './nodeState';
 import { ALL_NODES_ADDRESS, isUnicastAddress, type MeshPacket } from './packets';
 import type { SimulatedNode } from './SimulatedNode';
+import type { SimulatedOutput } from './SimulatedOutput';
 
 export interface NodeFault {
   /** `refuse` answers with an error status where the message has one, and else ignores it. */
@@ -67,6 +68,7 @@ const BEHAVIOURS: [number, ModelBehaviour][] = [
 /** A model on one element that handles an opcode. */
 interface MessageTarget {
   elementIndex: number;
+  output: SimulatedOutput;
   modelId: number;
   modelKey: string;
   subscriptionKey: string;
@@ -80,6 +82,7 @@ function listTargets(node: SimulatedNode, opcode: AccessOpcode): MessageTarget[]
       .filter(([modelId]) => node.hasModel(modelId, elementIndex))
       .map(([modelId, behaviour]) => ({
         elementIndex,
+        output: node.getElementOutput(elementIndex),
         modelId,
         modelKey: createModelKey(elementIndex, modelId),
         subscriptionKey: findSubscriptionKey(node, elementIndex, modelId),
@@ -103,15 +106,16 @@ export class AccessLayer {
     const { opcode, params } = packet.message;
     const fault = this.faults.take((each) => (each.opcode ?? opcode) === opcode);
     if (fault?.effect === 'ignore') return;
+    if (node.specification.ignoredOpcodes.some((each) => each === opcode)) return;
 
     for (const target of this.getTargets(opcode)) {
       if (!this.isAddressed(packet, target) || !this.hasKey(packet, target)) continue;
-      const { elementIndex, handleMessage } = target;
+      const { elementIndex, output, handleMessage } = target;
       const isRepeat = this.recordTransaction(packet, target);
       const reply =
         fault?.effect === 'refuse'
           ? createRefusal(node, packet.message)
-          : handleMessage(params, { node, elementIndex, isRepeat });
+          : handleMessage(params, { node, elementIndex, output, isRepeat });
       if (reply && packet.isAcknowledged && fault?.effect !== 'dropReply') {
         this.sendReply(elementIndex, reply, packet);
       }

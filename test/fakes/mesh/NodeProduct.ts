@@ -1,28 +1,38 @@
 import { type Composition, ModelId } from '../../../src/mesh/models';
-import { createComposition, type NodeKind, type NodeSpecification } from './nodeKinds';
+import { createComposition, type NodeSpecification, type ProductElement } from './product';
 
 /** The immutable properties of a node: its identity, firmware and models. */
 export class NodeProduct {
   readonly uuid: string;
   readonly name: string;
-  readonly kind: NodeKind;
   readonly isTelink: boolean;
   readonly composition: Composition;
   readonly isLight: boolean;
-  readonly hasSensor: boolean;
-  readonly buttonCount: number;
+  /** The element at which each output starts. A node without a load has one that nothing drives. */
+  readonly outputElementIndexes: number[];
+  readonly motionElementIndexes: number[];
+  readonly buttonElementIndexes: number[];
 
   constructor(readonly specification: NodeSpecification) {
     this.uuid = specification.uuid;
     this.name = specification.name;
-    this.kind = specification.kind;
     this.isTelink = specification.firmware === 'telink';
     this.composition = createComposition(specification);
-    this.isLight = this.hasModel(ModelId.onOffServer);
-    this.hasSensor = this.hasModel(ModelId.sensorServer);
-    this.buttonCount = this.composition.elements.filter(({ sigModelIds }) =>
-      sigModelIds.includes(ModelId.onOffClient),
-    ).length;
+    const loadIndexes = this.listElementIndexes(hasLoad);
+    this.isLight = loadIndexes.length > 0;
+    this.outputElementIndexes = [0, ...loadIndexes.slice(1)];
+    this.motionElementIndexes = this.listElementIndexes(({ sensorProperties = [] }) =>
+      sensorProperties.some((property) => property !== 'lux'),
+    );
+    this.buttonElementIndexes = this.listElementIndexes(({ hasButton }) => hasButton === true);
+  }
+
+  get hasSensor(): boolean {
+    return this.motionElementIndexes.length > 0;
+  }
+
+  get buttonCount(): number {
+    return this.buttonElementIndexes.length;
   }
 
   get requiresOob(): boolean {
@@ -41,4 +51,14 @@ export class NodeProduct {
   findElementIndex(modelId: number): number {
     return this.composition.elements.findIndex((_, index) => this.hasModel(modelId, index));
   }
+
+  private listElementIndexes(isMatch: (element: ProductElement) => boolean): number[] {
+    return this.specification.elements.flatMap((element, index) => (isMatch(element) ? index : []));
+  }
+}
+
+/** The OnOff Server beside a Light LC Server alone belongs to that controller. */
+function hasLoad({ sigModelIds }: ProductElement): boolean {
+  if (sigModelIds.includes(ModelId.lightnessServer)) return true;
+  return sigModelIds.includes(ModelId.onOffServer) && !sigModelIds.includes(ModelId.lcServer);
 }

@@ -3,14 +3,10 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import type { Clock } from '../../../src/runtime/clock';
 import { Emitter, type Unsubscribe } from '../../../src/runtime/Emitter';
 import type { SeededRandom } from '../SeededRandom';
-import {
-  createSpecification,
-  type NodeKind,
-  type NodeOptions,
-  type NodeSpecification,
-} from './nodeKinds';
+import { createProduct, type NodeKind, type NodeOptions } from './nodeKinds';
 import type { NodeHardware, NodeState } from './nodeState';
 import { ALL_NODES_ADDRESS, isUnicastAddress, type MeshPacket } from './packets';
+import { createSpecification, type NodeSpecification } from './product';
 import { SimulatedNode } from './SimulatedNode';
 import { SimulatedRoom } from './SimulatedRoom';
 
@@ -73,7 +69,7 @@ export class SimulatedMesh {
   /** Adds a powered, unprovisioned node. */
   addNode(kind: NodeKind, options: NodeOptions = {}): SimulatedNode {
     const uuid = options.uuid ?? bytesToHex(this.random.getBytes(16));
-    const specification = createSpecification(kind, uuid, options);
+    const specification = createSpecification(createProduct(kind, options), uuid);
     const hardware = {
       isPowered: true,
       rssi: options.rssi ?? -55,

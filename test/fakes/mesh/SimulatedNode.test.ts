@@ -113,7 +113,7 @@ describe('power', () => {
     const node = bench.addBoundNode('batteryCeilingSensor', { batteryPct: 12 });
     await bench.clock.advanceTime(60_000);
 
-    node.pressButton(1);
+    node.wake();
 
     expect(bench.send(node.address, BATTERY_GET).params).toEqual({ batteryPct: 12, isLow: true });
   });

@@ -1,5 +1,4 @@
 import type { AccessMessage } from '../../../src/mesh/messages';
-import { ModelId } from '../../../src/mesh/models';
 import type { Publication } from '../../../src/mesh/tables/configuration';
 import type { Clock } from '../../../src/runtime/clock';
 import type { Unsubscribe } from '../../../src/runtime/Emitter';
@@ -7,36 +6,25 @@ import { AccessLayer, type NodeFault } from './AccessLayer';
 import { runButtonAction } from './models/buttons';
 import { NODE_IDENTITY_DURATION_MS } from './models/configurationServer';
 import { restartController, startControllerTimer } from './models/lightController';
-import { getCctK, getLevel, roundLevel } from './models/lightOutput';
 import { startPeriodicPublication } from './models/publication';
 import { detectMotion } from './models/sensorServer';
 import { findSubscriptionKey } from './models/subscriptionSharing';
 import { startTimeTimers } from './models/timeServer';
-import { type NodeSpecification } from './nodeKinds';
 import { NodeProduct } from './NodeProduct';
 import {
   createFactoryState,
   createModelKey,
   type Credentials,
-  type LcState,
   type NodeHardware,
   type NodeState,
 } from './nodeState';
 import { NodeTimers } from './NodeTimers';
 import { isUnicastAddress, type MeshPacket } from './packets';
+import type { NodeSpecification } from './product';
 import { acceptSequence } from './replayList';
 import type { NodeEventType, SimulatedMesh } from './SimulatedMesh';
+import { type LightReading, SimulatedOutput } from './SimulatedOutput';
 import type { SimulatedRoom } from './SimulatedRoom';
-
-export interface LightReading {
-  /** 0..100; 0 without power. */
-  level: number;
-  cctK: number;
-  /** Light LC Mode. */
-  isAutomatic: boolean;
-  lcState: LcState;
-  isOccupancyModeOn: boolean;
-}
 
 const AWAKE_DURATION_MS = 60_000;
 
@@ -45,6 +33,9 @@ export class SimulatedNode extends NodeProduct {
   readonly room: SimulatedRoom;
   readonly clock: Clock;
   readonly timers: NodeTimers;
+  /** The first of `outputs`. */
+  readonly output: SimulatedOutput;
+  readonly outputs: SimulatedOutput[];
   state: NodeState;
   isConnected = false;
   private readonly access = new AccessLayer(this);
@@ -59,7 +50,11 @@ export class SimulatedNode extends NodeProduct {
     this.room = mesh.getRoom(specification.room);
     this.clock = mesh.clock;
     this.timers = new NodeTimers(mesh.clock);
-    this.state = state ?? createFactoryState(specification, this.hasModel(ModelId.lcServer));
+    this.state = state ?? createFactoryState(specification);
+    this.output = new SimulatedOutput(this, 0);
+    this.outputs = this.outputElementIndexes.map((_, index) =>
+      index === 0 ? this.output : new SimulatedOutput(this, index),
+    );
     if (this.isPowered) this.startTimers();
   }
 
@@ -145,14 +140,11 @@ export class SimulatedNode extends NodeProduct {
   }
 
   getLight(): LightReading {
-    const { lc } = this.state;
-    return {
-      level: this.isPowered ? roundLevel(getLevel(this)) : 0,
-      cctK: Math.round(getCctK(this)),
-      isAutomatic: lc.isEnabled,
-      lcState: lc.state,
-      isOccupancyModeOn: lc.isOccupancyModeOn,
-    };
+    return this.output.getLight();
+  }
+
+  getElementOutput(elementIndex: number): SimulatedOutput {
+    return this.outputs.find((each) => each.elementIndexes.includes(elementIndex)) ?? this.output;
   }
 
   provision(credentials: Omit<Credentials, 'provisionedAtMs'>): void {
@@ -208,14 +200,11 @@ export class SimulatedNode extends NodeProduct {
   }
 
   triggerMotion(): void {
-    if (!this.hasSensor) throw new Error(`Node of kind=${this.kind} has no motion sensor`);
+    if (!this.hasSensor) throw new Error(`Node name=${this.name} has no motion sensor`);
     if (this.isPowered) detectMotion(this);
   }
 
   pressButton(button: number): void {
-    if (button < 1 || button > this.buttonCount) {
-      throw new RangeError(`button must be 1..${this.buttonCount}, got ${button}`);
-    }
     this.wake();
     runButtonAction(this, button);
   }
@@ -232,11 +221,13 @@ export class SimulatedNode extends NodeProduct {
       state.config = state.flash.config;
     }
     Object.assign(state, { flash: null, time: null, identityUntilMs: 0, attentionUntilMs: 0 });
-    state.staleEntries = {};
-    state.lc.ambient = null;
+    for (const output of this.outputs) {
+      output.state.staleEntries = {};
+      output.state.lc.ambient = null;
+    }
     if (this.isTelink) state.timeRole = 'none';
     this.hardware.isPowered = false;
-    this.timers.clearAll();
+    this.clearTimers();
     this.mesh.updateRoutes(this);
     this.reportEvent('powerCut');
   }
@@ -245,14 +236,16 @@ export class SimulatedNode extends NodeProduct {
     if (this.isPowered) return;
     this.hardware.isPowered = true;
     this.stayAwake();
-    if (this.state.lc.isEnabled) restartController(this, false, 0);
+    for (const output of this.outputs) {
+      if (output.state.lc.isEnabled) restartController(output, false, 0);
+    }
     this.startTimers();
     this.reportEvent('powerRestored');
   }
 
   factoryReset(): void {
-    this.timers.clearAll();
-    this.state = createFactoryState(this.specification, this.hasModel(ModelId.lcServer));
+    this.clearTimers();
+    this.state = createFactoryState(this.specification);
     this.mesh.updateRoutes(this);
     this.reportEvent('reset');
   }
@@ -290,8 +283,12 @@ export class SimulatedNode extends NodeProduct {
     this.state.awakeUntilMs = this.clock.getTimeMs() + AWAKE_DURATION_MS;
   }
 
+  private clearTimers(): void {
+    for (const { timers } of [this, ...this.outputs]) timers.clearAll();
+  }
+
   private startTimers(): void {
-    startControllerTimer(this);
+    this.outputs.forEach(startControllerTimer);
     startTimeTimers(this);
     for (const { elementAddress, modelId } of Object.values(this.state.config.publications)) {
       startPeriodicPublication(this, elementAddress - this.address, modelId);

@@ -41,8 +41,8 @@ export class SimulatedRoom {
   }
 
   getLux(): number {
-    const lights = this.nodes.filter((node) => node.isLight);
-    const totalOutput = lights.reduce((total, node) => total + getLinearOutput(node), 0);
+    const lights = this.nodes.filter((node) => node.isLight).flatMap((node) => node.outputs);
+    const totalOutput = lights.reduce((total, output) => total + getLinearOutput(output), 0);
     return this.daylightLux + (this.fullOutputLux * totalOutput) / Math.max(1, lights.length);
   }
 

@@ -1,9 +1,8 @@
 import type { Publication, Retransmission } from '../../../src/mesh/tables/configuration';
-import type { LcProperty } from '../../../src/mesh/tables/lighting';
-import type { ScheduleEntry, TimeRole } from '../../../src/mesh/tables/sceneAndTime';
+import type { TimeRole } from '../../../src/mesh/tables/sceneAndTime';
 import type { ButtonAction } from '../../../src/mesh/tables/vendor';
-import { createSteadyFade, type Fade } from './fade';
-import type { NodeSpecification } from './nodeKinds';
+import type { OutputState } from './outputState';
+import type { NodeSpecification } from './product';
 
 export interface Credentials {
   netKey: string;
@@ -29,18 +28,6 @@ export interface NodeConfig {
   networkTransmit: Retransmission;
 }
 
-export type LcState = 'off' | 'standby' | 'fadeOn' | 'run' | 'fade' | 'prolong' | 'fadeStandby';
-export type LcProperties = Record<LcProperty, number>;
-
-export interface StoredScene {
-  level: number;
-  cctK: number;
-  isLcEnabled: boolean;
-  isLcLightOn: boolean;
-  isOccupancyModeOn: boolean;
-  properties: LcProperties;
-}
-
 export interface NodeTime {
   /** The node's UTC minus the simulation's. */
   errorMs: number;
@@ -49,7 +36,7 @@ export interface NodeTime {
   utcOffsetMinutes: number;
 }
 
-/** The whole state of a node, as plain JSON. A level is a percentage of Lightness Actual. */
+/** The whole state of a node, as plain JSON. */
 export interface NodeState {
   credentials: Credentials | null;
   config: NodeConfig;
@@ -63,27 +50,8 @@ export interface NodeState {
   attentionUntilMs: number;
   awakeUntilMs: number;
   motionUntilMs: number;
-  light: { level: Fade; cctK: Fade; lastLevel: number; minLevel: number; maxLevel: number };
-  /** Of a `twoOutputActuator`, whose first output is `light`. */
-  isSecondOutputOn: boolean;
-  lc: {
-    isEnabled: boolean;
-    isOccupancyModeOn: boolean;
-    state: LcState;
-    stateEndMs: number | null;
-    ignoreMotionUntilMs: number;
-    properties: LcProperties;
-    /** The latest lux report, and the regulator's integral in linear lightness (0..65535). */
-    ambient: { lux: number; integral: number; nextStepMs: number } | null;
-  };
-  scenes: Record<number, StoredScene>;
-  /** The scene that the light holds from `reachedAtMs`; 0 for none. */
-  activeScene: { sceneNumber: number; reachedAtMs: number };
-  /** For tests only: no message reads it. */
-  hasRecalledScene: boolean;
-  schedule: Record<number, ScheduleEntry>;
-  /** Cleared entries that nRF Connect SDK 2.9 leaves armed: each switches the light on once. */
-  staleEntries: Record<number, ScheduleEntry>;
+  /** By output index. `SimulatedOutput` creates each at its first use. */
+  outputs: OutputState[];
   time: NodeTime | null;
   timeRole: TimeRole;
   zoneChange: { newUtcOffsetMinutes: number; changeTimeMs: number } | null;
@@ -102,49 +70,11 @@ export interface NodeHardware {
   healthFaults: number[];
 }
 
-const NORDIC_LC_PROPERTIES: LcProperties = {
-  runLevel: 100,
-  prolongLevel: 15,
-  standbyLevel: 0,
-  runLux: 500,
-  prolongLux: 80,
-  standbyLux: 0,
-  regulatorKiu: 250,
-  regulatorKid: 25,
-  regulatorKpu: 80,
-  regulatorKpd: 80,
-  runTimeMs: 3000,
-  prolongTimeMs: 3000,
-  occupancyDelayMs: 0,
-  fadeOnMs: 500,
-  fadeProlongMs: 5000,
-  fadeStandbyAutoMs: 5000,
-  fadeStandbyManualMs: 500,
-};
-
-const TELINK_LC_PROPERTIES: LcProperties = {
-  ...NORDIC_LC_PROPERTIES,
-  prolongLevel: 25,
-  standbyLevel: 5,
-  runLux: 0,
-  prolongLux: 0,
-  runTimeMs: 5000,
-  prolongTimeMs: 4000,
-  fadeOnMs: 2000,
-  fadeProlongMs: 2000,
-  fadeStandbyAutoMs: 3000,
-};
-
 export function createModelKey(elementIndex: number, modelId: number): string {
   return `${elementIndex}:${modelId}`;
 }
 
-export function createFactoryState(
-  { firmware, isBatteryPowered }: NodeSpecification,
-  hasLcServer: boolean,
-): NodeState {
-  const isTelink = firmware === 'telink';
-  const isLcEnabled = hasLcServer && !isTelink;
+export function createFactoryState({ isBatteryPowered }: NodeSpecification): NodeState {
   return {
     credentials: null,
     config: {
@@ -167,28 +97,7 @@ export function createFactoryState(
     attentionUntilMs: 0,
     awakeUntilMs: 0,
     motionUntilMs: 0,
-    light: {
-      level: createSteadyFade(0),
-      cctK: createSteadyFade(4000),
-      lastLevel: 100,
-      minLevel: 0,
-      maxLevel: 100,
-    },
-    isSecondOutputOn: false,
-    lc: {
-      isEnabled: isLcEnabled,
-      isOccupancyModeOn: isTelink,
-      state: isLcEnabled ? 'standby' : 'off',
-      stateEndMs: null,
-      ignoreMotionUntilMs: 0,
-      properties: { ...(isTelink ? TELINK_LC_PROPERTIES : NORDIC_LC_PROPERTIES) },
-      ambient: null,
-    },
-    scenes: {},
-    activeScene: { sceneNumber: 0, reachedAtMs: 0 },
-    hasRecalledScene: false,
-    schedule: {},
-    staleEntries: {},
+    outputs: [],
     time: null,
     timeRole: 'none',
     zoneChange: null,

@@ -62,7 +62,7 @@ describe('Sync status', () => {
     await user.press('Retry all');
     await user.waitForText('Everything is saved', 3000);
 
-    expect(node.state.lc.properties.runTimeMs).toBe(300_000);
+    expect(node.output.state.lc.properties.runTimeMs).toBe(300_000);
   });
 
   it('adds a device with a conflicting address again', async () => {
@@ -82,7 +82,7 @@ describe('Check devices', () => {
     const office = await createOffice();
     office.setTimeoutS(600);
     await office.site.waitForSync(office.phone);
-    office.node.state.lc.properties.runTimeMs = 300_000;
+    office.node.output.state.lc.properties.runTimeMs = 300_000;
     const user = await office.openScreen('check-devices');
     await user.press('Check all devices');
     await user.waitForText('1 device needs attention');
@@ -95,7 +95,7 @@ describe('Check devices', () => {
     await user.press('Repair 1 device');
     await user.waitForText('No problems found');
 
-    expect(node.state.lc.properties.runTimeMs).toBe(600_000);
+    expect(node.output.state.lc.properties.runTimeMs).toBe(600_000);
   });
 
   it('shows a repair as unconfirmed while the device cannot be reached', async () => {
@@ -240,7 +240,7 @@ describe('Energy code check', () => {
     await user.press('Set to 20 min, Office');
     await user.waitForText('Passing');
 
-    expect(node.state.lc.properties.runTimeMs).toBeLessThanOrEqual(20 * 60_000);
+    expect(node.output.state.lc.properties.runTimeMs).toBeLessThanOrEqual(20 * 60_000);
   });
 });
 

@@ -1,9 +1,12 @@
 import type { AccessMessage, AccessOpcode, ParamsOf } from '../../../../src/mesh/messages';
 import type { SimulatedNode } from '../SimulatedNode';
+import type { SimulatedOutput } from '../SimulatedOutput';
 
 interface MessageContext {
   node: SimulatedNode;
   elementIndex: number;
+  /** The output that the element belongs to. */
+  output: SimulatedOutput;
   /** True when the TID repeats the previous transaction, which is answered but not applied. */
   isRepeat: boolean;
 }

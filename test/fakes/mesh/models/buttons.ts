@@ -5,9 +5,10 @@ import type { ModelBehaviour } from './behaviour';
 
 const DIM_STEP_LEVEL = 10;
 
-/** The buttons are on consecutive elements. */
 function getButtonElementIndex(node: SimulatedNode, button: number): number {
-  return node.findElementIndex(ModelId.onOffClient) + button - 1;
+  const elementIndex = node.buttonElementIndexes[button - 1];
+  if (elementIndex !== undefined) return elementIndex;
+  throw new RangeError(`button must be 1..${node.buttonCount}, got ${button}`);
 }
 
 /** Without the vendor model, a button toggles; if only its Level Client publishes, it dims. */
@@ -57,7 +58,7 @@ export function runButtonAction(node: SimulatedNode, button: number): void {
 
 export const onOffClient: ModelBehaviour = {
   ON_OFF_STATUS: ({ isOn, targetIsOn }, { node, elementIndex }) => {
-    const button = elementIndex - node.findElementIndex(ModelId.onOffClient) + 1;
+    const button = node.buttonElementIndexes.indexOf(elementIndex) + 1;
     node.state.buttonTargetsOn[button] = targetIsOn ?? isOn;
     return undefined;
   },

@@ -42,8 +42,8 @@ function hasButton(node: SimulatedNode, button: number): boolean {
 
 export const vendorServer: ModelBehaviour = {
   BRIDGE_INFO_GET: (_, { node }) => {
-    if (node.kind !== 'bridge') return undefined;
-    return { opcode: 'BRIDGE_INFO_STATUS', params: node.specification.bridgeInfo };
+    const { bridgeInfo } = node.specification;
+    return bridgeInfo ? { opcode: 'BRIDGE_INFO_STATUS', params: bridgeInfo } : undefined;
   },
   BUTTON_ACTION_GET: ({ button }, { node }) =>
     hasButton(node, button) ? createButtonStatus(node, button) : undefined,

@@ -10,7 +10,7 @@ function createRoom(kind = 'fixture', options = {}) {
 
 test('the light runs, prolongs and goes to standby after motion', async () => {
   const { clock, node } = createRoom();
-  Object.assign(node.state.lc.properties, { prolongLevel: 30, prolongTimeMs: 10_000 });
+  Object.assign(node.output.state.lc.properties, { prolongLevel: 30, prolongTimeMs: 10_000 });
   const levels = [];
 
   node.triggerMotion();
@@ -42,7 +42,7 @@ test('its own sensor does not reach the controller without a publication', () =>
 
 test('in Occupancy Mode 0, motion does not switch the light on', () => {
   const { node } = createRoom();
-  node.state.lc.isOccupancyModeOn = false;
+  node.output.state.lc.isOccupancyModeOn = false;
 
   node.triggerMotion();
 
@@ -51,7 +51,7 @@ test('in Occupancy Mode 0, motion does not switch the light on', () => {
 
 test('in Occupancy Mode 0, motion extends a light that is on', async () => {
   const { bench, clock, node } = createRoom();
-  node.state.lc.isOccupancyModeOn = false;
+  node.output.state.lc.isOccupancyModeOn = false;
   bench.sendToModel(node, ModelId.lcServer, { opcode: 'ON_OFF_SET', params: { isOn: true } });
   await clock.advanceTime(50_000);
 
@@ -114,7 +114,7 @@ describe('the regulator', () => {
 
   async function runRegulator(runLevel, daylightLux, coefficients = SLOW_COEFFICIENTS) {
     const { bench, clock, node } = createRoom();
-    Object.assign(node.state.lc.properties, { runLevel, runLux: 400 }, coefficients);
+    Object.assign(node.output.state.lc.properties, { runLevel, runLux: 400 }, coefficients);
     const lcAddress = getModelAddress(node, ModelId.lcServer);
     bench.setPublication(node, ModelId.sensorServer, lcAddress, 10_000);
     node.room.setDaylight(daylightLux);

@@ -2,8 +2,8 @@
 import type { LcProperty } from '../../../../src/mesh/tables/lighting';
 import type { SensorReadings } from '../../../../src/mesh/tables/sensor';
 import { clamp } from '../fade';
-import type { LcState } from '../nodeState';
-import type { SimulatedNode } from '../SimulatedNode';
+import type { LcState } from '../outputState';
+import type { SimulatedOutput } from '../SimulatedOutput';
 import { fadeLevel, getRemainingMs } from './lightOutput';
 
 type ActiveState = Exclude<LcState, 'off'>;
@@ -27,20 +27,20 @@ const STATE_TARGETS: Record<ActiveState, { level: LcProperty; lux: LcProperty }>
 };
 
 /** The regulator only raises the output above the state's lightness. */
-function getTargetLevel(node: SimulatedNode, state: ActiveState): number {
-  const { properties, ambient } = node.state.lc;
+function getTargetLevel(output: SimulatedOutput, state: ActiveState): number {
+  const { properties, ambient } = output.state.lc;
   const level = properties[STATE_TARGETS[state].level];
   const targetLux = properties[STATE_TARGETS[state].lux];
   if (ambient === null || targetLux === 0) return level;
   const errorLux = targetLux - ambient.lux;
   const kp = errorLux >= 0 ? properties.regulatorKpu : properties.regulatorKpd;
-  const output = clamp(ambient.integral + kp * errorLux, 0, MAX_LINEAR_LIGHTNESS);
-  return Math.max(level, 100 * Math.sqrt(output / MAX_LINEAR_LIGHTNESS));
+  const lightness = clamp(ambient.integral + kp * errorLux, 0, MAX_LINEAR_LIGHTNESS);
+  return Math.max(level, 100 * Math.sqrt(lightness / MAX_LINEAR_LIGHTNESS));
 }
 
 /** Integrates the error of the last report, however old, and stops when the integral is steady. */
-function stepRegulator(node: SimulatedNode): void {
-  const { state, properties, ambient } = node.state.lc;
+function stepRegulator(output: SimulatedOutput): void {
+  const { state, properties, ambient } = output.state.lc;
   if (state === 'off' || ambient === null) return;
   const errorLux = properties[STATE_TARGETS[state].lux] - ambient.lux;
   if (Math.abs(errorLux) < DEAD_BAND_LUX) return;
@@ -49,116 +49,120 @@ function stepRegulator(node: SimulatedNode): void {
   const integral = clamp(ambient.integral + change, 0, MAX_LINEAR_LIGHTNESS);
   if (integral === ambient.integral) return;
   ambient.integral = integral;
-  updateControllerOutput(node);
+  updateControllerOutput(output);
 }
 
-function scheduleRegulatorStep(node: SimulatedNode): void {
-  const { ambient } = node.state.lc;
-  const timeMs = node.clock.getTimeMs();
+function scheduleRegulatorStep(output: SimulatedOutput): void {
+  const { ambient } = output.state.lc;
+  const timeMs = output.clock.getTimeMs();
   if (ambient === null || ambient.nextStepMs > timeMs) return;
   ambient.nextStepMs = timeMs + REGULATOR_STEP_MS;
-  node.timers.set(REGULATOR_TIMER, ambient.nextStepMs, () => stepRegulator(node));
+  output.timers.set(REGULATOR_TIMER, ambient.nextStepMs, () => stepRegulator(output));
 }
 
-function setState(node: SimulatedNode, state: LcState, durationMs: number | null): void {
-  node.state.lc.state = state;
-  node.state.lc.stateEndMs = durationMs === null ? null : node.clock.getTimeMs() + durationMs;
-  startControllerTimer(node);
+function setState(output: SimulatedOutput, state: LcState, durationMs: number | null): void {
+  output.state.lc.state = state;
+  output.state.lc.stateEndMs = durationMs === null ? null : output.clock.getTimeMs() + durationMs;
+  startControllerTimer(output);
 }
 
-function startFade(node: SimulatedNode, state: ActiveState, durationMs: number): void {
-  setState(node, state, durationMs);
-  fadeLevel(node, getTargetLevel(node, state), durationMs);
-  scheduleRegulatorStep(node);
-  if (durationMs === 0) endState(node);
+function startFade(output: SimulatedOutput, state: ActiveState, durationMs: number): void {
+  setState(output, state, durationMs);
+  fadeLevel(output, getTargetLevel(output, state), durationMs);
+  scheduleRegulatorStep(output);
+  if (durationMs === 0) endState(output);
 }
 
-function endState(node: SimulatedNode): void {
-  const { state, properties } = node.state.lc;
-  if (state === 'fadeOn') setState(node, 'run', properties.runTimeMs);
-  else if (state === 'run') startFade(node, 'fade', properties.fadeProlongMs);
-  else if (state === 'fade') setState(node, 'prolong', properties.prolongTimeMs);
-  else if (state === 'prolong') startFade(node, 'fadeStandby', properties.fadeStandbyAutoMs);
-  else setState(node, 'standby', null);
+function endState(output: SimulatedOutput): void {
+  const { state, properties } = output.state.lc;
+  if (state === 'fadeOn') setState(output, 'run', properties.runTimeMs);
+  else if (state === 'run') startFade(output, 'fade', properties.fadeProlongMs);
+  else if (state === 'fade') setState(output, 'prolong', properties.prolongTimeMs);
+  else if (state === 'prolong') startFade(output, 'fadeStandby', properties.fadeStandbyAutoMs);
+  else setState(output, 'standby', null);
 }
 
-export function startControllerTimer(node: SimulatedNode): void {
-  const { stateEndMs } = node.state.lc;
-  if (stateEndMs === null) node.timers.clear(STATE_TIMER);
-  else node.timers.set(STATE_TIMER, stateEndMs, () => endState(node));
+export function startControllerTimer(output: SimulatedOutput): void {
+  const { stateEndMs } = output.state.lc;
+  if (stateEndMs === null) output.timers.clear(STATE_TIMER);
+  else output.timers.set(STATE_TIMER, stateEndMs, () => endState(output));
 }
 
 /** The Light LC Light OnOff state. */
-export function isControllerLightOn(node: SimulatedNode): boolean {
-  const { state } = node.state.lc;
+export function isControllerLightOn(output: SimulatedOutput): boolean {
+  const { state } = output.state.lc;
   return state !== 'off' && state !== 'standby' && state !== 'fadeStandby';
 }
 
 /** Enables automatic control, and fades to Run or Standby from any state. */
-export function restartController(node: SimulatedNode, isOn: boolean, durationMs: number): void {
-  node.state.lc.isEnabled = true;
-  node.state.lc.ignoreMotionUntilMs = 0;
-  startFade(node, isOn ? 'fadeOn' : 'fadeStandby', durationMs);
+export function restartController(
+  output: SimulatedOutput,
+  isOn: boolean,
+  durationMs: number,
+): void {
+  output.state.lc.isEnabled = true;
+  output.state.lc.ignoreMotionUntilMs = 0;
+  startFade(output, isOn ? 'fadeOn' : 'fadeStandby', durationMs);
 }
 
 /** Stops the state machine. The light keeps its level. */
-export function stopController(node: SimulatedNode): void {
-  setState(node, 'off', null);
+export function stopController(output: SimulatedOutput): void {
+  setState(output, 'off', null);
 }
 
-export function disableController(node: SimulatedNode): void {
-  node.state.lc.isEnabled = false;
-  node.state.lc.ambient = null;
-  stopController(node);
-  node.reportEvent('changed');
+export function disableController(output: SimulatedOutput): void {
+  output.state.lc.isEnabled = false;
+  output.state.lc.ambient = null;
+  stopController(output);
+  output.node.reportEvent('changed');
 }
 
-export function switchControllerOn(node: SimulatedNode, transitionMs?: number): void {
-  const { isEnabled, state, properties } = node.state.lc;
+export function switchControllerOn(output: SimulatedOutput, transitionMs?: number): void {
+  const { isEnabled, state, properties } = output.state.lc;
   if (!isEnabled || state === 'fadeOn') return;
-  if (state === 'run') setState(node, 'run', properties.runTimeMs);
-  else restartController(node, true, transitionMs ?? properties.fadeOnMs);
+  if (state === 'run') setState(output, 'run', properties.runTimeMs);
+  else restartController(output, true, transitionMs ?? properties.fadeOnMs);
 }
 
-export function switchControllerOff(node: SimulatedNode, transitionMs?: number): void {
-  const { lc } = node.state;
+export function switchControllerOff(output: SimulatedOutput, transitionMs?: number): void {
+  const { lc } = output.state;
   if (!lc.isEnabled || lc.state === 'standby') return;
   const durationMs = transitionMs ?? lc.properties.fadeStandbyManualMs;
-  lc.ignoreMotionUntilMs = node.clock.getTimeMs() + Math.max(durationMs, MANUAL_OFF_HOLD_MS);
-  startFade(node, 'fadeStandby', durationMs);
+  lc.ignoreMotionUntilMs = output.clock.getTimeMs() + Math.max(durationMs, MANUAL_OFF_HOLD_MS);
+  startFade(output, 'fadeStandby', durationMs);
 }
 
 /** Follows a changed property or lux report, without ending a fade early. */
-export function updateControllerOutput(node: SimulatedNode): void {
-  const { lc, light } = node.state;
+export function updateControllerOutput(output: SimulatedOutput): void {
+  const { lc, light } = output.state;
   if (lc.state === 'off') return;
-  const level = getTargetLevel(node, lc.state);
-  if (level !== light.level.to) fadeLevel(node, level, getRemainingMs(node, light.level));
-  scheduleRegulatorStep(node);
+  const level = getTargetLevel(output, lc.state);
+  if (level !== light.level.to) fadeLevel(output, level, getRemainingMs(output, light.level));
+  scheduleRegulatorStep(output);
 }
 
-export function applySensorReadings(node: SimulatedNode, readings: SensorReadings): void {
-  const { lc } = node.state;
+export function applySensorReadings(output: SimulatedOutput, readings: SensorReadings): void {
+  const { lc } = output.state;
   if (typeof readings.lux === 'number' && lc.isEnabled) {
     lc.ambient = { integral: 0, nextStepMs: 0, ...lc.ambient, lux: readings.lux };
-    updateControllerOutput(node);
+    updateControllerOutput(output);
   }
-  const isOccupied = node.isTelink
+  const isOccupied = output.isTelink
     ? readings.motionPct
     : readings.motionPct || readings.isPresenceDetected || readings.peopleCount;
-  if (isOccupied) applyOccupancy(node);
+  if (isOccupied) applyOccupancy(output);
 }
 
-function applyOccupancy(node: SimulatedNode): void {
-  const { lc } = node.state;
-  const timeMs = node.clock.getTimeMs();
-  const canSwitchOn = lc.isOccupancyModeOn || node.isTelink;
-  if (timeMs < lc.ignoreMotionUntilMs || !(canSwitchOn || isControllerLightOn(node))) return;
+function applyOccupancy(output: SimulatedOutput): void {
+  const { lc } = output.state;
+  const timeMs = output.clock.getTimeMs();
+  const canSwitchOn = lc.isOccupancyModeOn || output.isTelink;
+  if (timeMs < lc.ignoreMotionUntilMs || !(canSwitchOn || isControllerLightOn(output))) return;
 
   const { occupancyDelayMs } = lc.properties;
-  if (occupancyDelayMs === 0) switchControllerOn(node);
+  if (occupancyDelayMs === 0) switchControllerOn(output);
   else
-    node.timers.set(`occupancy:${timeMs}`, timeMs + occupancyDelayMs, () =>
-      switchControllerOn(node),
+    output.timers.set(`occupancy:${timeMs}`, timeMs + occupancyDelayMs, () =>
+      switchControllerOn(output),
     );
 }

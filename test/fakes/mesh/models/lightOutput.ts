@@ -1,28 +1,28 @@
 import { clamp, type Fade, getFadeValue, redirectFade } from '../fade';
-import type { SimulatedNode } from '../SimulatedNode';
+import type { SimulatedOutput } from '../SimulatedOutput';
 
 export const MIN_CCT_K = 2700;
 export const MAX_CCT_K = 6500;
 const TELINK_DEFAULT_TRANSITION_MS = 1000;
 
-export function getDefaultTransitionMs(node: SimulatedNode): number {
-  return node.isTelink ? TELINK_DEFAULT_TRANSITION_MS : 0;
+export function getDefaultTransitionMs(output: SimulatedOutput): number {
+  return output.isTelink ? TELINK_DEFAULT_TRANSITION_MS : 0;
 }
 
-export function getLevel({ state, clock }: SimulatedNode): number {
+export function getLevel({ state, clock }: SimulatedOutput): number {
   return getFadeValue(state.light.level, clock.getTimeMs());
 }
 
-export function getCctK({ state, clock }: SimulatedNode): number {
+export function getCctK({ state, clock }: SimulatedOutput): number {
   return getFadeValue(state.light.cctK, clock.getTimeMs());
 }
 
 /** Light output as a fraction of the maximum: the square of the perceptual level. */
-export function getLinearOutput(node: SimulatedNode): number {
-  return node.isPowered ? (getLevel(node) / 100) ** 2 : 0;
+export function getLinearOutput(output: SimulatedOutput): number {
+  return output.node.isPowered ? (getLevel(output) / 100) ** 2 : 0;
 }
 
-export function getRemainingMs({ clock }: SimulatedNode, fade: Fade): number {
+export function getRemainingMs({ clock }: SimulatedOutput, fade: Fade): number {
   return Math.max(0, fade.endMs - clock.getTimeMs());
 }
 
@@ -32,17 +32,17 @@ export function roundLevel(level: number): number {
 }
 
 /** Fades to `level`, which the Lightness Range limits unless it is 0. */
-export function fadeLevel(node: SimulatedNode, level: number, durationMs: number): void {
-  const { light } = node.state;
+export function fadeLevel(output: SimulatedOutput, level: number, durationMs: number): void {
+  const { light } = output.state;
   const target = level > 0 ? clamp(level, light.minLevel, light.maxLevel) : 0;
-  light.level = redirectFade(light.level, target, node.clock.getTimeMs(), durationMs);
+  light.level = redirectFade(light.level, target, output.clock.getTimeMs(), durationMs);
   if (target > 0) light.lastLevel = target;
-  node.reportEvent('changed');
+  output.node.reportEvent('changed');
 }
 
-export function fadeCct(node: SimulatedNode, cctK: number, durationMs: number): void {
-  const { light } = node.state;
+export function fadeCct(output: SimulatedOutput, cctK: number, durationMs: number): void {
+  const { light } = output.state;
   const target = clamp(cctK, MIN_CCT_K, MAX_CCT_K);
-  light.cctK = redirectFade(light.cctK, target, node.clock.getTimeMs(), durationMs);
-  node.reportEvent('changed');
+  light.cctK = redirectFade(light.cctK, target, output.clock.getTimeMs(), durationMs);
+  output.node.reportEvent('changed');
 }

@@ -1,7 +1,7 @@
 import type { AccessMessage } from '../../../../src/mesh/messages';
 import { ModelId } from '../../../../src/mesh/models';
 import { clamp } from '../fade';
-import type { SimulatedNode } from '../SimulatedNode';
+import type { SimulatedOutput } from '../SimulatedOutput';
 import type { ModelBehaviour } from './behaviour';
 import {
   disableController,
@@ -30,35 +30,35 @@ function isProhibitedCct(cctK: number): boolean {
 }
 
 /** A direct command ends automatic control. Telink keeps LC Mode 1, but stops its timeout. */
-function setLevel(node: SimulatedNode, level: number, transitionMs?: number): void {
-  if (node.isTelink) stopController(node);
-  else disableController(node);
-  node.state.activeScene.sceneNumber = 0;
-  fadeLevel(node, level, transitionMs ?? getDefaultTransitionMs(node));
+function setLevel(output: SimulatedOutput, level: number, transitionMs?: number): void {
+  if (output.isTelink) stopController(output);
+  else disableController(output);
+  output.state.activeScene.sceneNumber = 0;
+  fadeLevel(output, level, transitionMs ?? getDefaultTransitionMs(output));
 }
 
-function setCct(node: SimulatedNode, cctK: number, transitionMs?: number): void {
-  if (node.isTelink) stopController(node);
-  node.state.activeScene.sceneNumber = 0;
-  fadeCct(node, cctK, transitionMs ?? getDefaultTransitionMs(node));
+function setCct(output: SimulatedOutput, cctK: number, transitionMs?: number): void {
+  if (output.isTelink) stopController(output);
+  output.state.activeScene.sceneNumber = 0;
+  fadeCct(output, cctK, transitionMs ?? getDefaultTransitionMs(output));
 }
 
-export function switchLight(node: SimulatedNode, isOn: boolean, transitionMs?: number): void {
-  setLevel(node, isOn ? node.state.light.lastLevel : 0, transitionMs);
+export function switchLight(output: SimulatedOutput, isOn: boolean, transitionMs?: number): void {
+  setLevel(output, isOn ? output.state.light.lastLevel : 0, transitionMs);
 }
 
-export function createLightnessStatus(node: SimulatedNode): AccessMessage {
-  const fade = node.state.light.level;
-  const remainingMs = getRemainingMs(node, fade);
+export function createLightnessStatus(output: SimulatedOutput): AccessMessage {
+  const fade = output.state.light.level;
+  const remainingMs = getRemainingMs(output, fade);
   const target = remainingMs > 0 && { targetLevel: roundLevel(fade.to), remainingMs };
-  const params = { level: roundLevel(getLevel(node)), ...target };
+  const params = { level: roundLevel(getLevel(output)), ...target };
   return { opcode: 'LIGHT_LIGHTNESS_STATUS', params };
 }
 
-export function createCtlStatus(node: SimulatedNode): AccessMessage {
-  const { level, cctK } = node.state.light;
-  const remainingMs = Math.max(getRemainingMs(node, level), getRemainingMs(node, cctK));
-  const present = { level: roundLevel(getLevel(node)), cctK: Math.round(getCctK(node)) };
+export function createCtlStatus(output: SimulatedOutput): AccessMessage {
+  const { level, cctK } = output.state.light;
+  const remainingMs = Math.max(getRemainingMs(output, level), getRemainingMs(output, cctK));
+  const present = { level: roundLevel(getLevel(output)), cctK: Math.round(getCctK(output)) };
   const target = remainingMs > 0 && {
     targetLevel: roundLevel(level.to),
     targetCctK: Math.round(cctK.to),
@@ -67,127 +67,126 @@ export function createCtlStatus(node: SimulatedNode): AccessMessage {
   return { opcode: 'LIGHT_CTL_STATUS', params: { ...present, ...target } };
 }
 
-function createTemperatureStatus(node: SimulatedNode): AccessMessage {
-  const fade = node.state.light.cctK;
-  const remainingMs = getRemainingMs(node, fade);
+function createTemperatureStatus(output: SimulatedOutput): AccessMessage {
+  const fade = output.state.light.cctK;
+  const remainingMs = getRemainingMs(output, fade);
   const target = remainingMs > 0 && { targetCctK: Math.round(fade.to), remainingMs };
-  const params = { cctK: Math.round(getCctK(node)), ...target };
+  const params = { cctK: Math.round(getCctK(output)), ...target };
   return { opcode: 'LIGHT_CTL_TEMPERATURE_STATUS', params };
 }
 
-function isSecondOutput(node: SimulatedNode, elementIndex: number): boolean {
-  return node.kind === 'twoOutputActuator' && elementIndex === 1;
+function isTemperatureElement({ node }: SimulatedOutput, elementIndex: number): boolean {
+  return (
+    node.hasModel(ModelId.ctlTemperatureServer, elementIndex) &&
+    !node.hasModel(ModelId.lightnessServer, elementIndex)
+  );
 }
 
-function createOnOffStatus(node: SimulatedNode, elementIndex: number): AccessMessage {
-  if (isSecondOutput(node, elementIndex)) {
-    return { opcode: 'ON_OFF_STATUS', params: { isOn: node.state.isSecondOutputOn } };
+function createOnOffStatus(output: SimulatedOutput, elementIndex: number): AccessMessage {
+  if (isControllerElement(output.node, elementIndex)) {
+    return { opcode: 'ON_OFF_STATUS', params: { isOn: isControllerLightOn(output) } };
   }
-  if (isControllerElement(node, elementIndex)) {
-    return { opcode: 'ON_OFF_STATUS', params: { isOn: isControllerLightOn(node) } };
-  }
-  const fade = node.state.light.level;
-  const remainingMs = getRemainingMs(node, fade);
+  const fade = output.state.light.level;
+  const remainingMs = getRemainingMs(output, fade);
   const target = remainingMs > 0 && { targetIsOn: fade.to > 0, remainingMs };
-  return { opcode: 'ON_OFF_STATUS', params: { isOn: getLevel(node) > 0, ...target } };
+  return { opcode: 'ON_OFF_STATUS', params: { isOn: getLevel(output) > 0, ...target } };
 }
 
-function createRangeStatus(node: SimulatedNode): AccessMessage {
-  const { minLevel, maxLevel } = node.state.light;
+function createRangeStatus(output: SimulatedOutput): AccessMessage {
+  const { minLevel, maxLevel } = output.state.light;
   return { opcode: 'LIGHT_LIGHTNESS_RANGE_STATUS', params: { status: 0, minLevel, maxLevel } };
 }
 
 /** The Generic Level state, as 0..100: the temperature on its element, else the lightness. */
-function getGenericLevel(node: SimulatedNode, elementIndex: number): number {
-  if (!node.hasModel(ModelId.ctlTemperatureServer, elementIndex)) return getLevel(node);
-  return (100 * (getCctK(node) - MIN_CCT_K)) / CCT_SPAN_K;
+function getGenericLevel(output: SimulatedOutput, elementIndex: number): number {
+  if (!isTemperatureElement(output, elementIndex)) return getLevel(output);
+  return (100 * (getCctK(output) - MIN_CCT_K)) / CCT_SPAN_K;
 }
 
 function setGenericLevel(
-  node: SimulatedNode,
+  output: SimulatedOutput,
   elementIndex: number,
   level: number,
   transitionMs?: number,
 ): void {
-  if (node.hasModel(ModelId.ctlTemperatureServer, elementIndex)) {
-    setCct(node, MIN_CCT_K + (CCT_SPAN_K * level) / 100, transitionMs);
+  if (isTemperatureElement(output, elementIndex)) {
+    setCct(output, MIN_CCT_K + (CCT_SPAN_K * level) / 100, transitionMs);
   } else {
-    setLevel(node, clamp(level, 0, 100), transitionMs);
+    setLevel(output, clamp(level, 0, 100), transitionMs);
   }
 }
 
-function createLevelStatus(node: SimulatedNode, elementIndex: number): AccessMessage {
-  const level = roundLevel(getGenericLevel(node, elementIndex));
+function createLevelStatus(output: SimulatedOutput, elementIndex: number): AccessMessage {
+  const level = roundLevel(getGenericLevel(output, elementIndex));
   return { opcode: 'LEVEL_STATUS', params: { level } };
 }
 
 export const onOffServer: ModelBehaviour = {
-  ON_OFF_GET: (_, { node, elementIndex }) => createOnOffStatus(node, elementIndex),
-  ON_OFF_SET: ({ isOn, transitionMs }, { node, elementIndex, isRepeat }) => {
-    if (isRepeat) return createOnOffStatus(node, elementIndex);
-    if (isSecondOutput(node, elementIndex)) node.state.isSecondOutputOn = isOn;
-    else if (!isControllerElement(node, elementIndex)) switchLight(node, isOn, transitionMs);
-    else if (isOn) switchControllerOn(node, transitionMs);
-    else switchControllerOff(node, transitionMs);
-    return createOnOffStatus(node, elementIndex);
+  ON_OFF_GET: (_, { output, elementIndex }) => createOnOffStatus(output, elementIndex),
+  ON_OFF_SET: ({ isOn, transitionMs }, { output, elementIndex, isRepeat }) => {
+    if (isRepeat) return createOnOffStatus(output, elementIndex);
+    if (!isControllerElement(output.node, elementIndex)) switchLight(output, isOn, transitionMs);
+    else if (isOn) switchControllerOn(output, transitionMs);
+    else switchControllerOff(output, transitionMs);
+    return createOnOffStatus(output, elementIndex);
   },
 };
 
 export const levelServer: ModelBehaviour = {
-  LEVEL_DELTA_SET: ({ deltaLevel, transitionMs }, { node, elementIndex, isRepeat }) => {
-    const level = getGenericLevel(node, elementIndex) + deltaLevel;
-    if (!isRepeat) setGenericLevel(node, elementIndex, level, transitionMs);
-    return createLevelStatus(node, elementIndex);
+  LEVEL_DELTA_SET: ({ deltaLevel, transitionMs }, { output, elementIndex, isRepeat }) => {
+    const level = getGenericLevel(output, elementIndex) + deltaLevel;
+    if (!isRepeat) setGenericLevel(output, elementIndex, level, transitionMs);
+    return createLevelStatus(output, elementIndex);
   },
-  LEVEL_MOVE_SET: ({ deltaLevel, transitionMs }, { node, elementIndex, isRepeat }) => {
-    if (isRepeat) return createLevelStatus(node, elementIndex);
-    const level = getGenericLevel(node, elementIndex);
-    const stepMs = transitionMs ?? getDefaultTransitionMs(node);
+  LEVEL_MOVE_SET: ({ deltaLevel, transitionMs }, { output, elementIndex, isRepeat }) => {
+    if (isRepeat) return createLevelStatus(output, elementIndex);
+    const level = getGenericLevel(output, elementIndex);
+    const stepMs = transitionMs ?? getDefaultTransitionMs(output);
     if (deltaLevel === 0 || stepMs === 0) {
-      setGenericLevel(node, elementIndex, level, 0);
+      setGenericLevel(output, elementIndex, level, 0);
     } else {
       const limit = deltaLevel > 0 ? 100 : 0;
-      setGenericLevel(node, elementIndex, limit, (stepMs * (limit - level)) / deltaLevel);
+      setGenericLevel(output, elementIndex, limit, (stepMs * (limit - level)) / deltaLevel);
     }
-    return createLevelStatus(node, elementIndex);
+    return createLevelStatus(output, elementIndex);
   },
 };
 
 export const lightnessServer: ModelBehaviour = {
-  LIGHT_LIGHTNESS_GET: (_, { node }) => createLightnessStatus(node),
-  LIGHT_LIGHTNESS_SET: ({ level, transitionMs }, { node, isRepeat }) => {
-    if (!isRepeat) setLevel(node, level, transitionMs);
-    return createLightnessStatus(node);
+  LIGHT_LIGHTNESS_GET: (_, { output }) => createLightnessStatus(output),
+  LIGHT_LIGHTNESS_SET: ({ level, transitionMs }, { output, isRepeat }) => {
+    if (!isRepeat) setLevel(output, level, transitionMs);
+    return createLightnessStatus(output);
   },
-  LIGHT_LIGHTNESS_RANGE_GET: (_, { node }) => createRangeStatus(node),
+  LIGHT_LIGHTNESS_RANGE_GET: (_, { output }) => createRangeStatus(output),
 };
 
 export const lightnessSetupServer: ModelBehaviour = {
-  LIGHT_LIGHTNESS_RANGE_SET: ({ minLevel, maxLevel }, { node }) => {
+  LIGHT_LIGHTNESS_RANGE_SET: ({ minLevel, maxLevel }, { output }) => {
     if (minLevel > maxLevel) return undefined;
-    const { light } = node.state;
+    const { light } = output.state;
     Object.assign(light, { minLevel, maxLevel });
-    fadeLevel(node, light.level.to, getRemainingMs(node, light.level));
-    return createRangeStatus(node);
+    fadeLevel(output, light.level.to, getRemainingMs(output, light.level));
+    return createRangeStatus(output);
   },
 };
 
 export const ctlServer: ModelBehaviour = {
-  LIGHT_CTL_GET: (_, { node }) => createCtlStatus(node),
-  LIGHT_CTL_SET: ({ level, cctK, transitionMs }, { node, isRepeat }) => {
+  LIGHT_CTL_GET: (_, { output }) => createCtlStatus(output),
+  LIGHT_CTL_SET: ({ level, cctK, transitionMs }, { output, isRepeat }) => {
     if (isProhibitedCct(cctK)) return undefined;
     if (!isRepeat) {
-      setLevel(node, level, transitionMs);
-      setCct(node, cctK, transitionMs);
+      setLevel(output, level, transitionMs);
+      setCct(output, cctK, transitionMs);
     }
-    return createCtlStatus(node);
+    return createCtlStatus(output);
   },
 };
 
 export const ctlTemperatureServer: ModelBehaviour = {
-  LIGHT_CTL_TEMPERATURE_SET: ({ cctK, transitionMs }, { node, isRepeat }) => {
+  LIGHT_CTL_TEMPERATURE_SET: ({ cctK, transitionMs }, { output, isRepeat }) => {
     if (isProhibitedCct(cctK)) return undefined;
-    if (!isRepeat) setCct(node, cctK, transitionMs);
-    return createTemperatureStatus(node);
+    if (!isRepeat) setCct(output, cctK, transitionMs);
+    return createTemperatureStatus(output);
   },
 };

@@ -11,8 +11,8 @@ type StatusSource = (node: SimulatedNode, elementIndex: number) => AccessMessage
 
 const PERIODIC_STATUSES = new Map<number, StatusSource>([
   [ModelId.healthServer, createCurrentFaultStatus],
-  [ModelId.lightnessServer, createLightnessStatus],
-  [ModelId.ctlServer, createCtlStatus],
+  [ModelId.lightnessServer, (node, index) => createLightnessStatus(node.getElementOutput(index))],
+  [ModelId.ctlServer, (node, index) => createCtlStatus(node.getElementOutput(index))],
   [ModelId.sensorServer, createSensorStatus],
   [ModelId.timeServer, createTimePublication],
 ]);

@@ -17,14 +17,14 @@ test('a scene captures the present level of a fade', async () => {
 
   send(STORE);
 
-  expect(node.state.scenes[1].level).toBe(30);
+  expect(node.output.state.scenes[1].level).toBe(30);
 });
 
 test('a scene stored with LC off ends automatic control', () => {
   const { node, send } = createRoom();
   send({ opcode: 'LIGHT_CTL_SET', params: { level: 60, cctK: 3000 } });
   send(STORE);
-  node.state.lc.isEnabled = true;
+  node.output.state.lc.isEnabled = true;
 
   send(RECALL);
 
@@ -57,12 +57,12 @@ test('a scene stored in standby darkens an occupied room', () => {
 test('a recall undoes later changes of the properties and the Occupancy Mode', () => {
   const { node, send } = createRoom();
   send(STORE);
-  node.state.lc.properties.runTimeMs = 900_000;
-  node.state.lc.isOccupancyModeOn = false;
+  node.output.state.lc.properties.runTimeMs = 900_000;
+  node.output.state.lc.isOccupancyModeOn = false;
 
   send(RECALL);
 
-  expect(node.state.lc).toMatchObject({
+  expect(node.output.state.lc).toMatchObject({
     isOccupancyModeOn: true,
     properties: { runTimeMs: 60_000 },
   });

@@ -1,7 +1,7 @@
 import type { AccessMessage } from '../../../../src/mesh/messages';
 import { SceneStatus } from '../../../../src/mesh/tables/sceneAndTime';
-import type { StoredScene } from '../nodeState';
-import type { SimulatedNode } from '../SimulatedNode';
+import type { StoredScene } from '../outputState';
+import type { SimulatedOutput } from '../SimulatedOutput';
 import type { ModelBehaviour } from './behaviour';
 import {
   disableController,
@@ -11,94 +11,98 @@ import {
 } from './lightController';
 import { fadeCct, fadeLevel, getCctK, getDefaultTransitionMs, getLevel } from './lightOutput';
 
-function captureScene(node: SimulatedNode): StoredScene {
-  const { lc } = node.state;
+function captureScene(output: SimulatedOutput): StoredScene {
+  const { lc } = output.state;
   return {
-    level: getLevel(node),
-    cctK: getCctK(node),
+    level: getLevel(output),
+    cctK: getCctK(output),
     isLcEnabled: lc.isEnabled,
-    isLcLightOn: isControllerLightOn(node),
+    isLcLightOn: isControllerLightOn(output),
     isOccupancyModeOn: lc.isOccupancyModeOn,
     properties: { ...lc.properties },
   };
 }
 
 /** Returns false when the scene is not stored. */
-export function recallScene(node: SimulatedNode, sceneNumber: number, durationMs: number): boolean {
-  const { state } = node;
+export function recallScene(
+  output: SimulatedOutput,
+  sceneNumber: number,
+  durationMs: number,
+): boolean {
+  const { state } = output;
   const scene = state.scenes[sceneNumber];
   if (scene === undefined) return false;
 
   state.hasRecalledScene = true;
-  if (!node.isTelink) {
+  if (!output.isTelink) {
     state.lc.isOccupancyModeOn = scene.isOccupancyModeOn;
     state.lc.properties = { ...scene.properties };
   }
   if (!scene.isLcEnabled) {
-    disableController(node);
-    fadeLevel(node, scene.level, durationMs);
-  } else if (!node.isTelink) {
-    restartController(node, scene.isLcLightOn, durationMs);
+    disableController(output);
+    fadeLevel(output, scene.level, durationMs);
+  } else if (!output.isTelink) {
+    restartController(output, scene.isLcLightOn, durationMs);
   } else {
     state.lc.isEnabled = true;
     // Telink holds a lit scene with no timeout, and takes only the temperature from a dark one.
     if (scene.isLcLightOn) {
-      stopController(node);
-      fadeLevel(node, scene.level, durationMs);
+      stopController(output);
+      fadeLevel(output, scene.level, durationMs);
     }
   }
-  fadeCct(node, scene.cctK, durationMs);
-  state.activeScene = { sceneNumber, reachedAtMs: node.clock.getTimeMs() + durationMs };
+  fadeCct(output, scene.cctK, durationMs);
+  state.activeScene = { sceneNumber, reachedAtMs: output.clock.getTimeMs() + durationMs };
   return true;
 }
 
-function getCurrentScene({ state, clock }: SimulatedNode): number {
+function getCurrentScene({ state, clock }: SimulatedOutput): number {
   return state.activeScene.reachedAtMs <= clock.getTimeMs() ? state.activeScene.sceneNumber : 0;
 }
 
-function createSceneStatus(node: SimulatedNode, status: number): AccessMessage {
-  const { sceneNumber, reachedAtMs } = node.state.activeScene;
-  const remainingMs = reachedAtMs - node.clock.getTimeMs();
+function createSceneStatus(output: SimulatedOutput, status: number): AccessMessage {
+  const { sceneNumber, reachedAtMs } = output.state.activeScene;
+  const remainingMs = reachedAtMs - output.clock.getTimeMs();
   const target = sceneNumber > 0 && remainingMs > 0 && { targetScene: sceneNumber, remainingMs };
-  const params = { status, currentScene: getCurrentScene(node), ...target };
+  const params = { status, currentScene: getCurrentScene(output), ...target };
   return { opcode: 'SCENE_STATUS', params };
 }
 
-function createRegisterStatus(node: SimulatedNode, status: number): AccessMessage {
-  const sceneNumbers = Object.keys(node.state.scenes).map(Number);
-  const params = { status, currentScene: getCurrentScene(node), sceneNumbers };
+function createRegisterStatus(output: SimulatedOutput, status: number): AccessMessage {
+  const sceneNumbers = Object.keys(output.state.scenes).map(Number);
+  const params = { status, currentScene: getCurrentScene(output), sceneNumbers };
   return { opcode: 'SCENE_REGISTER_STATUS', params };
 }
 
 export const sceneServer: ModelBehaviour = {
-  SCENE_GET: (_, { node }) => createSceneStatus(node, SceneStatus.success),
-  SCENE_REGISTER_GET: (_, { node }) => createRegisterStatus(node, SceneStatus.success),
-  SCENE_RECALL: ({ sceneNumber, transitionMs }, { node, isRepeat }) => {
+  SCENE_GET: (_, { output }) => createSceneStatus(output, SceneStatus.success),
+  SCENE_REGISTER_GET: (_, { output }) => createRegisterStatus(output, SceneStatus.success),
+  SCENE_RECALL: ({ sceneNumber, transitionMs }, { output, isRepeat }) => {
     if (sceneNumber === 0) return undefined;
     const isFound = isRepeat
-      ? sceneNumber in node.state.scenes
-      : recallScene(node, sceneNumber, transitionMs ?? getDefaultTransitionMs(node));
-    return createSceneStatus(node, isFound ? SceneStatus.success : SceneStatus.notFound);
+      ? sceneNumber in output.state.scenes
+      : recallScene(output, sceneNumber, transitionMs ?? getDefaultTransitionMs(output));
+    return createSceneStatus(output, isFound ? SceneStatus.success : SceneStatus.notFound);
   },
 };
 
 export const sceneSetupServer: ModelBehaviour = {
-  SCENE_STORE: ({ sceneNumber }, { node }) => {
+  SCENE_STORE: ({ sceneNumber }, { output }) => {
     if (sceneNumber === 0) return undefined;
-    const { scenes } = node.state;
-    const isFull = Object.keys(scenes).length >= node.specification.sceneCapacity;
+    const { scenes } = output.state;
+    const isFull = Object.keys(scenes).length >= output.node.specification.sceneCapacity;
     if (isFull && !(sceneNumber in scenes)) {
-      return createRegisterStatus(node, SceneStatus.registerFull);
+      return createRegisterStatus(output, SceneStatus.registerFull);
     }
-    scenes[sceneNumber] = captureScene(node);
-    node.state.activeScene = { sceneNumber, reachedAtMs: 0 };
-    return createRegisterStatus(node, SceneStatus.success);
+    scenes[sceneNumber] = captureScene(output);
+    output.state.activeScene = { sceneNumber, reachedAtMs: 0 };
+    return createRegisterStatus(output, SceneStatus.success);
   },
-  SCENE_DELETE: ({ sceneNumber }, { node }) => {
+  SCENE_DELETE: ({ sceneNumber }, { output }) => {
     if (sceneNumber === 0) return undefined;
-    const { scenes, activeScene } = node.state;
+    const { scenes, activeScene } = output.state;
     delete scenes[sceneNumber];
     if (activeScene.sceneNumber === sceneNumber) activeScene.sceneNumber = 0;
-    return createRegisterStatus(node, SceneStatus.success);
+    return createRegisterStatus(output, SceneStatus.success);
   },
 };

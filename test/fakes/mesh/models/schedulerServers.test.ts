@@ -88,7 +88,7 @@ test('a cleared entry switches the light on once more, as in nRF Connect SDK 2.9
   bench.send(node.address, { opcode: 'SCHEDULER_ACTION_SET', params });
 
   expect(await measureTimeUntilLitMs(bench, node)).toBe(2 * HOUR_MS);
-  expect(node.state.staleEntries).toEqual({});
+  expect(node.output.state.staleEntries).toEqual({});
 });
 
 test.each([

@@ -1,18 +1,13 @@
 import type { AccessMessage } from '../../../../src/mesh/messages';
 import { ModelId } from '../../../../src/mesh/models';
 import type { SensorProperty, SensorReadings } from '../../../../src/mesh/tables/sensor';
-import { listSensorKinds } from '../nodeKinds';
 import type { SimulatedNode } from '../SimulatedNode';
 import type { ModelBehaviour } from './behaviour';
 
-/** Every kind of node has its motion sensor on the primary element. */
-const MOTION_ELEMENT_INDEX = 0;
 const MOTION_HOLD_MS = 5000;
 
 function listProperties(node: SimulatedNode, elementIndex: number): SensorProperty[] {
-  return listSensorKinds(node.kind, elementIndex).map((kind) =>
-    kind === 'motion' ? 'motionPct' : 'lux',
-  );
+  return node.specification.elements[elementIndex]?.sensorProperties ?? [];
 }
 
 function readMotion({ room, state, clock }: SimulatedNode): number {
@@ -33,11 +28,13 @@ export function createSensorStatus(node: SimulatedNode, elementIndex: number): A
 /** Publishes the motion reading. A sensor that acts as a switch sends On for motion. */
 export function publishMotion(node: SimulatedNode): void {
   const motionPct = readMotion(node);
-  const status: AccessMessage = { opcode: 'SENSOR_STATUS', params: { motionPct } };
-  node.publish(MOTION_ELEMENT_INDEX, ModelId.sensorServer, status);
-  if (motionPct > 0 && node.kind === 'batteryCeilingSensor') {
-    const command: AccessMessage = { opcode: 'ON_OFF_SET', params: { isOn: true } };
-    node.publish(MOTION_ELEMENT_INDEX, ModelId.onOffClient, command);
+  for (const elementIndex of node.motionElementIndexes) {
+    const status: AccessMessage = { opcode: 'SENSOR_STATUS', params: { motionPct } };
+    node.publish(elementIndex, ModelId.sensorServer, status);
+    if (motionPct > 0 && !node.buttonElementIndexes.includes(elementIndex)) {
+      const command: AccessMessage = { opcode: 'ON_OFF_SET', params: { isOn: true } };
+      node.publish(elementIndex, ModelId.onOffClient, command);
+    }
   }
 }
 

@@ -15,10 +15,10 @@ export function startTimeTimers(node: SimulatedNode): void {
     node.timers.set(ZONE_CHANGE_TIMER, zoneChange.changeTimeMs - time.errorMs, () => {
       time.utcOffsetMinutes = zoneChange.newUtcOffsetMinutes;
       state.zoneChange = null;
-      startScheduleTimer(node);
+      node.outputs.forEach(startScheduleTimer);
     });
   }
-  startScheduleTimer(node);
+  node.outputs.forEach(startScheduleTimer);
 }
 
 function setTime(node: SimulatedNode, time: MeshTime): void {

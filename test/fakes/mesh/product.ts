@@ -1,0 +1,69 @@
+import type { Opcode, ParamsOf } from '../../../src/mesh/messages';
+import type { Composition, CompositionElement } from '../../../src/mesh/models';
+import type { SensorProperty } from '../../../src/mesh/tables/sensor';
+
+/** An element's models, and the hardware behind them, which composition data does not show. */
+export interface ProductElement extends CompositionElement {
+  sensorProperties?: SensorProperty[];
+  hasButton?: boolean;
+}
+
+/** What a node is built with. It never changes. */
+export interface NodeSpecification extends Omit<Composition, 'elements'> {
+  uuid: string;
+  /** The advertised name. */
+  name: string;
+  room: string;
+  elements: ProductElement[];
+  /** Whose behaviour applies where Nordic's and Telink's model servers differ. */
+  firmware: 'nordic' | 'telink';
+  subscriptionCapacity: number;
+  sceneCapacity: number;
+  isBatteryPowered: boolean;
+  requiresOob: boolean;
+  /** Messages that the firmware drops, although it lists their model. */
+  ignoredOpcodes: Opcode[];
+  /** Null for a node that does not report it. */
+  bridgeInfo: ParamsOf<'BRIDGE_INFO_STATUS'> | null;
+}
+
+/** A specification without the values that `createSpecification` has defaults for. */
+export type Product = Partial<NodeSpecification> & Pick<NodeSpecification, 'name' | 'elements'>;
+
+const TEST_COMPANY_ID = 0xffff;
+
+export function createSpecification(product: Product, uuid: string): NodeSpecification {
+  const isTelink = product.firmware === 'telink';
+  const isMainsPowered = !product.isBatteryPowered;
+  return {
+    companyId: TEST_COMPANY_ID,
+    productId: 0,
+    versionId: 0x0104,
+    replayListSize: isTelink ? 105 : 255,
+    features: {
+      relay: isMainsPowered,
+      proxy: true,
+      friend: isMainsPowered,
+      lowPower: !isMainsPowered,
+    },
+    room: 'Room',
+    firmware: 'nordic',
+    subscriptionCapacity: isTelink ? 8 : 32,
+    sceneCapacity: 16,
+    isBatteryPowered: false,
+    requiresOob: false,
+    ignoredOpcodes: [],
+    bridgeInfo: null,
+    ...product,
+    uuid,
+  };
+}
+
+export function createComposition(specification: NodeSpecification): Composition {
+  const { companyId, productId, versionId, replayListSize, features } = specification;
+  const elements = specification.elements.map(({ sigModelIds, vendorModelIds }) => ({
+    sigModelIds,
+    vendorModelIds,
+  }));
+  return { companyId, productId, versionId, replayListSize, features, elements };
+}
