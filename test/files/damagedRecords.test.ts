@@ -17,7 +17,7 @@ function createVersion1Store() {
 test('one record with a later version does not keep the rest of a version 1 zone from opening', () => {
   const store = createVersion1Store();
   const key = store.listKeys().find((each) => each.includes('/timers/'));
-  store.set(key, store.get(key).replace('"version":1', '"version":3'));
+  store.set(key, store.get(key).replace('"version":1', `"version":${DATA_FORMAT + 1}`));
 
   expect(new DataPhone(1, store).data.devices.size).toBe(10);
 });

@@ -108,7 +108,7 @@ test.each([
       templateSchema,
       ...COLLECTION_NAMES.map((name) => getCollection(name).schema),
     ],
-    { 2: 'ee4bac737964' },
+    { 2: 'ee4bac737964', 3: 'ee4bac737964' },
   ],
   ['template', TEMPLATE_FORMAT, [templateSchema], { 1: '6eec44bb6353' }],
 ])('the %s fields are those of format %i', (_kind, format, schemas, hashes) => {

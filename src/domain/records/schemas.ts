@@ -6,7 +6,7 @@ import { nameSchema } from '../names';
  * The version of stored records and of zone files. Any new field raises it, so that an older app
  * refuses the data instead of dropping the field.
  */
-export const DATA_FORMAT = 2;
+export const DATA_FORMAT = 3;
 
 export const MIN_CCT_K = 2700;
 export const MAX_CCT_K = 6500;
