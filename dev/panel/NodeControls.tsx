@@ -61,6 +61,9 @@ export function NodeControls({ node }: { node: SimulatedNode }): ReactElement {
           {node.hasSensor && (
             <Chip isRaised label="Walk past" onPress={() => node.triggerMotion()} />
           )}
+          {node.specification.isBatteryPowered && (
+            <Chip isRaised label="Wake" onPress={() => node.wake()} />
+          )}
         </ChipGroup>
       )}
       <ChipGroup title="Faults">

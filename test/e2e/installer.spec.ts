@@ -46,7 +46,7 @@ test('an installer takes a room from a fresh install to the handover', async ({ 
     await user.tap(/^Switch /, /^Button 4, /, 'Turn on', 'Save');
     await user.waitForText('Saved in the switch');
     await user.page.evaluate(() =>
-      simulator.mesh.nodes.find((node) => node.kind === 'wallSwitch')?.pressButton(4),
+      simulator.mesh.nodes.find((node) => node.buttonCount === 4)?.pressButton(4),
     );
     await user.advanceTime(5000);
     expect(await user.readLevels(ROOM_NAME)).not.toContain(0);

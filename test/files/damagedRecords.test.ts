@@ -1,3 +1,4 @@
+import { DATA_FORMAT } from '../../src/domain/records/schemas';
 import { MemoryKeyValueStore } from '../fakes/MemoryKeyValueStore';
 import { DataPhone } from '../support/DataPhone';
 import {

@@ -35,7 +35,7 @@ function checkDevicesHoldPlans({ mesh }: SoakSite, { session }: SoakPhone): stri
       plan && isUsable
         ? listNodeDifferences(node, plan)
         : [`is unusable in state ${device.node.state}, isProvisioned=${node.isProvisioned}`];
-    return problems.map((problem) => `${formatDevice(device)} (${node.kind}) ${problem}`);
+    return problems.map((problem) => `${formatDevice(device)} (${node.name}) ${problem}`);
   });
 }
 
