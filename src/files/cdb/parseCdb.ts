@@ -9,6 +9,7 @@ import { assertDeviceCount } from '../limits';
 import { type CdbDevice, getElementCount, getNodeName, readCdbDevices } from './cdbDevices';
 import { type CdbGroup, isGroupAddress, readCdbGroups } from './cdbGroups';
 import { type Cdb, type CdbNode, cdbNodeSchema, cdbSchema } from './cdbSchema';
+import { listElementGroups } from './elementGroups';
 
 const MAX_UNICAST_ADDRESS = 0x7fff;
 /** In this phase of a key refresh, nodes still transmit with the old keys. */
@@ -27,6 +28,8 @@ export type CdbSkipReason =
   | 'otherSubnet'
   /** A virtual or reserved group address. */
   | 'unsupportedAddress'
+  /** One item for all addresses of `listElementGroups`. */
+  | 'elementGroups'
   /** The database has a scene's number, but not its levels. The devices keep the scene. */
   | 'sceneWithoutLevels'
   /** The buttons of the device `name` keep working, but are not shown as bindings. */
@@ -74,7 +77,9 @@ export function* parseCdb(json: Record<string, unknown>): Steps<CdbNetwork> {
   const { netKey, appKey } = selectKeys(cdb, nodes);
   const groupBlocks = listReservedGroupBlocks(cdb, nodes);
   yield;
-  const groups = readCdbGroups(cdb.groups, groupBlocks);
+  const elementGroups = new Set(listElementGroups(cdb.groups, nodes));
+  const rooms = cdb.groups.filter((group) => !elementGroups.has(group));
+  const groups = readCdbGroups(rooms, groupBlocks);
   const groupsByAddress = new Map(
     groups.flatMap((group) =>
       listGroupAddresses(group).map((address) => [address, group] as const),
@@ -93,6 +98,7 @@ export function* parseCdb(json: Record<string, unknown>): Steps<CdbNetwork> {
     devices.push(...readCdbDevices(node, node.deviceKey, appKey.index, groupsByAddress));
     if (hasButtonAssignments(node)) skipped.push({ name, reason: 'buttonAssignments' });
   });
+  if (elementGroups.size > 0) skipped.push({ name: 'Device addresses', reason: 'elementGroups' });
   const primaryDevices = devices.filter(({ device }) => device.outputIndex === 0);
   assertDeviceCount(primaryDevices.length);
   assertDistinctDevices(primaryDevices);

@@ -44,6 +44,7 @@ const SKIP_REASONS: Record<CdbSkipReason, string> = {
   noDeviceKey: 'The file lacks its key. Reset it and add it again.',
   otherSubnet: 'It is on another network key than this zone.',
   unsupportedAddress: 'This app can’t use this kind of group address.',
+  elementGroups: 'The other app lists them as groups, but they aren’t rooms. They keep working.',
   sceneWithoutLevels: 'The file has no levels for this scene. The lights keep it.',
   buttonAssignments: 'Its buttons keep working, but aren’t shown in this app.',
   extraNetworkKey: 'A zone has only one network key.',
