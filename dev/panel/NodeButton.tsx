@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getShortId } from '../../src/commissioning/adding/deviceNames';
-import { detectDeviceType } from '../../src/domain/devices/capabilities';
+import { detectDeviceType } from '../../src/domain/devices/deviceType';
 import { DEVICE_TYPE_ICONS } from '../../src/screens/devices/deviceTypes';
 import { Touchable } from '../../src/ui/inputs/Touchable';
 import { darkColors, radius } from '../../src/ui/theme/tokens';

@@ -8,6 +8,7 @@ export const DEVICE_TYPE_LABELS: Record<DeviceType, string> = {
   wallSwitch: 'Wall switch',
   pirWallSwitch: 'PIR wall switch',
   bridge: 'Bridge',
+  unsupported: 'Not supported',
 };
 
 export const ROOM_TYPE_LABELS: Record<RoomType, string> = {
@@ -37,6 +38,7 @@ const DEVICE_CATEGORIES: { types: DeviceType[]; singular: string; plural: string
   { types: ['ceilingSensor', 'batteryCeilingSensor'], singular: 'sensor', plural: 'sensors' },
   { types: ['wallSwitch', 'pirWallSwitch'], singular: 'switch', plural: 'switches' },
   { types: ['bridge'], singular: 'bridge', plural: 'bridges' },
+  { types: ['unsupported'], singular: 'unsupported device', plural: 'unsupported devices' },
 ];
 
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {

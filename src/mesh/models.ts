@@ -11,6 +11,7 @@ export const ModelId = {
   powerOnOffServer: 0x1006,
   powerOnOffSetupServer: 0x1007,
   batteryServer: 0x100c,
+  batteryClient: 0x100d,
   sensorServer: 0x1100,
   sensorSetupServer: 0x1101,
   sensorClient: 0x1102,
@@ -45,6 +46,23 @@ export interface CompositionElement {
   vendorModelIds: number[];
 }
 
+/** Networked Lighting Control profiles (Bluetooth Assigned Numbers, Mesh Profile UUIDs). */
+export const NlcProfileId = {
+  ambientLightSensor: 0x1600,
+  lightnessController: 0x1601,
+  sceneSelector: 0x1602,
+  dimmingControl: 0x1603,
+  energyMonitor: 0x1604,
+  occupancySensor: 0x1605,
+  hvacIntegration: 0x1606,
+} as const;
+
+/** A record of Composition Data page 2 (Mesh Protocol 1.1, section 4.2.2.3). */
+export interface MeshProfile {
+  profileId: number;
+  elementIndexes: number[];
+}
+
 /** Composition Data page 0 (Mesh Protocol 1.1, section 4.2.2.1). */
 export interface Composition {
   companyId: number;
@@ -53,4 +71,6 @@ export interface Composition {
   replayListSize: number;
   features: { relay: boolean; proxy: boolean; friend: boolean; lowPower: boolean };
   elements: CompositionElement[];
+  /** From page 2, if the node has it. */
+  profiles?: MeshProfile[];
 }

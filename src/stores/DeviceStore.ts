@@ -5,7 +5,7 @@ import { createDeviceLink } from '../commissioning/clients/deviceLink';
 import { readDetails } from '../commissioning/maintenance/deviceReads';
 import type { Diagnostics } from '../commissioning/maintenance/Diagnostics';
 import type { ZoneContext } from '../commissioning/zoneContext';
-import { isLight, isSwitch } from '../domain/devices/capabilities';
+import { isGroupable, isLight, isSwitch } from '../domain/devices/capabilities';
 import {
   moveDevices,
   renameDevice,
@@ -28,7 +28,8 @@ function splitIntoChunks<Item>(items: Item[], chunkSize: number): Item[][] {
   );
 }
 
-function getDeviceCategory(device: Device): DeviceCategory {
+function getDeviceCategory(device: Device): DeviceCategory | null {
+  if (device.type === 'unsupported') return null;
   if (isLight(device)) return 'lights';
   if (isSwitch(device)) return 'switches';
   return device.type === 'bridge' ? 'bridges' : 'sensors';
@@ -119,7 +120,7 @@ export class DeviceStore {
     if (filter === 'needsAttention') return this.needsAttention(device.id);
     if (filter !== 'ungrouped') return getDeviceCategory(device) === filter;
     const groups = listDeviceGroups(this.context.document.data, device);
-    return groups.length === 0 && device.type !== 'bridge';
+    return groups.length === 0 && isGroupable(device);
   }
 
   private matchesWords(device: Device, words: string[]): boolean {

@@ -50,7 +50,7 @@ describe.each(['fake', 'ios', 'android'] as const)('MeshTransport (%s)', (kind) 
       const reply = await bench.request({
         dst: farNode.address,
         opcode: 'CONFIG_COMPOSITION_GET',
-        params: {},
+        params: { page: 0 },
       });
 
       expect(reply.params.composition).toEqual(farNode.composition);

@@ -67,8 +67,8 @@ const zoneChangeFields = {
 /** One case for each request, in the order of sending: a Get expects what the Set before it wrote. */
 // prettier-ignore
 export const REQUEST_CASES: { [Name in AccessRequest['opcode']]: RequestCase<ParamsOf<Name>> } = {
-  CONFIG_COMPOSITION_GET: { params: {},
-    request: ['Config Composition Data Get', { page: 0 }],
+  CONFIG_COMPOSITION_GET: { params: { page: 2 },
+    request: ['Config Composition Data Get', { page: 2 }],
     status: ['Config Composition Data Status', { cid: 0xffff, crpl: 255, proxy: 1, nums: [23, 2] }] },
   CONFIG_APP_KEY_ADD: { params: { netKeyIndex: 0, appKeyIndex: 0, appKey: APP_KEY },
     request: ['Config AppKey Add', { net: 0, app: 0, appkey: APP_KEY }],

@@ -73,11 +73,7 @@ const defaultTtlLayout: Layout<{ ttl: number }> = {
 
 /** The configuration messages about a whole node (Mesh Protocol 1.1, section 4.3.2). */
 export const configCodecs: Codecs<keyof typeof NODE_CONFIG_MESSAGES> = {
-  CONFIG_COMPOSITION_GET: {
-    code: 0x8008,
-    write: (writer) => writer.writeUint('page', 8, 0),
-    read: (reader) => (reader.readUint(8) === 0 ? {} : null),
-  },
+  CONFIG_COMPOSITION_GET: { code: 0x8008, ...createUintLayout('page', 8) },
   CONFIG_COMPOSITION_STATUS: { code: 0x02, ...compositionLayout },
   CONFIG_APP_KEY_ADD: { code: 0x00, ...joinLayouts(keyIndexesLayout, appKeyLayout) },
   CONFIG_APP_KEY_STATUS: { code: 0x8003, ...joinLayouts(statusCodeLayout, keyIndexesLayout) },

@@ -7,6 +7,7 @@ const TYPE_NAMES: Record<DeviceType, string> = {
   wallSwitch: 'Switch',
   pirWallSwitch: 'PIR switch',
   bridge: 'Bridge',
+  unsupported: 'Device',
 };
 
 /** The first match wins, so that "Light Switch" is a switch. */

@@ -1,9 +1,5 @@
-import {
-  detectDeviceType,
-  isLight,
-  listButtons,
-  listModelAddresses,
-} from '../../domain/devices/capabilities';
+import { hasModel, isLight, listButtons } from '../../domain/devices/capabilities';
+import { detectDeviceType } from '../../domain/devices/deviceType';
 import {
   createDefaultBindings,
   deleteBindings,
@@ -14,7 +10,7 @@ import { assignOutputs, updateNode } from '../../domain/edits/nodeEdits';
 import { RuleError, type RuleViolation } from '../../domain/errors';
 import { listLightModels } from '../../domain/planning/lightInputs';
 import { deleteRecord } from '../../domain/records/references';
-import type { Device } from '../../domain/records/schemas';
+import type { Device, DeviceType } from '../../domain/records/schemas';
 import {
   findPrimaryGroup,
   getRecord,
@@ -25,6 +21,7 @@ import type { ZoneChange } from '../../domain/records/zoneData';
 import { markAllUnknown } from '../../domain/settings/settingState';
 import { MeshError } from '../../mesh/errors';
 import { ModelId } from '../../mesh/models';
+import { capabilityClient } from '../clients/capabilityClient';
 import { createDeviceLink, type DeviceLink } from '../clients/deviceLink';
 import { readDetails } from '../maintenance/deviceReads';
 import { readSubscriptions } from '../sync/handlers/configurationHandlers';
@@ -69,22 +66,25 @@ function storeCapabilities(
   }
 }
 
-async function readComposition(verification: Verification): Promise<void> {
-  const { context, nodeId, signal } = verification;
-  const { data } = context.document;
-  const dst = getRecord(data, 'nodes', nodeId).unicastAddress;
-  const request = { dst, opcode: 'CONFIG_COMPOSITION_GET', params: {} } as const;
-  const { composition } = (await context.transport.request(request, { signal })).params;
+function createLink(verification: Verification, deviceId: string): DeviceLink {
+  const { context, signal } = verification;
+  return createDeviceLink(context, getDevice(verification, deviceId), { signal });
+}
 
-  const { node, ...primary } = getDevice(verification, nodeId);
-  const { length } = composition.elements;
-  if (length !== node.elementCount) {
-    const message = `Composition has ${length} elements, expected ${node.elementCount}`;
-    throw new MeshError('refused', message);
-  }
-  if (primary.name === createDefaultName(primary.type, node.macOrUuid)) {
-    primary.name = createDefaultName(detectDeviceType(composition), node.macOrUuid);
-  }
+/** A name that the user has not chosen follows the type. */
+function getNameForType({ name, type, node }: Device, newType: DeviceType): string {
+  const isDefault = name === createDefaultName(type, node.macOrUuid);
+  return isDefault ? createDefaultName(newType, node.macOrUuid) : name;
+}
+
+async function readComposition(verification: Verification): Promise<void> {
+  const { context, nodeId } = verification;
+  const { data } = context.document;
+  const composition = await capabilityClient.getComposition(createLink(verification, nodeId));
+
+  const device = getDevice(verification, nodeId);
+  const { node, ...primary } = device;
+  primary.name = getNameForType(device, detectDeviceType(composition));
   const others = listNodeDevices(data, nodeId).slice(1);
   const records = assignOutputs(composition, [primary, ...others]);
   const firmware = `${composition.versionId >> 8}.${composition.versionId & 0xff}`;
@@ -103,30 +103,21 @@ async function readComposition(verification: Verification): Promise<void> {
 
 /** The rest of the plan depends on the sensors, so only what their descriptors need is sent first. */
 async function readSensors(verification: Verification, deviceId: string): Promise<void> {
-  const { context, sync, signal } = verification;
-  const device = getDevice(verification, deviceId);
-  const addresses = listModelAddresses(device, ModelId.sensorServer);
-  if (addresses.length === 0) return;
-  await sync.configureDevice(deviceId, ({ setting }) =>
+  const link = createLink(verification, deviceId);
+  const { composition } = link.device.node;
+  const canSense = hasModel(link.device, ModelId.sensorServer) && link.device.type !== 'bridge';
+  if (!composition || !canSense) return;
+  await verification.sync.configureDevice(deviceId, ({ setting }) =>
     setting?.kind === 'binding'
       ? setting.modelId === ModelId.sensorServer
       : setting?.kind === 'appKey' || setting?.kind === 'defaultTtl',
   );
 
-  const sensors: Device['sensors'] = [];
-  for (const dst of addresses) {
-    const request = { dst, opcode: 'SENSOR_DESCRIPTOR_GET', params: {} } as const;
-    const { properties } = (await context.transport.request(request, { signal })).params;
-    const elementIndex = dst - device.node.unicastAddress;
-    const hasMotion = properties.some((property) => property !== 'lux');
-    if (hasMotion) sensors.push({ elementIndex, kind: 'motion' });
-    if (properties.includes('lux')) sensors.push({ elementIndex, kind: 'lux' });
-  }
-  storeCapabilities(
-    verification,
-    [getDevice(verification, deviceId)],
-    [updateDevice(deviceId, { sensors })],
-  );
+  const sensors = await capabilityClient.getSensors(link);
+  const device = getDevice(verification, deviceId);
+  const type = detectDeviceType(composition, sensors);
+  const name = getNameForType(device, type);
+  storeCapabilities(verification, [device], [updateDevice(deviceId, { sensors, type, name })]);
 }
 
 async function checkGroupSubscriptions(link: DeviceLink): Promise<void> {
@@ -143,7 +134,7 @@ async function checkGroupSubscriptions(link: DeviceLink): Promise<void> {
 
 /** Reads what a provisioned node is, configures its devices, and reads back their subscriptions. */
 export async function verifyNode(verification: Verification): Promise<void> {
-  const { context, sync, nodeId, signal } = verification;
+  const { context, sync, nodeId } = verification;
   const { data } = context.document;
   // An earlier attempt's settings may not have reached the node's flash before a power cut.
   for (const { id } of listNodeDevices(data, nodeId))
@@ -158,7 +149,7 @@ export async function verifyNode(verification: Verification): Promise<void> {
     for (const { id } of listNodeDevices(data, nodeId)) {
       await readSensors(verification, id);
       await sync.configureDevice(id);
-      const link = createDeviceLink(context, getDevice(verification, id), { signal });
+      const link = createLink(verification, id);
       await checkGroupSubscriptions(link);
       await readDetails(link);
     }

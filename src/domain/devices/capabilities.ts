@@ -1,7 +1,8 @@
 import { type Composition, isVendorModelId, ModelId, VENDOR_MODEL_ID } from '../../mesh/models';
-import { type Device, type DeviceType, MAX_BUTTON_COUNT } from '../records/schemas';
+import { type Device, MAX_BUTTON_COUNT } from '../records/schemas';
+import { hasOutput, listButtonElements } from './deviceType';
 
-/** One button of a switch: an element that has at least one client model. */
+/** One button of a switch: an element whose client models a person operates. */
 export interface Button {
   /** 1 to 8, in element order. */
   number: number;
@@ -40,8 +41,12 @@ export function hasModel(device: Device, modelId: number): boolean {
 }
 
 export function isLight(device: Device): boolean {
-  if (device.node.composition === null) return device.type === 'fixture';
-  return hasOutput((modelId) => hasModel(device, modelId));
+  return device.type === 'fixture';
+}
+
+/** False for a device that a group would not affect. */
+export function isGroupable(device: Device): boolean {
+  return device.type !== 'bridge' && device.type !== 'unsupported';
 }
 
 /** The user's word for the device. `listButtons` says whether a device has buttons. */
@@ -66,11 +71,12 @@ export function hasSensor(device: Device, kind: 'motion' | 'lux'): boolean {
 }
 
 export function listButtons(device: Device): Button[] {
-  if (!hasButtons((modelId) => hasModel(device, modelId))) return [];
   const { composition, unicastAddress } = device.node;
-  return device.elementIndexes
+  if (composition === null) return [];
+  return listButtonElements(composition)
+    .filter((index) => device.elementIndexes.includes(index))
     .map((index) => {
-      const modelIds = composition?.elements[index]?.sigModelIds ?? [];
+      const modelIds = composition.elements[index]?.sigModelIds ?? [];
       return {
         elementAddress: unicastAddress + index,
         canSwitch: modelIds.includes(ModelId.onOffClient),
@@ -78,7 +84,6 @@ export function listButtons(device: Device): Button[] {
         canRecall: modelIds.includes(ModelId.sceneClient),
       };
     })
-    .filter((button) => button.canSwitch || button.canDim || button.canRecall)
     .slice(0, MAX_BUTTON_COUNT)
     .map((button, index) => ({ ...button, number: index + 1 }));
 }
@@ -88,7 +93,7 @@ export function listButtons(device: Device): Button[] {
  * OnOff Server, and takes the elements that extend it. All others go with the first output.
  */
 export function listOutputElements(composition: Composition): number[][] {
-  const isFixture = detectDeviceType(composition) === 'fixture';
+  const isFixture = hasOutput(composition);
   const primary: number[] = [];
   const outputs: number[][] = [];
   composition.elements.forEach(({ sigModelIds }, index) => {
@@ -101,27 +106,4 @@ export function listOutputElements(composition: Composition): number[][] {
     owner.push(index);
   });
   return [primary, ...outputs.slice(1)];
-}
-
-/** A node that is neither a light, a sensor nor a switch counts as a bridge. */
-export function detectDeviceType({ elements }: Composition): DeviceType {
-  const has: HasModel = (modelId) => elements.some((each) => each.sigModelIds.includes(modelId));
-  if (hasOutput(has)) return 'fixture';
-  if (!has(ModelId.sensorServer)) return hasButtons(has) ? 'wallSwitch' : 'bridge';
-  if (hasButtons(has)) return 'pirWallSwitch';
-  return has(ModelId.batteryServer) ? 'batteryCeilingSensor' : 'ceilingSensor';
-}
-
-type HasModel = (modelId: number) => boolean;
-
-/** On a sensor or a switch, an OnOff Server without a Power OnOff Server is an indicator. */
-function hasOutput(has: HasModel): boolean {
-  if (has(ModelId.lightnessServer) || has(ModelId.powerOnOffServer)) return true;
-  return has(ModelId.onOffServer) && !has(ModelId.sensorServer) && !hasButtons(has);
-}
-
-/** The OnOff Client of a sensor sends its detections. */
-function hasButtons(has: HasModel): boolean {
-  if (has(ModelId.levelClient) || has(ModelId.sceneClient)) return true;
-  return has(ModelId.onOffClient) && !has(ModelId.sensorServer);
 }

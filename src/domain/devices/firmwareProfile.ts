@@ -1,11 +1,20 @@
-import { ModelId } from '../../mesh/models';
+import { type Composition, ModelId, NlcProfileId } from '../../mesh/models';
 import type { FirmwareProfile, NodeRecord } from '../records/schemas';
+import { hasProfile } from './deviceType';
 
 /** Composition data has no subscription list size. These are the SDK defaults by company ID. */
 const SUBSCRIPTION_CAPACITIES = new Map([
   [0x0059, 32], // Nordic
   [0x0211, 8], // Telink
 ]);
+
+/** The minimum of the Basic Lightness Controller profile. */
+const NLC_SUBSCRIPTION_CAPACITY = 32;
+
+function guessSubscriptionCapacity(composition: Composition): number | null {
+  if (hasProfile(composition, NlcProfileId.lightnessController)) return NLC_SUBSCRIPTION_CAPACITY;
+  return SUBSCRIPTION_CAPACITIES.get(composition.companyId) ?? null;
+}
 
 /** What the node has been seen to do overrides the guess from its composition. */
 export function getFirmwareProfile({ composition, observedProfile }: NodeRecord): FirmwareProfile {
@@ -20,7 +29,7 @@ export function getFirmwareProfile({ composition, observedProfile }: NodeRecord)
   return {
     stopsTimeoutOnCommand: isTelinkController,
     ignoresOccupancyMode: isTelinkController,
-    subscriptionCapacity: SUBSCRIPTION_CAPACITIES.get(composition?.companyId ?? 0) ?? null,
+    subscriptionCapacity: composition && guessSubscriptionCapacity(composition),
     ...observedProfile,
   };
 }

@@ -1,5 +1,6 @@
 import type { Composition } from '../../mesh/models';
-import { detectDeviceType, listOutputElements } from '../devices/capabilities';
+import { listOutputElements } from '../devices/capabilities';
+import { detectDeviceType } from '../devices/deviceType';
 import { createUniqueName } from '../names';
 import { type Device, type DeviceRecord, getDeviceId, type NodeRecord } from '../records/schemas';
 import { listNodeDevices } from '../records/selectors';

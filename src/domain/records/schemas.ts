@@ -60,6 +60,7 @@ export const deviceTypeSchema = z.enum([
   'wallSwitch',
   'pirWallSwitch',
   'bridge',
+  'unsupported',
 ]);
 
 const compositionSchema = z.object({
@@ -82,6 +83,9 @@ const compositionSchema = z.object({
     )
     .min(1)
     .max(255),
+  profiles: z
+    .array(z.object({ profileId: uint16Schema, elementIndexes: z.array(z.int().min(0).max(255)) }))
+    .optional(),
 });
 
 /** Where one firmware differs from another. */

@@ -1,5 +1,5 @@
 import { defineMessages, type WithStatus } from '../messageTable';
-import type { Composition } from '../models';
+import type { Composition, MeshProfile } from '../models';
 
 /** Status codes of configuration messages (Mesh Protocol 1.1, section 4.3.14). */
 export const ConfigStatus = {
@@ -15,6 +15,11 @@ export const ConfigStatus = {
   storageFailure: 0x09,
   cannotBind: 0x0d,
 } as const;
+
+type Page = { page: number };
+
+/** Page 0 has `composition`, and page 2 `profiles`. The content of other pages is left out. */
+export type CompositionPage = Page & { composition?: Composition; profiles?: MeshProfile[] };
 
 export interface ModelReference {
   elementAddress: number;
@@ -53,8 +58,14 @@ interface KeyIndexes {
 
 /** The Configuration Server's messages about the whole node. */
 export const NODE_CONFIG_MESSAGES = defineMessages('device', {
-  CONFIG_COMPOSITION_GET: { status: 'CONFIG_COMPOSITION_STATUS', replyPduCount: 7 },
-  CONFIG_COMPOSITION_STATUS: { params: {} as { composition: Composition } },
+  /** A node answers with the highest page that it has, up to `page`. */
+  CONFIG_COMPOSITION_GET: {
+    params: {} as Page,
+    status: 'CONFIG_COMPOSITION_STATUS',
+    isMatchingStatus: (request: Page, status: Page) => status.page <= request.page,
+    replyPduCount: 7,
+  },
+  CONFIG_COMPOSITION_STATUS: { params: {} as CompositionPage },
   CONFIG_APP_KEY_ADD: {
     params: {} as KeyIndexes & { appKey: string },
     status: 'CONFIG_APP_KEY_STATUS',

@@ -24,6 +24,7 @@ import { IdentifyButton } from './IdentifyButton';
 import { MotionControls } from './MotionControls';
 import { RemovalStatus } from './RemovalStatus';
 import { SensorDrawing } from './SensorDrawing';
+import { UnsupportedNotice } from './UnsupportedNotice';
 import { useDeviceDetails } from './useDeviceDetails';
 import { useDeviceRemoval } from './useDeviceRemoval';
 
@@ -64,6 +65,9 @@ export const DeviceDetail = observer(function DeviceDetail({
       {isLight(device) && <LightControls target={target} />}
       {listButtons(device).length > 0 && <SwitchButtons device={device} />}
       {device.type === 'bridge' && <BridgeDetails device={device} read={detailsRead} />}
+      {device.type === 'unsupported' && (
+        <UnsupportedNotice onRemove={removalActions.confirmRemoval} />
+      )}
       {isCeilingSensor && <SensorDrawing deviceId={device.id} />}
       <DeviceReadings device={device} />
       <MotionControls device={device} />

@@ -2,6 +2,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Radar from 'lucide-react-native/icons/radar';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
+import { isGroupable } from '../../domain/devices/capabilities';
 import { describeDevices } from '../../domain/labels';
 import type { Device } from '../../domain/records/schemas';
 import { listDeviceGroups } from '../../domain/records/selectors';
@@ -23,7 +24,7 @@ export const UngroupedNotice = observer(function UngroupedNotice({
 }): ReactElement | null {
   const { data } = useZoneSession();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  if (device.type === 'bridge' || listDeviceGroups(data, device).length > 0) return null;
+  if (!isGroupable(device) || listDeviceGroups(data, device).length > 0) return null;
   return (
     <>
       <NoticeCard

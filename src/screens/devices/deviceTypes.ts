@@ -1,3 +1,4 @@
+import CircleOff from 'lucide-react-native/icons/circle-off';
 import LampCeiling from 'lucide-react-native/icons/lamp-ceiling';
 import Radar from 'lucide-react-native/icons/radar';
 import Router from 'lucide-react-native/icons/router';
@@ -12,4 +13,5 @@ export const DEVICE_TYPE_ICONS: Record<DeviceType, IconSource> = {
   wallSwitch: ToggleLeft,
   pirWallSwitch: ToggleLeft,
   bridge: Router,
+  unsupported: CircleOff,
 };

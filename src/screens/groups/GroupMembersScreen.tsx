@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useMemo, useState, type ReactElement } from 'react';
+import { isGroupable } from '../../domain/devices/capabilities';
 import { DEVICE_TYPE_LABELS, formatCount, formatList, joinDetails } from '../../domain/labels';
 import { normalizeNameForMatch } from '../../domain/names';
 import type { Device, Group } from '../../domain/records/schemas';
@@ -44,7 +45,7 @@ function getSectionTitle(
 function listCandidates(devices: Device[], groupId: string, query: string): Device[] {
   const searchText = normalizeNameForMatch(query);
   return devices
-    .filter((device) => device.type !== 'bridge' || device.groupIds.includes(groupId))
+    .filter((device) => isGroupable(device) || device.groupIds.includes(groupId))
     .filter(
       (device) => searchText === '' || normalizeNameForMatch(device.name).includes(searchText),
     );

@@ -145,7 +145,6 @@ describe('decodeAccessPdu', () => {
     ['another opcode', '800b01'],
     ['another vendor', 'c1590001'],
     ['another Light LC property', '64310004'],
-    ['another composition page', '020100'],
   ])('decodes %s as UNKNOWN', (_, hex) => {
     expect(decodeHex(hex).opcode).toBe('UNKNOWN');
   });

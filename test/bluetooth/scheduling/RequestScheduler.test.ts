@@ -23,7 +23,7 @@ function requestComposition(bench, node) {
   return bench.transport.request({
     dst: node.address,
     opcode: 'CONFIG_COMPOSITION_GET',
-    params: {},
+    params: { page: 0 },
   });
 }
 
@@ -132,7 +132,7 @@ describe('retransmission', () => {
   test('waits while the node sends segmented replies to another phone', async () => {
     const { bench, nodes } = await createSite(2);
     const packets = listReceivedPackets(bench);
-    const compositionGet = { opcode: 'CONFIG_COMPOSITION_GET', params: {} };
+    const compositionGet = { opcode: 'CONFIG_COMPOSITION_GET', params: { page: 0 } };
     for (let count = 0; count < 3; count++) bench.nodes.send(nodes[1].address, compositionGet);
 
     await bench.resolvePromise(requestComposition(bench, nodes[1]));

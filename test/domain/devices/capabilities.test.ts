@@ -1,4 +1,5 @@
-import { detectDeviceType, listOutputElements } from '../../../src/domain/devices/capabilities';
+import { listOutputElements } from '../../../src/domain/devices/capabilities';
+import { detectDeviceType } from '../../../src/domain/devices/deviceType';
 import { ModelId } from '../../../src/mesh/models';
 
 it.each([

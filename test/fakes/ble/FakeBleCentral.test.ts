@@ -278,7 +278,7 @@ describe('the mesh', () => {
 
     await writeAll(
       encodeValues(
-        { opcode: 'CONFIG_COMPOSITION_GET', params: {} },
+        { opcode: 'CONFIG_COMPOSITION_GET', params: { page: 0 } },
         { dst: proxyNode.address, seq: 0 },
       ),
     );

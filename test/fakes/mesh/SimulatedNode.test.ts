@@ -1,4 +1,4 @@
-import { detectDeviceType } from '../../../src/domain/devices/capabilities';
+import { detectDeviceType } from '../../../src/domain/devices/deviceType';
 import { ModelId } from '../../../src/mesh/models';
 import { ConfigStatus } from '../../../src/mesh/tables/configuration';
 import { SeededRandom } from '../SeededRandom';

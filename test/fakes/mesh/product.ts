@@ -19,6 +19,8 @@ export interface NodeSpecification extends Omit<Composition, 'elements'> {
   firmware: 'nordic' | 'telink';
   subscriptionCapacity: number;
   sceneCapacity: number;
+  /** The model relations, which Mesh 1.1 adds. The simulated page is empty. */
+  hasCompositionPage1: boolean;
   isBatteryPowered: boolean;
   requiresOob: boolean;
   /** Messages that the firmware drops, although it lists their model. */
@@ -50,6 +52,7 @@ export function createSpecification(product: Product, uuid: string): NodeSpecifi
     firmware: 'nordic',
     subscriptionCapacity: isTelink ? 8 : 32,
     sceneCapacity: 16,
+    hasCompositionPage1: false,
     isBatteryPowered: false,
     requiresOob: false,
     ignoredOpcodes: [],

@@ -158,6 +158,16 @@ function createTtlStatus({ defaultTtl }: SimulatedNode): AccessMessage {
   return { opcode: 'CONFIG_DEFAULT_TTL_STATUS', params: { ttl: defaultTtl } };
 }
 
+function findCompositionPage(
+  node: SimulatedNode,
+  maxPage: number,
+): ParamsOf<'CONFIG_COMPOSITION_STATUS'> {
+  const { profiles, hasCompositionPage1 } = node.specification;
+  if (maxPage >= 2 && profiles) return { page: 2, profiles };
+  if (maxPage >= 1 && hasCompositionPage1) return { page: 1 };
+  return { page: 0, composition: node.composition };
+}
+
 function createRelayStatus({ state, composition }: SimulatedNode): AccessMessage {
   const { isRelayEnabled: isEnabled, relayRetransmission } = state.config;
   const params = { isEnabled, isSupported: composition.features.relay, ...relayRetransmission };
@@ -203,9 +213,9 @@ export function createRefusal(
 }
 
 export const configurationServer: ModelBehaviour = {
-  CONFIG_COMPOSITION_GET: (_, { node }) => ({
+  CONFIG_COMPOSITION_GET: ({ page }, { node }) => ({
     opcode: 'CONFIG_COMPOSITION_STATUS',
-    params: { composition: node.composition },
+    params: findCompositionPage(node, page),
   }),
   CONFIG_APP_KEY_ADD: (params, { node }) => {
     const { netKeyIndex, appKeyIndex } = params;

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { DEVICE_TYPE_ICONS } from '../devices/deviceTypes';
+import { NoticeCard } from '../findings/NoticeCard';
+
+export function UnsupportedNotice({ onRemove }: { onRemove: () => void }): ReactElement {
+  return (
+    <NoticeCard
+      tone="warning"
+      icon={DEVICE_TYPE_ICONS.unsupported}
+      title="This app can’t control it"
+      message="It offers no standard light, switch, motion sensor or light sensor. Some products must first be activated in their maker’s app: remove it here, activate it there, reset it and add it again."
+      actions={[{ label: 'Remove', onPress: onRemove }]}
+    />
+  );
+}
