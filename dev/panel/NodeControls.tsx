@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { joinDetails } from '../../src/domain/labels';
+import { VENDOR_MODEL_ID } from '../../src/mesh/models';
 import { Chip } from '../../src/ui/inputs/Chip';
 import { VStack } from '../../src/ui/Stack';
 import { Text } from '../../src/ui/Text';
@@ -11,6 +12,7 @@ import { usePolledState } from './usePolledState';
 
 /** "Overheat error" in the Bluetooth Assigned Numbers. */
 const OVERHEAT_FAULT = 0x0e;
+const HOLD_MS = 5000;
 const LOW_BATTERY_PCT = 8;
 const FULL_BATTERY_PCT = 100;
 
@@ -38,6 +40,9 @@ export function NodeControls({ node }: { node: SimulatedNode }): ReactElement {
     MESSAGE_FAULTS.map(({ effect }) => node.hasFault(effect)),
   ]);
   const buttons = Array.from({ length: node.buttonCount }, (_, index) => index + 1);
+  const holdButtons = node.hasModel(VENDOR_MODEL_ID)
+    ? []
+    : buttons.filter((button) => node.buttons[button - 1]?.onHold);
   const { batteryPct, healthFaults } = node.hardware;
   const isOverheating = healthFaults.length > 0;
   const isBatteryLow = batteryPct === LOW_BATTERY_PCT;
@@ -64,6 +69,19 @@ export function NodeControls({ node }: { node: SimulatedNode }): ReactElement {
           {node.specification.isBatteryPowered && (
             <Chip isRaised label="Wake" onPress={() => node.wake()} />
           )}
+        </ChipGroup>
+      )}
+      {holdButtons.length > 0 && (
+        <ChipGroup title="Hold a button">
+          {holdButtons.map((button) => (
+            <Chip
+              key={button}
+              isRaised
+              label={String(button)}
+              accessibilityLabel={`Hold button ${button}`}
+              onPress={() => node.pressButton(button, { holdMs: HOLD_MS })}
+            />
+          ))}
         </ChipGroup>
       )}
       <ChipGroup title="Faults">

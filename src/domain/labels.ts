@@ -30,6 +30,7 @@ export const BUTTON_ACTION_LABELS: Record<SwitchBinding['action'], string> = {
   off: 'Turn off',
   dimUp: 'Dim up',
   dimDown: 'Dim down',
+  switchAndDim: 'Switch and dim',
   recall: 'Recall',
 };
 

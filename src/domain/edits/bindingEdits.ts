@@ -9,35 +9,51 @@ export type ButtonAction = SwitchBinding['action'];
 export type BindingDraft = Omit<SwitchBinding, 'id'>;
 
 export function isDimAction(action: ButtonAction): boolean {
-  return action === 'dimUp' || action === 'dimDown';
+  return action === 'dimUp' || action === 'dimDown' || action === 'switchAndDim';
+}
+
+export function isOnOffAction(action: ButtonAction): boolean {
+  return action === 'off' || isSwitchOnAction(action);
 }
 
 export function isSwitchOnAction(action: ButtonAction): boolean {
-  return action === 'on' || action === 'toggle';
+  return action === 'on' || action === 'toggle' || action === 'switchAndDim';
 }
 
-export function getBindingId(switchDeviceId: string, button: number): string {
-  return `${switchDeviceId}:${button}`;
+/** Each `fixedRecall` of a button is a record of its own, beside the one that switches or dims. */
+export function getBindingId(switchDeviceId: string, button: number, sceneNumber?: number): string {
+  const buttonId = `${switchDeviceId}:${button}`;
+  return sceneNumber === undefined ? buttonId : `${buttonId}:scene${sceneNumber}`;
 }
 
+/** In the order of the buttons, and of each button's scene numbers. */
 export function listSwitchBindings(data: ZoneData, device: Device): SwitchBinding[] {
-  return listButtons(device).flatMap(
-    (button) => data.bindings.get(getBindingId(device.id, button.number)) ?? [],
+  const getOrder = ({ fixedRecall }: SwitchBinding): number => fixedRecall?.sceneNumber ?? 0;
+  return listButtons(device).flatMap(({ number }) =>
+    [...data.bindings.values()]
+      .filter(({ switchDeviceId, button }) => switchDeviceId === device.id && button === number)
+      .sort((first, second) => getOrder(first) - getOrder(second)),
   );
 }
 
 /**
  * Without the vendor model, the firmware decides what a client model sends, so `toggle` stands for
- * the button's own on/off behaviour and `dimUp` for its own dimming. Its scene number is unknown.
+ * the button's own on/off behaviour and `dimUp` for its own dimming. Its scenes need a `fixedRecall`.
+ * The first action is the most complete one.
  */
 export function listButtonActions(device: Device, button: Button): ButtonAction[] {
-  const actions: ButtonAction[] = [];
-  if (button.canSwitch) actions.push('toggle');
-  if (button.canSwitch && isProgrammable(device)) actions.push('on', 'off');
-  if (button.canDim) actions.push('dimUp');
-  if (button.canDim && isProgrammable(device)) actions.push('dimDown');
-  if (button.canRecall && isProgrammable(device)) actions.push('recall');
-  return actions;
+  const { canSwitch, canDim, canRecall } = button;
+  const isAvailable: Partial<Record<ButtonAction, boolean>> = isProgrammable(device)
+    ? {
+        toggle: canSwitch,
+        on: canSwitch,
+        off: canSwitch,
+        dimUp: canDim,
+        dimDown: canDim,
+        recall: canRecall,
+      }
+    : { switchAndDim: canSwitch && canDim, toggle: canSwitch, dimUp: canDim };
+  return (Object.keys(isAvailable) as ButtonAction[]).filter((action) => isAvailable[action]);
 }
 
 export function bindButton(data: ZoneData, draft: BindingDraft): ZoneChange[] {
@@ -53,21 +69,44 @@ export function bindButton(data: ZoneData, draft: BindingDraft): ZoneChange[] {
 }
 
 /**
- * The bindings that a switch gets when it joins a group and has none. A manual-on group gets no dim
- * buttons, since the nightly return that ends their override would light the empty room.
+ * The bindings that a switch gets when it joins a group and has none. A manual-on group gets no
+ * dimming, since the nightly return that ends its override would light the empty room.
  */
 export function createDefaultBindings(device: Device, group: Group): ZoneChange[] {
   // A luminaire may list client models without having a button.
   if (isLight(device)) return [];
   const buttons = listButtons(device);
-  const layout = getDefaultLayout(buttons.length);
-  return buttons.slice(0, layout.length).flatMap((button, index) => {
+  const layout = isProgrammable(device) ? getDefaultLayout(buttons.length) : undefined;
+  return buttons.slice(0, layout?.length).flatMap((button, index) => {
     const supported = listButtonActions(device, button);
-    const action = supported.find((candidate) => candidate === layout[index]) ?? supported[0];
+    const preferred = supported.find((candidate) => candidate === layout?.[index]) ?? supported[0];
+    const action = preferred && group.turnOnMode === 'manual' ? omitDimming(preferred) : preferred;
     if (action === undefined || action === 'recall') return [];
-    if (group.turnOnMode === 'manual' && isDimAction(action)) return [];
     const target = { targetType: 'group', targetId: group.id } as const;
     return putBinding({ switchDeviceId: device.id, button: button.number, action, ...target });
+  });
+}
+
+/** What remains of the action if it must not dim. */
+export function omitDimming(action: ButtonAction): ButtonAction | undefined {
+  if (action === 'switchAndDim') return 'toggle';
+  return isDimAction(action) ? undefined : action;
+}
+
+/** What remains of the action if it must not switch lights on. */
+export function omitSwitchingOn(action: ButtonAction): ButtonAction | undefined {
+  if (action === 'switchAndDim') return 'dimUp';
+  return isSwitchOnAction(action) ? undefined : action;
+}
+
+/** Gives each binding the action that `reduceAction` leaves, and deletes one that has none left. */
+export function reduceBindings(
+  bindings: SwitchBinding[],
+  reduceAction: (action: ButtonAction) => ButtonAction | undefined,
+): ZoneChange[] {
+  return bindings.flatMap((binding) => {
+    const action = reduceAction(binding.action);
+    return action === undefined ? deleteBindings([binding]) : putBinding({ ...binding, action });
   });
 }
 
@@ -96,6 +135,6 @@ function getDefaultLayout(buttonCount: number): ButtonAction[] {
 }
 
 export function putBinding(draft: BindingDraft): ZoneChange {
-  const id = getBindingId(draft.switchDeviceId, draft.button);
+  const id = getBindingId(draft.switchDeviceId, draft.button, draft.fixedRecall?.sceneNumber);
   return { type: 'put', collection: 'bindings', record: { ...draft, id } };
 }

@@ -3,7 +3,13 @@ import {
   ignoresManualOn,
   isSwitchedWithoutTimeout,
 } from '../devices/lightCapabilities';
-import { deleteBindings, isDimAction, isSwitchOnAction } from '../edits/bindingEdits';
+import {
+  isDimAction,
+  isSwitchOnAction,
+  omitDimming,
+  omitSwitchingOn,
+  reduceBindings,
+} from '../edits/bindingEdits';
 import { updateGroup } from '../edits/groupEdits';
 import { formatCount } from '../labels';
 import { planSensorGroupProgram } from '../programs/lightProgram';
@@ -48,8 +54,8 @@ function findUncontrolledLights({ group, lights }: Room, facts: DeviceFacts): Co
 
 function findMissingOnButton(room: Room): ControlFinding {
   if (room.group.turnOnMode !== 'manual') return null;
-  const hasOnButton = room.bindings.some(({ action }) =>
-    ['on', 'toggle', 'recall'].includes(action),
+  const hasOnButton = room.bindings.some(
+    ({ action }) => isSwitchOnAction(action) || action === 'recall',
   );
   const hasSensorSwitch = room.members.some((device) => device.switchMode);
   if (hasOnButton || hasSensorSwitch) return null;
@@ -96,7 +102,7 @@ function findSwitchOverride({ lights, bindings }: Room): ControlFinding {
   return {
     status: 'toFix',
     reason: `After an On button, ${formatCount(count, 'light stops', 'lights stop')} timing out, so an empty room can stay lit.`,
-    fix: createFix('Clear the on buttons', ...deleteBindings(onBindings)),
+    fix: createFix('Clear the on buttons', ...reduceBindings(onBindings, omitSwitchingOn)),
   };
 }
 
@@ -104,7 +110,7 @@ function findSwitchOverride({ lights, bindings }: Room): ControlFinding {
 function findDimOverride(data: ZoneData, { group, lights, bindings }: Room): ControlFinding {
   const dimBindings = bindings.filter(({ action }) => isDimAction(action));
   if (dimBindings.length === 0) return null;
-  const fix = createFix('Clear the dim buttons', ...deleteBindings(dimBindings));
+  const fix = createFix('Clear the dim buttons', ...reduceBindings(dimBindings, omitDimming));
   const canReturn = lights
     .map(getLightCapabilities)
     .every((light) => light.canSchedule && light.canStoreScenes && light.canTimeOutAfterRecall);

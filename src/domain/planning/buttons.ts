@@ -1,6 +1,7 @@
 import { ModelId, VENDOR_MODEL_ID } from '../../mesh/models';
+import type { ButtonAction as VendorAction } from '../../mesh/tables/vendor';
 import { findModelAddress, listButtons } from '../devices/capabilities';
-import { isDimAction } from '../edits/bindingEdits';
+import { isDimAction, isOnOffAction } from '../edits/bindingEdits';
 import type { Device, SwitchBinding } from '../records/schemas';
 import type { DevicePlan } from './DevicePlan';
 import { findLightAddress, findSwitchInputAddress } from './lightInputs';
@@ -11,7 +12,7 @@ export function planButtonAction(
   plan: DevicePlan,
   device: Device,
   button: number,
-  action: SwitchBinding['action'],
+  action: VendorAction,
   sceneNumber = 0,
 ): void {
   const vendorAddress = findModelAddress(device, VENDOR_MODEL_ID);
@@ -20,28 +21,31 @@ export function planButtonAction(
   plan.add({ kind: 'buttonAction', button, value: { action, sceneNumber } });
 }
 
-/** Returns undefined when the target has been removed. */
-function findTargetAddress(index: ZoneIndex, binding: SwitchBinding): number | undefined {
-  const isDim = isDimAction(binding.action);
-  if (binding.targetType === 'group') {
-    const group = index.data.groups.get(binding.targetId);
-    return isDim ? group?.groupAddress : group?.controlAddress;
+/** Where the target is switched and where it is dimmed. Both are undefined once it has been removed. */
+function findTargetAddresses(
+  index: ZoneIndex,
+  { targetType, targetId }: SwitchBinding,
+): { onOff?: number; level?: number } {
+  if (targetType === 'group') {
+    const group = index.data.groups.get(targetId);
+    return { onOff: group?.controlAddress, level: group?.groupAddress };
   }
-  const fixture = index.data.devices.get(binding.targetId);
-  if (!fixture) return undefined;
-  return isDim ? findLightAddress(fixture) : findSwitchInputAddress(index, fixture);
+  const fixture = index.data.devices.get(targetId);
+  if (!fixture) return {};
+  return { onOff: findSwitchInputAddress(index, fixture), level: findLightAddress(fixture) };
 }
 
 /** Plans the buttons that target a group or a fixture. Scene buttons are planned with the scenes. */
 export function planButtons(plan: DevicePlan, index: ZoneIndex, device: Device): void {
   for (const binding of index.bindingsBySwitch.get(device.id) ?? []) {
     if (binding.targetType === 'scene') continue;
+    const { action } = binding;
     const button = listButtons(device)[binding.button - 1];
-    const address = findTargetAddress(index, binding);
-    if (!button || address === undefined) continue;
+    const { onOff, level } = findTargetAddresses(index, binding);
+    if (!button || onOff === undefined || level === undefined) continue;
 
-    const modelId = isDimAction(binding.action) ? ModelId.levelClient : ModelId.onOffClient;
-    plan.publish(button.elementAddress, modelId, address);
-    planButtonAction(plan, device, button.number, binding.action);
+    if (isOnOffAction(action)) plan.publish(button.elementAddress, ModelId.onOffClient, onOff);
+    if (isDimAction(action)) plan.publish(button.elementAddress, ModelId.levelClient, level);
+    if (action !== 'switchAndDim') planButtonAction(plan, device, button.number, action);
   }
 }

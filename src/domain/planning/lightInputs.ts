@@ -1,7 +1,7 @@
 import { ModelId } from '../../mesh/models';
 import type { ModelReference } from '../../mesh/tables/configuration';
 import { findModelAddress } from '../devices/capabilities';
-import { isDimAction } from '../edits/bindingEdits';
+import { isDimAction, isOnOffAction } from '../edits/bindingEdits';
 import type { Device } from '../records/schemas';
 import { listDeviceGroups } from '../records/selectors';
 import type { DevicePlan } from './DevicePlan';
@@ -73,8 +73,10 @@ export function planLightInputs(plan: DevicePlan, index: ZoneIndex, device: Devi
 
   for (const { id } of [device, ...groups]) {
     for (const { action } of index.bindingsByTarget.get(id) ?? []) {
-      if (!isDimAction(action)) plan.bind(switchInputAddress, ModelId.onOffServer);
-      else plan.bind(findModelAddress(device, ModelId.lightnessServer), ModelId.levelServer);
+      if (isOnOffAction(action)) plan.bind(switchInputAddress, ModelId.onOffServer);
+      if (isDimAction(action)) {
+        plan.bind(findModelAddress(device, ModelId.lightnessServer), ModelId.levelServer);
+      }
     }
   }
 

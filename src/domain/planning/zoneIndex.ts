@@ -2,7 +2,7 @@ import { ModelId } from '../../mesh/models';
 import { groupBy } from '../../runtime/groupBy';
 import { findModelAddress, hasSensor, isLight } from '../devices/capabilities';
 import { getFirmwareProfile } from '../devices/firmwareProfile';
-import { isDimAction } from '../edits/bindingEdits';
+import { isOnOffAction } from '../edits/bindingEdits';
 import type { Device, Group, SwitchBinding } from '../records/schemas';
 import { findPrimaryGroup, indexMembersByGroup, listMotionSources } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
@@ -85,7 +85,7 @@ export function hasOnOffButton(index: ZoneIndex, targetId: string): boolean {
   const bindings = index.bindingsByTarget.get(targetId) ?? [];
   return (
     index.sensorsByGroup.get(targetId)?.hasSwitchSensor === true ||
-    bindings.some(({ action }) => !isDimAction(action))
+    bindings.some(({ action }) => isOnOffAction(action))
   );
 }
 

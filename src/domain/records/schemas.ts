@@ -216,13 +216,18 @@ export const timerSchema = z.object({
 });
 
 export const switchBindingSchema = z.object({
-  /** `<switchDeviceId>:<button>`, so that two phones that bind one button edit one record. */
+  /** From `getBindingId`, so that two phones that bind one button edit one record. */
   id: idSchema,
   switchDeviceId: idSchema,
   button: z.int().min(1).max(MAX_BUTTON_COUNT),
   targetType: z.enum(['group', 'fixture', 'scene']),
   targetId: idSchema,
-  action: z.enum(['toggle', 'on', 'off', 'dimUp', 'dimDown', 'recall']),
+  /** `switchAndDim` publishes both the OnOff Client and the Level Client of the button. */
+  action: z.enum(['toggle', 'on', 'off', 'dimUp', 'dimDown', 'switchAndDim', 'recall']),
+  /** For a `recall` whose number the firmware fixes: that number, and the address to publish it to. */
+  fixedRecall: z
+    .object({ sceneNumber: uint16Schema.min(1), address: groupAddressSchema })
+    .optional(),
 });
 
 export const circadianProfileSchema = z.object({

@@ -1,11 +1,12 @@
 import Power from 'lucide-react-native/icons/power';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import LightbulbOff from 'lucide-react-native/icons/lightbulb-off';
+import SlidersVertical from 'lucide-react-native/icons/sliders-vertical';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sun from 'lucide-react-native/icons/sun';
 import SunDim from 'lucide-react-native/icons/sun-dim';
 import { isProgrammable } from '../../domain/devices/capabilities';
-import type { ButtonAction } from '../../domain/edits/bindingEdits';
+import { type ButtonAction, isDimAction } from '../../domain/edits/bindingEdits';
 import { BUTTON_ACTION_LABELS } from '../../domain/labels';
 import type { Device } from '../../domain/records/schemas';
 import type { IconSource } from '../../ui/Icon';
@@ -16,20 +17,27 @@ export const ACTION_ICONS: Record<ButtonAction, IconSource> = {
   off: LightbulbOff,
   dimUp: Sun,
   dimDown: SunDim,
+  switchAndDim: SlidersVertical,
   recall: Sparkles,
 };
 
 export function getActionLabel(device: Device, action: ButtonAction): string {
-  if (!isProgrammable(device)) return action === 'toggle' ? 'On and off' : 'Dim';
-  return action === 'recall' ? 'Recall scene' : BUTTON_ACTION_LABELS[action];
+  if (action === 'recall') return 'Recall scene';
+  if (isProgrammable(device) || action === 'switchAndDim') return BUTTON_ACTION_LABELS[action];
+  return isDimAction(action) ? 'Dim' : 'On and off';
 }
 
-/** One sentence on what a press does. */
+/** What the button will do. A standard switch's maker decides which of it a press or a hold does. */
 export function describePress(device: Device, action: ButtonAction, targetName: string): string {
-  if (!isProgrammable(device) && action === 'dimUp') {
-    return `A press dims ${targetName}, in the direction that the switch’s maker chose.`;
+  if (action === 'switchAndDim') {
+    return `Turns ${targetName} on or off, and dims it. On most switches, a press does the first and a hold the second.`;
   }
-  const effects: Record<ButtonAction, string> = {
+  if (!isProgrammable(device)) {
+    return isDimAction(action)
+      ? `Dims ${targetName}, with the press or hold that the switch’s maker chose.`
+      : `Turns ${targetName} on or off, with the press or hold that the switch’s maker chose.`;
+  }
+  const effects = {
     toggle: `turns ${targetName} on or off`,
     on: `turns ${targetName} on`,
     off: `turns ${targetName} off`,

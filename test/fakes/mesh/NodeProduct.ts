@@ -1,4 +1,5 @@
 import { type Composition, ModelId } from '../../../src/mesh/models';
+import { NORDIC_DIMMER, type SimulatedButton } from './buttonFirmware';
 import { createComposition, type NodeSpecification, type ProductElement } from './product';
 
 /** The immutable properties of a node: its identity, firmware and models. */
@@ -11,7 +12,7 @@ export class NodeProduct {
   /** The element at which each output starts. A node without a load has one that nothing drives. */
   readonly outputElementIndexes: number[];
   readonly motionElementIndexes: number[];
-  readonly buttonElementIndexes: number[];
+  readonly buttons: SimulatedButton[];
 
   constructor(readonly specification: NodeSpecification) {
     this.uuid = specification.uuid;
@@ -24,7 +25,9 @@ export class NodeProduct {
     this.motionElementIndexes = this.listElementIndexes(({ sensorProperties = [] }) =>
       sensorProperties.some((property) => property !== 'lux'),
     );
-    this.buttonElementIndexes = this.listElementIndexes(({ hasButton }) => hasButton === true);
+    this.buttons = specification.elements.flatMap(({ hasButton, buttons }, elementIndex) =>
+      (buttons ?? (hasButton ? [NORDIC_DIMMER] : [])).map((each) => ({ ...each, elementIndex })),
+    );
   }
 
   get hasSensor(): boolean {
@@ -32,7 +35,7 @@ export class NodeProduct {
   }
 
   get buttonCount(): number {
-    return this.buttonElementIndexes.length;
+    return this.buttons.length;
   }
 
   get requiresOob(): boolean {

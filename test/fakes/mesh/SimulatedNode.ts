@@ -204,9 +204,9 @@ export class SimulatedNode extends NodeProduct {
     if (this.isPowered) detectMotion(this);
   }
 
-  pressButton(button: number): void {
+  pressButton(button: number, { holdMs = 0 } = {}): void {
     this.wake();
-    runButtonAction(this, button);
+    runButtonAction(this, button, holdMs);
   }
 
   wake(): void {

@@ -1,5 +1,6 @@
 // Typical devices of no particular maker.
 import { ModelId, VENDOR_MODEL_ID } from '../../../src/mesh/models';
+import { createSceneButton, NORDIC_DIMMER, NORDIC_SELECTOR, SILABS_DIMMER } from './buttonFirmware';
 import type { Product, ProductElement } from './product';
 
 export type GenericKind = keyof typeof IDENTITIES;
@@ -22,6 +23,10 @@ const IDENTITIES = {
   batteryCeilingSensor: { productId: 9, name: 'Battery Sensor' },
   wallSwitch: { productId: 10, name: 'Wall Switch' },
   pirWallSwitch: { productId: 11, name: 'PIR Switch' },
+  nlcDimmerWithSelector: { productId: 20, name: 'Dimmer Switch' },
+  nlcDimmer: { productId: 21, name: 'Dimmer Switch' },
+  nlcSceneSelector: { productId: 22, name: 'Scene Switch' },
+  sceneKeypad: { productId: 23, name: 'Keypad Switch' },
   bridge: { productId: 12, name: 'Bridge' },
   twoOutputActuator: { productId: 13, name: 'Light Actuator' },
 };
@@ -45,6 +50,7 @@ const SCHEDULING = [
   ModelId.schedulerSetupServer,
 ];
 const RELAY = [ModelId.onOffServer, ModelId.powerOnOffServer];
+const DIMMER = [ModelId.onOffClient, ModelId.levelClient];
 const CTL = [ModelId.ctlServer, ModelId.ctlSetupServer];
 const TEMPERATURE = [ModelId.levelServer, ModelId.ctlTemperatureServer];
 const SENSOR = [ModelId.sensorServer, ModelId.sensorSetupServer];
@@ -87,17 +93,16 @@ function createElement(sigModelIds: number[], hardware?: Partial<ProductElement>
   return { sigModelIds, vendorModelIds: [], ...hardware };
 }
 
+function createSceneKey(sceneNumber: number): ProductElement {
+  return createElement([ModelId.sceneClient], { buttons: [createSceneButton(sceneNumber)] });
+}
+
 function listElements(
   kind: GenericKind,
   buttonCount: number,
   hasVendorModel: boolean,
 ): [ProductElement, ...ProductElement[]] {
-  // Only the vendor model can tell a button which scene to recall.
-  const clients = [
-    ModelId.onOffClient,
-    ModelId.levelClient,
-    ...(hasVendorModel ? [ModelId.sceneClient] : []),
-  ];
+  const clients = [...DIMMER, ...(hasVendorModel ? [ModelId.sceneClient] : [])];
   const button = createElement(clients, { hasButton: true });
   const furtherButtons = Array.from({ length: buttonCount - 1 }, () => button);
   const temperature = createElement(TEMPERATURE);
@@ -135,6 +140,22 @@ function listElements(
         { ...motionSensor, hasButton: true, sigModelIds: [...SENSOR, ...clients] },
         ...furtherButtons,
       ];
+    case 'nlcDimmerWithSelector':
+      return [
+        createElement([...DIMMER, ModelId.sceneClient], {
+          buttons: [NORDIC_DIMMER, NORDIC_SELECTOR],
+        }),
+      ];
+    case 'nlcDimmer':
+      return [createElement(DIMMER, { buttons: SILABS_DIMMER })];
+    case 'nlcSceneSelector':
+      return [
+        createElement([ModelId.sceneClient], {
+          buttons: [createSceneButton(1), createSceneButton(2)],
+        }),
+      ];
+    case 'sceneKeypad':
+      return [createSceneKey(1), ...furtherButtons.map((_, index) => createSceneKey(index + 2))];
     case 'bridge':
       return [createElement([])];
   }

@@ -57,8 +57,12 @@ export interface NodeState {
   zoneChange: { newUtcOffsetMinutes: number; changeTimeMs: number } | null;
   /** Keyed by button number. */
   buttonActions: Record<number, { action: ButtonAction; sceneNumber: number }>;
-  /** Keyed by button number: whether the button's target is on, according to its last status. */
+  /** Keyed by element index: whether the OnOff Client's target is on, according to its last status. */
   buttonTargetsOn: Record<number, boolean>;
+  /** Keyed by button number: the scene number that it last recalled. */
+  buttonScenes: Record<number, number>;
+  /** Keyed by button number: the direction of its last hold. */
+  buttonMovedUp: Record<number, boolean>;
 }
 
 /** The state of the hardware, which a factory reset leaves alone. */
@@ -103,5 +107,7 @@ export function createFactoryState({ isBatteryPowered }: NodeSpecification): Nod
     zoneChange: null,
     buttonActions: {},
     buttonTargetsOn: {},
+    buttonScenes: {},
+    buttonMovedUp: {},
   };
 }

@@ -1,11 +1,14 @@
 import type { Opcode, ParamsOf } from '../../../src/mesh/messages';
 import type { Composition, CompositionElement } from '../../../src/mesh/models';
 import type { SensorProperty } from '../../../src/mesh/tables/sensor';
+import type { ButtonFirmware } from './buttonFirmware';
 
 /** An element's models, and the hardware behind them, which composition data does not show. */
 export interface ProductElement extends CompositionElement {
   sensorProperties?: SensorProperty[];
   hasButton?: boolean;
+  /** In place of `hasButton`: the buttons that share the element's client models. */
+  buttons?: ButtonFirmware[];
 }
 
 /** What a node is built with. It never changes. */

@@ -336,6 +336,6 @@ describe('Switch binding', () => {
     await user.press('Button 1');
 
     const labels = screen.getAllByRole('radio').map((radio) => radio.props.accessibilityLabel);
-    expect(labels).toEqual(['Group', 'Fixture', 'On and off', 'Dim']);
+    expect(labels).toEqual(['Group', 'Fixture', 'Switch and dim', 'On and off', 'Dim']);
   });
 });

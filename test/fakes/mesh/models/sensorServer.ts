@@ -31,7 +31,7 @@ export function publishMotion(node: SimulatedNode): void {
   for (const elementIndex of node.motionElementIndexes) {
     const status: AccessMessage = { opcode: 'SENSOR_STATUS', params: { motionPct } };
     node.publish(elementIndex, ModelId.sensorServer, status);
-    if (motionPct > 0 && !node.buttonElementIndexes.includes(elementIndex)) {
+    if (motionPct > 0 && !node.buttons.some((each) => each.elementIndex === elementIndex)) {
       const command: AccessMessage = { opcode: 'ON_OFF_SET', params: { isOn: true } };
       node.publish(elementIndex, ModelId.onOffClient, command);
     }
