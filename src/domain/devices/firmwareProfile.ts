@@ -29,6 +29,9 @@ export function getFirmwareProfile({ composition, observedProfile }: NodeRecord)
   return {
     stopsTimeoutOnCommand: isTelinkController,
     ignoresOccupancyMode: isTelinkController,
+    hasRegulator: !isTelinkController,
+    ignoresCtlSet: false,
+    sharesSubscriptions: true,
     subscriptionCapacity: composition && guessSubscriptionCapacity(composition),
     ...observedProfile,
   };

@@ -12,6 +12,7 @@ export const MIN_CCT_K = 2700;
 export const MAX_CCT_K = 6500;
 export const MIN_OCCUPANCY_TIMEOUT_S = 30;
 export const MAX_OCCUPANCY_TIMEOUT_S = 3600;
+export const MIN_TRIM = 10;
 export const MAX_BUTTON_COUNT = 8;
 export const MAX_DEVICE_COUNT = 5000;
 export const MIN_CIRCADIAN_POINT_COUNT = 2;
@@ -94,8 +95,19 @@ const firmwareProfileSchema = z.object({
   stopsTimeoutOnCommand: z.boolean(),
   /** Motion switches the light on although Occupancy Mode is 0. */
   ignoresOccupancyMode: z.boolean(),
+  /** The controller follows lux reports. Some firmware only stores the regulator's properties. */
+  hasRegulator: z.boolean(),
+  /** The Light CTL Server drops CTL Set, so level and colour temperature need a message each. */
+  ignoresCtlSet: z.boolean(),
+  /** A light's CTL, Lightness, OnOff and Level Servers have one subscription list. */
+  sharesSubscriptions: z.boolean(),
   /** Addresses per subscription list; null when unknown. */
   subscriptionCapacity: z.int().min(0).nullable(),
+});
+
+const lightnessRangeSchema = z.object({
+  minLightness: uint16Schema.min(1),
+  maxLightness: uint16Schema.min(1),
 });
 
 /** What is provisioned. Each provisioning creates a new `id`, so no merge can overwrite a device key. */
@@ -111,6 +123,8 @@ export const nodeSchema = z.object({
   firmware: z.string().max(64),
   /** What the node has been seen to do. Read it through `getFirmwareProfile`. */
   observedProfile: firmwareProfileSchema.partial().optional(),
+  /** The Light Lightness Range before any trim. Absent until it has been read. */
+  factoryRange: lightnessRangeSchema.optional(),
   state: z.enum(['discovered', 'provisioning', 'verifying', 'active', 'failed', 'removing']),
   /** False for a node from another app's database: no setting is sent until the user takes it over. */
   isManaged: z.boolean(),
@@ -170,7 +184,7 @@ export const sensorSettingsSchema = z.object({
   /** 0 leaves out the dimmed stage. */
   dimmedDurationS: z.int().min(0).max(MAX_OCCUPANCY_TIMEOUT_S),
   vacancyLevel: levelSchema,
-  highEndTrim: levelSchema.min(10),
+  highEndTrim: levelSchema.min(MIN_TRIM),
 });
 
 const calibrationSchema = z.object({
@@ -295,4 +309,5 @@ export type SwitchBinding = z.infer<typeof switchBindingSchema>;
 export type CircadianProfile = z.infer<typeof circadianProfileSchema>;
 export type WalkTest = z.infer<typeof walkTestSchema>;
 export type Installation = z.infer<typeof installationSchema>;
+export type LightnessRange = z.infer<typeof lightnessRangeSchema>;
 export type FirmwareProfile = z.infer<typeof firmwareProfileSchema>;

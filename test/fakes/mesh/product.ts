@@ -21,7 +21,13 @@ export interface NodeSpecification extends Omit<Composition, 'elements'> {
   /** Whose behaviour applies where Nordic's and Telink's model servers differ. */
   firmware: 'nordic' | 'telink';
   subscriptionCapacity: number;
+  /** False gives every model a subscription list of its own, as in Zephyr's lighting sample. */
+  sharesSubscriptions: boolean;
   sceneCapacity: number;
+  /** The factory Lightness Range starts at 1 and ends here, where the lamp has its full output. */
+  maxLightness: number;
+  /** The light sensor reports "unknown" while the node's own lamp is on. */
+  isLuxUnknownWhileLit: boolean;
   /** The model relations, which Mesh 1.1 adds. The simulated page is empty. */
   hasCompositionPage1: boolean;
   isBatteryPowered: boolean;
@@ -54,7 +60,10 @@ export function createSpecification(product: Product, uuid: string): NodeSpecifi
     room: 'Room',
     firmware: 'nordic',
     subscriptionCapacity: isTelink ? 8 : 32,
+    sharesSubscriptions: true,
     sceneCapacity: 16,
+    maxLightness: 0xffff,
+    isLuxUnknownWhileLit: false,
     hasCompositionPage1: false,
     isBatteryPowered: false,
     requiresOob: false,
