@@ -1,5 +1,6 @@
 import { when } from 'mobx';
 
+import { listNodeDevices } from '../../src/domain/records/selectors';
 import { waitFor } from '../../src/runtime/clock';
 import type { AppStore } from '../../src/stores/AppStore';
 import type { ZoneSession } from '../../src/stores/ZoneSession';
@@ -32,7 +33,9 @@ async function addDevices(
     if (state !== 'active' || !deviceId) {
       throw new Error(`Adding "${name}" failed: ${String(failure?.error)}`);
     }
-    session.devices.rename(deviceId, name);
+    for (const { id, outputIndex } of listNodeDevices(session.data, deviceId)) {
+      session.devices.rename(id, outputIndex === 0 ? name : `${name} ${outputIndex + 1}`);
+    }
   }
   addQueue.clearFinished();
   await session.sync.waitForZone();

@@ -13,7 +13,7 @@ function configureSite({ data, scenes, timers }: ZoneSession): void {
   timers.create({ ...schedule, targetType: 'scene', targetId, action: 'recall' });
 }
 
-/** Devices that lack optional models, a node with two outputs, and a group without devices. */
+/** Shipping products, devices that lack optional models, and a group without devices. */
 export const MIXED_BRANDS_PLAN: SitePlan = {
   zoneName: 'Depot',
   rooms: [
@@ -34,11 +34,35 @@ export const MIXED_BRANDS_PLAN: SitePlan = {
       light: null,
       devices: planDevices('onOffFixture', 'Floodlight', 2),
     },
+    {
+      name: 'Canteen',
+      roomType: 'other',
+      light: { level: 60, cctK: 3000 },
+      devices: [
+        { kind: 'jung-2gang-dali', name: 'JUNG Pendants' },
+        { kind: 'ledvance-a19', name: 'LEDVANCE Bulb' },
+        { kind: 'tuya-cct-bulb', name: 'Tuya Bulb' },
+        { kind: 'haefele-two-output-box', name: 'Häfele Strip' },
+        { kind: 'sunricher-keypad-mains', name: 'Sunricher Keypad' },
+      ],
+    },
+    {
+      name: 'Gatehouse',
+      roomType: 'other',
+      light: { level: 100, cctK: 4000 },
+      devices: [
+        { kind: 'steinel-l840-sc', name: 'Steinel Wall Light' },
+        { kind: 'jung-2gang-two-loads', name: 'JUNG Relay' },
+        { kind: 'jung-extension-rocker', name: 'JUNG Rocker' },
+      ],
+    },
     { name: 'Mezzanine', roomType: 'storage', light: null, devices: [] },
   ],
   ungroupedDevices: [
     { kind: 'bridge', name: 'Standard Bridge', hasVendorModel: false },
     { kind: 'twoOutputActuator', name: 'Yard Lights' },
+    { kind: 'jung-gateway', name: 'JUNG Gateway' },
+    { kind: 'haefele-not-activated', name: 'Häfele Driver' },
   ],
   configure: configureSite,
   injectFaults: () => undefined,

@@ -20,10 +20,8 @@ import {
   ZONE_SAMPLE,
 } from './sampleFiles';
 
-function createStoredSample() {
-  return new MemoryKeyValueStore(
-    Object.entries(JSON.parse(readSampleText('version1.storage.json'))),
-  );
+function createStoredSample(name = 'version1.storage.json') {
+  return new MemoryKeyValueStore(Object.entries(JSON.parse(readSampleText(name))));
 }
 
 function expectSampleZone({ data, statuses }) {
@@ -75,8 +73,11 @@ test('opens a configuration database that the app exported', () => {
   });
 });
 
-test('opens a zone stored as version 1, with its counters', () => {
-  const { document, repository } = new DataPhone(1, createStoredSample());
+test.each([
+  [1, 'version1.storage.json'],
+  [2, 'version2.storage.json.gz'],
+])('opens a zone stored as version %i, with its counters', (_version, name) => {
+  const { document, repository } = new DataPhone(1, createStoredSample(name));
   expectSampleZone(document);
   expect(document.identity.counters.sequenceLimit).toBe(1024);
   expect(repository.listZones()[0].unreadableRecordCount).toBe(0);

@@ -12,7 +12,12 @@ defineCases('devices', {
   content: { path: 'devices', expectedText: 'Open Office Light 1', isMainScreen: true },
   large: { scenario: 'large', path: 'devices', expectedText: 'Aisle 1 Light 1' },
   'long-names': { scenario: 'longNames', path: 'devices', expectedText: LONG_NAMES.switch },
-  'mixed-brands': { scenario: 'mixedBrands', path: 'devices', expectedText: 'Yard Lights' },
+  'mixed-brands': {
+    scenario: 'mixedBrands',
+    path: 'devices',
+    expectedText: 'Floodlight 1',
+    isMainScreen: true,
+  },
   disconnected: { path: 'devices', arrange: cutAllPower, expectedText: 'Open Office Light 1' },
   'needs-attention': { path: 'devices?filter=needsAttention', expectedText: 'Battery low' },
   'no-match': {
@@ -42,6 +47,11 @@ defineCases('device', {
     scenario: 'mixedBrands',
     path: 'devices/{Floodlight 1}',
     expectedText: 'on and off',
+  },
+  unsupported: {
+    scenario: 'mixedBrands',
+    path: 'devices/{Häfele Driver}',
+    expectedText: 'This app can’t control it',
   },
   'two-outputs': {
     scenario: 'mixedBrands',

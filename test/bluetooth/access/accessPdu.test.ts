@@ -141,6 +141,21 @@ describe('decodeAccessPdu', () => {
     });
   });
 
+  it('decodes the profiles of composition page 2, without their additional data', () => {
+    const hex = ['0202', '0116', '010001', '020001', '0000', '0416', '010000', '0100', '0200abcd'];
+    expect(decodeHex(hex.join('')).params).toEqual({
+      page: 2,
+      profiles: [
+        { profileId: 0x1601, elementIndexes: [0, 1] },
+        { profileId: 0x1604, elementIndexes: [0] },
+      ],
+    });
+  });
+
+  it('decodes only the number of composition page 1', () => {
+    expect(decodeHex('020102000000').params).toEqual({ page: 1 });
+  });
+
   it.each([
     ['another opcode', '800b01'],
     ['another vendor', 'c1590001'],
