@@ -38,3 +38,21 @@ export async function importAndOpenZone(
   imports.dismiss();
   phone.app.openZone(state.preview.zoneId);
 }
+
+/** Closes the zone on `phone`, and returns a fresh install that has imported it as a database. */
+export async function importAsCdb(
+  site: TestSite,
+  phone: TestPhone,
+  editCdb: (cdb: ReturnType<typeof JSON.parse>) => void = () => undefined,
+): Promise<TestPhone> {
+  const { zoneId } = phone.session;
+  await site.disconnectPhone(phone);
+  await site.clock.resolvePromise(phone.app.library.exportCdb(zoneId));
+  const cdb = JSON.parse(new TextDecoder().decode(phone.files.sharedFiles.at(-1)?.bytes));
+  editCdb(cdb);
+  const freshPhone = site.createPhone();
+  await site.clock.resolvePromise(freshPhone.app.bluetooth.requestAccess());
+  await importAndOpenZone(site, freshPhone, new TextEncoder().encode(JSON.stringify(cdb)));
+  await site.waitForConnection(freshPhone);
+  return freshPhone;
+}

@@ -1,7 +1,6 @@
 import { Mutex } from 'async-mutex';
 
 import { isLight } from '../../domain/devices/capabilities';
-import { findSensorControl } from '../../domain/planning/zoneIndex';
 import type { Device } from '../../domain/records/schemas';
 import type { RequestOptions } from '../../mesh/transport';
 import { waitFor } from '../../runtime/clock';
@@ -16,6 +15,7 @@ import {
 } from './lightCommands';
 import type { LiveState } from './LiveState';
 import { canPoll, CONCURRENT_READ_LIMIT, type StateReader } from './StateReader';
+import { findControllerAddress, hasUnreachableController } from './unmanagedLights';
 
 /** The specification's limit of 10 sends a second. */
 const SEND_INTERVAL_MS = 100;
@@ -23,6 +23,9 @@ const SEND_INTERVAL_MS = 100;
 const SEND_PRIORITIES = { command: 1, repair: 0 };
 /** Long enough for a fade to end, and for a drag that only paused to continue. */
 export const SETTLING_TIME_MS = 400;
+
+/** Bounds the delay that a light without power adds to a slider's first command. */
+const MODE_READ_TIMEOUT_MS = 3000;
 
 export interface LightTarget {
   type: 'group' | 'device';
@@ -33,6 +36,8 @@ export interface LightTarget {
 export class CommandDelivery {
   /** Locked for `SEND_INTERVAL_MS` from each send. */
   private readonly sendSlot = new Mutex();
+  /** The lights that `readUnknownModes` has tried, so that one that fails delays only one command. */
+  private readonly modeReadDeviceIds = new Set<string>();
 
   constructor(
     private readonly context: ZoneContext,
@@ -51,13 +56,18 @@ export class CommandDelivery {
     target: LightTarget,
     getCommand: () => LightCommand | undefined,
   ): Promise<void> {
+    if (getCommand()?.type === 'level') await this.readUnknownModes(target);
     await this.waitForSlot('command');
     const command = getCommand();
     if (command === undefined) return;
 
     const index = this.live.getIndex();
-    const lights = this.listLights(target).map((device) => this.getLight(device));
-    const group = target.type === 'group' ? index.data.groups.get(target.id) : undefined;
+    const devices = this.listCommandLights(target, command);
+    const lights = devices.map((device) => this.getLight(device));
+    const canAddressGroup =
+      target.type === 'group' &&
+      !devices.some((each) => hasUnreachableController(each, this.context.statuses.get(each.id)));
+    const group = canAddressGroup ? index.data.groups.get(target.id) : undefined;
     const messages = group
       ? listGroupMessages(index, group, lights, command)
       : lights.flatMap((light) => listLightMessages(index, light, command));
@@ -73,13 +83,38 @@ export class CommandDelivery {
     command: LightCommand,
     signal: AbortSignal,
   ): Promise<void> {
-    const index = this.live.getIndex();
-    const devices = this.listLights(target)
-      .filter((device) => canPoll(device) && this.live.getDevice(device.id).isOnline !== false)
-      .filter((device) => command.type !== 'automatic' || findSensorControl(index, device));
+    const devices = this.listCommandLights(target, command).filter((each) => this.canRead(each));
     await forEachConcurrently(devices, CONCURRENT_READ_LIMIT, (device) =>
       this.confirmLight(device, command, signal),
     );
+  }
+
+  private listCommandLights(target: LightTarget, command: LightCommand): Device[] {
+    return this.listLights(target).filter(
+      (device) => command.type !== 'automatic' || this.live.isSensorControlled(device),
+    );
+  }
+
+  /** After a command has ended LC Mode, nothing shows that an unmanaged light had it on. */
+  private async readUnknownModes(target: LightTarget): Promise<void> {
+    const devices = this.listLights(target).filter(
+      (device) =>
+        !device.node.isManaged &&
+        !this.modeReadDeviceIds.has(device.id) &&
+        this.canRead(device) &&
+        this.live.getDevice(device.id).isAutomatic === null &&
+        findControllerAddress(this.live.getIndex(), this.live.getReachableDevice(device)),
+    );
+    if (devices.length === 0) return;
+    const reads = forEachConcurrently(devices, CONCURRENT_READ_LIMIT, async (device) => {
+      this.modeReadDeviceIds.add(device.id);
+      await this.reader.readDevice(device, {});
+    });
+    await Promise.race([reads, waitFor(this.context.clock, MODE_READ_TIMEOUT_MS)]);
+  }
+
+  private canRead(device: Device): boolean {
+    return canPoll(device) && this.live.getDevice(device.id).isOnline !== false;
   }
 
   private async confirmLight(
@@ -106,6 +141,6 @@ export class CommandDelivery {
   }
 
   private getLight(device: Device): Light {
-    return { device, state: this.live.getDevice(device.id) };
+    return { device: this.live.getReachableDevice(device), state: this.live.getDevice(device.id) };
   }
 }

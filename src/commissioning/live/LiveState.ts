@@ -30,6 +30,7 @@ import {
   UNKNOWN_READINGS,
 } from './liveReadings';
 import { StoppedControllers } from './StoppedControllers';
+import { omitUnreachableModels } from './unmanagedLights';
 
 /** Summaries take time proportional to the zone, so a burst of statuses updates them once. */
 const MIN_SUMMARY_INTERVAL_MS = 250;
@@ -70,6 +71,18 @@ export class LiveState {
     return this.states.get(deviceId) ?? UNKNOWN_READINGS;
   }
 
+  /** The device with only the models that live control may address. */
+  getReachableDevice(device: Device): Device {
+    return omitUnreachableModels(device, this.context.statuses.get(device.id));
+  }
+
+  /** Whether the light belongs under automatic control, so that it is in Manual otherwise. */
+  isSensorControlled(light: Device): boolean {
+    return light.node.isManaged
+      ? findSensorControl(this.getIndex(), light) !== undefined
+      : this.context.statuses.get(light.id).wasAutomatic === true;
+  }
+
   getGroup(groupId: string): GroupState {
     let state = this.groupStates.get(groupId);
     if (state === undefined) {
@@ -88,12 +101,13 @@ export class LiveState {
   /** Within a reaction, the result updates at most every `MIN_SUMMARY_INTERVAL_MS`. */
   summarizeDevices(devices: Device[]): GroupState {
     this.summaryAtom.reportObserved();
-    const index = this.getIndex();
+    // Read here, so that a reaction depends on the zone's edits.
+    this.getIndex();
     return untracked(() =>
       summarizeMembers(
         devices,
         (device) => this.states.peek(device.id) ?? UNKNOWN_READINGS,
-        (light) => light.node.isManaged && findSensorControl(index, light) !== undefined,
+        (light) => this.isSensorControlled(light),
       ),
     );
   }
@@ -121,7 +135,11 @@ export class LiveState {
     if (device === undefined || !document.data.devices.has(device.id)) return;
 
     const fields = extractReadings(message);
-    if (message.opcode === 'ON_OFF_STATUS' && !hasModel(device, ModelId.lightnessServer)) {
+    if (fields.isAutomatic === true && !device.node.isManaged) this.markAutomatic(device);
+    if (
+      message.opcode === 'ON_OFF_STATUS' &&
+      !hasModel(this.getReachableDevice(device), ModelId.lightnessServer)
+    ) {
       fields.level = lightClient.parseOutput(message).level;
     }
     if (getFirmwareProfile(device.node).stopsTimeoutOnCommand) {
@@ -132,6 +150,15 @@ export class LiveState {
     if (fields.isOccupied === true) this.restartOccupancyTimer(device.id);
     this.updateDevice(device.id, { ...fields, isOnline: true });
     statuses.markSeen(device.id, clock.getTimeMs());
+  }
+
+  private markAutomatic(light: Device): void {
+    if (this.isSensorControlled(light)) return;
+    try {
+      this.context.statuses.update(light.id, { wasAutomatic: true });
+    } catch (error) {
+      this.context.logger.warn('wasAutomatic was not stored', { error: String(error) });
+    }
   }
 
   private restartOccupancyTimer(deviceId: string): void {

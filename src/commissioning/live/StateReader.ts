@@ -30,7 +30,8 @@ export class StateReader {
 
   /** Resolves to whether the device answered every request. */
   readDevice(device: Device, options: RequestOptions): Promise<boolean> {
-    return this.sendRequests(device, listStateRequests(this.live.getIndex(), device), options);
+    const requests = listStateRequests(this.live.getIndex(), this.live.getReachableDevice(device));
+    return this.sendRequests(device, requests, options);
   }
 
   /**

@@ -8,6 +8,7 @@ import { ModelId } from '../../mesh/models';
 import { lcClient } from '../clients/lcClient';
 import { lightClient } from '../clients/lightClient';
 import type { LiveReadings } from './liveReadings';
+import { findControllerAddress } from './unmanagedLights';
 
 /** One step of a drag fades into the next. */
 const SLIDER_TRANSITION_MS = 100;
@@ -23,6 +24,7 @@ export type LightCommand =
   | { type: 'automatic'; isOn: boolean };
 
 export interface Light {
+  /** From `LiveState.getReachableDevice`. */
   device: Device;
   state: LiveReadings;
 }
@@ -56,7 +58,7 @@ export function listLightMessages(
 ): RequestMessage[] {
   const { device } = light;
   if (command.type === 'automatic') {
-    const lcAddress = findSensorControl(index, device)?.lcAddress;
+    const lcAddress = findControllerAddress(index, device);
     return lcAddress === undefined ? [] : listAutomaticMessages(lcAddress, command.isOn);
   }
 
@@ -80,15 +82,18 @@ export function isCommandApplied({ device, state }: Light, command: LightCommand
 
 /**
  * The address of the light's controller, if switching through it works and so keeps automatic
- * control. It cannot switch off a light whose Standby level is above 0.
+ * control. It cannot switch off a light whose Standby level is above 0: a managed one is switched
+ * directly, and an unmanaged one stays at that level.
  */
 function findSwitchableController(
   index: ZoneIndex,
   light: Light,
   isOn: boolean,
 ): number | undefined {
+  if (light.state.isAutomatic === false) return undefined;
+  if (!light.device.node.isManaged) return findControllerAddress(index, light.device);
   const sensorControl = findSensorControl(index, light.device);
-  if (sensorControl === undefined || light.state.isAutomatic === false) return undefined;
+  if (sensorControl === undefined) return undefined;
   return isOn || getStandbyLevel(sensorControl) === 0 ? sensorControl.lcAddress : undefined;
 }
 

@@ -1,11 +1,12 @@
 import { isLight } from '../../domain/devices/capabilities';
 import { getFirmwareProfile } from '../../domain/devices/firmwareProfile';
 import { findLightAddress } from '../../domain/planning/lightInputs';
-import { findSensorControl, type ZoneIndex } from '../../domain/planning/zoneIndex';
+import type { ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { Device } from '../../domain/records/schemas';
 import type { RequestMessage } from '../../mesh/messages';
 import { lcClient } from '../clients/lcClient';
 import { lightClient } from '../clients/lightClient';
+import { findControllerAddress } from './unmanagedLights';
 
 /** A request that every node answers, whatever its bindings. */
 export function createPingRequest(device: Device): RequestMessage {
@@ -28,7 +29,7 @@ export function listStateRequests(index: ZoneIndex, device: Device): RequestMess
     return device.sensors.length > 0 ? listSensorRequests(device) : [createPingRequest(device)];
   }
   const outputGet = lightClient.createGet(device);
-  const lcAddress = findSensorControl(index, device)?.lcAddress;
+  const lcAddress = findControllerAddress(index, device);
   if (lcAddress === undefined) return [outputGet];
   const modeGet = lcClient.createModeGet(lcAddress);
   if (!getFirmwareProfile(device.node).stopsTimeoutOnCommand) return [outputGet, modeGet];

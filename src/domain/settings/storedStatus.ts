@@ -35,6 +35,8 @@ export const storedStatusSchema = z.object({
   settings: z.array(settingStateSchema),
   /** Subscriptions and publications from another tool's database, which this app leaves alone. */
   foreignSettings: z.array(settingSchema).optional(),
+  /** Set once the light has reported LC Mode 1 while unmanaged. LC Mode 0 then means Manual. */
+  wasAutomatic: z.boolean().optional(),
   /** The colour temperature in those of the light's scenes that have none of their own. */
   capturedCctK: z.number().optional(),
   /** Present until the light has been restored. */
