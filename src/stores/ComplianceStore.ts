@@ -3,6 +3,7 @@ import { computed } from 'mobx';
 import type { LightingEngines } from '../commissioning/lights/engines';
 import type { Diagnostics } from '../commissioning/maintenance/Diagnostics';
 import type { SyncStatus } from '../commissioning/sync/syncProgress';
+import { findManualClockChange } from '../commissioning/time/scheduledLights';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import { isBatteryPowered } from '../domain/devices/capabilities';
 import { checkZone } from '../domain/energy/checkZone';
@@ -98,6 +99,7 @@ export class ComplianceStore {
       getVerification: (device) => verifications.get(device) ?? 'incomplete',
       createdAt: clock.getTimeMs(),
       getUtcOffsetMinutes: (timeMs) => clock.getUtcOffsetMinutes(timeMs),
+      manualClockChange: findManualClockChange(this.context),
       uses24HourClock: system.uses24HourClock(),
       appVersion: system.appVersion,
     });

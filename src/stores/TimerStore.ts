@@ -4,6 +4,7 @@ import type { LightingEngines } from '../commissioning/lights/engines';
 import { countSavedLights } from '../commissioning/scenes/savedCounts';
 import type { SyncCounts } from '../commissioning/sync/syncProgress';
 import { ClockSynchronizer } from '../commissioning/time/ClockSynchronizer';
+import { findManualClockChange } from '../commissioning/time/scheduledLights';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import type { LightLimitations } from '../domain/devices/lightCapabilities';
 import { findTargetName } from '../domain/edits/targetUsage';
@@ -20,7 +21,7 @@ import {
   memoizeByProfile,
 } from '../domain/planning/lightProfiles';
 import { NIGHTLY_RETURN_TIME, planLightProgram, planTimer } from '../domain/programs/lightProgram';
-import { findNextRunMs } from '../domain/programs/localTime';
+import { findNextRunMs, type ManualClockChange } from '../domain/programs/localTime';
 import { deleteRecord } from '../domain/records/references';
 import type { Timer } from '../domain/records/schemas';
 import { createUuid } from '../runtime/random';
@@ -50,6 +51,10 @@ export class TimerStore {
   /** The lights that were found without a time. Their clocks have been set again since. */
   get lostClockDeviceIds(): string[] {
     return this.clockSynchronizer.lostClockDeviceIds;
+  }
+
+  get manualClockChange(): ManualClockChange | null {
+    return findManualClockChange(this.context);
   }
 
   dismissLostClocks(): void {

@@ -1,14 +1,10 @@
 import { observable, runInAction } from 'mobx';
 
-import { getModelAddress } from '../../domain/devices/capabilities';
 import { listGroupLights } from '../../domain/planning/lightProfiles';
 import type { Device } from '../../domain/records/schemas';
-import { findPrimaryGroup } from '../../domain/records/selectors';
-import { getLastKnownSettings } from '../../domain/settings/settingState';
+import { findPrimaryGroup, listNodeDevices } from '../../domain/records/selectors';
 import { hasMeshErrorCode } from '../../mesh/errors';
-import { type IncomingMessage, type Message, STATUS_OPCODES } from '../../mesh/messages';
-import { ModelId } from '../../mesh/models';
-import { type CancelTimer, waitFor, yieldToEventLoop } from '../../runtime/clock';
+import { type CancelTimer, yieldToEventLoop } from '../../runtime/clock';
 import { forEachConcurrently } from '../../runtime/concurrency';
 import type { Unsubscribe } from '../../runtime/Emitter';
 import { createDeviceLink } from '../clients/deviceLink';
@@ -16,16 +12,13 @@ import { schedulerClient } from '../clients/schedulerClient';
 import type { LiveState } from '../live/LiveState';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { ZoneContext } from '../zoneContext';
-import { createTimeSet, createTimeZoneSet } from './meshTime';
+import { isScheduled } from './scheduledLights';
+import { setClocks } from './setClocks';
+import { createGroupRequester, createTimeGet, getReplyTime } from './timeRequests';
 
 /** Lets the first status refresh run first, and skips connections that end at once. */
 const START_DELAY_MS = 2000;
-/** Replies to a group request come within 500 ms, plus the hops. */
-const GROUP_REPLY_WINDOW_MS = 1000;
-const UNICAST_TIMEOUT_MS = 4000;
-const CONCURRENT_REQUEST_LIMIT = 4;
-
-type TimeMessage = Message<'TIME_GET' | 'TIME_SET' | 'TIME_ZONE_SET'>;
+const CONCURRENT_REARM_LIMIT = 4;
 
 /**
  * On every connection, checks and sets the clock of each light that has scheduler entries. It goes
@@ -84,29 +77,32 @@ export class ClockSynchronizer {
       await yieldToEventLoop(clock);
       const lights = listGroupLights(this.live.getIndex(), [group.id]).filter(
         (light) =>
-          findPrimaryGroup(document.data, light)?.id === group.id && this.hasEntries(light),
+          findPrimaryGroup(document.data, light)?.id === group.id &&
+          isScheduled(this.context, light),
       );
       if (lights.length > 0) await this.setGroupClocks(group.groupAddress, lights, signal);
     }
   }
 
-  private async setGroupClocks(dst: number, lights: Device[], signal: AbortSignal): Promise<void> {
-    const { clock, logger } = this.context;
-    const getTime = (): TimeMessage => ({ opcode: 'TIME_GET', params: {} });
-    const replies = await this.requestFromGroup(dst, lights, getTime, signal);
-    const answeringLights = [...replies.keys()];
-    const lostLights = answeringLights.filter((light) => {
-      const reply = replies.get(light);
-      return reply?.opcode === 'TIME_STATUS' && reply.params.time === null;
-    });
+  private async setGroupClocks(
+    groupAddress: number,
+    members: Device[],
+    signal: AbortSignal,
+  ): Promise<void> {
+    const { context } = this;
+    const request = createGroupRequester(context, { groupAddress, members }, signal);
+    const replies = await request(members, createTimeGet);
+    const lostLights = members
+      .filter((light) => getReplyTime(replies.get(light)) === null)
+      .flatMap(({ nodeId }) => listNodeDevices(context.document.data, nodeId))
+      .filter((light) => isScheduled(context, light));
     for (const light of lostLights) {
-      logger.warn('Light has lost its clock', { address: light.node.unicastAddress });
+      context.logger.warn('Light has lost its clock', { address: light.node.unicastAddress });
       runInAction(() => this.lostIds.add(light.id));
     }
 
-    await this.requestFromGroup(dst, answeringLights, () => createTimeSet(clock), signal);
-    await this.requestFromGroup(dst, answeringLights, () => createTimeZoneSet(clock), signal);
-    await forEachConcurrently(lostLights, CONCURRENT_REQUEST_LIMIT, (light) =>
+    await setClocks(context, [...replies.keys()], request);
+    await forEachConcurrently([...new Set(lostLights)], CONCURRENT_REARM_LIMIT, (light) =>
       this.rearmLight(light, signal),
     );
   }
@@ -124,47 +120,4 @@ export class ClockSynchronizer {
       resumeSync();
     }
   }
-
-  /** Sends to the group, then asks each light whose reply is missing. Omits lights that time out. */
-  private async requestFromGroup(
-    groupAddress: number,
-    lights: Device[],
-    createMessage: () => TimeMessage,
-    signal: AbortSignal,
-  ): Promise<Map<Device, IncomingMessage>> {
-    const { transport, clock } = this.context;
-    const replies = new Map<Device, IncomingMessage>();
-    if (signal.aborted) return replies;
-    const lightsByAddress = new Map(lights.map((light) => [getTimeAddress(light), light]));
-    const message = createMessage();
-    const unsubscribe = transport.onMessage((reply) => {
-      const light = lightsByAddress.get(reply.src);
-      if (light && reply.opcode === STATUS_OPCODES[message.opcode]) replies.set(light, reply);
-    });
-    try {
-      await transport.send({ ...message, dst: groupAddress });
-      await waitFor(clock, GROUP_REPLY_WINDOW_MS);
-      await forEachConcurrently(lights, CONCURRENT_REQUEST_LIMIT, async (light) => {
-        if (replies.has(light)) return;
-        const request = { ...createMessage(), dst: getTimeAddress(light) };
-        try {
-          await transport.request(request, { timeoutMs: UNICAST_TIMEOUT_MS, signal });
-        } catch (error) {
-          if (!hasMeshErrorCode(error, 'timeout')) throw error;
-        }
-      });
-    } finally {
-      unsubscribe();
-    }
-    return replies;
-  }
-
-  private hasEntries(light: Device): boolean {
-    const { settings } = this.context.statuses.get(light.id);
-    return getLastKnownSettings(settings).list('schedule').length > 0;
-  }
-}
-
-function getTimeAddress(light: Device): number {
-  return getModelAddress(light, ModelId.timeServer);
 }

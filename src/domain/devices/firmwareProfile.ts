@@ -32,6 +32,7 @@ export function getFirmwareProfile({ composition, observedProfile }: NodeRecord)
     hasRegulator: !isTelinkController,
     ignoresCtlSet: false,
     sharesSubscriptions: true,
+    appliesZoneChangeAtOnce: false,
     subscriptionCapacity: composition && guessSubscriptionCapacity(composition),
     ...observedProfile,
   };

@@ -3,6 +3,7 @@ import { isSwitchOnAction } from '../edits/bindingEdits';
 import type { Device, SwitchBinding } from '../records/schemas';
 import { hasModel } from './capabilities';
 import { getFirmwareProfile } from './firmwareProfile';
+import { findTimeAddress } from './timeServer';
 
 export interface LightCapabilities {
   canDim: boolean;
@@ -37,7 +38,7 @@ export function getLightCapabilities(light: Device): LightCapabilities {
     canChangeCct: hasModel(light, ModelId.ctlServer),
     canStoreScenes: hasModel(light, ModelId.sceneSetupServer),
     canSchedule:
-      hasModel(light, ModelId.schedulerSetupServer) && hasModel(light, ModelId.timeSetupServer),
+      hasModel(light, ModelId.schedulerSetupServer) && findTimeAddress(light) !== undefined,
     canTimeOutAfterRecall: !getFirmwareProfile(light.node).stopsTimeoutOnCommand,
   };
 }

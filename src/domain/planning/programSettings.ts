@@ -2,6 +2,7 @@ import { ModelId } from '../../mesh/models';
 import { findModelAddress, isLight, listButtons } from '../devices/capabilities';
 import { getFirmwareProfile } from '../devices/firmwareProfile';
 import { getLightCapabilities } from '../devices/lightCapabilities';
+import { getTimeAddress } from '../devices/timeServer';
 import {
   hasLitRecall,
   type LightProgram,
@@ -9,7 +10,7 @@ import {
   type ProgramScene,
 } from '../programs/lightProgram';
 import type { Device, Group, Scene } from '../records/schemas';
-import { findPrimaryGroup, listDeviceGroups } from '../records/selectors';
+import { findPrimaryGroup, listDeviceGroups, listOtherOutputs } from '../records/selectors';
 import { type LcProperties, listLcProperties, type SceneValue } from '../settings/setting';
 import { planButtonAction } from './buttons';
 import { planLcLevel } from './daylightRegulator';
@@ -48,7 +49,7 @@ export function createDevicePlanner(index: ZoneIndex): (device: Device) => Devic
     if (program.scenes.length > 0) planScenes(plan, index, device, program);
     const group = findPrimaryGroup(index.data, device);
     if (group && program.entries.length > 0) {
-      planClock(plan, device, group, isTimePublisher(device, group.id));
+      planClock(plan, index, device, group, isTimePublisher(device, group.id));
     }
     for (const { source, ...action } of program.entries)
       plan.add({ kind: 'schedule', ...action, value: true });
@@ -148,24 +149,30 @@ function planUserSceneRecall(
   }
 }
 
-function planClock(plan: DevicePlan, light: Device, group: Group, isPublisher: boolean): void {
+function planClock(
+  plan: DevicePlan,
+  index: ZoneIndex,
+  light: Device,
+  group: Group,
+  isPublisher: boolean,
+): void {
+  const timeAddress = getTimeAddress(light);
   bindModels(plan, light, [ModelId.schedulerServer, ModelId.schedulerSetupServer]);
-  subscribeModel(plan, light, ModelId.timeServer, group.groupAddress);
-  subscribeModel(plan, light, ModelId.timeSetupServer, group.groupAddress);
+  plan.subscribe(timeAddress, ModelId.timeServer, group.groupAddress);
+  plan.subscribe(timeAddress, ModelId.timeSetupServer, group.groupAddress);
   if ((light.node.composition?.replayListSize ?? 0) >= MIN_TIME_SHARING_REPLAY_LIST_SIZE) {
-    subscribeModel(plan, light, ModelId.timeServer, ZONE_ADDRESS);
+    plan.subscribe(timeAddress, ModelId.timeServer, ZONE_ADDRESS);
   }
 
   if (isPublisher) {
     const options = { periodS: TIME_PUBLICATION_PERIOD_S, ttl: SINGLE_HOP_TTL };
-    plan.publish(
-      findModelAddress(light, ModelId.timeServer),
-      ModelId.timeServer,
-      ZONE_ADDRESS,
-      options,
-    );
+    plan.publish(timeAddress, ModelId.timeServer, ZONE_ADDRESS, options);
   }
-  plan.add({ kind: 'timeRole', value: isPublisher ? 'relay' : 'client' });
+  // The outputs of a node must plan one role, and a relay also does what a client does.
+  const sharesTimeServer = listOtherOutputs(index.data, light).some(
+    (output) => getLightCapabilities(output).canSchedule,
+  );
+  plan.add({ kind: 'timeRole', value: isPublisher || sharesTimeServer ? 'relay' : 'client' });
   // Telink firmware needs no role, and loses it in a power cut.
   plan.markVolatile({ kind: 'timeRole' });
 }

@@ -1,5 +1,5 @@
 import type { Clock } from '../../runtime/clock';
-import type { Timer } from '../records/schemas';
+import type { Device, Timer } from '../records/schemas';
 
 export const MINUTES_PER_DAY = 24 * 60;
 export const EVERY_DAY = 0x7f;
@@ -11,6 +11,12 @@ const EPOCH_WEEKDAY_INDEX = 3;
 const OFFSET_SEARCH_DAY_COUNT = 370;
 
 type TimeZone = Pick<Clock, 'getUtcOffsetMinutes'>;
+
+/** A daylight saving change that `lights` follow only when a phone connects after it. */
+export interface ManualClockChange {
+  timeMs: number;
+  lights: Device[];
+}
 
 /** Converts "HH:mm" to minutes after midnight. */
 export function parseTimeOfDay(time: string): number {

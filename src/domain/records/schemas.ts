@@ -101,6 +101,8 @@ const firmwareProfileSchema = z.object({
   ignoresCtlSet: z.boolean(),
   /** A light's CTL, Lightness, OnOff and Level Servers have one subscription list. */
   sharesSubscriptions: z.boolean(),
+  /** Time Zone Set changes the offset at once, so the node cannot follow daylight saving by itself. */
+  appliesZoneChangeAtOnce: z.boolean(),
   /** Addresses per subscription list; null when unknown. */
   subscriptionCapacity: z.int().min(0).nullable(),
 });

@@ -5,6 +5,8 @@ import { BUTTON_ACTION_LABELS } from '../../domain/labels';
 import { EVERY_DAY } from '../../domain/programs/localTime';
 import { html, type Html } from './html';
 import {
+  formatDate,
+  formatNames,
   formatTime,
   renderLightChip,
   renderName,
@@ -38,5 +40,18 @@ export function renderTimers(input: ReportInput): Html {
       <bdi>${findTargetName(input.data, timer) ?? 'Removed'}</bdi>`,
     timer.enabled ? renderStatus('success', 'Enabled') : renderStatus('neutral', 'Disabled'),
   ]);
-  return renderSection('Timers', renderTable({ Time: 22, Days: 29, Action: 32, State: 17 }, rows));
+  return renderSection('Timers', [
+    renderTable({ Time: 22, Days: 29, Action: 32, State: 17 }, rows),
+    renderManualClockChange(input),
+  ]);
+}
+
+function renderManualClockChange(input: ReportInput): Html | null {
+  if (!input.manualClockChange) return null;
+  const { lights, timeMs } = input.manualClockChange;
+  const text =
+    `${formatNames(lights)} can’t follow daylight saving alone. Open this zone on site on or soon ` +
+    `after ${formatDate(input, timeMs)}, and after each later clock change. Until that visit, their ` +
+    `timers and curves keep to the old time.`;
+  return html`<p>${text}</p>`;
 }

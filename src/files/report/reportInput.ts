@@ -1,4 +1,5 @@
 import type { GroupCheck } from '../../domain/energy/findings';
+import type { ManualClockChange } from '../../domain/programs/localTime';
 import type { Device } from '../../domain/records/schemas';
 import type { ZoneData } from '../../domain/records/zoneData';
 
@@ -19,6 +20,7 @@ export interface ReportInput {
   getVerification: (device: Device) => Verification;
   createdAt: number;
   getUtcOffsetMinutes(timeMs: number): number;
+  manualClockChange: ManualClockChange | null;
   uses24HourClock: boolean;
   appVersion: string;
 }

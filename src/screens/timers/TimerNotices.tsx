@@ -1,3 +1,5 @@
+import dayjs from 'dayjs';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Moon from 'lucide-react-native/icons/moon';
 import { observer } from 'mobx-react-lite';
@@ -23,6 +25,21 @@ export const LostClockNotice = observer(function LostClockNotice(): ReactElement
     />
   );
 });
+
+export const ManualClockChangeNotice = observer(
+  function ManualClockChangeNotice(): ReactElement | null {
+    const change = useZoneSession().timers.manualClockChange;
+    if (!change) return null;
+    const names = change.lights.map(({ name }) => name);
+    return (
+      <Banner
+        icon={CalendarClock}
+        title={`Visit when the clocks change on ${dayjs(change.timeMs).format('D MMMM')}`}
+        message={`${formatList(names)} can’t follow daylight saving alone. Timers and curves there keep to the old time until you open this zone on site.`}
+      />
+    );
+  },
+);
 
 /** Tells of the entry that the app itself schedules in a group with sensors and a dim button. */
 export const NightlyReturnNotice = observer(function NightlyReturnNotice(): ReactElement | null {

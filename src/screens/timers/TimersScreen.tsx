@@ -16,7 +16,7 @@ import { StoringNotice } from '../programs/StoringNotice';
 import { useProgramEdit } from '../programs/useProgramEdit';
 import { useZoneTabChrome } from '../zoneHome/useZoneTabChrome';
 import { TimerCard } from './TimerCard';
-import { LostClockNotice, NightlyReturnNotice } from './TimerNotices';
+import { LostClockNotice, ManualClockChangeNotice, NightlyReturnNotice } from './TimerNotices';
 
 const MIN_CARD_WIDTH = 350;
 const MAX_COLUMN_COUNT = 3;
@@ -43,6 +43,7 @@ export const TimersScreen = observer(function TimersScreen(): ReactElement {
       >
         <LostClockNotice />
         <EmptyState drawing="timers" title="No timers yet" message={EXPLANATION} />
+        <ManualClockChangeNotice />
         <NightlyReturnNotice />
       </Screen>
     );
@@ -70,7 +71,12 @@ export const TimersScreen = observer(function TimersScreen(): ReactElement {
             onEnabledChange={(enabled) => runEdit(() => timers.edit(timer.id, { enabled }))}
           />
         )}
-        footer={<NightlyReturnNotice />}
+        footer={
+          <>
+            <ManualClockChangeNotice />
+            <NightlyReturnNotice />
+          </>
+        }
       />
       {capacitySheet}
     </>

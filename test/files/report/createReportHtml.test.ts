@@ -13,6 +13,7 @@ function createReport(room: SampleRoom, input: Partial<ReportInput> = {}) {
       getVerification: () => 'verified',
       createdAt: Date.UTC(2027, 0, 1, 2),
       getUtcOffsetMinutes: () => 0,
+      manualClockChange: null,
       uses24HourClock: true,
       appVersion: '1.0.0',
       ...input,

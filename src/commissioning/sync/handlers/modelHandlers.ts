@@ -1,4 +1,5 @@
 import { getModelAddress } from '../../../domain/devices/capabilities';
+import { getTimeAddress } from '../../../domain/devices/timeServer';
 import type { LcProperties, Setting, SettingKind } from '../../../domain/settings/setting';
 import { ModelId, VENDOR_MODEL_ID } from '../../../mesh/models';
 import { assertValue, type DeviceLink } from '../../clients/deviceLink';
@@ -92,12 +93,12 @@ export const MODEL_HANDLERS = {
   timeRole: {
     phase: 'time',
     async write({ device, request }, { value: role }) {
-      const dst = getModelAddress(device, ModelId.timeSetupServer);
+      const dst = getTimeAddress(device);
       const reply = await request({ dst, opcode: 'TIME_ROLE_SET', params: { role } });
       assertValue('role', role, reply.params.role);
     },
     async read({ device, request }) {
-      const dst = getModelAddress(device, ModelId.timeSetupServer);
+      const dst = getTimeAddress(device);
       return (await request({ dst, opcode: 'TIME_ROLE_GET', params: {} })).params.role;
     },
   },

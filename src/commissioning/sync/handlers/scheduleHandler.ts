@@ -1,12 +1,10 @@
-import { getModelAddress } from '../../../domain/devices/capabilities';
 import type { WeeklyAction } from '../../../domain/programs/lightProgram';
 import { getSettingKey, type SettingSubject } from '../../../domain/settings/setting';
 import { MeshError } from '../../../mesh/errors';
-import { ModelId } from '../../../mesh/models';
 import type { ScheduleEntry } from '../../../mesh/tables/sceneAndTime';
 import { assertValue, type DeviceLink } from '../../clients/deviceLink';
 import { schedulerClient } from '../../clients/schedulerClient';
-import { createTimeSet, createTimeZoneSet } from '../../time/meshTime';
+import { setLightClock } from '../../time/setClocks';
 import type { SettingHandler } from './settingHandler';
 
 const ENTRY_COUNT = 16;
@@ -20,10 +18,7 @@ export const scheduleHandler: SettingHandler<'schedule'> = {
 
   /** Some firmware arms an entry only when it is written, so Time Set precedes the entries. */
   async startBatch(link) {
-    const { context, device, request } = link;
-    const dst = getModelAddress(device, ModelId.timeSetupServer);
-    await request({ ...createTimeSet(context.clock), dst });
-    await request({ ...createTimeZoneSet(context.clock), dst });
+    await setLightClock(link);
     const entries = await schedulerClient.getEntries(link);
     const keysByIndex = new Map(entries.map((entry) => [entry.index, getEntryKey(entry)]));
     return {

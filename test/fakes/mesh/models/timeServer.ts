@@ -11,7 +11,7 @@ export function startTimeTimers(node: SimulatedNode): void {
   const { state } = node;
   const { time, zoneChange } = state;
   node.timers.clear(ZONE_CHANGE_TIMER);
-  if (time && zoneChange) {
+  if (time && zoneChange && !node.isTelink) {
     node.timers.set(ZONE_CHANGE_TIMER, zoneChange.changeTimeMs - time.errorMs, () => {
       time.utcOffsetMinutes = zoneChange.newUtcOffsetMinutes;
       state.zoneChange = null;
@@ -73,8 +73,11 @@ export const timeSetupServer: ModelBehaviour = {
   },
   TIME_ZONE_SET: ({ newUtcOffsetMinutes, changeTimeMs }, { node }) => {
     node.state.zoneChange = changeTimeMs === null ? null : { newUtcOffsetMinutes, changeTimeMs };
+    const status = createZoneStatus(node);
+    // Telink applies the new offset right after its reply, and never at `changeTimeMs`.
+    if (node.isTelink && node.state.time) node.state.time.utcOffsetMinutes = newUtcOffsetMinutes;
     startTimeTimers(node);
-    return createZoneStatus(node);
+    return status;
   },
   TIME_ROLE_GET: (_, { node }) => createRoleStatus(node),
   TIME_ROLE_SET: ({ role }, { node }) => {
