@@ -66,3 +66,7 @@ export function describeDevices(devices: readonly Device[]): string {
   });
   return joinDetails(...counts) || 'No devices yet';
 }
+
+export function formatAddress(address: number): string {
+  return `${address} (0x${address.toString(16).toUpperCase().padStart(4, '0')})`;
+}

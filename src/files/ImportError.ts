@@ -12,9 +12,14 @@ export type ImportProblem =
   | { code: 'newerFormat'; format: string }
   | { code: 'tooLarge'; maxBytes: number }
   | { code: 'tooManyDevices'; deviceCount: number; maxDeviceCount: number }
+  /** A database has more groups than the free group addresses allow. */
+  | { code: 'tooManyGroups' }
   /** `path` is like `groups[2].occupancyTimeoutS`. `value` is given for numbers only. */
   | { code: 'invalidValue'; path: string; rule: string; value?: number }
   | { code: 'duplicateId'; path: string }
+  | { code: 'duplicateUuid'; name: string; otherName: string }
+  /** An element of the node `name` is above the last unicast address. */
+  | { code: 'addressOutOfRange'; name: string }
   | { code: 'duplicateAddress'; address: number; name: string; otherName: string }
   | { code: 'duplicateSceneNumber'; sceneNumber: number; name: string; otherName: string }
   /** The record `name` refers to a record that the file does not hold. `target` is the user's word for it. */
@@ -64,10 +69,16 @@ function describeProblem(problem: ImportProblem): string {
       return `File is too large: the limit is ${problem.maxBytes / 2 ** 20} MB unpacked`;
     case 'tooManyDevices':
       return `Too many devices: ${problem.deviceCount}, and the limit is ${problem.maxDeviceCount}`;
+    case 'tooManyGroups':
+      return 'Too many groups: each needs three group addresses';
     case 'invalidValue':
       return `Invalid ${problem.path}${problem.value === undefined ? '' : `=${problem.value}`}: ${problem.rule}`;
     case 'duplicateId':
       return `Duplicate ID or name at ${problem.path}`;
+    case 'duplicateUuid':
+      return `Duplicate UUID, used by "${problem.otherName}" and "${problem.name}"`;
+    case 'addressOutOfRange':
+      return `An element of "${problem.name}" has an address above 0x7FFF`;
     case 'duplicateAddress':
       return `Duplicate address ${problem.address}, used by "${problem.otherName}" and "${problem.name}"`;
     case 'duplicateSceneNumber':

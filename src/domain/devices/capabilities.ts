@@ -59,11 +59,11 @@ export function isProgrammable(device: Device): boolean {
   return hasModel(device, VENDOR_MODEL_ID);
 }
 
+/** A light or a relay node has mains power, even if it lists Low Power or has a backup battery. */
 export function isBatteryPowered(device: Device): boolean {
-  return (
-    device.node.composition?.features.lowPower === true ||
-    (!isLight(device) && hasModel(device, ModelId.batteryServer))
-  );
+  const features = device.node.composition?.features;
+  if (isLight(device) || (device.type === 'bridge' && features?.relay)) return false;
+  return features?.lowPower === true || hasModel(device, ModelId.batteryServer);
 }
 
 export function hasSensor(device: Device, kind: 'motion' | 'lux'): boolean {

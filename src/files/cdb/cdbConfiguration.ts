@@ -56,8 +56,9 @@ function readSettings(
       for (const address of subscribe) {
         if (address !== null) links.push({ kind: 'subscription', ...model, address, value: true });
       }
-      if (!publish?.address || publish.index !== appKeyIndex) continue;
-      const value = { address: publish.address, periodS: publish.period / 1000, ttl: publish.ttl };
+      if (!publish?.address || (publish.index ?? bind[0]) !== appKeyIndex) continue;
+      const periodS = (publish.period ?? 0) / 1000;
+      const value = { address: publish.address, periodS, ttl: publish.ttl };
       links.push({ kind: 'publication', ...model, value });
     }
   }

@@ -5,11 +5,10 @@ import type { StoredStatus } from '../../domain/settings/storedStatus';
 import type { Composition } from '../../mesh/models';
 import { readConfiguration } from './cdbConfiguration';
 import type { CdbGroup } from './cdbGroups';
-import type { CdbNode } from './cdbSchema';
+import { type CdbNode, FeatureState } from './cdbSchema';
 import { formatHex } from './hex';
 
 const SIG_MODEL_ID_DIGITS = 4;
-const FEATURE_UNSUPPORTED = 2;
 /** Without a figure, the app refuses no edit for the sake of this device's replay list. */
 const UNKNOWN_REPLAY_LIST_SIZE = 0x7fff;
 
@@ -21,7 +20,17 @@ export interface CdbDevice {
 }
 
 export function getNodeName(node: CdbNode): string {
-  return coerceName(node.name, `Device ${formatHex(node.unicastAddress)}`);
+  const vendorName = node.tos_devices.find(({ type }) => type === node.tos_node?.type)?.name;
+  return coerceName(vendorName ?? node.name, `Device ${formatHex(node.unicastAddress)}`);
+}
+
+/** The entry for a node itself has the node's type, and the same address as its first output. */
+function findOutputName(node: CdbNode, elementIndexes: number[]): string | null | undefined {
+  return node.tos_devices.find(
+    ({ type, meshAddress }) =>
+      type !== node.tos_node?.type &&
+      elementIndexes.some((index) => node.unicastAddress + index === meshAddress),
+  )?.name;
 }
 
 /** A node whose composition was never read has no elements listed, but has one address at least. */
@@ -51,15 +60,16 @@ export function readCdbDevices(
   const name = getNodeName(cdbNode);
   const primary = createPrimaryDevice(node, { type: 'fixture', name, groupIds: [], createdAt: 0 });
   return (composition ? assignOutputs(composition, [primary]) : [primary]).map((record) => {
-    const device = { ...record, node };
+    const outputName = findOutputName(cdbNode, record.elementIndexes);
+    const device = { ...record, name: coerceName(outputName, record.name), node };
     return { device, ...readConfiguration(cdbNode, device, appKeyIndex, groupsByAddress) };
   });
 }
 
 function readComposition(node: CdbNode): Composition | null {
   if (node.elements.every((element) => element.models.length === 0)) return null;
-  const hasFeature = (state: number | undefined): boolean =>
-    state !== undefined && state !== FEATURE_UNSUPPORTED;
+  const hasFeature = (state: number | null | undefined): boolean =>
+    state === FeatureState.enabled || state === FeatureState.disabled;
   return {
     companyId: node.cid ?? 0,
     productId: node.pid ?? 0,
@@ -69,7 +79,8 @@ function readComposition(node: CdbNode): Composition | null {
       relay: hasFeature(node.features?.relay),
       proxy: hasFeature(node.features?.proxy),
       friend: hasFeature(node.features?.friend),
-      lowPower: hasFeature(node.features?.lowPower),
+      // No message enables Low Power, so a node that has it disabled never sleeps.
+      lowPower: node.features?.lowPower === FeatureState.enabled,
     },
     elements: node.elements.map(({ models }) => {
       const ids = [...new Set(models.map((model) => model.modelId.toLowerCase()))];

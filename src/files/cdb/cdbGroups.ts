@@ -32,13 +32,7 @@ export function readCdbGroups(entries: GroupEntry[], reserved: Block[]): CdbGrou
     childAddresses.set(parentAddress, { ...childAddresses.get(parentAddress), [field]: address });
     return false;
   });
-  if (parents.length > MAX_GROUP_COUNT) {
-    throw new ImportError({
-      code: 'invalidValue',
-      path: 'groups',
-      rule: `must be at most ${MAX_GROUP_COUNT}`,
-    });
-  }
+  if (parents.length > MAX_GROUP_COUNT) throw new ImportError({ code: 'tooManyGroups' });
 
   const takeFreeAddress = createAddressPool(reserved);
   const nameKeys = new Set<string>();
@@ -80,10 +74,6 @@ function createAddressPool(reserved: Block[]): () => number {
   return () => {
     address = isUsed.indexOf(0, address + 1);
     if (address >= 0) return address;
-    throw new ImportError({
-      code: 'invalidValue',
-      path: 'groups',
-      rule: 'must leave group addresses free',
-    });
+    throw new ImportError({ code: 'tooManyGroups' });
   };
 }

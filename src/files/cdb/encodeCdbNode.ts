@@ -1,27 +1,25 @@
+import { isBatteryPowered } from '../../domain/devices/capabilities';
 import type { Device, Zone } from '../../domain/records/schemas';
 import type { Setting } from '../../domain/settings/setting';
 import { SettingSet } from '../../domain/settings/SettingSet';
 import { listConfirmedSettings } from '../../domain/settings/settingState';
 import type { StoredStatus } from '../../domain/settings/storedStatus';
+import { FeatureState } from './cdbSchema';
 import { formatHex, formatUuid } from './hex';
 
-const FeatureState = { disabled: 0, enabled: 1, unsupported: 2 } as const;
 const MAX_PERIOD_STEP_COUNT = 63;
 const PERIOD_RESOLUTIONS_MS = [100, 1000, 10_000, 600_000];
 const VENDOR_MODEL_ID_DIGITS = 8;
 
 /** Describes the device as it has confirmed itself to be, not as the zone plans it. */
-export function encodeCdbNode(
-  zone: Zone,
-  { name, node }: Device,
-  statuses: StoredStatus[],
-): object {
+export function encodeCdbNode(zone: Zone, device: Device, statuses: StoredStatus[]): object {
   const settings = new SettingSet(
     statuses.flatMap((status) => [
       ...(status.foreignSettings ?? []),
       ...listConfirmedSettings(status.settings),
     ]),
   );
+  const { name, node } = device;
   const { composition } = node;
   const subscriptions = settings.list('subscription');
 
@@ -59,7 +57,7 @@ export function encodeCdbNode(
       pid: formatHex(composition.productId),
       vid: formatHex(composition.versionId),
       crpl: formatHex(composition.replayListSize),
-      features: encodeFeatures(composition.features, settings),
+      features: encodeFeatures(composition.features, settings, isBatteryPowered(device)),
     }),
     defaultTTL: settings.getValue({ kind: 'defaultTtl' }),
     netKeys: [{ index: zone.netKeyIndex, updated: false }],
@@ -71,11 +69,12 @@ export function encodeCdbNode(
 function encodeFeatures(
   supported: Record<string, boolean>,
   settings: SettingSet,
+  isLowPowerEnabled: boolean,
 ): Record<string, number> {
   const entries = Object.entries(supported).map(([feature, isSupported]) => {
     if (!isSupported) return [feature, FeatureState.unsupported];
     const isEnabled =
-      feature === 'lowPower' ||
+      (feature === 'lowPower' && isLowPowerEnabled) ||
       settings.list('feature').some((each) => each.feature === feature && each.value);
     return [feature, isEnabled ? FeatureState.enabled : FeatureState.disabled];
   });

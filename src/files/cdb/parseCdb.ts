@@ -1,4 +1,9 @@
-import { GROUP_SPACE, listGroupAddresses, UNICAST_SPACE } from '../../domain/addresses/allocation';
+import {
+  GROUP_SPACE,
+  listElementAddresses,
+  listGroupAddresses,
+  UNICAST_SPACE,
+} from '../../domain/addresses/allocation';
 import { createSingleBlock, mergeBlocks } from '../../domain/addresses/blocks';
 import { coerceName } from '../../domain/names';
 import type { Block, Installation } from '../../domain/records/schemas';
@@ -58,12 +63,6 @@ export interface CdbNetwork {
   skipped: CdbSkippedItem[];
 }
 
-/** Returns null when `json` is not a mesh configuration database. */
-export function findCdb(json: Record<string, unknown>): Record<string, unknown> | null {
-  const network = Object(json.meshNetwork ?? json);
-  return 'netKeys' in network || 'meshUUID' in network ? network : null;
-}
-
 export function* parseCdb(json: Record<string, unknown>): Steps<CdbNetwork> {
   if (typeof json.version === 'string' && parseInt(json.version, 10) > 1) {
     throw new ImportError({ code: 'newerFormat', format: json.version.slice(0, 20) });
@@ -107,7 +106,10 @@ export function* parseCdb(json: Record<string, unknown>): Steps<CdbNetwork> {
     name: coerceName(cdb.meshName, 'Imported network'),
     netKey,
     appKey,
-    ivIndex: cdb.networkExclusions.reduce((highest, { ivIndex }) => Math.max(highest, ivIndex), 0),
+    ivIndex: cdb.networkExclusions.reduce(
+      (highest, { ivIndex }) => Math.max(highest, ivIndex ?? 0),
+      0,
+    ),
     devices,
     groups,
     reserved: {
@@ -144,7 +146,7 @@ function selectKeys(cdb: Cdb, nodes: CdbNode[]): Pick<CdbNetwork, 'netKey' | 'ap
     netKey.phase === KEY_DISTRIBUTION_PHASE ? (oldKey ?? key) : key;
 
   const appKey = selectMostUsed(
-    cdb.appKeys.filter((key) => key.boundNetKey === netKey.index),
+    cdb.appKeys.filter((key) => (key.boundNetKey ?? netKey.index) === netKey.index),
     'appKeys',
   );
   let freeIndex = 0;
@@ -160,39 +162,35 @@ function selectKeys(cdb: Cdb, nodes: CdbNode[]): Pick<CdbNetwork, 'netKey' | 'ap
 function findSkipReason(cdb: Cdb, node: CdbNode, netKeyIndex: number): CdbSkipReason | null {
   if (cdb.provisioners.some((provisioner) => provisioner.UUID === node.UUID)) return 'provisioner';
   if (node.excluded || node.blacklisted) return 'excluded';
-  return node.netKeys.includes(netKeyIndex) ? null : 'otherSubnet';
+  // Every node has a network key, so an empty list was left out.
+  return node.netKeys.length === 0 || node.netKeys.includes(netKeyIndex) ? null : 'otherSubnet';
 }
 
 function hasButtonAssignments(node: CdbNode): boolean {
   return node.elements.some(({ models }) =>
     models.some(
-      ({ modelId, publish }) => publish && BUTTON_MODEL_IDS.includes(parseInt(modelId, 16)),
+      ({ modelId, publish }) =>
+        publish?.address && BUTTON_MODEL_IDS.includes(parseInt(modelId, 16)),
     ),
   );
 }
 
 function assertDistinctDevices(devices: CdbDevice[]): void {
   const namesByAddress = new Map<number, string>();
-  const uuids = new Set<string>();
+  const namesByUuid = new Map<string, string>();
   for (const { device } of devices) {
     const { name, node } = device;
-    const { unicastAddress, elementCount, macOrUuid } = node;
-    for (let address = unicastAddress; address < unicastAddress + elementCount; address++) {
+    const sameUuidName = namesByUuid.get(node.macOrUuid);
+    if (sameUuidName !== undefined)
+      throw new ImportError({ code: 'duplicateUuid', name, otherName: sameUuidName });
+    namesByUuid.set(node.macOrUuid, name);
+    for (const address of listElementAddresses(node)) {
       const otherName = namesByAddress.get(address);
       if (otherName !== undefined)
         throw new ImportError({ code: 'duplicateAddress', address, name, otherName });
-      if (address > MAX_UNICAST_ADDRESS) {
-        throw new ImportError({
-          code: 'invalidValue',
-          path: `nodes["${name}"].elements`,
-          rule: 'must end at or below address 7FFF',
-        });
-      }
+      if (address > MAX_UNICAST_ADDRESS) throw new ImportError({ code: 'addressOutOfRange', name });
       namesByAddress.set(address, name);
     }
-    if (uuids.has(macOrUuid))
-      throw new ImportError({ code: 'duplicateId', path: `nodes["${name}"].UUID` });
-    uuids.add(macOrUuid);
   }
 }
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { getShortId } from '../../commissioning/adding/deviceNames';
 import type { SyncStatus } from '../../commissioning/sync/syncProgress';
 import { isBatteryPowered } from '../../domain/devices/capabilities';
-import { DEVICE_TYPE_LABELS, formatList } from '../../domain/labels';
+import { DEVICE_TYPE_LABELS, formatList, formatAddress } from '../../domain/labels';
 import type { Device } from '../../domain/records/schemas';
 import { listOtherOutputs } from '../../domain/records/selectors';
 import type { ZoneSession } from '../../stores/ZoneSession';
@@ -45,10 +45,6 @@ function describeOnlineState(
   return isOnline
     ? { value: 'Online', valueTone: 'success' }
     : { value: 'Offline', valueTone: 'danger' };
-}
-
-function formatAddress(address: number): string {
-  return `${address} (0x${address.toString(16).toUpperCase().padStart(4, '0')})`;
 }
 
 interface DeviceFactsProps {

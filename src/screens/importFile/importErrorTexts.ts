@@ -1,3 +1,4 @@
+import { formatAddress } from '../../domain/labels';
 import { getCollection, mapCollections } from '../../domain/records/collections';
 import { ImportError, type ImportProblem } from '../../files/ImportError';
 import { getErrorMessage } from '../errors/errorMessages';
@@ -15,6 +16,8 @@ const RECORD_NOUNS: Record<string, string> = {
   zone: 'zone',
   netKeys: 'network key',
   appKeys: 'application key',
+  provisioners: 'provisioner',
+  networkExclusions: 'exclusion',
 };
 
 export const FIELD_LABELS: Record<string, string> = {
@@ -102,6 +105,12 @@ function describeProblem(problem: ImportProblem): ImportErrorText {
         title: 'Too many devices',
         message: `A zone can have ${problem.maxDeviceCount} devices, and this one would have ${problem.deviceCount}. Split the site into several zones.`,
       };
+    case 'tooManyGroups':
+      return {
+        title: 'Too many groups',
+        message:
+          'The file has more groups than a zone has addresses for. Delete unused ones in the other app, then export it again.',
+      };
     case 'invalidValue': {
       const fault =
         problem.value === undefined
@@ -117,10 +126,20 @@ function describeProblem(problem: ImportProblem): ImportErrorText {
         title: 'The file lists something twice',
         message: `In the file, ${describePath(problem.path)} repeats an earlier one. ${EXPORT_AGAIN}`,
       };
+    case 'duplicateUuid':
+      return {
+        title: 'A device is listed twice',
+        message: `“${problem.otherName}” and “${problem.name}” have the same UUID, so they are one device. It was probably reset and added again. Delete the old entry in the other app, then export it again.`,
+      };
+    case 'addressOutOfRange':
+      return {
+        title: 'An address is too high',
+        message: `“${problem.name}” needs addresses above 0x7FFF, the last that a device can have. ${EXPORT_AGAIN}`,
+      };
     case 'duplicateAddress':
       return {
         title: 'An address is used twice',
-        message: `“${problem.otherName}” and “${problem.name}” both have address ${problem.address}. ${EXPORT_AGAIN}`,
+        message: `“${problem.otherName}” and “${problem.name}” both have address ${formatAddress(problem.address)}. ${EXPORT_AGAIN}`,
       };
     case 'duplicateSceneNumber':
       return {

@@ -1,5 +1,7 @@
 import { ImportError } from '../../../src/files/ImportError';
 import { describeImportError } from '../../../src/screens/importFile/importErrorTexts';
+import { createCdb, createModel, createNode, encodeFile } from '../../files/cdbBuilder';
+import { findProblem } from '../../files/sampleFiles';
 
 it.each([
   ['groups[2].occupancyTimeoutS', 5, 'the timeout of group 3 is 5, which isn’t allowed'],
@@ -12,4 +14,41 @@ it.each([
   const error = new ImportError({ code: 'invalidValue', path, value, rule: 'Invalid input' });
 
   expect(describeImportError(error).message).toContain(expectedText);
+});
+
+describe('a database is refused with the cause of', () => {
+  const createLight = (address, fields) =>
+    createNode(address, [[createModel('1000')], []], { name: `Light ${address}`, ...fields });
+  const manyGroups = Object.fromEntries(
+    Array.from({ length: 2001 }, (_, index) => [(0xc000 + index).toString(16), `Room ${index}`]),
+  );
+  const UUID = 'E'.repeat(32);
+
+  it.each([
+    [
+      'a repeated UUID',
+      createCdb([createLight('0010', { UUID }), createLight('0020', { UUID })]),
+      '“Light 0010” and “Light 0020” have the same UUID',
+    ],
+    [
+      'a repeated address',
+      createCdb([createLight('0010'), createLight('0011')]),
+      '“Light 0010” and “Light 0011” both have address 17 (0x0011)',
+    ],
+    [
+      'elements beyond the last address',
+      createCdb([createLight('7FFF')]),
+      '“Light 7FFF” needs addresses above 0x7FFF',
+    ],
+    ['too many groups', createCdb([], manyGroups), 'more groups than a zone has addresses for'],
+    [
+      'a malformed provisioner',
+      { ...createCdb([]), provisioners: [{ UUID: 'phone' }] },
+      'the entry “UUID” of provisioner 1',
+    ],
+  ])('%s', (_, cdb, expectedText) => {
+    const error = new ImportError(findProblem(encodeFile(cdb)));
+
+    expect(describeImportError(error).message).toContain(expectedText);
+  });
 });

@@ -1,0 +1,23 @@
+import { isBatteryPowered } from '../../../src/domain/devices/capabilities';
+import { createCommissionedGroup } from '../../support/commissionedGroup';
+import { findDevice } from '../../support/testSite';
+
+/** Firmware that is built with every feature lists Low Power without ever using it. */
+const nodeOptions = { features: { relay: true, proxy: true, friend: true, lowPower: true } };
+
+describe('a mains device that lists the Low Power feature', () => {
+  it('is read, as a light', async () => {
+    const { site, phone, deviceIds } = await createCommissionedGroup(['onOffFixture'], {
+      nodeOptions,
+    });
+    await site.clock.advanceTime(5000);
+    expect(phone.session.live.getDevice(deviceIds[0]).level).not.toBeNull();
+  });
+
+  it('is not battery-powered, as a bridge that relays', async () => {
+    const { site, phone } = await createCommissionedGroup(['fixture']);
+    const bridge = site.mesh.addNode('bridge', nodeOptions);
+    await site.addDevices(phone, [bridge]);
+    expect(isBatteryPowered(findDevice(phone, bridge))).toBe(false);
+  });
+});
