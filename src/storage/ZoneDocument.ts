@@ -91,14 +91,17 @@ export class ZoneDocument {
     return this.countsBox.get();
   }
 
-  /** Stores all of `changes`, or throws and changes nothing. Refuses what the lights cannot hold. */
-  commit(changes: ZoneChange[]): void {
+  /**
+   * Stores all of `changes` and the `statuses` that go with them, or throws and changes nothing.
+   * Refuses what the lights cannot hold.
+   */
+  commit(changes: ZoneChange[], statuses = new Map<string, StoredStatus>()): void {
     const { installationId, environment } = this;
     const author = { installationId, timeMs: environment.clock.getTimeMs() };
     const patch = createPatch(this.state, changes, author);
     if (patch === null) return;
     untracked(() => this.checkCapacities(patch, changes));
-    this.storePatch(patch, 'edit', []);
+    this.storePatch(patch, 'edit', statuses);
   }
 
   /** Stores a merge. Capacities are not checked: another phone's work is never refused. */
@@ -107,14 +110,8 @@ export class ZoneDocument {
     statuses = new Map<string, StoredStatus>(),
     blobs: ZoneFileContent['blobs'] = {},
   ): void {
-    const entries = [
-      ...[...statuses].map(([deviceId, status]) => encodeStatus(deviceId, status)),
-      ...Object.entries(blobs).map(([hash, base64]) => encodeBlob(hash, base64)),
-    ];
-    runInAction(() => {
-      this.storePatch(patch, 'import', entries);
-      statuses.forEach((status, deviceId) => this.statuses.publish(deviceId, status));
-    });
+    const entries = Object.entries(blobs).map(([hash, base64]) => encodeBlob(hash, base64));
+    this.storePatch(patch, 'import', statuses, entries);
   }
 
   /** A copy of the zone with its stamps and tombstones, which later commits do not affect. */
@@ -162,7 +159,8 @@ export class ZoneDocument {
   private storePatch(
     patch: ZonePatch,
     origin: ZoneChangeEvent['origin'],
-    otherEntries: RecordEntry[],
+    statuses: Map<string, StoredStatus>,
+    otherEntries: RecordEntry[] = [],
   ): void {
     const changedRecords = listRecords(patch);
     const hasZoneChanged = origin === 'import' || patch.zone.stamps !== this.state.zone.stamps;
@@ -180,6 +178,7 @@ export class ZoneDocument {
       ...changedRecords.map(({ collection, stamped }) =>
         encodeZoneRecord(collection, stamped, patch.zone.record.updatedAt),
       ),
+      ...[...statuses].map(([deviceId, status]) => encodeStatus(deviceId, status)),
       ...otherEntries,
       ...(hasNewCounts ? [encodeRecord(COUNTS_KEY, counts)] : []),
       ...this.identity.listUnstoredEntries(),
@@ -195,6 +194,7 @@ export class ZoneDocument {
       this.view.applyPatch(patch);
       if (hasNewCounts) this.countsBox.set(counts);
       this.changeEvents.emit({ origin, changed, hasZoneChanged });
+      statuses.forEach((status, deviceId) => this.statuses.publish(deviceId, status));
     });
   }
 

@@ -32,6 +32,12 @@ export function createDeviceLink(
   };
 }
 
+/** The link to the models of one element, for a model that the device has more than once. */
+export function narrowToElement(link: DeviceLink, elementAddress: number): DeviceLink {
+  const elementIndexes = [elementAddress - link.device.node.unicastAddress];
+  return { ...link, device: { ...link.device, elementIndexes } };
+}
+
 export function assertSuccess({
   opcode,
   params,

@@ -71,6 +71,8 @@ const kindsSchema = z.discriminatedUnion('kind', [
       action: z.enum(['on', 'off', 'recall']),
       sceneNumber: z.int(),
       fadeS: z.number(),
+      /** Only for another app's entry that the action does not identify. It is never planned. */
+      location: z.object({ elementAddress: addressSchema, index: z.int() }).optional(),
     },
     z.literal(true),
   ),
@@ -122,8 +124,11 @@ export function getSettingKey(subject: SettingSubject): string {
       return `buttonAction:${subject.button}`;
     case 'scene':
       return `scene:${subject.sceneNumber}`;
-    case 'schedule':
-      return ['schedule', ...listActionFields(subject)].join(':');
+    case 'schedule': {
+      const { location } = subject;
+      const locationFields = location ? [location.elementAddress, location.index] : [];
+      return ['schedule', ...listActionFields(subject), ...locationFields].join(':');
+    }
   }
 }
 

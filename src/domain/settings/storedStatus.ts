@@ -35,6 +35,8 @@ export const storedStatusSchema = z.object({
   settings: z.array(settingStateSchema),
   /** Subscriptions and publications from another tool's database, which this app leaves alone. */
   foreignSettings: z.array(settingSchema).optional(),
+  /** When a take-over reduced `foreignSettings` to those that the device keeps. */
+  foreignSettingsReadAt: timestampSchema.optional(),
   /** Set once the light has reported LC Mode 1 while unmanaged. LC Mode 0 then means Manual. */
   wasAutomatic: z.boolean().optional(),
   /** The colour temperature in those of the light's scenes that have none of their own. */
@@ -61,5 +63,9 @@ export function mergeStatus(own: StoredStatus, file: StoredStatus): StoredStatus
   const merged = { ...own, settings: mergeSettingStates(own.settings, file.settings) };
   if (file.pendingRestore) merged.pendingRestore ??= file.pendingRestore;
   if (file.capturedCctK && file.capturedCctK !== own.capturedCctK) delete merged.capturedCctK;
+  if ((file.foreignSettingsReadAt ?? 0) > (own.foreignSettingsReadAt ?? 0)) {
+    merged.foreignSettings = file.foreignSettings;
+    merged.foreignSettingsReadAt = file.foreignSettingsReadAt;
+  }
   return compareShallow(merged, own) ? own : merged;
 }

@@ -1,6 +1,6 @@
 import { formatCount } from '../../domain/labels';
 import { formatDuration } from '../../domain/sensorBehaviour';
-import type { SettingKind, SettingValue } from '../../domain/settings/setting';
+import type { SettingKind, SettingSubject, SettingValue } from '../../domain/settings/setting';
 import type { SettingDifference } from '../../domain/settings/settingState';
 import type { LcProperty } from '../../mesh/tables/lighting';
 import { formatPercent } from '../../ui/values/formatValues';
@@ -27,10 +27,14 @@ const NAMED_SETTINGS: Partial<Record<SettingKind | LcProperty, NamedSetting>> = 
   lcMode: { name: 'Automatic control', formatValue: formatOnOff },
 };
 
+export function findNamedSetting(setting: SettingSubject): NamedSetting | undefined {
+  return NAMED_SETTINGS[setting.kind === 'lcProperty' ? setting.property : setting.kind];
+}
+
 /** One line for each named setting, then one for all the others. */
 export function describeDifferences(differences: readonly SettingDifference[]): string[] {
   const lines = differences.flatMap(({ setting, deviceValue, plannedValue }) => {
-    const named = NAMED_SETTINGS[setting.kind === 'lcProperty' ? setting.property : setting.kind];
+    const named = findNamedSetting(setting);
     if (!named || deviceValue === null) return [];
     const { name, formatValue } = named;
     return `${name}: ${formatValue(deviceValue)} in the device, ${formatValue(plannedValue)} in this zone`;

@@ -2,7 +2,7 @@ import type { WeeklyAction } from '../../../domain/programs/lightProgram';
 import { getSettingKey, type SettingSubject } from '../../../domain/settings/setting';
 import { MeshError } from '../../../mesh/errors';
 import type { ScheduleEntry } from '../../../mesh/tables/sceneAndTime';
-import { assertValue, type DeviceLink } from '../../clients/deviceLink';
+import { assertValue, type DeviceLink, narrowToElement } from '../../clients/deviceLink';
 import { schedulerClient } from '../../clients/schedulerClient';
 import { setLightClock } from '../../time/setClocks';
 import type { SettingHandler } from './settingHandler';
@@ -43,7 +43,9 @@ export const scheduleHandler: SettingHandler<'schedule'> = {
    * nRF Connect SDK 2.9 runs a cleared entry once more, as a switch-on that ends automatic control.
    * Arming the entry for 2099 first postpones that.
    */
-  async undo(link, subject) {
+  async undo(deviceLink, subject) {
+    const { location } = subject;
+    const link = location ? narrowToElement(deviceLink, location.elementAddress) : deviceLink;
     const entry = await findEntry(link, subject);
     if (!entry) return;
     await schedulerClient.setEntry(link, { ...entry, year: LAST_YEAR });
@@ -98,11 +100,11 @@ function listIndexesInProbeOrder(key: string): number[] {
 
 async function findEntry(
   link: DeviceLink,
-  subject: SettingSubject,
+  { location, ...subject }: SettingSubject<'schedule'>,
 ): Promise<ScheduleEntry | undefined> {
   const key = getSettingKey(subject);
   const definedIndexes = await schedulerClient.getDefinedIndexes(link);
-  for (const index of listIndexesInProbeOrder(key)) {
+  for (const index of location ? [location.index] : listIndexesInProbeOrder(key)) {
     if (!definedIndexes.includes(index)) continue;
     const entry = await schedulerClient.getEntry(link, index);
     if (getEntryKey(entry) === key) return entry;
