@@ -11,6 +11,7 @@ import { BatteryMonitor } from '../commissioning/maintenance/BatteryMonitor';
 import { DeviceRemoval } from '../commissioning/maintenance/DeviceRemoval';
 import { Diagnostics } from '../commissioning/maintenance/Diagnostics';
 import { identifyNode } from '../commissioning/maintenance/identifyNode';
+import { LightObserver } from '../commissioning/maintenance/LightObserver';
 import { invalidateScenesOnCctChange } from '../commissioning/scenes/invalidateScenesOnCctChange';
 import { StoringSlots } from '../commissioning/scenes/StoringSlots';
 import { SyncEngine } from '../commissioning/sync/SyncEngine';
@@ -93,6 +94,7 @@ export class ZoneSession {
     this.addQueue = this.registerDisposable(new AddQueue(context, this.sync));
     this.removal = this.registerDisposable(new DeviceRemoval(context));
     this.registerDisposable(new BatteryMonitor(context));
+    this.registerDisposable(new LightObserver(context, this.sync, this.live, isAdding));
     this.diagnostics = this.registerDisposable(new Diagnostics(context, this.sync, this.live));
     this.discovery = this.registerDisposable(
       new DiscoveryStore(context, this.addQueue, this.live, this.removal),

@@ -155,7 +155,7 @@ export const REQUEST_CASES: { [Name in AccessRequest['opcode']]: RequestCase<Par
   LIGHT_LIGHTNESS_GET: { params: {},
     request: ['Light Lightness Get', {}],
     status: ['Light Lightness Status', { present_lightness: 0x3333 }] },
-  LIGHT_LIGHTNESS_RANGE_SET: { params: { minLevel: 0, maxLevel: 80 },
+  LIGHT_LIGHTNESS_RANGE_SET: { params: { minLightness: 1, maxLightness: 0xcccc },
     request: ['Light Lightness Range Set', { range_min: 1, range_max: 0xcccc }],
     status: ['Light Lightness Range Status', { status_code: 0, range_max: 0xcccc }] },
   LIGHT_LIGHTNESS_RANGE_GET: { params: {},

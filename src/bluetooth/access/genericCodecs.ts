@@ -5,6 +5,7 @@ import type {
   LEVEL_MESSAGES,
   ON_OFF_MESSAGES,
 } from '../../mesh/tables/generic';
+import { LIGHTNESS_PER_LEVEL } from '../../mesh/tables/lighting';
 import {
   type Codecs,
   createListLayout,
@@ -16,7 +17,7 @@ import {
 } from './codec';
 import { type FieldReader, MalformedAccessPduError } from './FieldReader';
 import type { FieldWriter } from './FieldWriter';
-import { convertLevelToLightness, convertLightnessToLevel, LIGHTNESS_PER_LEVEL } from './units';
+import { convertLevelToLightness, convertLightnessToLevel } from './units';
 
 /** Generic Level is Light Lightness Actual minus this offset (Mesh Model 1.1, section 6.1.2.2.2). */
 const GENERIC_LEVEL_OFFSET = 0x8000;
@@ -58,7 +59,7 @@ function writeGenericLevel(writer: FieldWriter, level: number): void {
 }
 
 function readGenericLevel(reader: FieldReader): number {
-  return convertLightnessToLevel(reader.readInt(16) + GENERIC_LEVEL_OFFSET);
+  return Math.round(convertLightnessToLevel(reader.readInt(16) + GENERIC_LEVEL_OFFSET));
 }
 
 /** Mesh Model 1.1, section 3.1.6. */

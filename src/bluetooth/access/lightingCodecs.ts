@@ -18,14 +18,7 @@ import {
 import { type FieldReader, findNameByCode, MalformedAccessPduError } from './FieldReader';
 import { assertInRange, type FieldWriter } from './FieldWriter';
 import { onOffLayout, onOffStatusLayout } from './genericCodecs';
-import {
-  convertLevelToLightness,
-  LIGHTNESS_PER_LEVEL,
-  readLevel,
-  readTransitionTime,
-  writeLevel,
-  writeTransitionTime,
-} from './units';
+import { readLevel, readTransitionTime, writeLevel, writeTransitionTime } from './units';
 
 const MIN_CCT_K = 800;
 const MAX_CCT_K = 20_000;
@@ -62,22 +55,19 @@ const temperatureLayout: Layout<{ cctK: number }> = {
 };
 
 const rangeLayout: Layout<ParamsOf<'LIGHT_LIGHTNESS_RANGE_SET'>> = {
-  write: (writer, { minLevel, maxLevel }) => {
-    assertInRange('maxLevel', maxLevel, minLevel, 100);
-    // A range limit of 0 is prohibited.
-    writer.writeUint('minLevel', 16, Math.max(1, convertLevelToLightness(minLevel)));
-    writer.writeUint('maxLevel', 16, Math.max(1, convertLevelToLightness(maxLevel)));
+  write: (writer, { minLightness, maxLightness }) => {
+    assertInRange('minLightness', minLightness, 1, maxLightness);
+    writer.writeUint('minLightness', 16, minLightness);
+    writer.writeUint('maxLightness', 16, maxLightness);
   },
   read: (reader) => {
-    const minimum = reader.readUint(16);
-    const maximum = reader.readUint(16);
-    if (minimum > maximum) {
-      throw new MalformedAccessPduError(`Range minimum ${minimum} is above maximum ${maximum}`);
+    const minLightness = reader.readUint(16);
+    const maxLightness = reader.readUint(16);
+    if (minLightness > maxLightness) {
+      const message = `Range minimum ${minLightness} is above maximum ${maxLightness}`;
+      throw new MalformedAccessPduError(message);
     }
-    return {
-      minLevel: Math.round(minimum / LIGHTNESS_PER_LEVEL),
-      maxLevel: Math.round(maximum / LIGHTNESS_PER_LEVEL),
-    };
+    return { minLightness, maxLightness };
   },
 };
 

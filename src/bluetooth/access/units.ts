@@ -1,7 +1,7 @@
+import { LIGHTNESS_PER_LEVEL } from '../../mesh/tables/lighting';
 import type { FieldReader } from './FieldReader';
 import { assertInRange, type FieldWriter } from './FieldWriter';
 
-export const LIGHTNESS_PER_LEVEL = 0xffff / 100;
 const STEP_RESOLUTIONS_MS = [100, 1000, 10_000, 600_000];
 const UNKNOWN_STEP_COUNT = 0x3f;
 const MAX_TRANSITION_STEP_COUNT = 0x3e;
@@ -12,9 +12,10 @@ export function convertLevelToLightness(level: number): number {
   return Math.round(level * LIGHTNESS_PER_LEVEL);
 }
 
-/** A light that is on, however dim, has a level of at least 1. */
+/** Returns the whole level that encodes to `lightness` if there is one, else a fraction. */
 export function convertLightnessToLevel(lightness: number): number {
-  return lightness === 0 ? 0 : Math.max(1, Math.round(lightness / LIGHTNESS_PER_LEVEL));
+  const level = lightness / LIGHTNESS_PER_LEVEL;
+  return convertLevelToLightness(Math.round(level)) === lightness ? Math.round(level) : level;
 }
 
 export function writeLevel(writer: FieldWriter, level: number): void {

@@ -1,4 +1,4 @@
-import { hasModel, isLight, listButtons } from '../../domain/devices/capabilities';
+import { hasModel, listButtons } from '../../domain/devices/capabilities';
 import { detectDeviceType } from '../../domain/devices/deviceType';
 import {
   createDefaultBindings,
@@ -8,23 +8,16 @@ import {
 import { updateDevice } from '../../domain/edits/deviceEdits';
 import { assignOutputs, updateNode } from '../../domain/edits/nodeEdits';
 import { RuleError, type RuleViolation } from '../../domain/errors';
-import { listLightModels } from '../../domain/planning/lightInputs';
 import { deleteRecord } from '../../domain/records/references';
 import type { Device, DeviceType } from '../../domain/records/schemas';
-import {
-  findPrimaryGroup,
-  getRecord,
-  listDeviceGroups,
-  listNodeDevices,
-} from '../../domain/records/selectors';
+import { findPrimaryGroup, getRecord, listNodeDevices } from '../../domain/records/selectors';
 import type { ZoneChange } from '../../domain/records/zoneData';
 import { markAllUnknown } from '../../domain/settings/settingState';
-import { MeshError } from '../../mesh/errors';
 import { ModelId } from '../../mesh/models';
 import { capabilityClient } from '../clients/capabilityClient';
 import { createDeviceLink, type DeviceLink } from '../clients/deviceLink';
 import { readDetails } from '../maintenance/deviceReads';
-import { readSubscriptions } from '../sync/handlers/configurationHandlers';
+import { verifyGroupSubscriptions } from '../sync/groupSubscriptions';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { ZoneContext } from '../zoneContext';
 import { createDefaultName } from './deviceNames';
@@ -120,18 +113,6 @@ async function readSensors(verification: Verification, deviceId: string): Promis
   storeCapabilities(verification, [device], [updateDevice(deviceId, { sensors, type, name })]);
 }
 
-async function checkGroupSubscriptions(link: DeviceLink): Promise<void> {
-  const { context, device } = link;
-  const [model] = listLightModels(device);
-  if (!isLight(device) || !model) return;
-  const groups = listDeviceGroups(context.document.data, device);
-  const addresses = await readSubscriptions(link, model);
-  const missing = groups.find((group) => !addresses.includes(group.groupAddress));
-  if (missing) {
-    throw new MeshError('refused', `Subscription to ${missing.groupAddress} did not read back`);
-  }
-}
-
 /** Reads what a provisioned node is, configures its devices, and reads back their subscriptions. */
 export async function verifyNode(verification: Verification): Promise<void> {
   const { context, sync, nodeId } = verification;
@@ -150,7 +131,7 @@ export async function verifyNode(verification: Verification): Promise<void> {
       await readSensors(verification, id);
       await sync.configureDevice(id);
       const link = createLink(verification, id);
-      await checkGroupSubscriptions(link);
+      await verifyGroupSubscriptions(link, sync);
       await readDetails(link);
     }
   } finally {

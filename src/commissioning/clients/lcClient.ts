@@ -1,13 +1,29 @@
 import { getModelAddress } from '../../domain/devices/capabilities';
+import {
+  convertFromMessageLevel,
+  convertToMessageLevel,
+  getMaxLightness,
+} from '../../domain/devices/lightnessScale';
 import { type LcProperties, listLcProperties } from '../../domain/settings/setting';
 import type { RequestMessage } from '../../mesh/messages';
 import { ModelId } from '../../mesh/models';
 import type { LcProperty } from '../../mesh/tables/lighting';
 import type { RequestOptions } from '../../mesh/transport';
 import { assertValue, type DeviceLink } from './deviceLink';
+import { getCurrentDevice } from './observedProfile';
 
 function getAddress({ device }: DeviceLink): number {
   return getModelAddress(device, ModelId.lcServer);
+}
+
+function encodeProperty(link: DeviceLink, property: LcProperty, value: number): number {
+  if (!property.endsWith('Level')) return value;
+  return convertToMessageLevel(value, getMaxLightness(getCurrentDevice(link).node));
+}
+
+function decodeProperty(link: DeviceLink, property: LcProperty, value: number): number {
+  if (!property.endsWith('Level')) return value;
+  return convertFromMessageLevel(value, getMaxLightness(getCurrentDevice(link).node));
 }
 
 /** The Light LC Server. `setMode` and `setOccupancyMode` return the value that it then reports. */
@@ -67,8 +83,8 @@ export const lcClient = {
 
   async getProperty(link: DeviceLink, property: LcProperty): Promise<number> {
     const opcode = 'LIGHT_LC_PROPERTY_GET';
-    return (await link.request({ dst: getAddress(link), opcode, params: { property } })).params
-      .value;
+    const reply = await link.request({ dst: getAddress(link), opcode, params: { property } });
+    return decodeProperty(link, property, reply.params.value);
   },
 
   /** Reads the properties that `template` has. */
@@ -90,11 +106,12 @@ export const lcClient = {
   ): Promise<void> {
     for (const [property, value] of listLcProperties(target)) {
       if (current[property] === value) continue;
-      const params = { property, value };
+      const params = { property, value: encodeProperty(link, property, value) };
       const message = { dst: getAddress(link), opcode: 'LIGHT_LC_PROPERTY_SET', params } as const;
       let reply = await link.request(message);
-      if (reply.params.value !== value) reply = await link.request(message);
-      assertValue(property, value, reply.params.value);
+      if (reply.params.value !== params.value) reply = await link.request(message);
+      const decode = (each: number): number => decodeProperty(link, property, each);
+      assertValue(property, decode(params.value), decode(reply.params.value));
     }
   },
 };

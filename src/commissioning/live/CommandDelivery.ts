@@ -1,10 +1,14 @@
 import { Mutex } from 'async-mutex';
 
-import { isLight } from '../../domain/devices/capabilities';
+import { hasModel, isLight } from '../../domain/devices/capabilities';
 import type { Device } from '../../domain/records/schemas';
+import { MeshError } from '../../mesh/errors';
+import { ModelId } from '../../mesh/models';
 import type { RequestOptions } from '../../mesh/transport';
 import { waitFor } from '../../runtime/clock';
 import { forEachConcurrently } from '../../runtime/concurrency';
+import { createDeviceLink } from '../clients/deviceLink';
+import { lightClient } from '../clients/lightClient';
 import type { ZoneContext } from '../zoneContext';
 import {
   isCommandApplied,
@@ -12,6 +16,7 @@ import {
   type LightCommand,
   listGroupMessages,
   listLightMessages,
+  SLIDER_TRANSITION_MS,
 } from './lightCommands';
 import type { LiveState } from './LiveState';
 import { canPoll, CONCURRENT_READ_LIMIT, type StateReader } from './StateReader';
@@ -127,12 +132,33 @@ export class CommandDelivery {
     const light = this.getLight(device);
     if (isCommandApplied(light, command)) return;
 
-    for (const message of listLightMessages(this.live.getIndex(), light, command)) {
-      await this.waitForSlot('repair');
-      if (signal.aborted || !(await this.reader.sendRequests(device, [message], options))) return;
-    }
+    if (!(await this.repeatCommand(light, command, signal))) return;
     await waitFor(this.context.clock, SETTLING_TIME_MS);
     if (!signal.aborted) await this.reader.readDevice(device, options);
+  }
+
+  /** Resolves to whether the light answered. */
+  private async repeatCommand(
+    light: Light,
+    command: LightCommand,
+    signal: AbortSignal,
+  ): Promise<boolean> {
+    const link = createDeviceLink(this.context, light.device, { signal });
+    try {
+      if (command.type === 'level' && hasModel(light.device, ModelId.lightnessServer)) {
+        await this.waitForSlot('repair');
+        await lightClient.setOutput(link, command, SLIDER_TRANSITION_MS);
+        return true;
+      }
+      for (const message of listLightMessages(this.live.getIndex(), light, command)) {
+        await this.waitForSlot('repair');
+        await link.request(message);
+      }
+      return true;
+    } catch (error) {
+      if (error instanceof MeshError) return false;
+      throw error;
+    }
   }
 
   private async waitForSlot(priority: keyof typeof SEND_PRIORITIES): Promise<void> {

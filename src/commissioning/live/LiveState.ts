@@ -7,7 +7,6 @@ import {
   untracked,
 } from 'mobx';
 
-import { hasModel } from '../../domain/devices/capabilities';
 import { getFirmwareProfile } from '../../domain/devices/firmwareProfile';
 import {
   createZoneIndex,
@@ -16,15 +15,14 @@ import {
 } from '../../domain/planning/zoneIndex';
 import type { Device } from '../../domain/records/schemas';
 import type { IncomingMessage } from '../../mesh/messages';
-import { ModelId } from '../../mesh/models';
 import type { CancelTimer } from '../../runtime/clock';
 import type { Unsubscribe } from '../../runtime/Emitter';
 import { ObservableRecords } from '../../storage/ObservableRecords';
-import { lightClient } from '../clients/lightClient';
 import type { ZoneContext } from '../zoneContext';
 import { type GroupState, summarizeMembers } from './lightSummary';
 import {
   type LiveReadings,
+  extractOutput,
   extractReadings,
   OCCUPANCY_HOLD_S,
   UNKNOWN_READINGS,
@@ -134,14 +132,9 @@ export class LiveState {
     const device = document.findDeviceByAddress(message.src);
     if (device === undefined || !document.data.devices.has(device.id)) return;
 
-    const fields = extractReadings(message);
+    const output = extractOutput(this.getReachableDevice(device), message);
+    const fields = { ...extractReadings(message), ...output };
     if (fields.isAutomatic === true && !device.node.isManaged) this.markAutomatic(device);
-    if (
-      message.opcode === 'ON_OFF_STATUS' &&
-      !hasModel(this.getReachableDevice(device), ModelId.lightnessServer)
-    ) {
-      fields.level = lightClient.parseOutput(message).level;
-    }
     if (getFirmwareProfile(device.node).stopsTimeoutOnCommand) {
       const sensorControl = findSensorControl(this.getIndex(), device);
       const light = { deviceId: device.id, level: this.getDevice(device.id).level, sensorControl };

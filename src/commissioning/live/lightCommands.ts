@@ -1,20 +1,24 @@
 import { hasModel } from '../../domain/devices/capabilities';
+import {
+  getGroupMaxLightness,
+  needsUnicastLevels,
+  quantizeLevel,
+} from '../../domain/devices/lightnessScale';
 import { getStandbyLevel } from '../../domain/planning/lightControl';
 import { findLightAddress } from '../../domain/planning/lightInputs';
+import type { LightOutput } from '../../domain/planning/sceneState';
 import { findSensorControl, type ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { Device, Group } from '../../domain/records/schemas';
 import type { RequestMessage } from '../../mesh/messages';
 import { ModelId } from '../../mesh/models';
 import { lcClient } from '../clients/lcClient';
-import { lightClient } from '../clients/lightClient';
+import { CCT_TOLERANCE_K, lightClient } from '../clients/lightClient';
 import type { LiveReadings } from './liveReadings';
 import { findControllerAddress } from './unmanagedLights';
 
 /** One step of a drag fades into the next. */
-const SLIDER_TRANSITION_MS = 100;
+export const SLIDER_TRANSITION_MS = 100;
 const SWITCH_TRANSITION_MS = 300;
-/** Firmware may round a colour temperature to its own steps. */
-const CCT_TOLERANCE_K = 20;
 
 export type LightCommand =
   /** Ends automatic control. With a `cctK` of null, each light keeps its colour temperature. */
@@ -38,8 +42,12 @@ export function listGroupMessages(
 ): RequestMessage[] {
   const { groupAddress, controlAddress } = group;
   if (command.type === 'automatic') return listAutomaticMessages(controlAddress, command.isOn);
+  const maxLightness = getGroupMaxLightness(index.membersByGroup.get(group.id) ?? []);
+  const unicastMessages = lights
+    .filter(({ device }) => needsUnicastLevels(device, maxLightness))
+    .flatMap((light) => listLightMessages(index, light, command));
   if (command.type === 'level')
-    return [lightClient.createLevelSet(groupAddress, command, SLIDER_TRANSITION_MS)];
+    return [...listGroupLevelSets(groupAddress, lights, command, maxLightness), ...unicastMessages];
   const keepsAutomatic = lights.some((light) =>
     findSwitchableController(index, light, command.isOn),
   );
@@ -47,7 +55,24 @@ export function listGroupMessages(
     keepsAutomatic
       ? lcClient.createOnOffSet(controlAddress, command.isOn, SWITCH_TRANSITION_MS)
       : lightClient.createOnOffSet(groupAddress, command.isOn, SWITCH_TRANSITION_MS),
+    ...unicastMessages,
   ];
+}
+
+/** The lights that ignore CTL Set take the same values from two other messages. */
+function listGroupLevelSets(
+  dst: number,
+  lights: Light[],
+  { level, cctK }: LightOutput,
+  maxLightness: number,
+): RequestMessage[] {
+  const createSet = (setCctK: number | null): RequestMessage =>
+    lightClient.createLevelSet(dst, { level, cctK: setCctK }, SLIDER_TRANSITION_MS, maxLightness);
+  const needsTemperatureSet = ({ device }: Light): boolean =>
+    lightClient.needsTemperatureSet(device);
+  if (cctK === null || !lights.some(needsTemperatureSet)) return [createSet(cctK)];
+  const sets = [createSet(null), lightClient.createTemperatureSet(dst, cctK, SLIDER_TRANSITION_MS)];
+  return lights.every(needsTemperatureSet) ? sets : [createSet(cctK), ...sets];
 }
 
 /** The messages that give the command to one light, as far as its models allow. */
@@ -64,8 +89,7 @@ export function listLightMessages(
 
   const address = findLightAddress(device);
   if (address === undefined) return [];
-  if (command.type === 'level')
-    return [lightClient.createSet(device, command, SLIDER_TRANSITION_MS)];
+  if (command.type === 'level') return lightClient.listSets(device, command, SLIDER_TRANSITION_MS);
   const lcAddress = findSwitchableController(index, light, command.isOn);
   const client = lcAddress === undefined ? lightClient : lcClient;
   return [client.createOnOffSet(lcAddress ?? address, command.isOn, SWITCH_TRANSITION_MS)];
@@ -77,7 +101,7 @@ export function isCommandApplied({ device, state }: Light, command: LightCommand
   if (command.type === 'automatic') return state.isAutomatic === true && (isLit || !command.isOn);
   if (!hasModel(device, ModelId.lightnessServer)) return isLit === command.level > 0;
   const cctErrorK = command.cctK && state.cctK ? Math.abs(command.cctK - state.cctK) : 0;
-  return state.level === command.level && cctErrorK <= CCT_TOLERANCE_K;
+  return state.level === quantizeLevel(device.node, command.level) && cctErrorK <= CCT_TOLERANCE_K;
 }
 
 /**

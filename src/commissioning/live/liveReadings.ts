@@ -1,6 +1,9 @@
-import { MAX_CCT_K, MIN_CCT_K } from '../../domain/records/schemas';
+import { hasModel } from '../../domain/devices/capabilities';
+import { type Device, MAX_CCT_K, MIN_CCT_K } from '../../domain/records/schemas';
 import type { IncomingMessage } from '../../mesh/messages';
+import { ModelId } from '../../mesh/models';
 import type { SensorReadings } from '../../mesh/tables/sensor';
+import { lightClient } from '../clients/lightClient';
 
 /** What a device last reported. Null means unknown. */
 export interface LiveReadings {
@@ -25,15 +28,22 @@ export const UNKNOWN_READINGS: LiveReadings = {
 /** How long a motion report counts as occupancy. Sensors need not report that motion has ended. */
 export const OCCUPANCY_HOLD_S = 30;
 
-/** The fields that a message from a device reveals. During a fade, the target value counts. */
+/** The level and colour temperature that a status of `light` reveals. */
+export function extractOutput(light: Device, message: IncomingMessage): Partial<LiveReadings> {
+  const isOutputStatus =
+    message.opcode === 'LIGHT_CTL_STATUS' ||
+    message.opcode === 'LIGHT_LIGHTNESS_STATUS' ||
+    (message.opcode === 'ON_OFF_STATUS' && !hasModel(light, ModelId.lightnessServer));
+  if (!isOutputStatus) return {};
+  const { level, cctK } = lightClient.parseOutput(light, message);
+  return cctK === null
+    ? { level }
+    : { level, cctK: Math.min(MAX_CCT_K, Math.max(MIN_CCT_K, cctK)) };
+}
+
+/** The other fields that a message from a device reveals. */
 export function extractReadings(message: IncomingMessage): Partial<LiveReadings> {
   switch (message.opcode) {
-    case 'LIGHT_CTL_STATUS': {
-      const { level, cctK, targetLevel = level, targetCctK = cctK } = message.params;
-      return { level: targetLevel, cctK: Math.min(MAX_CCT_K, Math.max(MIN_CCT_K, targetCctK)) };
-    }
-    case 'LIGHT_LIGHTNESS_STATUS':
-      return { level: message.params.targetLevel ?? message.params.level };
     case 'LIGHT_LC_MODE_STATUS':
       return { isAutomatic: message.params.isEnabled };
     case 'SENSOR_STATUS':
@@ -53,6 +63,6 @@ function extractSensorState(readings: SensorReadings): Partial<LiveReadings> {
 
   const state: Partial<LiveReadings> = {};
   if (detections.length > 0) state.isOccupied = detections.includes(true);
-  if (typeof lux === 'number') state.lux = lux;
+  if (lux !== undefined) state.lux = lux;
   return state;
 }

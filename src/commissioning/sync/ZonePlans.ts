@@ -1,5 +1,6 @@
 import { compareShallow } from 'mobx';
 
+import { getGroupMaxLightness } from '../../domain/devices/lightnessScale';
 import type { DevicePlan } from '../../domain/planning/DevicePlan';
 import { createDevicePlanner, listTimePublishers } from '../../domain/planning/programSettings';
 import { createZoneIndex, type ZoneIndex } from '../../domain/planning/zoneIndex';
@@ -77,6 +78,8 @@ function listAffectedIds(
     if (!compareShallow(sensors, previous?.sensorsByGroup.get(groupId))) changedIds.add(groupId);
     const versions = [previous, current].map((index) => index?.membersByGroup.get(groupId));
     if (!previous || compareShallow(versions[0], versions[1])) continue;
+    const [before, after] = versions.map((members) => getGroupMaxLightness(members ?? []));
+    if (before !== after) changedIds.add(groupId);
     for (const { id } of versions.flatMap((each) => listTimePublishers(each))) changedIds.add(id);
   }
   const members = devices.filter(

@@ -26,10 +26,10 @@ export function mergeZones(local: StampedZone, remote: StampedZone): StampedZone
   merged.zone = mergeZone(local.zone, remote.zone);
   for (const collection of COLLECTION_NAMES) {
     const records = merged.records[collection];
-    const { listFields } = getCollection(collection);
+    const rules = getCollection(collection);
     remote.records[collection].forEach((remoteRecord, id) => {
       const own = records.get(id);
-      records.set(id, own ? mergeRecord(own, remoteRecord, listFields) : remoteRecord);
+      records.set(id, own ? mergeRecord(own, remoteRecord, rules) : remoteRecord);
     });
   }
   return merged;
@@ -59,7 +59,7 @@ function mergeZone(local: Stamped<Zone>, remote: Stamped<Zone>): Stamped<Zone> {
 function mergeRecord<Value extends object>(
   local: Stamped<Value>,
   remote: Stamped<Value>,
-  listFields: AnyCollection['listFields'] = {},
+  { listFields = {}, fieldMergers = {} }: Pick<AnyCollection, 'listFields' | 'fieldMergers'> = {},
 ): Stamped<Value> {
   if (isSameValue(local, remote)) return local;
   const selectWinner = (field: string): Stamped<Value> =>
@@ -73,6 +73,8 @@ function mergeRecord<Value extends object>(
     if (stamp > created) fields[field] = stamp;
   }
   const mergeField = (field: string): unknown => {
+    const merger = fieldMergers[field];
+    if (merger) return merger(getField(local.record, field), getField(remote.record, field));
     const list = listFields[field];
     return list
       ? mergeLists(field, list, local, remote)

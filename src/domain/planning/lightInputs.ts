@@ -1,13 +1,15 @@
 import { ModelId } from '../../mesh/models';
 import type { ModelReference } from '../../mesh/tables/configuration';
 import { findModelAddress } from '../devices/capabilities';
+import { getFirmwareProfile } from '../devices/firmwareProfile';
+import { getGroupMaxLightness, hasFullRange, needsUnicastLevels } from '../devices/lightnessScale';
 import { isDimAction, isOnOffAction } from '../edits/bindingEdits';
-import type { Device } from '../records/schemas';
+import type { Device, Group } from '../records/schemas';
 import { listDeviceGroups } from '../records/selectors';
 import type { DevicePlan } from './DevicePlan';
 import { findSensorControl, hasOnOffButton, type ZoneIndex } from './zoneIndex';
 
-/** The most capable first. That one subscribes, and the models that it extends share its list. */
+/** The most capable first. In most firmware, the models that it extends share its subscription list. */
 export function listLightModels(device: Device): ModelReference[] {
   return [ModelId.ctlServer, ModelId.lightnessServer, ModelId.onOffServer].flatMap((modelId) => {
     const elementAddress = findModelAddress(device, modelId);
@@ -53,18 +55,41 @@ export function followsGroupSensors(index: ZoneIndex, device: Device): boolean {
   );
 }
 
+/** The models that the app's and the dim buttons' messages to the group's address must reach. */
+function listGroupReceivers(index: ZoneIndex, light: Device, group: Group): ModelReference[] {
+  const members = index.membersByGroup.get(group.id) ?? [];
+  if (!hasFullRange(light.node) && needsUnicastLevels(light, getGroupMaxLightness(members)))
+    return [];
+
+  const { sharesSubscriptions, ignoresCtlSet } = getFirmwareProfile(light.node);
+  const models = listLightModels(light).slice(0, sharesSubscriptions ? 1 : undefined);
+  const addModel = (modelId: number): void => {
+    const elementAddress = findModelAddress(light, modelId);
+    if (elementAddress !== undefined) models.push({ elementAddress, modelId });
+  };
+  const hasDimButton = index.bindingsByTarget
+    .get(group.id)
+    ?.some(({ action }) => isDimAction(action));
+  if (!sharesSubscriptions && hasDimButton) addModel(ModelId.levelServer);
+  if (ignoresCtlSet) addModel(ModelId.ctlTemperatureServer);
+  return models;
+}
+
 /** Plans the bindings and subscriptions through which the app, buttons and sensors reach a light. */
 export function planLightInputs(plan: DevicePlan, index: ZoneIndex, device: Device): void {
   const sensorControl = findSensorControl(index, device);
   const groups = listDeviceGroups(index.data, device);
   const switchInputAddress = findSwitchInputAddress(index, device);
 
-  const lightModels = listLightModels(device);
-  for (const { elementAddress, modelId } of lightModels) plan.bind(elementAddress, modelId);
+  for (const { elementAddress, modelId } of listLightModels(device))
+    plan.bind(elementAddress, modelId);
+  if (getFirmwareProfile(device.node).ignoresCtlSet) {
+    plan.bind(findModelAddress(device, ModelId.ctlTemperatureServer), ModelId.ctlTemperatureServer);
+  }
 
-  const [mainModel] = lightModels;
   for (const group of groups) {
-    if (mainModel) plan.subscribe(mainModel.elementAddress, mainModel.modelId, group.groupAddress);
+    for (const { elementAddress, modelId } of listGroupReceivers(index, device, group))
+      plan.subscribe(elementAddress, modelId, group.groupAddress);
     plan.subscribe(sensorControl?.lcAddress, ModelId.lcServer, group.controlAddress);
     if (hasOnOffButton(index, group.id)) {
       plan.subscribe(switchInputAddress, ModelId.onOffServer, group.controlAddress);

@@ -5,6 +5,7 @@ import {
   deviceSchema,
   groupSchema,
   installationSchema,
+  type LightnessRange,
   nodeSchema,
   sceneSchema,
   type SwitchBinding,
@@ -45,6 +46,8 @@ interface Collection<Item, Field = keyof Item> {
   };
   /** Fields that are valid only together, so that a merge takes all of them from one phone. */
   coupledFields?: Field[];
+  /** Fields whose two values merge by a rule, whichever is later. It must be commutative and associative. */
+  fieldMergers?: { [Name in keyof Item]?: (first: Item[Name], second: Item[Name]) => Item[Name] };
   /** No edit changes them, so a file that differs in one has been tampered with. */
   immutableFields?: Field[];
   /** Whose plans a change affects. `related` is the devices that are the record, or refer to it. */
@@ -63,6 +66,18 @@ export function getTarget({
   return { collection: TARGET_COLLECTIONS[targetType], id: targetId };
 }
 
+/** A phone that reads the range after another has trimmed it gets the narrower one. */
+function chooseWiderRange(
+  first?: LightnessRange,
+  second?: LightnessRange,
+): LightnessRange | undefined {
+  if (!first || !second) return first ?? second;
+  return {
+    minLightness: Math.min(first.minLightness, second.minLightness),
+    maxLightness: Math.max(first.maxLightness, second.maxLightness),
+  };
+}
+
 /** `z.compile` makes a schema several times faster, which pays for the largest collections. */
 const COLLECTIONS: { [Name in CollectionName]: Collection<ZoneRecords[Name]> } = {
   nodes: {
@@ -70,6 +85,7 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<ZoneRecords[Name]> } =
     firstFormat: 2,
     label: 'Device',
     getName: ({ id }) => ({ collection: 'devices', id }),
+    fieldMergers: { factoryRange: chooseWiderRange },
     immutableFields: ['deviceKey'],
     affectedPlans: 'related',
   },
@@ -135,7 +151,8 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<ZoneRecords[Name]> } =
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as CollectionName[];
 
-export type AnyCollection = Omit<Collection<AnyRecord, string>, 'listFields'> & {
+export type AnyCollection = Omit<Collection<AnyRecord, string>, 'listFields' | 'fieldMergers'> & {
+  fieldMergers?: Record<string, (first: unknown, second: unknown) => unknown>;
   listFields?: Record<string, ListField>;
 };
 

@@ -1,12 +1,15 @@
 import { defineMessages, type Remaining, type Transition, type WithStatus } from '../messageTable';
 
-interface LevelRange {
-  /** 0 is encoded as the lowest lightness above off. */
-  minLevel: number;
-  maxLevel: number;
+export const MAX_LIGHTNESS = 0xffff;
+export const LIGHTNESS_PER_LEVEL = MAX_LIGHTNESS / 100;
+
+/** In Light Lightness Actual, 1 to `MAX_LIGHTNESS`. */
+interface RangeParams {
+  minLightness: number;
+  maxLightness: number;
 }
 
-/** A level is a percentage of Light Lightness Actual. A decoded one is whole, and 0 only for off. */
+/** A level is a percentage of `MAX_LIGHTNESS`. A decoded one is whole unless that would lose precision. */
 export const LIGHTNESS_MESSAGES = defineMessages('application', {
   LIGHT_LIGHTNESS_GET: { status: 'LIGHT_LIGHTNESS_STATUS' },
   LIGHT_LIGHTNESS_SET: {
@@ -16,8 +19,8 @@ export const LIGHTNESS_MESSAGES = defineMessages('application', {
   },
   LIGHT_LIGHTNESS_STATUS: { params: {} as { level: number; targetLevel?: number } & Remaining },
   LIGHT_LIGHTNESS_RANGE_GET: { status: 'LIGHT_LIGHTNESS_RANGE_STATUS' },
-  LIGHT_LIGHTNESS_RANGE_SET: { params: {} as LevelRange, status: 'LIGHT_LIGHTNESS_RANGE_STATUS' },
-  LIGHT_LIGHTNESS_RANGE_STATUS: { params: {} as WithStatus & LevelRange },
+  LIGHT_LIGHTNESS_RANGE_SET: { params: {} as RangeParams, status: 'LIGHT_LIGHTNESS_RANGE_STATUS' },
+  LIGHT_LIGHTNESS_RANGE_STATUS: { params: {} as WithStatus & RangeParams },
 });
 
 export const CTL_MESSAGES = defineMessages('application', {

@@ -49,6 +49,7 @@ export const SHIPPING_PRODUCTS = {
   /** supczinskib/steinel-mesh-gateway@b0f3f073f1b3, tests/fixtures/l840/rc1/sc-near.json. */
   'steinel-l840-sc': {
     name: 'Steinel L 840 SC',
+    isLuxUnknownWhileLit: true,
     companyId: 0x0563,
     productId: 0x1e7e,
     replayListSize: 144,
@@ -138,6 +139,7 @@ export const SHIPPING_PRODUCTS = {
   /** Mimit3k/bluetooth-mesh-bulbs@6a02d28ea6b9, README.md. Only the models that it names. */
   'ledvance-a19': {
     name: 'SMART+ A19',
+    maxLightness: 50,
     elements: ['0000 0002 1000 1002 1300 1301 1303 1307', '1306', '130A', '130B'].map((modelIds) =>
       parseElement(modelIds),
     ),

@@ -1,4 +1,3 @@
-import { updateNode } from '../../../domain/edits/nodeEdits';
 import type { Setting, SettingKind } from '../../../domain/settings/setting';
 import { MeshError } from '../../../mesh/errors';
 import type { ParamsOf, ReplyTo, RequestMessage, RequestOpcode } from '../../../mesh/messages';
@@ -8,6 +7,7 @@ import {
   USE_DEFAULT_TTL,
 } from '../../../mesh/tables/configuration';
 import { assertSuccess, assertValue, type DeviceLink } from '../../clients/deviceLink';
+import { recordObservation } from '../../clients/observedProfile';
 import type { SettingHandlers } from './settingHandler';
 
 const NO_PUBLICATION = { address: 0, periodS: 0, ttl: USE_DEFAULT_TTL };
@@ -124,9 +124,7 @@ export const CONFIGURATION_HANDLERS = {
       const reply = await requestConfiguration(link, 'CONFIG_SUBSCRIPTION_ADD', params);
       if (reply.params.status !== ConfigStatus.insufficientResources) return assertSuccess(reply);
       const subscriptionCapacity = (await readSubscriptions(link, params)).length;
-      const { node } = link.device;
-      const observedProfile = { ...node.observedProfile, subscriptionCapacity };
-      link.context.document.commit([updateNode(node.id, { observedProfile })]);
+      recordObservation(link, { subscriptionCapacity });
       throw new SubscriptionListFullError(
         'refused',
         `Subscription list of model ${modelId} is full`,

@@ -5,6 +5,7 @@ import { ModelId, VENDOR_MODEL_ID } from '../../../mesh/models';
 import { assertValue, type DeviceLink } from '../../clients/deviceLink';
 import { lcClient } from '../../clients/lcClient';
 import { lightClient } from '../../clients/lightClient';
+import { readTrim, writeTrim } from '../../clients/lightnessRange';
 import type { SettingHandlers } from './settingHandler';
 
 /** What a property returns to when it is no longer planned; 0 for those that are not listed. */
@@ -17,10 +18,6 @@ const UNPLANNED_LC_VALUES: LcProperties = {
   regulatorKpu: 80,
   regulatorKpd: 80,
 };
-
-async function readIsLit(link: DeviceLink): Promise<boolean> {
-  return (await lightClient.getOutput(link)).level > 0;
-}
 
 async function setButtonAction(
   { device, request }: DeviceLink,
@@ -36,9 +33,9 @@ async function setButtonAction(
 export const MODEL_HANDLERS = {
   trim: {
     phase: 'property',
-    write: (link, { value }) => lightClient.setMaxLevel(link, value),
-    read: (link) => lightClient.getMaxLevel(link),
-    undo: (link) => lightClient.setMaxLevel(link, 100),
+    write: (link, { value }) => writeTrim(link, value),
+    read: (link, subject) => readTrim(link, link.plan.getValue(subject)),
+    undo: (link) => writeTrim(link, 100),
   },
 
   lcProperty: {
@@ -47,7 +44,7 @@ export const MODEL_HANDLERS = {
       // Without motion input, a light in a lit Standby would drop to the new `standbyLevel` and stay.
       if (property === 'standbyLevel' && link.plan.needsButtonToLeaveStandby) {
         const isLitInStandby =
-          (await lcClient.getProperty(link, property)) > 0 && (await readIsLit(link));
+          (await lcClient.getProperty(link, property)) > 0 && (await lightClient.isLit(link));
         if (isLitInStandby) await lcClient.setOnOff(link, true, { priority: 'live' });
       }
       await lcClient.setProperties(link, { [property]: value });
@@ -71,7 +68,7 @@ export const MODEL_HANDLERS = {
     phase: 'mode',
     /** LC Mode Set 1 enters Standby, so Light OnOff Set 1 follows it for a light that is on. */
     async write(link, { kind, value }) {
-      const mustStayLit = value && (await readIsLit(link));
+      const mustStayLit = value && (await lightClient.isLit(link));
       assertValue(kind, value, await lcClient.setMode(link, value));
       if (mustStayLit) await lcClient.setOnOff(link, true, { priority: 'live' });
     },

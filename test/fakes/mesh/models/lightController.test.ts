@@ -96,7 +96,7 @@ test('LC Mode 1 enters standby at once', () => {
 
 test('the lightness range limits the controller', () => {
   const { bench, node } = createRoom();
-  const params = { minLevel: 0, maxLevel: 80 };
+  const params = { minLightness: 1, maxLightness: 0xcccc };
   bench.send(node.address, { opcode: 'LIGHT_LIGHTNESS_RANGE_SET', params });
 
   node.triggerMotion();

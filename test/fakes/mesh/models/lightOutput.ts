@@ -1,3 +1,4 @@
+import { LIGHTNESS_PER_LEVEL, MAX_LIGHTNESS } from '../../../../src/mesh/tables/lighting';
 import { clamp, type Fade, getFadeValue, redirectFade } from '../fade';
 import type { SimulatedOutput } from '../SimulatedOutput';
 
@@ -31,10 +32,21 @@ export function roundLevel(level: number): number {
   return level > 0 ? Math.max(1, Math.round(level)) : 0;
 }
 
+/** A message's level is a percentage of 65,535, and the output's is one of the factory range. */
+export function parseMessageLevel({ node }: SimulatedOutput, messageLevel: number): number {
+  return messageLevel * (MAX_LIGHTNESS / node.specification.maxLightness);
+}
+
+export function createMessageLevel({ node }: SimulatedOutput, level: number): number {
+  const { maxLightness } = node.specification;
+  if (maxLightness === MAX_LIGHTNESS || level === 0) return roundLevel(level);
+  return Math.max(1, Math.round((level * maxLightness) / 100)) / LIGHTNESS_PER_LEVEL;
+}
+
 /** Fades to `level`, which the Lightness Range limits unless it is 0. */
 export function fadeLevel(output: SimulatedOutput, level: number, durationMs: number): void {
   const { light } = output.state;
-  const target = level > 0 ? clamp(level, light.minLevel, light.maxLevel) : 0;
+  const target = level > 0 ? clamp(level, light.minLevel, Math.min(100, light.maxLevel)) : 0;
   light.level = redirectFade(light.level, target, output.clock.getTimeMs(), durationMs);
   if (target > 0) light.lastLevel = target;
   output.node.reportEvent('changed');

@@ -1,3 +1,4 @@
+import { convertLightnessToLevel } from '../../../../src/bluetooth/access/units';
 import type { AccessMessage } from '../../../../src/mesh/messages';
 import { ModelId } from '../../../../src/mesh/models';
 import { clamp } from '../fade';
@@ -11,6 +12,7 @@ import {
   switchControllerOn,
 } from './lightController';
 import {
+  createMessageLevel,
   fadeCct,
   fadeLevel,
   getCctK,
@@ -19,6 +21,7 @@ import {
   getRemainingMs,
   MAX_CCT_K,
   MIN_CCT_K,
+  parseMessageLevel,
   roundLevel,
 } from './lightOutput';
 import { isControllerElement } from './subscriptionSharing';
@@ -50,17 +53,23 @@ export function switchLight(output: SimulatedOutput, isOn: boolean, transitionMs
 export function createLightnessStatus(output: SimulatedOutput): AccessMessage {
   const fade = output.state.light.level;
   const remainingMs = getRemainingMs(output, fade);
-  const target = remainingMs > 0 && { targetLevel: roundLevel(fade.to), remainingMs };
-  const params = { level: roundLevel(getLevel(output)), ...target };
+  const target = remainingMs > 0 && {
+    targetLevel: createMessageLevel(output, fade.to),
+    remainingMs,
+  };
+  const params = { level: createMessageLevel(output, getLevel(output)), ...target };
   return { opcode: 'LIGHT_LIGHTNESS_STATUS', params };
 }
 
 export function createCtlStatus(output: SimulatedOutput): AccessMessage {
   const { level, cctK } = output.state.light;
   const remainingMs = Math.max(getRemainingMs(output, level), getRemainingMs(output, cctK));
-  const present = { level: roundLevel(getLevel(output)), cctK: Math.round(getCctK(output)) };
+  const present = {
+    level: createMessageLevel(output, getLevel(output)),
+    cctK: Math.round(getCctK(output)),
+  };
   const target = remainingMs > 0 && {
-    targetLevel: roundLevel(level.to),
+    targetLevel: createMessageLevel(output, level.to),
     targetCctK: Math.round(cctK.to),
     remainingMs,
   };
@@ -94,7 +103,10 @@ function createOnOffStatus(output: SimulatedOutput, elementIndex: number): Acces
 
 function createRangeStatus(output: SimulatedOutput): AccessMessage {
   const { minLevel, maxLevel } = output.state.light;
-  return { opcode: 'LIGHT_LIGHTNESS_RANGE_STATUS', params: { status: 0, minLevel, maxLevel } };
+  const getLightness = (level: number): number =>
+    Math.max(1, Math.round((level * output.node.specification.maxLightness) / 100));
+  const range = { minLightness: getLightness(minLevel), maxLightness: getLightness(maxLevel) };
+  return { opcode: 'LIGHT_LIGHTNESS_RANGE_STATUS', params: { status: 0, ...range } };
 }
 
 /** The Generic Level state, as 0..100: the temperature on its element, else the lightness. */
@@ -155,17 +167,18 @@ export const levelServer: ModelBehaviour = {
 export const lightnessServer: ModelBehaviour = {
   LIGHT_LIGHTNESS_GET: (_, { output }) => createLightnessStatus(output),
   LIGHT_LIGHTNESS_SET: ({ level, transitionMs }, { output, isRepeat }) => {
-    if (!isRepeat) setLevel(output, level, transitionMs);
+    if (!isRepeat) setLevel(output, parseMessageLevel(output, level), transitionMs);
     return createLightnessStatus(output);
   },
   LIGHT_LIGHTNESS_RANGE_GET: (_, { output }) => createRangeStatus(output),
 };
 
 export const lightnessSetupServer: ModelBehaviour = {
-  LIGHT_LIGHTNESS_RANGE_SET: ({ minLevel, maxLevel }, { output }) => {
-    if (minLevel > maxLevel) return undefined;
+  LIGHT_LIGHTNESS_RANGE_SET: ({ minLightness, maxLightness }, { output }) => {
+    if (minLightness > maxLightness) return undefined;
     const { light } = output.state;
-    Object.assign(light, { minLevel, maxLevel });
+    light.minLevel = parseMessageLevel(output, convertLightnessToLevel(minLightness));
+    light.maxLevel = parseMessageLevel(output, convertLightnessToLevel(maxLightness));
     fadeLevel(output, light.level.to, getRemainingMs(output, light.level));
     return createRangeStatus(output);
   },
@@ -176,7 +189,7 @@ export const ctlServer: ModelBehaviour = {
   LIGHT_CTL_SET: ({ level, cctK, transitionMs }, { output, isRepeat }) => {
     if (isProhibitedCct(cctK)) return undefined;
     if (!isRepeat) {
-      setLevel(output, level, transitionMs);
+      setLevel(output, parseMessageLevel(output, level), transitionMs);
       setCct(output, cctK, transitionMs);
     }
     return createCtlStatus(output);

@@ -14,10 +14,15 @@ function readMotion({ room, state, clock }: SimulatedNode): number {
   return room.isOccupied || clock.getTimeMs() < state.motionUntilMs ? 100 : 0;
 }
 
+function readLux(node: SimulatedNode): number | null {
+  const isUnknown = node.specification.isLuxUnknownWhileLit && node.getLight().level > 0;
+  return isUnknown ? null : node.room.measureLux();
+}
+
 function readSensors(node: SimulatedNode, properties: SensorProperty[]): AccessMessage {
   const params: SensorReadings = {};
   if (properties.includes('motionPct')) params.motionPct = readMotion(node);
-  if (properties.includes('lux')) params.lux = node.room.measureLux();
+  if (properties.includes('lux')) params.lux = readLux(node);
   return { opcode: 'SENSOR_STATUS', params };
 }
 

@@ -52,7 +52,8 @@ export function findSubscriptionKey(
   elementIndex: number,
   modelId: number,
 ): string {
-  const { firmware } = node.specification;
+  const { firmware, sharesSubscriptions } = node.specification;
+  if (!sharesSubscriptions) return createModelKey(elementIndex, modelId);
   if (modelId === ModelId.onOffServer && firmware === 'nordic') {
     if (isControllerElement(node, elementIndex)) {
       return createModelKey(elementIndex, ModelId.lcServer);
