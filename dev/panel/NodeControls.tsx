@@ -8,6 +8,7 @@ import { Text } from '../../src/ui/Text';
 import type { SimulatedNode } from '../../test/fakes/mesh/SimulatedNode';
 import { ChipGroup } from './ChipGroup';
 import { getNodeLabel } from './NodeButton';
+import { OobControls } from './OobControls';
 import { usePolledState } from './usePolledState';
 
 /** "Overheat error" in the Bluetooth Assigned Numbers. */
@@ -52,6 +53,7 @@ export function NodeControls({ node }: { node: SimulatedNode }): ReactElement {
         <Text variant="label">{getNodeLabel(node)}</Text>
         <Text variant="secondary">{describeNode(node)}</Text>
       </VStack>
+      <OobControls node={node} />
       {(node.hasSensor || buttons.length > 0) && (
         <ChipGroup title={buttons.length > 0 ? 'Press a button' : undefined}>
           {buttons.map((button) => (

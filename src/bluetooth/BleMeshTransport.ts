@@ -8,6 +8,7 @@ import type {
   MeshNode,
   MeshTransport,
   ProvisioningCallbacks,
+  ProvisioningOptions,
   RequestOptions,
   ScanResult,
   SendOptions,
@@ -109,9 +110,14 @@ export class BleMeshTransport implements MeshTransport {
     if (this.findRadioError() === null) this.provisioner.prepare(uuid);
   }
 
-  async provision(uuid: string, callbacks: ProvisioningCallbacks): Promise<MeshNode> {
+  async provision(
+    uuid: string,
+    callbacks: ProvisioningCallbacks,
+    options?: ProvisioningOptions,
+  ): Promise<MeshNode> {
     this.checkRadioAvailable();
-    return this.provisioner.provision(uuid, this.getSession().createProvisionOptions(callbacks));
+    const sessionOptions = this.getSession().createProvisionOptions(callbacks);
+    return this.provisioner.provision(uuid, { ...sessionOptions, ...options });
   }
 
   async connectToNode(address: number): Promise<Unsubscribe> {

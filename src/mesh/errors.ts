@@ -11,8 +11,12 @@ export type MeshErrorCode =
   /** No status arrived before the timeout. */
   | 'timeout'
   | 'cancelled'
-  /** The device accepts only out-of-band authentication. */
+  /** The device accepts only out-of-band authentication. See `OobRequiredError`. */
   | 'oobRequired'
+  /** The device's out-of-band code differs from the phone's. */
+  | 'wrongCode'
+  /** The out-of-band code was not entered in time. */
+  | 'codeTimeout'
   /** The device's public key or confirmation value is invalid. */
   | 'authenticationFailed'
   /** The device sent Provisioning Failed, or an unexpected provisioning PDU. */

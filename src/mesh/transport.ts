@@ -1,4 +1,5 @@
 import type { Unsubscribe } from '../runtime/Emitter';
+import type { OobAuthentication } from './authentication';
 import type { IncomingMessage, ReplyTo, RequestMessage } from './messages';
 
 export type BluetoothState = 'unknown' | 'ready' | 'off' | 'denied' | 'locationOff' | 'unsupported';
@@ -55,6 +56,12 @@ export interface ProvisioningCallbacks {
   saveNode(node: MeshNode): void;
 }
 
+export interface ProvisioningOptions {
+  authentication?: OobAuthentication;
+  /** Ends the connection, and rejects with `cancelled`. */
+  signal?: AbortSignal;
+}
+
 /** `live` is sent before `normal`, and `normal` before `background`. */
 export type MessagePriority = 'live' | 'normal' | 'background';
 
@@ -101,8 +108,15 @@ export interface MeshTransport {
   identifyUnprovisioned(uuid: string, durationS: number): Promise<void>;
   /** A hint that `uuid` is provisioned next, so that its connection can open early; null cancels it. */
   prepareProvisioning(uuid: string | null): void;
-  /** Provisions the device into the open network, without out-of-band authentication. */
-  provision(uuid: string, callbacks: ProvisioningCallbacks): Promise<MeshNode>;
+  /**
+   * Provisions the device into the open network. Without `authentication`, a device that demands
+   * it rejects with an `OobRequiredError`. Several devices can be provisioned at once.
+   */
+  provision(
+    uuid: string,
+    callbacks: ProvisioningCallbacks,
+    options?: ProvisioningOptions,
+  ): Promise<MeshNode>;
   /**
    * Resolves once messages can be sent to the node at `address`. They go through another proxy
    * until a direct connection has opened, and if none can. The result releases the connection.

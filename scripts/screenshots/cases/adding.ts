@@ -60,7 +60,7 @@ defineCases('adding', {
     arrange: ({ mesh, transport }) => {
       const [first, second] = mesh.getRoom('New devices').nodes;
       if (first) transport.failProvisioning(first.uuid, 'timeout', 2);
-      if (second) transport.failProvisioning(second.uuid, 'oobRequired', 2);
+      if (second) transport.failProvisioning(second.uuid, 'authenticationFailed', 1);
     },
     act: async (app) => {
       await addAllDevices(app);

@@ -2,11 +2,12 @@ import { createCancelledError, hasMeshErrorCode, MeshError } from '../../mesh/er
 import type { MeshNode } from '../../mesh/transport';
 import { type CancelTimer, waitFor } from '../../runtime/clock';
 import { waitForResult } from '../../runtime/waitForResult';
+import type { Advertisement } from '../BleCentral';
 import { PduError } from '../bytes';
 import { createKeyPair, type KeyPair } from '../crypto/p256';
 import type { Connector } from '../gatt/Connector';
 import type { Scanner } from '../gatt/Scanner';
-import { decodeProvisioningServiceData } from '../proxy/serviceData';
+import { decodeOobLocations, decodeProvisioningServiceData } from '../proxy/serviceData';
 import type { StackServices } from '../stackServices';
 import { ProvisioningLink } from './ProvisioningLink';
 import { type Invitation, type ProvisioningTarget, runProvisioning } from './runProvisioning';
@@ -31,6 +32,7 @@ interface Session {
 export interface ProvisionOptions extends Omit<ProvisioningTarget, 'saveNode'> {
   /** Awaited while the connection opens; Provisioning Start follows it. It must not reject. */
   networkReady: Promise<void>;
+  signal?: AbortSignal;
   saveNode(node: MeshNode, peripheralId: string): void;
 }
 
@@ -74,6 +76,9 @@ export class Provisioner {
 
   async provision(uuid: string, options: ProvisionOptions): Promise<MeshNode> {
     const session = this.takePreparedSession(uuid) ?? this.openProvisioningSession(uuid);
+    const cancel = (): void => this.cancelSession(session, createCancelledError());
+    options.signal?.addEventListener('abort', cancel);
+    if (options.signal?.aborted) cancel();
     try {
       const invitation = await session.invitation;
       await options.networkReady;
@@ -84,6 +89,7 @@ export class Provisioner {
     } catch (error) {
       throw this.toMeshError(session, error);
     } finally {
+      options.signal?.removeEventListener('abort', cancel);
       // The node offers the proxy service only on a new connection.
       this.closeSession(session);
     }
@@ -92,10 +98,12 @@ export class Provisioner {
   /** Closes every connection; pending calls reject with `error`. */
   cancelAll(error: MeshError): void {
     this.cancelPreparation?.();
-    for (const session of [...this.openSessions]) {
-      this.cancellations.set(session, error);
-      this.closeSession(session);
-    }
+    for (const session of [...this.openSessions]) this.cancelSession(session, error);
+  }
+
+  private cancelSession(session: Session, error: MeshError): void {
+    this.cancellations.set(session, error);
+    this.closeSession(session);
   }
 
   private replacePreparedSession(uuid: string | null): void {
@@ -165,7 +173,7 @@ export class Provisioner {
     attentionS: number,
     signal: AbortSignal,
   ): Promise<Invitation> {
-    const peripheralId = await this.findPeripheral(uuid, signal);
+    const { peripheralId, serviceData } = await this.waitForAdvertisement(uuid, signal);
     const bearer = await this.connector.connect(peripheralId, 'provisioning', signal);
     if (signal.aborted) bearer.close();
     signal.addEventListener('abort', () => bearer.close());
@@ -178,7 +186,7 @@ export class Provisioner {
         'capabilities',
         CAPABILITIES_TIMEOUT_MS,
       );
-      return { link, invite, capabilities };
+      return { link, invite, capabilities, oobLocations: decodeOobLocations(serviceData) };
     } catch (error) {
       bearer.close();
       throw error;
@@ -186,16 +194,16 @@ export class Provisioner {
   }
 
   /** A new advertisement shows that the device accepts a connection now, and under which identifier. */
-  private async findPeripheral(uuid: string, signal: AbortSignal): Promise<string> {
+  private async waitForAdvertisement(uuid: string, signal: AbortSignal): Promise<Advertisement> {
     const { clock, dropLog } = this.services;
     const timeoutMs = this.scanner.getStartDelayMs() + ADVERTISEMENT_TIMEOUT_MS;
-    const result = await waitForResult<string>(clock, { timeoutMs, signal }, (resolve) =>
-      this.scanner.subscribe(({ service, serviceData, peripheralId }) => {
-        if (service !== 'provisioning') return;
+    const result = await waitForResult<Advertisement>(clock, { timeoutMs, signal }, (resolve) =>
+      this.scanner.subscribe((advertisement) => {
+        if (advertisement.service !== 'provisioning') return;
         const advertisedUuid = dropLog.tryDecode('advertising', () =>
-          decodeProvisioningServiceData(serviceData),
+          decodeProvisioningServiceData(advertisement.serviceData),
         );
-        if (advertisedUuid === uuid) resolve(peripheralId);
+        if (advertisedUuid === uuid) resolve(advertisement);
       }),
     );
     if (result !== null) return result;

@@ -1,6 +1,7 @@
 /** Provisioning PDUs (Mesh Protocol 1.1, section 5.4.1). */
 import { concatBytes } from '@noble/hashes/utils.js';
 
+import { INPUT_ACTIONS, type OobMethod, OUTPUT_ACTIONS } from '../../mesh/authentication';
 import { encodeUint, PduError, readUint } from '../bytes';
 import { encodeNetworkFlags, type NetworkBeacon } from '../network/beacon';
 
@@ -33,6 +34,7 @@ export interface Capabilities {
   elementCount: number;
   algorithms: ProvisioningAlgorithm[];
   isOobRequired: boolean;
+  oobMethods: OobMethod[];
 }
 
 export interface ProvisioningData extends NetworkBeacon {
@@ -43,7 +45,16 @@ export interface ProvisioningData extends NetworkBeacon {
 
 /** An algorithm's index is its bit in Capabilities and its value in Start. */
 const ALGORITHMS: readonly ProvisioningAlgorithm[] = ['cmac', 'hmac'];
+const STATIC_OOB_FLAG = 0x01;
 const ONLY_OOB_FLAG = 0x02;
+const AuthenticationMethod = { none: 0, static: 1, output: 2, input: 3 } as const;
+
+/** The error codes of Provisioning Failed that the provisioner tells apart. */
+export const ProvisioningErrorCode = {
+  invalidPdu: 0x01,
+  invalidFormat: 0x02,
+  confirmationFailed: 0x04,
+} as const;
 
 export function encodeProvisioningPdu({ type, parameters }: ProvisioningPdu): Uint8Array {
   return concatBytes(
@@ -71,12 +82,46 @@ export function decodeCapabilities(parameters: Uint8Array): Capabilities {
     elementCount,
     algorithms: ALGORITHMS.filter((_, bit) => algorithmBits & (1 << bit)),
     isOobRequired: (readUint(parameters, 4, 1) & ONLY_OOB_FLAG) !== 0,
+    oobMethods: decodeOobMethods(parameters),
   };
 }
 
-/** The parameters of a Start that selects no out-of-band public key and no authentication. */
-export function encodeStart(algorithm: ProvisioningAlgorithm): Uint8Array {
-  return Uint8Array.of(ALGORITHMS.indexOf(algorithm), 0, 0, 0, 0);
+function decodeOobMethods(capabilities: Uint8Array): OobMethod[] {
+  /** Reads a size octet and the action bits after it. Size 0 means that there is no action. */
+  function decodeActions<Action>(
+    actions: readonly Action[],
+    offset: number,
+  ): { action: Action; size: number }[] {
+    const size = readUint(capabilities, offset, 1);
+    const bits = size === 0 ? 0 : readUint(capabilities, offset + 1, 2);
+    return actions.filter((_, bit) => bits & (1 << bit)).map((action) => ({ action, size }));
+  }
+  const hasStaticOob = (readUint(capabilities, 4, 1) & STATIC_OOB_FLAG) !== 0;
+  return [
+    ...(hasStaticOob ? [{ kind: 'static' } as const] : []),
+    ...decodeActions(OUTPUT_ACTIONS, 5).map((each) => ({ kind: 'output', ...each }) as const),
+    ...decodeActions(INPUT_ACTIONS, 8).map((each) => ({ kind: 'input', ...each }) as const),
+  ];
+}
+
+/** The parameters of a Start that selects no out-of-band public key. */
+export function encodeStart(algorithm: ProvisioningAlgorithm, method?: OobMethod): Uint8Array {
+  return Uint8Array.of(ALGORITHMS.indexOf(algorithm), 0, ...encodeAuthenticationFields(method));
+}
+
+export function encodeAuthenticationFields(
+  method: OobMethod | undefined,
+): [method: number, action: number, size: number] {
+  switch (method?.kind) {
+    case undefined:
+      return [AuthenticationMethod.none, 0, 0];
+    case 'static':
+      return [AuthenticationMethod.static, 0, 0];
+    case 'output':
+      return [AuthenticationMethod.output, OUTPUT_ACTIONS.indexOf(method.action), method.size];
+    case 'input':
+      return [AuthenticationMethod.input, INPUT_ACTIONS.indexOf(method.action), method.size];
+  }
 }
 
 export function encodeProvisioningData(data: ProvisioningData): Uint8Array {

@@ -2,6 +2,7 @@
 import { equalBytes } from '@noble/ciphers/utils.js';
 import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
 
+import type { OobLocation } from '../../mesh/authentication';
 import { checkLength, encodeUint, PduError, readUint } from '../bytes';
 import type { NetworkKeys } from '../crypto/keys';
 
@@ -12,10 +13,29 @@ const IdentificationType = {
   privateNodeIdentity: 3,
 } as const;
 
+/** The bits of the OOB Information field that say where to look. */
+const OOB_LOCATION_BITS: [OobLocation, number][] = [
+  ['onDevice', 15],
+  ['onBox', 11],
+  ['inBox', 12],
+  ['paper', 13],
+  ['manual', 14],
+  ['code2d', 2],
+  ['barCode', 3],
+  ['nfc', 4],
+  ['online', 1],
+];
+
 /** Returns the device UUID as 32 hex digits. Some devices append a 4-octet URI hash. */
 export function decodeProvisioningServiceData(serviceData: Uint8Array): string {
   checkLength('Mesh Provisioning service data', serviceData, 18, 22);
   return bytesToHex(serviceData.subarray(0, 16));
+}
+
+/** `serviceData` is of the Mesh Provisioning service. */
+export function decodeOobLocations(serviceData: Uint8Array): OobLocation[] {
+  const bits = readUint(serviceData, 16, 2);
+  return OOB_LOCATION_BITS.filter(([, bit]) => bits & (1 << bit)).map(([location]) => location);
 }
 
 /**

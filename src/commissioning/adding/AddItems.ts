@@ -1,12 +1,14 @@
 import { compareShallow, computed, observable, runInAction } from 'mobx';
 
+import type { Device } from '../../domain/records/schemas';
 import type { AddItem } from './addItem';
 
 export interface AddCounts {
   total: number;
   active: number;
   failed: number;
-  /** Waiting, provisioning or verifying. */
+  needsCode: number;
+  /** Queued, provisioning or verifying. */
   remaining: number;
 }
 
@@ -19,7 +21,8 @@ export class AddItems {
       const total = this.items.size;
       const active = this.list('active').length;
       const failed = this.list('failed').length;
-      return { total, active, failed, remaining: total - active - failed };
+      const needsCode = this.list('needsCode').length;
+      return { total, active, failed, needsCode, remaining: total - active - failed - needsCode };
     },
     { keepAlive: true, equals: compareShallow },
   );
@@ -49,10 +52,17 @@ export class AddItems {
         deviceId: null,
         hasRetried: false,
         failure: null,
+        codeRequest: null,
         groupViolation: null,
         ...item,
       });
     });
+  }
+
+  /** Appends a failed row for a device that has a record. */
+  appendInterrupted({ id, node, type, name }: Device): void {
+    const row = { uuid: node.macOrUuid, typeHint: type, name, groupId: null, deviceId: id };
+    this.append({ ...row, state: 'failed', failure: { step: 'interrupted', error: null } });
   }
 
   update(uuid: string, fields: Partial<AddItem>): void {

@@ -1,19 +1,20 @@
 import { observable, runInAction } from 'mobx';
 
-import { getAddressBlock } from '../../domain/addresses/allocation';
-import { isOverlapping } from '../../domain/addresses/blocks';
 import { updateNode } from '../../domain/edits/nodeEdits';
 import type { Device, NodeRecord } from '../../domain/records/schemas';
-import { getRecord, listPrimaryDevices } from '../../domain/records/selectors';
+import { getRecord } from '../../domain/records/selectors';
+import { OobRequiredError } from '../../mesh/authentication';
 import { hasMeshErrorCode } from '../../mesh/errors';
+import type { ProvisioningOptions } from '../../mesh/transport';
 import type { Unsubscribe } from '../../runtime/Emitter';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { ZoneContext } from '../zoneContext';
 import type { AddCandidate, AddItem, AddTarget } from './addItem';
 import { type AddCounts, AddItems } from './AddItems';
+import { CodeRequest } from './CodeRequest';
 import { createDefaultName } from './deviceNames';
 import { provisionDevice } from './provisionDevice';
-import { prepareResume } from './resumeAdding';
+import { listInterruptedDevices, prepareResume } from './resumeAdding';
 import { storeUnfinishedRows, takeUnfinishedRows } from './unfinishedRows';
 import { verifyNode } from './verifyNode';
 
@@ -21,13 +22,9 @@ import { verifyNode } from './verifyNode';
 const MAX_VERIFYING_COUNT = 6;
 const INITIAL_ESTIMATE_MS = 5000;
 
-function isRetryable(error: unknown): boolean {
-  return !hasMeshErrorCode(error, 'oobRequired', 'authenticationFailed');
-}
-
 /**
  * Adds devices to the zone. Provisioning is serial and in queue order, while the devices before
- * are configured and verified.
+ * are configured and verified. A device that needs a code leaves that order.
  */
 export class AddQueue {
   private readonly items = new AddItems();
@@ -105,17 +102,28 @@ export class AddQueue {
     const { data } = this.context.document;
     const { node } = getRecord(data, 'devices', deviceId);
     if (this.isInProgress(node.macOrUuid)) return;
-    this.appendFailed(getRecord(data, 'devices', node.id));
+    this.items.appendInterrupted(getRecord(data, 'devices', node.id));
     this.retry(node.macOrUuid);
+  }
+
+  /** Starts an attempt at a row that needs a code. It runs beside the queue, as it can take a minute. */
+  authenticate(uuid: string): void {
+    const item = this.items.get(uuid);
+    if (item?.state !== 'needsCode' || !item.codeRequest) return;
+    this.startRun();
+    void this.provisionWithCode(item, item.codeRequest);
+    this.startWork();
+  }
+
+  /** Drops a row that needs a code. */
+  skip(uuid: string): void {
+    this.dropRows(this.items.list('needsCode').filter((item) => item.uuid === uuid));
   }
 
   /** Drops the rows that have not started. A device that has started is finished. */
   stop(): void {
-    const waiting = this.items.list('discovered');
-    this.items.delete(waiting.filter(({ deviceId }) => deviceId === null));
-    for (const uuid of [...waiting.map((item) => item.uuid), ...this.resumedUuids.splice(0)]) {
-      this.fail(uuid, { step: 'interrupted', error: null });
-    }
+    const resumedItems = this.resumedUuids.splice(0).flatMap((uuid) => this.items.get(uuid) ?? []);
+    this.dropRows([...this.items.list('discovered'), ...resumedItems]);
     this.startWork();
   }
 
@@ -126,17 +134,17 @@ export class AddQueue {
 
   /** Unfinished rows go on when the zone is opened again. */
   dispose(): void {
-    const unfinishedItems = this.items.list('discovered', 'provisioning', 'verifying');
+    const unfinishedItems = this.items.list('discovered', 'needsCode', 'provisioning', 'verifying');
     if (unfinishedItems.length > 0) storeUnfinishedRows(this.context, unfinishedItems);
     this.abortController.abort();
     for (const unsubscribe of this.subscriptions) unsubscribe();
     this.context.transport.prepareProvisioning(null);
   }
 
-  private appendFailed({ id, node, type, name }: Device): void {
-    const failure = { step: 'interrupted', error: null } as const;
-    const row = { uuid: node.macOrUuid, typeHint: type, name, groupId: null, deviceId: id };
-    this.items.append({ ...row, state: 'failed', failure });
+  /** A row that has a record stays, as failed. */
+  private dropRows(items: AddItem[]): void {
+    this.items.delete(items.filter(({ deviceId }) => deviceId === null));
+    for (const { uuid } of items) this.fail(uuid, { step: 'interrupted', error: null });
   }
 
   /** The work starts with the transport's first change of state. */
@@ -148,24 +156,18 @@ export class AddQueue {
     }
   }
 
-  /** Another phone's unfinished device is left alone: that phone may still be adding it. */
   private recoverInterrupted(): void {
-    const { data, installationId } = this.context.document;
-    const ownBlocks = data.installations.get(installationId)?.unicastBlocks ?? [];
-    for (const device of listPrimaryDevices(data)) {
-      const { node } = device;
-      if (node.state !== 'provisioning' && node.state !== 'verifying') continue;
-      const isOwnNode = isOverlapping(getAddressBlock(node), ownBlocks);
-      if (!isOwnNode || this.isInProgress(node.macOrUuid)) continue;
-      this.appendFailed(device);
-      this.fail(node.macOrUuid, { step: 'interrupted', error: null });
+    for (const device of listInterruptedDevices(this.context)) {
+      if (this.isInProgress(device.node.macOrUuid)) continue;
+      this.items.appendInterrupted(device);
+      this.fail(device.node.macOrUuid, { step: 'interrupted', error: null });
     }
   }
 
   private dropRemovedDevices(): void {
     const { devices } = this.context.document.data;
-    const failed = this.items.list('failed');
-    this.items.delete(failed.filter(({ deviceId }) => deviceId && !devices.has(deviceId)));
+    const idleItems = this.items.list('failed', 'needsCode');
+    this.items.delete(idleItems.filter(({ deviceId }) => deviceId && !devices.has(deviceId)));
   }
 
   private startRun(): void {
@@ -196,25 +198,49 @@ export class AddQueue {
     }
     const [next] = this.items.list('discovered');
     if (next && !this.isProvisioning && this.verifyingCount < MAX_VERIFYING_COUNT) {
-      void this.provision(next);
+      void this.provisionInTurn(next);
     }
-    this.context.transport.prepareProvisioning(this.items.list('discovered')[0]?.uuid ?? null);
+    // An attempt with a code takes the connection that would otherwise open early.
+    const hasCodeAttempt = this.items.list('provisioning').some(({ codeRequest }) => codeRequest);
+    const [upcoming] = hasCodeAttempt ? [] : this.items.list('discovered');
+    this.context.transport.prepareProvisioning(upcoming?.uuid ?? null);
   }
 
-  private async provision(item: AddItem): Promise<void> {
-    const { uuid } = item;
+  private async provisionInTurn(item: AddItem): Promise<void> {
     this.isProvisioning = true;
-    this.items.update(uuid, { state: 'provisioning' });
     try {
-      await provisionDevice(this.context, item, (deviceId) =>
-        this.items.update(uuid, { deviceId }),
-      );
-      void this.verify(uuid, { isResumed: false });
+      await this.provision(item);
     } catch (error) {
-      this.handleError(uuid, 'provisioning', error);
+      this.handleError(item.uuid, 'provisioning', error);
     }
     this.isProvisioning = false;
     this.startWork();
+  }
+
+  /** A failure leaves the row waiting for its code, unless the device may have received its key. */
+  private async provisionWithCode(item: AddItem, codeRequest: CodeRequest): Promise<void> {
+    const { uuid } = item;
+    try {
+      await this.provision(item, codeRequest.startAttempt());
+    } catch (error) {
+      codeRequest.endAttempt(error);
+      const isKeyStored = this.items.get(uuid)?.deviceId !== item.deviceId;
+      if (isKeyStored) {
+        this.handleError(uuid, 'provisioning', error);
+      } else {
+        this.context.logger.warn('Authentication failed', { uuid, error: String(error) });
+        this.items.update(uuid, { state: 'needsCode' });
+      }
+    }
+    this.startWork();
+  }
+
+  private async provision(item: AddItem, options?: ProvisioningOptions): Promise<void> {
+    const { uuid } = item;
+    this.items.update(uuid, { state: 'provisioning' });
+    const onSaved = (deviceId: string): void => this.items.update(uuid, { deviceId });
+    await provisionDevice(this.context, item, onSaved, options);
+    void this.verify(uuid, { isResumed: false });
   }
 
   private async verify(uuid: string, { isResumed }: { isResumed: boolean }): Promise<void> {
@@ -256,7 +282,7 @@ export class AddQueue {
     logger.info('Device added', { address: node.unicastAddress, type });
     this.run.finishedCount += 1;
     runInAction(() => {
-      this.items.update(uuid, { state: 'active', name, typeHint: type });
+      this.items.update(uuid, { state: 'active', name, typeHint: type, codeRequest: null });
       this.msPerDevice.set((clock.getTimeMs() - this.run.startedAt) / this.run.finishedCount);
     });
   }
@@ -264,8 +290,13 @@ export class AddQueue {
   private handleError(uuid: string, step: 'provisioning' | 'verifying', error: unknown): void {
     if (this.abortController.signal.aborted) return;
     this.context.logger.warn('Adding a device failed', { uuid, step, error: String(error) });
-    const canRetry = isRetryable(error) && this.items.get(uuid)?.hasRetried === false;
-    if (!this.hasRadio) this.requeue(uuid, {});
+    const item = this.items.get(uuid);
+    const canRetry = !hasMeshErrorCode(error, 'authenticationFailed') && item?.hasRetried === false;
+    if (error instanceof OobRequiredError) {
+      const codeRequest = item?.codeRequest ?? new CodeRequest(this.context, error.offer);
+      codeRequest.endAttempt(null);
+      this.items.update(uuid, { state: 'needsCode', codeRequest });
+    } else if (!this.hasRadio) this.requeue(uuid, {});
     else if (canRetry) this.requeue(uuid, { hasRetried: true });
     else this.fail(uuid, { step, error });
   }

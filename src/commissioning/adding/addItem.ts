@@ -1,5 +1,6 @@
 import type { RuleViolation } from '../../domain/errors';
 import type { DeviceType } from '../../domain/records/schemas';
+import type { CodeRequest } from './CodeRequest';
 
 export interface AddCandidate {
   uuid: string;
@@ -15,14 +16,16 @@ export interface AddTarget {
 /** One row of the add queue. */
 export interface AddItem extends AddCandidate, AddTarget {
   name: string;
-  /** `discovered` is queued. */
-  state: 'discovered' | 'provisioning' | 'verifying' | 'active' | 'failed';
+  /** `discovered` is queued. `needsCode` is out of the queue until the user starts an attempt. */
+  state: 'discovered' | 'needsCode' | 'provisioning' | 'verifying' | 'active' | 'failed';
   /** The ID of the node and its primary device, once it has an address and a key in the zone. */
   deviceId: string | null;
   /** True from the automatic retry on. */
   hasRetried: boolean;
   /** Set when `state` is `failed`. `interrupted` has no error: the app was closed meanwhile. */
   failure: { step: 'provisioning' | 'verifying' | 'interrupted'; error: unknown } | null;
+  /** Set from the device's demand for out-of-band authentication until it is active. */
+  codeRequest: CodeRequest | null;
   /** Why the device was added without its group. */
   groupViolation: RuleViolation | null;
 }

@@ -4,7 +4,7 @@ import { allocateUnicastAddress } from '../../domain/addresses/allocation';
 import { createPrimaryDevice, supersedeNode } from '../../domain/edits/nodeEdits';
 import type { NodeRecord } from '../../domain/records/schemas';
 import type { ZoneChange } from '../../domain/records/zoneData';
-import type { MeshNode } from '../../mesh/transport';
+import type { MeshNode, ProvisioningCallbacks, ProvisioningOptions } from '../../mesh/transport';
 import { createUuid } from '../../runtime/random';
 import { resetNode } from '../maintenance/resetNode';
 import type { ZoneContext } from '../zoneContext';
@@ -55,10 +55,11 @@ export async function provisionDevice(
   context: ZoneContext,
   item: AddItem,
   onSaved: (nodeId: string) => void,
+  options?: ProvisioningOptions,
 ): Promise<void> {
   const { document, transport, random } = context;
   await ensureUnicastBlock(context);
-  await transport.provision(item.uuid, {
+  const callbacks: ProvisioningCallbacks = {
     allocateAddress: (elementCount) => {
       const { data, installationId } = document;
       const allocation = allocateUnicastAddress(data, installationId, elementCount, random);
@@ -66,5 +67,6 @@ export async function provisionDevice(
       return allocation.address;
     },
     saveNode: (node) => onSaved(saveNode(context, item, node)),
-  });
+  };
+  await transport.provision(item.uuid, callbacks, options);
 }

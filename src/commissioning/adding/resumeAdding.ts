@@ -1,11 +1,25 @@
+import { getAddressBlock } from '../../domain/addresses/allocation';
+import { isOverlapping } from '../../domain/addresses/blocks';
 import { updateNode } from '../../domain/edits/nodeEdits';
-import { getRecord } from '../../domain/records/selectors';
+import type { Device } from '../../domain/records/schemas';
+import { getRecord, listPrimaryDevices } from '../../domain/records/selectors';
 import { MeshError } from '../../mesh/errors';
 import { waitForUnprovisioned } from '../maintenance/advertisements';
 import { resetNode } from '../maintenance/resetNode';
 import type { ZoneContext } from '../zoneContext';
 
 const ADVERTISEMENT_WAIT_MS = 2000;
+
+/** Another phone's unfinished device is left out: that phone may still be adding it. */
+export function listInterruptedDevices({ document }: ZoneContext): Device[] {
+  const { data, installationId } = document;
+  const ownBlocks = data.installations.get(installationId)?.unicastBlocks ?? [];
+  return listPrimaryDevices(data).filter(
+    ({ node }) =>
+      (node.state === 'provisioning' || node.state === 'verifying') &&
+      isOverlapping(getAddressBlock(node), ownBlocks),
+  );
+}
 
 /**
  * Resolves to whether a node that has a record must be provisioned again. The key is stored

@@ -3,6 +3,7 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import type { AddItem } from '../../commissioning/adding/addItem';
+import type { CodeRequest } from '../../commissioning/adding/CodeRequest';
 import { hasMeshErrorCode } from '../../mesh/errors';
 import { Icon } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
@@ -17,22 +18,30 @@ import { useOpenScreen } from '../common/useZonePath';
 import { DeviceIconTile } from '../devices/DeviceIconTile';
 import { DEVICE_TYPE_ICONS } from '../devices/deviceTypes';
 import { describeViolation, getErrorMessage } from '../errors/errorMessages';
+import { describeAttemptError, describeNeed } from './describeCodeRequest';
 
 const STEP_COUNT = 3;
 const STEP_NUMBERS: Partial<Record<AddItem['state'], number>> = { provisioning: 1, verifying: 2 };
 
-/** A device that demands out-of-band authentication would only fail again. */
-export function canRetryItem({ state, failure }: AddItem): boolean {
-  return state === 'failed' && !hasMeshErrorCode(failure?.error, 'oobRequired');
+function describeCodeRequest(request: CodeRequest): { text: string; tone: Tone } {
+  const { step } = request;
+  if (step.name !== 'idle' || step.error === null) {
+    return { text: describeNeed(request), tone: 'warning' };
+  }
+  const { title, message } = describeAttemptError(request, step.error);
+  const tone = hasMeshErrorCode(step.error, 'cancelled') ? 'warning' : 'danger';
+  return { text: `${title}. ${message}`, tone };
 }
 
-function describeItem({ state, hasRetried, failure, groupViolation }: AddItem): {
+function describeItem({ state, hasRetried, failure, groupViolation, codeRequest }: AddItem): {
   text: string;
   tone?: Tone;
 } {
   switch (state) {
     case 'discovered':
       return { text: hasRetried ? 'Waiting to try again' : 'Waiting' };
+    case 'needsCode':
+      return codeRequest ? describeCodeRequest(codeRequest) : { text: 'Waiting' };
     case 'provisioning':
       return { text: hasRetried ? 'Adding, second try…' : 'Adding…' };
     case 'verifying':
@@ -54,11 +63,13 @@ function describeItem({ state, hasRetried, failure, groupViolation }: AddItem): 
 interface AddItemRowProps {
   uuid: string;
   position: RowPosition;
+  onOpenCode: (uuid: string) => void;
 }
 
 export const AddItemRow = observer(function AddItemRow({
   uuid,
   position,
+  onOpenCode,
 }: AddItemRowProps): ReactElement | null {
   const { addQueue, data } = useZoneSession();
   const openScreen = useOpenScreen();
@@ -71,6 +82,8 @@ export const AddItemRow = observer(function AddItemRow({
   const device = item.deviceId === null ? undefined : data.devices.get(item.deviceId);
   const name = device?.name ?? item.name;
   const activeDevice = item.state === 'active' ? device : undefined;
+  const needsCode = item.state === 'needsCode';
+  const openDevice = activeDevice && ((): void => openScreen('devices', activeDevice.id));
   const tile = activeDevice ? (
     <DeviceIconTile device={activeDevice} />
   ) : (
@@ -85,10 +98,10 @@ export const AddItemRow = observer(function AddItemRow({
       subtitleTone={tone}
       footer={stepNumber && <StepBar stepCount={STEP_COUNT} completedCount={stepNumber} />}
       trailing={item.state === 'active' && <Icon source={CircleCheck} size={26} color="success" />}
-      hasChevron={false}
-      onPress={activeDevice && (() => openScreen('devices', activeDevice.id))}
+      hasChevron={needsCode}
+      onPress={needsCode ? () => onOpenCode(uuid) : openDevice}
       action={
-        canRetryItem(item) && (
+        item.state === 'failed' && (
           <Button
             label="Retry"
             accessibilityLabel={`Retry ${name}`}

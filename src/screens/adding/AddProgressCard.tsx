@@ -17,7 +17,7 @@ function describeProgress({ addQueue, connectionState }: ZoneSession): {
   title: string;
   message: string;
 } {
-  const { total, active, failed } = addQueue.counts;
+  const { total, active, failed, needsCode } = addQueue.counts;
   if (addQueue.isRunning && connectionState === 'disconnected') {
     return { title: 'Paused', message: 'Adding goes on by itself once Bluetooth is back.' };
   }
@@ -25,6 +25,12 @@ function describeProgress({ addQueue, connectionState }: ZoneSession): {
     return {
       title: describeTimeLeft(addQueue.estimatedRemainingS),
       message: 'Stay near the devices. The screen stays on.',
+    };
+  }
+  if (needsCode > 0) {
+    return {
+      title: `${formatCount(needsCode, 'device')} waiting for you`,
+      message: `${needsCode === 1 ? 'It asks' : 'They ask'} for a security check before joining.`,
     };
   }
   if (failed > 0) {

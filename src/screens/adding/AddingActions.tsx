@@ -5,10 +5,13 @@ import { Button, ButtonRow } from '../../ui/inputs/Button';
 import { navigateBack } from '../../ui/screen/ScreenFrame';
 import { useZoneSession } from '../common/storeHooks';
 import { useZonePath } from '../common/useZonePath';
-import { canRetryItem } from './AddItemRow';
 
 /** Stop while the queue runs, and afterwards the next steps. */
-export const AddingActions = observer(function AddingActions(): ReactElement {
+export const AddingActions = observer(function AddingActions({
+  onOpenCode,
+}: {
+  onOpenCode: (uuid: string) => void;
+}): ReactElement {
   const { addQueue, data } = useZoneSession();
   const getPath = useZonePath();
   const items = addQueue.uuids.flatMap((uuid) => addQueue.getItem(uuid) ?? []);
@@ -25,10 +28,14 @@ export const AddingActions = observer(function AddingActions(): ReactElement {
     );
   }
 
-  const retryableItems = items.filter(canRetryItem);
+  const retryableItems = items.filter(({ state }) => state === 'failed');
+  const waitingItem = items.find(({ state }) => state === 'needsCode');
   const groupId = items.filter(({ state }) => state === 'active').at(-1)?.groupId;
   const group = groupId ? data.groups.get(groupId) : undefined;
   const openDiscover = (): void => router.replace(getPath('discover'));
+  const leaveButton = group
+    ? { label: 'Open group', onPress: () => router.dismissTo(getPath('groups', group.id)) }
+    : { label: 'Done', onPress: navigateBack };
   return (
     <>
       {retryableItems.length > 1 && (
@@ -41,9 +48,9 @@ export const AddingActions = observer(function AddingActions(): ReactElement {
       <ButtonRow
         buttons={[
           { label: 'Add more', variant: 'secondary', onPress: openDiscover },
-          group
-            ? { label: 'Open group', onPress: () => router.dismissTo(getPath('groups', group.id)) }
-            : { label: 'Done', onPress: navigateBack },
+          waitingItem
+            ? { label: 'Continue', onPress: () => onOpenCode(waitingItem.uuid) }
+            : leaveButton,
         ]}
       />
     </>

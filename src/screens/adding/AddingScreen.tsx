@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { reaction } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
+import type { AddItem } from '../../commissioning/adding/addItem';
 import { playFailureHaptic, playSuccessHaptic } from '../../ui/haptics';
 import { Button } from '../../ui/inputs/Button';
 import { ListScreen } from '../../ui/screen/ListScreen';
@@ -13,8 +14,32 @@ import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { AddingActions } from './AddingActions';
 import { AddItemRow } from './AddItemRow';
 import { AddProgressCard } from './AddProgressCard';
+import { CodeSheet } from './CodeSheet';
 
 export const AddingScreen = observer(function AddingScreen(): ReactElement {
+  const { addQueue, data } = useZoneSession();
+  /** The row as it was when its sheet opened, so that the sheet can outlast the row. */
+  const [codeItem, setCodeItem] = useState<AddItem>();
+  return (
+    <>
+      <AddingList onOpenCode={(uuid) => setCodeItem(addQueue.getItem(uuid))} />
+      {codeItem?.codeRequest && (
+        <CodeSheet
+          uuid={codeItem.uuid}
+          deviceName={data.devices.get(codeItem.deviceId ?? '')?.name ?? codeItem.name}
+          request={codeItem.codeRequest}
+          onClose={() => setCodeItem(undefined)}
+        />
+      )}
+    </>
+  );
+});
+
+const AddingList = observer(function AddingList({
+  onOpenCode,
+}: {
+  onOpenCode: (uuid: string) => void;
+}): ReactElement {
   const { addQueue, connectionState } = useZoneSession();
   const getPath = useZonePath();
   const { uuids, isRunning, counts } = addQueue;
@@ -25,7 +50,8 @@ export const AddingScreen = observer(function AddingScreen(): ReactElement {
         () => addQueue.isRunning,
         (isStillRunning) => {
           if (isStillRunning) return;
-          if (addQueue.counts.failed > 0) playFailureHaptic();
+          const { active, total } = addQueue.counts;
+          if (active < total) playFailureHaptic();
           else playSuccessHaptic();
         },
       ),
@@ -45,8 +71,9 @@ export const AddingScreen = observer(function AddingScreen(): ReactElement {
     );
   }
 
+  const isFinished = !isRunning && counts.needsCode === 0;
   const hasReplaced =
-    !isRunning &&
+    isFinished &&
     uuids.some((uuid) => {
       const item = addQueue.getItem(uuid);
       return item?.replacedDeviceId && item.deviceId;
@@ -56,7 +83,7 @@ export const AddingScreen = observer(function AddingScreen(): ReactElement {
   const finishedTitle = counts.failed > 0 ? 'Adding finished' : successTitle;
   return (
     <ListScreen
-      title={isRunning ? 'Adding devices' : finishedTitle}
+      title={isFinished ? finishedTitle : 'Adding devices'}
       header={
         <>
           {connectionState === 'disconnected' && <ConnectionBanner />}
@@ -65,9 +92,15 @@ export const AddingScreen = observer(function AddingScreen(): ReactElement {
       }
       items={uuids}
       getKey={(uuid) => uuid}
-      renderItem={(uuid, position) => <AddItemRow uuid={uuid} position={position} />}
+      renderItem={(uuid, position) => (
+        <AddItemRow uuid={uuid} position={position} onOpenCode={onOpenCode} />
+      )}
       bottomActions={
-        hasReplaced ? <Button label="Done" onPress={openDevices} /> : <AddingActions />
+        hasReplaced ? (
+          <Button label="Done" onPress={openDevices} />
+        ) : (
+          <AddingActions onOpenCode={onOpenCode} />
+        )
       }
     />
   );

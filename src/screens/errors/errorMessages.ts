@@ -21,7 +21,9 @@ export const MESH_ERROR_MESSAGES: Record<MeshErrorCode, string> = {
   staleGattCache: 'Couldn’t connect. Turn Bluetooth off and on in Settings, then try again.',
   timeout: 'Didn’t answer. Move closer.',
   cancelled: 'Stopped before it finished.',
-  oobRequired: 'It asks for a security code, which this app can’t enter. Use its maker’s app.',
+  oobRequired: 'It asks for a security code. Add it again to enter the code.',
+  wrongCode: 'That isn’t this device’s code. Check it and try again.',
+  codeTimeout: 'The device waits less than a minute. Start again for a new code.',
   authenticationFailed:
     'It failed the security check. Switch its power off and on, then try again.',
   provisioningFailed: 'It refused to join. Switch its power off and on, then try again.',

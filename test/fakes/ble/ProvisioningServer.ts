@@ -17,6 +17,7 @@ import {
 } from '../../../src/bluetooth/provisioning/ProvisioningSecrets';
 import { type ProxyMessage, ProxyMessageType } from '../../../src/bluetooth/proxy/proxyPdu';
 import type { CancelTimer } from '../../../src/runtime/clock';
+import type { StartFields } from '../mesh/SimulatedOob';
 import { exchangeKeys } from './exchangeKeys';
 import type { GattLink, GattServer } from './GattLink';
 import { decodeProvisioningData } from './nodePdus';
@@ -49,10 +50,10 @@ const ErrorCode = {
   cannotAssignAddresses: 0x08,
 } as const;
 
+/** The specification's. Zephyr doubles it for output and input, which the app cannot rely on. */
 const PROTOCOL_TIMEOUT_MS = 60_000;
 /** An algorithm's index is its bit in Capabilities and its value in Start. */
 const ALGORITHMS: ProvisioningAlgorithm[] = ['cmac', 'hmac'];
-const STATIC_OOB_ONLY = 0b11;
 
 /** The PDU that the node expects next, what it does with it, and the error when that throws. */
 interface Step {
@@ -64,6 +65,7 @@ interface Step {
 /** A node's Mesh Provisioning service on one connection (Mesh Protocol 1.1, section 5.4.2). */
 export class ProvisioningServer implements GattServer {
   private step: Step | null = null;
+  private hasFailed = false;
   private fault: ProvisioningFault | undefined;
   private cancelTimeout: CancelTimer | null = null;
 
@@ -74,7 +76,15 @@ export class ProvisioningServer implements GattServer {
   ) {
     this.expect('invite', ErrorCode.invalidFormat, (invite) => this.handleInvite(invite));
     this.restartTimeout();
-    link.closings.subscribe(() => this.cancelTimeout?.());
+    link.closings.subscribe(() => {
+      this.cancelTimeout?.();
+      nodeRadio.node.oob.stop();
+    });
+  }
+
+  private get algorithms(): ProvisioningAlgorithm[] {
+    const { node, algorithms } = this.nodeRadio;
+    return algorithms.filter((algorithm) => node.oob.supportsAlgorithm(algorithm));
   }
 
   handleMessage({ type, data }: ProxyMessage): void {
@@ -82,6 +92,8 @@ export class ProvisioningServer implements GattServer {
       throw new PduError(`The provisioning service got a message of type=${type}`);
     }
     if (this.nodeRadio.node.isProvisioned) return;
+    // The provisioner sends its public key before it can know that Start was refused.
+    if (this.hasFailed) return this.sendFailure(ErrorCode.unexpectedPdu);
     const pdu = decodeProvisioningPdu(data);
     const { step } = this;
     this.step = null;
@@ -99,14 +111,17 @@ export class ProvisioningServer implements GattServer {
   }
 
   private handleInvite(invite: Uint8Array): void {
-    const { node, algorithms, provisioningFaults } = this.nodeRadio;
+    const { node, provisioningFaults } = this.nodeRadio;
     this.fault = provisioningFaults.shift();
     if (this.fault === 'noReply') return;
     node.startAttention(readUint(invite, 0, 1));
     const capabilities = new Uint8Array(11);
     capabilities[0] = node.composition.elements.length;
-    capabilities[2] = algorithms.reduce((bits, name) => bits | (1 << ALGORITHMS.indexOf(name)), 0);
-    capabilities[4] = node.requiresOob ? STATIC_OOB_ONLY : 0;
+    capabilities[2] = this.algorithms.reduce(
+      (bits, name) => bits | (1 << ALGORITHMS.indexOf(name)),
+      0,
+    );
+    capabilities.set(node.oob.encodeCapabilities(), 4);
     this.send({ type: 'capabilities', parameters: capabilities });
     this.expect('start', ErrorCode.invalidFormat, (start) =>
       this.handleStart({ invite, capabilities, start }),
@@ -114,26 +129,37 @@ export class ProvisioningServer implements GattServer {
   }
 
   private handleStart(inputs: Record<'invite' | 'capabilities' | 'start', Uint8Array>): void {
-    const { node, algorithms } = this.nodeRadio;
-    const algorithm = ALGORITHMS[readUint(inputs.start, 0, 1)];
-    const selectsOob = readUint(inputs.start, 1, 4) !== 0;
-    if (!algorithm || !algorithms.includes(algorithm) || selectsOob || node.requiresOob) {
+    const { node } = this.nodeRadio;
+    const readField = (offset: number): number => readUint(inputs.start, offset, 1);
+    const algorithm = ALGORITHMS[readField(0)];
+    const selectsOobPublicKey = readField(1) !== 0;
+    if (!algorithm || !this.algorithms.includes(algorithm) || selectsOobPublicKey) {
       throw new PduError(`The node cannot follow Provisioning Start ${bytesToHex(inputs.start)}`);
     }
+    const valueLength = VALUE_LENGTHS[algorithm];
+    const fields: StartFields = [readField(2), readField(3), readField(4)];
+    if (!node.oob.start(fields, valueLength)) return this.sendFailure(ErrorCode.invalidFormat);
+    const hasInput = node.oob.input !== null;
     node.startAttention(0);
     this.expect('publicKey', ErrorCode.unexpectedError, (provisionerPublicKey) => {
       if (this.fault === 'failure') return this.sendFailure(ErrorCode.unexpectedError);
       const { publicKey, ecdhSecret } = exchangeKeys(this.radio.random, provisionerPublicKey);
-      const secrets = new ProvisioningSecrets(algorithm, ecdhSecret, {
-        ...inputs,
-        provisionerPublicKey,
-        devicePublicKey: publicKey,
-      });
+      const allInputs = { ...inputs, provisionerPublicKey, devicePublicKey: publicKey };
+      const expectConfirmation = (): void => {
+        if (hasInput) this.send({ type: 'inputComplete', parameters: new Uint8Array() });
+        const secrets = new ProvisioningSecrets(
+          algorithm,
+          ecdhSecret,
+          allInputs,
+          node.oob.authValue,
+        );
+        this.expect('confirmation', ErrorCode.invalidFormat, (confirmation) =>
+          this.handleConfirmation(secrets, valueLength, confirmation),
+        );
+      };
       this.radio.clock.startTimer(P256_DURATION_MS, () => {
         this.sendPublicKey(publicKey, provisionerPublicKey);
-        this.expect('confirmation', ErrorCode.invalidFormat, (confirmation) =>
-          this.handleConfirmation(secrets, VALUE_LENGTHS[algorithm], confirmation),
-        );
+        if (this.link.server === this) node.oob.waitForInput(expectConfirmation);
       });
     });
   }
@@ -150,13 +176,14 @@ export class ProvisioningServer implements GattServer {
     valueLength: number,
     confirmation: Uint8Array,
   ): void {
+    this.nodeRadio.node.oob.stop();
     const deviceRandom = this.radio.random.getBytes(valueLength);
     const confirmedRandom =
       this.fault === 'wrongConfirmation' ? new Uint8Array(valueLength) : deviceRandom;
     this.send({ type: 'confirmation', parameters: secrets.computeConfirmation(confirmedRandom) });
     this.expect('random', ErrorCode.confirmationFailed, (provisionerRandom) => {
       if (!equalBytes(secrets.computeConfirmation(provisionerRandom), confirmation)) {
-        throw new PduError('The confirmation does not match the random value');
+        return this.sendFailure(ErrorCode.confirmationFailed);
       }
       this.send({ type: 'random', parameters: deviceRandom });
       const keys = secrets.deriveSessionKeys(provisionerRandom, deviceRandom);
@@ -196,6 +223,7 @@ export class ProvisioningServer implements GattServer {
   }
 
   private sendFailure(errorCode: number): void {
+    this.hasFailed = true;
     this.send({ type: 'failed', parameters: Uint8Array.of(errorCode) });
   }
 

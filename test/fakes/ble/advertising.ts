@@ -12,7 +12,6 @@ import {
 } from './timing';
 
 const PERIPHERAL_ID_PREFIX = 'peripheral-';
-const OOB_INFORMATION = new Uint8Array(2);
 const TICKS_PER_NETWORK_ID = NETWORK_ID_ADVERTISING_INTERVAL_MS / FAST_ADVERTISING_INTERVAL_MS;
 /** The installer stands near a device while adding it, however far it is from the rest. */
 const NEARBY_AFTER_PROVISIONING_MS = 60_000;
@@ -104,7 +103,7 @@ function encodeServiceData(
   node: SimulatedNode,
   kind: AdvertisementKind,
 ): Uint8Array {
-  if (!node.credentials) return concatBytes(hexToBytes(node.uuid), OOB_INFORMATION);
+  if (!node.credentials) return concatBytes(hexToBytes(node.uuid), node.oob.encodeInformation());
   const keys = radio.keys.getNetworkKeys(node.credentials.netKey);
   if (kind === 'networkId') return encodeNetworkId(keys);
   return encodeNodeIdentity(keys, node.address, radio.random.getBytes(8));

@@ -15,6 +15,7 @@ import type {
   MeshNode,
   MeshTransport,
   ProvisioningCallbacks,
+  ProvisioningOptions,
   RequestOptions,
   ScanResult,
 } from '../../../src/mesh/transport';
@@ -155,8 +156,12 @@ export class FakeMeshTransport implements MeshTransport {
     // There is no GATT connection to open early.
   }
 
-  provision(uuid: string, callbacks: ProvisioningCallbacks): Promise<MeshNode> {
-    return this.provisioner.provision(uuid, callbacks);
+  provision(
+    uuid: string,
+    callbacks: ProvisioningCallbacks,
+    options?: ProvisioningOptions,
+  ): Promise<MeshNode> {
+    return this.provisioner.provision(uuid, callbacks, options);
   }
 
   async connectToNode(address: number): Promise<Unsubscribe> {

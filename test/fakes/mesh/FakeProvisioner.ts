@@ -1,9 +1,15 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 
-import { MeshError, type MeshErrorCode } from '../../../src/mesh/errors';
-import type { MeshNode, ProvisioningCallbacks, ScanResult } from '../../../src/mesh/transport';
+import { createCancelledError, MeshError, type MeshErrorCode } from '../../../src/mesh/errors';
+import type {
+  MeshNode,
+  ProvisioningCallbacks,
+  ProvisioningOptions,
+  ScanResult,
+} from '../../../src/mesh/transport';
 import { waitFor } from '../../../src/runtime/clock';
 import type { Unsubscribe } from '../../../src/runtime/Emitter';
+import { authenticateNode } from './authenticateNode';
 import type { FakeConnection } from './FakeConnection';
 import { FaultList } from './FaultList';
 import type { SimulatedMesh } from './SimulatedMesh';
@@ -56,21 +62,27 @@ export class FakeProvisioner {
     node.startAttention(durationS);
   }
 
-  async provision(uuid: string, callbacks: ProvisioningCallbacks): Promise<MeshNode> {
+  async provision(
+    uuid: string,
+    callbacks: ProvisioningCallbacks,
+    options: ProvisioningOptions = {},
+  ): Promise<MeshNode> {
     const { network, netKey } = this.connection;
     if (network === null) throw new MeshError('disconnected', 'No network is open');
     const node = await this.connect(uuid);
-    if (node.requiresOob) {
-      throw new MeshError('oobRequired', `Device uuid=${uuid} requires OOB authentication`);
-    }
     const fault = this.faults.take((each) => each.uuid === uuid);
     if (fault) throw new MeshError(fault.code, `Injected provisioning failure of uuid=${uuid}`);
 
+    const assertLinkOpen = (): void => {
+      if (options.signal?.aborted) throw createCancelledError();
+      this.assertRadioUsable();
+      if (this.connection.network !== network || !isProvisionable(node)) {
+        throw new MeshError('disconnected', `Connection to uuid=${uuid} ended during provisioning`);
+      }
+    };
     await waitFor(this.mesh.clock, EXCHANGE_DELAY_COUNT * this.getDelayMs());
-    this.assertRadioUsable();
-    if (this.connection.network !== network || !isProvisionable(node)) {
-      throw new MeshError('disconnected', `Connection to uuid=${uuid} ended during provisioning`);
-    }
+    assertLinkOpen();
+    await authenticateNode(node, options.authentication, assertLinkOpen);
     const elementCount = node.composition.elements.length;
     const address = callbacks.allocateAddress(elementCount);
     const result = { address, elementCount, deviceKey: this.mesh.random.getBytes(16) };

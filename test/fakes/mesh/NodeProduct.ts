@@ -38,10 +38,6 @@ export class NodeProduct {
     return this.buttons.length;
   }
 
-  get requiresOob(): boolean {
-    return this.specification.requiresOob;
-  }
-
   /** Looks on every element when `elementIndex` is left out. */
   hasModel(modelId: number, elementIndex?: number): boolean {
     if (elementIndex === undefined) return this.findElementIndex(modelId) >= 0;

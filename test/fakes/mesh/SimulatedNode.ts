@@ -23,6 +23,7 @@ import { isUnicastAddress, type MeshPacket } from './packets';
 import type { NodeSpecification } from './product';
 import { acceptSequence } from './replayList';
 import type { NodeEventType, SimulatedMesh } from './SimulatedMesh';
+import { SimulatedOob } from './SimulatedOob';
 import { type LightReading, SimulatedOutput } from './SimulatedOutput';
 import type { SimulatedRoom } from './SimulatedRoom';
 
@@ -33,6 +34,7 @@ export class SimulatedNode extends NodeProduct {
   readonly room: SimulatedRoom;
   readonly clock: Clock;
   readonly timers: NodeTimers;
+  readonly oob: SimulatedOob;
   /** The first of `outputs`. */
   readonly output: SimulatedOutput;
   readonly outputs: SimulatedOutput[];
@@ -50,6 +52,7 @@ export class SimulatedNode extends NodeProduct {
     this.room = mesh.getRoom(specification.room);
     this.clock = mesh.clock;
     this.timers = new NodeTimers(mesh.clock);
+    this.oob = new SimulatedOob(specification.oob, mesh.random);
     this.state = state ?? createFactoryState(specification);
     this.output = new SimulatedOutput(this, 0);
     this.outputs = this.outputElementIndexes.map((_, index) =>

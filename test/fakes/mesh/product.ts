@@ -1,6 +1,7 @@
 import type { Opcode, ParamsOf } from '../../../src/mesh/messages';
 import type { Composition, CompositionElement } from '../../../src/mesh/models';
 import type { SensorProperty } from '../../../src/mesh/tables/sensor';
+import type { OobSpecification } from './SimulatedOob';
 import type { ButtonFirmware } from './buttonFirmware';
 
 /** An element's models, and the hardware behind them, which composition data does not show. */
@@ -31,7 +32,7 @@ export interface NodeSpecification extends Omit<Composition, 'elements'> {
   /** The model relations, which Mesh 1.1 adds. The simulated page is empty. */
   hasCompositionPage1: boolean;
   isBatteryPowered: boolean;
-  requiresOob: boolean;
+  oob: OobSpecification | null;
   /** Messages that the firmware drops, although it lists their model. */
   ignoredOpcodes: Opcode[];
   /** Null for a node that does not report it. */
@@ -66,7 +67,7 @@ export function createSpecification(product: Product, uuid: string): NodeSpecifi
     isLuxUnknownWhileLit: false,
     hasCompositionPage1: false,
     isBatteryPowered: false,
-    requiresOob: false,
+    oob: null,
     ignoredOpcodes: [],
     bridgeInfo: null,
     ...product,

@@ -3,6 +3,14 @@ import { getShortId } from '../../../src/commissioning/adding/deviceNames';
 import { getZonePath } from '../../../src/screens/common/useZonePath';
 import { Row } from '../../../src/ui/rows/Row';
 import type { NodeKind } from '../../fakes/mesh/nodeKinds';
+import type { OobSpecification } from '../../fakes/mesh/SimulatedOob';
+import {
+  BLINK_OOB,
+  PUSH_OOB,
+  STATIC_CODE,
+  STATIC_OOB,
+  WRONG_STATIC_CODE,
+} from '../../support/oobDevices';
 import { renderApp, type AppUser } from '../../support/renderApp';
 import { createTestSite, findDevice } from '../../support/testSite';
 
@@ -124,16 +132,103 @@ describe('Adding', () => {
 
     expect(nodes.filter(({ isProvisioned }) => isProvisioned)).toHaveLength(1);
   });
+});
 
-  it('explains a device that demands out-of-band authentication, and offers no Retry', async () => {
+describe('Security check', () => {
+  const STATIC_CODE_LABEL = 'Code, 32 or 64 characters';
+
+  async function openSheet(oob: OobSpecification) {
     const { site, openScreen } = createZone();
-    site.mesh.addNode('fixture', { requiresOob: true });
+    const node = site.mesh.addNode('fixture', { oob });
     const user = await openScreen('discover');
-
     await addAllWithoutGroup(user, 1);
-    await user.waitForText(/asks for a security code/);
+    await user.waitForText('1 device waiting for you');
+    await user.press('Continue');
+    return { node, user };
+  }
 
-    expect(screen.queryByRole('button', { name: /^Retry/ })).toBeNull();
+  async function submitStaticCode(user: AppUser, text: string) {
+    await user.typeText(STATIC_CODE_LABEL, text);
+    await user.press('Add device');
+  }
+
+  it('says where the device advertises that its code is', async () => {
+    await openSheet(STATIC_OOB);
+
+    expect(screen.getByText('Look on the device or on the box.')).toBeOnTheScreen();
+  });
+
+  it('says how long an incomplete code is', async () => {
+    const { user } = await openSheet(STATIC_OOB);
+
+    await submitStaticCode(user, STATIC_CODE.slice(2));
+
+    expect(screen.getByText('The code has 32 or 64 characters. This has 30.')).toBeOnTheScreen();
+  });
+
+  it('keeps a wrong code in its field, and adds the device once it is corrected', async () => {
+    const { node, user } = await openSheet(STATIC_OOB);
+
+    await submitStaticCode(user, WRONG_STATIC_CODE);
+    await user.waitForText(/^That isn’t this device’s code/);
+    expect(screen.getByLabelText(STATIC_CODE_LABEL)).toHaveDisplayValue(WRONG_STATIC_CODE);
+    await submitStaticCode(user, STATIC_CODE.replace(/.{4}/g, '$& '));
+    await user.waitForText('Ready to use');
+
+    expect(node.isProvisioned).toBe(true);
+  });
+
+  it('takes a count of blinks on a number pad', async () => {
+    const { node, user } = await openSheet(BLINK_OOB);
+    await user.press('Start');
+    await user.waitForText('How many times did it blink?');
+
+    expect(screen.getByLabelText('Count')).toHaveProp('keyboardType', 'number-pad');
+    await user.typeText('Count', node.oob.output.code);
+    await user.press('Add device');
+    await user.waitForText('Ready to use');
+
+    expect(node.isProvisioned).toBe(true);
+  });
+
+  it('shows how often to press, for a method that the user has chosen', async () => {
+    const { node, user } = await openSheet({ ...STATIC_OOB, ...PUSH_OOB });
+    for (const name of ['Use another way', 'Press its button', 'Start']) await user.press(name);
+    await user.waitForText(/^\d times?$/);
+
+    node.oob.enterCode(screen.getByText(/^\d times?$/).props.children.charAt(0));
+    await user.waitForText('Ready to use');
+
+    expect(node.isProvisioned).toBe(true);
+  });
+
+  it('says that the time ran out', async () => {
+    const { user } = await openSheet(PUSH_OOB);
+    await user.press('Start');
+
+    await user.advanceTime(60_000);
+
+    expect(screen.getByText('Time ran out')).toBeOnTheScreen();
+  });
+
+  it('cancels the attempt when the sheet is closed', async () => {
+    const { node, user } = await openSheet(BLINK_OOB);
+    await user.press('Start');
+    await user.waitForText('How many times did it blink?');
+
+    await user.press('Close');
+    await user.waitForText(/^Cancelled/);
+
+    expect(node.oob.output).toBeNull();
+  });
+
+  it('drops a device that the user does not add', async () => {
+    const { user } = await openSheet(STATIC_OOB);
+
+    await user.press('Don’t add this device');
+    await user.waitForText('Nothing is being added');
+
+    expect(screen.queryByText('Security check')).toBeNull();
   });
 });
 
