@@ -5,7 +5,17 @@ const globals = require('globals');
 /** The layers that each directory of src/ may import. All may import `runtime`. */
 const ALLOWED_IMPORTS = {
   app: ['screens', 'ui'],
-  screens: ['ui', 'stores', 'commissioning', 'files', 'storage', 'domain', 'mesh', 'services.ts'],
+  screens: [
+    'ui',
+    'stores',
+    'commissioning',
+    'files',
+    'storage',
+    'domain',
+    'mesh',
+    'services.ts',
+    'codeScanner.ts',
+  ],
   ui: ['domain'],
   stores: ['commissioning', 'files', 'storage', 'domain', 'mesh', 'services.ts'],
   commissioning: ['storage', 'domain', 'mesh'],
@@ -13,7 +23,7 @@ const ALLOWED_IMPORTS = {
   storage: ['domain', 'mesh'],
   domain: ['mesh'],
   bluetooth: ['mesh'],
-  platform: ['bluetooth/BleCentral.ts', 'mesh/transport.ts'],
+  platform: ['bluetooth/BleCentral.ts', 'mesh/transport.ts', 'codeScanner.ts'],
   mesh: [],
   runtime: [],
 };

@@ -12,6 +12,7 @@ import { BleMeshTransport } from './src/bluetooth/BleMeshTransport';
 import { createAndroidClock } from './src/platform/androidClock';
 import { PlxBleCentral } from './src/platform/ble/PlxBleCentral';
 import { openEncryptedStore } from './src/platform/encryptedStore';
+import { expoCodeScanner } from './src/platform/expoCodeScanner';
 import { ExpoFileExchange } from './src/platform/ExpoFileExchange';
 import { createPhoneSystem } from './src/platform/expoPhoneSystem';
 import { getOrCreateInstallationMarker } from './src/platform/installationMarker';
@@ -45,6 +46,7 @@ function createServices(): Services {
     random,
     files,
     system,
+    scanner: expoCodeScanner,
   };
 }
 

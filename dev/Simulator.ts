@@ -4,6 +4,7 @@ import { createRandomInteger } from '../src/runtime/random';
 import type { Services } from '../src/services';
 import { PersistentLog } from '../src/storage/PersistentLog';
 import { AppLauncher } from '../src/stores/AppLauncher';
+import { FakeCodeScanner } from '../test/fakes/FakeCodeScanner';
 import { MemoryKeyValueStore } from '../test/fakes/MemoryKeyValueStore';
 import { FakeMeshTransport } from '../test/fakes/mesh/FakeMeshTransport';
 import { SimulatedMesh } from '../test/fakes/mesh/SimulatedMesh';
@@ -26,6 +27,7 @@ import { SimulatorClock } from './SimulatorClock';
  * - `mesh`: the devices, as in `mesh.getRoom('Boardroom').triggerMotion()`
  * - `getNode(name)`: one device, as in `getNode('Boardroom Light 1').getLight()`
  * - `transport`: the phone's radio, as in `transport.setBluetoothState('off')`
+ * - `scanner`: the phone's camera, as in `scanner.showCode(mesh.kineticSwitches[0].label)`
  * - `clock`: `await clock.advanceTime(ms)` moves the app and the devices alike
  * - `launchError`: while it is set, creating the services throws it
  */
@@ -35,6 +37,7 @@ export class Simulator {
   readonly clock: SimulatorClock;
   readonly mesh: SimulatedMesh;
   readonly transport: FakeMeshTransport;
+  readonly scanner = new FakeCodeScanner();
   readonly services: Services;
   readonly launcher = new AppLauncher(() => {
     if (this.launchError) throw this.launchError;
@@ -65,6 +68,7 @@ export class Simulator {
       clock: this.clock,
       random: secureRandom,
       files: host.createFileExchange(systemClock),
+      scanner: this.scanner,
       system: {
         ...host.createSystem(log),
         // Stands for the user who corrects the setting and comes back.

@@ -4,12 +4,16 @@ const { withDangerousMod } = require('expo/config-plugins');
 
 const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/apk/res/android" xmlns:tools="http://schemas.android.com/tools">
   <uses-permission android:name="android.permission.INTERNET" tools:node="remove"/>
+  <application>
+    <meta-data android:name="com.google.mlkit.vision.DEPENDENCIES" tools:node="remove"/>
+  </application>
 </manifest>
 `;
 
 /**
  * Removes INTERNET from the Android release build only. `blockedPermissions` edits the main
- * manifest, which would also cut development builds off from Metro.
+ * manifest, which would also cut development builds off from Metro. Also removes expo-camera's
+ * request that Google Play download its scanner screen: the app uses the bundled ML Kit model.
  */
 module.exports = function withReleaseWithoutInternet(config) {
   return withDangerousMod(config, [

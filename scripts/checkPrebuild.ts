@@ -26,12 +26,14 @@ function checkAndroid(mainManifest: string, releaseManifest: string): void {
     'BLUETOOTH_ADMIN',
     'BLUETOOTH_CONNECT',
     'BLUETOOTH_SCAN',
+    'CAMERA',
     'INTERNET',
     'VIBRATE',
   ]);
   assert.match(permissions.get('BLUETOOTH_SCAN') ?? '', /neverForLocation/);
   assert.match(permissions.get('ACCESS_FINE_LOCATION') ?? '', /maxSdkVersion="30"/);
   assert.match(parsePermissions(releaseManifest).get('INTERNET') ?? '', /tools:node="remove"/);
+  assert.match(releaseManifest, /mlkit\.vision\.DEPENDENCIES" tools:node="remove"/);
   assert.match(mainManifest, /android:allowBackup="false"/);
   assert.match(mainManifest, /android:mimeType="application\/gzip"/);
 }
@@ -58,11 +60,15 @@ function checkIos(infoPlist: string, appDelegate: string): void {
   );
   assert.match(appDelegate, /class AppDelegate: .*ExpoReactNativeFactoryProvider/);
   assert.match(infoPlist, /NSBluetoothAlwaysUsageDescription/);
+  assert.match(infoPlist, /NSCameraUsageDescription<\/key>\s*<string>[^<]*EnOcean/);
   assert.match(infoPlist, /CFBundleDocumentTypes/);
   // An iPhone in landscape has no room for a field between a sheet's header and the keyboard.
   assert.doesNotMatch(readPlistArray(infoPlist, 'UISupportedInterfaceOrientations'), /Landscape/);
   assert.match(readPlistArray(infoPlist, 'UISupportedInterfaceOrientations~ipad'), /Landscape/);
-  assert.doesNotMatch(infoPlist, /UIBackgroundModes|NSLocation|NSFaceID|UIFileSharingEnabled/);
+  assert.doesNotMatch(
+    infoPlist,
+    /UIBackgroundModes|NSLocation|NSFaceID|NSMicrophone|UIFileSharingEnabled/,
+  );
 }
 
 withTemporaryDirectory((projectCopy) => {

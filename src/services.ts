@@ -1,3 +1,4 @@
+import type { CodeScanner } from './codeScanner';
 import type { MeshTransport } from './mesh/transport';
 import type { Clock } from './runtime/clock';
 import type { KeyValueStore } from './runtime/keyValueStore';
@@ -21,4 +22,5 @@ export interface Services {
   random: RandomSource;
   files: FileExchange;
   system: PhoneSystem;
+  scanner: CodeScanner;
 }

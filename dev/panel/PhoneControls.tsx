@@ -19,12 +19,23 @@ const SIGNAL_QUALITIES = [
   { label: 'Jammed', delayMs: 150, dropRate: 1 },
 ];
 
+const CAMERA_STATES = [
+  { label: 'Allowed', access: 'granted', hasCamera: true },
+  { label: 'Denied', access: 'denied', hasCamera: true },
+  { label: 'None', access: 'granted', hasCamera: false },
+];
+
 export function PhoneControls({
-  simulator: { transport },
+  simulator: { transport, scanner },
 }: {
   simulator: Simulator;
 }): ReactElement {
-  usePolledState(() => [transport.getBluetoothState(), transport.dropRate]);
+  usePolledState(() => [
+    transport.getBluetoothState(),
+    transport.dropRate,
+    scanner.access,
+    scanner.hasCamera,
+  ]);
   return (
     <>
       <ChipGroup title="Bluetooth">
@@ -49,6 +60,19 @@ export function PhoneControls({
           />
         ))}
         <Chip label="Drop the connection" onPress={() => transport.dropConnection()} />
+      </ChipGroup>
+      <ChipGroup title="Camera">
+        {CAMERA_STATES.map(({ label, ...settings }) => (
+          <Chip
+            key={label}
+            label={label}
+            accessibilityLabel={`Camera: ${label}`}
+            isSelected={
+              scanner.access === settings.access && scanner.hasCamera === settings.hasCamera
+            }
+            onPress={() => Object.assign(scanner, settings)}
+          />
+        ))}
       </ChipGroup>
     </>
   );

@@ -2,7 +2,7 @@ import { useRecyclingState } from '@shopify/flash-list';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Sun from 'lucide-react-native/icons/sun';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Chip } from '../../src/ui/inputs/Chip';
@@ -19,7 +19,13 @@ import { usePolledState } from './usePolledState';
 
 const DAYLIGHT_STEPS_LUX = [150, 300, 600, 1500];
 
-export function RoomCard({ room }: { room: SimulatedRoom }): ReactElement {
+export function RoomCard({
+  room,
+  children,
+}: {
+  room: SimulatedRoom;
+  children: ReactNode;
+}): ReactElement {
   usePolledState(() => [
     room.isOccupied,
     room.daylightLux,
@@ -74,6 +80,7 @@ export function RoomCard({ room }: { room: SimulatedRoom }): ReactElement {
           />
         </ChipGroup>
       )}
+      {children}
     </Card>
   );
 }

@@ -7,6 +7,7 @@ import { SegmentedControl } from '../../src/ui/inputs/SegmentedControl';
 import { useTheme } from '../../src/ui/theme/ThemeProvider';
 import { spacing } from '../../src/ui/theme/tokens';
 import type { Simulator } from '../Simulator';
+import { KineticSwitchControls } from './KineticSwitchControls';
 import { PhoneControls } from './PhoneControls';
 import { RoomCard } from './RoomCard';
 import { SiteControls } from './SiteControls';
@@ -35,7 +36,19 @@ export function SimulatorPanel({ simulator }: { simulator: Simulator }): ReactEl
           masonry
           numColumns={columnCount}
           keyExtractor={(room) => room.name}
-          renderItem={({ item }) => <RoomCard room={item} />}
+          renderItem={({ item }) => (
+            <RoomCard room={item}>
+              {simulator.mesh.kineticSwitches
+                .filter(({ specification }) => specification.room === item.name)
+                .map((each) => (
+                  <KineticSwitchControls
+                    key={each.label}
+                    kineticSwitch={each}
+                    scanner={simulator.scanner}
+                  />
+                ))}
+            </RoomCard>
+          )}
           contentContainerStyle={styles.list}
         />
       ) : (

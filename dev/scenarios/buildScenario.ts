@@ -1,6 +1,7 @@
 import type { ZoneData } from '../../src/domain/records/zoneData';
 import { PersistentLog } from '../../src/storage/PersistentLog';
 import { AppStore } from '../../src/stores/AppStore';
+import { FakeCodeScanner } from '../../test/fakes/FakeCodeScanner';
 import { FakeFileExchange } from '../../test/fakes/FakeFileExchange';
 import { FakePhoneSystem } from '../../test/fakes/FakePhoneSystem';
 import { MemoryKeyValueStore } from '../../test/fakes/MemoryKeyValueStore';
@@ -92,6 +93,7 @@ export async function buildScenario(
       random: new SeededRandom(2),
       files: new FakeFileExchange(),
       system: new FakePhoneSystem(),
+      scanner: new FakeCodeScanner(),
     });
     ({ data } = await clock.runOnVirtualTime(() =>
       commissionSite(app, mesh, plan, reportProgress),

@@ -5,6 +5,7 @@ import {
   type MessageDefinition,
 } from './messageTable';
 import * as configuration from './tables/configuration';
+import { ENOCEAN_MESSAGES } from './tables/enOcean';
 import * as generic from './tables/generic';
 import * as lighting from './tables/lighting';
 import * as sceneAndTime from './tables/sceneAndTime';
@@ -27,6 +28,7 @@ const MESSAGES = {
   ...sceneAndTime.TIME_MESSAGES,
   ...SENSOR_MESSAGES,
   ...VENDOR_MESSAGES,
+  ...ENOCEAN_MESSAGES,
   // A well-formed message that the app does not use. `pdu` is the whole access PDU as hex.
   ...defineMessages('application', { UNKNOWN: { params: {} as { pdu: string } } }),
 };

@@ -7,6 +7,7 @@ import { PersistentLog } from '../../src/storage/PersistentLog';
 import { AppStore } from '../../src/stores/AppStore';
 import type { ZoneSession } from '../../src/stores/ZoneSession';
 import type { FakeBleCentral } from '../fakes/ble/FakeBleCentral';
+import { FakeCodeScanner } from '../fakes/FakeCodeScanner';
 import { FakeFileExchange } from '../fakes/FakeFileExchange';
 import { FakePhoneSystem } from '../fakes/FakePhoneSystem';
 import { MemoryKeyValueStore } from '../fakes/MemoryKeyValueStore';
@@ -35,6 +36,7 @@ export class TestPhone {
   readonly keyValueStore: MemoryKeyValueStore;
   readonly files = new FakeFileExchange();
   readonly system = new FakePhoneSystem();
+  readonly scanner = new FakeCodeScanner();
   readonly radio: PhoneRadio;
   readonly services: Services;
 
@@ -59,6 +61,7 @@ export class TestPhone {
       random,
       files: this.files,
       system: this.system,
+      scanner: this.scanner,
     };
   }
 

@@ -1,5 +1,6 @@
 import type { RequestMessage } from '../../src/mesh/messages';
 import { ModelId, VENDOR_MODEL_ID } from '../../src/mesh/models';
+import { ENOCEAN_PROXY_MODEL_ID } from '../../src/mesh/tables/enOcean';
 import type { LcProperty } from '../../src/mesh/tables/lighting';
 import { TransportBench } from '../contract/TransportBench';
 import type { DissectedMessage, Dissection } from './dissect';
@@ -33,7 +34,10 @@ async function dissectExchange(
   const dissect = startWireRecording(bench.mesh);
   await bench.addNode('twoElementFixture', FIXTURE_MODEL_IDS);
   await bench.addNode('bridge', [VENDOR_MODEL_ID]);
-  await bench.addNode('wallSwitch', [ModelId.batteryServer], { isBatteryPowered: true });
+  await bench.addNode('wallSwitch', [ModelId.batteryServer, ENOCEAN_PROXY_MODEL_ID], {
+    isBatteryPowered: true,
+    proxyRockerCount: 1,
+  });
   const setupMessageCount = dissect().messages.length;
   await exchange(bench);
   await bench.clock.advanceTime(1000);

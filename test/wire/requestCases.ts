@@ -7,6 +7,9 @@ import type { DissectedMessage } from './dissect';
 export const FIXTURE_ADDRESS = 1;
 const BRIDGE_ADDRESS = 3;
 const SWITCH_ADDRESS = 4;
+/** The element after the switch's four buttons. */
+const ENOCEAN_PROXY_ADDRESS = 8;
+const ENOCEAN_KEY = '0123456789abcdef0123456789abcdef';
 
 /** A message as Wireshark names it, with raw field values. A vendor message has only `accessPdu`. */
 type Expected = [name: string, fields: DissectedMessage['fields'], accessPdu?: string];
@@ -254,6 +257,15 @@ export const REQUEST_CASES: { [Name in AccessRequest['opcode']]: RequestCase<Par
   BUTTON_ACTION_GET: { dst: SWITCH_ADDRESS, params: { button: 2 },
     request: ['Vendor', {}, 'c3ffff' + '02'],
     status: ['Vendor', {}, 'c5ffff' + '02' + '06' + '0500'] },
+  ENOCEAN_PROXY_SET: { dst: ENOCEAN_PROXY_ADDRESS, params: { address: 'e21501500100', key: ENOCEAN_KEY },
+    request: ['Vendor', {}, 'f43601' + '01' + ENOCEAN_KEY + '0001500115e2'],
+    status: ['Vendor', {}, 'f43601' + '03' + '00' + '0001500115e2'] },
+  ENOCEAN_PROXY_GET: { dst: ENOCEAN_PROXY_ADDRESS, params: {},
+    request: ['Vendor', {}, 'f43601' + '00'],
+    status: ['Vendor', {}, 'f43601' + '03' + '00' + '0001500115e2'] },
+  ENOCEAN_PROXY_DELETE: { dst: ENOCEAN_PROXY_ADDRESS, params: {},
+    request: ['Vendor', {}, 'f43601' + '02'],
+    status: ['Vendor', {}, 'f43601' + '03' + '01'] },
   CONFIG_NODE_RESET: { dst: BRIDGE_ADDRESS, params: {},
     request: ['Config Node Reset', {}],
     status: ['Config Node Reset Status', {}] },

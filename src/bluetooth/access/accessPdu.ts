@@ -10,6 +10,7 @@ import {
 import { isVendorModelId } from '../../mesh/models';
 import type { Codec, Codecs } from './codec';
 import { configCodecs } from './configCodecs';
+import { enOceanCodecs } from './enOceanCodecs';
 import { FieldReader, MalformedAccessPduError } from './FieldReader';
 import { FieldWriter } from './FieldWriter';
 import { genericCodecs } from './genericCodecs';
@@ -47,13 +48,15 @@ const CODECS: Codecs<KnownOpcode> = {
   ...sceneAndTimeCodecs,
   ...sensorCodecs,
   ...vendorCodecs,
+  ...enOceanCodecs,
 };
 
-const OPCODES_BY_CODE = new Map<number, KnownOpcode>();
+const OPCODES_BY_CODE = new Map<number, KnownOpcode[]>();
 for (const opcode of Object.keys(CODECS) as KnownOpcode[]) {
   const { code, unacknowledgedCode, vendorModelCode } = CODECS[opcode];
   for (const form of [code, unacknowledgedCode, vendorModelCode]) {
-    if (form !== undefined) OPCODES_BY_CODE.set(form, opcode);
+    if (form !== undefined)
+      OPCODES_BY_CODE.set(form, [...(OPCODES_BY_CODE.get(form) ?? []), opcode]);
   }
 }
 
@@ -82,11 +85,15 @@ export function encodeAccessPdu(
  */
 export function decodeAccessPdu(bytes: Uint8Array): DecodedAccessMessage {
   const { code, byteCount } = decodeOpcode(bytes);
-  const opcode = OPCODES_BY_CODE.get(code);
+  const opcode = OPCODES_BY_CODE.get(code)?.find((name) => {
+    const { subOpcode } = CODECS[name];
+    return subOpcode === undefined || subOpcode === bytes[byteCount];
+  });
   if (opcode === undefined) return createUnknownMessage(bytes);
 
   const codec = CODECS[opcode];
   const reader = new FieldReader(bytes.subarray(byteCount));
+  if (codec.subOpcode !== undefined) reader.skipBits(8);
   const params = codec.read(reader, code === codec.vendorModelCode);
   if (params === null) return createUnknownMessage(bytes);
 
@@ -109,7 +116,9 @@ function writeParams<Name extends KnownOpcode>(
   opcode: Name,
   params: ParamsOf<Name>,
 ): void {
-  CODECS[opcode].write(writer, params);
+  const codec = CODECS[opcode];
+  if (codec.subOpcode !== undefined) writer.writeUint('subOpcode', 8, codec.subOpcode);
+  codec.write(writer, params);
 }
 
 function selectCode(codec: Codec<unknown>, params: object, isAcknowledged: boolean): number {

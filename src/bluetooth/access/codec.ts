@@ -14,6 +14,8 @@ export interface Layout<Params> {
 export interface Codec<Params> extends Layout<Params> {
   /** The opcode's bytes as a big-endian number. */
   code: number;
+  /** The byte after the opcode, for messages that share `code`. */
+  subOpcode?: number;
   unacknowledgedCode?: number;
   /** The opcode to use when `modelId` is a vendor model, for messages that have two forms. */
   vendorModelCode?: number;

@@ -6,11 +6,13 @@ import {
   STATUS_OPCODES,
 } from '../../../src/mesh/messages';
 import { ModelId, VENDOR_MODEL_ID } from '../../../src/mesh/models';
+import { ENOCEAN_PROXY_MODEL_ID } from '../../../src/mesh/tables/enOcean';
 import { FaultList } from './FaultList';
 import type { MessageHandler, ModelBehaviour } from './models/behaviour';
 import { onOffClient } from './models/buttons';
 import { configurationServer, createRefusal } from './models/configurationServer';
 import { batteryServer, healthServer, vendorServer } from './models/deviceServers';
+import { enOceanProxyServer } from './models/enOceanProxy';
 import { lcServer, lcSetupServer, sensorClient } from './models/lcServers';
 import {
   ctlServer,
@@ -63,6 +65,7 @@ const BEHAVIOURS: [number, ModelBehaviour][] = [
   [ModelId.lcServer, lcServer],
   [ModelId.lcSetupServer, lcSetupServer],
   [VENDOR_MODEL_ID, vendorServer],
+  [ENOCEAN_PROXY_MODEL_ID, enOceanProxyServer],
 ];
 
 /** A model on one element that handles an opcode. */
@@ -123,8 +126,8 @@ export class AccessLayer {
     }
   }
 
-  /** Does nothing when the model has no publication. */
-  publish(elementIndex: number, modelId: number, message: AccessMessage): void {
+  /** Does nothing when the model has no publication. A message with a `tid` continues that transaction. */
+  publish(elementIndex: number, modelId: number, message: MeshPacket['message']): void {
     const { node } = this;
     const { credentials, config } = node.state;
     const publication = config.publications[createModelKey(elementIndex, modelId)];
@@ -140,7 +143,9 @@ export class AccessLayer {
       dst: publication.publishAddress,
       ttl: publication.ttl === USE_DEFAULT_TTL ? config.defaultTtl : publication.ttl,
       key: { kind: 'application', value: appKey },
-      message: isTransaction ? { ...message, tid: node.state.nextTid++ % 256 } : message,
+      message: isTransaction
+        ? { ...message, tid: message.tid ?? node.state.nextTid++ % 256 }
+        : message,
       isAcknowledged: message.opcode in STATUS_OPCODES && !isTransaction,
     };
     node.mesh.transmit({ node, packet, request: null });

@@ -7,6 +7,7 @@ import { createProduct, type NodeKind, type NodeOptions } from './nodeKinds';
 import type { NodeHardware, NodeState } from './nodeState';
 import { ALL_NODES_ADDRESS, isUnicastAddress, type MeshPacket } from './packets';
 import { createSpecification, type NodeSpecification } from './product';
+import { type KineticSwitchSpecification, SimulatedKineticSwitch } from './SimulatedKineticSwitch';
 import { SimulatedNode } from './SimulatedNode';
 import { SimulatedRoom } from './SimulatedRoom';
 
@@ -37,6 +38,7 @@ interface NodeEvent {
 export interface MeshSnapshot {
   nodes: { specification: NodeSpecification; hardware: NodeHardware; state: NodeState }[];
   rooms: { name: string; daylightLux: number; isOccupied: boolean }[];
+  kineticSwitches: KineticSwitchSpecification[];
 }
 
 type RoutingTable = Map<number, Set<SimulatedNode>>;
@@ -47,6 +49,7 @@ type RoutingTable = Map<number, Set<SimulatedNode>>;
  */
 export class SimulatedMesh {
   readonly nodes: SimulatedNode[] = [];
+  readonly kineticSwitches: SimulatedKineticSwitch[] = [];
   private readonly nodesByUuid = new Map<string, SimulatedNode>();
   private readonly roomsByName = new Map<string, SimulatedRoom>();
   /** For each network key, the nodes that listen to each address. */
@@ -82,6 +85,16 @@ export class SimulatedMesh {
 
   addNodes(kind: NodeKind, count: number, options: NodeOptions = {}): SimulatedNode[] {
     return Array.from({ length: count }, () => this.addNode(kind, options));
+  }
+
+  addKineticSwitch(options: Partial<KineticSwitchSpecification> = {}): SimulatedKineticSwitch {
+    const kineticSwitch = new SimulatedKineticSwitch(this, {
+      address: options.address ?? `e215${bytesToHex(this.random.getBytes(4))}`,
+      key: options.key ?? bytesToHex(this.random.getBytes(16)),
+      room: options.room ?? 'Room',
+    });
+    this.kineticSwitches.push(kineticSwitch);
+    return kineticSwitch;
   }
 
   removeNode(node: SimulatedNode): void {
@@ -191,6 +204,7 @@ export class SimulatedMesh {
         daylightLux,
         isOccupied,
       })),
+      kineticSwitches: this.kineticSwitches.map(({ specification }) => specification),
     };
   }
 
@@ -199,6 +213,7 @@ export class SimulatedMesh {
     for (const { specification, hardware, state } of snapshot.nodes) {
       this.registerNode(new SimulatedNode(this, specification, hardware, state));
     }
+    for (const specification of snapshot.kineticSwitches) this.addKineticSwitch(specification);
     for (const { name, daylightLux, isOccupied } of snapshot.rooms) {
       this.getRoom(name).setDaylight(daylightLux);
       this.getRoom(name).setOccupied(isOccupied);

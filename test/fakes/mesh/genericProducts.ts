@@ -1,6 +1,7 @@
 // Typical devices of no particular maker.
 import { ModelId, VENDOR_MODEL_ID } from '../../../src/mesh/models';
 import { createSceneButton, NORDIC_DIMMER, NORDIC_SELECTOR, SILABS_DIMMER } from './buttonFirmware';
+import { ENOCEAN_PROXY_MODEL_ID } from '../../../src/mesh/tables/enOcean';
 import type { Product, ProductElement } from './product';
 
 export type GenericKind = keyof typeof IDENTITIES;
@@ -9,6 +10,8 @@ export interface GenericOptions {
   buttonCount?: number;
   hasVendorModel?: boolean;
   isBatteryPowered?: boolean;
+  /** Adds an EnOcean proxy model, with an element for each rocker. */
+  proxyRockerCount?: 1 | 2;
 }
 
 const IDENTITIES = {
@@ -85,8 +88,18 @@ export function createGenericProduct(kind: GenericKind, options: GenericOptions)
         vendorModelIds: hasVendorState && hasVendorModel ? [VENDOR_MODEL_ID] : [],
       },
       ...others,
+      ...createProxyElements(options.proxyRockerCount ?? 0),
     ],
   };
+}
+
+/** Rocker B, and then rocker A. */
+function createProxyElements(rockerCount: number): ProductElement[] {
+  const clients = [ModelId.onOffClient, ModelId.levelClient, ModelId.defaultTransitionTimeServer];
+  return [
+    createElement(clients, { vendorModelIds: [ENOCEAN_PROXY_MODEL_ID] }),
+    createElement(clients),
+  ].slice(0, rockerCount);
 }
 
 function createElement(sigModelIds: number[], hardware?: Partial<ProductElement>): ProductElement {

@@ -1,4 +1,5 @@
 import type { Publication, Retransmission } from '../../../src/mesh/tables/configuration';
+import type { EnOceanCredentials } from '../../../src/mesh/tables/enOcean';
 import type { TimeRole } from '../../../src/mesh/tables/sceneAndTime';
 import type { ButtonAction } from '../../../src/mesh/tables/vendor';
 import type { OutputState } from './outputState';
@@ -59,6 +60,8 @@ export interface NodeState {
   buttonActions: Record<number, { action: ButtonAction; sceneNumber: number }>;
   /** Keyed by element index: whether the OnOff Client's target is on, according to its last status. */
   buttonTargetsOn: Record<number, boolean>;
+  /** Keyed by the element index of the EnOcean proxy model. */
+  enOceanPairings: Record<number, EnOceanCredentials>;
   /** Keyed by button number: the scene number that it last recalled. */
   buttonScenes: Record<number, number>;
   /** Keyed by button number: the direction of its last hold. */
@@ -107,6 +110,7 @@ export function createFactoryState({ isBatteryPowered }: NodeSpecification): Nod
     zoneChange: null,
     buttonActions: {},
     buttonTargetsOn: {},
+    enOceanPairings: {},
     buttonScenes: {},
     buttonMovedUp: {},
   };

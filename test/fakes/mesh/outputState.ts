@@ -28,6 +28,8 @@ export interface OutputState {
     /** The latest lux report, and the regulator's integral in linear lightness (0..65535). */
     ambient: { lux: number; integral: number; nextStepMs: number } | null;
   };
+  /** The Generic Level at the start of the latest Delta Set transaction. */
+  deltaStartLevel?: number;
   scenes: Record<number, StoredScene>;
   /** The scene that the light holds from `reachedAtMs`; 0 for none. */
   activeScene: { sceneNumber: number; reachedAtMs: number };

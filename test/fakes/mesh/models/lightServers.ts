@@ -145,9 +145,11 @@ export const onOffServer: ModelBehaviour = {
 };
 
 export const levelServer: ModelBehaviour = {
+  /** Every delta of one transaction applies to the level at its start (Mesh Model 1.1, 3.3.2.2.3). */
   LEVEL_DELTA_SET: ({ deltaLevel, transitionMs }, { output, elementIndex, isRepeat }) => {
-    const level = getGenericLevel(output, elementIndex) + deltaLevel;
-    if (!isRepeat) setGenericLevel(output, elementIndex, level, transitionMs);
+    const { state } = output;
+    if (!isRepeat) state.deltaStartLevel = getGenericLevel(output, elementIndex);
+    setGenericLevel(output, elementIndex, (state.deltaStartLevel ?? 0) + deltaLevel, transitionMs);
     return createLevelStatus(output, elementIndex);
   },
   LEVEL_MOVE_SET: ({ deltaLevel, transitionMs }, { output, elementIndex, isRepeat }) => {
