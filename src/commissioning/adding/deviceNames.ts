@@ -1,4 +1,5 @@
-import type { DeviceType } from '../../domain/records/schemas';
+import type { Device, DeviceType } from '../../domain/records/schemas';
+import type { ZoneData } from '../../domain/records/zoneData';
 
 const TYPE_NAMES: Record<DeviceType, string> = {
   fixture: 'Fixture',
@@ -20,13 +21,12 @@ const TYPE_HINTS: [RegExp, DeviceType][] = [
   [/sensor|occupancy|\bpir\b/i, 'ceilingSensor'],
 ];
 
-/** Four hex digits of a device UUID. Some firmware pads a short hardware ID with zeros. */
+/** The largest prime below 2^16. */
+const SHORT_ID_MODULUS = 65_521n;
+
+/** Four hex digits that change with each octet of `uuid`, since firmware can vary any part of it. */
 export function getShortId(uuid: string): string {
-  return uuid
-    .replace(/(0000)+$/, '')
-    .slice(-4)
-    .padStart(4, '0')
-    .toUpperCase();
+  return (BigInt(`0x${uuid}`) % SHORT_ID_MODULUS).toString(16).padStart(4, '0').toUpperCase();
 }
 
 /** Before provisioning, the advertised name is the only hint at what a device is. */
@@ -37,4 +37,21 @@ export function guessDeviceType(advertisedName: string | null): DeviceType | nul
 /** For example "Fixture 4F2A", or "Device 4F2A" while the type is unknown. */
 export function createDefaultName(type: DeviceType | null, uuid: string): string {
   return `${type === null ? 'Device' : TYPE_NAMES[type]} ${getShortId(uuid)}`;
+}
+
+/**
+ * A default name that no other node's device has: short IDs can collide, and the next is then
+ * "Fixture 4F2A-2". A space and a number are left for the outputs of one node.
+ */
+export function createUniqueDefaultName(data: ZoneData, type: DeviceType, uuid: string): string {
+  const otherDevices = [...data.devices.values()].filter(({ node }) => node.macOrUuid !== uuid);
+  const takenNames = new Set(otherDevices.map(({ name }) => name));
+  const baseName = createDefaultName(type, uuid);
+  let name = baseName;
+  for (let number = 2; takenNames.has(name); number++) name = `${baseName}-${number}`;
+  return name;
+}
+
+export function hasDefaultName({ name, type, node }: Device): boolean {
+  return name.replace(/-\d+$/, '') === createDefaultName(type, node.macOrUuid);
 }

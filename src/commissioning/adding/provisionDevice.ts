@@ -9,7 +9,7 @@ import { createUuid } from '../../runtime/random';
 import { resetNode } from '../maintenance/resetNode';
 import type { ZoneContext } from '../zoneContext';
 import type { AddItem } from './addItem';
-import { createDefaultName } from './deviceNames';
+import { createUniqueDefaultName } from './deviceNames';
 import { ensureUnicastBlock } from './unicastBlocks';
 
 /** One commit stores the key and transfers the replaced device's settings, so a crash loses neither. */
@@ -30,7 +30,7 @@ function saveNode(context: ZoneContext, item: AddItem, provisioned: MeshNode): s
   const type = item.typeHint ?? 'fixture';
   const record = createPrimaryDevice(node, {
     type,
-    name: createDefaultName(type, item.uuid),
+    name: createUniqueDefaultName(data, type, item.uuid),
     groupIds: item.groupId !== null && data.groups.has(item.groupId) ? [item.groupId] : [],
     createdAt: clock.getTimeMs(),
   });

@@ -11,7 +11,7 @@ import { RuleError, type RuleViolation } from '../../domain/errors';
 import { deleteRecord } from '../../domain/records/references';
 import type { Device, DeviceType } from '../../domain/records/schemas';
 import { findPrimaryGroup, getRecord, listNodeDevices } from '../../domain/records/selectors';
-import type { ZoneChange } from '../../domain/records/zoneData';
+import type { ZoneChange, ZoneData } from '../../domain/records/zoneData';
 import { markAllUnknown } from '../../domain/settings/settingState';
 import { ModelId } from '../../mesh/models';
 import { capabilityClient } from '../clients/capabilityClient';
@@ -20,7 +20,7 @@ import { readDetails } from '../maintenance/deviceReads';
 import { verifyGroupSubscriptions } from '../sync/groupSubscriptions';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { ZoneContext } from '../zoneContext';
-import { createDefaultName } from './deviceNames';
+import { createUniqueDefaultName, hasDefaultName } from './deviceNames';
 import { DirectLink } from './DirectLink';
 
 interface Verification {
@@ -65,9 +65,9 @@ function createLink(verification: Verification, deviceId: string): DeviceLink {
 }
 
 /** A name that the user has not chosen follows the type. */
-function getNameForType({ name, type, node }: Device, newType: DeviceType): string {
-  const isDefault = name === createDefaultName(type, node.macOrUuid);
-  return isDefault ? createDefaultName(newType, node.macOrUuid) : name;
+function getNameForType(data: ZoneData, device: Device, newType: DeviceType): string {
+  if (newType === device.type || !hasDefaultName(device)) return device.name;
+  return createUniqueDefaultName(data, newType, device.node.macOrUuid);
 }
 
 async function readComposition(verification: Verification): Promise<void> {
@@ -77,7 +77,7 @@ async function readComposition(verification: Verification): Promise<void> {
 
   const device = getDevice(verification, nodeId);
   const { node, ...primary } = device;
-  primary.name = getNameForType(device, detectDeviceType(composition));
+  primary.name = getNameForType(data, device, detectDeviceType(composition));
   const others = listNodeDevices(data, nodeId).slice(1);
   const records = assignOutputs(composition, [primary, ...others]);
   const firmware = `${composition.versionId >> 8}.${composition.versionId & 0xff}`;
@@ -109,7 +109,7 @@ async function readSensors(verification: Verification, deviceId: string): Promis
   const sensors = await capabilityClient.getSensors(link);
   const device = getDevice(verification, deviceId);
   const type = detectDeviceType(composition, sensors);
-  const name = getNameForType(device, type);
+  const name = getNameForType(link.context.document.data, device, type);
   storeCapabilities(verification, [device], [updateDevice(deviceId, { sensors, type, name })]);
 }
 

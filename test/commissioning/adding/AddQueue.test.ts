@@ -54,12 +54,26 @@ describe.each(TRANSPORT_KINDS)('AddQueue over the %s transport', (transport) => 
 
   it('names a device after its type and short ID', async () => {
     const { site, phone } = createSite();
-    const node = site.mesh.addNode('wallSwitch', { uuid: '4f2a'.padStart(32, '1') });
+    const node = site.mesh.addNode('wallSwitch', { uuid: '4f2a'.padStart(32, '0') });
 
     const [device] = await site.addDevices(phone, [node]);
 
     expect(device.name).toBe('Switch 4F2A');
   });
+
+  it.each(['fixture', 'wallSwitch'] as const)(
+    'numbers a %s whose short ID is taken',
+    async (kind) => {
+      const { site, phone } = createSite();
+      const nodes = ['0001', 'fff2'].map((hex) =>
+        site.mesh.addNode(kind, { uuid: hex.padStart(32, '0') }),
+      );
+
+      const devices = await site.addDevices(phone, nodes);
+
+      expect(devices.map(({ name }) => name.split(' ')[1])).toEqual(['0001', '0001-2']);
+    },
+  );
 
   it('provisions one device at a time, while an earlier one is verified', async () => {
     const { site, startAdding, waitForQueue, listStates } = createSite();

@@ -15,7 +15,11 @@ describe('guessDeviceType', () => {
 });
 
 describe('getShortId', () => {
-  it('skips the zero padding of a short hardware ID', () => {
-    expect(getShortId('dddd4f2a'.padEnd(32, '0'))).toBe('4F2A');
+  it('changes with each octet of the UUID', () => {
+    const uuids = Array.from({ length: 16 }, (_, index) =>
+      '01'.padStart(2 * index + 2, '0').padEnd(32, '0'),
+    );
+
+    expect(uuids.map(getShortId)).not.toContain(getShortId('0'.repeat(32)));
   });
 });
