@@ -44,6 +44,7 @@ export interface RequestFields {
 export class PendingRequest implements Transmission {
   private firstTransmission: { timeMs: number; estimator: RoundTripEstimator } | null = null;
   private transmissionCount = 0;
+  private replyCount = 0;
   private retransmissionClass: PriorityClass = 'retransmission';
   private cancelRetransmission: CancelTimer | null = null;
   private cancelTimeout: CancelTimer | null = null;
@@ -56,6 +57,10 @@ export class PendingRequest implements Transmission {
   /** The node also acknowledges a segmented request. */
   get replyPduCount(): number {
     return this.fields.replyPduCount + (this.fields.message.pduCount > 1 ? 1 : 0);
+  }
+
+  get unansweredCount(): number {
+    return this.transmissionCount - this.replyCount;
   }
 
   hasStarted(): boolean {
@@ -108,6 +113,7 @@ export class PendingRequest implements Transmission {
   }
 
   handleReply(reply: IncomingMessage, pduCount: number): void {
+    this.replyCount++;
     const isSinglePduExchange = pduCount === 1 && this.fields.message.pduCount === 1;
     if (this.firstTransmission && this.transmissionCount === 1 && isSinglePduExchange) {
       const roundTripMs = this.context.clock.getTimeMs() - this.firstTransmission.timeMs;

@@ -5,7 +5,7 @@ import {
   type IncomingMessage,
   type Opcode,
 } from '../../mesh/messages';
-import { isReplyTo } from '../../mesh/replyMatching';
+import { isReplyTo, LateReplyFilter } from '../../mesh/replyMatching';
 import { DEFAULT_REQUEST_TIMEOUT_MS, type RequestOptions } from '../../mesh/transport';
 import type { OutgoingAccessMessage } from '../transport/OutgoingAccessMessage';
 import { PendingRequest, type RequestContext } from './PendingRequest';
@@ -22,8 +22,11 @@ export class RequestScheduler {
   private readonly unresponsiveNodes = new Set<number>();
   /** The number of PDUs of the latest reply to each request. */
   private readonly replyPduCounts = new Map<Opcode, number>();
+  private readonly lateReplies: LateReplyFilter;
 
-  constructor(private readonly context: RequestContext) {}
+  constructor(private readonly context: RequestContext) {
+    this.lateReplies = new LateReplyFilter(context.clock);
+  }
 
   addRequest(
     request: AccessRequest,
@@ -50,11 +53,13 @@ export class RequestScheduler {
           timeoutMs,
           replyPduCount,
           resolve: (reply) => {
+            this.lateReplies.recordEnd(nodeAddress, request, pending.unansweredCount);
             finish();
             resolve(reply);
           },
           reject: (error) => {
             if (hasMeshErrorCode(error, 'timeout')) this.unresponsiveNodes.add(nodeAddress);
+            else this.lateReplies.recordEnd(nodeAddress, request, pending.unansweredCount);
             finish();
             reject(error);
           },
@@ -79,8 +84,10 @@ export class RequestScheduler {
   /** Handles a `message` whose `dst` is the phone. */
   handleMessage(nodeAddress: number, message: IncomingMessage, pduCount: number): void {
     this.unresponsiveNodes.delete(nodeAddress);
+    if (this.lateReplies.takeLateReply(nodeAddress, message)) return;
     const pending = this.findRequestInFlight(nodeAddress);
     if (pending === undefined || !isReplyTo(pending.fields.request, message)) return;
+    this.lateReplies.clearNode(nodeAddress);
     this.replyPduCounts.set(pending.fields.request.opcode, pduCount);
     pending.handleReply(message, pduCount);
   }

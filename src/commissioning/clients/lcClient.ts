@@ -95,10 +95,7 @@ export const lcClient = {
     return properties;
   },
 
-  /**
-   * Sends those of `target` that differ from `current`. A late status of the previous request for a
-   * property looks like the reply, so a Set counts as refused only when a second reply differs too.
-   */
+  /** Sends those of `target` that differ from `current`. */
   async setProperties(
     link: DeviceLink,
     target: LcProperties,
@@ -108,8 +105,7 @@ export const lcClient = {
       if (current[property] === value) continue;
       const params = { property, value: encodeProperty(link, property, value) };
       const message = { dst: getAddress(link), opcode: 'LIGHT_LC_PROPERTY_SET', params } as const;
-      let reply = await link.request(message);
-      if (reply.params.value !== params.value) reply = await link.request(message);
+      const reply = await link.request(message);
       const decode = (each: number): number => decodeProperty(link, property, each);
       assertValue(property, decode(params.value), decode(reply.params.value));
     }

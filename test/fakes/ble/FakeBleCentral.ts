@@ -150,6 +150,12 @@ export class FakeBleCentral implements BleCentral {
     }
   }
 
+  /** Delays the notifications of the open connections, and loses none. */
+  stallNotifications(durationMs: number): void {
+    for (const { link } of this.claims)
+      if (link) link.stalledUntilMs = this.clock.getTimeMs() + durationMs;
+  }
+
   /** Ends the scan and every connection without a callback, as the end of the app's process does. */
   kill(): void {
     this.state = 'unknown';

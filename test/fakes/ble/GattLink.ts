@@ -36,6 +36,8 @@ export class GattLink implements BleConnection {
   /** Null once the node has stopped listening; writes then succeed and have no effect. */
   server: GattServer | null = null;
   isOpen = true;
+  /** Notifications queue up until this time. */
+  stalledUntilMs = 0;
 
   private readonly openedAtMs: number;
   private readonly writes: { value: Uint8Array; resolve: () => void }[] = [];
@@ -128,7 +130,8 @@ export class GattLink implements BleConnection {
     this.cancelEvent = null;
     const isLastEvent = this.disconnection !== null;
     const writes = this.writes.splice(0, PACKETS_PER_INTERVAL);
-    const notifications = this.notifications.splice(0, PACKETS_PER_INTERVAL);
+    const isStalled = this.clock.getTimeMs() < this.stalledUntilMs;
+    const notifications = this.notifications.splice(0, isStalled ? 0 : PACKETS_PER_INTERVAL);
     for (const { resolve } of [...writes, ...this.writes.slice(0, PACKETS_PER_INTERVAL)]) resolve();
     for (const { value } of writes) this.receiveWrite(value);
     for (const value of notifications) {

@@ -1,6 +1,6 @@
-import { MeshError } from '../../../src/mesh/errors';
+import { hasMeshErrorCode, MeshError } from '../../../src/mesh/errors';
 import type { AccessRequest, IncomingMessage } from '../../../src/mesh/messages';
-import { isReplyTo } from '../../../src/mesh/replyMatching';
+import { isReplyTo, LateReplyFilter } from '../../../src/mesh/replyMatching';
 import {
   DEFAULT_REQUEST_TIMEOUT_MS,
   type MessagePriority,
@@ -24,8 +24,11 @@ interface PendingRequest {
 export class FakeRequestQueue {
   /** Keyed by the node's primary address. The first request of a list is the one in flight. */
   private readonly queues = new Map<number, PendingRequest[]>();
+  private readonly lateReplies: LateReplyFilter;
 
-  constructor(private readonly clock: Clock) {}
+  constructor(private readonly clock: Clock) {
+    this.lateReplies = new LateReplyFilter(clock);
+  }
 
   enqueue(
     nodeAddress: number,
@@ -37,6 +40,7 @@ export class FakeRequestQueue {
       const description = `${message.opcode} to dst=${message.dst}`;
       let cancelRetransmission: (() => void) | undefined;
       let cancelTimeout: (() => void) | undefined;
+      let transmissionCount = 0;
 
       const finish = (): void => {
         cancelRetransmission?.();
@@ -52,6 +56,7 @@ export class FakeRequestQueue {
           RETRANSMISSION_INTERVAL_MS,
           transmitRepeatedly,
         );
+        transmissionCount++;
         try {
           transmit();
         } catch (error) {
@@ -71,10 +76,14 @@ export class FakeRequestQueue {
           transmitRepeatedly();
         },
         resolve: (reply) => {
+          this.lateReplies.clearNode(nodeAddress);
+          this.lateReplies.recordEnd(nodeAddress, message, transmissionCount - 1);
           finish();
           resolve(reply);
         },
         reject: (error) => {
+          if (!hasMeshErrorCode(error, 'timeout'))
+            this.lateReplies.recordEnd(nodeAddress, message, transmissionCount);
           finish();
           reject(error);
         },
@@ -87,6 +96,7 @@ export class FakeRequestQueue {
   }
 
   resolveMatchingRequest(nodeAddress: number, message: IncomingMessage): void {
+    if (this.lateReplies.takeLateReply(nodeAddress, message)) return;
     const request = this.queues.get(nodeAddress)?.[0];
     if (request && isReplyTo(request.message, message)) request.resolve(message);
   }

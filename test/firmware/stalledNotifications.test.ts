@@ -1,0 +1,91 @@
+import { ModelId } from '../../src/mesh/models';
+import { BleBench } from '../bluetooth/BleBench';
+import { createTestRoom } from '../support/testRoom';
+
+const STALL_MS = 600;
+
+const SCHEDULE_ENTRY = {
+  index: 0,
+  year: 0x64,
+  months: 0xfff,
+  day: 0,
+  minute: 0,
+  second: 0,
+  weekdays: 0x7f,
+  action: 'on',
+  transitionMs: 0,
+  sceneNumber: 0,
+};
+
+async function createBench() {
+  const bench = new BleBench();
+  const node = bench.addFixture();
+  await bench.connect();
+  // The round trips that are measured here shorten the retransmission delay to below the stall.
+  for (let count = 0; count < 20; count++) await bench.resolvePromise(bench.requestTtl(node));
+  const request = (modelId, opcode, params) => {
+    const dst = node.address + node.findElementIndex(modelId);
+    return bench.transport.request({ dst, opcode, params });
+  };
+  return { bench, node, request };
+}
+
+describe('row 10: notifications stall, so that a request is answered twice', () => {
+  test.each([
+    ['CONFIG_DEFAULT_TTL_SET', ModelId.configurationServer, { ttl: 5 }, { ttl: 9 }],
+    ['LIGHT_LIGHTNESS_SET', ModelId.lightnessServer, { level: 20 }, { level: 70 }],
+    ['LIGHT_LC_MODE_SET', ModelId.lcServer, { isEnabled: false }, { isEnabled: true }],
+    [
+      'LIGHT_LC_PROPERTY_SET',
+      ModelId.lcSetupServer,
+      { property: 'runLevel', value: 20 },
+      { property: 'runLevel', value: 70 },
+    ],
+    [
+      'SCHEDULER_ACTION_SET',
+      ModelId.schedulerSetupServer,
+      { ...SCHEDULE_ENTRY, hour: 7 },
+      { ...SCHEDULE_ENTRY, hour: 19 },
+    ],
+  ])('the next %s gets its own status', async (opcode, modelId, firstParams, secondParams) => {
+    const { bench, request } = await createBench();
+    bench.central.stallNotifications(STALL_MS);
+
+    const reply = await bench.resolvePromise(
+      request(modelId, opcode, firstParams).then(() => request(modelId, opcode, secondParams)),
+    );
+
+    expect(reply.params).toMatchObject(secondParams);
+  });
+
+  test('a Set that is lost is not confirmed by the equal status of another request', async () => {
+    const { bench, node, request } = await createBench();
+    const modelId = ModelId.ctlServer;
+    const params = { elementAddress: node.address, modelId, address: 0xc000 };
+    const configure = (opcode) => request(ModelId.configurationServer, opcode, params);
+    node.addFault({ effect: 'ignore', opcode: 'CONFIG_SUBSCRIPTION_ADD', count: 1 });
+    bench.central.stallNotifications(STALL_MS);
+
+    await bench.resolvePromise(
+      configure('CONFIG_SUBSCRIPTION_DELETE').then(() => configure('CONFIG_SUBSCRIPTION_ADD')),
+    );
+
+    expect(node.listSubscriptions(modelId)).toEqual([0xc000]);
+  });
+
+  test('no timer is refused, wherever a stall falls', async () => {
+    const office = await createTestRoom({ transport: 'ble', kinds: ['fixtureWithoutSensor'] });
+    const { clock, phone, session } = office;
+    const statuses = new Set();
+
+    for (let index = 0; index < 10; index++) {
+      office.createTimer(`1${index}:00`);
+      await clock.advanceTime(index * 30);
+      phone.central.stallNotifications(STALL_MS);
+      await office.waitForSync();
+      statuses.add(session.sync.getProgress(office.getDeviceId(office.lights[0])).status);
+    }
+
+    expect([...statuses]).toEqual(['saved']);
+  });
+});
