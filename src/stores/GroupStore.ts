@@ -5,6 +5,7 @@ import type { ControlMode } from '../commissioning/live/lightSummary';
 import type { LiveState } from '../commissioning/live/LiveState';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import { allocateGroupAddresses } from '../domain/addresses/allocation';
+import { isLight } from '../domain/devices/capabilities';
 import { updateDevice } from '../domain/edits/deviceEdits';
 import {
   changeGroupMembers,
@@ -18,6 +19,7 @@ import {
 } from '../domain/planning/sensorLimitations';
 import { deleteRecord } from '../domain/records/references';
 import type { Device, Group, RoomType, SensorSettings } from '../domain/records/schemas';
+import { findPrimaryGroup } from '../domain/records/selectors';
 import { createUuid } from '../runtime/random';
 import type { ZoneDocument } from '../storage/ZoneDocument';
 import { readZoneOverview } from './zoneOverview';
@@ -35,6 +37,19 @@ export class GroupStore {
   );
   private readonly groupsInManual = computed(
     () => this.list.filter(({ id }) => this.getControlMode(id) === 'manual'),
+    { equals: compareShallow },
+  );
+  private readonly ungroupedUnmanagedLights = computed(() => {
+    const { data } = this.document;
+    return [...data.devices.values()].filter(
+      (device) => !device.node.isManaged && isLight(device) && !findPrimaryGroup(data, device),
+    );
+  });
+  private readonly ungroupedLightsInManual = computed(
+    () =>
+      this.ungroupedUnmanagedLights
+        .get()
+        .filter(({ id }) => this.lights.getLight({ type: 'device', id }).control === 'manual'),
     { equals: compareShallow },
   );
 
@@ -56,12 +71,18 @@ export class GroupStore {
     return this.groupsInManual.get();
   }
 
+  /** Only another app puts a light without a group under automatic control. */
+  get ungroupedManualLights(): Device[] {
+    return this.ungroupedLightsInManual.get();
+  }
+
   /** Until the lights report, a group that was manual when the zone was closed still counts as such. */
   getControlMode(groupId: string): ControlMode {
     const { level, control } = this.lights.getLight({ type: 'group', id: groupId });
     if (level !== null) return control;
     const wasManual = readZoneOverview(this.document.local).manualGroupIds.includes(groupId);
-    return wasManual && this.hasMotionSources(groupId) ? 'manual' : null;
+    const isSensorControlled = (light: Device): boolean => this.live.isSensorControlled(light);
+    return wasManual && this.getMembers(groupId).some(isSensorControlled) ? 'manual' : null;
   }
 
   getMembers(groupId: string): Device[] {

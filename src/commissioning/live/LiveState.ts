@@ -71,7 +71,8 @@ export class LiveState {
 
   /** The device with only the models that live control may address. */
   getReachableDevice(device: Device): Device {
-    return omitUnreachableModels(device, this.context.statuses.get(device.id));
+    const status = untracked(() => this.context.statuses.get(device.id));
+    return omitUnreachableModels(device, status);
   }
 
   /** Whether the light belongs under automatic control, so that it is in Manual otherwise. */

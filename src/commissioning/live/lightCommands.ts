@@ -1,4 +1,4 @@
-import { hasModel } from '../../domain/devices/capabilities';
+import { hasModel, listModelAddresses } from '../../domain/devices/capabilities';
 import {
   getGroupMaxLightness,
   needsUnicastLevels,
@@ -91,6 +91,11 @@ export function listLightMessages(
   if (address === undefined) return [];
   if (command.type === 'level') return lightClient.listSets(device, command, SLIDER_TRANSITION_MS);
   const lcAddress = findSwitchableController(index, light, command.isOn);
+  const hasOnOffServer = listModelAddresses(device, ModelId.onOffServer).includes(address);
+  if (lcAddress === undefined && !hasOnOffServer) {
+    const output = { level: command.isOn ? 100 : 0, cctK: null };
+    return lightClient.listSets(device, output, SWITCH_TRANSITION_MS);
+  }
   const client = lcAddress === undefined ? lightClient : lcClient;
   return [client.createOnOffSet(lcAddress ?? address, command.isOn, SWITCH_TRANSITION_MS)];
 }

@@ -60,12 +60,12 @@ export function omitUnreachableModels(device: Device, status: StoredStatus): Dev
   return { ...device, node: { ...node, composition: { ...node.composition, elements } } };
 }
 
-/** Whether `omitUnreachableModels` leaves the light without a way to switch or dim it that it has. */
-export function isControlLimited(device: Device, status: StoredStatus): boolean {
-  const reachable = omitUnreachableModels(device, status);
-  return [ModelId.onOffServer, ModelId.lightnessServer].some(
-    (modelId) => hasModel(device, modelId) && !hasModel(reachable, modelId),
-  );
+/** Whether the light dims or switches, but not with the models of `reachableDevice`. */
+export function isControlLimited(device: Device, reachableDevice: Device): boolean {
+  const modelId = hasModel(device, ModelId.lightnessServer)
+    ? ModelId.lightnessServer
+    : ModelId.onOffServer;
+  return hasModel(device, modelId) && !hasModel(reachableDevice, modelId);
 }
 
 /** A database that lists no binding of the device says nothing about them. */

@@ -2,6 +2,7 @@ import Hand from 'lucide-react-native/icons/hand';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import type { LightTarget } from '../../commissioning/live/CommandDelivery';
+import { isControlLimited } from '../../commissioning/live/unmanagedLights';
 import { hasModel } from '../../domain/devices/capabilities';
 import { ModelId } from '../../mesh/models';
 import { Chip } from '../../ui/inputs/Chip';
@@ -90,22 +91,34 @@ export const LightControls = observer(function LightControls({
 }: {
   target: LightTarget;
 }): ReactElement {
-  const { groups, lights, data, connectionState } = useZoneSession();
+  const { groups, lights, live, data, connectionState } = useZoneSession();
   const isGroup = target.type === 'group';
   const controlMode = isGroup ? groups.getControlMode(target.id) : lights.getLight(target).control;
-  const devices = isGroup ? groups.getMembers(target.id) : [data.devices.get(target.id)];
+  const devices = isGroup
+    ? groups.getMembers(target.id)
+    : [data.devices.get(target.id) ?? []].flat();
+  const isLimited = devices.some((device) =>
+    isControlLimited(device, live.getReachableDevice(device)),
+  );
   // The models of a light that is still being added are unknown.
   const isSupported = (modelId: number): boolean =>
     devices.some(
-      (device) => device?.node.composition === null || (device && hasModel(device, modelId)),
+      (device) =>
+        device.node.composition === null || hasModel(live.getReachableDevice(device), modelId),
     );
+  const canDim = isSupported(ModelId.lightnessServer);
   const returnToAuto = { label: 'Back to Auto', onPress: () => lights.returnToAuto(target) };
 
   return (
     <VStack>
-      {isSupported(ModelId.lightnessServer) ? (
-        <LightSliders target={target} hasCct={isSupported(ModelId.ctlServer)} />
-      ) : (
+      {canDim && <LightSliders target={target} hasCct={isSupported(ModelId.ctlServer)} />}
+      {isLimited && (
+        <Banner
+          title="Limited control"
+          message={`The other app’s setup keeps this app from fully controlling ${isGroup ? 'some of these lights. Take them' : 'this light. Take it'} over to change that.`}
+        />
+      )}
+      {!canDim && !isLimited && (
         <Banner
           message={
             isGroup ? 'These lights only turn on and off.' : 'This fixture only turns on and off.'

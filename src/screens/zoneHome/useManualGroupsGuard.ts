@@ -1,4 +1,5 @@
 import { when } from 'mobx';
+import type { LightTarget } from '../../commissioning/live/CommandDelivery';
 import { formatCount, formatList } from '../../domain/labels';
 import type { ZoneSession } from '../../stores/ZoneSession';
 import { useConfirmation, useToast } from '../../ui/overlays/overlayContext';
@@ -9,23 +10,50 @@ const RETURN_TO_AUTO_TIMEOUT_MS = 15_000;
 
 type LeaveZone = (session: ZoneSession, leave: () => void) => Promise<void>;
 
-/** Returns a function that calls `leave`, after asking if `session` has groups in Manual. */
+function listManualTargets({ groups }: ZoneSession): (LightTarget & { name: string })[] {
+  return [
+    ...groups.manualGroups.map(({ id, name }) => ({ type: 'group' as const, id, name })),
+    ...groups.ungroupedManualLights.map(({ id, name }) => ({ type: 'device' as const, id, name })),
+  ];
+}
+
+/** What the lights have reported, whatever command is in progress. */
+function isAutomatic({ live }: ZoneSession, { type, id }: LightTarget): boolean {
+  return type === 'group'
+    ? live.getGroup(id).control === 'automatic'
+    : live.getDevice(id).isAutomatic === true;
+}
+
+function describeManualTargets(targets: (LightTarget & { name: string })[]): {
+  title: string;
+  message: string;
+} {
+  const names = formatList(targets.map(({ name }) => name));
+  const hasOnlyGroups = targets.every(({ type }) => type === 'group');
+  return {
+    title: hasOnlyGroups
+      ? `${formatCount(targets.length, 'group is', 'groups are')} still in Manual`
+      : 'Some lights are still in Manual',
+    message: hasOnlyGroups
+      ? `The sensors won’t switch the lights in ${names}, so they can stay on in an empty room.`
+      : `The sensors won’t switch ${names}, so a light can stay on in an empty room.`,
+  };
+}
+
+/** Returns a function that calls `leave`, after asking if `session` has lights in Manual. */
 export function useLeaveZone(): LeaveZone {
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
 
   /** Leaving closes the connection, so this waits until the lights have reported Auto. */
   const returnToAuto: LeaveZone = async (session, leave) => {
-    const groups = session.groups.manualGroups;
+    const targets = listManualTargets(session);
     showToast({ message: 'Putting the lights back in Auto…' });
-    for (const { id } of groups) session.lights.returnToAuto({ type: 'group', id });
+    for (const target of targets) session.lights.returnToAuto(target);
     try {
-      await when(
-        () => groups.every(({ id }) => session.live.getGroup(id).control === 'automatic'),
-        {
-          timeout: RETURN_TO_AUTO_TIMEOUT_MS,
-        },
-      );
+      await when(() => targets.every((target) => isAutomatic(session, target)), {
+        timeout: RETURN_TO_AUTO_TIMEOUT_MS,
+      });
       showToast({ message: 'The lights are back in Auto.', tone: 'success' });
       leave();
     } catch {
@@ -37,11 +65,9 @@ export function useLeaveZone(): LeaveZone {
   };
 
   return async (session, leave) => {
-    const groups = session.groups.manualGroups;
-    if (groups.length === 0) return leave();
-    const title = `${formatCount(groups.length, 'group is', 'groups are')} still in Manual`;
-    const message = `The sensors won’t switch the lights in ${formatList(groups.map(({ name }) => name))}, so they can stay on in an empty room.`;
-    const shared = { title, message, cancelLabel: 'Stay here' };
+    const targets = listManualTargets(session);
+    if (targets.length === 0) return leave();
+    const shared = { ...describeManualTargets(targets), cancelLabel: 'Stay here' };
     if (session.connectionState !== 'connected') {
       if (await requestConfirmation({ ...shared, confirmLabel: 'Leave in Manual' })) leave();
       return;
@@ -59,5 +85,5 @@ export function useLeaveZone(): LeaveZone {
 export function useManualGroupsGuard(): void {
   const session = useZoneSession();
   const leaveZone = useLeaveZone();
-  useLeaveGuard(session.groups.manualGroups.length > 0, (leave) => void leaveZone(session, leave));
+  useLeaveGuard(listManualTargets(session).length > 0, (leave) => void leaveZone(session, leave));
 }

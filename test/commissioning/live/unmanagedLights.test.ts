@@ -164,6 +164,13 @@ describe('an unmanaged light with a model that is not bound to the imported key'
     expect(office.getLights()).toMatchObject([{ isAutomatic: true }, { isAutomatic: true }]);
   });
 
+  it('is switched through its Lightness Server in place of the OnOff Server', async () => {
+    const office = await importWithout('1000', ['dimmableFixture']);
+    await office.runCommand((lights) => lights.setLevel(office.group, 40));
+    await office.runCommand((lights) => lights.setOn(office.group, false));
+    expect(office.getLevels()).toEqual([0]);
+  });
+
   it('is dimmed when no sensor reports to that controller', async () => {
     const office = await importWithout('130F', ['fixtureWithoutSensor']);
     await office.runCommand((lights) => lights.setLevel(office.light, 40));
