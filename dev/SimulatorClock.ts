@@ -18,7 +18,6 @@ async function flushMicrotasks(): Promise<void> {
 
 /** Runs in real time, and can skip ahead, firing every timer on the way in order. */
 export class SimulatorClock implements Clock {
-  readonly getUtcOffsetMinutes = systemClock.getUtcOffsetMinutes;
   readonly getProcessorTimeMs = systemClock.getProcessorTimeMs;
   private readonly timers = new Set<PendingTimer>();
   /** Set while time is being skipped or is frozen. */

@@ -84,6 +84,8 @@ export async function buildScenario(
   let data: ZoneData | undefined;
 
   if (plan) {
+    const system = new FakePhoneSystem();
+    system.timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
     const app = new AppStore({
       transport: new FakeMeshTransport(mesh, { delayMs: 1 }),
       keyValueStore,
@@ -92,7 +94,7 @@ export async function buildScenario(
       clock,
       random: new SeededRandom(2),
       files: new FakeFileExchange(),
-      system: new FakePhoneSystem(),
+      system,
       scanner: new FakeCodeScanner(),
     });
     ({ data } = await clock.runOnVirtualTime(() =>

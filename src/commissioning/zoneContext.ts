@@ -6,6 +6,7 @@ import type { StoredStatuses } from '../storage/StoredStatuses';
 import type { ZoneDocument } from '../storage/ZoneDocument';
 import type { LightOperations } from './lights/LightOperations';
 import type { StoringSlots } from './scenes/StoringSlots';
+import type { ZoneClock } from './time/ZoneClock';
 
 /** What every engine of an open zone works on. */
 export interface ZoneContext {
@@ -17,4 +18,5 @@ export interface ZoneContext {
   logger: Logger;
   operations: LightOperations;
   storingSlots: StoringSlots;
+  zoneClock: ZoneClock;
 }

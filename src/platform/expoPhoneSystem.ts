@@ -21,6 +21,7 @@ export function createPhoneSystem(logger: Logger): PhoneSystem {
   return {
     appVersion: Constants.expoConfig?.version ?? 'unknown',
     uses24HourClock: () => getCalendars()[0].uses24hourClock ?? false,
+    getTimeZoneId: () => getCalendars()[0].timeZone,
     openSettings,
     copyText: async (text) => {
       await Clipboard.setStringAsync(text);

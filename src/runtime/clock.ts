@@ -4,8 +4,6 @@ export type CancelTimer = () => void;
 export interface Clock {
   /** Milliseconds since the Unix epoch. */
   getTimeMs(): number;
-  /** Offset of the phone's time zone from UTC at `timeMs`; positive east of Greenwich. */
-  getUtcOffsetMinutes(timeMs: number): number;
   /** Monotonic, from an arbitrary origin. Unlike virtual time, it advances within a task. */
   getProcessorTimeMs(): number;
   startTimer(delayMs: number, callback: () => void): CancelTimer;
@@ -13,7 +11,6 @@ export interface Clock {
 
 export const systemClock: Clock = {
   getTimeMs: () => Date.now(),
-  getUtcOffsetMinutes: (timeMs) => 0 - new Date(timeMs).getTimezoneOffset(),
   getProcessorTimeMs: () => performance.now(),
   startTimer: (delayMs, callback) => {
     const timer = setTimeout(callback, delayMs);

@@ -33,6 +33,8 @@ export type SettingsPage = 'bluetooth' | 'appPermissions' | 'location';
 export interface PhoneSystem {
   readonly appVersion: string;
   uses24HourClock(): boolean;
+  /** The IANA name of the time zone that the phone has now. */
+  getTimeZoneId(): string | null;
   openSettings(page: SettingsPage): Promise<void>;
   copyText(text: string): Promise<void>;
   /** Keeps the screen on until the returned function is called. */

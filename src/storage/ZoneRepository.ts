@@ -59,10 +59,10 @@ export class ZoneRepository {
     });
   }
 
-  createZone(name: string): ZoneDocument {
+  createZone(name: string, timeZone?: string): ZoneDocument {
     const { random, clock } = this.environment;
     const stamp = createStamp(0, '');
-    const zone = createStamped(createZone(name, random, clock.getTimeMs()), stamp);
+    const zone = createStamped({ ...createZone(name, random, clock.getTimeMs()), timeZone }, stamp);
     const document = this.prepareZone(zone);
     const installation = createCreatorInstallation(document.installationId);
     const patch = createStampedZone(zone);

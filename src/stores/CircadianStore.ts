@@ -78,8 +78,8 @@ export class CircadianStore {
   }
 
   getMinuteOfDay(): number {
-    const { clock } = this.context;
-    return getMinuteOfDay(clock, clock.getTimeMs());
+    const { clock, zoneClock } = this.context;
+    return getMinuteOfDay(zoneClock.timeZone, clock.getTimeMs());
   }
 
   getCurrentValue(groupId: string, points: CircadianPoint[]): CurveValue {

@@ -98,7 +98,7 @@ export class ComplianceStore {
       checks: this.checks,
       getVerification: (device) => verifications.get(device) ?? 'incomplete',
       createdAt: clock.getTimeMs(),
-      getUtcOffsetMinutes: (timeMs) => clock.getUtcOffsetMinutes(timeMs),
+      timeZone: this.context.zoneClock.timeZone,
       manualClockChange: findManualClockChange(this.context),
       uses24HourClock: system.uses24HourClock(),
       appVersion: system.appVersion,
@@ -125,6 +125,7 @@ export class ComplianceStore {
     if (isOffline && !isBatteryPowered(device)) return 'notResponding';
     const findingKinds = this.engines.diagnostics.listFindings(device.id).map(({ kind }) => kind);
     if (findingKinds.includes('fault')) return 'fault';
+    if (findingKinds.includes('clockLost')) return 'waiting';
     const verification = VERIFICATIONS[this.engines.sync.getProgress(device.id).status];
     const isBatteryLow = findingKinds.includes('lowBattery');
     return verification === 'verified' && isBatteryLow ? 'lowBattery' : verification;

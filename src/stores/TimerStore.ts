@@ -4,7 +4,7 @@ import type { LightingEngines } from '../commissioning/lights/engines';
 import { countSavedLights } from '../commissioning/scenes/savedCounts';
 import type { SyncCounts } from '../commissioning/sync/syncProgress';
 import { ClockSynchronizer } from '../commissioning/time/ClockSynchronizer';
-import { findManualClockChange } from '../commissioning/time/scheduledLights';
+import { findManualClockChange, isScheduled } from '../commissioning/time/scheduledLights';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import type { LightLimitations } from '../domain/devices/lightCapabilities';
 import { findTargetName } from '../domain/edits/targetUsage';
@@ -22,8 +22,10 @@ import {
 } from '../domain/planning/lightProfiles';
 import { NIGHTLY_RETURN_TIME, planLightProgram, planTimer } from '../domain/programs/lightProgram';
 import { findNextRunMs, type ManualClockChange } from '../domain/programs/localTime';
+import { findTimeZone, type TimeZone } from '../domain/programs/timeZone';
 import { deleteRecord } from '../domain/records/references';
 import type { Timer } from '../domain/records/schemas';
+import { listNodeDevices } from '../domain/records/selectors';
 import { createUuid } from '../runtime/random';
 import type { ZoneDocument } from '../storage/ZoneDocument';
 
@@ -50,7 +52,33 @@ export class TimerStore {
 
   /** The lights that were found without a time. Their clocks have been set again since. */
   get lostClockDeviceIds(): string[] {
-    return this.clockSynchronizer.lostClockDeviceIds;
+    return this.context.zoneClock.restoredNodeIds
+      .flatMap((nodeId) => listNodeDevices(this.document.data, nodeId))
+      .filter((device) => isScheduled(this.context, device))
+      .map(({ id }) => id);
+  }
+
+  /** The time zone of every timer and curve. It is the phone's until the zone has one. */
+  get timeZone(): TimeZone {
+    return this.context.zoneClock.timeZone;
+  }
+
+  get hasTimeZone(): boolean {
+    return this.context.zoneClock.storedTimeZone !== null;
+  }
+
+  get phoneTimeZone(): TimeZone | null {
+    return this.context.zoneClock.phoneTimeZone;
+  }
+
+  /** The lights do not confirm the phone's time zone, so the user must choose one. */
+  get needsTimeZone(): boolean {
+    return this.context.zoneClock.needsTimeZone;
+  }
+
+  /** The lights' time minus the phone's, while that waits for `confirmPhoneTime`. */
+  get clockDifferenceMs(): number | null {
+    return this.context.zoneClock.differenceMs;
   }
 
   get manualClockChange(): ManualClockChange | null {
@@ -58,7 +86,23 @@ export class TimerStore {
   }
 
   dismissLostClocks(): void {
-    this.clockSynchronizer.dismissLostClocks();
+    this.context.zoneClock.dismissRestoredClocks();
+  }
+
+  /** Returns false, and changes nothing, when this phone has no rules for the time zone. */
+  setTimeZone(id: string): boolean {
+    const timeZone = findTimeZone(id);
+    if (timeZone) this.context.zoneClock.setTimeZone(timeZone);
+    return timeZone !== null;
+  }
+
+  confirmPhoneTime(): void {
+    this.context.zoneClock.confirmPhoneTime();
+    this.setClocks();
+  }
+
+  setClocks(): void {
+    this.clockSynchronizer.restart();
   }
 
   /** Undefined when the target has been removed. */
@@ -68,8 +112,7 @@ export class TimerStore {
 
   /** Null when the timer is disabled. */
   getNextRunMs(timer: TimerDraft): number | null {
-    const { clock } = this.context;
-    return findNextRunMs(timer, clock, clock.getTimeMs());
+    return findNextRunMs(timer, this.timeZone, this.context.clock.getTimeMs());
   }
 
   /** For a disabled timer, "saved" means that the light no longer runs it. */

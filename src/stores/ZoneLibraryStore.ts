@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { LAST_SYNCED_KEY } from '../commissioning/sync/SyncEngine';
 import { createUniqueName, parseName, toFileName } from '../domain/names';
+import { findTimeZone } from '../domain/programs/timeZone';
 import type { ZoneFileContent } from '../domain/records/stampedZone';
 import { encodeCdb } from '../files/cdb/encodeCdb';
 import { CDB_FILE_TYPE, type FileType, ZONE_FILE_TYPE } from '../files/fileTypes';
@@ -66,7 +67,8 @@ export class ZoneLibraryStore {
 
   /** Returns the ID of the new zone. */
   createZone(name: string = this.getDefaultName()): string {
-    const { id } = this.repository.createZone(name).data.zone;
+    const timeZone = findTimeZone(this.services.system.getTimeZoneId());
+    const { id } = this.repository.createZone(name, timeZone?.id).data.zone;
     this.services.log.info('Zone created', { zoneId: id });
     return id;
   }

@@ -15,6 +15,7 @@ import { LightObserver } from '../commissioning/maintenance/LightObserver';
 import { invalidateScenesOnCctChange } from '../commissioning/scenes/invalidateScenesOnCctChange';
 import { StoringSlots } from '../commissioning/scenes/StoringSlots';
 import { SyncEngine } from '../commissioning/sync/SyncEngine';
+import { ZoneClock } from '../commissioning/time/ZoneClock';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import { getRecord } from '../domain/records/selectors';
 import type { ZoneData } from '../domain/records/zoneData';
@@ -67,6 +68,9 @@ export class ZoneSession {
     const { statuses } = document;
     const operations = new LightOperations(clock);
     const storingSlots = new StoringSlots(operations);
+    const zoneClock = this.registerDisposable(
+      new ZoneClock({ document, statuses, transport, clock, logger }, services.system),
+    );
     const context = {
       document,
       statuses,
@@ -76,6 +80,7 @@ export class ZoneSession {
       logger,
       operations,
       storingSlots,
+      zoneClock,
     };
     this.zoneId = document.data.zone.id;
     this.context = context;

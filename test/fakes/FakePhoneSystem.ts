@@ -7,6 +7,7 @@ export class FakePhoneSystem implements PhoneSystem {
   readonly openedSettingsPages: SettingsPage[] = [];
   readonly copiedTexts: string[] = [];
   has24HourClock = true;
+  timeZone = 'UTC';
 
   private readonly wakeLocks = new Set<symbol>();
   private readonly foregroundChanges = new Emitter<boolean>();
@@ -22,6 +23,10 @@ export class FakePhoneSystem implements PhoneSystem {
 
   uses24HourClock(): boolean {
     return this.has24HourClock;
+  }
+
+  getTimeZoneId(): string {
+    return this.timeZone;
   }
 
   async openSettings(page: SettingsPage): Promise<void> {

@@ -18,8 +18,6 @@ function flushMicrotasks(): Promise<void> {
 
 /** A clock that advances only when asked, and runs promise callbacks between its timers. */
 export class VirtualClock implements Clock {
-  /** The time zone; replace it to simulate another zone or daylight saving. */
-  getUtcOffsetMinutes: (timeMs: number) => number = () => 0;
   /** Ordered so that the next timer to fire is the last. */
   private readonly timers: PendingTimer[] = [];
   private processorTimeMs = 0;

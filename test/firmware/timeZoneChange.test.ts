@@ -9,7 +9,7 @@ async function createMixedRoom() {
   const office = await createTestRoom({
     transport: 'ble',
     kinds: ['oneElementFixture'],
-    getUtcOffsetMinutes: (timeMs) => (timeMs < CHANGE_MS ? 60 : 120),
+    timeZone: 'Europe/Berlin',
   });
   const telinkLight = office.site.mesh.addNode('oneElementFixture', { firmware: 'telink' });
   await office.site.addDevices(office.phone, [telinkLight], office.groupId);

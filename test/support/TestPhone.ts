@@ -39,6 +39,8 @@ export class TestPhone {
   readonly scanner = new FakeCodeScanner();
   readonly radio: PhoneRadio;
   readonly services: Services;
+  /** How far the phone's time of day is ahead of the true time. */
+  clockErrorMs = 0;
 
   private appStore: AppStore | null = null;
   private storageAtKill: MemoryKeyValueStore | null = null;
@@ -117,8 +119,7 @@ export class TestPhone {
 
   private createProcessClock(clock: Clock): Clock {
     return {
-      getTimeMs: () => clock.getTimeMs(),
-      getUtcOffsetMinutes: (timeMs) => clock.getUtcOffsetMinutes(timeMs),
+      getTimeMs: () => clock.getTimeMs() + this.clockErrorMs,
       getProcessorTimeMs: () => clock.getProcessorTimeMs(),
       startTimer: (delayMs, callback) =>
         clock.startTimer(delayMs, () => {

@@ -25,7 +25,8 @@ interface TestRoomOptions {
   transport?: TestSiteOptions['transport'];
   kinds?: NodeKind[];
   nodeOptions?: NodeOptions;
-  getUtcOffsetMinutes?: (timeMs: number) => number;
+  /** Of the phone and the zone. */
+  timeZone?: string;
 }
 
 type TestRoom = Awaited<ReturnType<typeof createTestRoom>>;
@@ -35,10 +36,9 @@ export async function createTestRoom({
   transport = 'fake',
   kinds = ['fixture', 'fixture'],
   nodeOptions = {},
-  getUtcOffsetMinutes = () => 0,
+  timeZone = 'UTC',
 }: TestRoomOptions = {}) {
   const clock = new VirtualClock();
-  clock.getUtcOffsetMinutes = getUtcOffsetMinutes;
   const { site, phone, nodes, groupId } = await createCommissionedGroup(kinds, {
     transport,
     clock,
@@ -47,6 +47,8 @@ export async function createTestRoom({
   });
   const { session } = phone;
   const { zoneId } = session;
+  phone.system.timeZone = timeZone;
+  session.timers.setTimeZone(timeZone);
   const lights = nodes.filter((node) => node.isLight);
 
   return {

@@ -198,6 +198,7 @@ export const sceneAndTimeCodecs: Codecs<
       return { time: taiSeconds === 0 ? null : readTimeAfterSeconds(reader, taiSeconds) };
     },
   },
+  TIME_ZONE_GET: { code: 0x823b, ...emptyLayout },
   TIME_ZONE_SET: { code: 0x823c, ...zoneChangeLayout },
   TIME_ZONE_STATUS: { code: 0x823d, ...joinLayouts(utcOffsetLayout, zoneChangeLayout) },
   TIME_ROLE_GET: { code: 0x8238, ...emptyLayout },

@@ -15,6 +15,8 @@ import { createPingRequest } from '../live/stateRequests';
 import { findNoResponseCause } from '../sync/failureCause';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { SyncFailureCause } from '../sync/syncProgress';
+import { isScheduled } from '../time/scheduledLights';
+import { checkLightClock } from '../time/setClocks';
 import type { ZoneContext } from '../zoneContext';
 import { isBatteryLow, readDetails, readFaults } from './deviceReads';
 import { convertToSensorSettings } from './keepDeviceValues';
@@ -28,6 +30,8 @@ export type Finding =
   /** Another phone gave the same address to an older device. Retrying its add resolves it. */
   | { kind: 'addressConflict' }
   | { kind: 'fault'; faultCodes: number[] }
+  /** It has no time, so its timers and curve are not running. */
+  | { kind: 'clockLost' }
   | { kind: 'lowBattery'; batteryPct: number }
   | { kind: 'syncFailed'; cause: SyncFailureCause }
   | {
@@ -92,6 +96,8 @@ export class Diagnostics {
     if (noResponseCause) findings.push({ kind: 'noResponse', cause: noResponseCause });
     else if (cause) findings.push({ kind: 'syncFailed', cause });
     if (faultCodes.length > 0) findings.push({ kind: 'fault', faultCodes });
+    if (!noResponseCause && this.context.zoneClock.hasLostClock(device))
+      findings.push({ kind: 'clockLost' });
     if (batteryPct !== null && isBatteryLow(batteryPct)) {
       findings.push({ kind: 'lowBattery', batteryPct });
     }
@@ -194,6 +200,7 @@ export class Diagnostics {
       const faultCodes = await readFaults(link);
       this.setResult(device.id, { noResponse: null, faultCodes });
       await readDetails(link);
+      if (isScheduled(this.context, device)) await checkLightClock(link);
     } catch (error) {
       // A model that lost its binding does not respond. The read-back reports that.
       if (!hasMeshErrorCode(error, 'timeout')) throw error;

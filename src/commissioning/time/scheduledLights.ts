@@ -15,11 +15,12 @@ export function isScheduled({ statuses }: Pick<ZoneContext, 'statuses'>, device:
 
 /** Null when every light follows the next daylight saving change by itself, or there is none. */
 export function findManualClockChange(context: ZoneContext): ManualClockChange | null {
-  const { document, clock } = context;
+  const { document, clock, zoneClock } = context;
   const lights = [...document.data.devices.values()].filter(
     (device) =>
       getFirmwareProfile(device.node).appliesZoneChangeAtOnce && isScheduled(context, device),
   );
-  const change = lights.length > 0 ? findNextOffsetChange(clock, clock.getTimeMs()) : null;
+  const change =
+    lights.length > 0 ? findNextOffsetChange(zoneClock.timeZone, clock.getTimeMs()) : null;
   return change && { timeMs: change.timeMs, lights };
 }

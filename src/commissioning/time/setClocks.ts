@@ -1,11 +1,12 @@
 import { getFirmwareProfile } from '../../domain/devices/firmwareProfile';
-import { updateNode } from '../../domain/edits/nodeEdits';
+import { getTimeAddress } from '../../domain/devices/timeServer';
 import { findNextOffsetChange } from '../../domain/programs/localTime';
 import type { Device } from '../../domain/records/schemas';
 import type { Message } from '../../mesh/messages';
 import { TAI_UTC_DELTA_S } from '../../mesh/tables/sceneAndTime';
-import type { Clock } from '../../runtime/clock';
-import { assertValue, type DeviceLink } from '../clients/deviceLink';
+import { MeshError } from '../../mesh/errors';
+import { createDeviceLink, type DeviceLink } from '../clients/deviceLink';
+import { recordObservation } from '../clients/observedProfile';
 import type { ZoneContext } from '../zoneContext';
 import {
   createLinkRequester,
@@ -13,6 +14,7 @@ import {
   getReplyTime,
   type TimeRequester,
 } from './timeRequests';
+import type { TimeReference } from './ZoneClock';
 
 const PHONE_TIME_UNCERTAINTY_MS = 1000;
 
@@ -22,39 +24,55 @@ const PHONE_TIME_UNCERTAINTY_MS = 1000;
  */
 export async function setClocks(
   context: ZoneContext,
+  reference: TimeReference,
   lights: Device[],
   request: TimeRequester,
 ): Promise<Device[]> {
-  const { clock } = context;
   const candidates = lights.filter(({ node }) => !getFirmwareProfile(node).appliesZoneChangeAtOnce);
-  const earlyLights = await scheduleOffsetChange(clock, candidates, request);
-  const replies = await request(lights, () => createTimeSet(clock));
-  recordEarlyLights(context, earlyLights);
-  const utcOffsetMinutes = clock.getUtcOffsetMinutes(clock.getTimeMs());
-  return lights.filter(
-    (light) => getReplyTime(replies.get(light))?.utcOffsetMinutes === utcOffsetMinutes,
-  );
+  const earlyLights = await scheduleOffsetChange(reference, candidates, request);
+  const replies = await request(lights, () => createTimeSet(reference));
+  for (const light of earlyLights) {
+    recordObservation(createDeviceLink(context, light), { appliesZoneChangeAtOnce: true });
+  }
+  const confirmedLights = lights.filter((light) => {
+    const time = getReplyTime(replies.get(light));
+    return time && time.utcOffsetMinutes === reference.timeZone.getUtcOffsetMinutes(time.timeMs);
+  });
+  for (const { nodeId } of confirmedLights) context.zoneClock.recordSet(nodeId);
+  return confirmedLights;
 }
 
+/** In a zone that waits for its time zone, only notes whether the light has a time. */
 export async function setLightClock(link: DeviceLink): Promise<void> {
-  const confirmedLights = await setClocks(link.context, [link.device], createLinkRequester(link));
-  assertValue('count of set clocks', 1, confirmedLights.length);
+  const { context, device } = link;
+  const reference = await context.zoneClock.getReference();
+  if (!reference) return checkLightClock(link);
+  const confirmedLights = await setClocks(context, reference, [device], createLinkRequester(link));
+  if (confirmedLights.length === 0) {
+    throw new MeshError('refused', 'Device holds another utcOffsetMinutes after TIME_SET');
+  }
+}
+
+export async function checkLightClock({ context, device, request }: DeviceLink): Promise<void> {
+  const reply = await request({ dst: getTimeAddress(device), opcode: 'TIME_GET', params: {} });
+  context.zoneClock.recordTime(device, reply.params.time);
 }
 
 /** Returns the lights that applied the change at once. A time zone without a change cancels any. */
 async function scheduleOffsetChange(
-  clock: Clock,
+  reference: TimeReference,
   lights: Device[],
   request: TimeRequester,
 ): Promise<Device[]> {
-  const timeMs = clock.getTimeMs();
-  const change = findNextOffsetChange(clock, timeMs);
+  const { timeZone } = reference;
+  const timeMs = reference.getTimeMs();
+  const change = findNextOffsetChange(timeZone, timeMs);
   const params = {
-    newUtcOffsetMinutes: change?.utcOffsetMinutes ?? clock.getUtcOffsetMinutes(timeMs),
+    newUtcOffsetMinutes: change?.utcOffsetMinutes ?? timeZone.getUtcOffsetMinutes(timeMs),
     changeTimeMs: change?.timeMs ?? null,
   };
   // The read-back shows an early change only in a light that had the present offset.
-  if (change) await request(lights, () => createTimeSet(clock));
+  if (change) await request(lights, () => createTimeSet(reference));
   await request(lights, () => ({ opcode: 'TIME_ZONE_SET', params }));
   if (!change) return [];
   const replies = await request(lights, createTimeGet);
@@ -64,18 +82,9 @@ async function scheduleOffsetChange(
   });
 }
 
-function recordEarlyLights({ document }: ZoneContext, lights: Device[]): void {
-  const nodes = lights.flatMap(({ nodeId }) => document.data.devices.get(nodeId)?.node ?? []);
-  document.commit(
-    nodes.map(({ id, observedProfile }) =>
-      updateNode(id, { observedProfile: { ...observedProfile, appliesZoneChangeAtOnce: true } }),
-    ),
-  );
-}
-
 /** A light without a time accepts one from a neighbour only if it has the authority flag. */
-function createTimeSet(clock: Clock): Message<'TIME_SET'> {
-  const timeMs = clock.getTimeMs();
+function createTimeSet(reference: TimeReference): Message<'TIME_SET'> {
+  const timeMs = reference.getTimeMs();
   return {
     opcode: 'TIME_SET',
     params: {
@@ -83,7 +92,7 @@ function createTimeSet(clock: Clock): Message<'TIME_SET'> {
       uncertaintyMs: PHONE_TIME_UNCERTAINTY_MS,
       isAuthority: true,
       taiUtcDeltaS: TAI_UTC_DELTA_S,
-      utcOffsetMinutes: clock.getUtcOffsetMinutes(timeMs),
+      utcOffsetMinutes: reference.timeZone.getUtcOffsetMinutes(timeMs),
     },
   };
 }

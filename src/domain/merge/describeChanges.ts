@@ -3,7 +3,7 @@ import { getRecordName } from '../records/references';
 import { listRecords, type StampedRecord, type StampedZone } from '../records/stampedZone';
 import { listChangedFields } from '../records/stamps';
 
-const EDITABLE_ZONE_FIELDS = ['name', 'defaultSceneId', 'energyCode'];
+const EDITABLE_ZONE_FIELDS = ['name', 'defaultSceneId', 'energyCode', 'timeZone'];
 
 export interface MergeItem {
   kind: CollectionName | 'zone';

@@ -1,5 +1,5 @@
-import type { Clock } from '../../runtime/clock';
 import type { Device, Timer } from '../records/schemas';
+import type { TimeZone } from './timeZone';
 
 export const MINUTES_PER_DAY = 24 * 60;
 export const EVERY_DAY = 0x7f;
@@ -8,9 +8,11 @@ const MINUTE_MS = 60_000;
 const DAY_MS = MINUTES_PER_DAY * MINUTE_MS;
 /** The weekday index of 1 January 1970, where Monday is 0. */
 const EPOCH_WEEKDAY_INDEX = 3;
-const OFFSET_SEARCH_DAY_COUNT = 370;
-
-type TimeZone = Pick<Clock, 'getUtcOffsetMinutes'>;
+/** No offset lasts less than a week, so a search in such steps misses no change. */
+const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
+const OFFSET_SEARCH_WEEK_COUNT = 53;
+/** Daylight saving can skip one run of a weekly timer. */
+const RUN_SEARCH_DAY_COUNT = 14;
 
 /** A daylight saving change that `lights` follow only when a phone connects after it. */
 export interface ManualClockChange {
@@ -48,13 +50,22 @@ export function findNextRunMs(
   if (!timer.enabled) return null;
   const offsetMs = timeZone.getUtcOffsetMinutes(afterMs) * MINUTE_MS;
   const today = Math.floor((afterMs + offsetMs) / DAY_MS);
-  for (let day = today; day <= today + 7; day++) {
+  for (let day = today; day <= today + RUN_SEARCH_DAY_COUNT; day++) {
     const weekdayBit = 1 << ((day + EPOCH_WEEKDAY_INDEX) % 7);
+    if (!(timer.weekdays & weekdayBit)) continue;
     const localMs = day * DAY_MS + parseTimeOfDay(timer.time) * MINUTE_MS;
-    const runMs = localMs - timeZone.getUtcOffsetMinutes(localMs - offsetMs) * MINUTE_MS;
-    if (timer.weekdays & weekdayBit && runMs > afterMs) return runMs;
+    const runMs = listOccurrences(timeZone, localMs).find((timeMs) => timeMs > afterMs);
+    if (runMs !== undefined) return runMs;
   }
   return null;
+}
+
+/** When a local clock shows `localMs`: never in the hour that spring skips, twice in autumn's. */
+function listOccurrences(timeZone: TimeZone, localMs: number): number[] {
+  const getOffsetMs = (timeMs: number): number => timeZone.getUtcOffsetMinutes(timeMs) * MINUTE_MS;
+  return [localMs - DAY_MS, localMs + DAY_MS]
+    .map((nearbyMs) => localMs - getOffsetMs(nearbyMs))
+    .filter((timeMs) => timeMs + getOffsetMs(timeMs) === localMs);
 }
 
 /** Finds the next daylight saving change, to the minute. Returns null when a year has none. */
@@ -67,11 +78,11 @@ export function findNextOffsetChange(
     timeZone.getUtcOffsetMinutes(minute * MINUTE_MS) !== currentOffset;
 
   let low = Math.floor(afterMs / MINUTE_MS);
-  for (let dayCount = 0; !hasChanged(low + MINUTES_PER_DAY); dayCount++) {
-    if (dayCount === OFFSET_SEARCH_DAY_COUNT) return null;
-    low += MINUTES_PER_DAY;
+  for (let weekCount = 0; !hasChanged(low + MINUTES_PER_WEEK); weekCount++) {
+    if (weekCount === OFFSET_SEARCH_WEEK_COUNT) return null;
+    low += MINUTES_PER_WEEK;
   }
-  let high = low + MINUTES_PER_DAY;
+  let high = low + MINUTES_PER_WEEK;
   while (high - low > 1) {
     const middle = Math.floor((low + high) / 2);
     if (hasChanged(middle)) high = middle;

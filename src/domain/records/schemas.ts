@@ -52,6 +52,11 @@ export const zoneSchema = z.object({
   revision: z.int().min(0).max(MAX_REVISION),
   defaultSceneId: idSchema.nullable(),
   energyCode: energyCodeSchema,
+  /** The IANA time zone of every timer and curve. `ZoneClock` finds one for a zone that lacks it. */
+  timeZone: z
+    .string()
+    .regex(/^[\w/+-]{1,64}$/)
+    .optional(),
 });
 
 export const deviceTypeSchema = z.enum([

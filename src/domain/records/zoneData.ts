@@ -27,7 +27,10 @@ type RecordChange<Name extends CollectionName> =
 /** An edit is a pure function from `ZoneData` to a list of changes. */
 export type ZoneChange =
   | { [Name in CollectionName]: RecordChange<Name> }[CollectionName]
-  | { type: 'updateZone'; fields: Partial<Pick<Zone, 'name' | 'defaultSceneId' | 'energyCode'>> };
+  | {
+      type: 'updateZone';
+      fields: Partial<Pick<Zone, 'name' | 'defaultSceneId' | 'energyCode' | 'timeZone'>>;
+    };
 
 /** By collection: the fields whose update counts, or `all` for every put and update. */
 export type ChangeFilter = { [Name in CollectionName]?: (keyof ZoneRecords[Name])[] | 'all' };

@@ -1,14 +1,10 @@
-import dayjs from 'dayjs';
-import utc from 'dayjs/plugin/utc';
-
 import type { CheckStatus } from '../../domain/energy/findings';
 import { formatList } from '../../domain/labels';
 import { parseTimeOfDay } from '../../domain/programs/localTime';
+import { toLocalTime, UTC } from '../../domain/programs/timeZone';
 import { MAX_CCT_K, MIN_CCT_K } from '../../domain/records/schemas';
 import { type Content, html, type Html } from './html';
 import type { ReportInput } from './reportInput';
-
-dayjs.extend(utc);
 
 const MAX_LISTED_NAME_COUNT = 12;
 
@@ -97,10 +93,10 @@ export function wrapTableRows(columns: Record<string, number>, rows: Html[]): Ht
 }
 
 export function formatDate(input: ReportInput, timeMs: number): string {
-  return dayjs.utc(timeMs).add(input.getUtcOffsetMinutes(timeMs), 'minute').format('D MMMM YYYY');
+  return toLocalTime(input.timeZone, timeMs).format('D MMMM YYYY');
 }
 
 export function formatTime(input: ReportInput, time: string): string {
   const format = input.uses24HourClock ? 'HH:mm' : 'h:mm a';
-  return dayjs.utc(0).add(parseTimeOfDay(time), 'minute').format(format);
+  return toLocalTime(UTC, 0).add(parseTimeOfDay(time), 'minute').format(format);
 }

@@ -31,6 +31,7 @@ export function renderScenes({ data }: ReportInput): Html {
 }
 
 export function renderTimers(input: ReportInput): Html {
+  const { timeZone } = input.data.zone;
   const rows = listTimers(input.data).map((timer) => [
     html`<b>${formatTime(input, timer.time)}</b>`,
     timer.weekdays === EVERY_DAY
@@ -42,6 +43,8 @@ export function renderTimers(input: ReportInput): Html {
   ]);
   return renderSection('Timers', [
     renderTable({ Time: 22, Days: 29, Action: 32, State: 17 }, rows),
+    timeZone !== undefined &&
+      html`<p class="secondary">Timers and curves follow the time zone ${timeZone}.</p>`,
     renderManualClockChange(input),
   ]);
 }

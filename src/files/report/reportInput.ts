@@ -1,5 +1,6 @@
 import type { GroupCheck } from '../../domain/energy/findings';
 import type { ManualClockChange } from '../../domain/programs/localTime';
+import type { TimeZone } from '../../domain/programs/timeZone';
 import type { Device } from '../../domain/records/schemas';
 import type { ZoneData } from '../../domain/records/zoneData';
 
@@ -19,7 +20,7 @@ export interface ReportInput {
   checks: GroupCheck[];
   getVerification: (device: Device) => Verification;
   createdAt: number;
-  getUtcOffsetMinutes(timeMs: number): number;
+  timeZone: TimeZone;
   manualClockChange: ManualClockChange | null;
   uses24HourClock: boolean;
   appVersion: string;

@@ -93,6 +93,7 @@ export const TIME_MESSAGES = defineMessages('application', {
   TIME_SET: { params: {} as MeshTime, status: 'TIME_STATUS' },
   /** `time` is null when the node does not know the time. */
   TIME_STATUS: { params: {} as { time: MeshTime | null } },
+  TIME_ZONE_GET: { status: 'TIME_ZONE_STATUS' },
   TIME_ZONE_SET: { params: {} as TimeZoneChange, status: 'TIME_ZONE_STATUS' },
   TIME_ZONE_STATUS: { params: {} as { utcOffsetMinutes: number } & TimeZoneChange },
   TIME_ROLE_GET: { status: 'TIME_ROLE_STATUS' },

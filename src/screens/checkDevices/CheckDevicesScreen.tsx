@@ -16,6 +16,8 @@ import { useOpenScreen } from '../common/useZonePath';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { ConnectionChip } from '../connection/ConnectionChip';
 import { NoDevicesScreen } from '../deviceList/NoDevicesScreen';
+import { LostClockNotice } from '../timers/TimerNotices';
+import { ClockQuestion } from '../timeZone/ClockQuestion';
 import { CheckSummary } from './CheckSummary';
 import { createProblemSection } from './DeviceProblems';
 
@@ -108,6 +110,8 @@ export const CheckDevicesScreen = observer(function CheckDevicesScreen(): ReactE
       header={
         <>
           <ConnectionBanner />
+          <ClockQuestion />
+          <LostClockNotice />
           <CheckSummary
             outcome={outcome}
             problemCount={problemIds.length}

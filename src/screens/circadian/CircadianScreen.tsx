@@ -30,6 +30,7 @@ import { canShowCct } from '../programs/describeLimitations';
 import { LimitationsBanner } from '../programs/LimitationsBanner';
 import { STORING_WARNING, StoringNotice } from '../programs/StoringNotice';
 import { useProgramEdit } from '../programs/useProgramEdit';
+import { OtherTimeZoneRow } from '../timeZone/TimeZoneRow';
 import { CurveCard } from './CurveCard';
 import { PointRows } from './PointRows';
 import { PointSheet } from './PointSheet';
@@ -154,6 +155,7 @@ const CircadianEditor = observer(function CircadianEditor({
                 onPointPress={setOpenIndex}
               />
               {!hasEdits && <CurveSavedStatus groupId={group.id} />}
+              <OtherTimeZoneRow />
               <StoringNotice />
               <LimitationsBanner limitations={limitations} feature="circadian" />
               <Footnote>

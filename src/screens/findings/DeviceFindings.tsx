@@ -25,7 +25,7 @@ export const DeviceFindings = observer(function DeviceFindings({
 }: {
   device: Device;
 }): ReactElement[] {
-  const { diagnostics, sync, connectionState } = useZoneSession();
+  const { diagnostics, sync, timers, connectionState } = useZoneSession();
   const { openReplacement, resumeAdding } = useDeviceNavigation();
   const { runAction, isRunning } = useAction();
 
@@ -56,6 +56,13 @@ export const DeviceFindings = observer(function DeviceFindings({
         return [addAgain];
       case 'syncFailed':
         return [{ label: 'Retry', onPress: () => sync.retry([device.id]) }];
+      case 'clockLost': {
+        // `ClockQuestion` asks for the time zone, and the clock is set with the answer.
+        const isDisabled = connectionState !== 'connected' || timers.needsTimeZone;
+        const onPress = (): void =>
+          void runAction(() => timers.setClocks(), { successMessage: 'Setting the time…' });
+        return [{ label: 'Set the time', isDisabled, onPress }];
+      }
       case 'lowBattery':
         return [];
       case 'settingsDiffer': {

@@ -101,6 +101,12 @@ export function describeFinding(finding: Finding, device: Device): FindingText {
         message: `It reports ${formatList([...new Set(finding.faultCodes.map(describeFault))])}. Inspect it and its wiring, then check again.`,
         tone: 'danger',
       };
+    case 'clockLost':
+      return {
+        title: 'Lost the time',
+        message: 'Its timers and curve have stopped, probably after a power cut.',
+        tone: 'warning',
+      };
     case 'lowBattery':
       return {
         title: 'Battery low',

@@ -20,6 +20,7 @@ import { AddQueueBanner } from '../adding/AddQueueBanner';
 import { useAppStore, useZoneSession } from '../common/storeHooks';
 import { useOpenScreen } from '../common/useZonePath';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
+import { ClockQuestion } from '../timeZone/ClockQuestion';
 import { SetupGuide, SetupOutline } from '../zoneHome/SetupGuide';
 import { useZoneTabChrome } from '../zoneHome/useZoneTabChrome';
 import { CreateGroupSheet } from './CreateGroupSheet';
@@ -66,6 +67,7 @@ export const GroupsScreen = observer(function GroupsScreen(): ReactElement {
             <>
               {hasDevices && <QuickActions />}
               <ConnectionBanner />
+              <ClockQuestion />
               <AddQueueBanner />
               <SetupGuide onCreateGroup={openCreateGroup} />
             </>

@@ -52,6 +52,7 @@ export const FIELD_LABELS: Record<string, string> = {
   targetId: 'target',
   defaultSceneId: 'default scene',
   energyCode: 'energy code',
+  timeZone: 'time zone',
 };
 
 /** `groups[2].occupancyTimeoutS` becomes "the timeout of group 3". */

@@ -21,6 +21,7 @@ import { useAction } from '../common/useAction';
 import { useNowMs } from '../common/useNowMs';
 import { useOpenScreen } from '../common/useZonePath';
 import { describeLastSync, describeSync } from '../syncStatus/describeSync';
+import { TimeZoneRow } from '../timeZone/TimeZoneRow';
 import { useZoneTabChrome } from '../zoneHome/useZoneTabChrome';
 import { describeUnexportedDevices } from '../zones/describeUnexportedDevices';
 import { ExportZoneSheet } from '../zones/ExportZoneSheet';
@@ -95,6 +96,7 @@ export const MoreScreen = observer(function MoreScreen(): ReactElement {
                 subtitle="Save these settings, or apply others"
                 onPress={() => openScreen('templates')}
               />
+              <TimeZoneRow />
               <Row icon={Pencil} title="Rename zone" onPress={() => setOpenSheet('rename')} />
             </RowGroup>
           </>

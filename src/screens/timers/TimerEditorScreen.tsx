@@ -31,6 +31,7 @@ import { useNowMs } from '../common/useNowMs';
 import { LimitationsBanner } from '../programs/LimitationsBanner';
 import { NEW_RECORD_ID } from '../programs/newRecordId';
 import { useProgramEdit } from '../programs/useProgramEdit';
+import { OtherTimeZoneRow } from '../timeZone/TimeZoneRow';
 import {
   describeNextRun,
   describeSensorEffect,
@@ -124,7 +125,7 @@ const TimerEditor = observer(function TimerEditor({ timer }: { timer?: Timer }):
                     <Text variant="secondary" align="center">
                       {draft.weekdays === 0
                         ? 'No day chosen'
-                        : describeNextRun(timers.getNextRunMs(draft), nowMs)}
+                        : describeNextRun(timers.getNextRunMs(draft), nowMs, timers.timeZone)}
                     </Text>
                   </VStack>
                 </RowSurface>
@@ -141,6 +142,7 @@ const TimerEditor = observer(function TimerEditor({ timer }: { timer?: Timer }):
                 weekdays={draft.weekdays}
                 onChange={(weekdays) => updateDraft({ weekdays })}
               />
+              <OtherTimeZoneRow />
             </>
           }
           second={

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Moon from 'lucide-react-native/icons/moon';
@@ -7,6 +6,7 @@ import type { ReactElement } from 'react';
 import { formatCount, formatList } from '../../domain/labels';
 import { MORNING_MINUTE_OF_DAY, NIGHTLY_RETURN_TIME } from '../../domain/programs/lightProgram';
 import { parseTimeOfDay } from '../../domain/programs/localTime';
+import { toLocalTime } from '../../domain/programs/timeZone';
 import { Banner } from '../../ui/status/Banner';
 import { useClockTimeFormat } from '../common/formatting';
 import { useZoneSession } from '../common/storeHooks';
@@ -28,13 +28,13 @@ export const LostClockNotice = observer(function LostClockNotice(): ReactElement
 
 export const ManualClockChangeNotice = observer(
   function ManualClockChangeNotice(): ReactElement | null {
-    const change = useZoneSession().timers.manualClockChange;
+    const { manualClockChange: change, timeZone } = useZoneSession().timers;
     if (!change) return null;
     const names = change.lights.map(({ name }) => name);
     return (
       <Banner
         icon={CalendarClock}
-        title={`Visit when the clocks change on ${dayjs(change.timeMs).format('D MMMM')}`}
+        title={`Visit when the clocks change on ${toLocalTime(timeZone, change.timeMs).format('D MMMM')}`}
         message={`${formatList(names)} can’t follow daylight saving alone. Timers and curves there keep to the old time until you open this zone on site.`}
       />
     );

@@ -14,6 +14,8 @@ import { NEW_RECORD_ID } from '../programs/newRecordId';
 import { NoGroupsScreen } from '../programs/NoGroupsScreen';
 import { StoringNotice } from '../programs/StoringNotice';
 import { useProgramEdit } from '../programs/useProgramEdit';
+import { ClockQuestion } from '../timeZone/ClockQuestion';
+import { OtherTimeZoneRow } from '../timeZone/TimeZoneRow';
 import { useZoneTabChrome } from '../zoneHome/useZoneTabChrome';
 import { TimerCard } from './TimerCard';
 import { LostClockNotice, ManualClockChangeNotice, NightlyReturnNotice } from './TimerNotices';
@@ -41,6 +43,7 @@ export const TimersScreen = observer(function TimersScreen(): ReactElement {
         {...chrome}
         bottomActions={<Button label="New timer" icon={Plus} onPress={openNewTimer} />}
       >
+        <ClockQuestion />
         <LostClockNotice />
         <EmptyState drawing="timers" title="No timers yet" message={EXPLANATION} />
         <ManualClockChangeNotice />
@@ -57,7 +60,9 @@ export const TimersScreen = observer(function TimersScreen(): ReactElement {
         header={
           <>
             <ConnectionBanner />
+            <ClockQuestion />
             <LostClockNotice />
+            <OtherTimeZoneRow />
             <StoringNotice />
           </>
         }

@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import { listTimerGroupIds, type TimerDraft } from '../../domain/edits/timerEdits';
 import { BUTTON_ACTION_LABELS, formatList } from '../../domain/labels';
 import { EVERY_DAY } from '../../domain/programs/localTime';
+import { type TimeZone, toLocalTime } from '../../domain/programs/timeZone';
 import type { ZoneData } from '../../domain/records/zoneData';
 import type { ProgramFeature } from '../programs/describeLimitations';
 
@@ -65,14 +66,15 @@ export function describeSensorEffect(
     : 'Sensors stay in control, so the lights still time out in an empty room.';
 }
 
-/** `runMs` is at most a week after `nowMs`, or null for a disabled timer. */
-export function describeNextRun(runMs: number | null, nowMs: number): string {
+/** `runMs` is null for a disabled timer. */
+export function describeNextRun(runMs: number | null, nowMs: number, timeZone: TimeZone): string {
   if (runMs === null) return 'Switched off';
   const remainingMinutes = Math.ceil((runMs - nowMs) / 60_000);
   if (remainingMinutes < 60) return `Runs in ${remainingMinutes} min`;
-  const run = dayjs(runMs);
-  const dayCount = run.startOf('day').diff(dayjs(nowMs).startOf('day'), 'day');
+  const run = toLocalTime(timeZone, runMs);
+  const dayCount = run.startOf('day').diff(toLocalTime(timeZone, nowMs).startOf('day'), 'day');
   if (dayCount === 0) return 'Runs today';
   if (dayCount === 1) return 'Runs tomorrow';
+  if (dayCount > 7) return `Runs on ${run.format('D MMMM')}`;
   return `Runs ${dayCount < 7 ? 'on' : 'next'} ${run.format('dddd')}`;
 }

@@ -15,6 +15,8 @@ export interface SheetOption<Value> {
   value: Value;
   label: string;
   description?: string;
+  /** Searched, besides the label. */
+  keywords?: string;
   icon?: IconSource;
 }
 
@@ -31,6 +33,14 @@ export interface OptionSheetProps<Value> {
   secondaryAction?: ButtonProps;
 }
 
+/** Ignores case and accents. */
+function toSearchText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
 /** Picks one option. A long list is virtualised and gets a search field. */
 export function OptionSheet<Value extends string | number | null>({
   options,
@@ -42,8 +52,10 @@ export function OptionSheet<Value extends string | number | null>({
   const sheetRef = useRef<SheetHandle>(null);
   const [query, setQuery] = useState('');
   const isLong = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
-  const searchText = query.trim().toLowerCase();
-  const matches = options.filter(({ label }) => label.toLowerCase().includes(searchText));
+  const searchText = toSearchText(query.trim());
+  const matches = options.filter(({ label, keywords = '' }) =>
+    toSearchText(`${label} ${keywords}`).includes(searchText),
+  );
 
   const renderOption = (option: SheetOption<Value>, index: number): ReactElement => (
     <RadioRow

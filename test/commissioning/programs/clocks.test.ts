@@ -7,15 +7,13 @@ test('a connection sets the clocks of a group with one message', async () => {
   await office.disconnectPhone();
   const { sentMessages } = office.phone.fakeTransport;
   sentMessages.length = 0;
-  office.clock.getUtcOffsetMinutes = () => 120;
+  for (const light of office.lights) light.state.time.utcOffsetMinutes = 120;
 
   office.phone.app.openZone(office.zoneId);
   await office.clock.advanceTime(MINUTE_MS);
 
   expect(sentMessages.filter(({ opcode }) => opcode === 'TIME_SET')).toHaveLength(1);
-  expect(office.lights.map((light) => light.state.time.utcOffsetMinutes)).toEqual(
-    Array(6).fill(120),
-  );
+  expect(office.lights.map((light) => light.state.time.utcOffsetMinutes)).toEqual(Array(6).fill(0));
 });
 
 test('two lights of a group publish the time, and it is not relayed', async () => {

@@ -8,6 +8,7 @@ const BERLIN = { getUtcOffsetMinutes: (timeMs) => (timeMs < CHANGE_MS ? 60 : 120
 const AUCKLAND = { getUtcOffsetMinutes: () => 13 * 60 };
 const MONDAY = 0b1;
 const TUESDAY = 0b10;
+const SUNDAY = 0b1000000;
 
 test.each([
   ['later today', '13:00', MONDAY, UTC, Date.UTC(2027, 2, 22, 13)],
@@ -40,4 +41,10 @@ test('the next daylight saving change is found to the minute, months ahead', () 
 
 test('a time zone without daylight saving has no change', () => {
   expect(findNextOffsetChange(UTC, MONDAY_NOON_MS)).toBeNull();
+});
+
+test('a 02:30 timer does not run on the night that skips 02:30', () => {
+  const timer = createSampleTimer('02:30', { weekdays: SUNDAY });
+
+  expect(findNextRunMs(timer, BERLIN, MONDAY_NOON_MS)).toBe(Date.UTC(2027, 3, 4, 0, 30));
 });

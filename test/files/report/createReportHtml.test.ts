@@ -1,3 +1,4 @@
+import { findTimeZone, UTC } from '../../../src/domain/programs/timeZone';
 import { createReportHtml } from '../../../src/files/report/createReportHtml';
 import type { ReportInput } from '../../../src/files/report/reportInput';
 import { runStepsSync } from '../../../src/runtime/steps';
@@ -12,7 +13,7 @@ function createReport(room: SampleRoom, input: Partial<ReportInput> = {}) {
       checks: [room.checkGroup()],
       getVerification: () => 'verified',
       createdAt: Date.UTC(2027, 0, 1, 2),
-      getUtcOffsetMinutes: () => 0,
+      timeZone: UTC,
       manualClockChange: null,
       uses24HourClock: true,
       appVersion: '1.0.0',
@@ -68,7 +69,7 @@ test('names the sensor that detected nothing in the walk test', () => {
 });
 
 test('is dated in the phone’s time zone', () => {
-  const report = createReport(createOffice(), { getUtcOffsetMinutes: () => -8 * 60 });
+  const report = createReport(createOffice(), { timeZone: findTimeZone('America/Los_Angeles') });
   expect(report).toContain('31 December 2026');
 });
 

@@ -1,7 +1,9 @@
+import { findTimeZone } from '../../../src/domain/programs/timeZone';
 import { describeNextRun, describeWeekdays } from '../../../src/screens/timers/describeTimer';
 
+const TOKYO = findTimeZone('Asia/Tokyo');
 const getLocalTimeMs = (dayOfMonth: number, hour: number, minute = 0) =>
-  new Date(2027, 0, dayOfMonth, hour, minute).getTime();
+  Date.UTC(2027, 0, dayOfMonth, hour - 9, minute);
 const MONDAY_NOON_MS = getLocalTimeMs(11, 12);
 
 it.each([
@@ -11,8 +13,9 @@ it.each([
   [getLocalTimeMs(12, 0), 'Runs tomorrow'],
   [getLocalTimeMs(16, 9), 'Runs on Saturday'],
   [getLocalTimeMs(18, 7), 'Runs next Monday'],
+  [getLocalTimeMs(24, 2, 30), 'Runs on 24 January'],
 ])('describes runMs=%s on Monday at noon as "%s"', (runMs, expected) => {
-  expect(describeNextRun(runMs, MONDAY_NOON_MS)).toBe(expected);
+  expect(describeNextRun(runMs, MONDAY_NOON_MS, TOKYO)).toBe(expected);
 });
 
 it.each([

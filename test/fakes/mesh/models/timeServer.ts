@@ -60,6 +60,7 @@ function createRoleStatus({ state }: SimulatedNode): AccessMessage {
 
 export const timeServer: ModelBehaviour = {
   TIME_GET: (_, { node }) => createTimeStatus(node),
+  TIME_ZONE_GET: (_, { node }) => createZoneStatus(node),
   TIME_STATUS: ({ time }, { node }) => {
     if (time && acceptsTimeStatus(node, time)) setTime(node, { ...time, isAuthority: false });
     return undefined;

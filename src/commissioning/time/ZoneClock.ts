@@ -1,0 +1,173 @@
+import { computed, observable, runInAction } from 'mobx';
+
+import { findTimeZone, type TimeZone, UTC } from '../../domain/programs/timeZone';
+import type { Device } from '../../domain/records/schemas';
+import type { MeshTime } from '../../mesh/tables/sceneAndTime';
+import type { Unsubscribe } from '../../runtime/Emitter';
+import type { PhoneSystem } from '../../runtime/phone';
+import type { ZoneContext } from '../zoneContext';
+import { chooseSampleLights, confirmTimeZone, readTime } from './clockSample';
+import { isScheduled } from './scheduledLights';
+
+/** A light's clock drifts by this much in a month or more. */
+const MAX_UNASKED_DIFFERENCE_MS = 5 * 60_000;
+
+/** What the lights' clocks are set to. */
+export interface TimeReference {
+  timeZone: TimeZone;
+  /** False while the lights disagree with the phone. The time is then theirs. */
+  isPhoneTime: boolean;
+  getTimeMs(): number;
+}
+
+/** Decides the zone's time from its time zone, the phone's clock and what the lights report. */
+export class ZoneClock {
+  /** Each node's time minus the phone's, at its first reading of this connection. Null if it had none. */
+  private readonly differencesByNode = observable.map<string, number | null>();
+  /** The nodes that were found without a time, and whether each has one again. */
+  private readonly lostClocks = observable.map<string, 'lost' | 'restored'>();
+  private readonly isSampled = observable.box(false);
+  private readonly isPhoneTimeConfirmed = observable.box(false);
+  private readonly difference = computed(() => this.findDifferenceMs());
+  private readonly unsubscribe: Unsubscribe;
+  private sampling: Promise<void> | undefined;
+
+  constructor(
+    private readonly context: Pick<
+      ZoneContext,
+      'document' | 'statuses' | 'transport' | 'clock' | 'logger'
+    >,
+    private readonly system: Pick<PhoneSystem, 'getTimeZoneId'>,
+  ) {
+    this.unsubscribe = context.transport.onConnectionState(() => this.forgetReadings());
+  }
+
+  /** Null for a zone that has none yet, or one that this phone does not know. */
+  get storedTimeZone(): TimeZone | null {
+    return findTimeZone(this.context.document.data.zone.timeZone);
+  }
+
+  get phoneTimeZone(): TimeZone | null {
+    return findTimeZone(this.system.getTimeZoneId());
+  }
+
+  /** For showing times. Only `storedTimeZone` is ever sent to a light. */
+  get timeZone(): TimeZone {
+    return this.storedTimeZone ?? this.phoneTimeZone ?? UTC;
+  }
+
+  /** No clock is set until the user chooses a time zone. */
+  get needsTimeZone(): boolean {
+    return this.isSampled.get() && this.storedTimeZone === null;
+  }
+
+  /** The lights' time minus the phone's. Null unless most of them disagree with the phone. */
+  get differenceMs(): number | null {
+    return this.difference.get();
+  }
+
+  get restoredNodeIds(): string[] {
+    return [...this.lostClocks].flatMap(([nodeId, state]) => (state === 'restored' ? nodeId : []));
+  }
+
+  hasLostClock({ nodeId }: Device): boolean {
+    return this.lostClocks.get(nodeId) === 'lost';
+  }
+
+  /** Reads a few lights first, once per connection. Null while the zone has no time zone. */
+  async getReference(): Promise<TimeReference | null> {
+    this.sampling ??= this.readSample().catch((error: unknown) => {
+      this.sampling = undefined;
+      throw error;
+    });
+    await this.sampling;
+    const { storedTimeZone: timeZone, differenceMs } = this;
+    const getTimeMs = (): number => this.context.clock.getTimeMs() + (differenceMs ?? 0);
+    return timeZone && { timeZone, isPhoneTime: differenceMs === null, getTimeMs };
+  }
+
+  /** `time` is what the light's Time Status held. */
+  recordTime({ nodeId, node }: Device, time: MeshTime | null): void {
+    const { clock, logger } = this.context;
+    if (time === null) logger.warn('Light has lost its clock', { address: node.unicastAddress });
+    runInAction(() => {
+      if (!this.differencesByNode.has(nodeId)) {
+        this.differencesByNode.set(nodeId, time && time.timeMs - clock.getTimeMs());
+      }
+      if (time === null) this.lostClocks.set(nodeId, 'lost');
+      else this.recordSet(nodeId);
+    });
+  }
+
+  recordSet(nodeId: string): void {
+    if (this.lostClocks.has(nodeId)) runInAction(() => this.lostClocks.set(nodeId, 'restored'));
+  }
+
+  dismissRestoredClocks(): void {
+    runInAction(() => {
+      for (const nodeId of this.restoredNodeIds) this.lostClocks.delete(nodeId);
+    });
+  }
+
+  /** Holds until the connection ends. */
+  confirmPhoneTime(): void {
+    runInAction(() => this.isPhoneTimeConfirmed.set(true));
+  }
+
+  setTimeZone({ id }: TimeZone): void {
+    this.context.document.commit([{ type: 'updateZone', fields: { timeZone: id } }]);
+  }
+
+  dispose(): void {
+    this.unsubscribe();
+  }
+
+  private forgetReadings(): void {
+    this.sampling = undefined;
+    runInAction(() => {
+      this.differencesByNode.clear();
+      this.isSampled.set(false);
+      this.isPhoneTimeConfirmed.set(false);
+    });
+  }
+
+  private async readSample(): Promise<void> {
+    const lightsWithTime: Device[] = [];
+    const sampleLights = chooseSampleLights(this.context);
+    const scheduledLights = sampleLights.filter((light) => isScheduled(this.context, light));
+    await Promise.all(
+      sampleLights.map(async (light) => {
+        const time = await readTime(this.context, light);
+        if (time) lightsWithTime.push(light);
+        // A light that is getting its first entry has lost nothing.
+        if (time || (time === null && scheduledLights.includes(light)))
+          this.recordTime(light, time);
+      }),
+    );
+    await this.adoptPhoneTimeZone(lightsWithTime, scheduledLights.length > 0);
+    runInAction(() => this.isSampled.set(true));
+  }
+
+  /** Gives a zone without a time zone the phone's, if that moves no timer. */
+  private async adoptPhoneTimeZone(lightsWithTime: Device[], hasSchedule: boolean): Promise<void> {
+    const hasTimeZone = (): boolean => this.context.document.data.zone.timeZone !== undefined;
+    const timeZone = this.phoneTimeZone;
+    if (hasTimeZone() || !timeZone) return;
+    const isSafe =
+      lightsWithTime.length > 0
+        ? await confirmTimeZone(this.context, lightsWithTime, timeZone)
+        : !hasSchedule;
+    // The user may have chosen one meanwhile.
+    if (isSafe && !hasTimeZone()) this.setTimeZone(timeZone);
+  }
+
+  private findDifferenceMs(): number | null {
+    if (!this.isSampled.get() || this.isPhoneTimeConfirmed.get()) return null;
+    const differences = [...this.differencesByNode.values()].filter((each) => each !== null);
+    const large = differences
+      .filter((each) => Math.abs(each) > MAX_UNASKED_DIFFERENCE_MS)
+      .sort((a, b) => a - b);
+    const median = large[Math.floor(large.length / 2)] ?? null;
+    return large.length > differences.length / 2 ? median : null;
+  }
+}
