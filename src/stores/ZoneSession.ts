@@ -33,6 +33,7 @@ import { GroupStore } from './GroupStore';
 import { SceneStore } from './SceneStore';
 import { SetupGuideStore } from './SetupGuideStore';
 import { SwitchStore } from './SwitchStore';
+import { TakeOverStore } from './TakeOverStore';
 import { TimerStore } from './TimerStore';
 import { WalkTestStore } from './WalkTestStore';
 import { writeZoneOverview } from './zoneOverview';
@@ -53,6 +54,7 @@ export class ZoneSession {
   readonly devices: DeviceStore;
   readonly switches: SwitchStore;
   readonly setupGuide: SetupGuideStore;
+  readonly takeOver: TakeOverStore;
   readonly scenes: SceneStore;
   readonly timers: TimerStore;
   readonly circadian: CircadianStore;
@@ -107,6 +109,7 @@ export class ZoneSession {
     this.devices = new DeviceStore(context, this.diagnostics);
     this.switches = new SwitchStore(context);
     this.setupGuide = new SetupGuideStore(context);
+    this.takeOver = this.registerDisposable(new TakeOverStore(context, this.sync));
 
     const { sync, live, lights, poller } = this;
     const reservations = new LightReservations(context, sync, live, lights);

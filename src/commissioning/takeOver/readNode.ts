@@ -1,0 +1,189 @@
+import {
+  hasModel,
+  isLight,
+  isProgrammable,
+  listButtons,
+  listModelAddresses,
+} from '../../domain/devices/capabilities';
+import { detectDeviceType } from '../../domain/devices/deviceType';
+import { assignOutputs } from '../../domain/edits/nodeEdits';
+import { DevicePlan } from '../../domain/planning/DevicePlan';
+import type { Device } from '../../domain/records/schemas';
+import { getRecord, listNodeDevices } from '../../domain/records/selectors';
+import type { Setting, SettingSubject } from '../../domain/settings/setting';
+import { SettingSet } from '../../domain/settings/SettingSet';
+import type { DeviceReading, HeldEntry } from '../../domain/takeOver/reading';
+import { isClientModel } from '../../domain/takeOver/SiteLinks';
+import { getStoredSettings } from '../../domain/takeOver/takeOverSite';
+import { isVendorModelId, ModelId, VENDOR_MODEL_ID } from '../../mesh/models';
+import type { ModelReference } from '../../mesh/tables/configuration';
+import type { LcProperty } from '../../mesh/tables/lighting';
+import { capabilityClient } from '../clients/capabilityClient';
+import { createDeviceLink, narrowToElement, type PlannedLink } from '../clients/deviceLink';
+import { sceneClient } from '../clients/sceneClient';
+import { schedulerClient } from '../clients/schedulerClient';
+import { CONFIGURATION_HANDLERS, readSubscriptions } from '../sync/handlers/configurationHandlers';
+import { getHandler } from '../sync/handlers/getHandler';
+import type { ZoneContext } from '../zoneContext';
+
+/** With the clients, the models whose links change what lights do. */
+const LINKED_SERVER_IDS: number[] = [
+  ModelId.onOffServer,
+  ModelId.levelServer,
+  ModelId.lightnessServer,
+  ModelId.ctlServer,
+  ModelId.ctlTemperatureServer,
+  ModelId.lcServer,
+  ModelId.sceneServer,
+  ModelId.sensorServer,
+  ModelId.timeServer,
+];
+/** The models that are read, or from which something may be removed, with the application key. */
+const BOUND_MODEL_IDS: number[] = [
+  ModelId.lightnessServer,
+  ModelId.lightnessSetupServer,
+  ModelId.lcServer,
+  ModelId.lcSetupServer,
+  ModelId.sceneServer,
+  ModelId.sceneSetupServer,
+  ModelId.schedulerServer,
+  ModelId.schedulerSetupServer,
+  ModelId.sensorServer,
+  VENDOR_MODEL_ID,
+];
+const LC_PROPERTIES: LcProperty[] = [
+  'runTimeMs',
+  'runLevel',
+  'runLux',
+  'prolongTimeMs',
+  'prolongLevel',
+  'prolongLux',
+  'standbyLevel',
+  'standbyLux',
+];
+
+/**
+ * Reads what each device of a node holds. It writes only the application key and bindings, without
+ * which the models do not answer, and stores nothing. Rejects with a `MeshError`.
+ */
+export async function readNode(
+  context: ZoneContext,
+  nodeId: string,
+  signal: AbortSignal,
+): Promise<DeviceReading[]> {
+  const { data } = context.document;
+  const createLink = (device: Device): PlannedLink => ({
+    ...createDeviceLink(context, device, { signal }),
+    plan: new DevicePlan(),
+  });
+  const primary = getRecord(data, 'devices', nodeId);
+  const devices = listNodeDevices(data, nodeId);
+  const stored = devices.flatMap(({ id }) => [
+    ...getStoredSettings(context.statuses.get(id)).settings.values(),
+  ]);
+  const composition = await capabilityClient.getComposition(createLink(primary));
+  const firmware = `${composition.versionId >> 8}.${composition.versionId & 0xff}`;
+  const node = { ...primary.node, composition, firmware };
+  await CONFIGURATION_HANDLERS.appKey.write(createLink(primary));
+
+  const readings: DeviceReading[] = [];
+  for (const record of assignOutputs(composition, [primary, ...devices.slice(1)])) {
+    const device = { ...record, node };
+    const bindings = await bindModels(createLink(device));
+    const sensors =
+      device.type === 'bridge' ? [] : await capabilityClient.getSensors(createLink(device));
+    const link = createLink({ ...device, sensors, type: detectDeviceType(composition, sensors) });
+    readings.push({
+      device: link.device,
+      settings: new SettingSet([
+        { kind: 'appKey', value: true },
+        ...bindings,
+        ...(await readLinks(link, stored)),
+        ...(await readSettings(link, listModelSubjects(link.device))),
+      ]),
+      sceneNumbers: canDeleteScenes(device) ? await sceneClient.getRegister(link) : [],
+      entries: await readEntries(link),
+    });
+  }
+  return readings;
+}
+
+function canDeleteScenes(device: Device): boolean {
+  return hasModel(device, ModelId.sceneServer) && hasModel(device, ModelId.sceneSetupServer);
+}
+
+function listModels({ node, elementIndexes }: Device): ModelReference[] {
+  return elementIndexes.flatMap((index) => {
+    const { sigModelIds = [], vendorModelIds = [] } = node.composition?.elements[index] ?? {};
+    const elementAddress = node.unicastAddress + index;
+    return [...sigModelIds, ...vendorModelIds].map((modelId) => ({ elementAddress, modelId }));
+  });
+}
+
+async function bindModels(link: PlannedLink): Promise<Setting[]> {
+  const bindings = listModels(link.device)
+    .filter(({ modelId }) => BOUND_MODEL_IDS.includes(modelId))
+    .map((model) => ({ kind: 'binding', ...model, value: true }) as const);
+  for (const binding of bindings) await CONFIGURATION_HANDLERS.binding.write(link, binding);
+  return bindings;
+}
+
+/** Also reads every other SIG model that has a link in `stored`. A vendor model's are taken from there. */
+async function readLinks(link: PlannedLink, stored: Setting[]): Promise<Setting[]> {
+  const settings: Setting[] = [];
+  for (const model of listModels(link.device)) {
+    const { elementAddress, modelId } = model;
+    const storedLinks = stored.filter(
+      (each) =>
+        (each.kind === 'subscription' || each.kind === 'publication') &&
+        each.elementAddress === elementAddress &&
+        each.modelId === modelId,
+    );
+    if (isVendorModelId(modelId)) {
+      settings.push(...storedLinks);
+    } else if (LINKED_SERVER_IDS.includes(modelId) || isClientModel(modelId) || storedLinks[0]) {
+      for (const address of await readSubscriptions(link, model))
+        settings.push({ kind: 'subscription', ...model, address, value: true });
+      const value = await CONFIGURATION_HANDLERS.publication.read(link, {
+        kind: 'publication',
+        ...model,
+      });
+      if (value) settings.push({ kind: 'publication', ...model, value });
+    }
+  }
+  return settings;
+}
+
+function listModelSubjects(device: Device): SettingSubject[] {
+  const subjects: SettingSubject[] = [];
+  if (isLight(device) && hasModel(device, ModelId.lightnessSetupServer)) {
+    subjects.push({ kind: 'trim' });
+  }
+  if (isLight(device) && hasModel(device, ModelId.lcServer)) {
+    subjects.push({ kind: 'lcMode' }, { kind: 'occupancyMode' });
+    for (const property of LC_PROPERTIES) subjects.push({ kind: 'lcProperty', property });
+  }
+  for (const { number } of isProgrammable(device) ? listButtons(device) : []) {
+    subjects.push({ kind: 'buttonAction', button: number });
+  }
+  return subjects;
+}
+
+async function readSettings(link: PlannedLink, subjects: SettingSubject[]): Promise<Setting[]> {
+  const settings: Setting[] = [];
+  for (const subject of subjects) {
+    settings.push({ ...subject, value: await getHandler(subject).read(link, subject) } as Setting);
+  }
+  return settings;
+}
+
+/** Some luminaires have a second Scheduler Server, on the controller's element. */
+async function readEntries(link: PlannedLink): Promise<HeldEntry[]> {
+  const entries: HeldEntry[] = [];
+  for (const elementAddress of listModelAddresses(link.device, ModelId.schedulerSetupServer)) {
+    for (const entry of await schedulerClient.getEntries(narrowToElement(link, elementAddress))) {
+      if (entry.action !== 'none') entries.push({ ...entry, action: entry.action, elementAddress });
+    }
+  }
+  return entries;
+}

@@ -1,0 +1,158 @@
+// A stored scene can be read only by recalling it, and a recall also restores the controller settings
+// that it was stored with. So no scene is kept, nor a scheduler entry that recalls one.
+import { findModelAddress, isLight } from '../devices/capabilities';
+import { ModelId } from '../../mesh/models';
+import { createTimer, type TimerDraft } from '../edits/timerEdits';
+import { createLightProfile, memoizeByProfile } from '../planning/lightProfiles';
+import { createZoneIndex, type ZoneIndex } from '../planning/zoneIndex';
+import {
+  listActionFields,
+  planLightProgram,
+  planTimer,
+  type WeeklyAction,
+} from '../programs/lightProgram';
+import { formatTimeOfDay } from '../programs/localTime';
+import type { Device, Timer } from '../records/schemas';
+import { getSettingKey, type SettingSubject } from '../settings/setting';
+import { createNote, type TakeOverNote } from './notes';
+import type { DeviceReading, HeldEntry } from './reading';
+import { hasManagedLight, listTakenDevices, type TakeOverSite } from './takeOverSite';
+
+const ANY_YEAR = 0x64;
+const EVERY_MONTH = 0xfff;
+const ANY_DAY = 0;
+
+/** Creates a group's timer for each on or off entry that all of its lights with a scheduler hold. */
+export function adoptTimers(site: TakeOverSite): void {
+  const index = createZoneIndex(site.draft.data);
+  for (const [groupId, members] of index.membersByGroup) {
+    const lights = members.filter(
+      (light) => site.readings.has(light.id) && createLightProfile(index, light).canSchedule,
+    );
+    const [first] = lights;
+    if (!first || hasManagedLight(site, members)) continue;
+    for (const entry of listEntries(site, first).filter(isWeekly)) {
+      for (const action of ['on', 'off'] as const) {
+        const draft: TimerDraft = {
+          time: formatEntryTime(toAction(entry)),
+          weekdays: entry.weekdays,
+          targetType: 'group',
+          targetId: groupId,
+          action,
+          enabled: true,
+        };
+        // Derived, so that two phones that take the group over create one record.
+        const timer = { ...draft, id: [groupId, draft.time, draft.weekdays, action].join(':') };
+        const isHeld = (light: Device): boolean =>
+          listEntries(site, light).some((each) => isEntryOfTimer(index, light, each, timer));
+        const isCovered = (light: Device): boolean => findTimer(index, light, entry) !== undefined;
+        if (!lights.every(isHeld) || lights.every(isCovered)) continue;
+        site.draft.apply(createTimer(index.data, timer.id, draft));
+      }
+    }
+  }
+}
+
+/** Compares the scenes and entries that the lights hold with those that they will hold. */
+export function comparePrograms(site: TakeOverSite, index: ZoneIndex): TakeOverNote[] {
+  const getProgram = memoizeByProfile((profile) => planLightProgram(index.data, profile));
+  return listTakenDevices(site).flatMap((device) => {
+    const program = isLight(device)
+      ? getProgram(createLightProfile(index, device))
+      : { scenes: [], entries: [] };
+    const notes: TakeOverNote[] = [];
+    const keptActions: WeeklyAction[] = [];
+    for (const entry of listEntries(site, device)) {
+      const held = toAction(entry);
+      const timer = findTimer(index, device, entry);
+      const isNightlyReturn = program.entries.some(
+        (each) => each.source === 'nightlyReturn' && isSameAction(each, held),
+      );
+      if (timer) notes.push(createNote({ kind: 'timer', timerId: timer.id }, device));
+      if (timer || isNightlyReturn) {
+        keptActions.push(held);
+        continue;
+      }
+      const time = isWeekly(entry) ? formatEntryTime(held) : null;
+      const weekdays = time === null ? 0 : held.weekdays;
+      notes.push(createNote({ kind: 'oldTimer', time, weekdays, action: held.action }, device));
+    }
+    for (const entry of program.entries) {
+      const time = formatEntryTime(entry);
+      const isKept = keptActions.some(
+        (each) => formatEntryTime(each) === time && each.weekdays === entry.weekdays,
+      );
+      const { source } = entry;
+      const topic = {
+        kind: 'newSchedule',
+        source,
+        time: source === 'circadian' ? null : time,
+      } as const;
+      if (!isKept) notes.push(createNote(topic, device));
+    }
+    const hasOldScene = site.readings
+      .get(device.id)
+      ?.sceneNumbers.some((number) => !keptActions.some((each) => each.sceneNumber === number));
+    return hasOldScene ? [createNote({ kind: 'scenes' }, device), ...notes] : notes;
+  });
+}
+
+/** Every scene and entry that the device holds. Each is removed, or written anew if it is planned. */
+export function listProgramSubjects(reading: DeviceReading): SettingSubject[] {
+  const schedulerAddress = findModelAddress(reading.device, ModelId.schedulerServer);
+  const keys = new Set<string>();
+  const entries = reading.entries.map((entry): SettingSubject => {
+    const { elementAddress, index } = entry;
+    const subject = { kind: 'schedule', ...toAction(entry) } as const;
+    const key = getSettingKey(subject);
+    if (!isWeekly(entry) || elementAddress !== schedulerAddress || keys.has(key)) {
+      return { ...subject, location: { elementAddress, index } };
+    }
+    keys.add(key);
+    return subject;
+  });
+  const scenes = reading.sceneNumbers.map(
+    (sceneNumber) => ({ kind: 'scene', sceneNumber }) as const,
+  );
+  return [...scenes, ...entries];
+}
+
+function listEntries({ readings }: TakeOverSite, { id }: Device): HeldEntry[] {
+  return readings.get(id)?.entries ?? [];
+}
+
+/** Higher values of `hour`, `minute` and `second` stand for "every" or "a random one". */
+function isWeekly({ year, months, day, hour, minute, second, weekdays }: HeldEntry): boolean {
+  const isEveryWeek = year === ANY_YEAR && months === EVERY_MONTH && day === ANY_DAY;
+  return isEveryWeek && weekdays !== 0 && hour < 24 && minute < 60 && second < 60;
+}
+
+function toAction(entry: HeldEntry): WeeklyAction {
+  const { hour, minute, second, weekdays, action, sceneNumber, transitionMs } = entry;
+  const secondOfDay = hour * 3600 + minute * 60 + second;
+  return { secondOfDay, weekdays, action, sceneNumber, fadeS: transitionMs / 1000 };
+}
+
+function formatEntryTime({ secondOfDay }: WeeklyAction): string {
+  return formatTimeOfDay(Math.floor(secondOfDay / 60));
+}
+
+function isSameAction(first: WeeklyAction, second: WeeklyAction): boolean {
+  return listActionFields(first).join() === listActionFields(second).join();
+}
+
+function findTimer(index: ZoneIndex, light: Device, entry: HeldEntry): Timer | undefined {
+  return [...index.data.timers.values()].find(
+    (timer) => timer.enabled && isEntryOfTimer(index, light, entry, timer),
+  );
+}
+
+/** True for the scheduler's own on or off action, and for the very entry that this app would write. */
+function isEntryOfTimer(index: ZoneIndex, light: Device, entry: HeldEntry, timer: Timer): boolean {
+  const held = toAction(entry);
+  const isSameTime = timer.time === formatEntryTime(held) && timer.weekdays === held.weekdays;
+  if (!isWeekly(entry) || !isSameTime || timer.targetType !== 'group') return false;
+  return planTimer(index.data, timer, createLightProfile(index, light)).entries.some(
+    (planned) => held.action === timer.action || isSameAction(planned, held),
+  );
+}

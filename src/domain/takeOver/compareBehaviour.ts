@@ -1,0 +1,63 @@
+import type { Device } from '../records/schemas';
+import type { SettingSubject } from '../settings/setting';
+import type { SettingSet } from '../settings/SettingSet';
+import { listDaylightIds } from './adoptSensorSettings';
+import { createNote, type TakeOverNote } from './notes';
+import type { SiteLinks } from './SiteLinks';
+import { getHeldSettings, listTakenDevices, type TakeOverSite } from './takeOverSite';
+
+const TIMING_SUBJECTS: SettingSubject[] = [
+  { kind: 'lcMode' },
+  { kind: 'occupancyMode' },
+  { kind: 'lcProperty', property: 'runTimeMs' },
+  { kind: 'lcProperty', property: 'prolongTimeMs' },
+];
+
+/** The settings in which a light's plan differs from what it holds. */
+export function compareSettings(
+  site: TakeOverSite,
+  getPlan: (device: Device) => SettingSet,
+): TakeOverNote[] {
+  const daylightIds = listDaylightIds(site);
+  return listTakenDevices(site).flatMap((device) => {
+    const held = getHeldSettings(site, device);
+    const plan = getPlan(device);
+    const followsDaylight = daylightIds.has(device.id);
+    const levelSubjects = followsDaylight ? [] : listLevelSubjects(plan);
+    const subjects: SettingSubject[] = [{ kind: 'trim' }, ...TIMING_SUBJECTS, ...levelSubjects];
+    const notes = subjects.flatMap((setting) => {
+      const deviceValue = held.getValue(setting);
+      const plannedValue = plan.getValue(setting) ?? (setting.kind === 'trim' ? 100 : undefined);
+      if (deviceValue === undefined || plannedValue === undefined) return [];
+      const topic = { kind: 'setting', setting, deviceValue, plannedValue } as const;
+      return deviceValue === plannedValue ? [] : createNote(topic, device);
+    });
+    return followsDaylight ? [createNote({ kind: 'daylight' }, device), ...notes] : notes;
+  });
+}
+
+function listLevelSubjects(plan: SettingSet): SettingSubject[] {
+  const hasDimmedStage =
+    (plan.getValue({ kind: 'lcProperty', property: 'prolongTimeMs' }) ?? 0) > 0;
+  return (['runLevel', 'prolongLevel', 'standbyLevel'] as const)
+    .filter((property) => hasDimmedStage || property !== 'prolongLevel')
+    .map((property) => ({ kind: 'lcProperty', property }));
+}
+
+/** The devices that start or stop receiving another device's motion reports. */
+export function compareSensorReach(site: TakeOverSite, newLinks: SiteLinks): TakeOverNote[] {
+  return [...site.draft.data.devices.values()].flatMap((sensor) => {
+    const listReceiverIds = (links: SiteLinks): Set<string> => {
+      const senders = links.listSensorSenders(sensor, 'motion');
+      const receivers = senders.flatMap((sender) => links.listReceivingDevices(sender));
+      return new Set(receivers.map(({ id }) => id).filter((id) => id !== sensor.id));
+    };
+    const before = listReceiverIds(site.links);
+    const after = listReceiverIds(newLinks);
+    const notes: TakeOverNote[] = [
+      { topic: { kind: 'gainedSensor' }, deviceIds: [...after].filter((id) => !before.has(id)) },
+      { topic: { kind: 'lostSensor' }, deviceIds: [...before].filter((id) => !after.has(id)) },
+    ];
+    return notes.filter(({ deviceIds }) => deviceIds.length > 0);
+  });
+}

@@ -1,0 +1,144 @@
+import { updateNode } from '../edits/nodeEdits';
+import { createDevicePlanner } from '../planning/programSettings';
+import { createZoneIndex } from '../planning/zoneIndex';
+import { deleteRecord } from '../records/references';
+import type { Device } from '../records/schemas';
+import { listNodeDevices } from '../records/selectors';
+import type { ZoneChange, ZoneData } from '../records/zoneData';
+import type { Setting, SettingSubject } from '../settings/setting';
+import { SettingSet } from '../settings/SettingSet';
+import { indexSettingStates, markUnknown, type SettingStates } from '../settings/settingState';
+import type { StoredStatus } from '../settings/storedStatus';
+import { adoptButtons } from './adoptButtons';
+import { adoptGroups } from './adoptGroups';
+import { adoptTimers, comparePrograms, listProgramSubjects } from './adoptPrograms';
+import { adoptSensorSettings } from './adoptSensorSettings';
+import { compareSensorReach, compareSettings } from './compareBehaviour';
+import { createNote, mergeNotes, type TakeOverNote } from './notes';
+import type { DeviceReading, Readings } from './reading';
+import { reviewLinks } from './reviewLinks';
+import { SiteLinks } from './SiteLinks';
+import { getHeldSettings, listTakenDevices, type TakeOverSite } from './takeOverSite';
+import { ZoneDraft } from './ZoneDraft';
+
+export interface TakeOverProposal {
+  changes: ZoneChange[];
+  /** The zone after `changes`, which the IDs in `notes` refer to. */
+  data: ZoneData;
+  /**
+   * For each device that is taken over, what it holds. The sync engine then writes what the plan has
+   * otherwise, and undoes what the plan lacks.
+   */
+  states: Map<string, SettingStates>;
+  /** The links that stay, and those that end, also in devices of an earlier take-over. */
+  links: Map<string, { kept: Setting[]; removed: SettingSubject[] }>;
+  notes: TakeOverNote[];
+}
+
+/** Adopts what the zone can express of `allReadings`, and says what becomes of the rest. */
+export function proposeTakeOver(
+  original: ZoneData,
+  allReadings: Readings,
+  getStatus: (deviceId: string) => StoredStatus,
+): TakeOverProposal {
+  const site = createSite(original, allReadings, getStatus);
+  const skipped = [...allReadings.values()].filter(({ device }) => !site.readings.has(device.id));
+  const adoptionNotes = [...adoptGroups(site), ...adoptButtons(site), ...adoptSensorSettings(site)];
+  adoptTimers(site);
+
+  const { data, changes } = site.draft;
+  const index = createZoneIndex(data);
+  const planDevice = createDevicePlanner(index);
+  const plans = new Map<string, SettingSet>();
+  const getPlan = (device: Device): SettingSet => {
+    const plan = plans.get(device.id) ?? planDevice(device);
+    plans.set(device.id, plan);
+    return plan;
+  };
+  const { reviews, notes: linkNotes } = reviewLinks(site, getPlan);
+  const newLinks = new SiteLinks([...data.devices.values()], (device) =>
+    device.node.isManaged
+      ? new SettingSet([
+          ...(reviews.get(device.id)?.kept ?? []),
+          ...getPlan(device).settings.values(),
+        ])
+      : getHeldSettings(site, device),
+  );
+
+  const states = new Map<string, SettingStates>();
+  for (const device of listTakenDevices(site)) {
+    const reading = site.readings.get(device.id);
+    const removed = reviews.get(device.id)?.removed ?? [];
+    if (reading) states.set(device.id, createStates(reading, getPlan(device), removed));
+  }
+  const notes = mergeNotes([
+    ...skipped.map(({ device }) => createNote({ kind: 'drivesUnmanaged' }, device)),
+    ...adoptionNotes,
+    ...compareSettings(site, getPlan),
+    ...compareSensorReach(site, newLinks),
+    ...comparePrograms(site, index),
+    ...linkNotes,
+  ]);
+  return { changes, data, states, links: reviews, notes };
+}
+
+/** Leaves out the nodes that must wait, which may in turn make others wait. */
+function createSite(
+  original: ZoneData,
+  readings: Readings,
+  getStatus: TakeOverSite['getStatus'],
+): TakeOverSite {
+  const draft = new ZoneDraft(original);
+  for (const { device } of readings.values()) draft.apply(manageDevice(original, readings, device));
+  const links = new SiteLinks([...draft.data.devices.values()], (device) =>
+    getHeldSettings({ readings, getStatus }, device),
+  );
+  const site = { original, draft, readings, links, getStatus };
+  const waiting = listTakenDevices(site).filter((device) => drivesUnmanagedLight(site, device));
+  if (waiting.length === 0) return site;
+  const nodeIds = new Set(waiting.map(({ nodeId }) => nodeId));
+  const remaining = [...readings].filter(([, { device }]) => !nodeIds.has(device.nodeId));
+  return createSite(original, new Map(remaining), getStatus);
+}
+
+/** Stores what the node said of itself, and keeps the names and groups that the zone has by now. */
+function manageDevice(original: ZoneData, readings: Readings, device: Device): ZoneChange[] {
+  const { node, ...record } = device;
+  const { name, groupIds } = original.devices.get(device.id) ?? device;
+  const put = {
+    type: 'put',
+    collection: 'devices',
+    record: { ...record, name, groupIds },
+  } as const;
+  if (device.outputIndex > 0) return [put];
+  const { composition, firmware } = node;
+  const surplus = listNodeDevices(original, node.id).filter(({ id }) => !readings.has(id));
+  return [
+    updateNode(node.id, { composition, firmware, isManaged: true }),
+    put,
+    ...surplus.flatMap(({ id }) => deleteRecord(original, 'devices', id)),
+  ];
+}
+
+/** A managed sensor reports to its group's `sensorAddress`, which an unmanaged light may not have. */
+function drivesUnmanagedLight({ draft, links }: TakeOverSite, device: Device): boolean {
+  const groups = [...draft.data.groups.values()];
+  return links
+    .listSensorSenders(device, 'motion')
+    .filter(({ address }) => !groups.some(({ sensorAddress }) => sensorAddress === address))
+    .some((sender) => links.listDrivenLights(sender).some(({ node }) => !node.isManaged));
+}
+
+function createStates(reading: DeviceReading, plan: SettingSet, removed: Setting[]): SettingStates {
+  // Without a state, an unplanned setting is left as it is.
+  const held = [...reading.settings.settings.values()].filter(
+    (setting) =>
+      plan.has(setting) ||
+      setting.kind === 'lcProperty' ||
+      (setting.kind === 'trim' && setting.value < 100),
+  );
+  const confirmed = [...held, ...removed].map(
+    (setting) => ({ state: 'confirmed', setting }) as const,
+  );
+  return markUnknown(indexSettingStates(confirmed), listProgramSubjects(reading));
+}

@@ -1,0 +1,177 @@
+import { isVendorModelId, ModelId } from '../../mesh/models';
+import { groupBy } from '../../runtime/groupBy';
+import { isBatteryPowered, isLight, listButtons } from '../devices/capabilities';
+import type { Device } from '../records/schemas';
+import { getRecord } from '../records/selectors';
+import { getSettingKey, type Setting } from '../settings/setting';
+import type { SettingSet } from '../settings/SettingSet';
+import { createNote, type TakeOverNote } from './notes';
+import { canReceive, type Endpoint, isClientModel, isUnicast, toEndpoint } from './SiteLinks';
+import { getHeldSettings, listReviewedDevices, type TakeOverSite } from './takeOverSite';
+
+/** An address below this is a virtual address, which only its label can delete. */
+const FIRST_GROUP_ADDRESS = 0xc000;
+
+type Link = Setting<'subscription' | 'publication'>;
+type GetPlan = (device: Device) => SettingSet;
+
+/** What becomes of a device's settings that its plan does not have. */
+export interface LinkReview {
+  kept: Setting[];
+  removed: Link[];
+}
+
+/**
+ * Keeps an unplanned publication that something still needs, and the subscriptions that receive it or
+ * an unmanaged device's. The results are by device ID.
+ */
+export function reviewLinks(
+  site: TakeOverSite,
+  getPlan: GetPlan,
+): { reviews: Map<string, LinkReview>; notes: TakeOverNote[] } {
+  const devices = listReviewedDevices(site);
+  const listUnplanned = <Kind extends Link['kind'] | 'buttonAction'>(
+    device: Device,
+    kind: Kind,
+  ): Setting<Kind>[] => {
+    const ownSettings = site.readings.has(device.id)
+      ? undefined
+      : site.getStatus(device.id).settings;
+    const held = getHeldSettings(site, device).list(kind);
+    return held.filter(
+      (each) => !getPlan(device).has(each) && !ownSettings?.has(getSettingKey(each)),
+    );
+  };
+  const isKeptPublication = (device: Device, link: Link): boolean =>
+    isSenderNeeded(site, toEndpoint(device, link));
+
+  const keptSenders = devices.flatMap((device) =>
+    listUnplanned(device, 'publication')
+      .filter((link) => isKeptPublication(device, link))
+      .map((link) => toEndpoint(device, link)),
+  );
+  const unmanagedSenders = [...site.draft.data.devices.values()]
+    .filter(({ node }) => !node.isManaged)
+    .flatMap((device) => site.links.listEndpoints(device, 'publication'))
+    .filter(({ modelId }) => modelId !== ModelId.sceneClient);
+  const sleepingSenders = devices.flatMap((device) => listSleepingSenders(site, device, getPlan));
+  const sendersByAddress = groupBy(
+    [...keptSenders, ...unmanagedSenders, ...sleepingSenders],
+    ({ address }) => address,
+  );
+
+  const notes = [
+    ...keptSenders.map((sender) => describeSender(site, sender)),
+    ...unmanagedSenders.flatMap((sender) => describeUnmanagedSender(site, sender)),
+    ...sleepingSenders.map(({ device }) => createNote({ kind: 'mustWake' }, device)),
+  ];
+  const reviews = new Map<string, LinkReview>();
+  for (const device of devices) {
+    const subscribers = site.links.listEndpoints(device, 'subscription');
+    const isKept = (link: Link): boolean =>
+      link.kind === 'publication'
+        ? isKeptPublication(device, link)
+        : isSubscriptionNeeded(link, subscribers, sendersByAddress.get(link.address) ?? []);
+    const links = [
+      ...listUnplanned(device, 'subscription'),
+      ...listUnplanned(device, 'publication'),
+    ];
+    const kept = links.filter(isKept);
+    const removed = links.filter((link) => !isKept(link));
+    const keptActions = listUnplanned(device, 'buttonAction').filter(({ button }) =>
+      kept.some((link) => link.elementAddress === listButtons(device)[button - 1]?.elementAddress),
+    );
+    reviews.set(device.id, { kept: [...kept, ...keptActions], removed });
+    if (kept.some(({ modelId }) => isVendorModelId(modelId))) {
+      notes.push(createNote({ kind: 'vendorLinks' }, device));
+    }
+    notes.push(...removed.flatMap((link) => describeRemoval(device, link, getPlan(device))));
+  }
+  return { reviews, notes };
+}
+
+function isManaged({ draft }: TakeOverSite, { id }: Device): boolean {
+  return getRecord(draft.data, 'devices', id).node.isManaged;
+}
+
+function isSenderNeeded(site: TakeOverSite, sender: Endpoint): boolean {
+  const { modelId, elementAddress, address } = sender;
+  if (isVendorModelId(modelId)) return true;
+  const receivers = site.links.listReceivingDevices(sender);
+  const hasUnmanagedReceiver = receivers.some((device) => !isManaged(site, device));
+  // The zone replaces the scenes, the shared time and the sensor reports of the lights that it manages.
+  if (modelId === ModelId.sceneClient || modelId === ModelId.timeServer)
+    return hasUnmanagedReceiver;
+  // A button's target may be missing from the database.
+  if (isClientModel(modelId)) return true;
+  if (modelId === ModelId.sensorServer && receivers.some(isLight)) {
+    return hasUnmanagedReceiver || !receivers.every(isLight);
+  }
+  const listeners = site.links.listReceivers(sender, { includesVendorModels: true });
+  return isUnicast(address) || listeners.some((each) => each.elementAddress !== elementAddress);
+}
+
+/** A battery device gets a new publication only when it next wakes, and uses the old one until then. */
+function listSleepingSenders(site: TakeOverSite, device: Device, getPlan: GetPlan): Endpoint[] {
+  if (!isBatteryPowered(device)) return [];
+  return site.links.listEndpoints(device, 'publication').filter((sender) => {
+    const planned = getPlan(device).getValue({ kind: 'publication', ...sender });
+    return planned !== undefined && planned.address !== sender.address;
+  });
+}
+
+/** The models of an element may share one list, so an address stays for all of them or for none. */
+function isSubscriptionNeeded(
+  { elementAddress, address }: Setting<'subscription'>,
+  subscribers: Endpoint[],
+  senders: Endpoint[],
+): boolean {
+  if (address < FIRST_GROUP_ADDRESS) return true;
+  return subscribers
+    .filter((each) => each.elementAddress === elementAddress && each.address === address)
+    .some(
+      ({ modelId }) =>
+        isVendorModelId(modelId) || senders.some((sender) => canReceive(sender.modelId, modelId)),
+    );
+}
+
+function findButtonNumber({ device, elementAddress, modelId }: Endpoint): number | null {
+  const button = listButtons(device).find((each) => each.elementAddress === elementAddress);
+  return button && isClientModel(modelId) ? button.number : null;
+}
+
+function isControl({ modelId }: Endpoint): boolean {
+  return isClientModel(modelId) || modelId === ModelId.sensorServer;
+}
+
+function describeSender(site: TakeOverSite, sender: Endpoint): TakeOverNote {
+  if (isVendorModelId(sender.modelId)) return createNote({ kind: 'vendorLinks' }, sender.device);
+  if (!isControl(sender)) return createNote({ kind: 'statusReports' }, sender.device);
+  const topic = {
+    kind: 'link',
+    senderId: sender.device.id,
+    button: findButtonNumber(sender),
+  } as const;
+  return createNote(topic, ...site.links.listReceivingDevices(sender));
+}
+
+function describeUnmanagedSender(site: TakeOverSite, sender: Endpoint): TakeOverNote[] {
+  if (!isControl(sender)) return [];
+  const note = describeSender(site, sender);
+  return note.deviceIds.some((id) => site.readings.has(id)) ? [note] : [];
+}
+
+/** Removing an address that the element gets again for another model changes nothing. */
+function describeRemoval(device: Device, link: Link, plan: SettingSet): TakeOverNote[] {
+  const endpoint = toEndpoint(device, link);
+  if (link.kind === 'publication' && link.modelId === ModelId.sceneClient) {
+    const button = findButtonNumber(endpoint);
+    return [createNote({ kind: 'sceneButton', senderId: device.id, button }, device)];
+  }
+  const isStillUsed =
+    link.kind === 'subscription' &&
+    plan
+      .list('subscription')
+      .some((each) => each.elementAddress === link.elementAddress && each.address === link.address);
+  return isStillUsed ? [] : [createNote({ kind: 'unusedLinks' }, device)];
+}
