@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Chip } from '../../src/ui/inputs/Chip';
 import { Text } from '../../src/ui/Text';
+import type { OobSpecification } from '../../test/fakes/mesh/SimulatedOob';
 import { NEW_DEVICES_ROOM_NAME } from '../scenarios/buildScenario';
 import type { ScenarioName } from '../simulationState';
 import type { Simulator } from '../Simulator';
@@ -25,6 +26,15 @@ const SCENARIOS: { name: ScenarioName; label: string }[] = [
   { name: 'longNames', label: 'Long names' },
   { name: 'mixedBrands', label: 'Mixed brands' },
 ];
+
+const OOB_WITH_EVERY_METHOD: OobSpecification = {
+  policy: 'demanded',
+  staticValue: '0f1e2d3c4b5a69788796a5b4c3d2e1f0',
+  output: { actions: ['blink', 'beep', 'vibrate', 'number', 'text'], size: 6 },
+  input: { actions: ['push', 'twist', 'number', 'text'], size: 6 },
+  // "On device".
+  information: 0x8000,
+};
 
 export function SiteControls({ simulator }: { simulator: Simulator }): ReactElement {
   const { clock, mesh } = simulator;
@@ -50,6 +60,10 @@ export function SiteControls({ simulator }: { simulator: Simulator }): ReactElem
       </ChipGroup>
       <ChipGroup title="Building">
         <Chip label="Install a new light" onPress={() => mesh.addNode('fixture', { room })} />
+        <Chip
+          label="Install a light that needs a code"
+          onPress={() => mesh.addNode('fixture', { room, oob: OOB_WITH_EVERY_METHOD })}
+        />
         <Chip label="Brief power cut" onPress={cyclePower} />
       </ChipGroup>
       <ChipGroup title="Start again">

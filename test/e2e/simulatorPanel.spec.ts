@@ -27,3 +27,21 @@ test('the simulator panel drives the simulated building', async ({ user }) => {
     await expect.poll(() => user.readLevels('Corridor')).not.toContain(100);
   });
 });
+
+test('the simulator panel enters the number that the app shows', async ({ user }) => {
+  await user.page.setViewportSize({ width: 1200, height: 1400 });
+  await user.launchApp('fresh', 'shown');
+  await user.tap('Simulator', 'Site', 'Install a light that needs a code', 'Rooms');
+  await user.tap('Create zone', 'Create', 'Add devices');
+  await user.waitForText(/^8 devices found/);
+  await user.tap('Select all', 'Add 8 devices', 'Add without a group');
+  await user.waitForText('1 device waiting for you');
+
+  await user.tap('Continue', 'Use another way', 'Enter a number on it', 'Start');
+  const code = await user.getText(/^\d{6}$/).innerText();
+  await user.tap('Close', /^Simulated /);
+  await user.typeText('Number', code);
+  await user.tap('Enter on the device');
+
+  await user.waitForText('All 8 are ready');
+});

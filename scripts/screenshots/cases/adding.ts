@@ -85,7 +85,8 @@ function addDevicesWithCodes({ mesh }: Simulator): void {
     { policy, output: { actions: ['blink'], size: 1 } },
     { policy, input: { actions: ['number', 'push'], size: 8 } },
   ];
-  for (const oob of specifications) mesh.addNode('fixture', { room: 'New devices', rssi: -40, oob });
+  for (const oob of specifications)
+    mesh.addNode('fixture', { room: 'New devices', rssi: -40, oob });
 }
 
 /** A case that adds all devices, and then presses `names`. */
@@ -106,7 +107,7 @@ const WRONG_CODE = '0F1E 2D3C 4B5A 6978 8796 A5B4 C3D2 E1F0 '.repeat(2).trim();
 
 defineCases('security-check', {
   rows: { ...createCodeCase([]), expectedText: 'waiting for you', isMainScreen: true },
-  static: { ...createCodeCase(['Continue']), expectedText: 'Enter its code' },
+  static: { ...createCodeCase(['Continue']), expectedText: 'Enter its security code' },
   'wrong-code': {
     ...createCodeCase(['Continue'], async (app) => {
       await app.page.getByLabel(/^Code, /).fill(WRONG_CODE);
@@ -128,6 +129,10 @@ defineCases('security-check', {
     ...createCodeCase([/Enter a number on it/, 'Start']),
     expectedText: 'Enter this number',
     isMainScreen: true,
+  },
+  'sheet-closed': {
+    ...createCodeCase([/Enter a number on it/, 'Start', 'Close']),
+    expectedText: 'Enter this number on the device:',
   },
   timeout: {
     ...createCodeCase([/Count its blinks/, 'Start'], (app) => app.advanceTime(60_000)),

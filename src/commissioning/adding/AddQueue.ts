@@ -1,4 +1,4 @@
-import { observable, runInAction } from 'mobx';
+import { runInAction } from 'mobx';
 
 import { updateNode } from '../../domain/edits/nodeEdits';
 import type { Device, NodeRecord } from '../../domain/records/schemas';
@@ -13,6 +13,7 @@ import type { AddCandidate, AddItem, AddTarget } from './addItem';
 import { type AddCounts, AddItems } from './AddItems';
 import { CodeRequest } from './CodeRequest';
 import { createDefaultName } from './deviceNames';
+import { DurationEstimate } from './DurationEstimate';
 import { provisionDevice } from './provisionDevice';
 import { listInterruptedDevices, prepareResume } from './resumeAdding';
 import { storeUnfinishedRows, takeUnfinishedRows } from './unfinishedRows';
@@ -20,7 +21,6 @@ import { verifyNode } from './verifyNode';
 
 /** Provisioning waits while this many devices are being verified, since they share the proxy. */
 const MAX_VERIFYING_COUNT = 6;
-const INITIAL_ESTIMATE_MS = 5000;
 
 /**
  * Adds devices to the zone. Provisioning is serial and in queue order, while the devices before
@@ -32,8 +32,7 @@ export class AddQueue {
   private readonly resumedUuids: string[] = [];
   private readonly abortController = new AbortController();
   private readonly subscriptions: Unsubscribe[];
-  private readonly msPerDevice = observable.box(INITIAL_ESTIMATE_MS);
-  private run = { startedAt: 0, finishedCount: 0 };
+  private readonly estimate: DurationEstimate;
   private isProvisioning = false;
   private verifyingCount = 0;
 
@@ -41,6 +40,7 @@ export class AddQueue {
     private readonly context: ZoneContext,
     private readonly sync: SyncEngine,
   ) {
+    this.estimate = new DurationEstimate(context.clock);
     this.resumeUnfinishedRows();
     this.recoverInterrupted();
     this.subscriptions = [
@@ -66,7 +66,7 @@ export class AddQueue {
   }
 
   get estimatedRemainingS(): number {
-    return Math.ceil((this.counts.remaining * this.msPerDevice.get()) / 1000);
+    return Math.ceil((this.counts.remaining * this.estimate.msPerDevice) / 1000);
   }
 
   getItem(uuid: string): AddItem | undefined {
@@ -110,6 +110,8 @@ export class AddQueue {
   authenticate(uuid: string): void {
     const item = this.items.get(uuid);
     if (item?.state !== 'needsCode' || !item.codeRequest) return;
+    // Each attempt takes one of the phone's few connections.
+    for (const other of this.items.list('provisioning')) other.codeRequest?.cancelIfUnanswered();
     this.startRun();
     void this.provisionWithCode(item, item.codeRequest);
     this.startWork();
@@ -171,7 +173,7 @@ export class AddQueue {
   }
 
   private startRun(): void {
-    if (!this.isRunning) this.run = { startedAt: this.context.clock.getTimeMs(), finishedCount: 0 };
+    if (!this.isRunning) this.estimate.startRun();
   }
 
   private requeue(uuid: string, fields: Partial<AddItem>): void {
@@ -278,13 +280,9 @@ export class AddQueue {
   }
 
   private finish(uuid: string, { name, type, node }: Device): void {
-    const { clock, logger } = this.context;
-    logger.info('Device added', { address: node.unicastAddress, type });
-    this.run.finishedCount += 1;
-    runInAction(() => {
-      this.items.update(uuid, { state: 'active', name, typeHint: type, codeRequest: null });
-      this.msPerDevice.set((clock.getTimeMs() - this.run.startedAt) / this.run.finishedCount);
-    });
+    this.context.logger.info('Device added', { address: node.unicastAddress, type });
+    this.estimate.recordDevice();
+    this.items.update(uuid, { state: 'active', name, typeHint: type, codeRequest: null });
   }
 
   private handleError(uuid: string, step: 'provisioning' | 'verifying', error: unknown): void {

@@ -59,6 +59,11 @@ export class CodeRequest {
     return this.currentStep.get();
   }
 
+  /** True while the timeout for entering a code runs. */
+  get isAwaitingCode(): boolean {
+    return this.step.name === 'enterOnPhone' || this.step.name === 'enterOnDevice';
+  }
+
   selectMethod(index: number): void {
     if (this.step.name !== 'idle') return;
     runInAction(() => {

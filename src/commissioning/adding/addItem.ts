@@ -29,3 +29,8 @@ export interface AddItem extends AddCandidate, AddTarget {
   /** Why the device was added without its group. */
   groupViolation: RuleViolation | null;
 }
+
+/** Whether the row goes on only when the user starts an attempt or enters a code. */
+export function isAwaitingUser({ state, codeRequest }: AddItem): boolean {
+  return state === 'needsCode' || (state === 'provisioning' && !!codeRequest?.isAwaitingCode);
+}

@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import type { AddItem } from '../../commissioning/adding/addItem';
+import { type AddItem, isAwaitingUser } from '../../commissioning/adding/addItem';
 import type { CodeRequest } from '../../commissioning/adding/CodeRequest';
 import { hasMeshErrorCode } from '../../mesh/errors';
 import { Icon } from '../../ui/Icon';
@@ -33,15 +33,16 @@ function describeCodeRequest(request: CodeRequest): { text: string; tone: Tone }
   return { text: `${title}. ${message}`, tone };
 }
 
-function describeItem({ state, hasRetried, failure, groupViolation, codeRequest }: AddItem): {
+function describeItem(item: AddItem): {
   text: string;
   tone?: Tone;
 } {
+  const { state, hasRetried, failure, groupViolation, codeRequest } = item;
+  if (codeRequest && isAwaitingUser(item)) return describeCodeRequest(codeRequest);
   switch (state) {
+    case 'needsCode':
     case 'discovered':
       return { text: hasRetried ? 'Waiting to try again' : 'Waiting' };
-    case 'needsCode':
-      return codeRequest ? describeCodeRequest(codeRequest) : { text: 'Waiting' };
     case 'provisioning':
       return { text: hasRetried ? 'Adding, second try…' : 'Adding…' };
     case 'verifying':
@@ -82,7 +83,7 @@ export const AddItemRow = observer(function AddItemRow({
   const device = item.deviceId === null ? undefined : data.devices.get(item.deviceId);
   const name = device?.name ?? item.name;
   const activeDevice = item.state === 'active' ? device : undefined;
-  const needsCode = item.state === 'needsCode';
+  const needsCode = isAwaitingUser(item);
   const openDevice = activeDevice && ((): void => openScreen('devices', activeDevice.id));
   const tile = activeDevice ? (
     <DeviceIconTile device={activeDevice} />

@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
+import { isAwaitingUser } from '../../commissioning/adding/addItem';
 import { formatCount } from '../../domain/labels';
 import type { ZoneSession } from '../../stores/ZoneSession';
 import { ProgressCard } from '../../ui/status/SummaryCard';
@@ -17,20 +18,23 @@ function describeProgress({ addQueue, connectionState }: ZoneSession): {
   title: string;
   message: string;
 } {
-  const { total, active, failed, needsCode } = addQueue.counts;
+  const { total, active, failed } = addQueue.counts;
+  const awaitingCount = addQueue.uuids
+    .flatMap((uuid) => addQueue.getItem(uuid) ?? [])
+    .filter(isAwaitingUser).length;
   if (addQueue.isRunning && connectionState === 'disconnected') {
     return { title: 'Paused', message: 'Adding goes on by itself once Bluetooth is back.' };
   }
-  if (addQueue.isRunning) {
+  if (active + failed + awaitingCount < total) {
     return {
       title: describeTimeLeft(addQueue.estimatedRemainingS),
       message: 'Stay near the devices. The screen stays on.',
     };
   }
-  if (needsCode > 0) {
+  if (awaitingCount > 0) {
     return {
-      title: `${formatCount(needsCode, 'device')} waiting for you`,
-      message: `${needsCode === 1 ? 'It asks' : 'They ask'} for a security check before joining.`,
+      title: `${formatCount(awaitingCount, 'device')} waiting for you`,
+      message: `${awaitingCount === 1 ? 'It asks' : 'They ask'} for a security check before joining.`,
     };
   }
   if (failed > 0) {

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
+import { isAwaitingUser } from '../../commissioning/adding/addItem';
 import { Button, ButtonRow } from '../../ui/inputs/Button';
 import { navigateBack } from '../../ui/screen/ScreenFrame';
 import { useZoneSession } from '../common/storeHooks';
@@ -15,9 +16,17 @@ export const AddingActions = observer(function AddingActions({
   const { addQueue, data } = useZoneSession();
   const getPath = useZonePath();
   const items = addQueue.uuids.flatMap((uuid) => addQueue.getItem(uuid) ?? []);
+  const codeItem =
+    items.find((item) => item.state === 'provisioning' && isAwaitingUser(item)) ??
+    items.find(isAwaitingUser);
+  const continueButton = codeItem && {
+    label: 'Continue',
+    onPress: () => onOpenCode(codeItem.uuid),
+  };
 
   if (addQueue.isRunning) {
     const hasWaitingItems = items.some(({ state }) => state === 'discovered');
+    if (continueButton && !hasWaitingItems) return <Button {...continueButton} />;
     return (
       <Button
         label={hasWaitingItems ? 'Stop after this device' : 'Finishing…'}
@@ -29,7 +38,6 @@ export const AddingActions = observer(function AddingActions({
   }
 
   const retryableItems = items.filter(({ state }) => state === 'failed');
-  const waitingItem = items.find(({ state }) => state === 'needsCode');
   const groupId = items.filter(({ state }) => state === 'active').at(-1)?.groupId;
   const group = groupId ? data.groups.get(groupId) : undefined;
   const openDiscover = (): void => router.replace(getPath('discover'));
@@ -48,9 +56,7 @@ export const AddingActions = observer(function AddingActions({
       <ButtonRow
         buttons={[
           { label: 'Add more', variant: 'secondary', onPress: openDiscover },
-          waitingItem
-            ? { label: 'Continue', onPress: () => onOpenCode(waitingItem.uuid) }
-            : leaveButton,
+          continueButton ?? leaveButton,
         ]}
       />
     </>

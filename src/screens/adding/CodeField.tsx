@@ -34,7 +34,7 @@ export const CodeField = observer(function CodeField({
       autoFocus
       // A long code wraps, so that all of it can be compared with its label.
       multiline={format === 'hex'}
-      numberOfLines={format === 'hex' ? 3 : undefined}
+      numberOfLines={format === 'hex' ? 4 : undefined}
       textAlignVertical={format === 'hex' ? 'top' : undefined}
       keyboardType={format === 'count' || format === 'number' ? 'number-pad' : 'ascii-capable'}
       autoCapitalize="characters"

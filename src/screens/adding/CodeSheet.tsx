@@ -6,34 +6,11 @@ import { findCodeProblem } from '../../commissioning/adding/oobCodes';
 import { hasMeshErrorCode } from '../../mesh/errors';
 import type { ButtonProps } from '../../ui/inputs/Button';
 import { Sheet, type SheetHandle } from '../../ui/overlays/Sheet';
-import { PickerRow } from '../../ui/rows/PickerRow';
 import { useZoneSession } from '../common/storeHooks';
 import { CodeField } from './CodeField';
+import { CodeOptions } from './CodeOptions';
 import { CodeStepCard } from './CodeStepCard';
-import { describeAttemptError, describeCodeProblem, getMethodTexts } from './describeCodeRequest';
-
-const MethodPicker = observer(function MethodPicker({
-  request,
-}: {
-  request: CodeRequest;
-}): ReactElement {
-  const { methods, locations } = request;
-  return (
-    <PickerRow
-      position="only"
-      title="Use another way"
-      picker={{
-        title: 'This device also lets you…',
-        options: methods.map((method, index) => ({
-          value: index,
-          label: getMethodTexts(method, locations).label,
-        })),
-        selectedValue: methods.indexOf(request.method),
-        onSelect: (index) => request.selectMethod(index),
-      }}
-    />
-  );
-});
+import { describeAttemptError, describeCodeProblem } from './describeCodeRequest';
 
 interface CodeSheetProps {
   uuid: string;
@@ -42,7 +19,10 @@ interface CodeSheetProps {
   onClose: () => void;
 }
 
-/** Takes a device through out-of-band authentication, and closes once the device has accepted it. */
+/**
+ * Takes a device through out-of-band authentication, and closes once the device has accepted it.
+ * An attempt goes on while the sheet is closed.
+ */
 export const CodeSheet = observer(function CodeSheet({
   uuid,
   deviceName,
@@ -62,7 +42,6 @@ export const CodeSheet = observer(function CodeSheet({
     };
     return when(isFinished, () => sheetRef.current?.close());
   }, [addQueue, uuid]);
-  useEffect(() => () => request.cancelIfUnanswered(), [request]);
 
   const isIdle = step.name === 'idle';
   const isTyping = step.name === 'enterOnPhone' || (isIdle && method.kind === 'static');
@@ -97,9 +76,7 @@ export const CodeSheet = observer(function CodeSheet({
       onClose={onClose}
       primaryAction={getPrimaryAction()}
       secondaryAction={
-        isIdle
-          ? { label: 'Don’t add this device', variant: 'plain', onPress: () => addQueue.skip(uuid) }
-          : { label: 'Cancel', variant: 'plain', onPress: () => request.cancelAttempt() }
+        isIdle ? undefined : { label: 'Cancel', onPress: () => request.cancelAttempt() }
       }
     >
       <CodeStepCard request={request} />
@@ -111,7 +88,7 @@ export const CodeSheet = observer(function CodeSheet({
           onSubmit={submit}
         />
       )}
-      {isIdle && request.methods.length > 1 && <MethodPicker request={request} />}
+      {isIdle && <CodeOptions uuid={uuid} request={request} />}
     </Sheet>
   );
 });

@@ -87,13 +87,15 @@ function describeLocations(locations: OobLocation[]): string {
 export function getMethodTexts(method: OobMethod, locations: OobLocation[]): MethodTexts {
   if (method.kind === 'output') return OUTPUT_TEXTS[method.action];
   if (method.kind === 'input') return INPUT_TEXTS[method.action];
-  const label = 'Enter its code';
+  const label = 'Enter its security code';
   return { label, instruction: label, preparation: describeLocations(locations) };
 }
 
 /** What a waiting row needs. */
-export function describeNeed({ method, locations }: CodeRequest): string {
-  const { label, preparation } = getMethodTexts(method, locations);
+export function describeNeed({ method, locations, step }: CodeRequest): string {
+  const { label, preparation, instruction } = getMethodTexts(method, locations);
+  if (step.name === 'enterOnPhone') return instruction;
+  if (step.name === 'enterOnDevice') return `${instruction}: ${formatInputCode(method, step.code)}`;
   return method.kind === 'static'
     ? `Needs its security code. ${preparation}`
     : `Needs a security check. ${label}.`;

@@ -98,6 +98,22 @@ describe.each(TRANSPORT_KINDS)('a device that demands a code, over the %s transp
     expect(getItem().state).toBe('active');
   });
 
+  it('has its unanswered attempt cancelled when another device’s attempt starts', async () => {
+    const { site, addQueue, getItem, enqueue, waitForRequest, startAttempt } = createSite(
+      kind,
+      BLINK_OOB,
+    );
+    const otherNode = site.mesh.addNode('fixture', { oob: BLINK_OOB });
+    enqueue([otherNode]);
+    await waitForRequest();
+    await startAttempt();
+
+    addQueue.authenticate(otherNode.uuid);
+    await site.clock.advanceTime(1000);
+
+    expect(getItem().codeRequest.step).toMatchObject({ error: { code: 'cancelled' } });
+  });
+
   it('waits again after a wrong code, and has no record', async () => {
     const { phone, getItem, waitForRequest, enterStaticCode } = createSite(kind, STATIC_OOB);
     const request = await waitForRequest();

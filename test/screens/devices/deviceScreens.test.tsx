@@ -211,15 +211,34 @@ describe('Security check', () => {
     expect(screen.getByText('Time ran out')).toBeOnTheScreen();
   });
 
-  it('cancels the attempt when the sheet is closed', async () => {
+  it('cancels an attempt', async () => {
     const { node, user } = await openSheet(BLINK_OOB);
     await user.press('Start');
     await user.waitForText('How many times did it blink?');
 
-    await user.press('Close');
-    await user.waitForText(/^Cancelled/);
+    await user.press('Cancel');
+    await user.waitForText('Cancelled');
 
     expect(node.oob.output).toBeNull();
+  });
+
+  it('shows the instruction in the row while the sheet is closed', async () => {
+    const { user } = await openSheet(PUSH_OOB);
+    await user.press('Start');
+    await user.waitForText(/^\d times?$/);
+
+    await user.press('Close');
+
+    expect(screen.getByText(/^Press its button: \d times?$/)).toBeOnTheScreen();
+  });
+
+  it('makes the waiting device blink', async () => {
+    const { node, user } = await openSheet(STATIC_OOB);
+
+    await user.press('Find this device');
+    await user.advanceTime(1000);
+
+    expect(node.isIdentifying).toBe(true);
   });
 
   it('drops a device that the user does not add', async () => {
