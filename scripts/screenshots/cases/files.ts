@@ -72,6 +72,12 @@ async function openCdbSyncStatus(app: AppDriver): Promise<void> {
   await app.press('Import zone', 'Open zone', 'More', /^Sync status/);
 }
 
+/** Imports the sample database, whose light has only its OnOff Server bound. */
+async function openLimitedGroup(app: AppDriver): Promise<void> {
+  await app.pickFile('Choose file', CDB_FILE);
+  await app.press('Import zone', 'Open zone', /^Open office, /);
+}
+
 async function openSampleTemplate(app: AppDriver): Promise<void> {
   await app.pickFile('Import a template file', TEMPLATE_FILE);
   await app.waitForText('No zone changes');
@@ -142,6 +148,11 @@ defineCases('import', {
     path: '/import',
     act: (app) => app.pickFile('Choose file', CDB_FILE),
     expectedText: 'another app',
+  },
+  'cdb-limited-control': {
+    path: '/import',
+    act: openLimitedGroup,
+    expectedText: 'Limited control',
   },
   'cdb-sync-status': {
     path: '/import',

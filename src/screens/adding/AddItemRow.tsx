@@ -17,7 +17,8 @@ import { useZoneSession } from '../common/storeHooks';
 import { useOpenScreen } from '../common/useZonePath';
 import { DeviceIconTile } from '../devices/DeviceIconTile';
 import { DEVICE_TYPE_ICONS } from '../devices/deviceTypes';
-import { describeViolation, getErrorMessage } from '../errors/errorMessages';
+import { type ErrorSubject, getDeviceErrorMessage } from '../errors/deviceErrorMessages';
+import { describeViolation } from '../errors/errorMessages';
 import { describeAttemptError, describeNeed } from './describeCodeRequest';
 
 const STEP_COUNT = 3;
@@ -33,7 +34,10 @@ function describeCodeRequest(request: CodeRequest): { text: string; tone: Tone }
   return { text: `${title}. ${message}`, tone };
 }
 
-function describeItem(item: AddItem): {
+function describeItem(
+  item: AddItem,
+  subject: ErrorSubject,
+): {
   text: string;
   tone?: Tone;
 } {
@@ -55,7 +59,9 @@ function describeItem(item: AddItem): {
       };
     case 'failed':
       return {
-        text: failure?.error ? getErrorMessage(failure.error) : 'Stopped before it finished.',
+        text: failure?.error
+          ? getDeviceErrorMessage(failure.error, subject)
+          : 'Stopped before it finished.',
         tone: 'danger',
       };
   }
@@ -78,9 +84,9 @@ export const AddItemRow = observer(function AddItemRow({
   const item = addQueue.getItem(uuid);
   if (!item) return null;
 
-  const { text, tone } = describeItem(item);
   const stepNumber = STEP_NUMBERS[item.state];
   const device = item.deviceId === null ? undefined : data.devices.get(item.deviceId);
+  const { text, tone } = describeItem(item, device ?? item.typeHint);
   const name = device?.name ?? item.name;
   const activeDevice = item.state === 'active' ? device : undefined;
   const needsCode = isAwaitingUser(item);

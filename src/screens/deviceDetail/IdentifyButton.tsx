@@ -31,7 +31,7 @@ export const IdentifyButton = observer(function IdentifyButton({
       label={`Identify ${device.name}`}
       variant={isRunning ? 'active' : variant}
       isDisabled={session.connectionState !== 'connected'}
-      onPress={() => void runAction(identifyDevice)}
+      onPress={() => void runAction(identifyDevice, { subject: device })}
     />
   );
 });

@@ -58,7 +58,7 @@ export const NewDeviceRow = observer(function NewDeviceRow({
           icon={Zap}
           label={`Identify ${title} ${shortId}`}
           variant={discovery.isIdentifying(uuid) ? 'active' : 'raised'}
-          onPress={() => void runAction(() => discovery.identify(uuid))}
+          onPress={() => void runAction(() => discovery.identify(uuid), { subject: typeHint })}
         />
       }
     />
