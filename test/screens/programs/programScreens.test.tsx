@@ -186,6 +186,47 @@ describe('timers', () => {
   });
 });
 
+describe('time zone', () => {
+  it.each([
+    ['japan', /^Tokyo/, 'Asia/Tokyo'],
+    ['São Paulo', /^Sao Paulo/, 'America/Sao_Paulo'],
+    ['Asia/Kolkata', /^Kolkata/, 'Asia/Kolkata'],
+  ])('is found by searching for "%s"', async (query, optionName, expectedId) => {
+    const { session, openScreen } = await createOffice();
+    const user = await openScreen('more');
+
+    await user.press(/^Time zone/);
+    await user.typeText('Search', query);
+    await user.press(optionName);
+
+    expect(session.data.zone.timeZone).toBe(expectedId);
+  });
+
+  it('is shown with the timers on a phone that is elsewhere', async () => {
+    const { session, createOffTimer, openScreen } = await createOffice();
+    createOffTimer();
+    session.timers.setTimeZone('Asia/Kolkata');
+
+    await openScreen('timers');
+
+    expect(screen.getByText(/^Kolkata \(UTC\+5:30\) · 3:3\d.pm now/)).toBeOnTheScreen();
+  });
+
+  it('sets the lights to a phone that disagrees with them once the user confirms', async () => {
+    const { phone, light, createOffTimer, openScreen } = await createOffice();
+    createOffTimer();
+    const user = await openScreen('timers');
+    light.state.time.errorMs = 3_600_000;
+    act(() => phone.fakeTransport.dropConnection());
+    await user.waitForText(/the lights say 11:0\d.am/);
+
+    await user.press('Yes, set the lights’ clocks');
+    await user.advanceTime(5000);
+
+    expect(Math.abs(light.state.time.errorMs)).toBeLessThan(1000);
+  });
+});
+
 describe('circadian rhythm', () => {
   async function dragPoint(index: number, translationX: number) {
     const layout = { width: PLOT_WIDTH };
