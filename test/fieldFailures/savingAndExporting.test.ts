@@ -2,6 +2,7 @@ import { gunzipSync } from 'node:zlib';
 
 import { DataPhone } from '../support/DataPhone';
 import { exportZoneFile, importAndOpenZone, pickFile } from '../support/fileTransfer';
+import { takeOverDevices } from '../support/takeOver';
 import { createTestSite, findDevice } from '../support/testSite';
 
 function countRenameCharacters(deviceCount) {
@@ -101,7 +102,7 @@ describe('a phone that takes over a site', () => {
   test('configures a fixture from a configuration database without resetting it', async () => {
     const { site, phone, fixture } = await importOnNewPhone((library, id) => library.exportCdb(id));
     const { id, deviceKey } = findDevice(phone, fixture).node;
-    phone.session.addQueue.resumeDevice(id);
+    await takeOverDevices(site, phone, id);
     await site.clock.waitUntil(() => phone.session.sync.getProgress(id).status === 'saved', 60_000);
     expect(findDevice(phone, fixture).node).toMatchObject({ isManaged: true, deviceKey });
   });

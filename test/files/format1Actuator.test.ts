@@ -4,6 +4,7 @@ import { readFileSync } from 'node:fs';
 import { ModelId } from '../../src/mesh/models';
 import { createCommissionedGroup } from '../support/commissionedGroup';
 import { exportZoneFile, importAndOpenZone } from '../support/fileTransfer';
+import { takeOverDevices } from '../support/takeOver';
 
 test('merging the take-over of a format 1 actuator keeps its second output in its group', async () => {
   const { site, phone, nodes } = await createCommissionedGroup([
@@ -17,8 +18,7 @@ test('merging the take-over of a format 1 actuator keeps its second output in it
   await site.disconnectPhone(second);
   await importAndOpenZone(site, first, file);
   await site.waitForSync(first);
-  for (const id of [...first.session.data.devices.keys()]) first.session.addQueue.resumeDevice(id);
-  await site.clock.waitUntil(() => !first.session.addQueue.isRunning);
+  await takeOverDevices(site, first);
   await site.disconnectPhone(first);
   const subscriptions = [...nodes[1].listSubscriptions(ModelId.onOffServer, 1)];
   expect(subscriptions).toHaveLength(1);

@@ -97,7 +97,7 @@ export class AddQueue {
     this.startWork();
   }
 
-  /** Finishes a device that has a record: a failed or unmanaged one, or one with an address conflict. */
+  /** Finishes a device that has a record: a failed or reset one, or one with an address conflict. */
   resumeDevice(deviceId: string): void {
     const { data } = this.context.document;
     const { node } = getRecord(data, 'devices', deviceId);

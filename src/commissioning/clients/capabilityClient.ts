@@ -15,7 +15,7 @@ async function getPage({ device, request }: DeviceLink, page: number): Promise<C
 }
 
 /** Returns undefined when the node answers a ping, but not the request. */
-async function catchIgnored<Reply>(
+export async function catchIgnored<Reply>(
   link: DeviceLink,
   reply: Promise<Reply>,
 ): Promise<Reply | undefined> {

@@ -18,7 +18,7 @@ import { getStoredSettings } from '../../domain/takeOver/takeOverSite';
 import { isVendorModelId, ModelId, VENDOR_MODEL_ID } from '../../mesh/models';
 import type { ModelReference } from '../../mesh/tables/configuration';
 import type { LcProperty } from '../../mesh/tables/lighting';
-import { capabilityClient } from '../clients/capabilityClient';
+import { capabilityClient, catchIgnored } from '../clients/capabilityClient';
 import { createDeviceLink, narrowToElement, type PlannedLink } from '../clients/deviceLink';
 import { sceneClient } from '../clients/sceneClient';
 import { schedulerClient } from '../clients/schedulerClient';
@@ -169,10 +169,17 @@ function listModelSubjects(device: Device): SettingSubject[] {
   return subjects;
 }
 
+/** A light that ignores these has no trim or daylight control to adopt. */
+function isOptional(subject: SettingSubject): boolean {
+  return subject.kind === 'lcProperty' ? subject.property.endsWith('Lux') : subject.kind === 'trim';
+}
+
 async function readSettings(link: PlannedLink, subjects: SettingSubject[]): Promise<Setting[]> {
   const settings: Setting[] = [];
   for (const subject of subjects) {
-    settings.push({ ...subject, value: await getHandler(subject).read(link, subject) } as Setting);
+    const read = getHandler(subject).read(link, subject);
+    const value = await (isOptional(subject) ? catchIgnored(link, read) : read);
+    if (value !== undefined) settings.push({ ...subject, value } as Setting);
   }
   return settings;
 }

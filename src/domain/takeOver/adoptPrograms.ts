@@ -6,6 +6,7 @@ import { createTimer, type TimerDraft } from '../edits/timerEdits';
 import { createLightProfile, memoizeByProfile } from '../planning/lightProfiles';
 import { createZoneIndex, type ZoneIndex } from '../planning/zoneIndex';
 import {
+  type LightProgram,
   listActionFields,
   planLightProgram,
   planTimer,
@@ -45,7 +46,9 @@ export function adoptTimers(site: TakeOverSite): void {
         const timer = { ...draft, id: [groupId, draft.time, draft.weekdays, action].join(':') };
         const isHeld = (light: Device): boolean =>
           listEntries(site, light).some((each) => isEntryOfTimer(index, light, each, timer));
-        const isCovered = (light: Device): boolean => findTimer(index, light, entry) !== undefined;
+        const isCovered = (light: Device): boolean =>
+          findTimer(index, light, entry) !== undefined ||
+          isNightlyReturn(planLightProgram(index.data, createLightProfile(index, light)), entry);
         if (!lights.every(isHeld) || lights.every(isCovered)) continue;
         site.draft.apply(createTimer(index.data, timer.id, draft));
       }
@@ -65,11 +68,8 @@ export function comparePrograms(site: TakeOverSite, index: ZoneIndex): TakeOverN
     for (const entry of listEntries(site, device)) {
       const held = toAction(entry);
       const timer = findTimer(index, device, entry);
-      const isNightlyReturn = program.entries.some(
-        (each) => each.source === 'nightlyReturn' && isSameAction(each, held),
-      );
       if (timer) notes.push(createNote({ kind: 'timer', timerId: timer.id }, device));
-      if (timer || isNightlyReturn) {
+      if (timer || isNightlyReturn(program, entry)) {
         keptActions.push(held);
         continue;
       }
@@ -139,6 +139,12 @@ function formatEntryTime({ secondOfDay }: WeeklyAction): string {
 
 function isSameAction(first: WeeklyAction, second: WeeklyAction): boolean {
   return listActionFields(first).join() === listActionFields(second).join();
+}
+
+function isNightlyReturn({ entries }: LightProgram, entry: HeldEntry): boolean {
+  return entries.some(
+    (planned) => planned.source === 'nightlyReturn' && isSameAction(planned, toAction(entry)),
+  );
 }
 
 function findTimer(index: ZoneIndex, light: Device, entry: HeldEntry): Timer | undefined {

@@ -7,6 +7,7 @@ import {
   type Group,
   MAX_OCCUPANCY_TIMEOUT_S,
   MIN_OCCUPANCY_TIMEOUT_S,
+  MIN_TRIM,
   type SensorSettings,
 } from '../records/schemas';
 import { getRecord, indexMembersByGroup } from '../records/selectors';
@@ -19,8 +20,6 @@ import {
   hasManagedLight,
   type TakeOverSite,
 } from './takeOverSite';
-
-const MIN_TRIM = 10;
 
 /** Which lights a device's motion sensor drives. */
 type MotionReach = 'group' | 'own' | 'none';

@@ -1,31 +1,26 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { formatCount } from '../../domain/labels';
-import { useConfirmation } from '../../ui/overlays/overlayContext';
-import { useDeviceNavigation } from '../devices/useDeviceNavigation';
+import { useZoneSession } from '../common/storeHooks';
 import { NoticeCard } from './NoticeCard';
 
-/** Offers to configure devices that came from another app's file. */
+/** Offers to take over one device that came from another app's file, or all of them. */
 export function TakeOverNotice({ deviceIds }: { deviceIds: string[] }): ReactElement | null {
-  const requestConfirmation = useConfirmation();
-  const { resumeAdding } = useDeviceNavigation();
+  const { zoneId } = useZoneSession();
   if (deviceIds.length === 0) return null;
 
-  const subject = formatCount(deviceIds.length, 'device');
-  const confirmTakeOver = async (): Promise<void> => {
-    const isConfirmed = await requestConfirmation({
-      title: `Take over ${subject}?`,
-      message:
-        'This zone’s sensor settings, buttons, scenes and timers replace the ones from the other app.',
-      confirmLabel: 'Take over',
-    });
-    if (isConfirmed) resumeAdding(deviceIds);
-  };
+  const params = deviceIds.length === 1 ? { zoneId, deviceId: deviceIds[0] } : { zoneId };
   return (
     <NoticeCard
       tone="neutral"
       title="Set up by another app"
-      message="This app changes no setting in a device until you take it over."
-      actions={[{ label: `Take over ${subject}`, onPress: () => void confirmTakeOver() }]}
+      message="This app changes no setting in a device until you take it over. You see a preview first."
+      actions={[
+        {
+          label: `Take over ${formatCount(deviceIds.length, 'device')}`,
+          onPress: () => router.push({ pathname: '/zones/[zoneId]/take-over', params }),
+        },
+      ]}
     />
   );
 }

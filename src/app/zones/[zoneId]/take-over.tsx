@@ -1,0 +1,1 @@
+export { TakeOverScreen as default } from '../../../screens/takeOver/TakeOverScreen';

@@ -1,0 +1,183 @@
+import { getTarget } from '../../domain/records/collections';
+import { BUTTON_ACTION_LABELS, formatCount, formatList, joinDetails } from '../../domain/labels';
+import type { ProgramSource } from '../../domain/programs/lightProgram';
+import { getRecord } from '../../domain/records/selectors';
+import type { ZoneData } from '../../domain/records/zoneData';
+import { describeSensorBehaviour } from '../../domain/sensorBehaviour';
+import type { TakeOverNote, Topic } from '../../domain/takeOver/notes';
+import { formatPercent } from '../../ui/values/formatValues';
+import { findNamedSetting } from '../findings/describeDifferences';
+import { describeWeekdays } from '../timers/describeTimer';
+
+export const NOTE_SECTIONS = ['skipped', 'removed', 'changed', 'kept', 'untouched'] as const;
+export type NoteSection = (typeof NOTE_SECTIONS)[number];
+
+export interface NoteText {
+  title: string;
+  subtitle: string;
+}
+
+/** In the order of the rows within a section. */
+const SECTIONS_BY_KIND: Record<Topic['kind'], NoteSection> = {
+  notResponding: 'skipped',
+  asleep: 'skipped',
+  refused: 'skipped',
+  drivesUnmanaged: 'skipped',
+  scenes: 'removed',
+  oldTimer: 'removed',
+  sceneButton: 'removed',
+  unusedLinks: 'removed',
+  setting: 'changed',
+  daylight: 'changed',
+  lostSensor: 'changed',
+  gainedSensor: 'changed',
+  newGroup: 'changed',
+  newButton: 'changed',
+  newSchedule: 'changed',
+  mustWake: 'changed',
+  group: 'kept',
+  sensorSettings: 'kept',
+  trim: 'kept',
+  switchSensor: 'kept',
+  button: 'kept',
+  timer: 'kept',
+  link: 'untouched',
+  statusReports: 'untouched',
+  vendorLinks: 'untouched',
+};
+const KINDS = Object.keys(SECTIONS_BY_KIND);
+const MAX_SKIPPED_NAME_COUNT = 20;
+
+export function listSectionNotes(notes: TakeOverNote[], section: NoteSection): TakeOverNote[] {
+  const getTime = ({ topic }: TakeOverNote): string => ('time' in topic && topic.time) || '';
+  return notes
+    .filter(({ topic }) => SECTIONS_BY_KIND[topic.kind] === section)
+    .sort(
+      (first, second) =>
+        KINDS.indexOf(first.topic.kind) - KINDS.indexOf(second.topic.kind) ||
+        getTime(first).localeCompare(getTime(second)),
+    );
+}
+
+/** `formatTime` takes "HH:mm". */
+export function describeNote(
+  data: ZoneData,
+  { topic, deviceIds }: TakeOverNote,
+  formatTime: (time: string) => string,
+): NoteText {
+  const deviceNames = deviceIds.map((id) => getRecord(data, 'devices', id).name);
+  const isSkipped = SECTIONS_BY_KIND[topic.kind] === 'skipped';
+  const names = formatList(deviceNames, isSkipped ? MAX_SKIPPED_NAME_COUNT : undefined);
+  const withNames = (title: string, advice?: string): NoteText => ({
+    title,
+    subtitle: advice === undefined ? names : `${names}. ${advice}`,
+  });
+
+  switch (topic.kind) {
+    case 'notResponding':
+      return withNames('Not responding', 'Check the power, or move closer.');
+    case 'asleep':
+      return withNames('Asleep', 'Press a button or walk past to wake a device, then try again.');
+    case 'refused':
+      return withNames('Refused this app', 'Export the file from the other app again.');
+    case 'drivesUnmanaged':
+      return withNames(
+        'Waiting for other lights',
+        'The sensor also controls lights that aren’t being taken over. Take them over together.',
+      );
+    case 'scenes':
+      return withNames(
+        'Stored scenes',
+        'A scene can’t be read without changing the lights. Create the ones you need afterwards.',
+      );
+    case 'oldTimer': {
+      const action =
+        topic.action === 'recall' ? 'Recall a scene' : BUTTON_ACTION_LABELS[topic.action];
+      if (topic.time === null) return withNames(joinDetails('Timer that isn’t weekly', action));
+      return withNames(
+        joinDetails(formatTime(topic.time), describeWeekdays(topic.weekdays), action),
+      );
+    }
+    case 'sceneButton':
+      return {
+        title: getSenderName(data, topic),
+        subtitle: 'Its scene is removed, so it does nothing until you assign it again.',
+      };
+    case 'unusedLinks':
+      return withNames('Unused links', 'No device in this zone is at their other end.');
+    case 'setting': {
+      const { name, formatValue } = findNamedSetting(topic.setting) ?? {};
+      const values = [topic.deviceValue ?? false, topic.plannedValue].map((value) =>
+        formatValue?.(value),
+      );
+      return withNames(`${name}: from ${values.join(' to ')}`);
+    }
+    case 'daylight':
+      return withNames('Daylight dimming stops', 'Calibrate the group to start it again.');
+    case 'lostSensor':
+      return withNames('Stops following a motion sensor', 'A sensor controls only one group.');
+    case 'gainedSensor':
+      return withNames('Also follows the group’s other sensors');
+    case 'newGroup':
+      return withNames(`Joins ${getRecord(data, 'groups', topic.groupId).name}`);
+    case 'newSchedule':
+      return withNames(describeNewSchedule(topic.source, formatTime(topic.time ?? '00:00')));
+    case 'mustWake':
+      return withNames('Wake afterwards', 'A battery device works as before until it has saved.');
+    case 'group': {
+      const { name } = getRecord(data, 'groups', topic.groupId);
+      return withNames(joinDetails(name, formatCount(deviceIds.length, 'light')));
+    }
+    case 'sensorSettings': {
+      const group = getRecord(data, 'groups', topic.groupId);
+      return { title: `${group.name} sensor settings`, subtitle: describeSensorBehaviour(group) };
+    }
+    case 'trim': {
+      const { name, highEndTrim } = getRecord(data, 'groups', topic.groupId);
+      const subtitle = `Lights go no higher than ${formatPercent(highEndTrim)}.`;
+      return { title: `${name} high-end trim`, subtitle };
+    }
+    case 'switchSensor':
+      return withNames('Sensor that switches its group');
+    case 'button':
+    case 'newButton': {
+      const binding = getRecord(data, 'bindings', topic.bindingId);
+      const { collection, id } = getTarget(binding);
+      const targetName = data[collection].get(id)?.name ?? '';
+      return {
+        title: getSenderName(data, { senderId: binding.switchDeviceId, button: binding.button }),
+        subtitle: `${BUTTON_ACTION_LABELS[binding.action]} ${targetName}`,
+      };
+    }
+    case 'timer': {
+      const { time, weekdays, action, targetId } = getRecord(data, 'timers', topic.timerId);
+      return {
+        title: joinDetails(formatTime(time), describeWeekdays(weekdays)),
+        subtitle: `${BUTTON_ACTION_LABELS[action]} ${getRecord(data, 'groups', targetId).name}`,
+      };
+    }
+    case 'link':
+      return {
+        title: getSenderName(data, topic),
+        subtitle: `Still controls ${names || 'what it did, which isn’t in this zone'}.`,
+      };
+    case 'statusReports':
+      return withNames('Reports to other devices', 'Switches and gateways still get them.');
+    case 'vendorLinks':
+      return withNames('The maker’s own features', 'This app doesn’t read or change them.');
+  }
+}
+
+function getSenderName(
+  data: ZoneData,
+  { senderId, button }: { senderId: string; button: number | null },
+): string {
+  const { name } = getRecord(data, 'devices', senderId);
+  return button === null ? name : `${name}, button ${button}`;
+}
+
+function describeNewSchedule(source: ProgramSource, time: string): string {
+  if (source === 'circadian') return 'Follows this zone’s circadian rhythm';
+  if (source === 'nightlyReturn') return `Comes on at ${time} to return to Auto after dimming`;
+  return `Gets this zone’s timer at ${time}`;
+}

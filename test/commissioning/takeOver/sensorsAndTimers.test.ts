@@ -1,0 +1,270 @@
+import { findIdByName } from '../../../dev/scenarios/sitePlan';
+import { ModelId } from '../../../src/mesh/models';
+import { createEntry, ForeignSite, publishModel, subscribeModel } from '../../support/foreignSite';
+import { readPreview, takeOverDevices } from '../../support/takeOver';
+
+const GROUP_ADDRESS = 0xc010;
+const MINUTE_MS = 60_000;
+
+/** Three lights at 80% for 10 min, and a sensor that reports to their group's address. */
+function createRoom({ sensorKind = 'ceilingSensor', lightKind = 'fixtureWithoutSensor' } = {}) {
+  const foreign = new ForeignSite({ [GROUP_ADDRESS]: 'Office' });
+  const lights = ['A', 'B', 'C'].map((name) => foreign.addNode(lightKind, name));
+  for (const light of lights) {
+    subscribeModel(light, 0, ModelId.lightnessServer, [GROUP_ADDRESS]);
+    const controllerIndex = light.findElementIndex(ModelId.lcServer);
+    subscribeModel(light, controllerIndex, ModelId.lcServer, [GROUP_ADDRESS]);
+    const { lc } = light.output.state;
+    lc.isOccupancyModeOn = true;
+    Object.assign(lc.properties, { runLevel: 80, runTimeMs: 600_000, prolongTimeMs: 0, runLux: 0 });
+  }
+  const sensor = foreign.addNode(sensorKind, 'Sensor');
+  publishModel(sensor, 0, ModelId.sensorServer, GROUP_ADDRESS);
+  const { site } = foreign;
+  const listLevels = () => lights.map((light) => light.getLight().level);
+  const walkIn = async () => {
+    await site.clock.advanceTime(30 * MINUTE_MS);
+    expect(listLevels()).toEqual([0, 0, 0]);
+    sensor.triggerMotion();
+    await site.clock.advanceTime(5000);
+    return listLevels();
+  };
+  return { foreign, site, lights, sensor, listLevels, walkIn };
+}
+
+function listEntries(node) {
+  return Object.values(node.output.state.schedule).filter(({ action }) => action !== 'none');
+}
+
+describe('sensor settings', () => {
+  test('a room behaves as before, with the phone away', async () => {
+    const { foreign, site, walkIn, listLevels } = createRoom();
+    const phone = await foreign.importZone();
+    const preview = await takeOverDevices(site, phone);
+    await site.disconnectPhone(phone);
+
+    expect(preview.changed).toEqual([]);
+    expect(await walkIn()).toEqual([80, 80, 80]);
+    await site.clock.advanceTime(9 * MINUTE_MS);
+    expect(listLevels()).toEqual([80, 80, 80]);
+    await site.clock.advanceTime(3 * MINUTE_MS);
+    expect(listLevels()).toEqual([0, 0, 0]);
+  });
+
+  test('a light that differs from most of its group gets their value', async () => {
+    const { foreign, site, lights } = createRoom();
+    lights[0].output.state.lc.properties.runTimeMs = 120_000;
+
+    const preview = await takeOverDevices(site, await foreign.importZone());
+
+    expect(preview.changed).toEqual(['Timeout: from 2 min to 10 min: A']);
+    expect(lights[0].output.state.lc.properties.runTimeMs).toBe(600_000);
+  });
+
+  test('a timeout beyond the range of the app is shown as a change', async () => {
+    const { foreign, site, lights } = createRoom();
+    for (const light of lights) light.output.state.lc.properties.runTimeMs = 7_200_000;
+
+    const preview = await readPreview(site, await foreign.importZone());
+
+    expect(preview.changed).toEqual(['Timeout: from 2 h to 1 h: A, B and C']);
+  });
+
+  test('a light that motion does not switch on stays so', async () => {
+    const { foreign, site, lights, walkIn } = createRoom();
+    lights[1].output.state.lc.isOccupancyModeOn = false;
+
+    await takeOverDevices(site, await foreign.importZone());
+
+    expect(await walkIn()).toEqual([80, 0, 80]);
+  });
+
+  test('a high-end trim is adopted', async () => {
+    const { foreign, site, lights } = createRoom();
+    for (const light of lights) light.output.state.light.maxLevel = 90;
+    const phone = await foreign.importZone();
+
+    await takeOverDevices(site, phone);
+
+    expect(phone.session.groups.list).toMatchObject([{ highEndTrim: 90 }]);
+  });
+
+  test('daylight control is shown as stopping', async () => {
+    const { foreign, site, lights, sensor } = createRoom();
+    for (const light of lights) light.output.state.lc.properties.runLux = 400;
+    publishModel(sensor, 1, ModelId.sensorServer, GROUP_ADDRESS);
+
+    const preview = await readPreview(site, await foreign.importZone());
+
+    expect(preview.changed).toEqual([expect.stringMatching(/^Daylight dimming stops: A, B and C/)]);
+  });
+
+  test('sensors that were not in use stay unused', async () => {
+    const foreign = new ForeignSite({ [GROUP_ADDRESS]: 'Office' });
+    const light = foreign.addNode('fixture', 'Light');
+    subscribeModel(light, 0, ModelId.lightnessServer, [GROUP_ADDRESS]);
+    Object.assign(light.output.state.lc, { isEnabled: false, state: 'off' });
+    const preview = await takeOverDevices(foreign.site, await foreign.importZone());
+
+    light.triggerMotion();
+    await foreign.site.clock.advanceTime(5000);
+
+    expect(preview.changed).toEqual([]);
+    expect(light.getLight()).toMatchObject({ level: 0, isAutomatic: false });
+  });
+
+  test('lights that follow only their own sensor become an independent group', async () => {
+    const { foreign, site, lights, sensor } = createRoom({ lightKind: 'fixture' });
+    site.mesh.removeNode(sensor);
+    for (const light of lights) publishModel(light, 0, ModelId.sensorServer, light.address + 2);
+    await takeOverDevices(site, await foreign.importZone());
+
+    lights[1].triggerMotion();
+    await site.clock.advanceTime(5000);
+
+    expect(lights.map((light) => light.getLight().level)).toEqual([0, 80, 0]);
+  });
+});
+
+describe('part of a room', () => {
+  async function takeOverByName(room, phone, name: string) {
+    return takeOverDevices(room.site, phone, findIdByName(phone.session.data.devices, name));
+  }
+
+  test('a light goes on following a sensor that is not taken over', async () => {
+    const room = createRoom();
+
+    await takeOverByName(room, await room.foreign.importZone(), 'A');
+
+    expect(await room.walkIn()).toEqual([80, 80, 80]);
+  });
+
+  test('a sensor waits while it drives a light that does not answer', async () => {
+    const { foreign, site, lights, walkIn } = createRoom();
+    const phone = await foreign.importZone();
+    lights[2].cutPower();
+
+    const preview = await takeOverDevices(site, phone);
+    lights[2].restorePower();
+
+    expect(preview.skipped[1]).toMatch(/^Waiting for other lights: Sensor\./);
+    expect(await walkIn()).toEqual([80, 80, 80]);
+  });
+
+  test('taking over the rest ends the link that was kept', async () => {
+    const room = createRoom();
+    const phone = await room.foreign.importZone();
+    await takeOverByName(room, phone, 'A');
+
+    await takeOverDevices(room.site, phone);
+
+    expect(room.lights[0].listSubscriptions(ModelId.lcServer)).not.toContain(GROUP_ADDRESS);
+    expect(await room.walkIn()).toEqual([80, 80, 80]);
+  });
+
+  test("a later light gets the group's present settings, as the preview says", async () => {
+    const room = createRoom();
+    const phone = await room.foreign.importZone();
+    await takeOverByName(room, phone, 'A');
+    const { groups } = phone.session;
+    groups.updateSensorSettings(groups.list[0].id, { turnOnLevel: 60 });
+
+    const preview = await takeOverDevices(room.site, phone);
+
+    expect(preview.changed).toEqual(['Turn-on level: from 80% to 60%: B and C']);
+    expect(await room.walkIn()).toEqual([60, 60, 60]);
+  });
+
+  test('a battery sensor that falls asleep before the confirmation keeps working', async () => {
+    const { foreign, site, sensor, walkIn } = createRoom({ sensorKind: 'batteryCeilingSensor' });
+    const phone = await foreign.importZone();
+    sensor.wake();
+    const preview = await readPreview(site, phone);
+    await site.clock.advanceTime(5 * MINUTE_MS);
+
+    phone.session.takeOver.confirm();
+    await site.disconnectPhone(phone);
+
+    expect(preview.changed).toEqual([expect.stringMatching(/^Wake afterwards: Sensor\./)]);
+    expect(await walkIn()).toEqual([80, 80, 80]);
+  });
+});
+
+describe('scheduler entries', () => {
+  test('an on entry of every light becomes a timer of the group', async () => {
+    const { foreign, site, lights, listLevels } = createRoom();
+    const entry = createEntry({ action: 'on', hour: 12 });
+    for (const light of lights) light.output.state.schedule[0] = entry;
+    const phone = await foreign.importZone();
+
+    const preview = await takeOverDevices(site, phone);
+    await site.disconnectPhone(phone);
+    await site.clock.advanceTime(Date.UTC(2027, 0, 11, 12, 1) - site.clock.getTimeMs());
+
+    expect(preview.kept).toContain('12:00 · Every day: Turn on Office');
+    expect(listLevels()).toEqual([80, 80, 80]);
+    expect(listEntries(lights[0])).toHaveLength(1);
+  });
+
+  test('an entry of only one light is removed', async () => {
+    const { foreign, site, lights } = createRoom();
+    lights[0].output.state.schedule[3] = createEntry({ index: 3, hour: 23 });
+
+    const preview = await takeOverDevices(site, await foreign.importZone());
+
+    expect(preview.removed).toContain('23:00 · Every day · Turn off: A');
+    expect(listEntries(lights[0])).toEqual([]);
+  });
+
+  test('entries that differ only in their dates are all removed', async () => {
+    const { foreign, site, lights } = createRoom();
+    for (const index of [0, 1]) {
+      lights[0].output.state.schedule[index] = createEntry({ index, hour: 9, day: 24 + index });
+    }
+
+    const preview = await takeOverDevices(site, await foreign.importZone());
+
+    expect(preview.removed).toContain('Timer that isn’t weekly · Turn off: A');
+    expect(listEntries(lights[0])).toEqual([]);
+  });
+});
+
+describe('reading', () => {
+  test('can be stopped, and continues with the devices that are left', async () => {
+    const { foreign, site, lights } = createRoom();
+    const phone = await foreign.importZone();
+    const { takeOver } = phone.session;
+    void takeOver.readDevices();
+    await site.clock.waitUntil(() => takeOver.state.readCount === 1);
+
+    takeOver.stop();
+    await site.clock.advanceTime(MINUTE_MS);
+    expect(takeOver.state).toEqual({ status: 'stopped', readCount: 1, totalCount: 4 });
+    void takeOver.readDevices();
+
+    expect(takeOver.state).toMatchObject({ status: 'reading', readCount: 1 });
+    await site.clock.waitUntil(() => takeOver.state.status === 'preview');
+    expect(takeOver.state.proposal.states.size).toBe(lights.length + 1);
+  });
+
+  test('leaves every device unmanaged after a kill', async () => {
+    const { foreign, site } = createRoom();
+    const phone = await foreign.importZone();
+    const { zoneId } = phone.session;
+    await readPreview(site, phone);
+
+    const { data } = phone.restart().app.openZone(zoneId);
+
+    expect([...data.nodes.values()].filter(({ isManaged }) => isManaged)).toEqual([]);
+  });
+
+  test('leaves out a device that holds another application key', async () => {
+    const { foreign, site, sensor } = createRoom();
+    const phone = await foreign.importZone();
+    sensor.state.config.appKeys[0] = '44'.repeat(16);
+
+    const preview = await readPreview(site, phone);
+
+    expect(preview.skipped).toEqual([expect.stringMatching(/^Refused this app: Sensor\./)]);
+  });
+});
