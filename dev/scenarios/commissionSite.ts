@@ -82,6 +82,7 @@ export async function commissionSite(
   const ungrouped = { name: UNGROUPED_ROOM_NAME, devices: plan.ungroupedDevices };
   await addDevices(session, mesh, ungrouped, null);
 
+  for (const specification of plan.kineticSwitches ?? []) mesh.addKineticSwitch(specification);
   plan.configure(session);
   for (const node of mesh.nodes) node.wake();
   await session.sync.waitForZone();

@@ -1,8 +1,21 @@
+import { listFreeReceivers } from '../../src/domain/kinetic/receivers';
 import { EVERY_DAY } from '../../src/domain/programs/localTime';
 import type { ZoneSession } from '../../src/stores/ZoneSession';
 import { findIdByName, planDevices, type SitePlan } from './sitePlan';
 
-function configureSite({ data, scenes, timers }: ZoneSession): void {
+const ADDED_SWITCH = { address: 'e21501500100', key: '0123456789abcdef0123456789abcdef' };
+const NEW_SWITCH = { address: 'e2150150a7c4', key: 'fedcba9876543210fedcba9876543210' };
+
+function addKineticSwitch({ data, kineticSwitches }: ZoneSession): void {
+  const groupId = findIdByName(data.groups, 'Dispatch');
+  const [receiver] = listFreeReceivers(data, groupId);
+  if (!receiver) throw new Error('Group "Dispatch" has no free receiver');
+  kineticSwitches.add({ credentials: ADDED_SWITCH, name: 'Door Switch', groupId, receiver });
+}
+
+function configureSite(session: ZoneSession): void {
+  const { data, scenes, timers } = session;
+  addKineticSwitch(session);
   const entries = ['Workshop', 'Loading Bay'].map((name) => ({
     groupId: findIdByName(data.groups, name),
     level: 80,
@@ -56,6 +69,16 @@ export const MIXED_BRANDS_PLAN: SitePlan = {
         { kind: 'jung-extension-rocker', name: 'JUNG Rocker' },
       ],
     },
+    {
+      name: 'Dispatch',
+      roomType: 'other',
+      light: { level: 80, cctK: 4000 },
+      devices: [
+        { kind: 'fixtureWithoutSensor', name: 'Dispatch Light 1', proxyRockerCount: 2 },
+        { kind: 'fixtureWithoutSensor', name: 'Dispatch Light 2', proxyRockerCount: 2 },
+        { kind: 'fixtureWithoutSensor', name: 'Dispatch Light 3', proxyRockerCount: 1 },
+      ],
+    },
     { name: 'Mezzanine', roomType: 'storage', light: null, devices: [] },
   ],
   ungroupedDevices: [
@@ -64,6 +87,7 @@ export const MIXED_BRANDS_PLAN: SitePlan = {
     { kind: 'jung-gateway', name: 'JUNG Gateway' },
     { kind: 'haefele-not-activated', name: 'Häfele Driver' },
   ],
+  kineticSwitches: [ADDED_SWITCH, NEW_SWITCH].map((each) => ({ ...each, room: 'Dispatch' })),
   configure: configureSite,
   injectFaults: () => undefined,
 };

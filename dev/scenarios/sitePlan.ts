@@ -1,6 +1,7 @@
 import type { RoomType, SensorSettings } from '../../src/domain/records/schemas';
 import type { ZoneSession } from '../../src/stores/ZoneSession';
 import type { NodeKind, NodeOptions } from '../../test/fakes/mesh/nodeKinds';
+import type { KineticSwitchSpecification } from '../../test/fakes/mesh/SimulatedKineticSwitch';
 import type { SimulatedMesh } from '../../test/fakes/mesh/SimulatedMesh';
 
 export interface DevicePlan extends NodeOptions {
@@ -24,6 +25,8 @@ export interface SitePlan {
   zoneName: string;
   rooms: RoomPlan[];
   ungroupedDevices: DevicePlan[];
+  /** They exist in the building. `configure` adds those that the zone has. */
+  kineticSwitches?: KineticSwitchSpecification[];
   /** Adds scenes, timers and further bindings, once the devices are in their groups. */
   configure(session: ZoneSession): void;
   /** Runs after the devices hold their configuration. */

@@ -18,6 +18,8 @@ export type RuleViolation =
   | { code: 'duplicateCircadianTime'; time: string }
   | { code: 'recordNotFound'; collection: CollectionName; id: string }
   | { code: 'duplicateGroupName'; name: string }
+  | { code: 'switchAlreadyAdded'; name: string }
+  | { code: 'receiverNotFree'; deviceName: string }
   | {
       code: 'replayListFull';
       deviceName: string;

@@ -7,6 +7,7 @@ export const DEVICE_TYPE_LABELS: Record<DeviceType, string> = {
   batteryCeilingSensor: 'Battery ceiling sensor',
   wallSwitch: 'Wall switch',
   pirWallSwitch: 'PIR wall switch',
+  kineticSwitch: 'EnOcean switch',
   bridge: 'Bridge',
   unsupported: 'Not supported',
 };
@@ -37,7 +38,11 @@ export const BUTTON_ACTION_LABELS: Record<SwitchBinding['action'], string> = {
 const DEVICE_CATEGORIES: { types: DeviceType[]; singular: string; plural: string }[] = [
   { types: ['fixture'], singular: 'light', plural: 'lights' },
   { types: ['ceilingSensor', 'batteryCeilingSensor'], singular: 'sensor', plural: 'sensors' },
-  { types: ['wallSwitch', 'pirWallSwitch'], singular: 'switch', plural: 'switches' },
+  {
+    types: ['wallSwitch', 'pirWallSwitch', 'kineticSwitch'],
+    singular: 'switch',
+    plural: 'switches',
+  },
   { types: ['bridge'], singular: 'bridge', plural: 'bridges' },
   { types: ['unsupported'], singular: 'unsupported device', plural: 'unsupported devices' },
 ];

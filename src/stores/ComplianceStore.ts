@@ -9,6 +9,7 @@ import { isBatteryPowered } from '../domain/devices/capabilities';
 import { checkZone } from '../domain/energy/checkZone';
 import type { CheckStatus, DeviceFacts, Fix, GroupCheck } from '../domain/energy/findings';
 import { toFileName } from '../domain/names';
+import { findReceiver, isKineticSwitch } from '../domain/kinetic/receivers';
 import { findSensorControl } from '../domain/planning/zoneIndex';
 import type { Device, EnergyCode } from '../domain/records/schemas';
 import { toZoneData } from '../domain/records/stampedZone';
@@ -120,6 +121,10 @@ export class ComplianceStore {
   }
 
   private getVerification(device: Device): Verification {
+    if (isKineticSwitch(device)) {
+      const receiver = findReceiver(this.context.document.data, device);
+      return receiver ? this.getVerification(receiver.host) : 'incomplete';
+    }
     if (device.node.state !== 'active') return 'incomplete';
     const isOffline = this.engines.live.getDevice(device.id).isOnline === false;
     if (isOffline && !isBatteryPowered(device)) return 'notResponding';

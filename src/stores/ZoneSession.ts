@@ -30,6 +30,7 @@ import { ComplianceStore } from './ComplianceStore';
 import { DeviceStore } from './DeviceStore';
 import { DiscoveryStore } from './DiscoveryStore';
 import { GroupStore } from './GroupStore';
+import { KineticSwitchStore } from './KineticSwitchStore';
 import { SceneStore } from './SceneStore';
 import { SetupGuideStore } from './SetupGuideStore';
 import { SwitchStore } from './SwitchStore';
@@ -53,6 +54,7 @@ export class ZoneSession {
   readonly discovery: DiscoveryStore;
   readonly devices: DeviceStore;
   readonly switches: SwitchStore;
+  readonly kineticSwitches: KineticSwitchStore;
   readonly setupGuide: SetupGuideStore;
   readonly takeOver: TakeOverStore;
   readonly scenes: SceneStore;
@@ -108,6 +110,7 @@ export class ZoneSession {
     );
     this.devices = new DeviceStore(context, this.diagnostics);
     this.switches = new SwitchStore(context);
+    this.kineticSwitches = new KineticSwitchStore(context, this.live);
     this.setupGuide = new SetupGuideStore(context);
     this.takeOver = this.registerDisposable(new TakeOverStore(context, this.sync));
 

@@ -130,7 +130,7 @@ export function createTestSite(options: TestSiteOptions): TestSite {
 /** The record of `node` in the phone's open zone. */
 export function findDevice(phone: TestPhone, node: SimulatedNode): Device {
   const device = [...phone.session.data.devices.values()].find(
-    (each) => each.node.macOrUuid === node.uuid,
+    (each) => each.node.macOrUuid === node.uuid && !each.kinetic,
   );
   if (device === undefined) throw new Error(`The zone has no device with UUID ${node.uuid}`);
   return device;

@@ -7,6 +7,7 @@ const TYPE_NAMES: Record<DeviceType, string> = {
   batteryCeilingSensor: 'Battery sensor',
   wallSwitch: 'Switch',
   pirWallSwitch: 'PIR switch',
+  kineticSwitch: 'Switch',
   bridge: 'Bridge',
   unsupported: 'Device',
 };

@@ -13,7 +13,7 @@ const UNRESPONSIVE_MODEL_DELAY_MS = 5 * 60_000;
 
 /** A battery device sleeps, so a timeout does not mean that it is offline. */
 export function canPoll(device: Device): boolean {
-  return device.node.state === 'active' && !isBatteryPowered(device);
+  return device.node.state === 'active' && !isBatteryPowered(device) && !device.kinetic;
 }
 
 /** Asks devices for their state. `LiveState` receives the replies from the transport. */

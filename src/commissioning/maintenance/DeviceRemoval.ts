@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { listSwitchBindings, putBinding } from '../../domain/edits/bindingEdits';
 import { updateNode } from '../../domain/edits/nodeEdits';
+import { listHostedSwitches } from '../../domain/kinetic/receivers';
 import { deleteRecord } from '../../domain/records/references';
 import { type Device, type NodeRecord, switchBindingSchema } from '../../domain/records/schemas';
 import { getRecord, listNodeDevices } from '../../domain/records/selectors';
@@ -16,7 +17,11 @@ import { resetNode } from './resetNode';
 /** The primary devices of the nodes that were most recently removed without a confirmed reset, with their buttons. */
 const UNCONFIRMED_KEY = 'unconfirmedRemovals';
 const unconfirmedSchema = z.array(
-  z.object({ deviceId: z.string(), bindings: z.array(switchBindingSchema) }),
+  z.object({
+    deviceId: z.string(),
+    bindings: z.array(switchBindingSchema),
+    kineticSwitchIds: z.array(z.string()).optional(),
+  }),
 );
 const MAX_UNCONFIRMED_COUNT = 20;
 const PROBE_INTERVAL_MS = 120_000;
@@ -45,10 +50,17 @@ export class DeviceRemoval {
     return this.states.get(node.id) ?? (node.state === 'removing' ? 'unconfirmed' : null);
   }
 
-  /** Erases the device's node, with all its devices, only when the node confirms its reset. */
+  /**
+   * Erases the device's node, with all its devices, only when the node confirms its reset. A kinetic
+   * switch leaves at once and alone, and the sync engine unpairs its receiver.
+   */
   async remove(deviceId: string): Promise<'removed' | 'unconfirmed'> {
     const { document } = this.context;
-    const { node } = getRecord(document.data, 'devices', deviceId);
+    const { node, kinetic } = getRecord(document.data, 'devices', deviceId);
+    if (kinetic) {
+      document.commit(deleteRecord(document.data, 'devices', deviceId));
+      return 'removed';
+    }
     document.commit([updateNode(node.id, { state: 'removing' })]);
     this.setState(node.id, 'resetting');
     try {
@@ -70,12 +82,13 @@ export class DeviceRemoval {
     const { document } = this.context;
     const { data } = document;
     const { nodeId } = getRecord(data, 'devices', deviceId);
-    const bindings = listNodeDevices(data, nodeId).flatMap((each) =>
+    const kineticSwitches = listHostedSwitches(data, nodeId);
+    const bindings = [...listNodeDevices(data, nodeId), ...kineticSwitches].flatMap((each) =>
       listSwitchBindings(data, each),
     );
     const removals = [
       ...this.listUnconfirmed().filter((each) => each.deviceId !== nodeId),
-      { deviceId: nodeId, bindings },
+      { deviceId: nodeId, bindings, kineticSwitchIds: kineticSwitches.map(({ id }) => id) },
     ];
     document.local.set(UNCONFIRMED_KEY, removals.slice(-MAX_UNCONFIRMED_COUNT));
     document.commit(deleteRecord(data, 'nodes', nodeId));
@@ -161,12 +174,14 @@ export class DeviceRemoval {
     const changes: ZoneChange[] = [
       { type: 'put', collection: 'nodes', record: { ...node, state } },
     ];
+    const removal = this.listUnconfirmed().find(({ deviceId }) => deviceId === node.id);
     for (const device of data.removedDevices.values()) {
-      if (device.nodeId !== node.id || device.elementIndexes.length === 0) continue;
+      const wasInUse =
+        device.elementIndexes.length > 0 || removal?.kineticSwitchIds?.includes(device.id);
+      if (device.nodeId !== node.id || !wasInUse) continue;
       const groupIds = device.groupIds.filter((groupId) => data.groups.has(groupId));
       changes.push({ type: 'put', collection: 'devices', record: { ...device, groupIds } });
     }
-    const removal = this.listUnconfirmed().find(({ deviceId }) => deviceId === node.id);
     document.commit([...changes, ...(removal?.bindings ?? []).map(putBinding)]);
     logger.info('Removed node still answers and was re-added', { address: node.unicastAddress });
   }

@@ -2,7 +2,8 @@ import { observable, runInAction } from 'mobx';
 
 import { hasModel, isBatteryPowered } from '../../domain/devices/capabilities';
 import { updateGroup } from '../../domain/edits/groupEdits';
-import type { Device, SensorSettings } from '../../domain/records/schemas';
+import { findReceiver, isKineticSwitch } from '../../domain/kinetic/receivers';
+import type { Device, KineticSwitch, SensorSettings } from '../../domain/records/schemas';
 import { findPrimaryGroup, getRecord } from '../../domain/records/selectors';
 import type { SettingDifference } from '../../domain/settings/settingState';
 import { hasMeshErrorCode } from '../../mesh/errors';
@@ -33,6 +34,9 @@ export type Finding =
   /** It has no time, so its timers and curve are not running. */
   | { kind: 'clockLost' }
   | { kind: 'lowBattery'; batteryPct: number }
+  /** Of a kinetic switch: no node publishes for it, or the one that should has a problem. */
+  | { kind: 'noReceiver' }
+  | { kind: 'receiverProblem'; hostName: string }
   | { kind: 'syncFailed'; cause: SyncFailureCause }
   | {
       kind: 'settingsDiffer';
@@ -55,6 +59,14 @@ interface CheckResult {
 }
 
 const CONCURRENT_CHECK_COUNT = 12;
+/** The findings of a node that may stop it publishing for a kinetic switch. */
+const RECEIVER_PROBLEMS: Finding['kind'][] = [
+  'noResponse',
+  'addFailed',
+  'addressConflict',
+  'syncFailed',
+  'settingsDiffer',
+];
 
 /** "Check devices": asks every device, and says what is wrong with each. */
 export class Diagnostics {
@@ -83,6 +95,7 @@ export class Diagnostics {
   listFindings(deviceId: string): Finding[] {
     const device = this.context.document.data.devices.get(deviceId);
     if (!device) return [];
+    if (isKineticSwitch(device)) return this.listSwitchFindings(device);
     if (device.node.hasAddressConflict) return [{ kind: 'addressConflict' }];
     if (device.node.state === 'failed') return [{ kind: 'addFailed' }];
     const { cause, differences } = this.sync.getProgress(deviceId);
@@ -175,6 +188,17 @@ export class Diagnostics {
     this.stop();
   }
 
+  private listSwitchFindings(device: KineticSwitch): Finding[] {
+    const { data } = this.context.document;
+    const host = data.devices.get(device.nodeId);
+    const findings = this.listFindings(device.nodeId);
+    if (host && findings.some(({ kind }) => RECEIVER_PROBLEMS.includes(kind))) {
+      return [{ kind: 'receiverProblem', hostName: host.name }];
+    }
+    const isBeingAdded = device.node.composition === null;
+    return isBeingAdded || findReceiver(data, device) ? [] : [{ kind: 'noReceiver' }];
+  }
+
   /** A calibrated light's levels stand for illuminance targets, which cannot be converted back. */
   private findDeviceSettings(device: Device): Partial<SensorSettings> | null {
     if (findPrimaryGroup(this.context.document.data, device)?.calibration !== null) return null;
@@ -219,7 +243,9 @@ export class Diagnostics {
     await forEachConcurrently(devices, CONCURRENT_CHECK_COUNT, async (device) => {
       if (signal.aborted) return;
       try {
-        if (this.context.document.data.devices.has(device.id)) await checkDevice(device);
+        // A kinetic switch cannot be asked, and the check of its node covers its settings.
+        const canBeAsked = !device.kinetic && this.context.document.data.devices.has(device.id);
+        if (canBeAsked) await checkDevice(device);
       } catch (error) {
         if (!hasMeshErrorCode(error, 'timeout')) throw error;
         this.recordNoResponse(device, unprovisionedUuids.has(device.node.macOrUuid));

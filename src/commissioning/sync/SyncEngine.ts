@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { isBatteryPowered } from '../../domain/devices/capabilities';
+import { getSettingsHolderId } from '../../domain/kinetic/receivers';
 import type { DevicePlan } from '../../domain/planning/DevicePlan';
 import type { Device } from '../../domain/records/schemas';
 import { getRecord } from '../../domain/records/selectors';
@@ -28,7 +29,7 @@ const INTERRUPTED_PASS_DELAY_MS = 1000;
 export const LAST_SYNCED_KEY = 'lastSyncedAt';
 
 export function isSyncable(device: Device | undefined): device is Device {
-  return device?.node.state === 'active' && device.node.isManaged;
+  return device?.node.state === 'active' && device.node.isManaged && !device.kinetic;
 }
 
 /**
@@ -102,8 +103,9 @@ export class SyncEngine {
     return this.context.document.local.get(LAST_SYNCED_KEY, z.number()) ?? null;
   }
 
+  /** A kinetic switch has the progress of the device that receives it. */
   getProgress(deviceId: string): SyncProgress {
-    return this.states.get(deviceId);
+    return this.states.get(getSettingsHolderId(this.context.document.data, deviceId));
   }
 
   /** With `isRelevantStep`, a device counts as saved once none of those steps is pending. */
@@ -111,7 +113,7 @@ export class SyncEngine {
     deviceIds: Iterable<string>,
     isRelevantStep?: (step: SyncStep) => boolean,
   ): SyncCounts {
-    return this.states.count(deviceIds, isRelevantStep);
+    return this.states.count(this.listHolderIds(deviceIds), isRelevantStep);
   }
 
   getPlan(deviceId: string): DevicePlan | undefined {
@@ -120,7 +122,7 @@ export class SyncEngine {
   }
 
   retry(deviceIds: Iterable<string> = this.scheduler.listFailedDeviceIds()): void {
-    for (const deviceId of deviceIds) this.scheduler.endBackoff(deviceId);
+    for (const deviceId of this.listHolderIds(deviceIds)) this.scheduler.endBackoff(deviceId);
   }
 
   /** Stores `subjects` as `unknown`, so that they are written again, after a crash too. */
@@ -142,7 +144,7 @@ export class SyncEngine {
 
   /** Resolves when nothing more can be sent to the devices now, whether or not they are saved. */
   async waitForDevices(deviceIds: readonly string[]): Promise<SyncCounts> {
-    await this.refreshQueue.waitUntilIdle(deviceIds);
+    await this.refreshQueue.waitUntilIdle(this.listHolderIds(deviceIds));
     return this.countDevices(deviceIds);
   }
 
@@ -194,6 +196,11 @@ export class SyncEngine {
 
   private get canSend(): boolean {
     return !this.isDisposed && this.context.transport.getConnectionState() === 'connected';
+  }
+
+  private listHolderIds(deviceIds: Iterable<string>): string[] {
+    const { data } = this.context.document;
+    return [...new Set([...deviceIds].map((id) => getSettingsHolderId(data, id)))];
   }
 
   private getSyncer(deviceId: string): DeviceSyncer {

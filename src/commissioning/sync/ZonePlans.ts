@@ -47,7 +47,9 @@ export class ZonePlans {
     this.changedRecords = [];
     const index = createZoneIndex(this.getData());
     this.planner = { index, planDevice: createDevicePlanner(index) };
-    for (const deviceId of listAffectedIds(previous?.index, index, records)) {
+    const affectedIds = listAffectedIds(previous?.index, index, records);
+    const hostIds = [previous?.index, index].flatMap((each) => listHostIds(each, affectedIds));
+    for (const deviceId of [...affectedIds, ...hostIds]) {
       if (!index.data.devices.has(deviceId) && !index.data.removedDevices.has(deviceId)) continue;
       this.plans.delete(deviceId);
       this.onOutdated(deviceId);
@@ -61,6 +63,13 @@ export class ZonePlans {
     this.plans.set(device.id, plan);
     return plan;
   }
+}
+
+/** The IDs of the devices whose plans have the settings of the kinetic switches among `deviceIds`. */
+function listHostIds(index: ZoneIndex | undefined, deviceIds: string[]): string[] {
+  const ids = new Set(deviceIds);
+  const switches = [...(index?.kineticSwitchesByNode.values() ?? [])].flat();
+  return switches.filter(({ id }) => ids.has(id)).map(({ nodeId }) => nodeId);
 }
 
 /** The IDs of the devices whose plans `records` may change, among those of other records. */

@@ -1,6 +1,7 @@
 import { type Composition, isVendorModelId, ModelId, VENDOR_MODEL_ID } from '../../mesh/models';
 import { type Device, MAX_BUTTON_COUNT } from '../records/schemas';
 import { hasOutput, listButtonElements } from './deviceType';
+import { listRockerElements } from './rockerElements';
 
 /** One button of a switch: an element whose client models a person operates. */
 export interface Button {
@@ -51,7 +52,7 @@ export function isGroupable(device: Device): boolean {
 
 /** The user's word for the device. `listButtons` says whether a device has buttons. */
 export function isSwitch(device: Device): boolean {
-  return device.type === 'wallSwitch' || device.type === 'pirWallSwitch';
+  return ['wallSwitch', 'pirWallSwitch', 'kineticSwitch'].includes(device.type);
 }
 
 /** Whether the app chooses what a button sends. Otherwise the switch's firmware does. */
@@ -73,15 +74,17 @@ export function hasSensor(device: Device, kind: 'motion' | 'lux'): boolean {
 export function listButtons(device: Device): Button[] {
   const { composition, unicastAddress } = device.node;
   if (composition === null) return [];
-  return listButtonElements(composition)
-    .filter((index) => device.elementIndexes.includes(index))
+  const elementIndexes = device.kinetic
+    ? (listRockerElements(composition)[device.kinetic.proxyIndex] ?? [])
+    : listButtonElements(composition).filter((index) => device.elementIndexes.includes(index));
+  return elementIndexes
     .map((index) => {
       const modelIds = composition.elements[index]?.sigModelIds ?? [];
       return {
         elementAddress: unicastAddress + index,
         canSwitch: modelIds.includes(ModelId.onOffClient),
         canDim: modelIds.includes(ModelId.levelClient),
-        canRecall: modelIds.includes(ModelId.sceneClient),
+        canRecall: !device.kinetic && modelIds.includes(ModelId.sceneClient),
       };
     })
     .slice(0, MAX_BUTTON_COUNT)

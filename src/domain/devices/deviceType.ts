@@ -1,6 +1,8 @@
 // What a node is, from its composition. An NLC profile says what its elements are for; models only suggest it.
 import { type Composition, ModelId, NlcProfileId, VENDOR_MODEL_ID } from '../../mesh/models';
+import { ENOCEAN_PROXY_MODEL_ID } from '../../mesh/tables/enOcean';
 import type { DeviceRecord, DeviceType } from '../records/schemas';
+import { omitRockerClients } from './rockerElements';
 
 type SensorList = DeviceRecord['sensors'];
 
@@ -24,7 +26,8 @@ function isGateway(composition: Composition): boolean {
 }
 
 /** The indexes of the elements whose clients a person operates. */
-export function listButtonElements(composition: Composition): number[] {
+export function listButtonElements(nodeComposition: Composition): number[] {
+  const composition = omitRockerClients(nodeComposition);
   const { elements, profiles = [] } = composition;
   // The OnOff Client of a sensor sends its detections, and a controller's clients send its state.
   const isSensor =
@@ -47,7 +50,7 @@ export function hasOutput(composition: Composition): boolean {
   if (hasAnyModel(composition, ModelId.lightnessServer, ModelId.powerOnOffServer)) return true;
   return (
     hasAnyModel(composition, ModelId.onOffServer) &&
-    !hasAnyModel(composition, ModelId.sensorServer, ...BUTTON_MODEL_IDS)
+    !hasAnyModel(omitRockerClients(composition), ModelId.sensorServer, ...BUTTON_MODEL_IDS)
   );
 }
 
@@ -82,6 +85,8 @@ function hasUnknownFunction(composition: Composition): boolean {
   const vendorModelIds = composition.elements.flatMap((element) => element.vendorModelIds);
   return (
     hasAnyModel(composition, ModelId.sensorServer) ||
-    vendorModelIds.some((modelId) => modelId !== VENDOR_MODEL_ID)
+    vendorModelIds.some(
+      (modelId) => modelId !== VENDOR_MODEL_ID && modelId !== ENOCEAN_PROXY_MODEL_ID,
+    )
   );
 }

@@ -13,6 +13,7 @@ import {
   retargetBindings,
 } from './bindingEdits';
 import { updateGroup } from './groupEdits';
+import { transferKineticSwitches } from './kineticSwitchEdits';
 
 export function updateNode(id: string, fields: Partial<NodeRecord>): ZoneChange {
   return { type: 'update', collection: 'nodes', id, fields };
@@ -59,11 +60,12 @@ export function assignOutputs(
   });
 }
 
-/** Moves the bindings that target a device of `previousId` to the same output of `nodeId`. */
+/** Gives `nodeId` the kinetic switches of `previousId`, and the bindings that target its outputs. */
 export function retargetNode(data: ZoneData, previousId: string, nodeId: string): ZoneChange[] {
-  return listNodeDevices(data, previousId).flatMap(({ id, outputIndex }) =>
+  const bindingChanges = listNodeDevices(data, previousId).flatMap(({ id, outputIndex }) =>
     retargetBindings(listBindingsToTarget(data, id), getDeviceId(nodeId, outputIndex)),
   );
+  return [...bindingChanges, ...transferKineticSwitches(data, previousId, nodeId)];
 }
 
 /** Unlike `deleteRecord`, leaves the bindings that `retargetNode` moves. */

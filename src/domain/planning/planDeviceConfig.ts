@@ -3,6 +3,7 @@ import { findModelAddress, isBatteryPowered, isLight } from '../devices/capabili
 import type { Device } from '../records/schemas';
 import { planButtons } from './buttons';
 import { DevicePlan } from './DevicePlan';
+import { planKineticSwitches } from './kineticSwitches';
 import { planLightControl } from './lightControl';
 import { planLightInputs } from './lightInputs';
 import { planSensors } from './sensors';
@@ -21,10 +22,10 @@ function planNetworkFeatures(plan: DevicePlan, device: Device): void {
   }
 }
 
-/** The settings that `device` should hold. Empty until its composition has been read. */
+/** The settings that `device` should hold. Empty for a kinetic switch, and without a composition. */
 export function planDeviceConfig(index: ZoneIndex, device: Device): DevicePlan {
   const plan = new DevicePlan();
-  if (device.node.composition === null) return plan;
+  if (device.node.composition === null || device.kinetic) return plan;
 
   plan.add({ kind: 'appKey', value: true });
   if (device.outputIndex === 0) planNetworkFeatures(plan, device);
@@ -37,6 +38,7 @@ export function planDeviceConfig(index: ZoneIndex, device: Device): DevicePlan {
     planLightControl(plan, index, device);
   }
   planButtons(plan, index, device);
+  planKineticSwitches(plan, index, device);
   planSensors(plan, index, device);
   return plan;
 }

@@ -3,7 +3,8 @@ import { groupBy } from '../../runtime/groupBy';
 import { findModelAddress, hasSensor, isLight } from '../devices/capabilities';
 import { getFirmwareProfile } from '../devices/firmwareProfile';
 import { isOnOffAction } from '../edits/bindingEdits';
-import type { Device, Group, SwitchBinding } from '../records/schemas';
+import { listKineticSwitches } from '../kinetic/receivers';
+import type { Device, Group, KineticSwitch, SwitchBinding } from '../records/schemas';
 import { findPrimaryGroup, indexMembersByGroup, listMotionSources } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
 
@@ -25,6 +26,7 @@ export interface ZoneIndex {
   sensorsByGroup: ReadonlyMap<string, GroupSensors>;
   bindingsBySwitch: ReadonlyMap<string, SwitchBinding[]>;
   bindingsByTarget: ReadonlyMap<string, SwitchBinding[]>;
+  kineticSwitchesByNode: ReadonlyMap<string, KineticSwitch[]>;
 }
 
 /** How a light under automatic control is driven. */
@@ -77,6 +79,7 @@ export function createZoneIndex(data: ZoneData): ZoneIndex {
     sensorsByGroup,
     bindingsBySwitch: groupBy(data.bindings.values(), ({ switchDeviceId }) => switchDeviceId),
     bindingsByTarget: groupBy(data.bindings.values(), ({ targetId }) => targetId),
+    kineticSwitchesByNode: groupBy(listKineticSwitches(data), ({ nodeId }) => nodeId),
   };
 }
 

@@ -95,7 +95,7 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<ZoneRecords[Name]> } =
     getName: ({ name }) => name,
     listRequiredRecords: ({ nodeId }) => [{ collection: 'nodes', id: nodeId }],
     listFields: { groupIds: { collection: 'groups', getId: (groupId) => groupId } },
-    coupledFields: ['type', 'elementIndexes'],
+    coupledFields: ['nodeId', 'kinetic', 'type', 'elementIndexes'],
     affectedPlans: 'related',
   },
   groups: {

@@ -65,6 +65,7 @@ export const deviceTypeSchema = z.enum([
   'batteryCeilingSensor',
   'wallSwitch',
   'pirWallSwitch',
+  'kineticSwitch',
   'bridge',
   'unsupported',
 ]);
@@ -144,12 +145,20 @@ export function getDeviceId(nodeId: string, outputIndex: number): string {
   return outputIndex === 0 ? nodeId : `${nodeId}:${outputIndex}`;
 }
 
-/** What the user names and puts in a group: a node, or one output of a node that has several. */
+/** Derived, so that two phones that scan one switch create one record. */
+export function getKineticSwitchId(switchAddress: string): string {
+  return `enocean-${switchAddress}`;
+}
+
+/** The `outputIndex` of a kinetic switch, which is no part of its node. */
+export const NO_OUTPUT_INDEX = -1;
+
+/** What the user names and puts in a group: a node, one output of a node, or a kinetic switch. */
 const deviceFieldsSchema = z.object({
   id: idSchema,
   nodeId: idSchema,
   /** 0 for the primary device, which also holds the settings of the node as a whole. */
-  outputIndex: elementIndexSchema,
+  outputIndex: elementIndexSchema.or(z.literal(NO_OUTPUT_INDEX)),
   /** The elements of the node that belong to this device. */
   elementIndexes: z.array(elementIndexSchema),
   /** What each Sensor Server measures, from its descriptors. */
@@ -157,6 +166,14 @@ const deviceFieldsSchema = z.object({
   /** Chooses the icon and the word. A guess from the advertised name until the composition is read. */
   type: deviceTypeSchema,
   name: nameSchema,
+  /** Of an EnOcean switch, whose presses the node's proxy model number `proxyIndex` publishes. */
+  kinetic: z
+    .object({
+      address: z.string().regex(/^[0-9a-f]{12}$/),
+      key: hex16Schema,
+      proxyIndex: elementIndexSchema,
+    })
+    .optional(),
   /** The first group sets the device's sensor behaviour. */
   groupIds: z.array(idSchema),
   switchMode: z.boolean(),
@@ -165,8 +182,11 @@ const deviceFieldsSchema = z.object({
 });
 
 export const deviceSchema = deviceFieldsSchema.refine(
-  ({ id, nodeId, outputIndex }) => id === getDeviceId(nodeId, outputIndex),
-  { path: ['id'], error: 'must follow from nodeId and outputIndex' },
+  ({ id, nodeId, outputIndex, kinetic }) =>
+    outputIndex === NO_OUTPUT_INDEX
+      ? kinetic !== undefined && id === getKineticSwitchId(kinetic.address)
+      : kinetic === undefined && id === getDeviceId(nodeId, outputIndex),
+  { path: ['id'], error: 'must follow from nodeId and outputIndex, or from kinetic.address' },
 );
 
 export const roomTypeSchema = z.enum([
@@ -306,6 +326,7 @@ export type DeviceType = z.infer<typeof deviceTypeSchema>;
 export type NodeRecord = z.infer<typeof nodeSchema>;
 export type DeviceRecord = z.infer<typeof deviceSchema>;
 export type Device = DeviceRecord & { node: NodeRecord };
+export type KineticSwitch = Device & Required<Pick<DeviceRecord, 'kinetic'>>;
 export type RoomType = z.infer<typeof roomTypeSchema>;
 export type SensorSettings = z.infer<typeof sensorSettingsSchema>;
 export type Calibration = z.infer<typeof calibrationSchema>;

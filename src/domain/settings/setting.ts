@@ -60,6 +60,12 @@ const kindsSchema = z.discriminatedUnion('kind', [
     { button: z.int() },
     z.object({ action: z.enum(BUTTON_ACTIONS), sceneNumber: z.int() }),
   ),
+  /** The key cannot be read back and is a secret, so a hash of it tells a corrected key from the old one. */
+  defineKind(
+    'kineticPairing',
+    { elementAddress: addressSchema, switchAddress: z.string(), keyHash: z.string() },
+    z.literal(true),
+  ),
   defineKind('timeRole', {}, z.enum(TIME_ROLES)),
   defineKind('scene', { sceneNumber: z.int() }, sceneValueSchema),
   /** The whole action and no index, so that an entry is the same setting on every phone. */
@@ -122,6 +128,8 @@ export function getSettingKey(subject: SettingSubject): string {
       return `lcProperty:${subject.property}`;
     case 'buttonAction':
       return `buttonAction:${subject.button}`;
+    case 'kineticPairing':
+      return `kineticPairing:${subject.elementAddress}:${subject.switchAddress}:${subject.keyHash}`;
     case 'scene':
       return `scene:${subject.sceneNumber}`;
     case 'schedule': {

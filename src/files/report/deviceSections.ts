@@ -1,5 +1,6 @@
 import { listSwitchBindings } from '../../domain/edits/bindingEdits';
 import { findTargetName } from '../../domain/edits/targetUsage';
+import { formatSwitchAddress } from '../../domain/kinetic/label';
 import { BUTTON_ACTION_LABELS, DEVICE_TYPE_LABELS } from '../../domain/labels';
 import type { Device } from '../../domain/records/schemas';
 import { listDeviceGroups } from '../../domain/records/selectors';
@@ -39,8 +40,8 @@ export function* renderDevices(input: ReportInput): Steps<Html> {
       renderName(device.name),
       DEVICE_TYPE_LABELS[device.type],
       listDeviceGroups(input.data, device).map(({ name }) => html`<div dir="auto">${name}</div>`),
-      device.node.unicastAddress,
-      device.node.firmware,
+      device.kinetic ? formatSwitchAddress(device.kinetic.address) : device.node.unicastAddress,
+      device.kinetic ? '' : device.node.firmware,
       renderStatus(...VERIFICATION_STATUSES[input.getVerification(device)]),
     ]),
   );

@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { isLight, listButtons } from '../../domain/devices/capabilities';
+import { isKineticSwitch } from '../../domain/kinetic/receivers';
 import { DEVICE_TYPE_LABELS, formatList, joinDetails } from '../../domain/labels';
 import type { Device } from '../../domain/records/schemas';
 import { listDeviceGroups } from '../../domain/records/selectors';
@@ -14,6 +15,7 @@ import { TakeOverNotice } from '../findings/TakeOverNotice';
 import { LightControls } from '../groups/LightControls';
 import { LightGlow } from '../groups/LightGlow';
 import { LightToggle } from '../groups/LightToggle';
+import { KineticSwitchDetail } from '../kineticSwitch/KineticSwitchDetail';
 import { SwitchButtons } from '../switches/SwitchButtons';
 import { BridgeDetails } from './BridgeDetails';
 import { DeviceFacts } from './DeviceFacts';
@@ -49,6 +51,17 @@ export const DeviceDetail = observer(function DeviceDetail({
     subtitle: joinDetails(DEVICE_TYPE_LABELS[device.type], formatList(groupNames, 2)),
     ...(isBesideList && { onBack: null, hasTabBar: true }),
   };
+
+  if (isKineticSwitch(device)) {
+    return (
+      <KineticSwitchDetail
+        device={device}
+        chrome={chrome}
+        isBesideList={isBesideList}
+        onRemoved={onRemoved}
+      />
+    );
+  }
 
   const removalState = removal.getState(device.id);
   if (removalState !== null) {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { getShortId } from '../../commissioning/adding/deviceNames';
 import type { SyncStatus } from '../../commissioning/sync/syncProgress';
 import { isBatteryPowered } from '../../domain/devices/capabilities';
+import { listHostedSwitches } from '../../domain/kinetic/receivers';
 import { DEVICE_TYPE_LABELS, formatList, formatAddress } from '../../domain/labels';
 import type { Device } from '../../domain/records/schemas';
 import { listOtherOutputs } from '../../domain/records/selectors';
@@ -61,6 +62,7 @@ export const DeviceFacts = observer(function DeviceFacts({
   const nowMs = useNowMs();
   const { lastSeen } = session.devices.getStatus(device.id);
   const otherNames = listOtherOutputs(session.data, device).map(({ name }) => name);
+  const switchNames = listHostedSwitches(session.data, device.nodeId).map(({ name }) => name);
   return (
     <>
       <SectionHeader title="About this device" />
@@ -73,6 +75,7 @@ export const DeviceFacts = observer(function DeviceFacts({
         <Row title="Settings" {...SYNC_VALUES[session.sync.getProgress(device.id).status]} />
         <Row title="Type" value={DEVICE_TYPE_LABELS[device.type]} />
         {otherNames.length > 0 && <Row title="Same unit as" value={formatList(otherNames, 2)} />}
+        {switchNames.length > 0 && <Row title="Receives" value={formatList(switchNames, 2)} />}
         <Row title="ID" value={getShortId(device.node.macOrUuid)} />
         <Row title="Address" value={formatAddress(device.node.unicastAddress)} />
         <Row title="Firmware" value={device.node.firmware || 'Unknown'} />

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ComponentType, ReactElement } from 'react';
 import type { Device } from '../../domain/records/schemas';
+import { listPrimaryDevices } from '../../domain/records/selectors';
 import type { ZoneSession } from '../../stores/ZoneSession';
 import { DeletedScreen } from '../common/DeletedScreen';
 import { useZoneSession } from '../common/storeHooks';
@@ -23,6 +24,8 @@ function findSuccessor({ data, addQueue }: ZoneSession, deviceId: string): Devic
   const replacementUuid = addQueue.uuids.find(
     (uuid) => addQueue.getItem(uuid)?.replacedDeviceId === deviceId,
   );
-  const uuid = replacementUuid ?? data.removedDevices.get(deviceId)?.node.macOrUuid;
-  return [...data.devices.values()].find((device) => device.node.macOrUuid === uuid);
+  const removed = data.removedDevices.get(deviceId);
+  if (removed?.kinetic) return undefined;
+  const uuid = replacementUuid ?? removed?.node.macOrUuid;
+  return listPrimaryDevices(data).find((device) => device.node.macOrUuid === uuid);
 }

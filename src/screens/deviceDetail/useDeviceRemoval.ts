@@ -1,5 +1,6 @@
 import { isBatteryPowered } from '../../domain/devices/capabilities';
 import { listBindingsToTarget } from '../../domain/edits/bindingEdits';
+import { listHostedSwitches } from '../../domain/kinetic/receivers';
 import { formatCount, formatList } from '../../domain/labels';
 import type { Device } from '../../domain/records/schemas';
 import { listNodeDevices, listOtherOutputs } from '../../domain/records/selectors';
@@ -37,12 +38,21 @@ export function useDeviceRemoval(device: Device, onRemoved?: () => void): Remova
     return others.length > 0 && `This also removes ${names}, in the same unit.`;
   };
 
+  const describeHostedSwitches = (): string | false => {
+    const names = listHostedSwitches(data, device.nodeId).map(({ name }) => `“${name}”`);
+    return (
+      names.length > 0 &&
+      `This also removes ${formatList(names)}, which it receives. To keep a switch, change its light first.`
+    );
+  };
+
   const confirmRemoval = async (): Promise<void> => {
     const devices = listNodeDevices(data, device.nodeId);
     const bindingCount = devices.flatMap(({ id }) => listBindingsToTarget(data, id)).length;
     const sentences = [
       'It is reset, loses its settings, and can then be added to any zone.',
       describeOtherOutputs(),
+      describeHostedSwitches(),
       bindingCount > 0 && `${formatCount(bindingCount, 'switch button')} will be cleared.`,
       isBatteryPowered(device) && `It must be awake. ${describeWaking(device)}`,
     ];
@@ -56,10 +66,14 @@ export function useDeviceRemoval(device: Device, onRemoved?: () => void): Remova
   };
 
   const confirmForcedRemoval = async (): Promise<void> => {
+    const sentences = [
+      'It leaves this zone without being reset. If it still works and answers later, it comes back by itself.',
+      describeOtherOutputs(),
+      describeHostedSwitches(),
+    ];
     const isConfirmed = await requestConfirmation({
       title: `Force remove “${device.name}”?`,
-      message:
-        `It leaves this zone without being reset. If it still works and answers later, it comes back by itself. ${describeOtherOutputs() || ''}`.trim(),
+      message: sentences.filter(Boolean).join(' '),
       confirmLabel: 'Force remove',
       isDestructive: true,
     });

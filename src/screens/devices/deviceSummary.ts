@@ -16,7 +16,8 @@ function describeActivity({ live, devices }: ZoneSession, device: Device): strin
   if (isLight(device)) return formatLight(state);
   if (device.switchMode) return 'Acts as a switch';
   const details = joinDetails(
-    isSwitch(device) && formatCount(listButtons(device).length, 'button'),
+    isSwitch(device) &&
+      formatCount(listButtons(device).length, device.kinetic ? 'rocker' : 'button'),
     state.isOccupied !== null && describeOccupancy(state.isOccupied),
     state.lux !== null && formatLux(state.lux),
     devices.getStatus(device.id).bridgeInfo?.ip,

@@ -12,6 +12,7 @@ export const DEVICE_TYPE_ICONS: Record<DeviceType, IconSource> = {
   batteryCeilingSensor: Radar,
   wallSwitch: ToggleLeft,
   pirWallSwitch: ToggleLeft,
+  kineticSwitch: ToggleLeft,
   bridge: Router,
   unsupported: CircleOff,
 };

@@ -14,6 +14,7 @@ import { AddQueueBanner } from '../adding/AddQueueBanner';
 import { DeletedScreen } from '../common/DeletedScreen';
 import { useAppStore, useZoneSession } from '../common/storeHooks';
 import { BluetoothGate } from '../connection/BluetoothGate';
+import { AddSwitchRow } from '../kineticSwitch/AddSwitchRow';
 import { AddSelectedButtons, ReplaceButton } from './DiscoverActions';
 import { NewDeviceRow } from './NewDeviceRow';
 import { ZoneDeviceRow } from './ZoneDeviceRow';
@@ -101,6 +102,7 @@ const AddDevices = observer(function AddDevices({ groupId }: { groupId?: string 
             onChange={setListName}
           />
           <AddQueueBanner />
+          {showsNew && <AddSwitchRow groupId={group?.id} />}
           {hasNewRows && <SelectionHeader />}
         </>
       }

@@ -1,5 +1,6 @@
 import { AllocationError } from '../../domain/addresses/allocation';
 import { RuleError, type RuleViolation } from '../../domain/errors';
+import { LabelError, type LabelProblem } from '../../domain/kinetic/label';
 import { formatList } from '../../domain/labels';
 import { MAX_NAME_LENGTH, NameError, type NameProblem } from '../../domain/names';
 import { MAX_CIRCADIAN_POINT_COUNT, MIN_CIRCADIAN_POINT_COUNT } from '../../domain/records/schemas';
@@ -33,6 +34,14 @@ export const MESH_ERROR_MESSAGES: Record<MeshErrorCode, string> = {
 const NAME_MESSAGES: Record<NameProblem, string> = {
   empty: 'Enter a name.',
   tooLong: `Use ${MAX_NAME_LENGTH} characters or fewer.`,
+};
+
+const LABEL_MESSAGES: Record<LabelProblem, string> = {
+  notALabel: 'That isn’t the code of an EnOcean switch. Use the one on the back of its module.',
+  damaged: 'This code is damaged or incomplete. Try again, or enter the ID and key separately.',
+  zigbee: 'This is a Zigbee switch (PTM 215ZE). You need the Bluetooth kind: PTM 215B or 216B.',
+  invalidAddress: 'Enter the ID’s 12 characters, 0–9 and A–F. It usually starts with E215.',
+  invalidKey: 'Enter the key’s 32 characters, 0–9 and A–F.',
 };
 
 const STORAGE_MESSAGES: Record<StorageErrorCode, string> = {
@@ -73,6 +82,10 @@ export function describeViolation(violation: RuleViolation): string {
       return 'Something that this change needs has been deleted. Go back and choose again.';
     case 'duplicateGroupName':
       return `There is already a group called “${violation.name}”. Choose another name.`;
+    case 'switchAlreadyAdded':
+      return `This switch is already in this zone, as “${violation.name}”.`;
+    case 'receiverNotFree':
+      return `“${violation.deviceName}” can no longer take a switch. Choose another light.`;
     case 'replayListFull':
       return (
         `“${violation.deviceName}” can listen to ${violation.capacity} sensors, buttons and phones, ` +
@@ -99,6 +112,7 @@ export function describeViolation(violation: RuleViolation): string {
 export function getErrorMessage(error: unknown): string {
   if (error instanceof MeshError) return MESH_ERROR_MESSAGES[error.code];
   if (error instanceof NameError) return NAME_MESSAGES[error.code];
+  if (error instanceof LabelError) return LABEL_MESSAGES[error.code];
   if (error instanceof StorageError) return STORAGE_MESSAGES[error.code];
   if (error instanceof AllocationError) return ALLOCATION_MESSAGES[error.code];
   if (error instanceof RuleError) return describeViolation(error.violation);

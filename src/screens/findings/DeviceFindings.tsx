@@ -9,6 +9,7 @@ import type { IconSource } from '../../ui/Icon';
 import type { ButtonProps } from '../../ui/inputs/Button';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
+import { useOpenScreen } from '../common/useZonePath';
 import { useDeviceNavigation } from '../devices/useDeviceNavigation';
 import { describeDifferences } from './describeDifferences';
 import { describeFinding } from './findingTexts';
@@ -27,6 +28,7 @@ export const DeviceFindings = observer(function DeviceFindings({
 }): ReactElement[] {
   const { diagnostics, sync, timers, connectionState } = useZoneSession();
   const { openReplacement, resumeAdding } = useDeviceNavigation();
+  const openScreen = useOpenScreen();
   const { runAction, isRunning } = useAction();
 
   const checkAgain: ButtonProps = {
@@ -42,6 +44,10 @@ export const DeviceFindings = observer(function DeviceFindings({
   };
   const addAgain = { label: 'Add again', onPress: () => resumeAdding([device.id]) };
   const replace = { label: 'Replace fixture', onPress: () => openReplacement(device.id) };
+  const chooseLight = {
+    label: 'Choose a light',
+    onPress: () => openScreen('devices', device.id, 'receiver'),
+  };
 
   const listActions = (finding: Finding): ButtonProps[] => {
     switch (finding.kind) {
@@ -63,6 +69,13 @@ export const DeviceFindings = observer(function DeviceFindings({
           void runAction(() => timers.setClocks(), { successMessage: 'Setting the time…' });
         return [{ label: 'Set the time', isDisabled, onPress }];
       }
+      case 'noReceiver':
+        return [chooseLight];
+      case 'receiverProblem':
+        return [
+          { label: 'Open its light', onPress: () => openScreen('devices', device.nodeId) },
+          chooseLight,
+        ];
       case 'lowBattery':
         return [];
       case 'settingsDiffer': {

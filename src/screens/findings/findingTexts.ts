@@ -107,6 +107,19 @@ export function describeFinding(finding: Finding, device: Device): FindingText {
         message: 'Its timers and curve have stopped, probably after a power cut.',
         tone: 'warning',
       };
+    case 'noReceiver':
+      return {
+        title: 'No light receives it',
+        message:
+          'Its light doesn’t support EnOcean, or has another switch. It does nothing until you choose a light.',
+        tone: 'danger',
+      };
+    case 'receiverProblem':
+      return {
+        title: 'Its light needs attention',
+        message: `“${finding.hostName}” receives this switch, which may not work until that light is fixed. Or choose another light.`,
+        tone: 'warning',
+      };
     case 'lowBattery':
       return {
         title: 'Battery low',

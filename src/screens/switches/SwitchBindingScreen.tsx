@@ -13,7 +13,7 @@ function SwitchBinding({ device }: { device: Device }): ReactElement {
     <Screen
       title={device.name}
       subtitle="Choose what each button does."
-      headerActions={<IdentifyButton device={device} />}
+      headerActions={!device.kinetic && <IdentifyButton device={device} />}
     >
       <ConnectionBanner />
       <DeviceFindings device={device} />

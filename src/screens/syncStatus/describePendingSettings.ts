@@ -15,6 +15,7 @@ const TOPICS: Record<SettingKind, string> = {
   occupancyMode: 'sensor settings',
   lcMode: 'sensor settings',
   buttonAction: 'buttons',
+  kineticPairing: 'EnOcean switch',
   scene: 'scenes',
   timeRole: 'schedule',
   schedule: 'schedule',

@@ -132,6 +132,20 @@ const DRAWINGS = {
       <Path d="M100 70l40 40" stroke={line} strokeWidth={3} />
     </>
   ),
+  label: ({ line, faint, panel, warm }) => (
+    <>
+      <Halo x={120} y={90} radius={88} color={warm} />
+      <Rect x={62} y={32} width={116} height={116} rx={18} fill={panel} stroke={line} />
+      <Path d="M94 52h18v18H94zM128 52h18v18h-18zM94 86h18v18H94z" stroke={line} strokeWidth={3} />
+      <Path d="M128 86h8v9h10v9M128 104h6M146 86v.5" stroke={line} strokeWidth={3} />
+      <Path d="M86 122h68M100 133h40" stroke={faint} />
+      <Path
+        d="M46 40V28a12 12 0 0 1 12-12h12M170 16h12a12 12 0 0 1 12 12v12M194 140v12a12 12 0 0 1-12 12h-12M70 164H58a12 12 0 0 1-12-12v-12"
+        stroke={warm}
+        strokeWidth={4}
+      />
+    </>
+  ),
   deleted: ({ faint }) => (
     <>
       <Path d="M48 24h144M120 24v44" stroke={faint} />

@@ -1,4 +1,3 @@
-import type { AccessMessage } from '../../../src/mesh/messages';
 import type { Publication } from '../../../src/mesh/tables/configuration';
 import type { Clock } from '../../../src/runtime/clock';
 import type { Unsubscribe } from '../../../src/runtime/Emitter';
@@ -189,7 +188,7 @@ export class SimulatedNode extends NodeProduct {
     this.access.receive(packet);
   }
 
-  publish(elementIndex: number, modelId: number, message: AccessMessage): void {
+  publish(elementIndex: number, modelId: number, message: MeshPacket['message']): void {
     this.access.publish(elementIndex, modelId, message);
   }
 

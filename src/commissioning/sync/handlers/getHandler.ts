@@ -1,5 +1,6 @@
 import type { SettingKind, SettingSubject } from '../../../domain/settings/setting';
 import { CONFIGURATION_HANDLERS } from './configurationHandlers';
+import { kineticPairingHandler } from './kineticPairingHandler';
 import { MODEL_HANDLERS } from './modelHandlers';
 import { sceneHandler } from './sceneHandler';
 import { scheduleHandler } from './scheduleHandler';
@@ -8,6 +9,7 @@ import type { SettingHandler, SettingHandlers } from './settingHandler';
 const HANDLERS: SettingHandlers<SettingKind> = {
   ...CONFIGURATION_HANDLERS,
   ...MODEL_HANDLERS,
+  kineticPairing: kineticPairingHandler,
   scene: sceneHandler,
   schedule: scheduleHandler,
 };

@@ -1,0 +1,1 @@
+export { AddSwitchScreen as default } from '../../../screens/kineticSwitch/AddSwitchScreen';

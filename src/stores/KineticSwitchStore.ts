@@ -1,0 +1,59 @@
+import { type ReceiverOffer, searchReceivers } from '../commissioning/adding/receiverSearch';
+import type { LiveState } from '../commissioning/live/LiveState';
+import type { ZoneContext } from '../commissioning/zoneContext';
+import {
+  addKineticSwitch,
+  changeReceiver,
+  checkSwitchIsNew,
+  type KineticSwitchDraft,
+} from '../domain/edits/kineticSwitchEdits';
+import { listFreeReceivers, type Receiver } from '../domain/kinetic/receivers';
+import { coerceName, createUniqueName } from '../domain/names';
+import { getKineticSwitchId } from '../domain/records/schemas';
+
+/** Adds and moves EnOcean switches. The sync engine then pairs their receivers. */
+export class KineticSwitchStore {
+  constructor(
+    private readonly context: ZoneContext,
+    private readonly live: LiveState,
+  ) {}
+
+  /** Throws a `RuleError` if the zone has the switch. */
+  checkIsNew(switchAddress: string): void {
+    checkSwitchIsNew(this.context.document.data, switchAddress);
+  }
+
+  suggestName(groupId: string | null): string {
+    const { groups, devices } = this.context.document.data;
+    const groupName = groups.get(groupId ?? '')?.name ?? 'EnOcean';
+    const names = [...devices.values()].map(({ name }) => name);
+    return createUniqueName(coerceName(`${groupName} Switch`, 'Switch'), names);
+  }
+
+  /** Asks `chosen`, or else the free receivers that are not offline. See `searchReceivers`. */
+  searchReceiver(
+    {
+      switchAddress,
+      groupId,
+      chosen,
+    }: { switchAddress: string; groupId: string | null; chosen?: Receiver },
+    signal: AbortSignal,
+  ): Promise<ReceiverOffer | null> {
+    const candidates = listFreeReceivers(this.context.document.data, groupId).filter(
+      ({ host }) => this.live.getDevice(host.id).isOnline !== false,
+    );
+    return searchReceivers(this.context, chosen ? [chosen] : candidates, switchAddress, signal);
+  }
+
+  /** Returns the ID of the new device. */
+  add(draft: KineticSwitchDraft): string {
+    const { document, clock } = this.context;
+    document.commit(addKineticSwitch(document.data, draft, clock.getTimeMs()));
+    return getKineticSwitchId(draft.credentials.address);
+  }
+
+  changeReceiver(deviceId: string, receiver: Receiver): void {
+    const { document } = this.context;
+    document.commit(changeReceiver(document.data, deviceId, receiver));
+  }
+}
