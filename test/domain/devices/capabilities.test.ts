@@ -54,6 +54,7 @@ it.each([
 ])('divides the elements of %s', (_description, elementModelNames, expected) => {
   const elements = elementModelNames.map((names) => ({
     sigModelIds: names.map((name) => ModelId[name]),
+    vendorModelIds: [],
   }));
   expect(listOutputElements({ elements })).toEqual(expected);
 });
