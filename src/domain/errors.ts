@@ -1,6 +1,11 @@
 import type { CapacityUsage } from './programs/capacity';
 import type { CollectionName } from './records/collections';
 
+export interface KeypadRecallNames {
+  switchName: string;
+  sceneName: string;
+}
+
 /** Why a rule refused an edit. It holds what a screen needs to name the cause. */
 export type RuleViolation =
   | {
@@ -28,6 +33,11 @@ export type RuleViolation =
       capacity: number;
     }
   | { code: 'subscriptionListFull'; deviceName: string; requiredCount: number; capacity: number }
+  | {
+      code: 'keypadNumberShared';
+      sceneNumber: number;
+      recalls: [KeypadRecallNames, KeypadRecallNames];
+    }
   | { code: 'unsupportedButtonAction'; button: number; action: string };
 
 export class RuleError extends Error {

@@ -1,5 +1,6 @@
 import { type IObservableValue, observable, runInAction, untracked } from 'mobx';
 
+import { checkKeypadNumbers } from '../domain/edits/keypadEdits';
 import { checkListCapacities } from '../domain/planning/capacity';
 import { checkProgramCapacity } from '../domain/planning/programCapacity';
 import type { Reference } from '../domain/records/collections';
@@ -152,6 +153,7 @@ export class ZoneDocument {
     let after: ZoneData | undefined;
     const getAfter = (): ZoneData =>
       (after ??= toZoneData(applyPatch(this.copyStampedZone(), patch)));
+    checkKeypadNumbers(this.data, getAfter, changes);
     checkProgramCapacity(this.data, getAfter, changes);
     checkListCapacities(this.data, getAfter, changes);
   }

@@ -1,6 +1,7 @@
 import { observable, runInAction } from 'mobx';
 
 import { AddQueue } from '../commissioning/adding/AddQueue';
+import { ButtonListener } from '../commissioning/buttons/ButtonListener';
 import { LightOperations } from '../commissioning/lights/LightOperations';
 import { LightReservations } from '../commissioning/lights/LightReservations';
 import { LightControl } from '../commissioning/live/LightControl';
@@ -13,6 +14,7 @@ import { Diagnostics } from '../commissioning/maintenance/Diagnostics';
 import { identifyNode } from '../commissioning/maintenance/identifyNode';
 import { LightObserver } from '../commissioning/maintenance/LightObserver';
 import { invalidateScenesOnCctChange } from '../commissioning/scenes/invalidateScenesOnCctChange';
+import { invalidateScenesOnKeypadStore } from '../commissioning/scenes/invalidateScenesOnKeypadStore';
 import { StoringSlots } from '../commissioning/scenes/StoringSlots';
 import { SyncEngine } from '../commissioning/sync/SyncEngine';
 import { ZoneClock } from '../commissioning/time/ZoneClock';
@@ -109,7 +111,8 @@ export class ZoneSession {
       new DiscoveryStore(context, this.addQueue, this.live, this.removal),
     );
     this.devices = new DeviceStore(context, this.diagnostics);
-    this.switches = new SwitchStore(context);
+    const buttonListener = this.registerDisposable(new ButtonListener(context, this.sync));
+    this.switches = new SwitchStore(context, this.sync, buttonListener);
     this.kineticSwitches = new KineticSwitchStore(context, this.live);
     this.setupGuide = new SetupGuideStore(context);
     this.takeOver = this.registerDisposable(new TakeOverStore(context, this.sync));
@@ -118,6 +121,7 @@ export class ZoneSession {
     const reservations = new LightReservations(context, sync, live, lights);
     const engines = { sync, live, lights, poller, reservations };
     this.cleanups.push(invalidateScenesOnCctChange(context, engines));
+    this.cleanups.push(invalidateScenesOnKeypadStore(context, sync));
     this.scenes = new SceneStore(context, engines);
     this.timers = this.registerDisposable(new TimerStore(context, engines));
     this.circadian = this.registerDisposable(new CircadianStore(context, engines));

@@ -1,8 +1,8 @@
-import { hasModel, listButtons } from '../../domain/devices/capabilities';
+import { hasModel } from '../../domain/devices/capabilities';
 import { detectDeviceType } from '../../domain/devices/deviceType';
 import {
   createDefaultBindings,
-  deleteBindings,
+  fitBindings,
   listSwitchBindings,
 } from '../../domain/edits/bindingEdits';
 import { updateDevice } from '../../domain/edits/deviceEdits';
@@ -82,14 +82,11 @@ async function readComposition(verification: Verification): Promise<void> {
   const records = assignOutputs(composition, [primary, ...others]);
   const firmware = `${composition.versionId >> 8}.${composition.versionId & 0xff}`;
   const devices = records.map((record) => ({ ...record, node: { ...node, composition } }));
-  const surplusBindings = [...data.bindings.values()].filter(({ switchDeviceId, button }) =>
-    devices.some((device) => device.id === switchDeviceId && button > listButtons(device).length),
-  );
   storeCapabilities(verification, devices, [
     updateNode(nodeId, { composition, firmware }),
     ...records.map((record) => ({ type: 'put', collection: 'devices', record }) as const),
-    // A replaced node may have had more buttons or outputs.
-    ...deleteBindings(surplusBindings),
+    // A replaced node may have had other buttons, or more outputs.
+    ...devices.flatMap((each) => fitBindings(data, each)),
     ...others.slice(records.length - 1).flatMap(({ id }) => deleteRecord(data, 'devices', id)),
   ]);
 }

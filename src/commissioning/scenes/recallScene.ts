@@ -2,6 +2,7 @@ import { compareStructural } from 'mobx';
 
 import { canRecallLit } from '../../domain/devices/lightCapabilities';
 import { createLightProfile, listGroupLights } from '../../domain/planning/lightProfiles';
+import { getRecallNumber } from '../../domain/programs/keypadScenes';
 import { findSceneEntry } from '../../domain/programs/lightProgram';
 import type { Scene } from '../../domain/records/schemas';
 import { getRecord } from '../../domain/records/selectors';
@@ -26,12 +27,13 @@ export async function recallScene(
   sceneId: string,
 ): Promise<void> {
   const getScene = (): Scene => getRecord(document.data, 'scenes', sceneId);
+  const getNumber = (): number => getRecallNumber(live.getIndex().keypads, getScene().sceneNumber);
   const members = listGroupLights(live.getIndex(), listSceneGroupIds(getScene()));
   const deviceIds = members.map(({ id }) => id);
   lights.cancelCommands(deviceIds);
 
   // A recall would corrupt a Scene Store in progress. The number may change while the scene is stored.
-  const subject = { kind: 'scene', sceneNumber: getScene().sceneNumber } as const;
+  const subject = { kind: 'scene', sceneNumber: getNumber() } as const;
   const storingIds = deviceIds.filter((id) => {
     const stored = getLastKnownSettings(statuses.get(id).settings).getValue(subject);
     const isStored = compareStructural(stored, sync.getPlan(id)?.getValue(subject));
@@ -41,7 +43,7 @@ export async function recallScene(
   await sync.waitForDevices(storingIds);
 
   const scene = getScene();
-  const params = { sceneNumber: scene.sceneNumber, transitionMs: RECALL_FADE_MS };
+  const params = { sceneNumber: getNumber(), transitionMs: RECALL_FADE_MS };
   const groups = scene.entries.flatMap(({ groupId }) => document.data.groups.get(groupId) ?? []);
   for (let count = 0; count < TRANSMISSION_COUNT; count++) {
     if (count > 0) await waitFor(clock, REPEAT_INTERVAL_MS);

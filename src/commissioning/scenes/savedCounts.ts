@@ -4,6 +4,7 @@ import {
   memoizeByProfile,
 } from '../../domain/planning/lightProfiles';
 import type { ZoneIndex } from '../../domain/planning/zoneIndex';
+import { applyStoredNumbers } from '../../domain/programs/keypadScenes';
 import type { LightProfile, LightProgram } from '../../domain/programs/lightProgram';
 import { getSettingKey } from '../../domain/settings/setting';
 import type { SyncEngine } from '../sync/SyncEngine';
@@ -18,7 +19,7 @@ export function countSavedLights(
 ): SyncCounts {
   const keys = new Set<string>();
   const canHoldPart = memoizeByProfile((profile) => {
-    const { scenes, entries } = planPart(profile);
+    const { scenes, entries } = applyStoredNumbers(index.keypads, planPart(profile));
     for (const scene of scenes) keys.add(getSettingKey({ kind: 'scene', ...scene }));
     for (const entry of entries) keys.add(getSettingKey({ kind: 'schedule', ...entry }));
     return scenes.length + entries.length > 0;

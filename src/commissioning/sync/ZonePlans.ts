@@ -1,4 +1,4 @@
-import { compareShallow } from 'mobx';
+import { compareShallow, compareStructural } from 'mobx';
 
 import { getGroupMaxLightness } from '../../domain/devices/lightnessScale';
 import type { DevicePlan } from '../../domain/planning/DevicePlan';
@@ -80,7 +80,10 @@ function listAffectedIds(
 ): string[] {
   const devices = [...current.data.devices.values()];
   const changedIds = new Set(records.map(({ id }) => id));
-  if (records.some(({ collection }) => getCollection(collection).affectedPlans === 'all')) {
+  const affectsAll =
+    records.some(({ collection }) => getCollection(collection).affectedPlans === 'all') ||
+    (previous && !compareStructural(previous.keypads.storedNumbers, current.keypads.storedNumbers));
+  if (affectsAll) {
     return [...changedIds, ...devices.map(({ id }) => id)];
   }
   for (const [groupId, sensors] of current.sensorsByGroup) {

@@ -44,7 +44,7 @@ export const GROUP_SPACE: Space = {
   blockSize: 12,
   firstRandom: 0xc300,
 };
-const SCENE_SPACE: Space = {
+export const SCENE_SPACE: Space = {
   name: 'sceneNumber',
   first: 1,
   last: 255,
@@ -236,6 +236,9 @@ export function listUsedGroupBlocks(data: ZoneData, installationId?: string): Bl
   return [
     ...listOtherInstallations(data, installationId).flatMap((other) => other.groupBlocks),
     ...[...data.groups.values()].flatMap(listGroupAddresses).map(createSingleBlock),
+    ...[...data.bindings.values()]
+      .flatMap(({ fixedRecall }) => fixedRecall?.address ?? [])
+      .map(createSingleBlock),
   ];
 }
 

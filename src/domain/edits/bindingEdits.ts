@@ -56,6 +56,26 @@ export function listButtonActions(device: Device, button: Button): ButtonAction[
   return (Object.keys(isAvailable) as ButtonAction[]).filter((action) => isAvailable[action]);
 }
 
+/** Whether the button's firmware chooses the scene numbers that it recalls. */
+export function hasFixedScenes(device: Device, button: Button): boolean {
+  return button.canRecall && !isProgrammable(device);
+}
+
+/** Adapts the bindings that `device` has taken from a replaced one to what its own buttons can do. */
+export function fitBindings(data: ZoneData, device: Device): ZoneChange[] {
+  const bindings = [...data.bindings.values()].filter((each) => each.switchDeviceId === device.id);
+  return bindings.flatMap((binding) => {
+    const button = listButtons(device)[binding.button - 1];
+    if (!button) return deleteBindings([binding]);
+    if (binding.fixedRecall) return hasFixedScenes(device, button) ? [] : deleteBindings([binding]);
+    if (listButtonActions(device, button).includes(binding.action)) return [];
+    return reduceBindings([binding], (action) => {
+      if (isOnOffAction(action) && button.canSwitch) return 'toggle';
+      return isDimAction(action) && button.canDim ? 'dimUp' : undefined;
+    });
+  });
+}
+
 export function bindButton(data: ZoneData, draft: BindingDraft): ZoneChange[] {
   const device = getRecord(data, 'devices', draft.switchDeviceId);
   getRecord(data, getTarget(draft).collection, draft.targetId);

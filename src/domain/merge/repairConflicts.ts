@@ -22,6 +22,7 @@ import {
   type StampedZone,
 } from '../records/stampedZone';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
+import { repairKeypadAddress, repairKeypadNumber } from './keypadRepairs';
 
 /** Something that two phones both used, and how the merge repairs it. */
 export type MergeConflict =
@@ -35,6 +36,10 @@ export type MergeConflict =
   | { kind: 'groupName'; name: string; newName: string }
   /** The scene `name` gets a new number. */
   | { kind: 'sceneNumber'; sceneNumber: number; name: string; otherName: string }
+  /** The keypad `name` gets a new address for its scenes. */
+  | { kind: 'keypadAddress'; name: string }
+  /** The keypad `name` loses its binding to `sceneName`, whose number `otherName` uses in the same lights. */
+  | { kind: 'keypadNumber'; name: string; sceneName: string; otherName: string }
   /** This phone takes a new source address before it next sends. */
   | { kind: 'sourceAddress'; address: number };
 
@@ -48,7 +53,7 @@ interface Repair {
 }
 
 /** Returns null when the zone has no conflict of its kind left. */
-type FindRepair = (data: ZoneData, context: RepairContext) => Repair | null;
+export type FindRepair = (data: ZoneData, context: RepairContext) => Repair | null;
 
 /** Repairs `state` in place, as edits of this installation. */
 export function repairConflicts(state: StampedZone, context: RepairContext): MergeConflict[] {
@@ -60,6 +65,8 @@ export function repairConflicts(state: StampedZone, context: RepairContext): Mer
     repairGroupAddress,
     repairGroupName,
     repairSceneNumber,
+    repairKeypadAddress,
+    repairKeypadNumber,
   ];
   for (const findRepair of finders) {
     for (;;) {

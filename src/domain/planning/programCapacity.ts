@@ -1,6 +1,7 @@
 import { isLight } from '../devices/capabilities';
 import { RuleError } from '../errors';
 import { FIXTURE_CAPACITY, measureProgram, type ProgramUsage } from '../programs/capacity';
+import { applyStoredNumbers, indexKeypadScenes } from '../programs/keypadScenes';
 import { type LightProfile, planLightProgram } from '../programs/lightProgram';
 import {
   type ChangeFilter,
@@ -23,7 +24,8 @@ const CAPACITY_INPUTS: ChangeFilter = {
 
 /** What a light that is only in this group holds. */
 export function measureGroupUsage(index: ZoneIndex, groupId: string): ProgramUsage {
-  return measureProgram(planLightProgram(index.data, createGroupProfile(index, groupId)));
+  const program = planLightProgram(index.data, createGroupProfile(index, groupId));
+  return measureProgram(applyStoredNumbers(index.keypads, program));
 }
 
 /**
@@ -62,14 +64,18 @@ export function checkProgramCapacity(
 }
 
 /** An upper bound that needs no look at the devices. */
-function canExceedCapacity({ scenes, timers, circadian }: ZoneData): boolean {
+function canExceedCapacity({ scenes, timers, circadian, bindings }: ZoneData): boolean {
+  const copyCount = [...bindings.values()].filter(({ fixedRecall }) => fixedRecall).length;
   const pointCount = Math.max(0, ...[...circadian.values()].map(({ points }) => points.length));
   const nightlyReturnCount = 1;
-  return scenes.size + timers.size + pointCount + nightlyReturnCount > FIXTURE_CAPACITY;
+  return scenes.size + copyCount + timers.size + pointCount + nightlyReturnCount > FIXTURE_CAPACITY;
 }
 
 function createUsageCounter(data: ZoneData): (profile: LightProfile) => ProgramUsage {
-  return memoizeByProfile((profile) => measureProgram(planLightProgram(data, profile)));
+  const keypads = indexKeypadScenes(data);
+  return memoizeByProfile((profile) =>
+    measureProgram(applyStoredNumbers(keypads, planLightProgram(data, profile))),
+  );
 }
 
 /** By group or device ID. A group is checked by itself, so that any light can join it later. */

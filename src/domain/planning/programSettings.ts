@@ -1,28 +1,22 @@
 import { ModelId } from '../../mesh/models';
-import { findModelAddress, isLight, listButtons } from '../devices/capabilities';
+import { findModelAddress, isLight } from '../devices/capabilities';
 import { getFirmwareProfile } from '../devices/firmwareProfile';
 import { getLightCapabilities } from '../devices/lightCapabilities';
 import { getTimeAddress } from '../devices/timeServer';
-import {
-  hasLitRecall,
-  type LightProgram,
-  planLightProgram,
-  type ProgramScene,
-} from '../programs/lightProgram';
-import type { Device, Group, Scene } from '../records/schemas';
+import { applyStoredNumbers } from '../programs/keypadScenes';
+import { hasLitRecall, type LightProgram, planLightProgram } from '../programs/lightProgram';
+import type { Device, Group } from '../records/schemas';
 import { findPrimaryGroup, listDeviceGroups, listOtherOutputs } from '../records/selectors';
 import { type LcProperties, listLcProperties, type SceneValue } from '../settings/setting';
-import { planButtonAction } from './buttons';
 import { planLcLevel } from './daylightRegulator';
 import type { DevicePlan } from './DevicePlan';
 import { getStandbyLevel } from './lightControl';
 import { createLightProfile, memoizeByProfile } from './lightProfiles';
 import { planDeviceConfig } from './planDeviceConfig';
+import { planSceneButtons, planUserSceneRecall, ZONE_ADDRESS } from './sceneRecall';
 import { getSceneState } from './sceneState';
 import { findSensorControl, type SensorControl, type ZoneIndex } from './zoneIndex';
 
-/** Carries the shared time, and the button recalls of scenes that span several groups. */
-const ZONE_ADDRESS = 0xfeff;
 /** Each publisher takes a replay list entry in every light that receives it, so there are few. */
 const TIME_PUBLISHERS_PER_GROUP = 2;
 /** A shorter list could fill with time publishers, and would then ignore new phones and switches. */
@@ -33,7 +27,9 @@ const SINGLE_HOP_TTL = 0;
 
 /** Returns the function that gives every setting of a device, its scenes and schedule included. */
 export function createDevicePlanner(index: ZoneIndex): (device: Device) => DevicePlan {
-  const getProgram = memoizeByProfile((profile) => planLightProgram(index.data, profile));
+  const getProgram = memoizeByProfile((profile) =>
+    applyStoredNumbers(index.keypads, planLightProgram(index.data, profile)),
+  );
   const publishersByGroup = new Map<string, Device[]>();
   const isTimePublisher = (light: Device, groupId: string): boolean => {
     const publishers =
@@ -63,23 +59,6 @@ function bindModels(plan: DevicePlan, device: Device, modelIds: number[]): void 
 
 function subscribeModel(plan: DevicePlan, device: Device, modelId: number, address: number): void {
   plan.subscribe(findModelAddress(device, modelId), modelId, address);
-}
-
-function getButtonAddress(index: ZoneIndex, scene: Scene): number {
-  const [group, ...otherGroups] = scene.entries.flatMap(
-    (entry) => index.data.groups.get(entry.groupId) ?? [],
-  );
-  return group && otherGroups.length === 0 ? group.groupAddress : ZONE_ADDRESS;
-}
-
-function planSceneButtons(plan: DevicePlan, index: ZoneIndex, device: Device): void {
-  for (const binding of index.bindingsBySwitch.get(device.id) ?? []) {
-    const scene = binding.targetType === 'scene' && index.data.scenes.get(binding.targetId);
-    const button = listButtons(device)[binding.button - 1];
-    if (!scene || !button) continue;
-    plan.publish(button.elementAddress, ModelId.sceneClient, getButtonAddress(index, scene));
-    planButtonAction(plan, device, button.number, 'recall', scene.sceneNumber);
-  }
 }
 
 /** A dark Standby is used only where the schedule also brings the vacancy level back. */
@@ -125,27 +104,6 @@ function markRecalledLevels(plan: DevicePlan, sceneLevels: LcProperties): void {
     const keepsVacancyLevel =
       property.startsWith('standby') && value === plan.getLcProperty(property);
     if (!keepsVacancyLevel) plan.markVolatile({ kind: 'lcProperty', property });
-  }
-}
-
-/** Only the user's scenes are recalled by a message; the scheduler needs no subscription. */
-function planUserSceneRecall(
-  plan: DevicePlan,
-  index: ZoneIndex,
-  light: Device,
-  scenes: ProgramScene[],
-): void {
-  const numbers = scenes
-    .filter(({ source }) => source === 'scenes')
-    .map((each) => each.sceneNumber);
-  if (numbers.length === 0) return;
-  for (const group of listDeviceGroups(index.data, light)) {
-    subscribeModel(plan, light, ModelId.sceneServer, group.groupAddress);
-  }
-  for (const scene of index.data.scenes.values()) {
-    if (!numbers.includes(scene.sceneNumber) || !index.bindingsByTarget.has(scene.id)) continue;
-    if (getButtonAddress(index, scene) !== ZONE_ADDRESS) continue;
-    subscribeModel(plan, light, ModelId.sceneServer, ZONE_ADDRESS);
   }
 }
 

@@ -4,6 +4,7 @@ import { findModelAddress, hasSensor, isLight } from '../devices/capabilities';
 import { getFirmwareProfile } from '../devices/firmwareProfile';
 import { isOnOffAction } from '../edits/bindingEdits';
 import { listKineticSwitches } from '../kinetic/receivers';
+import { indexKeypadScenes, type KeypadScenes } from '../programs/keypadScenes';
 import type { Device, Group, KineticSwitch, SwitchBinding } from '../records/schemas';
 import { findPrimaryGroup, indexMembersByGroup, listMotionSources } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
@@ -26,6 +27,7 @@ export interface ZoneIndex {
   sensorsByGroup: ReadonlyMap<string, GroupSensors>;
   bindingsBySwitch: ReadonlyMap<string, SwitchBinding[]>;
   bindingsByTarget: ReadonlyMap<string, SwitchBinding[]>;
+  keypads: KeypadScenes;
   kineticSwitchesByNode: ReadonlyMap<string, KineticSwitch[]>;
 }
 
@@ -79,6 +81,7 @@ export function createZoneIndex(data: ZoneData): ZoneIndex {
     sensorsByGroup,
     bindingsBySwitch: groupBy(data.bindings.values(), ({ switchDeviceId }) => switchDeviceId),
     bindingsByTarget: groupBy(data.bindings.values(), ({ targetId }) => targetId),
+    keypads: indexKeypadScenes(data),
     kineticSwitchesByNode: groupBy(listKineticSwitches(data), ({ nodeId }) => nodeId),
   };
 }

@@ -1,5 +1,6 @@
 import { listElementAddresses } from '../../domain/addresses/allocation';
 import { findModelAddress } from '../../domain/devices/capabilities';
+import { indexKeypadScenes, listStoredNumbers } from '../../domain/programs/keypadScenes';
 import type { Device, Group } from '../../domain/records/schemas';
 import { listNodeDevices } from '../../domain/records/selectors';
 import { toZoneData, type ZoneFileContent } from '../../domain/records/stampedZone';
@@ -27,7 +28,7 @@ export function* encodeCdb({ state, statuses }: ZoneFileContent): Steps<Uint8Arr
   };
   const primaryDevices = devices.filter(({ outputIndex }) => outputIndex === 0);
   const nodes = yield* mapInSteps(primaryDevices, encodeNode, { from: 0, to: 1 });
-  const scenes = yield* mapInSteps([...data.scenes.values()], ({ name, sceneNumber }) => {
+  const scenes = yield* mapInSteps([...getSceneNames(data)], ([sceneNumber, name]) => {
     const key = getSettingKey({ kind: 'scene', sceneNumber });
     const addresses = devices
       .filter((device) => statuses.get(device.id)?.settings.get(key)?.state === 'confirmed')
@@ -73,6 +74,16 @@ export function* encodeCdb({ state, statuses }: ZoneFileContent): Steps<Uint8Arr
   };
   yield;
   return encodeJson(database);
+}
+
+/** By the numbers that the lights hold. Keypads in different rooms may give one number several scenes. */
+function getSceneNames(data: ZoneData): Map<number, string> {
+  const keypads = indexKeypadScenes(data);
+  return new Map(
+    [...data.scenes.values()].flatMap(({ name, sceneNumber }) =>
+      listStoredNumbers(keypads, sceneNumber).map((number) => [number, name] as const),
+    ),
+  );
 }
 
 function encodeGroup(group: Group): object[] {

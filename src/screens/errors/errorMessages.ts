@@ -93,6 +93,13 @@ export function describeViolation(violation: RuleViolation): string {
       );
     case 'subscriptionListFull':
       return `“${violation.deviceName}” has no room for another group. Take it out of one first.`;
+    case 'keypadNumberShared': {
+      const [first, second] = violation.recalls;
+      return (
+        `“${first.switchName}” and “${second.switchName}” both send scene number ${violation.sceneNumber} to the same lights, ` +
+        `which can’t hold both “${first.sceneName}” and “${second.sceneName}” under it. Give both buttons the same scene, or clear one.`
+      );
+    }
     case 'capacityExceeded':
       return describeCapacityViolation(violation);
     case 'sceneWithoutGroups':

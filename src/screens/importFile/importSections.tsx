@@ -63,6 +63,10 @@ function describeConflict(conflict: MergeConflict): string {
       return `Two groups had this name. The newer one becomes “${conflict.newName}”.`;
     case 'sceneNumber':
       return `Shared a scene number with “${conflict.otherName}”, and gets a new one automatically.`;
+    case 'keypadAddress':
+      return 'Its scene buttons shared an address, and get a new one automatically.';
+    case 'keypadNumber':
+      return `Its button for “${conflict.sceneName}” is cleared: “${conflict.otherName}” sends the same scene number to those lights.`;
     case 'sourceAddress':
       return 'Shared an address with another phone, and gets a new one automatically.';
   }

@@ -1,38 +1,46 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Hand from 'lucide-react-native/icons/hand';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactElement } from 'react';
-import { isProgrammable, isSwitch } from '../../domain/devices/capabilities';
+import { useEffect, useState, type ReactElement } from 'react';
+import type { ButtonPress } from '../../commissioning/buttons/buttonPress';
+import { isSyncable } from '../../commissioning/sync/SyncEngine';
+import { isProgrammable } from '../../domain/devices/capabilities';
 import type { Device } from '../../domain/records/schemas';
 import { IconTile } from '../../ui/IconTile';
 import { Row } from '../../ui/rows/Row';
 import { RowGroup } from '../../ui/rows/RowGroup';
 import { Footnote } from '../../ui/rows/SectionHeader';
-import { VStack } from '../../ui/Stack';
 import { Banner } from '../../ui/status/Banner';
-import { StatusLine } from '../../ui/status/StatusLine';
-import { spacing } from '../../ui/theme/tokens';
 import { useZoneSession } from '../common/storeHooks';
+import { listButtonRows } from './buttonRows';
 import { ButtonSheet } from './ButtonSheet';
-import { getActionLabel } from './buttonTexts';
+import { getDeviceNoun } from './buttonTexts';
+import { KeypadSceneSheet } from './KeypadSceneSheet';
+import { ListenSheet } from './ListenSheet';
 import { SELECTED_BUTTON_LIGHT, SwitchDrawing } from './SwitchDrawing';
+import { SwitchSavedStatus } from './SwitchSavedStatus';
 
-/** The drawn switch and a row for each button. Either opens the button's editor. */
+/** The sheet that is open: the editor of the selection, or one that listens for a press. */
+type OpenSheet = 'editor' | 'scenes' | 'all' | null;
+
+/** The drawn switch and its rows. A tap on either opens an editor, and a press on the switch selects. */
 export const SwitchButtons = observer(function SwitchButtons({
   device,
 }: {
   device: Device;
 }): ReactElement {
-  const { switches, sync } = useZoneSession();
-  const [selectedNumber, setSelectedNumber] = useState(1);
-  const [isEditing, setIsEditing] = useState(false);
-  const buttons = switches.listButtons(device.id).filter(({ actions }) => actions.length > 0);
-  const selectedButton = buttons.find(({ number }) => number === selectedNumber);
-  const noun = isSwitch(device) ? 'switch' : 'fixture';
-  const editButton = (buttonNumber: number): void => {
-    setSelectedNumber(buttonNumber);
-    setIsEditing(true);
-  };
+  const { switches } = useZoneSession();
+  const [selection, setSelection] = useState<ButtonPress>({ button: 1, sceneNumber: null });
+  const [openSheet, setOpenSheet] = useState<OpenSheet>(null);
+  const isFixed = !isProgrammable(device);
+  useEffect(() => {
+    if (openSheet !== null) return undefined;
+    return switches.listener.onPress(device.id, (press) =>
+      setSelection(isFixed ? press : { ...press, sceneNumber: null }),
+    );
+  }, [switches, device.id, isFixed, openSheet]);
 
+  const buttons = switches.listButtons(device.id);
   if (buttons.length === 0) {
     return (
       <Banner
@@ -45,47 +53,87 @@ export const SwitchButtons = observer(function SwitchButtons({
       />
     );
   }
+
+  const rows = buttons.flatMap((button) => listButtonRows(device, button, selection));
+  const selectedButton = buttons.find(({ number }) => number === selection.button);
+  // The publications of a kinetic switch belong to its receiver.
+  const canListen = isFixed && !device.kinetic && isSyncable(device);
+  const closeSheet = (): void => setOpenSheet(null);
+  const editRow = ({ button, sceneNumber }: ButtonPress): void => {
+    const needsSceneNumber = sceneNumber === null && buttons[button - 1]?.actions.length === 0;
+    setSelection({ button, sceneNumber });
+    if (!needsSceneNumber) setOpenSheet('editor');
+    else if (canListen) setOpenSheet('scenes');
+  };
   return (
     <>
       <SwitchDrawing
         device={device}
         buttons={buttons}
-        selectedNumber={selectedNumber}
-        onSelect={editButton}
+        selectedNumber={selection.button}
+        onSelect={(button) => editRow(rows.find((row) => row.button === button) ?? selection)}
       />
       <RowGroup>
-        {buttons.map(({ number, binding, targetName }) => {
-          const title = binding ? getActionLabel(device, binding.action) : 'Not assigned';
-          const subtitle = binding ? (targetName ?? 'Removed') : 'Does nothing';
-          const light = number === selectedNumber ? SELECTED_BUTTON_LIGHT : undefined;
+        {rows.map((row) => {
+          const { button, sceneNumber, title, subtitle } = row;
+          const isSelected = button === selection.button && sceneNumber === selection.sceneNumber;
           return (
             <Row
-              key={number}
-              leading={<IconTile icon={String(number)} light={light} />}
+              key={`${button}:${sceneNumber}`}
+              leading={
+                <IconTile
+                  icon={String(button)}
+                  light={isSelected ? SELECTED_BUTTON_LIGHT : undefined}
+                />
+              }
               title={title}
               subtitle={subtitle}
-              subtitleTone={binding && targetName === null ? 'danger' : 'neutral'}
-              accessibilityLabel={`Button ${number}, ${title}, ${subtitle}`}
-              onPress={() => editButton(number)}
+              subtitleTone={row.isTargetRemoved ? 'danger' : 'neutral'}
+              accessibilityLabel={`Button ${button}, ${title}, ${subtitle}`}
+              onPress={() => editRow(row)}
             />
           );
         })}
       </RowGroup>
-      <VStack style={{ paddingHorizontal: spacing.xs }}>
-        {sync.getProgress(device.id).status === 'saved' ? (
-          <StatusLine tone="success" text={`Saved in the ${noun}`} />
-        ) : (
-          <StatusLine icon={RefreshCw} tone="warning" text={`Not saved in the ${noun} yet`} />
-        )}
-      </VStack>
-      {!isProgrammable(device) && (
+      <SwitchSavedStatus device={device} buttons={buttons} />
+      {canListen && (
+        <RowGroup>
+          {buttons.some(({ hasFixedScenes }) => hasFixedScenes) && (
+            <Row
+              icon={Sparkles}
+              title="Assign a scene"
+              subtitle="Press a scene button, then choose its scene"
+              onPress={() => setOpenSheet('scenes')}
+            />
+          )}
+          <Row
+            icon={Hand}
+            title="Find a button"
+            subtitle="Press any button to see which one it is"
+            onPress={() => setOpenSheet('all')}
+          />
+        </RowGroup>
+      )}
+      {isFixed && (
         <Footnote>
-          {`This ${noun}’s maker fixes how each button behaves. You choose the lights that it controls.`}
+          {`This ${getDeviceNoun(device)}’s maker fixes how each button behaves. You choose the lights that it controls.`}
         </Footnote>
       )}
-      {isEditing && selectedButton && (
-        <ButtonSheet device={device} button={selectedButton} onClose={() => setIsEditing(false)} />
+      {(openSheet === 'scenes' || openSheet === 'all') && (
+        <ListenSheet device={device} commands={openSheet} onHeard={editRow} onClose={closeSheet} />
       )}
+      {openSheet === 'editor' &&
+        selectedButton &&
+        (selection.sceneNumber === null ? (
+          <ButtonSheet device={device} button={selectedButton} onClose={closeSheet} />
+        ) : (
+          <KeypadSceneSheet
+            device={device}
+            button={selectedButton}
+            sceneNumber={selection.sceneNumber}
+            onClose={closeSheet}
+          />
+        ))}
     </>
   );
 });

@@ -46,9 +46,10 @@ export function SwitchDrawing({
         </View>
       )}
       <HStack gap="xs" wrap style={{ width: keysWidth }}>
-        {buttons.map(({ number, binding }) => {
+        {buttons.map(({ number, binding, recalls }) => {
+          const action = (binding ?? recalls[0]?.binding)?.action;
           const isSelected = number === selectedNumber;
-          const restingColor = binding ? 'textPrimary' : 'textSecondary';
+          const restingColor = action ? 'textPrimary' : 'textSecondary';
           const color = isSelected ? 'onLight' : restingColor;
           const backgroundColor = isSelected ? SELECTED_FILL : colors.surfaceRaised;
           return (
@@ -63,7 +64,7 @@ export function SwitchDrawing({
               <Text variant="button" color={color} maxScale={1.3}>
                 {number}
               </Text>
-              <Icon source={binding ? ACTION_ICONS[binding.action] : Plus} color={color} />
+              <Icon source={action ? ACTION_ICONS[action] : Plus} color={color} />
             </Touchable>
           );
         })}

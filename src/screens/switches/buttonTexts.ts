@@ -5,7 +5,7 @@ import SlidersVertical from 'lucide-react-native/icons/sliders-vertical';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sun from 'lucide-react-native/icons/sun';
 import SunDim from 'lucide-react-native/icons/sun-dim';
-import { isProgrammable } from '../../domain/devices/capabilities';
+import { isProgrammable, isSwitch } from '../../domain/devices/capabilities';
 import { type ButtonAction, isDimAction } from '../../domain/edits/bindingEdits';
 import { BUTTON_ACTION_LABELS } from '../../domain/labels';
 import type { Device } from '../../domain/records/schemas';
@@ -20,6 +20,10 @@ export const ACTION_ICONS: Record<ButtonAction, IconSource> = {
   switchAndDim: SlidersVertical,
   recall: Sparkles,
 };
+
+export function getDeviceNoun(device: Device): string {
+  return isSwitch(device) ? 'switch' : 'fixture';
+}
 
 export function getActionLabel(device: Device, action: ButtonAction): string {
   if (action === 'recall') return 'Recall scene';

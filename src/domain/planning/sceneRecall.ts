@@ -1,0 +1,63 @@
+import { ModelId } from '../../mesh/models';
+import { findModelAddress, listButtons } from '../devices/capabilities';
+import { getRecallNumber } from '../programs/keypadScenes';
+import { findSceneEntry, type ProgramScene } from '../programs/lightProgram';
+import type { Device, Scene } from '../records/schemas';
+import { listDeviceGroups } from '../records/selectors';
+import { planButtonAction } from './buttons';
+import type { DevicePlan } from './DevicePlan';
+import type { ZoneIndex } from './zoneIndex';
+
+/** Carries the shared time, and programmable buttons' recalls of scenes that span several groups. */
+export const ZONE_ADDRESS = 0xfeff;
+
+function getButtonAddress(index: ZoneIndex, scene: Scene): number {
+  const [group, ...otherGroups] = scene.entries.flatMap(
+    (entry) => index.data.groups.get(entry.groupId) ?? [],
+  );
+  return group && otherGroups.length === 0 ? group.groupAddress : ZONE_ADDRESS;
+}
+
+export function planSceneButtons(plan: DevicePlan, index: ZoneIndex, device: Device): void {
+  for (const binding of index.bindingsBySwitch.get(device.id) ?? []) {
+    const scene = binding.targetType === 'scene' && index.data.scenes.get(binding.targetId);
+    const button = listButtons(device)[binding.button - 1];
+    if (!scene || !button) continue;
+    const recall = index.keypads.recalls.find((each) => each.binding.id === binding.id);
+    const address = recall?.address ?? getButtonAddress(index, scene);
+    plan.publish(button.elementAddress, ModelId.sceneClient, address);
+    const sceneNumber = getRecallNumber(index.keypads, scene.sceneNumber);
+    planButtonAction(plan, device, button.number, 'recall', sceneNumber);
+  }
+}
+
+/** Only the user's scenes are recalled by a message; the scheduler needs no subscription. */
+export function planUserSceneRecall(
+  plan: DevicePlan,
+  index: ZoneIndex,
+  light: Device,
+  scenes: ProgramScene[],
+): void {
+  const numbers = scenes
+    .filter(({ source }) => source === 'scenes')
+    .map((each) => each.sceneNumber);
+  if (numbers.length === 0) return;
+  const serverAddress = findModelAddress(light, ModelId.sceneServer);
+  const subscribe = (address: number): void =>
+    plan.subscribe(serverAddress, ModelId.sceneServer, address);
+  // A keypad's number may stand for another scene in another room.
+  const holdsScene = (scene: Scene): boolean =>
+    numbers.includes(getRecallNumber(index.keypads, scene.sceneNumber)) &&
+    findSceneEntry(scene, light.groupIds) !== undefined;
+
+  for (const group of listDeviceGroups(index.data, light)) subscribe(group.groupAddress);
+  for (const { scene, address } of index.keypads.recalls) {
+    if (holdsScene(scene)) subscribe(address);
+  }
+  for (const scene of index.data.scenes.values()) {
+    const isProgrammed = index.bindingsByTarget.get(scene.id)?.some((each) => !each.fixedRecall);
+    if (isProgrammed && holdsScene(scene) && getButtonAddress(index, scene) === ZONE_ADDRESS) {
+      subscribe(ZONE_ADDRESS);
+    }
+  }
+}
