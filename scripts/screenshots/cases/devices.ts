@@ -112,5 +112,13 @@ defineCases('device', {
     },
     expectedText: 'did not confirm',
   },
+  'removal-asleep': {
+    path: 'devices/{Kitchen Battery Sensor}',
+    act: async (app) => {
+      await app.press('Device options', 'Remove', 'Remove device');
+      await app.advanceTime(15_000);
+    },
+    expectedText: 'It may be asleep',
+  },
   deleted: { path: 'devices/deleted', expectedText: /deleted|removed/ },
 });

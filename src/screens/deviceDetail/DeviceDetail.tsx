@@ -65,7 +65,14 @@ export const DeviceDetail = observer(function DeviceDetail({
 
   const removalState = removal.getState(device.id);
   if (removalState !== null) {
-    return <RemovalStatus chrome={chrome} state={removalState} actions={removalActions} />;
+    return (
+      <RemovalStatus
+        device={device}
+        chrome={chrome}
+        state={removalState}
+        actions={removalActions}
+      />
+    );
   }
 
   const isActive = device.node.state === 'active';

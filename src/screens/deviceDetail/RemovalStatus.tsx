@@ -1,18 +1,26 @@
 import type { ReactElement } from 'react';
+import type { Device } from '../../domain/records/schemas';
 import { Button, ButtonRow } from '../../ui/inputs/Button';
 import { Screen } from '../../ui/screen/Screen';
 import type { ScreenChromeProps } from '../../ui/screen/ScreenFrame';
 import { EmptyState } from '../../ui/status/EmptyState';
+import { findWakeAdvice } from '../errors/deviceErrorMessages';
 import type { RemovalActions } from './useDeviceRemoval';
 
 interface RemovalStatusProps {
+  device: Device;
   chrome: ScreenChromeProps;
   state: 'resetting' | 'unconfirmed';
   actions: RemovalActions;
 }
 
 /** Replaces Device detail from the start of a removal until it ends or the user gives it up. */
-export function RemovalStatus({ chrome, state, actions }: RemovalStatusProps): ReactElement {
+export function RemovalStatus({
+  device,
+  chrome,
+  state,
+  actions,
+}: RemovalStatusProps): ReactElement {
   if (state === 'resetting') {
     const spinner = <Button label="Removing…" variant="secondary" isBusy onPress={() => {}} />;
     return (
@@ -25,6 +33,10 @@ export function RemovalStatus({ chrome, state, actions }: RemovalStatusProps): R
       </Screen>
     );
   }
+  const wakeAdvice = findWakeAdvice(device);
+  const advice = wakeAdvice
+    ? `It may be asleep. ${wakeAdvice} Then retry.`
+    : 'Check its power and move closer, then retry.';
   const buttons = (
     <>
       <Button label="Retry" onPress={actions.retryRemoval} />
@@ -45,7 +57,7 @@ export function RemovalStatus({ chrome, state, actions }: RemovalStatusProps): R
       <EmptyState
         drawing="problem"
         title="Device did not confirm; retry or force remove"
-        message="Check its power and move closer, then retry. Force remove is for a device that is broken or gone."
+        message={`${advice} Force remove is for a device that is broken or gone.`}
       />
     </Screen>
   );

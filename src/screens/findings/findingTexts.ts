@@ -1,6 +1,6 @@
 import type { Finding, NoResponseCause } from '../../commissioning/maintenance/Diagnostics';
 import type { SyncFailureCause } from '../../commissioning/sync/syncProgress';
-import { isSwitch } from '../../domain/devices/capabilities';
+import { isBatteryPowered, isSwitch } from '../../domain/devices/capabilities';
 import { formatList } from '../../domain/labels';
 import type { Device } from '../../domain/records/schemas';
 import type { Tone } from '../../ui/theme/tokens';
@@ -85,7 +85,9 @@ export function describeFinding(finding: Finding, device: Device): FindingText {
     case 'addFailed':
       return {
         title: 'Adding didn’t finish',
-        message: 'It isn’t set up yet. Check that it has power, move closer and retry.',
+        message: isBatteryPowered(device)
+          ? `It isn’t set up yet, and may be asleep. ${describeWaking(device)} Then retry.`
+          : 'It isn’t set up yet. Check that it has power, move closer and retry.',
         tone: 'danger',
       };
     case 'addressConflict':
