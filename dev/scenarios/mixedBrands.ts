@@ -57,6 +57,7 @@ export const MIXED_BRANDS_PLAN: SitePlan = {
         { kind: 'tuya-cct-bulb', name: 'Tuya Bulb' },
         { kind: 'haefele-two-output-box', name: 'Häfele Strip' },
         { kind: 'sunricher-keypad-mains', name: 'Sunricher Keypad' },
+        { kind: 'nlcDimmerWithSelector', name: 'Scene Dimmer' },
       ],
     },
     {

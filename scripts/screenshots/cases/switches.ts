@@ -3,6 +3,7 @@ import { defineCases } from '../defineCases';
 import { cutAllPower } from '../faults';
 
 const SWITCH = 'devices/{Boardroom Switch}';
+const KEYPAD = { scenario: 'mixedBrands', path: 'devices/{Scene Dimmer}' } as const;
 
 defineCases('switch', {
   content: { path: SWITCH, expectedText: 'Recall scene', isMainScreen: true },
@@ -30,4 +31,43 @@ defineCases('switch', {
     path: 'devices/{Standard Switch}',
     expectedText: 'maker',
   },
+  'standard-button': {
+    ...KEYPAD,
+    act: (app) => app.press('Button 1'),
+    expectedText: 'and dims it',
+  },
+  'keypad-scenes': { ...KEYPAD, expectedText: 'Recall scene 2', isMainScreen: true },
+  'keypad-scene': {
+    ...KEYPAD,
+    act: (app) => app.press(/^Button 1, Recall scene 1/),
+    expectedText: 'Clear scene',
+  },
+  listening: {
+    ...KEYPAD,
+    act: async (app) => {
+      await app.press(/^Assign a scene/);
+      await app.freezeOnText('Press the button now');
+    },
+    expectedText: 'Press the button now',
+    isMainScreen: true,
+  },
+  'nothing-heard': {
+    ...KEYPAD,
+    act: async (app) => {
+      await app.press(/^Assign a scene/);
+      await app.advanceTime(40_000);
+    },
+    expectedText: 'No press was heard',
+  },
+  'keypad-unreachable': {
+    ...KEYPAD,
+    arrange: (simulator) => simulator.getNode('Sunricher Keypad').cutPower(),
+    path: 'devices/{Sunricher Keypad}',
+    act: async (app) => {
+      await app.press(/^Find a button/);
+      await app.advanceTime(40_000);
+    },
+    expectedText: 'Couldn’t reach the switch',
+  },
+  'with-load': { ...KEYPAD, path: 'devices/{JUNG Pendants}', expectedText: 'Find a button' },
 });

@@ -1,6 +1,6 @@
 import { ModelId } from '../../mesh/models';
 import type { ModelReference } from '../../mesh/tables/configuration';
-import { findModelAddress } from '../devices/capabilities';
+import { findModelAddress, listModelAddresses } from '../devices/capabilities';
 import { getFirmwareProfile } from '../devices/firmwareProfile';
 import { getGroupMaxLightness, hasFullRange, needsUnicastLevels } from '../devices/lightnessScale';
 import { isDimAction, isOnOffAction } from '../edits/bindingEdits';
@@ -23,6 +23,12 @@ export function findLightAddress(device: Device): number | undefined {
     findModelAddress(device, ModelId.lightnessServer) ??
     findModelAddress(device, ModelId.onOffServer)
   );
+}
+
+/** The element whose Generic Level Server dims the light. Some lights list none beside their lightness. */
+export function findLevelAddress(device: Device): number | undefined {
+  const lightnessAddress = findModelAddress(device, ModelId.lightnessServer);
+  return listModelAddresses(device, ModelId.levelServer).find((each) => each === lightnessAddress);
 }
 
 /** The element whose Generic OnOff Server switches the light without ending automatic control. */
@@ -96,12 +102,11 @@ export function planLightInputs(plan: DevicePlan, index: ZoneIndex, device: Devi
     }
   }
 
+  const levelAddress = findLevelAddress(device);
   for (const { id } of [device, ...groups]) {
     for (const { action } of index.bindingsByTarget.get(id) ?? []) {
       if (isOnOffAction(action)) plan.bind(switchInputAddress, ModelId.onOffServer);
-      if (isDimAction(action)) {
-        plan.bind(findModelAddress(device, ModelId.lightnessServer), ModelId.levelServer);
-      }
+      if (isDimAction(action)) plan.bind(levelAddress, ModelId.levelServer);
     }
   }
 

@@ -1,10 +1,10 @@
-import { hasModel, isLight } from '../../domain/devices/capabilities';
+import { isLight } from '../../domain/devices/capabilities';
 import { isDimAction, type ButtonAction } from '../../domain/edits/bindingEdits';
 import { describeDevices } from '../../domain/labels';
+import { findLevelAddress } from '../../domain/planning/lightInputs';
 import type { Device, SwitchBinding } from '../../domain/records/schemas';
 import { findPrimaryGroup } from '../../domain/records/selectors';
 import type { ZoneData } from '../../domain/records/zoneData';
-import { ModelId } from '../../mesh/models';
 import type { SwitchButton } from '../../stores/SwitchStore';
 import type { ZoneSession } from '../../stores/ZoneSession';
 import type { SheetOption } from '../../ui/overlays/OptionSheet';
@@ -56,7 +56,7 @@ export function listActions(
 ): ButtonAction[] {
   if (targetType === 'scene') return actions.filter((action) => action === 'recall');
   const fixture = targetId === null ? undefined : data.devices.get(targetId);
-  const canDim = fixture === undefined || hasModel(fixture, ModelId.lightnessServer);
+  const canDim = fixture === undefined || findLevelAddress(fixture) !== undefined;
   return actions.filter((action) => action !== 'recall' && (canDim || !isDimAction(action)));
 }
 

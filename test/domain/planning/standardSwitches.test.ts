@@ -7,8 +7,8 @@ const FADE_MS = 10_000;
 const HOLD = { holdMs: 5000 };
 
 /** A dark room with one light and the switch, and a function that returns the level after a press. */
-async function createRoom(kind: NodeKind) {
-  const room = await createCommissionedGroup(['fixture', kind], { transport: 'ble' });
+async function createRoom(kind: NodeKind, lightKind: NodeKind = 'fixture') {
+  const room = await createCommissionedGroup([lightKind, kind], { transport: 'ble' });
   const { site, phone, nodes, groupId } = room;
   const [light, wallSwitch] = nodes;
   phone.session.lights.setOn({ type: 'group', id: groupId }, false);
@@ -45,6 +45,25 @@ describe('a new standard switch, with the phone disconnected', () => {
     const levels = [await pressButton(2, HOLD), await pressButton(1)];
 
     expect(levels).toEqual([100, 95]);
+  });
+
+  it('switches a room without sensors off after dimming it', async () => {
+    const { site, phone, pressButton } = await createRoom('nlcDimmer', 'fixtureWithoutSensor');
+    await site.disconnectPhone(phone);
+
+    const levels = [await pressButton(2, HOLD), await pressButton(1), await pressButton(1, HOLD)];
+
+    expect(levels).toEqual([100, 95, 0]);
+  });
+
+  it('switches a light that lists no Generic Level Server', async () => {
+    const { site, phone, pressButton } = await createRoom(
+      'jung-extension-rocker',
+      'haefele-two-output-box',
+    );
+    await site.disconnectPhone(phone);
+
+    expect(await pressButton(1)).toBe(100);
   });
 
   it('no longer dims once it is bound to on and off only', async () => {
