@@ -34,6 +34,10 @@ export class SimulatorClock implements Clock {
     return this.virtualTimeMs ?? systemClock.getTimeMs() + this.offsetMs;
   }
 
+  getMonotonicTimeMs(): number {
+    return this.getTimeMs();
+  }
+
   startTimer(delayMs: number, callback: () => void): CancelTimer {
     const timer: PendingTimer = { dueAtMs: this.getTimeMs() + Math.max(0, delayMs), callback };
     this.timers.add(timer);

@@ -28,7 +28,7 @@ export class DropLog {
   }
 
   private logDrop(layer: string, reason: string): void {
-    const nowMs = this.clock.getTimeMs();
+    const nowMs = this.clock.getMonotonicTimeMs();
     if (nowMs >= this.windowEndMs) {
       this.windowEndMs = nowMs + WINDOW_MS;
       this.entryCount = 0;

@@ -78,7 +78,8 @@ export class NetworkSession {
   /** The stored IV state may be stale, so it waits for a proxy's beacon if the network has nodes. */
   private async checkIvState(): Promise<void> {
     const { clock, logger } = this.services;
-    const isCheckDue = clock.getTimeMs() - this.ivCheckedAtMs > IV_CHECK_VALIDITY_MS;
+    // Monotonic time would leave out the hours in which the phone slept.
+    const isCheckDue = Math.abs(clock.getTimeMs() - this.ivCheckedAtMs) > IV_CHECK_VALIDITY_MS;
     if (!isCheckDue) return;
     if (this.pool.getState() !== 'connected' && this.network.listNodeAddresses().length > 0) {
       try {

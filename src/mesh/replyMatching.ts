@@ -40,7 +40,7 @@ export class LateReplyFilter {
   /** Not for a request that timed out: its replies are lost, not late. */
   recordEnd(nodeAddress: number, request: RequestMessage, unansweredCount: number): void {
     if (unansweredCount <= 0) return;
-    const ended = { request, unansweredCount, endedAtMs: this.clock.getTimeMs() };
+    const ended = { request, unansweredCount, endedAtMs: this.clock.getMonotonicTimeMs() };
     this.endedRequests.set(nodeAddress, [...this.listExpecting(nodeAddress), ended]);
   }
 
@@ -59,7 +59,7 @@ export class LateReplyFilter {
   }
 
   private listExpecting(nodeAddress: number): EndedRequest[] {
-    const timeMs = this.clock.getTimeMs();
+    const timeMs = this.clock.getMonotonicTimeMs();
     return (this.endedRequests.get(nodeAddress) ?? []).filter(
       ({ unansweredCount, endedAtMs }) =>
         unansweredCount > 0 && Math.abs(timeMs - endedAtMs) < LATE_REPLY_WINDOW_MS,

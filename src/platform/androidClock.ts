@@ -27,7 +27,7 @@ export function createAndroidClock(): Clock {
   let pollingRuntime: WorkletRuntime | undefined;
 
   const runDueTimers = (): void => {
-    const nowMs = systemClock.getTimeMs();
+    const nowMs = systemClock.getMonotonicTimeMs();
     const dueTimers = [...pendingTimers].filter(({ dueMs }) => dueMs <= nowMs);
     for (const timer of dueTimers.sort((first, second) => first.dueMs - second.dueMs)) {
       // An earlier callback may have cancelled this timer.
@@ -51,7 +51,7 @@ export function createAndroidClock(): Clock {
       cancelTimer();
       callback();
     };
-    const timer = { dueMs: systemClock.getTimeMs() + delayMs, run };
+    const timer = { dueMs: systemClock.getMonotonicTimeMs() + delayMs, run };
     const cancelSystemTimer = systemClock.startTimer(delayMs, run);
     const cancelTimer = (): void => {
       pendingTimers.delete(timer);

@@ -2,8 +2,10 @@ export type CancelTimer = () => void;
 
 /** Time and timers. Injected, so that tests and benchmarks run on virtual time. */
 export interface Clock {
-  /** Milliseconds since the Unix epoch. */
+  /** Milliseconds since the Unix epoch. The user can change it, so it is for dates and stored times. */
   getTimeMs(): number;
+  /** For durations within one run of the app. It has an arbitrary origin, and may pause in sleep. */
+  getMonotonicTimeMs(): number;
   /** Monotonic, from an arbitrary origin. Unlike virtual time, it advances within a task. */
   getProcessorTimeMs(): number;
   startTimer(delayMs: number, callback: () => void): CancelTimer;
@@ -11,6 +13,7 @@ export interface Clock {
 
 export const systemClock: Clock = {
   getTimeMs: () => Date.now(),
+  getMonotonicTimeMs: () => performance.now(),
   getProcessorTimeMs: () => performance.now(),
   startTimer: (delayMs, callback) => {
     const timer = setTimeout(callback, delayMs);

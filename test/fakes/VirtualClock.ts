@@ -21,11 +21,18 @@ export class VirtualClock implements Clock {
   /** Ordered so that the next timer to fire is the last. */
   private readonly timers: PendingTimer[] = [];
   private processorTimeMs = 0;
+  private timeMs: number;
 
-  constructor(private timeMs: number = DEFAULT_START_MS) {}
+  constructor(private readonly startMs: number = DEFAULT_START_MS) {
+    this.timeMs = startMs;
+  }
 
   getTimeMs(): number {
     return this.timeMs;
+  }
+
+  getMonotonicTimeMs(): number {
+    return this.timeMs - this.startMs;
   }
 
   /** Each reading stands for 4 ms of work, so that a long job pauses at the same steps in every run. */

@@ -120,6 +120,7 @@ export class TestPhone {
   private createProcessClock(clock: Clock): Clock {
     return {
       getTimeMs: () => clock.getTimeMs() + this.clockErrorMs,
+      getMonotonicTimeMs: () => clock.getMonotonicTimeMs(),
       getProcessorTimeMs: () => clock.getProcessorTimeMs(),
       startTimer: (delayMs, callback) =>
         clock.startTimer(delayMs, () => {

@@ -48,7 +48,7 @@ defineCases('time-zone', {
     path: 'check-devices',
     act: async (app) => {
       await app.simulate((simulator) => {
-        simulator.getNode('Kitchen Light 2').state.time = null;
+        simulator.getNode('Boardroom Light 2').state.time = null;
       });
       await app.press('Check all devices');
       await app.advanceTime(30_000);

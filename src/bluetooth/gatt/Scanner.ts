@@ -34,11 +34,8 @@ export class Scanner {
   /** The time until `MAX_STARTS_PER_WINDOW` allows a start; 0 while the scan runs. */
   getStartDelayMs(): number {
     if (this.isRunning()) return 0;
-    const nowMs = this.services.clock.getTimeMs();
-    // A start in the future means that the phone's clock was set back.
-    const recentStartsMs = this.startTimesMs.filter(
-      (timeMs) => timeMs > nowMs - START_WINDOW_MS && timeMs <= nowMs,
-    );
+    const nowMs = this.services.clock.getMonotonicTimeMs();
+    const recentStartsMs = this.startTimesMs.filter((timeMs) => timeMs > nowMs - START_WINDOW_MS);
     if (recentStartsMs.length < MAX_STARTS_PER_WINDOW) return 0;
     return Math.min(...recentStartsMs) + START_WINDOW_MS - nowMs;
   }
@@ -71,7 +68,7 @@ export class Scanner {
       this.scheduleRestart(delayMs);
       return;
     }
-    this.startTimesMs = [...this.startTimesMs, this.services.clock.getTimeMs()].slice(
+    this.startTimesMs = [...this.startTimesMs, this.services.clock.getMonotonicTimeMs()].slice(
       -MAX_STARTS_PER_WINDOW,
     );
     this.scheduleRestart(MAX_SCAN_DURATION_MS);

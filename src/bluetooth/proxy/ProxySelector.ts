@@ -43,12 +43,12 @@ export class ProxySelector {
     const failure = this.failures.get(peripheralId);
     if (failure === undefined) return false;
     const delayMs = Math.min(MAX_RETRY_DELAY_MS, FIRST_RETRY_DELAY_MS * 2 ** (failure.count - 1));
-    return Math.abs(this.clock.getTimeMs() - failure.failedAtMs) < delayMs;
+    return this.clock.getMonotonicTimeMs() - failure.failedAtMs < delayMs;
   }
 
   recordFailure(peripheralId: string): void {
     const count = this.getFailureCount(peripheralId) + 1;
-    this.failures.set(peripheralId, { count, failedAtMs: this.clock.getTimeMs() });
+    this.failures.set(peripheralId, { count, failedAtMs: this.clock.getMonotonicTimeMs() });
   }
 
   recordSuccess(peripheralId: string): void {

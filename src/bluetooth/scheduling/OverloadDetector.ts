@@ -13,8 +13,8 @@ export class OverloadDetector {
   constructor(private readonly clock: Clock) {}
 
   recordOverheardPdu(): void {
-    const nowMs = this.clock.getTimeMs();
-    if (Math.abs(nowMs - this.windowStartMs) >= WINDOW_MS) {
+    const nowMs = this.clock.getMonotonicTimeMs();
+    if (nowMs - this.windowStartMs >= WINDOW_MS) {
       this.windowStartMs = nowMs;
       this.pduCount = 0;
     }

@@ -116,7 +116,7 @@ export class PendingRequest implements Transmission {
     this.replyCount++;
     const isSinglePduExchange = pduCount === 1 && this.fields.message.pduCount === 1;
     if (this.firstTransmission && this.transmissionCount === 1 && isSinglePduExchange) {
-      const roundTripMs = this.context.clock.getTimeMs() - this.firstTransmission.timeMs;
+      const roundTripMs = this.context.clock.getMonotonicTimeMs() - this.firstTransmission.timeMs;
       // A sample outside this range means that the phone's clock was changed.
       if (roundTripMs >= 0 && roundTripMs <= this.fields.timeoutMs) {
         this.firstTransmission.estimator.addSample(roundTripMs);
@@ -134,7 +134,7 @@ export class PendingRequest implements Transmission {
   private startTimeout(estimator: RoundTripEstimator): void {
     const { clock } = this.context;
     const { request, timeoutMs, reject } = this.fields;
-    this.firstTransmission = { timeMs: clock.getTimeMs(), estimator };
+    this.firstTransmission = { timeMs: clock.getMonotonicTimeMs(), estimator };
     this.cancelTimeout = clock.startTimer(timeoutMs, () => {
       const message = `No reply to ${request.opcode} from dst=${request.dst} within ${timeoutMs} ms`;
       reject(new MeshError('timeout', message));

@@ -110,10 +110,9 @@ export class TransmitQueue {
     return Math.max(uplinkWaitMs, this.downlinkBacklogMs - maxBacklogMs);
   }
 
-  /** Works on elapsed time, so that setting the phone's clock back cannot stall the queue. */
   private updateBacklogs(): void {
-    const nowMs = this.clock.getTimeMs();
-    const elapsedMs = Math.max(0, nowMs - this.updatedAtMs);
+    const nowMs = this.clock.getMonotonicTimeMs();
+    const elapsedMs = nowMs - this.updatedAtMs;
     this.updatedAtMs = nowMs;
     this.uplinkBacklogMs = Math.max(0, this.uplinkBacklogMs - elapsedMs);
     this.downlinkBacklogMs = Math.max(0, this.downlinkBacklogMs - elapsedMs);

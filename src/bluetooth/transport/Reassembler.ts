@@ -63,7 +63,7 @@ export class Reassembler {
     const wasComplete = buffer.isComplete();
     if (wasComplete && !isFresh) return null;
     buffer.addSegment(segment);
-    const nowMs = this.clock.getTimeMs();
+    const nowMs = this.clock.getMonotonicTimeMs();
     reception.lastSegmentAtMs = nowMs;
     reception.cancelAcknowledgment?.();
 
@@ -112,7 +112,7 @@ export class Reassembler {
     isFresh: boolean,
   ): Reception | null {
     const seqAuth = getSeqAuth(seq, segment.seqZero);
-    const nowMs = this.clock.getTimeMs();
+    const nowMs = this.clock.getMonotonicTimeMs();
     const key = `${src}/${dst}`;
     const latest = this.receptions.get(key);
     if (latest?.ivIndex === ivIndex && seqAuth <= latest.seqAuth) {

@@ -17,13 +17,13 @@ export class DurationEstimate {
   }
 
   startRun(): void {
-    this.startedAtMs = this.clock.getTimeMs();
+    this.startedAtMs = this.clock.getMonotonicTimeMs();
     this.finishedCount = 0;
   }
 
   recordDevice(): void {
     this.finishedCount += 1;
-    const elapsedMs = this.clock.getTimeMs() - this.startedAtMs;
+    const elapsedMs = this.clock.getMonotonicTimeMs() - this.startedAtMs;
     runInAction(() => this.meanMs.set(elapsedMs / this.finishedCount));
   }
 }

@@ -163,7 +163,7 @@ export class StatePoller {
       void this.refreshDevices([deviceId]);
     } else if (
       !this.isRefreshingZone &&
-      this.context.clock.getTimeMs() >= this.nextRoutineSampleAtMs
+      this.context.clock.getMonotonicTimeMs() >= this.nextRoutineSampleAtMs
     ) {
       this.readRoutineSample();
     }
@@ -172,7 +172,7 @@ export class StatePoller {
   /** Alternates between the groups and all devices, so that each is reached in a large zone too. */
   private readRoutineSample(): void {
     const { document, clock } = this.context;
-    this.nextRoutineSampleAtMs = clock.getTimeMs() + ROUTINE_SAMPLE_INTERVAL_MS;
+    this.nextRoutineSampleAtMs = clock.getMonotonicTimeMs() + ROUTINE_SAMPLE_INTERVAL_MS;
     this.routineSampleCount += 1;
     const rotationIndex = Math.floor(this.routineSampleCount / 2);
     const isGroupTurn = this.routineSampleCount % 2 === 0;

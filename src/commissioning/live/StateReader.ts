@@ -39,7 +39,8 @@ export class StateReader {
    * must not accumulate ahead of the configuration that would repair it.
    */
   pollDevice(device: Device): Promise<boolean> {
-    const isPostponed = this.context.clock.getTimeMs() < (this.nextPollTimesMs.get(device.id) ?? 0);
+    const isPostponed =
+      this.context.clock.getMonotonicTimeMs() < (this.nextPollTimesMs.get(device.id) ?? 0);
     if (isPostponed) return Promise.resolve(false);
     let poll = this.pendingPolls.get(device.id);
     if (poll === undefined) {
@@ -84,7 +85,7 @@ export class StateReader {
       const isKnownOffline = this.live.getDevice(device.id).isOnline === false;
       if (!hasMeshErrorCode(error, 'timeout') || isKnownOffline) throw error;
       await this.pingDevice(device, options);
-      this.nextPollTimesMs.set(device.id, clock.getTimeMs() + UNRESPONSIVE_MODEL_DELAY_MS);
+      this.nextPollTimesMs.set(device.id, clock.getMonotonicTimeMs() + UNRESPONSIVE_MODEL_DELAY_MS);
       await transport.request(request, options);
     }
     this.nextPollTimesMs.delete(device.id);

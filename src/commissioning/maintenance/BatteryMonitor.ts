@@ -34,7 +34,8 @@ export class BatteryMonitor {
   private readIfDue(device: Device): void {
     const { document, clock, logger } = this.context;
     const isActive = document.data.nodes.get(device.nodeId)?.state === 'active';
-    if (!isActive || clock.getTimeMs() < (this.nextReadTimesMs.get(device.id) ?? 0)) return;
+    if (!isActive || clock.getMonotonicTimeMs() < (this.nextReadTimesMs.get(device.id) ?? 0))
+      return;
     this.postponeRead(device, RETRY_INTERVAL_MS);
     const options = { priority: 'background', signal: this.abortController.signal } as const;
     readBattery(createDeviceLink(this.context, device, options)).catch((error: unknown) =>
@@ -46,6 +47,6 @@ export class BatteryMonitor {
   }
 
   private postponeRead(device: Device, delayMs: number): void {
-    this.nextReadTimesMs.set(device.id, this.context.clock.getTimeMs() + delayMs);
+    this.nextReadTimesMs.set(device.id, this.context.clock.getMonotonicTimeMs() + delayMs);
   }
 }

@@ -42,7 +42,7 @@ export class FlashChecks {
 
   recordWrite(link: PlannedLink, subject: SettingSubject, value: SettingValue): void {
     if (needsBinding(getHandler(subject).phase) || isBatteryPowered(link.device)) return;
-    const timeMs = this.context.clock.getTimeMs();
+    const timeMs = this.context.clock.getMonotonicTimeMs();
     this.scheduleCheck(link.device.id, [{ link, subject, value, timeMs }]);
   }
 

@@ -6,7 +6,7 @@ import { OptionSheet, type SheetOption } from '../../ui/overlays/OptionSheet';
 import { useToast } from '../../ui/overlays/overlayContext';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
-import { findCityName } from './describeTimeZone';
+import { getTimeZoneName } from './describeTimeZone';
 import TIME_ZONE_DESCRIPTIONS from './timeZones.json';
 
 const DESCRIPTIONS = new Map(
@@ -17,7 +17,7 @@ function createOption(id: string): SheetOption<string> {
   const description = DESCRIPTIONS.get(id);
   return {
     value: id,
-    label: findCityName(id) ?? id,
+    label: getTimeZoneName(id),
     description,
     keywords: `${id} ${description ?? ''}`,
   };
@@ -72,7 +72,7 @@ export const TimeZoneSheet = observer(function TimeZoneSheet({
   return (
     <OptionSheet
       title="Time zone"
-      subtitle="Where the lights are. Search by country or city."
+      subtitle="The lights’ country or nearest city"
       options={options}
       selectedValue={selectedId}
       onSelect={(id) => void runAction(() => selectTimeZone(id))}

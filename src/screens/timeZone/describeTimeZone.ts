@@ -1,9 +1,14 @@
-import { getCurrentTimeZoneId, type TimeZone } from '../../domain/programs/timeZone';
+import { findTimeZone, getCurrentTimeZoneId, type TimeZone } from '../../domain/programs/timeZone';
 
 /** "New York" for "America/New_York". Undefined for a fixed offset, such as "Etc/GMT+5". */
-export function findCityName(id: string): string | undefined {
+function findCityName(id: string): string | undefined {
   if (!id.includes('/') || id.startsWith('Etc/')) return undefined;
   return getCurrentTimeZoneId(id).split('/').at(-1)?.replaceAll('_', ' ');
+}
+
+/** The city, or the fixed offset: the sign in "Etc/GMT+5" is the opposite of the usual one. */
+export function getTimeZoneName(id: string): string {
+  return findCityName(id) ?? formatUtcOffset(findTimeZone(id)?.getUtcOffsetMinutes(0) ?? 0);
 }
 
 /** "Berlin (UTC+1)", or "UTC+1" for a time zone without a city. */
