@@ -13,6 +13,15 @@ function addKineticSwitch({ data, kineticSwitches }: ZoneSession): void {
   kineticSwitches.add({ credentials: ADDED_SWITCH, name: 'Door Switch', groupId, receiver });
 }
 
+function bindSelectorScenes({ data, scenes, switches }: ZoneSession): void {
+  const switchDeviceId = findIdByName(data.devices, 'Scene Dimmer');
+  const groupId = findIdByName(data.groups, 'Canteen');
+  Object.entries({ Lunch: 100, Evening: 30 }).forEach(([name, level], index) => {
+    const sceneId = scenes.create({ name, entries: [{ groupId, level, cctK: 3000 }] });
+    switches.bindScene({ switchDeviceId, button: 1, sceneNumber: index + 1, sceneId });
+  });
+}
+
 function configureSite(session: ZoneSession): void {
   const { data, scenes, timers } = session;
   addKineticSwitch(session);
@@ -24,6 +33,7 @@ function configureSite(session: ZoneSession): void {
   const targetId = scenes.create({ name: 'Day Shift', entries });
   const schedule = { time: '06:00', weekdays: EVERY_DAY, enabled: true };
   timers.create({ ...schedule, targetType: 'scene', targetId, action: 'recall' });
+  bindSelectorScenes(session);
 }
 
 /** Shipping products, devices that lack optional models, and a group without devices. */

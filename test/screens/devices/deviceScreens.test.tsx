@@ -429,6 +429,50 @@ describe('Switch binding', () => {
     expect(nodes.slice(1).map((node) => node.getLight().level > 0)).toEqual([false, true]);
   });
 
+  it('selects the button that is pressed on the switch', async () => {
+    const { openScreen, nodes, devices } = await createOffice('wallSwitch', 'fixture');
+    const user = await openScreen('devices', devices[0].id, 'buttons');
+
+    await act(async () => nodes[0].pressButton(2));
+    await user.advanceTime(1000);
+
+    expect(screen.getByRole('button', { name: 'Button 2', selected: true })).toBeOnTheScreen();
+  });
+
+  it('binds a scene to the keypad button that the user presses', async () => {
+    const { session, openScreen, nodes, devices, groupId } = await createOffice(
+      'sceneKeypad',
+      'fixture',
+    );
+    session.scenes.create({ name: 'Meeting', entries: [{ groupId, level: 40, cctK: 3000 }] });
+    const user = await openScreen('devices', devices[0].id, 'buttons');
+
+    await user.press(createPrefixPattern('Assign a scene'));
+    await user.waitForText('Press the button now');
+    await act(async () => nodes[0].pressButton(3));
+    await user.waitForText('Button 3, scene number 3');
+    await user.press('Choose a scene');
+    await user.press('Meeting');
+    await user.press('Save');
+    await user.advanceTime(30_000);
+    await act(async () => nodes[0].pressButton(3));
+    await user.advanceTime(2000);
+
+    expect(nodes[1].getLight().level).toBe(40);
+  });
+
+  it('listens again after no press was heard', async () => {
+    const { openScreen, devices } = await createOffice('sceneKeypad');
+    const user = await openScreen('devices', devices[0].id, 'buttons');
+    await user.press('Button 1');
+    await user.waitForText('No press was heard');
+
+    await user.press('Try again');
+    await user.advanceTime(5000);
+
+    expect(screen.getByText('Press the button now')).toBeOnTheScreen();
+  });
+
   it('shows a missing target as "Removed"', async () => {
     const { session, openScreen, devices } = await createOffice('wallSwitch');
     const id = `${devices[0].id}:1`;
