@@ -17,6 +17,8 @@ import { useOpenScreen } from '../common/useZonePath';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { ConnectionChip } from '../connection/ConnectionChip';
 import { useOpenDiscover } from '../devices/useDeviceNavigation';
+import { TakeOverNotice } from '../findings/TakeOverNotice';
+import { listUnmanagedDevices } from '../syncStatus/describeSync';
 import { GroupMenu } from './GroupMenu';
 import { GroupRoute } from './GroupRoute';
 import { GroupTools } from './GroupTools';
@@ -36,6 +38,8 @@ const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): 
   const members = useMemo(() => sortByName(unsortedMembers), [unsortedMembers]);
   const target = { type: 'group', id: group.id } as const;
   const hasLights = members.some(isLight);
+  // The group's sensor settings are defaults until its devices' own have been read.
+  const isUnmanaged = members.every(({ node }) => !node.isManaged && !node.hasAddressConflict);
   const openMembers = (): void => openScreen('groups', group.id, 'members');
   const heading = {
     title: group.name,
@@ -76,7 +80,11 @@ const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): 
       {hasLights && <LightControls target={target} />}
       <OfflineLightsRow groupId={group.id} />
       <SectionHeader title="When someone walks in" />
-      <SensorSummary group={group} />
+      {isUnmanaged ? (
+        <TakeOverNotice deviceIds={listUnmanagedDevices(data).map(({ id }) => id)} />
+      ) : (
+        <SensorSummary group={group} />
+      )}
     </>
   );
   const memberList = (

@@ -42,6 +42,15 @@ it('returns an unmanaged light without a group to Auto on leaving', async () => 
   expect(light.getLight().isAutomatic).toBe(true);
 });
 
+it('does not claim that an unmanaged group has no motion sensor', async () => {
+  const { phone, renderZone } = await importLight();
+
+  await renderZone('groups', phone.session.groups.list[0].id);
+
+  expect(screen.queryByText(/^No motion sensor/)).toBeNull();
+  expect(screen.getByText('Set up by another app')).toBeOnTheScreen();
+});
+
 it('explains why a light with an unreachable controller has no slider', async () => {
   const { deviceId, renderZone } = await importLight((cdb) => {
     const models = cdb.nodes[0].elements.flatMap((element) => element.models);
