@@ -31,6 +31,14 @@ export const ModelId = {
   lcSetupServer: 0x1310,
 } as const;
 
+/** The models through which a group address switches or dims an output. */
+export const OUTPUT_MODEL_IDS: number[] = [
+  ModelId.onOffServer,
+  ModelId.lightnessServer,
+  ModelId.ctlServer,
+  ModelId.lcServer,
+];
+
 /**
  * The project's own vendor model, under the test company ID 0xFFFF. A vendor model is identified
  * by `companyId * 0x10000 + modelId`.

@@ -20,7 +20,7 @@ const CONCURRENT_READ_COUNT = 16;
 export type TakeOverState =
   | { status: 'idle' }
   | { status: 'reading' | 'stopped' | 'interrupted'; readCount: number; totalCount: number }
-  | { status: 'preview'; proposal: TakeOverProposal; unreadCount: number };
+  | { status: 'preview'; proposal: TakeOverProposal; hasUnreadDevices: boolean };
 
 /** Reads the devices that another app has set up, and takes them over as its preview says. */
 export class TakeOverStore {
@@ -149,7 +149,7 @@ export class TakeOverStore {
     this.setState({
       status: 'preview',
       proposal: { ...proposal, notes: [...mergeNotes(failures), ...proposal.notes] },
-      unreadCount: failures.flatMap(({ deviceIds }) => deviceIds).length,
+      hasUnreadDevices: failures.length > 0,
     });
   }
 

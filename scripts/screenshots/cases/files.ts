@@ -159,14 +159,6 @@ defineCases('import', {
     act: openCdbSyncStatus,
     expectedText: 'Not taken over yet',
   },
-  'cdb-take-over': {
-    path: '/import',
-    act: async (app) => {
-      await openCdbSyncStatus(app);
-      await app.press(/^Take over \d+ device/);
-    },
-    expectedText: 'replace the ones from the other app',
-  },
   template: {
     path: '/templates',
     act: (app) => app.pickFile('Import a template file', TEMPLATE_FILE),

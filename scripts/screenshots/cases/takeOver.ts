@@ -33,7 +33,7 @@ defineCases('take-over', {
     path: '/',
     act: async (app) => {
       await startReading(app);
-      await app.freezeAfter(20_000);
+      await app.freezeAfter(4000);
     },
     expectedText: 'Reading their settings',
   },
@@ -45,12 +45,24 @@ defineCases('take-over', {
     },
     expectedText: 'The connection was lost',
   },
-  preview: { path: '/', act: openPreview, expectedText: 'Ready to take over', isMainScreen: true },
+  preview: { path: '/', act: openPreview, expectedText: 'devices ready', isMainScreen: true },
   'long-names': {
     scenario: 'longNames',
     path: '/',
     act: openPreview,
-    expectedText: 'Ready to take over',
+    expectedText: 'devices ready',
+  },
+  'kept-links': {
+    path: '/',
+    act: async (app) => {
+      await openPreview(app);
+      await app.press(/^Take over \d+ devices/);
+      await app.advanceTime(300_000);
+      await app.press('Back', 'Devices');
+      await app.typeText(/^Search/, 'Corridor Light 1');
+      await app.press(/^Corridor Light 1,/);
+    },
+    expectedText: 'Links from the other app',
   },
   'nothing-answers': {
     path: '/',

@@ -14,8 +14,8 @@ import type { Setting, SettingSubject } from '../../domain/settings/setting';
 import { SettingSet } from '../../domain/settings/SettingSet';
 import type { DeviceReading, HeldEntry } from '../../domain/takeOver/reading';
 import { isClientModel } from '../../domain/takeOver/SiteLinks';
-import { getStoredSettings } from '../../domain/takeOver/takeOverSite';
-import { isVendorModelId, ModelId, VENDOR_MODEL_ID } from '../../mesh/models';
+import { getNodeSettings } from '../../domain/takeOver/takeOverSite';
+import { type Composition, ModelId, VENDOR_MODEL_ID } from '../../mesh/models';
 import type { ModelReference } from '../../mesh/tables/configuration';
 import type { LcProperty } from '../../mesh/tables/lighting';
 import { capabilityClient, catchIgnored } from '../clients/capabilityClient';
@@ -48,7 +48,6 @@ const BOUND_MODEL_IDS: number[] = [
   ModelId.sceneSetupServer,
   ModelId.schedulerServer,
   ModelId.schedulerSetupServer,
-  ModelId.sensorServer,
   VENDOR_MODEL_ID,
 ];
 const LC_PROPERTIES: LcProperty[] = [
@@ -78,9 +77,7 @@ export async function readNode(
   });
   const primary = getRecord(data, 'devices', nodeId);
   const devices = listNodeDevices(data, nodeId);
-  const stored = devices.flatMap(({ id }) => [
-    ...getStoredSettings(context.statuses.get(id)).settings.values(),
-  ]);
+  const stored = getNodeSettings(data, nodeId, (id) => context.statuses.get(id));
   const composition = await capabilityClient.getComposition(createLink(primary));
   const firmware = `${composition.versionId >> 8}.${composition.versionId & 0xff}`;
   const node = { ...primary.node, composition, firmware };
@@ -88,24 +85,33 @@ export async function readNode(
 
   const readings: DeviceReading[] = [];
   for (const record of assignOutputs(composition, [primary, ...devices.slice(1)])) {
-    const device = { ...record, node };
-    const bindings = await bindModels(createLink(device));
-    const sensors =
-      device.type === 'bridge' ? [] : await capabilityClient.getSensors(createLink(device));
-    const link = createLink({ ...device, sensors, type: detectDeviceType(composition, sensors) });
-    readings.push({
-      device: link.device,
-      settings: new SettingSet([
-        { kind: 'appKey', value: true },
-        ...bindings,
-        ...(await readLinks(link, stored)),
-        ...(await readSettings(link, listModelSubjects(link.device))),
-      ]),
-      sceneNumbers: canDeleteScenes(device) ? await sceneClient.getRegister(link) : [],
-      entries: await readEntries(link),
-    });
+    const link = createLink({ ...record, node });
+    await bindModels(link, stored);
+    const read = (): Promise<DeviceReading> => readDevice(link, composition, stored);
+    // The database may list a binding that the model has lost.
+    const reading = await catchIgnored(link, read());
+    if (!reading) await bindModels(link, new SettingSet());
+    readings.push(reading ?? (await read()));
   }
   return readings;
+}
+
+async function readDevice(
+  deviceLink: PlannedLink,
+  composition: Composition,
+  stored: SettingSet,
+): Promise<DeviceReading> {
+  const isBridge = deviceLink.device.type === 'bridge';
+  const sensors = isBridge ? [] : await capabilityClient.getSensors(deviceLink);
+  const device = { ...deviceLink.device, sensors, type: detectDeviceType(composition, sensors) };
+  const link = { ...deviceLink, device };
+  const modelSettings = await readSettings(link, listModelSubjects(device));
+  return {
+    device,
+    sceneNumbers: canDeleteScenes(device) ? await sceneClient.getRegister(link) : [],
+    entries: await readEntries(link),
+    settings: new SettingSet([...(await readLinks(link, stored)), ...modelSettings]),
+  };
 }
 
 function canDeleteScenes(device: Device): boolean {
@@ -120,36 +126,33 @@ function listModels({ node, elementIndexes }: Device): ModelReference[] {
   });
 }
 
-async function bindModels(link: PlannedLink): Promise<Setting[]> {
-  const bindings = listModels(link.device)
-    .filter(({ modelId }) => BOUND_MODEL_IDS.includes(modelId))
-    .map((model) => ({ kind: 'binding', ...model, value: true }) as const);
-  for (const binding of bindings) await CONFIGURATION_HANDLERS.binding.write(link, binding);
-  return bindings;
+/** Always binds a Sensor Server, because one that does not answer counts as having no sensor. */
+async function bindModels(link: PlannedLink, existing: SettingSet): Promise<void> {
+  for (const model of listModels(link.device)) {
+    const binding = { kind: 'binding', ...model, value: true } as const;
+    const isMissing = BOUND_MODEL_IDS.includes(model.modelId) && !existing.has(binding);
+    if (isMissing || model.modelId === ModelId.sensorServer)
+      await CONFIGURATION_HANDLERS.binding.write(link, binding);
+  }
 }
 
-/** Also reads every other SIG model that has a link in `stored`. A vendor model's are taken from there. */
-async function readLinks(link: PlannedLink, stored: Setting[]): Promise<Setting[]> {
+/** The links of the other models, such as vendor models and setup servers, are taken from `stored`. */
+async function readLinks(link: PlannedLink, stored: SettingSet): Promise<Setting[]> {
+  const storedLinks = [...stored.list('subscription'), ...stored.list('publication')];
   const settings: Setting[] = [];
   for (const model of listModels(link.device)) {
     const { elementAddress, modelId } = model;
-    const storedLinks = stored.filter(
-      (each) =>
-        (each.kind === 'subscription' || each.kind === 'publication') &&
-        each.elementAddress === elementAddress &&
-        each.modelId === modelId,
-    );
-    if (isVendorModelId(modelId)) {
-      settings.push(...storedLinks);
-    } else if (LINKED_SERVER_IDS.includes(modelId) || isClientModel(modelId) || storedLinks[0]) {
-      for (const address of await readSubscriptions(link, model))
-        settings.push({ kind: 'subscription', ...model, address, value: true });
-      const value = await CONFIGURATION_HANDLERS.publication.read(link, {
-        kind: 'publication',
-        ...model,
-      });
-      if (value) settings.push({ kind: 'publication', ...model, value });
+    if (!LINKED_SERVER_IDS.includes(modelId) && !isClientModel(modelId)) {
+      const isOfModel = (each: ModelReference): boolean =>
+        each.elementAddress === elementAddress && each.modelId === modelId;
+      settings.push(...storedLinks.filter(isOfModel));
+      continue;
     }
+    for (const address of await readSubscriptions(link, model))
+      settings.push({ kind: 'subscription', ...model, address, value: true });
+    const subject = { kind: 'publication', ...model } as const;
+    const value = await CONFIGURATION_HANDLERS.publication.read(link, subject);
+    if (value) settings.push({ ...subject, value });
   }
   return settings;
 }

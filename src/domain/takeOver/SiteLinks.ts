@@ -1,6 +1,6 @@
 import { isVendorModelId, ModelId } from '../../mesh/models';
 import { groupBy } from '../../runtime/groupBy';
-import { isLight } from '../devices/capabilities';
+import { isLight, listButtons } from '../devices/capabilities';
 import type { Device } from '../records/schemas';
 import type { Setting } from '../settings/setting';
 import type { SettingSet } from '../settings/SettingSet';
@@ -34,6 +34,11 @@ export function toEndpoint(
 ): Endpoint {
   const address = link.kind === 'subscription' ? link.address : link.value.address;
   return { device, elementAddress: link.elementAddress, modelId: link.modelId, address };
+}
+
+export function findButtonNumber({ device, elementAddress, modelId }: Endpoint): number | null {
+  const button = listButtons(device).find((each) => each.elementAddress === elementAddress);
+  return button && isClientModel(modelId) ? button.number : null;
 }
 
 /** Whether the model `receiverId` may act on what the model `senderId` publishes. */

@@ -1,16 +1,15 @@
-import { ModelId } from '../../mesh/models';
-import { isLight } from '../devices/capabilities';
+import { ModelId, OUTPUT_MODEL_IDS } from '../../mesh/models';
+import { isLight, listModelAddresses } from '../devices/capabilities';
 import { updateDevice } from '../edits/deviceEdits';
-import { listLightModels } from '../planning/lightInputs';
 import type { Device } from '../records/schemas';
 import { getRecord, listNodeDevices } from '../records/selectors';
-import { SettingSet } from '../settings/SettingSet';
+import type { SettingSet } from '../settings/SettingSet';
 import { createNote, type TakeOverNote } from './notes';
 import type { Endpoint } from './SiteLinks';
 import {
   findMostFrequent,
   getHeldSettings,
-  getStoredSettings,
+  getNodeSettings,
   listTakenDevices,
   type TakeOverSite,
 } from './takeOverSite';
@@ -36,7 +35,9 @@ export function adoptGroups(site: TakeOverSite): TakeOverNote[] {
 }
 
 function listSubscribedGroupIds(site: TakeOverSite, light: Device, settings: SettingSet): string[] {
-  const models = listLightModels(light);
+  const models = OUTPUT_MODEL_IDS.flatMap((modelId) =>
+    listModelAddresses(light, modelId).map((elementAddress) => ({ elementAddress, modelId })),
+  );
   return [...site.draft.data.groups.values()]
     .filter(({ groupAddress: address }) =>
       models.some((model) => settings.has({ kind: 'subscription', ...model, address })),
@@ -46,11 +47,7 @@ function listSubscribedGroupIds(site: TakeOverSite, light: Device, settings: Set
 
 /** What the light holds overrides the database, and the user's edits since the import override both. */
 function listLightGroupIds(site: TakeOverSite, light: Device): string[] {
-  const stored = new SettingSet(
-    listNodeDevices(site.original, light.nodeId).flatMap(({ id }) => [
-      ...getStoredSettings(site.getStatus(id)).settings.values(),
-    ]),
-  );
+  const stored = getNodeSettings(site.original, light.nodeId, site.getStatus);
   const listImportedIds = (output: Device): string[] =>
     listSubscribedGroupIds(site, output, stored);
   const nodeGroupIds = listNodeDevices(site.draft.data, light.nodeId).flatMap(listImportedIds);

@@ -6,7 +6,14 @@ import { getRecord } from '../records/selectors';
 import { getSettingKey, type Setting } from '../settings/setting';
 import type { SettingSet } from '../settings/SettingSet';
 import { createNote, type TakeOverNote } from './notes';
-import { canReceive, type Endpoint, isClientModel, isUnicast, toEndpoint } from './SiteLinks';
+import {
+  canReceive,
+  type Endpoint,
+  findButtonNumber,
+  isClientModel,
+  isUnicast,
+  toEndpoint,
+} from './SiteLinks';
 import { getHeldSettings, listReviewedDevices, type TakeOverSite } from './takeOverSite';
 
 /** An address below this is a virtual address, which only its label can delete. */
@@ -54,7 +61,10 @@ export function reviewLinks(
     .filter(({ node }) => !node.isManaged)
     .flatMap((device) => site.links.listEndpoints(device, 'publication'))
     .filter(({ modelId }) => modelId !== ModelId.sceneClient);
-  const sleepingSenders = devices.flatMap((device) => listSleepingSenders(site, device, getPlan));
+  const movedSenders = devices.flatMap((device) => listMovedSenders(site, device, getPlan));
+  const movedAddresses = new Set(movedSenders.map(({ address }) => address));
+  // A battery device gets its new publication only when it next wakes.
+  const sleepingSenders = movedSenders.filter(({ device }) => isBatteryPowered(device));
   const sendersByAddress = groupBy(
     [...keptSenders, ...unmanagedSenders, ...sleepingSenders],
     ({ address }) => address,
@@ -85,7 +95,10 @@ export function reviewLinks(
     if (kept.some(({ modelId }) => isVendorModelId(modelId))) {
       notes.push(createNote({ kind: 'vendorLinks' }, device));
     }
-    notes.push(...removed.flatMap((link) => describeRemoval(device, link, getPlan(device))));
+    const ended = removed.filter(
+      (link) => link.kind === 'publication' || !movedAddresses.has(link.address),
+    );
+    notes.push(...ended.flatMap((link) => describeRemoval(device, link, getPlan(device))));
   }
   return { reviews, notes };
 }
@@ -111,9 +124,8 @@ function isSenderNeeded(site: TakeOverSite, sender: Endpoint): boolean {
   return isUnicast(address) || listeners.some((each) => each.elementAddress !== elementAddress);
 }
 
-/** A battery device gets a new publication only when it next wakes, and uses the old one until then. */
-function listSleepingSenders(site: TakeOverSite, device: Device, getPlan: GetPlan): Endpoint[] {
-  if (!isBatteryPowered(device)) return [];
+/** The publications that the plan gives another address. */
+function listMovedSenders(site: TakeOverSite, device: Device, getPlan: GetPlan): Endpoint[] {
   return site.links.listEndpoints(device, 'publication').filter((sender) => {
     const planned = getPlan(device).getValue({ kind: 'publication', ...sender });
     return planned !== undefined && planned.address !== sender.address;
@@ -133,11 +145,6 @@ function isSubscriptionNeeded(
       ({ modelId }) =>
         isVendorModelId(modelId) || senders.some((sender) => canReceive(sender.modelId, modelId)),
     );
-}
-
-function findButtonNumber({ device, elementAddress, modelId }: Endpoint): number | null {
-  const button = listButtons(device).find((each) => each.elementAddress === elementAddress);
-  return button && isClientModel(modelId) ? button.number : null;
 }
 
 function isControl({ modelId }: Endpoint): boolean {

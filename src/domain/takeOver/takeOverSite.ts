@@ -1,6 +1,6 @@
 import { isLight } from '../devices/capabilities';
 import type { Device } from '../records/schemas';
-import { getRecord } from '../records/selectors';
+import { getRecord, listNodeDevices } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
 import { SettingSet } from '../settings/SettingSet';
 import { listConfirmedSettings } from '../settings/settingState';
@@ -23,8 +23,18 @@ export interface TakeOverSite {
 }
 
 /** What the database listed, and what the device has confirmed since. */
-export function getStoredSettings({ foreignSettings = [], settings }: StoredStatus): SettingSet {
+function getStoredSettings({ foreignSettings = [], settings }: StoredStatus): SettingSet {
   return new SettingSet([...foreignSettings, ...listConfirmedSettings(settings)]);
+}
+
+/** The stored settings of all of the node's devices, whose elements a reading may divide anew. */
+export function getNodeSettings(
+  data: ZoneData,
+  nodeId: string,
+  getStatus: TakeOverSite['getStatus'],
+): SettingSet {
+  const sets = listNodeDevices(data, nodeId).map(({ id }) => getStoredSettings(getStatus(id)));
+  return new SettingSet(sets.flatMap(({ settings }) => [...settings.values()]));
 }
 
 export function getHeldSettings(

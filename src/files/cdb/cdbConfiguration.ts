@@ -5,9 +5,9 @@ import type { Device } from '../../domain/records/schemas';
 import type { Setting } from '../../domain/settings/setting';
 import { indexSettingStates } from '../../domain/settings/settingState';
 import { EMPTY_STATUS, type StoredStatus } from '../../domain/settings/storedStatus';
-import { ModelId } from '../../mesh/models';
+import { ModelId, OUTPUT_MODEL_IDS } from '../../mesh/models';
 import type { CdbGroup } from './cdbGroups';
-import { type CdbNode, OUTPUT_MODEL_IDS } from './cdbSchema';
+import type { CdbNode } from './cdbSchema';
 
 type Link = Setting<'subscription' | 'publication'>;
 

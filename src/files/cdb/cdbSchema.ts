@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { ModelId } from '../../mesh/models';
 import { USE_DEFAULT_TTL } from '../../mesh/tables/configuration';
 import { deriveHex } from './hex';
 
@@ -167,14 +166,6 @@ export const cdbSchema = z.object({
 
 export type Cdb = z.infer<typeof cdbSchema>;
 export type CdbNode = z.infer<typeof cdbNodeSchema>;
-
-/** The models through which a group address switches or dims an output. */
-export const OUTPUT_MODEL_IDS: number[] = [
-  ModelId.onOffServer,
-  ModelId.lightnessServer,
-  ModelId.ctlServer,
-  ModelId.lcServer,
-];
 
 /** A group's other two addresses are exported as its child groups, named with these suffixes. */
 export const CHILD_GROUP_SUFFIXES = {

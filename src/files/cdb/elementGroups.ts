@@ -1,8 +1,8 @@
 // Some tools, such as JUNG HOME, give each element and each device type a group address of its own.
 // The database lists these among the rooms.
-import { ModelId } from '../../mesh/models';
+import { ModelId, OUTPUT_MODEL_IDS } from '../../mesh/models';
 import { groupBy } from '../../runtime/groupBy';
-import { type Cdb, type CdbNode, OUTPUT_MODEL_IDS } from './cdbSchema';
+import type { Cdb, CdbNode } from './cdbSchema';
 
 /** Such as "element group #0x148" or "device type group #0xFEF5". */
 const GENERATED_NAME = /^(element|(device )?type) group #?(0x)?[0-9a-f]+$/i;

@@ -12,6 +12,7 @@ import { useZoneSession } from '../common/storeHooks';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { DeviceFindings } from '../findings/DeviceFindings';
 import { TakeOverNotice } from '../findings/TakeOverNotice';
+import { KeptLinksNotice } from '../takeOver/KeptLinksNotice';
 import { LightControls } from '../groups/LightControls';
 import { LightGlow } from '../groups/LightGlow';
 import { LightToggle } from '../groups/LightToggle';
@@ -117,6 +118,7 @@ export const DeviceDetail = observer(function DeviceDetail({
       {!isActive && <AddQueueBanner />}
       <DeviceFindings device={device} />
       {!device.node.isManaged && <TakeOverNotice deviceIds={[device.id]} />}
+      <KeptLinksNotice device={device} />
       {isActive && <UngroupedNotice device={device} />}
       {hasTwoColumns ? (
         <TwoColumns first={controls} second={details} />

@@ -5,6 +5,7 @@ import { type ReactElement, useEffect } from 'react';
 import { formatCount } from '../../domain/labels';
 import { parseTimeOfDay } from '../../domain/programs/localTime';
 import { Button } from '../../ui/inputs/Button';
+import { Footnote } from '../../ui/rows/SectionHeader';
 import { SectionListScreen } from '../../ui/screen/SectionListScreen';
 import { useClockTimeFormat } from '../common/formatting';
 import { useZoneSession } from '../common/storeHooks';
@@ -33,6 +34,12 @@ export const TakeOverScreen = observer(function TakeOverScreen(): ReactElement {
   }, [takeOver, deviceId, isConnected]);
 
   const readDevices = (): void => void takeOver.readDevices(deviceId);
+  const preview = state.status === 'preview' ? state : undefined;
+  const deviceCount = preview?.proposal.states.size ?? 0;
+  const retryAction = preview?.hasUnreadDevices
+    ? { label: 'Try again', onPress: readDevices }
+    : undefined;
+  const sectionAction = deviceCount > 0 && isConnected ? retryAction : undefined;
   const confirm = (): void => {
     takeOver.confirm();
     router.dismissTo(getPath('sync'));
@@ -45,29 +52,12 @@ export const TakeOverScreen = observer(function TakeOverScreen(): ReactElement {
     if (state.status !== 'preview') {
       return <Button label="Continue" isDisabled={!isConnected} onPress={readDevices} />;
     }
-    const deviceCount = state.proposal.states.size;
-    if (deviceCount + state.unreadCount === 0) {
-      return <Button label="Back" variant="secondary" onPress={() => router.back()} />;
+    if (deviceCount > 0) {
+      const label = `Take over ${formatCount(deviceCount, 'device')}`;
+      return <Button label={label} onPress={() => void runAction(confirm)} />;
     }
-    return (
-      <>
-        {state.unreadCount > 0 && (
-          <Button
-            label={`Try ${formatCount(state.unreadCount, 'device')} again`}
-            icon={RefreshCw}
-            variant={deviceCount > 0 ? 'secondary' : 'primary'}
-            isDisabled={!isConnected}
-            onPress={readDevices}
-          />
-        )}
-        {deviceCount > 0 && (
-          <Button
-            label={`Take over ${formatCount(deviceCount, 'device')}`}
-            onPress={() => void runAction(confirm)}
-          />
-        )}
-      </>
-    );
+    if (retryAction) return <Button {...retryAction} icon={RefreshCw} isDisabled={!isConnected} />;
+    return <Button label="Back" variant="secondary" onPress={() => router.back()} />;
   };
   const formatTime = (time: string): string => timeFormat.formatValue(parseTimeOfDay(time));
 
@@ -82,7 +72,12 @@ export const TakeOverScreen = observer(function TakeOverScreen(): ReactElement {
           <TakeOverSummary state={state} />
         </>
       }
-      sections={state.status === 'preview' ? createNoteSections(state.proposal, formatTime) : []}
+      sections={preview ? createNoteSections(preview.proposal, formatTime, sectionAction) : []}
+      footer={
+        deviceCount > 0 && (
+          <Footnote>Afterwards, don’t set these devices up with the other app.</Footnote>
+        )
+      }
       bottomActions={renderActions()}
     />
   );

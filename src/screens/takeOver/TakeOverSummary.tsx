@@ -46,7 +46,9 @@ export function TakeOverSummary({ state }: { state: TakeOverState }): ReactEleme
         figure={<ToneBadge tone={notes.length > 0 ? 'warning' : 'success'} />}
         title={notes.length > 0 ? 'Nothing can be taken over yet' : 'Nothing left to take over'}
         message={
-          notes.length > 0 ? 'Nothing has changed. See below.' : 'This app manages these devices.'
+          notes.length > 0
+            ? 'The devices keep working as before.'
+            : 'This app manages these devices.'
         }
       />
     );
@@ -54,8 +56,8 @@ export function TakeOverSummary({ state }: { state: TakeOverState }): ReactEleme
   return (
     <SummaryCard
       figure={<ToneBadge icon={ArrowRightLeft} tone="neutral" />}
-      title={`Ready to take over ${formatCount(states.size, 'device')}`}
-      message="Nothing has changed yet. Afterwards, don’t set these devices up with the other app."
+      title={`${formatCount(states.size, 'device')} ready`}
+      message="Nothing has changed yet. This is what happens to their settings."
     >
       <CountRow
         counts={[

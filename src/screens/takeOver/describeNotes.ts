@@ -1,7 +1,8 @@
-import { getTarget } from '../../domain/records/collections';
+import { isLight } from '../../domain/devices/capabilities';
 import { BUTTON_ACTION_LABELS, formatCount, formatList, joinDetails } from '../../domain/labels';
 import type { ProgramSource } from '../../domain/programs/lightProgram';
-import { getRecord } from '../../domain/records/selectors';
+import { getTarget } from '../../domain/records/collections';
+import { getRecord, indexMembersByGroup } from '../../domain/records/selectors';
 import type { ZoneData } from '../../domain/records/zoneData';
 import { describeSensorBehaviour } from '../../domain/sensorBehaviour';
 import type { TakeOverNote, Topic } from '../../domain/takeOver/notes';
@@ -46,7 +47,7 @@ const SECTIONS_BY_KIND: Record<Topic['kind'], NoteSection> = {
   vendorLinks: 'untouched',
 };
 const KINDS = Object.keys(SECTIONS_BY_KIND);
-const MAX_SKIPPED_NAME_COUNT = 20;
+const MAX_NAME_COUNT = 20;
 
 export function listSectionNotes(notes: TakeOverNote[], section: NoteSection): TakeOverNote[] {
   const getTime = ({ topic }: TakeOverNote): string => ('time' in topic && topic.time) || '';
@@ -66,8 +67,10 @@ export function describeNote(
   formatTime: (time: string) => string,
 ): NoteText {
   const deviceNames = deviceIds.map((id) => getRecord(data, 'devices', id).name);
-  const isSkipped = SECTIONS_BY_KIND[topic.kind] === 'skipped';
-  const names = formatList(deviceNames, isSkipped ? MAX_SKIPPED_NAME_COUNT : undefined);
+  const names =
+    SECTIONS_BY_KIND[topic.kind] === 'skipped'
+      ? formatList(deviceNames, MAX_NAME_COUNT)
+      : describeLights(data, deviceIds);
   const withNames = (title: string, advice?: string): NoteText => ({
     title,
     subtitle: advice === undefined ? names : `${names}. ${advice}`,
@@ -104,7 +107,7 @@ export function describeNote(
         subtitle: 'Its scene is removed, so it does nothing until you assign it again.',
       };
     case 'unusedLinks':
-      return withNames('Unused links', 'No device in this zone is at their other end.');
+      return withNames('Unused links', 'No device in this zone needs them.');
     case 'setting': {
       const { name, formatValue } = findNamedSetting(topic.setting) ?? {};
       const values = [topic.deviceValue ?? false, topic.plannedValue].map((value) =>
@@ -126,7 +129,8 @@ export function describeNote(
       return withNames('Wake afterwards', 'A battery device works as before until it has saved.');
     case 'group': {
       const { name } = getRecord(data, 'groups', topic.groupId);
-      return withNames(joinDetails(name, formatCount(deviceIds.length, 'light')));
+      const title = joinDetails(name, formatCount(deviceIds.length, 'light'));
+      return { title, subtitle: formatList(deviceNames) };
     }
     case 'sensorSettings': {
       const group = getRecord(data, 'groups', topic.groupId);
@@ -166,6 +170,20 @@ export function describeNote(
     case 'vendorLinks':
       return withNames('The maker’s own features', 'This app doesn’t read or change them.');
   }
+}
+
+/** Names a group instead of its lights, if it has several and `deviceIds` has all that are managed. */
+function describeLights(data: ZoneData, deviceIds: string[]): string {
+  const remainingIds = new Set(deviceIds);
+  const groupNames: string[] = [];
+  for (const [groupId, members] of indexMembersByGroup(data)) {
+    const lights = members.filter((member) => isLight(member) && member.node.isManaged);
+    if (lights.length < 2 || !lights.every(({ id }) => remainingIds.has(id))) continue;
+    for (const { id } of lights) remainingIds.delete(id);
+    groupNames.push(getRecord(data, 'groups', groupId).name);
+  }
+  const deviceNames = [...remainingIds].map((id) => getRecord(data, 'devices', id).name);
+  return formatList([...groupNames, ...deviceNames], MAX_NAME_COUNT);
 }
 
 function getSenderName(

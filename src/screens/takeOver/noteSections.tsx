@@ -22,11 +22,13 @@ const SECTIONS: Record<NoteSection, { title: string; icon: IconSource; tone: Ton
 export function createNoteSections(
   { data, notes }: TakeOverProposal,
   formatTime: (time: string) => string,
+  retryAction?: { label: string; onPress: () => void },
 ): ListSection[] {
   return NOTE_SECTIONS.map((section) => {
     const { title, icon, tone } = SECTIONS[section];
     return createSection({
       title,
+      action: section === 'skipped' ? retryAction : undefined,
       items: listSectionNotes(notes, section),
       renderRow: (note, position) => (
         <Row

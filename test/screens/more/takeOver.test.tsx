@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { ModelId } from '../../../src/mesh/models';
 import { getZonePath } from '../../../src/screens/common/useZonePath';
-import { createEntry, ForeignSite, subscribeModel } from '../../support/foreignSite';
+import { createEntry, ForeignSite, publishModel, subscribeModel } from '../../support/foreignSite';
 import { renderApp } from '../../support/renderApp';
+import { takeOverDevices } from '../../support/takeOver';
+import { findDevice } from '../../support/testSite';
 
 /** Two lights of "Office", of which one holds a timer that recalls a scene. */
 async function openTakeOver(arrange = (_lights) => {}) {
@@ -20,7 +22,7 @@ async function openTakeOver(arrange = (_lights) => {}) {
 
 it('removes what the preview lists only after the confirmation', async () => {
   const { user, schedule } = await openTakeOver();
-  await user.waitForText('Ready to take over 2 devices');
+  await user.waitForText('2 devices ready');
   expect(screen.getByText(/Every day · Recall a scene/)).toBeOnTheScreen();
   expect(schedule[0].action).toBe('recall');
 
@@ -35,9 +37,9 @@ it('names a device that does not answer, and reads it on request', async () => {
   await user.waitForText(/^Door\. Check the power/);
   lights[1].restorePower();
 
-  await user.press('Try 1 device again');
+  await user.press('Try again');
 
-  await user.waitForText('Ready to take over 2 devices');
+  await user.waitForText('2 devices ready');
   expect(screen.queryByText('Not responding')).toBeNull();
 });
 
@@ -47,4 +49,17 @@ it('stops reading on request', async () => {
   await user.press('Stop');
 
   expect(screen.getByText('Reading stopped')).toBeOnTheScreen();
+});
+
+it("shows a kept link on the device's screen", async () => {
+  const foreign = new ForeignSite({});
+  const keypad = foreign.addNode('sunricher-keypad-mains', 'Keypad');
+  publishModel(keypad, 1, ModelId.onOffClient, 0xc020);
+  const phone = await foreign.importZone();
+  await takeOverDevices(foreign.site, phone);
+
+  const path = getZonePath(phone.session.zoneId, 'devices', findDevice(phone, keypad).id);
+  await renderApp(foreign.site, phone, path);
+
+  expect(screen.getByText(/^Button 2 works as before/)).toBeOnTheScreen();
 });
