@@ -130,6 +130,7 @@ export class ComplianceStore {
     if (isOffline && !isBatteryPowered(device)) return 'notResponding';
     const findingKinds = this.engines.diagnostics.listFindings(device.id).map(({ kind }) => kind);
     if (findingKinds.includes('fault')) return 'fault';
+    if (findingKinds.includes('stuckOn')) return 'stuckOn';
     if (findingKinds.includes('clockLost')) return 'waiting';
     const verification = VERIFICATIONS[this.engines.sync.getProgress(device.id).status];
     const isBatteryLow = findingKinds.includes('lowBattery');

@@ -52,24 +52,31 @@ describe.each(TRANSPORT_KINDS)('a format 1 zone over the %s transport', (transpo
       (site, phone) => importAndOpenZone(site, phone, readSample(SITE_FILE)),
       () => undefined,
     ],
-  ])('opens from %s, connects and sends no write', async (_source, openZone, createStorage) => {
-    const { site, zoneId } = await createSite(transport);
-    const phone = site.createPhone({ keyValueStore: createStorage() });
-    const calls = ['request', 'send'].map(
-      (method) => jest.spyOn(phone.services.transport, method).mock.calls,
-    );
+  ])(
+    'opens from %s, connects and writes only to the Telink light',
+    async (_source, openZone, createStorage) => {
+      const { site, zoneId } = await createSite(transport);
+      const phone = site.createPhone({ keyValueStore: createStorage() });
+      const calls = ['request', 'send'].map(
+        (method) => jest.spyOn(phone.services.transport, method).mock.calls,
+      );
 
-    await openZone(site, phone, zoneId);
-    await site.waitForSync(phone);
-    await site.clock.advanceTime(60_000);
+      await openZone(site, phone, zoneId);
+      await site.waitForSync(phone);
+      await site.clock.advanceTime(60_000);
 
-    const opcodes = calls.flat().map(([{ opcode }]) => opcode);
-    expect(opcodes).toContain('LIGHT_CTL_GET');
-    expect(
-      opcodes.filter((opcode) => !opcode.endsWith('_GET') && !CLOCK_OPCODES.includes(opcode)),
-    ).toEqual([]);
-    expect(phone.session.sync.counts).toMatchObject({ total: 10, saved: 10 });
-  });
+      // Format 1 settings leave its controller stuck on.
+      const telinkAddress = site.mesh.nodes.find((node) => node.isTelink).address;
+      const opcodes = calls
+        .flat()
+        .flatMap(([{ dst, opcode }]) => (dst === telinkAddress ? [] : opcode));
+      expect(opcodes).toContain('LIGHT_CTL_GET');
+      expect(
+        opcodes.filter((opcode) => !opcode.endsWith('_GET') && !CLOCK_OPCODES.includes(opcode)),
+      ).toEqual([]);
+      expect(phone.session.sync.counts).toMatchObject({ total: 10, saved: 10 });
+    },
+  );
 });
 
 test('a migrated zone and its format 1 file have no difference to merge', () => {

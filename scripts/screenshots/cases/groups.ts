@@ -28,6 +28,11 @@ defineCases('group', {
   disconnected: { path: BOARDROOM, arrange: cutAllPower, expectedText: 'Brightness' },
   'partly-failed': { path: 'groups/{Corridor}', expectedText: '1 light not responding' },
   unsupported: { scenario: 'mixedBrands', path: 'groups/{Loading Bay}', expectedText: '2 lights' },
+  'basic-controller': {
+    scenario: 'mixedBrands',
+    path: 'groups/{Workshop}',
+    expectedText: 'basic motion control',
+  },
   deleted: { path: 'groups/deleted', expectedText: 'deleted' },
   'delete-confirmation': {
     path: BOARDROOM,

@@ -60,6 +60,18 @@ defineCases('check-devices', {
     expectedText: 'Settings differ',
     isMainScreen: true,
   },
+  'stuck-on': {
+    scenario: 'mixedBrands',
+    path: 'check-devices',
+    arrange: (simulator) => {
+      const light = simulator.getNode('Telink Light');
+      light.room.setOccupied(false);
+      light.cutPower();
+      light.restorePower();
+    },
+    act: checkAllDevices,
+    expectedText: 'Stuck on',
+  },
   'no-problems': {
     scenario: 'mixedBrands',
     path: 'check-devices',

@@ -74,6 +74,7 @@ const publicationLayout = joinLayouts(elementLayout, publishSettingsLayout, last
 /** The configuration messages about one model (Mesh Protocol 1.1, section 4.3.2). */
 export const modelConfigCodecs: Codecs<keyof typeof MODEL_CONFIG_MESSAGES> = {
   CONFIG_MODEL_APP_BIND: { code: 0x803d, ...bindingLayout },
+  CONFIG_MODEL_APP_UNBIND: { code: 0x803f, ...bindingLayout },
   CONFIG_MODEL_APP_STATUS: { code: 0x803e, ...joinLayouts(statusCodeLayout, bindingLayout) },
   CONFIG_MODEL_APP_GET: { code: 0x804b, vendorModelCode: 0x804d, ...modelReferenceLayout },
   CONFIG_MODEL_APP_LIST: {

@@ -22,7 +22,7 @@ export interface LightReservation {
 }
 
 interface SavedLight {
-  link: DeviceLink;
+  link: PlannedLink;
   state: LightState;
 }
 

@@ -3,6 +3,7 @@ import { getPlannedLcLevels, type LightState } from '../../domain/planning/scene
 import type { LcProperties } from '../../domain/settings/setting';
 import { listConfirmedSettings } from '../../domain/settings/settingState';
 import { ModelId } from '../../mesh/models';
+import { restartController } from '../clients/controllerRestart';
 import type { DeviceLink, PlannedLink } from '../clients/deviceLink';
 import { lcClient } from '../clients/lcClient';
 import { lightClient } from '../clients/lightClient';
@@ -33,7 +34,10 @@ export async function readLightState(link: PlannedLink): Promise<LightState> {
   const isAutomatic = await readIsAutomatic(link);
   const standbyLevel = link.plan.getLcProperty('standbyLevel') ?? 0;
   const mayBeStandby = isAutomatic && output.level > 0 && output.level <= standbyLevel;
-  const isOn = mayBeStandby ? await lcClient.getOnOff(link) : output.level > 0;
+  // With `holdLevels`, Light OnOff is only the last command, and no lit state has such a level.
+  const isOn = mayBeStandby
+    ? link.plan.holdLevels === null && (await lcClient.getOnOff(link))
+    : output.level > 0;
   return { ...output, isAutomatic, isOn, lcLevels: {} };
 }
 
@@ -42,12 +46,16 @@ export async function readLightState(link: PlannedLink): Promise<LightState> {
  * colour temperature that the light then holds, which it may have clamped.
  */
 export async function applyLightState(
-  link: DeviceLink,
+  link: PlannedLink,
   current: LightState,
   target: LightState,
 ): Promise<number | null> {
   await lcClient.setProperties(link, target.lcLevels, current.lcLevels);
-  if (!target.isAutomatic) return (await lightClient.setOutput(link, target)).cctK;
+  const { holdLevels } = link.plan;
+  if (!target.isAutomatic) {
+    if (holdLevels) await lcClient.setMode(link, false);
+    return (await lightClient.setOutput(link, target)).cctK;
+  }
 
   let { isAutomatic, cctK } = current;
   if (target.cctK !== null && target.cctK !== current.cctK) {
@@ -58,8 +66,12 @@ export async function applyLightState(
       isAutomatic = false;
     }
   }
-  if (!isAutomatic) await lcClient.setMode(link, true);
-  await lcClient.setOnOff(link, target.isOn, { transitionMs: 0 });
+  if (holdLevels) {
+    await restartController(link, holdLevels, target.isOn);
+  } else {
+    if (!isAutomatic) await lcClient.setMode(link, true);
+    await lcClient.setOnOff(link, target.isOn, { transitionMs: 0 });
+  }
   return cctK;
 }
 

@@ -130,7 +130,7 @@ export class CommandDelivery {
     const options: RequestOptions = { signal };
     if (signal.aborted || !(await this.reader.readDevice(device, options))) return;
     const light = this.getLight(device);
-    if (isCommandApplied(light, command)) return;
+    if (isCommandApplied(this.live.getIndex(), light, command)) return;
 
     if (!(await this.repeatCommand(light, command, signal))) return;
     await waitFor(this.context.clock, SETTLING_TIME_MS);

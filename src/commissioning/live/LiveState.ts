@@ -7,7 +7,6 @@ import {
   untracked,
 } from 'mobx';
 
-import { getFirmwareProfile } from '../../domain/devices/firmwareProfile';
 import {
   createZoneIndex,
   findSensorControl,
@@ -136,9 +135,9 @@ export class LiveState {
     const output = extractOutput(this.getReachableDevice(device), message);
     const fields = { ...extractReadings(message), ...output };
     if (fields.isAutomatic === true && !device.node.isManaged) this.markAutomatic(device);
-    if (getFirmwareProfile(device.node).stopsTimeoutOnCommand) {
-      const sensorControl = findSensorControl(this.getIndex(), device);
-      const light = { deviceId: device.id, level: this.getDevice(device.id).level, sensorControl };
+    const holdLevels = findSensorControl(this.getIndex(), device)?.holdLevels;
+    if (holdLevels && device.node.isManaged) {
+      const light = { deviceId: device.id, level: output.level, holdLevels };
       Object.assign(fields, this.stoppedControllers.extractMode(message, light));
     }
     if (fields.isOccupied === true) this.restartOccupancyTimer(device.id);

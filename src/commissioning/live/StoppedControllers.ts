@@ -1,38 +1,43 @@
-import { getStandbyLevel } from '../../domain/planning/lightControl';
-import type { SensorControl } from '../../domain/planning/zoneIndex';
+import type { HoldLevels } from '../../domain/planning/holdLevels';
 import type { IncomingMessage } from '../../mesh/messages';
 import type { LiveReadings } from './liveReadings';
 
-/** The daylight regulator may take Standby slightly above its level. */
-const STANDBY_LEVEL_TOLERANCE = 1.1;
-
 interface ReportingLight {
   deviceId: string;
-  level: number | null;
-  sensorControl: SensorControl | undefined;
+  /** The level in the message, if it has one. During a fade, the target. */
+  level: number | null | undefined;
+  holdLevels: HoldLevels;
 }
 
 /**
- * After a direct command, Telink firmware reports LC Mode 1 although its timeout has stopped. Such a
- * light is above its Standby level while its Light LC Light OnOff state is off. A poll reads the
- * level, that state and the mode, in this order.
+ * A controller with `HoldLevels` reports LC Mode 1 also when its timeout has stopped, and no state shows
+ * that. While it runs, the light rests only at the Prolong or Standby level, or off. A poll reads the level
+ * and then the mode.
  */
 export class StoppedControllers {
-  /** The lights that have reported Light OnOff 0 since their last mode status. */
-  private readonly offDeviceIds = new Set<string>();
+  /** The lights whose last reported level was none of a running controller. */
+  private readonly stoppedDeviceIds = new Set<string>();
 
   extractMode(
     message: IncomingMessage,
-    { deviceId, level, sensorControl }: ReportingLight,
+    { deviceId, level, holdLevels }: ReportingLight,
   ): Partial<LiveReadings> {
-    if (!sensorControl) return {};
-    if (message.opcode === 'LIGHT_LC_ON_OFF_STATUS') {
-      if (message.params.targetIsOn ?? message.params.isOn) this.offDeviceIds.delete(deviceId);
-      else this.offDeviceIds.add(deviceId);
+    if (typeof level === 'number') {
+      const isFading = 'targetLevel' in message.params && message.params.targetLevel !== undefined;
+      if (isRunningLevel(level, isFading, holdLevels)) this.stoppedDeviceIds.delete(deviceId);
+      else this.stoppedDeviceIds.add(deviceId);
     }
     if (message.opcode !== 'LIGHT_LC_MODE_STATUS') return {};
-    const isControllerOff = this.offDeviceIds.delete(deviceId);
-    const isLit = (level ?? 0) > getStandbyLevel(sensorControl) * STANDBY_LEVEL_TOLERANCE;
-    return isControllerOff && isLit ? { isAutomatic: false } : {};
+    if (!message.params.isEnabled) this.stoppedDeviceIds.delete(deviceId);
+    const isStuckOn = this.stoppedDeviceIds.has(deviceId);
+    return { isStuckOn, isAutomatic: message.params.isEnabled && !isStuckOn };
   }
+}
+
+function isRunningLevel(
+  level: number,
+  isFading: boolean,
+  { standbyLevel, runLevel, prolongLevel }: HoldLevels,
+): boolean {
+  return level <= standbyLevel || level === prolongLevel || (isFading && level === runLevel);
 }

@@ -1,4 +1,5 @@
 import { hasModel, listModelAddresses } from '../../domain/devices/capabilities';
+import { getFirmwareProfile } from '../../domain/devices/firmwareProfile';
 import {
   getGroupMaxLightness,
   needsUnicastLevels,
@@ -11,6 +12,7 @@ import { findSensorControl, type ZoneIndex } from '../../domain/planning/zoneInd
 import type { Device, Group } from '../../domain/records/schemas';
 import type { RequestMessage } from '../../mesh/messages';
 import { ModelId } from '../../mesh/models';
+import { listRestartMessages } from '../clients/controllerRestart';
 import { lcClient } from '../clients/lcClient';
 import { CCT_TOLERANCE_K, lightClient } from '../clients/lightClient';
 import type { LiveReadings } from './liveReadings';
@@ -46,8 +48,14 @@ export function listGroupMessages(
   const unicastMessages = lights
     .filter(({ device }) => needsUnicastLevels(device, maxLightness))
     .flatMap((light) => listLightMessages(index, light, command));
-  if (command.type === 'level')
-    return [...listGroupLevelSets(groupAddress, lights, command, maxLightness), ...unicastMessages];
+  if (command.type === 'level') {
+    const needsModeSet = lights.some((light) => findOverridingController(index, light));
+    return [
+      ...(needsModeSet ? [lcClient.createModeSet(controlAddress, false)] : []),
+      ...listGroupLevelSets(groupAddress, lights, command, maxLightness),
+      ...unicastMessages,
+    ];
+  }
   const keepsAutomatic = lights.some((light) =>
     findSwitchableController(index, light, command.isOn),
   );
@@ -83,13 +91,21 @@ export function listLightMessages(
 ): RequestMessage[] {
   const { device } = light;
   if (command.type === 'automatic') {
+    const holdLevels = device.node.isManaged && findSensorControl(index, device)?.holdLevels;
+    if (holdLevels) return listRestartMessages(device, holdLevels, command.isOn);
     const lcAddress = findControllerAddress(index, device);
     return lcAddress === undefined ? [] : listAutomaticMessages(lcAddress, command.isOn);
   }
 
   const address = findLightAddress(device);
   if (address === undefined) return [];
-  if (command.type === 'level') return lightClient.listSets(device, command, SLIDER_TRANSITION_MS);
+  if (command.type === 'level') {
+    const lcAddress = findOverridingController(index, light);
+    return [
+      ...(lcAddress === undefined ? [] : [lcClient.createModeSet(lcAddress, false)]),
+      ...lightClient.listSets(device, command, SLIDER_TRANSITION_MS),
+    ];
+  }
   const lcAddress = findSwitchableController(index, light, command.isOn);
   const hasOnOffServer = listModelAddresses(device, ModelId.onOffServer).includes(address);
   if (lcAddress === undefined && !hasOnOffServer) {
@@ -100,10 +116,12 @@ export function listLightMessages(
   return [client.createOnOffSet(lcAddress ?? address, command.isOn, SWITCH_TRANSITION_MS)];
 }
 
-export function isCommandApplied({ device, state }: Light, command: LightCommand): boolean {
+export function isCommandApplied(index: ZoneIndex, light: Light, command: LightCommand): boolean {
+  const { device, state } = light;
   const isLit = (state.level ?? 0) > 0;
   if (command.type === 'onOff') return isLit === command.isOn;
   if (command.type === 'automatic') return state.isAutomatic === true && (isLit || !command.isOn);
+  if (findOverridingController(index, light) !== undefined) return false;
   if (!hasModel(device, ModelId.lightnessServer)) return isLit === command.level > 0;
   const cctErrorK = command.cctK && state.cctK ? Math.abs(command.cctK - state.cctK) : 0;
   return state.level === quantizeLevel(device.node, command.level) && cctErrorK <= CCT_TOLERANCE_K;
@@ -124,6 +142,13 @@ function findSwitchableController(
   const sensorControl = findSensorControl(index, light.device);
   if (sensorControl === undefined) return undefined;
   return isOn || getStandbyLevel(sensorControl) === 0 ? sensorControl.lcAddress : undefined;
+}
+
+/** The address of a controller that keeps LC Mode 1 after a level command, and would undo it at the next motion. */
+function findOverridingController(index: ZoneIndex, { device, state }: Light): number | undefined {
+  const hasModeOff = state.isAutomatic === false && !state.isStuckOn;
+  if (hasModeOff || !getFirmwareProfile(device.node).stopsTimeoutOnCommand) return undefined;
+  return findControllerAddress(index, device);
 }
 
 /** LC Mode Set enters standby at once, so a lit room needs Light OnOff Set after it. */

@@ -12,6 +12,8 @@ export interface LiveReadings {
   cctK: number | null;
   /** The Light LC mode. */
   isAutomatic: boolean | null;
+  /** The light is lit with LC Mode 1, but its timeout has stopped. `isAutomatic` is then false. */
+  isStuckOn: boolean;
   isOccupied: boolean | null;
   lux: number | null;
 }
@@ -21,6 +23,7 @@ export const UNKNOWN_READINGS: LiveReadings = {
   level: null,
   cctK: null,
   isAutomatic: null,
+  isStuckOn: false,
   isOccupied: null,
   lux: null,
 };
@@ -45,7 +48,7 @@ export function extractOutput(light: Device, message: IncomingMessage): Partial<
 export function extractReadings(message: IncomingMessage): Partial<LiveReadings> {
   switch (message.opcode) {
     case 'LIGHT_LC_MODE_STATUS':
-      return { isAutomatic: message.params.isEnabled };
+      return { isAutomatic: message.params.isEnabled, isStuckOn: false };
     case 'SENSOR_STATUS':
       return extractSensorState(message.params);
     default:

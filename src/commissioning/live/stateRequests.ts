@@ -1,5 +1,4 @@
 import { isLight } from '../../domain/devices/capabilities';
-import { getFirmwareProfile } from '../../domain/devices/firmwareProfile';
 import { findLightAddress } from '../../domain/planning/lightInputs';
 import type { ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { Device } from '../../domain/records/schemas';
@@ -31,7 +30,5 @@ export function listStateRequests(index: ZoneIndex, device: Device): RequestMess
   const outputGet = lightClient.createGet(device);
   const lcAddress = findControllerAddress(index, device);
   if (lcAddress === undefined) return [outputGet];
-  const modeGet = lcClient.createModeGet(lcAddress);
-  if (!getFirmwareProfile(device.node).stopsTimeoutOnCommand) return [outputGet, modeGet];
-  return [outputGet, lcClient.createOnOffGet(lcAddress), modeGet];
+  return [outputGet, lcClient.createModeGet(lcAddress)];
 }

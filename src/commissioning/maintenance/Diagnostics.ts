@@ -12,7 +12,7 @@ import { forEachConcurrently } from '../../runtime/concurrency';
 import { ObservableRecords } from '../../storage/ObservableRecords';
 import { createDeviceLink } from '../clients/deviceLink';
 import type { LiveState } from '../live/LiveState';
-import { createPingRequest } from '../live/stateRequests';
+import { createPingRequest, listStateRequests } from '../live/stateRequests';
 import { findNoResponseCause } from '../sync/failureCause';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { SyncFailureCause } from '../sync/syncProgress';
@@ -31,6 +31,8 @@ export type Finding =
   /** Another phone gave the same address to an older device. Retrying its add resolves it. */
   | { kind: 'addressConflict' }
   | { kind: 'fault'; faultCodes: number[] }
+  /** The controller's timeout has stopped while the light is lit, as after a power cut. */
+  | { kind: 'stuckOn' }
   /** It has no time, so its timers and curve are not running. */
   | { kind: 'clockLost' }
   | { kind: 'lowBattery'; batteryPct: number }
@@ -109,6 +111,7 @@ export class Diagnostics {
     if (noResponseCause) findings.push({ kind: 'noResponse', cause: noResponseCause });
     else if (cause) findings.push({ kind: 'syncFailed', cause });
     if (faultCodes.length > 0) findings.push({ kind: 'fault', faultCodes });
+    if (this.live.getDevice(deviceId).isStuckOn) findings.push({ kind: 'stuckOn' });
     if (!noResponseCause && this.context.zoneClock.hasLostClock(device))
       findings.push({ kind: 'clockLost' });
     if (batteryPct !== null && isBatteryLow(batteryPct)) {
@@ -170,9 +173,18 @@ export class Diagnostics {
     if (this.isChecking) this.updateProgress({ status: 'stopped' });
   }
 
-  /** Sends the zone's value of each setting that differs. */
+  canRepair(deviceId: string): boolean {
+    const { differences } = this.sync.getProgress(deviceId);
+    return differences.length > 0 || this.live.getDevice(deviceId).isStuckOn;
+  }
+
+  /** Sends the zone's value of each setting that differs, and restarts a controller that is stuck on. */
   repair(deviceIds: readonly string[]): void {
-    for (const deviceId of deviceIds) this.sync.repair(deviceId);
+    for (const deviceId of deviceIds) {
+      if (this.live.getDevice(deviceId).isStuckOn)
+        this.sync.invalidate(deviceId, [{ kind: 'lcMode' }]);
+      this.sync.repair(deviceId);
+    }
   }
 
   /** Makes the device's values its group's settings. The other members then get them too. */
@@ -199,9 +211,10 @@ export class Diagnostics {
     return isBeingAdded || findReceiver(data, device) ? [] : [{ kind: 'noReceiver' }];
   }
 
-  /** A calibrated light's levels stand for illuminance targets, which cannot be converted back. */
+  /** The properties of a light that is calibrated or has `holdLevels` cannot be converted back. */
   private findDeviceSettings(device: Device): Partial<SensorSettings> | null {
     if (findPrimaryGroup(this.context.document.data, device)?.calibration !== null) return null;
+    if (this.sync.getPlan(device.id)?.holdLevels) return null;
     return convertToSensorSettings(this.sync.getProgress(device.id).differences);
   }
 
@@ -224,6 +237,11 @@ export class Diagnostics {
       const faultCodes = await readFaults(link);
       this.setResult(device.id, { noResponse: null, faultCodes });
       await readDetails(link);
+      if (device.node.isManaged && this.sync.getPlan(device.id)?.holdLevels) {
+        // `LiveState` tells from the replies whether the light is stuck on.
+        for (const request of listStateRequests(this.live.getIndex(), device))
+          await link.request(request);
+      }
       if (isScheduled(this.context, device)) await checkLightClock(link);
     } catch (error) {
       // A model that lost its binding does not respond. The read-back reports that.

@@ -1,6 +1,6 @@
 import { compareStructural } from 'mobx';
 
-import { canRecallLit } from '../../domain/devices/lightCapabilities';
+import { canRecall } from '../../domain/devices/lightCapabilities';
 import { createLightProfile, listGroupLights } from '../../domain/planning/lightProfiles';
 import { getRecallNumber } from '../../domain/programs/keypadScenes';
 import { findSceneEntry } from '../../domain/programs/lightProgram';
@@ -57,11 +57,11 @@ export async function recallScene(
     if (!entry) continue;
     const profile = createLightProfile(live.getIndex(), light);
     const target = { type: 'device', id: light.id } as const;
-    if (!profile.canStoreScenes) {
+    if (!canRecall(profile)) {
+      lights.setOn(target, entry.level > 0);
+    } else if (!profile.canStoreScenes) {
       lights.setCct(target, entry.cctK);
       lights.setLevel(target, entry.level);
-    } else if (!canRecallLit(profile)) {
-      lights.setOn(target, entry.level > 0);
     }
   }
   void poller.refreshDevices(deviceIds);

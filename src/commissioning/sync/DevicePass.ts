@@ -77,8 +77,16 @@ export class DevicePass {
         (step) =>
           isCandidate(step) &&
           !this.refusedSteps.some(({ key }) => key === step.key) &&
-          !(hasRefusedProperty && dependsOnProperties(step.phase)),
+          !(hasRefusedProperty && dependsOnProperties(step.phase)) &&
+          !this.recallsRefusedScene(step),
       );
+  }
+
+  /** The light may hold other content under that number, so its scheduler entry is not armed. */
+  private recallsRefusedScene({ operation, setting }: SyncStep): boolean {
+    if (operation !== 'write' || setting.kind !== 'schedule') return false;
+    const sceneKey = getSettingKey({ kind: 'scene', sceneNumber: setting.sceneNumber });
+    return this.refusedSteps.some(({ key }) => key === sceneKey);
   }
 
   /** Prefers the writes of the open `batch` to steps of earlier phases. */

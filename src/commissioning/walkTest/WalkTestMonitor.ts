@@ -1,4 +1,5 @@
 import { getModelAddress, isBatteryPowered } from '../../domain/devices/capabilities';
+import { findSensorControl, type ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { Device } from '../../domain/records/schemas';
 import { MeshError } from '../../mesh/errors';
 import type { IncomingMessage, RequestMessage } from '../../mesh/messages';
@@ -7,7 +8,8 @@ import { waitFor } from '../../runtime/clock';
 import { forEachConcurrently } from '../../runtime/concurrency';
 import type { Unsubscribe } from '../../runtime/Emitter';
 import { lcClient } from '../clients/lcClient';
-import { extractReadings } from '../live/liveReadings';
+import { lightClient } from '../clients/lightClient';
+import { extractOutput, extractReadings } from '../live/liveReadings';
 import { listSensorRequests } from '../live/stateRequests';
 import type { ZoneContext } from '../zoneContext';
 
@@ -29,19 +31,22 @@ export class WalkTestMonitor {
   private readonly abortController = new AbortController();
   private readonly unsubscribe: Unsubscribe;
   private readonly sensorIds: Set<string>;
+  private readonly lightIds: Set<string>;
 
   constructor(
     private readonly context: ZoneContext,
+    private readonly index: ZoneIndex,
     sensors: Device[],
     lights: Device[],
     private readonly events: WalkTestEvents,
   ) {
     this.sensorIds = new Set(sensors.map(({ id }) => id));
+    this.lightIds = new Set(lights.map(({ id }) => id));
     this.unsubscribe = context.transport.onMessage((message) => this.handleMessage(message));
     const mainsSensors = sensors.filter((sensor) => !isBatteryPowered(sensor));
     void this.pollUntilDisposed([
       ...mainsSensors.flatMap((sensor) => listSensorRequests(sensor, 'motion')),
-      ...lights.map((light) => lcClient.createOnOffGet(getModelAddress(light, ModelId.lcServer))),
+      ...lights.map((light) => this.createLightGet(light)),
     ]);
   }
 
@@ -50,10 +55,22 @@ export class WalkTestMonitor {
     this.unsubscribe();
   }
 
+  /** With `holdLevels`, a timeout does not clear Light OnOff, so the level shows the state. */
+  private createLightGet(light: Device): RequestMessage {
+    return findSensorControl(this.index, light)?.holdLevels
+      ? lightClient.createGet(light)
+      : lcClient.createOnOffGet(getModelAddress(light, ModelId.lcServer));
+  }
+
   private handleMessage(message: IncomingMessage): void {
     const device = this.context.document.findDeviceByAddress(message.src);
     if (!device) return;
-    if (message.opcode === 'LIGHT_LC_ON_OFF_STATUS') {
+    const holdLevels = findSensorControl(this.index, device)?.holdLevels;
+    if (holdLevels) {
+      const { level } = extractOutput(device, message);
+      const isReading = typeof level === 'number' && this.lightIds.has(device.id);
+      if (isReading) this.events.onLight(device.id, level > holdLevels.standbyLevel);
+    } else if (message.opcode === 'LIGHT_LC_ON_OFF_STATUS') {
       this.events.onLight(device.id, message.params.targetIsOn ?? message.params.isOn);
     }
     const { isOccupied } = extractReadings(message);

@@ -29,6 +29,9 @@ export function getFirmwareProfile({ composition, observedProfile }: NodeRecord)
   return {
     stopsTimeoutOnCommand: isTelinkController,
     ignoresOccupancyMode: isTelinkController,
+    stallsWithoutLevelChange: isTelinkController,
+    switchesOffAtZeroMotion: isTelinkController,
+    dropsOwnStatus: isTelinkController,
     hasRegulator: !isTelinkController,
     ignoresCtlSet: false,
     sharesSubscriptions: true,

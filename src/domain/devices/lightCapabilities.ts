@@ -1,6 +1,5 @@
 import { ModelId } from '../../mesh/models';
-import { isSwitchOnAction } from '../edits/bindingEdits';
-import type { Device, SwitchBinding } from '../records/schemas';
+import type { Device } from '../records/schemas';
 import { hasModel } from './capabilities';
 import { getFirmwareProfile } from './firmwareProfile';
 import { findTimeAddress } from './timeServer';
@@ -20,8 +19,8 @@ export interface LightLimitations {
   withoutCct: number;
   withoutScenes: number;
   withoutScheduler: number;
-  /** These take only the colour temperature from a scene or a curve, and ignore on timers. */
-  withoutLitRecall: number;
+  /** These hold no scene, so they ignore curves and every timer that does not switch off. */
+  withoutRecall: number;
 }
 
 export const ALL_CAPABILITIES: LightCapabilities = {
@@ -43,22 +42,11 @@ export function getLightCapabilities(light: Device): LightCapabilities {
   };
 }
 
-/** False for a light that a lit scene would keep on in an empty room. Its scenes are stored dark. */
-export function canRecallLit(light: LightCapabilities & { isAutomatic: boolean }): boolean {
+/** False for a light whose timeout a recall would stop, at the scene's level or in the dark. */
+export function canRecall(light: LightCapabilities & { isAutomatic: boolean }): boolean {
   return !light.isAutomatic || light.canTimeOutAfterRecall;
 }
 
 export function ignoresManualOn(light: Device): boolean {
   return getFirmwareProfile(light.node).ignoresOccupancyMode && !light.disableMotion;
-}
-
-/** Whether one of `bindings` switches the light on in a way that stops its timeout. */
-export function isSwitchedWithoutTimeout(light: Device, bindings: SwitchBinding[]): boolean {
-  const targetIds = [light.id, ...light.groupIds];
-  return (
-    getFirmwareProfile(light.node).stopsTimeoutOnCommand &&
-    bindings.some(
-      ({ action, targetId }) => isSwitchOnAction(action) && targetIds.includes(targetId),
-    )
-  );
 }

@@ -113,12 +113,6 @@ export function omitDimming(action: ButtonAction): ButtonAction | undefined {
   return isDimAction(action) ? undefined : action;
 }
 
-/** What remains of the action if it must not switch lights on. */
-export function omitSwitchingOn(action: ButtonAction): ButtonAction | undefined {
-  if (action === 'switchAndDim') return 'dimUp';
-  return isSwitchOnAction(action) ? undefined : action;
-}
-
 /** Gives each binding the action that `reduceAction` leaves, and deletes one that has none left. */
 export function reduceBindings(
   bindings: SwitchBinding[],

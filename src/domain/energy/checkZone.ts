@@ -1,6 +1,7 @@
 import { isLight } from '../devices/capabilities';
-import type { Device, Group, SwitchBinding } from '../records/schemas';
-import { findPrimaryGroup, indexMembersByGroup } from '../records/selectors';
+import { createZoneIndex, type ZoneIndex } from '../planning/zoneIndex';
+import type { Group, SwitchBinding } from '../records/schemas';
+import { findPrimaryGroup } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
 import { listRules, type Requirement } from './codes';
 import { checkControl } from './controlRules';
@@ -12,11 +13,11 @@ const STATUSES_BY_SEVERITY: CheckStatus[] = ['toFix', 'notChecked', 'passing'];
 
 /** Checks every group against the zone's energy code. The result is in order of creation. */
 export function checkZone(data: ZoneData, facts: DeviceFacts): GroupCheck[] {
-  const membersByGroup = indexMembersByGroup(data);
+  const index = createZoneIndex(data);
   const groups = [...data.groups.values()].sort((a, b) => a.createdAt - b.createdAt);
   const bindings = [...data.bindings.values()];
   return groups.map((group) => {
-    const room = createRoom(data, group, membersByGroup.get(group.id) ?? [], bindings);
+    const room = createRoom(index, group, bindings);
     const findings = listFindings(data, room, facts).sort(
       (a, b) => STATUSES_BY_SEVERITY.indexOf(a.status) - STATUSES_BY_SEVERITY.indexOf(b.status),
     );
@@ -24,12 +25,9 @@ export function checkZone(data: ZoneData, facts: DeviceFacts): GroupCheck[] {
   });
 }
 
-function createRoom(
-  data: ZoneData,
-  group: Group,
-  members: Device[],
-  zoneBindings: SwitchBinding[],
-): Room {
+function createRoom(index: ZoneIndex, group: Group, zoneBindings: SwitchBinding[]): Room {
+  const { data } = index;
+  const members = index.membersByGroup.get(group.id) ?? [];
   const lights = members.filter(
     (device) => isLight(device) && findPrimaryGroup(data, device)?.id === group.id,
   );
@@ -41,7 +39,7 @@ function createRoom(
     .map((scene) => scene.id);
   const boundIds = new Set([...targetIds, ...lightingSceneIds]);
   const bindings = zoneBindings.filter(({ targetId }) => boundIds.has(targetId));
-  return { group, members, lights, targetIds, bindings };
+  return { index, group, members, lights, targetIds, bindings };
 }
 
 function listFindings(data: ZoneData, room: Room, facts: DeviceFacts): Finding[] {

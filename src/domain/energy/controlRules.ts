@@ -1,17 +1,9 @@
-import {
-  getLightCapabilities,
-  ignoresManualOn,
-  isSwitchedWithoutTimeout,
-} from '../devices/lightCapabilities';
-import {
-  isDimAction,
-  isSwitchOnAction,
-  omitDimming,
-  omitSwitchingOn,
-  reduceBindings,
-} from '../edits/bindingEdits';
+import { getLightCapabilities, ignoresManualOn } from '../devices/lightCapabilities';
+import { isDimAction, isSwitchOnAction, omitDimming, reduceBindings } from '../edits/bindingEdits';
 import { updateGroup } from '../edits/groupEdits';
 import { formatCount } from '../labels';
+import { describeBasicControllers } from '../planning/basicControllers';
+import { followsButtons } from '../planning/lightInputs';
 import { planSensorGroupProgram } from '../programs/lightProgram';
 import { listMotionSources } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
@@ -30,7 +22,7 @@ export function checkControl(data: ZoneData, room: Room, facts: DeviceFacts): Fi
     findMissingOnButton(room),
     findManualMode(room, facts),
     findIgnoredManualOn(room),
-    findSwitchOverride(room),
+    findBasicControllers(room),
     findDimOverride(data, room),
     findUnconfirmedDevices(data, room, facts),
   ];
@@ -45,7 +37,7 @@ function findUncontrolledLights({ group, lights }: Room, facts: DeviceFacts): Co
   const canUnify = group.mode === 'independent';
   return {
     status: 'toFix',
-    reason: `No sensor turns off ${formatCount(count, 'light')} here${canUnify ? '' : ': the model has no automatic control'}.`,
+    reason: `No sensor turns off ${formatCount(count, 'light')} here${canUnify ? '' : ': the model can’t follow this group’s sensors'}.`,
     fix: canUnify
       ? createFix('Make the lights act as one', updateGroup(group.id, { mode: 'unified' }))
       : null,
@@ -95,25 +87,21 @@ function findIgnoredManualOn({ group, lights }: Room): ControlFinding {
   };
 }
 
-function findSwitchOverride({ lights, bindings }: Room): ControlFinding {
-  const onBindings = bindings.filter(({ action }) => isSwitchOnAction(action));
-  const count = lights.filter((light) => isSwitchedWithoutTimeout(light, onBindings)).length;
-  if (count === 0) return null;
-  return {
-    status: 'toFix',
-    reason: `After an On button, ${formatCount(count, 'light stops', 'lights stop')} timing out, so an empty room can stay lit.`,
-    fix: createFix('Clear the on buttons', ...reduceBindings(onBindings, omitSwitchingOn)),
-  };
+function findBasicControllers({ index, group }: Room): ControlFinding {
+  const reason = describeBasicControllers(index, group);
+  return reason === null ? null : { status: 'passing', reason, fix: null };
 }
 
 /** A dim button ends automatic control until the next scene recall. */
-function findDimOverride(data: ZoneData, { group, lights, bindings }: Room): ControlFinding {
+function findDimOverride(data: ZoneData, room: Room): ControlFinding {
+  const { index, group, bindings } = room;
+  const lights = room.lights.filter((light) => followsButtons(index, light));
   const dimBindings = bindings.filter(({ action }) => isDimAction(action));
-  if (dimBindings.length === 0) return null;
+  if (dimBindings.length === 0 || lights.length === 0) return null;
   const fix = createFix('Clear the dim buttons', ...reduceBindings(dimBindings, omitDimming));
   const canReturn = lights
     .map(getLightCapabilities)
-    .every((light) => light.canSchedule && light.canStoreScenes && light.canTimeOutAfterRecall);
+    .every((light) => light.canSchedule && light.canStoreScenes);
   if (!canReturn) {
     const reason =
       'A dim button overrides the sensors, and these lights never return to Auto by themselves.';

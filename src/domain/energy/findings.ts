@@ -1,3 +1,4 @@
+import type { ZoneIndex } from '../planning/zoneIndex';
 import type { Device, Group, SwitchBinding } from '../records/schemas';
 import type { ZoneChange } from '../records/zoneData';
 
@@ -46,6 +47,7 @@ export interface DeviceFacts {
 
 /** A group with everything that acts on its lights. */
 export interface Room {
+  index: ZoneIndex;
   group: Group;
   members: Device[];
   /** The lights that take their sensor behaviour from this group. */

@@ -1,5 +1,7 @@
+import { canRecall } from '../devices/lightCapabilities';
 import { updateGroup } from '../edits/groupEdits';
 import type { SceneEntry } from '../edits/sceneEdits';
+import { createLightProfile } from '../planning/lightProfiles';
 import type { CircadianProfile, Group, Scene, Timer } from '../records/schemas';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
 import type { Requirement } from './codes';
@@ -47,15 +49,22 @@ export function checkPartialOn(
 }
 
 export function checkManualOn(data: ZoneData, room: Room): Violation[] {
+  if (!followsPrograms(room)) return [];
   return [...findTimersThatSwitchOn(data, room), ...findCurvesThatSwitchOn(data, room)];
+}
+
+/** Whether a scene, an on timer or a curve is set up in any of the lights. */
+function followsPrograms({ index, lights }: Room): boolean {
+  return lights.some((light) => canRecall(createLightProfile(index, light)));
 }
 
 function findHighLevels(data: ZoneData, room: Room, limit: TurnOnLimit): Violation[] {
   if (room.group.highEndTrim <= limit.maxLevel) return [];
   return [
     ...(room.group.turnOnLevel > limit.maxLevel ? [describeTurnOnLevel(room.group, limit)] : []),
-    ...findHighScenes(data, room, limit),
-    ...findHighCurves(data, room, limit),
+    ...(followsPrograms(room)
+      ? [...findHighScenes(data, room, limit), ...findHighCurves(data, room, limit)]
+      : []),
   ];
 }
 

@@ -57,6 +57,8 @@ export function checkScheduledOff(data: ZoneData, { group, lights }: Room): Viol
     const reason = `${formatCount(count, 'light')} here can’t keep time, so the off timer has no effect.`;
     return [{ reason, fix }];
   }
+  // A light that holds no scenes is switched off by the scheduler's own action.
+  if (lights.every((light) => !getLightCapabilities(light).canTimeOutAfterRecall)) return [];
   if (hasLitRecall(planSensorGroupProgram(data, group.id, { hasDimButton: false }))) return [];
   const reason =
     'The off timer only lowers the lights to their empty-room level. With an on timer as well, it turns them off.';

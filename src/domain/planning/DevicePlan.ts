@@ -2,11 +2,14 @@ import { USE_DEFAULT_TTL } from '../../mesh/tables/configuration';
 import type { LcProperty } from '../../mesh/tables/lighting';
 import { type ControllerSettings, getSettingKey, type SettingSubject } from '../settings/setting';
 import { SettingSet } from '../settings/SettingSet';
+import type { HoldLevels } from './holdLevels';
 
 /** The settings that one device should hold. */
 export class DevicePlan extends SettingSet {
   /** Whether the controller has a dark Standby and no motion input that would end it. */
   needsButtonToLeaveStandby = false;
+  /** As in the light's `SensorControl`. */
+  holdLevels: HoldLevels | null = null;
   private readonly volatileKeys = new Set<string>();
 
   /** Whether the light is under sensor control. */
@@ -41,6 +44,12 @@ export class DevicePlan extends SettingSet {
   bind(elementAddress: number | undefined, modelId: number): void {
     if (elementAddress === undefined) return;
     this.add({ kind: 'binding', elementAddress, modelId, value: true });
+  }
+
+  /** For a model that must not act. A binding that is only left out of the plan stays in the device. */
+  unbind(elementAddress: number | undefined, modelId: number): void {
+    if (elementAddress === undefined) return;
+    this.add({ kind: 'binding', elementAddress, modelId, value: false });
   }
 
   /** Also binds the model. */

@@ -12,8 +12,7 @@ import {
 } from '../records/zoneData';
 import { findLightAddress, followsGroupSensors } from './lightInputs';
 import { planDeviceConfig } from './planDeviceConfig';
-import { reportsToGroup } from './sensors';
-import { createZoneIndex, type ZoneIndex } from './zoneIndex';
+import { createZoneIndex, reportsToGroup, type ZoneIndex } from './zoneIndex';
 
 const CAPACITY_INPUTS: ChangeFilter = {
   nodes: ['composition'],
@@ -28,7 +27,10 @@ export function createSourceCounter(index: ZoneIndex): (light: Device) => number
   for (const group of index.data.groups.values()) {
     const members = index.membersByGroup.get(group.id) ?? [];
     const sources = listMotionSources(index.data, group.id, members);
-    const ids = sources.filter((source) => reportsToGroup(source, group)).map(({ id }) => id);
+    const sensors = { hasSeveralMotionSources: sources.length > 1 };
+    const ids = sources
+      .filter((source) => reportsToGroup(source, group, sensors))
+      .map(({ id }) => id);
     sensorIdsByGroup.set(group.id, new Set(ids));
   }
 

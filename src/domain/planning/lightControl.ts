@@ -4,8 +4,10 @@ import { findModelAddress } from '../devices/capabilities';
 import type { Device, SensorSettings } from '../records/schemas';
 import { findPrimaryGroup } from '../records/selectors';
 import { getStageLevels } from '../sensorBehaviour';
+import { listLcProperties } from '../settings/setting';
 import { listRegulatorCoefficients, planLcLevel } from './daylightRegulator';
 import type { DevicePlan } from './DevicePlan';
+import { getHoldProperties, type HoldLevels } from './holdLevels';
 import { findSensorControl, type SensorControl, type ZoneIndex } from './zoneIndex';
 
 /** Just under the largest time that a Light LC property holds (24 bits of milliseconds). */
@@ -24,7 +26,8 @@ function removeTimeouts({ group, isLitInStandby }: SensorControl): SensorSetting
 
 /** The level of the light in an empty room, and after an off command to its controller. */
 export function getStandbyLevel(sensorControl: SensorControl): number {
-  const { group, hasMotionInput } = sensorControl;
+  const { group, hasMotionInput, holdLevels } = sensorControl;
+  if (holdLevels) return holdLevels.standbyLevel;
   return getStageLevels(hasMotionInput ? group : removeTimeouts(sensorControl)).vacant;
 }
 
@@ -67,6 +70,13 @@ function planLcProperties(plan: DevicePlan, sensorControl: SensorControl): void 
   }
 }
 
+function planHoldProperties(plan: DevicePlan, levels: HoldLevels, timeoutS: number): void {
+  plan.holdLevels = levels;
+  for (const [property, value] of listLcProperties(getHoldProperties(levels, timeoutS))) {
+    plan.add({ kind: 'lcProperty', property, value });
+  }
+}
+
 /** Plans the high-end trim and the Light LC controller of a fixture. */
 export function planLightControl(plan: DevicePlan, index: ZoneIndex, device: Device): void {
   const highEndTrim = findPrimaryGroup(index.data, device)?.highEndTrim ?? 100;
@@ -86,7 +96,9 @@ export function planLightControl(plan: DevicePlan, index: ZoneIndex, device: Dev
   // Manual dimming ends LC mode.
   plan.markVolatile({ kind: 'lcMode' });
   plan.bind(lcAddress, ModelId.lcSetupServer);
-  planLcProperties(plan, sensorControl);
-  const isAutomaticOn = sensorControl.group.turnOnMode === 'automatic' && !device.disableMotion;
+  const { group, holdLevels } = sensorControl;
+  if (holdLevels) planHoldProperties(plan, holdLevels, group.occupancyTimeoutS);
+  else planLcProperties(plan, sensorControl);
+  const isAutomaticOn = group.turnOnMode === 'automatic' && !device.disableMotion;
   plan.add({ kind: 'occupancyMode', value: isAutomaticOn });
 }

@@ -5,9 +5,9 @@ import { getFirmwareProfile } from '../devices/firmwareProfile';
 import { getGroupMaxLightness, hasFullRange, needsUnicastLevels } from '../devices/lightnessScale';
 import { isDimAction, isOnOffAction } from '../edits/bindingEdits';
 import type { Device, Group } from '../records/schemas';
-import { listDeviceGroups } from '../records/selectors';
+import { listDeviceGroups, reportsMotion } from '../records/selectors';
 import type { DevicePlan } from './DevicePlan';
-import { findSensorControl, hasOnOffButton, type ZoneIndex } from './zoneIndex';
+import { findSensorControl, hasOnOffButton, reportsToGroup, type ZoneIndex } from './zoneIndex';
 
 /** The most capable first. In most firmware, the models that it extends share its subscription list. */
 export function listLightModels(device: Device): ModelReference[] {
@@ -31,8 +31,14 @@ export function findLevelAddress(device: Device): number | undefined {
   return listModelAddresses(device, ModelId.levelServer).find((each) => each === lightnessAddress);
 }
 
+/** False for a light under automatic control whose timeout a button's command would stop. */
+export function followsButtons(index: ZoneIndex, light: Device): boolean {
+  return !getFirmwareProfile(light.node).stopsTimeoutOnCommand || !findSensorControl(index, light);
+}
+
 /** The element whose Generic OnOff Server switches the light without ending automatic control. */
 export function findSwitchInputAddress(index: ZoneIndex, device: Device): number | undefined {
+  if (!followsButtons(index, device)) return undefined;
   return findSensorControl(index, device)?.lcAddress ?? findLightAddress(device);
 }
 
@@ -54,10 +60,11 @@ export function followsGroupSensors(index: ZoneIndex, device: Device): boolean {
   const group = findSensorControl(index, device)?.group;
   const sensors = group && index.sensorsByGroup.get(group.id);
   if (!group || !sensors) return false;
+  if (getFirmwareProfile(device.node).switchesOffAtZeroMotion) {
+    return !reportsMotion(device) || reportsToGroup(device, group, sensors);
+  }
   return (
-    group.mode === 'unified' ||
-    sensors.hasStandaloneMotionSource ||
-    sensors.luxSource === 'standalone'
+    group.mode === 'unified' || sensors.sharedSourceCount > 0 || sensors.luxSource === 'standalone'
   );
 }
 
@@ -109,11 +116,16 @@ export function planLightInputs(plan: DevicePlan, index: ZoneIndex, device: Devi
       if (isDimAction(action)) plan.bind(levelAddress, ModelId.levelServer);
     }
   }
+  // The Level Server shares the light's subscription, so only its binding can keep a dim button out.
+  if (!followsButtons(index, device)) plan.unbind(levelAddress, ModelId.levelServer);
 
   const sensorInput = findSensorInput(device);
   if (!sensorControl || !sensorInput) return;
   plan.bind(sensorInput.address, sensorInput.modelId);
   if (followsGroupSensors(index, device)) {
     plan.subscribe(sensorInput.address, sensorInput.modelId, sensorControl.group.sensorAddress);
+  } else {
+    const ownAddress = index.ownSensorAddresses.get(device.id);
+    if (ownAddress) plan.subscribe(sensorInput.address, sensorInput.modelId, ownAddress);
   }
 }

@@ -1,7 +1,7 @@
 import { isLight } from '../devices/capabilities';
 import {
   ALL_CAPABILITIES,
-  canRecallLit,
+  canRecall,
   getLightCapabilities,
   type LightCapabilities,
   type LightLimitations,
@@ -58,7 +58,7 @@ export function getGroupLimitations(index: ZoneIndex, groupIds: string[]): Light
     withoutCct: countWithout('canChangeCct'),
     withoutScenes: countWithout('canStoreScenes'),
     withoutScheduler: countWithout('canSchedule'),
-    withoutLitRecall: lights.filter((light) => !canRecallLit(light)).length,
+    withoutRecall: lights.filter((light) => !canRecall(light)).length,
   };
 }
 

@@ -1,6 +1,5 @@
 import { ModelId } from '../../mesh/models';
 import { findModelAddress, isLight } from '../devices/capabilities';
-import { getFirmwareProfile } from '../devices/firmwareProfile';
 import { getLightCapabilities } from '../devices/lightCapabilities';
 import { getTimeAddress } from '../devices/timeServer';
 import { applyStoredNumbers } from '../programs/keypadScenes';
@@ -63,11 +62,10 @@ function subscribeModel(plan: DevicePlan, device: Device, modelId: number, addre
 
 /** A dark Standby is used only where the schedule also brings the vacancy level back. */
 function chooseOffMode(
-  light: Device,
   sensorControl: SensorControl | undefined,
   program: LightProgram,
 ): SceneValue['mode'] {
-  if (!sensorControl || getFirmwareProfile(light.node).stopsTimeoutOnCommand) return 'standby';
+  if (!sensorControl) return 'standby';
   if (sensorControl.isLitInStandby) return 'disabled';
   return getStandbyLevel(sensorControl) > 0 && hasLitRecall(program) ? 'darkStandby' : 'standby';
 }
@@ -86,7 +84,7 @@ function planScenes(
   }
   planUserSceneRecall(plan, index, light, scenes);
 
-  const offMode = chooseOffMode(light, sensorControl, program);
+  const offMode = chooseOffMode(sensorControl, program);
   const controller = plan.getControllerSettings();
   const maxLevel = sensorControl?.group.highEndTrim ?? plan.getValue({ kind: 'trim' }) ?? 100;
   for (const { sceneNumber, isOn, level, cctK } of scenes) {

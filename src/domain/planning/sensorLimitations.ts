@@ -1,6 +1,7 @@
-import { ignoresManualOn, isSwitchedWithoutTimeout } from '../devices/lightCapabilities';
+import { ignoresManualOn } from '../devices/lightCapabilities';
 import type { Device } from '../records/schemas';
 import { findPrimaryGroup } from '../records/selectors';
+import { followsButtons } from './lightInputs';
 import { listGroupLights } from './lightProfiles';
 import { findSensorControl, type ZoneIndex } from './zoneIndex';
 
@@ -11,8 +12,8 @@ export interface SensorLimitations {
   withoutMotionControl: number;
   /** The group is manual-on, but motion still switches these lights on. */
   withoutManualOn: number;
-  /** A bound on or toggle button stops the timeout of these lights. */
-  withoutTimeoutAfterSwitch: number;
+  /** A button would stop the timeout of these lights, so they do not listen to any. */
+  withoutButtons: number;
   /** These follow only daylight, and begin to fade out 14 h after they were switched on. */
   withHoldTimeLimit: number;
 }
@@ -25,7 +26,6 @@ export function countSensorLimitations(index: ZoneIndex, groupId: string): Senso
   const motionLights = lights.filter((light) => findSensorControl(index, light)?.hasMotionInput);
   const hasMotionSource = index.sensorsByGroup.get(groupId)?.hasMotionSource === true;
   const isManualOn = index.data.groups.get(groupId)?.turnOnMode === 'manual';
-  const bindings = [...index.data.bindings.values()];
   const hasHoldTimeLimit = (light: Device): boolean => {
     const sensorControl = findSensorControl(index, light);
     return (
@@ -36,9 +36,7 @@ export function countSensorLimitations(index: ZoneIndex, groupId: string): Senso
     lightCount: lights.length,
     withoutMotionControl: hasMotionSource ? lights.length - motionLights.length : 0,
     withoutManualOn: isManualOn ? motionLights.filter(ignoresManualOn).length : 0,
-    withoutTimeoutAfterSwitch: motionLights.filter((light) =>
-      isSwitchedWithoutTimeout(light, bindings),
-    ).length,
+    withoutButtons: motionLights.filter((light) => !followsButtons(index, light)).length,
     withHoldTimeLimit: lights.filter(hasHoldTimeLimit).length,
   };
 }

@@ -1,32 +1,30 @@
 import { ModelId } from '../../mesh/models';
-import { findModelAddress, isLight, listModelAddresses } from '../devices/capabilities';
+import { findModelAddress, listModelAddresses } from '../devices/capabilities';
 import type { Device, Group } from '../records/schemas';
 import { findPrimaryGroup, reportsMotion } from '../records/selectors';
 import { LUX_PERIOD_S } from './daylightRegulator';
 import type { DevicePlan } from './DevicePlan';
 import { findSensorInput } from './lightInputs';
-import { findSensorControl, type ZoneIndex } from './zoneIndex';
+import { findSensorControl, reportsToGroup, type ZoneIndex } from './zoneIndex';
 
-/** The device's own controller, when that is in use. */
+/** The address of the device's own controller, when that is in use. */
 function findOwnInputAddress(index: ZoneIndex, device: Device): number | undefined {
-  return findSensorControl(index, device) && findSensorInput(device)?.address;
-}
-
-/** Whether the device's reports drive the whole group, and not only its own light. */
-export function reportsToGroup(device: Device, group: Group): boolean {
-  return group.mode === 'unified' || !isLight(device);
+  if (!findSensorControl(index, device)) return undefined;
+  return index.ownSensorAddresses.get(device.id) ?? findSensorInput(device)?.address;
 }
 
 /** With `disableMotion`, a light's sensor still keeps that light on once it has been switched on. */
 function findMotionAddress(index: ZoneIndex, device: Device, group: Group): number | undefined {
-  if (reportsMotion(device) && reportsToGroup(device, group)) return group.sensorAddress;
-  return findOwnInputAddress(index, device);
+  const sensors = index.sensorsByGroup.get(group.id);
+  const isShared = sensors && reportsMotion(device) && reportsToGroup(device, group, sensors);
+  return isShared ? group.sensorAddress : findOwnInputAddress(index, device);
 }
 
 function findLuxAddress(index: ZoneIndex, device: Device, group: Group): number | undefined {
   const luxSource = index.sensorsByGroup.get(group.id)?.luxSource;
   if (luxSource === 'fixture' && group.mode === 'independent') {
-    return findOwnInputAddress(index, device);
+    const hasRegulator = findSensorControl(index, device)?.holdLevels === null;
+    return hasRegulator ? findOwnInputAddress(index, device) : undefined;
   }
   const isCalibrationSensor = luxSource && group.calibration?.sensorDeviceId === device.id;
   return isCalibrationSensor ? group.sensorAddress : undefined;

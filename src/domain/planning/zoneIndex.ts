@@ -1,5 +1,7 @@
 import { ModelId } from '../../mesh/models';
 import { groupBy } from '../../runtime/groupBy';
+import { GROUP_SPACE } from '../addresses/allocation';
+import { assignOwnSensorAddresses } from '../addresses/ownSensorAddresses';
 import { findModelAddress, hasSensor, isLight } from '../devices/capabilities';
 import { getFirmwareProfile } from '../devices/firmwareProfile';
 import { isOnOffAction } from '../edits/bindingEdits';
@@ -8,12 +10,14 @@ import { indexKeypadScenes, type KeypadScenes } from '../programs/keypadScenes';
 import type { Device, Group, KineticSwitch, SwitchBinding } from '../records/schemas';
 import { findPrimaryGroup, indexMembersByGroup, listMotionSources } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
+import { getHoldLevels, type HoldLevels } from './holdLevels';
 
 /** What a device's plan needs to know about the other members of its primary group. */
 interface GroupSensors {
   hasMotionSource: boolean;
-  /** Whether a motion source is a ceiling sensor or PIR switch, which has no light of its own. */
-  hasStandaloneMotionSource: boolean;
+  hasSeveralMotionSources: boolean;
+  /** How many motion sources report to the group's sensor address. 2 stands for any more. */
+  sharedSourceCount: number;
   /** Whether a battery sensor acts as the group's switch. */
   hasSwitchSensor: boolean;
   /** The kind of device whose lux reports hold the calibrated target; null without calibration. */
@@ -25,6 +29,8 @@ export interface ZoneIndex {
   data: ZoneData;
   membersByGroup: ReadonlyMap<string, Device[]>;
   sensorsByGroup: ReadonlyMap<string, GroupSensors>;
+  /** By device ID. See `assignOwnSensorAddresses`. */
+  ownSensorAddresses: ReadonlyMap<string, number>;
   bindingsBySwitch: ReadonlyMap<string, SwitchBinding[]>;
   bindingsByTarget: ReadonlyMap<string, SwitchBinding[]>;
   keypads: KeypadScenes;
@@ -44,6 +50,27 @@ export interface SensorControl {
   isLitInStandby: boolean;
   /** The illuminance held at level 100; null when the light does not follow daylight. */
   targetLux: number | null;
+  /** Null for a controller that follows the standard's state machine. */
+  holdLevels: HoldLevels | null;
+}
+
+/**
+ * Whether the device's motion drives the whole group, and not only its own light. A light that
+ * `switchesOffAtZeroMotion` must not receive other sensors, so it shares its own only if there is no
+ * other, or if the same publication carries the group's lux reports.
+ */
+export function reportsToGroup(
+  device: Device,
+  group: Group,
+  { hasSeveralMotionSources }: Pick<GroupSensors, 'hasSeveralMotionSources'>,
+): boolean {
+  if (!isLight(device)) return true;
+  if (group.mode !== 'unified') return false;
+  return (
+    !hasSeveralMotionSources ||
+    group.calibration?.sensorDeviceId === device.id ||
+    !getFirmwareProfile(device.node).switchesOffAtZeroMotion
+  );
 }
 
 function findLuxSource(data: ZoneData, group: Group): GroupSensors['luxSource'] {
@@ -68,9 +95,14 @@ export function createZoneIndex(data: ZoneData): ZoneIndex {
   for (const group of data.groups.values()) {
     const members = membersByGroup.get(group.id) ?? [];
     const sources = listMotionSources(data, group.id, members);
+    const hasSeveralMotionSources = sources.length > 1;
+    const sharedSources = sources.filter((source) =>
+      reportsToGroup(source, group, { hasSeveralMotionSources }),
+    );
     sensorsByGroup.set(group.id, {
       hasMotionSource: sources.length > 0,
-      hasStandaloneMotionSource: sources.some((source) => !isLight(source)),
+      hasSeveralMotionSources,
+      sharedSourceCount: Math.min(sharedSources.length, 2),
       hasSwitchSensor: members.some((member) => member.switchMode),
       luxSource: findLuxSource(data, group),
     });
@@ -79,6 +111,7 @@ export function createZoneIndex(data: ZoneData): ZoneIndex {
     data,
     membersByGroup,
     sensorsByGroup,
+    ownSensorAddresses: assignOwnSensorAddresses(data, GROUP_SPACE),
     bindingsBySwitch: groupBy(data.bindings.values(), ({ switchDeviceId }) => switchDeviceId),
     bindingsByTarget: groupBy(data.bindings.values(), ({ targetId }) => targetId),
     keypads: indexKeypadScenes(data),
@@ -95,24 +128,36 @@ export function hasOnOffButton(index: ZoneIndex, targetId: string): boolean {
   );
 }
 
+/** Whether motion reports reach the light's controller from the group's sensor address, its own, or both. */
+function receivesMotion(device: Device, group: Group, sensors: GroupSensors): boolean {
+  const hasOwnSensor = sensors.hasMotionSource && hasSensor(device, 'motion');
+  if (!getFirmwareProfile(device.node).switchesOffAtZeroMotion) {
+    return sensors.sharedSourceCount > 0 || hasOwnSensor;
+  }
+  const hasOwnInput = hasOwnSensor && !reportsToGroup(device, group, sensors);
+  return hasOwnInput || sensors.sharedSourceCount === 1;
+}
+
 /**
  * Returns undefined for a device that is not under automatic control. That includes a light that no
  * sensor can report to, since its timeout would darken an occupied room: one of an independent group
- * without a sensor, or one with `disableMotion` whose firmware `ignoresOccupancyMode`.
+ * without a sensor, or one with `disableMotion` whose firmware `ignoresOccupancyMode`. So would
+ * several sensors for a light that `switchesOffAtZeroMotion`.
  */
 export function findSensorControl(index: ZoneIndex, device: Device): SensorControl | undefined {
   const group = findPrimaryGroup(index.data, device);
   const sensors = group && index.sensorsByGroup.get(group.id);
   const lcAddress = findModelAddress(device, ModelId.lcServer);
   if (!group || !sensors || lcAddress === undefined) return undefined;
-  if (device.disableMotion && getFirmwareProfile(device.node).ignoresOccupancyMode)
-    return undefined;
+  const firmware = getFirmwareProfile(device.node);
+  if (device.disableMotion && firmware.ignoresOccupancyMode) return undefined;
 
   const isUnified = group.mode === 'unified';
-  const hasMotionInput =
-    sensors.hasMotionSource &&
-    (isUnified || sensors.hasStandaloneMotionSource || hasSensor(device, 'motion'));
+  const hasMotionInput = receivesMotion(device, group, sensors);
+  const holdLevels = firmware.stallsWithoutLevelChange ? getHoldLevels(group, device.node) : null;
+  // A regulator would move the light off its `holdLevels`.
   const hasLuxInput =
+    holdLevels === null &&
     sensors.luxSource !== null &&
     (isUnified || sensors.luxSource === 'standalone' || hasSensor(device, 'lux'));
   if (!hasMotionInput && !hasLuxInput) return undefined;
@@ -120,5 +165,5 @@ export function findSensorControl(index: ZoneIndex, device: Device): SensorContr
   const targetLux = hasLuxInput ? (group.calibration?.targetLux ?? null) : null;
   const isLitInStandby =
     !hasMotionInput && ![device.id, ...device.groupIds].some((id) => hasOnOffButton(index, id));
-  return { group, lcAddress, hasMotionInput, isLitInStandby, targetLux };
+  return { group, lcAddress, hasMotionInput, isLitInStandby, targetLux, holdLevels };
 }

@@ -1,8 +1,4 @@
-import {
-  ALL_CAPABILITIES,
-  canRecallLit,
-  type LightCapabilities,
-} from '../devices/lightCapabilities';
+import { ALL_CAPABILITIES, canRecall, type LightCapabilities } from '../devices/lightCapabilities';
 import type { SceneEntry } from '../edits/sceneEdits';
 import { MAX_CCT_K, MIN_CCT_K, type Scene, type Timer } from '../records/schemas';
 import type { ZoneData } from '../records/zoneData';
@@ -93,7 +89,7 @@ export function planSensorGroupProgram(
 
 export function planScene(scene: Scene, light: LightProfile): LightProgram {
   const state = findSceneState(scene, light);
-  if (!state || !light.canStoreScenes) return EMPTY_PROGRAM;
+  if (!state || !holdsScenes(light)) return EMPTY_PROGRAM;
   const { sceneNumber } = scene;
   return { scenes: [{ ...limitState(state, light), sceneNumber, source: 'scenes' }], entries: [] };
 }
@@ -126,8 +122,8 @@ export function planTimer(data: ZoneData, timer: Timer, light: LightProfile): Li
     if (!light.groupIds.includes(timer.targetId)) return EMPTY_PROGRAM;
     const isOn = timer.action !== 'off';
     if (!light.isAutomatic) return planSwitching(isOn, timing);
-    // Such firmware ignores the level of a dark scene, but stays automatic after an off action.
-    if (!canRecallLit(light)) return isOn ? EMPTY_PROGRAM : planSwitching(false, timing);
+    // Such firmware stays automatic after an off action.
+    if (!canRecall(light)) return isOn ? EMPTY_PROGRAM : planSwitching(false, timing);
     // Otherwise the scheduler's own on and off actions end automatic control.
     return planHiddenRecall(light, { ...getBaseState(steps, minuteOfDay), isOn }, timing, 'timers');
   }
@@ -135,8 +131,8 @@ export function planTimer(data: ZoneData, timer: Timer, light: LightProfile): Li
   const scene = data.scenes.get(timer.targetId);
   const state = scene && findSceneState(scene, light);
   if (!scene || !state) return EMPTY_PROGRAM;
-  if (!canRecallLit(light) && !state.isOn) return planSwitching(false, timing);
-  if (!light.canStoreScenes) {
+  if (!canRecall(light) && !state.isOn) return planSwitching(false, timing);
+  if (!holdsScenes(light)) {
     return light.isAutomatic ? EMPTY_PROGRAM : planSwitching(state.isOn, timing);
   }
   const { sceneNumber } = scene;
@@ -173,7 +169,7 @@ function planNightlyReturn(
     (entry) => entry.weekdays === EVERY_DAY && entry.secondOfDay <= MORNING_MINUTE_OF_DAY * 60,
   );
   const isNeeded = light.isAutomatic && light.hasDimButton && !hasNightlyRecall;
-  if (!isNeeded || !canRecallLit(light)) return EMPTY_PROGRAM;
+  if (!isNeeded) return EMPTY_PROGRAM;
   const minuteOfDay = parseTimeOfDay(NIGHTLY_RETURN_TIME);
   const state = { ...getBaseState(listLightCurveSteps(data, light), minuteOfDay), isOn: true };
   const timing = { secondOfDay: minuteOfDay * 60, weekdays: EVERY_DAY, fadeS: SHORT_FADE_S };
@@ -191,7 +187,7 @@ function planHiddenRecall(
   timing: Timing,
   source: ProgramSource,
 ): LightProgram {
-  if (!light.canStoreScenes || !light.canSchedule) return EMPTY_PROGRAM;
+  if (!holdsScenes(light) || !light.canSchedule) return EMPTY_PROGRAM;
   const state = limitState(requestedState, light);
   const sceneNumber = getHiddenSceneNumber(state);
   return {
@@ -221,8 +217,11 @@ function findSceneState(scene: Scene, light: LightProfile): SceneState | undefin
 }
 
 function limitState(state: SceneState, light: LightProfile): SceneState {
-  const cctK = light.canChangeCct ? state.cctK : null;
-  return canRecallLit(light) ? { ...state, cctK } : { isOn: false, level: null, cctK };
+  return { ...state, cctK: light.canChangeCct ? state.cctK : null };
+}
+
+function holdsScenes(light: LightProfile): boolean {
+  return light.canStoreScenes && canRecall(light);
 }
 
 /** A light follows the curve of the first of its groups that has one enabled. */

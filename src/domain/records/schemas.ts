@@ -101,6 +101,12 @@ const firmwareProfileSchema = z.object({
   stopsTimeoutOnCommand: z.boolean(),
   /** Motion switches the light on although Occupancy Mode is 0. */
   ignoresOccupancyMode: z.boolean(),
+  /** The controller never leaves a fade state that changes no level, and motion does not restart Run. */
+  stallsWithoutLevelChange: z.boolean(),
+  /** A report of 0% motion from any sensor is an off command. */
+  switchesOffAtZeroMotion: z.boolean(),
+  /** The node drops a status that it publishes to its own unicast address. */
+  dropsOwnStatus: z.boolean(),
   /** The controller follows lux reports. Some firmware only stores the regulator's properties. */
   hasRegulator: z.boolean(),
   /** The Light CTL Server drops CTL Set, so level and colour temperature need a message each. */

@@ -43,7 +43,7 @@ const kindsSchema = z.discriminatedUnion('kind', [
   defineKind('appKey', {}, z.literal(true)),
   defineKind('defaultTtl', {}, z.int()),
   defineKind('feature', { feature: z.enum(['proxy', 'relay', 'friend']) }, z.boolean()),
-  defineKind('binding', modelFields, z.literal(true)),
+  defineKind('binding', modelFields, z.boolean()),
   defineKind('subscription', { ...modelFields, address: addressSchema }, z.literal(true)),
   /** A `periodS` of 0 publishes on change only. */
   defineKind(

@@ -27,7 +27,9 @@ export function encodeCdbNode(zone: Zone, device: Device, statuses: StoredStatus
     const publication = settings.getValue({ kind: 'publication', elementAddress, modelId });
     return {
       modelId: formatHex(modelId, digitCount),
-      bind: settings.has({ kind: 'binding', elementAddress, modelId }) ? [zone.appKeyIndex] : [],
+      bind: settings.getValue({ kind: 'binding', elementAddress, modelId })
+        ? [zone.appKeyIndex]
+        : [],
       subscribe: subscriptions
         .filter((each) => each.elementAddress === elementAddress && each.modelId === modelId)
         .map(({ address }) => formatHex(address)),

@@ -25,6 +25,7 @@ export const VERIFICATION_STATUSES: Record<Verification, [Tone, string]> = {
   differs: ['danger', 'Settings differ'],
   notResponding: ['danger', 'Not responding'],
   fault: ['danger', 'Reports a fault'],
+  stuckOn: ['danger', 'Stuck on'],
   lowBattery: ['warning', 'Battery low'],
   incomplete: ['danger', 'Setup unfinished'],
   unmanaged: ['neutral', 'Not managed'],

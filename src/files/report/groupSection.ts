@@ -1,8 +1,10 @@
 import { isLight } from '../../domain/devices/capabilities';
 import type { GroupCheck } from '../../domain/energy/findings';
 import { describeDevices, formatCount, joinDetails, ROOM_TYPE_LABELS } from '../../domain/labels';
+import { describeBasicControllers } from '../../domain/planning/basicControllers';
+import { createZoneIndex, type ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { Device, Group } from '../../domain/records/schemas';
-import { indexMembersByGroup, listMotionSources } from '../../domain/records/selectors';
+import { listMotionSources } from '../../domain/records/selectors';
 import { describeSensorBehaviour } from '../../domain/sensorBehaviour';
 import { mapInSteps, type Steps } from '../../runtime/steps';
 import { html, type Html } from './html';
@@ -21,19 +23,19 @@ import { isWalkTestPassed } from './reportSummary';
 import { renderSensorDiagram } from './sensorDiagram';
 
 export function* renderGroups(input: ReportInput): Steps<Html> {
-  const membersByGroup = indexMembersByGroup(input.data);
-  const cards = yield* mapInSteps(input.checks, (check) =>
-    renderGroup(input, check, membersByGroup.get(check.group.id) ?? []),
-  );
+  const index = createZoneIndex(input.data);
+  const cards = yield* mapInSteps(input.checks, (check) => renderGroup(input, check, index));
   return renderSection('Groups', cards.length > 0 ? cards : html`<p class="secondary">None.</p>`);
 }
 
-function renderGroup(input: ReportInput, check: GroupCheck, members: Device[]): Html {
+function renderGroup(input: ReportInput, check: GroupCheck, index: ZoneIndex): Html {
   const { group } = check;
+  const members = index.membersByGroup.get(group.id) ?? [];
   const hasSensors = listMotionSources(input.data, group.id, members).length > 0;
   const roomType = group.roomType && ROOM_TYPE_LABELS[group.roomType];
   const details = Object.entries({
     Sensors: hasSensors && describeSensorOptions(group, members),
+    Exceptions: describeBasicControllers(index, group),
     'High-end trim': group.highEndTrim < 100 && `${group.highEndTrim}%`,
     Calibration: describeCalibration(input, group),
     Circadian: renderCircadian(input, group),

@@ -11,6 +11,7 @@ export type Verification =
   | 'differs'
   | 'notResponding'
   | 'fault'
+  | 'stuckOn'
   | 'lowBattery'
   | 'incomplete'
   | 'unmanaged';

@@ -114,6 +114,11 @@ export const MODEL_CONFIG_MESSAGES = defineMessages('device', {
     status: 'CONFIG_MODEL_APP_STATUS',
     matchingFields: ['elementAddress', 'modelId', 'appKeyIndex'],
   },
+  CONFIG_MODEL_APP_UNBIND: {
+    params: {} as ModelReference & { appKeyIndex: number },
+    status: 'CONFIG_MODEL_APP_STATUS',
+    matchingFields: ['elementAddress', 'modelId', 'appKeyIndex'],
+  },
   CONFIG_MODEL_APP_STATUS: { params: {} as WithStatus & ModelReference & { appKeyIndex: number } },
   CONFIG_MODEL_APP_GET: {
     params: {} as ModelReference,

@@ -26,7 +26,7 @@ const TITLE = 'Check devices';
 interface CheckState {
   isZoneSaved: boolean;
   problemIds: string[];
-  differingIds: string[];
+  repairableIds: string[];
   asleepIds: string[];
 }
 
@@ -35,7 +35,7 @@ function readCheckState({ devices, diagnostics, sync }: ZoneSession): CheckState
   return {
     isZoneSaved: sync.counts.saved === sync.counts.total,
     problemIds,
-    differingIds: problemIds.filter((id) => sync.getProgress(id).differences.length > 0),
+    repairableIds: problemIds.filter((id) => diagnostics.canRepair(id)),
     asleepIds: [...devices.listDeviceIds('sensors'), ...devices.listDeviceIds('switches')].filter(
       (id) => !devices.needsAttention(id) && diagnostics.listFindings(id).length > 0,
     ),
@@ -55,7 +55,7 @@ export const CheckDevicesScreen = observer(function CheckDevicesScreen(): ReactE
     [session],
   );
   const isChecking = useMemo(() => computed(() => diagnostics.isChecking), [diagnostics]).get();
-  const { isZoneSaved, problemIds, differingIds, asleepIds } = state.get();
+  const { isZoneSaved, problemIds, repairableIds, asleepIds } = state.get();
 
   useKeepScreenAwake(isChecking);
   useEffect(() => () => diagnostics.stop(), [diagnostics]);
@@ -76,15 +76,15 @@ export const CheckDevicesScreen = observer(function CheckDevicesScreen(): ReactE
     if (!diagnostics.isChecking) setOutcome(diagnostics.progress.status);
     if (diagnostics.progress.status === 'finished') setupGuide.markStepDone('check');
   };
-  const canRepair = differingIds.length > 0;
+  const canRepair = repairableIds.length > 0;
   const idleButtons = (
     <>
       {canRepair && (
         <Button
-          label={`Repair ${formatCount(differingIds.length, 'device')}`}
+          label={`Repair ${formatCount(repairableIds.length, 'device')}`}
           icon={Wrench}
           onPress={() =>
-            void runAction(() => diagnostics.repair(differingIds), {
+            void runAction(() => diagnostics.repair(repairableIds), {
               successMessage: 'Sending this zone’s values…',
             })
           }

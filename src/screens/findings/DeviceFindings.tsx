@@ -43,6 +43,10 @@ export const DeviceFindings = observer(function DeviceFindings({
       }),
   };
   const addAgain = { label: 'Add again', onPress: () => resumeAdding([device.id]) };
+  const repair = {
+    label: 'Repair',
+    onPress: () => void runAction(() => diagnostics.repair([device.id])),
+  };
   const replace = { label: 'Replace fixture', onPress: () => openReplacement(device.id) };
   const chooseLight = {
     label: 'Choose a light',
@@ -62,6 +66,8 @@ export const DeviceFindings = observer(function DeviceFindings({
         return [addAgain];
       case 'syncFailed':
         return [{ label: 'Retry', onPress: () => sync.retry([device.id]) }];
+      case 'stuckOn':
+        return [repair];
       case 'clockLost': {
         // `ClockQuestion` asks for the time zone, and the clock is set with the answer.
         const isDisabled = connectionState !== 'connected' || timers.needsTimeZone;
@@ -79,10 +85,6 @@ export const DeviceFindings = observer(function DeviceFindings({
       case 'lowBattery':
         return [];
       case 'settingsDiffer': {
-        const repair = {
-          label: 'Repair',
-          onPress: () => void runAction(() => diagnostics.repair([device.id])),
-        };
         const keep = {
           label: 'Keep the device’s values',
           onPress: () => void runAction(() => diagnostics.keepDeviceValues(device.id)),

@@ -103,6 +103,13 @@ export function describeFinding(finding: Finding, device: Device): FindingText {
         message: `It reports ${formatList([...new Set(finding.faultCodes.map(describeFault))])}. Inspect it and its wiring, then check again.`,
         tone: 'danger',
       };
+    case 'stuckOn':
+      return {
+        title: 'Stuck on',
+        message:
+          'It has stopped timing out, as this model does after a power cut, so an empty room stays lit. Repair puts it back in Auto.',
+        tone: 'warning',
+      };
     case 'clockLost':
       return {
         title: 'Lost the time',

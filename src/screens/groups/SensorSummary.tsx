@@ -2,11 +2,13 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { isLight } from '../../domain/devices/capabilities';
+import { describeBasicControllers } from '../../domain/planning/basicControllers';
 import type { Group } from '../../domain/records/schemas';
 import { formatDuration } from '../../domain/sensorBehaviour';
 import { Row } from '../../ui/rows/Row';
 import { RowGroup, RowSurface } from '../../ui/rows/RowGroup';
 import { VStack } from '../../ui/Stack';
+import { Banner } from '../../ui/status/Banner';
 import { StatusLine } from '../../ui/status/StatusLine';
 import { spacing } from '../../ui/theme/tokens';
 import { SavedStatus } from '../common/SavedStatus';
@@ -43,6 +45,7 @@ export const SensorSummary = observer(function SensorSummary({
   const { groups, live } = useZoneSession();
   const openScreen = useOpenScreen();
   const { runAction } = useAction();
+  const controllerNotice = describeBasicControllers(live.getIndex(), group);
   return (
     <RowGroup>
       <RowSurface>
@@ -57,6 +60,7 @@ export const SensorSummary = observer(function SensorSummary({
             }
           />
           {groups.hasMotionSources(group.id) && <SensorDiagram settings={group} />}
+          {controllerNotice && <Banner message={controllerNotice} />}
           <GroupSavedStatus groupId={group.id} />
         </VStack>
       </RowSurface>

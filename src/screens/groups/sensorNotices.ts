@@ -62,11 +62,6 @@ export function listSensorNotices(index: ZoneIndex, group: Group): string[] {
       'no manual-on, and will still turn on for motion.',
     ),
     ...describeLights(
-      limitations.withoutTimeoutAfterSwitch,
-      ['stops', 'stop'],
-      'timing out after a wall switch’s On, so an empty room can stay lit.',
-    ),
-    ...describeLights(
       limitations.withHoldTimeLimit,
       ['follows', 'follow'],
       'only daylight, and will slowly fade out from 14 hours after being switched on.',

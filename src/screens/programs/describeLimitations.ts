@@ -7,7 +7,6 @@ export type ProgramFeature = 'scene' | 'sceneTimer' | 'onTimer' | 'offTimer' | '
 const APPEARANCE_LIMITATIONS = {
   withoutDimming: 'can’t dim, and will only switch on or off',
   withoutCct: 'can’t change colour temperature',
-  withoutLitRecall: 'will take only the colour temperature, so that an empty room still goes dark',
 };
 
 const NO_CLOCK_FOR_TIMER = 'can’t keep time, and won’t run this timer';
@@ -16,21 +15,23 @@ const NO_CLOCK_FOR_TIMER = 'can’t keep time, and won’t run this timer';
 const LIMITATION_PHRASES: Record<ProgramFeature, Partial<Record<Limitation, string>>> = {
   scene: {
     withoutScenes: 'can’t store scenes, and will follow only when you recall from this app',
+    withoutRecall: 'will only switch on or off, and only when you recall from this app',
     ...APPEARANCE_LIMITATIONS,
   },
   sceneTimer: {
     withoutScheduler: NO_CLOCK_FOR_TIMER,
     withoutScenes: 'can’t store scenes, and won’t take this scene’s level or colour',
-    withoutLitRecall: APPEARANCE_LIMITATIONS.withoutLitRecall,
+    withoutRecall: 'would stay on in an empty room, and will run this timer only to turn off',
   },
   onTimer: {
     withoutScheduler: NO_CLOCK_FOR_TIMER,
-    withoutLitRecall: 'would stay on in an empty room, and won’t run this timer',
+    withoutRecall: 'would stay on in an empty room, and won’t run this timer',
   },
   offTimer: { withoutScheduler: NO_CLOCK_FOR_TIMER },
   circadian: {
     withoutScheduler: 'can’t keep time, and won’t follow the curve',
     withoutScenes: 'can’t store scenes, and won’t follow the curve',
+    withoutRecall: 'would stay on in an empty room, and won’t follow the curve',
     ...APPEARANCE_LIMITATIONS,
   },
 };

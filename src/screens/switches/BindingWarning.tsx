@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { isDimAction, isSwitchOnAction, type ButtonAction } from '../../domain/edits/bindingEdits';
+import { isDimAction, type ButtonAction } from '../../domain/edits/bindingEdits';
 import { formatCount } from '../../domain/labels';
 import { MORNING_MINUTE_OF_DAY, NIGHTLY_RETURN_TIME } from '../../domain/programs/lightProgram';
 import { parseTimeOfDay } from '../../domain/programs/localTime';
@@ -23,6 +23,14 @@ export const BindingWarning = observer(function BindingWarning({
   const { formatValue: formatTime } = useClockTimeFormat();
   if (!groups.hasMotionSources(group.id)) return null;
 
+  const { withoutButtons } = groups.getSensorLimitations(group.id);
+  if (withoutButtons > 0) {
+    const subject = formatCount(withoutButtons, 'light here follows', 'lights here follow');
+    return (
+      <Banner tone="warning" message={`${subject} only motion, and won’t react to this button.`} />
+    );
+  }
+
   if (isDimAction(action)) {
     if (group.turnOnMode !== 'manual') {
       return <Banner message="Dimming puts these lights in Manual, where they don’t time out." />;
@@ -35,14 +43,5 @@ export const BindingWarning = observer(function BindingWarning({
       />
     );
   }
-
-  const { withoutTimeoutAfterSwitch } = groups.getSensorLimitations(group.id);
-  if (!isSwitchOnAction(action) || withoutTimeoutAfterSwitch === 0) return null;
-  const subject = formatCount(withoutTimeoutAfterSwitch, 'light stops', 'lights stop');
-  return (
-    <Banner
-      tone="warning"
-      message={`${subject} timing out once a button turns the group on, so an empty room can stay lit.`}
-    />
-  );
+  return null;
 });

@@ -1,7 +1,7 @@
 import { isLight } from '../../domain/devices/capabilities';
 import { isDimAction, type ButtonAction } from '../../domain/edits/bindingEdits';
 import { describeDevices } from '../../domain/labels';
-import { findLevelAddress } from '../../domain/planning/lightInputs';
+import { findLevelAddress, followsButtons } from '../../domain/planning/lightInputs';
 import type { Device, SwitchBinding } from '../../domain/records/schemas';
 import { findPrimaryGroup } from '../../domain/records/selectors';
 import type { ZoneData } from '../../domain/records/zoneData';
@@ -27,7 +27,7 @@ export function listTargetTypes({ actions }: SwitchButton): TargetType[] {
 }
 
 export function listTargets(
-  { data, groups, scenes }: ZoneSession,
+  { data, groups, scenes, live }: ZoneSession,
   targetType: TargetType,
 ): SheetOption<string>[] {
   switch (targetType) {
@@ -38,7 +38,11 @@ export function listTargets(
         description: describeDevices(groups.getMembers(id)),
       }));
     case 'fixture':
-      return sortByName([...data.devices.values()].filter(isLight)).map((fixture) => ({
+      return sortByName(
+        [...data.devices.values()].filter(
+          (each) => isLight(each) && followsButtons(live.getIndex(), each),
+        ),
+      ).map((fixture) => ({
         value: fixture.id,
         label: fixture.name,
         description: findPrimaryGroup(data, fixture)?.name,

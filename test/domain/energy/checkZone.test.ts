@@ -99,14 +99,6 @@ describe.each<[string, () => SampleRoom]>([
   ['a circadian point above the turn-on limit', () => createOffice().putCircadian(71)],
   ['a dim button in a manual-on room', () => createManualOnOffice().putButton(DIM_BUTTON)],
   [
-    'an on button of a Telink light',
-    () => createOffice().putDevice({}, TELINK_MODEL_IDS).putButton({ action: 'on' }),
-  ],
-  [
-    'a dim button of a Telink light',
-    () => createOffice().putDevice({}, TELINK_MODEL_IDS).putButton({ action: 'dimUp' }),
-  ],
-  [
     'a dim button on a light that has no scheduler',
     () =>
       createOffice()
@@ -136,4 +128,16 @@ test('a manual-on room with a Telink light is to be fixed', () => {
     status: 'toFix',
     reason: expect.stringContaining('no manual-on'),
   });
+});
+
+test.each([
+  ['an on button', () => createOffice().putButton({ action: 'on' })],
+  ['a dim button', () => createOffice().putButton({ action: 'dimUp' })],
+  ['a bright circadian point', () => createOffice().putCircadian(100)],
+])('%s is no finding for a Telink light, which ignores it', (_title, createRoom) => {
+  const { findings } = createRoom().putDevice({}, TELINK_MODEL_IDS).checkGroup();
+
+  expect(findings).toMatchObject([
+    { status: 'passing', reason: expect.stringContaining('basic motion control') },
+  ]);
 });

@@ -19,13 +19,8 @@ function getLevels(nodes: SimulatedNode[]) {
 }
 
 describe('motion, with the phone disconnected', () => {
-  const layouts: [string, NodeKind, NodeOptions][] = [
-    ['Nordic', 'fixture', {}],
-    ['Telink', 'twoElementFixture', { firmware: 'telink' }],
-  ];
-
-  it.each(layouts)('lights a unified group of %s fixtures whole', async (_, kind, options) => {
-    const { site, phone, nodes } = await createRoom([kind, kind], {}, options);
+  it('lights a unified group whole', async () => {
+    const { site, phone, nodes } = await createRoom(['fixture', 'fixture']);
     await site.disconnectPhone(phone);
     await site.clock.advanceTime(1000_000);
     expect(getLevels(nodes)).toEqual([0, 0]);
@@ -36,25 +31,20 @@ describe('motion, with the phone disconnected', () => {
     expect(getLevels(nodes)).toEqual([100, 100]);
   });
 
-  it.each(layouts)(
-    'lights an independent group of %s fixtures singly',
-    async (_, kind, options) => {
-      const { site, phone, nodes } = await createRoom(
-        [kind, kind],
-        { mode: 'independent' },
-        options,
-      );
-      await site.disconnectPhone(phone);
+  it('lights an independent group singly', async () => {
+    const { site, phone, nodes } = await createRoom(['fixture', 'fixture'], {
+      mode: 'independent',
+    });
+    await site.disconnectPhone(phone);
 
-      nodes[1].triggerMotion();
-      await site.clock.advanceTime(FADE_MS);
+    nodes[1].triggerMotion();
+    await site.clock.advanceTime(FADE_MS);
 
-      expect(getLevels(nodes)).toEqual([0, 100]);
-    },
-  );
+    expect(getLevels(nodes)).toEqual([0, 100]);
+  });
 
-  it.each(layouts)('leaves a %s light with motion disabled off', async (_, kind, options) => {
-    const { site, phone, nodes } = await createRoom([kind, kind], {}, options);
+  it('leaves a light with motion disabled off', async () => {
+    const { site, phone, nodes } = await createRoom(['fixture', 'fixture']);
     phone.session.devices.setDisableMotion(findDevice(phone, nodes[1]).id, true);
     await site.disconnectPhone(phone);
 

@@ -133,6 +133,8 @@ export class AccessLayer {
     const publication = config.publications[createModelKey(elementIndex, modelId)];
     const appKey = publication && config.appKeys[publication.appKeyIndex];
     if (!credentials || !publication || !appKey || !node.isPowered) return;
+    // Telink drops a status that is published to its own address.
+    if (node.isTelink && publication.publishAddress === credentials.address) return;
 
     const isTransaction = hasTid(message.opcode);
     const packet: MeshPacket = {

@@ -8,6 +8,7 @@ import { restartController, startControllerTimer } from './models/lightControlle
 import { startPeriodicPublication } from './models/publication';
 import { detectMotion } from './models/sensorServer';
 import { findSubscriptionKey } from './models/subscriptionSharing';
+import { powerUpTelinkOutput } from './models/telinkController';
 import { startTimeTimers } from './models/timeServer';
 import { NodeProduct } from './NodeProduct';
 import {
@@ -239,7 +240,8 @@ export class SimulatedNode extends NodeProduct {
     this.hardware.isPowered = true;
     this.stayAwake();
     for (const output of this.outputs) {
-      if (output.state.lc.isEnabled) restartController(output, false, 0);
+      if (this.isTelink) powerUpTelinkOutput(output);
+      else if (output.state.lc.isEnabled) restartController(output, false, 0);
     }
     this.startTimers();
     this.reportEvent('powerRestored');

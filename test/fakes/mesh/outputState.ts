@@ -22,6 +22,8 @@ export interface OutputState {
     isEnabled: boolean;
     isOccupancyModeOn: boolean;
     state: LcState;
+    /** Telink's Light OnOff state: the last On, Off or recall. A timeout does not clear it. */
+    isTargetOn: boolean;
     stateEndMs: number | null;
     ignoreMotionUntilMs: number;
     properties: LcProperties;
@@ -71,6 +73,8 @@ const TELINK_LC_PROPERTIES: LcProperties = {
   fadeOnMs: 2000,
   fadeProlongMs: 2000,
   fadeStandbyAutoMs: 3000,
+  fadeStandbyManualMs: 3000,
+  occupancyDelayMs: 2000,
 };
 
 export function createOutputState(
@@ -81,7 +85,7 @@ export function createOutputState(
   const isLcEnabled = hasLcServer && !isTelink;
   return {
     light: {
-      level: createSteadyFade(0),
+      level: createSteadyFade(isTelink ? 100 : 0),
       cctK: createSteadyFade(4000),
       lastLevel: 100,
       minLevel: 0,
@@ -91,6 +95,7 @@ export function createOutputState(
       isEnabled: isLcEnabled,
       isOccupancyModeOn: isTelink,
       state: isLcEnabled ? 'standby' : 'off',
+      isTargetOn: false,
       stateEndMs: null,
       ignoreMotionUntilMs: 0,
       properties: { ...(isTelink ? TELINK_LC_PROPERTIES : NORDIC_LC_PROPERTIES) },

@@ -48,7 +48,7 @@ const CLEAR_ENTRY = '60010000000000f0000000';
 
 // Recorded from the model servers of Telink SIG Mesh SDK V3.1.0.5.
 test.each([
-  ['OnOff Set with the default transition', ['82020102'], '820400010a'],
+  ['OnOff Set with the default transition', ['820200010000', '82020102'], '820400010a'],
   ['CTL Set', [CTL_SET], '82609999a00f'],
   ['a repeated TID with other values', [CTL_SET, '825e0010b80b0000050000'], '82609999a00f'],
   ['CTL Set with a transition', [CTL_SET, '825effffb80b0000060a00'], '82609999a00fffffb80b0a'],

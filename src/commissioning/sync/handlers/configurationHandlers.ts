@@ -106,9 +106,10 @@ export const CONFIGURATION_HANDLERS = {
   /** A binding that is no longer planned does nothing by itself, so it has no `undo`. */
   binding: {
     phase: 'binding',
-    async write(link, { elementAddress, modelId }) {
+    async write(link, { elementAddress, modelId, value }) {
       const params = { elementAddress, modelId, appKeyIndex: getAppKeyIndex(link) };
-      assertSuccess(await requestConfiguration(link, 'CONFIG_MODEL_APP_BIND', params));
+      const opcode = value ? 'CONFIG_MODEL_APP_BIND' : 'CONFIG_MODEL_APP_UNBIND';
+      assertSuccess(await requestConfiguration(link, opcode, params));
     },
     async read(link, { elementAddress, modelId }) {
       const params = { elementAddress, modelId };

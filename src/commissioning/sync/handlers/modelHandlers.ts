@@ -1,7 +1,9 @@
 import { getModelAddress } from '../../../domain/devices/capabilities';
 import { getTimeAddress } from '../../../domain/devices/timeServer';
+import type { HoldLevels } from '../../../domain/planning/holdLevels';
 import type { LcProperties, Setting, SettingKind } from '../../../domain/settings/setting';
-import { ModelId, VENDOR_MODEL_ID } from '../../../mesh/models';
+import { VENDOR_MODEL_ID } from '../../../mesh/models';
+import { restartController } from '../../clients/controllerRestart';
 import { assertValue, type DeviceLink } from '../../clients/deviceLink';
 import { lcClient } from '../../clients/lcClient';
 import { lightClient } from '../../clients/lightClient';
@@ -18,6 +20,24 @@ const UNPLANNED_LC_VALUES: LcProperties = {
   regulatorKpu: 80,
   regulatorKpd: 80,
 };
+
+/** The light is lit, as opposed to in Standby, by the Standby level that it holds now. */
+async function readIsAboveStandby(link: DeviceLink): Promise<boolean> {
+  const { level } = await lightClient.getOutput(link);
+  return level > (await lcClient.getProperty(link, 'standbyLevel'));
+}
+
+/** Such a controller reads a level only when it enters the state, and may have stalled at the old one. */
+async function writeHoldLevel(
+  link: DeviceLink,
+  levels: HoldLevels,
+  { property, value }: Setting<'lcProperty'>,
+): Promise<void> {
+  const isAutomatic = await lcClient.getMode(link);
+  const isOn = isAutomatic && (await readIsAboveStandby(link));
+  await lcClient.setProperties(link, { [property]: value });
+  if (isAutomatic) await restartController(link, levels, isOn);
+}
 
 async function setButtonAction(
   { device, request }: DeviceLink,
@@ -40,7 +60,10 @@ export const MODEL_HANDLERS = {
 
   lcProperty: {
     phase: 'property',
-    async write(link, { property, value }) {
+    async write(link, setting) {
+      const { property, value } = setting;
+      const { holdLevels } = link.plan;
+      if (holdLevels && property in holdLevels) return writeHoldLevel(link, holdLevels, setting);
       // Without motion input, a light in a lit Standby would drop to the new `standbyLevel` and stay.
       if (property === 'standbyLevel' && link.plan.needsButtonToLeaveStandby) {
         const isLitInStandby =
@@ -68,6 +91,8 @@ export const MODEL_HANDLERS = {
     phase: 'mode',
     /** LC Mode Set 1 enters Standby, so Light OnOff Set 1 follows it for a light that is on. */
     async write(link, { kind, value }) {
+      const { holdLevels } = link.plan;
+      if (holdLevels) return restartController(link, holdLevels, await readIsAboveStandby(link));
       const mustStayLit = value && (await lightClient.isLit(link));
       assertValue(kind, value, await lcClient.setMode(link, value));
       if (mustStayLit) await lcClient.setOnOff(link, true, { priority: 'live' });

@@ -86,6 +86,19 @@ function bindModel(node: SimulatedNode, params: ParamsOf<'CONFIG_MODEL_APP_BIND'
   return ConfigStatus.success;
 }
 
+function unbindModel(node: SimulatedNode, params: ParamsOf<'CONFIG_MODEL_APP_UNBIND'>): number {
+  const status = checkModel(node, params);
+  if (status !== ConfigStatus.success) return status;
+  if (!(params.appKeyIndex in node.state.config.appKeys)) return ConfigStatus.invalidAppKeyIndex;
+  const key = getModelKey(node, params);
+  const indexes = node.state.config.bindings[key] ?? [];
+  if (!indexes.includes(params.appKeyIndex)) return ConfigStatus.success;
+  const { bindings } = editConfig(node);
+  if (indexes.length === 1) delete bindings[key];
+  else bindings[key] = indexes.filter((index) => index !== params.appKeyIndex);
+  return ConfigStatus.success;
+}
+
 function setSubscribed(
   node: SimulatedNode,
   params: ParamsOf<'CONFIG_SUBSCRIPTION_ADD'>,
@@ -201,6 +214,7 @@ export function createRefusal(
       return { opcode: 'CONFIG_APP_KEY_STATUS', params: { status, netKeyIndex, appKeyIndex } };
     }
     case 'CONFIG_MODEL_APP_BIND':
+    case 'CONFIG_MODEL_APP_UNBIND':
       return { opcode: 'CONFIG_MODEL_APP_STATUS', params: { ...params, status } };
     case 'CONFIG_SUBSCRIPTION_ADD':
     case 'CONFIG_SUBSCRIPTION_DELETE':
@@ -231,6 +245,10 @@ export const configurationServer: ModelBehaviour = {
   CONFIG_MODEL_APP_BIND: (params, { node }) => ({
     opcode: 'CONFIG_MODEL_APP_STATUS',
     params: { ...params, status: bindModel(node, params) },
+  }),
+  CONFIG_MODEL_APP_UNBIND: (params, { node }) => ({
+    opcode: 'CONFIG_MODEL_APP_STATUS',
+    params: { ...params, status: unbindModel(node, params) },
   }),
   CONFIG_MODEL_APP_GET: (params, { node }) => {
     const appKeyIndexes = node.state.config.bindings[getModelKey(node, params)] ?? [];

@@ -11,6 +11,12 @@ import {
   switchControllerOn,
   updateControllerOutput,
 } from './lightController';
+import {
+  applyTelinkReadings,
+  setTelinkMode,
+  setTelinkOnOff,
+  setTelinkProperty,
+} from './telinkController';
 
 function createModeStatus({ state }: SimulatedOutput): AccessMessage {
   return { opcode: 'LIGHT_LC_MODE_STATUS', params: { isEnabled: state.lc.isEnabled } };
@@ -35,7 +41,8 @@ export const lcServer: ModelBehaviour = {
   LIGHT_LC_MODE_SET: ({ isEnabled }, { output }) => {
     if (isEnabled !== output.state.lc.isEnabled) {
       output.state.activeScene.sceneNumber = 0;
-      if (isEnabled) restartController(output, false, 0);
+      if (output.isTelink) setTelinkMode(output, isEnabled);
+      else if (isEnabled) restartController(output, false, 0);
       else disableController(output);
     }
     return createModeStatus(output);
@@ -48,7 +55,8 @@ export const lcServer: ModelBehaviour = {
   LIGHT_LC_ON_OFF_GET: (_, { output }) => createLightOnOffStatus(output),
   LIGHT_LC_ON_OFF_SET: ({ isOn, transitionMs }, { output, isRepeat }) => {
     if (isRepeat) return createLightOnOffStatus(output);
-    if (isOn) switchControllerOn(output, transitionMs);
+    if (output.isTelink) setTelinkOnOff(output, isOn, transitionMs);
+    else if (isOn) switchControllerOn(output, transitionMs);
     else switchControllerOff(output, transitionMs);
     return createLightOnOffStatus(output);
   },
@@ -61,9 +69,13 @@ export const lcServer: ModelBehaviour = {
 export const lcSetupServer: ModelBehaviour = {
   LIGHT_LC_PROPERTY_GET: ({ property }, { output }) => createPropertyStatus(output, property),
   LIGHT_LC_PROPERTY_SET: ({ property, value }, { output }) => {
-    output.state.lc.properties[property] = value;
     output.state.activeScene.sceneNumber = 0;
-    updateControllerOutput(output);
+    if (output.isTelink) {
+      setTelinkProperty(output, property, value);
+    } else {
+      output.state.lc.properties[property] = value;
+      updateControllerOutput(output);
+    }
     return createPropertyStatus(output, property);
   },
 };
@@ -71,7 +83,7 @@ export const lcSetupServer: ModelBehaviour = {
 /** Telink's controller takes its sensor input from the Sensor Client. */
 export const sensorClient: ModelBehaviour = {
   SENSOR_STATUS: (readings, { output }) => {
-    if (output.isTelink) applySensorReadings(output, readings);
+    if (output.isTelink) applyTelinkReadings(output, readings);
     return undefined;
   },
 };

@@ -4,7 +4,7 @@ import type { SensorReadings } from '../../../../src/mesh/tables/sensor';
 import { clamp } from '../fade';
 import type { LcState } from '../outputState';
 import type { SimulatedOutput } from '../SimulatedOutput';
-import { fadeLevel, getRemainingMs } from './lightOutput';
+import { fadeLevel, getLevel, getRemainingMs } from './lightOutput';
 
 type ActiveState = Exclude<LcState, 'off'>;
 
@@ -66,15 +66,21 @@ function setState(output: SimulatedOutput, state: LcState, durationMs: number | 
   startControllerTimer(output);
 }
 
-function startFade(output: SimulatedOutput, state: ActiveState, durationMs: number): void {
-  setState(output, state, durationMs);
+export function startFade(output: SimulatedOutput, state: ActiveState, durationMs: number): void {
+  const previousLevel = getLevel(output);
   fadeLevel(output, getTargetLevel(output, state), durationMs);
+  // Telink leaves a fade state only when a lightness transition ends.
+  const hasTransition = durationMs > 0 && output.state.light.level.to !== previousLevel;
+  if (output.isTelink && !hasTransition) return setState(output, state, null);
+  setState(output, state, durationMs);
   scheduleRegulatorStep(output);
   if (durationMs === 0) endState(output);
 }
 
 function endState(output: SimulatedOutput): void {
-  const { state, properties } = output.state.lc;
+  const { isEnabled, state, properties } = output.state.lc;
+  // Only Telink keeps a state while LC Mode is 0.
+  if (!isEnabled && (state === 'run' || state === 'prolong')) return;
   if (state === 'fadeOn') setState(output, 'run', properties.runTimeMs);
   else if (state === 'run') startFade(output, 'fade', properties.fadeProlongMs);
   else if (state === 'fade') setState(output, 'prolong', properties.prolongTimeMs);
@@ -90,7 +96,8 @@ export function startControllerTimer(output: SimulatedOutput): void {
 
 /** The Light LC Light OnOff state. */
 export function isControllerLightOn(output: SimulatedOutput): boolean {
-  const { state } = output.state.lc;
+  const { state, isTargetOn } = output.state.lc;
+  if (output.isTelink) return isTargetOn;
   return state !== 'off' && state !== 'standby' && state !== 'fadeStandby';
 }
 
@@ -147,17 +154,15 @@ export function applySensorReadings(output: SimulatedOutput, readings: SensorRea
     lc.ambient = { integral: 0, nextStepMs: 0, ...lc.ambient, lux: readings.lux };
     updateControllerOutput(output);
   }
-  const isOccupied = output.isTelink
-    ? readings.motionPct
-    : readings.motionPct || readings.isPresenceDetected || readings.peopleCount;
+  const isOccupied = readings.motionPct || readings.isPresenceDetected || readings.peopleCount;
   if (isOccupied) applyOccupancy(output);
 }
 
 function applyOccupancy(output: SimulatedOutput): void {
   const { lc } = output.state;
   const timeMs = output.clock.getTimeMs();
-  const canSwitchOn = lc.isOccupancyModeOn || output.isTelink;
-  if (timeMs < lc.ignoreMotionUntilMs || !(canSwitchOn || isControllerLightOn(output))) return;
+  const acceptsMotion = lc.isOccupancyModeOn || isControllerLightOn(output);
+  if (timeMs < lc.ignoreMotionUntilMs || !acceptsMotion) return;
 
   const { occupancyDelayMs } = lc.properties;
   if (occupancyDelayMs === 0) switchControllerOn(output);

@@ -45,11 +45,10 @@ export function recallScene(
     restartController(output, scene.isLcLightOn, durationMs);
   } else {
     state.lc.isEnabled = true;
-    // Telink holds a lit scene with no timeout, and takes only the temperature from a dark one.
-    if (scene.isLcLightOn) {
-      stopController(output);
-      fadeLevel(output, scene.level, durationMs);
-    }
+    // Telink recalls the stored lightness, also 0, as a direct command.
+    state.lc.isTargetOn = scene.isLcLightOn;
+    stopController(output);
+    fadeLevel(output, scene.level, durationMs);
   }
   fadeCct(output, scene.cctK, durationMs);
   state.activeScene = { sceneNumber, reachedAtMs: output.clock.getTimeMs() + durationMs };

@@ -65,6 +65,7 @@ test('a scheduled zone change moves the entry', async () => {
 
 test('Telink firmware runs an entry 37 s early', async () => {
   const { bench, node } = createScheduledLight({}, { firmware: 'telink' });
+  bench.send(node.address, { opcode: 'ON_OFF_SET', params: { isOn: false, transitionMs: 0 } });
 
   setTime(bench, node);
 
