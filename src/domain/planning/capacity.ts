@@ -1,7 +1,9 @@
 import { ModelId } from '../../mesh/models';
 import { isLight } from '../devices/capabilities';
 import { getFirmwareProfile } from '../devices/firmwareProfile';
+import { getBindingId } from '../edits/bindingEdits';
 import { RuleError } from '../errors';
+import { hasEntryInGroups } from '../programs/keypadScenes';
 import type { Device } from '../records/schemas';
 import { findPrimaryGroup, listMotionSources, listNodeDevices } from '../records/selectors';
 import {
@@ -36,10 +38,16 @@ export function createSourceCounter(index: ZoneIndex): (light: Device) => number
 
   return ({ nodeId }) => {
     const outputs = listNodeDevices(index.data, nodeId);
-    let count = 0;
-    for (const targetId of new Set(outputs.flatMap(({ id, groupIds }) => [id, ...groupIds]))) {
-      count += index.bindingsByTarget.get(targetId)?.length ?? 0;
-    }
+    const targetIds = new Set(outputs.flatMap(({ id, groupIds }) => [id, ...groupIds]));
+    const bindings = [
+      ...[...targetIds].flatMap((targetId) => index.bindingsByTarget.get(targetId) ?? []),
+      ...index.keypads.recalls
+        .filter(({ scene }) => hasEntryInGroups(scene, targetIds))
+        .map(({ binding }) => binding),
+    ];
+    // The clients of one button share its element's address.
+    let count = new Set(bindings.map((each) => getBindingId(each.switchDeviceId, each.button)))
+      .size;
     const followers = outputs.filter((output) => followsGroupSensors(index, output));
     for (const group of new Set(followers.map((each) => findPrimaryGroup(index.data, each)))) {
       const sensorIds = sensorIdsByGroup.get(group?.id ?? '') ?? new Set();

@@ -88,6 +88,13 @@ function listGroupReceivers(index: ZoneIndex, light: Device, group: Group): Mode
   return models;
 }
 
+/** Whether the Generic Level messages that a button sends to the group's address reach the light. */
+export function followsGroupDimming(index: ZoneIndex, light: Device, group: Group): boolean {
+  return (
+    findLevelAddress(light) !== undefined && listGroupReceivers(index, light, group).length > 0
+  );
+}
+
 /** Plans the bindings and subscriptions through which the app, buttons and sensors reach a light. */
 export function planLightInputs(plan: DevicePlan, index: ZoneIndex, device: Device): void {
   const sensorControl = findSensorControl(index, device);

@@ -2,6 +2,8 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { isDimAction, type ButtonAction } from '../../domain/edits/bindingEdits';
 import { formatCount } from '../../domain/labels';
+import { followsGroupDimming } from '../../domain/planning/lightInputs';
+import { listGroupLights } from '../../domain/planning/lightProfiles';
 import { MORNING_MINUTE_OF_DAY, NIGHTLY_RETURN_TIME } from '../../domain/programs/lightProgram';
 import { parseTimeOfDay } from '../../domain/programs/localTime';
 import type { Group } from '../../domain/records/schemas';
@@ -14,8 +16,29 @@ interface BindingWarningProps {
   action: ButtonAction;
 }
 
-/** How a button with this action gets in the way of the group's sensors, if it does. */
+/** What a button with this action will not do in the group. */
 export const BindingWarning = observer(function BindingWarning({
+  group,
+  action,
+}: BindingWarningProps): ReactElement {
+  const index = useZoneSession().live.getIndex();
+  const lights = isDimAction(action) ? listGroupLights(index, [group.id]) : [];
+  const undimmedCount = lights.filter((light) => !followsGroupDimming(index, light, group)).length;
+  return (
+    <>
+      {undimmedCount > 0 && (
+        <Banner
+          tone="warning"
+          message={`This button can’t dim ${undimmedCount} of the group’s ${formatCount(lights.length, 'light')}.`}
+        />
+      )}
+      <SensorWarning group={group} action={action} />
+    </>
+  );
+});
+
+/** How a button with this action gets in the way of the group's sensors, if it does. */
+const SensorWarning = observer(function SensorWarning({
   group,
   action,
 }: BindingWarningProps): ReactElement | null {
@@ -33,7 +56,9 @@ export const BindingWarning = observer(function BindingWarning({
 
   if (isDimAction(action)) {
     if (group.turnOnMode !== 'manual') {
-      return <Banner message="Dimming puts these lights in Manual, where they don’t time out." />;
+      return (
+        <Banner message="Dimming puts these lights in Manual, where they don’t time out and on/off buttons do nothing. A scene, Back to Auto or the nightly return ends it." />
+      );
     }
     const returnTime = formatTime(parseTimeOfDay(NIGHTLY_RETURN_TIME));
     return (

@@ -75,7 +75,7 @@ export function ListenSheet({
     else setState({ phase: 'unheard' });
   });
   const handleError = useEffectEvent((error: unknown) =>
-    setState({ phase: 'failed', message: reportError(error) }),
+    setState({ phase: 'failed', message: reportError(error, device) }),
   );
   useEffect(() => {
     const controller = new AbortController();

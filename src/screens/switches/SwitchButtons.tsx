@@ -102,14 +102,14 @@ export const SwitchButtons = observer(function SwitchButtons({
             <Row
               icon={Sparkles}
               title="Assign a scene"
-              subtitle="Press a scene button, then choose its scene"
+              subtitle="Press a button, then choose"
               onPress={() => setOpenSheet('scenes')}
             />
           )}
           <Row
             icon={Hand}
             title="Find a button"
-            subtitle="Press any button to see which one it is"
+            subtitle="Press it on the switch"
             onPress={() => setOpenSheet('all')}
           />
         </RowGroup>

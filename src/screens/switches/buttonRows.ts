@@ -1,4 +1,5 @@
 import type { ButtonPress } from '../../commissioning/buttons/buttonPress';
+import { isLight } from '../../domain/devices/capabilities';
 import type { Device } from '../../domain/records/schemas';
 import type { SwitchButton } from '../../stores/SwitchStore';
 import { getActionLabel } from './buttonTexts';
@@ -9,8 +10,6 @@ interface ButtonRow extends ButtonPress {
   subtitle: string;
   isTargetRemoved?: boolean;
 }
-
-const UNASSIGNED = { title: 'Not assigned', subtitle: 'Does nothing' };
 
 /** Also has a row for a `selection` whose scene number has been heard but not bound. */
 export function listButtonRows(
@@ -43,6 +42,9 @@ export function listButtonRows(
         subtitle: targetName ?? 'Removed',
         isTargetRemoved: targetName === null,
       }
-    : UNASSIGNED;
+    : {
+        title: 'Not assigned',
+        subtitle: isLight(device) ? 'Controls no other lights' : 'Does nothing',
+      };
   return [{ button, sceneNumber: null, ...texts }, ...sceneRows];
 }

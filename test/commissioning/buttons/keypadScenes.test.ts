@@ -1,18 +1,11 @@
 import { listKeypadRecalls } from '../../../src/domain/programs/keypadScenes';
 import { ModelId } from '../../../src/mesh/models';
 import { createSceneButton } from '../../fakes/mesh/buttonFirmware';
-import type { NodeKind, NodeOptions } from '../../fakes/mesh/nodeKinds';
-import { exportZoneFile, importAndOpenZone } from '../../support/fileTransfer';
 import { findDevice, TRANSPORT_KINDS } from '../../support/testSite';
-import { createKeypadSite, listSceneNumbers } from './keypadSite';
+import { createKeypadSite, createOffice, listSceneNumbers } from './keypadSite';
 
 const SELECTOR = 2;
 const DAY_MS = 24 * 60 * 60_000;
-
-async function createOffice(kind: NodeKind, options?: NodeOptions) {
-  const keypads = createKeypadSite();
-  return { ...keypads, ...(await keypads.addRoom('Office', kind, options)) };
-}
 
 describe.each(TRANSPORT_KINDS)(
   'over the %s transport, with the phone disconnected',
@@ -156,70 +149,6 @@ test('the hidden scene of a timer gives way to a keypad that sends its number', 
   expect(await pressButton(keypad, 1, light)).toEqual([60]);
 });
 
-describe('two keypads that send one number to one light', () => {
-  async function createTwoKeypads() {
-    const office = await createOffice('sceneKeypad');
-    const sceneId = office.createScene(30, office.groupId);
-    await office.learnScene(office.keypad, 1, sceneId);
-    return { ...office, sceneId, otherKeypad: await office.addKeypad(office.groupId) };
-  }
-  const refusal = { violation: { code: 'keypadNumberShared', sceneNumber: 1 } };
-
-  it('can recall the same scene', async () => {
-    const { light, otherKeypad, sceneId, learnScene, pressButton } = await createTwoKeypads();
-
-    await learnScene(otherKeypad, 1, sceneId);
-
-    expect(await pressButton(otherKeypad, 1, light)).toEqual([30]);
-  });
-
-  it('cannot be bound to different scenes', async () => {
-    const { otherKeypad, groupId, createScene, learnScene } = await createTwoKeypads();
-
-    await expect(learnScene(otherKeypad, 1, createScene(60, groupId))).rejects.toMatchObject(
-      refusal,
-    );
-  });
-
-  it('cannot result from moving a light into both of their groups', async () => {
-    const { phone, light, addRoom, createScene, learnScene } = await createTwoKeypads();
-    const hall = await addRoom('Hall', 'sceneKeypad');
-    await learnScene(hall.keypad, 1, createScene(60, hall.groupId));
-    const members = { addedIds: [findDevice(phone, light).id], removedIds: [] };
-
-    const addMember = () => phone.session.groups.changeMembers(hall.groupId, members);
-
-    expect(addMember).toThrow('keypadNumberShared');
-  });
-
-  it('keep one binding when two phones have bound them to different scenes', async () => {
-    const { site, phone, light, keypad, groupId, addKeypad, createScene, learnScene, pressButton } =
-      await createOffice('sceneKeypad');
-    const otherKeypad = await addKeypad(groupId);
-    const [first, second] = [createScene(30, groupId), createScene(60, groupId)];
-    const otherPhone = site.createPhone();
-    await importAndOpenZone(site, otherPhone, await exportZoneFile(site, phone));
-    const switchDeviceId = findDevice(phone, otherKeypad).id;
-    otherPhone.session.switches.bindScene({
-      switchDeviceId,
-      button: 1,
-      sceneNumber: 1,
-      sceneId: second,
-    });
-    const file = await exportZoneFile(site, otherPhone);
-    otherPhone.app.closeZone();
-    await learnScene(keypad, 1, first);
-
-    await importAndOpenZone(site, phone, file);
-    await site.waitForSync(phone);
-
-    const recalls = listKeypadRecalls(phone.session.data);
-    const keptKeypad = recalls[0].binding.switchDeviceId === switchDeviceId ? otherKeypad : keypad;
-    expect(recalls).toHaveLength(1);
-    expect(await pressButton(keptKeypad, 1, light)).toEqual([recalls[0].scene.entries[0].level]);
-  });
-});
-
 describe('while a battery keypad sleeps', () => {
   async function createSleepingKeypad() {
     const office = await createOffice('sceneKeypad', { isBatteryPowered: true });
@@ -254,6 +183,20 @@ describe('while a battery keypad sleeps', () => {
     expect(light.output.state.scenes[1]).toMatchObject({ level: 80 });
     expect(await pressButton(keypad, 1, light)).toEqual([level]);
   });
+});
+
+test('a light whose timeout a recall would stop stays off at a keypad’s press', async () => {
+  const { site, phone, keypad, createScene, learnScene, pressButton } =
+    await createOffice('sceneKeypad');
+  const lights = [
+    site.mesh.addNode('fixture'),
+    site.mesh.addNode('twoElementFixture', { firmware: 'telink' }),
+  ];
+  await learnScene(keypad, 1, createScene(30, await site.commissionGroup(phone, 'Hall', lights)));
+  await site.disconnectPhone(phone);
+  await site.clock.advanceTime(2 * 60 * 60_000);
+
+  expect(await pressButton(keypad, 1, ...lights)).toEqual([30, 0]);
 });
 
 test('a binding that needs a seventeenth scene in a light is refused', async () => {

@@ -94,3 +94,8 @@ export function createKeypadSite(transport: TestSiteOptions['transport'] = 'fake
 export function listSceneNumbers(light: SimulatedNode): number[] {
   return Object.keys(light.output.state.scenes).map(Number);
 }
+
+export async function createOffice(kind: NodeKind, options?: NodeOptions) {
+  const keypads = createKeypadSite();
+  return { ...keypads, ...(await keypads.addRoom('Office', kind, options)) };
+}
