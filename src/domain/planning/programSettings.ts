@@ -5,7 +5,7 @@ import { getTimeAddress } from '../devices/timeServer';
 import { applyStoredNumbers } from '../programs/keypadScenes';
 import { hasLitRecall, type LightProgram, planLightProgram } from '../programs/lightProgram';
 import type { Device, Group } from '../records/schemas';
-import { findPrimaryGroup, listDeviceGroups, listOtherOutputs } from '../records/selectors';
+import { findPrimaryGroup, listOtherOutputs } from '../records/selectors';
 import { type LcProperties, listLcProperties, type SceneValue } from '../settings/setting';
 import { planLcLevel } from './daylightRegulator';
 import type { DevicePlan } from './DevicePlan';
@@ -54,10 +54,6 @@ export function createDevicePlanner(index: ZoneIndex): (device: Device) => Devic
 
 function bindModels(plan: DevicePlan, device: Device, modelIds: number[]): void {
   for (const modelId of modelIds) plan.bind(findModelAddress(device, modelId), modelId);
-}
-
-function subscribeModel(plan: DevicePlan, device: Device, modelId: number, address: number): void {
-  plan.subscribe(findModelAddress(device, modelId), modelId, address);
 }
 
 /** A dark Standby is used only where the schedule also brings the vacancy level back. */
