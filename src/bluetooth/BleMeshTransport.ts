@@ -1,5 +1,5 @@
 import { MeshError } from '../mesh/errors';
-import type { IncomingMessage, ReplyTo, RequestMessage } from '../mesh/messages';
+import type { IncomingMessage, OutgoingMessage, ReplyTo, RequestMessage } from '../mesh/messages';
 import { expandMessage, requestSensorConfig } from '../mesh/sensorConfig';
 import type {
   BluetoothState,
@@ -125,9 +125,10 @@ export class BleMeshTransport implements MeshTransport {
     return this.getSession().connectToNode(address);
   }
 
-  async send(message: RequestMessage, { priority = 'normal' }: SendOptions = {}): Promise<void> {
+  async send(message: OutgoingMessage, { priority = 'normal' }: SendOptions = {}): Promise<void> {
     const { messages } = this.getSession();
-    await Promise.all(expandMessage(message).map((part) => messages.send(part, priority)));
+    const parts = message.opcode === 'SENSOR_STATUS' ? [message] : expandMessage(message);
+    await Promise.all(parts.map((part) => messages.send(part, priority)));
   }
 
   async request<Request extends RequestMessage>(

@@ -1,5 +1,11 @@
 import { MeshError } from '../mesh/errors';
-import { type AccessRequest, hasTid, type IncomingMessage, usesDeviceKey } from '../mesh/messages';
+import {
+  type AccessRequest,
+  hasTid,
+  type IncomingMessage,
+  type OutgoingMessage,
+  usesDeviceKey,
+} from '../mesh/messages';
 import type { MeshNetwork, MeshNode, RequestOptions } from '../mesh/transport';
 import { createRandomInteger } from '../runtime/random';
 import { encodeAccessPdu } from './access/accessPdu';
@@ -90,7 +96,7 @@ export class MessageExchange {
     this.receiver.resetNode(node);
   }
 
-  async send(request: AccessRequest, priorityClass: PriorityClass): Promise<void> {
+  async send(request: OutgoingMessage<AccessRequest>, priorityClass: PriorityClass): Promise<void> {
     const message = this.createMessage(request, false);
     await this.queueSend(this.getNodeAddress(request.dst), priorityClass, () =>
       message.createNetworkPdus(),
@@ -116,7 +122,10 @@ export class MessageExchange {
     if (node) this.services.clock.startTimer(MAX_PDU_DELAY_MS, () => this.resetNode(node));
   }
 
-  private createMessage(request: AccessRequest, isAcknowledged: boolean): OutgoingAccessMessage {
+  private createMessage(
+    request: OutgoingMessage<AccessRequest>,
+    isAcknowledged: boolean,
+  ): OutgoingAccessMessage {
     const { opcode, dst, ttl = DEFAULT_TTL } = request;
     if (this.pool.getState() !== 'connected') throw createDisconnectedError();
     if (!Number.isInteger(dst) || dst < 1 || dst > 0xffff) {

@@ -51,7 +51,7 @@ export type Message<Name extends Opcode = Opcode> = {
 
 export type AccessMessage = Message<AccessOpcode>;
 
-/** Everything that the app sends has an acknowledged form. Without `ttl`, the transport chooses it. */
+/** Every Get and Set has an acknowledged form. Without `ttl`, the transport chooses it. */
 export type RequestMessage<Name extends RequestOpcode = RequestOpcode> = Message<Name> & {
   dst: number;
   ttl?: number;
@@ -59,6 +59,10 @@ export type RequestMessage<Name extends RequestOpcode = RequestOpcode> = Message
 
 /** A request that is one access PDU, which is every request but `SENSOR_CFG_SET`. */
 export type AccessRequest = RequestMessage<RequestOpcode & AccessOpcode>;
+
+/** A message that the app sends without expecting a reply. It reports lux to check a regulator. */
+export type OutgoingMessage<Request = RequestMessage> =
+  Request | (Message<'SENSOR_STATUS'> & { dst: number; ttl?: number });
 
 /** A reply, a publication, or another source's command. */
 export type IncomingMessage<Name extends Opcode = Opcode> = Message<Name> & {

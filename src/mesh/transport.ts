@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '../runtime/Emitter';
 import type { OobAuthentication } from './authentication';
-import type { IncomingMessage, ReplyTo, RequestMessage } from './messages';
+import type { IncomingMessage, OutgoingMessage, ReplyTo, RequestMessage } from './messages';
 
 export type BluetoothState = 'unknown' | 'ready' | 'off' | 'denied' | 'locationOff' | 'unsupported';
 
@@ -124,7 +124,7 @@ export interface MeshTransport {
   connectToNode(address: number): Promise<Unsubscribe>;
 
   /** Transmits once and expects no reply; a Set is sent in its unacknowledged form. */
-  send(message: RequestMessage, options?: SendOptions): Promise<void>;
+  send(message: OutgoingMessage, options?: SendOptions): Promise<void>;
   /** Sends to a unicast address and retransmits until the matching status arrives. */
   request<Request extends RequestMessage>(
     message: Request,

@@ -29,14 +29,14 @@ export type CalibrationRun = {
   /** The stable readings so far, by rising level. The first is the daylight. */
   readings: LuxReading[];
 } & (
-  | { status: 'measuring'; /** 0 to 1. */ progress: number }
+  | { status: 'measuring'; /** 0 to 1. */ progress: number; isCheckingRegulators?: true }
   | { status: 'restoring' }
   | { status: 'finished'; result: Calibration; unreachableLightCount: number }
   | { status: 'failed'; cause: CalibrationFailureCause }
 );
 
-/** Reserving the lights, and the second reading at level 0, count as steps too. */
-const STEP_COUNT = CALIBRATION_LEVELS.length + 2;
+/** Reserving the lights, the second reading at level 0 and the regulator check count as steps too. */
+const STEP_COUNT = CALIBRATION_LEVELS.length + 3;
 
 /** Measures one group at a time. The lights are restored before a result or a failure shows. */
 export class CalibrationStore {
@@ -136,6 +136,10 @@ export class CalibrationStore {
       const progress = (readings.length + 1) / STEP_COUNT;
       report({ groupId, readings, status: 'measuring', progress });
     };
+    const onCheckingRegulators = (): void => {
+      const progress = (STEP_COUNT - 1) / STEP_COUNT;
+      report({ groupId, readings, status: 'measuring', progress, isCheckingRegulators: true });
+    };
 
     try {
       const sensor = this.chooseSensor(groupId, sensorDeviceId);
@@ -150,6 +154,7 @@ export class CalibrationStore {
         links,
         signal,
         onReadings,
+        onCheckingRegulators,
       }).finally(() => {
         report({ groupId, readings, status: 'restoring' });
         return reservation.release();

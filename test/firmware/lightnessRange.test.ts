@@ -82,6 +82,17 @@ describe('a light whose Lightness Range is 1 to 50', () => {
     expect(Object.values(office.lights[0].output.state.scenes)).toMatchObject([{ level: 40 }]);
   });
 
+  test('turns on for motion at its group’s level', async () => {
+    const office = await createRoom(['fixture'], { maxLightness: 50 });
+    office.session.groups.updateSensorSettings(office.groupId, { turnOnLevel: 60 });
+    await office.disconnectPhone();
+
+    office.room.setOccupied(true);
+    await office.clock.advanceTime(SETTLED_MS);
+
+    expect(office.getLevels()).toEqual([60]);
+  });
+
   test('is limited by a trim', async () => {
     const { bulb, setLevel, setTrim, getLevels } = await createRoom();
     await setTrim(60);

@@ -128,6 +128,19 @@ describe('commands to a group', () => {
   );
 });
 
+it('sends a lux report as a Sensor Status', async () => {
+  const { messages, problems } = await dissectExchange(({ clock, transport }) =>
+    clock.resolvePromise(
+      transport.send({ dst: FIXTURE_ADDRESS, opcode: 'SENSOR_STATUS', params: { lux: 0 } }),
+    ),
+  );
+
+  expect(problems).toEqual([]);
+  expect(messages).toMatchObject([
+    { name: 'Sensor Status', keyType: 'application', fields: { property_id: 0x4e, length: 2 } },
+  ]);
+});
+
 describe('Light LC properties', () => {
   /** The value that is sent, then Wireshark's name for the property and its raw value. */
   const cases: Record<LcProperty, [number, string, DissectedMessage['fields']]> = {

@@ -1,3 +1,4 @@
+import type { Simulator } from '../../../dev/Simulator';
 import type { AppDriver } from '../AppDriver';
 import { defineCases } from '../defineCases';
 import { turnBluetoothOff } from '../faults';
@@ -7,6 +8,11 @@ const CALIBRATION = 'groups/{Open Office}/calibration';
 async function measureRoom(app: AppDriver): Promise<void> {
   await app.press('Start');
   await app.advanceTime(90_000);
+}
+
+function removeRegulators({ mesh }: Simulator, count: number): void {
+  const lights = mesh.nodes.filter((node) => node.isLight && node.room.name === 'Open Office');
+  for (const light of lights.slice(0, count)) light.specification.hasRegulator = false;
 }
 
 defineCases('calibration', {
@@ -36,6 +42,33 @@ defineCases('calibration', {
     arrange: ({ mesh }) => mesh.getRoom('Open Office').setDaylight(3000),
     act: measureRoom,
     expectedText: 'Too much daylight',
+  },
+  'checking-lights': {
+    path: CALIBRATION,
+    arrange: (simulator) => removeRegulators(simulator, Infinity),
+    act: async (app) => {
+      await app.press('Start');
+      await app.freezeAfter(38_000);
+    },
+    expectedText: 'Checking that the lights respond',
+  },
+  'light-left-out': {
+    path: CALIBRATION,
+    arrange: (simulator) => removeRegulators(simulator, 2),
+    act: measureRoom,
+    expectedText: /can’t follow daylight/,
+  },
+  'no-regulator': {
+    path: CALIBRATION,
+    arrange: (simulator) => removeRegulators(simulator, Infinity),
+    act: measureRoom,
+    expectedText: 'These lights can’t follow daylight',
+  },
+  'unknown-reading': {
+    scenario: 'mixedBrands',
+    path: 'groups/{Gatehouse}/calibration',
+    act: measureRoom,
+    expectedText: 'The sensor has no reading',
   },
   'bluetooth-off': { path: CALIBRATION, arrange: turnBluetoothOff, expectedText: 'Open settings' },
   unsupported: { path: 'groups/{Reception}/calibration', expectedText: 'No light sensor' },

@@ -2,7 +2,11 @@ export type CalibrationFailureCause =
   | 'noLightSensor'
   /** No light of the group has a Light LC controller, so none can follow daylight. */
   | 'noController'
+  /** No controller of the group has a regulator. */
+  | 'noRegulator'
   | 'sensorNotResponding'
+  /** The sensor answers, but with the value "unknown". */
+  | 'luxUnknown'
   | 'lightsNotResponding'
   /** The reading hardly changes when the lights come on. */
   | 'sensorCannotSeeLights'

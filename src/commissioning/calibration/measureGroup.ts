@@ -1,6 +1,7 @@
 import { hasModel, hasSensor, isBatteryPowered, isLight } from '../../domain/devices/capabilities';
+import { hasDaylightFollower, mayFollowDaylight } from '../../domain/planning/daylightLimitations';
 import { listGroupLights } from '../../domain/planning/lightProfiles';
-import type { ZoneIndex } from '../../domain/planning/zoneIndex';
+import { createZoneIndex, type ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { Calibration, Device, Group } from '../../domain/records/schemas';
 import { findPrimaryGroup } from '../../domain/records/selectors';
 import { hasMeshErrorCode, MeshError } from '../../mesh/errors';
@@ -9,9 +10,11 @@ import { waitFor } from '../../runtime/clock';
 import { forEachConcurrently } from '../../runtime/concurrency';
 import type { DeviceLink } from '../clients/deviceLink';
 import { lightClient } from '../clients/lightClient';
+import { recordObservation } from '../clients/observedProfile';
 import { CONCURRENT_LIGHT_LIMIT } from '../lights/LightReservations';
 import type { ZoneContext } from '../zoneContext';
 import { CalibrationError, type CalibrationFailureCause } from './calibrationError';
+import { checkRegulator } from './checkRegulator';
 import { analyzeReadings, findStableLux, type LuxReading } from './luxAnalysis';
 
 export const CALIBRATION_LEVELS = [0, 25, 50, 75, 100];
@@ -30,6 +33,8 @@ export interface Measurement {
   signal: AbortSignal;
   /** Called with every stable reading so far. */
   onReadings(readings: LuxReading[]): void;
+  /** Called after the last reading, if a light's regulator has yet to be checked. */
+  onCheckingRegulators(): void;
 }
 
 /**
@@ -57,7 +62,8 @@ export function findPreconditionFailure(
 ): CalibrationFailureCause | null {
   if (listLuxSensors(index, groupId).length === 0) return 'noLightSensor';
   const lights = listGroupLights(index, [groupId]);
-  return lights.some((light) => hasModel(light, ModelId.lcServer)) ? null : 'noController';
+  if (lights.some(mayFollowDaylight)) return null;
+  return lights.some((light) => hasModel(light, ModelId.lcServer)) ? 'noRegulator' : 'noController';
 }
 
 /** Rejects with a `CalibrationError`, or with a `MeshError` when cancelled or disconnected. */
@@ -70,16 +76,35 @@ export async function measureGroup(measurement: Measurement): Promise<Calibratio
     readings.push({ level, lux: await measureLevel(measurement, level) });
     measurement.onReadings([...readings]);
   }
+  const result = analyzeReadings(readings, await measureLevel(measurement, 0), group.highEndTrim);
+  await checkRegulators(measurement);
   return {
-    ...analyzeReadings(readings, await measureLevel(measurement, 0), group.highEndTrim),
+    ...result,
     sensorDeviceId: sensor.id,
     readings,
     measuredAt: context.clock.getTimeMs(),
   };
 }
 
+/** A light that has once regulated is not checked again. */
+async function checkRegulators(measurement: Measurement): Promise<void> {
+  const { context, group, signal } = measurement;
+  const links = measurement.links.filter(
+    ({ device }) =>
+      device.node.isManaged &&
+      mayFollowDaylight(device) &&
+      !device.node.observedProfile?.hasRegulator,
+  );
+  if (links.length > 0) measurement.onCheckingRegulators();
+  await forEachLight({ ...measurement, links }, async (link) =>
+    recordObservation(link, { hasRegulator: await checkRegulator(link, signal) }),
+  );
+  if (!hasDaylightFollower(createZoneIndex(context.document.data), group.id))
+    throw new CalibrationError('noRegulator', `checkedLightCount=${links.length}`);
+}
+
 async function measureLevel(measurement: Measurement, level: number): Promise<number> {
-  await setLevel(measurement, level);
+  await forEachLight(measurement, (link) => lightClient.setOutput(link, { level, cctK: null }));
   await waitFor(measurement.context.clock, SETTLING_TIME_MS);
   const samples: number[] = [];
   while (samples.length < MAX_SAMPLE_COUNT) {
@@ -92,13 +117,14 @@ async function measureLevel(measurement: Measurement, level: number): Promise<nu
 }
 
 /** Settles only when no request is pending, so that none can arrive after the lights are restored. */
-async function setLevel({ links, signal }: Measurement, level: number): Promise<void> {
+async function forEachLight(
+  { links, signal }: Measurement,
+  changeLight: (link: DeviceLink) => Promise<unknown>,
+): Promise<void> {
   const errors: unknown[] = [];
   await forEachConcurrently(links, CONCURRENT_LIGHT_LIMIT, async (link) => {
     if (signal.aborted || errors.length > 0) return;
-    await lightClient
-      .setOutput(link, { level, cctK: null })
-      .catch((error: unknown) => errors.push(error));
+    await changeLight(link).catch((error: unknown) => errors.push(error));
   });
   if (signal.aborted) throw new MeshError('cancelled', 'Calibration was cancelled');
   if (errors.length > 0) throw convertTimeoutError(errors[0], 'lightsNotResponding');
@@ -111,7 +137,7 @@ async function readLux({ context, sensor, signal }: Measurement): Promise<number
     .request({ dst, opcode: 'SENSOR_GET', params: { property: 'lux' } }, { signal })
     .catch((error: unknown) => Promise.reject(convertTimeoutError(error, 'sensorNotResponding')));
   const { lux } = reply.params;
-  if (typeof lux !== 'number') throw new CalibrationError('sensorNotResponding', 'lux is unknown');
+  if (typeof lux !== 'number') throw new CalibrationError('luxUnknown', `dst=${dst}`);
   return lux;
 }
 

@@ -10,7 +10,8 @@ import type { Device } from '../../domain/records/schemas';
 import { hasMeshErrorCode } from '../../mesh/errors';
 import type { Message, RequestMessage } from '../../mesh/messages';
 import { ModelId } from '../../mesh/models';
-import { assertSuccess, type DeviceLink } from './deviceLink';
+import { bindModel } from './bindModel';
+import type { DeviceLink } from './deviceLink';
 import { loadFactoryRange } from './lightnessRange';
 import { getCurrentDevice, recordObservation } from './observedProfile';
 
@@ -150,17 +151,10 @@ async function tryCtlSet(
   const cctErrorK = Math.abs((output.cctK ?? 0) - set.params.cctK);
   if (output.level === expected.level && cctErrorK <= CCT_TOLERANCE_K) return output;
 
-  if (light.node.isManaged) await bindTemperatureServer(link);
+  // The next plan has this binding too, but the fallback needs it at once.
+  const modelId = ModelId.ctlTemperatureServer;
+  if (light.node.isManaged) await bindModel(link, getModelAddress(light, modelId), modelId);
   await lightClient.setTemperature(link, set.params.cctK);
   recordObservation(link, { ignoresCtlSet: true });
   return undefined;
-}
-
-/** The next plan has this binding too, but the fallback needs it at once. */
-async function bindTemperatureServer({ context, device, request }: DeviceLink): Promise<void> {
-  const modelId = ModelId.ctlTemperatureServer;
-  const { appKeyIndex } = context.document.data.zone;
-  const params = { elementAddress: getModelAddress(device, modelId), modelId, appKeyIndex };
-  const dst = device.node.unicastAddress;
-  assertSuccess(await request({ dst, opcode: 'CONFIG_MODEL_APP_BIND', params }));
 }

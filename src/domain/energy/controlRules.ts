@@ -3,6 +3,7 @@ import { isDimAction, isSwitchOnAction, omitDimming, reduceBindings } from '../e
 import { updateGroup } from '../edits/groupEdits';
 import { formatCount } from '../labels';
 import { describeBasicControllers } from '../planning/basicControllers';
+import { describeDaylightExceptions } from '../planning/daylightLimitations';
 import { followsButtons } from '../planning/lightInputs';
 import { planSensorGroupProgram } from '../programs/lightProgram';
 import { listMotionSources } from '../records/selectors';
@@ -23,6 +24,7 @@ export function checkControl(data: ZoneData, room: Room, facts: DeviceFacts): Fi
     findManualMode(room, facts),
     findIgnoredManualOn(room),
     findBasicControllers(room),
+    findDaylightExceptions(room),
     findDimOverride(data, room),
     findUnconfirmedDevices(data, room, facts),
   ];
@@ -89,6 +91,11 @@ function findIgnoredManualOn({ group, lights }: Room): ControlFinding {
 
 function findBasicControllers({ index, group }: Room): ControlFinding {
   const reason = describeBasicControllers(index, group);
+  return reason === null ? null : { status: 'passing', reason, fix: null };
+}
+
+function findDaylightExceptions({ index, group }: Room): ControlFinding {
+  const reason = group.calibration && describeDaylightExceptions(index, group.id);
   return reason === null ? null : { status: 'passing', reason, fix: null };
 }
 

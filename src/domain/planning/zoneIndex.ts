@@ -158,6 +158,7 @@ export function findSensorControl(index: ZoneIndex, device: Device): SensorContr
   // A regulator would move the light off its `holdLevels`.
   const hasLuxInput =
     holdLevels === null &&
+    firmware.hasRegulator &&
     sensors.luxSource !== null &&
     (isUnified || sensors.luxSource === 'standalone' || hasSensor(device, 'lux'));
   if (!hasMotionInput && !hasLuxInput) return undefined;

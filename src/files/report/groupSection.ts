@@ -2,6 +2,10 @@ import { isLight } from '../../domain/devices/capabilities';
 import type { GroupCheck } from '../../domain/energy/findings';
 import { describeDevices, formatCount, joinDetails, ROOM_TYPE_LABELS } from '../../domain/labels';
 import { describeBasicControllers } from '../../domain/planning/basicControllers';
+import {
+  describeDaylightExceptions,
+  hasDaylightFollower,
+} from '../../domain/planning/daylightLimitations';
 import { createZoneIndex, type ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { Device, Group } from '../../domain/records/schemas';
 import { listMotionSources } from '../../domain/records/selectors';
@@ -37,7 +41,7 @@ function renderGroup(input: ReportInput, check: GroupCheck, index: ZoneIndex): H
     Sensors: hasSensors && describeSensorOptions(group, members),
     Exceptions: describeBasicControllers(index, group),
     'High-end trim': group.highEndTrim < 100 && `${group.highEndTrim}%`,
-    Calibration: describeCalibration(input, group),
+    Calibration: describeCalibration(input, index, group),
     Circadian: renderCircadian(input, group),
     'Walk test': hasSensors && renderWalkTest(input, group),
   }).map(
@@ -83,11 +87,18 @@ function describeSensorOptions(group: Group, members: Device[]): string {
   );
 }
 
-function describeCalibration(input: ReportInput, { calibration }: Group): string | null {
+function describeCalibration(
+  input: ReportInput,
+  index: ZoneIndex,
+  { id, calibration }: Group,
+): string | null {
   if (calibration === null) return null;
+  const exceptions = describeDaylightExceptions(index, id);
+  if (!hasDaylightFollower(index, id)) return exceptions;
   return joinDetails(
     `Holds ${Math.round(calibration.targetLux)} lux at the sensor at 100%`,
     formatDate(input, calibration.measuredAt),
+    exceptions,
   );
 }
 

@@ -56,7 +56,9 @@ export const CalibratedView = observer(function CalibratedView({
         <Button label="Calibrate again" variant="secondary" onPress={onCalibrateAgain} />
       }
     >
-      {preconditionFailure && <Banner tone="warning" {...FAILURE_MESSAGES[preconditionFailure]} />}
+      {preconditionFailure === 'noLightSensor' && (
+        <Banner tone="warning" {...FAILURE_MESSAGES[preconditionFailure]} />
+      )}
       <CalibrationResult
         groupId={group.id}
         result={result}

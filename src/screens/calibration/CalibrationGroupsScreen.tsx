@@ -2,6 +2,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { formatCount } from '../../domain/labels';
+import { hasDaylightFollower } from '../../domain/planning/daylightLimitations';
 import type { Group } from '../../domain/records/schemas';
 import { IconTile } from '../../ui/IconTile';
 import { Row } from '../../ui/rows/Row';
@@ -29,12 +30,14 @@ const GroupRow = observer(function GroupRow({
   position,
   nowMs,
 }: GroupRowProps): ReactElement {
-  const { calibration } = useZoneSession();
+  const { calibration, live } = useZoneSession();
   const openScreen = useOpenScreen();
-  const result = group.calibration;
+  const canFollowDaylight = hasDaylightFollower(live.getIndex(), group.id);
+  const result = canFollowDaylight ? group.calibration : null;
   const preconditionFailure = calibration.getPreconditionFailure(group.id);
   const describeStatus = (): string => {
     if (preconditionFailure) return FAILURE_MESSAGES[preconditionFailure].title;
+    if (!canFollowDaylight) return FAILURE_MESSAGES.noRegulator.title;
     if (result) return `Calibrated ${formatRelativeTime(result.measuredAt, nowMs)}`;
     return `Ready · ${formatCount(calibration.listSensors(group.id).length, 'light sensor')}`;
   };

@@ -2,6 +2,10 @@ import Radar from 'lucide-react-native/icons/radar';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import {
+  describeDaylightExceptions,
+  hasDaylightFollower,
+} from '../../domain/planning/daylightLimitations';
 import type { Calibration } from '../../domain/records/schemas';
 import { Card } from '../../ui/rows/Card';
 import { Row } from '../../ui/rows/Row';
@@ -28,11 +32,12 @@ export const CalibrationResult = observer(function CalibrationResult({
   result,
   status,
 }: CalibrationResultProps): ReactElement {
-  const { calibration, groups, data } = useZoneSession();
+  const { calibration, groups, data, live } = useZoneSession();
   const targetLux = Math.round(result.targetLux);
   const setpointLux = calibration.getSetpointLux(groupId, result);
   const sensor = data.devices.get(result.sensorDeviceId);
   const { lightCount, withHoldTimeLimit } = groups.getSensorLimitations(groupId);
+  const exceptions = describeDaylightExceptions(live.getIndex(), groupId);
   return (
     <>
       <Card>
@@ -57,17 +62,20 @@ export const CalibrationResult = observer(function CalibrationResult({
         {result.readings.length > 0 && <ReadingsChart readings={result.readings} />}
       </Card>
       {status}
+      {exceptions && <Banner tone="warning" message={exceptions} />}
       {withHoldTimeLimit > 0 && (
         <Banner
           tone="warning"
           message={`${describeShare(withHoldTimeLimit, lightCount)} won’t get a motion signal, and will slowly fade out from 14 hours after being switched on.`}
         />
       )}
-      <Footnote>
-        {setpointLux === targetLux
-          ? 'The lights dim as daylight rises, to hold this level.'
-          : `The lights dim as daylight rises. With this group’s sensor settings, they hold ${formatLux(setpointLux)}.`}
-      </Footnote>
+      {hasDaylightFollower(live.getIndex(), groupId) && (
+        <Footnote>
+          {setpointLux === targetLux
+            ? 'The lights dim as daylight rises, to hold this level.'
+            : `The lights dim as daylight rises. With this group’s sensor settings, they hold ${formatLux(setpointLux)}.`}
+        </Footnote>
+      )}
       <Row
         position="only"
         icon={Radar}

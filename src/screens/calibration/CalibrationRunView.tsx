@@ -21,6 +21,7 @@ type RunWithStatus<Status> = Extract<CalibrationRun, { status: Status }>;
 
 function describeStep(run: RunWithStatus<'measuring' | 'restoring'>): string {
   if (run.status === 'restoring') return 'Putting the lights back';
+  if (run.isCheckingRegulators) return 'Checking that the lights respond';
   const level = CALIBRATION_LEVELS[run.readings.length];
   if (level === undefined) return 'Checking the daylight again';
   return level === 0 ? 'Measuring the daylight' : `Measuring at ${formatPercent(level)}`;

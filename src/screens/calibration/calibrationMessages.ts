@@ -13,6 +13,16 @@ export const FAILURE_MESSAGES: Record<CalibrationFailureCause, { title: string; 
       title: 'No lights that can follow daylight',
       message: 'Add fixtures with built-in automatic control to this group.',
     },
+    noRegulator: {
+      title: 'These lights can’t follow daylight',
+      message:
+        'Their automatic control doesn’t respond to a light sensor. Motion control still works.',
+    },
+    luxUnknown: {
+      title: 'The sensor has no reading',
+      message:
+        'It reports the light level as unknown. Some sensors do while their own light is on. Measure with another sensor.',
+    },
     sensorNotResponding: {
       title: 'The sensor didn’t answer',
       message: 'Check its power and move closer, or measure with another sensor.',

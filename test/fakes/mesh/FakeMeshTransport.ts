@@ -4,6 +4,7 @@ import {
   type IncomingMessage,
   type Opcode,
   type ReplyTo,
+  type OutgoingMessage,
   type RequestMessage,
   usesDeviceKey,
 } from '../../../src/mesh/messages';
@@ -55,7 +56,7 @@ const NODE_SEARCH_TIMEOUT_MS = 10_000;
 /** One phone's `MeshTransport`, which hands messages to the simulated nodes with no radio stack. */
 export class FakeMeshTransport implements MeshTransport {
   /** Each message that the app sent or requested, once. */
-  readonly sentMessages: RequestMessage[] = [];
+  readonly sentMessages: OutgoingMessage[] = [];
   /** Counts retransmissions too. */
   transmissionCount = 0;
   /** One way. */
@@ -177,10 +178,11 @@ export class FakeMeshTransport implements MeshTransport {
     throw new MeshError('deviceNotFound', `Neither address=${address} nor a proxy is reachable`);
   }
 
-  async send(message: RequestMessage): Promise<void> {
+  async send(message: OutgoingMessage): Promise<void> {
     this.getConnectedNetwork();
     this.sentMessages.push(message);
-    for (const part of expandMessage(message)) this.prepareTransmission(part, false)();
+    const parts = message.opcode === 'SENSOR_STATUS' ? [message] : expandMessage(message);
+    for (const part of parts) this.prepareTransmission(part, false)();
   }
 
   async request<Request extends RequestMessage>(
@@ -217,7 +219,10 @@ export class FakeMeshTransport implements MeshTransport {
   }
 
   /** Each call of the result transmits the message with the same TID and a new sequence number. */
-  private prepareTransmission(request: AccessRequest, isAcknowledged: boolean): () => void {
+  private prepareTransmission(
+    request: OutgoingMessage<AccessRequest>,
+    isAcknowledged: boolean,
+  ): () => void {
     const network = this.getConnectedNetwork();
     const { dst, ttl = DEFAULT_TTL, opcode } = request;
     const key = findKey(network, usesDeviceKey(opcode) ? 'device' : 'application', dst);

@@ -27,6 +27,8 @@ export interface NodeSpecification extends Omit<Composition, 'elements'> {
   sceneCapacity: number;
   /** The factory Lightness Range starts at 1 and ends here, where the lamp has its full output. */
   maxLightness: number;
+  /** False for a standard controller that stores the regulator's properties, but ignores lux. */
+  hasRegulator: boolean;
   /** The light sensor reports "unknown" while the node's own lamp is on. */
   isLuxUnknownWhileLit: boolean;
   /** The model relations, which Mesh 1.1 adds. The simulated page is empty. */
@@ -64,6 +66,7 @@ export function createSpecification(product: Product, uuid: string): NodeSpecifi
     sharesSubscriptions: true,
     sceneCapacity: 16,
     maxLightness: 0xffff,
+    hasRegulator: true,
     isLuxUnknownWhileLit: false,
     hasCompositionPage1: false,
     isBatteryPowered: false,

@@ -8,6 +8,7 @@ import { assertValue, type DeviceLink } from '../../clients/deviceLink';
 import { lcClient } from '../../clients/lcClient';
 import { lightClient } from '../../clients/lightClient';
 import { readTrim, writeTrim } from '../../clients/lightnessRange';
+import { readIsAutomatic } from '../../lights/lightState';
 import type { SettingHandlers } from './settingHandler';
 
 /** What a property returns to when it is no longer planned; 0 for those that are not listed. */
@@ -53,7 +54,13 @@ async function setButtonAction(
 export const MODEL_HANDLERS = {
   trim: {
     phase: 'property',
-    write: (link, { value }) => writeTrim(link, value),
+    /** A new range applies from the next command. A controller gets new levels, which are its command. */
+    async write(link, { value }) {
+      await writeTrim(link, value);
+      if ((await lightClient.getOutput(link)).level <= value || (await readIsAutomatic(link)))
+        return;
+      await lightClient.setOutput(link, { level: value, cctK: null });
+    },
     read: (link, subject) => readTrim(link, link.plan.getValue(subject)),
     undo: (link) => writeTrim(link, 100),
   },

@@ -4,7 +4,7 @@ import type { SensorReadings } from '../../../../src/mesh/tables/sensor';
 import { clamp } from '../fade';
 import type { LcState } from '../outputState';
 import type { SimulatedOutput } from '../SimulatedOutput';
-import { fadeLevel, getLevel, getRemainingMs } from './lightOutput';
+import { fadeLevel, getLevel, getRemainingMs, parseMessageLevel } from './lightOutput';
 
 type ActiveState = Exclude<LcState, 'off'>;
 
@@ -29,7 +29,7 @@ const STATE_TARGETS: Record<ActiveState, { level: LcProperty; lux: LcProperty }>
 /** The regulator only raises the output above the state's lightness. */
 function getTargetLevel(output: SimulatedOutput, state: ActiveState): number {
   const { properties, ambient } = output.state.lc;
-  const level = properties[STATE_TARGETS[state].level];
+  const level = parseMessageLevel(output, properties[STATE_TARGETS[state].level]);
   const targetLux = properties[STATE_TARGETS[state].lux];
   if (ambient === null || targetLux === 0) return level;
   const errorLux = targetLux - ambient.lux;
@@ -150,7 +150,7 @@ export function updateControllerOutput(output: SimulatedOutput): void {
 
 export function applySensorReadings(output: SimulatedOutput, readings: SensorReadings): void {
   const { lc } = output.state;
-  if (typeof readings.lux === 'number' && lc.isEnabled) {
+  if (typeof readings.lux === 'number' && lc.isEnabled && output.node.specification.hasRegulator) {
     lc.ambient = { integral: 0, nextStepMs: 0, ...lc.ambient, lux: readings.lux };
     updateControllerOutput(output);
   }

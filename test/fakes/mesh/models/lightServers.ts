@@ -176,12 +176,12 @@ export const lightnessServer: ModelBehaviour = {
 };
 
 export const lightnessSetupServer: ModelBehaviour = {
+  /** The new range applies from the next command. */
   LIGHT_LIGHTNESS_RANGE_SET: ({ minLightness, maxLightness }, { output }) => {
     if (minLightness > maxLightness) return undefined;
     const { light } = output.state;
     light.minLevel = parseMessageLevel(output, convertLightnessToLevel(minLightness));
     light.maxLevel = parseMessageLevel(output, convertLightnessToLevel(maxLightness));
-    fadeLevel(output, light.level.to, getRemainingMs(output, light.level));
     return createRangeStatus(output);
   },
 };
