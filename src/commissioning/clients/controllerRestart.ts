@@ -18,7 +18,7 @@ const RESTART_TRANSITION_MS = 100;
  */
 export function listRestartMessages(
   light: Device,
-  { restartLevel, standbyLevel }: HoldLevels,
+  { restartLevel, standbyLevel }: Pick<HoldLevels, 'restartLevel' | 'standbyLevel'>,
   isOn: boolean,
 ): RequestMessage[] {
   const lcAddress = getModelAddress(light, ModelId.lcServer);

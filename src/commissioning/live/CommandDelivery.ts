@@ -8,9 +8,11 @@ import type { RequestOptions } from '../../mesh/transport';
 import { waitFor } from '../../runtime/clock';
 import { forEachConcurrently } from '../../runtime/concurrency';
 import { createDeviceLink } from '../clients/deviceLink';
+import { lcClient } from '../clients/lcClient';
 import { lightClient } from '../clients/lightClient';
 import type { ZoneContext } from '../zoneContext';
 import {
+  findOverridingController,
   isCommandApplied,
   type Light,
   type LightCommand,
@@ -20,7 +22,11 @@ import {
 } from './lightCommands';
 import type { LiveState } from './LiveState';
 import { canPoll, CONCURRENT_READ_LIMIT, type StateReader } from './StateReader';
-import { findControllerAddress, hasUnreachableController } from './unmanagedLights';
+import {
+  findControllerAddress,
+  findUnmanagedRestartLevels,
+  hasUnreachableController,
+} from './unmanagedLights';
 
 /** The specification's limit of 10 sends a second. */
 const SEND_INTERVAL_MS = 100;
@@ -70,8 +76,7 @@ export class CommandDelivery {
     const devices = this.listCommandLights(target, command);
     const lights = devices.map((device) => this.getLight(device));
     const canAddressGroup =
-      target.type === 'group' &&
-      !devices.some((each) => hasUnreachableController(each, this.context.statuses.get(each.id)));
+      target.type === 'group' && !devices.some((device) => this.needsUnicast(device, command));
     const group = canAddressGroup ? index.data.groups.get(target.id) : undefined;
     const messages = group
       ? listGroupMessages(index, group, lights, command)
@@ -97,6 +102,15 @@ export class CommandDelivery {
   private listCommandLights(target: LightTarget, command: LightCommand): Device[] {
     return this.listLights(target).filter(
       (device) => command.type !== 'automatic' || this.live.isSensorControlled(device),
+    );
+  }
+
+  /** Whether the group's messages could leave the light's controller stopped, with no sign of it. */
+  private needsUnicast(device: Device, command: LightCommand): boolean {
+    if (device.node.isManaged) return false;
+    return (
+      (command.type === 'automatic' && findUnmanagedRestartLevels(device) !== undefined) ||
+      hasUnreachableController(device, this.context.statuses.get(device.id))
     );
   }
 
@@ -147,6 +161,8 @@ export class CommandDelivery {
     try {
       if (command.type === 'level' && hasModel(light.device, ModelId.lightnessServer)) {
         await this.waitForSlot('repair');
+        if (findOverridingController(this.live.getIndex(), light))
+          await lcClient.setMode(link, false);
         await lightClient.setOutput(link, command, SLIDER_TRANSITION_MS);
         return true;
       }

@@ -16,7 +16,7 @@ import { listRestartMessages } from '../clients/controllerRestart';
 import { lcClient } from '../clients/lcClient';
 import { CCT_TOLERANCE_K, lightClient } from '../clients/lightClient';
 import type { LiveReadings } from './liveReadings';
-import { findControllerAddress } from './unmanagedLights';
+import { findControllerAddress, findUnmanagedRestartLevels } from './unmanagedLights';
 
 /** One step of a drag fades into the next. */
 export const SLIDER_TRANSITION_MS = 100;
@@ -91,10 +91,14 @@ export function listLightMessages(
 ): RequestMessage[] {
   const { device } = light;
   if (command.type === 'automatic') {
-    const holdLevels = device.node.isManaged && findSensorControl(index, device)?.holdLevels;
-    if (holdLevels) return listRestartMessages(device, holdLevels, command.isOn);
     const lcAddress = findControllerAddress(index, device);
-    return lcAddress === undefined ? [] : listAutomaticMessages(lcAddress, command.isOn);
+    if (lcAddress === undefined) return [];
+    const levels = device.node.isManaged
+      ? findSensorControl(index, device)?.holdLevels
+      : findUnmanagedRestartLevels(device);
+    return levels
+      ? listRestartMessages(device, levels, command.isOn)
+      : listAutomaticMessages(lcAddress, command.isOn);
   }
 
   const address = findLightAddress(device);
@@ -145,7 +149,10 @@ function findSwitchableController(
 }
 
 /** The address of a controller that keeps LC Mode 1 after a level command, and would undo it at the next motion. */
-function findOverridingController(index: ZoneIndex, { device, state }: Light): number | undefined {
+export function findOverridingController(
+  index: ZoneIndex,
+  { device, state }: Light,
+): number | undefined {
   const hasModeOff = state.isAutomatic === false && !state.isStuckOn;
   if (hasModeOff || !getFirmwareProfile(device.node).stopsTimeoutOnCommand) return undefined;
   return findControllerAddress(index, device);

@@ -1,6 +1,7 @@
 // An unmanaged light has no plan. Its imported bindings decide which models the app can reach, and
 // its LC Mode whether the controller is in use.
 import { findModelAddress, hasModel, isLight } from '../../domain/devices/capabilities';
+import { getFirmwareProfile } from '../../domain/devices/firmwareProfile';
 import { findSensorControl, type ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { Device } from '../../domain/records/schemas';
 import { getSettingKey } from '../../domain/settings/setting';
@@ -20,6 +21,16 @@ export function findControllerAddress(index: ZoneIndex, device: Device): number 
   return device.node.isManaged
     ? findSensorControl(index, device)?.lcAddress
     : findModelAddress(device, ModelId.lcServer);
+}
+
+/** The controller's levels are unknown, so one that `stallsWithoutLevelChange` restarts from below any. */
+export function findUnmanagedRestartLevels(
+  device: Device,
+): { restartLevel: number; standbyLevel: number } | undefined {
+  const canStall = getFirmwareProfile(device.node).stallsWithoutLevelChange;
+  return canStall && hasModel(device, ModelId.lightnessServer)
+    ? { restartLevel: 1, standbyLevel: 0 }
+    : undefined;
 }
 
 /**

@@ -123,6 +123,33 @@ describe('an unmanaged light under sensor control', () => {
   });
 });
 
+describe("an unmanaged light with Telink's controller", () => {
+  const options = { kinds: ['twoElementFixture'], nodeOptions: { firmware: 'telink' } };
+  const workingMotionControl = { vacant: [0], occupied: [expect.closeTo(100, -1)] };
+
+  it('keeps its motion control after All off', async () => {
+    const office = await importRoom(options);
+    office.room.setOccupied(false);
+    await office.runCommand((lights) => lights.turnAllOff());
+    expect(office.getLevels()).toEqual([0]);
+    expect(await office.sampleMotionControl()).toEqual(workingMotionControl);
+  });
+
+  it('shows Manual after a slider', async () => {
+    const office = await importRoom(options);
+    await office.runCommand((lights) => lights.setLevel(office.group, 40));
+    expect(office.phone.session.groups.getControlMode(office.group.id)).toBe('manual');
+  });
+
+  it.each([40, 98, 99, 100])('times out after Back to Auto from level %i', async (level) => {
+    const office = await importRoom({ ...options, editCdb: () => undefined });
+    office.room.setOccupied(false);
+    await office.runCommand((lights) => lights.setLevel(office.group, level));
+    await office.runCommand((lights) => lights.returnToAuto(office.group));
+    expect(await office.sampleMotionControl()).toEqual(workingMotionControl);
+  });
+});
+
 describe('an unmanaged light whose controller is not in use', () => {
   const kinds = ['fixtureWithoutSensor'];
 
