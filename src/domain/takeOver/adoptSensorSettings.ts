@@ -1,5 +1,6 @@
 import type { LcProperty } from '../../mesh/tables/lighting';
 import { hasSensor, isLight } from '../devices/capabilities';
+import { getFirmwareProfile } from '../devices/firmwareProfile';
 import { updateDevice } from '../edits/deviceEdits';
 import { updateGroup } from '../edits/groupEdits';
 import {
@@ -10,10 +11,10 @@ import {
   MIN_TRIM,
   type SensorSettings,
 } from '../records/schemas';
-import { getRecord, indexMembersByGroup } from '../records/selectors';
+import { getRecord, indexMembersByGroup, listDeviceGroups } from '../records/selectors';
 import type { SettingSet } from '../settings/SettingSet';
+import { normalizeStages } from './normalizeStages';
 import { createNote, type TakeOverNote } from './notes';
-import { isUnicast } from './SiteLinks';
 import {
   findMostFrequent,
   getHeldSettings,
@@ -50,7 +51,7 @@ export function adoptSensorSettings(site: TakeOverSite): TakeOverNote[] {
       const mode =
         reaches.includes('own') && !reaches.includes('group') ? 'independent' : 'unified';
       const stages = drivenLights.map((light) =>
-        readStages(getHeldSettings(site, light), daylightIds.has(light.id)),
+        readStages(normalizeStages(getHeldSettings(site, light)), daylightIds.has(light.id)),
       );
       site.draft.apply([updateGroup(groupId, { highEndTrim, mode, ...chooseStages(stages) })]);
     }
@@ -104,9 +105,14 @@ function getMotionReach(
   for (const sender of site.links.listSensorSenders(device, 'motion')) {
     const lights = site.links.listDrivenLights(sender);
     if (lights.length === 0) continue;
-    return isUnicast(sender.address) && lights[0]?.id === device.id ? 'own' : 'group';
+    const isToGroup = listDeviceGroups(site.draft.data, device).some(
+      ({ groupAddress, sensorAddress }) => [groupAddress, sensorAddress].includes(sender.address),
+    );
+    return !isToGroup && lights.every(({ id }) => id === device.id) ? 'own' : 'group';
   }
-  const isAutomatic = getHeldSettings(site, device).getValue({ kind: 'lcMode' }) === true;
+  const isAutomatic =
+    getHeldSettings(site, device).getValue({ kind: 'lcMode' }) === true ||
+    site.getStatus(device.id).wasAutomatic === true;
   return isAutomatic && !motionLightIds.has(device.id) ? 'own' : 'none';
 }
 
@@ -118,8 +124,9 @@ function isMotionDisabled(
 ): boolean {
   const isSilent = hasSensor(device, 'motion') && !device.switchMode && reach === 'none';
   if (!isLight(device) || settings.getValue({ kind: 'lcMode' }) === undefined) return isSilent;
-  if (group.turnOnMode === 'manual') return group.mode === 'unified' && reach === 'own';
   const isUnused = isSilent && settings.getValue({ kind: 'lcMode' }) === false;
+  if (getFirmwareProfile(device.node).ignoresOccupancyMode) return isUnused;
+  if (group.turnOnMode === 'manual') return group.mode === 'unified' && reach === 'own';
   return isUnused || settings.getValue({ kind: 'occupancyMode' }) === false;
 }
 

@@ -2,6 +2,7 @@ import type { Device } from '../records/schemas';
 import type { SettingSubject } from '../settings/setting';
 import type { SettingSet } from '../settings/SettingSet';
 import { listDaylightIds } from './adoptSensorSettings';
+import { normalizeStages } from './normalizeStages';
 import { createNote, type TakeOverNote } from './notes';
 import type { SiteLinks } from './SiteLinks';
 import { getHeldSettings, listTakenDevices, type TakeOverSite } from './takeOverSite';
@@ -20,8 +21,8 @@ export function compareSettings(
 ): TakeOverNote[] {
   const daylightIds = listDaylightIds(site);
   return listTakenDevices(site).flatMap((device) => {
-    const held = getHeldSettings(site, device);
-    const plan = getPlan(device);
+    const held = normalizeStages(getHeldSettings(site, device));
+    const plan = normalizeStages(getPlan(device));
     const followsDaylight = daylightIds.has(device.id);
     const levelSubjects = followsDaylight ? [] : listLevelSubjects(plan);
     const subjects: SettingSubject[] = [{ kind: 'trim' }, ...TIMING_SUBJECTS, ...levelSubjects];

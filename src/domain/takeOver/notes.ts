@@ -26,6 +26,7 @@ type ChangedTopic =
 type RemovedTopic =
   /** `time` is null for an entry that does not repeat weekly. */
   | { kind: 'oldTimer'; time: string | null; weekdays: number; action: 'on' | 'off' | 'recall' }
+  /** Its `deviceIds` are the receivers. */
   | { kind: 'sceneButton'; senderId: string; button: number | null }
   | { kind: 'scenes' | 'unusedLinks' };
 

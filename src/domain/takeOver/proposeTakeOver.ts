@@ -1,3 +1,4 @@
+import { groupBy } from '../../runtime/groupBy';
 import { updateNode } from '../edits/nodeEdits';
 import { createDevicePlanner } from '../planning/programSettings';
 import { createZoneIndex } from '../planning/zoneIndex';
@@ -79,7 +80,24 @@ export function proposeTakeOver(
     ...comparePrograms(site, index),
     ...linkNotes,
   ]);
-  return { changes, data, states, links: reviews, notes };
+  return {
+    changes: [...manageNodesByGroup(site), ...changes],
+    data,
+    states,
+    links: reviews,
+    notes,
+  };
+}
+
+/**
+ * Devices are synced in the order of their first change. A room's links work again only once its
+ * lights, sensors and switches are all saved, so these follow each other.
+ */
+function manageNodesByGroup(site: TakeOverSite): ZoneChange[] {
+  const devicesByGroup = groupBy(listTakenDevices(site), ({ groupIds }) => groupIds[0]);
+  return [...devicesByGroup.values()]
+    .flat()
+    .map(({ nodeId }) => updateNode(nodeId, { isManaged: true }));
 }
 
 /** Leaves out the nodes that must wait, which may in turn make others wait. */

@@ -59,19 +59,20 @@ export function reviewLinks(
   );
   const unmanagedSenders = [...site.draft.data.devices.values()]
     .filter(({ node }) => !node.isManaged)
-    .flatMap((device) => site.links.listEndpoints(device, 'publication'))
-    .filter(({ modelId }) => modelId !== ModelId.sceneClient);
+    .flatMap((device) => site.links.listEndpoints(device, 'publication'));
   const movedSenders = devices.flatMap((device) => listMovedSenders(site, device, getPlan));
   const movedAddresses = new Set(movedSenders.map(({ address }) => address));
   // A battery device gets its new publication only when it next wakes.
   const sleepingSenders = movedSenders.filter(({ device }) => isBatteryPowered(device));
   const sendersByAddress = groupBy(
-    [...keptSenders, ...unmanagedSenders, ...sleepingSenders],
+    [...keptSenders, ...unmanagedSenders, ...sleepingSenders].filter(
+      (each) => !isSceneButton(each),
+    ),
     ({ address }) => address,
   );
 
   const notes = [
-    ...keptSenders.map((sender) => describeSender(site, sender)),
+    ...keptSenders.flatMap((sender) => describeSender(site, sender)),
     ...unmanagedSenders.flatMap((sender) => describeUnmanagedSender(site, sender)),
     ...sleepingSenders.map(({ device }) => createNote({ kind: 'mustWake' }, device)),
   ];
@@ -98,7 +99,7 @@ export function reviewLinks(
     const ended = removed.filter(
       (link) => link.kind === 'publication' || !movedAddresses.has(link.address),
     );
-    notes.push(...ended.flatMap((link) => describeRemoval(device, link, getPlan(device))));
+    notes.push(...ended.flatMap((link) => describeRemoval(site, device, link, getPlan(device))));
   }
   return { reviews, notes };
 }
@@ -151,29 +152,38 @@ function isControl({ modelId }: Endpoint): boolean {
   return isClientModel(modelId) || modelId === ModelId.sensorServer;
 }
 
-function describeSender(site: TakeOverSite, sender: Endpoint): TakeOverNote {
-  if (isVendorModelId(sender.modelId)) return createNote({ kind: 'vendorLinks' }, sender.device);
-  if (!isControl(sender)) return createNote({ kind: 'statusReports' }, sender.device);
-  const topic = {
-    kind: 'link',
-    senderId: sender.device.id,
-    button: findButtonNumber(sender),
-  } as const;
-  return createNote(topic, ...site.links.listReceivingDevices(sender));
+function isSceneButton({ modelId }: Endpoint): boolean {
+  return modelId === ModelId.sceneClient;
+}
+
+function describeSender(site: TakeOverSite, sender: Endpoint): TakeOverNote[] {
+  const { device } = sender;
+  if (isVendorModelId(sender.modelId)) return [createNote({ kind: 'vendorLinks' }, device)];
+  if (!isControl(sender)) return [createNote({ kind: 'statusReports' }, device)];
+  const fields = { senderId: device.id, button: findButtonNumber(sender) };
+  const receivers = site.links.listReceivingDevices(sender);
+  if (!isSceneButton(sender)) return [createNote({ kind: 'link', ...fields }, ...receivers)];
+  const taken = receivers.filter(({ id }) => site.readings.has(id));
+  return taken.length > 0 ? [createNote({ kind: 'sceneButton', ...fields }, ...taken)] : [];
 }
 
 function describeUnmanagedSender(site: TakeOverSite, sender: Endpoint): TakeOverNote[] {
-  if (!isControl(sender)) return [];
-  const note = describeSender(site, sender);
-  return note.deviceIds.some((id) => site.readings.has(id)) ? [note] : [];
+  const notes = isControl(sender) ? describeSender(site, sender) : [];
+  return notes.filter(({ deviceIds }) => deviceIds.some((id) => site.readings.has(id)));
 }
 
 /** Removing an address that the element gets again for another model changes nothing. */
-function describeRemoval(device: Device, link: Link, plan: SettingSet): TakeOverNote[] {
+function describeRemoval(
+  site: TakeOverSite,
+  device: Device,
+  link: Link,
+  plan: SettingSet,
+): TakeOverNote[] {
   const endpoint = toEndpoint(device, link);
-  if (link.kind === 'publication' && link.modelId === ModelId.sceneClient) {
+  if (link.kind === 'publication' && isSceneButton(endpoint)) {
     const button = findButtonNumber(endpoint);
-    return [createNote({ kind: 'sceneButton', senderId: device.id, button }, device)];
+    const receivers = site.links.listReceivingDevices(endpoint);
+    return [createNote({ kind: 'sceneButton', senderId: device.id, button }, ...receivers)];
   }
   const isStillUsed =
     link.kind === 'subscription' &&

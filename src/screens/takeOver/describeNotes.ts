@@ -94,17 +94,19 @@ export function describeNote(
         'A scene can’t be read without changing the lights. Create the ones you need afterwards.',
       );
     case 'oldTimer': {
-      const action =
-        topic.action === 'recall' ? 'Recall a scene' : BUTTON_ACTION_LABELS[topic.action];
-      if (topic.time === null) return withNames(joinDetails('Timer that isn’t weekly', action));
-      return withNames(
-        joinDetails(formatTime(topic.time), describeWeekdays(topic.weekdays), action),
-      );
+      const { time, weekdays, action } = topic;
+      return {
+        title:
+          time === null
+            ? 'Timer that isn’t weekly'
+            : joinDetails(formatTime(time), describeWeekdays(weekdays)),
+        subtitle: `${action === 'recall' ? 'Recall a scene in' : BUTTON_ACTION_LABELS[action]} ${names}`,
+      };
     }
     case 'sceneButton':
       return {
         title: getSenderName(data, topic),
-        subtitle: 'Its scene is removed, so it does nothing until you assign it again.',
+        subtitle: `No longer recalls a scene${names && ` in ${names}`}, until you assign it again.`,
       };
     case 'unusedLinks':
       return withNames('Unused links', 'No device in this zone needs them.');

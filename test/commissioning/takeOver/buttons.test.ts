@@ -4,7 +4,7 @@ import { findIdByName } from '../../../dev/scenarios/sitePlan';
 import { ModelId } from '../../../src/mesh/models';
 import { ForeignSite, publishModel, subscribeModel } from '../../support/foreignSite';
 import { takeOverDevices } from '../../support/takeOver';
-import { TRANSPORT_KINDS } from '../../support/testSite';
+import { findDevice, TRANSPORT_KINDS } from '../../support/testSite';
 
 const JUNG_VENDOR_MODEL_ID = 0x0527_1013;
 
@@ -177,6 +177,18 @@ test('a button for lights that form no group keeps working, without a binding', 
 
   expect(preview.untouched).toEqual(['Keypad, button 1: Still controls A and B.']);
   expect(await pressButton(foreign, keypad, 1)).toEqual([100, 100, 0]);
+});
+
+test('a scene button that is not taken over is named when its lights lose their scenes', async () => {
+  const foreign = new ForeignSite({ 0xc010: 'Office' });
+  const light = foreign.addNode('oneElementFixture', 'Light');
+  subscribeModel(light, 0, ModelId.sceneServer, [0xc010]);
+  publishModel(foreign.addNode('sunricher-keypad-mains', 'Keypad'), 0, ModelId.sceneClient, 0xc010);
+  const phone = await foreign.importZone();
+
+  const preview = await takeOverDevices(foreign.site, phone, findDevice(phone, light).id);
+
+  expect(preview.removed).toEqual([expect.stringMatching(/^Keypad, button 1: No longer recalls/)]);
 });
 
 test('a rocker that switches and dims a group is bound to do both', async () => {

@@ -1,6 +1,7 @@
 import { ModelId } from '../../../src/mesh/models';
 import { SHIPPING_PRODUCTS } from '../../fakes/mesh/shippingProducts';
-import { exportZoneFile, importAndOpenZone } from '../../support/fileTransfer';
+import { createCommissionedGroup } from '../../support/commissionedGroup';
+import { exportZoneFile, importAndOpenZone, importAsCdb } from '../../support/fileTransfer';
 import { createEntry, ForeignSite, publishModel, subscribeModel } from '../../support/foreignSite';
 import { readPreview, takeOverDevices } from '../../support/takeOver';
 
@@ -68,11 +69,28 @@ test('a Telink light keeps following its own sensor', async () => {
   await takeOverDevices(site, phone);
   await site.disconnectPhone(phone);
 
-  node.triggerMotion();
+  node.publish(0, ModelId.sensorServer, { opcode: 'SENSOR_STATUS', params: { motionPct: 100 } });
   await site.clock.advanceTime(60_000);
   expect(node.getLight().level).toBe(70);
   await site.clock.advanceTime(180_000);
   expect(node.getLight().level).toBe(0);
+});
+
+test('the timeout of a Telink light that counts it in Prolong is adopted unchanged', async () => {
+  const settings = { occupancyTimeoutS: 420, turnOnLevel: 60 };
+  const { site, phone } = await createCommissionedGroup(
+    ['twoElementFixture', 'twoElementFixture'],
+    {
+      nodeOptions: { firmware: 'telink' },
+      settings,
+    },
+  );
+  const freshPhone = await importAsCdb(site, phone);
+
+  const preview = await takeOverDevices(site, freshPhone);
+
+  expect(preview).toMatchObject({ changed: [], removed: [] });
+  expect(freshPhone.session.groups.list).toMatchObject([{ ...settings, dimmedDurationS: 0 }]);
 });
 
 test('two phones that take one site over agree after a merge', async () => {

@@ -92,8 +92,10 @@ describe('the preview', () => {
     expect(preview.removed).toEqual(
       expect.arrayContaining([
         expect.stringMatching(/^Stored scenes: /),
-        expect.stringMatching(/^07:00 · Weekdays · Recall a scene: /),
-        expect.stringMatching(/^Boardroom Switch, button 5: /),
+        expect.stringMatching(/^07:00 · Weekdays: Recall a scene in .*Boardroom/),
+        expect.stringMatching(
+          /^Boardroom Switch, button 5: No longer recalls a scene in Boardroom/,
+        ),
       ]),
     );
   });

@@ -190,6 +190,33 @@ describe('part of a room', () => {
   });
 });
 
+test("a room's sensor is synced with its lights, wherever the database lists it", async () => {
+  const addresses = Array.from({ length: 8 }, (_, index) => GROUP_ADDRESS + index);
+  const foreign = new ForeignSite(Object.fromEntries(addresses.map((each) => [each, `R${each}`])));
+  const lights = addresses.flatMap((address) =>
+    [1, 2, 3, 4].map((number) => {
+      const light = foreign.addNode('fixtureWithoutSensor', `Light ${address} ${number}`);
+      subscribeModel(light, 0, ModelId.lightnessServer, [address]);
+      subscribeModel(light, 2, ModelId.lcServer, [address]);
+      return light;
+    }),
+  );
+  const [firstSensor] = addresses.map((address) => {
+    const sensor = foreign.addNode('ceilingSensor', `Sensor ${address}`);
+    publishModel(sensor, 0, ModelId.sensorServer, address);
+    return sensor;
+  });
+  const phone = await foreign.importZone();
+  await readPreview(foreign.site, phone);
+
+  phone.session.takeOver.confirm();
+  await foreign.site.clock.waitUntil(
+    () => firstSensor.getPublication(ModelId.sensorServer, 0).publishAddress !== GROUP_ADDRESS,
+  );
+
+  expect(phone.session.sync.counts.saved).toBeLessThan(lights.length / 4);
+});
+
 describe('scheduler entries', () => {
   test('an on entry of every light becomes a timer of the group', async () => {
     const { foreign, site, lights, listLevels } = createRoom();
@@ -212,7 +239,7 @@ describe('scheduler entries', () => {
 
     const preview = await takeOverDevices(site, await foreign.importZone());
 
-    expect(preview.removed).toContain('23:00 · Every day · Turn off: A');
+    expect(preview.removed).toContain('23:00 · Every day: Turn off A');
     expect(listEntries(lights[0])).toEqual([]);
   });
 
@@ -224,7 +251,7 @@ describe('scheduler entries', () => {
 
     const preview = await takeOverDevices(site, await foreign.importZone());
 
-    expect(preview.removed).toContain('Timer that isn’t weekly · Turn off: A');
+    expect(preview.removed).toContain('Timer that isn’t weekly: Turn off A');
     expect(listEntries(lights[0])).toEqual([]);
   });
 });

@@ -23,7 +23,7 @@ async function openTakeOver(arrange = (_lights) => {}) {
 it('removes what the preview lists only after the confirmation', async () => {
   const { user, schedule } = await openTakeOver();
   await user.waitForText('2 devices ready');
-  expect(screen.getByText(/Every day · Recall a scene/)).toBeOnTheScreen();
+  expect(screen.getByText('Recall a scene in Desk')).toBeOnTheScreen();
   expect(schedule[0].action).toBe('recall');
 
   await user.press('Take over 2 devices');
