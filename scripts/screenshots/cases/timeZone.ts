@@ -34,7 +34,7 @@ defineCases('time-zone', {
     scenario: 'mixedBrands',
     path: 'more',
     act: chooseAuckland,
-    expectedText: 'Visit when the clocks change',
+    expectedText: 'Visit on or after',
   },
   unknown: { path: 'timers', arrange: removeTimeZone, expectedText: 'Which time zone' },
   'phone-disagrees': {

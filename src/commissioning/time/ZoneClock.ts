@@ -70,8 +70,8 @@ export class ZoneClock {
     return [...this.lostClocks].flatMap(([nodeId, state]) => (state === 'restored' ? nodeId : []));
   }
 
-  hasLostClock({ nodeId }: Device): boolean {
-    return this.lostClocks.get(nodeId) === 'lost';
+  hasLostClock(device: Device): boolean {
+    return this.lostClocks.get(device.nodeId) === 'lost' && isScheduled(this.context, device);
   }
 
   /** Reads a few lights first, once per connection. Null while the zone has no time zone. */

@@ -34,8 +34,8 @@ export const ManualClockChangeNotice = observer(
     return (
       <Banner
         icon={CalendarClock}
-        title={`Visit when the clocks change on ${toLocalTime(timeZone, change.timeMs).format('D MMMM')}`}
-        message={`${formatList(names)} can’t follow daylight saving alone. Timers and curves there keep to the old time until you open this zone on site.`}
+        title={`Visit on or after ${toLocalTime(timeZone, change.timeMs).format('D MMMM')}`}
+        message={`The clocks change then, and ${formatList(names)} can’t follow automatically. Timers and curves there keep to the old time until you open this zone on site.`}
       />
     );
   },

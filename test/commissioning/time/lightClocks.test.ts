@@ -114,6 +114,15 @@ describe('Check devices', () => {
     expect(listFindings()).toEqual([{ kind: 'clockLost' }]);
   });
 
+  test('drops the finding once the light has no timer', async () => {
+    const { session, timerId, waitForSync, listFindings } = await checkAfterPowerCut();
+
+    session.timers.delete(timerId);
+    await waitForSync();
+
+    expect(listFindings()).toEqual([]);
+  });
+
   test('drops the finding once the clock is set', async () => {
     const { session, clock, listFindings } = await checkAfterPowerCut();
 
