@@ -2,6 +2,8 @@
 import { describeBasicControllers } from '../../src/domain/planning/basicControllers';
 import { ModelId } from '../../src/mesh/models';
 import type { NodeKind } from '../fakes/mesh/nodeKinds';
+import { importAsCdb } from '../support/fileTransfer';
+import { takeOverDevices } from '../support/takeOver';
 import {
   createSceneTarget,
   createTestRoom,
@@ -95,6 +97,19 @@ describe('row 1: a fade state ends only with a lightness transition', () => {
     office.session.lights.returnToAuto(office.target);
 
     expect(await office.getLevelsAfterTimeout()).toEqual([0]);
+  });
+
+  it('takes its vacancy level after Back to Auto in the dark', async () => {
+    const office = await createTelinkRoom();
+    office.session.groups.updateSensorSettings(office.groupId, { vacancyLevel: 20 });
+    await office.waitForSync();
+    office.session.lights.setLevel(office.target, 0);
+    await office.clock.advanceTime(10_000);
+
+    office.session.lights.returnToAuto(office.target);
+    await office.clock.advanceTime(10_000);
+
+    expect(office.getLevels()).toEqual([20]);
   });
 
   it('times out after a preview', async () => {
@@ -365,6 +380,17 @@ describe('row 8: motion does not restart Run, and 0% motion switches off', () =>
     office.reportMotion();
 
     expect(await office.getLowestLevel(TIMEOUT_S * 1000)).toBeGreaterThan(90);
+  });
+
+  it('keeps its timeout when another phone takes it over from a database', async () => {
+    const { site, phone: creator } = await createTelinkRoom([TELINK, TELINK]);
+    const phone = await importAsCdb(site, creator);
+
+    await takeOverDevices(site, phone);
+
+    expect(phone.session.groups.list).toMatchObject([
+      { name: 'Office', occupancyTimeoutS: TIMEOUT_S, dimmedDurationS: 0 },
+    ]);
   });
 
   it('stays lit in an occupied room during a walk test', async () => {

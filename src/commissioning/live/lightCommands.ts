@@ -124,7 +124,14 @@ export function isCommandApplied(index: ZoneIndex, light: Light, command: LightC
   const { device, state } = light;
   const isLit = (state.level ?? 0) > 0;
   if (command.type === 'onOff') return isLit === command.isOn;
-  if (command.type === 'automatic') return state.isAutomatic === true && (isLit || !command.isOn);
+  if (command.type === 'automatic') {
+    // With `holdLevels`, LC Mode Set alone leaves a dark light below its Standby level.
+    const holdLevels = device.node.isManaged ? findSensorControl(index, device)?.holdLevels : null;
+    const standbyLevel = holdLevels?.standbyLevel ?? 0;
+    return (
+      state.isAutomatic === true && (command.isOn ? isLit : (state.level ?? 0) >= standbyLevel)
+    );
+  }
   if (findOverridingController(index, light) !== undefined) return false;
   if (!hasModel(device, ModelId.lightnessServer)) return isLit === command.level > 0;
   const cctErrorK = command.cctK && state.cctK ? Math.abs(command.cctK - state.cctK) : 0;
