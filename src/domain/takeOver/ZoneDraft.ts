@@ -1,6 +1,6 @@
-import type { ZoneChange, ZoneData } from '../records/zoneData';
 import { type AnyRecord, mapCollections } from '../records/collections';
 import type { Device, DeviceRecord, NodeRecord } from '../records/schemas';
+import type { ZoneChange, ZoneData } from '../records/zoneData';
 
 /** A copy of a zone that shows the changes made so far, for an edit whose steps build on each other. */
 export class ZoneDraft {

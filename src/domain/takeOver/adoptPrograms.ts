@@ -1,7 +1,8 @@
 // A stored scene can be read only by recalling it, and a recall also restores the controller settings
 // that it was stored with. So no scene is kept, nor a scheduler entry that recalls one.
-import { findModelAddress, isLight } from '../devices/capabilities';
 import { ModelId } from '../../mesh/models';
+import { ANY_DAY, ANY_YEAR, EVERY_MONTH } from '../../mesh/tables/sceneAndTime';
+import { findModelAddress, isLight } from '../devices/capabilities';
 import { createTimer, type TimerDraft } from '../edits/timerEdits';
 import { createLightProfile, memoizeByProfile } from '../planning/lightProfiles';
 import { createZoneIndex, type ZoneIndex } from '../planning/zoneIndex';
@@ -18,10 +19,6 @@ import { getSettingKey, type SettingSubject } from '../settings/setting';
 import { createNote, type TakeOverNote } from './notes';
 import type { DeviceReading, HeldEntry } from './reading';
 import { hasManagedLight, listTakenDevices, type TakeOverSite } from './takeOverSite';
-
-const ANY_YEAR = 0x64;
-const EVERY_MONTH = 0xfff;
-const ANY_DAY = 0;
 
 /** Creates a group's timer for each on or off entry that all of its lights with a scheduler hold. */
 export function adoptTimers(site: TakeOverSite): void {

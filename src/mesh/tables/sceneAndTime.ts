@@ -49,6 +49,10 @@ export interface ScheduleEntry {
   sceneNumber: number;
 }
 
+export const ANY_YEAR = 0x64;
+export const EVERY_MONTH = 0xfff;
+export const ANY_DAY = 0;
+
 export const SCHEDULER_MESSAGES = defineMessages('application', {
   SCHEDULER_GET: { status: 'SCHEDULER_STATUS' },
   /** The indexes of the defined entries. */

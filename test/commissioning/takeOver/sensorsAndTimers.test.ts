@@ -51,6 +51,20 @@ describe('sensor settings', () => {
     expect(listLevels()).toEqual([0, 0, 0]);
   });
 
+  test('an occupied room stays lit throughout', async () => {
+    const { foreign, site, sensor, listLevels } = createRoom();
+    const phone = await foreign.importZone();
+    sensor.room.setOccupied(true);
+    await site.clock.advanceTime(MINUTE_MS);
+    const levels = new Set(listLevels());
+    site.mesh.onTransmission(() => listLevels().forEach((level) => levels.add(level)));
+
+    await takeOverDevices(site, phone);
+    await site.clock.advanceTime(30 * MINUTE_MS);
+
+    expect([...levels]).toEqual([80]);
+  });
+
   test('a light that differs from most of its group gets their value', async () => {
     const { foreign, site, lights } = createRoom();
     lights[0].output.state.lc.properties.runTimeMs = 120_000;

@@ -1,16 +1,18 @@
 import type { WeeklyAction } from '../../../domain/programs/lightProgram';
 import { getSettingKey, type SettingSubject } from '../../../domain/settings/setting';
 import { MeshError } from '../../../mesh/errors';
-import type { ScheduleEntry } from '../../../mesh/tables/sceneAndTime';
+import {
+  ANY_DAY,
+  ANY_YEAR,
+  EVERY_MONTH,
+  type ScheduleEntry,
+} from '../../../mesh/tables/sceneAndTime';
 import { assertValue, type DeviceLink, narrowToElement } from '../../clients/deviceLink';
 import { schedulerClient } from '../../clients/schedulerClient';
 import { setLightClock } from '../../time/setClocks';
 import type { SettingHandler } from './settingHandler';
 
 const ENTRY_COUNT = 16;
-const ANY_YEAR = 0x64;
-const EVERY_MONTH = 0xfff;
-const ANY_DAY = 0;
 const LAST_YEAR = 99;
 
 export const scheduleHandler: SettingHandler<'schedule'> = {
