@@ -158,13 +158,13 @@ function listClients(device: Device, commands: ListeningOptions['commands']): Mo
 }
 
 async function waitUntilAwake({ context, device, request }: DeviceLink): Promise<void> {
-  const deadlineMs = context.clock.getTimeMs() + WAKE_TIMEOUT_MS;
+  const deadlineMs = context.clock.getMonotonicTimeMs() + WAKE_TIMEOUT_MS;
   for (;;) {
     try {
       await request(createPingRequest(device), { timeoutMs: WAKE_PING_TIMEOUT_MS });
       return;
     } catch (error) {
-      if (!hasMeshErrorCode(error, 'timeout') || context.clock.getTimeMs() >= deadlineMs)
+      if (!hasMeshErrorCode(error, 'timeout') || context.clock.getMonotonicTimeMs() >= deadlineMs)
         throw error;
     }
   }
