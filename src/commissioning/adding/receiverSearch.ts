@@ -1,7 +1,8 @@
 import type { Receiver } from '../../domain/kinetic/receivers';
 import { hasMeshErrorCode } from '../../mesh/errors';
 import { ENOCEAN_PROXY_MODEL_ID } from '../../mesh/tables/enOcean';
-import { assertSuccess, createDeviceLink } from '../clients/deviceLink';
+import { bindModel } from '../clients/bindModel';
+import { createDeviceLink } from '../clients/deviceLink';
 import { enOceanClient } from '../clients/enOceanClient';
 import type { ZoneContext } from '../zoneContext';
 
@@ -23,10 +24,7 @@ async function readOffer(
   const { host, elementAddress } = receiver;
   const link = createDeviceLink(context, host, { signal });
   // Only the plan of a node that has a switch binds the model.
-  const { appKeyIndex } = context.document.data.zone;
-  const params = { elementAddress, modelId: ENOCEAN_PROXY_MODEL_ID, appKeyIndex };
-  const dst = host.node.unicastAddress;
-  assertSuccess(await link.request({ dst, opcode: 'CONFIG_MODEL_APP_BIND', params }));
+  await bindModel(link, elementAddress, ENOCEAN_PROXY_MODEL_ID);
   const heldAddress = await enOceanClient.getSwitchAddress(link, elementAddress);
   const isAwaitingUndo = [...context.statuses.get(host.id).settings.values()].some(
     ({ setting }) => setting.kind === 'kineticPairing' && setting.switchAddress === heldAddress,
