@@ -1,6 +1,6 @@
 // The LEDVANCE bulb has its full output at lightness 50, also after its range has been widened.
 import { updateNode } from '../../src/domain/edits/nodeEdits';
-import { exportZoneFile, importAndOpenZone } from '../support/fileTransfer';
+import { exportZoneFile, importAndOpenZone, pickFile } from '../support/fileTransfer';
 import { createTestRoom, recallScene, sampleOverTime } from '../support/testRoom';
 
 const SETTLED_MS = 2000;
@@ -147,6 +147,21 @@ test('the trim of a light in an earlier zone is not taken for its factory range'
   await office.setLevel(office.bulb, 50, session);
 
   expect(office.getLevels()).toEqual([50]);
+});
+
+test('a merge preview does not list a light whose range another phone has read', async () => {
+  const { site, phone, bulb, forgetRange, restartPhone } = await createRoom();
+  forgetRange();
+  const coworker = site.createPhone();
+  await importAndOpenZone(site, coworker, await exportZoneFile(site, phone));
+  coworker.app.closeZone();
+  const restarted = await restartPhone();
+  expect(restarted.session.data.nodes.get(bulb.id).factoryRange).toBeDefined();
+  const file = await exportZoneFile(site, restarted);
+
+  const { preview } = await pickFile(site, coworker, file);
+
+  expect(preview.changed).toEqual([]);
 });
 
 test('a light that ignores Range Get stores its scenes', async () => {

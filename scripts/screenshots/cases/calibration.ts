@@ -10,9 +10,8 @@ async function measureRoom(app: AppDriver): Promise<void> {
   await app.advanceTime(90_000);
 }
 
-function removeRegulators({ mesh }: Simulator, count: number): void {
-  const lights = mesh.nodes.filter((node) => node.isLight && node.room.name === 'Open Office');
-  for (const light of lights.slice(0, count)) light.specification.hasRegulator = false;
+function removeRegulators({ mesh }: Simulator): void {
+  for (const node of mesh.nodes) node.specification.hasRegulator = false;
 }
 
 defineCases('calibration', {
@@ -45,7 +44,7 @@ defineCases('calibration', {
   },
   'checking-lights': {
     path: CALIBRATION,
-    arrange: (simulator) => removeRegulators(simulator, Infinity),
+    arrange: removeRegulators,
     act: async (app) => {
       await app.press('Start');
       await app.freezeAfter(38_000);
@@ -54,13 +53,16 @@ defineCases('calibration', {
   },
   'light-left-out': {
     path: CALIBRATION,
-    arrange: (simulator) => removeRegulators(simulator, 2),
+    arrange: ({ mesh }) => {
+      const light = mesh.nodes.find((node) => node.isLight && node.room.name === 'Open Office');
+      if (light) light.specification.hasRegulator = false;
+    },
     act: measureRoom,
     expectedText: /can’t follow daylight/,
   },
   'no-regulator': {
     path: CALIBRATION,
-    arrange: (simulator) => removeRegulators(simulator, Infinity),
+    arrange: removeRegulators,
     act: measureRoom,
     expectedText: 'These lights can’t follow daylight',
   },
