@@ -6,6 +6,7 @@ import {
   listSwitchBindings,
 } from '../../domain/edits/bindingEdits';
 import { updateDevice } from '../../domain/edits/deviceEdits';
+import { fitRockerBindings } from '../../domain/edits/kineticSwitchEdits';
 import { assignOutputs, updateNode } from '../../domain/edits/nodeEdits';
 import { RuleError, type RuleViolation } from '../../domain/errors';
 import { deleteRecord } from '../../domain/records/references';
@@ -87,6 +88,7 @@ async function readComposition(verification: Verification): Promise<void> {
     ...records.map((record) => ({ type: 'put', collection: 'devices', record }) as const),
     // A replaced node may have had other buttons, or more outputs.
     ...devices.flatMap((each) => fitBindings(data, each)),
+    ...fitRockerBindings(data, { ...node, composition }),
     ...others.slice(records.length - 1).flatMap(({ id }) => deleteRecord(data, 'devices', id)),
   ]);
 }

@@ -1,4 +1,5 @@
 import type { EnOceanCredentials } from '../../mesh/tables/enOcean';
+import { listButtons } from '../devices/capabilities';
 import { RuleError } from '../errors';
 import {
   isKineticSwitch,
@@ -7,10 +8,15 @@ import {
   type Receiver,
 } from '../kinetic/receivers';
 import { parseName } from '../names';
-import { getKineticSwitchId, type KineticSwitch, NO_OUTPUT_INDEX } from '../records/schemas';
-import { findPrimaryGroup, getRecord } from '../records/selectors';
+import {
+  getKineticSwitchId,
+  type KineticSwitch,
+  NO_OUTPUT_INDEX,
+  type NodeRecord,
+} from '../records/schemas';
+import { getRecord } from '../records/selectors';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
-import { createDefaultBindings, deleteBindings } from './bindingEdits';
+import { createDefaultBindings, fitBindings } from './bindingEdits';
 import { updateDevice } from './deviceEdits';
 
 export interface KineticSwitchDraft {
@@ -62,21 +68,28 @@ export function addKineticSwitch(
   ];
 }
 
-/** Deletes the binding of a rocker that `receiver` cannot serve. An unbound switch gets the defaults. */
+/** Deletes the binding of a rocker that `receiver` cannot serve. */
 export function changeReceiver(data: ZoneData, deviceId: string, receiver: Receiver): ZoneChange[] {
   const device = getRecord(data, 'devices', deviceId);
   if (!isKineticSwitch(device)) throw new Error(`Device ${deviceId} is not a kinetic switch`);
   checkReceiverIsFree(data, receiver);
-  const { host, proxyIndex, rockerCount } = receiver;
+  const { host, proxyIndex } = receiver;
   const fields = { nodeId: host.nodeId, kinetic: { ...device.kinetic, proxyIndex } };
-  const bindings = [...data.bindings.values()].filter((each) => each.switchDeviceId === deviceId);
-  const group = findPrimaryGroup(data, device);
   return [
     updateDevice(deviceId, fields),
-    ...(group && bindings.length === 0
-      ? createDefaultBindings({ ...device, ...fields, node: host.node }, group)
-      : deleteBindings(bindings.filter(({ button }) => button > rockerCount))),
+    ...fitBindings(data, { ...device, ...fields, node: host.node }),
   ];
+}
+
+/**
+ * Fits the bindings of the switches of `node` to the rockers that it serves. A switch that it cannot
+ * receive at all keeps them for its next receiver.
+ */
+export function fitRockerBindings(data: ZoneData, node: NodeRecord): ZoneChange[] {
+  return listHostedSwitches(data, node.id)
+    .map((device) => ({ ...device, node }))
+    .filter((device) => listButtons(device).length > 0)
+    .flatMap((device) => fitBindings(data, device));
 }
 
 /** Gives the kinetic switches of `previousId` to the node that replaces it. */

@@ -18,7 +18,7 @@ export const SwitchSavedStatus = observer(function SwitchSavedStatus({
   buttons: SwitchButton[];
 }): ReactElement {
   const { switches, sync } = useZoneSession();
-  const noun = getDeviceNoun(device);
+  const noun = device.kinetic ? 'receiving light' : getDeviceNoun(device);
   const counts = buttons.flatMap(({ recalls }) =>
     recalls.map((each) => switches.getSavedCounts(each)),
   );

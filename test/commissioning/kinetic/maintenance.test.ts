@@ -124,6 +124,14 @@ describe('the light that receives the switch', () => {
     expect(await office.measurePress()).toBe(100);
   });
 
+  test('clears the rocker that its replacement cannot serve', async () => {
+    const office = await createPairedRoom();
+
+    await office.replaceHost({ proxyRockerCount: 1 });
+
+    expect([...office.session.data.bindings.values()]).toMatchObject([{ button: 1 }]);
+  });
+
   test('leaves a finding when its replacement lacks the proxy model', async () => {
     const office = await createPairedRoom();
 
