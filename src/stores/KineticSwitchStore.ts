@@ -30,7 +30,7 @@ export class KineticSwitchStore {
     return createUniqueName(coerceName(`${groupName} Switch`, 'Switch'), names);
   }
 
-  /** Asks `chosen`, or else the free receivers that are not offline. See `searchReceivers`. */
+  /** Asks `chosen`, or else the free receivers, those that are offline last. See `searchReceivers`. */
   searchReceiver(
     {
       switchAddress,
@@ -39,9 +39,10 @@ export class KineticSwitchStore {
     }: { switchAddress: string; groupId: string | null; chosen?: Receiver },
     signal: AbortSignal,
   ): Promise<ReceiverOffer | null> {
-    const candidates = listFreeReceivers(this.context.document.data, groupId).filter(
-      ({ host }) => this.live.getDevice(host.id).isOnline !== false,
-    );
+    const isOffline = ({ host }: Receiver): boolean =>
+      this.live.getDevice(host.id).isOnline === false;
+    const free = listFreeReceivers(this.context.document.data, groupId);
+    const candidates = [...free.filter((each) => !isOffline(each)), ...free.filter(isOffline)];
     return searchReceivers(this.context, chosen ? [chosen] : candidates, switchAddress, signal);
   }
 

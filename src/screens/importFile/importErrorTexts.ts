@@ -35,6 +35,7 @@ export const FIELD_LABELS: Record<string, string> = {
   calibration: 'calibration',
   disableMotion: 'motion trigger',
   switchMode: 'switch mode',
+  nodeId: 'receiving light',
   unicastAddress: 'address',
   groupAddress: 'address',
   controlAddress: 'address',

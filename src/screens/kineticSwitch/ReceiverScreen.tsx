@@ -37,7 +37,7 @@ const ChangeReceiver = observer(function ChangeReceiver({
   return (
     <Screen
       title="Change the light"
-      subtitle={`“${device.name}” keeps its name, groups and rockers.`}
+      subtitle={`“${device.name}” keeps its name and groups.`}
       bottomActions={
         <Button
           label={offer?.foreignAddress ? 'Replace the other switch' : 'Use this light'}

@@ -190,6 +190,13 @@ describe('the choice of a receiver', () => {
     expect((await searchReceiver()).receiver.host.name).toBe('Light 2');
   });
 
+  test('asks a light again that was offline', async () => {
+    const { session, lights, getDeviceId, searchReceiver } = await createKineticRoom();
+    for (const light of lights) session.live.markUnreachable(getDeviceId(light));
+
+    expect((await searchReceiver()).receiver.host.name).toBe('Light 1');
+  });
+
   test('leaves a switch that the zone does not know in its light', async () => {
     const { lights, kineticSwitch, addSwitch, listPairings } = await createKineticRoom();
     pairForeignSwitch(lights[0]);
