@@ -2,7 +2,7 @@ import ZapOff from 'lucide-react-native/icons/zap-off';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getShortId } from '../../src/commissioning/adding/deviceNames';
+import { createShortId } from '../../src/domain/devices/shortId';
 import { detectDeviceType } from '../../src/domain/devices/deviceType';
 import { DEVICE_TYPE_ICONS } from '../../src/screens/devices/deviceTypes';
 import { Touchable } from '../../src/ui/inputs/Touchable';
@@ -18,7 +18,7 @@ interface NodeButtonProps {
 }
 
 export function getNodeLabel({ name, uuid }: SimulatedNode): string {
-  return `${name} · ${getShortId(uuid)}`;
+  return `${name} · ${createShortId(uuid)}`;
 }
 
 export function NodeButton({ node, isSelected, onPress }: NodeButtonProps): ReactElement {

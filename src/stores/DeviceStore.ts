@@ -1,11 +1,11 @@
 import { compareShallow, computed, type IComputedValue } from 'mobx';
 
-import { getShortId } from '../commissioning/adding/deviceNames';
 import { createDeviceLink } from '../commissioning/clients/deviceLink';
 import { readDetails } from '../commissioning/maintenance/deviceReads';
 import type { Diagnostics } from '../commissioning/maintenance/Diagnostics';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import { isGroupable, isLight, isSwitch } from '../domain/devices/capabilities';
+import { getShortId } from '../domain/devices/shortId';
 import {
   moveDevices,
   renameDevice,
@@ -127,7 +127,7 @@ export class DeviceStore {
     if (words.length === 0) return true;
     const groupNames = listDeviceGroups(this.context.document.data, device).map(({ name }) => name);
     const address = `0x${device.node.unicastAddress.toString(16).padStart(4, '0')}`;
-    const identifiers = [getShortId(device.node.macOrUuid).toLowerCase(), address];
+    const identifiers = [getShortId(device.node).toLowerCase(), address];
     const names = normalizeNameForMatch([device.name, ...groupNames].join(' '));
     // Whole identifiers only: the "4" of "Light 4" is in a quarter of them.
     return words.every((word) => names.includes(word) || identifiers.includes(word));

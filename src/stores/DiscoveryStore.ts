@@ -2,11 +2,12 @@ import { compareShallow, computed, observable, runInAction } from 'mobx';
 
 import type { AddCandidate } from '../commissioning/adding/addItem';
 import type { AddQueue } from '../commissioning/adding/AddQueue';
-import { getShortId, guessDeviceType } from '../commissioning/adding/deviceNames';
+import { guessDeviceType } from '../commissioning/adding/deviceNames';
 import type { LiveState } from '../commissioning/live/LiveState';
 import type { DeviceRemoval } from '../commissioning/maintenance/DeviceRemoval';
 import { IDENTIFY_DURATION_S } from '../commissioning/maintenance/identifyNode';
 import type { ZoneContext } from '../commissioning/zoneContext';
+import { resolveShortId } from '../domain/devices/shortId';
 import type { ScanResult } from '../mesh/transport';
 import { type CancelTimer, waitFor } from '../runtime/clock';
 import type { Unsubscribe } from '../runtime/Emitter';
@@ -219,7 +220,8 @@ export class DiscoveryStore {
       }
       const device: DiscoveredDevice = {
         uuid,
-        shortId: getShortId(uuid),
+        shortId:
+          this.devices.get(uuid)?.shortId ?? resolveShortId(this.context.document.data, uuid),
         advertisedName: name,
         typeHint: guessDeviceType(name),
         rssi: Math.round(rssi),

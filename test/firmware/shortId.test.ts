@@ -1,6 +1,6 @@
 // Zephyr's lighting sample copies its Bluetooth address, low octet first, into a UUID of zeros
 // (samples/boards/nordic/mesh/onoff_level_lighting_vnd_app/src/mesh/ble_mesh.c).
-import { getShortId } from '../../src/commissioning/adding/deviceNames';
+import { createShortId } from '../../src/domain/devices/shortId';
 import { createTestSite } from '../support/testSite';
 
 /** The UUID of the address 00:02:00:00:00:`lastOctet`. */
@@ -20,7 +20,7 @@ describe('row 12: UUIDs that differ only in their first octet', () => {
   const uuids = Array.from({ length: 12 }, (_, index) => createSampleUuid(index + 1));
 
   test('give 12 lights 12 short IDs', () => {
-    expect(new Set(uuids.map(getShortId)).size).toBe(12);
+    expect(new Set(uuids.map(createShortId)).size).toBe(12);
   });
 
   test('give 12 lights 12 names', async () => {

@@ -1,4 +1,4 @@
-import { getShortId } from '../../src/commissioning/adding/deviceNames';
+import { createShortId } from '../../src/domain/devices/shortId';
 import type { SoakPhone } from './SoakPhone';
 import type { SoakSite } from './SoakSite';
 
@@ -34,7 +34,7 @@ const cutPower: Fault = (site) => {
   if (!node) return;
   scheduleFault(
     site,
-    `power cut of ${getShortId(node.uuid)}`,
+    `power cut of ${createShortId(node.uuid)}`,
     () => node.cutPower(),
     () => node.restorePower(),
   );

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { getShortId } from '../../src/commissioning/adding/deviceNames';
+import { createShortId } from '../../src/domain/devices/shortId';
 import { listGroupAddresses } from '../../src/domain/addresses/allocation';
 import { COLLECTION_NAMES } from '../../src/domain/records/collections';
 import { listKnownNodes } from '../../src/domain/records/selectors';
@@ -55,7 +55,7 @@ function checkNoNodeIsStranded(site: SoakSite, { session: { data } }: SoakPhone)
   const keys = [...data.nodes.values(), ...abandoned].map(({ deviceKey }) => deviceKey);
   return site.mesh.nodes
     .filter(({ credentials }) => credentials && !keys.includes(credentials.deviceKey))
-    .map(({ uuid, address }) => `Node ${getShortId(uuid)} @${address} is stranded`);
+    .map(({ uuid, address }) => `Node ${createShortId(uuid)} @${address} is stranded`);
 }
 
 function checkAddressesAreUnique(site: SoakSite, { session: { data } }: SoakPhone): string[] {

@@ -1,5 +1,6 @@
 import { runInAction } from 'mobx';
 
+import { resolveShortId } from '../../domain/devices/shortId';
 import { updateNode } from '../../domain/edits/nodeEdits';
 import type { Device, NodeRecord } from '../../domain/records/schemas';
 import { getRecord } from '../../domain/records/selectors';
@@ -84,7 +85,8 @@ export class AddQueue {
     runInAction(() => {
       for (const { uuid, typeHint } of candidates) {
         if (this.isInProgress(uuid)) continue;
-        this.items.append({ uuid, typeHint, ...target, name: createDefaultName(typeHint, uuid) });
+        const name = createDefaultName(typeHint, resolveShortId(this.context.document.data, uuid));
+        this.items.append({ uuid, typeHint, ...target, name });
       }
     });
     this.startWork();

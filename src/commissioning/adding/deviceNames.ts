@@ -1,3 +1,4 @@
+import { getShortId, resolveShortId } from '../../domain/devices/shortId';
 import type { Device, DeviceType } from '../../domain/records/schemas';
 import type { ZoneData } from '../../domain/records/zoneData';
 
@@ -22,22 +23,14 @@ const TYPE_HINTS: [RegExp, DeviceType][] = [
   [/sensor|occupancy|\bpir\b/i, 'ceilingSensor'],
 ];
 
-/** The largest prime below 2^16. */
-const SHORT_ID_MODULUS = 65_521n;
-
-/** Four hex digits that change with each octet of `uuid`, since firmware can vary any part of it. */
-export function getShortId(uuid: string): string {
-  return (BigInt(`0x${uuid}`) % SHORT_ID_MODULUS).toString(16).padStart(4, '0').toUpperCase();
-}
-
 /** Before provisioning, the advertised name is the only hint at what a device is. */
 export function guessDeviceType(advertisedName: string | null): DeviceType | null {
   return TYPE_HINTS.find(([pattern]) => pattern.test(advertisedName ?? ''))?.[1] ?? null;
 }
 
 /** For example "Fixture 4F2A", or "Device 4F2A" while the type is unknown. */
-export function createDefaultName(type: DeviceType | null, uuid: string): string {
-  return `${type === null ? 'Device' : TYPE_NAMES[type]} ${getShortId(uuid)}`;
+export function createDefaultName(type: DeviceType | null, shortId: string): string {
+  return `${type === null ? 'Device' : TYPE_NAMES[type]} ${shortId}`;
 }
 
 /**
@@ -47,12 +40,12 @@ export function createDefaultName(type: DeviceType | null, uuid: string): string
 export function createUniqueDefaultName(data: ZoneData, type: DeviceType, uuid: string): string {
   const otherDevices = [...data.devices.values()].filter(({ node }) => node.macOrUuid !== uuid);
   const takenNames = new Set(otherDevices.map(({ name }) => name));
-  const baseName = createDefaultName(type, uuid);
+  const baseName = createDefaultName(type, resolveShortId(data, uuid));
   let name = baseName;
   for (let number = 2; takenNames.has(name); number++) name = `${baseName}-${number}`;
   return name;
 }
 
 export function hasDefaultName({ name, type, node }: Device): boolean {
-  return name.replace(/-\d+$/, '') === createDefaultName(type, node.macOrUuid);
+  return name.replace(/-\d+$/, '') === createDefaultName(type, getShortId(node));
 }

@@ -1,6 +1,7 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 
 import { allocateUnicastAddress } from '../../domain/addresses/allocation';
+import { resolveShortId } from '../../domain/devices/shortId';
 import { createPrimaryDevice, supersedeNode } from '../../domain/edits/nodeEdits';
 import type { NodeRecord } from '../../domain/records/schemas';
 import type { ZoneChange } from '../../domain/records/zoneData';
@@ -19,6 +20,7 @@ function saveNode(context: ZoneContext, item: AddItem, provisioned: MeshNode): s
   const node: NodeRecord = {
     id: createUuid(random),
     macOrUuid: item.uuid,
+    shortId: resolveShortId(data, item.uuid),
     unicastAddress: provisioned.address,
     elementCount: provisioned.elementCount,
     deviceKey: bytesToHex(provisioned.deviceKey),

@@ -129,6 +129,11 @@ export const nodeSchema = z.object({
   id: idSchema,
   /** The device UUID. */
   macOrUuid: hex16Schema,
+  /** Absent for a node of format 1 or 2. Read it through `getShortId`. */
+  shortId: z
+    .string()
+    .regex(/^[0-9A-F]{4}$/)
+    .optional(),
   unicastAddress: unicastAddressSchema,
   elementCount: z.int().min(1).max(255),
   deviceKey: hex16Schema,

@@ -1,3 +1,4 @@
+import { createShortId } from '../../domain/devices/shortId';
 import { assignOutputs, createPrimaryDevice } from '../../domain/edits/nodeEdits';
 import { coerceName } from '../../domain/names';
 import type { Device, NodeRecord } from '../../domain/records/schemas';
@@ -49,6 +50,7 @@ export function readCdbDevices(
   const node: NodeRecord = {
     id: cdbNode.UUID,
     macOrUuid: cdbNode.UUID,
+    shortId: createShortId(cdbNode.UUID),
     unicastAddress: cdbNode.unicastAddress,
     elementCount: getElementCount(cdbNode),
     deviceKey,

@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { getShortId } from '../../commissioning/adding/deviceNames';
 import type { SyncStatus } from '../../commissioning/sync/syncProgress';
 import { isBatteryPowered } from '../../domain/devices/capabilities';
+import { getShortId } from '../../domain/devices/shortId';
 import { listHostedSwitches } from '../../domain/kinetic/receivers';
 import { DEVICE_TYPE_LABELS, formatList, formatAddress } from '../../domain/labels';
 import type { Device } from '../../domain/records/schemas';
@@ -76,7 +76,7 @@ export const DeviceFacts = observer(function DeviceFacts({
         <Row title="Type" value={DEVICE_TYPE_LABELS[device.type]} />
         {otherNames.length > 0 && <Row title="Same unit as" value={formatList(otherNames, 2)} />}
         {switchNames.length > 0 && <Row title="Receives" value={formatList(switchNames, 2)} />}
-        <Row title="ID" value={getShortId(device.node.macOrUuid)} />
+        <Row title="ID" value={getShortId(device.node)} />
         <Row title="Address" value={formatAddress(device.node.unicastAddress)} />
         <Row title="Firmware" value={device.node.firmware || 'Unknown'} />
       </RowGroup>

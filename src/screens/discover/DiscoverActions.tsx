@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
-import { getShortId } from '../../commissioning/adding/deviceNames';
+import { resolveShortId } from '../../domain/devices/shortId';
 import { formatCount } from '../../domain/labels';
 import type { Device, Group } from '../../domain/records/schemas';
 import { Button } from '../../ui/inputs/Button';
@@ -68,7 +68,7 @@ export const ReplaceButton = observer(function ReplaceButton({
 }: {
   replacedDevice: Device;
 }): ReactElement {
-  const { discovery } = useZoneSession();
+  const { data, discovery } = useZoneSession();
   const startAdding = useStartAdding('replace');
   const requestConfirmation = useConfirmation();
   const [uuid] = discovery.selectedUuids;
@@ -76,7 +76,7 @@ export const ReplaceButton = observer(function ReplaceButton({
     return <Button label="Select the new fixture" isDisabled onPress={() => {}} />;
   }
 
-  const shortId = getShortId(uuid);
+  const shortId = resolveShortId(data, uuid);
   const confirmReplacement = async (): Promise<void> => {
     const isConfirmed = await requestConfirmation({
       title: `Replace “${replacedDevice.name}”?`,

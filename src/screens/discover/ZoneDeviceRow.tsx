@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { getShortId } from '../../commissioning/adding/deviceNames';
+import { getShortId } from '../../domain/devices/shortId';
 import { joinDetails } from '../../domain/labels';
 import { Row } from '../../ui/rows/Row';
 import type { RowPosition } from '../../ui/rows/RowGroup';
@@ -32,7 +32,7 @@ export const ZoneDeviceRow = observer(function ZoneDeviceRow({
       position={position}
       leading={<DeviceIconTile device={device} />}
       title={device.name}
-      subtitle={joinDetails(getShortId(device.node.macOrUuid), signal)}
+      subtitle={joinDetails(getShortId(device.node), signal)}
       trailing={rssi !== null && <SignalBars rssiDbm={rssi} />}
       hasChevron={false}
       onPress={() => openScreen('devices', deviceId)}

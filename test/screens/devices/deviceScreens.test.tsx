@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { getShortId } from '../../../src/commissioning/adding/deviceNames';
+import { createShortId } from '../../../src/domain/devices/shortId';
 import { getZonePath } from '../../../src/screens/common/useZonePath';
 import { Row } from '../../../src/ui/rows/Row';
 import type { NodeKind } from '../../fakes/mesh/nodeKinds';
@@ -82,7 +82,7 @@ describe('Discover', () => {
 
     await user.press('Device options');
     await user.press('Replace fixture');
-    await user.waitForText(createPrefixPattern(getShortId(newNode.uuid)));
+    await user.waitForText(createPrefixPattern(createShortId(newNode.uuid)));
     await user.press(/^Fixture, /);
     await user.press(/^Replace with/);
     await user.press('Replace');
@@ -99,7 +99,7 @@ describe('Discover', () => {
     const newNode = site.mesh.addNode('fixture');
     const user = await openScreen('devices', devices[0].id);
     for (const name of ['Device options', 'Replace fixture']) await user.press(name);
-    await user.waitForText(createPrefixPattern(getShortId(newNode.uuid)));
+    await user.waitForText(createPrefixPattern(createShortId(newNode.uuid)));
     for (const name of [/^Fixture, /, /^Replace with/, 'Replace']) await user.press(name);
     await user.waitForText('Ready to use');
 
