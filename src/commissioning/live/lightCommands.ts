@@ -149,7 +149,11 @@ function findSwitchableController(
   isOn: boolean,
 ): number | undefined {
   if (light.state.isAutomatic === false) return undefined;
-  if (!light.device.node.isManaged) return findControllerAddress(index, light.device);
+  if (!light.device.node.isManaged) {
+    // Such a controller ignores Off while it is stopped, and motion restarts it after a direct Off.
+    const isDirectOff = !isOn && getFirmwareProfile(light.device.node).stopsTimeoutOnCommand;
+    return isDirectOff ? undefined : findControllerAddress(index, light.device);
+  }
   const sensorControl = findSensorControl(index, light.device);
   if (sensorControl === undefined) return undefined;
   return isOn || getStandbyLevel(sensorControl) === 0 ? sensorControl.lcAddress : undefined;

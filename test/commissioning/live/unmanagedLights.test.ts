@@ -135,6 +135,17 @@ describe("an unmanaged light with Telink's controller", () => {
     expect(await office.sampleMotionControl()).toEqual(workingMotionControl);
   });
 
+  it('obeys All off while stuck on after a power cut, and keeps its motion control', async () => {
+    const office = await importRoom(options);
+    office.room.setOccupied(false);
+    office.lights[0].cutPower();
+    office.lights[0].restorePower();
+    await office.site.waitForSync(office.phone);
+    await office.runCommand((lights) => lights.turnAllOff());
+    expect(office.getLevels()).toEqual([0]);
+    expect(await office.sampleMotionControl()).toEqual(workingMotionControl);
+  });
+
   it('shows Manual after a slider', async () => {
     const office = await importRoom(options);
     await office.runCommand((lights) => lights.setLevel(office.group, 40));
