@@ -37,7 +37,9 @@ export async function prepareResume(
     timeoutMs: ADVERTISEMENT_WAIT_MS,
     signal,
   });
-  if (isUnprovisioned || !node.hasAddressConflict) return { needsProvisioning: isUnprovisioned };
+  if (isUnprovisioned) return { needsProvisioning: true };
+  // While a node holds another app's settings, only a take-over may configure it.
+  if (!node.hasAddressConflict) return { needsProvisioning: !node.isManaged };
 
   if (signal.aborted) throw new MeshError('cancelled', 'The zone was closed');
   // Only in this state does the shared address stand for this node and its key.

@@ -97,11 +97,19 @@ function checkReplayLists(getBefore: () => ZoneIndex, after: ZoneIndex): void {
   }
 }
 
+/** An upper bound that needs no plan: no list takes more than two addresses per group. */
+export function canExceedSubscriptionList(light: Device): boolean {
+  return light.groupIds.length * 2 > getSubscriptionCapacity(light);
+}
+
+function getSubscriptionCapacity({ node }: Device): number {
+  return getFirmwareProfile(node).subscriptionCapacity ?? Infinity;
+}
+
 function checkSubscriptionLists(getBefore: () => ZoneIndex, after: ZoneIndex): void {
   for (const light of listLights(after.data)) {
-    const capacity = getFirmwareProfile(light.node).subscriptionCapacity ?? Infinity;
-    // No list takes more than two addresses per group, so most lights need no plan.
-    if (light.groupIds.length * 2 <= capacity) continue;
+    if (!canExceedSubscriptionList(light)) continue;
+    const capacity = getSubscriptionCapacity(light);
     const requiredCount = countSubscriptions(after, light);
     if (requiredCount <= capacity) continue;
 

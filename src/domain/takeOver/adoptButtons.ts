@@ -15,6 +15,7 @@ import {
   putBinding,
 } from '../edits/bindingEdits';
 import { updateDevice } from '../edits/deviceEdits';
+import { canExceedSubscriptionList } from '../planning/capacity';
 import { findLightAddress } from '../planning/lightInputs';
 import type { Device, SwitchBinding } from '../records/schemas';
 import { getRecord, indexMembersByGroup } from '../records/selectors';
@@ -93,13 +94,17 @@ function adoptSwitchSensor(
   return [createNote({ kind: 'switchSensor' }, device)];
 }
 
-/** A target has exactly the lights that receive the publication, and all of them are managed. */
+/**
+ * A target has exactly the devices that receive the publication. All of them are managed lights, with
+ * capacity for the subscription that a binding adds.
+ */
 function createTargetFinder({ draft, links }: TakeOverSite): TargetFinder {
   const membersByGroup = indexMembersByGroup(draft.data);
-  const isManagedLightInput = (receiver: Pick<Endpoint, 'device' | 'elementAddress'>): boolean => {
+  const isBindableInput = (receiver: Pick<Endpoint, 'device' | 'elementAddress'>): boolean => {
     const light = getRecord(draft.data, 'devices', receiver.device.id);
     const inputs = [findLightAddress(light), findModelAddress(light, ModelId.lcServer)];
-    return light.node.isManaged && isLight(light) && inputs.includes(receiver.elementAddress);
+    const isBindable = light.node.isManaged && isLight(light) && !canExceedSubscriptionList(light);
+    return isBindable && inputs.includes(receiver.elementAddress);
   };
 
   return (device, elementAddress, modelId) => {
@@ -107,9 +112,9 @@ function createTargetFinder({ draft, links }: TakeOverSite): TargetFinder {
       .listEndpoints(device, 'publication')
       .find((each) => each.elementAddress === elementAddress && each.modelId === modelId);
     if (!sender) return undefined;
-    const receivers = links.listReceivers(sender).filter((each) => isLight(each.device));
+    const receivers = links.listReceivers(sender);
     const [first] = receivers;
-    if (!first || !receivers.every(isManagedLightInput)) return undefined;
+    if (!first || !receivers.every(isBindableInput)) return undefined;
 
     const lightIds = new Set(receivers.map((each) => each.device.id));
     const groups = getRecord(draft.data, 'devices', first.device.id).groupIds.flatMap((id) => {

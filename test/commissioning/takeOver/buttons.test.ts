@@ -7,6 +7,7 @@ import { takeOverDevices } from '../../support/takeOver';
 import { findDevice, TRANSPORT_KINDS } from '../../support/testSite';
 
 const JUNG_VENDOR_MODEL_ID = 0x0527_1013;
+const TELINK_COMPANY_ID = 0x0211;
 
 /** The output publishes its status to the first of `addresses`, its element group. */
 function linkOutput(node, elementIndex: number, addresses: number[]): void {
@@ -177,6 +178,40 @@ test('a button for lights that form no group keeps working, without a binding', 
 
   expect(preview.untouched).toEqual(['Keypad, button 1: Still controls A and B.']);
   expect(await pressButton(foreign, keypad, 1)).toEqual([100, 100, 0]);
+});
+
+test('a button goes on reaching a device that is no light', async () => {
+  const foreign = new ForeignSite({ 0xc010: 'Office' });
+  subscribeModel(foreign.addNode('oneElementFixture', 'Desk'), 0, ModelId.levelServer, [0xc010]);
+  const elements = [
+    { sigModelIds: [0, ModelId.levelServer], vendorModelIds: [JUNG_VENDOR_MODEL_ID] },
+  ];
+  const blind = foreign.addNode('oneElementFixture', 'Blind', { elements });
+  subscribeModel(blind, 0, ModelId.levelServer, [0xc010]);
+  const keypad = foreign.addNode('sunricher-keypad-mains', 'Keypad');
+  publishModel(keypad, 1, ModelId.levelClient, 0xc010);
+
+  await takeOverDevices(foreign.site, await foreign.importZone());
+
+  const { publishAddress } = keypad.getPublication(ModelId.levelClient, 1);
+  expect(blind.listSubscriptions(ModelId.levelServer, 0)).toContain(publishAddress);
+});
+
+test('buttons keep their links when bindings would overflow a subscription list', async () => {
+  const addresses = [0xc011, 0xc012, 0xc013, 0xc014, 0xc015];
+  const foreign = new ForeignSite(Object.fromEntries(addresses.map((each) => [each, `${each}`])));
+  const options = { firmware: 'telink', companyId: TELINK_COMPANY_ID } as const;
+  const light = foreign.addNode('twoElementFixture', 'Desk', options);
+  subscribeModel(light, 0, ModelId.onOffServer, addresses);
+  const keypad = foreign.addNode('sunricher-keypad-mains', 'Keypad');
+  addresses.forEach((address, index) => publishModel(keypad, index, ModelId.onOffClient, address));
+  const phone = await foreign.importZone();
+
+  await takeOverDevices(foreign.site, phone);
+
+  expect(phone.session.sync.unsavedDeviceIds).toEqual([]);
+  expect(light.getLight().level).toBe(100);
+  expect(await pressButton(foreign, keypad, 5)).toEqual([0]);
 });
 
 test('a scene button that is not taken over is named when its lights lose their scenes', async () => {

@@ -4,6 +4,7 @@ import { createCommissionedGroup } from '../../support/commissionedGroup';
 import { exportZoneFile, importAndOpenZone, importAsCdb } from '../../support/fileTransfer';
 import { createEntry, ForeignSite, publishModel, subscribeModel } from '../../support/foreignSite';
 import { readPreview, takeOverDevices } from '../../support/takeOver';
+import { findDevice } from '../../support/testSite';
 
 const GROUP_ADDRESS = 0xc010;
 
@@ -91,6 +92,27 @@ test('the timeout of a Telink light that counts it in Prolong is adopted unchang
 
   expect(preview).toMatchObject({ changed: [], removed: [] });
   expect(freshPhone.session.groups.list).toMatchObject([{ ...settings, dimmedDurationS: 0 }]);
+});
+
+test('a timer survives on a light that lists its entries on two Scheduler Servers', async () => {
+  const { foreign, site, node } = createSite('sunricher-exit-sign');
+  node.output.state.schedule[0] = createEntry({ hour: 22 });
+
+  await takeOverDevices(site, await foreign.importZone());
+
+  const entries = Object.values(node.output.state.schedule);
+  expect(entries.filter(({ action }) => action !== 'none')).toMatchObject([{ hour: 22 }]);
+});
+
+test('adding an unmanaged light again does not take it over', async () => {
+  const { foreign, site, node } = createSite('oneElementFixture');
+  const phone = await foreign.importZone();
+  const { addQueue } = phone.session;
+
+  addQueue.resumeDevice(findDevice(phone, node).id);
+  await site.clock.waitUntil(() => !addQueue.isRunning, 600_000);
+
+  expect(findDevice(phone, node).node.isManaged).toBe(false);
 });
 
 test('two phones that take one site over agree after a merge', async () => {
