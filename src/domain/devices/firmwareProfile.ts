@@ -32,6 +32,7 @@ export function getFirmwareProfile({ composition, observedProfile }: NodeRecord)
     stallsWithoutLevelChange: isTelinkController,
     switchesOffAtZeroMotion: isTelinkController,
     dropsOwnStatus: isTelinkController,
+    schedulesFirstOutputOnly: isTelinkController,
     hasRegulator: !isTelinkController,
     ignoresCtlSet: false,
     sharesSubscriptions: true,

@@ -1,6 +1,6 @@
 import { ModelId } from '../../mesh/models';
 import type { Device } from '../records/schemas';
-import { hasModel } from './capabilities';
+import { findModelAddress, hasModel } from './capabilities';
 import { getFirmwareProfile } from './firmwareProfile';
 import { findTimeAddress } from './timeServer';
 
@@ -23,6 +23,8 @@ export interface LightLimitations {
   withoutRecall: number;
 }
 
+const LOAD_MODEL_IDS = [ModelId.onOffServer, ModelId.lightnessServer];
+
 export const ALL_CAPABILITIES: LightCapabilities = {
   canDim: true,
   canChangeCct: true,
@@ -31,13 +33,36 @@ export const ALL_CAPABILITIES: LightCapabilities = {
   canTimeOutAfterRecall: true,
 };
 
+/**
+ * Whether `light` has the server, and it changes no other output. A Scene Server or Scheduler acts
+ * on its element and the following ones, up to the next such server.
+ */
+function hasExclusiveServer(light: Device, modelId: number): boolean {
+  const { composition, unicastAddress } = light.node;
+  const address = findModelAddress(light, modelId);
+  if (!composition || address === undefined) return false;
+  const { elements } = composition;
+  for (let index = address - unicastAddress + 1; index < elements.length; index++) {
+    const modelIds = elements[index]?.sigModelIds ?? [];
+    if (modelIds.includes(modelId)) break;
+    const hasLoad = LOAD_MODEL_IDS.some((id) => modelIds.includes(id));
+    if (hasLoad && !light.elementIndexes.includes(index)) return false;
+  }
+  return true;
+}
+
+function hasExclusiveScheduler(light: Device): boolean {
+  return getFirmwareProfile(light.node).schedulesFirstOutputOnly
+    ? light.outputIndex === 0 && hasModel(light, ModelId.schedulerSetupServer)
+    : hasExclusiveServer(light, ModelId.schedulerSetupServer);
+}
+
 export function getLightCapabilities(light: Device): LightCapabilities {
   return {
     canDim: hasModel(light, ModelId.lightnessServer),
     canChangeCct: hasModel(light, ModelId.ctlServer),
-    canStoreScenes: hasModel(light, ModelId.sceneSetupServer),
-    canSchedule:
-      hasModel(light, ModelId.schedulerSetupServer) && findTimeAddress(light) !== undefined,
+    canStoreScenes: hasExclusiveServer(light, ModelId.sceneSetupServer),
+    canSchedule: hasExclusiveScheduler(light) && findTimeAddress(light) !== undefined,
     canTimeOutAfterRecall: !getFirmwareProfile(light.node).stopsTimeoutOnCommand,
   };
 }

@@ -115,6 +115,8 @@ const firmwareProfileSchema = z.object({
   sharesSubscriptions: z.boolean(),
   /** Time Zone Set changes the offset at once, so the node cannot follow daylight saving by itself. */
   appliesZoneChangeAtOnce: z.boolean(),
+  /** Every scheduler entry acts on the node's first output, whichever element holds it. */
+  schedulesFirstOutputOnly: z.boolean(),
   /** Addresses per subscription list; null when unknown. */
   subscriptionCapacity: z.int().min(0).nullable(),
 });

@@ -44,6 +44,13 @@ export class SimulatedOutput {
     return this.elementIndexes.some((index) => this.node.hasModel(modelId, index));
   }
 
+  /** This output and the following ones, up to the next that has `modelId`. Its server acts on all. */
+  listCoveredOutputs(modelId: number): SimulatedOutput[] {
+    const following = this.node.outputs.slice(this.index + 1);
+    const endIndex = following.findIndex((output) => output.hasModel(modelId));
+    return [this, ...(endIndex < 0 ? following : following.slice(0, endIndex))];
+  }
+
   getLight(): LightReading {
     const { lc } = this.state;
     return {

@@ -1,4 +1,5 @@
 import type { AccessMessage } from '../../../../src/mesh/messages';
+import { ModelId } from '../../../../src/mesh/models';
 import { SceneStatus } from '../../../../src/mesh/tables/sceneAndTime';
 import type { StoredScene } from '../outputState';
 import type { SimulatedOutput } from '../SimulatedOutput';
@@ -29,9 +30,17 @@ export function recallScene(
   sceneNumber: number,
   durationMs: number,
 ): boolean {
+  if (!(sceneNumber in output.state.scenes)) return false;
+  for (const covered of output.listCoveredOutputs(ModelId.sceneServer)) {
+    restoreScene(covered, sceneNumber, durationMs);
+  }
+  return true;
+}
+
+function restoreScene(output: SimulatedOutput, sceneNumber: number, durationMs: number): void {
   const { state } = output;
   const scene = state.scenes[sceneNumber];
-  if (scene === undefined) return false;
+  if (scene === undefined) return;
 
   state.hasRecalledScene = true;
   if (!output.isTelink) {
@@ -52,7 +61,6 @@ export function recallScene(
   }
   fadeCct(output, scene.cctK, durationMs);
   state.activeScene = { sceneNumber, reachedAtMs: output.clock.getTimeMs() + durationMs };
-  return true;
 }
 
 function getCurrentScene({ state, clock }: SimulatedOutput): number {
@@ -93,14 +101,18 @@ export const sceneSetupServer: ModelBehaviour = {
     if (isFull && !(sceneNumber in scenes)) {
       return createRegisterStatus(output, SceneStatus.registerFull);
     }
-    scenes[sceneNumber] = captureScene(output);
+    for (const covered of output.listCoveredOutputs(ModelId.sceneServer)) {
+      covered.state.scenes[sceneNumber] = captureScene(covered);
+    }
     output.state.activeScene = { sceneNumber, reachedAtMs: 0 };
     return createRegisterStatus(output, SceneStatus.success);
   },
   SCENE_DELETE: ({ sceneNumber }, { output }) => {
     if (sceneNumber === 0) return undefined;
-    const { scenes, activeScene } = output.state;
-    delete scenes[sceneNumber];
+    const { activeScene } = output.state;
+    for (const { state } of output.listCoveredOutputs(ModelId.sceneServer)) {
+      delete state.scenes[sceneNumber];
+    }
     if (activeScene.sceneNumber === sceneNumber) activeScene.sceneNumber = 0;
     return createRegisterStatus(output, SceneStatus.success);
   },

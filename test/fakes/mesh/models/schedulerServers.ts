@@ -1,4 +1,5 @@
 import type { AccessMessage } from '../../../../src/mesh/messages';
+import { ModelId } from '../../../../src/mesh/models';
 import type { ScheduleEntry } from '../../../../src/mesh/tables/sceneAndTime';
 import type { SimulatedOutput } from '../SimulatedOutput';
 import type { ModelBehaviour } from './behaviour';
@@ -38,8 +39,14 @@ function findNextRunMs(output: SimulatedOutput, entry: ScheduleEntry, afterMs: n
 function runEntry(output: SimulatedOutput, entry: ScheduleEntry): void {
   const { index, action, sceneNumber, transitionMs } = entry;
   delete output.state.staleEntries[index];
-  if (action === 'recall') recallScene(output, sceneNumber, transitionMs);
-  else switchLight(output, action === 'on', transitionMs);
+  // Telink runs every entry on the primary element.
+  const targets = output.isTelink
+    ? [output.node.output]
+    : output.listCoveredOutputs(ModelId.schedulerServer);
+  for (const target of targets) {
+    if (action !== 'recall') switchLight(target, action === 'on', transitionMs);
+    else if (target.hasModel(ModelId.sceneServer)) recallScene(target, sceneNumber, transitionMs);
+  }
 }
 
 /** Sets the timer for the next due entries. No entry runs while the node has no time. */
