@@ -1,4 +1,4 @@
-import { computed, observable, runInAction } from 'mobx';
+import { observable, runInAction } from 'mobx';
 
 import { findTimeZone, type TimeZone, UTC } from '../../domain/programs/timeZone';
 import type { Device } from '../../domain/records/schemas';
@@ -22,13 +22,15 @@ export interface TimeReference {
 
 /** Decides the zone's time from its time zone, the phone's clock and what the lights report. */
 export class ZoneClock {
-  /** Each node's time minus the phone's, at its first reading of this connection. Null if it had none. */
-  private readonly differencesByNode = observable.map<string, number | null>();
+  /**
+   * Each node's time minus the monotonic clock, at its first reading of this connection, so that it
+   * holds when the phone's time is changed. Null if the node had no time.
+   */
+  private readonly originsByNode = observable.map<string, number | null>();
   /** The nodes that were found without a time, and whether each has one again. */
   private readonly lostClocks = observable.map<string, 'lost' | 'restored'>();
   private readonly isSampled = observable.box(false);
   private readonly isPhoneTimeConfirmed = observable.box(false);
-  private readonly difference = computed(() => this.findDifferenceMs());
   private readonly unsubscribe: Unsubscribe;
   private sampling: Promise<void> | undefined;
 
@@ -63,7 +65,15 @@ export class ZoneClock {
 
   /** The lights' time minus the phone's. Null unless most of them disagree with the phone. */
   get differenceMs(): number | null {
-    return this.difference.get();
+    if (!this.isSampled.get() || this.isPhoneTimeConfirmed.get()) return null;
+    const phoneOriginMs = this.getOriginMs(this.context.clock.getTimeMs());
+    const origins = [...this.originsByNode.values()].filter((each) => each !== null);
+    const large = origins
+      .map((originMs) => originMs - phoneOriginMs)
+      .filter((each) => Math.abs(each) > MAX_UNASKED_DIFFERENCE_MS)
+      .sort((a, b) => a - b);
+    const median = large[Math.floor(large.length / 2)] ?? null;
+    return large.length > origins.length / 2 ? median : null;
   }
 
   get restoredNodeIds(): string[] {
@@ -82,17 +92,19 @@ export class ZoneClock {
     });
     await this.sampling;
     const { storedTimeZone: timeZone, differenceMs } = this;
-    const getTimeMs = (): number => this.context.clock.getTimeMs() + (differenceMs ?? 0);
+    const { clock } = this.context;
+    const originMs = this.getOriginMs(clock.getTimeMs() + (differenceMs ?? 0));
+    const getTimeMs = (): number => Math.round(originMs + clock.getMonotonicTimeMs());
     return timeZone && { timeZone, isPhoneTime: differenceMs === null, getTimeMs };
   }
 
   /** `time` is what the light's Time Status held. */
   recordTime({ nodeId, node }: Device, time: MeshTime | null): void {
-    const { clock, logger } = this.context;
+    const { logger } = this.context;
     if (time === null) logger.warn('Light has lost its clock', { address: node.unicastAddress });
     runInAction(() => {
-      if (!this.differencesByNode.has(nodeId)) {
-        this.differencesByNode.set(nodeId, time && time.timeMs - clock.getTimeMs());
+      if (!this.originsByNode.has(nodeId)) {
+        this.originsByNode.set(nodeId, time && this.getOriginMs(time.timeMs));
       }
       if (time === null) this.lostClocks.set(nodeId, 'lost');
       else this.recordSet(nodeId);
@@ -125,7 +137,7 @@ export class ZoneClock {
   private forgetReadings(): void {
     this.sampling = undefined;
     runInAction(() => {
-      this.differencesByNode.clear();
+      this.originsByNode.clear();
       this.isSampled.set(false);
       this.isPhoneTimeConfirmed.set(false);
     });
@@ -161,13 +173,8 @@ export class ZoneClock {
     if (isSafe && !hasTimeZone()) this.setTimeZone(timeZone);
   }
 
-  private findDifferenceMs(): number | null {
-    if (!this.isSampled.get() || this.isPhoneTimeConfirmed.get()) return null;
-    const differences = [...this.differencesByNode.values()].filter((each) => each !== null);
-    const large = differences
-      .filter((each) => Math.abs(each) > MAX_UNASKED_DIFFERENCE_MS)
-      .sort((a, b) => a - b);
-    const median = large[Math.floor(large.length / 2)] ?? null;
-    return large.length > differences.length / 2 ? median : null;
+  /** What a clock that now shows `timeMs` showed when the monotonic clock was 0. */
+  private getOriginMs(timeMs: number): number {
+    return timeMs - this.context.clock.getMonotonicTimeMs();
   }
 }

@@ -27,13 +27,14 @@ function TimeZoneQuestion(): ReactElement {
 }
 
 const PhoneTimeQuestion = observer(function PhoneTimeQuestion({
+  phoneMs,
   differenceMs,
 }: {
+  phoneMs: number;
   differenceMs: number;
 }): ReactElement {
   const { timers } = useZoneSession();
   const { formatValue } = useClockTimeFormat();
-  const phoneMs = useNowMs();
   const lightsMs = phoneMs + differenceMs;
   const formatDate = (timeMs: number): string =>
     toLocalTime(timers.timeZone, timeMs).format('D MMM YYYY');
@@ -55,6 +56,8 @@ const PhoneTimeQuestion = observer(function PhoneTimeQuestion({
 /** What the user must answer before the app sets the lights' clocks. */
 export const ClockQuestion = observer(function ClockQuestion(): ReactElement | null {
   const { needsTimeZone, clockDifferenceMs } = useZoneSession().timers;
+  const phoneMs = useNowMs();
   if (needsTimeZone) return <TimeZoneQuestion />;
-  return clockDifferenceMs === null ? null : <PhoneTimeQuestion differenceMs={clockDifferenceMs} />;
+  if (clockDifferenceMs === null) return null;
+  return <PhoneTimeQuestion phoneMs={phoneMs} differenceMs={clockDifferenceMs} />;
 });
