@@ -57,6 +57,15 @@ defineCases('adding', {
     },
     expectedText: 'are ready',
   },
+  unsupported: {
+    path: DISCOVER_FOR_GROUP,
+    arrange: ({ mesh }) => void mesh.addNode('haefele-not-activated', { rssi: -40 }),
+    act: async (app) => {
+      await app.press('Select all', /^Add 8 to/);
+      await app.advanceTime(60_000);
+    },
+    expectedText: '1 device not supported',
+  },
   'partly-failed': {
     path: DISCOVER_FOR_GROUP,
     arrange: ({ mesh, transport }) => {

@@ -34,3 +34,8 @@ export interface AddItem extends AddCandidate, AddTarget {
 export function isAwaitingUser({ state, codeRequest }: AddItem): boolean {
   return state === 'needsCode' || (state === 'provisioning' && !!codeRequest?.isAwaitingCode);
 }
+
+/** Whether the row has been added, and its device has turned out to offer nothing that the app controls. */
+export function isUnsupported({ state, typeHint }: AddItem): boolean {
+  return state === 'active' && typeHint === 'unsupported';
+}

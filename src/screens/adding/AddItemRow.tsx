@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { type AddItem, isAwaitingUser } from '../../commissioning/adding/addItem';
+import { type AddItem, isAwaitingUser, isUnsupported } from '../../commissioning/adding/addItem';
 import type { CodeRequest } from '../../commissioning/adding/CodeRequest';
 import { hasMeshErrorCode } from '../../mesh/errors';
 import { Icon } from '../../ui/Icon';
@@ -52,6 +52,9 @@ function describeItem(
     case 'verifying':
       return { text: hasRetried ? 'Verifying, second try…' : 'Verifying…' };
     case 'active':
+      if (isUnsupported(item)) {
+        return { text: 'Added, but this app can’t control it', tone: 'warning' };
+      }
       if (!groupViolation) return { text: 'Added and verified' };
       return {
         text: `Added, but not to the group. ${describeViolation(groupViolation)}`,
@@ -104,8 +107,11 @@ export const AddItemRow = observer(function AddItemRow({
       subtitle={text}
       subtitleTone={tone}
       footer={stepNumber && <StepBar stepCount={STEP_COUNT} completedCount={stepNumber} />}
-      trailing={item.state === 'active' && <Icon source={CircleCheck} size={26} color="success" />}
-      hasChevron={needsCode}
+      trailing={
+        activeDevice &&
+        !isUnsupported(item) && <Icon source={CircleCheck} size={26} color="success" />
+      }
+      hasChevron={needsCode || isUnsupported(item)}
       onPress={needsCode ? () => onOpenCode(uuid) : openDevice}
       action={
         item.state === 'failed' && (

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { isAwaitingUser } from '../../commissioning/adding/addItem';
+import { isAwaitingUser, isUnsupported } from '../../commissioning/adding/addItem';
 import { formatCount } from '../../domain/labels';
 import type { ZoneSession } from '../../stores/ZoneSession';
 import { ProgressCard } from '../../ui/status/SummaryCard';
@@ -19,9 +19,9 @@ function describeProgress({ addQueue, connectionState }: ZoneSession): {
   message: string;
 } {
   const { total, active, failed } = addQueue.counts;
-  const awaitingCount = addQueue.uuids
-    .flatMap((uuid) => addQueue.getItem(uuid) ?? [])
-    .filter(isAwaitingUser).length;
+  const items = addQueue.uuids.flatMap((uuid) => addQueue.getItem(uuid) ?? []);
+  const awaitingCount = items.filter(isAwaitingUser).length;
+  const unsupportedCount = items.filter(isUnsupported).length;
   if (addQueue.isRunning && connectionState === 'disconnected') {
     return { title: 'Paused', message: 'Adding goes on by itself once Bluetooth is back.' };
   }
@@ -41,6 +41,12 @@ function describeProgress({ addQueue, connectionState }: ZoneSession): {
     return {
       title: `${formatCount(failed, 'device')} not added`,
       message: active > 0 ? 'The rest are ready to use.' : 'The reason shows below.',
+    };
+  }
+  if (unsupportedCount > 0) {
+    return {
+      title: `${formatCount(unsupportedCount, 'device')} not supported`,
+      message: unsupportedCount < total ? 'The rest are ready to use.' : 'Tap a device to see why.',
     };
   }
   return {

@@ -8,7 +8,7 @@ export function UnsupportedNotice({ onRemove }: { onRemove: () => void }): React
       tone="warning"
       icon={DEVICE_TYPE_ICONS.unsupported}
       title="This app can’t control it"
-      message="It offers no standard light, switch, motion sensor or light sensor. Some products must first be activated in their maker’s app: remove it here, activate it there, reset it and add it again."
+      message="It offers no standard light, switch or sensor. If it needs activating, remove it here and open its maker’s app. Then reset it and add it again."
       actions={[{ label: 'Remove', onPress: onRemove }]}
     />
   );

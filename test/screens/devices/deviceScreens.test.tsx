@@ -121,6 +121,17 @@ describe('Adding', () => {
     expect(phone.system.isScreenKeptAwake).toBe(false);
   });
 
+  it('does not call an unsupported device ready', async () => {
+    const { site, openScreen } = createZone();
+    site.mesh.addNode('haefele-not-activated');
+    const user = await openScreen('discover');
+
+    await addAllWithoutGroup(user, 1);
+
+    await user.waitForText('1 device not supported');
+    expect(screen.getByText('Added, but this app can’t control it')).toBeOnTheScreen();
+  });
+
   it('leaves the waiting devices unprovisioned after Stop', async () => {
     const { site, openScreen } = createZone();
     const nodes = site.mesh.addNodes('fixture', 3);
