@@ -1,6 +1,10 @@
+import { compareStructural } from 'mobx';
+
 import { describeChanges, type MergeChanges } from '../domain/merge/describeChanges';
 import { extractPatch, mergeZones } from '../domain/merge/mergeZones';
 import { type MergeConflict, repairConflicts } from '../domain/merge/repairConflicts';
+import { createDevicePlanner } from '../domain/planning/programSettings';
+import { createZoneIndex } from '../domain/planning/zoneIndex';
 import { getCollection } from '../domain/records/collections';
 import { getRecordName } from '../domain/records/references';
 import {
@@ -10,8 +14,10 @@ import {
   type StampedZone,
 } from '../domain/records/stampedZone';
 import { getField } from '../domain/records/stamps';
+import type { ZoneData } from '../domain/records/zoneData';
+import type { Setting } from '../domain/settings/setting';
 import { markAllUnknown } from '../domain/settings/settingState';
-import { type StoredStatus, mergeStatus } from '../domain/settings/storedStatus';
+import { isUpdatedInFile, type StoredStatus, mergeStatus } from '../domain/settings/storedStatus';
 import type { Clock } from '../runtime/clock';
 import type { RandomSource } from '../runtime/random';
 import { mapInSteps, type Steps } from '../runtime/steps';
@@ -28,6 +34,8 @@ export interface ZonePreview extends MergeChanges {
   deviceCount: number;
   conflicts: MergeConflict[];
   hasChanges: boolean;
+  /** The file's phone has started the update of devices that have legacy settings on this one. */
+  hasUpdatedDevices: boolean;
   /** When the file's zone was last edited. */
   fileUpdatedAt: number;
   /** The file has a lower revision than the zone on this phone, and would change it. */
@@ -61,17 +69,29 @@ export function* planZoneImport(
   assertDeviceCount(nodes.size);
   const changes = describeChanges(local, merged);
   const patch = extractPatch(local, merged);
-  // A file that brings no edit is not newer than this phone, and neither is what it says of devices.
-  const deviceIds = listRecords(patch).length > 0 ? [...devices.keys()] : [];
+  const hasEdits = listRecords(patch).length > 0;
+  const [planLocal, planMerged] = [createLazyPlanner(local), createLazyPlanner(merged)];
+  const isFileStatusRelevant = (id: string, own: StoredStatus, other: StoredStatus): boolean => {
+    // An update changes no record. Else a file that brings no edit is not newer than this phone.
+    if (!hasEdits) return isUpdatedInFile(own, other);
+    const predatesUpdate =
+      other.hasLegacySettings && !own.hasLegacySettings && own.settings.size > 0;
+    // An earlier release writes to an updated device only for an edit that changes its plan.
+    return !predatesUpdate || !compareStructural(planLocal(id), planMerged(id));
+  };
+  let hasUpdatedDevices = false;
   const conflictingNodeIds = conflicts.flatMap((conflict) =>
     conflict.kind === 'unicastAddress' ? conflict.otherDeviceId : [],
   );
   const statuses = new Map<string, StoredStatus>();
-  yield* mapInSteps(deviceIds, (id) => {
+  yield* mapInSteps([...devices.keys()], (id) => {
     const own = document.statuses.get(id);
     const other = file.statuses.get(id);
     let status = own;
-    if (other) status = local.records.devices.has(id) ? mergeStatus(own, other) : other;
+    if (other && isFileStatusRelevant(id, own, other)) {
+      status = local.records.devices.has(id) ? mergeStatus(own, other) : other;
+      hasUpdatedDevices ||= isUpdatedInFile(own, other);
+    }
     // The node that keeps a shared address also received the settings meant for the other one.
     if (conflictingNodeIds.includes(devices.get(id)?.nodeId ?? ''))
       status = { ...status, settings: markAllUnknown(status.settings) };
@@ -89,6 +109,7 @@ export function* planZoneImport(
       deviceCount: devices.size,
       conflicts,
       hasChanges,
+      hasUpdatedDevices,
       fileUpdatedAt: fileZone.updatedAt,
       needsConfirmation: hasChanges && isOlder,
     },
@@ -97,6 +118,19 @@ export function* planZoneImport(
       document.commitImport(patch, statuses, file.blobs);
       return true;
     },
+  };
+}
+
+/** Returns the function that gives a device's planned settings. Its first call indexes the zone. */
+function createLazyPlanner(
+  state: StampedZone,
+): (deviceId: string) => ReadonlyMap<string, Setting> | undefined {
+  let planner: { data: ZoneData; planDevice: ReturnType<typeof createDevicePlanner> } | undefined;
+  return (deviceId) => {
+    const data = planner?.data ?? toZoneData(state);
+    planner ??= { data, planDevice: createDevicePlanner(createZoneIndex(data)) };
+    const device = data.devices.get(deviceId);
+    return device && planner.planDevice(device).settings;
   };
 }
 

@@ -38,9 +38,17 @@ export class StoredStatuses {
 
   /** Stores the fields at once, or throws a `StorageError` and changes nothing. */
   update(deviceId: string, fields: Partial<StoredStatus>): void {
-    const status = { ...untracked(() => this.get(deviceId)), ...fields };
-    this.records.writeAll([encodeStatus(deviceId, status)]);
-    this.publish(deviceId, status);
+    this.updateAll([deviceId], fields);
+  }
+
+  /** Like `update`, in one commit for all the devices. */
+  updateAll(deviceIds: readonly string[], fields: Partial<StoredStatus>): void {
+    if (deviceIds.length === 0) return;
+    const updates = deviceIds.map(
+      (id) => [id, { ...untracked(() => this.get(id)), ...fields }] as const,
+    );
+    this.records.writeAll(updates.map(([id, status]) => encodeStatus(id, status)));
+    for (const [id, status] of updates) this.publish(id, status);
   }
 
   /** Stores the result of a transition of `settingState.ts`, like `update`. */

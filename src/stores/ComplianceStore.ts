@@ -27,6 +27,7 @@ const VERIFICATIONS: Record<SyncStatus, Verification> = {
   checking: 'waiting',
   failed: 'failed',
   differs: 'differs',
+  outdated: 'outdated',
   unmanaged: 'unmanaged',
 };
 

@@ -89,11 +89,13 @@ describe('a mutated value', () => {
           status: collection === 'devices' ? statuses.get(record.id) : undefined,
         }));
         for (const { status } of json[collection] ?? []) {
-          if (status)
-            status.settings = indexSettingStates(
-              status.settings.map((index) => json.settings[index]),
-            );
+          if (!status) continue;
+          status.settings = indexSettingStates(
+            status.settings.map((index) => json.settings[index]),
+          );
         }
+        // The migration adds this field.
+        for (const { status } of entries) delete status?.hasLegacySettings;
         expect(entries).toEqual([...(json[collection] ?? []), ...(json.deleted[collection] ?? [])]);
       }
     });

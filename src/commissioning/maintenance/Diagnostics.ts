@@ -100,7 +100,7 @@ export class Diagnostics {
     if (isKineticSwitch(device)) return this.listSwitchFindings(device);
     if (device.node.hasAddressConflict) return [{ kind: 'addressConflict' }];
     if (device.node.state === 'failed') return [{ kind: 'addFailed' }];
-    const { cause, differences } = this.sync.getProgress(deviceId);
+    const { cause, differences, heldSteps } = this.sync.getProgress(deviceId);
     // A status is loaded on first use, and loading every device's would delay opening the zone.
     const hasBattery = hasModel(device, ModelId.batteryServer);
     const batteryPct = hasBattery ? this.context.statuses.get(deviceId).batteryPct : null;
@@ -111,7 +111,9 @@ export class Diagnostics {
     if (noResponseCause) findings.push({ kind: 'noResponse', cause: noResponseCause });
     else if (cause) findings.push({ kind: 'syncFailed', cause });
     if (faultCodes.length > 0) findings.push({ kind: 'fault', faultCodes });
-    if (this.live.getDevice(deviceId).isStuckOn) findings.push({ kind: 'stuckOn' });
+    // `isStuckOn` compares with planned levels, which an outdated light does not hold.
+    if (this.live.getDevice(deviceId).isStuckOn && heldSteps.length === 0)
+      findings.push({ kind: 'stuckOn' });
     if (!noResponseCause && this.context.zoneClock.hasLostClock(device))
       findings.push({ kind: 'clockLost' });
     if (batteryPct !== null && isBatteryLow(batteryPct)) {
@@ -174,12 +176,14 @@ export class Diagnostics {
   }
 
   canRepair(deviceId: string): boolean {
-    const { differences } = this.sync.getProgress(deviceId);
-    return differences.length > 0 || this.live.getDevice(deviceId).isStuckOn;
+    return this.listFindings(deviceId).some(
+      ({ kind }) => kind === 'settingsDiffer' || kind === 'stuckOn',
+    );
   }
 
   /** Sends the zone's value of each setting that differs, and restarts a controller that is stuck on. */
   repair(deviceIds: readonly string[]): void {
+    this.sync.updates.startUpdate(deviceIds);
     for (const deviceId of deviceIds) {
       if (this.live.getDevice(deviceId).isStuckOn)
         this.sync.invalidate(deviceId, [{ kind: 'lcMode' }]);

@@ -16,6 +16,7 @@ import type { ZoneContext } from '../zoneContext';
 import { DevicePass } from './DevicePass';
 import type { FlashChecks } from './FlashChecks';
 import { getHandler } from './handlers/getHandler';
+import { canRunWhileOutdated, createLegacyPlan, isOutdated } from './legacySettings';
 import { listSyncSteps, sortByPhase, type SyncStep } from './syncSteps';
 import { verifySetting } from './verifySetting';
 import type { ZonePlans } from './ZonePlans';
@@ -25,6 +26,13 @@ interface PassOptions {
   /** Asked before each step, so that a pause or a removal ends the pass. */
   canRun(step: SyncStep): boolean;
   onProgress(): void;
+}
+
+export interface Comparison {
+  /** The steps that the engine may run. */
+  steps: SyncStep[];
+  heldSteps: SyncStep[];
+  differences: SettingDifference[];
 }
 
 /** Compares one device with its plan, and writes or reads the difference. */
@@ -46,28 +54,39 @@ export class DeviceSyncer {
     this.hasUnseenMerge = true;
   }
 
+  /** Whether the device's plan differs from that at the previous call. False at the first. */
+  checkPlanChanged(device: Device): boolean {
+    const { lastPlan } = this;
+    this.lastPlan = this.plans.getPlan(device);
+    return lastPlan !== undefined && !compareStructural(this.lastPlan.settings, lastPlan.settings);
+  }
+
+  /** The plan that the device follows now: its legacy settings while it is outdated. */
+  getPlanInEffect(device: Device): DevicePlan {
+    const plan = this.plans.getPlan(device);
+    const status = this.context.statuses.get(device.id);
+    const isHeld = status.hasLegacySettings && this.splitSteps(device).heldSteps.length > 0;
+    return isHeld ? createLegacyPlan(plan, status) : plan;
+  }
+
   /** Compares the device with its present plan. */
-  compare(device: Device): {
-    hasNewPlan: boolean;
-    steps: SyncStep[];
-    differences: SettingDifference[];
-  } {
+  compare(device: Device): Comparison {
     const { statuses } = this.context;
     if (this.hasUnseenMerge) {
       const status = statuses.get(device.id);
       const settings = clearDeviceValues(status.settings);
       if (settings !== status.settings) statuses.publish(device.id, { ...status, settings });
     }
-    const plan = this.plans.getPlan(device);
-    const status = statuses.get(device.id);
-    const steps = listSyncSteps(plan, status);
-    const hasNewPlan = !compareStructural(plan.settings, this.lastPlan?.settings);
-    this.lastPlan = plan;
+    const { steps, heldSteps } = this.splitSteps(device);
     this.expectsOtherWrites =
       (this.hasUnseenMerge || this.expectsOtherWrites) &&
       steps.some(({ operation }) => operation === 'write');
     this.hasUnseenMerge = false;
-    return { hasNewPlan, steps, differences: listDifferences(status.settings, plan) };
+    const differences = listDifferences(
+      statuses.get(device.id).settings,
+      this.plans.getPlan(device),
+    );
+    return { steps, heldSteps, differences };
   }
 
   /** False for a disputed setting that has been read, and waits for the user's choice. */
@@ -78,15 +97,13 @@ export class DeviceSyncer {
   }
 
   runPass(device: Device, options: PassOptions): Promise<void> {
-    const { document, statuses } = this.context;
+    const { document } = this.context;
     const findDevice = (): Device | undefined => document.data.devices.get(this.deviceId);
     return new DevicePass({
       flashChecks: this.flashChecks,
       listSteps: () => {
         const current = findDevice();
-        const steps = current
-          ? listSyncSteps(this.plans.getPlan(current), statuses.get(current.id))
-          : [];
+        const steps = current ? this.splitSteps(current).steps : [];
         return steps.filter((step) => this.isRunnable(step) && options.canRun(step));
       },
       createLink: () => this.createLink(findDevice() ?? device, options.request),
@@ -104,7 +121,8 @@ export class DeviceSyncer {
   async readBack(device: Device, options: RequestOptions): Promise<SettingDifference[]> {
     const link = this.createLink(device, options);
     const getStates = (): SettingStates => this.context.statuses.get(device.id).settings;
-    const planned = [...link.plan.settings].map(([key, setting]) => ({
+    const plan = this.plans.getPlan(device);
+    const planned = [...plan.settings].map(([key, setting]) => ({
       key,
       setting,
       phase: getHandler(setting).phase,
@@ -113,10 +131,24 @@ export class DeviceSyncer {
       if (chooseOperation(getStates().get(key), setting) !== 'write')
         await verifySetting(link, setting);
     }
-    return listDifferences(getStates(), link.plan);
+    return listDifferences(getStates(), plan);
+  }
+
+  private splitSteps(device: Device): Pick<Comparison, 'steps' | 'heldSteps'> {
+    const plan = this.plans.getPlan(device);
+    const status = this.context.statuses.get(device.id);
+    const steps = listSyncSteps(plan, status);
+    if (!isOutdated(steps, plan, status)) return { steps, heldSteps: [] };
+    return {
+      steps: steps.filter((step) => canRunWhileOutdated(step, status)),
+      heldSteps: steps.filter((step) => !canRunWhileOutdated(step, status)),
+    };
   }
 
   private createLink(device: Device, options: RequestOptions): PlannedLink {
-    return { ...createDeviceLink(this.context, device, options), plan: this.plans.getPlan(device) };
+    return {
+      ...createDeviceLink(this.context, device, options),
+      plan: this.getPlanInEffect(device),
+    };
   }
 }

@@ -22,6 +22,7 @@ import { PassScheduler, type PassType } from './PassScheduler';
 import { RefreshQueue } from './RefreshQueue';
 import type { SyncProgress, SyncCounts } from './syncProgress';
 import type { SyncStep } from './syncSteps';
+import { UpdateTrigger } from './UpdateTrigger';
 import { ZonePlans } from './ZonePlans';
 import { createSyncProgress, ZoneProgress, UNMANAGED_PROGRESS } from './ZoneProgress';
 
@@ -37,6 +38,7 @@ export function isSyncable(device: Device | undefined): device is Device {
  * unicast: the status is the confirmation, so a group message first would only add traffic.
  */
 export class SyncEngine {
+  readonly updates: UpdateTrigger;
   private readonly plans: ZonePlans;
   private readonly flashChecks: FlashChecks;
   private readonly scheduler: PassScheduler;
@@ -51,6 +53,7 @@ export class SyncEngine {
     const { document, transport, clock } = context;
     const refreshLater = (deviceId: string): void => this.refreshQueue.add(deviceId);
     this.plans = new ZonePlans(() => document.data, refreshLater);
+    this.updates = new UpdateTrigger(context, () => this.plans.update().index, refreshLater);
     this.flashChecks = new FlashChecks(context, (deviceId, subjects) =>
       this.invalidate(deviceId, subjects, { mustRead: true }),
     );
@@ -64,16 +67,20 @@ export class SyncEngine {
       refreshDevice: (deviceId) => this.refreshDevice(deviceId),
       finishBatch: (isQueueEmpty) => {
         this.scheduler.startPasses();
-        if (isQueueEmpty) this.recordLastSynced();
+        if (!isQueueEmpty) return;
+        this.updates.clearCauses();
+        this.recordLastSynced();
       },
       isSyncing: (deviceId) =>
         this.scheduler.isRunning(deviceId) || (this.canSend && this.scheduler.isQueued(deviceId)),
     });
     this.subscriptions = [
-      document.onChange(({ origin, changed, hasZoneChanged }) => {
+      document.onChange((event) => {
+        const { origin, changed, hasZoneChanged } = event;
         if (origin === 'import') this.handleMerge();
         else if (hasZoneChanged) this.plans.discardAll();
         this.plans.recordChanges(changed);
+        this.updates.recordChange(event);
         this.refreshQueue.scheduleBatch();
       }),
       transport.onConnectionState((state) => {
@@ -98,6 +105,10 @@ export class SyncEngine {
     return this.states.unsavedDeviceIds;
   }
 
+  get outdatedDeviceIds(): string[] {
+    return this.states.outdatedDeviceIds;
+  }
+
   /** The last time at which `counts.saved` reached `counts.total`. */
   get lastSyncedAt(): number | null {
     return this.context.document.local.get(LAST_SYNCED_KEY, z.number()) ?? null;
@@ -116,9 +127,10 @@ export class SyncEngine {
     return this.states.count(this.listHolderIds(deviceIds), isRelevantStep);
   }
 
+  /** For an outdated device, its legacy settings. */
   getPlan(deviceId: string): DevicePlan | undefined {
     const device = this.context.document.data.devices.get(deviceId);
-    return device && this.plans.getPlan(device);
+    return device && this.getSyncer(deviceId).getPlanInEffect(device);
   }
 
   retry(deviceIds: Iterable<string> = this.scheduler.listFailedDeviceIds()): void {
@@ -230,8 +242,12 @@ export class SyncEngine {
     }
 
     const syncer = this.getSyncer(deviceId);
-    const { hasNewPlan, steps, differences } = syncer.compare(device);
-    if (hasNewPlan) this.scheduler.endBackoff(deviceId);
+    if (syncer.checkPlanChanged(device)) {
+      this.updates.recordPlanChange(deviceId);
+      this.scheduler.endBackoff(deviceId);
+    }
+    const comparison = syncer.compare(device);
+    const { steps } = comparison;
     if (steps.length === 0) this.scheduler.clearFailure(deviceId);
     const nextStep = steps.find((step) => syncer.isRunnable(step));
     const passType = nextStep?.operation === 'verify' ? 'verify' : 'write';
@@ -240,7 +256,7 @@ export class SyncEngine {
     this.scheduler.enqueue(deviceId, canRun ? passType : null);
     this.states.set(
       deviceId,
-      createSyncProgress(steps, differences, {
+      createSyncProgress(comparison, {
         isRunning: this.scheduler.isRunning(deviceId),
         isBatteryPowered: isBatteryPowered(device),
         cause: this.scheduler.getFailureCause(deviceId),

@@ -1,7 +1,7 @@
 import { compareStructural, observable, runInAction } from 'mobx';
 
-import type { SettingDifference } from '../../domain/settings/settingState';
 import { ObservableRecords } from '../../storage/ObservableRecords';
+import type { Comparison } from './DeviceSyncer';
 import type { SyncProgress, SyncCounts, SyncFailureCause } from './syncProgress';
 import type { SyncStep } from './syncSteps';
 
@@ -10,18 +10,18 @@ const UNCHECKED_PROGRESS: SyncProgress = {
   cause: null,
   isAsleep: false,
   pendingSteps: [],
+  heldSteps: [],
   differences: [],
 };
 
 export const UNMANAGED_PROGRESS: SyncProgress = { ...UNCHECKED_PROGRESS, status: 'unmanaged' };
 
 export function createSyncProgress(
-  steps: readonly SyncStep[],
-  differences: readonly SettingDifference[],
+  { steps, heldSteps, differences }: Comparison,
   device: { isRunning: boolean; isBatteryPowered: boolean; cause: SyncFailureCause | null },
 ): SyncProgress {
-  const state = { ...UNCHECKED_PROGRESS, pendingSteps: steps, differences };
-  if (steps.length === 0) return { ...state, status: 'saved' };
+  const state = { ...UNCHECKED_PROGRESS, pendingSteps: steps, heldSteps, differences };
+  if (steps.length === 0) return { ...state, status: heldSteps.length > 0 ? 'outdated' : 'saved' };
 
   const hasWrites = steps.some((step) => step.operation !== 'verify');
   if (device.isBatteryPowered && device.cause === 'notResponding') {
@@ -35,13 +35,15 @@ export function createSyncProgress(
 type CountName = Exclude<keyof SyncCounts, 'total'>;
 
 function classifyProgress(
-  { status, pendingSteps }: SyncProgress,
+  { status, pendingSteps, heldSteps }: SyncProgress,
   isRelevantStep?: (step: SyncStep) => boolean,
 ): CountName | undefined {
   if (status === 'unmanaged') return undefined;
-  if (status === 'saved') return 'saved';
+  if (status === 'saved' || status === 'outdated') return status;
   const isCompared = pendingSteps.length > 0;
-  if (isRelevantStep && isCompared && !pendingSteps.some(isRelevantStep)) return 'saved';
+  if (isRelevantStep && isCompared && !pendingSteps.some(isRelevantStep)) {
+    return heldSteps.length > 0 ? 'outdated' : 'saved';
+  }
   return status === 'failed' || status === 'differs' ? 'failed' : 'waiting';
 }
 
@@ -52,18 +54,24 @@ export class ZoneProgress {
     saved: observable.set<string>(),
     waiting: observable.set<string>(),
     failed: observable.set<string>(),
+    outdated: observable.set<string>(),
   };
 
   get counts(): SyncCounts {
     const saved = this.deviceIds.saved.size;
     const waiting = this.deviceIds.waiting.size;
     const failed = this.deviceIds.failed.size;
-    return { total: saved + waiting + failed, saved, waiting, failed };
+    const outdated = this.deviceIds.outdated.size;
+    return { total: saved + waiting + failed + outdated, saved, waiting, failed, outdated };
   }
 
   /** Failed devices come first. */
   get unsavedDeviceIds(): string[] {
     return [...this.deviceIds.failed, ...this.deviceIds.waiting];
+  }
+
+  get outdatedDeviceIds(): string[] {
+    return [...this.deviceIds.outdated];
   }
 
   get(deviceId: string): SyncProgress {
@@ -84,7 +92,7 @@ export class ZoneProgress {
   }
 
   count(deviceIds: Iterable<string>, isRelevantStep?: (step: SyncStep) => boolean): SyncCounts {
-    const counts = { total: 0, saved: 0, waiting: 0, failed: 0 };
+    const counts = { total: 0, saved: 0, waiting: 0, failed: 0, outdated: 0 };
     for (const deviceId of deviceIds) {
       const countName = classifyProgress(this.get(deviceId), isRelevantStep);
       if (countName === undefined) continue;

@@ -23,6 +23,8 @@ export type SyncStatus =
   | 'checking'
   /** A read-back differs from the zone, and the user must choose which value stays. */
   | 'differs'
+  /** The device keeps an earlier release's settings, until the user starts its update. */
+  | 'outdated'
   /** The device belongs to another app's database, or is still being added or removed. */
   | 'unmanaged';
 
@@ -33,13 +35,16 @@ export interface SyncProgress {
   /** A waiting battery device that did not answer. It is synced after its next message. */
   isAsleep: boolean;
   pendingSteps: readonly SyncStep[];
+  /** The steps that wait for the user to start the device's update. */
+  heldSteps: readonly SyncStep[];
   differences: readonly SettingDifference[];
 }
 
-/** `saved + waiting + failed = total`. */
+/** `saved + waiting + failed + outdated = total`. */
 export interface SyncCounts {
   total: number;
   saved: number;
   waiting: number;
   failed: number;
+  outdated: number;
 }

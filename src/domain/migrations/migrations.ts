@@ -1,4 +1,5 @@
 import { migrateFormat1File, migrateFormat1Storage } from './format1';
+import { migrateFormat2File, migrateFormat2Storage } from './format2';
 import type { JsonObject } from './json';
 
 /**
@@ -8,10 +9,13 @@ import type { JsonObject } from './json';
  */
 export type Migrations = Record<number, (json: JsonObject) => JsonObject>;
 
-export const ZONE_FILE_MIGRATIONS: Migrations = { 1: migrateFormat1File };
+export const ZONE_FILE_MIGRATIONS: Migrations = { 1: migrateFormat1File, 2: migrateFormat2File };
 export const TEMPLATE_FILE_MIGRATIONS: Migrations = {};
 /** For storage, `json` holds the value of each record under its key. */
-export const ZONE_STORAGE_MIGRATIONS: Migrations = { 1: migrateFormat1Storage };
+export const ZONE_STORAGE_MIGRATIONS: Migrations = {
+  1: migrateFormat1Storage,
+  2: migrateFormat2Storage,
+};
 export const TEMPLATE_STORAGE_MIGRATIONS: Migrations = {};
 
 export function migrateJson(json: JsonObject, version: number, migrations: Migrations): JsonObject {

@@ -33,6 +33,8 @@ export const storedStatusSchema = z.object({
   batteryPct: levelSchema.nullable(),
   bridgeInfo: bridgeInfoSchema.nullable(),
   settings: z.array(settingStateSchema),
+  /** An earlier release planned `settings`. They stay until the user starts the device's update. */
+  hasLegacySettings: z.boolean().optional(),
   /** Subscriptions and publications from another tool's database, which this app leaves alone. */
   foreignSettings: z.array(settingSchema).optional(),
   /** When a take-over reduced `foreignSettings` to those that the device keeps. */
@@ -58,9 +60,27 @@ export const EMPTY_STATUS: StoredStatus = {
   settings: new Map(),
 };
 
+/** Whether the phone that wrote `file` has started an update that this phone still offers. */
+export function isUpdatedInFile(own: StoredStatus, file: StoredStatus): boolean {
+  return own.hasLegacySettings === true && !file.hasLegacySettings && file.settings.size > 0;
+}
+
+/** The update came after this phone's last write, so its states of those settings are obsolete. */
+function dropLegacySettings(
+  { hasLegacySettings, ...own }: StoredStatus,
+  file: StoredStatus,
+): StoredStatus {
+  const entries = [...own.settings].filter(
+    ([key, { state }]) => state === 'unknown' || !file.settings.has(key),
+  );
+  return { ...own, settings: new Map(entries) };
+}
+
 /** Returns `own` itself when `file` adds nothing. */
 export function mergeStatus(own: StoredStatus, file: StoredStatus): StoredStatus {
+  if (isUpdatedInFile(own, file)) return mergeStatus(dropLegacySettings(own, file), file);
   const merged = { ...own, settings: mergeSettingStates(own.settings, file.settings) };
+  if (file.hasLegacySettings && own.settings.size === 0) merged.hasLegacySettings = true;
   if (file.pendingRestore) merged.pendingRestore ??= file.pendingRestore;
   if (file.capturedCctK && file.capturedCctK !== own.capturedCctK) delete merged.capturedCctK;
   if ((file.foreignSettingsReadAt ?? 0) > (own.foreignSettingsReadAt ?? 0)) {

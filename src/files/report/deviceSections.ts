@@ -21,6 +21,7 @@ import type { ReportInput, Verification } from './reportInput';
 export const VERIFICATION_STATUSES: Record<Verification, [Tone, string]> = {
   verified: ['success', 'Verified'],
   waiting: ['warning', 'Settings waiting'],
+  outdated: ['warning', 'Needs update'],
   failed: ['danger', 'Settings failed'],
   differs: ['danger', 'Settings differ'],
   notResponding: ['danger', 'Not responding'],

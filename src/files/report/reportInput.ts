@@ -7,6 +7,7 @@ import type { ZoneData } from '../../domain/records/zoneData';
 export type Verification =
   | 'verified'
   | 'waiting'
+  | 'outdated'
   | 'failed'
   | 'differs'
   | 'notResponding'

@@ -42,7 +42,7 @@ export function createReportSummary({
     .filter(([verification]) => verification !== 'verified')
     .map(([verification, [tone, label]]): OpenProblem => {
       const records = devices.filter((_, index) => verifications[index] === verification);
-      const isSyncProblem = verification === 'waiting' || verification === 'unmanaged';
+      const isSyncProblem = ['waiting', 'outdated', 'unmanaged'].includes(verification);
       return { source: isSyncProblem ? 'sync' : 'devices', tone, label, records };
     });
   const groupProblems: OpenProblem[] = [

@@ -29,6 +29,7 @@ const SYNC_VALUES: Record<SyncStatus, RowValue> = {
   failed: { value: 'Not saved', valueTone: 'danger' },
   checking: { value: 'Checking…' },
   differs: { value: 'Differ from this zone', valueTone: 'warning' },
+  outdated: { value: 'Update available', valueTone: 'warning' },
   unmanaged: { value: 'Not sent' },
 };
 

@@ -60,7 +60,7 @@ describe('SyncEngine', () => {
     phone.session.groups.updateSensorSettings(groupId, { occupancyTimeoutS: 300 });
     await site.clock.advanceTime(60_000);
 
-    expect(sync.counts).toEqual({ total: 2, saved: 0, waiting: 2, failed: 0 });
+    expect(sync.counts).toEqual({ total: 2, saved: 0, waiting: 2, failed: 0, outdated: 0 });
   });
 
   it('sends a waiting edit after a restart', async () => {
@@ -94,7 +94,13 @@ describe('SyncEngine', () => {
     phone.session.groups.updateSensorSettings(groupId, { occupancyTimeoutS: 300 });
     await site.waitForSync(phone);
 
-    expect(sync.countDevices(deviceIds)).toEqual({ total: 2, saved: 1, waiting: 0, failed: 1 });
+    expect(sync.countDevices(deviceIds)).toEqual({
+      total: 2,
+      saved: 1,
+      waiting: 0,
+      failed: 1,
+      outdated: 0,
+    });
     expect(sync.getProgress(deviceIds[1]).cause).toBe('notResponding');
   });
 
