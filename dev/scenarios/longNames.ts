@@ -1,5 +1,6 @@
 import { EVERY_DAY } from '../../src/domain/programs/localTime';
 import type { ZoneSession } from '../../src/stores/ZoneSession';
+import { addKineticSwitch, planKineticSwitches } from './kineticSwitches';
 import { planDevices, type RoomPlan, type SitePlan } from './sitePlan';
 
 export const LONG_NAMES = {
@@ -9,6 +10,7 @@ export const LONG_NAMES = {
   hindiGroup: 'दूसरी मंज़िल का मुख्य सम्मेलन कक्ष और स्वागत क्षेत्र',
   russianLight: 'Светильник над столом у окна № 1',
   switch: 'WWWWWWWWWWWWWWWWWWWWWWWWWWWWWWWW',
+  kineticSwitch: 'Wandtaster Besprechungsraumtüren',
   scene: 'Παρουσίαση στη μεγάλη αίθουσα 12',
 };
 
@@ -30,7 +32,7 @@ const ROOMS: RoomPlan[] = [
       'fixture',
       '大会議室の窓側にある調光対応の埋め込み式ダウンライト照明器具',
       2,
-    ),
+    ).map((device) => ({ ...device, proxyRockerCount: 2 })),
   },
   {
     name: LONG_NAMES.arabicGroup,
@@ -46,7 +48,9 @@ const ROOMS: RoomPlan[] = [
   },
 ];
 
-function configureSite({ groups, scenes, timers }: ZoneSession): void {
+function configureSite(session: ZoneSession): void {
+  const { groups, scenes, timers } = session;
+  addKineticSwitch(session, LONG_NAMES.japaneseGroup, LONG_NAMES.kineticSwitch);
   const entries = groups.list.map(({ id }) => ({ groupId: id, level: 70, cctK: 3500 }));
   const targetId = scenes.create({ name: LONG_NAMES.scene, entries });
   scenes.create({ name: LONG_NAMES.germanGroup, entries: entries.slice(0, 1) });
@@ -59,6 +63,7 @@ export const LONG_NAMES_PLAN: SitePlan = {
   zoneName: 'Hauptverwaltungsgebäude Westturm',
   rooms: ROOMS,
   ungroupedDevices: [],
+  kineticSwitches: planKineticSwitches(LONG_NAMES.japaneseGroup),
   configure: configureSite,
   injectFaults: (mesh) => mesh.getRoom(LONG_NAMES.arabicGroup).nodes[0]?.cutPower(),
 };

@@ -1,17 +1,7 @@
-import { listFreeReceivers } from '../../src/domain/kinetic/receivers';
 import { EVERY_DAY } from '../../src/domain/programs/localTime';
 import type { ZoneSession } from '../../src/stores/ZoneSession';
+import { addKineticSwitch, planKineticSwitches } from './kineticSwitches';
 import { findIdByName, planDevices, type SitePlan } from './sitePlan';
-
-const ADDED_SWITCH = { address: 'e21501500100', key: '0123456789abcdef0123456789abcdef' };
-const NEW_SWITCH = { address: 'e2150150a7c4', key: 'fedcba9876543210fedcba9876543210' };
-
-function addKineticSwitch({ data, kineticSwitches }: ZoneSession): void {
-  const groupId = findIdByName(data.groups, 'Dispatch');
-  const [receiver] = listFreeReceivers(data, groupId);
-  if (!receiver) throw new Error('Group "Dispatch" has no free receiver');
-  kineticSwitches.add({ credentials: ADDED_SWITCH, name: 'Door Switch', groupId, receiver });
-}
 
 function bindSelectorScenes({ data, scenes, switches }: ZoneSession): void {
   const switchDeviceId = findIdByName(data.devices, 'Scene Dimmer');
@@ -24,7 +14,7 @@ function bindSelectorScenes({ data, scenes, switches }: ZoneSession): void {
 
 function configureSite(session: ZoneSession): void {
   const { data, scenes, timers } = session;
-  addKineticSwitch(session);
+  addKineticSwitch(session, 'Dispatch', 'Door Switch');
   const entries = ['Workshop', 'Loading Bay'].map((name) => ({
     groupId: findIdByName(data.groups, name),
     level: 80,
@@ -98,7 +88,7 @@ export const MIXED_BRANDS_PLAN: SitePlan = {
     { kind: 'jung-gateway', name: 'JUNG Gateway' },
     { kind: 'haefele-not-activated', name: 'Häfele Driver' },
   ],
-  kineticSwitches: [ADDED_SWITCH, NEW_SWITCH].map((each) => ({ ...each, room: 'Dispatch' })),
+  kineticSwitches: planKineticSwitches('Dispatch'),
   configure: configureSite,
   injectFaults: () => undefined,
 };

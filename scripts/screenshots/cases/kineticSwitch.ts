@@ -1,3 +1,4 @@
+import { LONG_NAMES } from '../../../dev/scenarios/longNames';
 import type { Simulator } from '../../../dev/Simulator';
 import type { AppDriver } from '../AppDriver';
 import { defineCases } from '../defineCases';
@@ -5,6 +6,10 @@ import { cutAllPower } from '../faults';
 
 const ADD_SWITCH = { scenario: 'mixedBrands', path: 'add-switch' } as const;
 const SWITCH = { scenario: 'mixedBrands', path: 'devices/{Door Switch}' } as const;
+const LONG_NAMED_SWITCH = {
+  scenario: 'longNames',
+  path: `devices/{${LONG_NAMES.kineticSwitch}}`,
+} as const;
 const ZIGBEE_ID = '0170 0100';
 
 async function scanNewSwitch(app: AppDriver, groupName: RegExp): Promise<void> {
@@ -86,4 +91,16 @@ defineCases('kinetic-switch', {
     expectedText: 'Its light needs attention',
   },
   'change-light': { ...SWITCH, act: (app) => app.press('Change'), expectedText: 'Both rockers' },
+  'long-names': { ...LONG_NAMED_SWITCH, expectedText: 'Received by' },
+  'long-names-setup': {
+    ...ADD_SWITCH,
+    scenario: 'longNames',
+    act: (app) => scanNewSwitch(app, new RegExp(`^${LONG_NAMES.germanGroup}`)),
+    expectedText: 'This light is in another room',
+  },
+  'long-names-change-light': {
+    ...LONG_NAMED_SWITCH,
+    act: (app) => app.press('Change'),
+    expectedText: 'Both rockers',
+  },
 });
