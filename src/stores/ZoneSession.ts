@@ -14,7 +14,6 @@ import { Diagnostics } from '../commissioning/maintenance/Diagnostics';
 import { identifyNode } from '../commissioning/maintenance/identifyNode';
 import { LightObserver } from '../commissioning/maintenance/LightObserver';
 import { invalidateScenesOnCctChange } from '../commissioning/scenes/invalidateScenesOnCctChange';
-import { invalidateScenesOnKeypadStore } from '../commissioning/scenes/invalidateScenesOnKeypadStore';
 import { StoringSlots } from '../commissioning/scenes/StoringSlots';
 import { SyncEngine } from '../commissioning/sync/SyncEngine';
 import { ZoneClock } from '../commissioning/time/ZoneClock';
@@ -121,7 +120,6 @@ export class ZoneSession {
     const reservations = new LightReservations(context, sync, live, lights);
     const engines = { sync, live, lights, poller, reservations };
     this.cleanups.push(invalidateScenesOnCctChange(context, engines));
-    this.cleanups.push(invalidateScenesOnKeypadStore(context, sync));
     this.scenes = new SceneStore(context, engines);
     this.timers = this.registerDisposable(new TimerStore(context, engines));
     this.circadian = this.registerDisposable(new CircadianStore(context, engines));

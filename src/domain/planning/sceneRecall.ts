@@ -52,7 +52,10 @@ export function planUserSceneRecall(
 
   for (const group of listDeviceGroups(index.data, light)) subscribe(group.groupAddress);
   for (const { scene, address } of index.keypads.recalls) {
-    if (holdsScene(scene)) subscribe(address);
+    if (!holdsScene(scene)) continue;
+    subscribe(address);
+    // A hold on some keypads sends Scene Store, and the Setup Server shares the subscription.
+    plan.unbind(findModelAddress(light, ModelId.sceneSetupServer), ModelId.sceneSetupServer);
   }
   for (const scene of index.data.scenes.values()) {
     const isProgrammed = index.bindingsByTarget.get(scene.id)?.some((each) => !each.fixedRecall);

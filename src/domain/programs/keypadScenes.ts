@@ -8,7 +8,7 @@ import type { Scene, SwitchBinding } from '../records/schemas';
 import type { ZoneData } from '../records/zoneData';
 import type { LightProgram } from './lightProgram';
 
-/** A selector also recalls and stores numbers that are not bound. Known ones stay within this range. */
+/** A selector also recalls numbers that are not bound. Known ones stay within this range. */
 const MAX_KEYPAD_SCENE_NUMBER = 16;
 /** Above every hidden scene number. */
 const MOVED_NUMBER_OFFSET = 0x4000;
@@ -98,7 +98,6 @@ export function indexKeypadScenes(data: ZoneData): KeypadScenes {
   const programmedSceneIds = new Set(
     [...data.bindings.values()].filter((each) => !each.fixedRecall).map((each) => each.targetId),
   );
-  const timerSceneIds = new Set([...data.timers.values()].map(({ targetId }) => targetId));
   for (const scene of data.scenes.values()) {
     const { id, sceneNumber, entries } = scene;
     const [first, ...others] = new Set(
@@ -111,8 +110,8 @@ export function indexKeypadScenes(data: ZoneData): KeypadScenes {
       ? isReached || isSentToZone
       : isReached && sceneNumber <= MAX_KEYPAD_SCENE_NUMBER;
     const ownNumber = mustMove ? moveNumber(sceneNumber) : sceneNumber;
-    // A keypad's Scene Store overwrites its numbers, so timers and other buttons get their own copy.
-    const needsOwnCopy = timerSceneIds.has(id) || programmedSceneIds.has(id);
+    // A programmable button may reach lights in which the keypad's number is another scene.
+    const needsOwnCopy = programmedSceneIds.has(id);
     if (first !== undefined) {
       storedNumbers.set(
         sceneNumber,

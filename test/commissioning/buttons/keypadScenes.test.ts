@@ -209,18 +209,50 @@ test('a binding that needs a seventeenth scene in a light is refused', async () 
   });
 });
 
-test('a scene that a hold has overwritten is stored again', async () => {
-  const { site, phone, light, keypad, groupId, createScene, learnScene, pressButton } =
-    await createOffice('nlcDimmerWithSelector');
-  await learnScene(keypad, SELECTOR, createScene(30, groupId));
-  await pressButton(keypad, 1);
+describe('a hold that sends Scene Store, with the phone disconnected', () => {
+  async function createSelectorOffice() {
+    const office = await createOffice('nlcDimmerWithSelector');
+    const sceneId = office.createScene(30, office.groupId);
+    await office.learnScene(office.keypad, SELECTOR, sceneId);
+    const holdSelector = async (): Promise<void> => {
+      await office.site.disconnectPhone(office.phone);
+      await office.pressButton(office.keypad, 1);
+      office.keypad.pressButton(SELECTOR, { holdMs: 1000 });
+      await office.site.clock.advanceTime(2000);
+    };
+    return { ...office, sceneId, holdSelector };
+  }
 
-  keypad.pressButton(SELECTOR, { holdMs: 1000 });
-  const overwrittenLevel = light.output.state.scenes[1].level;
-  await site.clock.advanceTime(1000);
+  it('leaves the scene as it is', async () => {
+    const { light, holdSelector } = await createSelectorOffice();
+
+    await holdSelector();
+
+    expect(light.output.state.scenes[1].level).toBe(30);
+  });
+
+  it('leaves a scene that has been edited as it is', async () => {
+    const { site, phone, light, groupId, sceneId, holdSelector } = await createSelectorOffice();
+    const entries = [{ groupId, level: 50, cctK: 3000 }];
+    phone.session.scenes.edit(sceneId, { name: 'Level 50', entries });
+    await site.waitForSync(phone);
+
+    await holdSelector();
+
+    expect(light.output.state.scenes[1].level).toBe(50);
+  });
+});
+
+test('a light’s last scene is deleted although a keypad recalled it', async () => {
+  const { site, phone, light, keypad, groupId, createScene, learnScene } =
+    await createOffice('sceneKeypad');
+  const sceneId = createScene(30, groupId);
+  await learnScene(keypad, 1, sceneId);
+
+  phone.session.scenes.delete(sceneId);
   await site.waitForSync(phone);
 
-  expect([overwrittenLevel, light.output.state.scenes[1].level]).toEqual([100, 30]);
+  expect(listSceneNumbers(light)).toEqual([]);
 });
 
 describe('replacing', () => {

@@ -15,6 +15,7 @@ import {
   readLightState,
   UNKNOWN_LIGHT_STATE,
 } from '../../lights/lightState';
+import { bindSceneSetupServer } from '../../scenes/bindSceneSetupServer';
 import { listNewOwnScenes, renumberConflictingScenes } from '../../scenes/sceneNumbers';
 import { storeScene, writeCommonSettings } from '../../scenes/storeScene';
 import type { SettingHandler, SettingWriter } from './settingHandler';
@@ -41,6 +42,7 @@ export const sceneHandler: SettingHandler<'scene'> = {
   },
 
   async undo(link, { sceneNumber }) {
+    await bindSceneSetupServer(link);
     await sceneClient.deleteScene(link, sceneNumber);
     const levels = await readLcLevels(link);
     await lcClient.setProperties(link, chooseLevelsToKeep(link, levels), levels);
@@ -62,6 +64,7 @@ function assertNotInterrupted({ context }: DeviceLink): void {
 async function startStoring(
   link: PlannedLink,
 ): Promise<SettingWriter<'scene'> & { restoreLight(): Promise<void> }> {
+  await bindSceneSetupServer(link);
   const needsRegister = link.plan.isAutomatic || listNewOwnScenes(link).length > 0;
   const register = needsRegister ? await sceneClient.getRegister(link) : [];
   renumberConflictingScenes(link, register);
