@@ -103,6 +103,8 @@ export const groupSchema = sensorSettingsSchema.extend({
   sensorAddress: groupAddressSchema,
   roomType: roomTypeSchema.nullable(),
   calibration: calibrationSchema.nullable(),
+  /** How `turnOnMode` follows the group's buttons. Absent for a mode that the user has chosen. */
+  turnOnRule: z.enum(['byRoomType', 'manualOncePossible']).optional(),
   createdAt: timestampSchema,
 });
 
@@ -138,6 +140,8 @@ export const switchBindingSchema = z.object({
   fixedRecall: z
     .object({ sceneNumber: uint16Schema.min(1), address: groupAddressSchema })
     .optional(),
+  /** Set while the binding is the one that the switch got on joining a group. */
+  isDefault: z.literal(true).optional(),
 });
 
 export const circadianProfileSchema = z.object({
