@@ -1,5 +1,8 @@
+import type { Device } from '../domain/records/schemas';
+import type { Setting } from '../domain/settings/setting';
 import type { MeshTransport } from '../mesh/transport';
 import type { Clock } from '../runtime/clock';
+import type { Emitter } from '../runtime/Emitter';
 import type { Logger } from '../runtime/logger';
 import type { RandomSource } from '../runtime/random';
 import type { StoredStatuses } from '../storage/StoredStatuses';
@@ -7,6 +10,12 @@ import type { ZoneDocument } from '../storage/ZoneDocument';
 import type { LightOperations } from './lights/LightOperations';
 import type { StoringSlots } from './scenes/StoringSlots';
 import type { ZoneClock } from './time/ZoneClock';
+
+/** A setting that the sync engine has sent, and the device has confirmed. */
+export interface ConfirmedWrite {
+  device: Device;
+  setting: Setting;
+}
 
 /** What every engine of an open zone works on. */
 export interface ZoneContext {
@@ -19,4 +28,5 @@ export interface ZoneContext {
   operations: LightOperations;
   storingSlots: StoringSlots;
   zoneClock: ZoneClock;
+  confirmedWrites: Emitter<ConfirmedWrite>;
 }

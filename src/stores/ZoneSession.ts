@@ -4,6 +4,7 @@ import { AddQueue } from '../commissioning/adding/AddQueue';
 import { ButtonListener } from '../commissioning/buttons/ButtonListener';
 import { LightOperations } from '../commissioning/lights/LightOperations';
 import { LightReservations } from '../commissioning/lights/LightReservations';
+import { RoomMatcher } from '../commissioning/lights/RoomMatcher';
 import { LightControl } from '../commissioning/live/LightControl';
 import { LiveState } from '../commissioning/live/LiveState';
 import { StatePoller } from '../commissioning/live/StatePoller';
@@ -17,11 +18,11 @@ import { invalidateScenesOnCctChange } from '../commissioning/scenes/invalidateS
 import { StoringSlots } from '../commissioning/scenes/StoringSlots';
 import { SyncEngine } from '../commissioning/sync/SyncEngine';
 import { ZoneClock } from '../commissioning/time/ZoneClock';
-import type { ZoneContext } from '../commissioning/zoneContext';
+import type { ConfirmedWrite, ZoneContext } from '../commissioning/zoneContext';
 import { getRecord } from '../domain/records/selectors';
 import type { ZoneData } from '../domain/records/zoneData';
 import type { ConnectionState } from '../mesh/transport';
-import type { Unsubscribe } from '../runtime/Emitter';
+import { Emitter, type Unsubscribe } from '../runtime/Emitter';
 import type { Services } from '../services';
 import { createMeshNetwork } from '../storage/meshNetwork';
 import type { ZoneDocument } from '../storage/ZoneDocument';
@@ -86,6 +87,7 @@ export class ZoneSession {
       operations,
       storingSlots,
       zoneClock,
+      confirmedWrites: new Emitter<ConfirmedWrite>(),
     };
     this.zoneId = document.data.zone.id;
     this.context = context;
@@ -119,6 +121,7 @@ export class ZoneSession {
     const { sync, live, lights, poller } = this;
     const reservations = new LightReservations(context, sync, live, lights);
     const engines = { sync, live, lights, poller, reservations };
+    this.registerDisposable(new RoomMatcher(context, engines, isAdding));
     this.cleanups.push(invalidateScenesOnCctChange(context, engines));
     this.scenes = new SceneStore(context, engines);
     this.timers = this.registerDisposable(new TimerStore(context, engines));

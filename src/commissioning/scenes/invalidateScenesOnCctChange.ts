@@ -2,24 +2,29 @@ import type { Unsubscribe } from '../../runtime/Emitter';
 import type { LightingEngines } from '../lights/engines';
 import type { ZoneContext } from '../zoneContext';
 
-/**
- * A scene whose `cctK` is null holds the light's `capturedCctK`. When the user returns the light to
- * automatic control with another, such scenes are stored again, so that no recall undoes the choice.
- */
-export function invalidateScenesOnCctChange(
+/** A scene whose `cctK` is null holds the light's `capturedCctK`, so a recall would undo another. */
+export function invalidateCapturedCct(
   { statuses }: ZoneContext,
-  { sync, live, lights }: LightingEngines,
+  { sync, live }: LightingEngines,
+  lightId: string,
+): void {
+  const { cctK } = live.getDevice(lightId);
+  if (cctK === null || cctK === statuses.get(lightId).capturedCctK) return;
+  const scenes = sync.getPlan(lightId)?.list('scene') ?? [];
+  sync.invalidate(
+    lightId,
+    scenes.filter(({ value }) => value.cctK === null),
+  );
+}
+
+/** Keeps the colour temperature with which the user returns a light to automatic control. */
+export function invalidateScenesOnCctChange(
+  context: ZoneContext,
+  engines: LightingEngines,
 ): Unsubscribe {
-  return lights.onCommandConfirmed(({ target, command }) => {
+  return engines.lights.onCommandConfirmed(({ target, command }) => {
     if (command.type !== 'automatic') return;
-    for (const { id } of target.type === 'group' ? live.getMembers(target.id) : [target]) {
-      const { cctK } = live.getDevice(id);
-      if (cctK === null || cctK === statuses.get(id).capturedCctK) continue;
-      const scenes = sync.getPlan(id)?.list('scene') ?? [];
-      sync.invalidate(
-        id,
-        scenes.filter(({ value }) => value.cctK === null),
-      );
-    }
+    const lights = target.type === 'group' ? engines.live.getMembers(target.id) : [target];
+    for (const { id } of lights) invalidateCapturedCct(context, engines, id);
   });
 }

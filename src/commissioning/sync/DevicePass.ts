@@ -171,6 +171,7 @@ export class DevicePass {
     await writer.write(link, setting);
     this.host.flashChecks.recordWrite(link, setting, setting.value);
     updateStates(link, (states) => markConfirmed(states, setting));
+    link.context.confirmedWrites.emit({ device: link.device, setting });
   }
 
   /** Resolves to null if the plan changed while a batch was starting, so that `setting` is outdated. */
