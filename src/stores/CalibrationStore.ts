@@ -16,6 +16,7 @@ import type { LightingEngines } from '../commissioning/lights/engines';
 import type { SyncCounts } from '../commissioning/sync/syncProgress';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import { updateGroup } from '../domain/edits/groupEdits';
+import { findActiveCalibration } from '../domain/planning/daylightLimitations';
 import { planLcLevel } from '../domain/planning/daylightRegulator';
 import { listGroupLights } from '../domain/planning/lightProfiles';
 import type { Calibration, Device } from '../domain/records/schemas';
@@ -57,6 +58,11 @@ export class CalibrationStore {
 
   get run(): CalibrationRun | null {
     return this.runState.get();
+  }
+
+  /** Null for a group whose lights do not follow daylight, even if it was calibrated. */
+  findActive(groupId: string): Calibration | null {
+    return findActiveCalibration(this.engines.live.getIndex(), groupId);
   }
 
   /** The first is the one that `start` uses by default. */

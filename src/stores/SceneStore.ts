@@ -2,6 +2,7 @@ import { compareShallow, computed } from 'mobx';
 
 import type { LightingEngines } from '../commissioning/lights/engines';
 import { LightPreview } from '../commissioning/lights/LightPreview';
+import { readCurrentEntry } from '../commissioning/scenes/readCurrentEntry';
 import { listSceneGroupIds, recallScene } from '../commissioning/scenes/recallScene';
 import { countSavedLights } from '../commissioning/scenes/savedCounts';
 import type { SyncCounts } from '../commissioning/sync/syncProgress';
@@ -18,16 +19,13 @@ import {
   type SceneEntry,
   setDefaultScene,
 } from '../domain/edits/sceneEdits';
-import { getGroupLimitations, listGroupLights } from '../domain/planning/lightProfiles';
+import { getGroupLimitations } from '../domain/planning/lightProfiles';
 import { measureGroupUsage } from '../domain/planning/programCapacity';
 import type { ProgramUsage } from '../domain/programs/capacity';
 import { planScene } from '../domain/programs/lightProgram';
 import type { Scene } from '../domain/records/schemas';
 import { createUuid } from '../runtime/random';
 import type { ZoneDocument } from '../storage/ZoneDocument';
-
-/** For a group whose lights have no colour temperature. */
-const NEUTRAL_CCT_K = 4000;
 
 /** The scenes of the open zone. An edit that a rule refuses throws a `RuleError` and changes nothing. */
 export class SceneStore {
@@ -115,12 +113,8 @@ export class SceneStore {
     return this.preview.end();
   }
 
-  /** Reads what the group's lights show now. Resolves to null when none has answered. */
-  async readCurrentEntry(groupId: string): Promise<SceneEntry | null> {
-    const { live, lights, poller } = this.engines;
-    await poller.refreshDevices(listGroupLights(live.getIndex(), [groupId]).map(({ id }) => id));
-    live.updateSummaries();
-    const { level, cctK } = lights.getLight({ type: 'group', id: groupId });
-    return level === null ? null : { groupId, level, cctK: cctK ?? NEUTRAL_CCT_K };
+  /** Resolves to null when none of the group's lights has answered. */
+  readCurrentEntry(groupId: string): Promise<SceneEntry | null> {
+    return readCurrentEntry(this.context, this.engines, groupId);
   }
 }

@@ -2,7 +2,8 @@ import { ModelId } from '../../mesh/models';
 import { hasModel } from '../devices/capabilities';
 import { getFirmwareProfile } from '../devices/firmwareProfile';
 import { formatCount } from '../labels';
-import type { Device } from '../records/schemas';
+import type { Calibration, Device } from '../records/schemas';
+import { getRecord } from '../records/selectors';
 import { listGroupLights } from './lightProfiles';
 import type { ZoneIndex } from './zoneIndex';
 
@@ -20,6 +21,32 @@ function canFollowDaylight(light: Device): boolean {
 
 export function hasDaylightFollower(index: ZoneIndex, groupId: string): boolean {
   return listGroupLights(index, [groupId]).some(canFollowDaylight);
+}
+
+/** Whether the device that measured the group's calibration no longer reports to its lights. */
+function hasLostSensor(index: ZoneIndex, groupId: string): boolean {
+  const isCalibrated = Boolean(index.data.groups.get(groupId)?.calibration);
+  return isCalibrated && index.sensorsByGroup.get(groupId)?.luxSource === null;
+}
+
+/** The group's calibration, if a light really follows it. */
+export function findActiveCalibration(index: ZoneIndex, groupId: string): Calibration | null {
+  const isActive = hasDaylightFollower(index, groupId) && !hasLostSensor(index, groupId);
+  return (isActive && index.data.groups.get(groupId)?.calibration) || null;
+}
+
+function describeCause(sensor: Device | undefined, groupId: string): string {
+  if (sensor === undefined) return 'Its light sensor was removed.';
+  const problem = sensor.groupIds[0] === groupId ? 'is set not to report' : 'has left the group';
+  return `Its light sensor, “${sensor.name}”, ${problem}.`;
+}
+
+/** Why the group no longer follows its calibration; null while its sensor reports. */
+export function describeLostSensor(index: ZoneIndex, groupId: string): string | null {
+  if (!hasLostSensor(index, groupId)) return null;
+  const { calibration } = getRecord(index.data, 'groups', groupId);
+  const sensor = index.data.devices.get(calibration?.sensorDeviceId ?? '');
+  return `Daylight dimming has stopped. ${describeCause(sensor, groupId)} Calibrate again with another sensor.`;
 }
 
 /**

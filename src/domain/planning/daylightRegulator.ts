@@ -28,6 +28,11 @@ export function planLcLevel(
   };
 }
 
+/** The inverse of the illuminance that `planLcLevel` gives. */
+export function getLevelForLux(lux: number, targetLux: number): number {
+  return Math.min(100, Math.round(100 * Math.sqrt(lux / targetLux)));
+}
+
 /**
  * The regulator keeps integrating the last report until the next, so its default coefficients, which
  * need several reports per second, would swing the light between its minimum and full output.

@@ -4,7 +4,8 @@ import { describeDevices, formatCount, joinDetails, ROOM_TYPE_LABELS } from '../
 import { describeBasicControllers } from '../../domain/planning/basicControllers';
 import {
   describeDaylightExceptions,
-  hasDaylightFollower,
+  describeLostSensor,
+  findActiveCalibration,
 } from '../../domain/planning/daylightLimitations';
 import { createZoneIndex, type ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { Device, Group } from '../../domain/records/schemas';
@@ -94,7 +95,7 @@ function describeCalibration(
 ): string | null {
   if (calibration === null) return null;
   const exceptions = describeDaylightExceptions(index, id);
-  if (!hasDaylightFollower(index, id)) return exceptions;
+  if (!findActiveCalibration(index, id)) return describeLostSensor(index, id) ?? exceptions;
   return joinDetails(
     `Holds ${Math.round(calibration.targetLux)} lux at the sensor at 100%`,
     formatDate(input, calibration.measuredAt),

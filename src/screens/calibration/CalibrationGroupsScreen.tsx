@@ -33,12 +33,13 @@ const GroupRow = observer(function GroupRow({
   const { calibration, live } = useZoneSession();
   const openScreen = useOpenScreen();
   const canFollowDaylight = hasDaylightFollower(live.getIndex(), group.id);
-  const result = canFollowDaylight ? group.calibration : null;
+  const result = calibration.findActive(group.id);
   const preconditionFailure = calibration.getPreconditionFailure(group.id);
   const describeStatus = (): string => {
     if (preconditionFailure) return FAILURE_MESSAGES[preconditionFailure].title;
     if (!canFollowDaylight) return FAILURE_MESSAGES.noRegulator.title;
     if (result) return `Calibrated ${formatRelativeTime(result.measuredAt, nowMs)}`;
+    if (group.calibration) return 'Stopped · calibrate again';
     return `Ready · ${formatCount(calibration.listSensors(group.id).length, 'light sensor')}`;
   };
   return (

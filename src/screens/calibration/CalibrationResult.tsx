@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   describeDaylightExceptions,
+  describeLostSensor,
   hasDaylightFollower,
 } from '../../domain/planning/daylightLimitations';
 import type { Calibration } from '../../domain/records/schemas';
@@ -38,8 +39,11 @@ export const CalibrationResult = observer(function CalibrationResult({
   const sensor = data.devices.get(result.sensorDeviceId);
   const { lightCount, withHoldTimeLimit } = groups.getSensorLimitations(groupId);
   const exceptions = describeDaylightExceptions(live.getIndex(), groupId);
+  const isStored = result === data.groups.get(groupId)?.calibration;
+  const lostSensor = isStored && describeLostSensor(live.getIndex(), groupId);
   return (
     <>
+      {lostSensor && <Banner tone="warning" message={lostSensor} />}
       <Card>
         <VStack
           accessible
@@ -61,7 +65,7 @@ export const CalibrationResult = observer(function CalibrationResult({
         </VStack>
         {result.readings.length > 0 && <ReadingsChart readings={result.readings} />}
       </Card>
-      {status}
+      {!lostSensor && status}
       {exceptions && <Banner tone="warning" message={exceptions} />}
       {withHoldTimeLimit > 0 && (
         <Banner
@@ -69,7 +73,7 @@ export const CalibrationResult = observer(function CalibrationResult({
           message={`${describeShare(withHoldTimeLimit, lightCount)} won’t get a motion signal, and will slowly fade out from 14 hours after being switched on.`}
         />
       )}
-      {hasDaylightFollower(live.getIndex(), groupId) && (
+      {!lostSensor && hasDaylightFollower(live.getIndex(), groupId) && (
         <Footnote>
           {setpointLux === targetLux
             ? 'The lights dim as daylight rises, to hold this level.'

@@ -13,10 +13,13 @@ import { useNowMs } from '../common/useNowMs';
 import { useOpenScreen } from '../common/useZonePath';
 
 export const GroupTools = observer(function GroupTools({ group }: { group: Group }): ReactElement {
-  const { data } = useZoneSession();
+  const { data, calibration } = useZoneSession();
   const openScreen = useOpenScreen();
   const nowMs = useNowMs();
   const walkTest = data.walkTests.get(group.id);
+  const targetLux = calibration.findActive(group.id)?.targetLux;
+  const isStopped = group.calibration !== null && targetLux === undefined;
+  const inactiveValue = isStopped ? 'Stopped' : 'Not done';
   const openTool = (routeName: 'calibration' | 'circadian' | 'walk-test'): void =>
     openScreen('groups', group.id, routeName);
   return (
@@ -30,7 +33,8 @@ export const GroupTools = observer(function GroupTools({ group }: { group: Group
       <Row
         icon={Gauge}
         title="Calibration"
-        value={group.calibration ? formatLux(group.calibration.targetLux) : 'Not done'}
+        value={targetLux ? formatLux(targetLux) : inactiveValue}
+        valueTone={isStopped ? 'warning' : undefined}
         onPress={() => openTool('calibration')}
       />
       <Row

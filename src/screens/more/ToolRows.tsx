@@ -16,13 +16,13 @@ import { countUncomparedDevices } from '../syncStatus/describeSync';
 /** The tools that check and finish a job, each with how it stands. */
 export const ToolRows = observer(function ToolRows(): ReactElement {
   const session = useZoneSession();
-  const { devices, compliance, groups } = session;
+  const { calibration, devices, compliance, groups } = session;
   const openScreen = useOpenScreen();
   const attentionCount = devices.attentionDeviceIds.length;
   // The check runs again on every confirmation, so a tab that is out of sight must not observe it.
   const isCheckShown = useIsFocused() && countUncomparedDevices(session) === 0;
   const counts = isCheckShown && groups.list.length > 0 && compliance.counts;
-  const calibratedCount = groups.list.filter((group) => group.calibration !== null).length;
+  const calibratedCount = groups.list.filter(({ id }) => calibration.findActive(id)).length;
   return (
     <RowGroup>
       <Row
