@@ -29,6 +29,19 @@ export async function runSteps<Result>(
   }
 }
 
+/** Ends with `undefined` before the first step at which `canContinue` is false. */
+export function* runWhile<Result>(
+  steps: Steps<Result>,
+  canContinue: () => boolean,
+): Steps<Result | undefined> {
+  while (canContinue()) {
+    const step = steps.next();
+    if (step.done) return step.value;
+    yield step.value;
+  }
+  return undefined;
+}
+
 /** One step for each item. With `progressRange`, the progress moves evenly through that range. */
 export function* mapInSteps<Item, Result>(
   items: readonly Item[],

@@ -13,6 +13,7 @@ import type { DeviceReading, ReadFailure } from '../domain/takeOver/reading';
 import { hasMeshErrorCode } from '../mesh/errors';
 import { forEachConcurrently } from '../runtime/concurrency';
 import type { Unsubscribe } from '../runtime/Emitter';
+import { runSteps, runWhile, type Steps } from '../runtime/steps';
 
 const CONCURRENT_READ_COUNT = 16;
 
@@ -20,7 +21,13 @@ const CONCURRENT_READ_COUNT = 16;
 export type TakeOverState =
   | { status: 'idle' }
   | { status: 'reading' | 'stopped' | 'interrupted'; readCount: number; totalCount: number }
-  | { status: 'preview'; proposal: TakeOverProposal; hasUnreadDevices: boolean };
+  | {
+      status: 'preview';
+      proposal: TakeOverProposal;
+      hasUnreadDevices: boolean;
+      /** The zone has changed, and the next preview is being computed. */
+      isOutdated: boolean;
+    };
 
 /** Reads the devices that another app has set up, and takes them over as its preview says. */
 export class TakeOverStore {
@@ -30,14 +37,14 @@ export class TakeOverStore {
   private readonly unsubscribe: Unsubscribe;
   private selectedNodeId: string | undefined;
   private abortController = new AbortController();
+  /** Since the computation of the preview began. */
+  private hasZoneChanged = false;
 
   constructor(
     private readonly context: ZoneContext,
     private readonly sync: SyncEngine,
   ) {
-    this.unsubscribe = context.document.onChange(() => {
-      if (this.state.status === 'preview') this.showPreview();
-    });
+    this.unsubscribe = context.document.onChange(() => this.handleZoneChange());
   }
 
   get state(): TakeOverState {
@@ -49,9 +56,7 @@ export class TakeOverStore {
    * `reset`. Never rejects.
    */
   async readDevices(deviceId?: string): Promise<void> {
-    this.abortController.abort();
-    this.abortController = new AbortController();
-    const { signal } = this.abortController;
+    const signal = this.restartWork();
     const { document, logger } = this.context;
     this.selectedNodeId = deviceId && (document.data.devices.get(deviceId)?.nodeId ?? deviceId);
     const selected = this.listSelectedNodes();
@@ -71,7 +76,7 @@ export class TakeOverStore {
         readCount += this.countDevices([device]);
         this.setState({ status: 'reading', readCount, totalCount });
       });
-      if (!signal.aborted) this.showPreview();
+      await this.showPreview(signal);
     } catch (error) {
       if (signal.aborted) return;
       this.abortController.abort();
@@ -89,7 +94,8 @@ export class TakeOverStore {
   /** Does what the preview says. Throws a `RuleError` if the lights cannot hold the result. */
   confirm(): void {
     const { state } = this;
-    if (state.status !== 'preview') throw new Error(`No preview with status=${state.status}`);
+    if (state.status !== 'preview' || state.isOutdated)
+      throw new Error(`No current preview with status=${state.status}`);
     runInAction(() => {
       applyTakeOver(this.context, this.sync, state.proposal);
       this.reset();
@@ -106,6 +112,13 @@ export class TakeOverStore {
   dispose(): void {
     this.reset();
     this.unsubscribe();
+  }
+
+  /** Aborts the reading or the preview that is under way, and returns the signal for the next. */
+  private restartWork(): AbortSignal {
+    this.abortController.abort();
+    this.abortController = new AbortController();
+    return this.abortController.signal;
   }
 
   /** Their primary devices. */
@@ -136,8 +149,29 @@ export class TakeOverStore {
     }
   }
 
-  private showPreview(): void {
-    const { document, statuses } = this.context;
+  /** Starts over when the zone changes between two steps. */
+  private async showPreview(signal: AbortSignal): Promise<void> {
+    const isCurrent = (): boolean => !signal.aborted && !this.hasZoneChanged;
+    while (!signal.aborted) {
+      this.hasZoneChanged = false;
+      const preview = await runSteps(this.context.clock, runWhile(this.createPreview(), isCurrent));
+      if (preview && isCurrent()) return this.setState(preview);
+    }
+  }
+
+  private handleZoneChange(): void {
+    this.hasZoneChanged = true;
+    const { state } = this;
+    if (state.status !== 'preview' || state.isOutdated) return;
+    this.setState({ ...state, isOutdated: true });
+    // The readings are kept, so only the preview is computed again.
+    this.showPreview(this.restartWork()).catch((error: unknown) => {
+      this.context.logger.error('Take-over preview failed', { error: String(error) });
+    });
+  }
+
+  private *createPreview(): Steps<TakeOverState> {
+    const { document, statuses, random, clock } = this.context;
     const readings = new Map<string, DeviceReading>();
     const failures = [];
     for (const { nodeId } of this.listSelectedNodes()) {
@@ -145,12 +179,18 @@ export class TakeOverStore {
       if (Array.isArray(result)) result.forEach((each) => readings.set(each.device.id, each));
       else failures.push(createNote({ kind: result }, ...listNodeDevices(document.data, nodeId)));
     }
-    const proposal = proposeTakeOver(document.data, readings, (id) => statuses.get(id));
-    this.setState({
+    const proposal = yield* proposeTakeOver(document.data, readings, {
+      installationId: document.installationId,
+      random,
+      timeMs: clock.getTimeMs(),
+      getStatus: (id) => statuses.get(id),
+    });
+    return {
       status: 'preview',
       proposal: { ...proposal, notes: [...mergeNotes(failures), ...proposal.notes] },
       hasUnreadDevices: failures.length > 0,
-    });
+      isOutdated: false,
+    };
   }
 
   private setState(state: TakeOverState): void {

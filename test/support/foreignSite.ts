@@ -115,12 +115,12 @@ function encodeNode(node: SimulatedNode): object {
     features: { relay: 1, proxy: 1, friend: 2, lowPower: features.lowPower ? 1 : 2 },
     elements: elements.map(({ sigModelIds, vendorModelIds }, index) => ({
       models: [...sigModelIds, ...vendorModelIds].map((modelId) => {
-        const address = node.getPublication(modelId, index)?.publishAddress;
+        const { publishAddress: address, appKeyIndex } = node.getPublication(modelId, index) ?? {};
         return {
           modelId: formatHex(modelId, vendorModelIds.includes(modelId) ? 8 : 4),
           bind: node.isBound(modelId, index) ? [0] : [],
           subscribe: node.listSubscriptions(modelId, index).map((each) => formatHex(each)),
-          publish: address && { address: formatHex(address), index: 0 },
+          publish: address && { address: formatHex(address), index: appKeyIndex },
         };
       }),
     })),

@@ -49,7 +49,13 @@ const kindsSchema = z.discriminatedUnion('kind', [
   defineKind(
     'publication',
     modelFields,
-    z.object({ address: addressSchema, periodS: z.number(), ttl: z.int() }),
+    z.object({
+      address: addressSchema,
+      periodS: z.number(),
+      ttl: z.int(),
+      /** Set when the model publishes with an application key that is not the zone's. */
+      usesOtherKey: z.literal(true).optional(),
+    }),
   ),
   defineKind('trim', {}, z.number()),
   defineKind('lcProperty', { property: lcPropertySchema }, z.number()),

@@ -1,5 +1,5 @@
 import { isVendorModelId, ModelId } from '../../mesh/models';
-import { groupBy } from '../../runtime/groupBy';
+import { mapInSteps, type Steps } from '../../runtime/steps';
 import { isLight, listButtons } from '../devices/capabilities';
 import type { Device } from '../records/schemas';
 import type { Setting } from '../settings/setting';
@@ -11,6 +11,8 @@ const CLIENT_MODEL_IDS = [
 ];
 const SENSOR_INPUT_MODEL_IDS: number[] = [ModelId.lcServer, ModelId.sensorClient];
 const FIRST_MULTICAST_ADDRESS = 0x8000;
+
+type LinkKind = 'subscription' | 'publication';
 
 /** A model that publishes or subscribes to `address`. */
 export interface Endpoint {
@@ -28,10 +30,7 @@ export function isUnicast(address: number): boolean {
   return address < FIRST_MULTICAST_ADDRESS;
 }
 
-export function toEndpoint(
-  device: Device,
-  link: Setting<'subscription' | 'publication'>,
-): Endpoint {
+export function toEndpoint(device: Device, link: Setting<LinkKind>): Endpoint {
   const address = link.kind === 'subscription' ? link.address : link.value.address;
   return { device, elementAddress: link.elementAddress, modelId: link.modelId, address };
 }
@@ -52,25 +51,18 @@ export function canReceive(senderId: number, receiverId: number): boolean {
 
 /** Which model of a site sends to which. */
 export class SiteLinks {
-  private readonly subscribersByAddress: Map<number, Endpoint[]>;
+  private readonly endpointsByDevice = new Map<string, Record<LinkKind, Endpoint[]>>();
+  private readonly subscribersByAddress = new Map<number, Endpoint[]>();
   private readonly devicesByAddress = new Map<number, Device>();
 
-  constructor(
-    devices: Device[],
-    private readonly getSettings: (device: Device) => SettingSet,
-  ) {
-    const subscribers = devices.flatMap((device) => this.listEndpoints(device, 'subscription'));
-    this.subscribersByAddress = groupBy(subscribers, ({ address }) => address);
-    for (const device of devices) {
-      for (const index of device.elementIndexes)
-        this.devicesByAddress.set(device.node.unicastAddress + index, device);
-    }
+  static *index(devices: Device[], getSettings: (device: Device) => SettingSet): Steps<SiteLinks> {
+    const links = new SiteLinks();
+    yield* mapInSteps(devices, (device) => links.addDevice(device, getSettings(device)));
+    return links;
   }
 
-  listEndpoints(device: Device, kind: 'subscription' | 'publication'): Endpoint[] {
-    return this.getSettings(device)
-      .list(kind)
-      .map((link) => toEndpoint(device, link));
+  listEndpoints({ id }: Device, kind: LinkKind): Endpoint[] {
+    return this.endpointsByDevice.get(id)?.[kind] ?? [];
   }
 
   /** The publications of the device's sensors of `kind`. */
@@ -106,5 +98,17 @@ export class SiteLinks {
 
   listDrivenLights(sender: Endpoint): Device[] {
     return this.listReceivingDevices(sender).filter(isLight);
+  }
+
+  private addDevice(device: Device, settings: SettingSet): void {
+    const subscription = settings.list('subscription').map((link) => toEndpoint(device, link));
+    const publication = settings.list('publication').map((link) => toEndpoint(device, link));
+    this.endpointsByDevice.set(device.id, { subscription, publication });
+    for (const subscriber of subscription) {
+      const others = this.subscribersByAddress.get(subscriber.address) ?? [];
+      this.subscribersByAddress.set(subscriber.address, [...others, subscriber]);
+    }
+    for (const index of device.elementIndexes)
+      this.devicesByAddress.set(device.node.unicastAddress + index, device);
   }
 }

@@ -1,9 +1,11 @@
 import { ModelId, OUTPUT_MODEL_IDS } from '../../mesh/models';
+import { mapInSteps, type Steps } from '../../runtime/steps';
 import { isLight, listModelAddresses } from '../devices/capabilities';
 import { updateDevice } from '../edits/deviceEdits';
 import type { Device } from '../records/schemas';
 import { getRecord, listNodeDevices } from '../records/selectors';
 import type { SettingSet } from '../settings/SettingSet';
+import { groupAutomaticLights } from './groupAutomaticLights';
 import { createNote, type TakeOverNote } from './notes';
 import type { Endpoint } from './SiteLinks';
 import {
@@ -15,23 +17,24 @@ import {
 } from './takeOverSite';
 
 /** Puts each output in the groups that it subscribes to, and each sensor in that of its lights. */
-export function adoptGroups(site: TakeOverSite): TakeOverNote[] {
-  const lights = listTakenDevices(site).filter(isLight);
-  site.draft.apply(
-    lights.map((light) => updateDevice(light.id, { groupIds: listLightGroupIds(site, light) })),
+export function* adoptGroups(site: TakeOverSite): Steps<TakeOverNote[]> {
+  const changes = yield* mapInSteps(listTakenDevices(site).filter(isLight), (light) =>
+    updateDevice(light.id, { groupIds: listLightGroupIds(site, light) }),
   );
+  site.draft.apply(changes);
+  yield* groupAutomaticLights(site);
   for (const device of site.draft.data.devices.values()) {
     const isUnread = !device.node.isManaged;
     if (isUnread || site.readings.has(device.id)) adoptSensorGroup(site, device);
+    yield;
   }
-  return listTakenDevices(site)
-    .filter(isLight)
-    .flatMap((light) => {
-      const heldIds = listSubscribedGroupIds(site, light, getHeldSettings(site, light));
-      return light.groupIds.map((groupId) =>
-        createNote({ kind: heldIds.includes(groupId) ? 'group' : 'newGroup', groupId }, light),
-      );
-    });
+  const notes = yield* mapInSteps(listTakenDevices(site).filter(isLight), (light) => {
+    const heldIds = listSubscribedGroupIds(site, light, getHeldSettings(site, light));
+    return light.groupIds.map((groupId) =>
+      createNote({ kind: heldIds.includes(groupId) ? 'group' : 'newGroup', groupId }, light),
+    );
+  });
+  return notes.flat();
 }
 
 function listSubscribedGroupIds(site: TakeOverSite, light: Device, settings: SettingSet): string[] {

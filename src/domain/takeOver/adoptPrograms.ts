@@ -2,6 +2,7 @@
 // that it was stored with. So no scene is kept, nor a scheduler entry that recalls one.
 import { ModelId } from '../../mesh/models';
 import { ANY_DAY, ANY_YEAR, EVERY_MONTH } from '../../mesh/tables/sceneAndTime';
+import { mapInSteps, type Steps } from '../../runtime/steps';
 import { findModelAddress, isLight } from '../devices/capabilities';
 import { createTimer, type TimerDraft } from '../edits/timerEdits';
 import { createLightProfile, memoizeByProfile } from '../planning/lightProfiles';
@@ -18,17 +19,18 @@ import type { Device, Timer } from '../records/schemas';
 import { getSettingKey, type SettingSubject } from '../settings/setting';
 import { createNote, type TakeOverNote } from './notes';
 import type { DeviceReading, HeldEntry } from './reading';
-import { hasManagedLight, listTakenDevices, type TakeOverSite } from './takeOverSite';
+import { isGroupConfigured, listTakenDevices, type TakeOverSite } from './takeOverSite';
 
 /** Creates a group's timer for each on or off entry that all of its lights with a scheduler hold. */
-export function adoptTimers(site: TakeOverSite): void {
+export function* adoptTimers(site: TakeOverSite): Steps<void> {
   const index = createZoneIndex(site.draft.data);
   for (const [groupId, members] of index.membersByGroup) {
+    yield;
     const lights = members.filter(
       (light) => site.readings.has(light.id) && createLightProfile(index, light).canSchedule,
     );
     const [first] = lights;
-    if (!first || hasManagedLight(site, members)) continue;
+    if (!first || isGroupConfigured(site, groupId, members)) continue;
     for (const entry of listEntries(site, first).filter(isWeekly)) {
       for (const action of ['on', 'off'] as const) {
         const draft: TimerDraft = {
@@ -54,9 +56,9 @@ export function adoptTimers(site: TakeOverSite): void {
 }
 
 /** Compares the scenes and entries that the lights hold with those that they will hold. */
-export function comparePrograms(site: TakeOverSite, index: ZoneIndex): TakeOverNote[] {
+export function* comparePrograms(site: TakeOverSite, index: ZoneIndex): Steps<TakeOverNote[]> {
   const getProgram = memoizeByProfile((profile) => planLightProgram(index.data, profile));
-  return listTakenDevices(site).flatMap((device) => {
+  const deviceNotes = yield* mapInSteps(listTakenDevices(site), (device) => {
     const program = isLight(device)
       ? getProgram(createLightProfile(index, device))
       : { scenes: [], entries: [] };
@@ -92,6 +94,7 @@ export function comparePrograms(site: TakeOverSite, index: ZoneIndex): TakeOverN
       ?.sceneNumbers.some((number) => !keptActions.some((each) => each.sceneNumber === number));
     return hasOldScene ? [createNote({ kind: 'scenes' }, device), ...notes] : notes;
   });
+  return deviceNotes.flat();
 }
 
 /** Every scene and entry that the device holds. Each is removed, or written anew if it is planned. */
@@ -146,7 +149,10 @@ function isNightlyReturn({ entries }: LightProgram, entry: HeldEntry): boolean {
 
 function findTimer(index: ZoneIndex, light: Device, entry: HeldEntry): Timer | undefined {
   return [...index.data.timers.values()].find(
-    (timer) => timer.enabled && isEntryOfTimer(index, light, entry, timer),
+    (timer) =>
+      timer.enabled &&
+      light.groupIds.includes(timer.targetId) &&
+      isEntryOfTimer(index, light, entry, timer),
   );
 }
 

@@ -18,8 +18,9 @@ import { createNote, type TakeOverNote } from './notes';
 import {
   findMostFrequent,
   getHeldSettings,
-  hasManagedLight,
+  isGroupConfigured,
   type TakeOverSite,
+  wasAutomatic,
 } from './takeOverSite';
 
 /** Which lights a device's motion sensor drives. */
@@ -41,7 +42,7 @@ export function adoptSensorSettings(site: TakeOverSite): TakeOverNote[] {
       (light) => isDriven(light) && getHeldSettings(site, light).has({ kind: 'lcMode' }),
     );
 
-    const isAdopted = lights.length > 0 && !hasManagedLight(site, members);
+    const isAdopted = lights.length > 0 && !isGroupConfigured(site, groupId, members);
     if (isAdopted) {
       const trims = lights.flatMap(
         (light) => getHeldSettings(site, light).getValue({ kind: 'trim' }) ?? [],
@@ -86,7 +87,10 @@ export function listDaylightIds(site: TakeOverSite): Set<string> {
   return new Set(readings.map(({ device }) => device.id));
 }
 
-function listSensorDrivenIds({ draft, links }: TakeOverSite, kind: 'motion' | 'lux'): Set<string> {
+export function listSensorDrivenIds(
+  { draft, links }: TakeOverSite,
+  kind: 'motion' | 'lux',
+): Set<string> {
   const senders = [...draft.data.devices.values()].flatMap((device) =>
     links.listSensorSenders(device, kind),
   );
@@ -96,7 +100,7 @@ function listSensorDrivenIds({ draft, links }: TakeOverSite, kind: 'motion' | 'l
 }
 
 /** Some luminaires pass their own sensor's reports to the controller without a publication. */
-function getMotionReach(
+export function getMotionReach(
   site: TakeOverSite,
   device: Device,
   motionLightIds: Set<string>,
@@ -110,10 +114,7 @@ function getMotionReach(
     );
     return !isToGroup && lights.every(({ id }) => id === device.id) ? 'own' : 'group';
   }
-  const isAutomatic =
-    getHeldSettings(site, device).getValue({ kind: 'lcMode' }) === true ||
-    site.getStatus(device.id).wasAutomatic === true;
-  return isAutomatic && !motionLightIds.has(device.id) ? 'own' : 'none';
+  return wasAutomatic(site, device) && !motionLightIds.has(device.id) ? 'own' : 'none';
 }
 
 function isMotionDisabled(

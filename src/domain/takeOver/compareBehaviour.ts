@@ -1,3 +1,4 @@
+import { mapInSteps, type Steps } from '../../runtime/steps';
 import type { Device } from '../records/schemas';
 import type { SettingSubject } from '../settings/setting';
 import type { SettingSet } from '../settings/SettingSet';
@@ -15,12 +16,12 @@ const TIMING_SUBJECTS: SettingSubject[] = [
 ];
 
 /** The settings in which a light's plan differs from what it holds. */
-export function compareSettings(
+export function* compareSettings(
   site: TakeOverSite,
   getPlan: (device: Device) => SettingSet,
-): TakeOverNote[] {
+): Steps<TakeOverNote[]> {
   const daylightIds = listDaylightIds(site);
-  return listTakenDevices(site).flatMap((device) => {
+  const deviceNotes = yield* mapInSteps(listTakenDevices(site), (device) => {
     const held = normalizeStages(getHeldSettings(site, device));
     const plan = normalizeStages(getPlan(device));
     const followsDaylight = daylightIds.has(device.id);
@@ -35,6 +36,7 @@ export function compareSettings(
     });
     return followsDaylight ? [createNote({ kind: 'daylight' }, device), ...notes] : notes;
   });
+  return deviceNotes.flat();
 }
 
 function listLevelSubjects(plan: SettingSet): SettingSubject[] {
@@ -46,8 +48,11 @@ function listLevelSubjects(plan: SettingSet): SettingSubject[] {
 }
 
 /** The devices that start or stop receiving another device's motion reports. */
-export function compareSensorReach(site: TakeOverSite, newLinks: SiteLinks): TakeOverNote[] {
-  return [...site.draft.data.devices.values()].flatMap((sensor) => {
+export function* compareSensorReach(
+  site: TakeOverSite,
+  newLinks: SiteLinks,
+): Steps<TakeOverNote[]> {
+  const sensorNotes = yield* mapInSteps([...site.draft.data.devices.values()], (sensor) => {
     const listReceiverIds = (links: SiteLinks): Set<string> => {
       const senders = links.listSensorSenders(sensor, 'motion');
       const receivers = senders.flatMap((sender) => links.listReceivingDevices(sender));
@@ -61,4 +66,5 @@ export function compareSensorReach(site: TakeOverSite, newLinks: SiteLinks): Tak
     ];
     return notes.filter(({ deviceIds }) => deviceIds.length > 0);
   });
+  return sensorNotes.flat();
 }

@@ -1,4 +1,5 @@
 import { groupBy } from '../../runtime/groupBy';
+import { mapInSteps, type Steps } from '../../runtime/steps';
 import { updateNode } from '../edits/nodeEdits';
 import { createDevicePlanner } from '../planning/programSettings';
 import { createZoneIndex } from '../planning/zoneIndex';
@@ -9,7 +10,6 @@ import type { ZoneChange, ZoneData } from '../records/zoneData';
 import type { Setting, SettingSubject } from '../settings/setting';
 import { SettingSet } from '../settings/SettingSet';
 import { indexSettingStates, markUnknown, type SettingStates } from '../settings/settingState';
-import type { StoredStatus } from '../settings/storedStatus';
 import { adoptButtons } from './adoptButtons';
 import { adoptGroups } from './adoptGroups';
 import { adoptTimers, comparePrograms, listProgramSubjects } from './adoptPrograms';
@@ -19,7 +19,13 @@ import { createNote, mergeNotes, type TakeOverNote } from './notes';
 import type { DeviceReading, Readings } from './reading';
 import { reviewLinks } from './reviewLinks';
 import { SiteLinks } from './SiteLinks';
-import { getHeldSettings, listTakenDevices, type TakeOverSite } from './takeOverSite';
+import {
+  getHeldSettings,
+  getStoredSettings,
+  listTakenDevices,
+  type TakeOverEnvironment,
+  type TakeOverSite,
+} from './takeOverSite';
 import { ZoneDraft } from './ZoneDraft';
 
 export interface TakeOverProposal {
@@ -37,27 +43,30 @@ export interface TakeOverProposal {
 }
 
 /** Adopts what the zone can express of `allReadings`, and says what becomes of the rest. */
-export function proposeTakeOver(
+export function* proposeTakeOver(
   original: ZoneData,
   allReadings: Readings,
-  getStatus: (deviceId: string) => StoredStatus,
-): TakeOverProposal {
-  const site = createSite(original, allReadings, getStatus);
+  environment: TakeOverEnvironment,
+): Steps<TakeOverProposal> {
+  const site = yield* createSite(original, allReadings, environment);
   const skipped = [...allReadings.values()].filter(({ device }) => !site.readings.has(device.id));
-  const adoptionNotes = [...adoptGroups(site), ...adoptButtons(site), ...adoptSensorSettings(site)];
-  adoptTimers(site);
+  const groupNotes = yield* adoptGroups(site);
+  const buttonNotes = adoptButtons(site);
+  yield;
+  const sensorNotes = adoptSensorSettings(site);
+  yield* adoptTimers(site);
 
   const { data, changes } = site.draft;
   const index = createZoneIndex(data);
   const planDevice = createDevicePlanner(index);
-  const plans = new Map<string, SettingSet>();
-  const getPlan = (device: Device): SettingSet => {
-    const plan = plans.get(device.id) ?? planDevice(device);
-    plans.set(device.id, plan);
-    return plan;
-  };
-  const { reviews, notes: linkNotes } = reviewLinks(site, getPlan);
-  const newLinks = new SiteLinks([...data.devices.values()], (device) =>
+  const devices = [...data.devices.values()];
+  const managedDevices = devices.filter(({ node }) => node.isManaged);
+  const plans = new Map(
+    yield* mapInSteps(managedDevices, (device) => [device.id, planDevice(device)] as const),
+  );
+  const getPlan = (device: Device): SettingSet => plans.get(device.id) ?? new SettingSet();
+  const { reviews, notes: linkNotes } = yield* reviewLinks(site, getPlan);
+  const newLinks = yield* SiteLinks.index(devices, (device) =>
     device.node.isManaged
       ? new SettingSet([
           ...(reviews.get(device.id)?.kept ?? []),
@@ -71,13 +80,16 @@ export function proposeTakeOver(
     const reading = site.readings.get(device.id);
     const removed = reviews.get(device.id)?.removed ?? [];
     if (reading) states.set(device.id, createStates(reading, getPlan(device), removed));
+    yield;
   }
   const notes = mergeNotes([
     ...skipped.map(({ device }) => createNote({ kind: 'drivesUnmanaged' }, device)),
-    ...adoptionNotes,
-    ...compareSettings(site, getPlan),
-    ...compareSensorReach(site, newLinks),
-    ...comparePrograms(site, index),
+    ...groupNotes,
+    ...buttonNotes,
+    ...sensorNotes,
+    ...(yield* compareSettings(site, getPlan)),
+    ...(yield* compareSensorReach(site, newLinks)),
+    ...(yield* comparePrograms(site, index)),
     ...linkNotes,
   ]);
   return {
@@ -101,22 +113,31 @@ function manageNodesByGroup(site: TakeOverSite): ZoneChange[] {
 }
 
 /** Leaves out the nodes that must wait, which may in turn make others wait. */
-function createSite(
+function* createSite(
   original: ZoneData,
   readings: Readings,
-  getStatus: TakeOverSite['getStatus'],
-): TakeOverSite {
+  environment: TakeOverEnvironment,
+): Steps<TakeOverSite> {
   const draft = new ZoneDraft(original);
   for (const { device } of readings.values()) draft.apply(manageDevice(original, readings, device));
-  const links = new SiteLinks([...draft.data.devices.values()], (device) =>
-    getHeldSettings({ readings, getStatus }, device),
+  const devices = [...draft.data.devices.values()];
+  const heldSettings = new Map<string, SettingSet>();
+  for (const { id } of devices) {
+    heldSettings.set(
+      id,
+      readings.get(id)?.settings ?? getStoredSettings(environment.getStatus(id)),
+    );
+    yield;
+  }
+  const links = yield* SiteLinks.index(devices, (device) =>
+    getHeldSettings({ heldSettings }, device),
   );
-  const site = { original, draft, readings, links, getStatus };
+  const site = { ...environment, original, draft, readings, heldSettings, links };
   const waiting = listTakenDevices(site).filter((device) => drivesUnmanagedLight(site, device));
   if (waiting.length === 0) return site;
   const nodeIds = new Set(waiting.map(({ nodeId }) => nodeId));
   const remaining = [...readings].filter(([, { device }]) => !nodeIds.has(device.nodeId));
-  return createSite(original, new Map(remaining), getStatus);
+  return yield* createSite(original, new Map(remaining), environment);
 }
 
 /** Stores what the node said of itself, and keeps the names and groups that the zone has by now. */

@@ -1,5 +1,6 @@
 import { isVendorModelId, ModelId } from '../../mesh/models';
 import { groupBy } from '../../runtime/groupBy';
+import type { Steps } from '../../runtime/steps';
 import { isBatteryPowered, isLight, listButtons } from '../devices/capabilities';
 import type { Device } from '../records/schemas';
 import { getRecord } from '../records/selectors';
@@ -32,10 +33,10 @@ export interface LinkReview {
  * Keeps an unplanned publication that something still needs, and the subscriptions that receive it or
  * an unmanaged device's. The results are by device ID.
  */
-export function reviewLinks(
+export function* reviewLinks(
   site: TakeOverSite,
   getPlan: GetPlan,
-): { reviews: Map<string, LinkReview>; notes: TakeOverNote[] } {
+): Steps<{ reviews: Map<string, LinkReview>; notes: TakeOverNote[] }> {
   const devices = listReviewedDevices(site);
   const listUnplanned = <Kind extends Link['kind'] | 'buttonAction'>(
     device: Device,
@@ -78,6 +79,7 @@ export function reviewLinks(
   ];
   const reviews = new Map<string, LinkReview>();
   for (const device of devices) {
+    yield;
     const subscribers = site.links.listEndpoints(device, 'subscription');
     const isKept = (link: Link): boolean =>
       link.kind === 'publication'

@@ -1,7 +1,10 @@
+import type { RandomSource } from '../../runtime/random';
 import { isLight } from '../devices/capabilities';
 import type { Device } from '../records/schemas';
 import { getRecord, listNodeDevices } from '../records/selectors';
+import { isSameValue } from '../records/stamps';
 import type { ZoneData } from '../records/zoneData';
+import { DEFAULT_SENSOR_SETTINGS } from '../sensorBehaviour';
 import { SettingSet } from '../settings/SettingSet';
 import { listConfirmedSettings } from '../settings/settingState';
 import type { StoredStatus } from '../settings/storedStatus';
@@ -9,21 +12,30 @@ import type { Readings } from './reading';
 import type { SiteLinks } from './SiteLinks';
 import type { ZoneDraft } from './ZoneDraft';
 
+/** What a take-over needs of the phone. */
+export interface TakeOverEnvironment {
+  installationId: string;
+  random: RandomSource;
+  timeMs: number;
+  getStatus(deviceId: string): StoredStatus;
+}
+
 /** What each step of `proposeTakeOver` works on. */
-export interface TakeOverSite {
+export interface TakeOverSite extends TakeOverEnvironment {
   /** The zone as it is. */
   original: ZoneData;
   /** The zone with what the steps before have adopted. */
   draft: ZoneDraft;
   /** Of the devices that are taken over. */
   readings: Readings;
+  /** Of every device, by ID: its reading, else what is stored. */
+  heldSettings: ReadonlyMap<string, SettingSet>;
   /** As the devices hold them now. */
   links: SiteLinks;
-  getStatus(deviceId: string): StoredStatus;
 }
 
 /** What the database listed, and what the device has confirmed since. */
-function getStoredSettings({ foreignSettings = [], settings }: StoredStatus): SettingSet {
+export function getStoredSettings({ foreignSettings = [], settings }: StoredStatus): SettingSet {
   return new SettingSet([...foreignSettings, ...listConfirmedSettings(settings)]);
 }
 
@@ -38,10 +50,18 @@ export function getNodeSettings(
 }
 
 export function getHeldSettings(
-  site: Pick<TakeOverSite, 'readings' | 'getStatus'>,
+  { heldSettings }: Pick<TakeOverSite, 'heldSettings'>,
   { id }: Device,
 ): SettingSet {
-  return site.readings.get(id)?.settings ?? getStoredSettings(site.getStatus(id));
+  return heldSettings.get(id) ?? new SettingSet();
+}
+
+/** Whether the light's controller is on, or was until a command from this app. */
+export function wasAutomatic(site: TakeOverSite, light: Device): boolean {
+  return (
+    getHeldSettings(site, light).getValue({ kind: 'lcMode' }) === true ||
+    site.getStatus(light.id).wasAutomatic === true
+  );
 }
 
 /** As they are in the draft. */
@@ -58,12 +78,27 @@ export function listReviewedDevices(site: TakeOverSite): Device[] {
   });
 }
 
-/** Whether the zone's settings and timers for a group of these `members` are already in use. */
-export function hasManagedLight({ original }: TakeOverSite, members: Device[]): boolean {
-  return members.some(({ id }) => {
-    const device = original.devices.get(id);
-    return device !== undefined && isLight(device) && device.node.isManaged;
-  });
+/**
+ * Whether the zone's settings and timers for the group are in use. They are not where the user has only
+ * added lights to a group that the other app has set up.
+ */
+export function isGroupConfigured(site: TakeOverSite, groupId: string, members: Device[]): boolean {
+  const managedLights = members.filter(
+    (member) => isLight(member) && member.node.isManaged && !site.readings.has(member.id),
+  );
+  if (managedLights.length === 0) return false;
+  const group = getRecord(site.original, 'groups', groupId);
+  const isForeignGroup = members.some(({ id }) =>
+    site.readings
+      .get(id)
+      ?.settings.list('subscription')
+      .some(({ address }) => address === group.groupAddress),
+  );
+  const isEdited = !isSameValue(group, { ...group, ...DEFAULT_SENSOR_SETTINGS, calibration: null });
+  const wasAdopted = managedLights.some(
+    ({ id }) => site.getStatus(id).foreignSettingsReadAt !== undefined,
+  );
+  return !isForeignGroup || isEdited || wasAdopted;
 }
 
 /** The most frequent of `values`, and of equally frequent ones the first. */

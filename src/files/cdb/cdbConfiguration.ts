@@ -56,9 +56,15 @@ function readSettings(
       for (const address of subscribe) {
         if (address !== null) links.push({ kind: 'subscription', ...model, address, value: true });
       }
-      if (!publish?.address || (publish.index ?? bind[0]) !== appKeyIndex) continue;
+      if (!publish?.address) continue;
+      const usesOtherKey = (publish.index ?? bind[0]) !== appKeyIndex;
       const periodS = (publish.period ?? 0) / 1000;
-      const value = { address: publish.address, periodS, ttl: publish.ttl };
+      const value = {
+        address: publish.address,
+        periodS,
+        ttl: publish.ttl,
+        ...(usesOtherKey && { usesOtherKey }),
+      };
       links.push({ kind: 'publication', ...model, value });
     }
   }

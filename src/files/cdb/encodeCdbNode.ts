@@ -33,7 +33,11 @@ export function encodeCdbNode(zone: Zone, device: Device, statuses: StoredStatus
       subscribe: subscriptions
         .filter((each) => each.elementAddress === elementAddress && each.modelId === modelId)
         .map(({ address }) => formatHex(address)),
-      publish: publication && encodePublication(publication, zone.appKeyIndex),
+      // The file has only the zone's application key.
+      publish:
+        publication && !publication.usesOtherKey
+          ? encodePublication(publication, zone.appKeyIndex)
+          : undefined,
     };
   };
   const elements = Array.from({ length: node.elementCount }, (_, index) => {

@@ -54,7 +54,9 @@ export const TakeOverScreen = observer(function TakeOverScreen(): ReactElement {
     }
     if (deviceCount > 0) {
       const label = `Take over ${formatCount(deviceCount, 'device')}`;
-      return <Button label={label} onPress={() => void runAction(confirm)} />;
+      return (
+        <Button label={label} isBusy={state.isOutdated} onPress={() => void runAction(confirm)} />
+      );
     }
     if (retryAction) return <Button {...retryAction} icon={RefreshCw} isDisabled={!isConnected} />;
     return <Button label="Back" variant="secondary" onPress={() => router.back()} />;

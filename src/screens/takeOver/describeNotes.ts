@@ -109,7 +109,7 @@ export function describeNote(
         subtitle: `No longer recalls a scene${names && ` in ${names}`}, until you assign it again.`,
       };
     case 'unusedLinks':
-      return withNames('Unused links', 'No device in this zone needs them.');
+      return { title: 'Unused links', subtitle: `In ${names}. No device in this zone needs them.` };
     case 'setting': {
       const { name, formatValue } = findNamedSetting(topic.setting) ?? {};
       const values = [topic.deviceValue ?? false, topic.plannedValue].map((value) =>
@@ -123,8 +123,10 @@ export function describeNote(
       return withNames('Stops following a motion sensor', 'A sensor controls only one group.');
     case 'gainedSensor':
       return withNames('Also follows the group’s other sensors');
-    case 'newGroup':
-      return withNames(`Joins ${getRecord(data, 'groups', topic.groupId).name}`);
+    case 'newGroup': {
+      const title = `Joins the group ${getRecord(data, 'groups', topic.groupId).name}`;
+      return { title, subtitle: formatList(deviceNames) };
+    }
     case 'newSchedule':
       return withNames(describeNewSchedule(topic.source, formatTime(topic.time ?? '00:00')));
     case 'mustWake':
@@ -168,7 +170,10 @@ export function describeNote(
         subtitle: `Still controls ${names || 'what it did, which isn’t in this zone'}.`,
       };
     case 'statusReports':
-      return withNames('Reports to other devices', 'Switches and gateways still get them.');
+      return {
+        title: 'Status reports',
+        subtitle: `From ${names}. Switches and gateways still get them.`,
+      };
     case 'vendorLinks':
       return withNames('The maker’s own features', 'This app doesn’t read or change them.');
   }

@@ -289,7 +289,7 @@ test('a move that the user made before the take-over applies', async () => {
 
   const preview = await takeOverDevices(site, phone);
 
-  expect(preview.changed).toEqual(['Joins Dining area: Wall']);
+  expect(preview.changed).toEqual(['Joins the group Dining area: Wall']);
   expect(actuator.listSubscriptions(ModelId.onOffServer)).toContain(0xc013);
   expect(actuator.listSubscriptions(ModelId.onOffServer)).not.toContain(0xc010);
 });

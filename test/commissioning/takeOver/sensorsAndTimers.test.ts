@@ -2,6 +2,7 @@ import { findIdByName } from '../../../dev/scenarios/sitePlan';
 import { ModelId } from '../../../src/mesh/models';
 import { createEntry, ForeignSite, publishModel, subscribeModel } from '../../support/foreignSite';
 import { readPreview, takeOverDevices } from '../../support/takeOver';
+import { findDevice } from '../../support/testSite';
 
 const GROUP_ADDRESS = 0xc010;
 const MINUTE_MS = 60_000;
@@ -153,6 +154,33 @@ describe('part of a room', () => {
     expect(await room.walkIn()).toEqual([80, 80, 80]);
   });
 
+  test('a light goes on following a sensor that publishes with another key', async () => {
+    const { foreign, site, lights, sensor, walkIn } = createRoom();
+    for (const { state } of [...lights, sensor]) {
+      state.config.appKeys[1] = '55'.repeat(16);
+      for (const keyIndexes of Object.values(state.config.bindings)) keyIndexes.push(1);
+    }
+    sensor.getPublication(ModelId.sensorServer, 0).appKeyIndex = 1;
+    const phone = await foreign.importZone();
+
+    await takeOverDevices(site, phone, findDevice(phone, lights[0]).id);
+    await site.disconnectPhone(phone);
+
+    expect(await walkIn()).toEqual([80, 80, 80]);
+  });
+
+  test("a light that was added beforehand does not replace the room's settings", async () => {
+    const { foreign, site, walkIn } = createRoom();
+    const phone = await foreign.importZone();
+    const groupId = findIdByName(phone.session.data.groups, 'Office');
+    await site.addDevices(phone, [site.mesh.addNode('fixtureWithoutSensor')], groupId);
+
+    await takeOverDevices(site, phone);
+    await site.disconnectPhone(phone);
+
+    expect(await walkIn()).toEqual([80, 80, 80]);
+  });
+
   test('a sensor waits while it drives a light that does not answer', async () => {
     const { foreign, site, lights, walkIn } = createRoom();
     const phone = await foreign.importZone();
@@ -229,6 +257,40 @@ test("a room's sensor is synced with its lights, wherever the database lists it"
   );
 
   expect(phone.session.sync.counts.saved).toBeLessThan(lights.length / 4);
+});
+
+test('a luminaire without a group goes on following its own sensor', async () => {
+  const foreign = new ForeignSite({});
+  const { site } = foreign;
+  const light = foreign.addNode('fixture', 'Stairs');
+  const { lc } = light.output.state;
+  Object.assign(lc, { isEnabled: true, isOccupancyModeOn: true });
+  Object.assign(lc.properties, { runLevel: 80, runTimeMs: 120_000, prolongTimeMs: 0, runLux: 0 });
+  const phone = await foreign.importZone();
+
+  const preview = await takeOverDevices(site, phone);
+  await site.disconnectPhone(phone);
+
+  expect(preview.changed).toEqual(['Joins the group Stairs: Stairs']);
+  await site.clock.advanceTime(30 * MINUTE_MS);
+  expect(light.getLight().level).toBe(0);
+  light.triggerMotion();
+  await site.clock.advanceTime(5000);
+  expect(light.getLight().level).toBe(80);
+});
+
+test('an edit during the preview is in the next preview, and is kept', async () => {
+  const { foreign, site, lights } = createRoom();
+  const phone = await foreign.importZone();
+  const { takeOver, devices } = phone.session;
+  await readPreview(site, phone);
+
+  devices.rename(findDevice(phone, lights[0]).id, 'Window');
+  expect(() => takeOver.confirm()).toThrow('No current preview');
+  await site.clock.waitUntil(() => !takeOver.state.isOutdated);
+  takeOver.confirm();
+
+  expect(findDevice(phone, lights[0]).name).toBe('Window');
 });
 
 describe('scheduler entries', () => {

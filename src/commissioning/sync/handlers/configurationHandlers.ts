@@ -148,8 +148,10 @@ export const CONFIGURATION_HANDLERS = {
     async read(link, { elementAddress, modelId }) {
       const params = { elementAddress, modelId };
       const reply = await requestConfiguration(link, 'CONFIG_PUBLICATION_GET', params);
-      const { publishAddress: address, periodMs, ttl } = reply.params;
-      return address !== NO_PUBLICATION.address && { address, periodS: periodMs / 1000, ttl };
+      const { publishAddress: address, periodMs, ttl, appKeyIndex } = reply.params;
+      if (address === NO_PUBLICATION.address) return false;
+      const usesOtherKey = appKeyIndex !== getAppKeyIndex(link);
+      return { address, periodS: periodMs / 1000, ttl, ...(usesOtherKey && { usesOtherKey }) };
     },
     undo: (link, subject) => setPublication(link, { ...subject, value: NO_PUBLICATION }),
   },
