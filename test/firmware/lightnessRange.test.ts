@@ -93,6 +93,25 @@ describe('a light whose Lightness Range is 1 to 50', () => {
     expect(office.getLevels()).toEqual([60]);
   });
 
+  test('reads back a turn-on level that lies between two of its steps as planned', async () => {
+    const office = await createRoom(['fixture'], { maxLightness: 50 });
+    office.session.groups.updateSensorSettings(office.groupId, { turnOnLevel: 75 });
+    await office.waitForSync();
+
+    const differences = office.session.sync.readBack(office.bulb.id);
+
+    expect(await office.clock.resolvePromise(differences)).toEqual([]);
+  });
+
+  test('saves an automatic scene whose level lies between two of its steps', async () => {
+    const office = await createRoom(['fixture'], { maxLightness: 50 });
+
+    office.createScene(35);
+    await office.clock.advanceTime(60_000);
+
+    expect(office.session.sync.getProgress(office.bulb.id).status).toBe('saved');
+  });
+
   test('is limited by a trim', async () => {
     const { bulb, setLevel, setTrim, getLevels } = await createRoom();
     await setTrim(60);

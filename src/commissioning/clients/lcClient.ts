@@ -81,17 +81,22 @@ export const lcClient = {
       .isEnabled;
   },
 
-  async getProperty(link: DeviceLink, property: LcProperty): Promise<number> {
+  /** Returns `expected` if the light holds what that value gives in its Lightness Range. */
+  async getProperty(link: DeviceLink, property: LcProperty, expected?: number): Promise<number> {
     const opcode = 'LIGHT_LC_PROPERTY_GET';
     const reply = await link.request({ dst: getAddress(link), opcode, params: { property } });
-    return decodeProperty(link, property, reply.params.value);
+    const value = decodeProperty(link, property, reply.params.value);
+    const isExpected =
+      expected !== undefined &&
+      value === decodeProperty(link, property, encodeProperty(link, property, expected));
+    return isExpected ? expected : value;
   },
 
   /** Reads the properties that `template` has. */
   async getProperties(link: DeviceLink, template: LcProperties): Promise<LcProperties> {
     const properties: LcProperties = {};
-    for (const [name] of listLcProperties(template))
-      properties[name] = await this.getProperty(link, name);
+    for (const [name, expected] of listLcProperties(template))
+      properties[name] = await this.getProperty(link, name, expected);
     return properties;
   },
 

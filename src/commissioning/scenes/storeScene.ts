@@ -8,12 +8,7 @@ import type { PlannedLink } from '../clients/deviceLink';
 import { lcClient } from '../clients/lcClient';
 import { lightClient } from '../clients/lightClient';
 import { sceneClient } from '../clients/sceneClient';
-import {
-  applyLightState,
-  readIsAutomatic,
-  readLcLevels,
-  UNKNOWN_LIGHT_STATE,
-} from '../lights/lightState';
+import { applyLightState, readIsAutomatic, UNKNOWN_LIGHT_STATE } from '../lights/lightState';
 import { WALK_TEST_TIMES_MS } from '../walkTest/walkTestTimes';
 
 const MAX_STORE_ATTEMPT_COUNT = 3;
@@ -112,7 +107,8 @@ async function applySceneState(
   return async () => {
     const isOn = await lcClient.getOnOff(link);
     if (isOn !== target.isOn || (!isOn && !(await readIsAutomatic(link)))) return false;
-    if (!compareShallow(await readLcLevels(link), target.lcLevels)) return false;
+    const lcLevels = await lcClient.getProperties(link, target.lcLevels);
+    if (!compareShallow(lcLevels, target.lcLevels)) return false;
     return cctK === null || (await lightClient.getOutput(link)).cctK === cctK;
   };
 }

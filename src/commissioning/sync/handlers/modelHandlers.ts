@@ -79,7 +79,8 @@ export const MODEL_HANDLERS = {
       }
       await lcClient.setProperties(link, { [property]: value });
     },
-    read: (link, { property }) => lcClient.getProperty(link, property),
+    read: (link, { property }) =>
+      lcClient.getProperty(link, property, link.plan.getLcProperty(property)),
     /** A controller that stays in use must not keep a level or target of a stage that was removed. */
     async undo(link, { property }) {
       if (!link.plan.isAutomatic) return;
