@@ -87,7 +87,7 @@ function listAffectedIds(
     return [...changedIds, ...devices.map(({ id }) => id)];
   }
   for (const [groupId, sensors] of current.sensorsByGroup) {
-    if (!compareShallow(sensors, previous?.sensorsByGroup.get(groupId))) changedIds.add(groupId);
+    if (!compareStructural(sensors, previous?.sensorsByGroup.get(groupId))) changedIds.add(groupId);
     const versions = [previous, current].map((index) => index?.membersByGroup.get(groupId));
     if (!previous || compareShallow(versions[0], versions[1])) continue;
     const [before, after] = versions.map((members) => getGroupMaxLightness(members ?? []));

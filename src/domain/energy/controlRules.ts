@@ -1,11 +1,18 @@
 import { getLightCapabilities, ignoresManualOn } from '../devices/lightCapabilities';
-import { isDimAction, isSwitchOnAction, omitDimming, reduceBindings } from '../edits/bindingEdits';
+import {
+  deleteBindings,
+  isDimAction,
+  isSwitchOnAction,
+  omitDimming,
+  reduceBindings,
+} from '../edits/bindingEdits';
 import { updateGroup } from '../edits/groupEdits';
 import { formatCount } from '../labels';
 import { describeBasicControllers } from '../planning/basicControllers';
 import { describeDaylightExceptions } from '../planning/daylightLimitations';
-import { followsButtons } from '../planning/lightInputs';
+import { followsGroupSwitching, isStoppedByButtons } from '../planning/lightInputs';
 import { planSensorGroupProgram } from '../programs/lightProgram';
+import type { Device } from '../records/schemas';
 import { listMotionSources } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
 import { createFix, type DeviceFacts, type Finding, type Fix, type Room } from './findings';
@@ -23,6 +30,7 @@ export function checkControl(data: ZoneData, room: Room, facts: DeviceFacts): Fi
     findMissingOnButton(room),
     findManualMode(room, facts),
     findIgnoredManualOn(room),
+    findSwitchOverride(room),
     findBasicControllers(room),
     findDaylightExceptions(room),
     findDimOverride(data, room),
@@ -89,6 +97,29 @@ function findIgnoredManualOn({ group, lights }: Room): ControlFinding {
   };
 }
 
+/** A rocker cannot lose its On without its Off, so only separate On buttons have a fix. */
+function findSwitchOverride({ index, lights, bindings }: Room): ControlFinding {
+  const hasOnInput = (light: Device, targetId: string): boolean =>
+    bindings.some((each) => each.targetId === targetId && isSwitchOnAction(each.action)) ||
+    (index.sensorsByGroup.get(targetId)?.hasSwitchSensor === true &&
+      followsGroupSwitching(index, light, targetId));
+  const count = lights.filter(
+    (light) =>
+      isStoppedByButtons(index, light) &&
+      [light.id, ...light.groupIds].some((targetId) => hasOnInput(light, targetId)),
+  ).length;
+  if (count === 0) return null;
+  const onBindings = bindings.filter(({ action }) => action === 'on');
+  return {
+    status: 'toFix',
+    reason: `After an On button, ${formatCount(count, 'light doesn’t', 'lights don’t')} time out until the next motion, so an empty room can stay lit.`,
+    fix:
+      onBindings.length > 0
+        ? createFix('Clear the On buttons', ...deleteBindings(onBindings))
+        : null,
+  };
+}
+
 function findBasicControllers({ index, group }: Room): ControlFinding {
   const reason = describeBasicControllers(index, group);
   return reason === null ? null : { status: 'passing', reason, fix: null };
@@ -102,7 +133,7 @@ function findDaylightExceptions({ index, group }: Room): ControlFinding {
 /** A dim button ends automatic control until the next scene recall. */
 function findDimOverride(data: ZoneData, room: Room): ControlFinding {
   const { index, group, bindings } = room;
-  const lights = room.lights.filter((light) => followsButtons(index, light));
+  const lights = room.lights.filter((light) => !isStoppedByButtons(index, light));
   const dimBindings = bindings.filter(({ action }) => isDimAction(action));
   if (dimBindings.length === 0 || lights.length === 0) return null;
   const fix = createFix('Clear the dim buttons', ...reduceBindings(dimBindings, omitDimming));

@@ -21,7 +21,7 @@ export function describeBasicControllers(index: ZoneIndex, group: Group): string
   const ending = group.vacancyLevel === 0 ? 'turns off' : 'drops to its empty-room level';
   return [
     `${formatCount(lights.length, 'light has', 'lights have')} basic motion control.`,
-    `${subject} ${actsAlone ? 'acts alone, and ' : ''}${ending} as soon as its sensor reports no motion, or else after ${formatDuration(group.occupancyTimeoutS)}, without dimming first.`,
-    'To use wall buttons, scenes, On timers or the circadian rhythm, disable its motion trigger.',
+    `${subject} ${actsAlone ? 'follows only its own sensor, and ' : ''}${ending} as soon as its sensor reports no motion, or else after ${formatDuration(group.occupancyTimeoutS)}, without dimming first.`,
+    'To use dim buttons, scenes, On timers or the circadian rhythm, disable its motion trigger.',
   ].join(' ');
 }

@@ -14,7 +14,7 @@ import {
 } from '../records/zoneData';
 import { findLightAddress, followsGroupSensors } from './lightInputs';
 import { planDeviceConfig } from './planDeviceConfig';
-import { createZoneIndex, reportsToGroup, type ZoneIndex } from './zoneIndex';
+import { createZoneIndex, findSensorControl, reportsToGroup, type ZoneIndex } from './zoneIndex';
 
 const CAPACITY_INPUTS: ChangeFilter = {
   nodes: ['composition'],
@@ -53,7 +53,10 @@ export function createSourceCounter(index: ZoneIndex): (light: Device) => number
       const sensorIds = sensorIdsByGroup.get(group?.id ?? '') ?? new Set();
       count += sensorIds.size - outputs.filter(({ id }) => sensorIds.has(id)).length;
     }
-    return count;
+    const sourceCounts = outputs.map(
+      (output) => findSensorControl(index, output)?.sourceAddresses.length ?? 0,
+    );
+    return count + Math.max(0, ...sourceCounts);
   };
 }
 
@@ -97,7 +100,7 @@ function checkReplayLists(getBefore: () => ZoneIndex, after: ZoneIndex): void {
   }
 }
 
-/** An upper bound that needs no plan: no list takes more than two addresses per group. */
+/** An upper bound that needs no plan: beside `sourceAddresses`, which fit, a list takes two addresses per group. */
 export function canExceedSubscriptionList(light: Device): boolean {
   return light.groupIds.length * 2 > getSubscriptionCapacity(light);
 }

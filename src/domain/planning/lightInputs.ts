@@ -31,15 +31,28 @@ export function findLevelAddress(device: Device): number | undefined {
   return listModelAddresses(device, ModelId.levelServer).find((each) => each === lightnessAddress);
 }
 
-/** False for a light under automatic control whose timeout a button's command would stop. */
-export function followsButtons(index: ZoneIndex, light: Device): boolean {
-  return !getFirmwareProfile(light.node).stopsTimeoutOnCommand || !findSensorControl(index, light);
+/** Whether a button's command stops the light's timeout, until its next motion report. */
+export function isStoppedByButtons(index: ZoneIndex, light: Device): boolean {
+  return (
+    getFirmwareProfile(light.node).stopsTimeoutOnCommand &&
+    findSensorControl(index, light) !== undefined
+  );
 }
 
 /** The element whose Generic OnOff Server switches the light without ending automatic control. */
 export function findSwitchInputAddress(index: ZoneIndex, device: Device): number | undefined {
-  if (!followsButtons(index, device)) return undefined;
   return findSensorControl(index, device)?.lcAddress ?? findLightAddress(device);
+}
+
+/** A sensor in switch mode alone would only stop the timeout of a light that `isStoppedByButtons`. */
+export function followsGroupSwitching(index: ZoneIndex, light: Device, groupId: string): boolean {
+  if (!isStoppedByButtons(index, light)) return hasOnOffButton(index, groupId);
+  return (index.bindingsByTarget.get(groupId) ?? []).some(({ action }) => isOnOffAction(action));
+}
+
+/** Whether a dim button can be bound to the light. */
+export function followsDimming(index: ZoneIndex, light: Device): boolean {
+  return findLevelAddress(light) !== undefined && !isStoppedByButtons(index, light);
 }
 
 /**
@@ -90,9 +103,7 @@ function listGroupReceivers(index: ZoneIndex, light: Device, group: Group): Mode
 
 /** Whether the Generic Level messages that a button sends to the group's address reach the light. */
 export function followsGroupDimming(index: ZoneIndex, light: Device, group: Group): boolean {
-  return (
-    findLevelAddress(light) !== undefined && listGroupReceivers(index, light, group).length > 0
-  );
+  return followsDimming(index, light) && listGroupReceivers(index, light, group).length > 0;
 }
 
 /** Plans the bindings and subscriptions through which the app, buttons and sensors reach a light. */
@@ -111,7 +122,7 @@ export function planLightInputs(plan: DevicePlan, index: ZoneIndex, device: Devi
     for (const { elementAddress, modelId } of listGroupReceivers(index, device, group))
       plan.subscribe(elementAddress, modelId, group.groupAddress);
     plan.subscribe(sensorControl?.lcAddress, ModelId.lcServer, group.controlAddress);
-    if (hasOnOffButton(index, group.id)) {
+    if (followsGroupSwitching(index, device, group.id)) {
       plan.subscribe(switchInputAddress, ModelId.onOffServer, group.controlAddress);
     }
   }
@@ -124,7 +135,7 @@ export function planLightInputs(plan: DevicePlan, index: ZoneIndex, device: Devi
     }
   }
   // The Level Server shares the light's subscription, so only its binding can keep a dim button out.
-  if (!followsButtons(index, device)) plan.unbind(levelAddress, ModelId.levelServer);
+  if (isStoppedByButtons(index, device)) plan.unbind(levelAddress, ModelId.levelServer);
 
   const sensorInput = findSensorInput(device);
   if (!sensorControl || !sensorInput) return;
@@ -135,4 +146,6 @@ export function planLightInputs(plan: DevicePlan, index: ZoneIndex, device: Devi
     const ownAddress = index.ownSensorAddresses.get(device.id);
     if (ownAddress) plan.subscribe(sensorInput.address, sensorInput.modelId, ownAddress);
   }
+  for (const address of sensorControl.sourceAddresses)
+    plan.subscribe(sensorInput.address, sensorInput.modelId, address);
 }

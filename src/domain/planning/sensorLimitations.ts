@@ -1,7 +1,7 @@
 import { ignoresManualOn } from '../devices/lightCapabilities';
 import type { Device } from '../records/schemas';
 import { findPrimaryGroup } from '../records/selectors';
-import { followsButtons } from './lightInputs';
+import { isStoppedByButtons } from './lightInputs';
 import { listGroupLights } from './lightProfiles';
 import { findSensorControl, type ZoneIndex } from './zoneIndex';
 
@@ -12,8 +12,8 @@ export interface SensorLimitations {
   withoutMotionControl: number;
   /** The group is manual-on, but motion still switches these lights on. */
   withoutManualOn: number;
-  /** A button would stop the timeout of these lights, so they do not listen to any. */
-  withoutButtons: number;
+  /** An On button stops the timeout of these lights until their next motion, and they ignore dim buttons. */
+  stoppedByButtons: number;
   /** These follow only daylight, and begin to fade out 14 h after they were switched on. */
   withHoldTimeLimit: number;
 }
@@ -36,7 +36,7 @@ export function countSensorLimitations(index: ZoneIndex, groupId: string): Senso
     lightCount: lights.length,
     withoutMotionControl: hasMotionSource ? lights.length - motionLights.length : 0,
     withoutManualOn: isManualOn ? motionLights.filter(ignoresManualOn).length : 0,
-    withoutButtons: motionLights.filter((light) => !followsButtons(index, light)).length,
+    stoppedByButtons: motionLights.filter((light) => isStoppedByButtons(index, light)).length,
     withHoldTimeLimit: lights.filter(hasHoldTimeLimit).length,
   };
 }

@@ -12,12 +12,19 @@ import { findPrimaryGroup, indexMembersByGroup, listMotionSources } from '../rec
 import type { ZoneData } from '../records/zoneData';
 import { getHoldLevels, type HoldLevels } from './holdLevels';
 
+/** What a subscription list of 32 has left beside one group's control and sensor addresses. */
+const MAX_SOURCE_ADDRESSES = 30;
+/** Assumed for a light whose `subscriptionCapacity` is unknown. */
+const FALLBACK_SUBSCRIPTION_CAPACITY = 8;
+
 /** What a device's plan needs to know about the other members of its primary group. */
 interface GroupSensors {
   hasMotionSource: boolean;
   hasSeveralMotionSources: boolean;
   /** How many motion sources report to the group's sensor address. 2 stands for any more. */
   sharedSourceCount: number;
+  /** In a unified group, the `ownSensorAddresses` of the other motion sources, up to `MAX_SOURCE_ADDRESSES`. */
+  ownSourceAddresses: number[];
   /** Whether a battery sensor acts as the group's switch. */
   hasSwitchSensor: boolean;
   /** The kind of device whose lux reports hold the calibrated target; null without calibration. */
@@ -43,6 +50,8 @@ export interface SensorControl {
   lcAddress: number;
   /** False for a light that only follows daylight. */
   hasMotionInput: boolean;
+  /** The addresses of the group's sensors that do not report to its sensor address, as many as fit. */
+  sourceAddresses: number[];
   /**
    * Whether Standby has the turn-on level, so that no timeout darkens the light. True without motion
    * input, unless a button needs a dark Standby to switch the light off.
@@ -91,6 +100,7 @@ function findLuxSource(data: ZoneData, group: Group): GroupSensors['luxSource'] 
 /** Takes time proportional to the zone. The index is valid until the next change of `data`. */
 export function createZoneIndex(data: ZoneData): ZoneIndex {
   const membersByGroup = indexMembersByGroup(data);
+  const ownSensorAddresses = assignOwnSensorAddresses(data, GROUP_SPACE);
   const sensorsByGroup = new Map<string, GroupSensors>();
   for (const group of data.groups.values()) {
     const members = membersByGroup.get(group.id) ?? [];
@@ -99,10 +109,15 @@ export function createZoneIndex(data: ZoneData): ZoneIndex {
     const sharedSources = sources.filter((source) =>
       reportsToGroup(source, group, { hasSeveralMotionSources }),
     );
+    const ownSourceAddresses = (group.mode === 'unified' ? sources : [])
+      .filter((source) => !reportsToGroup(source, group, { hasSeveralMotionSources }))
+      .flatMap(({ id }) => ownSensorAddresses.get(id) ?? [])
+      .sort((first, second) => second - first);
     sensorsByGroup.set(group.id, {
       hasMotionSource: sources.length > 0,
       hasSeveralMotionSources,
       sharedSourceCount: Math.min(sharedSources.length, 2),
+      ownSourceAddresses: ownSourceAddresses.slice(0, MAX_SOURCE_ADDRESSES),
       hasSwitchSensor: members.some((member) => member.switchMode),
       luxSource: findLuxSource(data, group),
     });
@@ -111,7 +126,7 @@ export function createZoneIndex(data: ZoneData): ZoneIndex {
     data,
     membersByGroup,
     sensorsByGroup,
-    ownSensorAddresses: assignOwnSensorAddresses(data, GROUP_SPACE),
+    ownSensorAddresses,
     bindingsBySwitch: groupBy(data.bindings.values(), ({ switchDeviceId }) => switchDeviceId),
     bindingsByTarget: groupBy(data.bindings.values(), ({ targetId }) => targetId),
     keypads: indexKeypadScenes(data),
@@ -126,6 +141,14 @@ export function hasOnOffButton(index: ZoneIndex, targetId: string): boolean {
     index.sensorsByGroup.get(targetId)?.hasSwitchSensor === true ||
     bindings.some(({ action }) => isOnOffAction(action))
   );
+}
+
+/** Each of the light's groups can take two entries of the same subscription list. */
+function listSourceAddresses(light: Device, { ownSourceAddresses }: GroupSensors): number[] {
+  const { switchesOffAtZeroMotion, subscriptionCapacity } = getFirmwareProfile(light.node);
+  if (switchesOffAtZeroMotion) return [];
+  const capacity = subscriptionCapacity ?? FALLBACK_SUBSCRIPTION_CAPACITY;
+  return ownSourceAddresses.slice(0, Math.max(0, capacity - 2 * light.groupIds.length));
 }
 
 /** Whether motion reports reach the light's controller from the group's sensor address, its own, or both. */
@@ -153,7 +176,8 @@ export function findSensorControl(index: ZoneIndex, device: Device): SensorContr
   if (device.disableMotion && firmware.ignoresOccupancyMode) return undefined;
 
   const isUnified = group.mode === 'unified';
-  const hasMotionInput = receivesMotion(device, group, sensors);
+  const sourceAddresses = listSourceAddresses(device, sensors);
+  const hasMotionInput = sourceAddresses.length > 0 || receivesMotion(device, group, sensors);
   const holdLevels = firmware.stallsWithoutLevelChange ? getHoldLevels(group, device.node) : null;
   // A regulator would move the light off its `holdLevels`.
   const hasLuxInput =
@@ -166,5 +190,13 @@ export function findSensorControl(index: ZoneIndex, device: Device): SensorContr
   const targetLux = hasLuxInput ? (group.calibration?.targetLux ?? null) : null;
   const isLitInStandby =
     !hasMotionInput && ![device.id, ...device.groupIds].some((id) => hasOnOffButton(index, id));
-  return { group, lcAddress, hasMotionInput, isLitInStandby, targetLux, holdLevels };
+  return {
+    group,
+    lcAddress,
+    hasMotionInput,
+    sourceAddresses,
+    isLitInStandby,
+    targetLux,
+    holdLevels,
+  };
 }

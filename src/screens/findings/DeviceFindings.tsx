@@ -94,6 +94,7 @@ export const DeviceFindings = observer(function DeviceFindings({
     }
   };
 
+  const holdsInProlong = Boolean(sync.getPlan(device.id)?.holdLevels);
   return diagnostics
     .listFindings(device.id)
     .map((finding) => (
@@ -101,7 +102,11 @@ export const DeviceFindings = observer(function DeviceFindings({
         key={finding.kind}
         {...describeFinding(finding, device)}
         icon={findIcon(finding)}
-        details={finding.kind === 'settingsDiffer' ? describeDifferences(finding.differences) : []}
+        details={
+          finding.kind === 'settingsDiffer'
+            ? describeDifferences(finding.differences, holdsInProlong)
+            : []
+        }
         actions={listActions(finding)}
       />
     ));

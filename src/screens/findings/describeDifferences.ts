@@ -27,14 +27,30 @@ const NAMED_SETTINGS: Partial<Record<SettingKind | LcProperty, NamedSetting>> = 
   lcMode: { name: 'Automatic control', formatValue: formatOnOff },
 };
 
-export function findNamedSetting(setting: SettingSubject): NamedSetting | undefined {
-  return NAMED_SETTINGS[setting.kind === 'lcProperty' ? setting.property : setting.kind];
+/** A controller with `HoldLevels` holds an occupied room in Prolong, and only passes through Run. */
+const NAMED_HOLD_SETTINGS: typeof NAMED_SETTINGS = {
+  ...NAMED_SETTINGS,
+  runTimeMs: undefined,
+  runLevel: undefined,
+  prolongTimeMs: NAMED_SETTINGS.runTimeMs,
+  prolongLevel: NAMED_SETTINGS.runLevel,
+};
+
+export function findNamedSetting(
+  setting: SettingSubject,
+  holdsInProlong = false,
+): NamedSetting | undefined {
+  const names = holdsInProlong ? NAMED_HOLD_SETTINGS : NAMED_SETTINGS;
+  return names[setting.kind === 'lcProperty' ? setting.property : setting.kind];
 }
 
 /** One line for each named setting, then one for all the others. */
-export function describeDifferences(differences: readonly SettingDifference[]): string[] {
+export function describeDifferences(
+  differences: readonly SettingDifference[],
+  holdsInProlong = false,
+): string[] {
   const lines = differences.flatMap(({ setting, deviceValue, plannedValue }) => {
-    const named = findNamedSetting(setting);
+    const named = findNamedSetting(setting, holdsInProlong);
     if (!named || deviceValue === null) return [];
     const { name, formatValue } = named;
     return `${name}: ${formatValue(deviceValue)} in the device, ${formatValue(plannedValue)} in this zone`;

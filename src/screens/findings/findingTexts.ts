@@ -107,7 +107,7 @@ export function describeFinding(finding: Finding, device: Device): FindingText {
       return {
         title: 'Stuck on',
         message:
-          'It has stopped timing out, as this model does after a power cut, so an empty room stays lit. Repair puts it back in Auto.',
+          'It has stopped timing out, as this model does after a power cut or an On button, so an empty room stays lit. Repair puts it back in Auto.',
         tone: 'warning',
       };
     case 'clockLost':

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { isDimAction, type ButtonAction } from '../../domain/edits/bindingEdits';
+import { isDimAction, isSwitchOnAction, type ButtonAction } from '../../domain/edits/bindingEdits';
 import { formatCount } from '../../domain/labels';
 import { followsGroupDimming } from '../../domain/planning/lightInputs';
 import { listGroupLights } from '../../domain/planning/lightProfiles';
@@ -46,15 +46,15 @@ const SensorWarning = observer(function SensorWarning({
   const { formatValue: formatTime } = useClockTimeFormat();
   if (!groups.hasMotionSources(group.id)) return null;
 
-  const { withoutButtons } = groups.getSensorLimitations(group.id);
-  if (withoutButtons > 0) {
-    const subject = formatCount(withoutButtons, 'light here follows', 'lights here follow');
+  const { stoppedByButtons, lightCount } = groups.getSensorLimitations(group.id);
+  if (stoppedByButtons > 0 && isSwitchOnAction(action)) {
+    const subject = formatCount(stoppedByButtons, 'light here doesn’t', 'lights here don’t');
     return (
-      <Banner tone="warning" message={`${subject} only motion, and won’t react to this button.`} />
+      <Banner tone="warning" message={`After On, ${subject} time out until the next motion.`} />
     );
   }
 
-  if (isDimAction(action)) {
+  if (isDimAction(action) && stoppedByButtons < lightCount) {
     if (group.turnOnMode !== 'manual') {
       return (
         <Banner message="Dimming puts these lights in Manual, where they don’t time out and on/off buttons do nothing. A scene, Back to Auto or the nightly return ends it." />

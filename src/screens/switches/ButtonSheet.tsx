@@ -48,7 +48,7 @@ export const ButtonSheet = observer(function ButtonSheet({
   const targets = listTargets(session, targetType);
   const target = targets.find(({ value }) => value === draft.targetId);
   const targetGroup = target && data.groups.get(target.value);
-  const actions = listActions(data, button, draft);
+  const actions = listActions(session.live.getIndex(), button, draft);
   const action = actions.find((candidate) => candidate === draft.action) ?? actions[0];
   const chooseTitle = `Choose a ${targetType}`;
 

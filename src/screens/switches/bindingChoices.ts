@@ -1,7 +1,8 @@
 import { isLight } from '../../domain/devices/capabilities';
 import { isDimAction, type ButtonAction } from '../../domain/edits/bindingEdits';
 import { describeDevices } from '../../domain/labels';
-import { findLevelAddress, followsButtons } from '../../domain/planning/lightInputs';
+import { followsDimming } from '../../domain/planning/lightInputs';
+import type { ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { Device, SwitchBinding } from '../../domain/records/schemas';
 import { findPrimaryGroup } from '../../domain/records/selectors';
 import type { ZoneData } from '../../domain/records/zoneData';
@@ -27,7 +28,7 @@ export function listTargetTypes({ actions }: SwitchButton): TargetType[] {
 }
 
 export function listTargets(
-  { data, groups, scenes, live }: ZoneSession,
+  { data, groups, scenes }: ZoneSession,
   targetType: TargetType,
 ): SheetOption<string>[] {
   switch (targetType) {
@@ -38,11 +39,7 @@ export function listTargets(
         description: describeDevices(groups.getMembers(id)),
       }));
     case 'fixture':
-      return sortByName(
-        [...data.devices.values()].filter(
-          (each) => isLight(each) && followsButtons(live.getIndex(), each),
-        ),
-      ).map((fixture) => ({
+      return sortByName([...data.devices.values()].filter(isLight)).map((fixture) => ({
         value: fixture.id,
         label: fixture.name,
         description: findPrimaryGroup(data, fixture)?.name,
@@ -54,13 +51,13 @@ export function listTargets(
 
 /** The button's actions that the draft's target can carry out. */
 export function listActions(
-  data: ZoneData,
+  index: ZoneIndex,
   { actions }: SwitchButton,
   { targetType, targetId }: ButtonDraft,
 ): ButtonAction[] {
   if (targetType === 'scene') return actions.filter((action) => action === 'recall');
-  const fixture = targetId === null ? undefined : data.devices.get(targetId);
-  const canDim = fixture === undefined || findLevelAddress(fixture) !== undefined;
+  const fixture = targetId === null ? undefined : index.data.devices.get(targetId);
+  const canDim = fixture === undefined || followsDimming(index, fixture);
   return actions.filter((action) => action !== 'recall' && (canDim || !isDimAction(action)));
 }
 

@@ -46,8 +46,10 @@ function setCct(output: SimulatedOutput, cctK: number, transitionMs?: number): v
   fadeCct(output, cctK, transitionMs ?? getDefaultTransitionMs(output));
 }
 
+/** On gives Lightness Default, which Telink ships at the maximum (light.h). The others give the last level. */
 export function switchLight(output: SimulatedOutput, isOn: boolean, transitionMs?: number): void {
-  setLevel(output, isOn ? output.state.light.lastLevel : 0, transitionMs);
+  const onLevel = output.isTelink ? 100 : output.state.light.lastLevel;
+  setLevel(output, isOn ? onLevel : 0, transitionMs);
 }
 
 export function createLightnessStatus(output: SimulatedOutput): AccessMessage {
