@@ -7,9 +7,11 @@ import {
   checkSwitchIsNew,
   type KineticSwitchDraft,
 } from '../domain/edits/kineticSwitchEdits';
+import { adoptRockerLinks } from '../domain/kinetic/foreignRockerLinks';
 import { listFreeReceivers, type Receiver } from '../domain/kinetic/receivers';
 import { coerceName, createUniqueName } from '../domain/names';
 import { getKineticSwitchId } from '../domain/records/schemas';
+import type { ZoneChange } from '../domain/records/zoneData';
 
 /** Adds and moves EnOcean switches. The sync engine then pairs their receivers. */
 export class KineticSwitchStore {
@@ -49,12 +51,17 @@ export class KineticSwitchStore {
   /** Returns the ID of the new device. */
   add(draft: KineticSwitchDraft): string {
     const { document, clock } = this.context;
-    document.commit(addKineticSwitch(document.data, draft, clock.getTimeMs()));
+    this.commitPairing(addKineticSwitch(document.data, draft, clock.getTimeMs()), draft.receiver);
     return getKineticSwitchId(draft.credentials.address);
   }
 
   changeReceiver(deviceId: string, receiver: Receiver): void {
-    const { document } = this.context;
-    document.commit(changeReceiver(document.data, deviceId, receiver));
+    this.commitPairing(changeReceiver(this.context.document.data, deviceId, receiver), receiver);
+  }
+
+  private commitPairing(changes: ZoneChange[], receiver: Receiver): void {
+    const { document, statuses } = this.context;
+    const { id } = receiver.host;
+    document.commit(changes, new Map([[id, adoptRockerLinks(statuses.get(id), receiver)]]));
   }
 }

@@ -71,7 +71,7 @@ defineCases('kinetic-switch', {
     arrange: cutDispatchPower,
     act: async (app) => {
       await scanNewSwitch(app, /^Dispatch/);
-      await app.waitForText('Dispatch');
+      await app.waitForText('Its rockers control these lights');
       await app.advanceTime(60_000);
     },
     expectedText: 'No free light answered',
@@ -84,6 +84,14 @@ defineCases('kinetic-switch', {
   },
   'no-receiver': { path: 'add-switch', expectedText: 'No light can receive it' },
   detail: { ...SWITCH, expectedText: 'Received by', isMainScreen: true },
+  'press-heard': {
+    ...SWITCH,
+    act: async (app) => {
+      await app.waitForText('Received by');
+      await app.simulate(({ mesh }) => mesh.kineticSwitches[0]?.pressRocker('A', 'O'));
+    },
+    expectedText: 'A press was received',
+  },
   'light-offline': {
     ...SWITCH,
     arrange: cutDispatchPower,

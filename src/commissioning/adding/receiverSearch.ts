@@ -1,3 +1,4 @@
+import { listForeignRockerLinks } from '../../domain/kinetic/foreignRockerLinks';
 import type { Receiver } from '../../domain/kinetic/receivers';
 import { hasMeshErrorCode } from '../../mesh/errors';
 import { ENOCEAN_PROXY_MODEL_ID } from '../../mesh/tables/enOcean';
@@ -10,6 +11,8 @@ export interface ReceiverOffer {
   receiver: Receiver;
   /** The switch that it holds and this zone lacks, which would stop working. */
   foreignAddress: string | null;
+  /** Whether it already holds the switch. */
+  isPaired: boolean;
 }
 
 /** Bounds the search, since each node that does not answer takes a whole timeout. */
@@ -29,26 +32,22 @@ async function readOffer(
   const isAwaitingUndo = [...context.statuses.get(host.id).settings.values()].some(
     ({ setting }) => setting.kind === 'kineticPairing' && setting.switchAddress === heldAddress,
   );
-  const isForeign = heldAddress !== switchAddress && !isAwaitingUndo;
-  return { receiver, foreignAddress: isForeign ? heldAddress : null };
+  const isPaired = heldAddress === switchAddress;
+  return { receiver, isPaired, foreignAddress: isPaired || isAwaitingUndo ? null : heldAddress };
 }
 
-/**
- * Asks `candidates` in order, and resolves to the first that is free. Failing that, to the first
- * that holds a foreign switch, or to null when none answers. Rejects when the connection is lost.
- */
-export async function searchReceivers(
-  context: ZoneContext,
+/** Asks `candidates` in order. Without a match, resolves to the first offer. */
+async function findOffer(
   candidates: Receiver[],
-  switchAddress: string,
-  signal: AbortSignal,
+  read: (receiver: Receiver) => Promise<ReceiverOffer>,
+  isMatch: (offer: ReceiverOffer) => boolean,
 ): Promise<ReceiverOffer | null> {
   let firstOffer: ReceiverOffer | null = null;
   let timeoutCount = 0;
   for (const receiver of candidates) {
     try {
-      const offer = await readOffer(context, receiver, switchAddress, signal);
-      if (offer.foreignAddress === null) return offer;
+      const offer = await read(receiver);
+      if (isMatch(offer)) return offer;
       firstOffer ??= offer;
     } catch (error) {
       if (!hasMeshErrorCode(error, 'timeout', 'refused')) throw error;
@@ -56,4 +55,25 @@ export async function searchReceivers(
     }
   }
   return firstOffer;
+}
+
+/**
+ * Resolves to the candidate in which another app has paired the switch, so that no second light
+ * publishes its presses. Failing that, to the first that is free, to the first that holds a foreign
+ * switch, or to null when none answers. Rejects when the connection is lost.
+ */
+export async function searchReceivers(
+  context: ZoneContext,
+  candidates: Receiver[],
+  switchAddress: string,
+  signal: AbortSignal,
+): Promise<ReceiverOffer | null> {
+  const read = (receiver: Receiver): Promise<ReceiverOffer> =>
+    readOffer(context, receiver, switchAddress, signal);
+  const linked = candidates.filter(
+    (each) => listForeignRockerLinks(context.statuses.get(each.host.id), each).length > 0,
+  );
+  const linkedOffer = await findOffer(linked, read, ({ isPaired }) => isPaired);
+  if (linkedOffer?.isPaired) return linkedOffer;
+  return findOffer(candidates, read, ({ foreignAddress }) => foreignAddress === null);
 }

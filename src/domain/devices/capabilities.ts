@@ -71,13 +71,25 @@ export function hasSensor(device: Device, kind: 'motion' | 'lux'): boolean {
   return device.sensors.some((sensor) => sensor.kind === kind);
 }
 
+/**
+ * True for a node that format 2 stored as a switch only because of its EnOcean proxy's clients. They
+ * stay its buttons, and it receives no kinetic switch, until it is added again.
+ */
+export function hasRockersAsButtons(device: Device): boolean {
+  const { composition } = device.node;
+  return isSwitch(device) && composition !== null && listButtonElements(composition).length === 0;
+}
+
+function listButtonIndexes(device: Device, composition: Composition): number[] {
+  if (device.kinetic) return listRockerElements(composition)[device.kinetic.proxyIndex] ?? [];
+  if (hasRockersAsButtons(device)) return listRockerElements(composition).flat();
+  return listButtonElements(composition).filter((index) => device.elementIndexes.includes(index));
+}
+
 export function listButtons(device: Device): Button[] {
   const { composition, unicastAddress } = device.node;
   if (composition === null) return [];
-  const elementIndexes = device.kinetic
-    ? (listRockerElements(composition)[device.kinetic.proxyIndex] ?? [])
-    : listButtonElements(composition).filter((index) => device.elementIndexes.includes(index));
-  return elementIndexes
+  return listButtonIndexes(device, composition)
     .map((index) => {
       const modelIds = composition.elements[index]?.sigModelIds ?? [];
       return {

@@ -1,4 +1,5 @@
 // A kinetic switch is no node. A receiver, which is an EnOcean proxy model of a powered node, publishes for it.
+import { hasRockersAsButtons } from '../devices/capabilities';
 import { listRockerElements } from '../devices/rockerElements';
 import { compareNames } from '../names';
 import type { Device, KineticSwitch } from '../records/schemas';
@@ -28,7 +29,8 @@ export function listHostedSwitches(data: ZoneData, nodeId: string): KineticSwitc
 
 function listNodeReceivers(host: Device): Receiver[] {
   const { composition, unicastAddress } = host.node;
-  return (composition ? listRockerElements(composition) : []).map((indexes, proxyIndex) => ({
+  if (composition === null || hasRockersAsButtons(host)) return [];
+  return listRockerElements(composition).map((indexes, proxyIndex) => ({
     host,
     proxyIndex,
     elementAddress: unicastAddress + indexes[0],

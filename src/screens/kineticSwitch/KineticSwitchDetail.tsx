@@ -8,7 +8,7 @@ import type { KineticSwitch } from '../../domain/records/schemas';
 import { useConfirmation, useToast } from '../../ui/overlays/overlayContext';
 import { Row } from '../../ui/rows/Row';
 import { RowGroup } from '../../ui/rows/RowGroup';
-import { Footnote, SectionHeader } from '../../ui/rows/SectionHeader';
+import { SectionHeader } from '../../ui/rows/SectionHeader';
 import { Screen } from '../../ui/screen/Screen';
 import type { ScreenChromeProps } from '../../ui/screen/ScreenFrame';
 import { useZoneSession } from '../common/storeHooks';
@@ -19,6 +19,7 @@ import { DeviceGroups, UngroupedNotice } from '../deviceDetail/DeviceGroups';
 import { DeviceMenu } from '../deviceDetail/DeviceMenu';
 import { DeviceFindings } from '../findings/DeviceFindings';
 import { SwitchButtons } from '../switches/SwitchButtons';
+import { PressTest } from './PressTest';
 
 interface KineticSwitchDetailProps {
   device: KineticSwitch;
@@ -68,6 +69,7 @@ export const KineticSwitchDetail = observer(function KineticSwitchDetail({
       {host && (
         <>
           <SwitchButtons device={device} />
+          <PressTest key={host.id} deviceId={device.id} />
           <SectionHeader
             title="Received by"
             action={{
@@ -82,10 +84,6 @@ export const KineticSwitchDetail = observer(function KineticSwitchDetail({
               onPress={() => openScreen('devices', host.id)}
             />
           </RowGroup>
-          <Footnote>
-            Press a rocker to test it. If nothing happens, choose a nearer light. If you typed the
-            key, it may be wrong: remove the switch and add it again.
-          </Footnote>
         </>
       )}
       <DeviceGroups device={device} />

@@ -140,6 +140,27 @@ describe('the screen of an EnOcean switch', () => {
     expect(office.listPairings()).toEqual([undefined, office.kineticSwitch.specification.address]);
   });
 
+  test('confirms a press', async () => {
+    const office = await createOffice();
+    const user = await openRoute(office, `devices/${await office.addSwitch()}`);
+
+    office.kineticSwitch.pressRocker('A', 'O');
+    await user.advanceTime(1000);
+
+    expect(screen.getByText('A press was received')).toBeOnTheScreen();
+  });
+
+  test('confirms no press of a switch whose key was mistyped', async () => {
+    const office = await createOffice();
+    const label = office.kineticSwitch.label.replace(/Z\w{32}/, `Z${'0'.repeat(32)}`);
+    const user = await openRoute(office, `devices/${await office.addSwitch({ label })}`);
+
+    office.kineticSwitch.pressRocker('A', 'O');
+    await user.advanceTime(1000);
+
+    expect(screen.getByText('Press a rocker to test it')).toBeOnTheScreen();
+  });
+
   test('has no Identify button', async () => {
     const office = await createOffice();
 
