@@ -114,6 +114,7 @@ export class ComplianceStore {
     const index = live.getIndex();
     return {
       isConfirmed: (device) => sync.getProgress(device.id).status === 'saved',
+      isOutdated: (device) => sync.getProgress(device.id).heldSteps.length > 0,
       // The models of a device that is still being added are unknown; it counts as unconfirmed.
       hasMotionControl: (light) =>
         light.node.composition === null || findSensorControl(index, light)?.hasMotionInput === true,

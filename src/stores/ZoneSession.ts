@@ -40,6 +40,7 @@ import { TakeOverStore } from './TakeOverStore';
 import { TimerStore } from './TimerStore';
 import { WalkTestStore } from './WalkTestStore';
 import { writeZoneOverview } from './zoneOverview';
+import { ZoneUpdateStore } from './ZoneUpdateStore';
 
 /** The open zone: its mesh connection, and the engines and stores that work on it. */
 export class ZoneSession {
@@ -65,6 +66,7 @@ export class ZoneSession {
   readonly calibration: CalibrationStore;
   readonly walkTest: WalkTestStore;
   readonly compliance: ComplianceStore;
+  readonly update: ZoneUpdateStore;
 
   private readonly connection = observable.box<ConnectionState>('disconnected');
   private readonly cleanups: Unsubscribe[] = [];
@@ -128,6 +130,7 @@ export class ZoneSession {
     this.circadian = this.registerDisposable(new CircadianStore(context, engines));
     this.calibration = this.registerDisposable(new CalibrationStore(context, engines));
     this.walkTest = this.registerDisposable(new WalkTestStore(context, engines));
+    this.update = new ZoneUpdateStore(context, engines);
     this.compliance = new ComplianceStore(
       context,
       { ...engines, groups: this.groups, diagnostics: this.diagnostics },

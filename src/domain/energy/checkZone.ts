@@ -55,6 +55,11 @@ function listFindings(data: ZoneData, room: Room, facts: DeviceFacts): Finding[]
     const reason = 'Another app set up these lights. Take them over on the Devices tab first.';
     return [{ ...notChecked, reason, fix: null }];
   }
+  if (room.lights.some((light) => facts.isOutdated(light))) {
+    const reason = 'An earlier version of the app set up these lights. Update them first.';
+    const fix = { type: 'navigate', screen: 'update', label: 'See the update' } as const;
+    return [{ ...notChecked, reason, fix }];
+  }
   if (roomType === null) {
     const reason = 'The rules depend on the room type, and none is set.';
     const fix = { type: 'navigate', screen: 'roomType', label: 'Choose a room type' } as const;

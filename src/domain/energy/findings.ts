@@ -9,7 +9,7 @@ export type Fix = { label: string } & (
   | { type: 'returnToAuto' }
   | { type: 'retrySync' }
   /** The user has to choose something, on the named screen. */
-  | { type: 'navigate'; screen: 'roomType' | 'members' }
+  | { type: 'navigate'; screen: 'roomType' | 'members' | 'update' }
 );
 
 /** `reason` and `fix.label` are shown to the installer, on the screen and in the report. */
@@ -39,6 +39,8 @@ export interface GroupCheck {
 export interface DeviceFacts {
   /** Whether the device has confirmed every planned setting. */
   isConfirmed(device: Device): boolean;
+  /** Whether the device keeps an earlier release's settings, which no rule describes. */
+  isOutdated(device: Device): boolean;
   /** Whether a motion sensor switches this light off. */
   hasMotionControl(light: Device): boolean;
   /** Null until the group's lights have reported their mode. */

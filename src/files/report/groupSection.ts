@@ -37,10 +37,14 @@ function renderGroup(input: ReportInput, check: GroupCheck, index: ZoneIndex): H
   const { group } = check;
   const members = index.membersByGroup.get(group.id) ?? [];
   const hasSensors = listMotionSources(input.data, group.id, members).length > 0;
+  const isOutdated = members.some((device) => input.getVerification(device) === 'outdated');
   const roomType = group.roomType && ROOM_TYPE_LABELS[group.roomType];
   const details = Object.entries({
     Sensors: hasSensors && describeSensorOptions(group, members),
-    Exceptions: describeBasicControllers(index, group),
+    Update:
+      isOutdated &&
+      'Not installed. The lights work as an earlier version of the app set them up, which can differ from this.',
+    Exceptions: !isOutdated && describeBasicControllers(index, group),
     'High-end trim': group.highEndTrim < 100 && `${group.highEndTrim}%`,
     Calibration: describeCalibration(input, index, group),
     Circadian: renderCircadian(input, group),

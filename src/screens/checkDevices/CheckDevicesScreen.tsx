@@ -18,6 +18,7 @@ import { ConnectionChip } from '../connection/ConnectionChip';
 import { NoDevicesScreen } from '../deviceList/NoDevicesScreen';
 import { LostClockNotice } from '../timers/TimerNotices';
 import { ClockQuestion } from '../timeZone/ClockQuestion';
+import { UpdateWarning } from '../update/UpdateNotices';
 import { CheckSummary } from './CheckSummary';
 import { createProblemSection } from './DeviceProblems';
 
@@ -116,6 +117,10 @@ export const CheckDevicesScreen = observer(function CheckDevicesScreen(): ReactE
             outcome={outcome}
             problemCount={problemIds.length}
             asleepCount={asleepIds.length}
+          />
+          <UpdateWarning
+            groupIds={repairableIds.flatMap((id) => data.devices.get(id)?.groupIds[0] ?? [])}
+            action="A repair"
           />
         </>
       }

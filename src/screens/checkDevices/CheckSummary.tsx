@@ -1,3 +1,4 @@
+import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { observer } from 'mobx-react-lite';
@@ -70,6 +71,15 @@ export const CheckSummary = observer(function CheckSummary({
         figure={<ToneBadge icon={RefreshCw} tone="warning" />}
         title={`${formatCount(sync.counts.waiting, 'device')} still to confirm`}
         message="Nothing else was found. Stay in range until they have saved their settings."
+      />
+    );
+  }
+  if (sync.counts.outdated > 0) {
+    return (
+      <SummaryCard
+        figure={<ToneBadge icon={CircleArrowUp} tone="neutral" />}
+        title="No faults found"
+        message={`${formatCount(sync.counts.outdated, 'device has', 'devices have')} an update waiting. The settings that it changes weren’t compared.`}
       />
     );
   }

@@ -31,6 +31,7 @@ import { LimitationsBanner } from '../programs/LimitationsBanner';
 import { STORING_WARNING, StoringNotice } from '../programs/StoringNotice';
 import { useProgramEdit } from '../programs/useProgramEdit';
 import { OtherTimeZoneRow } from '../timeZone/TimeZoneRow';
+import { UpdateWarning } from '../update/UpdateNotices';
 import { CurveCard } from './CurveCard';
 import { PointRows } from './PointRows';
 import { PointSheet } from './PointSheet';
@@ -143,6 +144,7 @@ const CircadianEditor = observer(function CircadianEditor({
         }
       >
         <ConnectionBanner />
+        <UpdateWarning groupIds={[group.id]} />
         <TwoColumns
           first={
             <>

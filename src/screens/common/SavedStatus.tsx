@@ -22,13 +22,14 @@ export function SavedStatus({
   deviceIds,
 }: SavedStatusProps): ReactElement | null {
   const { sync } = useZoneSession();
-  const { total, saved, waiting, failed } = counts;
+  const { total, saved, waiting, failed, outdated } = counts;
   if (total === 0) return null;
   if (saved === total) {
     return <StatusLine tone="success" text={`Saved in ${formatCount(total, noun)}`} />;
   }
   const text = joinDetails(
-    `Saved in ${saved} of ${formatCount(total, noun)}`,
+    outdated < total && `Saved in ${saved} of ${formatCount(total, noun)}`,
+    outdated > 0 && `${outdated < total ? outdated : formatCount(outdated, noun)} to update`,
     waiting > 0 && `${waiting} waiting`,
     failed > 0 && `${failed} failed`,
   );

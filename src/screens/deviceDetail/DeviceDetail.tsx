@@ -18,6 +18,7 @@ import { LightGlow } from '../groups/LightGlow';
 import { LightToggle } from '../groups/LightToggle';
 import { KineticSwitchDetail } from '../kineticSwitch/KineticSwitchDetail';
 import { SwitchButtons } from '../switches/SwitchButtons';
+import { UpdateWarning } from '../update/UpdateNotices';
 import { BridgeDetails } from './BridgeDetails';
 import { DeviceFacts } from './DeviceFacts';
 import { DeviceGroups, UngroupedNotice } from './DeviceGroups';
@@ -117,6 +118,10 @@ export const DeviceDetail = observer(function DeviceDetail({
       {!isBesideList && <ConnectionBanner />}
       {!isActive && <AddQueueBanner />}
       <DeviceFindings device={device} />
+      <UpdateWarning
+        groupIds={device.groupIds.slice(0, 1)}
+        action="A repair or a change of settings"
+      />
       {!device.node.isManaged && <TakeOverNotice deviceIds={[device.id]} />}
       <KeptLinksNotice device={device} />
       {isActive && <UngroupedNotice device={device} />}

@@ -50,6 +50,7 @@ export function summarizeDevice(
   const text = joinDetails(
     device.node.isManaged ? describeActivity(session, device) : 'Set up by another app',
     session.sync.getProgress(device.id).status === 'waiting' && 'Changes waiting',
+    session.sync.getProgress(device.id).status === 'outdated' && 'Update available',
   );
   return { text, tone: 'neutral' };
 }

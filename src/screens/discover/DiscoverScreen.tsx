@@ -15,6 +15,7 @@ import { DeletedScreen } from '../common/DeletedScreen';
 import { useAppStore, useZoneSession } from '../common/storeHooks';
 import { BluetoothGate } from '../connection/BluetoothGate';
 import { AddSwitchRow } from '../kineticSwitch/AddSwitchRow';
+import { UpdateWarning } from '../update/UpdateNotices';
 import { AddSelectedButtons, ReplaceButton } from './DiscoverActions';
 import { NewDeviceRow } from './NewDeviceRow';
 import { ZoneDeviceRow } from './ZoneDeviceRow';
@@ -102,6 +103,7 @@ const AddDevices = observer(function AddDevices({ groupId }: { groupId?: string 
             onChange={setListName}
           />
           <AddQueueBanner />
+          {group && <UpdateWarning groupIds={[group.id]} action="Adding a device" />}
           {showsNew && <AddSwitchRow groupId={group?.id} />}
           {hasNewRows && <SelectionHeader />}
         </>
@@ -141,6 +143,9 @@ const ReplaceFixture = observer(function ReplaceFixture({
         <NewDeviceRow uuid={uuid} position={position} isSingleChoice />
       )}
       empty={<NoNewDevices hasFoundNothing={discovery.hasFoundNoFixture} />}
+      header={
+        <UpdateWarning groupIds={replacedDevice.groupIds.slice(0, 1)} action="Replacing it" />
+      }
       bottomActions={uuids.length > 0 && <ReplaceButton replacedDevice={replacedDevice} />}
     />
   );

@@ -57,6 +57,7 @@ const CodeCheck = observer(function CodeCheck(): ReactElement {
   const applyFix = (group: Group, fix: Fix): void => {
     if (fix.type === 'navigate') {
       if (fix.screen === 'roomType') setRoomTypeGroup(group);
+      else if (fix.screen === 'update') router.push(getPath('update'));
       else router.push(getPath('groups', group.id, 'members'));
       return;
     }

@@ -19,6 +19,7 @@ import { ConnectionChip } from '../connection/ConnectionChip';
 import { useOpenDiscover } from '../devices/useDeviceNavigation';
 import { TakeOverNotice } from '../findings/TakeOverNotice';
 import { listUnmanagedDevices } from '../syncStatus/describeSync';
+import { UpdateCard } from '../update/UpdateNotices';
 import { GroupMenu } from './GroupMenu';
 import { GroupRoute } from './GroupRoute';
 import { GroupTools } from './GroupTools';
@@ -79,6 +80,7 @@ const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): 
       <ConnectionBanner />
       {hasLights && <LightControls target={target} />}
       <OfflineLightsRow groupId={group.id} />
+      <UpdateCard groupId={group.id} />
       <SectionHeader title="When someone walks in" />
       {isUnmanaged ? (
         <TakeOverNotice deviceIds={listUnmanagedDevices(data).map(({ id }) => id)} />

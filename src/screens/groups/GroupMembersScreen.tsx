@@ -26,6 +26,7 @@ import { useAction } from '../common/useAction';
 import { useLeaveConfirmation } from '../common/useLeaveConfirmation';
 import { DeviceIconTile } from '../devices/DeviceIconTile';
 import { useOpenDiscover } from '../devices/useDeviceNavigation';
+import { UpdateWarning } from '../update/UpdateNotices';
 import { GroupRoute } from './GroupRoute';
 
 const MAX_DEVICES_WITHOUT_SEARCH = 8;
@@ -119,9 +120,12 @@ const GroupMembers = observer(function GroupMembers({ group }: { group: Group })
       subtitle={joinDetails(group.name, `${formatCount(memberCount, 'device')} selected`)}
       headerActions={<IconButton icon={Plus} label="Add new devices" onPress={openDiscover} />}
       header={
-        data.devices.size > MAX_DEVICES_WITHOUT_SEARCH && (
-          <SearchField label="Search devices" value={query} onChangeText={setQuery} />
-        )
+        <>
+          <UpdateWarning groupIds={[group.id]} />
+          {data.devices.size > MAX_DEVICES_WITHOUT_SEARCH && (
+            <SearchField label="Search devices" value={query} onChangeText={setQuery} />
+          )}
+        </>
       }
       sections={sections}
       empty={

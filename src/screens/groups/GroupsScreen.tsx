@@ -21,6 +21,7 @@ import { useAppStore, useZoneSession } from '../common/storeHooks';
 import { useOpenScreen } from '../common/useZonePath';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { ClockQuestion } from '../timeZone/ClockQuestion';
+import { UpdateCard } from '../update/UpdateNotices';
 import { SetupGuide, SetupOutline } from '../zoneHome/SetupGuide';
 import { useZoneTabChrome } from '../zoneHome/useZoneTabChrome';
 import { CreateGroupSheet } from './CreateGroupSheet';
@@ -68,6 +69,7 @@ export const GroupsScreen = observer(function GroupsScreen(): ReactElement {
               {hasDevices && <QuickActions />}
               <ConnectionBanner />
               <ClockQuestion />
+              <UpdateCard />
               <AddQueueBanner />
               <SetupGuide onCreateGroup={openCreateGroup} />
             </>

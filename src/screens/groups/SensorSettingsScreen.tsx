@@ -17,6 +17,7 @@ import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useLeaveConfirmation } from '../common/useLeaveConfirmation';
 import { DeviceIconTile } from '../devices/DeviceIconTile';
+import { UpdateWarning } from '../update/UpdateNotices';
 import { GroupRoute } from './GroupRoute';
 import { listSensorNotices } from './sensorNotices';
 import { SensorSettingsForm } from './SensorSettingsForm';
@@ -89,6 +90,7 @@ const SensorSettingsEditor = observer(function SensorSettingsEditor({
         subtitle={group.name}
         header={
           <>
+            <UpdateWarning groupIds={[group.id]} />
             {listSensorNotices(live.getIndex(), group).map((notice) => (
               <Banner key={notice} tone="warning" message={notice} />
             ))}

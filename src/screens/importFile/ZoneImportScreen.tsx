@@ -38,6 +38,9 @@ function describeImport(preview: ZoneImportPreview, isDone: boolean): string {
       ? 'You can work in this zone at the same time as its other phones.'
       : 'A new zone for this phone.';
   }
+  if (!preview.hasChanges && preview.hasUpdatedDevices) {
+    return 'The file’s phone has updated the lights, so this one needn’t do it again.';
+  }
   if (!preview.hasChanges) return 'This phone already has everything in the file.';
   return isDone
     ? 'The file’s work is merged with yours.'
@@ -152,7 +155,8 @@ export function ZoneImportScreen({ progress, preview }: ZoneImportScreenProps): 
       ]}
       footer={
         !isNewZone &&
-        !preview.hasChanges && (
+        !preview.hasChanges &&
+        !preview.hasUpdatedDevices && (
           <EmptyState
             drawing="allGood"
             title="Already up to date"

@@ -20,6 +20,7 @@ import { getErrorMessage } from '../errors/errorMessages';
 import { NEW_RECORD_ID } from '../programs/newRecordId';
 import { STORING_WARNING } from '../programs/StoringNotice';
 import { useProgramEdit } from '../programs/useProgramEdit';
+import { UpdateWarning } from '../update/UpdateNotices';
 import { CurrentLightButton } from './CurrentLightButton';
 import { DeleteSceneButton } from './DeleteSceneButton';
 import { describeSceneEntries } from './describeScene';
@@ -86,6 +87,7 @@ const SceneEditor = observer(function SceneEditor({ scene }: { scene?: Scene }):
         </View>
       )}
       {scene && <SceneSavedStatus scene={scene} hasEdits={hasEdits} />}
+      <UpdateWarning groupIds={groupIds} />
       <TextField
         label="Scene name"
         value={name}

@@ -6,6 +6,7 @@ import { DeviceRoute } from '../deviceDetail/DeviceRoute';
 import { IdentifyButton } from '../deviceDetail/IdentifyButton';
 import { MotionControls } from '../deviceDetail/MotionControls';
 import { DeviceFindings } from '../findings/DeviceFindings';
+import { UpdateWarning } from '../update/UpdateNotices';
 import { SwitchButtons } from './SwitchButtons';
 
 function SwitchBinding({ device }: { device: Device }): ReactElement {
@@ -17,6 +18,7 @@ function SwitchBinding({ device }: { device: Device }): ReactElement {
     >
       <ConnectionBanner />
       <DeviceFindings device={device} />
+      <UpdateWarning groupIds={device.groupIds} action="Changing a button" />
       <SwitchButtons device={device} />
       <MotionControls device={device} />
     </Screen>

@@ -19,6 +19,7 @@ import { ConnectionChip } from '../connection/ConnectionChip';
 import { DeviceRow } from '../deviceList/DeviceRow';
 import { NoDevicesScreen } from '../deviceList/NoDevicesScreen';
 import { TakeOverNotice } from '../findings/TakeOverNotice';
+import { UpdateCard } from '../update/UpdateNotices';
 import {
   describeLastSync,
   describeSync,
@@ -86,11 +87,13 @@ export const SyncStatusScreen = observer(function SyncStatusScreen(): ReactEleme
                   { label: 'saved', count: counts.saved, tone: 'success' },
                   { label: 'waiting', count: counts.waiting, tone: 'warning' },
                   { label: 'failed', count: counts.failed + conflictingIds.length, tone: 'danger' },
+                  ...(counts.outdated > 0 ? [{ label: 'to update', count: counts.outdated }] : []),
                 ]}
               />
             )}
           </SummaryCard>
           {unsavedDeviceIds.length > 0 && <ConnectionBanner />}
+          <UpdateCard />
           <TakeOverNotice deviceIds={unmanagedIds} />
         </>
       }

@@ -1,3 +1,4 @@
+import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { isSyncable } from '../../commissioning/sync/SyncEngine';
@@ -32,7 +33,7 @@ export function describeSync(session: ZoneSession): SyncSummary {
     return { ...COMPARING_TEXT, icon: RefreshCw, tone: 'neutral' };
   }
   const { sync, data, connectionState } = session;
-  const { total, waiting, failed } = sync.counts;
+  const { total, waiting, failed, outdated } = sync.counts;
   const conflictCount = listConflictingDevices(data).length;
   const unmanagedCount = listUnmanagedDevices(data).length;
   if (failed + conflictCount > 0) {
@@ -51,6 +52,14 @@ export function describeSync(session: ZoneSession): SyncSummary {
         connectionState === 'connected'
           ? 'Changes are sent while this zone is open and the devices are in range.'
           : 'Your changes are kept on this phone, and sent when it next connects.',
+    };
+  }
+  if (outdated > 0) {
+    return {
+      icon: CircleArrowUp,
+      tone: 'warning',
+      title: `${formatCount(outdated, 'device')} to update`,
+      message: 'They work as an earlier version of the app set them up.',
     };
   }
   if (unmanagedCount > 0) {

@@ -4,7 +4,7 @@ import { compareShallow } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { TimerDraft } from '../../domain/edits/timerEdits';
+import { listTimerGroupIds, type TimerDraft } from '../../domain/edits/timerEdits';
 import { formatTimeOfDay, MINUTES_PER_DAY, parseTimeOfDay } from '../../domain/programs/localTime';
 import type { Timer } from '../../domain/records/schemas';
 import type { ZoneSession } from '../../stores/ZoneSession';
@@ -32,6 +32,7 @@ import { LimitationsBanner } from '../programs/LimitationsBanner';
 import { NEW_RECORD_ID } from '../programs/newRecordId';
 import { useProgramEdit } from '../programs/useProgramEdit';
 import { OtherTimeZoneRow } from '../timeZone/TimeZoneRow';
+import { UpdateWarning } from '../update/UpdateNotices';
 import {
   describeNextRun,
   describeSensorEffect,
@@ -149,6 +150,7 @@ const TimerEditor = observer(function TimerEditor({ timer }: { timer?: Timer }):
             <>
               <SectionHeader title="What happens" />
               <TimerTargetFields target={draft} onChange={updateDraft} />
+              <UpdateWarning groupIds={listTimerGroupIds(data, draft)} />
               <LimitationsBanner
                 limitations={timers.getLimitations(draft)}
                 feature={TIMER_FEATURES[draft.action]}

@@ -16,6 +16,7 @@ import { StoringNotice } from '../programs/StoringNotice';
 import { useProgramEdit } from '../programs/useProgramEdit';
 import { ClockQuestion } from '../timeZone/ClockQuestion';
 import { OtherTimeZoneRow } from '../timeZone/TimeZoneRow';
+import { UpdateCard } from '../update/UpdateNotices';
 import { useZoneTabChrome } from '../zoneHome/useZoneTabChrome';
 import { TimerCard } from './TimerCard';
 import { LostClockNotice, ManualClockChangeNotice, NightlyReturnNotice } from './TimerNotices';
@@ -64,6 +65,7 @@ export const TimersScreen = observer(function TimersScreen(): ReactElement {
             <LostClockNotice />
             <OtherTimeZoneRow />
             <StoringNotice />
+            <UpdateCard />
           </>
         }
         items={timers.list}

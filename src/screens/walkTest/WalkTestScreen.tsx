@@ -13,6 +13,7 @@ import { useOpenScreen } from '../common/useZonePath';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { ConnectionChip } from '../connection/ConnectionChip';
 import { GroupRoute } from '../groups/GroupRoute';
+import { UpdateWarning } from '../update/UpdateNotices';
 import { RecordedSensorRow } from './SensorRows';
 import { RealTimeoutCard, WalkTestIntroduction, WalkTestResultCard } from './WalkTestOverview';
 import { WalkTestRunScreen } from './WalkTestRunScreen';
@@ -60,6 +61,7 @@ const GroupWalkTest = observer(function GroupWalkTest({ group }: { group: Group 
         <>
           <ConnectionBanner />
           {result ? <WalkTestResultCard result={result} /> : <WalkTestIntroduction />}
+          <UpdateWarning groupIds={[group.id]} action="A walk test" />
           <RealTimeoutCard group={group} />
         </>
       }

@@ -38,8 +38,7 @@ async function openReleasedZone() {
 }
 
 async function updateZone(site, phone) {
-  const { sync, data } = phone.session;
-  sync.updates.startUpdate(data.devices.keys());
+  phone.session.update.start();
   await site.waitForSync(phone);
 }
 
@@ -89,7 +88,7 @@ test('the update changes no record', async () => {
 test('an update that was killed midway resumes at the next connection', async () => {
   const { site, zoneId, phone } = await openReleasedZone();
   const listOpcodes = recordOpcodes(phone);
-  phone.session.sync.updates.startUpdate(phone.session.data.devices.keys());
+  phone.session.update.start();
   await site.clock.waitUntil(() => listOpcodes().includes('LIGHT_LC_PROPERTY_SET'));
 
   const restarted = phone.restart();
@@ -115,6 +114,35 @@ test('no part of an outdated light counts as saved', async () => {
   const counts = phone.session.sync.countDevices([telink.id], () => false);
 
   expect(counts).toMatchObject({ saved: 0, outdated: 1 });
+});
+
+test('the offer names what changes in a room', async () => {
+  const { phone, groupId } = await openReleasedZone();
+
+  expect(phone.session.update.createOffer().effects).toContainEqual({
+    effect: 'basicController',
+    deviceCount: 1,
+    roomNames: [phone.session.data.groups.get(groupId).name],
+  });
+});
+
+test('the code check does not judge an outdated room', async () => {
+  const { phone, groupId } = await openReleasedZone();
+
+  expect(phone.session.compliance.checks.find(({ group }) => group.id === groupId)).toMatchObject({
+    status: 'notChecked',
+    findings: [{ fix: { screen: 'update' } }],
+  });
+});
+
+test('the report lists an outdated light as a problem', async () => {
+  const { phone, telink } = await openReleasedZone();
+
+  const problem = phone.session.compliance.reportSummary.problems.find(
+    ({ label }) => label === 'Needs update',
+  );
+
+  expect(problem.records.map(({ id }) => id)).toContain(telink.id);
 });
 
 describe('the update of a room', () => {

@@ -25,6 +25,7 @@ const STANDARD_MODEL_IDS = TELINK_MODEL_IDS.filter((modelId) => modelId !== Mode
 
 const CONFIRMED_FACTS: DeviceFacts = {
   isConfirmed: () => true,
+  isOutdated: () => false,
   hasMotionControl: () => true,
   getControlMode: () => 'automatic',
 };
