@@ -259,7 +259,7 @@ export class AddQueue {
         this.items.update(uuid, { state: 'discovered' });
         return;
       }
-      this.setNodeFields(deviceId, { state: 'verifying', isManaged: true });
+      this.setNodeFields(deviceId, { state: 'verifying' });
       const onGroupRefused = (groupViolation: AddItem['groupViolation']): void =>
         this.items.update(uuid, { groupViolation });
       await verifyNode({ context, sync, nodeId: deviceId, isResumed, signal, onGroupRefused });
