@@ -6,6 +6,7 @@ import ToggleRight from 'lucide-react-native/icons/toggle-right';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { hasModel, hasSensor, isLight } from '../../domain/devices/capabilities';
+import { describeLostSensor } from '../../domain/planning/daylightLimitations';
 import type { Device, Group } from '../../domain/records/schemas';
 import { findPrimaryGroup, reportsMotion } from '../../domain/records/selectors';
 import { formatDuration } from '../../domain/sensorBehaviour';
@@ -14,6 +15,7 @@ import { Button } from '../../ui/inputs/Button';
 import { Row, ToggleRow } from '../../ui/rows/Row';
 import { RowGroup } from '../../ui/rows/RowGroup';
 import { Footnote, SectionHeader } from '../../ui/rows/SectionHeader';
+import { Banner } from '../../ui/status/Banner';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useOpenScreen } from '../common/useZonePath';
@@ -69,13 +71,15 @@ export const MotionControls = observer(function MotionControls({
 }: {
   device: Device;
 }): ReactElement | null {
-  const { data, devices } = useZoneSession();
+  const { data, devices, live } = useZoneSession();
   const openScreen = useOpenScreen();
   const { runAction } = useAction();
   if (!hasSensor(device, 'motion') && !hasModel(device, ModelId.lcServer)) return null;
 
   const group = findPrimaryGroup(data, device);
   const isDisabled = group === undefined || !device.node.isManaged;
+  const isCalibrationSensor = group?.calibration?.sensorDeviceId === device.id;
+  const lostSensor = isCalibrationSensor && describeLostSensor(live.getIndex(), group.id);
   const canActAsSwitch =
     device.type === 'batteryCeilingSensor' && hasModel(device, ModelId.onOffClient);
   return (
@@ -114,6 +118,7 @@ export const MotionControls = observer(function MotionControls({
           onChange={(isOn) => void runAction(() => devices.setDisableMotion(device.id, isOn))}
         />
       </RowGroup>
+      {lostSensor && <Banner tone="warning" message={lostSensor} />}
       {!group && <Footnote>These controls work once the device is in a group.</Footnote>}
     </>
   );

@@ -3,7 +3,11 @@ import { listBindingsToTarget } from '../../domain/edits/bindingEdits';
 import { listHostedSwitches } from '../../domain/kinetic/receivers';
 import { formatCount, formatList } from '../../domain/labels';
 import type { Device } from '../../domain/records/schemas';
-import { listNodeDevices, listOtherOutputs } from '../../domain/records/selectors';
+import {
+  findPrimaryGroup,
+  listNodeDevices,
+  listOtherOutputs,
+} from '../../domain/records/selectors';
 import { playFailureHaptic } from '../../ui/haptics';
 import { useConfirmation, useToast } from '../../ui/overlays/overlayContext';
 import { useZoneSession } from '../common/storeHooks';
@@ -46,6 +50,14 @@ export function useDeviceRemoval(device: Device, onRemoved?: () => void): Remova
     );
   };
 
+  const describeCalibration = (): string | false => {
+    const group = findPrimaryGroup(data, device);
+    return (
+      group?.calibration?.sensorDeviceId === device.id &&
+      `“${group.name}” will stop dimming with daylight until it is calibrated again.`
+    );
+  };
+
   const confirmRemoval = async (): Promise<void> => {
     const devices = listNodeDevices(data, device.nodeId);
     const bindingCount = devices.flatMap(({ id }) => listBindingsToTarget(data, id)).length;
@@ -53,6 +65,7 @@ export function useDeviceRemoval(device: Device, onRemoved?: () => void): Remova
       'It is reset, loses its settings, and can then be added to any zone.',
       describeOtherOutputs(),
       describeHostedSwitches(),
+      describeCalibration(),
       bindingCount > 0 && `${formatCount(bindingCount, 'switch button')} will be cleared.`,
       isBatteryPowered(device) && `It must be awake. ${describeWaking(device)}`,
     ];
