@@ -14,6 +14,13 @@ function removeRegulators({ mesh }: Simulator): void {
   for (const node of mesh.nodes) node.specification.hasRegulator = false;
 }
 
+function disableCalibrationSensors({ launcher }: Simulator): void {
+  const session = launcher.launchApp().app?.session;
+  for (const { calibration } of session?.data.groups.values() ?? []) {
+    if (calibration) session?.devices.setDisableMotion(calibration.sensorDeviceId, true);
+  }
+}
+
 defineCases('calibration', {
   groups: { path: 'calibration', expectedText: 'Choose a group' },
   'no-groups': { scenario: 'emptyZone', path: 'calibration', expectedText: 'Create a group first' },
@@ -35,6 +42,16 @@ defineCases('calibration', {
       await app.advanceTime(60_000);
     },
     expectedText: 'Calibrate again',
+  },
+  stopped: {
+    path: CALIBRATION,
+    act: async (app) => {
+      await measureRoom(app);
+      await app.press('Accept');
+      await app.simulate(disableCalibrationSensors);
+      await app.advanceTime(60_000);
+    },
+    expectedText: 'Daylight dimming has stopped',
   },
   failed: {
     path: CALIBRATION,

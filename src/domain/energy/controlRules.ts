@@ -9,7 +9,7 @@ import {
 import { updateGroup } from '../edits/groupEdits';
 import { formatCount } from '../labels';
 import { describeBasicControllers } from '../planning/basicControllers';
-import { describeDaylightExceptions } from '../planning/daylightLimitations';
+import { describeDaylightExceptions, describeLostSensor } from '../planning/daylightLimitations';
 import { followsGroupSwitching, isStoppedByButtons } from '../planning/lightInputs';
 import { planSensorGroupProgram } from '../programs/lightProgram';
 import type { Device } from '../records/schemas';
@@ -126,7 +126,9 @@ function findBasicControllers({ index, group }: Room): ControlFinding {
 }
 
 function findDaylightExceptions({ index, group }: Room): ControlFinding {
-  const reason = group.calibration && describeDaylightExceptions(index, group.id);
+  const reason =
+    group.calibration &&
+    (describeLostSensor(index, group.id) ?? describeDaylightExceptions(index, group.id));
   return reason === null ? null : { status: 'passing', reason, fix: null };
 }
 
