@@ -37,7 +37,10 @@ async function createTelinkRoom(kinds: NodeKind[] = [TELINK]) {
     getControlMode: () => session.groups.getControlMode(groupId),
     /** The report of a sensor that never reports the end of motion. */
     reportMotion: (motionPct = 100, node = office.lights[0]) =>
-      node.publish(0, ModelId.sensorServer, { opcode: 'SENSOR_STATUS', params: { motionPct } }),
+      node.publish(0, ModelId.sensorServer, {
+        opcode: 'SENSOR_STATUS',
+        params: { motionPct, isMotionInFormatB: true },
+      }),
     async getLevelsAfterTimeout() {
       await clock.advanceTime(10_000);
       await office.disconnectPhone();
@@ -63,6 +66,24 @@ async function createRoomAfterPowerCut() {
   office.lights[0].restorePower();
   await office.clock.advanceTime(HOUR_MS);
   return office;
+}
+
+/** One light without a sensor, and ceiling sensors. Only Telink's report in format B. */
+async function createRoomWithSharedSensors(firmwares: readonly ('telink' | 'nordic')[]) {
+  const office = await createTelinkRoom(['bridge']);
+  const { site, phone, groupId } = office;
+  const { elements } = site.mesh.addNode(TELINK).specification;
+  const light = site.mesh.addNode(TELINK, {
+    room: 'Office',
+    firmware: 'telink',
+    elements: elements.map((element) => ({ ...element, sensorProperties: [] })),
+  });
+  const sensors = firmwares.map((firmware) =>
+    site.mesh.addNode('ceilingSensor', { room: 'Office', firmware }),
+  );
+  await site.addDevices(phone, [light, ...sensors], groupId);
+  await office.clock.advanceTime(10_000);
+  return { office, light };
 }
 
 describe('row 1: a fade state ends only with a lightness transition', () => {
@@ -426,21 +447,28 @@ describe('row 8: motion does not restart Run, and 0% motion switches off', () =>
   });
 
   it.each([
-    [['ceilingSensor'], true],
-    [['ceilingSensor', 'ceilingSensor'], false],
+    [['telink'], true],
+    [['telink', 'telink'], false],
+    [['nordic'], false],
   ] as const)(
-    'without a sensor of its own, in a group with %j, has LC Mode %s',
-    async (kinds, isAutomatic) => {
-      const { site, phone, groupId } = await createTelinkRoom([...kinds]);
-      const { elements } = site.mesh.addNode(TELINK).specification;
-      const light = site.mesh.addNode(TELINK, {
-        firmware: 'telink',
-        elements: elements.map((element) => ({ ...element, sensorProperties: [] })),
-      });
-
-      await site.addDevices(phone, [light], groupId);
+    'without a sensor of its own, beside sensors with %j firmware, has LC Mode %s',
+    async (firmwares, isAutomatic) => {
+      const { light } = await createRoomWithSharedSensors(firmwares);
 
       expect(light.getLight()).toMatchObject({ isAutomatic });
+    },
+  );
+
+  it.each(['telink', 'nordic'] as const)(
+    'is lit in an occupied room whose only sensor has %s firmware',
+    async (firmware) => {
+      const { light, office } = await createRoomWithSharedSensors([firmware]);
+      await office.disconnectPhone();
+
+      office.room.setOccupied(true);
+      await office.clock.advanceTime(UNTIL_VACANT_MS);
+
+      expect(light.getLight().level).toBeGreaterThan(90);
     },
   );
 

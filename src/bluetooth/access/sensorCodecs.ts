@@ -1,4 +1,4 @@
-import type { SENSOR_MESSAGES, SensorProperty, SensorReadings } from '../../mesh/tables/sensor';
+import type { SENSOR_MESSAGES, SensorProperty, SensorStatus } from '../../mesh/tables/sensor';
 import { type Codecs, emptyLayout } from './codec';
 import { type FieldReader, findNameByCode, MalformedAccessPduError } from './FieldReader';
 import type { FieldWriter } from './FieldWriter';
@@ -27,28 +27,31 @@ const EMPTY_VALUE_LENGTH_FIELD = 0x7f;
 /** Tolerances, sampling function, measurement period and update interval; 0 is unspecified. */
 const DESCRIPTOR_DETAIL_BIT_COUNT = 48;
 
-/** Marshalled sensor data (Mesh Model 1.1, section 4.2.14): format A, or format B with no value. */
+/** Marshalled sensor data (Mesh Model 1.1, section 4.2.14). Only format B can have no value. */
 function writeReading(
   writer: FieldWriter,
   property: SensorProperty,
   value: number | boolean | null,
+  isFormatB: boolean,
 ): void {
   const { byteCount, scale } = VALUE_FORMATS[property];
-  if (value === null) {
+  if (isFormatB || value === null) {
     writer.writeUint('format', 1, 1);
-    writer.writeUint('length', 7, EMPTY_VALUE_LENGTH_FIELD);
+    writer.writeUint('length', 7, value === null ? EMPTY_VALUE_LENGTH_FIELD : byteCount - 1);
     writer.writeUint('propertyId', 16, PROPERTY_IDS[property]);
-    return;
+  } else {
+    writer.writeUint('format', 1, 0);
+    writer.writeUint('length', 4, byteCount - 1);
+    writer.writeUint('propertyId', 11, PROPERTY_IDS[property]);
   }
-  writer.writeUint('format', 1, 0);
-  writer.writeUint('length', 4, byteCount - 1);
-  writer.writeUint('propertyId', 11, PROPERTY_IDS[property]);
-  writer.writeUint(property, byteCount * 8, Math.round(Number(value) * scale));
+  if (value !== null) writer.writeUint(property, byteCount * 8, Math.round(Number(value) * scale));
 }
 
-function readHeader(reader: FieldReader): { byteCount: number; propertyId: number } {
-  const isFormatA = reader.readUint(1) === 0;
-  if (isFormatA) return { byteCount: reader.readUint(4) + 1, propertyId: reader.readUint(11) };
+function readHeader(
+  reader: FieldReader,
+  isFormatB: boolean,
+): { byteCount: number; propertyId: number } {
+  if (!isFormatB) return { byteCount: reader.readUint(4) + 1, propertyId: reader.readUint(11) };
   const lengthField = reader.readUint(7);
   const byteCount = lengthField === EMPTY_VALUE_LENGTH_FIELD ? 0 : lengthField + 1;
   return { byteCount, propertyId: reader.readUint(16) };
@@ -70,10 +73,11 @@ function readValue(
   return rawValue >= 2 ** (format.byteCount * 8) - 1 ? null : rawValue / format.scale;
 }
 
-function readReadings(reader: FieldReader): SensorReadings {
-  const readings: SensorReadings = {};
+function readReadings(reader: FieldReader): SensorStatus {
+  const readings: SensorStatus = {};
   while (reader.remainingByteCount > 0) {
-    const { byteCount, propertyId } = readHeader(reader);
+    const isFormatB = reader.readUint(1) === 1;
+    const { byteCount, propertyId } = readHeader(reader, isFormatB);
     const property = findNameByCode(PROPERTY_IDS, propertyId);
     if (property === undefined) {
       reader.skipBits(byteCount * 8);
@@ -82,6 +86,7 @@ function readReadings(reader: FieldReader): SensorReadings {
     const value = readValue(reader, property, byteCount);
     if (property === 'isPresenceDetected') readings[property] = value === null ? null : value > 0;
     else readings[property] = value;
+    if (isFormatB && property === 'motionPct' && value !== null) readings.isMotionInFormatB = true;
   }
   return readings;
 }
@@ -129,7 +134,8 @@ export const sensorCodecs: Codecs<keyof typeof SENSOR_MESSAGES> = {
     write: (writer, readings) => {
       for (const property of Object.keys(PROPERTY_IDS) as SensorProperty[]) {
         const value = readings[property];
-        if (value !== undefined) writeReading(writer, property, value);
+        const isFormatB = property === 'motionPct' && readings.isMotionInFormatB === true;
+        if (value !== undefined) writeReading(writer, property, value, isFormatB);
       }
     },
     read: readReadings,

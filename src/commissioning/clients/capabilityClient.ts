@@ -3,7 +3,7 @@ import type { Device } from '../../domain/records/schemas';
 import { hasMeshErrorCode, MeshError } from '../../mesh/errors';
 import { type Composition, ModelId } from '../../mesh/models';
 import type { CompositionPage } from '../../mesh/tables/configuration';
-import type { SensorProperty } from '../../mesh/tables/sensor';
+import type { SensorProperty, SensorStatus } from '../../mesh/tables/sensor';
 import { createPingRequest } from '../live/stateRequests';
 import type { DeviceLink } from './deviceLink';
 
@@ -37,7 +37,8 @@ async function getSensorProperties(link: DeviceLink, dst: number): Promise<Senso
     link,
     link.request({ dst, opcode: 'SENSOR_GET', params: {} }),
   );
-  return Object.keys(readings?.params ?? {}) as SensorProperty[];
+  const keys = Object.keys(readings?.params ?? {}) as (keyof SensorStatus)[];
+  return keys.filter((key) => key !== 'isMotionInFormatB');
 }
 
 /** What a node says of itself. */

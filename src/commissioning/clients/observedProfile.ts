@@ -10,7 +10,10 @@ export function getCurrentDevice({ context, device }: DeviceLink): Device {
 }
 
 /** Stores what the node was seen to do, unless it has left the zone meanwhile. */
-export function recordObservation(link: DeviceLink, observed: Partial<FirmwareProfile>): void {
+export function recordObservation(
+  link: Pick<DeviceLink, 'context' | 'device'>,
+  observed: Partial<FirmwareProfile>,
+): void {
   const { document } = link.context;
   const node = document.data.nodes.get(link.device.nodeId);
   if (node === undefined) return;

@@ -7,6 +7,7 @@ import {
   untracked,
 } from 'mobx';
 
+import { getFirmwareProfile } from '../../domain/devices/firmwareProfile';
 import {
   createZoneIndex,
   findSensorControl,
@@ -17,6 +18,7 @@ import type { IncomingMessage } from '../../mesh/messages';
 import type { CancelTimer } from '../../runtime/clock';
 import type { Unsubscribe } from '../../runtime/Emitter';
 import { ObservableRecords } from '../../storage/ObservableRecords';
+import { recordObservation } from '../clients/observedProfile';
 import type { ZoneContext } from '../zoneContext';
 import { type GroupState, summarizeMembers } from './lightSummary';
 import {
@@ -140,6 +142,8 @@ export class LiveState {
       const light = { deviceId: device.id, level: output.level, holdLevels };
       Object.assign(fields, this.stoppedControllers.extractMode(message, light));
     }
+    if (message.opcode === 'SENSOR_STATUS' && message.params.isMotionInFormatB)
+      this.markFormatB(device);
     if (fields.isOccupied === true) this.restartOccupancyTimer(device.id);
     this.updateDevice(device.id, { ...fields, isOnline: true });
     statuses.markSeen(device.id, clock.getTimeMs());
@@ -151,6 +155,15 @@ export class LiveState {
       this.context.statuses.update(light.id, { wasAutomatic: true });
     } catch (error) {
       this.context.logger.warn('wasAutomatic was not stored', { error: String(error) });
+    }
+  }
+
+  private markFormatB(device: Device): void {
+    if (getFirmwareProfile(device.node).sendsFormatB) return;
+    try {
+      recordObservation({ context: this.context, device }, { sendsFormatB: true });
+    } catch (error) {
+      this.context.logger.warn('sendsFormatB was not stored', { error: String(error) });
     }
   }
 

@@ -31,6 +31,8 @@ export function getFirmwareProfile({ composition, observedProfile }: NodeRecord)
     ignoresOccupancyMode: isTelinkController,
     stallsWithoutLevelChange: isTelinkController,
     switchesOffAtZeroMotion: isTelinkController,
+    readsOnlyFormatB: isTelinkController,
+    sendsFormatB: isTelinkController,
     dropsOwnStatus: isTelinkController,
     schedulesFirstOutputOnly: isTelinkController,
     hasRegulator: !isTelinkController,

@@ -23,6 +23,8 @@ interface GroupSensors {
   hasSeveralMotionSources: boolean;
   /** How many motion sources report to the group's sensor address. 2 stands for any more. */
   sharedSourceCount: number;
+  /** Whether one of those `sendsFormatB`. */
+  hasSharedFormatB: boolean;
   /** In a unified group, the `ownSensorAddresses` of the other motion sources, up to `MAX_SOURCE_ADDRESSES`. */
   ownSourceAddresses: number[];
   /** Whether a battery sensor acts as the group's switch. */
@@ -117,6 +119,7 @@ export function createZoneIndex(data: ZoneData): ZoneIndex {
       hasMotionSource: sources.length > 0,
       hasSeveralMotionSources,
       sharedSourceCount: Math.min(sharedSources.length, 2),
+      hasSharedFormatB: sharedSources.some(({ node }) => getFirmwareProfile(node).sendsFormatB),
       ownSourceAddresses: ownSourceAddresses.slice(0, MAX_SOURCE_ADDRESSES),
       hasSwitchSensor: members.some((member) => member.switchMode),
       luxSource: findLuxSource(data, group),
@@ -154,11 +157,11 @@ function listSourceAddresses(light: Device, { ownSourceAddresses }: GroupSensors
 /** Whether motion reports reach the light's controller from the group's sensor address, its own, or both. */
 function receivesMotion(device: Device, group: Group, sensors: GroupSensors): boolean {
   const hasOwnSensor = sensors.hasMotionSource && hasSensor(device, 'motion');
-  if (!getFirmwareProfile(device.node).switchesOffAtZeroMotion) {
-    return sensors.sharedSourceCount > 0 || hasOwnSensor;
-  }
+  const { switchesOffAtZeroMotion, readsOnlyFormatB } = getFirmwareProfile(device.node);
+  if (!switchesOffAtZeroMotion) return sensors.sharedSourceCount > 0 || hasOwnSensor;
   const hasOwnInput = hasOwnSensor && !reportsToGroup(device, group, sensors);
-  return hasOwnInput || sensors.sharedSourceCount === 1;
+  const canReadShared = !readsOnlyFormatB || sensors.hasSharedFormatB;
+  return hasOwnInput || (sensors.sharedSourceCount === 1 && canReadShared);
 }
 
 /**

@@ -57,6 +57,10 @@ const firmwareProfileSchema = z.object({
   stallsWithoutLevelChange: z.boolean(),
   /** A report of 0% motion from any sensor is an off command. */
   switchesOffAtZeroMotion: z.boolean(),
+  /** The controller reads Motion Sensed only in format B of marshalled sensor data. */
+  readsOnlyFormatB: z.boolean(),
+  /** The node's sensor reports Motion Sensed in format B. */
+  sendsFormatB: z.boolean(),
   /** The node drops a status that it publishes to its own unicast address. */
   dropsOwnStatus: z.boolean(),
   /** The controller follows lux reports. Some firmware only stores the regulator's properties. */

@@ -11,6 +11,11 @@ export interface SensorReadings {
 
 export type SensorProperty = keyof SensorReadings;
 
+export interface SensorStatus extends SensorReadings {
+  /** Set if the value of `motionPct` is marshalled in format B, and not in the shorter format A. */
+  isMotionInFormatB?: true;
+}
+
 type SensorQuery = { property?: SensorProperty };
 
 /** Telink firmware answers for a `property` that it lacks with empty `readings`. */
@@ -27,5 +32,5 @@ export const SENSOR_MESSAGES = defineMessages('application', {
     status: 'SENSOR_STATUS',
     isMatchingStatus: hasRequestedProperty,
   },
-  SENSOR_STATUS: { params: {} as SensorReadings },
+  SENSOR_STATUS: { params: {} as SensorStatus },
 });

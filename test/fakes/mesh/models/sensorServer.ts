@@ -1,6 +1,6 @@
 import type { AccessMessage } from '../../../../src/mesh/messages';
 import { ModelId } from '../../../../src/mesh/models';
-import type { SensorProperty, SensorReadings } from '../../../../src/mesh/tables/sensor';
+import type { SensorProperty, SensorStatus } from '../../../../src/mesh/tables/sensor';
 import type { SimulatedNode } from '../SimulatedNode';
 import type { ModelBehaviour } from './behaviour';
 
@@ -10,8 +10,10 @@ function listProperties(node: SimulatedNode, elementIndex: number): SensorProper
   return node.specification.elements[elementIndex]?.sensorProperties ?? [];
 }
 
-function readMotion({ room, state, clock }: SimulatedNode): number {
-  return room.isOccupied || clock.getTimeMs() < state.motionUntilMs ? 100 : 0;
+/** Telink marshals its readings in format B (sensors_model.c). */
+function readMotion({ room, state, clock, isTelink }: SimulatedNode): SensorStatus {
+  const motionPct = room.isOccupied || clock.getTimeMs() < state.motionUntilMs ? 100 : 0;
+  return isTelink ? { motionPct, isMotionInFormatB: true } : { motionPct };
 }
 
 function readLux(node: SimulatedNode): number | null {
@@ -20,8 +22,7 @@ function readLux(node: SimulatedNode): number | null {
 }
 
 function readSensors(node: SimulatedNode, properties: SensorProperty[]): AccessMessage {
-  const params: SensorReadings = {};
-  if (properties.includes('motionPct')) params.motionPct = readMotion(node);
+  const params = properties.includes('motionPct') ? readMotion(node) : {};
   if (properties.includes('lux')) params.lux = readLux(node);
   return { opcode: 'SENSOR_STATUS', params };
 }
@@ -32,11 +33,11 @@ export function createSensorStatus(node: SimulatedNode, elementIndex: number): A
 
 /** Publishes the motion reading. A sensor that acts as a switch sends On for motion. */
 export function publishMotion(node: SimulatedNode): void {
-  const motionPct = readMotion(node);
+  const params = readMotion(node);
   for (const elementIndex of node.motionElementIndexes) {
-    const status: AccessMessage = { opcode: 'SENSOR_STATUS', params: { motionPct } };
+    const status: AccessMessage = { opcode: 'SENSOR_STATUS', params };
     node.publish(elementIndex, ModelId.sensorServer, status);
-    if (motionPct > 0 && !node.buttons.some((each) => each.elementIndex === elementIndex)) {
+    if (params.motionPct && !node.buttons.some((each) => each.elementIndex === elementIndex)) {
       const command: AccessMessage = { opcode: 'ON_OFF_SET', params: { isOn: true } };
       node.publish(elementIndex, ModelId.onOffClient, command);
     }

@@ -1,6 +1,6 @@
 // The commands of Telink's Light LC controller (Telink SIG Mesh SDK, lighting_model_LC.c).
 import type { LcProperty } from '../../../../src/mesh/tables/lighting';
-import type { SensorReadings } from '../../../../src/mesh/tables/sensor';
+import type { SensorStatus } from '../../../../src/mesh/tables/sensor';
 import { createSteadyFade } from '../fade';
 import type { LcState } from '../outputState';
 import type { SimulatedOutput } from '../SimulatedOutput';
@@ -49,9 +49,12 @@ export function setTelinkProperty(
   lc.properties[property] = value;
 }
 
-/** A motion report is an On or Off command, whose transition time is the occupancy delay. */
-export function applyTelinkReadings(output: SimulatedOutput, { motionPct }: SensorReadings): void {
-  if (typeof motionPct !== 'number') return;
+/** A motion report in format B is an On or Off command, whose transition time is the occupancy delay. */
+export function applyTelinkReadings(
+  output: SimulatedOutput,
+  { motionPct, isMotionInFormatB }: SensorStatus,
+): void {
+  if (typeof motionPct !== 'number' || !isMotionInFormatB) return;
   setTelinkOnOff(output, motionPct > 0, output.state.lc.properties.occupancyDelayMs);
 }
 
