@@ -52,7 +52,7 @@ defineCases('update', {
     arrange,
     act: async (app) => {
       await startUpdate(app);
-      await app.freezeAfter(30_000);
+      await app.freezeAfter(15_000);
     },
     expectedText: 'Updating…',
   },
@@ -66,7 +66,7 @@ defineCases('update', {
     },
     expectedText: 'not updated yet',
   },
-  'up-to-date': { path: 'update', expectedText: 'Nothing to update' },
+  'up-to-date': { path: 'update', expectedText: 'No update to start' },
   group: { path: 'groups/{Boardroom}', arrange, expectedText: 'Update available' },
   'sensor-settings': { path: 'groups/{Boardroom}/sensors', arrange, expectedText: 'also updates' },
   'energy-code': { path: 'energy-code', arrange, expectedText: 'Update them first' },

@@ -87,7 +87,6 @@ export const SyncStatusScreen = observer(function SyncStatusScreen(): ReactEleme
                   { label: 'saved', count: counts.saved, tone: 'success' },
                   { label: 'waiting', count: counts.waiting, tone: 'warning' },
                   { label: 'failed', count: counts.failed + conflictingIds.length, tone: 'danger' },
-                  ...(counts.outdated > 0 ? [{ label: 'to update', count: counts.outdated }] : []),
                 ]}
               />
             )}

@@ -36,11 +36,7 @@ function OfferCard({ offer }: { offer: UpdateOffer }): ReactElement {
     >
       <StatusLine icon={Timer} tone="neutral" text={`Takes ${describeDuration(offer.durationS)}`} />
       {offer.changesLights && (
-        <StatusLine
-          icon={Lightbulb}
-          tone="warning"
-          text="The lights change for a while. Warn anyone there."
-        />
+        <StatusLine icon={Lightbulb} tone="warning" text="The lights change for a while" />
       )}
     </SummaryCard>
   );
@@ -148,8 +144,12 @@ const Update = observer(function Update(): ReactElement {
         isUpToDate && (
           <EmptyState
             drawing="allGood"
-            title="Nothing to update"
-            message="No device in this zone is waiting for an update."
+            title="No update to start"
+            message={
+              sync.counts.saved < sync.counts.total
+                ? 'Sync status shows what is still being sent.'
+                : 'Every device is up to date.'
+            }
           />
         )
       }

@@ -21,7 +21,7 @@ export const EFFECT_TEXTS: Record<
     icon: LightbulbOff,
     title: 'Lights that stuck on switch off',
     subtitle:
-      'To time out, this model follows one sensor only. It loses its dimmed stage, scenes, curve, on timers and wall buttons.',
+      'To time out, this model follows one sensor only. It loses its dimmed stage, scenes, curve, On timers and dim buttons.',
   },
   endsSensorControl: {
     icon: Radar,
@@ -41,9 +41,9 @@ export const EFFECT_TEXTS: Record<
   },
   curve: {
     icon: Sunrise,
-    title: 'The circadian curve stops lighting empty rooms',
+    title: 'The curve follows working hours',
     subtitle:
-      'Its points and colours stay. It now follows the zone’s working hours and off timers.',
+      'It no longer lights an empty room outside them, or after an Off timer. Its points are kept.',
   },
   scenesDim: {
     icon: SunDim,
@@ -57,7 +57,7 @@ export const EFFECT_TEXTS: Record<
   },
   sensorSettings: {
     icon: SlidersHorizontal,
-    title: 'The group’s sensor settings are sent',
+    title: 'Sensor settings are sent',
     subtitle: 'The lights don’t hold the ones that the group shows yet.',
   },
   timers: {
