@@ -1,5 +1,6 @@
 import { ModelId } from '../../mesh/models';
 import type { ModelReference } from '../../mesh/tables/configuration';
+import { MAX_LIGHTNESS } from '../../mesh/tables/lighting';
 import { findModelAddress, listModelAddresses } from '../devices/capabilities';
 import { getFirmwareProfile } from '../devices/firmwareProfile';
 import { getGroupMaxLightness, hasFullRange, needsUnicastLevels } from '../devices/lightnessScale';
@@ -101,9 +102,9 @@ function listGroupReceivers(index: ZoneIndex, light: Device, group: Group): Mode
   return models;
 }
 
-/** Whether the Generic Level messages that a button sends to the group's address reach the light. */
-export function followsGroupDimming(index: ZoneIndex, light: Device, group: Group): boolean {
-  return followsDimming(index, light) && listGroupReceivers(index, light, group).length > 0;
+/** Whether a dim button dims the light gradually. Its steps are sized for the full Lightness range. */
+export function followsDimSteps(index: ZoneIndex, light: Device): boolean {
+  return followsDimming(index, light) && !needsUnicastLevels(light, MAX_LIGHTNESS);
 }
 
 /** Plans the bindings and subscriptions through which the app, buttons and sensors reach a light. */

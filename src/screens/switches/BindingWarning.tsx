@@ -2,14 +2,13 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { isDimAction, isSwitchOnAction, type ButtonAction } from '../../domain/edits/bindingEdits';
 import { formatCount } from '../../domain/labels';
-import { followsGroupDimming } from '../../domain/planning/lightInputs';
-import { listGroupLights } from '../../domain/planning/lightProfiles';
 import { MORNING_MINUTE_OF_DAY, NIGHTLY_RETURN_TIME } from '../../domain/programs/lightProgram';
 import { parseTimeOfDay } from '../../domain/programs/localTime';
 import type { Group } from '../../domain/records/schemas';
 import { Banner } from '../../ui/status/Banner';
 import { useClockTimeFormat } from '../common/formatting';
 import { useZoneSession } from '../common/storeHooks';
+import { describeUndimmedLights } from './describeUndimmedLights';
 
 interface BindingWarningProps {
   group: Group;
@@ -22,15 +21,11 @@ export const BindingWarning = observer(function BindingWarning({
   action,
 }: BindingWarningProps): ReactElement {
   const index = useZoneSession().live.getIndex();
-  const lights = isDimAction(action) ? listGroupLights(index, [group.id]) : [];
-  const undimmedCount = lights.filter((light) => !followsGroupDimming(index, light, group)).length;
+  const undimmedText = isDimAction(action) ? describeUndimmedLights(index, group.id) : null;
   return (
     <>
-      {undimmedCount > 0 && (
-        <Banner
-          tone="warning"
-          message={`This button can’t dim ${undimmedCount} of the group’s ${formatCount(lights.length, 'light')}.`}
-        />
+      {undimmedText !== null && (
+        <Banner tone="warning" message={`This button can’t dim ${undimmedText}.`} />
       )}
       <SensorWarning group={group} action={action} />
     </>

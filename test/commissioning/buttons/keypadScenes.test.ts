@@ -243,6 +243,37 @@ describe('a hold that sends Scene Store, with the phone disconnected', () => {
   });
 });
 
+describe('the Scene Setup Server of a keypad’s light', () => {
+  async function createBoundOffice() {
+    const keypads = createKeypadSite('ble');
+    const office = { ...keypads, ...(await keypads.addRoom('Office', 'sceneKeypad')) };
+    await office.learnScene(office.keypad, 1, office.createScene(30, office.groupId));
+    return { ...office, isBound: () => office.light.isBound(ModelId.sceneSetupServer, 0) };
+  }
+
+  it('is unbound at the next start after a kill during storing', async () => {
+    const { site, phone, groupId, createScene, isBound } = await createBoundOffice();
+    const { zoneId } = phone.session;
+    createScene(60, groupId);
+    await site.clock.waitUntil(isBound);
+
+    const restarted = phone.restart();
+    await site.clock.resolvePromise(restarted.app.bluetooth.requestAccess());
+    restarted.app.openZone(zoneId);
+    await site.waitForSync(restarted);
+
+    expect(isBound()).toBe(false);
+  });
+
+  it('gives Check devices no finding', async () => {
+    const { site, phone } = await createBoundOffice();
+
+    await site.clock.resolvePromise(phone.session.diagnostics.checkDevices());
+
+    expect(phone.session.devices.attentionDeviceIds).toEqual([]);
+  });
+});
+
 test('a light’s last scene is deleted although a keypad recalled it', async () => {
   const { site, phone, light, keypad, groupId, createScene, learnScene } =
     await createOffice('sceneKeypad');

@@ -450,6 +450,17 @@ describe('Switch binding', () => {
     expect(screen.getByRole('button', { name: 'Button 2', selected: true })).toBeOnTheScreen();
   });
 
+  it.each([
+    [['fixture', 'tuya-cct-bulb'], 'Can’t dim 1 of the 2 lights in Office'],
+    [['ledvance-a19'], 'Can’t dim the light in Office'],
+  ] as const)('says which of %j a new dimmer cannot dim', async (kinds, expectedText) => {
+    const { openScreen, devices } = await createOffice('nlcDimmer', ...kinds);
+
+    await openScreen('devices', devices[0].id, 'buttons');
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
   it('binds a scene to the keypad button that the user presses', async () => {
     const { session, openScreen, nodes, devices, groupId } = await createOffice(
       'sceneKeypad',
