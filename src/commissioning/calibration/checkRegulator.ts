@@ -74,7 +74,9 @@ async function observeLevelRise(link: DeviceLink, signal: AbortSignal): Promise<
   await lcClient.setOnOff(link, true, { transitionMs: 0 });
   const unregulated = await lightClient.getOutput(link);
 
-  await lcClient.setProperties(link, { runLux: TARGET_LUX });
+  // The target applies when a fade starts, which the Set of the lightness causes.
+  const { runLevel } = UNREGULATED_PROPERTIES;
+  await lcClient.setProperties(link, { runLux: TARGET_LUX, runLevel });
   for (let reportCount = 0; reportCount < MAX_REPORT_COUNT; reportCount++) {
     if (signal.aborted) throw createCancelledError();
     await transport.send({ dst: input.address, opcode: 'SENSOR_STATUS', params: { lux: 0 } });

@@ -16,6 +16,12 @@ export const sceneClient = {
     return (await request({ dst, opcode: 'SCENE_GET', params: {} })).params.currentScene;
   },
 
+  /** Scene Store Unacknowledged. `getCurrentScene` tells whether it arrived. */
+  sendStore({ context, device }: DeviceLink, sceneNumber: number): Promise<void> {
+    const dst = getModelAddress(device, ModelId.sceneSetupServer);
+    return context.transport.send({ dst, opcode: 'SCENE_STORE', params: { sceneNumber } });
+  },
+
   async storeScene({ device, request }: DeviceLink, sceneNumber: number): Promise<void> {
     const dst = getModelAddress(device, ModelId.sceneSetupServer);
     assertSuccess(await request({ dst, opcode: 'SCENE_STORE', params: { sceneNumber } }));

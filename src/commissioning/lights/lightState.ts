@@ -32,12 +32,13 @@ export function readLcLevels(link: PlannedLink): Promise<LcProperties> {
 export async function readLightState(link: PlannedLink): Promise<LightState> {
   const output = await lightClient.getOutput(link);
   const isAutomatic = await readIsAutomatic(link);
-  const standbyLevel = link.plan.getLcProperty('standbyLevel') ?? 0;
-  const mayBeStandby = isAutomatic && output.level > 0 && output.level <= standbyLevel;
-  // With `holdLevels`, Light OnOff is only the last command, and no lit state has such a level.
-  const isOn = mayBeStandby
-    ? link.plan.holdLevels === null && (await lcClient.getOnOff(link))
-    : output.level > 0;
+  // A regulator lifts a light in Standby to any level. With `holdLevels`, Light OnOff is only the last
+  // command, and every lit state is above the Standby level.
+  const { holdLevels } = link.plan;
+  let isOn = output.level > 0;
+  if (isAutomatic && isOn) {
+    isOn = holdLevels ? output.level > holdLevels.standbyLevel : await lcClient.getOnOff(link);
+  }
   return { ...output, isAutomatic, isOn, lcLevels: {} };
 }
 
@@ -68,11 +69,30 @@ export async function applyLightState(
   }
   if (holdLevels) {
     await restartController(link, holdLevels, target.isOn);
-  } else {
-    if (!isAutomatic) await lcClient.setMode(link, true);
-    await lcClient.setOnOff(link, target.isOn, { transitionMs: 0 });
+  } else if (!isAutomatic || current.isOn !== target.isOn) {
+    if (!target.isOn) await enterStandby(link);
+    else await enterRun(link, isAutomatic);
   }
   return cctK;
+}
+
+async function enterRun(link: DeviceLink, isEnabled: boolean): Promise<void> {
+  if (!isEnabled) await lcClient.setMode(link, true);
+  await lcClient.setOnOff(link, true, { transitionMs: 0 });
+}
+
+/**
+ * Unlike Light OnOff Set 0, it also clears the regulator's output, and the on flag that the recall of a
+ * Standby scene leaves set. Scene Store would capture both.
+ */
+export async function enterStandby(link: DeviceLink): Promise<void> {
+  await lcClient.setMode(link, false);
+  await lcClient.setMode(link, true);
+}
+
+/** Makes `applyLightState` enter the target's stage anew, which applies its lux target and times. */
+export function forgetStage(state: LightState): LightState {
+  return { ...state, isAutomatic: false };
 }
 
 function isTemperatureServerBound({ context, device }: DeviceLink): boolean {

@@ -1,6 +1,5 @@
 import { compareStructural } from 'mobx';
 
-import type { DevicePlan } from '../../domain/planning/DevicePlan';
 import {
   getSettingKey,
   type Setting,
@@ -23,12 +22,7 @@ import { createPingRequest } from '../live/stateRequests';
 import type { FlashChecks } from './FlashChecks';
 import { CONFIGURATION_HANDLERS } from './handlers/configurationHandlers';
 import { getHandler } from './handlers/getHandler';
-import {
-  dependsOnProperties,
-  needsBinding,
-  type SettingBatch,
-  type SettingWriter,
-} from './handlers/settingHandler';
+import { type BatchWriter, dependsOnProperties, needsBinding } from './handlers/settingHandler';
 import type { SyncStep } from './syncSteps';
 import { verifySetting } from './verifySetting';
 
@@ -48,34 +42,28 @@ export interface PassHost {
 
 /** Runs one device's steps in order. The plan may change between any two of them. */
 export class DevicePass {
-  private readonly refusedSteps: SyncStep[] = [];
+  private readonly refusedSteps: Pick<SyncStep, 'key' | 'phase'>[] = [];
   private firstRefusal: unknown;
-  private batch: (SettingBatch<SettingKind> & { kind: SettingKind; plan: DevicePlan }) | undefined;
+  /** The step to which a refusal belongs. A batch moves it from one of its steps to the next. */
+  private activeKey = '';
 
   constructor(private readonly host: PassHost) {}
 
   /** Rejects when the device stops answering, or, after all other steps, when it refused one. */
   async run(): Promise<void> {
-    try {
-      for (let step = await this.takeStep(); step; step = await this.takeStep()) {
-        await this.tryStep(step);
-        this.host.onProgress();
-      }
-    } catch (error) {
-      // `error` is the cause. After a timeout, `finishBatch` times out too.
-      await Promise.allSettled([this.finishBatch()]);
-      throw error;
+    for (let [step] = this.listOpenSteps(); step; [step] = this.listOpenSteps()) {
+      await this.tryStep(step);
+      this.host.onProgress();
     }
     if (this.refusedSteps.length > 0) throw this.firstRefusal;
   }
 
-  private findStep(isCandidate: (step: SyncStep) => boolean): SyncStep | undefined {
+  private listOpenSteps(): SyncStep[] {
     const hasRefusedProperty = this.refusedSteps.some(({ phase }) => phase === 'property');
     return this.host
       .listSteps()
-      .find(
+      .filter(
         (step) =>
-          isCandidate(step) &&
           !this.refusedSteps.some(({ key }) => key === step.key) &&
           !(hasRefusedProperty && dependsOnProperties(step.phase)) &&
           !this.recallsRefusedScene(step),
@@ -89,29 +77,9 @@ export class DevicePass {
     return this.refusedSteps.some(({ key }) => key === sceneKey);
   }
 
-  /** Prefers the writes of the open `batch` to steps of earlier phases. */
-  private async takeStep(): Promise<SyncStep | undefined> {
-    const kind = this.batch?.kind;
-    const step =
-      kind && this.findStep((each) => each.operation === 'write' && each.setting.kind === kind);
-    if (step && this.isBatchCurrent()) return step;
-    await this.finishBatch();
-    return this.findStep(() => true);
-  }
-
-  /** A new plan ends a batch, since its scenes must capture properties that are not written yet. */
-  private isBatchCurrent(): boolean {
-    return compareStructural(this.host.createLink().plan.settings, this.batch?.plan.settings);
-  }
-
-  private async finishBatch(): Promise<void> {
-    const { batch } = this;
-    this.batch = undefined;
-    await batch?.finish?.();
-  }
-
   private async tryStep(step: SyncStep): Promise<void> {
     const link = this.host.createLink();
+    this.activeKey = step.key;
     try {
       if (step.operation === 'restore') await applyLightRestore(link, step.restore);
       else if (step.operation === 'undo') await this.undo(link, step.setting);
@@ -123,7 +91,7 @@ export class DevicePass {
       if (step.phase === 'key') throw error;
       const refusal = isIgnored ? await this.diagnoseTimeout(link, step) : error;
       this.firstRefusal ??= refusal;
-      this.refusedSteps.push(step);
+      this.refusedSteps.push({ key: this.activeKey, phase: step.phase });
     }
   }
 
@@ -155,34 +123,65 @@ export class DevicePass {
   }
 
   private async write(link: PlannedLink, setting: Setting): Promise<void> {
-    const state = link.context.statuses.get(link.device.id).settings.get(getSettingKey(setting));
-    if (this.shouldReadFirst(state, setting)) {
-      const deviceValue = await getHandler(setting).read(link, setting);
-      if (compareStructural(deviceValue, setting.value)) {
-        return updateStates(link, (states) => markConfirmed(states, setting));
-      }
-      if (!link.plan.isVolatile(setting) && isChangedSinceExport(state, setting, deviceValue)) {
-        return updateStates(link, (states) => applyReadBack(states, setting, deviceValue));
-      }
+    const handler = getHandler(setting);
+    if ('writeBatch' in handler) return this.writeBatch(link, handler, setting.kind);
+    if (await this.resolveByReading(link, setting)) return;
+    this.markStarted(link, setting);
+    await handler.write(link, setting);
+    this.markWritten(link, setting);
+  }
+
+  private async writeBatch(
+    link: PlannedLink,
+    writer: BatchWriter<SettingKind>,
+    kind: SettingKind,
+  ): Promise<void> {
+    const listPending = (): Setting[] =>
+      this.listOpenSteps().flatMap((step) =>
+        step.operation === 'write' && step.setting.kind === kind ? step.setting : [],
+      );
+    const settings: Setting[] = [];
+    for (const setting of listPending()) {
+      if (!(await this.resolveByReading(link, setting))) settings.push(setting);
     }
-    const writer = await this.openWriter(link, setting);
-    if (writer === null) return;
+    if (settings.length === 0) return;
+    await writer.writeBatch(link, {
+      settings,
+      // Under a new plan, scenes must capture properties that are not written yet.
+      canContinue: () =>
+        listPending().length > 0 &&
+        compareStructural(this.host.createLink().plan.settings, link.plan.settings),
+      markStarted: (setting) => this.markStarted(link, setting),
+      markConfirmed: (setting) => this.markWritten(link, setting),
+    });
+  }
+
+  /** Returns true if a read shows that `setting` needs no write, or that the user must choose. */
+  private async resolveByReading(link: PlannedLink, setting: Setting): Promise<boolean> {
+    const state = link.context.statuses.get(link.device.id).settings.get(getSettingKey(setting));
+    if (!this.shouldReadFirst(state, setting)) return false;
+    const deviceValue = await getHandler(setting).read(link, setting);
+    if (compareStructural(deviceValue, setting.value)) {
+      updateStates(link, (states) => markConfirmed(states, setting));
+      return true;
+    }
+    if (link.plan.isVolatile(setting) || !isChangedSinceExport(state, setting, deviceValue)) {
+      return false;
+    }
+    updateStates(link, (states) => applyReadBack(states, setting, deviceValue));
+    return true;
+  }
+
+  private markStarted(link: PlannedLink, setting: Setting): void {
+    this.activeKey = getSettingKey(setting);
     updateStates(link, (states) => markUnknown(states, [setting]));
-    await writer.write(link, setting);
+  }
+
+  private markWritten(link: PlannedLink, setting: Setting): void {
     this.host.flashChecks.recordWrite(link, setting, setting.value);
     updateStates(link, (states) => markConfirmed(states, setting));
     link.context.confirmedWrites.emit({ device: link.device, setting });
-  }
-
-  /** Resolves to null if the plan changed while a batch was starting, so that `setting` is outdated. */
-  private async openWriter(
-    link: PlannedLink,
-    setting: Setting,
-  ): Promise<SettingWriter<SettingKind> | null> {
-    const handler = getHandler(setting);
-    if (!('startBatch' in handler)) return handler;
-    this.batch ??= { ...(await handler.startBatch(link)), kind: setting.kind, plan: link.plan };
-    return this.isBatchCurrent() ? this.batch : null;
+    this.host.onProgress();
   }
 
   private shouldReadFirst(state: SettingState | undefined, setting: Setting): boolean {

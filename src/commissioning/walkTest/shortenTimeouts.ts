@@ -8,7 +8,7 @@ import { CONCURRENT_READ_LIMIT } from '../live/StateReader';
 import { dependsOnProperties } from '../sync/handlers/settingHandler';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { ZoneContext } from '../zoneContext';
-import { WALK_TEST_HOLD_TIMES_MS, WALK_TEST_TIMES_MS } from './walkTestTimes';
+import { getWalkTestTimesMs } from './walkTestTimes';
 
 /**
  * Writes the short times to `lights`, whose sync the caller has paused, and returns those that failed.
@@ -30,12 +30,10 @@ export async function shortenTimeouts(
           if (!hasMeshErrorCode(error, 'refused')) throw error;
         });
       const link = createDeviceLink(context, light, { signal });
-      const timesMs = sync.getPlan(light.id)?.holdLevels
-        ? WALK_TEST_HOLD_TIMES_MS
-        : WALK_TEST_TIMES_MS;
-      for (const [property, timeMs] of listLcProperties(timesMs)) {
+      const plan = sync.getPlan(light.id);
+      for (const [property, timeMs] of listLcProperties(plan ? getWalkTestTimesMs(plan) : {})) {
         if (signal.aborted) return;
-        if ((sync.getPlan(light.id)?.getLcProperty(property) ?? 0) <= timeMs) continue;
+        if ((plan?.getLcProperty(property) ?? 0) <= timeMs) continue;
         sync.invalidate(light.id, [{ kind: 'lcProperty', property }]);
         await lcClient.setProperties(link, { [property]: timeMs });
       }

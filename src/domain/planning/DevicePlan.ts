@@ -10,6 +10,8 @@ export class DevicePlan extends SettingSet {
   needsButtonToLeaveStandby = false;
   /** As in the light's `SensorControl`. */
   holdLevels: HoldLevels | null = null;
+  /** Whether an occupied room rests in Prolong, which then has the timeout and Run's levels. */
+  countsTimeoutInProlong = false;
   private readonly volatileKeys = new Set<string>();
 
   /** Whether the light is under sensor control. */

@@ -12,6 +12,8 @@ import { findSensorControl, type SensorControl, type ZoneIndex } from './zoneInd
 
 /** Just under the largest time that a Light LC property holds (24 bits of milliseconds). */
 const MAX_LC_TIME_S = 16_777;
+/** Time Run On of a plan that `countsTimeoutInProlong`. */
+export const SHORT_RUN_MS = 1000;
 
 /** A light that only follows daylight cannot tell when the room is empty, so it keeps its level. */
 function removeTimeouts({ group, isLitInStandby }: SensorControl): SensorSettings {
@@ -31,38 +33,49 @@ export function getStandbyLevel(sensorControl: SensorControl): number {
   return getStageLevels(hasMotionInput ? group : removeTimeouts(sensorControl)).vacant;
 }
 
-/** Plans the controller's levels and times. */
+/** Plans the controller's levels and times. A lux target precedes the lightness that applies it. */
 function planLcProperties(plan: DevicePlan, sensorControl: SensorControl): void {
   const { group, hasMotionInput, isLitInStandby, targetLux } = sensorControl;
   const settings = hasMotionInput ? group : removeTimeouts(sensorControl);
   const levels = getStageLevels(settings);
   const setProperty = (property: LcProperty, value: number): void =>
     plan.add({ kind: 'lcProperty', property, value });
+  const setStage = (stage: 'run' | 'prolong', level: number): void => {
+    const planned = planLcLevel(level, targetLux);
+    setProperty(`${stage}Lux`, planned.lux);
+    setProperty(`${stage}Level`, planned.level);
+  };
 
   if (targetLux !== null) {
     for (const [name, value] of listRegulatorCoefficients(targetLux)) setProperty(name, value);
   }
 
-  const run = planLcLevel(levels.occupied, targetLux);
-  setProperty('runTimeMs', settings.occupancyTimeoutS * 1000);
-  setProperty('runLevel', run.level);
-  setProperty('runLux', run.lux);
-
-  // The controller fades to the Prolong level even when it stays there for no time. On the way
-  // to off that is unnoticeable, so two messages are saved.
-  const hasDimmedStage = settings.dimmedDurationS > 0;
-  setProperty('prolongTimeMs', settings.dimmedDurationS * 1000);
-  if (hasDimmedStage || levels.vacant > 0 || targetLux !== null) {
-    const prolong = planLcLevel(hasDimmedStage ? levels.dimmed : levels.vacant, targetLux);
-    setProperty('prolongLevel', prolong.level);
-    setProperty('prolongLux', prolong.lux);
+  const timeoutMs = settings.occupancyTimeoutS * 1000;
+  const dimmedMs = settings.dimmedDurationS * 1000;
+  if (plan.countsTimeoutInProlong) {
+    // Prolong comes first, since an occupied room moves there as soon as Run is short.
+    setProperty('prolongTimeMs', timeoutMs);
+    setStage('prolong', levels.occupied);
+    setProperty('runTimeMs', SHORT_RUN_MS);
+    setStage('run', levels.occupied);
+    setProperty('fadeProlongMs', SHORT_RUN_MS);
+    if (hasMotionInput && dimmedMs > 0) setProperty('fadeStandbyAutoMs', dimmedMs);
+  } else {
+    setProperty('runTimeMs', timeoutMs);
+    setStage('run', levels.occupied);
+    setProperty('prolongTimeMs', dimmedMs);
+    // The controller fades to the Prolong level even when it stays there for no time. On the way
+    // to off that is unnoticeable, so two messages are saved.
+    if (dimmedMs > 0 || levels.vacant > 0 || targetLux !== null) {
+      setStage('prolong', dimmedMs > 0 ? levels.dimmed : levels.vacant);
+    }
   }
 
   const standby = planLcLevel(levels.vacant, targetLux);
-  setProperty('standbyLevel', standby.level);
   if (targetLux !== null) setProperty('standbyLux', standby.lux);
+  setProperty('standbyLevel', standby.level);
 
-  // Run, Fade and Prolong then keep the level for 14 h, and the last fade takes hours.
+  // The level then lasts 14 h, or 9 h with a short Run, and the last fade takes hours.
   if (!hasMotionInput && !isLitInStandby) {
     plan.needsButtonToLeaveStandby = true;
     setProperty('fadeProlongMs', MAX_LC_TIME_S * 1000);
@@ -77,8 +90,17 @@ function planHoldProperties(plan: DevicePlan, levels: HoldLevels, timeoutS: numb
   }
 }
 
-/** Plans the high-end trim and the Light LC controller of a fixture. */
-export function planLightControl(plan: DevicePlan, index: ZoneIndex, device: Device): void {
+/**
+ * Plans the high-end trim and the Light LC controller of a fixture. A recall in Run only restarts the
+ * timeout, and one in Prolong starts a fade, so a light counts its timeout in Prolong if a lit scene
+ * gives it a level.
+ */
+export function planLightControl(
+  plan: DevicePlan,
+  index: ZoneIndex,
+  device: Device,
+  { hasSceneLevel }: { hasSceneLevel: boolean },
+): void {
   const highEndTrim = findPrimaryGroup(index.data, device)?.highEndTrim ?? 100;
   const rangeAddress = findModelAddress(device, ModelId.lightnessSetupServer);
   if (highEndTrim < 100 && rangeAddress !== undefined) {
@@ -97,6 +119,7 @@ export function planLightControl(plan: DevicePlan, index: ZoneIndex, device: Dev
   plan.markVolatile({ kind: 'lcMode' });
   plan.bind(lcAddress, ModelId.lcSetupServer);
   const { group, holdLevels } = sensorControl;
+  plan.countsTimeoutInProlong = hasSceneLevel || holdLevels !== null;
   if (holdLevels) planHoldProperties(plan, holdLevels, group.occupancyTimeoutS);
   else planLcProperties(plan, sensorControl);
   const isAutomaticOn = group.turnOnMode === 'automatic' && !device.disableMotion;

@@ -23,7 +23,11 @@ function planNetworkFeatures(plan: DevicePlan, device: Device): void {
 }
 
 /** The settings that `device` should hold. Empty for a kinetic switch, and without a composition. */
-export function planDeviceConfig(index: ZoneIndex, device: Device): DevicePlan {
+export function planDeviceConfig(
+  index: ZoneIndex,
+  device: Device,
+  program = { hasSceneLevel: false },
+): DevicePlan {
   const plan = new DevicePlan();
   if (device.node.composition === null || device.kinetic) return plan;
 
@@ -35,7 +39,7 @@ export function planDeviceConfig(index: ZoneIndex, device: Device): DevicePlan {
     plan.bind(findModelAddress(device, VENDOR_MODEL_ID), VENDOR_MODEL_ID);
   if (isLight(device)) {
     planLightInputs(plan, index, device);
-    planLightControl(plan, index, device);
+    planLightControl(plan, index, device, program);
   }
   planButtons(plan, index, device);
   planKineticSwitches(plan, index, device);

@@ -4,6 +4,7 @@ import { getLightCapabilities } from '../devices/lightCapabilities';
 import { getTimeAddress } from '../devices/timeServer';
 import { applyStoredNumbers } from '../programs/keypadScenes';
 import { hasLitRecall, type LightProgram, planLightProgram } from '../programs/lightProgram';
+import { addVacancyResets } from '../programs/vacancyReset';
 import type { Device, Group } from '../records/schemas';
 import { findPrimaryGroup, listOtherOutputs } from '../records/selectors';
 import { type LcProperties, listLcProperties, type SceneValue } from '../settings/setting';
@@ -37,16 +38,20 @@ export function createDevicePlanner(index: ZoneIndex): (device: Device) => Devic
     return publishers.some(({ id }) => id === light.id);
   };
   return (device) => {
-    const plan = planDeviceConfig(index, device);
+    const program = isLight(device) ? getProgram(createLightProfile(index, device)) : null;
+    const hasSceneLevel =
+      program?.scenes.some(({ isOn, level }) => isOn && level !== null) ?? false;
+    const plan = planDeviceConfig(index, device, { hasSceneLevel });
     planSceneButtons(plan, index, device);
-    if (!isLight(device)) return plan;
-    const program = getProgram(createLightProfile(index, device));
+    if (program === null) return plan;
     if (program.scenes.length > 0) planScenes(plan, index, device, program);
     const group = findPrimaryGroup(index.data, device);
     if (group && program.entries.length > 0) {
       planClock(plan, index, device, group, isTimePublisher(device, group.id));
     }
-    for (const { source, ...action } of program.entries)
+    const hasDarkStandby = plan.list('scene').some(({ value }) => value.mode === 'darkStandby');
+    for (const { source, ...action } of (hasDarkStandby ? addVacancyResets(program) : program)
+      .entries)
       plan.add({ kind: 'schedule', ...action, value: true });
     return plan;
   };

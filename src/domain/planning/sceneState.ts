@@ -14,13 +14,14 @@ export interface LightState extends LightOutput {
   lcLevels: LcProperties;
 }
 
+/** In the order of writing: a lux target applies when a fade starts, as at a Set of the lightness. */
 const LEVEL_PROPERTIES = [
-  'runLevel',
-  'prolongLevel',
-  'standbyLevel',
   'runLux',
   'prolongLux',
   'standbyLux',
+  'runLevel',
+  'prolongLevel',
+  'standbyLevel',
 ] as const;
 
 /** The planned values of the properties in which one scene differs from another. */
@@ -43,10 +44,10 @@ export function getSceneState(
   const lcLevels = getPlannedLcLevels(plan);
   for (const [property, plannedValue] of listLcProperties(lcLevels)) {
     const sceneValue = (property.endsWith('Lux') ? lux : level) || plannedValue;
-    // The stages after Run must not be brighter than the scene.
-    lcLevels[property] = property.startsWith('run')
-      ? sceneValue
-      : Math.min(sceneValue, plannedValue);
+    const isOccupiedStage =
+      property.startsWith('run') || (plan.countsTimeoutInProlong && property.startsWith('prolong'));
+    // The later stages must not be brighter than the scene.
+    lcLevels[property] = isOccupiedStage ? sceneValue : Math.min(sceneValue, plannedValue);
     if (mode === 'darkStandby' && property.startsWith('standby')) lcLevels[property] = 0;
   }
   return { isAutomatic: plan.isAutomatic, isOn: mode === 'on', level, cctK, lcLevels };

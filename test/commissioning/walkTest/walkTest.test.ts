@@ -93,7 +93,7 @@ test('a scene that is saved during the test does not capture the short timeout',
   office.session.walkTest.finish();
   await office.waitForSync();
 
-  expect(office.lights[0].output.state.scenes[1].properties.runTimeMs).toBe(TIMEOUT_S * 1000);
+  expect(office.lights[0].output.state.scenes[1].properties.prolongTimeMs).toBe(TIMEOUT_S * 1000);
 });
 
 test('polling continues after a request that a full disk kept from being sent', async () => {

@@ -24,8 +24,13 @@ export interface OutputState {
     state: LcState;
     /** Telink's Light OnOff state: the last On, Off or recall. A timeout does not clear it. */
     isTargetOn: boolean;
+    /** Nordic's on flag, which Scene Store captures. The recall of a Standby scene leaves it set. */
+    isOnLatched: boolean;
+    /** From an off command until the next on, or until 5 s later. */
+    isManualOff: boolean;
     stateEndMs: number | null;
-    ignoreMotionUntilMs: number;
+    /** The regulator's target, which is taken from `properties` only when a fade starts. */
+    targetLux: number;
     properties: LcProperties;
     /** The latest lux report, and the regulator's integral in linear lightness (0..65535). */
     ambient: { lux: number; integral: number; nextStepMs: number } | null;
@@ -96,8 +101,10 @@ export function createOutputState(
       isOccupancyModeOn: isTelink,
       state: isLcEnabled ? 'standby' : 'off',
       isTargetOn: false,
+      isOnLatched: false,
+      isManualOff: false,
       stateEndMs: null,
-      ignoreMotionUntilMs: 0,
+      targetLux: 0,
       properties: { ...(isTelink ? TELINK_LC_PROPERTIES : NORDIC_LC_PROPERTIES) },
       ambient: null,
     },

@@ -8,6 +8,7 @@ import { assertValue, type DeviceLink } from '../../clients/deviceLink';
 import { lcClient } from '../../clients/lcClient';
 import { lightClient } from '../../clients/lightClient';
 import { readTrim, writeTrim } from '../../clients/lightnessRange';
+import { applyLuxTarget, leaveProlong, resetRegulator } from '../../lights/controllerChanges';
 import { readIsAutomatic } from '../../lights/lightState';
 import type { SettingHandlers } from './settingHandler';
 
@@ -78,13 +79,16 @@ export const MODEL_HANDLERS = {
         if (isLitInStandby) await lcClient.setOnOff(link, true, { priority: 'live' });
       }
       await lcClient.setProperties(link, { [property]: value });
+      if (value > 0) await applyLuxTarget(link, property);
     },
     read: (link, { property }) =>
       lcClient.getProperty(link, property, link.plan.getLcProperty(property)),
     /** A controller that stays in use must not keep a level or target of a stage that was removed. */
     async undo(link, { property }) {
       if (!link.plan.isAutomatic) return;
+      await leaveProlong(link);
       await lcClient.setProperties(link, { [property]: UNPLANNED_LC_VALUES[property] ?? 0 });
+      if (property === 'regulatorKiu') await resetRegulator(link);
     },
   },
 

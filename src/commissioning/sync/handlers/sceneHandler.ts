@@ -1,6 +1,10 @@
 import { compareShallow, compareStructural } from 'mobx';
 
-import { getPlannedLcLevels, getSceneState } from '../../../domain/planning/sceneState';
+import {
+  getPlannedLcLevels,
+  getSceneState,
+  type LightState,
+} from '../../../domain/planning/sceneState';
 import { getSettingKey, type LcProperties } from '../../../domain/settings/setting';
 import { getLastKnownSettings } from '../../../domain/settings/settingState';
 import { MeshError } from '../../../mesh/errors';
@@ -11,27 +15,27 @@ import { sceneClient } from '../../clients/sceneClient';
 import { clearLightRestore, saveLightRestore } from '../../lights/lightRestore';
 import {
   applyLightState,
+  forgetStage,
   readLcLevels,
   readLightState,
   UNKNOWN_LIGHT_STATE,
 } from '../../lights/lightState';
 import { bindSceneSetupServer } from '../../scenes/bindSceneSetupServer';
+import { correctTimeout } from '../../scenes/commonSettings';
 import { listNewOwnScenes, renumberConflictingScenes } from '../../scenes/sceneNumbers';
-import { storeScene, writeCommonSettings } from '../../scenes/storeScene';
-import type { SettingHandler, SettingWriter } from './settingHandler';
+import { storeScenes } from '../../scenes/storeScenes';
+import type { SettingBatch, SettingHandler } from './settingHandler';
 
 export const sceneHandler: SettingHandler<'scene'> = {
   phase: 'scene',
 
-  async startBatch(link) {
+  async writeBatch(link, batch) {
     const releaseSlot = await link.context.storingSlots.acquireSlot();
     try {
       assertNotInterrupted(link);
-      const { write, restoreLight } = await startStoring(link);
-      return { write, finish: () => restoreLight().finally(releaseSlot) };
-    } catch (error) {
+      await storeAndRestore(link, batch);
+    } finally {
       releaseSlot();
-      throw error;
     }
   },
 
@@ -61,41 +65,52 @@ function assertNotInterrupted({ context }: DeviceLink): void {
   throw new MeshError('disconnected', 'Scene Store does not start before a disconnection');
 }
 
-async function startStoring(
-  link: PlannedLink,
-): Promise<SettingWriter<'scene'> & { restoreLight(): Promise<void> }> {
+async function storeAndRestore(link: PlannedLink, batch: SettingBatch<'scene'>): Promise<void> {
+  const { context, device, plan } = link;
+  const canContinue = (): boolean => batch.canContinue() && !context.operations.isInterrupted;
   await bindSceneSetupServer(link);
-  const needsRegister = link.plan.isAutomatic || listNewOwnScenes(link).length > 0;
-  const register = needsRegister ? await sceneClient.getRegister(link) : [];
-  renumberConflictingScenes(link, register);
-  // Scene Recall of a scene with an outdated `controller` may have overwritten confirmed settings.
-  if (!register.every((number) => isSceneUpToDate(link, number))) await writeCommonSettings(link);
+  if (listNewOwnScenes(link).length > 0) {
+    renumberConflictingScenes(link, await sceneClient.getRegister(link));
+  }
+  if (!canContinue()) return;
+  await correctTimeout(link);
 
-  let current = { ...(await readLightState(link)), lcLevels: await readLcLevels(link) };
-  let original = { ...current, lcLevels: chooseLevelsToKeep(link, current.lcLevels) };
+  const found = { ...(await readLightState(link)), lcLevels: await readLcLevels(link) };
+  const original = { ...found, lcLevels: chooseLevelsToKeep(link, found.lcLevels) };
+  // After a disturbance or an error, `original.lcLevels` may be those of another phone's scene.
+  const fallback = { ...found, lcLevels: getPlannedLcLevels(plan) };
   saveLightRestore(link, original);
-  return {
-    async write(_link, { sceneNumber, value }) {
-      assertNotInterrupted(link);
-      const target = { ...getSceneState(value, link.plan), cctK: value.cctK ?? original.cctK };
-      const before = { current, original };
-      // After a concurrent change or an error, `original.lcLevels` may be those of another phone's scene.
-      original = { ...original, lcLevels: getPlannedLcLevels(link.plan) };
-      current = UNKNOWN_LIGHT_STATE;
-      const { hadConcurrentChange } = await storeScene(link, sceneNumber, before.current, target);
-      if (!hadConcurrentChange) original = before.original;
-      current = target;
-      if (value.cctK === null && target.cctK !== null) {
-        link.context.statuses.update(link.device.id, { capturedCctK: target.cctK });
-      }
+
+  const scenes = batch.settings.map((setting) => ({
+    sceneNumber: setting.sceneNumber,
+    state: { ...getSceneState(setting.value, plan), cctK: setting.value.cctK ?? found.cctK },
+    markStarted: () => batch.markStarted(setting),
+  }));
+  const result = await storeScenes(link, scenes, forgetStage(found), canContinue).catch(
+    async (error: unknown) => {
+      // `error` is the cause. After a timeout, restoring times out too.
+      await Promise.allSettled([restoreLight(link, UNKNOWN_LIGHT_STATE, fallback)]);
+      throw error;
     },
-    async restoreLight() {
-      await applyLightState(link, current, original);
-      clearLightRestore(link);
-      // Light LC statuses carry no level, so `LiveState` would keep that of the last scene.
-      if (original.isAutomatic) await lightClient.getOutput(link);
-    },
-  };
+  );
+  if (result.isStored) {
+    if (found.cctK !== null && batch.settings.some(({ value }) => value.cctK === null)) {
+      context.statuses.update(device.id, { capturedCctK: found.cctK });
+    }
+    for (const setting of batch.settings) batch.markConfirmed(setting);
+  }
+  await restoreLight(link, result.lightState, result.wasDisturbed ? fallback : original);
+}
+
+async function restoreLight(
+  link: PlannedLink,
+  current: LightState,
+  target: LightState,
+): Promise<void> {
+  await applyLightState(link, forgetStage(current), target);
+  clearLightRestore(link);
+  // Light LC statuses carry no level, so `LiveState` would keep that of the last scene.
+  if (target.isAutomatic) await lightClient.getOutput(link);
 }
 
 function isSceneUpToDate({ context, device, plan }: PlannedLink, sceneNumber: number): boolean {

@@ -19,24 +19,25 @@ export const scheduleHandler: SettingHandler<'schedule'> = {
   phase: 'schedule',
 
   /** Some firmware arms an entry only when it is written, so Time Set precedes the entries. */
-  async startBatch(link) {
+  async writeBatch(link, batch) {
     await setLightClock(link);
     const entries = await schedulerClient.getEntries(link);
     const keysByIndex = new Map(entries.map((entry) => [entry.index, getEntryKey(entry)]));
-    return {
-      /** Never takes an index that holds another action: it may be another phone's. */
-      async write(_link, setting) {
-        const key = getSettingKey(setting);
-        const indexes = listIndexesInProbeOrder(key);
-        const index =
-          indexes.find((each) => keysByIndex.get(each) === key) ??
-          indexes.find((each) => !keysByIndex.has(each));
-        if (index === undefined) throw new MeshError('refused', `No free index for setting ${key}`);
-        keysByIndex.set(index, key);
-        const entry = await schedulerClient.setEntry(link, createEntry(setting, index));
-        assertValue('entry', key, getEntryKey(entry));
-      },
-    };
+    for (const setting of batch.settings) {
+      if (!batch.canContinue()) return;
+      batch.markStarted(setting);
+      const key = getSettingKey(setting);
+      const indexes = listIndexesInProbeOrder(key);
+      // Never takes an index that holds another action: it may be another phone's.
+      const index =
+        indexes.find((each) => keysByIndex.get(each) === key) ??
+        indexes.find((each) => !keysByIndex.has(each));
+      if (index === undefined) throw new MeshError('refused', `No free index for setting ${key}`);
+      keysByIndex.set(index, key);
+      const entry = await schedulerClient.setEntry(link, createEntry(setting, index));
+      assertValue('entry', key, getEntryKey(entry));
+      batch.markConfirmed(setting);
+    }
   },
 
   read: async (link, subject) => (await findEntry(link, subject))?.year === ANY_YEAR,

@@ -24,14 +24,23 @@ export const SETTING_PHASES = [
 
 export type SettingPhase = (typeof SETTING_PHASES)[number];
 
-export interface SettingWriter<Kind extends SettingKind> {
+interface SettingWriter<Kind extends SettingKind> {
   /** Resolves only when the device has confirmed `setting.value`. Must be safe to repeat. */
   write(link: PlannedLink, setting: Setting<Kind>): Promise<void>;
 }
 
-/** Consecutive writes of one kind. `finish` runs after the last, also on failure. */
-export interface SettingBatch<Kind extends SettingKind> extends SettingWriter<Kind> {
-  finish?(): Promise<void>;
+/** The pending writes of one kind. Those that are left unconfirmed come again in the next batch. */
+export interface SettingBatch<Kind extends SettingKind> {
+  settings: Setting<Kind>[];
+  /** False once the plan has changed, or the pass must end. */
+  canContinue(): boolean;
+  /** Call it before changing the device. A refusal counts for the setting of the latest call. */
+  markStarted(setting: Setting<Kind>): void;
+  markConfirmed(setting: Setting<Kind>): void;
+}
+
+export interface BatchWriter<Kind extends SettingKind> {
+  writeBatch(link: PlannedLink, batch: SettingBatch<Kind>): Promise<void>;
 }
 
 /** Sends and reads one kind of setting. Every method rejects with a `MeshError` on a refusal. */
@@ -43,7 +52,7 @@ export type SettingHandler<Kind extends SettingKind> = {
   undo?(link: PlannedLink, subject: SettingSubject<Kind>): Promise<void>;
   /** The planned settings that `undo` may change too. They are marked unknown before it. */
   listAffectedByUndo?(link: PlannedLink, subject: SettingSubject<Kind>): SettingSubject[];
-} & (SettingWriter<Kind> | { startBatch(link: PlannedLink): Promise<SettingBatch<Kind>> });
+} & (SettingWriter<Kind> | BatchWriter<Kind>);
 
 export type SettingHandlers<Kinds extends SettingKind> = { [Kind in Kinds]: SettingHandler<Kind> };
 

@@ -4,12 +4,14 @@ import type { SimulatedOutput } from '../SimulatedOutput';
 import type { ModelBehaviour } from './behaviour';
 import {
   applySensorReadings,
+  clearCurrentScene,
   disableController,
+  getFadeRemainingMs,
   isControllerLightOn,
   restartController,
+  setControllerProperty,
   switchControllerOff,
   switchControllerOn,
-  updateControllerOutput,
 } from './lightController';
 import {
   applyTelinkReadings,
@@ -28,7 +30,10 @@ function createOccupancyModeStatus({ state }: SimulatedOutput): AccessMessage {
 }
 
 function createLightOnOffStatus(output: SimulatedOutput): AccessMessage {
-  return { opcode: 'LIGHT_LC_ON_OFF_STATUS', params: { isOn: isControllerLightOn(output) } };
+  const isOn = isControllerLightOn(output);
+  const remainingMs = output.isTelink ? 0 : getFadeRemainingMs(output);
+  const params = remainingMs > 0 ? { isOn: true, targetIsOn: isOn, remainingMs } : { isOn };
+  return { opcode: 'LIGHT_LC_ON_OFF_STATUS', params };
 }
 
 function createPropertyStatus({ state }: SimulatedOutput, property: LcProperty): AccessMessage {
@@ -50,11 +55,13 @@ export const lcServer: ModelBehaviour = {
   LIGHT_LC_OCCUPANCY_MODE_GET: (_, { output }) => createOccupancyModeStatus(output),
   LIGHT_LC_OCCUPANCY_MODE_SET: ({ isEnabled }, { output }) => {
     output.state.lc.isOccupancyModeOn = isEnabled;
+    clearCurrentScene(output);
     return createOccupancyModeStatus(output);
   },
   LIGHT_LC_ON_OFF_GET: (_, { output }) => createLightOnOffStatus(output),
   LIGHT_LC_ON_OFF_SET: ({ isOn, transitionMs }, { output, isRepeat }) => {
     if (isRepeat) return createLightOnOffStatus(output);
+    clearCurrentScene(output);
     if (output.isTelink) setTelinkOnOff(output, isOn, transitionMs);
     else if (isOn) switchControllerOn(output, transitionMs);
     else switchControllerOff(output, transitionMs);
@@ -70,12 +77,8 @@ export const lcSetupServer: ModelBehaviour = {
   LIGHT_LC_PROPERTY_GET: ({ property }, { output }) => createPropertyStatus(output, property),
   LIGHT_LC_PROPERTY_SET: ({ property, value }, { output }) => {
     output.state.activeScene.sceneNumber = 0;
-    if (output.isTelink) {
-      setTelinkProperty(output, property, value);
-    } else {
-      output.state.lc.properties[property] = value;
-      updateControllerOutput(output);
-    }
+    if (output.isTelink) setTelinkProperty(output, property, value);
+    else setControllerProperty(output, property, value);
     return createPropertyStatus(output, property);
   },
 };

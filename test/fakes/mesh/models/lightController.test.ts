@@ -104,6 +104,49 @@ test('the lightness range limits the controller', () => {
   expect(node.getLight().level).toBe(80);
 });
 
+describe('during the fade to Standby', () => {
+  function switchOff(bench, node, transitionMs) {
+    const message = { opcode: 'LIGHT_LC_ON_OFF_SET', params: { isOn: false, transitionMs } };
+    return bench.sendToModel(node, ModelId.lcServer, message);
+  }
+
+  test.each([
+    [500, 'fadeStandby'],
+    [1500, 'run'],
+  ])('motion %i ms after an Off of 1 s leaves the state %s', async (delayMs, expectedState) => {
+    const { bench, clock, node } = createRoom();
+    node.triggerMotion();
+    switchOff(bench, node, 1000);
+    await clock.advanceTime(delayMs);
+
+    node.triggerMotion();
+
+    expect(node.getLight().lcState).toBe(expectedState);
+  });
+
+  test('a second Off does nothing, and the status has the remaining time', () => {
+    const { bench, node } = createRoom();
+    node.triggerMotion();
+    switchOff(bench, node, 1000);
+
+    const { params } = switchOff(bench, node, 0);
+
+    expect(params).toEqual({ isOn: true, targetIsOn: false, remainingMs: 1000 });
+  });
+
+  test('motion after the timeout relights in Occupancy Mode 0', async () => {
+    const { clock, node } = createRoom();
+    node.triggerMotion();
+    node.output.state.lc.isOccupancyModeOn = false;
+    node.output.state.lc.properties.fadeStandbyAutoMs = 10_000;
+    await clock.advanceTime(65_000);
+
+    node.triggerMotion();
+
+    expect(node.getLight().level).toBe(100);
+  });
+});
+
 describe('the regulator', () => {
   const SLOW_COEFFICIENTS = {
     regulatorKiu: 10,
@@ -139,6 +182,26 @@ describe('the regulator', () => {
     }
 
     expect([Math.min(...levels), Math.max(...levels)]).toEqual([1, 100]);
+  });
+
+  test('keeps its target until a fade starts', async () => {
+    const node = await runRegulator(1, 250);
+
+    node.output.state.lc.properties.runLux = 300;
+    await node.clock.advanceTime(120_000);
+
+    expect(node.room.getLux()).toBeCloseTo(400, 0);
+  });
+
+  test('keeps full output in Standby once the lux reports have stopped', async () => {
+    const node = await runRegulator(1, 250);
+    node.output.state.lc.properties.runTimeMs = 600_000;
+    node.triggerMotion();
+
+    node.state.config.publications = {};
+    await node.clock.advanceTime(3_600_000);
+
+    expect(node.getLight()).toMatchObject({ lcState: 'standby', level: 100 });
   });
 
   test("never dims below the state's lightness", async () => {

@@ -5,6 +5,7 @@ import { clamp } from '../fade';
 import type { SimulatedOutput } from '../SimulatedOutput';
 import type { ModelBehaviour } from './behaviour';
 import {
+  clearCurrentScene,
   disableController,
   isControllerLightOn,
   stopController,
@@ -139,6 +140,7 @@ export const onOffServer: ModelBehaviour = {
   ON_OFF_GET: (_, { output, elementIndex }) => createOnOffStatus(output, elementIndex),
   ON_OFF_SET: ({ isOn, transitionMs }, { output, elementIndex, isRepeat }) => {
     if (isRepeat) return createOnOffStatus(output, elementIndex);
+    clearCurrentScene(output);
     if (!isControllerElement(output.node, elementIndex)) switchLight(output, isOn, transitionMs);
     else if (isOn) switchControllerOn(output, transitionMs);
     else switchControllerOff(output, transitionMs);

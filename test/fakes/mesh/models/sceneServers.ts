@@ -6,19 +6,23 @@ import type { SimulatedOutput } from '../SimulatedOutput';
 import type { ModelBehaviour } from './behaviour';
 import {
   disableController,
-  isControllerLightOn,
   restartController,
+  startFade,
   stopController,
+  switchControllerOn,
+  updateControllerOutput,
 } from './lightController';
 import { fadeCct, fadeLevel, getCctK, getDefaultTransitionMs, getLevel } from './lightOutput';
 
+/** During a transition, Nordic stores the target values and Telink the present ones. */
 function captureScene(output: SimulatedOutput): StoredScene {
-  const { lc } = output.state;
+  const { lc, light } = output.state;
+  const captured = output.isTelink
+    ? { level: getLevel(output), cctK: getCctK(output), isLcLightOn: lc.isTargetOn }
+    : { level: light.level.to, cctK: light.cctK.to, isLcLightOn: lc.isOnLatched };
   return {
-    level: getLevel(output),
-    cctK: getCctK(output),
+    ...captured,
     isLcEnabled: lc.isEnabled,
-    isLcLightOn: isControllerLightOn(output),
     isOccupancyModeOn: lc.isOccupancyModeOn,
     properties: { ...lc.properties },
   };
@@ -44,6 +48,7 @@ function restoreScene(output: SimulatedOutput, sceneNumber: number, durationMs: 
 
   state.hasRecalledScene = true;
   if (!output.isTelink) {
+    if (getCurrentScene(output) === sceneNumber) return;
     state.lc.isOccupancyModeOn = scene.isOccupancyModeOn;
     state.lc.properties = { ...scene.properties };
   }
@@ -51,7 +56,7 @@ function restoreScene(output: SimulatedOutput, sceneNumber: number, durationMs: 
     disableController(output);
     fadeLevel(output, scene.level, durationMs);
   } else if (!output.isTelink) {
-    restartController(output, scene.isLcLightOn, durationMs);
+    recallNordicController(output, scene, durationMs);
   } else {
     state.lc.isEnabled = true;
     // Telink recalls the stored lightness, also 0, as a direct command.
@@ -61,6 +66,21 @@ function restoreScene(output: SimulatedOutput, sceneNumber: number, durationMs: 
   }
   fadeCct(output, scene.cctK, durationMs);
   state.activeScene = { sceneNumber, reachedAtMs: output.clock.getTimeMs() + durationMs };
+}
+
+/** nRF Connect SDK: light_ctrl_srv.c, lightness_srv.c and light_ctl_srv.c. */
+function recallNordicController(
+  output: SimulatedOutput,
+  scene: StoredScene,
+  durationMs: number,
+): void {
+  const { lc } = output.state;
+  // With a CTL Server, only the controller sets the lightness.
+  if (!output.hasModel(ModelId.ctlServer)) fadeLevel(output, scene.level, durationMs);
+  if (!lc.isEnabled) restartController(output, false, 0);
+  if (scene.isLcLightOn) switchControllerOn(output, durationMs);
+  else if (lc.isOnLatched) startFade(output, 'fadeStandby', 0);
+  if (lc.ambient !== null) updateControllerOutput(output);
 }
 
 function getCurrentScene({ state, clock }: SimulatedOutput): number {
