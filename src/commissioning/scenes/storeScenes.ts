@@ -8,12 +8,7 @@ import type { PlannedLink } from '../clients/deviceLink';
 import { lcClient } from '../clients/lcClient';
 import { lightClient } from '../clients/lightClient';
 import { sceneClient } from '../clients/sceneClient';
-import {
-  applyLightState,
-  enterStandby,
-  readLcLevels,
-  UNKNOWN_LIGHT_STATE,
-} from '../lights/lightState';
+import { applyLightState, enterStandby, UNKNOWN_LIGHT_STATE } from '../lights/lightState';
 import { correctCommonSettings, correctLcMode } from './commonSettings';
 
 const MAX_ATTEMPT_COUNT = 3;
@@ -133,6 +128,6 @@ async function applySceneState(
   const isInStage = target.isOn ? () => lcClient.getOnOff(link) : () => lcClient.getMode(link);
   return async () =>
     (await isInStage()) &&
-    compareShallow(await readLcLevels(link), target.lcLevels) &&
+    compareShallow(await lcClient.getProperties(link, target.lcLevels), target.lcLevels) &&
     (cctK === null || (await lightClient.getOutput(link)).cctK === cctK);
 }

@@ -59,6 +59,7 @@ const LC_PROPERTIES: LcProperty[] = [
   'prolongLux',
   'standbyLevel',
   'standbyLux',
+  'fadeStandbyAutoMs',
 ];
 
 /**
