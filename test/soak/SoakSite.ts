@@ -40,7 +40,7 @@ export class SoakSite {
     return getRadio(this.mesh);
   }
 
-  /** Phone A commissions one group and shares the zone. Three devices are left to add. */
+  /** Phone A commissions one group and shares the zone. Five devices are left to add. */
   async setUp(): Promise<void> {
     const { mesh, testSite } = this;
     const creator = testSite.createPhoneWithZone();
@@ -50,7 +50,9 @@ export class SoakSite {
       mesh.addNode('oneElementFixture'),
       mesh.addNode('wallSwitch'),
     ]);
-    mesh.addNode('fixture', { hopCount: 2 });
+    mesh.addNode('fixture', { hopCount: 2, sharesSubscriptions: this.drawBoolean() });
+    mesh.addNode(this.pick(['ledvance-a19', 'tuya-cct-bulb'] as const));
+    mesh.addNode('twoElementFixture', { firmware: 'telink' });
     mesh.addNode(this.pick(['dimmableFixture', 'fixtureWithoutSensor', 'onOffFixture'] as const));
     mesh.addNode(this.pick(['ceilingSensor', 'batteryCeilingSensor', 'pirWallSwitch'] as const));
 
