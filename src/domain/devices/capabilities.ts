@@ -64,7 +64,8 @@ export function isProgrammable(device: Device): boolean {
 export function isBatteryPowered(device: Device): boolean {
   const features = device.node.composition?.features;
   if (isLight(device) || (device.type === 'bridge' && features?.relay)) return false;
-  return features?.lowPower === true || hasModel(device, ModelId.batteryServer);
+  const isLowPowerNode = features?.lowPower === true && !device.node.isLowPowerDisabled;
+  return isLowPowerNode || hasModel(device, ModelId.batteryServer);
 }
 
 export function hasSensor(device: Device, kind: 'motion' | 'lux'): boolean {

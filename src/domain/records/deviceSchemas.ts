@@ -105,6 +105,8 @@ export const nodeSchema = z.object({
   state: z.enum(['discovered', 'provisioning', 'verifying', 'active', 'failed', 'removing']),
   /** False for a node from another app's database: no setting is sent until the user takes it over. */
   isManaged: z.boolean(),
+  /** From another app's database. Composition data says only that the feature is supported. */
+  isLowPowerDisabled: z.boolean().optional(),
   /** Set by a merge when an older node has the same address. This one must be added again. */
   hasAddressConflict: z.boolean().optional(),
 });

@@ -58,6 +58,8 @@ export function readCdbDevices(
     firmware: '',
     state: 'active',
     isManaged: false,
+    // No message enables Low Power, so a node that has it disabled never sleeps.
+    isLowPowerDisabled: cdbNode.features?.lowPower === FeatureState.disabled,
   };
   const name = getNodeName(cdbNode);
   const primary = createPrimaryDevice(node, { type: 'fixture', name, groupIds: [], createdAt: 0 });
@@ -81,8 +83,7 @@ function readComposition(node: CdbNode): Composition | null {
       relay: hasFeature(node.features?.relay),
       proxy: hasFeature(node.features?.proxy),
       friend: hasFeature(node.features?.friend),
-      // No message enables Low Power, so a node that has it disabled never sleeps.
-      lowPower: node.features?.lowPower === FeatureState.enabled,
+      lowPower: hasFeature(node.features?.lowPower),
     },
     elements: node.elements.map(({ models }) => {
       const ids = [...new Set(models.map((model) => model.modelId.toLowerCase()))];

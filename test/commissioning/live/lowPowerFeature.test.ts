@@ -1,5 +1,7 @@
 import { isBatteryPowered } from '../../../src/domain/devices/capabilities';
 import { createCommissionedGroup } from '../../support/commissionedGroup';
+import { importAsCdb } from '../../support/fileTransfer';
+import { takeOverDevices } from '../../support/takeOver';
 import { findDevice } from '../../support/testSite';
 
 /** Firmware that is built with every feature lists Low Power without ever using it. */
@@ -19,5 +21,16 @@ describe('a mains device that lists the Low Power feature', () => {
     const bridge = site.mesh.addNode('bridge', nodeOptions);
     await site.addDevices(phone, [bridge]);
     expect(isBatteryPowered(findDevice(phone, bridge))).toBe(false);
+  });
+
+  it('is not battery-powered after a take-over, as a sensor whose database has state 0', async () => {
+    const { site, phone } = await createCommissionedGroup(['fixture']);
+    const sensor = site.mesh.addNode('ceilingSensor', nodeOptions);
+    await site.addDevices(phone, [sensor]);
+    const freshPhone = await importAsCdb(site, phone, (cdb) => {
+      cdb.nodes.find(({ features }) => features?.lowPower === 1).features.lowPower = 0;
+    });
+    await takeOverDevices(site, freshPhone);
+    expect(isBatteryPowered(findDevice(freshPhone, sensor))).toBe(false);
   });
 });
