@@ -31,6 +31,12 @@ defineCases('switch', {
     path: 'devices/{Standard Switch}',
     expectedText: 'maker',
   },
+  'on-stops-timeout': {
+    scenario: 'mixedBrands',
+    path: 'devices/{Standard Switch}',
+    act: (app) => app.press('Button 1'),
+    expectedText: 'until the next motion',
+  },
   'standard-button': {
     ...KEYPAD,
     act: (app) => app.press('Button 1'),
