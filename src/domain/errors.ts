@@ -23,6 +23,7 @@ export type RuleViolation =
   | { code: 'duplicateCircadianTime'; time: string }
   | { code: 'recordNotFound'; collection: CollectionName; id: string }
   | { code: 'duplicateGroupName'; name: string }
+  | { code: 'manualOnWithoutSwitch'; groupName: string }
   | { code: 'switchAlreadyAdded'; name: string }
   | { code: 'receiverNotFree'; deviceName: string }
   | {

@@ -1,6 +1,7 @@
 import { type IObservableValue, observable, runInAction, untracked } from 'mobx';
 
 import { checkKeypadNumbers } from '../domain/edits/keypadEdits';
+import { affectsRoomDefaults, updateRoomDefaults } from '../domain/edits/roomDefaults';
 import { checkListCapacities } from '../domain/planning/capacity';
 import { checkProgramCapacity } from '../domain/planning/programCapacity';
 import type { Reference } from '../domain/records/collections';
@@ -42,6 +43,13 @@ export interface ZoneChangeEvent {
   changed: Reference[];
   /** Whether the zone's own fields changed. */
   hasZoneChanged: boolean;
+}
+
+interface PreparedEdit {
+  changes: ZoneChange[];
+  patch: ZonePatch;
+  /** The zone with `patch`. The first call takes time proportional to the zone. */
+  getAfter: () => ZoneData;
 }
 
 export interface DocumentEnvironment {
@@ -94,15 +102,13 @@ export class ZoneDocument {
 
   /**
    * Stores all of `changes` and the `statuses` that go with them, or throws and changes nothing.
-   * Refuses what the lights cannot hold.
+   * Adds the room defaults that follow from them, and refuses what the lights cannot hold.
    */
   commit(changes: ZoneChange[], statuses = new Map<string, StoredStatus>()): void {
-    const { installationId, environment } = this;
-    const author = { installationId, timeMs: environment.clock.getTimeMs() };
-    const patch = createPatch(this.state, changes, author);
-    if (patch === null) return;
-    untracked(() => this.checkCapacities(patch, changes));
-    this.storePatch(patch, 'edit', statuses);
+    const edit = untracked(() => this.addRoomDefaults(this.prepareEdit(changes)));
+    if (edit === null) return;
+    untracked(() => this.checkCapacities(edit));
+    this.storePatch(edit.patch, 'edit', statuses);
   }
 
   /** Stores a merge. Capacities are not checked: another phone's work is never refused. */
@@ -149,10 +155,25 @@ export class ZoneDocument {
     return groupIds.length > 0 && groupIds.every((id) => this.records.isUnreadable(`groups/${id}`));
   }
 
-  private checkCapacities(patch: ZonePatch, changes: ZoneChange[]): void {
+  /** Returns null when `changes` alter nothing. */
+  private prepareEdit(changes: ZoneChange[]): PreparedEdit | null {
+    const { installationId, environment } = this;
+    const author = { installationId, timeMs: environment.clock.getTimeMs() };
+    const patch = createPatch(this.state, changes, author);
+    if (patch === null) return null;
     let after: ZoneData | undefined;
     const getAfter = (): ZoneData =>
       (after ??= toZoneData(applyPatch(this.copyStampedZone(), patch)));
+    return { changes, patch, getAfter };
+  }
+
+  private addRoomDefaults(edit: PreparedEdit | null): PreparedEdit | null {
+    if (edit === null || !affectsRoomDefaults(edit.changes)) return edit;
+    const defaults = updateRoomDefaults(this.data, edit.getAfter());
+    return defaults.length === 0 ? edit : this.prepareEdit([...edit.changes, ...defaults]);
+  }
+
+  private checkCapacities({ changes, getAfter }: PreparedEdit): void {
     checkKeypadNumbers(this.data, getAfter, changes);
     checkProgramCapacity(this.data, getAfter, changes);
     checkListCapacities(this.data, getAfter, changes);

@@ -10,8 +10,9 @@ import { updateDevice } from '../domain/edits/deviceEdits';
 import {
   changeGroupMembers,
   createGroup,
+  editSensorSettings,
   renameGroup,
-  updateGroup,
+  type SensorFields,
 } from '../domain/edits/groupEdits';
 import {
   countSensorLimitations,
@@ -121,18 +122,19 @@ export class GroupStore {
   }
 
   updateSensorSettings(groupId: string, settings: Partial<SensorSettings>): void {
-    this.document.commit([updateGroup(groupId, settings)]);
+    this.document.commit([editSensorSettings(this.live.getIndex(), groupId, settings)]);
   }
 
   /** Stores the group's settings and its members' motion options together, or neither. */
   saveSensorForm(
     groupId: string,
-    fields: Partial<SensorSettings & Pick<Group, 'roomType'>>,
+    fields: SensorFields,
     disableMotionByDeviceId: ReadonlyMap<string, boolean>,
   ): void {
     const deviceChanges = [...disableMotionByDeviceId].map(([id, disableMotion]) =>
       updateDevice(id, { disableMotion }),
     );
-    this.document.commit([updateGroup(groupId, fields), ...deviceChanges]);
+    const groupChange = editSensorSettings(this.live.getIndex(), groupId, fields);
+    this.document.commit([groupChange, ...deviceChanges]);
   }
 }

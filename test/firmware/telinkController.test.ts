@@ -596,7 +596,7 @@ describe('what the user is told', () => {
   });
 
   it('counts the lights that a button stops and that ignore manual-on', async () => {
-    const { session, groupId } = await createTelinkRoom();
+    const { session, groupId } = await createTelinkRoom([TELINK, 'wallSwitch']);
 
     session.groups.updateSensorSettings(groupId, { turnOnMode: 'manual' });
 

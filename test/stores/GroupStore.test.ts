@@ -30,9 +30,9 @@ it('keeps the first group of a light as the one that sets its sensor behaviour',
   expect(data.devices.get(fixture.id).groupIds).toEqual([groupId, secondGroupId]);
 });
 
-it('binds a four-button switch to on, off, dim up and dim down when it joins', async () => {
-  const { data } = await createZone();
-  const actions = [...data.bindings.values()].map(({ action }) => action);
+it('binds a four-button switch to on, off, dim up and dim down in a group without sensors', async () => {
+  const { phone } = await createCommissionedGroup(['fixtureWithoutSensor', 'wallSwitch']);
+  const actions = [...phone.session.data.bindings.values()].map(({ action }) => action);
   expect(actions).toEqual(['on', 'off', 'dimUp', 'dimDown']);
 });
 

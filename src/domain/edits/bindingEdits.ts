@@ -89,8 +89,8 @@ export function bindButton(data: ZoneData, draft: BindingDraft): ZoneChange[] {
 }
 
 /**
- * The bindings that a switch gets when it joins a group and has none. A manual-on group gets no
- * dimming, since the nightly return that ends its override would light the empty room.
+ * The bindings that a switch gets when it joins a group and has none. In a group with motion sensors,
+ * `updateRoomDefaults` removes their dimming in the same commit.
  */
 export function createDefaultBindings(device: Device, group: Group): ZoneChange[] {
   // A luminaire may list client models without having a button.
@@ -99,11 +99,16 @@ export function createDefaultBindings(device: Device, group: Group): ZoneChange[
   const layout = isProgrammable(device) ? getDefaultLayout(buttons.length) : undefined;
   return buttons.slice(0, layout?.length).flatMap((button, index) => {
     const supported = listButtonActions(device, button);
-    const preferred = supported.find((candidate) => candidate === layout?.[index]) ?? supported[0];
-    const action = preferred && group.turnOnMode === 'manual' ? omitDimming(preferred) : preferred;
+    const action = supported.find((candidate) => candidate === layout?.[index]) ?? supported[0];
     if (action === undefined || action === 'recall') return [];
-    const target = { targetType: 'group', targetId: group.id } as const;
-    return putBinding({ switchDeviceId: device.id, button: button.number, action, ...target });
+    return putBinding({
+      switchDeviceId: device.id,
+      button: button.number,
+      action,
+      targetType: 'group',
+      targetId: group.id,
+      isDefault: true,
+    });
   });
 }
 

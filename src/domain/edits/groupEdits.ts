@@ -1,19 +1,39 @@
 import { getRoomPreset } from '../energy/presets';
 import { RuleError } from '../errors';
 import { normalizeNameForMatch, parseName } from '../names';
-import type { Group } from '../records/schemas';
+import type { ZoneIndex } from '../planning/zoneIndex';
+import type { Group, SensorSettings } from '../records/schemas';
 import { getRecord } from '../records/selectors';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
 import { DEFAULT_SENSOR_SETTINGS } from '../sensorBehaviour';
 import { setDeviceGroups } from './deviceEdits';
+import { canSwitchOn } from './turnOnMode';
+
+export type SensorFields = Partial<SensorSettings & Pick<Group, 'roomType' | 'turnOnRule'>>;
 
 type NewGroup = Pick<
   Group,
   'id' | 'name' | 'roomType' | 'groupAddress' | 'controlAddress' | 'sensorAddress' | 'createdAt'
 >;
 
+/** A `turnOnMode` without a `turnOnRule` is the user's choice, and so ends the group's rule. */
 export function updateGroup(id: string, fields: Partial<Group>): ZoneChange {
-  return { type: 'update', collection: 'groups', id, fields };
+  const rule = fields.turnOnMode && { turnOnRule: fields.turnOnRule };
+  return { type: 'update', collection: 'groups', id, fields: { ...fields, ...rule } };
+}
+
+/** Throws a `RuleError` for a change to manual-on in a group that no button can switch on. */
+export function editSensorSettings(
+  index: ZoneIndex,
+  groupId: string,
+  fields: SensorFields,
+): ZoneChange {
+  const { turnOnMode, name } = getRecord(index.data, 'groups', groupId);
+  const becomesManualOn = fields.turnOnMode === 'manual' && turnOnMode !== 'manual';
+  if (becomesManualOn && !canSwitchOn(index, groupId)) {
+    throw new RuleError({ code: 'manualOnWithoutSwitch', groupName: name });
+  }
+  return updateGroup(groupId, fields);
 }
 
 /** A group with a room type starts from that room's preset for the zone's energy code. */
@@ -24,6 +44,7 @@ export function createGroup(data: ZoneData, group: NewGroup): ZoneChange[] {
     ...group,
     name: parseGroupName(data, group.id, group.name),
     calibration: null,
+    turnOnRule: 'byRoomType',
   };
   return [{ type: 'put', collection: 'groups', record }];
 }

@@ -30,7 +30,7 @@ const TWENTY_MINUTES_S = 20 * 60;
 const OFF = { kind: 'vacancy', withinS: TWENTY_MINUTES_S, maxOutputPct: 0 } as const;
 const HALF_OFF = { ...OFF, maxOutputPct: 50 } as const;
 const HALF_ON = { kind: 'turnOn', maxOutputPct: 50 } as const;
-const WORK_ROOMS = ['privateOffice', 'conferenceRoom', 'classroom'] as const;
+export const WORK_ROOMS = ['privateOffice', 'conferenceRoom', 'classroom'] as const;
 const NEVER_JUDGED = [
   'floor areas and zone sizes',
   'wattage',

@@ -4,8 +4,8 @@ import { listRecords, type StampedRecord, type StampedZone } from '../records/st
 import { listChangedFields } from '../records/stamps';
 
 const EDITABLE_ZONE_FIELDS = ['name', 'defaultSceneId', 'energyCode', 'timeZone'];
-/** What a phone has read from a node, which no screen shows. */
-const OBSERVED_FIELDS = ['observedProfile', 'factoryRange'];
+/** What a phone has read from a node, and the origin of a default. No screen shows them. */
+const HIDDEN_FIELDS = ['observedProfile', 'factoryRange', 'turnOnRule', 'isDefault'];
 
 export interface MergeItem {
   kind: CollectionName | 'zone';
@@ -51,7 +51,7 @@ function compareRecords(
   if (!before || before.isDeleted) return after.isDeleted ? null : { change: 'added', fields: [] };
   if (after.isDeleted) return { change: 'removed', fields: [] };
   const fields = listChangedFields(before.record, after.record).filter(
-    (field) => !OBSERVED_FIELDS.includes(field),
+    (field) => !HIDDEN_FIELDS.includes(field),
   );
   return fields.length > 0 ? { change: 'changed', fields } : null;
 }

@@ -13,6 +13,7 @@ import {
 } from '../addresses/collisions';
 import { updateGroup } from '../edits/groupEdits';
 import { deleteReplacedNode, retargetNode, updateNode } from '../edits/nodeEdits';
+import { updateRoomDefaults } from '../edits/roomDefaults';
 import { createUniqueName } from '../names';
 import {
   applyPatch,
@@ -67,6 +68,7 @@ export function repairConflicts(state: StampedZone, context: RepairContext): Mer
     repairSceneNumber,
     repairKeypadAddress,
     repairKeypadNumber,
+    repairRoomDefaults,
   ];
   for (const findRepair of finders) {
     for (;;) {
@@ -80,6 +82,12 @@ export function repairConflicts(state: StampedZone, context: RepairContext): Mer
   }
   return [...conflicts, ...findSourceConflict(data, context.installationId)];
 }
+
+/** As when one phone has added a room's switch, and another its sensor. */
+const repairRoomDefaults: FindRepair = (data) => ({
+  conflicts: [],
+  changes: updateRoomDefaults(data, data),
+});
 
 /** A device must be reset before it is provisioned again, so only its newest record is real. */
 const repairSameDevices: FindRepair = (data) => {

@@ -44,6 +44,7 @@ export function planSensors(plan: DevicePlan, index: ZoneIndex, device: Device):
   const group = findPrimaryGroup(index.data, device);
   if (!group) return;
   if (device.switchMode) {
+    if (device.disableMotion) return;
     const clientAddress = findModelAddress(device, ModelId.onOffClient);
     plan.publish(clientAddress, ModelId.onOffClient, group.controlAddress);
     return;

@@ -121,7 +121,7 @@ export function createZoneIndex(data: ZoneData): ZoneIndex {
       sharedSourceCount: Math.min(sharedSources.length, 2),
       hasSharedFormatB: sharedSources.some(({ node }) => getFirmwareProfile(node).sendsFormatB),
       ownSourceAddresses: ownSourceAddresses.slice(0, MAX_SOURCE_ADDRESSES),
-      hasSwitchSensor: members.some((member) => member.switchMode),
+      hasSwitchSensor: members.some((member) => member.switchMode && !member.disableMotion),
       luxSource: findLuxSource(data, group),
     });
   }

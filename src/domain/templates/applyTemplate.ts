@@ -5,9 +5,12 @@ import { saveCircadianProfile } from '../edits/circadianEdits';
 import { updateGroup } from '../edits/groupEdits';
 import { createScene, editScene, listScenes, setDefaultScene } from '../edits/sceneEdits';
 import { createTimer, editTimer } from '../edits/timerEdits';
+import { getPreferredTurnOnMode, requestTurnOnMode } from '../edits/turnOnMode';
 import { RuleError, type RuleViolation } from '../errors';
 import { normalizeNameForMatch } from '../names';
+import { createZoneIndex, type ZoneIndex } from '../planning/zoneIndex';
 import type { Scene } from '../records/schemas';
+import { getRecord } from '../records/selectors';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
 import type { Template, TemplateGroup, TemplateScene, TemplateTimer } from './template';
 
@@ -93,12 +96,15 @@ function runTask(task: Task, target: TemplateTarget): SkipReason | null {
 
 class TemplatePlanner {
   private readonly groupIdsByName: Map<string, string>;
+  /** Only for its buttons and members, which no template changes. */
+  private readonly index: ZoneIndex;
 
   constructor(
     private readonly target: TemplateTarget,
     private readonly random: RandomSource,
     private readonly timeMs: number,
   ) {
+    this.index = createZoneIndex(target.data);
     const groups = [...target.data.groups.values()];
     this.groupIdsByName = new Map(groups.map(({ name, id }) => [normalizeNameForMatch(name), id]));
   }
@@ -125,10 +131,25 @@ class TemplatePlanner {
     const groupId = this.findGroupId(name);
     const item = { kind: 'group', name } as const;
     if (groupId === undefined) return [{ item, plan: () => ({ code: 'groupNotFound' }) }];
-    const settingsTask = { item, plan: () => [updateGroup(groupId, { ...settings, roomType })] };
+    const settingsTask = { item, plan: () => this.planSettings(groupId, { settings, roomType }) };
     if (circadian === null) return [settingsTask];
     const plan = (): ZoneChange[] => saveCircadianProfile(this.target.data, groupId, circadian);
     return [settingsTask, { item: { kind: 'circadian', name }, plan }];
+  }
+
+  /** A default turn-on mode that equals the template's stays a default. */
+  private planSettings(
+    groupId: string,
+    {
+      settings: { turnOnMode, ...settings },
+      roomType,
+    }: Pick<TemplateGroup, 'settings' | 'roomType'>,
+  ): ZoneChange[] {
+    const { data } = this.target;
+    const group = getRecord(data, 'groups', groupId);
+    const isUnchanged = getPreferredTurnOnMode(group) === turnOnMode && group.roomType === roomType;
+    const turnOnFields = isUnchanged ? {} : requestTurnOnMode(this.index, groupId, turnOnMode);
+    return [updateGroup(groupId, { ...settings, roomType, ...turnOnFields })];
   }
 
   /** A scene of the same name keeps its entries for the groups that the template lacks. */

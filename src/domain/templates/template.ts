@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { findDefaultScene, listScenes } from '../edits/sceneEdits';
 import { listTimers } from '../edits/timerEdits';
+import { getPreferredTurnOnMode } from '../edits/turnOnMode';
 import { createUniqueName, nameSchema } from '../names';
 import {
   circadianProfileSchema,
@@ -63,7 +64,7 @@ export function createTemplate(
   const groups = [...data.groups.values()].map((group) => ({
     name: group.name,
     roomType: group.roomType,
-    settings: group,
+    settings: { ...group, turnOnMode: getPreferredTurnOnMode(group) },
     circadian: data.circadian.get(group.id) ?? null,
   }));
 

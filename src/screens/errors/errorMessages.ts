@@ -82,6 +82,8 @@ export function describeViolation(violation: RuleViolation): string {
       return 'Something that this change needs has been deleted. Go back and choose again.';
     case 'duplicateGroupName':
       return `There is already a group called “${violation.name}”. Choose another name.`;
+    case 'manualOnWithoutSwitch':
+      return `No switch turns on “${violation.groupName}”, so it can’t be manual-on. Add a switch first.`;
     case 'switchAlreadyAdded':
       return `This switch is already in this zone, as “${violation.name}”.`;
     case 'receiverNotFree':

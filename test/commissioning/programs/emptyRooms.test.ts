@@ -50,13 +50,8 @@ describe('a group with a vacancy level, an off timer and an on timer', () => {
 });
 
 test('a manual-on room whose switch has the default bindings stays dark at night', async () => {
-  const office = await createTestRoom({ transport: 'ble', kinds: ['fixture'] });
+  const office = await createTestRoom({ transport: 'ble', kinds: ['fixture', 'wallSwitch'] });
   office.session.groups.updateSensorSettings(office.groupId, { turnOnMode: 'manual' });
-  await office.site.addDevices(
-    office.phone,
-    [office.site.mesh.addNode('wallSwitch')],
-    office.groupId,
-  );
   await office.disconnectPhone();
 
   await office.advanceTo(getTimeMs(1, '04:01'));

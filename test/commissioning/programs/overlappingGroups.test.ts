@@ -1,3 +1,4 @@
+import { bindDimming } from '../../support/bindDimming';
 import { createTestRoom } from '../../support/testRoom';
 
 /** "Floor" has no sensors of its own, and holds the lights of "Office" and a wall switch. */
@@ -6,6 +7,7 @@ async function createFloor() {
   const floorId = session.groups.create('Floor');
   session.groups.changeMembers(floorId, { addedIds: lights.map(getDeviceId), removedIds: [] });
   await site.addDevices(phone, [site.mesh.addNode('wallSwitch')], floorId);
+  bindDimming(session, floorId);
   return { session, floorId };
 }
 

@@ -158,7 +158,7 @@ test('the former level of an edited scene does not stay the turn-on level', asyn
 });
 
 test('a recall does not undo a later change of the sensor settings', async () => {
-  const office = await createTestRoom();
+  const office = await createTestRoom({ kinds: ['fixture', 'wallSwitch'] });
   const sceneId = office.createScene(40);
   await office.waitForSync();
   const settings = { occupancyTimeoutS: 60, turnOnMode: 'manual' };

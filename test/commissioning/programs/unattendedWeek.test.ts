@@ -1,5 +1,6 @@
 // Over the real stack. The phone configures the lights, and is then gone.
 import { DEFAULT_CIRCADIAN_POINTS } from '../../../src/domain/edits/circadianEdits';
+import { bindDimming } from '../../support/bindDimming';
 import {
   createSceneTarget,
   createTestRoom,
@@ -213,6 +214,7 @@ test.each(['unified', 'independent'])(
 describe('a group that was dimmed from a wall switch', () => {
   async function createDimmedRoom() {
     const office = await createRoom([...WITH_SENSORS, 'wallSwitch']);
+    bindDimming(office.session, office.groupId);
     await office.disconnectPhone();
     await office.advanceTo(getTimeMs(0, '18:00'));
     office.nodes[2].pressButton(DIM_UP_BUTTON);
@@ -244,6 +246,8 @@ describe('a group that was dimmed from a wall switch', () => {
 
 test('the nightly return keeps the colour temperature that the installer chose', async () => {
   const office = await createRoom([...WITH_SENSORS, 'wallSwitch']);
+  bindDimming(office.session, office.groupId);
+  await office.waitForSync();
   const target = { type: 'group', id: office.groupId };
   office.session.lights.setCct(target, 3000);
   await office.clock.advanceTime(3000);

@@ -124,9 +124,8 @@ describe('after the take-over', () => {
   });
 
   it.each(['Boardroom', 'Print Room', 'Corridor', 'Kitchen'])('has the settings of %s', (name) => {
-    const { id, createdAt, roomType, dimmedLevel, ...settings } = office.originalGroups.find(
-      (group) => group.name === name,
-    );
+    const { id, createdAt, roomType, dimmedLevel, turnOnRule, ...settings } =
+      office.originalGroups.find((group) => group.name === name);
     expect(office.phone.session.groups.list).toContainEqual(expect.objectContaining(settings));
   });
 

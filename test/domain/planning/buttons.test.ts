@@ -1,4 +1,5 @@
 import { ModelId } from '../../../src/mesh/models';
+import { bindDimming } from '../../support/bindDimming';
 import { createCommissionedGroup } from '../../support/commissionedGroup';
 import { findDevice } from '../../support/testSite';
 
@@ -16,6 +17,7 @@ describe.each(['fixture', 'oneElementFixture'] as const)(
         { transport: 'ble' },
       );
       const [first, second, wallSwitch] = nodes;
+      bindDimming(phone.session, groupId);
       phone.session.lights.setOn({ type: 'group', id: groupId }, false);
       await site.clock.advanceTime(FADE_MS);
       if (bindFirstButton) {

@@ -94,12 +94,12 @@ describe('motion, with the phone disconnected', () => {
   );
 
   it('leaves a manual-on group off', async () => {
-    const { site, phone, nodes, groupId } = await createRoom(['fixture'], {
+    const { site, phone, nodes, groupId } = await createRoom(['fixture', 'wallSwitch'], {
       occupancyTimeoutS: 60,
     });
     nodes[0].triggerMotion();
     await site.clock.advanceTime(FADE_MS);
-    expect(getLevels(nodes)).toEqual([100]);
+    expect(nodes[0].getLight().level).toBe(100);
     await site.clock.advanceTime(90_000);
     phone.session.groups.updateSensorSettings(groupId, { turnOnMode: 'manual' });
     await site.disconnectPhone(phone);
@@ -107,7 +107,7 @@ describe('motion, with the phone disconnected', () => {
     nodes[0].triggerMotion();
     await site.clock.advanceTime(FADE_MS);
 
-    expect(getLevels(nodes)).toEqual([0]);
+    expect(nodes[0].getLight().level).toBe(0);
   });
 
   it('switches the group from a battery sensor in switch mode', async () => {

@@ -1,5 +1,6 @@
 import { getDeviceId } from '../../../src/domain/records/schemas';
 import type { NodeKind } from '../../fakes/mesh/nodeKinds';
+import { bindDimming } from '../../support/bindDimming';
 import { createCommissionedGroup } from '../../support/commissionedGroup';
 import { findDevice } from '../../support/testSite';
 
@@ -21,7 +22,7 @@ async function createRoom(kind: NodeKind, lightKind: NodeKind = 'fixture') {
   return { ...room, wallSwitch, switchDeviceId: findDevice(phone, wallSwitch).id, pressButton };
 }
 
-describe('a new standard switch, with the phone disconnected', () => {
+describe('a standard switch, with the phone disconnected', () => {
   it.each([
     ['nlcDimmerWithSelector', 1],
     ['jung-extension-rocker', 1],
@@ -29,7 +30,8 @@ describe('a new standard switch, with the phone disconnected', () => {
   ] as const)(
     '%s switches its room with a press, and dims it with a hold',
     async (kind, button) => {
-      const { site, phone, pressButton } = await createRoom(kind);
+      const { site, phone, groupId, pressButton } = await createRoom(kind);
+      bindDimming(phone.session, groupId);
       await site.disconnectPhone(phone);
 
       const levels = [await pressButton(button), await pressButton(button, HOLD)];
@@ -39,7 +41,8 @@ describe('a new standard switch, with the phone disconnected', () => {
   );
 
   it('follows a dimmer that switches with a hold, and dims with a press', async () => {
-    const { site, phone, pressButton } = await createRoom('nlcDimmer');
+    const { site, phone, groupId, pressButton } = await createRoom('nlcDimmer');
+    bindDimming(phone.session, groupId);
     await site.disconnectPhone(phone);
 
     const levels = [await pressButton(2, HOLD), await pressButton(1)];

@@ -1,5 +1,5 @@
 import { type Composition, ModelId } from '../../../src/mesh/models';
-import { NORDIC_DIMMER, type SimulatedButton } from './buttonFirmware';
+import { type SimulatedButton, TOGGLING_DIMMER } from './buttonFirmware';
 import { createComposition, type NodeSpecification, type ProductElement } from './product';
 
 /** The immutable properties of a node: its identity, firmware and models. */
@@ -26,7 +26,7 @@ export class NodeProduct {
       sensorProperties.some((property) => property !== 'lux'),
     );
     this.buttons = specification.elements.flatMap(({ hasButton, buttons }, elementIndex) =>
-      (buttons ?? (hasButton ? [NORDIC_DIMMER] : [])).map((each) => ({ ...each, elementIndex })),
+      (buttons ?? (hasButton ? [TOGGLING_DIMMER] : [])).map((each) => ({ ...each, elementIndex })),
     );
   }
 

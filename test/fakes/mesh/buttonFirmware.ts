@@ -1,7 +1,10 @@
 // What the buttons of a switch without the vendor model send. No message changes it.
 
 export type ButtonCommand =
+  /** `toggle` reads the lights first. */
   | { type: 'toggle' | 'on' | 'off' }
+  /** On and off in turn, whatever the lights do. It shares its direction with `move`. */
+  | { type: 'alternate' }
   | { type: 'delta'; deltaLevel: number }
   /** Move Set until the release, which sends Move Set 0. The direction alternates, starting down. */
   | { type: 'move' }
@@ -19,9 +22,15 @@ export interface SimulatedButton extends ButtonFirmware {
   elementIndex: number;
 }
 
-/** nrfconnect/sdk-nrf 3.4.99, samples/bluetooth/mesh/light_dimmer. Also the default of `hasButton`. */
-export const NORDIC_DIMMER: ButtonFirmware = {
+/** The default of `hasButton`, for a product whose firmware is unknown. */
+export const TOGGLING_DIMMER: ButtonFirmware = {
   onPress: { type: 'toggle' },
+  onHold: { type: 'move' },
+};
+
+/** nrfconnect/sdk-nrf 3.4.99, samples/bluetooth/mesh/light_dimmer. */
+export const NORDIC_DIMMER: ButtonFirmware = {
+  onPress: { type: 'alternate' },
   onHold: { type: 'move' },
 };
 export const NORDIC_SELECTOR: ButtonFirmware = {

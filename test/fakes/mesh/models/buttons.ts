@@ -54,6 +54,12 @@ export function runButtonAction(node: SimulatedNode, button: number, holdMs = 0)
       node.publish(elementIndex, ModelId.onOffClient, { opcode: 'ON_OFF_SET', params: { isOn } });
       break;
     }
+    case 'alternate': {
+      const isOn = !buttonMovedUp[button];
+      buttonMovedUp[button] = isOn;
+      node.publish(elementIndex, ModelId.onOffClient, { opcode: 'ON_OFF_SET', params: { isOn } });
+      break;
+    }
     case 'delta': {
       const params = { deltaLevel: command.deltaLevel };
       node.publish(elementIndex, ModelId.levelClient, { opcode: 'LEVEL_DELTA_SET', params });

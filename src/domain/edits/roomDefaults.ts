@@ -1,0 +1,69 @@
+// The defaults that depend on what a room contains. They are applied after an edit or a merge, so
+// the order in which lights, sensors and switches join a room does not matter.
+import { listGroupLights } from '../planning/lightProfiles';
+import { createZoneIndex, findSensorControl, type ZoneIndex } from '../planning/zoneIndex';
+import {
+  type ChangeFilter,
+  includesChange,
+  type ZoneChange,
+  type ZoneData,
+} from '../records/zoneData';
+import { isDimAction, omitDimming, reduceBindings } from './bindingEdits';
+import { updateGroup } from './groupEdits';
+import { applyTurnOnRule, canSwitchOn, requestTurnOnMode } from './turnOnMode';
+
+const DEFAULT_INPUTS: ChangeFilter = {
+  nodes: ['state', 'composition', 'observedProfile'],
+  devices: ['groupIds', 'sensors', 'disableMotion', 'switchMode', 'nodeId'],
+  groups: ['roomType', 'mode', 'turnOnRule'],
+  scenes: ['entries'],
+  bindings: 'all',
+};
+
+export function affectsRoomDefaults(changes: ZoneChange[]): boolean {
+  const hasPutOrDelete = changes.some(({ type }) => type === 'put' || type === 'delete');
+  return hasPutOrDelete || includesChange(changes, DEFAULT_INPUTS);
+}
+
+/** The changes that must follow a change of the zone from `before` to `after`. */
+export function updateRoomDefaults(before: ZoneData, after: ZoneData): ZoneChange[] {
+  const index = createZoneIndex(after);
+  return [
+    ...unbindDefaultDimming(index),
+    ...applyTurnOnRules(index),
+    ...suspendManualOn(before, index),
+  ];
+}
+
+/** Dimming stops the timeout, so only the user may bind it to a light with motion input. */
+function unbindDefaultDimming(index: ZoneIndex): ZoneChange[] {
+  const bindings = [...index.data.bindings.values()].filter(
+    ({ isDefault, action, targetId }) =>
+      isDefault &&
+      isDimAction(action) &&
+      listGroupLights(index, [targetId]).some(
+        (light) => findSensorControl(index, light)?.hasMotionInput,
+      ),
+  );
+  return reduceBindings(bindings, omitDimming);
+}
+
+function applyTurnOnRules(index: ZoneIndex): ZoneChange[] {
+  return [...index.data.groups.values()].flatMap((group) => {
+    const fields = applyTurnOnRule(index, group);
+    return fields.turnOnMode === group.turnOnMode ? [] : updateGroup(group.id, fields);
+  });
+}
+
+/** Only for a group that has lost its On button: one that never had any may have a wired switch. */
+function suspendManualOn(before: ZoneData, index: ZoneIndex): ZoneChange[] {
+  const groups = [...index.data.groups.values()].filter(
+    ({ id, turnOnMode, turnOnRule }) =>
+      turnOnMode === 'manual' && turnOnRule === undefined && !canSwitchOn(index, id),
+  );
+  if (groups.length === 0) return [];
+  const previousIndex = createZoneIndex(before);
+  return groups
+    .filter(({ id }) => canSwitchOn(previousIndex, id))
+    .map(({ id }) => updateGroup(id, requestTurnOnMode(index, id, 'manual')));
+}
