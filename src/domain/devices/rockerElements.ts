@@ -1,7 +1,7 @@
 import { type Composition, type CompositionElement, ModelId } from '../../mesh/models';
 import { ENOCEAN_PROXY_MODEL_ID } from '../../mesh/tables/enOcean';
 
-const ROCKER_MODEL_IDS: number[] = [ModelId.onOffClient, ModelId.levelClient];
+export const ROCKER_MODEL_IDS: number[] = [ModelId.onOffClient, ModelId.levelClient];
 
 function hasProxyModel({ vendorModelIds }: CompositionElement): boolean {
   return vendorModelIds.includes(ENOCEAN_PROXY_MODEL_ID);

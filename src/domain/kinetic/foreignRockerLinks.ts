@@ -1,5 +1,5 @@
 // A take-over keeps the publications through which a node serves a switch that another app has paired.
-import { ModelId } from '../../mesh/models';
+import { ROCKER_MODEL_IDS } from '../devices/rockerElements';
 import type { Setting } from '../settings/setting';
 import { markUnknown } from '../settings/settingState';
 import type { StoredStatus } from '../settings/storedStatus';
@@ -13,7 +13,7 @@ export function listForeignRockerLinks(
   return foreignSettings.filter(
     (setting) =>
       setting.kind === 'publication' &&
-      (setting.modelId === ModelId.onOffClient || setting.modelId === ModelId.levelClient) &&
+      ROCKER_MODEL_IDS.includes(setting.modelId) &&
       setting.elementAddress >= elementAddress &&
       setting.elementAddress < elementAddress + rockerCount,
   );

@@ -27,7 +27,7 @@ export function findLightAddress(device: Device): number | undefined {
 }
 
 /** The element whose Generic Level Server dims the light. Some lights list none beside their lightness. */
-export function findLevelAddress(device: Device): number | undefined {
+function findLevelAddress(device: Device): number | undefined {
   const lightnessAddress = findModelAddress(device, ModelId.lightnessServer);
   return listModelAddresses(device, ModelId.levelServer).find((each) => each === lightnessAddress);
 }

@@ -13,6 +13,8 @@ type KeptTopic =
 type UntouchedTopic =
   /** Its `deviceIds` are the receivers. */
   | { kind: 'link'; senderId: string; button: number | null }
+  /** The sender publishes for a kinetic switch. Its `deviceIds` are the receivers. */
+  | { kind: 'kineticLink'; senderId: string }
   | { kind: 'statusReports' | 'vendorLinks' };
 
 type ChangedTopic =

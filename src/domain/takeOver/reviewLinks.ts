@@ -2,6 +2,7 @@ import { isVendorModelId, ModelId } from '../../mesh/models';
 import { groupBy } from '../../runtime/groupBy';
 import type { Steps } from '../../runtime/steps';
 import { isBatteryPowered, isLight, listButtons } from '../devices/capabilities';
+import { listRockerElements, ROCKER_MODEL_IDS } from '../devices/rockerElements';
 import type { Device } from '../records/schemas';
 import { getRecord } from '../records/selectors';
 import { getSettingKey, type Setting } from '../settings/setting';
@@ -158,12 +159,22 @@ function isSceneButton({ modelId }: Endpoint): boolean {
   return modelId === ModelId.sceneClient;
 }
 
+function isRockerClient({ device: { node }, elementAddress, modelId }: Endpoint): boolean {
+  const rockerIndexes = node.composition ? listRockerElements(node.composition).flat() : [];
+  return (
+    ROCKER_MODEL_IDS.includes(modelId) &&
+    rockerIndexes.includes(elementAddress - node.unicastAddress)
+  );
+}
+
 function describeSender(site: TakeOverSite, sender: Endpoint): TakeOverNote[] {
   const { device } = sender;
   if (isVendorModelId(sender.modelId)) return [createNote({ kind: 'vendorLinks' }, device)];
   if (!isControl(sender)) return [createNote({ kind: 'statusReports' }, device)];
   const fields = { senderId: device.id, button: findButtonNumber(sender) };
   const receivers = site.links.listReceivingDevices(sender);
+  if (isRockerClient(sender))
+    return [createNote({ kind: 'kineticLink', senderId: device.id }, ...receivers)];
   if (!isSceneButton(sender)) return [createNote({ kind: 'link', ...fields }, ...receivers)];
   const taken = receivers.filter(({ id }) => site.readings.has(id));
   return taken.length > 0 ? [createNote({ kind: 'sceneButton', ...fields }, ...taken)] : [];

@@ -43,6 +43,7 @@ const SECTIONS_BY_KIND: Record<Topic['kind'], NoteSection> = {
   button: 'kept',
   timer: 'kept',
   link: 'untouched',
+  kineticLink: 'untouched',
   statusReports: 'untouched',
   vendorLinks: 'untouched',
 };
@@ -168,6 +169,11 @@ export function describeNote(
       return {
         title: getSenderName(data, topic),
         subtitle: `Still controls ${names || 'what it did, which isn’t in this zone'}.`,
+      };
+    case 'kineticLink':
+      return {
+        title: `EnOcean switch at ${getRecord(data, 'devices', topic.senderId).name}`,
+        subtitle: `Still controls ${names || 'what it did'}. To change that, scan its label in Add devices.`,
       };
     case 'statusReports':
       return {

@@ -61,7 +61,7 @@ describe('a switch that another app has paired', () => {
     const { preview } = await takeOverSite();
 
     expect(Object.values(preview).flat()).toContainEqual(
-      expect.stringMatching(/Light 2: Still controls Light 1/),
+      expect.stringMatching(/^EnOcean switch at Light 2: Still controls Light 1/),
     );
   });
 
