@@ -43,6 +43,17 @@ defineCases('scene', {
     act: (app) => app.press(/^Adjust Open Office/),
     expectedText: 'Remove from scene',
   },
+  trimmed: {
+    path: '',
+    act: async (app) => {
+      await app.press('Open Office', /^Sensor settings/);
+      await app.typeText(/^High-end trim/, '60');
+      await app.press('Save');
+      await app.advanceTime(300_000);
+      await app.press('Back', 'Scenes', 'Edit Workday');
+    },
+    expectedText: 'high-end trim holds',
+  },
   large: {
     scenario: 'large',
     path: 'scenes/new',

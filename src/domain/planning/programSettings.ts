@@ -62,7 +62,7 @@ function bindModels(plan: DevicePlan, device: Device, modelIds: number[]): void 
 }
 
 /** A dark Standby is used only where the schedule also brings the vacancy level back. */
-function chooseOffMode(
+export function chooseOffMode(
   sensorControl: SensorControl | undefined,
   program: LightProgram,
 ): SceneValue['mode'] {

@@ -23,7 +23,7 @@ import { useProgramEdit } from '../programs/useProgramEdit';
 import { UpdateWarning } from '../update/UpdateNotices';
 import { CurrentLightButton } from './CurrentLightButton';
 import { DeleteSceneButton } from './DeleteSceneButton';
-import { describeSceneEntries } from './describeScene';
+import { describeSceneEntries, withReachedLevel } from './describeScene';
 import { SceneArtwork } from './SceneArtwork';
 import { SceneEntrySheet } from './SceneEntrySheet';
 import { SceneGroupList } from './SceneGroupList';
@@ -81,7 +81,7 @@ const SceneEditor = observer(function SceneEditor({ scene }: { scene?: Scene }):
       {entries.length > 0 && (
         <View style={styles.artwork}>
           <SceneArtwork
-            lights={entries}
+            lights={entries.map((entry) => withReachedLevel(entry, draft.listLevels(entry)))}
             height={isTablet ? ARTWORK_HEIGHT.tablet : ARTWORK_HEIGHT.phone}
           />
         </View>

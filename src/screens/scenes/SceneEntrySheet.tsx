@@ -3,11 +3,13 @@ import { useRef, type ReactElement } from 'react';
 import type { SceneEntry } from '../../domain/edits/sceneEdits';
 import { FIXTURE_CAPACITY } from '../../domain/programs/capacity';
 import { Sheet, type SheetHandle } from '../../ui/overlays/Sheet';
+import { Banner } from '../../ui/status/Banner';
 import { useZoneSession } from '../common/storeHooks';
 import { canShowCct } from '../programs/describeLimitations';
 import { LightValueFields } from '../programs/LightValueFields';
 import { LimitationsBanner } from '../programs/LimitationsBanner';
 import { CurrentLightButton } from './CurrentLightButton';
+import { describeLevelLimit } from './describeScene';
 import type { SceneEntriesDraft } from './useSceneEntries';
 
 interface SceneEntrySheetProps {
@@ -27,6 +29,7 @@ export const SceneEntrySheet = observer(function SceneEntrySheet({
   const { groupId } = entry;
   const limitations = scenes.getLimitations([groupId]);
   const { usedCount } = scenes.getGroupCapacity(groupId).scenes;
+  const limitText = describeLevelLimit(entry, draft.listLevels(entry));
   const removeGroup = (): void => sheetRef.current?.close(() => draft.removeGroup(groupId));
   return (
     <Sheet
@@ -47,6 +50,7 @@ export const SceneEntrySheet = observer(function SceneEntrySheet({
         hasCct={canShowCct(limitations)}
         onChange={(fields) => draft.changeEntry({ ...entry, ...fields })}
       />
+      {limitText !== null && <Banner message={limitText} />}
       <CurrentLightButton draft={draft} groupIds={[groupId]} />
       <LimitationsBanner limitations={limitations} feature="scene" />
     </Sheet>

@@ -12,10 +12,13 @@ import { getLightGradient } from '../../ui/theme/lightColor';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { radius, spacing } from '../../ui/theme/tokens';
 import { formatLight } from '../common/formatting';
+import { describeLevelLimit, withReachedLevel } from './describeScene';
 
 interface SceneEntryTileProps {
   groupName: string;
   entry: SceneEntry;
+  /** The levels that the group's lights reach. */
+  levels: number[];
   onChange: (entry: SceneEntry) => void;
   onPress: () => void;
 }
@@ -24,18 +27,22 @@ interface SceneEntryTileProps {
 export function SceneEntryTile({
   groupName,
   entry,
+  levels,
   onChange,
   onPress,
 }: SceneEntryTileProps): ReactElement {
   const { colors } = useTheme();
-  const isOn = entry.level > 0;
+  const light = withReachedLevel(entry, levels);
+  const limitText = describeLevelLimit(entry, levels);
+  const isOn = light.level > 0;
+  const detailColor = isOn ? 'onLightSecondary' : 'textSecondary';
   const textColor = isOn ? 'onLight' : 'textPrimary';
   return (
     <View style={[styles.tile, { backgroundColor: colors.surface }]}>
-      {isOn && <GradientFill colors={getLightGradient(entry)} />}
+      {isOn && <GradientFill colors={getLightGradient(light)} />}
       <Touchable
         role="button"
-        label={`Adjust ${groupName}, ${formatLight(entry)}`}
+        label={[`Adjust ${groupName}`, formatLight(light), limitText].filter(Boolean).join(', ')}
         onPress={onPress}
         style={styles.summary}
       >
@@ -43,8 +50,8 @@ export function SceneEntryTile({
           <Text variant="cardTitle" color={textColor}>
             {groupName}
           </Text>
-          <Text variant="secondary" color={isOn ? 'onLightSecondary' : 'textSecondary'} isTabular>
-            {formatLight(entry)}
+          <Text variant="secondary" color={detailColor} isTabular>
+            {formatLight(light)}
           </Text>
         </VStack>
         <Icon source={SlidersHorizontal} color={textColor} />
@@ -57,6 +64,11 @@ export function SceneEntryTile({
           onChange={(level) => onChange({ ...entry, level })}
         />
       </View>
+      {limitText !== null && (
+        <Text variant="secondary" color={detailColor} style={styles.limit}>
+          {limitText}
+        </Text>
+      )}
     </View>
   );
 }
@@ -70,5 +82,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
   },
+  limit: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   slider: { paddingHorizontal: spacing.lg },
 });

@@ -34,6 +34,7 @@ export const SceneGroupList = observer(function SceneGroupList({
         key={entry.groupId}
         groupName={data.groups.get(entry.groupId)?.name ?? ''}
         entry={entry}
+        levels={draft.listLevels(entry)}
         onChange={draft.changeEntry}
         onPress={() => onOpenEntry(entry.groupId)}
       />

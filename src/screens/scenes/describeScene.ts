@@ -1,6 +1,7 @@
 import type { SceneEntry } from '../../domain/edits/sceneEdits';
-import { formatCount, joinDetails } from '../../domain/labels';
+import { formatCount, formatList, joinDetails } from '../../domain/labels';
 import type { ZoneData } from '../../domain/records/zoneData';
+import { formatPercent } from '../../ui/values/formatValues';
 
 /** "3 groups · 20–80%", or "Boardroom · Off" for a single group. */
 export function describeSceneEntries(data: ZoneData, entries: SceneEntry[]): string {
@@ -15,4 +16,19 @@ export function describeSceneEntries(data: ZoneData, entries: SceneEntry[]): str
       : formatCount(entries.length, 'group'),
     maxLevel === 0 ? 'Off' : levelRange,
   );
+}
+
+/** Why the lights, which reach `levels`, differ from the entry. Null when they do not. */
+export function describeLevelLimit({ level }: SceneEntry, levels: number[]): string | null {
+  const otherLevels = levels.filter((each) => each !== level).map(formatPercent);
+  if (otherLevels.length === 0) return null;
+  const lights = levels.includes(level) ? 'some lights' : 'the lights';
+  return level === 0
+    ? `Set to off, but ${lights} stay at their empty-room level, ${formatList(otherLevels)}.`
+    : `Set to ${formatPercent(level)}, but the high-end trim holds ${lights} at ${formatList(otherLevels)}.`;
+}
+
+/** The entry with the highest of the `levels` that its lights reach. */
+export function withReachedLevel(entry: SceneEntry, levels: number[]): SceneEntry {
+  return { ...entry, level: levels.at(-1) ?? entry.level };
 }

@@ -1,5 +1,7 @@
-import { useEffect, useState } from 'react';
+import { computed } from 'mobx';
+import { useEffect, useMemo, useState } from 'react';
 import type { SceneEntry } from '../../domain/edits/sceneEdits';
+import { listReachedLevels, listSceneLevelLimits } from '../../domain/planning/sceneLevels';
 import { isLit, type LightAppearance } from '../../ui/theme/lightColor';
 import { NEUTRAL_CCT_K, toLightAppearance } from '../common/lightAppearance';
 import { useZoneSession } from '../common/storeHooks';
@@ -8,6 +10,8 @@ const DEFAULT_LIGHT: LightAppearance = { level: 100, cctK: NEUTRAL_CCT_K };
 
 export interface SceneEntriesDraft {
   entries: SceneEntry[];
+  /** The levels that the entry's lights reach after their trim and vacancy level, in ascending order. */
+  listLevels: (entry: SceneEntry) => number[];
   isPreviewEnabled: boolean;
   setPreviewEnabled: (isEnabled: boolean) => void;
   addGroups: (groupIds: string[]) => void;
@@ -19,10 +23,27 @@ export interface SceneEntriesDraft {
 
 /** The unsaved entries of a scene, and their preview on the lights, which ends on unmount. */
 export function useSceneEntries(savedEntries: SceneEntry[]): SceneEntriesDraft {
-  const { scenes, lights, data } = useZoneSession();
+  const { scenes, lights, data, live } = useZoneSession();
   const [editedEntries, setEditedEntries] = useState<SceneEntry[] | null>(null);
   const [isPreviewEnabled, setIsPreviewEnabled] = useState(true);
   useEffect(() => () => void scenes.endPreview(), [scenes]);
+
+  // It visits every light, so a slider move must not compute it.
+  const limitsByGroup = useMemo(
+    () =>
+      computed(
+        () =>
+          new Map(
+            [...data.groups.keys()].map((id) => [id, listSceneLevelLimits(live.getIndex(), id)]),
+          ),
+      ),
+    [data, live],
+  ).get();
+  const listLevels = (entry: SceneEntry): number[] =>
+    listReachedLevels(entry, limitsByGroup.get(entry.groupId) ?? []);
+  // The lights apply their trim themselves, but a preview suspends their vacancy level.
+  const previewEntry = (entry: SceneEntry): void =>
+    scenes.previewEntry({ ...entry, level: entry.level || (listLevels(entry)[0] ?? 0) });
 
   const entries = (editedEntries ?? savedEntries).filter(({ groupId }) => data.groups.has(groupId));
   const updateEntries = (update: (current: SceneEntry[]) => SceneEntry[]): void =>
@@ -38,20 +59,25 @@ export function useSceneEntries(savedEntries: SceneEntry[]): SceneEntriesDraft {
 
   return {
     entries,
+    listLevels,
     isPreviewEnabled,
     setPreviewEnabled: (isEnabled) => {
       setIsPreviewEnabled(isEnabled);
-      if (isEnabled) entries.forEach((entry) => scenes.previewEntry(entry));
+      if (isEnabled) entries.forEach(previewEntry);
       else void scenes.endPreview();
     },
-    addGroups: (groupIds) => setEditedEntries([...entries, ...groupIds.map(createEntry)]),
+    addGroups: (groupIds) => {
+      const addedEntries = groupIds.map(createEntry);
+      setEditedEntries([...entries, ...addedEntries]);
+      if (isPreviewEnabled) addedEntries.forEach(previewEntry);
+    },
     removeGroup: (groupId) => {
       setEditedEntries(entries.filter((entry) => entry.groupId !== groupId));
       void scenes.endPreview();
     },
     changeEntry: (entry) => {
       replaceEntry(entry);
-      if (isPreviewEnabled) scenes.previewEntry(entry);
+      if (isPreviewEnabled) previewEntry(entry);
     },
     copyCurrentLight: async (groupIds) => {
       // During a preview the lights show the draft itself.

@@ -58,6 +58,38 @@ describe('scenes', () => {
     expect(screen.getByRole('button', { name: /^Recall Reading, the default/ })).toBeOnTheScreen();
   });
 
+  it('previews a group when it is added', async () => {
+    const { session, light, groupId, openScreen } = await createOffice();
+    session.lights.setOn({ type: 'group', id: groupId }, false);
+    const user = await openScreen('scenes', 'new');
+    await user.waitUntil(() => light.getLight().level === 0);
+
+    await user.press('Add Office');
+    await user.advanceTime(3000);
+
+    expect(light.getLight().level).toBe(100);
+  });
+
+  it.each([
+    [100, { highEndTrim: 70 }, 70],
+    [0, { vacancyLevel: 20 }, 20],
+  ])('shows what a level of %i gives with %j', async (level, settings, expectedLevel) => {
+    const { session, light, groupId, openScreen } = await createOffice('fixture');
+    session.groups.updateSensorSettings(groupId, settings);
+    const sceneId = session.scenes.create({
+      name: 'Test',
+      entries: [{ groupId, level, cctK: 3000 }],
+    });
+    const user = await openScreen('scenes', sceneId);
+    void session.scenes.recall(sceneId);
+    await user.advanceTime(5000);
+
+    expect(light.getLight().level).toBe(expectedLevel);
+    expect(
+      screen.getByRole('button', { name: new RegExp(`^Adjust Office, ${expectedLevel}%`) }),
+    ).toBeOnTheScreen();
+  });
+
   it('restores the lights when a previewed edit is discarded', async () => {
     const { light, createScene, openScreen } = await createOffice();
     createScene();

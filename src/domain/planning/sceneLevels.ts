@@ -1,0 +1,40 @@
+import type { SceneEntry } from '../edits/sceneEdits';
+import { planLightProgram } from '../programs/lightProgram';
+import { findPrimaryGroup } from '../records/selectors';
+import { getStandbyLevel } from './lightControl';
+import { createLightProfile, listGroupLights, memoizeByProfile } from './lightProfiles';
+import { chooseOffMode } from './programSettings';
+import { findSensorControl, type ZoneIndex } from './zoneIndex';
+
+/** What a light makes of a scene's level. */
+export interface SceneLevelLimits {
+  /** The high-end trim. */
+  maxLevel: number;
+  /** The level that an entry of 0 gives, which is the vacancy level under sensor control. */
+  offLevel: number;
+}
+
+/** One item for each light of the group. */
+export function listSceneLevelLimits(index: ZoneIndex, groupId: string): SceneLevelLimits[] {
+  const getProgram = memoizeByProfile((profile) => planLightProgram(index.data, profile));
+  return listGroupLights(index, [groupId]).map((light) => {
+    const profile = createLightProfile(index, light);
+    const sensorControl = findSensorControl(index, light);
+    const keepsVacancyLevel =
+      sensorControl !== undefined &&
+      chooseOffMode(sensorControl, getProgram(profile)) === 'standby';
+    const highEndTrim = findPrimaryGroup(index.data, light)?.highEndTrim ?? 100;
+    return {
+      maxLevel: profile.canDim ? highEndTrim : 100,
+      offLevel: keepsVacancyLevel ? getStandbyLevel(sensorControl) : 0,
+    };
+  });
+}
+
+/** The distinct levels that the lights reach, in ascending order. Without lights, the entry's own. */
+export function listReachedLevels({ level }: SceneEntry, limits: SceneLevelLimits[]): number[] {
+  const levels = limits.map(({ maxLevel, offLevel }) =>
+    level === 0 ? offLevel : Math.min(level, maxLevel),
+  );
+  return levels.length === 0 ? [level] : [...new Set(levels)].sort((a, b) => a - b);
+}
