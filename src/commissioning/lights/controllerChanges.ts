@@ -4,7 +4,7 @@ import type { LcProperty } from '../../mesh/tables/lighting';
 import type { PlannedLink } from '../clients/deviceLink';
 import { lcClient } from '../clients/lcClient';
 import { clearLightRestore, saveLightRestore } from './lightRestore';
-import { applyLightState, forgetStage, readLightState } from './lightState';
+import { applyLightState, readLightState } from './lightState';
 
 const LEVELS_BY_LUX_PROPERTY: Partial<Record<LcProperty, LcProperty>> = {
   runLux: 'runLevel',
@@ -35,6 +35,6 @@ export async function resetRegulator(link: PlannedLink): Promise<void> {
   if (!state.isAutomatic) return;
   saveLightRestore(link, state);
   await lcClient.setMode(link, false);
-  await applyLightState(link, forgetStage(state), state);
+  await applyLightState(link, { ...state, isAutomatic: false }, state);
   clearLightRestore(link);
 }

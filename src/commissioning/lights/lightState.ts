@@ -8,6 +8,9 @@ import type { DeviceLink, PlannedLink } from '../clients/deviceLink';
 import { lcClient } from '../clients/lcClient';
 import { lightClient } from '../clients/lightClient';
 
+/** What the phone knows of a light. `isOn` is null when motion or a timeout may have changed it. */
+export type KnownLightState = Omit<LightState, 'isOn'> & { isOn: boolean | null };
+
 /** Makes `applyLightState` send every part of the target state. */
 export const UNKNOWN_LIGHT_STATE: LightState = {
   isAutomatic: false,
@@ -48,7 +51,7 @@ export async function readLightState(link: PlannedLink): Promise<LightState> {
  */
 export async function applyLightState(
   link: PlannedLink,
-  current: LightState,
+  current: KnownLightState,
   target: LightState,
 ): Promise<number | null> {
   await lcClient.setProperties(link, target.lcLevels, current.lcLevels);
@@ -91,8 +94,8 @@ export async function enterStandby(link: DeviceLink): Promise<void> {
 }
 
 /** Makes `applyLightState` enter the target's stage anew, which applies its lux target and times. */
-export function forgetStage(state: LightState): LightState {
-  return { ...state, isAutomatic: false };
+export function forgetStage(state: KnownLightState): KnownLightState {
+  return { ...state, isOn: null };
 }
 
 function isTemperatureServerBound({ context, device }: DeviceLink): boolean {

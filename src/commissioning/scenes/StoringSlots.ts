@@ -3,8 +3,8 @@ import { observable, runInAction, when } from 'mobx';
 
 import type { LightOperations } from '../lights/LightOperations';
 
-/** Saturates the proxy. A higher count only lengthens each light's `pendingRestore`. */
-const SLOT_COUNT = 5;
+/** Keeps the proxy busy at 10% loss. More lights could not all be restored before a disconnection. */
+const SLOT_COUNT = 6;
 
 /** Limits the lights that store scenes at once, so that a large room does not go dark as a whole. */
 export class StoringSlots {

@@ -2,13 +2,18 @@
 // each Scene Store, and what the scenes captured is read from the light after the last one.
 import { compareShallow } from 'mobx';
 
-import type { LightState } from '../../domain/planning/sceneState';
+import type { LightOutput, LightState } from '../../domain/planning/sceneState';
 import { MeshError } from '../../mesh/errors';
 import type { PlannedLink } from '../clients/deviceLink';
 import { lcClient } from '../clients/lcClient';
 import { lightClient } from '../clients/lightClient';
 import { sceneClient } from '../clients/sceneClient';
-import { applyLightState, enterStandby, UNKNOWN_LIGHT_STATE } from '../lights/lightState';
+import {
+  applyLightState,
+  enterStandby,
+  type KnownLightState,
+  UNKNOWN_LIGHT_STATE,
+} from '../lights/lightState';
 import { correctCommonSettings, correctLcMode } from './commonSettings';
 
 const MAX_ATTEMPT_COUNT = 3;
@@ -25,19 +30,20 @@ export interface SceneToStore {
 
 /** `lightState` is the state in which the light was left. */
 type AttemptResult =
-  { outcome: 'stored' | 'stopped'; lightState: LightState } | { outcome: 'disturbed' };
+  { outcome: 'stored' | 'stopped'; lightState: KnownLightState } | { outcome: 'disturbed' };
 
 /**
  * Stores `scenes` in a light that is in `lightState`. A button, a timer or another phone may change
  * the light meanwhile. Nothing tells since when, so every scene is then stored again.
- * `canContinue` is asked before each scene and before the last reads. After a stop, no scene counts.
+ * `canContinue` is asked before and after each scene's Sets, and before the last reads.
+ * After a stop, no scene counts.
  */
 export async function storeScenes(
   link: PlannedLink,
   scenes: SceneToStore[],
-  lightState: LightState,
+  lightState: KnownLightState,
   canContinue: () => boolean,
-): Promise<{ isStored: boolean; wasDisturbed: boolean; lightState: LightState }> {
+): Promise<{ isStored: boolean; wasDisturbed: boolean; lightState: KnownLightState }> {
   const sortedScenes = [...scenes].sort(compareScenes);
   for (let attempt = 1; attempt <= MAX_ATTEMPT_COUNT; attempt++) {
     const wasDisturbed = attempt > 1;
@@ -65,7 +71,7 @@ function compareScenes({ state: first }: SceneToStore, { state: second }: SceneT
 async function tryStoreScenes(
   link: PlannedLink,
   scenes: SceneToStore[],
-  startState: LightState,
+  startState: KnownLightState,
   canContinue: () => boolean,
   wasDisturbed: boolean,
 ): Promise<AttemptResult> {
@@ -73,9 +79,11 @@ async function tryStoreScenes(
   for (const scene of scenes) {
     if (!canContinue()) return { outcome: 'stopped', lightState };
     scene.markStarted();
-    const mustRead = wasDisturbed || scene === scenes.at(-1);
-    if (!(await storeScene(link, scene, lightState, mustRead))) return { outcome: 'disturbed' };
+    const output = await applySceneState(link, lightState, scene.state);
     lightState = scene.state;
+    if (!canContinue()) return { outcome: 'stopped', lightState };
+    const mustRead = wasDisturbed || scene === scenes.at(-1);
+    if (!(await storeScene(link, scene, output, mustRead))) return { outcome: 'disturbed' };
   }
   if (!canContinue()) return { outcome: 'stopped', lightState };
   const hadOtherSettings =
@@ -87,10 +95,9 @@ async function tryStoreScenes(
 async function storeScene(
   link: PlannedLink,
   { sceneNumber, state }: SceneToStore,
-  current: LightState,
+  output: LightOutput,
   mustRead: boolean,
 ): Promise<boolean> {
-  const isUnchanged = await applySceneState(link, current, state);
   for (let count = 1; count <= MAX_STORE_COUNT; count++) {
     const isAcknowledged = count > UNACKNOWLEDGED_STORE_COUNT;
     if (isAcknowledged) await sceneClient.storeScene(link, sceneNumber);
@@ -102,32 +109,47 @@ async function storeScene(
       continue;
     }
     // A Scene Store is repeated if it was lost, or if a timeout or a change ended the current scene.
-    if ((mustRead || count > 1) && !(await isUnchanged())) return false;
+    const isInDoubt = mustRead || (count > 1 && !(await hasOutput(link, output)));
+    if (isInDoubt && !(await isInState(link, state, output))) return false;
     if (isAcknowledged || (await sceneClient.getCurrentScene(link)) === sceneNumber) return true;
   }
   return false;
 }
 
-/** Returns a function that checks whether the light is still in that state. */
+/** Returns the output that the light should then have. It may clamp a value, so its status counts. */
 async function applySceneState(
   link: PlannedLink,
-  current: LightState,
+  current: KnownLightState,
   target: LightState,
-): Promise<() => Promise<boolean>> {
-  // The light may clamp its output, so its own status is the reference. The status of a retransmitted
-  // Set can show another phone's value, so one that differs from the target is asked for again.
+): Promise<LightOutput> {
+  // The status of a retransmitted Set can show another phone's value, so one that differs from the
+  // target is asked for again.
   if (!target.isAutomatic) {
-    let output = await lightClient.setOutput(link, target);
-    if (output.level !== target.level || output.cctK !== target.cctK) {
-      output = await lightClient.setOutput(link, target);
-    }
-    return async () => compareShallow(await lightClient.getOutput(link), output);
+    const output = await lightClient.setOutput(link, target);
+    const isTarget = output.level === target.level && output.cctK === target.cctK;
+    return isTarget ? output : lightClient.setOutput(link, target);
   }
   let cctK = await applyLightState(link, current, target);
   if (cctK !== target.cctK) cctK = await applyLightState(link, { ...target, cctK }, target);
-  const isInStage = target.isOn ? () => lcClient.getOnOff(link) : () => lcClient.getMode(link);
-  return async () =>
-    (await isInStage()) &&
-    compareShallow(await lcClient.getProperties(link, target.lcLevels), target.lcLevels) &&
-    (cctK === null || (await lightClient.getOutput(link)).cctK === cctK);
+  const { runLevel, standbyLevel } = target.lcLevels;
+  return { level: (target.isOn ? runLevel : standbyLevel) ?? 0, cctK };
+}
+
+/** One read, which shows most changes. A regulator makes it false without any. */
+async function hasOutput(link: PlannedLink, expected: LightOutput): Promise<boolean> {
+  return compareShallow(await lightClient.getOutput(link), expected);
+}
+
+/** Reads everything in which one scene can differ from another. */
+async function isInState(
+  link: PlannedLink,
+  { isAutomatic, isOn, lcLevels }: LightState,
+  output: LightOutput,
+): Promise<boolean> {
+  if (!isAutomatic) return hasOutput(link, output);
+  return (
+    (await (isOn ? lcClient.getOnOff(link) : lcClient.getMode(link))) &&
+    compareShallow(await lcClient.getProperties(link, lcLevels), lcLevels) &&
+    (output.cctK === null || (await lightClient.getOutput(link)).cctK === output.cctK)
+  );
 }

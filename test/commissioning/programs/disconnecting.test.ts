@@ -32,6 +32,20 @@ async function createRoomStoringScenes() {
   return office;
 }
 
+test.each([500, 2500, 4500])(
+  'the lights return to their state when the zone is closed %i ms into storing',
+  async (delayMs) => {
+    const office = await createRoomStoringScenes();
+    await office.clock.advanceTime(delayMs);
+
+    closeZone(office);
+    await office.clock.advanceTime(MINUTE_MS);
+
+    const expected = { level: 100, cctK: 4000, isAutomatic: true };
+    expect(office.getLights()).toMatchObject(Array(8).fill(expected));
+  },
+);
+
 describe.each([
   ['the app goes to the background', enterBackground],
   ['the zone is closed', closeZone],

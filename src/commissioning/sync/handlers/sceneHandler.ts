@@ -16,6 +16,7 @@ import { clearLightRestore, saveLightRestore } from '../../lights/lightRestore';
 import {
   applyLightState,
   forgetStage,
+  type KnownLightState,
   readLcLevels,
   readLightState,
   UNKNOWN_LIGHT_STATE,
@@ -104,7 +105,7 @@ async function storeAndRestore(link: PlannedLink, batch: SettingBatch<'scene'>):
 
 async function restoreLight(
   link: PlannedLink,
-  current: LightState,
+  current: KnownLightState,
   target: LightState,
 ): Promise<void> {
   await applyLightState(link, forgetStage(current), target);
