@@ -86,6 +86,21 @@ async function createRoomWithSharedSensors(firmwares: readonly ('telink' | 'nord
   return { office, light };
 }
 
+/** Two lights, and a switch whose On button the user has bound. */
+async function createRoomWithButtons() {
+  const office = await createTelinkRoom([TELINK, TELINK, 'wallSwitch']);
+  const wallSwitch = office.nodes[2];
+  const switchDeviceId = office.getDeviceId(wallSwitch);
+  const target = { targetType: 'group', targetId: office.groupId } as const;
+  office.session.switches.bind({ switchDeviceId, button: BUTTONS.on, action: 'on', ...target });
+  await office.waitForSync();
+  async function press(button: number): Promise<void> {
+    wallSwitch.pressButton(button);
+    await office.clock.advanceTime(3000);
+  }
+  return { ...office, press };
+}
+
 describe('row 1: a fade state ends only with a lightness transition', () => {
   it('turns off a light that was added at its power-up level', async () => {
     const office = await createTelinkRoom();
@@ -144,10 +159,10 @@ describe('row 1: a fade state ends only with a lightness transition', () => {
     expect(await office.getLevelsAfterTimeout()).toEqual([0]);
   });
 
-  it('does not stay on after a dim button', async () => {
+  it.each(Object.entries(BUTTONS))('does not stay on after the %s button', async (_, button) => {
     const office = await createTelinkRoom([TELINK, 'wallSwitch']);
 
-    office.nodes[1].pressButton(BUTTONS.dimUp);
+    office.nodes[1].pressButton(button);
 
     expect(await office.getLevelsAfterTimeout()).toEqual([0]);
   });
@@ -513,20 +528,6 @@ describe('row 8: motion does not restart Run, and 0% motion switches off', () =>
 });
 
 describe('a wall switch', () => {
-  async function createRoomWithButtons() {
-    const office = await createTelinkRoom([TELINK, TELINK, 'wallSwitch']);
-    const wallSwitch = office.nodes[2];
-    const switchDeviceId = office.getDeviceId(wallSwitch);
-    const target = { targetType: 'group', targetId: office.groupId } as const;
-    office.session.switches.bind({ switchDeviceId, button: BUTTONS.on, action: 'on', ...target });
-    await office.waitForSync();
-    async function press(button: number): Promise<void> {
-      wallSwitch.pressButton(button);
-      await office.clock.advanceTime(3000);
-    }
-    return { ...office, press };
-  }
-
   it('switches the lights off', async () => {
     const office = await createRoomWithButtons();
     await office.disconnectPhone();
@@ -596,11 +597,11 @@ describe('what the user is told', () => {
   });
 
   it('counts the lights that a button stops and that ignore manual-on', async () => {
-    const { session, groupId } = await createTelinkRoom([TELINK, 'wallSwitch']);
+    const { session, groupId } = await createRoomWithButtons();
 
     session.groups.updateSensorSettings(groupId, { turnOnMode: 'manual' });
 
     const limitations = session.groups.getSensorLimitations(groupId);
-    expect(limitations).toMatchObject({ stoppedByButtons: 1, withoutManualOn: 1 });
+    expect(limitations).toMatchObject({ stoppedByButtons: 2, withoutManualOn: 2 });
   });
 });

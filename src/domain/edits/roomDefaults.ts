@@ -1,14 +1,16 @@
 // The defaults that depend on what a room contains. They are applied after an edit or a merge, so
 // the order in which lights, sensors and switches join a room does not matter.
+import { isStoppedByButtons } from '../planning/lightInputs';
 import { listGroupLights } from '../planning/lightProfiles';
 import { createZoneIndex, findSensorControl, type ZoneIndex } from '../planning/zoneIndex';
+import type { Device } from '../records/schemas';
 import {
   type ChangeFilter,
   includesChange,
   type ZoneChange,
   type ZoneData,
 } from '../records/zoneData';
-import { isDimAction, omitDimming, reduceBindings } from './bindingEdits';
+import { deleteBindings, isDimAction, omitDimming, reduceBindings } from './bindingEdits';
 import { updateGroup } from './groupEdits';
 import { applyTurnOnRule, canSwitchOn, requestTurnOnMode } from './turnOnMode';
 
@@ -30,6 +32,7 @@ export function updateRoomDefaults(before: ZoneData, after: ZoneData): ZoneChang
   const index = createZoneIndex(after);
   return [
     ...unbindDefaultDimming(index),
+    ...unbindDefaultOn(index),
     ...applyTurnOnRules(index),
     ...suspendManualOn(before, index),
   ];
@@ -46,6 +49,25 @@ function unbindDefaultDimming(index: ZoneIndex): ZoneChange[] {
       ),
   );
   return reduceBindings(bindings, omitDimming);
+}
+
+/** Where motion switches on every light, a separate On button would only stop the timeout of some. */
+function unbindDefaultOn(index: ZoneIndex): ZoneChange[] {
+  const turnsOnByMotion = (light: Device): boolean => {
+    const sensorControl = findSensorControl(index, light);
+    return (
+      sensorControl?.hasMotionInput === true &&
+      sensorControl.group.turnOnMode === 'automatic' &&
+      !light.disableMotion
+    );
+  };
+  const bindings = [...index.data.bindings.values()].filter(({ isDefault, action, targetId }) => {
+    const lights = isDefault && action === 'on' ? listGroupLights(index, [targetId]) : [];
+    return (
+      lights.some((light) => isStoppedByButtons(index, light)) && lights.every(turnsOnByMotion)
+    );
+  });
+  return deleteBindings(bindings);
 }
 
 function applyTurnOnRules(index: ZoneIndex): ZoneChange[] {

@@ -20,12 +20,22 @@ export const BindingWarning = observer(function BindingWarning({
   group,
   action,
 }: BindingWarningProps): ReactElement {
-  const index = useZoneSession().live.getIndex();
+  const { live, groups } = useZoneSession();
+  const index = live.getIndex();
+  const stoppedCount = isSwitchOnAction(action)
+    ? groups.getSensorLimitations(group.id).stoppedByButtons
+    : 0;
   const undimmedText = isDimAction(action) ? describeUndimmedLights(index, group.id) : null;
   return (
     <>
       {undimmedText !== null && (
         <Banner tone="warning" message={`This button can’t dim ${undimmedText}.`} />
+      )}
+      {stoppedCount > 0 && (
+        <Banner
+          tone="warning"
+          message={`After On, ${formatCount(stoppedCount, 'light here doesn’t', 'lights here don’t')} time out until the next motion.`}
+        />
       )}
       <SensorWarning group={group} action={action} />
     </>
@@ -42,13 +52,6 @@ const SensorWarning = observer(function SensorWarning({
   if (!groups.hasMotionSources(group.id)) return null;
 
   const { stoppedByButtons, lightCount } = groups.getSensorLimitations(group.id);
-  if (stoppedByButtons > 0 && isSwitchOnAction(action)) {
-    const subject = formatCount(stoppedByButtons, 'light here doesn’t', 'lights here don’t');
-    return (
-      <Banner tone="warning" message={`After On, ${subject} time out until the next motion.`} />
-    );
-  }
-
   if (isDimAction(action) && stoppedByButtons < lightCount) {
     if (group.turnOnMode !== 'manual') {
       return (
