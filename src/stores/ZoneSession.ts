@@ -33,6 +33,7 @@ import { DeviceStore } from './DeviceStore';
 import { DiscoveryStore } from './DiscoveryStore';
 import { GroupStore } from './GroupStore';
 import { KineticSwitchStore } from './KineticSwitchStore';
+import { SceneLevelStore } from './SceneLevelStore';
 import { SceneStore } from './SceneStore';
 import { SetupGuideStore } from './SetupGuideStore';
 import { SwitchStore } from './SwitchStore';
@@ -61,6 +62,7 @@ export class ZoneSession {
   readonly setupGuide: SetupGuideStore;
   readonly takeOver: TakeOverStore;
   readonly scenes: SceneStore;
+  readonly sceneLevels: SceneLevelStore;
   readonly timers: TimerStore;
   readonly circadian: CircadianStore;
   readonly calibration: CalibrationStore;
@@ -126,6 +128,7 @@ export class ZoneSession {
     this.registerDisposable(new RoomMatcher(context, engines, isAdding));
     this.cleanups.push(invalidateScenesOnCctChange(context, engines));
     this.scenes = new SceneStore(context, engines);
+    this.sceneLevels = new SceneLevelStore(engines);
     this.timers = this.registerDisposable(new TimerStore(context, engines));
     this.circadian = this.registerDisposable(new CircadianStore(context, engines));
     this.calibration = this.registerDisposable(new CalibrationStore(context, engines));

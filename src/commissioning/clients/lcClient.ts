@@ -49,6 +49,10 @@ export const lcClient = {
     return { dst, opcode: 'LIGHT_LC_ON_OFF_SET', params: { isOn, transitionMs } };
   },
 
+  createPropertyGet(dst: number, property: LcProperty): RequestMessage<'LIGHT_LC_PROPERTY_GET'> {
+    return { dst, opcode: 'LIGHT_LC_PROPERTY_GET', params: { property } };
+  },
+
   async getMode(link: DeviceLink): Promise<boolean> {
     return (await link.request(this.createModeGet(getAddress(link)))).params.isEnabled;
   },
@@ -83,8 +87,7 @@ export const lcClient = {
 
   /** Returns `expected` if the light holds what that value gives in its Lightness Range. */
   async getProperty(link: DeviceLink, property: LcProperty, expected?: number): Promise<number> {
-    const opcode = 'LIGHT_LC_PROPERTY_GET';
-    const reply = await link.request({ dst: getAddress(link), opcode, params: { property } });
+    const reply = await link.request(this.createPropertyGet(getAddress(link), property));
     const value = decodeProperty(link, property, reply.params.value);
     const isExpected =
       expected !== undefined &&

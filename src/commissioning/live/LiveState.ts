@@ -25,6 +25,7 @@ import {
   type LiveReadings,
   extractOutput,
   extractReadings,
+  extractTurnOnLevel,
   OCCUPANCY_HOLD_S,
   UNKNOWN_READINGS,
 } from './liveReadings';
@@ -137,7 +138,9 @@ export class LiveState {
     const output = extractOutput(this.getReachableDevice(device), message);
     const fields = { ...extractReadings(message), ...output };
     if (fields.isAutomatic === true && !device.node.isManaged) this.markAutomatic(device);
-    const holdLevels = findSensorControl(this.getIndex(), device)?.holdLevels;
+    const sensorControl = findSensorControl(this.getIndex(), device);
+    if (sensorControl) Object.assign(fields, extractTurnOnLevel(device, sensorControl, message));
+    const holdLevels = sensorControl?.holdLevels;
     if (holdLevels && device.node.isManaged) {
       const light = { deviceId: device.id, level: output.level, holdLevels };
       Object.assign(fields, this.stoppedControllers.extractMode(message, light));

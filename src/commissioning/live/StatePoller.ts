@@ -227,6 +227,7 @@ function hasChanged(previous: LiveReadings, next: LiveReadings): boolean {
     Math.abs(next.level - previous.level) >= SIGNIFICANT_LEVEL_CHANGE ||
     (next.level === 0) !== (previous.level === 0) ||
     Math.abs((next.cctK ?? 0) - (previous.cctK ?? 0)) >= SIGNIFICANT_CCT_CHANGE_K ||
-    next.isAutomatic !== previous.isAutomatic
+    next.isAutomatic !== previous.isAutomatic ||
+    (previous.turnOnLevel !== null && next.turnOnLevel !== previous.turnOnLevel)
   );
 }

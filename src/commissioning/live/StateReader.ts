@@ -5,7 +5,12 @@ import type { RequestMessage } from '../../mesh/messages';
 import type { RequestOptions } from '../../mesh/transport';
 import type { ZoneContext } from '../zoneContext';
 import type { LiveState } from './LiveState';
-import { createPingRequest, listSensorRequests, listStateRequests } from './stateRequests';
+import {
+  createPingRequest,
+  listSensorRequests,
+  listStateRequests,
+  listTurnOnLevelRequests,
+} from './stateRequests';
 
 /** Enough to saturate the proxy while several unreachable devices wait for their timeouts. */
 export const CONCURRENT_READ_LIMIT = 32;
@@ -44,7 +49,12 @@ export class StateReader {
     if (isPostponed) return Promise.resolve(false);
     let poll = this.pendingPolls.get(device.id);
     if (poll === undefined) {
-      poll = this.readDevice(device, { priority: 'background' }).finally(() =>
+      const index = this.live.getIndex();
+      const requests = [
+        ...listStateRequests(index, this.live.getReachableDevice(device)),
+        ...listTurnOnLevelRequests(index, device),
+      ];
+      poll = this.sendRequests(device, requests, { priority: 'background' }).finally(() =>
         this.pendingPolls.delete(device.id),
       );
       this.pendingPolls.set(device.id, poll);

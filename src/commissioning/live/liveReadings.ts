@@ -1,4 +1,7 @@
 import { hasModel } from '../../domain/devices/capabilities';
+import { convertFromMessageLevel, getMaxLightness } from '../../domain/devices/lightnessScale';
+import { getLevelForLux } from '../../domain/planning/daylightRegulator';
+import type { SensorControl } from '../../domain/planning/zoneIndex';
 import { type Device, MAX_CCT_K, MIN_CCT_K } from '../../domain/records/schemas';
 import type { IncomingMessage } from '../../mesh/messages';
 import { ModelId } from '../../mesh/models';
@@ -14,6 +17,8 @@ export interface LiveReadings {
   isAutomatic: boolean | null;
   /** The light is lit with LC Mode 1, but its timeout has stopped. `isAutomatic` is then false. */
   isStuckOn: boolean;
+  /** The level that the controller comes on to, which a scene may have changed. */
+  turnOnLevel: number | null;
   isOccupied: boolean | null;
   lux: number | null;
 }
@@ -24,6 +29,7 @@ export const UNKNOWN_READINGS: LiveReadings = {
   cctK: null,
   isAutomatic: null,
   isStuckOn: false,
+  turnOnLevel: null,
   isOccupied: null,
   lux: null,
 };
@@ -42,6 +48,21 @@ export function extractOutput(light: Device, message: IncomingMessage): Partial<
   return cctK === null
     ? { level }
     : { level, cctK: Math.min(MAX_CCT_K, Math.max(MIN_CCT_K, cctK)) };
+}
+
+/** The turn-on level that a Light LC Property Status of `light` reveals. */
+export function extractTurnOnLevel(
+  light: Device,
+  { targetLux }: SensorControl,
+  message: IncomingMessage,
+): Partial<LiveReadings> {
+  if (message.opcode !== 'LIGHT_LC_PROPERTY_STATUS') return {};
+  const { property, value } = message.params;
+  if (targetLux !== null) {
+    return property === 'runLux' ? { turnOnLevel: getLevelForLux(value, targetLux) } : {};
+  }
+  if (property !== 'runLevel') return {};
+  return { turnOnLevel: convertFromMessageLevel(value, getMaxLightness(light.node)) };
 }
 
 /** The other fields that a message from a device reveals. */

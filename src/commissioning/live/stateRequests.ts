@@ -1,5 +1,6 @@
 import { isLight } from '../../domain/devices/capabilities';
 import { findLightAddress } from '../../domain/planning/lightInputs';
+import { findTurnOnProperty } from '../../domain/planning/turnOnLevel';
 import type { ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { Device } from '../../domain/records/schemas';
 import type { RequestMessage } from '../../mesh/messages';
@@ -31,4 +32,12 @@ export function listStateRequests(index: ZoneIndex, device: Device): RequestMess
   const lcAddress = findControllerAddress(index, device);
   if (lcAddress === undefined) return [outputGet];
   return [outputGet, lcClient.createModeGet(lcAddress)];
+}
+
+/** Empty for a device whose turn-on level no scene can change. */
+export function listTurnOnLevelRequests(index: ZoneIndex, device: Device): RequestMessage[] {
+  const property = findTurnOnProperty(index, device);
+  const lcAddress = findControllerAddress(index, device);
+  if (property === undefined || lcAddress === undefined) return [];
+  return [lcClient.createPropertyGet(lcAddress, property)];
 }

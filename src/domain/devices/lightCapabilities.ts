@@ -75,3 +75,8 @@ export function canRecall(light: LightCapabilities & { isAutomatic: boolean }): 
 export function ignoresManualOn(light: Device): boolean {
   return getFirmwareProfile(light.node).ignoresOccupancyMode && !light.disableMotion;
 }
+
+/** Motion always switches such a light on, so `disableMotion` takes it out of sensor control. */
+export function timesOutOnlyWithMotion(light: Device): boolean {
+  return hasModel(light, ModelId.lcServer) && getFirmwareProfile(light.node).ignoresOccupancyMode;
+}

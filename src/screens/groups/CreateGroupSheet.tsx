@@ -1,4 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
+import { isWorkRoom } from '../../domain/edits/turnOnMode';
 import { ENERGY_CODES } from '../../domain/energy/codes';
 import { getRoomPreset } from '../../domain/energy/presets';
 import { ROOM_TYPE_LABELS } from '../../domain/labels';
@@ -104,7 +105,10 @@ export function CreateGroupSheet({
             ? 'No room type: standard sensor settings'
             : `Sensor settings for the ${ENERGY_CODES[energyCode].name} energy code`}
         </Text>
-        <Text variant="secondary">{describeSensorBehaviour(settings)}</Text>
+        <Text variant="secondary">
+          {describeSensorBehaviour(settings)}
+          {isWorkRoom(roomType) && ' Once the room has a switch, only that turns them on.'}
+        </Text>
       </Card>
     </Sheet>
   );

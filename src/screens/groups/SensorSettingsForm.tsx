@@ -28,13 +28,23 @@ export const ROOM_TYPE_OPTIONS = roomTypeSchema.options.map((value) => ({
 interface SensorSettingsFormProps {
   settings: SensorSettings;
   roomType: RoomType | null;
+  /** Whether a button can switch the lights on, without which they cannot become manual-on. */
+  canSwitchOn: boolean;
   onChange: (fields: Partial<SensorSettings>) => void;
   onRoomTypeChange: (roomType: RoomType) => void;
+}
+
+function describeTurnOnMode(isAutomaticOn: boolean, canSwitchOn: boolean): string {
+  if (!isAutomaticOn) return 'Manual-on: only a switch turns them on, and Off stays off';
+  return canSwitchOn
+    ? 'Motion turns the lights on, also after Off'
+    : 'Manual-on needs a switch with an On button';
 }
 
 export function SensorSettingsForm({
   settings,
   roomType,
+  canSwitchOn,
   onChange,
   onRoomTypeChange,
 }: SensorSettingsFormProps): ReactElement {
@@ -111,9 +121,8 @@ export function SensorSettingsForm({
       <RowGroup>
         <ToggleRow
           title="Turn on automatically"
-          subtitle={
-            isAutomaticOn ? 'Motion turns the lights on' : 'Manual-on: only a switch turns them on'
-          }
+          subtitle={describeTurnOnMode(isAutomaticOn, canSwitchOn)}
+          isDisabled={isAutomaticOn && !canSwitchOn}
           isChecked={isAutomaticOn}
           onChange={(isChecked) => onChange({ turnOnMode: isChecked ? 'automatic' : 'manual' })}
         />

@@ -2,8 +2,11 @@ import { compareShallow } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useMemo, useState, type ReactElement } from 'react';
 import { isLight } from '../../domain/devices/capabilities';
+import { timesOutOnlyWithMotion } from '../../domain/devices/lightCapabilities';
+import type { SensorFields } from '../../domain/edits/groupEdits';
+import { applyTurnOnRule, canSwitchOn } from '../../domain/edits/turnOnMode';
 import { getRoomPreset } from '../../domain/energy/presets';
-import type { Device, Group, SensorSettings } from '../../domain/records/schemas';
+import type { Device, Group, RoomType, SensorSettings } from '../../domain/records/schemas';
 import { findPrimaryGroup } from '../../domain/records/selectors';
 import { Button } from '../../ui/inputs/Button';
 import { Row, ToggleRow } from '../../ui/rows/Row';
@@ -22,8 +25,6 @@ import { GroupRoute } from './GroupRoute';
 import { listSensorNotices } from './sensorNotices';
 import { SensorSettingsForm } from './SensorSettingsForm';
 
-type GroupEdits = Partial<SensorSettings & Pick<Group, 'roomType'>>;
-
 const SensorSettingsEditor = observer(function SensorSettingsEditor({
   group,
 }: {
@@ -33,7 +34,7 @@ const SensorSettingsEditor = observer(function SensorSettingsEditor({
   const { runAction } = useAction();
   const [areFieldsValid, changeInvalidFieldCount] = useFieldValidity();
   // Only edited fields are kept and saved, so a co-worker's change to another field survives.
-  const [edits, setEdits] = useState<GroupEdits>({});
+  const [edits, setEdits] = useState<SensorFields>({});
   const [motionEdits, setMotionEdits] = useState<ReadonlyMap<string, boolean>>(new Map());
 
   const members = groups.getMembers(group.id);
@@ -48,6 +49,20 @@ const SensorSettingsEditor = observer(function SensorSettingsEditor({
 
   const saveSettings = async (): Promise<void> => {
     if (await runAction(() => groups.saveSensorForm(group.id, edits, motionEdits))) leaveScreen();
+  };
+
+  const editFields = (fields: Partial<SensorSettings>): void => {
+    const { turnOnRule, ...otherEdits } = edits;
+    setEdits({ ...(fields.turnOnMode ? otherEdits : edits), ...fields });
+  };
+  const applyPreset = (roomType: RoomType): void => {
+    const preset = { ...getRoomPreset(roomType, data.zone.energyCode), roomType };
+    const turnOn = applyTurnOnRule(live.getIndex(), {
+      ...group,
+      roomType,
+      turnOnRule: 'byRoomType',
+    });
+    setEdits({ ...preset, ...turnOn });
   };
 
   const renderLight = (light: Device, position: RowPosition): ReactElement => {
@@ -72,10 +87,13 @@ const SensorSettingsEditor = observer(function SensorSettingsEditor({
         />
       );
     }
+    const disabledText = timesOutOnlyWithMotion(light)
+      ? 'Motion trigger disabled, so this model has no timeout'
+      : 'Motion trigger disabled';
     return (
       <ToggleRow
         {...row}
-        subtitle={isMotionDisabled(light) ? 'Motion trigger disabled' : 'Disable motion trigger'}
+        subtitle={isMotionDisabled(light) ? disabledText : 'Disable motion trigger'}
         accessibilityLabel={`Disable motion trigger for ${light.name}`}
         isChecked={isMotionDisabled(light)}
         onChange={(isChecked) => setMotionEdits(new Map(motionEdits).set(light.id, isChecked))}
@@ -97,10 +115,9 @@ const SensorSettingsEditor = observer(function SensorSettingsEditor({
             <SensorSettingsForm
               settings={draft}
               roomType={draft.roomType}
-              onChange={(fields) => setEdits({ ...edits, ...fields })}
-              onRoomTypeChange={(roomType) =>
-                setEdits({ ...getRoomPreset(roomType, data.zone.energyCode), roomType })
-              }
+              canSwitchOn={canSwitchOn(live.getIndex(), group.id)}
+              onChange={editFields}
+              onRoomTypeChange={applyPreset}
             />
             {lights.length > 0 && (
               <>

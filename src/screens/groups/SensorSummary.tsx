@@ -15,6 +15,7 @@ import { SavedStatus } from '../common/SavedStatus';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useOpenScreen } from '../common/useZonePath';
+import { SceneLevelBanner } from './SceneLevelBanner';
 import { SensorDiagram } from './SensorDiagram';
 import { SensorModeControl } from './SensorModeControl';
 import { listSensorNotices } from './sensorNotices';
@@ -42,10 +43,11 @@ export const SensorSummary = observer(function SensorSummary({
 }: {
   group: Group;
 }): ReactElement {
-  const { groups, live } = useZoneSession();
+  const { groups, live, sceneLevels } = useZoneSession();
   const openScreen = useOpenScreen();
   const { runAction } = useAction();
   const controllerNotice = describeBasicControllers(live.getIndex(), group);
+  const turnOnLevel = sceneLevels.find(group.id)?.level ?? group.turnOnLevel;
   return (
     <RowGroup>
       <RowSurface>
@@ -59,7 +61,10 @@ export const SensorSummary = observer(function SensorSummary({
               void runAction(() => groups.updateSensorSettings(group.id, { mode }))
             }
           />
-          {groups.hasMotionSources(group.id) && <SensorDiagram settings={group} />}
+          {groups.hasMotionSources(group.id) && (
+            <SensorDiagram settings={{ ...group, turnOnLevel }} />
+          )}
+          <SceneLevelBanner group={group} />
           {controllerNotice && <Banner message={controllerNotice} />}
           <GroupSavedStatus groupId={group.id} />
         </VStack>

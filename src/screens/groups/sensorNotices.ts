@@ -1,4 +1,6 @@
 import { hasModel, isLight } from '../../domain/devices/capabilities';
+import { timesOutOnlyWithMotion } from '../../domain/devices/lightCapabilities';
+import { canSwitchOn } from '../../domain/edits/turnOnMode';
 import { formatCount, formatList } from '../../domain/labels';
 import { countSensorLimitations } from '../../domain/planning/sensorLimitations';
 import type { ZoneIndex } from '../../domain/planning/zoneIndex';
@@ -8,6 +10,7 @@ import { ModelId } from '../../mesh/models';
 
 const NO_SENSOR_NOTICE =
   'No motion sensor drives this group, so its lights won’t switch by themselves.';
+const NO_ON_BUTTON_NOTICE = 'This group is manual-on, but no switch turns its lights on.';
 
 /** "2 lights have …", or no sentence when `count` is 0. */
 function describeLights(
@@ -35,7 +38,12 @@ export function listSensorNotices(index: ZoneIndex, group: Group): string[] {
     ? ownLights.filter((light) => light.node.composition && !hasModel(light, ModelId.lcServer))
         .length
     : 0;
-  const withoutSensorCount = limitations.withoutMotionControl - withoutControllerCount;
+  const withoutTimeoutCount = hasMotionSource
+    ? ownLights.filter((light) => light.disableMotion && timesOutOnlyWithMotion(light)).length
+    : 0;
+  const withoutSensorCount =
+    limitations.withoutMotionControl - withoutControllerCount - withoutTimeoutCount;
+  const lacksOnButton = group.turnOnMode === 'manual' && !canSwitchOn(index, group.id);
 
   return [
     ...describeLights(
@@ -48,6 +56,12 @@ export function listSensorNotices(index: ZoneIndex, group: Group): string[] {
       withoutControllerCount,
       ['has', 'have'],
       'no automatic control, and won’t react to motion.',
+    ),
+    ...(hasMotionSource && lacksOnButton ? [NO_ON_BUTTON_NOTICE] : []),
+    ...describeLights(
+      withoutTimeoutCount,
+      ['has', 'have'],
+      'no timeout while the motion trigger is disabled. Use a switch or an Off timer.',
     ),
     ...describeLights(
       withoutSensorCount,

@@ -58,3 +58,17 @@ it('names the group that sets the behaviour of a shared light', async () => {
 
   expect(listNotices(floorId)).toEqual(['1 light follows the sensor settings of Office.']);
 });
+
+it('says once that a Telink light has no timeout while its motion trigger is disabled', async () => {
+  const { groups, groupId, listNotices } = await createOffice(
+    ['twoElementFixture', 'ceilingSensor'],
+    {
+      firmware: 'telink',
+    },
+  );
+  const [light] = groups.getMembers(groupId);
+
+  groups.saveSensorForm(groupId, {}, new Map([[light.id, true]]));
+
+  expect(listNotices()).toEqual([expect.stringContaining('1 light has no timeout')]);
+});

@@ -1,0 +1,65 @@
+// A recall restores every controller property, so a lit scene's level stays the turn-on level.
+import { quantizeLevel } from '../devices/lightnessScale';
+import { findSceneEntry } from '../programs/lightProgram';
+import type { Device, Scene } from '../records/schemas';
+import { getStageLevels } from '../sensorBehaviour';
+import { findSensorControl, type SensorControl, type ZoneIndex } from './zoneIndex';
+
+/** A turn-on level that a scene has left in place of the group's own. */
+export interface SceneLevel {
+  level: number;
+  /** Null unless exactly one of this zone's scenes has that level. */
+  sceneName: string | null;
+}
+
+/** The property that holds the turn-on level. Undefined for a light in which no scene can change it. */
+export function findTurnOnProperty(
+  index: ZoneIndex,
+  light: Device,
+): 'runLevel' | 'runLux' | undefined {
+  const sensorControl = findSensorControl(index, light);
+  if (!light.node.isManaged || !sensorControl?.hasMotionInput || sensorControl.holdLevels) {
+    return undefined;
+  }
+  if (listLitScenes(index, light).length === 0) return undefined;
+  return sensorControl.targetLux === null ? 'runLevel' : 'runLux';
+}
+
+/** Returns null when `turnOnLevel`, as read from the light, is its group's own or its curve's. */
+export function findSceneLevel(
+  index: ZoneIndex,
+  light: Device,
+  turnOnLevel: number,
+): SceneLevel | null {
+  const sensorControl = findSensorControl(index, light);
+  if (!sensorControl || !findTurnOnProperty(index, light)) return null;
+  const isTurnOnLevel = (level: number): boolean =>
+    getStoredLevel(light, sensorControl, level) === quantizeLevel(light.node, turnOnLevel);
+  if (isTurnOnLevel(sensorControl.group.turnOnLevel)) return null;
+
+  const [match, ...otherMatches] = listLitScenes(index, light).filter(({ level }) =>
+    isTurnOnLevel(level),
+  );
+  const hasCurve = light.groupIds.some((id) => index.data.circadian.get(id)?.enabled);
+  if (!match && hasCurve) return null;
+  return {
+    level: turnOnLevel,
+    sceneName: match && otherMatches.length === 0 ? match.scene.name : null,
+  };
+}
+
+export function describeSceneLevel({ level, sceneName }: SceneLevel): string {
+  const subject = sceneName === null ? 'A scene' : `The scene “${sceneName}”`;
+  return `${subject} has changed the turn-on level to ${level}%.`;
+}
+
+function getStoredLevel(light: Device, { group }: SensorControl, turnOnLevel: number): number {
+  return quantizeLevel(light.node, getStageLevels({ ...group, turnOnLevel }).occupied);
+}
+
+function listLitScenes(index: ZoneIndex, light: Device): { scene: Scene; level: number }[] {
+  return [...index.data.scenes.values()].flatMap((scene) => {
+    const level = findSceneEntry(scene, light.groupIds)?.level ?? 0;
+    return level > 0 ? { scene, level } : [];
+  });
+}
