@@ -166,8 +166,13 @@ function applyRecordChange(
   if (before === undefined || before.isDeleted) {
     throw new RuleError({ code: 'recordNotFound', collection: change.collection, id: change.id });
   }
-  const record = schema.parse({ ...before.record, ...change.fields, id: change.id });
+  const record = schema.parse(omitUndefined({ ...before.record, ...change.fields, id: change.id }));
   return updateStamped(before, record, false, stamp, collection);
+}
+
+/** A cleared field is absent, as it is after the record has been stored or exported. */
+function omitUndefined(fields: object): object {
+  return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
 }
 
 function updateStamped<Value extends { id: string }>(
