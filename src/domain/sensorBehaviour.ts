@@ -11,29 +11,45 @@ export const DEFAULT_SENSOR_SETTINGS: SensorSettings = {
   highEndTrim: 100,
 };
 
-/** One step of the level-over-time diagram. The vacant stage has no duration. */
+/** Sensor settings, and what a group's lights make of them. */
+export interface SensorBehaviour extends SensorSettings {
+  /** Lights that count their timeout in Prolong have no dimmed level, and fade out over its time. */
+  fadesOut?: boolean;
+}
+
+/** One step of the level-over-time diagram. The vacant stage has no duration, and a fade starts at `level`. */
 export interface SensorStage {
-  kind: 'occupied' | 'dimmed' | 'vacant';
+  kind: 'occupied' | 'dimmed' | 'fading' | 'vacant';
   level: number;
   durationS: number | null;
 }
 
 /** The levels that the lights really reach: no stage exceeds the trim or the stage before it. */
-export function getStageLevels(settings: SensorSettings): Record<SensorStage['kind'], number> {
+export function getStageLevels(
+  settings: SensorSettings,
+): Record<'occupied' | 'dimmed' | 'vacant', number> {
   const occupied = Math.min(settings.turnOnLevel, settings.highEndTrim);
   const vacant = Math.min(settings.vacancyLevel, occupied);
   const dimmed = Math.max(vacant, Math.min(settings.dimmedLevel, occupied));
   return { occupied, dimmed, vacant };
 }
 
-export function listSensorStages(settings: SensorSettings): SensorStage[] {
+export function listSensorStages(settings: SensorBehaviour): SensorStage[] {
   const levels = getStageLevels(settings);
   const stages: SensorStage[] = [
     { kind: 'occupied', level: levels.occupied, durationS: settings.occupancyTimeoutS },
-    { kind: 'dimmed', level: levels.dimmed, durationS: settings.dimmedDurationS },
+    settings.fadesOut
+      ? { kind: 'fading', level: levels.occupied, durationS: settings.dimmedDurationS }
+      : { kind: 'dimmed', level: levels.dimmed, durationS: settings.dimmedDurationS },
     { kind: 'vacant', level: levels.vacant, durationS: null },
   ];
   return stages.filter((stage) => stage.durationS !== 0);
+}
+
+/** The label of a stage in a diagram. */
+export function formatStageLevel({ kind, level }: SensorStage): string {
+  if (kind === 'fading') return 'Fade';
+  return level === 0 ? 'Off' : `${level}%`;
 }
 
 /** For example "45 s", "15 min", "1 min 30 s" or "1 h". */
@@ -47,7 +63,7 @@ export function formatDuration(durationS: number): string {
 }
 
 /** The sentence that the screens and the report show under the diagram. */
-export function describeSensorBehaviour(settings: SensorSettings): string {
+export function describeSensorBehaviour(settings: SensorBehaviour): string {
   const { occupied, dimmed, vacant } = getStageLevels(settings);
   const trigger = settings.turnOnMode === 'manual' ? 'from a switch' : 'when someone walks in';
   const ending = vacant === 0 ? 'turn off' : `drop to ${vacant}%`;
@@ -55,6 +71,10 @@ export function describeSensorBehaviour(settings: SensorSettings): string {
   const start = `Lights come on to ${occupied}% ${trigger}`;
   if (settings.dimmedDurationS === 0) {
     return `${start}, and ${ending} ${timeout} after the last motion.`;
+  }
+  if (settings.fadesOut) {
+    const fade = vacant === 0 ? 'fade out' : `fade to ${vacant}%`;
+    return `${start}. After ${timeout} without motion they ${fade} over ${formatDuration(settings.dimmedDurationS)}.`;
   }
   return `${start}. After ${timeout} without motion they dim to ${dimmed}%, and ${ending} ${formatDuration(settings.dimmedDurationS)} later.`;
 }

@@ -161,12 +161,16 @@ export class StatePoller {
     } else if (deviceId !== undefined) {
       this.staleDeviceIds.delete(deviceId);
       void this.refreshDevices([deviceId]);
-    } else if (
-      !this.isRefreshingZone &&
-      this.context.clock.getMonotonicTimeMs() >= this.nextRoutineSampleAtMs
-    ) {
+    } else if (this.isRoutineSampleDue()) {
       this.readRoutineSample();
     }
+  }
+
+  /** Storing scenes needs all that the proxy can forward, and would make each sample a change. */
+  private isRoutineSampleDue(): boolean {
+    const { clock, storingSlots } = this.context;
+    const isProxyBusy = this.isRefreshingZone || storingSlots.lightCount > 0;
+    return !isProxyBusy && clock.getMonotonicTimeMs() >= this.nextRoutineSampleAtMs;
   }
 
   /** Alternates between the groups and all devices, so that each is reached in a large zone too. */

@@ -218,8 +218,10 @@ export class Diagnostics {
   /** The properties of a light that is calibrated or has `holdLevels` cannot be converted back. */
   private findDeviceSettings(device: Device): Partial<SensorSettings> | null {
     if (findPrimaryGroup(this.context.document.data, device)?.calibration !== null) return null;
-    if (this.sync.getPlan(device.id)?.holdLevels) return null;
-    return convertToSensorSettings(this.sync.getProgress(device.id).differences);
+    const plan = this.sync.getPlan(device.id);
+    if (!plan || plan.holdLevels) return null;
+    const { differences } = this.sync.getProgress(device.id);
+    return convertToSensorSettings(differences, plan.countsTimeoutInProlong);
   }
 
   private findKnownNoResponseCause(device: Device): NoResponseCause | null {

@@ -7,16 +7,23 @@ import type { LcProperty } from '../../mesh/tables/lighting';
 function convertValue(
   setting: SettingSubject,
   value: SettingValue,
+  countsTimeoutInProlong: boolean,
 ): Partial<SensorSettings> | undefined {
   if (setting.kind === 'occupancyMode') return { turnOnMode: value ? 'automatic' : 'manual' };
   if (typeof value !== 'number') return undefined;
   if (setting.kind === 'trim') return { highEndTrim: value };
+  const timeout = { occupancyTimeoutS: value / 1000 };
+  const dimmedDuration = { dimmedDurationS: value / 1000 };
   const fields: Partial<Record<LcProperty, Partial<SensorSettings>>> = {
-    runTimeMs: { occupancyTimeoutS: value / 1000 },
-    prolongTimeMs: { dimmedDurationS: value / 1000 },
-    runLevel: { turnOnLevel: value },
-    prolongLevel: { dimmedLevel: value },
     standbyLevel: { vacancyLevel: value },
+    ...(countsTimeoutInProlong
+      ? { prolongTimeMs: timeout, fadeStandbyAutoMs: dimmedDuration }
+      : {
+          runTimeMs: timeout,
+          prolongTimeMs: dimmedDuration,
+          runLevel: { turnOnLevel: value },
+          prolongLevel: { dimmedLevel: value },
+        }),
   };
   return setting.kind === 'lcProperty' ? fields[setting.property] : undefined;
 }
@@ -27,10 +34,12 @@ function convertValue(
  */
 export function convertToSensorSettings(
   differences: readonly SettingDifference[],
+  countsTimeoutInProlong: boolean,
 ): Partial<SensorSettings> | null {
   const fields: Partial<SensorSettings> = {};
   for (const { setting, deviceValue } of differences) {
-    const field = deviceValue === null ? undefined : convertValue(setting, deviceValue);
+    const field =
+      deviceValue === null ? undefined : convertValue(setting, deviceValue, countsTimeoutInProlong);
     if (!field) return null;
     Object.assign(fields, field);
   }

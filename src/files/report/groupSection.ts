@@ -7,6 +7,7 @@ import {
   describeLostSensor,
   findActiveCalibration,
 } from '../../domain/planning/daylightLimitations';
+import { getSensorBehaviour } from '../../domain/planning/groupBehaviour';
 import { createZoneIndex, type ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { Device, Group } from '../../domain/records/schemas';
 import { listMotionSources } from '../../domain/records/selectors';
@@ -38,6 +39,7 @@ function renderGroup(input: ReportInput, check: GroupCheck, index: ZoneIndex): H
   const members = index.membersByGroup.get(group.id) ?? [];
   const hasSensors = listMotionSources(input.data, group.id, members).length > 0;
   const isOutdated = members.some((device) => input.getVerification(device) === 'outdated');
+  const behaviour = getSensorBehaviour(index, group);
   const roomType = group.roomType && ROOM_TYPE_LABELS[group.roomType];
   const details = Object.entries({
     Sensors: hasSensors && describeSensorOptions(group, members),
@@ -68,9 +70,9 @@ function renderGroup(input: ReportInput, check: GroupCheck, index: ZoneIndex): H
     </div>
     <div class="row">
       <p class="behaviour fill">
-        ${hasSensors ? describeSensorBehaviour(group) : describeWithoutSensors(members)}
+        ${hasSensors ? describeSensorBehaviour(behaviour) : describeWithoutSensors(members)}
       </p>
-      ${hasSensors && renderSensorDiagram(group)}
+      ${hasSensors && renderSensorDiagram(behaviour)}
     </div>
     <table class="details">
       ${details}

@@ -4,6 +4,7 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { isGroupable } from '../../domain/devices/capabilities';
 import { describeDevices } from '../../domain/labels';
+import { getSensorBehaviour } from '../../domain/planning/groupBehaviour';
 import type { Device } from '../../domain/records/schemas';
 import { listDeviceGroups } from '../../domain/records/selectors';
 import { describeSensorBehaviour } from '../../domain/sensorBehaviour';
@@ -47,7 +48,7 @@ export const DeviceGroups = observer(function DeviceGroups({
 }: {
   device: Device;
 }): ReactElement | null {
-  const { data, devices, groups } = useZoneSession();
+  const { data, devices, groups, live } = useZoneSession();
   const openScreen = useOpenScreen();
   const { runAction } = useAction();
   const [isMoving, setIsMoving] = useState(false);
@@ -82,7 +83,7 @@ export const DeviceGroups = observer(function DeviceGroups({
               options: deviceGroups.map((group) => ({
                 value: group.id,
                 label: group.name,
-                description: describeSensorBehaviour(group),
+                description: describeSensorBehaviour(getSensorBehaviour(live.getIndex(), group)),
               })),
               selectedValue: primaryGroup.id,
               onSelect: (id) => void runAction(() => devices.setPrimaryGroup(device.id, id)),

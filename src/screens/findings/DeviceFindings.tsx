@@ -94,7 +94,7 @@ export const DeviceFindings = observer(function DeviceFindings({
     }
   };
 
-  const holdsInProlong = Boolean(sync.getPlan(device.id)?.holdLevels);
+  const holdsInProlong = sync.getPlan(device.id)?.countsTimeoutInProlong;
   return diagnostics
     .listFindings(device.id)
     .map((finding) => (

@@ -27,13 +27,14 @@ const NAMED_SETTINGS: Partial<Record<SettingKind | LcProperty, NamedSetting>> = 
   lcMode: { name: 'Automatic control', formatValue: formatOnOff },
 };
 
-/** A controller with `HoldLevels` holds an occupied room in Prolong, and only passes through Run. */
+/** A plan that `countsTimeoutInProlong` holds an occupied room in Prolong, and only passes through Run. */
 const NAMED_HOLD_SETTINGS: typeof NAMED_SETTINGS = {
   ...NAMED_SETTINGS,
   runTimeMs: undefined,
   runLevel: undefined,
   prolongTimeMs: NAMED_SETTINGS.runTimeMs,
   prolongLevel: NAMED_SETTINGS.runLevel,
+  fadeStandbyAutoMs: { name: 'Fade time', formatValue: formatTime },
 };
 
 export function findNamedSetting(

@@ -1,17 +1,17 @@
 import { useId, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
-import type { SensorSettings } from '../../domain/records/schemas';
 import {
   describeSensorBehaviour,
   formatDuration,
+  formatStageLevel,
   listSensorStages,
+  type SensorBehaviour,
   type SensorStage,
 } from '../../domain/sensorBehaviour';
 import { VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme/ThemeProvider';
-import { formatPercent } from '../../ui/values/formatValues';
 
 const PLOT_TOP = 26;
 const PLOT_HEIGHT = 64;
@@ -21,7 +21,12 @@ const LEAD_IN_WIDTH = 10;
 const LABEL_MAX_SCALE = 1.3;
 
 /** Widths are schematic: a 30 s stage beside a 1 h stage still needs room for its label. */
-const STAGE_WEIGHTS: Record<SensorStage['kind'], number> = { occupied: 5, dimmed: 3, vacant: 2.4 };
+const STAGE_WEIGHTS: Record<SensorStage['kind'], number> = {
+  occupied: 5,
+  dimmed: 3,
+  fading: 3,
+  vacant: 2.4,
+};
 
 interface PlottedStage extends SensorStage {
   startX: number;
@@ -40,13 +45,15 @@ function plotStages(stages: SensorStage[], width: number): PlottedStage[] {
 }
 
 /** The light level over time after someone walks in, and the sentence that says the same. */
-export function SensorDiagram({ settings }: { settings: SensorSettings }): ReactElement {
+export function SensorDiagram({ settings }: { settings: SensorBehaviour }): ReactElement {
   const { colors } = useTheme();
   const gradientId = useId();
   const [width, setWidth] = useState(300);
   const stages = plotStages(listSensorStages(settings), width);
   const vacantY = stages.at(-1)?.y ?? BASELINE_Y;
-  const segments = stages.map(({ startX, endX, y }) => `L${startX + RAMP_WIDTH} ${y}H${endX}`);
+  const segments = stages.map(({ kind, startX, endX, y }) =>
+    kind === 'fading' ? `L${endX} ${vacantY}` : `L${startX + RAMP_WIDTH} ${y}H${endX}`,
+  );
   const outline = `M0 ${vacantY}H${LEAD_IN_WIDTH}${segments.join('')}`;
 
   return (
@@ -81,7 +88,7 @@ export function SensorDiagram({ settings }: { settings: SensorSettings }): React
               maxScale={LABEL_MAX_SCALE}
               style={[styles.label, { top: y - PLOT_TOP }]}
             >
-              {level === 0 ? 'Off' : formatPercent(level)}
+              {formatStageLevel({ kind, level, durationS })}
             </Text>
             <Text
               variant="caption"

@@ -7,6 +7,7 @@ import {
   type RoomType,
   type SensorSettings,
 } from '../../domain/records/schemas';
+import type { SensorBehaviour } from '../../domain/sensorBehaviour';
 import { Card } from '../../ui/rows/Card';
 import { PickerRow } from '../../ui/rows/PickerRow';
 import { ToggleRow } from '../../ui/rows/Row';
@@ -26,7 +27,7 @@ export const ROOM_TYPE_OPTIONS = roomTypeSchema.options.map((value) => ({
 }));
 
 interface SensorSettingsFormProps {
-  settings: SensorSettings;
+  settings: SensorBehaviour;
   roomType: RoomType | null;
   /** Whether a button can switch the lights on, without which they cannot become manual-on. */
   canSwitchOn: boolean;
@@ -89,14 +90,21 @@ export function SensorSettingsForm({
         />
         {hasDimmedStage && (
           <>
-            <PercentStepper
-              label="Dimmed level"
-              value={settings.dimmedLevel}
-              min={0}
-              onChange={(dimmedLevel) => onChange({ dimmedLevel })}
-            />
+            {!settings.fadesOut && (
+              <PercentStepper
+                label="Dimmed level"
+                value={settings.dimmedLevel}
+                min={0}
+                onChange={(dimmedLevel) => onChange({ dimmedLevel })}
+              />
+            )}
             <Stepper
-              label="Dimmed for"
+              label={settings.fadesOut ? 'Fade time' : 'Dimmed for'}
+              description={
+                settings.fadesOut
+                  ? 'Lights with scenes fade instead of holding a dimmed level'
+                  : undefined
+              }
               value={settings.dimmedDurationS}
               min={MIN_OCCUPANCY_TIMEOUT_S}
               max={MAX_OCCUPANCY_TIMEOUT_S}

@@ -3,6 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { useMemo, useState, type ReactElement } from 'react';
 import { isLight } from '../../domain/devices/capabilities';
 import { timesOutOnlyWithMotion } from '../../domain/devices/lightCapabilities';
+import { getSensorBehaviour } from '../../domain/planning/groupBehaviour';
 import type { SensorFields } from '../../domain/edits/groupEdits';
 import { applyTurnOnRule, canSwitchOn } from '../../domain/edits/turnOnMode';
 import { getRoomPreset } from '../../domain/energy/presets';
@@ -113,7 +114,7 @@ const SensorSettingsEditor = observer(function SensorSettingsEditor({
               <Banner key={notice} tone="warning" message={notice} />
             ))}
             <SensorSettingsForm
-              settings={draft}
+              settings={getSensorBehaviour(live.getIndex(), draft)}
               roomType={draft.roomType}
               canSwitchOn={canSwitchOn(live.getIndex(), group.id)}
               onChange={editFields}

@@ -3,6 +3,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { isLight } from '../../domain/devices/capabilities';
 import { describeBasicControllers } from '../../domain/planning/basicControllers';
+import { getSensorBehaviour } from '../../domain/planning/groupBehaviour';
 import type { Group } from '../../domain/records/schemas';
 import { formatDuration } from '../../domain/sensorBehaviour';
 import { Row } from '../../ui/rows/Row';
@@ -62,7 +63,9 @@ export const SensorSummary = observer(function SensorSummary({
             }
           />
           {groups.hasMotionSources(group.id) && (
-            <SensorDiagram settings={{ ...group, turnOnLevel }} />
+            <SensorDiagram
+              settings={{ ...getSensorBehaviour(live.getIndex(), group), turnOnLevel }}
+            />
           )}
           <SceneLevelBanner group={group} />
           {controllerNotice && <Banner message={controllerNotice} />}
