@@ -33,6 +33,11 @@ defineCases('group', {
     path: 'groups/{Workshop}',
     expectedText: 'basic motion control',
   },
+  'scene-level': {
+    path: BOARDROOM,
+    arrange: (simulator) => simulator.getNode('Boardroom Switch').pressButton(5),
+    expectedText: 'has changed the turn-on level',
+  },
   deleted: { path: 'groups/deleted', expectedText: 'deleted' },
   'delete-confirmation': {
     path: BOARDROOM,

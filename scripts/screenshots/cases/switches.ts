@@ -11,19 +11,24 @@ defineCases('switch', {
   pir: { path: 'devices/{Print Room PIR Switch}', expectedText: 'Sensor settings' },
   button: {
     path: SWITCH,
-    act: (app) => app.press('Button 3'),
+    act: (app) => app.press('Button 1'),
     expectedText: 'Clear button',
     isMainScreen: true,
+  },
+  'dim-stops-timeout': {
+    path: SWITCH,
+    act: (app) => app.press('Button 3', 'Dim up'),
+    expectedText: 'Dimming stops the timeout',
   },
   'long-names': {
     scenario: 'longNames',
     path: `devices/{${LONG_NAMES.switch}}`,
-    expectedText: 'Dim up',
+    expectedText: 'Turn off',
   },
   disconnected: {
     path: SWITCH,
     arrange: cutAllPower,
-    act: (app) => app.press('Button 3', 'Clear button'),
+    act: (app) => app.press('Button 2', 'Clear button'),
     expectedText: 'Not assigned',
   },
   unsupported: {

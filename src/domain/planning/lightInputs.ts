@@ -32,6 +32,13 @@ function findLevelAddress(device: Device): number | undefined {
   return listModelAddresses(device, ModelId.levelServer).find((each) => each === lightnessAddress);
 }
 
+/** Whether a dim button reaches the light and stops its timeout, until it returns to automatic control. */
+export function isStoppedByDimming(index: ZoneIndex, light: Device): boolean {
+  return (
+    findSensorControl(index, light)?.hasMotionInput === true && !isStoppedByButtons(index, light)
+  );
+}
+
 /** Whether a button's command stops the light's timeout, until its next motion report. */
 export function isStoppedByButtons(index: ZoneIndex, light: Device): boolean {
   return (

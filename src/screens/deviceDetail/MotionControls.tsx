@@ -7,6 +7,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { hasModel, hasSensor, isLight } from '../../domain/devices/capabilities';
 import { describeLostSensor } from '../../domain/planning/daylightLimitations';
+import { timesOutOnlyWithMotion } from '../../domain/devices/lightCapabilities';
 import type { Device, Group } from '../../domain/records/schemas';
 import { findPrimaryGroup, reportsMotion } from '../../domain/records/selectors';
 import { formatDuration } from '../../domain/sensorBehaviour';
@@ -65,6 +66,13 @@ const AutoModeRow = observer(function AutoModeRow({
   );
 });
 
+function describeDisabledMotion(device: Device): string {
+  if (!isLight(device)) return 'Makes the lights ignore this sensor';
+  return timesOutOnlyWithMotion(device)
+    ? 'It ignores motion, and this model then has no timeout'
+    : 'It ignores motion, and its sensor triggers no other light';
+}
+
 /** How the device reports motion or reacts to it. Outside a group the controls are disabled. */
 export const MotionControls = observer(function MotionControls({
   device,
@@ -108,11 +116,7 @@ export const MotionControls = observer(function MotionControls({
         <ToggleRow
           icon={EyeOff}
           title="Disable motion trigger"
-          subtitle={
-            isLight(device)
-              ? 'It ignores motion, and its sensor triggers no other light'
-              : 'Makes the lights ignore this sensor'
-          }
+          subtitle={describeDisabledMotion(device)}
           isChecked={device.disableMotion}
           isDisabled={isDisabled}
           onChange={(isOn) => void runAction(() => devices.setDisableMotion(device.id, isOn))}

@@ -3,6 +3,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { compareShallow } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useRef, useState, type ReactElement } from 'react';
+import { type ButtonAction, isDimAction } from '../../domain/edits/bindingEdits';
 import type { Device } from '../../domain/records/schemas';
 import type { SwitchButton } from '../../stores/SwitchStore';
 import { Chip } from '../../ui/inputs/Chip';
@@ -15,9 +16,16 @@ import { spacing } from '../../ui/theme/tokens';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { DEVICE_TYPE_ICONS } from '../devices/deviceTypes';
-import { createDraft, listActions, listTargets, listTargetTypes } from './bindingChoices';
+import {
+  createDraft,
+  isTargetStoppedByDimming,
+  listActions,
+  listTargets,
+  listTargetTypes,
+} from './bindingChoices';
 import { BindingWarning } from './BindingWarning';
 import { ACTION_ICONS, describePress, getActionLabel } from './buttonTexts';
+import { DimWarning } from './DimWarning';
 
 const TARGET_TYPES = {
   group: { label: 'Group', icon: LayoutGrid },
@@ -48,10 +56,20 @@ export const ButtonSheet = observer(function ButtonSheet({
   const targets = listTargets(session, targetType);
   const target = targets.find(({ value }) => value === draft.targetId);
   const targetGroup = target && data.groups.get(target.value);
-  const actions = listActions(session.live.getIndex(), button, draft);
-  const action = actions.find((candidate) => candidate === draft.action) ?? actions[0];
+  const index = session.live.getIndex();
+  const actions = listActions(index, button, draft);
+  const stopsTimeout = (candidate: ButtonAction): boolean =>
+    isDimAction(candidate) && isTargetStoppedByDimming(index, draft);
+  const action =
+    actions.find((candidate) => candidate === draft.action) ??
+    actions.find((candidate) => !stopsTimeout(candidate)) ??
+    actions[0];
   const chooseTitle = `Choose a ${targetType}`;
 
+  const selectTargetType = (value: typeof targetType): void => {
+    const targetId = value === initialDraft.targetType ? initialDraft.targetId : null;
+    setDraft({ ...draft, targetType: value, targetId });
+  };
   const commitEdit = (edit: () => void): void =>
     void runAction(() => {
       edit();
@@ -85,10 +103,7 @@ export const ButtonSheet = observer(function ButtonSheet({
           label: TARGET_TYPES[value].label,
         }))}
         value={targetType}
-        onChange={(value) => {
-          const targetId = value === initialDraft.targetType ? initialDraft.targetId : null;
-          setDraft({ ...draft, targetType: value, targetId });
-        }}
+        onChange={selectTargetType}
       />
       <PickerRow
         position="only"
@@ -122,6 +137,13 @@ export const ButtonSheet = observer(function ButtonSheet({
       </HStack>
       {!action && <Footnote>This button only dims, and this fixture can’t be dimmed.</Footnote>}
       {target && action && <Footnote>{describePress(device, action, target.label)}</Footnote>}
+      {action && stopsTimeout(action) && (
+        <DimWarning
+          onUseScene={
+            button.actions.includes('recall') ? () => selectTargetType('scene') : undefined
+          }
+        />
+      )}
       {targetGroup && action && <BindingWarning group={targetGroup} action={action} />}
     </Sheet>
   );

@@ -1,7 +1,8 @@
 import { isLight } from '../../domain/devices/capabilities';
 import { isDimAction, type ButtonAction } from '../../domain/edits/bindingEdits';
 import { describeDevices } from '../../domain/labels';
-import { followsDimming } from '../../domain/planning/lightInputs';
+import { followsDimming, isStoppedByDimming } from '../../domain/planning/lightInputs';
+import { listGroupLights } from '../../domain/planning/lightProfiles';
 import type { ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { Device, SwitchBinding } from '../../domain/records/schemas';
 import { findPrimaryGroup } from '../../domain/records/selectors';
@@ -59,6 +60,13 @@ export function listActions(
   const fixture = targetId === null ? undefined : index.data.devices.get(targetId);
   const canDim = fixture === undefined || followsDimming(index, fixture);
   return actions.filter((action) => action !== 'recall' && (canDim || !isDimAction(action)));
+}
+
+export function isTargetStoppedByDimming(index: ZoneIndex, { targetId }: ButtonDraft): boolean {
+  if (targetId === null) return false;
+  const fixture = index.data.devices.get(targetId);
+  const lights = fixture ? [fixture] : listGroupLights(index, [targetId]);
+  return lights.some((light) => isStoppedByDimming(index, light));
 }
 
 /** The present binding, or the switch's own group for a button that has none. */

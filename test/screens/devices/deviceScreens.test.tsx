@@ -440,6 +440,19 @@ describe('Switch binding', () => {
     expect(nodes.slice(1).map((node) => node.getLight().level > 0)).toEqual([false, true]);
   });
 
+  it('warns that a dim button stops the timeout, and offers a scene instead', async () => {
+    const { openScreen, devices } = await createOffice('wallSwitch', 'fixture');
+    const user = await openScreen('devices', devices[0].id, 'buttons');
+    await user.press('Button 3');
+    expect(screen.queryByText('Dimming stops the timeout')).toBeNull();
+
+    await user.press('Dim up');
+    expect(screen.getByText('Dimming stops the timeout')).toBeOnTheScreen();
+    await user.press('Use a scene instead');
+
+    expect(screen.getByText('Choose a scene')).toBeOnTheScreen();
+  });
+
   it('selects the button that is pressed on the switch', async () => {
     const { openScreen, nodes, devices } = await createOffice('wallSwitch', 'fixture');
     const user = await openScreen('devices', devices[0].id, 'buttons');
@@ -451,7 +464,7 @@ describe('Switch binding', () => {
   });
 
   it.each([
-    [['fixture', 'tuya-cct-bulb'], 'Can’t dim 1 of the 2 lights in Office'],
+    [['fixtureWithoutSensor', 'tuya-cct-bulb'], 'Can’t dim 1 of the 2 lights in Office'],
     [['ledvance-a19'], 'Can’t dim the light in Office'],
   ] as const)('says which of %j a new dimmer cannot dim', async (kinds, expectedText) => {
     const { openScreen, devices } = await createOffice('nlcDimmer', ...kinds);

@@ -201,3 +201,28 @@ describe('Sensor settings', () => {
     ]);
   });
 });
+
+describe('Turn-on', () => {
+  it('says that a scene has changed the turn-on level, and takes it back with one tap', async () => {
+    const { phone, fixtures, groupId, renderGroup } = await createOffice();
+    const { scenes } = phone.session;
+    const sceneId = scenes.create({ name: 'Film', entries: [{ groupId, level: 28, cctK: 3000 }] });
+    void scenes.recall(sceneId);
+    const user = await renderGroup();
+    await user.waitForText('The scene “Film” has changed the turn-on level to 28%.');
+
+    await user.press('Back to 100%');
+    await user.advanceTime(10_000);
+
+    expect(fixtures.map((fixture) => fixture.getLight().level)).toEqual([100, 100]);
+    expect(screen.queryByText(/changed the turn-on level/)).toBeNull();
+  });
+
+  it('offers no manual-on in a room without a switch', async () => {
+    const { renderGroup } = await createOffice();
+
+    await renderGroup('sensors');
+
+    expect(screen.getByRole('switch', { name: /^Turn on automatically/ })).toBeDisabled();
+  });
+});
