@@ -28,6 +28,7 @@ import { LightGlow } from './LightGlow';
 import { LightToggle } from './LightToggle';
 import { MemberRow } from './MemberRow';
 import { OfflineLightsRow } from './OfflineLightsRow';
+import { SceneLevelBanner } from './SceneLevelBanner';
 import { SensorSummary } from './SensorSummary';
 
 const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): ReactElement {
@@ -79,6 +80,7 @@ const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): 
     <>
       <ConnectionBanner />
       {hasLights && <LightControls target={target} />}
+      <SceneLevelBanner group={group} />
       <OfflineLightsRow groupId={group.id} />
       <UpdateCard groupId={group.id} />
       <SectionHeader title="When someone walks in" />

@@ -16,7 +16,6 @@ import { SavedStatus } from '../common/SavedStatus';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useOpenScreen } from '../common/useZonePath';
-import { SceneLevelBanner } from './SceneLevelBanner';
 import { SensorDiagram } from './SensorDiagram';
 import { SensorModeControl } from './SensorModeControl';
 import { listSensorNotices } from './sensorNotices';
@@ -67,7 +66,6 @@ export const SensorSummary = observer(function SensorSummary({
               settings={{ ...getSensorBehaviour(live.getIndex(), group), turnOnLevel }}
             />
           )}
-          <SceneLevelBanner group={group} />
           {controllerNotice && <Banner message={controllerNotice} />}
           <GroupSavedStatus groupId={group.id} />
         </VStack>
