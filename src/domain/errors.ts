@@ -19,6 +19,9 @@ export type RuleViolation =
     }
   | { code: 'sceneWithoutGroups' }
   | { code: 'timerWithoutWeekdays' }
+  | { code: 'duplicateSceneName'; name: string }
+  | { code: 'timerForEmptyScene'; name: string }
+  | { code: 'oppositeTimers'; time: string; groupName: string }
   | { code: 'circadianPointCount'; pointCount: number }
   | { code: 'duplicateCircadianTime'; time: string }
   | { code: 'recordNotFound'; collection: CollectionName; id: string }

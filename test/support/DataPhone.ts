@@ -9,6 +9,7 @@ import { createGroup } from '../../src/domain/edits/groupEdits';
 import { createPrimaryDevice } from '../../src/domain/edits/nodeEdits';
 import { createScene } from '../../src/domain/edits/sceneEdits';
 import { createTimer } from '../../src/domain/edits/timerEdits';
+import { createUniqueName } from '../../src/domain/names';
 import { deleteRecord } from '../../src/domain/records/references';
 import type {
   Device,
@@ -157,13 +158,18 @@ export class DataPhone {
     return getRecord(this.data, 'groups', id);
   }
 
-  addScene(name: string, groups: Group[], fields: Partial<Scene> = {}): Scene {
+  /** Numbers `baseName` if another scene has it. */
+  addScene(baseName: string, groups: Group[], fields: Partial<Scene> = {}): Scene {
     const { sceneNumber, changes } = allocateSceneNumber(
       this.data,
       this.document.installationId,
       this.random,
     );
     const id = createUuid(this.random);
+    const name = createUniqueName(
+      baseName,
+      [...this.data.scenes.values()].map((scene) => scene.name),
+    );
     const entries = groups.map((group) => ({ groupId: group.id, level: 40, cctK: 3000 }));
     const scene = { id, name, sceneNumber, entries, createdAt: this.clock.getTimeMs(), ...fields };
     this.commit(...changes, ...createScene(this.data, scene));
@@ -174,11 +180,10 @@ export class DataPhone {
     const id = createUuid(this.random);
     const action =
       'sceneNumber' in target
-        ? ({ targetType: 'scene', action: 'recall' } as const)
-        : ({ targetType: 'group', action: 'off' } as const);
+        ? ({ time: '18:00', targetType: 'scene', action: 'recall' } as const)
+        : ({ time: '19:00', targetType: 'group', action: 'off' } as const);
     this.commit(
       ...createTimer(this.data, id, {
-        time: '19:00',
         weekdays: 0x1f,
         enabled: true,
         targetId: target.id,

@@ -1,9 +1,10 @@
 import { RuleError } from '../errors';
-import { parseName } from '../names';
+import { normalizeNameForMatch, parseName } from '../names';
 import { deleteRecord } from '../records/references';
 import type { Scene } from '../records/schemas';
 import { getRecord } from '../records/selectors';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
+import { assertNoOppositeTimers } from './oppositeTimers';
 
 export type SceneEntry = Scene['entries'][number];
 export type SceneDraft = Pick<Scene, 'name' | 'entries'>;
@@ -27,8 +28,23 @@ export function createScene(data: ZoneData, scene: Scene): ZoneChange[] {
 }
 
 export function editScene(data: ZoneData, sceneId: string, draft: SceneDraft): ZoneChange[] {
-  const { id } = getRecord(data, 'scenes', sceneId);
-  return [{ type: 'update', collection: 'scenes', id, fields: parseSceneDraft(data, draft) }];
+  const existing = getRecord(data, 'scenes', sceneId);
+  const fields = parseSceneDraft(data, draft);
+  assertNoOppositeTimers(data, { scene: { ...existing, ...fields } });
+  return [{ type: 'update', collection: 'scenes', id: sceneId, fields }];
+}
+
+/** False for the name that the scene `sceneId` has, which a merge may have given another too. */
+export function isSceneNameTaken(
+  data: ZoneData,
+  sceneId: string | undefined,
+  name: string,
+): boolean {
+  const key = normalizeNameForMatch(name);
+  const matches = [...data.scenes.values()].filter(
+    (scene) => normalizeNameForMatch(scene.name) === key,
+  );
+  return matches.length > 0 && matches.every(({ id }) => id !== sceneId);
 }
 
 export function setDefaultScene(data: ZoneData, sceneId: string): ZoneChange[] {

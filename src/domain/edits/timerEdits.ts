@@ -3,6 +3,7 @@ import { getTarget } from '../records/collections';
 import type { Timer } from '../records/schemas';
 import { getRecord } from '../records/selectors';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
+import { assertNoOppositeTimers } from './oppositeTimers';
 
 export type TimerDraft = Omit<Timer, 'id'>;
 
@@ -19,7 +20,10 @@ export function listTimerGroupIds(data: ZoneData, timer: TimerDraft): string[] {
 }
 
 export function createTimer(data: ZoneData, id: string, draft: TimerDraft): ZoneChange[] {
-  return [{ type: 'put', collection: 'timers', record: { ...parseTimerDraft(data, draft), id } }];
+  const timer = { ...parseTimerDraft(data, draft), id };
+  assertSceneHasGroups(data, timer);
+  assertNoOppositeTimers(data, { timer });
+  return [{ type: 'put', collection: 'timers', record: timer }];
 }
 
 export function editTimer(
@@ -27,8 +31,23 @@ export function editTimer(
   timerId: string,
   fields: Partial<TimerDraft>,
 ): ZoneChange[] {
-  const { id, ...draft } = { ...getRecord(data, 'timers', timerId), ...fields };
-  return [{ type: 'update', collection: 'timers', id, fields: parseTimerDraft(data, draft) }];
+  const existing = getRecord(data, 'timers', timerId);
+  const { id, ...draft } = { ...existing, ...fields };
+  const parsed = parseTimerDraft(data, draft);
+  const startsRecalling =
+    draft.targetId !== existing.targetId || (draft.enabled && !existing.enabled);
+  if (startsRecalling) assertSceneHasGroups(data, draft);
+  assertNoOppositeTimers(data, { timer: { ...draft, id } });
+  return [{ type: 'update', collection: 'timers', id, fields: parsed }];
+}
+
+/** A scene is empty once all of its groups have been deleted. */
+function assertSceneHasGroups(data: ZoneData, draft: TimerDraft): void {
+  if (listTimerGroupIds(data, draft).some((groupId) => data.groups.has(groupId))) return;
+  throw new RuleError({
+    code: 'timerForEmptyScene',
+    name: getRecord(data, 'scenes', draft.targetId).name,
+  });
 }
 
 function parseTimerDraft(data: ZoneData, draft: TimerDraft): TimerDraft {

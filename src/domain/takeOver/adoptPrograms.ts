@@ -4,7 +4,7 @@ import { ModelId } from '../../mesh/models';
 import { ANY_DAY, ANY_YEAR, EVERY_MONTH } from '../../mesh/tables/sceneAndTime';
 import { mapInSteps, type Steps } from '../../runtime/steps';
 import { findModelAddress, isLight } from '../devices/capabilities';
-import { createTimer, type TimerDraft } from '../edits/timerEdits';
+import { type TimerDraft } from '../edits/timerEdits';
 import { createLightProfile, memoizeByProfile } from '../planning/lightProfiles';
 import { createZoneIndex, type ZoneIndex } from '../planning/zoneIndex';
 import {
@@ -49,7 +49,8 @@ export function* adoptTimers(site: TakeOverSite): Steps<void> {
           findTimer(index, light, entry) !== undefined ||
           isNightlyReturn(planLightProgram(index.data, createLightProfile(index, light)), entry);
         if (!lights.every(isHeld) || lights.every(isCovered)) continue;
-        site.draft.apply(createTimer(index.data, timer.id, draft));
+        // Unlike `createTimer`, this keeps two opposite timers that the lights already run.
+        site.draft.apply([{ type: 'put', collection: 'timers', record: timer }]);
       }
     }
   }

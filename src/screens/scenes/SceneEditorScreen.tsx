@@ -3,6 +3,7 @@ import { compareStructural } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isSceneNameTaken } from '../../domain/edits/sceneEdits';
 import { createUniqueName, findNameProblem, NameError } from '../../domain/names';
 import type { Scene } from '../../domain/records/schemas';
 import { playSuccessHaptic } from '../../ui/haptics';
@@ -16,7 +17,7 @@ import { radius } from '../../ui/theme/tokens';
 import { DeletedScreen } from '../common/DeletedScreen';
 import { useZoneSession } from '../common/storeHooks';
 import { useLeaveConfirmation } from '../common/useLeaveConfirmation';
-import { getErrorMessage } from '../errors/errorMessages';
+import { describeViolation, getErrorMessage } from '../errors/errorMessages';
 import { NEW_RECORD_ID } from '../programs/newRecordId';
 import { STORING_WARNING } from '../programs/StoringNotice';
 import { useProgramEdit } from '../programs/useProgramEdit';
@@ -57,6 +58,9 @@ const SceneEditor = observer(function SceneEditor({ scene }: { scene?: Scene }):
   const savedName = scene?.name ?? suggestedName;
   const name = editedName ?? savedName;
   const nameProblem = findNameProblem(name);
+  const duplicateNameError = isSceneNameTaken(data, scene?.id, name)
+    ? describeViolation({ code: 'duplicateSceneName', name: name.trim() })
+    : null;
   const hasEntryEdits = !compareStructural(entries, savedEntries);
   const hasEdits = hasEntryEdits || name !== savedName || shouldBecomeDefault;
   const leaveScreen = useLeaveConfirmation(hasEdits);
@@ -72,16 +76,17 @@ const SceneEditor = observer(function SceneEditor({ scene }: { scene?: Scene }):
     leaveScreen();
   };
 
+  const reachedEntries = entries.map((entry) => withReachedLevel(entry, draft.listLevels(entry)));
   const heading = {
     title: scene ? 'Edit scene' : 'New scene',
-    subtitle: entries.length > 0 ? describeSceneEntries(data, entries) : undefined,
+    subtitle: entries.length > 0 ? describeSceneEntries(data, reachedEntries) : undefined,
   };
   const summary = (
     <>
       {entries.length > 0 && (
         <View style={styles.artwork}>
           <SceneArtwork
-            lights={entries.map((entry) => withReachedLevel(entry, draft.listLevels(entry)))}
+            lights={reachedEntries}
             height={isTablet ? ARTWORK_HEIGHT.tablet : ARTWORK_HEIGHT.phone}
           />
         </View>
@@ -91,7 +96,7 @@ const SceneEditor = observer(function SceneEditor({ scene }: { scene?: Scene }):
       <TextField
         label="Scene name"
         value={name}
-        error={nameProblem && getErrorMessage(new NameError(nameProblem))}
+        error={nameProblem ? getErrorMessage(new NameError(nameProblem)) : duplicateNameError}
         autoCapitalize="words"
         selectTextOnFocus={!scene}
         onChangeText={setEditedName}

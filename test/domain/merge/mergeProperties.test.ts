@@ -94,7 +94,10 @@ const EDITS = {
   deleteScene: (phone, number) =>
     editRecord(phone.data.scenes, number, ({ id }) => phone.commit(...deleteScene(phone.data, id))),
   addTimer: (phone, number) =>
-    editRecord(phone.data.scenes, number, (scene) => phone.addTimer(scene)),
+    editRecord(phone.data.scenes, number, (scene) => {
+      if (scene.entries.some(({ groupId }) => phone.data.groups.has(groupId)))
+        phone.addTimer(scene);
+    }),
   renameZone: (phone, number) =>
     phone.commit({ type: 'updateZone', fields: { name: `Site ${number}` } }),
   importFile: (phone, number, phones) =>

@@ -1,0 +1,86 @@
+import { editScene } from '../../../src/domain/edits/sceneEdits';
+import { createTimer, editTimer } from '../../../src/domain/edits/timerEdits';
+import { ModelId } from '../../../src/mesh/models';
+import { createSampleScene, createSampleTimer, createZoneData } from './sampleZone';
+
+const [MONDAY, TUESDAY] = [0b01, 0b10];
+const OFF_TIMER = createSampleTimer('18:00', { id: 'off', action: 'off', weekdays: MONDAY });
+const ON_TIMER = createSampleTimer('18:00', { id: 'on' });
+const RECALL = { targetType: 'scene', targetId: 'scene1', action: 'recall' };
+
+function createEntries(level, groupId = 'office') {
+  return [{ groupId, level, cctK: 3000 }];
+}
+
+describe('beside an off timer, a timer of the same minute', () => {
+  const data = createZoneData({ scenes: [createSampleScene(1)], timers: [OFF_TIMER] });
+
+  test.each([
+    ['switches the group on', {}],
+    ['recalls a scene that lights the group', RECALL],
+  ])('that %s is refused', (_effect, fields) => {
+    expect(() => createTimer(data, 'new', { ...ON_TIMER, ...fields })).toThrow('oppositeTimers');
+  });
+
+  test.each([
+    ['runs on other days', { weekdays: TUESDAY }],
+    ['is disabled', { enabled: false }],
+    ['switches another group on', { targetId: 'hall' }],
+    ['also switches off', { action: 'off' }],
+  ])('that %s is accepted', (_effect, fields) => {
+    expect(createTimer(data, 'new', { ...ON_TIMER, ...fields })).toHaveLength(1);
+  });
+
+  test('that switches on another group with a light in common is refused', () => {
+    const composition = { elements: [{ sigModelIds: [ModelId.onOffServer], vendorModelIds: [] }] };
+    const light = {
+      type: 'fixture',
+      groupIds: ['office', 'hall'],
+      elementIndexes: [0],
+      node: { unicastAddress: 1, composition },
+    };
+    const shared = { ...data, devices: new Map([['light', light]]) };
+
+    expect(() => createTimer(shared, 'new', { ...ON_TIMER, targetId: 'hall' })).toThrow(
+      'oppositeTimers',
+    );
+  });
+});
+
+test('enabling an opposite timer is refused', () => {
+  const data = createZoneData({ timers: [OFF_TIMER, { ...ON_TIMER, enabled: false }] });
+
+  expect(() => editTimer(data, 'on', { enabled: true })).toThrow('oppositeTimers');
+});
+
+test('a scene edit that makes its timer the opposite of another is refused', () => {
+  const scene = createSampleScene(1, { entries: createEntries(0) });
+  const data = createZoneData({ scenes: [scene], timers: [OFF_TIMER, { ...ON_TIMER, ...RECALL }] });
+
+  expect(() => editScene(data, scene.id, { ...scene, entries: createEntries(50) })).toThrow(
+    'oppositeTimers',
+  );
+});
+
+test('opposite timers that the zone already has can be edited', () => {
+  const data = createZoneData({ timers: [OFF_TIMER, ON_TIMER] });
+
+  expect(editTimer(data, 'on', { weekdays: MONDAY | TUESDAY })).toHaveLength(1);
+});
+
+describe('with a scene whose groups have been deleted', () => {
+  const scenes = [createSampleScene(1, { entries: createEntries(50, 'deleted') })];
+  const timer = { ...ON_TIMER, ...RECALL };
+
+  test('a new timer is refused', () => {
+    expect(() => createTimer(createZoneData({ scenes }), 'new', timer)).toThrow(
+      'timerForEmptyScene',
+    );
+  });
+
+  test('its timer can be disabled', () => {
+    expect(
+      editTimer(createZoneData({ scenes, timers: [timer] }), 'on', { enabled: false }),
+    ).toHaveLength(1);
+  });
+});
