@@ -8,7 +8,8 @@ import type { ZoneContext } from '../commissioning/zoneContext';
 import type { LightLimitations } from '../domain/devices/lightCapabilities';
 import {
   type CircadianDraft,
-  getCircadianProfile,
+  createSensorCurvePoints,
+  DEFAULT_CIRCADIAN_POINTS,
   saveCircadianProfile,
 } from '../domain/edits/circadianEdits';
 import {
@@ -20,18 +21,34 @@ import {
   type CircadianPoint,
   type CurveStep,
   type CurveValue,
+  findCurrentStep,
   getCurveValue,
   listCurveSteps,
+  listSensorCurveSteps,
 } from '../domain/programs/circadianCurve';
-import { planCircadian } from '../domain/programs/lightProgram';
-import { getMinuteOfDay, MINUTES_PER_DAY } from '../domain/programs/localTime';
-import type { CircadianProfile } from '../domain/records/schemas';
+import { type LightProfile, planCircadian } from '../domain/programs/lightProgram';
+import {
+  formatTimeOfDay,
+  getMinuteOfDay,
+  MINUTES_PER_DAY,
+  wrapMinuteOfDay,
+} from '../domain/programs/localTime';
+import { getWorkingHours } from '../domain/programs/workingHours';
+import type { CircadianProfile, Group } from '../domain/records/schemas';
 import { waitFor } from '../runtime/clock';
 import type { ZoneDocument } from '../storage/ZoneDocument';
 
 /** The day passes in 24 s. */
 const PREVIEW_STEP_MINUTES = 15;
 const PREVIEW_STEP_MS = 250;
+
+/** The "HH:mm" at which a saved curve recalls Standby, which darkens the room. */
+export interface CurveRecalls {
+  group: Group;
+  enabled: boolean;
+  time: string;
+  laterTimes: string[];
+}
 
 /** The circadian curves of the open zone's groups. */
 export class CircadianStore {
@@ -61,20 +78,50 @@ export class CircadianStore {
 
   /** The default curve, disabled, for a group that has none. */
   getProfile(groupId: string): CircadianProfile {
-    return getCircadianProfile(this.document.data, groupId);
+    const profile = this.document.data.circadian.get(groupId);
+    return profile ?? { id: groupId, enabled: false, points: this.getDefaultPoints(groupId) };
   }
 
-  /** Under automatic control, a point has a short fade and lights an empty room for one timeout. */
+  getDefaultPoints(groupId: string): CircadianPoint[] {
+    return this.hasMotionInput(groupId)
+      ? createSensorCurvePoints(this.document.data, groupId)
+      : DEFAULT_CIRCADIAN_POINTS;
+  }
+
   isAutomatic(groupId: string): boolean {
-    const index = this.engines.live.getIndex();
-    // A light may take its automatic control from another of its groups.
-    const profiles = [createGroupProfile(index, groupId), ...listLightProfiles(index, [groupId])];
-    return profiles.some(({ isAutomatic }) => isAutomatic);
+    return this.listProfiles(groupId).some(({ isAutomatic }) => isAutomatic);
+  }
+
+  hasMotionInput(groupId: string): boolean {
+    return this.listProfiles(groupId).some(({ hasMotionInput }) => hasMotionInput);
   }
 
   /** The curve as the group's lights will follow it. */
   getSteps(groupId: string, points: CircadianPoint[]): CurveStep[] {
-    return listCurveSteps(points, this.isAutomatic(groupId));
+    return this.hasMotionInput(groupId)
+      ? listSensorCurveSteps(points, getWorkingHours(this.document.data.zone))
+      : listCurveSteps(points, this.isAutomatic(groupId));
+  }
+
+  /** Whether a recall at `minuteOfDay` would end the ramp of the group's curve. */
+  isInRamp(groupId: string, minuteOfDay: number): boolean {
+    const { enabled, points } = this.getProfile(groupId);
+    const { kind, startMinute, fadeS } = findCurrentStep(
+      this.getSteps(groupId, points),
+      minuteOfDay,
+    );
+    return enabled && kind === 'ramp' && wrapMinuteOfDay(minuteOfDay - startMinute) * 60 < fadeS;
+  }
+
+  listStandbyRecalls(): CurveRecalls[] {
+    const { circadian, groups } = this.document.data;
+    return [...circadian.values()].flatMap(({ id, enabled, points }) => {
+      const group = groups.get(id);
+      const [time, ...laterTimes] = this.getSteps(id, points)
+        .filter(({ kind }) => kind === 'standby')
+        .map(({ startMinute }) => formatTimeOfDay(startMinute));
+      return group && time ? { group, enabled, time, laterTimes } : [];
+    });
   }
 
   getMinuteOfDay(): number {
@@ -91,7 +138,7 @@ export class CircadianStore {
     const { sync, live } = this.engines;
     const { points } = this.getProfile(groupId);
     return countSavedLights(sync, live.getIndex(), [groupId], (profile) =>
-      planCircadian(points, profile),
+      planCircadian(this.document.data, points, profile),
     );
   }
 
@@ -135,5 +182,11 @@ export class CircadianStore {
 
   dispose(): void {
     this.playback.abort();
+  }
+
+  /** A light may take its automatic control from another of its groups. */
+  private listProfiles(groupId: string): LightProfile[] {
+    const index = this.engines.live.getIndex();
+    return [createGroupProfile(index, groupId), ...listLightProfiles(index, [groupId])];
   }
 }

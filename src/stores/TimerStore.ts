@@ -15,12 +15,8 @@ import {
   listTimers,
   type TimerDraft,
 } from '../domain/edits/timerEdits';
-import {
-  getGroupLimitations,
-  listLightProfiles,
-  memoizeByProfile,
-} from '../domain/planning/lightProfiles';
-import { NIGHTLY_RETURN_TIME, planLightProgram, planTimer } from '../domain/programs/lightProgram';
+import { getGroupLimitations } from '../domain/planning/lightProfiles';
+import { planTimer } from '../domain/programs/lightProgram';
 import { findNextRunMs, type ManualClockChange } from '../domain/programs/localTime';
 import { findTimeZone, type TimeZone } from '../domain/programs/timeZone';
 import { deleteRecord } from '../domain/records/references';
@@ -111,7 +107,7 @@ export class TimerStore {
   }
 
   /** Null when the timer is disabled. */
-  getNextRunMs(timer: TimerDraft): number | null {
+  getNextRunMs(timer: Pick<Timer, 'time' | 'weekdays' | 'enabled'>): number | null {
     return findNextRunMs(timer, this.timeZone, this.context.clock.getTimeMs());
   }
 
@@ -127,17 +123,6 @@ export class TimerStore {
   getLimitations(timer: TimerDraft): LightLimitations {
     const groupIds = listTimerGroupIds(this.document.data, timer);
     return getGroupLimitations(this.engines.live.getIndex(), groupIds);
-  }
-
-  /** The "HH:mm" at which a dim button's override ends; null when none of the group's lights has such an entry. */
-  getNightlyReturnTime(groupId: string): string | null {
-    const hasNightlyReturn = memoizeByProfile((profile) =>
-      planLightProgram(this.document.data, profile).entries.some(
-        ({ source }) => source === 'nightlyReturn',
-      ),
-    );
-    const profiles = listLightProfiles(this.engines.live.getIndex(), [groupId]);
-    return profiles.some(hasNightlyReturn) ? NIGHTLY_RETURN_TIME : null;
   }
 
   /** Returns the ID of the new timer. */

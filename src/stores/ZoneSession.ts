@@ -40,6 +40,7 @@ import { SwitchStore } from './SwitchStore';
 import { TakeOverStore } from './TakeOverStore';
 import { TimerStore } from './TimerStore';
 import { WalkTestStore } from './WalkTestStore';
+import { WorkingHoursStore } from './WorkingHoursStore';
 import { writeZoneOverview } from './zoneOverview';
 import { ZoneUpdateStore } from './ZoneUpdateStore';
 
@@ -64,6 +65,7 @@ export class ZoneSession {
   readonly scenes: SceneStore;
   readonly sceneLevels: SceneLevelStore;
   readonly timers: TimerStore;
+  readonly workingHours: WorkingHoursStore;
   readonly circadian: CircadianStore;
   readonly calibration: CalibrationStore;
   readonly walkTest: WalkTestStore;
@@ -130,6 +132,7 @@ export class ZoneSession {
     this.scenes = new SceneStore(context, engines);
     this.sceneLevels = new SceneLevelStore(engines);
     this.timers = this.registerDisposable(new TimerStore(context, engines));
+    this.workingHours = new WorkingHoursStore(context.document, engines);
     this.circadian = this.registerDisposable(new CircadianStore(context, engines));
     this.calibration = this.registerDisposable(new CalibrationStore(context, engines));
     this.walkTest = this.registerDisposable(new WalkTestStore(context, engines));

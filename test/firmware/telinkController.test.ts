@@ -281,9 +281,9 @@ describe('row 3: a recall sets the stored lightness and stops the timeout', () =
   });
 
   it('reports no nightly return for its dim buttons', async () => {
-    const { session, groupId } = await createTelinkRoom([TELINK, 'wallSwitch']);
+    const { session } = await createTelinkRoom([TELINK, 'wallSwitch']);
 
-    expect(session.timers.getNightlyReturnTime(groupId)).toBeNull();
+    expect(session.workingHours.hasReturnGroups).toBe(false);
   });
 });
 

@@ -1,5 +1,6 @@
 import type { TimerDraft } from '../../src/domain/edits/timerEdits';
 import { EVERY_DAY, parseTimeOfDay } from '../../src/domain/programs/localTime';
+import type { RoomType } from '../../src/domain/records/schemas';
 import type { NodeKind, NodeOptions } from '../fakes/mesh/nodeKinds';
 import type { SimulatedNode } from '../fakes/mesh/SimulatedNode';
 import { VirtualClock } from '../fakes/VirtualClock';
@@ -25,6 +26,8 @@ interface TestRoomOptions {
   transport?: TestSiteOptions['transport'];
   kinds?: NodeKind[];
   nodeOptions?: NodeOptions;
+  /** With it, the group keeps its preset's timeout in place of `TIMEOUT_S`. */
+  roomType?: RoomType;
   /** Of the phone and the zone. */
   timeZone?: string;
 }
@@ -36,6 +39,7 @@ export async function createTestRoom({
   transport = 'fake',
   kinds = ['fixture', 'fixture'],
   nodeOptions = {},
+  roomType,
   timeZone = 'UTC',
 }: TestRoomOptions = {}) {
   const clock = new VirtualClock();
@@ -43,7 +47,8 @@ export async function createTestRoom({
     transport,
     clock,
     nodeOptions: { room: 'Office', ...nodeOptions },
-    settings: { occupancyTimeoutS: TIMEOUT_S },
+    roomType,
+    settings: roomType ? {} : { occupancyTimeoutS: TIMEOUT_S },
   });
   const { session } = phone;
   const { zoneId } = session;

@@ -22,6 +22,11 @@ defineCases('circadian', {
     expectedText: 'Edit point',
     isMainScreen: true,
   },
+  'lit-point': {
+    path: CURVE,
+    act: (app) => app.press('Add point', 'Done'),
+    expectedText: 'Use the default rhythm',
+  },
   'fewest-points': {
     path: CURVE,
     act: async (app) => {

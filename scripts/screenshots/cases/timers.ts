@@ -31,6 +31,26 @@ defineCases('timers', {
     },
     expectedText: 'lost the time',
   },
+  'nightly-return': {
+    path: 'timers',
+    act: (app) => app.press(/, Nightly return in /),
+    expectedText: 'Ends what a scene',
+  },
+  'nightly-return-off': {
+    path: 'timers',
+    act: (app) => app.press(/^Nightly return in /),
+    expectedText: 'stays until someone changes it',
+  },
+  'working-hours': {
+    path: 'timers',
+    act: (app) => app.press(/^Working hours/),
+    expectedText: 'Always open',
+  },
+  'always-open': {
+    path: 'timers',
+    act: (app) => app.press(/^Working hours/, 'Always open'),
+    expectedText: 'no nightly return',
+  },
   unsupported: { scenario: 'mixedBrands', path: 'timers', expectedText: 'can’t keep time' },
 });
 

@@ -6,17 +6,21 @@ import {
   roundCct,
   sortPoints,
 } from '../programs/circadianCurve';
-import { formatTimeOfDay } from '../programs/localTime';
+import { formatTimeOfDay, parseTimeOfDay } from '../programs/localTime';
+import { DEFAULT_WORKING_HOURS, getClosedMinutes, getWorkingHours } from '../programs/workingHours';
 import {
   type CircadianProfile,
   MAX_CIRCADIAN_POINT_COUNT,
   MIN_CIRCADIAN_POINT_COUNT,
+  type WorkingHours,
 } from '../records/schemas';
 import { getRecord } from '../records/selectors';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
+import { getStageLevels } from '../sensorBehaviour';
 
 export type CircadianDraft = Omit<CircadianProfile, 'id'>;
 
+/** For a group without motion sensors. */
 export const DEFAULT_CIRCADIAN_POINTS: CircadianPoint[] = [
   { time: '06:00', level: 30, cctK: 2700 },
   { time: '09:00', level: 90, cctK: 5000 },
@@ -25,11 +29,35 @@ export const DEFAULT_CIRCADIAN_POINTS: CircadianPoint[] = [
   { time: '20:00', level: 35, cctK: 2700 },
 ];
 
-/** A group that has no profile yet gets the default curve, disabled. */
-export function getCircadianProfile(data: ZoneData, groupId: string): CircadianProfile {
-  return (
-    data.circadian.get(groupId) ?? { id: groupId, enabled: false, points: DEFAULT_CIRCADIAN_POINTS }
-  );
+const COOL_CCT_K = 6000;
+const WARM_CCT_K = 3000;
+const MINUTES_BEFORE_OPENING = 60;
+const MINUTES_AFTER_CLOSING = 120;
+
+/** Shifts of 24 hours leave no time outside them, and get the times of the default hours. */
+export function getDefaultPointTimes(hours: WorkingHours): {
+  beforeOpening: string;
+  afterClosing: string;
+} {
+  const closedMinutes = getClosedMinutes(hours);
+  if (closedMinutes === 0) return getDefaultPointTimes(DEFAULT_WORKING_HOURS);
+  const maxMarginMinutes = Math.floor(closedMinutes / 4);
+  const leadMinutes = Math.min(MINUTES_BEFORE_OPENING, maxMarginMinutes);
+  const lagMinutes = Math.min(MINUTES_AFTER_CLOSING, maxMarginMinutes);
+  return {
+    beforeOpening: formatTimeOfDay(parseTimeOfDay(hours.start) - Math.max(1, leadMinutes)),
+    afterClosing: formatTimeOfDay(parseTimeOfDay(hours.end) + lagMinutes),
+  };
+}
+
+/** For a group with motion sensors: its turn-on level, and no point in working hours. */
+export function createSensorCurvePoints(data: ZoneData, groupId: string): CircadianPoint[] {
+  const level = getStageLevels(getRecord(data, 'groups', groupId)).occupied;
+  const { beforeOpening, afterClosing } = getDefaultPointTimes(getWorkingHours(data.zone));
+  return sortPoints([
+    { time: beforeOpening, level, cctK: COOL_CCT_K },
+    { time: afterClosing, level, cctK: WARM_CCT_K },
+  ]);
 }
 
 export function saveCircadianProfile(

@@ -3,10 +3,11 @@ import { createZoneIndex, type ZoneIndex } from '../planning/zoneIndex';
 import type { Group, SwitchBinding } from '../records/schemas';
 import { findPrimaryGroup } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
-import { listRules, type Requirement } from './codes';
+import { listRules, type Requirement, type Rule } from './codes';
 import { checkControl } from './controlRules';
+import { checkEmptyRoom } from './emptyRoomRules';
 import type { CheckStatus, DeviceFacts, Finding, GroupCheck, Room, Violation } from './findings';
-import { checkManualOn, checkPartialOn, checkTurnOn } from './turnOnRules';
+import { checkPartialOn, checkTurnOn } from './turnOnRules';
 import { checkScheduledOff, checkVacancy } from './vacancyRules';
 
 const STATUSES_BY_SEVERITY: CheckStatus[] = ['toFix', 'notChecked', 'passing'];
@@ -67,8 +68,13 @@ function listFindings(data: ZoneData, room: Room, facts: DeviceFacts): Finding[]
   }
 
   const rules = listRules(data.zone.energyCode, roomType);
+  const emptyRoomRule = findEmptyRoomRule(room, rules);
+  const listViolations = (rule: Rule): Violation[] => [
+    ...checkRequirement(data, room, rule),
+    ...(rule === emptyRoomRule ? checkEmptyRoom(data, room) : []),
+  ];
   const ruleFindings = rules.flatMap((rule) =>
-    checkRequirement(data, room, rule).map(({ reason, fix, isUnconfirmed }): Finding => {
+    listViolations(rule).map(({ reason, fix, isUnconfirmed }): Finding => {
       const { section } = rule;
       if (isUnconfirmed) return { status: 'notChecked', reason, section, fix };
       if (rule.roomTypes.includes(roomType)) return { status: 'toFix', reason, section, fix };
@@ -79,11 +85,22 @@ function listFindings(data: ZoneData, room: Room, facts: DeviceFacts): Finding[]
   return [...checkControl(data, room, facts), ...ruleFindings, ...listNotes(data, room, rules)];
 }
 
-/** Where no rule limits the turn-on, what switches on a manual-on room is still pointed out. */
-function listNotes(data: ZoneData, room: Room, rules: Requirement[]): Finding[] {
-  const hasTurnOnRule = rules.some(({ kind }) => kind === 'turnOn' || kind === 'partialOn');
-  if (hasTurnOnRule || room.group.turnOnMode !== 'manual') return [];
-  return checkManualOn(data, room).map((note) => ({ ...note, status: 'passing', section: null }));
+/** The one rule that a timer or curve misses by switching the room on. */
+function findEmptyRoomRule({ group }: Room, rules: Rule[]): Rule | undefined {
+  const forbidding = rules.filter((rule) =>
+    rule.kind === 'vacancy'
+      ? rule.maxOutputPct === 0
+      : rule.kind !== 'scheduledOff' && group.turnOnMode === 'manual',
+  );
+  const isCertain = ({ roomTypes }: Rule): boolean =>
+    roomTypes.some((roomType) => roomType === group.roomType);
+  return forbidding.find(isCertain) ?? forbidding[0];
+}
+
+/** Where no rule forbids it, what switches on a manual-on room is still pointed out. */
+function listNotes(data: ZoneData, room: Room, rules: Rule[]): Finding[] {
+  if (room.group.turnOnMode !== 'manual' || findEmptyRoomRule(room, rules)) return [];
+  return checkEmptyRoom(data, room).map((note) => ({ ...note, status: 'passing', section: null }));
 }
 
 function checkRequirement(data: ZoneData, room: Room, requirement: Requirement): Violation[] {

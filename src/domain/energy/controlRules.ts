@@ -1,4 +1,4 @@
-import { getLightCapabilities, ignoresManualOn } from '../devices/lightCapabilities';
+import { ignoresManualOn } from '../devices/lightCapabilities';
 import {
   deleteBindings,
   isDimAction,
@@ -11,7 +11,8 @@ import { formatCount } from '../labels';
 import { describeBasicControllers } from '../planning/basicControllers';
 import { describeDaylightExceptions, describeLostSensor } from '../planning/daylightLimitations';
 import { followsGroupSwitching, isStoppedByButtons } from '../planning/lightInputs';
-import { planSensorGroupProgram } from '../programs/lightProgram';
+import { createLightProfile, planStoredProgram } from '../planning/lightProfiles';
+import { switchesOn } from '../programs/weeklySchedule';
 import type { Device } from '../records/schemas';
 import { listMotionSources } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
@@ -33,7 +34,7 @@ export function checkControl(data: ZoneData, room: Room, facts: DeviceFacts): Fi
     findSwitchOverride(room),
     findBasicControllers(room),
     findDaylightExceptions(room),
-    findDimOverride(data, room),
+    findDimOverride(room),
     findUnconfirmedDevices(data, room, facts),
   ];
   return findings.flatMap((finding) => (finding ? { ...finding, section: null } : []));
@@ -133,29 +134,29 @@ function findDaylightExceptions({ index, group }: Room): ControlFinding {
 }
 
 /** A dim button ends automatic control until the next scene recall. */
-function findDimOverride(data: ZoneData, room: Room): ControlFinding {
+function findDimOverride(room: Room): ControlFinding {
   const { index, group, bindings } = room;
   const lights = room.lights.filter((light) => !isStoppedByButtons(index, light));
   const dimBindings = bindings.filter(({ action }) => isDimAction(action));
   if (dimBindings.length === 0 || lights.length === 0) return null;
   const fix = createFix('Clear the dim buttons', ...reduceBindings(dimBindings, omitDimming));
-  const canReturn = lights
-    .map(getLightCapabilities)
-    .every((light) => light.canSchedule && light.canStoreScenes);
-  if (!canReturn) {
+  const programs = lights.map((light) =>
+    planStoredProgram(index, createLightProfile(index, light)),
+  );
+  if (programs.some(({ entries }) => entries.length === 0)) {
     const reason =
       'A dim button overrides the sensors, and these lights never return to Auto by themselves.';
     return { status: 'toFix', reason, fix };
   }
 
   const reason = 'A dim button overrides the sensors until the lights return to Auto overnight.';
-  const { entries } = planSensorGroupProgram(data, group.id, { hasDimButton: true });
-  const lightsManualOnRoom =
-    group.turnOnMode === 'manual' && entries.some(({ source }) => source === 'nightlyReturn');
-  if (!lightsManualOnRoom) return { status: 'passing', reason, fix };
+  const hasLitReturn = programs.some((program) =>
+    program.entries.some((entry) => entry.source === 'nightlyReturn' && switchesOn(program, entry)),
+  );
+  if (group.turnOnMode !== 'manual' || !hasLitReturn) return { status: 'passing', reason, fix };
   return {
     status: 'toFix',
-    reason: `${reason} That switches on this manual-on room. A daily off timer between midnight and 6:00 avoids it.`,
+    reason: `${reason} That switches on this manual-on room. A daily off timer avoids it.`,
     fix,
   };
 }

@@ -1,13 +1,19 @@
-import { canRecall } from '../devices/lightCapabilities';
 import { updateGroup } from '../edits/groupEdits';
 import type { SceneEntry } from '../edits/sceneEdits';
-import { createLightProfile } from '../planning/lightProfiles';
-import type { CircadianProfile, Group, Scene, Timer } from '../records/schemas';
-import type { ZoneChange, ZoneData } from '../records/zoneData';
+import type { Group } from '../records/schemas';
+import type { ZoneData } from '../records/zoneData';
 import type { Requirement } from './codes';
 import { createFix, type Room, type Violation } from './findings';
 import { formatLevelWithPower, getHighestLevel, getOutputPct } from './output';
 import { TITLE_24_PARTIAL_ON_LEVEL } from './presets';
+import {
+  followsPrograms,
+  listEnabledCurves,
+  listEnabledTimers,
+  listTargetScenes,
+  updateCurve,
+  updateSceneEntries,
+} from './roomPrograms';
 
 interface TurnOnLimit {
   /** The highest level that the lights may reach by themselves. */
@@ -19,7 +25,7 @@ interface TurnOnLimit {
 }
 
 export function checkTurnOn(data: ZoneData, room: Room, maxOutputPct: number): Violation[] {
-  if (room.group.turnOnMode === 'manual') return checkManualOn(data, room);
+  if (room.group.turnOnMode === 'manual') return [];
   const maxLevel = getHighestLevel(maxOutputPct);
   const description = `The limit is ${maxOutputPct}% power.`;
   return findHighLevels(data, room, { maxLevel, fixLevel: maxLevel, description });
@@ -30,7 +36,7 @@ export function checkPartialOn(
   room: Room,
   { minOutputPct, maxOutputPct }: Extract<Requirement, { kind: 'partialOn' }>,
 ): Violation[] {
-  if (room.group.turnOnMode === 'manual') return checkManualOn(data, room);
+  if (room.group.turnOnMode === 'manual') return [];
   const fixLevel = TITLE_24_PARTIAL_ON_LEVEL;
   const fullTurnOns = findHighLevels(data, room, {
     maxLevel: 99,
@@ -46,16 +52,6 @@ export function checkPartialOn(
     ...(isTooLow ? [describeTurnOnLevel(room.group, limit)] : []),
     ...findHighLevels(data, room, limit),
   ].map((violation) => ({ ...violation, isUnconfirmed: true }));
-}
-
-export function checkManualOn(data: ZoneData, room: Room): Violation[] {
-  if (!followsPrograms(room)) return [];
-  return [...findTimersThatSwitchOn(data, room), ...findCurvesThatSwitchOn(data, room)];
-}
-
-/** Whether a scene, an on timer or a curve is set up in any of the lights. */
-function followsPrograms({ index, lights }: Room): boolean {
-  return lights.some((light) => canRecall(createLightProfile(index, light)));
 }
 
 function findHighLevels(data: ZoneData, room: Room, limit: TurnOnLimit): Violation[] {
@@ -107,60 +103,4 @@ function findHighCurves(data: ZoneData, room: Room, limit: TurnOnLimit): Violati
       fix: createFix(`Limit the rhythm to ${limit.fixLevel}%`, updateCurve(profile, { points })),
     };
   });
-}
-
-function findTimersThatSwitchOn(data: ZoneData, room: Room): Violation[] {
-  const timers = listEnabledTimers(data);
-  const timerViolations = timers
-    .filter((timer) => timer.action === 'on' && room.targetIds.has(timer.targetId))
-    .map(({ id }) => ({
-      reason: 'A timer switches on this manual-on room.',
-      fix: createFix('Turn the timer off', {
-        type: 'update',
-        collection: 'timers',
-        id,
-        fields: { enabled: false },
-      }),
-    }));
-  const sceneViolations = listTargetScenes(data, timers).flatMap((scene) => {
-    const entries = scene.entries.filter(
-      (entry) => entry.level === 0 || !room.targetIds.has(entry.groupId),
-    );
-    if (entries.length === scene.entries.length) return [];
-    return {
-      reason: `A timer recalls “${scene.name}”, which switches on this manual-on room.`,
-      fix: createFix('Leave the room out of the scene', updateSceneEntries(scene, entries)),
-    };
-  });
-  return [...timerViolations, ...sceneViolations];
-}
-
-function findCurvesThatSwitchOn(data: ZoneData, room: Room): Violation[] {
-  return listEnabledCurves(data, room).map((profile) => ({
-    reason: 'The circadian rhythm switches on this manual-on room at each of its points.',
-    fix: createFix('Turn the rhythm off', updateCurve(profile, { enabled: false })),
-  }));
-}
-
-function listEnabledTimers(data: ZoneData): Timer[] {
-  return [...data.timers.values()].filter((timer) => timer.enabled);
-}
-
-function listEnabledCurves(data: ZoneData, room: Room): CircadianProfile[] {
-  return [...room.targetIds]
-    .flatMap((id) => data.circadian.get(id) ?? [])
-    .filter((profile) => profile.enabled);
-}
-
-function listTargetScenes(data: ZoneData, triggers: { targetId: string }[]): Scene[] {
-  const targetIds = new Set(triggers.map((trigger) => trigger.targetId));
-  return [...data.scenes.values()].filter((scene) => targetIds.has(scene.id));
-}
-
-function updateSceneEntries(scene: Scene, entries: SceneEntry[]): ZoneChange {
-  return { type: 'update', collection: 'scenes', id: scene.id, fields: { entries } };
-}
-
-function updateCurve(profile: CircadianProfile, fields: Partial<CircadianProfile>): ZoneChange {
-  return { type: 'update', collection: 'circadian', id: profile.id, fields };
 }

@@ -1,8 +1,9 @@
 import { getLightCapabilities } from '../devices/lightCapabilities';
 import { updateGroup } from '../edits/groupEdits';
 import { formatCount } from '../labels';
-import { hasLitRecall, planSensorGroupProgram } from '../programs/lightProgram';
+import { createGroupProfile, planStoredProgram } from '../planning/lightProfiles';
 import { EVERY_DAY } from '../programs/localTime';
+import { hasLitRecall } from '../programs/weeklySchedule';
 import type { Group, Timer } from '../records/schemas';
 import type { ZoneData } from '../records/zoneData';
 import { formatDuration, getStageLevels, listSensorStages } from '../sensorBehaviour';
@@ -42,7 +43,7 @@ export function checkVacancy(group: Group, limit: VacancyLimit): Violation[] {
   return violations;
 }
 
-export function checkScheduledOff(data: ZoneData, { group, lights }: Room): Violation[] {
+export function checkScheduledOff(data: ZoneData, { index, group, lights }: Room): Violation[] {
   if (getStageLevels(group).vacant === 0) return [];
   const offWeekdays = [...data.timers.values()]
     .filter((timer) => timer.enabled && turnsGroupOff(data, timer, group.id))
@@ -59,7 +60,7 @@ export function checkScheduledOff(data: ZoneData, { group, lights }: Room): Viol
   }
   // A light that holds no scenes is switched off by the scheduler's own action.
   if (lights.every((light) => !getLightCapabilities(light).canTimeOutAfterRecall)) return [];
-  if (hasLitRecall(planSensorGroupProgram(data, group.id, { hasDimButton: false }))) return [];
+  if (hasLitRecall(planStoredProgram(index, createGroupProfile(index, group.id)))) return [];
   const reason =
     'The off timer only lowers the lights to their empty-room level. With an on timer as well, it turns them off.';
   return [{ reason, fix }];

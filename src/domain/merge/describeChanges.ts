@@ -2,8 +2,8 @@ import { type CollectionName, getCollection } from '../records/collections';
 import { getRecordName } from '../records/references';
 import { listRecords, type StampedRecord, type StampedZone } from '../records/stampedZone';
 import { listChangedFields } from '../records/stamps';
+import { EDITABLE_ZONE_FIELDS } from '../records/zoneData';
 
-const EDITABLE_ZONE_FIELDS = ['name', 'defaultSceneId', 'energyCode', 'timeZone'];
 /** What a phone has read from a node, and the origin of a default. No screen shows them. */
 const HIDDEN_FIELDS = ['observedProfile', 'factoryRange', 'turnOnRule', 'isDefault'];
 
@@ -22,7 +22,7 @@ export function describeChanges(local: StampedZone, merged: StampedZone): MergeC
   const changes: MergeChanges = { added: [], changed: [], removed: [] };
   const zone = merged.zone.record;
   const zoneFields = listChangedFields(local.zone.record, zone).filter((field) =>
-    EDITABLE_ZONE_FIELDS.includes(field),
+    EDITABLE_ZONE_FIELDS.some((editable) => editable === field),
   );
   if (zoneFields.length > 0) {
     changes.changed.push({ kind: 'zone', id: zone.id, name: zone.name, fields: zoneFields });

@@ -7,9 +7,27 @@ import {
   type LightLimitations,
 } from '../devices/lightCapabilities';
 import { isDimAction } from '../edits/bindingEdits';
-import type { LightProfile } from '../programs/lightProgram';
-import type { Device } from '../records/schemas';
+import { omitReturnIfFull } from '../programs/capacity';
+import { applyStoredNumbers } from '../programs/keypadScenes';
+import { type LightProfile, type LightProgram, planLightProgram } from '../programs/lightProgram';
+import type { Device, Group, RoomType } from '../records/schemas';
 import { findSensorControl, type ZoneIndex } from './zoneIndex';
+
+const DARKNESS_HAZARD_ROOM_TYPES: RoomType[] = [
+  'corridor',
+  'stairwell',
+  'restroom',
+  'warehouseAisle',
+];
+
+export function isDarknessHazard(group: Group | undefined): boolean {
+  return DARKNESS_HAZARD_ROOM_TYPES.some((roomType) => roomType === group?.roomType);
+}
+
+/** The program as a light holds it: under the keypads' scene numbers, and within its capacity. */
+export function planStoredProgram(index: ZoneIndex, light: LightProfile): LightProgram {
+  return omitReturnIfFull(applyStoredNumbers(index.keypads, planLightProgram(index.data, light)));
+}
 
 /** Each light once, also when it is in several of the groups. */
 export function listGroupLights(index: ZoneIndex, groupIds: string[]): Device[] {
@@ -20,23 +38,31 @@ export function listGroupLights(index: ZoneIndex, groupIds: string[]): Device[] 
 export function createLightProfile(index: ZoneIndex, light: Device): LightProfile {
   const groupIds = light.groupIds.filter((groupId) => index.data.groups.has(groupId));
   const sensorControl = findSensorControl(index, light);
+  const hasMotionInput = sensorControl?.hasMotionInput === true;
   return {
     ...getLightCapabilities(light),
     groupIds,
     isAutomatic: sensorControl !== undefined,
-    hasDimButton:
-      sensorControl?.hasMotionInput === true && hasDimButton(index, [light.id, ...groupIds]),
+    hasMotionInput,
+    hasDimButton: hasMotionInput && hasDimButton(index, [light.id, ...groupIds]),
+    isCalibrated: sensorControl !== undefined && sensorControl.targetLux !== null,
+    needsLitReturn: isDarknessHazard(sensorControl?.group),
   };
 }
 
 /** The profile of a light with every model, if one joined the group. */
 export function createGroupProfile(index: ZoneIndex, groupId: string): LightProfile {
   const sensors = index.sensorsByGroup.get(groupId);
+  const hasMotionInput = sensors?.hasMotionSource === true;
+  const isCalibrated = sensors !== undefined && sensors.luxSource !== null;
   return {
     ...ALL_CAPABILITIES,
     groupIds: [groupId],
-    isAutomatic: sensors !== undefined && (sensors.hasMotionSource || sensors.luxSource !== null),
-    hasDimButton: sensors?.hasMotionSource === true && hasDimButton(index, [groupId]),
+    isAutomatic: hasMotionInput || isCalibrated,
+    hasMotionInput,
+    hasDimButton: hasMotionInput && hasDimButton(index, [groupId]),
+    isCalibrated,
+    needsLitReturn: isDarknessHazard(index.data.groups.get(groupId)),
   };
 }
 

@@ -15,6 +15,7 @@ import { createZoneIndex, type ZoneIndex } from './zoneIndex';
 /** What is read from a device that is being added is left out, since refusing it would fail the add. */
 const CAPACITY_INPUTS: ChangeFilter = {
   devices: ['groupIds', 'disableMotion', 'switchMode'],
+  zone: ['workingHours', 'nightlyReturnTime', 'isNightlyReturnEnabled'],
   groups: ['mode', 'calibration'],
   scenes: 'all',
   timers: 'all',
@@ -67,8 +68,9 @@ export function checkProgramCapacity(
 function canExceedCapacity({ scenes, timers, circadian, bindings }: ZoneData): boolean {
   const copyCount = [...bindings.values()].filter(({ fixedRecall }) => fixedRecall).length;
   const pointCount = Math.max(0, ...[...circadian.values()].map(({ points }) => points.length));
-  const nightlyReturnCount = 1;
-  return scenes.size + copyCount + timers.size + pointCount + nightlyReturnCount > FIXTURE_CAPACITY;
+  // Either the nightly return or a curve's ramp, and the regulator's reset.
+  const addedCount = 2;
+  return scenes.size + copyCount + timers.size + pointCount + addedCount > FIXTURE_CAPACITY;
 }
 
 function createUsageCounter(data: ZoneData): (profile: LightProfile) => ProgramUsage {

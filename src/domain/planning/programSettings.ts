@@ -2,16 +2,16 @@ import { ModelId } from '../../mesh/models';
 import { findModelAddress, isLight } from '../devices/capabilities';
 import { getLightCapabilities } from '../devices/lightCapabilities';
 import { getTimeAddress } from '../devices/timeServer';
-import { applyStoredNumbers } from '../programs/keypadScenes';
-import { hasLitRecall, type LightProgram, planLightProgram } from '../programs/lightProgram';
+import type { LightProgram } from '../programs/lightProgram';
 import { addVacancyResets } from '../programs/vacancyReset';
+import { hasLitRecall } from '../programs/weeklySchedule';
 import type { Device, Group } from '../records/schemas';
 import { findPrimaryGroup, listOtherOutputs } from '../records/selectors';
 import { type LcProperties, listLcProperties, type SceneValue } from '../settings/setting';
 import { planLcLevel } from './daylightRegulator';
 import type { DevicePlan } from './DevicePlan';
 import { getStandbyLevel } from './lightControl';
-import { createLightProfile, memoizeByProfile } from './lightProfiles';
+import { createLightProfile, memoizeByProfile, planStoredProgram } from './lightProfiles';
 import { planDeviceConfig } from './planDeviceConfig';
 import { planSceneButtons, planUserSceneRecall, ZONE_ADDRESS } from './sceneRecall';
 import { getSceneState } from './sceneState';
@@ -27,9 +27,7 @@ const SINGLE_HOP_TTL = 0;
 
 /** Returns the function that gives every setting of a device, its scenes and schedule included. */
 export function createDevicePlanner(index: ZoneIndex): (device: Device) => DevicePlan {
-  const getProgram = memoizeByProfile((profile) =>
-    applyStoredNumbers(index.keypads, planLightProgram(index.data, profile)),
-  );
+  const getProgram = memoizeByProfile((profile) => planStoredProgram(index, profile));
   const publishersByGroup = new Map<string, Device[]>();
   const isTimePublisher = (light: Device, groupId: string): boolean => {
     const publishers =
@@ -88,10 +86,11 @@ function planScenes(
   const offMode = chooseOffMode(sensorControl, program);
   const controller = plan.getControllerSettings();
   const maxLevel = sensorControl?.group.highEndTrim ?? plan.getValue({ kind: 'trim' }) ?? 100;
-  for (const { sceneNumber, isOn, level, cctK } of scenes) {
+  for (const { sceneNumber, isOn, level, cctK, keepsVacancyLevel } of scenes) {
     // Scene Store captures the trimmed level, so another trim needs the scene stored again.
     const levels = planLcLevel(Math.min(level ?? 0, maxLevel), sensorControl?.targetLux ?? null);
-    const value: SceneValue = { mode: isOn ? 'on' : offMode, ...levels, cctK, controller };
+    const unlitMode = keepsVacancyLevel ? 'standby' : offMode;
+    const value: SceneValue = { mode: isOn ? 'on' : unlitMode, ...levels, cctK, controller };
     plan.add({ kind: 'scene', sceneNumber, value });
     markRecalledLevels(plan, getSceneState(value, plan).lcLevels);
   }

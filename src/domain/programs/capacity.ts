@@ -17,6 +17,19 @@ export function measureProgram(program: LightProgram): ProgramUsage {
   return { scenes: measureItems(program.scenes), schedule: measureItems(program.entries) };
 }
 
+/**
+ * An edit must leave room for the nightly return, but a deletion, a merge or an older zone need not.
+ * The return then gives way to what the user has set up.
+ */
+export function omitReturnIfFull(program: LightProgram): LightProgram {
+  const { scenes, entries } = program;
+  if (Math.max(scenes.length, entries.length) <= FIXTURE_CAPACITY) return program;
+  return {
+    scenes: scenes.filter(({ source }) => source !== 'nightlyReturn'),
+    entries: entries.filter(({ source }) => source !== 'nightlyReturn'),
+  };
+}
+
 function measureItems(items: { source: ProgramSource }[]): ResourceUsage {
   const usage = { scenes: 0, timers: 0, circadian: 0, nightlyReturn: 0 };
   for (const { source } of items) usage[source]++;

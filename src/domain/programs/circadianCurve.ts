@@ -1,5 +1,6 @@
-import type { CircadianProfile } from '../records/schemas';
-import { MINUTES_PER_DAY, parseTimeOfDay, wrapMinuteOfDay } from './localTime';
+import type { CircadianProfile, WorkingHours } from '../records/schemas';
+import { EVERY_DAY, MINUTES_PER_DAY, parseTimeOfDay, wrapMinuteOfDay } from './localTime';
+import { getOpenWeekdays } from './workingHours';
 
 export type CircadianPoint = CircadianProfile['points'][number];
 
@@ -17,12 +18,21 @@ export interface CurveStep {
   intervalMinutes: number;
   startMinute: number;
   fadeS: number;
+  weekdays: number;
+  /**
+   * `lit` brings the light to `to.level`. The others recall Standby, so `to.level` is only the
+   * turn-on level. A `ramp` directly follows a `standby` step, and fades only the colour temperature.
+   */
+  kind: 'lit' | 'standby' | 'ramp';
 }
 
 export const CCT_STEP_K = 50;
 export const SHORT_FADE_S = 2;
 /** A lower point would darken an occupied room. */
 export const MIN_AUTOMATIC_POINT_LEVEL = 10;
+
+/** Lets the short fade of the preceding step end. */
+const RAMP_DELAY_S = SHORT_FADE_S + 1;
 
 /** A transition time has at most 62 steps of 10 s or 10 min (Mesh Model 1.1, section 3.1.3). */
 const LONG_FADE_STEP_MINUTES = 10;
@@ -58,7 +68,36 @@ export function listCurveSteps(points: CircadianPoint[], isAutomatic: boolean): 
       intervalMinutes,
       startMinute: wrapMinuteOfDay(pointMinute - fadeMinutes),
       fadeS: fadeMinutes * 60 || SHORT_FADE_S,
+      weekdays: EVERY_DAY,
+      kind: 'lit',
     };
+  });
+}
+
+/**
+ * The curve as lights with motion input follow it. A point in working hours is lit, on working days.
+ * Any other is a Standby recall. A ramp joins two such points that enclose the working hours.
+ */
+export function listSensorCurveSteps(points: CircadianPoint[], hours: WorkingHours): CurveStep[] {
+  return listCurveSteps(points, true).flatMap((step): CurveStep[] => {
+    const { from, to, pointMinute, intervalMinutes } = step;
+    const openWeekdays = getOpenWeekdays(hours, pointMinute);
+    if (openWeekdays !== 0) return [{ ...step, weekdays: openWeekdays }];
+
+    const previousMinute = wrapMinuteOfDay(pointMinute - intervalMinutes);
+    const enclosesWorkingHours =
+      getOpenWeekdays(hours, previousMinute) === 0 &&
+      wrapMinuteOfDay(parseTimeOfDay(hours.start) - previousMinute) < intervalMinutes;
+    if (!enclosesWorkingHours) return [{ ...step, kind: 'standby' }];
+
+    const ramp: CurveStep = {
+      ...step,
+      kind: 'ramp',
+      to: { level: from.level, cctK: to.cctK },
+      startMinute: previousMinute + RAMP_DELAY_S / 60,
+      fadeS: getLongestFadeMinutes(intervalMinutes - 1) * 60,
+    };
+    return to.level === from.level ? [ramp] : [ramp, { ...step, kind: 'standby', from: ramp.to }];
   });
 }
 

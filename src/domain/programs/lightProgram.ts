@@ -1,23 +1,38 @@
-import { ALL_CAPABILITIES, canRecall, type LightCapabilities } from '../devices/lightCapabilities';
+import { canRecall, type LightCapabilities } from '../devices/lightCapabilities';
 import type { SceneEntry } from '../edits/sceneEdits';
-import { MAX_CCT_K, MIN_CCT_K, type Scene, type Timer } from '../records/schemas';
+import type { Scene, Timer } from '../records/schemas';
 import type { ZoneData } from '../records/zoneData';
 import {
-  CCT_STEP_K,
   type CircadianPoint,
   type CurveStep,
   findCurrentStep,
+  getCurveValue,
   listCurveSteps,
+  listSensorCurveSteps,
+  roundCct,
   SHORT_FADE_S,
 } from './circadianCurve';
-import { EVERY_DAY, parseTimeOfDay } from './localTime';
+import { parseTimeOfDay } from './localTime';
+import {
+  EMPTY_PROGRAM,
+  holdsScenes,
+  limitState,
+  planHiddenRecall,
+  type Timing,
+} from './hiddenScenes';
+import { getOffWeekdays, isKeptOff, moveEarlier, switchesOn } from './weeklySchedule';
+import { getNightlyReturn, getWorkingHours } from './workingHours';
 
 /** All that a light's program depends on. Lights with equal profiles have equal programs. */
 export interface LightProfile extends LightCapabilities {
   groupIds: string[];
   isAutomatic: boolean;
+  hasMotionInput: boolean;
   /** Whether a dim button can stop the timeout of a light with motion input. */
   hasDimButton: boolean;
+  isCalibrated: boolean;
+  /** Whether sudden darkness is a hazard in the light's room. */
+  needsLitReturn: boolean;
 }
 
 export interface SceneState {
@@ -26,6 +41,8 @@ export interface SceneState {
   level: number | null;
   /** Null is the colour temperature that the light has when the scene is stored. */
   cctK: number | null;
+  /** Marks a Standby scene that no user asked to be off, so it is never stored as `darkStandby`. */
+  keepsVacancyLevel?: boolean;
 }
 
 export type ProgramSource = 'scenes' | 'timers' | 'circadian' | 'nightlyReturn';
@@ -39,7 +56,7 @@ export interface WeeklyAction {
   secondOfDay: number;
   weekdays: number;
   action: 'on' | 'off' | 'recall';
-  /** 0 unless `action` is `recall`. */
+  /** For `on` and `off`: 0, or the scene without which the entry must not be written. */
   sceneNumber: number;
   fadeS: number;
 }
@@ -54,37 +71,17 @@ export interface LightProgram {
   entries: ProgramEntry[];
 }
 
-const FIRST_HIDDEN_SCENE_NUMBER = 256;
-export const NIGHTLY_RETURN_TIME = '04:00';
-
-/** A daily recall up to this time already ends a manual override before the morning. */
-export const MORNING_MINUTE_OF_DAY = 6 * 60;
 /** Makes a timer prevail over a circadian point of the same minute. */
 const TIMER_DELAY_AFTER_POINT_S = 5;
-const LEVEL_CODE_COUNT = 102;
-const CCT_CODE_COUNT = (MAX_CCT_K - MIN_CCT_K) / CCT_STEP_K + 2;
-const EMPTY_PROGRAM: LightProgram = { scenes: [], entries: [] };
+export const REGULATOR_RESET_LEAD_S = 2;
 
 export function planLightProgram(data: ZoneData, light: LightProfile): LightProgram {
-  const parts = [
+  return mergePrograms([
     ...[...data.scenes.values()].map((scene) => planScene(scene, light)),
-    planCircadian(findLightCurve(data, light), light),
-    ...[...data.timers.values()]
-      .filter((timer) => timer.enabled)
-      .map((timer) => planTimer(data, timer, light)),
-  ];
-  const program = mergePrograms(parts);
-  return mergePrograms([program, planNightlyReturn(data, light, program)]);
-}
-
-/** The program of a light with every model, in a group with motion sensors. */
-export function planSensorGroupProgram(
-  data: ZoneData,
-  groupId: string,
-  { hasDimButton }: Pick<LightProfile, 'hasDimButton'>,
-): LightProgram {
-  const light = { ...ALL_CAPABILITIES, groupIds: [groupId], isAutomatic: true, hasDimButton };
-  return planLightProgram(data, light);
+    planCircadian(data, findLightCurve(data, light), light),
+    planEnabledTimers(data, light),
+    getNightlyReturn(data.zone).enabled ? planNightlyReturn(data, light) : EMPTY_PROGRAM,
+  ]);
 }
 
 export function planScene(scene: Scene, light: LightProfile): LightProgram {
@@ -94,14 +91,39 @@ export function planScene(scene: Scene, light: LightProfile): LightProgram {
   return { scenes: [{ ...limitState(state, light), sceneNumber, source: 'scenes' }], entries: [] };
 }
 
-export function planCircadian(points: CircadianPoint[], light: LightProfile): LightProgram {
+export function planCircadian(
+  data: ZoneData,
+  points: CircadianPoint[],
+  light: LightProfile,
+): LightProgram {
+  if (points.length === 0) return EMPTY_PROGRAM;
+  const timers = planEnabledTimers(data, light);
+  const steps = listLightCurveSteps(data, light, points).filter(
+    ({ kind, from, to }) => kind !== 'ramp' || (light.canChangeCct && from.cctK !== to.cctK),
+  );
+  const returnStep = steps.find(({ kind }) => kind === 'standby');
   return mergePrograms(
-    listCurveSteps(points, light.isAutomatic).map((step) => {
-      const state = { ...step.to, isOn: step.to.level > 0 };
-      const timing = { secondOfDay: step.startMinute * 60, weekdays: EVERY_DAY, fadeS: step.fadeS };
-      return planHiddenRecall(light, state, timing, 'circadian');
+    steps.map((step) => {
+      const { kind, to, startMinute, weekdays, fadeS } = step;
+      const timing = { secondOfDay: Math.round(startMinute * 60), weekdays, fadeS };
+      if (kind !== 'lit') {
+        const keepsVacancyLevel = !isKeptOff(timers, timing.secondOfDay);
+        const state = { ...to, isOn: false, keepsVacancyLevel };
+        const recall = planHiddenRecall(light, state, timing, 'circadian');
+        return step === returnStep ? addRegulatorReset(light, recall) : recall;
+      }
+      // Without motion input, nothing would switch the light off again.
+      if (!light.hasMotionInput) {
+        timing.weekdays &= ~getOffWeekdays(timers, timing.secondOfDay, getWorkingHours(data.zone));
+      }
+      return planHiddenRecall(light, { ...to, isOn: to.level > 0 }, timing, 'circadian');
     }),
   );
+}
+
+function planEnabledTimers(data: ZoneData, light: LightProfile): LightProgram {
+  const timers = [...data.timers.values()].filter((timer) => timer.enabled);
+  return mergePrograms(timers.map((timer) => planTimer(data, timer, light)));
 }
 
 /** Plans the timer as if it were enabled. */
@@ -121,11 +143,16 @@ export function planTimer(data: ZoneData, timer: Timer, light: LightProfile): Li
   if (timer.targetType === 'group') {
     if (!light.groupIds.includes(timer.targetId)) return EMPTY_PROGRAM;
     const isOn = timer.action !== 'off';
-    if (!light.isAutomatic) return planSwitching(isOn, timing);
+    const state = { ...getBaseState(steps, minuteOfDay), isOn };
+    if (!light.isAutomatic) {
+      // The curve pauses after an off timer, so an on timer rejoins it.
+      const rejoinsCurve = isOn && (state.level ?? 0) > 0 && holdsScenes(light);
+      if (!rejoinsCurve) return planSwitching(isOn, timing);
+    }
     // Such firmware stays automatic after an off action.
     if (!canRecall(light)) return isOn ? EMPTY_PROGRAM : planSwitching(false, timing);
     // Otherwise the scheduler's own on and off actions end automatic control.
-    return planHiddenRecall(light, { ...getBaseState(steps, minuteOfDay), isOn }, timing, 'timers');
+    return planHiddenRecall(light, state, timing, 'timers');
   }
 
   const scene = data.scenes.get(timer.targetId);
@@ -142,66 +169,59 @@ export function planTimer(data: ZoneData, timer: Timer, light: LightProfile): Li
   };
 }
 
-/** Whether a scheduler entry recalls a scene that is on. */
-export function hasLitRecall({ scenes, entries }: LightProgram): boolean {
-  return scenes.some(
-    ({ isOn, sceneNumber }) => isOn && entries.some((entry) => entry.sceneNumber === sceneNumber),
-  );
+/**
+ * Ends a dim button's override and a scene's level. Plans it as if it were enabled. A curve's Standby
+ * step does the same, and another recall could end its ramp, so it takes the place of the return.
+ */
+export function planNightlyReturn(data: ZoneData, light: LightProfile): LightProgram {
+  if (!needsNightlyReturn(data, light)) return EMPTY_PROGRAM;
+  const steps = listLightCurveSteps(data, light);
+  if (steps.some(({ kind }) => kind === 'standby')) return EMPTY_PROGRAM;
+
+  const { time, weekdays } = getNightlyReturn(data.zone);
+  const minuteOfDay = parseTimeOfDay(time);
+  const secondOfDay = minuteOfDay * 60;
+  const timers = planEnabledTimers(data, light);
+  const isOffByTimer = isKeptOff(timers, secondOfDay);
+  if (light.needsLitReturn && isOffByTimer) return EMPTY_PROGRAM;
+
+  // A timer of the same minute prevails.
+  const freeWeekdays = timers.entries
+    .filter((entry) => entry.secondOfDay === secondOfDay)
+    .reduce((remaining, entry) => remaining & ~entry.weekdays, weekdays);
+  const state = {
+    ...getBaseState(steps, minuteOfDay),
+    isOn: light.needsLitReturn,
+    keepsVacancyLevel: !light.needsLitReturn && !isOffByTimer,
+  };
+  const timing = { secondOfDay, weekdays: freeWeekdays, fadeS: SHORT_FADE_S };
+  return addRegulatorReset(light, planHiddenRecall(light, state, timing, 'nightlyReturn'));
 }
 
-/** Equal for two entries that do the same. */
-export function listActionFields(entry: WeeklyAction): (string | number)[] {
-  return [entry.secondOfDay, entry.weekdays, entry.action, entry.sceneNumber, entry.fadeS];
+function needsNightlyReturn(data: ZoneData, light: LightProfile): boolean {
+  if (!light.hasMotionInput) return false;
+  const hasLitScene = [...data.scenes.values()].some((scene) => findSceneState(scene, light)?.isOn);
+  return hasLitScene || light.hasDimButton || light.isCalibrated;
 }
-
-type Timing = Pick<WeeklyAction, 'secondOfDay' | 'weekdays' | 'fadeS'>;
 
 /**
- * A dim button ends automatic control until the next recall. The scene is lit, because a scene in
- * Standby would darken an occupied room.
+ * After its lux sensor dies, the regulator keeps full output until LC Mode is switched off, which the
+ * scheduler's own actions do. The recall that follows switches it on again.
  */
-function planNightlyReturn(
-  data: ZoneData,
-  light: LightProfile,
-  program: LightProgram,
-): LightProgram {
-  const hasNightlyRecall = program.entries.some(
-    (entry) => entry.weekdays === EVERY_DAY && entry.secondOfDay <= MORNING_MINUTE_OF_DAY * 60,
-  );
-  const isNeeded = light.isAutomatic && light.hasDimButton && !hasNightlyRecall;
-  if (!isNeeded) return EMPTY_PROGRAM;
-  const minuteOfDay = parseTimeOfDay(NIGHTLY_RETURN_TIME);
-  const state = { ...getBaseState(listLightCurveSteps(data, light), minuteOfDay), isOn: true };
-  const timing = { secondOfDay: minuteOfDay * 60, weekdays: EVERY_DAY, fadeS: SHORT_FADE_S };
-  return planHiddenRecall(light, state, timing, 'nightlyReturn');
+function addRegulatorReset(light: LightProfile, recalls: LightProgram): LightProgram {
+  if (!light.isCalibrated) return recalls;
+  const resets = recalls.entries.map((recall): ProgramEntry => ({
+    ...moveEarlier(recall, REGULATOR_RESET_LEAD_S),
+    action: switchesOn(recalls, recall) ? 'on' : 'off',
+    fadeS: 0,
+    source: 'nightlyReturn',
+  }));
+  return { scenes: recalls.scenes, entries: [...recalls.entries, ...resets] };
 }
 
 function planSwitching(isOn: boolean, timing: Timing): LightProgram {
   const action = isOn ? 'on' : 'off';
   return { scenes: [], entries: [{ ...timing, action, sceneNumber: 0, source: 'timers' }] };
-}
-
-function planHiddenRecall(
-  light: LightProfile,
-  requestedState: SceneState,
-  timing: Timing,
-  source: ProgramSource,
-): LightProgram {
-  if (!holdsScenes(light) || !light.canSchedule) return EMPTY_PROGRAM;
-  const state = limitState(requestedState, light);
-  const sceneNumber = getHiddenSceneNumber(state);
-  return {
-    scenes: [{ ...state, sceneNumber, source }],
-    entries: [{ ...timing, action: 'recall', sceneNumber, source }],
-  };
-}
-
-/** The number encodes the state, so equal scenes share a number and two phones cannot collide. */
-function getHiddenSceneNumber({ isOn, level, cctK }: SceneState): number {
-  const levelCode = level === null ? 0 : level + 1;
-  const cctCode = cctK === null ? 0 : (cctK - MIN_CCT_K) / CCT_STEP_K + 1;
-  const code = (Number(isOn) * CCT_CODE_COUNT + cctCode) * LEVEL_CODE_COUNT + levelCode;
-  return FIRST_HIDDEN_SCENE_NUMBER + code;
 }
 
 /** A light in several groups of a scene takes the entry of the first of them. */
@@ -216,14 +236,6 @@ function findSceneState(scene: Scene, light: LightProfile): SceneState | undefin
   return { isOn, level: isOn ? entry.level : null, cctK: entry.cctK };
 }
 
-function limitState(state: SceneState, light: LightProfile): SceneState {
-  return { ...state, cctK: light.canChangeCct ? state.cctK : null };
-}
-
-function holdsScenes(light: LightProfile): boolean {
-  return light.canStoreScenes && canRecall(light);
-}
-
 /** A light follows the curve of the first of its groups that has one enabled. */
 function findLightCurve(data: ZoneData, light: LightProfile): CircadianPoint[] {
   const profile = light.groupIds
@@ -232,13 +244,27 @@ function findLightCurve(data: ZoneData, light: LightProfile): CircadianPoint[] {
   return profile?.points ?? [];
 }
 
-function listLightCurveSteps(data: ZoneData, light: LightProfile): CurveStep[] {
-  return listCurveSteps(findLightCurve(data, light), light.isAutomatic);
+/** The curve as the light follows it. `points` defaults to its own curve. */
+export function listLightCurveSteps(
+  data: ZoneData,
+  light: LightProfile,
+  points = findLightCurve(data, light),
+): CurveStep[] {
+  return light.hasMotionInput
+    ? listSensorCurveSteps(points, getWorkingHours(data.zone))
+    : listCurveSteps(points, light.isAutomatic);
 }
 
 /** A recall replaces the turn-on level and colour temperature, so it repeats the curve's. */
-function getBaseState(steps: CurveStep[], minuteOfDay: number): Omit<SceneState, 'isOn'> {
-  return steps.length === 0 ? { level: null, cctK: null } : findCurrentStep(steps, minuteOfDay).to;
+function getBaseState(steps: CurveStep[], minuteOfDay: number): Pick<SceneState, 'level' | 'cctK'> {
+  if (steps.length === 0) return { level: null, cctK: null };
+  const { kind, to } = findCurrentStep(steps, minuteOfDay);
+  return kind === 'ramp' ? { ...to, cctK: roundCct(getCurveValue(steps, minuteOfDay).cctK) } : to;
+}
+
+/** Equal for two entries that do the same. */
+export function listActionFields(entry: WeeklyAction): (string | number)[] {
+  return [entry.secondOfDay, entry.weekdays, entry.action, entry.sceneNumber, entry.fadeS];
 }
 
 function mergePrograms(programs: LightProgram[]): LightProgram {

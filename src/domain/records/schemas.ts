@@ -37,6 +37,16 @@ const MAX_REVISION = 9_999_999_999;
 
 export const energyCodeSchema = z.enum(['iecc2021', 'ashrae901', 'title24']);
 
+/** Bit 0 is Monday. */
+const weekdaysSchema = z.int().min(1).max(0x7f);
+
+/** A shift starts on each of `weekdays`. It ends on the next day unless `end` is later than `start`. */
+const workingHoursSchema = z.object({
+  weekdays: weekdaysSchema,
+  start: timeOfDaySchema,
+  end: timeOfDaySchema,
+});
+
 export const zoneSchema = z.object({
   /** Part of every storage key of the zone. */
   id: idSchema.regex(/^[\w-]+$/),
@@ -56,6 +66,11 @@ export const zoneSchema = z.object({
     .string()
     .regex(/^[\w/+-]{1,64}$/)
     .optional(),
+  /** Read it through `getWorkingHours`. */
+  workingHours: workingHoursSchema.optional(),
+  /** Read both through `getNightlyReturn`. */
+  nightlyReturnTime: timeOfDaySchema.optional(),
+  isNightlyReturnEnabled: z.boolean().optional(),
 });
 
 export const roomTypeSchema = z.enum([
@@ -119,8 +134,7 @@ export const sceneSchema = z.object({
 export const timerSchema = z.object({
   id: idSchema,
   time: timeOfDaySchema,
-  /** Bit 0 is Monday. */
-  weekdays: z.int().min(1).max(0x7f),
+  weekdays: weekdaysSchema,
   targetType: z.enum(['group', 'scene']),
   targetId: idSchema,
   action: z.enum(['on', 'off', 'recall']),
@@ -195,6 +209,7 @@ export interface ZoneRecords {
 export type Block = z.infer<typeof blockSchema>;
 export type EnergyCode = z.infer<typeof energyCodeSchema>;
 export type Zone = z.infer<typeof zoneSchema>;
+export type WorkingHours = z.infer<typeof workingHoursSchema>;
 export type RoomType = z.infer<typeof roomTypeSchema>;
 export type SensorSettings = z.infer<typeof sensorSettingsSchema>;
 export type Calibration = z.infer<typeof calibrationSchema>;

@@ -24,19 +24,31 @@ type RecordChange<Name extends CollectionName> =
   | { type: 'update'; collection: Name; id: string; fields: Partial<ZoneRecords[Name]> }
   | { type: 'delete'; collection: Name; id: string };
 
+export const EDITABLE_ZONE_FIELDS = [
+  'name',
+  'defaultSceneId',
+  'energyCode',
+  'timeZone',
+  'workingHours',
+  'nightlyReturnTime',
+  'isNightlyReturnEnabled',
+] as const;
+
+type EditableZoneField = (typeof EDITABLE_ZONE_FIELDS)[number];
+
 /** An edit is a pure function from `ZoneData` to a list of changes. */
 export type ZoneChange =
   | { [Name in CollectionName]: RecordChange<Name> }[CollectionName]
-  | {
-      type: 'updateZone';
-      fields: Partial<Pick<Zone, 'name' | 'defaultSceneId' | 'energyCode' | 'timeZone'>>;
-    };
+  | { type: 'updateZone'; fields: Partial<Pick<Zone, EditableZoneField>> };
 
 /** By collection: the fields whose update counts, or `all` for every put and update. */
-export type ChangeFilter = { [Name in CollectionName]?: (keyof ZoneRecords[Name])[] | 'all' };
+export type ChangeFilter = { [Name in CollectionName]?: (keyof ZoneRecords[Name])[] | 'all' } & {
+  zone?: EditableZoneField[];
+};
 
 export function includesChange(changes: readonly ZoneChange[], filter: ChangeFilter): boolean {
   return changes.some((change) => {
+    if (change.type === 'updateZone') return filter.zone?.some((field) => field in change.fields);
     if (change.type !== 'put' && change.type !== 'update') return false;
     const fields = filter[change.collection] ?? [];
     if (fields === 'all') return true;

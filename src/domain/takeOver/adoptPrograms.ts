@@ -6,9 +6,9 @@ import { mapInSteps, type Steps } from '../../runtime/steps';
 import { findModelAddress, isLight } from '../devices/capabilities';
 import { type TimerDraft } from '../edits/timerEdits';
 import { createLightProfile, memoizeByProfile } from '../planning/lightProfiles';
+import { isReturnAction } from '../planning/nightlyReturn';
 import { createZoneIndex, type ZoneIndex } from '../planning/zoneIndex';
 import {
-  type LightProgram,
   listActionFields,
   planLightProgram,
   planTimer,
@@ -47,7 +47,7 @@ export function* adoptTimers(site: TakeOverSite): Steps<void> {
           listEntries(site, light).some((each) => isEntryOfTimer(index, light, each, timer));
         const isCovered = (light: Device): boolean =>
           findTimer(index, light, entry) !== undefined ||
-          isNightlyReturn(planLightProgram(index.data, createLightProfile(index, light)), entry);
+          isReturnAction(index.data.zone, toAction(entry));
         if (!lights.every(isHeld) || lights.every(isCovered)) continue;
         // Unlike `createTimer`, this keeps two opposite timers that the lights already run.
         site.draft.apply([{ type: 'put', collection: 'timers', record: timer }]);
@@ -69,7 +69,7 @@ export function* comparePrograms(site: TakeOverSite, index: ZoneIndex): Steps<Ta
       const held = toAction(entry);
       const timer = findTimer(index, device, entry);
       if (timer) notes.push(createNote({ kind: 'timer', timerId: timer.id }, device));
-      if (timer || isNightlyReturn(program, entry)) {
+      if (timer || isReturnAction(index.data.zone, held)) {
         keptActions.push(held);
         continue;
       }
@@ -140,12 +140,6 @@ function formatEntryTime({ secondOfDay }: WeeklyAction): string {
 
 function isSameAction(first: WeeklyAction, second: WeeklyAction): boolean {
   return listActionFields(first).join() === listActionFields(second).join();
-}
-
-function isNightlyReturn({ entries }: LightProgram, entry: HeldEntry): boolean {
-  return entries.some(
-    (planned) => planned.source === 'nightlyReturn' && isSameAction(planned, toAction(entry)),
-  );
 }
 
 function findTimer(index: ZoneIndex, light: Device, entry: HeldEntry): Timer | undefined {

@@ -2,7 +2,14 @@ import { findDefaultScene, listScenes } from '../../domain/edits/sceneEdits';
 import { findTargetName } from '../../domain/edits/targetUsage';
 import { listTimers } from '../../domain/edits/timerEdits';
 import { BUTTON_ACTION_LABELS } from '../../domain/labels';
+import { listReturnGroups } from '../../domain/planning/nightlyReturn';
+import { createZoneIndex } from '../../domain/planning/zoneIndex';
 import { EVERY_DAY } from '../../domain/programs/localTime';
+import {
+  getNightlyReturn,
+  getWorkingHours,
+  isAlwaysOpen,
+} from '../../domain/programs/workingHours';
 import { html, type Html } from './html';
 import {
   formatDate,
@@ -34,19 +41,52 @@ export function renderTimers(input: ReportInput): Html {
   const { timeZone } = input.data.zone;
   const rows = listTimers(input.data).map((timer) => [
     html`<b>${formatTime(input, timer.time)}</b>`,
-    timer.weekdays === EVERY_DAY
-      ? 'Every day'
-      : WEEKDAY_NAMES.filter((_, index) => timer.weekdays & (1 << index)).join(', '),
+    formatWeekdays(timer.weekdays),
     html`${BUTTON_ACTION_LABELS[timer.action]}
       <bdi>${findTargetName(input.data, timer) ?? 'Removed'}</bdi>`,
-    timer.enabled ? renderStatus('success', 'Enabled') : renderStatus('neutral', 'Disabled'),
+    renderEnabled(timer.enabled),
   ]);
   return renderSection('Timers', [
-    renderTable({ Time: 22, Days: 29, Action: 32, State: 17 }, rows),
+    renderTable({ Time: 22, Days: 29, Action: 32, State: 17 }, [...listReturnRows(input), ...rows]),
+    html`<p>Working hours: ${describeWorkingHours(input)}.</p>`,
     timeZone !== undefined &&
       html`<p class="secondary">Timers and curves follow the time zone ${timeZone}.</p>`,
     renderManualClockChange(input),
   ]);
+}
+
+function formatWeekdays(weekdays: number): string {
+  if (weekdays === EVERY_DAY) return 'Every day';
+  return WEEKDAY_NAMES.filter((_, index) => weekdays & (1 << index)).join(', ');
+}
+
+function renderEnabled(isEnabled: boolean): Html {
+  return isEnabled ? renderStatus('success', 'Enabled') : renderStatus('neutral', 'Disabled');
+}
+
+function describeWorkingHours(input: ReportInput): string {
+  const hours = getWorkingHours(input.data.zone);
+  if (isAlwaysOpen(hours)) return 'always open, so there is no nightly return';
+  const end = `${formatTime(input, hours.end)}${hours.end <= hours.start ? ' on the next day' : ''}`;
+  return `${formatWeekdays(hours.weekdays)}, ${formatTime(input, hours.start)} to ${end}`;
+}
+
+function listReturnRows(input: ReportInput): (Html | string)[][] {
+  const { time, weekdays, enabled } = getNightlyReturn(input.data.zone);
+  const { standby, lit, omitted } = listReturnGroups(createZoneIndex(input.data));
+  const kinds = [
+    { groups: standby, action: 'Nightly return, lights off', state: renderEnabled(enabled) },
+    { groups: lit, action: 'Nightly return, lit for one timeout', state: renderEnabled(enabled) },
+    { groups: omitted, action: 'Nightly return', state: renderStatus('warning', 'Doesn’t fit') },
+  ];
+  return kinds
+    .filter(({ groups }) => groups.length > 0)
+    .map(({ groups, action, state }) => [
+      html`<b>${formatTime(input, time)}</b>`,
+      formatWeekdays(weekdays),
+      html`${action}: <bdi>${groups.map(({ name }) => name).join(', ')}</bdi>`,
+      state,
+    ]);
 }
 
 function renderManualClockChange(input: ReportInput): Html | null {

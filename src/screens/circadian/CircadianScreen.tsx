@@ -32,18 +32,22 @@ import { STORING_WARNING, StoringNotice } from '../programs/StoringNotice';
 import { useProgramEdit } from '../programs/useProgramEdit';
 import { OtherTimeZoneRow } from '../timeZone/TimeZoneRow';
 import { UpdateWarning } from '../update/UpdateNotices';
+import { WorkingHoursRow } from '../workingHours/WorkingHoursRow';
 import { CurveCard } from './CurveCard';
+import { describePointEffect, type PointEffect } from './describePoint';
+import { LitPointsWarning } from './LitPointsWarning';
 import { PointRows } from './PointRows';
 import { PointSheet } from './PointSheet';
 
-function describeFollowing(isAutomatic: boolean, hasMotionSources: boolean): string {
+function describeFollowing(isAutomatic: boolean, hasMotionInput: boolean): string {
+  const minLevel = formatPercent(MIN_AUTOMATIC_POINT_LEVEL);
+  if (hasMotionInput) {
+    return `The sensors switch the lights, and the curve sets their colour and the level that they come on to (at least ${minLevel}).`;
+  }
   const movement = isAutomatic
-    ? `With sensors, the lights change quickly at each point and never go below ${formatPercent(MIN_AUTOMATIC_POINT_LEVEL)}.`
+    ? `With a daylight sensor, the lights change quickly at each point and never go below ${minLevel}.`
     : 'Without sensors, the lights fade slowly from point to point.';
-  const emptyRoom = hasMotionSources
-    ? 'In an empty room, each point turns them on until the sensors time out.'
-    : 'The curve turns them on in an empty room too.';
-  return `${movement} ${emptyRoom}`;
+  return `${movement} The curve turns them on in an empty room too. After an off timer it waits for an on timer or the next working hours.`;
 }
 
 const CurveSavedStatus = observer(function CurveSavedStatus({
@@ -62,7 +66,7 @@ const CircadianEditor = observer(function CircadianEditor({
 }: {
   group: Group;
 }): ReactElement {
-  const { circadian, groups } = useZoneSession();
+  const { circadian } = useZoneSession();
   const showToast = useToast();
   const { runEdit, capacitySheet } = useProgramEdit();
   const [editedPoints, setEditedPoints] = useState<CircadianPoint[] | null>(null);
@@ -77,6 +81,7 @@ const CircadianEditor = observer(function CircadianEditor({
   useLeaveConfirmation(hasEdits);
 
   const isAutomatic = circadian.isAutomatic(group.id);
+  const hasMotionInput = circadian.hasMotionInput(group.id);
   const minLevel = isAutomatic ? MIN_AUTOMATIC_POINT_LEVEL : 0;
   const limitations = circadian.getLimitations(group.id);
   const { lightCount } = limitations;
@@ -90,6 +95,8 @@ const CircadianEditor = observer(function CircadianEditor({
     points.filter((_, otherIndex) => otherIndex !== index);
   const setPoint = (index: number, point: CircadianPoint): void =>
     setEditedPoints([...points.slice(0, index), point, ...points.slice(index + 1)]);
+  const getEffect = (point: CircadianPoint, curve = points): PointEffect | null =>
+    hasMotionInput ? describePointEffect(circadian.getSteps(group.id, curve), point.time) : null;
   const saveCurve = (): void => {
     if (!runEdit(() => circadian.save(group.id, { enabled: true, points }))) return;
     setEditedPoints(null);
@@ -110,6 +117,7 @@ const CircadianEditor = observer(function CircadianEditor({
         takenTimes={listOtherPoints(index).map(({ time }) => time)}
         minLevel={minLevel}
         hasCct={canShowCct(limitations)}
+        getEffect={(next) => getEffect(next, [...listOtherPoints(index), next])}
         onDone={(next) => setPoint(index, next)}
         onDelete={point && deletePoint}
         onClose={() => setOpenIndex(null)}
@@ -157,20 +165,27 @@ const CircadianEditor = observer(function CircadianEditor({
                 onPointPress={setOpenIndex}
               />
               {!hasEdits && <CurveSavedStatus groupId={group.id} />}
+              {hasMotionInput && (
+                <LitPointsWarning groupId={group.id} points={points} onReplace={setEditedPoints} />
+              )}
               <OtherTimeZoneRow />
               <StoringNotice />
               <LimitationsBanner limitations={limitations} feature="circadian" />
-              <Footnote>
-                {describeFollowing(isAutomatic, groups.hasMotionSources(group.id))}
-              </Footnote>
+              <Footnote>{describeFollowing(isAutomatic, hasMotionInput)}</Footnote>
             </>
           }
           second={
             <>
-              <PointRows points={points} minLevel={minLevel} onPointPress={setOpenIndex} />
+              <PointRows
+                points={points}
+                minLevel={minLevel}
+                getEffect={getEffect}
+                onPointPress={setOpenIndex}
+              />
               {points.length >= MAX_CIRCADIAN_POINT_COUNT && (
                 <Footnote>{`A curve has at most ${MAX_CIRCADIAN_POINT_COUNT} points.`}</Footnote>
               )}
+              {hasMotionInput && <WorkingHoursRow position="only" />}
               <Footnote>{STORING_WARNING}</Footnote>
             </>
           }

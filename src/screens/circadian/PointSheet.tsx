@@ -1,15 +1,15 @@
 import { compareShallow } from 'mobx';
 import { useRef, useState, type ReactElement } from 'react';
 import { roundCct, type CircadianPoint } from '../../domain/programs/circadianCurve';
-import { formatTimeOfDay, MINUTES_PER_DAY, parseTimeOfDay } from '../../domain/programs/localTime';
 import { MIN_CIRCADIAN_POINT_COUNT } from '../../domain/records/schemas';
 import { FieldError } from '../../ui/inputs/TextField';
 import { Sheet, type SheetHandle } from '../../ui/overlays/Sheet';
 import { RowGroup } from '../../ui/rows/RowGroup';
-import { Stepper } from '../../ui/values/Stepper';
-import { useClockTimeFormat } from '../common/formatting';
+import { Banner } from '../../ui/status/Banner';
 import { DUPLICATE_POINT_MESSAGE } from '../errors/errorMessages';
 import { LightValueFields } from '../programs/LightValueFields';
+import { TimeStepper } from '../timers/TimeStepper';
+import type { PointEffect } from './describePoint';
 
 interface PointSheetProps {
   title: string;
@@ -18,6 +18,7 @@ interface PointSheetProps {
   takenTimes: string[];
   minLevel: number;
   hasCct: boolean;
+  getEffect: (point: CircadianPoint) => PointEffect | null;
   /** Called after `onClose`, as is `onDelete`. */
   onDone: (point: CircadianPoint) => void;
   /** Leave it out for a new point. */
@@ -27,10 +28,10 @@ interface PointSheetProps {
 
 export function PointSheet(props: PointSheetProps): ReactElement {
   const { title, initialPoint, takenTimes, minLevel, hasCct, onDone, onDelete, onClose } = props;
-  const timeFormat = useClockTimeFormat();
   const sheetRef = useRef<SheetHandle>(null);
   const [point, setPoint] = useState(initialPoint);
   const isTimeTaken = takenTimes.includes(point.time);
+  const effect = isTimeTaken ? null : props.getEffect(point);
   const isPointRequired = takenTimes.length < MIN_CIRCADIAN_POINT_COUNT;
   return (
     <Sheet
@@ -60,16 +61,14 @@ export function PointSheet(props: PointSheetProps): ReactElement {
       }
     >
       <RowGroup>
-        <Stepper
+        <TimeStepper
           label="Time"
-          value={parseTimeOfDay(point.time)}
-          min={0}
-          max={MINUTES_PER_DAY - 1}
-          format={timeFormat}
-          onChange={(minuteOfDay) => setPoint({ ...point, time: formatTimeOfDay(minuteOfDay) })}
+          time={point.time}
+          onChange={(time) => setPoint({ ...point, time })}
         />
       </RowGroup>
       {isTimeTaken && <FieldError message={DUPLICATE_POINT_MESSAGE} />}
+      {effect && <Banner tone={effect.tone} message={effect.explanation} />}
       <LightValueFields
         value={{ ...point, level: Math.max(minLevel, point.level) }}
         minLevel={minLevel}

@@ -54,6 +54,9 @@ export const FIELD_LABELS: Record<string, string> = {
   defaultSceneId: 'default scene',
   energyCode: 'energy code',
   timeZone: 'time zone',
+  workingHours: 'working hours',
+  nightlyReturnTime: 'nightly return',
+  isNightlyReturnEnabled: 'nightly return',
 };
 
 /** `groups[2].occupancyTimeoutS` becomes "the timeout of group 3". */

@@ -22,6 +22,7 @@ import { useNowMs } from '../common/useNowMs';
 import { useOpenScreen } from '../common/useZonePath';
 import { describeLastSync, describeSync } from '../syncStatus/describeSync';
 import { TimeZoneRow } from '../timeZone/TimeZoneRow';
+import { WorkingHoursRow } from '../workingHours/WorkingHoursRow';
 import { useZoneTabChrome } from '../zoneHome/useZoneTabChrome';
 import { describeUnexportedDevices } from '../zones/describeUnexportedDevices';
 import { ExportZoneSheet } from '../zones/ExportZoneSheet';
@@ -96,6 +97,7 @@ export const MoreScreen = observer(function MoreScreen(): ReactElement {
                 subtitle="Save these settings, or apply others"
                 onPress={() => openScreen('templates')}
               />
+              <WorkingHoursRow />
               <TimeZoneRow />
               <Row icon={Pencil} title="Rename zone" onPress={() => setOpenSheet('rename')} />
             </RowGroup>

@@ -2,11 +2,8 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { isDimAction, isSwitchOnAction, type ButtonAction } from '../../domain/edits/bindingEdits';
 import { formatCount } from '../../domain/labels';
-import { MORNING_MINUTE_OF_DAY, NIGHTLY_RETURN_TIME } from '../../domain/programs/lightProgram';
-import { parseTimeOfDay } from '../../domain/programs/localTime';
 import type { Group } from '../../domain/records/schemas';
 import { Banner } from '../../ui/status/Banner';
-import { useClockTimeFormat } from '../common/formatting';
 import { useZoneSession } from '../common/storeHooks';
 import { describeUndimmedLights } from './describeUndimmedLights';
 
@@ -48,22 +45,12 @@ const SensorWarning = observer(function SensorWarning({
   action,
 }: BindingWarningProps): ReactElement | null {
   const { groups } = useZoneSession();
-  const { formatValue: formatTime } = useClockTimeFormat();
   if (!groups.hasMotionSources(group.id)) return null;
 
   const { stoppedByButtons, lightCount } = groups.getSensorLimitations(group.id);
   if (isDimAction(action) && stoppedByButtons < lightCount) {
-    if (group.turnOnMode !== 'manual') {
-      return (
-        <Banner message="Dimming puts these lights in Manual, where they don’t time out and on/off buttons do nothing. A scene, Back to Auto or the nightly return ends it." />
-      );
-    }
-    const returnTime = formatTime(parseTimeOfDay(NIGHTLY_RETURN_TIME));
     return (
-      <Banner
-        tone="warning"
-        message={`The lights return to Auto at ${returnTime}, which switches this room on once. A daily off timer between midnight and ${formatTime(MORNING_MINUTE_OF_DAY)} avoids it.`}
-      />
+      <Banner message="Dimming puts these lights in Manual, where they don’t time out and on/off buttons do nothing. A scene, Back to Auto or the nightly return ends it." />
     );
   }
   return null;

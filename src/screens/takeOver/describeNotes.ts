@@ -209,6 +209,6 @@ function getSenderName(
 
 function describeNewSchedule(source: ProgramSource, time: string): string {
   if (source === 'circadian') return 'Follows this zone’s circadian rhythm';
-  if (source === 'nightlyReturn') return `Comes on at ${time} to return to Auto after dimming`;
+  if (source === 'nightlyReturn') return `Gets the nightly return at ${time}`;
   return `Gets this zone’s timer at ${time}`;
 }

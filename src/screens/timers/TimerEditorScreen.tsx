@@ -5,7 +5,7 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { listTimerGroupIds, type TimerDraft } from '../../domain/edits/timerEdits';
-import { formatTimeOfDay, MINUTES_PER_DAY, parseTimeOfDay } from '../../domain/programs/localTime';
+import { parseTimeOfDay } from '../../domain/programs/localTime';
 import type { Timer } from '../../domain/records/schemas';
 import type { ZoneSession } from '../../stores/ZoneSession';
 import { playSuccessHaptic } from '../../ui/haptics';
@@ -21,7 +21,6 @@ import { VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme/tokens';
 import { InvalidFieldCountContext, useFieldValidity } from '../../ui/values/fieldValidity';
-import { Stepper } from '../../ui/values/Stepper';
 import { DeletedScreen } from '../common/DeletedScreen';
 import { useClockTimeFormat } from '../common/formatting';
 import { useZoneSession } from '../common/storeHooks';
@@ -42,6 +41,8 @@ import {
 import { TimerSavedStatus } from './TimerCard';
 import { TimeReadout } from './TimeReadout';
 import { suggestTarget, TimerTargetFields } from './TimerTargetFields';
+import { TimerWarnings } from './TimerWarnings';
+import { TimeStepper } from './TimeStepper';
 import { WeekdayPicker } from './Weekdays';
 
 function suggestTimer(session: ZoneSession): TimerDraft {
@@ -130,13 +131,10 @@ const TimerEditor = observer(function TimerEditor({ timer }: { timer?: Timer }):
                     </Text>
                   </VStack>
                 </RowSurface>
-                <Stepper
+                <TimeStepper
                   label="Time"
-                  value={parseTimeOfDay(draft.time)}
-                  min={0}
-                  max={MINUTES_PER_DAY - 1}
-                  format={timeFormat}
-                  onChange={(minuteOfDay) => updateDraft({ time: formatTimeOfDay(minuteOfDay) })}
+                  time={draft.time}
+                  onChange={(time) => updateDraft({ time })}
                 />
               </RowGroup>
               <WeekdayPicker
@@ -155,6 +153,7 @@ const TimerEditor = observer(function TimerEditor({ timer }: { timer?: Timer }):
                 limitations={timers.getLimitations(draft)}
                 feature={TIMER_FEATURES[draft.action]}
               />
+              <TimerWarnings timer={draft} />
               {sensorEffect !== null && <Footnote>{sensorEffect}</Footnote>}
               {timer && !hasEdits && <TimerSavedStatus timer={timer} />}
             </>

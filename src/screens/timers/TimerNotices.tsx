@@ -1,14 +1,10 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
-import Moon from 'lucide-react-native/icons/moon';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { formatCount, formatList } from '../../domain/labels';
-import { MORNING_MINUTE_OF_DAY, NIGHTLY_RETURN_TIME } from '../../domain/programs/lightProgram';
-import { parseTimeOfDay } from '../../domain/programs/localTime';
 import { toLocalTime } from '../../domain/programs/timeZone';
 import { Banner } from '../../ui/status/Banner';
-import { useClockTimeFormat } from '../common/formatting';
 import { useZoneSession } from '../common/storeHooks';
 
 export const LostClockNotice = observer(function LostClockNotice(): ReactElement | null {
@@ -40,24 +36,3 @@ export const ManualClockChangeNotice = observer(
     );
   },
 );
-
-/** Tells of the entry that the app itself schedules in a group with sensors and a dim button. */
-export const NightlyReturnNotice = observer(function NightlyReturnNotice(): ReactElement | null {
-  const { timers, groups } = useZoneSession();
-  const { formatValue } = useClockTimeFormat();
-  const names = groups.list
-    .filter(({ id }) => timers.getNightlyReturnTime(id) !== null)
-    .map(({ name }) => name);
-  if (names.length === 0) return null;
-  return (
-    <Banner
-      icon={Moon}
-      title={`Back to Auto at ${formatValue(parseTimeOfDay(NIGHTLY_RETURN_TIME))}`}
-      message={
-        `The lights in ${formatList(names)} return to Auto every night, in case a wall switch dimmed ` +
-        `them. That lights the empty room until it times out. To avoid it, add a daily off timer ` +
-        `between midnight and ${formatValue(MORNING_MINUTE_OF_DAY)}.`
-      }
-    />
-  );
-});

@@ -46,24 +46,24 @@ export function describeTimerAction(
   return `${action} ${targetName}${timer.targetId === defaultSceneId ? ' (default scene)' : ''}`;
 }
 
-/** What the timer does in rooms with motion sensors. Null when it acts on none. */
+export function switchesGroupOff(data: ZoneData, timer: TimerDraft, groupId: string): boolean {
+  const entries = data.scenes.get(timer.targetId)?.entries ?? [];
+  return timer.action === 'off' || entries.find((entry) => entry.groupId === groupId)?.level === 0;
+}
+
+/** What the timer does in the rooms with motion sensors that it switches off. Null without any. */
 export function describeSensorEffect(
   data: ZoneData,
   timer: TimerDraft,
   hasMotionSources: (groupId: string) => boolean,
 ): string | null {
-  const groupIds = listTimerGroupIds(data, timer).filter(hasMotionSources);
-  if (groupIds.length === 0) return null;
-  const entries = data.scenes.get(timer.targetId)?.entries ?? [];
-  const offGroupIds = groupIds.filter(
-    (id) => timer.action === 'off' || entries.find(({ groupId }) => groupId === id)?.level === 0,
+  const offGroupIds = listTimerGroupIds(data, timer).filter(
+    (id) => hasMotionSources(id) && switchesGroupOff(data, timer, id),
   );
-  if (offGroupIds.some((id) => (data.groups.get(id)?.vacancyLevel ?? 0) > 0)) {
-    return 'Lights that this turns off drop to their empty-room level. With an on timer as well, they stay off until then.';
-  }
-  return offGroupIds.length === groupIds.length
-    ? 'Sensors stay in control, so the lights work as usual when someone comes in.'
-    : 'Sensors stay in control, so the lights still time out in an empty room.';
+  if (offGroupIds.length === 0) return null;
+  return offGroupIds.some((id) => (data.groups.get(id)?.vacancyLevel ?? 0) > 0)
+    ? 'Lights that this turns off drop to their empty-room level. With an on timer as well, they stay off until then.'
+    : 'Sensors stay in control, so the lights work as usual when someone comes in.';
 }
 
 /** `runMs` is null for a disabled timer. */

@@ -15,6 +15,8 @@ async function createMeasuredRoom(fullOutputLux = 500) {
     kinds: ['fixture', 'ceilingSensor'],
   });
   office.room.fullOutputLux = fullOutputLux;
+  // Storing its scene would change the level that these tests sample.
+  office.session.workingHours.setReturnEnabled(false);
   await office.clock.resolvePromise(office.session.calibration.start(office.groupId));
   return office;
 }

@@ -13,9 +13,9 @@ async function createFloor() {
 
 describe("a group whose lights follow another group's sensors", () => {
   it('reports the nightly return that its dim buttons cause', async () => {
-    const { session, floorId } = await createFloor();
+    const { session } = await createFloor();
 
-    expect(session.timers.getNightlyReturnTime(floorId)).toBe('04:00');
+    expect(session.workingHours.returnGroups.standby).toMatchObject([{ name: 'Office' }]);
   });
 
   it('draws its circadian curve as under automatic control', async () => {

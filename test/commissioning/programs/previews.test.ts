@@ -1,3 +1,4 @@
+import { DEFAULT_CIRCADIAN_POINTS } from '../../../src/domain/edits/circadianEdits';
 import { createTestRoom, MINUTE_MS } from '../../support/testRoom';
 
 describe('a preview', () => {
@@ -52,10 +53,7 @@ describe('a preview', () => {
       const office = await createTestRoom();
       const { circadian } = office.session;
       const before = office.getLights();
-      const playback = circadian.playPreview(
-        office.groupId,
-        circadian.getProfile(office.groupId).points,
-      );
+      const playback = circadian.playPreview(office.groupId, DEFAULT_CIRCADIAN_POINTS);
       await office.clock.waitUntil(() => circadian.preview?.minuteOfDay === 15 * 60);
       return { office, before, playback };
     }

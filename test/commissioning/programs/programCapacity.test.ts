@@ -1,4 +1,4 @@
-import { createTestRoom } from '../../support/testRoom';
+import { createSceneTarget, createTestRoom } from '../../support/testRoom';
 
 function findViolation(edit) {
   try {
@@ -14,7 +14,7 @@ function createTimers(office, count, fields = {}) {
 }
 
 test('a seventeenth scene is refused, and the zone is unchanged', async () => {
-  const office = await createTestRoom();
+  const office = await createTestRoom({ kinds: ['fixtureWithoutSensor'] });
   for (let level = 1; level <= 16; level++) office.createScene(level);
 
   const violation = findViolation(() => office.createScene(17));
@@ -28,7 +28,7 @@ test('a seventeenth scene is refused, and the zone is unchanged', async () => {
 });
 
 test('a curve that does not fit names what uses the scenes', async () => {
-  const office = await createTestRoom();
+  const office = await createTestRoom({ kinds: ['fixtureWithoutSensor'] });
   for (let level = 1; level <= 12; level++) office.createScene(level);
 
   const violation = findViolation(() => office.session.circadian.setEnabled(office.groupId, true));
@@ -74,7 +74,7 @@ test('a dim button is refused when its nightly return does not fit', async () =>
 });
 
 test('a full light takes a changed program', async () => {
-  const office = await createTestRoom({ kinds: ['fixture'] });
+  const office = await createTestRoom({ kinds: ['fixtureWithoutSensor'] });
   const { circadian, sync } = office.session;
   for (let level = 1; level <= 11; level++) office.createScene(level);
   circadian.setEnabled(office.groupId, true);
@@ -88,4 +88,31 @@ test('a full light takes a changed program', async () => {
 
   expect(sync.counts).toMatchObject({ saved: 1, failed: 0 });
   expect(Object.keys(office.lights[0].output.state.scenes)).toHaveLength(16);
+});
+
+describe('deleting the timer that took the place of the nightly return in a full light', () => {
+  async function deleteTimer() {
+    const office = await createTestRoom({ kinds: ['fixture'] });
+    const timerId = office.createTimer(
+      '04:00',
+      createSceneTarget(office.createScene(1, 3000, '1')),
+    );
+    for (let level = 2; level <= 16; level++) office.createScene(level, 3000, String(level));
+    await office.waitForSync();
+    office.session.timers.delete(timerId);
+    await office.waitForSync();
+    return office.session;
+  }
+
+  it('leaves the light saved', async () => {
+    const { sync } = await deleteTimer();
+
+    expect(sync.counts).toMatchObject({ saved: 1, failed: 0 });
+  });
+
+  it('reports that the return does not fit', async () => {
+    const { workingHours } = await deleteTimer();
+
+    expect(workingHours.returnGroups.omitted).toMatchObject([{ name: 'Office' }]);
+  });
 });

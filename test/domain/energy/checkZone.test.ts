@@ -6,6 +6,8 @@ const DIM_BUTTON = { id: 'switch:2', button: 2, action: 'dimUp' } as const;
 const createOffice = (fields = {}) => new SampleRoom('iecc2021', 'privateOffice', fields);
 const createManualOnOffice = () =>
   createOffice({ turnOnMode: 'manual', turnOnLevel: 100 }).putButton({ action: 'toggle' });
+const createManualOnRestroom = () =>
+  new SampleRoom('iecc2021', 'restroom', { turnOnMode: 'manual' }).putButton({ action: 'toggle' });
 
 describe('a group is not checked', () => {
   test('without a room type', () => {
@@ -59,8 +61,8 @@ describe('a group is to be fixed', () => {
 });
 
 describe('a group passes', () => {
-  test('with a note when a timer switches on a manual-on room that has no turn-on rule', () => {
-    const room = new SampleRoom('iecc2021', 'restroom', { turnOnMode: 'manual' });
+  test('with a note when a timer switches on a manual-on room that may stay lit', () => {
+    const room = new SampleRoom('iecc2021', 'corridor', { turnOnMode: 'manual' });
     room.putButton({ action: 'toggle' }).putTimer({ action: 'on' });
     expect(room.checkGroup().findings).toMatchObject([
       { status: 'passing', reason: 'A timer switches on this manual-on room.' },
@@ -95,9 +97,22 @@ describe.each<[string, () => SampleRoom]>([
         .putDevice({ groupIds: [ROOM_ID, 'floor'] })
         .putTimer({ action: 'on', targetId: 'floor' }),
   ],
-  ['a timed scene above the turn-on limit', () => createOffice().putTimedScene(71)],
-  ['a circadian point above the turn-on limit', () => createOffice().putCircadian(71)],
-  ['a dim button in a manual-on room', () => createManualOnOffice().putButton(DIM_BUTTON)],
+  [
+    'a scene button above the turn-on limit',
+    () =>
+      createOffice()
+        .putTimedScene(71)
+        .putTimer({ action: 'off' })
+        .putButton({ targetType: 'scene', targetId: 'scene', action: 'recall' }),
+  ],
+  [
+    'a circadian point above the turn-on limit',
+    () => createOffice().putCircadian(71, ['06:00', '19:00']),
+  ],
+  ['an on timer in a room with automatic off', () => createOffice().putTimer({ action: 'on' })],
+  ['a timed scene in a room with automatic off', () => createOffice().putTimedScene(30)],
+  ['a circadian point in working hours', () => createOffice().putCircadian(30)],
+  ['a dim button in a manual-on restroom', () => createManualOnRestroom().putButton(DIM_BUTTON)],
   [
     'a dim button on a light that has no scheduler',
     () =>
@@ -115,8 +130,8 @@ describe.each<[string, () => SampleRoom]>([
   });
 });
 
-test('a manual-on room with a dim button passes with a daily off timer at night', () => {
-  const room = createManualOnOffice().putButton(DIM_BUTTON);
+test('a manual-on restroom with a dim button passes with a daily off timer', () => {
+  const room = createManualOnRestroom().putButton(DIM_BUTTON);
 
   expect(room.putTimer({ time: '02:00', action: 'off' }).checkGroup().status).toBe('passing');
 });

@@ -35,8 +35,11 @@ const RULE_CASES: RuleCase[] = [
 ];
 
 describe.each(RULE_CASES)('%s %s in a %s', (code, section, roomType, atLimit, pastLimit) => {
-  const createRoom = (settings: Settings) =>
-    new SampleRoom(code, roomType, settings).putTimer({ action: 'off' }).putTimer(ON_TIMER);
+  const createRoom = (settings: Settings) => {
+    const room = new SampleRoom(code, roomType, settings);
+    const mayStayDimmed = (atLimit.vacancyLevel ?? 0) > 0;
+    return mayStayDimmed ? room.putTimer({ action: 'off' }).putTimer(ON_TIMER) : room;
+  };
 
   test(`passes with ${JSON.stringify(atLimit)}`, () => {
     expect(createRoom(atLimit).checkGroup().findings).toEqual([]);

@@ -116,8 +116,8 @@ export class SampleRoom {
     return this.putTimer({ targetType: 'scene', targetId: 'scene', action: 'recall' });
   }
 
-  putCircadian(level: number) {
-    const points = ['07:00', '19:00'].map((time) => ({ time, level, cctK: 4000 }));
+  putCircadian(level: number, times = ['07:00', '19:00']) {
+    const points = times.map((time) => ({ time, level, cctK: 4000 }));
     return this.put('circadian', { id: ROOM_ID, enabled: true, points });
   }
 

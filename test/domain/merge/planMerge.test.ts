@@ -1,6 +1,7 @@
 import { updateDevice } from '../../../src/domain/edits/deviceEdits';
 import { updateGroup } from '../../../src/domain/edits/groupEdits';
 import { editTimer } from '../../../src/domain/edits/timerEdits';
+import { moveNightlyReturn, setWorkingHours } from '../../../src/domain/edits/workingHoursEdits';
 import { deleteRecord } from '../../../src/domain/records/references';
 import { createMeshNetwork } from '../../../src/storage/meshNetwork';
 import { createPopulatedPhone } from '../../support/DataPhone';
@@ -26,6 +27,15 @@ describe('edits', () => {
       name: 'Studio',
       occupancyTimeoutS: 120,
     });
+  });
+
+  test("keeps one phone's working hours and the other's nightly return", async () => {
+    const { local, remote, merge } = await createTwoPhones();
+    const workingHours = { weekdays: 0x3f, start: '08:00', end: '20:00' };
+    local.commit(...moveNightlyReturn(local.data, '03:00'));
+    remote.commit(...setWorkingHours(remote.data, workingHours));
+    merge();
+    expect(local.data.zone).toMatchObject({ workingHours, nightlyReturnTime: '03:00' });
   });
 
   test('takes the value with the higher revision', async () => {

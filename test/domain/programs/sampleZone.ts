@@ -54,7 +54,10 @@ export function createSampleLight(fields = {}) {
     ...ALL_CAPABILITIES,
     groupIds: ['office'],
     isAutomatic: true,
+    hasMotionInput: fields.isAutomatic ?? true,
     hasDimButton: false,
+    isCalibrated: false,
+    needsLitReturn: false,
     ...fields,
   };
 }

@@ -77,3 +77,11 @@ test('follows the phone’s 12-hour setting', () => {
   const room = createOffice().putTimer({ action: 'off', time: '19:30' });
   expect(createReport(room, { uses24HourClock: false })).toContain('7:30 pm');
 });
+
+test('states the working hours', () => {
+  expect(createReport(createOffice())).toContain('Working hours: Mon, Tue, Wed, Thu, Fri, ');
+});
+
+test('lists the nightly return among the timers', () => {
+  expect(createReport(createOffice().putTimedScene(30))).toContain('Nightly return, lights off');
+});

@@ -1,0 +1,66 @@
+import { createSensorCurvePoints } from '../edits/circadianEdits';
+import { type CircadianPoint, listSensorCurveSteps } from '../programs/circadianCurve';
+import { getWorkingHours } from '../programs/workingHours';
+import type { ZoneData } from '../records/zoneData';
+import { createFix, type Room, type Violation } from './findings';
+import {
+  followsPrograms,
+  listEnabledCurves,
+  listEnabledTimers,
+  listTargetScenes,
+  updateCurve,
+  updateSceneEntries,
+} from './roomPrograms';
+
+/** Finds the timers and curves that switch the room on with nobody in it. */
+export function checkEmptyRoom(data: ZoneData, room: Room): Violation[] {
+  if (!followsPrograms(room)) return [];
+  const subject =
+    room.group.turnOnMode === 'manual' ? 'this manual-on room' : 'this room even when it is empty';
+  return [
+    ...findTimersThatSwitchOn(data, room, subject),
+    ...findCurvesThatSwitchOn(data, room, subject),
+  ];
+}
+
+function findTimersThatSwitchOn(data: ZoneData, room: Room, subject: string): Violation[] {
+  const timers = listEnabledTimers(data);
+  const timerViolations = timers
+    .filter((timer) => timer.action === 'on' && room.targetIds.has(timer.targetId))
+    .map(({ id }) => ({
+      reason: `A timer switches on ${subject}.`,
+      fix: createFix('Turn the timer off', {
+        type: 'update',
+        collection: 'timers',
+        id,
+        fields: { enabled: false },
+      }),
+    }));
+  const sceneViolations = listTargetScenes(data, timers).flatMap((scene) => {
+    const entries = scene.entries.filter(
+      (entry) => entry.level === 0 || !room.targetIds.has(entry.groupId),
+    );
+    if (entries.length === scene.entries.length) return [];
+    return {
+      reason: `A timer recalls “${scene.name}”, which switches on ${subject}.`,
+      fix: createFix('Leave the room out of the scene', updateSceneEntries(scene, entries)),
+    };
+  });
+  return [...timerViolations, ...sceneViolations];
+}
+
+function findCurvesThatSwitchOn(data: ZoneData, room: Room, subject: string): Violation[] {
+  const hasLitStep = (points: CircadianPoint[]): boolean =>
+    listSensorCurveSteps(points, getWorkingHours(data.zone)).some(({ kind }) => kind === 'lit');
+  return listEnabledCurves(data, room)
+    .filter((profile) => hasLitStep(profile.points))
+    .map((profile) => {
+      const points = createSensorCurvePoints(data, room.group.id);
+      return {
+        reason: `Each circadian point in working hours switches on ${subject}.`,
+        fix: hasLitStep(points)
+          ? createFix('Turn the rhythm off', updateCurve(profile, { enabled: false }))
+          : createFix('Use the default rhythm', updateCurve(profile, { points })),
+      };
+    });
+}

@@ -1,0 +1,38 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { listTimerGroupIds, type TimerDraft } from '../../domain/edits/timerEdits';
+import { parseTimeOfDay } from '../../domain/programs/localTime';
+import { Banner } from '../../ui/status/Banner';
+import { useZoneSession } from '../common/storeHooks';
+import { formatGroupNames } from '../workingHours/describeReturn';
+import { switchesGroupOff } from './describeTimer';
+
+/** How the timer gets in the way of sensors and curves. */
+export const TimerWarnings = observer(function TimerWarnings({
+  timer,
+}: {
+  timer: TimerDraft;
+}): ReactElement {
+  const { circadian, data } = useZoneSession();
+  const groups = listTimerGroupIds(data, timer).flatMap((id) => data.groups.get(id) ?? []);
+  const litGroups = groups.filter(
+    ({ id }) => circadian.hasMotionInput(id) && !switchesGroupOff(data, timer, id),
+  );
+  const rampGroups = groups.filter(({ id }) => circadian.isInRamp(id, parseTimeOfDay(timer.time)));
+  return (
+    <>
+      {litGroups.length > 0 && (
+        <Banner
+          tone="warning"
+          message={`This lights ${formatGroupNames(litGroups)} even when nobody is in, until the sensors time out. The energy code may not allow that.`}
+        />
+      )}
+      {rampGroups.length > 0 && (
+        <Banner
+          tone="warning"
+          message={`This stops the circadian colour fade in ${formatGroupNames(rampGroups)} for the rest of the day.`}
+        />
+      )}
+    </>
+  );
+});
