@@ -1,4 +1,5 @@
 import type { TimerDraft } from '../../src/domain/edits/timerEdits';
+import { createUniqueName } from '../../src/domain/names';
 import { EVERY_DAY, parseTimeOfDay } from '../../src/domain/programs/localTime';
 import type { RoomType } from '../../src/domain/records/schemas';
 import type { NodeKind, NodeOptions } from '../fakes/mesh/nodeKinds';
@@ -72,8 +73,14 @@ export async function createTestRoom({
     waitForSync: () => site.waitForSync(phone),
     disconnectPhone: () => site.disconnectPhone(phone),
     advanceTo: (timeMs: number) => clock.advanceTime(timeMs - clock.getTimeMs()),
-    createScene: (level: number, cctK = 3000, name = 'Scene') =>
-      session.scenes.create({ name, entries: [{ groupId, level, cctK }] }),
+    createScene: (
+      level: number,
+      cctK = 3000,
+      name = createUniqueName(
+        'Scene',
+        session.scenes.list.map((scene) => scene.name),
+      ),
+    ) => session.scenes.create({ name, entries: [{ groupId, level, cctK }] }),
     createTimer: (time: string, fields: Partial<TimerDraft> = {}) =>
       session.timers.create({
         time,

@@ -22,14 +22,14 @@ export function findDefaultScene(data: ZoneData): Scene | undefined {
 }
 
 export function createScene(data: ZoneData, scene: Scene): ZoneChange[] {
-  const record = { ...scene, ...parseSceneDraft(data, scene) };
+  const record = { ...scene, ...parseSceneDraft(data, scene.id, scene) };
   const put: ZoneChange = { type: 'put', collection: 'scenes', record };
   return data.scenes.size === 0 ? [put, updateDefaultScene(scene.id)] : [put];
 }
 
 export function editScene(data: ZoneData, sceneId: string, draft: SceneDraft): ZoneChange[] {
   const existing = getRecord(data, 'scenes', sceneId);
-  const fields = parseSceneDraft(data, draft);
+  const fields = parseSceneDraft(data, sceneId, draft);
   assertNoOppositeTimers(data, { scene: { ...existing, ...fields } });
   return [{ type: 'update', collection: 'scenes', id: sceneId, fields }];
 }
@@ -64,8 +64,10 @@ function updateDefaultScene(defaultSceneId: string | null): ZoneChange {
 }
 
 /** Keeps the last entry of each group that exists. */
-function parseSceneDraft(data: ZoneData, draft: SceneDraft): SceneDraft {
+function parseSceneDraft(data: ZoneData, sceneId: string, draft: SceneDraft): SceneDraft {
   const name = parseName(draft.name);
+  if (isSceneNameTaken(data, sceneId, name))
+    throw new RuleError({ code: 'duplicateSceneName', name });
   const entriesByGroup = new Map(draft.entries.map((entry) => [entry.groupId, entry]));
   const entries = [...entriesByGroup.values()]
     .filter((entry) => data.groups.has(entry.groupId))

@@ -231,6 +231,38 @@ describe('work that the earlier release left open', () => {
   });
 });
 
+test('restoring an outdated light writes no property of its new plan', async () => {
+  const { site, phone, getStatus } = await openReleasedZone();
+  const [node] = site.mesh.nodes;
+  const light = findDevice(phone, node);
+  const properties = { ...node.output.state.lc.properties };
+  const { statuses } = phone.session.context;
+  statuses.update(light.id, { pendingRestore: { savedAt: 0, state: null } });
+
+  await site.clock.resolvePromise(phone.session.sync.configureDevice(light.id));
+  await site.waitForSync(phone);
+
+  expect([getStatus(light), statuses.get(light.id).pendingRestore]).toEqual([
+    'outdated',
+    undefined,
+  ]);
+  expect(node.output.state.lc.properties).toEqual(properties);
+});
+
+test('the offer includes an edit that the earlier release had not sent', async () => {
+  const { site, phone } = await openReleasedZone();
+  const [groupId] = findDevice(phone, site.mesh.nodes[0]).groupIds;
+  const listEffects = () => phone.session.update.createOffer().effects.map(({ effect }) => effect);
+  expect(listEffects()).not.toContain('sensorSettings');
+
+  await importEditedFile(site, phone, (json) =>
+    editFileGroup(json, groupId, { occupancyTimeoutS: 420 }),
+  );
+  await site.waitForSync(phone);
+
+  expect(listEffects()).toContain('sensorSettings');
+});
+
 describe('with a second phone', () => {
   test('one that lacks the updated file writes nothing and finds no difference', async () => {
     const { site, phone, openPhone } = await openReleasedZone();

@@ -1,4 +1,4 @@
-import { editScene } from '../../../src/domain/edits/sceneEdits';
+import { createScene, editScene } from '../../../src/domain/edits/sceneEdits';
 import { createTimer, editTimer } from '../../../src/domain/edits/timerEdits';
 import { ModelId } from '../../../src/mesh/models';
 import { createSampleScene, createSampleTimer, createZoneData } from './sampleZone';
@@ -82,5 +82,31 @@ describe('with a scene whose groups have been deleted', () => {
     expect(
       editTimer(createZoneData({ scenes, timers: [timer] }), 'on', { enabled: false }),
     ).toHaveLength(1);
+  });
+});
+
+describe('a scene name', () => {
+  const evening = createSampleScene(1, { name: 'Evening' });
+
+  test('that another scene has, in any case, is refused', () => {
+    const scene = createSampleScene(2, { name: ' evening' });
+
+    expect(() => createScene(createZoneData({ scenes: [evening] }), scene)).toThrow(
+      'duplicateSceneName',
+    );
+  });
+
+  test('cannot be changed to that of another scene', () => {
+    const data = createZoneData({ scenes: [evening, createSampleScene(2)] });
+
+    expect(() => editScene(data, 'scene2', evening)).toThrow('duplicateSceneName');
+  });
+
+  test('that two scenes already have does not block their edits', () => {
+    const data = createZoneData({ scenes: [evening, createSampleScene(2, { name: 'Evening' })] });
+
+    expect(editScene(data, 'scene2', { name: 'Evening', entries: createEntries(10) })).toHaveLength(
+      1,
+    );
   });
 });

@@ -29,7 +29,7 @@ export function createSampleScene(sceneNumber, fields = {}) {
   return {
     id: `scene${sceneNumber}`,
     sceneNumber,
-    name: 'Scene',
+    name: `Scene ${sceneNumber}`,
     entries: [{ groupId: 'office', level: 40, cctK: 3000 }],
     createdAt: sceneNumber,
     ...fields,
