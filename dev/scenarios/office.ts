@@ -7,7 +7,7 @@ const SATURDAY = 0b010_0000;
 
 /** Each group's level and colour temperature. The first scene becomes the default. */
 const SCENES: Record<string, Record<string, [level: number, cctK: number]>> = {
-  Workday: { 'Open Office': [80, 4000], Boardroom: [70, 4000], Reception: [60, 3000] },
+  Workday: { 'Open Office': [80, 4000], Reception: [60, 3000] },
   Presentation: { Boardroom: [20, 2700] },
   Cleaning: { 'Open Office': [100, 5000], Kitchen: [100, 5000], Reception: [100, 5000] },
   Evening: { 'Open Office': [40, 3000], Corridor: [30, 2700], Reception: [25, 2700] },

@@ -19,6 +19,7 @@ import { createReportSummary, type ReportSummary } from '../files/report/reportS
 import { runSteps } from '../runtime/steps';
 import type { Services } from '../services';
 import type { GroupStore } from './GroupStore';
+import type { SceneLevelStore } from './SceneLevelStore';
 
 const VERIFICATIONS: Record<SyncStatus, Verification> = {
   saved: 'verified',
@@ -33,6 +34,7 @@ const VERIFICATIONS: Record<SyncStatus, Verification> = {
 
 interface Engines extends LightingEngines {
   groups: GroupStore;
+  sceneLevels: SceneLevelStore;
   diagnostics: Diagnostics;
 }
 
@@ -82,6 +84,8 @@ export class ComplianceStore {
         return this.context.document.commit(fix.changes);
       case 'returnToAuto':
         return this.engines.lights.returnToAuto({ type: 'group', id: groupId });
+      case 'restoreTurnOnLevel':
+        return this.engines.sceneLevels.restore(groupId);
       case 'retrySync':
         return this.engines.sync.retry();
     }
@@ -110,7 +114,7 @@ export class ComplianceStore {
   }
 
   private createDeviceFacts(): DeviceFacts {
-    const { live, sync, groups } = this.engines;
+    const { live, sync, groups, sceneLevels } = this.engines;
     const index = live.getIndex();
     return {
       isConfirmed: (device) => sync.getProgress(device.id).status === 'saved',
@@ -119,6 +123,7 @@ export class ComplianceStore {
       hasMotionControl: (light) =>
         light.node.composition === null || findSensorControl(index, light)?.hasMotionInput === true,
       getControlMode: (groupId) => groups.getControlMode(groupId),
+      findSceneLevel: (groupId) => sceneLevels.find(groupId),
     };
   }
 

@@ -139,7 +139,12 @@ export class ZoneSession {
     this.update = new ZoneUpdateStore(context, engines);
     this.compliance = new ComplianceStore(
       context,
-      { ...engines, groups: this.groups, diagnostics: this.diagnostics },
+      {
+        ...engines,
+        groups: this.groups,
+        sceneLevels: this.sceneLevels,
+        diagnostics: this.diagnostics,
+      },
       services,
     );
 

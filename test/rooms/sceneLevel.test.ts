@@ -116,6 +116,40 @@ test('storing a scene reports no scene level', async () => {
   expect(new Set(sceneLevels)).toEqual(new Set([null]));
 });
 
+describe('in a storage room whose scene is above the turn-on limit', () => {
+  async function createBrightRoom() {
+    const office = await createTestRoom({ transport: 'ble' });
+    const fields = { roomType: 'storage', turnOnLevel: 70 } as const;
+    office.session.groups.saveSensorForm(office.groupId, fields, new Map());
+    const sceneId = office.createScene(100, 5000, 'Cleaning');
+    await office.waitForSync();
+    expect(office.session.compliance.checks).toMatchObject([{ status: 'passing' }]);
+    await recallScene(office, sceneId);
+    return office;
+  }
+
+  test('the code check fails until its fix has restored the level', async () => {
+    const { session, groupId, waitForSync, getLevels } = await createBrightRoom();
+    const [{ status, findings }] = session.compliance.checks;
+    expect(status).toBe('toFix');
+
+    session.compliance.applyFix(groupId, findings[0].fix);
+    await waitForSync();
+
+    expect(getLevels()).toEqual([70, 70]);
+    expect(session.compliance.checks).toMatchObject([{ status: 'passing', findings: [] }]);
+  });
+
+  test('the report gives the level that the lights have', async () => {
+    const { session, phone, clock } = await createBrightRoom();
+    const sharePdf = jest.spyOn(phone.files, 'sharePdf');
+
+    await clock.resolvePromise(session.compliance.shareReport());
+
+    expect(sharePdf.mock.calls[0][1]).toContain('Lights come on to 100%');
+  });
+});
+
 describe('after the tap back', () => {
   async function createRestoredRoom() {
     const office = await createRoomWithScene();

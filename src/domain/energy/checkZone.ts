@@ -1,13 +1,15 @@
 import { isLight } from '../devices/capabilities';
+import { describeSceneLevel } from '../planning/turnOnLevel';
 import { createZoneIndex, type ZoneIndex } from '../planning/zoneIndex';
 import type { Group, SwitchBinding } from '../records/schemas';
 import { findPrimaryGroup } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
 import { listRules, type Requirement, type Rule } from './codes';
 import { checkControl } from './controlRules';
+import { checkDimButtons } from './dimButtonRules';
 import { checkEmptyRoom } from './emptyRoomRules';
 import type { CheckStatus, DeviceFacts, Finding, GroupCheck, Room, Violation } from './findings';
-import { checkPartialOn, checkTurnOn } from './turnOnRules';
+import { checkPartialOn, checkTurnOn, RESTORE_TURN_ON_LEVEL } from './turnOnRules';
 import { checkScheduledOff, checkVacancy } from './vacancyRules';
 
 const STATUSES_BY_SEVERITY: CheckStatus[] = ['toFix', 'notChecked', 'passing'];
@@ -18,15 +20,25 @@ export function checkZone(data: ZoneData, facts: DeviceFacts): GroupCheck[] {
   const groups = [...data.groups.values()].sort((a, b) => a.createdAt - b.createdAt);
   const bindings = [...data.bindings.values()];
   return groups.map((group) => {
-    const room = createRoom(index, group, bindings);
+    const room = createRoom(index, group, bindings, facts);
     const findings = listFindings(data, room, facts).sort(
       (a, b) => STATUSES_BY_SEVERITY.indexOf(a.status) - STATUSES_BY_SEVERITY.indexOf(b.status),
     );
-    return { group, status: findings[0]?.status ?? 'passing', findings };
+    return {
+      group,
+      status: findings[0]?.status ?? 'passing',
+      findings,
+      sceneLevel: room.sceneLevel,
+    };
   });
 }
 
-function createRoom(index: ZoneIndex, group: Group, zoneBindings: SwitchBinding[]): Room {
+function createRoom(
+  index: ZoneIndex,
+  group: Group,
+  zoneBindings: SwitchBinding[],
+  facts: DeviceFacts,
+): Room {
   const { data } = index;
   const members = index.membersByGroup.get(group.id) ?? [];
   const lights = members.filter(
@@ -40,7 +52,8 @@ function createRoom(index: ZoneIndex, group: Group, zoneBindings: SwitchBinding[
     .map((scene) => scene.id);
   const boundIds = new Set([...targetIds, ...lightingSceneIds]);
   const bindings = zoneBindings.filter(({ targetId }) => boundIds.has(targetId));
-  return { index, group, members, lights, targetIds, bindings };
+  const sceneLevel = facts.findSceneLevel(group.id);
+  return { index, group, members, lights, targetIds, bindings, sceneLevel };
 }
 
 function listFindings(data: ZoneData, room: Room, facts: DeviceFacts): Finding[] {
@@ -82,7 +95,19 @@ function listFindings(data: ZoneData, room: Room, facts: DeviceFacts): Finding[]
       return { status: 'notChecked', reason: `${reason} ${caveat}`, section, fix };
     }),
   );
-  return [...checkControl(data, room, facts), ...ruleFindings, ...listNotes(data, room, rules)];
+  return [
+    ...checkControl(data, room, facts),
+    ...ruleFindings,
+    ...listNotes(data, room, rules),
+    ...listSceneLevelNotes(room, ruleFindings),
+  ];
+}
+
+/** A scene's turn-on level that no rule has objected to is still pointed out. */
+function listSceneLevelNotes({ sceneLevel }: Room, ruleFindings: Finding[]): Finding[] {
+  if (!sceneLevel || ruleFindings.some(({ fix }) => fix === RESTORE_TURN_ON_LEVEL)) return [];
+  const reason = describeSceneLevel(sceneLevel);
+  return [{ status: 'passing', reason, section: null, fix: RESTORE_TURN_ON_LEVEL }];
 }
 
 /** The one rule that a timer or curve misses by switching the room on. */
@@ -106,7 +131,7 @@ function listNotes(data: ZoneData, room: Room, rules: Rule[]): Finding[] {
 function checkRequirement(data: ZoneData, room: Room, requirement: Requirement): Violation[] {
   switch (requirement.kind) {
     case 'vacancy':
-      return checkVacancy(room.group, requirement);
+      return [...checkVacancy(room.group, requirement), ...checkDimButtons(room)];
     case 'scheduledOff':
       return checkScheduledOff(data, room);
     case 'turnOn':

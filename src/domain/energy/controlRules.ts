@@ -1,21 +1,15 @@
 import { ignoresManualOn } from '../devices/lightCapabilities';
-import {
-  deleteBindings,
-  isDimAction,
-  isSwitchOnAction,
-  omitDimming,
-  reduceBindings,
-} from '../edits/bindingEdits';
+import { deleteBindings, isSwitchOnAction } from '../edits/bindingEdits';
 import { updateGroup } from '../edits/groupEdits';
+import { canSwitchOn } from '../edits/turnOnMode';
 import { formatCount } from '../labels';
 import { describeBasicControllers } from '../planning/basicControllers';
 import { describeDaylightExceptions, describeLostSensor } from '../planning/daylightLimitations';
 import { followsGroupSwitching, isStoppedByButtons } from '../planning/lightInputs';
-import { createLightProfile, planStoredProgram } from '../planning/lightProfiles';
-import { switchesOn } from '../programs/weeklySchedule';
 import type { Device } from '../records/schemas';
 import { listMotionSources } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
+import { findPermanentDimming } from './dimButtonRules';
 import { createFix, type DeviceFacts, type Finding, type Fix, type Room } from './findings';
 
 const ADD_SENSOR: Fix = { type: 'navigate', screen: 'members', label: 'Add a sensor' };
@@ -55,13 +49,8 @@ function findUncontrolledLights({ group, lights }: Room, facts: DeviceFacts): Co
   };
 }
 
-function findMissingOnButton(room: Room): ControlFinding {
-  if (room.group.turnOnMode !== 'manual') return null;
-  const hasOnButton = room.bindings.some(
-    ({ action }) => isSwitchOnAction(action) || action === 'recall',
-  );
-  const hasSensorSwitch = room.members.some((device) => device.switchMode);
-  if (hasOnButton || hasSensorSwitch) return null;
+function findMissingOnButton({ index, group }: Room): ControlFinding {
+  if (group.turnOnMode !== 'manual' || canSwitchOn(index, group.id)) return null;
   return {
     status: 'toFix',
     reason: 'The room is manual-on, but no switch turns its lights on.',
@@ -133,32 +122,9 @@ function findDaylightExceptions({ index, group }: Room): ControlFinding {
   return reason === null ? null : { status: 'passing', reason, fix: null };
 }
 
-/** A dim button ends automatic control until the next scene recall. */
 function findDimOverride(room: Room): ControlFinding {
-  const { index, group, bindings } = room;
-  const lights = room.lights.filter((light) => !isStoppedByButtons(index, light));
-  const dimBindings = bindings.filter(({ action }) => isDimAction(action));
-  if (dimBindings.length === 0 || lights.length === 0) return null;
-  const fix = createFix('Clear the dim buttons', ...reduceBindings(dimBindings, omitDimming));
-  const programs = lights.map((light) =>
-    planStoredProgram(index, createLightProfile(index, light)),
-  );
-  if (programs.some(({ entries }) => entries.length === 0)) {
-    const reason =
-      'A dim button overrides the sensors, and these lights never return to Auto by themselves.';
-    return { status: 'toFix', reason, fix };
-  }
-
-  const reason = 'A dim button overrides the sensors until the lights return to Auto overnight.';
-  const hasLitReturn = programs.some((program) =>
-    program.entries.some((entry) => entry.source === 'nightlyReturn' && switchesOn(program, entry)),
-  );
-  if (group.turnOnMode !== 'manual' || !hasLitReturn) return { status: 'passing', reason, fix };
-  return {
-    status: 'toFix',
-    reason: `${reason} That switches on this manual-on room. A daily off timer avoids it.`,
-    fix,
-  };
+  const violation = findPermanentDimming(room);
+  return violation && { ...violation, status: 'toFix' };
 }
 
 function findUnconfirmedDevices(data: ZoneData, room: Room, facts: DeviceFacts): ControlFinding {

@@ -1,3 +1,4 @@
+import type { SceneLevel } from '../planning/turnOnLevel';
 import type { ZoneIndex } from '../planning/zoneIndex';
 import type { Device, Group, SwitchBinding } from '../records/schemas';
 import type { ZoneChange } from '../records/zoneData';
@@ -7,6 +8,7 @@ export type CheckStatus = 'passing' | 'toFix' | 'notChecked';
 export type Fix = { label: string } & (
   | { type: 'changes'; changes: ZoneChange[] }
   | { type: 'returnToAuto' }
+  | { type: 'restoreTurnOnLevel' }
   | { type: 'retrySync' }
   /** The user has to choose something, on the named screen. */
   | { type: 'navigate'; screen: 'roomType' | 'members' | 'update' }
@@ -33,6 +35,7 @@ export interface GroupCheck {
   status: CheckStatus;
   /** The most serious first. */
   findings: Finding[];
+  sceneLevel: SceneLevel | null;
 }
 
 /** What the devices have confirmed or reported, which the zone alone does not say. */
@@ -45,6 +48,8 @@ export interface DeviceFacts {
   hasMotionControl(light: Device): boolean;
   /** Null until the group's lights have reported their mode. */
   getControlMode(groupId: string): 'automatic' | 'manual' | null;
+  /** The turn-on level that the group's lights have reported in place of its own. */
+  findSceneLevel(groupId: string): SceneLevel | null;
 }
 
 /** A group with everything that acts on its lights. */
@@ -58,6 +63,7 @@ export interface Room {
   targetIds: ReadonlySet<string>;
   /** The bindings to any of `targetIds`, or to a scene that lights the room. */
   bindings: SwitchBinding[];
+  sceneLevel: SceneLevel | null;
 }
 
 export function createFix(label: string, ...changes: ZoneChange[]): Fix {

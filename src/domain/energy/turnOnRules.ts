@@ -1,9 +1,10 @@
 import { updateGroup } from '../edits/groupEdits';
 import type { SceneEntry } from '../edits/sceneEdits';
+import type { SceneLevel } from '../planning/turnOnLevel';
 import type { Group } from '../records/schemas';
 import type { ZoneData } from '../records/zoneData';
 import type { Requirement } from './codes';
-import { createFix, type Room, type Violation } from './findings';
+import { createFix, type Fix, type Room, type Violation } from './findings';
 import { formatLevelWithPower, getHighestLevel, getOutputPct } from './output';
 import { TITLE_24_PARTIAL_ON_LEVEL } from './presets';
 import {
@@ -23,6 +24,11 @@ interface TurnOnLimit {
   /** The sentence that states the limit. */
   description: string;
 }
+
+export const RESTORE_TURN_ON_LEVEL: Fix = {
+  type: 'restoreTurnOnLevel',
+  label: 'Back to the room’s level',
+};
 
 export function checkTurnOn(data: ZoneData, room: Room, maxOutputPct: number): Violation[] {
   if (room.group.turnOnMode === 'manual') return [];
@@ -47,17 +53,23 @@ export function checkPartialOn(
 
   const description = `The code may ask for ${minOutputPct} to ${maxOutputPct}% power: ask the designer.`;
   const limit = { maxLevel: getHighestLevel(maxOutputPct), fixLevel, description };
-  const isTooLow = getOutputPct(room.group.turnOnLevel) < minOutputPct;
+  const isTooLow = (level: number): boolean => getOutputPct(level) < minOutputPct;
+  const { group, sceneLevel } = room;
   return [
-    ...(isTooLow ? [describeTurnOnLevel(room.group, limit)] : []),
+    ...(isTooLow(group.turnOnLevel) ? [describeTurnOnLevel(group, limit)] : []),
+    ...(sceneLevel && isTooLow(sceneLevel.level) ? [describeRecalledLevel(sceneLevel, limit)] : []),
     ...findHighLevels(data, room, limit),
   ].map((violation) => ({ ...violation, isUnconfirmed: true }));
 }
 
 function findHighLevels(data: ZoneData, room: Room, limit: TurnOnLimit): Violation[] {
-  if (room.group.highEndTrim <= limit.maxLevel) return [];
+  const { group, sceneLevel } = room;
+  if (group.highEndTrim <= limit.maxLevel) return [];
   return [
-    ...(room.group.turnOnLevel > limit.maxLevel ? [describeTurnOnLevel(room.group, limit)] : []),
+    ...(group.turnOnLevel > limit.maxLevel ? [describeTurnOnLevel(group, limit)] : []),
+    ...(sceneLevel && sceneLevel.level > limit.maxLevel
+      ? [describeRecalledLevel(sceneLevel, limit)]
+      : []),
     ...(followsPrograms(room)
       ? [...findHighScenes(data, room, limit), ...findHighCurves(data, room, limit)]
       : []),
@@ -70,6 +82,13 @@ function describeTurnOnLevel(group: Group, limit: TurnOnLimit): Violation {
   return {
     reason: `Lights switch on to ${level} by themselves. ${limit.description}`,
     fix: createFix(`Set to ${formatLevelWithPower(limit.fixLevel)}`, change),
+  };
+}
+
+function describeRecalledLevel({ level }: SceneLevel, limit: TurnOnLimit): Violation {
+  return {
+    reason: `Since a scene was recalled, lights switch on to ${formatLevelWithPower(level)} by themselves. ${limit.description}`,
+    fix: RESTORE_TURN_ON_LEVEL,
   };
 }
 

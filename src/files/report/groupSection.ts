@@ -8,10 +8,11 @@ import {
   findActiveCalibration,
 } from '../../domain/planning/daylightLimitations';
 import { getSensorBehaviour } from '../../domain/planning/groupBehaviour';
+import { describeSceneLevel } from '../../domain/planning/turnOnLevel';
 import { createZoneIndex, type ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { Device, Group } from '../../domain/records/schemas';
 import { listMotionSources } from '../../domain/records/selectors';
-import { describeSensorBehaviour } from '../../domain/sensorBehaviour';
+import { describeSensorBehaviour, getStageLevels } from '../../domain/sensorBehaviour';
 import { mapInSteps, type Steps } from '../../runtime/steps';
 import { html, type Html } from './html';
 import {
@@ -35,17 +36,21 @@ export function* renderGroups(input: ReportInput): Steps<Html> {
 }
 
 function renderGroup(input: ReportInput, check: GroupCheck, index: ZoneIndex): Html {
-  const { group } = check;
+  const { group, sceneLevel } = check;
   const members = index.membersByGroup.get(group.id) ?? [];
   const hasSensors = listMotionSources(input.data, group.id, members).length > 0;
   const isOutdated = members.some((device) => input.getVerification(device) === 'outdated');
-  const behaviour = getSensorBehaviour(index, group);
+  const turnOnLevel = sceneLevel?.level ?? group.turnOnLevel;
+  const behaviour = getSensorBehaviour(index, { ...group, turnOnLevel });
   const roomType = group.roomType && ROOM_TYPE_LABELS[group.roomType];
   const details = Object.entries({
     Sensors: hasSensors && describeSensorOptions(group, members),
     Update:
       isOutdated &&
       'Not installed. The lights work as an earlier version of the app set them up, which can differ from this.',
+    'Turn-on level':
+      sceneLevel &&
+      `${describeSceneLevel(sceneLevel)} The room’s own is ${getStageLevels(group).occupied}%.`,
     Exceptions: !isOutdated && describeBasicControllers(index, group),
     'High-end trim': group.highEndTrim < 100 && `${group.highEndTrim}%`,
     Calibration: describeCalibration(input, index, group),

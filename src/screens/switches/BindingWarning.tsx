@@ -34,24 +34,6 @@ export const BindingWarning = observer(function BindingWarning({
           message={`After On, ${formatCount(stoppedCount, 'light here doesn’t', 'lights here don’t')} time out until the next motion.`}
         />
       )}
-      <SensorWarning group={group} action={action} />
     </>
   );
-});
-
-/** How a button with this action gets in the way of the group's sensors, if it does. */
-const SensorWarning = observer(function SensorWarning({
-  group,
-  action,
-}: BindingWarningProps): ReactElement | null {
-  const { groups } = useZoneSession();
-  if (!groups.hasMotionSources(group.id)) return null;
-
-  const { stoppedByButtons, lightCount } = groups.getSensorLimitations(group.id);
-  if (isDimAction(action) && stoppedByButtons < lightCount) {
-    return (
-      <Banner message="Dimming puts these lights in Manual, where they don’t time out and on/off buttons do nothing. A scene, Back to Auto or the nightly return ends it." />
-    );
-  }
-  return null;
 });

@@ -92,7 +92,7 @@ describe('the preview', () => {
     expect(preview.removed).toEqual(
       expect.arrayContaining([
         expect.stringMatching(/^Stored scenes: /),
-        expect.stringMatching(/^07:00 · Weekdays: Recall a scene in .*Boardroom/),
+        expect.stringMatching(/^07:00 · Weekdays: Recall a scene in .*Reception/),
         expect.stringMatching(
           /^Boardroom Switch, button 5: No longer recalls a scene in Boardroom/,
         ),

@@ -28,6 +28,7 @@ const CONFIRMED_FACTS: DeviceFacts = {
   isOutdated: () => false,
   hasMotionControl: () => true,
   getControlMode: () => 'automatic',
+  findSceneLevel: () => null,
 };
 
 /** A zone with one group on its preset, which holds one light with a motion sensor. */
