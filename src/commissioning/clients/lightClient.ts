@@ -117,9 +117,9 @@ export const lightClient = {
     return { ...reported, cctK: await requestTemperature(link, temperatureSet) };
   },
 
-  setTemperature(link: DeviceLink, cctK: number): Promise<number> {
+  setTemperature(link: DeviceLink, cctK: number, transitionMs = 0): Promise<number> {
     const dst = getModelAddress(link.device, ModelId.ctlTemperatureServer);
-    return requestTemperature(link, this.createTemperatureSet(dst, cctK, 0));
+    return requestTemperature(link, this.createTemperatureSet(dst, cctK, transitionMs));
   },
 };
 
