@@ -6,14 +6,17 @@ import { listRoomDeviceIds } from '../commissioning/sync/UpdateTrigger';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import { isLight } from '../domain/devices/capabilities';
 import { compareNames } from '../domain/names';
-import { createLightProfile, memoizeByProfile } from '../domain/planning/lightProfiles';
+import {
+  createLightProfile,
+  memoizeByProfile,
+  planStoredProgram,
+} from '../domain/planning/lightProfiles';
 import { createDevicePlanner } from '../domain/planning/programSettings';
 import {
   listUpdateEffects,
   UPDATE_EFFECTS,
   type UpdateEffect,
 } from '../domain/planning/updateEffects';
-import { planLightProgram } from '../domain/programs/lightProgram';
 import type { Device } from '../domain/records/schemas';
 import { findPrimaryGroup } from '../domain/records/selectors';
 import { getLastKnownSettings } from '../domain/settings/settingState';
@@ -79,7 +82,7 @@ export class ZoneUpdateStore {
     const { sync, live } = this.engines;
     const index = live.getIndex();
     const planDevice = createDevicePlanner(index);
-    const getProgram = memoizeByProfile((profile) => planLightProgram(index.data, profile));
+    const getProgram = memoizeByProfile((profile) => planStoredProgram(index, profile));
     const listEffects = (device: Device): UpdateEffect[] =>
       listUpdateEffects({
         legacy: getLastKnownSettings(this.context.statuses.get(device.id).settings),

@@ -10,6 +10,7 @@ import {
   getWorkingHours,
   isAlwaysOpen,
 } from '../../domain/programs/workingHours';
+import type { Group } from '../../domain/records/schemas';
 import { html, type Html } from './html';
 import {
   formatDate,
@@ -73,13 +74,25 @@ function describeWorkingHours(input: ReportInput): string {
 
 function listReturnRows(input: ReportInput): (Html | string)[][] {
   const { time, weekdays, enabled } = getNightlyReturn(input.data.zone);
-  const { standby, lit, omitted } = listReturnGroups(createZoneIndex(input.data));
+  const index = createZoneIndex(input.data);
+  const isOutdated = ({ id }: Group): boolean =>
+    index.membersByGroup.get(id)?.some((device) => input.getVerification(device) === 'outdated') ??
+    false;
+  const { standby, lit, omitted } = listReturnGroups(index);
   const kinds = [
     { groups: standby, action: 'Nightly return, lights off', state: renderEnabled(enabled) },
     { groups: lit, action: 'Nightly return, lit for one timeout', state: renderEnabled(enabled) },
     { groups: omitted, action: 'Nightly return', state: renderStatus('warning', 'Doesn’t fit') },
   ];
   return kinds
+    .flatMap(({ groups, ...kind }) => [
+      { ...kind, groups: groups.filter((group) => !isOutdated(group)) },
+      {
+        ...kind,
+        groups: groups.filter(isOutdated),
+        state: renderStatus('warning', 'Needs update'),
+      },
+    ])
     .filter(({ groups }) => groups.length > 0)
     .map(({ groups, action, state }) => [
       html`<b>${formatTime(input, time)}</b>`,

@@ -15,6 +15,7 @@ import { useZoneSession } from '../common/storeHooks';
 import { useOpenScreen } from '../common/useZonePath';
 import { BluetoothGate } from '../connection/BluetoothGate';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
+import { UpdateWarning } from '../update/UpdateNotices';
 import { FAILURE_MESSAGES } from './calibrationMessages';
 import { DaylightDiagram } from './DaylightDiagram';
 import { ReadingsChart } from './ReadingsChart';
@@ -79,6 +80,7 @@ export const StartView = observer(function StartView({
       >
         {failedRun && <Banner tone="danger" {...FAILURE_MESSAGES[failedRun.cause]} />}
         <ConnectionBanner />
+        <UpdateWarning groupIds={[group.id]} action="Accepting a calibration" />
         {failedRun && failedRun.readings.length > 0 ? (
           <Card>
             <ReadingsChart readings={failedRun.readings} />

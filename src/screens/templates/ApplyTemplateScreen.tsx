@@ -14,6 +14,7 @@ import { SummaryCard, ToneBadge } from '../../ui/status/SummaryCard';
 import { DeletedScreen } from '../common/DeletedScreen';
 import { useAppStore, useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
+import { UpdateWarning } from '../update/UpdateNotices';
 import { createTemplateGroupSection, listTemplateCounts } from './templateContents';
 import { TemplateSummaryScreen } from './TemplateSummaryScreen';
 
@@ -61,21 +62,24 @@ export const ApplyTemplateScreen = observer(function ApplyTemplateScreen(): Reac
       title="Apply template"
       subtitle={subtitle}
       header={
-        <SummaryCard
-          figure={<ToneBadge icon={LayoutTemplate} tone="neutral" />}
-          title={
-            isNewJob
-              ? 'This zone has no groups yet'
-              : `${matchingGroups.length} of ${formatCount(template.groups.length, 'group matches', 'groups match')}`
-          }
-          message={
-            isNewJob
-              ? 'It gets the template’s groups, scenes and timers. Then add each room’s devices to its group.'
-              : 'Groups and scenes of the same name take the template’s settings. Its other scenes and timers are added.'
-          }
-        >
-          <CountRow counts={listTemplateCounts(template)} />
-        </SummaryCard>
+        <>
+          <SummaryCard
+            figure={<ToneBadge icon={LayoutTemplate} tone="neutral" />}
+            title={
+              isNewJob
+                ? 'This zone has no groups yet'
+                : `${matchingGroups.length} of ${formatCount(template.groups.length, 'group matches', 'groups match')}`
+            }
+            message={
+              isNewJob
+                ? 'It gets the template’s groups, scenes and timers. Then add each room’s devices to its group.'
+                : 'Groups and scenes of the same name take the template’s settings. Its other scenes and timers are added.'
+            }
+          >
+            <CountRow counts={listTemplateCounts(template)} />
+          </SummaryCard>
+          <UpdateWarning action="Applying it" />
+        </>
       }
       sections={[
         createTemplateGroupSection(

@@ -41,19 +41,26 @@ export const UpdateCard = observer(function UpdateCard({
 export const UpdateWarning = observer(function UpdateWarning({
   groupIds,
   action = 'Saving a change',
+  hasLink = true,
 }: {
-  groupIds: readonly string[];
+  /** Defaults to every group, of which the action may change any. */
+  groupIds?: readonly string[];
   /** The subject of the sentence. */
   action?: string;
+  /** False in a sheet, which would cover the update's screen. */
+  hasLink?: boolean;
 }): ReactElement | null {
-  const roomNames = useZoneSession().update.listOutdatedRoomNames(groupIds);
+  const { update, data } = useZoneSession();
+  const roomNames = update.listOutdatedRoomNames(groupIds ?? [...data.groups.keys()]);
   const openScreen = useOpenScreen();
   if (roomNames.length === 0) return null;
   return (
     <Banner
       icon={CircleArrowUp}
-      message={`${action} also updates ${formatList(roomNames.map((name) => `“${name}”`))}, where the lights change for a while.`}
-      action={{ label: 'See what changes', onPress: () => openScreen('update') }}
+      message={`${action} ${groupIds ? 'also updates' : 'can also update'} ${formatList(roomNames.map((name) => `“${name}”`))}, where the lights change for a while.`}
+      action={
+        hasLink ? { label: 'See what changes', onPress: () => openScreen('update') } : undefined
+      }
     />
   );
 });

@@ -11,6 +11,7 @@ import { useClockTimeFormat } from '../common/formatting';
 import { useZoneSession } from '../common/storeHooks';
 import { useProgramEdit } from '../programs/useProgramEdit';
 import { TimeStepper } from '../timers/TimeStepper';
+import { UpdateWarning } from '../update/UpdateNotices';
 import { describeLitReturn, formatGroupNames, STANDBY_RECALL_EFFECT } from './describeReturn';
 import { describeWorkingHours } from './describeWorkingHours';
 
@@ -57,6 +58,7 @@ export const NightlyReturnSheet = observer(function NightlyReturnSheet({
       {returnGroups.lit.length > 0 && (
         <Banner icon={Lightbulb} message={describeLitReturn(returnGroups.lit)} />
       )}
+      <UpdateWarning hasLink={false} />
       {capacitySheet}
     </Sheet>
   );

@@ -12,6 +12,7 @@ import { useZoneSession } from '../common/storeHooks';
 import { useProgramEdit } from '../programs/useProgramEdit';
 import { TimeStepper } from '../timers/TimeStepper';
 import { WeekdayPicker } from '../timers/Weekdays';
+import { UpdateWarning } from '../update/UpdateNotices';
 
 export const WorkingHoursSheet = observer(function WorkingHoursSheet({
   onClose,
@@ -77,6 +78,7 @@ export const WorkingHoursSheet = observer(function WorkingHoursSheet({
       ) : (
         <Footnote>A circadian point within these hours lights an empty room.</Footnote>
       )}
+      <UpdateWarning hasLink={false} />
       {capacitySheet}
     </Sheet>
   );
