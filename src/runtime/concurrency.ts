@@ -9,3 +9,13 @@ export async function forEachConcurrently<Item>(
   const semaphore = new Semaphore(limit);
   await Promise.all([...items].map((item) => semaphore.runExclusive(() => processItem(item))));
 }
+
+/** Aborts with the first of `signals`. React Native lacks `AbortSignal.any`. */
+export function combineSignals(signals: AbortSignal[]): AbortSignal {
+  const controller = new AbortController();
+  for (const signal of signals) {
+    if (signal.aborted) controller.abort();
+    signal.addEventListener('abort', () => controller.abort());
+  }
+  return controller.signal;
+}

@@ -23,6 +23,7 @@ import type { Calibration, Device } from '../domain/records/schemas';
 import { getRecord } from '../domain/records/selectors';
 import { getStageLevels } from '../domain/sensorBehaviour';
 import { MeshError } from '../mesh/errors';
+import { combineSignals } from '../runtime/concurrency';
 import { StorageError } from '../storage/errors';
 
 export type CalibrationRun = {
@@ -158,13 +159,18 @@ export class CalibrationStore {
         group,
         sensor,
         links,
-        signal,
+        signal: combineSignals([signal, reservation.signal]),
         onReadings,
         onCheckingRegulators,
-      }).finally(() => {
-        report({ groupId, readings, status: 'restoring' });
-        return reservation.release();
-      });
+      })
+        .catch((error: unknown) => {
+          if (!reservation.signal.aborted) throw error;
+          throw new CalibrationError('interrupted', String(error));
+        })
+        .finally(() => {
+          report({ groupId, readings, status: 'restoring' });
+          return reservation.release();
+        });
       report({ groupId, readings, status: 'finished', result, unreachableLightCount });
     } catch (error) {
       context.logger.info('Calibration ended without a result', { error: String(error) });

@@ -64,7 +64,12 @@ export class CircadianStore {
     private readonly engines: LightingEngines,
   ) {
     this.document = context.document;
-    this.lightPreview = new LightPreview(context, engines.reservations, engines.lights);
+    this.lightPreview = new LightPreview(
+      context,
+      engines.reservations,
+      engines.lights,
+      () => void this.stopPreview(),
+    );
     context.operations.register({
       isActive: () => this.preview !== null,
       interrupt: () => this.stopPreview(),

@@ -12,6 +12,8 @@ export type CalibrationFailureCause =
   | 'sensorCannotSeeLights'
   | 'tooMuchDaylight'
   | 'unstableReadings'
+  /** A switch, a timer, a curve point or a phone has changed the lights. */
+  | 'interrupted'
   | 'connectionLost'
   /** The phone could not store the state of the lights, so they were not changed. */
   | 'storage'

@@ -5,7 +5,7 @@ import {
   convertToMessageLevel,
   getMaxLightness,
 } from '../../domain/devices/lightnessScale';
-import type { LightOutput } from '../../domain/planning/sceneState';
+import type { LightFade, LightOutput } from '../../domain/planning/sceneState';
 import type { Device } from '../../domain/records/schemas';
 import { hasMeshErrorCode } from '../../mesh/errors';
 import type { Message, RequestMessage } from '../../mesh/messages';
@@ -104,6 +104,20 @@ export const lightClient = {
   async getOutput(link: DeviceLink): Promise<LightOutput> {
     const light = await loadLight(link);
     return this.parseOutput(light, await link.request(this.createGet(light)));
+  },
+
+  /** Like `getOutput`, with the fade that leads to it. */
+  async getOutputAndFade(link: DeviceLink): Promise<LightOutput & { fade?: LightFade }> {
+    const light = await loadLight(link);
+    const status = await link.request(this.createGet(light));
+    const output = this.parseOutput(light, status);
+    if (status.opcode === 'ON_OFF_STATUS' || !status.params.remainingMs) return output;
+    const from = {
+      level: convertFromMessageLevel(status.params.level, getMaxLightness(light.node)),
+      cctK: status.opcode === 'LIGHT_CTL_STATUS' ? status.params.cctK : null,
+    };
+    const startMs = link.context.clock.getTimeMs();
+    return { ...output, fade: { from, startMs, endMs: startMs + status.params.remainingMs } };
   },
 
   /** Like `setTemperature`, returns what the light reports, which it may have clamped. */

@@ -1,5 +1,7 @@
 import type { Clock } from '../../runtime/clock';
+import { Emitter } from '../../runtime/Emitter';
 import { waitForResult } from '../../runtime/waitForResult';
+import type { TimedCommand } from './commandEffects';
 
 /** iOS suspends an app about 5 s after it has left the foreground. */
 const RESTORE_TIMEOUT_MS = 4000;
@@ -14,6 +16,8 @@ interface LightOperation {
 
 /** Each operation registers in its constructor, so that none outlasts the connection. */
 export class LightOperations {
+  /** The commands of this phone's user, which take precedence over an operation. */
+  readonly sentCommands = new Emitter<{ deviceIds: string[]; command: TimedCommand['command'] }>();
   private readonly operations: LightOperation[] = [];
   private interruptionCount = 0;
 

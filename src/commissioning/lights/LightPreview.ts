@@ -10,7 +10,7 @@ interface PreviewedGroup {
   value: CurveValue;
 }
 
-/** Shows values on the real lights, and restores the lights when it ends. */
+/** Shows values on the real lights, and restores the lights when it ends. A command ends a group's. */
 export class LightPreview {
   /** By group ID. */
   private readonly groups = new Map<string, PreviewedGroup>();
@@ -21,6 +21,7 @@ export class LightPreview {
     private readonly context: ZoneContext,
     private readonly reservations: LightReservations,
     private readonly lights: LightControl,
+    private readonly onCommand: () => void = () => undefined,
   ) {
     context.operations.register({
       isActive: () => this.groups.size > 0 || this.mutex.isLocked(),
@@ -31,20 +32,37 @@ export class LightPreview {
   /** Does nothing without a connection. Resolves once the value is being sent. */
   async showValue(groupId: string, value: CurveValue): Promise<void> {
     if (this.context.transport.getConnectionState() !== 'connected') return;
-    const group = this.groups.get(groupId) ?? { reservation: this.reserveGroup(groupId), value };
+    const group = this.groups.get(groupId) ?? this.startGroup(groupId, value);
     group.value = value;
-    this.groups.set(groupId, group);
 
     const reservation = await group.reservation;
     if (!reservation || this.groups.get(groupId) !== group || group.value !== value) return;
-    const target = { type: 'group', id: groupId } as const;
-    this.lights.setCct(target, value.cctK);
-    this.lights.setLevel(target, value.level);
+    this.lights.showPreview({ type: 'group', id: groupId }, value.level, value.cctK);
   }
 
   end(): Promise<void> {
     const groups = [...this.groups.values()];
     this.groups.clear();
+    return this.releaseGroups(groups);
+  }
+
+  private startGroup(groupId: string, value: CurveValue): PreviewedGroup {
+    const group = { reservation: this.reserveGroup(groupId), value };
+    this.groups.set(groupId, group);
+    const endGroup = (): void => {
+      if (this.groups.get(groupId) !== group) return;
+      this.groups.delete(groupId);
+      void this.releaseGroups([group]);
+      this.onCommand();
+    };
+    void group.reservation.then((reservation) => {
+      if (reservation?.signal.aborted) endGroup();
+      else reservation?.signal.addEventListener('abort', endGroup);
+    });
+    return group;
+  }
+
+  private releaseGroups(groups: PreviewedGroup[]): Promise<void> {
     return this.mutex.runExclusive(async () => {
       for (const { reservation } of groups) await (await reservation)?.release();
     });

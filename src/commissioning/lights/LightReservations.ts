@@ -8,8 +8,9 @@ import type { LightControl } from '../live/LightControl';
 import type { LiveState } from '../live/LiveState';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { ZoneContext } from '../zoneContext';
-import { clearLightRestore, saveLightRestore } from './lightRestore';
-import { applyLightState, readLightState, UNKNOWN_LIGHT_STATE } from './lightState';
+import { CommandWatch } from './CommandWatch';
+import { saveLightRestore } from './lightRestore';
+import { readLightState, UNKNOWN_LIGHT_STATE } from './lightState';
 
 export const CONCURRENT_LIGHT_LIMIT = 6;
 
@@ -17,6 +18,8 @@ export interface LightReservation {
   /** One for each light that answered. */
   links: DeviceLink[];
   unreachableCount: number;
+  /** Aborts at a command for one of the lights. The holder must then `release`, which applies it. */
+  signal: AbortSignal;
   /** Restores the lights. The sync engine restores those that cannot be reached now. Never rejects. */
   release(): Promise<void>;
 }
@@ -24,6 +27,7 @@ export interface LightReservation {
 interface SavedLight {
   link: PlannedLink;
   state: LightState;
+  watch: CommandWatch;
 }
 
 /** Lets a preview or a calibration change a group's lights, and restores them afterwards. */
@@ -46,29 +50,35 @@ export class LightReservations {
 
     const links: DeviceLink[] = [];
     const savedLights: SavedLight[] = [];
+    const watches: CommandWatch[] = [];
+    const abortController = new AbortController();
     const release = async (): Promise<void> => {
       this.lights.cancelCommands(deviceIds);
       await forEachConcurrently(savedLights, CONCURRENT_LIGHT_LIMIT, (light) =>
         this.restore(light),
       );
+      for (const watch of watches) watch.dispose();
       resumeSync();
     };
     try {
       await forEachConcurrently(lights, CONCURRENT_LIGHT_LIMIT, async (light) => {
         const plan = this.sync.getPlan(light.id) ?? new DevicePlan();
         const link = { ...createDeviceLink(this.context, light), plan };
+        const watch = new CommandWatch(link, () => abortController.abort());
+        watches.push(watch);
         const state = await this.findState(link);
         if (state) links.push(link);
         // An existing `pendingRestore`, from another group or a failure, has the original state.
         if (this.context.statuses.get(light.id).pendingRestore) return;
         if (state || plan.isAutomatic) saveLightRestore(link, state ?? null);
-        if (state) savedLights.push({ link, state });
+        if (state) savedLights.push({ link, state, watch });
       });
     } catch (error) {
       await release();
       throw error;
     }
-    return { links, unreachableCount: lights.length - links.length, release };
+    const { signal } = abortController;
+    return { links, unreachableCount: lights.length - links.length, signal, release };
   }
 
   /** Returns undefined when the light does not answer. */
@@ -82,10 +92,9 @@ export class LightReservations {
     }
   }
 
-  private async restore({ link, state }: SavedLight): Promise<void> {
+  private async restore({ link, state, watch }: SavedLight): Promise<void> {
     try {
-      await applyLightState(link, UNKNOWN_LIGHT_STATE, state);
-      clearLightRestore(link);
+      await watch.restoreLight(UNKNOWN_LIGHT_STATE, state);
     } catch (error) {
       const address = link.device.node.unicastAddress;
       this.context.logger.warn('Light is not restored yet', { address, error: String(error) });

@@ -2,7 +2,9 @@ import { getPlannedLcLevels } from '../../domain/planning/sceneState';
 import type { LightRestore } from '../../domain/settings/storedStatus';
 import type { DeviceLink, PlannedLink } from '../clients/deviceLink';
 import { lightClient } from '../clients/lightClient';
+import { applyCommands } from './commandEffects';
 import { applyLightState, UNKNOWN_LIGHT_STATE } from './lightState';
+import { listScheduledCommands } from './scheduledCommands';
 
 /** Maximum age of a restore record whose `isOn` is applied. */
 const MAX_RESTORE_AGE_MS = 10 * 60_000;
@@ -21,19 +23,22 @@ export function clearLightRestore({ context, device }: DeviceLink): void {
   context.statuses.update(device.id, { pendingRestore: undefined });
 }
 
-/** Restores a light that a failure or a crash left changed. */
+/** Restores a light that a failure or a crash left changed, and keeps what its timers have done since. */
 export async function applyLightRestore(
   link: PlannedLink,
   { savedAt, state }: LightRestore,
 ): Promise<void> {
   const isExpired = state === null || link.context.clock.getTimeMs() - savedAt > MAX_RESTORE_AGE_MS;
-  const isAutomatic = link.plan.isAutomatic && (isExpired || state.isAutomatic);
-  if (state !== null || isAutomatic) {
-    const saved = state ?? UNKNOWN_LIGHT_STATE;
-    const isOn =
-      saved.isOn || (isAutomatic && isExpired && (await lightClient.getOutput(link)).level > 0);
-    const lcLevels = getPlannedLcLevels(link.plan);
-    await applyLightState(link, UNKNOWN_LIGHT_STATE, { ...saved, isAutomatic, isOn, lcLevels });
+  const isAutomaticAgain = link.plan.isAutomatic && isExpired;
+  if (state !== null || isAutomaticAgain) {
+    const saved = applyCommands(
+      link,
+      { ...(state ?? UNKNOWN_LIGHT_STATE), lcLevels: getPlannedLcLevels(link.plan) },
+      listScheduledCommands(link, savedAt),
+    );
+    const isAutomatic = isAutomaticAgain || (link.plan.isAutomatic && saved.isAutomatic);
+    const isOn = saved.isOn || (isAutomaticAgain && (await lightClient.getOutput(link)).level > 0);
+    await applyLightState(link, UNKNOWN_LIGHT_STATE, { ...saved, isAutomatic, isOn });
   }
   clearLightRestore(link);
 }

@@ -1,5 +1,9 @@
 import { hasModel } from '../../domain/devices/capabilities';
-import { getPlannedLcLevels, type LightState } from '../../domain/planning/sceneState';
+import {
+  getPlannedLcLevels,
+  getPresentOutput,
+  type LightState,
+} from '../../domain/planning/sceneState';
 import type { LcProperties } from '../../domain/settings/setting';
 import { listConfirmedSettings } from '../../domain/settings/settingState';
 import { ModelId } from '../../mesh/models';
@@ -10,6 +14,11 @@ import { lightClient } from '../clients/lightClient';
 
 /** What the phone knows of a light. `isOn` is null when motion or a timeout may have changed it. */
 export type KnownLightState = Omit<LightState, 'isOn'> & { isOn: boolean | null };
+
+/** A fade with less time left is completed at once. */
+const MIN_CONTINUED_FADE_MS = 3000;
+/** The longest transition that a message can carry. */
+const MAX_TRANSITION_MS = 62 * 10 * 60_000;
 
 /** Makes `applyLightState` send every part of the target state. */
 export const UNKNOWN_LIGHT_STATE: LightState = {
@@ -33,7 +42,7 @@ export function readLcLevels(link: PlannedLink): Promise<LcProperties> {
 
 /** Leaves out `lcLevels`, which only a scene changes. */
 export async function readLightState(link: PlannedLink): Promise<LightState> {
-  const output = await lightClient.getOutput(link);
+  const output = await lightClient.getOutputAndFade(link);
   const isAutomatic = await readIsAutomatic(link);
   // A regulator lifts a light in Standby to any level. With `holdLevels`, Light OnOff is only the last
   // command, and every lit state is above the Standby level.
@@ -46,10 +55,28 @@ export async function readLightState(link: PlannedLink): Promise<LightState> {
 }
 
 /**
- * Sends what differs between `current` and `target`, without a fade, and acknowledged. Returns the
- * colour temperature that the light then holds, which it may have clamped.
+ * Sends what differs between `current` and `target`, acknowledged, and continues the target's fade.
+ * Returns the colour temperature that the light then holds or fades to, which it may have clamped.
  */
 export async function applyLightState(
+  link: PlannedLink,
+  current: KnownLightState,
+  target: LightState,
+): Promise<number | null> {
+  const timeMs = link.context.clock.getTimeMs();
+  const remainingMs = Math.min((target.fade?.endMs ?? timeMs) - timeMs, MAX_TRANSITION_MS);
+  // A controller fades the level by itself.
+  const canFade = !target.isAutomatic || (!link.plan.holdLevels && isTemperatureServerBound(link));
+  if (remainingMs < MIN_CONTINUED_FADE_MS || !canFade) return applyAtOnce(link, current, target);
+
+  const present = getPresentOutput(target, timeMs);
+  const cctK = await applyAtOnce(link, current, { ...target, ...present });
+  if (!target.isAutomatic) return (await lightClient.setOutput(link, target, remainingMs)).cctK;
+  if (target.cctK === null || target.cctK === cctK) return cctK;
+  return lightClient.setTemperature(link, target.cctK, remainingMs);
+}
+
+async function applyAtOnce(
   link: PlannedLink,
   current: KnownLightState,
   target: LightState,
@@ -62,7 +89,7 @@ export async function applyLightState(
   }
 
   let { isAutomatic, cctK } = current;
-  if (target.cctK !== null && target.cctK !== current.cctK) {
+  if (target.cctK !== null && (target.cctK !== current.cctK || current.fade)) {
     if (isTemperatureServerBound(link)) {
       cctK = await lightClient.setTemperature(link, target.cctK);
     } else {

@@ -43,6 +43,10 @@ export interface LightTarget {
   id: string;
 }
 
+function isPreview(command: LightCommand): boolean {
+  return command.type === 'level' && command.isPreview === true;
+}
+
 /** Sends light commands within the rate limit, and confirms them light by light. */
 export class CommandDelivery {
   /** Locked for `SEND_INTERVAL_MS` from each send. */
@@ -85,6 +89,8 @@ export class CommandDelivery {
       if (messageIndex > 0) await this.waitForSlot('command');
       await this.context.transport.send(message, { priority: 'live' });
     }
+    const deviceIds = devices.map(({ id }) => id);
+    if (!isPreview(command)) this.context.operations.sentCommands.emit({ deviceIds, command });
   }
 
   /** Reads each light, and repeats the command, acknowledged, to those that missed it. */
@@ -141,6 +147,8 @@ export class CommandDelivery {
     command: LightCommand,
     signal: AbortSignal,
   ): Promise<void> {
+    // The operation that has changed the light applies the command when it restores it.
+    if (this.context.statuses.get(device.id).pendingRestore && !isPreview(command)) return;
     const options: RequestOptions = { signal };
     if (signal.aborted || !(await this.reader.readDevice(device, options))) return;
     const light = this.getLight(device);

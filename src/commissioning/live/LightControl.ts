@@ -74,6 +74,12 @@ export class LightControl {
     this.startLevelCommand(target, this.getLight(target).level || this.getOnLevel(target), cctK);
   }
 
+  /** Unlike a command, it does not outlast the operation that has reserved the lights. */
+  showPreview(target: LightTarget, level: number, cctK: number): void {
+    const command: LightCommand = { type: 'level', level, cctK, isPreview: true };
+    this.startCommand(target, command, this.getExpectedLight(target, level, cctK));
+  }
+
   setOn(target: LightTarget, isOn: boolean): void {
     const light = this.getLight(target);
     const level = isOn ? this.getOnLevel(target) : 0;
@@ -117,13 +123,21 @@ export class LightControl {
   }
 
   private startLevelCommand(target: LightTarget, level: number, cctK: number | null): void {
+    const expected = this.getExpectedLight(target, level, cctK);
+    this.startCommand(target, { type: 'level', level, cctK }, expected);
+  }
+
+  private getExpectedLight(
+    target: LightTarget,
+    level: number,
+    cctK: number | null,
+  ): DisplayedLight {
     const light = this.getLight(target);
-    const expected: DisplayedLight = {
+    return {
       level,
       cctK: cctK ?? light.cctK,
       control: light.control === null ? null : 'manual',
     };
-    this.startCommand(target, { type: 'level', level, cctK }, expected);
   }
 
   private startCommand(target: LightTarget, command: LightCommand, expected: DisplayedLight): void {

@@ -20,11 +20,11 @@ import { findControllerAddress, findUnmanagedRestartLevels } from './unmanagedLi
 
 /** One step of a drag fades into the next. */
 export const SLIDER_TRANSITION_MS = 100;
-const SWITCH_TRANSITION_MS = 300;
+export const SWITCH_TRANSITION_MS = 300;
 
 export type LightCommand =
   /** Ends automatic control. With a `cctK` of null, each light keeps its colour temperature. */
-  | { type: 'level'; level: number; cctK: number | null }
+  | { type: 'level'; level: number; cctK: number | null; isPreview?: true }
   | { type: 'onOff'; isOn: boolean }
   /** Returns to automatic control, lit or in standby. */
   | { type: 'automatic'; isOn: boolean };

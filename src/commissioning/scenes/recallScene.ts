@@ -1,7 +1,6 @@
-import { compareStructural } from 'mobx';
-
 import { canRecall } from '../../domain/devices/lightCapabilities';
 import { createLightProfile, listGroupLights } from '../../domain/planning/lightProfiles';
+import { hasEqualOutput } from '../../domain/planning/sceneState';
 import { getRecallNumber } from '../../domain/programs/keypadScenes';
 import { findSceneEntry } from '../../domain/programs/lightProgram';
 import type { Scene } from '../../domain/records/schemas';
@@ -22,7 +21,7 @@ export function listSceneGroupIds(scene: Scene): string[] {
 
 /** Resolves once the recall has been sent. Rejects with a `MeshError` without a connection. */
 export async function recallScene(
-  { document, statuses, transport, clock }: ZoneContext,
+  { document, statuses, transport, clock, operations }: ZoneContext,
   { sync, live, lights, poller }: LightingEngines,
   sceneId: string,
 ): Promise<void> {
@@ -32,13 +31,15 @@ export async function recallScene(
   const deviceIds = members.map(({ id }) => id);
   lights.cancelCommands(deviceIds);
 
-  // A recall would corrupt a Scene Store in progress. The number may change while the scene is stored.
+  // A light that is storing applies the recall when it is restored. Another must hold the scene's
+  // level and colour first. The number may change while the scene is stored.
   const subject = { kind: 'scene', sceneNumber: getNumber() } as const;
   const storingIds = deviceIds.filter((id) => {
-    const stored = getLastKnownSettings(statuses.get(id).settings).getValue(subject);
-    const isStored = compareStructural(stored, sync.getPlan(id)?.getValue(subject));
-    const isBusy = !isStored || sync.getProgress(id).status === 'sending';
-    return isBusy && live.getDevice(id).isOnline !== false;
+    const { settings, pendingRestore } = statuses.get(id);
+    const stored = getLastKnownSettings(settings).getValue(subject);
+    const planned = sync.getPlan(id)?.getValue(subject);
+    const isReady = hasEqualOutput(stored, planned) || (pendingRestore && planned);
+    return !isReady && live.getDevice(id).isOnline !== false;
   });
   await sync.waitForDevices(storingIds);
 
@@ -50,6 +51,7 @@ export async function recallScene(
     for (const { groupAddress: dst } of groups) {
       await transport.send({ dst, opcode: 'SCENE_RECALL', params }, { priority: 'live' });
     }
+    operations.sentCommands.emit({ deviceIds, command: { opcode: 'SCENE_RECALL', params } });
   }
 
   for (const light of members) {

@@ -20,6 +20,8 @@ interface Failure {
 
 interface SchedulerHost {
   canStart(): boolean;
+  /** The running passes that wait and send nothing. They do not count towards the limits. */
+  countWaitingPasses(): number;
   /** Must not reject. */
   runPass(deviceId: string, type: PassType): Promise<void>;
   onDue(deviceId: string): void;
@@ -68,7 +70,8 @@ export class PassScheduler {
     if (!this.host.canStart()) return;
     for (const type of ['write', 'verify'] as const) {
       for (const deviceId of this.queues[type]) {
-        if (this.running.size >= MAX_RUNNING_COUNTS[type]) break;
+        const activeCount = this.running.size - this.host.countWaitingPasses();
+        if (activeCount >= MAX_RUNNING_COUNTS[type]) break;
         void this.runExclusively(deviceId, () => this.host.runPass(deviceId, type));
       }
     }

@@ -59,6 +59,7 @@ export class SyncEngine {
     );
     this.scheduler = new PassScheduler(clock, {
       canStart: () => this.canSend,
+      countWaitingPasses: () => context.storingSlots.waitingCount,
       runPass: (deviceId, type) => this.runScheduledPass(deviceId, type),
       onDue: refreshLater,
     });
@@ -151,6 +152,7 @@ export class SyncEngine {
 
   /** Resolves to the resume function once nothing is being sent to the devices. */
   pauseDevices(deviceIds: readonly string[]): Promise<() => void> {
+    for (const deviceId of deviceIds) this.context.storingSlots.withdrawRequest(deviceId);
     return this.scheduler.pause(deviceIds);
   }
 
@@ -244,6 +246,7 @@ export class SyncEngine {
     const syncer = this.getSyncer(deviceId);
     if (syncer.checkPlanChanged(device)) {
       this.updates.recordPlanChange(deviceId);
+      this.context.storingSlots.withdrawRequest(deviceId);
       this.scheduler.endBackoff(deviceId);
     }
     const comparison = syncer.compare(device);

@@ -6,12 +6,31 @@ export interface LightOutput {
   cctK: number | null;
 }
 
+/** A linear transition, whose target is the output of its `LightState`. */
+export interface LightFade {
+  from: LightOutput;
+  startMs: number;
+  endMs: number;
+}
+
 export interface LightState extends LightOutput {
   isAutomatic: boolean;
   /** Under automatic control, false is Standby. */
   isOn: boolean;
   /** The controller properties to hold; one that is left out is left alone. */
   lcLevels: LcProperties;
+  fade?: LightFade;
+}
+
+/** The output at `timeMs`, which during a fade is not yet that of `state`. */
+export function getPresentOutput({ level, cctK, fade }: LightState, timeMs: number): LightOutput {
+  if (!fade || timeMs >= fade.endMs) return { level, cctK };
+  const share = Math.max(0, timeMs - fade.startMs) / (fade.endMs - fade.startMs);
+  const interpolate = (from: number, to: number): number => Math.round(from + (to - from) * share);
+  return {
+    level: interpolate(fade.from.level, level),
+    cctK: cctK === null ? null : interpolate(fade.from.cctK ?? cctK, cctK),
+  };
 }
 
 /** In the order of writing: a lux target applies when a fade starts, as at a Set of the lightness. */
@@ -51,4 +70,10 @@ export function getSceneState(
     if (mode === 'darkStandby' && property.startsWith('standby')) lcLevels[property] = 0;
   }
   return { isAutomatic: plan.isAutomatic, isOn: mode === 'on', level, cctK, lcLevels };
+}
+
+/** Whether two scenes look the same, whatever controller settings they hold. */
+export function hasEqualOutput(first?: SceneValue, second?: SceneValue): boolean {
+  const fields = ['mode', 'level', 'lux', 'cctK'] as const;
+  return fields.every((field) => first?.[field] === second?.[field]);
 }

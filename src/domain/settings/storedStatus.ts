@@ -23,6 +23,13 @@ const lightRestoreSchema = z.object({
       isOn: z.boolean(),
       level: z.number(),
       cctK: z.number().nullable(),
+      fade: z
+        .object({
+          from: z.object({ level: z.number(), cctK: z.number().nullable() }),
+          startMs: z.number(),
+          endMs: z.number(),
+        })
+        .optional(),
     })
     .nullable(),
 });

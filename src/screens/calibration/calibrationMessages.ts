@@ -45,6 +45,11 @@ export const FAILURE_MESSAGES: Record<CalibrationFailureCause, { title: string; 
       message:
         'Passing clouds or people can do this. Close the blinds and stand clear of the sensor.',
     },
+    interrupted: {
+      title: 'The lights were needed',
+      message:
+        'A switch, a timer, the circadian curve or a phone changed them, so the calibration stopped. Try again.',
+    },
     connectionLost: {
       title: 'The connection was lost',
       message:

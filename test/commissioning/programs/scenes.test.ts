@@ -143,7 +143,7 @@ test.each(['fixture', 'oneElementFixture'])(
   },
 );
 
-test('the former level of an edited scene does not stay the turn-on level', async () => {
+test('the new level of an edited scene replaces its former one as the turn-on level', async () => {
   const office = await createTestRoom({ kinds: ['fixture'] });
   const sceneId = office.createScene(20);
   await office.waitForSync();
@@ -154,7 +154,7 @@ test('the former level of an edited scene does not stay the turn-on level', asyn
   office.session.scenes.edit(sceneId, { name: 'Scene', entries });
   await office.waitForSync();
 
-  expect(office.lights[0].output.state.lc.properties.runLevel).toBe(100);
+  expect(office.lights[0].output.state.lc.properties.runLevel).toBe(50);
 });
 
 test('a recall does not undo a later change of the sensor settings', async () => {
