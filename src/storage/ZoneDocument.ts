@@ -111,6 +111,11 @@ export class ZoneDocument {
     this.storePatch(edit.patch, 'edit', statuses);
   }
 
+  /** The zone as `commit` would leave it. Stores nothing, and checks no capacity. */
+  previewEdit(changes: ZoneChange[]): ZoneData {
+    return this.addRoomDefaults(this.prepareEdit(changes))?.getAfter() ?? this.data;
+  }
+
   /** Stores a merge. Capacities are not checked: another phone's work is never refused. */
   commitImport(
     patch: ZonePatch,

@@ -36,6 +36,7 @@ import { KineticSwitchStore } from './KineticSwitchStore';
 import { SceneLevelStore } from './SceneLevelStore';
 import { SceneStore } from './SceneStore';
 import { SetupGuideStore } from './SetupGuideStore';
+import { StoringStore } from './StoringStore';
 import { SwitchStore } from './SwitchStore';
 import { TakeOverStore } from './TakeOverStore';
 import { TimerStore } from './TimerStore';
@@ -70,6 +71,7 @@ export class ZoneSession {
   readonly calibration: CalibrationStore;
   readonly walkTest: WalkTestStore;
   readonly compliance: ComplianceStore;
+  readonly storing: StoringStore;
   readonly update: ZoneUpdateStore;
 
   private readonly connection = observable.box<ConnectionState>('disconnected');
@@ -136,6 +138,7 @@ export class ZoneSession {
     this.circadian = this.registerDisposable(new CircadianStore(context, engines));
     this.calibration = this.registerDisposable(new CalibrationStore(context, engines));
     this.walkTest = this.registerDisposable(new WalkTestStore(context, engines));
+    this.storing = new StoringStore(context, engines);
     this.update = new ZoneUpdateStore(context, engines);
     this.compliance = new ComplianceStore(
       context,

@@ -14,6 +14,16 @@ defineCases('groups', {
   'bluetooth-off': { path: '', arrange: turnBluetoothOff, expectedText: 'Bluetooth is off' },
   'bluetooth-denied': { path: '', arrange: denyBluetooth, expectedText: 'Bluetooth' },
   unsupported: { scenario: 'mixedBrands', path: '', expectedText: 'Loading Bay' },
+  'saving-unfinished': {
+    path: '',
+    arrange: cutAllPower,
+    act: async (app) => {
+      await app.press('Open Office', /^Sensor settings/);
+      await app.typeText(/^High-end trim/, '60');
+      await app.press('Save', 'Back');
+    },
+    expectedText: 'Saving isn’t finished',
+  },
   create: {
     path: '',
     act: (app) => app.press('Add', 'New group', 'Classroom'),
@@ -47,6 +57,31 @@ defineCases('group', {
   members: { path: `${BOARDROOM}/members`, expectedText: 'Boardroom Light 1' },
   'members-large': { scenario: 'large', path: 'groups/{Aisle 1}/members', expectedText: 'Light 1' },
   sensors: { path: `${BOARDROOM}/sensors`, expectedText: 'Unified', isMainScreen: true },
+  'save-estimate': {
+    path: 'groups/{Open Office}/sensors',
+    act: (app) => app.typeText(/^High-end trim/, '60'),
+    expectedText: 'Saving takes',
+  },
+  saving: {
+    path: '',
+    act: async (app) => {
+      await app.press('Open Office', /^Sensor settings/);
+      await app.typeText(/^High-end trim/, '60');
+      await app.press('Save');
+      await app.freezeAfter(30_000);
+    },
+    expectedText: 'Saving in the lights',
+  },
+  'saving-unfinished': {
+    path: '',
+    arrange: cutAllPower,
+    act: async (app) => {
+      await app.press('Open Office', /^Sensor settings/);
+      await app.typeText(/^High-end trim/, '60');
+      await app.press('Save');
+    },
+    expectedText: 'Saving isn’t finished in',
+  },
   'sensors-unsupported': {
     scenario: 'mixedBrands',
     path: 'groups/{Loading Bay}/sensors',

@@ -14,6 +14,10 @@ export type SyncStep = { key: string; phase: SettingPhase } &
     | { operation: 'write' | 'verify'; setting: Setting }
   );
 
+export function isSceneStore({ operation, phase }: SyncStep): boolean {
+  return operation === 'write' && phase === 'scene';
+}
+
 export function sortByPhase<Item extends { phase: SettingPhase }>(items: Item[]): Item[] {
   return items.sort((a, b) => SETTING_PHASES.indexOf(a.phase) - SETTING_PHASES.indexOf(b.phase));
 }

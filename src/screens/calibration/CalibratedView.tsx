@@ -65,7 +65,7 @@ export const CalibratedView = observer(function CalibratedView({
         status={
           <>
             <SavedStatus counts={calibration.getSavedCounts(group.id)} />
-            <StoringNotice />
+            <StoringNotice groupId={group.id} />
           </>
         }
       />

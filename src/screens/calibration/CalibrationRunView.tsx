@@ -13,6 +13,7 @@ import { ProgressRing } from '../../ui/status/ProgressRing';
 import { SummaryCard } from '../../ui/status/SummaryCard';
 import { formatPercent } from '../../ui/values/formatValues';
 import { useZoneSession } from '../common/storeHooks';
+import { SaveEstimate } from '../programs/SaveEstimate';
 import { useProgramEdit } from '../programs/useProgramEdit';
 import { CalibrationResult } from './CalibrationResult';
 import { ReadingsChart } from './ReadingsChart';
@@ -81,6 +82,9 @@ export function FinishedView({ group, run }: FinishedViewProps): ReactElement {
       bottomActions={
         <>
           <Footnote>When you accept, the lights dim, then settle within a minute.</Footnote>
+          <SaveEstimate
+            draft={{ type: 'group', id: group.id, fields: { calibration: run.result } }}
+          />
           <ButtonRow
             buttons={[
               { label: 'Cancel', variant: 'secondary', onPress: () => void calibration.cancel() },

@@ -28,7 +28,8 @@ import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { GroupRoute } from '../groups/GroupRoute';
 import { canShowCct } from '../programs/describeLimitations';
 import { LimitationsBanner } from '../programs/LimitationsBanner';
-import { STORING_WARNING, StoringNotice } from '../programs/StoringNotice';
+import { SaveEstimate } from '../programs/SaveEstimate';
+import { StoringNotice } from '../programs/StoringNotice';
 import { useProgramEdit } from '../programs/useProgramEdit';
 import { OtherTimeZoneRow } from '../timeZone/TimeZoneRow';
 import { UpdateWarning } from '../update/UpdateNotices';
@@ -133,22 +134,29 @@ const CircadianEditor = observer(function CircadianEditor({
         subtitle={joinDetails(group.name, status)}
         headerActions={<Toggle label="Circadian rhythm" value={enabled} onChange={changeEnabled} />}
         bottomActions={
-          <HStack gap="sm" align="stretch">
-            <Button
-              label="Point"
-              accessibilityLabel="Add point"
-              icon={Plus}
-              variant="secondary"
-              isDisabled={points.length >= MAX_CIRCADIAN_POINT_COUNT}
-              onPress={() => setOpenIndex(points.length)}
-            />
-            <Button
-              label={enabled ? saveLabel : 'Save and turn on'}
-              isDisabled={enabled && !hasEdits}
-              onPress={saveCurve}
-              style={styles.save}
-            />
-          </HStack>
+          <>
+            {(hasEdits || !enabled) && (
+              <SaveEstimate
+                draft={{ type: 'curve', id: group.id, curve: { enabled: true, points } }}
+              />
+            )}
+            <HStack gap="sm" align="stretch">
+              <Button
+                label="Point"
+                accessibilityLabel="Add point"
+                icon={Plus}
+                variant="secondary"
+                isDisabled={points.length >= MAX_CIRCADIAN_POINT_COUNT}
+                onPress={() => setOpenIndex(points.length)}
+              />
+              <Button
+                label={enabled ? saveLabel : 'Save and turn on'}
+                isDisabled={enabled && !hasEdits}
+                onPress={saveCurve}
+                style={styles.save}
+              />
+            </HStack>
+          </>
         }
       >
         <ConnectionBanner />
@@ -169,7 +177,7 @@ const CircadianEditor = observer(function CircadianEditor({
                 <LitPointsWarning groupId={group.id} points={points} onReplace={setEditedPoints} />
               )}
               <OtherTimeZoneRow />
-              <StoringNotice />
+              <StoringNotice groupId={group.id} />
               <LimitationsBanner limitations={limitations} feature="circadian" />
               <Footnote>{describeFollowing(isAutomatic, hasMotionInput)}</Footnote>
             </>
@@ -186,7 +194,6 @@ const CircadianEditor = observer(function CircadianEditor({
                 <Footnote>{`A curve has at most ${MAX_CIRCADIAN_POINT_COUNT} points.`}</Footnote>
               )}
               {hasMotionInput && <WorkingHoursRow position="only" />}
-              <Footnote>{STORING_WARNING}</Footnote>
             </>
           }
         />

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { joinDetails } from '../../domain/labels';
+import { formatCount, joinDetails } from '../../domain/labels';
 import { formatDuration } from '../../domain/sensorBehaviour';
 import { formatKelvin, formatPercent } from '../../ui/values/formatValues';
 import {
@@ -41,4 +41,10 @@ export function formatLight({
   return level === 0
     ? 'Off'
     : joinDetails(formatPercent(level), cctK !== null && formatKelvin(cctK));
+}
+
+export function describeDuration(durationS: number): string {
+  return durationS < 45
+    ? 'under a minute'
+    : `about ${formatCount(Math.ceil(durationS / 60), 'minute')}`;
 }

@@ -18,6 +18,7 @@ import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { ConnectionChip } from '../connection/ConnectionChip';
 import { useOpenDiscover } from '../devices/useDeviceNavigation';
 import { TakeOverNotice } from '../findings/TakeOverNotice';
+import { StoringNotice } from '../programs/StoringNotice';
 import { listUnmanagedDevices } from '../syncStatus/describeSync';
 import { UpdateCard } from '../update/UpdateNotices';
 import { GroupMenu } from './GroupMenu';
@@ -82,6 +83,7 @@ const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): 
       {hasLights && <LightControls target={target} />}
       <SceneLevelBanner group={group} />
       <OfflineLightsRow groupId={group.id} />
+      <StoringNotice groupId={group.id} />
       <UpdateCard groupId={group.id} />
       <SectionHeader title="When someone walks in" />
       {isUnmanaged ? (

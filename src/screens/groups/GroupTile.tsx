@@ -63,7 +63,7 @@ function ManualNotice({
 export const GroupTile = observer(function GroupTile({ group }: { group: Group }): ReactElement {
   const { colors, isLargeText } = useTheme();
   const hasRoomForIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON && !isLargeText;
-  const { groups, lights, live, connectionState } = useZoneSession();
+  const { groups, lights, live, storing, connectionState } = useZoneSession();
   const openScreen = useOpenScreen();
   const target = { type: 'group', id: group.id } as const;
   const light = lights.getLight(target);
@@ -81,7 +81,12 @@ export const GroupTile = observer(function GroupTile({ group }: { group: Group }
           formatLight(light),
           controlMode === 'automatic' && 'Auto',
         );
-  const problem = offlineCount > 0 && `${offlineCount} not responding`;
+  const storingProgress = storing.getProgress(group.id);
+  const isUnfinished = storingProgress !== null && (isDisabled || !storingProgress.canContinue);
+  const problem = joinDetails(
+    offlineCount > 0 && `${offlineCount} not responding`,
+    isUnfinished && 'Saving isn’t finished',
+  );
 
   return (
     <View
@@ -109,7 +114,7 @@ export const GroupTile = observer(function GroupTile({ group }: { group: Group }
             <Text variant="secondary" color={isOn ? 'onLightSecondary' : 'textSecondary'}>
               {details}
             </Text>
-            {problem && (
+            {problem !== '' && (
               <Text variant="label" color={isOn ? 'onLightDanger' : 'danger'}>
                 {problem}
               </Text>

@@ -21,6 +21,7 @@ import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useLeaveConfirmation } from '../common/useLeaveConfirmation';
 import { DeviceIconTile } from '../devices/DeviceIconTile';
+import { SaveEstimate } from '../programs/SaveEstimate';
 import { UpdateWarning } from '../update/UpdateNotices';
 import { GroupRoute } from './GroupRoute';
 import { listSensorNotices } from './sensorNotices';
@@ -135,11 +136,14 @@ const SensorSettingsEditor = observer(function SensorSettingsEditor({
         getKey={(light) => light.id}
         renderItem={renderLight}
         bottomActions={
-          <Button
-            label="Save"
-            isDisabled={!hasEdits || !areFieldsValid}
-            onPress={() => void saveSettings()}
-          />
+          <>
+            {hasEdits && <SaveEstimate draft={{ type: 'group', id: group.id, fields: edits }} />}
+            <Button
+              label="Save"
+              isDisabled={!hasEdits || !areFieldsValid}
+              onPress={() => void saveSettings()}
+            />
+          </>
         }
       />
     </InvalidFieldCountContext>

@@ -1,19 +1,50 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
+import { formatCount } from '../../domain/labels';
+import { Card } from '../../ui/rows/Card';
+import { HStack, VStack } from '../../ui/Stack';
 import { Banner } from '../../ui/status/Banner';
+import { ProgressRing } from '../../ui/status/ProgressRing';
+import { Text } from '../../ui/Text';
+import { describeDuration } from '../common/formatting';
 import { useZoneSession } from '../common/storeHooks';
 
-export const STORING_WARNING = 'Saving changes the lights for a moment.';
-
-/** Shown while storing a scene, timer or curve drives the lights. */
-export const StoringNotice = observer(function StoringNotice(): ReactElement | null {
-  if (useZoneSession().scenes.storingLightCount === 0) return null;
+/** The progress of storing scenes, timers and curves in the lights of a group, or of the zone. */
+export const StoringNotice = observer(function StoringNotice({
+  groupId,
+}: {
+  groupId?: string;
+}): ReactElement | null {
+  const { storing, connectionState } = useZoneSession();
+  const progress = storing.getProgress(groupId);
+  if (!progress) return null;
+  const { lightCount, totalCount, durationS, canContinue } = progress;
+  if (connectionState !== 'connected' || !canContinue) {
+    return (
+      <Banner
+        tone="warning"
+        title={`Saving isn’t finished in ${formatCount(lightCount, 'light')}`}
+        message="Until this phone reaches them, a scene, a timer or a button can bring their old settings back."
+      />
+    );
+  }
+  const savedCount = totalCount - lightCount;
   return (
-    <Banner
-      icon={RefreshCw}
-      title="Saving in the lights"
-      message="Each light changes for a moment, then goes back to how it was."
-    />
+    <Card>
+      <HStack>
+        <ProgressRing
+          label="Lights saved"
+          size={60}
+          progress={savedCount / totalCount}
+          text={`${savedCount}/${totalCount}`}
+        />
+        <VStack gap="none" fill>
+          <Text variant="row">Saving in the lights</Text>
+          <Text variant="secondary">
+            {`Keep the app open for ${describeDuration(durationS)}. Each light changes for a moment, then goes back.`}
+          </Text>
+        </VStack>
+      </HStack>
+    </Card>
   );
 });

@@ -19,7 +19,7 @@ import { useZoneSession } from '../common/storeHooks';
 import { useLeaveConfirmation } from '../common/useLeaveConfirmation';
 import { describeViolation, getErrorMessage } from '../errors/errorMessages';
 import { NEW_RECORD_ID } from '../programs/newRecordId';
-import { STORING_WARNING } from '../programs/StoringNotice';
+import { SaveEstimate } from '../programs/SaveEstimate';
 import { useProgramEdit } from '../programs/useProgramEdit';
 import { UpdateWarning } from '../update/UpdateNotices';
 import { CurrentLightButton } from './CurrentLightButton';
@@ -124,7 +124,9 @@ const SceneEditor = observer(function SceneEditor({ scene }: { scene?: Scene }):
       headerActions={scene && <DeleteSceneButton scene={scene} onDeleted={leaveScreen} />}
       bottomActions={
         <>
-          {hasEntryEdits && entries.length > 0 && <Footnote>{STORING_WARNING}</Footnote>}
+          {hasEntryEdits && entries.length > 0 && (
+            <SaveEstimate draft={{ type: 'scene', id: scene?.id, entries }} />
+          )}
           <Button label="Save" isDisabled={!hasEdits || entries.length === 0} onPress={saveScene} />
         </>
       }

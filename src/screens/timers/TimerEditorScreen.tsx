@@ -29,6 +29,7 @@ import { useLeaveConfirmation } from '../common/useLeaveConfirmation';
 import { useNowMs } from '../common/useNowMs';
 import { LimitationsBanner } from '../programs/LimitationsBanner';
 import { NEW_RECORD_ID } from '../programs/newRecordId';
+import { SaveEstimate } from '../programs/SaveEstimate';
 import { useProgramEdit } from '../programs/useProgramEdit';
 import { OtherTimeZoneRow } from '../timeZone/TimeZoneRow';
 import { UpdateWarning } from '../update/UpdateNotices';
@@ -109,11 +110,16 @@ const TimerEditor = observer(function TimerEditor({ timer }: { timer?: Timer }):
           )
         }
         bottomActions={
-          <Button
-            label="Save"
-            isDisabled={!isComplete || !areFieldsValid || (timer !== undefined && !hasEdits)}
-            onPress={saveTimer}
-          />
+          <>
+            {isComplete && (hasEdits || !timer) && (
+              <SaveEstimate draft={{ type: 'timer', id: timer?.id, timer: draft }} />
+            )}
+            <Button
+              label="Save"
+              isDisabled={!isComplete || !areFieldsValid || (timer !== undefined && !hasEdits)}
+              onPress={saveTimer}
+            />
+          </>
         }
       >
         <TwoColumns

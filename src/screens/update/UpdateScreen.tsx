@@ -15,6 +15,7 @@ import { EmptyState } from '../../ui/status/EmptyState';
 import { StatusLine } from '../../ui/status/StatusLine';
 import { ProgressCard, SummaryCard, ToneBadge } from '../../ui/status/SummaryCard';
 import { Text } from '../../ui/Text';
+import { describeDuration } from '../common/formatting';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useKeepScreenAwake } from '../common/useKeepScreenAwake';
@@ -22,7 +23,7 @@ import { useOpenScreen } from '../common/useZonePath';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { ConnectionChip } from '../connection/ConnectionChip';
 import { ComparisonGate } from '../syncStatus/ComparisonGate';
-import { describeDuration, EFFECT_TEXTS } from './updateTexts';
+import { EFFECT_TEXTS } from './updateTexts';
 
 const TITLE = 'Update';
 const MAX_ROOM_NAME_COUNT = 8;

@@ -83,8 +83,3 @@ export const EFFECT_TEXTS: Record<
 };
 
 /** Rounded up, such as "about 3 minutes". */
-export function describeDuration(durationS: number): string {
-  return durationS < 45
-    ? 'under a minute'
-    : `about ${formatCount(Math.ceil(durationS / 60), 'minute')}`;
-}

@@ -12,8 +12,9 @@ import { useManualGroupsGuard } from './useManualGroupsGuard';
 
 const ZoneStack = observer(function ZoneStack(): ReactElement {
   useManualGroupsGuard();
-  // The add queue goes on under any screen, and would pause if the phone locked.
-  useKeepScreenAwake(useZoneSession().addQueue.isRunning);
+  const { addQueue, storing } = useZoneSession();
+  // Adding and storing go on under any screen, and would pause if the phone locked.
+  useKeepScreenAwake(addQueue.isRunning || storing.isRunning);
   return <ScreenStack />;
 });
 

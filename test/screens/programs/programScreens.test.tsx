@@ -376,3 +376,63 @@ describe('calibration', () => {
     expect(session.data.groups.get(groupId)?.calibration).toBeNull();
   });
 });
+
+describe('an edit that stores scenes', () => {
+  const ESTIMATE = 'Saving takes under a minute, and 1 light will change meanwhile.';
+
+  it('says so before a scene is saved', async () => {
+    const user = await (await createOffice()).openScreen('scenes', 'new');
+
+    await user.press('Add Office');
+
+    expect(screen.getByText(ESTIMATE)).toBeOnTheScreen();
+  });
+
+  it('says so before a timer of a sensor room is saved', async () => {
+    await (await createOffice('fixture')).openScreen('timers', 'new');
+
+    expect(screen.getByText(ESTIMATE)).toBeOnTheScreen();
+  });
+
+  it('says so before a curve is turned on', async () => {
+    const { groupId, openScreen } = await createOffice();
+
+    await openScreen('groups', groupId, 'circadian');
+
+    expect(screen.getByText(ESTIMATE)).toBeOnTheScreen();
+  });
+
+  it('says so before sensor settings are saved', async () => {
+    const { groupId, createScene, openScreen } = await createOffice('fixture');
+    createScene();
+    const user = await openScreen('groups', groupId, 'sensors');
+
+    await user.typeText('High-end trim', '80');
+
+    expect(screen.getByText(ESTIMATE)).toBeOnTheScreen();
+  });
+
+  it('keeps the screen awake while the group shows its progress', async () => {
+    const { phone, groupId, createScene, openScreen } = await createOffice('fixture');
+    const user = await openScreen('groups', groupId);
+
+    await act(async () => void createScene());
+    await user.advanceTime(200);
+
+    expect(screen.getByText('Saving in the lights')).toBeOnTheScreen();
+    expect(phone.system.isScreenKeptAwake).toBe(true);
+  });
+
+  it('shows on the group’s tile while it cannot be finished', async () => {
+    const { light, createScene, openScreen } = await createOffice('fixture');
+    const user = await openScreen();
+    await act(async () => light.cutPower());
+
+    await act(async () => void createScene());
+
+    await user.waitForText(/Saving isn’t finished/);
+    expect(
+      screen.getByRole('button', { name: /^Office.*Saving isn’t finished/ }),
+    ).toBeOnTheScreen();
+  });
+});
