@@ -52,7 +52,7 @@ defineCases('update', {
     arrange,
     act: async (app) => {
       await startUpdate(app);
-      await app.freezeAfter(15_000);
+      await app.freezeAfter(4000);
     },
     expectedText: 'Updating…',
   },
