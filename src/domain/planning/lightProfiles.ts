@@ -5,12 +5,14 @@ import {
   getLightCapabilities,
   type LightCapabilities,
   type LightLimitations,
+  timesOutOnlyWithMotion,
 } from '../devices/lightCapabilities';
 import { isDimAction } from '../edits/bindingEdits';
 import { omitReturnIfFull } from '../programs/capacity';
 import { applyStoredNumbers } from '../programs/keypadScenes';
 import { type LightProfile, type LightProgram, planLightProgram } from '../programs/lightProgram';
 import type { Device, Group, RoomType } from '../records/schemas';
+import { findPrimaryGroup } from '../records/selectors';
 import { findSensorControl, type ZoneIndex } from './zoneIndex';
 
 const DARKNESS_HAZARD_ROOM_TYPES: RoomType[] = [
@@ -35,6 +37,13 @@ export function listGroupLights(index: ZoneIndex, groupIds: string[]): Device[] 
   return [...new Set(members)].filter(isLight);
 }
 
+/** Whether `disableMotion` takes the light out of the control of its room's motion sensors. */
+export function hasLostTimeout(index: ZoneIndex, light: Device): boolean {
+  if (!light.disableMotion || !timesOutOnlyWithMotion(light)) return false;
+  const group = findPrimaryGroup(index.data, light);
+  return group !== undefined && index.sensorsByGroup.get(group.id)?.hasMotionSource === true;
+}
+
 export function createLightProfile(index: ZoneIndex, light: Device): LightProfile {
   const groupIds = light.groupIds.filter((groupId) => index.data.groups.has(groupId));
   const sensorControl = findSensorControl(index, light);
@@ -47,6 +56,7 @@ export function createLightProfile(index: ZoneIndex, light: Device): LightProfil
     hasDimButton: hasMotionInput && hasDimButton(index, [light.id, ...groupIds]),
     isCalibrated: sensorControl !== undefined && sensorControl.targetLux !== null,
     needsLitReturn: isDarknessHazard(sensorControl?.group),
+    hasLostTimeout: hasLostTimeout(index, light),
   };
 }
 
@@ -63,6 +73,7 @@ export function createGroupProfile(index: ZoneIndex, groupId: string): LightProf
     hasDimButton: hasMotionInput && hasDimButton(index, [groupId]),
     isCalibrated,
     needsLitReturn: isDarknessHazard(index.data.groups.get(groupId)),
+    hasLostTimeout: false,
   };
 }
 

@@ -33,6 +33,8 @@ export interface LightProfile extends LightCapabilities {
   isCalibrated: boolean;
   /** Whether sudden darkness is a hazard in the light's room. */
   needsLitReturn: boolean;
+  /** Whether its room has motion sensors, but `disableMotion` has left it without a timeout. */
+  hasLostTimeout: boolean;
 }
 
 export interface SceneState {
@@ -174,6 +176,7 @@ export function planTimer(data: ZoneData, timer: Timer, light: LightProfile): Li
  * step does the same, and another recall could end its ramp, so it takes the place of the return.
  */
 export function planNightlyReturn(data: ZoneData, light: LightProfile): LightProgram {
+  if (light.hasLostTimeout) return planNightlyOff(data, light);
   if (!needsNightlyReturn(data, light)) return EMPTY_PROGRAM;
   const steps = listLightCurveSteps(data, light);
   if (steps.some(({ kind }) => kind === 'standby')) return EMPTY_PROGRAM;
@@ -196,6 +199,19 @@ export function planNightlyReturn(data: ZoneData, light: LightProfile): LightPro
   };
   const timing = { secondOfDay, weekdays: freeWeekdays, fadeS: SHORT_FADE_S };
   return addRegulatorReset(light, planHiddenRecall(light, state, timing, 'nightlyReturn'));
+}
+
+/** In place of a timeout, for a light that no timer or curve switches. */
+function planNightlyOff(data: ZoneData, light: LightProfile): LightProgram {
+  const hasSchedule =
+    planEnabledTimers(data, light).entries.length > 0 || findLightCurve(data, light).length > 0;
+  if (hasSchedule || !light.canSchedule) return EMPTY_PROGRAM;
+  const { time, weekdays } = getNightlyReturn(data.zone);
+  const timing = { secondOfDay: parseTimeOfDay(time) * 60, weekdays, fadeS: SHORT_FADE_S };
+  return {
+    scenes: [],
+    entries: [{ ...timing, action: 'off', sceneNumber: 0, source: 'nightlyReturn' }],
+  };
 }
 
 function needsNightlyReturn(data: ZoneData, light: LightProfile): boolean {

@@ -1,7 +1,7 @@
 import { hasModel, isLight } from '../../domain/devices/capabilities';
-import { timesOutOnlyWithMotion } from '../../domain/devices/lightCapabilities';
 import { canSwitchOn } from '../../domain/edits/turnOnMode';
 import { formatCount, formatList } from '../../domain/labels';
+import { hasLostTimeout } from '../../domain/planning/lightProfiles';
 import { countSensorLimitations } from '../../domain/planning/sensorLimitations';
 import type { ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { Group } from '../../domain/records/schemas';
@@ -38,9 +38,7 @@ export function listSensorNotices(index: ZoneIndex, group: Group): string[] {
     ? ownLights.filter((light) => light.node.composition && !hasModel(light, ModelId.lcServer))
         .length
     : 0;
-  const withoutTimeoutCount = hasMotionSource
-    ? ownLights.filter((light) => light.disableMotion && timesOutOnlyWithMotion(light)).length
-    : 0;
+  const withoutTimeoutCount = ownLights.filter((light) => hasLostTimeout(index, light)).length;
   const withoutSensorCount =
     limitations.withoutMotionControl - withoutControllerCount - withoutTimeoutCount;
   const lacksOnButton = group.turnOnMode === 'manual' && !canSwitchOn(index, group.id);
@@ -61,7 +59,7 @@ export function listSensorNotices(index: ZoneIndex, group: Group): string[] {
     ...describeLights(
       withoutTimeoutCount,
       ['has', 'have'],
-      'no timeout while the motion trigger is disabled. Use a switch or an Off timer.',
+      'no timeout while the motion trigger is disabled. Without a timer, the nightly return acts as an Off timer.',
     ),
     ...describeLights(
       withoutSensorCount,

@@ -58,6 +58,7 @@ export function createSampleLight(fields = {}) {
     hasDimButton: false,
     isCalibrated: false,
     needsLitReturn: false,
+    hasLostTimeout: false,
     ...fields,
   };
 }

@@ -38,7 +38,7 @@ it('counts the lights of an independent group that have no sensor', async () => 
 });
 
 it('counts the lights that have no manual-on', async () => {
-  const { groups, groupId, listNotices } = await createOffice(['twoElementFixture', 'wallSwitch'], {
+  const { groups, groupId, listNotices } = await createOffice(['twoElementFixture', 'nlcDimmer'], {
     firmware: 'telink',
   });
 
