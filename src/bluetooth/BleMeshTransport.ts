@@ -125,6 +125,10 @@ export class BleMeshTransport implements MeshTransport {
     return this.getSession().connectToNode(address);
   }
 
+  keepListening(addresses: number[]): Unsubscribe {
+    return this.session?.pool.keepListening(addresses) ?? (() => undefined);
+  }
+
   async send(message: OutgoingMessage, { priority = 'normal' }: SendOptions = {}): Promise<void> {
     const { messages } = this.getSession();
     const parts = message.opcode === 'SENSOR_STATUS' ? [message] : expandMessage(message);

@@ -132,4 +132,6 @@ export interface MeshTransport {
   ): Promise<ReplyTo<Request>>;
   /** Every message that the proxy forwards: replies, publications and other sources' commands. */
   onMessage(listener: (message: IncomingMessage) => void): Unsubscribe;
+  /** An overloaded proxy forwards only replies for a while. It then keeps these group addresses too. */
+  keepListening(addresses: number[]): Unsubscribe;
 }

@@ -53,11 +53,6 @@ export class SceneStore {
     return findDefaultScene(this.document.data)?.id ?? null;
   }
 
-  /** How many lights are changing because scenes, timers or curves are being stored in them. */
-  get storingLightCount(): number {
-    return this.context.storingSlots.lightCount;
-  }
-
   getSavedCounts(scene: Scene): SyncCounts {
     const { sync, live } = this.engines;
     return countSavedLights(sync, live.getIndex(), listSceneGroupIds(scene), (profile) =>

@@ -80,6 +80,20 @@ test('a dim button acts on the level from before a preview', async () => {
   expect(office.getLevels()).toEqual([70, 70]);
 });
 
+test('a held dimmer moves on from the level before a preview', async () => {
+  const office = await createTestRoom(WITHOUT_SENSORS);
+  const dimmer = office.site.mesh.addNode('wallSwitch', { hasVendorModel: false, buttonCount: 1 });
+  await office.site.addDevices(office.phone, [dimmer], office.groupId);
+  office.session.lights.setLevel({ type: 'group', id: office.groupId }, 80);
+  await office.clock.advanceTime(3000);
+  await startPreview(office);
+
+  dimmer.pressButton(1, { holdMs: 6500 });
+  await office.clock.advanceTime(MINUTE_MS);
+
+  expect(office.getLevels()[0]).toBeCloseTo(60, -0.7);
+});
+
 test('a preview starts again at the next change after a command', async () => {
   const office = await createOccupiedRoom(WITH_SWITCH);
   await startPreview(office);

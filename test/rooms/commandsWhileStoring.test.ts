@@ -82,14 +82,12 @@ test("this phone's recall shows within 5 s", async () => {
   expectLights(office, { level: 70, cctK: 3000, isAutomatic: true });
 });
 
-test("another phone's level stays", async () => {
+test("another phone's level stays, although its first reads overload the proxy", async () => {
   const office = await createRoom();
   const { site } = office;
   const otherPhone = site.createPhone();
   await importAndOpenZone(site, otherPhone, await exportZoneFile(site, office.phone));
   await site.waitForSync(otherPhone);
-  // The other phone's first reads overload the proxy, which pauses overhearing.
-  await office.clock.advanceTime(30_000);
   await office.startStoring();
 
   otherPhone.session.lights.setLevel({ type: 'group', id: office.groupId }, 35);

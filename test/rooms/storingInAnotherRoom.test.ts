@@ -16,7 +16,7 @@ async function createOfficeBesideStoringHall(hallLightCount = 20) {
     const entries = [{ groupId: hallId, level: index * 5, cctK: 3000 }];
     session.scenes.create({ name: `Hall ${index}`, entries });
   }
-  await clock.waitUntil(() => session.scenes.storingLightCount >= 20);
+  await clock.waitUntil(() => session.context.storingSlots.lightCount >= 20);
   return { ...office, hallId };
 }
 

@@ -51,6 +51,10 @@ export class NetworkState {
     return { ivIndex, isIvUpdateActive, isKeyRefreshActive: this.isKeyRefreshActive };
   }
 
+  getSourceAddress(): number {
+    return this.src;
+  }
+
   isOwnAddress(address: number): boolean {
     return this.ownAddresses.has(address);
   }

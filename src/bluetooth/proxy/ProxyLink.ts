@@ -9,6 +9,7 @@ import {
   decodeProxyConfiguration,
   encodeProxyConfiguration,
   type FilterType,
+  type ProxyConfiguration,
 } from './proxyConfiguration';
 import { type ProxyMessage, ProxyMessageType } from './proxyPdu';
 
@@ -18,6 +19,8 @@ const READY_TIMEOUT_MS = 5_000;
 const FILTER_RETRY_DELAY_MS = 1_000;
 const MAX_FILTER_ATTEMPTS = 3;
 const OVERHEARING_PAUSE_MS = 15_000;
+/** With the phone's own address, they fill one proxy configuration PDU. */
+const ADDRESSES_PER_MESSAGE = 4;
 
 export interface LinkContext {
   keys: NetworkKeys;
@@ -30,6 +33,8 @@ export interface LinkContext {
 export class ProxyLink {
   isReady = false;
   private requestedFilterType: FilterType | null = null;
+  /** The group addresses in the accept list of the present pause. */
+  private acceptedAddresses = new Set<number>();
   private cancelPause: CancelTimer | null = null;
   private cancelFilterRetry: CancelTimer | null = null;
   private onReady: () => void = () => undefined;
@@ -74,12 +79,21 @@ export class ProxyLink {
   }
 
   /** Selects an accept list for `OVERHEARING_PAUSE_MS`. The proxy adds the source of each PDU to it. */
-  pauseOverhearing(): void {
+  pauseOverhearing(keptAddresses: number[]): void {
     if (this.requestedFilterType !== 'reject') return;
+    this.acceptedAddresses = new Set(keptAddresses);
     this.setFilterType('accept');
     this.cancelPause = this.context.services.clock.startTimer(OVERHEARING_PAUSE_MS, () =>
       this.setFilterType('reject'),
     );
+  }
+
+  /** Does nothing outside a pause, when the proxy forwards everything. */
+  acceptAddresses(addresses: number[]): void {
+    if (this.requestedFilterType !== 'accept') return;
+    const newAddresses = addresses.filter((address) => !this.acceptedAddresses.has(address));
+    for (const address of newAddresses) this.acceptedAddresses.add(address);
+    this.sendAddresses(newAddresses);
   }
 
   private setFilterType(filterType: FilterType): void {
@@ -89,7 +103,7 @@ export class ProxyLink {
   }
 
   private sendFilterType(filterType: FilterType, attempt: number): void {
-    const { keys, state, services } = this.context;
+    const { services } = this.context;
     if (attempt > MAX_FILTER_ATTEMPTS) {
       services.logger.warn('Proxy filter was not confirmed', { address: this.address });
       return;
@@ -97,7 +111,22 @@ export class ProxyLink {
     this.cancelFilterRetry = services.clock.startTimer(FILTER_RETRY_DELAY_MS, () =>
       this.sendFilterType(filterType, attempt + 1),
     );
-    const transportPdu = encodeProxyConfiguration({ kind: 'setFilterType', filterType });
+    this.sendConfiguration({ kind: 'setFilterType', filterType });
+    if (filterType === 'accept') this.sendAddresses([...this.acceptedAddresses]);
+  }
+
+  /** The phone's address comes first, since a full list would have no room for the replies. */
+  private sendAddresses(addresses: number[]): void {
+    const ownAddress = this.context.state.getSourceAddress();
+    for (let start = 0; start < addresses.length; start += ADDRESSES_PER_MESSAGE) {
+      const part = addresses.slice(start, start + ADDRESSES_PER_MESSAGE);
+      this.sendConfiguration({ kind: 'addAddresses', addresses: [ownAddress, ...part] });
+    }
+  }
+
+  private sendConfiguration(message: ProxyConfiguration): void {
+    const { keys, state, services } = this.context;
+    const transportPdu = encodeProxyConfiguration(message);
     try {
       const pdu = {
         ...state.takeSequenceNumbers(1),

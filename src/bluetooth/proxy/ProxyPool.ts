@@ -31,6 +31,7 @@ export class ProxyPool {
   private readonly links = new Map<string, ProxyLink>();
   private readonly attempts = new Map<string, ConnectAttempt>();
   private readonly directRequests = new Set<DirectRequest>();
+  private readonly listenRequests = new Set<{ addresses: number[] }>();
   private readonly stateChanges = new Emitter<ConnectionState>();
   private readonly selector: ProxySelector;
   private primaryLink: ProxyLink | null = null;
@@ -80,7 +81,16 @@ export class ProxyPool {
   }
 
   pauseOverhearing(): void {
-    this.primaryLink?.pauseOverhearing();
+    const addresses = [...this.listenRequests].flatMap((request) => request.addresses);
+    this.primaryLink?.pauseOverhearing(addresses);
+  }
+
+  /** Exempts `addresses` from each pause that runs or starts before the result is called. */
+  keepListening(addresses: number[]): Unsubscribe {
+    const request = { addresses };
+    this.listenRequests.add(request);
+    this.primaryLink?.acceptAddresses(addresses);
+    return () => void this.listenRequests.delete(request);
   }
 
   /** Opens a direct link in the background, and keeps it until the result is called. */

@@ -1,5 +1,7 @@
 import type { LightState } from '../../domain/planning/sceneState';
+import { listDeviceGroups } from '../../domain/records/selectors';
 import type { IncomingMessage } from '../../mesh/messages';
+import { ModelId } from '../../mesh/models';
 import type { CancelTimer } from '../../runtime/clock';
 import type { Unsubscribe } from '../../runtime/Emitter';
 import type { DeviceLink, PlannedLink } from '../clients/deviceLink';
@@ -35,6 +37,7 @@ export class CommandWatch {
     const { clock, transport, operations } = link.context;
     this.startMs = clock.getTimeMs();
     this.subscriptions = [
+      transport.keepListening(listCommandAddresses(link)),
       transport.onMessage((message) => {
         if (!isCommandFor(link, message)) return;
         const { src, opcode, tid } = message;
@@ -86,6 +89,20 @@ export class CommandWatch {
     this.commandCount += 1;
     this.onCommand();
   }
+}
+
+/** Not the sensors' address, whose reports are what overloads a proxy. */
+function listCommandAddresses({ context, device, plan }: PlannedLink): number[] {
+  const groups = listDeviceGroups(context.document.data, device);
+  const recalls = plan
+    .list('subscription')
+    .filter(({ modelId }) => modelId === ModelId.sceneServer);
+  return [
+    ...new Set([
+      ...groups.flatMap(({ controlAddress, groupAddress }) => [controlAddress, groupAddress]),
+      ...recalls.map(({ address }) => address),
+    ]),
+  ];
 }
 
 function isCommandFor({ context, device, plan }: PlannedLink, message: IncomingMessage): boolean {

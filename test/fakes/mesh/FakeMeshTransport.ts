@@ -141,6 +141,11 @@ export class FakeMeshTransport implements MeshTransport {
     this.connection.setForeground(isForeground);
   }
 
+  /** This transport forwards every message. */
+  keepListening(): Unsubscribe {
+    return () => undefined;
+  }
+
   getConnectionState(): ConnectionState {
     return this.connection.state;
   }
