@@ -6,6 +6,7 @@ import { isSyncable } from '../commissioning/sync/SyncEngine';
 import { isSceneStore, listSyncSteps } from '../commissioning/sync/syncSteps';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import { type CircadianDraft, saveCircadianProfile } from '../domain/edits/circadianEdits';
+import { updateDevice } from '../domain/edits/deviceEdits';
 import { updateGroup } from '../domain/edits/groupEdits';
 import type { SceneEntry } from '../domain/edits/sceneEdits';
 import { listTimerGroupIds, type TimerDraft } from '../domain/edits/timerEdits';
@@ -21,7 +22,7 @@ export type EditDraft =
   | { type: 'scene'; id?: string; entries: SceneEntry[] }
   | { type: 'timer'; id?: string; timer: TimerDraft }
   | { type: 'curve'; id: string; curve: CircadianDraft }
-  | { type: 'group'; id: string; fields: Partial<Group> };
+  | { type: 'group'; id: string; fields: Partial<Group>; disableMotionEdits?: [string, boolean][] };
 
 export interface StoringEstimate {
   /** The lights that have scenes to store. */
@@ -130,8 +131,12 @@ export class StoringStore {
         };
       case 'curve':
         return { changes: saveCircadianProfile(data, id, draft.curve), groupIds: [id] };
-      case 'group':
-        return { changes: [updateGroup(id, draft.fields)], groupIds: [id] };
+      case 'group': {
+        const deviceChanges = (draft.disableMotionEdits ?? []).map(([deviceId, disableMotion]) =>
+          updateDevice(deviceId, { disableMotion }),
+        );
+        return { changes: [updateGroup(id, draft.fields), ...deviceChanges], groupIds: [id] };
+      }
     }
   }
 }

@@ -68,6 +68,26 @@ describe.each([
   });
 });
 
+test("a sensor room continues its default curve's fade from cool to warm after a preview", async () => {
+  const office = await createTestRoom({ transport: 'ble', kinds: ['fixture'] });
+  const { session, groupId, clock } = office;
+  session.circadian.setEnabled(groupId, true);
+  await office.disconnectPhone();
+  await office.advanceTo(getTimeMs(1, '10:00'));
+  const morningCctK = office.getLights()[0].cctK;
+  await office.advanceTo(getTimeMs(1, '12:00'));
+  const noonCctK = office.getLights()[0].cctK;
+  expect(noonCctK).toBeLessThan(morningCctK - 200);
+  const phone = await office.restartPhone();
+
+  await preview({ ...office, session: phone.session });
+  await clock.resolvePromise(phone.session.scenes.endPreview());
+  phone.kill();
+  await office.advanceTo(getTimeMs(1, '14:00'));
+
+  expect(office.getLights()[0].cctK).toBeCloseTo(noonCctK - (morningCctK - noonCctK), -2);
+});
+
 describe.each(['fixture', 'fixtureWithoutSensor'] as const)('a %s', (kind) => {
   async function createRoomShowingScene() {
     const office = await createOccupiedRoom({ transport: 'ble', kinds: [kind] });

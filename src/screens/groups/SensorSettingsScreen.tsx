@@ -137,7 +137,16 @@ const SensorSettingsEditor = observer(function SensorSettingsEditor({
         renderItem={renderLight}
         bottomActions={
           <>
-            {hasEdits && <SaveEstimate draft={{ type: 'group', id: group.id, fields: edits }} />}
+            {hasEdits && (
+              <SaveEstimate
+                draft={{
+                  type: 'group',
+                  id: group.id,
+                  fields: edits,
+                  disableMotionEdits: [...motionEdits],
+                }}
+              />
+            )}
             <Button
               label="Save"
               isDisabled={!hasEdits || !areFieldsValid}

@@ -41,7 +41,7 @@ export const StoringNotice = observer(function StoringNotice({
         <VStack gap="none" fill>
           <Text variant="row">Saving in the lights</Text>
           <Text variant="secondary">
-            {`Keep the app open for ${describeDuration(durationS)}. Each light changes for a moment, then goes back.`}
+            {`This takes ${describeDuration(durationS)}. Keep the app open. Each light changes, then goes back.`}
           </Text>
         </VStack>
       </HStack>
