@@ -78,3 +78,16 @@ describe('a walk test', () => {
     });
   });
 });
+
+test('the code check counts a fade as time above the limit, unlike a dimmed level', async () => {
+  const { session, groupId, sceneId } = await createRoomWithScene();
+  const settings = { occupancyTimeoutS: 900, dimmedDurationS: 600, dimmedLevel: 0 };
+  session.groups.updateSensorSettings(groupId, { ...settings, roomType: 'restroom' });
+  const listReasons = () => session.compliance.checks[0].findings.map(({ reason }) => reason);
+  const reason = expect.stringContaining('Lights stay on for 25 min');
+  expect(listReasons()).toContainEqual(reason);
+
+  session.scenes.delete(sceneId);
+
+  expect(listReasons()).not.toContainEqual(reason);
+});

@@ -4,7 +4,7 @@ import type { Device } from '../../domain/records/schemas';
 import type { LightOperations } from '../lights/LightOperations';
 
 /** Keeps the proxy busy at 10% loss. More lights could not all be restored before a disconnection. */
-const SLOT_COUNT = 6;
+const SLOT_COUNT = 7;
 /** Only for a room that holds no slot, so that it does not wait for another room. */
 const SPARE_SLOT_COUNT = 2;
 

@@ -3,7 +3,7 @@
 import { compareShallow } from 'mobx';
 
 import type { LightOutput, LightState } from '../../domain/planning/sceneState';
-import { MeshError } from '../../mesh/errors';
+import { createCancelledError, hasMeshErrorCode, MeshError } from '../../mesh/errors';
 import type { PlannedLink } from '../clients/deviceLink';
 import { lcClient } from '../clients/lcClient';
 import { lightClient } from '../clients/lightClient';
@@ -35,7 +35,7 @@ type AttemptResult =
 /**
  * Stores `scenes` in a light that is in `lightState`. A button, a timer or another phone may change
  * the light meanwhile. Nothing tells since when, so every scene is then stored again.
- * `canContinue` is asked before and after each scene's Sets, and before the last reads.
+ * `canContinue` is asked before and after each scene's Sets, and before each read.
  * After a stop, no scene counts.
  */
 export async function storeScenes(
@@ -75,20 +75,38 @@ async function tryStoreScenes(
   canContinue: () => boolean,
   wasDisturbed: boolean,
 ): Promise<AttemptResult> {
+  const stoppableLink = createStoppableLink(link, canContinue);
   let lightState = startState;
-  for (const scene of scenes) {
-    if (!canContinue()) return { outcome: 'stopped', lightState };
-    scene.markStarted();
-    const output = await applySceneState(link, lightState, scene.state);
-    lightState = scene.state;
-    if (!canContinue()) return { outcome: 'stopped', lightState };
-    const mustRead = wasDisturbed || scene === scenes.at(-1);
-    if (!(await storeScene(link, scene, output, mustRead))) return { outcome: 'disturbed' };
+  try {
+    for (const scene of scenes) {
+      if (!canContinue()) return { outcome: 'stopped', lightState };
+      scene.markStarted();
+      const output = await applySceneState(link, lightState, scene.state);
+      lightState = scene.state;
+      if (!canContinue()) return { outcome: 'stopped', lightState };
+      const mustRead = wasDisturbed || scene === scenes.at(-1);
+      if (!(await storeScene(stoppableLink, scene, output, mustRead)))
+        return { outcome: 'disturbed' };
+    }
+    const hadOtherSettings =
+      (await correctCommonSettings(stoppableLink)) ||
+      (!lightState.isAutomatic && (await correctLcMode(stoppableLink)));
+    return hadOtherSettings ? { outcome: 'disturbed' } : { outcome: 'stored', lightState };
+  } catch (error) {
+    if (!hasMeshErrorCode(error, 'cancelled') || canContinue()) throw error;
+    return { outcome: 'stopped', lightState };
   }
-  if (!canContinue()) return { outcome: 'stopped', lightState };
-  const hadOtherSettings =
-    (await correctCommonSettings(link)) || (!lightState.isAutomatic && (await correctLcMode(link)));
-  return hadOtherSettings ? { outcome: 'disturbed' } : { outcome: 'stored', lightState };
+}
+
+/** Its Gets reject with `cancelled` once `canContinue` is false. A Set runs, so the state stays known. */
+function createStoppableLink(link: PlannedLink, canContinue: () => boolean): PlannedLink {
+  return {
+    ...link,
+    request: (message, options) =>
+      message.opcode.endsWith('_GET') && !canContinue()
+        ? Promise.reject(createCancelledError())
+        : link.request(message, options),
+  };
 }
 
 /** Returns false if the light was found in another state than the scene's. */

@@ -131,7 +131,7 @@ function listNotes(data: ZoneData, room: Room, rules: Rule[]): Finding[] {
 function checkRequirement(data: ZoneData, room: Room, requirement: Requirement): Violation[] {
   switch (requirement.kind) {
     case 'vacancy':
-      return [...checkVacancy(room.group, requirement), ...checkDimButtons(room)];
+      return [...checkVacancy(room, requirement), ...checkDimButtons(room)];
     case 'scheduledOff':
       return checkScheduledOff(data, room);
     case 'turnOn':

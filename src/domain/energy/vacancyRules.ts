@@ -1,6 +1,7 @@
 import { getLightCapabilities } from '../devices/lightCapabilities';
 import { updateGroup } from '../edits/groupEdits';
 import { formatCount } from '../labels';
+import { getSensorBehaviour } from '../planning/groupBehaviour';
 import { createGroupProfile, planStoredProgram } from '../planning/lightProfiles';
 import { EVERY_DAY } from '../programs/localTime';
 import { hasLitRecall } from '../programs/weeklySchedule';
@@ -13,11 +14,14 @@ import { formatLevelWithPower, getHighestLevel, getOutputPct } from './output';
 
 type VacancyLimit = Extract<Requirement, { kind: 'vacancy' }>;
 
-export function checkVacancy(group: Group, limit: VacancyLimit): Violation[] {
+export function checkVacancy({ index, group }: Room, limit: VacancyLimit): Violation[] {
   const maxLevel = getHighestLevel(limit.maxOutputPct);
   const { vacant } = getStageLevels(group);
   // The delay is judged as it will be once the vacancy level is within the limit.
-  const corrected = { ...group, vacancyLevel: Math.min(group.vacancyLevel, maxLevel) };
+  const corrected = {
+    ...getSensorBehaviour(index, group),
+    vacancyLevel: Math.min(group.vacancyLevel, maxLevel),
+  };
   const delayS = listSensorStages(corrected)
     .filter((stage) => stage.kind === 'occupied' || getOutputPct(stage.level) > limit.maxOutputPct)
     .reduce((totalS, stage) => totalS + (stage.durationS ?? 0), 0);

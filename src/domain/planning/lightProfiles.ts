@@ -11,6 +11,7 @@ import { isDimAction } from '../edits/bindingEdits';
 import { omitReturnIfFull } from '../programs/capacity';
 import { applyStoredNumbers } from '../programs/keypadScenes';
 import { type LightProfile, type LightProgram, planLightProgram } from '../programs/lightProgram';
+import { addVacancyResets } from '../programs/vacancyReset';
 import type { Device, Group, RoomType } from '../records/schemas';
 import { findPrimaryGroup } from '../records/selectors';
 import { findSensorControl, type ZoneIndex } from './zoneIndex';
@@ -28,7 +29,8 @@ export function isDarknessHazard(group: Group | undefined): boolean {
 
 /** The program as a light holds it: under the keypads' scene numbers, and within its capacity. */
 export function planStoredProgram(index: ZoneIndex, light: LightProfile): LightProgram {
-  return omitReturnIfFull(applyStoredNumbers(index.keypads, planLightProgram(index.data, light)));
+  const program = addVacancyResets(light, planLightProgram(index.data, light));
+  return omitReturnIfFull(applyStoredNumbers(index.keypads, program));
 }
 
 /** Each light once, also when it is in several of the groups. */
@@ -55,6 +57,7 @@ export function createLightProfile(index: ZoneIndex, light: Device): LightProfil
     hasMotionInput,
     hasDimButton: hasMotionInput && hasDimButton(index, [light.id, ...groupIds]),
     isCalibrated: sensorControl !== undefined && sensorControl.targetLux !== null,
+    hasVacancyLevel: hasMotionInput && sensorControl.group.vacancyLevel > 0,
     needsLitReturn: isDarknessHazard(sensorControl?.group),
     hasLostTimeout: hasLostTimeout(index, light),
   };
@@ -62,6 +65,7 @@ export function createLightProfile(index: ZoneIndex, light: Device): LightProfil
 
 /** The profile of a light with every model, if one joined the group. */
 export function createGroupProfile(index: ZoneIndex, groupId: string): LightProfile {
+  const group = index.data.groups.get(groupId);
   const sensors = index.sensorsByGroup.get(groupId);
   const hasMotionInput = sensors?.hasMotionSource === true;
   const isCalibrated = sensors !== undefined && sensors.luxSource !== null;
@@ -72,7 +76,8 @@ export function createGroupProfile(index: ZoneIndex, groupId: string): LightProf
     hasMotionInput,
     hasDimButton: hasMotionInput && hasDimButton(index, [groupId]),
     isCalibrated,
-    needsLitReturn: isDarknessHazard(index.data.groups.get(groupId)),
+    hasVacancyLevel: hasMotionInput && (group?.vacancyLevel ?? 0) > 0,
+    needsLitReturn: isDarknessHazard(group),
     hasLostTimeout: false,
   };
 }

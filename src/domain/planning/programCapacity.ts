@@ -3,6 +3,7 @@ import { RuleError } from '../errors';
 import { FIXTURE_CAPACITY, measureProgram, type ProgramUsage } from '../programs/capacity';
 import { applyStoredNumbers, indexKeypadScenes } from '../programs/keypadScenes';
 import { type LightProfile, planLightProgram } from '../programs/lightProgram';
+import { addVacancyResets } from '../programs/vacancyReset';
 import {
   type ChangeFilter,
   includesChange,
@@ -16,7 +17,7 @@ import { createZoneIndex, type ZoneIndex } from './zoneIndex';
 const CAPACITY_INPUTS: ChangeFilter = {
   devices: ['groupIds', 'disableMotion', 'switchMode'],
   zone: ['workingHours', 'nightlyReturnTime', 'isNightlyReturnEnabled'],
-  groups: ['mode', 'calibration'],
+  groups: ['mode', 'calibration', 'vacancyLevel'],
   scenes: 'all',
   timers: 'all',
   circadian: 'all',
@@ -25,7 +26,8 @@ const CAPACITY_INPUTS: ChangeFilter = {
 
 /** What a light that is only in this group holds. */
 export function measureGroupUsage(index: ZoneIndex, groupId: string): ProgramUsage {
-  const program = planLightProgram(index.data, createGroupProfile(index, groupId));
+  const profile = createGroupProfile(index, groupId);
+  const program = addVacancyResets(profile, planLightProgram(index.data, profile));
   return measureProgram(applyStoredNumbers(index.keypads, program));
 }
 
@@ -70,13 +72,16 @@ function canExceedCapacity({ scenes, timers, circadian, bindings }: ZoneData): b
   const pointCount = Math.max(0, ...[...circadian.values()].map(({ points }) => points.length));
   // Either the nightly return or a curve's ramp, and the regulator's reset.
   const addedCount = 2;
-  return scenes.size + copyCount + timers.size + pointCount + addedCount > FIXTURE_CAPACITY;
+  // A timer may take a second entry, see `addVacancyResets`.
+  return scenes.size + copyCount + 2 * timers.size + pointCount + addedCount > FIXTURE_CAPACITY;
 }
 
 function createUsageCounter(data: ZoneData): (profile: LightProfile) => ProgramUsage {
   const keypads = indexKeypadScenes(data);
   return memoizeByProfile((profile) =>
-    measureProgram(applyStoredNumbers(keypads, planLightProgram(data, profile))),
+    measureProgram(
+      applyStoredNumbers(keypads, addVacancyResets(profile, planLightProgram(data, profile))),
+    ),
   );
 }
 

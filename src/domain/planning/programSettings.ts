@@ -3,13 +3,13 @@ import { findModelAddress, isLight } from '../devices/capabilities';
 import { getLightCapabilities } from '../devices/lightCapabilities';
 import { getTimeAddress } from '../devices/timeServer';
 import type { LightProgram } from '../programs/lightProgram';
-import { addVacancyResets } from '../programs/vacancyReset';
 import { hasLitRecall } from '../programs/weeklySchedule';
 import type { Device, Group } from '../records/schemas';
 import { findPrimaryGroup, listOtherOutputs } from '../records/selectors';
 import { type LcProperties, listLcProperties, type SceneValue } from '../settings/setting';
 import { planLcLevel } from './daylightRegulator';
 import type { DevicePlan } from './DevicePlan';
+import { hasSceneLevel } from './groupBehaviour';
 import { getStandbyLevel } from './lightControl';
 import { createLightProfile, memoizeByProfile, planStoredProgram } from './lightProfiles';
 import { planDeviceConfig } from './planDeviceConfig';
@@ -37,9 +37,9 @@ export function createDevicePlanner(index: ZoneIndex): (device: Device) => Devic
   };
   return (device) => {
     const program = isLight(device) ? getProgram(createLightProfile(index, device)) : null;
-    const hasSceneLevel =
-      program?.scenes.some(({ isOn, level }) => isOn && level !== null) ?? false;
-    const plan = planDeviceConfig(index, device, { hasSceneLevel });
+    const plan = planDeviceConfig(index, device, {
+      hasSceneLevel: program !== null && hasSceneLevel(program),
+    });
     planSceneButtons(plan, index, device);
     if (program === null) return plan;
     if (program.scenes.length > 0) planScenes(plan, index, device, program);
@@ -47,9 +47,7 @@ export function createDevicePlanner(index: ZoneIndex): (device: Device) => Devic
     if (group && program.entries.length > 0) {
       planClock(plan, index, device, group, isTimePublisher(device, group.id));
     }
-    const hasDarkStandby = plan.list('scene').some(({ value }) => value.mode === 'darkStandby');
-    for (const { source, ...action } of (hasDarkStandby ? addVacancyResets(program) : program)
-      .entries)
+    for (const { source, ...action } of program.entries)
       plan.add({ kind: 'schedule', ...action, value: true });
     return plan;
   };

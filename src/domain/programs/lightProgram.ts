@@ -31,6 +31,8 @@ export interface LightProfile extends LightCapabilities {
   /** Whether a dim button can stop the timeout of a light with motion input. */
   hasDimButton: boolean;
   isCalibrated: boolean;
+  /** Whether motion sensors leave the light lit in an empty room. */
+  hasVacancyLevel: boolean;
   /** Whether sudden darkness is a hazard in the light's room. */
   needsLitReturn: boolean;
   /** Whether its room has motion sensors, but `disableMotion` has left it without a timeout. */

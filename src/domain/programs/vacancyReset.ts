@@ -1,4 +1,5 @@
-import type { LightProgram } from './lightProgram';
+import type { LightProfile, LightProgram } from './lightProgram';
+import { hasLitRecall } from './weeklySchedule';
 
 const RECALL_DELAY_S = 2;
 
@@ -6,7 +7,10 @@ const RECALL_DELAY_S = 2;
  * A tunable-white light that rests in Standby does not move to the vacancy level of a recalled scene.
  * So an Off action, which disables its controller, precedes each timer's recall of a dark scene.
  */
-export function addVacancyResets({ scenes, entries }: LightProgram): LightProgram {
+export function addVacancyResets(light: LightProfile, program: LightProgram): LightProgram {
+  // Without a lit recall, a dark scene keeps the vacancy level.
+  if (!light.hasVacancyLevel || !light.canChangeCct || !hasLitRecall(program)) return program;
+  const { scenes, entries } = program;
   const darkNumbers = scenes.filter(({ isOn }) => !isOn).map(({ sceneNumber }) => sceneNumber);
   return {
     scenes,

@@ -82,7 +82,11 @@ export function SensorSettingsForm({
         />
         <ToggleRow
           title="Dim first"
-          subtitle="A warning for anyone sitting still"
+          subtitle={
+            settings.fadesOut
+              ? 'With scenes, the warning is a slow fade'
+              : 'A warning for anyone sitting still'
+          }
           isChecked={hasDimmedStage}
           onChange={(isChecked) =>
             onChange({ dimmedDurationS: isChecked ? DEFAULT_DIMMED_DURATION_S : 0 })
@@ -100,11 +104,6 @@ export function SensorSettingsForm({
             )}
             <Stepper
               label={settings.fadesOut ? 'Fade time' : 'Dimmed for'}
-              description={
-                settings.fadesOut
-                  ? 'Lights with scenes fade instead of holding a dimmed level'
-                  : undefined
-              }
               value={settings.dimmedDurationS}
               min={MIN_OCCUPANCY_TIMEOUT_S}
               max={MAX_OCCUPANCY_TIMEOUT_S}

@@ -116,6 +116,45 @@ test("a scene holds the planned timeout although the light held another phone's"
   expect(light.output.state.scenes[1].properties.prolongTimeMs).toBe(TIMEOUT_S * 1000);
 });
 
+test('every scene is stored again when another phone changed a common setting in between', async () => {
+  const office = await createTestRoom({ kinds: ['fixture'] });
+  const [light] = office.lights;
+  for (const level of [20, 40, 60]) office.createScene(level, 3000, `Level ${level}`);
+  await waitForStore(office.clock, office.phone);
+
+  light.output.state.lc.isOccupancyModeOn = false;
+  await office.waitForSync();
+
+  const scenes = Object.values(light.output.state.scenes);
+  // The fourth is the nightly return's.
+  expect(scenes.map((scene) => scene.isOccupancyModeOn)).toEqual([true, true, true, true]);
+});
+
+test('an off scene is stored again when motion came just before', async () => {
+  const office = await createTestRoom({ kinds: ['fixture'] });
+  office.createScene(0);
+  await waitForStore(office.clock, office.phone);
+
+  office.room.triggerMotion();
+  await office.waitForSync();
+
+  expect(office.lights[0].output.state.scenes[1].isLcLightOn).toBe(false);
+});
+
+test('a full register does not keep the other scenes from being saved', async () => {
+  const office = await createTestRoom({ kinds: ['fixture'], nodeOptions: { sceneCapacity: 2 } });
+  const { statuses } = office.session.context;
+
+  for (const level of [20, 40, 60]) office.createScene(level, 3000, `Level ${level}`);
+  await office.waitForSync();
+
+  const states = [...statuses.get(office.getDeviceId(office.lights[0])).settings.values()];
+  const saved = states.filter(
+    ({ setting, state }) => setting.kind === 'scene' && state === 'confirmed',
+  );
+  expect(saved).toHaveLength(2);
+});
+
 test('a manual scene does not capture the LC Mode that another phone gave a Telink light', async () => {
   const office = await createRoomWithoutReturn({
     kinds: ['twoElementFixture'],

@@ -32,7 +32,7 @@ async function createRoomStoringScenes() {
   return office;
 }
 
-test.each([500, 2500, 4500])(
+test.each([500, 2500, 4500, 5000])(
   'the lights return to their state when the zone is closed %i ms into storing',
   async (delayMs) => {
     const office = await createRoomStoringScenes();

@@ -116,3 +116,15 @@ describe('deleting the timer that took the place of the nightly return in a full
     expect(workingHours.returnGroups.omitted).toMatchObject([{ name: 'Office' }]);
   });
 });
+
+test('a vacancy level is refused when the off timers would then need too many entries', async () => {
+  const office = await createTestRoom({ kinds: ['fixture'] });
+  office.createTimer('06:00');
+  createTimers(office, 8, { action: 'off' });
+
+  const violation = findViolation(() =>
+    office.session.groups.updateSensorSettings(office.groupId, { vacancyLevel: 20 }),
+  );
+
+  expect(violation).toMatchObject({ resource: 'schedule', requiredCount: 17 });
+});
