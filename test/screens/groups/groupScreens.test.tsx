@@ -17,6 +17,7 @@ async function createOffice() {
   await site.clock.advanceTime(10_000);
   const { zoneId } = phone.session;
   return {
+    clock: site.clock,
     phone,
     fixtures,
     sensor,
@@ -204,10 +205,10 @@ describe('Sensor settings', () => {
 
 describe('Turn-on', () => {
   it('says that a scene has changed the turn-on level, and takes it back with one tap', async () => {
-    const { phone, fixtures, groupId, renderGroup } = await createOffice();
+    const { clock, phone, fixtures, groupId, renderGroup } = await createOffice();
     const { scenes } = phone.session;
     const sceneId = scenes.create({ name: 'Film', entries: [{ groupId, level: 28, cctK: 3000 }] });
-    void scenes.recall(sceneId);
+    await clock.resolvePromise(scenes.recall(sceneId));
     const user = await renderGroup();
     await user.waitForText('The scene “Film” has changed the turn-on level to 28%.');
 
