@@ -23,7 +23,7 @@ const DARKNESS_HAZARD_ROOM_TYPES: RoomType[] = [
   'warehouseAisle',
 ];
 
-export function isDarknessHazard(group: Group | undefined): boolean {
+function isDarknessHazard(group: Group | undefined): boolean {
   return DARKNESS_HAZARD_ROOM_TYPES.some((roomType) => roomType === group?.roomType);
 }
 

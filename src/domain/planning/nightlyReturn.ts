@@ -1,12 +1,8 @@
 import { SHORT_FADE_S } from '../programs/circadianCurve';
 import { FIRST_HIDDEN_SCENE_NUMBER } from '../programs/hiddenScenes';
-import {
-  type LightProfile,
-  planNightlyReturn,
-  REGULATOR_RESET_LEAD_S,
-  type WeeklyAction,
-} from '../programs/lightProgram';
+import { type LightProfile, planNightlyReturn, type WeeklyAction } from '../programs/lightProgram';
 import { parseTimeOfDay } from '../programs/localTime';
+import { REGULATOR_RESET_LEAD_S } from '../programs/regulatorReset';
 import { getNightlyReturn } from '../programs/workingHours';
 import type { Group, Zone } from '../records/schemas';
 import { listLightProfiles, memoizeByProfile, planStoredProgram } from './lightProfiles';

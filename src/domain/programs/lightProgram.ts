@@ -20,7 +20,8 @@ import {
   planHiddenRecall,
   type Timing,
 } from './hiddenScenes';
-import { getOffWeekdays, isKeptOff, moveEarlier, switchesOn } from './weeklySchedule';
+import { addRegulatorReset } from './regulatorReset';
+import { getOffWeekdays, isKeptOff } from './weeklySchedule';
 import { getNightlyReturn, getWorkingHours } from './workingHours';
 
 /** All that a light's program depends on. Lights with equal profiles have equal programs. */
@@ -77,7 +78,6 @@ export interface LightProgram {
 
 /** Makes a timer prevail over a circadian point of the same minute. */
 const TIMER_DELAY_AFTER_POINT_S = 5;
-export const REGULATOR_RESET_LEAD_S = 2;
 
 export function planLightProgram(data: ZoneData, light: LightProfile): LightProgram {
   return mergePrograms([
@@ -220,21 +220,6 @@ function needsNightlyReturn(data: ZoneData, light: LightProfile): boolean {
   if (!light.hasMotionInput) return false;
   const hasLitScene = [...data.scenes.values()].some((scene) => findSceneState(scene, light)?.isOn);
   return hasLitScene || light.hasDimButton || light.isCalibrated;
-}
-
-/**
- * After its lux sensor dies, the regulator keeps full output until LC Mode is switched off, which the
- * scheduler's own actions do. The recall that follows switches it on again.
- */
-function addRegulatorReset(light: LightProfile, recalls: LightProgram): LightProgram {
-  if (!light.isCalibrated) return recalls;
-  const resets = recalls.entries.map((recall): ProgramEntry => ({
-    ...moveEarlier(recall, REGULATOR_RESET_LEAD_S),
-    action: switchesOn(recalls, recall) ? 'on' : 'off',
-    fadeS: 0,
-    source: 'nightlyReturn',
-  }));
-  return { scenes: recalls.scenes, entries: [...recalls.entries, ...resets] };
 }
 
 function planSwitching(isOn: boolean, timing: Timing): LightProgram {
