@@ -10,6 +10,7 @@ import type { SimulatedNode } from '../fakes/mesh/SimulatedNode';
 // These functions read the simulated node's own state, and send no message.
 
 const ANY_YEAR = 0x64;
+const MAX_USER_SCENE_NUMBER = 255;
 
 function listScheduleKeys({ output }: SimulatedNode): string[] {
   return Object.values(output.state.schedule).flatMap((entry) => {
@@ -59,10 +60,18 @@ function readScene(
   return differences.map(([name, actual]) => `${name}=${String(actual)}`).join() || value;
 }
 
-/** By design, a recalled scene's levels stay in the controller until the next recall. */
-function isPlannedSceneLevel(plan: DevicePlan, property: LcProperty, held: number): boolean {
+/** By design, the levels of a recalled scene or a saved curve stay in the controller until the next recall. */
+function isPlannedSceneLevel(
+  { output }: SimulatedNode,
+  plan: DevicePlan,
+  property: LcProperty,
+  held: number,
+): boolean {
   return plan
     .list('scene')
+    .filter(
+      ({ sceneNumber }) => output.state.hasRecalledScene || sceneNumber > MAX_USER_SCENE_NUMBER,
+    )
     .some(({ value }) => getSceneState(value, plan).lcLevels[property] === held);
 }
 
@@ -90,9 +99,7 @@ function readSetting(node: SimulatedNode, plan: DevicePlan, setting: Setting): u
     case 'lcProperty': {
       const { property, value } = setting;
       const held = node.output.state.lc.properties[property];
-      return node.output.state.hasRecalledScene && isPlannedSceneLevel(plan, property, held)
-        ? value
-        : held;
+      return isPlannedSceneLevel(node, plan, property, held) ? value : held;
     }
     case 'occupancyMode':
       return node.output.state.lc.isOccupancyModeOn;
