@@ -68,7 +68,7 @@ defineCases('group', {
       await app.press('Open Office', /^Sensor settings/);
       await app.typeText(/^High-end trim/, '60');
       await app.press('Save');
-      await app.freezeAfter(9000);
+      await app.freezeAfter(2000);
     },
     expectedText: 'Saving in the lights',
   },
