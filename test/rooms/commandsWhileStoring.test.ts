@@ -1,7 +1,7 @@
 import { exportZoneFile, importAndOpenZone } from '../support/fileTransfer';
 import { createSceneTarget, createTestRoom, getTimeMs } from '../support/testRoom';
 
-const LIGHT_COUNT = 7;
+const LIGHT_COUNT = 9;
 const SCENE_LEVELS = [20, 30, 40, 50, 60, 70, 80, 90];
 const NEW_TIMEOUT_S = 600;
 
