@@ -110,7 +110,9 @@ export async function recoverSite(site: SoakSite): Promise<void> {
     const hasActed = await checkAndRepair(site, inspector);
     const isSaved = site.phones.every(({ session }) => session.sync.unsavedDeviceIds.length === 0);
     // A walk test that is still running records its result later, which needs another exchange.
-    const isIdle = site.phones.every((phone) => phone.listPendingPromises().length === 0);
+    // A request alone is no action: a connected phone polls the lights.
+    const pendingLabels = site.phones.flatMap((phone) => phone.listPendingPromises());
+    const isIdle = pendingLabels.every((label) => label === 'transport.request');
     if (isSaved && isIdle && !hasActed && revisions === getRevisions(site))
       return returnToAuto(site, inspector);
   }
