@@ -1,3 +1,4 @@
+import { waitFor } from '../../src/runtime/clock';
 import { createOccupiedRoom, MINUTE_MS, recallScene, UNTIL_VACANT_MS } from '../support/testRoom';
 
 /** Each puts a light into the room, and returns its node. */
@@ -87,4 +88,90 @@ test('a light with a controller stays in Auto beside a lit light that has none',
   const node = await joinRoom(office, 'added');
 
   expect(node.getLight()).toMatchObject({ cctK: 3000, isAutomatic: true });
+});
+
+describe('a light that is moved into a dimmed room', () => {
+  const DIMMED = { level: 35, cctK: 3000, isAutomatic: false };
+
+  async function createRoomAndLight() {
+    const office = await createOccupiedRoom();
+    office.createScene(50);
+    await office.waitForSync();
+    await dimRoom(office);
+    const node = office.site.mesh.addNode('fixture', { room: 'Office' });
+    await office.site.commissionGroup(office.phone, 'Hall', [node]);
+    const moveLight = () => office.session.devices.move([office.getDeviceId(node)], office.groupId);
+    const moveUntilStoring = () => {
+      moveLight();
+      return office.clock.waitUntil(() => Object.keys(node.output.state.scenes).length > 0);
+    };
+    return { ...office, node, moveLight, moveUntilStoring };
+  }
+
+  test('during a preview matches the room afterwards', async () => {
+    const { session, clock, groupId, node, moveLight } = await createRoomAndLight();
+    session.scenes.previewEntry({ groupId, level: 90, cctK: 6000 });
+    await clock.advanceTime(5000);
+    moveLight();
+    await clock.advanceTime(MINUTE_MS);
+
+    await clock.resolvePromise(session.scenes.endPreview());
+    await clock.advanceTime(MINUTE_MS);
+
+    expect(node.getLight()).toMatchObject(DIMMED);
+  });
+
+  test('during a walk test matches the room afterwards', async () => {
+    const { session, clock, groupId, node, lights, moveLight } = await createRoomAndLight();
+    await clock.resolvePromise(session.walkTest.start(groupId));
+    moveLight();
+    await clock.advanceTime(MINUTE_MS);
+
+    session.walkTest.cancel();
+    await clock.advanceTime(MINUTE_MS);
+
+    expect(node.getLight()).toEqual(lights[0].getLight());
+  });
+
+  test('and loses power midway matches the room once it is back', async () => {
+    const { clock, node, moveUntilStoring } = await createRoomAndLight();
+    await moveUntilStoring();
+    node.cutPower();
+    await clock.advanceTime(2 * MINUTE_MS);
+
+    node.restorePower();
+    await clock.advanceTime(5 * MINUTE_MS);
+
+    expect(node.getLight()).toMatchObject(DIMMED);
+  });
+
+  test('matches the room after the app was killed midway', async () => {
+    const { clock, node, moveUntilStoring, restartPhone } = await createRoomAndLight();
+    await moveUntilStoring();
+
+    await restartPhone();
+    await clock.advanceTime(MINUTE_MS);
+
+    expect(node.getLight()).toMatchObject(DIMMED);
+  });
+
+  test('keeps a command that arrives after the room was read', async () => {
+    const { session, clock, groupId, node, moveLight } = await createRoomAndLight();
+    const { transport } = session.context;
+    const request = transport.request.bind(transport);
+    let hasSentCommand = false;
+    jest.spyOn(transport, 'request').mockImplementation(async (message, options) => {
+      if (message.opcode === 'LIGHT_CTL_SET' && message.params.level === 35 && !hasSentCommand) {
+        hasSentCommand = true;
+        session.lights.setLevel({ type: 'group', id: groupId }, 70);
+        await waitFor(clock, 3000);
+      }
+      return request(message, options);
+    });
+
+    moveLight();
+    await clock.advanceTime(MINUTE_MS);
+
+    expect(node.getLight().level).toBe(70);
+  });
 });

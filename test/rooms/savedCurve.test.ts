@@ -59,6 +59,42 @@ describe('saving a curve in a room without sensors', () => {
     for (const light of office.getLights()) expectNear(light, { level: 50, cctK: 4000 });
   });
 
+  test('follows an edit that was made while the lights were unreachable', async () => {
+    const office = await createLitRoom();
+    await saveCurve(office, POINTS);
+    office.phone.central.setState('off');
+    await office.clock.advanceTime(5000);
+    const points = [{ ...POINTS[0], level: 20 }, POINTS[1]];
+    office.session.circadian.save(office.groupId, { enabled: true, points });
+    await office.clock.advanceTime(5000);
+
+    office.phone.central.setState('ready');
+    await office.clock.advanceTime(MINUTE_MS);
+
+    for (const light of office.getLights()) expectNear(light, { level: 50, cctK: 4000 });
+  });
+
+  test('stops the present fade if the curve is switched off', async () => {
+    const office = await createLitRoom();
+    await saveCurve(office, POINTS);
+
+    office.session.circadian.save(office.groupId, { enabled: false, points: POINTS });
+    await office.advanceTo(getTimeMs(0, '11:00'));
+
+    for (const light of office.getLights()) expectNear(light, { level: 60, cctK: 4000 });
+  });
+
+  test('gives a light that is added later the same fade', async () => {
+    const office = await createLitRoom();
+    await saveCurve(office, POINTS);
+    const node = office.site.mesh.addNode('oneElementFixture', { room: 'Office' });
+
+    await office.site.addDevices(office.phone, [node], office.groupId);
+    await office.advanceTo(getTimeMs(0, '11:00'));
+
+    expectNear(node.getLight(), { level: 70, cctK: 4500 });
+  });
+
   test('leaves dark lights dark', async () => {
     const office = await createTestRoom(WITHOUT_SENSORS);
 

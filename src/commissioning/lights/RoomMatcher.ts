@@ -1,7 +1,7 @@
 import { listLightModels } from '../../domain/planning/lightInputs';
 import { listGroupLights } from '../../domain/planning/lightProfiles';
 import type { LightState } from '../../domain/planning/sceneState';
-import type { Device, Group } from '../../domain/records/schemas';
+import type { Device } from '../../domain/records/schemas';
 import { findPrimaryGroup } from '../../domain/records/selectors';
 import { waitFor } from '../../runtime/clock';
 import { forEachConcurrently } from '../../runtime/concurrency';
@@ -11,25 +11,27 @@ import { createDeviceLink, type PlannedLink } from '../clients/deviceLink';
 import { invalidateCapturedCct } from '../scenes/invalidateScenesOnCctChange';
 import { isSyncable } from '../sync/SyncEngine';
 import type { ConfirmedWrite, ZoneContext } from '../zoneContext';
+import { CommandWatch } from './CommandWatch';
 import type { LightingEngines } from './engines';
-import { findCurrentCurveEntry, followCurve } from './followCurve';
+import { findCurrentCurveEntry, findCurveState } from './followCurve';
 import { CONCURRENT_LIGHT_LIMIT } from './LightReservations';
-import { applyRoomState, chooseReference, readRoomState } from './matchRoom';
+import { readLightState } from './lightState';
+import { adaptRoomState, chooseReference, readRoomState } from './matchRoom';
 
 const POLL_INTERVAL_MS = 500;
 
-/** What has been written in a group since its lights were last matched. */
-interface RoomChanges {
-  joinedIds: Set<string>;
-  /** The lights that have received the current entry of their curve, perhaps long after its edit. */
-  newCurveIds: Set<string>;
-  hasEditedCurve: boolean;
-  hasNewRegulator: boolean;
-}
+type FindTarget = (link: PlannedLink, current: LightState) => Promise<LightState | undefined>;
 
-/** Once a room's settings are saved, brings its lights to a new curve, and newcomers to the others' state. */
+/**
+ * Once a room's settings are saved, brings its lights to a new curve, and newcomers to the others' state.
+ * A light that cannot be matched then is tried again after its next write, and at the next connection.
+ */
 export class RoomMatcher {
-  private readonly changesByGroup = new Map<string, RoomChanges>();
+  /** The groups whose matching has been requested and has not started. */
+  private readonly waitingGroupIds = new Set<string>();
+  private readonly newRegulatorGroupIds = new Set<string>();
+  /** The lights that have yet to be brought to their curve. */
+  private readonly newCurveLightIds = new Set<string>();
   private readonly abortController = new AbortController();
   private readonly subscriptions: Unsubscribe[];
 
@@ -39,12 +41,16 @@ export class RoomMatcher {
     /** Matching waits while this returns true, so that a new room's lights count as joining together. */
     private readonly isSuspended: () => boolean,
   ) {
+    const { confirmedWrites, document, transport } = context;
     this.subscriptions = [
-      context.confirmedWrites.subscribe((write) => this.recordWrite(write)),
-      context.document.onChange(({ origin, changed }) => {
+      confirmedWrites.subscribe((write) => this.recordWrite(write)),
+      document.onChange(({ origin, changed }) => {
         for (const { collection, id } of origin === 'edit' ? changed : []) {
-          if (collection === 'circadian') this.getChanges(id).hasEditedCurve = true;
+          if (collection === 'circadian') this.recordCurveEdit(id);
         }
+      }),
+      transport.onConnectionState((state) => {
+        if (state === 'connected') void this.requestDueMatchings();
       }),
     ];
   }
@@ -54,95 +60,136 @@ export class RoomMatcher {
     for (const unsubscribe of this.subscriptions) unsubscribe();
   }
 
+  private recordCurveEdit(groupId: string): void {
+    for (const { id } of this.listLights(groupId)) this.newCurveLightIds.add(id);
+    this.requestMatching(groupId);
+  }
+
   private recordWrite({ device, setting }: ConfirmedWrite): void {
     const group = findPrimaryGroup(this.context.document.data, device);
     if (!group) return;
     if (setting.kind === 'lcProperty' && setting.property === 'regulatorKiu') {
-      this.getChanges(group.id).hasNewRegulator = true;
+      this.newRegulatorGroupIds.add(group.id);
     }
     if (setting.kind === 'schedule') {
       const entry = findCurrentCurveEntry(this.context, this.engines.live.getIndex(), device);
-      if (entry?.secondOfDay === setting.secondOfDay)
-        this.getChanges(group.id).newCurveIds.add(device.id);
+      if (entry?.secondOfDay === setting.secondOfDay) this.newCurveLightIds.add(device.id);
     }
     const isJoining =
       setting.kind === 'subscription' &&
       setting.address === group.groupAddress &&
       setting.modelId === listLightModels(device)[0]?.modelId;
-    if (isJoining) this.getChanges(group.id).joinedIds.add(device.id);
+    if (isJoining) this.context.statuses.update(device.id, { needsRoomState: true });
+    this.requestMatchingIfDue(device);
   }
 
-  /** The first change of a group starts its matching. */
-  private getChanges(groupId: string): RoomChanges {
-    const pending = this.changesByGroup.get(groupId);
-    if (pending) return pending;
-    const changes = {
-      joinedIds: new Set<string>(),
-      newCurveIds: new Set<string>(),
-      hasEditedCurve: false,
-      hasNewRegulator: false,
-    };
-    this.changesByGroup.set(groupId, changes);
-    this.matchWhenSaved(groupId, changes).catch((error: unknown) =>
+  private needsRoomState({ id }: Device): boolean {
+    return this.context.statuses.get(id).needsRoomState === true;
+  }
+
+  /** The sync engine loads the statuses in batches, so this waits for it. */
+  private async requestDueMatchings(): Promise<void> {
+    await this.engines.sync.waitForZone();
+    if (this.abortController.signal.aborted) return;
+    for (const device of this.context.document.data.devices.values())
+      this.requestMatchingIfDue(device);
+  }
+
+  private requestMatchingIfDue(device: Device): void {
+    const group = findPrimaryGroup(this.context.document.data, device);
+    if (!group) return;
+    const isDue =
+      this.newRegulatorGroupIds.has(group.id) ||
+      this.newCurveLightIds.has(device.id) ||
+      this.needsRoomState(device);
+    if (isDue) this.requestMatching(group.id);
+  }
+
+  private requestMatching(groupId: string): void {
+    if (this.waitingGroupIds.has(groupId)) return;
+    this.waitingGroupIds.add(groupId);
+    this.matchWhenIdle(groupId).catch((error: unknown) =>
       this.context.logger.info('Room was not matched', { error: String(error) }),
     );
-    return changes;
   }
 
-  private async matchWhenSaved(groupId: string, changes: RoomChanges): Promise<void> {
-    const { clock, document } = this.context;
+  private async matchWhenIdle(groupId: string): Promise<void> {
+    const { clock, document, transport } = this.context;
+    const { sync } = this.engines;
+    const listLightIds = (): string[] => this.listLights(groupId).map(({ id }) => id);
+    // A preview, a calibration or a walk test pauses the sync of the lights that it has changed.
     do {
       await waitFor(clock, POLL_INTERVAL_MS);
+      if (!this.isSuspended()) await sync.waitForDevices(listLightIds());
       if (this.abortController.signal.aborted) return;
-    } while (this.isSuspended());
-    await this.engines.sync.waitForDevices(this.listLights(groupId).map(({ id }) => id));
-    this.changesByGroup.delete(groupId);
+    } while (this.isSuspended() || listLightIds().some((id) => sync.isPaused(id)));
+    this.waitingGroupIds.delete(groupId);
+    if (transport.getConnectionState() !== 'connected') return;
+
+    const hasNewRegulator = this.newRegulatorGroupIds.delete(groupId);
+    const links = this.listLights(groupId).flatMap((light) => this.createLink(light) ?? []);
+    const joined = links.filter(({ device }) => this.needsRoomState(device));
+    const peers = links.filter((link) => !joined.includes(link));
+    await this.bringToCurve(peers.length > 0 ? peers : joined);
+    await this.bringToRoom(joined, peers);
 
     const group = document.data.groups.get(groupId);
-    if (!group || this.abortController.signal.aborted) return;
-    await this.matchLights(group, changes);
-    const isRegulated = changes.hasNewRegulator || changes.joinedIds.size > 0;
-    if (isRegulated && group.calibration) await resetRegulators(this.context, group);
+    const isRegulated = hasNewRegulator || joined.length > 0;
+    if (isRegulated && group?.calibration) await resetRegulators(this.context, group);
   }
 
-  private async matchLights(group: Group, changes: RoomChanges): Promise<void> {
-    const { joinedIds, newCurveIds, hasEditedCurve } = changes;
-    const links = this.listLights(group.id).flatMap((light) => this.createLink(light) ?? []);
-    const peers = links.filter(({ device }) => !joinedIds.has(device.id));
-    const joined = links.filter(({ device }) => joinedIds.has(device.id));
-
-    const followers = (peers.length > 0 ? peers : joined).filter(
-      ({ device }) => hasEditedCurve || newCurveIds.has(device.id),
+  private async bringToCurve(links: PlannedLink[]): Promise<void> {
+    const followers = links.filter(({ device }) => this.newCurveLightIds.has(device.id));
+    for (const { device } of followers) this.newCurveLightIds.delete(device.id);
+    const changedIds = await this.changeLights(followers, async (link, current) =>
+      findCurveState(link, this.engines.live.getIndex(), current),
     );
-    await this.changeLights(followers, (link) => followCurve(link, this.engines.live.getIndex()));
+    for (const { device } of followers) {
+      if (!changedIds.includes(device.id)) this.newCurveLightIds.add(device.id);
+    }
+  }
 
+  private async bringToRoom(joined: PlannedLink[], peers: PlannedLink[]): Promise<void> {
+    const { statuses } = this.context;
+    if (peers.length === 0) {
+      const joinedIds = joined.map(({ device }) => device.id);
+      return statuses.updateAll(joinedIds, { needsRoomState: undefined });
+    }
     const states = new Map<PlannedLink, Promise<LightState>>();
-    await this.changeLights(joined, async (link) => {
+    const changedIds = await this.changeLights(joined, async (link, current) => {
       const reference = chooseReference(link, peers);
-      if (!reference) return;
+      if (!reference) return undefined;
       const state = states.get(reference) ?? readRoomState(reference);
       states.set(reference, state);
-      await applyRoomState(link, reference, await state);
-      invalidateCapturedCct(this.context, this.engines, link.device.id);
+      return adaptRoomState(link, current, reference, await state);
     });
+    statuses.updateAll(changedIds, { needsRoomState: undefined });
+    for (const id of changedIds) {
+      this.newCurveLightIds.delete(id);
+      invalidateCapturedCct(this.context, this.engines, id);
+    }
   }
 
-  /** A light that fails does not stop the others. */
-  private changeLights(
-    links: PlannedLink[],
-    changeLight: (link: PlannedLink) => Promise<void>,
-  ): Promise<void> {
-    return forEachConcurrently(links, CONCURRENT_LIGHT_LIMIT, async (link) => {
+  /** Returns the IDs of the lights that did not fail. A command that arrives meanwhile wins. */
+  private async changeLights(links: PlannedLink[], findTarget: FindTarget): Promise<string[]> {
+    const changedIds: string[] = [];
+    const watched = links.map((link) => ({ link, watch: new CommandWatch(link) }));
+    await forEachConcurrently(watched, CONCURRENT_LIGHT_LIMIT, async ({ link, watch }) => {
       const resumeSync = await this.engines.sync.pauseDevices([link.device.id]);
       try {
-        await changeLight(link);
+        const current = await readLightState(link);
+        const target = await findTarget(link, current);
+        if (target) await watch.restoreLight(current, target);
+        changedIds.push(link.device.id);
       } catch (error) {
         const fields = { address: link.device.node.unicastAddress, error: String(error) };
         this.context.logger.info('Light was not matched to its room', fields);
       } finally {
+        watch.dispose();
         resumeSync();
       }
     });
+    return changedIds;
   }
 
   private listLights(groupId: string): Device[] {

@@ -1,5 +1,5 @@
 import { createLightProfile } from '../../domain/planning/lightProfiles';
-import { getSceneState, type LightState } from '../../domain/planning/sceneState';
+import { getPresentOutput, getSceneState, type LightState } from '../../domain/planning/sceneState';
 import type { ZoneIndex } from '../../domain/planning/zoneIndex';
 import { getCurveValue } from '../../domain/programs/circadianCurve';
 import {
@@ -11,9 +11,7 @@ import { getMinuteOfDay, wrapMinuteOfDay } from '../../domain/programs/localTime
 import type { Device } from '../../domain/records/schemas';
 import { type LcProperties, listLcProperties } from '../../domain/settings/setting';
 import type { PlannedLink } from '../clients/deviceLink';
-import { lightClient } from '../clients/lightClient';
 import type { ZoneContext } from '../zoneContext';
-import { applyLightState, readLightState } from './lightState';
 
 function getMinuteNow({ zoneClock, clock }: ZoneContext): number {
   return getMinuteOfDay(zoneClock.timeZone, clock.getTimeMs());
@@ -35,42 +33,37 @@ export function findCurrentCurveEntry(
     .sort((first, second) => getAgeS(first, minuteOfDay) - getAgeS(second, minuteOfDay))[0];
 }
 
-/** Starts what the light would be doing had it run its curve's current entry. A dark light stays dark. */
-export async function followCurve(link: PlannedLink, index: ZoneIndex): Promise<void> {
-  const { context, device, plan } = link;
-  const minuteOfDay = getMinuteNow(context);
+/**
+ * The state of a light that is in `current`, had it run its curve's current entry. A dark light stays
+ * dark. Without a curve, it is where the light's fade has got to, or undefined if there is no fade.
+ */
+export function findCurveState(
+  { context, device, plan }: PlannedLink,
+  index: ZoneIndex,
+  current: LightState,
+): LightState | undefined {
+  const nowMs = context.clock.getTimeMs();
   const entry = findCurrentCurveEntry(context, index, device);
   const scene = entry && plan.getValue({ kind: 'scene', sceneNumber: entry.sceneNumber });
-  if (!scene) return;
+  if (!scene) {
+    return current.fade && { ...current, ...getPresentOutput(current, nowMs), fade: undefined };
+  }
 
+  const minuteOfDay = getMinuteNow(context);
   const target = getSceneState(scene, plan);
   const steps = listLightCurveSteps(index.data, createLightProfile(index, device));
   const value = getCurveValue(steps, minuteOfDay);
-  const current = await readLightState(link);
-  await applyLightState(link, current, {
-    isAutomatic: target.isAutomatic,
-    isOn: current.isOn,
-    level: current.isOn ? value.level : 0,
-    cctK: target.cctK && value.cctK,
-    lcLevels: omitStandby(target.lcLevels),
-  });
-  const remainingMs = 1000 * (entry.fadeS - getAgeS(entry, minuteOfDay));
-  if (remainingMs > 0) await startFade(link, target, current.isOn, remainingMs);
+  const from = { level: current.isOn ? value.level : 0, cctK: target.cctK && value.cctK };
+  const { isAutomatic, lcLevels } = target;
+  const state = { ...from, isAutomatic, isOn: current.isOn, lcLevels: omitStandby(lcLevels) };
+  const endMs = nowMs + 1000 * (entry.fadeS - getAgeS(entry, minuteOfDay));
+  if (endMs <= nowMs) return state;
+  const level = current.isOn && !isAutomatic ? target.level : from.level;
+  return { ...state, level, cctK: target.cctK, fade: { from, startMs: nowMs, endMs } };
 }
 
 /** An off timer may have set the Standby level to 0. */
 function omitStandby(lcLevels: LcProperties): LcProperties {
   const entries = listLcProperties(lcLevels).filter(([name]) => !name.startsWith('standby'));
   return Object.fromEntries(entries);
-}
-
-async function startFade(
-  link: PlannedLink,
-  { isAutomatic, level, cctK }: LightState,
-  isOn: boolean,
-  transitionMs: number,
-): Promise<void> {
-  if (!isAutomatic)
-    await lightClient.setOutput(link, { level: isOn ? level : 0, cctK }, transitionMs);
-  else if (cctK !== null) await lightClient.setTemperature(link, cctK, transitionMs);
 }

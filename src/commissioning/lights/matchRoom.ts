@@ -2,7 +2,7 @@ import { compareShallow } from 'mobx';
 
 import { getPlannedLcLevels, type LightState } from '../../domain/planning/sceneState';
 import type { PlannedLink } from '../clients/deviceLink';
-import { applyLightState, readLcLevels, readLightState } from './lightState';
+import { readLcLevels, readLightState } from './lightState';
 
 /** The light whose state `link` should take: one under the same control, if the room has one. */
 export function chooseReference(link: PlannedLink, peers: PlannedLink[]): PlannedLink | undefined {
@@ -15,23 +15,23 @@ export async function readRoomState(reference: PlannedLink): Promise<LightState>
   return state.isAutomatic ? { ...state, lcLevels: await readLcLevels(reference) } : state;
 }
 
-/** Gives the light the `roomState` of `reference`, as far as their plans agree. */
-export async function applyRoomState(
+/** The `roomState` of `reference` for a light that is in `current`, as far as their plans agree. */
+export function adaptRoomState(
   link: PlannedLink,
+  current: LightState,
   reference: PlannedLink,
   roomState: LightState,
-): Promise<void> {
+): LightState {
   // A light without sensor control says nothing about whether the room is in Manual.
   const isManual = reference.plan.isAutomatic && !roomState.isAutomatic;
   const hasEqualLevels = compareShallow(
     getPlannedLcLevels(link.plan),
     getPlannedLcLevels(reference.plan),
   );
-  const current = await readLightState(link);
-  await applyLightState(link, current, {
+  return {
     ...roomState,
     isAutomatic: link.plan.isAutomatic && !isManual,
     cctK: current.cctK === null ? null : roomState.cctK,
     lcLevels: hasEqualLevels ? roomState.lcLevels : {},
-  });
+  };
 }

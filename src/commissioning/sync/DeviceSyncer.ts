@@ -16,7 +16,7 @@ import type { ZoneContext } from '../zoneContext';
 import { DevicePass } from './DevicePass';
 import type { FlashChecks } from './FlashChecks';
 import { getHandler } from './handlers/getHandler';
-import { canRunWhileOutdated, createLegacyPlan, isOutdated } from './legacySettings';
+import { createLegacyPlan, findLegacyStep, isOutdated } from './legacySettings';
 import { listSyncSteps, sortByPhase, type SyncStep } from './syncSteps';
 import { verifySetting } from './verifySetting';
 import type { ZonePlans } from './ZonePlans';
@@ -140,8 +140,8 @@ export class DeviceSyncer {
     const steps = listSyncSteps(plan, status);
     if (!isOutdated(steps, plan, status)) return { steps, heldSteps: [] };
     return {
-      steps: steps.filter((step) => canRunWhileOutdated(step, status)),
-      heldSteps: steps.filter((step) => !canRunWhileOutdated(step, status)),
+      steps: steps.flatMap((step) => findLegacyStep(step, plan, status) ?? []),
+      heldSteps: steps.filter((step) => !findLegacyStep(step, plan, status)),
     };
   }
 

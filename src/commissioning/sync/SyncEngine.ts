@@ -156,6 +156,10 @@ export class SyncEngine {
     return this.scheduler.pause(deviceIds);
   }
 
+  isPaused(deviceId: string): boolean {
+    return this.scheduler.isPaused(deviceId);
+  }
+
   /** Resolves when nothing more can be sent to the devices now, whether or not they are saved. */
   async waitForDevices(deviceIds: readonly string[]): Promise<SyncCounts> {
     await this.refreshQueue.waitUntilIdle(this.listHolderIds(deviceIds));

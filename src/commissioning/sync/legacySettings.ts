@@ -1,5 +1,6 @@
 // A device with `hasLegacySettings` keeps what an earlier release sent it, until its update starts.
 import { DevicePlan } from '../../domain/planning/DevicePlan';
+import type { LcProperties } from '../../domain/settings/setting';
 import { getLastKnownSettings } from '../../domain/settings/settingState';
 import type { StoredStatus } from '../../domain/settings/storedStatus';
 import { needsBinding } from './handlers/settingHandler';
@@ -19,15 +20,36 @@ export function isOutdated(steps: SyncStep[], plan: DevicePlan, status: StoredSt
   );
 }
 
-/** A restore, a read and an open Config write mix no new behaviour into the legacy settings. */
-export function canRunWhileOutdated(step: SyncStep, { settings }: StoredStatus): boolean {
-  if (step.operation === 'restore' || step.operation === 'verify') return true;
-  return !needsBinding(step.phase) && settings.get(step.key)?.state === 'unknown';
+/** The times of `plan` as the earlier release wrote them, which counted every timeout in Run. */
+function getLegacyTimesMs(plan: DevicePlan): LcProperties {
+  const prolongTimeMs = plan.getLcProperty('prolongTimeMs');
+  return plan.countsTimeoutInProlong
+    ? { runTimeMs: prolongTimeMs, prolongTimeMs: plan.getLcProperty('fadeStandbyAutoMs') ?? 0 }
+    : { runTimeMs: plan.getLcProperty('runTimeMs'), prolongTimeMs };
+}
+
+/**
+ * The form of `step` that mixes no new behaviour into the legacy settings; undefined if it must wait.
+ * An open write of a time cannot wait, since a walk test may have left the light with a short one.
+ */
+export function findLegacyStep(
+  step: SyncStep,
+  plan: DevicePlan,
+  { settings }: StoredStatus,
+): SyncStep | undefined {
+  if (step.operation === 'restore' || step.operation === 'verify') return step;
+  if (settings.get(step.key)?.state !== 'unknown') return undefined;
+  if (!needsBinding(step.phase)) return step;
+  if (step.operation !== 'write' || step.setting.kind !== 'lcProperty') return undefined;
+  const value = getLegacyTimesMs(plan)[step.setting.property];
+  return value === undefined ? undefined : { ...step, setting: { ...step.setting, value } };
 }
 
 /** What an outdated device holds, for code that reads its state or restores it. */
 export function createLegacyPlan(plan: DevicePlan, status: StoredStatus): DevicePlan {
   const settings = [...getLastKnownSettings(status.settings).settings.values()];
+  // Without it, a restore would take the light out of sensor control.
+  if (status.settings.get('lcMode')?.state === 'unknown') settings.push(...plan.list('lcMode'));
   const legacyPlan = new DevicePlan(settings);
   for (const setting of settings) if (plan.isVolatile(setting)) legacyPlan.markVolatile(setting);
   return legacyPlan;

@@ -50,6 +50,8 @@ export const storedStatusSchema = z.object({
   wasAutomatic: z.boolean().optional(),
   /** The colour temperature in those of the light's scenes that have none of their own. */
   capturedCctK: z.number().optional(),
+  /** Present from the light's joining a room until it has been given the room's state. */
+  needsRoomState: z.boolean().optional(),
   /** Present until the light has been restored. */
   pendingRestore: lightRestoreSchema.optional(),
 });
