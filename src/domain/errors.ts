@@ -21,7 +21,7 @@ export type RuleViolation =
   | { code: 'timerWithoutWeekdays' }
   | { code: 'duplicateSceneName'; name: string }
   | { code: 'timerForEmptyScene'; name: string }
-  | { code: 'oppositeTimers'; time: string; groupName: string }
+  | { code: 'conflictingTimers'; time: string; groupName: string }
   | { code: 'circadianPointCount'; pointCount: number }
   | { code: 'duplicateCircadianTime'; time: string }
   | { code: 'recordNotFound'; collection: CollectionName; id: string }

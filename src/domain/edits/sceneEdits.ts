@@ -4,7 +4,7 @@ import { deleteRecord } from '../records/references';
 import type { Scene } from '../records/schemas';
 import { getRecord } from '../records/selectors';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
-import { assertNoOppositeTimers } from './oppositeTimers';
+import { assertNoConflictingTimers } from './conflictingTimers';
 
 export type SceneEntry = Scene['entries'][number];
 export type SceneDraft = Pick<Scene, 'name' | 'entries'>;
@@ -30,7 +30,7 @@ export function createScene(data: ZoneData, scene: Scene): ZoneChange[] {
 export function editScene(data: ZoneData, sceneId: string, draft: SceneDraft): ZoneChange[] {
   const existing = getRecord(data, 'scenes', sceneId);
   const fields = parseSceneDraft(data, sceneId, draft);
-  assertNoOppositeTimers(data, { scene: { ...existing, ...fields } });
+  assertNoConflictingTimers(data, { scene: { ...existing, ...fields } });
   return [{ type: 'update', collection: 'scenes', id: sceneId, fields }];
 }
 

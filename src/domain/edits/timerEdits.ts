@@ -3,7 +3,7 @@ import { getTarget } from '../records/collections';
 import type { Timer } from '../records/schemas';
 import { getRecord } from '../records/selectors';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
-import { assertNoOppositeTimers } from './oppositeTimers';
+import { assertNoConflictingTimers } from './conflictingTimers';
 
 export type TimerDraft = Omit<Timer, 'id'>;
 
@@ -22,7 +22,7 @@ export function listTimerGroupIds(data: ZoneData, timer: TimerDraft): string[] {
 export function createTimer(data: ZoneData, id: string, draft: TimerDraft): ZoneChange[] {
   const timer = { ...parseTimerDraft(data, draft), id };
   assertSceneHasGroups(data, timer);
-  assertNoOppositeTimers(data, { timer });
+  assertNoConflictingTimers(data, { timer });
   return [{ type: 'put', collection: 'timers', record: timer }];
 }
 
@@ -37,7 +37,7 @@ export function editTimer(
   const startsRecalling =
     draft.targetId !== existing.targetId || (draft.enabled && !existing.enabled);
   if (startsRecalling) assertSceneHasGroups(data, draft);
-  assertNoOppositeTimers(data, { timer: { ...draft, id } });
+  assertNoConflictingTimers(data, { timer: { ...draft, id } });
   return [{ type: 'update', collection: 'timers', id, fields: parsed }];
 }
 

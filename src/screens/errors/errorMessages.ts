@@ -110,8 +110,8 @@ export function describeViolation(violation: RuleViolation): string {
       return `There is already a scene called “${violation.name}”. Choose another name.`;
     case 'timerForEmptyScene':
       return `“${violation.name}” has no groups, so this timer would do nothing. Add a group to the scene first.`;
-    case 'oppositeTimers':
-      return `Two timers would switch lights in “${violation.groupName}” on and off at ${violation.time}. Give one another time or other days.`;
+    case 'conflictingTimers':
+      return `Two timers would set lights in “${violation.groupName}” differently at ${violation.time}. Give one another time or other days.`;
     case 'timerWithoutWeekdays':
       return NO_WEEKDAYS_MESSAGE;
     case 'circadianPointCount':

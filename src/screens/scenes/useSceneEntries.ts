@@ -2,6 +2,7 @@ import { computed } from 'mobx';
 import { useEffect, useMemo, useState } from 'react';
 import type { SceneEntry } from '../../domain/edits/sceneEdits';
 import { listReachedLevels, listSceneLevelLimits } from '../../domain/planning/sceneLevels';
+import { getRecord } from '../../domain/records/selectors';
 import { isLit, type LightAppearance } from '../../ui/theme/lightColor';
 import { NEUTRAL_CCT_K, toLightAppearance } from '../common/lightAppearance';
 import { useZoneSession } from '../common/storeHooks';
@@ -23,7 +24,7 @@ export interface SceneEntriesDraft {
 
 /** The unsaved entries of a scene, and their preview on the lights, which ends on unmount. */
 export function useSceneEntries(savedEntries: SceneEntry[]): SceneEntriesDraft {
-  const { scenes, lights, data, live } = useZoneSession();
+  const { scenes, lights, calibration, data, live } = useZoneSession();
   const [editedEntries, setEditedEntries] = useState<SceneEntry[] | null>(null);
   const [isPreviewEnabled, setIsPreviewEnabled] = useState(true);
   useEffect(() => () => void scenes.endPreview(), [scenes]);
@@ -53,8 +54,13 @@ export function useSceneEntries(savedEntries: SceneEntry[]): SceneEntriesDraft {
       current.map((entry) => (entry.groupId === next.groupId ? next : entry)),
     );
   const createEntry = (groupId: string): SceneEntry => {
-    const light = toLightAppearance(lights.getLight({ type: 'group', id: groupId }));
-    return { groupId, ...(isLit(light) ? light : DEFAULT_LIGHT) };
+    const displayed = lights.getLight({ type: 'group', id: groupId });
+    const light = toLightAppearance(displayed);
+    if (!isLit(light)) return { groupId, ...DEFAULT_LIGHT };
+    // A scene's level includes daylight, which has dimmed the output of a regulating group.
+    const isRegulating = displayed.control === 'automatic' && calibration.findActive(groupId);
+    const level = isRegulating ? getRecord(data, 'groups', groupId).turnOnLevel : light.level;
+    return { groupId, ...light, level };
   };
 
   return {

@@ -53,6 +53,18 @@ describe.each([
     expect(calibration.findActive(office.groupId)).toBeNull();
     expect(describeLostSensor(live.getIndex(), office.groupId)).toMatch(/has stopped/);
   });
+
+  test('the report says that daylight dimming has stopped', async () => {
+    const office = await createCalibratedRoom();
+    change(office, office.sensorDeviceId);
+    await office.clock.advanceTime(MINUTE_MS);
+
+    await office.clock.resolvePromise(office.session.compliance.shareReport());
+
+    const [{ html }] = office.phone.files.sharedPdfs;
+    expect(html).toContain('Daylight dimming has stopped');
+    expect(html).not.toContain('lux at the sensor');
+  });
 });
 
 describe('the current light of a room that daylight has dimmed', () => {

@@ -19,7 +19,7 @@ describe('beside an off timer, a timer of the same minute', () => {
     ['switches the group on', {}],
     ['recalls a scene that lights the group', RECALL],
   ])('that %s is refused', (_effect, fields) => {
-    expect(() => createTimer(data, 'new', { ...ON_TIMER, ...fields })).toThrow('oppositeTimers');
+    expect(() => createTimer(data, 'new', { ...ON_TIMER, ...fields })).toThrow('conflictingTimers');
   });
 
   test.each([
@@ -42,15 +42,34 @@ describe('beside an off timer, a timer of the same minute', () => {
     const shared = { ...data, devices: new Map([['light', light]]) };
 
     expect(() => createTimer(shared, 'new', { ...ON_TIMER, targetId: 'hall' })).toThrow(
-      'oppositeTimers',
+      'conflictingTimers',
     );
+  });
+});
+
+describe('beside a scene timer, a timer of the same minute for another lit scene', () => {
+  function createSecondTimer(entries) {
+    const scenes = [
+      createSampleScene(1, { entries: createEntries(50) }),
+      createSampleScene(2, { entries }),
+    ];
+    const data = createZoneData({ scenes, timers: [{ ...ON_TIMER, ...RECALL }] });
+    return createTimer(data, 'new', { ...ON_TIMER, ...RECALL, targetId: 'scene2' });
+  }
+
+  test('is refused if that gives the group another level', () => {
+    expect(() => createSecondTimer(createEntries(80))).toThrow('conflictingTimers');
+  });
+
+  test('is accepted if that gives the group the same light', () => {
+    expect(createSecondTimer(createEntries(50))).toHaveLength(1);
   });
 });
 
 test('enabling an opposite timer is refused', () => {
   const data = createZoneData({ timers: [OFF_TIMER, { ...ON_TIMER, enabled: false }] });
 
-  expect(() => editTimer(data, 'on', { enabled: true })).toThrow('oppositeTimers');
+  expect(() => editTimer(data, 'on', { enabled: true })).toThrow('conflictingTimers');
 });
 
 test('a scene edit that makes its timer the opposite of another is refused', () => {
@@ -58,7 +77,7 @@ test('a scene edit that makes its timer the opposite of another is refused', () 
   const data = createZoneData({ scenes: [scene], timers: [OFF_TIMER, { ...ON_TIMER, ...RECALL }] });
 
   expect(() => editScene(data, scene.id, { ...scene, entries: createEntries(50) })).toThrow(
-    'oppositeTimers',
+    'conflictingTimers',
   );
 });
 

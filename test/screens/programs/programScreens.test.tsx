@@ -70,6 +70,23 @@ describe('scenes', () => {
     expect(light.getLight().level).toBe(100);
   });
 
+  it('adds a group that daylight has dimmed at its turn-on level', async () => {
+    const { site, session, light, groupId, openScreen } = await createOffice('fixture');
+    await site.clock.resolvePromise(session.calibration.start(groupId));
+    session.calibration.accept();
+    light.room.setDaylight(300);
+    light.room.setOccupied(true);
+    await site.clock.advanceTime(60_000);
+    session.lights.returnToAuto({ type: 'group', id: groupId });
+    await site.clock.advanceTime(180_000);
+    const user = await openScreen('scenes', 'new');
+    expect(light.getLight().level).toBeLessThan(90);
+
+    await user.press('Add Office');
+
+    expect(screen.getByRole('button', { name: /^Adjust Office, 100%/ })).toBeOnTheScreen();
+  });
+
   it.each([
     [100, { highEndTrim: 70 }, 70],
     [0, { vacancyLevel: 20 }, 20],

@@ -4,26 +4,37 @@ import { findSceneEntry } from '../programs/lightProgram';
 import type { Scene, Timer } from '../records/schemas';
 import type { ZoneData } from '../records/zoneData';
 
-interface OppositeTimers {
+interface ConflictingTimers {
   /** The two timers' IDs, in a fixed order. */
   key: string;
   time: string;
   groupId: string;
 }
 
-/** What the timer does to a light in `groupIds`, and through which group. Undefined for nothing. */
-function findOutcome(
-  data: ZoneData,
-  timer: Timer,
-  groupIds: string[],
-): { isOn: boolean; groupId: string } | undefined {
+/** What a timer does to a light, and through which group. */
+interface Outcome {
+  groupId: string;
+  isOn: boolean;
+  /** Absent unless the timer recalls a scene. */
+  level?: number;
+  cctK?: number;
+}
+
+/** Undefined if the timer leaves a light in `groupIds` alone. */
+function findOutcome(data: ZoneData, timer: Timer, groupIds: string[]): Outcome | undefined {
   if (timer.targetType === 'group') {
     const outcome = { isOn: timer.action === 'on', groupId: timer.targetId };
     return groupIds.includes(timer.targetId) ? outcome : undefined;
   }
   const scene = data.scenes.get(timer.targetId);
   const entry = scene && findSceneEntry(scene, groupIds);
-  return entry && { isOn: entry.level > 0, groupId: entry.groupId };
+  return entry && { ...entry, isOn: entry.level > 0 };
+}
+
+function areConflicting(first: Outcome, second: Outcome): boolean {
+  if (first.isOn !== second.isOn) return true;
+  const areLitScenes = Boolean(first.level && second.level);
+  return areLitScenes && (first.level !== second.level || first.cctK !== second.cctK);
 }
 
 /** Each group by itself, which covers one without lights yet, and the groups of each shared light. */
@@ -34,7 +45,7 @@ function listGroupCombinations(data: ZoneData): string[][] {
   return [...[...data.groups.keys()].map((id) => [id]), ...shared];
 }
 
-function listOppositeTimers(data: ZoneData): OppositeTimers[] {
+function listConflictingTimers(data: ZoneData): ConflictingTimers[] {
   const timers = [...data.timers.values()].filter(({ enabled }) => enabled);
   const simultaneousPairs = timers.flatMap((first) =>
     timers
@@ -48,7 +59,8 @@ function listOppositeTimers(data: ZoneData): OppositeTimers[] {
   return simultaneousPairs.flatMap(({ first, second }) => {
     for (const groupIds of combinations) {
       const outcome = findOutcome(data, first, groupIds);
-      if (outcome && findOutcome(data, second, groupIds)?.isOn === !outcome.isOn) {
+      const other = findOutcome(data, second, groupIds);
+      if (outcome && other && areConflicting(outcome, other)) {
         return { key: `${first.id}/${second.id}`, time: first.time, groupId: outcome.groupId };
       }
     }
@@ -57,10 +69,10 @@ function listOppositeTimers(data: ZoneData): OppositeTimers[] {
 }
 
 /**
- * Throws if the edited record makes two timers switch a light on and off in one minute. A pair that
- * `data` already has, as after a merge, blocks no edit.
+ * Throws if the edited record makes two timers give a light different states in one minute. A pair
+ * that `data` already has, as after a merge, blocks no edit.
  */
-export function assertNoOppositeTimers(
+export function assertNoConflictingTimers(
   data: ZoneData,
   edit: { timer: Timer } | { scene: Scene },
 ): void {
@@ -68,9 +80,9 @@ export function assertNoOppositeTimers(
     'timer' in edit
       ? { ...data, timers: new Map(data.timers).set(edit.timer.id, edit.timer) }
       : { ...data, scenes: new Map(data.scenes).set(edit.scene.id, edit.scene) };
-  const existingKeys = new Set(listOppositeTimers(data).map(({ key }) => key));
-  const added = listOppositeTimers(edited).find(({ key }) => !existingKeys.has(key));
+  const existingKeys = new Set(listConflictingTimers(data).map(({ key }) => key));
+  const added = listConflictingTimers(edited).find(({ key }) => !existingKeys.has(key));
   if (added === undefined) return;
   const groupName = data.groups.get(added.groupId)?.name ?? '';
-  throw new RuleError({ code: 'oppositeTimers', time: added.time, groupName });
+  throw new RuleError({ code: 'conflictingTimers', time: added.time, groupName });
 }
