@@ -13,15 +13,29 @@ export async function createPresetRoom(
 ) {
   const room = await createTestRoom({ transport: 'ble', kinds, roomType });
   const { clock, nodes, getLevels, session } = room;
+
+  /** Someone walks in, and presses On if the room is manual-on. */
+  async function walkIn() {
+    room.room.triggerMotion();
+    if (session.data.groups.get(room.groupId)?.turnOnMode === 'manual') nodes[1].pressButton(1);
+    await clock.advanceTime(5000);
+  }
+
   return {
     ...room,
     turnOnLevel: getRoomPreset(roomType, session.data.zone.energyCode).turnOnLevel,
+    walkIn,
 
-    /** Someone walks in, and presses On if the room is manual-on. */
-    async walkIn() {
-      room.room.triggerMotion();
-      if (session.data.groups.get(room.groupId)?.turnOnMode === 'manual') nodes[1].pressButton(1);
-      await clock.advanceTime(5000);
+    /** Someone walks in and stays. Resolves once a regulator has settled. */
+    async occupy() {
+      room.room.setOccupied(true);
+      await walkIn();
+      await clock.advanceTime(2 * MINUTE_MS);
+    },
+
+    async calibrate() {
+      await clock.resolvePromise(session.calibration.start(room.groupId));
+      session.calibration.accept();
     },
 
     /** Samples in the middle of each minute. */

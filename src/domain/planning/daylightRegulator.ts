@@ -13,8 +13,8 @@ const MAX_LINEAR_LIGHTNESS = 0xffff;
 const MAX_COEFFICIENT = 1000;
 /** The share of the error that is corrected per report. The loop oscillates from 2. */
 const UPWARD_GAIN = 0.8;
-/** With less, the output would only approach a target of 0 lux. */
-const DOWNWARD_GAIN = 1;
+/** With 1 or less, the output only approaches 0 lux, and stays at what the sensor cannot resolve. */
+const DOWNWARD_GAIN = 1.2;
 
 /** The lightness and illuminance that give `level`. The regulator never dims below the lightness. */
 export function planLcLevel(
