@@ -1,3 +1,5 @@
+import { compareStructural } from 'mobx';
+
 import { RuleError } from '../errors';
 import {
   type CircadianPoint,
@@ -14,7 +16,7 @@ import {
   MIN_CIRCADIAN_POINT_COUNT,
   type WorkingHours,
 } from '../records/schemas';
-import { getRecord } from '../records/selectors';
+import { getRecord, indexMembersByGroup, listMotionSources } from '../records/selectors';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
 import { getStageLevels } from '../sensorBehaviour';
 
@@ -58,6 +60,28 @@ export function createSensorCurvePoints(data: ZoneData, groupId: string): Circad
     { time: beforeOpening, level, cctK: COOL_CCT_K },
     { time: afterClosing, level, cctK: WARM_CCT_K },
   ]);
+}
+
+/**
+ * The points of a group with motion sensors after an edit of the group. The default points give way
+ * when its first sensor joins, and points that all have the turn-on level follow that level.
+ */
+export function adaptCurvePoints(
+  before: ZoneData,
+  after: ZoneData,
+  { id, points }: CircadianProfile,
+): CircadianPoint[] {
+  const previousGroup = before.groups.get(id);
+  if (!previousGroup) return points;
+  if (compareStructural(points, DEFAULT_CIRCADIAN_POINTS)) {
+    const previousMembers = indexMembersByGroup(before).get(id) ?? [];
+    const hadSensor = listMotionSources(before, id, previousMembers).length > 0;
+    return hadSensor ? points : createSensorCurvePoints(after, id);
+  }
+  const previousLevel = getStageLevels(previousGroup).occupied;
+  if (points.some(({ level }) => level !== previousLevel)) return points;
+  const level = getStageLevels(getRecord(after, 'groups', id)).occupied;
+  return points.map((point) => ({ ...point, level }));
 }
 
 export function saveCircadianProfile(

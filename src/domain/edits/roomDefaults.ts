@@ -1,5 +1,7 @@
 // The defaults that depend on what a room contains. They are applied after an edit or a merge, so
 // the order in which lights, sensors and switches join a room does not matter.
+import { compareStructural } from 'mobx';
+
 import { isStoppedByButtons } from '../planning/lightInputs';
 import { listGroupLights } from '../planning/lightProfiles';
 import { createZoneIndex, findSensorControl, type ZoneIndex } from '../planning/zoneIndex';
@@ -11,13 +13,14 @@ import {
   type ZoneData,
 } from '../records/zoneData';
 import { deleteBindings, isDimAction, omitDimming, reduceBindings } from './bindingEdits';
+import { adaptCurvePoints } from './circadianEdits';
 import { updateGroup } from './groupEdits';
 import { applyTurnOnRule, canSwitchOn, requestTurnOnMode } from './turnOnMode';
 
 const DEFAULT_INPUTS: ChangeFilter = {
   nodes: ['state', 'composition', 'observedProfile'],
   devices: ['groupIds', 'sensors', 'disableMotion', 'switchMode', 'nodeId'],
-  groups: ['roomType', 'mode', 'turnOnRule'],
+  groups: ['roomType', 'mode', 'turnOnRule', 'turnOnLevel', 'highEndTrim'],
   scenes: ['entries'],
   bindings: 'all',
 };
@@ -35,6 +38,7 @@ export function updateRoomDefaults(before: ZoneData, after: ZoneData): ZoneChang
     ...unbindDefaultOn(index),
     ...applyTurnOnRules(index),
     ...suspendManualOn(before, index),
+    ...adaptCurves(before, index),
   ];
 }
 
@@ -88,4 +92,13 @@ function suspendManualOn(before: ZoneData, index: ZoneIndex): ZoneChange[] {
   return groups
     .filter(({ id }) => canSwitchOn(previousIndex, id))
     .map(({ id }) => updateGroup(id, requestTurnOnMode(index, id, 'manual')));
+}
+
+function adaptCurves(before: ZoneData, { data, sensorsByGroup }: ZoneIndex): ZoneChange[] {
+  return [...data.circadian.values()].flatMap((curve): ZoneChange[] => {
+    if (!sensorsByGroup.get(curve.id)?.hasMotionSource) return [];
+    const points = adaptCurvePoints(before, data, curve);
+    if (compareStructural(points, curve.points)) return [];
+    return [{ type: 'update', collection: 'circadian', id: curve.id, fields: { points } }];
+  });
 }
