@@ -1,8 +1,9 @@
 import { createSensorCurvePoints } from '../edits/circadianEdits';
 import { type CircadianPoint, listSensorCurveSteps } from '../programs/circadianCurve';
 import { getWorkingHours } from '../programs/workingHours';
-import type { ZoneData } from '../records/zoneData';
-import { createFix, type Room, type Violation } from './findings';
+import type { Timer } from '../records/schemas';
+import type { ZoneChange, ZoneData } from '../records/zoneData';
+import { createFix, type Fix, type Room, type Violation } from './findings';
 import {
   followsPrograms,
   listEnabledCurves,
@@ -12,9 +13,10 @@ import {
   updateSceneEntries,
 } from './roomPrograms';
 
-/** Finds the timers and curves that switch the room on with nobody in it. */
+/** Finds the timers and curves that switch on a room whose motion sensors see nobody. */
 export function checkEmptyRoom(data: ZoneData, room: Room): Violation[] {
-  if (!followsPrograms(room)) return [];
+  const hasMotionSource = room.index.sensorsByGroup.get(room.group.id)?.hasMotionSource;
+  if (!hasMotionSource || !followsPrograms(room)) return [];
   const subject =
     room.group.turnOnMode === 'manual' ? 'this manual-on room' : 'this room even when it is empty';
   return [
@@ -27,14 +29,9 @@ function findTimersThatSwitchOn(data: ZoneData, room: Room, subject: string): Vi
   const timers = listEnabledTimers(data);
   const timerViolations = timers
     .filter((timer) => timer.action === 'on' && room.targetIds.has(timer.targetId))
-    .map(({ id }) => ({
+    .map((timer) => ({
       reason: `A timer switches on ${subject}.`,
-      fix: createFix('Turn the timer off', {
-        type: 'update',
-        collection: 'timers',
-        id,
-        fields: { enabled: false },
-      }),
+      fix: createDisableFix([timer]),
     }));
   const sceneViolations = listTargetScenes(data, timers).flatMap((scene) => {
     const entries = scene.entries.filter(
@@ -43,10 +40,23 @@ function findTimersThatSwitchOn(data: ZoneData, room: Room, subject: string): Vi
     if (entries.length === scene.entries.length) return [];
     return {
       reason: `A timer recalls “${scene.name}”, which switches on ${subject}.`,
-      fix: createFix('Leave the room out of the scene', updateSceneEntries(scene, entries)),
+      fix:
+        entries.length === 0
+          ? createDisableFix(timers.filter(({ targetId }) => targetId === scene.id))
+          : createFix('Leave the room out of the scene', updateSceneEntries(scene, entries)),
     };
   });
   return [...timerViolations, ...sceneViolations];
+}
+
+function createDisableFix(timers: Timer[]): Fix {
+  const changes = timers.map(({ id }): ZoneChange => ({
+    type: 'update',
+    collection: 'timers',
+    id,
+    fields: { enabled: false },
+  }));
+  return createFix(timers.length === 1 ? 'Turn the timer off' : 'Turn the timers off', ...changes);
 }
 
 function findCurvesThatSwitchOn(data: ZoneData, room: Room, subject: string): Violation[] {

@@ -158,3 +158,10 @@ test.each([
     { status: 'passing', reason: expect.stringContaining('basic motion control') },
   ]);
 });
+
+test('the fix for a timed scene of one room turns the timer off, and keeps the scene', () => {
+  const { data } = createOffice().putTimedScene(30).applyFirstFix();
+
+  expect([...data.timers.values()]).toMatchObject([{ enabled: false }]);
+  expect(data.scenes.get('scene')?.entries).toHaveLength(1);
+});
