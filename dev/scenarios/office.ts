@@ -10,7 +10,8 @@ const SCENES: Record<string, Record<string, [level: number, cctK: number]>> = {
   Workday: { 'Open Office': [80, 4000], Reception: [60, 3000] },
   Presentation: { Boardroom: [20, 2700] },
   Cleaning: { 'Open Office': [100, 5000], Kitchen: [100, 5000], Reception: [100, 5000] },
-  Evening: { 'Open Office': [40, 3000], Corridor: [30, 2700], Reception: [25, 2700] },
+  Evening: { Reception: [25, 2700] },
+  Welcome: { Reception: [60, 3000] },
 };
 
 function configureOffice({ data, scenes, timers, circadian, switches }: ZoneSession): void {
@@ -27,7 +28,8 @@ function configureOffice({ data, scenes, timers, circadian, switches }: ZoneSess
     scenes.create({ name, entries });
   }
 
-  timers.create({ time: '07:00', weekdays: WEEKDAYS, enabled: true, ...targetScene('Workday') });
+  // Only Reception has no motion sensor. In another room, a timer would light it while it is empty.
+  timers.create({ time: '07:00', weekdays: WEEKDAYS, enabled: true, ...targetScene('Welcome') });
   timers.create({ time: '09:00', weekdays: SATURDAY, enabled: false, ...targetScene('Cleaning') });
   timers.create({ time: '18:30', weekdays: WEEKDAYS, enabled: true, ...targetScene('Evening') });
   timers.create({

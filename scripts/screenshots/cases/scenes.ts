@@ -4,7 +4,7 @@ import { defineCases } from '../defineCases';
 import { cutAllPower, cutOneKitchenLight } from '../faults';
 
 const WORKDAY = 'scenes/{Workday}';
-const FREE_OPEN_OFFICE_SCENE_COUNT = 8;
+const FREE_OPEN_OFFICE_SCENE_COUNT = 12;
 
 function saveSceneForAllGroups(app: AppDriver): Promise<void> {
   return app.press('Add scene', 'Add all', 'Save');

@@ -6,7 +6,7 @@ const FIRST_TIMER = /^7:00.am, /;
 
 defineCases('timers', {
   empty: { scenario: 'large', path: 'timers', expectedText: 'No timers yet' },
-  content: { path: 'timers', expectedText: 'Recall Workday', isMainScreen: true },
+  content: { path: 'timers', expectedText: 'Recall Welcome', isMainScreen: true },
   'long-names': { scenario: 'longNames', path: 'timers', expectedText: LONG_NAMES.scene },
   disconnected: {
     path: 'timers',
@@ -61,6 +61,11 @@ defineCases('timer', {
     act: (app) => app.press(FIRST_TIMER),
     expectedText: 'Edit timer',
     isMainScreen: true,
+  },
+  warnings: {
+    path: 'timers',
+    act: (app) => app.press(/^9:00.am, /),
+    expectedText: 'even when nobody is in',
   },
   'delete-confirmation': {
     path: 'timers',
