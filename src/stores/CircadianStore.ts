@@ -101,6 +101,10 @@ export class CircadianStore {
     return this.listProfiles(groupId).some(({ hasMotionInput }) => hasMotionInput);
   }
 
+  isDarknessHazard(groupId: string): boolean {
+    return this.listProfiles(groupId).some(({ needsLitReturn }) => needsLitReturn);
+  }
+
   /** The curve as the group's lights will follow it. */
   getSteps(groupId: string, points: CircadianPoint[]): CurveStep[] {
     return this.hasMotionInput(groupId)

@@ -8,6 +8,7 @@ const POINT_ROW = /^\d+:\d+.[ap]m, /;
 defineCases('circadian', {
   content: { path: CURVE, expectedText: 'Preview the day', isMainScreen: true },
   off: { path: 'groups/{Reception}/circadian', expectedText: 'switched off' },
+  'darkness-hazard': { path: 'groups/{Corridor}/circadian', expectedText: 'is a hazard' },
   preview: {
     path: CURVE,
     act: async (app) => {

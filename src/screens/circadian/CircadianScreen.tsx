@@ -35,6 +35,7 @@ import { OtherTimeZoneRow } from '../timeZone/TimeZoneRow';
 import { UpdateWarning } from '../update/UpdateNotices';
 import { WorkingHoursRow } from '../workingHours/WorkingHoursRow';
 import { CurveCard } from './CurveCard';
+import { DarknessWarning } from './DarknessWarning';
 import { describePointEffect, type PointEffect } from './describePoint';
 import { LitPointsWarning } from './LitPointsWarning';
 import { PointRows } from './PointRows';
@@ -101,7 +102,7 @@ const CircadianEditor = observer(function CircadianEditor({
   const saveCurve = (): void => {
     if (!runEdit(() => circadian.save(group.id, { enabled: true, points }))) return;
     setEditedPoints(null);
-    showToast({ message: 'The curve takes effect at its next point.', tone: 'success' });
+    showToast({ message: 'The curve is saved.', tone: 'success' });
   };
   const changeEnabled = (isEnabled: boolean): void => {
     if (isEnabled) saveCurve();
@@ -176,6 +177,7 @@ const CircadianEditor = observer(function CircadianEditor({
               {hasMotionInput && (
                 <LitPointsWarning groupId={group.id} points={points} onReplace={setEditedPoints} />
               )}
+              <DarknessWarning groupId={group.id} points={points} />
               <OtherTimeZoneRow />
               <StoringNotice groupId={group.id} />
               <LimitationsBanner limitations={limitations} feature="circadian" />

@@ -9,7 +9,6 @@ import SunDim from 'lucide-react-native/icons/sun-dim';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import ToggleRight from 'lucide-react-native/icons/toggle-right';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
-import { formatCount } from '../../domain/labels';
 import type { UpdateEffect } from '../../domain/planning/updateEffects';
 import type { IconSource } from '../../ui/Icon';
 
@@ -43,7 +42,7 @@ export const EFFECT_TEXTS: Record<
     icon: Sunrise,
     title: 'The curve follows working hours',
     subtitle:
-      'It no longer lights an empty room outside them, or after an Off timer. Its points are kept.',
+      'Its points are kept. With sensors, a point outside working hours now switches the lights off, even if someone is in. Without, the curve waits after an Off timer.',
   },
   scenesDim: {
     icon: SunDim,

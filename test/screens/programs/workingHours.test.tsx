@@ -78,6 +78,15 @@ it('says that a circadian point in working hours lights an empty room', async ()
   expect(screen.getByText(/^In working hours, a point lights an empty room/)).toBeOnTheScreen();
 });
 
+it("says when a stairwell's curve switches the lights off", async () => {
+  const { session, groupId, openScreen } = await createOffice();
+  session.groups.saveSensorForm(groupId, { roomType: 'stairwell' }, new Map());
+
+  await openScreen('groups', groupId, 'circadian');
+
+  expect(screen.getByText('The lights go off at 06:00')).toBeOnTheScreen();
+});
+
 it('says that a scene timer lights an empty room', async () => {
   await (await createOffice()).openScreen('timers', 'new');
 
