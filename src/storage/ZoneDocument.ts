@@ -96,6 +96,15 @@ export class ZoneDocument {
     return this.identity.installationId;
   }
 
+  /** Whether another phone may have the zone. One that imports it is unknown here until a merge. */
+  get isShared(): boolean {
+    const installationIds = [...this.data.installations.keys()];
+    return (
+      this.countsBox.get().exportedRevision > 0 ||
+      installationIds.some((id) => id !== this.installationId)
+    );
+  }
+
   get counts(): ZoneCounts {
     return this.countsBox.get();
   }

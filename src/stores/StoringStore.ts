@@ -87,7 +87,10 @@ export class StoringStore {
     return {
       lightCount: lights.length,
       totalCount: Math.max(lights.length, roomLights.length),
-      durationS: estimateDurationS(progresses.flatMap(({ pendingSteps }) => pendingSteps)),
+      durationS: estimateDurationS(
+        progresses.flatMap(({ pendingSteps }) => pendingSteps),
+        this.context.document,
+      ),
       canContinue: progresses.some(({ status }) => status !== 'failed'),
     };
   }
@@ -104,7 +107,7 @@ export class StoringStore {
       .map((light) => listSyncSteps(planDevice(light), statuses.get(light.id)));
     const lightCount = stepsByLight.filter((steps) => steps.some(isSceneStore)).length;
     return lightCount > 0
-      ? { lightCount, durationS: estimateDurationS(stepsByLight.flat()) }
+      ? { lightCount, durationS: estimateDurationS(stepsByLight.flat(), document) }
       : null;
   }
 

@@ -68,7 +68,7 @@ export class ZoneUpdateStore {
     return {
       deviceIds,
       effects,
-      durationS: estimateDurationS(steps),
+      durationS: estimateDurationS(steps, this.context.document),
       changesLights: steps.some(({ phase }) => ['property', 'mode', 'scene'].includes(phase)),
     };
   }

@@ -44,13 +44,13 @@ export async function correctCommonSettings(link: PlannedLink): Promise<boolean>
   return true;
 }
 
-/** One read before the first scene, since a walk test may end before the reads after the last. */
-export async function correctTimeout(link: PlannedLink): Promise<void> {
+/** Like `correctCommonSettings`, but reads the others only if the timeout differs from the plan. */
+export async function correctTimeout(link: PlannedLink): Promise<boolean> {
   const { plan } = link;
-  if (!plan.isAutomatic) return;
+  if (!plan.isAutomatic) return false;
   const property = plan.countsTimeoutInProlong ? 'prolongTimeMs' : 'runTimeMs';
   const timeoutMs = await lcClient.getProperty(link, property);
-  if (timeoutMs !== plan.getLcProperty(property)) await correctCommonSettings(link);
+  return timeoutMs !== plan.getLcProperty(property) && correctCommonSettings(link);
 }
 
 /** Returns whether LC Mode was on. A direct command does not end it in Telink firmware. */

@@ -66,6 +66,7 @@ async function storeAndRestore(
   { isRestart }: { isRestart: boolean },
 ): Promise<boolean> {
   const { context, device, plan } = link;
+  // Another phone's walk test may end before the reads after the last scene.
   await correctTimeout(link);
   const found = { ...(await readLightState(link)), lcLevels: await readLcLevels(link) };
   const original = isRestart ? found : chooseStateAfterStoring(link, found);

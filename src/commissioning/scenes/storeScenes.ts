@@ -1,5 +1,5 @@
 // A stored scene cannot be read. So each state is reached with acknowledged Sets, Scene Get confirms
-// each Scene Store, and what the scenes captured is read from the light after the last one.
+// each Scene Store, and what the scenes captured is read from the light afterwards.
 import { compareShallow } from 'mobx';
 
 import type { LightOutput, LightState } from '../../domain/planning/sceneState';
@@ -14,7 +14,7 @@ import {
   type KnownLightState,
   UNKNOWN_LIGHT_STATE,
 } from '../lights/lightState';
-import { correctCommonSettings, correctLcMode } from './commonSettings';
+import { correctCommonSettings, correctLcMode, correctTimeout } from './commonSettings';
 
 const MAX_ATTEMPT_COUNT = 3;
 /** Of one scene in one attempt. The rest are acknowledged, which costs a segmented reply. */
@@ -67,7 +67,10 @@ function compareScenes({ state: first }: SceneToStore, { state: second }: SceneT
   );
 }
 
-/** The light is read after the last scene, and with `wasDisturbed` after each. */
+/**
+ * The light is read after the last scene. With `wasDisturbed` or in a shared zone it is read after each:
+ * another phone's unicast Set may not be overheard, and the next scene would overwrite it.
+ */
 async function tryStoreScenes(
   link: PlannedLink,
   scenes: SceneToStore[],
@@ -76,6 +79,7 @@ async function tryStoreScenes(
   wasDisturbed: boolean,
 ): Promise<AttemptResult> {
   const stoppableLink = createStoppableLink(link, canContinue);
+  const mustReadEach = wasDisturbed || link.context.document.isShared;
   let lightState = startState;
   try {
     for (const scene of scenes) {
@@ -84,9 +88,11 @@ async function tryStoreScenes(
       const output = await applySceneState(link, lightState, scene.state);
       lightState = scene.state;
       if (!canContinue()) return { outcome: 'stopped', lightState };
-      const mustRead = wasDisturbed || scene === scenes.at(-1);
-      if (!(await storeScene(stoppableLink, scene, output, mustRead)))
+      const mustRead = mustReadEach || scene === scenes.at(-1);
+      const isStored = await storeScene(stoppableLink, scene, output, mustRead);
+      if (!isStored || (mustReadEach && (await correctTimeout(stoppableLink)))) {
         return { outcome: 'disturbed' };
+      }
     }
     const hadOtherSettings =
       (await correctCommonSettings(stoppableLink)) ||

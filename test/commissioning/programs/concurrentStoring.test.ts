@@ -130,6 +130,48 @@ test('every scene is stored again when another phone changed a common setting in
   expect(scenes.map((scene) => scene.isOccupancyModeOn)).toEqual([true, true, true, true]);
 });
 
+describe('the first of two scenes in a shared zone', () => {
+  /** Returns when the light is about to receive the first Scene Store of the phone in `role`. */
+  async function startStoring(role: string) {
+    const office = await createRoomWithoutReturn({ kinds: ['fixture'] });
+    const { site, groupId } = office;
+    const file = await exportZoneFile(site, office.phone);
+    const phone = role === 'exported' ? office.phone : site.createPhone();
+    if (role === 'imported') await importAndOpenZone(site, phone, file);
+    await site.waitForSync(phone);
+    for (const level of [20, 80]) {
+      phone.session.scenes.create({ name: `${level}`, entries: [{ groupId, level, cctK: 3000 }] });
+    }
+    await waitForStore(office.clock, phone);
+    const { state } = office.lights[0].output;
+    const { sceneNumber } = phone.session.scenes.list.find(({ name }) => name === '20');
+    return { site, phone, state, getStored: () => state.scenes[sceneNumber] };
+  }
+
+  test.each(['exported', 'imported'])(
+    "does not keep another phone's level (%s zone)",
+    async (role) => {
+      const { site, phone, state, getStored } = await startStoring(role);
+
+      state.lc.properties.runLevel = 100;
+      await site.waitForSync(phone);
+
+      expect(getStored().properties.runLevel).toBe(20);
+    },
+  );
+
+  test("does not keep another phone's timeout that is undone before the second", async () => {
+    const { site, phone, state, getStored } = await startStoring('exported');
+    state.lc.properties.prolongTimeMs = 60_000;
+    await waitForStore(site.clock, phone);
+
+    state.lc.properties.prolongTimeMs = TIMEOUT_S * 1000;
+    await site.waitForSync(phone);
+
+    expect(getStored().properties.prolongTimeMs).toBe(TIMEOUT_S * 1000);
+  });
+});
+
 test('an off scene is stored again when motion came just before', async () => {
   const office = await createTestRoom({ kinds: ['fixture'] });
   office.createScene(0);
