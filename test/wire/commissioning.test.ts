@@ -141,9 +141,9 @@ it('subscribes the fixture to its group', () => {
   });
 });
 
-it('sends the occupancy timeout to the controller as Time Run On', () => {
+it('sends the occupancy timeout of a room with a scene as Time Prolong', () => {
   expect(listFields('Light LC Property Set', recording.fixtureAddress + 2)).toContainEqual(
-    expect.objectContaining({ light_lc_property_id: 0x3c, time_millisecond_24: 600_000 }),
+    expect.objectContaining({ light_lc_property_id: 0x3b, time_millisecond_24: 600_000 }),
   );
 });
 

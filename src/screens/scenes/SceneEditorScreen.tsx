@@ -9,7 +9,7 @@ import type { Scene } from '../../domain/records/schemas';
 import { playSuccessHaptic } from '../../ui/haptics';
 import { Button } from '../../ui/inputs/Button';
 import { TextField } from '../../ui/inputs/TextField';
-import { Footnote, SectionHeader } from '../../ui/rows/SectionHeader';
+import { SectionHeader } from '../../ui/rows/SectionHeader';
 import { Screen } from '../../ui/screen/Screen';
 import { SplitPanes } from '../../ui/screen/SplitPanes';
 import { useTheme } from '../../ui/theme/ThemeProvider';
