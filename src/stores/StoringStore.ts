@@ -10,11 +10,12 @@ import { updateDevice } from '../domain/edits/deviceEdits';
 import { updateGroup } from '../domain/edits/groupEdits';
 import type { SceneEntry } from '../domain/edits/sceneEdits';
 import { listTimerGroupIds, type TimerDraft } from '../domain/edits/timerEdits';
+import { setWorkingHours } from '../domain/edits/workingHoursEdits';
 import { RuleError } from '../domain/errors';
 import { listGroupLights } from '../domain/planning/lightProfiles';
 import { createDevicePlanner } from '../domain/planning/programSettings';
 import { createZoneIndex } from '../domain/planning/zoneIndex';
-import type { Group } from '../domain/records/schemas';
+import type { Group, WorkingHours } from '../domain/records/schemas';
 import type { ZoneChange } from '../domain/records/zoneData';
 
 /** An unsaved edit. `id` is undefined for a new record. */
@@ -22,6 +23,7 @@ export type EditDraft =
   | { type: 'scene'; id?: string; entries: SceneEntry[] }
   | { type: 'timer'; id?: string; timer: TimerDraft }
   | { type: 'curve'; id: string; curve: CircadianDraft }
+  | { type: 'workingHours'; id?: undefined; hours: WorkingHours }
   | { type: 'group'; id: string; fields: Partial<Group>; disableMotionEdits?: [string, boolean][] };
 
 export interface StoringEstimate {
@@ -134,6 +136,8 @@ export class StoringStore {
         };
       case 'curve':
         return { changes: saveCircadianProfile(data, id, draft.curve), groupIds: [id] };
+      case 'workingHours':
+        return { changes: setWorkingHours(data, draft.hours), groupIds: [...data.groups.keys()] };
       case 'group': {
         const deviceChanges = (draft.disableMotionEdits ?? []).map(([deviceId, disableMotion]) =>
           updateDevice(deviceId, { disableMotion }),

@@ -1,3 +1,4 @@
+import { exportZoneFile } from '../support/fileTransfer';
 import { createTestRoom, MINUTE_MS, recallScene, TIMEOUT_S } from '../support/testRoom';
 
 const NEW_TIMEOUT_S = 600;
@@ -21,19 +22,23 @@ async function createRoomWithScenes(lightCount: number, sceneCount: number) {
 }
 
 describe('the estimate of a timeout change', () => {
-  test('is within a quarter of the time that it takes', async () => {
-    const office = await createRoomWithScenes(12, 8);
-    const { session, clock } = office;
-    const estimate = session.storing.estimateEdit(office.draft);
-    const startMs = clock.getTimeMs();
+  test.each([false, true])(
+    'is within a quarter of the time that it takes (shared: %s)',
+    async (isShared) => {
+      const office = await createRoomWithScenes(12, 8);
+      if (isShared) await exportZoneFile(office.site, office.phone);
+      const { session, clock } = office;
+      const estimate = session.storing.estimateEdit(office.draft);
+      const startMs = clock.getTimeMs();
 
-    office.changeTimeout();
-    await clock.resolvePromise(session.sync.waitForZone());
+      office.changeTimeout();
+      await clock.resolvePromise(session.sync.waitForZone());
 
-    const ratio = (estimate.durationS * 1000) / (clock.getTimeMs() - startMs);
-    expect(ratio).toBeGreaterThan(0.75);
-    expect(ratio).toBeLessThan(1.25);
-  });
+      const ratio = (estimate.durationS * 1000) / (clock.getTimeMs() - startMs);
+      expect(ratio).toBeGreaterThan(0.75);
+      expect(ratio).toBeLessThan(1.25);
+    },
+  );
 
   test('is null for lights that need no scene', async () => {
     const { session, groupId } = await createTestRoom({ kinds: ['fixtureWithoutSensor'] });

@@ -1,3 +1,4 @@
+import type { LcProperties } from '../../domain/settings/setting';
 import type { Clock } from '../../runtime/clock';
 import { Emitter } from '../../runtime/Emitter';
 import { waitForResult } from '../../runtime/waitForResult';
@@ -18,6 +19,8 @@ interface LightOperation {
 export class LightOperations {
   /** The commands of this phone's user, which take precedence over an operation. */
   readonly sentCommands = new Emitter<{ deviceIds: string[]; command: TimedCommand['command'] }>();
+  /** By device ID: the levels that an attempt to store scenes restored when it was stopped. */
+  readonly restoredLevels = new Map<string, LcProperties>();
   private readonly operations: LightOperation[] = [];
   private interruptionCount = 0;
 

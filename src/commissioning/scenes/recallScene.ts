@@ -9,6 +9,7 @@ import { getLastKnownSettings } from '../../domain/settings/settingState';
 import { waitFor } from '../../runtime/clock';
 import type { LightingEngines } from '../lights/engines';
 import type { ZoneContext } from '../zoneContext';
+import { applyDarkStandby } from './applyDarkStandby';
 
 const RECALL_FADE_MS = 500;
 /** A recall is unacknowledged, so it is repeated for the lights that missed it. */
@@ -21,10 +22,11 @@ export function listSceneGroupIds(scene: Scene): string[] {
 
 /** Resolves once the recall has been sent. Rejects with a `MeshError` without a connection. */
 export async function recallScene(
-  { document, statuses, transport, clock, operations }: ZoneContext,
+  context: ZoneContext,
   { sync, live, lights, poller }: LightingEngines,
   sceneId: string,
 ): Promise<void> {
+  const { document, statuses, transport, clock, operations } = context;
   const getScene = (): Scene => getRecord(document.data, 'scenes', sceneId);
   const getNumber = (): number => getRecallNumber(live.getIndex().keypads, getScene().sceneNumber);
   const members = listGroupLights(live.getIndex(), listSceneGroupIds(getScene()));
@@ -66,5 +68,7 @@ export async function recallScene(
       lights.setLevel(target, entry.level);
     }
   }
-  void poller.refreshDevices(deviceIds);
+  void applyDarkStandby(context, sync, members, params.sceneNumber).then(() =>
+    poller.refreshDevices(deviceIds),
+  );
 }

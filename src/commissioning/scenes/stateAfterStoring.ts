@@ -45,7 +45,8 @@ function findEditedSceneState(
 
 /**
  * Returns `levels` if they equal those of a planned scene, which was then recalled, and every stored
- * scene is known. Else they may come from another phone's Scene Store, and the planned ones apply.
+ * scene is known or a stopped attempt has restored them. Else they may come from another phone's
+ * Scene Store, and the planned ones apply.
  */
 export function chooseLevelsToKeep(
   { context, device, plan }: PlannedLink,
@@ -54,8 +55,9 @@ export function chooseLevelsToKeep(
   const states = context.statuses.get(device.id).settings;
   const known = getLastKnownSettings(states);
   const scenes = plan.list('scene').filter((scene) => states.has(getSettingKey(scene)));
+  const wereRestored = compareShallow(context.operations.restoredLevels.get(device.id), levels);
   const isCertain =
-    scenes.every((scene) => known.has(scene)) &&
+    (wereRestored || scenes.every((scene) => known.has(scene))) &&
     scenes.some(({ value }) => compareShallow(getSceneState(value, plan).lcLevels, levels));
   return isCertain ? levels : getPlannedLcLevels(plan);
 }

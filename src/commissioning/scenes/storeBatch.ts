@@ -100,5 +100,8 @@ async function storeAndRestore(
   }
   const isUnexplained = result.wasDisturbed && !watch.hasCommand;
   await restoreLight(result.lightState, isUnexplained ? fallback : original);
+  const { restoredLevels } = context.operations;
+  if (result.isStored || isUnexplained) restoredLevels.delete(device.id);
+  else restoredLevels.set(device.id, original.lcLevels);
   return result.isStored;
 }

@@ -13,6 +13,7 @@ import { SavedStatus } from '../common/SavedStatus';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useNowMs } from '../common/useNowMs';
+import { describeEstimate } from '../programs/SaveEstimate';
 import { StoringNotice } from '../programs/StoringNotice';
 import { FAILURE_MESSAGES } from './calibrationMessages';
 import { CalibrationResult } from './CalibrationResult';
@@ -29,16 +30,22 @@ export const CalibratedView = observer(function CalibratedView({
   result,
   onCalibrateAgain,
 }: CalibratedViewProps): ReactElement {
-  const { calibration } = useZoneSession();
+  const { calibration, storing } = useZoneSession();
   const requestConfirmation = useConfirmation();
   const { runAction } = useAction();
   const measuredAt = formatRelativeTime(result.measuredAt, useNowMs());
   const preconditionFailure = calibration.getPreconditionFailure(group.id);
 
   const confirmClearing = async (): Promise<void> => {
+    const estimate = storing.estimateEdit({
+      type: 'group',
+      id: group.id,
+      fields: { calibration: null },
+    });
+    const effect = `The lights in “${group.name}” will stop dimming with daylight.`;
     const isConfirmed = await requestConfirmation({
       title: 'Clear the calibration?',
-      message: `The lights in “${group.name}” will stop dimming with daylight.`,
+      message: estimate ? `${effect} ${describeEstimate(estimate)}` : effect,
       confirmLabel: 'Clear',
       isDestructive: true,
     });

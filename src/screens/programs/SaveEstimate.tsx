@@ -1,9 +1,13 @@
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { formatCount } from '../../domain/labels';
-import type { EditDraft } from '../../stores/StoringStore';
+import type { EditDraft, StoringEstimate } from '../../stores/StoringStore';
 import { Footnote } from '../../ui/rows/SectionHeader';
 import { describeDuration } from '../common/formatting';
 import { useZoneSession } from '../common/storeHooks';
+
+export function describeEstimate({ lightCount, durationS }: StoringEstimate): string {
+  return `Saving takes ${describeDuration(durationS)}, and ${formatCount(lightCount, 'light')} will change meanwhile.`;
+}
 
 /** Goes above a Save button. Says what saving `draft` does to the lights, if it stores scenes. */
 export function SaveEstimate({ draft }: { draft: EditDraft }): ReactElement | null {
@@ -14,11 +18,5 @@ export function SaveEstimate({ draft }: { draft: EditDraft }): ReactElement | nu
     () => storing.estimateEdit(JSON.parse(draftJson) as EditDraft),
     [storing, draftJson],
   );
-  if (!estimate) return null;
-  const { lightCount, durationS } = estimate;
-  return (
-    <Footnote>
-      {`Saving takes ${describeDuration(durationS)}, and ${formatCount(lightCount, 'light')} will change meanwhile.`}
-    </Footnote>
-  );
+  return estimate && <Footnote>{describeEstimate(estimate)}</Footnote>;
 }

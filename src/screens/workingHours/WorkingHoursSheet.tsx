@@ -9,6 +9,7 @@ import { RowGroup } from '../../ui/rows/RowGroup';
 import { Footnote } from '../../ui/rows/SectionHeader';
 import { Banner } from '../../ui/status/Banner';
 import { useZoneSession } from '../common/storeHooks';
+import { SaveEstimate } from '../programs/SaveEstimate';
 import { useProgramEdit } from '../programs/useProgramEdit';
 import { TimeStepper } from '../timers/TimeStepper';
 import { WeekdayPicker } from '../timers/Weekdays';
@@ -78,6 +79,7 @@ export const WorkingHoursSheet = observer(function WorkingHoursSheet({
       ) : (
         <Footnote>A circadian point within these hours lights an empty room.</Footnote>
       )}
+      {hasEdits && <SaveEstimate draft={{ type: 'workingHours', hours: draft }} />}
       <UpdateWarning hasLink={false} />
       {capacitySheet}
     </Sheet>

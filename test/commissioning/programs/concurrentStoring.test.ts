@@ -232,6 +232,20 @@ describe('the turn-on level after storing a scene', () => {
     expect(light.output.state.lc.properties.runLevel).toBe(40);
   });
 
+  test('stays that of a recalled scene when a walk test has paused storing', async () => {
+    const { office, sceneId, light } = await createRoomWithScene();
+    const { session, clock, groupId } = office;
+    await recallScene(office, sceneId);
+    session.groups.updateSensorSettings(groupId, { occupancyTimeoutS: 60 });
+    await waitForStore(clock, office.phone);
+
+    await clock.resolvePromise(session.walkTest.start(groupId));
+    session.walkTest.finish();
+    await clock.advanceTime(MINUTE_MS);
+
+    expect(light.output.state.lc.properties.runLevel).toBe(40);
+  });
+
   test('is not that of a new scene that another phone was storing', async () => {
     const { office, light } = await createRoomWithScene();
     light.output.state.lc.properties.runLevel = 55;

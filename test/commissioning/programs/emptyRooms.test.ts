@@ -2,6 +2,7 @@ import {
   createTestRoom,
   getTimeMs,
   listScheduledEntries,
+  recallScene,
   UNTIL_VACANT_MS,
 } from '../../support/testRoom';
 
@@ -57,6 +58,19 @@ test('a manual-on room whose switch has the default bindings stays dark at night
   await office.advanceTo(getTimeMs(1, '04:01'));
 
   expect(office.getLevels()).toEqual([0]);
+});
+
+test('an off scene darkens an idle light with a vacancy level and an on timer', async () => {
+  const corridor = await createTestRoom({ transport: 'ble', kinds: ['fixture'] });
+  corridor.session.groups.updateSensorSettings(corridor.groupId, { vacancyLevel: 20 });
+  corridor.createTimer('06:00');
+  const sceneId = corridor.createScene(0);
+  await corridor.waitForSync();
+  expect(corridor.getLevels()).toEqual([20]);
+
+  await recallScene(corridor, sceneId);
+
+  expect(corridor.getLevels()).toEqual([0]);
 });
 
 test('a read-back reports a changed vacancy level of a light that has scenes', async () => {

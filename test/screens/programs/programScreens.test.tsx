@@ -419,6 +419,18 @@ describe('an edit that stores scenes', () => {
     expect(screen.getByText(ESTIMATE)).toBeOnTheScreen();
   });
 
+  it('says so before a calibration is cleared', async () => {
+    const { site, session, groupId, createScene, openScreen } = await createOffice('fixture');
+    await site.clock.resolvePromise(session.calibration.start(groupId));
+    session.calibration.accept();
+    createScene();
+    const user = await openScreen('groups', groupId, 'calibration');
+
+    await user.press('Clear calibration');
+
+    expect(screen.getByText(ESTIMATE, { exact: false })).toBeOnTheScreen();
+  });
+
   it('says so before sensor settings are saved', async () => {
     const { groupId, createScene, openScreen } = await createOffice('fixture');
     createScene();

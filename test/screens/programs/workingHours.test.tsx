@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { EVERY_DAY } from '../../../src/domain/programs/localTime';
 import { getZonePath } from '../../../src/screens/common/useZonePath';
 import { renderApp } from '../../support/renderApp';
 import { createTestRoom } from '../../support/testRoom';
@@ -36,6 +37,17 @@ describe('the Timers tab', () => {
     await user.press('Save');
 
     expect(screen.queryByText('Nightly return in Office')).toBeNull();
+  });
+
+  it('says how long it takes to store the nightly return that new hours bring', async () => {
+    const office = await createOffice();
+    office.session.workingHours.setHours({ weekdays: EVERY_DAY, start: '07:00', end: '07:00' });
+    const user = await office.openScreen('timers');
+
+    await user.press(/^Working hours/);
+    await user.press('Always open');
+
+    expect(screen.getByText(/^Saving takes under a minute/)).toBeOnTheScreen();
   });
 
   it('refuses a nightly return in working hours', async () => {
