@@ -54,7 +54,6 @@ test.each(TRANSPORT_KINDS)(
     expect(findNode('Boardroom Light 1').getLight().level).toBe(0);
     expect(findNode('Boardroom Light 1').output.state.lc.properties.runTimeMs).toBe(300_000);
   },
-  60_000,
 );
 
 describe('the preview', () => {
