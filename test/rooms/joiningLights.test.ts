@@ -67,6 +67,17 @@ describe.each(Object.keys(WAYS_TO_JOIN))('a light that is %s', (way) => {
   });
 });
 
+test("a light does not take a room's levels that another phone has half written", async () => {
+  const office = await createOccupiedRoom({ kinds: ['fixture'] });
+  office.createScene(80);
+  await office.waitForSync();
+  office.lights[0].output.state.lc.properties.runLevel = 80;
+
+  const node = await joinRoom(office, 'added');
+
+  expect(node.output.state.lc.properties).toMatchObject({ runLevel: 100, prolongLevel: 100 });
+});
+
 test('a light that joins an empty room goes dark', async () => {
   const office = await createOccupiedRoom();
   office.room.setOccupied(false);

@@ -1,5 +1,10 @@
 import { createLightProfile } from '../../domain/planning/lightProfiles';
-import { getPresentOutput, getSceneState, type LightState } from '../../domain/planning/sceneState';
+import {
+  getPresentOutput,
+  getSceneState,
+  type LightState,
+  omitStandby,
+} from '../../domain/planning/sceneState';
 import type { ZoneIndex } from '../../domain/planning/zoneIndex';
 import { getCurveValue } from '../../domain/programs/circadianCurve';
 import {
@@ -9,7 +14,6 @@ import {
 } from '../../domain/programs/lightProgram';
 import { getMinuteOfDay, wrapMinuteOfDay } from '../../domain/programs/localTime';
 import type { Device } from '../../domain/records/schemas';
-import { type LcProperties, listLcProperties } from '../../domain/settings/setting';
 import type { PlannedLink } from '../clients/deviceLink';
 import type { ZoneContext } from '../zoneContext';
 
@@ -60,10 +64,4 @@ export function findCurveState(
   if (endMs <= nowMs) return state;
   const level = current.isOn && !isAutomatic ? target.level : from.level;
   return { ...state, level, cctK: target.cctK, fade: { from, startMs: nowMs, endMs } };
-}
-
-/** An off timer may have set the Standby level to 0. */
-function omitStandby(lcLevels: LcProperties): LcProperties {
-  const entries = listLcProperties(lcLevels).filter(([name]) => !name.startsWith('standby'));
-  return Object.fromEntries(entries);
 }

@@ -1,6 +1,12 @@
 import { compareShallow } from 'mobx';
 
-import { getPlannedLcLevels, type LightState } from '../../domain/planning/sceneState';
+import {
+  getPlannedLcLevels,
+  getSceneState,
+  type LightState,
+  omitStandby,
+} from '../../domain/planning/sceneState';
+import type { LcProperties } from '../../domain/settings/setting';
 import type { PlannedLink } from '../clients/deviceLink';
 import { readLcLevels, readLightState } from './lightState';
 
@@ -12,7 +18,19 @@ export function chooseReference(link: PlannedLink, peers: PlannedLink[]): Planne
 /** What a light of the room shows now, with the levels that a recall has given its controller. */
 export async function readRoomState(reference: PlannedLink): Promise<LightState> {
   const state = await readLightState(reference);
-  return state.isAutomatic ? { ...state, lcLevels: await readLcLevels(reference) } : state;
+  return state.isAutomatic ? { ...state, lcLevels: await readSceneLevels(reference) } : state;
+}
+
+/** Returns the planned levels if those read equal no scene's, as while another phone is storing. */
+async function readSceneLevels(reference: PlannedLink): Promise<LcProperties> {
+  const { plan } = reference;
+  const levels = await readLcLevels(reference);
+  const isOfScene = plan
+    .list('scene')
+    .some(({ value }) =>
+      compareShallow(omitStandby(getSceneState(value, plan).lcLevels), omitStandby(levels)),
+    );
+  return isOfScene ? levels : getPlannedLcLevels(plan);
 }
 
 /** The `roomState` of `reference` for a light that is in `current`, as far as their plans agree. */

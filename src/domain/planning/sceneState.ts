@@ -77,3 +77,9 @@ export function hasEqualOutput(first?: SceneValue, second?: SceneValue): boolean
   const fields = ['mode', 'level', 'lux', 'cctK'] as const;
   return fields.every((field) => first?.[field] === second?.[field]);
 }
+
+/** An off timer may have set the Standby level to 0. */
+export function omitStandby(lcLevels: LcProperties): LcProperties {
+  const entries = listLcProperties(lcLevels).filter(([name]) => !name.startsWith('standby'));
+  return Object.fromEntries(entries);
+}

@@ -125,8 +125,11 @@ export function planCircadian(
   );
 }
 
+/** In order of ID, so that every phone resolves opposite timers of a merge alike. */
 function planEnabledTimers(data: ZoneData, light: LightProfile): LightProgram {
-  const timers = [...data.timers.values()].filter((timer) => timer.enabled);
+  const timers = [...data.timers.values()]
+    .filter((timer) => timer.enabled)
+    .sort((first, second) => (first.id < second.id ? -1 : 1));
   return mergePrograms(timers.map((timer) => planTimer(data, timer, light)));
 }
 

@@ -33,6 +33,16 @@ test('under automatic control, on timers share one hidden scene', () => {
   expect(program.scenes).toMatchObject([{ isOn: true, level: null }]);
 });
 
+test('opposite timers of a merge give one program, in whichever order a phone holds them', () => {
+  const timers = ['on', 'off'].map((action) => createSampleTimer('07:00', { id: action, action }));
+  const records = { circadian: [CURVE], timers };
+  const light = { hasMotionInput: false };
+
+  const reversed = planProgram({ ...records, timers: [...timers].reverse() }, light);
+
+  expect(reversed).toEqual(planProgram(records, light));
+});
+
 test('hidden scenes have distinct 16-bit numbers above those of the user', () => {
   const numbers = [];
   for (let level = 0; level <= 100; level++) {
