@@ -75,7 +75,7 @@ defineCases('device', {
   'settings-differ': {
     path: 'check-devices',
     arrange: (simulator) => {
-      simulator.getNode('Boardroom Light 1').output.state.lc.properties.runTimeMs = 300_000;
+      simulator.getNode('Boardroom Light 1').output.state.lc.properties.prolongTimeMs = 300_000;
     },
     act: async (app) => {
       await app.press('Check all devices');

@@ -1,5 +1,6 @@
 import { test } from '@playwright/test';
 
+import type { Simulator } from '../../../dev/Simulator';
 import type { AppDriver } from '../AppDriver';
 import { defineCases } from '../defineCases';
 import { turnBluetoothOff } from '../faults';
@@ -28,6 +29,15 @@ async function openPreview(app: AppDriver): Promise<void> {
   await app.advanceTime(300_000);
 }
 
+/** Makes a Lightness Server report to a light that cannot be taken over. */
+function publishToUnpoweredLight(simulator: Simulator): void {
+  const { publications } = simulator.getNode('Corridor Light 1').state.config;
+  const [template] = Object.values(publications);
+  const modelId = 0x1300;
+  const publishAddress = simulator.getNode('Corridor Light 4').address;
+  if (template) publications[`0:${modelId}`] = { ...template, modelId, publishAddress };
+}
+
 defineCases('take-over', {
   reading: {
     path: '/',
@@ -54,6 +64,7 @@ defineCases('take-over', {
   },
   'kept-links': {
     path: '/',
+    arrange: publishToUnpoweredLight,
     act: async (app) => {
       await openPreview(app);
       await app.press(/^Take over \d+ devices/);
