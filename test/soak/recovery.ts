@@ -113,8 +113,10 @@ export async function recoverSite(site: SoakSite): Promise<void> {
     // A request alone is no action: a connected phone polls the lights.
     const pendingLabels = site.phones.flatMap((phone) => phone.listPendingPromises());
     const isIdle = pendingLabels.every((label) => label === 'transport.request');
-    if (isSaved && isIdle && !hasActed && revisions === getRevisions(site))
-      return returnToAuto(site, inspector);
+    if (!isSaved || !isIdle || hasActed) continue;
+    await returnToAuto(site, inspector);
+    // What a phone observes of a light is an edit too.
+    if (revisions === getRevisions(site)) return;
   }
   site.failures.push(`The site still needs attention after ${MAX_ROUND_COUNT} rounds`);
 }
