@@ -94,8 +94,6 @@ describe('a mutated value', () => {
             status.settings.map((index) => json.settings[index]),
           );
         }
-        // The migration adds this field.
-        for (const { status } of entries) delete status?.hasLegacySettings;
         expect(entries).toEqual([...(json[collection] ?? []), ...(json.deleted[collection] ?? [])]);
       }
     });

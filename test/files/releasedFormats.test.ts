@@ -76,6 +76,7 @@ test('opens a configuration database that the app exported', () => {
 test.each([
   [1, 'version1.storage.json'],
   [2, 'version2.storage.json.gz'],
+  [3, 'version3.storage.json.gz'],
 ])('opens a zone stored as version %i, with its counters', (_version, name) => {
   const { document, repository } = new DataPhone(1, createStoredSample(name));
   expectSampleZone(document);
@@ -92,9 +93,12 @@ test('opens a template stored as version 1', () => {
   ]);
 });
 
-test('opens a zone file of format 2', () => {
+test.each([
+  [2, 'format2.zone.json.gz'],
+  [3, CURRENT_ZONE_SAMPLE],
+])('opens a zone file of format %i', (_format, name) => {
   const phone = new DataPhone(2);
-  phone.importZone(readSample(CURRENT_ZONE_SAMPLE));
+  phone.importZone(readSample(name));
   expectSampleZone(phone.document);
 });
 
@@ -109,7 +113,7 @@ test.each([
       templateSchema,
       ...COLLECTION_NAMES.map((name) => getCollection(name).schema),
     ],
-    { 2: 'ee4bac737964', 3: 'ee4bac737964' },
+    { 2: 'ee4bac737964', 3: '3873f3ece3ff' },
   ],
   ['template', TEMPLATE_FORMAT, [templateSchema], { 1: '6eec44bb6353' }],
 ])('the %s fields are those of format %i', (_kind, format, schemas, hashes) => {
