@@ -39,6 +39,16 @@ export function hasMeshErrorCode(error: unknown, ...codes: MeshErrorCode[]): boo
   return error instanceof MeshError && codes.includes(error.code);
 }
 
+/** Resolves to undefined when `request` times out. */
+export async function ignoreTimeout<Reply>(request: Promise<Reply>): Promise<Reply | undefined> {
+  try {
+    return await request;
+  } catch (error) {
+    if (!hasMeshErrorCode(error, 'timeout')) throw error;
+    return undefined;
+  }
+}
+
 export function createCancelledError(): MeshError {
   return new MeshError('cancelled', 'The operation was cancelled');
 }

@@ -39,6 +39,13 @@ export const OUTPUT_MODEL_IDS: number[] = [
   ModelId.lcServer,
 ];
 
+/** The clients through which a button controls lights. */
+export const BUTTON_MODEL_IDS: number[] = [
+  ModelId.onOffClient,
+  ModelId.levelClient,
+  ModelId.sceneClient,
+];
+
 /**
  * The project's own vendor model, under the test company ID 0xFFFF. A vendor model is identified
  * by `companyId * 0x10000 + modelId`.
@@ -81,4 +88,9 @@ export interface Composition {
   elements: CompositionElement[];
   /** From page 2, if the node has it. */
   profiles?: MeshProfile[];
+}
+
+/** The version identifier as "major.minor". */
+export function formatFirmwareVersion({ versionId }: Composition): string {
+  return `${versionId >> 8}.${versionId & 0xff}`;
 }

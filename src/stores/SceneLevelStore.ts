@@ -1,9 +1,8 @@
 import type { LightingEngines } from '../commissioning/lights/engines';
-import { listGroupLights } from '../domain/planning/lightProfiles';
+import { listOwnLights } from '../domain/planning/lightProfiles';
 import { getPlannedLcLevels } from '../domain/planning/sceneState';
 import { findSceneLevel, type SceneLevel } from '../domain/planning/turnOnLevel';
 import type { Device } from '../domain/records/schemas';
-import { findPrimaryGroup } from '../domain/records/selectors';
 import { listLcProperties } from '../domain/settings/setting';
 
 /** The turn-on levels that scenes have left in the lights, whoever recalled them. */
@@ -41,9 +40,6 @@ export class SceneLevelStore {
   }
 
   private listLights(groupId: string): Device[] {
-    const index = this.engines.live.getIndex();
-    return listGroupLights(index, [groupId]).filter(
-      (light) => findPrimaryGroup(index.data, light)?.id === groupId,
-    );
+    return listOwnLights(this.engines.live.getIndex(), groupId);
   }
 }

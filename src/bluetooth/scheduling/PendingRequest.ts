@@ -117,7 +117,7 @@ export class PendingRequest implements Transmission {
     const isSinglePduExchange = pduCount === 1 && this.fields.message.pduCount === 1;
     if (this.firstTransmission && this.transmissionCount === 1 && isSinglePduExchange) {
       const roundTripMs = this.context.clock.getMonotonicTimeMs() - this.firstTransmission.timeMs;
-      // A sample outside this range means that the phone's clock was changed.
+      // A sample above `timeoutMs` measures a delay of the app, not of the network.
       if (roundTripMs >= 0 && roundTripMs <= this.fields.timeoutMs) {
         this.firstTransmission.estimator.addSample(roundTripMs);
       }

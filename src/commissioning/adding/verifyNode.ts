@@ -14,7 +14,7 @@ import type { Device, DeviceType } from '../../domain/records/schemas';
 import { findPrimaryGroup, getRecord, listNodeDevices } from '../../domain/records/selectors';
 import type { ZoneChange, ZoneData } from '../../domain/records/zoneData';
 import { markAllUnknown } from '../../domain/settings/settingState';
-import { ModelId } from '../../mesh/models';
+import { formatFirmwareVersion, ModelId } from '../../mesh/models';
 import { capabilityClient } from '../clients/capabilityClient';
 import { createDeviceLink, type DeviceLink } from '../clients/deviceLink';
 import { readDetails } from '../maintenance/deviceReads';
@@ -81,7 +81,7 @@ async function readComposition(verification: Verification): Promise<void> {
   primary.name = getNameForType(data, device, detectDeviceType(composition));
   const others = listNodeDevices(data, nodeId).slice(1);
   const records = assignOutputs(composition, [primary, ...others]);
-  const firmware = `${composition.versionId >> 8}.${composition.versionId & 0xff}`;
+  const firmware = formatFirmwareVersion(composition);
   const devices = records.map((record) => ({ ...record, node: { ...node, composition } }));
   storeCapabilities(verification, devices, [
     updateNode(nodeId, { composition, firmware }),

@@ -7,7 +7,7 @@ import {
 } from '../../domain/devices/lightnessScale';
 import type { LightFade, LightOutput } from '../../domain/planning/sceneState';
 import type { Device } from '../../domain/records/schemas';
-import { hasMeshErrorCode } from '../../mesh/errors';
+import { ignoreTimeout } from '../../mesh/errors';
 import type { Message, RequestMessage } from '../../mesh/messages';
 import { ModelId } from '../../mesh/models';
 import { bindModel } from './bindModel';
@@ -154,12 +154,9 @@ async function tryCtlSet(
   set: RequestMessage<'LIGHT_CTL_SET'>,
 ): Promise<LightOutput | undefined> {
   const light = getCurrentDevice(link);
-  try {
-    const status = await link.request(set, { timeoutMs: CTL_SET_TIMEOUT_MS });
-    return lightClient.parseOutput(light, status);
-  } catch (error) {
-    if (!hasMeshErrorCode(error, 'timeout')) throw error;
-  }
+  const status = await ignoreTimeout(link.request(set, { timeoutMs: CTL_SET_TIMEOUT_MS }));
+  if (status) return lightClient.parseOutput(light, status);
+
   const output = await lightClient.getOutput(link);
   const expected = lightClient.parseOutput(light, { ...set, opcode: 'LIGHT_CTL_STATUS' });
   const cctErrorK = Math.abs((output.cctK ?? 0) - set.params.cctK);

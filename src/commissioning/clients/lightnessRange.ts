@@ -10,7 +10,7 @@ import type { Device, LightnessRange } from '../../domain/records/schemas';
 import { listNodeDevices } from '../../domain/records/selectors';
 import type { SettingSubject } from '../../domain/settings/setting';
 import { markUnknown } from '../../domain/settings/settingState';
-import { hasMeshErrorCode } from '../../mesh/errors';
+import { ignoreTimeout } from '../../mesh/errors';
 import { ModelId } from '../../mesh/models';
 import { LIGHTNESS_PER_LEVEL, MAX_LIGHTNESS } from '../../mesh/tables/lighting';
 import { assertSuccess, assertValue, type DeviceLink } from './deviceLink';
@@ -61,18 +61,13 @@ async function readRange({ device, request }: DeviceLink): Promise<LightnessRang
 
 /** A light that ignores Range Get has the full range. */
 async function readFactoryRange(link: DeviceLink): Promise<LightnessRange> {
-  try {
-    return inferFactoryRange(await readRange(link));
-  } catch (error) {
-    if (!hasMeshErrorCode(error, 'timeout')) throw error;
-  }
+  const range = await ignoreTimeout(readRange(link));
+  if (range) return inferFactoryRange(range);
   // This rejects if the Lightness Server answers nothing. Else it may only have been unreachable.
   const dst = getModelAddress(link.device, ModelId.lightnessServer);
   await link.request({ dst, opcode: 'LIGHT_LIGHTNESS_GET', params: {} });
-  return readRange(link).then(inferFactoryRange, (error: unknown) => {
-    if (hasMeshErrorCode(error, 'timeout')) return FULL_RANGE;
-    throw error;
-  });
+  const retriedRange = await ignoreTimeout(readRange(link));
+  return retriedRange ? inferFactoryRange(retriedRange) : FULL_RANGE;
 }
 
 function storeFactoryRange({ context, device }: DeviceLink, factoryRange: LightnessRange): void {

@@ -1,5 +1,5 @@
 import { listLightModels } from '../../domain/planning/lightInputs';
-import { listGroupLights } from '../../domain/planning/lightProfiles';
+import { listOwnLights } from '../../domain/planning/lightProfiles';
 import type { LightState } from '../../domain/planning/sceneState';
 import type { Device } from '../../domain/records/schemas';
 import { findPrimaryGroup } from '../../domain/records/selectors';
@@ -193,10 +193,7 @@ export class RoomMatcher {
   }
 
   private listLights(groupId: string): Device[] {
-    const { data } = this.context.document;
-    return listGroupLights(this.engines.live.getIndex(), [groupId]).filter(
-      (light) => isSyncable(light) && findPrimaryGroup(data, light)?.id === groupId,
-    );
+    return listOwnLights(this.engines.live.getIndex(), groupId).filter(isSyncable);
   }
 
   /** Undefined for a light that is offline, unsaved, or changed by an operation. */

@@ -7,14 +7,7 @@ import type { Device } from '../../domain/records/schemas';
 import { getSettingKey } from '../../domain/settings/setting';
 import { listConfirmedSettings } from '../../domain/settings/settingState';
 import type { StoredStatus } from '../../domain/settings/storedStatus';
-import { ModelId } from '../../mesh/models';
-
-const LIGHT_MODEL_IDS: number[] = [
-  ModelId.onOffServer,
-  ModelId.lightnessServer,
-  ModelId.ctlServer,
-  ModelId.lcServer,
-];
+import { ModelId, OUTPUT_MODEL_IDS } from '../../mesh/models';
 
 /** The address of the controller to read and to switch through. An unmanaged light's may be unused. */
 export function findControllerAddress(index: ZoneIndex, device: Device): number | undefined {
@@ -64,7 +57,7 @@ export function omitUnreachableModels(device: Device, status: StoredStatus): Dev
     const isUsable = (modelId: number): boolean =>
       address === (onlyAddress ?? address) && isReachable(device, status, address, modelId);
     const sigModelIds = element.sigModelIds.filter(
-      (modelId) => !LIGHT_MODEL_IDS.includes(modelId) || isUsable(modelId),
+      (modelId) => !OUTPUT_MODEL_IDS.includes(modelId) || isUsable(modelId),
     );
     return { ...element, sigModelIds };
   });

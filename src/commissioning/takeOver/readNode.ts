@@ -15,7 +15,12 @@ import { SettingSet } from '../../domain/settings/SettingSet';
 import type { DeviceReading, HeldEntry } from '../../domain/takeOver/reading';
 import { isClientModel } from '../../domain/takeOver/SiteLinks';
 import { getNodeSettings } from '../../domain/takeOver/takeOverSite';
-import { type Composition, ModelId, VENDOR_MODEL_ID } from '../../mesh/models';
+import {
+  type Composition,
+  formatFirmwareVersion,
+  ModelId,
+  VENDOR_MODEL_ID,
+} from '../../mesh/models';
 import type { ModelReference } from '../../mesh/tables/configuration';
 import type { LcProperty } from '../../mesh/tables/lighting';
 import { capabilityClient, catchIgnored } from '../clients/capabilityClient';
@@ -80,7 +85,7 @@ export async function readNode(
   const devices = listNodeDevices(data, nodeId);
   const stored = getNodeSettings(data, nodeId, (id) => context.statuses.get(id));
   const composition = await capabilityClient.getComposition(createLink(primary));
-  const firmware = `${composition.versionId >> 8}.${composition.versionId & 0xff}`;
+  const firmware = formatFirmwareVersion(composition);
   const node = { ...primary.node, composition, firmware };
   await CONFIGURATION_HANDLERS.appKey.write(createLink(primary));
 

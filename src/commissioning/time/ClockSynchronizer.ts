@@ -1,9 +1,9 @@
 import { reaction } from 'mobx';
 import { z } from 'zod';
 
-import { listGroupLights } from '../../domain/planning/lightProfiles';
+import { listOwnLights } from '../../domain/planning/lightProfiles';
 import type { Device, Group } from '../../domain/records/schemas';
-import { findPrimaryGroup, listNodeDevices } from '../../domain/records/selectors';
+import { listNodeDevices } from '../../domain/records/selectors';
 import { hasMeshErrorCode } from '../../mesh/errors';
 import type { MeshTime } from '../../mesh/tables/sceneAndTime';
 import { type CancelTimer, yieldToEventLoop } from '../../runtime/clock';
@@ -98,10 +98,8 @@ export class ClockSynchronizer {
   }
 
   private listScheduledLights({ id }: Group): Device[] {
-    const { context } = this;
-    return listGroupLights(this.live.getIndex(), [id]).filter(
-      (light) =>
-        findPrimaryGroup(context.document.data, light)?.id === id && isScheduled(context, light),
+    return listOwnLights(this.live.getIndex(), id).filter((light) =>
+      isScheduled(this.context, light),
     );
   }
 

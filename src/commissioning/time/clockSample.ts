@@ -3,7 +3,7 @@ import { findNextOffsetChange } from '../../domain/programs/localTime';
 import type { TimeZone } from '../../domain/programs/timeZone';
 import type { Device } from '../../domain/records/schemas';
 import { getLastKnownSettings } from '../../domain/settings/settingState';
-import { hasMeshErrorCode } from '../../mesh/errors';
+import { ignoreTimeout } from '../../mesh/errors';
 import type { ParamsOf } from '../../mesh/messages';
 import { ModelId } from '../../mesh/models';
 import type { MeshTime } from '../../mesh/tables/sceneAndTime';
@@ -80,13 +80,4 @@ function matchesTimeZone(
   }
   const change = findNextOffsetChange(timeZone, changeTimeMs - MINUTE_MS);
   return change?.timeMs === changeTimeMs && change.utcOffsetMinutes === newUtcOffsetMinutes;
-}
-
-async function ignoreTimeout<Reply>(request: Promise<Reply>): Promise<Reply | undefined> {
-  try {
-    return await request;
-  } catch (error) {
-    if (!hasMeshErrorCode(error, 'timeout')) throw error;
-    return undefined;
-  }
 }

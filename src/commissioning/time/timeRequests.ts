@@ -1,6 +1,6 @@
 import { getTimeAddress } from '../../domain/devices/timeServer';
 import type { Device } from '../../domain/records/schemas';
-import { hasMeshErrorCode } from '../../mesh/errors';
+import { ignoreTimeout } from '../../mesh/errors';
 import { type IncomingMessage, type Message, STATUS_OPCODES } from '../../mesh/messages';
 import type { MeshTime } from '../../mesh/tables/sceneAndTime';
 import { forEachConcurrently } from '../../runtime/concurrency';
@@ -75,14 +75,10 @@ export function createGroupRequester(
     await forEachConcurrently(lights, CONCURRENT_REQUEST_LIMIT, async (light) => {
       if (replies.has(light)) return;
       const request = { ...createMessage(), dst: getTimeAddress(light) };
-      try {
-        replies.set(
-          light,
-          await transport.request(request, { timeoutMs: UNICAST_TIMEOUT_MS, signal }),
-        );
-      } catch (error) {
-        if (!hasMeshErrorCode(error, 'timeout')) throw error;
-      }
+      const reply = await ignoreTimeout(
+        transport.request(request, { timeoutMs: UNICAST_TIMEOUT_MS, signal }),
+      );
+      if (reply) replies.set(light, reply);
     });
     return replies;
   };

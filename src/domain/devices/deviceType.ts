@@ -1,12 +1,17 @@
 // What a node is, from its composition. An NLC profile says what its elements are for; models only suggest it.
-import { type Composition, ModelId, NlcProfileId, VENDOR_MODEL_ID } from '../../mesh/models';
+import {
+  BUTTON_MODEL_IDS,
+  type Composition,
+  ModelId,
+  NlcProfileId,
+  VENDOR_MODEL_ID,
+} from '../../mesh/models';
 import { ENOCEAN_PROXY_MODEL_ID } from '../../mesh/tables/enOcean';
 import type { DeviceRecord, DeviceType } from '../records/schemas';
 import { omitRockerClients } from './rockerElements';
 
 type SensorList = DeviceRecord['sensors'];
 
-const BUTTON_MODEL_IDS = [ModelId.onOffClient, ModelId.levelClient, ModelId.sceneClient];
 const BUTTON_PROFILE_IDS: number[] = [NlcProfileId.sceneSelector, NlcProfileId.dimmingControl];
 
 export function hasProfile({ profiles = [] }: Composition, profileId: number): boolean {

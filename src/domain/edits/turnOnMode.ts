@@ -1,10 +1,10 @@
-import { isLight, listButtons } from '../devices/capabilities';
+import { listButtons } from '../devices/capabilities';
 import { ignoresManualOn } from '../devices/lightCapabilities';
 import { WORK_ROOMS } from '../energy/codes';
+import { listOwnLights } from '../planning/lightProfiles';
 import type { ZoneIndex } from '../planning/zoneIndex';
 import { findSceneEntry } from '../programs/lightProgram';
-import type { Device, Group, RoomType, SwitchBinding } from '../records/schemas';
-import { findPrimaryGroup } from '../records/selectors';
+import type { Group, RoomType, SwitchBinding } from '../records/schemas';
 import { isSwitchOnAction } from './bindingEdits';
 
 export type TurnOnFields = Pick<Group, 'turnOnMode' | 'turnOnRule'>;
@@ -89,10 +89,4 @@ function listUsableBindings(index: ZoneIndex, targetId: string): SwitchBinding[]
     const device = index.data.devices.get(switchDeviceId);
     return device && (device.node.composition === null || button <= listButtons(device).length);
   });
-}
-
-function listOwnLights({ data, membersByGroup }: ZoneIndex, groupId: string): Device[] {
-  return (membersByGroup.get(groupId) ?? []).filter(
-    (device) => isLight(device) && findPrimaryGroup(data, device)?.id === groupId,
-  );
 }

@@ -1,8 +1,8 @@
 import { isLight } from '../devices/capabilities';
+import { listOwnLights } from '../planning/lightProfiles';
 import { describeSceneLevel } from '../planning/turnOnLevel';
 import { createZoneIndex, type ZoneIndex } from '../planning/zoneIndex';
 import type { Group, SwitchBinding } from '../records/schemas';
-import { findPrimaryGroup } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
 import { listRules, type Requirement, type Rule } from './codes';
 import { checkControl } from './controlRules';
@@ -41,9 +41,7 @@ function createRoom(
 ): Room {
   const { data } = index;
   const members = index.membersByGroup.get(group.id) ?? [];
-  const lights = members.filter(
-    (device) => isLight(device) && findPrimaryGroup(data, device)?.id === group.id,
-  );
+  const lights = listOwnLights(index, group.id);
   const targetIds = new Set(lights.flatMap((light) => [light.id, ...light.groupIds]));
   const lightingSceneIds = [...data.scenes.values()]
     .filter(({ entries }) =>

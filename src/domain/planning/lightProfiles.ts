@@ -39,6 +39,13 @@ export function listGroupLights(index: ZoneIndex, groupIds: string[]): Device[] 
   return [...new Set(members)].filter(isLight);
 }
 
+/** The lights whose primary group is `groupId`. */
+export function listOwnLights(index: ZoneIndex, groupId: string): Device[] {
+  return listGroupLights(index, [groupId]).filter(
+    (light) => findPrimaryGroup(index.data, light)?.id === groupId,
+  );
+}
+
 /** Whether `disableMotion` takes the light out of the control of its room's motion sensors. */
 export function hasLostTimeout(index: ZoneIndex, light: Device): boolean {
   if (!light.disableMotion || !timesOutOnlyWithMotion(light)) return false;

@@ -26,9 +26,16 @@ const CAPACITY_INPUTS: ChangeFilter = {
 
 /** What a light that is only in this group holds. */
 export function measureGroupUsage(index: ZoneIndex, groupId: string): ProgramUsage {
-  const profile = createGroupProfile(index, groupId);
-  const program = addVacancyResets(profile, planLightProgram(index.data, profile));
-  return measureProgram(applyStoredNumbers(index.keypads, program));
+  return measureProfile(index.data, index.keypads, createGroupProfile(index, groupId));
+}
+
+function measureProfile(
+  data: ZoneData,
+  keypads: ZoneIndex['keypads'],
+  profile: LightProfile,
+): ProgramUsage {
+  const program = addVacancyResets(profile, planLightProgram(data, profile));
+  return measureProgram(applyStoredNumbers(keypads, program));
 }
 
 /**
@@ -78,11 +85,7 @@ function canExceedCapacity({ scenes, timers, circadian, bindings }: ZoneData): b
 
 function createUsageCounter(data: ZoneData): (profile: LightProfile) => ProgramUsage {
   const keypads = indexKeypadScenes(data);
-  return memoizeByProfile((profile) =>
-    measureProgram(
-      applyStoredNumbers(keypads, addVacancyResets(profile, planLightProgram(data, profile))),
-    ),
-  );
+  return memoizeByProfile((profile) => measureProfile(data, keypads, profile));
 }
 
 /** By group or device ID. A group is checked by itself, so that any light can join it later. */

@@ -1,8 +1,7 @@
 import { ignoresManualOn } from '../devices/lightCapabilities';
 import type { Device } from '../records/schemas';
-import { findPrimaryGroup } from '../records/selectors';
 import { isStoppedByButtons } from './lightInputs';
-import { listGroupLights } from './lightProfiles';
+import { listOwnLights } from './lightProfiles';
 import { findSensorControl, type ZoneIndex } from './zoneIndex';
 
 /** How many of the lights that take their sensor behaviour from a group cannot follow a part of it. */
@@ -19,10 +18,7 @@ export interface SensorLimitations {
 }
 
 export function countSensorLimitations(index: ZoneIndex, groupId: string): SensorLimitations {
-  const lights = listGroupLights(index, [groupId]).filter(
-    (light) =>
-      light.node.composition !== null && findPrimaryGroup(index.data, light)?.id === groupId,
-  );
+  const lights = listOwnLights(index, groupId).filter((light) => light.node.composition !== null);
   const motionLights = lights.filter((light) => findSensorControl(index, light)?.hasMotionInput);
   const hasMotionSource = index.sensorsByGroup.get(groupId)?.hasMotionSource === true;
   const isManualOn = index.data.groups.get(groupId)?.turnOnMode === 'manual';

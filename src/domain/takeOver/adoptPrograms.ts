@@ -15,6 +15,7 @@ import {
   type WeeklyAction,
 } from '../programs/lightProgram';
 import { formatTimeOfDay } from '../programs/localTime';
+import { convertToWeeklyAction } from '../programs/scheduleEntry';
 import type { Device, Timer } from '../records/schemas';
 import { getSettingKey, type SettingSubject } from '../settings/setting';
 import { createNote, type TakeOverNote } from './notes';
@@ -34,7 +35,7 @@ export function* adoptTimers(site: TakeOverSite): Steps<void> {
     for (const entry of listEntries(site, first).filter(isWeekly)) {
       for (const action of ['on', 'off'] as const) {
         const draft: TimerDraft = {
-          time: formatEntryTime(toAction(entry)),
+          time: formatEntryTime(convertToWeeklyAction(entry)),
           weekdays: entry.weekdays,
           targetType: 'group',
           targetId: groupId,
@@ -47,7 +48,7 @@ export function* adoptTimers(site: TakeOverSite): Steps<void> {
           listEntries(site, light).some((each) => isEntryOfTimer(index, light, each, timer));
         const isCovered = (light: Device): boolean =>
           findTimer(index, light, entry) !== undefined ||
-          isReturnAction(index.data.zone, toAction(entry));
+          isReturnAction(index.data.zone, convertToWeeklyAction(entry));
         if (!lights.every(isHeld) || lights.every(isCovered)) continue;
         // Unlike `createTimer`, this keeps two opposite timers that the lights already run.
         site.draft.apply([{ type: 'put', collection: 'timers', record: timer }]);
@@ -66,7 +67,7 @@ export function* comparePrograms(site: TakeOverSite, index: ZoneIndex): Steps<Ta
     const notes: TakeOverNote[] = [];
     const keptActions: WeeklyAction[] = [];
     for (const entry of listEntries(site, device)) {
-      const held = toAction(entry);
+      const held = convertToWeeklyAction(entry);
       const timer = findTimer(index, device, entry);
       if (timer) notes.push(createNote({ kind: 'timer', timerId: timer.id }, device));
       if (timer || isReturnAction(index.data.zone, held)) {
@@ -104,7 +105,7 @@ export function listProgramSubjects(reading: DeviceReading): SettingSubject[] {
   const keys = new Set<string>();
   const entries = reading.entries.map((entry): SettingSubject => {
     const { elementAddress, index } = entry;
-    const subject = { kind: 'schedule', ...toAction(entry) } as const;
+    const subject = { kind: 'schedule', ...convertToWeeklyAction(entry) } as const;
     const key = getSettingKey(subject);
     if (!isWeekly(entry) || elementAddress !== schedulerAddress || keys.has(key)) {
       return { ...subject, location: { elementAddress, index } };
@@ -128,12 +129,6 @@ function isWeekly({ year, months, day, hour, minute, second, weekdays }: HeldEnt
   return isEveryWeek && weekdays !== 0 && hour < 24 && minute < 60 && second < 60;
 }
 
-function toAction(entry: HeldEntry): WeeklyAction {
-  const { hour, minute, second, weekdays, action, sceneNumber, transitionMs } = entry;
-  const secondOfDay = hour * 3600 + minute * 60 + second;
-  return { secondOfDay, weekdays, action, sceneNumber, fadeS: transitionMs / 1000 };
-}
-
 function formatEntryTime({ secondOfDay }: WeeklyAction): string {
   return formatTimeOfDay(Math.floor(secondOfDay / 60));
 }
@@ -153,7 +148,7 @@ function findTimer(index: ZoneIndex, light: Device, entry: HeldEntry): Timer | u
 
 /** True for the scheduler's own on or off action, and for the very entry that this app would write. */
 function isEntryOfTimer(index: ZoneIndex, light: Device, entry: HeldEntry, timer: Timer): boolean {
-  const held = toAction(entry);
+  const held = convertToWeeklyAction(entry);
   const isSameTime = timer.time === formatEntryTime(held) && timer.weekdays === held.weekdays;
   if (!isWeekly(entry) || !isSameTime || timer.targetType !== 'group') return false;
   return planTimer(index.data, timer, createLightProfile(index, light)).entries.some(

@@ -7,7 +7,7 @@ import {
 import { createSingleBlock, mergeBlocks } from '../../domain/addresses/blocks';
 import { coerceName } from '../../domain/names';
 import type { Block, Installation } from '../../domain/records/schemas';
-import { ModelId } from '../../mesh/models';
+import { BUTTON_MODEL_IDS } from '../../mesh/models';
 import { mapInSteps, type Steps } from '../../runtime/steps';
 import { ImportError, parseValue } from '../ImportError';
 import { assertDeviceCount } from '../limits';
@@ -21,7 +21,6 @@ const MAX_UNICAST_ADDRESS = 0x7fff;
 const KEY_DISTRIBUTION_PHASE = 1;
 /** Provisioners' ranges that cover more of a space than this would leave the app too little. */
 const MAX_RESERVED_SHARE = 0.75;
-const BUTTON_MODEL_IDS: number[] = [ModelId.onOffClient, ModelId.levelClient, ModelId.sceneClient];
 
 export type CdbSkipReason =
   /** A phone or tool, not a device. */

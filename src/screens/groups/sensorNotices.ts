@@ -1,7 +1,7 @@
 import { hasModel, isLight } from '../../domain/devices/capabilities';
 import { canSwitchOn } from '../../domain/edits/turnOnMode';
 import { formatCount, formatList } from '../../domain/labels';
-import { hasLostTimeout } from '../../domain/planning/lightProfiles';
+import { hasLostTimeout, listOwnLights } from '../../domain/planning/lightProfiles';
 import { countSensorLimitations } from '../../domain/planning/sensorLimitations';
 import type { ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { Group } from '../../domain/records/schemas';
@@ -25,7 +25,7 @@ function describeLights(
 /** One sentence for each reason why some of the group's lights won't do what the diagram shows. */
 export function listSensorNotices(index: ZoneIndex, group: Group): string[] {
   const lights = (index.membersByGroup.get(group.id) ?? []).filter(isLight);
-  const ownLights = lights.filter((light) => findPrimaryGroup(index.data, light)?.id === group.id);
+  const ownLights = listOwnLights(index, group.id);
   const otherGroupNames = new Set(
     lights.flatMap((light) => findPrimaryGroup(index.data, light)?.name ?? []),
   );

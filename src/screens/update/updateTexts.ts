@@ -80,5 +80,3 @@ export const EFFECT_TEXTS: Record<
     subtitle: 'Commands and sensors reach these devices more reliably. Nothing looks different.',
   },
 };
-
-/** Rounded up, such as "about 3 minutes". */

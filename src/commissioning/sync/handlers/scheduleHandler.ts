@@ -1,4 +1,5 @@
 import type { WeeklyAction } from '../../../domain/programs/lightProgram';
+import { convertToWeeklyAction } from '../../../domain/programs/scheduleEntry';
 import { getSettingKey, type SettingSubject } from '../../../domain/settings/setting';
 import { MeshError } from '../../../mesh/errors';
 import {
@@ -77,16 +78,9 @@ function createEntry(
 }
 
 function getEntryKey(entry: ScheduleEntry): string {
-  const { hour, minute, second, action, transitionMs } = entry;
+  const { action } = entry;
   if (action === 'none') return action;
-  const secondOfDay = hour * 3600 + minute * 60 + second;
-  return getSettingKey({
-    ...entry,
-    kind: 'schedule',
-    action,
-    secondOfDay,
-    fadeS: transitionMs / 1000,
-  });
+  return getSettingKey({ kind: 'schedule', ...convertToWeeklyAction({ ...entry, action }) });
 }
 
 /**
