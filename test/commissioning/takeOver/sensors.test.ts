@@ -1,41 +1,11 @@
 import { findIdByName } from '../../../dev/scenarios/sitePlan';
 import { ModelId } from '../../../src/mesh/models';
-import { createEntry, ForeignSite, publishModel, subscribeModel } from '../../support/foreignSite';
+import { createRoom, GROUP_ADDRESS } from '../../support/foreignRoom';
+import { ForeignSite, publishModel, subscribeModel } from '../../support/foreignSite';
 import { readPreview, takeOverDevices } from '../../support/takeOver';
 import { findDevice } from '../../support/testSite';
 
-const GROUP_ADDRESS = 0xc010;
 const MINUTE_MS = 60_000;
-
-/** Three lights at 80% for 10 min, and a sensor that reports to their group's address. */
-function createRoom({ sensorKind = 'ceilingSensor', lightKind = 'fixtureWithoutSensor' } = {}) {
-  const foreign = new ForeignSite({ [GROUP_ADDRESS]: 'Office' });
-  const lights = ['A', 'B', 'C'].map((name) => foreign.addNode(lightKind, name));
-  for (const light of lights) {
-    subscribeModel(light, 0, ModelId.lightnessServer, [GROUP_ADDRESS]);
-    const controllerIndex = light.findElementIndex(ModelId.lcServer);
-    subscribeModel(light, controllerIndex, ModelId.lcServer, [GROUP_ADDRESS]);
-    const { lc } = light.output.state;
-    lc.isOccupancyModeOn = true;
-    Object.assign(lc.properties, { runLevel: 80, runTimeMs: 600_000, prolongTimeMs: 0, runLux: 0 });
-  }
-  const sensor = foreign.addNode(sensorKind, 'Sensor');
-  publishModel(sensor, 0, ModelId.sensorServer, GROUP_ADDRESS);
-  const { site } = foreign;
-  const listLevels = () => lights.map((light) => light.getLight().level);
-  const walkIn = async () => {
-    await site.clock.advanceTime(30 * MINUTE_MS);
-    expect(listLevels()).toEqual([0, 0, 0]);
-    sensor.triggerMotion();
-    await site.clock.advanceTime(5000);
-    return listLevels();
-  };
-  return { foreign, site, lights, sensor, listLevels, walkIn };
-}
-
-function listEntries(node) {
-  return Object.values(node.output.state.schedule).filter(({ action }) => action !== 'none');
-}
 
 describe('sensor settings', () => {
   test('a room behaves as before, with the phone away', async () => {
@@ -291,93 +261,4 @@ test('an edit during the preview is in the next preview, and is kept', async () 
   takeOver.confirm();
 
   expect(findDevice(phone, lights[0]).name).toBe('Window');
-});
-
-describe('scheduler entries', () => {
-  test('an on entry of every light becomes a timer of the group', async () => {
-    const { foreign, site, lights, listLevels } = createRoom();
-    const entry = createEntry({ action: 'on', hour: 12 });
-    for (const light of lights) light.output.state.schedule[0] = entry;
-    const phone = await foreign.importZone();
-
-    const preview = await takeOverDevices(site, phone);
-    await site.disconnectPhone(phone);
-    await site.clock.advanceTime(Date.UTC(2027, 0, 11, 12, 1) - site.clock.getTimeMs());
-
-    expect(preview.kept).toContain('12:00 · Every day: Turn on Office');
-    expect(listLevels()).toEqual([80, 80, 80]);
-    expect(listEntries(lights[0])).toHaveLength(1);
-  });
-
-  test('an entry of only one light is removed', async () => {
-    const { foreign, site, lights } = createRoom();
-    lights[0].output.state.schedule[3] = createEntry({ index: 3, hour: 23 });
-
-    const preview = await takeOverDevices(site, await foreign.importZone());
-
-    expect(preview.removed).toContain('23:00 · Every day: Turn off A');
-    expect(listEntries(lights[0])).toEqual([]);
-  });
-
-  test('entries that differ only in their dates are all removed', async () => {
-    const { foreign, site, lights } = createRoom();
-    for (const index of [0, 1]) {
-      lights[0].output.state.schedule[index] = createEntry({ index, hour: 9, day: 24 + index });
-    }
-
-    const preview = await takeOverDevices(site, await foreign.importZone());
-
-    expect(preview.removed).toContain('Timer that isn’t weekly: Turn off A');
-    expect(listEntries(lights[0])).toEqual([]);
-  });
-});
-
-describe('reading', () => {
-  test('can be stopped, and continues with the devices that are left', async () => {
-    const { foreign, site, lights } = createRoom();
-    const phone = await foreign.importZone();
-    const { takeOver } = phone.session;
-    void takeOver.readDevices();
-    await site.clock.waitUntil(() => takeOver.state.readCount === 1);
-
-    takeOver.stop();
-    await site.clock.advanceTime(MINUTE_MS);
-    expect(takeOver.state).toEqual({ status: 'stopped', readCount: 1, totalCount: 4 });
-    void takeOver.readDevices();
-
-    expect(takeOver.state).toMatchObject({ status: 'reading', readCount: 1 });
-    await site.clock.waitUntil(() => takeOver.state.status === 'preview');
-    expect(takeOver.state.proposal.states.size).toBe(lights.length + 1);
-  });
-
-  test('leaves every device unmanaged after a kill', async () => {
-    const { foreign, site } = createRoom();
-    const phone = await foreign.importZone();
-    const { zoneId } = phone.session;
-    await readPreview(site, phone);
-
-    const { data } = phone.restart().app.openZone(zoneId);
-
-    expect([...data.nodes.values()].filter(({ isManaged }) => isManaged)).toEqual([]);
-  });
-
-  test('binds a model that has lost the binding which the database lists', async () => {
-    const { foreign, site, lights } = createRoom();
-    const phone = await foreign.importZone();
-    lights[0].state.config.bindings = {};
-
-    const preview = await readPreview(site, phone);
-
-    expect(preview).toMatchObject({ skipped: [], changed: [] });
-  });
-
-  test('leaves out a device that holds another application key', async () => {
-    const { foreign, site, sensor } = createRoom();
-    const phone = await foreign.importZone();
-    sensor.state.config.appKeys[0] = '44'.repeat(16);
-
-    const preview = await readPreview(site, phone);
-
-    expect(preview.skipped).toEqual([expect.stringMatching(/^Refused this app: Sensor\./)]);
-  });
 });
