@@ -22,7 +22,7 @@ export { levelSchema, MAX_CCT_K, MIN_CCT_K, timestampSchema } from './fieldSchem
  * The version of stored records and of zone files. Any new field raises it, so that an older app
  * refuses the data instead of dropping the field.
  */
-export const DATA_FORMAT = 3;
+export const DATA_FORMAT = 4;
 
 export const MIN_OCCUPANCY_TIMEOUT_S = 30;
 export const MAX_OCCUPANCY_TIMEOUT_S = 3600;
