@@ -7,6 +7,7 @@ import {
 import * as configuration from './tables/configuration';
 import { ENOCEAN_MESSAGES } from './tables/enOcean';
 import * as generic from './tables/generic';
+import { HEARTBEAT_MESSAGES } from './tables/heartbeat';
 import * as lighting from './tables/lighting';
 import * as sceneAndTime from './tables/sceneAndTime';
 import { SENSOR_MESSAGES } from './tables/sensor';
@@ -15,6 +16,7 @@ import { VENDOR_MESSAGES } from './tables/vendor';
 const MESSAGES = {
   ...configuration.NODE_CONFIG_MESSAGES,
   ...configuration.MODEL_CONFIG_MESSAGES,
+  ...HEARTBEAT_MESSAGES,
   ...generic.HEALTH_MESSAGES,
   ...generic.ON_OFF_MESSAGES,
   ...generic.LEVEL_MESSAGES,

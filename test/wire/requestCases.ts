@@ -39,6 +39,7 @@ const publicationFields = {
   count: 1,
   intervalsteps: 1,
 };
+const heartbeatFields = { destination: 0xc003, countlog: 0xff, periodlog: 9, ttl: 5, relay: 1 };
 const scheduleFields = {
   index: 3,
   year: 100,
@@ -134,6 +135,20 @@ export const REQUEST_CASES: { [Name in AccessRequest['opcode']]: RequestCase<Par
   CONFIG_NETWORK_TRANSMIT_SET: { params: { retransmitCount: 3, retransmitIntervalMs: 30 },
     request: ['Config Network Transmit Set', { count: 3, steps: 2 }],
     status: ['Config Network Transmit Status', { count: 3, intervalsteps: 2 }] },
+  CONFIG_HEARTBEAT_PUBLICATION_SET: { params: {
+      destination: 0xc003, countLog: 0xff, periodLog: 9, ttl: 5, features: 1, netKeyIndex: 0,
+    },
+    request: ['Config Heartbeat Publication Set', heartbeatFields],
+    status: ['Config Heartbeat Publication Status', { ...heartbeatFields, status: 0 }] },
+  CONFIG_HEARTBEAT_PUBLICATION_GET: { params: {},
+    request: ['Config Heartbeat Publication Get', {}],
+    status: ['Config Heartbeat Publication Status', heartbeatFields] },
+  CONFIG_HEARTBEAT_SUBSCRIPTION_SET: { params: { source: 3, destination: 0xffff, periodLog: 5 },
+    request: ['Config Heartbeat Subscription Set', { source: 3, destination: 0xffff, periodlog: 5 }],
+    status: ['Config Heartbeat Subscription Status', { status: 0, source: 3, destination: 0xffff }] },
+  CONFIG_HEARTBEAT_SUBSCRIPTION_GET: { params: {},
+    request: ['Config Heartbeat Subscription Get', {}],
+    status: ['Config Heartbeat Subscription Status', { source: 3, countlog: 0, minhops: 0x7f, maxhops: 0 }] },
   HEALTH_ATTENTION_SET: { params: { durationS: 5 },
     request: ['Health Attention Set', { attention: 5 }],
     status: ['Health Attention Status', { attention: 5 }] },

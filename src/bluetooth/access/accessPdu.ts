@@ -14,6 +14,7 @@ import { enOceanCodecs } from './enOceanCodecs';
 import { FieldReader, MalformedAccessPduError } from './FieldReader';
 import { FieldWriter } from './FieldWriter';
 import { genericCodecs } from './genericCodecs';
+import { heartbeatCodecs } from './heartbeatCodecs';
 import { lightingCodecs } from './lightingCodecs';
 import { modelConfigCodecs } from './modelConfigCodecs';
 import { sceneAndTimeCodecs } from './sceneAndTimeCodecs';
@@ -43,6 +44,7 @@ type KnownOpcode = Exclude<AccessOpcode, 'UNKNOWN'>;
 const CODECS: Codecs<KnownOpcode> = {
   ...configCodecs,
   ...modelConfigCodecs,
+  ...heartbeatCodecs,
   ...genericCodecs,
   ...lightingCodecs,
   ...sceneAndTimeCodecs,

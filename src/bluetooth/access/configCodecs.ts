@@ -14,9 +14,8 @@ import {
 import { compositionLayout } from './compositionLayout';
 import {
   appKeyIndexesLayout,
-  readKeyIndex,
+  netKeyIndexLayout,
   readRetransmission,
-  writeKeyIndex,
   writeRetransmission,
 } from './configFields';
 import { MalformedAccessPduError } from './FieldReader';
@@ -40,11 +39,6 @@ const keyIndexesLayout = joinLayouts(
   createUintLayout('netKeyIndex', 12),
   createUintLayout('appKeyIndex', 12),
 );
-
-const netKeyIndexLayout: Layout<{ netKeyIndex: number }> = {
-  write: (writer, { netKeyIndex }) => writeKeyIndex(writer, netKeyIndex),
-  read: (reader) => ({ netKeyIndex: readKeyIndex(reader) }),
-};
 
 const appKeyLayout: Layout<{ appKey: string }> = {
   write: (writer, { appKey }) => {

@@ -17,6 +17,11 @@ export const appKeyIndexesLayout: Layout<{ appKeyIndexes: number[] }> = {
   },
 };
 
+export const netKeyIndexLayout: Layout<{ netKeyIndex: number }> = {
+  write: (writer, { netKeyIndex }) => writeKeyIndex(writer, netKeyIndex),
+  read: (reader) => ({ netKeyIndex: readKeyIndex(reader) }),
+};
+
 export function writeKeyIndex(writer: FieldWriter, keyIndex: number): void {
   writer.writeUint('keyIndex', 12, keyIndex);
   writer.writeZeros(4);

@@ -13,6 +13,7 @@ import { onOffClient } from './models/buttons';
 import { configurationServer, createRefusal } from './models/configurationServer';
 import { batteryServer, healthServer, vendorServer } from './models/deviceServers';
 import { enOceanProxyServer } from './models/enOceanProxy';
+import { heartbeatServer } from './models/heartbeat';
 import { lcServer, lcSetupServer, sensorClient } from './models/lcServers';
 import {
   ctlServer,
@@ -45,6 +46,7 @@ const USE_DEFAULT_TTL = 0xff;
 
 const BEHAVIOURS: [number, ModelBehaviour][] = [
   [ModelId.configurationServer, configurationServer],
+  [ModelId.configurationServer, heartbeatServer],
   [ModelId.healthServer, healthServer],
   [ModelId.onOffServer, onOffServer],
   [ModelId.onOffClient, onOffClient],

@@ -1,5 +1,9 @@
 import type { Publication, Retransmission } from '../../../src/mesh/tables/configuration';
 import type { EnOceanCredentials } from '../../../src/mesh/tables/enOcean';
+import type {
+  HeartbeatPublication,
+  HeartbeatSubscription,
+} from '../../../src/mesh/tables/heartbeat';
 import type { TimeRole } from '../../../src/mesh/tables/sceneAndTime';
 import type { ButtonAction } from '../../../src/mesh/tables/vendor';
 import type { OutputState } from './outputState';
@@ -47,6 +51,8 @@ export interface NodeState {
   nextTid: number;
   /** The highest IV index and sequence number of each source, as one number. */
   replayList: Record<number, number>;
+  heartbeatPublication: HeartbeatPublication;
+  heartbeatSubscription: HeartbeatSubscription;
   identityUntilMs: number;
   attentionUntilMs: number;
   awakeUntilMs: number;
@@ -100,6 +106,15 @@ export function createFactoryState({ isBatteryPowered }: NodeSpecification): Nod
     nextSequence: 0,
     nextTid: 0,
     replayList: {},
+    heartbeatPublication: {
+      destination: 0,
+      countLog: 0,
+      periodLog: 0,
+      ttl: 0,
+      features: 0,
+      netKeyIndex: 0,
+    },
+    heartbeatSubscription: { source: 0, destination: 0, periodLog: 0 },
     identityUntilMs: 0,
     attentionUntilMs: 0,
     awakeUntilMs: 0,
