@@ -2,6 +2,7 @@ import { compareShallow, computed } from 'mobx';
 
 import type { LightingEngines } from '../commissioning/lights/engines';
 import { LightPreview } from '../commissioning/lights/LightPreview';
+import { checkRecall, type RecallResult } from '../commissioning/scenes/checkRecall';
 import { readCurrentEntry } from '../commissioning/scenes/readCurrentEntry';
 import { listSceneGroupIds, recallScene } from '../commissioning/scenes/recallScene';
 import { countSavedLights } from '../commissioning/scenes/savedCounts';
@@ -34,6 +35,7 @@ export class SceneStore {
   private readonly sortedScenes = computed(() => listScenes(this.document.data), {
     equals: compareShallow,
   });
+  private recallCheck = new AbortController();
 
   constructor(
     private readonly context: ZoneContext,
@@ -95,8 +97,15 @@ export class SceneStore {
 
   /** Rejects with a `MeshError` without a connection. */
   async recall(sceneId: string): Promise<void> {
+    this.recallCheck.abort();
+    this.recallCheck = new AbortController();
     await this.endPreview();
     await recallScene(this.context, this.engines, sceneId);
+  }
+
+  /** Finds the lights that `recall` has missed. A later recall or a disconnection makes it null. */
+  checkRecall(sceneId: string): Promise<RecallResult | null> {
+    return checkRecall(this.context, this.engines, sceneId, this.recallCheck.signal);
   }
 
   /** Shows the entry on the group's lights until `endPreview`. May be called for every slider move. */

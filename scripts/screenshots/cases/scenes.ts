@@ -16,6 +16,15 @@ defineCases('scenes', {
   content: { path: 'scenes', expectedText: 'Workday', isMainScreen: true },
   'long-names': { scenario: 'longNames', path: 'scenes', expectedText: LONG_NAMES.scene },
   disconnected: { path: 'scenes', arrange: cutAllPower, expectedText: 'Workday' },
+  'recall-missed': {
+    path: 'scenes',
+    arrange: cutOneKitchenLight,
+    act: async (app) => {
+      await app.press(/^Recall Cleaning/);
+      await app.advanceTime(8000);
+    },
+    expectedText: 'didn’t take',
+  },
   saving: {
     path: 'scenes',
     act: async (app) => {

@@ -21,7 +21,8 @@ export class LightPreview {
     private readonly context: ZoneContext,
     private readonly reservations: LightReservations,
     private readonly lights: LightControl,
-    private readonly onCommand: () => void = () => undefined,
+    /** Runs when a group's preview ends by a command, or cannot start because no light answers. */
+    private readonly onInterrupted: () => void = () => undefined,
   ) {
     context.operations.register({
       isActive: () => this.groups.size > 0 || this.mutex.isLocked(),
@@ -36,7 +37,8 @@ export class LightPreview {
     group.value = value;
 
     const reservation = await group.reservation;
-    if (!reservation || this.groups.get(groupId) !== group || group.value !== value) return;
+    if (!reservation?.links.length || this.groups.get(groupId) !== group || group.value !== value)
+      return;
     this.lights.showPreview({ type: 'group', id: groupId }, value.level, value.cctK);
   }
 
@@ -53,11 +55,15 @@ export class LightPreview {
       if (this.groups.get(groupId) !== group) return;
       this.groups.delete(groupId);
       void this.releaseGroups([group]);
-      this.onCommand();
+      this.onInterrupted();
     };
     void group.reservation.then((reservation) => {
       if (reservation?.signal.aborted) endGroup();
       else reservation?.signal.addEventListener('abort', endGroup);
+      const isUnanswered = reservation?.links.length === 0 && reservation.unreachableCount > 0;
+      if (!isUnanswered || this.groups.get(groupId) !== group) return;
+      this.lights.reportUnanswered([{ type: 'group', id: groupId }]);
+      this.onInterrupted();
     });
     return group;
   }

@@ -4,7 +4,6 @@ import { hasModel, isLight } from '../../domain/devices/capabilities';
 import type { Device } from '../../domain/records/schemas';
 import { MeshError } from '../../mesh/errors';
 import { ModelId } from '../../mesh/models';
-import type { RequestOptions } from '../../mesh/transport';
 import { waitFor } from '../../runtime/clock';
 import { forEachConcurrently } from '../../runtime/concurrency';
 import { createDeviceLink } from '../clients/deviceLink';
@@ -93,16 +92,22 @@ export class CommandDelivery {
     if (!isPreview(command)) this.context.operations.sentCommands.emit({ deviceIds, command });
   }
 
-  /** Reads each light, and repeats the command, acknowledged, to those that missed it. */
+  /**
+   * Reads each light, and repeats the command, acknowledged, to those that missed it. Offline lights
+   * are read only if there is no other. `onApplied` runs for each light that reports the result.
+   */
   async confirmCommand(
     target: LightTarget,
     command: LightCommand,
     signal: AbortSignal,
+    onApplied: () => void,
   ): Promise<void> {
-    const devices = this.listCommandLights(target, command).filter((each) => this.canRead(each));
-    await forEachConcurrently(devices, CONCURRENT_READ_LIMIT, (device) =>
-      this.confirmLight(device, command, signal),
-    );
+    const lights = this.listCommandLights(target, command).filter(canPoll);
+    const onlineLights = lights.filter((light) => this.canRead(light));
+    const devices = onlineLights.length > 0 ? onlineLights : lights;
+    await forEachConcurrently(devices, CONCURRENT_READ_LIMIT, async (device) => {
+      if (await this.confirmLight(device, command, signal)) onApplied();
+    });
   }
 
   private listCommandLights(target: LightTarget, command: LightCommand): Device[] {
@@ -142,21 +147,24 @@ export class CommandDelivery {
     return canPoll(device) && this.live.getDevice(device.id).isOnline !== false;
   }
 
+  /** Resolves to whether the light has reported the command's result. */
   private async confirmLight(
     device: Device,
     command: LightCommand,
     signal: AbortSignal,
-  ): Promise<void> {
+  ): Promise<boolean> {
     // The operation that has changed the light applies the command when it restores it.
-    if (this.context.statuses.get(device.id).pendingRestore && !isPreview(command)) return;
-    const options: RequestOptions = { signal };
-    if (signal.aborted || !(await this.reader.readDevice(device, options))) return;
-    const light = this.getLight(device);
-    if (isCommandApplied(this.live.getIndex(), light, command)) return;
+    if (this.context.statuses.get(device.id).pendingRestore && !isPreview(command)) return false;
+    const readLight = async (): Promise<boolean> =>
+      !signal.aborted && (await this.reader.readDevice(device, { signal }));
+    const isApplied = (): boolean =>
+      isCommandApplied(this.live.getIndex(), this.getLight(device), command);
+    if (!(await readLight())) return false;
+    if (isApplied()) return true;
 
-    if (!(await this.repeatCommand(light, command, signal))) return;
+    if (!(await this.repeatCommand(this.getLight(device), command, signal))) return false;
     await waitFor(this.context.clock, SETTLING_TIME_MS);
-    if (!signal.aborted) await this.reader.readDevice(device, options);
+    return (await readLight()) && isApplied();
   }
 
   /** Resolves to whether the light answered. */

@@ -1,10 +1,10 @@
-import { compareShallow, observable, runInAction } from 'mobx';
+import { compareShallow, type IObservableValue, observable, runInAction } from 'mobx';
 
 import { isLight } from '../../domain/devices/capabilities';
 import { findPrimaryGroup } from '../../domain/records/selectors';
 import { getStageLevels } from '../../domain/sensorBehaviour';
 import type { IncomingMessage } from '../../mesh/messages';
-import { waitFor } from '../../runtime/clock';
+import { type CancelTimer, waitFor } from '../../runtime/clock';
 import { Emitter, type Unsubscribe } from '../../runtime/Emitter';
 import type { ZoneContext } from '../zoneContext';
 import { CommandDelivery, type LightTarget, SETTLING_TIME_MS } from './CommandDelivery';
@@ -13,6 +13,9 @@ import type { GroupState } from './lightSummary';
 import type { LiveState } from './LiveState';
 import { isLightCommand, listAddressedGroups } from './overheardCommands';
 import type { StateReader } from './StateReader';
+
+/** Allows a read, a repeated command and another read at a round trip of about 1 s. */
+const ANSWER_TIMEOUT_MS = 3000;
 
 export type DisplayedLight = Pick<GroupState, 'level' | 'cctK' | 'control'>;
 
@@ -24,6 +27,8 @@ interface TargetedCommand {
 interface ActiveCommand extends TargetedCommand {
   /** What the controls show until the lights have confirmed the command. */
   expected: DisplayedLight;
+  /** `applied` once any light has reported the result; `expired` while none has after the timeout. */
+  state: IObservableValue<'pending' | 'applied' | 'expired'>;
   abortController: AbortController;
 }
 
@@ -37,8 +42,10 @@ export class LightControl {
   private readonly sendingTargetIds = new Set<string>();
   private readonly lastOnLevels = new Map<string, number>();
   private readonly confirmations = new Emitter<TargetedCommand>();
+  private readonly unansweredTargets = new Emitter<LightTarget[]>();
   private readonly delivery: CommandDelivery;
   private readonly subscriptions: Unsubscribe[];
+  private cancelAnswerTimeout: CancelTimer | null = null;
 
   constructor(
     private readonly context: ZoneContext,
@@ -52,10 +59,10 @@ export class LightControl {
     ];
   }
 
-  /** The command in progress, else what the lights reported. */
+  /** The command in progress unless it has expired, else what the lights reported. */
   getLight(target: LightTarget): DisplayedLight {
-    const expected = this.activeCommands.get(target.id)?.expected;
-    if (expected !== undefined) return expected;
+    const active = this.activeCommands.get(target.id);
+    if (active !== undefined && active.state.get() !== 'expired') return active.expected;
     const { level, cctK, control } =
       target.type === 'group'
         ? this.live.getGroup(target.id)
@@ -117,7 +124,17 @@ export class LightControl {
     return this.confirmations.subscribe(listener);
   }
 
+  /** Reports the targets of which no light has confirmed a command or a preview in time. */
+  onUnanswered(listener: (targets: LightTarget[]) => void): Unsubscribe {
+    return this.unansweredTargets.subscribe(listener);
+  }
+
+  reportUnanswered(targets: LightTarget[]): void {
+    if (targets.length > 0) this.unansweredTargets.emit(targets);
+  }
+
   dispose(): void {
+    this.cancelAnswerTimeout?.();
     for (const unsubscribe of this.subscriptions) unsubscribe();
     this.cancelAllCommands();
   }
@@ -149,7 +166,8 @@ export class LightControl {
       if (!this.activeCommands.has(target.id)) this.cancelConflictingCommands(target, command);
       this.activeCommands.get(target.id)?.abortController.abort();
       const abortController = new AbortController();
-      this.activeCommands.set(target.id, { target, command, expected, abortController });
+      const state: ActiveCommand['state'] = observable.box('pending');
+      this.activeCommands.set(target.id, { target, command, expected, state, abortController });
     });
     if (!this.sendingTargetIds.has(target.id)) void this.deliverCommand(target);
   }
@@ -196,16 +214,40 @@ export class LightControl {
     }
   }
 
-  private async confirmCommand({ target, command, abortController }: ActiveCommand): Promise<void> {
-    const { signal } = abortController;
+  private async confirmCommand(active: ActiveCommand): Promise<void> {
+    const { target, command } = active;
+    const { signal } = active.abortController;
+    this.restartAnswerTimeout();
     await waitFor(this.context.clock, SETTLING_TIME_MS);
     if (signal.aborted) return;
     // Repeating a level to the whole group is cheaper than repairing each light that missed it.
     if (target.type === 'group' && command.type === 'level') {
       await this.delivery.sendCommand(target, () => (signal.aborted ? undefined : command));
     }
-    await this.delivery.confirmCommand(target, command, signal);
+    await this.delivery.confirmCommand(target, command, signal, () => {
+      runInAction(() => active.state.set('applied'));
+      this.restartAnswerTimeout();
+    });
     if (!signal.aborted) this.confirmations.emit({ target, command });
+  }
+
+  /** All commands share the timeout, because the reads of one wait behind those of the others. */
+  private restartAnswerTimeout(): void {
+    this.cancelAnswerTimeout?.();
+    this.cancelAnswerTimeout = this.context.clock.startTimer(ANSWER_TIMEOUT_MS, () =>
+      this.expireCommands(),
+    );
+  }
+
+  /** Their confirmation goes on, so the controls still follow a light that answers later. */
+  private expireCommands(): void {
+    const commands = [...this.activeCommands.values()].filter(
+      ({ target, state }) => state.get() === 'pending' && !this.sendingTargetIds.has(target.id),
+    );
+    runInAction(() => {
+      for (const { state } of commands) state.set('expired');
+    });
+    this.reportUnanswered(commands.map(({ target }) => target));
   }
 
   /** A wall switch or another phone takes precedence over a confirmation in progress. */

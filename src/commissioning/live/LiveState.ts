@@ -147,7 +147,7 @@ export class LiveState {
     }
     if (message.opcode === 'SENSOR_STATUS' && message.params.isMotionInFormatB)
       this.markFormatB(device);
-    if (fields.isOccupied === true) this.restartOccupancyTimer(device.id);
+    if (fields.isOccupied !== undefined) this.restartOccupancyTimer(device.id);
     this.updateDevice(device.id, { ...fields, isOnline: true });
     statuses.markSeen(device.id, clock.getTimeMs());
   }
@@ -173,7 +173,7 @@ export class LiveState {
   private restartOccupancyTimer(deviceId: string): void {
     this.occupancyTimers.get(deviceId)?.();
     const cancelTimer = this.context.clock.startTimer(OCCUPANCY_HOLD_S * 1000, () =>
-      this.updateDevice(deviceId, { isOccupied: false }),
+      this.updateDevice(deviceId, { isOccupied: null }),
     );
     this.occupancyTimers.set(deviceId, cancelTimer);
   }

@@ -34,7 +34,7 @@ export const UNKNOWN_READINGS: LiveReadings = {
   lux: null,
 };
 
-/** How long a motion report counts as occupancy. Sensors need not report that motion has ended. */
+/** How long a report of occupancy or vacancy holds. The phone does not receive every later one. */
 export const OCCUPANCY_HOLD_S = 30;
 
 /** The level and colour temperature that a status of `light` reveals. */

@@ -8,6 +8,7 @@ import { getRecord } from '../../domain/records/selectors';
 import { getLastKnownSettings } from '../../domain/settings/settingState';
 import { waitFor } from '../../runtime/clock';
 import type { LightingEngines } from '../lights/engines';
+import type { SyncEngine } from '../sync/SyncEngine';
 import type { ZoneContext } from '../zoneContext';
 import { applyDarkStandby } from './applyDarkStandby';
 
@@ -20,29 +21,37 @@ export function listSceneGroupIds(scene: Scene): string[] {
   return scene.entries.map((entry) => entry.groupId);
 }
 
+/** Whether the light has the scene's level and colour, or is storing and applies a recall afterwards. */
+export function holdsScene(
+  { statuses }: ZoneContext,
+  sync: SyncEngine,
+  lightId: string,
+  sceneNumber: number,
+): boolean {
+  const subject = { kind: 'scene', sceneNumber } as const;
+  const { settings, pendingRestore } = statuses.get(lightId);
+  const stored = getLastKnownSettings(settings).getValue(subject);
+  const planned = sync.getPlan(lightId)?.getValue(subject);
+  return hasEqualOutput(stored, planned) || Boolean(pendingRestore && planned);
+}
+
 /** Resolves once the recall has been sent. Rejects with a `MeshError` without a connection. */
 export async function recallScene(
   context: ZoneContext,
   { sync, live, lights, poller }: LightingEngines,
   sceneId: string,
 ): Promise<void> {
-  const { document, statuses, transport, clock, operations } = context;
+  const { document, transport, clock, operations } = context;
   const getScene = (): Scene => getRecord(document.data, 'scenes', sceneId);
   const getNumber = (): number => getRecallNumber(live.getIndex().keypads, getScene().sceneNumber);
   const members = listGroupLights(live.getIndex(), listSceneGroupIds(getScene()));
   const deviceIds = members.map(({ id }) => id);
   lights.cancelCommands(deviceIds);
 
-  // A light that is storing applies the recall when it is restored. Another must hold the scene's
-  // level and colour first. The number may change while the scene is stored.
-  const subject = { kind: 'scene', sceneNumber: getNumber() } as const;
-  const storingIds = deviceIds.filter((id) => {
-    const { settings, pendingRestore } = statuses.get(id);
-    const stored = getLastKnownSettings(settings).getValue(subject);
-    const planned = sync.getPlan(id)?.getValue(subject);
-    const isReady = hasEqualOutput(stored, planned) || (pendingRestore && planned);
-    return !isReady && live.getDevice(id).isOnline !== false;
-  });
+  // The number may change while the scene is stored.
+  const storingIds = deviceIds.filter(
+    (id) => !holdsScene(context, sync, id, getNumber()) && live.getDevice(id).isOnline !== false,
+  );
   await sync.waitForDevices(storingIds);
 
   const scene = getScene();

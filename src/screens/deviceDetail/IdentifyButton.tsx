@@ -20,18 +20,22 @@ export const IdentifyButton = observer(function IdentifyButton({
 }: IdentifyButtonProps): ReactElement {
   const session = useZoneSession();
   const { clock } = useServices();
-  const { runAction, isRunning } = useAction();
+  const request = useAction();
+  const blinking = useAction();
   const identifyDevice = async (): Promise<void> => {
-    await session.identifyDevice(device.id);
-    await waitFor(clock, IDENTIFY_DURATION_S * 1000);
+    const didAnswer = await request.runAction(() => session.identifyDevice(device.id), {
+      subject: device,
+    });
+    if (didAnswer) await blinking.runAction(() => waitFor(clock, IDENTIFY_DURATION_S * 1000));
   };
   return (
     <IconButton
       icon={Zap}
       label={`Identify ${device.name}`}
-      variant={isRunning ? 'active' : variant}
+      variant={blinking.isRunning ? 'active' : variant}
+      isBusy={request.isRunning}
       isDisabled={session.connectionState !== 'connected'}
-      onPress={() => void runAction(identifyDevice, { subject: device })}
+      onPress={() => void identifyDevice()}
     />
   );
 });

@@ -8,7 +8,7 @@ import { playSelectionHaptic } from '../../ui/haptics';
 import { Chip, ChipRow } from '../../ui/inputs/Chip';
 import { TONE_ICONS } from '../../ui/status/Banner';
 import { useZoneSession } from '../common/storeHooks';
-import { useAction } from '../common/useAction';
+import { useSceneRecall } from '../scenes/useSceneRecall';
 
 const AttentionChip = observer(function AttentionChip(): ReactElement | null {
   const { zoneId, devices } = useZoneSession();
@@ -32,20 +32,15 @@ const AttentionChip = observer(function AttentionChip(): ReactElement | null {
 /** All off, the devices that need attention, and a chip that recalls each scene. */
 export const QuickActions = observer(function QuickActions(): ReactElement {
   const { lights, scenes, connectionState } = useZoneSession();
-  const { runAction } = useAction();
+  const { recallScene } = useSceneRecall();
   const isDisabled = connectionState !== 'connected';
-  const runCommand = (command: () => unknown): void => {
+  const turnAllOff = (): void => {
     playSelectionHaptic();
-    void runAction(command);
+    lights.turnAllOff();
   };
   return (
     <ChipRow>
-      <Chip
-        label="All off"
-        icon={Power}
-        isDisabled={isDisabled}
-        onPress={() => runCommand(() => lights.turnAllOff())}
-      />
+      <Chip label="All off" icon={Power} isDisabled={isDisabled} onPress={turnAllOff} />
       <AttentionChip />
       {scenes.list.map((scene) => (
         <Chip
@@ -54,7 +49,7 @@ export const QuickActions = observer(function QuickActions(): ReactElement {
           accessibilityLabel={`Recall ${scene.name}`}
           icon={scene.id === scenes.defaultSceneId ? Star : undefined}
           isDisabled={isDisabled}
-          onPress={() => runCommand(() => scenes.recall(scene.id))}
+          onPress={() => recallScene(scene)}
         />
       ))}
     </ChipRow>

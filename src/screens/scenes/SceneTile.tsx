@@ -6,7 +6,6 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Scene } from '../../domain/records/schemas';
-import { playSelectionHaptic } from '../../ui/haptics';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/inputs/IconButton';
 import { Touchable } from '../../ui/inputs/Touchable';
@@ -17,11 +16,11 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { MIN_TARGET_SIZE, radius, spacing } from '../../ui/theme/tokens';
 import { useZoneSession } from '../common/storeHooks';
-import { useAction } from '../common/useAction';
 import { useOpenScreen } from '../common/useZonePath';
 import { MESH_ERROR_MESSAGES } from '../errors/errorMessages';
 import { describeSceneEntries } from './describeScene';
 import { SceneArtwork } from './SceneArtwork';
+import { useSceneRecall } from './useSceneRecall';
 
 const ARTWORK_HEIGHT = 124;
 
@@ -44,19 +43,17 @@ export const SceneTile = observer(function SceneTile({ scene }: { scene: Scene }
   const session = useZoneSession();
   const openScreen = useOpenScreen();
   const showToast = useToast();
-  const { runAction, isRunning } = useAction();
+  const { recallScene, isRunning } = useSceneRecall();
   const isDefault = scene.id === session.scenes.defaultSceneId;
   const details = describeSceneEntries(session.data, scene.entries);
   const openEditor = (): void => openScreen('scenes', scene.id);
 
-  const recallScene = (): void => {
+  const handlePress = (): void => {
     if (scene.entries.length === 0) return openEditor();
     if (session.connectionState !== 'connected') {
       return showToast({ message: MESH_ERROR_MESSAGES.disconnected, tone: 'warning' });
     }
-    playSelectionHaptic();
-    const successMessage = `Recalled “${scene.name}”.`;
-    void runAction(() => session.scenes.recall(scene.id), { successMessage });
+    recallScene(scene);
   };
 
   return (
@@ -65,7 +62,7 @@ export const SceneTile = observer(function SceneTile({ scene }: { scene: Scene }
         role="button"
         label={`Recall ${scene.name}${isDefault ? ', the default scene' : ''}, ${details}`}
         aria-busy={isRunning}
-        onPress={isRunning ? undefined : recallScene}
+        onPress={isRunning ? undefined : handlePress}
         style={styles.recallTarget}
       >
         <View>

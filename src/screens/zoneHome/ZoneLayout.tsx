@@ -9,9 +9,11 @@ import { useKeepScreenAwake } from '../common/useKeepScreenAwake';
 import { getErrorMessage } from '../errors/errorMessages';
 import { ScreenStack } from '../shell/ScreenStack';
 import { useManualGroupsGuard } from './useManualGroupsGuard';
+import { useUnansweredToast } from './useUnansweredToast';
 
 const ZoneStack = observer(function ZoneStack(): ReactElement {
   useManualGroupsGuard();
+  useUnansweredToast();
   const { addQueue, storing } = useZoneSession();
   // Adding and storing go on under any screen, and would pause if the phone locked.
   useKeepScreenAwake(addQueue.isRunning || storing.isRunning);

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon, type IconSource } from '../Icon';
 import { useTheme } from '../theme/ThemeProvider';
 import { MIN_TARGET_SIZE, radius, type ColorName } from '../theme/tokens';
@@ -20,6 +20,8 @@ interface IconButtonProps {
   /** `surface` on the screen's background, `raised` inside a card. */
   variant?: keyof typeof VARIANT_COLORS;
   isDisabled?: boolean;
+  /** Shows a spinner in place of the icon. */
+  isBusy?: boolean;
 }
 
 export function IconButton({
@@ -28,6 +30,7 @@ export function IconButton({
   onPress,
   variant = 'surface',
   isDisabled,
+  isBusy,
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
   const { fill, content } = VARIANT_COLORS[variant];
@@ -37,10 +40,15 @@ export function IconButton({
       label={label}
       onPress={() => onPress()}
       isDisabled={isDisabled}
+      aria-busy={isBusy}
       style={styles.target}
     >
       <View style={[styles.circle, fill && { backgroundColor: colors[fill] }]}>
-        <Icon source={icon} color={content} />
+        {isBusy ? (
+          <ActivityIndicator color={colors[content]} />
+        ) : (
+          <Icon source={icon} color={content} />
+        )}
       </View>
     </Touchable>
   );

@@ -42,7 +42,36 @@ async function createOffice(kind: NodeKind = 'oneElementFixture') {
   return { site, phone, session, light, groupId, createScene, createOffTimer, openScreen };
 }
 
+it('names the group whose lights do not answer a command', async () => {
+  const { phone, openScreen } = await createOffice();
+  const user = await openScreen();
+  phone.fakeTransport.dropRate = 1;
+
+  await user.press('Office lights');
+  await user.waitForText(/^No answer from Office/, 4000);
+
+  expect(screen.getByRole('switch', { name: 'Office lights' })).toBeChecked();
+});
+
 describe('scenes', () => {
+  it.each([
+    { dropRate: 0, expectedText: 'Recalled “Evening”.' },
+    { dropRate: 1, expectedText: /^No light took “Evening”/ },
+  ])(
+    'shows $expectedText after a recall with dropRate=$dropRate',
+    async ({ dropRate, expectedText }) => {
+      const { phone, createScene, openScreen } = await createOffice();
+      createScene();
+      const user = await openScreen('scenes');
+      phone.fakeTransport.dropRate = dropRate;
+
+      await user.press(/^Recall Evening/);
+      await user.waitForText(expectedText, 15_000);
+
+      expect(screen.getAllByText(/“Evening”/)).toHaveLength(1);
+    },
+  );
+
   it('creates a scene from a group’s light', async () => {
     const { session, groupId, openScreen } = await createOffice();
     const user = await openScreen('scenes');
