@@ -5,14 +5,14 @@ import { readDetails } from '../commissioning/maintenance/deviceReads';
 import type { Diagnostics } from '../commissioning/maintenance/Diagnostics';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import { isGroupable, isLight, isSwitch } from '../domain/devices/capabilities';
-import { getShortId } from '../domain/devices/shortId';
+import { searchDevices } from '../domain/devices/searchDevices';
 import {
   moveDevices,
   renameDevice,
   setPrimaryGroup,
   updateDevice,
 } from '../domain/edits/deviceEdits';
-import { compareNames, normalizeNameForMatch } from '../domain/names';
+import { compareNames } from '../domain/names';
 import type { Device } from '../domain/records/schemas';
 import { getRecord, listDeviceGroups } from '../domain/records/selectors';
 import type { StoredStatus } from '../domain/settings/storedStatus';
@@ -76,13 +76,10 @@ export class DeviceStore {
     return flag.get();
   }
 
-  /** Sorted by name. Every word of `searchText` must be in the name or a group's name, or be the short ID or the address. */
+  /** The best matches of `searchText` first, and otherwise sorted by name. */
   listDeviceIds(filter: DeviceFilter = 'all', searchText = ''): string[] {
-    const words = normalizeNameForMatch(searchText).split(/\s+/).filter(Boolean);
-    return this.sortedDevices
-      .get()
-      .filter((device) => this.matchesFilter(device, filter) && this.matchesWords(device, words))
-      .map(({ id }) => id);
+    const devices = this.sortedDevices.get().filter((device) => this.matchesFilter(device, filter));
+    return searchDevices(this.context.document.data, devices, searchText).map(({ id }) => id);
   }
 
   rename(deviceId: string, name: string): void {
@@ -121,15 +118,5 @@ export class DeviceStore {
     if (filter !== 'ungrouped') return getDeviceCategory(device) === filter;
     const groups = listDeviceGroups(this.context.document.data, device);
     return groups.length === 0 && isGroupable(device);
-  }
-
-  private matchesWords(device: Device, words: string[]): boolean {
-    if (words.length === 0) return true;
-    const groupNames = listDeviceGroups(this.context.document.data, device).map(({ name }) => name);
-    const address = `0x${device.node.unicastAddress.toString(16).padStart(4, '0')}`;
-    const identifiers = [getShortId(device.node).toLowerCase(), address];
-    const names = normalizeNameForMatch([device.name, ...groupNames].join(' '));
-    // Whole identifiers only: the "4" of "Light 4" is in a quarter of them.
-    return words.every((word) => names.includes(word) || identifiers.includes(word));
   }
 }

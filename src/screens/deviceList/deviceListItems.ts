@@ -1,4 +1,4 @@
-import { findPrimaryGroup } from '../../domain/records/selectors';
+import { findPrimaryGroup, getRecord } from '../../domain/records/selectors';
 import type { DeviceFilter } from '../../stores/DeviceStore';
 import type { ZoneSession } from '../../stores/ZoneSession';
 import { getRowPosition, type RowPosition } from '../../ui/rows/RowGroup';
@@ -9,22 +9,26 @@ export type DeviceListItem =
 
 const UNGROUPED_SECTION = { id: 'ungrouped', name: 'Not in a group' };
 
-/** One section for each group, then the rest. A device is listed once, under its first group. */
+/**
+ * One section for each group, then the rest; during a search, in the order of their best matches.
+ * A device is listed once, under its first group.
+ */
 export function listDeviceItems(
   { data, devices, groups }: ZoneSession,
   filter: DeviceFilter,
   searchText: string,
 ): DeviceListItem[] {
-  const sections = [...groups.list, UNGROUPED_SECTION];
-  const deviceIdsBySection = new Map(sections.map(({ id }) => [id, [] as string[]]));
+  const sections = searchText.trim() === '' ? [...groups.list, UNGROUPED_SECTION] : [];
+  const deviceIdsBySection = new Map(sections.map((section) => [section, [] as string[]]));
   for (const deviceId of devices.listDeviceIds(filter, searchText)) {
-    const device = data.devices.get(deviceId);
-    const section = (device && findPrimaryGroup(data, device)) ?? UNGROUPED_SECTION;
-    deviceIdsBySection.get(section.id)?.push(deviceId);
+    const section =
+      findPrimaryGroup(data, getRecord(data, 'devices', deviceId)) ?? UNGROUPED_SECTION;
+    const deviceIds = deviceIdsBySection.get(section) ?? [];
+    deviceIds.push(deviceId);
+    deviceIdsBySection.set(section, deviceIds);
   }
 
-  return sections.flatMap(({ id, name }): DeviceListItem[] => {
-    const deviceIds = deviceIdsBySection.get(id) ?? [];
+  return [...deviceIdsBySection].flatMap(([{ id, name }, deviceIds]): DeviceListItem[] => {
     if (deviceIds.length === 0) return [];
     const rows = deviceIds.map((deviceId, index): DeviceListItem => {
       return { type: 'device', id: deviceId, position: getRowPosition(index, deviceIds.length) };
