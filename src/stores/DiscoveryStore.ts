@@ -104,15 +104,18 @@ export class DiscoveryStore {
     return this.identifying.has(uuid);
   }
 
-  /** Starts with empty lists. While a scan runs, this sorts the lists again without a new radio scan. */
+  /** Empties the lists, except for the selected devices. A running radio scan continues. */
   start(): void {
-    this.advertisements.clear();
+    for (const [uuid, advertisement] of this.advertisements) {
+      if (this.selection.has(uuid)) advertisement.seenAtMs = 0;
+      else this.advertisements.delete(uuid);
+    }
     this.identityRssis.clear();
     runInAction(() => {
       this.devices.clear();
       this.zoneDeviceRssis.clear();
-      this.selection.clear();
       this.scanningTimeMs.set(0);
+      this.updateNewDevices();
     });
     this.stopScan ??= this.context.transport.startScan((result) => this.handleResult(result));
     this.scheduleUpdate();
@@ -169,6 +172,7 @@ export class DiscoveryStore {
     const devices = uuids.flatMap((uuid) => this.devices.get(uuid) ?? []);
     runInAction(() => {
       for (const uuid of uuids) this.deleteDevice(uuid);
+      this.selection.clear();
       this.scanningTimeMs.set(0);
     });
     return devices;
@@ -177,7 +181,6 @@ export class DiscoveryStore {
   private deleteDevice(uuid: string): void {
     this.advertisements.delete(uuid);
     this.devices.delete(uuid);
-    this.selection.delete(uuid);
   }
 
   private handleResult(result: ScanResult): void {

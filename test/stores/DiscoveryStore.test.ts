@@ -31,6 +31,34 @@ describe('DiscoveryStore', () => {
     expect(discovery.uuids).toEqual([near.uuid, far.uuid]);
   });
 
+  it('keeps the selection when the scan restarts', async () => {
+    const { site, discovery } = createSite();
+    const [selected] = site.mesh.addNodes('fixture', 2);
+    discovery.start();
+    await site.clock.advanceTime(3000);
+    discovery.toggleSelection(selected.uuid);
+
+    discovery.start();
+
+    expect(discovery.selectedUuids).toEqual([selected.uuid]);
+  });
+
+  it('keeps a device selected that was out of range for a while', async () => {
+    const { site, discovery } = createSite();
+    const node = site.mesh.addNode('fixture');
+    discovery.start();
+    await site.clock.advanceTime(3000);
+    discovery.selectAll();
+    node.cutPower();
+    await site.clock.advanceTime(40_000);
+    expect(discovery.uuids).toEqual([]);
+
+    node.restorePower();
+    await site.clock.advanceTime(3000);
+
+    expect(discovery.selectedUuids).toEqual([node.uuid]);
+  });
+
   it('reports that nothing was found after 15 s', async () => {
     const { site, discovery } = createSite();
     discovery.start();

@@ -170,7 +170,9 @@ function Scan(): ReactElement {
 
 export function DiscoverScreen(): ReactElement {
   const { bluetooth } = useAppStore();
+  const { discovery } = useZoneSession();
   useEffect(() => void bluetooth.requestAccess(), [bluetooth]);
+  useEffect(() => discovery.clearSelection(), [discovery]);
   return (
     <BluetoothGate>
       <Scan />
