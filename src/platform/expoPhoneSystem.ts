@@ -1,5 +1,6 @@
 import * as Clipboard from 'expo-clipboard';
 import Constants from 'expo-constants';
+import * as Device from 'expo-device';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getCalendars } from 'expo-localization';
 import { AppState, Linking, Platform } from 'react-native';
@@ -20,6 +21,7 @@ export function createPhoneSystem(logger: Logger): PhoneSystem {
 
   return {
     appVersion: Constants.expoConfig?.version ?? 'unknown',
+    phoneModel: `${Device.manufacturer} ${Device.modelName}, ${Platform.OS} ${Device.osVersion}`,
     uses24HourClock: () => getCalendars()[0].uses24hourClock ?? false,
     getTimeZoneId: () => getCalendars()[0].timeZone,
     openSettings,

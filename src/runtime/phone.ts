@@ -32,6 +32,8 @@ export type SettingsPage = 'bluetooth' | 'appPermissions' | 'location';
 /** The remaining operating system features that the app uses. */
 export interface PhoneSystem {
   readonly appVersion: string;
+  /** The make, the model and the operating system. */
+  readonly phoneModel: string;
   uses24HourClock(): boolean;
   /** The IANA name of the time zone that the phone has now. */
   getTimeZoneId(): string | null;

@@ -65,8 +65,9 @@ export class AppStore {
   }
 
   shareLog(): Promise<void> {
-    const { files, log } = this.services;
-    const bytes = new TextEncoder().encode(log.exportText());
+    const { files, log, system } = this.services;
+    const header = `Lighting Control ${system.appVersion} on ${system.phoneModel}\n`;
+    const bytes = new TextEncoder().encode(header + log.exportText());
     return files.shareFile({ name: 'Lighting Control log.txt', mimeType: 'text/plain', bytes });
   }
 

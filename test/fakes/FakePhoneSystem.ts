@@ -4,6 +4,7 @@ import type { PhoneSystem, SettingsPage } from '../../src/runtime/phone';
 /** Records what the app asks of the operating system. */
 export class FakePhoneSystem implements PhoneSystem {
   readonly appVersion = '1.0.0';
+  readonly phoneModel = 'Google Pixel 8, android 15';
   readonly openedSettingsPages: SettingsPage[] = [];
   readonly copiedTexts: string[] = [];
   has24HourClock = true;

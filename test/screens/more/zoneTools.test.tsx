@@ -39,6 +39,16 @@ describe('More', () => {
 
     expect(phone.files.sharedFiles.map(({ name }) => name)).toEqual(['Lighting Control log.txt']);
   });
+
+  it('starts the log with the app version and the phone model', async () => {
+    const { phone, openScreen } = await createOffice();
+    const user = await openScreen('more');
+
+    await user.press(/^Export logs/);
+
+    const [firstLine] = new TextDecoder().decode(phone.files.sharedFiles[0].bytes).split('\n');
+    expect(firstLine).toBe('Lighting Control 1.0.0 on Google Pixel 8, android 15');
+  });
 });
 
 describe('Sync status', () => {
