@@ -6,11 +6,12 @@ import type { LiveState } from '../commissioning/live/LiveState';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import { allocateGroupAddresses } from '../domain/addresses/allocation';
 import { isLight } from '../domain/devices/capabilities';
-import { updateDevice } from '../domain/edits/deviceEdits';
 import {
   changeGroupMembers,
   createGroup,
+  editMembers,
   editSensorSettings,
+  type MemberEdit,
   renameGroup,
   type SensorFields,
 } from '../domain/edits/groupEdits';
@@ -125,15 +126,9 @@ export class GroupStore {
     this.document.commit([editSensorSettings(this.live.getIndex(), groupId, settings)]);
   }
 
-  /** Stores the group's settings and its members' motion options together, or neither. */
-  saveSensorForm(
-    groupId: string,
-    fields: SensorFields,
-    disableMotionByDeviceId: ReadonlyMap<string, boolean>,
-  ): void {
-    const deviceChanges = [...disableMotionByDeviceId].map(([id, disableMotion]) =>
-      updateDevice(id, { disableMotion }),
-    );
+  /** Stores the group's settings and its members' options together, or neither. */
+  saveSensorForm(groupId: string, fields: SensorFields, memberEdits: MemberEdit[] = []): void {
+    const deviceChanges = editMembers(this.document.data, groupId, memberEdits);
     const groupChange = editSensorSettings(this.live.getIndex(), groupId, fields);
     this.document.commit([groupChange, ...deviceChanges]);
   }

@@ -6,8 +6,7 @@ import { isSyncable } from '../commissioning/sync/SyncEngine';
 import { isSceneStore, listSyncSteps } from '../commissioning/sync/syncSteps';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import { type CircadianDraft, saveCircadianProfile } from '../domain/edits/circadianEdits';
-import { updateDevice } from '../domain/edits/deviceEdits';
-import { updateGroup } from '../domain/edits/groupEdits';
+import { editMembers, type MemberEdit, updateGroup } from '../domain/edits/groupEdits';
 import type { SceneEntry } from '../domain/edits/sceneEdits';
 import { listTimerGroupIds, type TimerDraft } from '../domain/edits/timerEdits';
 import { setWorkingHours } from '../domain/edits/workingHoursEdits';
@@ -24,7 +23,7 @@ export type EditDraft =
   | { type: 'timer'; id?: string; timer: TimerDraft }
   | { type: 'curve'; id: string; curve: CircadianDraft }
   | { type: 'workingHours'; id?: undefined; hours: WorkingHours }
-  | { type: 'group'; id: string; fields: Partial<Group>; disableMotionEdits?: [string, boolean][] };
+  | { type: 'group'; id: string; fields: Partial<Group>; memberEdits?: MemberEdit[] };
 
 export interface StoringEstimate {
   /** The lights that have scenes to store. */
@@ -139,9 +138,7 @@ export class StoringStore {
       case 'workingHours':
         return { changes: setWorkingHours(data, draft.hours), groupIds: [...data.groups.keys()] };
       case 'group': {
-        const deviceChanges = (draft.disableMotionEdits ?? []).map(([deviceId, disableMotion]) =>
-          updateDevice(deviceId, { disableMotion }),
-        );
+        const deviceChanges = editMembers(data, id, draft.memberEdits ?? []);
         return { changes: [updateGroup(id, draft.fields), ...deviceChanges], groupIds: [id] };
       }
     }

@@ -42,7 +42,7 @@ describe('row 6: a controller stores the regulator’s properties, but has no re
 
   test('the code check names the light that is left out', async () => {
     const { session, groupId } = await createMixedRoom();
-    session.groups.saveSensorForm(groupId, { roomType: 'openOffice' }, new Map());
+    session.groups.saveSensorForm(groupId, { roomType: 'openOffice' });
 
     expect(JSON.stringify(session.compliance.checks)).toContain(EXCEPTION);
   });

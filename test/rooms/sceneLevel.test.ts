@@ -120,7 +120,7 @@ describe('in a storage room whose scene is above the turn-on limit', () => {
   async function createBrightRoom() {
     const office = await createTestRoom({ transport: 'ble' });
     const fields = { roomType: 'storage', turnOnLevel: 70 } as const;
-    office.session.groups.saveSensorForm(office.groupId, fields, new Map());
+    office.session.groups.saveSensorForm(office.groupId, fields);
     const sceneId = office.createScene(100, 5000, 'Cleaning');
     await office.waitForSync();
     expect(office.session.compliance.checks).toMatchObject([{ status: 'passing' }]);

@@ -6,10 +6,18 @@ import type { Group, SensorSettings } from '../records/schemas';
 import { getRecord } from '../records/selectors';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
 import { DEFAULT_SENSOR_SETTINGS } from '../sensorBehaviour';
-import { setDeviceGroups } from './deviceEdits';
+import { setDeviceGroups, setPrimaryGroup, updateDevice } from './deviceEdits';
 import { canSwitchOn } from './turnOnMode';
 
 export type SensorFields = Partial<SensorSettings & Pick<Group, 'roomType' | 'turnOnRule'>>;
+
+/** What the sensor settings form changes of one member. */
+export interface MemberEdit {
+  deviceId: string;
+  disableMotion?: boolean;
+  /** Makes the group the one that sets the device's sensor behaviour. */
+  followsGroup?: boolean;
+}
 
 type NewGroup = Pick<
   Group,
@@ -34,6 +42,13 @@ export function editSensorSettings(
     throw new RuleError({ code: 'manualOnWithoutSwitch', groupName: name });
   }
   return updateGroup(groupId, fields);
+}
+
+export function editMembers(data: ZoneData, groupId: string, edits: MemberEdit[]): ZoneChange[] {
+  return edits.flatMap(({ deviceId, disableMotion, followsGroup }) => [
+    ...(followsGroup ? setPrimaryGroup(data, deviceId, groupId) : []),
+    ...(disableMotion === undefined ? [] : [updateDevice(deviceId, { disableMotion })]),
+  ]);
 }
 
 /** A group with a room type starts from that room's preset for the zone's energy code. */

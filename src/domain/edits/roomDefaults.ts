@@ -2,6 +2,7 @@
 // the order in which lights, sensors and switches join a room does not matter.
 import { compareStructural } from 'mobx';
 
+import { getLightCapabilities } from '../devices/lightCapabilities';
 import { isStoppedByButtons } from '../planning/lightInputs';
 import { listGroupLights } from '../planning/lightProfiles';
 import { createZoneIndex, findSensorControl, type ZoneIndex } from '../planning/zoneIndex';
@@ -42,16 +43,20 @@ export function updateRoomDefaults(before: ZoneData, after: ZoneData): ZoneChang
   ];
 }
 
-/** Dimming stops the timeout, so only the user may bind it to a light with motion input. */
+/**
+ * Dimming stops the timeout, so only the user may bind it to a light with motion input. It is of no
+ * use where every light only switches.
+ */
 function unbindDefaultDimming(index: ZoneIndex): ZoneChange[] {
-  const bindings = [...index.data.bindings.values()].filter(
-    ({ isDefault, action, targetId }) =>
-      isDefault &&
-      isDimAction(action) &&
-      listGroupLights(index, [targetId]).some(
-        (light) => findSensorControl(index, light)?.hasMotionInput,
-      ),
-  );
+  const onlySwitches = (light: Device): boolean =>
+    light.node.composition !== null && !getLightCapabilities(light).canDim;
+  const bindings = [...index.data.bindings.values()].filter(({ isDefault, action, targetId }) => {
+    const lights = isDefault && isDimAction(action) ? listGroupLights(index, [targetId]) : [];
+    return (
+      lights.some((light) => findSensorControl(index, light)?.hasMotionInput) ||
+      (lights.length > 0 && lights.every(onlySwitches))
+    );
+  });
   return reduceBindings(bindings, omitDimming);
 }
 

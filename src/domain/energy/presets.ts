@@ -8,12 +8,16 @@ export const TITLE_24_PARTIAL_ON_LEVEL = 80;
 
 const DIMS_BEFORE_OFF = { dimmedLevel: 40, dimmedDurationS: 2 * 60 };
 
-/** The sensor settings that a new group of `roomType` starts from. They pass `code`. */
-export function getRoomPreset(roomType: RoomType, code: EnergyCode): SensorSettings {
-  return { ...DEFAULT_SENSOR_SETTINGS, ...getRoomSettings(roomType, code) };
+/** The mode and the trim depend on the room's luminaires, and not on its use. */
+type RoomPreset = Omit<SensorSettings, 'mode' | 'highEndTrim'>;
+
+/** The sensor settings that `roomType` gives a group. They pass `code`. */
+export function getRoomPreset(roomType: RoomType, code: EnergyCode): RoomPreset {
+  const { mode, highEndTrim, ...defaults } = DEFAULT_SENSOR_SETTINGS;
+  return { ...defaults, ...getRoomSettings(roomType, code) };
 }
 
-function getRoomSettings(roomType: RoomType, code: EnergyCode): Partial<SensorSettings> {
+function getRoomSettings(roomType: RoomType, code: EnergyCode): Partial<RoomPreset> {
   const partialOnLevel = code === 'title24' ? TITLE_24_PARTIAL_ON_LEVEL : HALF_OUTPUT_LEVEL;
   switch (roomType) {
     case 'privateOffice':

@@ -21,12 +21,12 @@ import { TwoColumns } from '../../ui/screen/TwoColumns';
 import { HStack } from '../../ui/Stack';
 import { formatKelvin, formatPercent } from '../../ui/values/formatValues';
 import { SavedStatus } from '../common/SavedStatus';
+import { getLightSupport } from '../common/lightSupport';
 import { useZoneSession } from '../common/storeHooks';
 import { useLeaveConfirmation } from '../common/useLeaveConfirmation';
 import { useNowMs } from '../common/useNowMs';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { GroupRoute } from '../groups/GroupRoute';
-import { canShowCct } from '../programs/describeLimitations';
 import { LimitationsBanner } from '../programs/LimitationsBanner';
 import { SaveEstimate } from '../programs/SaveEstimate';
 import { StoringNotice } from '../programs/StoringNotice';
@@ -68,7 +68,8 @@ const CircadianEditor = observer(function CircadianEditor({
 }: {
   group: Group;
 }): ReactElement {
-  const { circadian } = useZoneSession();
+  const session = useZoneSession();
+  const { circadian } = session;
   const showToast = useToast();
   const { runEdit, capacitySheet } = useProgramEdit();
   const [editedPoints, setEditedPoints] = useState<CircadianPoint[] | null>(null);
@@ -118,7 +119,7 @@ const CircadianEditor = observer(function CircadianEditor({
         initialPoint={point ?? suggestPoint(points)}
         takenTimes={listOtherPoints(index).map(({ time }) => time)}
         minLevel={minLevel}
-        hasCct={canShowCct(limitations)}
+        support={getLightSupport(session, { type: 'group', id: group.id })}
         getEffect={(next) => getEffect(next, [...listOtherPoints(index), next])}
         onDone={(next) => setPoint(index, next)}
         onDelete={point && deletePoint}

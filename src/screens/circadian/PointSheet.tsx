@@ -6,6 +6,7 @@ import { FieldError } from '../../ui/inputs/TextField';
 import { Sheet, type SheetHandle } from '../../ui/overlays/Sheet';
 import { RowGroup } from '../../ui/rows/RowGroup';
 import { Banner } from '../../ui/status/Banner';
+import type { LightSupport } from '../common/lightSupport';
 import { DUPLICATE_POINT_MESSAGE } from '../errors/errorMessages';
 import { LightValueFields } from '../programs/LightValueFields';
 import { TimeStepper } from '../timers/TimeStepper';
@@ -17,7 +18,7 @@ interface PointSheetProps {
   /** The "HH:mm" of the curve's other points. */
   takenTimes: string[];
   minLevel: number;
-  hasCct: boolean;
+  support: LightSupport;
   getEffect: (point: CircadianPoint) => PointEffect | null;
   /** Called after `onClose`, as is `onDelete`. */
   onDone: (point: CircadianPoint) => void;
@@ -27,7 +28,7 @@ interface PointSheetProps {
 }
 
 export function PointSheet(props: PointSheetProps): ReactElement {
-  const { title, initialPoint, takenTimes, minLevel, hasCct, onDone, onDelete, onClose } = props;
+  const { title, initialPoint, takenTimes, minLevel, support, onDone, onDelete, onClose } = props;
   const sheetRef = useRef<SheetHandle>(null);
   const [point, setPoint] = useState(initialPoint);
   const isTimeTaken = takenTimes.includes(point.time);
@@ -72,7 +73,7 @@ export function PointSheet(props: PointSheetProps): ReactElement {
       <LightValueFields
         value={{ ...point, level: Math.max(minLevel, point.level) }}
         minLevel={minLevel}
-        hasCct={hasCct}
+        {...support}
         onChange={(fields) => setPoint({ ...point, ...fields })}
       />
     </Sheet>

@@ -30,17 +30,19 @@ export function formatRelativeTime(timeMs: number, nowMs: number): string {
 }
 
 /** "80% · 4000 K", "Off" or "State unknown". */
-export function formatLight({
-  level,
-  cctK,
-}: {
-  level: number | null;
-  cctK: number | null;
-}): string {
+export function formatLight(
+  {
+    level,
+    cctK,
+  }: {
+    level: number | null;
+    cctK: number | null;
+  },
+  canDim = true,
+): string {
   if (level === null) return 'State unknown';
-  return level === 0
-    ? 'Off'
-    : joinDetails(formatPercent(level), cctK !== null && formatKelvin(cctK));
+  if (level === 0) return 'Off';
+  return canDim ? joinDetails(formatPercent(level), cctK !== null && formatKelvin(cctK)) : 'On';
 }
 
 export function describeDuration(durationS: number): string {

@@ -119,7 +119,7 @@ const CodeCheck = observer(function CodeCheck(): ReactElement {
           subtitle={`What kind of room is “${roomTypeGroup.name}”? Its settings stay as they are.`}
           options={ROOM_TYPE_OPTIONS}
           onSelect={(roomType) =>
-            void runAction(() => groups.saveSensorForm(roomTypeGroup.id, { roomType }, new Map()))
+            void runAction(() => groups.saveSensorForm(roomTypeGroup.id, { roomType }))
           }
           onClose={() => setRoomTypeGroup(null)}
         />

@@ -48,8 +48,10 @@ export function CreateGroupSheet({
       groups.list.map((group) => group.name),
     );
   const { energyCode } = data.zone;
-  const settings =
-    roomType === null ? DEFAULT_SENSOR_SETTINGS : getRoomPreset(roomType, energyCode);
+  const settings = {
+    ...DEFAULT_SENSOR_SETTINGS,
+    ...(roomType && getRoomPreset(roomType, energyCode)),
+  };
 
   const createGroup = (): void => {
     try {

@@ -17,6 +17,7 @@ import { useTheme } from '../../ui/theme/ThemeProvider';
 import { MIN_TARGET_SIZE, radius, spacing } from '../../ui/theme/tokens';
 import { formatLight } from '../common/formatting';
 import { toLightAppearance } from '../common/lightAppearance';
+import { getLightSupport } from '../common/lightSupport';
 import { useZoneSession } from '../common/storeHooks';
 import { useOpenScreen } from '../common/useZonePath';
 
@@ -63,7 +64,8 @@ function ManualNotice({
 export const GroupTile = observer(function GroupTile({ group }: { group: Group }): ReactElement {
   const { colors, isLargeText } = useTheme();
   const hasRoomForIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON && !isLargeText;
-  const { groups, lights, live, storing, connectionState } = useZoneSession();
+  const session = useZoneSession();
+  const { groups, lights, live, storing, connectionState } = session;
   const openScreen = useOpenScreen();
   const target = { type: 'group', id: group.id } as const;
   const light = lights.getLight(target);
@@ -71,6 +73,8 @@ export const GroupTile = observer(function GroupTile({ group }: { group: Group }
   const { lightCount, offlineCount } = live.getGroup(group.id);
   const appearance = toLightAppearance(light);
   const isOn = isLit(appearance);
+  const { canDim } = getLightSupport(session, target);
+  const hasSlider = isOn && canDim;
   const isDisabled = connectionState !== 'connected';
 
   const details =
@@ -78,7 +82,7 @@ export const GroupTile = observer(function GroupTile({ group }: { group: Group }
       ? 'No lights yet'
       : joinDetails(
           formatCount(lightCount, 'light'),
-          formatLight(light),
+          formatLight(light, canDim),
           controlMode === 'automatic' && 'Auto',
         );
   const storingProgress = storing.getProgress(group.id);
@@ -102,7 +106,7 @@ export const GroupTile = observer(function GroupTile({ group }: { group: Group }
           role="button"
           label={[group.name, details, problem].filter(Boolean).join(', ')}
           onPress={() => openScreen('groups', group.id)}
-          style={[styles.summary, isOn && styles.summaryAboveSlider]}
+          style={[styles.summary, hasSlider && styles.summaryAboveSlider]}
         >
           {hasRoomForIcon && (
             <Icon source={LampCeiling} size={26} color={isOn ? 'onLight' : 'textSecondary'} />
@@ -122,7 +126,7 @@ export const GroupTile = observer(function GroupTile({ group }: { group: Group }
           </View>
         </Touchable>
         {lightCount > 0 && (
-          <View style={isOn && styles.toggleAboveSlider}>
+          <View style={hasSlider && styles.toggleAboveSlider}>
             <Toggle
               label={`${group.name} lights`}
               value={isOn}
@@ -133,7 +137,7 @@ export const GroupTile = observer(function GroupTile({ group }: { group: Group }
           </View>
         )}
       </HStack>
-      {isOn && (
+      {hasSlider && (
         <View style={styles.slider}>
           <LevelSlider
             label={`${group.name} brightness`}

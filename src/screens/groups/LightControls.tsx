@@ -3,8 +3,6 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import type { LightTarget } from '../../commissioning/live/CommandDelivery';
 import { isControlLimited } from '../../commissioning/live/unmanagedLights';
-import { hasModel } from '../../domain/devices/capabilities';
-import { ModelId } from '../../mesh/models';
 import { Chip } from '../../ui/inputs/Chip';
 import { Card } from '../../ui/rows/Card';
 import { BrightnessSlider } from '../../ui/sliders/BrightnessSlider';
@@ -14,6 +12,7 @@ import { Banner } from '../../ui/status/Banner';
 import { Text } from '../../ui/Text';
 import type { LightAppearance } from '../../ui/theme/lightColor';
 import { NEUTRAL_CCT_K } from '../common/lightAppearance';
+import { getLightSupport, listTargetLights } from '../common/lightSupport';
 import { useZoneSession } from '../common/storeHooks';
 import { ExactLightSheet } from './ExactLightSheet';
 
@@ -91,27 +90,19 @@ export const LightControls = observer(function LightControls({
 }: {
   target: LightTarget;
 }): ReactElement {
-  const { groups, lights, live, data, connectionState } = useZoneSession();
+  const session = useZoneSession();
+  const { groups, lights, live, connectionState } = session;
   const isGroup = target.type === 'group';
   const controlMode = isGroup ? groups.getControlMode(target.id) : lights.getLight(target).control;
-  const devices = isGroup
-    ? groups.getMembers(target.id)
-    : [data.devices.get(target.id) ?? []].flat();
-  const isLimited = devices.some((device) =>
-    isControlLimited(device, live.getReachableDevice(device)),
+  const isLimited = listTargetLights(session, target).some((light) =>
+    isControlLimited(light, live.getReachableDevice(light)),
   );
-  // The models of a light that is still being added are unknown.
-  const isSupported = (modelId: number): boolean =>
-    devices.some(
-      (device) =>
-        device.node.composition === null || hasModel(live.getReachableDevice(device), modelId),
-    );
-  const canDim = isSupported(ModelId.lightnessServer);
+  const { canDim, hasCct } = getLightSupport(session, target);
   const returnToAuto = { label: 'Back to Auto', onPress: () => lights.returnToAuto(target) };
 
   return (
     <VStack>
-      {canDim && <LightSliders target={target} hasCct={isSupported(ModelId.ctlServer)} />}
+      {canDim && <LightSliders target={target} hasCct={hasCct} />}
       {isLimited && (
         <Banner
           title="Limited control"

@@ -4,7 +4,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { isLight } from '../../domain/devices/capabilities';
 import { timesOutOnlyWithMotion } from '../../domain/devices/lightCapabilities';
 import { getSensorBehaviour } from '../../domain/planning/groupBehaviour';
-import type { SensorFields } from '../../domain/edits/groupEdits';
+import type { MemberEdit, SensorFields } from '../../domain/edits/groupEdits';
 import { applyTurnOnRule, canSwitchOn } from '../../domain/edits/turnOnMode';
 import { getRoomPreset } from '../../domain/energy/presets';
 import type { Device, Group, RoomType, SensorSettings } from '../../domain/records/schemas';
@@ -32,25 +32,31 @@ const SensorSettingsEditor = observer(function SensorSettingsEditor({
 }: {
   group: Group;
 }): ReactElement {
-  const { devices, groups, live, data } = useZoneSession();
+  const { groups, live, data } = useZoneSession();
   const { runAction } = useAction();
   const [areFieldsValid, changeInvalidFieldCount] = useFieldValidity();
   // Only edited fields are kept and saved, so a co-worker's change to another field survives.
   const [edits, setEdits] = useState<SensorFields>({});
-  const [motionEdits, setMotionEdits] = useState<ReadonlyMap<string, boolean>>(new Map());
+  const [memberEdits, setMemberEdits] = useState<Record<string, MemberEdit>>({});
 
   const members = groups.getMembers(group.id);
   const lights = useMemo(() => sortByName(members.filter(isLight)), [members]);
   const draft = { ...group, ...edits };
   const isMotionDisabled = (light: Device): boolean =>
-    motionEdits.get(light.id) ?? light.disableMotion;
+    memberEdits[light.id]?.disableMotion ?? light.disableMotion;
+  const editMember = ({ id }: Device, fields: Partial<MemberEdit>): void =>
+    setMemberEdits({ ...memberEdits, [id]: { ...memberEdits[id], ...fields, deviceId: id } });
   const hasEdits =
     !compareShallow(draft, group) ||
-    lights.some((light) => isMotionDisabled(light) !== light.disableMotion);
+    lights.some(
+      (light) =>
+        memberEdits[light.id]?.followsGroup || isMotionDisabled(light) !== light.disableMotion,
+    );
   const leaveScreen = useLeaveConfirmation(hasEdits || !areFieldsValid);
 
   const saveSettings = async (): Promise<void> => {
-    if (await runAction(() => groups.saveSensorForm(group.id, edits, motionEdits))) leaveScreen();
+    const saveForm = (): void => groups.saveSensorForm(group.id, edits, Object.values(memberEdits));
+    if (await runAction(saveForm)) leaveScreen();
   };
 
   const editFields = (fields: Partial<SensorSettings>): void => {
@@ -64,15 +70,13 @@ const SensorSettingsEditor = observer(function SensorSettingsEditor({
       roomType,
       turnOnRule: 'byRoomType',
     });
-    setEdits({ ...preset, ...turnOn });
+    setEdits({ ...edits, ...preset, ...turnOn });
   };
 
   const renderLight = (light: Device, position: RowPosition): ReactElement => {
     const row = { title: light.name, leading: <DeviceIconTile device={light} />, position };
     const primaryGroup = findPrimaryGroup(data, light);
-    if (primaryGroup && primaryGroup.id !== group.id) {
-      const followThisGroup = (): void =>
-        void runAction(() => devices.setPrimaryGroup(light.id, group.id));
+    if (primaryGroup && primaryGroup.id !== group.id && !memberEdits[light.id]?.followsGroup) {
       return (
         <Row
           {...row}
@@ -83,7 +87,7 @@ const SensorSettingsEditor = observer(function SensorSettingsEditor({
               accessibilityLabel={`Use these settings for ${light.name}`}
               variant="secondary"
               size="small"
-              onPress={followThisGroup}
+              onPress={() => editMember(light, { followsGroup: true })}
             />
           }
         />
@@ -98,7 +102,7 @@ const SensorSettingsEditor = observer(function SensorSettingsEditor({
         subtitle={isMotionDisabled(light) ? disabledText : 'Disable motion trigger'}
         accessibilityLabel={`Disable motion trigger for ${light.name}`}
         isChecked={isMotionDisabled(light)}
-        onChange={(isChecked) => setMotionEdits(new Map(motionEdits).set(light.id, isChecked))}
+        onChange={(disableMotion) => editMember(light, { disableMotion })}
       />
     );
   };
@@ -143,7 +147,7 @@ const SensorSettingsEditor = observer(function SensorSettingsEditor({
                   type: 'group',
                   id: group.id,
                   fields: edits,
-                  disableMotionEdits: [...motionEdits],
+                  memberEdits: Object.values(memberEdits),
                 }}
               />
             )}

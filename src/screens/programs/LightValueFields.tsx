@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { MAX_CCT_K, MIN_CCT_K } from '../../domain/records/schemas';
 import { Card } from '../../ui/rows/Card';
+import { ToggleRow } from '../../ui/rows/Row';
 import { RowGroup } from '../../ui/rows/RowGroup';
 import { BrightnessSlider } from '../../ui/sliders/BrightnessSlider';
 import { CctSlider } from '../../ui/sliders/CctSlider';
@@ -44,9 +45,19 @@ export function LightSteppers({
 }
 
 /** Level and colour temperature of a scene entry or a circadian point: dragged, stepped or typed. */
-export function LightValueFields(props: LightValueFieldsProps): ReactElement {
-  const { value, minLevel = 0, hasCct, onChange } = props;
+export function LightValueFields(props: LightValueFieldsProps & { canDim: boolean }): ReactElement {
+  const { value, minLevel = 0, canDim, hasCct, onChange } = props;
   const changeLevel = (level: number): void => onChange({ level: Math.max(minLevel, level) });
+  if (!canDim) {
+    return (
+      <ToggleRow
+        position="only"
+        title="On"
+        isChecked={value.level > 0}
+        onChange={(isOn) => changeLevel(isOn ? 100 : 0)}
+      />
+    );
+  }
   return (
     <>
       <BrightnessSlider value={value.level} cctK={value.cctK} onChange={changeLevel} />

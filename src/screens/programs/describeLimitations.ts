@@ -54,8 +54,3 @@ export function describeLimitations(
         `${describeShare(limitations[limitation], limitations.lightCount)} ${phrase}.`,
     );
 }
-
-/** True for a group without lights too, since its future lights may have the capability. */
-export function canShowCct({ lightCount, withoutCct }: LightLimitations): boolean {
-  return lightCount === 0 || withoutCct < lightCount;
-}

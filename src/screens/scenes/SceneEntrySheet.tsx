@@ -4,8 +4,8 @@ import type { SceneEntry } from '../../domain/edits/sceneEdits';
 import { FIXTURE_CAPACITY } from '../../domain/programs/capacity';
 import { Sheet, type SheetHandle } from '../../ui/overlays/Sheet';
 import { Banner } from '../../ui/status/Banner';
+import { getLightSupport } from '../common/lightSupport';
 import { useZoneSession } from '../common/storeHooks';
-import { canShowCct } from '../programs/describeLimitations';
 import { LightValueFields } from '../programs/LightValueFields';
 import { LimitationsBanner } from '../programs/LimitationsBanner';
 import { CurrentLightButton } from './CurrentLightButton';
@@ -24,7 +24,8 @@ export const SceneEntrySheet = observer(function SceneEntrySheet({
   draft,
   onClose,
 }: SceneEntrySheetProps): ReactElement {
-  const { scenes, data } = useZoneSession();
+  const session = useZoneSession();
+  const { scenes, data } = session;
   const sheetRef = useRef<SheetHandle>(null);
   const { groupId } = entry;
   const limitations = scenes.getLimitations([groupId]);
@@ -47,7 +48,7 @@ export const SceneEntrySheet = observer(function SceneEntrySheet({
     >
       <LightValueFields
         value={entry}
-        hasCct={canShowCct(limitations)}
+        {...getLightSupport(session, { type: 'group', id: groupId })}
         onChange={(fields) => draft.changeEntry({ ...entry, ...fields })}
       />
       {limitText !== null && <Banner message={limitText} />}

@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import type { SceneEntry } from '../../domain/edits/sceneEdits';
 import { GradientFill } from '../../ui/GradientFill';
 import { Icon } from '../../ui/Icon';
+import { Toggle } from '../../ui/inputs/Toggle';
 import { Touchable } from '../../ui/inputs/Touchable';
 import { LevelSlider } from '../../ui/sliders/LevelSlider';
-import { VStack } from '../../ui/Stack';
+import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { getLightGradient } from '../../ui/theme/lightColor';
 import { useTheme } from '../../ui/theme/ThemeProvider';
@@ -19,6 +20,7 @@ interface SceneEntryTileProps {
   entry: SceneEntry;
   /** The levels that the group's lights reach. */
   levels: number[];
+  canDim: boolean;
   onChange: (entry: SceneEntry) => void;
   onPress: () => void;
 }
@@ -28,6 +30,7 @@ export function SceneEntryTile({
   groupName,
   entry,
   levels,
+  canDim,
   onChange,
   onPress,
 }: SceneEntryTileProps): ReactElement {
@@ -40,30 +43,44 @@ export function SceneEntryTile({
   return (
     <View style={[styles.tile, { backgroundColor: colors.surface }]}>
       {isOn && <GradientFill colors={getLightGradient(light)} />}
-      <Touchable
-        role="button"
-        label={[`Adjust ${groupName}`, formatLight(light), limitText].filter(Boolean).join(', ')}
-        onPress={onPress}
-        style={styles.summary}
-      >
-        <VStack gap="none" fill>
-          <Text variant="cardTitle" color={textColor}>
-            {groupName}
-          </Text>
-          <Text variant="secondary" color={detailColor} isTabular>
-            {formatLight(light)}
-          </Text>
-        </VStack>
-        <Icon source={SlidersHorizontal} color={textColor} />
-      </Touchable>
-      <View style={styles.slider}>
-        <LevelSlider
-          label={`${groupName} level`}
-          value={entry.level}
-          isOnLight={isOn}
-          onChange={(level) => onChange({ ...entry, level })}
-        />
-      </View>
+      <HStack gap="none" style={styles.header}>
+        <Touchable
+          role="button"
+          label={[`Adjust ${groupName}`, formatLight(light, canDim), limitText]
+            .filter(Boolean)
+            .join(', ')}
+          onPress={onPress}
+          style={[styles.summary, !canDim && styles.summaryWithoutSlider]}
+        >
+          <VStack gap="none" fill>
+            <Text variant="cardTitle" color={textColor}>
+              {groupName}
+            </Text>
+            <Text variant="secondary" color={detailColor} isTabular>
+              {formatLight(light, canDim)}
+            </Text>
+          </VStack>
+          {canDim && <Icon source={SlidersHorizontal} color={textColor} />}
+        </Touchable>
+        {!canDim && (
+          <Toggle
+            label={`${groupName} on`}
+            value={isOn}
+            isOnLight
+            onChange={(value) => onChange({ ...entry, level: value ? 100 : 0 })}
+          />
+        )}
+      </HStack>
+      {canDim && (
+        <View style={styles.slider}>
+          <LevelSlider
+            label={`${groupName} level`}
+            value={entry.level}
+            isOnLight={isOn}
+            onChange={(level) => onChange({ ...entry, level })}
+          />
+        </View>
+      )}
       {limitText !== null && (
         <Text variant="secondary" color={detailColor} style={styles.limit}>
           {limitText}
@@ -75,13 +92,16 @@ export function SceneEntryTile({
 
 const styles = StyleSheet.create({
   tile: { marginBottom: spacing.sm, borderRadius: radius.tile, overflow: 'hidden' },
+  header: { paddingRight: spacing.lg },
   summary: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingHorizontal: spacing.lg,
+    paddingLeft: spacing.lg,
     paddingTop: spacing.md,
   },
+  summaryWithoutSlider: { paddingBottom: spacing.md },
   limit: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   slider: { paddingHorizontal: spacing.lg },
 });

@@ -5,6 +5,7 @@ import { IconTile } from '../../ui/IconTile';
 import { Row } from '../../ui/rows/Row';
 import type { ScreenChromeProps } from '../../ui/screen/ScreenFrame';
 import { createSection, SectionListScreen, type ListItem } from '../../ui/screen/SectionListScreen';
+import { getLightSupport } from '../common/lightSupport';
 import { useZoneSession } from '../common/storeHooks';
 import { SceneEntryTile } from './SceneEntryTile';
 import type { SceneEntriesDraft } from './useSceneEntries';
@@ -22,7 +23,8 @@ export const SceneGroupList = observer(function SceneGroupList({
   onOpenEntry,
   ...screen
 }: SceneGroupListProps): ReactElement {
-  const { groups, data } = useZoneSession();
+  const session = useZoneSession();
+  const { groups, data } = session;
   const includedIds = new Set(draft.entries.map(({ groupId }) => groupId));
   const otherGroups = groups.list.filter(({ id }) => !includedIds.has(id));
 
@@ -35,6 +37,7 @@ export const SceneGroupList = observer(function SceneGroupList({
         groupName={data.groups.get(entry.groupId)?.name ?? ''}
         entry={entry}
         levels={draft.listLevels(entry)}
+        canDim={getLightSupport(session, { type: 'group', id: entry.groupId }).canDim}
         onChange={draft.changeEntry}
         onPress={() => onOpenEntry(entry.groupId)}
       />

@@ -135,7 +135,9 @@ export const ButtonSheet = observer(function ButtonSheet({
           />
         ))}
       </HStack>
-      {!action && <Footnote>This button only dims, and this fixture can’t be dimmed.</Footnote>}
+      {!action && (
+        <Footnote>{`This button only dims, and this ${targetType} can’t be dimmed.`}</Footnote>
+      )}
       {target && action && <Footnote>{describePress(device, action, target.label)}</Footnote>}
       {action && stopsTimeout(action) && (
         <DimWarning

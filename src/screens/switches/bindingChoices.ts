@@ -50,6 +50,12 @@ export function listTargets(
   }
 }
 
+function listTargetLights(index: ZoneIndex, targetId: string | null): Device[] {
+  if (targetId === null) return [];
+  const fixture = index.data.devices.get(targetId);
+  return fixture ? [fixture] : listGroupLights(index, [targetId]);
+}
+
 /** The button's actions that the draft's target can carry out. */
 export function listActions(
   index: ZoneIndex,
@@ -57,16 +63,13 @@ export function listActions(
   { targetType, targetId }: ButtonDraft,
 ): ButtonAction[] {
   if (targetType === 'scene') return actions.filter((action) => action === 'recall');
-  const fixture = targetId === null ? undefined : index.data.devices.get(targetId);
-  const canDim = fixture === undefined || followsDimming(index, fixture);
+  const lights = listTargetLights(index, targetId);
+  const canDim = lights.length === 0 || lights.some((light) => followsDimming(index, light));
   return actions.filter((action) => action !== 'recall' && (canDim || !isDimAction(action)));
 }
 
 export function isTargetStoppedByDimming(index: ZoneIndex, { targetId }: ButtonDraft): boolean {
-  if (targetId === null) return false;
-  const fixture = index.data.devices.get(targetId);
-  const lights = fixture ? [fixture] : listGroupLights(index, [targetId]);
-  return lights.some((light) => isStoppedByDimming(index, light));
+  return listTargetLights(index, targetId).some((light) => isStoppedByDimming(index, light));
 }
 
 /** The present binding, or the switch's own group for a button that has none. */

@@ -14,6 +14,7 @@ import type {
 } from '../../../src/domain/records/schemas';
 import { createZone } from '../../../src/domain/records/stampedZone';
 import type { ZoneData } from '../../../src/domain/records/zoneData';
+import { DEFAULT_SENSOR_SETTINGS } from '../../../src/domain/sensorBehaviour';
 import { ModelId } from '../../../src/mesh/models';
 import { SeededRandom } from '../../fakes/SeededRandom';
 
@@ -39,6 +40,7 @@ export class SampleRoom {
     const zone = { ...createZone('Office', new SeededRandom(1), 0), energyCode: code };
     this.data = { ...mapCollections(() => new Map()), zone, removedDevices: new Map() };
     this.put('groups', {
+      ...DEFAULT_SENSOR_SETTINGS,
       ...getRoomPreset(roomType, code),
       id: ROOM_ID,
       name: 'Room',

@@ -2,11 +2,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 import { getZonePath } from '../../../src/screens/common/useZonePath';
 import { renderApp, SLIDER_WIDTH } from '../../support/renderApp';
+import { createTestRoom } from '../../support/testRoom';
 import { createTestSite, findDevice } from '../../support/testSite';
 
-/** A zone whose "Office" group has two lit fixtures in Auto and a ceiling sensor. */
 const OTHER_ZONE_FILE = 'test/files/samples/format1.zone.json.gz';
 
+/** A zone whose "Office" group has two lit fixtures in Auto and a ceiling sensor. */
 async function createOffice() {
   const site = createTestSite({ transport: 'fake' });
   const phone = site.createPhoneWithZone();
@@ -101,6 +102,50 @@ describe('Groups tab', () => {
   });
 });
 
+describe('A group whose lights only switch', () => {
+  async function createRelayRoom() {
+    const room = await createTestRoom({ kinds: ['onOffFixture', 'wallSwitch'] });
+    const openScreen = (...segments: string[]) =>
+      renderApp(room.site, room.phone, getZonePath(room.zoneId, ...segments));
+    return { ...room, openScreen };
+  }
+
+  it('has no slider on its tile while it is on', async () => {
+    const user = await (await createRelayRoom()).openScreen();
+
+    await user.press('Office lights');
+
+    expect(screen.getByRole('switch', { name: 'Office lights' })).toBeChecked();
+    expect(screen.queryByRole('adjustable')).toBeNull();
+  });
+
+  it('has a toggle in a scene', async () => {
+    const { session, createScene, openScreen } = await createRelayRoom();
+    const user = await openScreen('scenes', createScene(100));
+
+    await user.press('Office on');
+    await user.press('Save');
+
+    expect(session.scenes.list[0].entries).toMatchObject([{ level: 0 }]);
+  });
+
+  it('gets no dim button by default', async () => {
+    const { session } = await createRelayRoom();
+
+    expect([...session.data.bindings.values()].map(({ action }) => action)).toEqual(['on', 'off']);
+  });
+
+  it('is offered no dim action for a button', async () => {
+    const { nodes, getDeviceId, openScreen } = await createRelayRoom();
+    const user = await openScreen('devices', getDeviceId(nodes[1]), 'buttons');
+
+    await user.press('Button 1');
+
+    expect(screen.getByRole('radio', { name: 'Turn on' })).toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { name: 'Dim up' })).toBeNull();
+  });
+});
+
 describe('Setup guide', () => {
   it('still asks for the check after its screen was only opened', async () => {
     const { phone, renderGroupsTab } = await createOffice();
@@ -187,6 +232,36 @@ describe('Sensor settings', () => {
     await user.press('Back');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('keeps the high-end trim and Independent when a room type is chosen', async () => {
+    const { phone, groupId, renderGroup } = await createOffice();
+    phone.session.groups.updateSensorSettings(groupId, { mode: 'independent' });
+    const user = await renderGroup('sensors');
+    await user.typeText('High-end trim', '80');
+
+    for (const name of [/^Room type/, 'Storage', 'Save']) await user.press(name);
+
+    expect(phone.session.data.groups.get(groupId)).toMatchObject({
+      occupancyTimeoutS: 300,
+      mode: 'independent',
+      highEndTrim: 80,
+    });
+  });
+
+  it.each([
+    ['Save', ['Save'], true],
+    ['Discard', ['Back', 'Discard'], false],
+  ])('decides "Use these" with %s', async (_choice, buttonNames, isFollowing) => {
+    const { phone, fixtures, groupId, renderGroup } = await createOffice();
+    const { id, name } = findDevice(phone, fixtures[0]);
+    phone.session.devices.setPrimaryGroup(id, phone.session.groups.create('Floor'));
+    const user = await renderGroup('sensors');
+
+    await user.press(`Use these settings for ${name}`);
+    for (const buttonName of buttonNames) await user.press(buttonName);
+
+    expect(findDevice(phone, fixtures[0]).groupIds[0] === groupId).toBe(isFollowing);
   });
 
   it('disables the motion trigger of one light only', async () => {

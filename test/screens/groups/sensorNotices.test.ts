@@ -68,7 +68,7 @@ it('says once that a Telink light has no timeout while its motion trigger is dis
   );
   const [light] = groups.getMembers(groupId);
 
-  groups.saveSensorForm(groupId, {}, new Map([[light.id, true]]));
+  groups.saveSensorForm(groupId, {}, [{ deviceId: light.id, disableMotion: true }]);
 
   expect(listNotices()).toEqual([expect.stringContaining('1 light has no timeout')]);
 });

@@ -92,7 +92,7 @@ it('says that a circadian point in working hours lights an empty room', async ()
 
 it("says when a stairwell's curve switches the lights off", async () => {
   const { session, groupId, openScreen } = await createOffice();
-  session.groups.saveSensorForm(groupId, { roomType: 'stairwell' }, new Map());
+  session.groups.saveSensorForm(groupId, { roomType: 'stairwell' });
 
   await openScreen('groups', groupId, 'circadian');
 
