@@ -18,17 +18,13 @@ import { getRecordName, listReferences, removeReferences } from '../domain/recor
 import { DATA_FORMAT, zoneSchema } from '../domain/records/schemas';
 import {
   createStampedZone,
+  deriveZoneHistory,
   listRecords,
   toZoneData,
   type ZoneFileContent,
   type StampedZone,
 } from '../domain/records/stampedZone';
-import {
-  compareByCreation,
-  getLatestRevision,
-  type Stamped,
-  stampsSchema,
-} from '../domain/records/stamps';
+import { compareByCreation, type Stamped, stampsSchema } from '../domain/records/stamps';
 import { settingStateSchema } from '../domain/settings/settingState';
 import type { StoredStatus } from '../domain/settings/storedStatus';
 import { mapInSteps, type Steps } from '../runtime/steps';
@@ -94,7 +90,6 @@ export function* parseZoneFile(json: JsonObject, format: number): Steps<ZoneFile
     parseValue(settingStateSchema, input, `settings[${index}]`),
   );
   const statuses = new Map<string, StoredStatus>();
-  let revision = Math.max(state.zone.record.revision, getLatestRevision(state.zone.stamps));
 
   for (const collection of COLLECTION_NAMES) {
     const records = state.records[collection];
@@ -105,15 +100,14 @@ export function* parseZoneFile(json: JsonObject, format: number): Steps<ZoneFile
         const { id } = stamped.record;
         if (records.has(id)) throw new ImportError({ code: 'duplicateId', path });
         records.set(id, stamped);
-        revision = Math.max(revision, getLatestRevision(stamped.stamps));
         if (collection === 'devices' && !isDeleted) {
           statuses.set(id, parseStatus(input, settingStates, path));
         }
       });
     }
   }
-  parseValue(z.int().max(MAX_FILE_REVISION), revision, 'zone.revision');
-  state.zone = { ...state.zone, record: { ...state.zone.record, revision } };
+  state.zone = { ...state.zone, record: deriveZoneHistory(state) };
+  parseValue(z.int().max(MAX_FILE_REVISION), state.zone.record.revision, 'zone.revision');
 
   assertKnownReferences(state);
   yield;

@@ -1,18 +1,14 @@
 import { type IObservableValue, observable, runInAction, untracked } from 'mobx';
 
-import { checkKeypadNumbers } from '../domain/edits/keypadEdits';
-import { affectsRoomDefaults, updateRoomDefaults } from '../domain/edits/roomDefaults';
-import { checkListCapacities } from '../domain/planning/capacity';
-import { checkProgramCapacity } from '../domain/planning/programCapacity';
+import { checkCapacities, prepareEdit } from '../domain/edits/prepareEdit';
 import type { Reference } from '../domain/records/collections';
 import type { Device } from '../domain/records/schemas';
 import {
   applyPatch,
+  type Author,
   copyZone,
-  createPatch,
   joinDevice,
   listRecords,
-  toZoneData,
   type ZonePatch,
   type ZoneFileContent,
   type StampedZone,
@@ -35,6 +31,7 @@ import {
   encodeZone,
   encodeZoneRecord,
   readCounts,
+  readZone,
   type ZoneCounts,
 } from './zoneRecords';
 
@@ -43,13 +40,6 @@ export interface ZoneChangeEvent {
   changed: Reference[];
   /** Whether the zone's own fields changed. */
   hasZoneChanged: boolean;
-}
-
-interface PreparedEdit {
-  changes: ZoneChange[];
-  patch: ZonePatch;
-  /** The zone with `patch`. The first call takes time proportional to the zone. */
-  getAfter: () => ZoneData;
 }
 
 export interface DocumentEnvironment {
@@ -69,6 +59,8 @@ export class ZoneDocument {
   private readonly view: ObservableZoneData;
   private readonly countsBox: IObservableValue<ZoneCounts>;
   private readonly changeEvents = new Emitter<ZoneChangeEvent>();
+  /** False for a zone of formats 1 to 3, whose `latestEdits` come from stamps that an edit replaces. */
+  private hasStoredLatestEdits: boolean;
 
   constructor(
     private readonly state: StampedZone,
@@ -88,6 +80,7 @@ export class ZoneDocument {
     this.view = new ObservableZoneData(state);
     runInAction(() => this.view.applyPatch(state));
     this.data = this.view.data;
+    this.hasStoredLatestEdits = Boolean(readZone(records)?.record.latestEdits.length);
     const counts = this.countRecords(state, readCounts(records)?.exportedRevision ?? 0);
     this.countsBox = observable.box(counts, { deep: false });
   }
@@ -114,15 +107,15 @@ export class ZoneDocument {
    * Adds the room defaults that follow from them, and refuses what the lights cannot hold.
    */
   commit(changes: ZoneChange[], statuses = new Map<string, StoredStatus>()): void {
-    const edit = untracked(() => this.addRoomDefaults(this.prepareEdit(changes)));
+    const edit = untracked(() => prepareEdit(this.state, this.data, changes, this.getAuthor()));
     if (edit === null) return;
-    untracked(() => this.checkCapacities(edit));
+    untracked(() => checkCapacities(this.data, edit));
     this.storePatch(edit.patch, 'edit', statuses);
   }
 
   /** The zone as `commit` would leave it. Stores nothing, and checks no capacity. */
   previewEdit(changes: ZoneChange[]): ZoneData {
-    return this.addRoomDefaults(this.prepareEdit(changes))?.getAfter() ?? this.data;
+    return prepareEdit(this.state, this.data, changes, this.getAuthor())?.getAfter() ?? this.data;
   }
 
   /** Stores a merge. Capacities are not checked: another phone's work is never refused. */
@@ -169,28 +162,8 @@ export class ZoneDocument {
     return groupIds.length > 0 && groupIds.every((id) => this.records.isUnreadable(`groups/${id}`));
   }
 
-  /** Returns null when `changes` alter nothing. */
-  private prepareEdit(changes: ZoneChange[]): PreparedEdit | null {
-    const { installationId, environment } = this;
-    const author = { installationId, timeMs: environment.clock.getTimeMs() };
-    const patch = createPatch(this.state, changes, author);
-    if (patch === null) return null;
-    let after: ZoneData | undefined;
-    const getAfter = (): ZoneData =>
-      (after ??= toZoneData(applyPatch(this.copyStampedZone(), patch)));
-    return { changes, patch, getAfter };
-  }
-
-  private addRoomDefaults(edit: PreparedEdit | null): PreparedEdit | null {
-    if (edit === null || !affectsRoomDefaults(edit.changes)) return edit;
-    const defaults = updateRoomDefaults(this.data, edit.getAfter());
-    return defaults.length === 0 ? edit : this.prepareEdit([...edit.changes, ...defaults]);
-  }
-
-  private checkCapacities({ changes, getAfter }: PreparedEdit): void {
-    checkKeypadNumbers(this.data, getAfter, changes);
-    checkProgramCapacity(this.data, getAfter, changes);
-    checkListCapacities(this.data, getAfter, changes);
+  private getAuthor(): Author {
+    return { installationId: this.installationId, timeMs: this.environment.clock.getTimeMs() };
   }
 
   private storePatch(
@@ -211,7 +184,7 @@ export class ZoneDocument {
     const hasNewCounts = origin === 'import' || !isSameValue(counts, previousCounts);
     // Renaming a record changes neither the zone nor its counts, and is then a single write.
     this.records.writeAll([
-      ...(hasZoneChanged ? [encodeZone(patch.zone)] : []),
+      ...(hasZoneChanged || !this.hasStoredLatestEdits ? [encodeZone(patch.zone)] : []),
       ...changedRecords.map(({ collection, stamped }) =>
         encodeZoneRecord(collection, stamped, patch.zone.record.updatedAt),
       ),
@@ -221,6 +194,7 @@ export class ZoneDocument {
       ...this.identity.listUnstoredEntries(),
     ]);
     this.identity.markStored();
+    this.hasStoredLatestEdits = true;
 
     applyPatch(this.state, patch);
     const changed = changedRecords.map(({ collection, stamped }) => ({

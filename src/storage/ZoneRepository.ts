@@ -4,7 +4,7 @@ import { createCreatorInstallation } from '../domain/addresses/allocation';
 import { ZONE_STORAGE_MIGRATIONS } from '../domain/migrations/migrations';
 import type { Zone } from '../domain/records/schemas';
 import { createStampedZone, createZone } from '../domain/records/stampedZone';
-import { createStamp, createStamped, type Stamped } from '../domain/records/stamps';
+import { createStamped, ORIGIN_STAMP, type Stamped } from '../domain/records/stamps';
 import type { KeyValueStore } from '../runtime/keyValueStore';
 import { StorageError } from './errors';
 import { LocalValues } from './LocalValues';
@@ -61,12 +61,14 @@ export class ZoneRepository {
 
   createZone(name: string, timeZone?: string): ZoneDocument {
     const { random, clock } = this.environment;
-    const stamp = createStamp(0, '');
-    const zone = createStamped({ ...createZone(name, random, clock.getTimeMs()), timeZone }, stamp);
+    const zone = createStamped(
+      { ...createZone(name, random, clock.getTimeMs()), timeZone },
+      ORIGIN_STAMP,
+    );
     const document = this.prepareZone(zone);
     const installation = createCreatorInstallation(document.installationId);
     const patch = createStampedZone(zone);
-    patch.records.installations.set(installation.id, createStamped(installation, stamp));
+    patch.records.installations.set(installation.id, createStamped(installation, ORIGIN_STAMP));
     document.commitImport(patch);
     return document;
   }

@@ -9,19 +9,15 @@ import {
 import { type Zone, zoneSchema } from '../domain/records/schemas';
 import {
   createStampedZone,
+  deriveZoneHistory,
   type StampedRecord,
   type StampedZone,
 } from '../domain/records/stampedZone';
-import {
-  compareByCreation,
-  getLatestRevision,
-  type Stamped,
-  stampsSchema,
-} from '../domain/records/stamps';
+import { compareByCreation, type Stamped, stampsSchema } from '../domain/records/stamps';
 import { encodeRecord, type RecordEntry, type RecordStore } from './RecordStore';
 
-// The zone's revision and `updatedAt` are derived from its records when it is opened. An edit of
-// one record is therefore a single write.
+// The zone's `revision`, `latestEdits` and `updatedAt` are derived from its records when it is opened.
+// An edit of one record is therefore a single write.
 
 export const ZONE_KEY = 'zone';
 export const COUNTS_KEY = 'counts';
@@ -78,7 +74,7 @@ export function encodeZoneRecord(
 export function readStampedZone(records: RecordStore, zone: Stamped<Zone>): StampedZone {
   const state = createStampedZone(zone);
   const keys = records.listKeys();
-  let { revision, updatedAt } = zone.record;
+  let { updatedAt } = zone.record;
 
   for (const collection of COLLECTION_NAMES) {
     const storedRecords = keys
@@ -87,10 +83,9 @@ export function readStampedZone(records: RecordStore, zone: Stamped<Zone>): Stam
       .sort(compareByCreation);
     for (const { record, stamps, isDeleted, savedAt } of storedRecords) {
       state.records[collection].set(record.id, { record, stamps, isDeleted });
-      revision = Math.max(revision, getLatestRevision(stamps));
       updatedAt = Math.max(updatedAt, savedAt);
     }
   }
-  state.zone = { ...zone, record: { ...zone.record, revision, updatedAt } };
+  state.zone = { ...zone, record: { ...deriveZoneHistory(state), updatedAt } };
   return state;
 }

@@ -13,6 +13,7 @@ import {
   getFieldStamp,
   isSameValue,
   listFieldNames,
+  listLatestEdits,
   type Stamp,
   type Stamped,
 } from '../records/stamps';
@@ -51,6 +52,7 @@ function mergeZone(local: Stamped<Zone>, remote: Stamped<Zone>): Stamped<Zone> {
     ...merged.record,
     ivIndex: Math.max(local.record.ivIndex, remote.record.ivIndex),
     revision: Math.max(local.record.revision, remote.record.revision),
+    latestEdits: listLatestEdits([...local.record.latestEdits, ...remote.record.latestEdits]),
     updatedAt: Math.max(local.record.updatedAt, remote.record.updatedAt),
   };
   return { ...merged, record };
@@ -96,7 +98,8 @@ function isRemoteLater(local: Stamped<object>, remote: Stamped<object>, field: s
   const localStamp = getFieldStamp(local.stamps, field);
   const remoteStamp = getFieldStamp(remote.stamps, field);
   if (localStamp !== remoteStamp) return remoteStamp > localStamp;
-  // Equal stamps with different values come from an edited file. Any fixed order converges.
+  // Equal stamps with different values come from an edited file, or from what each phone allocated
+  // for a predefined record. Any fixed order converges.
   if (field === 'isDeleted') return remote.isDeleted;
   const localValue = getField(local.record, field);
   const remoteValue = getField(remote.record, field);

@@ -37,10 +37,15 @@ export function mergeLists(
   local: Stamped<object>,
   remote: Stamped<object>,
 ): unknown[] {
-  // Items of one edit take their order from the longer list, in case the other lost one.
+  // Items of one edit take their order from the longer list, in case the other lacks one.
+  const getOrder = (items: Map<string, unknown>): string => [...items.keys()].join();
   const sides = [local, remote]
     .map((stamped) => ({ stamped, items: indexItems(stamped.record, field, list) }))
-    .sort((first, second) => second.items.size - first.items.size);
+    .sort(
+      (first, second) =>
+        second.items.size - first.items.size ||
+        (getOrder(first.items) < getOrder(second.items) ? -1 : 1),
+    );
 
   const winners = new Map<string, { item: unknown; added: Stamp; version: string }>();
   for (const { stamped, items } of sides) {

@@ -14,6 +14,7 @@ import {
   uint16Schema,
   unicastAddressSchema,
 } from './fieldSchemas';
+import { editIdSchema } from './stamps';
 
 export * from './deviceSchemas';
 export { levelSchema, MAX_CCT_K, MIN_CCT_K, timestampSchema } from './fieldSchemas';
@@ -59,6 +60,8 @@ export const zoneSchema = z.object({
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
   revision: z.int().min(0).max(MAX_REVISION),
+  /** The last edit of each installation that this copy of the zone has seen. */
+  latestEdits: z.array(editIdSchema).default([]),
   defaultSceneId: idSchema.nullable(),
   energyCode: energyCodeSchema,
   /** The IANA time zone of every timer and curve. `ZoneClock` finds one for a zone that lacks it. */

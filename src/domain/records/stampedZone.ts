@@ -14,7 +14,19 @@ import {
 } from './collections';
 import { listItemStampKeys } from './listFields';
 import { type Device, type DeviceRecord, type NodeRecord, type Zone, zoneSchema } from './schemas';
-import { createStamp, createStamped, listChangedFields, type Stamp, type Stamped } from './stamps';
+import {
+  createEditId,
+  createStamp,
+  createStamped,
+  type EditId,
+  getFieldStamp,
+  getStampRevision,
+  listChangedFields,
+  listLatestEdits,
+  listStamps,
+  ORIGIN_STAMP,
+  type Stamped,
+} from './stamps';
 import type { Collections, ZoneChange, ZoneData } from './zoneData';
 
 export type StampedRecord = Stamped<AnyRecord>;
@@ -41,6 +53,11 @@ export interface Author {
   timeMs: number;
 }
 
+interface Edit {
+  id: EditId;
+  timeMs: number;
+}
+
 export function createZone(name: string, random: RandomSource, timeMs: number): Zone {
   return {
     id: createUuid(random),
@@ -53,6 +70,7 @@ export function createZone(name: string, random: RandomSource, timeMs: number): 
     createdAt: timeMs,
     updatedAt: timeMs,
     revision: 0,
+    latestEdits: [],
     defaultSceneId: null,
     energyCode: 'iecc2021',
   };
@@ -83,6 +101,18 @@ export function listRecords(
     state.records[collection].forEach((stamped) => records.push({ collection, stamped }));
   }
   return records;
+}
+
+/** The zone's record, with a `revision` and `latestEdits` that cover every stamp in `state`. */
+export function deriveZoneHistory(state: StampedZone): Zone {
+  const { record, stamps } = state.zone;
+  const latestEdits = listLatestEdits([
+    ...record.latestEdits,
+    ...listStamps(stamps),
+    ...listRecords(state).flatMap(({ stamped }) => listStamps(stamped.stamps)),
+  ]);
+  const revision = Math.max(record.revision, getStampRevision(latestEdits.at(-1) ?? ORIGIN_STAMP));
+  return { ...record, revision, latestEdits };
 }
 
 /** Undefined when the node is unknown. A device counts as deleted when its node is. */
@@ -124,14 +154,14 @@ export function createPatch(
   author: Author,
 ): ZonePatch | null {
   const revision = state.zone.record.revision + 1;
-  const stamp = createStamp(revision, author.installationId);
+  const edit = { id: createEditId(revision, author.installationId), timeMs: author.timeMs };
   const patch = createStampedZone(state.zone);
   let hasChanged = false;
 
   for (const change of changes) {
     if (change.type === 'updateZone') {
       const zone = zoneSchema.parse({ ...patch.zone.record, ...change.fields });
-      const after = updateStamped(patch.zone, zone, false, stamp);
+      const after = updateStamped(patch.zone, zone, false, edit);
       hasChanged ||= after !== patch.zone;
       patch.zone = after;
       continue;
@@ -139,35 +169,40 @@ export function createPatch(
     const id = change.type === 'put' ? change.record.id : change.id;
     const before =
       patch.records[change.collection].get(id) ?? state.records[change.collection].get(id);
-    const after = applyRecordChange(before, change, stamp);
+    const after = applyRecordChange(before, change, edit);
     if (after === undefined || after === before) continue;
     patch.records[change.collection].set(id, after);
     hasChanged = true;
   }
   if (!hasChanged) return null;
   const updatedAt = Math.max(author.timeMs, state.zone.record.updatedAt);
-  patch.zone = { ...patch.zone, record: { ...patch.zone.record, revision, updatedAt } };
+  const latestEdits = listLatestEdits([...state.zone.record.latestEdits, edit.id]);
+  const record = { ...patch.zone.record, revision, updatedAt, latestEdits };
+  patch.zone = { ...patch.zone, record };
   return patch;
 }
 
 function applyRecordChange(
   before: StampedRecord | undefined,
   change: Exclude<ZoneChange, { type: 'updateZone' }>,
-  stamp: Stamp,
+  edit: Edit,
 ): StampedRecord | undefined {
   const collection = getCollection(change.collection);
   const { schema } = collection;
-  if (change.type === 'delete') return before && updateStamped(before, before.record, true, stamp);
+  if (change.type === 'delete') return before && updateStamped(before, before.record, true, edit);
   if (change.type === 'put') {
     const record = schema.parse(change.record);
-    if (!before) return createStamped(record, stamp);
-    return updateStamped(before, record, false, stamp, collection);
+    if (before) return updateStamped(before, record, false, edit, collection);
+    const stamp = createStamp(edit.id, edit.timeMs);
+    if (!change.isPredefined) return createStamped(record, stamp);
+    // `deriveZoneHistory` needs the edit in one of the stamps.
+    return { record, stamps: { created: ORIGIN_STAMP, fields: { id: stamp } }, isDeleted: false };
   }
   if (before === undefined || before.isDeleted) {
     throw new RuleError({ code: 'recordNotFound', collection: change.collection, id: change.id });
   }
   const record = schema.parse(omitUndefined({ ...before.record, ...change.fields, id: change.id }));
-  return updateStamped(before, record, false, stamp, collection);
+  return updateStamped(before, record, false, edit, collection);
 }
 
 /** A cleared field is absent, as it is after the record has been stored or exported. */
@@ -179,7 +214,7 @@ function updateStamped<Value extends { id: string }>(
   before: Stamped<Value>,
   record: Value,
   isDeleted: boolean,
-  stamp: Stamp,
+  edit: Edit,
   { listFields = {}, coupledFields = [], immutableFields = [] }: Partial<AnyCollection> = {},
 ): Stamped<Value> {
   const changedFields = listChangedFields(before.record, record);
@@ -193,6 +228,11 @@ function updateStamped<Value extends { id: string }>(
     const list = listFields[field];
     const fieldKeys = coupledFields.includes(field) ? coupledFields : [field];
     const keys = list ? listItemStampKeys(field, list, before, record) : fieldKeys;
+    // The order of a list follows its items' stamps, so a new one must be later than all of them.
+    const replacedStamps = list
+      ? listStamps(before.stamps)
+      : keys.map((key) => getFieldStamp(before.stamps, key));
+    const stamp = createStamp(edit.id, edit.timeMs, replacedStamps);
     for (const key of keys) fields[key] = stamp;
   }
   return { record, stamps: { created: before.stamps.created, fields }, isDeleted };

@@ -1,11 +1,23 @@
 import { z } from 'zod';
 
 const REVISION_DIGITS = 10;
+const TIME_DIGITS = 10;
+const TIME_RADIX = 36;
 
-/** `<revision>@<installation ID>`. The revision is zero-padded, so stamps order as strings. */
+/** `<revision>@<installation ID>`, which identifies one commit. The revision is zero-padded. */
+export type EditId = string;
+
+/**
+ * `t<time in base 36>-<EditId>`. Stamps order as strings: by time, then by revision. One without a
+ * time, as formats 1 to 3 wrote, is only an `EditId` and orders before all others.
+ */
 export type Stamp = string;
 
-const stampSchema = z.string().regex(/^\d{10}@[\w-]{0,80}$/);
+export const editIdSchema = z.string().regex(/^\d{10}@[\w-]{0,80}$/);
+const stampSchema = z.string().regex(/^(t[\da-z]{10}-)?\d{10}@[\w-]{0,80}$/);
+
+/** Of what no installation wrote. Every edit is later, and every phone has seen it. */
+export const ORIGIN_STAMP: Stamp = createEditId(0, '');
 
 /** When each field of a record was last written. */
 export const stampsSchema = z.compile(
@@ -25,38 +37,76 @@ export interface Stamped<Value> {
   readonly isDeleted: boolean;
 }
 
-export function createStamp(revision: number, installationId: string): Stamp {
+export function createEditId(revision: number, installationId: string): EditId {
   return `${String(revision).padStart(REVISION_DIGITS, '0')}@${installationId}`;
+}
+
+/**
+ * The time is never before that of `replacedStamps`, so an edit wins over the values that its
+ * author has seen even if a phone's clock is wrong.
+ */
+export function createStamp(editId: EditId, timeMs: number, replacedStamps: Stamp[] = []): Stamp {
+  const time = Math.max(0, Math.floor(timeMs), ...replacedStamps.map(getStampTimeMs));
+  return `t${time.toString(TIME_RADIX).padStart(TIME_DIGITS, '0')}-${editId}`;
 }
 
 export function createStamped<Value>(record: Value, stamp: Stamp): Stamped<Value> {
   return { record, stamps: { created: stamp, fields: {} }, isDeleted: false };
 }
 
+/** 0 for a stamp without a time. */
+export function getStampTimeMs(stamp: Stamp): number {
+  return stamp.startsWith('t') ? parseInt(stamp.slice(1, 1 + TIME_DIGITS), TIME_RADIX) : 0;
+}
+
+export function getEditId(stamp: Stamp): EditId {
+  return stamp.slice(stamp.indexOf('@') - REVISION_DIGITS);
+}
+
 export function getStampRevision(stamp: Stamp): number {
-  return Number(stamp.slice(0, REVISION_DIGITS));
+  return Number(getEditId(stamp).slice(0, REVISION_DIGITS));
 }
 
 export function getStampInstallationId(stamp: Stamp): string {
-  return stamp.slice(REVISION_DIGITS + 1);
+  return stamp.slice(stamp.indexOf('@') + 1);
 }
 
 export function getFieldStamp(stamps: Stamps, field: string): Stamp {
   return stamps.fields[field] ?? stamps.created;
 }
 
-export function getLatestRevision(stamps: Stamps): number {
-  return Math.max(...[stamps.created, ...Object.values(stamps.fields)].map(getStampRevision));
+export function listStamps(stamps: Stamps): Stamp[] {
+  return [stamps.created, ...Object.values(stamps.fields)];
 }
 
-/** Orders records by creation, in the same way on every phone. */
+/** The version vector of `stamps`: the last edit of each installation, in ascending order. */
+export function listLatestEdits(stamps: Stamp[]): EditId[] {
+  const latestEdits = new Map<string, EditId>();
+  for (const stamp of stamps) {
+    const installationId = getStampInstallationId(stamp);
+    const editId = getEditId(stamp);
+    if (editId > (latestEdits.get(installationId) ?? ORIGIN_STAMP)) {
+      latestEdits.set(installationId, editId);
+    }
+  }
+  return [...latestEdits.values()].sort();
+}
+
+/** Whether a zone with the version vector `latestEdits` holds the edit `stamp`, or has replaced it. */
+export function hasSeenEdit(latestEdits: EditId[], stamp: Stamp): boolean {
+  const installationId = getStampInstallationId(stamp);
+  const latest = latestEdits.find((editId) => getStampInstallationId(editId) === installationId);
+  return getEditId(stamp) <= (latest ?? ORIGIN_STAMP);
+}
+
+/** Orders records by creation, in the same way on every phone and whatever their clocks say. */
 export function compareByCreation(
   first: Stamped<{ id: string }>,
   second: Stamped<{ id: string }>,
 ): number {
-  if (first.stamps.created !== second.stamps.created) {
-    return first.stamps.created < second.stamps.created ? -1 : 1;
-  }
+  const firstEditId = getEditId(first.stamps.created);
+  const secondEditId = getEditId(second.stamps.created);
+  if (firstEditId !== secondEditId) return firstEditId < secondEditId ? -1 : 1;
   return first.record.id < second.record.id ? -1 : 1;
 }
 

@@ -19,8 +19,11 @@ export interface ZoneData extends Collections {
 }
 
 type RecordChange<Name extends CollectionName> =
-  /** Creates the record, or replaces it, or restores it if it was deleted. */
-  | { type: 'put'; collection: Name; record: ZoneRecords[Name] }
+  /**
+   * Creates the record, or replaces it, or restores it if it was deleted. `isPredefined` marks one
+   * that any phone may create with the same ID and content: in a merge, every edit of it wins.
+   */
+  | { type: 'put'; collection: Name; record: ZoneRecords[Name]; isPredefined?: boolean }
   | { type: 'update'; collection: Name; id: string; fields: Partial<ZoneRecords[Name]> }
   | { type: 'delete'; collection: Name; id: string };
 

@@ -5,7 +5,7 @@ import {
   createZone,
   type ZoneFileContent,
 } from '../../domain/records/stampedZone';
-import { createStamp, createStamped } from '../../domain/records/stamps';
+import { createStamped, ORIGIN_STAMP } from '../../domain/records/stamps';
 import { DEFAULT_SENSOR_SETTINGS } from '../../domain/sensorBehaviour';
 import type { StoredStatus } from '../../domain/settings/storedStatus';
 import { createUuid, type RandomSource } from '../../runtime/random';
@@ -20,7 +20,6 @@ export function* createZoneFromCdb(
   random: RandomSource,
   timeMs: number,
 ): Steps<ZoneFileContent> {
-  const stamp = createStamp(0, '');
   const newZone = createZone(network.name, random, timeMs);
   const zone = {
     ...newZone,
@@ -30,9 +29,9 @@ export function* createZoneFromCdb(
     appKeyIndex: network.appKey.index,
     ivIndex: network.ivIndex,
   };
-  const state = createStampedZone(createStamped(zone, stamp));
+  const state = createStampedZone(createStamped(zone, ORIGIN_STAMP));
   const otherTool = { ...createEmptyInstallation(OTHER_TOOL_INSTALLATION_ID), ...network.reserved };
-  state.records.installations.set(otherTool.id, createStamped(otherTool, stamp));
+  state.records.installations.set(otherTool.id, createStamped(otherTool, ORIGIN_STAMP));
 
   const groupIds = new Map<number, string>();
   yield* mapInSteps(network.groups, (group, index) => {
@@ -40,7 +39,7 @@ export function* createZoneFromCdb(
     // Groups are listed by `createdAt`, so this keeps the file's order.
     const fields = { id, roomType: null, calibration: null, createdAt: timeMs + index };
     const record = groupSchema.parse({ ...DEFAULT_SENSOR_SETTINGS, ...group, ...fields });
-    state.records.groups.set(id, createStamped(record, stamp));
+    state.records.groups.set(id, createStamped(record, ORIGIN_STAMP));
     groupIds.set(group.groupAddress, id);
   });
 
@@ -50,12 +49,12 @@ export function* createZoneFromCdb(
     if (device.outputIndex === 0) {
       nodeId = createUuid(random);
       const node = nodeSchema.parse({ ...device.node, id: nodeId });
-      state.records.nodes.set(nodeId, createStamped(node, stamp));
+      state.records.nodes.set(nodeId, createStamped(node, ORIGIN_STAMP));
     }
     const id = getDeviceId(nodeId, device.outputIndex);
     const ids = groups.flatMap((group) => groupIds.get(group.groupAddress) ?? []);
     const record = deviceSchema.parse({ ...device, id, nodeId, groupIds: ids, createdAt: timeMs });
-    state.records.devices.set(id, createStamped(record, stamp));
+    state.records.devices.set(id, createStamped(record, ORIGIN_STAMP));
     statuses.set(id, status);
   });
   return { state, statuses, blobs: {} };

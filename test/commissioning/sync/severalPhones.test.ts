@@ -107,11 +107,10 @@ describe('sync with several phones', () => {
     });
 
     it("replaces this phone's own value when the merge has chosen the other's", async () => {
-      const { site, first, second, nodes, setTimeoutS } = await createTwoPhones();
-      await setTimeoutS(first, 240);
-      await setTimeoutS(first, 270);
-      await setTimeoutS(first, 300);
+      const { site, first, second, nodes, groupId, setTimeoutS } = await createTwoPhones();
       await setTimeoutS(second, 600);
+      await first.session.sync.pauseDevices([...first.session.data.devices.keys()]);
+      first.session.groups.updateSensorSettings(groupId, { occupancyTimeoutS: 300 });
 
       await mergeIntoClosedZone(site, second, await exportZoneFile(site, first));
 

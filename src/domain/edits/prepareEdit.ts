@@ -1,0 +1,80 @@
+import { checkListCapacities } from '../planning/capacity';
+import { checkProgramCapacity } from '../planning/programCapacity';
+import {
+  applyPatch,
+  type Author,
+  copyZone,
+  createPatch,
+  type StampedZone,
+  toZoneData,
+  type ZonePatch,
+} from '../records/stampedZone';
+import type { ZoneChange, ZoneData } from '../records/zoneData';
+import { checkKeypadNumbers } from './keypadEdits';
+import { affectsRoomDefaults, updateRoomDefaults } from './roomDefaults';
+
+interface PreparedEdit {
+  changes: ZoneChange[];
+  patch: ZonePatch;
+  /** The zone with `patch`. The first call takes time proportional to the zone. */
+  getAfter: () => ZoneData;
+}
+
+/**
+ * Stamps `changes` and the room defaults that follow from them. `data` is the view of `state`.
+ * Returns null when they alter nothing.
+ */
+export function prepareEdit(
+  state: StampedZone,
+  data: ZoneData,
+  changes: ZoneChange[],
+  author: Author,
+): PreparedEdit | null {
+  const edit = stampChanges(state, changes, author);
+  if (edit === null || !affectsRoomDefaults(changes)) return edit;
+  const defaults = updateRoomDefaults(data, edit.getAfter());
+  return defaults.length === 0 ? edit : stampChanges(state, [...changes, ...defaults], author);
+}
+
+/** Throws a `RuleError` for an edit of `data` that the lights cannot hold. */
+export function checkCapacities(data: ZoneData, { changes, getAfter }: PreparedEdit): void {
+  checkKeypadNumbers(data, getAfter, changes);
+  checkProgramCapacity(data, getAfter, changes);
+  checkListCapacities(data, getAfter, changes);
+}
+
+/** A zone in memory that takes and refuses edits as a stored one does. It modifies `state`. */
+export class ScratchZone {
+  data: ZoneData;
+
+  constructor(
+    readonly state: StampedZone,
+    private readonly author: Author,
+  ) {
+    this.data = toZoneData(state);
+  }
+
+  get installationId(): string {
+    return this.author.installationId;
+  }
+
+  commit(changes: ZoneChange[]): void {
+    const edit = prepareEdit(this.state, this.data, changes, this.author);
+    if (edit === null) return;
+    checkCapacities(this.data, edit);
+    this.data = edit.getAfter();
+    applyPatch(this.state, edit.patch);
+  }
+}
+
+function stampChanges(
+  state: StampedZone,
+  changes: ZoneChange[],
+  author: Author,
+): PreparedEdit | null {
+  const patch = createPatch(state, changes, author);
+  if (patch === null) return null;
+  let after: ZoneData | undefined;
+  const getAfter = (): ZoneData => (after ??= toZoneData(applyPatch(copyZone(state), patch)));
+  return { changes, patch, getAfter };
+}
