@@ -47,11 +47,6 @@ defineCases('scenes', {
 defineCases('scene', {
   new: { path: 'scenes/new', expectedText: 'Choose the groups' },
   content: { path: WORKDAY, expectedText: 'Edit scene', isMainScreen: true },
-  'on-off-group': {
-    scenario: 'mixedBrands',
-    path: 'scenes/{Day Shift}',
-    expectedText: 'Loading Bay',
-  },
   entry: {
     path: WORKDAY,
     act: (app) => app.press(/^Adjust Open Office/),
