@@ -22,6 +22,12 @@ export class SeededRandom implements RandomSource {
     return minimum + Math.floor(this.getFraction() * (maximum - minimum + 1));
   }
 
+  /** Returns a value of the standard normal distribution (Box-Muller transform). */
+  getNormal(): number {
+    const radius = Math.sqrt(-2 * Math.log(1 - this.getFraction()));
+    return radius * Math.cos(2 * Math.PI * this.getFraction());
+  }
+
   getBytes(byteCount: number): Uint8Array {
     return Uint8Array.from({ length: byteCount }, () => this.getInteger(0, 255));
   }

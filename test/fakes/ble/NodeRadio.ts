@@ -4,14 +4,15 @@ import type { ProvisioningAlgorithm } from '../../../src/bluetooth/provisioning/
 import {
   encodeAccessMessage,
   encodeSegmentAcknowledgment,
-  type LowerTransportPdu,
   SEQ_ZERO_MASK,
 } from '../../../src/bluetooth/transport/lowerTransport';
 import { encryptAccessPdu } from '../../../src/bluetooth/transport/upperTransport';
-import type { MeshPacket } from '../mesh/packets';
+import { receiveHeartbeat } from '../mesh/models/heartbeat';
+import type { HeartbeatPacket, MeshPacket } from '../mesh/packets';
 import { acceptSequence, isReplay } from '../mesh/replayList';
 import type { SimulatedNode } from '../mesh/SimulatedNode';
 import type { EncryptedMessage } from './EncryptedMessage';
+import { HEARTBEAT_OPCODE, isHeartbeat, type ParsedPdu } from './parsedPdu';
 import type { ProvisioningFault } from './ProvisioningServer';
 import { SegmentReceiver } from './SegmentReceiver';
 import { SegmentSender } from './SegmentSender';
@@ -19,14 +20,6 @@ import type { SimulatedRadio } from './SimulatedRadio';
 import { DEFAULT_ATT_MTU } from './timing';
 
 const MAX_UNSEGMENTED_ACCESS_LENGTH = 11;
-
-/** A phone's network PDU, parsed once for all its receivers. */
-export interface ParsedPdu {
-  pdu: NetworkPdu;
-  content:
-    | Exclude<LowerTransportPdu, { kind: 'unsegmented' }>
-    | { kind: 'unsegmented'; message: EncryptedMessage };
-}
 
 /** The layers of one node below its models, with the settings and faults of its Bluetooth stack. */
 export class NodeRadio {
@@ -66,8 +59,9 @@ export class NodeRadio {
     return ivIndex === currentIvIndex || ivIndex + 1 === currentIvIndex;
   }
 
-  receive(netKey: string, { pdu, content }: ParsedPdu, ttl: number): void {
+  receive(netKey: string, parsed: ParsedPdu, ttl: number): void {
     const { node } = this;
+    const { pdu, content } = parsed;
     if (!node.isListening || node.credentials?.netKey !== netKey) return;
     if (!this.acceptsIvIndex(pdu.ivIndex)) return;
     if (content.kind === 'unsegmented') {
@@ -79,7 +73,27 @@ export class NodeRadio {
     } else if (content.kind === 'acknowledgment') {
       if (!acceptSequence(node, pdu.src, pdu.ivIndex, pdu.seq)) return;
       this.segmentSender.handleAcknowledgment(pdu.src, content);
+    } else if (isHeartbeat(parsed)) {
+      const initialTtl = pdu.transportPdu[1] ?? 0;
+      receiveHeartbeat(node, { ...pdu, netKey, sequence: pdu.seq, initialTtl }, ttl);
     }
+  }
+
+  sendHeartbeat({ netKey, sequence: seq, src, dst, initialTtl: ttl }: HeartbeatPacket): void {
+    const { isRelayEnabled, isProxyEnabled, isFriendEnabled } = this.node.state.config;
+    const features =
+      Number(isRelayEnabled) | (Number(isProxyEnabled) << 1) | (Number(isFriendEnabled) << 2);
+    const transportPdu = Uint8Array.of(HEARTBEAT_OPCODE, ttl, 0, features);
+    const pdu = {
+      ivIndex: this.transmitIvIndex,
+      isControl: true,
+      ttl,
+      seq,
+      src,
+      dst,
+      transportPdu,
+    };
+    this.radio.sendFromNode(this.node, netKey, pdu);
   }
 
   /** Sends a reply or a publication. */
@@ -152,7 +166,8 @@ export class NodeRadio {
       const { isAcknowledged, ...message } = decoded;
       const { ivIndex, seq: sequence, src, dst } = pdu;
       const packet = { netKey, ivIndex, sequence, src, dst, ttl, key, message, isAcknowledged };
-      if (!encrypted.isAnnounced) radio.mesh.announcePhonePacket(packet);
+      if (!encrypted.isAnnounced && radio.isPhoneAddress(netKey, src))
+        radio.mesh.announcePhonePacket(packet);
       encrypted.isAnnounced = true;
       node.receive(packet);
       return;

@@ -11,14 +11,13 @@ import {
   encodeProxyConfiguration,
 } from '../../../src/bluetooth/proxy/proxyConfiguration';
 import { type ProxyMessage, ProxyMessageType } from '../../../src/bluetooth/proxy/proxyPdu';
-import { decodeLowerTransportPdu } from '../../../src/bluetooth/transport/lowerTransport';
 import { acceptSequence } from '../mesh/replayList';
 import type { SimulatedNode } from '../mesh/SimulatedNode';
-import { EncryptedMessage } from './EncryptedMessage';
 import type { GattLink, GattServer } from './GattLink';
 import { encodeSecureNetworkBeacon } from './nodePdus';
-import type { NodeRadio, ParsedPdu } from './NodeRadio';
+import type { NodeRadio } from './NodeRadio';
 import type { PacedQueue } from './PacedQueue';
+import { parseNetworkPdu } from './parsedPdu';
 import { ProxyFilter } from './ProxyFilter';
 import type { SimulatedRadio } from './SimulatedRadio';
 
@@ -103,12 +102,4 @@ export class ProxyServer implements GattServer {
       data: encodeNetworkPdu(this.keys, reply, 'proxy'),
     });
   }
-}
-
-function parseNetworkPdu(pdu: NetworkPdu): ParsedPdu {
-  if (pdu.dst === 0) throw new PduError('DST must not be the unassigned address');
-  const content = decodeLowerTransportPdu(pdu.transportPdu, pdu.isControl);
-  if (content.kind !== 'unsegmented') return { pdu, content };
-  const message = new EncryptedMessage(content.aid, pdu, content.upperPdu);
-  return { pdu, content: { kind: 'unsegmented', message } };
 }

@@ -1,11 +1,14 @@
 import { isUnicastAddress, type NetworkPdu } from '../../../src/bluetooth/network/networkPdu';
 import type { Opcode } from '../../../src/mesh/messages';
 import type { Clock } from '../../../src/runtime/clock';
+import type { Floor } from '../air/floor';
+import { SimulatedAir } from '../air/SimulatedAir';
 import type { SimulatedMesh, Transmission } from '../mesh/SimulatedMesh';
 import type { SimulatedNode } from '../mesh/SimulatedNode';
 import { SeededRandom } from '../SeededRandom';
 import { KeyCache } from './KeyCache';
-import { NodeRadio, type ParsedPdu } from './NodeRadio';
+import { NodeRadio } from './NodeRadio';
+import type { ParsedPdu } from './parsedPdu';
 import type { PhoneQueues, ProxyServer } from './ProxyServer';
 import { RadioLog } from './RadioLog';
 import { drawPathDelayMs, drawReplyDelayMs } from './timing';
@@ -27,11 +30,13 @@ interface Arrival {
 
 /**
  * Carries network PDUs between the proxies and the nodes, with delay and loss. A node is
- * `hopCount` hops from every proxy but itself. Traffic between nodes is `SimulatedMesh`'s.
+ * `hopCount` hops from every proxy but itself. Traffic between nodes is `SimulatedMesh`'s. After
+ * `simulateAir`, the air carries both.
  */
 export class SimulatedRadio {
   /** The probability that a PDU is lost between a proxy and another node, in each direction. */
   lossRate = 0;
+  air: SimulatedAir | null = null;
   readonly clock: Clock;
   readonly log = new RadioLog();
   readonly keys = new KeyCache();
@@ -46,9 +51,22 @@ export class SimulatedRadio {
   ) {
     this.clock = mesh.clock;
     mesh.onTransmission((transmission) => this.handleTransmission(transmission));
+    mesh.heartbeats.subscribe(({ node, packet }) => this.getNodeRadio(node).sendHeartbeat(packet));
     mesh.onNodeEvent(({ node, type }) => {
       if (type === 'powerCut' || type === 'reset') this.nodeRadios.get(node)?.clearTransfers();
     });
+  }
+
+  /** From now on, positions take the place of `hopCount`, `rssi` and `lossRate`. */
+  simulateAir(floor: Floor): SimulatedAir {
+    this.mesh.isAirSimulated = true;
+    this.air = new SimulatedAir(this, floor);
+    return this.air;
+  }
+
+  /** True for a unicast address that no node owns. */
+  isPhoneAddress(netKey: string, address: number): boolean {
+    return this.mesh.findReceivers(netKey, address).length === 0;
   }
 
   getNodeRadio(node: SimulatedNode): NodeRadio {
@@ -75,6 +93,7 @@ export class SimulatedRadio {
     const { netKey, node: proxyNode } = proxy;
     const { pdu } = parsed;
     if (!proxyNode.isPowered) return;
+    if (this.air) return this.air.sendFromPhone(proxy, parsed);
     const receivers = this.mesh.findReceivers(netKey, pdu.dst);
     const isForProxyOnly = isUnicastAddress(pdu.dst) && receivers.includes(proxyNode);
     if (!isForProxyOnly && proxyNode.isProxyEnabled) {
@@ -95,6 +114,7 @@ export class SimulatedRadio {
   }
 
   sendFromNode(node: SimulatedNode, netKey: string, pdu: NetworkPdu): void {
+    if (this.air) return this.air.sendFromNode(node, netKey, pdu);
     const proxies = this.listProxiesAccepting(netKey, pdu.dst);
     const ownProxy = proxies.find((proxy) => proxy.node === node);
     // A node that can hand a unicast PDU to its own client does not put it on the air.
@@ -103,10 +123,12 @@ export class SimulatedRadio {
   }
 
   private handleTransmission({ node, packet, request }: Transmission): void {
-    if (this.listProxiesAccepting(packet.netKey, packet.dst).length === 0) return;
-    const isReplyToPhone =
-      request !== null && this.mesh.findReceivers(packet.netKey, packet.dst).length === 0;
-    const send = (): void => this.getNodeRadio(node).send(packet, isReplyToPhone);
+    const { netKey, dst } = packet;
+    if (!this.air && this.listProxiesAccepting(netKey, dst).length === 0) return;
+    const isAwaitingAcknowledgment = this.air
+      ? isUnicastAddress(dst)
+      : request !== null && this.isPhoneAddress(netKey, dst);
+    const send = (): void => this.getNodeRadio(node).send(packet, isAwaitingAcknowledgment);
     if (!request) return send();
     const delayMs = drawReplyDelayMs(this.random, isUnicastAddress(request.dst));
     this.clock.startTimer(delayMs, send);

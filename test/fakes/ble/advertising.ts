@@ -29,16 +29,20 @@ export function findPeripheral(
   return radio.mesh.findNodeByUuid(peripheralId.slice(PERIPHERAL_ID_PREFIX.length));
 }
 
+function isInRange({ air, clock }: SimulatedRadio, node: SimulatedNode): boolean {
+  if (air) return air.phone.isInRange(node);
+  if (!node.credentials || node.hopCount <= 1) return true;
+  return clock.getTimeMs() - node.credentials.provisionedAtMs < NEARBY_AFTER_PROVISIONING_MS;
+}
+
 /** Returns null while the phone receives no connectable advertisement from `node`. */
 export function getAdvertisementKind(
   radio: SimulatedRadio,
   node: SimulatedNode,
 ): AdvertisementKind | null {
-  if (!node.isPowered || node.isConnected) return null;
+  if (!node.isPowered || node.isConnected || !isInRange(radio, node)) return null;
   if (!node.credentials) return 'unprovisioned';
-  const isBeingAdded =
-    radio.clock.getTimeMs() - node.credentials.provisionedAtMs < NEARBY_AFTER_PROVISIONING_MS;
-  if ((node.hopCount > 1 && !isBeingAdded) || !node.isListening) return null;
+  if (!node.isListening) return null;
   if (node.isAdvertisingIdentity && !radio.getNodeRadio(node).isIdentityExpired)
     return 'nodeIdentity';
   return node.isProxyEnabled ? 'networkId' : null;
@@ -68,12 +72,14 @@ export function listenToAdvertisements(
         return;
       const { disconnectedAtMs } = radio.getNodeRadio(node);
       if (clock.getTimeMs() < disconnectedAtMs + ADVERTISING_RESTART_DELAY_MS) return;
+      const rssi = radio.air ? radio.air.phone.drawRssi(node) : node.rssi;
+      if (rssi === null) return;
       listener({
         peripheralId: getPeripheralId(node),
         service: kind === 'unprovisioned' ? 'provisioning' : 'proxy',
         serviceData: getServiceData(node, kind, disconnectedAtMs),
         name: kind === 'unprovisioned' ? node.name : null,
-        rssi: node.rssi,
+        rssi,
       });
     });
   }

@@ -30,8 +30,7 @@ export function openLink(
   const stopWatchingNode = radio.mesh.onNodeEvent((event) => {
     if (event.node !== node) return;
     if (event.type === 'powerCut' || event.type === 'removed') {
-      detachNode();
-      clock.startTimer(SUPERVISION_TIMEOUT_MS, () => link.drop());
+      loseLink();
     } else if (event.type === 'reset') {
       // The node disconnects once Node Reset Status has had time to reach the phone.
       link.server = null;
@@ -40,9 +39,18 @@ export function openLink(
       clock.startTimer(statusDelayMs + CONNECTION_INTERVAL_MS, () => link.drop());
     }
   });
+  const stopWatchingPhone = radio.air?.phone.moves.subscribe(() => {
+    if (!radio.air?.phone.isInRange(node)) loseLink();
+  });
   const stopWatchingLink = link.closings.subscribe(detachNode);
 
+  function loseLink(): void {
+    detachNode();
+    clock.startTimer(SUPERVISION_TIMEOUT_MS, () => link.drop());
+  }
+
   function detachNode(): void {
+    stopWatchingPhone?.();
     stopWatchingNode();
     stopWatchingLink();
     link.server = null;

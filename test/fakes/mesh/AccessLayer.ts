@@ -7,6 +7,7 @@ import {
 } from '../../../src/mesh/messages';
 import { ModelId, VENDOR_MODEL_ID } from '../../../src/mesh/models';
 import { ENOCEAN_PROXY_MODEL_ID } from '../../../src/mesh/tables/enOcean';
+import type { Retransmission } from '../../../src/mesh/tables/configuration';
 import { FaultList } from './FaultList';
 import type { MessageHandler, ModelBehaviour } from './models/behaviour';
 import { onOffClient } from './models/buttons';
@@ -153,6 +154,28 @@ export class AccessLayer {
       isAcknowledged: message.opcode in STATUS_OPCODES && !isTransaction,
     };
     node.mesh.transmit({ node, packet, request: null });
+    // A repeat makes a difference only where a packet can be lost.
+    if (node.mesh.isAirSimulated) this.scheduleRepeat(packet, modelId, publication);
+  }
+
+  /** The model's next publication replaces the repeats of this one. */
+  private scheduleRepeat(
+    packet: MeshPacket,
+    modelId: number,
+    retransmission: Retransmission,
+  ): void {
+    const { node } = this;
+    const { retransmitCount, retransmitIntervalMs } = retransmission;
+    if (retransmitCount === 0) return;
+    const dueAtMs = node.clock.getTimeMs() + retransmitIntervalMs;
+    node.timers.set(`repeat:${packet.src}:${modelId}`, dueAtMs, () => {
+      const repeat = { ...packet, sequence: node.takeSequence() };
+      node.mesh.transmit({ node, packet: repeat, request: null });
+      this.scheduleRepeat(packet, modelId, {
+        retransmitCount: retransmitCount - 1,
+        retransmitIntervalMs,
+      });
+    });
   }
 
   private sendReply(elementIndex: number, message: AccessMessage, request: MeshPacket): void {
@@ -163,7 +186,7 @@ export class AccessLayer {
       sequence: node.takeSequence(),
       src: node.address + elementIndex,
       dst: request.src,
-      ttl: node.defaultTtl,
+      ttl: request.ttl === 0 ? 0 : node.defaultTtl,
       key: request.key,
       message,
       isAcknowledged: false,

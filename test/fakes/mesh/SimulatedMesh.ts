@@ -3,9 +3,15 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import type { Clock } from '../../../src/runtime/clock';
 import { Emitter, type Unsubscribe } from '../../../src/runtime/Emitter';
 import type { SeededRandom } from '../SeededRandom';
+import { receiveHeartbeat } from './models/heartbeat';
 import { createProduct, type NodeKind, type NodeOptions } from './nodeKinds';
 import type { NodeHardware, NodeState } from './nodeState';
-import { ALL_NODES_ADDRESS, isUnicastAddress, type MeshPacket } from './packets';
+import {
+  ALL_NODES_ADDRESS,
+  type HeartbeatPacket,
+  isUnicastAddress,
+  type MeshPacket,
+} from './packets';
 import { createSpecification, type NodeSpecification } from './product';
 import { type KineticSwitchSpecification, SimulatedKineticSwitch } from './SimulatedKineticSwitch';
 import { SimulatedNode } from './SimulatedNode';
@@ -44,12 +50,15 @@ export interface MeshSnapshot {
 type RoutingTable = Map<number, Set<SimulatedNode>>;
 
 /**
- * The devices of one building. Messages between nodes arrive at once and without loss; the fakes
- * that connect a phone add delay and loss on their side.
+ * The devices of one building. Unless its air is simulated, messages between nodes arrive at once
+ * and without loss; the fakes that connect a phone add delay and loss on their side.
  */
 export class SimulatedMesh {
   readonly nodes: SimulatedNode[] = [];
   readonly kineticSwitches: SimulatedKineticSwitch[] = [];
+  readonly heartbeats = new Emitter<{ node: SimulatedNode; packet: HeartbeatPacket }>();
+  /** Set by `SimulatedRadio.simulateAir`, which then delivers the transmissions and Heartbeats. */
+  isAirSimulated = false;
   private readonly nodesByUuid = new Map<string, SimulatedNode>();
   private readonly roomsByName = new Map<string, SimulatedRoom>();
   /** For each network key, the nodes that listen to each address. */
@@ -77,6 +86,7 @@ export class SimulatedMesh {
       isPowered: true,
       rssi: options.rssi ?? -55,
       hopCount: options.hopCount ?? 1,
+      position: options.position,
       batteryPct: options.batteryPct ?? (specification.isBatteryPowered ? 90 : null),
       healthFaults: [],
     };
@@ -128,7 +138,7 @@ export class SimulatedMesh {
     return [...(this.routingTables.get(netKey)?.get(dst) ?? [])];
   }
 
-  isReceiver(node: SimulatedNode, { netKey, dst }: MeshPacket): boolean {
+  isReceiver(node: SimulatedNode, { netKey, dst }: Pick<MeshPacket, 'netKey' | 'dst'>): boolean {
     return this.routingTables.get(netKey)?.get(dst)?.has(node) ?? false;
   }
 
@@ -163,11 +173,20 @@ export class SimulatedMesh {
     const isLoopback = this.isReceiver(node, packet);
     if (!isLoopback || !isUnicastAddress(packet.dst)) {
       this.transmissions.emit(transmission);
-      for (const receiver of this.findReceivers(packet.netKey, packet.dst)) {
+      const receivers = this.isAirSimulated ? [] : this.findReceivers(packet.netKey, packet.dst);
+      for (const receiver of receivers) {
         if (receiver !== node) receiver.receive(packet);
       }
     }
     if (isLoopback) node.receiveLoopback(packet);
+  }
+
+  transmitHeartbeat(node: SimulatedNode, packet: HeartbeatPacket): void {
+    this.heartbeats.emit({ node, packet });
+    if (this.isAirSimulated) return;
+    for (const receiver of this.listNetworkNodes(packet.netKey)) {
+      if (receiver !== node) receiveHeartbeat(receiver, packet, packet.initialTtl);
+    }
   }
 
   onTransmission(listener: (transmission: Transmission) => void): Unsubscribe {

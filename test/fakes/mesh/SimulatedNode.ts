@@ -1,9 +1,11 @@
 import type { Publication } from '../../../src/mesh/tables/configuration';
 import type { Clock } from '../../../src/runtime/clock';
 import type { Unsubscribe } from '../../../src/runtime/Emitter';
+import type { Position } from '../air/floor';
 import { AccessLayer, type NodeFault } from './AccessLayer';
 import { runButtonAction } from './models/buttons';
 import { NODE_IDENTITY_DURATION_MS } from './models/configurationServer';
+import { clearVolatileHeartbeatState, startHeartbeatPublication } from './models/heartbeat';
 import { restartController, startControllerTimer } from './models/lightController';
 import { startPeriodicPublication } from './models/publication';
 import { detectMotion } from './models/sensorServer';
@@ -88,6 +90,11 @@ export class SimulatedNode extends NodeProduct {
 
   set hopCount(hopCount: number) {
     this.hardware.hopCount = hopCount;
+  }
+
+  get position(): Position {
+    if (!this.hardware.position) throw new Error(`Node name=${this.name} has no position`);
+    return this.hardware.position;
   }
 
   get isPowered(): boolean {
@@ -228,6 +235,7 @@ export class SimulatedNode extends NodeProduct {
       output.state.staleEntries = {};
       output.state.lc.ambient = null;
     }
+    clearVolatileHeartbeatState(this);
     if (this.isTelink) state.timeRole = 'none';
     this.hardware.isPowered = false;
     this.clearTimers();
@@ -294,6 +302,7 @@ export class SimulatedNode extends NodeProduct {
   private startTimers(): void {
     this.outputs.forEach(startControllerTimer);
     startTimeTimers(this);
+    startHeartbeatPublication(this);
     for (const { elementAddress, modelId } of Object.values(this.state.config.publications)) {
       startPeriodicPublication(this, elementAddress - this.address, modelId);
     }

@@ -1,3 +1,4 @@
+import type { Position } from '../air/floor';
 import { createGenericProduct, type GenericKind, type GenericOptions } from './genericProducts';
 import type { NodeSpecification, Product } from './product';
 import { SHIPPING_PRODUCTS, type ShippingKind } from './shippingProducts';
@@ -8,6 +9,7 @@ export type NodeKind = GenericKind | ShippingKind;
 export interface NodeOptions extends Partial<NodeSpecification>, GenericOptions {
   rssi?: number;
   hopCount?: number;
+  position?: Position;
   batteryPct?: number;
 }
 

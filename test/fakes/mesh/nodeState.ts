@@ -1,11 +1,9 @@
 import type { Publication, Retransmission } from '../../../src/mesh/tables/configuration';
 import type { EnOceanCredentials } from '../../../src/mesh/tables/enOcean';
-import type {
-  HeartbeatPublication,
-  HeartbeatSubscription,
-} from '../../../src/mesh/tables/heartbeat';
 import type { TimeRole } from '../../../src/mesh/tables/sceneAndTime';
 import type { ButtonAction } from '../../../src/mesh/tables/vendor';
+import type { Position } from '../air/floor';
+import { createHeartbeatState, type HeartbeatState } from './models/heartbeat';
 import type { OutputState } from './outputState';
 import type { NodeSpecification } from './product';
 
@@ -51,8 +49,7 @@ export interface NodeState {
   nextTid: number;
   /** The highest IV index and sequence number of each source, as one number. */
   replayList: Record<number, number>;
-  heartbeatPublication: HeartbeatPublication;
-  heartbeatSubscription: HeartbeatSubscription;
+  heartbeat: HeartbeatState;
   identityUntilMs: number;
   attentionUntilMs: number;
   awakeUntilMs: number;
@@ -79,6 +76,8 @@ export interface NodeHardware {
   isPowered: boolean;
   rssi: number;
   hopCount: number;
+  /** On a floor with simulated air, it takes the place of `rssi` and `hopCount`. */
+  position?: Position;
   batteryPct: number | null;
   healthFaults: number[];
 }
@@ -106,15 +105,7 @@ export function createFactoryState({ isBatteryPowered }: NodeSpecification): Nod
     nextSequence: 0,
     nextTid: 0,
     replayList: {},
-    heartbeatPublication: {
-      destination: 0,
-      countLog: 0,
-      periodLog: 0,
-      ttl: 0,
-      features: 0,
-      netKeyIndex: 0,
-    },
-    heartbeatSubscription: { source: 0, destination: 0, periodLog: 0 },
+    heartbeat: createHeartbeatState(),
     identityUntilMs: 0,
     attentionUntilMs: 0,
     awakeUntilMs: 0,

@@ -19,3 +19,10 @@ export interface MeshPacket {
   /** True when the message asks for a status. */
   isAcknowledged: boolean;
 }
+
+export interface HeartbeatPacket extends Pick<
+  MeshPacket,
+  'netKey' | 'ivIndex' | 'sequence' | 'src' | 'dst'
+> {
+  initialTtl: number;
+}
