@@ -44,6 +44,13 @@ interface Collection<Item, Field = keyof Item> {
   listFields?: {
     [Name in keyof Item]?: Item[Name] extends (infer Each)[] ? ListField<Each> : never;
   };
+  /**
+   * What users edit, and so choose between when two phones have changed it. The fields of an array
+   * are one choice, named after the first. Every other field merges without a question.
+   */
+  userFields?: (Field | [Field, ...Field[]])[];
+  /** Whether a deleted record can be restored from a file that holds it. */
+  isRestorable?: boolean;
   /** Fields that are valid only together, so that a merge takes all of them from one phone. */
   coupledFields?: Field[];
   /** Fields whose two values merge by a rule, whichever is later. It must be commutative and associative. */
@@ -95,6 +102,7 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<ZoneRecords[Name]> } =
     getName: ({ name }) => name,
     listRequiredRecords: ({ nodeId }) => [{ collection: 'nodes', id: nodeId }],
     listFields: { groupIds: { collection: 'groups', getId: (groupId) => groupId } },
+    userFields: ['name', 'groupIds', 'switchMode', 'disableMotion'],
     coupledFields: ['nodeId', 'kinetic', 'type', 'elementIndexes'],
     affectedPlans: 'related',
   },
@@ -102,6 +110,20 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<ZoneRecords[Name]> } =
     schema: z.compile(groupSchema),
     label: 'Group',
     getName: ({ name }) => name,
+    userFields: [
+      'name',
+      'roomType',
+      'mode',
+      ['turnOnMode', 'turnOnRule'],
+      'turnOnLevel',
+      'occupancyTimeoutS',
+      'dimmedLevel',
+      'dimmedDurationS',
+      'vacancyLevel',
+      'highEndTrim',
+      'calibration',
+    ],
+    isRestorable: true,
     coupledFields: ['groupAddress', 'controlAddress', 'sensorAddress'],
     affectedPlans: 'related',
   },
@@ -110,6 +132,8 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<ZoneRecords[Name]> } =
     label: 'Scene',
     getName: ({ name }) => name,
     listFields: { entries: { collection: 'groups', getId: ({ groupId }) => groupId } },
+    userFields: ['name', 'entries'],
+    isRestorable: true,
     affectedPlans: 'all',
   },
   timers: {
@@ -117,6 +141,8 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<ZoneRecords[Name]> } =
     label: 'Timer',
     getName: ({ time }) => time,
     listRequiredRecords: (timer) => [getTarget(timer)],
+    userFields: ['time', 'weekdays', ['action', 'targetType', 'targetId'], 'enabled'],
+    isRestorable: true,
     coupledFields: ['targetType', 'targetId', 'action'],
     affectedPlans: 'all',
   },
@@ -128,6 +154,8 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<ZoneRecords[Name]> } =
       { collection: 'devices', id: binding.switchDeviceId },
       getTarget(binding),
     ],
+    userFields: [['action', 'targetType', 'targetId', 'isDefault']],
+    isRestorable: true,
     coupledFields: ['targetType', 'targetId', 'action'],
     affectedPlans: 'all',
   },
@@ -136,6 +164,8 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<ZoneRecords[Name]> } =
     label: 'Circadian rhythm',
     getName: ({ id }) => ({ collection: 'groups', id }),
     listRequiredRecords: ({ id }) => [{ collection: 'groups', id }],
+    userFields: ['enabled', 'points'],
+    isRestorable: true,
     affectedPlans: 'all',
   },
   walkTests: {
