@@ -12,6 +12,8 @@ import type { ScanResult } from '../mesh/transport';
 import { type CancelTimer, waitFor } from '../runtime/clock';
 import type { Unsubscribe } from '../runtime/Emitter';
 
+type IdentifyState = 'connecting' | 'blinking';
+
 export interface DiscoveredDevice extends AddCandidate {
   shortId: string;
   advertisedName: string | null;
@@ -36,7 +38,7 @@ export class DiscoveryStore {
   private readonly devices = observable.map<string, DiscoveredDevice>(undefined, { deep: false });
   private readonly zoneDeviceRssis = observable.map<string, number | null>();
   private readonly selection = observable.set<string>();
-  private readonly identifying = observable.set<string>();
+  private readonly identifyStates = observable.map<string, IdentifyState>();
   private readonly scanningTimeMs = observable.box(0);
   private readonly isScanTimeoutElapsed = computed(
     () => this.scanningTimeMs.get() >= NOTHING_FOUND_MS,
@@ -100,8 +102,8 @@ export class DiscoveryStore {
     return this.selection.has(uuid);
   }
 
-  isIdentifying(uuid: string): boolean {
-    return this.identifying.has(uuid);
+  getIdentifyState(uuid: string): IdentifyState | undefined {
+    return this.identifyStates.get(uuid);
   }
 
   /** Empties the lists, except for the selected devices. A running radio scan continues. */
@@ -141,16 +143,15 @@ export class DiscoveryStore {
 
   /** Resolves when the device has finished blinking. */
   async identify(uuid: string): Promise<void> {
-    if (this.identifying.has(uuid)) return;
+    if (this.identifyStates.has(uuid)) return;
     const { transport, clock } = this.context;
-    runInAction(() => this.identifying.add(uuid));
+    runInAction(() => this.identifyStates.set(uuid, 'connecting'));
     try {
-      await Promise.all([
-        transport.identifyUnprovisioned(uuid, IDENTIFY_DURATION_S),
-        waitFor(clock, IDENTIFY_DURATION_S * 1000),
-      ]);
+      await transport.identifyUnprovisioned(uuid, IDENTIFY_DURATION_S);
+      runInAction(() => this.identifyStates.set(uuid, 'blinking'));
+      await waitFor(clock, IDENTIFY_DURATION_S * 1000);
     } finally {
-      runInAction(() => this.identifying.delete(uuid));
+      runInAction(() => this.identifyStates.delete(uuid));
     }
   }
 

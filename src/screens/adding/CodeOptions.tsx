@@ -11,6 +11,8 @@ import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { getMethodTexts } from './describeCodeRequest';
 
+const IDENTIFY_LABELS = { connecting: 'Connecting…', blinking: 'Blinking…' };
+
 /** What the user can do between attempts. */
 export const CodeOptions = observer(function CodeOptions({
   uuid,
@@ -22,12 +24,13 @@ export const CodeOptions = observer(function CodeOptions({
   const { addQueue, discovery } = useZoneSession();
   const { runAction } = useAction();
   const { methods, locations } = request;
+  const identifyState = discovery.getIdentifyState(uuid);
   return (
     <RowGroup>
       <Row
         icon={Zap}
         title="Find this device"
-        value={discovery.isIdentifying(uuid) ? 'Blinking…' : undefined}
+        value={identifyState && IDENTIFY_LABELS[identifyState]}
         hasChevron={false}
         onPress={() => void runAction(() => discovery.identify(uuid))}
       />

@@ -57,7 +57,8 @@ export const NewDeviceRow = observer(function NewDeviceRow({
         <IconButton
           icon={Zap}
           label={`Identify ${title} ${shortId}`}
-          variant={discovery.isIdentifying(uuid) ? 'active' : 'raised'}
+          variant={discovery.getIdentifyState(uuid) === 'blinking' ? 'active' : 'raised'}
+          isBusy={discovery.getIdentifyState(uuid) === 'connecting'}
           onPress={() => void runAction(() => discovery.identify(uuid), { subject: typeHint })}
         />
       }
