@@ -6,12 +6,14 @@ import {
   changeReceiver,
   checkSwitchIsNew,
   type KineticSwitchDraft,
+  replaceKineticSwitch,
 } from '../domain/edits/kineticSwitchEdits';
 import { adoptRockerLinks } from '../domain/kinetic/foreignRockerLinks';
 import { listFreeReceivers, type Receiver } from '../domain/kinetic/receivers';
 import { coerceName, createUniqueName } from '../domain/names';
 import { getKineticSwitchId } from '../domain/records/schemas';
 import type { ZoneChange } from '../domain/records/zoneData';
+import type { EnOceanCredentials } from '../mesh/tables/enOcean';
 
 /** Adds and moves EnOcean switches. The sync engine then pairs their receivers. */
 export class KineticSwitchStore {
@@ -53,6 +55,13 @@ export class KineticSwitchStore {
     const { document, clock } = this.context;
     this.commitPairing(addKineticSwitch(document.data, draft, clock.getTimeMs()), draft.receiver);
     return getKineticSwitchId(draft.credentials.address);
+  }
+
+  /** Returns the ID of the new device. */
+  replace(deviceId: string, credentials: EnOceanCredentials): string {
+    const { document } = this.context;
+    document.commit(replaceKineticSwitch(document.data, deviceId, credentials));
+    return getKineticSwitchId(credentials.address);
   }
 
   changeReceiver(deviceId: string, receiver: Receiver): void {

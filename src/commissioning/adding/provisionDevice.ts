@@ -7,7 +7,6 @@ import type { NodeRecord } from '../../domain/records/schemas';
 import type { ZoneChange } from '../../domain/records/zoneData';
 import type { MeshNode, ProvisioningCallbacks, ProvisioningOptions } from '../../mesh/transport';
 import { createUuid } from '../../runtime/random';
-import { resetNode } from '../maintenance/resetNode';
 import type { ZoneContext } from '../zoneContext';
 import type { AddItem } from './addItem';
 import { createUniqueDefaultName } from './deviceNames';
@@ -29,7 +28,8 @@ function saveNode(context: ZoneContext, item: AddItem, provisioned: MeshNode): s
     state: 'provisioning',
     isManaged: true,
   };
-  const type = item.typeHint ?? 'fixture';
+  const replaced = data.devices.get(item.replacedDeviceId ?? '');
+  const type = item.typeHint ?? replaced?.type ?? 'fixture';
   const record = createPrimaryDevice(node, {
     type,
     name: createUniqueDefaultName(data, type, item.uuid),
@@ -41,14 +41,11 @@ function saveNode(context: ZoneContext, item: AddItem, provisioned: MeshNode): s
     { type: 'put', collection: 'devices', record },
   ];
 
-  const replaced = data.devices.get(item.replacedDeviceId ?? '')?.node;
   const earlier = [...data.nodes.values()].find(({ macOrUuid }) => macOrUuid === item.uuid);
-  for (const previous of new Set([earlier, replaced])) {
+  for (const previous of new Set([earlier, replaced?.node])) {
     if (previous) changes.push(...supersedeNode(data, previous, { ...record, node }));
   }
   document.commit(changes);
-  // A replaced fixture that still works would otherwise keep following its groups.
-  if (replaced && replaced !== earlier) void resetNode(context, replaced);
   return node.id;
 }
 

@@ -1,11 +1,7 @@
 import { hasModel } from '../../domain/devices/capabilities';
 import { detectDeviceType } from '../../domain/devices/deviceType';
-import {
-  createDefaultBindings,
-  fitBindings,
-  listSwitchBindings,
-} from '../../domain/edits/bindingEdits';
-import { updateDevice } from '../../domain/edits/deviceEdits';
+import { fitBindings } from '../../domain/edits/bindingEdits';
+import { attachButtons, updateDevice } from '../../domain/edits/deviceEdits';
 import { fitRockerBindings } from '../../domain/edits/kineticSwitchEdits';
 import { assignOutputs, updateNode } from '../../domain/edits/nodeEdits';
 import { RuleError, type RuleViolation } from '../../domain/errors';
@@ -48,8 +44,7 @@ function storeCapabilities(
   const { document } = verification.context;
   const bindings = devices.flatMap((device) => {
     const group = findPrimaryGroup(document.data, device);
-    const needsBindings = group && listSwitchBindings(document.data, device).length === 0;
-    return needsBindings ? createDefaultBindings(device, group) : [];
+    return group ? attachButtons(document.data, device, group) : [];
   });
   try {
     document.commit([...changes, ...bindings]);
@@ -79,6 +74,11 @@ async function readComposition(verification: Verification): Promise<void> {
   const device = getDevice(verification, nodeId);
   const { node, ...primary } = device;
   primary.name = getNameForType(data, device, detectDeviceType(composition));
+  // A replaced sensor may have acted as a switch, which needs this model.
+  primary.switchMode &&= hasModel(
+    { ...device, node: { ...node, composition } },
+    ModelId.onOffClient,
+  );
   const others = listNodeDevices(data, nodeId).slice(1);
   const records = assignOutputs(composition, [primary, ...others]);
   const firmware = formatFirmwareVersion(composition);

@@ -1,11 +1,14 @@
+import { isLight, listButtons } from '../devices/capabilities';
 import { parseName } from '../names';
-import type { Device, DeviceRecord } from '../records/schemas';
+import type { Device, DeviceRecord, Group, SwitchBinding } from '../records/schemas';
 import { getRecord } from '../records/selectors';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
 import {
   createDefaultBindings,
   deleteBindings,
+  listButtonActions,
   listSwitchBindings,
+  putBinding,
   retargetBindings,
 } from './bindingEdits';
 
@@ -18,21 +21,55 @@ export function renameDevice(data: ZoneData, deviceId: string, name: string): Zo
 }
 
 /**
- * Replaces the device's groups. A switch's buttons follow it from the group that it leaves to the
- * one that it joins, and a switch with no bindings gets the default ones.
+ * Replaces the device's groups. A sensor or a switch works in one group, so the one that it joins
+ * becomes its only one. Buttons follow their device from the group that it leaves to its next.
  */
-export function setDeviceGroups(data: ZoneData, device: Device, groupIds: string[]): ZoneChange[] {
-  const joinedGroupId = groupIds.find((groupId) => !device.groupIds.includes(groupId));
-  const leftGroupIds = device.groupIds.filter((groupId) => !groupIds.includes(groupId));
-  const bindings = listSwitchBindings(data, device);
-  const affectedBindings = bindings.filter((binding) => leftGroupIds.includes(binding.targetId));
+export function setDeviceGroups(
+  data: ZoneData,
+  device: Device,
+  requestedIds: string[],
+): ZoneChange[] {
+  const joinedId = requestedIds.find((groupId) => !device.groupIds.includes(groupId));
+  const groupIds = joinedId === undefined || isLight(device) ? requestedIds : [joinedId];
+  const leftIds = device.groupIds.filter((groupId) => !groupIds.includes(groupId));
+  const bindings = listSwitchBindings(data, device).filter(({ targetId }) =>
+    leftIds.includes(targetId),
+  );
 
   const membership = updateDevice(device.id, { groupIds });
-  if (joinedGroupId === undefined) return [membership, ...deleteBindings(affectedBindings)];
-  if (bindings.length === 0) {
-    return [membership, ...createDefaultBindings(device, getRecord(data, 'groups', joinedGroupId))];
+  const nextId = isLight(device) ? joinedId : (joinedId ?? groupIds[0]);
+  if (nextId === undefined) return [membership, ...detachButtons(device, bindings)];
+  const attachment =
+    joinedId === undefined ? [] : attachButtons(data, device, getRecord(data, 'groups', joinedId));
+  return [membership, ...retargetBindings(bindings, nextId), ...attachment];
+}
+
+function detachButtons(device: Device, bindings: SwitchBinding[]): ZoneChange[] {
+  if (bindings.length === 0) return [];
+  const detachedButtons = bindings.map(({ button, action, isDefault }) => ({
+    button,
+    action,
+    ...(isDefault && { isDefault }),
+  }));
+  return [updateDevice(device.id, { detachedButtons }), ...deleteBindings(bindings)];
+}
+
+/** Binds the device's `detachedButtons` that are still free to `group`. A device that has no bindings at all gets the default ones. */
+export function attachButtons(data: ZoneData, device: Device, group: Group): ZoneChange[] {
+  const bindings = listSwitchBindings(data, device);
+  if (!device.detachedButtons) {
+    return bindings.length === 0 ? createDefaultBindings(device, group) : [];
   }
-  return [membership, ...retargetBindings(affectedBindings, joinedGroupId)];
+  const attachable = device.detachedButtons.filter(({ button: number, action }) => {
+    const button = listButtons(device)[number - 1];
+    const isBound = bindings.some((each) => each.button === number && !each.fixedRecall);
+    return button && !isBound && listButtonActions(device, button).includes(action);
+  });
+  const target = { switchDeviceId: device.id, targetType: 'group', targetId: group.id } as const;
+  return [
+    updateDevice(device.id, { detachedButtons: undefined }),
+    ...attachable.map((button) => putBinding({ ...button, ...target })),
+  ];
 }
 
 /** Makes `groupId` the only group of each device; null takes them out of every group. */

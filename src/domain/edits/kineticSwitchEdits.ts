@@ -14,9 +14,10 @@ import {
   NO_OUTPUT_INDEX,
   type NodeRecord,
 } from '../records/schemas';
+import { deleteRecord } from '../records/references';
 import { getRecord } from '../records/selectors';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
-import { createDefaultBindings, fitBindings } from './bindingEdits';
+import { createDefaultBindings, fitBindings, putBinding } from './bindingEdits';
 import { updateDevice } from './deviceEdits';
 
 export interface KineticSwitchDraft {
@@ -30,6 +31,12 @@ export interface KineticSwitchDraft {
 export function checkSwitchIsNew(data: ZoneData, address: string): void {
   const existing = data.devices.get(getKineticSwitchId(address));
   if (existing) throw new RuleError({ code: 'switchAlreadyAdded', name: existing.name });
+}
+
+function getKineticSwitch(data: ZoneData, deviceId: string): KineticSwitch {
+  const device = getRecord(data, 'devices', deviceId);
+  if (!isKineticSwitch(device)) throw new Error(`Device ${deviceId} is not a kinetic switch`);
+  return device;
 }
 
 function checkReceiverIsFree(data: ZoneData, { host, proxyIndex }: Receiver): void {
@@ -68,10 +75,27 @@ export function addKineticSwitch(
   ];
 }
 
+/** The switch with `credentials` takes the name, groups, bindings and receiver of `deviceId`. */
+export function replaceKineticSwitch(
+  data: ZoneData,
+  deviceId: string,
+  credentials: EnOceanCredentials,
+): ZoneChange[] {
+  const previous = getKineticSwitch(data, deviceId);
+  checkSwitchIsNew(data, credentials.address);
+  const id = getKineticSwitchId(credentials.address);
+  const record = { ...previous, id, kinetic: { ...previous.kinetic, ...credentials } };
+  const bindings = [...data.bindings.values()].filter((each) => each.switchDeviceId === deviceId);
+  return [
+    { type: 'put', collection: 'devices', record },
+    ...bindings.map((binding) => putBinding({ ...binding, switchDeviceId: id })),
+    ...deleteRecord(data, 'devices', deviceId),
+  ];
+}
+
 /** Deletes the binding of a rocker that `receiver` cannot serve. */
 export function changeReceiver(data: ZoneData, deviceId: string, receiver: Receiver): ZoneChange[] {
-  const device = getRecord(data, 'devices', deviceId);
-  if (!isKineticSwitch(device)) throw new Error(`Device ${deviceId} is not a kinetic switch`);
+  const device = getKineticSwitch(data, deviceId);
   checkReceiverIsFree(data, receiver);
   const { host, proxyIndex } = receiver;
   const fields = { nodeId: host.nodeId, kinetic: { ...device.kinetic, proxyIndex } };

@@ -78,34 +78,40 @@ export function deleteReplacedNode(data: ZoneData, nodeId: string): ZoneChange[]
 }
 
 /**
- * Deletes `previous`, and gives the node of `primary` its devices' names, groups, options and
- * bindings. The same hardware keeps the group of `primary` instead, if the user has chosen a new one.
+ * Deletes `previous`, and gives the node of `primary` its devices' names, groups, options, bindings
+ * and calibrations. The same hardware moves to the group of `primary`, if the user has chosen a new one.
  */
 export function supersedeNode(data: ZoneData, previous: NodeRecord, primary: Device): ZoneChange[] {
   const isSameHardware = previous.macOrUuid === primary.node.macOrUuid;
   const changes: ZoneChange[] = [];
   for (const device of listNodeDevices(data, previous.id)) {
-    const { outputIndex, name, disableMotion } = device;
+    const { outputIndex, name, disableMotion, switchMode, detachedButtons } = device;
     const id = getDeviceId(primary.nodeId, outputIndex);
-    const keepsChosenGroup =
-      isSameHardware && primary.groupIds.some((groupId) => !device.groupIds.includes(groupId));
+    const chosenGroupId = primary.groupIds.find(
+      (each) => isSameHardware && !device.groupIds.includes(each),
+    );
     const record = {
       ...primary,
       id,
       outputIndex,
       name,
       disableMotion,
+      switchMode,
+      ...(detachedButtons && { detachedButtons }),
       elementIndexes: outputIndex === 0 ? primary.elementIndexes : [],
-      groupIds: keepsChosenGroup ? primary.groupIds : device.groupIds,
-      switchMode: isSameHardware && device.switchMode,
+      groupIds: chosenGroupId ? primary.groupIds : device.groupIds,
     };
     changes.push({ type: 'put', collection: 'devices', record });
-    for (const binding of keepsChosenGroup ? [] : listSwitchBindings(data, device)) {
-      const target = data.devices.get(binding.targetId);
-      const targetId =
-        target?.nodeId === previous.id
-          ? getDeviceId(primary.nodeId, target.outputIndex)
-          : binding.targetId;
+
+    const getNextTargetId = (targetId: string): string => {
+      if (chosenGroupId && device.groupIds.includes(targetId)) return chosenGroupId;
+      const target = data.devices.get(targetId);
+      return target?.nodeId === previous.id
+        ? getDeviceId(primary.nodeId, target.outputIndex)
+        : targetId;
+    };
+    for (const binding of listSwitchBindings(data, device)) {
+      const targetId = getNextTargetId(binding.targetId);
       changes.push(putBinding({ ...binding, switchDeviceId: id, targetId }));
     }
     for (const { id: groupId, calibration } of data.groups.values()) {
@@ -113,6 +119,7 @@ export function supersedeNode(data: ZoneData, previous: NodeRecord, primary: Dev
       changes.push(updateGroup(groupId, { calibration: { ...calibration, sensorDeviceId: id } }));
     }
   }
+  if (!isSameHardware) changes.push(updateNode(previous.id, { replacement: 'awaitingReset' }));
   return [
     ...changes,
     ...retargetNode(data, previous.id, primary.nodeId),

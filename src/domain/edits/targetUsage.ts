@@ -1,7 +1,8 @@
 import { getTarget } from '../records/collections';
-import type { SwitchBinding, Timer } from '../records/schemas';
+import type { Device, SwitchBinding, Timer } from '../records/schemas';
+import { findPrimaryGroup } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
-import { listBindingsToTarget } from './bindingEdits';
+import { listBindingsToTarget, listSwitchBindings } from './bindingEdits';
 
 export interface TargetUsage {
   timers: Timer[];
@@ -23,4 +24,19 @@ export function getTargetUsage(data: ZoneData, targetId: string): TargetUsage {
     timers: [...data.timers.values()].filter((timer) => timer.targetId === targetId),
     bindings: listBindingsToTarget(data, targetId),
   };
+}
+
+function listTargetGroupIds(data: ZoneData, { targetType, targetId }: SwitchBinding): string[] {
+  if (targetType === 'group') return [targetId];
+  if (targetType === 'fixture') return data.devices.get(targetId)?.groupIds ?? [];
+  return data.scenes.get(targetId)?.entries.map(({ groupId }) => groupId) ?? [];
+}
+
+/** Those of the device's groups that its sensors report to, or that one of its buttons addresses. */
+export function listControlledGroupIds(data: ZoneData, device: Device): string[] {
+  const sensorGroupId = device.sensors.length > 0 && findPrimaryGroup(data, device)?.id;
+  const targetIds = listSwitchBindings(data, device).flatMap((each) =>
+    listTargetGroupIds(data, each),
+  );
+  return device.groupIds.filter((id) => id === sensorGroupId || targetIds.includes(id));
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { nameSchema } from '../names';
 import {
+  buttonActionSchema,
   elementIndexSchema,
   hex16Schema,
   idSchema,
@@ -109,6 +110,8 @@ export const nodeSchema = z.object({
   isLowPowerDisabled: z.boolean().optional(),
   /** Set by a merge when an older node has the same address. This one must be added again. */
   hasAddressConflict: z.boolean().optional(),
+  /** Of a deleted node whose devices other hardware has replaced. It is reset when it answers. */
+  replacement: z.enum(['awaitingReset', 'reset']).optional(),
 });
 
 /** Derived, so that two phones that find a node's second output create one record. */
@@ -147,6 +150,16 @@ const deviceFieldsSchema = z.object({
     .optional(),
   /** The first group sets the device's sensor behaviour. */
   groupIds: z.array(idSchema),
+  /** The bindings that the device had to a group that it has left. Its next group gets them. */
+  detachedButtons: z
+    .array(
+      z.object({
+        button: z.int().min(1),
+        action: buttonActionSchema,
+        isDefault: z.literal(true).optional(),
+      }),
+    )
+    .optional(),
   switchMode: z.boolean(),
   disableMotion: z.boolean(),
   createdAt: timestampSchema,

@@ -18,3 +18,13 @@ export const groupAddressSchema = z.int().min(0xc000).max(0xfeff);
 export const levelSchema = z.int().min(0).max(100);
 export const cctSchema = z.int().min(MIN_CCT_K).max(MAX_CCT_K);
 export const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
+/** `switchAndDim` publishes both the OnOff Client and the Level Client of the button. */
+export const buttonActionSchema = z.enum([
+  'toggle',
+  'on',
+  'off',
+  'dimUp',
+  'dimDown',
+  'switchAndDim',
+  'recall',
+]);

@@ -1,26 +1,51 @@
+import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
+import type { RemovalFailure, RemovalState } from '../../commissioning/maintenance/DeviceRemoval';
 import type { Device } from '../../domain/records/schemas';
 import { Button, ButtonRow } from '../../ui/inputs/Button';
 import { Screen } from '../../ui/screen/Screen';
 import type { ScreenChromeProps } from '../../ui/screen/ScreenFrame';
 import { EmptyState } from '../../ui/status/EmptyState';
+import { useBluetoothProblem } from '../connection/useBluetoothProblem';
 import { findWakeAdvice } from '../errors/deviceErrorMessages';
 import type { RemovalActions } from './useDeviceRemoval';
 
 interface RemovalStatusProps {
   device: Device;
   chrome: ScreenChromeProps;
-  state: 'resetting' | 'unconfirmed';
+  state: RemovalState;
   actions: RemovalActions;
 }
 
+function describeFailure(
+  device: Device,
+  state: RemovalFailure,
+): { title: string; message: string } {
+  const forceAdvice = 'Force remove is for a device that is broken or gone.';
+  if (state === 'notConnected') {
+    return {
+      title: 'The app wasn’t connected to the lights',
+      message: `The device hasn’t been removed. Stand near a powered light, then retry. ${forceAdvice}`,
+    };
+  }
+  const wakeAdvice = findWakeAdvice(device);
+  const advice = wakeAdvice
+    ? `It may be asleep. ${wakeAdvice} Then retry.`
+    : 'Check its power and move closer, then retry.';
+  return {
+    title: 'Device did not confirm; retry or force remove',
+    message: `${advice} ${forceAdvice}`,
+  };
+}
+
 /** Replaces Device detail from the start of a removal until it ends or the user gives it up. */
-export function RemovalStatus({
+export const RemovalStatus = observer(function RemovalStatus({
   device,
   chrome,
   state,
   actions,
 }: RemovalStatusProps): ReactElement {
+  const problem = useBluetoothProblem();
   if (state === 'resetting') {
     const spinner = <Button label="Removing…" variant="secondary" isBusy onPress={() => {}} />;
     return (
@@ -33,10 +58,23 @@ export function RemovalStatus({
       </Screen>
     );
   }
-  const wakeAdvice = findWakeAdvice(device);
-  const advice = wakeAdvice
-    ? `It may be asleep. ${wakeAdvice} Then retry.`
-    : 'Check its power and move closer, then retry.';
+  if (problem) {
+    const buttons = (
+      <>
+        {problem.openSettings && <Button label="Open settings" onPress={problem.openSettings} />}
+        <Button label="Keep it" variant="plain" onPress={actions.keepDevice} />
+      </>
+    );
+    return (
+      <Screen {...chrome} bottomActions={buttons}>
+        <EmptyState
+          drawing="bluetooth"
+          title={problem.title}
+          message={`The device hasn’t been removed. ${problem.message}`}
+        />
+      </Screen>
+    );
+  }
   const buttons = (
     <>
       <Button label="Retry" onPress={actions.retryRemoval} />
@@ -54,11 +92,7 @@ export function RemovalStatus({
   );
   return (
     <Screen {...chrome} bottomActions={buttons}>
-      <EmptyState
-        drawing="problem"
-        title="Device did not confirm; retry or force remove"
-        message={`${advice} Force remove is for a device that is broken or gone.`}
-      />
+      <EmptyState drawing="problem" {...describeFailure(device, state)} />
     </Screen>
   );
-}
+});

@@ -34,6 +34,7 @@ export function summarizeDevice(
   const removalState = session.removal.getState(device.id);
   if (removalState === 'resetting') return { text: 'Removing…', tone: 'neutral' };
   if (removalState === 'unconfirmed') return { text: 'Removal not confirmed', tone: 'danger' };
+  if (removalState === 'notConnected') return { text: 'Not removed yet', tone: 'warning' };
   if (device.node.state !== 'active' && device.node.state !== 'failed') {
     return { text: 'Being added…', tone: 'neutral' };
   }

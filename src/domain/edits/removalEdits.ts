@@ -1,0 +1,67 @@
+import { listHostedSwitches } from '../kinetic/receivers';
+import { createUniqueName } from '../names';
+import { getTarget } from '../records/collections';
+import type { Device, NodeRecord, SwitchBinding } from '../records/schemas';
+import { listNodeDevices } from '../records/selectors';
+import type { ZoneChange, ZoneData } from '../records/zoneData';
+import { putBinding } from './bindingEdits';
+
+/** What the tombstones of a node and its devices do not say. */
+interface RestoredContent {
+  /** The bindings and kinetic switches that were deleted with the node. */
+  bindings: SwitchBinding[];
+  kineticSwitchIds: string[];
+  /** For a device whose name another one has taken since. */
+  fallbackName: string;
+}
+
+/** What leaves the zone with `device`: its whole node and that node's kinetic switches, or a kinetic switch alone. */
+export function listDevicesRemovedWith(data: ZoneData, device: Device): Device[] {
+  if (device.kinetic) return [device];
+  return [...listNodeDevices(data, device.nodeId), ...listHostedSwitches(data, device.nodeId)];
+}
+
+/** Those of `bindings` whose switch or target is a device of the node. */
+export function listNodeBindings(
+  data: ZoneData,
+  nodeId: string,
+  bindings: SwitchBinding[],
+): SwitchBinding[] {
+  return bindings.filter(({ switchDeviceId, targetId }) =>
+    [switchDeviceId, targetId].some((id) => data.devices.get(id)?.nodeId === nodeId),
+  );
+}
+
+/** Whether the hardware of the removed `node` is in the zone as another node. */
+export function isAddedAgain(data: ZoneData, node: NodeRecord): boolean {
+  return [...data.nodes.values()].some(({ macOrUuid }) => macOrUuid === node.macOrUuid);
+}
+
+/** Restores a deleted node. A button that has been bound since keeps its new binding. */
+export function restoreNode(
+  data: ZoneData,
+  node: NodeRecord,
+  { bindings, kineticSwitchIds, fallbackName }: RestoredContent,
+): ZoneChange[] {
+  const state = node.composition === null ? 'failed' : 'active';
+  const changes: ZoneChange[] = [{ type: 'put', collection: 'nodes', record: { ...node, state } }];
+  const names = [...data.devices.values()].map(({ name }) => name);
+  const restoredIds = new Set<string>();
+  for (const device of data.removedDevices.values()) {
+    const wasInUse = device.elementIndexes.length > 0 || kineticSwitchIds.includes(device.id);
+    if (device.nodeId !== node.id || !wasInUse) continue;
+    const name = names.includes(device.name) ? createUniqueName(fallbackName, names) : device.name;
+    const groupIds = device.groupIds.filter((groupId) => data.groups.has(groupId));
+    changes.push({ type: 'put', collection: 'devices', record: { ...device, name, groupIds } });
+    names.push(name);
+    restoredIds.add(device.id);
+  }
+  const restoredBindings = bindings.filter(
+    (binding) =>
+      !data.bindings.has(binding.id) &&
+      (restoredIds.has(binding.switchDeviceId) || data.devices.has(binding.switchDeviceId)) &&
+      (restoredIds.has(binding.targetId) ||
+        data[getTarget(binding).collection].has(binding.targetId)),
+  );
+  return [...changes, ...restoredBindings.map(putBinding)];
+}
