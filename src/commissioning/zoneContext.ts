@@ -5,8 +5,10 @@ import type { Clock } from '../runtime/clock';
 import type { Emitter } from '../runtime/Emitter';
 import type { Logger } from '../runtime/logger';
 import type { RandomSource } from '../runtime/random';
+import type { StoredFindings } from '../storage/StoredFindings';
 import type { StoredStatuses } from '../storage/StoredStatuses';
 import type { ZoneDocument } from '../storage/ZoneDocument';
+import type { WakeProbes } from './health/WakeProbes';
 import type { LightOperations } from './lights/LightOperations';
 import type { StoringSlots } from './scenes/StoringSlots';
 import type { ZoneClock } from './time/ZoneClock';
@@ -21,6 +23,7 @@ export interface ConfirmedWrite {
 export interface ZoneContext {
   document: ZoneDocument;
   statuses: StoredStatuses;
+  findings: StoredFindings;
   transport: MeshTransport;
   clock: Clock;
   random: RandomSource;
@@ -28,5 +31,6 @@ export interface ZoneContext {
   operations: LightOperations;
   storingSlots: StoringSlots;
   zoneClock: ZoneClock;
+  wakeProbes: WakeProbes;
   confirmedWrites: Emitter<ConfirmedWrite>;
 }

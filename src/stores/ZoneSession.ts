@@ -2,6 +2,9 @@ import { observable, runInAction } from 'mobx';
 
 import { AddQueue } from '../commissioning/adding/AddQueue';
 import { ButtonListener } from '../commissioning/buttons/ButtonListener';
+import { DeviceCheck } from '../commissioning/health/DeviceCheck';
+import { WakeProbes } from '../commissioning/health/WakeProbes';
+import { watchEvidence } from '../commissioning/health/watchEvidence';
 import { LightOperations } from '../commissioning/lights/LightOperations';
 import { LightReservations } from '../commissioning/lights/LightReservations';
 import { RoomMatcher } from '../commissioning/lights/RoomMatcher';
@@ -25,6 +28,7 @@ import type { ConnectionState } from '../mesh/transport';
 import { Emitter, type Unsubscribe } from '../runtime/Emitter';
 import type { Services } from '../services';
 import { createMeshNetwork } from '../storage/meshNetwork';
+import { StoredFindings } from '../storage/StoredFindings';
 import type { ZoneDocument } from '../storage/ZoneDocument';
 import { CalibrationStore } from './CalibrationStore';
 import { CircadianStore } from './CircadianStore';
@@ -57,6 +61,7 @@ export class ZoneSession {
   readonly addQueue: AddQueue;
   readonly removal: DeviceRemoval;
   readonly diagnostics: Diagnostics;
+  readonly deviceCheck: DeviceCheck;
   readonly discovery: DiscoveryStore;
   readonly devices: DeviceStore;
   readonly switches: SwitchStore;
@@ -80,14 +85,16 @@ export class ZoneSession {
   constructor(services: Services, document: ZoneDocument) {
     const { transport, clock, random, log: logger } = services;
     const { statuses } = document;
+    const findings = new StoredFindings(document.local, clock, logger);
     const operations = new LightOperations(clock);
     const storingSlots = new StoringSlots(operations);
     const zoneClock = this.registerDisposable(
-      new ZoneClock({ document, statuses, transport, clock, logger }, services.system),
+      new ZoneClock({ document, statuses, findings, transport, clock, logger }, services.system),
     );
     const context = {
       document,
       statuses,
+      findings,
       transport,
       clock,
       random,
@@ -95,6 +102,7 @@ export class ZoneSession {
       operations,
       storingSlots,
       zoneClock,
+      wakeProbes: this.registerDisposable(new WakeProbes({ transport, clock, logger })),
       confirmedWrites: new Emitter<ConfirmedWrite>(),
     };
     this.zoneId = document.data.zone.id;
@@ -104,9 +112,11 @@ export class ZoneSession {
     );
 
     this.live = this.registerDisposable(new LiveState(context));
+    this.cleanups.push(watchEvidence(context, this.live));
     const reader = new StateReader(context, this.live);
     const isAdding = (): boolean => this.addQueue.isRunning;
-    this.poller = this.registerDisposable(new StatePoller(context, this.live, reader, isAdding));
+    const isProxyBusy = (): boolean => isAdding() || this.deviceCheck.isChecking;
+    this.poller = this.registerDisposable(new StatePoller(context, this.live, reader, isProxyBusy));
     this.lights = this.registerDisposable(new LightControl(context, this.live, reader));
     this.groups = new GroupStore(context, this.live, this.lights);
 
@@ -115,7 +125,10 @@ export class ZoneSession {
     this.removal = this.registerDisposable(new DeviceRemoval(context));
     this.registerDisposable(new BatteryMonitor(context));
     this.registerDisposable(new LightObserver(context, this.sync, this.live, isAdding));
-    this.diagnostics = this.registerDisposable(new Diagnostics(context, this.sync, this.live));
+    this.diagnostics = new Diagnostics(context, this.sync);
+    this.deviceCheck = this.registerDisposable(
+      new DeviceCheck(context, { sync: this.sync, live: this.live, reader }),
+    );
     this.discovery = this.registerDisposable(
       new DiscoveryStore(context, this.addQueue, this.live, this.removal),
     );

@@ -50,7 +50,7 @@ test('a fault of the node shows for both outputs', async () => {
   const { site, session, node, outputs } = await createActuator();
   node.setHealthFaults([1]);
 
-  await site.clock.resolvePromise(session.diagnostics.checkDevices());
+  await site.clock.resolvePromise(session.deviceCheck.checkZone());
 
   expect(outputs.map(({ id }) => session.diagnostics.needsAttention(id))).toEqual([true, true]);
 });
@@ -58,10 +58,10 @@ test('a fault of the node shows for both outputs', async () => {
 test('checking the second output again clears a fault of the node', async () => {
   const { site, session, node, outputs } = await createActuator();
   node.setHealthFaults([1]);
-  await site.clock.resolvePromise(session.diagnostics.checkDevices());
+  await site.clock.resolvePromise(session.deviceCheck.checkZone());
   node.setHealthFaults([]);
 
-  await site.clock.resolvePromise(session.diagnostics.checkDevices([outputs[1].id]));
+  await site.clock.resolvePromise(session.deviceCheck.checkDevices([outputs[1].id]));
 
   expect(session.diagnostics.needsAttention(outputs[1].id)).toBe(false);
 });

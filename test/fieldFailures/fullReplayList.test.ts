@@ -14,8 +14,8 @@ test('names the full replay list when a fixture ignores a fourth phone', async (
   for (const phone of [site.createPhone(), site.createPhone(), site.createPhone()]) {
     await importAndOpenZone(site, phone, file);
     await site.waitForSync(phone);
-    const { diagnostics } = phone.session;
-    await site.clock.resolvePromise(diagnostics.checkDevices([deviceId]), 30_000);
+    const { diagnostics, deviceCheck } = phone.session;
+    await site.clock.resolvePromise(deviceCheck.checkDevices([deviceId]), 30_000);
     findings.push(diagnostics.listFindings(deviceId));
     await site.disconnectPhone(phone);
   }

@@ -65,10 +65,10 @@ describe('a reset without a status', () => {
 describe('a fixture that has lost its configuration', () => {
   it('follows its group again after a check and a repair', async () => {
     const { site, phone, light, groupId, deviceId } = await createRoom();
-    const { diagnostics } = phone.session;
+    const { diagnostics, deviceCheck } = phone.session;
     light.clearBindings();
 
-    await site.clock.resolvePromise(diagnostics.checkDevices());
+    await site.clock.resolvePromise(deviceCheck.checkZone());
     diagnostics.repair([deviceId]);
     await site.waitForSync(phone);
     const dst = phone.session.data.groups.get(groupId)?.groupAddress ?? 0;

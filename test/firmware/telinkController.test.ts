@@ -191,16 +191,16 @@ describe('row 1: a fade state ends only with a lightness transition', () => {
   it('is found stuck on by Check devices after a power cut', async () => {
     const { session, clock, getDeviceId, lights } = await createRoomAfterPowerCut();
 
-    await clock.resolvePromise(session.diagnostics.checkDevices());
+    await clock.resolvePromise(session.deviceCheck.checkZone());
 
     expect(session.diagnostics.listFindings(getDeviceId(lights[0]))).toEqual([{ kind: 'stuckOn' }]);
   });
 
   it('is freed by Repair', async () => {
     const office = await createRoomAfterPowerCut();
-    const { diagnostics } = office.session;
+    const { diagnostics, deviceCheck } = office.session;
     const deviceId = office.getDeviceId(office.lights[0]);
-    await office.clock.resolvePromise(diagnostics.checkDevices());
+    await office.clock.resolvePromise(deviceCheck.checkZone());
 
     diagnostics.repair([deviceId]);
     await office.waitForSync();
@@ -562,7 +562,7 @@ describe('a wall switch', () => {
     const { session, clock, getDeviceId, lights, press } = await createRoomWithButtons();
     await press(BUTTONS.on);
 
-    await clock.resolvePromise(session.diagnostics.checkDevices());
+    await clock.resolvePromise(session.deviceCheck.checkZone());
 
     expect(session.diagnostics.listFindings(getDeviceId(lights[0]))).toEqual([{ kind: 'stuckOn' }]);
   });

@@ -96,7 +96,7 @@ test.each(KINDS)('%s is added as what it is', async (kind) => {
 test.each(KINDS)('%s passes Check devices', async (kind) => {
   const { site, session, devices } = await addProduct(kind);
 
-  await site.clock.resolvePromise(session.diagnostics.checkDevices());
+  await site.clock.resolvePromise(session.deviceCheck.checkZone('full'));
 
   for (const { id } of devices) {
     expect(session.diagnostics.listFindings(id)).toEqual([]);

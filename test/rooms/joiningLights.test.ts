@@ -29,7 +29,7 @@ const WAYS_TO_JOIN = {
   async repaired({ clock, session, lights, getDeviceId }) {
     lights[1].clearBindings();
     lights[1].output.state.light.cctK.to = 6000;
-    await clock.resolvePromise(session.diagnostics.checkDevices());
+    await clock.resolvePromise(session.deviceCheck.checkZone());
     session.diagnostics.repair([getDeviceId(lights[1])]);
     return lights[1];
   },

@@ -14,7 +14,7 @@ async function createRoomWithScene() {
 }
 
 async function checkDevices({ clock, session }) {
-  await clock.resolvePromise(session.diagnostics.checkDevices());
+  await clock.resolvePromise(session.deviceCheck.checkZone());
   await clock.advanceTime(0);
 }
 

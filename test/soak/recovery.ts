@@ -67,10 +67,10 @@ async function takeTurn(site: SoakSite, phone: SoakPhone): Promise<void> {
 
 /** Returns whether the check found anything to do. */
 async function checkAndRepair(site: SoakSite, phone: SoakPhone): Promise<boolean> {
-  const { diagnostics } = phone.session;
+  const { deviceCheck } = phone.session;
   await takeTurn(site, phone);
   await site.clock.resolvePromise(
-    site.perform(phone, 'check devices', () => diagnostics.checkDevices()),
+    site.perform(phone, 'check devices', () => deviceCheck.checkZone('full')),
   );
   const hasActed = attendToDevices(site, phone);
   await waitUntilIdle(site, phone);

@@ -38,15 +38,15 @@ describe.each(TRANSPORT_KINDS)('over the %s transport', (transport) => {
   test('a device that reports a fault is an open problem of the report', async () => {
     const { site, phone, nodes, compliance } = await createOffice();
     nodes[0].setHealthFaults([0x0d]);
-    await site.clock.resolvePromise(phone.session.diagnostics.checkDevices());
+    await site.clock.resolvePromise(phone.session.deviceCheck.checkZone());
     expect(compliance.reportSummary.problems).toMatchObject([{ label: 'Reports a fault' }]);
   });
 
   test('a sleeping battery sensor is no problem of the report', async () => {
     const { site, phone, compliance } = await createOffice('batteryCeilingSensor');
     await site.clock.advanceTime(2 * MINUTE_MS);
-    await site.clock.resolvePromise(phone.session.diagnostics.checkDevices());
-    expect(phone.session.diagnostics.progress.status).toBe('finished');
+    await site.clock.resolvePromise(phone.session.deviceCheck.checkZone());
+    expect(phone.session.deviceCheck.progress.status).toBe('finished');
     expect(compliance.reportSummary.problems).toEqual([]);
   });
 

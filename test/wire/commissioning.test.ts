@@ -56,7 +56,7 @@ async function recordCommissioning() {
   await site.clock.resolvePromise(session.scenes.recall(sceneId));
   fixture.room.triggerMotion();
   wallSwitch.pressButton(1);
-  await site.clock.resolvePromise(session.diagnostics.checkDevices());
+  await site.clock.resolvePromise(session.deviceCheck.checkZone('full'));
   const spareAddress = spareFixture.address;
   await site.clock.resolvePromise(session.removal.remove(findDevice(phone, spareFixture).id));
   await site.clock.advanceTime(5000);

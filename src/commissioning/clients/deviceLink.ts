@@ -3,7 +3,7 @@ import { compareStructural } from 'mobx';
 import type { DevicePlan } from '../../domain/planning/DevicePlan';
 import type { Device } from '../../domain/records/schemas';
 import { MeshError } from '../../mesh/errors';
-import type { Opcode } from '../../mesh/messages';
+import type { Opcode, ReplyTo } from '../../mesh/messages';
 import type { MeshTransport, RequestOptions } from '../../mesh/transport';
 import type { ZoneContext } from '../zoneContext';
 
@@ -36,6 +36,17 @@ export function createDeviceLink(
 export function narrowToElement(link: DeviceLink, elementAddress: number): DeviceLink {
   const elementIndexes = [elementAddress - link.device.node.unicastAddress];
   return { ...link, device: { ...link.device, elementIndexes } };
+}
+
+/** Sends each distinct request once. For a series of reads, several of which one status answers. */
+export function cacheReplies<Link extends DeviceLink>(link: Link): Link {
+  const replies = new Map<string, Promise<unknown>>();
+  const request: DeviceLink['request'] = (message, options) => {
+    const key = JSON.stringify(message);
+    if (!replies.has(key)) replies.set(key, link.request(message, options));
+    return replies.get(key) as Promise<ReplyTo<typeof message>>;
+  };
+  return { ...link, request };
 }
 
 export function assertSuccess({

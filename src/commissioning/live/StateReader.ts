@@ -1,8 +1,9 @@
 import { isBatteryPowered } from '../../domain/devices/capabilities';
 import type { Device } from '../../domain/records/schemas';
-import { hasMeshErrorCode, MeshError } from '../../mesh/errors';
+import { ignoreTimeout, MeshError } from '../../mesh/errors';
 import type { RequestMessage } from '../../mesh/messages';
 import type { RequestOptions } from '../../mesh/transport';
+import { recordNoResponse } from '../health/noResponse';
 import type { ZoneContext } from '../zoneContext';
 import type { LiveState } from './LiveState';
 import {
@@ -15,6 +16,9 @@ import {
 /** Enough to saturate the proxy while several unreachable devices wait for their timeouts. */
 export const CONCURRENT_READ_LIMIT = 32;
 const UNRESPONSIVE_MODEL_DELAY_MS = 5 * 60_000;
+
+/** `ignored`: the node answers a ping, but not the request. `failed` also covers a disconnection and a cancellation. */
+type ReadResult = 'answered' | 'ignored' | 'failed';
 
 /** A battery device sleeps, so a timeout does not mean that it is offline. */
 export function canPoll(device: Device): boolean {
@@ -36,7 +40,7 @@ export class StateReader {
   /** Resolves to whether the device answered every request. */
   readDevice(device: Device, options: RequestOptions): Promise<boolean> {
     const requests = listStateRequests(this.live.getIndex(), this.live.getReachableDevice(device));
-    return this.sendRequests(device, requests, options);
+    return this.readState(device, requests, options);
   }
 
   /**
@@ -54,7 +58,7 @@ export class StateReader {
         ...listStateRequests(index, this.live.getReachableDevice(device)),
         ...listTurnOnLevelRequests(index, device),
       ];
-      poll = this.sendRequests(device, requests, { priority: 'background' }).finally(() =>
+      poll = this.readState(device, requests, { priority: 'background' }).finally(() =>
         this.pendingPolls.delete(device.id),
       );
       this.pendingPolls.set(device.id, poll);
@@ -62,23 +66,38 @@ export class StateReader {
     return poll;
   }
 
-  readSensors(device: Device, options: RequestOptions): Promise<boolean> {
-    return this.sendRequests(device, listSensorRequests(device), options);
+  async readSensors(device: Device, options: RequestOptions): Promise<boolean> {
+    return (await this.sendRequests(device, listSensorRequests(device), options)) === 'answered';
   }
 
-  /** Resolves to false after a timeout, a disconnection or a cancellation. */
-  async sendRequests(
+  private async readState(
     device: Device,
     requests: RequestMessage[],
     options: RequestOptions,
   ): Promise<boolean> {
+    const { findings } = this.context;
+    const result = await this.sendRequests(device, requests, options);
+    if (result === 'answered') findings.clear(device.id, 'ignoresCommands');
+    else if (result === 'ignored') findings.record(device.id, 'ignoresCommands', {});
+    return result === 'answered';
+  }
+
+  private async sendRequests(
+    device: Device,
+    requests: RequestMessage[],
+    options: RequestOptions,
+  ): Promise<ReadResult> {
     try {
-      for (const request of requests) await this.sendRequest(device, request, options);
-      return true;
+      for (const request of requests) {
+        const result = await this.sendRequest(device, request, options);
+        if (result !== 'answered') return result;
+        this.nextPollTimesMs.delete(device.id);
+      }
+      return 'answered';
     } catch (error) {
-      if (error instanceof MeshError) return false;
-      this.context.logger.error('State request failed', { error: String(error) });
-      return false;
+      if (!(error instanceof MeshError))
+        this.context.logger.error('State request failed', { error: String(error) });
+      return 'failed';
     }
   }
 
@@ -87,26 +106,22 @@ export class StateReader {
     device: Device,
     request: RequestMessage,
     options: RequestOptions,
-  ): Promise<void> {
+  ): Promise<ReadResult> {
     const { transport, clock } = this.context;
-    try {
-      await transport.request(request, options);
-    } catch (error) {
-      const isKnownOffline = this.live.getDevice(device.id).isOnline === false;
-      if (!hasMeshErrorCode(error, 'timeout') || isKnownOffline) throw error;
-      await this.pingDevice(device, options);
-      this.nextPollTimesMs.set(device.id, clock.getMonotonicTimeMs() + UNRESPONSIVE_MODEL_DELAY_MS);
-      await transport.request(request, options);
+    if (await ignoreTimeout(transport.request(request, options))) return 'answered';
+    if (this.isKnownOffline(device)) return 'failed';
+    if (!(await ignoreTimeout(transport.request(createPingRequest(device), options)))) {
+      this.live.markUnreachable(device.id);
+      recordNoResponse(this.context, this.live.getIndex(), device);
+      return 'failed';
     }
-    this.nextPollTimesMs.delete(device.id);
+    this.nextPollTimesMs.set(device.id, clock.getMonotonicTimeMs() + UNRESPONSIVE_MODEL_DELAY_MS);
+    return (await ignoreTimeout(transport.request(request, options))) ? 'answered' : 'ignored';
   }
 
-  private async pingDevice(device: Device, options: RequestOptions): Promise<void> {
-    try {
-      await this.context.transport.request(createPingRequest(device), options);
-    } catch (error) {
-      if (hasMeshErrorCode(error, 'timeout')) this.live.markUnreachable(device.id);
-      throw error;
-    }
+  /** A message from another device of its node has ended the finding, but not this device's reading. */
+  private isKnownOffline({ id, nodeId }: Device): boolean {
+    const { noResponse } = this.context.findings.get(nodeId);
+    return noResponse !== undefined && this.live.getDevice(id).isOnline === false;
   }
 }

@@ -30,11 +30,21 @@ export async function readDetails(link: DeviceLink): Promise<void> {
   await readBridgeInfo(link);
 }
 
-/** Returns the device's registered fault codes (Bluetooth Assigned Numbers, section 4.2.1). */
-export async function readFaults({ device, request }: DeviceLink): Promise<number[]> {
+/**
+ * Stores the node's registered fault codes (Bluetooth Assigned Numbers, section 4.2.1) as its finding.
+ * Returns null for a device without a Health Server.
+ */
+export async function readFaults({
+  context,
+  device,
+  request,
+}: DeviceLink): Promise<number[] | null> {
   const dst = findModelAddress(device, ModelId.healthServer);
-  if (dst === undefined || device.node.composition === null) return [];
+  if (dst === undefined || device.node.composition === null) return null;
   const params = { companyId: device.node.composition.companyId };
   const reply = await request({ dst, opcode: 'HEALTH_FAULT_GET', params });
-  return reply.params.faults.filter((code) => code !== 0);
+  const faultCodes = reply.params.faults.filter((code) => code !== 0);
+  if (faultCodes.length > 0) context.findings.record(device.nodeId, 'fault', { faultCodes });
+  else context.findings.clear(device.nodeId, 'fault');
+  return faultCodes;
 }

@@ -3,6 +3,7 @@ import { compareStructural } from 'mobx';
 import type { DevicePlan } from '../../domain/planning/DevicePlan';
 import type { Device } from '../../domain/records/schemas';
 import { listNodeDevices } from '../../domain/records/selectors';
+import type { Setting } from '../../domain/settings/setting';
 import {
   chooseOperation,
   clearDeviceValues,
@@ -11,7 +12,7 @@ import {
   type SettingStates,
 } from '../../domain/settings/settingState';
 import type { RequestOptions } from '../../mesh/transport';
-import { createDeviceLink, type PlannedLink } from '../clients/deviceLink';
+import { cacheReplies, createDeviceLink, type PlannedLink } from '../clients/deviceLink';
 import type { ZoneContext } from '../zoneContext';
 import { DevicePass } from './DevicePass';
 import type { FlashChecks } from './FlashChecks';
@@ -27,6 +28,8 @@ interface PassOptions {
   canRun(step: SyncStep): boolean;
   onProgress(): void;
 }
+
+export type SettingFilter = (setting: Setting, plan: DevicePlan) => boolean;
 
 export interface Comparison {
   /** The steps that the engine may run. */
@@ -117,9 +120,13 @@ export class DeviceSyncer {
     }).run();
   }
 
-  /** Reads every planned setting that awaits no write, and returns those that differ. */
-  async readBack(device: Device, options: RequestOptions): Promise<SettingDifference[]> {
-    const link = this.createLink(device, options);
+  /** Reads each included setting of the plan that awaits no write, and returns all that differ. */
+  async readBack(
+    device: Device,
+    options: RequestOptions,
+    isIncluded: SettingFilter,
+  ): Promise<SettingDifference[]> {
+    const link = cacheReplies(this.createLink(device, options));
     const getStates = (): SettingStates => this.context.statuses.get(device.id).settings;
     const plan = this.plans.getPlan(device);
     const planned = [...plan.settings].map(([key, setting]) => ({
@@ -128,7 +135,7 @@ export class DeviceSyncer {
       phase: getHandler(setting).phase,
     }));
     for (const { key, setting } of sortByPhase(planned)) {
-      if (chooseOperation(getStates().get(key), setting) !== 'write')
+      if (isIncluded(setting, plan) && chooseOperation(getStates().get(key), setting) !== 'write')
         await verifySetting(link, setting);
     }
     return listDifferences(getStates(), plan);

@@ -112,12 +112,16 @@ export class PassScheduler {
   }
 
   /** Starts a backoff that doubles with each consecutive failure, up to `MAX_BACKOFF_MS`. */
-  recordFailure(deviceId: string, cause: SyncFailureCause): void {
+  recordFailure(deviceId: string, cause: SyncFailureCause, onBackoffEnd?: () => void): void {
     const previous = this.failures.get(deviceId);
     previous?.cancelBackoff?.();
     const count = (previous?.count ?? 0) + 1;
     const delayMs = Math.min(FIRST_BACKOFF_MS * 2 ** (count - 1), MAX_BACKOFF_MS);
-    const cancelBackoff = this.clock.startTimer(delayMs, () => this.endBackoff(deviceId));
+    const cancelTimer = this.clock.startTimer(delayMs, () => this.endBackoff(deviceId));
+    const cancelBackoff = (): void => {
+      cancelTimer();
+      onBackoffEnd?.();
+    };
     this.failures.set(deviceId, { cause, count, cancelBackoff });
   }
 

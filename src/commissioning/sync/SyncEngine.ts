@@ -14,8 +14,9 @@ import {
 import { hasMeshErrorCode } from '../../mesh/errors';
 import { waitFor } from '../../runtime/clock';
 import type { Unsubscribe } from '../../runtime/Emitter';
+import { recordNoResponse } from '../health/noResponse';
 import type { ZoneContext } from '../zoneContext';
-import { DeviceSyncer } from './DeviceSyncer';
+import { DeviceSyncer, type SettingFilter } from './DeviceSyncer';
 import { findFailureCause } from './failureCause';
 import { FlashChecks } from './FlashChecks';
 import { PassScheduler, type PassType } from './PassScheduler';
@@ -186,10 +187,14 @@ export class SyncEngine {
   }
 
   /** Reads the device's settings. Differences stay in its state until `repair` or an edit ends them. */
-  readBack(deviceId: string, signal = this.abortController.signal): Promise<SettingDifference[]> {
+  readBack(
+    deviceId: string,
+    signal = this.abortController.signal,
+    isIncluded: SettingFilter = () => true,
+  ): Promise<SettingDifference[]> {
     return this.scheduler.runExclusively(deviceId, async () => {
       const device = getRecord(this.context.document.data, 'devices', deviceId);
-      return this.getSyncer(deviceId).readBack(device, { signal });
+      return this.getSyncer(deviceId).readBack(device, { signal }, isIncluded);
     });
   }
 
@@ -256,6 +261,10 @@ export class SyncEngine {
     const comparison = syncer.compare(device);
     const { steps } = comparison;
     if (steps.length === 0) this.scheduler.clearFailure(deviceId);
+    if (steps.every(({ operation }) => operation === 'verify')) {
+      this.context.findings.clear(deviceId, 'syncFailed');
+      this.context.findings.clear(deviceId, 'repairPending');
+    }
     const nextStep = steps.find((step) => syncer.isRunnable(step));
     const passType = nextStep?.operation === 'verify' ? 'verify' : 'write';
     // The plan lacks the settings of an unreadable group, so a pass would undo them.
@@ -306,7 +315,14 @@ export class SyncEngine {
   private recordFailure(device: Device, error: unknown): void {
     const { index } = this.plans.update();
     const cause = findFailureCause(this.context, index, device, error);
-    this.scheduler.recordFailure(device.id, cause);
+    if (cause === 'notResponding' && isBatteryPowered(device)) {
+      recordNoResponse(this.context, index, device);
+      const stopProbes = this.context.wakeProbes.watch(device, () => this.retry([device.id]));
+      this.scheduler.recordFailure(device.id, cause, stopProbes);
+    } else {
+      this.context.findings.record(device.id, 'syncFailed', { cause });
+      this.scheduler.recordFailure(device.id, cause);
+    }
     const fields = { address: device.node.unicastAddress, cause, error: String(error) };
     this.context.logger.warn('Device sync failed', fields);
   }

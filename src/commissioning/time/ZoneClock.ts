@@ -27,8 +27,8 @@ export class ZoneClock {
    * holds when the phone's time is changed. Null if the node had no time.
    */
   private readonly originsByNode = observable.map<string, number | null>();
-  /** The nodes that were found without a time, and whether each has one again. */
-  private readonly lostClocks = observable.map<string, 'lost' | 'restored'>();
+  /** The nodes that were found without a time, and have one again. */
+  private readonly restoredIds = observable.set<string>();
   private readonly isSampled = observable.box(false);
   private readonly isPhoneTimeConfirmed = observable.box(false);
   private readonly unsubscribe: Unsubscribe;
@@ -37,7 +37,7 @@ export class ZoneClock {
   constructor(
     private readonly context: Pick<
       ZoneContext,
-      'document' | 'statuses' | 'transport' | 'clock' | 'logger'
+      'document' | 'statuses' | 'findings' | 'transport' | 'clock' | 'logger'
     >,
     private readonly system: Pick<PhoneSystem, 'getTimeZoneId'>,
   ) {
@@ -77,11 +77,12 @@ export class ZoneClock {
   }
 
   get restoredNodeIds(): string[] {
-    return [...this.lostClocks].flatMap(([nodeId, state]) => (state === 'restored' ? nodeId : []));
+    return [...this.restoredIds];
   }
 
   hasLostClock(device: Device): boolean {
-    return this.lostClocks.get(device.nodeId) === 'lost' && isScheduled(this.context, device);
+    const { clockLost } = this.context.findings.get(device.nodeId);
+    return clockLost !== undefined && isScheduled(this.context, device);
   }
 
   /** Reads a few lights first, once per connection. Null while the zone has no time zone. */
@@ -100,25 +101,28 @@ export class ZoneClock {
 
   /** `time` is what the light's Time Status held. */
   recordTime({ nodeId, node }: Device, time: MeshTime | null): void {
-    const { logger } = this.context;
+    const { findings, logger } = this.context;
     if (time === null) logger.warn('Light has lost its clock', { address: node.unicastAddress });
     runInAction(() => {
       if (!this.originsByNode.has(nodeId)) {
         this.originsByNode.set(nodeId, time && this.getOriginMs(time.timeMs));
       }
-      if (time === null) this.lostClocks.set(nodeId, 'lost');
-      else this.recordSet(nodeId);
+      if (time !== null) return this.recordSet(nodeId);
+      this.restoredIds.delete(nodeId);
+      findings.record(nodeId, 'clockLost', {});
     });
   }
 
   recordSet(nodeId: string): void {
-    if (this.lostClocks.has(nodeId)) runInAction(() => this.lostClocks.set(nodeId, 'restored'));
+    const { findings } = this.context;
+    runInAction(() => {
+      if (findings.get(nodeId).clockLost) this.restoredIds.add(nodeId);
+      findings.clear(nodeId, 'clockLost');
+    });
   }
 
   dismissRestoredClocks(): void {
-    runInAction(() => {
-      for (const nodeId of this.restoredNodeIds) this.lostClocks.delete(nodeId);
-    });
+    runInAction(() => this.restoredIds.clear());
   }
 
   /** Holds until the connection ends. */

@@ -194,3 +194,8 @@ export function listDifferences(states: SettingStates, plan: SettingSet): Settin
   }
   return differences;
 }
+
+/** A model whose key or binding is lost does not answer. */
+export function hasLostBinding(differences: readonly SettingDifference[]): boolean {
+  return differences.some(({ setting: { kind } }) => kind === 'appKey' || kind === 'binding');
+}

@@ -1,12 +1,15 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { compareStructural, computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import type { CheckProgress } from '../../commissioning/maintenance/Diagnostics';
+import type { CheckDepth } from '../../commissioning/health/DeviceCheck';
 import { formatCount, joinDetails } from '../../domain/labels';
+import { getRecord } from '../../domain/records/selectors';
 import type { ZoneSession } from '../../stores/ZoneSession';
 import { Button } from '../../ui/inputs/Button';
+import { Row } from '../../ui/rows/Row';
 import { SectionListScreen } from '../../ui/screen/SectionListScreen';
 import { EmptyState } from '../../ui/status/EmptyState';
 import { useZoneSession } from '../common/storeHooks';
@@ -20,7 +23,9 @@ import { LostClockNotice } from '../timers/TimerNotices';
 import { ClockQuestion } from '../timeZone/ClockQuestion';
 import { UpdateWarning } from '../update/UpdateNotices';
 import { CheckSummary } from './CheckSummary';
+import type { CheckOutcome } from './checkTexts';
 import { createProblemSection } from './DeviceProblems';
+import { FullCheckSheet } from './FullCheckSheet';
 
 const TITLE = 'Check devices';
 
@@ -28,15 +33,20 @@ interface CheckState {
   isZoneSaved: boolean;
   problemIds: string[];
   repairableIds: string[];
+  repairingIds: string[];
   asleepIds: string[];
 }
 
 function readCheckState({ devices, diagnostics, sync }: ZoneSession): CheckState {
-  const problemIds = devices.listDeviceIds('needsAttention');
+  const attentionIds = devices.listDeviceIds('needsAttention');
+  const isRepairing = (id: string): boolean =>
+    diagnostics.listFindings(id).every(({ kind }) => kind === 'repairPending');
+  const problemIds = attentionIds.filter((id) => !isRepairing(id));
   return {
     isZoneSaved: sync.counts.saved === sync.counts.total,
     problemIds,
     repairableIds: problemIds.filter((id) => diagnostics.canRepair(id)),
+    repairingIds: attentionIds.filter(isRepairing),
     asleepIds: [...devices.listDeviceIds('sensors'), ...devices.listDeviceIds('switches')].filter(
       (id) => !devices.needsAttention(id) && diagnostics.listFindings(id).length > 0,
     ),
@@ -45,21 +55,22 @@ function readCheckState({ devices, diagnostics, sync }: ZoneSession): CheckState
 
 export const CheckDevicesScreen = observer(function CheckDevicesScreen(): ReactElement {
   const session = useZoneSession();
-  const { diagnostics, data, setupGuide } = session;
+  const { diagnostics, deviceCheck, data, groups, setupGuide } = session;
   const openScreen = useOpenScreen();
   const { runAction } = useAction();
   // Not the progress's own status, which a check of a single device also sets.
-  const [outcome, setOutcome] = useState<CheckProgress['status']>('idle');
+  const [outcome, setOutcome] = useState<CheckOutcome | null>(null);
+  const [isChoosingScope, setIsChoosingScope] = useState(false);
   // Compared by value, so that a device's answer renders the progress ring and not the list.
   const state = useMemo(
     () => computed(() => readCheckState(session), { equals: compareStructural }),
     [session],
   );
-  const isChecking = useMemo(() => computed(() => diagnostics.isChecking), [diagnostics]).get();
-  const { isZoneSaved, problemIds, repairableIds, asleepIds } = state.get();
+  const isChecking = useMemo(() => computed(() => deviceCheck.isChecking), [deviceCheck]).get();
+  const { isZoneSaved, problemIds, repairableIds, repairingIds, asleepIds } = state.get();
 
   useKeepScreenAwake(isChecking);
-  useEffect(() => () => diagnostics.stop(), [diagnostics]);
+  useEffect(() => () => deviceCheck.stop(), [deviceCheck]);
 
   if (data.devices.size === 0) {
     return (
@@ -71,12 +82,27 @@ export const CheckDevicesScreen = observer(function CheckDevicesScreen(): ReactE
     );
   }
 
-  const checkZone = async (): Promise<void> => {
-    setOutcome('stopped');
-    await diagnostics.checkDevices();
-    if (!diagnostics.isChecking) setOutcome(diagnostics.progress.status);
-    if (diagnostics.progress.status === 'finished') setupGuide.markStepDone('check');
+  const listMemberIds = (groupId: string): string[] =>
+    groups.getMembers(groupId).map(({ id }) => id);
+  const runCheck = async (depth: CheckDepth, groupId: string | null): Promise<void> => {
+    const group = groupId === null ? null : getRecord(data, 'groups', groupId);
+    await (group
+      ? deviceCheck.checkDevices(listMemberIds(group.id))
+      : deviceCheck.checkZone(depth));
+    const { progress } = deviceCheck;
+    // Another check may have replaced this one.
+    setOutcome({
+      ...progress,
+      status: deviceCheck.isChecking ? 'stopped' : progress.status,
+      group,
+    });
+    if (!group && progress.status === 'finished') setupGuide.markStepDone('check');
   };
+  const coveredIds = outcome?.group && listMemberIds(outcome.group.id);
+  const countCovered = (ids: string[]): number =>
+    ids.filter((id) => coveredIds?.includes(id) ?? true).length;
+  const isZoneChecked = outcome?.status === 'finished' && outcome.group === null;
+  const isConnected = session.connectionState === 'connected';
   const canRepair = repairableIds.length > 0;
   const idleButtons = (
     <>
@@ -92,16 +118,15 @@ export const CheckDevicesScreen = observer(function CheckDevicesScreen(): ReactE
         />
       )}
       <Button
-        label={outcome === 'idle' ? 'Check all devices' : 'Check all again'}
+        label={outcome === null ? 'Check all devices' : 'Check all again'}
         icon={Stethoscope}
-        variant={canRepair || outcome === 'finished' ? 'secondary' : 'primary'}
-        isDisabled={session.connectionState !== 'connected'}
-        onPress={() => void runAction(checkZone)}
+        variant={canRepair || isZoneChecked ? 'secondary' : 'primary'}
+        isDisabled={!isConnected}
+        onPress={() => void runAction(() => runCheck('quick', null))}
       />
     </>
   );
-  const hasNoFindings =
-    outcome === 'finished' && isZoneSaved && problemIds.length + asleepIds.length === 0;
+  const hasNoFindings = isZoneChecked && isZoneSaved && problemIds.length + asleepIds.length === 0;
 
   return (
     <SectionListScreen
@@ -115,9 +140,25 @@ export const CheckDevicesScreen = observer(function CheckDevicesScreen(): ReactE
           <LostClockNotice />
           <CheckSummary
             outcome={outcome}
-            problemCount={problemIds.length}
-            asleepCount={asleepIds.length}
+            problemCount={countCovered(problemIds)}
+            asleepCount={countCovered(asleepIds)}
           />
+          {!isChecking && (
+            <Row
+              position="only"
+              icon={ListChecks}
+              title="Full check"
+              subtitle="Every setting, of one group or all"
+              isDisabled={!isConnected}
+              onPress={() => setIsChoosingScope(true)}
+            />
+          )}
+          {isChoosingScope && (
+            <FullCheckSheet
+              onSelect={(groupId) => void runAction(() => runCheck('full', groupId))}
+              onClose={() => setIsChoosingScope(false)}
+            />
+          )}
           <UpdateWarning
             groupIds={repairableIds.flatMap((id) => data.devices.get(id)?.groupIds[0] ?? [])}
             action="A repair"
@@ -125,7 +166,8 @@ export const CheckDevicesScreen = observer(function CheckDevicesScreen(): ReactE
         </>
       }
       sections={[
-        createProblemSection(outcome === 'idle' ? 'Already known' : 'Needs attention', problemIds),
+        createProblemSection(outcome === null ? 'Already known' : 'Needs attention', problemIds),
+        createProblemSection('Being repaired', repairingIds),
         createProblemSection('Asleep', asleepIds),
       ]}
       footer={
@@ -144,7 +186,7 @@ export const CheckDevicesScreen = observer(function CheckDevicesScreen(): ReactE
       }
       bottomActions={
         isChecking ? (
-          <Button label="Stop" variant="secondary" onPress={() => diagnostics.stop()} />
+          <Button label="Stop" variant="secondary" onPress={() => deviceCheck.stop()} />
         ) : (
           idleButtons
         )

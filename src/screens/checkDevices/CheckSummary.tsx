@@ -3,28 +3,46 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import type { CheckProgress } from '../../commissioning/maintenance/Diagnostics';
 import { formatCount } from '../../domain/labels';
 import { ProgressCard, SummaryCard, ToneBadge } from '../../ui/status/SummaryCard';
 import { useZoneSession } from '../common/storeHooks';
+import { useNowMs } from '../common/useNowMs';
+import {
+  type CheckOutcome,
+  describeCoverage,
+  describeLastCheck,
+  describeStage,
+} from './checkTexts';
 
 interface CheckSummaryProps {
-  /** How the last check of the whole zone ended. */
-  outcome: CheckProgress['status'];
+  /** How this screen's last check ended. Null before the first. */
+  outcome: CheckOutcome | null;
+  /** Like `asleepCount`, among the devices that it covered. */
   problemCount: number;
   asleepCount: number;
 }
 
 const RunningCheck = observer(function RunningCheck(): ReactElement {
-  const { status, checkedCount, totalCount } = useZoneSession().diagnostics.progress;
-  const isContacting = status === 'contacting';
+  const { progress } = useZoneSession().deviceCheck;
   return (
     <ProgressCard
       label="Devices checked"
-      count={checkedCount}
-      total={totalCount}
-      title={isContacting ? 'Contacting each device' : 'Reading their settings'}
-      message={`Step ${isContacting ? 1 : 2} of 2. The lights don’t change, and the screen stays on.`}
+      count={progress.checkedCount}
+      total={progress.totalCount}
+      {...describeStage(progress)}
+    />
+  );
+});
+
+const Introduction = observer(function Introduction(): ReactElement {
+  const { lastZoneCheck } = useZoneSession().deviceCheck;
+  const nowMs = useNowMs();
+  const lastCheck = lastZoneCheck ? ` ${describeLastCheck(lastZoneCheck, nowMs)}` : '';
+  return (
+    <SummaryCard
+      figure={<ToneBadge icon={Stethoscope} tone="neutral" />}
+      title="Find faults in this zone"
+      message={`A quick check shows what isn’t responding, is low on battery, reports a fault or has lost its main settings.${lastCheck}`}
     />
   );
 });
@@ -34,43 +52,35 @@ export const CheckSummary = observer(function CheckSummary({
   problemCount,
   asleepCount,
 }: CheckSummaryProps): ReactElement {
-  const { diagnostics, sync } = useZoneSession();
-  if (diagnostics.isChecking) return <RunningCheck />;
+  const { deviceCheck, sync } = useZoneSession();
+  if (deviceCheck.isChecking) return <RunningCheck />;
+  if (outcome === null) return <Introduction />;
 
-  if (outcome === 'idle') {
-    return (
-      <SummaryCard
-        figure={<ToneBadge icon={Stethoscope} tone="neutral" />}
-        title="Find faults in this zone"
-        message="Shows what isn’t responding, is low on battery, reports a fault or holds other settings than this zone."
-      />
-    );
-  }
-  if (outcome !== 'finished') {
+  if (outcome.status !== 'finished') {
     return (
       <SummaryCard
         figure={<ToneBadge tone="warning" />}
-        title={outcome === 'interrupted' ? 'The connection was lost' : 'Check stopped'}
+        title={outcome.status === 'interrupted' ? 'The connection was lost' : 'Check stopped'}
         message="Some devices weren’t checked, so there may be more problems. Check again to cover them all."
       />
     );
   }
+  const coverage = describeCoverage(outcome);
   if (problemCount > 0) {
     return (
       <SummaryCard
         figure={<ToneBadge tone="danger" />}
         title={formatCount(problemCount, 'device needs attention', 'devices need attention')}
-        message="The check has finished. Each one’s next step is below."
+        message={coverage}
       />
     );
   }
-  // A repair ends its finding at once, but is not done until the device has confirmed it.
   if (sync.counts.waiting > 0) {
     return (
       <SummaryCard
         figure={<ToneBadge icon={RefreshCw} tone="warning" />}
         title={`${formatCount(sync.counts.waiting, 'device')} still to confirm`}
-        message="Nothing else was found. Stay in range until they have saved their settings."
+        message={`${coverage} Stay in range until the waiting changes are saved.`}
       />
     );
   }
@@ -79,7 +89,7 @@ export const CheckSummary = observer(function CheckSummary({
       <SummaryCard
         figure={<ToneBadge icon={CircleArrowUp} tone="neutral" />}
         title="No faults found"
-        message={`${formatCount(sync.counts.outdated, 'device has', 'devices have')} an update waiting. The settings that it changes weren’t compared.`}
+        message={`${coverage} ${formatCount(sync.counts.outdated, 'device has', 'devices have')} an update waiting. The settings that it changes weren’t compared.`}
       />
     );
   }
@@ -89,8 +99,8 @@ export const CheckSummary = observer(function CheckSummary({
       title="No problems found"
       message={
         asleepCount > 0
-          ? `${formatCount(asleepCount, 'battery device was', 'battery devices were')} asleep and couldn’t be checked. The rest answered.`
-          : 'Every device answered, and none reports a fault or a changed setting.'
+          ? `${coverage} ${formatCount(asleepCount, 'battery device was', 'battery devices were')} asleep and couldn’t be checked.`
+          : coverage
       }
     />
   );

@@ -2,13 +2,16 @@ import BatteryLow from 'lucide-react-native/icons/battery-low';
 import Moon from 'lucide-react-native/icons/moon';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import type { Finding } from '../../commissioning/maintenance/Diagnostics';
-import { isLight } from '../../domain/devices/capabilities';
+import { type Finding, isProblem } from '../../commissioning/health/finding';
+import { isBatteryPowered, isLight } from '../../domain/devices/capabilities';
 import type { Device } from '../../domain/records/schemas';
 import type { IconSource } from '../../ui/Icon';
 import type { ButtonProps } from '../../ui/inputs/Button';
+import { formatRelativeTime } from '../common/formatting';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
+import { useNowMs } from '../common/useNowMs';
+import { useWhenAwake } from '../common/useWhenAwake';
 import { useOpenScreen } from '../common/useZonePath';
 import { useDeviceNavigation } from '../devices/useDeviceNavigation';
 import { describeDifferences } from './describeDifferences';
@@ -26,20 +29,28 @@ export const DeviceFindings = observer(function DeviceFindings({
 }: {
   device: Device;
 }): ReactElement[] {
-  const { diagnostics, sync, timers, connectionState } = useZoneSession();
+  const { diagnostics, deviceCheck, sync, timers, connectionState } = useZoneSession();
   const { openReplacement, resumeAdding } = useDeviceNavigation();
   const openScreen = useOpenScreen();
   const { runAction, isRunning } = useAction();
+  const nowMs = useNowMs();
+  const findings = diagnostics.listFindings(device.id);
+  const isSleeping =
+    isBatteryPowered(device) &&
+    findings.some((finding) => finding.kind === 'noResponse' && finding.cause !== 'wasReset');
+  useWhenAwake(isSleeping ? device : null, () => void deviceCheck.checkInBackground(device));
 
   const checkAgain: ButtonProps = {
-    label: 'Check again',
+    label: isSleeping ? 'I’ve woken it' : 'Check again',
     isBusy: isRunning,
     // A second check would stop the one that is running.
-    isDisabled: connectionState !== 'connected' || (diagnostics.isChecking && !isRunning),
+    isDisabled: connectionState !== 'connected' || (deviceCheck.isChecking && !isRunning),
     onPress: () =>
       void runAction(() => {
         sync.retry([device.id]);
-        return diagnostics.checkDevices([device.id]);
+        return isSleeping
+          ? deviceCheck.checkWokenDevice(device.id)
+          : deviceCheck.checkDevices([device.id]);
       }),
   };
   const addAgain = { label: 'Add again', onPress: () => resumeAdding([device.id]) };
@@ -59,6 +70,8 @@ export const DeviceFindings = observer(function DeviceFindings({
         if (finding.cause === 'wasReset') return [addAgain];
         return isLight(device) ? [checkAgain, replace] : [checkAgain];
       case 'fault':
+      case 'ignoresCommands':
+      case 'checkIncomplete':
         return isLight(device) ? [checkAgain, replace] : [checkAgain];
       case 'addFailed':
         return [{ ...addAgain, label: 'Retry' }];
@@ -83,6 +96,7 @@ export const DeviceFindings = observer(function DeviceFindings({
           chooseLight,
         ];
       case 'lowBattery':
+      case 'repairPending':
         return [];
       case 'settingsDiffer': {
         const keep = {
@@ -95,19 +109,24 @@ export const DeviceFindings = observer(function DeviceFindings({
   };
 
   const holdsInProlong = sync.getPlan(device.id)?.countsTimeoutInProlong;
-  return diagnostics
-    .listFindings(device.id)
-    .map((finding) => (
-      <NoticeCard
-        key={finding.kind}
-        {...describeFinding(finding, device)}
-        icon={findIcon(finding)}
-        details={
-          finding.kind === 'settingsDiffer'
-            ? describeDifferences(finding.differences, holdsInProlong)
-            : []
-        }
-        actions={listActions(finding)}
-      />
-    ));
+  const describeAge = (finding: Finding): string | undefined => {
+    const foundAt = diagnostics.getFoundAt(device, finding);
+    if (foundAt === null || finding.kind === 'repairPending' || !isProblem(finding))
+      return undefined;
+    return `Found ${formatRelativeTime(foundAt, nowMs)}`;
+  };
+  return findings.map((finding) => (
+    <NoticeCard
+      key={finding.kind}
+      {...describeFinding(finding, device)}
+      icon={findIcon(finding)}
+      caption={describeAge(finding)}
+      details={
+        finding.kind === 'settingsDiffer'
+          ? describeDifferences(finding.differences, holdsInProlong)
+          : []
+      }
+      actions={listActions(finding)}
+    />
+  ));
 });

@@ -15,6 +15,7 @@ interface NoticeCardProps {
   message: string;
   tone: Tone;
   icon?: IconSource;
+  caption?: string;
   details?: string[];
   actions?: ButtonProps[];
 }
@@ -25,6 +26,7 @@ export function NoticeCard({
   message,
   tone,
   icon = TONE_ICONS[tone],
+  caption,
   details = [],
   actions = [],
 }: NoticeCardProps): ReactElement {
@@ -38,6 +40,7 @@ export function NoticeCard({
             {title}
           </Text>
           <Text variant="secondary">{message}</Text>
+          {caption !== undefined && <Text variant="caption">{caption}</Text>}
         </VStack>
       </HStack>
       {details.map((detail) => (

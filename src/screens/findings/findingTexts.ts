@@ -1,4 +1,4 @@
-import type { Finding, NoResponseCause } from '../../commissioning/maintenance/Diagnostics';
+import type { Finding, NoResponseCause } from '../../commissioning/health/finding';
 import type { SyncFailureCause } from '../../commissioning/sync/syncProgress';
 import { isBatteryPowered, isSwitch } from '../../domain/devices/capabilities';
 import { formatList } from '../../domain/labels';
@@ -14,7 +14,7 @@ interface FindingText {
   tone: Tone;
 }
 
-type FailureCause = Exclude<NoResponseCause, 'asleep'> | SyncFailureCause;
+type FailureCause = Exclude<NoResponseCause, 'asleep' | 'longSilent'> | SyncFailureCause;
 
 const CAUSE_TEXTS: Record<FailureCause, Omit<FindingText, 'tone'>> = {
   notResponding: {
@@ -72,15 +72,55 @@ export function describeWaking(device: Device): string {
     : 'To wake it, press its setup button, or take its battery out and put it back.';
 }
 
+function describeCause(cause: NoResponseCause | SyncFailureCause, device: Device): FindingText {
+  if (cause === 'asleep') {
+    return {
+      title: 'Asleep',
+      message: `It sleeps to save its battery, and any changes wait for it. ${describeWaking(device)}`,
+      tone: 'neutral',
+    };
+  }
+  if (cause === 'longSilent') {
+    return {
+      title: 'No sign of life',
+      message: `This phone hasn’t heard from it for over a day. It may be asleep, or its battery may be flat. ${describeWaking(device)}`,
+      tone: 'warning',
+    };
+  }
+  if (cause === 'notResponding' && isBatteryPowered(device)) {
+    return {
+      title: 'Doesn’t wake',
+      message: `Change its battery, and stand near it. ${describeWaking(device)}`,
+      tone: 'danger',
+    };
+  }
+  return { ...CAUSE_TEXTS[cause], tone: 'danger' };
+}
+
 export function describeFinding(finding: Finding, device: Device): FindingText {
   switch (finding.kind) {
     case 'noResponse':
     case 'syncFailed':
-      if (finding.cause !== 'asleep') return { ...CAUSE_TEXTS[finding.cause], tone: 'danger' };
+      return describeCause(finding.cause, device);
+    case 'ignoresCommands':
       return {
-        title: 'Asleep',
-        message: `It sleeps to save its battery, and any changes wait for it. ${describeWaking(device)}`,
-        tone: 'neutral',
+        title: 'Ignores commands',
+        message:
+          'It has power and is in range, but can’t be controlled. Check it to see whether it has lost settings. If not, switch its power off and on.',
+        tone: 'danger',
+      };
+    case 'checkIncomplete':
+      return {
+        title: 'Not fully checked',
+        message:
+          'It answers, but some of its settings couldn’t be read. Switch its power off and on, then check again.',
+        tone: 'warning',
+      };
+    case 'repairPending':
+      return {
+        title: 'Repair not confirmed yet',
+        message: 'Stay in range until it has saved this zone’s values.',
+        tone: 'warning',
       };
     case 'addFailed':
       return {

@@ -29,7 +29,7 @@ import { ReportDrawing } from './ReportDrawing';
 const TITLE = 'Handover report';
 
 const ReportPreview = observer(function ReportPreview(): ReactElement {
-  const { compliance, data, diagnostics, setupGuide, zoneId } = useZoneSession();
+  const { compliance, data, deviceCheck, setupGuide, zoneId } = useZoneSession();
   const getPath = useZonePath();
   const { runAction, isRunning } = useAction();
   const [isExportOpen, setIsExportOpen] = useState(false);
@@ -77,7 +77,7 @@ const ReportPreview = observer(function ReportPreview(): ReactElement {
         }
       />
       {!isReady && <OpenProblems problems={problems} />}
-      {diagnostics.progress.status !== 'finished' && (
+      {deviceCheck.progress.status !== 'finished' && (
         <Row
           position="only"
           icon={Stethoscope}

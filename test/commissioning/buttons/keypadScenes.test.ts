@@ -269,7 +269,7 @@ describe('the Scene Setup Server of a keypad’s light', () => {
   it('gives Check devices no finding', async () => {
     const { site, phone } = await createBoundOffice();
 
-    await site.clock.resolvePromise(phone.session.diagnostics.checkDevices());
+    await site.clock.resolvePromise(phone.session.deviceCheck.checkZone());
 
     expect(phone.session.devices.attentionDeviceIds).toEqual([]);
   });

@@ -15,7 +15,7 @@ async function createPairedRoom(options?: Parameters<typeof createKineticRoom>[0
     hostId,
     address: office.kineticSwitch.specification.address,
     listFindings: () => session.diagnostics.listFindings(switchId),
-    checkDevices: () => clock.resolvePromise(session.diagnostics.checkDevices()),
+    checkDevices: () => clock.resolvePromise(session.deviceCheck.checkZone()),
     moveSwitch: () =>
       session.kineticSwitches.changeReceiver(switchId, listFreeReceivers(session.data, groupId)[0]),
     async replaceHost(nodeOptions) {

@@ -1,7 +1,13 @@
 import type { NodeKind } from '../../fakes/mesh/nodeKinds';
 import { createCommissionedGroup } from '../../support/commissionedGroup';
 
-const FINISHED_PROGRESS = { status: 'finished', checkedCount: 2, totalCount: 2 };
+const FINISHED_PROGRESS = {
+  status: 'finished',
+  depth: 'full',
+  stage: 'full',
+  checkedCount: 2,
+  totalCount: 2,
+};
 
 async function createRoom(kind: NodeKind = 'fixture') {
   const { site, phone, nodes, groupId, deviceIds } = await createCommissionedGroup([
@@ -9,34 +15,34 @@ async function createRoom(kind: NodeKind = 'fixture') {
     kind,
   ]);
   const [node, deviceId] = [nodes[1], deviceIds[1]];
-  const { diagnostics } = phone.session;
+  const { diagnostics, deviceCheck } = phone.session;
   const checkDevice = async () => {
-    await site.clock.resolvePromise(diagnostics.checkDevices());
+    await site.clock.resolvePromise(deviceCheck.checkZone('full'));
     await site.clock.advanceTime(0);
     return diagnostics.listFindings(deviceId);
   };
-  return { site, phone, node, groupId, deviceId, diagnostics, checkDevice };
+  return { site, phone, node, groupId, deviceId, diagnostics, deviceCheck, checkDevice };
 }
 
 describe('Diagnostics', () => {
   it.each(['fixture', 'twoElementFixture', 'ceilingSensor', 'pirWallSwitch', 'bridge'] as const)(
     'finds nothing wrong with a working %s',
     async (kind) => {
-      const { diagnostics, checkDevice } = await createRoom(kind);
+      const { deviceCheck, checkDevice } = await createRoom(kind);
 
       expect(await checkDevice()).toEqual([]);
-      expect(diagnostics.progress).toEqual(FINISHED_PROGRESS);
+      expect(deviceCheck.progress).toEqual(FINISHED_PROGRESS);
     },
   );
 
   it('does not report a manually dimmed light as differing', async () => {
-    const { site, phone, node, groupId, diagnostics, checkDevice } = await createRoom();
+    const { site, phone, node, groupId, deviceCheck, checkDevice } = await createRoom();
     phone.session.lights.setLevel({ type: 'group', id: groupId }, 40);
     await site.clock.advanceTime(5000);
     expect(node.getLight().level).toBe(40);
 
     expect(await checkDevice()).toEqual([]);
-    expect(diagnostics.progress).toEqual(FINISHED_PROGRESS);
+    expect(deviceCheck.progress).toEqual(FINISHED_PROGRESS);
   });
 
   it('reports an unpowered device as not responding', async () => {
@@ -77,13 +83,13 @@ describe('Diagnostics', () => {
   });
 
   it('reports an interruption when Bluetooth goes off', async () => {
-    const { site, phone, diagnostics } = await createRoom();
-    const check = diagnostics.checkDevices();
+    const { site, phone, deviceCheck } = await createRoom();
+    const check = deviceCheck.checkZone();
 
     phone.fakeTransport.setBluetoothState('off');
     await site.clock.resolvePromise(check);
 
-    expect(diagnostics.progress.status).toBe('interrupted');
+    expect(deviceCheck.progress.status).toBe('interrupted');
   });
 
   it('leaves a differing value in the device until the user chooses', async () => {

@@ -6,7 +6,7 @@ test('a scene that is edited after Repair, with the app restarted, is stored aga
   const sceneId = office.createScene(40);
   await office.waitForSync();
   lights[0].clearBindings();
-  await clock.resolvePromise(session.diagnostics.checkDevices());
+  await clock.resolvePromise(session.deviceCheck.checkZone());
   const sceneBefore = JSON.stringify(lights[0].output.state.scenes[1]);
   phone.fakeTransport.setBluetoothState('off');
   session.diagnostics.repair([office.getDeviceId(lights[0])]);

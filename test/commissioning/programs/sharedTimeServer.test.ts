@@ -51,7 +51,7 @@ describe('a second output with a Scheduler of its own', () => {
 
     session.timers.delete(timerId);
     await waitForSync();
-    await clock.resolvePromise(session.diagnostics.checkDevices());
+    await clock.resolvePromise(session.deviceCheck.checkZone());
 
     expect(session.sync.counts).toMatchObject({ saved: 2, total: 2 });
   });

@@ -55,8 +55,8 @@ function editFileGroup(json, groupId, fields) {
 
 /** The settings of which a read of the device gives another value than planned. */
 async function readDifferences(site, phone) {
-  const { diagnostics, sync, data } = phone.session;
-  await site.clock.resolvePromise(diagnostics.checkDevices());
+  const { deviceCheck, sync, data } = phone.session;
+  await site.clock.resolvePromise(deviceCheck.checkZone('full'));
   return [...data.devices.keys()].flatMap((id) => sync.getProgress(id).differences);
 }
 

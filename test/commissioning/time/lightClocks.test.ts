@@ -103,7 +103,7 @@ describe('Check devices', () => {
     const session = await office.connectPhone();
     const light = office.lights[2];
     light.state.time = null;
-    await office.clock.resolvePromise(session.diagnostics.checkDevices());
+    await office.clock.resolvePromise(session.deviceCheck.checkZone());
     const listFindings = () => session.diagnostics.listFindings(office.getDeviceId(light));
     return { ...office, session, listFindings };
   }

@@ -1,0 +1,116 @@
+import { isBatteryPowered } from '../../domain/devices/capabilities';
+import type { Device } from '../../domain/records/schemas';
+import { listNodeDevices } from '../../domain/records/selectors';
+import { hasLostBinding } from '../../domain/settings/settingState';
+import { hasMeshErrorCode } from '../../mesh/errors';
+import { createDeviceLink, type DeviceLink } from '../clients/deviceLink';
+import type { LiveState } from '../live/LiveState';
+import type { StateReader } from '../live/StateReader';
+import { createPingRequest } from '../live/stateRequests';
+import { readDetails, readFaults } from '../maintenance/deviceReads';
+import type { SyncEngine } from '../sync/SyncEngine';
+import { isScheduled } from '../time/scheduledLights';
+import { checkLightClock } from '../time/setClocks';
+import type { ZoneContext } from '../zoneContext';
+import { recordNoResponse } from './noResponse';
+import { hasLostScheduleEntry, isInQuickCheck } from './quickCheck';
+
+/** Together as many transmissions as one request, so that dead devices do not delay the others. */
+const FIRST_READ_TIMEOUT_MS = 3000;
+const PING_TIMEOUT_MS = 7000;
+
+export interface CheckEngines {
+  sync: SyncEngine;
+  live: LiveState;
+  reader: StateReader;
+}
+
+/** `suspect`: the device answers, but not as expected, so it needs the full check. */
+export type CheckResult = 'passed' | 'suspect' | 'noResponse';
+
+/** Resolves to false on a timeout. */
+async function isAnswered(reads: Promise<unknown>): Promise<boolean> {
+  try {
+    await reads;
+    return true;
+  } catch (error) {
+    if (!hasMeshErrorCode(error, 'timeout')) throw error;
+    return false;
+  }
+}
+
+/** The reads of one check on each device. It stores what it finds, and rejects on all but a timeout. */
+export class DeviceChecker {
+  constructor(
+    private readonly context: ZoneContext,
+    private readonly engines: CheckEngines,
+    private readonly signal: AbortSignal,
+  ) {}
+
+  /** Reads the faults of a primary device's node, which also shows whether the node answers. */
+  async contactNode(device: Device): Promise<CheckResult> {
+    const faultCodes = readFaults(this.createLink(device, FIRST_READ_TIMEOUT_MS));
+    const hasAnswered = await isAnswered(faultCodes);
+    if (hasAnswered && (await faultCodes) !== null) return 'passed';
+    if (!(await this.pingNode(device))) return 'noResponse';
+    return (await isAnswered(readFaults(this.createLink(device)))) ? 'passed' : 'suspect';
+  }
+
+  async runQuickCheck(device: Device): Promise<CheckResult> {
+    const { sync } = this.engines;
+    const { ignoresCommands, checkIncomplete } = this.context.findings.get(device.id);
+    if (ignoresCommands || checkIncomplete) return 'suspect';
+    try {
+      const differences = await sync.readBack(device.id, this.signal, (setting, plan) =>
+        isInQuickCheck(setting, device, plan),
+      );
+      const link = this.createLink(device);
+      if (differences.length > 0 || (await hasLostScheduleEntry(link))) return 'suspect';
+      await this.readClockAndDetails(link);
+      // `LiveState` tells from the replies whether the light is stuck on.
+      if (sync.getPlan(device.id)?.holdLevels && !(await this.readState(device))) return 'suspect';
+      return 'passed';
+    } catch (error) {
+      if (!hasMeshErrorCode(error, 'timeout')) throw error;
+      return (await this.pingNode(device)) ? 'suspect' : 'noResponse';
+    }
+  }
+
+  async runFullCheck(device: Device): Promise<void> {
+    const { findings } = this.context;
+    const differences = this.engines.sync.readBack(device.id, this.signal);
+    if (await isAnswered(differences)) {
+      findings.clear(device.id, 'checkIncomplete');
+      // The other reads would only time out.
+      if (hasLostBinding(await differences)) return;
+    } else {
+      if (!(await this.pingNode(device))) return;
+      findings.record(device.id, 'checkIncomplete', {});
+    }
+    if (!isBatteryPowered(device)) await this.readState(device);
+    await isAnswered(this.readClockAndDetails(this.createLink(device)));
+  }
+
+  private createLink(device: Device, timeoutMs?: number): DeviceLink {
+    return createDeviceLink(this.context, device, { signal: this.signal, timeoutMs });
+  }
+
+  private readState(device: Device): Promise<boolean> {
+    return this.engines.reader.readDevice(device, { signal: this.signal });
+  }
+
+  private async readClockAndDetails(link: DeviceLink): Promise<void> {
+    await readDetails(link);
+    if (isScheduled(this.context, link.device)) await checkLightClock(link);
+  }
+
+  private async pingNode(device: Device): Promise<boolean> {
+    const { live } = this.engines;
+    const link = this.createLink(device, PING_TIMEOUT_MS);
+    if (await isAnswered(link.request(createPingRequest(device)))) return true;
+    recordNoResponse(this.context, live.getIndex(), device);
+    for (const { id } of listNodeDevices(this.context.document.data, device.nodeId))
+      live.markUnreachable(id);
+    return false;
+  }
+}
