@@ -21,7 +21,8 @@ export function convertDbToRatio(valueDb: number): number {
 export class LinkTable {
   private readonly positions: Position[] = [];
   private readonly neighbours: StationSet[] = [];
-  private readonly meanPowersMw = new Float32Array(MAX_STATION_COUNT ** 2);
+  /** By sender, and then by receiver. */
+  private readonly meanPowersMw: Float32Array[] = [];
   private readonly linkRandom: SeededRandom;
   private readonly packetSpreadRatios: Float32Array;
 
@@ -42,6 +43,7 @@ export class LinkTable {
       throw new RangeError(`A floor holds at most MAX_STATION_COUNT=${MAX_STATION_COUNT} nodes`);
     }
     this.neighbours.push(new StationSet());
+    this.meanPowersMw.push(new Float32Array(MAX_STATION_COUNT));
     this.positions.forEach((other, otherIndex) => {
       const signalDbm =
         getPathSignalDbm(this.floor, position, other) +
@@ -58,19 +60,19 @@ export class LinkTable {
   }
 
   getMeanSignalDbm(senderIndex: number, receiverIndex: number): number {
-    return 10 * Math.log10(this.meanPowersMw[receiverIndex * MAX_STATION_COUNT + senderIndex]!);
+    return 10 * Math.log10(this.meanPowersMw[senderIndex]![receiverIndex]!);
   }
 
   /** The power of one packet at the receiver. */
   drawPowerMw(senderIndex: number, receiverIndex: number): number {
     const sampleIndex = Math.floor(this.packetRandom.getFraction() * PACKET_SPREAD_SAMPLE_COUNT);
-    const meanPowerMw = this.meanPowersMw[receiverIndex * MAX_STATION_COUNT + senderIndex]!;
+    const meanPowerMw = this.meanPowersMw[senderIndex]![receiverIndex]!;
     return meanPowerMw * this.packetSpreadRatios[sampleIndex]!;
   }
 
   private setSignal(senderIndex: number, receiverIndex: number, signalDbm: number): void {
     const powerMw = convertDbToRatio(signalDbm);
-    this.meanPowersMw[receiverIndex * MAX_STATION_COUNT + senderIndex] = powerMw;
+    this.meanPowersMw[senderIndex]![receiverIndex] = powerMw;
     if (signalDbm >= MIN_NEIGHBOUR_SIGNAL_DBM) this.getNeighbours(senderIndex).add(receiverIndex);
   }
 }

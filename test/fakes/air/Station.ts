@@ -30,7 +30,9 @@ export class Station {
   private readonly relayQueue: QueuedFrame[] = [];
   private current: QueuedFrame | undefined;
   private sentEventCount = 0;
-  private readonly cache: Frame[] = [];
+  /** A ring of the `cachedBy` sets of its latest frames. */
+  private readonly cache: StationSet[] = [];
+  private nextCacheIndex = 0;
 
   constructor(
     readonly index: number,
@@ -67,12 +69,11 @@ export class Station {
     return this.relayQueue.length > 0 ? MIN_EVENT_INTERVAL_MS : null;
   }
 
-  cacheFrame(frame: Frame): void {
-    if (this.cache.length === MESSAGE_CACHE_CAPACITY) {
-      this.cache.shift()?.cachedBy.delete(this.index);
-    }
-    this.cache.push(frame);
-    frame.cachedBy.add(this.index);
+  cacheFrame({ cachedBy }: Frame): void {
+    this.cache[this.nextCacheIndex]?.delete(this.index);
+    this.cache[this.nextCacheIndex] = cachedBy;
+    this.nextCacheIndex = (this.nextCacheIndex + 1) % MESSAGE_CACHE_CAPACITY;
+    cachedBy.add(this.index);
   }
 
   /** Discards the queued frames, as a power cut does. */
