@@ -20,6 +20,7 @@ import { runSteps } from '../runtime/steps';
 import type { Services } from '../services';
 import type { GroupStore } from './GroupStore';
 import type { SceneLevelStore } from './SceneLevelStore';
+import type { WalkTestStore } from './WalkTestStore';
 
 const VERIFICATIONS: Record<SyncStatus, Verification> = {
   saved: 'verified',
@@ -36,6 +37,7 @@ interface Engines extends LightingEngines {
   groups: GroupStore;
   sceneLevels: SceneLevelStore;
   diagnostics: Diagnostics;
+  walkTest: WalkTestStore;
 }
 
 /** The energy code check of the open zone, its fixes, and the handover report. */
@@ -69,6 +71,7 @@ export class ComplianceStore {
     return createReportSummary({
       data: this.context.document.data,
       checks: this.checks,
+      walkTests: this.engines.walkTest.verdicts,
       getVerification: (device) => this.getVerification(device),
     });
   }
@@ -102,6 +105,7 @@ export class ComplianceStore {
     const steps = createReportHtml({
       data,
       checks: this.checks,
+      walkTests: this.engines.walkTest.verdicts,
       getVerification: (device) => verifications.get(device) ?? 'incomplete',
       createdAt: clock.getTimeMs(),
       timeZone: this.context.zoneClock.timeZone,

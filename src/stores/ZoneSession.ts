@@ -160,6 +160,7 @@ export class ZoneSession {
         groups: this.groups,
         sceneLevels: this.sceneLevels,
         diagnostics: this.diagnostics,
+        walkTest: this.walkTest,
       },
       services,
     );

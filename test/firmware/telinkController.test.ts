@@ -327,7 +327,10 @@ describe('row 5: Light OnOff holds the last command', () => {
     office.reportMotion();
     await office.clock.advanceTime(30_000);
 
-    expect(office.session.walkTest.run).toMatchObject({ didLightsTimeOut: true });
+    const observation = office.session.walkTest.getObservation(
+      office.getDeviceId(office.lights[0]),
+    );
+    expect(observation.didTimeOut).toBe(true);
   });
 
   it.each(['nordic', 'telink'] as const)(

@@ -63,7 +63,7 @@ describe('a walk test', () => {
 
     session.walkTest.finish();
 
-    expect(session.walkTest.getResult(groupId)).toMatchObject({ didLightsTimeOut: true });
+    expect(session.data.walkTests.get(groupId)).toMatchObject({ lights: [{ outcome: 'passed' }] });
   });
 
   it('leaves the real times', async () => {

@@ -236,7 +236,9 @@ const dimGroup: UserAction = (site, phone) => {
 
 const runWalkTest: UserAction = (site, phone) => {
   const { walkTest, groups, context } = phone.session;
-  const group = site.pick(groups.list.filter(({ id }) => walkTest.listSensors(id).length > 0));
+  const group = site.pick(
+    groups.list.filter((each) => walkTest.getVerdict(each).status !== 'notNeeded'),
+  );
   if (!group) return;
   void site.perform(phone, `walk test in ${group.name}`, async () => {
     await walkTest.start(group.id);

@@ -47,7 +47,7 @@ defineCases('walk-test', {
       await app.press('Finish');
       await app.advanceTime(30_000);
     },
-    expectedText: 'Walk test incomplete',
+    expectedText: 'Walk test not passed',
   },
   unsupported: { path: 'groups/{Reception}/walk-test', expectedText: 'No sensor to test' },
 });

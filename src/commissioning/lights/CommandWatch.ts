@@ -92,7 +92,7 @@ export class CommandWatch {
 }
 
 /** Not the sensors' address, whose reports are what overloads a proxy. */
-function listCommandAddresses({ context, device, plan }: PlannedLink): number[] {
+export function listCommandAddresses({ context, device, plan }: PlannedLink): number[] {
   const groups = listDeviceGroups(context.document.data, device);
   const recalls = plan
     .list('subscription')
@@ -105,7 +105,10 @@ function listCommandAddresses({ context, device, plan }: PlannedLink): number[] 
   ];
 }
 
-function isCommandFor({ context, device, plan }: PlannedLink, message: IncomingMessage): boolean {
+export function isCommandFor(
+  { context, device, plan }: PlannedLink,
+  message: IncomingMessage,
+): boolean {
   if (!isLightCommand(message)) return false;
   const { document } = context;
   if (document.findDeviceByAddress(message.dst)?.id === device.id) {

@@ -1,98 +1,153 @@
-import { getModelAddress, isBatteryPowered } from '../../domain/devices/capabilities';
+import { isBatteryPowered } from '../../domain/devices/capabilities';
+import { followsGroupSensors } from '../../domain/planning/lightInputs';
 import { findSensorControl, type ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { Device } from '../../domain/records/schemas';
-import { MeshError } from '../../mesh/errors';
-import type { IncomingMessage, RequestMessage } from '../../mesh/messages';
-import { ModelId } from '../../mesh/models';
-import { waitFor } from '../../runtime/clock';
-import { forEachConcurrently } from '../../runtime/concurrency';
+import type { IncomingMessage } from '../../mesh/messages';
 import type { Unsubscribe } from '../../runtime/Emitter';
-import { lcClient } from '../clients/lcClient';
-import { lightClient } from '../clients/lightClient';
-import { extractOutput, extractReadings } from '../live/liveReadings';
-import { listSensorRequests } from '../live/stateRequests';
+import { createDeviceLink, type PlannedLink } from '../clients/deviceLink';
+import { listCommandAddresses } from '../lights/CommandWatch';
+import { extractReadings } from '../live/liveReadings';
+import { isLightCommand } from '../live/overheardCommands';
 import type { ZoneContext } from '../zoneContext';
-
-const POLL_INTERVAL_MS = 1000;
-const POLL_TIMEOUT_MS = 2000;
-const CONCURRENT_POLL_LIMIT = 4;
+import type { LightObservation } from './LightCycle';
+import { LightMonitor } from './LightMonitor';
+import { pollUntilAborted } from './pollUntilAborted';
+import { SensorMonitor } from './SensorMonitor';
 
 interface WalkTestEvents {
   /** Called for each report of motion, and of its end. */
   onMotion(deviceId: string, isDetecting: boolean): void;
-  onLight(deviceId: string, isOn: boolean): void;
+  onLight(deviceId: string, observation: LightObservation): void;
+  /** A recall has given the light its real timeout back. */
+  onRecall(light: Device): void;
 }
 
-/**
- * Watches sensors and controllers during a walk test. It polls as well as listens, because an
- * independent light's sensor reports only to its own controller, and controllers publish nothing.
- */
+/** Watches a room's sensors, lights and buttons until `signal` aborts. */
 export class WalkTestMonitor {
-  private readonly abortController = new AbortController();
-  private readonly unsubscribe: Unsubscribe;
-  private readonly sensorIds: Set<string>;
-  private readonly lightIds: Set<string>;
+  /** Both by device ID. */
+  private readonly sensors = new Map<string, SensorMonitor>();
+  private readonly lights = new Map<string, LightMonitor>();
+  private readonly subscriptions: Unsubscribe[];
+  private isPolling = false;
 
   constructor(
     private readonly context: ZoneContext,
     private readonly index: ZoneIndex,
-    sensors: Device[],
-    lights: Device[],
+    private readonly signal: AbortSignal,
     private readonly events: WalkTestEvents,
   ) {
-    this.sensorIds = new Set(sensors.map(({ id }) => id));
-    this.lightIds = new Set(lights.map(({ id }) => id));
-    this.unsubscribe = context.transport.onMessage((message) => this.handleMessage(message));
-    const mainsSensors = sensors.filter((sensor) => !isBatteryPowered(sensor));
-    void this.pollUntilDisposed([
-      ...mainsSensors.flatMap((sensor) => listSensorRequests(sensor, 'motion')),
-      ...lights.map((light) => this.createLightGet(light)),
-    ]);
+    this.subscriptions = [
+      context.transport.onMessage((message) => this.handleMessage(message)),
+      context.operations.sentCommands.subscribe(({ deviceIds }) => {
+        for (const id of deviceIds) this.lights.get(id)?.recordCommand('other');
+      }),
+    ];
+    signal.addEventListener('abort', () => {
+      for (const unsubscribe of this.subscriptions) unsubscribe();
+    });
   }
 
-  dispose(): void {
-    this.abortController.abort();
-    this.unsubscribe();
+  addSensor(link: PlannedLink): void {
+    const { id } = link.device;
+    const sensor = new SensorMonitor(link, (isDetecting) => this.events.onMotion(id, isDetecting));
+    this.sensors.set(id, sensor);
+    const sensorAddress = findSensorControl(this.index, link.device)?.group.sensorAddress;
+    const isShared = (address: number): boolean => (sensorAddress ?? address) === address;
+    this.keepListening(sensor.reportAddresses.filter(isShared));
   }
 
-  /** With `holdLevels`, a timeout does not clear Light OnOff, so the level shows the state. */
-  private createLightGet(light: Device): RequestMessage {
-    return findSensorControl(this.index, light)?.holdLevels
-      ? lightClient.createGet(light)
-      : lcClient.createOnOffGet(getModelAddress(light, ModelId.lcServer));
+  /** Call it when the light has the short timeout. A light that is known keeps what was seen of it. */
+  addLight(link: PlannedLink, isLit: boolean): void {
+    const { id } = link.device;
+    if (this.lights.has(id) || this.signal.aborted) return;
+    const light = new LightMonitor(link, isLit, () => this.handleObservation(light));
+    this.lights.set(id, light);
+    this.keepListening(listCommandAddresses(link));
+    this.handleObservation(light);
+    if (this.isPolling) this.pollLight(light);
+  }
+
+  /** Polls would slow the preparation of the lights, so they start after it. */
+  startPolling(): void {
+    this.isPolling = true;
+    for (const light of this.lights.values()) this.pollLight(light);
+    for (const sensor of this.sensors.values()) {
+      if (isBatteryPowered(sensor.link.device)) continue;
+      this.poll(sensor, () => !sensor.hasDetected && !this.isShownByLight(sensor.link.device));
+    }
+  }
+
+  private pollLight(light: LightMonitor): void {
+    this.poll(light, () => !light.isComplete);
+  }
+
+  private poll(monitor: LightMonitor | SensorMonitor, isUrgent: () => boolean): void {
+    void pollUntilAborted(this.context, {
+      signal: this.signal,
+      deviceCount: this.lights.size + this.sensors.size,
+      isUrgent,
+      poll: () => monitor.read(),
+    });
+  }
+
+  private keepListening(addresses: number[]): void {
+    this.subscriptions.push(this.context.transport.keepListening(addresses));
+  }
+
+  /** Whether only the device's own sensor can bring its light on. */
+  private followsOnlyOwnSensor(device: Device): boolean {
+    return (
+      this.lights.get(device.id)?.isManualOn === false &&
+      !followsGroupSensors(this.index, device) &&
+      findSensorControl(this.index, device)?.sourceAddresses.length === 0
+    );
+  }
+
+  /**
+   * A sensor reports motion for a few seconds, too short for a round of reads in a large room. Its light
+   * stays on for the timeout, so the light of such a sensor is read in its place while it is down.
+   */
+  private isShownByLight(sensor: Device): boolean {
+    const isDown = this.lights.get(sensor.id)?.observation.isLit === false;
+    return isDown && this.followsOnlyOwnSensor(sensor);
+  }
+
+  private handleObservation({ link: { device }, observation }: LightMonitor): void {
+    if (this.signal.aborted) return;
+    const sensor = this.sensors.get(device.id);
+    if (sensor?.hasDetected === false && observation.didComeOn && this.followsOnlyOwnSensor(device))
+      sensor.recordMotion(true);
+    this.events.onLight(device.id, observation);
   }
 
   private handleMessage(message: IncomingMessage): void {
-    const device = this.context.document.findDeviceByAddress(message.src);
-    if (!device) return;
-    const holdLevels = findSensorControl(this.index, device)?.holdLevels;
-    if (holdLevels) {
-      const { level } = extractOutput(device, message);
-      const isReading = typeof level === 'number' && this.lightIds.has(device.id);
-      if (isReading) this.events.onLight(device.id, level > holdLevels.standbyLevel);
-    } else if (message.opcode === 'LIGHT_LC_ON_OFF_STATUS') {
-      this.events.onLight(device.id, message.params.targetIsOn ?? message.params.isOn);
-    }
+    if (isLightCommand(message)) return this.handleCommand(message);
     const { isOccupied } = extractReadings(message);
-    if (typeof isOccupied === 'boolean' && this.sensorIds.has(device.id)) {
-      this.events.onMotion(device.id, isOccupied);
+    if (typeof isOccupied !== 'boolean') return;
+    const sensor = this.sensors.get(
+      this.context.document.findDeviceByAddress(message.src)?.id ?? '',
+    );
+    if (!sensor?.reportAddresses.includes(message.dst)) return;
+    sensor.recordMotion(isOccupied);
+    if (!isOccupied) return;
+    for (const light of this.lights.values()) {
+      if (light.recordMotionReport(message.dst)) this.readIfBrieflyLit(light);
     }
   }
 
-  private async pollUntilDisposed(requests: RequestMessage[]): Promise<void> {
-    const { transport, clock, logger } = this.context;
-    const { signal } = this.abortController;
-    while (!signal.aborted) {
-      await forEachConcurrently(requests, CONCURRENT_POLL_LIMIT, async (request) => {
-        try {
-          await transport.request(request, { timeoutMs: POLL_TIMEOUT_MS, signal });
-        } catch (error) {
-          // An unresponsive sensor shows as one without detections.
-          if (error instanceof MeshError) return;
-          logger.error('Walk test request failed', { error: String(error) });
-        }
-      });
-      await waitFor(clock, POLL_INTERVAL_MS);
+  private handleCommand(message: IncomingMessage): void {
+    for (const light of this.lights.values()) {
+      const isRecalled = light.recordMessage(message) && message.opcode === 'SCENE_RECALL';
+      if (isRecalled) this.events.onRecall(light.link.device);
     }
+  }
+
+  /** A light with `holdLevels` may be on only while its sensor reports motion, so its read goes first. */
+  private readIfBrieflyLit(light: LightMonitor): void {
+    const { device, plan } = light.link;
+    if (!plan.holdLevels || light.isComplete || light.observation.isLit !== false) return;
+    const link = createDeviceLink(this.context, device, { signal: this.signal, priority: 'live' });
+    // `pollUntilAborted` reads the light again, and logs an error that persists.
+    light.read({ ...link, plan }).catch(() => undefined);
   }
 }

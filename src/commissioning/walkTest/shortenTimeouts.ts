@@ -2,23 +2,29 @@ import type { Device } from '../../domain/records/schemas';
 import { listLcProperties } from '../../domain/settings/setting';
 import { hasMeshErrorCode } from '../../mesh/errors';
 import { forEachConcurrently } from '../../runtime/concurrency';
-import { createDeviceLink } from '../clients/deviceLink';
+import { createDeviceLink, type PlannedLink } from '../clients/deviceLink';
 import { lcClient } from '../clients/lcClient';
 import { CONCURRENT_READ_LIMIT } from '../live/StateReader';
 import { dependsOnProperties } from '../sync/handlers/settingHandler';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { ZoneContext } from '../zoneContext';
+import { restartTimeout } from './lightStage';
 import { getWalkTestTimesMs } from './walkTestTimes';
 
+interface ShortenOptions {
+  signal: AbortSignal;
+  onLightReady(link: PlannedLink, isLit: boolean): void;
+}
+
 /**
- * Writes the short times to `lights`, whose sync the caller has paused, and returns those that failed.
+ * Starts the short times in `lights`, whose sync the caller has paused, and returns those that failed.
  * The real times are stored as unknown first, so the sync engine writes them however the test ends.
  */
 export async function shortenTimeouts(
   context: ZoneContext,
   sync: SyncEngine,
   lights: Device[],
-  { signal, onLightReady }: { signal: AbortSignal; onLightReady(): void },
+  { signal, onLightReady }: ShortenOptions,
 ): Promise<Device[]> {
   const failedLights: Device[] = [];
   await forEachConcurrently(lights, CONCURRENT_READ_LIMIT, async (light) => {
@@ -29,15 +35,16 @@ export async function shortenTimeouts(
         .catch((error: unknown) => {
           if (!hasMeshErrorCode(error, 'refused')) throw error;
         });
-      const link = createDeviceLink(context, light, { signal });
       const plan = sync.getPlan(light.id);
-      for (const [property, timeMs] of listLcProperties(plan ? getWalkTestTimesMs(plan) : {})) {
+      if (!plan) return;
+      const link = { ...createDeviceLink(context, light, { signal }), plan };
+      for (const [property, timeMs] of listLcProperties(getWalkTestTimesMs(plan))) {
         if (signal.aborted) return;
-        if ((plan?.getLcProperty(property) ?? 0) <= timeMs) continue;
+        if ((plan.getLcProperty(property) ?? 0) <= timeMs) continue;
         sync.invalidate(light.id, [{ kind: 'lcProperty', property }]);
         await lcClient.setProperties(link, { [property]: timeMs });
       }
-      onLightReady();
+      onLightReady(link, await restartTimeout(link));
     } catch (error) {
       failedLights.push(light);
       context.logger.warn('Timeout was not shortened', { id: light.id, error: String(error) });

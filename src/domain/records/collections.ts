@@ -173,7 +173,7 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<ZoneRecords[Name]> } =
     label: 'Walk test',
     getName: ({ id }) => ({ collection: 'groups', id }),
     listRequiredRecords: ({ id }) => [{ collection: 'groups', id }],
-    coupledFields: ['finishedAt', 'sensors', 'didLightsTimeOut'],
+    coupledFields: ['finishedAt', 'sensors', 'didLightsTimeOut', 'lights', 'fingerprints'],
     affectedPlans: 'none',
   },
   installations: { schema: installationSchema, label: 'Phone', affectedPlans: 'none' },

@@ -101,6 +101,9 @@ export const sensorSettingsSchema = z.object({
   highEndTrim: levelSchema.min(MIN_TRIM),
 });
 
+/** A hash of what a result depends on. */
+const fingerprintSchema = z.string().max(64);
+
 const calibrationSchema = z.object({
   /** The illuminance at the sensor that the group holds at level 100. */
   targetLux: z.number().positive().max(167_772),
@@ -108,6 +111,8 @@ const calibrationSchema = z.object({
   sensorDeviceId: idSchema,
   readings: z.array(z.object({ level: levelSchema, lux: z.number().min(0) })),
   measuredAt: timestampSchema,
+  /** Absent for a calibration of formats 1 to 3. */
+  fingerprint: fingerprintSchema.optional(),
 });
 
 export const groupSchema = sensorSettingsSchema.extend({
@@ -171,13 +176,26 @@ export const circadianProfileSchema = z.object({
     .max(MAX_CIRCADIAN_POINT_COUNT),
 });
 
-/** The latest walk test of a group. */
+const lightOutcomeSchema = z.enum([
+  'passed',
+  'noAnswer',
+  'uncontrolled',
+  'didNotComeOn',
+  'didNotTimeOut',
+]);
+
+/** The latest walk test of a group. Read it through `getWalkTestVerdict`. */
 export const walkTestSchema = z.object({
   /** The ID of the group. */
   id: idSchema,
   finishedAt: timestampSchema,
   sensors: z.array(z.object({ deviceId: idSchema, detectionCount: z.int().min(0) })),
-  didLightsTimeOut: z.boolean(),
+  /** Formats 1 to 3 have it in place of `lights` and `fingerprints`. */
+  didLightsTimeOut: z.boolean().optional(),
+  lights: z.array(z.object({ deviceId: idSchema, outcome: lightOutcomeSchema })).optional(),
+  fingerprints: z
+    .object({ devices: fingerprintSchema, settings: fingerprintSchema, buttons: fingerprintSchema })
+    .optional(),
 });
 
 const blockSchema = z.object({ first: uint16Schema, last: uint16Schema });
@@ -221,5 +239,6 @@ export type Scene = z.infer<typeof sceneSchema>;
 export type Timer = z.infer<typeof timerSchema>;
 export type SwitchBinding = z.infer<typeof switchBindingSchema>;
 export type CircadianProfile = z.infer<typeof circadianProfileSchema>;
+export type LightOutcome = z.infer<typeof lightOutcomeSchema>;
 export type WalkTest = z.infer<typeof walkTestSchema>;
 export type Installation = z.infer<typeof installationSchema>;

@@ -1,6 +1,6 @@
 import { isLight } from '../../domain/devices/capabilities';
 import type { GroupCheck } from '../../domain/energy/findings';
-import { describeDevices, formatCount, joinDetails, ROOM_TYPE_LABELS } from '../../domain/labels';
+import { describeDevices, joinDetails, ROOM_TYPE_LABELS } from '../../domain/labels';
 import { describeBasicControllers } from '../../domain/planning/basicControllers';
 import {
   describeDaylightExceptions,
@@ -12,6 +12,10 @@ import { describeSceneLevel } from '../../domain/planning/turnOnLevel';
 import { createZoneIndex, type ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { Device, Group } from '../../domain/records/schemas';
 import { listMotionSources } from '../../domain/records/selectors';
+import {
+  describePassedWalkTest,
+  WALK_TEST_STATUS_LABELS,
+} from '../../domain/results/walkTestVerdict';
 import { describeSensorBehaviour, getStageLevels } from '../../domain/sensorBehaviour';
 import { mapInSteps, type Steps } from '../../runtime/steps';
 import { html, type Html } from './html';
@@ -24,9 +28,9 @@ import {
   renderName,
   renderSection,
   renderStatus,
+  type Tone,
 } from './parts';
 import type { ReportInput } from './reportInput';
-import { isWalkTestPassed } from './reportSummary';
 import { renderSensorDiagram } from './sensorDiagram';
 
 export function* renderGroups(input: ReportInput): Steps<Html> {
@@ -55,7 +59,7 @@ function renderGroup(input: ReportInput, check: GroupCheck, index: ZoneIndex): H
     'High-end trim': group.highEndTrim < 100 && `${group.highEndTrim}%`,
     Calibration: describeCalibration(input, index, group),
     Circadian: renderCircadian(input, group),
-    'Walk test': hasSensors && renderWalkTest(input, group),
+    'Walk test': renderWalkTest(input, group),
   }).map(
     ([label, text]) =>
       text &&
@@ -120,22 +124,23 @@ function renderCircadian(input: ReportInput, group: Group): Html[] | null {
   return profile.points.map((point) => renderLightChip(formatTime(input, point.time), point));
 }
 
-function renderWalkTest(input: ReportInput, group: Group): Html {
-  const walkTest = input.data.walkTests.get(group.id);
-  if (!walkTest) return html`<span class="secondary">Not done</span>`;
-  const { sensors, didLightsTimeOut, finishedAt } = walkTest;
-  const silentSensors = sensors
-    .filter(({ detectionCount }) => detectionCount === 0)
-    .map(({ deviceId }) => input.data.devices.get(deviceId) ?? { name: 'a removed sensor' });
-  const details = joinDetails(
-    silentSensors.length === 0
-      ? `${formatCount(sensors.length, 'sensor')} detected motion`
-      : `no motion from ${formatNames(silentSensors)}`,
-    didLightsTimeOut ? 'lights timed out' : 'timeout not seen',
-    formatDate(input, finishedAt),
-  );
-  const status = isWalkTestPassed(walkTest)
-    ? renderStatus('success', 'Passed')
-    : renderStatus('warning', 'Incomplete');
-  return html`${status} · ${details}`;
+function renderWalkTest(input: ReportInput, group: Group): Html | null {
+  const verdict = input.walkTests.get(group.id);
+  if (!verdict || verdict.status === 'notNeeded') return null;
+  const label = WALK_TEST_STATUS_LABELS[verdict.status];
+  if (!('result' in verdict)) return html`<span class="secondary">${label}</span>`;
+  const renderResult = (tone: Tone, details: string[]): Html =>
+    html`${renderStatus(tone, label)} · tested ${formatDate(input, verdict.result.finishedAt)}
+    ${details.map((detail) => html`<div>${detail}</div>`)}`;
+  switch (verdict.status) {
+    case 'passed':
+      return renderResult('success', [describePassedWalkTest(verdict.result)]);
+    case 'lapsed':
+      return renderResult('warning', [verdict.reason]);
+    case 'failed':
+      return renderResult(
+        'danger',
+        verdict.problems.map((problem) => `${problem.label}: ${formatNames(problem.devices)}`),
+      );
+  }
 }

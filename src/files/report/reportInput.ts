@@ -3,6 +3,7 @@ import type { ManualClockChange } from '../../domain/programs/localTime';
 import type { TimeZone } from '../../domain/programs/timeZone';
 import type { Device } from '../../domain/records/schemas';
 import type { ZoneData } from '../../domain/records/zoneData';
+import type { WalkTestVerdict } from '../../domain/results/walkTestVerdict';
 
 export type Verification =
   | 'verified'
@@ -20,6 +21,8 @@ export type Verification =
 export interface ReportInput {
   data: ZoneData;
   checks: GroupCheck[];
+  /** By group ID. */
+  walkTests: ReadonlyMap<string, WalkTestVerdict>;
   getVerification: (device: Device) => Verification;
   createdAt: number;
   timeZone: TimeZone;

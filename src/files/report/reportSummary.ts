@@ -1,5 +1,6 @@
 import type { CheckStatus } from '../../domain/energy/findings';
-import type { Group, WalkTest } from '../../domain/records/schemas';
+import type { Group } from '../../domain/records/schemas';
+import type { WalkTestVerdict } from '../../domain/results/walkTestVerdict';
 import { listDevicesByAddress, VERIFICATION_STATUSES } from './deviceSections';
 import type { Tone } from './parts';
 import type { ReportInput } from './reportInput';
@@ -17,26 +18,23 @@ export interface ReportSummary {
   verifiedDeviceCount: number;
   passingGroupCount: number;
   walkTestedGroupCount: number;
+  /** The groups that have something for a walk test to check. */
+  walkTestableGroupCount: number;
   problems: OpenProblem[];
-}
-
-export function isWalkTestPassed({ didLightsTimeOut, sensors }: WalkTest): boolean {
-  return didLightsTimeOut && sensors.every((sensor) => sensor.detectionCount > 0);
 }
 
 export function createReportSummary({
   data,
   checks,
+  walkTests,
   getVerification,
-}: Pick<ReportInput, 'data' | 'checks' | 'getVerification'>): ReportSummary {
+}: Pick<ReportInput, 'data' | 'checks' | 'walkTests' | 'getVerification'>): ReportSummary {
   const devices = listDevicesByAddress(data);
   const verifications = devices.map(getVerification);
   const listGroups = (status: CheckStatus): Group[] =>
     checks.filter((check) => check.status === status).map((check) => check.group);
-  const listWalkTestedGroups = (isPassed: boolean): Group[] =>
-    [...data.walkTests.values()]
-      .filter((walkTest) => isWalkTestPassed(walkTest) === isPassed)
-      .flatMap((walkTest) => data.groups.get(walkTest.id) ?? []);
+  const listWalkTestGroups = (status: WalkTestVerdict['status']): Group[] =>
+    checks.map(({ group }) => group).filter(({ id }) => walkTests.get(id)?.status === status);
 
   const deviceProblems = Object.entries(VERIFICATION_STATUSES)
     .filter(([verification]) => verification !== 'verified')
@@ -60,15 +58,22 @@ export function createReportSummary({
     },
     {
       source: 'walkTest',
+      tone: 'danger',
+      label: 'Walk test not passed',
+      records: listWalkTestGroups('failed'),
+    },
+    {
+      source: 'walkTest',
       tone: 'warning',
-      label: 'Walk test incomplete',
-      records: listWalkTestedGroups(false),
+      label: 'Walk test out of date',
+      records: listWalkTestGroups('lapsed'),
     },
   ];
   return {
     verifiedDeviceCount: verifications.filter((verification) => verification === 'verified').length,
     passingGroupCount: listGroups('passing').length,
-    walkTestedGroupCount: listWalkTestedGroups(true).length,
+    walkTestedGroupCount: listWalkTestGroups('passed').length,
+    walkTestableGroupCount: checks.length - listWalkTestGroups('notNeeded').length,
     problems: [...deviceProblems, ...groupProblems].filter(({ records }) => records.length > 0),
   };
 }

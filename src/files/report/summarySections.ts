@@ -25,7 +25,7 @@ export function renderSummary(input: ReportInput, summary: ReportSummary): Html 
     <div class="row">
       ${renderFigure(summary.verifiedDeviceCount, devices.length, 'devices verified')}
       ${renderFigure(summary.passingGroupCount, checks.length, `groups pass ${ENERGY_CODES[data.zone.energyCode].name}`)}
-      ${renderFigure(summary.walkTestedGroupCount, checks.length, 'groups passed a walk test')}
+      ${renderFigure(summary.walkTestedGroupCount, summary.walkTestableGroupCount, 'groups with sensors passed a walk test')}
     </div>`;
 }
 

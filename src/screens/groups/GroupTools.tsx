@@ -4,6 +4,7 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import type { Group } from '../../domain/records/schemas';
+import { WALK_TEST_STATUS_LABELS } from '../../domain/results/walkTestVerdict';
 import { Row } from '../../ui/rows/Row';
 import { RowGroup } from '../../ui/rows/RowGroup';
 import { formatLux } from '../../ui/values/formatValues';
@@ -13,10 +14,12 @@ import { useNowMs } from '../common/useNowMs';
 import { useOpenScreen } from '../common/useZonePath';
 
 export const GroupTools = observer(function GroupTools({ group }: { group: Group }): ReactElement {
-  const { data, calibration } = useZoneSession();
+  const { data, calibration, walkTest } = useZoneSession();
   const openScreen = useOpenScreen();
   const nowMs = useNowMs();
-  const walkTest = data.walkTests.get(group.id);
+  const verdict = walkTest.getVerdict(group);
+  const passedAt =
+    verdict.status === 'passed' && formatRelativeTime(verdict.result.finishedAt, nowMs);
   const targetLux = calibration.findActive(group.id)?.targetLux;
   const isStopped = group.calibration !== null && targetLux === undefined;
   const inactiveValue = isStopped ? 'Stopped' : 'Not done';
@@ -40,7 +43,8 @@ export const GroupTools = observer(function GroupTools({ group }: { group: Group
       <Row
         icon={Footprints}
         title="Walk test"
-        value={walkTest ? `Done ${formatRelativeTime(walkTest.finishedAt, nowMs)}` : 'Not done'}
+        value={passedAt ? `Passed ${passedAt}` : WALK_TEST_STATUS_LABELS[verdict.status]}
+        valueTone={'result' in verdict && !passedAt ? 'warning' : undefined}
         onPress={() => openTool('walk-test')}
       />
     </RowGroup>

@@ -44,8 +44,13 @@ const ReportPreview = observer(function ReportPreview(): ReactElement {
     );
   }
 
-  const { verifiedDeviceCount, passingGroupCount, walkTestedGroupCount, problems } =
-    compliance.reportSummary;
+  const {
+    verifiedDeviceCount,
+    passingGroupCount,
+    walkTestedGroupCount,
+    walkTestableGroupCount,
+    problems,
+  } = compliance.reportSummary;
   const groupCount = data.groups.size;
   const problemCount = problems.reduce((count, { records }) => count + records.length, 0);
   const isReady = problemCount === 0;
@@ -101,7 +106,7 @@ const ReportPreview = observer(function ReportPreview(): ReactElement {
         <Row
           icon={Footprints}
           title="Walk tests"
-          subtitle={`Passed in ${walkTestedGroupCount} of ${formatCount(groupCount, 'group')}`}
+          subtitle={`Passed in ${walkTestedGroupCount} of ${formatCount(walkTestableGroupCount, 'group')} with sensors`}
         />
         <Row
           icon={Clock}

@@ -76,7 +76,9 @@ export function RecordedSensorRow({
       icon={DEVICE_TYPE_ICONS[device.type]}
       title={device.name}
       subtitle={
-        hasDetected ? describeDetections(detectionCount) : 'No motion. Check its power and view.'
+        hasDetected
+          ? describeDetections(detectionCount)
+          : 'No motion reported. Check its power and view.'
       }
       subtitleTone={hasDetected ? 'neutral' : 'warning'}
       trailing={<Icon source={TONE_ICONS[tone]} color={tone} />}

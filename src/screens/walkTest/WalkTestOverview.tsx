@@ -2,10 +2,10 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { WALK_TEST_TIMEOUT_S } from '../../commissioning/walkTest/walkTestTimes';
-import { formatCount } from '../../domain/labels';
-import type { Group, WalkTest } from '../../domain/records/schemas';
+import { formatList } from '../../domain/labels';
+import type { Group } from '../../domain/records/schemas';
+import { describePassedWalkTest, type WalkTestVerdict } from '../../domain/results/walkTestVerdict';
 import { formatDuration } from '../../domain/sensorBehaviour';
-import { isWalkTestPassed } from '../../files/report/reportSummary';
 import { IconTile } from '../../ui/IconTile';
 import { Card } from '../../ui/rows/Card';
 import { Row } from '../../ui/rows/Row';
@@ -18,13 +18,17 @@ import { SavedStatus } from '../common/SavedStatus';
 import { useZoneSession } from '../common/storeHooks';
 import { useNowMs } from '../common/useNowMs';
 
-const STEPS = [
-  { title: 'Walk past each sensor', subtitle: 'You see each detection as it happens' },
-  { title: 'Leave the room', subtitle: 'Watch the lights go down' },
+const FIRST_STEPS = {
+  automatic: { title: 'Walk past each sensor', subtitle: 'Every light has to come on by itself' },
+  manual: { title: 'Press On and walk past each sensor', subtitle: 'Every light has to come on' },
+};
+const LATER_STEPS = [
+  { title: 'Leave the room', subtitle: 'Every light has to go down without a switch' },
   { title: 'Finish', subtitle: 'The result goes into the handover report' },
 ];
 
-export function WalkTestIntroduction(): ReactElement {
+export function WalkTestIntroduction({ group }: { group: Group }): ReactElement {
+  const steps = [FIRST_STEPS[group.turnOnMode], ...LATER_STEPS];
   return (
     <>
       <SummaryCard
@@ -33,7 +37,7 @@ export function WalkTestIntroduction(): ReactElement {
         message={`The timeout drops to ${WALK_TEST_TIMEOUT_S} seconds while you test, so the lights may go off. Warn anyone in the room.`}
       />
       <RowGroup>
-        {STEPS.map((step, index) => (
+        {steps.map((step, index) => (
           <Row key={step.title} {...step} leading={<IconTile icon={String(index + 1)} />} />
         ))}
       </RowGroup>
@@ -41,29 +45,40 @@ export function WalkTestIntroduction(): ReactElement {
   );
 }
 
-export function WalkTestResultCard({ result }: { result: WalkTest }): ReactElement {
-  const nowMs = useNowMs();
-  const { sensors, didLightsTimeOut, finishedAt } = result;
-  const detectedCount = sensors.filter(({ detectionCount }) => detectionCount > 0).length;
-  const tone = isWalkTestPassed(result) ? 'success' : 'warning';
-  const sensorTone = detectedCount === sensors.length ? 'success' : 'warning';
-  const timeoutTone = didLightsTimeOut ? 'success' : 'warning';
-  return (
-    <SummaryCard
-      figure={<ToneBadge icon={Footprints} tone={tone} />}
-      title={tone === 'success' ? 'Walk test passed' : 'Walk test incomplete'}
-      message={`Recorded ${formatRelativeTime(finishedAt, nowMs)}, for the handover report.`}
-    >
-      <StatusLine
-        tone={sensorTone}
-        text={`${detectedCount} of ${formatCount(sensors.length, 'sensor')} saw motion`}
-      />
-      <StatusLine
-        tone={timeoutTone}
-        text={didLightsTimeOut ? 'The timeout works' : 'The lights weren’t seen to go down'}
-      />
-    </SummaryCard>
-  );
+export function WalkTestResultCard({
+  verdict,
+}: {
+  verdict: Extract<WalkTestVerdict, { result: unknown }>;
+}): ReactElement {
+  const testedAt = `Tested ${formatRelativeTime(verdict.result.finishedAt, useNowMs())}.`;
+  const tone = verdict.status === 'passed' ? 'success' : 'warning';
+  const figure = <ToneBadge icon={Footprints} tone={tone} />;
+  switch (verdict.status) {
+    case 'passed': {
+      const message = `${testedAt} ${describePassedWalkTest(verdict.result)}`;
+      return <SummaryCard figure={figure} title="Walk test passed" message={message} />;
+    }
+    case 'lapsed': {
+      const message = `${testedAt} ${verdict.reason} Test again for the handover report.`;
+      return <SummaryCard figure={figure} title="Walk test out of date" message={message} />;
+    }
+    case 'failed':
+      return (
+        <SummaryCard
+          figure={figure}
+          title="Walk test not passed"
+          message={`${testedAt} Check the devices below, then test again.`}
+        >
+          {verdict.problems.map(({ label, devices }) => (
+            <StatusLine
+              key={label}
+              tone="warning"
+              text={`${label}: ${formatList(devices.map(({ name }) => name))}`}
+            />
+          ))}
+        </SummaryCard>
+      );
+  }
 }
 
 /** Whether the lights have confirmed the group's own timeout, which a test replaces for a while. */

@@ -1,12 +1,11 @@
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import LightbulbOff from 'lucide-react-native/icons/lightbulb-off';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { WALK_TEST_TIMEOUT_S } from '../../commissioning/walkTest/walkTestTimes';
-import { formatCount, joinDetails } from '../../domain/labels';
-import type { Group } from '../../domain/records/schemas';
-import type { WalkTestRun } from '../../stores/WalkTestStore';
+import { formatCount, formatList, joinDetails } from '../../domain/labels';
+import type { Device, Group } from '../../domain/records/schemas';
+import type { WalkTestRun, WalkTestStore } from '../../stores/WalkTestStore';
 import { ButtonRow } from '../../ui/inputs/Button';
 import { createSection, SectionListScreen } from '../../ui/screen/SectionListScreen';
 import { Banner } from '../../ui/status/Banner';
@@ -16,76 +15,117 @@ import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useKeepScreenAwake } from '../common/useKeepScreenAwake';
 import { useLeaveConfirmation } from '../common/useLeaveConfirmation';
+import { LiveLightRow } from './LightRows';
 import { LiveSensorRow } from './SensorRows';
+
+/** The sensors, the lights coming on, and the lights timing out. */
+const CHECK_COUNT = 3;
 
 interface WalkTestRunProps {
   group: Group;
   run: WalkTestRun;
 }
 
+/** The lights that the test cannot pass, whatever the installer does in the room. */
+function listBlockedLights(walkTest: WalkTestStore, run: WalkTestRun): Device[] {
+  return run.lights.filter((light) =>
+    ['noAnswer', 'uncontrolled'].includes(walkTest.getOutcome(light)),
+  );
+}
+
 function describeNextStep(
-  { didLightsTimeOut }: WalkTestRun,
-  hasEverySensorDetected: boolean,
+  walkTest: WalkTestStore,
+  { group, run }: WalkTestRunProps,
 ): { title: string; message: string } {
-  if (!hasEverySensorDetected) {
+  const blockedLights = listBlockedLights(walkTest, run);
+  const openLights = run.lights
+    .filter((light) => !blockedLights.includes(light) && walkTest.getOutcome(light) !== 'passed')
+    .map(({ id }) => walkTest.getObservation(id));
+  const isManualOn = group.turnOnMode === 'manual';
+  const needsOn = openLights.some(({ isLit }) => !isLit);
+  const hasSilentSensor = run.sensors.some(
+    (sensor) =>
+      walkTest.getDetections(sensor.id).detectionCount === 0 &&
+      !blockedLights.some(({ id }) => id === sensor.id),
+  );
+  if (hasSilentSensor && !(isManualOn && needsOn)) {
     return {
       title: 'Walk past each sensor',
       message: 'Each is ticked off below when it sees you. The screen stays on.',
     };
   }
-  if (!didLightsTimeOut) {
+  if (openLights.some(({ isLit }) => isLit)) {
     return {
       title: 'Now leave the room',
-      message: `The lights should go down about ${WALK_TEST_TIMEOUT_S} seconds after the last motion.`,
+      message: `Don’t press Off. The lights should go down ${WALK_TEST_TIMEOUT_S} to 30 seconds after the last motion.`,
     };
   }
-  return { title: 'Everything works', message: 'Finish to record the result.' };
+  if (needsOn) {
+    return isManualOn
+      ? { title: 'Press On at the wall switch', message: 'Every light should come on.' }
+      : { title: 'Walk back in', message: 'Every light should come on without a switch.' };
+  }
+  return blockedLights.length > 0
+    ? { title: 'Not every light can be tested', message: 'Fix them now, or finish to record it.' }
+    : { title: 'Everything works', message: 'Finish to record the result.' };
+}
+
+function CountLine({
+  count,
+  total,
+  noun,
+  action,
+}: Record<'count' | 'total', number> & Record<'noun' | 'action', string>): ReactElement {
+  const text = `${count} of ${formatCount(total, noun)} ${action}`;
+  return count === total ? (
+    <StatusLine tone="success" text={text} />
+  ) : (
+    <StatusLine tone="neutral" icon={CircleDashed} text={text} />
+  );
 }
 
 const RunProgress = observer(function RunProgress({ group, run }: WalkTestRunProps): ReactElement {
   const { walkTest } = useZoneSession();
-  const { total } = walkTest.getTimeoutCounts(group.id);
   if (run.status === 'preparing') {
     return (
       <ProgressCard
         label="Lights ready"
-        count={run.readyLightCount}
-        total={total}
+        count={walkTest.readyLightCount}
+        total={run.lights.length}
         title="Shortening the timeouts"
         message="Stay near the lights."
       />
     );
   }
 
-  const sensors = walkTest.listSensors(group.id);
+  const { sensors, lights } = run;
   const detectedCount = sensors.filter(
     ({ id }) => walkTest.getDetections(id).detectionCount > 0,
   ).length;
-  const hasEverySensorDetected = detectedCount === sensors.length;
-  const isRunning = run.status === 'running';
+  const observations = lights.map(({ id }) => walkTest.getObservation(id));
+  const cameOnCount = observations.filter(({ didComeOn }) => didComeOn).length;
+  const timedOutCount = observations.filter(({ didTimeOut }) => didTimeOut).length;
+  const doneCount = [
+    detectedCount === sensors.length,
+    cameOnCount === lights.length,
+    timedOutCount === lights.length,
+  ].filter(Boolean).length;
+  const blockedNames = listBlockedLights(walkTest, run).map(({ name }) => name);
   return (
     <ProgressCard
-      label="Sensors that saw you"
-      count={detectedCount}
-      total={sensors.length}
-      color={hasEverySensorDetected ? 'success' : 'lightAccent'}
-      {...(isRunning
-        ? describeNextStep(run, hasEverySensorDetected)
+      label="Checks passed"
+      count={doneCount}
+      total={CHECK_COUNT}
+      color={doneCount === CHECK_COUNT ? 'success' : 'lightAccent'}
+      {...(run.status === 'running'
+        ? describeNextStep(walkTest, { group, run })
         : { title: 'The test has stopped' })}
     >
-      {isRunning && run.areLightsOn !== null && (
-        <StatusLine
-          icon={run.areLightsOn ? Lightbulb : LightbulbOff}
-          tone="neutral"
-          text={run.areLightsOn ? 'The lights are on' : 'The lights are down'}
-        />
-      )}
-      {run.didLightsTimeOut && <StatusLine tone="success" text="The timeout works" />}
-      {isRunning && run.readyLightCount < total && (
-        <StatusLine
-          tone="warning"
-          text={`${formatCount(total - run.readyLightCount, 'light')} didn’t take the short timeout`}
-        />
+      <CountLine count={detectedCount} total={sensors.length} noun="sensor" action="saw you" />
+      <CountLine count={cameOnCount} total={lights.length} noun="light" action="came on" />
+      <CountLine count={timedOutCount} total={lights.length} noun="light" action="timed out" />
+      {blockedNames.length > 0 && (
+        <StatusLine tone="warning" text={`Can’t be tested: ${formatList(blockedNames)}`} />
       )}
     </ProgressCard>
   );
@@ -110,9 +150,15 @@ export const WalkTestRunScreen = observer(function WalkTestRunScreen({
   const finishTest = (): void => void runAction(() => walkTest.finish());
   const sensorSection = createSection({
     title: 'Sensors',
-    items: walkTest.listSensors(group.id),
+    items: run.sensors,
     getKey: (device) => device.id,
     renderRow: (device, position) => <LiveSensorRow device={device} position={position} />,
+  });
+  const lightSection = createSection({
+    title: 'Lights',
+    items: run.lights,
+    getKey: (device) => device.id,
+    renderRow: (device, position) => <LiveLightRow device={device} position={position} />,
   });
   return (
     <SectionListScreen
@@ -134,7 +180,7 @@ export const WalkTestRunScreen = observer(function WalkTestRunScreen({
           )}
         </>
       }
-      sections={[sensorSection]}
+      sections={[sensorSection, lightSection]}
       bottomActions={
         <ButtonRow
           buttons={[

@@ -1,7 +1,7 @@
 import Footprints from 'lucide-react-native/icons/footprints';
 import { observer } from 'mobx-react-lite';
 import { useEffect, type ReactElement } from 'react';
-import type { Group } from '../../domain/records/schemas';
+import type { Device, Group } from '../../domain/records/schemas';
 import { Button } from '../../ui/inputs/Button';
 import { Screen } from '../../ui/screen/Screen';
 import { navigateBack } from '../../ui/screen/ScreenFrame';
@@ -14,6 +14,7 @@ import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { ConnectionChip } from '../connection/ConnectionChip';
 import { GroupRoute } from '../groups/GroupRoute';
 import { UpdateWarning } from '../update/UpdateNotices';
+import { RecordedLightRow } from './LightRows';
 import { RecordedSensorRow } from './SensorRows';
 import { RealTimeoutCard, WalkTestIntroduction, WalkTestResultCard } from './WalkTestOverview';
 import { WalkTestRunScreen } from './WalkTestRunScreen';
@@ -24,7 +25,10 @@ const GroupWalkTest = observer(function GroupWalkTest({ group }: { group: Group 
   const { runAction } = useAction();
   useEffect(() => () => walkTest.cancel(), [walkTest]);
 
-  if (walkTest.listSensors(group.id).length === 0 && !walkTest.run) {
+  if (walkTest.run) return <WalkTestRunScreen group={group} run={walkTest.run} />;
+
+  const verdict = walkTest.getVerdict(group);
+  if (verdict.status === 'notNeeded') {
     const openMembers = (): void => openScreen('groups', group.id, 'members');
     return (
       <Screen
@@ -40,16 +44,29 @@ const GroupWalkTest = observer(function GroupWalkTest({ group }: { group: Group 
       </Screen>
     );
   }
-  if (walkTest.run) return <WalkTestRunScreen group={group} run={walkTest.run} />;
 
-  const result = walkTest.getResult(group.id);
-  const sensors = (result?.sensors ?? []).flatMap(({ deviceId, detectionCount }) => {
-    const device = data.devices.get(deviceId);
-    return device ? { device, detectionCount } : [];
+  const hasPassed = verdict.status === 'passed';
+  // The ticks of a lapsed result would read as current.
+  const result = hasPassed || verdict.status === 'failed' ? verdict.result : undefined;
+  const joinDevices = <Item extends { deviceId: string }>(
+    items: Item[] = [],
+  ): (Item & { device: Device })[] =>
+    items.flatMap((item) => {
+      const device = data.devices.get(item.deviceId);
+      return device ? { ...item, device } : [];
+    });
+  const lights = joinDevices(result?.lights);
+  const lightSection = createSection({
+    title: 'Lights',
+    items: [
+      ...lights.filter(({ outcome }) => outcome !== 'passed'),
+      ...lights.filter(({ outcome }) => outcome === 'passed'),
+    ],
+    renderRow: (light, position) => <RecordedLightRow {...light} position={position} />,
   });
   const sensorSection = createSection({
     title: 'Sensors',
-    items: sensors,
+    items: joinDevices(result?.sensors),
     renderRow: (sensor, position) => <RecordedSensorRow {...sensor} position={position} />,
   });
   return (
@@ -60,18 +77,19 @@ const GroupWalkTest = observer(function GroupWalkTest({ group }: { group: Group 
       header={
         <>
           <ConnectionBanner />
-          {result ? <WalkTestResultCard result={result} /> : <WalkTestIntroduction />}
+          {'result' in verdict && <WalkTestResultCard verdict={verdict} />}
+          {!result && <WalkTestIntroduction group={group} />}
           <UpdateWarning groupIds={[group.id]} action="A walk test" />
           <RealTimeoutCard group={group} />
         </>
       }
-      sections={[sensorSection]}
+      sections={[lightSection, sensorSection]}
       bottomActions={
         <>
-          {result && <Button label="Done" onPress={navigateBack} />}
+          {hasPassed && <Button label="Done" onPress={navigateBack} />}
           <Button
-            label={result ? 'Test again' : 'Start walk test'}
-            variant={result ? 'secondary' : 'primary'}
+            label={verdict.status === 'notDone' ? 'Start walk test' : 'Test again'}
+            variant={hasPassed ? 'secondary' : 'primary'}
             icon={Footprints}
             isDisabled={connectionState !== 'connected'}
             onPress={() => void runAction(() => walkTest.start(group.id))}

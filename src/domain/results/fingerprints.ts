@@ -1,0 +1,57 @@
+// A result stores fingerprints of what it tested. It is current while the zone gives the same ones,
+// so no edit or merge has to invalidate it. No name is part of a fingerprint.
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+
+import { listOwnLights } from '../planning/lightProfiles';
+import type { ZoneIndex } from '../planning/zoneIndex';
+import { findSceneEntry } from '../programs/lightProgram';
+import { type Group, sensorSettingsSchema, type WalkTest } from '../records/schemas';
+import { findPrimaryGroup } from '../records/selectors';
+
+const FINGERPRINT_BYTE_COUNT = 8;
+
+export type WalkTestFingerprints = NonNullable<WalkTest['fingerprints']>;
+
+/** The order of `items` does not count, since it differs between phones. */
+function createFingerprint(items: unknown[]): string {
+  const lines = items.map((item) => JSON.stringify(item)).sort();
+  return bytesToHex(sha256(utf8ToBytes(lines.join('\n'))).subarray(0, FINGERPRINT_BYTE_COUNT));
+}
+
+export function createWalkTestFingerprints(index: ZoneIndex, group: Group): WalkTestFingerprints {
+  const { data } = index;
+  const members = index.membersByGroup.get(group.id) ?? [];
+  const devices = members.map((device) => [
+    device.id,
+    findPrimaryGroup(data, device)?.id === group.id,
+  ]);
+  const settings = [
+    ...sensorSettingsSchema.keyof().options.map((field) => [field, group[field]]),
+    ...members.filter((device) => device.disableMotion).map(({ id }) => ['disableMotion', id]),
+    ...members.filter((device) => device.switchMode).map(({ id }) => ['switchMode', id]),
+    ['targetLux', group.calibration?.targetLux],
+  ];
+  const buttons = listButtonTargetIds(index, group)
+    .flatMap((targetId) => index.bindingsByTarget.get(targetId) ?? [])
+    .map(({ id, action, targetId, switchDeviceId }) => [
+      id,
+      action,
+      targetId,
+      // A kinetic switch keeps its ID when another light becomes its receiver.
+      data.devices.get(switchDeviceId)?.nodeId,
+    ]);
+  return {
+    devices: createFingerprint(devices),
+    settings: createFingerprint(settings),
+    buttons: createFingerprint(buttons),
+  };
+}
+
+/** The group's lights, every group that they are in, and the scenes of those groups. */
+function listButtonTargetIds(index: ZoneIndex, group: Group): string[] {
+  const lights = listOwnLights(index, group.id);
+  const groupIds = [...new Set(lights.flatMap((light) => light.groupIds))];
+  const scenes = [...index.data.scenes.values()].filter((scene) => findSceneEntry(scene, groupIds));
+  return [...groupIds, ...[...lights, ...scenes].map(({ id }) => id)];
+}
