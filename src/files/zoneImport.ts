@@ -1,13 +1,23 @@
 import { compareStructural } from 'mobx';
 
+import { ScratchZone } from '../domain/edits/prepareEdit';
+import { listDeletionQuestions, type RestorableItem } from '../domain/merge/deletionQuestions';
 import { describeChanges, type MergeChanges } from '../domain/merge/describeChanges';
+import { listFieldConflicts } from '../domain/merge/fieldConflicts';
+import {
+  applyChoices,
+  isUnseenEdit,
+  type MergeChoices,
+  type MergeQuestion,
+} from '../domain/merge/mergeChoices';
 import { extractPatch, mergeZones } from '../domain/merge/mergeZones';
 import { type MergeConflict, repairConflicts } from '../domain/merge/repairConflicts';
 import { createDevicePlanner } from '../domain/planning/programSettings';
 import { createZoneIndex } from '../domain/planning/zoneIndex';
-import { getCollection } from '../domain/records/collections';
+import { getCollection, type Reference } from '../domain/records/collections';
 import { getRecordName } from '../domain/records/references';
 import {
+  copyZone,
   listRecords,
   toZoneData,
   type ZoneFileContent,
@@ -33,12 +43,17 @@ export interface ZonePreview extends MergeChanges {
   /** After the import. */
   deviceCount: number;
   conflicts: MergeConflict[];
+  /** What both phones have changed. */
+  editConflicts: MergeQuestion[];
+  restorableItems: RestorableItem[];
+  /** Also of a deleted record. */
+  getName(reference: Reference): string;
   hasChanges: boolean;
   /** The file's phone has started the update of devices that have legacy settings on this one. */
   hasUpdatedDevices: boolean;
   /** When the file's zone was last edited. */
   fileUpdatedAt: number;
-  /** The file has a lower revision than the zone on this phone, and would change it. */
+  /** The file has a lower revision than the zone on this phone, and brings changes. */
   needsConfirmation: boolean;
 }
 
@@ -48,11 +63,15 @@ export interface PlannedImport {
   commit(): boolean;
 }
 
-/** Works out what importing `file` does, conflicts repaired, and changes nothing. */
+/**
+ * Works out what importing `file` does, conflicts repaired, and changes nothing. Throws a
+ * `RuleError` if the lights cannot hold one of `choices`.
+ */
 export function* planZoneImport(
   file: ZoneFileContent,
   repository: ZoneRepository,
   { clock, random }: { clock: Clock; random: RandomSource },
+  choices: MergeChoices = new Map(),
 ): Steps<PlannedImport> {
   const fileZone = file.state.zone.record;
   const existing = repository.findZone(fileZone.id);
@@ -60,16 +79,25 @@ export function* planZoneImport(
   const local = document.copyStampedZone();
   assertSameKeys(local, file.state);
   yield;
-  const merged = mergeZones(local, file.state);
+  const states = { local, file: file.state, merged: mergeZones(local, file.state) };
+  const hasEdits =
+    listRecords(extractPatch(local, states.merged)).length > 0 ||
+    fileZone.latestEdits.some((edit) => isUnseenEdit(states, 'file', edit));
   yield;
-  const { installationId } = document;
-  const conflicts = repairConflicts(merged, { installationId, timeMs: clock.getTimeMs(), random });
+  const { conflicts: deletionConflicts, restorableItems } = listDeletionQuestions(states);
+  const editConflicts = [...listFieldConflicts(states), ...deletionConflicts];
+  yield;
+  const author = { installationId: document.installationId, timeMs: clock.getTimeMs() };
+  const merged = copyZone(states.merged);
+  const questions = [...editConflicts, ...restorableItems];
+  yield* applyChoices(new ScratchZone(merged, author), questions, choices, random);
+  yield;
+  const conflicts = repairConflicts(merged, { ...author, random });
   yield;
   const { nodes, devices } = toZoneData(merged);
   assertDeviceCount(nodes.size);
   const changes = describeChanges(local, merged);
   const patch = extractPatch(local, merged);
-  const hasEdits = listRecords(patch).length > 0;
   const [planLocal, planMerged] = [createLazyPlanner(local), createLazyPlanner(merged)];
   const isFileStatusRelevant = (id: string, own: StoredStatus, other: StoredStatus): boolean => {
     // An update changes no record. Else a file that brings no edit is not newer than this phone.
@@ -108,10 +136,13 @@ export function* planZoneImport(
       isNewZone: !existing,
       deviceCount: devices.size,
       conflicts,
+      editConflicts,
+      restorableItems,
+      getName: (reference) => getRecordName(merged, reference),
       hasChanges,
       hasUpdatedDevices,
       fileUpdatedAt: fileZone.updatedAt,
-      needsConfirmation: hasChanges && isOlder,
+      needsConfirmation: hasChanges && hasEdits && isOlder,
     },
     commit: () => {
       if (document.data.zone !== local.zone.record) return false;

@@ -1,5 +1,6 @@
 import { observable, runInAction } from 'mobx';
 
+import type { MergeChoices } from '../domain/merge/mergeChoices';
 import type { ZoneFileContent } from '../domain/records/stampedZone';
 import type { Template } from '../domain/templates/template';
 import { createZoneFromCdb } from '../files/cdb/createZoneFromCdb';
@@ -39,6 +40,7 @@ export type ImportState =
 /** One import at a time, from the picker or from another app: read, preview, apply. */
 export class ImportStore {
   private readonly currentState = observable.box<ImportState>({ status: 'idle' }, { deep: false });
+  private readonly currentChoices = observable.box<MergeChoices>(new Map(), { deep: false });
   private content: ZoneFileContent | null = null;
   /** A file that another app opened while an import was being applied. */
   private queuedFile: IncomingFile | null = null;
@@ -54,6 +56,31 @@ export class ImportStore {
 
   get state(): ImportState {
     return this.currentState.get();
+  }
+
+  /** The user's answers to the questions of the preview. Each file gets a new map. */
+  get choices(): MergeChoices {
+    return this.currentChoices.get();
+  }
+
+  /**
+   * Adds to `choices` at once, and then updates the preview. Rejects, and takes them back, if the
+   * lights cannot hold the result.
+   */
+  async choose(addedChoices: MergeChoices): Promise<void> {
+    const { content, choices: previousChoices, services } = this;
+    if (this.state.status !== 'preview' || content === null) return;
+    const choices = new Map([...previousChoices, ...addedChoices]);
+    this.setChoices(choices);
+    try {
+      const steps = planZoneImport(content, this.repository, services, choices);
+      const { preview } = await runSteps(services.clock, steps);
+      if (this.choices !== choices || this.state.status !== 'preview') return;
+      this.setState({ ...this.state, preview: { kind: 'zone', ...preview }, error: null });
+    } catch (error) {
+      if (this.choices === choices) this.setChoices(previousChoices);
+      throw error;
+    }
   }
 
   /**
@@ -116,6 +143,7 @@ export class ImportStore {
     const fileName = file.name;
     const reading = { status: 'reading', fileName } as const;
     this.setState(reading);
+    this.setChoices(new Map());
     try {
       const bytes = await readFile(file);
       const parsed = await runSteps(this.services.clock, parseImportFile(bytes));
@@ -171,17 +199,19 @@ export class ImportStore {
     content: ZoneFileContent,
     isOlderFileConfirmed: boolean,
   ): Steps<{ zonePreview: ZonePreview; isStored: boolean } | null> {
-    const { preview, commit } = yield* planZoneImport(content, this.repository, this.services);
+    const { repository, services, choices } = this;
+    const { preview, commit } = yield* planZoneImport(content, repository, services, choices);
     if (preview.needsConfirmation && !isOlderFileConfirmed)
       return { zonePreview: preview, isStored: false };
     if (!commit()) return null;
-    const { zoneId, added, changed, removed, conflicts } = preview;
+    const { zoneId, added, changed, removed, conflicts, editConflicts } = preview;
     this.services.log.info('Zone imported', {
       zoneId,
       addedCount: added.length,
       changedCount: changed.length,
       removedCount: removed.length,
       conflictCount: conflicts.length,
+      editConflictCount: editConflicts.length,
     });
     return { zonePreview: preview, isStored: true };
   }
@@ -189,6 +219,10 @@ export class ImportStore {
   private fail(fileName: string, error: unknown): void {
     this.services.log.warn('File was refused', { error: String(error) });
     this.setState({ status: 'failed', fileName, error });
+  }
+
+  private setChoices(choices: MergeChoices): void {
+    runInAction(() => this.currentChoices.set(choices));
   }
 
   private setState(state: ImportState): void {

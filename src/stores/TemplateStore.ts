@@ -5,6 +5,7 @@ import { compareNames, createUniqueName, parseName, toFileName } from '../domain
 import { isSameValue } from '../domain/records/stamps';
 import type { ZoneData } from '../domain/records/zoneData';
 import { applyTemplate, type TemplateSummary } from '../domain/templates/applyTemplate';
+import { previewTemplate, type TemplatePreview } from '../domain/templates/previewTemplate';
 import { createTemplate, type Template, templateSchema } from '../domain/templates/template';
 import { TEMPLATE_FILE_TYPE } from '../files/fileTypes';
 import { encodeTemplateFile } from '../files/templateFile';
@@ -90,9 +91,28 @@ export class TemplateStore {
     });
   }
 
-  async applyTemplate(id: string, document: ZoneDocument): Promise<TemplateSummary> {
+  async previewTemplate(
+    id: string,
+    document: ZoneDocument,
+    { createsGroups = false } = {},
+  ): Promise<TemplatePreview> {
+    const { clock, random } = this.services;
+    const options = { random, timeMs: clock.getTimeMs(), createsGroups };
+    const state = document.copyStampedZone();
+    return runSteps(
+      clock,
+      previewTemplate(this.getTemplate(id), state, document.installationId, options),
+    );
+  }
+
+  async applyTemplate(
+    id: string,
+    document: ZoneDocument,
+    { createsGroups = false } = {},
+  ): Promise<TemplateSummary> {
     const { clock, random, log } = this.services;
-    const steps = applyTemplate(this.getTemplate(id), document, random, clock.getTimeMs());
+    const options = { random, timeMs: clock.getTimeMs(), createsGroups };
+    const steps = applyTemplate(this.getTemplate(id), document, options);
     const summary = await runSteps(clock, steps);
     log.info('Template applied', {
       appliedCount: summary.applied.length,

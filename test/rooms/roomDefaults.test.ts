@@ -131,7 +131,9 @@ describe('the turn-on mode', () => {
     const { session, site, addNode, addSwitch, getTurnOnMode } = createSwitchRoom(null);
     await addNode('fixture');
 
-    Array.from(applyTemplate(template, session.context.document, site.mesh.random, 0));
+    Array.from(
+      applyTemplate(template, session.context.document, { random: site.mesh.random, timeMs: 0 }),
+    );
     expect(getTurnOnMode()).toBe('automatic');
     await addSwitch('vendor');
 

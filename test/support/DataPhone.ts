@@ -9,6 +9,7 @@ import { createGroup } from '../../src/domain/edits/groupEdits';
 import { createPrimaryDevice } from '../../src/domain/edits/nodeEdits';
 import { createScene } from '../../src/domain/edits/sceneEdits';
 import { createTimer } from '../../src/domain/edits/timerEdits';
+import type { MergeChoices } from '../../src/domain/merge/mergeChoices';
 import { createUniqueName } from '../../src/domain/names';
 import { deleteRecord } from '../../src/domain/records/references';
 import type {
@@ -26,7 +27,7 @@ import type { Setting } from '../../src/domain/settings/setting';
 import { markConfirmed, type SettingState } from '../../src/domain/settings/settingState';
 import { parseImportFile } from '../../src/files/parseImportFile';
 import { encodeZoneFile } from '../../src/files/zoneFile';
-import { planZoneImport, type ZonePreview } from '../../src/files/zoneImport';
+import { type PlannedImport, planZoneImport, type ZonePreview } from '../../src/files/zoneImport';
 import { ModelId } from '../../src/mesh/models';
 import type { Logger } from '../../src/runtime/logger';
 import { createUuid } from '../../src/runtime/random';
@@ -104,6 +105,11 @@ export class DataPhone {
     const peer = new DataPhone(seed);
     peer.importZone(this.exportZone());
     return peer;
+  }
+
+  /** Stops the clock at `timeMs`, which may be in the past. */
+  setTime(timeMs: number): void {
+    this.clock.getTimeMs = () => timeMs;
   }
 
   commit(...changes: ZoneChange[]): void {
@@ -213,12 +219,17 @@ export class DataPhone {
     return runStepsSync(encodeZoneFile(this.createFileContent()));
   }
 
-  importZone(bytes: Uint8Array): ZonePreview {
-    const file = runStepsSync(parseImportFile(bytes));
-    if (file.kind !== 'zone') throw new Error(`Expected a zone file, got kind=${file.kind}`);
-    const { preview, commit } = runStepsSync(planZoneImport(file.content, this.repository, this));
+  /** Returns the preview. */
+  importZone(bytes: Uint8Array, choices?: MergeChoices): ZonePreview {
+    const { preview, commit } = this.planImport(bytes, choices);
     commit();
     return preview;
+  }
+
+  planImport(bytes: Uint8Array, choices?: MergeChoices): PlannedImport {
+    const file = runStepsSync(parseImportFile(bytes));
+    if (file.kind !== 'zone') throw new Error(`Expected a zone file, got kind=${file.kind}`);
+    return runStepsSync(planZoneImport(file.content, this.repository, this, choices));
   }
 }
 

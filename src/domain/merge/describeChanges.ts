@@ -1,21 +1,41 @@
-import { type CollectionName, getCollection } from '../records/collections';
+import { getPreferredTurnOnMode } from '../edits/turnOnMode';
+import { type AnyRecord, type CollectionName, getCollection } from '../records/collections';
 import { getRecordName } from '../records/references';
 import { listRecords, type StampedRecord, type StampedZone } from '../records/stampedZone';
 import { listChangedFields } from '../records/stamps';
 import { EDITABLE_ZONE_FIELDS } from '../records/zoneData';
 
 /** What a phone has read from a node, and the origin of a default. No screen shows them. */
-const HIDDEN_FIELDS = ['observedProfile', 'factoryRange', 'turnOnRule', 'isDefault'];
+const HIDDEN_FIELDS = ['observedProfile', 'factoryRange', 'turnOnRule', 'isDefault', 'createdAt'];
 
-export interface MergeItem {
-  kind: CollectionName | 'zone';
+export type RecordKind = CollectionName | 'zone';
+
+export interface RecordSummary {
+  kind: RecordKind;
   id: string;
   name: string;
+  record: object;
+}
+
+export interface MergeItem extends RecordSummary {
   /** The fields that change; empty for an added or removed record. */
   fields: string[];
+  /** The record before the change, if there was one. */
+  previous: object | undefined;
 }
 
 export type MergeChanges = Record<'added' | 'changed' | 'removed', MergeItem[]>;
+
+export function summarizeRecord(
+  state: StampedZone,
+  kind: RecordKind,
+  record: { id: string },
+): RecordSummary {
+  const { id } = record;
+  const name =
+    kind === 'zone' ? state.zone.record.name : getRecordName(state, { collection: kind, id });
+  return { kind, id, name, record };
+}
 
 /** Lists what the user will see change. */
 export function describeChanges(local: StampedZone, merged: StampedZone): MergeChanges {
@@ -25,7 +45,8 @@ export function describeChanges(local: StampedZone, merged: StampedZone): MergeC
     EDITABLE_ZONE_FIELDS.some((editable) => editable === field),
   );
   if (zoneFields.length > 0) {
-    changes.changed.push({ kind: 'zone', id: zone.id, name: zone.name, fields: zoneFields });
+    const summary = summarizeRecord(merged, 'zone', zone);
+    changes.changed.push({ ...summary, fields: zoneFields, previous: local.zone.record });
   }
 
   // A node and its primary device have one label and one ID, and so are one item.
@@ -33,11 +54,17 @@ export function describeChanges(local: StampedZone, merged: StampedZone): MergeC
   for (const { collection, stamped } of listRecords(merged)) {
     const { label, getName } = getCollection(collection);
     const { id } = stamped.record;
-    const difference = getName && compareRecords(local.records[collection].get(id), stamped);
+    const before = local.records[collection].get(id);
+    const difference = getName && compareRecords(before, stamped);
     if (!difference) continue;
     const fields = [...(items.get(label + id)?.fields ?? []), ...difference.fields];
-    const name = getRecordName(merged, { collection, id });
-    items.set(label + id, { change: difference.change, kind: collection, id, name, fields });
+    const summary = summarizeRecord(merged, collection, stamped.record);
+    items.set(label + id, {
+      ...summary,
+      change: difference.change,
+      fields,
+      previous: before?.record,
+    });
   }
   for (const { change, ...item } of items.values()) changes[change].push(item);
   return changes;
@@ -50,8 +77,15 @@ function compareRecords(
   if (before === after) return null;
   if (!before || before.isDeleted) return after.isDeleted ? null : { change: 'added', fields: [] };
   if (after.isDeleted) return { change: 'removed', fields: [] };
-  const fields = listChangedFields(before.record, after.record).filter(
-    (field) => !HIDDEN_FIELDS.includes(field),
-  );
+  const fields = listChangedFields(
+    toShownRecord(before.record),
+    toShownRecord(after.record),
+  ).filter((field) => !HIDDEN_FIELDS.includes(field));
   return fields.length > 0 ? { change: 'changed', fields } : null;
+}
+
+/** Manual-on that waits for a switch is a change too, although only `turnOnRule` holds it. */
+function toShownRecord(record: AnyRecord): object {
+  if (!('turnOnMode' in record)) return record;
+  return { ...record, turnOnMode: [record.turnOnMode, getPreferredTurnOnMode(record)] };
 }

@@ -65,9 +65,28 @@ export function mergeLists(
     .map(({ item }) => item);
 }
 
+/** The last addition, edit or removal of the item that refers to `itemId`. */
+export function getItemStamp(stamped: Stamped<object>, field: string, itemId: string): Stamp {
+  const key = getItemKey(field, itemId);
+  return stamped.stamps.fields[getEditKey(stamped, key)] ?? getFieldStamp(stamped.stamps, key);
+}
+
+/** The items that have been added or removed since the record was created. */
+export function listStampedItemIds({ stamps }: Stamped<object>, field: string): string[] {
+  const itemIds = Object.keys(stamps.fields).flatMap((key) => {
+    const [keyField, itemId] = key.split('/');
+    return keyField === field && itemId ? itemId : [];
+  });
+  return [...new Set(itemIds)];
+}
+
 /** Keyed by the stamp key of each item's addition. */
 function indexItems(record: object, field: string, { getId }: ListField): Map<string, unknown> {
-  return new Map(getList(record, field).map((item) => [`${field}/${getId(item)}`, item]));
+  return new Map(getList(record, field).map((item) => [getItemKey(field, getId(item)), item]));
+}
+
+function getItemKey(field: string, itemId: string): string {
+  return `${field}/${itemId}`;
 }
 
 function getEditKey({ stamps }: Stamped<object>, itemKey: string): string {

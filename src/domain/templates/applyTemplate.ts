@@ -1,8 +1,15 @@
-import { createUuid, type RandomSource } from '../../runtime/random';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+
+import type { RandomSource } from '../../runtime/random';
 import type { Steps } from '../../runtime/steps';
-import { allocateSceneNumber, AllocationError } from '../addresses/allocation';
+import {
+  allocateGroupAddresses,
+  allocateSceneNumber,
+  AllocationError,
+} from '../addresses/allocation';
 import { saveCircadianProfile } from '../edits/circadianEdits';
-import { updateGroup } from '../edits/groupEdits';
+import { createGroup, updateGroup } from '../edits/groupEdits';
 import { createScene, editScene, listScenes, setDefaultScene } from '../edits/sceneEdits';
 import { createTimer, editTimer } from '../edits/timerEdits';
 import { getPreferredTurnOnMode, requestTurnOnMode } from '../edits/turnOnMode';
@@ -13,6 +20,8 @@ import type { Scene } from '../records/schemas';
 import { getRecord } from '../records/selectors';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
 import type { Template, TemplateGroup, TemplateScene, TemplateTimer } from './template';
+
+const ID_BYTE_COUNT = 16;
 
 export type TemplateItem =
   /** `group` is a group's sensor settings, and `circadian` the curve of the group `name`. */
@@ -40,6 +49,13 @@ export interface TemplateTarget {
   commit(changes: ZoneChange[]): void;
 }
 
+export interface TemplateOptions {
+  random: RandomSource;
+  timeMs: number;
+  /** Creates the groups that the zone lacks, instead of skipping them. */
+  createsGroups?: boolean;
+}
+
 interface Task {
   item: TemplateItem;
   /** Reads the zone as the earlier tasks left it. */
@@ -50,10 +66,13 @@ interface Task {
 export function* applyTemplate(
   template: Template,
   target: TemplateTarget,
-  random: RandomSource,
-  timeMs: number,
+  { random, timeMs, createsGroups }: TemplateOptions,
 ): Steps<TemplateSummary> {
   const planner = new TemplatePlanner(target, random, timeMs);
+  for (const { name } of createsGroups ? template.groups : []) {
+    planner.createMissingGroup(name);
+    yield;
+  }
   const summary: TemplateSummary = { applied: [], skipped: [] };
   let tasks = planner.listTasks(template);
 
@@ -94,6 +113,24 @@ function runTask(task: Task, target: TemplateTarget): SkipReason | null {
   }
 }
 
+/**
+ * Derived from `content`, so that two phones that apply one template create one record. An ID that
+ * a live record has, such as a scene that was renamed since, is passed over.
+ */
+function deriveId(content: unknown[], liveRecords: ReadonlyMap<string, unknown>): string {
+  for (let attemptIndex = 0; ; attemptIndex++) {
+    const hash = sha256(utf8ToBytes(JSON.stringify([...content, attemptIndex])));
+    const id = bytesToHex(hash.subarray(0, ID_BYTE_COUNT));
+    if (!liveRecords.has(id)) return id;
+  }
+}
+
+function markPredefined(changes: ZoneChange[]): ZoneChange[] {
+  return changes.map((change) =>
+    change.type === 'put' ? { ...change, isPredefined: true } : change,
+  );
+}
+
 class TemplatePlanner {
   private readonly groupIdsByName: Map<string, string>;
   /** Only for its buttons and members, which no template changes. */
@@ -107,6 +144,16 @@ class TemplatePlanner {
     this.index = createZoneIndex(target.data);
     const groups = [...target.data.groups.values()];
     this.groupIdsByName = new Map(groups.map(({ name, id }) => [normalizeNameForMatch(name), id]));
+  }
+
+  createMissingGroup(name: string): void {
+    if (this.findGroupId(name) !== undefined) return;
+    const { data, installationId } = this.target;
+    const { addresses, changes } = allocateGroupAddresses(data, installationId, this.random);
+    const id = deriveId(['group', name], data.groups);
+    const group = { id, name, roomType: null, createdAt: this.timeMs, ...addresses };
+    this.target.commit([...changes, ...markPredefined(createGroup(data, group))]);
+    this.groupIdsByName.set(normalizeNameForMatch(name), id);
   }
 
   listTasks({ groups, scenes, timers }: Template): Task[] {
@@ -126,27 +173,36 @@ class TemplatePlanner {
     ];
   }
 
-  /** A missing group is one skipped item, with or without a circadian curve. */
+  /**
+   * A missing group is one skipped item, with or without a circadian curve. A template without a
+   * curve disables the group's, which keeps its points.
+   */
   private listGroupTasks({ name, roomType, settings, circadian }: TemplateGroup): Task[] {
     const groupId = this.findGroupId(name);
     const item = { kind: 'group', name } as const;
     if (groupId === undefined) return [{ item, plan: () => ({ code: 'groupNotFound' }) }];
     const settingsTask = { item, plan: () => this.planSettings(groupId, { settings, roomType }) };
-    if (circadian === null) return [settingsTask];
-    const plan = (): ZoneChange[] => saveCircadianProfile(this.target.data, groupId, circadian);
+    const ownCurve = this.target.data.circadian.get(groupId);
+    const curve = circadian ?? (ownCurve?.enabled ? { ...ownCurve, enabled: false } : null);
+    if (curve === null) return [settingsTask];
+    const plan = (): ZoneChange[] => saveCircadianProfile(this.target.data, groupId, curve);
     return [settingsTask, { item: { kind: 'circadian', name }, plan }];
   }
 
-  /** A default turn-on mode that equals the template's stays a default. */
+  /**
+   * A default turn-on mode that equals the template's stays a default. A template without a room
+   * type leaves the group's.
+   */
   private planSettings(
     groupId: string,
     {
       settings: { turnOnMode, ...settings },
-      roomType,
+      roomType: templateRoomType,
     }: Pick<TemplateGroup, 'settings' | 'roomType'>,
   ): ZoneChange[] {
     const { data } = this.target;
     const group = getRecord(data, 'groups', groupId);
+    const roomType = templateRoomType ?? group.roomType;
     const isUnchanged = getPreferredTurnOnMode(group) === turnOnMode && group.roomType === roomType;
     const turnOnFields = isUnchanged ? {} : requestTurnOnMode(this.index, groupId, turnOnMode);
     return [updateGroup(groupId, { ...settings, roomType, ...turnOnFields })];
@@ -174,8 +230,9 @@ class TemplatePlanner {
       ];
     }
     const { sceneNumber, changes } = allocateSceneNumber(data, installationId, this.random);
-    const id = createUuid(this.random);
-    changes.push(...createScene(data, { id, sceneNumber, name, entries, createdAt: this.timeMs }));
+    const id = deriveId(['scene', name, templateEntries], data.scenes);
+    const scene = { id, sceneNumber, name, entries, createdAt: this.timeMs };
+    changes.push(...markPredefined(createScene(data, scene)));
     if (isDefault) changes.push({ type: 'updateZone', fields: { defaultSceneId: id } });
     return changes;
   }
@@ -194,7 +251,8 @@ class TemplatePlanner {
         timer.action === fields.action,
     );
     if (existing !== undefined) return editTimer(data, existing.id, { enabled: fields.enabled });
-    return createTimer(data, createUuid(this.random), { ...fields, targetId });
+    const id = deriveId(['timer', targetId, fields], data.timers);
+    return markPredefined(createTimer(data, id, { ...fields, targetId }));
   }
 
   private findGroupId(name: string): string | undefined {

@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import FileDown from 'lucide-react-native/icons/file-down';
 import GitMerge from 'lucide-react-native/icons/git-merge';
+import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
+import { formatCount } from '../../domain/labels';
 import type { ImportPreview } from '../../stores/ImportStore';
 import { Button } from '../../ui/inputs/Button';
 import { useConfirmation } from '../../ui/overlays/overlayContext';
@@ -11,15 +13,22 @@ import { Banner } from '../../ui/status/Banner';
 import { EmptyState } from '../../ui/status/EmptyState';
 import { formatRelativeTime, useClockTimeFormat } from '../common/formatting';
 import { useAppStore } from '../common/storeHooks';
+import { useAction } from '../common/useAction';
 import { useNowMs } from '../common/useNowMs';
 import { getZonePath } from '../common/useZonePath';
 import { useLeaveZone } from '../zoneHome/useManualGroupsGuard';
+import {
+  type ChoiceContext,
+  createEditConflictSection,
+  createRestoreSection,
+} from './choiceSections';
 import { ImportPreviewScreen, type ImportProgress } from './ImportPreviewScreen';
 import {
-  createChangeSection,
+  createChangeSections,
   createConflictSection,
   createNewZoneSection,
   createSkippedSection,
+  listChangeCounts,
 } from './importSections';
 
 type ZoneImportPreview = Exclude<ImportPreview, { kind: 'template' }>;
@@ -27,6 +36,10 @@ type ZoneImportPreview = Exclude<ImportPreview, { kind: 'template' }>;
 interface ZoneImportScreenProps {
   progress: ImportProgress;
   preview: ZoneImportPreview;
+}
+
+function hasQuestions({ editConflicts, restorableItems }: ZoneImportPreview): boolean {
+  return editConflicts.length > 0 || restorableItems.length > 0;
 }
 
 function describeImport(preview: ZoneImportPreview, isDone: boolean): string {
@@ -38,6 +51,17 @@ function describeImport(preview: ZoneImportPreview, isDone: boolean): string {
       ? 'You can work in this zone at the same time as its other phones.'
       : 'A new zone for this phone.';
   }
+  const conflictCount = preview.editConflicts.length;
+  if (conflictCount > 0) {
+    return isDone
+      ? 'Merged with your choices. Export the zone, so that the other phone gets them too.'
+      : `Both phones changed ${formatCount(conflictCount, 'thing')}. Check what stays.`;
+  }
+  if (!preview.hasChanges && preview.restorableItems.length > 0) {
+    return isDone
+      ? 'Nothing was restored.'
+      : 'The file has nothing new, but it can bring back what you have deleted since.';
+  }
   if (!preview.hasChanges && preview.hasUpdatedDevices) {
     return 'The file’s phone has updated the lights, so this one needn’t do it again.';
   }
@@ -47,27 +71,27 @@ function describeImport(preview: ZoneImportPreview, isDone: boolean): string {
     : 'Merges with the zone on this phone. Only what is listed below changes.';
 }
 
-function listCounts({ isNewZone, added, changed, removed }: ZoneImportPreview): Count[] {
-  if (!isNewZone) {
-    return [
-      { label: 'added', count: added.length, tone: 'success' },
-      { label: 'changed', count: changed.length, tone: 'warning' },
-      { label: 'removed', count: removed.length, tone: 'danger' },
-    ];
-  }
+function listCounts(preview: ZoneImportPreview): Count[] {
+  if (!preview.isNewZone) return listChangeCounts(preview);
   return (['devices', 'groups', 'scenes'] as const).map((kind) => {
-    const count = added.filter((item) => item.kind === kind).length;
+    const count = preview.added.filter((item) => item.kind === kind).length;
     return { label: count === 1 ? kind.slice(0, -1) : kind, count };
   });
 }
 
 /** What a zone file or a mesh configuration database adds, changes and removes, before and after. */
-export function ZoneImportScreen({ progress, preview }: ZoneImportScreenProps): ReactElement {
+export const ZoneImportScreen = observer(function ZoneImportScreen({
+  progress,
+  preview,
+}: ZoneImportScreenProps): ReactElement {
   const app = useAppStore();
   const requestConfirmation = useConfirmation();
   const leaveZone = useLeaveZone();
   const timeFormat = useClockTimeFormat();
-  const editedText = formatRelativeTime(preview.fileUpdatedAt, useNowMs());
+  const { runAction } = useAction();
+  const nowMs = useNowMs();
+  const editedText = formatRelativeTime(preview.fileUpdatedAt, nowMs);
+  const { choices } = app.imports;
   const { zoneId, zoneName, isNewZone, needsConfirmation, conflicts } = preview;
   const isDone = progress.status === 'done';
 
@@ -82,8 +106,7 @@ export function ZoneImportScreen({ progress, preview }: ZoneImportScreenProps): 
       }));
     if (needsConfirmation && !isOlderFileConfirmed) return;
     // Another app may have opened a different file while the confirmation was showing.
-    const { state } = app.imports;
-    if (state.status !== 'preview' || state.preview !== preview) return;
+    if (app.imports.choices !== choices) return;
     await app.imports.apply({ isOlderFileConfirmed });
   };
 
@@ -113,13 +136,21 @@ export function ZoneImportScreen({ progress, preview }: ZoneImportScreenProps): 
     return <Button label={isZoneOpen ? 'Done' : 'Open zone'} onPress={() => openZone()} />;
   };
 
+  const wording = { getName: preview.getName, formatTime: timeFormat.formatValue };
+  const choiceContext: ChoiceContext = {
+    choices,
+    onChoose: (addedChoices) => void runAction(() => app.imports.choose(addedChoices)),
+    isDisabled: progress.status !== 'preview',
+    wording,
+    nowMs,
+  };
+  const choiceSections = [
+    createEditConflictSection(preview.editConflicts, choiceContext),
+    createRestoreSection(preview.restorableItems, choiceContext),
+  ];
   const changeSections = isNewZone
     ? [createNewZoneSection(preview.added)]
-    : [
-        createChangeSection('Removed', preview.removed, timeFormat),
-        createChangeSection('Changed', preview.changed, timeFormat),
-        createChangeSection('Added', preview.added, timeFormat),
-      ];
+    : createChangeSections(preview, wording);
 
   return (
     <ImportPreviewScreen
@@ -149,6 +180,7 @@ export function ZoneImportScreen({ progress, preview }: ZoneImportScreenProps): 
         </>
       }
       sections={[
+        ...(isDone ? [] : choiceSections),
         createConflictSection(conflicts),
         createSkippedSection(preview.kind === 'cdb' ? preview.skipped : []),
         ...changeSections,
@@ -156,6 +188,7 @@ export function ZoneImportScreen({ progress, preview }: ZoneImportScreenProps): 
       footer={
         !isNewZone &&
         !preview.hasChanges &&
+        !hasQuestions(preview) &&
         !preview.hasUpdatedDevices && (
           <EmptyState
             drawing="allGood"
@@ -167,4 +200,4 @@ export function ZoneImportScreen({ progress, preview }: ZoneImportScreenProps): 
       bottomActions={renderButton()}
     />
   );
-}
+});

@@ -48,7 +48,7 @@ export const FIELD_LABELS: Record<string, string> = {
   cctK: 'colour temperature',
   time: 'time',
   weekdays: 'days',
-  enabled: 'enabled or disabled',
+  enabled: 'status',
   action: 'action',
   targetId: 'target',
   defaultSceneId: 'default scene',

@@ -8,18 +8,24 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import ToggleLeft from 'lucide-react-native/icons/toggle-left';
-import { formatList, joinDetails } from '../../domain/labels';
-import type { MergeItem } from '../../domain/merge/describeChanges';
+import { joinDetails } from '../../domain/labels';
+import type { MergeChanges, MergeItem } from '../../domain/merge/describeChanges';
 import type { MergeConflict } from '../../domain/merge/repairConflicts';
-import { parseTimeOfDay } from '../../domain/programs/localTime';
 import { getCollection } from '../../domain/records/collections';
 import type { CdbSkippedItem, CdbSkipReason } from '../../files/cdb/parseCdb';
 import type { IconSource } from '../../ui/Icon';
+import type { Count } from '../../ui/rows/CountRow';
 import { Row } from '../../ui/rows/Row';
 import { createSection, type ListSection } from '../../ui/screen/SectionListScreen';
 import { TONE_ICONS } from '../../ui/status/Banner';
-import type { ValueFormat } from '../../ui/values/valueFormats';
-import { FIELD_LABELS } from './importErrorTexts';
+import { Text } from '../../ui/Text';
+import {
+  describeContent,
+  describeRecordTitle,
+  identifyRecord,
+  listChangeTexts,
+  type Wording,
+} from './describeValues';
 
 const RECORD_ICONS: Partial<Record<MergeItem['kind'], IconSource>> = {
   zone: Building,
@@ -72,28 +78,58 @@ function describeConflict(conflict: MergeConflict): string {
   }
 }
 
-function describeFields(fields: readonly string[]): string {
-  const labels = new Set(fields.map((field) => FIELD_LABELS[field] ?? 'details'));
-  return formatList([...labels]);
-}
-
-export function createChangeSection(
+function createChangeSection(
   title: string,
   items: readonly MergeItem[],
-  timeFormat: ValueFormat,
+  wording: Wording,
 ): ListSection {
   return createSection({
     title,
     items,
-    renderRow: ({ kind, name, fields }, position) => (
-      <Row
-        icon={describeRecordKind(kind).icon}
-        title={kind === 'timers' ? timeFormat.formatValue(parseTimeOfDay(name)) : name || 'Removed'}
-        subtitle={joinDetails(describeRecordKind(kind).label, describeFields(fields))}
-        position={position}
-      />
-    ),
+    renderRow: (item, position) => {
+      const { icon, label } = describeRecordKind(item.kind);
+      const changeTexts = listChangeTexts(item, wording);
+      const describeDetails = item.fields.length > 0 ? identifyRecord : describeContent;
+      const name = describeRecordTitle(item, wording);
+      const subtitle = joinDetails(label, describeDetails(item, wording));
+      return (
+        <Row
+          icon={icon}
+          title={name}
+          subtitle={subtitle}
+          accessibilityLabel={[name, subtitle, ...changeTexts].join(', ')}
+          footer={
+            changeTexts.length > 0 &&
+            changeTexts.map((text) => (
+              <Text key={text} variant="secondary" color="textPrimary">
+                {text}
+              </Text>
+            ))
+          }
+          position={position}
+        />
+      );
+    },
   });
+}
+
+export function createChangeSections(
+  { added, changed, removed }: MergeChanges,
+  wording: Wording,
+): ListSection[] {
+  return [
+    createChangeSection('Removed', removed, wording),
+    createChangeSection('Changed', changed, wording),
+    createChangeSection('Added', added, wording),
+  ];
+}
+
+export function listChangeCounts({ added, changed, removed }: MergeChanges): Count[] {
+  return [
+    { label: 'added', count: added.length, tone: 'success' },
+    { label: 'changed', count: changed.length, tone: 'warning' },
+    { label: 'removed', count: removed.length, tone: 'danger' },
+  ];
 }
 
 export function createNewZoneSection(addedItems: readonly MergeItem[]): ListSection {

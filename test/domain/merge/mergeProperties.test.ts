@@ -3,11 +3,34 @@ import fc from 'fast-check';
 import { moveDevices, setPrimaryGroup, updateDevice } from '../../../src/domain/edits/deviceEdits';
 import { changeGroupMembers, updateGroup } from '../../../src/domain/edits/groupEdits';
 import { deleteScene, editScene } from '../../../src/domain/edits/sceneEdits';
+import { RuleError } from '../../../src/domain/errors';
 import { mergeZones } from '../../../src/domain/merge/mergeZones';
 import { deleteRecord } from '../../../src/domain/records/references';
+import { applyTemplate } from '../../../src/domain/templates/applyTemplate';
+import { createTemplate } from '../../../src/domain/templates/template';
+import { runStepsSync } from '../../../src/runtime/steps';
 import { createPopulatedPhone } from '../../support/DataPhone';
 
 const PARAMETERS = { seed: 20270111, numRuns: 60 };
+
+const DAY_MS = 86_400_000;
+/** The second phone's clock is a day behind, and the third's a year ahead. */
+const CLOCK_ERRORS_MS = [0, -DAY_MS, 365 * DAY_MS];
+
+const TEMPLATE = {
+  ...createTemplate(createPopulatedPhone().data, { id: 'template', name: 'Office', createdAt: 0 }),
+  scenes: [
+    {
+      name: 'Cleaning',
+      isDefault: true,
+      entries: ['Open office', 'Café 廊下'].map((groupName) => ({
+        groupName,
+        level: 100,
+        cctK: 5000,
+      })),
+    },
+  ],
+};
 
 /** Calls `edit` with the record that `number` selects, if the collection has any. */
 function editRecord(records, number, edit) {
@@ -102,6 +125,17 @@ const EDITS = {
     phone.commit({ type: 'updateZone', fields: { name: `Site ${number}` } }),
   importFile: (phone, number, phones) =>
     phone.importZone(phones[number % phones.length].exportZone()),
+  importFileWithChoices: (phone, number, phones) => {
+    const file = phones[number % phones.length].exportZone();
+    const { editConflicts, restorableItems } = phone.planImport(file).preview;
+    const source = number < 50 ? 'local' : 'file';
+    const choices = new Map([...editConflicts, ...restorableItems].map(({ key }) => [key, source]));
+    phone.importZone(file, choices);
+  },
+  applyTemplate: (phone, number) => {
+    const options = { random: phone.random, timeMs: number, createsGroups: number % 2 === 0 };
+    runStepsSync(applyTemplate(TEMPLATE, phone.document, options));
+  },
 };
 
 const historyArbitrary = fc.array(
@@ -121,8 +155,16 @@ function applyHistory(history) {
   if (!phonesByHistory.has(key)) {
     const creator = createPopulatedPhone();
     const phones = [creator, creator.createPeer(2), creator.createPeer(3)];
-    for (const { phoneIndex, editName, number } of history)
-      EDITS[editName](phones[phoneIndex], number, phones);
+    const startMs = creator.clock.getTimeMs();
+    for (const [index, { phoneIndex, editName, number }] of history.entries()) {
+      phones[phoneIndex].setTime(startMs + index * 1000 + CLOCK_ERRORS_MS[phoneIndex]);
+      try {
+        EDITS[editName](phones[phoneIndex], number, phones);
+      } catch (error) {
+        // The app refuses some random edits, such as two timers that contradict each other.
+        if (!(error instanceof RuleError)) throw error;
+      }
+    }
     phonesByHistory.set(key, phones);
   }
   return phonesByHistory.get(key);
@@ -183,4 +225,49 @@ test('phones that exchange files converge on one zone', () => {
       a.document.copyStampedZone(),
     ]);
   });
+});
+
+test('no phone is asked about a file whose phone has imported its own', () => {
+  checkProperty((_states, [a, b]) => {
+    a.importZone(b.exportZone());
+    expect(b.importZone(a.exportZone()).editConflicts).toEqual([]);
+  });
+});
+
+test('a timeout is a conflict exactly when neither phone has seen the value of the other', () => {
+  const stepArbitrary = fc.record({
+    phoneIndex: fc.nat(2),
+    action: fc.constantFrom('edit', 'export', 'import'),
+    number: fc.nat(99),
+  });
+  const property = fc.property(fc.array(stepArbitrary, { maxLength: 25, size: 'max' }), (steps) => {
+    const creator = createPopulatedPhone();
+    const [groupId] = creator.data.groups.keys();
+    const getValue = (phone) => phone.data.groups.get(groupId).occupancyTimeoutS;
+    // Each edit writes a new value, so the values that a phone has seen are its history.
+    const users = [creator, creator.createPeer(2), creator.createPeer(3)].map((phone, index) => {
+      phone.setTime(phone.clock.getTimeMs() + CLOCK_ERRORS_MS[index]);
+      return { phone, seenValues: new Set([getValue(phone)]) };
+    });
+    const files = [];
+    for (const [index, { phoneIndex, action, number }] of steps.entries()) {
+      const { phone, seenValues } = users[phoneIndex];
+      if (action === 'edit') {
+        phone.commit(updateGroup(groupId, { occupancyTimeoutS: 30 + index }));
+        seenValues.add(getValue(phone));
+      } else if (action === 'export' || files.length === 0) {
+        files.push({
+          bytes: phone.exportZone(),
+          value: getValue(phone),
+          seenValues: new Set(seenValues),
+        });
+      } else {
+        const file = files[number % files.length];
+        const isConflict = !seenValues.has(file.value) && !file.seenValues.has(getValue(phone));
+        expect(phone.importZone(file.bytes).editConflicts).toHaveLength(isConflict ? 1 : 0);
+        for (const value of file.seenValues) seenValues.add(value);
+      }
+    }
+  });
+  fc.assert(property, PARAMETERS);
 });

@@ -1,6 +1,10 @@
+import { saveCircadianProfile } from '../../../src/domain/edits/circadianEdits';
+import { updateGroup } from '../../../src/domain/edits/groupEdits';
+import { editScene } from '../../../src/domain/edits/sceneEdits';
 import { RuleError } from '../../../src/domain/errors';
 import { includesChange } from '../../../src/domain/records/zoneData';
 import { applyTemplate } from '../../../src/domain/templates/applyTemplate';
+import { previewTemplate } from '../../../src/domain/templates/previewTemplate';
 import { createTemplate } from '../../../src/domain/templates/template';
 import { runStepsSync } from '../../../src/runtime/steps';
 import { createPopulatedPhone, DataPhone } from '../../support/DataPhone';
@@ -8,10 +12,22 @@ import { createPopulatedPhone, DataPhone } from '../../support/DataPhone';
 const source = createPopulatedPhone();
 const template = createTemplate(source.data, { id: 'template', name: 'Office', createdAt: 0 });
 
+function applyTo(phone, createsGroups = false) {
+  const options = { random: phone.random, timeMs: phone.clock.getTimeMs(), createsGroups };
+  return runStepsSync(applyTemplate(template, phone.document, options));
+}
+
+function previewOn({ document, random }) {
+  const state = document.copyStampedZone();
+  return runStepsSync(
+    previewTemplate(template, state, document.installationId, { random, timeMs: 0 }),
+  );
+}
+
 function createTarget(...groupNames) {
   const phone = DataPhone.createWithZone(2);
   const groups = groupNames.map((name) => phone.addGroup(name));
-  const apply = () => runStepsSync(applyTemplate(template, phone.document, phone.random, 0));
+  const apply = () => applyTo(phone);
   return { phone, groups, apply };
 }
 
@@ -88,4 +104,95 @@ test('skips an item that the zone refuses, and applies the rest', () => {
     { kind: 'circadian', name: 'Café 廊下', reason: { code: 'refused', violation } },
   ]);
   expect(summary.applied).toHaveLength(5);
+});
+
+test('keeps a room type that the template lacks', () => {
+  const { phone, groups, apply } = createTarget('Open office');
+  phone.commit(updateGroup(groups[0].id, { roomType: 'openOffice' }));
+  apply();
+  expect(phone.data.groups.get(groups[0].id).roomType).toBe('openOffice');
+});
+
+test('disables a curve that the template lacks, and keeps its points', () => {
+  const { phone, groups, apply } = createTarget('Open office');
+  const [{ points }] = source.data.circadian.values();
+  phone.commit(...saveCircadianProfile(phone.data, groups[0].id, { enabled: true, points }));
+  apply();
+  expect(phone.data.circadian.get(groups[0].id)).toMatchObject({ enabled: false, points });
+});
+
+test('creates a scene again beside one that has been renamed', () => {
+  const { phone, apply } = createTarget('Open office');
+  apply();
+  const [{ id, entries }] = phone.data.scenes.values();
+  phone.commit(...editScene(phone.data, id, { name: 'Dusk', entries }));
+  apply();
+  expect([...phone.data.scenes.values()].map(({ name }) => name)).toEqual(['Dusk', 'Evening']);
+});
+
+describe('the preview', () => {
+  test('lists every record that changes, the default scene included', () => {
+    const { phone, groups } = createTarget('Open office');
+    phone.addScene('Morning', groups);
+    expect(previewOn(phone)).toMatchObject({
+      added: [{ kind: 'scenes' }, { kind: 'timers' }, { kind: 'timers' }],
+      changed: [
+        { kind: 'zone', fields: ['defaultSceneId'] },
+        { kind: 'groups', fields: ['occupancyTimeoutS'] },
+      ],
+      skipped: [{ name: 'Café 廊下' }],
+    });
+  });
+
+  test('leaves the zone as it is', () => {
+    const { phone } = createTarget('Open office');
+    const expected = phone.document.copyStampedZone();
+    previewOn(phone);
+    expect(phone.document.copyStampedZone()).toEqual(expected);
+  });
+});
+
+describe('applied on two phones', () => {
+  const countRecords = ({ data }) => [data.groups.size, data.scenes.size, data.timers.size];
+
+  test('gives each scene and timer once after the merge, without a conflict', () => {
+    const { phone } = createTarget('Open office', 'Café 廊下');
+    const coworker = phone.createPeer(3);
+    for (const each of [phone, coworker]) applyTo(each);
+    expect(phone.importZone(coworker.exportZone())).toMatchObject({
+      editConflicts: [],
+      conflicts: [],
+    });
+    expect(countRecords(phone)).toEqual([2, 1, 2]);
+  });
+
+  test('gives each group that it creates once', () => {
+    const { phone } = createTarget();
+    const coworker = phone.createPeer(3);
+    for (const each of [phone, coworker]) applyTo(each, true);
+    phone.importZone(coworker.exportZone());
+    expect(countRecords(phone)).toEqual([2, 1, 2]);
+  });
+
+  test('keeps an edit of its scene from before the other phone applied it', () => {
+    const { phone, groups } = createTarget('Open office');
+    const coworker = phone.createPeer(3);
+    applyTo(phone);
+    const [{ id, name }] = phone.data.scenes.values();
+    const entries = [{ groupId: groups[0].id, level: 75, cctK: 4000 }];
+    phone.commit(...editScene(phone.data, id, { name, entries }));
+    coworker.setTime(phone.clock.getTimeMs() + 60_000);
+    applyTo(coworker);
+    phone.importZone(coworker.exportZone());
+    expect(phone.data.scenes.get(id).entries).toEqual(entries);
+  });
+
+  test("keeps its scene's level for a group that only one phone has", () => {
+    const { phone } = createTarget('Open office');
+    const coworker = phone.createPeer(3);
+    phone.addGroup('Café 廊下');
+    for (const each of [phone, coworker]) applyTo(each);
+    coworker.importZone(phone.exportZone());
+    expect([...coworker.data.scenes.values()].map(({ entries }) => entries.length)).toEqual([2]);
+  });
 });

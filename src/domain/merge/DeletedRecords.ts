@@ -1,0 +1,193 @@
+import {
+  type AnyRecord,
+  type CollectionName,
+  getCollection,
+  type Reference,
+} from '../records/collections';
+import { getItemStamp } from '../records/listFields';
+import { listReferences } from '../records/references';
+import type { DeviceRecord, Scene } from '../records/schemas';
+import { listRecords, type StampedRecord, type StampedZone } from '../records/stampedZone';
+import { type EditId, getEditId, getFieldStamp, type Stamp } from '../records/stamps';
+import type { ZoneChange } from '../records/zoneData';
+
+interface Dependent {
+  collection: CollectionName;
+  stamped: StampedRecord;
+}
+
+function getReferenceKey({ collection, id }: Reference): string {
+  return `${collection}/${id}`;
+}
+
+/** The records that are live in `source` and deleted in `merged`, and how to restore them. */
+export class DeletedRecords {
+  private dependentsByKey: Map<string, Dependent[]> | undefined;
+
+  constructor(
+    private readonly source: StampedZone,
+    private readonly merged: StampedZone,
+  ) {}
+
+  /** Whether the record was deleted only because one that it requires was. */
+  isCascaded(reference: Reference): boolean {
+    const deletion = this.findDeletion(reference);
+    return this.listRequired(reference).some((each) => this.findDeletion(each) === deletion);
+  }
+
+  /** False for a record that requires a removed device, which must be added again. */
+  canRestore(reference: Reference): boolean {
+    return (
+      this.findSourceRecord(reference) !== undefined &&
+      getCollection(reference.collection).isRestorable === true &&
+      this.listRequired(reference).every((each) => this.isLive(each) || this.canRestore(each))
+    );
+  }
+
+  /** The stamps in `source` of the record's user fields, and of the references to it. */
+  listEditStamps(reference: Reference): Stamp[] {
+    const own = this.source.records[reference.collection].get(reference.id);
+    const dependentStamps = this.listDependents(reference).flatMap(({ collection, stamped }) => {
+      const field = findListField(collection, reference);
+      return field
+        ? getItemStamp(stamped, field, reference.id)
+        : listUserStamps(collection, stamped);
+    });
+    return [...(own ? listUserStamps(reference.collection, own) : []), ...dependentStamps];
+  }
+
+  /** Restores the record as `source` has it, with what it needs and what its deletion removed. */
+  listRestoringChanges(reference: Reference): ZoneChange[] {
+    const restored = new Map<string, Reference>();
+    this.collectRestored(reference, restored);
+    const references = [...restored.values()];
+    const puts = references.map(
+      (each) =>
+        ({
+          type: 'put',
+          collection: each.collection,
+          record: this.findSourceRecord(each),
+        }) as ZoneChange,
+    );
+    return [...puts, ...this.restoreListItems(references), ...this.restoreDefaultScene(references)];
+  }
+
+  private collectRestored(reference: Reference, restored: Map<string, Reference>): void {
+    if (this.isLive(reference) || restored.has(getReferenceKey(reference))) return;
+    restored.set(getReferenceKey(reference), reference);
+    const cascaded = this.listDependents(reference)
+      .map(({ collection, stamped }) => ({ collection, id: stamped.record.id }))
+      .filter((each) => this.findDeletion(each) === this.findDeletion(reference));
+    for (const each of [
+      ...this.listRequired(reference),
+      ...this.listNeededGroups(reference),
+      ...cascaded,
+    ]) {
+      if (this.canRestore(each)) this.collectRestored(each, restored);
+    }
+  }
+
+  /** A scene lights nothing once all of its groups are deleted. */
+  private listNeededGroups(reference: Reference): Reference[] {
+    const scene = reference.collection === 'scenes' && this.findSourceRecord(reference);
+    const groups = scene ? listReferences('scenes', scene) : [];
+    return groups.some((group) => this.isLive(group)) ? [] : groups;
+  }
+
+  /** The members and scene entries that the deletion of `references` removed from live records. */
+  private restoreListItems(references: Reference[]): ZoneChange[] {
+    const updates = new Map<string, ZoneChange>();
+    for (const { collection, stamped } of references.flatMap((each) => this.listDependents(each))) {
+      const { id } = stamped.record;
+      const current = this.merged.records[collection].get(id);
+      if (!current || current.isDeleted) continue;
+      const wasRemovedWithGroup = (field: string, groupId: string): boolean =>
+        references.some(
+          (each) =>
+            each.id === groupId &&
+            this.findDeletion(each) === getEditId(getItemStamp(current, field, groupId)),
+        );
+      if (collection === 'scenes') {
+        const lostEntries = (stamped.record as Scene).entries.filter(({ groupId }) =>
+          wasRemovedWithGroup('entries', groupId),
+        );
+        const entries = [...(current.record as Scene).entries, ...lostEntries];
+        updates.set(id, { type: 'update', collection, id, fields: { entries } });
+      } else if (collection === 'devices') {
+        const sourceIds = (stamped.record as DeviceRecord).groupIds;
+        const currentIds = (current.record as DeviceRecord).groupIds;
+        // A device that has joined another group since then stays there.
+        if (currentIds.some((groupId) => !sourceIds.includes(groupId))) continue;
+        const groupIds = sourceIds.filter(
+          (groupId) => currentIds.includes(groupId) || wasRemovedWithGroup('groupIds', groupId),
+        );
+        updates.set(id, { type: 'update', collection, id, fields: { groupIds } });
+      }
+    }
+    return [...updates.values()];
+  }
+
+  private restoreDefaultScene(references: Reference[]): ZoneChange[] {
+    const { defaultSceneId } = this.source.zone.record;
+    const lastEdit = getEditId(getFieldStamp(this.merged.zone.stamps, 'defaultSceneId'));
+    const wasDefault = references.some(
+      (each) => each.id === defaultSceneId && this.findDeletion(each) === lastEdit,
+    );
+    return wasDefault ? [{ type: 'updateZone', fields: { defaultSceneId } }] : [];
+  }
+
+  private isLive({ collection, id }: Reference): boolean {
+    return this.merged.records[collection].get(id)?.isDeleted === false;
+  }
+
+  private findDeletion({ collection, id }: Reference): EditId | undefined {
+    const stamped = this.merged.records[collection].get(id);
+    return stamped?.isDeleted ? getEditId(getFieldStamp(stamped.stamps, 'isDeleted')) : undefined;
+  }
+
+  private findSourceRecord({ collection, id }: Reference): AnyRecord | undefined {
+    const stamped = this.source.records[collection].get(id);
+    return stamped?.isDeleted ? undefined : stamped?.record;
+  }
+
+  private listRequired(reference: Reference): Reference[] {
+    const record = this.findSourceRecord(reference);
+    return (record && getCollection(reference.collection).listRequiredRecords?.(record)) ?? [];
+  }
+
+  /** The live records of `source` that name the record. The first call indexes `source`. */
+  private listDependents(reference: Reference): Dependent[] {
+    this.dependentsByKey ??= indexDependents(this.source);
+    return this.dependentsByKey.get(getReferenceKey(reference)) ?? [];
+  }
+}
+
+function indexDependents(state: StampedZone): Map<string, Dependent[]> {
+  const dependentsByKey = new Map<string, Dependent[]>();
+  for (const dependent of listRecords(state)) {
+    if (dependent.stamped.isDeleted) continue;
+    for (const key of listReferences(dependent.collection, dependent.stamped.record).map(
+      getReferenceKey,
+    )) {
+      dependentsByKey.set(key, [...(dependentsByKey.get(key) ?? []), dependent]);
+    }
+  }
+  return dependentsByKey;
+}
+
+/** The list field of `collection` whose items can refer to `reference`. */
+function findListField(collection: CollectionName, reference: Reference): string | undefined {
+  const { listFields = {} } = getCollection(collection);
+  return Object.keys(listFields).find(
+    (field) => listFields[field]?.collection === reference.collection,
+  );
+}
+
+/** Of the record's creation or restoration, its user fields and their list items. */
+function listUserStamps(collection: CollectionName, { stamps }: StampedRecord): Stamp[] {
+  const { userFields } = getCollection(collection);
+  if (!userFields) return [];
+  const fields = ['isDeleted', ...userFields.flat()];
+  const keys = Object.keys(stamps.fields).filter((key) => fields.includes(key.split('/')[0] ?? ''));
+  return [stamps.created, ...keys.map((key) => getFieldStamp(stamps, key))];
+}

@@ -1,0 +1,146 @@
+import type { RandomSource } from '../../runtime/random';
+import { allocateSceneNumber } from '../addresses/allocation';
+import { assertNoConflictingTimers } from '../edits/conflictingTimers';
+import type { ScratchZone } from '../edits/prepareEdit';
+import { createUniqueName } from '../names';
+import {
+  COLLECTION_NAMES,
+  type CollectionName,
+  getCollection,
+  type Reference,
+} from '../records/collections';
+import { deleteRecord } from '../records/references';
+import type { StampedRecord } from '../records/stampedZone';
+import { getField, getFieldStamp } from '../records/stamps';
+import type { ZoneChange } from '../records/zoneData';
+import { DeletedRecords } from './DeletedRecords';
+import { summarizeRecord } from './describeChanges';
+import {
+  getLatestTimeMs,
+  getOtherSide,
+  isUnseenEdit,
+  type MergeOption,
+  type MergeQuestion,
+  type MergeStates,
+  type Side,
+  SIDES,
+} from './mergeChoices';
+
+export interface RestorableItem extends MergeQuestion {
+  /** The collection of each other record that is restored or changed with it. */
+  relatedKinds: CollectionName[];
+}
+
+interface DeletionQuestions {
+  /** One phone has deleted the record, and the other has edited or used it without knowing. */
+  conflicts: MergeQuestion[];
+  /** This phone has deleted the record, and the file is from before that. */
+  restorableItems: RestorableItem[];
+}
+
+export function listDeletionQuestions(states: MergeStates): DeletionQuestions {
+  const questions: DeletionQuestions = { conflicts: [], restorableItems: [] };
+  for (const liveSide of SIDES) {
+    const deletedSide = getOtherSide(liveSide);
+    const records = new DeletedRecords(states[liveSide], states.merged);
+    for (const { reference, live, deleted } of listDeletions(states, liveSide)) {
+      const deletion = getFieldStamp(deleted.stamps, 'isDeleted');
+      const staysDeleted = states.merged.records[reference.collection].get(reference.id)?.isDeleted;
+      if (!isUnseenEdit(states, deletedSide, deletion) || !records.canRestore(reference)) continue;
+      if (staysDeleted && records.isCascaded(reference)) continue;
+
+      const edits = records
+        .listEditStamps(reference)
+        .filter((stamp) => isUnseenEdit(states, liveSide, stamp));
+      const keeping: MergeOption = {
+        source: liveSide,
+        record: live.record,
+        timeMs: getLatestTimeMs(edits),
+        listChanges: (zone, random) =>
+          new DeletedRecords(states[liveSide], zone.state)
+            .listRestoringChanges(reference)
+            .flatMap((change) => fitRestoredRecord(zone, change, reference, random)),
+      };
+      const deleting: MergeOption = {
+        source: deletedSide,
+        record: null,
+        timeMs: getLatestTimeMs([deletion]),
+        listChanges: ({ data }) => deleteRecord(data, reference.collection, reference.id),
+      };
+      const question: MergeQuestion = {
+        ...summarizeRecord(states[liveSide], reference.collection, live.record),
+        key: `${reference.collection}/${reference.id}`,
+        field: 'isDeleted',
+        options: liveSide === 'local' ? [keeping, deleting] : [deleting, keeping],
+        defaultSource: staysDeleted ? deletedSide : liveSide,
+      };
+      if (edits.length > 0 && !getField(live.record, 'isDefault')) {
+        questions.conflicts.push(question);
+      } else if (staysDeleted && liveSide === 'file') {
+        const [, ...relatedChanges] = records.listRestoringChanges(reference);
+        const relatedKinds = relatedChanges.flatMap((change) =>
+          change.type === 'updateZone' ? [] : change.collection,
+        );
+        questions.restorableItems.push({ ...question, relatedKinds });
+      }
+    }
+  }
+  return questions;
+}
+
+/** The restorable records that are live on `liveSide` and deleted on the other. */
+function listDeletions(
+  states: MergeStates,
+  liveSide: Side,
+): { reference: Reference; live: StampedRecord; deleted: StampedRecord }[] {
+  return COLLECTION_NAMES.filter((name) => getCollection(name).isRestorable).flatMap((collection) =>
+    [...states[liveSide].records[collection]].flatMap(([id, live]) => {
+      const deleted = states[getOtherSide(liveSide)].records[collection].get(id);
+      return deleted?.isDeleted && !live.isDeleted
+        ? { reference: { collection, id }, live, deleted }
+        : [];
+    }),
+  );
+}
+
+/** What has been created since the deletion keeps its name and its scene number. */
+function fitRestoredRecord(
+  { data, installationId }: ScratchZone,
+  change: ZoneChange,
+  chosen: Reference,
+  random: RandomSource,
+): ZoneChange[] {
+  if (change.type !== 'put') return [change];
+  switch (change.collection) {
+    case 'groups': {
+      const name = createUniqueName(
+        change.record.name,
+        [...data.groups.values()].map((group) => group.name),
+      );
+      return [{ ...change, record: { ...change.record, name } }];
+    }
+    case 'scenes': {
+      const scenes = [...data.scenes.values()];
+      const name = createUniqueName(
+        change.record.name,
+        scenes.map((scene) => scene.name),
+      );
+      const { sceneNumber, changes } = scenes.some(
+        (scene) => scene.sceneNumber === change.record.sceneNumber,
+      )
+        ? allocateSceneNumber(data, installationId, random)
+        : { sceneNumber: change.record.sceneNumber, changes: [] };
+      return [...changes, { ...change, record: { ...change.record, name, sceneNumber } }];
+    }
+    case 'timers':
+      assertNoConflictingTimers(data, { timer: change.record });
+      return [change];
+    case 'bindings': {
+      // `updateRoomDefaults` may delete a default binding, but not one that the user has asked for.
+      const { isDefault, ...record } = change.record;
+      return [record.id === chosen.id ? { ...change, record } : change];
+    }
+    default:
+      return [change];
+  }
+}

@@ -1,0 +1,180 @@
+// A record's values in the user's words, for the previews of a merge and of a template.
+import { ENERGY_CODES } from '../../domain/energy/codes';
+import {
+  BUTTON_ACTION_LABELS,
+  formatList,
+  joinDetails,
+  ROOM_TYPE_LABELS,
+} from '../../domain/labels';
+import type { MergeItem, RecordSummary } from '../../domain/merge/describeChanges';
+import { parseTimeOfDay } from '../../domain/programs/localTime';
+import { getNightlyReturn, getWorkingHours } from '../../domain/programs/workingHours';
+import { getTarget, type Reference } from '../../domain/records/collections';
+import type {
+  CircadianProfile,
+  DeviceRecord,
+  Group,
+  Scene,
+  SwitchBinding,
+  Timer,
+  Zone,
+} from '../../domain/records/schemas';
+import { formatDuration } from '../../domain/sensorBehaviour';
+import { formatLux, formatPercent } from '../../ui/values/formatValues';
+import { formatLight } from '../common/formatting';
+import { describeWeekdays } from '../timers/describeTimer';
+import { getTimeZoneName } from '../timeZone/describeTimeZone';
+import { describeWorkingHours } from '../workingHours/describeWorkingHours';
+import { FIELD_LABELS } from './importErrorTexts';
+
+export interface Wording {
+  getName(reference: Reference): string;
+  formatTime(minuteOfDay: number): string;
+}
+
+/** Each of `VALUE_TEXTS` reads only the fields of the record types that have its field. */
+type AnyFields = Zone &
+  DeviceRecord &
+  Group &
+  Scene &
+  SwitchBinding &
+  CircadianProfile &
+  Pick<Timer, 'time' | 'weekdays'>;
+
+function describeTime(time: string, { formatTime }: Wording): string {
+  return formatTime(parseTimeOfDay(time));
+}
+
+function describeAction(record: AnyFields, { getName }: Wording): string {
+  return `${BUTTON_ACTION_LABELS[record.action]} ${getName(getTarget(record))}`;
+}
+
+function describeTurnOnMode({ turnOnMode, turnOnRule }: Group): string {
+  if (turnOnRule === 'manualOncePossible') return 'Manual-on once it has a switch';
+  return turnOnMode === 'manual' ? 'Manual-on' : 'Automatic';
+}
+
+function describeGroups(groupIds: string[], { getName }: Wording): string {
+  return formatList(groupIds.map((id) => getName({ collection: 'groups', id }))) || 'No group';
+}
+
+const VALUE_TEXTS: Partial<Record<string, (record: AnyFields, wording: Wording) => string>> = {
+  name: ({ name }) => name,
+  defaultSceneId: ({ defaultSceneId: id }, { getName }) =>
+    id === null ? 'None' : getName({ collection: 'scenes', id }),
+  energyCode: ({ energyCode }) => ENERGY_CODES[energyCode].name,
+  timeZone: ({ timeZone }) => (timeZone === undefined ? 'Not set' : getTimeZoneName(timeZone)),
+  workingHours: (zone, { formatTime }) => describeWorkingHours(getWorkingHours(zone), formatTime),
+  nightlyReturnTime: (zone, wording) =>
+    describeTime(zone.nightlyReturnTime ?? getNightlyReturn(zone).time, wording),
+  isNightlyReturnEnabled: (zone) => (getNightlyReturn(zone).enabled ? 'On' : 'Off'),
+  groupIds: ({ groupIds }, wording) => describeGroups(groupIds, wording),
+  switchMode: ({ switchMode }) => (switchMode ? 'On' : 'Off'),
+  disableMotion: ({ disableMotion }) => (disableMotion ? 'Off' : 'On'),
+  roomType: ({ roomType }) => (roomType === null ? 'Not set' : ROOM_TYPE_LABELS[roomType]),
+  mode: ({ mode }) => (mode === 'unified' ? 'Unified' : 'Independent'),
+  turnOnMode: describeTurnOnMode,
+  turnOnLevel: ({ turnOnLevel }) => formatPercent(turnOnLevel),
+  occupancyTimeoutS: ({ occupancyTimeoutS }) => formatDuration(occupancyTimeoutS),
+  dimmedLevel: ({ dimmedLevel }) => formatPercent(dimmedLevel),
+  dimmedDurationS: ({ dimmedDurationS }) =>
+    dimmedDurationS === 0 ? 'None' : formatDuration(dimmedDurationS),
+  vacancyLevel: ({ vacancyLevel }) => formatLight({ level: vacancyLevel, cctK: null }),
+  highEndTrim: ({ highEndTrim }) => formatPercent(highEndTrim),
+  calibration: ({ calibration }) =>
+    calibration ? formatLux(calibration.targetLux) : 'Not calibrated',
+  time: ({ time }, wording) => describeTime(time, wording),
+  weekdays: ({ weekdays }) => describeWeekdays(weekdays),
+  action: describeAction,
+  targetType: describeAction,
+  targetId: describeAction,
+  enabled: ({ enabled }) => (enabled ? 'On' : 'Off'),
+  points: ({ points }, wording) =>
+    points
+      .map((point) => `${formatLight(point)} at ${describeTime(point.time, wording)}`)
+      .join(', '),
+};
+
+/** A field, or with `itemId` one group's entry in a scene. */
+interface Part {
+  field: string;
+  itemId?: string;
+}
+
+/** "Timeout", or the name of a scene entry's group. */
+export function describePart({ field, itemId }: Part, { getName }: Wording): string {
+  if (itemId !== undefined) return getName({ collection: 'groups', id: itemId });
+  const label =
+    FIELD_LABELS[field === 'targetId' || field === 'targetType' ? 'action' : field] ?? 'details';
+  return label.charAt(0).toUpperCase() + label.slice(1);
+}
+
+/** Undefined for a field that users do not edit. */
+export function describeValue(
+  { field, itemId }: Part,
+  record: object,
+  wording: Wording,
+): string | undefined {
+  if (itemId === undefined) return VALUE_TEXTS[field]?.(record as AnyFields, wording);
+  const entry = (record as Scene).entries.find(({ groupId }) => groupId === itemId);
+  return entry ? formatLight(entry) : 'Not in the scene';
+}
+
+/** A line such as "Timeout: 18 min → 5 min" for each part of the record that changes. */
+export function listChangeTexts(
+  { fields, record, previous = record }: MergeItem,
+  wording: Wording,
+): string[] {
+  const parts = fields.flatMap((field): Part[] => {
+    if (field !== 'entries') return [{ field }];
+    const entries = [previous, record].flatMap((scene) => (scene as Scene).entries);
+    return entries.map(({ groupId }) => ({ field, itemId: groupId }));
+  });
+  const texts = parts.flatMap((part) => {
+    const [before, after] = [previous, record].map((each) => describeValue(part, each, wording));
+    const label = describePart(part, wording);
+    if (before !== after) return `${label}: ${before} → ${after}`;
+    return part.itemId === undefined ? label : [];
+  });
+  return [...new Set(texts)];
+}
+
+export function describeRecordTitle({ kind, name }: RecordSummary, wording: Wording): string {
+  return kind === 'timers' ? describeTime(name, wording) : name || 'Removed';
+}
+
+/** What tells a record from the others of its title, such as a button's number. */
+export function identifyRecord({ kind, record }: RecordSummary, wording: Wording): string {
+  const fields = record as AnyFields;
+  if (kind === 'timers') return wording.getName(getTarget(fields));
+  return kind === 'bindings' ? `Button ${fields.button}` : '';
+}
+
+/** What a record that is added, removed or restored does. */
+export function describeContent({ kind, record }: RecordSummary, wording: Wording): string {
+  const fields = record as AnyFields;
+  switch (kind) {
+    case 'groups':
+      return joinDetails(
+        fields.roomType && ROOM_TYPE_LABELS[fields.roomType],
+        `${formatDuration(fields.occupancyTimeoutS)} timeout`,
+      );
+    case 'scenes':
+      return describeGroups(
+        fields.entries.map(({ groupId }) => groupId),
+        wording,
+      );
+    case 'timers':
+      return joinDetails(
+        describeAction(fields, wording),
+        describeWeekdays(fields.weekdays),
+        !fields.enabled && 'switched off',
+      );
+    case 'bindings':
+      return `Button ${fields.button}: ${describeAction(fields, wording)}`;
+    case 'circadian':
+      return fields.enabled ? 'On' : 'Off';
+    default:
+      return '';
+  }
+}
