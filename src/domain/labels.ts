@@ -12,6 +12,18 @@ export const DEVICE_TYPE_LABELS: Record<DeviceType, string> = {
   unsupported: 'Not supported',
 };
 
+/** The word for a device within a sentence. Types with one word can replace each other. */
+export const DEVICE_NOUNS: Record<DeviceType, string> = {
+  fixture: 'fixture',
+  ceilingSensor: 'sensor',
+  batteryCeilingSensor: 'sensor',
+  wallSwitch: 'switch',
+  pirWallSwitch: 'switch',
+  kineticSwitch: 'switch',
+  bridge: 'bridge',
+  unsupported: 'device',
+};
+
 export const ROOM_TYPE_LABELS: Record<RoomType, string> = {
   privateOffice: 'Private office',
   openOffice: 'Open office',

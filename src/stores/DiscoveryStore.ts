@@ -8,6 +8,8 @@ import type { DeviceRemoval } from '../commissioning/maintenance/DeviceRemoval';
 import { IDENTIFY_DURATION_S } from '../commissioning/maintenance/identifyNode';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import { resolveShortId } from '../domain/devices/shortId';
+import { DEVICE_NOUNS } from '../domain/labels';
+import type { DeviceType } from '../domain/records/schemas';
 import type { ScanResult } from '../mesh/transport';
 import { type CancelTimer, waitFor } from '../runtime/clock';
 import type { Unsubscribe } from '../runtime/Emitter';
@@ -43,11 +45,6 @@ export class DiscoveryStore {
   private readonly isScanTimeoutElapsed = computed(
     () => this.scanningTimeMs.get() >= NOTHING_FOUND_MS,
   );
-  private readonly possibleFixtureUuids = computed(
-    () =>
-      this.uuids.filter((uuid) => (this.devices.get(uuid)?.typeHint ?? 'fixture') === 'fixture'),
-    { equals: compareShallow },
-  );
   private readonly advertisements = new Map<string, Advertisement>();
   private readonly identityRssis = new Map<string, number>();
   private stopScan: Unsubscribe | null = null;
@@ -65,11 +62,6 @@ export class DiscoveryStore {
     return [...this.devices.keys()];
   }
 
-  /** The unprovisioned devices whose name says fixture, or gives no hint. */
-  get fixtureUuids(): string[] {
-    return this.possibleFixtureUuids.get();
-  }
-
   /** The zone's devices that advertise or have answered. */
   get zoneDeviceIds(): string[] {
     return [...this.zoneDeviceRssis.keys()];
@@ -85,8 +77,15 @@ export class DiscoveryStore {
     return this.devices.size === 0 && this.isScanTimeoutElapsed.get();
   }
 
-  get hasFoundNoFixture(): boolean {
-    return this.fixtureUuids.length === 0 && this.isScanTimeoutElapsed.get();
+  get hasScanTimedOut(): boolean {
+    return this.isScanTimeoutElapsed.get();
+  }
+
+  /** The unprovisioned devices whose name suggests the same kind as `type`, or gives no hint. */
+  listSimilarUuids(type: DeviceType): string[] {
+    return this.uuids.filter(
+      (uuid) => DEVICE_NOUNS[this.devices.get(uuid)?.typeHint ?? type] === DEVICE_NOUNS[type],
+    );
   }
 
   getDevice(uuid: string): DiscoveredDevice | undefined {
@@ -160,8 +159,8 @@ export class DiscoveryStore {
     this.addQueue.add(this.takeDevices(this.selectedUuids), { groupId });
   }
 
-  /** The new fixture takes the name, groups and bindings of the replaced one, which is removed. */
-  replaceFixture(replacedDeviceId: string, uuid: string): void {
+  /** The new device takes the name, groups and bindings of the replaced one, which is removed. */
+  replaceDevice(replacedDeviceId: string, uuid: string): void {
     this.addQueue.add(this.takeDevices([uuid]), { groupId: null, replacedDeviceId });
   }
 
@@ -187,7 +186,7 @@ export class DiscoveryStore {
   private handleResult(result: ScanResult): void {
     if (result.kind === 'provisioned') {
       if (result.address === null) return;
-      this.removal.probeAddress(result.address);
+      this.removal.removedNodes.probeAddress(result.address);
       const device = this.context.document.findDeviceByAddress(result.address);
       if (device) this.identityRssis.set(device.id, result.rssi);
       return;

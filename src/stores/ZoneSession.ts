@@ -12,6 +12,7 @@ import { LightControl } from '../commissioning/live/LightControl';
 import { LiveState } from '../commissioning/live/LiveState';
 import { StatePoller } from '../commissioning/live/StatePoller';
 import { StateReader } from '../commissioning/live/StateReader';
+import { BatchRemoval } from '../commissioning/maintenance/BatchRemoval';
 import { BatteryMonitor } from '../commissioning/maintenance/BatteryMonitor';
 import { DeviceRemoval } from '../commissioning/maintenance/DeviceRemoval';
 import { Diagnostics } from '../commissioning/maintenance/Diagnostics';
@@ -60,6 +61,7 @@ export class ZoneSession {
   readonly sync: SyncEngine;
   readonly addQueue: AddQueue;
   readonly removal: DeviceRemoval;
+  readonly batchRemoval: BatchRemoval;
   readonly diagnostics: Diagnostics;
   readonly deviceCheck: DeviceCheck;
   readonly discovery: DiscoveryStore;
@@ -123,6 +125,7 @@ export class ZoneSession {
     this.sync = this.registerDisposable(new SyncEngine(context));
     this.addQueue = this.registerDisposable(new AddQueue(context, this.sync));
     this.removal = this.registerDisposable(new DeviceRemoval(context));
+    this.batchRemoval = this.registerDisposable(new BatchRemoval(context, this.removal));
     this.registerDisposable(new BatteryMonitor(context));
     this.registerDisposable(new LightObserver(context, this.sync, this.live, isAdding));
     this.diagnostics = new Diagnostics(context, this.sync);

@@ -49,7 +49,7 @@ const addDevice: UserAction = (site, phone) => {
   });
 };
 
-const replaceFixture: UserAction = (site, phone) => {
+const replaceDevice: UserAction = (site, phone) => {
   const { discovery } = phone.session;
   const device = site.pick(listDevices(phone).filter(isLight));
   if (!device) return;
@@ -59,7 +59,7 @@ const replaceFixture: UserAction = (site, phone) => {
     const shortId = discovery.getDevice(uuid)?.shortId;
     site.record(`${phone.name}: replace ${formatDevice(device)} with ${shortId}`);
     site.abandonedDeviceKeys.add(device.node.deviceKey);
-    discovery.replaceFixture(device.id, uuid);
+    discovery.replaceDevice(device.id, uuid);
   });
 };
 
@@ -258,7 +258,7 @@ export const USER_ACTIONS: [UserAction, ...UserAction[]] = [
   addDevice,
   addDevice,
   addDevice,
-  replaceFixture,
+  replaceDevice,
   removeDevice,
   retryAdding,
   editDevice,

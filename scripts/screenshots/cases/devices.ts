@@ -120,5 +120,20 @@ defineCases('device', {
     },
     expectedText: 'It may be asleep',
   },
+  'removal-bluetooth-off': {
+    path: LIGHT,
+    arrange: turnBluetoothOff,
+    act: (app) => app.press('Device options', 'Remove', 'Remove device'),
+    expectedText: 'hasn’t been removed',
+  },
+  'removal-not-connected': {
+    path: LIGHT,
+    arrange: cutAllPower,
+    act: async (app) => {
+      await app.press('Device options', 'Remove', 'Remove device');
+      await app.advanceTime(15_000);
+    },
+    expectedText: 'wasn’t connected',
+  },
   deleted: { path: 'devices/deleted', expectedText: /deleted|removed/ },
 });

@@ -55,6 +55,22 @@ defineCases('group', {
     expectedText: 'Delete group',
   },
   members: { path: `${BOARDROOM}/members`, expectedText: 'Boardroom Light 1' },
+  'members-moving': {
+    path: 'groups/{Reception}/members',
+    act: async (app) => {
+      await app.typeText(/^Search/, 'Boardroom');
+      await app.press(/^Boardroom Switch/);
+    },
+    expectedText: 'Moves here from',
+  },
+  'members-move-confirmation': {
+    path: 'groups/{Reception}/members',
+    act: async (app) => {
+      await app.typeText(/^Search/, 'Boardroom');
+      await app.press(/^Boardroom Switch/, 'Save');
+    },
+    expectedText: 'will leave Boardroom',
+  },
   'members-large': { scenario: 'large', path: 'groups/{Aisle 1}/members', expectedText: 'Light 1' },
   sensors: { path: `${BOARDROOM}/sensors`, expectedText: 'Unified', isMainScreen: true },
   'save-estimate': {

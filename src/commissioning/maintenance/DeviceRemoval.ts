@@ -80,10 +80,6 @@ export class DeviceRemoval {
     this.setState(node.id, null);
   }
 
-  probeAddress(address: number): void {
-    this.removedNodes.probeAddress(address);
-  }
-
   dispose(): void {
     this.isDisposed = true;
     this.removedNodes.dispose();

@@ -1,8 +1,6 @@
-import { listHostedSwitches } from '../kinetic/receivers';
-import { createUniqueName } from '../names';
+import { compareNames, createUniqueName } from '../names';
 import { getTarget } from '../records/collections';
 import type { Device, NodeRecord, SwitchBinding } from '../records/schemas';
-import { listNodeDevices } from '../records/selectors';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
 import { putBinding } from './bindingEdits';
 
@@ -15,10 +13,13 @@ interface RestoredContent {
   fallbackName: string;
 }
 
-/** What leaves the zone with `device`: its whole node and that node's kinetic switches, or a kinetic switch alone. */
-export function listDevicesRemovedWith(data: ZoneData, device: Device): Device[] {
-  if (device.kinetic) return [device];
-  return [...listNodeDevices(data, device.nodeId), ...listHostedSwitches(data, device.nodeId)];
+/** `devices` with what leaves the zone with them: their nodes' other outputs and kinetic switches. */
+export function listDevicesRemovedWith(data: ZoneData, devices: Device[]): Device[] {
+  const deviceIds = new Set(devices.map(({ id }) => id));
+  const nodeIds = new Set(devices.filter(({ kinetic }) => !kinetic).map(({ nodeId }) => nodeId));
+  return [...data.devices.values()]
+    .filter(({ id, nodeId }) => deviceIds.has(id) || nodeIds.has(nodeId))
+    .sort((first, second) => compareNames(first.name, second.name));
 }
 
 /** Those of `bindings` whose switch or target is a device of the node. */

@@ -79,7 +79,7 @@ const AddingList = observer(function AddingList({
       return item?.replacedDeviceId && item.deviceId;
     });
   const openDevices = (): void => router.dismissTo(getPath('devices'));
-  const successTitle = hasReplaced ? 'Fixture replaced' : 'Devices added';
+  const successTitle = hasReplaced ? 'Device replaced' : 'Devices added';
   const finishedTitle = counts.failed > 0 ? 'Adding finished' : successTitle;
   return (
     <ListScreen

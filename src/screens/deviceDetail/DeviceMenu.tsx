@@ -1,7 +1,8 @@
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Replace from 'lucide-react-native/icons/replace';
 import { useState, type ReactElement } from 'react';
-import { isLight } from '../../domain/devices/capabilities';
+import { isGroupable } from '../../domain/devices/capabilities';
+import { DEVICE_NOUNS } from '../../domain/labels';
 import type { Device } from '../../domain/records/schemas';
 import { RecordMenu } from '../common/RecordMenu';
 import { useZoneSession } from '../common/storeHooks';
@@ -19,7 +20,7 @@ export function DeviceMenu({ device, onRemove }: DeviceMenuProps): ReactElement 
   const { openReplacement } = useDeviceNavigation();
   const [isMoving, setIsMoving] = useState(false);
   const replaceAction = {
-    label: 'Replace fixture',
+    label: `Replace ${DEVICE_NOUNS[device.type]}`,
     description: 'A new one takes its name, groups and buttons',
     icon: Replace,
     onPress: () => openReplacement(device.id),
@@ -32,7 +33,7 @@ export function DeviceMenu({ device, onRemove }: DeviceMenuProps): ReactElement 
         name={device.name}
         actions={[
           { label: 'Move to group', icon: FolderInput, onPress: () => setIsMoving(true) },
-          ...(isLight(device) ? [replaceAction] : []),
+          ...(isGroupable(device) ? [replaceAction] : []),
         ]}
         onRename={(name) => devices.rename(device.id, name)}
         onDelete={onRemove}

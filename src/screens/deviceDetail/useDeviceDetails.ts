@@ -1,5 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
+import { hasMeshErrorCode } from '../../mesh/errors';
 import { useServices, useZoneSession } from '../common/storeHooks';
 
 export interface DetailsRead {
@@ -24,7 +25,8 @@ export function useDeviceDetails(deviceId: string): DetailsRead {
       () => setFailedAttemptNumber(0),
       (error: unknown) => {
         log.info('Reading device details failed', { deviceId, error: String(error) });
-        setFailedAttemptNumber(attemptNumber);
+        // The next connection repeats an interrupted read.
+        if (!hasMeshErrorCode(error, 'disconnected')) setFailedAttemptNumber(attemptNumber);
       },
     );
   }, [devices, log, deviceId, connectionState, attemptNumber]);

@@ -16,6 +16,7 @@ import { useZoneSession } from '../common/storeHooks';
 import { useOpenScreen } from '../common/useZonePath';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { TakeOverNotice } from '../findings/TakeOverNotice';
+import { RemovalNotices } from '../removal/RemovalNotices';
 import { useZoneTabChrome } from '../zoneHome/useZoneTabChrome';
 import { DeviceFilterChips } from './DeviceFilterChips';
 import { listDeviceItems, type DeviceListItem } from './deviceListItems';
@@ -53,6 +54,7 @@ export const DeviceList = observer(function DeviceList({
         bottomActions={<Button label="Add devices" icon={Plus} onPress={openDiscover} />}
       >
         <AddQueueBanner />
+        <RemovalNotices />
         <EmptyState
           drawing="devices"
           title="No devices yet"
@@ -119,6 +121,7 @@ export const DeviceList = observer(function DeviceList({
           <DeviceFilterChips filter={filter} onChange={setFilter} />
           <ConnectionBanner />
           <AddQueueBanner />
+          <RemovalNotices />
           <TakeOverNotice
             deviceIds={devices.filter(({ node }) => !node.isManaged).map(({ id }) => id)}
           />

@@ -1,3 +1,4 @@
+import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import { runInAction, type ObservableSet } from 'mobx';
 import { observer } from 'mobx-react-lite';
@@ -7,6 +8,7 @@ import { IconButton } from '../../ui/inputs/IconButton';
 import { SectionHeader } from '../../ui/rows/SectionHeader';
 import { HStack } from '../../ui/Stack';
 import { useZoneSession } from '../common/storeHooks';
+import { useBatchRemoval } from '../removal/useBatchRemoval';
 import { MoveDevicesSheet } from './MoveDevicesSheet';
 
 interface DeviceSectionHeaderProps {
@@ -36,7 +38,7 @@ export const DeviceSectionHeader = observer(function DeviceSectionHeader({
 
 interface SelectionActionsProps {
   selection: ObservableSet<string>;
-  /** Called after a move, and on cancel. */
+  /** Called after a move, at the start of a removal, and on cancel. */
   onEnd: () => void;
 }
 
@@ -45,6 +47,7 @@ export const SelectionActions = observer(function SelectionActions({
   onEnd,
 }: SelectionActionsProps): ReactElement {
   const { data } = useZoneSession();
+  const startRemoval = useBatchRemoval();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const deviceIds = [...selection].filter((id) => data.devices.has(id));
   return (
@@ -55,6 +58,13 @@ export const SelectionActions = observer(function SelectionActions({
         label={deviceIds.length > 0 ? `Move ${deviceIds.length} to a group` : 'Select devices'}
         isDisabled={deviceIds.length === 0}
         onPress={() => setIsSheetOpen(true)}
+      />
+      <IconButton
+        icon={Trash}
+        label="Remove the selected devices"
+        variant="raised"
+        isDisabled={deviceIds.length === 0}
+        onPress={() => startRemoval(deviceIds, onEnd)}
       />
       {isSheetOpen && (
         <MoveDevicesSheet

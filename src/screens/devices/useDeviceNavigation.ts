@@ -24,11 +24,16 @@ interface DeviceNavigation {
 
 /** The ways from a device into Discover and the add queue. */
 export function useDeviceNavigation(): DeviceNavigation {
-  const { zoneId, addQueue } = useZoneSession();
+  const { zoneId, data, addQueue } = useZoneSession();
   const startAdding = useStartAdding('push');
   return {
     openReplacement: (replaceDeviceId) =>
-      router.push({ pathname: '/zones/[zoneId]/discover', params: { zoneId, replaceDeviceId } }),
+      router.push({
+        pathname: data.devices.get(replaceDeviceId)?.kinetic
+          ? '/zones/[zoneId]/add-switch'
+          : '/zones/[zoneId]/discover',
+        params: { zoneId, replaceDeviceId },
+      }),
     resumeAdding: (deviceIds) =>
       startAdding(() => deviceIds.forEach((id) => addQueue.resumeDevice(id))),
   };

@@ -1,8 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
+import { listButtons } from '../../domain/devices/capabilities';
 import { resolveShortId } from '../../domain/devices/shortId';
-import { formatCount } from '../../domain/labels';
+import { DEVICE_NOUNS, formatCount, formatList } from '../../domain/labels';
 import type { Device, Group } from '../../domain/records/schemas';
+import { listOtherOutputs } from '../../domain/records/selectors';
 import { Button } from '../../ui/inputs/Button';
 import { useConfirmation } from '../../ui/overlays/overlayContext';
 import { useZoneSession } from '../common/storeHooks';
@@ -72,18 +74,27 @@ export const ReplaceButton = observer(function ReplaceButton({
   const startAdding = useStartAdding('replace');
   const requestConfirmation = useConfirmation();
   const [uuid] = discovery.selectedUuids;
+  const noun = DEVICE_NOUNS[replacedDevice.type];
   if (uuid === undefined) {
-    return <Button label="Select the new fixture" isDisabled onPress={() => {}} />;
+    return <Button label={`Select the new ${noun}`} isDisabled onPress={() => {}} />;
   }
 
   const shortId = resolveShortId(data, uuid);
   const confirmReplacement = async (): Promise<void> => {
+    const otherNames = listOtherOutputs(data, replacedDevice).map(({ name }) => `“${name}”`);
+    const hasParts = otherNames.length > 0 || listButtons(replacedDevice).length > 0;
+    const sentences = [
+      `The new ${noun}, ${shortId}, takes its name, groups, buttons and settings.`,
+      otherNames.length > 0 && `It also replaces ${formatList(otherNames)}, in the same unit.`,
+      hasParts && 'Any button or output that it lacks is dropped.',
+      `The old ${noun} leaves this zone, and is reset as soon as it answers.`,
+    ];
     const isConfirmed = await requestConfirmation({
       title: `Replace “${replacedDevice.name}”?`,
-      message: `Fixture ${shortId} takes its name, groups, buttons and settings. The old fixture leaves this zone.`,
+      message: sentences.filter(Boolean).join(' '),
       confirmLabel: 'Replace',
     });
-    if (isConfirmed) startAdding(() => discovery.replaceFixture(replacedDevice.id, uuid));
+    if (isConfirmed) startAdding(() => discovery.replaceDevice(replacedDevice.id, uuid));
   };
   return <Button label={`Replace with ${shortId}`} onPress={() => void confirmReplacement()} />;
 });

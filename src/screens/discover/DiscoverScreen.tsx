@@ -1,9 +1,12 @@
 import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { compareShallow, computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import { formatCount } from '../../domain/labels';
+import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { DEVICE_NOUNS, formatCount } from '../../domain/labels';
+import type { Device } from '../../domain/records/schemas';
+import { Button } from '../../ui/inputs/Button';
 import { IconButton } from '../../ui/inputs/IconButton';
 import { SegmentedControl } from '../../ui/inputs/SegmentedControl';
 import { SectionHeader } from '../../ui/rows/SectionHeader';
@@ -122,38 +125,51 @@ const AddDevices = observer(function AddDevices({ groupId }: { groupId?: string 
   );
 });
 
-const ReplaceFixture = observer(function ReplaceFixture({
-  deviceId,
+const ReplaceDevice = observer(function ReplaceDevice({
+  device,
 }: {
-  deviceId: string;
+  device: Device;
 }): ReactElement {
-  const { discovery, data } = useZoneSession();
-  const replacedDevice = data.devices.get(deviceId);
-  if (!replacedDevice) return <DeletedScreen itemName="fixture" />;
-
-  const uuids = discovery.fixtureUuids;
+  const { discovery } = useZoneSession();
+  const [showsAll, setShowsAll] = useState(false);
+  // Compared by value, so that a change of signal strength renders only its row.
+  const similarUuids = useMemo(
+    () => computed(() => discovery.listSimilarUuids(device.type), { equals: compareShallow }),
+    [discovery, device.type],
+  );
+  const uuids = showsAll ? discovery.uuids : similarUuids.get();
+  const hiddenCount = discovery.uuids.length - uuids.length;
+  const noun = DEVICE_NOUNS[device.type];
   return (
     <ListScreen
-      title="Replace fixture"
-      subtitle={`Choose the new fixture for “${replacedDevice.name}”. Tap the flash to see which one it is.`}
+      title={`Replace ${noun}`}
+      subtitle={`Choose the new ${noun} for “${device.name}”. Tap the flash to see which one it is.`}
       headerActions={<ScanControls />}
       items={uuids}
       getKey={(uuid) => uuid}
       renderItem={(uuid, position) => (
         <NewDeviceRow uuid={uuid} position={position} isSingleChoice />
       )}
-      empty={<NoNewDevices hasFoundNothing={discovery.hasFoundNoFixture} />}
-      header={
-        <UpdateWarning groupIds={replacedDevice.groupIds.slice(0, 1)} action="Replacing it" />
+      empty={<NoNewDevices hasFoundNothing={discovery.hasScanTimedOut} />}
+      header={<UpdateWarning groupIds={device.groupIds.slice(0, 1)} action="Replacing it" />}
+      footer={
+        hiddenCount > 0 && (
+          <Button
+            label={`Show ${formatCount(hiddenCount, 'other device')}`}
+            variant="plain"
+            size="small"
+            onPress={() => setShowsAll(true)}
+          />
+        )
       }
-      bottomActions={uuids.length > 0 && <ReplaceButton replacedDevice={replacedDevice} />}
+      bottomActions={uuids.length > 0 && <ReplaceButton replacedDevice={device} />}
     />
   );
 });
 
 /** Scans while it shows, which the gate allows only while Bluetooth works. */
-function Scan(): ReactElement {
-  const { discovery } = useZoneSession();
+const Scan = observer(function Scan(): ReactElement {
+  const { discovery, data } = useZoneSession();
   const { groupId, replaceDeviceId } = useLocalSearchParams<{
     groupId?: string;
     replaceDeviceId?: string;
@@ -164,9 +180,10 @@ function Scan(): ReactElement {
       return () => discovery.stop();
     }, [discovery]),
   );
-  if (replaceDeviceId !== undefined) return <ReplaceFixture deviceId={replaceDeviceId} />;
-  return <AddDevices groupId={groupId} />;
-}
+  if (replaceDeviceId === undefined) return <AddDevices groupId={groupId} />;
+  const device = data.devices.get(replaceDeviceId);
+  return device ? <ReplaceDevice device={device} /> : <DeletedScreen itemName="device" />;
+});
 
 export function DiscoverScreen(): ReactElement {
   const { bluetooth } = useAppStore();

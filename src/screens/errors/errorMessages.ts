@@ -16,7 +16,7 @@ export const UNKNOWN_ERROR_MESSAGE =
 
 export const MESH_ERROR_MESSAGES: Record<MeshErrorCode, string> = {
   bluetoothUnavailable: 'Bluetooth isn’t available. Turn it on and try again.',
-  disconnected: 'Not connected to the lights. Move closer to one and try again.',
+  disconnected: 'Not connected to the lights. Check that Bluetooth is on, and move closer to one.',
   deviceNotFound: 'Not found. Check its power and move closer.',
   connectionFailed: 'Couldn’t connect. Move closer and try again.',
   staleGattCache: 'Couldn’t connect. Turn Bluetooth off and on in Settings, then try again.',

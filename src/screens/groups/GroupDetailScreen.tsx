@@ -106,7 +106,9 @@ const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): 
       }
       items={members}
       getKey={(device) => device.id}
-      renderItem={(device, position) => <MemberRow device={device} position={position} />}
+      renderItem={(device, position) => (
+        <MemberRow device={device} groupId={group.id} position={position} />
+      )}
     />
   );
   if (!isTablet) return memberList;

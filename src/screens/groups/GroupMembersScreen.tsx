@@ -11,6 +11,7 @@ import type { ZoneData } from '../../domain/records/zoneData';
 import { Button } from '../../ui/inputs/Button';
 import { IconButton } from '../../ui/inputs/IconButton';
 import { SearchField } from '../../ui/inputs/SearchField';
+import { useConfirmation } from '../../ui/overlays/overlayContext';
 import { CheckboxRow } from '../../ui/rows/Row';
 import type { RowPosition } from '../../ui/rows/RowGroup';
 import { Footnote } from '../../ui/rows/SectionHeader';
@@ -28,9 +29,16 @@ import { DeviceIconTile } from '../devices/DeviceIconTile';
 import { useOpenDiscover } from '../devices/useDeviceNavigation';
 import { UpdateWarning } from '../update/UpdateNotices';
 import { GroupRoute } from './GroupRoute';
+import { describeMoves, isMovedByJoining } from './memberMoves';
 
 const MAX_DEVICES_WITHOUT_SEARCH = 8;
-const SECTION_TITLES = ['In this group', 'Not in a group', 'In other groups'] as const;
+const MOVED_SECTION_TITLE = 'Sensors and switches in other groups';
+const SECTION_TITLES = [
+  'In this group',
+  'Not in a group',
+  'Lights in other groups',
+  MOVED_SECTION_TITLE,
+] as const;
 
 /** Sections follow the stored membership, so that a row does not move when it is ticked. */
 function getSectionTitle(
@@ -39,7 +47,8 @@ function getSectionTitle(
   groupId: string,
 ): (typeof SECTION_TITLES)[number] {
   if (device.groupIds.includes(groupId)) return 'In this group';
-  return findPrimaryGroup(data, device) ? 'In other groups' : 'Not in a group';
+  if (isMovedByJoining(data, device, groupId)) return MOVED_SECTION_TITLE;
+  return findPrimaryGroup(data, device) ? 'Lights in other groups' : 'Not in a group';
 }
 
 /** A bridge is listed only while it is a member. */
@@ -56,6 +65,7 @@ const GroupMembers = observer(function GroupMembers({ group }: { group: Group })
   const { data, groups } = useZoneSession();
   const openDiscover = useOpenDiscover(group.id);
   const { runAction } = useAction();
+  const requestConfirmation = useConfirmation();
   const [query, setQuery] = useState('');
   /** Only the memberships that the user has changed, by device ID. */
   const [edits, setEdits] = useState<ReadonlyMap<string, boolean>>(new Map());
@@ -79,6 +89,10 @@ const GroupMembers = observer(function GroupMembers({ group }: { group: Group })
   const addedIds = [...edits.keys()].filter((id) => edits.get(id));
   const removedIds = [...edits.keys()].filter((id) => !edits.get(id));
   const saveMembers = async (): Promise<void> => {
+    const moved = addedIds
+      .flatMap((id) => data.devices.get(id) ?? [])
+      .filter((device) => isMovedByJoining(data, device, group.id));
+    if (moved.length > 0 && !(await requestConfirmation(describeMoves(data, moved, group)))) return;
     if (await runAction(() => groups.changeMembers(group.id, { addedIds, removedIds })))
       leaveScreen();
   };
@@ -87,12 +101,13 @@ const GroupMembers = observer(function GroupMembers({ group }: { group: Group })
     const otherGroupNames = listDeviceGroups(data, device)
       .filter(({ id }) => id !== group.id)
       .map(({ name }) => name);
+    const checkedPrefix = isMovedByJoining(data, device, group.id) ? 'Moves here from' : 'Also in';
     return (
       <CheckboxRow
         title={device.name}
         subtitle={
           otherGroupNames.length > 0
-            ? `${isMember(device) ? 'Also in' : 'In'} ${formatList(otherGroupNames, 2)}`
+            ? `${isMember(device) ? checkedPrefix : 'In'} ${formatList(otherGroupNames, 2)}`
             : DEVICE_TYPE_LABELS[device.type]
         }
         leading={<DeviceIconTile device={device} />}
@@ -110,7 +125,14 @@ const GroupMembers = observer(function GroupMembers({ group }: { group: Group })
       label: areAllChecked ? 'Clear' : 'Select all',
       onPress: (): void => setMembership(items, !areAllChecked),
     };
-    return createSection({ title, action, items, getKey: (device) => device.id, renderRow });
+    // "Select all" for a whole floor must not take every room's sensors and switches.
+    return createSection({
+      title,
+      action: title === MOVED_SECTION_TITLE ? undefined : action,
+      items,
+      getKey: (device) => device.id,
+      renderRow,
+    });
   });
 
   const memberCount = groups.getMembers(group.id).length + addedIds.length - removedIds.length;
@@ -144,7 +166,8 @@ const GroupMembers = observer(function GroupMembers({ group }: { group: Group })
         candidates.length > 0 && (
           <Footnote>
             A light can be in several groups. The first one that it joined sets its sensor
-            behaviour, and Sensor settings can change that.
+            behaviour, and Sensor settings can change that. A sensor or switch is in one group, and
+            its buttons follow it.
           </Footnote>
         )
       }

@@ -20,6 +20,7 @@ import { AddQueueBanner } from '../adding/AddQueueBanner';
 import { useAppStore, useZoneSession } from '../common/storeHooks';
 import { useOpenScreen } from '../common/useZonePath';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
+import { RemovalNotices } from '../removal/RemovalNotices';
 import { ClockQuestion } from '../timeZone/ClockQuestion';
 import { UpdateCard } from '../update/UpdateNotices';
 import { SetupGuide, SetupOutline } from '../zoneHome/SetupGuide';
@@ -71,6 +72,7 @@ export const GroupsScreen = observer(function GroupsScreen(): ReactElement {
               <ClockQuestion />
               <UpdateCard />
               <AddQueueBanner />
+              <RemovalNotices />
               <SetupGuide onCreateGroup={openCreateGroup} />
             </>
           }

@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { isBatteryPowered, isLight } from '../../domain/devices/capabilities';
+import { isBatteryPowered, isGroupable, isLight } from '../../domain/devices/capabilities';
+import { listControlledGroupIds } from '../../domain/edits/targetUsage';
 import { DEVICE_TYPE_LABELS, joinDetails } from '../../domain/labels';
 import type { Device } from '../../domain/records/schemas';
 import { Row } from '../../ui/rows/Row';
@@ -12,14 +13,17 @@ import { DeviceIconTile } from '../devices/DeviceIconTile';
 
 interface MemberRowProps {
   device: Device;
+  groupId: string;
   position: RowPosition;
 }
 
 export const MemberRow = observer(function MemberRow({
   device,
+  groupId,
   position,
 }: MemberRowProps): ReactElement {
-  const state = useZoneSession().live.getDevice(device.id);
+  const { data, live } = useZoneSession();
+  const state = live.getDevice(device.id);
   const openScreen = useOpenScreen();
   const isSilent = state.isOnline === false;
   const isOffline = isSilent && !isBatteryPowered(device);
@@ -28,11 +32,19 @@ export const MemberRow = observer(function MemberRow({
     isSilent && 'Asleep',
     device.disableMotion && 'Motion trigger off',
   );
+  const isControl =
+    device.node.state === 'active' &&
+    device.node.isManaged &&
+    isGroupable(device) &&
+    !isLight(device);
+  const isIdle = isControl && !listControlledGroupIds(data, device).includes(groupId);
+  const status = isIdle
+    ? ({ subtitle: 'Doesn’t control this group', subtitleTone: 'warning' } as const)
+    : { subtitle: details };
   return (
     <Row
       title={device.name}
-      subtitle={isOffline ? 'Not responding' : details}
-      subtitleTone={isOffline ? 'danger' : 'neutral'}
+      {...(isOffline ? { subtitle: 'Not responding', subtitleTone: 'danger' } : status)}
       leading={<DeviceIconTile device={device} />}
       position={position}
       onPress={() => openScreen('devices', device.id)}

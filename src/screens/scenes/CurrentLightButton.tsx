@@ -6,6 +6,7 @@ import { Button } from '../../ui/inputs/Button';
 import { useToast } from '../../ui/overlays/overlayContext';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
+import { MESH_ERROR_MESSAGES } from '../errors/errorMessages';
 import type { SceneEntriesDraft } from './useSceneEntries';
 
 interface CurrentLightButtonProps {
@@ -18,7 +19,8 @@ export const CurrentLightButton = observer(function CurrentLightButton({
   draft,
   groupIds,
 }: CurrentLightButtonProps): ReactElement {
-  const { data, connectionState } = useZoneSession();
+  const session = useZoneSession();
+  const { data, connectionState } = session;
   const showToast = useToast();
   const { runAction, isRunning } = useAction();
 
@@ -26,6 +28,9 @@ export const CurrentLightButton = observer(function CurrentLightButton({
     const unansweredGroupIds = await draft.copyCurrentLight(groupIds);
     if (unansweredGroupIds.length === 0) {
       return showToast({ message: 'Copied the current light.', tone: 'success' });
+    }
+    if (session.connectionState !== 'connected') {
+      return showToast({ message: MESH_ERROR_MESSAGES.disconnected, tone: 'warning' });
     }
     const names = formatList(unansweredGroupIds.flatMap((id) => data.groups.get(id)?.name ?? []));
     showToast({ message: `No light answered in ${names}. Move closer.`, tone: 'warning' });

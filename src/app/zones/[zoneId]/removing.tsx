@@ -1,0 +1,1 @@
+export { RemovingScreen as default } from '../../../screens/removal/RemovingScreen';
