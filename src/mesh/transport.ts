@@ -29,6 +29,12 @@ export interface NetworkCounters {
   sequenceLimit: number;
 }
 
+/** A source address, and the sequence number at which a phone asks whether it is free. */
+export interface SourceClaim {
+  address: number;
+  sequence: number;
+}
+
 /** One zone's keys and addresses, as the transport needs them. */
 export interface MeshNetwork {
   readonly netKey: Uint8Array;
@@ -41,8 +47,12 @@ export interface MeshNetwork {
   canBeProxy(address: number): boolean;
   /** The primary addresses that a Node Identity may name, most recently added first. */
   listNodeAddresses(): number[];
+  /** The claims to try on a proxy, in order, before anything else is sent. Empty after `acceptSourceClaim`. */
+  listSourceClaims(): SourceClaim[];
+  /** Stores the claim's address, with a `sequenceLimit` above its `sequence`. */
+  acceptSourceClaim(claim: SourceClaim): void;
   getSourceAddress(): number;
-  /** Stores and returns an unused source address, and resets `sequenceLimit` to 0. */
+  /** Stores and returns a source address that the zone does not know, with a new, low `sequenceLimit`. */
   replaceSourceAddress(): number;
   getCounters(): NetworkCounters;
   /** Throws when the write fails; the reserved sequence numbers must then stay unused. */

@@ -1,37 +1,68 @@
 import { hexToBytes } from '@noble/hashes/utils.js';
 
-import { allocateSourceAddress, isSourceShared } from '../domain/addresses/allocation';
+import { isSourceShared, proposeSourceAddress } from '../domain/addresses/allocation';
+import {
+  chooseFirstSequence,
+  listInheritedClaims,
+  proposeFreshClaims,
+  recordSourceClaim,
+} from '../domain/addresses/sourceClaims';
 import { isBatteryPowered } from '../domain/devices/capabilities';
 import { listKnownNodes } from '../domain/records/selectors';
-import type { MeshNetwork } from '../mesh/transport';
+import type { MeshNetwork, SourceClaim } from '../mesh/transport';
 import type { RandomSource } from '../runtime/random';
 import type { ZoneDocument } from './ZoneDocument';
 
-export function createMeshNetwork(document: ZoneDocument, random: RandomSource): MeshNetwork {
+/** With `inheritedAddress`, the phone takes over that source address at its next connection. */
+export function createMeshNetwork(
+  document: ZoneDocument,
+  random: RandomSource,
+  inheritedAddress?: number,
+): MeshNetwork {
   const { data, identity, installationId } = document;
+  let claims = inheritedAddress === undefined ? [] : listInheritedClaims(inheritedAddress);
 
-  function claimSourceAddress(sequenceLimit: number): number {
-    const { address, changes } = allocateSourceAddress(data, installationId, random);
-    document.commit(changes);
-    identity.update({ sourceAddress: address, counters: { ...identity.counters, sequenceLimit } });
+  /** A crash in `acceptSourceClaim` can store an inherited address without its sequence numbers. */
+  function findRecordedAddress(): number | undefined {
+    const installation = data.installations.get(installationId);
+    return installation?.inheritedSource ? undefined : installation?.sourceAddresses.at(-1);
+  }
+
+  /** Undefined before the first claim, and once a merge has shown that another phone or a device has it. */
+  function findSourceAddress(): number | undefined {
+    const address = identity.sourceAddress ?? findRecordedAddress();
+    if (address === undefined) return undefined;
+    const isShared =
+      document.findDeviceByAddress(address) !== undefined ||
+      isSourceShared(data, installationId, address);
+    return isShared ? undefined : address;
+  }
+
+  function listSourceClaims(): SourceClaim[] {
+    if (claims.length === 0 && findSourceAddress() === undefined) {
+      claims = proposeFreshClaims(data, installationId, random);
+    }
+    return claims;
+  }
+
+  function acceptSourceClaim(claim: SourceClaim): void {
+    const sequenceLimit = chooseFirstSequence(claim, random);
+    document.commit(recordSourceClaim(data, installationId, claim));
+    identity.update({
+      sourceAddress: claim.address,
+      counters: { ...identity.counters, sequenceLimit },
+    });
+    claims = [];
+  }
+
+  function replaceSourceAddress(): number {
+    const address = proposeSourceAddress(data, installationId, random);
+    acceptSourceClaim({ address, sequence: 0 });
     return address;
   }
 
-  /** True after a merge has shown that another phone, or a device, has the address too. */
-  function isSharedAddress(address: number): boolean {
-    return (
-      document.findDeviceByAddress(address) !== undefined ||
-      isSourceShared(data, installationId, address)
-    );
-  }
-
   function getSourceAddress(): number {
-    const address =
-      identity.sourceAddress ?? data.installations.get(installationId)?.sourceAddresses.at(-1);
-    // The sequence limit carries over, because the transport continues from its current number.
-    if (address === undefined || isSharedAddress(address)) {
-      return claimSourceAddress(identity.counters.sequenceLimit);
-    }
+    const address = findSourceAddress() ?? replaceSourceAddress();
     if (identity.sourceAddress === null) identity.update({ sourceAddress: address });
     return address;
   }
@@ -56,8 +87,10 @@ export function createMeshNetwork(document: ZoneDocument, random: RandomSource):
       listKnownNodes(data)
         .map((node) => node.unicastAddress)
         .reverse(),
+    listSourceClaims,
+    acceptSourceClaim,
     getSourceAddress,
-    replaceSourceAddress: () => claimSourceAddress(0),
+    replaceSourceAddress,
     getCounters: () => identity.counters,
     saveCounters: (counters) => identity.update({ counters }),
   };

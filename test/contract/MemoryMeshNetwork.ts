@@ -5,6 +5,7 @@ import type {
   MeshNode,
   NetworkCounters,
   ProvisioningCallbacks,
+  SourceClaim,
 } from '../../src/mesh/transport';
 import { APP_KEY, NET_KEY } from '../fakes/mesh/testBench';
 
@@ -40,6 +41,14 @@ export class MemoryMeshNetwork implements MeshNetwork, ProvisioningCallbacks {
 
   listNodeAddresses(): number[] {
     return this.nodes.map(({ address }) => address).reverse();
+  }
+
+  listSourceClaims(): SourceClaim[] {
+    return [];
+  }
+
+  acceptSourceClaim(): void {
+    throw new Error('MemoryMeshNetwork has no source claim to accept');
   }
 
   getSourceAddress(): number {

@@ -1,4 +1,4 @@
-import type { MeshNetwork, NetworkCounters } from '../../mesh/transport';
+import type { MeshNetwork, NetworkCounters, SourceClaim } from '../../mesh/transport';
 import type { StackServices } from '../stackServices';
 import type { NetworkBeacon } from './beacon';
 import type { NetworkPdu } from './networkPdu';
@@ -57,6 +57,20 @@ export class NetworkState {
 
   isOwnAddress(address: number): boolean {
     return this.ownAddresses.has(address);
+  }
+
+  listSourceClaims(): SourceClaim[] {
+    return this.network.listSourceClaims();
+  }
+
+  getClaimOrigin({ address, sequence }: SourceClaim): PduOrigin {
+    return { ivIndex: getTransmitIvIndex(this.counters), src: address, seq: sequence };
+  }
+
+  /** Throws if storage fails. */
+  acceptSourceClaim(claim: SourceClaim): void {
+    this.network.acceptSourceClaim(claim);
+    this.loadSourceAddress();
   }
 
   /** Applies an authenticated beacon. Returns whether its sender accepts the phone's messages. */

@@ -1,9 +1,10 @@
+import type { SourceClaim } from '../../mesh/transport';
 import type { CancelTimer } from '../../runtime/clock';
 import type { NetworkKeys } from '../crypto/keys';
 import type { GattBearer } from '../gatt/GattBearer';
 import { decodeBeacon } from '../network/beacon';
 import { decodeNetworkPdu, encodeNetworkPdu, type NetworkPdu } from '../network/networkPdu';
-import type { NetworkState } from '../network/NetworkState';
+import type { NetworkState, PduOrigin } from '../network/NetworkState';
 import type { StackServices } from '../stackServices';
 import {
   decodeProxyConfiguration,
@@ -12,6 +13,7 @@ import {
   type ProxyConfiguration,
 } from './proxyConfiguration';
 import { type ProxyMessage, ProxyMessageType } from './proxyPdu';
+import { SourceCheck } from './SourceCheck';
 
 /** A proxy sends a beacon as soon as the phone subscribes. */
 const BEACON_TIMEOUT_MS = 1_500;
@@ -29,9 +31,11 @@ export interface LinkContext {
   onNetworkPdu(pdu: NetworkPdu): void;
 }
 
-/** A connection to one proxy node. Messages go through it only once the IV index is confirmed. */
+/** A connection to one proxy node. Messages go through it only once the IV index and the source address are confirmed. */
 export class ProxyLink {
   isReady = false;
+  private isIvIndexConfirmed = false;
+  private readonly sourceCheck: SourceCheck;
   private requestedFilterType: FilterType | null = null;
   /** The group addresses in the accept list of the present pause. */
   private acceptedAddresses = new Set<number>();
@@ -44,7 +48,13 @@ export class ProxyLink {
     /** The node's primary address, if its advertisement or its Filter Status has shown it. */
     public address: number | null,
     private readonly context: LinkContext,
-  ) {}
+  ) {
+    this.sourceCheck = new SourceCheck(context.state, context.services, {
+      sendProbe: (origin) =>
+        this.sendConfiguration({ kind: 'setFilterType', filterType: 'reject' }, origin),
+      onFinished: (claim) => this.finishSourceCheck(claim),
+    });
+  }
 
   /** Calls `onReady` once, or else closes the bearer. */
   start(onReady: () => void): void {
@@ -53,13 +63,16 @@ export class ProxyLink {
     const cancelTimers = [
       // Without the beacon, a Filter Status also shows that the proxy accepts the phone's IV index.
       clock.startTimer(BEACON_TIMEOUT_MS, () => {
-        if (!this.isReady) this.requestAllMessages();
+        if (this.isIvIndexConfirmed) return;
+        if (this.needsSourceCheck()) this.sourceCheck.start();
+        else this.requestAllMessages();
       }),
       clock.startTimer(READY_TIMEOUT_MS, () => {
-        if (!this.isReady) this.closeUnusable('No beacon or Filter Status');
+        if (!this.isIvIndexConfirmed) this.closeUnusable('No beacon or Filter Status');
       }),
       () => this.cancelFilterRetry?.(),
       () => this.cancelPause?.(),
+      () => this.sourceCheck.stop(),
     ];
     this.bearer.onClose(() => cancelTimers.forEach((cancelTimer) => cancelTimer()));
     this.bearer.setMessageListener((message) => this.receiveMessage(message));
@@ -124,12 +137,12 @@ export class ProxyLink {
     }
   }
 
-  private sendConfiguration(message: ProxyConfiguration): void {
+  private sendConfiguration(message: ProxyConfiguration, origin?: PduOrigin): void {
     const { keys, state, services } = this.context;
     const transportPdu = encodeProxyConfiguration(message);
     try {
       const pdu = {
-        ...state.takeSequenceNumbers(1),
+        ...(origin ?? state.takeSequenceNumbers(1)),
         isControl: true,
         ttl: 0,
         dst: 0,
@@ -161,7 +174,7 @@ export class ProxyLink {
     const { keys, state, services } = this.context;
     const beacon = services.dropLog.tryDecode('beacon', () => decodeBeacon(keys, data));
     if (beacon === null) return;
-    if (state.applyBeacon(beacon)) this.markReady();
+    if (state.applyBeacon(beacon)) this.confirmIvIndex();
     else if (!this.isReady) this.closeUnusable(`Incompatible ivIndex=${beacon.ivIndex}`);
   }
 
@@ -171,20 +184,38 @@ export class ProxyLink {
       const pdu = decodeNetworkPdu(keys, state.getBeaconState().ivIndex, data, 'proxy');
       return { src: pdu.src, message: decodeProxyConfiguration(pdu.transportPdu) };
     });
-    if (
-      received?.message.kind !== 'filterStatus' ||
-      received.message.filterType !== this.requestedFilterType
-    )
-      return;
-    this.cancelFilterRetry?.();
+    if (received?.message.kind !== 'filterStatus') return;
     this.address ??= received.src;
-    this.markReady();
+    if (this.sourceCheck.isRunning) return this.sourceCheck.handleFilterStatus();
+    if (received.message.filterType !== this.requestedFilterType) return;
+    this.cancelFilterRetry?.();
+    this.confirmIvIndex();
   }
 
-  private markReady(): void {
+  private needsSourceCheck(): boolean {
+    return this.context.state.listSourceClaims().length > 0;
+  }
+
+  private confirmIvIndex(): void {
+    this.isIvIndexConfirmed = true;
     if (this.isReady) return;
+    if (this.needsSourceCheck()) return this.sourceCheck.start();
     this.isReady = true;
     this.onReady();
+  }
+
+  /** A proxy whose replay list is full answers no probe, so the phone then takes its first claim unchecked. */
+  private finishSourceCheck(answeredClaim: SourceClaim | undefined): void {
+    if (answeredClaim === undefined && !this.isIvIndexConfirmed) return;
+    const { state } = this.context;
+    // Empty when another link has finished its check first.
+    const [firstClaim] = state.listSourceClaims();
+    try {
+      if (firstClaim) state.acceptSourceClaim(answeredClaim ?? firstClaim);
+    } catch (error) {
+      return this.closeUnusable(`Source address was not stored: ${String(error)}`);
+    }
+    this.confirmIvIndex();
   }
 
   private closeUnusable(reason: string): void {

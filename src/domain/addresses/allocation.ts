@@ -131,22 +131,26 @@ export function allocateUnicastAddress(
   };
 }
 
-export function allocateSourceAddress(
+/** Returns a random address that is neither known to the zone nor among `avoidedAddresses`. */
+export function proposeSourceAddress(
   data: ZoneData,
   installationId: string,
   random: RandomSource,
-): { address: number; changes: ZoneChange[] } {
-  const installation = getInstallation(data, installationId);
-  const used = listUsedUnicastBlocks(data, installationId);
-  const address = chooseBlock(SOURCE_SPACE, 1, used, undefined, random).first;
-  const sourceAddresses = [...installation.sourceAddresses, address];
-  return { address, changes: [putInstallation({ ...installation, sourceAddresses })] };
+  avoidedAddresses: number[] = [],
+): number {
+  const avoided = avoidedAddresses.map(createSingleBlock);
+  const used = [...listUsedUnicastBlocks(data, installationId), ...avoided];
+  return chooseBlock(SOURCE_SPACE, 1, used, undefined, random).first;
 }
 
-/** Whether another installation has used the source address too, which only a merge can show. */
+/** Whether another installation holds the address too, or has inherited it. Only a merge can show it. */
 export function isSourceShared(data: ZoneData, installationId: string, address: number): boolean {
-  return listOtherInstallations(data, installationId).some((other) =>
-    other.sourceAddresses.includes(address),
+  const getClaimSequence = ({ inheritedSource }: Installation): number =>
+    inheritedSource?.address === address ? inheritedSource.sequence : 0;
+  return listOtherInstallations(data, installationId).some(
+    (other) =>
+      other.sourceAddresses.includes(address) &&
+      getClaimSequence(other) >= getClaimSequence(getInstallation(data, installationId)),
   );
 }
 
@@ -210,15 +214,15 @@ export function getAddressBlock(node: NodeRecord): Block {
   return createBlock(node.unicastAddress, node.elementCount);
 }
 
-function getInstallation(data: ZoneData, id: string): Installation {
+export function getInstallation(data: ZoneData, id: string): Installation {
   return data.installations.get(id) ?? createEmptyInstallation(id);
 }
 
-function listOtherInstallations(data: ZoneData, id?: string): Installation[] {
+export function listOtherInstallations(data: ZoneData, id?: string): Installation[] {
   return [...data.installations.values()].filter((installation) => installation.id !== id);
 }
 
-function putInstallation(record: Installation): ZoneChange {
+export function putInstallation(record: Installation): ZoneChange {
   return { type: 'put', collection: 'installations', record };
 }
 

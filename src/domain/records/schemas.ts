@@ -205,6 +205,8 @@ export const installationSchema = z.object({
   id: idSchema,
   /** Every source address that the installation has used; the last is the current one. */
   sourceAddresses: z.array(unicastAddressSchema),
+  /** The claim with which the installation has taken over another one's source address. */
+  inheritedSource: z.object({ address: unicastAddressSchema, sequence: z.int().min(1) }).optional(),
   unicastBlocks: z.array(blockSchema),
   /** The next free address of the last unicast block. */
   nextAddress: z.int().min(1).max(0x8000),

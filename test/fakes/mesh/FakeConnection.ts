@@ -15,9 +15,9 @@ export class FakeConnection {
   network: MeshNetwork | null = null;
   /** The open network's key as hex; empty while none is open. */
   netKey = '';
+  proxy: SimulatedNode | undefined;
 
   private isForeground = true;
-  private proxy: SimulatedNode | undefined;
   private cancelUpdate: CancelTimer | null = null;
   private readonly directLinks = new Set<{ node: SimulatedNode }>();
 

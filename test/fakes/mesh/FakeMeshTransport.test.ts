@@ -16,6 +16,7 @@ function createNetwork(sourceAddress) {
     appKey: hexToBytes(APP_KEY),
     appKeyIndex: 0,
     findNode: (address) => (address <= 3 ? node : undefined),
+    listSourceClaims: () => [],
     getSourceAddress: () => sourceAddress,
     getCounters: () => counters,
     saveCounters: (saved) => {

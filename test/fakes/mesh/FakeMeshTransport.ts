@@ -235,7 +235,8 @@ export class FakeMeshTransport implements MeshTransport {
     const content = transcodeMessage(request, { isAcknowledged, tid: this.source.takeTid() });
 
     return () => {
-      const { netKey } = this.connection;
+      const { netKey, proxy } = this.connection;
+      if (proxy) this.source.claimAddress(network, proxy);
       const header = this.source.takeHeader(network);
       this.transmissionCount += 1;
       if (content) this.transmitPacket({ netKey, ...header, dst, ttl, key, ...content });

@@ -1,5 +1,7 @@
 import type { MeshNetwork } from '../../../src/mesh/transport';
 import type { MeshPacket } from './packets';
+import { isReplay } from './replayList';
+import type { SimulatedNode } from './SimulatedNode';
 
 const SEQUENCE_BLOCK_SIZE = 1024;
 const SEQUENCE_COUNT = 2 ** 24;
@@ -14,6 +16,16 @@ export class FakeSource {
 
   takeTid(): number {
     return this.nextTid++ % 256;
+  }
+
+  /** Takes the first claim that `proxy` would answer, as the stack's `SourceCheck` does. */
+  claimAddress(network: MeshNetwork, proxy: SimulatedNode): void {
+    const claims = network.listSourceClaims();
+    const { ivIndex } = network.getCounters();
+    const claim =
+      claims.find(({ address, sequence }) => !isReplay(proxy, address, ivIndex, sequence)) ??
+      claims[0];
+    if (claim) network.acceptSourceClaim(claim);
   }
 
   takeHeader(network: MeshNetwork): Pick<MeshPacket, 'src' | 'ivIndex' | 'sequence'> {
