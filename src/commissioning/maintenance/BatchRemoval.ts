@@ -4,6 +4,7 @@ import { listDevicesRemovedWith } from '../../domain/edits/removalEdits';
 import type { Device } from '../../domain/records/schemas';
 import { getRecord } from '../../domain/records/selectors';
 import { MeshError } from '../../mesh/errors';
+import type { RequestOptions } from '../../mesh/transport';
 import { forEachConcurrently } from '../../runtime/concurrency';
 import { createPingRequest } from '../live/stateRequests';
 import type { ZoneContext } from '../zoneContext';
@@ -12,9 +13,11 @@ import type { DeviceRemoval, RemovalState } from './DeviceRemoval';
 /** `kept`: the batch was stopped before the device's turn, or its removal was cancelled. */
 export type BatchState = 'waiting' | RemovalState | 'removed' | 'forced' | 'kept';
 
-const CONCURRENT_PING_COUNT = 4;
+const CONCURRENT_REQUEST_COUNT = 12;
 const PING_TIMEOUT_MS = 3000;
-const CONCURRENT_SILENT_COUNT = 12;
+/** 0 reaches only the proxy, 1 is prohibited, and each further one crosses one more relay. */
+const RING_TTLS = [0, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11];
+const RING_TIMEOUT_MS = 1500;
 
 /** Removes several devices, and keeps the result of each until the next batch. */
 export class BatchRemoval {
@@ -103,33 +106,46 @@ export class BatchRemoval {
     try {
       for (const device of kineticSwitches) await removeDevice(device);
       const primaries = this.listRemainingPrimaries();
-      const replyTimesMs = await this.measureReplyTimes(primaries, signal);
-      const silent = primaries.filter((device) => !replyTimesMs.has(device));
-      await forEachConcurrently(silent, CONCURRENT_SILENT_COUNT, removeDevice);
-      const slowestFirst = [...replyTimesMs].sort(([, first], [, second]) => second - first);
-      for (const [device] of slowestFirst) await removeDevice(device);
+      const answering = await this.listAnswering(primaries, { signal, timeoutMs: PING_TIMEOUT_MS });
+      const silent = primaries.filter((device) => !answering.includes(device));
+      await forEachConcurrently(silent, CONCURRENT_REQUEST_COUNT, removeDevice);
+      const farthestFirst = await this.sortFarthestFirst(answering, signal);
+      for (const device of farthestFirst) await removeDevice(device);
+      // A node that lost its relay can become the proxy, now that the previous proxy is gone.
+      await forEachConcurrently(farthestFirst, CONCURRENT_REQUEST_COUNT, removeDevice);
     } finally {
       abortController.abort();
       runInAction(() => this.abortController.set(null));
     }
   }
 
-  /** Leaves out the devices that do not answer. */
-  private async measureReplyTimes(
+  /** A node's distance is the lowest TTL at which it answers. */
+  private async sortFarthestFirst(devices: Device[], signal: AbortSignal): Promise<Device[]> {
+    let farther = devices;
+    const nearer: Device[] = [];
+    for (const ttl of RING_TTLS) {
+      if (farther.length < 2) break;
+      const ring = await this.listAnswering(farther, { signal, timeoutMs: RING_TIMEOUT_MS }, ttl);
+      farther = farther.filter((device) => !ring.includes(device));
+      nearer.unshift(...ring);
+    }
+    return [...farther, ...nearer];
+  }
+
+  private async listAnswering(
     devices: Device[],
-    signal: AbortSignal,
-  ): Promise<Map<Device, number>> {
-    const { transport, clock } = this.context;
-    const replyTimesMs = new Map<Device, number>();
-    await forEachConcurrently(devices, CONCURRENT_PING_COUNT, async (device) => {
-      const startMs = clock.getMonotonicTimeMs();
+    options: RequestOptions,
+    ttl?: number,
+  ): Promise<Device[]> {
+    const answering: Device[] = [];
+    await forEachConcurrently(devices, CONCURRENT_REQUEST_COUNT, async (device) => {
       try {
-        await transport.request(createPingRequest(device), { signal, timeoutMs: PING_TIMEOUT_MS });
-        replyTimesMs.set(device, clock.getMonotonicTimeMs() - startMs);
+        await this.context.transport.request({ ...createPingRequest(device), ttl }, options);
+        answering.push(device);
       } catch (error) {
         if (!(error instanceof MeshError)) throw error;
       }
     });
-    return replyTimesMs;
+    return answering;
   }
 }

@@ -176,6 +176,8 @@ export class RemovedNodes {
 
   private async resetReplaced({ node }: Device): Promise<void> {
     const { document, logger } = this.context;
+    // The shared address now stands for the other node and its key.
+    if (node.hasAddressConflict) return;
     const isReset = await resetNode(this.context, node);
     if (!isReset || this.abortController.signal.aborted || document.data.nodes.has(node.id)) return;
     // A deleted record cannot be updated.

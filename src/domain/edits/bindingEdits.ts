@@ -67,7 +67,13 @@ export function fitBindings(data: ZoneData, device: Device): ZoneChange[] {
   return bindings.flatMap((binding) => {
     const button = listButtons(device)[binding.button - 1];
     if (!button) return deleteBindings([binding]);
-    if (binding.fixedRecall) return hasFixedScenes(device, button) ? [] : deleteBindings([binding]);
+    const { fixedRecall, ...draft } = binding;
+    if (fixedRecall) {
+      if (hasFixedScenes(device, button)) return [];
+      // A programmable button recalls the scene by its own number, unless it has another binding.
+      const isFree = button.canRecall && !data.bindings.has(getBindingId(device.id, button.number));
+      return [...deleteBindings([binding]), ...(isFree ? [putBinding(draft)] : [])];
+    }
     if (listButtonActions(device, button).includes(binding.action)) return [];
     return reduceBindings([binding], (action) => {
       if (isOnOffAction(action) && button.canSwitch) return 'toggle';

@@ -5,8 +5,15 @@ import { listRecords, type StampedRecord, type StampedZone } from '../records/st
 import { listChangedFields } from '../records/stamps';
 import { EDITABLE_ZONE_FIELDS } from '../records/zoneData';
 
-/** What a phone has read from a node, and the origin of a default. No screen shows them. */
-const HIDDEN_FIELDS = ['observedProfile', 'factoryRange', 'turnOnRule', 'isDefault', 'createdAt'];
+/** What a phone has read from a node, the origin of a default, and unbound buttons. No screen shows them. */
+const HIDDEN_FIELDS = [
+  'observedProfile',
+  'factoryRange',
+  'turnOnRule',
+  'isDefault',
+  'detachedButtons',
+  'createdAt',
+];
 
 export type RecordKind = CollectionName | 'zone';
 

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { nameSchema } from '../names';
 import type { DeviceRecord, NodeRecord } from './deviceSchemas';
 import {
+  buttonActionSchema,
   cctSchema,
   groupAddressSchema,
   hex16Schema,
@@ -156,8 +157,7 @@ export const switchBindingSchema = z.object({
   button: z.int().min(1).max(MAX_BUTTON_COUNT),
   targetType: z.enum(['group', 'fixture', 'scene']),
   targetId: idSchema,
-  /** `switchAndDim` publishes both the OnOff Client and the Level Client of the button. */
-  action: z.enum(['toggle', 'on', 'off', 'dimUp', 'dimDown', 'switchAndDim', 'recall']),
+  action: buttonActionSchema,
   /** For a `recall` whose number the firmware fixes: that number, and the address to publish it to. */
   fixedRecall: z
     .object({ sceneNumber: uint16Schema.min(1), address: groupAddressSchema })

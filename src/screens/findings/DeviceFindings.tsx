@@ -3,7 +3,8 @@ import Moon from 'lucide-react-native/icons/moon';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { type Finding, isProblem } from '../../commissioning/health/finding';
-import { isBatteryPowered, isLight } from '../../domain/devices/capabilities';
+import { isBatteryPowered, isGroupable } from '../../domain/devices/capabilities';
+import { DEVICE_NOUNS } from '../../domain/labels';
 import type { Device } from '../../domain/records/schemas';
 import type { IconSource } from '../../ui/Icon';
 import type { ButtonProps } from '../../ui/inputs/Button';
@@ -58,7 +59,10 @@ export const DeviceFindings = observer(function DeviceFindings({
     label: 'Repair',
     onPress: () => void runAction(() => diagnostics.repair([device.id])),
   };
-  const replace = { label: 'Replace fixture', onPress: () => openReplacement(device.id) };
+  const replace = {
+    label: `Replace ${DEVICE_NOUNS[device.type]}`,
+    onPress: () => openReplacement(device.id),
+  };
   const chooseLight = {
     label: 'Choose a light',
     onPress: () => openScreen('devices', device.id, 'receiver'),
@@ -68,11 +72,13 @@ export const DeviceFindings = observer(function DeviceFindings({
     switch (finding.kind) {
       case 'noResponse':
         if (finding.cause === 'wasReset') return [addAgain];
-        return isLight(device) ? [checkAgain, replace] : [checkAgain];
+        return isGroupable(device) && finding.cause !== 'asleep'
+          ? [checkAgain, replace]
+          : [checkAgain];
       case 'fault':
       case 'ignoresCommands':
       case 'checkIncomplete':
-        return isLight(device) ? [checkAgain, replace] : [checkAgain];
+        return isGroupable(device) ? [checkAgain, replace] : [checkAgain];
       case 'addFailed':
         return [{ ...addAgain, label: 'Retry' }];
       case 'addressConflict':

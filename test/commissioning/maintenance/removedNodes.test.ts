@@ -1,4 +1,5 @@
 import { getShortId } from '../../../src/domain/devices/shortId';
+import { updateNode } from '../../../src/domain/edits/nodeEdits';
 import { exportZoneFile, importAndOpenZone } from '../../support/fileTransfer';
 import { createTestRoom, MINUTE_MS } from '../../support/testRoom';
 import { findDevice, TRANSPORT_KINDS, type TestSiteOptions } from '../../support/testSite';
@@ -99,6 +100,16 @@ it('resets a light that is replaced while it has power, without a notice', async
   await replaceLight();
 
   expect([failed.isProvisioned, session.removal.removedNodes.notices]).toEqual([false, []]);
+});
+
+it('does not reset the light whose address a replaced one shared', async () => {
+  const { session, nodes, failedId, replaceLight } = await createRoomWithFailedLight();
+  const conflict = { unicastAddress: nodes[0].address, hasAddressConflict: true, isManaged: false };
+  session.context.document.commit([updateNode(failedId, { ...conflict, state: 'failed' })]);
+
+  await replaceLight();
+
+  expect(nodes[0].isProvisioned).toBe(true);
 });
 
 describe('a force-removed light that gets power again', () => {

@@ -118,6 +118,19 @@ describe('removing', () => {
   });
 });
 
+it('does not blame a bridge whose read was interrupted by Bluetooth going off', async () => {
+  const { phone, session, nodes, doorId, openRoute } = await createOffice('bridge');
+  session.context.statuses.update(doorId, { bridgeInfo: null });
+  nodes[2].cutPower();
+  const user = await openRoute(`devices/${doorId}`);
+  expect(screen.getByText('Reading the network details…')).toBeOnTheScreen();
+
+  act(() => phone.fakeTransport.setBluetoothState('off'));
+  await user.advanceTime(1000);
+
+  expect(screen.queryByText(/The bridge didn’t answer/)).toBeNull();
+});
+
 describe('replacing', () => {
   it.each([
     ['ceilingSensor', 'Replace sensor', /^Ceiling sensor, /],
