@@ -2,7 +2,7 @@ import { observable, runInAction } from 'mobx';
 
 import type { LightingEngines } from '../commissioning/lights/engines';
 import { LightPreview } from '../commissioning/lights/LightPreview';
-import { countSavedLights } from '../commissioning/scenes/savedCounts';
+import { countSavedLights } from '../commissioning/sync/savedCounts';
 import type { SyncCounts } from '../commissioning/sync/syncProgress';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import type { LightLimitations } from '../domain/devices/lightCapabilities';

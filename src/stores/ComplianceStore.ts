@@ -30,6 +30,11 @@ const VERIFICATIONS: Record<SyncStatus, Verification> = {
   failed: 'failed',
   differs: 'differs',
   outdated: 'outdated',
+  adding: 'incomplete',
+  addFailed: 'incomplete',
+  removing: 'incomplete',
+  noReceiver: 'incomplete',
+  wasReset: 'failed',
   unmanaged: 'unmanaged',
 };
 

@@ -5,7 +5,7 @@ import { LightPreview } from '../commissioning/lights/LightPreview';
 import { checkRecall, type RecallResult } from '../commissioning/scenes/checkRecall';
 import { readCurrentEntry } from '../commissioning/scenes/readCurrentEntry';
 import { listSceneGroupIds, recallScene } from '../commissioning/scenes/recallScene';
-import { countSavedLights } from '../commissioning/scenes/savedCounts';
+import { countSavedLights } from '../commissioning/sync/savedCounts';
 import type { SyncCounts } from '../commissioning/sync/syncProgress';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import { allocateSceneNumber } from '../domain/addresses/allocation';

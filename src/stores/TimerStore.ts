@@ -1,7 +1,7 @@
 import { compareShallow, computed } from 'mobx';
 
 import type { LightingEngines } from '../commissioning/lights/engines';
-import { countSavedLights } from '../commissioning/scenes/savedCounts';
+import { countSavedLights } from '../commissioning/sync/savedCounts';
 import type { SyncCounts } from '../commissioning/sync/syncProgress';
 import { ClockSynchronizer } from '../commissioning/time/ClockSynchronizer';
 import { findManualClockChange, isScheduled } from '../commissioning/time/scheduledLights';

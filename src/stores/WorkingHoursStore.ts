@@ -1,7 +1,7 @@
 import { computed } from 'mobx';
 
 import type { LightingEngines } from '../commissioning/lights/engines';
-import { countSavedLights } from '../commissioning/scenes/savedCounts';
+import { countSavedLights } from '../commissioning/sync/savedCounts';
 import type { SyncCounts } from '../commissioning/sync/syncProgress';
 import { moveNightlyReturn, setWorkingHours } from '../domain/edits/workingHoursEdits';
 import { listReturnGroups, type ReturnKind } from '../domain/planning/nightlyReturn';

@@ -17,6 +17,7 @@ import type { ZoneContext } from '../zoneContext';
 import { DevicePass } from './DevicePass';
 import type { FlashChecks } from './FlashChecks';
 import { getHandler } from './handlers/getHandler';
+import { type Leftover, listLeftovers } from './leftovers';
 import { createLegacyPlan, findLegacyStep, isOutdated } from './legacySettings';
 import { listSyncSteps, sortByPhase, type SyncStep } from './syncSteps';
 import { verifySetting } from './verifySetting';
@@ -36,6 +37,8 @@ export interface Comparison {
   steps: SyncStep[];
   heldSteps: SyncStep[];
   differences: SettingDifference[];
+  leftovers: Leftover[];
+  wasReset: boolean;
 }
 
 /** Compares one device with its plan, and writes or reads the difference. */
@@ -85,11 +88,10 @@ export class DeviceSyncer {
       (this.hasUnseenMerge || this.expectsOtherWrites) &&
       steps.some(({ operation }) => operation === 'write');
     this.hasUnseenMerge = false;
-    const differences = listDifferences(
-      statuses.get(device.id).settings,
-      this.plans.getPlan(device),
-    );
-    return { steps, heldSteps, differences };
+    const { settings, wasReset = false } = statuses.get(device.id);
+    const differences = listDifferences(settings, this.plans.getPlan(device));
+    const leftovers = listLeftovers([...steps, ...heldSteps], settings);
+    return { steps, heldSteps, differences, leftovers, wasReset };
   }
 
   /** False for a disputed setting that has been read, and waits for the user's choice. */

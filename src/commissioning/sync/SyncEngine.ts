@@ -4,7 +4,7 @@ import { isBatteryPowered } from '../../domain/devices/capabilities';
 import { getSettingsHolderId } from '../../domain/kinetic/receivers';
 import type { DevicePlan } from '../../domain/planning/DevicePlan';
 import type { Device } from '../../domain/records/schemas';
-import { getRecord } from '../../domain/records/selectors';
+import { getRecord, listNodeDevices } from '../../domain/records/selectors';
 import type { SettingSubject } from '../../domain/settings/setting';
 import {
   markUnknown,
@@ -21,11 +21,16 @@ import { findFailureCause } from './failureCause';
 import { FlashChecks } from './FlashChecks';
 import { PassScheduler, type PassType } from './PassScheduler';
 import { RefreshQueue } from './RefreshQueue';
-import type { SyncProgress, SyncCounts } from './syncProgress';
+import {
+  createSyncProgress,
+  createUnsyncedProgress,
+  type SyncCounts,
+  type SyncProgress,
+} from './syncProgress';
 import type { SyncStep } from './syncSteps';
 import { UpdateTrigger } from './UpdateTrigger';
 import { ZonePlans } from './ZonePlans';
-import { createSyncProgress, ZoneProgress, UNMANAGED_PROGRESS } from './ZoneProgress';
+import { ZoneProgress } from './ZoneProgress';
 
 const INTERRUPTED_PASS_DELAY_MS = 1000;
 export const LAST_SYNCED_KEY = 'lastSyncedAt';
@@ -40,10 +45,10 @@ export function isSyncable(device: Device | undefined): device is Device {
  */
 export class SyncEngine {
   readonly updates: UpdateTrigger;
+  readonly progress: ZoneProgress;
   private readonly plans: ZonePlans;
   private readonly flashChecks: FlashChecks;
   private readonly scheduler: PassScheduler;
-  private readonly states = new ZoneProgress();
   private readonly syncers = new Map<string, DeviceSyncer>();
   private readonly refreshQueue: RefreshQueue;
   private readonly abortController = new AbortController();
@@ -53,6 +58,7 @@ export class SyncEngine {
   constructor(private readonly context: ZoneContext) {
     const { document, transport, clock } = context;
     const refreshLater = (deviceId: string): void => this.refreshQueue.add(deviceId);
+    this.progress = new ZoneProgress(clock);
     this.plans = new ZonePlans(() => document.data, refreshLater);
     this.updates = new UpdateTrigger(context, () => this.plans.update().index, refreshLater);
     this.flashChecks = new FlashChecks(context, (deviceId, subjects) =>
@@ -100,15 +106,15 @@ export class SyncEngine {
   }
 
   get counts(): SyncCounts {
-    return this.states.counts;
+    return this.progress.counts;
   }
 
   get unsavedDeviceIds(): string[] {
-    return this.states.unsavedDeviceIds;
+    return [...this.progress.listDeviceIds('failed'), ...this.progress.listDeviceIds('waiting')];
   }
 
   get outdatedDeviceIds(): string[] {
-    return this.states.outdatedDeviceIds;
+    return this.progress.listDeviceIds('outdated');
   }
 
   /** The last time at which `counts.saved` reached `counts.total`. */
@@ -118,7 +124,7 @@ export class SyncEngine {
 
   /** A kinetic switch has the progress of the device that receives it. */
   getProgress(deviceId: string): SyncProgress {
-    return this.states.get(getSettingsHolderId(this.context.document.data, deviceId));
+    return this.progress.get(getSettingsHolderId(this.context.document.data, deviceId));
   }
 
   /** With `isRelevantStep`, a device counts as saved once none of those steps is pending. */
@@ -126,7 +132,7 @@ export class SyncEngine {
     deviceIds: Iterable<string>,
     isRelevantStep?: (step: SyncStep) => boolean,
   ): SyncCounts {
-    return this.states.count(this.listHolderIds(deviceIds), isRelevantStep);
+    return this.progress.count({ deviceIds: this.listHolderIds(deviceIds), isRelevantStep });
   }
 
   /** For an outdated device, its legacy settings. */
@@ -149,6 +155,16 @@ export class SyncEngine {
       markUnknown(states, subjects, options),
     );
     this.refreshQueue.add(deviceId);
+  }
+
+  /** Stores whether the node is known to have lost its keys. None of its devices is saved meanwhile. */
+  recordReset(nodeId: string, wasReset: boolean): void {
+    const { document, statuses } = this.context;
+    const deviceIds = listNodeDevices(document.data, nodeId)
+      .map(({ id }) => id)
+      .filter((id) => (statuses.get(id).wasReset ?? false) !== wasReset);
+    statuses.updateAll(deviceIds, { wasReset });
+    for (const id of deviceIds) this.refreshQueue.add(id);
   }
 
   /** Resolves to the resume function once nothing is being sent to the devices. */
@@ -211,6 +227,7 @@ export class SyncEngine {
     this.refreshQueue.dispose();
     this.scheduler.dispose();
     this.flashChecks.dispose();
+    this.progress.dispose();
   }
 
   private get isDisposed(): boolean {
@@ -243,11 +260,13 @@ export class SyncEngine {
   }
 
   private refreshDevice(deviceId: string): void {
-    const device = this.context.document.data.devices.get(deviceId);
+    const { data } = this.context.document;
+    const device = data.devices.get(deviceId);
+    const hasReceiver = getSettingsHolderId(data, deviceId) !== deviceId;
     if (!isSyncable(device)) {
       this.scheduler.enqueue(deviceId, null);
       this.scheduler.clearFailure(deviceId);
-      this.states.set(deviceId, device && UNMANAGED_PROGRESS);
+      this.progress.set(deviceId, device && createUnsyncedProgress(device, hasReceiver));
       if (!device) this.syncers.delete(deviceId);
       return;
     }
@@ -255,6 +274,9 @@ export class SyncEngine {
     const syncer = this.getSyncer(deviceId);
     if (syncer.checkPlanChanged(device)) {
       this.updates.recordPlanChange(deviceId);
+      // A switch that has left may have freed its receiver for another.
+      for (const { id } of this.plans.update().index.kineticSwitchesByNode.get(deviceId) ?? [])
+        this.refreshQueue.add(id);
       this.context.storingSlots.withdrawRequest(deviceId);
       this.scheduler.endBackoff(deviceId);
     }
@@ -270,7 +292,7 @@ export class SyncEngine {
     // The plan lacks the settings of an unreadable group, so a pass would undo them.
     const canRun = nextStep !== undefined && !this.context.document.hasOnlyUnreadableGroups(device);
     this.scheduler.enqueue(deviceId, canRun ? passType : null);
-    this.states.set(
+    this.progress.set(
       deviceId,
       createSyncProgress(comparison, {
         isRunning: this.scheduler.isRunning(deviceId),

@@ -1,53 +1,37 @@
-import { compareStructural, observable, runInAction } from 'mobx';
+import { compareStructural, createAtom, observable, runInAction } from 'mobx';
 
+import type { CancelTimer, Clock } from '../../runtime/clock';
 import { ObservableRecords } from '../../storage/ObservableRecords';
-import type { Comparison } from './DeviceSyncer';
-import type { SyncProgress, SyncCounts, SyncFailureCause } from './syncProgress';
+import type { Leftover } from './leftovers';
+import {
+  classifyProgress,
+  type SyncCounts,
+  type SyncProgress,
+  UNCHECKED_PROGRESS,
+} from './syncProgress';
 import type { SyncStep } from './syncSteps';
 
-const UNCHECKED_PROGRESS: SyncProgress = {
-  status: 'checking',
-  cause: null,
-  isAsleep: false,
-  pendingSteps: [],
-  heldSteps: [],
-  differences: [],
-};
+/** `count` takes time proportional to its selection, so a burst of steps updates it once. */
+const MIN_COUNT_INTERVAL_MS = 250;
 
-export const UNMANAGED_PROGRESS: SyncProgress = { ...UNCHECKED_PROGRESS, status: 'unmanaged' };
-
-export function createSyncProgress(
-  { steps, heldSteps, differences }: Comparison,
-  device: { isRunning: boolean; isBatteryPowered: boolean; cause: SyncFailureCause | null },
-): SyncProgress {
-  const state = { ...UNCHECKED_PROGRESS, pendingSteps: steps, heldSteps, differences };
-  if (steps.length === 0) return { ...state, status: heldSteps.length > 0 ? 'outdated' : 'saved' };
-
-  const hasWrites = steps.some((step) => step.operation !== 'verify');
-  if (device.isBatteryPowered && device.cause === 'notResponding') {
-    return { ...state, status: hasWrites ? 'waiting' : 'checking', isAsleep: true };
-  }
-  if (device.cause !== null) return { ...state, status: 'failed', cause: device.cause };
-  if (hasWrites) return { ...state, status: device.isRunning ? 'sending' : 'waiting' };
-  return { ...state, status: differences.length > 0 ? 'differs' : 'checking' };
+/** A row of the add queue whose device has no record yet. */
+export interface QueuedDevice {
+  groupId: string | null;
+  /** False once the advertised name has shown another type. */
+  mayBeLight: boolean;
+  countName: 'waiting' | 'failed';
 }
 
-type CountName = Exclude<keyof SyncCounts, 'total'>;
-
-function classifyProgress(
-  { status, pendingSteps, heldSteps }: SyncProgress,
-  isRelevantStep?: (step: SyncStep) => boolean,
-): CountName | undefined {
-  if (status === 'unmanaged') return undefined;
-  if (status === 'saved' || status === 'outdated') return status;
-  const isCompared = pendingSteps.length > 0;
-  if (isRelevantStep && isCompared && !pendingSteps.some(isRelevantStep)) {
-    return heldSteps.length > 0 ? 'outdated' : 'saved';
-  }
-  return status === 'failed' || status === 'differs' ? 'failed' : 'waiting';
+export interface DeviceSelection {
+  deviceIds?: Iterable<string>;
+  /** Adds each device that still holds one of these. It never counts as saved. */
+  leftovers?: readonly Leftover[];
+  includesQueued?: (device: QueuedDevice) => boolean;
+  /** A device of `deviceIds` counts as saved once none of these steps is pending. */
+  isRelevantStep?: (step: SyncStep) => boolean;
 }
 
-/** The observable `SyncProgress` of each device, and the zone's totals in constant time. */
+/** The observable `SyncProgress` of each device, and its counts. Those of the zone take constant time. */
 export class ZoneProgress {
   private readonly states = new ObservableRecords<SyncProgress>();
   private readonly deviceIds = {
@@ -56,22 +40,33 @@ export class ZoneProgress {
     failed: observable.set<string>(),
     outdated: observable.set<string>(),
   };
+  private readonly deviceIdsByLeftover = new Map<Leftover, Set<string>>();
+  private readonly queued = observable.box<Record<QueuedDevice['countName'], QueuedDevice[]>>(
+    { waiting: [], failed: [] },
+    { deep: false, equals: compareStructural },
+  );
+  private readonly countAtom = createAtom('ZoneProgress.count');
+  private cancelCountInterval: CancelTimer | null = null;
+  private hasUnreportedChange = false;
+
+  constructor(private readonly clock: Clock) {}
 
   get counts(): SyncCounts {
+    const queued = this.queued.get();
     const saved = this.deviceIds.saved.size;
-    const waiting = this.deviceIds.waiting.size;
-    const failed = this.deviceIds.failed.size;
+    const waiting = this.deviceIds.waiting.size + queued.waiting.length;
+    const failed = this.deviceIds.failed.size + queued.failed.length;
     const outdated = this.deviceIds.outdated.size;
     return { total: saved + waiting + failed + outdated, saved, waiting, failed, outdated };
   }
 
-  /** Failed devices come first. */
-  get unsavedDeviceIds(): string[] {
-    return [...this.deviceIds.failed, ...this.deviceIds.waiting];
+  /** The devices that have been given a progress, whether or not they are counted. */
+  get comparedCount(): number {
+    return this.states.size;
   }
 
-  get outdatedDeviceIds(): string[] {
-    return [...this.deviceIds.outdated];
+  listDeviceIds(countName: 'waiting' | 'failed' | 'outdated'): string[] {
+    return [...this.deviceIds[countName]];
   }
 
   get(deviceId: string): SyncProgress {
@@ -80,7 +75,10 @@ export class ZoneProgress {
 
   /** Undefined deletes the device's state. */
   set(deviceId: string, state: SyncProgress | undefined): void {
-    if (compareStructural(this.states.get(deviceId), state)) return;
+    const previous = this.states.peek(deviceId);
+    if (compareStructural(previous, state)) return;
+    for (const leftover of previous?.leftovers ?? []) this.getHolderIds(leftover).delete(deviceId);
+    for (const leftover of state?.leftovers ?? []) this.getHolderIds(leftover).add(deviceId);
     const countName = state && classifyProgress(state);
     runInAction(() => {
       this.states.set(deviceId, state);
@@ -88,17 +86,62 @@ export class ZoneProgress {
         if (name === countName) ids.add(deviceId);
         else ids.delete(deviceId);
       }
+      this.reportCountChange();
     });
   }
 
-  count(deviceIds: Iterable<string>, isRelevantStep?: (step: SyncStep) => boolean): SyncCounts {
+  setQueuedDevices(devices: readonly QueuedDevice[]): void {
+    const waiting = devices.filter(({ countName }) => countName === 'waiting');
+    const failed = devices.filter(({ countName }) => countName === 'failed');
+    runInAction(() => this.queued.set({ waiting, failed }));
+  }
+
+  /** Within a reaction, the result updates at most every `MIN_COUNT_INTERVAL_MS`. */
+  listHolderIds(leftovers: readonly Leftover[]): string[] {
+    this.countAtom.reportObserved();
+    const ids = leftovers.flatMap((each) => [...(this.deviceIdsByLeftover.get(each) ?? [])]);
+    return [...new Set(ids)];
+  }
+
+  /** Updates like `listHolderIds`. */
+  count(selection: DeviceSelection): SyncCounts {
+    const { deviceIds = [], leftovers = [], includesQueued, isRelevantStep } = selection;
+    const holderIds = new Set(this.listHolderIds(leftovers));
+    const countNames = [...new Set([...deviceIds, ...holderIds])].map((id) => {
+      const progress = this.states.peek(id) ?? UNCHECKED_PROGRESS;
+      return classifyProgress(progress, holderIds.has(id) ? undefined : isRelevantStep);
+    });
+    if (includesQueued) {
+      const queued = Object.values(this.queued.get()).flat().filter(includesQueued);
+      countNames.push(...queued.map(({ countName }) => countName));
+    }
     const counts = { total: 0, saved: 0, waiting: 0, failed: 0, outdated: 0 };
-    for (const deviceId of deviceIds) {
-      const countName = classifyProgress(this.get(deviceId), isRelevantStep);
-      if (countName === undefined) continue;
+    for (const countName of countNames) {
+      if (countName === null) continue;
       counts[countName] += 1;
       counts.total += 1;
     }
     return counts;
+  }
+
+  dispose(): void {
+    this.cancelCountInterval?.();
+  }
+
+  private getHolderIds(leftover: Leftover): Set<string> {
+    const ids = this.deviceIdsByLeftover.get(leftover) ?? new Set();
+    this.deviceIdsByLeftover.set(leftover, ids);
+    return ids;
+  }
+
+  /** Reports the first change at once, and those that follow when the interval ends. */
+  private reportCountChange(): void {
+    this.hasUnreportedChange = this.cancelCountInterval !== null;
+    if (this.hasUnreportedChange) return;
+    this.cancelCountInterval = this.clock.startTimer(MIN_COUNT_INTERVAL_MS, () => {
+      this.cancelCountInterval = null;
+      if (this.hasUnreportedChange) runInAction(() => this.reportCountChange());
+    });
+    this.countAtom.reportChanged();
   }
 }

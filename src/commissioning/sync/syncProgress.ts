@@ -1,4 +1,8 @@
+// The one rule for what is saved. Every count, chip, verdict and report line derives from it.
+import type { Device } from '../../domain/records/schemas';
 import type { SettingDifference } from '../../domain/settings/settingState';
+import type { Comparison } from './DeviceSyncer';
+import type { Leftover } from './leftovers';
 import type { SyncStep } from './syncSteps';
 
 export type SyncFailureCause =
@@ -25,7 +29,16 @@ export type SyncStatus =
   | 'differs'
   /** The device keeps an earlier release's settings, until the user starts its update. */
   | 'outdated'
-  /** The device belongs to another app's database, or is still being added or removed. */
+  | 'adding'
+  /** Adding it failed or was interrupted, or a merge found its address in use. */
+  | 'addFailed'
+  /** The device has not confirmed its reset yet. */
+  | 'removing'
+  /** The device was seen unprovisioned, so it holds nothing that it once confirmed. */
+  | 'wasReset'
+  /** A kinetic switch for which no node publishes. */
+  | 'noReceiver'
+  /** The device belongs to another app's database. */
   | 'unmanaged';
 
 export interface SyncProgress {
@@ -38,6 +51,7 @@ export interface SyncProgress {
   /** The steps that wait for the user to start the device's update. */
   heldSteps: readonly SyncStep[];
   differences: readonly SettingDifference[];
+  leftovers: readonly Leftover[];
 }
 
 /** `saved + waiting + failed + outdated = total`. */
@@ -47,4 +61,74 @@ export interface SyncCounts {
   waiting: number;
   failed: number;
   outdated: number;
+}
+
+export type CountName = Exclude<keyof SyncCounts, 'total'>;
+
+/** Null for a device that no count includes. */
+const COUNT_NAMES: Record<SyncStatus, CountName | null> = {
+  saved: 'saved',
+  waiting: 'waiting',
+  sending: 'waiting',
+  checking: 'waiting',
+  adding: 'waiting',
+  removing: 'waiting',
+  failed: 'failed',
+  differs: 'failed',
+  addFailed: 'failed',
+  wasReset: 'failed',
+  noReceiver: 'failed',
+  outdated: 'outdated',
+  unmanaged: null,
+};
+
+export const UNCHECKED_PROGRESS: SyncProgress = {
+  status: 'checking',
+  cause: null,
+  isAsleep: false,
+  pendingSteps: [],
+  heldSteps: [],
+  differences: [],
+  leftovers: [],
+};
+
+/** For a device that has no plan to compare with: one that is not `isSyncable`. */
+export function createUnsyncedProgress(device: Device, hasReceiver: boolean): SyncProgress {
+  return { ...UNCHECKED_PROGRESS, status: getUnsyncedStatus(device, hasReceiver) };
+}
+
+function getUnsyncedStatus({ node, kinetic }: Device, hasReceiver: boolean): SyncStatus {
+  // A received switch is counted as its receiver.
+  if (kinetic) return hasReceiver ? 'unmanaged' : 'noReceiver';
+  if (node.state === 'active') return 'unmanaged';
+  if (node.state === 'removing') return 'removing';
+  return node.state === 'failed' ? 'addFailed' : 'adding';
+}
+
+export function createSyncProgress(
+  { steps, heldSteps, differences, leftovers, wasReset }: Comparison,
+  device: { isRunning: boolean; isBatteryPowered: boolean; cause: SyncFailureCause | null },
+): SyncProgress {
+  if (wasReset) return { ...UNCHECKED_PROGRESS, status: 'wasReset' };
+  const state = { ...UNCHECKED_PROGRESS, pendingSteps: steps, heldSteps, differences, leftovers };
+  if (steps.length === 0) return { ...state, status: heldSteps.length > 0 ? 'outdated' : 'saved' };
+
+  const hasWrites = steps.some((step) => step.operation !== 'verify');
+  if (device.isBatteryPowered && device.cause === 'notResponding') {
+    return { ...state, status: hasWrites ? 'waiting' : 'checking', isAsleep: true };
+  }
+  if (device.cause !== null) return { ...state, status: 'failed', cause: device.cause };
+  if (hasWrites) return { ...state, status: device.isRunning ? 'sending' : 'waiting' };
+  return { ...state, status: differences.length > 0 ? 'differs' : 'checking' };
+}
+
+/** With `isRelevantStep`, a device that has only other steps pending counts as saved. */
+export function classifyProgress(
+  { status, pendingSteps, heldSteps }: SyncProgress,
+  isRelevantStep?: (step: SyncStep) => boolean,
+): CountName | null {
+  if (isRelevantStep && pendingSteps.length > 0 && !pendingSteps.some(isRelevantStep)) {
+    return heldSteps.length > 0 ? 'outdated' : 'saved';
+  }
+  return COUNT_NAMES[status];
 }

@@ -20,6 +20,8 @@ export const settingStateSchema = z.discriminatedUnion('state', [
     state: z.literal('unknown'),
     setting: settingSubjectSchema,
     mustRead: z.boolean().optional(),
+    /** Of a publication: the addresses that it had or was sent, any of which the device may hold. */
+    publishAddresses: z.array(z.int()).optional(),
   }),
   /**
    * The device held another value than the planned `setting`, and keeps it until the user chooses.
@@ -72,9 +74,23 @@ export function markUnknown(
 ): SettingStates {
   const updates = subjects.map((subject): SettingState => {
     const { value, ...setting } = subject as Setting;
-    return { state: 'unknown', setting, ...options };
+    const addresses = listPublishAddresses(states.get(getSettingKey(subject)));
+    const publishAddresses = [...new Set([...addresses, ...extractAddresses(value)])];
+    const isPublishing = publishAddresses.length > 0;
+    return { state: 'unknown', setting, ...options, ...(isPublishing && { publishAddresses }) };
   });
   return putStates(states, updates);
+}
+
+/** The addresses to which the device may publish. Empty for a setting that is no publication. */
+export function listPublishAddresses(state: SettingState | undefined): number[] {
+  if (state === undefined) return [];
+  if (state.state === 'unknown') return state.publishAddresses ?? [];
+  return extractAddresses(state.setting.value);
+}
+
+function extractAddresses(value: SettingValue | undefined): number[] {
+  return typeof value === 'object' && 'address' in value ? [value.address] : [];
 }
 
 export function markAllUnknown(states: SettingStates): SettingStates {

@@ -30,6 +30,11 @@ const SYNC_VALUES: Record<SyncStatus, RowValue> = {
   checking: { value: 'Checking…' },
   differs: { value: 'Differ from this zone', valueTone: 'warning' },
   outdated: { value: 'Update available', valueTone: 'warning' },
+  adding: { value: 'Being added…' },
+  addFailed: { value: 'Not saved', valueTone: 'danger' },
+  removing: { value: 'Being removed…' },
+  wasReset: { value: 'Lost in a reset', valueTone: 'danger' },
+  noReceiver: { value: 'Not saved', valueTone: 'danger' },
   unmanaged: { value: 'Not sent' },
 };
 

@@ -1,6 +1,7 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
+import { countSavedMembers } from '../../commissioning/sync/savedCounts';
 import { isLight } from '../../domain/devices/capabilities';
 import { describeBasicControllers } from '../../domain/planning/basicControllers';
 import { getSensorBehaviour } from '../../domain/planning/groupBehaviour';
@@ -25,12 +26,12 @@ const GroupSavedStatus = observer(function GroupSavedStatus({
 }: {
   groupId: string;
 }): ReactElement {
-  const { groups, sync } = useZoneSession();
+  const { groups, live, sync } = useZoneSession();
   const members = groups.getMembers(groupId);
   const memberIds = members.map(({ id }) => id);
   return (
     <SavedStatus
-      counts={sync.countDevices(memberIds)}
+      counts={countSavedMembers(sync, live.getIndex(), groupId)}
       noun={members.every(isLight) ? 'light' : 'device'}
       deviceIds={memberIds}
     />

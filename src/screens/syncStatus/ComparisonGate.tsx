@@ -17,7 +17,7 @@ export const ComparisonGate = observer(function ComparisonGate({
   const uncomparedCount = countUncomparedDevices(session);
   if (uncomparedCount === 0) return children;
 
-  const comparedCount = session.sync.counts.total;
+  const { comparedCount } = session.sync.progress;
   const totalCount = comparedCount + uncomparedCount;
   return (
     <Screen title={title} subtitle={session.data.zone.name}>

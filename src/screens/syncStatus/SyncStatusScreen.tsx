@@ -46,7 +46,9 @@ export const SyncStatusScreen = observer(function SyncStatusScreen(): ReactEleme
   const { counts, unsavedDeviceIds } = sync;
   const conflictingIds = listConflictingDevices(data).map(({ id }) => id);
   const unmanagedIds = listUnmanagedDevices(data).map(({ id }) => id);
-  const failedIds = unsavedDeviceIds.slice(0, counts.failed);
+  const failedIds = sync.progress
+    .listDeviceIds('failed')
+    .filter((id) => !conflictingIds.includes(id));
   // Settings that differ count as failed too, but wait for the user's choice.
   const canRetry = failedIds.some((id) => sync.getProgress(id).status === 'failed');
   const openDevice = (deviceId: string): void => openScreen('devices', deviceId);
@@ -58,7 +60,7 @@ export const SyncStatusScreen = observer(function SyncStatusScreen(): ReactEleme
   const sections: ListSection[] = [
     createProblemSection('Conflicts with another phone', conflictingIds),
     createUnsavedSection('Failed', failedIds),
-    createUnsavedSection('Waiting', unsavedDeviceIds.slice(counts.failed)),
+    createUnsavedSection('Waiting', sync.progress.listDeviceIds('waiting')),
     createSection({
       title: 'Not taken over yet',
       items: unmanagedIds,
@@ -86,7 +88,7 @@ export const SyncStatusScreen = observer(function SyncStatusScreen(): ReactEleme
                 counts={[
                   { label: 'saved', count: counts.saved, tone: 'success' },
                   { label: 'waiting', count: counts.waiting, tone: 'warning' },
-                  { label: 'failed', count: counts.failed + conflictingIds.length, tone: 'danger' },
+                  { label: 'failed', count: counts.failed, tone: 'danger' },
                 ]}
               />
             )}

@@ -14,6 +14,12 @@ import { DeviceIconTile } from '../devices/DeviceIconTile';
 import { describeFinding, describeWaking } from '../findings/findingTexts';
 import { describePendingSettings } from './describePendingSettings';
 
+const FINDINGS = {
+  addFailed: { kind: 'addFailed' },
+  wasReset: { kind: 'noResponse', cause: 'wasReset' },
+  noReceiver: { kind: 'noReceiver' },
+} as const;
+
 function describeState(
   { status, cause, isAsleep, pendingSteps }: SyncProgress,
   device: Device,
@@ -22,6 +28,12 @@ function describeState(
   if (cause !== null) {
     const { title, message, tone } = describeFinding({ kind: 'syncFailed', cause }, device);
     return { subtitle: title, tone, detail: `Not saved: ${settings}. ${message}` };
+  }
+  if (status === 'adding') return { subtitle: 'Being added', tone: 'neutral' };
+  if (status === 'removing') return { subtitle: 'Being removed', tone: 'neutral' };
+  if (status === 'addFailed' || status === 'wasReset' || status === 'noReceiver') {
+    const { title, message, tone } = describeFinding(FINDINGS[status], device);
+    return { subtitle: title, tone, detail: message };
   }
   if (status === 'differs') {
     const detail = 'Open it to choose between its values and this zone’s.';

@@ -1,7 +1,6 @@
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { isSyncable } from '../../commissioning/sync/SyncEngine';
 import { formatCount } from '../../domain/labels';
 import type { Device } from '../../domain/records/schemas';
 import type { ZoneData } from '../../domain/records/zoneData';
@@ -24,7 +23,7 @@ export const COMPARING_TEXT = {
 
 /** Above zero for a moment after a zone opens, while `sync.counts` covers only part of it. */
 export function countUncomparedDevices({ sync, data }: ZoneSession): number {
-  return Math.max(0, [...data.devices.values()].filter(isSyncable).length - sync.counts.total);
+  return Math.max(0, data.devices.size - sync.progress.comparedCount);
 }
 
 /** How far the devices have confirmed the zone's settings. Being offline is no error. */
@@ -34,12 +33,11 @@ export function describeSync(session: ZoneSession): SyncSummary {
   }
   const { sync, data, connectionState } = session;
   const { total, waiting, failed, outdated } = sync.counts;
-  const conflictCount = listConflictingDevices(data).length;
   const unmanagedCount = listUnmanagedDevices(data).length;
-  if (failed + conflictCount > 0) {
+  if (failed > 0) {
     return {
       tone: 'danger',
-      title: `${formatCount(failed + conflictCount, 'device')} not saved`,
+      title: `${formatCount(failed, 'device')} not saved`,
       message: 'Your changes are kept on this phone until the devices confirm them.',
     };
   }

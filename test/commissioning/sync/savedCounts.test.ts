@@ -1,0 +1,145 @@
+import { autorun } from 'mobx';
+
+import { countSavedMembers } from '../../../src/commissioning/sync/savedCounts';
+import { getRecord } from '../../../src/domain/records/selectors';
+import type { NodeKind } from '../../fakes/mesh/nodeKinds';
+import { createCommissionedGroup } from '../../support/commissionedGroup';
+
+async function createOffice(kinds: NodeKind[] = ['fixture', 'fixture']) {
+  const office = await createCommissionedGroup(kinds);
+  const { site, phone, groupId } = office;
+  const { session } = phone;
+  return {
+    ...office,
+    session,
+    countMembers: () => countSavedMembers(session.sync, session.live.getIndex(), groupId),
+    async editOffline(edit: () => void) {
+      phone.fakeTransport.setBluetoothState('off');
+      edit();
+      await site.clock.advanceTime(1000);
+    },
+    async createScene() {
+      const entries = [{ groupId, level: 50, cctK: 3000 }];
+      const sceneId = session.scenes.create({ name: 'Evening', entries });
+      await site.waitForSync(phone);
+      return getRecord(session.data, 'scenes', sceneId);
+    },
+  };
+}
+
+describe('a fixture that failed to be added', () => {
+  async function failAdding(opcode: 'CONFIG_COMPOSITION_GET' | 'CONFIG_SUBSCRIPTION_GET') {
+    const office = await createOffice();
+    const { site, session, groupId } = office;
+    const scene = await office.createScene();
+    const node = site.mesh.addNode('fixture');
+    node.addFault({ effect: 'ignore', opcode });
+    session.addQueue.add([{ uuid: node.uuid, typeHint: 'fixture' }], { groupId });
+    await site.clock.waitUntil(() => !session.addQueue.isRunning);
+    await site.waitForSync(office.phone);
+    return { ...office, scene };
+  }
+
+  it('counts as failed in its group', async () => {
+    const { countMembers } = await failAdding('CONFIG_SUBSCRIPTION_GET');
+
+    expect(countMembers()).toMatchObject({ total: 3, saved: 2, failed: 1 });
+  });
+
+  it('counts as failed in the zone', async () => {
+    const { session } = await failAdding('CONFIG_SUBSCRIPTION_GET');
+
+    expect(session.sync.counts).toMatchObject({ total: 3, saved: 2, failed: 1 });
+  });
+
+  it('counts as failed in a scene of its group, although its models are unknown', async () => {
+    const { session, scene } = await failAdding('CONFIG_COMPOSITION_GET');
+
+    expect(session.scenes.getSavedCounts(scene)).toMatchObject({ total: 3, failed: 1 });
+  });
+});
+
+describe('a light that was taken out of its group without a connection', () => {
+  async function removeMember() {
+    const office = await createOffice();
+    const { session, groupId, deviceIds } = office;
+    const scene = await office.createScene();
+    const timerId = session.timers.create({
+      time: '18:00',
+      weekdays: 0x1f,
+      action: 'off',
+      targetType: 'group',
+      targetId: groupId,
+      enabled: true,
+    });
+    await office.site.waitForSync(office.phone);
+    await office.editOffline(() =>
+      session.groups.changeMembers(groupId, { addedIds: [], removedIds: [deviceIds[1]] }),
+    );
+    return { ...office, scene, timer: getRecord(session.data, 'timers', timerId) };
+  }
+
+  it('counts as waiting in the group', async () => {
+    const { countMembers } = await removeMember();
+
+    expect(countMembers()).toMatchObject({ total: 2, saved: 1, waiting: 1 });
+  });
+
+  it('counts as waiting in the scene that it still holds', async () => {
+    const { session, scene } = await removeMember();
+
+    expect(session.scenes.getSavedCounts(scene)).toMatchObject({ total: 2, waiting: 1 });
+  });
+
+  it('counts as waiting in the timer that it still runs', async () => {
+    const { session, timer } = await removeMember();
+
+    expect(session.timers.getSavedCounts(timer)).toMatchObject({ total: 2, waiting: 1 });
+  });
+
+  it('leaves the count once it has confirmed', async () => {
+    const { site, phone, countMembers } = await removeMember();
+
+    phone.fakeTransport.setBluetoothState('ready');
+    await site.waitForSync(phone);
+
+    expect(countMembers()).toMatchObject({ total: 1, saved: 1 });
+  });
+});
+
+test('a sleeping sensor counts in its former group until it has its new address', async () => {
+  const office = await createOffice(['fixture', 'batteryCeilingSensor']);
+  const { site, phone, session, deviceIds } = office;
+  await site.clock.waitUntil(() => !office.nodes[1].isAwake);
+
+  session.devices.move([deviceIds[1]], session.groups.create('Kitchen'));
+  await site.waitForSync(phone);
+
+  expect(office.countMembers()).toMatchObject({ total: 2, saved: 1, waiting: 1 });
+});
+
+test('a fixture that is known to be reset is saved in no count', async () => {
+  const { site, session, deviceIds, countMembers, createScene } = await createOffice();
+  const scene = await createScene();
+
+  session.sync.recordReset(deviceIds[1], true);
+  await site.clock.advanceTime(1000);
+
+  const counts = [session.sync.counts, countMembers(), session.scenes.getSavedCounts(scene)];
+  expect(counts).toMatchObject(Array(3).fill({ total: 2, saved: 1, failed: 1 }));
+});
+
+test('an observed count is computed at most five times in a second of sync steps', async () => {
+  const office = await createOffice(Array<NodeKind>(8).fill('fixture'));
+  const { site, session, groupId } = office;
+  session.groups.updateSensorSettings(groupId, { occupancyTimeoutS: 300, turnOnLevel: 70 });
+  const countMembers = jest.fn(office.countMembers);
+  const stopObserving = autorun(countMembers);
+  countMembers.mockClear();
+
+  await site.clock.advanceTime(1000);
+  stopObserving();
+
+  expect(countMembers.mock.calls.length).toBeGreaterThan(0);
+  expect(countMembers.mock.calls.length).toBeLessThanOrEqual(5);
+});
