@@ -8,6 +8,7 @@ export interface AddCounts {
   active: number;
   failed: number;
   needsCode: number;
+  stopped: number;
   /** Queued, provisioning or verifying. */
   remaining: number;
 }
@@ -22,7 +23,9 @@ export class AddItems {
       const active = this.list('active').length;
       const failed = this.list('failed').length;
       const needsCode = this.list('needsCode').length;
-      return { total, active, failed, needsCode, remaining: total - active - failed - needsCode };
+      const stopped = this.list('stopped').length;
+      const remaining = total - active - failed - needsCode - stopped;
+      return { total, active, failed, needsCode, stopped, remaining };
     },
     { keepAlive: true, equals: compareShallow },
   );
@@ -41,6 +44,10 @@ export class AddItems {
 
   list(...states: AddItem['state'][]): AddItem[] {
     return [...this.items.values()].filter((item) => states.includes(item.state));
+  }
+
+  listUnfinished(): AddItem[] {
+    return this.list('discovered', 'needsCode', 'provisioning', 'verifying');
   }
 
   /** Puts the row at the end of the queue. */

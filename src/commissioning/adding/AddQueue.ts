@@ -10,18 +10,19 @@ import type { ProvisioningOptions } from '../../mesh/transport';
 import type { Unsubscribe } from '../../runtime/Emitter';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { ZoneContext } from '../zoneContext';
-import type { AddCandidate, AddItem, AddTarget } from './addItem';
+import { type AddCandidate, type AddItem, type AddTarget, hasFailedWithoutRecord } from './addItem';
 import { type AddCounts, AddItems } from './AddItems';
 import { CodeRequest } from './CodeRequest';
 import { createDefaultName } from './deviceNames';
 import { DurationEstimate } from './DurationEstimate';
 import { provisionDevice } from './provisionDevice';
 import { listInterruptedDevices, prepareResume } from './resumeAdding';
-import { storeUnfinishedRows, takeUnfinishedRows } from './unfinishedRows';
+import { readUnfinishedRows, trackUnfinishedRows } from './unfinishedRows';
 import { verifyNode } from './verifyNode';
 
 /** Provisioning waits while this many devices are being verified, since they share the proxy. */
 const MAX_VERIFYING_COUNT = 6;
+const INTERRUPTED = { step: 'interrupted', error: null } as const;
 
 /**
  * Adds devices to the zone. Provisioning is serial and in queue order, while the devices before
@@ -42,15 +43,16 @@ export class AddQueue {
     private readonly sync: SyncEngine,
   ) {
     this.estimate = new DurationEstimate(context.clock);
-    this.resumeUnfinishedRows();
-    this.recoverInterrupted();
     this.subscriptions = [
+      trackUnfinishedRows(context, this.items, sync.progress),
       context.document.onChange(() => this.dropRemovedDevices()),
       // Deferred, so that the transport has finished its own change of state.
       context.transport.onConnectionState(() =>
         context.clock.startTimer(0, () => this.startWork()),
       ),
     ];
+    runInAction(() => this.resumeUnfinishedRows());
+    this.recoverInterrupted();
   }
 
   /** The rows' device UUIDs, in queue order. */
@@ -76,7 +78,7 @@ export class AddQueue {
 
   isInProgress(uuid: string): boolean {
     const state = this.items.get(uuid)?.state;
-    return state !== undefined && state !== 'active' && state !== 'failed';
+    return state !== undefined && !['active', 'failed', 'stopped'].includes(state);
   }
 
   /** A device that is already being added is left out. */
@@ -92,8 +94,10 @@ export class AddQueue {
     this.startWork();
   }
 
+  /** Queues a failed or stopped row again. */
   retry(uuid: string): void {
-    if (this.items.get(uuid)?.state !== 'failed') return;
+    const state = this.items.get(uuid)?.state;
+    if (state !== 'failed' && state !== 'stopped') return;
     this.startRun();
     this.requeue(uuid, { hasRetried: false });
     this.startWork();
@@ -119,44 +123,45 @@ export class AddQueue {
     this.startWork();
   }
 
-  /** Drops a row that needs a code. */
+  /** Drops a row that needs a code or has failed. A row that has a record stays, as failed. */
   skip(uuid: string): void {
-    this.dropRows(this.items.list('needsCode').filter((item) => item.uuid === uuid));
+    const item = this.items.get(uuid);
+    if (item?.state !== 'needsCode' && item?.state !== 'failed') return;
+    if (item.deviceId === null) this.items.delete([item]);
+    else this.fail(uuid, INTERRUPTED);
   }
 
-  /** Drops the rows that have not started. A device that has started is finished. */
+  /** Stops the rows that have not started. A device that has started is finished. */
   stop(): void {
     const resumedItems = this.resumedUuids.splice(0).flatMap((uuid) => this.items.get(uuid) ?? []);
-    this.dropRows([...this.items.list('discovered'), ...resumedItems]);
+    runInAction(() => {
+      for (const { uuid, deviceId } of [...this.items.list('discovered'), ...resumedItems]) {
+        if (deviceId === null) this.items.update(uuid, { state: 'stopped' });
+        else this.fail(uuid, INTERRUPTED);
+      }
+    });
     this.startWork();
   }
 
-  /** Failed devices that have a record stay in the zone's device list. */
+  /** A failed device stays in the zone's device list or, if it has no record, in the queue. */
   clearFinished(): void {
-    this.items.delete(this.items.list('active', 'failed'));
+    const finishedItems = this.items.list('active', 'failed', 'stopped');
+    this.items.delete(finishedItems.filter((item) => !hasFailedWithoutRecord(item)));
   }
 
   /** Unfinished rows go on when the zone is opened again. */
   dispose(): void {
-    const unfinishedItems = this.items.list('discovered', 'needsCode', 'provisioning', 'verifying');
-    if (unfinishedItems.length > 0) storeUnfinishedRows(this.context, unfinishedItems);
     this.abortController.abort();
     for (const unsubscribe of this.subscriptions) unsubscribe();
     this.context.transport.prepareProvisioning(null);
   }
 
-  /** A row that has a record stays, as failed. */
-  private dropRows(items: AddItem[]): void {
-    this.items.delete(items.filter(({ deviceId }) => deviceId === null));
-    for (const { uuid } of items) this.fail(uuid, { step: 'interrupted', error: null });
-  }
-
   /** The work starts with the transport's first change of state. */
   private resumeUnfinishedRows(): void {
     this.startRun();
-    for (const row of takeUnfinishedRows(this.context)) {
-      this.items.append(row);
-      this.requeue(row.uuid, {});
+    for (const { hasFailed, ...row } of readUnfinishedRows(this.context)) {
+      this.items.append({ ...row, state: 'failed', failure: INTERRUPTED });
+      if (!hasFailed) this.requeue(row.uuid, {});
     }
   }
 
@@ -164,7 +169,7 @@ export class AddQueue {
     for (const device of listInterruptedDevices(this.context)) {
       if (this.isInProgress(device.node.macOrUuid)) continue;
       this.items.appendInterrupted(device);
-      this.fail(device.node.macOrUuid, { step: 'interrupted', error: null });
+      this.fail(device.node.macOrUuid, INTERRUPTED);
     }
   }
 

@@ -1,6 +1,7 @@
 import { isBatteryPowered, isLight } from '../../domain/devices/capabilities';
 import type { Device } from '../../domain/records/schemas';
 import type { LiveReadings } from './liveReadings';
+import { canPoll } from './StateReader';
 
 /** Null when no light is planned for automatic control, or none has reported its mode. */
 export type ControlMode = 'automatic' | 'manual' | null;
@@ -11,7 +12,7 @@ export interface GroupState {
   cctK: number | null;
   lightCount: number;
   onCount: number;
-  /** Lights that have neither reported nor timed out yet. */
+  /** Lights that have neither reported nor timed out yet. Those that are never polled are left out. */
   unreadCount: number;
   /** Members of any type that are not responding. A battery device is left out, since it sleeps. */
   offlineCount: number;
@@ -37,7 +38,8 @@ export function summarizeMembers(
     cctK: getMean(colourSources.map(({ cctK }) => cctK)),
     lightCount: lights.length,
     onCount: litStates.length,
-    unreadCount: states.filter(({ isOnline }) => isOnline === null).length,
+    unreadCount: lights.filter((light, index) => states[index]?.isOnline === null && canPoll(light))
+      .length,
     offlineCount: members.filter(
       (member) => getState(member).isOnline === false && !isBatteryPowered(member),
     ).length,

@@ -23,6 +23,7 @@ import { describeAttemptError, describeNeed } from './describeCodeRequest';
 
 const STEP_COUNT = 3;
 const STEP_NUMBERS: Partial<Record<AddItem['state'], number>> = { provisioning: 1, verifying: 2 };
+const RETRY_LABELS: Partial<Record<AddItem['state'], string>> = { failed: 'Retry', stopped: 'Add' };
 
 function describeCodeRequest(request: CodeRequest): { text: string; tone: Tone } {
   const { step } = request;
@@ -60,11 +61,13 @@ function describeItem(
         text: `Added, but not to the group. ${describeViolation(groupViolation)}`,
         tone: 'warning',
       };
+    case 'stopped':
+      return { text: 'Not added' };
     case 'failed':
       return {
         text: failure?.error
           ? getDeviceErrorMessage(failure.error, subject)
-          : 'Stopped before it finished.',
+          : 'Adding didn’t finish.',
         tone: 'danger',
       };
   }
@@ -93,6 +96,7 @@ export const AddItemRow = observer(function AddItemRow({
   const name = device?.name ?? item.name;
   const activeDevice = item.state === 'active' ? device : undefined;
   const needsCode = isAwaitingUser(item);
+  const retryLabel = RETRY_LABELS[item.state];
   const openDevice = activeDevice && ((): void => openScreen('devices', activeDevice.id));
   const tile = activeDevice ? (
     <DeviceIconTile device={activeDevice} />
@@ -114,10 +118,10 @@ export const AddItemRow = observer(function AddItemRow({
       hasChevron={needsCode || isUnsupported(item)}
       onPress={needsCode ? () => onOpenCode(uuid) : openDevice}
       action={
-        item.state === 'failed' && (
+        retryLabel && (
           <Button
-            label="Retry"
-            accessibilityLabel={`Retry ${name}`}
+            label={retryLabel}
+            accessibilityLabel={`${retryLabel} ${name}`}
             variant="secondary"
             size="small"
             onPress={() => addQueue.retry(uuid)}

@@ -18,14 +18,14 @@ function describeProgress({ addQueue, connectionState }: ZoneSession): {
   title: string;
   message: string;
 } {
-  const { total, active, failed } = addQueue.counts;
+  const { total, active, failed, stopped } = addQueue.counts;
   const items = addQueue.uuids.flatMap((uuid) => addQueue.getItem(uuid) ?? []);
   const awaitingCount = items.filter(isAwaitingUser).length;
   const unsupportedCount = items.filter(isUnsupported).length;
   if (addQueue.isRunning && connectionState === 'disconnected') {
     return { title: 'Paused', message: 'Adding goes on by itself once Bluetooth is back.' };
   }
-  if (active + failed + awaitingCount < total) {
+  if (active + failed + stopped + awaitingCount < total) {
     return {
       title: describeTimeLeft(addQueue.estimatedRemainingS),
       message: 'Stay near the devices. The screen stays on.',
@@ -35,6 +35,13 @@ function describeProgress({ addQueue, connectionState }: ZoneSession): {
     return {
       title: `${formatCount(awaitingCount, 'device')} waiting for you`,
       message: `${awaitingCount === 1 ? 'It asks' : 'They ask'} for a security check before joining.`,
+    };
+  }
+  if (stopped > 0) {
+    return {
+      title: `${formatCount(stopped + failed, 'device')} not added`,
+      message:
+        active > 0 ? 'You stopped adding. The rest are ready to use.' : 'You stopped adding.',
     };
   }
   if (failed > 0) {

@@ -1,27 +1,43 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { joinDetails } from '../../domain/labels';
+import { formatCount, joinDetails } from '../../domain/labels';
+import { IconTile } from '../../ui/IconTile';
 import { Row } from '../../ui/rows/Row';
+import { TONE_ICONS } from '../../ui/status/Banner';
 import { ProgressRing } from '../../ui/status/ProgressRing';
 import { useZoneSession } from '../common/storeHooks';
 import { useOpenScreen } from '../common/useZonePath';
 
-/** The way back to a queue that goes on while another screen shows. */
+/** The way back to a queue that goes on, or has failed, while another screen shows. */
 export const AddQueueBanner = observer(function AddQueueBanner(): ReactElement | null {
-  const { total, remaining, needsCode } = useZoneSession().addQueue.counts;
+  const { active, failed, remaining, needsCode } = useZoneSession().addQueue.counts;
   const openScreen = useOpenScreen();
-  if (remaining + needsCode === 0) return null;
-  const finishedCount = total - remaining - needsCode;
+  const openQueue = (): void => openScreen('adding');
+  if (remaining + needsCode > 0) {
+    const totalCount = active + failed + remaining + needsCode;
+    return (
+      <Row
+        position="only"
+        title="Adding devices"
+        subtitle={joinDetails(
+          `${active} of ${totalCount} done`,
+          failed > 0 && `${failed} failed`,
+          needsCode > 0 && `${needsCode} waiting for you`,
+        )}
+        subtitleTone={failed > 0 ? 'danger' : 'neutral'}
+        leading={<ProgressRing label="Progress" size={40} progress={active / totalCount} />}
+        onPress={openQueue}
+      />
+    );
+  }
+  if (failed === 0) return null;
   return (
     <Row
       position="only"
-      title="Adding devices"
-      subtitle={joinDetails(
-        `${finishedCount} of ${total} done`,
-        needsCode > 0 && `${needsCode} waiting for you`,
-      )}
-      leading={<ProgressRing label="Progress" size={40} progress={finishedCount / total} />}
-      onPress={() => openScreen('adding')}
+      title={`${formatCount(failed, 'device')} not added`}
+      subtitle="See why, and try again"
+      leading={<IconTile icon={TONE_ICONS.danger} tone="danger" />}
+      onPress={openQueue}
     />
   );
 });

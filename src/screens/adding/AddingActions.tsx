@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { isAwaitingUser } from '../../commissioning/adding/addItem';
+import { hasFailedWithoutRecord, isAwaitingUser } from '../../commissioning/adding/addItem';
+import { formatCount } from '../../domain/labels';
 import { Button, ButtonRow } from '../../ui/inputs/Button';
 import { navigateBack } from '../../ui/screen/ScreenFrame';
 import { useZoneSession } from '../common/storeHooks';
@@ -37,7 +38,8 @@ export const AddingActions = observer(function AddingActions({
     );
   }
 
-  const retryableItems = items.filter(({ state }) => state === 'failed');
+  const retryableItems = items.filter(({ state }) => state === 'failed' || state === 'stopped');
+  const skippableItems = items.filter(hasFailedWithoutRecord);
   const groupId = items.filter(({ state }) => state === 'active').at(-1)?.groupId;
   const group = groupId ? data.groups.get(groupId) : undefined;
   const openDiscover = (): void => router.replace(getPath('discover'));
@@ -48,9 +50,16 @@ export const AddingActions = observer(function AddingActions({
     <>
       {retryableItems.length > 1 && (
         <Button
-          label={`Retry ${retryableItems.length} devices`}
+          label={`${addQueue.counts.stopped > 0 ? 'Add' : 'Retry'} ${retryableItems.length} devices`}
           variant="secondary"
           onPress={() => retryableItems.forEach(({ uuid }) => addQueue.retry(uuid))}
+        />
+      )}
+      {skippableItems.length > 0 && (
+        <Button
+          label={`Leave out ${formatCount(skippableItems.length, 'device')}`}
+          variant="plain"
+          onPress={() => skippableItems.forEach(({ uuid }) => addQueue.skip(uuid))}
         />
       )}
       <ButtonRow

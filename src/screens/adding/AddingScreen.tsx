@@ -80,7 +80,8 @@ const AddingList = observer(function AddingList({
     });
   const openDevices = (): void => router.dismissTo(getPath('devices'));
   const successTitle = hasReplaced ? 'Device replaced' : 'Devices added';
-  const finishedTitle = counts.failed > 0 ? 'Adding finished' : successTitle;
+  const incompleteTitle = counts.stopped > 0 ? 'Adding stopped' : 'Adding finished';
+  const finishedTitle = counts.active < counts.total ? incompleteTitle : successTitle;
   return (
     <ListScreen
       title={isFinished ? finishedTitle : 'Adding devices'}

@@ -4,6 +4,7 @@ import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { Button } from '../../ui/inputs/Button';
 import { Screen } from '../../ui/screen/Screen';
 import { EmptyState } from '../../ui/status/EmptyState';
+import { useAddFailureToast } from '../adding/useAddFailureToast';
 import { useAppStore, useZoneSession, ZoneSessionContext } from '../common/storeHooks';
 import { useKeepScreenAwake } from '../common/useKeepScreenAwake';
 import { getErrorMessage } from '../errors/errorMessages';
@@ -13,6 +14,7 @@ import { useUnansweredToast } from './useUnansweredToast';
 
 const ZoneStack = observer(function ZoneStack(): ReactElement {
   useManualGroupsGuard();
+  useAddFailureToast();
   useUnansweredToast();
   const { addQueue, storing } = useZoneSession();
   // Adding and storing go on under any screen, and would pause if the phone locked.

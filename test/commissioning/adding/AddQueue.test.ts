@@ -108,14 +108,14 @@ describe.each(TRANSPORT_KINDS)('AddQueue over the %s transport', (transport) => 
     expect(findDevice(phone, nodes[1]).node.state).toBe('failed');
   });
 
-  it('finishes the started device and drops the others on stop', async () => {
+  it('finishes the started device and no other on stop', async () => {
     const { site, addQueue, startAdding, waitForQueue, listStates } = createSite();
     startAdding(site.mesh.addNodes('fixture', 3));
 
     addQueue.stop();
     await waitForQueue();
 
-    expect(listStates()).toEqual(['active']);
+    expect(listStates()).toEqual(['active', 'stopped', 'stopped']);
   });
 
   it('waits while the app is in the background, and then resumes', async () => {
@@ -145,7 +145,7 @@ describe.each(TRANSPORT_KINDS)('AddQueue over the %s transport', (transport) => 
     expect(addQueue.counts).toMatchObject({ total: 3, active: 3 });
   });
 
-  it('drops its waiting rows when the zone stays closed for a day', async () => {
+  it('does not resume its waiting rows when the zone stays closed for a day', async () => {
     const { site, phone, startAdding, listStates } = createSite();
     const { zoneId } = phone.session;
     startAdding(site.mesh.addNodes('fixture', 3));

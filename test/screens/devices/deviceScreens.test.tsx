@@ -139,9 +139,22 @@ describe('Adding', () => {
     await addAllWithoutGroup(user, 3);
 
     await user.press('Stop after this device');
-    await user.waitForText('Ready to use');
+    await user.waitForText('2 devices not added');
 
     expect(nodes.filter(({ isProvisioned }) => isProvisioned)).toHaveLength(1);
+  });
+
+  it('adds the stopped devices on request', async () => {
+    const { site, openScreen } = createZone();
+    site.mesh.addNodes('fixture', 3);
+    const user = await openScreen('discover');
+    await addAllWithoutGroup(user, 3);
+    await user.press('Stop after this device');
+    await user.waitForText('2 devices not added');
+
+    await user.press('Add 2 devices');
+
+    await user.waitForText('All 3 are ready');
   });
 });
 
