@@ -1,8 +1,11 @@
-import { compareShallow, computed } from 'mobx';
+import { compareShallow, computed, type IComputedValue } from 'mobx';
 
 import type { LightControl } from '../commissioning/live/LightControl';
 import type { ControlMode } from '../commissioning/live/lightSummary';
 import type { LiveState } from '../commissioning/live/LiveState';
+import { countSavedMembers } from '../commissioning/sync/savedCounts';
+import type { SyncEngine } from '../commissioning/sync/SyncEngine';
+import type { SyncCounts } from '../commissioning/sync/syncProgress';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import { allocateGroupAddresses } from '../domain/addresses/allocation';
 import { isLight } from '../domain/devices/capabilities';
@@ -29,6 +32,7 @@ import { readZoneOverview } from './zoneOverview';
 /** The groups of the open zone, and their edits. */
 export class GroupStore {
   private readonly document: ZoneDocument;
+  private readonly savedCounts = new Map<string, IComputedValue<SyncCounts>>();
   private readonly sortedGroups = computed(
     () =>
       [...this.document.data.groups.values()].sort(
@@ -59,6 +63,7 @@ export class GroupStore {
     private readonly context: ZoneContext,
     private readonly live: LiveState,
     private readonly lights: LightControl,
+    private readonly sync: SyncEngine,
   ) {
     this.document = context.document;
   }
@@ -89,6 +94,16 @@ export class GroupStore {
 
   getMembers(groupId: string): Device[] {
     return this.live.getMembers(groupId);
+  }
+
+  getSavedCounts(groupId: string): SyncCounts {
+    const counts =
+      this.savedCounts.get(groupId) ??
+      computed(() => countSavedMembers(this.sync, this.live.getIndex(), groupId), {
+        equals: compareShallow,
+      });
+    this.savedCounts.set(groupId, counts);
+    return counts.get();
   }
 
   hasMotionSources(groupId: string): boolean {

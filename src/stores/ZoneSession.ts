@@ -47,7 +47,7 @@ import { TakeOverStore } from './TakeOverStore';
 import { TimerStore } from './TimerStore';
 import { WalkTestStore } from './WalkTestStore';
 import { WorkingHoursStore } from './WorkingHoursStore';
-import { writeZoneOverview } from './zoneOverview';
+import { trackUnsavedChanges, updateZoneOverview } from './zoneOverview';
 import { ZoneUpdateStore } from './ZoneUpdateStore';
 
 /** The open zone: its mesh connection, and the engines and stores that work on it. */
@@ -120,10 +120,11 @@ export class ZoneSession {
     const isProxyBusy = (): boolean => isAdding() || this.deviceCheck.isChecking;
     this.poller = this.registerDisposable(new StatePoller(context, this.live, reader, isProxyBusy));
     this.lights = this.registerDisposable(new LightControl(context, this.live, reader));
-    this.groups = new GroupStore(context, this.live, this.lights);
 
     this.sync = this.registerDisposable(new SyncEngine(context));
     this.addQueue = this.registerDisposable(new AddQueue(context, this.sync));
+    this.cleanups.push(trackUnsavedChanges(context, this.sync));
+    this.groups = new GroupStore(context, this.live, this.lights, this.sync);
     this.removal = this.registerDisposable(new DeviceRemoval(context));
     this.batchRemoval = this.registerDisposable(new BatchRemoval(context, this.removal));
     this.registerDisposable(new BatteryMonitor(context));
@@ -184,21 +185,18 @@ export class ZoneSession {
     await identifyNode(this.context, getRecord(this.data, 'devices', deviceId).node);
   }
 
-  /** Stores what the Zone list shows. A failed write only leaves the previous overview in place. */
+  /** Stores what the Zone list shows. */
   saveOverview(): void {
     const groupLights = this.groups.list.map(({ id }) => {
       const { level, cctK } = this.lights.getLight({ type: 'group', id });
       return level === null ? null : { level, cctK };
     });
-    try {
-      writeZoneOverview(this.context.document.local, {
-        groupLights,
-        attentionCount: this.devices.attentionDeviceIds.length,
-        manualGroupIds: this.groups.manualGroups.map(({ id }) => id),
-      });
-    } catch (error) {
-      this.context.logger.warn('Storing the zone overview failed', { error: String(error) });
-    }
+    const overview = {
+      groupLights,
+      attentionCount: this.devices.attentionDeviceIds.length,
+      manualGroupIds: this.groups.manualGroups.map(({ id }) => id),
+    };
+    updateZoneOverview(this.context.document.local, overview, this.context.logger);
   }
 
   dispose(): void {

@@ -22,7 +22,7 @@ defineCases('groups', {
       await app.typeText(/^High-end trim/, '60');
       await app.press('Save', 'Back');
     },
-    expectedText: 'Saving isn’t finished',
+    expectedText: 'Changes waiting for',
   },
   create: {
     path: '',

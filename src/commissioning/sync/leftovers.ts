@@ -5,9 +5,9 @@ import type { SyncStep } from './syncSteps';
 
 /**
  * Names something that a device still holds, although its plan no longer has it: an address that it
- * subscribes or publishes to, a scene or a scheduler entry. `scene` and `schedule` stand for any one.
+ * subscribes or publishes to, a scene or a scheduler entry.
  */
-export type Leftover = `address:${number}` | `setting:${string}` | 'scene' | 'schedule';
+export type Leftover = `address:${number}` | `setting:${string}`;
 
 export function listGroupLeftovers(group: Group): Leftover[] {
   return [group.groupAddress, group.controlAddress, group.sensorAddress].map(getAddressLeftover);
@@ -42,7 +42,7 @@ function listStepLeftovers(step: SyncStep, states: SettingStates): Leftover[] {
       return listPublishAddresses(states.get(step.key)).map(getAddressLeftover);
     case 'scene':
     case 'schedule':
-      return [setting.kind, getSettingLeftover(setting)];
+      return [getSettingLeftover(setting)];
     default:
       return [];
   }

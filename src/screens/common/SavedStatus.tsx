@@ -1,4 +1,5 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { SyncCounts } from '../../commissioning/sync/syncProgress';
@@ -7,21 +8,29 @@ import { Button } from '../../ui/inputs/Button';
 import { HStack } from '../../ui/Stack';
 import { StatusLine } from '../../ui/status/StatusLine';
 import { useZoneSession } from './storeHooks';
+import { useOpenScreen } from './useZonePath';
 
 interface SavedStatusProps {
   counts: SyncCounts;
   noun?: 'light' | 'device';
-  /** The devices that Retry sends to. Defaults to all that have failed. */
-  deviceIds?: string[];
 }
 
-/** "Saved in 23 of 24 lights · 1 waiting": how many devices have confirmed a setting. */
-export function SavedStatus({
-  counts,
-  noun = 'light',
-  deviceIds,
-}: SavedStatusProps): ReactElement | null {
+/** Sending again does not help a device that was reset, was not added or has other values. */
+const FailureButton = observer(function FailureButton(): ReactElement {
   const { sync } = useZoneSession();
+  const openScreen = useOpenScreen();
+  const retryableIds = sync.progress
+    .listDeviceIds('failed')
+    .filter((id) => sync.getProgress(id).status === 'failed');
+  const action =
+    retryableIds.length === sync.counts.failed
+      ? { label: 'Retry', onPress: () => sync.retry() }
+      : { label: 'Details', onPress: () => openScreen('sync') };
+  return <Button variant="secondary" size="small" {...action} />;
+});
+
+/** "Saved in 23 of 24 lights · 1 waiting": how many devices have confirmed a setting. */
+export function SavedStatus({ counts, noun = 'light' }: SavedStatusProps): ReactElement | null {
   const { total, saved, waiting, failed, outdated } = counts;
   if (total === 0) return null;
   if (saved === total) {
@@ -39,12 +48,7 @@ export function SavedStatus({
       <View style={{ flex: 1 }}>
         <StatusLine tone="danger" text={text} />
       </View>
-      <Button
-        label="Retry"
-        variant="secondary"
-        size="small"
-        onPress={() => sync.retry(deviceIds)}
-      />
+      <FailureButton />
     </HStack>
   );
 }

@@ -17,6 +17,7 @@ import { useOpenScreen } from '../common/useZonePath';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { TakeOverNotice } from '../findings/TakeOverNotice';
 import { RemovalNotices } from '../removal/RemovalNotices';
+import { UnsavedNotice } from '../syncStatus/UnsavedNotice';
 import { useZoneTabChrome } from '../zoneHome/useZoneTabChrome';
 import { DeviceFilterChips } from './DeviceFilterChips';
 import { listDeviceItems, type DeviceListItem } from './deviceListItems';
@@ -122,6 +123,7 @@ export const DeviceList = observer(function DeviceList({
           <ConnectionBanner />
           <AddQueueBanner />
           <RemovalNotices />
+          <UnsavedNotice />
           <TakeOverNotice
             deviceIds={devices.filter(({ node }) => !node.isManaged).map(({ id }) => id)}
           />

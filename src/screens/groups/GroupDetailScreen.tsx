@@ -23,6 +23,7 @@ import { listUnmanagedDevices } from '../syncStatus/describeSync';
 import { UpdateCard } from '../update/UpdateNotices';
 import { GroupMenu } from './GroupMenu';
 import { GroupRoute } from './GroupRoute';
+import { GroupSavedStatus } from './GroupSavedStatus';
 import { GroupTools } from './GroupTools';
 import { LightControls } from './LightControls';
 import { LightGlow } from './LightGlow';
@@ -68,6 +69,7 @@ const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): 
     );
     return (
       <Screen {...heading} headerActions={headerActions} bottomActions={buttons}>
+        <GroupSavedStatus groupId={group.id} />
         <EmptyState
           drawing="groups"
           title="This group is empty"

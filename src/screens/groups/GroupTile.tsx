@@ -20,6 +20,7 @@ import { toLightAppearance } from '../common/lightAppearance';
 import { getLightSupport } from '../common/lightSupport';
 import { useZoneSession } from '../common/storeHooks';
 import { useOpenScreen } from '../common/useZonePath';
+import { useUnsavedText } from '../syncStatus/useUnsavedText';
 
 const MIN_WIDTH_FOR_ICON = 375;
 
@@ -65,7 +66,7 @@ export const GroupTile = observer(function GroupTile({ group }: { group: Group }
   const { colors, isLargeText } = useTheme();
   const hasRoomForIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON && !isLargeText;
   const session = useZoneSession();
-  const { groups, lights, live, storing, connectionState } = session;
+  const { groups, lights, live, connectionState } = session;
   const openScreen = useOpenScreen();
   const target = { type: 'group', id: group.id } as const;
   const light = lights.getLight(target);
@@ -85,12 +86,10 @@ export const GroupTile = observer(function GroupTile({ group }: { group: Group }
           formatLight(light, canDim),
           controlMode === 'automatic' && 'Auto',
         );
-  const storingProgress = storing.getProgress(group.id);
-  const isUnfinished = storingProgress !== null && (isDisabled || !storingProgress.canContinue);
-  const problem = joinDetails(
-    offlineCount > 0 && `${offlineCount} not responding`,
-    isUnfinished && 'Saving isn’t finished',
-  );
+  const savedCounts = groups.getSavedCounts(group.id);
+  const unsavedText = useUnsavedText(savedCounts);
+  const problem = joinDetails(offlineCount > 0 && `${offlineCount} not responding`, unsavedText);
+  const problemColor = offlineCount + savedCounts.failed > 0 ? 'danger' : 'warning';
 
   return (
     <View
@@ -119,7 +118,7 @@ export const GroupTile = observer(function GroupTile({ group }: { group: Group }
               {details}
             </Text>
             {problem !== '' && (
-              <Text variant="label" color={isOn ? 'onLightDanger' : 'danger'}>
+              <Text variant="label" color={isOn ? 'onLightDanger' : problemColor}>
                 {problem}
               </Text>
             )}

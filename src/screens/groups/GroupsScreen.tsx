@@ -21,6 +21,7 @@ import { useAppStore, useZoneSession } from '../common/storeHooks';
 import { useOpenScreen } from '../common/useZonePath';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { RemovalNotices } from '../removal/RemovalNotices';
+import { UnsavedNotice } from '../syncStatus/UnsavedNotice';
 import { ClockQuestion } from '../timeZone/ClockQuestion';
 import { UpdateCard } from '../update/UpdateNotices';
 import { SetupGuide, SetupOutline } from '../zoneHome/SetupGuide';
@@ -73,6 +74,7 @@ export const GroupsScreen = observer(function GroupsScreen(): ReactElement {
               <UpdateCard />
               <AddQueueBanner />
               <RemovalNotices />
+              <UnsavedNotice />
               <SetupGuide onCreateGroup={openCreateGroup} />
             </>
           }
@@ -102,6 +104,7 @@ export const GroupsScreen = observer(function GroupsScreen(): ReactElement {
             </>
           }
         >
+          <AddQueueBanner />
           <VStack align="center" justify="center" style={{ flexGrow: 1 }}>
             <Drawing name="devices" width={210} />
           </VStack>
@@ -116,6 +119,7 @@ export const GroupsScreen = observer(function GroupsScreen(): ReactElement {
         bottomActions={<Button label="New group" icon={Plus} onPress={openCreateGroup} />}
       >
         <AddQueueBanner />
+        <UnsavedNotice />
         <SetupGuide onCreateGroup={openCreateGroup} />
         <EmptyState
           drawing="groups"

@@ -1,8 +1,6 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { countSavedMembers } from '../../commissioning/sync/savedCounts';
-import { isLight } from '../../domain/devices/capabilities';
 import { describeBasicControllers } from '../../domain/planning/basicControllers';
 import { getSensorBehaviour } from '../../domain/planning/groupBehaviour';
 import type { Group } from '../../domain/records/schemas';
@@ -13,30 +11,13 @@ import { VStack } from '../../ui/Stack';
 import { Banner } from '../../ui/status/Banner';
 import { StatusLine } from '../../ui/status/StatusLine';
 import { spacing } from '../../ui/theme/tokens';
-import { SavedStatus } from '../common/SavedStatus';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useOpenScreen } from '../common/useZonePath';
+import { GroupSavedStatus } from './GroupSavedStatus';
 import { SensorDiagram } from './SensorDiagram';
 import { SensorModeControl } from './SensorModeControl';
 import { listSensorNotices } from './sensorNotices';
-
-const GroupSavedStatus = observer(function GroupSavedStatus({
-  groupId,
-}: {
-  groupId: string;
-}): ReactElement {
-  const { groups, live, sync } = useZoneSession();
-  const members = groups.getMembers(groupId);
-  const memberIds = members.map(({ id }) => id);
-  return (
-    <SavedStatus
-      counts={countSavedMembers(sync, live.getIndex(), groupId)}
-      noun={members.every(isLight) ? 'light' : 'device'}
-      deviceIds={memberIds}
-    />
-  );
-});
 
 /** What the group does when someone walks in, and whether its devices have confirmed that. */
 export const SensorSummary = observer(function SensorSummary({

@@ -16,7 +16,7 @@ import { useAppStore } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useNowMs } from '../common/useNowMs';
 import { getZonePath } from '../common/useZonePath';
-import { useLeaveZone } from '../zoneHome/useManualGroupsGuard';
+import { useLeaveZone } from '../zoneHome/useLeaveZone';
 import {
   type ChoiceContext,
   createEditConflictSection,

@@ -6,6 +6,7 @@ import { Screen } from '../../ui/screen/Screen';
 import type { ScreenChromeProps } from '../../ui/screen/ScreenFrame';
 import { EmptyState } from '../../ui/status/EmptyState';
 import { useZonePath } from '../common/useZonePath';
+import { UnsavedNotice } from '../syncStatus/UnsavedNotice';
 
 interface NoGroupsScreenProps extends ScreenChromeProps {
   drawing: DrawingName;
@@ -19,6 +20,7 @@ export function NoGroupsScreen({ drawing, message, ...chrome }: NoGroupsScreenPr
     chrome.hasTabBar ? router.navigate(getPath()) : router.dismissTo(getPath());
   return (
     <Screen {...chrome} bottomActions={<Button label="Go to Groups" onPress={openGroups} />}>
+      {chrome.hasTabBar && <UnsavedNotice />}
       <EmptyState drawing={drawing} title="Create a group first" message={message} />
     </Screen>
   );

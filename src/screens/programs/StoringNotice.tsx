@@ -12,12 +12,15 @@ import { useZoneSession } from '../common/storeHooks';
 /** The progress of storing scenes, timers and curves in the lights of a group, or of the zone. */
 export const StoringNotice = observer(function StoringNotice({
   groupId,
+  fallback = null,
 }: {
   groupId?: string;
+  /** Shown while no light has a scene to store. */
+  fallback?: ReactElement | null;
 }): ReactElement | null {
   const { storing, connectionState } = useZoneSession();
   const progress = storing.getProgress(groupId);
-  if (!progress) return null;
+  if (!progress) return fallback;
   const { lightCount, totalCount, durationS, canContinue } = progress;
   if (connectionState !== 'connected' || !canContinue) {
     return (

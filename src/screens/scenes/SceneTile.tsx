@@ -30,11 +30,12 @@ const SceneSavedLine = observer(function SceneSavedLine({
 }: {
   scene: Scene;
 }): ReactElement | null {
-  const { total, saved, waiting, failed } = useZoneSession().scenes.getSavedCounts(scene);
+  const { total, saved, waiting, failed, outdated } = useZoneSession().scenes.getSavedCounts(scene);
   if (total === 0) return null;
   if (failed > 0) return <StatusLine tone="danger" text={`${failed} failed`} />;
   if (saved === total) return <StatusLine icon={CircleCheck} tone="neutral" text="Saved" />;
-  return <StatusLine icon={RefreshCw} tone="warning" text={`${waiting} waiting`} />;
+  const text = waiting > 0 ? `${waiting} waiting` : `${outdated} to update`;
+  return <StatusLine icon={RefreshCw} tone="warning" text={text} />;
 });
 
 /** Recalls the scene when pressed. */

@@ -13,6 +13,7 @@ import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { NEW_RECORD_ID } from '../programs/newRecordId';
 import { NoGroupsScreen } from '../programs/NoGroupsScreen';
 import { StoringNotice } from '../programs/StoringNotice';
+import { UnsavedNotice } from '../syncStatus/UnsavedNotice';
 import { useZoneTabChrome } from '../zoneHome/useZoneTabChrome';
 import { SceneTile } from './SceneTile';
 
@@ -37,6 +38,7 @@ export const ScenesScreen = observer(function ScenesScreen(): ReactElement {
         {...chrome}
         bottomActions={<Button label="New scene" icon={Plus} onPress={openNewScene} />}
       >
+        <UnsavedNotice />
         <EmptyState drawing="scenes" title="No scenes yet" message={EXPLANATION} />
       </Screen>
     );
@@ -49,7 +51,7 @@ export const ScenesScreen = observer(function ScenesScreen(): ReactElement {
       header={
         <>
           <ConnectionBanner />
-          <StoringNotice />
+          <StoringNotice fallback={<UnsavedNotice />} />
         </>
       }
       items={scenes.list}

@@ -10,6 +10,7 @@ import {
 } from '../../ui/screen/SectionListScreen';
 import { EmptyState } from '../../ui/status/EmptyState';
 import { SummaryCard, ToneBadge } from '../../ui/status/SummaryCard';
+import { AddQueueBanner } from '../adding/AddQueueBanner';
 import { createProblemSection } from '../checkDevices/DeviceProblems';
 import { useZoneSession } from '../common/storeHooks';
 import { useNowMs } from '../common/useNowMs';
@@ -53,7 +54,7 @@ export const SyncStatusScreen = observer(function SyncStatusScreen(): ReactEleme
   const canRetry = failedIds.some((id) => sync.getProgress(id).status === 'failed');
   const openDevice = (deviceId: string): void => openScreen('devices', deviceId);
 
-  if (data.devices.size === 0) {
+  if (data.devices.size === 0 && counts.total === 0) {
     return <NoDevicesScreen screenTitle="Sync status" title={title} message={message} />;
   }
 
@@ -94,6 +95,7 @@ export const SyncStatusScreen = observer(function SyncStatusScreen(): ReactEleme
             )}
           </SummaryCard>
           {unsavedDeviceIds.length > 0 && <ConnectionBanner />}
+          <AddQueueBanner />
           <UpdateCard />
           <TakeOverNotice deviceIds={unmanagedIds} />
         </>

@@ -14,6 +14,7 @@ import { NEW_RECORD_ID } from '../programs/newRecordId';
 import { NoGroupsScreen } from '../programs/NoGroupsScreen';
 import { StoringNotice } from '../programs/StoringNotice';
 import { useProgramEdit } from '../programs/useProgramEdit';
+import { UnsavedNotice } from '../syncStatus/UnsavedNotice';
 import { ClockQuestion } from '../timeZone/ClockQuestion';
 import { OtherTimeZoneRow } from '../timeZone/TimeZoneRow';
 import { UpdateCard } from '../update/UpdateNotices';
@@ -83,6 +84,7 @@ export const TimersScreen = observer(function TimersScreen(): ReactElement {
       <Screen {...chrome} bottomActions={newTimerButton}>
         <ClockQuestion />
         <LostClockNotice />
+        <UnsavedNotice />
         <EmptyState drawing="timers" title="No timers yet" message={EXPLANATION} />
         <WorkingHoursRow position="only" />
         <ManualClockChangeNotice />
@@ -102,7 +104,7 @@ export const TimersScreen = observer(function TimersScreen(): ReactElement {
             <LostClockNotice />
             <WorkingHoursRow position="only" />
             <OtherTimeZoneRow />
-            <StoringNotice />
+            <StoringNotice fallback={<UnsavedNotice />} />
             <UpdateCard />
           </>
         }

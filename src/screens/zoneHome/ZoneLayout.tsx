@@ -9,11 +9,11 @@ import { useAppStore, useZoneSession, ZoneSessionContext } from '../common/store
 import { useKeepScreenAwake } from '../common/useKeepScreenAwake';
 import { getErrorMessage } from '../errors/errorMessages';
 import { ScreenStack } from '../shell/ScreenStack';
-import { useManualGroupsGuard } from './useManualGroupsGuard';
+import { useLeaveZoneGuard } from './useLeaveZone';
 import { useUnansweredToast } from './useUnansweredToast';
 
 const ZoneStack = observer(function ZoneStack(): ReactElement {
-  useManualGroupsGuard();
+  useLeaveZoneGuard();
   useAddFailureToast();
   useUnansweredToast();
   const { addQueue, storing } = useZoneSession();

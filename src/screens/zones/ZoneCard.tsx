@@ -36,17 +36,20 @@ export const ZoneCard = observer(function ZoneCard({
 }: ZoneCardProps): ReactElement {
   const { colors } = useTheme();
   const nowMs = useNowMs();
-  const { groupLights, attentionCount, manualGroupIds } = readZoneOverview(zone.local);
+  const { groupLights, attentionCount, hasUnsavedChanges, manualGroupIds } = readZoneOverview(
+    zone.local,
+  );
   const manualGroupCount = manualGroupIds.length;
 
   const counts = joinDetails(
     formatCount(zone.deviceCount, 'device'),
     formatCount(zone.groupCount, 'group'),
   );
-  const syncText =
+  const lastSyncText =
     zone.lastSyncedAt === null
       ? 'Not synced yet'
       : `Synced ${formatRelativeTime(zone.lastSyncedAt, nowMs)}`;
+  const syncText = hasUnsavedChanges ? 'Changes not saved in the devices' : lastSyncText;
   const attentionText =
     attentionCount > 0 && formatCount(attentionCount, 'needs attention', 'need attention');
   const manualText = manualGroupCount > 0 && `${formatCount(manualGroupCount, 'group')} in Manual`;
@@ -77,7 +80,13 @@ export const ZoneCard = observer(function ZoneCard({
         </VStack>
         <SegmentBar segmentColors={segmentColors} />
         <HStack wrap gap="xs" justify="space-between">
-          <Text variant="secondary">{syncText}</Text>
+          {hasUnsavedChanges ? (
+            <Text variant="label" color="warning">
+              {syncText}
+            </Text>
+          ) : (
+            <Text variant="secondary">{syncText}</Text>
+          )}
           {attentionText && (
             <Text variant="label" color="danger">
               {attentionText}

@@ -488,9 +488,9 @@ describe('an edit that stores scenes', () => {
 
     await act(async () => void createScene());
 
-    await user.waitForText(/Saving isn’t finished/);
+    await user.waitForText(/Changes waiting for 1 device/);
     expect(
-      screen.getByRole('button', { name: /^Office.*Saving isn’t finished/ }),
+      screen.getByRole('button', { name: /^Office.*Changes waiting for 1 device/ }),
     ).toBeOnTheScreen();
   });
 });

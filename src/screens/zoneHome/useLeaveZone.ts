@@ -1,4 +1,6 @@
-import { when } from 'mobx';
+import { router } from 'expo-router';
+import { computed, when } from 'mobx';
+import { useMemo } from 'react';
 import type { LightTarget } from '../../commissioning/live/CommandDelivery';
 import { formatCount, formatList } from '../../domain/labels';
 import type { ZoneSession } from '../../stores/ZoneSession';
@@ -40,7 +42,11 @@ function describeManualTargets(targets: (LightTarget & { name: string })[]): {
   };
 }
 
-/** Returns a function that calls `leave`, after asking if `session` has lights in Manual. */
+function countUnsavedDevices({ sync }: ZoneSession): number {
+  return sync.counts.waiting + sync.counts.failed;
+}
+
+/** Returns a function that calls `leave`, after asking if `session` has unsaved devices or lights in Manual. */
 export function useLeaveZone(): LeaveZone {
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
@@ -64,7 +70,7 @@ export function useLeaveZone(): LeaveZone {
     }
   };
 
-  return async (session, leave) => {
+  const leaveManualLights: LeaveZone = async (session, leave) => {
     const targets = listManualTargets(session);
     if (targets.length === 0) return leave();
     const shared = { ...describeManualTargets(targets), cancelLabel: 'Stay here' };
@@ -79,11 +85,31 @@ export function useLeaveZone(): LeaveZone {
     });
     if (isConfirmed) await returnToAuto(session, leave);
   };
+
+  return async (session, leave) => {
+    const unsavedCount = countUnsavedDevices(session);
+    if (unsavedCount === 0) return leaveManualLights(session, leave);
+    const isShowingDevices = await requestConfirmation({
+      title: `${formatCount(unsavedCount, 'device')} not saved yet`,
+      message:
+        'Your changes are kept on this phone, but are only sent while this zone is open. Until then, what you changed or deleted still runs as before.',
+      confirmLabel: 'Show the devices',
+      alternative: { label: 'Leave anyway', onPress: () => void leaveManualLights(session, leave) },
+      cancelLabel: 'Stay here',
+    });
+    const params = { zoneId: session.zoneId };
+    if (isShowingDevices) router.navigate({ pathname: '/zones/[zoneId]/sync', params });
+  };
 }
 
-/** Asks before the user leaves a zone whose sensors no longer switch some lights. */
-export function useManualGroupsGuard(): void {
+/** Asks before the user leaves a zone with unsaved devices, or whose sensors no longer switch some lights. */
+export function useLeaveZoneGuard(): void {
   const session = useZoneSession();
   const leaveZone = useLeaveZone();
-  useLeaveGuard(listManualTargets(session).length > 0, (leave) => void leaveZone(session, leave));
+  // Computed, so that the zone's stack does not render for each device that is saved.
+  const mustAsk = useMemo(
+    () => computed(() => countUnsavedDevices(session) + listManualTargets(session).length > 0),
+    [session],
+  );
+  useLeaveGuard(mustAsk.get(), (leave) => void leaveZone(session, leave));
 }
