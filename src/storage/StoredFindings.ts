@@ -2,6 +2,7 @@ import { compareStructural, type IObservableValue, observable, runInAction, untr
 import { z } from 'zod';
 
 import { timestampSchema } from '../domain/records/schemas';
+import { Emitter, type Unsubscribe } from '../runtime/Emitter';
 import type { Logger } from '../runtime/logger';
 import type { Clock } from '../runtime/clock';
 import type { LocalValues } from './LocalValues';
@@ -49,11 +50,17 @@ export type DeviceFindings = z.infer<typeof findingsSchema>;
 export type StoredFindingKind = keyof DeviceFindings;
 export type StoredFinding<Kind extends StoredFindingKind> = NonNullable<DeviceFindings[Kind]>;
 
+interface FindingChange {
+  id: string;
+  kind: StoredFindingKind;
+}
+
 /**
  * What this phone has found wrong with each device, and when. A node's findings are under its own
  * ID, which is its primary device's. No method throws: a finding that cannot be stored stays in memory.
  */
 export class StoredFindings {
+  private readonly changes = new Emitter<FindingChange>();
   private readonly boxes = new Map<string, IObservableValue<DeviceFindings>>();
 
   constructor(
@@ -77,11 +84,18 @@ export class StoredFindings {
     const previous = findings[kind];
     if (previous && compareStructural(previous, { ...fields, foundAt: previous.foundAt })) return;
     this.write(id, { ...findings, [kind]: { ...fields, foundAt: this.clock.getTimeMs() } });
+    this.changes.emit({ id, kind });
   }
 
   clear(id: string, kind: StoredFindingKind): void {
     const findings = untracked(() => this.get(id));
-    if (findings[kind]) this.write(id, { ...findings, [kind]: undefined });
+    if (!findings[kind]) return;
+    this.write(id, { ...findings, [kind]: undefined });
+    this.changes.emit({ id, kind });
+  }
+
+  onChange(listener: (change: FindingChange) => void): Unsubscribe {
+    return this.changes.subscribe(listener);
   }
 
   private write(id: string, findings: DeviceFindings): void {

@@ -192,12 +192,20 @@ export class DiscoveryStore {
       return;
     }
     if (this.addQueue.isInProgress(result.uuid)) return;
+    if (!this.advertisements.has(result.uuid)) this.recordReset(result.uuid);
     const previous = this.advertisements.get(result.uuid) ?? result;
     this.advertisements.set(result.uuid, {
       name: result.name ?? previous.name,
       rssi: previous.rssi + (result.rssi - previous.rssi) * RSSI_SMOOTHING,
       seenAtMs: this.scanningTimeMs.get(),
     });
+  }
+
+  /** A node of the zone that advertises as new has lost its keys. */
+  private recordReset(uuid: string): void {
+    const { document, findings } = this.context;
+    const node = [...document.data.nodes.values()].find(({ macOrUuid }) => macOrUuid === uuid);
+    if (node?.state === 'active') findings.record(node.id, 'noResponse', { cause: 'wasReset' });
   }
 
   private scheduleUpdate(): void {

@@ -38,7 +38,6 @@ export interface Comparison {
   heldSteps: SyncStep[];
   differences: SettingDifference[];
   leftovers: Leftover[];
-  wasReset: boolean;
 }
 
 /** Compares one device with its plan, and writes or reads the difference. */
@@ -88,10 +87,10 @@ export class DeviceSyncer {
       (this.hasUnseenMerge || this.expectsOtherWrites) &&
       steps.some(({ operation }) => operation === 'write');
     this.hasUnseenMerge = false;
-    const { settings, wasReset = false } = statuses.get(device.id);
+    const { settings } = statuses.get(device.id);
     const differences = listDifferences(settings, this.plans.getPlan(device));
     const leftovers = listLeftovers([...steps, ...heldSteps], settings);
-    return { steps, heldSteps, differences, leftovers, wasReset };
+    return { steps, heldSteps, differences, leftovers };
   }
 
   /** False for a disputed setting that has been read, and waits for the user's choice. */

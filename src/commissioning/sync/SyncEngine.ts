@@ -14,7 +14,7 @@ import {
 import { hasMeshErrorCode } from '../../mesh/errors';
 import { waitFor } from '../../runtime/clock';
 import type { Unsubscribe } from '../../runtime/Emitter';
-import { recordNoResponse } from '../health/noResponse';
+import { isKnownReset, recordNoResponse } from '../health/noResponse';
 import type { ZoneContext } from '../zoneContext';
 import { DeviceSyncer, type SettingFilter } from './DeviceSyncer';
 import { findFailureCause } from './failureCause';
@@ -95,6 +95,10 @@ export class SyncEngine {
         if (state === 'connected') this.retry();
         this.refreshQueue.scheduleBatch();
       }),
+      context.findings.onChange(({ id, kind }) => {
+        if (kind !== 'noResponse') return;
+        for (const device of listNodeDevices(document.data, id)) refreshLater(device.id);
+      }),
       transport.onMessage(({ src }) => {
         const deviceId = document.findDeviceByAddress(src)?.id;
         const wasUnresponsive =
@@ -155,16 +159,6 @@ export class SyncEngine {
       markUnknown(states, subjects, options),
     );
     this.refreshQueue.add(deviceId);
-  }
-
-  /** Stores whether the node is known to have lost its keys. None of its devices is saved meanwhile. */
-  recordReset(nodeId: string, wasReset: boolean): void {
-    const { document, statuses } = this.context;
-    const deviceIds = listNodeDevices(document.data, nodeId)
-      .map(({ id }) => id)
-      .filter((id) => (statuses.get(id).wasReset ?? false) !== wasReset);
-    statuses.updateAll(deviceIds, { wasReset });
-    for (const id of deviceIds) this.refreshQueue.add(id);
   }
 
   /** Resolves to the resume function once nothing is being sent to the devices. */
@@ -296,6 +290,7 @@ export class SyncEngine {
       deviceId,
       createSyncProgress(comparison, {
         isRunning: this.scheduler.isRunning(deviceId),
+        wasReset: isKnownReset(this.context, device),
         isBatteryPowered: isBatteryPowered(device),
         cause: this.scheduler.getFailureCause(deviceId),
       }),

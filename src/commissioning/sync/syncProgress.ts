@@ -106,10 +106,15 @@ function getUnsyncedStatus({ node, kinetic }: Device, hasReceiver: boolean): Syn
 }
 
 export function createSyncProgress(
-  { steps, heldSteps, differences, leftovers, wasReset }: Comparison,
-  device: { isRunning: boolean; isBatteryPowered: boolean; cause: SyncFailureCause | null },
+  { steps, heldSteps, differences, leftovers }: Comparison,
+  device: {
+    wasReset: boolean;
+    isRunning: boolean;
+    isBatteryPowered: boolean;
+    cause: SyncFailureCause | null;
+  },
 ): SyncProgress {
-  if (wasReset) return { ...UNCHECKED_PROGRESS, status: 'wasReset' };
+  if (device.wasReset) return { ...UNCHECKED_PROGRESS, status: 'wasReset' };
   const state = { ...UNCHECKED_PROGRESS, pendingSteps: steps, heldSteps, differences, leftovers };
   if (steps.length === 0) return { ...state, status: heldSteps.length > 0 ? 'outdated' : 'saved' };
 

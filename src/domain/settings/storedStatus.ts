@@ -40,8 +40,6 @@ export const storedStatusSchema = z.object({
   batteryPct: levelSchema.nullable(),
   bridgeInfo: bridgeInfoSchema.nullable(),
   settings: z.array(settingStateSchema),
-  /** The node was seen unprovisioned. Set it through `SyncEngine.recordReset`. */
-  wasReset: z.boolean().optional(),
   /** An earlier release planned `settings`. They stay until the user starts the device's update. */
   hasLegacySettings: z.boolean().optional(),
   /** Subscriptions and publications from another tool's database, which this app leaves alone. */

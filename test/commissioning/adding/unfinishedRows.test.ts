@@ -1,4 +1,3 @@
-import { countSavedMembers } from '../../../src/commissioning/sync/savedCounts';
 import type { ZoneSession } from '../../../src/stores/ZoneSession';
 import { createCommissionedGroup } from '../../support/commissionedGroup';
 
@@ -14,8 +13,7 @@ async function createOffice() {
     nodes,
     groupId,
     startAdding: () => addQueue.add(candidates, { groupId }),
-    countMembers: ({ sync, live }: ZoneSession = phone.session) =>
-      countSavedMembers(sync, live.getIndex(), groupId),
+    countMembers: ({ groups }: ZoneSession = phone.session) => groups.getSavedCounts(groupId),
     async waitForQueue(session = phone.session) {
       await site.clock.waitUntil(() => !session.addQueue.isRunning);
       await site.clock.advanceTime(3000);

@@ -1,6 +1,5 @@
 import { autorun } from 'mobx';
 
-import { countSavedMembers } from '../../../src/commissioning/sync/savedCounts';
 import { getRecord } from '../../../src/domain/records/selectors';
 import type { NodeKind } from '../../fakes/mesh/nodeKinds';
 import { createCommissionedGroup } from '../../support/commissionedGroup';
@@ -12,7 +11,7 @@ async function createOffice(kinds: NodeKind[] = ['fixture', 'fixture']) {
   return {
     ...office,
     session,
-    countMembers: () => countSavedMembers(session.sync, session.live.getIndex(), groupId),
+    countMembers: () => session.groups.getSavedCounts(groupId),
     async editOffline(edit: () => void) {
       phone.fakeTransport.setBluetoothState('off');
       edit();
@@ -118,22 +117,61 @@ test('a sleeping sensor counts in its former group until it has its new address'
   expect(office.countMembers()).toMatchObject({ total: 2, saved: 1, waiting: 1 });
 });
 
-test('a fixture that is known to be reset is saved in no count', async () => {
-  const { site, session, deviceIds, countMembers, createScene } = await createOffice();
-  const scene = await createScene();
+describe('a fixture that was reset', () => {
+  async function resetFixture() {
+    const office = await createOffice();
+    const scene = await office.createScene();
+    office.nodes[1].factoryReset();
+    const checkZone = async () => {
+      await office.site.clock.resolvePromise(office.session.deviceCheck.checkZone());
+      await office.site.clock.advanceTime(1000);
+    };
+    return { ...office, scene, checkZone };
+  }
 
-  session.sync.recordReset(deviceIds[1], true);
-  await site.clock.advanceTime(1000);
+  it('is saved in no count after a check', async () => {
+    const { session, scene, countMembers, checkZone } = await resetFixture();
 
-  const counts = [session.sync.counts, countMembers(), session.scenes.getSavedCounts(scene)];
-  expect(counts).toMatchObject(Array(3).fill({ total: 2, saved: 1, failed: 1 }));
+    await checkZone();
+
+    const counts = [session.sync.counts, countMembers(), session.scenes.getSavedCounts(scene)];
+    expect(counts).toMatchObject(Array(3).fill({ total: 2, saved: 1, failed: 1 }));
+  });
+
+  it('counts as failed once Discover has listed it', async () => {
+    const { site, session } = await resetFixture();
+
+    session.discovery.start();
+    await site.clock.advanceTime(3000);
+
+    expect(session.sync.counts).toMatchObject({ saved: 1, failed: 1 });
+  });
+
+  it('still counts as failed after a restart', async () => {
+    const { site, phone, session, checkZone } = await resetFixture();
+    await checkZone();
+
+    const { sync } = phone.restart().app.openZone(session.zoneId);
+    await site.clock.advanceTime(1000);
+
+    expect(sync.counts).toMatchObject({ saved: 1, failed: 1 });
+  });
+
+  it('counts as saved once it has been added again', async () => {
+    const { site, phone, session, nodes, checkZone } = await resetFixture();
+    await checkZone();
+
+    await site.addDevices(phone, [nodes[1]]);
+
+    expect(session.sync.counts).toMatchObject({ total: 2, saved: 2 });
+  });
 });
 
 test('an observed count is computed at most five times in a second of sync steps', async () => {
   const office = await createOffice(Array<NodeKind>(8).fill('fixture'));
   const { site, session, groupId } = office;
   session.groups.updateSensorSettings(groupId, { occupancyTimeoutS: 300, turnOnLevel: 70 });
-  const countMembers = jest.fn(office.countMembers);
+  const countMembers = jest.fn(() => session.sync.countDevices(office.deviceIds));
   const stopObserving = autorun(countMembers);
   countMembers.mockClear();
 
