@@ -25,6 +25,7 @@ import {
 import { deleteRecord } from '../domain/records/references';
 import type { Device, Group, RoomType, SensorSettings } from '../domain/records/schemas';
 import { findPrimaryGroup } from '../domain/records/selectors';
+import type { ZoneData } from '../domain/records/zoneData';
 import { createUuid } from '../runtime/random';
 import type { ZoneDocument } from '../storage/ZoneDocument';
 import { readZoneOverview } from './zoneOverview';
@@ -135,6 +136,11 @@ export class GroupStore {
 
   changeMembers(groupId: string, members: { addedIds: string[]; removedIds: string[] }): void {
     this.document.commit(changeGroupMembers(this.document.data, groupId, members));
+  }
+
+  /** The zone as `changeMembers` would leave it. */
+  previewMembers(groupId: string, members: { addedIds: string[]; removedIds: string[] }): ZoneData {
+    return this.document.previewEdit(changeGroupMembers(this.document.data, groupId, members));
   }
 
   updateSensorSettings(groupId: string, settings: Partial<SensorSettings>): void {

@@ -15,6 +15,7 @@ async function selectCorridor(app: AppDriver): Promise<void> {
 async function removeCorridor(app: AppDriver): Promise<void> {
   await selectCorridor(app);
   await app.press(/^Remove \d+ devices/);
+  await app.page.getByRole('progressbar', { name: 'Devices removed' }).waitFor();
 }
 
 async function removeCorridorAndWait(app: AppDriver): Promise<void> {
@@ -66,6 +67,7 @@ defineCases('removal', {
       await app.press('Force remove');
       await app.waitForText('without being reset');
       await app.press('Force remove');
+      await app.waitForText('Removed “');
       await app.simulate(restoreAllPower);
       await app.advanceTime(PROBE_WAIT_MS);
     },
@@ -75,7 +77,9 @@ defineCases('removal', {
     path: 'discover?replaceDeviceId={Corridor Light 4}',
     act: async (app) => {
       await app.press(/^Fixture, /, /^Replace with/, 'Replace');
+      await app.waitForText('Adding devices');
       await app.advanceTime(60_000);
+      await app.waitForText('Device replaced');
       await app.press('Done');
       await app.simulate(restoreAllPower);
       await app.advanceTime(PROBE_WAIT_MS);

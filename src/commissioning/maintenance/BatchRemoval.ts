@@ -23,7 +23,8 @@ const RING_TIMEOUT_MS = 1500;
 export class BatchRemoval {
   private readonly devicesBox = observable.box<Device[]>([], { deep: false });
   private readonly forcedIds = observable.set<string>();
-  private readonly abortController = observable.box<AbortController | null>(null, { deep: false });
+  private readonly status = observable.box<'idle' | 'running' | 'stopping'>('idle');
+  private abortController: AbortController | undefined;
 
   constructor(
     private readonly context: ZoneContext,
@@ -36,7 +37,11 @@ export class BatchRemoval {
   }
 
   get isRunning(): boolean {
-    return this.abortController.get() !== null;
+    return this.status.get() !== 'idle';
+  }
+
+  get isStopping(): boolean {
+    return this.status.get() === 'stopping';
   }
 
   /** The devices that are still in the zone. */
@@ -69,7 +74,8 @@ export class BatchRemoval {
 
   /** A reset that has been sent is awaited. */
   stop(): void {
-    this.abortController.get()?.abort();
+    this.abortController?.abort();
+    if (this.isRunning) runInAction(() => this.status.set('stopping'));
   }
 
   forceRemoveRemaining(): void {
@@ -95,14 +101,14 @@ export class BatchRemoval {
    * the farthest to the nearest.
    */
   private async run(kineticSwitches: Device[]): Promise<void> {
-    const abortController = new AbortController();
-    const { signal } = abortController;
+    this.abortController = new AbortController();
+    const { signal } = this.abortController;
     const removeDevice = async ({ id }: Device): Promise<void> => {
       if (!signal.aborted && this.context.document.data.devices.has(id))
         await this.removal.remove(id);
     };
     this.keepRemaining();
-    runInAction(() => this.abortController.set(abortController));
+    runInAction(() => this.status.set('running'));
     try {
       for (const device of kineticSwitches) await removeDevice(device);
       const primaries = this.listRemainingPrimaries();
@@ -114,8 +120,8 @@ export class BatchRemoval {
       // A node that lost its relay can become the proxy, now that the previous proxy is gone.
       await forEachConcurrently(farthestFirst, CONCURRENT_REQUEST_COUNT, removeDevice);
     } finally {
-      abortController.abort();
-      runInAction(() => this.abortController.set(null));
+      this.abortController.abort();
+      runInAction(() => this.status.set('idle'));
     }
   }
 

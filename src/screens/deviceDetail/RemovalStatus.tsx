@@ -24,7 +24,7 @@ function describeFailure(
   const forceAdvice = 'Force remove is for a device that is broken or gone.';
   if (state === 'notConnected') {
     return {
-      title: 'The app wasn’t connected to the lights',
+      title: 'The app wasn’t connected',
       message: `The device hasn’t been removed. Stand near a powered light, then retry. ${forceAdvice}`,
     };
   }

@@ -88,13 +88,18 @@ const GroupMembers = observer(function GroupMembers({ group }: { group: Group })
   };
   const addedIds = [...edits.keys()].filter((id) => edits.get(id));
   const removedIds = [...edits.keys()].filter((id) => !edits.get(id));
-  const saveMembers = async (): Promise<void> => {
+  const confirmMoves = async (): Promise<boolean> => {
     const moved = addedIds
       .flatMap((id) => data.devices.get(id) ?? [])
       .filter((device) => isMovedByJoining(data, device, group.id));
-    if (moved.length > 0 && !(await requestConfirmation(describeMoves(data, moved, group)))) return;
-    if (await runAction(() => groups.changeMembers(group.id, { addedIds, removedIds })))
-      leaveScreen();
+    if (moved.length === 0) return true;
+    const after = groups.previewMembers(group.id, { addedIds, removedIds });
+    return requestConfirmation(describeMoves(data, after, moved, group));
+  };
+  const saveMembers = async (): Promise<void> => {
+    if (!(await confirmMoves())) return;
+    groups.changeMembers(group.id, { addedIds, removedIds });
+    leaveScreen();
   };
 
   const renderRow = (device: Device, position: RowPosition): ReactElement => {
@@ -172,7 +177,11 @@ const GroupMembers = observer(function GroupMembers({ group }: { group: Group })
         )
       }
       bottomActions={
-        <Button label="Save" isDisabled={edits.size === 0} onPress={() => void saveMembers()} />
+        <Button
+          label="Save"
+          isDisabled={edits.size === 0}
+          onPress={() => void runAction(saveMembers)}
+        />
       }
     />
   );

@@ -12,31 +12,33 @@ export function isMovedByJoining(data: ZoneData, device: Device, groupId: string
   return !isLight(device) && !device.groupIds.includes(groupId) && !!findPrimaryGroup(data, device);
 }
 
-/** What moving sensors and switches from their groups into `group` changes. */
+/** What moving sensors and switches from their groups into `group` changes, from `data` to `after`. */
 export function describeMoves(
   data: ZoneData,
+  after: ZoneData,
   devices: Device[],
   group: Group,
 ): ConfirmationOptions {
   const leftGroups = new Set(devices.flatMap((device) => listDeviceGroups(data, device)));
   const leftNames = formatList([...leftGroups].map(({ name }) => name));
-  const followsMove = devices.flatMap((device) =>
-    listSwitchBindings(data, device).map(({ targetId }) => device.groupIds.includes(targetId)),
-  );
-  const followingCount = followsMove.filter(Boolean).length;
-  const stayingCount = followsMove.length - followingCount;
+  const bindings = devices.flatMap((device) => listSwitchBindings(data, device));
+  const targetIds = bindings.flatMap(({ id }) => after.bindings.get(id)?.targetId ?? []);
+  const followingCount = targetIds.filter((id) => id === group.id).length;
+  const stayingCount = targetIds.length - followingCount;
+  const clearedCount = bindings.length - targetIds.length;
   const names = formatList(devices.map(({ name }) => `“${name}”`));
-  const sentences = [
+  const paragraphs = [
     `A sensor or switch works in one group, so ${names} will leave ${leftNames}.`,
-    followingCount > 0 &&
-      `${formatCount(followingCount, 'button')} will control ${group.name} instead.`,
+    followingCount > 0 && `${formatCount(followingCount, 'button')} will control ${group.name}.`,
     stayingCount > 0 &&
-      `${formatCount(stayingCount, 'button')} set to a scene or to other lights will stay so.`,
+      `${formatCount(stayingCount, 'button')} will keep the same scene or lights.`,
+    clearedCount > 0 &&
+      `${formatCount(clearedCount, 'button')} that would stop the sensors’ timeout will be cleared.`,
     describeLostCalibrations(data, devices),
   ];
   return {
     title: `Move ${devices.length === 1 ? names : formatCount(devices.length, 'device')} to ${group.name}?`,
-    message: sentences.filter(Boolean).join(' '),
+    message: paragraphs.filter(Boolean).join('\n\n'),
     confirmLabel: 'Move',
   };
 }

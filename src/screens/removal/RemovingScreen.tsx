@@ -53,9 +53,12 @@ function describeProgress(batch: BatchRemoval): { title: string; message: string
     return { title: 'Resetting the devices', message: 'Stay near them. The screen stays on.' };
   }
   if (remainingCount > 0) {
+    const hasSilent = batch.devices.some(({ id }) => batch.getState(id) === 'unconfirmed');
     return {
       title: `${formatCount(remainingCount, 'device')} not removed`,
-      message: 'Retry, or force remove those that are broken or gone.',
+      message: hasSilent
+        ? 'Retry, or force remove those that are broken or gone.'
+        : 'The reason shows below.',
     };
   }
   const forcedCount = batch.devices.filter(({ id }) => batch.getState(id) === 'forced').length;
@@ -63,7 +66,7 @@ function describeProgress(batch: BatchRemoval): { title: string; message: string
     title: batch.devices.length === 1 ? 'Removed' : `All ${batch.devices.length} are removed`,
     message:
       forcedCount > 0
-        ? `${formatCount(forcedCount, 'device wasn’t', 'devices weren’t')} reset, and will come back on answering.`
+        ? `${formatCount(forcedCount, 'device wasn’t', 'devices weren’t')} reset. One that answers later comes back.`
         : 'Each can now be added to any zone.',
   };
 }
@@ -109,7 +112,14 @@ const RemovalActions = observer(function RemovalActions(): ReactElement {
   const requestConfirmation = useConfirmation();
   const { runAction } = useAction();
   if (batchRemoval.isRunning) {
-    return <Button label="Stop" variant="secondary" onPress={() => batchRemoval.stop()} />;
+    return (
+      <Button
+        label="Stop"
+        variant="secondary"
+        isBusy={batchRemoval.isStopping}
+        onPress={() => batchRemoval.stop()}
+      />
+    );
   }
   const { remainingDevices } = batchRemoval;
   if (remainingDevices.length === 0) return <Button label="Done" onPress={navigateBack} />;
@@ -167,7 +177,7 @@ export const RemovingScreen = observer(function RemovingScreen(): ReactElement {
   }
   return (
     <ListScreen
-      title={isRunning ? 'Removing devices' : 'Removal finished'}
+      title="Remove devices"
       header={
         <>
           {connectionState === 'disconnected' && <ConnectionBanner />}

@@ -31,11 +31,21 @@ describe('Members', () => {
 
     for (const name of [/^Door/, 'Save']) await user.press(name);
     expect(
-      screen.getByText(/“Door” will leave Office. 4 buttons will control Kitchen/),
+      screen.getByText(/“Door” will leave Office.\s+4 buttons will control Kitchen/),
     ).toBeOnTheScreen();
     await user.press('Move');
 
     expect(session.data.devices.get(doorId)?.groupIds).toEqual([kitchenId]);
+  });
+
+  it('says that a move to a room with sensors clears the default dim buttons', async () => {
+    const { site, phone, openRoute } = await createOffice();
+    const kitchenId = await site.commissionGroup(phone, 'Kitchen', [site.mesh.addNode('fixture')]);
+    const user = await openRoute(`groups/${kitchenId}/members`);
+
+    for (const name of [/^Door/, 'Save']) await user.press(name);
+
+    expect(screen.getByText(/2 buttons that would stop the sensors’ timeout/)).toBeOnTheScreen();
   });
 
   it('selects only the lights of other rooms with "Select all"', async () => {
