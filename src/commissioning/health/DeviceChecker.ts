@@ -13,7 +13,7 @@ import { isScheduled } from '../time/scheduledLights';
 import { checkLightClock } from '../time/setClocks';
 import type { ZoneContext } from '../zoneContext';
 import { recordNoResponse } from './noResponse';
-import { hasLostScheduleEntry, isInQuickCheck } from './quickCheck';
+import { hasLostScheduleEntry, isClockInQuickCheck, isInQuickCheck } from './quickCheck';
 
 /** Together as many transmissions as one request, so that dead devices do not delay the others. */
 const FIRST_READ_TIMEOUT_MS = 3000;
@@ -58,7 +58,8 @@ export class DeviceChecker {
 
   async runQuickCheck(device: Device): Promise<CheckResult> {
     const { sync } = this.engines;
-    const { ignoresCommands, checkIncomplete } = this.context.findings.get(device.id);
+    const { findings, zoneClock } = this.context;
+    const { ignoresCommands, checkIncomplete } = findings.get(device.id);
     if (ignoresCommands || checkIncomplete) return 'suspect';
     try {
       const differences = await sync.readBack(device.id, this.signal, (setting, plan) =>
@@ -66,9 +67,12 @@ export class DeviceChecker {
       );
       const link = this.createLink(device);
       if (differences.length > 0 || (await hasLostScheduleEntry(link))) return 'suspect';
-      await this.readClockAndDetails(link);
+      const plan = sync.getPlan(device.id);
+      await readDetails(link);
+      if (isClockInQuickCheck(this.context, plan) || zoneClock.hasLostClock(device))
+        await this.readClock(link);
       // `LiveState` tells from the replies whether the light is stuck on.
-      if (sync.getPlan(device.id)?.holdLevels && !(await this.readState(device))) return 'suspect';
+      if (plan?.holdLevels && !(await this.readState(device))) return 'suspect';
       return 'passed';
     } catch (error) {
       if (!hasMeshErrorCode(error, 'timeout')) throw error;
@@ -88,7 +92,9 @@ export class DeviceChecker {
       findings.record(device.id, 'checkIncomplete', {});
     }
     if (!isBatteryPowered(device)) await this.readState(device);
-    await isAnswered(this.readClockAndDetails(this.createLink(device)));
+    const link = this.createLink(device);
+    await isAnswered(readDetails(link));
+    await isAnswered(this.readClock(link));
   }
 
   private createLink(device: Device, timeoutMs?: number): DeviceLink {
@@ -99,8 +105,7 @@ export class DeviceChecker {
     return this.engines.reader.readDevice(device, { signal: this.signal });
   }
 
-  private async readClockAndDetails(link: DeviceLink): Promise<void> {
-    await readDetails(link);
+  private async readClock(link: DeviceLink): Promise<void> {
     if (isScheduled(this.context, link.device)) await checkLightClock(link);
   }
 

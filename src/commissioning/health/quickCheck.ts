@@ -6,10 +6,11 @@ import { getLastKnownSettings } from '../../domain/settings/settingState';
 import { ModelId } from '../../mesh/models';
 import type { DeviceLink } from '../clients/deviceLink';
 import { schedulerClient } from '../clients/schedulerClient';
+import { canReadEveryClock } from '../time/correctClocks';
 import type { ZoneContext } from '../zoneContext';
 
 /** Modelled, through one proxy at 10% loss. */
-const FULL_CHECK_S_PER_SETTING = 0.1;
+const FULL_CHECK_S_PER_SETTING = 0.07;
 
 /**
  * Whether the quick check reads `setting`. The standard has no checksum of a configuration, so it
@@ -30,6 +31,15 @@ export function isInQuickCheck(setting: Setting, device: Device, plan: DevicePla
     default:
       return false;
   }
+}
+
+/** A large zone has only its Time publishers read: the other lights take their time from those. */
+export function isClockInQuickCheck(
+  { document }: ZoneContext,
+  plan: DevicePlan | undefined,
+): boolean {
+  if (canReadEveryClock(document.data)) return true;
+  return plan?.list('publication').some(({ modelId }) => modelId === ModelId.timeServer) ?? false;
 }
 
 /** One read, in place of one for each entry. Telink firmware also lists cleared entries. */

@@ -5,7 +5,6 @@ import { listOwnLights } from '../../domain/planning/lightProfiles';
 import type { Device, Group } from '../../domain/records/schemas';
 import { listNodeDevices } from '../../domain/records/selectors';
 import { hasMeshErrorCode } from '../../mesh/errors';
-import type { MeshTime } from '../../mesh/tables/sceneAndTime';
 import { type CancelTimer, yieldToEventLoop } from '../../runtime/clock';
 import { forEachConcurrently } from '../../runtime/concurrency';
 import type { Unsubscribe } from '../../runtime/Emitter';
@@ -14,23 +13,25 @@ import { schedulerClient } from '../clients/schedulerClient';
 import type { LiveState } from '../live/LiveState';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { ZoneContext } from '../zoneContext';
+import { correctClocks } from './correctClocks';
 import { isScheduled } from './scheduledLights';
 import { setClocks } from './setClocks';
-import { createGroupRequester, createTimeGet, getReplyTime } from './timeRequests';
-import type { TimeReference } from './ZoneClock';
+import { createGroupRequester } from './timeRequests';
 
 /** Lets the first status refresh run first, and skips connections that end at once. */
 const START_DELAY_MS = 2000;
-const CONCURRENT_REARM_LIMIT = 4;
-/** A smaller error is drift, which waits for the `refresh` round. */
-const MAX_DRIFT_MS = 60_000;
+const CONCURRENT_REARM_LIMIT = 8;
+/** `correct` has few requests for each group, so it needs several groups to saturate the proxy. */
+const CONCURRENT_GROUP_LIMITS = { correct: 3, refresh: 1 };
+/** The nodes whose clocks have been corrected, and whose entries are not written again yet. */
+const UNARMED_KEY = 'unarmedNodeIds';
 
-/** `correct` sets only the groups with a lost or wrong clock, and `refresh` then sets the others. */
-type Round = 'correct' | 'refresh';
+type Round = keyof typeof CONCURRENT_GROUP_LIMITS;
 
 /**
- * On every connection, checks and sets the clock of each light that has scheduler entries. It goes
- * group by group, since the replies to one all-nodes message would overflow the proxy.
+ * On every connection, sets the clock of each light that has scheduler entries: first the lost and
+ * wrong ones (`correct`), then all, with the next daylight saving change (`refresh`). It goes group
+ * by group, since the replies to one all-nodes message would overflow the proxy.
  */
 export class ClockSynchronizer {
   private readonly cleanups: Unsubscribe[];
@@ -77,24 +78,45 @@ export class ClockSynchronizer {
     this.abortController.abort();
   }
 
-  /** A round starts after the group that it last finished, so that short visits reach every group. */
   private async runRounds(signal: AbortSignal): Promise<void> {
+    const { context } = this;
+    const silentIds = new Set<string>();
+    await this.runRound('correct', signal, async (_, lights) => {
+      const silentLights = await correctClocks(context, lights, {
+        signal,
+        onWrongClocks: (wrongLights) => this.markUnarmed(wrongLights),
+      });
+      for (const { id } of silentLights) silentIds.add(id);
+    });
+    await this.rearmNodes(silentIds, signal);
+    await this.runRound('refresh', signal, async ({ groupAddress }, members) => {
+      const reference = await context.zoneClock.getReference();
+      if (!reference?.isPhoneTime) return;
+      const lights = members.filter(({ id }) => !silentIds.has(id));
+      const request = createGroupRequester(context, { groupAddress, members }, signal);
+      await setClocks(context, reference, lights, request);
+    });
+  }
+
+  /** A round starts after the group that it last finished, so that short visits reach every group. */
+  private async runRound(
+    round: Round,
+    signal: AbortSignal,
+    processGroup: (group: Group, lights: Device[]) => Promise<void>,
+  ): Promise<void> {
     const { document, clock } = this.context;
-    const finishedGroupIds = new Set<string>();
-    for (const round of ['correct', 'refresh'] as const) {
-      const cursorKey = `clockCursor/${round}`;
-      const groups = [...document.data.groups.values()];
-      const lastGroupId = document.local.get(cursorKey, z.string());
-      const startIndex = groups.findIndex(({ id }) => id === lastGroupId) + 1;
-      for (const group of [...groups.slice(startIndex), ...groups.slice(0, startIndex)]) {
-        await yieldToEventLoop(clock);
-        if (signal.aborted) return;
-        const members = finishedGroupIds.has(group.id) ? [] : this.listScheduledLights(group);
-        if (members.length === 0) continue;
-        if (await this.checkGroup(round, group, members, signal)) finishedGroupIds.add(group.id);
-        if (!signal.aborted) document.local.set(cursorKey, group.id);
-      }
-    }
+    const cursorKey = `clockCursor/${round}`;
+    const groups = [...document.data.groups.values()];
+    const lastGroupId = document.local.get(cursorKey, z.string());
+    const startIndex = groups.findIndex(({ id }) => id === lastGroupId) + 1;
+    const orderedGroups = [...groups.slice(startIndex), ...groups.slice(0, startIndex)];
+    await forEachConcurrently(orderedGroups, CONCURRENT_GROUP_LIMITS[round], async (group) => {
+      await yieldToEventLoop(clock);
+      const lights = signal.aborted ? [] : this.listScheduledLights(group);
+      if (lights.length === 0) return;
+      await processGroup(group, lights);
+      if (!signal.aborted) document.local.set(cursorKey, group.id);
+    });
   }
 
   private listScheduledLights({ id }: Group): Device[] {
@@ -103,65 +125,48 @@ export class ClockSynchronizer {
     );
   }
 
-  /** Returns whether it has set the whole group to the phone's time. */
-  private async checkGroup(
-    round: Round,
-    { groupAddress }: Group,
-    members: Device[],
-    signal: AbortSignal,
-  ): Promise<boolean> {
-    const { context } = this;
-    const request = createGroupRequester(context, { groupAddress, members }, signal);
-    const times = new Map<Device, MeshTime | null>();
-    for (const [light, reply] of await request(members, createTimeGet)) {
-      const time = getReplyTime(reply) ?? null;
-      times.set(light, time);
-      context.zoneClock.recordTime(light, time);
-    }
-    const reference = await context.zoneClock.getReference();
-    if (!reference) return false;
-    const wrongLights = [...times].flatMap(([light, time]) =>
-      needsCorrection(time, reference) ? light : [],
-    );
-    if (round === 'correct' && wrongLights.length === 0) return false;
-
-    await setClocks(
-      context,
-      reference,
-      reference.isPhoneTime ? [...times.keys()] : wrongLights,
-      request,
-    );
-    // The outputs of a node share its clock, whichever group they are in.
-    const outputs = [...new Set(wrongLights.map(({ nodeId }) => nodeId))]
-      .flatMap((nodeId) => listNodeDevices(context.document.data, nodeId))
-      .filter((output) => isScheduled(context, output));
-    await forEachConcurrently(outputs, CONCURRENT_REARM_LIMIT, (output) =>
-      this.rearmLight(output, signal),
-    );
-    return reference.isPhoneTime;
+  private listUnarmedNodeIds(): string[] {
+    return this.context.document.local.get(UNARMED_KEY, z.array(z.string())) ?? [];
   }
 
-  /** Some firmware arms an entry only when it is written, so each is written again, another phone's too. */
-  private async rearmLight(device: Device, signal: AbortSignal): Promise<void> {
+  private markUnarmed(lights: Device[]): void {
+    const nodeIds = new Set([...this.listUnarmedNodeIds(), ...lights.map(({ nodeId }) => nodeId)]);
+    this.context.document.local.set(UNARMED_KEY, [...nodeIds]);
+  }
+
+  /** A node that does not answer stays unarmed, for the next connection. */
+  private async rearmNodes(silentIds: ReadonlySet<string>, signal: AbortSignal): Promise<void> {
+    const { document } = this.context;
+    await forEachConcurrently(this.listUnarmedNodeIds(), CONCURRENT_REARM_LIMIT, async (nodeId) => {
+      // The outputs of a node share its clock, whichever group they are in.
+      const outputs = listNodeDevices(document.data, nodeId).filter((output) =>
+        isScheduled(this.context, output),
+      );
+      for (const output of outputs) {
+        if (signal.aborted || silentIds.has(output.id)) return;
+        if (!(await this.rearmLight(output, signal))) return;
+      }
+      const otherIds = this.listUnarmedNodeIds().filter((id) => id !== nodeId);
+      document.local.set(UNARMED_KEY, otherIds);
+    });
+  }
+
+  /**
+   * Some firmware arms an entry only when it is written, so each is written again, another phone's too.
+   * Resolves to false on a timeout.
+   */
+  private async rearmLight(device: Device, signal: AbortSignal): Promise<boolean> {
     const link = createDeviceLink(this.context, device, { signal });
     const resumeSync = await this.sync.pauseDevices([device.id]);
     try {
       for (const entry of await schedulerClient.getEntries(link))
         await schedulerClient.setEntry(link, entry);
+      return true;
     } catch (error) {
       if (!hasMeshErrorCode(error, 'timeout')) throw error;
+      return false;
     } finally {
       resumeSync();
     }
   }
-}
-
-/** While the phone's time is in doubt, only a lost clock is set. */
-function needsCorrection(time: MeshTime | null, reference: TimeReference): boolean {
-  if (time === null) return true;
-  const nowMs = reference.getTimeMs();
-  const isWrong =
-    Math.abs(time.timeMs - nowMs) > MAX_DRIFT_MS ||
-    time.utcOffsetMinutes !== reference.timeZone.getUtcOffsetMinutes(nowMs);
-  return isWrong && reference.isPhoneTime;
 }

@@ -29,6 +29,7 @@ export class ZoneClock {
   private readonly originsByNode = observable.map<string, number | null>();
   /** The nodes that were found without a time, and have one again. */
   private readonly restoredIds = observable.set<string>();
+  private readonly hasSkippedReads = observable.box(false);
   private readonly isSampled = observable.box(false);
   private readonly isPhoneTimeConfirmed = observable.box(false);
   private readonly unsubscribe: Unsubscribe;
@@ -80,6 +81,11 @@ export class ZoneClock {
     return [...this.restoredIds];
   }
 
+  /** Whether clocks were set without a read, so that `restoredNodeIds` may lack some. */
+  get hasUnreadClocks(): boolean {
+    return this.hasSkippedReads.get();
+  }
+
   hasLostClock(device: Device): boolean {
     const { clockLost } = this.context.findings.get(device.nodeId);
     return clockLost !== undefined && isScheduled(this.context, device);
@@ -121,8 +127,15 @@ export class ZoneClock {
     });
   }
 
+  recordUnreadClocks(): void {
+    runInAction(() => this.hasSkippedReads.set(true));
+  }
+
   dismissRestoredClocks(): void {
-    runInAction(() => this.restoredIds.clear());
+    runInAction(() => {
+      this.restoredIds.clear();
+      this.hasSkippedReads.set(false);
+    });
   }
 
   /** Holds until the connection ends. */

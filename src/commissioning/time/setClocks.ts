@@ -30,10 +30,21 @@ export async function setClocks(
 ): Promise<Device[]> {
   const candidates = lights.filter(({ node }) => !getFirmwareProfile(node).appliesZoneChangeAtOnce);
   const earlyLights = await scheduleOffsetChange(reference, candidates, request);
-  const replies = await request(lights, () => createTimeSet(reference));
+  const confirmedLights = await setTime(context, reference, lights, request);
   for (const light of earlyLights) {
     recordObservation(createDeviceLink(context, light), { appliesZoneChangeAtOnce: true });
   }
+  return confirmedLights;
+}
+
+/** Sets the time and the present offset alone. Returns the lights that confirmed that offset. */
+export async function setTime(
+  context: ZoneContext,
+  reference: TimeReference,
+  lights: Device[],
+  request: TimeRequester,
+): Promise<Device[]> {
+  const replies = await request(lights, () => createTimeSet(reference));
   const confirmedLights = lights.filter((light) => {
     const time = getReplyTime(replies.get(light));
     return time && time.utcOffsetMinutes === reference.timeZone.getUtcOffsetMinutes(time.timeMs);

@@ -9,7 +9,8 @@ import type { ZoneContext } from '../zoneContext';
 
 /** Replies to a group request come within 500 ms, plus the hops. */
 const GROUP_REPLY_WINDOW_MS = 1000;
-const UNICAST_TIMEOUT_MS = 4000;
+/** One request each. A retransmitted Time Set sets the clock late, so the first ones are short. */
+const UNICAST_TIMEOUTS_MS = [1000, 1000, 1000, 1000, 2000];
 const CONCURRENT_REQUEST_LIMIT = 4;
 
 type TimeMessage = Message<'TIME_GET' | 'TIME_SET' | 'TIME_ZONE_SET'>;
@@ -39,15 +40,37 @@ export function createLinkRequester({ request }: DeviceLink): TimeRequester {
   };
 }
 
+/** Omits the lights that time out. */
+export function createUnicastRequester(
+  { transport }: ZoneContext,
+  signal: AbortSignal,
+): TimeRequester {
+  return async (lights, createMessage) => {
+    const replies: Replies = new Map();
+    await forEachConcurrently(lights, CONCURRENT_REQUEST_LIMIT, async (light) => {
+      for (const timeoutMs of UNICAST_TIMEOUTS_MS) {
+        const request = { ...createMessage(), dst: getTimeAddress(light) };
+        const reply = await ignoreTimeout(transport.request(request, { timeoutMs, signal }));
+        if (!reply) continue;
+        replies.set(light, reply);
+        return;
+      }
+    });
+    return replies;
+  };
+}
+
 /**
  * Sends a message for all `members` to `groupAddress`, then asks each light whose reply is missing.
  * Omits the lights that time out.
  */
 export function createGroupRequester(
-  { transport, clock }: ZoneContext,
+  context: ZoneContext,
   { groupAddress, members }: { groupAddress: number; members: Device[] },
   signal: AbortSignal,
 ): TimeRequester {
+  const { transport, clock } = context;
+  const requestFromEach = createUnicastRequester(context, signal);
   const requestFromGroup = async (message: TimeMessage): Promise<Replies> => {
     const replies: Replies = new Map();
     let finish = (): void => undefined;
@@ -72,14 +95,7 @@ export function createGroupRequester(
   return async (lights, createMessage) => {
     const isWholeGroup = lights.length === members.length && !signal.aborted;
     const replies: Replies = isWholeGroup ? await requestFromGroup(createMessage()) : new Map();
-    await forEachConcurrently(lights, CONCURRENT_REQUEST_LIMIT, async (light) => {
-      if (replies.has(light)) return;
-      const request = { ...createMessage(), dst: getTimeAddress(light) };
-      const reply = await ignoreTimeout(
-        transport.request(request, { timeoutMs: UNICAST_TIMEOUT_MS, signal }),
-      );
-      if (reply) replies.set(light, reply);
-    });
-    return replies;
+    const missingLights = lights.filter((light) => !replies.has(light));
+    return new Map([...replies, ...(await requestFromEach(missingLights, createMessage))]);
   };
 }

@@ -1,11 +1,13 @@
 import { observer } from 'mobx-react-lite';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import type { RemovalFailure, RemovalState } from '../../commissioning/maintenance/DeviceRemoval';
+import { isBatteryPowered } from '../../domain/devices/capabilities';
 import type { Device } from '../../domain/records/schemas';
 import { Button, ButtonRow } from '../../ui/inputs/Button';
 import { Screen } from '../../ui/screen/Screen';
 import type { ScreenChromeProps } from '../../ui/screen/ScreenFrame';
 import { EmptyState } from '../../ui/status/EmptyState';
+import { useWhenAwake } from '../common/useWhenAwake';
 import { useBluetoothProblem } from '../connection/useBluetoothProblem';
 import { findWakeAdvice } from '../errors/deviceErrorMessages';
 import type { RemovalActions } from './useDeviceRemoval';
@@ -20,6 +22,7 @@ interface RemovalStatusProps {
 function describeFailure(
   device: Device,
   state: RemovalFailure,
+  isAwaitingWake: boolean,
 ): { title: string; message: string } {
   const forceAdvice = 'Force remove is for a device that is broken or gone.';
   if (state === 'notConnected') {
@@ -30,7 +33,7 @@ function describeFailure(
   }
   const wakeAdvice = findWakeAdvice(device);
   const advice = wakeAdvice
-    ? `It may be asleep. ${wakeAdvice} Then retry.`
+    ? `It may be asleep. ${wakeAdvice} ${isAwaitingWake ? 'It is then removed, while this screen is open.' : 'Then retry.'}`
     : 'Check its power and move closer, then retry.';
   return {
     title: 'Device did not confirm; retry or force remove',
@@ -46,6 +49,13 @@ export const RemovalStatus = observer(function RemovalStatus({
   actions,
 }: RemovalStatusProps): ReactElement {
   const problem = useBluetoothProblem();
+  // Only once, so that a device that answers but ignores its reset can be force removed.
+  const [hasWoken, setHasWoken] = useState(false);
+  const isAwaitingWake = state === 'unconfirmed' && isBatteryPowered(device) && !hasWoken;
+  useWhenAwake(isAwaitingWake ? device : null, () => {
+    setHasWoken(true);
+    actions.retryRemoval();
+  });
   if (state === 'resetting') {
     const spinner = <Button label="Removing…" variant="secondary" isBusy onPress={() => {}} />;
     return (
@@ -92,7 +102,7 @@ export const RemovalStatus = observer(function RemovalStatus({
   );
   return (
     <Screen {...chrome} bottomActions={buttons}>
-      <EmptyState drawing="problem" {...describeFailure(device, state)} />
+      <EmptyState drawing="problem" {...describeFailure(device, state, isAwaitingWake)} />
     </Screen>
   );
 });

@@ -8,14 +8,15 @@ import { Banner } from '../../ui/status/Banner';
 import { useZoneSession } from '../common/storeHooks';
 
 export const LostClockNotice = observer(function LostClockNotice(): ReactElement | null {
-  const { timers, data } = useZoneSession();
+  const { timers, data, context } = useZoneSession();
   const names = timers.lostClockDeviceIds.flatMap((id) => data.devices.get(id)?.name ?? []);
   if (names.length === 0) return null;
+  const qualifier = context.zoneClock.hasUnreadClocks ? 'At least ' : '';
   return (
     <Banner
       tone="warning"
       icon={ClockAlert}
-      title={`${formatCount(names.length, 'light')} had lost the time`}
+      title={`${qualifier}${formatCount(names.length, 'light')} had lost the time`}
       message={`${formatList(names)} may have missed timers, probably after a power cut. The app has set the time again.`}
       action={{ label: 'Got it', onPress: () => timers.dismissLostClocks() }}
     />

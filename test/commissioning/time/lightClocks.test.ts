@@ -97,6 +97,23 @@ test('a drift of 2 minutes is corrected without a question', async () => {
   expect(office.getErrorMinutes()).toEqual([0, 0, 0]);
 });
 
+test('entries are written again on the next visit when the first ends after Time Set', async () => {
+  const { phone, zoneId, clock, lights, connectPhone } = await createRoom();
+  cyclePower(lights);
+  const stopIgnoring = lights[0].addFault({ effect: 'ignore', opcode: 'SCHEDULER_GET' });
+  await connectPhone();
+  phone.app.closeZone();
+  stopIgnoring();
+  const writerAddresses = new Set<number>();
+
+  phone.app.openZone(zoneId).context.transport.onMessage(({ opcode, src }) => {
+    if (opcode === 'SCHEDULER_ACTION_STATUS') writerAddresses.add(src);
+  });
+  await clock.advanceTime(VISIT_MS);
+
+  expect([...writerAddresses]).toEqual([lights[0].address]);
+});
+
 describe('Check devices', () => {
   async function checkAfterPowerCut() {
     const office = await createRoom();
