@@ -36,12 +36,23 @@ const createGroup: ZoneEdit = async (app) => {
 };
 const deleteEveningScene: ZoneEdit = (app) =>
   app.press('Scenes', 'Edit Evening', 'Delete scene', 'Delete scene');
+const deleteKitchen: ZoneEdit = (app) =>
+  app.press('Groups', /^Kitchen, /, 'Group options', 'Delete', 'Delete group');
 const bindEveningScene: ZoneEdit = async (app) => {
   await openBoardroomSwitch(app);
   await app.press('Button 5', 'Presentation', 'Evening');
   await app.page.getByText('Choose a scene').waitFor({ state: 'hidden' });
   await app.press('Save', 'Back');
 };
+
+function setKitchenTimeout(timeoutText: string): ZoneEdit {
+  return async (app) => {
+    await app.press('Groups', /^Kitchen, /, /^Sensor settings/);
+    await app.typeText(/^Timeout/, timeoutText);
+    await app.page.keyboard.press('Tab');
+    await app.press('Save', 'Back');
+  };
+}
 
 async function openBoardroomSwitch(app: AppDriver): Promise<void> {
   await app.press('Devices');
@@ -57,7 +68,10 @@ async function previewMerge(
   for (const edit of fileEdits) await edit(app);
   await app.press('More');
   const filePath = await exportZone(app);
-  await app.startApp({ path: '' });
+  await app.startApp({
+    path: '',
+    arrange: (simulator) => void (simulator.services.installationMarker = 'second phone'),
+  });
   for (const edit of localEdits) await edit(app);
   await app.press('More', /^Import file,/);
   await app.pickFile('Choose file', filePath);
@@ -111,6 +125,28 @@ defineCases('import', {
     act: (app) => previewMerge(app, { fileEdits: [createGroup], localEdits: [createGroup] }),
     expectedText: 'Two groups had this name',
   },
+  'both-changed': {
+    path: '',
+    act: (app) =>
+      previewMerge(app, {
+        fileEdits: [setKitchenTimeout('5 min'), deleteEveningScene],
+        localEdits: [setKitchenTimeout('18 min'), bindEveningScene],
+      }),
+    expectedText: 'Changed on both phones',
+    isMainScreen: true,
+  },
+  restore: {
+    path: '',
+    act: async (app) => {
+      await previewMerge(app, {
+        fileEdits: [],
+        localEdits: [deleteTimer, deleteKitchen, deleteEveningScene],
+      });
+      await app.press(/^Kitchen, Group/);
+    },
+    expectedText: 'Only what is listed',
+    isMainScreen: true,
+  },
   'unnamed-file': {
     scenario: 'fresh',
     path: '/',
@@ -130,7 +166,7 @@ defineCases('import', {
     path: '',
     act: async (app) => {
       await previewMerge(app, { fileEdits: [deleteEveningScene], localEdits: [bindEveningScene] });
-      await app.press('Merge into zone', 'Done');
+      await app.press('Merge into zone', 'Import anyway', 'Done');
       await openBoardroomSwitch(app);
     },
     expectedText: /^Removed$/,
@@ -188,7 +224,12 @@ defineCases('templates', {
     },
     expectedText: 'Delete template',
   },
-  apply: { path: 'templates', act: openSampleTemplate, expectedText: 'Apply template' },
+  apply: {
+    path: 'templates',
+    act: openSampleTemplate,
+    expectedText: 'Only what is listed',
+    isMainScreen: true,
+  },
   'partly-applied': {
     path: 'templates',
     act: async (app) => {

@@ -67,12 +67,14 @@ export function listDeletionQuestions(states: MergeStates): DeletionQuestions {
         timeMs: getLatestTimeMs([deletion]),
         listChanges: ({ data }) => deleteRecord(data, reference.collection, reference.id),
       };
+      const mergedSource = staysDeleted ? deletedSide : liveSide;
       const question: MergeQuestion = {
         ...summarizeRecord(states[liveSide], reference.collection, live.record),
         key: `${reference.collection}/${reference.id}`,
         field: 'isDeleted',
         options: liveSide === 'local' ? [keeping, deleting] : [deleting, keeping],
-        defaultSource: staysDeleted ? deletedSide : liveSide,
+        mergedSource,
+        defaultSource: mergedSource,
       };
       if (edits.length > 0 && !getField(live.record, 'isDefault')) {
         questions.conflicts.push(question);

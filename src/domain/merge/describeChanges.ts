@@ -5,14 +5,16 @@ import { listRecords, type StampedRecord, type StampedZone } from '../records/st
 import { listChangedFields } from '../records/stamps';
 import { EDITABLE_ZONE_FIELDS } from '../records/zoneData';
 
-/** What a phone has read from a node, the origin of a default, and unbound buttons. No screen shows them. */
-const HIDDEN_FIELDS = [
-  'observedProfile',
-  'factoryRange',
-  'turnOnRule',
-  'isDefault',
-  'detachedButtons',
-  'createdAt',
+/** Listed besides the `userFields`. Any other field, such as what a phone has read from a node, is not. */
+const SHOWN_FIELDS = [
+  'nodeId',
+  'type',
+  'state',
+  'isManaged',
+  'firmware',
+  'groupAddress',
+  'sceneNumber',
+  'finishedAt',
 ];
 
 export type RecordKind = CollectionName | 'zone';
@@ -59,10 +61,10 @@ export function describeChanges(local: StampedZone, merged: StampedZone): MergeC
   // A node and its primary device have one label and one ID, and so are one item.
   const items = new Map<string, MergeItem & { change: keyof MergeChanges }>();
   for (const { collection, stamped } of listRecords(merged)) {
-    const { label, getName } = getCollection(collection);
+    const { label, getName, userFields = [] } = getCollection(collection);
     const { id } = stamped.record;
     const before = local.records[collection].get(id);
-    const difference = getName && compareRecords(before, stamped);
+    const difference = getName && compareRecords(before, stamped, userFields.flat());
     if (!difference) continue;
     const fields = [...(items.get(label + id)?.fields ?? []), ...difference.fields];
     const summary = summarizeRecord(merged, collection, stamped.record);
@@ -80,6 +82,7 @@ export function describeChanges(local: StampedZone, merged: StampedZone): MergeC
 function compareRecords(
   before: StampedRecord | undefined,
   after: StampedRecord,
+  userFields: string[],
 ): { change: keyof MergeChanges; fields: string[] } | null {
   if (before === after) return null;
   if (!before || before.isDeleted) return after.isDeleted ? null : { change: 'added', fields: [] };
@@ -87,12 +90,12 @@ function compareRecords(
   const fields = listChangedFields(
     toShownRecord(before.record),
     toShownRecord(after.record),
-  ).filter((field) => !HIDDEN_FIELDS.includes(field));
+  ).filter((field) => SHOWN_FIELDS.includes(field) || userFields.includes(field));
   return fields.length > 0 ? { change: 'changed', fields } : null;
 }
 
-/** Manual-on that waits for a switch is a change too, although only `turnOnRule` holds it. */
+/** Leaves out who chose a value. Manual-on that waits for a switch counts as a turn-on mode. */
 function toShownRecord(record: AnyRecord): object {
-  if (!('turnOnMode' in record)) return record;
-  return { ...record, turnOnMode: [record.turnOnMode, getPreferredTurnOnMode(record)] };
+  const turnOnMode = 'turnOnMode' in record && [record.turnOnMode, getPreferredTurnOnMode(record)];
+  return { ...record, turnOnMode, turnOnRule: undefined, isDefault: undefined };
 }

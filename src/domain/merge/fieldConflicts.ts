@@ -1,10 +1,11 @@
+import { isLight } from '../devices/capabilities';
 import { setDeviceGroups } from '../edits/deviceEdits';
 import { getPreferredTurnOnMode } from '../edits/turnOnMode';
 import { COLLECTION_NAMES, getCollection } from '../records/collections';
 import { getItemStamp, listStampedItemIds } from '../records/listFields';
 import type { DeviceRecord, Group, Scene, SwitchBinding } from '../records/schemas';
 import { getRecord } from '../records/selectors';
-import type { StampedZone } from '../records/stampedZone';
+import { joinDevice, type StampedZone } from '../records/stampedZone';
 import { getField, getFieldStamp, isSameValue, type Stamp, type Stamped } from '../records/stamps';
 import { EDITABLE_ZONE_FIELDS, type ZoneChange, type ZoneData } from '../records/zoneData';
 import { type RecordKind, summarizeRecord } from './describeChanges';
@@ -14,6 +15,7 @@ import {
   type MergeOption,
   type MergeQuestion,
   type MergeStates,
+  type Side,
   SIDES,
 } from './mergeChoices';
 
@@ -24,6 +26,8 @@ type Versions<Value> = Record<keyof MergeStates, Stamped<Value>>;
 interface Part<Value> {
   field: string;
   itemId?: string;
+  /** For a list that must not keep the items of both sides. */
+  isExclusive?: boolean;
   getValue(record: Value): unknown;
   listStamps(stamped: Stamped<Value>): Stamp[];
   /** Gives the record in `data` this part of `chosen`. */
@@ -69,7 +73,8 @@ function listRecordConflicts(states: MergeStates, kind: RecordKind, id: string):
     const options = SIDES.map((side) =>
       createOption(side, versions[side].record, part.listStamps(versions[side])),
     );
-    const defaultSource = SIDES.find((side) => hasValueOf(side, 'merged')) ?? 'both';
+    const mergedSource = SIDES.find((side) => hasValueOf(side, 'merged')) ?? 'both';
+    const defaultSource = part.isExclusive ? findLaterSide(part, versions) : mergedSource;
     if (defaultSource === 'both') options.push(createOption('both', merged.record, []));
     const { field, itemId } = part;
     const key = [kind, id, field, itemId].join('/');
@@ -79,9 +84,15 @@ function listRecordConflicts(states: MergeStates, kind: RecordKind, id: string):
       field,
       itemId,
       options,
+      mergedSource,
       defaultSource,
     };
   });
+}
+
+function findLaterSide(part: Part<object>, versions: Versions<object>): Side {
+  const getLatestStamp = (side: Side): Stamp => part.listStamps(versions[side]).sort().at(-1) ?? '';
+  return getLatestStamp('file') > getLatestStamp('local') ? 'file' : 'local';
 }
 
 function findLiveRecord(
@@ -98,13 +109,12 @@ function listParts(
   kind: RecordKind,
   versions: Versions<object>,
 ): Part<object>[] {
-  const isLiveGroup = (id: string): boolean => findLiveRecord(merged, 'groups', id) !== undefined;
   const userFields =
     kind === 'zone' ? EDITABLE_ZONE_FIELDS : (getCollection(kind).userFields ?? []);
   return userFields.flatMap((entry): Part<object>[] => {
     const [field, ...otherFields] = typeof entry === 'string' ? [entry] : entry;
-    if (field === 'groupIds') return listMoveParts(versions as Versions<DeviceRecord>, isLiveGroup);
-    if (field === 'entries') return listEntryParts(versions as Versions<Scene>, isLiveGroup);
+    if (field === 'groupIds') return listMoveParts(versions as Versions<DeviceRecord>, merged);
+    if (field === 'entries') return listEntryParts(versions as Versions<Scene>, merged);
     if (SIDES.every((side) => isRoomDefault(field, versions[side].record))) return [];
     return [createFieldPart(kind, field, otherFields)];
   });
@@ -138,18 +148,21 @@ function createFieldPart(
   };
 }
 
-/** A device that both phones have taken out of one group, and put into different ones. */
+/** A device that both phones have taken out of one group, and put into different ones. Only a light can be in both. */
 function listMoveParts(
   { local, file }: Versions<DeviceRecord>,
-  isLiveGroup: (id: string) => boolean,
+  merged: StampedZone,
 ): Part<DeviceRecord>[] {
-  const listGroupIds = ({ groupIds }: DeviceRecord): string[] => groupIds.filter(isLiveGroup);
+  const listGroupIds = ({ groupIds }: DeviceRecord): string[] =>
+    groupIds.filter((id) => findLiveRecord(merged, 'groups', id));
   const hasOwnGroup = (own: DeviceRecord, other: DeviceRecord): boolean =>
     listGroupIds(own).some((id) => !other.groupIds.includes(id));
   if (!hasOwnGroup(local.record, file.record) || !hasOwnGroup(file.record, local.record)) return [];
   const leftGroupIds = listLeftGroupIds(local).filter((id) => listLeftGroupIds(file).includes(id));
+  const device = joinDevice(merged, local.record.id)?.device;
   const part: Part<DeviceRecord> = {
     field: 'groupIds',
+    isExclusive: device && !isLight(device),
     getValue: listGroupIds,
     listStamps: (stamped) => leftGroupIds.map((id) => getItemStamp(stamped, 'groupIds', id)),
     listChanges: (data, chosen) =>
@@ -164,36 +177,35 @@ function listLeftGroupIds(device: Stamped<DeviceRecord>): string[] {
   );
 }
 
-function listEntryParts(
-  { local, file }: Versions<Scene>,
-  isLiveGroup: (id: string) => boolean,
-): Part<Scene>[] {
+function listEntryParts({ local, file }: Versions<Scene>, merged: StampedZone): Part<Scene>[] {
   const groupIds = new Set(
     [...local.record.entries, ...file.record.entries].map(({ groupId }) => groupId),
   );
-  return [...groupIds].filter(isLiveGroup).map((itemId) => {
-    const findEntry = ({ entries }: Scene): Scene['entries'][number] | undefined =>
-      entries.find(({ groupId }) => groupId === itemId);
-    return {
-      field: 'entries',
-      itemId,
-      getValue: findEntry,
-      listStamps: (stamped) => [getItemStamp(stamped, 'entries', itemId)],
-      listChanges: (data, chosen) => {
-        const scene = getRecord(data, 'scenes', chosen.id);
-        const entries = new Map(scene.entries.map((entry) => [entry.groupId, entry]));
-        const entry = findEntry(chosen);
-        if (entry) entries.set(itemId, entry);
-        else entries.delete(itemId);
-        return [
-          {
-            type: 'update',
-            collection: 'scenes',
-            id: scene.id,
-            fields: { entries: [...entries.values()] },
-          },
-        ];
-      },
-    };
-  });
+  return [...groupIds]
+    .filter((id) => findLiveRecord(merged, 'groups', id))
+    .map((itemId) => {
+      const findEntry = ({ entries }: Scene): Scene['entries'][number] | undefined =>
+        entries.find(({ groupId }) => groupId === itemId);
+      return {
+        field: 'entries',
+        itemId,
+        getValue: findEntry,
+        listStamps: (stamped) => [getItemStamp(stamped, 'entries', itemId)],
+        listChanges: (data, chosen) => {
+          const scene = getRecord(data, 'scenes', chosen.id);
+          const entries = new Map(scene.entries.map((entry) => [entry.groupId, entry]));
+          const entry = findEntry(chosen);
+          if (entry) entries.set(itemId, entry);
+          else entries.delete(itemId);
+          return [
+            {
+              type: 'update',
+              collection: 'scenes',
+              id: scene.id,
+              fields: { entries: [...entries.values()] },
+            },
+          ];
+        },
+      };
+    });
 }

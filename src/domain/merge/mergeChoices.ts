@@ -1,5 +1,5 @@
-// What the user decides in a merge. `mergeZones` gives every default, so that the defaults do not
-// depend on the order of imports. Any other choice is a new edit, which later merges pass on.
+// What the user decides in a merge. An answer that differs from the result of `mergeZones` is a new
+// edit, which later merges pass on.
 import type { RandomSource } from '../../runtime/random';
 import type { Steps } from '../../runtime/steps';
 import type { ScratchZone } from '../edits/prepareEdit';
@@ -24,7 +24,7 @@ export interface MergeOption {
   record: object | null;
   /** When it was edited, by that phone's clock; null if that is unknown. */
   timeMs: number | null;
-  /** The edit that replaces the default with this option. */
+  /** The edit that replaces the merged value with this option. */
   listChanges(zone: ScratchZone, random: RandomSource): ZoneChange[];
 }
 
@@ -35,6 +35,8 @@ export interface MergeQuestion extends RecordSummary {
   /** The group of the scene entry in question. */
   itemId?: string;
   options: MergeOption[];
+  /** What `mergeZones` gives, which therefore needs no edit. */
+  mergedSource: Source;
   defaultSource: Source;
 }
 
@@ -53,16 +55,16 @@ export function getLatestTimeMs(stamps: Stamp[]): number | null {
   return Math.max(0, ...stamps.map(getStampTimeMs)) || null;
 }
 
-/** Commits each choice that is not the default. Throws a `RuleError` for one that the lights cannot hold. */
+/** Commits the answers. Throws a `RuleError` for one that the lights cannot hold. */
 export function* applyChoices(
   zone: ScratchZone,
   questions: MergeQuestion[],
   choices: MergeChoices,
   random: RandomSource,
 ): Steps<void> {
-  for (const { key, options, defaultSource } of questions) {
-    const option = options.find(({ source }) => source === choices.get(key));
-    if (option === undefined || option.source === defaultSource) continue;
+  for (const { key, options, mergedSource, defaultSource } of questions) {
+    const option = options.find(({ source }) => source === (choices.get(key) ?? defaultSource));
+    if (option === undefined || option.source === mergedSource) continue;
     zone.commit(option.listChanges(zone, random));
     yield;
   }

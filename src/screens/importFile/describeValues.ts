@@ -117,7 +117,7 @@ export function describeValue(
 ): string | undefined {
   if (itemId === undefined) return VALUE_TEXTS[field]?.(record as AnyFields, wording);
   const entry = (record as Scene).entries.find(({ groupId }) => groupId === itemId);
-  return entry ? formatLight(entry) : 'Not in the scene';
+  return entry ? formatLight(entry) : 'Not included';
 }
 
 /** A line such as "Timeout: 18 min → 5 min" for each part of the record that changes. */

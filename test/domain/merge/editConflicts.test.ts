@@ -191,6 +191,20 @@ describe('the earlier value can be chosen', () => {
   });
 });
 
+test('a sensor that the phones moved to different groups is in that of the later move only', () => {
+  const { earlier, later, office, corridor } = createTwoPhones();
+  const { id } = earlier.addDevice({
+    type: 'ceilingSensor',
+    composition: null,
+    groupIds: [office.id],
+  });
+  later.importZone(earlier.exportZone());
+  earlier.commit(...moveDevices(earlier.data, [id], earlier.addGroup('Lobby').id));
+  later.commit(...moveDevices(later.data, [id], corridor.id));
+  earlier.importZone(later.exportZone());
+  expect(earlier.data.devices.get(id).groupIds).toEqual([corridor.id]);
+});
+
 describe('a scene that one phone deleted and the other edited', () => {
   function createConflict() {
     const { earlier: deleter, later: editor, scene, office } = createTwoPhones();
