@@ -1,9 +1,11 @@
+import type { BluetoothState } from '../src/mesh/transport';
 import { secureRandom } from '../src/platform/secureRandom';
 import { systemClock } from '../src/runtime/clock';
 import { createRandomInteger } from '../src/runtime/random';
 import type { Services } from '../src/services';
 import { PersistentLog } from '../src/storage/PersistentLog';
 import { AppLauncher } from '../src/stores/AppLauncher';
+import type { Floor, Position } from '../test/fakes/air/floor';
 import { FakeCodeScanner } from '../test/fakes/FakeCodeScanner';
 import { MemoryKeyValueStore } from '../test/fakes/MemoryKeyValueStore';
 import { FakeMeshTransport } from '../test/fakes/mesh/FakeMeshTransport';
@@ -11,6 +13,7 @@ import { SimulatedMesh } from '../test/fakes/mesh/SimulatedMesh';
 import type { SimulatedNode } from '../test/fakes/mesh/SimulatedNode';
 import { SeededRandom } from '../test/fakes/SeededRandom';
 import type { Host } from './hosts/host';
+import { createAirRadio, type PhoneRadio } from './phoneRadio';
 import {
   INSTALLATION_MARKER,
   listStorageEntries,
@@ -26,7 +29,8 @@ import { SimulatorClock } from './SimulatorClock';
  * - `ids`: the scenario's zone, group, device and scene IDs, for building URLs
  * - `mesh`: the devices, as in `mesh.getRoom('Boardroom').triggerMotion()`
  * - `getNode(name)`: one device, as in `getNode('Boardroom Light 1').getLight()`
- * - `transport`: the phone's radio, as in `transport.setBluetoothState('off')`
+ * - `transport`: the phone's fake radio, as in `transport.dropConnection()`
+ * - `radio`: on a site with simulated air, as in `radio.air.phone.moveTo({ x: 0, y: 0 })`
  * - `scanner`: the phone's camera, as in `scanner.showCode(mesh.kineticSwitches[0].label)`
  * - `clock`: `await clock.advanceTime(ms)` moves the app and the devices alike
  * - `launchError`: while it is set, creating the services throws it
@@ -36,7 +40,7 @@ export class Simulator {
   readonly ids: ScenarioIds;
   readonly clock: SimulatorClock;
   readonly mesh: SimulatedMesh;
-  readonly transport: FakeMeshTransport;
+  readonly radio: PhoneRadio;
   readonly scanner = new FakeCodeScanner();
   readonly services: Services;
   readonly launcher = new AppLauncher(() => {
@@ -44,6 +48,7 @@ export class Simulator {
     return this.services;
   });
   launchError: Error | null = null;
+  private readonly floor: Floor | undefined;
 
   constructor(
     private readonly host: Host,
@@ -55,13 +60,19 @@ export class Simulator {
     const seed = createRandomInteger(secureRandom, 0, 2 ** 31);
     this.mesh = new SimulatedMesh(this.clock, new SeededRandom(seed));
     this.mesh.loadSnapshot(state.mesh);
-    this.transport = new FakeMeshTransport(this.mesh);
-    this.transport.setBluetoothState(state.bluetoothState);
 
     const keyValueStore = new MemoryKeyValueStore(state.storage);
     const log = new PersistentLog(keyValueStore, this.clock);
+    this.floor = state.floor;
+    this.radio = state.floor
+      ? createAirRadio(this.mesh, state.floor, { random: secureRandom, logger: log })
+      : { kind: 'fake', transport: new FakeMeshTransport(this.mesh) };
+    if (this.radio.kind === 'air' && state.phonePosition)
+      this.radio.air.phone.moveTo(state.phonePosition);
+    this.setBluetoothState(state.bluetoothState);
+
     this.services = {
-      transport: this.transport,
+      transport: this.radio.transport,
       keyValueStore,
       installationMarker: INSTALLATION_MARKER,
       log,
@@ -72,9 +83,24 @@ export class Simulator {
       system: {
         ...host.createSystem(log),
         // Stands for the user who corrects the setting and comes back.
-        openSettings: async () => this.transport.setBluetoothState('ready'),
+        openSettings: async () => this.setBluetoothState('ready'),
       },
     };
+  }
+
+  get transport(): FakeMeshTransport {
+    if (this.radio.kind !== 'fake')
+      throw new Error(`Scenario "${this.scenario}" has no fake transport`);
+    return this.radio.transport;
+  }
+
+  get phonePosition(): Position | undefined {
+    return this.radio.kind === 'air' ? this.radio.air.phone.position : undefined;
+  }
+
+  setBluetoothState(state: BluetoothState): void {
+    if (this.radio.kind === 'air') this.radio.central.setState(state);
+    else this.radio.transport.setBluetoothState(state);
   }
 
   /** Finds a device by its advertised name, which in the sample sites is also its name in the app. */
@@ -95,8 +121,10 @@ export class Simulator {
       ids: this.ids,
       storage: listStorageEntries(this.services.keyValueStore),
       mesh: this.mesh.createSnapshot(),
+      floor: this.floor,
+      phonePosition: this.phonePosition,
       clockOffsetMs: this.clock.offsetMs,
-      bluetoothState: this.transport.getBluetoothState(),
+      bluetoothState: this.radio.transport.getBluetoothState(),
     };
   }
 }

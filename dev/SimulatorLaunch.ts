@@ -86,7 +86,7 @@ export class SimulatorLaunch {
       (scenario === undefined ? this.readSavedState() : null) ??
       (await this.buildState(scenario ?? 'office'));
     const simulator = this.createSimulator(state);
-    if (bluetoothState) simulator.transport.setBluetoothState(bluetoothState);
+    if (bluetoothState) simulator.setBluetoothState(bluetoothState);
     this.host.keepStateSaved(() => {
       const saved: SavedState = { version: STATE_VERSION, state: simulator.captureState() };
       return JSON.stringify(saved);

@@ -1,5 +1,6 @@
 import type { BluetoothState } from '../src/mesh/transport';
 import type { KeyValueStore } from '../src/runtime/keyValueStore';
+import type { Floor, Position } from '../test/fakes/air/floor';
 import type { MeshSnapshot } from '../test/fakes/mesh/SimulatedMesh';
 
 export const SCENARIO_NAMES = [
@@ -9,6 +10,7 @@ export const SCENARIO_NAMES = [
   'emptyZone',
   'longNames',
   'mixedBrands',
+  'radioRange',
 ] as const;
 export type ScenarioName = (typeof SCENARIO_NAMES)[number];
 
@@ -28,6 +30,9 @@ export interface SimulationState {
   ids: ScenarioIds;
   storage: [string, string][];
   mesh: MeshSnapshot;
+  /** Both are set for a site with simulated air. */
+  floor?: Floor;
+  phonePosition?: Position;
   clockOffsetMs: number;
   bluetoothState: BluetoothState;
 }

@@ -25,6 +25,7 @@ const SCENARIOS: { name: ScenarioName; label: string }[] = [
   { name: 'emptyZone', label: 'Empty zone' },
   { name: 'longNames', label: 'Long names' },
   { name: 'mixedBrands', label: 'Mixed brands' },
+  { name: 'radioRange', label: 'Radio range' },
 ];
 
 const OOB_WITH_EVERY_METHOD: OobSpecification = {
@@ -39,7 +40,13 @@ const OOB_WITH_EVERY_METHOD: OobSpecification = {
 export function SiteControls({ simulator }: { simulator: Simulator }): ReactElement {
   const { clock, mesh } = simulator;
   usePolledState(() => clock.isSkipping);
-  const room = NEW_DEVICES_ROOM_NAME;
+  const installLight = (oob: OobSpecification | null): void => {
+    mesh.addNode('fixture', {
+      room: NEW_DEVICES_ROOM_NAME,
+      position: simulator.phonePosition,
+      oob,
+    });
+  };
   const cyclePower = (): void => {
     const poweredNodes = mesh.nodes.filter((node) => node.isPowered);
     for (const node of poweredNodes) node.cutPower();
@@ -59,10 +66,10 @@ export function SiteControls({ simulator }: { simulator: Simulator }): ReactElem
         ))}
       </ChipGroup>
       <ChipGroup title="Building">
-        <Chip label="Install a new light" onPress={() => mesh.addNode('fixture', { room })} />
+        <Chip label="Install a new light" onPress={() => installLight(null)} />
         <Chip
           label="Install a light that needs a code"
-          onPress={() => mesh.addNode('fixture', { room, oob: OOB_WITH_EVERY_METHOD })}
+          onPress={() => installLight(OOB_WITH_EVERY_METHOD)}
         />
         <Chip label="Brief power cut" onPress={cyclePower} />
       </ChipGroup>

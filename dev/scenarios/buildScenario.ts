@@ -16,12 +16,14 @@ import {
   type ScenarioName,
   type SimulationState,
 } from '../simulationState';
+import { createAirRadio } from '../phoneRadio';
 import { SimulatorClock } from '../SimulatorClock';
 import { commissionSite } from './commissionSite';
 import { LARGE_SITE_PLAN } from './largeSite';
 import { LONG_NAMES_PLAN } from './longNames';
 import { MIXED_BRANDS_PLAN } from './mixedBrands';
 import { OFFICE_PLAN } from './office';
+import { RADIO_RANGE_PLAN } from './radioRange';
 import type { SitePlan } from './sitePlan';
 
 /** The set-up starts this long ago, so that it ends before the present. */
@@ -42,6 +44,7 @@ const SITE_PLANS: Record<ScenarioName, SitePlan | null> = {
   emptyZone: EMPTY_ZONE_PLAN,
   longNames: LONG_NAMES_PLAN,
   mixedBrands: MIXED_BRANDS_PLAN,
+  radioRange: RADIO_RANGE_PLAN,
 };
 
 export const NEW_DEVICES_ROOM_NAME = 'New devices';
@@ -81,16 +84,19 @@ export async function buildScenario(
   const mesh = new SimulatedMesh(clock, new SeededRandom(1));
   const keyValueStore = new MemoryKeyValueStore();
   const plan = SITE_PLANS[scenario];
+  const log = new PersistentLog(keyValueStore, clock);
+  const radio =
+    plan?.floor && createAirRadio(mesh, plan.floor, { random: new SeededRandom(3), logger: log });
   let data: ZoneData | undefined;
 
   if (plan) {
     const system = new FakePhoneSystem();
     system.timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
     const app = new AppStore({
-      transport: new FakeMeshTransport(mesh, { delayMs: 1 }),
+      transport: radio?.transport ?? new FakeMeshTransport(mesh, { delayMs: 1 }),
       keyValueStore,
       installationMarker: INSTALLATION_MARKER,
-      log: new PersistentLog(keyValueStore, clock),
+      log,
       clock,
       random: new SeededRandom(2),
       files: new FakeFileExchange(),
@@ -98,12 +104,13 @@ export async function buildScenario(
       scanner: new FakeCodeScanner(),
     });
     ({ data } = await clock.runOnVirtualTime(() =>
-      commissionSite(app, mesh, plan, reportProgress),
+      commissionSite(app, { mesh, air: radio?.air }, plan, reportProgress),
     ));
     app.dispose();
   }
+  const phonePosition = radio?.air.phone.position;
   for (const { kind, rssi } of NEW_DEVICES)
-    mesh.addNode(kind, { room: NEW_DEVICES_ROOM_NAME, rssi });
+    mesh.addNode(kind, { room: NEW_DEVICES_ROOM_NAME, rssi, position: phonePosition });
   clock.dispose();
 
   return {
@@ -111,6 +118,8 @@ export async function buildScenario(
     ids: listIds(data),
     storage: listStorageEntries(keyValueStore),
     mesh: mesh.createSnapshot(),
+    floor: plan?.floor,
+    phonePosition,
     clockOffsetMs: Math.max(0, clock.offsetMs),
     bluetoothState: 'ready',
   };

@@ -4,6 +4,8 @@ import { listNodeDevices } from '../../src/domain/records/selectors';
 import { waitFor } from '../../src/runtime/clock';
 import type { AppStore } from '../../src/stores/AppStore';
 import type { ZoneSession } from '../../src/stores/ZoneSession';
+import { getCentre } from '../../test/fakes/air/floor';
+import type { SimulatedAir } from '../../test/fakes/air/SimulatedAir';
 import { fadeCct } from '../../test/fakes/mesh/models/lightOutput';
 import { switchControllerOn } from '../../test/fakes/mesh/models/lightController';
 import type { SimulatedMesh } from '../../test/fakes/mesh/SimulatedMesh';
@@ -12,10 +14,16 @@ import type { DevicePlan, RoomPlan, SitePlan } from './sitePlan';
 const UNGROUPED_ROOM_NAME = 'Comms Room';
 /** Long enough for the flash writes, the fades and the app's confirmations. */
 const SETTLING_TIME_MS = 30_000;
+const TUNING_TIME_MS = 4 * 60_000;
+
+interface Building {
+  mesh: SimulatedMesh;
+  air: SimulatedAir | undefined;
+}
 
 async function addDevices(
   session: ZoneSession,
-  mesh: SimulatedMesh,
+  { mesh, air }: Building,
   { name: room, devices }: { name: string; devices: DevicePlan[] },
   groupId: string | null,
 ): Promise<void> {
@@ -23,6 +31,7 @@ async function addDevices(
   const nodes = devices.map(({ kind, ...options }) =>
     mesh.addNode(kind, { room, rssi: mesh.random.getInteger(-88, -58), ...options }),
   );
+  if (nodes.length > 0) air?.phone.moveTo(getCentre(nodes));
   addQueue.add(
     nodes.map(({ uuid }) => ({ uuid, typeHint: null })),
     { groupId },
@@ -69,24 +78,25 @@ function lightRoom(session: ZoneSession, mesh: SimulatedMesh, plan: RoomPlan, id
 /** Sets a site up through the app's own stores, so that its devices really hold the configuration. */
 export async function commissionSite(
   app: AppStore,
-  mesh: SimulatedMesh,
+  building: Building,
   plan: SitePlan,
   reportProgress: (progress: number) => void,
 ): Promise<ZoneSession> {
+  const { mesh, air } = building;
   const session = app.openZone(app.library.createZone(plan.zoneName));
   const groups = plan.rooms.map((room) => ({ room, id: createGroup(session, room) }));
   for (const [index, { room, id }] of groups.entries()) {
-    await addDevices(session, mesh, room, id);
+    await addDevices(session, building, room, id);
     reportProgress((index + 1) / (groups.length + 1));
   }
   const ungrouped = { name: UNGROUPED_ROOM_NAME, devices: plan.ungroupedDevices };
-  await addDevices(session, mesh, ungrouped, null);
+  await addDevices(session, building, ungrouped, null);
 
   for (const specification of plan.kineticSwitches ?? []) mesh.addKineticSwitch(specification);
   plan.configure(session);
   for (const node of mesh.nodes) node.wake();
   await session.sync.waitForZone();
-  await waitFor(mesh.clock, SETTLING_TIME_MS);
+  await waitFor(mesh.clock, air ? TUNING_TIME_MS : SETTLING_TIME_MS);
 
   for (const { room, id } of groups) lightRoom(session, mesh, room, id);
   plan.injectFaults(mesh);

@@ -1,5 +1,6 @@
 import type { RoomType, SensorSettings } from '../../src/domain/records/schemas';
 import type { ZoneSession } from '../../src/stores/ZoneSession';
+import type { Floor } from '../../test/fakes/air/floor';
 import type { NodeKind, NodeOptions } from '../../test/fakes/mesh/nodeKinds';
 import type { KineticSwitchSpecification } from '../../test/fakes/mesh/SimulatedKineticSwitch';
 import type { SimulatedMesh } from '../../test/fakes/mesh/SimulatedMesh';
@@ -23,6 +24,8 @@ export interface RoomPlan {
 
 export interface SitePlan {
   zoneName: string;
+  /** Runs the site on simulated air. Each device then needs a `position`. */
+  floor?: Floor;
   rooms: RoomPlan[];
   ungroupedDevices: DevicePlan[];
   /** They exist in the building. `configure` adds those that the zone has. */

@@ -2,12 +2,12 @@ import type { Simulator } from '../../dev/Simulator';
 
 // These functions run in the page, so they refer to nothing but their parameter.
 
-export function turnBluetoothOff({ transport }: Simulator): void {
-  transport.setBluetoothState('off');
+export function turnBluetoothOff(simulator: Simulator): void {
+  simulator.setBluetoothState('off');
 }
 
-export function denyBluetooth({ transport }: Simulator): void {
-  transport.setBluetoothState('denied');
+export function denyBluetooth(simulator: Simulator): void {
+  simulator.setBluetoothState('denied');
 }
 
 /** Leaves the phone without a proxy to connect to. */

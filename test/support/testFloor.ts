@@ -1,4 +1,4 @@
-import type { Position } from '../fakes/air/floor';
+import { getCentre } from '../fakes/air/floor';
 import type { SimulatedAir } from '../fakes/air/SimulatedAir';
 import { getRadio } from '../fakes/ble/SimulatedRadio';
 import type { NodeKind } from '../fakes/mesh/nodeKinds';
@@ -62,11 +62,4 @@ export async function createCommissionedFloor(plan: FloorPlan, options?: FloorOp
   const floor = createTestFloor(plan, options);
   const phone = floor.site.createPhoneWithZone();
   return { ...floor, phone, groupIds: await commissionFloor(floor, phone) };
-}
-
-export function getCentre(nodes: SimulatedNode[]): Position {
-  return {
-    x: nodes.reduce((sum, { position }) => sum + position.x, 0) / nodes.length,
-    y: nodes.reduce((sum, { position }) => sum + position.y, 0) / nodes.length,
-  };
 }

@@ -46,3 +46,10 @@ function separatesPoints(
     (to.x - from.x) * (y - from.y) > (to.y - from.y) * (x - from.x);
   return isLeft(first) !== isLeft(second);
 }
+
+export function getCentre(items: readonly { position: Position }[]): Position {
+  return {
+    x: items.reduce((sum, { position }) => sum + position.x, 0) / items.length,
+    y: items.reduce((sum, { position }) => sum + position.y, 0) / items.length,
+  };
+}
