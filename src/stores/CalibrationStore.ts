@@ -21,6 +21,7 @@ import { planLcLevel } from '../domain/planning/daylightRegulator';
 import { listGroupLights } from '../domain/planning/lightProfiles';
 import type { Calibration, Device } from '../domain/records/schemas';
 import { getRecord } from '../domain/records/selectors';
+import { createCalibrationFingerprint, hasCalibrationLapsed } from '../domain/results/fingerprints';
 import { getStageLevels } from '../domain/sensorBehaviour';
 import { MeshError } from '../mesh/errors';
 import { combineSignals } from '../runtime/concurrency';
@@ -64,6 +65,10 @@ export class CalibrationStore {
   /** Null for a group whose lights do not follow daylight, even if it was calibrated. */
   findActive(groupId: string): Calibration | null {
     return findActiveCalibration(this.engines.live.getIndex(), groupId);
+  }
+
+  hasLapsed(groupId: string): boolean {
+    return hasCalibrationLapsed(this.engines.live.getIndex(), groupId);
   }
 
   /** The first is the one that `start` uses by default. */
@@ -116,7 +121,11 @@ export class CalibrationStore {
   accept(): void {
     const { run } = this;
     if (run?.status !== 'finished') throw new Error(`Cannot accept with status=${run?.status}`);
-    this.context.document.commit([updateGroup(run.groupId, { calibration: run.result })]);
+    const { groupId, result } = run;
+    const fingerprint = createCalibrationFingerprint(this.engines.live.getIndex(), groupId, result);
+    this.context.document.commit([
+      updateGroup(groupId, { calibration: { ...result, fingerprint } }),
+    ]);
     this.setRun(null);
   }
 

@@ -1,47 +1,37 @@
 import { computed } from 'mobx';
 
 import type { LightingEngines } from '../commissioning/lights/engines';
-import type { Diagnostics } from '../commissioning/maintenance/Diagnostics';
-import type { SyncStatus } from '../commissioning/sync/syncProgress';
 import { findManualClockChange } from '../commissioning/time/scheduledLights';
 import type { ZoneContext } from '../commissioning/zoneContext';
-import { isBatteryPowered } from '../domain/devices/capabilities';
 import { checkZone } from '../domain/energy/checkZone';
 import type { CheckStatus, DeviceFacts, Fix, GroupCheck } from '../domain/energy/findings';
 import { toFileName } from '../domain/names';
-import { findReceiver, isKineticSwitch } from '../domain/kinetic/receivers';
 import { findSensorControl } from '../domain/planning/zoneIndex';
-import type { Device, EnergyCode } from '../domain/records/schemas';
+import type { EnergyCode } from '../domain/records/schemas';
 import { toZoneData } from '../domain/records/stampedZone';
+import type { ZoneData } from '../domain/records/zoneData';
+import { hasCalibrationLapsed } from '../domain/results/fingerprints';
 import { createReportHtml } from '../files/report/createReportHtml';
-import type { Verification } from '../files/report/reportInput';
-import { createReportSummary, type ReportSummary } from '../files/report/reportSummary';
+import {
+  createReportSummary,
+  type ReportSummary,
+  type SummaryInput,
+} from '../files/report/reportSummary';
 import { runSteps } from '../runtime/steps';
 import type { Services } from '../services';
+import {
+  createDeviceVerifier,
+  isOutOfOrder,
+  MAX_EVIDENCE_AGE_MS,
+  type VerifierEngines,
+} from './deviceVerifier';
 import type { GroupStore } from './GroupStore';
 import type { SceneLevelStore } from './SceneLevelStore';
 import type { WalkTestStore } from './WalkTestStore';
 
-const VERIFICATIONS: Record<SyncStatus, Verification> = {
-  saved: 'verified',
-  waiting: 'waiting',
-  sending: 'waiting',
-  checking: 'waiting',
-  failed: 'failed',
-  differs: 'differs',
-  outdated: 'outdated',
-  adding: 'incomplete',
-  addFailed: 'incomplete',
-  removing: 'incomplete',
-  noReceiver: 'incomplete',
-  wasReset: 'failed',
-  unmanaged: 'unmanaged',
-};
-
-interface Engines extends LightingEngines {
+interface Engines extends LightingEngines, VerifierEngines {
   groups: GroupStore;
   sceneLevels: SceneLevelStore;
-  diagnostics: Diagnostics;
   walkTest: WalkTestStore;
 }
 
@@ -73,12 +63,14 @@ export class ComplianceStore {
   }
 
   get reportSummary(): ReportSummary {
-    return createReportSummary({
-      data: this.context.document.data,
-      checks: this.checks,
-      walkTests: this.engines.walkTest.verdicts,
-      getVerification: (device) => this.getVerification(device),
-    });
+    const { data } = this.context.document;
+    return createReportSummary(this.createSummaryInput(data));
+  }
+
+  /** Whether "Check devices" has covered the zone recently enough to count in the report. */
+  get hasRecentCheck(): boolean {
+    const checkedAt = this.engines.deviceCheck.lastZoneCheck?.finishedAt ?? -Infinity;
+    return this.context.clock.getTimeMs() - checkedAt <= MAX_EVIDENCE_AGE_MS;
   }
 
   setCode(energyCode: EnergyCode): void {
@@ -104,14 +96,10 @@ export class ComplianceStore {
     const { files, system } = this.services;
     // The page is built over several tasks, so it reads copies that later changes leave alone.
     const data = toZoneData(document.copyStampedZone());
-    const verifications = new Map(
-      [...data.devices.values()].map((device) => [device, this.getVerification(device)]),
-    );
     const steps = createReportHtml({
-      data,
-      checks: this.checks,
-      walkTests: this.engines.walkTest.verdicts,
-      getVerification: (device) => verifications.get(device) ?? 'incomplete',
+      ...this.createSummaryInput(data),
+      isConnected: this.engines.isConnected(),
+      checkedAt: this.engines.deviceCheck.lastZoneCheck?.finishedAt ?? null,
       createdAt: clock.getTimeMs(),
       timeZone: this.context.zoneClock.timeZone,
       manualClockChange: findManualClockChange(this.context),
@@ -122,34 +110,33 @@ export class ComplianceStore {
     await files.sharePdf(toFileName(`${data.zone.name} handover report`, 'pdf'), html);
   }
 
+  private createSummaryInput(data: ZoneData): SummaryInput {
+    const index = this.engines.live.getIndex();
+    const getResult = createDeviceVerifier(this.context, this.engines);
+    const results = new Map([...data.devices.values()].map((each) => [each.id, getResult(each)]));
+    return {
+      data,
+      checks: this.checks,
+      walkTests: this.engines.walkTest.verdicts,
+      lapsedCalibrationIds: new Set(
+        [...data.groups.keys()].filter((id) => hasCalibrationLapsed(index, id)),
+      ),
+      getDeviceResult: (device) => results.get(device.id) ?? getResult(device),
+    };
+  }
+
   private createDeviceFacts(): DeviceFacts {
-    const { live, sync, groups, sceneLevels } = this.engines;
+    const { live, sync, groups, sceneLevels, diagnostics } = this.engines;
     const index = live.getIndex();
     return {
       isConfirmed: (device) => sync.getProgress(device.id).status === 'saved',
       isOutdated: (device) => sync.getProgress(device.id).heldSteps.length > 0,
+      isOutOfOrder: (device) => diagnostics.listFindings(device.id).some(isOutOfOrder),
       // The models of a device that is still being added are unknown; it counts as unconfirmed.
       hasMotionControl: (light) =>
         light.node.composition === null || findSensorControl(index, light)?.hasMotionInput === true,
       getControlMode: (groupId) => groups.getControlMode(groupId),
       findSceneLevel: (groupId) => sceneLevels.find(groupId),
     };
-  }
-
-  private getVerification(device: Device): Verification {
-    if (isKineticSwitch(device)) {
-      const receiver = findReceiver(this.context.document.data, device);
-      return receiver ? this.getVerification(receiver.host) : 'incomplete';
-    }
-    if (device.node.state !== 'active') return 'incomplete';
-    const isOffline = this.engines.live.getDevice(device.id).isOnline === false;
-    if (isOffline && !isBatteryPowered(device)) return 'notResponding';
-    const findingKinds = this.engines.diagnostics.listFindings(device.id).map(({ kind }) => kind);
-    if (findingKinds.includes('fault')) return 'fault';
-    if (findingKinds.includes('stuckOn')) return 'stuckOn';
-    if (findingKinds.includes('clockLost')) return 'waiting';
-    const verification = VERIFICATIONS[this.engines.sync.getProgress(device.id).status];
-    const isBatteryLow = findingKinds.includes('lowBattery');
-    return verification === 'verified' && isBatteryLow ? 'lowBattery' : verification;
   }
 }

@@ -140,7 +140,6 @@ export class ZoneSession {
     const buttonListener = this.registerDisposable(new ButtonListener(context, this.sync));
     this.switches = new SwitchStore(context, this.sync, buttonListener);
     this.kineticSwitches = new KineticSwitchStore(context, this.live);
-    this.setupGuide = new SetupGuideStore(context);
     this.takeOver = this.registerDisposable(new TakeOverStore(context, this.sync));
 
     const { sync, live, lights, poller } = this;
@@ -155,6 +154,7 @@ export class ZoneSession {
     this.circadian = this.registerDisposable(new CircadianStore(context, engines));
     this.calibration = this.registerDisposable(new CalibrationStore(context, engines));
     this.walkTest = this.registerDisposable(new WalkTestStore(context, engines));
+    this.setupGuide = new SetupGuideStore(context, this);
     this.storing = new StoringStore(context, engines);
     this.update = new ZoneUpdateStore(context, engines);
     this.compliance = new ComplianceStore(
@@ -164,7 +164,9 @@ export class ZoneSession {
         groups: this.groups,
         sceneLevels: this.sceneLevels,
         diagnostics: this.diagnostics,
+        deviceCheck: this.deviceCheck,
         walkTest: this.walkTest,
+        isConnected: () => this.connectionState === 'connected',
       },
       services,
     );

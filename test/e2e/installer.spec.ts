@@ -21,7 +21,7 @@ test('twenty fixtures reach a verified, code-passing group in at most 10 taps', 
   await user.tap('Open group');
   await expect(user.getText('Saved in 20 lights')).toBeVisible();
   await user.tap('Back', 'More');
-  await expect(user.getText(/1 of 1 pass$/)).toBeVisible();
+  await expect(user.getText(/1 of 1 pass, daylight not judged$/)).toBeVisible();
 
   await user.page.evaluate(() => simulator.transport.setBluetoothState('off'));
   await user.triggerMotion(ROOM_NAME);
@@ -67,11 +67,22 @@ test('an installer takes a room from a fresh install to the handover', async ({ 
     expect(Math.abs(lux - 245)).toBeLessThan(15);
   });
 
-  await test.step('follow the guide through the check and the handover', async () => {
+  await test.step('follow the guide through the check, the walk test and the handover', async () => {
     await user.tap('Back', /^Next: Check/, 'Check all devices');
     await user.waitForText('No problems found');
     await user.tap('Back');
     await expect(user.getText(/not responding/)).toBeHidden();
+    await user.tap(/^Next: Walk-test/, 'Start walk test');
+    await user.waitForText('Walk past each sensor');
+    await user.advanceTime(MINUTE_MS);
+    await user.triggerMotion(ROOM_NAME);
+    await user.page.evaluate(() =>
+      simulator.mesh.nodes.find((node) => node.buttonCount === 4)?.pressButton(4),
+    );
+    await user.waitForText('Everything works');
+    await user.tap('Finish');
+    await user.advanceTime(MINUTE_MS);
+    await user.tap('Done');
     await user.tap(/^Next: Hand over/);
     await expect(user.getText('No known problems')).toBeVisible();
     await user.tap('Share PDF');

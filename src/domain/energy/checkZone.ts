@@ -8,6 +8,7 @@ import { listRules, type Requirement, type Rule } from './codes';
 import { checkControl } from './controlRules';
 import { checkDimButtons } from './dimButtonRules';
 import { checkEmptyRoom } from './emptyRoomRules';
+import { checkFaults } from './faultRules';
 import type { CheckStatus, DeviceFacts, Finding, GroupCheck, Room, Violation } from './findings';
 import { checkPartialOn, checkTurnOn, RESTORE_TURN_ON_LEVEL } from './turnOnRules';
 import { checkScheduledOff, checkVacancy } from './vacancyRules';
@@ -95,6 +96,7 @@ function listFindings(data: ZoneData, room: Room, facts: DeviceFacts): Finding[]
   );
   return [
     ...checkControl(data, room, facts),
+    ...checkFaults(room, facts),
     ...ruleFindings,
     ...listNotes(data, room, rules),
     ...listSceneLevelNotes(room, ruleFindings),

@@ -32,9 +32,9 @@ const HALF_OFF = { ...OFF, maxOutputPct: 50 } as const;
 const HALF_ON = { kind: 'turnOn', maxOutputPct: 50 } as const;
 export const WORK_ROOMS = ['privateOffice', 'conferenceRoom', 'classroom'] as const;
 const NEVER_JUDGED = [
+  'daylight control',
   'floor areas and zone sizes',
   'wattage',
-  'daylight zones',
   'wired wall switches',
   'emergency lighting',
   'local amendments',
@@ -128,6 +128,9 @@ export function listRules(code: EnergyCode, roomType: RoomType): Rule[] {
     (rule) => rule.roomTypes.includes(roomType) || rule.uncertainRoomTypes?.includes(roomType),
   );
 }
+
+/** Goes beside every count of passing groups: each code also asks for daylight control near windows. */
+export const DAYLIGHT_CAVEAT = 'Daylight control not judged';
 
 /** The statement that goes with every result, on the screen and in the report. */
 export function describeCheckLimits(code: EnergyCode): string {

@@ -11,7 +11,7 @@ export type Fix = { label: string } & (
   | { type: 'restoreTurnOnLevel' }
   | { type: 'retrySync' }
   /** The user has to choose something, on the named screen. */
-  | { type: 'navigate'; screen: 'roomType' | 'members' | 'update' }
+  | { type: 'navigate'; screen: 'roomType' | 'members' | 'update' | 'checkDevices' | 'walkTest' }
 );
 
 /** `reason` and `fix.label` are shown to the installer, on the screen and in the report. */
@@ -44,6 +44,8 @@ export interface DeviceFacts {
   isConfirmed(device: Device): boolean;
   /** Whether the device keeps an earlier release's settings, which no rule describes. */
   isOutdated(device: Device): boolean;
+  /** Whether the device is known not to answer, or not to act on its settings. */
+  isOutOfOrder(device: Device): boolean;
   /** Whether a motion sensor switches this light off. */
   hasMotionControl(light: Device): boolean;
   /** Null until the group's lights have reported their mode. */

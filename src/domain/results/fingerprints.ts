@@ -3,10 +3,17 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
-import { listOwnLights } from '../planning/lightProfiles';
+import { findActiveCalibration } from '../planning/daylightLimitations';
+import { listGroupLights, listOwnLights } from '../planning/lightProfiles';
 import type { ZoneIndex } from '../planning/zoneIndex';
 import { findSceneEntry } from '../programs/lightProgram';
-import { type Group, sensorSettingsSchema, type WalkTest } from '../records/schemas';
+import {
+  type Calibration,
+  type Device,
+  type Group,
+  sensorSettingsSchema,
+  type WalkTest,
+} from '../records/schemas';
 import { findPrimaryGroup } from '../records/selectors';
 
 const FINGERPRINT_BYTE_COUNT = 8;
@@ -54,4 +61,35 @@ function listButtonTargetIds(index: ZoneIndex, group: Group): string[] {
   const groupIds = [...new Set(lights.flatMap((light) => light.groupIds))];
   const scenes = [...index.data.scenes.values()].filter((scene) => findSceneEntry(scene, groupIds));
   return [...groupIds, ...[...lights, ...scenes].map(({ id }) => id)];
+}
+
+/** By hardware, since a device that was reset and added again measures and shines as before. */
+export function createCalibrationFingerprint(
+  index: ZoneIndex,
+  groupId: string,
+  calibration: Calibration,
+): string {
+  const devices = listCalibratedDevices(index, groupId, calibration);
+  return createFingerprint(devices.map(({ node, outputIndex }) => [node.macOrUuid, outputIndex]));
+}
+
+/** Whether the lights still follow a calibration that was measured with other lights or another sensor. */
+export function hasCalibrationLapsed(index: ZoneIndex, groupId: string): boolean {
+  const calibration = findActiveCalibration(index, groupId);
+  if (!calibration) return false;
+  const { fingerprint, measuredAt } = calibration;
+  return fingerprint === undefined
+    ? listCalibratedDevices(index, groupId, calibration).some(
+        ({ createdAt }) => createdAt > measuredAt,
+      )
+    : fingerprint !== createCalibrationFingerprint(index, groupId, calibration);
+}
+
+function listCalibratedDevices(
+  index: ZoneIndex,
+  groupId: string,
+  { sensorDeviceId }: Calibration,
+): Device[] {
+  const sensor = index.data.devices.get(sensorDeviceId);
+  return [...listGroupLights(index, [groupId]), ...(sensor ? [sensor] : [])];
 }

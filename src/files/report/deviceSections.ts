@@ -8,6 +8,7 @@ import type { ZoneData } from '../../domain/records/zoneData';
 import { mapInSteps, type Steps } from '../../runtime/steps';
 import { html, type Html } from './html';
 import {
+  formatDate,
   renderName,
   renderSection,
   renderStatus,
@@ -25,6 +26,10 @@ export const VERIFICATION_STATUSES: Record<Verification, [Tone, string]> = {
   failed: ['danger', 'Settings failed'],
   differs: ['danger', 'Settings differ'],
   notResponding: ['danger', 'Not responding'],
+  notReached: ['warning', 'Not reached'],
+  wasReset: ['danger', 'Was reset'],
+  ignoresCommands: ['danger', 'Ignores commands'],
+  checkIncomplete: ['warning', 'Check unfinished'],
   fault: ['danger', 'Reports a fault'],
   stuckOn: ['danger', 'Stuck on'],
   lowBattery: ['warning', 'Battery low'],
@@ -37,17 +42,27 @@ export function listDevicesByAddress(data: ZoneData): Device[] {
 }
 
 export function* renderDevices(input: ReportInput): Steps<Html> {
-  const rows = yield* mapInSteps(listDevicesByAddress(input.data), (device) =>
-    renderTableRow([
+  const rows = yield* mapInSteps(listDevicesByAddress(input.data), (device) => {
+    const { verification, observedAt } = input.getDeviceResult(device);
+    return renderTableRow([
       renderName(device.name),
       DEVICE_TYPE_LABELS[device.type],
       listDeviceGroups(input.data, device).map(({ name }) => html`<div dir="auto">${name}</div>`),
       device.kinetic ? formatSwitchAddress(device.kinetic.address) : device.node.unicastAddress,
       device.kinetic ? '' : device.node.firmware,
-      renderStatus(...VERIFICATION_STATUSES[input.getVerification(device)]),
-    ]),
-  );
-  const columns = { Device: 22, Type: 19, Groups: 22, Address: 9, Firmware: 11, State: 17 };
+      renderStatus(...VERIFICATION_STATUSES[verification]),
+      observedAt !== null && formatDate(input, observedAt, 'D MMM YYYY'),
+    ]);
+  });
+  const columns = {
+    Device: 22,
+    Type: 15,
+    Groups: 15,
+    Address: 9,
+    Firmware: 9,
+    State: 19,
+    'As of': 11,
+  };
   return renderSection('Devices', wrapTableRows(columns, rows));
 }
 

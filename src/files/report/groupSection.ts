@@ -43,7 +43,9 @@ function renderGroup(input: ReportInput, check: GroupCheck, index: ZoneIndex): H
   const { group, sceneLevel } = check;
   const members = index.membersByGroup.get(group.id) ?? [];
   const hasSensors = listMotionSources(input.data, group.id, members).length > 0;
-  const isOutdated = members.some((device) => input.getVerification(device) === 'outdated');
+  const isOutdated = members.some(
+    (device) => input.getDeviceResult(device).verification === 'outdated',
+  );
   const turnOnLevel = sceneLevel?.level ?? group.turnOnLevel;
   const behaviour = getSensorBehaviour(index, { ...group, turnOnLevel });
   const roomType = group.roomType && ROOM_TYPE_LABELS[group.roomType];
@@ -107,15 +109,17 @@ function describeCalibration(
   input: ReportInput,
   index: ZoneIndex,
   { id, calibration }: Group,
-): string | null {
+): Html | string | null {
   if (calibration === null) return null;
   const exceptions = describeDaylightExceptions(index, id);
   if (!findActiveCalibration(index, id)) return describeLostSensor(index, id) ?? exceptions;
-  return joinDetails(
-    `Holds ${Math.round(calibration.targetLux)} lux at the sensor at 100%`,
-    formatDate(input, calibration.measuredAt),
-    exceptions,
-  );
+  const measured = `measured ${formatDate(input, calibration.measuredAt)}`;
+  if (input.lapsedCalibrationIds.has(id)) {
+    return html`${renderStatus('warning', 'Out of date')} · ${measured}
+      <div>The lights or the sensor have changed since.</div>`;
+  }
+  const target = `Holds ${Math.round(calibration.targetLux)} lux at the sensor at 100%`;
+  return joinDetails(target, measured, exceptions);
 }
 
 function renderCircadian(input: ReportInput, group: Group): Html[] | null {

@@ -92,11 +92,18 @@ export function wrapTableRows(columns: Record<string, number>, rows: Html[]): Ht
   </table>`;
 }
 
-export function formatDate(input: ReportInput, timeMs: number): string {
-  return toLocalTime(input.timeZone, timeMs).format('D MMMM YYYY');
+export function formatDate(input: ReportInput, timeMs: number, format = 'D MMMM YYYY'): string {
+  return toLocalTime(input.timeZone, timeMs).format(format);
+}
+
+export function formatDateAndTime(input: ReportInput, timeMs: number): string {
+  return formatDate(input, timeMs, `D MMMM YYYY, ${getTimeFormat(input)}`);
 }
 
 export function formatTime(input: ReportInput, time: string): string {
-  const format = input.uses24HourClock ? 'HH:mm' : 'h:mm a';
-  return toLocalTime(UTC, 0).add(parseTimeOfDay(time), 'minute').format(format);
+  return toLocalTime(UTC, 0).add(parseTimeOfDay(time), 'minute').format(getTimeFormat(input));
+}
+
+function getTimeFormat({ uses24HourClock }: ReportInput): string {
+  return uses24HourClock ? 'HH:mm' : 'h:mm a';
 }

@@ -76,8 +76,9 @@ function listReturnRows(input: ReportInput): (Html | string)[][] {
   const { time, weekdays, enabled } = getNightlyReturn(input.data.zone);
   const index = createZoneIndex(input.data);
   const isOutdated = ({ id }: Group): boolean =>
-    index.membersByGroup.get(id)?.some((device) => input.getVerification(device) === 'outdated') ??
-    false;
+    index.membersByGroup
+      .get(id)
+      ?.some((device) => input.getDeviceResult(device).verification === 'outdated') ?? false;
   const { standby, lit, omitted } = listReturnGroups(index);
   const kinds = [
     { groups: standby, action: 'Nightly return, lights off', state: renderEnabled(enabled) },

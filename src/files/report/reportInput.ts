@@ -12,18 +12,33 @@ export type Verification =
   | 'failed'
   | 'differs'
   | 'notResponding'
+  | 'notReached'
+  | 'wasReset'
+  | 'ignoresCommands'
+  | 'checkIncomplete'
   | 'fault'
   | 'stuckOn'
   | 'lowBattery'
   | 'incomplete'
   | 'unmanaged';
 
+export interface DeviceResult {
+  verification: Verification;
+  /** When its problem was found, or else when the device last answered. */
+  observedAt: number | null;
+}
+
 export interface ReportInput {
   data: ZoneData;
   checks: GroupCheck[];
   /** By group ID. */
   walkTests: ReadonlyMap<string, WalkTestVerdict>;
-  getVerification: (device: Device) => Verification;
+  /** The IDs of the groups whose calibration has lapsed. */
+  lapsedCalibrationIds: ReadonlySet<string>;
+  getDeviceResult: (device: Device) => DeviceResult;
+  isConnected: boolean;
+  /** When "Check devices" last finished for the whole zone. */
+  checkedAt: number | null;
   createdAt: number;
   timeZone: TimeZone;
   manualClockChange: ManualClockChange | null;

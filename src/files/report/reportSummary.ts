@@ -6,7 +6,7 @@ import type { Tone } from './parts';
 import type { ReportInput } from './reportInput';
 
 export interface OpenProblem {
-  source: 'sync' | 'devices' | 'energyCode' | 'walkTest';
+  source: 'sync' | 'devices' | 'energyCode' | 'walkTest' | 'calibration';
   tone: Tone;
   label: string;
   /** The devices or groups that have the problem. */
@@ -23,14 +23,20 @@ export interface ReportSummary {
   problems: OpenProblem[];
 }
 
+export type SummaryInput = Pick<
+  ReportInput,
+  'data' | 'checks' | 'walkTests' | 'lapsedCalibrationIds' | 'getDeviceResult'
+>;
+
 export function createReportSummary({
   data,
   checks,
   walkTests,
-  getVerification,
-}: Pick<ReportInput, 'data' | 'checks' | 'walkTests' | 'getVerification'>): ReportSummary {
+  lapsedCalibrationIds,
+  getDeviceResult,
+}: SummaryInput): ReportSummary {
   const devices = listDevicesByAddress(data);
-  const verifications = devices.map(getVerification);
+  const verifications = devices.map((device) => getDeviceResult(device).verification);
   const listGroups = (status: CheckStatus): Group[] =>
     checks.filter((check) => check.status === status).map((check) => check.group);
   const listWalkTestGroups = (status: WalkTestVerdict['status']): Group[] =>
@@ -67,6 +73,12 @@ export function createReportSummary({
       tone: 'warning',
       label: 'Walk test out of date',
       records: listWalkTestGroups('lapsed'),
+    },
+    {
+      source: 'calibration',
+      tone: 'warning',
+      label: 'Calibration out of date',
+      records: [...lapsedCalibrationIds].flatMap((id) => data.groups.get(id) ?? []),
     },
   ];
   return {

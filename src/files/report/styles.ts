@@ -98,6 +98,12 @@ export const STYLES = html`<style>
     font-size: 22pt;
     line-height: 1.15;
   }
+  .caveat {
+    font-size: 7.5pt;
+  }
+  .evidence {
+    margin-top: 8pt;
+  }
   .bar {
     height: 4pt;
     margin-top: 7pt;

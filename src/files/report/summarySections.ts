@@ -1,9 +1,16 @@
-import { describeCheckLimits, ENERGY_CODES, listRules } from '../../domain/energy/codes';
+import {
+  DAYLIGHT_CAVEAT,
+  describeCheckLimits,
+  ENERGY_CODES,
+  listRules,
+} from '../../domain/energy/codes';
 import type { Finding } from '../../domain/energy/findings';
 import { describeDevices, ROOM_TYPE_LABELS } from '../../domain/labels';
+import { findPrimaryGroup } from '../../domain/records/selectors';
 import { html, type Html } from './html';
 import {
   formatDate,
+  formatDateAndTime,
   formatNames,
   renderCheckStatus,
   renderName,
@@ -20,20 +27,35 @@ export function renderSummary(input: ReportInput, summary: ReportSummary): Html 
   return html`<header>
       <p class="eyebrow">Lighting handover report</p>
       <h1>${renderName(data.zone.name)}</h1>
-      <p class="secondary">${formatDate(input, input.createdAt)} · ${describeDevices(devices)}</p>
+      <p class="secondary">
+        Made ${formatDateAndTime(input, input.createdAt)} · ${describeDevices(devices)}
+      </p>
     </header>
     <div class="row">
-      ${renderFigure(summary.verifiedDeviceCount, devices.length, 'devices verified')}
-      ${renderFigure(summary.passingGroupCount, checks.length, `groups pass ${ENERGY_CODES[data.zone.energyCode].name}`)}
-      ${renderFigure(summary.walkTestedGroupCount, summary.walkTestableGroupCount, 'groups with sensors passed a walk test')}
-    </div>`;
+      ${renderFigure(summary.verifiedDeviceCount, devices.length, 'devices verified', 'Settings confirmed, and answering')}
+      ${renderFigure(summary.passingGroupCount, checks.length, `groups pass ${ENERGY_CODES[data.zone.energyCode].name}`, DAYLIGHT_CAVEAT)}
+      ${renderFigure(summary.walkTestedGroupCount, summary.walkTestableGroupCount, 'groups passed a walk test', 'Of the groups with sensors')}
+    </div>
+    <p class="secondary evidence">${describeEvidence(input)}</p>`;
 }
 
-function renderFigure(count: number, total: number, label: string): Html {
+function describeEvidence(input: ReportInput): string {
+  const connection = input.isConnected
+    ? 'The phone was connected to the lights when this report was made.'
+    : 'The phone was not connected to the lights when this report was made.';
+  const check =
+    input.checkedAt === null
+      ? 'Check devices has not been run on it.'
+      : `All devices were last checked on ${formatDateAndTime(input, input.checkedAt)}.`;
+  return `${connection} ${check} Each result below has its own date.`;
+}
+
+function renderFigure(count: number, total: number, label: string, caveat: string): Html {
   const percent = total === 0 ? 0 : Math.floor((100 * count) / total);
   return html`<div class="figure fill">
     <p><strong>${count}</strong> of ${total}</p>
-    <p class="secondary">${label}</p>
+    <p>${label}</p>
+    <p class="secondary caveat">${caveat}</p>
     <div class="bar"><div style="width:${percent}%"></div></div>
   </div>`;
 }
@@ -50,11 +72,26 @@ export function renderOpenProblems({ problems }: ReportSummary): Html {
   return renderSection('Open problems', content);
 }
 
-export function renderCodeCheck({ data, checks }: ReportInput): Html {
+/** By primary group ID: the oldest of its devices' dates, since the group's result rests on them all. */
+function indexObservedTimes({ data, getDeviceResult }: ReportInput): Map<string, number> {
+  const times = new Map<string, number>();
+  for (const device of data.devices.values()) {
+    const groupId = findPrimaryGroup(data, device)?.id;
+    const { observedAt } = getDeviceResult(device);
+    if (groupId === undefined || observedAt === null) continue;
+    times.set(groupId, Math.min(observedAt, times.get(groupId) ?? observedAt));
+  }
+  return times;
+}
+
+export function renderCodeCheck(input: ReportInput): Html {
+  const { data, checks } = input;
+  const observedTimes = indexObservedTimes(input);
   const code = data.zone.energyCode;
   const rows = checks.map(({ group, status, findings }) => {
     const rules = group.roomType === null ? [] : listRules(code, group.roomType);
     const sections = [...new Set(rules.map((rule) => rule.section))];
+    const observedAt = observedTimes.get(group.id);
     return [
       renderName(group.name),
       group.roomType && ROOM_TYPE_LABELS[group.roomType],
@@ -64,6 +101,7 @@ export function renderCodeCheck({ data, checks }: ReportInput): Html {
           html`<div class="secondary">Checked against ${sections.join(', ')}</div>`,
         findings.map(renderFinding),
       ],
+      observedAt !== undefined && formatDate(input, observedAt, 'D MMM YYYY'),
     ];
   });
   return renderSection(`Energy code check: ${ENERGY_CODES[code].name}`, [
@@ -71,7 +109,7 @@ export function renderCodeCheck({ data, checks }: ReportInput): Html {
       ${describeCheckLimits(code)} Levels are perceived brightness; power is taken as the square of
       the level.
     </p>`,
-    renderTable({ Group: 22, 'Room type': 15, Result: 14, Findings: 49 }, rows),
+    renderTable({ Group: 22, 'Room type': 15, Result: 14, Findings: 38, 'As of': 11 }, rows),
   ]);
 }
 

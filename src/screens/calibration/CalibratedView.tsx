@@ -66,6 +66,13 @@ export const CalibratedView = observer(function CalibratedView({
       {preconditionFailure === 'noLightSensor' && (
         <Banner tone="warning" {...FAILURE_MESSAGES[preconditionFailure]} />
       )}
+      {calibration.hasLapsed(group.id) && (
+        <Banner
+          tone="warning"
+          title="Out of date"
+          message="The lights or the sensor have changed since this was measured. The room still dims to the old target, so calibrate again."
+        />
+      )}
       <CalibrationResult
         groupId={group.id}
         result={result}

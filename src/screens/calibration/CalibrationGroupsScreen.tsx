@@ -34,17 +34,19 @@ const GroupRow = observer(function GroupRow({
   const openScreen = useOpenScreen();
   const canFollowDaylight = hasDaylightFollower(live.getIndex(), group.id);
   const result = calibration.findActive(group.id);
+  const hasLapsed = calibration.hasLapsed(group.id);
   const preconditionFailure = calibration.getPreconditionFailure(group.id);
   const describeStatus = (): string => {
     if (preconditionFailure) return FAILURE_MESSAGES[preconditionFailure].title;
     if (!canFollowDaylight) return FAILURE_MESSAGES.noRegulator.title;
+    if (hasLapsed) return 'Out of date · calibrate again';
     if (result) return `Calibrated ${formatRelativeTime(result.measuredAt, nowMs)}`;
     if (group.calibration) return 'Stopped · calibrate again';
     return `Ready · ${formatCount(calibration.listSensors(group.id).length, 'light sensor')}`;
   };
   return (
     <Row
-      leading={<IconTile icon={Gauge} tone={result ? 'success' : 'neutral'} />}
+      leading={<IconTile icon={Gauge} tone={result && !hasLapsed ? 'success' : 'neutral'} />}
       title={group.name}
       subtitle={describeStatus()}
       value={result ? formatLux(result.targetLux) : undefined}

@@ -55,7 +55,7 @@ function readCheckState({ devices, diagnostics, sync }: ZoneSession): CheckState
 
 export const CheckDevicesScreen = observer(function CheckDevicesScreen(): ReactElement {
   const session = useZoneSession();
-  const { diagnostics, deviceCheck, data, groups, setupGuide } = session;
+  const { diagnostics, deviceCheck, data, groups } = session;
   const openScreen = useOpenScreen();
   const { runAction } = useAction();
   // Not the progress's own status, which a check of a single device also sets.
@@ -96,7 +96,6 @@ export const CheckDevicesScreen = observer(function CheckDevicesScreen(): ReactE
       status: deviceCheck.isChecking ? 'stopped' : progress.status,
       group,
     });
-    if (!group && progress.status === 'finished') setupGuide.markStepDone('check');
   };
   const coveredIds = outcome?.group && listMemberIds(outcome.group.id);
   const countCovered = (ids: string[]): number =>

@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ENERGY_CODES } from '../../domain/energy/codes';
+import { DAYLIGHT_CAVEAT, ENERGY_CODES } from '../../domain/energy/codes';
 import { formatCount } from '../../domain/labels';
 import { energyCodeSchema, type EnergyCode } from '../../domain/records/schemas';
 import { Icon } from '../../ui/Icon';
@@ -76,7 +76,10 @@ export const CodeSummaryCard = observer(function CodeSummaryCard(): ReactElement
           ...createSegments(toFix, colors.danger),
         ]}
       />
-      <Text variant="secondary">A check of the settings, not a certificate.</Text>
+      <Text variant="secondary">
+        A check of the settings, not a certificate. {DAYLIGHT_CAVEAT}: the code may require it near
+        windows and skylights.
+      </Text>
       {isPickerOpen && (
         <OptionSheet
           title="Energy code"

@@ -22,7 +22,12 @@ export const GroupTools = observer(function GroupTools({ group }: { group: Group
     verdict.status === 'passed' && formatRelativeTime(verdict.result.finishedAt, nowMs);
   const targetLux = calibration.findActive(group.id)?.targetLux;
   const isStopped = group.calibration !== null && targetLux === undefined;
-  const inactiveValue = isStopped ? 'Stopped' : 'Not done';
+  const hasLapsed = calibration.hasLapsed(group.id);
+  const describeCalibration = (): string => {
+    if (hasLapsed) return 'Out of date';
+    if (targetLux) return formatLux(targetLux);
+    return isStopped ? 'Stopped' : 'Not done';
+  };
   const openTool = (routeName: 'calibration' | 'circadian' | 'walk-test'): void =>
     openScreen('groups', group.id, routeName);
   return (
@@ -36,8 +41,8 @@ export const GroupTools = observer(function GroupTools({ group }: { group: Group
       <Row
         icon={Gauge}
         title="Calibration"
-        value={targetLux ? formatLux(targetLux) : inactiveValue}
-        valueTone={isStopped ? 'warning' : undefined}
+        value={describeCalibration()}
+        valueTone={isStopped || hasLapsed ? 'warning' : undefined}
         onPress={() => openTool('calibration')}
       />
       <Row

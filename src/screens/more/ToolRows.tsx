@@ -41,7 +41,7 @@ export const ToolRows = observer(function ToolRows(): ReactElement {
         title="Energy code check"
         subtitle={joinDetails(
           ENERGY_CODES[compliance.code].name,
-          counts && `${counts.passing} of ${counts.total} pass`,
+          counts && `${counts.passing} of ${counts.total} pass, daylight not judged`,
         )}
         onPress={() => openScreen('energy-code')}
       />

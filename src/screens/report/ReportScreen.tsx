@@ -9,7 +9,7 @@ import Signature from 'lucide-react-native/icons/signature';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
-import { ENERGY_CODES } from '../../domain/energy/codes';
+import { DAYLIGHT_CAVEAT, ENERGY_CODES } from '../../domain/energy/codes';
 import { formatCount, formatList } from '../../domain/labels';
 import { Button } from '../../ui/inputs/Button';
 import { Row } from '../../ui/rows/Row';
@@ -29,7 +29,7 @@ import { ReportDrawing } from './ReportDrawing';
 const TITLE = 'Handover report';
 
 const ReportPreview = observer(function ReportPreview(): ReactElement {
-  const { compliance, data, deviceCheck, setupGuide, zoneId } = useZoneSession();
+  const { compliance, data, setupGuide, zoneId } = useZoneSession();
   const getPath = useZonePath();
   const { runAction, isRunning } = useAction();
   const [isExportOpen, setIsExportOpen] = useState(false);
@@ -56,7 +56,7 @@ const ReportPreview = observer(function ReportPreview(): ReactElement {
   const isReady = problemCount === 0;
   const shareReport = async (): Promise<void> => {
     await compliance.shareReport();
-    setupGuide.markStepDone('handOver');
+    setupGuide.markHandedOver();
   };
 
   return (
@@ -82,7 +82,7 @@ const ReportPreview = observer(function ReportPreview(): ReactElement {
         }
       />
       {!isReady && <OpenProblems problems={problems} />}
-      {deviceCheck.progress.status !== 'finished' && (
+      {!compliance.hasRecentCheck && (
         <Row
           position="only"
           icon={Stethoscope}
@@ -96,7 +96,7 @@ const ReportPreview = observer(function ReportPreview(): ReactElement {
         <Row
           icon={Leaf}
           title="Energy code check"
-          subtitle={`${passingGroupCount} of ${groupCount} pass ${ENERGY_CODES[compliance.code].name}`}
+          subtitle={`${passingGroupCount} of ${groupCount} pass ${ENERGY_CODES[compliance.code].name}. ${DAYLIGHT_CAVEAT}.`}
         />
         <Row
           icon={LayoutGrid}

@@ -4,7 +4,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
-import { formatCount } from '../../domain/labels';
+import { formatCount, formatList } from '../../domain/labels';
 import { SETUP_STEPS, type SetupStep } from '../../stores/SetupGuideStore';
 import { IconTile } from '../../ui/IconTile';
 import { Button } from '../../ui/inputs/Button';
@@ -21,6 +21,7 @@ const STEP_TEXTS: Record<SetupStep, { title: string; description: string }> = {
   group: { title: 'Group them', description: 'One group for each room' },
   behaviour: { title: 'Set sensors and switches', description: 'Timeouts, levels and buttons' },
   check: { title: 'Check the work', description: 'Test every device' },
+  walkTest: { title: 'Walk-test the rooms', description: 'See the lights come on and time out' },
   handOver: { title: 'Hand over', description: 'Send the owner a report' },
 };
 
@@ -50,16 +51,27 @@ export const SetupGuide = observer(function SetupGuide({
   const openScreen = useOpenScreen();
   const { runAction } = useAction();
   const [isExpanded, setIsExpanded] = useState(false);
-  const { nextStep, ungroupedLightCount, unboundSwitch } = setupGuide;
+  const { nextStep } = setupGuide;
   if (nextStep === null) return null;
+  const {
+    steps,
+    ungroupedLightCount,
+    unboundSwitch,
+    unsetGroup,
+    untestedGroups,
+    checkProblemCount,
+  } = setupGuide;
 
-  const groupToSet = groups.list.find(({ roomType }) => roomType === null) ?? groups.list[0];
+  const groupToSet = unsetGroup ?? groups.list[0];
   const openBehaviour = (): void => {
     if (unboundSwitch) openScreen('devices', unboundSwitch.id, 'buttons');
     else if (groupToSet) openScreen('groups', groupToSet.id, 'sensors');
     else onCreateGroup();
-    // The standard settings may suit the room as they are, so seeing them completes this step.
-    void runAction(() => setupGuide.markStepDone('behaviour'));
+  };
+  const openWalkTest = (): void => {
+    const group = untestedGroups[0] ?? groups.list[0];
+    if (group) openScreen('groups', group.id, 'walk-test');
+    else onCreateGroup();
   };
   const openUngroupedDevices = (): void =>
     router.navigate({
@@ -71,6 +83,7 @@ export const SetupGuide = observer(function SetupGuide({
     group: groups.list.length === 0 ? onCreateGroup : openUngroupedDevices,
     behaviour: openBehaviour,
     check: () => openScreen('check-devices'),
+    walkTest: openWalkTest,
     handOver: () => openScreen('report'),
   };
   const describeStep = (step: SetupStep): string => {
@@ -78,9 +91,19 @@ export const SetupGuide = observer(function SetupGuide({
       return `${formatCount(ungroupedLightCount, 'light is', 'lights are')} in no group`;
     }
     if (step === 'behaviour' && unboundSwitch) return `${unboundSwitch.name} controls nothing yet`;
+    if (step === 'behaviour' && unsetGroup) return `Choose a room type for ${unsetGroup.name}`;
+    if (step === 'check' && checkProblemCount > 0) {
+      return formatCount(checkProblemCount, 'device needs attention', 'devices need attention');
+    }
+    if (step === 'walkTest' && untestedGroups.length > 0) {
+      return `Still to pass: ${formatList(
+        untestedGroups.map(({ name }) => name),
+        2,
+      )}`;
+    }
     return STEP_TEXTS[step].description;
   };
-  const doneCount = SETUP_STEPS.filter((step) => setupGuide.isStepDone(step)).length;
+  const doneCount = steps.filter((step) => setupGuide.isStepDone(step)).length;
 
   return (
     <RowGroup>
@@ -93,8 +116,8 @@ export const SetupGuide = observer(function SetupGuide({
           <ProgressRing
             label="Setup"
             size={44}
-            progress={doneCount / SETUP_STEPS.length}
-            text={`${doneCount}/${SETUP_STEPS.length}`}
+            progress={doneCount / steps.length}
+            text={`${doneCount}/${steps.length}`}
           />
         }
         action={
@@ -108,7 +131,7 @@ export const SetupGuide = observer(function SetupGuide({
       />
       {isExpanded && (
         <>
-          {SETUP_STEPS.map((step, index) => {
+          {steps.map((step, index) => {
             const isDone = setupGuide.isStepDone(step);
             return (
               <Row

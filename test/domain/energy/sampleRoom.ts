@@ -27,6 +27,7 @@ const STANDARD_MODEL_IDS = TELINK_MODEL_IDS.filter((modelId) => modelId !== Mode
 const CONFIRMED_FACTS: DeviceFacts = {
   isConfirmed: () => true,
   isOutdated: () => false,
+  isOutOfOrder: () => false,
   hasMotionControl: () => true,
   getControlMode: () => 'automatic',
   findSceneLevel: () => null,

@@ -1,10 +1,14 @@
 import { findTimeZone, UTC } from '../../../src/domain/programs/timeZone';
 import { createReportHtml } from '../../../src/files/report/createReportHtml';
-import type { ReportInput } from '../../../src/files/report/reportInput';
+import type { ReportInput, Verification } from '../../../src/files/report/reportInput';
 import { runStepsSync } from '../../../src/runtime/steps';
-import { ROOM_ID, SampleRoom } from '../../domain/energy/sampleRoom';
+import { SampleRoom } from '../../domain/energy/sampleRoom';
 
 const createOffice = (fields = {}) => new SampleRoom('iecc2021', 'privateOffice', fields);
+
+const createResults = (verification: Verification) => ({
+  getDeviceResult: () => ({ verification, observedAt: 0 }),
+});
 
 function createReport(room: SampleRoom, input: Partial<ReportInput> = {}) {
   return runStepsSync(
@@ -12,7 +16,10 @@ function createReport(room: SampleRoom, input: Partial<ReportInput> = {}) {
       data: room.data,
       checks: [room.checkGroup()],
       walkTests: new Map(),
-      getVerification: () => 'verified',
+      lapsedCalibrationIds: new Set(),
+      ...createResults('verified'),
+      isConnected: true,
+      checkedAt: null,
       createdAt: Date.UTC(2027, 0, 1, 2),
       timeZone: UTC,
       manualClockChange: null,
@@ -30,7 +37,7 @@ test('keeps every name as text', () => {
     .putTimedScene(100, { name })
     .putButton({ action: 'toggle' });
   const data = { ...room.data, zone: { ...room.data.zone, name } };
-  const report = createReport(room, { data, getVerification: () => 'failed' });
+  const report = createReport(room, { data, ...createResults('failed') });
   expect(report).toContain('&#60;img src=x&#62;');
   expect(report).not.toContain('<img');
 });
@@ -52,7 +59,7 @@ test('has no open problems when every device is verified and every group passes'
 });
 
 test('has an open problem while a device is waiting', () => {
-  const report = createReport(createOffice(), { getVerification: () => 'waiting' });
+  const report = createReport(createOffice(), createResults('waiting'));
   expect(report).not.toContain('No open problems');
 });
 

@@ -147,9 +147,18 @@ describe('A group whose lights only switch', () => {
 });
 
 describe('Setup guide', () => {
+  it('still asks for the sensor settings after their screen was only opened', async () => {
+    const user = await (await createOffice()).renderGroupsTab();
+
+    await user.press(/^Next: Set sensors/);
+    await user.press('Back');
+
+    expect(screen.getByText('Next: Set sensors and switches')).toBeOnTheScreen();
+  });
+
   it('still asks for the check after its screen was only opened', async () => {
-    const { phone, renderGroupsTab } = await createOffice();
-    phone.session.setupGuide.markStepDone('behaviour');
+    const { phone, groupId, renderGroupsTab } = await createOffice();
+    phone.session.groups.saveSensorForm(groupId, { roomType: 'restroom' });
     const user = await renderGroupsTab();
 
     await user.press(/^Next: Check the work/);
