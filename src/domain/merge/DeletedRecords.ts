@@ -183,11 +183,11 @@ function findListField(collection: CollectionName, reference: Reference): string
   );
 }
 
-/** Of the record's creation or restoration, its user fields and their list items. */
+/** Of the record's creation (`id` for a predefined one) or restoration, its user fields and their list items. */
 function listUserStamps(collection: CollectionName, { stamps }: StampedRecord): Stamp[] {
   const { userFields } = getCollection(collection);
   if (!userFields) return [];
-  const fields = ['isDeleted', ...userFields.flat()];
+  const fields = ['id', 'isDeleted', ...userFields.flat()];
   const keys = Object.keys(stamps.fields).filter((key) => fields.includes(key.split('/')[0] ?? ''));
   return [stamps.created, ...keys.map((key) => getFieldStamp(stamps, key))];
 }
