@@ -60,6 +60,36 @@ defineCases('check-devices', {
     expectedText: 'Settings differ',
     isMainScreen: true,
   },
+  'full-check-choice': {
+    path: 'check-devices',
+    act: (app) => app.press(/^Full check/),
+    expectedText: 'The whole zone',
+  },
+  'full-check-of-group': {
+    path: 'check-devices',
+    act: async (app) => {
+      await app.press(/^Full check/, /^Boardroom/);
+      await app.advanceTime(120_000);
+    },
+    expectedText: 'Full check of',
+  },
+  'ignores-commands': {
+    scenario: 'mixedBrands',
+    path: 'check-devices',
+    arrange: (simulator) => simulator.getNode('Telink Light').clearBindings(),
+    act: (app) => app.advanceTime(120_000),
+    expectedText: 'Ignores commands',
+  },
+  'dead-sensor': {
+    path: 'check-devices',
+    arrange: (simulator) => simulator.getNode('Kitchen Battery Sensor').cutPower(),
+    act: async (app) => {
+      await checkAllDevices(app);
+      await app.press('I’ve woken it');
+      await app.advanceTime(30_000);
+    },
+    expectedText: 'Doesn’t wake',
+  },
   'stuck-on': {
     scenario: 'mixedBrands',
     path: 'check-devices',

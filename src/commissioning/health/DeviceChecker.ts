@@ -2,7 +2,7 @@ import { isBatteryPowered } from '../../domain/devices/capabilities';
 import type { Device } from '../../domain/records/schemas';
 import { listNodeDevices } from '../../domain/records/selectors';
 import { hasLostBinding } from '../../domain/settings/settingState';
-import { hasMeshErrorCode } from '../../mesh/errors';
+import { hasMeshErrorCode, ignoreTimeout } from '../../mesh/errors';
 import { createDeviceLink, type DeviceLink } from '../clients/deviceLink';
 import type { LiveState } from '../live/LiveState';
 import type { StateReader } from '../live/StateReader';
@@ -28,17 +28,6 @@ export interface CheckEngines {
 /** `suspect`: the device answers, but not as expected, so it needs the full check. */
 export type CheckResult = 'passed' | 'suspect' | 'noResponse';
 
-/** Resolves to false on a timeout. */
-async function isAnswered(reads: Promise<unknown>): Promise<boolean> {
-  try {
-    await reads;
-    return true;
-  } catch (error) {
-    if (!hasMeshErrorCode(error, 'timeout')) throw error;
-    return false;
-  }
-}
-
 /** The reads of one check on each device. It stores what it finds, and rejects on all but a timeout. */
 export class DeviceChecker {
   constructor(
@@ -49,11 +38,11 @@ export class DeviceChecker {
 
   /** Reads the faults of a primary device's node, which also shows whether the node answers. */
   async contactNode(device: Device): Promise<CheckResult> {
-    const faultCodes = readFaults(this.createLink(device, FIRST_READ_TIMEOUT_MS));
-    const hasAnswered = await isAnswered(faultCodes);
-    if (hasAnswered && (await faultCodes) !== null) return 'passed';
+    const firstLink = this.createLink(device, FIRST_READ_TIMEOUT_MS);
+    if (await ignoreTimeout(readFaults(firstLink))) return 'passed';
     if (!(await this.pingNode(device))) return 'noResponse';
-    return (await isAnswered(readFaults(this.createLink(device)))) ? 'passed' : 'suspect';
+    const faultCodes = await ignoreTimeout(readFaults(this.createLink(device)));
+    return faultCodes === undefined ? 'suspect' : 'passed';
   }
 
   async runQuickCheck(device: Device): Promise<CheckResult> {
@@ -82,19 +71,19 @@ export class DeviceChecker {
 
   async runFullCheck(device: Device): Promise<void> {
     const { findings } = this.context;
-    const differences = this.engines.sync.readBack(device.id, this.signal);
-    if (await isAnswered(differences)) {
+    const differences = await ignoreTimeout(this.engines.sync.readBack(device.id, this.signal));
+    if (differences) {
       findings.clear(device.id, 'checkIncomplete');
       // The other reads would only time out.
-      if (hasLostBinding(await differences)) return;
+      if (hasLostBinding(differences)) return;
     } else {
       if (!(await this.pingNode(device))) return;
       findings.record(device.id, 'checkIncomplete', {});
     }
     if (!isBatteryPowered(device)) await this.readState(device);
     const link = this.createLink(device);
-    await isAnswered(readDetails(link));
-    await isAnswered(this.readClock(link));
+    await ignoreTimeout(readDetails(link));
+    await ignoreTimeout(this.readClock(link));
   }
 
   private createLink(device: Device, timeoutMs?: number): DeviceLink {
@@ -112,7 +101,7 @@ export class DeviceChecker {
   private async pingNode(device: Device): Promise<boolean> {
     const { live } = this.engines;
     const link = this.createLink(device, PING_TIMEOUT_MS);
-    if (await isAnswered(link.request(createPingRequest(device)))) return true;
+    if (await ignoreTimeout(link.request(createPingRequest(device)))) return true;
     recordNoResponse(this.context, live.getIndex(), device);
     for (const { id } of listNodeDevices(this.context.document.data, device.nodeId))
       live.markUnreachable(id);

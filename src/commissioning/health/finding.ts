@@ -34,6 +34,7 @@ export type Finding =
   | { kind: 'repairPending' }
   | {
       kind: 'settingsDiffer';
+      /** Empty after a restart or a merge, until the settings have been read again. */
       differences: readonly SettingDifference[];
       /** What `keepDeviceValues` would give the group; null when only `repair` is possible. */
       deviceSettings: Partial<SensorSettings> | null;

@@ -37,7 +37,7 @@ export class Diagnostics {
     if (device.node.hasAddressConflict) return [{ kind: 'addressConflict' }];
     if (device.node.state === 'failed') return [{ kind: 'addFailed' }];
     const stored = this.getStoredFindings(device);
-    const { differences, heldSteps } = this.sync.getProgress(deviceId);
+    const { differences, pendingSteps, heldSteps } = this.sync.getProgress(deviceId);
     // A status is loaded on first use, and loading every device's would delay opening the zone.
     const hasBattery = hasModel(device, ModelId.batteryServer);
     const batteryPct = hasBattery ? this.context.statuses.get(deviceId).batteryPct : null;
@@ -54,7 +54,7 @@ export class Diagnostics {
     if (batteryPct !== null && isBatteryLow(batteryPct)) {
       findings.push({ kind: 'lowBattery', batteryPct });
     }
-    if (differences.length > 0) {
+    if (pendingSteps.some(({ operation }) => operation === 'verify')) {
       const deviceSettings = this.findDeviceSettings(device);
       findings.push({ kind: 'settingsDiffer', differences, deviceSettings });
     }
@@ -75,7 +75,9 @@ export class Diagnostics {
 
   canRepair(deviceId: string): boolean {
     return this.listFindings(deviceId).some(
-      ({ kind }) => kind === 'settingsDiffer' || kind === 'stuckOn',
+      (finding) =>
+        finding.kind === 'stuckOn' ||
+        (finding.kind === 'settingsDiffer' && finding.differences.length > 0),
     );
   }
 

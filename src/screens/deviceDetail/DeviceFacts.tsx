@@ -15,7 +15,7 @@ import type { Tone } from '../../ui/theme/tokens';
 import { formatRelativeTime } from '../common/formatting';
 import { useZoneSession } from '../common/storeHooks';
 import { useNowMs } from '../common/useNowMs';
-import { describeWaking } from '../findings/findingTexts';
+import { describeFinding, describeWaking } from '../findings/findingTexts';
 
 interface RowValue {
   value: string;
@@ -45,9 +45,16 @@ function describeOnlineState(
 ): RowValue {
   const { isOnline } = session.live.getDevice(device.id);
   if (session.connectionState !== 'connected') return { value: 'Phone not connected' };
-  const mayBeAsleep =
-    hasReadFailed || isOnline !== true || session.sync.getProgress(device.id).isAsleep;
-  if (isBatteryPowered(device) && mayBeAsleep) return { value: 'Asleep' };
+  if (isBatteryPowered(device)) {
+    const finding = session.diagnostics
+      .listFindings(device.id)
+      .find(({ kind }) => kind === 'noResponse');
+    if (finding) {
+      const { title, tone } = describeFinding(finding, device);
+      return { value: title, valueTone: tone };
+    }
+    if (isOnline !== true || hasReadFailed) return { value: 'Probably asleep' };
+  }
   if (isOnline === null) return { value: 'Not heard yet' };
   return isOnline
     ? { value: 'Online', valueTone: 'success' }

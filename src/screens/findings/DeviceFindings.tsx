@@ -105,6 +105,7 @@ export const DeviceFindings = observer(function DeviceFindings({
       case 'repairPending':
         return [];
       case 'settingsDiffer': {
+        if (finding.differences.length === 0) return [];
         const keep = {
           label: 'Keep the device’s values',
           onPress: () => void runAction(() => diagnostics.keepDeviceValues(device.id)),

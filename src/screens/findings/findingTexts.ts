@@ -176,6 +176,14 @@ export function describeFinding(finding: Finding, device: Device): FindingText {
         tone: 'warning',
       };
     case 'settingsDiffer':
+      if (finding.differences.length === 0) {
+        return {
+          title: 'Settings differed',
+          message:
+            'It didn’t hold what this zone says. It is read again as soon as it is in reach.',
+          tone: 'warning',
+        };
+      }
       return {
         title: 'Settings differ',
         message: finding.deviceSettings

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { isBatteryPowered, isGroupable, isLight } from '../../domain/devices/capabilities';
+import { isGroupable, isLight } from '../../domain/devices/capabilities';
 import { listControlledGroupIds } from '../../domain/edits/targetUsage';
 import { DEVICE_TYPE_LABELS, joinDetails } from '../../domain/labels';
 import type { Device } from '../../domain/records/schemas';
@@ -10,6 +10,7 @@ import { formatLight } from '../common/formatting';
 import { useZoneSession } from '../common/storeHooks';
 import { useOpenScreen } from '../common/useZonePath';
 import { DeviceIconTile } from '../devices/DeviceIconTile';
+import { describeFinding } from '../findings/findingTexts';
 
 interface MemberRowProps {
   device: Device;
@@ -22,14 +23,14 @@ export const MemberRow = observer(function MemberRow({
   groupId,
   position,
 }: MemberRowProps): ReactElement {
-  const { data, live } = useZoneSession();
+  const { data, live, diagnostics } = useZoneSession();
   const state = live.getDevice(device.id);
   const openScreen = useOpenScreen();
-  const isSilent = state.isOnline === false;
-  const isOffline = isSilent && !isBatteryPowered(device);
+  const findings = diagnostics.listFindings(device.id).map((each) => describeFinding(each, device));
+  const problem = findings.find(({ tone }) => tone !== 'neutral');
   const details = joinDetails(
     isLight(device) ? formatLight(state) : DEVICE_TYPE_LABELS[device.type],
-    isSilent && 'Asleep',
+    findings[0]?.title,
     device.disableMotion && 'Motion trigger off',
   );
   const isControl =
@@ -44,7 +45,7 @@ export const MemberRow = observer(function MemberRow({
   return (
     <Row
       title={device.name}
-      {...(isOffline ? { subtitle: 'Not responding', subtitleTone: 'danger' } : status)}
+      {...(problem ? { subtitle: problem.title, subtitleTone: problem.tone } : status)}
       leading={<DeviceIconTile device={device} />}
       position={position}
       onPress={() => openScreen('devices', device.id)}

@@ -22,6 +22,18 @@ describe('a finding', () => {
     expect(room.listFindings()).toEqual([finding]);
   });
 
+  it('of a differing setting is listed after a restart with Bluetooth off', async () => {
+    const room = await createCheckedRoom();
+    room.node.output.state.lc.properties.runTimeMs = 300_000;
+    await room.checkZone();
+
+    room.restartApp();
+    room.getPhone().fakeTransport.setBluetoothState('off');
+    await room.clock.advanceTime(1000);
+
+    expect(room.listFindings()).toMatchObject([{ kind: 'settingsDiffer' }]);
+  });
+
   it('keeps the date on which it was first observed', async () => {
     const room = await createCheckedRoom();
     room.node.setHealthFaults([0x0d]);

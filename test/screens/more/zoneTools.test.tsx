@@ -125,6 +125,39 @@ describe('Check devices', () => {
     expect(phone.session.data.groups.get(groupId)?.occupancyTimeoutS).toBe(300);
   });
 
+  it('says that a quick check has not compared every setting', async () => {
+    const user = await (await createOffice()).openScreen('check-devices');
+
+    await user.press('Check all devices');
+    await user.waitForText('No problems found');
+
+    expect(screen.getByText(/^Quick check: .*not every one/)).toBeOnTheScreen();
+  });
+
+  it('runs the full check on one group', async () => {
+    const { node, openScreen } = await createOffice();
+    node.output.state.lc.properties.standbyLevel = 40;
+    const user = await openScreen('check-devices');
+
+    await user.press(/^Full check/);
+    await user.press(/^Office/);
+    await user.waitForText('1 device needs attention');
+
+    expect(screen.getByText(/^Full check of “Office” only/)).toBeOnTheScreen();
+  });
+
+  it('runs the full check from a device’s menu', async () => {
+    const { phone, node, openScreen } = await createOffice();
+    node.output.state.lc.properties.standbyLevel = 40;
+    const user = await openScreen('devices', findDevice(phone, node).id);
+
+    await user.press('Device options');
+    await user.press('Full check');
+    await user.waitForText('Full check: Settings differ');
+
+    expect(screen.getByText('Repair')).toBeOnTheScreen();
+  });
+
   it('does not report a stopped check as free of problems', async () => {
     const { node, openScreen } = await createOffice();
     const user = await openScreen('check-devices');
