@@ -55,13 +55,13 @@ export function* renderDevices(input: ReportInput): Steps<Html> {
     ]);
   });
   const columns = {
-    Device: 22,
-    Type: 15,
-    Groups: 15,
+    Device: 19,
+    Type: 13,
+    Groups: 14,
     Address: 9,
-    Firmware: 9,
-    State: 19,
-    'As of': 11,
+    Firmware: 11,
+    State: 21,
+    'As of': 13,
   };
   return renderSection('Devices', wrapTableRows(columns, rows));
 }

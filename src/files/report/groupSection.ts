@@ -77,7 +77,7 @@ function renderGroup(input: ReportInput, check: GroupCheck, index: ZoneIndex): H
         <h3>${renderName(group.name)}</h3>
         <p class="secondary">${joinDetails(roomType, describeDevices(members))}</p>
       </div>
-      ${renderCheckStatus(check.status)}
+      <p><span class="secondary">Energy code</span> ${renderCheckStatus(check.status)}</p>
     </div>
     <div class="row">
       <p class="behaviour fill">

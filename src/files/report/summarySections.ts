@@ -68,7 +68,7 @@ export function renderOpenProblems({ problems }: ReportSummary): Html {
   const content =
     rows.length === 0
       ? renderStatus('success', 'No open problems')
-      : renderTable({ Problem: 22, Affects: 78 }, rows);
+      : renderTable({ Problem: 30, Affects: 70 }, rows);
   return renderSection('Open problems', content);
 }
 
@@ -109,7 +109,7 @@ export function renderCodeCheck(input: ReportInput): Html {
       ${describeCheckLimits(code)} Levels are perceived brightness; power is taken as the square of
       the level.
     </p>`,
-    renderTable({ Group: 22, 'Room type': 15, Result: 14, Findings: 38, 'As of': 11 }, rows),
+    renderTable({ Group: 18, 'Room type': 15, Result: 17, Findings: 37, 'As of': 13 }, rows),
   ]);
 }
 
