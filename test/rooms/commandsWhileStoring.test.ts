@@ -1,4 +1,3 @@
-import { SETTLING_TIME_MS } from '../../src/commissioning/live/CommandDelivery';
 import { exportZoneFile, importAndOpenZone } from '../support/fileTransfer';
 import { createSceneTarget, createTestRoom, getTimeMs } from '../support/testRoom';
 
@@ -92,8 +91,7 @@ test("another phone's level stays, although its first reads overload the proxy",
   await office.startStoring();
 
   otherPhone.session.lights.setLevel({ type: 'group', id: office.groupId }, 35);
-  // The overloaded proxy can drop one PDU, so the phone lives until it has repeated the level.
-  await office.clock.advanceTime(SETTLING_TIME_MS + 100);
+  await office.clock.advanceTime(300);
   otherPhone.kill();
   await office.waitForSync();
 
