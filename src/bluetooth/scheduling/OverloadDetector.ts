@@ -2,8 +2,8 @@ import type { Clock } from '../../runtime/clock';
 import { PDU_INTERVAL_MS } from './TransmitQueue';
 
 const WINDOW_MS = 2_000;
-/** Three quarters of what a proxy can forward. Another phone's live control stays below it. */
-const MAX_PDU_COUNT = (0.75 * WINDOW_MS) / PDU_INTERVAL_MS;
+/** Two thirds of what a proxy can forward. Another phone's live control stays below it. */
+const MAX_PDU_COUNT = ((2 / 3) * WINDOW_MS) / PDU_INTERVAL_MS;
 
 /** Detects that overheard traffic leaves too little of the proxy's capacity for replies. */
 export class OverloadDetector {
