@@ -87,7 +87,14 @@ function listProblems({ data }: ZoneIndex, { sensors, lights = [] }: WalkTest): 
       label,
       devices: listDevices(lights.filter((light) => light.outcome === outcome)),
     }));
-  const silentSensors = listDevices(sensors.filter(({ detectionCount }) => detectionCount === 0));
+  // A light that does not answer is not listed again for its sensor.
+  const hasNoAnswer = (id: string): boolean =>
+    lights.some(({ deviceId, outcome }) => deviceId === id && outcome === 'noAnswer');
+  const silentSensors = listDevices(
+    sensors.filter(
+      ({ deviceId, detectionCount }) => detectionCount === 0 && !hasNoAnswer(deviceId),
+    ),
+  );
   return [{ label: 'No motion reported', devices: silentSensors }, ...lightProblems].filter(
     ({ devices }) => devices.length > 0,
   );

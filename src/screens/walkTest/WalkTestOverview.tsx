@@ -23,7 +23,7 @@ const FIRST_STEPS = {
   manual: { title: 'Press On and walk past each sensor', subtitle: 'Every light has to come on' },
 };
 const LATER_STEPS = [
-  { title: 'Leave the room', subtitle: 'Every light has to go down without a switch' },
+  { title: 'Leave the room', subtitle: 'Every light has to go down by itself' },
   { title: 'Finish', subtitle: 'The result goes into the handover report' },
 ];
 

@@ -9,17 +9,15 @@ import type { WalkTestRun, WalkTestStore } from '../../stores/WalkTestStore';
 import { ButtonRow } from '../../ui/inputs/Button';
 import { createSection, SectionListScreen } from '../../ui/screen/SectionListScreen';
 import { Banner } from '../../ui/status/Banner';
+import { ProgressRing } from '../../ui/status/ProgressRing';
 import { StatusLine } from '../../ui/status/StatusLine';
-import { ProgressCard } from '../../ui/status/SummaryCard';
+import { ProgressCard, SummaryCard } from '../../ui/status/SummaryCard';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useKeepScreenAwake } from '../common/useKeepScreenAwake';
 import { useLeaveConfirmation } from '../common/useLeaveConfirmation';
 import { LiveLightRow } from './LightRows';
 import { LiveSensorRow } from './SensorRows';
-
-/** The sensors, the lights coming on, and the lights timing out. */
-const CHECK_COUNT = 3;
 
 interface WalkTestRunProps {
   group: Group;
@@ -38,11 +36,20 @@ function describeNextStep(
   { group, run }: WalkTestRunProps,
 ): { title: string; message: string } {
   const blockedLights = listBlockedLights(walkTest, run);
-  const openLights = run.lights
-    .filter((light) => !blockedLights.includes(light) && walkTest.getOutcome(light) !== 'passed')
-    .map(({ id }) => walkTest.getObservation(id));
+  const openLights = run.lights.filter(
+    (light) => !blockedLights.includes(light) && walkTest.getOutcome(light) !== 'passed',
+  );
+  const isLit = ({ id }: Device): boolean => walkTest.getObservation(id).isLit === true;
+  // Once others have passed, the rest are probably faulty.
+  const subject =
+    openLights.length < run.lights.length
+      ? formatList(
+          openLights.map(({ name }) => name),
+          2,
+        )
+      : 'Every light';
   const isManualOn = group.turnOnMode === 'manual';
-  const needsOn = openLights.some(({ isLit }) => !isLit);
+  const needsOn = !openLights.every(isLit);
   const hasSilentSensor = run.sensors.some(
     (sensor) =>
       walkTest.getDetections(sensor.id).detectionCount === 0 &&
@@ -54,16 +61,16 @@ function describeNextStep(
       message: 'Each is ticked off below when it sees you. The screen stays on.',
     };
   }
-  if (openLights.some(({ isLit }) => isLit)) {
+  if (openLights.some(isLit)) {
     return {
       title: 'Now leave the room',
-      message: `Don’t press Off. The lights should go down ${WALK_TEST_TIMEOUT_S} to 30 seconds after the last motion.`,
+      message: `Don’t press Off. ${subject} should go down ${WALK_TEST_TIMEOUT_S} to 30 seconds after the last motion.`,
     };
   }
   if (needsOn) {
     return isManualOn
-      ? { title: 'Press On at the wall switch', message: 'Every light should come on.' }
-      : { title: 'Walk back in', message: 'Every light should come on without a switch.' };
+      ? { title: 'Press On at the wall switch', message: `${subject} should come on.` }
+      : { title: 'Walk back in', message: `${subject} should come on without a switch.` };
   }
   return blockedLights.length > 0
     ? { title: 'Not every light can be tested', message: 'Fix them now, or finish to record it.' }
@@ -105,18 +112,19 @@ const RunProgress = observer(function RunProgress({ group, run }: WalkTestRunPro
   const observations = lights.map(({ id }) => walkTest.getObservation(id));
   const cameOnCount = observations.filter(({ didComeOn }) => didComeOn).length;
   const timedOutCount = observations.filter(({ didTimeOut }) => didTimeOut).length;
-  const doneCount = [
-    detectedCount === sensors.length,
-    cameOnCount === lights.length,
-    timedOutCount === lights.length,
-  ].filter(Boolean).length;
+  const progress =
+    (detectedCount + cameOnCount + timedOutCount) / (sensors.length + 2 * lights.length);
   const blockedNames = listBlockedLights(walkTest, run).map(({ name }) => name);
   return (
-    <ProgressCard
-      label="Checks passed"
-      count={doneCount}
-      total={CHECK_COUNT}
-      color={doneCount === CHECK_COUNT ? 'success' : 'lightAccent'}
+    <SummaryCard
+      figure={
+        <ProgressRing
+          label="Walk test"
+          progress={progress}
+          text={`${Math.floor(100 * progress)}%`}
+          color={progress === 1 ? 'success' : 'lightAccent'}
+        />
+      }
       {...(run.status === 'running'
         ? describeNextStep(walkTest, { group, run })
         : { title: 'The test has stopped' })}
@@ -127,7 +135,7 @@ const RunProgress = observer(function RunProgress({ group, run }: WalkTestRunPro
       {blockedNames.length > 0 && (
         <StatusLine tone="warning" text={`Can’t be tested: ${formatList(blockedNames)}`} />
       )}
-    </ProgressCard>
+    </SummaryCard>
   );
 });
 
