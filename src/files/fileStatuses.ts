@@ -23,7 +23,7 @@ export class StatusEncoder {
       return index;
     });
     const pendingRestore = status.pendingRestore && { ...status.pendingRestore, state: null };
-    return { ...status, settings, pendingRestore };
+    return { ...status, settings, pendingRestore, uncheckedWrites: undefined };
   }
 }
 

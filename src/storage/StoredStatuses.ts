@@ -51,11 +51,15 @@ export class StoredStatuses {
     for (const [id, status] of updates) this.publish(id, status);
   }
 
-  /** Stores the result of a transition of `settingState.ts`, like `update`. */
-  updateSettings(deviceId: string, transition: (states: SettingStates) => SettingStates): void {
+  /** Stores the result of a transition of `settingState.ts`, with `fields`, unless it changes nothing. */
+  updateSettings(
+    deviceId: string,
+    transition: (states: SettingStates) => SettingStates,
+    fields?: Partial<StoredStatus>,
+  ): void {
     const before = untracked(() => this.get(deviceId).settings);
     const settings = transition(before);
-    if (settings !== before) this.update(deviceId, { settings });
+    if (settings !== before) this.update(deviceId, { ...fields, settings });
   }
 
   /** Never throws, since it runs for every incoming message. */

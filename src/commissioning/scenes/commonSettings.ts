@@ -2,6 +2,7 @@
 // the recall of an outdated scene, may have changed them since the light confirmed them.
 import { compareStructural } from 'mobx';
 
+import { hasModel } from '../../domain/devices/capabilities';
 import type { DevicePlan } from '../../domain/planning/DevicePlan';
 import { getPlannedLcLevels } from '../../domain/planning/sceneState';
 import {
@@ -9,9 +10,11 @@ import {
   type LcProperties,
   listLcProperties,
 } from '../../domain/settings/setting';
-import { MeshError } from '../../mesh/errors';
+import { ignoreTimeout, MeshError } from '../../mesh/errors';
+import { ModelId } from '../../mesh/models';
 import type { PlannedLink } from '../clients/deviceLink';
 import { lcClient } from '../clients/lcClient';
+import { readTrim } from '../clients/lightnessRange';
 import { getWalkTestTimesMs } from '../walkTest/walkTestTimes';
 
 /** Null without sensor control. */
@@ -28,6 +31,15 @@ function assertNoWalkTest(plan: DevicePlan, properties: LcProperties): void {
     if (properties[property] === timeMs && (plan.getLcProperty(property) ?? 0) > timeMs) {
       throw new MeshError('refused', `Scene Store would capture the ${property} of a walk test`);
     }
+  }
+}
+
+/** For a light that stayed below `level`. Scene Store would capture a trim that the plan lacks. */
+export async function assertNoLowerTrim(link: PlannedLink, level: number): Promise<void> {
+  if (!hasModel(link.device, ModelId.lightnessSetupServer)) return;
+  const trim = await ignoreTimeout(readTrim(link, link.plan.getValue({ kind: 'trim' })));
+  if (trim && trim < level) {
+    throw new MeshError('refused', `Scene Store would capture trim=${trim}, not level=${level}`);
   }
 }
 

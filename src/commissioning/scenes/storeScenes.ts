@@ -14,7 +14,12 @@ import {
   type KnownLightState,
   UNKNOWN_LIGHT_STATE,
 } from '../lights/lightState';
-import { correctCommonSettings, correctLcMode, correctTimeout } from './commonSettings';
+import {
+  assertNoLowerTrim,
+  correctCommonSettings,
+  correctLcMode,
+  correctTimeout,
+} from './commonSettings';
 
 const MAX_ATTEMPT_COUNT = 3;
 /** Of one scene in one attempt. The rest are acknowledged, which costs a segmented reply. */
@@ -151,7 +156,10 @@ async function applySceneState(
   if (!target.isAutomatic) {
     const output = await lightClient.setOutput(link, target);
     const isTarget = output.level === target.level && output.cctK === target.cctK;
-    return isTarget ? output : lightClient.setOutput(link, target);
+    if (isTarget) return output;
+    const repeatedOutput = await lightClient.setOutput(link, target);
+    if (repeatedOutput.level < target.level) await assertNoLowerTrim(link, target.level);
+    return repeatedOutput;
   }
   let cctK = await applyLightState(link, current, target);
   if (cctK !== target.cctK) cctK = await applyLightState(link, { ...target, cctK }, target);

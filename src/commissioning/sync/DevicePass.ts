@@ -15,6 +15,7 @@ import {
   type SettingState,
   type SettingStates,
 } from '../../domain/settings/settingState';
+import type { StoredStatus } from '../../domain/settings/storedStatus';
 import { hasMeshErrorCode, MeshError } from '../../mesh/errors';
 import type { DeviceLink, PlannedLink } from '../clients/deviceLink';
 import { applyLightRestore } from '../lights/lightRestore';
@@ -112,14 +113,14 @@ export class DevicePass {
   }
 
   private async undo(link: PlannedLink, subject: SettingSubject): Promise<void> {
-    if (!this.host.isPlannedInNode(subject)) {
-      const handler = getHandler(subject);
-      const affected = handler.listAffectedByUndo?.(link, subject) ?? [];
-      updateStates(link, (states) => markUnknown(states, [subject, ...affected]));
-      await handler.undo?.(link, subject);
-      this.host.flashChecks.recordWrite(link, subject, false);
-    }
-    updateStates(link, (states) => markUndone(states, subject));
+    if (this.host.isPlannedInNode(subject))
+      return updateStates(link, (states) => markUndone(states, subject));
+    const handler = getHandler(subject);
+    const affected = handler.listAffectedByUndo?.(link, subject) ?? [];
+    updateStates(link, (states) => markUnknown(states, [subject, ...affected]));
+    await handler.undo?.(link, subject);
+    const fields = this.host.flashChecks.recordWrite(link.device, subject, false);
+    updateStates(link, (states) => markUndone(states, subject), fields);
   }
 
   private async write(link: PlannedLink, setting: Setting): Promise<void> {
@@ -178,8 +179,8 @@ export class DevicePass {
   }
 
   private markWritten(link: PlannedLink, setting: Setting): void {
-    this.host.flashChecks.recordWrite(link, setting, setting.value);
-    updateStates(link, (states) => markConfirmed(states, setting));
+    const fields = this.host.flashChecks.recordWrite(link.device, setting, setting.value);
+    updateStates(link, (states) => markConfirmed(states, setting), fields);
     link.context.confirmedWrites.emit({ device: link.device, setting });
     this.host.onProgress();
   }
@@ -201,8 +202,9 @@ export class DevicePass {
 function updateStates(
   { context, device }: DeviceLink,
   transition: (states: SettingStates) => SettingStates,
+  fields?: Partial<StoredStatus>,
 ): void {
-  context.statuses.updateSettings(device.id, transition);
+  context.statuses.updateSettings(device.id, transition, fields);
 }
 
 /** An `undo` may need a `binding` that is no longer planned, and so has no step. */

@@ -53,7 +53,9 @@ export class DeviceSyncer {
     private readonly context: ZoneContext,
     private readonly plans: ZonePlans,
     private readonly flashChecks: FlashChecks,
-  ) {}
+  ) {
+    flashChecks.resumeCheck(deviceId);
+  }
 
   recordMerge(): void {
     this.hasUnseenMerge = true;

@@ -1,11 +1,14 @@
 import { compareStructural } from 'mobx';
 
 import { isBatteryPowered } from '../../domain/devices/capabilities';
+import type { DevicePlan } from '../../domain/planning/DevicePlan';
+import type { Device } from '../../domain/records/schemas';
 import type { SettingSubject, SettingValue } from '../../domain/settings/setting';
+import type { StoredStatus, UncheckedWrite } from '../../domain/settings/storedStatus';
 import { hasMeshErrorCode } from '../../mesh/errors';
 import type { CancelTimer } from '../../runtime/clock';
 import { forEachConcurrently } from '../../runtime/concurrency';
-import type { DeviceLink, PlannedLink } from '../clients/deviceLink';
+import { createDeviceLink } from '../clients/deviceLink';
 import type { ZoneContext } from '../zoneContext';
 import { getHandler } from './handlers/getHandler';
 import { needsBinding } from './handlers/settingHandler';
@@ -16,91 +19,101 @@ const CHECK_DELAY_MS = 2200;
 const MIN_RESTART_TIME_MS = 1500;
 const CONCURRENT_CHECK_COUNT = 4;
 
-interface ConfigurationWrite {
-  link: PlannedLink;
-  subject: SettingSubject;
-  value: SettingValue;
-  timeMs: number;
+interface FlashCheckHost {
+  getPlan(device: Device): DevicePlan;
+  /** Receives the subjects of all the writes of a device that failed its check. */
+  onCheckFailed(deviceId: string, subjects: SettingSubject[]): void;
 }
 
 /**
  * Reads the last Config write back after `CHECK_DELAY_MS`, to detect writes that were not persisted.
  * A power cut loses the latest writes, so that covers each run of writes without a pause. The reads
- * wait until no device is being configured, so they do not slow that down.
+ * wait until no device is being configured, so they do not slow that down. The writes are in the
+ * device's `uncheckedWrites`, so a check that the app's end prevents runs when the zone is next open.
  */
 export class FlashChecks {
-  /** By device ID. */
-  private readonly writes = new Map<string, ConfigurationWrite[]>();
+  private readonly dueDeviceIds = new Set<string>();
+  private readonly abortController = new AbortController();
   private cancelTimer: CancelTimer | null = null;
-  private isDisposed = false;
 
-  /** `onCheckFailed` receives the subjects of all the writes of a device that failed its check. */
   constructor(
     private readonly context: ZoneContext,
-    private readonly onCheckFailed: (deviceId: string, subjects: SettingSubject[]) => void,
+    private readonly host: FlashCheckHost,
   ) {}
 
-  recordWrite(link: PlannedLink, subject: SettingSubject, value: SettingValue): void {
-    if (needsBinding(getHandler(subject).phase) || isBatteryPowered(link.device)) return;
-    const timeMs = this.context.clock.getMonotonicTimeMs();
-    this.scheduleCheck(link.device.id, [{ link, subject, value, timeMs }]);
+  /** Schedules the check, and returns the fields that the caller must store with the confirmation. */
+  recordWrite(device: Device, subject: SettingSubject, value: SettingValue): Partial<StoredStatus> {
+    if (needsBinding(getHandler(subject).phase) || isBatteryPowered(device)) return {};
+    this.scheduleCheck(device.id);
+    const write = { subject, value, timeMs: this.context.clock.getTimeMs() };
+    return { uncheckedWrites: [...this.listWrites(device.id), write] };
+  }
+
+  /** Schedules the check of the writes that an earlier session left, if there are any. */
+  resumeCheck(deviceId: string): void {
+    if (this.listWrites(deviceId).length > 0) this.scheduleCheck(deviceId);
   }
 
   dispose(): void {
-    this.isDisposed = true;
+    this.abortController.abort();
     this.cancelTimer?.();
   }
 
-  private scheduleCheck(deviceId: string, writes: ConfigurationWrite[]): void {
-    const { clock, logger } = this.context;
-    if (this.isDisposed) return;
-    this.writes.set(deviceId, [...(this.writes.get(deviceId) ?? []), ...writes]);
+  private listWrites(deviceId: string): UncheckedWrite[] {
+    return this.context.statuses.get(deviceId).uncheckedWrites ?? [];
+  }
+
+  private scheduleCheck(deviceId: string): void {
+    if (this.abortController.signal.aborted) return;
+    this.dueDeviceIds.add(deviceId);
     this.cancelTimer?.();
-    this.cancelTimer = clock.startTimer(CHECK_DELAY_MS, () => {
+    this.cancelTimer = this.context.clock.startTimer(CHECK_DELAY_MS, () => {
       this.cancelTimer = null;
-      forEachConcurrently([...this.writes.keys()], CONCURRENT_CHECK_COUNT, (id) =>
-        this.checkDevice(id),
-      ).catch((error: unknown) => logger.warn('Flash check failed', { error: String(error) }));
+      // Without a connection or with a full disk, the check is repeated.
+      void forEachConcurrently([...this.dueDeviceIds], CONCURRENT_CHECK_COUNT, (id) =>
+        this.checkDevice(id).catch(() => this.scheduleCheck(id)),
+      );
     });
   }
 
   /** Does nothing once a later write has scheduled the next check. */
   private async checkDevice(deviceId: string): Promise<void> {
-    if (this.cancelTimer !== null || this.isDisposed) return;
-    const writes = (this.writes.get(deviceId) ?? []).sort((a, b) => a.timeMs - b.timeMs);
-    this.writes.delete(deviceId);
-    try {
-      if (await this.verifyWritesPersisted(deviceId, writes)) return;
-    } catch (error) {
-      if (!hasMeshErrorCode(error, 'timeout', 'refused')) {
-        this.scheduleCheck(deviceId, writes);
-        return;
-      }
-    }
-    if (this.isDisposed || !this.isInZone(deviceId)) return;
-    this.onCheckFailed(
-      deviceId,
-      writes.map(({ subject }) => subject),
+    if (this.cancelTimer !== null || !this.dueDeviceIds.delete(deviceId)) return;
+    const writes = this.listWrites(deviceId);
+    const isPersisted = await this.verifyWritesPersisted(deviceId, writes).catch(
+      (error: unknown) => {
+        if (hasMeshErrorCode(error, 'timeout', 'refused')) return false;
+        throw error;
+      },
     );
+    if (!this.findDevice(deviceId)) return;
+    const subjects = writes.map(({ subject }) => subject);
+    if (!isPersisted) this.host.onCheckFailed(deviceId, subjects);
+    const uncheckedWrites = this.listWrites(deviceId).filter((write) => !writes.includes(write));
+    this.context.statuses.update(deviceId, { uncheckedWrites });
   }
 
   private async verifyWritesPersisted(
     deviceId: string,
-    writes: ConfigurationWrite[],
+    writes: UncheckedWrite[],
   ): Promise<boolean> {
-    for (const [index, { link, subject, value, timeMs }] of writes.entries()) {
+    const options = { priority: 'background', signal: this.abortController.signal } as const;
+    for (const [index, { subject, value, timeMs }] of writes.entries()) {
       const pauseMs = (writes[index + 1]?.timeMs ?? Infinity) - timeMs;
-      if (pauseMs < MIN_RESTART_TIME_MS || !this.isInZone(deviceId)) continue;
-      const request: DeviceLink['request'] = (message) =>
-        link.request(message, { priority: 'background' });
-      const deviceValue = await getHandler(subject).read({ ...link, request }, subject);
+      const device = this.findDevice(deviceId);
+      if (pauseMs < MIN_RESTART_TIME_MS || !device) continue;
+      const link = createDeviceLink(this.context, device, options);
+      const plan = this.host.getPlan(device);
+      const deviceValue = await getHandler(subject).read({ ...link, plan }, subject);
       if (!compareStructural(deviceValue, value)) return false;
     }
     return true;
   }
 
-  private isInZone(deviceId: string): boolean {
+  /** Undefined once the device is being removed, or the zone has been closed. */
+  private findDevice(deviceId: string): Device | undefined {
     const device = this.context.document.data.devices.get(deviceId);
-    return device !== undefined && device.node.state !== 'removing';
+    const isGone = this.abortController.signal.aborted || device?.node.state === 'removing';
+    return isGone ? undefined : device;
   }
 }

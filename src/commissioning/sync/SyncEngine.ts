@@ -61,9 +61,11 @@ export class SyncEngine {
     this.progress = new ZoneProgress(clock);
     this.plans = new ZonePlans(() => document.data, refreshLater);
     this.updates = new UpdateTrigger(context, () => this.plans.update().index, refreshLater);
-    this.flashChecks = new FlashChecks(context, (deviceId, subjects) =>
-      this.invalidate(deviceId, subjects, { mustRead: true }),
-    );
+    this.flashChecks = new FlashChecks(context, {
+      getPlan: (device) => this.plans.getPlan(device),
+      onCheckFailed: (deviceId, subjects) =>
+        this.invalidate(deviceId, subjects, { mustRead: true }),
+    });
     this.scheduler = new PassScheduler(clock, {
       canStart: () => this.canSend,
       countWaitingPasses: () => context.storingSlots.waitingCount,

@@ -2,7 +2,7 @@ import { compareShallow } from 'mobx';
 import { z } from 'zod';
 
 import { levelSchema, timestampSchema } from '../records/schemas';
-import { settingSchema } from './setting';
+import { settingSchema, settingSubjectSchema, settingValueSchema } from './setting';
 import { mergeSettingStates, type SettingStates, settingStateSchema } from './settingState';
 
 const bridgeInfoSchema = z.object({
@@ -34,12 +34,21 @@ const lightRestoreSchema = z.object({
     .nullable(),
 });
 
+/** A Config write or undo that the device has confirmed, but may not have in its flash yet. */
+const uncheckedWriteSchema = z.object({
+  subject: settingSubjectSchema,
+  value: settingValueSchema,
+  timeMs: timestampSchema,
+});
+
 /** What this phone has learned from a device. It has no stamps, and merges by `mergeStatus`. */
 export const storedStatusSchema = z.object({
   lastSeen: timestampSchema.nullable(),
   batteryPct: levelSchema.nullable(),
   bridgeInfo: bridgeInfoSchema.nullable(),
   settings: z.array(settingStateSchema),
+  /** Oldest first, until `FlashChecks` has read them back. They are not exported. */
+  uncheckedWrites: z.array(uncheckedWriteSchema).optional(),
   /** An earlier release planned `settings`. They stay until the user starts the device's update. */
   hasLegacySettings: z.boolean().optional(),
   /** Subscriptions and publications from another tool's database, which this app leaves alone. */
@@ -57,6 +66,7 @@ export const storedStatusSchema = z.object({
 });
 
 export type BridgeInfo = z.infer<typeof bridgeInfoSchema>;
+export type UncheckedWrite = z.infer<typeof uncheckedWriteSchema>;
 export type LightRestore = z.infer<typeof lightRestoreSchema>;
 export type StoredStatus = Omit<z.infer<typeof storedStatusSchema>, 'settings'> & {
   settings: SettingStates;

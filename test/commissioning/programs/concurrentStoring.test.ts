@@ -278,3 +278,17 @@ describe('the turn-on level after storing a scene', () => {
     expect(light.output.state.lc.properties.runLevel).toBe(100);
   });
 });
+
+test("a scene is not saved while another phone's trim limits its level", async () => {
+  const office = await createRoomWithoutReturn({ kinds: ['fixtureWithoutSensor'] });
+  const { site, clock, session, groupId } = office;
+  const otherPhone = site.createPhone();
+  await importAndOpenZone(site, otherPhone, await exportZoneFile(site, office.phone));
+  otherPhone.session.groups.updateSensorSettings(groupId, { highEndTrim: 80 });
+  await site.disconnectPhone(otherPhone);
+
+  office.createScene(100);
+  await clock.advanceTime(10_000);
+
+  expect(session.scenes.getSavedCounts(session.scenes.list[0])).toMatchObject({ failed: 1 });
+});

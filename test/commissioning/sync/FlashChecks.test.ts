@@ -40,3 +40,37 @@ it('configures again a light that lost power straight after it was added', async
 
   expect(await clock.resolvePromise(session.sync.readBack(office.getDeviceId(light)))).toEqual([]);
 });
+
+describe('a change that a power cut took just before the app ended', () => {
+  async function loseChange(members: (lightId: string) => [string[], string[]]) {
+    const office = await createTestRoom();
+    const { session, clock, phone } = office;
+    const light = office.lights[1];
+    const floorId = session.groups.create('Floor');
+    const [addedIds, removedIds] = members(office.getDeviceId(light));
+    session.groups.changeMembers(floorId, { addedIds, removedIds: [] });
+    session.groups.changeMembers(office.groupId, { addedIds: [], removedIds });
+    await clock.resolvePromise(session.sync.waitForZone());
+    light.cutPower();
+    light.restorePower();
+
+    phone.restart().app.openZone(session.zoneId);
+    await clock.advanceTime(2 * MINUTE_MS);
+
+    const { groups } = session.data;
+    const subscriptions = light.listSubscriptions(ModelId.ctlServer);
+    return { subscriptions, floor: groups.get(floorId), room: groups.get(office.groupId) };
+  }
+
+  it('is sent again after the restart', async () => {
+    const { subscriptions, floor } = await loseChange((lightId) => [[lightId], []]);
+
+    expect(subscriptions).toContain(floor.groupAddress);
+  });
+
+  it('is sent again if it was a removal', async () => {
+    const { subscriptions, room } = await loseChange((lightId) => [[], [lightId]]);
+
+    expect(subscriptions).not.toContain(room.groupAddress);
+  });
+});
