@@ -10,6 +10,7 @@ export class SoakPhone {
   isDiskFull = false;
   /** The app is killed in place of the write that this counts down to. */
   writeCountUntilKill = Infinity;
+  private isBluetoothOn = true;
   private pendingPromises = new Set<{ label: string }>();
 
   constructor(
@@ -42,12 +43,18 @@ export class SoakPhone {
     this.run.app.openZone(this.zoneId);
   }
 
+  setBluetoothOn(isOn: boolean): void {
+    this.isBluetoothOn = isOn;
+    this.run.central.setState(isOn ? 'ready' : 'off');
+  }
+
   restartIfKilled(): void {
     if (!this.run.isKilled) return;
     this.run = this.run.restart();
     this.pendingPromises = new Set();
     this.writeCountUntilKill = Infinity;
     this.instrumentRun();
+    if (!this.isBluetoothOn) this.setBluetoothOn(false);
     this.openZone();
   }
 

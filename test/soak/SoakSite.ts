@@ -3,6 +3,7 @@ import { MeshError } from '../../src/mesh/errors';
 import { StorageError } from '../../src/storage/errors';
 import { getRadio, type SimulatedRadio } from '../fakes/ble/SimulatedRadio';
 import type { SimulatedMesh } from '../fakes/mesh/SimulatedMesh';
+import type { SimulatedNode } from '../fakes/mesh/SimulatedNode';
 import { SeededRandom } from '../fakes/SeededRandom';
 import type { VirtualClock } from '../fakes/VirtualClock';
 import { exportZoneFile, importAndOpenZone } from '../support/fileTransfer';
@@ -24,6 +25,10 @@ export class SoakSite {
   readonly failures: string[] = [];
   /** The keys of the devices that a user took out of the zone without a confirmed reset. */
   readonly abandonedDeviceKeys = new Set<string>();
+  /** When a power cut last took configuration that a node had confirmed. */
+  readonly flashLossTimesMs = new Map<SimulatedNode, number>();
+  /** How many times something that a store called saved was compared with the nodes. */
+  checkedClaimCount = 0;
   private readonly testSite: TestSite;
   private readonly startMs: number;
 
@@ -76,6 +81,12 @@ export class SoakSite {
 
   drawBoolean(probability = 0.5): boolean {
     return this.random.getFraction() < probability;
+  }
+
+  cutPower(node: SimulatedNode): void {
+    const timeMs = this.clock.getTimeMs();
+    if (timeMs < (node.state.flash?.untilMs ?? 0)) this.flashLossTimesMs.set(node, timeMs);
+    node.cutPower();
   }
 
   record(text: string): void {

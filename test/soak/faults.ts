@@ -35,7 +35,7 @@ const cutPower: Fault = (site) => {
   scheduleFault(
     site,
     `power cut of ${createShortId(node.uuid)}`,
-    () => node.cutPower(),
+    () => site.cutPower(node),
     () => node.restorePower(),
   );
 };

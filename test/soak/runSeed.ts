@@ -1,19 +1,28 @@
 import { FAULTS, LOSS_RATE, MAX_FAULT_DURATION_MS } from './faults';
 import { listViolations } from './invariants';
 import { recoverSite } from './recovery';
+import { listFalseClaims } from './savedClaims';
+import type { SoakPhone } from './SoakPhone';
 import { formatError, SoakSite } from './SoakSite';
 import { USER_ACTIONS } from './userActions';
 
 const ACTION_COUNT = 24;
 const FAULT_PROBABILITY = 0.4;
 const MAX_PAUSE_MS = 5000;
+const OTHER_PHONE_PROBABILITY = 0.2;
+const CHECKS_PER_ACTION = 5;
+/** The short ones hit the start of an edit's sync, and the long ones let it finish. */
+const MAX_CHECK_INTERVALS_MS = [100, 1000, 5000] as const;
 /** Longer than any timeout in the app. */
 const DRAIN_MS = 60_000;
 
 export interface SoakResult {
   failures: string[];
   trace: string[];
+  checkedClaimCount: number;
 }
+
+type RunActions = (site: SoakSite) => Promise<void>;
 
 function restartKilledApps(site: SoakSite): void {
   for (const phone of site.phones.filter(({ run }) => run.isKilled)) {
@@ -22,20 +31,54 @@ function restartKilledApps(site: SoakSite): void {
   }
 }
 
-async function runActionsWithFaults(site: SoakSite): Promise<void> {
-  const { clock, random, phones } = site;
-  site.radio.lossRate = LOSS_RATE;
+/** Starts one action on one of `phones`, perhaps with a fault. */
+function startAction(site: SoakSite, phones: SoakPhone[]): void {
+  const phone = site.pick(phones);
+  if (!phone) return;
+  if (site.drawBoolean(FAULT_PROBABILITY)) site.pick(FAULTS)(site, phone);
+  site.pick(USER_ACTIONS)(site, phone);
+}
+
+/**
+ * Compares what the first phone calls saved with the nodes, at random moments. No phone can know what
+ * another has sent, so the others only edit and exchange files, with Bluetooth off.
+ */
+async function runActionsOnOnePhone(site: SoakSite): Promise<void> {
+  const [installer, ...others] = site.phones;
+  if (!installer) return;
+  for (const other of others) other.setBluetoothOn(false);
+  const falseClaims = new Set<string>();
   for (let count = 0; count < ACTION_COUNT; count++) {
-    const phone = site.pick(phones);
-    if (!phone) return;
-    if (site.drawBoolean(FAULT_PROBABILITY)) site.pick(FAULTS)(site, phone);
-    site.pick(USER_ACTIONS)(site, phone);
-    await clock.advanceTime(random.getInteger(0, MAX_PAUSE_MS));
+    startAction(site, site.drawBoolean(OTHER_PHONE_PROBABILITY) ? others : [installer]);
+    for (let index = 0; index < CHECKS_PER_ACTION; index++) {
+      await site.clock.advanceTime(site.random.getInteger(1, site.pick(MAX_CHECK_INTERVALS_MS)));
+      if (!installer.run.isKilled) {
+        for (const claim of listFalseClaims(site, installer.session)) {
+          if (!falseClaims.has(claim)) site.record(`FALSE ${claim}`);
+          falseClaims.add(claim);
+        }
+      }
+      restartKilledApps(site);
+    }
+  }
+  site.failures.push(...falseClaims);
+  for (const other of others) other.setBluetoothOn(true);
+}
+
+async function runActionsOnAllPhones(site: SoakSite): Promise<void> {
+  for (let count = 0; count < ACTION_COUNT; count++) {
+    startAction(site, site.phones);
+    await site.clock.advanceTime(site.random.getInteger(0, MAX_PAUSE_MS));
     restartKilledApps(site);
   }
-  await clock.advanceTime(MAX_FAULT_DURATION_MS);
+}
+
+async function runWithFaults(site: SoakSite, runActions: RunActions): Promise<void> {
+  site.radio.lossRate = LOSS_RATE;
+  await runActions(site);
+  await site.clock.advanceTime(MAX_FAULT_DURATION_MS);
   site.radio.lossRate = 0;
-  for (const phone of phones) phone.writeCountUntilKill = Infinity;
+  for (const phone of site.phones) phone.writeCountUntilKill = Infinity;
   restartKilledApps(site);
 }
 
@@ -47,17 +90,29 @@ async function listPendingPromisesAfterClose(site: SoakSite): Promise<string[]> 
   );
 }
 
-/** The same seed gives the same run. Unhandled rejections are the caller's to detect. */
-export async function runSeed(seed: number): Promise<SoakResult> {
+async function runSite(seed: number, runActions: RunActions): Promise<SoakSite> {
   const site = new SoakSite(seed);
   try {
     await site.setUp();
-    await runActionsWithFaults(site);
+    await runWithFaults(site, runActions);
     await recoverSite(site);
     site.failures.push(...listViolations(site));
     site.failures.push(...(await listPendingPromisesAfterClose(site)));
   } catch (error) {
     site.failures.push(`The run threw ${formatError(error)}`);
   }
-  return { failures: site.failures, trace: site.trace };
+  return site;
+}
+
+/** The same seed gives the same runs. Unhandled rejections are the caller's to detect. */
+export async function runSeed(seed: number): Promise<SoakResult> {
+  const sites = [
+    await runSite(seed, runActionsOnOnePhone),
+    await runSite(seed, runActionsOnAllPhones),
+  ];
+  return {
+    failures: sites.flatMap(({ failures }) => failures),
+    trace: sites.flatMap(({ failures, trace }) => (failures.length > 0 ? trace : [])),
+    checkedClaimCount: sites.reduce((sum, site) => sum + site.checkedClaimCount, 0),
+  };
 }

@@ -4,8 +4,9 @@ import { runSeed } from './runSeed';
 test.each([1, 2, 3])(
   'the site recovers from the random edits and faults of seed %i',
   async (seed) => {
-    const { failures } = await runSeed(seed);
+    const { failures, checkedClaimCount } = await runSeed(seed);
 
     expect(failures).toEqual([]);
+    expect(checkedClaimCount).toBeGreaterThan(100);
   },
 );
