@@ -21,8 +21,6 @@ import { AccessKeys } from './transport/AccessKeys';
 import { MessageReceiver } from './transport/MessageReceiver';
 import { OutgoingAccessMessage } from './transport/OutgoingAccessMessage';
 
-/** At 20 to 30 m per hop, this gives a range of about 300 m. */
-const DEFAULT_TTL = 12;
 const MAX_TTL = 127;
 /** The last PDU of a node that has reset arrives within this time. */
 const MAX_PDU_DELAY_MS = 3_000;
@@ -126,7 +124,7 @@ export class MessageExchange {
     request: OutgoingMessage<AccessRequest>,
     isAcknowledged: boolean,
   ): OutgoingAccessMessage {
-    const { opcode, dst, ttl = DEFAULT_TTL } = request;
+    const { opcode, dst, ttl = this.network.getDefaultTtl() } = request;
     if (this.pool.getState() !== 'connected') throw createDisconnectedError();
     if (!Number.isInteger(dst) || dst < 1 || dst > 0xffff) {
       throw new RangeError(`dst must be 1..65535, got ${dst}`);
@@ -151,7 +149,7 @@ export class MessageExchange {
   private sendAcknowledgment(segmentPdu: NetworkPdu, transportPdu: Uint8Array): void {
     if (this.pool.getState() !== 'connected') return;
     const dst = segmentPdu.src;
-    const ttl = segmentPdu.ttl === 0 ? 0 : DEFAULT_TTL;
+    const ttl = segmentPdu.ttl === 0 ? 0 : this.network.getDefaultTtl();
     this.queueSend(this.getNodeAddress(dst), 'acknowledgment', () => [
       { ...this.state.takeSequenceNumbers(1), isControl: true, ttl, dst, transportPdu },
     ]).catch((error: unknown) => {

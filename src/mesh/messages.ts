@@ -72,6 +72,8 @@ export type IncomingMessage<Name extends Opcode = Opcode> = Message<Name> & {
   dst: number;
   /** The transaction identifier of a command that has one. */
   tid?: number;
+  /** The TTL that was left in its last PDU. */
+  ttl?: number;
 };
 
 export type ReplyTo<Request extends { opcode: RequestOpcode }> = IncomingMessage<

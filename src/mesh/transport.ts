@@ -51,6 +51,8 @@ export interface MeshNetwork {
   listSourceClaims(): SourceClaim[];
   /** Stores the claim's address, with a `sequenceLimit` above its `sequence`. */
   acceptSourceClaim(claim: SourceClaim): void;
+  /** The TTL of the phone's messages, which crosses the whole zone. */
+  getDefaultTtl(): number;
   getSourceAddress(): number;
   /** Stores and returns a source address that the zone does not know, with a new, low `sequenceLimit`. */
   replaceSourceAddress(): number;

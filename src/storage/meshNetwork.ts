@@ -8,6 +8,7 @@ import {
   recordSourceClaim,
 } from '../domain/addresses/sourceClaims';
 import { isBatteryPowered } from '../domain/devices/capabilities';
+import { getTuning } from '../domain/network/tuning';
 import { listKnownNodes } from '../domain/records/selectors';
 import type { MeshNetwork, SourceClaim } from '../mesh/transport';
 import type { RandomSource } from '../runtime/random';
@@ -89,6 +90,7 @@ export function createMeshNetwork(
         .reverse(),
     listSourceClaims,
     acceptSourceClaim,
+    getDefaultTtl: () => getTuning(data).defaultTtl,
     getSourceAddress,
     replaceSourceAddress,
     getCounters: () => identity.counters,

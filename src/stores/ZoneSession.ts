@@ -18,6 +18,7 @@ import { DeviceRemoval } from '../commissioning/maintenance/DeviceRemoval';
 import { Diagnostics } from '../commissioning/maintenance/Diagnostics';
 import { identifyNode } from '../commissioning/maintenance/identifyNode';
 import { LightObserver } from '../commissioning/maintenance/LightObserver';
+import { NetworkTuner } from '../commissioning/network/NetworkTuner';
 import { invalidateScenesOnCctChange } from '../commissioning/scenes/invalidateScenesOnCctChange';
 import { StoringSlots } from '../commissioning/scenes/StoringSlots';
 import { SyncEngine } from '../commissioning/sync/SyncEngine';
@@ -38,6 +39,7 @@ import { DeviceStore } from './DeviceStore';
 import { DiscoveryStore } from './DiscoveryStore';
 import { GroupStore } from './GroupStore';
 import { KineticSwitchStore } from './KineticSwitchStore';
+import { NetworkStore } from './NetworkStore';
 import { SceneLevelStore } from './SceneLevelStore';
 import { SceneStore } from './SceneStore';
 import { SetupGuideStore } from './SetupGuideStore';
@@ -64,6 +66,8 @@ export class ZoneSession {
   readonly batchRemoval: BatchRemoval;
   readonly diagnostics: Diagnostics;
   readonly deviceCheck: DeviceCheck;
+  readonly tuner: NetworkTuner;
+  readonly network: NetworkStore;
   readonly discovery: DiscoveryStore;
   readonly devices: DeviceStore;
   readonly switches: SwitchStore;
@@ -117,7 +121,8 @@ export class ZoneSession {
     this.cleanups.push(watchEvidence(context, this.live));
     const reader = new StateReader(context, this.live);
     const isAdding = (): boolean => this.addQueue.isRunning;
-    const isProxyBusy = (): boolean => isAdding() || this.deviceCheck.isChecking;
+    const isProxyBusy = (): boolean =>
+      isAdding() || this.deviceCheck.isChecking || this.network.isChecking;
     this.poller = this.registerDisposable(new StatePoller(context, this.live, reader, isProxyBusy));
     this.lights = this.registerDisposable(new LightControl(context, this.live, reader));
 
@@ -133,6 +138,10 @@ export class ZoneSession {
     this.deviceCheck = this.registerDisposable(
       new DeviceCheck(context, { sync: this.sync, live: this.live, reader }),
     );
+    const isTuningSuspended = (): boolean =>
+      isProxyBusy() || operations.isAnyActive || this.poller.isRefreshing;
+    this.tuner = this.registerDisposable(new NetworkTuner(context, this.sync, isTuningSuspended));
+    this.network = this.registerDisposable(new NetworkStore(context, this.tuner));
     this.discovery = this.registerDisposable(
       new DiscoveryStore(context, this.addQueue, this.live, this.removal),
     );

@@ -51,6 +51,10 @@ export class MemoryMeshNetwork implements MeshNetwork, ProvisioningCallbacks {
     throw new Error('MemoryMeshNetwork has no source claim to accept');
   }
 
+  getDefaultTtl(): number {
+    return 12;
+  }
+
   getSourceAddress(): number {
     return this.sourceAddress;
   }

@@ -53,7 +53,7 @@ export class MessageReceiver {
     const encrypted = dropLog.tryDecode('transport', () => this.receiveLowerTransportPdu(pdu));
     if (encrypted === null) return;
     const message = dropLog.tryDecode('access', () => this.decodeMessage(encrypted));
-    if (message) this.listener.onMessage(message, encrypted.pduCount);
+    if (message) this.listener.onMessage({ ...message, ttl: pdu.ttl }, encrypted.pduCount);
   }
 
   /** Clears the replay and reassembly state of the node's elements, whose sequence numbers restart. */

@@ -31,6 +31,10 @@ export class LightOperations {
     return this.interruptionCount > 0;
   }
 
+  get isAnyActive(): boolean {
+    return this.operations.some((operation) => operation.isActive());
+  }
+
   register(operation: LightOperation): void {
     this.operations.push(operation);
   }

@@ -53,6 +53,11 @@ export class StatePoller {
     ];
   }
 
+  /** True during the read of every device that follows a connection. */
+  get isRefreshing(): boolean {
+    return this.isRefreshingZone;
+  }
+
   /** Resolves when each device has answered or timed out, or the connection has ended. */
   async refreshDevices(deviceIds: Iterable<string>): Promise<void> {
     await forEachConcurrently(deviceIds, CONCURRENT_READ_LIMIT, async (deviceId) => {

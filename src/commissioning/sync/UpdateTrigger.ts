@@ -1,7 +1,11 @@
 import type { ZoneIndex } from '../../domain/planning/zoneIndex';
+import type { CollectionName } from '../../domain/records/collections';
 import type { Device } from '../../domain/records/schemas';
 import type { ZoneChangeEvent } from '../../storage/ZoneDocument';
 import type { ZoneContext } from '../zoneContext';
+
+/** The records that hold what the app has observed or measured, and no user's edit. */
+const OBSERVED_COLLECTIONS: CollectionName[] = ['nodes', 'surveys', 'tunings'];
 
 /** Ends the hold on legacy settings: on request, and in a room whose plans the user has edited. */
 export class UpdateTrigger {
@@ -24,10 +28,11 @@ export class UpdateTrigger {
     legacyIds.forEach(this.onStarted);
   }
 
-  /** A change of nodes alone is what the app has observed. A device that is being added has no plan yet. */
+  /** A device that is being added has no plan yet. */
   recordChange({ origin, changed, hasZoneChanged }: ZoneChangeEvent): void {
     const isObservation =
-      !hasZoneChanged && changed.every(({ collection }) => collection === 'nodes');
+      !hasZoneChanged &&
+      changed.every(({ collection }) => OBSERVED_COLLECTIONS.includes(collection));
     if (origin === 'import' || isObservation) {
       this.causes.add('other');
       return;

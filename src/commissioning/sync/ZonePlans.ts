@@ -82,12 +82,15 @@ function listAffectedIds(
   const changedIds = new Set(records.map(({ id }) => id));
   const affectsAll =
     records.some(({ collection }) => getCollection(collection).affectedPlans === 'all') ||
+    (previous && previous.network.areRelaysFriends !== current.network.areRelaysFriends) ||
     (previous && !compareStructural(previous.keypads.storedNumbers, current.keypads.storedNumbers));
   if (affectsAll) {
     return [...changedIds, ...devices.map(({ id }) => id)];
   }
   for (const [groupId, sensors] of current.sensorsByGroup) {
     if (!compareStructural(sensors, previous?.sensorsByGroup.get(groupId))) changedIds.add(groupId);
+    if (!compareShallow(current.network.groups.get(groupId), previous?.network.groups.get(groupId)))
+      changedIds.add(groupId);
     const versions = [previous, current].map((index) => index?.membersByGroup.get(groupId));
     if (!previous || compareShallow(versions[0], versions[1])) continue;
     const [before, after] = versions.map((members) => getGroupMaxLightness(members ?? []));

@@ -1,4 +1,6 @@
 // A device with `hasLegacySettings` keeps what an earlier release sent it, until its update starts.
+import { compareStructural } from 'mobx';
+
 import { DevicePlan } from '../../domain/planning/DevicePlan';
 import type { LcProperties } from '../../domain/settings/setting';
 import { getLastKnownSettings } from '../../domain/settings/settingState';
@@ -6,10 +8,23 @@ import type { StoredStatus } from '../../domain/settings/storedStatus';
 import { needsBinding } from './handlers/settingHandler';
 import type { SyncStep } from './syncSteps';
 
-/** False for a step that only repeats an open write, or reads what another phone has written. */
-function changesSetting(step: SyncStep, plan: DevicePlan, { settings }: StoredStatus): boolean {
-  if (step.operation === 'restore' || step.operation === 'verify') return false;
+/** Whether the step changes only how far messages travel, which no user notices. */
+function isTuningStep(step: SyncStep, { settings }: StoredStatus): boolean {
+  if (step.operation !== 'write') return false;
+  if (step.phase === 'network') return true;
   const state = settings.get(step.key);
+  if (state?.state !== 'confirmed' || state.setting.kind !== 'publication') return false;
+  return (
+    step.setting.kind === 'publication' &&
+    compareStructural({ ...state.setting.value, ttl: step.setting.value.ttl }, step.setting.value)
+  );
+}
+
+/** False for a step that only tunes, repeats an open write, or reads what another phone has written. */
+function changesSetting(step: SyncStep, plan: DevicePlan, status: StoredStatus): boolean {
+  if (step.operation === 'restore' || step.operation === 'verify') return false;
+  if (isTuningStep(step, status)) return false;
+  const state = status.settings.get(step.key);
   return state === undefined || (state.state !== 'unknown' && !plan.includes(state.setting));
 }
 
@@ -35,10 +50,11 @@ function getLegacyTimesMs(plan: DevicePlan): LcProperties {
 export function findLegacyStep(
   step: SyncStep,
   plan: DevicePlan,
-  { settings }: StoredStatus,
+  status: StoredStatus,
 ): SyncStep | undefined {
   if (step.operation === 'restore' || step.operation === 'verify') return step;
-  if (settings.get(step.key)?.state !== 'unknown') return undefined;
+  if (isTuningStep(step, status)) return step;
+  if (status.settings.get(step.key)?.state !== 'unknown') return undefined;
   if (!needsBinding(step.phase)) return step;
   if (step.operation !== 'write' || step.setting.kind !== 'lcProperty') return undefined;
   const value = getLegacyTimesMs(plan)[step.setting.property];

@@ -5,6 +5,7 @@ import { isDimAction, isOnOffAction } from '../edits/bindingEdits';
 import type { Device, SwitchBinding } from '../records/schemas';
 import type { DevicePlan } from './DevicePlan';
 import { findLightAddress, findSwitchInputAddress } from './lightInputs';
+import { getButtonTtl } from './networkSettings';
 import type { ZoneIndex } from './zoneIndex';
 
 /** Does nothing for a switch without the vendor model, whose firmware decides the action. */
@@ -44,8 +45,11 @@ export function planButtons(plan: DevicePlan, index: ZoneIndex, device: Device):
     const { onOff, level } = findTargetAddresses(index, binding);
     if (!button || onOff === undefined || level === undefined) continue;
 
-    if (isOnOffAction(action)) plan.publish(button.elementAddress, ModelId.onOffClient, onOff);
-    if (isDimAction(action)) plan.publish(button.elementAddress, ModelId.levelClient, level);
+    const options = { ttl: getButtonTtl(index, device, binding) };
+    if (isOnOffAction(action))
+      plan.publish(button.elementAddress, ModelId.onOffClient, onOff, options);
+    if (isDimAction(action))
+      plan.publish(button.elementAddress, ModelId.levelClient, level, options);
     if (action !== 'switchAndDim') planButtonAction(plan, device, button.number, action);
   }
 }

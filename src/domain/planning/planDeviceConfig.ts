@@ -1,26 +1,14 @@
 import { ModelId, VENDOR_MODEL_ID } from '../../mesh/models';
-import { findModelAddress, isBatteryPowered, isLight } from '../devices/capabilities';
+import { findModelAddress, isLight } from '../devices/capabilities';
 import type { Device } from '../records/schemas';
 import { planButtons } from './buttons';
 import { DevicePlan } from './DevicePlan';
 import { planKineticSwitches } from './kineticSwitches';
 import { planLightControl } from './lightControl';
 import { planLightInputs } from './lightInputs';
+import { planNetworkFeatures } from './networkSettings';
 import { planSensors } from './sensors';
 import type { ZoneIndex } from './zoneIndex';
-
-/** Enough hops for replies and publications to cross a large floor. */
-const DEFAULT_TTL = 12;
-
-/** Every mains-powered device relays, accepts a phone and keeps messages for battery devices. */
-function planNetworkFeatures(plan: DevicePlan, device: Device): void {
-  plan.add({ kind: 'defaultTtl', value: DEFAULT_TTL });
-  if (isBatteryPowered(device)) return;
-  for (const feature of ['proxy', 'relay', 'friend'] as const) {
-    if (device.node.composition?.features[feature])
-      plan.add({ kind: 'feature', feature, value: true });
-  }
-}
 
 /** The settings that `device` should hold. Empty for a kinetic switch, and without a composition. */
 export function planDeviceConfig(
@@ -32,7 +20,7 @@ export function planDeviceConfig(
   if (device.node.composition === null || device.kinetic) return plan;
 
   plan.add({ kind: 'appKey', value: true });
-  if (device.outputIndex === 0) planNetworkFeatures(plan, device);
+  if (device.outputIndex === 0) planNetworkFeatures(plan, index, device);
   plan.bind(findModelAddress(device, ModelId.healthServer), ModelId.healthServer);
   plan.bind(findModelAddress(device, ModelId.batteryServer), ModelId.batteryServer);
   if (device.type === 'bridge')

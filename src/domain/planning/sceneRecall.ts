@@ -6,6 +6,7 @@ import type { Device, Scene } from '../records/schemas';
 import { listDeviceGroups } from '../records/selectors';
 import { planButtonAction } from './buttons';
 import type { DevicePlan } from './DevicePlan';
+import { getButtonTtl } from './networkSettings';
 import type { ZoneIndex } from './zoneIndex';
 
 /** Carries the shared time, and programmable buttons' recalls of scenes that span several groups. */
@@ -25,7 +26,8 @@ export function planSceneButtons(plan: DevicePlan, index: ZoneIndex, device: Dev
     if (!scene || !button) continue;
     const recall = index.keypads.recalls.find((each) => each.binding.id === binding.id);
     const address = recall?.address ?? getButtonAddress(index, scene);
-    plan.publish(button.elementAddress, ModelId.sceneClient, address);
+    const ttl = getButtonTtl(index, device, binding);
+    plan.publish(button.elementAddress, ModelId.sceneClient, address, { ttl });
     const sceneNumber = getRecallNumber(index.keypads, scene.sceneNumber);
     planButtonAction(plan, device, button.number, 'recall', sceneNumber);
   }

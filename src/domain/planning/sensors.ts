@@ -5,6 +5,7 @@ import { findPrimaryGroup, reportsMotion } from '../records/selectors';
 import { LUX_PERIOD_S } from './daylightRegulator';
 import type { DevicePlan } from './DevicePlan';
 import { findSensorInput } from './lightInputs';
+import { getGroupTtl } from './networkSettings';
 import { findSensorControl, reportsToGroup, type ZoneIndex } from './zoneIndex';
 
 /** The address of the device's own controller, when that is in use. */
@@ -43,22 +44,23 @@ export function planSensors(plan: DevicePlan, index: ZoneIndex, device: Device):
 
   const group = findPrimaryGroup(index.data, device);
   if (!group) return;
+  const ttl = getGroupTtl(index, device, group.id);
   if (device.switchMode) {
     if (device.disableMotion) return;
     const clientAddress = findModelAddress(device, ModelId.onOffClient);
-    plan.publish(clientAddress, ModelId.onOffClient, group.controlAddress);
+    plan.publish(clientAddress, ModelId.onOffClient, group.controlAddress, { ttl });
     return;
   }
 
   const motionAddress = findMotionAddress(index, device, group);
   if (motionAddress !== undefined) {
     for (const element of motionElements) {
-      plan.publish(element, ModelId.sensorServer, motionAddress);
+      plan.publish(element, ModelId.sensorServer, motionAddress, { ttl });
     }
   }
   // On an element that senses both, this replaces the publication above and carries motion too.
   const luxAddress = findLuxAddress(index, device, group);
   if (luxAddress !== undefined) {
-    plan.publish(luxElements[0], ModelId.sensorServer, luxAddress, { periodS: LUX_PERIOD_S });
+    plan.publish(luxElements[0], ModelId.sensorServer, luxAddress, { periodS: LUX_PERIOD_S, ttl });
   }
 }

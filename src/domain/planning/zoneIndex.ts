@@ -11,6 +11,7 @@ import type { Device, Group, KineticSwitch, SwitchBinding } from '../records/sch
 import { findPrimaryGroup, indexMembersByGroup, listMotionSources } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
 import { getHoldLevels, type HoldLevels } from './holdLevels';
+import { createNetworkIndex, type NetworkIndex } from './networkSettings';
 
 /** What a subscription list of 32 has left beside one group's control and sensor addresses. */
 const MAX_SOURCE_ADDRESSES = 30;
@@ -44,6 +45,7 @@ export interface ZoneIndex {
   bindingsByTarget: ReadonlyMap<string, SwitchBinding[]>;
   keypads: KeypadScenes;
   kineticSwitchesByNode: ReadonlyMap<string, KineticSwitch[]>;
+  network: NetworkIndex;
 }
 
 /** How a light under automatic control is driven. */
@@ -134,6 +136,7 @@ export function createZoneIndex(data: ZoneData): ZoneIndex {
     bindingsByTarget: groupBy(data.bindings.values(), ({ targetId }) => targetId),
     keypads: indexKeypadScenes(data),
     kineticSwitchesByNode: groupBy(listKineticSwitches(data), ({ nodeId }) => nodeId),
+    network: createNetworkIndex(data, membersByGroup),
   };
 }
 

@@ -7,10 +7,12 @@ import {
   installationSchema,
   type LightnessRange,
   nodeSchema,
+  nodeSurveySchema,
   sceneSchema,
   type SwitchBinding,
   switchBindingSchema,
   timerSchema,
+  tuningSchema,
   walkTestSchema,
   type ZoneRecords,
 } from './schemas';
@@ -175,6 +177,19 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<ZoneRecords[Name]> } =
     listRequiredRecords: ({ id }) => [{ collection: 'groups', id }],
     coupledFields: ['finishedAt', 'sensors', 'didLightsTimeOut', 'lights', 'fingerprints'],
     affectedPlans: 'none',
+  },
+  surveys: {
+    schema: z.compile(nodeSurveySchema),
+    firstFormat: 4,
+    label: 'Link measurement',
+    affectedPlans: 'none',
+  },
+  tunings: {
+    schema: tuningSchema,
+    firstFormat: 4,
+    label: 'Network tuning',
+    coupledFields: ['defaultTtl', 'nonRelayAddresses', 'unverifiedAddresses', 'groups'],
+    affectedPlans: 'all',
   },
   installations: { schema: installationSchema, label: 'Phone', affectedPlans: 'none' },
 };

@@ -15,9 +15,11 @@ import {
   uint16Schema,
   unicastAddressSchema,
 } from './fieldSchemas';
+import type { NodeSurvey, Tuning } from './networkSchemas';
 import { editIdSchema } from './stamps';
 
 export * from './deviceSchemas';
+export * from './networkSchemas';
 export { levelSchema, MAX_CCT_K, MIN_CCT_K, timestampSchema } from './fieldSchemas';
 
 /**
@@ -226,6 +228,8 @@ export interface ZoneRecords {
   bindings: SwitchBinding;
   circadian: CircadianProfile;
   walkTests: WalkTest;
+  surveys: NodeSurvey;
+  tunings: Tuning;
   installations: Installation;
 }
 

@@ -17,6 +17,7 @@ function createNetwork(sourceAddress) {
     appKeyIndex: 0,
     findNode: (address) => (address <= 3 ? node : undefined),
     listSourceClaims: () => [],
+    getDefaultTtl: () => 12,
     getSourceAddress: () => sourceAddress,
     getCounters: () => counters,
     saveCounters: (saved) => {

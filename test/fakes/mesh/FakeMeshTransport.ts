@@ -49,7 +49,6 @@ interface LinkFault {
   delayMs?: number;
 }
 
-const DEFAULT_TTL = 5;
 const CONNECT_DELAY_COUNT = 4;
 const NODE_SEARCH_TIMEOUT_MS = 10_000;
 
@@ -229,7 +228,7 @@ export class FakeMeshTransport implements MeshTransport {
     isAcknowledged: boolean,
   ): () => void {
     const network = this.getConnectedNetwork();
-    const { dst, ttl = DEFAULT_TTL, opcode } = request;
+    const { dst, ttl = network.getDefaultTtl(), opcode } = request;
     const key = findKey(network, usesDeviceKey(opcode) ? 'device' : 'application', dst);
     if (key === undefined) throw new Error(`No device key for ${opcode} to dst=${dst}`);
     const content = transcodeMessage(request, { isAcknowledged, tid: this.source.takeTid() });
@@ -279,7 +278,7 @@ export class FakeMeshTransport implements MeshTransport {
 
     const content = transcodeMessage(packet.message, { tid: packet.message.tid });
     if (content === null) return;
-    const message: IncomingMessage = { ...content.message, src, dst };
+    const message: IncomingMessage = { ...content.message, src, dst, ttl: packet.ttl };
     this.mesh.clock.startTimer(this.delayMs, () => {
       if (this.connection.state !== 'connected' || this.connection.network !== network) return;
       this.messages.emit(message);

@@ -1,0 +1,127 @@
+import { observable, runInAction } from 'mobx';
+
+import { listMainsDevices } from '../../domain/network/radioGraph';
+import { isTuned } from '../../domain/network/tuning';
+import type { CollectionName } from '../../domain/records/collections';
+import { createCancelledError, hasMeshErrorCode } from '../../mesh/errors';
+import { type CancelTimer, waitFor } from '../../runtime/clock';
+import type { Unsubscribe } from '../../runtime/Emitter';
+import type { ZoneContext } from '../zoneContext';
+import type { SyncEngine } from '../sync/SyncEngine';
+import { TuningRun, type TuningStage } from './TuningRun';
+
+/** Up to this many mains-powered nodes can all relay without crowding the air. */
+const MAX_UNTUNED_NODE_COUNT = 40;
+/** A run starts this long after the last change, so that a series of edits is tuned once. */
+const START_DELAY_MS = 10_000;
+const IDLE_POLL_INTERVAL_MS = 1000;
+/** The records that say who publishes to whom. */
+const TUNED_COLLECTIONS: CollectionName[] = ['nodes', 'devices', 'groups', 'bindings', 'scenes'];
+
+/** Starts a `TuningRun` in the background after each connection, and after each change that may need one. */
+export class NetworkTuner {
+  private readonly stageBox = observable.box<TuningStage | null>(null);
+  private readonly failedNodeIds = new Set<string>();
+  /** A node that ignores Heartbeats answers other requests, so each is tried again once per connection. */
+  private readonly retriedNodeIds = new Set<string>();
+  private readonly subscriptions: Unsubscribe[];
+  private cancelStart: CancelTimer | null = null;
+  /** Set during a run. */
+  private abortController: AbortController | null = null;
+  private isRunDue = false;
+
+  constructor(
+    private readonly context: ZoneContext,
+    private readonly sync: SyncEngine,
+    /** Tuning waits while this returns true, which leaves the proxy to other work. */
+    private readonly isSuspended: () => boolean,
+  ) {
+    const { document, transport } = context;
+    this.subscriptions = [
+      transport.onConnectionState(() => {
+        this.abortController?.abort();
+        this.failedNodeIds.clear();
+        this.retriedNodeIds.clear();
+        this.scheduleRun();
+      }),
+      document.onChange(({ origin, changed }) => {
+        // A run would replace the merged tuning with one that it derived before the merge.
+        if (origin === 'import') this.abortController?.abort();
+        if (
+          origin === 'import' ||
+          changed.some(({ collection }) => TUNED_COLLECTIONS.includes(collection))
+        )
+          this.scheduleRun();
+      }),
+      transport.onMessage(({ src }) => {
+        if (this.failedNodeIds.size === 0) return;
+        const nodeId = document.findDeviceByAddress(src)?.nodeId ?? '';
+        if (this.retriedNodeIds.has(nodeId) || !this.failedNodeIds.delete(nodeId)) return;
+        this.retriedNodeIds.add(nodeId);
+        this.scheduleRun();
+      }),
+    ];
+  }
+
+  /** Null while nothing is being measured or written. */
+  get stage(): TuningStage | null {
+    return this.stageBox.get();
+  }
+
+  /** False while a run is in progress or about to start. */
+  get isIdle(): boolean {
+    return this.abortController === null && !this.isRunDue;
+  }
+
+  scheduleRun(): void {
+    this.cancelStart?.();
+    this.isRunDue = this.context.transport.getConnectionState() === 'connected';
+    if (!this.isRunDue || this.abortController) return;
+    this.cancelStart = this.context.clock.startTimer(START_DELAY_MS, () => void this.run());
+  }
+
+  dispose(): void {
+    for (const unsubscribe of this.subscriptions) unsubscribe();
+    this.isRunDue = false;
+    this.cancelStart?.();
+    this.abortController?.abort();
+  }
+
+  private needsTuning(): boolean {
+    const { data } = this.context.document;
+    const managedDevices = listMainsDevices(data).filter(({ node }) => node.isManaged);
+    return isTuned(data) || managedDevices.length > MAX_UNTUNED_NODE_COUNT;
+  }
+
+  private async waitUntilIdle(signal: AbortSignal): Promise<void> {
+    while (!signal.aborted && this.isSuspended())
+      await waitFor(this.context.clock, IDLE_POLL_INTERVAL_MS);
+    if (signal.aborted) throw createCancelledError();
+  }
+
+  private async run(): Promise<void> {
+    this.isRunDue = false;
+    if (!this.needsTuning()) return;
+    const abortController = new AbortController();
+    const { signal } = abortController;
+    this.abortController = abortController;
+    try {
+      await this.sync.waitForZone();
+      await this.waitUntilIdle(signal);
+      await new TuningRun(this.context, this.sync, {
+        signal,
+        failedNodeIds: this.failedNodeIds,
+        waitUntilIdle: () => this.waitUntilIdle(signal),
+        onStage: (stage) => runInAction(() => this.stageBox.set(stage)),
+      }).run();
+    } catch (error) {
+      if (!hasMeshErrorCode(error, 'cancelled', 'disconnected', 'bluetoothUnavailable'))
+        this.context.logger.error('Network tuning failed', { error: String(error) });
+    }
+    // Ends the requests that are still queued after a failure.
+    abortController.abort();
+    this.abortController = null;
+    runInAction(() => this.stageBox.set(null));
+    if (this.isRunDue) this.scheduleRun();
+  }
+}

@@ -1,0 +1,179 @@
+import { compareStructural } from 'mobx';
+
+import { chooseTuning } from '../../domain/network/chooseTuning';
+import type { SurveyConditions } from '../../domain/network/partitionProbes';
+import { isEmptyRound, planRound } from '../../domain/network/planRound';
+import { createRadioGraph, type RadioGraph, type RadioNode } from '../../domain/network/radioGraph';
+import { recordCutOffs, recordLinks } from '../../domain/network/surveyEdits';
+import {
+  enableRelays,
+  getTuning,
+  isTuned,
+  putTuning,
+  updateSurvey,
+} from '../../domain/network/tuning';
+import { createZoneIndex } from '../../domain/planning/zoneIndex';
+import type { Tuning } from '../../domain/records/schemas';
+import type { ZoneChange } from '../../domain/records/zoneData';
+import { getLastKnownSettings } from '../../domain/settings/settingState';
+import { createCancelledError, ignoreTimeout } from '../../mesh/errors';
+import type { MeshTransport } from '../../mesh/transport';
+import { forEachConcurrently } from '../../runtime/concurrency';
+import { runSteps } from '../../runtime/steps';
+import type { SyncEngine } from '../sync/SyncEngine';
+import type { ZoneContext } from '../zoneContext';
+import { countReplyHops } from './countReplyHops';
+import { CONCURRENT_REQUEST_COUNT, measureLinks } from './measureLinks';
+
+export type TuningStage = 'measuring' | 'saving' | 'verifying';
+
+export interface TuningHost {
+  signal: AbortSignal;
+  /** The IDs of the nodes that could not be measured. The run adds to them, and leaves them out. */
+  failedNodeIds: Set<string>;
+  /** Resolves when no other work needs the proxy. */
+  waitUntilIdle(): Promise<void>;
+  onStage(stage: TuningStage): void;
+}
+
+/**
+ * Measures what the zone's survey lacks, and brings the relays and TTLs in line with it. Each commit
+ * leaves the zone with at least the relays that it needs, so a run may end at any point.
+ */
+export class TuningRun {
+  private readonly hopCounts = new Map<number, number>();
+  private readonly conditions: SurveyConditions = {
+    isAvailable: ({ id, isManaged }) => isManaged && !this.host.failedNodeIds.has(id),
+    getHopCount: ({ address }) => this.hopCounts.get(address) ?? Infinity,
+  };
+
+  constructor(
+    private readonly context: ZoneContext,
+    private readonly sync: SyncEngine,
+    private readonly host: TuningHost,
+  ) {}
+
+  /** Sends nothing in a zone that is tuned. Rejects with a `MeshError` when aborted or disconnected. */
+  async run(): Promise<void> {
+    const { document, clock } = this.context;
+    for (;;) {
+      const graph = await this.completeSurvey();
+      const target = await runSteps(clock, chooseTuning(createZoneIndex(document.data), graph));
+      const current = getTuning(document.data);
+      const isApplied = isTuned(document.data) && compareStructural(target, current);
+      if (isApplied && target.unverifiedAddresses.length === 0) return;
+
+      const nonRelayAddresses = new Set(target.nonRelayAddresses);
+      const widened = enableRelays(
+        { ...current, defaultTtl: target.defaultTtl },
+        (address) => !nonRelayAddresses.has(address),
+      );
+      if (!compareStructural(widened, current)) {
+        await this.saveTuning(widened);
+        // More relays, or a higher TTL, may reach the nodes that failed.
+        this.host.failedNodeIds.clear();
+      } else if (this.areRelaysEnabled(graph)) {
+        await this.saveTuning(target);
+        await this.verifyReachability(graph);
+      } else {
+        return;
+      }
+    }
+  }
+
+  private readonly request: MeshTransport['request'] = async (message) => {
+    const { transport, statuses, document } = this.context;
+    await this.host.waitUntilIdle();
+    const reply = await transport.request(message, {
+      priority: 'background',
+      signal: this.host.signal,
+    });
+    const device = document.findDeviceByAddress(message.dst);
+    const hopCount = (device && countReplyHops(statuses.get(device.id), reply)) ?? Infinity;
+    this.hopCounts.set(
+      message.dst,
+      Math.min(hopCount, this.hopCounts.get(message.dst) ?? Infinity),
+    );
+    return reply;
+  };
+
+  private commit(changes: ZoneChange[]): void {
+    if (this.host.signal.aborted) throw createCancelledError();
+    this.context.document.commit(changes);
+  }
+
+  private async completeSurvey(): Promise<RadioGraph> {
+    const { clock, document } = this.context;
+    for (;;) {
+      const graph = await runSteps(clock, createRadioGraph(document.data));
+      const round = await runSteps(clock, planRound(graph, this.conditions));
+      if (isEmptyRound(round)) return graph;
+      this.host.onStage('measuring');
+      this.commit(
+        round.newRelays.map(({ id }) => updateSurvey(document.data, id, { isRelay: true })),
+      );
+      if (round.probes.length === 0) continue;
+      const { results, failedNodes } = await measureLinks(this.context, this.request, round.probes);
+      for (const { id } of failedNodes) this.host.failedNodeIds.add(id);
+      this.commit(recordLinks(document.data, results));
+    }
+  }
+
+  /** Each relay that is enabled can bring further nodes into reach, so it retries while that helps. */
+  private async saveTuning(tuning: Tuning): Promise<void> {
+    await this.host.waitUntilIdle();
+    this.host.onStage('saving');
+    this.commit([putTuning(tuning)]);
+    let { failed } = await this.sync.waitForZone();
+    for (let previous = Infinity; failed > 0 && failed < previous;) {
+      previous = failed;
+      this.sync.retry();
+      ({ failed } = await this.sync.waitForZone());
+    }
+  }
+
+  /** Whether each chosen relay has confirmed that it relays. */
+  private areRelaysEnabled({ nodes }: RadioGraph): boolean {
+    return nodes.every(({ id, isRelay }) => {
+      if (!isRelay) return true;
+      const settings = getLastKnownSettings(this.context.statuses.get(id).settings);
+      return settings.getValue({ kind: 'feature', feature: 'relay' }) === true;
+    });
+  }
+
+  private async listSilentNodes(nodes: RadioNode[]): Promise<RadioNode[]> {
+    const silentNodes: RadioNode[] = [];
+    await forEachConcurrently(nodes, CONCURRENT_REQUEST_COUNT, async (node) => {
+      const ping = this.request({
+        dst: node.address,
+        opcode: 'CONFIG_DEFAULT_TTL_GET',
+        params: {},
+      });
+      if (!(await ignoreTimeout(ping))) silentNodes.push(node);
+    });
+    return silentNodes;
+  }
+
+  /** Undoes the last change of the relays if a node is silent. One that then answers was cut off by it. */
+  private async verifyReachability({ nodes }: RadioGraph): Promise<void> {
+    const { document, logger } = this.context;
+    const { failedNodeIds } = this.host;
+    const tuning = getTuning(document.data);
+    if (tuning.unverifiedAddresses.length === 0) return;
+    this.host.onStage('verifying');
+    const suspects = await this.listSilentNodes(nodes.filter(({ id }) => !failedNodeIds.has(id)));
+    const lostNodes = await this.listSilentNodes(suspects);
+    if (lostNodes.length === 0)
+      return this.commit([putTuning({ ...tuning, unverifiedAddresses: [] })]);
+
+    const unverifiedAddresses = new Set(tuning.unverifiedAddresses);
+    await this.saveTuning(enableRelays(tuning, (address) => unverifiedAddresses.has(address)));
+    for (const { id } of await this.listSilentNodes(lostNodes)) failedNodeIds.add(id);
+    const cutOffNodes = lostNodes.filter(({ id }) => !failedNodeIds.has(id));
+    logger.warn('Relay change was undone', {
+      lostCount: lostNodes.length,
+      cutOffCount: cutOffNodes.length,
+    });
+    this.commit(recordCutOffs(document.data, cutOffNodes));
+  }
+}

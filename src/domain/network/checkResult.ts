@@ -1,0 +1,117 @@
+// The stored result of a network check, and what it means for the installer.
+import { z } from 'zod';
+
+import { isBatteryPowered } from '../devices/capabilities';
+import { idSchema, timestampSchema } from '../records/fieldSchemas';
+import type { Device } from '../records/schemas';
+import { listPrimaryDevices } from '../records/selectors';
+import type { ZoneData } from '../records/zoneData';
+import { listMainsDevices } from './radioGraph';
+import { getTuning } from './tuning';
+
+export const MIN_TRY_COUNT = 4;
+export const MAX_TRY_COUNT = 10;
+/** A sound link loses a message now and then. */
+const MIN_RELIABLE_SHARE = 0.8;
+
+const checkedNodeSchema = z.object({
+  /** The node's primary device. */
+  deviceId: idSchema,
+  tryCount: z.int().min(0),
+  answerCount: z.int().min(0),
+  /** From the node to where the phone was, which is 1 for its proxy. Null when unknown. */
+  hopCount: z.int().min(1).nullable(),
+  /** For a weak node: a device that does not relay, and was measured to reach it directly. */
+  suggestedRelayId: idSchema.nullable(),
+});
+
+export const storedNetworkCheckSchema = z.object({
+  checkedAt: timestampSchema,
+  nodes: z.array(checkedNodeSchema),
+  /** As in the zone's `Tuning` at that time. */
+  nonRelayAddresses: z.array(z.int()),
+});
+
+export type CheckedNode = z.infer<typeof checkedNodeSchema>;
+export type StoredNetworkCheck = z.infer<typeof storedNetworkCheckSchema>;
+
+/** The one thing to do about a device that did not answer every time. */
+export type NetworkAction =
+  /** It never answered. */
+  | { kind: 'checkPower' }
+  | { kind: 'makeRelay'; relay: Device }
+  /** `relay` has been made one since the check. */
+  | { kind: 'checkAgain'; relay: Device }
+  /** No device that could help is near it: add a mains-powered one on the way to it. */
+  | { kind: 'addDevice' };
+
+export interface NetworkRow extends Pick<CheckedNode, 'tryCount' | 'answerCount' | 'hopCount'> {
+  device: Device;
+  status: 'reliable' | 'weak' | 'silent';
+  /** At the time of the check. */
+  isRelay: boolean;
+  /** Null for a reliable device. */
+  action: NetworkAction | null;
+}
+
+export interface NetworkCheckResult {
+  checkedAt: number;
+  /** One for each mains-powered node, the least reliable first. */
+  rows: NetworkRow[];
+  /** Battery devices sleep, so they are not asked. */
+  batteryDeviceCount: number;
+  /** Whether devices have been added or removed, or relays have changed, since the check. */
+  isOutdated: boolean;
+}
+
+export function isWeak({ answerCount, tryCount }: CheckedNode): boolean {
+  return answerCount > 0 && answerCount < tryCount * MIN_RELIABLE_SHARE;
+}
+
+function chooseAction(data: ZoneData, node: CheckedNode): NetworkAction | null {
+  if (node.answerCount === 0) return { kind: 'checkPower' };
+  if (!isWeak(node)) return null;
+  const relay = data.devices.get(node.suggestedRelayId ?? '');
+  if (!relay) return { kind: 'addDevice' };
+  const isRelaying = !getTuning(data).nonRelayAddresses.includes(relay.node.unicastAddress);
+  return { kind: isRelaying ? 'checkAgain' : 'makeRelay', relay };
+}
+
+export function describeNetworkCheck(
+  data: ZoneData,
+  check: StoredNetworkCheck,
+): NetworkCheckResult {
+  const nonRelayAddresses = new Set(check.nonRelayAddresses);
+  const rows = check.nodes.flatMap((node): NetworkRow[] => {
+    const { deviceId, tryCount, answerCount, hopCount } = node;
+    const device = data.devices.get(deviceId);
+    if (!device) return [];
+    const { composition, unicastAddress } = device.node;
+    const answeringStatus = isWeak(node) ? 'weak' : 'reliable';
+    const status = answerCount === 0 ? 'silent' : answeringStatus;
+    const isRelay = composition?.features.relay === true && !nonRelayAddresses.has(unicastAddress);
+    return [
+      {
+        device,
+        tryCount,
+        answerCount,
+        hopCount,
+        status,
+        isRelay,
+        action: chooseAction(data, node),
+      },
+    ];
+  });
+  rows.sort(
+    (first, second) => first.answerCount / first.tryCount - second.answerCount / second.tryCount,
+  );
+  return {
+    checkedAt: check.checkedAt,
+    rows,
+    batteryDeviceCount: listPrimaryDevices(data).filter(isBatteryPowered).length,
+    isOutdated:
+      rows.length !== check.nodes.length ||
+      rows.length !== listMainsDevices(data).length ||
+      String(check.nonRelayAddresses) !== String(getTuning(data).nonRelayAddresses),
+  };
+}

@@ -1,0 +1,61 @@
+// Reads and edits the records of network tuning.
+import { findPrimaryGroup } from '../records/selectors';
+import { type NodeSurvey, type SwitchBinding, type Tuning, TUNING_ID } from '../records/schemas';
+import type { ZoneChange, ZoneData } from '../records/zoneData';
+
+/** Enough hops for replies and publications to cross a large floor. */
+export const UNTUNED_DEFAULT_TTL = 12;
+
+const UNTUNED: Tuning = {
+  id: TUNING_ID,
+  defaultTtl: UNTUNED_DEFAULT_TTL,
+  nonRelayAddresses: [],
+  unverifiedAddresses: [],
+  groups: {},
+};
+
+export function isTuned(data: ZoneData): boolean {
+  return data.tunings.has(TUNING_ID);
+}
+
+export function getTuning(data: ZoneData): Tuning {
+  return data.tunings.get(TUNING_ID) ?? UNTUNED;
+}
+
+export function putTuning(record: Tuning): ZoneChange {
+  return { type: 'put', collection: 'tunings', record };
+}
+
+/** `tuning` with relaying enabled again in each node whose address passes `mustRelay`. */
+export function enableRelays(tuning: Tuning, mustRelay: (address: number) => boolean): Tuning {
+  return {
+    ...tuning,
+    nonRelayAddresses: tuning.nonRelayAddresses.filter((address) => !mustRelay(address)),
+    unverifiedAddresses: tuning.unverifiedAddresses.filter((address) => !mustRelay(address)),
+  };
+}
+
+export function getSurvey(data: ZoneData, id: string): NodeSurvey {
+  return data.surveys.get(id) ?? { id, linkQualities: {}, isRelay: false, cutOffCount: 0 };
+}
+
+export function updateSurvey(
+  data: ZoneData,
+  nodeId: string,
+  fields: Partial<NodeSurvey>,
+): ZoneChange {
+  return { type: 'put', collection: 'surveys', record: { ...getSurvey(data, nodeId), ...fields } };
+}
+
+/** The groups whose lights a button addresses. A single light counts as its primary group. */
+export function listTargetGroupIds(
+  data: ZoneData,
+  { targetType, targetId }: SwitchBinding,
+): string[] {
+  if (targetType === 'group') return [targetId];
+  if (targetType === 'scene')
+    return data.scenes.get(targetId)?.entries.map(({ groupId }) => groupId) ?? [];
+  const fixture = data.devices.get(targetId);
+  const group = fixture && findPrimaryGroup(data, fixture);
+  return group ? [group.id] : [];
+}

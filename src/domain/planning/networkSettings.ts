@@ -1,0 +1,90 @@
+// The planner's side of network tuning: features, the Default TTL and the TTLs of publications.
+import { USE_DEFAULT_TTL } from '../../mesh/tables/configuration';
+import { isBatteryPowered, isLight } from '../devices/capabilities';
+import { getTuning, isTuned, listTargetGroupIds, UNTUNED_DEFAULT_TTL } from '../network/tuning';
+import type { Device, GroupTtls, SwitchBinding } from '../records/schemas';
+import type { ZoneData } from '../records/zoneData';
+import type { DevicePlan } from './DevicePlan';
+import type { ZoneIndex } from './zoneIndex';
+
+interface GroupNetwork {
+  /** Undefined while the group has a light that the measured TTLs may not reach. */
+  ttls: GroupTtls['ttls'] | undefined;
+  /** Whether its mains-powered members keep messages for a battery device. */
+  needsFriends: boolean;
+}
+
+export interface NetworkIndex {
+  nonRelayAddresses: ReadonlySet<number>;
+  /** Empty for a zone that is not tuned. */
+  groups: ReadonlyMap<string, GroupNetwork>;
+  /** True when a battery device has no Friend among its groups. The relays cover it, wherever it is. */
+  areRelaysFriends: boolean;
+}
+
+function canBeFriend(device: Device): boolean {
+  return !isBatteryPowered(device) && device.node.composition?.features.friend === true;
+}
+
+function needsFriend(device: Device): boolean {
+  return !device.kinetic && isBatteryPowered(device);
+}
+
+export function createNetworkIndex(
+  data: ZoneData,
+  membersByGroup: ReadonlyMap<string, Device[]>,
+): NetworkIndex {
+  const tuning = getTuning(data);
+  const nonRelayAddresses = new Set(tuning.nonRelayAddresses);
+  const groups = new Map<string, GroupNetwork>();
+  if (!isTuned(data)) return { nonRelayAddresses, groups, areRelaysFriends: true };
+
+  for (const [groupId, members] of membersByGroup) {
+    const measured = tuning.groups[groupId];
+    const listenerAddresses = new Set(measured?.listenerAddresses);
+    const reachesAll = members.every(
+      (member) => listenerAddresses.has(member.node.unicastAddress) || !isLight(member),
+    );
+    groups.set(groupId, {
+      ttls: reachesAll ? measured?.ttls : undefined,
+      needsFriends: members.some(needsFriend) && members.some(canBeFriend),
+    });
+  }
+  const areRelaysFriends = [...data.devices.values()].some(
+    (device) => needsFriend(device) && !device.groupIds.some((id) => groups.get(id)?.needsFriends),
+  );
+  return { nonRelayAddresses, groups, areRelaysFriends };
+}
+
+/** A battery device is left as it was added, since a change would wait until somebody wakes it. */
+export function planNetworkFeatures(
+  plan: DevicePlan,
+  { data, network }: ZoneIndex,
+  device: Device,
+): void {
+  if (isBatteryPowered(device)) {
+    plan.add({ kind: 'defaultTtl', value: UNTUNED_DEFAULT_TTL });
+    return;
+  }
+  plan.add({ kind: 'defaultTtl', value: getTuning(data).defaultTtl });
+  const isRelay = !network.nonRelayAddresses.has(device.node.unicastAddress);
+  const isFriend =
+    (isRelay && network.areRelaysFriends) ||
+    device.groupIds.some((id) => network.groups.get(id)?.needsFriends);
+  const values = { proxy: true, relay: isRelay, friend: isFriend };
+  for (const feature of ['proxy', 'relay', 'friend'] as const) {
+    if (device.node.composition?.features[feature])
+      plan.add({ kind: 'feature', feature, value: values[feature] });
+  }
+}
+
+/** The TTL with which `publisher` reaches every light of the group. */
+export function getGroupTtl({ network }: ZoneIndex, publisher: Device, groupId: string): number {
+  return network.groups.get(groupId)?.ttls?.[publisher.node.unicastAddress] ?? USE_DEFAULT_TTL;
+}
+
+/** A button for several groups has the default TTL. */
+export function getButtonTtl(index: ZoneIndex, device: Device, binding: SwitchBinding): number {
+  const [groupId, ...others] = listTargetGroupIds(index.data, binding);
+  return groupId && others.length === 0 ? getGroupTtl(index, device, groupId) : USE_DEFAULT_TTL;
+}

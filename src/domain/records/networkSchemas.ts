@@ -1,0 +1,45 @@
+// The records of network tuning. Import them from `./schemas`.
+import { z } from 'zod';
+
+import { idSchema, unicastAddressSchema } from './fieldSchemas';
+
+/** How many of a measurement's four Heartbeats arrived: 0, 1, 2 or 3, and all. */
+export const LinkQuality = { none: 0, poor: 1, weak: 2, strong: 3 } as const;
+
+const addressKeySchema = z.string().regex(/^[1-9]\d{0,4}$/);
+const ttlSchema = z.int().min(2).max(127);
+
+/** What has been measured at one node. `id` is the node's. */
+export const nodeSurveySchema = z.object({
+  id: idSchema,
+  /** By the primary address of each node whose Heartbeats it has counted. */
+  linkQualities: z.record(addressKeySchema, z.int().min(LinkQuality.none).max(LinkQuality.strong)),
+  /** Set once the node has been chosen as a relay. It stays one, which keeps the choice stable. */
+  isRelay: z.boolean(),
+  /** How often disabling relays has made the node unreachable. */
+  cutOffCount: z.int().min(0),
+});
+
+const groupTtlsSchema = z.object({
+  /** The nodes that the TTLs reach. They do not apply to a group that has another light. */
+  listenerAddresses: z.array(unicastAddressSchema),
+  /** By the publisher's primary address. */
+  ttls: z.record(addressKeySchema, ttlSchema),
+});
+
+export const TUNING_ID = 'zone';
+
+/** The zone's one record of what the nodes should hold, as derived from the surveys. */
+export const tuningSchema = z.object({
+  id: z.literal(TUNING_ID),
+  defaultTtl: ttlSchema,
+  nonRelayAddresses: z.array(unicastAddressSchema),
+  /** Those of `nonRelayAddresses` without which the zone has not yet been shown to be reachable. */
+  unverifiedAddresses: z.array(unicastAddressSchema),
+  /** By group ID. */
+  groups: z.record(idSchema, groupTtlsSchema),
+});
+
+export type NodeSurvey = z.infer<typeof nodeSurveySchema>;
+export type GroupTtls = z.infer<typeof groupTtlsSchema>;
+export type Tuning = z.infer<typeof tuningSchema>;
