@@ -194,7 +194,7 @@ export class ZoneDocument {
       ...this.identity.listUnstoredEntries(),
     ]);
     this.identity.markStored();
-    this.hasStoredLatestEdits = true;
+    this.hasStoredLatestEdits = patch.zone.record.latestEdits.length > 0;
 
     applyPatch(this.state, patch);
     const changed = changedRecords.map(({ collection, stamped }) => ({
