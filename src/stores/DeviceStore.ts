@@ -2,7 +2,7 @@ import { compareShallow, computed, type IComputedValue } from 'mobx';
 
 import { createDeviceLink } from '../commissioning/clients/deviceLink';
 import { readDetails } from '../commissioning/maintenance/deviceReads';
-import type { Diagnostics } from '../commissioning/maintenance/Diagnostics';
+import type { Diagnostics } from '../commissioning/health/Diagnostics';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import { isGroupable, isLight, isSwitch } from '../domain/devices/capabilities';
 import { searchDevices } from '../domain/devices/searchDevices';

@@ -36,9 +36,15 @@ export class TimerStore {
   constructor(
     private readonly context: ZoneContext,
     private readonly engines: LightingEngines,
+    isCheckingDevices: () => boolean,
   ) {
     this.document = context.document;
-    this.clockSynchronizer = new ClockSynchronizer(context, engines.sync, engines.live);
+    this.clockSynchronizer = new ClockSynchronizer(
+      context,
+      engines.sync,
+      engines.live,
+      isCheckingDevices,
+    );
   }
 
   /** In order of their time of day. */

@@ -15,7 +15,7 @@ import { StateReader } from '../commissioning/live/StateReader';
 import { BatchRemoval } from '../commissioning/maintenance/BatchRemoval';
 import { BatteryMonitor } from '../commissioning/maintenance/BatteryMonitor';
 import { DeviceRemoval } from '../commissioning/maintenance/DeviceRemoval';
-import { Diagnostics } from '../commissioning/maintenance/Diagnostics';
+import { Diagnostics } from '../commissioning/health/Diagnostics';
 import { identifyNode } from '../commissioning/maintenance/identifyNode';
 import { LightObserver } from '../commissioning/maintenance/LightObserver';
 import { NetworkTuner } from '../commissioning/network/NetworkTuner';
@@ -158,7 +158,9 @@ export class ZoneSession {
     this.cleanups.push(invalidateScenesOnCctChange(context, engines));
     this.scenes = new SceneStore(context, engines);
     this.sceneLevels = new SceneLevelStore(engines);
-    this.timers = this.registerDisposable(new TimerStore(context, engines));
+    this.timers = this.registerDisposable(
+      new TimerStore(context, engines, () => this.deviceCheck.isChecking),
+    );
     this.workingHours = new WorkingHoursStore(context.document, engines);
     this.circadian = this.registerDisposable(new CircadianStore(context, engines));
     this.calibration = this.registerDisposable(new CalibrationStore(context, engines));

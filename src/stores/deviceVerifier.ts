@@ -1,7 +1,7 @@
 // What the handover report says of each device, from its findings and its sync progress.
 import type { DeviceCheck } from '../commissioning/health/DeviceCheck';
 import { type Finding, isProblem, type NoResponseCause } from '../commissioning/health/finding';
-import type { Diagnostics } from '../commissioning/maintenance/Diagnostics';
+import type { Diagnostics } from '../commissioning/health/Diagnostics';
 import type { SyncEngine } from '../commissioning/sync/SyncEngine';
 import type { SyncStatus } from '../commissioning/sync/syncProgress';
 import type { ZoneContext } from '../commissioning/zoneContext';

@@ -1,4 +1,4 @@
-import { reaction } from 'mobx';
+import { reaction, when } from 'mobx';
 import { z } from 'zod';
 
 import { listOwnLights } from '../../domain/planning/lightProfiles';
@@ -42,6 +42,8 @@ export class ClockSynchronizer {
     private readonly context: ZoneContext,
     private readonly sync: SyncEngine,
     private readonly live: LiveState,
+    /** Observable. The `refresh` round waits while it returns true, which leaves the proxy to other work. */
+    private readonly isSuspended: () => boolean,
   ) {
     const { transport, document } = context;
     this.cleanups = [
@@ -90,6 +92,7 @@ export class ClockSynchronizer {
     });
     await this.rearmNodes(silentIds, signal);
     await this.runRound('refresh', signal, async ({ groupAddress }, members) => {
+      if (this.isSuspended()) await when(() => !this.isSuspended(), { signal });
       const reference = await context.zoneClock.getReference();
       if (!reference?.isPhoneTime) return;
       const lights = members.filter(({ id }) => !silentIds.has(id));

@@ -103,6 +103,7 @@ export const CheckDevicesScreen = observer(function CheckDevicesScreen(): ReactE
   const isZoneChecked = outcome?.status === 'finished' && outcome.group === null;
   const isConnected = session.connectionState === 'connected';
   const canRepair = repairableIds.length > 0;
+  const hasNoFindings = isZoneChecked && isZoneSaved && problemIds.length + asleepIds.length === 0;
   const idleButtons = (
     <>
       {canRepair && (
@@ -116,8 +117,11 @@ export const CheckDevicesScreen = observer(function CheckDevicesScreen(): ReactE
           }
         />
       )}
+      {hasNoFindings && (
+        <Button label="Energy code check" onPress={() => openScreen('energy-code')} />
+      )}
       <Button
-        label={outcome === null ? 'Check all devices' : 'Check all again'}
+        label={outcome?.group === null ? 'Check all again' : 'Check all devices'}
         icon={Stethoscope}
         variant={canRepair || isZoneChecked ? 'secondary' : 'primary'}
         isDisabled={!isConnected}
@@ -125,7 +129,6 @@ export const CheckDevicesScreen = observer(function CheckDevicesScreen(): ReactE
       />
     </>
   );
-  const hasNoFindings = isZoneChecked && isZoneSaved && problemIds.length + asleepIds.length === 0;
 
   return (
     <SectionListScreen
@@ -176,10 +179,6 @@ export const CheckDevicesScreen = observer(function CheckDevicesScreen(): ReactE
             drawing="allGood"
             title="Ready for the next step"
             message="See whether the settings meet your energy code."
-            action={{
-              label: 'Energy code check',
-              onPress: () => openScreen('energy-code'),
-            }}
           />
         )
       }

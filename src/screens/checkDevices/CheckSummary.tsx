@@ -96,7 +96,7 @@ export const CheckSummary = observer(function CheckSummary({
   return (
     <SummaryCard
       figure={<ToneBadge tone="success" />}
-      title="No problems found"
+      title={outcome.group ? 'No problems in this group' : 'No problems found'}
       message={
         asleepCount > 0
           ? `${coverage} ${formatCount(asleepCount, 'battery device was', 'battery devices were')} asleep and couldn’t be checked.`

@@ -8,7 +8,7 @@ import { HStack, VStack } from '../../ui/Stack';
 import { TONE_ICONS } from '../../ui/status/Banner';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme/ThemeProvider';
-import type { Tone } from '../../ui/theme/tokens';
+import { spacing, type Tone } from '../../ui/theme/tokens';
 
 interface NoticeCardProps {
   title: string;
@@ -40,7 +40,11 @@ export function NoticeCard({
             {title}
           </Text>
           <Text variant="secondary">{message}</Text>
-          {caption !== undefined && <Text variant="caption">{caption}</Text>}
+          {caption !== undefined && (
+            <Text variant="caption" color="textSecondary" style={styles.caption}>
+              {caption}
+            </Text>
+          )}
         </VStack>
       </HStack>
       {details.map((detail) => (
@@ -66,5 +70,6 @@ export function NoticeCard({
 }
 
 const styles = StyleSheet.create({
+  caption: { marginTop: spacing.xs },
   action: { flexGrow: 1, flexShrink: 1 },
 });

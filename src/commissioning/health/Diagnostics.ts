@@ -6,10 +6,10 @@ import { findPrimaryGroup, getRecord } from '../../domain/records/selectors';
 import { hasLostBinding } from '../../domain/settings/settingState';
 import { ModelId } from '../../mesh/models';
 import type { DeviceFindings } from '../../storage/StoredFindings';
-import { isBatteryLow } from './deviceReads';
+import { isBatteryLow } from '../maintenance/deviceReads';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { ZoneContext } from '../zoneContext';
-import { type Finding, isProblem } from '../health/finding';
+import { type Finding, isProblem } from './finding';
 import { convertToSensorSettings } from './keepDeviceValues';
 
 /** The findings of a node that may stop it publishing for a kinetic switch. */
