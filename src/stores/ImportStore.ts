@@ -15,6 +15,7 @@ import { runSteps, runStepsSync, type Steps } from '../runtime/steps';
 import type { Services } from '../services';
 import type { ZoneRepository } from '../storage/ZoneRepository';
 import type { TemplateStore } from './TemplateStore';
+import { updateZoneOverview } from './zoneOverview';
 
 /** After this many plans were invalidated by edits, the merge runs without yielding. */
 const MAX_STEPPED_ATTEMPT_COUNT = 3;
@@ -205,6 +206,13 @@ export class ImportStore {
       return { zonePreview: preview, isStored: false };
     if (!commit()) return null;
     const { zoneId, added, changed, removed, conflicts, editConflicts } = preview;
+    // Only an open zone compares its devices, and it then corrects this.
+    if (!preview.isNewZone && added.length + changed.length + removed.length > 0)
+      updateZoneOverview(
+        repository.openZone(zoneId).local,
+        { hasUnsavedChanges: true },
+        services.log,
+      );
     this.services.log.info('Zone imported', {
       zoneId,
       addedCount: added.length,

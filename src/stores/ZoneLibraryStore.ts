@@ -1,7 +1,6 @@
 import { compareStructural, computed } from 'mobx';
-import { z } from 'zod';
 
-import { LAST_SYNCED_KEY } from '../commissioning/sync/SyncEngine';
+import { readLastSyncedAt } from '../commissioning/sync/LastSync';
 import { createUniqueName, parseName, toFileName } from '../domain/names';
 import { findTimeZone } from '../domain/programs/timeZone';
 import type { ZoneFileContent } from '../domain/records/stampedZone';
@@ -138,7 +137,7 @@ function createSummary({
     deviceCount,
     groupCount,
     unexportedDeviceCount,
-    lastSyncedAt: local.get(LAST_SYNCED_KEY, z.number()) ?? null,
+    lastSyncedAt: readLastSyncedAt(local),
     unreadableRecordCount,
     local,
   };

@@ -51,16 +51,18 @@ export function trackUnsavedChanges(
   { document, logger }: ZoneContext,
   sync: SyncEngine,
 ): Unsubscribe {
-  const hasUnsavedChanges = (): boolean | undefined => {
-    if (sync.counts.waiting + sync.counts.failed > 0) return true;
-    // The stored value stays until each device has been compared.
-    return sync.progress.comparedCount < document.data.devices.size ? undefined : false;
+  /** Undefined while the stored value is right, or not every device has been compared. */
+  const findCorrection = (): boolean | undefined => {
+    const isUnsaved = sync.counts.waiting + sync.counts.failed > 0;
+    if (isUnsaved === readZoneOverview(document.local).hasUnsavedChanges) return undefined;
+    const isCompared = sync.progress.comparedCount >= document.data.devices.size;
+    return isUnsaved || isCompared ? isUnsaved : undefined;
   };
   return reaction(
-    hasUnsavedChanges,
-    (value) => {
-      if (value !== undefined)
-        updateZoneOverview(document.local, { hasUnsavedChanges: value }, logger);
+    findCorrection,
+    (hasUnsavedChanges) => {
+      if (hasUnsavedChanges !== undefined)
+        updateZoneOverview(document.local, { hasUnsavedChanges }, logger);
     },
     { fireImmediately: true },
   );

@@ -1,3 +1,4 @@
+import { readZoneOverview, updateZoneOverview } from '../../src/stores/zoneOverview';
 import { CDB_SAMPLE, readSample, TEMPLATE_SAMPLE, ZONE_SAMPLE } from '../files/sampleFiles';
 import { DataPhone } from '../support/DataPhone';
 import { importAndOpenZone, pickFile } from '../support/fileTransfer';
@@ -122,4 +123,14 @@ test('names the zone that a configuration database duplicates', async () => {
     isNewZone: true,
     sameNetworkZoneName: 'Office',
   });
+});
+
+test('marks a closed zone as unsaved when a merge changes it', async () => {
+  const { phone, library, apply, data } = await createMergePreview(0);
+  const { local } = library.repository.openZone(data.zone.id);
+  updateZoneOverview(local, { hasUnsavedChanges: false }, phone.services.log);
+
+  await apply();
+
+  expect(readZoneOverview(library.zones[0].local).hasUnsavedChanges).toBe(true);
 });

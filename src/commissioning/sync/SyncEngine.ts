@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import { isBatteryPowered } from '../../domain/devices/capabilities';
 import { getSettingsHolderId } from '../../domain/kinetic/receivers';
 import type { DevicePlan } from '../../domain/planning/DevicePlan';
@@ -19,6 +17,7 @@ import type { ZoneContext } from '../zoneContext';
 import { DeviceSyncer, type SettingFilter } from './DeviceSyncer';
 import { findFailureCause } from './failureCause';
 import { FlashChecks } from './FlashChecks';
+import { LastSync, readLastSyncedAt } from './LastSync';
 import { PassScheduler, type PassType } from './PassScheduler';
 import { RefreshQueue } from './RefreshQueue';
 import {
@@ -33,7 +32,6 @@ import { ZonePlans } from './ZonePlans';
 import { ZoneProgress } from './ZoneProgress';
 
 const INTERRUPTED_PASS_DELAY_MS = 1000;
-export const LAST_SYNCED_KEY = 'lastSyncedAt';
 
 export function isSyncable(device: Device | undefined): device is Device {
   return device?.node.state === 'active' && device.node.isManaged && !device.kinetic;
@@ -53,11 +51,12 @@ export class SyncEngine {
   private readonly refreshQueue: RefreshQueue;
   private readonly abortController = new AbortController();
   private readonly subscriptions: Unsubscribe[];
-  private hasNewConfirmation = false;
+  private readonly lastSync: LastSync;
 
   constructor(private readonly context: ZoneContext) {
     const { document, transport, clock } = context;
     const refreshLater = (deviceId: string): void => this.refreshQueue.add(deviceId);
+    this.lastSync = new LastSync(context);
     this.progress = new ZoneProgress(clock);
     this.plans = new ZonePlans(() => document.data, refreshLater);
     this.updates = new UpdateTrigger(context, () => this.plans.update().index, refreshLater);
@@ -79,7 +78,7 @@ export class SyncEngine {
         this.scheduler.startPasses();
         if (!isQueueEmpty) return;
         this.updates.clearCauses();
-        this.recordLastSynced();
+        this.lastSync.storeIfSaved(this.counts);
       },
       isSyncing: (deviceId) =>
         this.scheduler.isRunning(deviceId) || (this.canSend && this.scheduler.isQueued(deviceId)),
@@ -125,7 +124,7 @@ export class SyncEngine {
 
   /** The last time at which `counts.saved` reached `counts.total`. */
   get lastSyncedAt(): number | null {
-    return this.context.document.local.get(LAST_SYNCED_KEY, z.number()) ?? null;
+    return readLastSyncedAt(this.context.document.local);
   }
 
   /** A kinetic switch has the progress of the device that receives it. */
@@ -193,7 +192,7 @@ export class SyncEngine {
       await this.getSyncer(deviceId).runPass(device, {
         request: { signal: this.abortController.signal },
         canRun,
-        onProgress: () => (this.hasNewConfirmation = true),
+        onProgress: () => this.lastSync.recordConfirmation(),
       });
     });
   }
@@ -316,7 +315,7 @@ export class SyncEngine {
           !this.scheduler.isPaused(deviceId) &&
           isSyncable(document.data.devices.get(deviceId)),
         onProgress: () => {
-          this.hasNewConfirmation = true;
+          this.lastSync.recordConfirmation();
           this.refreshQueue.add(deviceId);
         },
       });
@@ -344,16 +343,5 @@ export class SyncEngine {
     }
     const fields = { address: device.node.unicastAddress, cause, error: String(error) };
     this.context.logger.warn('Device sync failed', fields);
-  }
-
-  private recordLastSynced(): void {
-    const { document, clock, logger } = this.context;
-    if (!this.hasNewConfirmation || this.counts.saved < this.counts.total) return;
-    try {
-      document.local.set(LAST_SYNCED_KEY, clock.getTimeMs());
-      this.hasNewConfirmation = false;
-    } catch (error) {
-      logger.error('lastSyncedAt was not stored', { error: String(error) });
-    }
   }
 }
