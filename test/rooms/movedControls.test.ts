@@ -109,6 +109,16 @@ describe('a wall switch whose last button was set to On', () => {
   });
 });
 
+it('keeps the default dim buttons while the only dimmable light is force-removed', async () => {
+  const { session, nodes, getDeviceId } = await createTestRoom({
+    kinds: ['fixtureWithoutSensor', 'onOffFixture', 'wallSwitch'],
+  });
+
+  session.removal.forceRemove(getDeviceId(nodes[0]));
+
+  expect([...session.data.bindings.values()].map(({ action }) => action)).toContain('dimUp');
+});
+
 describe('a sensor that is ticked into a second room', () => {
   it('switches that room on', async () => {
     const { addTo, kitchenId, room, measureLevels } = await createRooms('ceilingSensor');

@@ -45,6 +45,8 @@ export class DeviceRemoval {
       this.setState(node.id, 'notConnected');
       return 'notConnected';
     }
+    // An earlier request may have reset the node, and with it the phone's last proxy.
+    const wasSent = this.states.get(node.id) === 'unconfirmed';
     document.commit([updateNode(node.id, { state: 'removing' })]);
     this.setState(node.id, 'resetting');
     let failure: RemovalFailure = 'unconfirmed';
@@ -56,7 +58,7 @@ export class DeviceRemoval {
         document.commit(deleteRecord(document.data, 'nodes', node.id));
         return 'removed';
       }
-      if (transport.getConnectionState() !== 'connected') failure = 'notConnected';
+      if (!wasSent && transport.getConnectionState() !== 'connected') failure = 'notConnected';
       this.restoreState(node);
       return failure;
     } finally {
@@ -68,9 +70,12 @@ export class DeviceRemoval {
   forceRemove(deviceId: string): void {
     const { document } = this.context;
     const { nodeId } = getRecord(document.data, 'devices', deviceId);
-    this.removedNodes.recordForcedRemoval(nodeId);
-    document.commit(deleteRecord(document.data, 'nodes', nodeId));
-    this.setState(nodeId, null);
+    this.cancel(deviceId);
+    document.commit([
+      // A merge can bring a replaced node back, which then is in use.
+      updateNode(nodeId, { replacement: undefined }),
+      ...deleteRecord(document.data, 'nodes', nodeId),
+    ]);
   }
 
   /** Cancels a removal that has failed. */

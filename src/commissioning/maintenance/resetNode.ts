@@ -9,13 +9,15 @@ const RESET_TIMEOUT_MS = 10_000;
  * repeated request, so its unprovisioned advertisement counts as the confirmation too.
  */
 export async function resetNode(context: ZoneContext, node: NodeRecord): Promise<boolean> {
-  const { transport, logger } = context;
+  const { document, transport, logger } = context;
   const abortController = new AbortController();
   const { signal } = abortController;
   let hasStatus = false;
 
   const sendReset = async (): Promise<void> => {
     const dst = node.unicastAddress;
+    // The transport encrypts with the key of the node that has the address now, and would reset that one.
+    if (document.findDeviceByAddress(dst)?.nodeId !== node.id) return;
     try {
       const options = { signal, priority: 'live' } as const;
       await transport.request({ dst, opcode: 'CONFIG_NODE_RESET', params: {} }, options);

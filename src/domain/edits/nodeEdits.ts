@@ -119,7 +119,8 @@ export function supersedeNode(data: ZoneData, previous: NodeRecord, primary: Dev
       changes.push(updateGroup(groupId, { calibration: { ...calibration, sensorDeviceId: id } }));
     }
   }
-  if (!isSameHardware) changes.push(updateNode(previous.id, { replacement: 'awaitingReset' }));
+  const replacement = { successorUuid: primary.node.macOrUuid, isReset: false };
+  if (!isSameHardware) changes.push(updateNode(previous.id, { replacement }));
   return [
     ...changes,
     ...retargetNode(data, previous.id, primary.nodeId),

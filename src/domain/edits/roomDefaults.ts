@@ -35,7 +35,7 @@ export function affectsRoomDefaults(changes: ZoneChange[]): boolean {
 export function updateRoomDefaults(before: ZoneData, after: ZoneData): ZoneChange[] {
   const index = createZoneIndex(after);
   return [
-    ...unbindDefaultDimming(index),
+    ...unbindDefaultDimming(before, index),
     ...unbindDefaultOn(index),
     ...applyTurnOnRules(index),
     ...suspendManualOn(before, index),
@@ -44,19 +44,22 @@ export function updateRoomDefaults(before: ZoneData, after: ZoneData): ZoneChang
 }
 
 /**
- * Dimming stops the timeout, so only the user may bind it to a light with motion input. It is of no
- * use where every light only switches.
+ * Dimming stops the timeout, so only the user may bind it to a light with motion input. A button that
+ * joins a group whose lights only switch gets none, but one that is already there loses nothing.
  */
-function unbindDefaultDimming(index: ZoneIndex): ZoneChange[] {
+function unbindDefaultDimming(before: ZoneData, index: ZoneIndex): ZoneChange[] {
   const onlySwitches = (light: Device): boolean =>
     light.node.composition !== null && !getLightCapabilities(light).canDim;
-  const bindings = [...index.data.bindings.values()].filter(({ isDefault, action, targetId }) => {
-    const lights = isDefault && isDimAction(action) ? listGroupLights(index, [targetId]) : [];
-    return (
-      lights.some((light) => findSensorControl(index, light)?.hasMotionInput) ||
-      (lights.length > 0 && lights.every(onlySwitches))
-    );
-  });
+  const bindings = [...index.data.bindings.values()].filter(
+    ({ id, isDefault, action, targetId }) => {
+      const lights = isDefault && isDimAction(action) ? listGroupLights(index, [targetId]) : [];
+      const isJoining = before.bindings.get(id)?.targetId !== targetId;
+      return (
+        lights.some((light) => findSensorControl(index, light)?.hasMotionInput) ||
+        (isJoining && lights.length > 0 && lights.every(onlySwitches))
+      );
+    },
+  );
   return reduceBindings(bindings, omitDimming);
 }
 

@@ -110,8 +110,8 @@ export const nodeSchema = z.object({
   isLowPowerDisabled: z.boolean().optional(),
   /** Set by a merge when an older node has the same address. This one must be added again. */
   hasAddressConflict: z.boolean().optional(),
-  /** Of a deleted node whose devices other hardware has replaced. It is reset when it answers. */
-  replacement: z.enum(['awaitingReset', 'reset']).optional(),
+  /** Of a deleted node whose devices the hardware with `successorUuid` has replaced. */
+  replacement: z.object({ successorUuid: hex16Schema, isReset: z.boolean() }).optional(),
 });
 
 /** Derived, so that two phones that find a node's second output create one record. */

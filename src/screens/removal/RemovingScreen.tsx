@@ -38,10 +38,11 @@ function describeState(state: BatchState, device: Device): { text: string; tone?
     case 'kept':
       return { text: 'Still in this zone' };
     case 'notConnected':
-      return { text: 'Not removed. The app wasn’t connected.', tone: 'warning' };
+      return { text: 'Still in this zone. The app wasn’t connected.', tone: 'warning' };
     case 'unconfirmed': {
       if (device.kinetic) return { text: 'Its light didn’t confirm.', tone: 'danger' };
-      const advice = findWakeAdvice(device) ?? 'Check its power and move closer.';
+      const advice =
+        findWakeAdvice(device) ?? 'It may be reset already, or have no power. Retry beside it.';
       return { text: `Didn’t confirm. ${advice}`, tone: 'danger' };
     }
   }

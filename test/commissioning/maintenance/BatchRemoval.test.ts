@@ -51,6 +51,19 @@ it('resets the far end of a corridor before the lights that relay to it', async 
   expect(batchRemoval.remainingDevices).toEqual([]);
 });
 
+it('does not blame the connection for a lost confirmation once the last proxy is reset', async () => {
+  const office = await createRoom(['onOffFixture', 'onOffFixture'], 'ble');
+  const [proxy, distant] = office.nodes;
+  distant.addFault({ effect: 'ignore', opcode: 'CONFIG_NODE_RESET' });
+  const completion = office.batchRemoval.start(office.deviceIds);
+  await office.clock.waitUntil(() => office.listStates()[1] === 'unconfirmed');
+
+  for (const node of [proxy, distant]) node.cutPower();
+  await office.clock.resolvePromise(completion);
+
+  expect(office.listStates()[1]).toBe('unconfirmed');
+});
+
 it('leaves a device that does not confirm in the zone', async () => {
   const { listStates } = await removeWithOneUnpowered();
 

@@ -1,5 +1,5 @@
 import { getShortId } from '../../../src/domain/devices/shortId';
-import { updateNode } from '../../../src/domain/edits/nodeEdits';
+import { deleteReplacedNode, updateNode } from '../../../src/domain/edits/nodeEdits';
 import { exportZoneFile, importAndOpenZone } from '../../support/fileTransfer';
 import { createTestRoom, MINUTE_MS } from '../../support/testRoom';
 import { findDevice, TRANSPORT_KINDS, type TestSiteOptions } from '../../support/testSite';
@@ -34,8 +34,15 @@ async function createRoomWithFailedLight(transport: TestSiteOptions['transport']
       node.restorePower();
       await clock.advanceTime(PROBE_WAIT_MS);
     },
-    async replaceLight() {
-      const { uuid } = site.mesh.addNode('oneElementFixture');
+    /** Gives the zone to a second phone, and disconnects the first. */
+    async handOver() {
+      const file = await exportZoneFile(site, office.phone);
+      await site.disconnectPhone(office.phone);
+      const secondPhone = site.createPhone();
+      await importAndOpenZone(site, secondPhone, file);
+      return secondPhone;
+    },
+    async replaceLight({ uuid } = site.mesh.addNode('oneElementFixture')) {
       session.addQueue.add([{ uuid, typeHint: null }], {
         groupId: null,
         replacedDeviceId: failedId,
@@ -81,13 +88,84 @@ describe('a replaced light that gets power again', () => {
   });
 
   it('is reset by a phone that imported the zone', async () => {
-    const { site, phone, failed, replaceLight, restorePower } = await createRoomWithFailedLight();
+    const { failed, replaceLight, handOver, restorePower } = await createRoomWithFailedLight();
     await replaceLight();
-    const file = await exportZoneFile(site, phone);
-    await site.disconnectPhone(phone);
-    await importAndOpenZone(site, site.createPhone(), file);
+    await handOver();
 
     await restorePower();
+
+    expect(failed.isProvisioned).toBe(false);
+  });
+
+  it('is restored when its successor has been removed', async () => {
+    const { site, phone, session, clock, failedId, ...office } = await createRoomWithFailedLight();
+    const successor = site.mesh.addNode('oneElementFixture');
+    await office.replaceLight(successor);
+    await clock.resolvePromise(session.removal.remove(findDevice(phone, successor).id));
+
+    await office.restorePower();
+
+    expect(session.data.devices.get(failedId)?.name).toBe('Desk');
+  });
+
+  it('is restored and reported when a release that recorded no successor replaced it', async () => {
+    const { session, failedId, restorePower, ...office } = await createRoomWithFailedLight();
+    session.switches.unbind(office.switchDeviceId, 1);
+    session.context.document.commit(deleteReplacedNode(session.data, failedId));
+
+    await restorePower();
+
+    expect(session.removal.removedNodes.notices).toMatchObject([{ outcome: 'restored' }]);
+  });
+
+  it('keeps working after it has been reset and added as a new device', async () => {
+    const { site, phone, groupId, failed, ...office } = await createRoomWithFailedLight();
+    await office.replaceLight();
+    failed.factoryReset();
+    failed.restorePower();
+
+    await site.addDevices(phone, [failed], groupId);
+    await office.clock.advanceTime(PROBE_WAIT_MS);
+
+    expect(failed.isProvisioned).toBe(true);
+  });
+
+  it('keeps working in another zone', async () => {
+    const { site, failed, ...office } = await createRoomWithFailedLight('ble');
+    await office.replaceLight();
+    failed.factoryReset();
+    failed.restorePower();
+
+    await site.commissionGroup(site.createPhoneWithZone(), 'Store', [failed]);
+    await office.clock.advanceTime(PROBE_WAIT_MS);
+
+    expect(failed.isProvisioned).toBe(true);
+  });
+});
+
+describe('a working light whose successor fails to be added', () => {
+  async function createFailedReplacement() {
+    const office = await createRoomWithFailedLight();
+    await office.restorePower();
+    const successor = office.site.mesh.addNode('oneElementFixture');
+    successor.addFault({ effect: 'ignore' });
+    await office.replaceLight(successor);
+    await office.clock.advanceTime(PROBE_WAIT_MS);
+    return { ...office, successor };
+  }
+
+  it('is neither reset nor restored', async () => {
+    const { session, failed, failedId } = await createFailedReplacement();
+
+    expect([failed.isProvisioned, session.data.devices.has(failedId)]).toEqual([true, false]);
+  });
+
+  it('is reset once a retry has succeeded', async () => {
+    const { session, clock, failed, successor } = await createFailedReplacement();
+    successor.clearFaults();
+
+    session.addQueue.retry(successor.uuid);
+    await clock.advanceTime(MINUTE_MS);
 
     expect(failed.isProvisioned).toBe(false);
   });
@@ -112,7 +190,58 @@ it('does not reset the light whose address a replaced one shared', async () => {
   expect(nodes[0].isProvisioned).toBe(true);
 });
 
+it('does not reset the light that is in conflict with the address of a replaced one', async () => {
+  const { session, nodes, getDeviceId, replaceLight, ...office } =
+    await createRoomWithFailedLight();
+  const sharedAddress = { unicastAddress: nodes[0].address };
+  session.context.document.commit([
+    updateNode(getDeviceId(nodes[0]), { hasAddressConflict: true, state: 'failed' }),
+    updateNode(office.failedId, sharedAddress),
+  ]);
+
+  await replaceLight();
+
+  expect(nodes[0].isProvisioned).toBe(true);
+});
+
+it('does not reset a force-removed light that a merge had brought back after its replacement', async () => {
+  const { site, phone, failed, failedId, ...office } = await createRoomWithFailedLight();
+  const earlierFile = await exportZoneFile(site, phone);
+  await office.replaceLight();
+  await site.disconnectPhone(phone);
+  const secondPhone = site.createPhone();
+  await importAndOpenZone(site, secondPhone, earlierFile);
+  secondPhone.session.removal.forceRemove(failedId);
+  await office.restorePower();
+  await importAndOpenZone(site, secondPhone, await exportZoneFile(site, phone));
+
+  secondPhone.session.removal.forceRemove(failedId);
+  await office.clock.advanceTime(PROBE_WAIT_MS);
+
+  expect(failed.isProvisioned).toBe(true);
+});
+
 describe('a force-removed light that gets power again', () => {
+  it('is restored with its button by a phone that imported the zone', async () => {
+    const office = await createRoomWithFailedLight();
+    office.session.removal.forceRemove(office.failedId);
+    const { session } = await office.handOver();
+
+    await office.restorePower();
+
+    expect(session.switches.listButtons(office.switchDeviceId)[0]?.targetName).toBe('Desk');
+  });
+
+  it('does not get back a button that was cleared before its removal', async () => {
+    const { session, failedId, switchDeviceId, ...office } = await createRoomWithFailedLight();
+    session.switches.unbind(switchDeviceId, 1);
+    session.removal.forceRemove(failedId);
+
+    await office.restorePower();
+
+    expect([session.data.devices.has(failedId), office.getButtonTarget()]).toEqual([true, null]);
+  });
+
   it('is switched on by the button that was bound to it', async () => {
     const office = await createRoomWithFailedLight();
     const { session, clock, failed, failedId } = office;
