@@ -3,18 +3,18 @@ import { observable, runInAction } from 'mobx';
 import { listMainsDevices } from '../../domain/network/radioGraph';
 import { isTuned } from '../../domain/network/tuning';
 import type { CollectionName } from '../../domain/records/collections';
-import { createCancelledError, hasMeshErrorCode } from '../../mesh/errors';
-import { type CancelTimer, waitFor } from '../../runtime/clock';
+import { hasMeshErrorCode } from '../../mesh/errors';
+import type { CancelTimer } from '../../runtime/clock';
 import type { Unsubscribe } from '../../runtime/Emitter';
 import type { ZoneContext } from '../zoneContext';
 import type { SyncEngine } from '../sync/SyncEngine';
+import { TrafficMonitor } from './TrafficMonitor';
 import { TuningRun, type TuningStage } from './TuningRun';
 
 /** Up to this many mains-powered nodes can all relay without crowding the air. */
 const MAX_UNTUNED_NODE_COUNT = 40;
 /** A run starts this long after the last change, so that a series of edits is tuned once. */
 const START_DELAY_MS = 10_000;
-const IDLE_POLL_INTERVAL_MS = 1000;
 /** The records that say who publishes to whom. */
 const TUNED_COLLECTIONS: CollectionName[] = ['nodes', 'devices', 'groups', 'bindings', 'scenes'];
 
@@ -24,6 +24,7 @@ export class NetworkTuner {
   private readonly failedNodeIds = new Set<string>();
   /** A node that ignores Heartbeats answers other requests, so each is tried again once per connection. */
   private readonly retriedNodeIds = new Set<string>();
+  private readonly traffic: TrafficMonitor;
   private readonly subscriptions: Unsubscribe[];
   private cancelStart: CancelTimer | null = null;
   /** Set during a run. */
@@ -37,7 +38,9 @@ export class NetworkTuner {
     private readonly isSuspended: () => boolean,
   ) {
     const { document, transport } = context;
+    this.traffic = new TrafficMonitor(context);
     this.subscriptions = [
+      () => this.traffic.dispose(),
       transport.onConnectionState(() => {
         this.abortController?.abort();
         this.failedNodeIds.clear();
@@ -93,12 +96,6 @@ export class NetworkTuner {
     return isTuned(data) || managedDevices.length > MAX_UNTUNED_NODE_COUNT;
   }
 
-  private async waitUntilIdle(signal: AbortSignal): Promise<void> {
-    while (!signal.aborted && this.isSuspended())
-      await waitFor(this.context.clock, IDLE_POLL_INTERVAL_MS);
-    if (signal.aborted) throw createCancelledError();
-  }
-
   private async run(): Promise<void> {
     this.isRunDue = false;
     if (!this.needsTuning()) return;
@@ -106,12 +103,11 @@ export class NetworkTuner {
     const { signal } = abortController;
     this.abortController = abortController;
     try {
-      await this.sync.waitForZone();
-      await this.waitUntilIdle(signal);
       await new TuningRun(this.context, this.sync, {
         signal,
         failedNodeIds: this.failedNodeIds,
-        waitUntilIdle: () => this.waitUntilIdle(signal),
+        traffic: this.traffic,
+        isSuspended: this.isSuspended,
         onStage: (stage) => runInAction(() => this.stageBox.set(stage)),
       }).run();
     } catch (error) {

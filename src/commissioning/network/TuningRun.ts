@@ -3,7 +3,12 @@ import { compareStructural } from 'mobx';
 import { chooseTuning } from '../../domain/network/chooseTuning';
 import type { SurveyConditions } from '../../domain/network/partitionProbes';
 import { isEmptyRound, planRound } from '../../domain/network/planRound';
-import { createRadioGraph, type RadioGraph, type RadioNode } from '../../domain/network/radioGraph';
+import {
+  createRadioGraph,
+  type Probe,
+  type RadioGraph,
+  type RadioNode,
+} from '../../domain/network/radioGraph';
 import { recordCutOffs, recordLinks } from '../../domain/network/surveyEdits';
 import {
   enableRelays,
@@ -18,12 +23,17 @@ import type { ZoneChange } from '../../domain/records/zoneData';
 import { getLastKnownSettings } from '../../domain/settings/settingState';
 import { createCancelledError, ignoreTimeout } from '../../mesh/errors';
 import type { MeshTransport } from '../../mesh/transport';
+import { waitFor } from '../../runtime/clock';
 import { forEachConcurrently } from '../../runtime/concurrency';
 import { runSteps } from '../../runtime/steps';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { ZoneContext } from '../zoneContext';
 import { countReplyHops } from './countReplyHops';
 import { CONCURRENT_REQUEST_COUNT, measureLinks } from './measureLinks';
+import type { TrafficMonitor } from './TrafficMonitor';
+
+const POLL_INTERVAL_MS = 250;
+const RELAY_FEATURE = { kind: 'feature', feature: 'relay' } as const;
 
 export type TuningStage = 'measuring' | 'saving' | 'verifying';
 
@@ -31,8 +41,9 @@ export interface TuningHost {
   signal: AbortSignal;
   /** The IDs of the nodes that could not be measured. The run adds to them, and leaves them out. */
   failedNodeIds: Set<string>;
-  /** Resolves when no other work needs the proxy. */
-  waitUntilIdle(): Promise<void>;
+  traffic: TrafficMonitor;
+  /** True while other work needs the proxy. */
+  isSuspended(): boolean;
   onStage(stage: TuningStage): void;
 }
 
@@ -56,6 +67,8 @@ export class TuningRun {
   /** Sends nothing in a zone that is tuned. Rejects with a `MeshError` when aborted or disconnected. */
   async run(): Promise<void> {
     const { document, clock } = this.context;
+    await this.sync.waitForZone();
+    await this.waitWhile(this.host.isSuspended);
     for (;;) {
       const graph = await this.completeSurvey();
       const target = await runSteps(clock, chooseTuning(createZoneIndex(document.data), graph));
@@ -72,7 +85,7 @@ export class TuningRun {
         await this.saveTuning(widened);
         // More relays, or a higher TTL, may reach the nodes that failed.
         this.host.failedNodeIds.clear();
-      } else if (this.areRelaysEnabled(graph)) {
+      } else if (await this.confirmRelays(graph, target)) {
         await this.saveTuning(target);
         await this.verifyReachability(graph);
       } else {
@@ -83,7 +96,7 @@ export class TuningRun {
 
   private readonly request: MeshTransport['request'] = async (message) => {
     const { transport, statuses, document } = this.context;
-    await this.host.waitUntilIdle();
+    await this.waitWhile(this.host.isSuspended);
     const reply = await transport.request(message, {
       priority: 'background',
       signal: this.host.signal,
@@ -97,6 +110,12 @@ export class TuningRun {
     return reply;
   };
 
+  private async waitWhile(isBlocked: () => boolean): Promise<void> {
+    const { signal } = this.host;
+    while (!signal.aborted && isBlocked()) await waitFor(this.context.clock, POLL_INTERVAL_MS);
+    if (signal.aborted) throw createCancelledError();
+  }
+
   private commit(changes: ZoneChange[]): void {
     if (this.host.signal.aborted) throw createCancelledError();
     this.context.document.commit(changes);
@@ -108,20 +127,29 @@ export class TuningRun {
       const graph = await runSteps(clock, createRadioGraph(document.data));
       const round = await runSteps(clock, planRound(graph, this.conditions));
       if (isEmptyRound(round)) return graph;
-      this.host.onStage('measuring');
       this.commit(
         round.newRelays.map(({ id }) => updateSurvey(document.data, id, { isRelay: true })),
       );
-      if (round.probes.length === 0) continue;
-      const { results, failedNodes } = await measureLinks(this.context, this.request, round.probes);
-      for (const { id } of failedNodes) this.host.failedNodeIds.add(id);
-      this.commit(recordLinks(document.data, results));
+      if (round.probes.length > 0) await this.measureRound(round.probes);
     }
+  }
+
+  /** Stores nothing that was measured on crowded air. */
+  private async measureRound(probes: Probe[]): Promise<void> {
+    const { traffic, failedNodeIds, onStage } = this.host;
+    await this.waitWhile(() => traffic.isCrowded);
+    onStage('measuring');
+    const waitForQuiet = (): Promise<void> => this.waitWhile(() => traffic.hasRecentReply);
+    const link = { request: this.request, waitForQuiet };
+    const { results, failedNodes } = await measureLinks(this.context, link, probes);
+    if (traffic.isCrowded) return;
+    for (const { id } of failedNodes) failedNodeIds.add(id);
+    this.commit(recordLinks(this.context.document.data, results));
   }
 
   /** Each relay that is enabled can bring further nodes into reach, so it retries while that helps. */
   private async saveTuning(tuning: Tuning): Promise<void> {
-    await this.host.waitUntilIdle();
+    await this.waitWhile(this.host.isSuspended);
     this.host.onStage('saving');
     this.commit([putTuning(tuning)]);
     let { failed } = await this.sync.waitForZone();
@@ -132,13 +160,23 @@ export class TuningRun {
     }
   }
 
-  /** Whether each chosen relay has confirmed that it relays. */
-  private areRelaysEnabled({ nodes }: RadioGraph): boolean {
-    return nodes.every(({ id, isRelay }) => {
-      if (!isRelay) return true;
-      const settings = getLastKnownSettings(this.context.statuses.get(id).settings);
-      return settings.getValue({ kind: 'feature', feature: 'relay' }) === true;
+  /**
+   * Whether each chosen relay has confirmed that it relays. Before `target` disables any others they are
+   * also read, since a phone that has not merged with this one may have disabled them.
+   */
+  private async confirmRelays({ nodes }: RadioGraph, target: Tuning): Promise<boolean> {
+    const relays = nodes.filter(({ isRelay }) => isRelay);
+    const readRelays = target.unverifiedAddresses.length > 0 ? relays : [];
+    await forEachConcurrently(readRelays, CONCURRENT_REQUEST_COUNT, async ({ id, address }) => {
+      const reply = await ignoreTimeout(
+        this.request({ dst: address, opcode: 'CONFIG_RELAY_GET', params: {} }),
+      );
+      if (reply?.params.isEnabled === false) this.sync.invalidate(id, [RELAY_FEATURE]);
     });
+    await this.sync.waitForDevices(relays.map(({ id }) => id));
+    return relays.every(({ id }) =>
+      getLastKnownSettings(this.context.statuses.get(id).settings).getValue(RELAY_FEATURE),
+    );
   }
 
   private async listSilentNodes(nodes: RadioNode[]): Promise<RadioNode[]> {

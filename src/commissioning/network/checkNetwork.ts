@@ -89,7 +89,7 @@ async function findNearestNode(
   if (candidates.length === 0) return undefined;
   const { results } = await measureLinks(
     context,
-    (message) => context.transport.request(message, { signal }),
+    { request: (message) => context.transport.request(message, { signal }) },
     candidates.map((listener) => ({ source: weakNode, listener })),
   );
   return results

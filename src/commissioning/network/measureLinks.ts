@@ -23,6 +23,12 @@ const SUBSCRIPTION_PERIOD_LOG = 12;
 /** Enough to saturate the proxy while several nodes wait for their timeouts. */
 export const CONCURRENT_REQUEST_COUNT = 24;
 
+export interface MeasuringLink {
+  request: MeshTransport['request'];
+  /** Resolves when no other request is crossing the zone. */
+  waitForQuiet?(): Promise<void>;
+}
+
 export interface MeasuredLinks {
   results: (Probe & { quality: number })[];
   /** The nodes that did not answer, or did not count. */
@@ -32,7 +38,7 @@ export interface MeasuredLinks {
 /** Rejects with a `MeshError` when the connection ends. A timeout only leaves out that node's probes. */
 export async function measureLinks(
   { clock, document }: ZoneContext,
-  request: MeshTransport['request'],
+  { request, waitForQuiet }: MeasuringLink,
   probes: Probe[],
 ): Promise<MeasuredLinks> {
   const failedNodes = new Set<RadioNode>();
@@ -51,6 +57,7 @@ export async function measureLinks(
     if (reply?.params.status !== ConfigStatus.success) failedNodes.add(listener);
   });
 
+  await waitForQuiet?.();
   // One at a time: every relay repeats these requests, and several at once would collide with the Heartbeats.
   for (const source of new Set(listOpenProbes().map((probe) => probe.source))) {
     const params = { ...PUBLICATION, netKeyIndex: document.data.zone.netKeyIndex };

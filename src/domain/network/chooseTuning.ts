@@ -44,7 +44,7 @@ function chooseNonRelays({ nodes, clusters }: RadioGraph, mainRelays: Set<RadioN
 /** Estimates the longest path between two relays by two searches, the second from the end of the first. */
 function chooseDefaultTtl([firstRelay]: Set<RadioNode>): number {
   if (!firstRelay) return UNTUNED_DEFAULT_TTL;
-  const farthestRelay = [...countHops(firstRelay, listLinkedRelays).keys()].at(-1)!;
+  const farthestRelay = [...countHops(firstRelay, listLinkedRelays).keys()].at(-1) ?? firstRelay;
   const relayCount = 1 + Math.max(...countHops(farthestRelay, listLinkedRelays).values());
   return DEFAULT_TTLS.find((ttl) => ttl >= addPathMargin(relayCount + 1)) ?? MAX_TTL;
 }

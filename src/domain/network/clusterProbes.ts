@@ -5,14 +5,14 @@ import { compareAddresses, isUntested, type Probe, type RadioNode } from './radi
 /** With two relays that all its members receive, TTL 2 reaches the cluster when either fails. */
 const SHARED_RELAY_COUNT = 2;
 /** A relay transmits each PDU once, so it needs more links than a node that only receives. */
-const LINKS_PER_RELAY = 5;
+const LINKS_PER_RELAY = 4;
 /** A cluster with this many relays gets more only for a member that lacks links. */
 const MAX_OWN_RELAY_COUNT = 2;
 const EXPLORING_PROBES_PER_ROUND = 5;
+/** Most relays fail to reach a whole cluster, so this many members try one before the others do. */
+const SAMPLE_SIZE = 4;
 /** Bounds the search in a large zone: only this many relays of neighbouring addresses are tried blindly. */
 const MAX_BLIND_CANDIDATE_COUNT = 60;
-/** A relay is not tried once the cluster has missed this many more of its neighbours than it has received. */
-const MAX_MISSED_NEIGHBOUR_COUNT = 2;
 
 /** How many of a cluster's members have a strong link to one relay, and how many lack it. */
 interface Tally {
@@ -61,7 +61,7 @@ function chooseSharedRelays(candidates: RadioNode[], groupId: string | null): Ra
   return candidates.filter(isIndependent).slice(0, SHARED_RELAY_COUNT);
 }
 
-/** The relays that no member has been measured with, those whose neighbours it receives first. */
+/** The relays that no member has been measured with, unless the cluster misses most of their neighbours. */
 function listUnknownRelays(
   { address }: RadioNode,
   relays: RadioNode[],
@@ -78,8 +78,7 @@ function listUnknownRelays(
     .map(({ relay }, rank) => ({ relay, rank, score: getScore(relay) }))
     .filter(
       ({ relay, rank, score }) =>
-        !tallies.has(relay) &&
-        (score > 0 || (rank < MAX_BLIND_CANDIDATE_COUNT && score > -MAX_MISSED_NEIGHBOUR_COUNT)),
+        !tallies.has(relay) && (score > 0 || (rank < MAX_BLIND_CANDIDATE_COUNT && score === 0)),
     )
     .sort((first, second) => second.score - first.score)
     .map(({ relay }) => relay);
@@ -87,6 +86,13 @@ function listUnknownRelays(
 
 function lacksLinks({ isRelay, relays }: RadioNode): boolean {
   return relays.length < (isRelay ? LINKS_PER_RELAY : SHARED_RELAY_COUNT);
+}
+
+/** The members that miss the most relays come first, since they are the likeliest to miss another. */
+function sortByReception(members: RadioNode[]): RadioNode[] {
+  const getBalance = ({ qualities, relays }: RadioNode): number =>
+    relays.length - [...qualities.values()].filter((each) => each < LinkQuality.strong).length;
+  return [...members].sort((first, second) => getBalance(first) - getBalance(second));
 }
 
 /** Prefers a member that receives few relays, and then the one added furthest from the cluster's own. */
@@ -107,10 +113,11 @@ export function planCluster(members: RadioNode[], relays: Set<RadioNode>): Clust
   const [firstMember] = members;
   if (!firstMember) return { probes: [] };
   const tallies = createTallies(members);
+  const getTally = (relay: RadioNode): Tally => tallies.get(relay) ?? { hitCount: 0, missCount: 0 };
   const receivedRelays = listReceivedRelays(tallies);
   const sharedRelays = chooseSharedRelays(
     receivedRelays.filter((relay) => {
-      const { hitCount, missCount } = tallies.get(relay)!;
+      const { hitCount, missCount } = getTally(relay);
       return missCount === 0 && (relays.has(relay) || hitCount === members.length);
     }),
     firstMember.groupId,
@@ -123,11 +130,16 @@ export function planCluster(members: RadioNode[], relays: Set<RadioNode>): Clust
 
   const probes: Probe[] = [];
   const idleMembers: RadioNode[] = [];
-  for (const listener of members) {
+  const isSampleFull = (relay: RadioNode): boolean =>
+    !members.includes(relay) &&
+    getTally(relay).hitCount <= SAMPLE_SIZE &&
+    probes.filter(({ source }) => source === relay).length >= SAMPLE_SIZE;
+  for (const listener of sortByReception(members)) {
     const needsAnyRelay = lacksLinks(listener) && (listener.isRelay || !seeksSharedRelay);
-    const source = [...sharedRelays, ...(needsAnyRelay ? receivedRelays : [])].find(
-      (relay) => relays.has(relay) && isUntested(listener, relay),
-    );
+    const source = [
+      ...sharedRelays.filter((relay) => !isSampleFull(relay)),
+      ...(needsAnyRelay ? receivedRelays : []),
+    ].find((relay) => relays.has(relay) && isUntested(listener, relay));
     if (source) probes.push({ source, listener });
     else idleMembers.push(listener);
   }

@@ -60,11 +60,11 @@ function orientSides(
     getHopCount(first) - getHopCount(second) || 0;
   const insideNodes = inside.filter(isAvailable).sort(compareHops);
   const outsideNodes = outside.filter(isAvailable).sort(compareHops);
-  const isInsideNearer =
-    isPermanent &&
-    insideNodes.length > MAX_SOURCE_COUNT &&
-    outsideNodes.length > 0 &&
-    compareHops(insideNodes[0]!, outsideNodes[0]!) < 0;
+  const [nearestInside] = insideNodes;
+  const [nearestOutside] = outsideNodes;
+  const hasProxy =
+    nearestInside && nearestOutside && compareHops(nearestInside, nearestOutside) < 0;
+  const isInsideNearer = isPermanent && hasProxy && insideNodes.length > MAX_SOURCE_COUNT;
   return isInsideNearer
     ? { sources: outsideNodes, listeners: insideNodes }
     : { sources: insideNodes, listeners: outsideNodes };

@@ -5,7 +5,7 @@ import { listFailurePartitions, listPermanentPartitions, type Partition } from '
 import type { Probe, RadioGraph, RadioNode } from './radioGraph';
 
 /** One cluster in this many gets a new relay at a time, so that the others can try to share it. */
-const CLUSTERS_PER_NEW_RELAY = 5;
+const CLUSTERS_PER_NEW_RELAY = 2;
 
 /** The next step of a survey. A node listens in at most one of its probes. */
 export interface Round {

@@ -182,6 +182,7 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<ZoneRecords[Name]> } =
     schema: z.compile(nodeSurveySchema),
     firstFormat: 4,
     label: 'Link measurement',
+    fieldMergers: { isRelay: (first, second) => first || second },
     affectedPlans: 'none',
   },
   tunings: {
