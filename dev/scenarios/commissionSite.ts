@@ -14,7 +14,6 @@ import type { DevicePlan, RoomPlan, SitePlan } from './sitePlan';
 const UNGROUPED_ROOM_NAME = 'Comms Room';
 /** Long enough for the flash writes, the fades and the app's confirmations. */
 const SETTLING_TIME_MS = 30_000;
-const TUNING_TIME_MS = 4 * 60_000;
 
 interface Building {
   mesh: SimulatedMesh;
@@ -96,7 +95,8 @@ export async function commissionSite(
   plan.configure(session);
   for (const node of mesh.nodes) node.wake();
   await session.sync.waitForZone();
-  await waitFor(mesh.clock, air ? TUNING_TIME_MS : SETTLING_TIME_MS);
+  do await waitFor(mesh.clock, SETTLING_TIME_MS);
+  while (air && !session.tuner.isIdle);
 
   for (const { room, id } of groups) lightRoom(session, mesh, room, id);
   plan.injectFaults(mesh);

@@ -26,11 +26,13 @@ import {
   type VerifierEngines,
 } from './deviceVerifier';
 import type { GroupStore } from './GroupStore';
+import type { NetworkStore } from './NetworkStore';
 import type { SceneLevelStore } from './SceneLevelStore';
 import type { WalkTestStore } from './WalkTestStore';
 
 interface Engines extends LightingEngines, VerifierEngines {
   groups: GroupStore;
+  network: NetworkStore;
   sceneLevels: SceneLevelStore;
   walkTest: WalkTestStore;
 }
@@ -118,6 +120,7 @@ export class ComplianceStore {
       data,
       checks: this.checks,
       walkTests: this.engines.walkTest.verdicts,
+      networkCheck: this.engines.network.result,
       lapsedCalibrationIds: new Set(
         [...data.groups.keys()].filter((id) => hasCalibrationLapsed(index, id)),
       ),

@@ -176,6 +176,7 @@ export class ZoneSession {
         sceneLevels: this.sceneLevels,
         diagnostics: this.diagnostics,
         deviceCheck: this.deviceCheck,
+        network: this.network,
         walkTest: this.walkTest,
         isConnected: () => this.connectionState === 'connected',
       },

@@ -2,6 +2,7 @@ import type { Steps } from '../../runtime/steps';
 import { renderBindings, renderDevices } from './deviceSections';
 import { renderGroups } from './groupSection';
 import { html, type Html } from './html';
+import { renderNetworkCheck } from './networkSection';
 import { renderName, renderSection } from './parts';
 import { renderScenes, renderTimers } from './programSections';
 import type { ReportInput } from './reportInput';
@@ -38,6 +39,7 @@ export function* createReportHtml(input: ReportInput): Steps<string> {
           renderScenes(input),
           renderTimers(input),
           renderBindings(input),
+          renderNetworkCheck(input),
           devices,
         ]}
         <div class="signatures">

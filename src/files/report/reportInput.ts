@@ -1,4 +1,5 @@
 import type { GroupCheck } from '../../domain/energy/findings';
+import type { NetworkCheckResult } from '../../domain/network/checkResult';
 import type { ManualClockChange } from '../../domain/programs/localTime';
 import type { TimeZone } from '../../domain/programs/timeZone';
 import type { Device } from '../../domain/records/schemas';
@@ -39,6 +40,7 @@ export interface ReportInput {
   isConnected: boolean;
   /** When "Check devices" last finished for the whole zone. */
   checkedAt: number | null;
+  networkCheck: NetworkCheckResult | null;
   createdAt: number;
   timeZone: TimeZone;
   manualClockChange: ManualClockChange | null;

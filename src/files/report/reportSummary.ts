@@ -6,7 +6,7 @@ import type { Tone } from './parts';
 import type { ReportInput } from './reportInput';
 
 export interface OpenProblem {
-  source: 'sync' | 'devices' | 'energyCode' | 'walkTest' | 'calibration';
+  source: 'sync' | 'devices' | 'energyCode' | 'walkTest' | 'calibration' | 'network';
   tone: Tone;
   label: string;
   /** The devices or groups that have the problem. */
@@ -25,7 +25,7 @@ export interface ReportSummary {
 
 export type SummaryInput = Pick<
   ReportInput,
-  'data' | 'checks' | 'walkTests' | 'lapsedCalibrationIds' | 'getDeviceResult'
+  'data' | 'checks' | 'walkTests' | 'lapsedCalibrationIds' | 'getDeviceResult' | 'networkCheck'
 >;
 
 export function createReportSummary({
@@ -34,6 +34,7 @@ export function createReportSummary({
   walkTests,
   lapsedCalibrationIds,
   getDeviceResult,
+  networkCheck,
 }: SummaryInput): ReportSummary {
   const devices = listDevicesByAddress(data);
   const verifications = devices.map((device) => getDeviceResult(device).verification);
@@ -49,6 +50,19 @@ export function createReportSummary({
       const isSyncProblem = ['waiting', 'outdated', 'unmanaged'].includes(verification);
       return { source: isSyncProblem ? 'sync' : 'devices', tone, label, records };
     });
+  const networkProblem: OpenProblem = {
+    source: 'network',
+    tone: 'warning',
+    label: 'Network check not passed',
+    // A device that is silent for a known cause is listed under that cause.
+    records: (networkCheck?.rows ?? [])
+      .filter(
+        ({ status, device }) =>
+          status === 'weak' ||
+          (status === 'silent' && getDeviceResult(device).verification === 'verified'),
+      )
+      .map(({ device }) => device),
+  };
   const groupProblems: OpenProblem[] = [
     {
       source: 'energyCode',
@@ -86,6 +100,8 @@ export function createReportSummary({
     passingGroupCount: listGroups('passing').length,
     walkTestedGroupCount: listWalkTestGroups('passed').length,
     walkTestableGroupCount: checks.length - listWalkTestGroups('notNeeded').length,
-    problems: [...deviceProblems, ...groupProblems].filter(({ records }) => records.length > 0),
+    problems: [...deviceProblems, networkProblem, ...groupProblems].filter(
+      ({ records }) => records.length > 0,
+    ),
   };
 }

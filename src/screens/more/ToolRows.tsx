@@ -3,6 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Leaf from 'lucide-react-native/icons/leaf';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import Waypoints from 'lucide-react-native/icons/waypoints';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { ENERGY_CODES } from '../../domain/energy/codes';
@@ -16,13 +17,14 @@ import { countUncomparedDevices } from '../syncStatus/describeSync';
 /** The tools that check and finish a job, each with how it stands. */
 export const ToolRows = observer(function ToolRows(): ReactElement {
   const session = useZoneSession();
-  const { calibration, devices, compliance, groups } = session;
+  const { calibration, devices, compliance, groups, network } = session;
   const openScreen = useOpenScreen();
   const attentionCount = devices.attentionDeviceIds.length;
   // The check runs again on every confirmation, so a tab that is out of sight must not observe it.
   const isCheckShown = useIsFocused() && countUncomparedDevices(session) === 0;
   const counts = isCheckShown && groups.list.length > 0 && compliance.counts;
   const calibratedCount = groups.list.filter(({ id }) => calibration.findActive(id)).length;
+  const weakLinkCount = network.result?.rows.filter(({ status }) => status === 'weak').length ?? 0;
   return (
     <RowGroup>
       <Row
@@ -35,6 +37,17 @@ export const ToolRows = observer(function ToolRows(): ReactElement {
         }
         subtitleTone={attentionCount > 0 ? 'danger' : 'neutral'}
         onPress={() => openScreen('check-devices')}
+      />
+      <Row
+        icon={Waypoints}
+        title="Network check"
+        subtitle={
+          weakLinkCount > 0
+            ? formatCount(weakLinkCount, 'weak link')
+            : 'Who answers, and how reliably'
+        }
+        subtitleTone={weakLinkCount > 0 ? 'warning' : 'neutral'}
+        onPress={() => openScreen('network-check')}
       />
       <Row
         icon={Leaf}

@@ -7,10 +7,12 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Share from 'lucide-react-native/icons/share';
 import Signature from 'lucide-react-native/icons/signature';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import Waypoints from 'lucide-react-native/icons/waypoints';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { DAYLIGHT_CAVEAT, ENERGY_CODES } from '../../domain/energy/codes';
 import { formatCount, formatList } from '../../domain/labels';
+import { describeAnswers } from '../../domain/network/checkTexts';
 import { Button } from '../../ui/inputs/Button';
 import { Row } from '../../ui/rows/Row';
 import { RowGroup } from '../../ui/rows/RowGroup';
@@ -29,7 +31,7 @@ import { ReportDrawing } from './ReportDrawing';
 const TITLE = 'Handover report';
 
 const ReportPreview = observer(function ReportPreview(): ReactElement {
-  const { compliance, data, setupGuide, zoneId } = useZoneSession();
+  const { compliance, data, network, setupGuide, zoneId } = useZoneSession();
   const getPath = useZonePath();
   const { runAction, isRunning } = useAction();
   const [isExportOpen, setIsExportOpen] = useState(false);
@@ -116,6 +118,12 @@ const ReportPreview = observer(function ReportPreview(): ReactElement {
             formatCount(data.timers.size, 'timer'),
             formatCount(data.bindings.size, 'switch button'),
           ])}
+        />
+        <Row
+          icon={Waypoints}
+          title="Network check"
+          subtitle={network.result ? describeAnswers(network.result) : 'Not run yet'}
+          onPress={() => router.navigate(getPath('network-check'))}
         />
         <Row
           icon={Lightbulb}

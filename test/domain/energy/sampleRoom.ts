@@ -82,7 +82,7 @@ export class SampleRoom {
         unicastAddress: 1,
         deviceKey: 'd0'.repeat(16),
         firmware: '1.2',
-        composition: { elements: [{ sigModelIds, vendorModelIds: [] }] },
+        composition: { features: {}, elements: [{ sigModelIds, vendorModelIds: [] }] },
         ...fields,
       },
     });

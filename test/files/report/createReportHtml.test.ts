@@ -1,3 +1,4 @@
+import { describeNetworkCheck } from '../../../src/domain/network/checkResult';
 import { findTimeZone, UTC } from '../../../src/domain/programs/timeZone';
 import { createReportHtml } from '../../../src/files/report/createReportHtml';
 import type { ReportInput, Verification } from '../../../src/files/report/reportInput';
@@ -20,6 +21,7 @@ function createReport(room: SampleRoom, input: Partial<ReportInput> = {}) {
       ...createResults('verified'),
       isConnected: true,
       checkedAt: null,
+      networkCheck: null,
       createdAt: Date.UTC(2027, 0, 1, 2),
       timeZone: UTC,
       manualClockChange: null,
@@ -79,4 +81,36 @@ test('states the working hours', () => {
 
 test('lists the nightly return among the timers', () => {
   expect(createReport(createOffice().putTimedScene(30))).toContain('Nightly return, lights off');
+});
+
+describe('the network check', () => {
+  function createNetworkReport(answerCount: number) {
+    const room = createOffice();
+    const [deviceId] = room.data.devices.keys();
+    const nodes = [{ deviceId, tryCount: 10, answerCount, hopCount: 3, suggestedRelayId: null }];
+    const check = { checkedAt: Date.UTC(2026, 11, 24), nodes, nonRelayAddresses: [] };
+    return createReport(room, { networkCheck: describeNetworkCheck(room.data, check) });
+  }
+
+  test('is shown as not run', () => {
+    expect(createReport(createOffice())).toMatch(/Network check<\/h2>.*Not run/s);
+  });
+
+  test('has its own date', () => {
+    expect(createNetworkReport(10)).toContain('24 December 2026 · The device answers');
+  });
+
+  test('says what to do about a weak link', () => {
+    expect(createNetworkReport(6)).toContain(
+      'It answered 6 of 10 tries. Add a mains-powered device',
+    );
+  });
+
+  test.each([
+    { answerCount: 10, isListed: false },
+    { answerCount: 6, isListed: true },
+    { answerCount: 0, isListed: true },
+  ])('is an open problem after $answerCount answers: $isListed', ({ answerCount, isListed }) => {
+    expect(createNetworkReport(answerCount).includes('Network check not passed')).toBe(isListed);
+  });
 });

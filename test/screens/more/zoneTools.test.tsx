@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 import { updateNode } from '../../../src/domain/edits/nodeEdits';
+import { getTuning, putTuning } from '../../../src/domain/network/tuning';
 import { getZonePath } from '../../../src/screens/common/useZonePath';
 import { COMPARING_TEXT, describeSync } from '../../../src/screens/syncStatus/describeSync';
 import { exportZoneFile, importAndOpenZone } from '../../support/fileTransfer';
@@ -48,6 +49,76 @@ describe('More', () => {
 
     const [firstLine] = new TextDecoder().decode(phone.files.sharedFiles[0].bytes).split('\n');
     expect(firstLine).toBe('Lighting Control 1.0.0 on Google Pixel 8, android 15');
+  });
+});
+
+describe('Network check', () => {
+  it('is reached from More, and shows who answers', async () => {
+    const { openScreen } = await createOffice();
+    const user = await openScreen('more');
+
+    await user.press(/^Network check/);
+    await user.press('Check the network');
+    await user.waitForText('The device answers · 1 relay');
+
+    expect(screen.getByText('4 of 4')).toBeOnTheScreen();
+  });
+
+  it('says what to do about a device that does not answer', async () => {
+    const { node, openScreen } = await createOffice();
+    const user = await openScreen('network-check');
+    node.addFault({ effect: 'ignore' });
+
+    await user.press('Check the network');
+    await user.waitForText(/doesn’t answer$/);
+
+    expect(screen.getByText(/none of 10 tries. Check that it has power/)).toBeOnTheScreen();
+  });
+
+  it('records nothing when it is stopped', async () => {
+    const { phone, openScreen } = await createOffice();
+    const user = await openScreen('network-check');
+
+    await user.press('Check the network');
+    await user.press('Stop');
+    await user.advanceTime(8000);
+
+    expect(screen.getByText('Check stopped')).toBeOnTheScreen();
+    expect(phone.session.network.result).toBeNull();
+  });
+
+  it('says that it did not finish when the connection is lost', async () => {
+    const { phone, openScreen } = await createOffice();
+    const user = await openScreen('network-check');
+
+    await user.press('Check the network');
+    await act(async () => phone.fakeTransport.setBluetoothState('off'));
+    await user.waitForText('The check didn’t finish', 5000);
+
+    expect(screen.getByRole('button', { name: 'Check the network' })).toBeDisabled();
+  });
+
+  it('makes the suggested device a relay', async () => {
+    const { site, phone, node, groupId, openScreen } = await createOffice();
+    const neighbour = site.mesh.addNode('fixture');
+    const [relay] = await site.addDevices(phone, [neighbour], groupId);
+    const { document } = phone.session.context;
+    const nonRelayAddresses = [neighbour.address];
+    document.commit([putTuning({ ...getTuning(document.data), nonRelayAddresses })]);
+    await site.waitForSync(phone);
+    expect(neighbour.isRelayEnabled).toBe(false);
+    const deviceId = findDevice(phone, node).id;
+    const nodes = [
+      { deviceId, tryCount: 10, answerCount: 6, hopCount: 2, suggestedRelayId: relay.id },
+    ];
+    document.local.set('networkCheck', { checkedAt: 0, nodes, nonRelayAddresses });
+    const user = await openScreen('network-check');
+
+    await user.press(`Make ${relay.name} a relay`);
+    await user.advanceTime(1000);
+
+    expect(neighbour.isRelayEnabled).toBe(true);
+    expect(screen.getByText(/has been made a relay since/)).toBeOnTheScreen();
   });
 });
 

@@ -1,0 +1,1 @@
+export { NetworkCheckScreen as default } from '../../../screens/networkCheck/NetworkCheckScreen';

@@ -1,0 +1,51 @@
+// The words of a network check, which its screen and the handover report share.
+import { formatCount, joinDetails } from '../labels';
+import { findPrimaryGroup } from '../records/selectors';
+import type { ZoneData } from '../records/zoneData';
+import type { NetworkAction, NetworkCheckResult, NetworkRow } from './checkResult';
+
+export interface NetworkCounts extends Record<NetworkRow['status'], number> {
+  relay: number;
+}
+
+export function countNetworkRows({ rows }: NetworkCheckResult): NetworkCounts {
+  const counts = { reliable: 0, weak: 0, silent: 0, relay: 0 };
+  for (const { status, isRelay } of rows) {
+    counts[status]++;
+    if (isRelay) counts.relay++;
+  }
+  return counts;
+}
+
+/** "All 129 devices answer · 14 relays" or "127 of 129 devices answer · 14 relays". */
+export function describeAnswers(result: NetworkCheckResult): string {
+  const { silent, relay } = countNetworkRows(result);
+  const total = result.rows.length;
+  const allAnswer = total === 1 ? 'The device answers' : `All ${total} devices answer`;
+  const someAnswer = `${total - silent} of ${formatCount(total, 'device')} ${total - silent === 1 ? 'answers' : 'answer'}`;
+  return joinDetails(silent === 0 ? allAnswer : someAnswer, formatCount(relay, 'relay'));
+}
+
+export function describeTries({ answerCount, tryCount }: NetworkRow): string {
+  return `It answered ${answerCount === 0 ? 'none' : answerCount} of ${tryCount} tries.`;
+}
+
+export function describeNetworkAction(data: ZoneData, action: NetworkAction): string {
+  switch (action.kind) {
+    case 'checkPower':
+      return 'Check that it has power. If it has, it’s out of range of the others.';
+    case 'addDevice':
+      return 'Add a mains-powered device between it and the others, to pass its messages on.';
+    case 'makeRelay': {
+      const group = findPrimaryGroup(data, action.relay);
+      return `${action.relay.name}${group ? ` in ${group.name}` : ''} reaches it and can relay.`;
+    }
+    case 'checkAgain':
+      return `${action.relay.name} has been made a relay since. Check again to see the effect.`;
+  }
+}
+
+export function describeBatteryDevices({ batteryDeviceCount }: NetworkCheckResult): string | null {
+  if (batteryDeviceCount === 0) return null;
+  return `${formatCount(batteryDeviceCount, 'battery device sleeps, so it wasn’t', 'battery devices sleep, so they weren’t')} asked.`;
+}
