@@ -15,6 +15,7 @@ import {
 import { compareNames } from '../domain/names';
 import type { Device } from '../domain/records/schemas';
 import { getRecord, listDeviceGroups } from '../domain/records/selectors';
+import type { ZoneData } from '../domain/records/zoneData';
 import type { StoredStatus } from '../domain/settings/storedStatus';
 
 export type DeviceCategory = 'lights' | 'sensors' | 'switches' | 'bridges';
@@ -91,6 +92,12 @@ export class DeviceStore {
   move(deviceIds: string[], groupId: string | null): void {
     const { document } = this.context;
     document.commit(moveDevices(document.data, deviceIds, groupId));
+  }
+
+  /** The zone as `move` would leave it. */
+  previewMove(deviceIds: string[], groupId: string): ZoneData {
+    const { document } = this.context;
+    return document.previewEdit(moveDevices(document.data, deviceIds, groupId));
   }
 
   setPrimaryGroup(deviceId: string, groupId: string): void {

@@ -36,6 +36,8 @@ export async function readCurrentEntry(
 ): Promise<SceneEntry | null> {
   const members = listGroupLights(live.getIndex(), [groupId]);
   await poller.refreshDevices(members.map(({ id }) => id));
+  // Without a connection, the readings are those of earlier.
+  if (context.transport.getConnectionState() !== 'connected') return null;
   live.updateSummaries();
   const { level, cctK } = lights.getLight({ type: 'group', id: groupId });
   if (level === null) return null;

@@ -1,4 +1,5 @@
 import { isLight, isSwitch, listButtons } from '../../domain/devices/capabilities';
+import { getLightCapabilities } from '../../domain/devices/lightCapabilities';
 import { DEVICE_TYPE_LABELS, formatCount, joinDetails } from '../../domain/labels';
 import type { Device } from '../../domain/records/schemas';
 import type { ZoneSession } from '../../stores/ZoneSession';
@@ -13,7 +14,7 @@ export function describeOccupancy(isOccupied: boolean): string {
 
 function describeActivity({ live, devices }: ZoneSession, device: Device): string {
   const state = live.getDevice(device.id);
-  if (isLight(device)) return formatLight(state);
+  if (isLight(device)) return formatLight(state, getLightCapabilities(device).canDim);
   if (device.switchMode) return 'Acts as a switch';
   const details = joinDetails(
     isSwitch(device) &&

@@ -87,7 +87,7 @@ export const ReplaceButton = observer(function ReplaceButton({
       `The new ${noun}, ${shortId}, takes its name, groups, buttons and settings.`,
       otherNames.length > 0 && `It also replaces ${formatList(otherNames)}, in the same unit.`,
       hasParts && 'Any button or output that it lacks is dropped.',
-      `The old ${noun} leaves this zone, and is reset as soon as it answers.`,
+      `The old ${noun} leaves this zone, and is reset once the new one works.`,
     ];
     const isConfirmed = await requestConfirmation({
       title: `Replace “${replacedDevice.name}”?`,

@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { isGroupable, isLight } from '../../domain/devices/capabilities';
+import { getLightCapabilities } from '../../domain/devices/lightCapabilities';
 import { listControlledGroupIds } from '../../domain/edits/targetUsage';
 import { DEVICE_TYPE_LABELS, joinDetails } from '../../domain/labels';
 import type { Device } from '../../domain/records/schemas';
@@ -29,7 +30,9 @@ export const MemberRow = observer(function MemberRow({
   const findings = diagnostics.listFindings(device.id).map((each) => describeFinding(each, device));
   const problem = findings.find(({ tone }) => tone !== 'neutral');
   const details = joinDetails(
-    isLight(device) ? formatLight(state) : DEVICE_TYPE_LABELS[device.type],
+    isLight(device)
+      ? formatLight(state, getLightCapabilities(device).canDim)
+      : DEVICE_TYPE_LABELS[device.type],
     findings[0]?.title,
     device.disableMotion && 'Motion trigger off',
   );

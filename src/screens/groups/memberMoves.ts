@@ -1,4 +1,5 @@
 import { isLight } from '../../domain/devices/capabilities';
+import { getLightCapabilities } from '../../domain/devices/lightCapabilities';
 import { listSwitchBindings } from '../../domain/edits/bindingEdits';
 import { formatCount, formatList } from '../../domain/labels';
 import type { Device, Group } from '../../domain/records/schemas';
@@ -10,6 +11,24 @@ import { describeLostCalibrations } from '../removal/describeRemoval';
 /** Whether joining `groupId` takes the device out of its present group. */
 export function isMovedByJoining(data: ZoneData, device: Device, groupId: string): boolean {
   return !isLight(device) && !device.groupIds.includes(groupId) && !!findPrimaryGroup(data, device);
+}
+
+/** Whether the move of `devices`, from `data` to `after`, clears a button or ends a calibration. */
+export function hasMoveLosses(data: ZoneData, after: ZoneData, devices: Device[]): boolean {
+  const bindings = devices.flatMap((device) => listSwitchBindings(data, device));
+  return (
+    bindings.some(({ id }) => !after.bindings.has(id)) ||
+    describeLostCalibrations(data, devices) !== false
+  );
+}
+
+function describeClearedButtons(data: ZoneData, group: Group, count: number): string {
+  const canDim = [...data.devices.values()].some(
+    (device) => device.groupIds.includes(group.id) && getLightCapabilities(device).canDim,
+  );
+  return canDim
+    ? `${formatCount(count, 'button')} that would stop the sensors’ timeout will be cleared.`
+    : `${formatCount(count, 'button')} will be cleared, since ${group.name} can’t dim.`;
 }
 
 /** What moving sensors and switches from their groups into `group` changes, from `data` to `after`. */
@@ -32,8 +51,7 @@ export function describeMoves(
     followingCount > 0 && `${formatCount(followingCount, 'button')} will control ${group.name}.`,
     stayingCount > 0 &&
       `${formatCount(stayingCount, 'button')} will keep the same scene or lights.`,
-    clearedCount > 0 &&
-      `${formatCount(clearedCount, 'button')} that would stop the sensors’ timeout will be cleared.`,
+    clearedCount > 0 && describeClearedButtons(after, group, clearedCount),
     describeLostCalibrations(data, devices),
   ];
   return {

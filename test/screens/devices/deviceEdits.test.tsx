@@ -48,6 +48,16 @@ describe('Members', () => {
     expect(screen.getByText(/2 buttons that would stop the sensors’ timeout/)).toBeOnTheScreen();
   });
 
+  it('says that a move to lights that only switch clears the default dim buttons', async () => {
+    const { site, phone, openRoute } = await createOffice();
+    const storeId = await site.commissionGroup(phone, 'Store', [site.mesh.addNode('onOffFixture')]);
+    const user = await openRoute(`groups/${storeId}/members`);
+
+    for (const name of [/^Door/, 'Save']) await user.press(name);
+
+    expect(screen.getByText(/2 buttons will be cleared, since Store can’t dim/)).toBeOnTheScreen();
+  });
+
   it('selects only the lights of other rooms with "Select all"', async () => {
     const { session, openRoute } = await createOffice();
     const floorId = session.groups.create('Floor');
@@ -67,6 +77,27 @@ describe('Members', () => {
 
     expect(screen.getByText('Doesn’t control this group')).toBeOnTheScreen();
   });
+});
+
+it('asks before "Move to group" clears buttons', async () => {
+  const { site, phone, session, groupId, doorId, openRoute } = await createOffice();
+  await site.commissionGroup(phone, 'Kitchen', [site.mesh.addNode('fixture')]);
+  const user = await openRoute(`devices/${doorId}`);
+
+  for (const name of ['Device options', 'Move to group', /^Kitchen/]) await user.press(name);
+
+  expect(screen.getByText(/2 buttons that would stop the sensors’ timeout/)).toBeOnTheScreen();
+  expect(session.data.devices.get(doorId)?.groupIds).toEqual([groupId]);
+});
+
+it('lists a light that only switches without a percentage', async () => {
+  const { session, doorId, openRoute } = await createOffice('onOffFixture');
+  const user = await openRoute('devices');
+
+  act(() => session.lights.setOn({ type: 'device', id: doorId }, true));
+  await user.advanceTime(3000);
+
+  expect(screen.getByLabelText(/^Door, On/)).toBeOnTheScreen();
 });
 
 describe('removing', () => {

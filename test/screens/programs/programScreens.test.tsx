@@ -4,6 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { FIXTURE_CAPACITY } from '../../../src/domain/programs/capacity';
 import { EVERY_DAY } from '../../../src/domain/programs/localTime';
 import { getZonePath } from '../../../src/screens/common/useZonePath';
+import { MESH_ERROR_MESSAGES } from '../../../src/screens/errors/errorMessages';
 import type { NodeKind } from '../../fakes/mesh/nodeKinds';
 import { renderApp, SLIDER_WIDTH } from '../../support/renderApp';
 import { createTestSite } from '../../support/testSite';
@@ -161,6 +162,18 @@ describe('scenes', () => {
     await user.waitForText('Copied the current light.');
 
     expect(screen.getByText('60% · 3500 K')).toBeOnTheScreen();
+  });
+
+  it('does not blame the lights when Bluetooth goes off during "Use the current light"', async () => {
+    const { phone, light, createScene, openScreen } = await createOffice();
+    const user = await openScreen('scenes', createScene());
+    light.addFault({ effect: 'ignore' });
+    await user.press('Use the current light');
+
+    act(() => phone.fakeTransport.setBluetoothState('off'));
+
+    await user.waitForText(MESH_ERROR_MESSAGES.disconnected);
+    expect(screen.queryByText(/No light answered/)).toBeNull();
   });
 
   it('makes another scene the default', async () => {
