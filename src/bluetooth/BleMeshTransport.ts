@@ -129,6 +129,10 @@ export class BleMeshTransport implements MeshTransport {
     return this.session?.pool.keepListening(addresses) ?? (() => undefined);
   }
 
+  seekNearProxy(): void {
+    this.session?.pool.seekNearProxy();
+  }
+
   async send(message: OutgoingMessage, { priority = 'normal' }: SendOptions = {}): Promise<void> {
     const { messages } = this.getSession();
     const parts = message.opcode === 'SENSOR_STATUS' ? [message] : expandMessage(message);

@@ -146,4 +146,6 @@ export interface MeshTransport {
   onMessage(listener: (message: IncomingMessage) => void): Unsubscribe;
   /** An overloaded proxy forwards only replies for a while. It then keeps these group addresses too. */
   keepListening(addresses: number[]): Unsubscribe;
+  /** Moves to a proxy next to the phone, if there is one, and stays connected meanwhile. */
+  seekNearProxy(): void;
 }

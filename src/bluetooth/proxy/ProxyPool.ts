@@ -9,6 +9,9 @@ import { type LinkContext, ProxyLink } from './ProxyLink';
 import { ProxySelector } from './ProxySelector';
 
 const MAX_DIRECT_ATTEMPTS = 3;
+/** About the signal of a luminaire in the phone's own room. */
+const NEAR_PROXY_RSSI = -70;
+const NEAR_PROXY_SEARCH_MS = 5000;
 
 /** A caller's request for a direct connection to the node at `address`. */
 interface DirectRequest {
@@ -35,6 +38,8 @@ export class ProxyPool {
   private readonly stateChanges = new Emitter<ConnectionState>();
   private readonly selector: ProxySelector;
   private primaryLink: ProxyLink | null = null;
+  /** During `seekNearProxy`, the primary link that a near proxy will replace. */
+  private outgoingLink: ProxyLink | null = null;
   private state: ConnectionState = 'disconnected';
   private lastConnectError: MeshError | null = null;
   private stopSearch: Unsubscribe | null = null;
@@ -93,6 +98,17 @@ export class ProxyPool {
     return () => void this.listenRequests.delete(request);
   }
 
+  /** Keeps the primary link unless a proxy of `NEAR_PROXY_RSSI` connects within `NEAR_PROXY_SEARCH_MS`. */
+  seekNearProxy(): void {
+    if (this.outgoingLink !== null) return;
+    this.outgoingLink = this.primaryLink;
+    this.context.services.clock.startTimer(NEAR_PROXY_SEARCH_MS, () => {
+      this.outgoingLink = null;
+      this.updateLinks();
+    });
+    this.updateLinks();
+  }
+
   /** Opens a direct link in the background, and keeps it until the result is called. */
   requestDirectLink(address: number): Unsubscribe {
     const request = { address, attemptCount: 0 };
@@ -141,7 +157,7 @@ export class ProxyPool {
     const readyLinks = this.listReadyLinks();
     const current = this.primaryLink;
     const otherLinks = readyLinks.filter((link) => link !== current);
-    const otherProxy = otherLinks.filter((link) => this.finder.canBeProxy(link)).at(-1);
+    const otherProxy = otherLinks.filter((link) => this.isLastingProxy(link)).at(-1);
     if (current && readyLinks.includes(current)) {
       // An idle `primaryLink` is replaced when the connection limit blocks another request.
       const isIdleAtLimit =
@@ -187,9 +203,9 @@ export class ProxyPool {
   private isCandidate(proxy: ProxyAdvertisement): boolean {
     const connections = this.listConnections();
     if (connections.length === 0) return true;
-    return (
-      this.finder.canBeProxy(proxy) && !connections.some((each) => this.finder.canBeProxy(each))
-    );
+    const isSeekingNearProxy = connections.some((each) => each === this.outgoingLink);
+    if (isSeekingNearProxy && proxy.rssi < NEAR_PROXY_RSSI) return false;
+    return this.finder.canBeProxy(proxy) && !connections.some((each) => this.isLastingProxy(each));
   }
 
   private async connect({ peripheralId, address }: ProxyAdvertisement): Promise<void> {
@@ -237,7 +253,11 @@ export class ProxyPool {
   }
 
   private hasProxy(): boolean {
-    return this.primaryLink !== null && this.finder.canBeProxy(this.primaryLink);
+    return this.primaryLink !== null && this.isLastingProxy(this.primaryLink);
+  }
+
+  private isLastingProxy(connection: ProxyLink | ConnectAttempt): boolean {
+    return connection !== this.outgoingLink && this.finder.canBeProxy(connection);
   }
 
   private listConnections(): (ProxyLink | ConnectAttempt)[] {

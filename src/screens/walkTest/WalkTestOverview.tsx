@@ -34,7 +34,7 @@ export function WalkTestIntroduction({ group }: { group: Group }): ReactElement 
       <SummaryCard
         figure={<ToneBadge icon={Footprints} tone="neutral" />}
         title="See the sensors work"
-        message={`The timeout drops to ${WALK_TEST_TIMEOUT_S} seconds while you test, so the lights may go off. Warn anyone in the room.`}
+        message={`Start in the room. The timeout drops to ${WALK_TEST_TIMEOUT_S} seconds while you test, so the lights may go off. Warn anyone in the room.`}
       />
       <RowGroup>
         {steps.map((step, index) => (

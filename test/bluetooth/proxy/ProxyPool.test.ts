@@ -14,6 +14,17 @@ describe('proxy choice', () => {
     expect(bench.central.connectedNodes).toEqual([nodes[1]]);
   });
 
+  test('keeps its proxy when it seeks a near one and finds only a weak one', async () => {
+    const bench = new BleBench();
+    const [current] = [-50, -80].map((rssi) => bench.addFixture({ rssi }));
+    await bench.connect();
+
+    bench.transport.seekNearProxy();
+    await bench.clock.advanceTime(10_000);
+
+    expect(bench.central.connectedNodes).toEqual([current]);
+  });
+
   test('skips a proxy that refuses connections', async () => {
     const bench = new BleBench();
     const [strong, weak] = [-50, -75].map((rssi) => bench.addFixture({ rssi }));

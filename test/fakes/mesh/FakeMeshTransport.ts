@@ -145,6 +145,9 @@ export class FakeMeshTransport implements MeshTransport {
     return () => undefined;
   }
 
+  /** Every proxy receives every message here. */
+  seekNearProxy(): void {}
+
   getConnectionState(): ConnectionState {
     return this.connection.state;
   }
