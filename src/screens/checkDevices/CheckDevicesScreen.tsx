@@ -178,7 +178,7 @@ export const CheckDevicesScreen = observer(function CheckDevicesScreen(): ReactE
           <EmptyState
             drawing="allGood"
             title="Ready for the next step"
-            message="See whether the settings meet your energy code."
+            message="See whether it meets your energy code."
           />
         )
       }

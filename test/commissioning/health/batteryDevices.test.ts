@@ -3,8 +3,8 @@ import { createCheckedRoom } from './checkedRoom';
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 
-async function createSleepingSensor() {
-  const room = await createCheckedRoom('batteryCeilingSensor');
+async function createSleepingSensor(transport?: 'fake' | 'ble') {
+  const room = await createCheckedRoom('batteryCeilingSensor', transport);
   await room.clock.advanceTime(2 * MINUTE_MS);
   return room;
 }
@@ -55,18 +55,25 @@ describe('a battery sensor that does not answer', () => {
 });
 
 describe('a change to a sleeping sensor', () => {
-  it.each([3, 10, 45])('is saved within 5 s of waking it after %i min', async (delayMinutes) => {
-    const room = await createSleepingSensor();
-    const { devices, sync } = room.getSession();
-    devices.move([room.deviceId], null);
-    await room.clock.advanceTime(delayMinutes * MINUTE_MS);
-    expect(sync.getProgress(room.deviceId).status).toBe('waiting');
+  it.each([
+    [3, 'ble'],
+    [3, 'fake'],
+    [45, 'fake'],
+  ] as const)(
+    'is saved within 5 s of waking it after %i min, over the %s transport',
+    async (delayMinutes, transport) => {
+      const room = await createSleepingSensor(transport);
+      const { devices, sync } = room.getSession();
+      devices.move([room.deviceId], null);
+      await room.clock.advanceTime(delayMinutes * MINUTE_MS);
+      expect(sync.getProgress(room.deviceId).status).toBe('waiting');
 
-    room.node.wake();
-    await room.clock.advanceTime(5000);
+      room.node.wake();
+      await room.clock.advanceTime(5000);
 
-    expect(sync.getProgress(room.deviceId).status).toBe('saved');
-  });
+      expect(sync.getProgress(room.deviceId).status).toBe('saved');
+    },
+  );
 
   it('sends no more probes once the sensor is removed', async () => {
     const room = await createSleepingSensor();

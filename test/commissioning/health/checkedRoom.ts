@@ -2,11 +2,14 @@ import type { NodeKind } from '../../fakes/mesh/nodeKinds';
 import { createCommissionedGroup } from '../../support/commissionedGroup';
 
 /** A group of one working fixture and the `node` under test. Its functions follow a `restartApp`. */
-export async function createCheckedRoom(kind: NodeKind = 'fixture') {
-  const { site, nodes, groupId, deviceIds, ...group } = await createCommissionedGroup([
-    'fixture',
-    kind,
-  ]);
+export async function createCheckedRoom(
+  kind: NodeKind = 'fixture',
+  transport: 'fake' | 'ble' = 'fake',
+) {
+  const { site, nodes, groupId, deviceIds, ...group } = await createCommissionedGroup(
+    ['fixture', kind],
+    { transport },
+  );
   const deviceId = deviceIds[1];
   let { phone } = group;
   const listFindings = () => phone.session.diagnostics.listFindings(deviceId);
