@@ -13,7 +13,9 @@ async function importOffice(transport: TestSiteOptions['transport'] = 'fake') {
   const site = createTestSite({ transport });
   const creator = site.createPhone();
   await site.clock.resolvePromise(creator.app.bluetooth.requestAccess());
-  await site.clock.resolvePromise(commissionSite(creator.app, site.mesh, OFFICE_PLAN, () => {}));
+  await site.clock.resolvePromise(
+    commissionSite(creator.app, { mesh: site.mesh }, OFFICE_PLAN, () => {}),
+  );
   const originalGroups = creator.session.groups.list;
   const originalButtons = listButtons(creator.session.data);
   const phone = await importAsCdb(site, creator);
