@@ -8,6 +8,7 @@ import { SimulatedMesh } from '../fakes/mesh/SimulatedMesh';
 import type { SimulatedNode } from '../fakes/mesh/SimulatedNode';
 import { SeededRandom } from '../fakes/SeededRandom';
 import { VirtualClock } from '../fakes/VirtualClock';
+import { exchangeKeysWithOpenSsl } from './exchangeKeysWithOpenSsl';
 import { type PhoneRadio, type PhoneStorage, TestPhone } from './TestPhone';
 
 /** `fake` is `FakeMeshTransport`; `ble` is the real stack over `FakeBleCentral`. */
@@ -110,6 +111,7 @@ export class TestSite {
       return { kind: 'fake', transport: new FakeMeshTransport(this.mesh, { seed }) };
     }
     const central = new FakeBleCentral(this.mesh, { platform: this.options.platform, seed });
+    central.radio.exchangeKeys = exchangeKeysWithOpenSsl;
     const random = new SeededRandom(this.createSeed());
     return {
       kind: 'ble',

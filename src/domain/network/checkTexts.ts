@@ -1,5 +1,5 @@
 // The words of a network check, which its screen and the handover report share.
-import { formatCount, joinDetails } from '../labels';
+import { formatCount } from '../labels';
 import { findPrimaryGroup } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
 import type { NetworkAction, NetworkCheckResult, NetworkRow } from './checkResult';
@@ -17,13 +17,13 @@ export function countNetworkRows({ rows }: NetworkCheckResult): NetworkCounts {
   return counts;
 }
 
-/** "All 129 devices answer · 14 relays" or "127 of 129 devices answer · 14 relays". */
+/** "All 129 devices answer" or "127 of 129 devices answer". */
 export function describeAnswers(result: NetworkCheckResult): string {
-  const { silent, relay } = countNetworkRows(result);
   const total = result.rows.length;
-  const allAnswer = total === 1 ? 'The device answers' : `All ${total} devices answer`;
-  const someAnswer = `${total - silent} of ${formatCount(total, 'device')} ${total - silent === 1 ? 'answers' : 'answer'}`;
-  return joinDetails(silent === 0 ? allAnswer : someAnswer, formatCount(relay, 'relay'));
+  const answeringCount = total - countNetworkRows(result).silent;
+  if (answeringCount === total)
+    return total === 1 ? 'The device answers' : `All ${total} devices answer`;
+  return `${answeringCount} of ${formatCount(total, 'device')} ${answeringCount === 1 ? 'answers' : 'answer'}`;
 }
 
 export function describeTries({ answerCount, tryCount }: NetworkRow): string {

@@ -49,6 +49,7 @@ export function renderNetworkCheck(input: ReportInput): Html {
       ${joinDetails(
         formatDate(input, result.checkedAt),
         describeAnswers(result),
+        formatCount(relayCount, 'relay'),
         maxHopCount > 0 && `up to ${formatCount(maxHopCount, 'hop')} from the phone`,
       )}
     </p>`,

@@ -54,7 +54,7 @@ export function HopChart({ rows }: { rows: NetworkRow[] }): ReactElement {
           </HStack>
         ))}
       </VStack>
-      <Text variant="secondary">Each device that passes a message on adds a hop.</Text>
+      <Text variant="secondary">Each relay on the way adds a hop.</Text>
     </Card>
   );
 }

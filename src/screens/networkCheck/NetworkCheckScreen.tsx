@@ -3,7 +3,6 @@ import Waypoints from 'lucide-react-native/icons/waypoints';
 import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import { formatCount, joinDetails } from '../../domain/labels';
 import type { NetworkRow } from '../../domain/network/checkResult';
 import { describeBatteryDevices } from '../../domain/network/checkTexts';
 import { listMainsDevices } from '../../domain/network/radioGraph';
@@ -24,6 +23,7 @@ import { NoDevicesScreen } from '../deviceList/NoDevicesScreen';
 import { HopChart } from './HopChart';
 import { createDeviceSection } from './NetworkRows';
 import { NetworkNotice, NetworkSummary } from './NetworkSummary';
+import { NetworkTerms } from './NetworkTerms';
 
 const TITLE = 'Network check';
 
@@ -113,26 +113,18 @@ export const NetworkCheckScreen = observer(function NetworkCheckScreen(): ReactE
   return (
     <SectionListScreen
       title={TITLE}
-      subtitle={joinDetails(data.zone.name, formatCount(data.devices.size, 'device'))}
+      subtitle={data.zone.name}
       headerActions={<ConnectionChip />}
       header={
         <>
           <ConnectionBanner />
           <NetworkNotice wasStopped={wasStopped} />
           <NetworkSummary />
+          {!result && <NetworkTerms />}
         </>
       }
       sections={createSections(rows)}
-      footer={
-        <>
-          <Footnote>
-            A relay passes messages on to devices further away. In a small zone every mains-powered
-            device relays. In a large one, the app measures the links and chooses the relays by
-            itself.
-          </Footnote>
-          {batteryNote && <Footnote>{batteryNote}</Footnote>}
-        </>
-      }
+      footer={batteryNote && <Footnote>{batteryNote}</Footnote>}
       bottomActions={
         isChecking ? <Button label="Stop" variant="secondary" onPress={stopCheck} /> : idleButtons
       }

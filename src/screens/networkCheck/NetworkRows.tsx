@@ -34,7 +34,7 @@ const DeviceRow = observer(function DeviceRow({ row, position }: DeviceRowProps)
         {...common}
         icon={row.isRelay ? Waypoints : DEVICE_TYPE_ICONS[device.type]}
         title={device.name}
-        value={`${answerCount} of ${tryCount}`}
+        value={`${answerCount} of ${tryCount} tries`}
         accessibilityLabel={`${device.name}, ${subtitle}. ${describeTries(row)}`}
       />
     );

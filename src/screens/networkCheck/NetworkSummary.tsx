@@ -2,6 +2,7 @@ import Waypoints from 'lucide-react-native/icons/waypoints';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import type { TuningStage } from '../../commissioning/network/TuningRun';
+import { formatCount, joinDetails } from '../../domain/labels';
 import type { NetworkCheckResult } from '../../domain/network/checkResult';
 import { countNetworkRows, describeAnswers } from '../../domain/network/checkTexts';
 import { CountRow } from '../../ui/rows/CountRow';
@@ -22,13 +23,16 @@ const TUNING_MESSAGES: Record<TuningStage, string> = {
 
 function ResultCard({ result }: { result: NetworkCheckResult }): ReactElement {
   const nowMs = useNowMs();
-  const { reliable, weak, silent } = countNetworkRows(result);
+  const { reliable, weak, silent, relay } = countNetworkRows(result);
   const answeringTone = weak > 0 ? 'warning' : 'success';
   return (
     <SummaryCard
       figure={<ToneBadge tone={silent > 0 ? 'danger' : answeringTone} />}
       title={describeAnswers(result)}
-      message={`Checked ${formatRelativeTime(result.checkedAt, nowMs)}`}
+      message={joinDetails(
+        formatCount(relay, 'relay'),
+        `checked ${formatRelativeTime(result.checkedAt, nowMs)}`,
+      )}
     >
       <CountRow
         counts={[
@@ -59,7 +63,7 @@ export const NetworkSummary = observer(function NetworkSummary(): ReactElement {
     <SummaryCard
       figure={<ToneBadge icon={Waypoints} tone="neutral" />}
       title="Find weak links"
-      message="Each mains-powered device is asked several times. You see who answers, how reliably, and what to do about any that don’t."
+      message="Each mains-powered device is asked several times, to see how reliably it answers."
     />
   );
 });

@@ -18,7 +18,6 @@ import {
 import { type ProxyMessage, ProxyMessageType } from '../../../src/bluetooth/proxy/proxyPdu';
 import type { CancelTimer } from '../../../src/runtime/clock';
 import type { StartFields } from '../mesh/SimulatedOob';
-import { exchangeKeys } from './exchangeKeys';
 import type { GattLink, GattServer } from './GattLink';
 import { decodeProvisioningData } from './nodePdus';
 import type { NodeRadio } from './NodeRadio';
@@ -143,7 +142,10 @@ export class ProvisioningServer implements GattServer {
     node.startAttention(0);
     this.expect('publicKey', ErrorCode.unexpectedError, (provisionerPublicKey) => {
       if (this.fault === 'failure') return this.sendFailure(ErrorCode.unexpectedError);
-      const { publicKey, ecdhSecret } = exchangeKeys(this.radio.random, provisionerPublicKey);
+      const { publicKey, ecdhSecret } = this.radio.exchangeKeys(
+        this.radio.random,
+        provisionerPublicKey,
+      );
       const allInputs = { ...inputs, provisionerPublicKey, devicePublicKey: publicKey };
       const expectConfirmation = (): void => {
         if (hasInput) this.send({ type: 'inputComplete', parameters: new Uint8Array() });

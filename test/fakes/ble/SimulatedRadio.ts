@@ -6,6 +6,7 @@ import { SimulatedAir } from '../air/SimulatedAir';
 import type { SimulatedMesh, Transmission } from '../mesh/SimulatedMesh';
 import type { SimulatedNode } from '../mesh/SimulatedNode';
 import { SeededRandom } from '../SeededRandom';
+import { exchangeKeys } from './exchangeKeys';
 import { KeyCache } from './KeyCache';
 import { NodeRadio } from './NodeRadio';
 import type { ParsedPdu } from './parsedPdu';
@@ -37,6 +38,8 @@ export class SimulatedRadio {
   /** The probability that a PDU is lost between a proxy and another node, in each direction. */
   lossRate = 0;
   air: SimulatedAir | null = null;
+  /** Tests in Node replace it with OpenSSL's. */
+  exchangeKeys = exchangeKeys;
   readonly clock: Clock;
   readonly log = new RadioLog();
   readonly keys = new KeyCache();
