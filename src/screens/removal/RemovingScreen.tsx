@@ -38,7 +38,7 @@ function describeState(state: BatchState, device: Device): { text: string; tone?
     case 'kept':
       return { text: 'Still in this zone' };
     case 'notConnected':
-      return { text: 'Still in this zone. The app wasn’t connected.', tone: 'warning' };
+      return { text: 'The app wasn’t connected', tone: 'warning' };
     case 'unconfirmed': {
       if (device.kinetic) return { text: 'Its light didn’t confirm.', tone: 'danger' };
       const advice =
