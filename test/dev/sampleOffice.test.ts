@@ -13,7 +13,7 @@ async function createSampleOffice() {
   return { site, phone, session };
 }
 
-test('the sample office passes the code check, except for its two examples of a finding', async () => {
+test('the sample office passes the code check, except for its three examples of a finding', async () => {
   const { session } = await createSampleOffice();
 
   const failedChecks = session.compliance.checks.filter(({ status }) => status !== 'passing');
@@ -21,6 +21,10 @@ test('the sample office passes the code check, except for its two examples of a 
     {
       group: { name: 'Print Room' },
       findings: [{ reason: expect.stringContaining('on to 100%') }],
+    },
+    {
+      group: { name: 'Corridor' },
+      findings: [{ reason: '“Corridor Light 4” isn’t working.' }],
     },
     {
       group: { name: 'Reception' },
