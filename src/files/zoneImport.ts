@@ -6,6 +6,7 @@ import { describeChanges, type MergeChanges } from '../domain/merge/describeChan
 import { listFieldConflicts } from '../domain/merge/fieldConflicts';
 import {
   applyChoices,
+  applyDefaults,
   isUnseenEdit,
   type MergeChoices,
   type MergeQuestion,
@@ -85,12 +86,13 @@ export function* planZoneImport(
     fileZone.latestEdits.some((edit) => isUnseenEdit(states, 'file', edit));
   yield;
   const { conflicts: deletionConflicts, restorableItems } = listDeletionQuestions(states);
-  const editConflicts = [...listFieldConflicts(states), ...deletionConflicts];
+  const questions = [...listFieldConflicts(states), ...deletionConflicts];
   yield;
   const author = { installationId: document.installationId, timeMs: clock.getTimeMs() };
   const merged = copyZone(states.merged);
-  const questions = [...editConflicts, ...restorableItems];
-  yield* applyChoices(new ScratchZone(merged, author), questions, choices, random);
+  const scratchZone = new ScratchZone(merged, author);
+  const editConflicts = yield* applyDefaults(scratchZone, questions, choices, random);
+  yield* applyChoices(scratchZone, [...editConflicts, ...restorableItems], choices, random);
   yield;
   const conflicts = repairConflicts(merged, { ...author, random });
   yield;

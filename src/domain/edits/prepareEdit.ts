@@ -58,8 +58,8 @@ export class ScratchZone {
     return this.author.installationId;
   }
 
-  commit(changes: ZoneChange[]): void {
-    const edit = prepareEdit(this.state, this.data, changes, this.author);
+  commit(changes: ZoneChange[], timeMs = this.author.timeMs): void {
+    const edit = prepareEdit(this.state, this.data, changes, { ...this.author, timeMs });
     if (edit === null) return;
     checkCapacities(this.data, edit);
     this.data = edit.getAfter();

@@ -10,6 +10,7 @@ import type { DeviceRecord, Scene } from '../records/schemas';
 import { listRecords, type StampedRecord, type StampedZone } from '../records/stampedZone';
 import { type EditId, getEditId, getFieldStamp, type Stamp } from '../records/stamps';
 import type { ZoneChange } from '../records/zoneData';
+import { listEditedFields } from './fieldRoles';
 
 interface Dependent {
   collection: CollectionName;
@@ -44,7 +45,7 @@ export class DeletedRecords {
     );
   }
 
-  /** The stamps in `source` of the record's user fields, and of the references to it. */
+  /** The stamps in `source` of the record's edited fields, and of the references to it. */
   listEditStamps(reference: Reference): Stamp[] {
     const own = this.source.records[reference.collection].get(reference.id);
     const dependentStamps = this.listDependents(reference).flatMap(({ collection, stamped }) => {
@@ -56,8 +57,11 @@ export class DeletedRecords {
     return [...(own ? listUserStamps(reference.collection, own) : []), ...dependentStamps];
   }
 
-  /** Restores the record as `source` has it, with what it needs and what its deletion removed. */
-  listRestoringChanges(reference: Reference): ZoneChange[] {
+  /**
+   * Restores the record with what it needs and what its deletion removed. `version` says whether each
+   * returns as `source` has it, or with every phone's edits.
+   */
+  listRestoringChanges(reference: Reference, version: 'source' | 'merged'): ZoneChange[] {
     const restored = new Map<string, Reference>();
     this.collectRestored(reference, restored);
     const references = [...restored.values()];
@@ -66,7 +70,8 @@ export class DeletedRecords {
         ({
           type: 'put',
           collection: each.collection,
-          record: this.findSourceRecord(each),
+          record:
+            (version === 'merged' && this.findIntactTombstone(each)) || this.findSourceRecord(each),
         }) as ZoneChange,
     );
     return [...puts, ...this.restoreListItems(references), ...this.restoreDefaultScene(references)];
@@ -150,6 +155,19 @@ export class DeletedRecords {
     return stamped?.isDeleted ? undefined : stamped?.record;
   }
 
+  /** The deleted record, unless it has lost a reference that it has in `source`. */
+  private findIntactTombstone(reference: Reference): AnyRecord | undefined {
+    const { collection, id } = reference;
+    const tombstone = this.merged.records[collection].get(id)?.record;
+    const listKeys = (record: AnyRecord | undefined): string[] =>
+      record ? listReferences(collection, record).map(getReferenceKey) : [];
+    const keptKeys = listKeys(tombstone);
+    const isIntact = listKeys(this.findSourceRecord(reference)).every((key) =>
+      keptKeys.includes(key),
+    );
+    return isIntact ? tombstone : undefined;
+  }
+
   private listRequired(reference: Reference): Reference[] {
     const record = this.findSourceRecord(reference);
     return (record && getCollection(reference.collection).listRequiredRecords?.(record)) ?? [];
@@ -183,11 +201,11 @@ function findListField(collection: CollectionName, reference: Reference): string
   );
 }
 
-/** Of the record's creation (`id` for a predefined one) or restoration, its user fields and their list items. */
+/** Of the record's creation (`id` for a predefined one) or restoration, its edited fields and their list items. */
 function listUserStamps(collection: CollectionName, { stamps }: StampedRecord): Stamp[] {
-  const { userFields } = getCollection(collection);
-  if (!userFields) return [];
-  const fields = ['id', 'isDeleted', ...userFields.flat()];
+  const editedFields = listEditedFields(collection).flat();
+  if (editedFields.length === 0) return [];
+  const fields = ['id', 'isDeleted', ...editedFields];
   const keys = Object.keys(stamps.fields).filter((key) => fields.includes(key.split('/')[0] ?? ''));
   return [stamps.created, ...keys.map((key) => getFieldStamp(stamps, key))];
 }

@@ -2,6 +2,7 @@ import type { RandomSource } from '../../runtime/random';
 import { allocateSceneNumber } from '../addresses/allocation';
 import { assertNoConflictingTimers } from '../edits/conflictingTimers';
 import type { ScratchZone } from '../edits/prepareEdit';
+import { deleteScene } from '../edits/sceneEdits';
 import { createUniqueName } from '../names';
 import {
   COLLECTION_NAMES,
@@ -52,34 +53,39 @@ export function listDeletionQuestions(states: MergeStates): DeletionQuestions {
       const edits = records
         .listEditStamps(reference)
         .filter((stamp) => isUnseenEdit(states, liveSide, stamp));
+      const isConflict = edits.length > 0 && !getField(live.record, 'isDefault');
       const keeping: MergeOption = {
         source: liveSide,
         record: live.record,
         timeMs: getLatestTimeMs(edits),
         listChanges: (zone, random) =>
           new DeletedRecords(states[liveSide], zone.state)
-            .listRestoringChanges(reference)
+            .listRestoringChanges(reference, isConflict ? 'merged' : 'source')
             .flatMap((change) => fitRestoredRecord(zone, change, reference, random)),
       };
       const deleting: MergeOption = {
         source: deletedSide,
         record: null,
         timeMs: getLatestTimeMs([deletion]),
-        listChanges: ({ data }) => deleteRecord(data, reference.collection, reference.id),
+        listChanges: ({ data }) =>
+          reference.collection === 'scenes'
+            ? deleteScene(data, reference.id)
+            : deleteRecord(data, reference.collection, reference.id),
       };
       const mergedSource = staysDeleted ? deletedSide : liveSide;
+      const isEditLater = isConflict && (keeping.timeMs ?? 0) > (deleting.timeMs ?? 0);
       const question: MergeQuestion = {
         ...summarizeRecord(states[liveSide], reference.collection, live.record),
         key: `${reference.collection}/${reference.id}`,
         field: 'isDeleted',
         options: liveSide === 'local' ? [keeping, deleting] : [deleting, keeping],
         mergedSource,
-        defaultSource: mergedSource,
+        defaultSource: isEditLater ? liveSide : mergedSource,
       };
-      if (edits.length > 0 && !getField(live.record, 'isDefault')) {
+      if (isConflict) {
         questions.conflicts.push(question);
       } else if (staysDeleted && liveSide === 'file') {
-        const [, ...relatedChanges] = records.listRestoringChanges(reference);
+        const [, ...relatedChanges] = records.listRestoringChanges(reference, 'source');
         const relatedKinds = relatedChanges.flatMap((change) =>
           change.type === 'updateZone' ? [] : change.collection,
         );

@@ -3,21 +3,7 @@ import { type AnyRecord, type CollectionName, getCollection } from '../records/c
 import { getRecordName } from '../records/references';
 import { listRecords, type StampedRecord, type StampedZone } from '../records/stampedZone';
 import { listChangedFields } from '../records/stamps';
-import { EDITABLE_ZONE_FIELDS } from '../records/zoneData';
-
-/** Listed besides the `userFields`. Any other field, such as what a phone has read from a node, is not. */
-const SHOWN_FIELDS = [
-  'nodeId',
-  'type',
-  'state',
-  'isManaged',
-  'firmware',
-  'groupAddress',
-  'sceneNumber',
-  'finishedAt',
-];
-
-export type RecordKind = CollectionName | 'zone';
+import { listShownFields, type RecordKind, type ShownField } from './fieldRoles';
 
 export interface RecordSummary {
   kind: RecordKind;
@@ -28,7 +14,7 @@ export interface RecordSummary {
 
 export interface MergeItem extends RecordSummary {
   /** The fields that change; empty for an added or removed record. */
-  fields: string[];
+  fields: ShownField[];
   /** The record before the change, if there was one. */
   previous: object | undefined;
 }
@@ -50,9 +36,7 @@ export function summarizeRecord(
 export function describeChanges(local: StampedZone, merged: StampedZone): MergeChanges {
   const changes: MergeChanges = { added: [], changed: [], removed: [] };
   const zone = merged.zone.record;
-  const zoneFields = listChangedFields(local.zone.record, zone).filter((field) =>
-    EDITABLE_ZONE_FIELDS.some((editable) => editable === field),
-  );
+  const zoneFields = listShownFields('zone', listChangedFields(local.zone.record, zone));
   if (zoneFields.length > 0) {
     const summary = summarizeRecord(merged, 'zone', zone);
     changes.changed.push({ ...summary, fields: zoneFields, previous: local.zone.record });
@@ -61,10 +45,10 @@ export function describeChanges(local: StampedZone, merged: StampedZone): MergeC
   // A node and its primary device have one label and one ID, and so are one item.
   const items = new Map<string, MergeItem & { change: keyof MergeChanges }>();
   for (const { collection, stamped } of listRecords(merged)) {
-    const { label, getName, userFields = [] } = getCollection(collection);
+    const { label, getName } = getCollection(collection);
     const { id } = stamped.record;
     const before = local.records[collection].get(id);
-    const difference = getName && compareRecords(before, stamped, userFields.flat());
+    const difference = getName && compareRecords(collection, before, stamped);
     if (!difference) continue;
     const fields = [...(items.get(label + id)?.fields ?? []), ...difference.fields];
     const summary = summarizeRecord(merged, collection, stamped.record);
@@ -80,17 +64,18 @@ export function describeChanges(local: StampedZone, merged: StampedZone): MergeC
 }
 
 function compareRecords(
+  collection: CollectionName,
   before: StampedRecord | undefined,
   after: StampedRecord,
-  userFields: string[],
-): { change: keyof MergeChanges; fields: string[] } | null {
+): { change: keyof MergeChanges; fields: ShownField[] } | null {
   if (before === after) return null;
   if (!before || before.isDeleted) return after.isDeleted ? null : { change: 'added', fields: [] };
   if (after.isDeleted) return { change: 'removed', fields: [] };
-  const fields = listChangedFields(
+  const changedFields = listChangedFields(
     toShownRecord(before.record),
     toShownRecord(after.record),
-  ).filter((field) => SHOWN_FIELDS.includes(field) || userFields.includes(field));
+  );
+  const fields = listShownFields(collection, changedFields);
   return fields.length > 0 ? { change: 'changed', fields } : null;
 }
 

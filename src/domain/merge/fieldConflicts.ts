@@ -1,21 +1,20 @@
-import { isLight } from '../devices/capabilities';
 import { setDeviceGroups } from '../edits/deviceEdits';
 import { getPreferredTurnOnMode } from '../edits/turnOnMode';
-import { COLLECTION_NAMES, getCollection } from '../records/collections';
-import { getItemStamp, listStampedItemIds } from '../records/listFields';
+import { COLLECTION_NAMES } from '../records/collections';
+import { getItemStamp, listItemStamps } from '../records/listFields';
 import type { DeviceRecord, Group, Scene, SwitchBinding } from '../records/schemas';
 import { getRecord } from '../records/selectors';
-import { joinDevice, type StampedZone } from '../records/stampedZone';
+import type { StampedZone } from '../records/stampedZone';
 import { getField, getFieldStamp, isSameValue, type Stamp, type Stamped } from '../records/stamps';
-import { EDITABLE_ZONE_FIELDS, type ZoneChange, type ZoneData } from '../records/zoneData';
-import { type RecordKind, summarizeRecord } from './describeChanges';
+import type { ZoneChange, ZoneData } from '../records/zoneData';
+import { summarizeRecord } from './describeChanges';
+import { type EditedField, listEditedFields, type RecordKind } from './fieldRoles';
 import {
   getLatestTimeMs,
   isUnseenEdit,
   type MergeOption,
   type MergeQuestion,
   type MergeStates,
-  type Side,
   SIDES,
 } from './mergeChoices';
 
@@ -24,19 +23,17 @@ type Versions<Value> = Record<keyof MergeStates, Stamped<Value>>;
 
 /** A part of a record that is chosen as a whole. */
 interface Part<Value> {
-  field: string;
+  field: EditedField;
   itemId?: string;
-  /** For a list that must not keep the items of both sides. */
-  isExclusive?: boolean;
   getValue(record: Value): unknown;
   listStamps(stamped: Stamped<Value>): Stamp[];
   /** Gives the record in `data` this part of `chosen`. */
   listChanges(data: ZoneData, chosen: Value): ZoneChange[];
 }
 
-/** The user fields that both phones have changed, to different values, without seeing the other's edit. */
+/** The edited fields that both phones have changed, to different values, without seeing the other's edit. */
 export function listFieldConflicts(states: MergeStates): MergeQuestion[] {
-  const kinds = COLLECTION_NAMES.filter((name) => getCollection(name).userFields);
+  const kinds = COLLECTION_NAMES.filter((name) => listEditedFields(name).length > 0);
   return [
     ...listRecordConflicts(states, 'zone', states.local.zone.record.id),
     ...kinds.flatMap((kind) =>
@@ -52,7 +49,7 @@ function listRecordConflicts(states: MergeStates, kind: RecordKind, id: string):
   if (!local || !file || !merged || isSameValue(local.stamps, file.stamps)) return [];
   const versions = { local, file, merged };
 
-  return listParts(states.merged, kind, versions).flatMap((part) => {
+  return listParts(states, kind, versions).flatMap((part) => {
     const hasValueOf = (source: keyof MergeStates, other: keyof MergeStates): boolean =>
       isSameValue(part.getValue(versions[source].record), part.getValue(versions[other].record));
     const isConcurrent = SIDES.every((side) =>
@@ -74,8 +71,7 @@ function listRecordConflicts(states: MergeStates, kind: RecordKind, id: string):
       createOption(side, versions[side].record, part.listStamps(versions[side])),
     );
     const mergedSource = SIDES.find((side) => hasValueOf(side, 'merged')) ?? 'both';
-    const defaultSource = part.isExclusive ? findLaterSide(part, versions) : mergedSource;
-    if (defaultSource === 'both') options.push(createOption('both', merged.record, []));
+    if (mergedSource === 'both') options.push(createOption('both', merged.record, []));
     const { field, itemId } = part;
     const key = [kind, id, field, itemId].join('/');
     return {
@@ -85,14 +81,9 @@ function listRecordConflicts(states: MergeStates, kind: RecordKind, id: string):
       itemId,
       options,
       mergedSource,
-      defaultSource,
+      defaultSource: mergedSource,
     };
   });
-}
-
-function findLaterSide(part: Part<object>, versions: Versions<object>): Side {
-  const getLatestStamp = (side: Side): Stamp => part.listStamps(versions[side]).sort().at(-1) ?? '';
-  return getLatestStamp('file') > getLatestStamp('local') ? 'file' : 'local';
 }
 
 function findLiveRecord(
@@ -105,16 +96,13 @@ function findLiveRecord(
 }
 
 function listParts(
-  merged: StampedZone,
+  states: MergeStates,
   kind: RecordKind,
   versions: Versions<object>,
 ): Part<object>[] {
-  const userFields =
-    kind === 'zone' ? EDITABLE_ZONE_FIELDS : (getCollection(kind).userFields ?? []);
-  return userFields.flatMap((entry): Part<object>[] => {
-    const [field, ...otherFields] = typeof entry === 'string' ? [entry] : entry;
-    if (field === 'groupIds') return listMoveParts(versions as Versions<DeviceRecord>, merged);
-    if (field === 'entries') return listEntryParts(versions as Versions<Scene>, merged);
+  return listEditedFields(kind).flatMap(([field, ...otherFields]): Part<object>[] => {
+    if (field === 'groupIds') return listMoveParts(versions as Versions<DeviceRecord>, states);
+    if (field === 'entries') return listEntryParts(versions as Versions<Scene>, states.merged);
     if (SIDES.every((side) => isRoomDefault(field, versions[side].record))) return [];
     return [createFieldPart(kind, field, otherFields)];
   });
@@ -127,7 +115,7 @@ function isRoomDefault(field: string, record: Partial<Group & SwitchBinding>): b
 
 function createFieldPart(
   kind: RecordKind,
-  field: string,
+  field: EditedField,
   otherFields: string[],
 ): Part<{ id: string }> {
   const allFields = [field, ...otherFields];
@@ -148,33 +136,28 @@ function createFieldPart(
   };
 }
 
-/** A device that both phones have taken out of one group, and put into different ones. Only a light can be in both. */
+/** A device that one phone has put into a group, and that the other's later edit takes out of it. */
 function listMoveParts(
-  { local, file }: Versions<DeviceRecord>,
-  merged: StampedZone,
+  versions: Versions<DeviceRecord>,
+  states: MergeStates,
 ): Part<DeviceRecord>[] {
   const listGroupIds = ({ groupIds }: DeviceRecord): string[] =>
-    groupIds.filter((id) => findLiveRecord(merged, 'groups', id));
-  const hasOwnGroup = (own: DeviceRecord, other: DeviceRecord): boolean =>
-    listGroupIds(own).some((id) => !other.groupIds.includes(id));
-  if (!hasOwnGroup(local.record, file.record) || !hasOwnGroup(file.record, local.record)) return [];
-  const leftGroupIds = listLeftGroupIds(local).filter((id) => listLeftGroupIds(file).includes(id));
-  const device = joinDevice(merged, local.record.id)?.device;
+    groupIds.filter((id) => findLiveRecord(states.merged, 'groups', id));
+  const isAdditionDropped = SIDES.some((side) =>
+    listGroupIds(versions[side].record).some(
+      (id) =>
+        !versions.merged.record.groupIds.includes(id) &&
+        isUnseenEdit(states, side, getItemStamp(versions[side], 'groupIds', id)),
+    ),
+  );
   const part: Part<DeviceRecord> = {
     field: 'groupIds',
-    isExclusive: device && !isLight(device),
     getValue: listGroupIds,
-    listStamps: (stamped) => leftGroupIds.map((id) => getItemStamp(stamped, 'groupIds', id)),
+    listStamps: (stamped) => listItemStamps(stamped, 'groupIds'),
     listChanges: (data, chosen) =>
       setDeviceGroups(data, getRecord(data, 'devices', chosen.id), listGroupIds(chosen)),
   };
-  return [part];
-}
-
-function listLeftGroupIds(device: Stamped<DeviceRecord>): string[] {
-  return listStampedItemIds(device, 'groupIds').filter(
-    (id) => !device.record.groupIds.includes(id),
-  );
+  return isAdditionDropped ? [part] : [];
 }
 
 function listEntryParts({ local, file }: Versions<Scene>, merged: StampedZone): Part<Scene>[] {

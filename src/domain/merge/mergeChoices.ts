@@ -3,10 +3,12 @@
 import type { RandomSource } from '../../runtime/random';
 import type { Steps } from '../../runtime/steps';
 import type { ScratchZone } from '../edits/prepareEdit';
+import { RuleError } from '../errors';
 import type { StampedZone } from '../records/stampedZone';
 import { getStampTimeMs, hasSeenEdit, type Stamp } from '../records/stamps';
 import type { ZoneChange } from '../records/zoneData';
 import type { RecordSummary } from './describeChanges';
+import type { EditedField } from './fieldRoles';
 
 export type Side = 'local' | 'file';
 /** `both` is a list with the items of both sides. */
@@ -30,8 +32,7 @@ export interface MergeOption {
 
 export interface MergeQuestion extends RecordSummary {
   key: string;
-  /** The first field of an entry of `userFields`, or `isDeleted`. */
-  field: string;
+  field: EditedField | 'isDeleted';
   /** The group of the scene entry in question. */
   itemId?: string;
   options: MergeOption[];
@@ -39,6 +40,12 @@ export interface MergeQuestion extends RecordSummary {
   mergedSource: Source;
   defaultSource: Source;
 }
+
+/**
+ * Gives an edit the earliest stamps that follow the ones it replaces. A default answer then never
+ * beats a third phone's edit, whichever file is imported first.
+ */
+const DEFAULT_ANSWER_TIME_MS = 0;
 
 export const SIDES = ['local', 'file'] as const;
 
@@ -55,17 +62,56 @@ export function getLatestTimeMs(stamps: Stamp[]): number | null {
   return Math.max(0, ...stamps.map(getStampTimeMs)) || null;
 }
 
-/** Commits the answers. Throws a `RuleError` for one that the lights cannot hold. */
+/**
+ * Commits the default of each question that `choices` leaves at it. Returns the questions; one whose
+ * default the lights cannot hold has its `mergedSource` as the default.
+ */
+export function* applyDefaults(
+  zone: ScratchZone,
+  questions: MergeQuestion[],
+  choices: MergeChoices,
+  random: RandomSource,
+): Steps<MergeQuestion[]> {
+  const results: MergeQuestion[] = [];
+  for (const question of questions) {
+    const { key, mergedSource, defaultSource } = question;
+    try {
+      if (defaultSource !== mergedSource && (choices.get(key) ?? defaultSource) === defaultSource) {
+        zone.commit(
+          listAnswerChanges(zone, question, defaultSource, random),
+          DEFAULT_ANSWER_TIME_MS,
+        );
+        yield;
+      }
+      results.push(question);
+    } catch (error) {
+      if (!(error instanceof RuleError)) throw error;
+      results.push({ ...question, defaultSource: mergedSource });
+    }
+  }
+  return results;
+}
+
+/** Commits the answers that are not defaults. Throws a `RuleError` for one that the lights cannot hold. */
 export function* applyChoices(
   zone: ScratchZone,
   questions: MergeQuestion[],
   choices: MergeChoices,
   random: RandomSource,
 ): Steps<void> {
-  for (const { key, options, mergedSource, defaultSource } of questions) {
-    const option = options.find(({ source }) => source === (choices.get(key) ?? defaultSource));
-    if (option === undefined || option.source === mergedSource) continue;
-    zone.commit(option.listChanges(zone, random));
+  for (const question of questions) {
+    const source = choices.get(question.key) ?? question.defaultSource;
+    if (source === question.defaultSource) continue;
+    zone.commit(listAnswerChanges(zone, question, source, random));
     yield;
   }
+}
+
+function listAnswerChanges(
+  zone: ScratchZone,
+  { options }: MergeQuestion,
+  source: Source,
+  random: RandomSource,
+): ZoneChange[] {
+  return options.find((option) => option.source === source)?.listChanges(zone, random) ?? [];
 }

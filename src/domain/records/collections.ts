@@ -26,9 +26,11 @@ export interface Reference {
 }
 
 /** A list whose items each refer to a record of `collection`. It merges item by item. */
-export interface ListField<Item = unknown> {
+export interface ListField<Item = unknown, Owner = object> {
   collection: CollectionName;
   getId(item: Item): string;
+  /** Whether a new first item is a move, which in a merge replaces the items that were added earlier. */
+  canMove?(record: Owner, hasRemovedItem: boolean): boolean;
 }
 
 /** All that generic code knows about a record type. */
@@ -44,13 +46,8 @@ interface Collection<Item, Field = keyof Item> {
   listRequiredRecords?(record: Item): Reference[];
   /** Deleting a referenced record removes its item. */
   listFields?: {
-    [Name in keyof Item]?: Item[Name] extends (infer Each)[] ? ListField<Each> : never;
+    [Name in keyof Item]?: Item[Name] extends (infer Each)[] ? ListField<Each, Item> : never;
   };
-  /**
-   * What users edit, and so choose between when two phones have changed it. The fields of an array
-   * are one choice, named after the first. Every other field merges without a question.
-   */
-  userFields?: (Field | [Field, ...Field[]])[];
   /** Whether a deleted record can be restored from a file that holds it. */
   isRestorable?: boolean;
   /** Fields that are valid only together, so that a merge takes all of them from one phone. */
@@ -103,8 +100,14 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<ZoneRecords[Name]> } =
     label: 'Device',
     getName: ({ name }) => name,
     listRequiredRecords: ({ nodeId }) => [{ collection: 'nodes', id: nodeId }],
-    listFields: { groupIds: { collection: 'groups', getId: (groupId) => groupId } },
-    userFields: ['name', 'groupIds', 'switchMode', 'disableMotion'],
+    listFields: {
+      groupIds: {
+        collection: 'groups',
+        getId: (groupId) => groupId,
+        // A light can be in several groups, so one that has never left a group only joins another.
+        canMove: ({ type }, hasRemovedItem) => type !== 'fixture' || hasRemovedItem,
+      },
+    },
     coupledFields: ['nodeId', 'kinetic', 'type', 'elementIndexes'],
     affectedPlans: 'related',
   },
@@ -112,19 +115,6 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<ZoneRecords[Name]> } =
     schema: z.compile(groupSchema),
     label: 'Group',
     getName: ({ name }) => name,
-    userFields: [
-      'name',
-      'roomType',
-      'mode',
-      ['turnOnMode', 'turnOnRule'],
-      'turnOnLevel',
-      'occupancyTimeoutS',
-      'dimmedLevel',
-      'dimmedDurationS',
-      'vacancyLevel',
-      'highEndTrim',
-      'calibration',
-    ],
     isRestorable: true,
     coupledFields: ['groupAddress', 'controlAddress', 'sensorAddress'],
     affectedPlans: 'related',
@@ -134,7 +124,6 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<ZoneRecords[Name]> } =
     label: 'Scene',
     getName: ({ name }) => name,
     listFields: { entries: { collection: 'groups', getId: ({ groupId }) => groupId } },
-    userFields: ['name', 'entries'],
     isRestorable: true,
     affectedPlans: 'all',
   },
@@ -143,7 +132,6 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<ZoneRecords[Name]> } =
     label: 'Timer',
     getName: ({ time }) => time,
     listRequiredRecords: (timer) => [getTarget(timer)],
-    userFields: ['time', 'weekdays', ['action', 'targetType', 'targetId'], 'enabled'],
     isRestorable: true,
     coupledFields: ['targetType', 'targetId', 'action'],
     affectedPlans: 'all',
@@ -156,7 +144,6 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<ZoneRecords[Name]> } =
       { collection: 'devices', id: binding.switchDeviceId },
       getTarget(binding),
     ],
-    userFields: [['action', 'targetType', 'targetId', 'isDefault']],
     isRestorable: true,
     coupledFields: ['targetType', 'targetId', 'action'],
     affectedPlans: 'all',
@@ -166,7 +153,6 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<ZoneRecords[Name]> } =
     label: 'Circadian rhythm',
     getName: ({ id }) => ({ collection: 'groups', id }),
     listRequiredRecords: ({ id }) => [{ collection: 'groups', id }],
-    userFields: ['enabled', 'points'],
     isRestorable: true,
     affectedPlans: 'all',
   },
@@ -189,6 +175,7 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<ZoneRecords[Name]> } =
     schema: tuningSchema,
     firstFormat: 4,
     label: 'Network tuning',
+    getName: () => 'Relays and range',
     coupledFields: ['defaultTtl', 'nonRelayAddresses', 'unverifiedAddresses', 'groups'],
     affectedPlans: 'all',
   },

@@ -12,7 +12,7 @@ import {
   getCollection,
   mapCollections,
 } from './collections';
-import { listItemStampKeys } from './listFields';
+import { createCutoffStamp, createPredefinedStamps, listItemStampKeys } from './listFields';
 import { type Device, type DeviceRecord, type NodeRecord, type Zone, zoneSchema } from './schemas';
 import {
   createEditId,
@@ -194,9 +194,11 @@ function applyRecordChange(
     const record = schema.parse(change.record);
     if (before) return updateStamped(before, record, false, edit, collection);
     const stamp = createStamp(edit.id, edit.timeMs);
-    if (!change.isPredefined) return createStamped(record, stamp);
-    // `deriveZoneHistory` needs the edit in one of the stamps.
-    return { record, stamps: { created: ORIGIN_STAMP, fields: { id: stamp } }, isDeleted: false };
+    if (!change.predefined) return createStamped(record, stamp);
+    const entryStamps = createPredefinedStamps('entries', change.predefined.entryIds ?? []);
+    // The stamp of `id` records the edit, for `deriveZoneHistory` and `compareByCreation`.
+    const stamps = { created: ORIGIN_STAMP, fields: { id: stamp, ...entryStamps } };
+    return { record, stamps, isDeleted: false };
   }
   if (before === undefined || before.isDeleted) {
     throw new RuleError({ code: 'recordNotFound', collection: change.collection, id: change.id });
@@ -224,6 +226,7 @@ function updateStamped<Value extends { id: string }>(
   if (changedFields.length === 0) return before;
 
   const fields = { ...before.stamps.fields };
+  const after = { record, stamps: { created: before.stamps.created, fields }, isDeleted };
   for (const field of changedFields) {
     const list = listFields[field];
     const fieldKeys = coupledFields.includes(field) ? coupledFields : [field];
@@ -234,6 +237,7 @@ function updateStamped<Value extends { id: string }>(
       : keys.map((key) => getFieldStamp(before.stamps, key));
     const stamp = createStamp(edit.id, edit.timeMs, replacedStamps);
     for (const key of keys) fields[key] = stamp;
+    if (list) Object.assign(fields, createCutoffStamp(field, list, before.record, after));
   }
-  return { record, stamps: { created: before.stamps.created, fields }, isDeleted };
+  return after;
 }

@@ -9,12 +9,13 @@ export type EditId = string;
 
 /**
  * `t<time in base 36>-<EditId>`. Stamps order as strings: by time, then by revision. One without a
- * time, as formats 1 to 3 wrote, is only an `EditId` and orders before all others.
+ * time, as formats 1 to 3 wrote, is only an `EditId` and orders before all others. One that replaces
+ * a stamp from a clock that was ahead is `t<that time>.<its own time>-<EditId>`.
  */
 export type Stamp = string;
 
 export const editIdSchema = z.string().regex(/^\d{10}@[\w-]{0,80}$/);
-const stampSchema = z.string().regex(/^(t[\da-z]{10}-)?\d{10}@[\w-]{0,80}$/);
+const stampSchema = z.string().regex(/^(t[\da-z]{10}(\.[\da-z]{10})?-)?\d{10}@[\w-]{0,80}$/);
 
 /** Of what no installation wrote. Every edit is later, and every phone has seen it. */
 export const ORIGIN_STAMP: Stamp = createEditId(0, '');
@@ -42,21 +43,31 @@ export function createEditId(revision: number, installationId: string): EditId {
 }
 
 /**
- * The time is never before that of `replacedStamps`, so an edit wins over the values that its
- * author has seen even if a phone's clock is wrong.
+ * The stamp orders after `replacedStamps`, so an edit wins over the values that its author has seen
+ * even if a phone's clock is wrong. Two edits that replace one stamp still order by their `timeMs`.
  */
 export function createStamp(editId: EditId, timeMs: number, replacedStamps: Stamp[] = []): Stamp {
-  const time = Math.max(0, Math.floor(timeMs), ...replacedStamps.map(getStampTimeMs));
-  return `t${time.toString(TIME_RADIX).padStart(TIME_DIGITS, '0')}-${editId}`;
+  const replaced = replacedStamps.reduce((latest, each) => (each > latest ? each : latest), '');
+  const ownPart = `${encodeTime(timeMs)}-${editId}`;
+  if (`t${ownPart}` >= replaced) return `t${ownPart}`;
+  const replacedTimeMs = parseInt(replaced.slice(1, 1 + TIME_DIGITS), TIME_RADIX);
+  const stamp = `t${encodeTime(replacedTimeMs)}.${ownPart}`;
+  return stamp >= replaced ? stamp : `t${encodeTime(replacedTimeMs + 1)}.${ownPart}`;
+}
+
+function encodeTime(timeMs: number): string {
+  return Math.max(0, Math.floor(timeMs)).toString(TIME_RADIX).padStart(TIME_DIGITS, '0');
 }
 
 export function createStamped<Value>(record: Value, stamp: Stamp): Stamped<Value> {
   return { record, stamps: { created: stamp, fields: {} }, isDeleted: false };
 }
 
-/** 0 for a stamp without a time. */
+/** By the clock of the stamp's author. 0 for a stamp without a time. */
 export function getStampTimeMs(stamp: Stamp): number {
-  return stamp.startsWith('t') ? parseInt(stamp.slice(1, 1 + TIME_DIGITS), TIME_RADIX) : 0;
+  if (!stamp.startsWith('t')) return 0;
+  const endIndex = stamp.indexOf('-');
+  return parseInt(stamp.slice(endIndex - TIME_DIGITS, endIndex), TIME_RADIX);
 }
 
 export function getEditId(stamp: Stamp): EditId {
@@ -104,8 +115,8 @@ export function compareByCreation(
   first: Stamped<{ id: string }>,
   second: Stamped<{ id: string }>,
 ): number {
-  const firstEditId = getEditId(first.stamps.created);
-  const secondEditId = getEditId(second.stamps.created);
+  const firstEditId = getEditId(getFieldStamp(first.stamps, 'id'));
+  const secondEditId = getEditId(getFieldStamp(second.stamps, 'id'));
   if (firstEditId !== secondEditId) return firstEditId < secondEditId ? -1 : 1;
   return first.record.id < second.record.id ? -1 : 1;
 }

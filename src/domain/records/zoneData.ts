@@ -18,12 +18,15 @@ export interface ZoneData extends Collections {
   readonly removedDevices: ReadonlyMap<string, Device>;
 }
 
+/** Marks a record that any phone may create with the same ID and content: in a merge, every edit of it wins. */
+export interface Predefined {
+  /** Of a scene: the group ID of each of its template's entries; undefined for a group that this phone lacks. */
+  entryIds?: (string | undefined)[];
+}
+
 type RecordChange<Name extends CollectionName> =
-  /**
-   * Creates the record, or replaces it, or restores it if it was deleted. `isPredefined` marks one
-   * that any phone may create with the same ID and content: in a merge, every edit of it wins.
-   */
-  | { type: 'put'; collection: Name; record: ZoneRecords[Name]; isPredefined?: boolean }
+  /** Creates the record, or replaces it, or restores it if it was deleted. */
+  | { type: 'put'; collection: Name; record: ZoneRecords[Name]; predefined?: Predefined }
   | { type: 'update'; collection: Name; id: string; fields: Partial<ZoneRecords[Name]> }
   | { type: 'delete'; collection: Name; id: string };
 

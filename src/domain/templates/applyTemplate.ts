@@ -18,7 +18,7 @@ import { normalizeNameForMatch } from '../names';
 import { createZoneIndex, type ZoneIndex } from '../planning/zoneIndex';
 import type { Scene } from '../records/schemas';
 import { getRecord } from '../records/selectors';
-import type { ZoneChange, ZoneData } from '../records/zoneData';
+import type { Predefined, ZoneChange, ZoneData } from '../records/zoneData';
 import type { Template, TemplateGroup, TemplateScene, TemplateTimer } from './template';
 
 const ID_BYTE_COUNT = 16;
@@ -125,10 +125,8 @@ function deriveId(content: unknown[], liveRecords: ReadonlyMap<string, unknown>)
   }
 }
 
-function markPredefined(changes: ZoneChange[]): ZoneChange[] {
-  return changes.map((change) =>
-    change.type === 'put' ? { ...change, isPredefined: true } : change,
-  );
+function markPredefined(changes: ZoneChange[], predefined: Predefined = {}): ZoneChange[] {
+  return changes.map((change) => (change.type === 'put' ? { ...change, predefined } : change));
 }
 
 class TemplatePlanner {
@@ -232,7 +230,8 @@ class TemplatePlanner {
     const { sceneNumber, changes } = allocateSceneNumber(data, installationId, this.random);
     const id = deriveId(['scene', name, templateEntries], data.scenes);
     const scene = { id, sceneNumber, name, entries, createdAt: this.timeMs };
-    changes.push(...markPredefined(createScene(data, scene)));
+    const entryIds = templateEntries.map(({ groupName }) => this.findGroupId(groupName));
+    changes.push(...markPredefined(createScene(data, scene), { entryIds }));
     if (isDefault) changes.push({ type: 'updateZone', fields: { defaultSceneId: id } });
     return changes;
   }

@@ -40,13 +40,13 @@ export interface ChoiceContext {
 }
 
 function describeOption(
-  question: MergeQuestion,
+  { field, itemId }: MergeQuestion,
   { record }: MergeOption,
   wording: Wording,
 ): string {
   if (record === null) return 'Delete it';
-  if (question.field === 'isDeleted') return 'Keep it, with its changes';
-  return describeValue(question, record, wording) ?? '';
+  if (field === 'isDeleted') return 'Keep it, with its changes';
+  return describeValue({ field, itemId }, record, wording) ?? '';
 }
 
 /** A time in the future comes from a wrong clock, and is left out. */
@@ -67,10 +67,11 @@ function ConflictCard({
   wording,
   nowMs,
 }: ConflictCardProps): ReactElement {
-  const { key, kind, field, options, defaultSource } = question;
+  const { key, kind, field, itemId, options, defaultSource } = question;
   const { icon, label } = describeRecordKind(kind);
   const title = describeRecordTitle(question, wording);
-  const topic = field === 'isDeleted' ? 'Deleted on one phone' : describePart(question, wording);
+  const topic =
+    field === 'isDeleted' ? 'Deleted on one phone' : describePart({ field, itemId }, wording);
   const selectedSource = choices.get(key) ?? defaultSource;
   return (
     <RowGroup>

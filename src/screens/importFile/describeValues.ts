@@ -7,6 +7,7 @@ import {
   ROOM_TYPE_LABELS,
 } from '../../domain/labels';
 import type { MergeItem, RecordSummary } from '../../domain/merge/describeChanges';
+import type { EditedField, ShownField } from '../../domain/merge/fieldRoles';
 import { parseTimeOfDay } from '../../domain/programs/localTime';
 import { getNightlyReturn, getWorkingHours } from '../../domain/programs/workingHours';
 import { getTarget, type Reference } from '../../domain/records/collections';
@@ -58,7 +59,11 @@ function describeGroups(groupIds: string[], { getName }: Wording): string {
   return formatList(groupIds.map((id) => getName({ collection: 'groups', id }))) || 'No group';
 }
 
-const VALUE_TEXTS: Partial<Record<string, (record: AnyFields, wording: Wording) => string>> = {
+type DescribeValue = (record: AnyFields, wording: Wording) => string;
+
+/** A scene's `entries` are described one by one. */
+const VALUE_TEXTS: Record<Exclude<EditedField, 'entries'>, DescribeValue> &
+  Partial<Record<ShownField, DescribeValue>> = {
   name: ({ name }) => name,
   defaultSceneId: ({ defaultSceneId: id }, { getName }) =>
     id === null ? 'None' : getName({ collection: 'scenes', id }),
@@ -86,8 +91,6 @@ const VALUE_TEXTS: Partial<Record<string, (record: AnyFields, wording: Wording) 
   time: ({ time }, wording) => describeTime(time, wording),
   weekdays: ({ weekdays }) => describeWeekdays(weekdays),
   action: describeAction,
-  targetType: describeAction,
-  targetId: describeAction,
   enabled: ({ enabled }) => (enabled ? 'On' : 'Off'),
   points: ({ points }, wording) =>
     points
@@ -97,15 +100,14 @@ const VALUE_TEXTS: Partial<Record<string, (record: AnyFields, wording: Wording) 
 
 /** A field, or with `itemId` one group's entry in a scene. */
 interface Part {
-  field: string;
+  field: ShownField;
   itemId?: string;
 }
 
 /** "Timeout", or the name of a scene entry's group. */
 export function describePart({ field, itemId }: Part, { getName }: Wording): string {
   if (itemId !== undefined) return getName({ collection: 'groups', id: itemId });
-  const label =
-    FIELD_LABELS[field === 'targetId' || field === 'targetType' ? 'action' : field] ?? 'details';
+  const label = FIELD_LABELS[field];
   return label.charAt(0).toUpperCase() + label.slice(1);
 }
 

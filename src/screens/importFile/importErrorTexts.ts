@@ -1,4 +1,5 @@
 import { formatAddress } from '../../domain/labels';
+import type { ShownField } from '../../domain/merge/fieldRoles';
 import { getCollection, mapCollections } from '../../domain/records/collections';
 import { ImportError, type ImportProblem } from '../../files/ImportError';
 import { getErrorMessage } from '../errors/errorMessages';
@@ -20,7 +21,7 @@ const RECORD_NOUNS: Record<string, string> = {
   networkExclusions: 'exclusion',
 };
 
-export const FIELD_LABELS: Record<string, string> = {
+export const FIELD_LABELS: Record<ShownField, string> & Partial<Record<string, string>> = {
   name: 'name',
   groupIds: 'groups',
   mode: 'sensor mode',
@@ -42,6 +43,13 @@ export const FIELD_LABELS: Record<string, string> = {
   sensorAddress: 'address',
   sceneNumber: 'scene number',
   firmware: 'firmware',
+  type: 'device type',
+  state: 'setup state',
+  isManaged: 'take-over',
+  finishedAt: 'result',
+  defaultTtl: 'range',
+  groups: 'groups',
+  nonRelayAddresses: 'relays',
   entries: 'levels',
   points: 'curve',
   level: 'level',

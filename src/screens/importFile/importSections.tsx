@@ -8,6 +8,7 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import ToggleLeft from 'lucide-react-native/icons/toggle-left';
+import Waypoints from 'lucide-react-native/icons/waypoints';
 import { joinDetails } from '../../domain/labels';
 import type { MergeChanges, MergeItem } from '../../domain/merge/describeChanges';
 import type { MergeConflict } from '../../domain/merge/repairConflicts';
@@ -37,6 +38,7 @@ const RECORD_ICONS: Partial<Record<MergeItem['kind'], IconSource>> = {
   bindings: ToggleLeft,
   circadian: Sunrise,
   walkTests: Footprints,
+  tunings: Waypoints,
 };
 
 export function describeRecordKind(kind: MergeItem['kind']): { label: string; icon: IconSource } {

@@ -2,12 +2,14 @@ import { saveCircadianProfile } from '../../../src/domain/edits/circadianEdits';
 import { updateGroup } from '../../../src/domain/edits/groupEdits';
 import { editScene } from '../../../src/domain/edits/sceneEdits';
 import { RuleError } from '../../../src/domain/errors';
+import { deleteRecord } from '../../../src/domain/records/references';
 import { includesChange } from '../../../src/domain/records/zoneData';
 import { applyTemplate } from '../../../src/domain/templates/applyTemplate';
 import { previewTemplate } from '../../../src/domain/templates/previewTemplate';
 import { createTemplate } from '../../../src/domain/templates/template';
 import { runStepsSync } from '../../../src/runtime/steps';
 import { createPopulatedPhone, DataPhone } from '../../support/DataPhone';
+import { createThreePeers, mergeInEveryOrder } from '../merge/mergePhones';
 
 const source = createPopulatedPhone();
 const template = createTemplate(source.data, { id: 'template', name: 'Office', createdAt: 0 });
@@ -130,6 +132,17 @@ test('creates a scene again beside one that has been renamed', () => {
   expect([...phone.data.scenes.values()].map(({ name }) => name)).toEqual(['Dusk', 'Evening']);
 });
 
+test('creates its deleted groups, scenes and timers again', () => {
+  const { phone } = createTarget();
+  applyTo(phone, true);
+  for (const collection of ['scenes', 'groups'] as const) {
+    for (const id of [...phone.data[collection].keys()])
+      phone.commit(...deleteRecord(phone.data, collection, id));
+  }
+  applyTo(phone, true);
+  expect(createTemplate(phone.restart().data, template)).toEqual(template);
+});
+
 describe('the preview', () => {
   test('lists every record that changes, the default scene included', () => {
     const { phone, groups } = createTarget('Open office');
@@ -185,6 +198,21 @@ describe('applied on two phones', () => {
     applyTo(coworker);
     phone.importZone(coworker.exportZone());
     expect(phone.data.scenes.get(id).entries).toEqual(entries);
+  });
+
+  test("orders its scene's levels alike in every order of imports", () => {
+    const creator = DataPhone.createWithZone(2);
+    const groupNames = ['North', 'East', 'South'];
+    const entries = groupNames.map((groupName) => ({ groupName, level: 50, cctK: 3000 }));
+    const scenes = [{ name: 'Cleaning', isDefault: false, entries }];
+    const phones = createThreePeers(creator);
+    for (const [index, phone] of phones.entries()) {
+      phone.addGroup(groupNames[index]);
+      const options = { random: phone.random, timeMs: 0 };
+      runStepsSync(applyTemplate({ ...template, scenes }, phone.document, options));
+    }
+    const [first, ...others] = mergeInEveryOrder(phones).map((data) => [...data.scenes.values()]);
+    expect(others).toEqual(Array(5).fill(first));
   });
 
   test("keeps its scene's level for a group that only one phone has", () => {
