@@ -12,6 +12,9 @@ import { type EditId, getEditId, getFieldStamp, type Stamp } from '../records/st
 import type { ZoneChange } from '../records/zoneData';
 import { listEditedFields } from './fieldRoles';
 
+/** Whether a record returns as the source has it, or with every phone's edits. */
+type RestoredVersion = 'source' | 'merged';
+
 interface Dependent {
   collection: CollectionName;
   stamped: StampedRecord;
@@ -24,6 +27,7 @@ function getReferenceKey({ collection, id }: Reference): string {
 /** The records that are live in `source` and deleted in `merged`, and how to restore them. */
 export class DeletedRecords {
   private dependentsByKey: Map<string, Dependent[]> | undefined;
+  private sourceDeletions: Set<EditId | undefined> | undefined;
 
   constructor(
     private readonly source: StampedZone,
@@ -45,7 +49,10 @@ export class DeletedRecords {
     );
   }
 
-  /** The stamps in `source` of the record's edited fields, and of the references to it. */
+  /**
+   * The stamps in `source` of the record's edited fields, and of the references to it. A field that
+   * changed because another record was deleted is left out.
+   */
   listEditStamps(reference: Reference): Stamp[] {
     const own = this.source.records[reference.collection].get(reference.id);
     const dependentStamps = this.listDependents(reference).flatMap(({ collection, stamped }) => {
@@ -54,16 +61,19 @@ export class DeletedRecords {
         ? getItemStamp(stamped, field, reference.id)
         : listUserStamps(collection, stamped);
     });
-    return [...(own ? listUserStamps(reference.collection, own) : []), ...dependentStamps];
+    this.sourceDeletions ??= new Set(
+      listRecords(this.source).map(({ stamped }) => getDeletion(stamped)),
+    );
+    const ownStamps = (own ? listUserStamps(reference.collection, own) : []).filter(
+      (stamp) => !this.sourceDeletions?.has(getEditId(stamp)),
+    );
+    return [...ownStamps, ...dependentStamps];
   }
 
-  /**
-   * Restores the record with what it needs and what its deletion removed. `version` says whether each
-   * returns as `source` has it, or with every phone's edits.
-   */
-  listRestoringChanges(reference: Reference, version: 'source' | 'merged'): ZoneChange[] {
+  /** Restores the record with what it needs and what its deletion removed. */
+  listRestoringChanges(reference: Reference, version: RestoredVersion): ZoneChange[] {
     const restored = new Map<string, Reference>();
-    this.collectRestored(reference, restored);
+    this.collectRestored(reference, version, restored);
     const references = [...restored.values()];
     const puts = references.map(
       (each) =>
@@ -77,7 +87,11 @@ export class DeletedRecords {
     return [...puts, ...this.restoreListItems(references), ...this.restoreDefaultScene(references)];
   }
 
-  private collectRestored(reference: Reference, restored: Map<string, Reference>): void {
+  private collectRestored(
+    reference: Reference,
+    version: RestoredVersion,
+    restored: Map<string, Reference>,
+  ): void {
     if (this.isLive(reference) || restored.has(getReferenceKey(reference))) return;
     restored.set(getReferenceKey(reference), reference);
     const cascaded = this.listDependents(reference)
@@ -85,10 +99,10 @@ export class DeletedRecords {
       .filter((each) => this.findDeletion(each) === this.findDeletion(reference));
     for (const each of [
       ...this.listRequired(reference),
-      ...this.listNeededGroups(reference),
+      ...(version === 'source' ? this.listNeededGroups(reference) : []),
       ...cascaded,
     ]) {
-      if (this.canRestore(each)) this.collectRestored(each, restored);
+      if (this.canRestore(each)) this.collectRestored(each, version, restored);
     }
   }
 
@@ -146,8 +160,7 @@ export class DeletedRecords {
   }
 
   private findDeletion({ collection, id }: Reference): EditId | undefined {
-    const stamped = this.merged.records[collection].get(id);
-    return stamped?.isDeleted ? getEditId(getFieldStamp(stamped.stamps, 'isDeleted')) : undefined;
+    return getDeletion(this.merged.records[collection].get(id));
   }
 
   private findSourceRecord({ collection, id }: Reference): AnyRecord | undefined {
@@ -178,6 +191,10 @@ export class DeletedRecords {
     this.dependentsByKey ??= indexDependents(this.source);
     return this.dependentsByKey.get(getReferenceKey(reference)) ?? [];
   }
+}
+
+function getDeletion(stamped: StampedRecord | undefined): EditId | undefined {
+  return stamped?.isDeleted ? getEditId(getFieldStamp(stamped.stamps, 'isDeleted')) : undefined;
 }
 
 function indexDependents(state: StampedZone): Map<string, Dependent[]> {

@@ -175,7 +175,7 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<ZoneRecords[Name]> } =
     schema: tuningSchema,
     firstFormat: 4,
     label: 'Network tuning',
-    getName: () => 'Relays and range',
+    getName: () => 'Relays and hops',
     coupledFields: ['defaultTtl', 'nonRelayAddresses', 'unverifiedAddresses', 'groups'],
     affectedPlans: 'all',
   },

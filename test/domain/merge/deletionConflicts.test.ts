@@ -1,5 +1,5 @@
 import { renameGroup, updateGroup } from '../../../src/domain/edits/groupEdits';
-import { deleteScene } from '../../../src/domain/edits/sceneEdits';
+import { deleteScene, editScene } from '../../../src/domain/edits/sceneEdits';
 import { createTimer, editTimer } from '../../../src/domain/edits/timerEdits';
 import { deleteRecord } from '../../../src/domain/records/references';
 import { createPopulatedPhone } from '../../support/DataPhone';
@@ -82,6 +82,23 @@ test('a group that the user chooses to delete does not return with its edited ti
     false,
     false,
   ]);
+});
+
+test('a deleted scene is no conflict if the other phone has only deleted one of its groups', () => {
+  const { earlier, later, scene, corridor } = createTwoPhones();
+  earlier.commit(...deleteScene(earlier.data, scene.id));
+  later.commit(...deleteRecord(later.data, 'groups', corridor.id));
+  expect(listConflicts(later, earlier)).toEqual([]);
+});
+
+test('a later rename of a deleted scene does not bring back its deleted groups', () => {
+  const { earlier, later, scene, office, corridor } = createTwoPhones();
+  earlier.commit(...deleteScene(earlier.data, scene.id));
+  for (const { id } of [office, corridor])
+    earlier.commit(...deleteRecord(earlier.data, 'groups', id));
+  later.commit(...editScene(later.data, scene.id, { ...scene, name: 'Dusk' }));
+  earlier.importZone(later.exportZone());
+  expect([earlier.data.scenes.size, earlier.data.groups.size]).toEqual([1, 0]);
 });
 
 describe('in every order of imports, a group that three phones', () => {
