@@ -55,13 +55,13 @@ test('a fault of the node shows for both outputs', async () => {
   expect(outputs.map(({ id }) => session.diagnostics.needsAttention(id))).toEqual([true, true]);
 });
 
-test('checking the second output again clears a fault of the node', async () => {
+test('clearing the faults of the second output clears those of the node', async () => {
   const { site, session, node, outputs } = await createActuator();
   node.setHealthFaults([1]);
   await site.clock.resolvePromise(session.deviceCheck.checkZone());
   node.setHealthFaults([]);
 
-  await site.clock.resolvePromise(session.deviceCheck.checkDevices([outputs[1].id]));
+  await site.clock.resolvePromise(session.diagnostics.clearFaults(outputs[1].id));
 
   expect(session.diagnostics.needsAttention(outputs[1].id)).toBe(false);
 });

@@ -106,6 +106,7 @@ export const genericCodecs: Codecs<
   },
   HEALTH_ATTENTION_STATUS: { code: 0x8007, ...createUintLayout('durationS', 8) },
   HEALTH_FAULT_GET: { code: 0x8031, ...createUintLayout('companyId', 16) },
+  HEALTH_FAULT_CLEAR: { code: 0x802f, ...createUintLayout('companyId', 16) },
   HEALTH_FAULT_STATUS: { code: 0x05, ...healthFaultsLayout },
   HEALTH_CURRENT_STATUS: { code: 0x04, ...healthFaultsLayout },
   ON_OFF_GET: { code: 0x8201, ...emptyLayout },

@@ -6,7 +6,8 @@ import { findPrimaryGroup, getRecord } from '../../domain/records/selectors';
 import { hasLostBinding } from '../../domain/settings/settingState';
 import { ModelId } from '../../mesh/models';
 import type { DeviceFindings } from '../../storage/StoredFindings';
-import { isBatteryLow } from '../maintenance/deviceReads';
+import { createDeviceLink } from '../clients/deviceLink';
+import { clearFaults, isBatteryLow } from '../maintenance/deviceReads';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { ZoneContext } from '../zoneContext';
 import { type Finding, isProblem } from './finding';
@@ -22,7 +23,7 @@ const RECEIVER_PROBLEMS: Finding['kind'][] = [
   'settingsDiffer',
 ];
 
-/** Says what is known to be wrong with each device, and repairs it. It reads no device itself. */
+/** Says what is known to be wrong with each device, and repairs it. `DeviceCheck` does the reads. */
 export class Diagnostics {
   constructor(
     private readonly context: ZoneContext,
@@ -91,6 +92,13 @@ export class Diagnostics {
       this.sync.repair(deviceId);
       if (repairableIds.has(deviceId)) findings.record(deviceId, 'repairPending', {});
     }
+  }
+
+  /** For when the user has removed the cause. It rejects if the node does not confirm. */
+  async clearFaults(deviceId: string): Promise<void> {
+    const { data } = this.context.document;
+    const { nodeId } = getRecord(data, 'devices', deviceId);
+    await clearFaults(createDeviceLink(this.context, getRecord(data, 'devices', nodeId)));
   }
 
   /** Makes the device's values its group's settings. The other members then get them too. */

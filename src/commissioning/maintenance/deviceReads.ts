@@ -34,15 +34,26 @@ export async function readDetails(link: DeviceLink): Promise<void> {
  * Stores the node's registered fault codes (Bluetooth Assigned Numbers, section 4.2.1) as its finding.
  * Returns null for a device without a Health Server.
  */
-export async function readFaults({
-  context,
-  device,
-  request,
-}: DeviceLink): Promise<number[] | null> {
+export function readFaults(link: DeviceLink): Promise<number[] | null> {
+  return requestFaults(link, 'HEALTH_FAULT_GET');
+}
+
+/**
+ * A node keeps a fault registered after its cause has gone. Firmware need not register a present
+ * fault again, so only the user may decide to clear.
+ */
+export async function clearFaults(link: DeviceLink): Promise<void> {
+  await requestFaults(link, 'HEALTH_FAULT_CLEAR');
+}
+
+async function requestFaults(
+  { context, device, request }: DeviceLink,
+  opcode: 'HEALTH_FAULT_GET' | 'HEALTH_FAULT_CLEAR',
+): Promise<number[] | null> {
   const dst = findModelAddress(device, ModelId.healthServer);
   if (dst === undefined || device.node.composition === null) return null;
   const params = { companyId: device.node.composition.companyId };
-  const reply = await request({ dst, opcode: 'HEALTH_FAULT_GET', params });
+  const reply = await request({ dst, opcode, params });
   const faultCodes = reply.params.faults.filter((code) => code !== 0);
   if (faultCodes.length > 0) context.findings.record(device.nodeId, 'fault', { faultCodes });
   else context.findings.clear(device.nodeId, 'fault');

@@ -14,6 +14,11 @@ export const HEALTH_MESSAGES = defineMessages('application', {
     status: 'HEALTH_FAULT_STATUS',
     matchingFields: ['companyId'],
   },
+  HEALTH_FAULT_CLEAR: {
+    params: {} as { companyId: number },
+    status: 'HEALTH_FAULT_STATUS',
+    matchingFields: ['companyId'],
+  },
   HEALTH_FAULT_STATUS: { params: {} as HealthFaults },
   HEALTH_CURRENT_STATUS: { params: {} as HealthFaults },
 });

@@ -54,6 +54,12 @@ export const DeviceFindings = observer(function DeviceFindings({
           : deviceCheck.checkDevices([device.id]);
       }),
   };
+  const markFixed: ButtonProps = {
+    label: 'Mark as fixed',
+    isBusy: isRunning,
+    isDisabled: connectionState !== 'connected',
+    onPress: () => void runAction(() => diagnostics.clearFaults(device.id)),
+  };
   const addAgain = { label: 'Add again', onPress: () => resumeAdding([device.id]) };
   const repair = {
     label: 'Repair',
@@ -76,6 +82,7 @@ export const DeviceFindings = observer(function DeviceFindings({
           ? [checkAgain, replace]
           : [checkAgain];
       case 'fault':
+        return isGroupable(device) ? [markFixed, replace] : [markFixed];
       case 'ignoresCommands':
       case 'checkIncomplete':
         return isGroupable(device) ? [checkAgain, replace] : [checkAgain];

@@ -140,7 +140,7 @@ export function describeFinding(finding: Finding, device: Device): FindingText {
     case 'fault':
       return {
         title: 'Reports a fault',
-        message: `It reports ${formatList([...new Set(finding.faultCodes.map(describeFault))])}. Inspect it and its wiring, then check again.`,
+        message: `It has recorded ${formatList([...new Set(finding.faultCodes.map(describeFault))])}. Inspect it and its wiring. The record stays until you mark it as fixed.`,
         tone: 'danger',
       };
     case 'stuckOn':

@@ -61,13 +61,39 @@ describe('a finding', () => {
     expect(await room.checkZone()).toEqual([NOT_RESPONDING, OVERHEATING]);
   });
 
-  it('of a fault ends when the device reports none', async () => {
+  it('of a fault stays after its cause has gone, since the device keeps it registered', async () => {
     const room = await createCheckedRoom();
     room.node.setHealthFaults([0x0d]);
     await room.checkZone();
     room.node.setHealthFaults([]);
 
-    expect(await room.checkZone()).toEqual([]);
+    expect(await room.checkZone()).toEqual([OVERHEATING]);
+  });
+
+  it.each(['fake', 'ble'] as const)(
+    'of a fault does not return once it is cleared, over the %s transport',
+    async (transport) => {
+      const room = await createCheckedRoom('fixture', transport);
+      room.node.setHealthFaults([0x0d]);
+      await room.checkZone();
+      room.node.setHealthFaults([]);
+
+      await room.clock.resolvePromise(room.getSession().diagnostics.clearFaults(room.deviceId));
+
+      expect(await room.checkZone()).toEqual([]);
+    },
+  );
+
+  it('of a fault stays when the device does not confirm clearing it', async () => {
+    const room = await createCheckedRoom();
+    room.node.setHealthFaults([0x0d]);
+    await room.checkZone();
+    room.node.addFault({ effect: 'ignore', opcode: 'HEALTH_FAULT_CLEAR' });
+
+    const clearing = room.getSession().diagnostics.clearFaults(room.deviceId);
+
+    await expect(room.clock.resolvePromise(clearing)).rejects.toMatchObject({ code: 'timeout' });
+    expect(room.listFindings()).toEqual([OVERHEATING]);
   });
 
   it('of a reset stays when the device no longer advertises', async () => {

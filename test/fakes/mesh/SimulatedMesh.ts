@@ -89,6 +89,7 @@ export class SimulatedMesh {
       position: options.position,
       batteryPct: options.batteryPct ?? (specification.isBatteryPowered ? 90 : null),
       healthFaults: [],
+      registeredFaults: [],
     };
     return this.registerNode(new SimulatedNode(this, specification, hardware));
   }

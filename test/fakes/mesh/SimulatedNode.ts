@@ -271,6 +271,7 @@ export class SimulatedNode extends NodeProduct {
 
   setHealthFaults(faults: number[]): void {
     this.hardware.healthFaults = faults;
+    this.hardware.registeredFaults = [...new Set([...this.hardware.registeredFaults, ...faults])];
     this.reportEvent('changed');
   }
 

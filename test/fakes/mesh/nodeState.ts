@@ -79,7 +79,10 @@ export interface NodeHardware {
   /** On a floor with simulated air, it takes the place of `rssi` and `hopCount`. */
   position?: Position;
   batteryPct: number | null;
+  /** The faults that are present now. */
   healthFaults: number[];
+  /** Every fault since the last Health Fault Clear. Nordic's nRF5 SDK keeps them in flash. */
+  registeredFaults: number[];
 }
 
 export function createModelKey(elementIndex: number, modelId: number): string {

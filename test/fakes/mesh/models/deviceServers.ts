@@ -1,15 +1,19 @@
-import type { AccessMessage, ParamsOf } from '../../../../src/mesh/messages';
+import type { AccessMessage } from '../../../../src/mesh/messages';
 import type { SimulatedNode } from '../SimulatedNode';
 import type { ModelBehaviour } from './behaviour';
 
 const LOW_BATTERY_PCT = 20;
 
-function getFaultParams({ composition, hardware }: SimulatedNode): ParamsOf<'HEALTH_FAULT_STATUS'> {
-  return { testId: 0, companyId: composition.companyId, faults: hardware.healthFaults };
+function createFaultStatus(
+  opcode: 'HEALTH_CURRENT_STATUS' | 'HEALTH_FAULT_STATUS',
+  { composition }: SimulatedNode,
+  faults: number[],
+): AccessMessage {
+  return { opcode, params: { testId: 0, companyId: composition.companyId, faults } };
 }
 
 export function createCurrentFaultStatus(node: SimulatedNode): AccessMessage {
-  return { opcode: 'HEALTH_CURRENT_STATUS', params: getFaultParams(node) };
+  return createFaultStatus('HEALTH_CURRENT_STATUS', node, node.hardware.healthFaults);
 }
 
 export const healthServer: ModelBehaviour = {
@@ -19,7 +23,13 @@ export const healthServer: ModelBehaviour = {
   },
   HEALTH_FAULT_GET: ({ companyId }, { node }) => {
     if (companyId !== node.composition.companyId) return undefined;
-    return { opcode: 'HEALTH_FAULT_STATUS', params: getFaultParams(node) };
+    return createFaultStatus('HEALTH_FAULT_STATUS', node, node.hardware.registeredFaults);
+  },
+  // As in the nRF5 SDK's health_server.c, a fault that is still present is not registered again.
+  HEALTH_FAULT_CLEAR: ({ companyId }, { node }) => {
+    if (companyId !== node.composition.companyId) return undefined;
+    node.hardware.registeredFaults = [];
+    return createFaultStatus('HEALTH_FAULT_STATUS', node, []);
   },
 };
 
