@@ -13,7 +13,7 @@ export function listGroupLeftovers(group: Group): Leftover[] {
   return [group.groupAddress, group.controlAddress, group.sensorAddress].map(getAddressLeftover);
 }
 
-export function getAddressLeftover(address: number): Leftover {
+function getAddressLeftover(address: number): Leftover {
   return `address:${address}`;
 }
 

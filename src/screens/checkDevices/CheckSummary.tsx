@@ -75,6 +75,16 @@ export const CheckSummary = observer(function CheckSummary({
       />
     );
   }
+  // A device that failed before it got a record has no finding.
+  if (sync.counts.failed > 0) {
+    return (
+      <SummaryCard
+        figure={<ToneBadge tone="danger" />}
+        title={`${formatCount(sync.counts.failed, 'device')} not saved`}
+        message={`${coverage} Sync status, under More, says why.`}
+      />
+    );
+  }
   if (sync.counts.waiting > 0) {
     return (
       <SummaryCard

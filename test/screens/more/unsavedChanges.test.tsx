@@ -148,6 +148,14 @@ describe('an add that fails while another screen shows', () => {
     expect(screen.getByText('1 device not added')).toBeOnTheScreen();
   });
 
+  it('shows in the result of Check devices', async () => {
+    const user = await failAdding('check-devices');
+
+    await user.press('Check all devices');
+
+    await user.waitForText('1 device not saved');
+  });
+
   it('leaves the queue when the user leaves the device out', async () => {
     const user = await failAdding('adding');
 
