@@ -34,6 +34,7 @@ export type RuleViolation =
       deviceName: string;
       groupName: string | null;
       requiredCount: number;
+      reserveCount: number;
       capacity: number;
     }
   | { code: 'subscriptionListFull'; deviceName: string; requiredCount: number; capacity: number }

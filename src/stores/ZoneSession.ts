@@ -19,6 +19,7 @@ import { Diagnostics } from '../commissioning/health/Diagnostics';
 import { identifyNode } from '../commissioning/maintenance/identifyNode';
 import { LightObserver } from '../commissioning/maintenance/LightObserver';
 import { NetworkTuner } from '../commissioning/network/NetworkTuner';
+import { ReplayLists } from '../commissioning/replay/ReplayLists';
 import { invalidateScenesOnCctChange } from '../commissioning/scenes/invalidateScenesOnCctChange';
 import { StoringSlots } from '../commissioning/scenes/StoringSlots';
 import { SyncEngine } from '../commissioning/sync/SyncEngine';
@@ -64,6 +65,7 @@ export class ZoneSession {
   readonly addQueue: AddQueue;
   readonly removal: DeviceRemoval;
   readonly batchRemoval: BatchRemoval;
+  readonly replayLists: ReplayLists;
   readonly diagnostics: Diagnostics;
   readonly deviceCheck: DeviceCheck;
   readonly tuner: NetworkTuner;
@@ -134,7 +136,10 @@ export class ZoneSession {
     this.batchRemoval = this.registerDisposable(new BatchRemoval(context, this.removal));
     this.registerDisposable(new BatteryMonitor(context));
     this.registerDisposable(new LightObserver(context, this.sync, this.live, isAdding));
-    this.diagnostics = new Diagnostics(context, this.sync);
+    this.replayLists = this.registerDisposable(
+      new ReplayLists(context, this.sync, this.live, this.addQueue),
+    );
+    this.diagnostics = new Diagnostics(context, this.sync, this.replayLists);
     this.deviceCheck = this.registerDisposable(
       new DeviceCheck(context, { sync: this.sync, live: this.live, reader }),
     );

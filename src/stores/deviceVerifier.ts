@@ -34,6 +34,7 @@ const FINDING_VERIFICATIONS: Record<Exclude<Finding['kind'], 'noResponse'>, Veri
   addressConflict: 'incomplete',
   fault: 'fault',
   stuckOn: 'stuckOn',
+  replayList: 'replayListFull',
   clockLost: 'waiting',
   lowBattery: 'lowBattery',
   noReceiver: 'incomplete',
@@ -58,6 +59,7 @@ export interface VerifierEngines {
 /** Whether `finding` means that the device does not do what its settings say. */
 export function isOutOfOrder(finding: Finding): boolean {
   const kinds: Finding['kind'][] = ['noResponse', 'ignoresCommands', 'stuckOn', 'receiverProblem'];
+  if (finding.kind === 'replayList') return finding.state !== 'full';
   return kinds.includes(finding.kind) && isProblem(finding);
 }
 

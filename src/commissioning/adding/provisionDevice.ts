@@ -5,6 +5,7 @@ import { resolveShortId } from '../../domain/devices/shortId';
 import { createPrimaryDevice, supersedeNode } from '../../domain/edits/nodeEdits';
 import type { NodeRecord } from '../../domain/records/schemas';
 import type { ZoneChange } from '../../domain/records/zoneData';
+import { countPhoneAddresses } from '../../domain/replay/usage';
 import type { MeshNode, ProvisioningCallbacks, ProvisioningOptions } from '../../mesh/transport';
 import { createUuid } from '../../runtime/random';
 import type { ZoneContext } from '../zoneContext';
@@ -16,6 +17,8 @@ import { ensureUnicastBlock } from './unicastBlocks';
 function saveNode(context: ZoneContext, item: AddItem, provisioned: MeshNode): string {
   const { document, random, clock } = context;
   const { data } = document;
+  const replaced = data.devices.get(item.replacedDeviceId ?? '');
+  const earlier = [...data.nodes.values()].find(({ macOrUuid }) => macOrUuid === item.uuid);
   const node: NodeRecord = {
     id: createUuid(random),
     macOrUuid: item.uuid,
@@ -27,8 +30,9 @@ function saveNode(context: ZoneContext, item: AddItem, provisioned: MeshNode): s
     firmware: '',
     state: 'provisioning',
     isManaged: true,
+    earlierPhoneCount: Math.max(0, countPhoneAddresses(data) - 1),
+    ...((earlier ?? replaced) && { isSuccessor: true }),
   };
-  const replaced = data.devices.get(item.replacedDeviceId ?? '');
   const type = item.typeHint ?? replaced?.type ?? 'fixture';
   const record = createPrimaryDevice(node, {
     type,
@@ -41,7 +45,6 @@ function saveNode(context: ZoneContext, item: AddItem, provisioned: MeshNode): s
     { type: 'put', collection: 'devices', record },
   ];
 
-  const earlier = [...data.nodes.values()].find(({ macOrUuid }) => macOrUuid === item.uuid);
   for (const previous of new Set([earlier, replaced?.node])) {
     if (previous) changes.push(...supersedeNode(data, previous, { ...record, node }));
   }

@@ -8,6 +8,7 @@ import { ModelId } from '../../mesh/models';
 import type { DeviceFindings } from '../../storage/StoredFindings';
 import { createDeviceLink } from '../clients/deviceLink';
 import { clearFaults, isBatteryLow } from '../maintenance/deviceReads';
+import type { ReplayLists } from '../replay/ReplayLists';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { ZoneContext } from '../zoneContext';
 import { type Finding, isProblem } from './finding';
@@ -28,6 +29,7 @@ export class Diagnostics {
   constructor(
     private readonly context: ZoneContext,
     private readonly sync: SyncEngine,
+    private readonly replayLists: ReplayLists,
   ) {}
 
   /** From a check or from normal use, in this run of the app or an earlier one. */
@@ -52,6 +54,8 @@ export class Diagnostics {
       findings.push({ kind: 'stuckOn' });
     if (isResponding && this.context.zoneClock.hasLostClock(device))
       findings.push({ kind: 'clockLost' });
+    const replayProblem = this.replayLists.getProblem(device);
+    if (isResponding && replayProblem) findings.push({ kind: 'replayList', ...replayProblem });
     if (batteryPct !== null && isBatteryLow(batteryPct)) {
       findings.push({ kind: 'lowBattery', batteryPct });
     }

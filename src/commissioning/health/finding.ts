@@ -1,4 +1,5 @@
 import type { SensorSettings } from '../../domain/records/schemas';
+import type { ReplayListProblem } from '../../domain/replay/usage';
 import type { SettingDifference } from '../../domain/settings/settingState';
 import type { StoredFinding } from '../../storage/StoredFindings';
 import type { SyncFailureCause } from '../sync/syncProgress';
@@ -25,6 +26,7 @@ export type Finding =
   | { kind: 'stuckOn' }
   /** It has no time, so its timers and curve are not running. */
   | { kind: 'clockLost' }
+  | ({ kind: 'replayList' } & ReplayListProblem)
   | { kind: 'lowBattery'; batteryPct: number }
   /** Of a kinetic switch: no node publishes for it, or the one that should has a problem. */
   | { kind: 'noReceiver' }

@@ -2,7 +2,8 @@ import { compareShallow, compareStructural } from 'mobx';
 
 import { getGroupMaxLightness } from '../../domain/devices/lightnessScale';
 import type { DevicePlan } from '../../domain/planning/DevicePlan';
-import { createDevicePlanner, listTimePublishers } from '../../domain/planning/programSettings';
+import { createDevicePlanner } from '../../domain/planning/programSettings';
+import { canReceiveTime, listTimePublishers } from '../../domain/planning/timeSharing';
 import { createZoneIndex, type ZoneIndex } from '../../domain/planning/zoneIndex';
 import { getCollection, type Reference } from '../../domain/records/collections';
 import type { Device } from '../../domain/records/schemas';
@@ -96,6 +97,10 @@ function listAffectedIds(
     const [before, after] = versions.map((members) => getGroupMaxLightness(members ?? []));
     if (before !== after) changedIds.add(groupId);
     for (const { id } of versions.flatMap((each) => listTimePublishers(each))) changedIds.add(id);
+  }
+  for (const device of devices) {
+    if (previous && canReceiveTime(previous, device) !== canReceiveTime(current, device))
+      changedIds.add(device.nodeId);
   }
   const members = devices.filter(
     ({ nodeId, groupIds }) => changedIds.has(nodeId) || groupIds.some((id) => changedIds.has(id)),

@@ -1,7 +1,8 @@
 import { isBatteryPowered } from '../../domain/devices/capabilities';
-import { createSourceCounter } from '../../domain/planning/capacity';
+import { getFirmwareProfile } from '../../domain/devices/firmwareProfile';
 import type { ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { Device } from '../../domain/records/schemas';
+import { countPhoneAddresses, createUsageCounter } from '../../domain/replay/usage';
 import { MeshError } from '../../mesh/errors';
 import { DEFAULT_REQUEST_TIMEOUT_MS } from '../../mesh/transport';
 import { StorageError } from '../../storage/errors';
@@ -21,17 +22,14 @@ export function findNoResponseCause(
   device: Device,
 ): 'notResponding' | 'replayListFull' {
   if (device.node.composition === null || isBatteryPowered(device)) return 'notResponding';
+  if (getFirmwareProfile(device.node).acceptsEverySource) return 'notResponding';
   const { replayListSize } = device.node.composition;
-  const phoneSourceCount = [...index.data.installations.values()].reduce(
-    (count, installation) => count + installation.sourceAddresses.length,
-    0,
-  );
   // The first phone always has an entry, since it addressed the device before any other source.
-  if (phoneSourceCount < 2) return 'notResponding';
+  if (countPhoneAddresses(index.data) < 2) return 'notResponding';
 
   const { lastSeen } = statuses.get(device.id);
   const isPublishing = lastSeen !== null && clock.getTimeMs() - lastSeen < RECENT_MESSAGE_MS;
-  const isKnownFull = createSourceCounter(index)(device) + phoneSourceCount > replayListSize;
+  const isKnownFull = createUsageCounter(index)(device).usedCount > replayListSize;
   const isLikelyFull = isKnownFull || isPublishing || replayListSize < DEFAULT_REPLAY_LIST_SIZE;
   return isLikelyFull ? 'replayListFull' : 'notResponding';
 }

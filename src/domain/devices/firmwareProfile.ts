@@ -35,6 +35,7 @@ export function getFirmwareProfile({ composition, observedProfile }: NodeRecord)
     sendsFormatB: isTelinkController,
     dropsOwnStatus: isTelinkController,
     schedulesFirstOutputOnly: isTelinkController,
+    acceptsEverySource: isTelinkController,
     hasRegulator: !isTelinkController,
     ignoresCtlSet: false,
     sharesSubscriptions: true,

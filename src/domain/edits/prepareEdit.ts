@@ -10,6 +10,7 @@ import {
   type ZonePatch,
 } from '../records/stampedZone';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
+import { canEndSource, recordFormerSources } from '../replay/formerSources';
 import { checkKeypadNumbers } from './keypadEdits';
 import { affectsRoomDefaults, updateRoomDefaults } from './roomDefaults';
 
@@ -21,7 +22,7 @@ interface PreparedEdit {
 }
 
 /**
- * Stamps `changes` and the room defaults that follow from them. `data` is the view of `state`.
+ * Stamps `changes` with the room defaults and former sources that follow from them. `data` is the view of `state`.
  * Returns null when they alter nothing.
  */
 export function prepareEdit(
@@ -31,9 +32,12 @@ export function prepareEdit(
   author: Author,
 ): PreparedEdit | null {
   const edit = stampChanges(state, changes, author);
-  if (edit === null || !affectsRoomDefaults(changes)) return edit;
-  const defaults = updateRoomDefaults(data, edit.getAfter());
-  return defaults.length === 0 ? edit : stampChanges(state, [...changes, ...defaults], author);
+  if (edit === null) return null;
+  const followUps = [
+    ...(affectsRoomDefaults(changes) ? updateRoomDefaults(data, edit.getAfter()) : []),
+    ...(canEndSource(changes) ? recordFormerSources(data, edit.getAfter()) : []),
+  ];
+  return followUps.length === 0 ? edit : stampChanges(state, [...changes, ...followUps], author);
 }
 
 /** Throws a `RuleError` for an edit of `data` that the lights cannot hold. */

@@ -31,6 +31,10 @@ const FIELD_ROLES = {
     isLowPowerDisabled: 'hidden',
     hasAddressConflict: 'hidden',
     replacement: 'hidden',
+    isSuccessor: 'hidden',
+    earlierPhoneCount: 'hidden',
+    formerSources: 'hidden',
+    needsRenewal: 'hidden',
   },
   devices: {
     id: 'hidden',

@@ -1,20 +1,22 @@
 import { ModelId } from '../../mesh/models';
 import { isLight } from '../devices/capabilities';
 import { getFirmwareProfile } from '../devices/firmwareProfile';
-import { getBindingId } from '../edits/bindingEdits';
 import { RuleError } from '../errors';
-import { hasEntryInGroups } from '../programs/keypadScenes';
 import type { Device } from '../records/schemas';
-import { findPrimaryGroup, listMotionSources, listNodeDevices } from '../records/selectors';
+import { findPrimaryGroup } from '../records/selectors';
 import {
   type ChangeFilter,
   includesChange,
   type ZoneChange,
   type ZoneData,
 } from '../records/zoneData';
-import { findLightAddress, followsGroupSensors } from './lightInputs';
+import { createUsageCounter, listReceivingLights } from '../replay/usage';
+import { findLightAddress } from './lightInputs';
 import { planDeviceConfig } from './planDeviceConfig';
-import { createZoneIndex, findSensorControl, reportsToGroup, type ZoneIndex } from './zoneIndex';
+import { createZoneIndex, type ZoneIndex } from './zoneIndex';
+
+const MAX_RESERVE_COUNT = 3;
+const CAPACITY_PER_RESERVED_ENTRY = 10;
 
 const CAPACITY_INPUTS: ChangeFilter = {
   nodes: ['composition'],
@@ -22,43 +24,6 @@ const CAPACITY_INPUTS: ChangeFilter = {
   groups: ['mode'],
   bindings: 'all',
 };
-
-/** Returns a function that counts the sensors and buttons that address a light's node, each a replay entry. */
-export function createSourceCounter(index: ZoneIndex): (light: Device) => number {
-  const sensorIdsByGroup = new Map<string, Set<string>>();
-  for (const group of index.data.groups.values()) {
-    const members = index.membersByGroup.get(group.id) ?? [];
-    const sources = listMotionSources(index.data, group.id, members);
-    const sensors = { hasSeveralMotionSources: sources.length > 1 };
-    const ids = sources
-      .filter((source) => reportsToGroup(source, group, sensors))
-      .map(({ id }) => id);
-    sensorIdsByGroup.set(group.id, new Set(ids));
-  }
-
-  return ({ nodeId }) => {
-    const outputs = listNodeDevices(index.data, nodeId);
-    const targetIds = new Set(outputs.flatMap(({ id, groupIds }) => [id, ...groupIds]));
-    const bindings = [
-      ...[...targetIds].flatMap((targetId) => index.bindingsByTarget.get(targetId) ?? []),
-      ...index.keypads.recalls
-        .filter(({ scene }) => hasEntryInGroups(scene, targetIds))
-        .map(({ binding }) => binding),
-    ];
-    // The clients of one button share its element's address.
-    let count = new Set(bindings.map((each) => getBindingId(each.switchDeviceId, each.button)))
-      .size;
-    const followers = outputs.filter((output) => followsGroupSensors(index, output));
-    for (const group of new Set(followers.map((each) => findPrimaryGroup(index.data, each)))) {
-      const sensorIds = sensorIdsByGroup.get(group?.id ?? '') ?? new Set();
-      count += sensorIds.size - outputs.filter(({ id }) => sensorIds.has(id)).length;
-    }
-    const sourceCounts = outputs.map(
-      (output) => findSensorControl(index, output)?.sourceAddresses.length ?? 0,
-    );
-    return count + Math.max(0, ...sourceCounts);
-  };
-}
 
 /** The length of the light's longest subscription list. */
 function countSubscriptions(index: ZoneIndex, light: Device): number {
@@ -78,26 +43,41 @@ function listLights(data: ZoneData): Device[] {
   return [...data.devices.values()].filter((device) => isLight(device) && device.node.isManaged);
 }
 
+/** The entries that stay free for further phones and reinstalled apps. */
+function getReserveCount(capacity: number): number {
+  return Math.min(MAX_RESERVE_COUNT, Math.ceil(capacity / CAPACITY_PER_RESERVED_ENTRY));
+}
+
+/** Former sources do not count here, since a renewal frees their entries. */
 function checkReplayLists(getBefore: () => ZoneIndex, after: ZoneIndex): void {
-  const countSources = createSourceCounter(after);
-  const phoneCount = Math.max(1, after.data.installations.size);
-  let countSourcesBefore: typeof countSources | undefined;
-  for (const light of listLights(after.data)) {
-    const capacity = light.node.composition?.replayListSize ?? Infinity;
-    const sourceCount = countSources(light);
-    if (sourceCount + phoneCount <= capacity) continue;
+  const countUsage = createUsageCounter(after);
+  let countUsageBefore: typeof countUsage | undefined;
+  for (const light of listReceivingLights(after.data)) {
+    const { capacity, requiredCount } = countUsage(light);
+    const reserveCount = getReserveCount(capacity);
+    if (requiredCount + reserveCount <= capacity) continue;
+    if (getFirmwareProfile(light.node).acceptsEverySource) continue;
 
     const previous = getBefore().data.devices.get(light.id);
-    countSourcesBefore ??= createSourceCounter(getBefore());
-    if (sourceCount <= (previous ? countSourcesBefore(previous) : 0)) continue;
+    countUsageBefore ??= createUsageCounter(getBefore());
+    if (previous && requiredCount <= countUsageBefore(previous).requiredCount) continue;
     throw new RuleError({
       code: 'replayListFull',
       deviceName: light.name,
       groupName: findPrimaryGroup(after.data, light)?.name ?? null,
-      requiredCount: sourceCount + phoneCount,
+      requiredCount,
+      reserveCount,
       capacity,
     });
   }
+}
+
+/** A successor's sensors and buttons return one edit after its predecessor's have gone. */
+function completesSuccessor({ devices }: ZoneData, changes: readonly ZoneChange[]): boolean {
+  return changes.some((change) => {
+    const node = change.type === 'update' ? devices.get(change.id)?.node : undefined;
+    return node?.isSuccessor === true && node.state === 'verifying';
+  });
 }
 
 /** An upper bound that needs no plan: beside `sourceAddresses`, which fit, a list takes two addresses per group. */
@@ -136,6 +116,6 @@ export function checkListCapacities(
   const afterIndex = createZoneIndex(getAfter());
   let beforeIndex: ZoneIndex | undefined;
   const getBefore = (): ZoneIndex => (beforeIndex ??= createZoneIndex(before));
-  checkReplayLists(getBefore, afterIndex);
+  if (!completesSuccessor(before, changes)) checkReplayLists(getBefore, afterIndex);
   checkSubscriptionLists(getBefore, afterIndex);
 }

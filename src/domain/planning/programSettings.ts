@@ -15,12 +15,9 @@ import { createLightProfile, memoizeByProfile, planStoredProgram } from './light
 import { planDeviceConfig } from './planDeviceConfig';
 import { planSceneButtons, planUserSceneRecall, ZONE_ADDRESS } from './sceneRecall';
 import { getSceneState } from './sceneState';
+import { canReceiveTime, listTimePublishers } from './timeSharing';
 import { findSensorControl, type SensorControl, type ZoneIndex } from './zoneIndex';
 
-/** Each publisher takes a replay list entry in every light that receives it, so there are few. */
-const TIME_PUBLISHERS_PER_GROUP = 2;
-/** A shorter list could fill with time publishers, and would then ignore new phones and switches. */
-const MIN_TIME_SHARING_REPLAY_LIST_SIZE = 64;
 const TIME_PUBLICATION_PERIOD_S = 600;
 /** Time Status is not relayed (Mesh Model 1.1, section 5.3.1.2.2), so it cannot flood the mesh. */
 const SINGLE_HOP_TTL = 0;
@@ -114,7 +111,7 @@ function planClock(
   bindModels(plan, light, [ModelId.schedulerServer, ModelId.schedulerSetupServer]);
   plan.subscribe(timeAddress, ModelId.timeServer, group.groupAddress);
   plan.subscribe(timeAddress, ModelId.timeSetupServer, group.groupAddress);
-  if ((light.node.composition?.replayListSize ?? 0) >= MIN_TIME_SHARING_REPLAY_LIST_SIZE) {
+  if (canReceiveTime(index, light)) {
     plan.subscribe(timeAddress, ModelId.timeServer, ZONE_ADDRESS);
   }
 
@@ -129,14 +126,4 @@ function planClock(
   plan.add({ kind: 'timeRole', value: isPublisher || sharesTimeServer ? 'relay' : 'client' });
   // Telink firmware needs no role, and loses it in a power cut.
   plan.markVolatile({ kind: 'timeRole' });
-}
-
-/** The lights with the lowest addresses publish, so that every phone chooses the same ones. */
-export function listTimePublishers(members: Device[] = []): Device[] {
-  const publishers: Device[] = [];
-  for (const member of [...members].sort((a, b) => a.node.unicastAddress - b.node.unicastAddress)) {
-    if (publishers.length === TIME_PUBLISHERS_PER_GROUP) break;
-    if (isLight(member) && getLightCapabilities(member).canSchedule) publishers.push(member);
-  }
-  return publishers;
 }

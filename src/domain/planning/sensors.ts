@@ -18,7 +18,9 @@ function findOwnInputAddress(index: ZoneIndex, device: Device): number | undefin
 function findMotionAddress(index: ZoneIndex, device: Device, group: Group): number | undefined {
   const sensors = index.sensorsByGroup.get(group.id);
   const isShared = sensors && reportsMotion(device) && reportsToGroup(device, group, sensors);
-  return isShared ? group.sensorAddress : findOwnInputAddress(index, device);
+  return isShared && !device.node.needsRenewal
+    ? group.sensorAddress
+    : findOwnInputAddress(index, device);
 }
 
 function findLuxAddress(index: ZoneIndex, device: Device, group: Group): number | undefined {

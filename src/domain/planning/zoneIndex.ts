@@ -11,6 +11,7 @@ import type { Device, Group, KineticSwitch, SwitchBinding } from '../records/sch
 import { findPrimaryGroup, indexMembersByGroup, listMotionSources } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
 import { getHoldLevels, type HoldLevels } from './holdLevels';
+import { countTimePublishers } from './timeSharing';
 import { createNetworkIndex, type NetworkIndex } from './networkSettings';
 
 /** What a subscription list of 32 has left beside one group's control and sensor addresses. */
@@ -44,6 +45,7 @@ export interface ZoneIndex {
   bindingsBySwitch: ReadonlyMap<string, SwitchBinding[]>;
   bindingsByTarget: ReadonlyMap<string, SwitchBinding[]>;
   keypads: KeypadScenes;
+  timePublisherCount: number;
   kineticSwitchesByNode: ReadonlyMap<string, KineticSwitch[]>;
   network: NetworkIndex;
 }
@@ -135,6 +137,7 @@ export function createZoneIndex(data: ZoneData): ZoneIndex {
     bindingsBySwitch: groupBy(data.bindings.values(), ({ switchDeviceId }) => switchDeviceId),
     bindingsByTarget: groupBy(data.bindings.values(), ({ targetId }) => targetId),
     keypads: indexKeypadScenes(data),
+    timePublisherCount: countTimePublishers(membersByGroup),
     kineticSwitchesByNode: groupBy(listKineticSwitches(data), ({ nodeId }) => nodeId),
     network: createNetworkIndex(data, membersByGroup),
   };

@@ -84,6 +84,11 @@ function chooseWiderRange(
   };
 }
 
+function uniteAddresses(first?: number[], second?: number[]): number[] | undefined {
+  if (!first || !second) return first ?? second;
+  return [...new Set([...first, ...second])].sort((a, b) => a - b);
+}
+
 /** `z.compile` makes a schema several times faster, which pays for the largest collections. */
 const COLLECTIONS: { [Name in CollectionName]: Collection<ZoneRecords[Name]> } = {
   nodes: {
@@ -91,7 +96,7 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<ZoneRecords[Name]> } =
     firstFormat: 2,
     label: 'Device',
     getName: ({ id }) => ({ collection: 'devices', id }),
-    fieldMergers: { factoryRange: chooseWiderRange },
+    fieldMergers: { factoryRange: chooseWiderRange, formerSources: uniteAddresses },
     immutableFields: ['deviceKey'],
     affectedPlans: 'related',
   },

@@ -74,6 +74,8 @@ const firmwareProfileSchema = z.object({
   appliesZoneChangeAtOnce: z.boolean(),
   /** Every scheduler entry acts on the node's first output, whichever element holds it. */
   schedulesFirstOutputOnly: z.boolean(),
+  /** A full replay list does not make the node ignore a new source. */
+  acceptsEverySource: z.boolean(),
   /** Addresses per subscription list; null when unknown. */
   subscriptionCapacity: z.int().min(0).nullable(),
 });
@@ -110,6 +112,14 @@ export const nodeSchema = z.object({
   isLowPowerDisabled: z.boolean().optional(),
   /** Set by a merge when an older node has the same address. This one must be added again. */
   hasAddressConflict: z.boolean().optional(),
+  /** The node took the place of another one, of the same or of other hardware. */
+  isSuccessor: z.boolean().optional(),
+  /** How many other source addresses of phones the zone had when the node was added. Absent up to format 3. */
+  earlierPhoneCount: z.int().min(0).optional(),
+  /** The elements that addressed the node and no longer do. Each keeps its replay list entry. */
+  formerSources: z.array(unicastAddressSchema).optional(),
+  /** The light is to be reset and added again. Until then, its sensor reports only to itself. */
+  needsRenewal: z.boolean().optional(),
   /** Of a deleted node whose devices the hardware with `successorUuid` has replaced. */
   replacement: z.object({ successorUuid: hex16Schema, isReset: z.boolean() }).optional(),
 });

@@ -32,6 +32,7 @@ export const VERIFICATION_STATUSES: Record<Verification, [Tone, string]> = {
   checkIncomplete: ['warning', 'Check unfinished'],
   fault: ['danger', 'Reports a fault'],
   stuckOn: ['danger', 'Stuck on'],
+  replayListFull: ['warning', 'Memory is full'],
   lowBattery: ['warning', 'Battery low'],
   incomplete: ['danger', 'Setup unfinished'],
   unmanaged: ['neutral', 'Not managed'],

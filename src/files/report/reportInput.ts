@@ -19,6 +19,7 @@ export type Verification =
   | 'checkIncomplete'
   | 'fault'
   | 'stuckOn'
+  | 'replayListFull'
   | 'lowBattery'
   | 'incomplete'
   | 'unmanaged';

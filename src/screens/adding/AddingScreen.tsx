@@ -11,6 +11,7 @@ import { EmptyState } from '../../ui/status/EmptyState';
 import { useZoneSession } from '../common/storeHooks';
 import { useZonePath } from '../common/useZonePath';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
+import { RenewalProgressCard, ReplayListNotice } from '../findings/ReplayListNotice';
 import { AddingActions } from './AddingActions';
 import { AddItemRow } from './AddItemRow';
 import { AddProgressCard } from './AddProgressCard';
@@ -40,14 +41,16 @@ const AddingList = observer(function AddingList({
 }: {
   onOpenCode: (uuid: string) => void;
 }): ReactElement {
-  const { addQueue, connectionState } = useZoneSession();
+  const { addQueue, replayLists, connectionState } = useZoneSession();
   const getPath = useZonePath();
-  const { uuids, isRunning, counts } = addQueue;
+  const { uuids, counts } = addQueue;
+  const isRenewing = replayLists.progress !== null;
+  const isRunning = addQueue.isRunning || isRenewing;
 
   useEffect(
     () =>
       reaction(
-        () => addQueue.isRunning,
+        () => addQueue.isRunning || replayLists.progress !== null,
         (isStillRunning) => {
           if (isStillRunning) return;
           const { active, total } = addQueue.counts;
@@ -55,10 +58,10 @@ const AddingList = observer(function AddingList({
           else playSuccessHaptic();
         },
       ),
-    [addQueue],
+    [addQueue, replayLists],
   );
 
-  if (uuids.length === 0) {
+  if (uuids.length === 0 && !isRenewing) {
     const openDiscover = (): void => router.replace(getPath('discover'));
     return (
       <Screen bottomActions={<Button label="Add devices" onPress={openDiscover} />}>
@@ -82,13 +85,22 @@ const AddingList = observer(function AddingList({
   const successTitle = hasReplaced ? 'Device replaced' : 'Devices added';
   const incompleteTitle = counts.stopped > 0 ? 'Adding stopped' : 'Adding finished';
   const finishedTitle = counts.active < counts.total ? incompleteTitle : successTitle;
+  const renderActions = (): ReactElement => {
+    if (isRenewing && counts.needsCode === 0) {
+      const stop = (): void => replayLists.stopRenewal();
+      return <Button label="Stop after this light" variant="secondary" onPress={stop} />;
+    }
+    if (hasReplaced) return <Button label="Done" onPress={openDevices} />;
+    return <AddingActions onOpenCode={onOpenCode} />;
+  };
   return (
     <ListScreen
       title={isFinished ? finishedTitle : 'Adding devices'}
       header={
         <>
           {connectionState === 'disconnected' && <ConnectionBanner />}
-          <AddProgressCard />
+          {isRenewing ? <RenewalProgressCard /> : <AddProgressCard />}
+          {isFinished && <ReplayListNotice devices={replayLists.lights} navigation="replace" />}
         </>
       }
       items={uuids}
@@ -96,13 +108,7 @@ const AddingList = observer(function AddingList({
       renderItem={(uuid, position) => (
         <AddItemRow uuid={uuid} position={position} onOpenCode={onOpenCode} />
       )}
-      bottomActions={
-        hasReplaced ? (
-          <Button label="Done" onPress={openDevices} />
-        ) : (
-          <AddingActions onOpenCode={onOpenCode} />
-        )
-      }
+      bottomActions={renderActions()}
     />
   );
 });

@@ -70,7 +70,7 @@ export const ReplaceButton = observer(function ReplaceButton({
 }: {
   replacedDevice: Device;
 }): ReactElement {
-  const { data, discovery } = useZoneSession();
+  const { data, discovery, replayLists } = useZoneSession();
   const startAdding = useStartAdding('replace');
   const requestConfirmation = useConfirmation();
   const [uuid] = discovery.selectedUuids;
@@ -83,11 +83,14 @@ export const ReplaceButton = observer(function ReplaceButton({
   const confirmReplacement = async (): Promise<void> => {
     const otherNames = listOtherOutputs(data, replacedDevice).map(({ name }) => `“${name}”`);
     const hasParts = otherNames.length > 0 || listButtons(replacedDevice).length > 0;
+    const renewedCount = replayLists.listRenewalAfterReplacing(replacedDevice).length;
     const sentences = [
       `The new ${noun}, ${shortId}, takes its name, groups, buttons and settings.`,
       otherNames.length > 0 && `It also replaces ${formatList(otherNames)}, in the same unit.`,
       hasParts && 'Any button or output that it lacks is dropped.',
       `The old ${noun} leaves this zone, and is reset once the new one works.`,
+      renewedCount > 0 &&
+        `${formatCount(renewedCount, 'light has', 'lights have')} no memory left for it, so each is then reset and added again with its settings. Stay near them, and share the zone again afterwards.`,
     ];
     const isConfirmed = await requestConfirmation({
       title: `Replace “${replacedDevice.name}”?`,

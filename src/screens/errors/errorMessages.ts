@@ -91,7 +91,7 @@ export function describeViolation(violation: RuleViolation): string {
     case 'replayListFull':
       return (
         `“${violation.deviceName}” can listen to ${violation.capacity} sensors, buttons and phones, ` +
-        `and this needs ${violation.requiredCount}. Split the group, or set it to Independent.`
+        `and this needs ${violation.requiredCount}, plus ${violation.reserveCount} kept free for new phones. Split the group, or set it to Independent.`
       );
     case 'subscriptionListFull':
       return `“${violation.deviceName}” has no room for another group. Take it out of one first.`;

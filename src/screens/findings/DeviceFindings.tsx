@@ -18,6 +18,7 @@ import { useDeviceNavigation } from '../devices/useDeviceNavigation';
 import { describeDifferences } from './describeDifferences';
 import { describeFinding } from './findingTexts';
 import { NoticeCard } from './NoticeCard';
+import { useReplayListActions } from './useReplayListActions';
 
 function findIcon(finding: Finding): IconSource | undefined {
   if (finding.kind === 'lowBattery') return BatteryLow;
@@ -34,6 +35,7 @@ export const DeviceFindings = observer(function DeviceFindings({
   const { openReplacement, resumeAdding } = useDeviceNavigation();
   const openScreen = useOpenScreen();
   const { runAction, isRunning } = useAction();
+  const { listRenewActions, listInheritActions } = useReplayListActions();
   const nowMs = useNowMs();
   const findings = diagnostics.listFindings(device.id);
   const isSleeping =
@@ -78,6 +80,7 @@ export const DeviceFindings = observer(function DeviceFindings({
     switch (finding.kind) {
       case 'noResponse':
         if (finding.cause === 'wasReset') return [addAgain];
+        if (finding.cause === 'replayListFull') return [...listInheritActions(device), checkAgain];
         return isGroupable(device) && finding.cause !== 'asleep'
           ? [checkAgain, replace]
           : [checkAgain];
@@ -86,6 +89,8 @@ export const DeviceFindings = observer(function DeviceFindings({
       case 'ignoresCommands':
       case 'checkIncomplete':
         return isGroupable(device) ? [checkAgain, replace] : [checkAgain];
+      case 'replayList':
+        return listRenewActions([device]);
       case 'addFailed':
         return [{ ...addAgain, label: 'Retry' }];
       case 'addressConflict':

@@ -5,6 +5,7 @@ import { formatList } from '../../domain/labels';
 import type { Device } from '../../domain/records/schemas';
 import type { Tone } from '../../ui/theme/tokens';
 import { UNKNOWN_ERROR_MESSAGE } from '../errors/errorMessages';
+import { describeReplayListProblem, IGNORES_PHONE_TEXT } from './replayListTexts';
 
 interface FindingText {
   /** Short enough for a row's subtitle. */
@@ -21,11 +22,7 @@ const CAUSE_TEXTS: Record<FailureCause, Omit<FindingText, 'tone'>> = {
     title: 'Not responding',
     message: 'Check that it has power, then move closer and try again.',
   },
-  replayListFull: {
-    title: 'Ignores this phone',
-    message:
-      'It listens to as many sensors, buttons and phones as it can. Split its group or set it to Independent, then reset the device and add it again.',
-  },
+  replayListFull: IGNORES_PHONE_TEXT,
   wasReset: {
     title: 'Was reset',
     message: 'It has lost its settings. Add it again, and it keeps its name and groups.',
@@ -102,6 +99,8 @@ export function describeFinding(finding: Finding, device: Device): FindingText {
     case 'noResponse':
     case 'syncFailed':
       return describeCause(finding.cause, device);
+    case 'replayList':
+      return describeReplayListProblem(finding);
     case 'ignoresCommands':
       return {
         title: 'Ignores commands',

@@ -17,6 +17,7 @@ import { useOpenScreen } from '../common/useZonePath';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { ConnectionChip } from '../connection/ConnectionChip';
 import { useOpenDiscover } from '../devices/useDeviceNavigation';
+import { ReplayListNotice } from '../findings/ReplayListNotice';
 import { TakeOverNotice } from '../findings/TakeOverNotice';
 import { StoringNotice } from '../programs/StoringNotice';
 import { listUnmanagedDevices } from '../syncStatus/describeSync';
@@ -84,6 +85,7 @@ const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): 
       <ConnectionBanner />
       {hasLights && <LightControls target={target} />}
       <SceneLevelBanner group={group} />
+      <ReplayListNotice devices={members} />
       <OfflineLightsRow groupId={group.id} />
       <StoringNotice groupId={group.id} />
       <UpdateCard groupId={group.id} />

@@ -16,9 +16,9 @@ const ZoneStack = observer(function ZoneStack(): ReactElement {
   useLeaveZoneGuard();
   useAddFailureToast();
   useUnansweredToast();
-  const { addQueue, storing } = useZoneSession();
+  const { addQueue, replayLists, storing } = useZoneSession();
   // Adding and storing go on under any screen, and would pause if the phone locked.
-  useKeepScreenAwake(addQueue.isRunning || storing.isRunning);
+  useKeepScreenAwake(addQueue.isRunning || replayLists.progress !== null || storing.isRunning);
   return <ScreenStack />;
 });
 

@@ -2,7 +2,7 @@ import type { SimulatedNode } from './SimulatedNode';
 
 const SEQUENCE_COUNT = 2 ** 24;
 
-/** A full replay list treats every new source as a replay. */
+/** With a full list, Zephyr treats every new source as a replay (rpl.c). Telink does not (`is_exist_in_cache`). */
 export function isReplay(
   node: SimulatedNode,
   src: number,
@@ -12,7 +12,7 @@ export function isReplay(
   const { replayList } = node.state;
   const latest = replayList[src];
   return latest === undefined
-    ? Object.keys(replayList).length >= node.specification.replayListSize
+    ? !node.isTelink && Object.keys(replayList).length >= node.specification.replayListSize
     : ivIndex * SEQUENCE_COUNT + sequence <= latest;
 }
 

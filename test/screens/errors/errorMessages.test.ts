@@ -14,6 +14,7 @@ it('names the light whose replay list is too small', () => {
     deviceName: 'Desk 4',
     groupName: 'Office',
     requiredCount: 41,
+    reserveCount: 3,
     capacity: 32,
   });
 

@@ -1,0 +1,52 @@
+import { isLight } from '../devices/capabilities';
+import { getFirmwareProfile } from '../devices/firmwareProfile';
+import { getLightCapabilities } from '../devices/lightCapabilities';
+import type { Device } from '../records/schemas';
+import type { ZoneIndex } from './zoneIndex';
+
+/** Each publisher takes a replay list entry in every light that receives it, so there are few. */
+const TIME_PUBLISHERS_PER_GROUP = 2;
+/** Time Status is not relayed. Assumes that at most 50 groups are within one hop of a light. */
+const MAX_RECEIVED_PUBLISHER_COUNT = 100;
+/** A publisher that is replaced or moved keeps its entry, and its successor takes another. */
+const ENTRIES_PER_PUBLISHER = 1.5;
+/** For buttons and phones. */
+const OTHER_ENTRY_COUNT = 8;
+export const MIN_TIME_SHARING_REPLAY_LIST_SIZE = 64;
+
+function findTimePublishers(members: Device[]): Device[] {
+  const publishers: Device[] = [];
+  for (const member of members) {
+    if (publishers.length === TIME_PUBLISHERS_PER_GROUP) break;
+    if (isLight(member) && getLightCapabilities(member).canSchedule) publishers.push(member);
+  }
+  return publishers;
+}
+
+/** The lights with the lowest addresses publish, so that every phone chooses the same ones. */
+export function listTimePublishers(members: Device[] = []): Device[] {
+  return findTimePublishers(
+    [...members].sort((a, b) => a.node.unicastAddress - b.node.unicastAddress),
+  );
+}
+
+/** An upper bound of the publishers that one light receives. */
+export function countTimePublishers(membersByGroup: ZoneIndex['membersByGroup']): number {
+  let count = 0;
+  for (const members of membersByGroup.values()) count += findTimePublishers(members).length;
+  return Math.min(count, MAX_RECEIVED_PUBLISHER_COUNT);
+}
+
+/** Whether the light's replay list has room for the publishers beside its groups' members. */
+export function canReceiveTime(index: ZoneIndex, { node, groupIds }: Device): boolean {
+  const capacity = node.composition?.replayListSize ?? 0;
+  if (capacity < MIN_TIME_SHARING_REPLAY_LIST_SIZE) return false;
+  const otherCount = groupIds.reduce(
+    (count, groupId) => count + (index.membersByGroup.get(groupId)?.length ?? 0),
+    OTHER_ENTRY_COUNT,
+  );
+  return (
+    index.timePublisherCount * ENTRIES_PER_PUBLISHER + otherCount <= capacity ||
+    getFirmwareProfile(node).acceptsEverySource
+  );
+}

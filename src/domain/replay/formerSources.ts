@@ -1,0 +1,41 @@
+import { listElementAddresses } from '../addresses/allocation';
+import { updateNode } from '../edits/nodeEdits';
+import { createZoneIndex } from '../planning/zoneIndex';
+import {
+  type ChangeFilter,
+  includesChange,
+  type ZoneChange,
+  type ZoneData,
+} from '../records/zoneData';
+import { createSourceFinder } from './sources';
+import { listReceivingLights } from './usage';
+
+const SOURCE_INPUTS: ChangeFilter = {
+  nodes: ['needsRenewal'],
+  devices: ['groupIds', 'nodeId', 'disableMotion', 'switchMode'],
+  groups: ['mode', 'calibration'],
+  scenes: ['entries'],
+  bindings: 'all',
+};
+
+export function canEndSource(changes: readonly ZoneChange[]): boolean {
+  return includesChange(changes, SOURCE_INPUTS) || changes.some(({ type }) => type === 'delete');
+}
+
+/** A replay list keeps the entry of a source that no longer addresses the light, so the zone does too. */
+export function recordFormerSources(before: ZoneData, after: ZoneData): ZoneChange[] {
+  const findBefore = createSourceFinder(createZoneIndex(before));
+  const findAfter = createSourceFinder(createZoneIndex(after));
+  return listReceivingLights(after).flatMap((light) => {
+    const { id, formerSources = [], needsRenewal } = light.node;
+    if (needsRenewal || !before.nodes.get(id)?.composition) return [];
+    const { current } = findAfter(light);
+    const ownAddresses = listElementAddresses(light.node);
+    const ended = [...findBefore(light).current].filter(
+      (address) => !current.has(address) && !ownAddresses.includes(address),
+    );
+    if (ended.length === 0) return [];
+    const addresses = [...new Set([...formerSources, ...ended])].sort((a, b) => a - b);
+    return updateNode(id, { formerSources: addresses });
+  });
+}

@@ -1,0 +1,124 @@
+import { listElementAddresses } from '../addresses/allocation';
+import { isLight } from '../devices/capabilities';
+import { getFirmwareProfile } from '../devices/firmwareProfile';
+import { canReceiveTime, MIN_TIME_SHARING_REPLAY_LIST_SIZE } from '../planning/timeSharing';
+import type { ZoneIndex } from '../planning/zoneIndex';
+import type { Device } from '../records/schemas';
+import { listPrimaryDevices } from '../records/selectors';
+import type { ZoneData } from '../records/zoneData';
+import { createSourceFinder } from './sources';
+
+/** Of the phones that the zone had before a node was added, this many are assumed to be still in use. */
+const RETURNING_PHONE_COUNT = 2;
+
+/** Upper bounds, since no message reads a replay list. */
+export interface ReplayUsage {
+  capacity: number;
+  /** The entries that the list would have after a reset. */
+  requiredCount: number;
+  /** The entries of every source that it has had. */
+  usedCount: number;
+}
+
+export interface ReplayListProblem {
+  /** `full` has no entry for another source. `overfull` may already ignore one. */
+  state: 'full' | 'overfull' | 'renewalPending';
+  /** Whether a reset improves `state`. If not, the light needs fewer sources first. */
+  canRenew: boolean;
+}
+
+/** Counts former addresses too. */
+export function countPhoneAddresses({ installations }: ZoneData): number {
+  return new Set([...installations.values()].flatMap((each) => each.sourceAddresses)).size;
+}
+
+/** One device for each managed node that has an output. */
+export function listReceivingLights(data: ZoneData): Device[] {
+  return listPrimaryDevices(data).filter((device) => isLight(device) && device.node.isManaged);
+}
+
+export function createUsageCounter(index: ZoneIndex): (light: Device) => ReplayUsage {
+  const findSources = createSourceFinder(index);
+  const phoneCount = Math.max(1, countPhoneAddresses(index.data));
+
+  return (light) => {
+    const { composition, formerSources = [], earlierPhoneCount } = light.node;
+    const capacity = composition?.replayListSize ?? Infinity;
+    const { current, removed, hasZoneRecall } = findSources(light);
+    const ownCount = listElementAddresses(light.node).filter((each) => current.has(each)).length;
+    const sourceCount = current.size - ownCount;
+
+    // A node of an earlier release has no history, so it is taken to have had every source.
+    const hasHistory = earlierPhoneCount !== undefined;
+    const former = new Set([...formerSources, ...(hasHistory ? [] : removed)]);
+    const formerCount = [...former].filter((address) => !current.has(address)).length;
+    const retiredPhoneCount = Math.max(0, (earlierPhoneCount ?? 0) - RETURNING_PHONE_COUNT);
+    const hasReceivedTime = hasHistory
+      ? canReceiveTime(index, light)
+      : capacity >= MIN_TIME_SHARING_REPLAY_LIST_SIZE;
+    const { timePublisherCount } = index;
+    return {
+      capacity,
+      requiredCount:
+        sourceCount +
+        Math.min(phoneCount, RETURNING_PHONE_COUNT + 1) +
+        (hasZoneRecall ? timePublisherCount : 0),
+      usedCount:
+        sourceCount +
+        formerCount +
+        (phoneCount - retiredPhoneCount) +
+        (hasZoneRecall || hasReceivedTime ? timePublisherCount : 0),
+    };
+  };
+}
+
+/** By node ID. */
+export function listReplayListProblems(index: ZoneIndex): Map<string, ReplayListProblem> {
+  const countUsage = createUsageCounter(index);
+  const problems = new Map<string, ReplayListProblem>();
+  for (const light of listReceivingLights(index.data)) {
+    const { capacity, requiredCount, usedCount } = countUsage(light);
+    if (light.node.needsRenewal) {
+      problems.set(light.nodeId, { state: 'renewalPending', canRenew: true });
+    } else if (usedCount >= capacity && !getFirmwareProfile(light.node).acceptsEverySource) {
+      const state = usedCount > capacity ? 'overfull' : 'full';
+      const canRenew = state === 'full' ? requiredCount < capacity : requiredCount <= capacity;
+      problems.set(light.nodeId, { state, canRenew });
+    }
+  }
+  return problems;
+}
+
+/** The lights that receive one of `devices`, each with its free entries once those have new addresses. */
+function listListeners(
+  index: ZoneIndex,
+  devices: readonly Device[],
+): { light: Device; freeCount: number }[] {
+  const findSources = createSourceFinder(index);
+  const countUsage = createUsageCounter(index);
+  const addresses = devices.flatMap(({ node }) => listElementAddresses(node));
+  const nodeIds = new Set(devices.map(({ nodeId }) => nodeId));
+  return listReceivingLights(index.data).flatMap((light) => {
+    const { current } = findSources(light);
+    const addedCount = addresses.filter((address) => current.has(address)).length;
+    if (addedCount === 0 || nodeIds.has(light.nodeId)) return [];
+    if (getFirmwareProfile(light.node).acceptsEverySource) return [];
+    const { capacity, usedCount } = countUsage(light);
+    return { light, freeCount: capacity - usedCount - addedCount };
+  });
+}
+
+/** The lights that would have no entry for the successor of `device`. */
+export function listLightsOverfilledByReplacing(index: ZoneIndex, device: Device): Device[] {
+  return listListeners(index, [device])
+    .filter(({ freeCount }) => freeCount < 0)
+    .map(({ light }) => light);
+}
+
+/** A renewed light has a new address, so this adds every light whose list those addresses would fill. */
+export function completeRenewal(index: ZoneIndex, lights: Device[]): Device[] {
+  const filledLights = listListeners(index, lights)
+    .filter(({ freeCount }) => freeCount <= 0)
+    .map(({ light }) => light);
+  return filledLights.length === 0 ? lights : completeRenewal(index, [...lights, ...filledLights]);
+}
