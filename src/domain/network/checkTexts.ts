@@ -35,13 +35,13 @@ export function describeNetworkAction(data: ZoneData, action: NetworkAction): st
     case 'checkPower':
       return 'Check that it has power. If it has, it’s out of range of the others.';
     case 'addDevice':
-      return 'Add a mains-powered device between it and the others, to pass its messages on.';
+      return 'Add a mains-powered device between it and the others.';
     case 'makeRelay': {
       const group = findPrimaryGroup(data, action.relay);
       return `${action.relay.name}${group ? ` in ${group.name}` : ''} reaches it and can relay.`;
     }
     case 'checkAgain':
-      return `${action.relay.name} has been made a relay since. Check again to see the effect.`;
+      return `${action.relay.name} is now set to relay. Once that is saved, check again.`;
   }
 }
 

@@ -38,7 +38,7 @@ function ResultCard({ result }: { result: NetworkCheckResult }): ReactElement {
         counts={[
           { label: 'Reliable', count: reliable, tone: 'success' },
           { label: 'Weak', count: weak, tone: 'warning' },
-          { label: 'No answer', count: silent, tone: 'danger' },
+          { label: 'Silent', count: silent, tone: 'danger' },
         ]}
       />
     </SummaryCard>

@@ -118,7 +118,7 @@ describe('Network check', () => {
     await user.advanceTime(1000);
 
     expect(neighbour.isRelayEnabled).toBe(true);
-    expect(screen.getByText(/has been made a relay since/)).toBeOnTheScreen();
+    expect(screen.getByText(/is now set to relay/)).toBeOnTheScreen();
   });
 });
 
