@@ -94,3 +94,37 @@ test("lights that two phones added to one template's group run its timer after t
   expect([groups.size, scenes.size, timers.size]).toEqual([1, 1, 1]);
   await site.clock.waitUntil(() => lights.every((light) => light.getLight().level === 35), DAY_MS);
 });
+
+describe('a switch that a co-worker moved to the Lobby', () => {
+  const EDITS = {
+    'moved it to the Hall earlier': ({ groups }, deviceId) =>
+      groups.changeMembers(groups.create('Hall', null), { addedIds: [deviceId], removedIds: [] }),
+    'took it out of the Kitchen': ({ groups }, deviceId, groupId) =>
+      groups.changeMembers(groupId, { addedIds: [], removedIds: [deviceId] }),
+    'deleted the Kitchen': ({ groups }, _deviceId, groupId) => groups.delete(groupId),
+  };
+
+  test.each(Object.keys(EDITS))('switches the Lobby, although this phone %s', async (editName) => {
+    const { site, phone, wallSwitch, groupId } = await createKitchen();
+    const lobbyLight = site.mesh.addNode('fixture');
+    const lobbyId = await site.commissionGroup(phone, 'Lobby', [lobbyLight]);
+    const deviceId = [...phone.session.data.bindings.values()][0].switchDeviceId;
+    const coworker = site.createPhone();
+    await importAndOpenZone(site, coworker, await exportZoneFile(site, phone));
+    EDITS[editName](phone.session, deviceId, groupId);
+    await site.waitForSync(phone);
+    coworker.session.groups.changeMembers(lobbyId, { addedIds: [deviceId], removedIds: [] });
+    await site.waitForSync(coworker);
+    const file = await exportZoneFile(site, coworker);
+    await site.disconnectPhone(coworker);
+
+    await importAndOpenZone(site, phone, file);
+    await site.waitForSync(phone);
+    await site.disconnectPhone(phone);
+    expect(lobbyLight.getLight().level).toBe(0);
+    wallSwitch.pressButton(1);
+    await site.clock.advanceTime(10_000);
+
+    expect(lobbyLight.getLight().level).toBeGreaterThan(0);
+  });
+});

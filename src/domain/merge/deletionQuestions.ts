@@ -11,7 +11,8 @@ import {
   type Reference,
 } from '../records/collections';
 import { deleteRecord } from '../records/references';
-import type { StampedRecord } from '../records/stampedZone';
+import type { SwitchBinding } from '../records/schemas';
+import { joinDevice, type StampedRecord, type StampedZone } from '../records/stampedZone';
 import { getField, getFieldStamp } from '../records/stamps';
 import type { ZoneChange } from '../records/zoneData';
 import { DeletedRecords } from './DeletedRecords';
@@ -53,7 +54,14 @@ export function listDeletionQuestions(states: MergeStates): DeletionQuestions {
       const edits = records
         .listEditStamps(reference)
         .filter((stamp) => isUnseenEdit(states, liveSide, stamp));
-      const isConflict = edits.length > 0 && !getField(live.record, 'isDefault');
+      const followsSwitch =
+        reference.collection === 'bindings' &&
+        hasMovedWithSwitch(
+          states.merged,
+          live.record as SwitchBinding,
+          deleted.record as SwitchBinding,
+        );
+      const isConflict = edits.length > 0 && (followsSwitch || !getField(live.record, 'isDefault'));
       const keeping: MergeOption = {
         source: liveSide,
         record: live.record,
@@ -61,7 +69,9 @@ export function listDeletionQuestions(states: MergeStates): DeletionQuestions {
         listChanges: (zone, random) =>
           new DeletedRecords(states[liveSide], zone.state)
             .listRestoringChanges(reference, isConflict ? 'merged' : 'source')
-            .flatMap((change) => fitRestoredRecord(zone, change, reference, random)),
+            .flatMap((change) =>
+              fitRestoredRecord(zone, change, isConflict ? null : reference.id, random),
+            ),
       };
       const deleting: MergeOption = {
         source: deletedSide,
@@ -73,14 +83,14 @@ export function listDeletionQuestions(states: MergeStates): DeletionQuestions {
             : deleteRecord(data, reference.collection, reference.id),
       };
       const mergedSource = staysDeleted ? deletedSide : liveSide;
-      const isEditLater = isConflict && (keeping.timeMs ?? 0) > (deleting.timeMs ?? 0);
+      const isEditLater = (keeping.timeMs ?? 0) > (deleting.timeMs ?? 0);
       const question: MergeQuestion = {
         ...summarizeRecord(states[liveSide], reference.collection, live.record),
         key: `${reference.collection}/${reference.id}`,
         field: 'isDeleted',
         options: liveSide === 'local' ? [keeping, deleting] : [deleting, keeping],
         mergedSource,
-        defaultSource: isEditLater ? liveSide : mergedSource,
+        defaultSource: isConflict && (isEditLater || followsSwitch) ? liveSide : mergedSource,
       };
       if (isConflict) {
         questions.conflicts.push(question);
@@ -94,6 +104,16 @@ export function listDeletionQuestions(states: MergeStates): DeletionQuestions {
     }
   }
   return questions;
+}
+
+/** Whether one phone has moved the switch, with this binding, to the group that it has after the merge. */
+function hasMovedWithSwitch(
+  merged: StampedZone,
+  live: SwitchBinding,
+  deleted: SwitchBinding,
+): boolean {
+  const groupIds = joinDevice(merged, live.switchDeviceId)?.device.groupIds ?? [];
+  return live.targetId !== deleted.targetId && groupIds.includes(live.targetId);
 }
 
 /** The restorable records that are live on `liveSide` and deleted on the other. */
@@ -111,11 +131,14 @@ function listDeletions(
   );
 }
 
-/** What has been created since the deletion keeps its name and its scene number. */
+/**
+ * What has been created since the deletion keeps its name and its scene number. `requestedId` is the
+ * record that the user has chosen from a backup.
+ */
 function fitRestoredRecord(
   { data, installationId }: ScratchZone,
   change: ZoneChange,
-  chosen: Reference,
+  requestedId: string | null,
   random: RandomSource,
 ): ZoneChange[] {
   if (change.type !== 'put') return [change];
@@ -146,7 +169,7 @@ function fitRestoredRecord(
     case 'bindings': {
       // `updateRoomDefaults` may delete a default binding, but not one that the user has asked for.
       const { isDefault, ...record } = change.record;
-      return [record.id === chosen.id ? { ...change, record } : change];
+      return [record.id === requestedId ? { ...change, record } : change];
     }
     default:
       return [change];
