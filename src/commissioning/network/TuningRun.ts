@@ -35,7 +35,7 @@ import type { TrafficMonitor } from './TrafficMonitor';
 const POLL_INTERVAL_MS = 250;
 const RELAY_FEATURE = { kind: 'feature', feature: 'relay' } as const;
 
-export type TuningStage = 'measuring' | 'saving' | 'verifying';
+export type TuningStage = 'postponed' | 'measuring' | 'saving' | 'verifying';
 
 export interface TuningHost {
   signal: AbortSignal;
@@ -78,7 +78,10 @@ export class TuningRun {
 
       const nonRelayAddresses = new Set(target.nonRelayAddresses);
       const widened = enableRelays(
-        { ...current, defaultTtl: target.defaultTtl },
+        {
+          ...current,
+          defaultTtl: target.defaultTtl,
+        },
         (address) => !nonRelayAddresses.has(address),
       );
       if (!compareStructural(widened, current)) {
@@ -137,6 +140,7 @@ export class TuningRun {
   /** Stores nothing that was measured on crowded air. */
   private async measureRound(probes: Probe[]): Promise<void> {
     const { traffic, failedNodeIds, onStage } = this.host;
+    if (traffic.isCrowded) onStage('postponed');
     await this.waitWhile(() => traffic.isCrowded);
     onStage('measuring');
     const waitForQuiet = (): Promise<void> => this.waitWhile(() => traffic.hasRecentReply);

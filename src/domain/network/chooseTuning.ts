@@ -1,4 +1,5 @@
 // Derives the relays and TTLs from a complete survey. What is not measured keeps relaying, with the default TTL.
+import { groupBy } from '../../runtime/groupBy';
 import { mapInSteps, type Steps } from '../../runtime/steps';
 import { isLight } from '../devices/capabilities';
 import type { ZoneIndex } from '../planning/zoneIndex';
@@ -19,6 +20,12 @@ const MAX_TTL = 127;
 const MIN_RELAYED_TTL = 2;
 /** Allows for a detour around a relay that has failed. */
 const PATH_MARGIN_FACTOR = 1.5;
+/** With fewer nodes per hop, a zone is a line or an aisle. It has few detours, and air to spare. */
+const MIN_NODES_PER_LAYER = 16;
+/** This few relays lose too many of the messages that must pass them. */
+const MAX_BOTTLENECK_RELAY_COUNT = 4;
+/** The first and last layers of any zone are narrow, so a bottleneck has this share of the relays on each side. */
+const MIN_SIDE_SHARE = 0.15;
 /** After this many cut-offs of one node, the measurements are not trusted and every node relays. */
 const MAX_CUT_OFF_COUNT = 2;
 
@@ -27,7 +34,9 @@ function listLinkedRelays(node: RadioNode): RadioNode[] {
   return listNeighbours(node, LinkQuality.poor).filter(({ isRelay }) => isRelay);
 }
 
-function chooseNonRelays({ nodes, clusters }: RadioGraph, mainRelays: Set<RadioNode>): RadioNode[] {
+function chooseNonRelays({ nodes, clusters }: RadioGraph, layers: RadioNode[][]): RadioNode[] {
+  const mainRelays = new Set(layers.flat());
+  const bottlenecks = new Set(listBottleneckRelays(layers).map(({ cluster }) => cluster));
   const isAttached = (node: RadioNode): boolean =>
     listLinkedRelays(node).some((relay) => mainRelays.has(relay));
   // Any node may be the only link to a cluster that is not attached.
@@ -35,18 +44,36 @@ function chooseNonRelays({ nodes, clusters }: RadioGraph, mainRelays: Set<RadioN
     clusters.some((cluster) => !cluster.some(isAttached)) ||
     nodes.some(({ cutOffCount }) => cutOffCount >= MAX_CUT_OFF_COUNT);
   if (needsAllRelays) return [];
+  const isNarrow = nodes.length < layers.length * MIN_NODES_PER_LAYER;
   return clusters
+    .filter((cluster) => !bottlenecks.has(cluster))
     .filter((cluster) => cluster.every((node) => isAttached(node) && node.cutOffCount === 0))
-    .flat()
+    .flatMap((cluster) => (isNarrow ? cluster.filter((_, index) => index % 3 === 0) : cluster))
     .filter(({ canRelay, isRelay }) => canRelay && !isRelay);
 }
 
-/** Estimates the longest path between two relays by two searches, the second from the end of the first. */
-function chooseDefaultTtl([firstRelay]: Set<RadioNode>): number {
-  if (!firstRelay) return UNTUNED_DEFAULT_TTL;
+/** The relays by their hops from one end of the zone, which is the relay farthest from the first. */
+function listLayers([firstRelay]: Set<RadioNode>): RadioNode[][] {
+  if (!firstRelay) return [];
   const farthestRelay = [...countHops(firstRelay, listLinkedRelays).keys()].at(-1) ?? firstRelay;
-  const relayCount = 1 + Math.max(...countHops(farthestRelay, listLinkedRelays).values());
-  return DEFAULT_TTLS.find((ttl) => ttl >= addPathMargin(relayCount + 1)) ?? MAX_TTL;
+  const hopCounts = countHops(farthestRelay, listLinkedRelays);
+  return [...groupBy(hopCounts.keys(), (relay) => hopCounts.get(relay)).values()];
+}
+
+/** A message from one end of the zone to the other must pass each layer. */
+function listBottleneckRelays(layers: RadioNode[][]): RadioNode[] {
+  const minSideCount = layers.flat().length * MIN_SIDE_SHARE;
+  const hasSides = (index: number): boolean =>
+    [layers.slice(0, index), layers.slice(index + 1)].every(
+      (side) => side.flat().length >= minSideCount,
+    );
+  return layers
+    .filter(({ length }, index) => length <= MAX_BOTTLENECK_RELAY_COUNT && hasSides(index))
+    .flat();
+}
+
+function chooseDefaultTtl(layers: RadioNode[][]): number {
+  return DEFAULT_TTLS.find((ttl) => ttl >= addPathMargin(layers.length)) ?? MAX_TTL;
 }
 
 /** The TTL for a path through `relayCount` relays. */
@@ -118,9 +145,10 @@ export function* chooseTuning(index: ZoneIndex, graph: RadioGraph): Steps<Tuning
   const current = getTuning(index.data);
   const relays = graph.nodes.filter(({ isRelay }) => isRelay);
   const [mainRelays = new Set<RadioNode>()] = listComponents(relays, listLinkedRelays);
-  const defaultTtl = Math.max(current.defaultTtl, chooseDefaultTtl(mainRelays));
+  const layers = listLayers(mainRelays);
+  const defaultTtl = Math.max(current.defaultTtl, chooseDefaultTtl(layers));
   yield;
-  const nonRelayAddresses = sortAddresses(chooseNonRelays(graph, mainRelays));
+  const nonRelayAddresses = sortAddresses(chooseNonRelays(graph, layers));
   const verifiedAddresses = new Set(current.nonRelayAddresses);
   for (const address of current.unverifiedAddresses) verifiedAddresses.delete(address);
   return {

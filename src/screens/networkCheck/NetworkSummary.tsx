@@ -16,6 +16,7 @@ import { useNowMs } from '../common/useNowMs';
 import { getErrorMessage } from '../errors/errorMessages';
 
 const TUNING_MESSAGES: Record<TuningStage, string> = {
+  postponed: 'Waiting until fewer sensors report motion, such as after working hours.',
   measuring: 'Measuring which devices hear each other.',
   saving: 'Saving the chosen relays to the devices.',
   verifying: 'Making sure that every device still answers.',

@@ -48,8 +48,7 @@ export class LinkTable {
       const signalDbm =
         getPathSignalDbm(this.floor, position, other) +
         this.linkRandom.getNormal() * LINK_SPREAD_DB;
-      this.setSignal(index, otherIndex, signalDbm);
-      this.setSignal(otherIndex, index, signalDbm);
+      this.setMeanSignalDbm(index, otherIndex, signalDbm);
     });
     this.positions.push(position);
     return index;
@@ -61,6 +60,11 @@ export class LinkTable {
 
   getMeanSignalDbm(senderIndex: number, receiverIndex: number): number {
     return 10 * Math.log10(this.meanPowersMw[senderIndex]![receiverIndex]!);
+  }
+
+  setMeanSignalDbm(firstIndex: number, secondIndex: number, signalDbm: number): void {
+    this.setSignal(firstIndex, secondIndex, signalDbm);
+    this.setSignal(secondIndex, firstIndex, signalDbm);
   }
 
   /** The power of one packet at the receiver. */

@@ -57,6 +57,12 @@ export class SimulatedAir {
     return links.getMeanSignalDbm(this.getStation(first).index, this.getStation(second).index);
   }
 
+  /** Changes one link, as a new obstacle would. */
+  setSignalDbm(first: SimulatedNode, second: SimulatedNode, signalDbm: number): void {
+    const { links } = this.bearer;
+    links.setMeanSignalDbm(this.getStation(first).index, this.getStation(second).index, signalDbm);
+  }
+
   /** The strongest node in range of a Low Power node that has the Friend feature enabled. */
   findFriend(node: SimulatedNode): SimulatedNode | undefined {
     return this.radio.mesh

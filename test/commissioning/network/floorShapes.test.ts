@@ -1,0 +1,87 @@
+// Tuning on floors where a wrong choice cuts devices off.
+import { planLine, planLShapedFloor } from '../../support/floorPlans';
+import {
+  createTunedFloor,
+  type FloorSnapshot,
+  isConnectedWithout,
+  listRelays,
+  listSilentNodes,
+  openFloor,
+  waitForTuning,
+} from '../../support/tunedFloor';
+
+describe('a line of 60 devices in rooms of 60 m', () => {
+  let snapshot: FloorSnapshot;
+
+  beforeAll(async () => {
+    snapshot = await createTunedFloor(planLine({ roomSize: 20 }));
+  });
+
+  it('has fewer relays, and every device answers', async () => {
+    const floor = openFloor(snapshot);
+    await waitForTuning(floor);
+
+    expect(listRelays(floor).length).toBeLessThan(60);
+    expect(await listSilentNodes(floor)).toEqual([]);
+  });
+
+  it('answers nearly every first try', async () => {
+    const { site, phone } = openFloor(snapshot);
+    await waitForTuning({ site, phone });
+
+    await site.clock.resolvePromise(phone.session.network.startCheck());
+
+    const { rows } = phone.session.network.result;
+    expect(rows.filter(({ answerCount, tryCount }) => answerCount < tryCount).length).toBeLessThan(
+      3,
+    );
+  });
+
+  it('stays connected without any one relay', () => {
+    const floor = openFloor(snapshot);
+
+    expect(listRelays(floor).filter((relay) => !isConnectedWithout(floor, [relay]))).toEqual([]);
+  });
+
+  it('lights a whole room from the sensor at its end', async () => {
+    const { site, phone, rooms } = openFloor(snapshot);
+    const { nodes } = rooms[1];
+    phone.app.closeZone();
+    await site.clock.advanceTime(3_600_000);
+    expect(nodes.filter((node) => node.getLight().level > 0)).toEqual([]);
+
+    nodes[0].triggerMotion();
+    await site.clock.advanceTime(3000);
+
+    expect(nodes.filter((node) => node.getLight().level > 0)).toHaveLength(20);
+  });
+});
+
+test('a line of more than 12 hops gets a higher TTL, with which every device answers', async () => {
+  const floor = openFloor(await createTunedFloor(planLine({ spacingM: 7 })));
+  await waitForTuning(floor);
+
+  expect(floor.site.mesh.nodes.every(({ defaultTtl }) => defaultTtl > 12)).toBe(true);
+  expect(await listSilentNodes(floor)).toEqual([]);
+});
+
+test('an L-shaped floor keeps the luminaire that links its wings as a relay', async () => {
+  const floor = openFloor(await createTunedFloor(planLShapedFloor({ wingRoomCount: 3 })));
+  await waitForTuning(floor);
+  const [stairs] = floor.site.mesh.getRoom('Stairs').nodes;
+
+  expect(listRelays(floor)).toContain(stairs);
+  expect(listRelays(floor).length).toBeLessThan(61);
+  expect(await listSilentNodes(floor)).toEqual([]);
+});
+
+test('a thin link is found between two rooms that have other relays', async () => {
+  const plan = planLShapedFloor({ wingRoomCount: 3 });
+  const [stairs] = plan.rooms.splice(3, 1);
+  plan.rooms[2].positions.splice(5, 0, ...stairs.positions);
+  const floor = openFloor(await createTunedFloor(plan));
+  await waitForTuning(floor);
+
+  expect(listRelays(floor).length).toBeLessThan(61);
+  expect(await listSilentNodes(floor)).toEqual([]);
+});
