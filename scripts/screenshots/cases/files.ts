@@ -165,7 +165,7 @@ defineCases('import', {
   'removed-binding-target': {
     path: '',
     act: async (app) => {
-      await previewMerge(app, { fileEdits: [deleteEveningScene], localEdits: [bindEveningScene] });
+      await previewMerge(app, { fileEdits: [bindEveningScene], localEdits: [deleteEveningScene] });
       await app.press('Merge into zone', 'Import anyway', 'Done');
       await openBoardroomSwitch(app);
     },
