@@ -125,6 +125,16 @@ test('a renewal resets no further light after one has failed to be added', async
   expect(room.nodes.filter((node) => !node.isProvisioned)).toHaveLength(1);
 });
 
+test('a stopped renewal finishes the light in progress, and resets no other', async () => {
+  const room = await createRoom();
+  await room.replaceLights(2);
+  await room.startReplacing(2);
+  await room.site.clock.waitUntil(() => room.nodes.some((node) => !node.isProvisioned));
+  room.phone.session.replayLists.stopRenewal();
+  await room.finishWork();
+  expect(room.listStates().filter((state) => state === undefined)).toHaveLength(1);
+});
+
 test('sensors that have moved to another group keep their entries', async () => {
   const room = await createRoom();
   const { devices, groups } = room.phone.session;
@@ -132,6 +142,16 @@ test('sensors that have moved to another group keep their entries', async () => 
   devices.move(movedIds, groups.create('Other'));
   await room.site.addDevices(room.phone, room.site.mesh.addNodes('ceilingSensor', 3), room.groupId);
   expect(room.listStates().slice(0, 3)).toEqual(Array(3).fill('overfull'));
+});
+
+test('the buttons of a replaced switch keep their entries', async () => {
+  const { site, phone, deviceIds } = await createCommissionedGroup(['fixture', 'wallSwitch']);
+  const { addQueue, data } = phone.session;
+  const { uuid } = site.mesh.addNode('wallSwitch');
+  addQueue.add([{ uuid, typeHint: null }], { groupId: null, replacedDeviceId: deviceIds[1] });
+  await site.clock.waitUntil(() => !addQueue.isRunning);
+  expect(data.bindings.size).toBeGreaterThan(0);
+  expect(data.nodes.get(deviceIds[0]).formerSources).toHaveLength(data.bindings.size);
 });
 
 test('the removed sensors of a zone without a history count', async () => {

@@ -19,9 +19,10 @@ import { resetNode } from '../maintenance/resetNode';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { ZoneContext } from '../zoneContext';
 
-export interface RenewalProgress {
+interface RenewalProgress {
   doneCount: number;
   totalCount: number;
+  isStopping: boolean;
 }
 
 /**
@@ -36,7 +37,6 @@ export class ReplayLists {
   /** The replacements that `renewAfterReplacing` has seen, by node ID. */
   private readonly successorIds = new Set<string>();
   private readonly unsubscribe: Unsubscribe;
-  private abortController = new AbortController();
 
   constructor(
     private readonly context: ZoneContext,
@@ -88,18 +88,18 @@ export class ReplayLists {
   async renew(devices: readonly Device[]): Promise<void> {
     const lights = this.listRenewal(devices);
     if (this.progress !== null || lights.length === 0) return;
-    this.abortController = new AbortController();
-    const { signal } = this.abortController;
     // Their sensors fall silent first, or the old addresses would fill the emptied lists again.
     this.context.document.commit(
       lights.map(({ nodeId }) => updateNode(nodeId, { needsRenewal: true })),
     );
     try {
-      this.setProgress({ doneCount: 0, totalCount: lights.length });
+      const progress = { doneCount: 0, totalCount: lights.length, isStopping: false };
+      this.setProgress(progress);
       await this.sync.waitForDevices(lights.map(({ id }) => id));
       for (const [doneCount, light] of lights.entries()) {
-        this.setProgress({ doneCount, totalCount: lights.length });
-        if (signal.aborted || !(await this.renewLight(light))) return;
+        if (this.progressBox.get()?.isStopping) return;
+        this.setProgress({ ...progress, doneCount });
+        if (!(await this.renewLight(light))) return;
       }
     } finally {
       this.setProgress(null);
@@ -108,7 +108,7 @@ export class ReplayLists {
 
   /** The light in progress is finished. */
   stopRenewal(): void {
-    this.abortController.abort();
+    if (this.progress) this.setProgress({ ...this.progress, isStopping: true });
   }
 
   canInheritAddress(device: Device): boolean {

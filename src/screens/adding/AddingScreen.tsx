@@ -65,6 +65,7 @@ const AddingList = observer(function AddingList({
     const openDiscover = (): void => router.replace(getPath('discover'));
     return (
       <Screen bottomActions={<Button label="Add devices" onPress={openDiscover} />}>
+        <ReplayListNotice devices={replayLists.lights} navigation="replace" />
         <EmptyState
           drawing="devices"
           title="Nothing is being added"
@@ -88,7 +89,10 @@ const AddingList = observer(function AddingList({
   const renderActions = (): ReactElement => {
     if (isRenewing && counts.needsCode === 0) {
       const stop = (): void => replayLists.stopRenewal();
-      return <Button label="Stop after this light" variant="secondary" onPress={stop} />;
+      const isBusy = replayLists.progress?.isStopping;
+      return (
+        <Button label="Stop after this light" variant="secondary" isBusy={isBusy} onPress={stop} />
+      );
     }
     if (hasReplaced) return <Button label="Done" onPress={openDevices} />;
     return <AddingActions onOpenCode={onOpenCode} />;

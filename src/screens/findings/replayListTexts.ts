@@ -6,7 +6,8 @@ const CAUSE =
 
 export const IGNORES_PHONE_TEXT = {
   title: 'Ignores this phone',
-  message: `${CAUSE} With a full memory, it obeys only the phones that it already knows. Clear its memory from one of those, or reset it by hand and add it again.`,
+  message:
+    'If it has power, its memory of sensors, buttons and phones is full, and it obeys only the phones that it already knows. Clear its memory from one of those, or reset it by hand and add it again.',
 };
 
 /** The wording fits one light and a group of them. */

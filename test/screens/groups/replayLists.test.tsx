@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { getZonePath } from '../../../src/screens/common/useZonePath';
 import { createCommissionedGroup } from '../../support/commissionedGroup';
+import { exportZoneFile, importAndOpenZone } from '../../support/fileTransfer';
 import { renderApp } from '../../support/renderApp';
 
 it('clears the memory of a group whose lists are full of removed sensors', async () => {
@@ -22,4 +23,24 @@ it('clears the memory of a group whose lists are full of removed sensors', async
 
   expect(screen.queryByText('Memory is full')).toBeNull();
   expect(nodes.filter(({ address }) => addresses.includes(address))).toEqual([]);
+});
+
+it('lets a phone that a light ignores take the earlier phone’s place', async () => {
+  const { site, phone, groupId } = await createCommissionedGroup(['oneElementFixture'], {
+    nodeOptions: { replayListSize: 1 },
+  });
+  const { zoneId } = phone.session;
+  const file = await exportZoneFile(site, phone);
+  await site.disconnectPhone(phone);
+  const reinstalled = site.createPhone();
+  await importAndOpenZone(site, reinstalled, file);
+  await site.clock.advanceTime(30_000);
+  const user = await renderApp(site, reinstalled, getZonePath(zoneId, 'groups', groupId));
+
+  await user.press('Take the earlier phone’s place');
+  await user.press('Take its place');
+  await user.advanceTime(3000);
+
+  expect(screen.queryByText('Ignores this phone')).toBeNull();
+  expect(reinstalled.session.live.getGroup(groupId).level).not.toBeNull();
 });
