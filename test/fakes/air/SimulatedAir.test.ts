@@ -1,6 +1,6 @@
 import type { AccessMessage } from '../../../src/mesh/messages';
 import { ModelId } from '../../../src/mesh/models';
-import { planLine, planLShapedFloor } from '../../support/floorPlans';
+import { planCorridor, planLine, planLShapedFloor } from '../../support/floorPlans';
 import { createCommissionedFloor, createTestFloor } from '../../support/testFloor';
 import { findDevice } from '../../support/testSite';
 import { heartbeatServer } from '../mesh/models/heartbeat';
@@ -195,4 +195,16 @@ describe('a phone on the floor', () => {
     await site.clock.advanceTime(10_000);
     expect(phone.session.connectionState).not.toBe('connected');
   });
+});
+
+test('motion at one end of a 60 m corridor lights the other end, with the phone away', async () => {
+  const { site, phone } = await createCommissionedFloor(planCorridor());
+  await site.disconnectPhone(phone);
+  const { nodes } = site.mesh;
+  expect(nodes.at(-1)!.getLight().level).toBe(0);
+
+  nodes[0]!.triggerMotion();
+  await site.clock.advanceTime(5000);
+
+  expect(nodes.at(-1)!.getLight().level).toBeGreaterThan(0);
 });
