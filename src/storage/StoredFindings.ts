@@ -25,6 +25,8 @@ const findingsSchema = z.object({
   fault: defineFinding({ faultCodes: z.array(z.int()) }),
   /** Of a node. A Time Status with a time. */
   clockLost: defineFinding({}),
+  /** Of a node whose clock has been corrected. Its scheduler entries are written again. */
+  timersPending: defineFinding({}),
   /** A complete state read, or a key or binding that is written again. */
   ignoresCommands: defineFinding({}),
   /** A complete full check. */

@@ -60,6 +60,14 @@ export class TimerStore {
       .map(({ id }) => id);
   }
 
+  /** The lights whose clocks have been corrected, and whose timers may not run until they are restarted. */
+  get pendingLightCount(): number {
+    const { zoneClock, findings } = this.context;
+    return [...this.document.data.devices.values()].filter(
+      (device) => zoneClock.hasPendingTimers(device) && !findings.get(device.nodeId).noResponse,
+    ).length;
+  }
+
   /** The time zone of every timer and curve. It is the phone's until the zone has one. */
   get timeZone(): TimeZone {
     return this.context.zoneClock.timeZone;

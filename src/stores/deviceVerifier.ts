@@ -36,6 +36,7 @@ const FINDING_VERIFICATIONS: Record<Exclude<Finding['kind'], 'noResponse'>, Veri
   stuckOn: 'stuckOn',
   replayList: 'replayListFull',
   clockLost: 'waiting',
+  timersPending: 'waiting',
   lowBattery: 'lowBattery',
   noReceiver: 'incomplete',
   receiverProblem: 'notResponding',

@@ -90,6 +90,16 @@ defineCases('check-devices', {
     },
     expectedText: 'Doesn’t wake',
   },
+  'restarting-timers': {
+    path: 'check-devices',
+    arrange: (simulator) => {
+      const light = simulator.getNode('Kitchen Light 2');
+      light.addFault({ effect: 'ignore', opcode: 'SCHEDULER_ACTION_SET' });
+      light.state.time = null;
+    },
+    act: checkAllDevices,
+    expectedText: 'Restarting timers in 1 light',
+  },
   'stuck-on': {
     scenario: 'mixedBrands',
     path: 'check-devices',

@@ -47,13 +47,15 @@ export class Diagnostics {
     const responseFinding = this.findResponseFinding(device, stored);
     const isResponding = responseFinding?.kind !== 'noResponse';
 
+    const { zoneClock } = this.context;
     const findings: Finding[] = responseFinding ? [responseFinding] : [];
     if (stored.fault) findings.push({ kind: 'fault', faultCodes: stored.fault.faultCodes });
     // `stuckOn` compares with planned levels, which an outdated light does not hold.
     if (isResponding && stored.stuckOn && heldSteps.length === 0)
       findings.push({ kind: 'stuckOn' });
-    if (isResponding && this.context.zoneClock.hasLostClock(device))
-      findings.push({ kind: 'clockLost' });
+    if (isResponding && zoneClock.hasLostClock(device)) findings.push({ kind: 'clockLost' });
+    else if (isResponding && zoneClock.hasPendingTimers(device))
+      findings.push({ kind: 'timersPending' });
     const replayProblem = this.replayLists.getProblem(device);
     if (isResponding && replayProblem) findings.push({ kind: 'replayList', ...replayProblem });
     if (batteryPct !== null && isBatteryLow(batteryPct)) {

@@ -27,6 +27,8 @@ export type Finding =
   /** It has no time, so its timers and curve are not running. */
   | { kind: 'clockLost' }
   | ({ kind: 'replayList' } & ReplayListProblem)
+  /** Its clock was lost or wrong, and its entries are not written again yet. Some firmware needs that. */
+  | { kind: 'timersPending' }
   | { kind: 'lowBattery'; batteryPct: number }
   /** Of a kinetic switch: no node publishes for it, or the one that should has a problem. */
   | { kind: 'noReceiver' }
@@ -41,6 +43,11 @@ export type Finding =
       /** What `keepDeviceValues` would give the group; null when only `repair` is possible. */
       deviceSettings: Partial<SensorSettings> | null;
     };
+
+/** Whether the app is already resolving `finding`, so that the user only has to stay in range. */
+export function isInProgress({ kind }: Finding): boolean {
+  return kind === 'repairPending' || kind === 'timersPending';
+}
 
 /** A sleeping battery device is normal, and needs no attention by itself. */
 export function isProblem(finding: Finding): boolean {

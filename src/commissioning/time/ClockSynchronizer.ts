@@ -3,28 +3,23 @@ import { z } from 'zod';
 
 import { listOwnLights } from '../../domain/planning/lightProfiles';
 import type { Device, Group } from '../../domain/records/schemas';
-import { listNodeDevices } from '../../domain/records/selectors';
-import { hasMeshErrorCode } from '../../mesh/errors';
 import { type CancelTimer, yieldToEventLoop } from '../../runtime/clock';
 import { forEachConcurrently } from '../../runtime/concurrency';
 import type { Unsubscribe } from '../../runtime/Emitter';
-import { createDeviceLink } from '../clients/deviceLink';
-import { schedulerClient } from '../clients/schedulerClient';
 import type { LiveState } from '../live/LiveState';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { ZoneContext } from '../zoneContext';
 import { correctClocks } from './correctClocks';
+import { restartTimers } from './restartTimers';
 import { isScheduled } from './scheduledLights';
 import { setClocks } from './setClocks';
 import { createGroupRequester } from './timeRequests';
 
 /** Lets the first status refresh run first, and skips connections that end at once. */
 const START_DELAY_MS = 2000;
-const CONCURRENT_REARM_LIMIT = 8;
+const CONCURRENT_RESTART_LIMIT = 8;
 /** `correct` has few requests for each group, so it needs several groups to saturate the proxy. */
 const CONCURRENT_GROUP_LIMITS = { correct: 3, refresh: 1 };
-/** The nodes whose clocks have been corrected, and whose entries are not written again yet. */
-const UNARMED_KEY = 'unarmedNodeIds';
 
 type Round = keyof typeof CONCURRENT_GROUP_LIMITS;
 
@@ -58,15 +53,13 @@ export class ClockSynchronizer {
 
   /** Checks every group again. Does nothing while disconnected. */
   restart(): void {
-    const { transport, clock, logger } = this.context;
+    const { transport, clock } = this.context;
     this.stop();
     if (transport.getConnectionState() !== 'connected') return;
     this.abortController = new AbortController();
     const { signal } = this.abortController;
     this.cancelStart = clock.startTimer(START_DELAY_MS, () => {
-      this.runRounds(signal).catch((error: unknown) => {
-        if (!signal.aborted) logger.warn('Setting the clocks failed', { error: String(error) });
-      });
+      this.runRounds(signal).catch((error: unknown) => this.logFailure(error, signal));
     });
   }
 
@@ -84,13 +77,9 @@ export class ClockSynchronizer {
     const { context } = this;
     const silentIds = new Set<string>();
     await this.runRound('correct', signal, async (_, lights) => {
-      const silentLights = await correctClocks(context, lights, {
-        signal,
-        onWrongClocks: (wrongLights) => this.markUnarmed(wrongLights),
-      });
-      for (const { id } of silentLights) silentIds.add(id);
+      for (const { id } of await correctClocks(context, lights, signal)) silentIds.add(id);
     });
-    await this.rearmNodes(silentIds, signal);
+    await this.restartPendingTimers(signal);
     await this.runRound('refresh', signal, async ({ groupAddress }, members) => {
       if (this.isSuspended()) await when(() => !this.isSuspended(), { signal });
       const reference = await context.zoneClock.getReference();
@@ -128,48 +117,23 @@ export class ClockSynchronizer {
     );
   }
 
-  private listUnarmedNodeIds(): string[] {
-    return this.context.document.local.get(UNARMED_KEY, z.array(z.string())) ?? [];
-  }
-
-  private markUnarmed(lights: Device[]): void {
-    const nodeIds = new Set([...this.listUnarmedNodeIds(), ...lights.map(({ nodeId }) => nodeId)]);
-    this.context.document.local.set(UNARMED_KEY, [...nodeIds]);
-  }
-
-  /** A node that does not answer stays unarmed, for the next connection. */
-  private async rearmNodes(silentIds: ReadonlySet<string>, signal: AbortSignal): Promise<void> {
-    const { document } = this.context;
-    await forEachConcurrently(this.listUnarmedNodeIds(), CONCURRENT_REARM_LIMIT, async (nodeId) => {
-      // The outputs of a node share its clock, whichever group they are in.
-      const outputs = listNodeDevices(document.data, nodeId).filter((output) =>
-        isScheduled(this.context, output),
-      );
-      for (const output of outputs) {
-        if (signal.aborted || silentIds.has(output.id)) return;
-        if (!(await this.rearmLight(output, signal))) return;
-      }
-      const otherIds = this.listUnarmedNodeIds().filter((id) => id !== nodeId);
-      document.local.set(UNARMED_KEY, otherIds);
+  /** Until `signal` aborts, also for each node whose clock a check or a write restores later. */
+  private async restartPendingTimers(signal: AbortSignal): Promise<void> {
+    const { document, findings } = this.context;
+    const nodeIds = [...document.data.nodes.keys()].filter((id) => findings.get(id).timersPending);
+    const restartNode = (nodeId: string): Promise<void> =>
+      restartTimers(this.context, this.sync, nodeId, signal);
+    if (signal.aborted) return;
+    const unsubscribe = findings.onChange(({ id, kind }) => {
+      if (kind === 'timersPending' && findings.get(id).timersPending)
+        restartNode(id).catch((error: unknown) => this.logFailure(error, signal));
     });
+    signal.addEventListener('abort', unsubscribe);
+    await forEachConcurrently(nodeIds, CONCURRENT_RESTART_LIMIT, restartNode);
   }
 
-  /**
-   * Some firmware arms an entry only when it is written, so each is written again, another phone's too.
-   * Resolves to false on a timeout.
-   */
-  private async rearmLight(device: Device, signal: AbortSignal): Promise<boolean> {
-    const link = createDeviceLink(this.context, device, { signal });
-    const resumeSync = await this.sync.pauseDevices([device.id]);
-    try {
-      for (const entry of await schedulerClient.getEntries(link))
-        await schedulerClient.setEntry(link, entry);
-      return true;
-    } catch (error) {
-      if (!hasMeshErrorCode(error, 'timeout')) throw error;
-      return false;
-    } finally {
-      resumeSync();
-    }
+  private logFailure(error: unknown, signal: AbortSignal): void {
+    if (!signal.aborted)
+      this.context.logger.warn('Setting the clocks failed', { error: String(error) });
   }
 }

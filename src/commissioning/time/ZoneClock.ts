@@ -1,5 +1,6 @@
 import { observable, runInAction } from 'mobx';
 
+import { isLight } from '../../domain/devices/capabilities';
 import { findTimeZone, type TimeZone, UTC } from '../../domain/programs/timeZone';
 import type { Device } from '../../domain/records/schemas';
 import type { MeshTime } from '../../mesh/tables/sceneAndTime';
@@ -91,6 +92,10 @@ export class ZoneClock {
     return clockLost !== undefined && isScheduled(this.context, device);
   }
 
+  hasPendingTimers(device: Device): boolean {
+    return this.context.findings.get(device.nodeId).timersPending !== undefined && isLight(device);
+  }
+
   /** Reads a few lights first, once per connection. Null while the zone has no time zone. */
   async getReference(): Promise<TimeReference | null> {
     this.sampling ??= this.readSample().catch((error: unknown) => {
@@ -121,8 +126,10 @@ export class ZoneClock {
 
   recordSet(nodeId: string): void {
     const { findings } = this.context;
+    if (!findings.get(nodeId).clockLost) return;
     runInAction(() => {
-      if (findings.get(nodeId).clockLost) this.restoredIds.add(nodeId);
+      this.restoredIds.add(nodeId);
+      findings.record(nodeId, 'timersPending', {});
       findings.clear(nodeId, 'clockLost');
     });
   }

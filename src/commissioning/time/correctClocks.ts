@@ -12,12 +12,6 @@ const SAMPLE_SIZE = 2;
 /** Up to this many devices, a read and a write of every clock take under half a minute. */
 const MAX_FULLY_READ_DEVICE_COUNT = 200;
 
-interface CorrectionOptions {
-  signal: AbortSignal;
-  /** Called before the clocks are set, so that a crash does not lose which they were. */
-  onWrongClocks(lights: Device[]): void;
-}
-
 export function canReadEveryClock({ devices }: ZoneData): boolean {
   return devices.size <= MAX_FULLY_READ_DEVICE_COUNT;
 }
@@ -29,9 +23,9 @@ export function canReadEveryClock({ devices }: ZoneData): boolean {
 export async function correctClocks(
   context: ZoneContext,
   lights: Device[],
-  { signal, onWrongClocks }: CorrectionOptions,
+  signal: AbortSignal,
 ): Promise<Device[]> {
-  const { document, zoneClock } = context;
+  const { document, findings, zoneClock } = context;
   const request = createUnicastRequester(context, signal);
   const silentLights: Device[] = [];
   const listWrongLights = async (lightsToRead: Device[]): Promise<Device[]> => {
@@ -56,7 +50,8 @@ export async function correctClocks(
 
   const reference = await zoneClock.getReference();
   if (!reference || wrongLights.length === 0) return silentLights;
-  onWrongClocks(wrongLights);
+  // Before the clocks are set, so that a crash does not lose which they were.
+  for (const { nodeId } of wrongLights) findings.record(nodeId, 'timersPending', {});
   const confirmedLights = await setTime(context, reference, wrongLights, request);
   return [...silentLights, ...wrongLights.filter((light) => !confirmedLights.includes(light))];
 }

@@ -8,6 +8,7 @@ import { MeshError } from '../../mesh/errors';
 import { createDeviceLink, type DeviceLink } from '../clients/deviceLink';
 import { recordObservation } from '../clients/observedProfile';
 import type { ZoneContext } from '../zoneContext';
+import { isScheduled } from './scheduledLights';
 import {
   createLinkRequester,
   createTimeGet,
@@ -58,6 +59,8 @@ export async function setLightClock(link: DeviceLink): Promise<void> {
   const { context, device } = link;
   const reference = await context.zoneClock.getReference();
   if (!reference) return checkLightClock(link);
+  // Time Set would hide a lost clock, after which the light's other entries must be written again.
+  if (isScheduled(context, device)) await checkLightClock(link);
   const confirmedLights = await setClocks(context, reference, [device], createLinkRequester(link));
   if (confirmedLights.length === 0) {
     throw new MeshError('refused', 'Device holds another utcOffsetMinutes after TIME_SET');

@@ -5,6 +5,7 @@ import { compareStructural, computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import type { CheckDepth } from '../../commissioning/health/DeviceCheck';
+import { isInProgress } from '../../commissioning/health/finding';
 import { formatCount, joinDetails } from '../../domain/labels';
 import { getRecord } from '../../domain/records/selectors';
 import type { ZoneSession } from '../../stores/ZoneSession';
@@ -39,8 +40,7 @@ interface CheckState {
 
 function readCheckState({ devices, diagnostics, sync }: ZoneSession): CheckState {
   const attentionIds = devices.listDeviceIds('needsAttention');
-  const isRepairing = (id: string): boolean =>
-    diagnostics.listFindings(id).every(({ kind }) => kind === 'repairPending');
+  const isRepairing = (id: string): boolean => diagnostics.listFindings(id).every(isInProgress);
   const problemIds = attentionIds.filter((id) => !isRepairing(id));
   return {
     isZoneSaved: sync.counts.saved === sync.counts.total,
@@ -103,7 +103,8 @@ export const CheckDevicesScreen = observer(function CheckDevicesScreen(): ReactE
   const isZoneChecked = outcome?.status === 'finished' && outcome.group === null;
   const isConnected = session.connectionState === 'connected';
   const canRepair = repairableIds.length > 0;
-  const hasNoFindings = isZoneChecked && isZoneSaved && problemIds.length + asleepIds.length === 0;
+  const listedCount = problemIds.length + repairingIds.length + asleepIds.length;
+  const hasNoFindings = isZoneChecked && isZoneSaved && listedCount === 0;
   const idleButtons = (
     <>
       {canRepair && (
@@ -143,6 +144,7 @@ export const CheckDevicesScreen = observer(function CheckDevicesScreen(): ReactE
           <CheckSummary
             outcome={outcome}
             problemCount={countCovered(problemIds)}
+            repairingCount={countCovered(repairingIds)}
             asleepCount={countCovered(asleepIds)}
           />
           {!isChecking && (

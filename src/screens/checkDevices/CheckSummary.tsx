@@ -17,8 +17,9 @@ import {
 interface CheckSummaryProps {
   /** How this screen's last check ended. Null before the first. */
   outcome: CheckOutcome | null;
-  /** Like `asleepCount`, among the devices that it covered. */
+  /** Like the other counts, among the devices that it covered. */
   problemCount: number;
+  repairingCount: number;
   asleepCount: number;
 }
 
@@ -50,6 +51,7 @@ const Introduction = observer(function Introduction(): ReactElement {
 export const CheckSummary = observer(function CheckSummary({
   outcome,
   problemCount,
+  repairingCount,
   asleepCount,
 }: CheckSummaryProps): ReactElement {
   const { deviceCheck, sync } = useZoneSession();
@@ -85,11 +87,12 @@ export const CheckSummary = observer(function CheckSummary({
       />
     );
   }
-  if (sync.counts.waiting > 0) {
+  const waitingCount = Math.max(sync.counts.waiting, repairingCount);
+  if (waitingCount > 0) {
     return (
       <SummaryCard
         figure={<ToneBadge icon={RefreshCw} tone="warning" />}
-        title={`${formatCount(sync.counts.waiting, 'device')} still to confirm`}
+        title={`${formatCount(waitingCount, 'device')} still to confirm`}
         message={`${coverage} Stay in range until the waiting changes are saved.`}
       />
     );

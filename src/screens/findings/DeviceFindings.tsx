@@ -2,7 +2,7 @@ import BatteryLow from 'lucide-react-native/icons/battery-low';
 import Moon from 'lucide-react-native/icons/moon';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { type Finding, isProblem } from '../../commissioning/health/finding';
+import { type Finding, isInProgress, isProblem } from '../../commissioning/health/finding';
 import { isBatteryPowered, isGroupable } from '../../domain/devices/capabilities';
 import { DEVICE_NOUNS } from '../../domain/labels';
 import type { Device } from '../../domain/records/schemas';
@@ -62,6 +62,13 @@ export const DeviceFindings = observer(function DeviceFindings({
     isDisabled: connectionState !== 'connected',
     onPress: () => void runAction(() => diagnostics.clearFaults(device.id)),
   };
+  const setTime: ButtonProps = {
+    label: 'Set the time',
+    // `ClockQuestion` asks for the time zone, and the clock is set with the answer.
+    isDisabled: connectionState !== 'connected' || timers.needsTimeZone,
+    onPress: () =>
+      void runAction(() => timers.setClocks(), { successMessage: 'Setting the time…' }),
+  };
   const addAgain = { label: 'Add again', onPress: () => resumeAdding([device.id]) };
   const repair = {
     label: 'Repair',
@@ -99,13 +106,10 @@ export const DeviceFindings = observer(function DeviceFindings({
         return [{ label: 'Retry', onPress: () => sync.retry([device.id]) }];
       case 'stuckOn':
         return [repair];
-      case 'clockLost': {
-        // `ClockQuestion` asks for the time zone, and the clock is set with the answer.
-        const isDisabled = connectionState !== 'connected' || timers.needsTimeZone;
-        const onPress = (): void =>
-          void runAction(() => timers.setClocks(), { successMessage: 'Setting the time…' });
-        return [{ label: 'Set the time', isDisabled, onPress }];
-      }
+      case 'clockLost':
+        return [setTime];
+      case 'timersPending':
+        return [{ ...setTime, label: 'Retry' }];
       case 'noReceiver':
         return [chooseLight];
       case 'receiverProblem':
@@ -130,8 +134,7 @@ export const DeviceFindings = observer(function DeviceFindings({
   const holdsInProlong = sync.getPlan(device.id)?.countsTimeoutInProlong;
   const describeAge = (finding: Finding): string | undefined => {
     const foundAt = diagnostics.getFoundAt(device, finding);
-    if (foundAt === null || finding.kind === 'repairPending' || !isProblem(finding))
-      return undefined;
+    if (foundAt === null || isInProgress(finding) || !isProblem(finding)) return undefined;
     return `Found ${formatRelativeTime(foundAt, nowMs)}`;
   };
   return findings.map((finding) => (

@@ -155,6 +155,12 @@ export function describeFinding(finding: Finding, device: Device): FindingText {
         message: 'Its timers and curve have stopped, probably after a power cut.',
         tone: 'warning',
       };
+    case 'timersPending':
+      return {
+        title: 'Timers not restarted yet',
+        message: 'Its time was lost or wrong. Stay in range until its timers and curve run again.',
+        tone: 'warning',
+      };
     case 'noReceiver':
       return {
         title: 'No light receives it',

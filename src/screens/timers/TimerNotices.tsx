@@ -8,7 +8,23 @@ import { Banner } from '../../ui/status/Banner';
 import { useZoneSession } from '../common/storeHooks';
 
 export const LostClockNotice = observer(function LostClockNotice(): ReactElement | null {
-  const { timers, data, context } = useZoneSession();
+  const { timers, data, context, connectionState } = useZoneSession();
+  const { pendingLightCount } = timers;
+  if (pendingLightCount > 0) {
+    const lights = formatCount(pendingLightCount, 'light');
+    return (
+      <Banner
+        tone="warning"
+        icon={ClockAlert}
+        title={
+          connectionState === 'connected'
+            ? `Restarting timers in ${lights}`
+            : `Timers aren’t restarted in ${lights}`
+        }
+        message="The time was lost or wrong, probably after a power cut. Timers and curves may not run until this is done, so stay in range with the app open."
+      />
+    );
+  }
   const names = timers.lostClockDeviceIds.flatMap((id) => data.devices.get(id)?.name ?? []);
   if (names.length === 0) return null;
   const qualifier = context.zoneClock.hasUnreadClocks ? 'At least ' : '';

@@ -233,6 +233,7 @@ export class SimulatedNode extends NodeProduct {
     Object.assign(state, { flash: null, time: null, identityUntilMs: 0, attentionUntilMs: 0 });
     for (const output of this.outputs) {
       output.state.staleEntries = {};
+      output.state.armedIndexes = [];
       output.state.lc.ambient = null;
     }
     clearVolatileHeartbeatState(this);

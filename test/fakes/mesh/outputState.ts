@@ -45,6 +45,8 @@ export interface OutputState {
   schedule: Record<number, ScheduleEntry>;
   /** Cleared entries that nRF Connect SDK 2.9 leaves armed: each switches the light on once. */
   staleEntries: Record<number, ScheduleEntry>;
+  /** The entries that were written while the node had a time, since its last power cut. */
+  armedIndexes: number[];
 }
 
 const NORDIC_LC_PROPERTIES: LcProperties = {
@@ -113,5 +115,6 @@ export function createOutputState(
     hasRecalledScene: false,
     schedule: {},
     staleEntries: {},
+    armedIndexes: [],
   };
 }

@@ -29,6 +29,8 @@ export interface NodeSpecification extends Omit<Composition, 'elements'> {
   maxLightness: number;
   /** False for a standard controller that stores the regulator's properties, but ignores lux. */
   hasRegulator: boolean;
+  /** Nordic's scheduler, if the application does not tell it of a new time: only a write arms an entry. */
+  armsEntriesOnWrite: boolean;
   /** The light sensor reports "unknown" while the node's own lamp is on. */
   isLuxUnknownWhileLit: boolean;
   /** The model relations, which Mesh 1.1 adds. The simulated page is empty. */
@@ -67,6 +69,7 @@ export function createSpecification(product: Product, uuid: string): NodeSpecifi
     sceneCapacity: 16,
     maxLightness: 0xffff,
     hasRegulator: true,
+    armsEntriesOnWrite: false,
     isLuxUnknownWhileLit: false,
     hasCompositionPage1: false,
     isBatteryPowered: false,

@@ -51,7 +51,7 @@ function runEntry(output: SimulatedOutput, entry: ScheduleEntry): void {
 
 /** Sets the timer for the next due entries. No entry runs while the node has no time. */
 export function startScheduleTimer(output: SimulatedOutput): void {
-  const { schedule, staleEntries } = output.state;
+  const { schedule, staleEntries, armedIndexes } = output.state;
   const { time } = output.node.state;
   output.timers.clear(SCHEDULE_TIMER);
   if (time === null) return;
@@ -60,7 +60,10 @@ export function startScheduleTimer(output: SimulatedOutput): void {
   const taiErrorMs = output.isTelink ? time.taiUtcDeltaS * 1000 : 0;
   const localOffsetMs = time.errorMs + taiErrorMs + time.utcOffsetMinutes * 60_000;
   const localTimeMs = output.clock.getTimeMs() + localOffsetMs;
-  const runs = Object.values({ ...schedule, ...staleEntries }).map((entry) => ({
+  const armedEntries = Object.values({ ...schedule, ...staleEntries }).filter(
+    ({ index }) => !output.node.specification.armsEntriesOnWrite || armedIndexes.includes(index),
+  );
+  const runs = armedEntries.map((entry) => ({
     entry,
     runMs: findNextRunMs(output, entry, localTimeMs),
   }));
@@ -109,7 +112,7 @@ export const schedulerServer: ModelBehaviour = {
 export const schedulerSetupServer: ModelBehaviour = {
   SCHEDULER_ACTION_SET: (entry, { output }) => {
     if (entry.index >= ENTRY_COUNT || entry.year > ANY_YEAR) return undefined;
-    const { schedule, staleEntries } = output.state;
+    const { schedule, staleEntries, armedIndexes } = output.state;
     const { time } = output.node.state;
     const previous = schedule[entry.index];
     if (entry.action !== 'none') {
@@ -118,6 +121,7 @@ export const schedulerSetupServer: ModelBehaviour = {
       staleEntries[entry.index] = { ...previous, action: 'on' };
     }
     schedule[entry.index] = entry;
+    if (time && !armedIndexes.includes(entry.index)) armedIndexes.push(entry.index);
     startScheduleTimer(output);
     return createActionStatus(output, entry.index);
   },
