@@ -53,7 +53,8 @@ export function trackUnsavedChanges(
 ): Unsubscribe {
   /** Undefined while the stored value is right, or not every device has been compared. */
   const findCorrection = (): boolean | undefined => {
-    const isUnsaved = sync.counts.waiting + sync.counts.failed > 0;
+    const { waiting, failed, comparing } = sync.counts;
+    const isUnsaved = waiting + failed + comparing > 0;
     if (isUnsaved === readZoneOverview(document.local).hasUnsavedChanges) return undefined;
     const isCompared = sync.progress.comparedCount >= document.data.devices.size;
     return isUnsaved || isCompared ? isUnsaved : undefined;

@@ -2,10 +2,14 @@ import type { CancelTimer, Clock } from '../../runtime/clock';
 
 /** Keeps one task under 50 ms without a JIT. */
 const BATCH_SIZE = 5;
+/** This many are refreshed within a few frames, so reporting them would only make the counts flicker. */
+const MAX_UNREPORTED_LENGTH = 40;
 
 interface RefreshHost {
   /** May add devices to the queue. */
   startBatch(): void;
+  /** Receives the devices that were added behind more than `MAX_UNREPORTED_LENGTH` others. */
+  onDelayed(deviceIds: string[]): void;
   refreshDevice(deviceId: string): void;
   finishBatch(isQueueEmpty: boolean): void;
   /** Whether a pass of the device is running or about to. */
@@ -22,6 +26,7 @@ interface Waiter {
 /** The devices whose `SyncProgress` is recomputed, in batches, and the callers of `waitUntilIdle`. */
 export class RefreshQueue {
   private readonly deviceIds = new Set<string>();
+  private readonly delayedIds: string[] = [];
   private waiters: Waiter[] = [];
   private cancelTimer: CancelTimer | null = null;
   private isDisposed = false;
@@ -33,6 +38,7 @@ export class RefreshQueue {
 
   add(deviceId: string): void {
     this.deviceIds.add(deviceId);
+    if (this.deviceIds.size > MAX_UNREPORTED_LENGTH) this.delayedIds.push(deviceId);
     this.scheduleBatch();
   }
 
@@ -65,6 +71,8 @@ export class RefreshQueue {
       this.deviceIds.delete(deviceId);
       this.host.refreshDevice(deviceId);
     }
+    const delayedIds = this.delayedIds.splice(0).filter((id) => this.deviceIds.has(id));
+    if (delayedIds.length > 0) this.host.onDelayed(delayedIds);
     this.host.finishBatch(this.deviceIds.size === 0);
     if (this.deviceIds.size > 0) this.scheduleBatch();
 

@@ -9,17 +9,15 @@ import {
   rejectDeviceValues,
   type SettingDifference,
 } from '../../domain/settings/settingState';
-import { hasMeshErrorCode } from '../../mesh/errors';
-import { waitFor } from '../../runtime/clock';
 import type { Unsubscribe } from '../../runtime/Emitter';
-import { isKnownReset, recordNoResponse } from '../health/noResponse';
+import { isKnownReset } from '../health/noResponse';
 import type { ZoneContext } from '../zoneContext';
 import { DeviceSyncer, type SettingFilter } from './DeviceSyncer';
-import { findFailureCause } from './failureCause';
 import { FlashChecks } from './FlashChecks';
 import { LastSync, readLastSyncedAt } from './LastSync';
 import { PassScheduler, type PassType } from './PassScheduler';
 import { RefreshQueue } from './RefreshQueue';
+import { runScheduledPass } from './scheduledPass';
 import {
   createSyncProgress,
   createUnsyncedProgress,
@@ -30,8 +28,6 @@ import type { SyncStep } from './syncSteps';
 import { UpdateTrigger } from './UpdateTrigger';
 import { ZonePlans } from './ZonePlans';
 import { ZoneProgress } from './ZoneProgress';
-
-const INTERRUPTED_PASS_DELAY_MS = 1000;
 
 export function isSyncable(device: Device | undefined): device is Device {
   return device?.node.state === 'active' && device.node.isManaged && !device.kinetic;
@@ -68,11 +64,12 @@ export class SyncEngine {
     this.scheduler = new PassScheduler(clock, {
       canStart: () => this.canSend,
       countWaitingPasses: () => context.storingSlots.waitingCount,
-      runPass: (deviceId, type) => this.runScheduledPass(deviceId, type),
+      runPass: (deviceId, type) => this.runPass(deviceId, type),
       onDue: refreshLater,
     });
     this.refreshQueue = new RefreshQueue(clock, {
       startBatch: () => this.plans.update(),
+      onDelayed: (deviceIds) => this.progress.markStale(deviceIds),
       refreshDevice: (deviceId) => this.refreshDevice(deviceId),
       finishBatch: (isQueueEmpty) => {
         this.scheduler.startPasses();
@@ -225,12 +222,9 @@ export class SyncEngine {
     this.progress.dispose();
   }
 
-  private get isDisposed(): boolean {
-    return this.abortController.signal.aborted;
-  }
-
   private get canSend(): boolean {
-    return !this.isDisposed && this.context.transport.getConnectionState() === 'connected';
+    const isDisposed = this.abortController.signal.aborted;
+    return !isDisposed && this.context.transport.getConnectionState() === 'connected';
   }
 
   private listHolderIds(deviceIds: Iterable<string>): string[] {
@@ -298,50 +292,23 @@ export class SyncEngine {
     );
   }
 
-  private async runScheduledPass(deviceId: string, type: PassType): Promise<void> {
-    const { document, clock } = this.context;
-    const device = document.data.devices.get(deviceId);
+  private async runPass(deviceId: string, type: PassType): Promise<void> {
+    const { context, scheduler, plans } = this;
+    const findDevice = (): Device | undefined => context.document.data.devices.get(deviceId);
+    const device = findDevice();
     if (!isSyncable(device)) return;
     this.refreshQueue.add(deviceId);
-    try {
-      await this.getSyncer(deviceId).runPass(device, {
-        request: {
-          priority: type === 'write' ? 'normal' : 'background',
-          signal: this.abortController.signal,
-        },
-        canRun: (step) =>
-          (step.operation === 'verify') === (type === 'verify') &&
-          !this.isDisposed &&
-          !this.scheduler.isPaused(deviceId) &&
-          isSyncable(document.data.devices.get(deviceId)),
-        onProgress: () => {
-          this.lastSync.recordConfirmation();
-          this.refreshQueue.add(deviceId);
-        },
-      });
-      this.scheduler.clearFailure(deviceId);
-    } catch (error) {
-      if (this.isDisposed) return;
-      if (!hasMeshErrorCode(error, 'disconnected', 'bluetoothUnavailable')) {
-        this.recordFailure(device, error);
-      } else if (this.canSend) {
-        await waitFor(clock, INTERRUPTED_PASS_DELAY_MS);
-      }
-    }
-  }
-
-  private recordFailure(device: Device, error: unknown): void {
-    const { index } = this.plans.update();
-    const cause = findFailureCause(this.context, index, device, error);
-    if (cause === 'notResponding' && isBatteryPowered(device)) {
-      recordNoResponse(this.context, index, device);
-      const stopProbes = this.context.wakeProbes.watch(device, () => this.retry([device.id]));
-      this.scheduler.recordFailure(device.id, cause, stopProbes);
-    } else {
-      this.context.findings.record(device.id, 'syncFailed', { cause });
-      this.scheduler.recordFailure(device.id, cause);
-    }
-    const fields = { address: device.node.unicastAddress, cause, error: String(error) };
-    this.context.logger.warn('Device sync failed', fields);
+    await runScheduledPass(device, type, {
+      context,
+      scheduler,
+      plans,
+      syncer: this.getSyncer(deviceId),
+      signal: this.abortController.signal,
+      canContinue: () => isSyncable(findDevice()),
+      onProgress: () => {
+        this.lastSync.recordConfirmation();
+        this.refreshQueue.add(deviceId);
+      },
+    });
   }
 }

@@ -39,7 +39,9 @@ export class ZoneProgress {
     waiting: observable.set<string>(),
     failed: observable.set<string>(),
     outdated: observable.set<string>(),
+    comparing: observable.set<string>(),
   };
+  private readonly staleDeviceIds = new Set<string>();
   private readonly deviceIdsByLeftover = new Map<Leftover, Set<string>>();
   private readonly queued = observable.box<Record<QueuedDevice['countName'], QueuedDevice[]>>(
     { waiting: [], failed: [] },
@@ -57,7 +59,9 @@ export class ZoneProgress {
     const waiting = this.deviceIds.waiting.size + queued.waiting.length;
     const failed = this.deviceIds.failed.size + queued.failed.length;
     const outdated = this.deviceIds.outdated.size;
-    return { total: saved + waiting + failed + outdated, saved, waiting, failed, outdated };
+    const comparing = this.deviceIds.comparing.size;
+    const total = saved + waiting + failed + outdated + comparing;
+    return { total, saved, waiting, failed, outdated, comparing };
   }
 
   /** The devices that have been given a progress, whether or not they are counted. */
@@ -76,17 +80,30 @@ export class ZoneProgress {
   /** Undefined deletes the device's state. */
   set(deviceId: string, state: SyncProgress | undefined): void {
     const previous = this.states.peek(deviceId);
-    if (compareStructural(previous, state)) return;
+    const wasStale = this.staleDeviceIds.delete(deviceId);
+    const isUnchanged = compareStructural(previous, state);
+    if (isUnchanged && !wasStale) return;
     for (const leftover of previous?.leftovers ?? []) this.getHolderIds(leftover).delete(deviceId);
     for (const leftover of state?.leftovers ?? []) this.getHolderIds(leftover).add(deviceId);
-    const countName = state && classifyProgress(state);
+    const countName = state && classifyProgress(state, { isStale: false });
     runInAction(() => {
-      this.states.set(deviceId, state);
+      if (!isUnchanged) this.states.set(deviceId, state);
       for (const [name, ids] of Object.entries(this.deviceIds)) {
         if (name === countName) ids.add(deviceId);
         else ids.delete(deviceId);
       }
       this.reportCountChange();
+    });
+  }
+
+  /** The devices count as saved nowhere until their next `set`. */
+  markStale(deviceIds: readonly string[]): void {
+    runInAction(() => {
+      for (const id of deviceIds) {
+        this.staleDeviceIds.add(id);
+        if (this.deviceIds.saved.delete(id)) this.deviceIds.comparing.add(id);
+      }
+      this.countAtom.reportChanged();
     });
   }
 
@@ -108,14 +125,16 @@ export class ZoneProgress {
     const { deviceIds = [], leftovers = [], includesQueued, isRelevantStep } = selection;
     const holderIds = new Set(this.listHolderIds(leftovers));
     const countNames = [...new Set([...deviceIds, ...holderIds])].map((id) => {
-      const progress = this.states.peek(id) ?? UNCHECKED_PROGRESS;
-      return classifyProgress(progress, holderIds.has(id) ? undefined : isRelevantStep);
+      return classifyProgress(this.states.peek(id), {
+        isStale: this.staleDeviceIds.has(id),
+        isRelevantStep: holderIds.has(id) ? undefined : isRelevantStep,
+      });
     });
     if (includesQueued) {
       const queued = Object.values(this.queued.get()).flat().filter(includesQueued);
       countNames.push(...queued.map(({ countName }) => countName));
     }
-    const counts = { total: 0, saved: 0, waiting: 0, failed: 0, outdated: 0 };
+    const counts = { total: 0, saved: 0, waiting: 0, failed: 0, outdated: 0, comparing: 0 };
     for (const countName of countNames) {
       if (countName === null) continue;
       counts[countName] += 1;

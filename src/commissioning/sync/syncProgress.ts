@@ -54,13 +54,15 @@ export interface SyncProgress {
   leftovers: readonly Leftover[];
 }
 
-/** `saved + waiting + failed + outdated = total`. */
+/** `saved + waiting + failed + outdated + comparing = total`. */
 export interface SyncCounts {
   total: number;
   saved: number;
   waiting: number;
   failed: number;
   outdated: number;
+  /** Not known to be saved or not. This lasts seconds at most, and needs no connection. */
+  comparing: number;
 }
 
 export type CountName = Exclude<keyof SyncCounts, 'total'>;
@@ -127,13 +129,19 @@ export function createSyncProgress(
   return { ...state, status: differences.length > 0 ? 'differs' : 'checking' };
 }
 
-/** With `isRelevantStep`, a device that has only other steps pending counts as saved. */
+/**
+ * With `isRelevantStep`, a device that has only other steps pending counts as saved. With `isStale`,
+ * its plan may have changed since `progress` was computed, so it does not.
+ */
 export function classifyProgress(
-  { status, pendingSteps, heldSteps }: SyncProgress,
-  isRelevantStep?: (step: SyncStep) => boolean,
+  progress: SyncProgress | undefined,
+  { isStale, isRelevantStep }: { isStale: boolean; isRelevantStep?: (step: SyncStep) => boolean },
 ): CountName | null {
-  if (isRelevantStep && pendingSteps.length > 0 && !pendingSteps.some(isRelevantStep)) {
-    return heldSteps.length > 0 ? 'outdated' : 'saved';
-  }
-  return COUNT_NAMES[status];
+  if (progress === undefined) return 'comparing';
+  const { status, pendingSteps, heldSteps } = progress;
+  const hasOnlyOtherSteps =
+    isRelevantStep && pendingSteps.length > 0 && !pendingSteps.some(isRelevantStep);
+  const settledName = heldSteps.length > 0 ? 'outdated' : 'saved';
+  const countName = hasOnlyOtherSteps ? settledName : COUNT_NAMES[status];
+  return isStale && countName === 'saved' ? 'comparing' : countName;
 }

@@ -29,13 +29,18 @@ const FailureButton = observer(function FailureButton(): ReactElement {
   return <Button variant="secondary" size="small" {...action} />;
 });
 
+export function ComparingStatus(): ReactElement {
+  return <StatusLine icon={RefreshCw} tone="neutral" text="Checking…" />;
+}
+
 /** "Saved in 23 of 24 lights · 1 waiting": how many devices have confirmed a setting. */
 export function SavedStatus({ counts, noun = 'light' }: SavedStatusProps): ReactElement | null {
-  const { total, saved, waiting, failed, outdated } = counts;
+  const { total, saved, waiting, failed, outdated, comparing } = counts;
   if (total === 0) return null;
   if (saved === total) {
     return <StatusLine tone="success" text={`Saved in ${formatCount(total, noun)}`} />;
   }
+  if (saved + comparing === total) return <ComparingStatus />;
   const text = joinDetails(
     outdated < total && `Saved in ${saved} of ${formatCount(total, noun)}`,
     outdated > 0 && `${outdated < total ? outdated : formatCount(outdated, noun)} to update`,

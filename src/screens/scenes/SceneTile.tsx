@@ -15,6 +15,7 @@ import { StatusLine } from '../../ui/status/StatusLine';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { MIN_TARGET_SIZE, radius, spacing } from '../../ui/theme/tokens';
+import { ComparingStatus } from '../common/SavedStatus';
 import { useZoneSession } from '../common/storeHooks';
 import { useOpenScreen } from '../common/useZonePath';
 import { MESH_ERROR_MESSAGES } from '../errors/errorMessages';
@@ -30,10 +31,12 @@ const SceneSavedLine = observer(function SceneSavedLine({
 }: {
   scene: Scene;
 }): ReactElement | null {
-  const { total, saved, waiting, failed, outdated } = useZoneSession().scenes.getSavedCounts(scene);
+  const { scenes } = useZoneSession();
+  const { total, saved, waiting, failed, outdated, comparing } = scenes.getSavedCounts(scene);
   if (total === 0) return null;
   if (failed > 0) return <StatusLine tone="danger" text={`${failed} failed`} />;
   if (saved === total) return <StatusLine icon={CircleCheck} tone="neutral" text="Saved" />;
+  if (saved + comparing === total) return <ComparingStatus />;
   const text = waiting > 0 ? `${waiting} waiting` : `${outdated} to update`;
   return <StatusLine icon={RefreshCw} tone="warning" text={text} />;
 });

@@ -21,6 +21,8 @@ export const COMPARING_TEXT = {
   message: 'Comparing this zone with what each one last confirmed.',
 };
 
+const COMPARING_SUMMARY: SyncSummary = { ...COMPARING_TEXT, icon: RefreshCw, tone: 'neutral' };
+
 /** Above zero for a moment after a zone opens, while `sync.counts` covers only part of it. */
 export function countUncomparedDevices({ sync, data }: ZoneSession): number {
   return Math.max(0, data.devices.size - sync.progress.comparedCount);
@@ -28,11 +30,9 @@ export function countUncomparedDevices({ sync, data }: ZoneSession): number {
 
 /** How far the devices have confirmed the zone's settings. Being offline is no error. */
 export function describeSync(session: ZoneSession): SyncSummary {
-  if (countUncomparedDevices(session) > 0) {
-    return { ...COMPARING_TEXT, icon: RefreshCw, tone: 'neutral' };
-  }
+  if (countUncomparedDevices(session) > 0) return COMPARING_SUMMARY;
   const { sync, data, connectionState } = session;
-  const { total, waiting, failed, outdated } = sync.counts;
+  const { total, waiting, failed, outdated, comparing } = sync.counts;
   const unmanagedCount = listUnmanagedDevices(data).length;
   if (failed > 0) {
     return {
@@ -52,6 +52,7 @@ export function describeSync(session: ZoneSession): SyncSummary {
           : 'Your changes are kept on this phone, and sent when it next connects.',
     };
   }
+  if (comparing > 0) return COMPARING_SUMMARY;
   if (outdated > 0) {
     return {
       icon: CircleArrowUp,

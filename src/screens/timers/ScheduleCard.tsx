@@ -26,7 +26,8 @@ export function ScheduleSavedStatus({
   isEnabled: boolean;
   counts: SyncCounts;
 }): ReactElement | null {
-  return !isEnabled && counts.saved === counts.total ? null : <SavedStatus counts={counts} />;
+  const isSettled = counts.saved + counts.comparing === counts.total;
+  return !isEnabled && isSettled ? null : <SavedStatus counts={counts} />;
 }
 
 interface ScheduleCardProps {

@@ -55,7 +55,7 @@ function UpdateProgress({ counts }: { counts: SyncCounts }): ReactElement {
     );
   }
   const ring = { label: 'Devices updated', count: saved, total };
-  if (waiting === 0 && counts.outdated === 0) {
+  if (waiting + counts.outdated + counts.comparing === 0) {
     return (
       <ProgressCard
         {...ring}
@@ -82,7 +82,7 @@ const Update = observer(function Update(): ReactElement {
   const presentOffer = useMemo(() => computed(() => update.createOffer()), [update]);
   const offer = startedOffer ?? presentOffer.get();
   const counts = startedOffer && sync.countDevices(startedOffer.deviceIds);
-  const isRunning = counts !== null && counts.waiting + counts.outdated > 0;
+  const isRunning = counts !== null && counts.waiting + counts.outdated + counts.comparing > 0;
   const isUpToDate = offer.deviceIds.length === 0;
   useKeepScreenAwake(isRunning);
 

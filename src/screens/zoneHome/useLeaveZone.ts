@@ -43,7 +43,8 @@ function describeManualTargets(targets: (LightTarget & { name: string })[]): {
 }
 
 function countUnsavedDevices({ sync }: ZoneSession): number {
-  return sync.counts.waiting + sync.counts.failed;
+  const { waiting, failed, comparing } = sync.counts;
+  return waiting + failed + comparing;
 }
 
 /** Returns a function that calls `leave`, after asking if `session` has unsaved devices or lights in Manual. */
@@ -87,6 +88,7 @@ export function useLeaveZone(): LeaveZone {
   };
 
   return async (session, leave) => {
+    await when(() => session.sync.counts.comparing === 0);
     const unsavedCount = countUnsavedDevices(session);
     if (unsavedCount === 0) return leaveManualLights(session, leave);
     const isShowingDevices = await requestConfirmation({

@@ -60,7 +60,14 @@ describe('SyncEngine', () => {
     phone.session.groups.updateSensorSettings(groupId, { occupancyTimeoutS: 300 });
     await site.clock.advanceTime(60_000);
 
-    expect(sync.counts).toEqual({ total: 2, saved: 0, waiting: 2, failed: 0, outdated: 0 });
+    expect(sync.counts).toEqual({
+      total: 2,
+      saved: 0,
+      waiting: 2,
+      failed: 0,
+      outdated: 0,
+      comparing: 0,
+    });
   });
 
   it('sends a waiting edit after a restart', async () => {
@@ -100,6 +107,7 @@ describe('SyncEngine', () => {
       waiting: 0,
       failed: 1,
       outdated: 0,
+      comparing: 0,
     });
     expect(sync.getProgress(deviceIds[1]).cause).toBe('notResponding');
   });

@@ -1,6 +1,7 @@
 import { autorun } from 'mobx';
 
 import { getRecord } from '../../../src/domain/records/selectors';
+import { waitFor } from '../../../src/runtime/clock';
 import type { NodeKind } from '../../fakes/mesh/nodeKinds';
 import { createCommissionedGroup } from '../../support/commissionedGroup';
 
@@ -180,4 +181,40 @@ test('an observed count is computed at most five times in a second of sync steps
 
   expect(countMembers.mock.calls.length).toBeGreaterThan(0);
   expect(countMembers.mock.calls.length).toBeLessThanOrEqual(5);
+});
+
+describe('a scene of the last group of a large zone, one task after it was created', () => {
+  async function createLateScene() {
+    const office = await createOffice(Array<NodeKind>(42).fill('fixtureWithoutSensor'));
+    const { site, phone, session } = office;
+    const groupId = await site.commissionGroup(phone, 'Kitchen', [site.mesh.addNode('fixture')]);
+    phone.fakeTransport.setBluetoothState('off');
+    const entries = [{ groupId, level: 50, cctK: 3000 }];
+    const sceneId = session.scenes.create({ name: 'Evening', entries });
+    await site.clock.resolvePromise(waitFor(site.clock, 0));
+    return { ...office, scene: getRecord(session.data, 'scenes', sceneId) };
+  }
+
+  it('is saved in no light', async () => {
+    const { session, scene } = await createLateScene();
+
+    expect(session.scenes.getSavedCounts(scene)).toMatchObject({ total: 1, saved: 0 });
+  });
+
+  it('leaves the zone unsaved until each device has been compared', async () => {
+    const { site, session } = await createLateScene();
+    expect(session.sync.counts.saved).toBeLessThan(43);
+
+    await site.clock.advanceTime(1000);
+
+    expect(session.sync.counts).toMatchObject({ total: 43, saved: 42, waiting: 1 });
+  });
+});
+
+test('no member counts as waiting while a saved zone opens', async () => {
+  const { phone, session, groupId } = await createOffice();
+
+  const { groups } = phone.restart().app.openZone(session.zoneId);
+
+  expect(groups.getSavedCounts(groupId)).toMatchObject({ total: 2, waiting: 0 });
 });
