@@ -187,3 +187,17 @@ describe('after the tap back', () => {
     expect(getLevels()).toEqual([28, 28]);
   });
 });
+
+test('Back to Auto keeps the level of a scene with another colour temperature', async () => {
+  const office = await createRoomWithScene();
+  const target = { type: 'group', id: office.groupId };
+  office.room.setOccupied(true);
+  await recallScene(office, office.sceneId);
+  office.session.lights.setLevel(target, 60);
+  await office.clock.advanceTime(5000);
+
+  office.session.lights.returnToAuto(target);
+  await office.clock.advanceTime(60_000);
+
+  expect(office.getLevels()).toEqual([28, 28]);
+});

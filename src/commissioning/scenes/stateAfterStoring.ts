@@ -44,7 +44,7 @@ function findEditedSceneState(
 }
 
 /**
- * Returns `levels` if they equal those of a planned scene, which was then recalled, and every stored
+ * Returns `levels` if they equal those of a planned scene, which was then recalled, and every such
  * scene is known or a stopped attempt has restored them. Else they may come from another phone's
  * Scene Store, and the planned ones apply.
  */
@@ -54,10 +54,12 @@ export function chooseLevelsToKeep(
 ): LcProperties {
   const states = context.statuses.get(device.id).settings;
   const known = getLastKnownSettings(states);
-  const scenes = plan.list('scene').filter((scene) => states.has(getSettingKey(scene)));
+  const scenes = plan
+    .list('scene')
+    .filter((scene) => states.has(getSettingKey(scene)))
+    .filter(({ value }) => compareShallow(getSceneState(value, plan).lcLevels, levels));
   const wereRestored = compareShallow(context.operations.restoredLevels.get(device.id), levels);
   const isCertain =
-    (wereRestored || scenes.every((scene) => known.has(scene))) &&
-    scenes.some(({ value }) => compareShallow(getSceneState(value, plan).lcLevels, levels));
+    scenes.length > 0 && (wereRestored || scenes.every((scene) => known.has(scene)));
   return isCertain ? levels : getPlannedLcLevels(plan);
 }
