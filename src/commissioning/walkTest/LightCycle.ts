@@ -33,6 +33,13 @@ export class LightCycle {
     return this.observation.didComeOn && this.observation.didTimeOut;
   }
 
+  /** Only in the timeout's first half, so that a reading still tells an Off from the timeout. */
+  isHeldOn(timeMs: number): boolean {
+    return (
+      this.observation.isLit === true && timeMs - this.timeoutStartMs < this.options.minLitMs / 2
+    );
+  }
+
   recordCommand(kind: CommandKind, timeMs: number): void {
     this.command = { kind, timeMs };
   }
@@ -40,6 +47,8 @@ export class LightCycle {
   /** For a report that is addressed to the light. */
   recordMotion(timeMs: number): void {
     this.lastMotionMs = timeMs;
+    // A manual-on light may have gone down since its last reading, and then stays down.
+    if (this.observation.isLit && !this.options.isManualOn) this.timeoutStartMs = timeMs;
   }
 
   /** A light that powers up lit has not come on at motion, so the next reading is no change. */

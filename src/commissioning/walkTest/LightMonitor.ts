@@ -5,7 +5,7 @@ import type { PlannedLink } from '../clients/deviceLink';
 import { isCommandFor } from '../lights/CommandWatch';
 import { findNextEntryMs } from '../lights/scheduledCommands';
 import { type CommandKind, LightCycle, type LightObservation } from './LightCycle';
-import { readIsLit } from './lightStage';
+import { isSwitchedOnByTest, readIsLit } from './lightStage';
 import { WALK_TEST_TIMEOUT_S } from './walkTestTimes';
 
 /** Covers the error of a light's clock. Telink takes TAI for UTC, so its entries run 37 s early. */
@@ -31,6 +31,10 @@ export class LightMonitor {
     this.cycle = new LightCycle({ isManualOn: this.isManualOn, minLitMs });
     this.subscribedAddresses = new Set(plan.list('subscription').map(({ address }) => address));
     this.lastReadAt = context.clock.getTimeMs();
+    if (isSwitchedOnByTest(link)) {
+      this.cycle.recordReading(false, this.getNowMs(), this.getNowMs());
+      this.recordCommand('onButton');
+    }
     this.cycle.recordReading(isLit, this.getNowMs(), this.getNowMs());
   }
 
@@ -40,6 +44,11 @@ export class LightMonitor {
 
   get isComplete(): boolean {
     return this.cycle.isComplete;
+  }
+
+  /** False while motion holds the light on, which leaves the proxy to the reads of the sensors. */
+  get needsReading(): boolean {
+    return !this.isComplete && !this.cycle.isHeldOn(this.getNowMs());
   }
 
   async read(link: PlannedLink = this.link): Promise<void> {

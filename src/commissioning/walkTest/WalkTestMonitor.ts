@@ -1,4 +1,5 @@
 import { isBatteryPowered } from '../../domain/devices/capabilities';
+import { canSwitchOn } from '../../domain/edits/turnOnMode';
 import { followsGroupSensors } from '../../domain/planning/lightInputs';
 import { findSensorControl, type ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { Device } from '../../domain/records/schemas';
@@ -21,6 +22,9 @@ interface WalkTestEvents {
   /** A recall has given the light its real timeout back. */
   onRecall(light: Device): void;
 }
+
+/** Up to this many sensors and their lights can all be read while one motion lasts. */
+const MAX_POLLED_SENSOR_COUNT = 20;
 
 /** Watches a room's sensors, lights and buttons until `signal` aborts. */
 export class WalkTestMonitor {
@@ -73,12 +77,12 @@ export class WalkTestMonitor {
     for (const light of this.lights.values()) this.pollLight(light);
     for (const sensor of this.sensors.values()) {
       if (isBatteryPowered(sensor.link.device)) continue;
-      this.poll(sensor, () => !sensor.hasDetected && !this.isShownByLight(sensor.link.device));
+      this.poll(sensor, () => this.needsReading(sensor));
     }
   }
 
   private pollLight(light: LightMonitor): void {
-    this.poll(light, () => !light.isComplete);
+    this.poll(light, () => light.needsReading);
   }
 
   private poll(monitor: LightMonitor | SensorMonitor, isUrgent: () => boolean): void {
@@ -94,28 +98,30 @@ export class WalkTestMonitor {
     this.subscriptions.push(this.context.transport.keepListening(addresses));
   }
 
-  /** Whether only the device's own sensor can bring its light on. */
-  private followsOnlyOwnSensor(device: Device): boolean {
+  /**
+   * A sensor reports motion for a few seconds, too short for a round of reads in a large room. Its light
+   * stays on for the timeout, so a light that follows only its own sensor is read in its place. Not in a
+   * small room with a button, whose command the phone may miss.
+   */
+  private isShownByLight(sensor: Device): boolean {
+    const control = findSensorControl(this.index, sensor);
     return (
-      this.lights.get(device.id)?.isManualOn === false &&
-      !followsGroupSensors(this.index, device) &&
-      findSensorControl(this.index, device)?.sourceAddresses.length === 0
+      this.lights.get(sensor.id)?.isManualOn === false &&
+      !followsGroupSensors(this.index, sensor) &&
+      control?.sourceAddresses.length === 0 &&
+      (this.sensors.size > MAX_POLLED_SENSOR_COUNT || !canSwitchOn(this.index, control.group.id))
     );
   }
 
-  /**
-   * A sensor reports motion for a few seconds, too short for a round of reads in a large room. Its light
-   * stays on for the timeout, so the light of such a sensor is read in its place while it is down.
-   */
-  private isShownByLight(sensor: Device): boolean {
-    const isDown = this.lights.get(sensor.id)?.observation.isLit === false;
-    return isDown && this.followsOnlyOwnSensor(sensor);
+  private needsReading({ hasDetected, link: { device } }: SensorMonitor): boolean {
+    const isLightDown = this.lights.get(device.id)?.observation.isLit === false;
+    return !hasDetected && !(isLightDown && this.isShownByLight(device));
   }
 
   private handleObservation({ link: { device }, observation }: LightMonitor): void {
     if (this.signal.aborted) return;
     const sensor = this.sensors.get(device.id);
-    if (sensor?.hasDetected === false && observation.didComeOn && this.followsOnlyOwnSensor(device))
+    if (sensor?.hasDetected === false && observation.didComeOn && this.isShownByLight(device))
       sensor.recordMotion(true);
     this.events.onLight(device.id, observation);
   }

@@ -1,5 +1,6 @@
 // Whether a light is lit or down, as someone in the room sees it.
 import { FULL_RANGE } from '../../domain/devices/lightnessScale';
+import { findPrimaryGroup } from '../../domain/records/selectors';
 import { restartController } from '../clients/controllerRestart';
 import type { PlannedLink } from '../clients/deviceLink';
 import { lcClient } from '../clients/lcClient';
@@ -29,10 +30,18 @@ export async function readIsLit(link: PlannedLink, wasLit: boolean): Promise<boo
   return wasLit && !(await lcClient.getMode(link));
 }
 
+/** Neither motion nor a step of the installer turns such a light on, and its timeout has to be seen too. */
+export function isSwitchedOnByTest({ context, device }: PlannedLink): boolean {
+  const group = findPrimaryGroup(context.document.data, device);
+  return device.disableMotion && group?.turnOnMode === 'automatic';
+}
+
 /** Ends a manual override, and restarts a running timeout. Returns whether the light is lit. */
 export async function restartTimeout(link: PlannedLink): Promise<boolean> {
   const isAutomatic = await lcClient.getMode(link);
-  const isLit = isAutomatic ? await readIsLit(link, false) : await lightClient.isLit(link);
+  const isLit =
+    isSwitchedOnByTest(link) ||
+    (isAutomatic ? await readIsLit(link, false) : await lightClient.isLit(link));
   if (isAutomatic && !isLit) return false;
   const { holdLevels } = link.plan;
   if (holdLevels) {

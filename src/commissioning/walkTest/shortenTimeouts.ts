@@ -9,6 +9,7 @@ import { dependsOnProperties } from '../sync/handlers/settingHandler';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { ZoneContext } from '../zoneContext';
 import { restartTimeout } from './lightStage';
+import { verifyMotionSettings } from './motionSettings';
 import { getWalkTestTimesMs } from './walkTestTimes';
 
 interface ShortenOptions {
@@ -38,6 +39,7 @@ export async function shortenTimeouts(
       const plan = sync.getPlan(light.id);
       if (!plan) return;
       const link = { ...createDeviceLink(context, light, { signal }), plan };
+      await verifyMotionSettings(link);
       for (const [property, timeMs] of listLcProperties(getWalkTestTimesMs(plan))) {
         if (signal.aborted) return;
         if ((plan.getLcProperty(property) ?? 0) <= timeMs) continue;

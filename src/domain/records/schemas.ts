@@ -182,6 +182,7 @@ const lightOutcomeSchema = z.enum([
   'passed',
   'noAnswer',
   'uncontrolled',
+  'settingsDiffer',
   'didNotComeOn',
   'didNotTimeOut',
 ]);

@@ -1,6 +1,6 @@
 import { formatCount } from '../labels';
 import { listOwnLights } from '../planning/lightProfiles';
-import type { ZoneIndex } from '../planning/zoneIndex';
+import { findSensorControl, type ZoneIndex } from '../planning/zoneIndex';
 import type { Device, Group, LightOutcome, WalkTest } from '../records/schemas';
 import { listMotionSources } from '../records/selectors';
 import { createWalkTestFingerprints, type WalkTestFingerprints } from './fingerprints';
@@ -31,6 +31,7 @@ export const LIGHT_OUTCOME_LABELS: Record<LightOutcome, string> = {
   passed: 'Came on and went down',
   noAnswer: 'No answer',
   uncontrolled: 'Not switched by a sensor',
+  settingsDiffer: 'Has other sensor settings',
   didNotComeOn: 'Not seen to come on',
   didNotTimeOut: 'Not seen to go down at the timeout',
 };
@@ -41,10 +42,13 @@ const LAPSE_REASONS: [keyof WalkTestFingerprints, string][] = [
   ['buttons', 'The switch buttons have changed since.'],
 ];
 
-/** Where motion turns the room on, nothing is expected of a light with `disableMotion`. */
+/** Where motion turns the room on, `disableMotion` may take a light out of sensor control by intent. */
 export function listWalkTestLights(index: ZoneIndex, group: Group): Device[] {
   return listOwnLights(index, group.id).filter(
-    (light) => group.turnOnMode === 'manual' || !light.disableMotion,
+    (light) =>
+      group.turnOnMode === 'manual' ||
+      !light.disableMotion ||
+      findSensorControl(index, light)?.hasMotionInput,
   );
 }
 

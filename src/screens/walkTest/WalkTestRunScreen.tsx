@@ -27,7 +27,7 @@ interface WalkTestRunProps {
 /** The lights that the test cannot pass, whatever the installer does in the room. */
 function listBlockedLights(walkTest: WalkTestStore, run: WalkTestRun): Device[] {
   return run.lights.filter((light) =>
-    ['noAnswer', 'uncontrolled'].includes(walkTest.getOutcome(light)),
+    ['noAnswer', 'uncontrolled', 'settingsDiffer'].includes(walkTest.getOutcome(light)),
   );
 }
 

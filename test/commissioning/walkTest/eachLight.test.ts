@@ -1,5 +1,6 @@
 // What a walk test has to see of each light and sensor before it passes.
 import { ModelId } from '../../../src/mesh/models';
+import type { SimulatedNode } from '../../fakes/mesh/SimulatedNode';
 import { createSceneTarget, getTimeMs, MINUTE_MS, recallScene } from '../../support/testRoom';
 import { createWalkedRoom } from './walkedRoom';
 
@@ -14,6 +15,11 @@ async function createRoomWithSwitch(options = {}) {
     await office.clock.advanceTime(3000);
   }
   return { ...office, press };
+}
+
+function unsubscribe({ state }: SimulatedNode, address: number) {
+  for (const [key, addresses] of Object.entries(state.config.subscriptions))
+    state.config.subscriptions[key] = addresses.filter((each) => each !== address);
 }
 
 describe('a room that works passes', () => {
@@ -106,12 +112,27 @@ describe('the result names', () => {
 
   test('a light that ignores motion', async () => {
     const office = await createWalkedRoom();
+    await office.startTest();
     office.lights[1].output.state.lc.isOccupancyModeOn = false;
 
-    await office.runTest();
+    await office.walkIn();
+    await office.leaveAndFinish();
 
     expect(office.hasPassed()).toBe(false);
     expect(office.listOutcomes()).toEqual(['passed', 'didNotComeOn']);
+  });
+
+  test('a light whose motion trigger is off, if it stays lit', async () => {
+    const office = await createWalkedRoom();
+    office.session.devices.setDisableMotion(office.getDeviceId(office.lights[1]), true);
+    await office.waitForSync();
+    await office.startTest();
+    await office.walkIn();
+
+    office.lights[1].output.timers.clear('lcState');
+    await office.leaveAndFinish();
+
+    expect(office.listOutcomes()).toEqual(['passed', 'didNotTimeOut']);
   });
 
   test('a light that no sensor switches', async () => {
@@ -177,14 +198,55 @@ describe('no timeout is seen in', () => {
 
 test('a wall On does not stand in for motion', async () => {
   const office = await createRoomWithSwitch();
-  office.lights[0].output.state.lc.isOccupancyModeOn = false;
   await office.startTest();
+  office.lights[0].output.state.lc.isOccupancyModeOn = false;
   await office.walkIn();
 
   await office.press(BUTTONS.on);
   await office.leaveAndFinish();
 
   expect(office.hasPassed()).toBe(false);
+});
+
+describe('a wall On that the phone does not receive', () => {
+  async function pressOnUnheard({ phone, nodes, clock }) {
+    // A proxy always passes on its own messages, so the phone must not be connected to the switch.
+    nodes[1].cutPower();
+    await clock.advanceTime(5000);
+    nodes[1].restorePower();
+    phone.central.radio.lossRate = 1;
+    nodes[1].pressButton(BUTTONS.on);
+    await clock.advanceTime(1000);
+    phone.central.radio.lossRate = 0;
+  }
+
+  test('does not pass a light that ignores motion', async () => {
+    const office = await createRoomWithSwitch({ transport: 'ble' });
+    office.lights[0].output.state.lc.isOccupancyModeOn = false;
+    await office.startTest();
+    await office.walkIn();
+
+    await pressOnUnheard(office);
+    await office.clock.advanceTime(5000);
+    const lightId = office.getDeviceId(office.lights[0]);
+    expect(office.session.walkTest.getObservation(lightId).didComeOn).toBe(true);
+    await office.leaveAndFinish();
+
+    expect(office.listOutcomes()).toEqual(['settingsDiffer']);
+  });
+
+  test('does not pass the sensor of an independent light', async () => {
+    const settings = { mode: 'independent' };
+    const office = await createRoomWithSwitch({ transport: 'ble', settings });
+    await office.startTest();
+
+    await pressOnUnheard(office);
+    await office.leaveAndFinish();
+
+    expect(office.session.walkTest.verdicts.get(office.groupId).problems).toMatchObject([
+      { label: 'No motion reported' },
+    ]);
+  });
 });
 
 describe('a manual-on room', () => {
@@ -216,11 +278,29 @@ describe('a manual-on room', () => {
 
   test('fails if motion switches it on', async () => {
     const office = await createRoomWithSwitch({ settings: MANUAL_ON });
+    await office.startTest();
     office.lights[0].output.state.lc.isOccupancyModeOn = true;
 
-    await office.runTest();
+    await office.walkIn();
+    await office.leaveAndFinish();
 
     expect(office.hasPassed()).toBe(false);
+  });
+
+  test.each([
+    ['motion would switch it on', ({ output }) => (output.state.lc.isOccupancyModeOn = true)],
+    ['it would go dark while occupied', (light, group) => unsubscribe(light, group.sensorAddress)],
+  ])('fails with On pressed first, if %s', async (_, breakLight) => {
+    const kinds = ['fixtureWithoutSensor', 'wallSwitch', 'ceilingSensor'];
+    const office = await createRoomWithSwitch({ kinds, settings: MANUAL_ON });
+    breakLight(office.lights[0], office.session.data.groups.get(office.groupId));
+    await office.startTest();
+
+    await office.press(BUTTONS.on);
+    await office.walkIn();
+    await office.leaveAndFinish();
+
+    expect(office.listOutcomes()).toEqual(['settingsDiffer']);
   });
 });
 
