@@ -102,6 +102,7 @@ export class ComplianceStore {
       ...this.createSummaryInput(data),
       isConnected: this.engines.isConnected(),
       checkedAt: this.engines.deviceCheck.lastZoneCheck?.finishedAt ?? null,
+      hasRecentCheck: this.hasRecentCheck,
       createdAt: clock.getTimeMs(),
       timeZone: this.context.zoneClock.timeZone,
       manualClockChange: findManualClockChange(this.context),

@@ -88,8 +88,16 @@ describe.each(TRANSPORT_KINDS)('over the %s transport', (transport) => {
     expect(compliance.checks[0]?.status).toBe('toFix');
   });
 
+  test('a phone that has not checked the devices does not report that there is no problem', async () => {
+    const { site, phone, nodes, compliance } = await createOffice();
+    nodes[0].setHealthFaults([0x0d]);
+    await site.clock.resolvePromise(compliance.shareReport());
+    expect(phone.files.sharedPdfs[0].html).not.toContain('No open problems');
+  });
+
   test('shares the report as a PDF named after the zone', async () => {
     const { site, phone, compliance } = await createOffice();
+    await site.clock.resolvePromise(phone.session.deviceCheck.checkZone());
     await site.clock.resolvePromise(compliance.shareReport());
     expect(phone.files.sharedPdfs).toEqual([
       { name: 'My Lights handover report.pdf', html: expect.stringContaining('No open problems') },

@@ -25,15 +25,24 @@ export interface CheckProgress {
   status: 'idle' | 'running' | 'finished' | 'stopped' | 'interrupted';
   depth: CheckDepth;
   stage: CheckStage;
-  /** Of `stage`. A check always ends in the `full` stage, with no device if none is suspect. */
+  /** Like `totalCount`, of `stage`. */
   checkedCount: number;
   totalCount: number;
+  /** The devices that have had the full check. */
+  fullCheckCount: number;
 }
 
 /** "Check devices": runs one check at a time. `Diagnostics` lists what it finds. No check rejects. */
 export class DeviceCheck {
   private readonly progressBox = observable.box<CheckProgress>(
-    { status: 'idle', depth: 'quick', stage: 'contact', checkedCount: 0, totalCount: 0 },
+    {
+      status: 'idle',
+      depth: 'quick',
+      stage: 'contact',
+      checkedCount: 0,
+      totalCount: 0,
+      fullCheckCount: 0,
+    },
     { deep: false },
   );
   private readonly sessionController = new AbortController();
@@ -115,7 +124,7 @@ export class DeviceCheck {
     const devices = [...document.data.devices.values()].filter(
       ({ node, kinetic }) => node.state === 'active' && nodeIds.has(node.id) && !kinetic,
     );
-    this.updateProgress({ status: 'running', depth });
+    this.updateProgress({ status: 'running', depth, fullCheckCount: 0 });
     try {
       await this.runStages(devices, depth, signal);
       if (!signal.aborted) this.updateProgress({ status: 'finished' });
@@ -148,15 +157,14 @@ export class DeviceCheck {
 
     const listDevices = (result: CheckResult): Device[] =>
       devices.filter(({ node }) => node.isManaged && nodeResults.get(node.id) === result);
-    const fullCheckDevices = listDevices('suspect');
-    if (depth === 'full') {
-      fullCheckDevices.push(...listDevices('passed'));
-    } else {
-      await this.runStage('quick', listDevices('passed'), signal, async (device) => {
-        if ((await checker.runQuickCheck(device)) === 'suspect') fullCheckDevices.push(device);
-      });
-    }
-    await this.runStage('full', fullCheckDevices, signal, (device) => checker.runFullCheck(device));
+    const respondingDevices = [...listDevices('suspect'), ...listDevices('passed')];
+    await this.runStage(depth, respondingDevices, signal, async (device) => {
+      const canPass = depth === 'quick' && nodeResults.get(device.nodeId) === 'passed';
+      if (canPass && (await checker.runQuickCheck(device)) !== 'suspect') return;
+      await checker.runFullCheck(device);
+      if (!signal.aborted)
+        this.updateProgress({ fullCheckCount: this.progress.fullCheckCount + 1 });
+    });
   }
 
   private collectUnprovisioned(uuids: Set<string>): Unsubscribe {

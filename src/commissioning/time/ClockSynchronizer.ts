@@ -17,6 +17,7 @@ import { createGroupRequester } from './timeRequests';
 
 /** Lets the first status refresh run first, and skips connections that end at once. */
 const START_DELAY_MS = 2000;
+const RETRY_INTERVAL_MS = 30_000;
 const CONCURRENT_RESTART_LIMIT = 8;
 /** `correct` has few requests for each group, so it needs several groups to saturate the proxy. */
 const CONCURRENT_GROUP_LIMITS = { correct: 3, refresh: 1 };
@@ -30,7 +31,7 @@ type Round = keyof typeof CONCURRENT_GROUP_LIMITS;
  */
 export class ClockSynchronizer {
   private readonly cleanups: Unsubscribe[];
-  private cancelStart: CancelTimer | undefined;
+  private cancelTimer: CancelTimer | undefined;
   private abortController = new AbortController();
 
   constructor(
@@ -58,7 +59,7 @@ export class ClockSynchronizer {
     if (transport.getConnectionState() !== 'connected') return;
     this.abortController = new AbortController();
     const { signal } = this.abortController;
-    this.cancelStart = clock.startTimer(START_DELAY_MS, () => {
+    this.cancelTimer = clock.startTimer(START_DELAY_MS, () => {
       this.runRounds(signal).catch((error: unknown) => this.logFailure(error, signal));
     });
   }
@@ -69,22 +70,27 @@ export class ClockSynchronizer {
   }
 
   private stop(): void {
-    this.cancelStart?.();
+    this.cancelTimer?.();
     this.abortController.abort();
   }
 
   private async runRounds(signal: AbortSignal): Promise<void> {
     const { context } = this;
-    const silentIds = new Set<string>();
+    const silentNodeIds = new Set<string>();
     await this.runRound('correct', signal, async (_, lights) => {
-      for (const { id } of await correctClocks(context, lights, signal)) silentIds.add(id);
+      for (const { nodeId } of await correctClocks(context, lights, signal))
+        silentNodeIds.add(nodeId);
     });
-    await this.restartPendingTimers(signal);
+    const nodeIds = this.listPendingNodeIds().filter((id) => !silentNodeIds.has(id));
+    await forEachConcurrently(nodeIds, CONCURRENT_RESTART_LIMIT, (nodeId) =>
+      restartTimers(context, this.sync, nodeId, { signal, setsClock: false }),
+    );
+    this.scheduleRetry(signal);
     await this.runRound('refresh', signal, async ({ groupAddress }, members) => {
       if (this.isSuspended()) await when(() => !this.isSuspended(), { signal });
       const reference = await context.zoneClock.getReference();
       if (!reference?.isPhoneTime) return;
-      const lights = members.filter(({ id }) => !silentIds.has(id));
+      const lights = members.filter(({ nodeId }) => !silentNodeIds.has(nodeId));
       const request = createGroupRequester(context, { groupAddress, members }, signal);
       await setClocks(context, reference, lights, request);
     });
@@ -117,19 +123,25 @@ export class ClockSynchronizer {
     );
   }
 
-  /** Until `signal` aborts, also for each node whose clock a check or a write restores later. */
-  private async restartPendingTimers(signal: AbortSignal): Promise<void> {
+  private listPendingNodeIds(): string[] {
     const { document, findings } = this.context;
-    const nodeIds = [...document.data.nodes.keys()].filter((id) => findings.get(id).timersPending);
-    const restartNode = (nodeId: string): Promise<void> =>
-      restartTimers(this.context, this.sync, nodeId, signal);
-    if (signal.aborted) return;
-    const unsubscribe = findings.onChange(({ id, kind }) => {
-      if (kind === 'timersPending' && findings.get(id).timersPending)
-        restartNode(id).catch((error: unknown) => this.logFailure(error, signal));
+    return [...document.data.nodes.keys()].filter((id) => {
+      const { timersPending, noResponse } = findings.get(id);
+      return timersPending && !noResponse;
     });
-    signal.addEventListener('abort', unsubscribe);
-    await forEachConcurrently(nodeIds, CONCURRENT_RESTART_LIMIT, restartNode);
+  }
+
+  /** For the nodes that timed out, and those whose clock a check or a write has restored since. */
+  private scheduleRetry(signal: AbortSignal): void {
+    if (signal.aborted) return;
+    const { context, sync } = this;
+    this.cancelTimer = context.clock.startTimer(RETRY_INTERVAL_MS, () => {
+      void forEachConcurrently(this.listPendingNodeIds(), CONCURRENT_RESTART_LIMIT, (nodeId) =>
+        restartTimers(context, sync, nodeId, { signal, setsClock: true }).catch((error: unknown) =>
+          this.logFailure(error, signal),
+        ),
+      ).then(() => this.scheduleRetry(signal));
+    });
   }
 
   private logFailure(error: unknown, signal: AbortSignal): void {

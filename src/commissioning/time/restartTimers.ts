@@ -6,21 +6,23 @@ import { schedulerClient } from '../clients/schedulerClient';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { ZoneContext } from '../zoneContext';
 import { isScheduled } from './scheduledLights';
+import { setLightClock } from './setClocks';
 
 /**
  * Writes each scheduler entry of a node again, another phone's too: some firmware arms an entry only
- * when it is written. After a timeout the node keeps `timersPending`, for the next connection.
+ * when it is written. After a timeout the node keeps `timersPending`.
  */
 export async function restartTimers(
   context: ZoneContext,
   sync: SyncEngine,
   nodeId: string,
-  signal: AbortSignal,
+  { signal, setsClock }: { signal: AbortSignal; setsClock: boolean },
 ): Promise<void> {
   const rewriteEntries = async (output: Device): Promise<void> => {
     const link = createDeviceLink(context, output, { signal });
     const resumeSync = await sync.pauseDevices([output.id]);
     try {
+      if (setsClock) await setLightClock(link);
       for (const entry of await schedulerClient.getEntries(link))
         await schedulerClient.setEntry(link, entry);
     } finally {

@@ -33,7 +33,7 @@ export function* createReportHtml(input: ReportInput): Steps<string> {
       <body>
         ${[
           renderSummary(input, summary),
-          renderOpenProblems(summary),
+          renderOpenProblems(input, summary),
           renderCodeCheck(input),
           groups,
           renderScenes(input),

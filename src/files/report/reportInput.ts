@@ -41,6 +41,8 @@ export interface ReportInput {
   isConnected: boolean;
   /** When "Check devices" last finished for the whole zone. */
   checkedAt: number | null;
+  /** Whether that was within a day. */
+  hasRecentCheck: boolean;
   networkCheck: NetworkCheckResult | null;
   createdAt: number;
   timeZone: TimeZone;

@@ -60,15 +60,19 @@ function renderFigure(count: number, total: number, label: string, caveat: strin
   </div>`;
 }
 
-export function renderOpenProblems({ problems }: ReportSummary): Html {
+export function renderOpenProblems(
+  { hasRecentCheck }: ReportInput,
+  { problems }: ReportSummary,
+): Html {
   const rows = problems.map(({ tone, label, records }) => [
     renderStatus(tone, label),
     formatNames(records),
   ]);
-  const content =
-    rows.length === 0
-      ? renderStatus('success', 'No open problems')
-      : renderTable({ Problem: 30, Affects: 70 }, rows);
+  // Only a check reads a device's faults, and its findings stay on the phone that ran it.
+  const emptyStatus = hasRecentCheck
+    ? renderStatus('success', 'No open problems')
+    : renderStatus('warning', 'None known, but the devices were not checked in the last day');
+  const content = rows.length === 0 ? emptyStatus : renderTable({ Problem: 30, Affects: 70 }, rows);
   return renderSection('Open problems', content);
 }
 

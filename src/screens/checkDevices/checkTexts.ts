@@ -12,13 +12,6 @@ export interface CheckOutcome extends CheckProgress {
 const DEPTH_NAMES = { quick: 'Quick check', full: 'Full check' };
 
 export function describeStage({ depth, stage }: CheckProgress): { title: string; message: string } {
-  const reassurance = 'The lights don’t change, and the screen stays on.';
-  if (depth === 'quick' && stage === 'full') {
-    return {
-      title: 'Taking a closer look',
-      message: `These devices didn’t pass the quick check, so they get the full one. ${reassurance}`,
-    };
-  }
   const titles = {
     contact: 'Contacting each device',
     quick: 'Reading their main settings',
@@ -26,19 +19,19 @@ export function describeStage({ depth, stage }: CheckProgress): { title: string;
   };
   return {
     title: titles[stage],
-    message: `${DEPTH_NAMES[depth]}, step ${stage === 'contact' ? 1 : 2} of 2. ${reassurance}`,
+    message: `${DEPTH_NAMES[depth]}, step ${stage === 'contact' ? 1 : 2} of 2. The lights don’t change, and the screen stays on.`,
   };
 }
 
 /** What a finished check has compared, and what it has not. */
-export function describeCoverage({ depth, group, totalCount }: CheckOutcome): string {
+export function describeCoverage({ depth, group, fullCheckCount }: CheckOutcome): string {
   if (depth === 'full') {
     const scope = group ? `Full check of “${group.name}” only` : 'Full check';
     return `${scope}: every setting that can be read back was compared.`;
   }
   const coverage = 'Quick check: the main settings were compared, not every one.';
-  return totalCount > 0
-    ? `${coverage} ${formatCount(totalCount, 'device')} got the full check.`
+  return fullCheckCount > 0
+    ? `${coverage} ${formatCount(fullCheckCount, 'device')} got the full check.`
     : coverage;
 }
 

@@ -108,8 +108,6 @@ export const DeviceFindings = observer(function DeviceFindings({
         return [repair];
       case 'clockLost':
         return [setTime];
-      case 'timersPending':
-        return [{ ...setTime, label: 'Retry' }];
       case 'noReceiver':
         return [chooseLight];
       case 'receiverProblem':
@@ -119,6 +117,7 @@ export const DeviceFindings = observer(function DeviceFindings({
         ];
       case 'lowBattery':
       case 'repairPending':
+      case 'timersPending':
         return [];
       case 'settingsDiffer': {
         if (finding.differences.length === 0) return [];

@@ -21,7 +21,7 @@ export const LostClockNotice = observer(function LostClockNotice(): ReactElement
             ? `Restarting timers in ${lights}`
             : `Timers aren’t restarted in ${lights}`
         }
-        message="The time was lost or wrong, probably after a power cut. Timers and curves may not run until this is done, so stay in range with the app open."
+        message="The time was lost or wrong. Timers and curves may not run until this is done, so stay in range."
       />
     );
   }

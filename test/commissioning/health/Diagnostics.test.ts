@@ -7,6 +7,7 @@ const FINISHED_PROGRESS = {
   stage: 'full',
   checkedCount: 2,
   totalCount: 2,
+  fullCheckCount: 2,
 };
 
 async function createRoom(kind: NodeKind = 'fixture') {

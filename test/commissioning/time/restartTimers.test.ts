@@ -87,6 +87,21 @@ describe('lights that arm an entry only when it is written, after a power cut', 
     expect(compliance.reportSummary.verifiedDeviceCount).toBe(7);
   });
 
+  test.each(['TIME_SET', 'SCHEDULER_ACTION_SET'] as const)(
+    'run their timer when %s first times out and the phone stays',
+    async (opcode) => {
+      const room = await createRoomAfterPowerCut();
+      const stopIgnoring = room.lights[7].addFault({ effect: 'ignore', opcode });
+      room.openZone();
+      await room.site.clock.advanceTime(2 * VISIT_MS);
+
+      stopIgnoring();
+      await room.site.clock.advanceTime(2 * VISIT_MS);
+
+      expect(await room.countLightsThatSwitchOn()).toBe(8);
+    },
+  );
+
   test('have no finding once their entries are written again', async () => {
     const room = await createRoomAfterPowerCut();
 
