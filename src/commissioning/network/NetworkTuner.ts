@@ -1,7 +1,7 @@
 import { observable, runInAction } from 'mobx';
 
 import { listMainsDevices } from '../../domain/network/radioGraph';
-import { isTuned } from '../../domain/network/tuning';
+import { getTuning, isTuned } from '../../domain/network/tuning';
 import type { CollectionName } from '../../domain/records/collections';
 import { hasMeshErrorCode } from '../../mesh/errors';
 import type { CancelTimer } from '../../runtime/clock';
@@ -21,6 +21,7 @@ const TUNED_COLLECTIONS: CollectionName[] = ['nodes', 'devices', 'groups', 'bind
 /** Starts a `TuningRun` in the background after each connection, and after each change that may need one. */
 export class NetworkTuner {
   private readonly stageBox = observable.box<TuningStage | null>(null);
+  private readonly isIdleBox = observable.box(true);
   private readonly failedNodeIds = new Set<string>();
   /** A node that ignores Heartbeats answers other requests, so each is tried again once per connection. */
   private readonly retriedNodeIds = new Set<string>();
@@ -73,12 +74,21 @@ export class NetworkTuner {
 
   /** False while a run is in progress or about to start. */
   get isIdle(): boolean {
-    return this.abortController === null && !this.isRunDue;
+    return this.isIdleBox.get();
+  }
+
+  /** True while closing the zone would leave a tuning unmade, half written or unverified. */
+  get isUnfinished(): boolean {
+    if (this.isIdle) return false;
+    if (this.stage !== null) return true;
+    const { data } = this.context.document;
+    return isTuned(data) ? getTuning(data).unverifiedAddresses.length > 0 : this.needsTuning();
   }
 
   scheduleRun(): void {
     this.cancelStart?.();
     this.isRunDue = this.context.transport.getConnectionState() === 'connected';
+    this.updateIdleState();
     if (!this.isRunDue || this.abortController) return;
     this.cancelStart = this.context.clock.startTimer(START_DELAY_MS, () => void this.run());
   }
@@ -90,6 +100,10 @@ export class NetworkTuner {
     this.abortController?.abort();
   }
 
+  private updateIdleState(): void {
+    runInAction(() => this.isIdleBox.set(this.abortController === null && !this.isRunDue));
+  }
+
   private needsTuning(): boolean {
     const { data } = this.context.document;
     const managedDevices = listMainsDevices(data).filter(({ node }) => node.isManaged);
@@ -98,7 +112,7 @@ export class NetworkTuner {
 
   private async run(): Promise<void> {
     this.isRunDue = false;
-    if (!this.needsTuning()) return;
+    if (!this.needsTuning()) return this.updateIdleState();
     const abortController = new AbortController();
     const { signal } = abortController;
     this.abortController = abortController;
@@ -118,6 +132,7 @@ export class NetworkTuner {
     abortController.abort();
     this.abortController = null;
     runInAction(() => this.stageBox.set(null));
+    this.updateIdleState();
     if (this.isRunDue) this.scheduleRun();
   }
 }

@@ -34,7 +34,11 @@ export function ComparingStatus(): ReactElement {
 }
 
 /** "Saved in 23 of 24 lights · 1 waiting": how many devices have confirmed a setting. */
-export function SavedStatus({ counts, noun = 'light' }: SavedStatusProps): ReactElement | null {
+export const SavedStatus = observer(function SavedStatus({
+  counts,
+  noun = 'light',
+}: SavedStatusProps): ReactElement | null {
+  const { tuner } = useZoneSession();
   const { total, saved, waiting, failed, outdated, comparing } = counts;
   if (total === 0) return null;
   if (saved === total) {
@@ -46,6 +50,7 @@ export function SavedStatus({ counts, noun = 'light' }: SavedStatusProps): React
     outdated > 0 && `${outdated < total ? outdated : formatCount(outdated, noun)} to update`,
     waiting > 0 && `${waiting} waiting`,
     failed > 0 && `${failed} failed`,
+    waiting > 0 && tuner.stage === 'saving' && 'tuning the network',
   );
   if (failed === 0) return <StatusLine icon={RefreshCw} tone="warning" text={text} />;
   return (
@@ -56,4 +61,4 @@ export function SavedStatus({ counts, noun = 'light' }: SavedStatusProps): React
       <FailureButton />
     </HStack>
   );
-}
+});

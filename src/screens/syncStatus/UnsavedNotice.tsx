@@ -5,18 +5,35 @@ import { IconTile } from '../../ui/IconTile';
 import { Row } from '../../ui/rows/Row';
 import { TONE_ICONS } from '../../ui/status/Banner';
 import { useZoneSession } from '../common/storeHooks';
+import { useLastingCondition } from '../common/useLastingCondition';
 import { useOpenScreen } from '../common/useZonePath';
+import { TUNING_SUMMARY } from './describeSync';
 import { useUnsavedText } from './useUnsavedText';
 
+const TuningNotice = observer(function TuningNotice(): ReactElement | null {
+  const openScreen = useOpenScreen();
+  const isShown = useLastingCondition(useZoneSession().tuner.stage !== null);
+  if (!isShown) return null;
+  return (
+    <Row
+      position="only"
+      leading={<IconTile icon={TUNING_SUMMARY.icon} />}
+      title={TUNING_SUMMARY.title}
+      subtitle="Keep this zone open until it’s done"
+      onPress={() => openScreen('sync')}
+    />
+  );
+});
+
 /** Leads a tab to the devices with unsaved changes. `AddQueueBanner` tells of those in the queue. */
-export const UnsavedNotice = observer(function UnsavedNotice(): ReactElement | null {
+export const UnsavedNotice = observer(function UnsavedNotice(): ReactElement {
   const { sync, addQueue } = useZoneSession();
   const openScreen = useOpenScreen();
   const { remaining, needsCode, failed: addFailedCount } = addQueue.counts;
   const waiting = sync.counts.waiting - remaining - needsCode;
   const failed = sync.counts.failed - addFailedCount;
   const title = useUnsavedText({ waiting, failed });
-  if (title === '') return null;
+  if (title === '') return <TuningNotice />;
   return (
     <Row
       position="only"

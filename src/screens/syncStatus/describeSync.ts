@@ -1,6 +1,7 @@
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Waypoints from 'lucide-react-native/icons/waypoints';
 import { formatCount } from '../../domain/labels';
 import type { Device } from '../../domain/records/schemas';
 import type { ZoneData } from '../../domain/records/zoneData';
@@ -23,6 +24,20 @@ export const COMPARING_TEXT = {
 
 const COMPARING_SUMMARY: SyncSummary = { ...COMPARING_TEXT, icon: RefreshCw, tone: 'neutral' };
 
+export const TUNING_SUMMARY = {
+  icon: Waypoints,
+  tone: 'neutral',
+  title: 'Tuning the network',
+  message:
+    'The app is choosing which devices pass messages on. Keep this zone open, and stay in range.',
+} satisfies SyncSummary;
+
+/** Whether tuning is in progress, and explains the devices that are waiting, if there are any. */
+export function isAwaitingTuning({ sync, tuner }: ZoneSession): boolean {
+  const { waiting, failed } = sync.counts;
+  return failed === 0 && (waiting === 0 || tuner.stage === 'saving') && tuner.isUnfinished;
+}
+
 /** Above zero for a moment after a zone opens, while `sync.counts` covers only part of it. */
 export function countUncomparedDevices({ sync, data }: ZoneSession): number {
   return Math.max(0, data.devices.size - sync.progress.comparedCount);
@@ -31,6 +46,7 @@ export function countUncomparedDevices({ sync, data }: ZoneSession): number {
 /** How far the devices have confirmed the zone's settings. Being offline is no error. */
 export function describeSync(session: ZoneSession): SyncSummary {
   if (countUncomparedDevices(session) > 0) return COMPARING_SUMMARY;
+  if (isAwaitingTuning(session)) return TUNING_SUMMARY;
   const { sync, data, connectionState } = session;
   const { total, waiting, failed, outdated, comparing } = sync.counts;
   const unmanagedCount = listUnmanagedDevices(data).length;

@@ -4,15 +4,15 @@ import { useZoneSession } from '../common/storeHooks';
 import { useLastingCondition } from '../common/useLastingCondition';
 
 /**
- * Such as "1 device not saved · 2 waiting". Empty when nothing is unsaved, and during the first
- * seconds of sending. Call it in an `observer`.
+ * Such as "1 device not saved · 2 waiting". Empty when nothing is unsaved, during the first
+ * seconds of sending, and while a tuning is being written. Call it in an `observer`.
  */
 export function useUnsavedText({
   waiting,
   failed,
 }: Pick<SyncCounts, 'waiting' | 'failed'>): string {
-  const { connectionState } = useZoneSession();
-  const isLasting = useLastingCondition(waiting > 0);
+  const { connectionState, tuner } = useZoneSession();
+  const isLasting = useLastingCondition(waiting > 0 && tuner.stage !== 'saving');
   if (failed > 0) {
     return joinDetails(
       `${formatCount(failed, 'device')} not saved`,

@@ -7,6 +7,7 @@ import type { ZoneSession } from '../../stores/ZoneSession';
 import { useConfirmation, useToast } from '../../ui/overlays/overlayContext';
 import { useLeaveGuard } from '../../ui/screen/useLeaveGuard';
 import { useZoneSession } from '../common/storeHooks';
+import { isAwaitingTuning } from '../syncStatus/describeSync';
 
 const RETURN_TO_AUTO_TIMEOUT_MS = 15_000;
 
@@ -42,12 +43,32 @@ function describeManualTargets(targets: (LightTarget & { name: string })[]): {
   };
 }
 
-function countUnsavedDevices({ sync }: ZoneSession): number {
+function hasUnfinishedWork({ sync, tuner }: ZoneSession): boolean {
   const { waiting, failed, comparing } = sync.counts;
-  return waiting + failed + comparing;
+  return waiting + failed + comparing > 0 || tuner.isUnfinished;
 }
 
-/** Returns a function that calls `leave`, after asking if `session` has unsaved devices or lights in Manual. */
+function describeUnfinishedWork(
+  session: ZoneSession,
+): Record<'title' | 'message' | 'confirmLabel', string> {
+  if (isAwaitingTuning(session)) {
+    return {
+      title: 'Network tuning isn’t finished',
+      message:
+        'It only goes on while this zone is open. Until it’s done, some lights may miss their sensors and switches.',
+      confirmLabel: 'Show the status',
+    };
+  }
+  const { waiting, failed } = session.sync.counts;
+  return {
+    title: `${formatCount(waiting + failed, 'device')} not saved yet`,
+    message:
+      'Your changes are kept on this phone, but are only sent while this zone is open. Until then, what you changed or deleted still runs as before.',
+    confirmLabel: 'Show the devices',
+  };
+}
+
+/** Returns a function that calls `leave`, after asking about unfinished work and lights in Manual. */
 export function useLeaveZone(): LeaveZone {
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
@@ -89,28 +110,24 @@ export function useLeaveZone(): LeaveZone {
 
   return async (session, leave) => {
     await when(() => session.sync.counts.comparing === 0);
-    const unsavedCount = countUnsavedDevices(session);
-    if (unsavedCount === 0) return leaveManualLights(session, leave);
-    const isShowingDevices = await requestConfirmation({
-      title: `${formatCount(unsavedCount, 'device')} not saved yet`,
-      message:
-        'Your changes are kept on this phone, but are only sent while this zone is open. Until then, what you changed or deleted still runs as before.',
-      confirmLabel: 'Show the devices',
+    if (!hasUnfinishedWork(session)) return leaveManualLights(session, leave);
+    const isShowingStatus = await requestConfirmation({
+      ...describeUnfinishedWork(session),
       alternative: { label: 'Leave anyway', onPress: () => void leaveManualLights(session, leave) },
       cancelLabel: 'Stay here',
     });
     const params = { zoneId: session.zoneId };
-    if (isShowingDevices) router.navigate({ pathname: '/zones/[zoneId]/sync', params });
+    if (isShowingStatus) router.navigate({ pathname: '/zones/[zoneId]/sync', params });
   };
 }
 
-/** Asks before the user leaves a zone with unsaved devices, or whose sensors no longer switch some lights. */
+/** Asks before the user leaves a zone with unfinished work, or whose sensors no longer switch some lights. */
 export function useLeaveZoneGuard(): void {
   const session = useZoneSession();
   const leaveZone = useLeaveZone();
   // Computed, so that the zone's stack does not render for each device that is saved.
   const mustAsk = useMemo(
-    () => computed(() => countUnsavedDevices(session) + listManualTargets(session).length > 0),
+    () => computed(() => hasUnfinishedWork(session) || listManualTargets(session).length > 0),
     [session],
   );
   useLeaveGuard(mustAsk.get(), (leave) => void leaveZone(session, leave));

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { getZonePath } from '../../../src/screens/common/useZonePath';
+import type { NodeKind } from '../../fakes/mesh/nodeKinds';
 import { createCommissionedGroup } from '../../support/commissionedGroup';
 import { renderApp } from '../../support/renderApp';
 
@@ -162,5 +163,43 @@ describe('an add that fails while another screen shows', () => {
     await user.press('Leave out 1 device');
 
     expect(screen.getByText('All 2 are ready')).toBeOnTheScreen();
+  });
+});
+
+describe('a zone that is large enough to be tuned', () => {
+  async function createFloor() {
+    const kinds = Array<NodeKind>(41).fill('fixtureWithoutSensor');
+    const { site, phone } = await createCommissionedGroup(kinds);
+    const { session } = phone;
+    const openScreen = (...segments: string[]) =>
+      renderApp(site, phone, getZonePath(session.zoneId, ...segments));
+    return { site, session, openScreen };
+  }
+
+  it('asks before it is left, until tuning has finished', async () => {
+    const user = await (await createFloor()).openScreen();
+
+    await user.press('Back');
+
+    await user.waitForText('Network tuning isn’t finished');
+  });
+
+  it('is not called saved until tuning has finished', async () => {
+    const { session, openScreen } = await createFloor();
+    const user = await openScreen('more');
+    expect(screen.getByText('Tuning the network')).toBeOnTheScreen();
+
+    await user.waitUntil(() => session.tuner.isIdle);
+
+    await user.waitForText('Everything is saved');
+  });
+
+  it('says on a group why its lights are waiting', async () => {
+    const { site, session, openScreen } = await createFloor();
+    await site.clock.waitUntil(() => session.sync.counts.waiting > 10);
+
+    await openScreen('groups', session.groups.list[0].id);
+
+    expect(screen.getByText(/waiting · tuning the network$/)).toBeOnTheScreen();
   });
 });
