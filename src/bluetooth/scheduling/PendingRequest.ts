@@ -122,6 +122,8 @@ export class PendingRequest implements Transmission {
         this.firstTransmission.estimator.addSample(roundTripMs);
       }
     }
+    if (this.firstTransmission)
+      this.context.queue.congestion.recordReply(this.firstTransmission.timeMs);
     this.fields.resolve(reply);
   }
 
@@ -132,10 +134,18 @@ export class PendingRequest implements Transmission {
   }
 
   private startTimeout(estimator: RoundTripEstimator): void {
-    const { clock } = this.context;
-    const { request, timeoutMs, reject } = this.fields;
-    this.firstTransmission = { timeMs: clock.getMonotonicTimeMs(), estimator };
-    this.cancelTimeout = clock.startTimer(timeoutMs, () => {
+    this.firstTransmission = { timeMs: this.context.clock.getMonotonicTimeMs(), estimator };
+    this.scheduleTimeout(this.fields.timeoutMs);
+  }
+
+  /** A pause for congestion, in which the request is not repeated, postpones the timeout. */
+  private scheduleTimeout(delayMs: number): void {
+    const { clock, queue } = this.context;
+    const { request, priority, timeoutMs, reject } = this.fields;
+    const { totalPauseMs } = queue.congestion;
+    this.cancelTimeout = clock.startTimer(delayMs, () => {
+      const pausedMs = queue.congestion.totalPauseMs - totalPauseMs;
+      if (pausedMs > 0 && priority !== 'live') return this.scheduleTimeout(pausedMs);
       const message = `No reply to ${request.opcode} from dst=${request.dst} within ${timeoutMs} ms`;
       reject(new MeshError('timeout', message));
     });

@@ -1,4 +1,5 @@
 import type { CancelTimer, Clock } from '../../runtime/clock';
+import { CongestionGuard } from './CongestionGuard';
 
 /** A proxy forwards one network PDU in this time, in each direction, and queues about 8. */
 export const PDU_INTERVAL_MS = 60;
@@ -39,6 +40,7 @@ export interface Transmission {
  * apply, and not in the proxy, which keeps their order and drops the excess.
  */
 export class TransmitQueue {
+  readonly congestion: CongestionGuard;
   private readonly queues = new Map(
     PRIORITY_CLASSES.map((name) => [name, new Set<Transmission>()]),
   );
@@ -49,7 +51,9 @@ export class TransmitQueue {
   private cancelWait: CancelTimer | null = null;
   private isTransmitting = false;
 
-  constructor(private readonly clock: Clock) {}
+  constructor(private readonly clock: Clock) {
+    this.congestion = new CongestionGuard(clock);
+  }
 
   /** Transmits synchronously if the backlogs allow it. */
   add(transmission: Transmission, priorityClass: PriorityClass): void {
@@ -103,6 +107,8 @@ export class TransmitQueue {
   private getWaitMs({ replyPduCount }: Transmission, priorityClass: PriorityClass): number {
     this.updateBacklogs();
     if (priorityClass === 'live') return this.uplinkBacklogMs - LIVE_UPLINK_BACKLOG_MS;
+    const pauseMs = priorityClass === 'acknowledgment' ? 0 : this.congestion.getRemainingPauseMs();
+    if (pauseMs > 0) return pauseMs;
     const uplinkWaitMs = this.uplinkBacklogMs - UPLINK_BACKLOG_MS;
     if (replyPduCount === 0) return uplinkWaitMs;
     const freeCapacityMs = Math.max(0, PROXY_QUEUE_MS - replyPduCount * PDU_INTERVAL_MS);
