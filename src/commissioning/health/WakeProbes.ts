@@ -26,8 +26,7 @@ export class WakeProbes {
   constructor(private readonly context: Pick<ZoneContext, 'transport' | 'clock' | 'logger'>) {
     this.unsubscribe = context.transport.onMessage(({ opcode, src }) => {
       if (opcode !== 'CONFIG_DEFAULT_TTL_STATUS') return;
-      const woken = [...this.watches].filter(({ device }) => device.node.unicastAddress === src);
-      for (const watch of woken) if (this.watches.delete(watch)) watch.onAwake();
+      for (const watch of this.listWatches(src)) if (this.watches.delete(watch)) watch.onAwake();
     });
   }
 
@@ -45,9 +44,14 @@ export class WakeProbes {
     this.cancelProbe?.();
   }
 
+  private listWatches(address: number): Watch[] {
+    return [...this.watches].filter(({ device }) => device.node.unicastAddress === address);
+  }
+
   private scheduleProbe(): void {
-    if (this.watches.size === 0) return;
-    const delayMs = Math.max(MIN_PROBE_INTERVAL_MS, ROUND_INTERVAL_MS / this.watches.size);
+    const nodeCount = new Set([...this.watches].map(({ device }) => device.nodeId)).size;
+    if (nodeCount === 0) return;
+    const delayMs = Math.max(MIN_PROBE_INTERVAL_MS, ROUND_INTERVAL_MS / nodeCount);
     this.cancelProbe ??= this.context.clock.startTimer(delayMs, () => void this.sendProbe());
   }
 
@@ -56,8 +60,11 @@ export class WakeProbes {
     const { transport, logger } = this.context;
     const [watch] = this.watches;
     if (watch && transport.getConnectionState() === 'connected') {
-      this.watches.delete(watch);
-      this.watches.add(watch);
+      // One probe serves every watch of the node.
+      for (const each of this.listWatches(watch.device.node.unicastAddress)) {
+        this.watches.delete(each);
+        this.watches.add(each);
+      }
       try {
         await transport.send(createPingRequest(watch.device));
       } catch (error) {

@@ -75,6 +75,20 @@ describe('a change to a sleeping sensor', () => {
     },
   );
 
+  it('gets no more probes when a screen also asks the user to wake the sensor', async () => {
+    const room = await createSleepingSensor();
+    const { devices, context, data } = room.getSession();
+    const { sentMessages } = room.getPhone().fakeTransport;
+    devices.move([room.deviceId], null);
+    await room.clock.advanceTime(5 * MINUTE_MS);
+    context.wakeProbes.watch(data.devices.get(room.deviceId)!, () => undefined);
+    sentMessages.length = 0;
+
+    await room.clock.advanceTime(30_000);
+
+    expect(sentMessages.filter(({ dst }) => dst === room.node.address)).toHaveLength(10);
+  });
+
   it('sends no more probes once the sensor is removed', async () => {
     const room = await createSleepingSensor();
     const { devices } = room.getSession();
