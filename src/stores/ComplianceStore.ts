@@ -120,6 +120,9 @@ export class ComplianceStore {
     return {
       data,
       checks: this.checks,
+      unaddedDevices: this.engines.sync.progress
+        .listQueuedDevices()
+        .map(({ uuid, name }) => ({ id: uuid, name })),
       walkTests: this.engines.walkTest.verdicts,
       networkCheck: this.engines.network.result,
       lapsedCalibrationIds: new Set(
@@ -134,6 +137,8 @@ export class ComplianceStore {
     const index = live.getIndex();
     return {
       isConfirmed: (device) => sync.getProgress(device.id).status === 'saved',
+      countUnaddedDevices: (id) =>
+        sync.progress.listQueuedDevices().filter(({ groupId }) => groupId === id).length,
       isOutdated: (device) => sync.getProgress(device.id).heldSteps.length > 0,
       isOutOfOrder: (device) => diagnostics.listFindings(device.id).some(isOutOfOrder),
       // The models of a device that is still being added are unknown; it counts as unconfirmed.

@@ -80,9 +80,9 @@ function toRow(item: AddItem): UnfinishedRow {
   };
 }
 
-function toQueued({ groupId, typeHint, hasFailed }: UnfinishedRow): QueuedDevice {
+function toQueued({ uuid, name, groupId, typeHint, hasFailed }: UnfinishedRow): QueuedDevice {
   const mayBeLight = typeHint === null || typeHint === 'fixture';
-  return { groupId, mayBeLight, countName: hasFailed ? 'failed' : 'waiting' };
+  return { uuid, name, groupId, mayBeLight, countName: hasFailed ? 'failed' : 'waiting' };
 }
 
 function storeRows({ document, clock, logger }: ZoneContext, rows: UnfinishedRow[]): void {

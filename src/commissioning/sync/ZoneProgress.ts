@@ -16,6 +16,8 @@ const MIN_COUNT_INTERVAL_MS = 250;
 
 /** A row of the add queue whose device has no record yet. */
 export interface QueuedDevice {
+  uuid: string;
+  name: string;
   groupId: string | null;
   /** False once the advertised name has shown another type. */
   mayBeLight: boolean;
@@ -71,6 +73,10 @@ export class ZoneProgress {
 
   listDeviceIds(countName: 'waiting' | 'failed' | 'outdated'): string[] {
     return [...this.deviceIds[countName]];
+  }
+
+  listQueuedDevices(): QueuedDevice[] {
+    return Object.values(this.queued.get()).flat();
   }
 
   get(deviceId: string): SyncProgress {
@@ -131,7 +137,7 @@ export class ZoneProgress {
       });
     });
     if (includesQueued) {
-      const queued = Object.values(this.queued.get()).flat().filter(includesQueued);
+      const queued = this.listQueuedDevices().filter(includesQueued);
       countNames.push(...queued.map(({ countName }) => countName));
     }
     const counts = { total: 0, saved: 0, waiting: 0, failed: 0, outdated: 0, comparing: 0 };

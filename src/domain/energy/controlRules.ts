@@ -30,6 +30,7 @@ export function checkControl(data: ZoneData, room: Room, facts: DeviceFacts): Fi
     findDaylightExceptions(room),
     findDimOverride(room),
     findUnconfirmedDevices(data, room, facts),
+    findUnaddedDevices(room, facts),
   ];
   return findings.flatMap((finding) => (finding ? { ...finding, section: null } : []));
 }
@@ -138,5 +139,15 @@ function findUnconfirmedDevices(data: ZoneData, room: Room, facts: DeviceFacts):
     status: 'notChecked',
     reason: `Waiting for ${count} of ${formatCount(devices.length, 'device')} to confirm the settings.`,
     fix: { type: 'retrySync', label: 'Send again' },
+  };
+}
+
+function findUnaddedDevices({ group }: Room, facts: DeviceFacts): ControlFinding {
+  const count = facts.countUnaddedDevices(group.id);
+  if (count === 0) return null;
+  return {
+    status: 'notChecked',
+    reason: `${formatCount(count, 'device')} for this group ${count === 1 ? 'hasn’t' : 'haven’t'} been added yet.`,
+    fix: { type: 'navigate', screen: 'adding', label: 'See why' },
   };
 }

@@ -11,7 +11,10 @@ export type Fix = { label: string } & (
   | { type: 'restoreTurnOnLevel' }
   | { type: 'retrySync' }
   /** The user has to choose something, on the named screen. */
-  | { type: 'navigate'; screen: 'roomType' | 'members' | 'update' | 'checkDevices' | 'walkTest' }
+  | {
+      type: 'navigate';
+      screen: 'roomType' | 'members' | 'update' | 'checkDevices' | 'walkTest' | 'adding';
+    }
 );
 
 /** `reason` and `fix.label` are shown to the installer, on the screen and in the report. */
@@ -42,6 +45,8 @@ export interface GroupCheck {
 export interface DeviceFacts {
   /** Whether the device has confirmed every planned setting. */
   isConfirmed(device: Device): boolean;
+  /** The devices that the add queue has for the group, and that have no record yet. */
+  countUnaddedDevices(groupId: string): number;
   /** Whether the device keeps an earlier release's settings, which no rule describes. */
   isOutdated(device: Device): boolean;
   /** Whether the device is known not to answer, or not to act on its settings. */

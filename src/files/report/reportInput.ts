@@ -33,6 +33,8 @@ export interface DeviceResult {
 export interface ReportInput {
   data: ZoneData;
   checks: GroupCheck[];
+  /** The devices of the add queue that have no record in `data`. */
+  unaddedDevices: { id: string; name: string }[];
   /** By group ID. */
   walkTests: ReadonlyMap<string, WalkTestVerdict>;
   /** The IDs of the groups whose calibration has lapsed. */

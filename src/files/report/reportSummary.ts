@@ -25,12 +25,19 @@ export interface ReportSummary {
 
 export type SummaryInput = Pick<
   ReportInput,
-  'data' | 'checks' | 'walkTests' | 'lapsedCalibrationIds' | 'getDeviceResult' | 'networkCheck'
+  | 'data'
+  | 'checks'
+  | 'unaddedDevices'
+  | 'walkTests'
+  | 'lapsedCalibrationIds'
+  | 'getDeviceResult'
+  | 'networkCheck'
 >;
 
 export function createReportSummary({
   data,
   checks,
+  unaddedDevices,
   walkTests,
   lapsedCalibrationIds,
   getDeviceResult,
@@ -50,6 +57,12 @@ export function createReportSummary({
       const isSyncProblem = ['waiting', 'outdated', 'unmanaged'].includes(verification);
       return { source: isSyncProblem ? 'sync' : 'devices', tone, label, records };
     });
+  const unaddedProblem: OpenProblem = {
+    source: 'sync',
+    tone: 'danger',
+    label: 'Not added',
+    records: unaddedDevices,
+  };
   const networkProblem: OpenProblem = {
     source: 'network',
     tone: 'warning',
@@ -100,7 +113,7 @@ export function createReportSummary({
     passingGroupCount: listGroups('passing').length,
     walkTestedGroupCount: listWalkTestGroups('passed').length,
     walkTestableGroupCount: checks.length - listWalkTestGroups('notNeeded').length,
-    problems: [...deviceProblems, networkProblem, ...groupProblems].filter(
+    problems: [unaddedProblem, ...deviceProblems, networkProblem, ...groupProblems].filter(
       ({ records }) => records.length > 0,
     ),
   };

@@ -58,6 +58,7 @@ const CodeCheck = observer(function CodeCheck(): ReactElement {
     if (fix.type === 'navigate') {
       if (fix.screen === 'roomType') setRoomTypeGroup(group);
       else if (fix.screen === 'update') router.push(getPath('update'));
+      else if (fix.screen === 'adding') router.push(getPath('adding'));
       else if (fix.screen === 'checkDevices') router.push(getPath('check-devices'));
       else if (fix.screen === 'walkTest') router.push(getPath('groups', group.id, 'walk-test'));
       else router.push(getPath('groups', group.id, 'members'));

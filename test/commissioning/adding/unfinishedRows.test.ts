@@ -3,7 +3,9 @@ import { createCommissionedGroup } from '../../support/commissionedGroup';
 
 /** "Office" with one fixture, and three more that `startAdding` queues for it. */
 async function createOffice() {
-  const { site, phone, groupId } = await createCommissionedGroup(['fixture']);
+  const { site, phone, groupId } = await createCommissionedGroup(['fixture'], {
+    roomType: 'corridor',
+  });
   const { zoneId, addQueue } = phone.session;
   const nodes = site.mesh.addNodes('fixture', 3);
   const candidates = nodes.map(({ uuid }) => ({ uuid, typeHint: 'fixture' as const }));
@@ -86,6 +88,26 @@ describe('a device whose provisioning failed', () => {
     const { countMembers } = await failProvisioning();
 
     expect(countMembers()).toMatchObject({ total: 4, saved: 3, failed: 1 });
+  });
+
+  it('is an open problem of the report', async () => {
+    const { phone, uuid } = await failProvisioning();
+
+    const problem = phone.session.compliance.reportSummary.problems.find(
+      ({ label }) => label === 'Not added',
+    );
+
+    expect(problem?.records).toMatchObject([{ name: phone.session.addQueue.getItem(uuid).name }]);
+  });
+
+  it('keeps its group from passing the code check', async () => {
+    const { phone } = await failProvisioning();
+
+    const [check] = phone.session.compliance.checks;
+
+    expect(check.findings).toMatchObject([
+      { status: 'notChecked', reason: '1 device for this group hasn’t been added yet.' },
+    ]);
   });
 
   it('stays failed after a restart', async () => {

@@ -26,6 +26,7 @@ const STANDARD_MODEL_IDS = TELINK_MODEL_IDS.filter((modelId) => modelId !== Mode
 
 const CONFIRMED_FACTS: DeviceFacts = {
   isConfirmed: () => true,
+  countUnaddedDevices: () => 0,
   isOutdated: () => false,
   isOutOfOrder: () => false,
   hasMotionControl: () => true,

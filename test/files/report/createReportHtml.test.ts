@@ -16,6 +16,7 @@ function createReport(room: SampleRoom, input: Partial<ReportInput> = {}) {
     createReportHtml({
       data: room.data,
       checks: [room.checkGroup()],
+      unaddedDevices: [],
       walkTests: new Map(),
       lapsedCalibrationIds: new Set(),
       ...createResults('verified'),
