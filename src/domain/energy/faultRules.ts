@@ -9,7 +9,7 @@ const CHECK_DEVICES: Fix = { type: 'navigate', screen: 'checkDevices', label: 'C
 const OPEN_WALK_TEST: Fix = { type: 'navigate', screen: 'walkTest', label: 'See the walk test' };
 
 export function checkFaults(room: Room, facts: DeviceFacts): Finding[] {
-  const findings = [findDevicesOutOfOrder(room, facts), findSilentSensors(room)];
+  const findings = [findDevicesOutOfOrder(room, facts), findFailedWalkTest(room)];
   return findings.flatMap((finding) => (finding ? { ...finding, section: null } : []));
 }
 
@@ -35,11 +35,9 @@ function findDevicesOutOfOrder(room: Room, facts: DeviceFacts): FaultFinding {
   return { status: 'notChecked', reason: `${describeOutOfOrder(devices)}.`, fix: CHECK_DEVICES };
 }
 
-/** A battery sensor answers no check, so a walk test may be the only sign that it is dead. */
-function findSilentSensors({ index, group }: Room): FaultFinding {
-  const sensors = index.data.walkTests.get(group.id)?.sensors;
-  const wereAllSilent = sensors?.every(({ detectionCount }) => detectionCount === 0);
-  if (!wereAllSilent || getWalkTestVerdict(index, group).status !== 'failed') return null;
-  const reason = 'No sensor reported motion in the last walk test.';
+/** A walk test may be the only sign of a dead battery sensor, or of a light that ignores its timeout. */
+function findFailedWalkTest({ index, group }: Room): FaultFinding {
+  if (getWalkTestVerdict(index, group).status !== 'failed') return null;
+  const reason = 'The room didn’t pass its last walk test.';
   return { status: 'notChecked', reason, fix: OPEN_WALK_TEST };
 }

@@ -31,7 +31,7 @@ export const LIGHT_OUTCOME_LABELS: Record<LightOutcome, string> = {
   passed: 'Came on and went down',
   noAnswer: 'No answer',
   uncontrolled: 'Not switched by a sensor',
-  settingsDiffer: 'Has other sensor settings',
+  settingsDiffer: 'Settings differ',
   didNotComeOn: 'Not seen to come on',
   didNotTimeOut: 'Not seen to go down at the timeout',
 };

@@ -143,6 +143,10 @@ export const STYLES = html`<style>
   td [dir] {
     text-align: left;
   }
+  table + p,
+  p + table {
+    margin-top: 6pt;
+  }
   .section {
     white-space: nowrap;
   }

@@ -122,7 +122,7 @@ const RunProgress = observer(function RunProgress({ group, run }: WalkTestRunPro
           label="Walk test"
           progress={progress}
           text={`${Math.floor(100 * progress)}%`}
-          color={progress === 1 ? 'success' : 'lightAccent'}
+          color={progress === 1 && blockedNames.length === 0 ? 'success' : 'lightAccent'}
         />
       }
       {...(run.status === 'running'

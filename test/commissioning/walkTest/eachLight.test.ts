@@ -332,3 +332,20 @@ test('a recalled scene keeps its level after a cancelled test', async () => {
 
   expect(office.getLevels()).toEqual([28, 28]);
 });
+
+test('a room whose light did not time out does not pass the code check', async () => {
+  const office = await createWalkedRoom({
+    roomType: 'privateOffice',
+    settings: { occupancyTimeoutS: 300 },
+  });
+  const { compliance } = office.session;
+  expect(compliance.checks[0].status).toBe('passing');
+  await office.startTest();
+  await office.walkIn();
+
+  office.lights[1].output.timers.clear('lcState');
+  await office.leaveAndFinish();
+  await office.waitForSync();
+
+  expect(compliance.checks[0].status).toBe('notChecked');
+});
