@@ -25,8 +25,8 @@ export class SoakSite {
   readonly failures: string[] = [];
   /** The keys of the devices that a user took out of the zone without a confirmed reset. */
   readonly abandonedDeviceKeys = new Set<string>();
-  /** When a power cut last took configuration that a node had confirmed. */
-  readonly flashLossTimesMs = new Map<SimulatedNode, number>();
+  /** The nodes from which a power cut has taken configuration that they had confirmed. */
+  readonly nodesWithFlashLoss = new Set<SimulatedNode>();
   /** How many times something that a store called saved was compared with the nodes. */
   checkedClaimCount = 0;
   private readonly testSite: TestSite;
@@ -85,7 +85,7 @@ export class SoakSite {
 
   cutPower(node: SimulatedNode): void {
     const timeMs = this.clock.getTimeMs();
-    if (timeMs < (node.state.flash?.untilMs ?? 0)) this.flashLossTimesMs.set(node, timeMs);
+    if (timeMs < (node.state.flash?.untilMs ?? 0)) this.nodesWithFlashLoss.add(node);
     node.cutPower();
   }
 

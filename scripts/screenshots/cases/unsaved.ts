@@ -65,6 +65,22 @@ defineCases('unsaved', {
     },
     expectedText: 'See why, and try again',
   },
+  'add-failed-report': {
+    path: DISCOVER_FOR_GROUP,
+    arrange: failOneProvisioning,
+    act: async (app) => {
+      await addAllDevices(app);
+      await app.press('Open group', 'Back', 'More', /^Handover report/);
+    },
+    expectedText: 'Not added',
+  },
+  'tuning-status': { scenario: 'large', path: 'sync', expectedText: 'Tuning the network' },
+  'tuning-leaving': {
+    scenario: 'large',
+    path: '',
+    act: (app) => app.press('Back'),
+    expectedText: 'Network tuning isn’t finished',
+  },
   reset: {
     path: 'discover',
     arrange: (simulator) => simulator.getNode('Kitchen Light 2').factoryReset(),
