@@ -21,7 +21,7 @@ const VERIFICATIONS: Record<SyncStatus, Verification> = {
   outdated: 'outdated',
   adding: 'incomplete',
   addFailed: 'incomplete',
-  removing: 'incomplete',
+  removing: 'removing',
   noReceiver: 'incomplete',
   wasReset: 'wasReset',
   unmanaged: 'unmanaged',

@@ -1,6 +1,6 @@
 import type { NodeKind } from '../fakes/mesh/nodeKinds';
 import { createCommissionedGroup } from '../support/commissionedGroup';
-import { TRANSPORT_KINDS } from '../support/testSite';
+import { findDevice, TRANSPORT_KINDS } from '../support/testSite';
 
 const MINUTE_MS = 60_000;
 
@@ -40,6 +40,15 @@ describe.each(TRANSPORT_KINDS)('over the %s transport', (transport) => {
     nodes[0].setHealthFaults([0x0d]);
     await site.clock.resolvePromise(phone.session.deviceCheck.checkZone());
     expect(compliance.reportSummary.problems).toMatchObject([{ label: 'Reports a fault' }]);
+  });
+
+  test('the report lists a device that has not confirmed its removal', async () => {
+    const { site, phone, nodes, compliance } = await createOffice('batteryCeilingSensor');
+    await site.clock.advanceTime(2 * MINUTE_MS);
+
+    await site.clock.resolvePromise(phone.session.removal.remove(findDevice(phone, nodes[1]).id));
+
+    expect(compliance.reportSummary.problems[0].label).toBe('Removal waiting');
   });
 
   test('a sleeping battery sensor is no problem of the report', async () => {

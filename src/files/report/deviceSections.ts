@@ -35,6 +35,7 @@ export const VERIFICATION_STATUSES: Record<Verification, [Tone, string]> = {
   replayListFull: ['warning', 'Memory is full'],
   lowBattery: ['warning', 'Battery low'],
   incomplete: ['danger', 'Setup unfinished'],
+  removing: ['warning', 'Removal waiting'],
   unmanaged: ['neutral', 'Not managed'],
 };
 

@@ -22,6 +22,7 @@ export type Verification =
   | 'replayListFull'
   | 'lowBattery'
   | 'incomplete'
+  | 'removing'
   | 'unmanaged';
 
 export interface DeviceResult {

@@ -54,7 +54,7 @@ export function createReportSummary({
     .filter(([verification]) => verification !== 'verified')
     .map(([verification, [tone, label]]): OpenProblem => {
       const records = devices.filter((_, index) => verifications[index] === verification);
-      const isSyncProblem = ['waiting', 'outdated', 'unmanaged'].includes(verification);
+      const isSyncProblem = ['waiting', 'outdated', 'removing', 'unmanaged'].includes(verification);
       return { source: isSyncProblem ? 'sync' : 'devices', tone, label, records };
     });
   const unaddedProblem: OpenProblem = {
