@@ -23,7 +23,7 @@ import type { ZoneChange } from '../../domain/records/zoneData';
 import { getLastKnownSettings } from '../../domain/settings/settingState';
 import { createCancelledError, ignoreTimeout } from '../../mesh/errors';
 import type { MeshTransport } from '../../mesh/transport';
-import { waitFor } from '../../runtime/clock';
+import { waitFor, yieldToEventLoop } from '../../runtime/clock';
 import { forEachConcurrently } from '../../runtime/concurrency';
 import { runSteps } from '../../runtime/steps';
 import type { SyncEngine } from '../sync/SyncEngine';
@@ -33,6 +33,8 @@ import { CONCURRENT_REQUEST_COUNT, measureLinks } from './measureLinks';
 import type { TrafficMonitor } from './TrafficMonitor';
 
 const POLL_INTERVAL_MS = 250;
+/** Keeps one task under 50 ms without a JIT. */
+const LINKS_PER_COMMIT = 40;
 const RELAY_FEATURE = { kind: 'feature', feature: 'relay' } as const;
 
 export type TuningStage = 'postponed' | 'measuring' | 'saving' | 'verifying';
@@ -148,7 +150,11 @@ export class TuningRun {
     const { results, failedNodes } = await measureLinks(this.context, link, probes);
     if (traffic.isCrowded) return;
     for (const { id } of failedNodes) failedNodeIds.add(id);
-    this.commit(recordLinks(this.context.document.data, results));
+    const { clock, document } = this.context;
+    for (let start = 0; start < results.length; start += LINKS_PER_COMMIT) {
+      this.commit(recordLinks(document.data, results.slice(start, start + LINKS_PER_COMMIT)));
+      await yieldToEventLoop(clock);
+    }
   }
 
   /** Each relay that is enabled can bring further nodes into reach, so it retries while that helps. */
