@@ -15,6 +15,10 @@ export function cutAllPower({ mesh }: Simulator): void {
   for (const node of mesh.nodes) node.cutPower();
 }
 
+export function restoreAllPower({ mesh }: Simulator): void {
+  for (const node of mesh.nodes) node.restorePower();
+}
+
 export function cutOneKitchenLight(simulator: Simulator): void {
   simulator.getNode('Kitchen Light 2').cutPower();
 }

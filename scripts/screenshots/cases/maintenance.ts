@@ -1,6 +1,6 @@
 import type { AppDriver } from '../AppDriver';
 import { defineCases } from '../defineCases';
-import { cutAllPower, cutOneKitchenLight, turnBluetoothOff } from '../faults';
+import { cutAllPower, cutOneKitchenLight, restoreAllPower, turnBluetoothOff } from '../faults';
 
 async function checkAllDevices(app: AppDriver): Promise<void> {
   await app.press('Check all devices');
@@ -22,7 +22,7 @@ defineCases('more', {
 defineCases('sync', {
   empty: { scenario: 'emptyZone', path: 'sync', expectedText: 'Nothing to sync yet' },
   content: { path: 'sync', expectedText: 'Everything is saved' },
-  large: { scenario: 'large', path: 'sync', expectedText: '500' },
+  large: { scenario: 'large', arrange: restoreAllPower, path: 'sync', expectedText: '500' },
   disconnected: {
     path: 'timers',
     arrange: cutAllPower,

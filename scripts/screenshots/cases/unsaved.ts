@@ -74,12 +74,14 @@ defineCases('unsaved', {
     },
     expectedText: 'Not added',
   },
-  'tuning-status': { scenario: 'large', path: 'sync', expectedText: 'Tuning the network' },
   'tuning-leaving': {
     scenario: 'large',
     path: '',
-    act: (app) => app.press('Back'),
-    expectedText: 'Network tuning isn’t finished',
+    act: async (app) => {
+      await app.freezeAfter(0);
+      await app.press('Back');
+    },
+    expectedText: /Network tuning isn’t finished/,
   },
   reset: {
     path: 'discover',

@@ -7,19 +7,20 @@ import { TONE_ICONS } from '../../ui/status/Banner';
 import { useZoneSession } from '../common/storeHooks';
 import { useLastingCondition } from '../common/useLastingCondition';
 import { useOpenScreen } from '../common/useZonePath';
-import { TUNING_SUMMARY } from './describeSync';
+import { describeTuning } from './describeSync';
 import { useUnsavedText } from './useUnsavedText';
 
 const TuningNotice = observer(function TuningNotice(): ReactElement | null {
   const openScreen = useOpenScreen();
-  const isShown = useLastingCondition(useZoneSession().tuner.stage !== null);
-  if (!isShown) return null;
+  const { stage } = useZoneSession().tuner;
+  if (!useLastingCondition(stage !== null)) return null;
+  const { icon, title, hint } = describeTuning(stage);
   return (
     <Row
       position="only"
-      leading={<IconTile icon={TUNING_SUMMARY.icon} />}
-      title={TUNING_SUMMARY.title}
-      subtitle="Keep this zone open until it’s done"
+      leading={<IconTile icon={icon} />}
+      title={title}
+      subtitle={hint}
       onPress={() => openScreen('sync')}
     />
   );

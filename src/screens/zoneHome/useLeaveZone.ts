@@ -60,10 +60,10 @@ function describeUnfinishedWork(
     };
   }
   const { waiting, failed } = session.sync.counts;
+  const tuningText = session.tuner.isUnfinished ? ' Network tuning isn’t finished either.' : '';
   return {
     title: `${formatCount(waiting + failed, 'device')} not saved yet`,
-    message:
-      'Your changes are kept on this phone, but are only sent while this zone is open. Until then, what you changed or deleted still runs as before.',
+    message: `Your changes are kept on this phone, but are only sent while this zone is open. Until then, what you changed or deleted still runs as before.${tuningText}`,
     confirmLabel: 'Show the devices',
   };
 }

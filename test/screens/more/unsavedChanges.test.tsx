@@ -184,6 +184,18 @@ describe('a zone that is large enough to be tuned', () => {
     await user.waitForText('Network tuning isn’t finished');
   });
 
+  it('mentions the tuning when it is left with a device that was not added', async () => {
+    const { site, session, openScreen } = await createFloor();
+    const node = site.mesh.addNode('fixture');
+    node.cutPower();
+    session.addQueue.add([{ uuid: node.uuid, typeHint: 'fixture' }], { groupId: null });
+    const user = await openScreen();
+
+    await user.press('Back');
+
+    await user.waitForText(/Network tuning isn’t finished either/);
+  });
+
   it('is not called saved until tuning has finished', async () => {
     const { session, openScreen } = await createFloor();
     const user = await openScreen('more');
