@@ -125,6 +125,10 @@ export class BleMeshTransport implements MeshTransport {
     return this.getSession().connectToNode(address);
   }
 
+  hasDirectLink(address: number): boolean {
+    return this.session?.pool.hasDirectLink(address) ?? false;
+  }
+
   keepListening(addresses: number[]): Unsubscribe {
     return this.session?.pool.keepListening(addresses) ?? (() => undefined);
   }

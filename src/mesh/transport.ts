@@ -47,10 +47,13 @@ export interface MeshNetwork {
   canBeProxy(address: number): boolean;
   /** The primary addresses that a Node Identity may name, most recently added first. */
   listNodeAddresses(): number[];
-  /** The claims to try on a proxy, in order, before anything else is sent. Empty after `acceptSourceClaim`. */
+  /** The claims to try on a proxy, in order, before anything else is sent. Empty after `finishSourceCheck`. */
   listSourceClaims(): SourceClaim[];
-  /** Stores the claim's address, with a `sequenceLimit` above its `sequence`. */
-  acceptSourceClaim(claim: SourceClaim): void;
+  /**
+   * Stores the claim's address, with a `sequenceLimit` above its `sequence`. A proxy whose replay
+   * list is full answers no claim, and a new address is then taken unchecked.
+   */
+  finishSourceCheck(answeredClaim: SourceClaim | undefined): void;
   /** The TTL of the phone's messages, which crosses the whole zone. */
   getDefaultTtl(): number;
   getSourceAddress(): number;
@@ -134,6 +137,8 @@ export interface MeshTransport {
    * until a direct connection has opened, and if none can. The result releases the connection.
    */
   connectToNode(address: number): Promise<Unsubscribe>;
+  /** Whether the phone is connected to the node at `address` itself, as its proxy or otherwise. */
+  hasDirectLink(address: number): boolean;
 
   /** Transmits once and expects no reply; a Set is sent in its unacknowledged form. */
   send(message: OutgoingMessage, options?: SendOptions): Promise<void>;

@@ -21,9 +21,9 @@ export function createMeshNetwork(
   inheritedAddress?: number,
 ): MeshNetwork {
   const { data, identity, installationId } = document;
-  let claims = inheritedAddress === undefined ? [] : listInheritedClaims(inheritedAddress);
+  let claims = inheritedAddress === undefined ? [] : listInheritedClaims(data, inheritedAddress);
 
-  /** A crash in `acceptSourceClaim` can store an inherited address without its sequence numbers. */
+  /** A crash in `storeSourceClaim` can store an inherited address without its sequence numbers. */
   function findRecordedAddress(): number | undefined {
     const installation = data.installations.get(installationId);
     return installation?.inheritedSource ? undefined : installation?.sourceAddresses.at(-1);
@@ -46,7 +46,7 @@ export function createMeshNetwork(
     return claims;
   }
 
-  function acceptSourceClaim(claim: SourceClaim): void {
+  function storeSourceClaim(claim: SourceClaim): void {
     const sequenceLimit = chooseFirstSequence(claim, random);
     document.commit(recordSourceClaim(data, installationId, claim));
     identity.update({
@@ -56,9 +56,16 @@ export function createMeshNetwork(
     claims = [];
   }
 
+  /** An inherited address is never taken unchecked, since its sequence numbers have been in use. */
+  function finishSourceCheck(answeredClaim: SourceClaim | undefined): void {
+    const claim = answeredClaim ?? claims.find(({ sequence }) => sequence === 0);
+    if (claim) storeSourceClaim(claim);
+    else claims = [];
+  }
+
   function replaceSourceAddress(): number {
     const address = proposeSourceAddress(data, installationId, random);
-    acceptSourceClaim({ address, sequence: 0 });
+    storeSourceClaim({ address, sequence: 0 });
     return address;
   }
 
@@ -89,7 +96,7 @@ export function createMeshNetwork(
         .map((node) => node.unicastAddress)
         .reverse(),
     listSourceClaims,
-    acceptSourceClaim,
+    finishSourceCheck,
     getDefaultTtl: () => getTuning(data).defaultTtl,
     getSourceAddress,
     replaceSourceAddress,

@@ -144,7 +144,10 @@ export class ZoneSession {
       new DeviceCheck(context, { sync: this.sync, live: this.live, reader }),
     );
     const isTuningSuspended = (): boolean =>
-      isProxyBusy() || operations.isAnyActive || this.poller.isRefreshing;
+      isProxyBusy() ||
+      this.replayLists.progress !== null ||
+      operations.isAnyActive ||
+      this.poller.isRefreshing;
     this.tuner = this.registerDisposable(new NetworkTuner(context, this.sync, isTuningSuspended));
     this.network = this.registerDisposable(new NetworkStore(context, this.tuner));
     this.discovery = this.registerDisposable(

@@ -47,8 +47,8 @@ export class MemoryMeshNetwork implements MeshNetwork, ProvisioningCallbacks {
     return [];
   }
 
-  acceptSourceClaim(): void {
-    throw new Error('MemoryMeshNetwork has no source claim to accept');
+  finishSourceCheck(): void {
+    throw new Error('MemoryMeshNetwork has no source claim to check');
   }
 
   getDefaultTtl(): number {

@@ -86,6 +86,39 @@ describe.each(TRANSPORT_KINDS)('a zone whose lists are already full, over %s', (
     expect(await setLevel(room, secondHeir, 40)).toBe(4);
   });
 
+  it('gives a second heir other sequence numbers, although its proxy has not received the first', async () => {
+    const room = await lockOutReinstalledApp();
+    const { site, nodes, reinstalled } = room;
+    await room.inheritAddress(reinstalled);
+    await setLevel(room, reinstalled, 30);
+    const file = await exportZoneFile(site, reinstalled);
+    await site.disconnectPhone(reinstalled);
+    const secondHeir = await installFrom(site, file);
+    const listClaimedSequences = () =>
+      [...secondHeir.session.data.installations.values()].flatMap(
+        ({ inheritedSource }) => inheritedSource?.sequence ?? [],
+      );
+    for (const node of nodes) node.state.replayList = {};
+
+    await room.inheritAddress(secondHeir);
+
+    expect(new Set(listClaimedSequences()).size).toBe(2);
+  });
+
+  it('inherits no address whose sequence numbers are all taken', async () => {
+    const room = await lockOutReinstalledApp();
+    const { nodes, reinstalled } = room;
+    const { identity } = reinstalled.session.context.document;
+    const ownAddress = identity.sourceAddress;
+    for (const { state } of nodes) {
+      for (const src of Object.keys(state.replayList)) state.replayList[src] = 7 * 2 ** 21;
+    }
+
+    await room.inheritAddress(reinstalled);
+
+    expect(identity.sourceAddress).toBe(ownAddress);
+  });
+
   it('obeys the heir after a restart', async () => {
     const room = await lockOutReinstalledApp();
     const { zoneId } = room.reinstalled.session;

@@ -17,15 +17,17 @@ async function createRoom({ lightCount = 6, replayListSize = 8, transport = 'fak
     getMembers: () => room.phone.session.groups.getMembers(groupId),
     listStates: () =>
       room.getMembers().map((light) => room.phone.session.replayLists.getProblem(light)?.state),
-    async startReplacing(index: number) {
-      const replacedDeviceId = findDevice(phone, nodes[index]).id;
+    async startReplacing(index: number, { isRenewalConfirmed = true } = {}) {
+      const { addQueue, replayLists } = phone.session;
+      const replaced = findDevice(phone, nodes[index]);
+      const renewedLights = replayLists.listRenewalAfterReplacing(replaced);
       site.mesh.removeNode(nodes[index]);
       nodes[index] = site.mesh.addNode('fixture', { replayListSize });
-      const { addQueue } = phone.session;
       addQueue.add([{ uuid: nodes[index].uuid, typeHint: null }], {
         groupId: null,
-        replacedDeviceId,
+        replacedDeviceId: replaced.id,
       });
+      if (isRenewalConfirmed) replayLists.renewAfterReplacing(nodes[index].uuid, renewedLights);
       await site.clock.waitUntil(() => !addQueue.isInProgress(nodes[index].uuid));
     },
     async finishWork() {
@@ -76,6 +78,17 @@ test('a replacement that takes the last entry resets no light, and is reported',
   expect(
     room.phone.session.diagnostics.listFindings(findDevice(room.phone, room.nodes[5]).id),
   ).toEqual([{ kind: 'replayList', state: 'full', canRenew: true }]);
+});
+
+test('a replacement resets no light unless the user has agreed', async () => {
+  const room = await createRoom();
+  await room.replaceLights(2);
+  const { address } = room.nodes[5];
+
+  await room.startReplacing(2, { isRenewalConfirmed: false });
+  await room.finishWork();
+
+  expect(room.nodes[5].address).toBe(address);
 });
 
 test('a renewal in an occupied room leaves only the present sources in the lists', async () => {

@@ -90,6 +90,11 @@ export const configCodecs: Codecs<keyof typeof NODE_CONFIG_MESSAGES> = {
   CONFIG_FRIEND_STATUS: { code: 0x8011, ...featureLayout },
   CONFIG_NETWORK_TRANSMIT_SET: { code: 0x8024, ...retransmissionLayout },
   CONFIG_NETWORK_TRANSMIT_STATUS: { code: 0x8025, ...retransmissionLayout },
+  CONFIG_NODE_IDENTITY_SET: { code: 0x8047, ...joinLayouts(netKeyIndexLayout, enabledLayout) },
+  CONFIG_NODE_IDENTITY_STATUS: {
+    code: 0x8048,
+    ...joinLayouts(statusCodeLayout, netKeyIndexLayout, featureLayout),
+  },
   CONFIG_NODE_RESET: { code: 0x8049, ...emptyLayout },
   CONFIG_NODE_RESET_STATUS: { code: 0x804a, ...emptyLayout },
 };

@@ -68,8 +68,8 @@ export class NetworkState {
   }
 
   /** Throws if storage fails. */
-  acceptSourceClaim(claim: SourceClaim): void {
-    this.network.acceptSourceClaim(claim);
+  finishSourceCheck(answeredClaim: SourceClaim | undefined): void {
+    this.network.finishSourceCheck(answeredClaim);
     this.loadSourceAddress();
   }
 

@@ -204,14 +204,11 @@ export class ProxyLink {
     this.onReady();
   }
 
-  /** A proxy whose replay list is full answers no probe, so the phone then takes its first claim unchecked. */
   private finishSourceCheck(answeredClaim: SourceClaim | undefined): void {
     if (answeredClaim === undefined && !this.isIvIndexConfirmed) return;
-    const { state } = this.context;
-    // Empty when another link has finished its check first.
-    const [firstClaim] = state.listSourceClaims();
     try {
-      if (firstClaim) state.acceptSourceClaim(answeredClaim ?? firstClaim);
+      // Another link may have finished its check first.
+      if (this.needsSourceCheck()) this.context.state.finishSourceCheck(answeredClaim);
     } catch (error) {
       return this.closeUnusable(`Source address was not stored: ${String(error)}`);
     }

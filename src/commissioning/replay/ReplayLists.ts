@@ -1,20 +1,18 @@
-import { compareStructural, computed, observable, reaction, runInAction, when } from 'mobx';
+import { compareStructural, computed, observable, runInAction, when } from 'mobx';
 
-import { listElementAddresses } from '../../domain/addresses/allocation';
 import { findInheritableAddress } from '../../domain/addresses/sourceClaims';
-import { updateNode } from '../../domain/edits/nodeEdits';
 import type { Device } from '../../domain/records/schemas';
-import { createSourceFinder } from '../../domain/replay/sources';
+import { beginRenewal, undoRenewal } from '../../domain/replay/renewalEdits';
 import {
   completeRenewal,
   listLightsOverfilledByReplacing,
   listReplayListProblems,
   type ReplayListProblem,
 } from '../../domain/replay/usage';
-import type { Unsubscribe } from '../../runtime/Emitter';
 import { createMeshNetwork } from '../../storage/meshNetwork';
 import type { AddQueue } from '../adding/AddQueue';
 import type { LiveState } from '../live/LiveState';
+import { checkDirectRange } from '../maintenance/directRange';
 import { resetNode } from '../maintenance/resetNode';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { ZoneContext } from '../zoneContext';
@@ -32,25 +30,18 @@ interface RenewalProgress {
 export class ReplayLists {
   private readonly problems = computed(() => listReplayListProblems(this.live.getIndex()), {
     equals: compareStructural,
+    // Reports and checks read it for each device, outside any reaction.
+    keepAlive: true,
   });
   private readonly progressBox = observable.box<RenewalProgress | null>(null, { deep: false });
-  /** The replacements that `renewAfterReplacing` has seen, by node ID. */
-  private readonly successorIds = new Set<string>();
-  private readonly unsubscribe: Unsubscribe;
+  private readonly abortController = new AbortController();
 
   constructor(
     private readonly context: ZoneContext,
     private readonly sync: SyncEngine,
     private readonly live: LiveState,
     private readonly addQueue: AddQueue,
-  ) {
-    this.unsubscribe = reaction(
-      () => addQueue.isRunning,
-      (isRunning) => {
-        if (!isRunning) this.renewAfterReplacing();
-      },
-    );
-  }
+  ) {}
 
   /** Null unless a renewal is running. */
   get progress(): RenewalProgress | null {
@@ -76,39 +67,67 @@ export class ReplayLists {
     return lights.length === 0 ? [] : completeRenewal(this.live.getIndex(), lights);
   }
 
-  /** The lights that are renewed without a further question once `device` has been replaced. */
+  /** The lights that would need a renewal once `device` has been replaced. It stands for its successor. */
   listRenewalAfterReplacing(device: Device): Device[] {
-    return listLightsOverfilledByReplacing(this.live.getIndex(), device);
+    const index = this.live.getIndex();
+    const lights = listLightsOverfilledByReplacing(index, device);
+    return lights.length === 0 ? [] : completeRenewal(index, lights);
+  }
+
+  /**
+   * Renews `confirmedLights` once the queued device with `successorUuid` has been added. If other
+   * lights would be reset too, or if the zone is closed first, the lights only get their finding.
+   */
+  renewAfterReplacing(successorUuid: string, confirmedLights: Device[]): void {
+    const uuids = new Set([successorUuid, ...confirmedLights.map(({ node }) => node.macOrUuid)]);
+    const isConfirmed = ({ node }: Device): boolean => uuids.has(node.macOrUuid);
+    const renewConfirmed = (): void => {
+      if (this.addQueue.getItem(successorUuid)?.state !== 'active') return;
+      const lights = this.lights.filter(
+        (light) => isConfirmed(light) && this.getProblem(light)?.state === 'overfull',
+      );
+      if (!this.listRenewal(lights).every(isConfirmed)) return;
+      this.renew(lights).catch((error: unknown) => {
+        this.context.logger.error('Renewal after a replacement failed', { error: String(error) });
+      });
+    };
+    if (confirmedLights.length > 0)
+      when(() => !this.addQueue.isInProgress(successorUuid), renewConfirmed);
   }
 
   /**
    * Renews one light at a time, and stops at one that is not added again, so that at most one is left
-   * reset. A light that does not answer is skipped. Those that remain keep `needsRenewal`.
+   * reset. A light out of direct range is skipped. Those that remain keep `needsRenewal`, unless
+   * the run has reset none.
    */
   async renew(devices: readonly Device[]): Promise<void> {
+    const { document } = this.context;
+    const { signal } = this.abortController;
     const lights = this.listRenewal(devices);
-    if (this.progress !== null || lights.length === 0) return;
-    // Their sensors fall silent first, or the old addresses would fill the emptied lists again.
-    this.context.document.commit(
-      lights.map(({ nodeId }) => updateNode(nodeId, { needsRenewal: true })),
-    );
+    if (this.progress !== null || lights.length === 0 || signal.aborted) return;
+    document.commit(beginRenewal(this.live.getIndex(), lights));
+    let hasResetLight = false;
     try {
-      const progress = { doneCount: 0, totalCount: lights.length, isStopping: false };
-      this.setProgress(progress);
+      this.updateProgress({ doneCount: 0, totalCount: lights.length });
       await this.sync.waitForDevices(lights.map(({ id }) => id));
       for (const [doneCount, light] of lights.entries()) {
-        if (this.progressBox.get()?.isStopping) return;
-        this.setProgress({ ...progress, doneCount });
-        if (!(await this.renewLight(light))) return;
+        if (this.isStopping()) break;
+        this.updateProgress({ doneCount });
+        const isInRange = await checkDirectRange(this.context, light.node, signal);
+        if (!isInRange || this.isStopping() || !document.data.nodes.has(light.nodeId)) continue;
+        hasResetLight = true;
+        if (!(await this.renewLight(light))) break;
       }
     } finally {
-      this.setProgress(null);
+      runInAction(() => this.progressBox.set(null));
     }
+    if (!hasResetLight && !signal.aborted)
+      document.commit(undoRenewal(this.live.getIndex(), lights));
   }
 
   /** The light in progress is finished. */
   stopRenewal(): void {
-    if (this.progress) this.setProgress({ ...this.progress, isStopping: true });
+    if (this.progress) this.updateProgress({ isStopping: true });
   }
 
   canInheritAddress(device: Device): boolean {
@@ -123,45 +142,20 @@ export class ReplayLists {
   }
 
   dispose(): void {
-    this.unsubscribe();
-    this.stopRenewal();
+    this.abortController.abort();
   }
 
-  /** Resolves to whether the next light may be reset. */
+  private isStopping(): boolean {
+    return this.abortController.signal.aborted || this.progress?.isStopping === true;
+  }
+
+  /** Resolves to whether the light is in the zone again. An unconfirmed reset may still have happened. */
   private async renewLight({ node, type }: Device): Promise<boolean> {
-    const { document } = this.context;
     const uuid = node.macOrUuid;
-    if (!document.data.nodes.has(node.id) || !(await resetNode(this.context, node))) return true;
+    if (!(await resetNode(this.context, node, this.abortController.signal))) return false;
     this.addQueue.add([{ uuid, typeHint: type }], { groupId: null });
     await when(() => !this.addQueue.isInProgress(uuid));
     return this.addQueue.getItem(uuid)?.state === 'active';
-  }
-
-  /** A replacement whose sensors or buttons some lights would ignore is not complete until they are renewed. */
-  private renewAfterReplacing(): void {
-    const { document, logger } = this.context;
-    const successors = this.addQueue.uuids.flatMap((uuid) => {
-      const item = this.addQueue.getItem(uuid);
-      const isReplaced = item?.state === 'active' && item.replacedDeviceId !== undefined;
-      const device = isReplaced ? document.data.devices.get(item.deviceId ?? '') : undefined;
-      return device && !this.successorIds.has(device.id) ? device : [];
-    });
-    for (const { id } of successors) this.successorIds.add(id);
-    const lights = successors
-      .flatMap((device) => this.listListeners(device))
-      .filter((light) => this.getProblem(light)?.state === 'overfull');
-    this.renew(lights).catch((error: unknown) => {
-      logger.error('Renewal after a replacement failed', { error: String(error) });
-    });
-  }
-
-  /** The lights with a problem that receive one of the elements of `device`. */
-  private listListeners(device: Device): Device[] {
-    const findSources = createSourceFinder(this.live.getIndex());
-    const addresses = listElementAddresses(device.node);
-    return this.lights.filter((light) =>
-      addresses.some((address) => findSources(light).current.has(address)),
-    );
   }
 
   private findInheritableAddress({ node }: Device): number | undefined {
@@ -169,7 +163,8 @@ export class ReplayLists {
     return findInheritableAddress(data, installationId, node);
   }
 
-  private setProgress(progress: RenewalProgress | null): void {
-    runInAction(() => this.progressBox.set(progress));
+  private updateProgress(fields: Partial<RenewalProgress>): void {
+    const progress = this.progress ?? { doneCount: 0, totalCount: 0, isStopping: false };
+    runInAction(() => this.progressBox.set({ ...progress, ...fields }));
   }
 }

@@ -30,12 +30,14 @@ export function proposeFreshClaims(
   return addresses.map((address) => ({ address, sequence: 0 }));
 }
 
-/** The first claim that a proxy accepts lies above the numbers of the address's earlier holders. */
-export function listInheritedClaims(address: number): SourceClaim[] {
-  return Array.from({ length: INHERITED_CLAIM_COUNT }, (_, index) => ({
-    address,
-    sequence: (index + 1) * CLAIM_INTERVAL,
-  }));
+/** The claims above those that the zone knows. A proxy drops those of any other earlier holder. */
+export function listInheritedClaims({ installations }: ZoneData, address: number): SourceClaim[] {
+  const takenSequences = [...installations.values()].flatMap(({ inheritedSource }) =>
+    inheritedSource?.address === address ? inheritedSource.sequence : [],
+  );
+  return Array.from({ length: INHERITED_CLAIM_COUNT }, (_, index) => (index + 1) * CLAIM_INTERVAL)
+    .filter((sequence) => sequence > Math.max(0, ...takenSequences))
+    .map((sequence) => ({ address, sequence }));
 }
 
 /** Random, so that two phones that hold one address unnoticed are unlikely to share a nonce. */
@@ -56,7 +58,7 @@ export function recordSourceClaim(
 
 /**
  * The source address of the installation that added `node`, and so has its first replay list entry.
- * Undefined if this installation has ever had that address.
+ * Undefined if this installation has ever had that address, or if no claim on it is left.
  */
 export function findInheritableAddress(
   data: ZoneData,
@@ -67,5 +69,6 @@ export function findInheritableAddress(
     .find(({ unicastBlocks }) => isOverlapping(getAddressBlock(node), unicastBlocks))
     ?.sourceAddresses.at(-1);
   const { sourceAddresses } = getInstallation(data, installationId);
-  return address === undefined || sourceAddresses.includes(address) ? undefined : address;
+  if (address === undefined || sourceAddresses.includes(address)) return undefined;
+  return listInheritedClaims(data, address).length > 0 ? address : undefined;
 }

@@ -23,6 +23,9 @@ const CAPACITY_INPUTS: ChangeFilter = {
   devices: ['groupIds', 'sensors', 'disableMotion', 'switchMode'],
   groups: ['mode'],
   bindings: 'all',
+  // A schedule makes lights publish the time.
+  timers: 'all',
+  circadian: 'all',
 };
 
 /** The length of the light's longest subscription list. */

@@ -12,7 +12,7 @@ const MAX_RECEIVED_PUBLISHER_COUNT = 100;
 const ENTRIES_PER_PUBLISHER = 1.5;
 /** For buttons and phones. */
 const OTHER_ENTRY_COUNT = 8;
-export const MIN_TIME_SHARING_REPLAY_LIST_SIZE = 64;
+const MIN_TIME_SHARING_REPLAY_LIST_SIZE = 64;
 
 function findTimePublishers(members: Device[]): Device[] {
   const publishers: Device[] = [];
@@ -41,6 +41,8 @@ export function countTimePublishers(membersByGroup: ZoneIndex['membersByGroup'])
 export function canReceiveTime(index: ZoneIndex, { node, groupIds }: Device): boolean {
   const capacity = node.composition?.replayListSize ?? 0;
   if (capacity < MIN_TIME_SHARING_REPLAY_LIST_SIZE) return false;
+  // A node of an earlier release has received the publishers already, and their entries stay.
+  if (node.earlierPhoneCount === undefined) return true;
   const otherCount = groupIds.reduce(
     (count, groupId) => count + (index.membersByGroup.get(groupId)?.length ?? 0),
     OTHER_ENTRY_COUNT,

@@ -1,7 +1,8 @@
 import { listElementAddresses } from '../addresses/allocation';
 import { isLight } from '../devices/capabilities';
 import { getFirmwareProfile } from '../devices/firmwareProfile';
-import { canReceiveTime, MIN_TIME_SHARING_REPLAY_LIST_SIZE } from '../planning/timeSharing';
+import { canReceiveTime, listTimePublishers } from '../planning/timeSharing';
+import { createLightProfile, memoizeByProfile, planStoredProgram } from '../planning/lightProfiles';
 import type { ZoneIndex } from '../planning/zoneIndex';
 import type { Device } from '../records/schemas';
 import { listPrimaryDevices } from '../records/selectors';
@@ -10,6 +11,8 @@ import { createSourceFinder } from './sources';
 
 /** Of the phones that the zone had before a node was added, this many are assumed to be still in use. */
 const RETURNING_PHONE_COUNT = 2;
+/** The size of the lightness controller profile, which is more than twice the most time publishers. */
+const AMPLE_CAPACITY = 255;
 
 /** Upper bounds, since no message reads a replay list. */
 export interface ReplayUsage {
@@ -37,9 +40,26 @@ export function listReceivingLights(data: ZoneData): Device[] {
   return listPrimaryDevices(data).filter((device) => isLight(device) && device.node.isManaged);
 }
 
+/** Only a light with a schedule publishes the time. */
+function countScheduledPublishers(index: ZoneIndex): number {
+  const hasSchedule = memoizeByProfile(
+    (profile) => planStoredProgram(index, profile).entries.length > 0,
+  );
+  const publishers = [...index.membersByGroup.values()]
+    .flatMap((members) => listTimePublishers(members))
+    .filter((light) => hasSchedule(createLightProfile(index, light)));
+  return Math.min(new Set(publishers).size, index.timePublisherCount);
+}
+
 export function createUsageCounter(index: ZoneIndex): (light: Device) => ReplayUsage {
   const findSources = createSourceFinder(index);
   const phoneCount = Math.max(1, countPhoneAddresses(index.data));
+  let scheduledPublisherCount: number | undefined;
+  /** Planning the schedules is slow, so a list with ample room takes the upper bound. */
+  const countPublishers = (capacity: number): number =>
+    capacity >= AMPLE_CAPACITY
+      ? index.timePublisherCount
+      : (scheduledPublisherCount ??= countScheduledPublishers(index));
 
   return (light) => {
     const { composition, formerSources = [], earlierPhoneCount } = light.node;
@@ -53,21 +73,14 @@ export function createUsageCounter(index: ZoneIndex): (light: Device) => ReplayU
     const former = new Set([...formerSources, ...(hasHistory ? [] : removed)]);
     const formerCount = [...former].filter((address) => !current.has(address)).length;
     const retiredPhoneCount = Math.max(0, (earlierPhoneCount ?? 0) - RETURNING_PHONE_COUNT);
-    const hasReceivedTime = hasHistory
-      ? canReceiveTime(index, light)
-      : capacity >= MIN_TIME_SHARING_REPLAY_LIST_SIZE;
-    const { timePublisherCount } = index;
+    const timeCount = hasZoneRecall || canReceiveTime(index, light) ? countPublishers(capacity) : 0;
     return {
       capacity,
       requiredCount:
         sourceCount +
         Math.min(phoneCount, RETURNING_PHONE_COUNT + 1) +
-        (hasZoneRecall ? timePublisherCount : 0),
-      usedCount:
-        sourceCount +
-        formerCount +
-        (phoneCount - retiredPhoneCount) +
-        (hasZoneRecall || hasReceivedTime ? timePublisherCount : 0),
+        (hasZoneRecall ? timeCount : 0),
+      usedCount: sourceCount + formerCount + (phoneCount - retiredPhoneCount) + timeCount,
     };
   };
 }
@@ -93,7 +106,7 @@ export function listReplayListProblems(index: ZoneIndex): Map<string, ReplayList
 function listListeners(
   index: ZoneIndex,
   devices: readonly Device[],
-): { light: Device; freeCount: number }[] {
+): { light: Device; freeCount: number; canRenew: boolean }[] {
   const findSources = createSourceFinder(index);
   const countUsage = createUsageCounter(index);
   const addresses = devices.flatMap(({ node }) => listElementAddresses(node));
@@ -103,15 +116,16 @@ function listListeners(
     const addedCount = addresses.filter((address) => current.has(address)).length;
     if (addedCount === 0 || nodeIds.has(light.nodeId)) return [];
     if (getFirmwareProfile(light.node).acceptsEverySource) return [];
-    const { capacity, usedCount } = countUsage(light);
-    return { light, freeCount: capacity - usedCount - addedCount };
+    const { capacity, requiredCount, usedCount } = countUsage(light);
+    const freeCount = capacity - usedCount - addedCount;
+    return { light, freeCount, canRenew: requiredCount <= capacity };
   });
 }
 
-/** The lights that would have no entry for the successor of `device`. */
+/** The lights that would have no entry for the successor of `device` without a renewal. */
 export function listLightsOverfilledByReplacing(index: ZoneIndex, device: Device): Device[] {
   return listListeners(index, [device])
-    .filter(({ freeCount }) => freeCount < 0)
+    .filter(({ freeCount, canRenew }) => freeCount < 0 && canRenew)
     .map(({ light }) => light);
 }
 

@@ -37,6 +37,7 @@ export function createWalkTestFingerprints(index: ZoneIndex, group: Group): Walk
     ...sensorSettingsSchema.keyof().options.map((field) => [field, group[field]]),
     ...members.filter((device) => device.disableMotion).map(({ id }) => ['disableMotion', id]),
     ...members.filter((device) => device.switchMode).map(({ id }) => ['switchMode', id]),
+    ...members.filter(({ node }) => node.needsRenewal).map(({ id }) => ['needsRenewal', id]),
     ['targetLux', group.calibration?.targetLux],
   ];
   const buttons = listButtonTargetIds(index, group)

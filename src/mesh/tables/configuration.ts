@@ -103,6 +103,14 @@ export const NODE_CONFIG_MESSAGES = defineMessages('device', {
     status: 'CONFIG_NETWORK_TRANSMIT_STATUS',
   },
   CONFIG_NETWORK_TRANSMIT_STATUS: { params: {} as Retransmission },
+  CONFIG_NODE_IDENTITY_SET: {
+    params: {} as { netKeyIndex: number; isEnabled: boolean },
+    status: 'CONFIG_NODE_IDENTITY_STATUS',
+    matchingFields: ['netKeyIndex'],
+  },
+  CONFIG_NODE_IDENTITY_STATUS: {
+    params: {} as WithStatus & { netKeyIndex: number } & FeatureStatus,
+  },
   CONFIG_NODE_RESET: { status: 'CONFIG_NODE_RESET_STATUS' },
   CONFIG_NODE_RESET_STATUS: {},
 });

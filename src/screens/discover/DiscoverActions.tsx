@@ -10,6 +10,7 @@ import { useConfirmation } from '../../ui/overlays/overlayContext';
 import { useZoneSession } from '../common/storeHooks';
 import { GroupPickerSheet } from '../devices/GroupPickerSheet';
 import { useStartAdding } from '../devices/useDeviceNavigation';
+import { RENEWAL_EXPLANATION } from '../findings/replayListTexts';
 import { CreateGroupSheet } from '../groups/CreateGroupSheet';
 
 /** Adds the selected devices to `group`, or first asks for a group. */
@@ -83,21 +84,25 @@ export const ReplaceButton = observer(function ReplaceButton({
   const confirmReplacement = async (): Promise<void> => {
     const otherNames = listOtherOutputs(data, replacedDevice).map(({ name }) => `“${name}”`);
     const hasParts = otherNames.length > 0 || listButtons(replacedDevice).length > 0;
-    const renewedCount = replayLists.listRenewalAfterReplacing(replacedDevice).length;
+    const renewedLights = replayLists.listRenewalAfterReplacing(replacedDevice);
     const sentences = [
       `The new ${noun}, ${shortId}, takes its name, groups, buttons and settings.`,
       otherNames.length > 0 && `It also replaces ${formatList(otherNames)}, in the same unit.`,
       hasParts && 'Any button or output that it lacks is dropped.',
       `The old ${noun} leaves this zone, and is reset once the new one works.`,
-      renewedCount > 0 &&
-        `${formatCount(renewedCount, 'light has', 'lights have')} no memory left for it, so each is then reset and added again with its settings. Stay near them, and share the zone again afterwards.`,
+      renewedLights.length > 0 &&
+        `To make room for it, the memory of ${formatCount(renewedLights.length, 'light')} is then cleared. ${RENEWAL_EXPLANATION}`,
     ];
     const isConfirmed = await requestConfirmation({
       title: `Replace “${replacedDevice.name}”?`,
       message: sentences.filter(Boolean).join(' '),
       confirmLabel: 'Replace',
     });
-    if (isConfirmed) startAdding(() => discovery.replaceDevice(replacedDevice.id, uuid));
+    if (!isConfirmed) return;
+    startAdding(() => {
+      discovery.replaceDevice(replacedDevice.id, uuid);
+      replayLists.renewAfterReplacing(uuid, renewedLights);
+    });
   };
   return <Button label={`Replace with ${shortId}`} onPress={() => void confirmReplacement()} />;
 });

@@ -4,6 +4,9 @@ import type { Tone } from '../../ui/theme/tokens';
 const CAUSE =
   'A light remembers every sensor, button and phone that it has heard, also removed ones.';
 
+export const RENEWAL_EXPLANATION =
+  'Each light is reset and added again with its settings, and changes brightness meanwhile. Stay near them, with their security codes if they have any. Afterwards, share the zone with your other phones.';
+
 export const IGNORES_PHONE_TEXT = {
   title: 'Ignores this phone',
   message:

@@ -5,6 +5,7 @@ import { useConfirmation } from '../../ui/overlays/overlayContext';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useStartAdding } from '../devices/useDeviceNavigation';
+import { RENEWAL_EXPLANATION } from './replayListTexts';
 
 interface ReplayListActions {
   /** Empty when a renewal would not help. */
@@ -25,8 +26,7 @@ export function useReplayListActions(navigation: 'push' | 'replace' = 'push'): R
     const lightCount = replayLists.listRenewal(devices).length;
     const isConfirmed = await requestConfirmation({
       title: `Clear the memory of ${formatCount(lightCount, 'light')}?`,
-      message:
-        'Each light is reset and added again with its name and settings, one at a time, and changes brightness meanwhile. Stay near them. Afterwards, share the zone again with any other phone that has it.',
+      message: RENEWAL_EXPLANATION,
       confirmLabel: 'Clear memory',
     });
     if (isConfirmed) startAdding(() => void runAction(() => replayLists.renew(devices)));

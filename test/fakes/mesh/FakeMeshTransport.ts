@@ -185,6 +185,10 @@ export class FakeMeshTransport implements MeshTransport {
     throw new MeshError('deviceNotFound', `Neither address=${address} nor a proxy is reachable`);
   }
 
+  hasDirectLink(address: number): boolean {
+    return this.connection.proxy?.address === address;
+  }
+
   async send(message: OutgoingMessage): Promise<void> {
     this.getConnectedNetwork();
     this.sentMessages.push(message);

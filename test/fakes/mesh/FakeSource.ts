@@ -22,10 +22,10 @@ export class FakeSource {
   claimAddress(network: MeshNetwork, proxy: SimulatedNode): void {
     const claims = network.listSourceClaims();
     const { ivIndex } = network.getCounters();
-    const claim =
-      claims.find(({ address, sequence }) => !isReplay(proxy, address, ivIndex, sequence)) ??
-      claims[0];
-    if (claim) network.acceptSourceClaim(claim);
+    if (claims.length === 0) return;
+    network.finishSourceCheck(
+      claims.find(({ address, sequence }) => !isReplay(proxy, address, ivIndex, sequence)),
+    );
   }
 
   takeHeader(network: MeshNetwork): Pick<MeshPacket, 'src' | 'ivIndex' | 'sequence'> {

@@ -302,6 +302,18 @@ export const configurationServer: ModelBehaviour = {
     editConfig(node).networkTransmit = params;
     return createTransmitStatus(node);
   },
+  CONFIG_NODE_IDENTITY_SET: ({ netKeyIndex, isEnabled }, { node }) => {
+    const status = checkNetKeyIndex(node, netKeyIndex);
+    const isSupported = node.composition.features.proxy;
+    if (status === ConfigStatus.success && isSupported) {
+      const endMs = node.clock.getTimeMs() + NODE_IDENTITY_DURATION_MS;
+      node.state.identityUntilMs = isEnabled ? endMs : 0;
+    }
+    return {
+      opcode: 'CONFIG_NODE_IDENTITY_STATUS',
+      params: { status, netKeyIndex, isEnabled: node.isAdvertisingIdentity, isSupported },
+    };
+  },
   // The access layer resets the node once this status has been transmitted.
   CONFIG_NODE_RESET: () => ({ opcode: 'CONFIG_NODE_RESET_STATUS', params: {} }),
 };
