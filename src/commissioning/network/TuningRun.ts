@@ -70,7 +70,8 @@ export class TuningRun {
   async run(): Promise<void> {
     const { document, clock } = this.context;
     await this.sync.waitForZone();
-    await this.waitWhile(this.host.isSuspended);
+    // The reads that follow adding or connecting come first.
+    await this.waitWhile(() => this.host.isSuspended() || this.host.traffic.hasRecentReply);
     for (;;) {
       const graph = await this.completeSurvey();
       const target = await runSteps(clock, chooseTuning(createZoneIndex(document.data), graph));

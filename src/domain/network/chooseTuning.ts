@@ -73,7 +73,7 @@ function listBottleneckRelays(layers: RadioNode[][]): RadioNode[] {
 }
 
 function chooseDefaultTtl(layers: RadioNode[][]): number {
-  return DEFAULT_TTLS.find((ttl) => ttl >= addPathMargin(layers.length)) ?? MAX_TTL;
+  return DEFAULT_TTLS.find((ttl) => ttl >= layers.length * PATH_MARGIN_FACTOR) ?? MAX_TTL;
 }
 
 /** The TTL for a path through `relayCount` relays. */
