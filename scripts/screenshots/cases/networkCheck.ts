@@ -1,3 +1,4 @@
+import type { Simulator } from '../../../dev/Simulator';
 import type { AppDriver } from '../AppDriver';
 import { defineCases } from '../defineCases';
 import { cutAllPower, turnBluetoothOff } from '../faults';
@@ -7,6 +8,26 @@ const path = 'network-check';
 async function checkNetwork(app: AppDriver): Promise<void> {
   await app.press('Check the network');
   await app.advanceTime(300_000);
+}
+
+/** Leaves the phone's proxy one faint link to the zone. */
+function weakenProxyLinks({ mesh, radio }: Simulator): void {
+  const proxy = mesh.nodes.find(({ isConnected }) => isConnected);
+  if (radio.kind !== 'air' || !proxy) throw new Error('The phone has no proxy on simulated air');
+  const others = mesh.nodes.filter((node) => node !== proxy);
+  const relay = others.find(({ isRelayEnabled }) => isRelayEnabled);
+  for (const node of others) radio.air.setSignalDbm(proxy, node, node === relay ? -89 : -120);
+}
+
+/** Leaves a light one faint link to a relay, and its links to the nodes that do not relay. */
+function isolateOneLight({ mesh, radio }: Simulator): void {
+  const light = mesh.nodes.find(
+    (node) => node.isLight && !node.isRelayEnabled && !node.isConnected,
+  );
+  if (radio.kind !== 'air' || !light) throw new Error('No light on simulated air has relaying off');
+  const relays = mesh.nodes.filter((node) => node.isRelayEnabled || node.isConnected);
+  const linkedRelay = relays.find(({ room }) => room === light.room);
+  for (const node of relays) radio.air.setSignalDbm(light, node, node === linkedRelay ? -90 : -120);
 }
 
 defineCases('network-check', {
@@ -46,6 +67,41 @@ defineCases('network-check', {
     act: checkNetwork,
     expectedText: 'has a weak link',
     isMainScreen: true,
+  },
+  'weak-proxy': {
+    scenario: 'radioRange',
+    path,
+    act: async (app) => {
+      await app.simulate(weakenProxyLinks);
+      await checkNetwork(app);
+    },
+    expectedText: 'probably for one reason',
+  },
+  'suggested-relay': {
+    scenario: 'radioRange',
+    path,
+    act: async (app) => {
+      await app.simulate(isolateOneLight);
+      await checkNetwork(app);
+    },
+    expectedText: 'reaches it and can relay',
+  },
+  'out-of-date': {
+    scenario: 'radioRange',
+    path,
+    act: async (app) => {
+      await app.simulate(isolateOneLight);
+      await checkNetwork(app);
+      await app.press(/^Make .* a relay$/);
+      await app.advanceTime(300_000);
+    },
+    expectedText: 'Out of date',
+  },
+  tuning: {
+    scenario: 'large',
+    path,
+    act: (app) => app.freezeOnText('Tuning the network'),
+    expectedText: 'Tuning the network',
   },
   large: { scenario: 'large', path, act: checkNetwork, expectedText: '490 of 500 devices answer' },
   'long-names': { scenario: 'longNames', path, act: checkNetwork, expectedText: 'doesn’t answer' },

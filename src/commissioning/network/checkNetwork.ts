@@ -1,9 +1,11 @@
 // Network check: asks each mains-powered node several times without a repeat, and looks for help for the weak.
 import {
   type CheckedNode,
+  hasSharedCause,
   isWeak,
   MAX_TRY_COUNT,
   MIN_TRY_COUNT,
+  needsTry,
 } from '../../domain/network/checkResult';
 import {
   createRadioGraph,
@@ -23,18 +25,13 @@ import { measureLinks } from './measureLinks';
 const REPLY_TIMEOUT_MS = 1500;
 /** Leaves a third of the proxy's capacity free, so that a reply is not lost in its queue. */
 const TRY_INTERVAL_MS = 90;
-/** A search takes about 10 s. */
-const MAX_RELAY_SEARCH_COUNT = 8;
+/** Of the progress. The rest is the search for relays. */
+const COUNTING_SHARE = 0.9;
 
 export interface NetworkCheckOptions {
   signal: AbortSignal;
   /** From 0 to 1. It never falls. */
   onProgress(share: number): void;
-}
-
-/** A node that has answered each of the first tries is not asked further. */
-function needsTry({ tryCount, answerCount }: CheckedNode): boolean {
-  return tryCount < (answerCount === tryCount ? MIN_TRY_COUNT : MAX_TRY_COUNT);
 }
 
 async function countAnswers(
@@ -69,7 +66,9 @@ async function countAnswers(
           { priority: 'background' },
         );
         await waitFor(clock, TRY_INTERVAL_MS);
-        onProgress(Math.min(1, ++sentCount / (devices.length * (MIN_TRY_COUNT + 1))));
+        onProgress(
+          COUNTING_SHARE * Math.min(1, ++sentCount / (devices.length * (MIN_TRY_COUNT + 1))),
+        );
       }
       await waitFor(clock, REPLY_TIMEOUT_MS);
     }
@@ -79,8 +78,8 @@ async function countAnswers(
   return [...nodesByAddress.values()];
 }
 
-/** The node with the best direct link to `weakNode` among `candidates`, if any has a usable one. */
-async function findNearestNode(
+/** The first of `candidates` that has a strong direct link to `weakNode`. */
+async function findLinkedNode(
   context: ZoneContext,
   weakNode: RadioNode,
   candidates: RadioNode[],
@@ -92,36 +91,41 @@ async function findNearestNode(
     { request: (message) => context.transport.request(message, { signal }) },
     candidates.map((listener) => ({ source: weakNode, listener })),
   );
-  return results
-    .filter(({ quality }) => quality >= LinkQuality.weak)
-    .sort((first, second) => second.quality - first.quality)[0]?.listener;
+  const strongResults = results.filter(({ quality }) => quality === LinkQuality.strong);
+  return candidates.find((node) => strongResults.some(({ listener }) => listener === node));
 }
 
-/** The candidates are the reliable nodes that do not relay, in the clusters that a weak node is linked to. */
+/**
+ * The candidates are the reliable nodes that do not relay. Those in the clusters that a weak node is
+ * linked to are measured first. The survey may know no link to a device that was added to help it.
+ */
 async function suggestRelays(
   context: ZoneContext,
   checkedNodes: CheckedNode[],
-  signal: AbortSignal,
+  { signal, onProgress }: NetworkCheckOptions,
 ): Promise<void> {
   const { data } = context.document;
   const { nodes } = await runSteps(context.clock, createRadioGraph(data));
   const nonRelayAddresses = new Set(getTuning(data).nonRelayAddresses);
   const reliableIds = new Set(
     checkedNodes
-      .filter((each) => each.answerCount === each.tryCount)
+      .filter((each) => each.answerCount > 0 && !isWeak(each))
       .map(({ deviceId }) => deviceId),
   );
-  for (const checked of checkedNodes.filter(isWeak).slice(0, MAX_RELAY_SEARCH_COUNT)) {
+  const isCandidate = ({ id, address }: RadioNode): boolean =>
+    nonRelayAddresses.has(address) && reliableIds.has(id);
+  const weakNodes = checkedNodes.filter(isWeak);
+  for (const [index, checked] of weakNodes.entries()) {
+    onProgress(COUNTING_SHARE + ((1 - COUNTING_SHARE) * index) / weakNodes.length);
     const node = nodes.find(({ id, isManaged }) => id === checked.deviceId && isManaged);
     if (!node) continue;
     const clusters = new Set(
       [node, ...listNeighbours(node, LinkQuality.poor)].map(({ cluster }) => cluster),
     );
-    const candidates = [...clusters]
-      .flat()
-      .filter(({ id, address }) => nonRelayAddresses.has(address) && reliableIds.has(id));
-    checked.suggestedRelayId =
-      (await findNearestNode(context, node, candidates, signal))?.id ?? null;
+    const relay =
+      (await findLinkedNode(context, node, [...clusters].flat().filter(isCandidate), signal)) ??
+      (await findLinkedNode(context, node, nodes.filter(isCandidate), signal));
+    checked.suggestedRelayId = relay?.id ?? null;
   }
 }
 
@@ -135,6 +139,6 @@ export async function checkNetwork(
     listMainsDevices(context.document.data),
     options,
   );
-  await suggestRelays(context, checkedNodes, options.signal);
+  if (!hasSharedCause(checkedNodes)) await suggestRelays(context, checkedNodes, options);
   return checkedNodes;
 }

@@ -9,10 +9,15 @@ import type { ZoneData } from '../records/zoneData';
 import { listMainsDevices } from './radioGraph';
 import { getTuning } from './tuning';
 
-export const MIN_TRY_COUNT = 4;
-export const MAX_TRY_COUNT = 10;
+/** For a node that answers each try. A link that delivers 60% does so in one check of 20. */
+export const MIN_TRY_COUNT = 6;
+const TRY_COUNT_AFTER_LOSS = 10;
+/** For a node whose share of answers is so near `MIN_RELIABLE_SHARE` that chance would decide. */
+export const MAX_TRY_COUNT = 20;
 /** A sound link loses a message now and then. */
 const MIN_RELIABLE_SHARE = 0.8;
+const BORDERLINE_SHARES = { above: 0.5, below: 0.9 };
+const MAX_SEPARATE_WEAK_COUNT = 8;
 
 const checkedNodeSchema = z.object({
   /** The node's primary device. */
@@ -43,7 +48,9 @@ export type NetworkAction =
   /** `relay` has been made one since the check. */
   | { kind: 'checkAgain'; relay: Device }
   /** No device that could help is near it: add a mains-powered one on the way to it. */
-  | { kind: 'addDevice' };
+  | { kind: 'addDevice' }
+  /** It is one of many weak devices. See `hasSharedCause`. */
+  | { kind: 'checkElsewhere' };
 
 export interface NetworkRow extends Pick<CheckedNode, 'tryCount' | 'answerCount' | 'hopCount'> {
   device: Device;
@@ -68,13 +75,39 @@ export function isWeak({ answerCount, tryCount }: CheckedNode): boolean {
   return answerCount > 0 && answerCount < tryCount * MIN_RELIABLE_SHARE;
 }
 
-function chooseAction(data: ZoneData, node: CheckedNode): NetworkAction | null {
+export function needsTry({ tryCount, answerCount }: CheckedNode): boolean {
+  if (answerCount === tryCount) return tryCount < MIN_TRY_COUNT;
+  const share = answerCount / tryCount;
+  const isBorderline = share > BORDERLINE_SHARES.above && share < BORDERLINE_SHARES.below;
+  return tryCount < (isBorderline ? MAX_TRY_COUNT : TRY_COUNT_AFTER_LOSS);
+}
+
+/**
+ * Whether so many nodes are weak that the loss is probably on a path that they share, such as the link
+ * of the phone's proxy, or is caused by congestion. Advice for each of them would then be wrong.
+ */
+export function hasSharedCause(nodes: CheckedNode[]): boolean {
+  const weakCount = nodes.filter(isWeak).length;
+  return weakCount > 1 && weakCount > Math.min(MAX_SEPARATE_WEAK_COUNT, nodes.length / 2);
+}
+
+function chooseAction(
+  data: ZoneData,
+  node: CheckedNode,
+  isCauseShared: boolean,
+): NetworkAction | null {
   if (node.answerCount === 0) return { kind: 'checkPower' };
   if (!isWeak(node)) return null;
+  if (isCauseShared) return { kind: 'checkElsewhere' };
   const relay = data.devices.get(node.suggestedRelayId ?? '');
   if (!relay) return { kind: 'addDevice' };
   const isRelaying = !getTuning(data).nonRelayAddresses.includes(relay.node.unicastAddress);
   return { kind: isRelaying ? 'checkAgain' : 'makeRelay', relay };
+}
+
+/** The weak devices that get one advice together. */
+export function listSharedCauseRows({ rows }: NetworkCheckResult): NetworkRow[] {
+  return rows.filter(({ action }) => action?.kind === 'checkElsewhere');
 }
 
 export function describeNetworkCheck(
@@ -82,6 +115,7 @@ export function describeNetworkCheck(
   check: StoredNetworkCheck,
 ): NetworkCheckResult {
   const nonRelayAddresses = new Set(check.nonRelayAddresses);
+  const isCauseShared = hasSharedCause(check.nodes);
   const rows = check.nodes.flatMap((node): NetworkRow[] => {
     const { deviceId, tryCount, answerCount, hopCount } = node;
     const device = data.devices.get(deviceId);
@@ -98,7 +132,7 @@ export function describeNetworkCheck(
         hopCount,
         status,
         isRelay,
-        action: chooseAction(data, node),
+        action: chooseAction(data, node, isCauseShared),
       },
     ];
   });

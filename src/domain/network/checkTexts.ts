@@ -1,5 +1,5 @@
 // The words of a network check, which its screen and the handover report share.
-import { formatCount } from '../labels';
+import { formatCount, joinDetails } from '../labels';
 import { findPrimaryGroup } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
 import type { NetworkAction, NetworkCheckResult, NetworkRow } from './checkResult';
@@ -26,6 +26,13 @@ export function describeAnswers(result: NetworkCheckResult): string {
   return `${answeringCount} of ${formatCount(total, 'device')} ${answeringCount === 1 ? 'answers' : 'answer'}`;
 }
 
+/** The whole result in one line. */
+export function summarizeNetworkCheck(result: NetworkCheckResult): string {
+  if (result.isOutdated) return 'Out of date';
+  const { weak } = countNetworkRows(result);
+  return joinDetails(describeAnswers(result), weak > 0 && formatCount(weak, 'weak link'));
+}
+
 export function describeTries({ answerCount, tryCount }: NetworkRow): string {
   return `It answered ${answerCount === 0 ? 'none' : answerCount} of ${tryCount} tries.`;
 }
@@ -33,9 +40,11 @@ export function describeTries({ answerCount, tryCount }: NetworkRow): string {
 export function describeNetworkAction(data: ZoneData, action: NetworkAction): string {
   switch (action.kind) {
     case 'checkPower':
-      return 'Check that it has power. If it has, it’s out of range of the others.';
+      return 'Check that it has power. If it has, add a mains-powered device between it and the others.';
     case 'addDevice':
-      return 'Add a mains-powered device between it and the others.';
+      return 'Add a mains-powered device between it and the others, then check again.';
+    case 'checkElsewhere':
+      return 'Check again from the middle of the zone, at a quiet time. If they stay weak, add a mains-powered device on the way to them.';
     case 'makeRelay': {
       const group = findPrimaryGroup(data, action.relay);
       return `${action.relay.name}${group ? ` in ${group.name}` : ''} reaches it and can relay.`;

@@ -1,5 +1,9 @@
 import { formatCount, joinDetails } from '../../domain/labels';
-import type { NetworkRow } from '../../domain/network/checkResult';
+import {
+  listSharedCauseRows,
+  type NetworkCheckResult,
+  type NetworkRow,
+} from '../../domain/network/checkResult';
 import {
   countNetworkRows,
   describeAnswers,
@@ -21,7 +25,7 @@ import type { ReportInput } from './reportInput';
 const TITLE = 'Network check';
 
 function renderProblem({ data }: ReportInput, row: NetworkRow): Content[][] {
-  if (row.action === null) return [];
+  if (row.action === null || row.action.kind === 'checkElsewhere') return [];
   const status =
     row.status === 'weak'
       ? renderStatus('warning', 'Weak link')
@@ -35,12 +39,27 @@ function renderProblem({ data }: ReportInput, row: NetworkRow): Content[][] {
   ];
 }
 
+function renderSharedProblem({ data }: ReportInput, result: NetworkCheckResult): Content[][] {
+  const devices = listSharedCauseRows(result).map(({ device }) => device);
+  if (devices.length === 0) return [];
+  return [
+    [
+      formatNames(devices),
+      renderStatus('warning', 'Weak links'),
+      describeNetworkAction(data, { kind: 'checkElsewhere' }),
+    ],
+  ];
+}
+
 export function renderNetworkCheck(input: ReportInput): Html {
   const result = input.networkCheck;
   if (result === null) return renderSection(TITLE, renderStatus('neutral', 'Not run'));
 
   const { rows } = result;
-  const problems = rows.flatMap((row) => renderProblem(input, row));
+  const problems = [
+    ...renderSharedProblem(input, result),
+    ...rows.flatMap((row) => renderProblem(input, row)),
+  ];
   const maxHopCount = Math.max(0, ...rows.map(({ hopCount }) => hopCount ?? 0));
   const { relay: relayCount } = countNetworkRows(result);
   const relays = rows.filter(({ isRelay }) => isRelay).map(({ device }) => device);
@@ -54,13 +73,13 @@ export function renderNetworkCheck(input: ReportInput): Html {
       )}
     </p>`,
     result.isOutdated &&
-      html`<p>${renderStatus('warning', 'Devices or relays have changed since')}</p>`,
+      html`<p>${renderStatus('warning', 'Out of date: devices or relays have changed since')}</p>`,
     relayCount > 0 &&
       relayCount < rows.length &&
       html`<p class="secondary">Relays: ${formatNames(relays)}.</p>`,
     html`<p class="secondary">${describeBatteryDevices(result)}</p>`,
     problems.length === 0
-      ? renderStatus('success', 'No weak links')
+      ? !result.isOutdated && renderStatus('success', 'No weak links')
       : renderTable({ Device: 24, Result: 16, 'What to do': 60 }, problems),
   ]);
 }

@@ -9,7 +9,7 @@ export interface OpenProblem {
   source: 'sync' | 'devices' | 'energyCode' | 'walkTest' | 'calibration' | 'network';
   tone: Tone;
   label: string;
-  /** The devices or groups that have the problem. */
+  /** The devices, groups or zone that have the problem. */
   records: { id: string; name: string }[];
 }
 
@@ -76,6 +76,12 @@ export function createReportSummary({
       )
       .map(({ device }) => device),
   };
+  const outdatedNetworkProblem: OpenProblem = {
+    source: 'network',
+    tone: 'warning',
+    label: 'Network check out of date',
+    records: networkCheck?.isOutdated ? [data.zone] : [],
+  };
   const groupProblems: OpenProblem[] = [
     {
       source: 'energyCode',
@@ -113,8 +119,12 @@ export function createReportSummary({
     passingGroupCount: listGroups('passing').length,
     walkTestedGroupCount: listWalkTestGroups('passed').length,
     walkTestableGroupCount: checks.length - listWalkTestGroups('notNeeded').length,
-    problems: [unaddedProblem, ...deviceProblems, networkProblem, ...groupProblems].filter(
-      ({ records }) => records.length > 0,
-    ),
+    problems: [
+      unaddedProblem,
+      ...deviceProblems,
+      networkProblem,
+      outdatedNetworkProblem,
+      ...groupProblems,
+    ].filter(({ records }) => records.length > 0),
   };
 }

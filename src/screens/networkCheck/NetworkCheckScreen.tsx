@@ -22,24 +22,29 @@ import { ConnectionChip } from '../connection/ConnectionChip';
 import { NoDevicesScreen } from '../deviceList/NoDevicesScreen';
 import { HopChart } from './HopChart';
 import { createDeviceSection } from './NetworkRows';
-import { NetworkNotice, NetworkSummary } from './NetworkSummary';
+import { NetworkNotice, NetworkSummary, SharedCauseBanner } from './NetworkSummary';
 import { NetworkTerms } from './NetworkTerms';
 
 const TITLE = 'Network check';
+
+function hasOwnAdvice({ action }: NetworkRow): boolean {
+  return action !== null && action.kind !== 'checkElsewhere';
+}
 
 function createSections(rows: NetworkRow[]): ListSection[] {
   const reliableRows = rows.filter(({ action }) => action === null);
   const relayRows = reliableRows.filter(({ isRelay }) => isRelay);
   return [
-    createDeviceSection(
-      'Needs attention',
-      rows.filter(({ action }) => action !== null),
-    ),
+    createDeviceSection('Needs attention', rows.filter(hasOwnAdvice)),
     createSection({
       title: 'Hops from the phone',
       items: rows.some(({ hopCount }) => hopCount !== null) ? [rows] : [],
       renderRow: () => <HopChart rows={rows} />,
     }),
+    createDeviceSection(
+      'Weak links',
+      rows.filter(({ action }) => action?.kind === 'checkElsewhere'),
+    ),
     createDeviceSection('Relays', relayRows),
     createDeviceSection(
       relayRows.length > 0 ? 'Other devices' : 'Devices',
@@ -120,6 +125,7 @@ export const NetworkCheckScreen = observer(function NetworkCheckScreen(): ReactE
           <ConnectionBanner />
           <NetworkNotice wasStopped={wasStopped} />
           <NetworkSummary />
+          {result && <SharedCauseBanner result={result} />}
           {!result && <NetworkTerms />}
         </>
       }

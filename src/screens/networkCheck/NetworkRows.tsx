@@ -28,7 +28,7 @@ const DeviceRow = observer(function DeviceRow({ row, position }: DeviceRowProps)
     hopCount !== null && formatCount(hopCount, 'hop'),
   );
   const common = { position, subtitle, onPress: () => openScreen('devices', device.id) };
-  if (action === null) {
+  if (action === null || action.kind === 'checkElsewhere') {
     return (
       <Row
         {...common}

@@ -3,8 +3,12 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import type { TuningStage } from '../../commissioning/network/TuningRun';
 import { formatCount, joinDetails } from '../../domain/labels';
-import type { NetworkCheckResult } from '../../domain/network/checkResult';
-import { countNetworkRows, describeAnswers } from '../../domain/network/checkTexts';
+import { listSharedCauseRows, type NetworkCheckResult } from '../../domain/network/checkResult';
+import {
+  countNetworkRows,
+  describeAnswers,
+  describeNetworkAction,
+} from '../../domain/network/checkTexts';
 import { CountRow } from '../../ui/rows/CountRow';
 import { Banner } from '../../ui/status/Banner';
 import { ProgressRing } from '../../ui/status/ProgressRing';
@@ -26,9 +30,16 @@ function ResultCard({ result }: { result: NetworkCheckResult }): ReactElement {
   const nowMs = useNowMs();
   const { reliable, weak, silent, relay } = countNetworkRows(result);
   const answeringTone = weak > 0 ? 'warning' : 'success';
+  const tone = silent > 0 ? 'danger' : answeringTone;
   return (
     <SummaryCard
-      figure={<ToneBadge tone={silent > 0 ? 'danger' : answeringTone} />}
+      figure={
+        result.isOutdated ? (
+          <ToneBadge icon={Waypoints} tone="neutral" />
+        ) : (
+          <ToneBadge tone={tone} />
+        )
+      }
       title={describeAnswers(result)}
       message={joinDetails(
         formatCount(relay, 'relay'),
@@ -68,6 +79,19 @@ export const NetworkSummary = observer(function NetworkSummary(): ReactElement {
     />
   );
 });
+
+export function SharedCauseBanner({ result }: { result: NetworkCheckResult }): ReactElement | null {
+  const { data } = useZoneSession();
+  const weakCount = listSharedCauseRows(result).length;
+  if (weakCount === 0) return null;
+  return (
+    <Banner
+      tone="warning"
+      title={`${weakCount} devices miss messages, probably for one reason`}
+      message={describeNetworkAction(data, { kind: 'checkElsewhere' })}
+    />
+  );
+}
 
 /** Why the result on the screen may not describe the zone as it is now. */
 export const NetworkNotice = observer(function NetworkNotice({

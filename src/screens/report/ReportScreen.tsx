@@ -12,7 +12,7 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { DAYLIGHT_CAVEAT, ENERGY_CODES } from '../../domain/energy/codes';
 import { formatCount, formatList } from '../../domain/labels';
-import { describeAnswers } from '../../domain/network/checkTexts';
+import { summarizeNetworkCheck } from '../../domain/network/checkTexts';
 import { Button } from '../../ui/inputs/Button';
 import { Row } from '../../ui/rows/Row';
 import { RowGroup } from '../../ui/rows/RowGroup';
@@ -122,7 +122,7 @@ const ReportPreview = observer(function ReportPreview(): ReactElement {
         <Row
           icon={Waypoints}
           title="Network check"
-          subtitle={network.result ? describeAnswers(network.result) : 'Not run yet'}
+          subtitle={network.result ? summarizeNetworkCheck(network.result) : 'Not run yet'}
           onPress={() => router.navigate(getPath('network-check'))}
         />
         <Row

@@ -1,3 +1,5 @@
+import { needsTry } from '../../../src/domain/network/checkResult';
+import type { SimulatedNode } from '../../fakes/mesh/SimulatedNode';
 import { planOfficeFloor } from '../../support/floorPlans';
 import { findDevice } from '../../support/testSite';
 import {
@@ -25,14 +27,17 @@ async function runCheck({ site, phone }: OpenFloor) {
   return phone.session.network.result;
 }
 
-/** Leaves a node in the last room a faint link to the relays, and a good one to a node that does not relay. */
-function weakenNode({ site, air, rooms }: OpenFloor) {
-  const [node, neighbour] = rooms[4].nodes.filter(({ isRelayEnabled }) => !isRelayEnabled);
-  const relay = rooms[4].nodes.find(({ isRelayEnabled }) => isRelayEnabled);
-  for (const other of site.mesh.nodes) {
-    if (other !== node && other !== neighbour)
-      air.setSignalDbm(node, other, other === relay ? -90 : -120);
-  }
+/** Leaves `node` one faint link, to a relay of its room, besides those to `keptNodes`. */
+function isolateNode({ site, air }: OpenFloor, node: SimulatedNode, keptNodes = []): void {
+  const others = site.mesh.nodes.filter((other) => other !== node && !keptNodes.includes(other));
+  const relay = others.find((other) => other.isRelayEnabled && other.room === node.room);
+  for (const other of others) air.setSignalDbm(node, other, other === relay ? -90 : -120);
+}
+
+/** Isolates a node of the last room from all but one neighbour. Neither of them relays. */
+function weakenNode(floor: OpenFloor) {
+  const [node, neighbour] = floor.rooms[4].nodes.filter(({ isRelayEnabled }) => !isRelayEnabled);
+  isolateNode(floor, node, [neighbour]);
   return { node, neighbour };
 }
 
@@ -79,6 +84,60 @@ test('the suggested relay makes a weak device reliable', async () => {
 
   expect((await runCheck(floor)).rows[0].status).toBe('reliable');
 });
+
+test('a device that was made a relay stays one after the next tuning run', async () => {
+  const floor = await openConnectedFloor();
+  const { neighbour } = weakenNode(floor);
+  floor.phone.session.network.makeRelay(findDevice(floor.phone, neighbour).id);
+  await waitForTuning(floor);
+
+  const phone = floor.phone.restart();
+  phone.app.openZone(floor.zoneId);
+  await waitForTuning({ site: floor.site, phone });
+
+  expect(neighbour.isRelayEnabled).toBe(true);
+});
+
+test('a device of a distant group is suggested when it alone reaches the weak one', async () => {
+  const floor = await openConnectedFloor();
+  const node = floor.rooms[4].nodes.find(({ isRelayEnabled }) => !isRelayEnabled);
+  const helper = floor.rooms[0].nodes.findLast(({ isRelayEnabled }) => !isRelayEnabled);
+  isolateNode(floor, node);
+  floor.air.setSignalDbm(node, helper, -70);
+
+  const { rows } = await runCheck(floor);
+
+  expect(rows[0].action).toMatchObject({ relay: { id: findDevice(floor.phone, helper).id } });
+});
+
+test('a weak link of the proxy is not blamed on each of the other devices', async () => {
+  const floor = await openConnectedFloor();
+  isolateNode(
+    floor,
+    floor.site.mesh.nodes.find(({ isConnected }) => isConnected),
+  );
+
+  const { rows } = await runCheck(floor);
+
+  const actionKinds = rows
+    .filter(({ status }) => status === 'weak')
+    .map(({ action }) => action.kind);
+  expect(new Set(actionKinds)).toEqual(new Set(['checkElsewhere']));
+});
+
+test.each([
+  { answerCount: 3, tryCount: 10, expected: false },
+  { answerCount: 7, tryCount: 10, expected: true },
+  { answerCount: 9, tryCount: 10, expected: false },
+  { answerCount: 14, tryCount: 20, expected: false },
+])(
+  'another try follows $answerCount answers of $tryCount: $expected',
+  ({ expected, ...counts }) => {
+    expect(needsTry({ deviceId: '', hopCount: null, suggestedRelayId: null, ...counts })).toBe(
+      expected,
+    );
+  },
+);
 
 test('the result outlasts a restart', async () => {
   const floor = await openConnectedFloor();

@@ -86,11 +86,11 @@ test('lists the nightly return among the timers', () => {
 });
 
 describe('the network check', () => {
-  function createNetworkReport(answerCount: number) {
+  function createNetworkReport(answerCount: number, nonRelayAddresses: number[] = []) {
     const room = createOffice();
     const [deviceId] = room.data.devices.keys();
     const nodes = [{ deviceId, tryCount: 10, answerCount, hopCount: 3, suggestedRelayId: null }];
-    const check = { checkedAt: Date.UTC(2026, 11, 24), nodes, nonRelayAddresses: [] };
+    const check = { checkedAt: Date.UTC(2026, 11, 24), nodes, nonRelayAddresses };
     return createReport(room, { networkCheck: describeNetworkCheck(room.data, check) });
   }
 
@@ -100,6 +100,14 @@ describe('the network check', () => {
 
   test('has its own date', () => {
     expect(createNetworkReport(10)).toContain('24 December 2026 · The device answers');
+  });
+
+  test('is an open problem once the relays have changed', () => {
+    expect(createNetworkReport(10, [2])).toContain('Network check out of date');
+  });
+
+  test('is not shown as passed once the relays have changed', () => {
+    expect(createNetworkReport(10, [2])).not.toContain('No weak links');
   });
 
   test('says what to do about a weak link', () => {

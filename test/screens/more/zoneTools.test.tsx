@@ -61,7 +61,7 @@ describe('Network check', () => {
     await user.press('Check the network');
     await user.waitForText('The device answers');
 
-    expect(screen.getByText('4 of 4 tries')).toBeOnTheScreen();
+    expect(screen.getByText('6 of 6 tries')).toBeOnTheScreen();
   });
 
   it('says what to do about a device that does not answer', async () => {
@@ -96,6 +96,42 @@ describe('Network check', () => {
     await user.waitForText('The check didn’t finish', 5000);
 
     expect(screen.getByRole('button', { name: 'Check the network' })).toBeDisabled();
+  });
+
+  it('says that the result is out of date once a device is added', async () => {
+    const { site, phone, groupId, openScreen } = await createOffice();
+    await site.clock.resolvePromise(phone.session.network.startCheck());
+    await site.addDevices(phone, [site.mesh.addNode('fixture')], groupId);
+
+    await openScreen('network-check');
+
+    expect(screen.getByText('Out of date')).toBeOnTheScreen();
+  });
+
+  it('says that the network is being tuned', async () => {
+    const { site, phone, openScreen } = await createOffice();
+    await site.commissionGroup(phone, 'Hall', [site.mesh.addNode('fixture')]);
+    const { document } = phone.session.context;
+    document.commit([putTuning(getTuning(document.data))]);
+    phone.session.tuner.scheduleRun();
+
+    const user = await openScreen('network-check');
+    await user.waitForText('Tuning the network', 15_000);
+
+    expect(screen.getByText(/^Measuring which devices hear each other/)).toBeOnTheScreen();
+  });
+
+  it('gives one advice for many weak devices', async () => {
+    const { site, phone, groupId, openScreen } = await createOffice();
+    await site.addDevices(phone, [site.mesh.addNode('fixture')], groupId);
+    const { data, local } = phone.session.context.document;
+    const counts = { tryCount: 10, answerCount: 4, hopCount: 2, suggestedRelayId: null };
+    const nodes = [...data.devices.keys()].map((deviceId) => ({ deviceId, ...counts }));
+    local.set('networkCheck', { checkedAt: 0, nodes, nonRelayAddresses: [] });
+
+    await openScreen('network-check');
+
+    expect(screen.getAllByText(/add a mains-powered device/i)).toHaveLength(1);
   });
 
   it('makes the suggested device a relay', async () => {
