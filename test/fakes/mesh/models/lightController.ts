@@ -16,8 +16,9 @@ const LUX_TIMER = 'lcLux';
 /** Without a report for this long, the ambient level counts as 0 lux. */
 const LUX_TIMEOUT_MS = 300_000;
 const REGULATOR_TIMER = 'lcRegulator';
-/** Firmware steps every 100 ms, and has a dead band of 1% of the target. */
-const REGULATOR_STEP_MS = 1000;
+/** The longest interval that `CONFIG_BT_MESH_LIGHT_CTRL_REG_SPEC_INTERVAL` allows. */
+const REGULATOR_STEP_MS = 100;
+/** Firmware has a dead band of 1% of the target. */
 const DEAD_BAND_LUX = 0.1;
 const MAX_LINEAR_LIGHTNESS = 0xffff;
 
