@@ -3,6 +3,7 @@ import { observable, runInAction } from 'mobx';
 import { listMainsDevices } from '../../domain/network/radioGraph';
 import { getTuning, isTuned } from '../../domain/network/tuning';
 import type { CollectionName } from '../../domain/records/collections';
+import type { ZoneData } from '../../domain/records/zoneData';
 import { hasMeshErrorCode } from '../../mesh/errors';
 import type { CancelTimer } from '../../runtime/clock';
 import type { Unsubscribe } from '../../runtime/Emitter';
@@ -18,6 +19,13 @@ const START_DELAY_MS = 10_000;
 /** The records that say who publishes to whom. */
 const TUNED_COLLECTIONS: CollectionName[] = ['nodes', 'devices', 'groups', 'bindings', 'scenes'];
 
+/** Changes when a mains-powered node is added, removed or regrouped. */
+function describeLayout(data: ZoneData): string {
+  return listMainsDevices(data)
+    .map(({ nodeId, groupIds }) => `${nodeId}:${groupIds[0]}`)
+    .join();
+}
+
 /** Starts a `TuningRun` in the background after each connection, and after each change that may need one. */
 export class NetworkTuner {
   private readonly stageBox = observable.box<TuningStage | null>(null);
@@ -31,6 +39,8 @@ export class NetworkTuner {
   /** Set during a run. */
   private abortController: AbortController | null = null;
   private isRunDue = false;
+  /** As at the start of the last run that finished, or else when the zone was opened. */
+  private tunedLayout: string;
 
   constructor(
     private readonly context: ZoneContext,
@@ -39,6 +49,7 @@ export class NetworkTuner {
     private readonly isSuspended: () => boolean,
   ) {
     const { document, transport } = context;
+    this.tunedLayout = describeLayout(document.data);
     this.traffic = new TrafficMonitor(context);
     this.subscriptions = [
       () => this.traffic.dispose(),
@@ -77,12 +88,15 @@ export class NetworkTuner {
     return this.isIdleBox.get();
   }
 
-  /** True while closing the zone would leave a tuning unmade, half written or unverified. */
+  /** True while closing the zone would leave a tuning unmade, outdated, half written or unverified. */
   get isUnfinished(): boolean {
     if (this.isIdle) return false;
     if (this.stage !== null) return true;
     const { data } = this.context.document;
-    return isTuned(data) ? getTuning(data).unverifiedAddresses.length > 0 : this.needsTuning();
+    if (!isTuned(data)) return this.needsTuning();
+    return (
+      getTuning(data).unverifiedAddresses.length > 0 || describeLayout(data) !== this.tunedLayout
+    );
   }
 
   scheduleRun(): void {
@@ -116,6 +130,7 @@ export class NetworkTuner {
     const abortController = new AbortController();
     const { signal } = abortController;
     this.abortController = abortController;
+    const layout = describeLayout(this.context.document.data);
     try {
       await new TuningRun(this.context, this.sync, {
         signal,
@@ -124,6 +139,7 @@ export class NetworkTuner {
         isSuspended: this.isSuspended,
         onStage: (stage) => runInAction(() => this.stageBox.set(stage)),
       }).run();
+      this.tunedLayout = layout;
     } catch (error) {
       if (!hasMeshErrorCode(error, 'cancelled', 'disconnected', 'bluetoothUnavailable'))
         this.context.logger.error('Network tuning failed', { error: String(error) });

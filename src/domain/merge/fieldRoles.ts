@@ -110,6 +110,7 @@ const FIELD_ROLES = {
     defaultTtl: 'listed',
     nonRelayAddresses: 'listed',
     unverifiedAddresses: 'hidden',
+    unreachableAddresses: 'hidden',
     groups: 'listed',
   },
   surveys: null,

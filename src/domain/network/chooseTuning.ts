@@ -34,20 +34,42 @@ function listLinkedRelays(node: RadioNode): RadioNode[] {
   return listNeighbours(node, LinkQuality.poor).filter(({ isRelay }) => isRelay);
 }
 
-function chooseNonRelays({ nodes, clusters }: RadioGraph, layers: RadioNode[][]): RadioNode[] {
-  const mainRelays = new Set(layers.flat());
+/** Whether a node that the survey has not attached was sought while no relay was disabled. */
+function isUnreachable({ address }: RadioNode, current: Tuning): boolean {
+  return current.nonRelayAddresses.length === 0 || current.unreachableAddresses.includes(address);
+}
+
+/**
+ * Any node may be the only link to one that is not attached. Its own cluster is tried first, and then
+ * the whole zone. If that finds no link either, the node probably has no power.
+ */
+function needsAllRelays(
+  { nodes, clusters }: RadioGraph,
+  unattachedNodes: Set<RadioNode>,
+  current: Tuning,
+): boolean {
+  const needsWiderSearch = (node: RadioNode): boolean =>
+    !isUnreachable(node, current) &&
+    !node.cluster.some(({ address }) => current.nonRelayAddresses.includes(address));
+  return (
+    [...unattachedNodes].some(needsWiderSearch) ||
+    clusters.some((cluster) => cluster.every((node) => unattachedNodes.has(node))) ||
+    nodes.some(({ cutOffCount }) => cutOffCount >= MAX_CUT_OFF_COUNT)
+  );
+}
+
+function chooseNonRelays(
+  { nodes, clusters }: RadioGraph,
+  unattachedNodes: Set<RadioNode>,
+  layers: RadioNode[][],
+): RadioNode[] {
   const bottlenecks = new Set(listBottleneckRelays(layers).map(({ cluster }) => cluster));
-  const isAttached = (node: RadioNode): boolean =>
-    listLinkedRelays(node).some((relay) => mainRelays.has(relay));
-  // Any node may be the only link to a cluster that is not attached.
-  const needsAllRelays =
-    clusters.some((cluster) => !cluster.some(isAttached)) ||
-    nodes.some(({ cutOffCount }) => cutOffCount >= MAX_CUT_OFF_COUNT);
-  if (needsAllRelays) return [];
   const isNarrow = nodes.length < layers.length * MIN_NODES_PER_LAYER;
   return clusters
     .filter((cluster) => !bottlenecks.has(cluster))
-    .filter((cluster) => cluster.every((node) => isAttached(node) && node.cutOffCount === 0))
+    .filter((cluster) =>
+      cluster.every((node) => !unattachedNodes.has(node) && node.cutOffCount === 0),
+    )
     .flatMap((cluster) => (isNarrow ? cluster.filter((_, index) => index % 3 === 0) : cluster))
     .filter(({ canRelay, isRelay }) => canRelay && !isRelay);
 }
@@ -148,7 +170,12 @@ export function* chooseTuning(index: ZoneIndex, graph: RadioGraph): Steps<Tuning
   const layers = listLayers(mainRelays);
   const defaultTtl = Math.max(current.defaultTtl, chooseDefaultTtl(layers));
   yield;
-  const nonRelayAddresses = sortAddresses(chooseNonRelays(graph, layers));
+  const unattachedNodes = new Set(
+    graph.nodes.filter((node) => !listLinkedRelays(node).some((relay) => mainRelays.has(relay))),
+  );
+  const nonRelayAddresses = needsAllRelays(graph, unattachedNodes, current)
+    ? []
+    : sortAddresses(chooseNonRelays(graph, unattachedNodes, layers));
   const verifiedAddresses = new Set(current.nonRelayAddresses);
   for (const address of current.unverifiedAddresses) verifiedAddresses.delete(address);
   return {
@@ -156,6 +183,9 @@ export function* chooseTuning(index: ZoneIndex, graph: RadioGraph): Steps<Tuning
     defaultTtl,
     nonRelayAddresses,
     unverifiedAddresses: nonRelayAddresses.filter((address) => !verifiedAddresses.has(address)),
+    unreachableAddresses: sortAddresses(
+      [...unattachedNodes].filter((node) => isUnreachable(node, current)),
+    ),
     groups: yield* chooseGroupTtls(index, graph, defaultTtl),
   };
 }

@@ -59,7 +59,9 @@ function orientSides(
   const compareHops = (first: RadioNode, second: RadioNode): number =>
     getHopCount(first) - getHopCount(second) || 0;
   const insideNodes = inside.filter(isAvailable).sort(compareHops);
-  const outsideNodes = outside.filter(isAvailable).sort(compareHops);
+  const outsideNodes = outside
+    .filter((node) => node.canRelay && isAvailable(node))
+    .sort(compareHops);
   const [nearestInside] = insideNodes;
   const [nearestOutside] = outsideNodes;
   const hasProxy =

@@ -11,6 +11,7 @@ const UNTUNED: Tuning = {
   defaultTtl: UNTUNED_DEFAULT_TTL,
   nonRelayAddresses: [],
   unverifiedAddresses: [],
+  unreachableAddresses: [],
   groups: {},
 };
 

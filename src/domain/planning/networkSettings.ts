@@ -36,6 +36,10 @@ export function createNetworkIndex(
 ): NetworkIndex {
   const tuning = getTuning(data);
   const nonRelayAddresses = new Set(tuning.nonRelayAddresses);
+  // A merge takes the tuning of one phone, and the chosen relays of both.
+  for (const { id, unicastAddress } of data.nodes.values()) {
+    if (data.surveys.get(id)?.isRelay) nonRelayAddresses.delete(unicastAddress);
+  }
   const groups = new Map<string, GroupNetwork>();
   if (!isTuned(data)) return { nonRelayAddresses, groups, areRelaysFriends: true };
 
@@ -56,17 +60,22 @@ export function createNetworkIndex(
   return { nonRelayAddresses, groups, areRelaysFriends };
 }
 
-/** A battery device is left as it was added, since a change would wait until somebody wakes it. */
-export function planNetworkFeatures(
-  plan: DevicePlan,
-  { data, network }: ZoneIndex,
-  device: Device,
-): void {
+function hasButtonForOtherGroup({ data, bindingsBySwitch }: ZoneIndex, device: Device): boolean {
+  return (bindingsBySwitch.get(device.id) ?? []).some((binding) =>
+    listTargetGroupIds(data, binding).some((groupId) => !device.groupIds.includes(groupId)),
+  );
+}
+
+export function planNetworkFeatures(plan: DevicePlan, index: ZoneIndex, device: Device): void {
+  const { data, network } = index;
+  const { defaultTtl } = getTuning(data);
   if (isBatteryPowered(device)) {
-    plan.add({ kind: 'defaultTtl', value: UNTUNED_DEFAULT_TTL });
+    // A change waits until somebody wakes the device, so only one that must cross the zone gets it.
+    const value = hasButtonForOtherGroup(index, device) ? defaultTtl : UNTUNED_DEFAULT_TTL;
+    plan.add({ kind: 'defaultTtl', value });
     return;
   }
-  plan.add({ kind: 'defaultTtl', value: getTuning(data).defaultTtl });
+  plan.add({ kind: 'defaultTtl', value: defaultTtl });
   const isRelay = !network.nonRelayAddresses.has(device.node.unicastAddress);
   const isFriend =
     (isRelay && network.areRelaysFriends) ||

@@ -36,6 +36,8 @@ export const tuningSchema = z.object({
   nonRelayAddresses: z.array(unicastAddressSchema),
   /** Those of `nonRelayAddresses` without which the zone has not yet been shown to be reachable. */
   unverifiedAddresses: z.array(unicastAddressSchema),
+  /** The nodes for which a survey has found no link to a relay, although no relay was disabled. */
+  unreachableAddresses: z.array(unicastAddressSchema),
   /** By group ID. */
   groups: z.record(idSchema, groupTtlsSchema),
 });

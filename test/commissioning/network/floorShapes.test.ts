@@ -1,5 +1,7 @@
 // Tuning on floors where a wrong choice cuts devices off.
 import { planLine, planLShapedFloor } from '../../support/floorPlans';
+import { recordOpcodes } from '../../support/releasedSite';
+import { createTestSite, findDevice } from '../../support/testSite';
 import {
   createTunedFloor,
   type FloorSnapshot,
@@ -57,12 +59,39 @@ describe('a line of 60 devices in rooms of 60 m', () => {
   });
 });
 
-test('a line of more than 12 hops gets a higher TTL, with which every device answers', async () => {
-  const floor = openFloor(await createTunedFloor(planLine({ spacingM: 7 })));
-  await waitForTuning(floor);
+describe('a line of more than 12 hops', () => {
+  let snapshot: FloorSnapshot;
 
-  expect(floor.site.mesh.nodes.every(({ defaultTtl }) => defaultTtl > 12)).toBe(true);
-  expect(await listSilentNodes(floor)).toEqual([]);
+  beforeAll(async () => {
+    snapshot = await createTunedFloor(planLine({ spacingM: 9 }));
+  });
+
+  it('gets a higher TTL, with which every device answers', async () => {
+    const floor = openFloor(snapshot);
+    await waitForTuning(floor);
+
+    expect(floor.site.mesh.nodes.every(({ defaultTtl }) => defaultTtl > 12)).toBe(true);
+    expect(await listSilentNodes(floor)).toEqual([]);
+  });
+
+  it('lets a battery switch at one end reach the room at the other', async () => {
+    const { site, phone, rooms } = openFloor(snapshot);
+    const farNodes = rooms[5].nodes;
+    const position = { x: 0, y: 1 };
+    const wallSwitch = site.mesh.addNode('wallSwitch', { isBatteryPowered: true, position });
+    const [{ id }] = await site.addDevices(phone, [wallSwitch]);
+    const targetId = findDevice(phone, farNodes[0]).groupIds[0];
+    const target = { targetType: 'group', targetId } as const;
+    phone.session.switches.bind({ switchDeviceId: id, button: 1, action: 'on', ...target });
+    await site.disconnectPhone(phone);
+    await site.clock.advanceTime(3_600_000);
+    expect(farNodes.filter((node) => node.getLight().level > 0)).toEqual([]);
+
+    wallSwitch.pressButton(1);
+    await site.clock.advanceTime(5000);
+
+    expect(farNodes.filter((node) => node.getLight().level > 0)).toHaveLength(10);
+  });
 });
 
 test('an L-shaped floor keeps the luminaire that links its wings as a relay', async () => {
@@ -84,4 +113,16 @@ test('a thin link is found between two rooms that have other relays', async () =
 
   expect(listRelays(floor).length).toBeLessThan(61);
   expect(await listSilentNodes(floor)).toEqual([]);
+});
+
+test('products without the Relay feature are not measured against each other', async () => {
+  const site = createTestSite({ transport: 'fake' });
+  const phone = site.createPhoneWithZone();
+  const features = { relay: false, proxy: true, friend: false, lowPower: false };
+  await site.commissionGroup(phone, 'Hall', site.mesh.addNodes('fixture', 41, { features }));
+  const listOpcodes = recordOpcodes(phone);
+
+  await waitForTuning({ site, phone });
+
+  expect(listOpcodes()).not.toContain('CONFIG_HEARTBEAT_SUBSCRIPTION_SET');
 });

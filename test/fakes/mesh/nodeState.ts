@@ -89,7 +89,7 @@ export function createModelKey(elementIndex: number, modelId: number): string {
   return `${elementIndex}:${modelId}`;
 }
 
-export function createFactoryState({ isBatteryPowered }: NodeSpecification): NodeState {
+export function createFactoryState({ isBatteryPowered, features }: NodeSpecification): NodeState {
   return {
     credentials: null,
     config: {
@@ -98,7 +98,7 @@ export function createFactoryState({ isBatteryPowered }: NodeSpecification): Nod
       subscriptions: {},
       publications: {},
       defaultTtl: 7,
-      isRelayEnabled: !isBatteryPowered,
+      isRelayEnabled: features.relay && !isBatteryPowered,
       isProxyEnabled: true,
       isFriendEnabled: !isBatteryPowered,
       relayRetransmission: { retransmitCount: 0, retransmitIntervalMs: 20 },
