@@ -3,7 +3,7 @@ import type { DevicePlan, RoomPlan, SitePlan } from './sitePlan';
 
 const OFFICE_NAMES = ['Studio', 'Workshop', 'Library', 'Canteen'];
 /** At the edge of the building's range, which makes it the site's weak link. */
-const GATE_POSITION = { x: 110, y: 3 };
+const GATE_POSITION = { x: 108, y: 3 };
 
 const { walls, rooms } = planOfficeFloor('walled', { columnCount: 4, rowCount: 1 });
 

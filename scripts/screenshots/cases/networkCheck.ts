@@ -7,7 +7,7 @@ const path = 'network-check';
 
 async function checkNetwork(app: AppDriver): Promise<void> {
   await app.press('Check the network');
-  await app.advanceTime(300_000);
+  await app.advanceTime(360_000);
 }
 
 /** Leaves the phone's proxy one faint link to the zone. */

@@ -49,7 +49,7 @@ export type NetworkAction =
   | { kind: 'checkAgain'; relay: Device }
   /** No device that could help is near it: add a mains-powered one on the way to it. */
   | { kind: 'addDevice' }
-  /** It is one of many weak devices. See `hasSharedCause`. */
+  /** It is weak or silent, and many devices are weak. See `hasSharedCause`. */
   | { kind: 'checkElsewhere' };
 
 export interface NetworkRow extends Pick<CheckedNode, 'tryCount' | 'answerCount' | 'hopCount'> {
@@ -96,16 +96,17 @@ function chooseAction(
   node: CheckedNode,
   isCauseShared: boolean,
 ): NetworkAction | null {
-  if (node.answerCount === 0) return { kind: 'checkPower' };
-  if (!isWeak(node)) return null;
+  const isSilent = node.answerCount === 0;
+  if (!isSilent && !isWeak(node)) return null;
   if (isCauseShared) return { kind: 'checkElsewhere' };
+  if (isSilent) return { kind: 'checkPower' };
   const relay = data.devices.get(node.suggestedRelayId ?? '');
   if (!relay) return { kind: 'addDevice' };
   const isRelaying = !getTuning(data).nonRelayAddresses.includes(relay.node.unicastAddress);
   return { kind: isRelaying ? 'checkAgain' : 'makeRelay', relay };
 }
 
-/** The weak devices that get one advice together. */
+/** The devices that get one advice together. */
 export function listSharedCauseRows({ rows }: NetworkCheckResult): NetworkRow[] {
   return rows.filter(({ action }) => action?.kind === 'checkElsewhere');
 }

@@ -42,7 +42,7 @@ function createSections(rows: NetworkRow[]): ListSection[] {
       renderRow: () => <HopChart rows={rows} />,
     }),
     createDeviceSection(
-      'Weak links',
+      'Devices that miss messages',
       rows.filter(({ action }) => action?.kind === 'checkElsewhere'),
     ),
     createDeviceSection('Relays', relayRows),

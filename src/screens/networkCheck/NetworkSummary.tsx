@@ -82,12 +82,12 @@ export const NetworkSummary = observer(function NetworkSummary(): ReactElement {
 
 export function SharedCauseBanner({ result }: { result: NetworkCheckResult }): ReactElement | null {
   const { data } = useZoneSession();
-  const weakCount = listSharedCauseRows(result).length;
-  if (weakCount === 0) return null;
+  const deviceCount = listSharedCauseRows(result).length;
+  if (deviceCount === 0) return null;
   return (
     <Banner
       tone="warning"
-      title={`${weakCount} devices miss messages, probably for one reason`}
+      title={`${deviceCount} devices miss messages, probably for one reason`}
       message={describeNetworkAction(data, { kind: 'checkElsewhere' })}
     />
   );

@@ -119,9 +119,7 @@ test('a weak link of the proxy is not blamed on each of the other devices', asyn
 
   const { rows } = await runCheck(floor);
 
-  const actionKinds = rows
-    .filter(({ status }) => status === 'weak')
-    .map(({ action }) => action.kind);
+  const actionKinds = rows.flatMap(({ action }) => action?.kind ?? []);
   expect(new Set(actionKinds)).toEqual(new Set(['checkElsewhere']));
 });
 
