@@ -35,6 +35,8 @@ export type RuleViolation =
       groupName: string | null;
       requiredCount: number;
       reserveCount: number;
+      /** Whether a button for a scene of several groups adds the time publishers. */
+      hasZoneRecall?: boolean;
       capacity: number;
     }
   | { code: 'subscriptionListFull'; deviceName: string; requiredCount: number; capacity: number }

@@ -16,11 +16,12 @@ import {
   type TimerDraft,
 } from '../domain/edits/timerEdits';
 import { getGroupLimitations } from '../domain/planning/lightProfiles';
+import { canReceiveTime } from '../domain/planning/timeSharing';
 import { planTimer } from '../domain/programs/lightProgram';
 import { findNextRunMs, type ManualClockChange } from '../domain/programs/localTime';
 import { findTimeZone, type TimeZone } from '../domain/programs/timeZone';
 import { deleteRecord } from '../domain/records/references';
-import type { Timer } from '../domain/records/schemas';
+import type { Device, Timer } from '../domain/records/schemas';
 import { listNodeDevices } from '../domain/records/selectors';
 import { createUuid } from '../runtime/random';
 import type { ZoneDocument } from '../storage/ZoneDocument';
@@ -93,6 +94,14 @@ export class TimerStore {
 
   get manualClockChange(): ManualClockChange | null {
     return findManualClockChange(this.context);
+  }
+
+  /** The lights with a schedule that cannot take the time from another light after a power cut. */
+  get lightsWithoutSharedTime(): Device[] {
+    const index = this.engines.live.getIndex();
+    return [...index.data.devices.values()].filter(
+      (device) => !canReceiveTime(index, device) && isScheduled(this.context, device),
+    );
   }
 
   dismissLostClocks(): void {

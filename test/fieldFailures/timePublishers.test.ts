@@ -51,3 +51,11 @@ test('groups without a schedule take no entries in the lights of an earlier rele
   removeHistory();
   expect(session.replayLists.lights).toHaveLength(0);
 });
+
+test('the lights that cannot receive the time are named', async () => {
+  const { session, addGroups } = createSite();
+  await addGroups(18);
+  expect(session.timers.lightsWithoutSharedTime).toHaveLength(0);
+  await addGroups(1);
+  expect(session.timers.lightsWithoutSharedTime).toHaveLength(38);
+});

@@ -6,9 +6,10 @@ const SCENE_LEVELS = [20, 30, 40, 50, 60, 70, 80, 90];
 const NEW_TIMEOUT_S = 600;
 
 /** A dark room with more lights than store at once, whose switch has On as button 1 and Off as 2. */
-async function createRoom() {
+async function createRoom(seed?: number) {
   const office = await createTestRoom({
     transport: 'ble',
+    seed,
     kinds: [...Array(LIGHT_COUNT).fill('fixture'), 'wallSwitch'],
   });
   const { session, groupId, clock } = office;
@@ -82,8 +83,8 @@ test("this phone's recall shows within 5 s", async () => {
   expectLights(office, { level: 70, cctK: 3000, isAutomatic: true });
 });
 
-test("another phone's level stays, although its first reads overload the proxy", async () => {
-  const office = await createRoom();
+test.each([1, 14, 16])("another phone's level stays on a busy proxy (seed %i)", async (seed) => {
+  const office = await createRoom(seed);
   const { site } = office;
   const otherPhone = site.createPhone();
   await importAndOpenZone(site, otherPhone, await exportZoneFile(site, office.phone));

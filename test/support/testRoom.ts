@@ -25,6 +25,7 @@ export function getTimeMs(dayIndex: number, time: string) {
 
 interface TestRoomOptions {
   transport?: TestSiteOptions['transport'];
+  seed?: number;
   kinds?: NodeKind[];
   nodeOptions?: NodeOptions;
   /** With it, the group keeps its preset's timeout in place of `TIMEOUT_S`. */
@@ -38,6 +39,7 @@ type TestRoom = Awaited<ReturnType<typeof createTestRoom>>;
 /** A zone with one commissioned group, "Office". */
 export async function createTestRoom({
   transport = 'fake',
+  seed,
   kinds = ['fixture', 'fixture'],
   nodeOptions = {},
   roomType,
@@ -46,6 +48,7 @@ export async function createTestRoom({
   const clock = new VirtualClock();
   const { site, phone, nodes, groupId } = await createCommissionedGroup(kinds, {
     transport,
+    seed,
     clock,
     nodeOptions: { room: 'Office', ...nodeOptions },
     roomType,

@@ -27,6 +27,19 @@ function ignorePhoneInKitchen({ launcher, ids, mesh }: Simulator): void {
   }
 }
 
+/** Runs in the page. */
+function shrinkKitchenLists({ launcher, ids }: Simulator): void {
+  const session = launcher.launchApp().app?.session;
+  session?.context.document.commit(
+    session.groups.getMembers(ids.groups.Kitchen ?? '').map(({ nodeId, node }) => ({
+      type: 'update',
+      collection: 'nodes',
+      id: nodeId,
+      fields: { composition: node.composition && { ...node.composition, replayListSize: 32 } },
+    })),
+  );
+}
+
 async function askToClear(app: AppDriver): Promise<void> {
   await app.simulate(overfillKitchen);
   await app.press('Clear memory');
@@ -48,6 +61,11 @@ defineCases('replay-lists', {
       await app.freezeAfter(6000);
     },
     expectedText: 'Clearing the lights’ memory',
+  },
+  'power-cut': {
+    path: 'timers',
+    act: (app) => app.simulate(shrinkKitchenLists),
+    expectedText: 'Visit after any power cut',
   },
   'ignores-phone': {
     path: KITCHEN,

@@ -8,8 +8,6 @@ const PROXY_QUEUE_MS = 8 * PDU_INTERVAL_MS;
 const UPLINK_BACKLOG_MS = PDU_INTERVAL_MS / 2;
 const LIVE_UPLINK_BACKLOG_MS = 3 * PDU_INTERVAL_MS;
 const DOWNLINK_BACKLOG_MS = 2 * PDU_INTERVAL_MS;
-/** Below `PDU_INTERVAL_MS`, so that publications at full rate slow requests but do not starve them. */
-const OVERHEARD_PDU_COST_MS = 0.75 * PDU_INTERVAL_MS;
 /** Above `PDU_INTERVAL_MS`: a full queue delays acknowledgments, and the retransmissions keep it full. */
 const RETRANSMITTED_SEGMENT_COST_MS = 1.5 * PDU_INTERVAL_MS;
 
@@ -65,8 +63,9 @@ export class TransmitQueue {
     for (const transmissions of this.queues.values()) transmissions.delete(transmission);
   }
 
+  /** At a lower cost, replies would fill the proxy's queue, and it would drop overheard commands. */
   recordOverheardPdu(): void {
-    this.addDownlinkBacklog(OVERHEARD_PDU_COST_MS);
+    this.addDownlinkBacklog(PDU_INTERVAL_MS);
   }
 
   recordRetransmittedSegment(): void {

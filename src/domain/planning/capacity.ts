@@ -56,7 +56,7 @@ function checkReplayLists(getBefore: () => ZoneIndex, after: ZoneIndex): void {
   const countUsage = createUsageCounter(after);
   let countUsageBefore: typeof countUsage | undefined;
   for (const light of listReceivingLights(after.data)) {
-    const { capacity, requiredCount } = countUsage(light);
+    const { capacity, requiredCount, hasZoneRecall } = countUsage(light);
     const reserveCount = getReserveCount(capacity);
     if (requiredCount + reserveCount <= capacity) continue;
     if (getFirmwareProfile(light.node).acceptsEverySource) continue;
@@ -71,6 +71,7 @@ function checkReplayLists(getBefore: () => ZoneIndex, after: ZoneIndex): void {
       requiredCount,
       reserveCount,
       capacity,
+      hasZoneRecall,
     });
   }
 }

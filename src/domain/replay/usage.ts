@@ -21,6 +21,8 @@ export interface ReplayUsage {
   requiredCount: number;
   /** The entries of every source that it has had. */
   usedCount: number;
+  /** Whether `requiredCount` includes time publishers, which only a scene button makes unavoidable. */
+  hasZoneRecall: boolean;
 }
 
 export interface ReplayListProblem {
@@ -28,6 +30,8 @@ export interface ReplayListProblem {
   state: 'full' | 'overfull' | 'renewalPending';
   /** Whether a reset improves `state`. If not, the light needs fewer sources first. */
   canRenew: boolean;
+  /** Set when the time publishers that a scene button lets in keep `canRenew` false. */
+  hasZoneRecall?: true;
 }
 
 /** Counts former addresses too. */
@@ -76,6 +80,7 @@ export function createUsageCounter(index: ZoneIndex): (light: Device) => ReplayU
     const timeCount = hasZoneRecall || canReceiveTime(index, light) ? countPublishers(capacity) : 0;
     return {
       capacity,
+      hasZoneRecall: hasZoneRecall && timeCount > 0,
       requiredCount:
         sourceCount +
         Math.min(phoneCount, RETURNING_PHONE_COUNT + 1) +
@@ -90,13 +95,17 @@ export function listReplayListProblems(index: ZoneIndex): Map<string, ReplayList
   const countUsage = createUsageCounter(index);
   const problems = new Map<string, ReplayListProblem>();
   for (const light of listReceivingLights(index.data)) {
-    const { capacity, requiredCount, usedCount } = countUsage(light);
+    const { capacity, requiredCount, usedCount, hasZoneRecall } = countUsage(light);
     if (light.node.needsRenewal) {
       problems.set(light.nodeId, { state: 'renewalPending', canRenew: true });
     } else if (usedCount >= capacity && !getFirmwareProfile(light.node).acceptsEverySource) {
       const state = usedCount > capacity ? 'overfull' : 'full';
       const canRenew = state === 'full' ? requiredCount < capacity : requiredCount <= capacity;
-      problems.set(light.nodeId, { state, canRenew });
+      problems.set(light.nodeId, {
+        state,
+        canRenew,
+        ...(!canRenew && hasZoneRecall && { hasZoneRecall }),
+      });
     }
   }
   return problems;

@@ -91,7 +91,10 @@ export function describeViolation(violation: RuleViolation): string {
     case 'replayListFull':
       return (
         `“${violation.deviceName}” can listen to ${violation.capacity} sensors, buttons and phones, ` +
-        `and this needs ${violation.requiredCount}, plus ${violation.reserveCount} kept free for new phones. Split the group, or set it to Independent.`
+        `and this needs ${violation.requiredCount}, plus ${violation.reserveCount} kept free for new phones. ` +
+        (violation.hasZoneRecall
+          ? 'A button for a scene of several groups takes many of them, so give each button a scene of one group.'
+          : 'Split the group, or set it to Independent.')
       );
     case 'subscriptionListFull':
       return `“${violation.deviceName}” has no room for another group. Take it out of one first.`;

@@ -1,5 +1,6 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import PlugZap from 'lucide-react-native/icons/plug-zap';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { formatCount, formatList } from '../../domain/labels';
@@ -53,3 +54,15 @@ export const ManualClockChangeNotice = observer(
     );
   },
 );
+
+export const PowerCutNotice = observer(function PowerCutNotice(): ReactElement | null {
+  const names = useZoneSession().timers.lightsWithoutSharedTime.map(({ name }) => name);
+  if (names.length === 0) return null;
+  return (
+    <Banner
+      icon={PlugZap}
+      title="Visit after any power cut"
+      message={`${formatList(names)} can’t get the time from other lights. After losing power, timers and curves there stop until you open this zone on site.`}
+    />
+  );
+});

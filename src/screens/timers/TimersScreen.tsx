@@ -23,7 +23,7 @@ import { WorkingHoursRow } from '../workingHours/WorkingHoursRow';
 import { useZoneTabChrome } from '../zoneHome/useZoneTabChrome';
 import { CurveRecallCard } from './CurveRecallCard';
 import { TimerCard } from './TimerCard';
-import { LostClockNotice, ManualClockChangeNotice } from './TimerNotices';
+import { LostClockNotice, ManualClockChangeNotice, PowerCutNotice } from './TimerNotices';
 
 const MIN_CARD_WIDTH = 350;
 const MAX_COLUMN_COUNT = 3;
@@ -88,6 +88,7 @@ export const TimersScreen = observer(function TimersScreen(): ReactElement {
         <EmptyState drawing="timers" title="No timers yet" message={EXPLANATION} />
         <WorkingHoursRow position="only" />
         <ManualClockChangeNotice />
+        <PowerCutNotice />
       </Screen>
     );
   }
@@ -113,7 +114,12 @@ export const TimersScreen = observer(function TimersScreen(): ReactElement {
         getKey={({ key }) => key}
         renderItem={({ key, content }) => <Fragment key={key}>{content}</Fragment>}
         bottomActions={timers.list.length === 0 ? newTimerButton : undefined}
-        footer={<ManualClockChangeNotice />}
+        footer={
+          <>
+            <ManualClockChangeNotice />
+            <PowerCutNotice />
+          </>
+        }
       />
       {capacitySheet}
     </>

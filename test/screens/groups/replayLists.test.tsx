@@ -25,6 +25,28 @@ it('clears the memory of a group whose lists are full of removed sensors', async
   expect(nodes.filter(({ address }) => addresses.includes(address))).toEqual([]);
 });
 
+it('clears the memory that a confirmed replacement needs', async () => {
+  const { site, phone, nodes, groupId } = await createCommissionedGroup(['fixture'], {
+    nodeOptions: { replayListSize: 3 },
+  });
+  const { session } = phone;
+  const [moved] = await site.addDevices(phone, [site.mesh.addNode('ceilingSensor')], groupId);
+  session.devices.move([moved.id], null);
+  const [sensor] = await site.addDevices(phone, [site.mesh.addNode('ceilingSensor')], groupId);
+  site.mesh.addNode('ceilingSensor');
+  const { address } = nodes[0];
+  const user = await renderApp(site, phone, getZonePath(session.zoneId, 'devices', sensor.id));
+
+  for (const name of ['Device options', /^Replace sensor/]) await user.press(name);
+  await user.advanceTime(2000);
+  for (const name of [/^Ceiling sensor, /, /^Replace with/]) await user.press(name);
+  expect(screen.getByText(/the memory of 1 light is then cleared/)).toBeOnTheScreen();
+  await user.press('Replace');
+  await user.waitForText('Device replaced');
+
+  expect(nodes[0].address).not.toBe(address);
+});
+
 it('lets a phone that a light ignores take the earlier phone’s place', async () => {
   const { site, phone, groupId } = await createCommissionedGroup(['oneElementFixture'], {
     nodeOptions: { replayListSize: 1 },
