@@ -26,6 +26,8 @@ const MIN_NODES_PER_LAYER = 16;
 const MAX_BOTTLENECK_RELAY_COUNT = 4;
 /** The first and last layers of any zone are narrow, so a bottleneck has this share of the relays on each side. */
 const MIN_SIDE_SHARE = 0.15;
+/** The first layer is always one relay, which alone would be that share of a small zone. */
+const MIN_SIDE_RELAY_COUNT = 2;
 /** After this many cut-offs of one node, the measurements are not trusted and every node relays. */
 const MAX_CUT_OFF_COUNT = 2;
 
@@ -84,7 +86,7 @@ function listLayers([firstRelay]: Set<RadioNode>): RadioNode[][] {
 
 /** A message from one end of the zone to the other must pass each layer. */
 function listBottleneckRelays(layers: RadioNode[][]): RadioNode[] {
-  const minSideCount = layers.flat().length * MIN_SIDE_SHARE;
+  const minSideCount = Math.max(MIN_SIDE_RELAY_COUNT, layers.flat().length * MIN_SIDE_SHARE);
   const hasSides = (index: number): boolean =>
     [layers.slice(0, index), layers.slice(index + 1)].every(
       (side) => side.flat().length >= minSideCount,
