@@ -5,15 +5,19 @@ import { getTuning, isTuned } from '../../domain/network/tuning';
 import type { CollectionName } from '../../domain/records/collections';
 import type { ZoneData } from '../../domain/records/zoneData';
 import { hasMeshErrorCode } from '../../mesh/errors';
+import type { IncomingMessage } from '../../mesh/messages';
 import type { CancelTimer } from '../../runtime/clock';
 import type { Unsubscribe } from '../../runtime/Emitter';
 import type { ZoneContext } from '../zoneContext';
 import type { SyncEngine } from '../sync/SyncEngine';
+import { countReplyHops, isReply } from './countReplyHops';
 import { TrafficMonitor } from './TrafficMonitor';
 import { TuningRun, type TuningStage } from './TuningRun';
 
 /** Up to this many mains-powered nodes can all relay without crowding the air. */
 const MAX_UNTUNED_NODE_COUNT = 40;
+/** A reply over more hops leaves TTL 12 too little margin, so that even a small zone is tuned. */
+const MAX_UNTUNED_HOP_COUNT = 8;
 /** A run starts this long after the last change, so that a series of edits is tuned once. */
 const START_DELAY_MS = 10_000;
 /** The records that say who publishes to whom. */
@@ -39,6 +43,7 @@ export class NetworkTuner {
   /** Set during a run. */
   private abortController: AbortController | null = null;
   private isRunDue = false;
+  private hasLongPath = false;
   /** As at the start of the last run that finished, or else when the zone was opened. */
   private tunedLayout: string;
 
@@ -68,12 +73,9 @@ export class NetworkTuner {
         )
           this.scheduleRun();
       }),
-      transport.onMessage(({ src }) => {
-        if (this.failedNodeIds.size === 0) return;
-        const nodeId = document.findDeviceByAddress(src)?.nodeId ?? '';
-        if (this.retriedNodeIds.has(nodeId) || !this.failedNodeIds.delete(nodeId)) return;
-        this.retriedNodeIds.add(nodeId);
-        this.scheduleRun();
+      transport.onMessage((message) => {
+        this.retryFailedNode(message);
+        this.detectLongPath(message);
       }),
     ];
   }
@@ -114,6 +116,24 @@ export class NetworkTuner {
     this.abortController?.abort();
   }
 
+  private retryFailedNode({ src }: IncomingMessage): void {
+    if (this.failedNodeIds.size === 0) return;
+    const nodeId = this.context.document.findDeviceByAddress(src)?.nodeId ?? '';
+    if (this.retriedNodeIds.has(nodeId) || !this.failedNodeIds.delete(nodeId)) return;
+    this.retriedNodeIds.add(nodeId);
+    this.scheduleRun();
+  }
+
+  private detectLongPath(message: IncomingMessage): void {
+    const { document, statuses } = this.context;
+    if (this.hasLongPath || isTuned(document.data) || !isReply(message)) return;
+    const device = document.findDeviceByAddress(message.src);
+    const hopCount = device && countReplyHops(statuses.get(device.id), message);
+    if ((hopCount ?? 0) <= MAX_UNTUNED_HOP_COUNT) return;
+    if (!this.needsTuning()) this.scheduleRun();
+    this.hasLongPath = true;
+  }
+
   private updateIdleState(): void {
     runInAction(() => this.isIdleBox.set(this.abortController === null && !this.isRunDue));
   }
@@ -121,7 +141,7 @@ export class NetworkTuner {
   private needsTuning(): boolean {
     const { data } = this.context.document;
     const managedDevices = listMainsDevices(data).filter(({ node }) => node.isManaged);
-    return isTuned(data) || managedDevices.length > MAX_UNTUNED_NODE_COUNT;
+    return isTuned(data) || this.hasLongPath || managedDevices.length > MAX_UNTUNED_NODE_COUNT;
   }
 
   private async run(): Promise<void> {

@@ -2,8 +2,8 @@ import { getTuning } from '../../domain/network/tuning';
 import type { IncomingMessage } from '../../mesh/messages';
 import type { Unsubscribe } from '../../runtime/Emitter';
 import type { ZoneContext } from '../zoneContext';
+import { isReply } from './countReplyHops';
 
-const FIRST_GROUP_ADDRESS = 0xc000;
 const WINDOW_MS = 2000;
 /** Above this many repeats a second by all relays together, collisions make sound links look weak. */
 const MAX_RELAYED_PER_SECOND = 5000;
@@ -37,10 +37,10 @@ export class TrafficMonitor {
     this.unsubscribe();
   }
 
-  private countMessage({ dst }: IncomingMessage): void {
+  private countMessage(message: IncomingMessage): void {
     const { clock, document } = this.context;
     const timeMs = clock.getMonotonicTimeMs();
-    if (dst < FIRST_GROUP_ADDRESS) {
+    if (isReply(message)) {
       this.lastReplyAtMs = timeMs;
       return;
     }

@@ -74,7 +74,9 @@ export class TuningRun {
     await this.waitWhile(() => this.host.isSuspended() || this.host.traffic.hasRecentReply);
     for (;;) {
       const graph = await this.completeSurvey();
-      const target = await runSteps(clock, chooseTuning(createZoneIndex(document.data), graph));
+      const maxHopCount = Math.max(0, ...[...this.hopCounts.values()].filter(Number.isFinite));
+      const index = createZoneIndex(document.data);
+      const target = await runSteps(clock, chooseTuning(index, graph, maxHopCount));
       const current = getTuning(document.data);
       const isApplied = isTuned(document.data) && compareStructural(target, current);
       if (isApplied && target.unverifiedAddresses.length === 0) return;

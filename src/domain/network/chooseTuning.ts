@@ -20,6 +20,7 @@ const MAX_TTL = 127;
 const MIN_RELAYED_TTL = 2;
 /** Allows for a detour around a relay that has failed. */
 const PATH_MARGIN_FACTOR = 1.5;
+const MIN_SPARE_HOP_COUNT = 2;
 /** With fewer nodes per hop, a zone is a line or an aisle. It has few detours, and air to spare. */
 const MIN_NODES_PER_LAYER = 16;
 /** This few relays lose too many of the messages that must pass them. */
@@ -96,8 +97,10 @@ function listBottleneckRelays(layers: RadioNode[][]): RadioNode[] {
     .flat();
 }
 
-function chooseDefaultTtl(layers: RadioNode[][]): number {
-  return DEFAULT_TTLS.find((ttl) => ttl >= layers.length * PATH_MARGIN_FACTOR) ?? MAX_TTL;
+/** Nodes beyond the TTL cannot be measured, so `layers` omits them. Replies that nearly exhaust it show that. */
+function chooseDefaultTtl(layers: RadioNode[][], maxHopCount: number): number {
+  const minTtl = Math.max(layers.length * PATH_MARGIN_FACTOR, maxHopCount + MIN_SPARE_HOP_COUNT);
+  return DEFAULT_TTLS.find((ttl) => ttl >= minTtl) ?? MAX_TTL;
 }
 
 /** The TTL for a path through `relayCount` relays. */
@@ -164,13 +167,20 @@ function sortAddresses(nodes: RadioNode[]): number[] {
   return nodes.map(({ address }) => address).sort((first, second) => first - second);
 }
 
-/** The zone's Default TTL never falls, since a higher one costs no airtime. */
-export function* chooseTuning(index: ZoneIndex, graph: RadioGraph): Steps<Tuning> {
+/**
+ * `maxHopCount` is that of the node farthest from the phone that has replied. The zone's Default TTL
+ * never falls, since a higher one costs no airtime.
+ */
+export function* chooseTuning(
+  index: ZoneIndex,
+  graph: RadioGraph,
+  maxHopCount: number,
+): Steps<Tuning> {
   const current = getTuning(index.data);
   const relays = graph.nodes.filter(({ isRelay }) => isRelay);
   const [mainRelays = new Set<RadioNode>()] = listComponents(relays, listLinkedRelays);
   const layers = listLayers(mainRelays);
-  const defaultTtl = Math.max(current.defaultTtl, chooseDefaultTtl(layers));
+  const defaultTtl = Math.max(current.defaultTtl, chooseDefaultTtl(layers, maxHopCount));
   yield;
   const unattachedNodes = new Set(
     graph.nodes.filter((node) => !listLinkedRelays(node).some((relay) => mainRelays.has(relay))),

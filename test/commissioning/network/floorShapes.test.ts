@@ -94,6 +94,13 @@ describe('a line of more than 12 hops', () => {
   });
 });
 
+test('a small zone is tuned when TTL 12 does not reach its end', async () => {
+  const floor = openFloor(await createTunedFloor(planLine({ deviceCount: 40, spacingM: 11 })));
+  await waitForTuning(floor);
+
+  expect(await listSilentNodes(floor)).toEqual([]);
+});
+
 test('an L-shaped floor keeps the luminaire that links its wings as a relay', async () => {
   const floor = openFloor(await createTunedFloor(planLShapedFloor({ wingRoomCount: 3 })));
   await waitForTuning(floor);
