@@ -91,6 +91,14 @@ async function returnToAuto(site: SoakSite, phone: SoakPhone): Promise<void> {
   await waitUntilIdle(site, phone);
 }
 
+function describeUnsavedDevices({ name, session: { sync, data } }: SoakPhone): string[] {
+  return sync.unsavedDeviceIds.map((id) => {
+    const { status, cause, pendingSteps } = sync.getProgress(id);
+    const steps = pendingSteps.map(({ operation, key }) => `${operation} ${key}`);
+    return `${name}: ${data.devices.get(id)?.name} has status=${status}, cause=${cause}, steps=${steps.join()}`;
+  });
+}
+
 function getRevisions(site: SoakSite): string {
   return site.phones.map(({ session }) => session.data.zone.revision).join();
 }
@@ -110,13 +118,18 @@ export async function recoverSite(site: SoakSite): Promise<void> {
     const hasActed = await checkAndRepair(site, inspector);
     const isSaved = site.phones.every(({ session }) => session.sync.unsavedDeviceIds.length === 0);
     // A walk test that is still running records its result later, which needs another exchange.
-    // A request alone is no action: a connected phone polls the lights.
+    // A message alone is no action: a connected phone polls the lights, and sets their clocks.
     const pendingLabels = site.phones.flatMap((phone) => phone.listPendingPromises());
-    const isIdle = pendingLabels.every((label) => label === 'transport.request');
+    const isIdle = pendingLabels.every((label) =>
+      ['transport.request', 'transport.send'].includes(label),
+    );
     if (!isSaved || !isIdle || hasActed) continue;
     await returnToAuto(site, inspector);
     // What a phone observes of a light is an edit too.
     if (revisions === getRevisions(site)) return;
   }
-  site.failures.push(`The site still needs attention after ${MAX_ROUND_COUNT} rounds`);
+  site.failures.push(
+    `The site still needs attention after ${MAX_ROUND_COUNT} rounds, at revisions ${getRevisions(site)}`,
+    ...site.phones.flatMap(describeUnsavedDevices),
+  );
 }

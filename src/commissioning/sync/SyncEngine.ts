@@ -249,13 +249,13 @@ export class SyncEngine {
   }
 
   private refreshDevice(deviceId: string): void {
-    const { data } = this.context.document;
+    const { data, statuses } = this.context.document;
     const device = data.devices.get(deviceId);
     const hasReceiver = getSettingsHolderId(data, deviceId) !== deviceId;
     if (!isSyncable(device)) {
       this.scheduler.enqueue(deviceId, null);
       this.scheduler.clearFailure(deviceId);
-      this.progress.set(deviceId, device && createUnsyncedProgress(device, hasReceiver));
+      this.progress.set(deviceId, device && createUnsyncedProgress(device, hasReceiver, statuses));
       if (!device) this.syncers.delete(deviceId);
       return;
     }

@@ -26,6 +26,15 @@ export function listLeftovers(steps: readonly SyncStep[], states: SettingStates)
   return [...new Set(steps.flatMap((step) => listStepLeftovers(step, states)))];
 }
 
+/** Everything that the device may hold. For one that has no plan, such as after a failed add. */
+export function listAllLeftovers(states: SettingStates): Leftover[] {
+  return [
+    ...new Set(
+      [...states.values()].flatMap(({ setting }) => listSettingLeftovers(setting, states)),
+    ),
+  ];
+}
+
 function listStepLeftovers(step: SyncStep, states: SettingStates): Leftover[] {
   if (step.operation === 'write' && step.setting.kind === 'publication') {
     const plannedAddress = step.setting.value.address;
@@ -33,13 +42,15 @@ function listStepLeftovers(step: SyncStep, states: SettingStates): Leftover[] {
       .filter((address) => address !== plannedAddress)
       .map(getAddressLeftover);
   }
-  if (step.operation !== 'undo') return [];
-  const { setting } = step;
+  return step.operation === 'undo' ? listSettingLeftovers(step.setting, states) : [];
+}
+
+function listSettingLeftovers(setting: SettingSubject, states: SettingStates): Leftover[] {
   switch (setting.kind) {
     case 'subscription':
       return [getAddressLeftover(setting.address)];
     case 'publication':
-      return listPublishAddresses(states.get(step.key)).map(getAddressLeftover);
+      return listPublishAddresses(states.get(getSettingKey(setting))).map(getAddressLeftover);
     case 'scene':
     case 'schedule':
       return [getSettingLeftover(setting)];

@@ -1,8 +1,9 @@
 // The one rule for what is saved. Every count, chip, verdict and report line derives from it.
 import type { Device } from '../../domain/records/schemas';
 import type { SettingDifference } from '../../domain/settings/settingState';
+import type { StoredStatuses } from '../../storage/StoredStatuses';
 import type { Comparison } from './DeviceSyncer';
-import type { Leftover } from './leftovers';
+import { type Leftover, listAllLeftovers } from './leftovers';
 import type { SyncStep } from './syncSteps';
 
 export type SyncFailureCause =
@@ -95,8 +96,15 @@ export const UNCHECKED_PROGRESS: SyncProgress = {
 };
 
 /** For a device that has no plan to compare with: one that is not `isSyncable`. */
-export function createUnsyncedProgress(device: Device, hasReceiver: boolean): SyncProgress {
-  return { ...UNCHECKED_PROGRESS, status: getUnsyncedStatus(device, hasReceiver) };
+export function createUnsyncedProgress(
+  device: Device,
+  hasReceiver: boolean,
+  statuses: StoredStatuses,
+): SyncProgress {
+  const status = getUnsyncedStatus(device, hasReceiver);
+  const leftovers =
+    status === 'unmanaged' ? [] : listAllLeftovers(statuses.get(device.id).settings);
+  return { ...UNCHECKED_PROGRESS, status, leftovers };
 }
 
 function getUnsyncedStatus({ node, kinetic }: Device, hasReceiver: boolean): SyncStatus {

@@ -4,6 +4,7 @@ import { getRecord } from '../../../src/domain/records/selectors';
 import { waitFor } from '../../../src/runtime/clock';
 import type { NodeKind } from '../../fakes/mesh/nodeKinds';
 import { createCommissionedGroup } from '../../support/commissionedGroup';
+import { findDevice } from '../../support/testSite';
 
 async function createOffice(kinds: NodeKind[] = ['fixture', 'fixture']) {
   const office = await createCommissionedGroup(kinds);
@@ -37,11 +38,21 @@ describe('a fixture that failed to be added', () => {
     session.addQueue.add([{ uuid: node.uuid, typeHint: 'fixture' }], { groupId });
     await site.clock.waitUntil(() => !session.addQueue.isRunning);
     await site.waitForSync(office.phone);
-    return { ...office, scene };
+    return { ...office, scene, node };
   }
 
   it('counts as failed in its group', async () => {
     const { countMembers } = await failAdding('CONFIG_SUBSCRIPTION_GET');
+
+    expect(countMembers()).toMatchObject({ total: 3, saved: 2, failed: 1 });
+  });
+
+  it('counts as failed in a group that it has left, and whose address it still holds', async () => {
+    const { site, phone, session, node, countMembers } =
+      await failAdding('CONFIG_SUBSCRIPTION_GET');
+
+    session.devices.move([findDevice(phone, node).id], null);
+    await site.clock.advanceTime(1000);
 
     expect(countMembers()).toMatchObject({ total: 3, saved: 2, failed: 1 });
   });
