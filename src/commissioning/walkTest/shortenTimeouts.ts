@@ -37,7 +37,8 @@ export async function shortenTimeouts(
           if (!hasMeshErrorCode(error, 'refused')) throw error;
         });
       const plan = sync.getPlan(light.id);
-      if (!plan) return;
+      // The light may have left the room since the test started.
+      if (!plan?.isAutomatic) return;
       const link = { ...createDeviceLink(context, light, { signal }), plan };
       await verifyMotionSettings(link);
       for (const [property, timeMs] of listLcProperties(getWalkTestTimesMs(plan))) {

@@ -119,3 +119,16 @@ test('polling continues after a request that a full disk kept from being sent', 
 
   expect(request.mock.calls.map(([{ opcode }]) => opcode)).toContain('LIGHT_CTL_GET');
 });
+
+test('a light that leaves the room before it answers is not put back under sensor control', async () => {
+  const office = await createTestRoom();
+  const light = office.lights[1];
+  light.cutPower();
+  await startWalkTest(office);
+
+  office.session.devices.move([office.getDeviceId(light)], null);
+  light.restorePower();
+  await office.clock.advanceTime(MINUTE_MS);
+
+  expect(light.getLight().isAutomatic).toBe(false);
+});
