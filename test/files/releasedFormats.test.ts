@@ -77,6 +77,7 @@ test.each([
   [1, 'version1.storage.json'],
   [2, 'version2.storage.json.gz'],
   [3, 'version3.storage.json.gz'],
+  [4, 'version4.storage.json.gz'],
 ])('opens a zone stored as version %i, with its counters', (_version, name) => {
   const { document, repository } = new DataPhone(1, createStoredSample(name));
   expectSampleZone(document);
@@ -95,7 +96,8 @@ test('opens a template stored as version 1', () => {
 
 test.each([
   [2, 'format2.zone.json.gz'],
-  [3, CURRENT_ZONE_SAMPLE],
+  [3, 'format3.zone.json.gz'],
+  [4, CURRENT_ZONE_SAMPLE],
 ])('opens a zone file of format %i', (_format, name) => {
   const phone = new DataPhone(2);
   phone.importZone(readSample(name));
@@ -113,7 +115,7 @@ test.each([
       templateSchema,
       ...COLLECTION_NAMES.map((name) => getCollection(name).schema),
     ],
-    { 2: 'ee4bac737964', 3: '3873f3ece3ff' },
+    { 2: 'ee4bac737964', 3: '3873f3ece3ff', 4: '572393a430f2' },
   ],
   ['template', TEMPLATE_FORMAT, [templateSchema], { 1: '6eec44bb6353' }],
 ])('the %s fields are those of format %i', (_kind, format, schemas, hashes) => {
