@@ -10,6 +10,7 @@ import { createDeviceLink } from '../clients/deviceLink';
 import { clearFaults, isBatteryLow } from '../maintenance/deviceReads';
 import type { ReplayLists } from '../replay/ReplayLists';
 import type { SyncEngine } from '../sync/SyncEngine';
+import { isTimeoutCause } from '../sync/syncProgress';
 import type { ZoneContext } from '../zoneContext';
 import { type Finding, isProblem } from './finding';
 import { convertToSensorSettings } from './keepDeviceValues';
@@ -128,8 +129,7 @@ export class Diagnostics {
     if (stored.noResponse) return { kind: 'noResponse', cause: stored.noResponse.cause };
     const progress = this.sync.getProgress(device.id);
     const cause = progress.cause ?? stored.syncFailed?.cause;
-    if (cause === 'notResponding' || cause === 'replayListFull')
-      return { kind: 'noResponse', cause };
+    if (isTimeoutCause(cause)) return { kind: 'noResponse', cause };
     if (cause) return { kind: 'syncFailed', cause };
     if (stored.repairPending) return { kind: 'repairPending' };
     // A model does not answer until it is bound.

@@ -2,6 +2,7 @@ import type { Device } from '../../domain/records/schemas';
 import type { IncomingMessage } from '../../mesh/messages';
 import type { Unsubscribe } from '../../runtime/Emitter';
 import type { LiveState } from '../live/LiveState';
+import { isTimeoutCause } from '../sync/syncProgress';
 import type { ConfirmedWrite, ZoneContext } from '../zoneContext';
 
 /** Updates the stored findings from the messages and confirmed writes of normal use. */
@@ -29,8 +30,7 @@ export function watchEvidence(context: ZoneContext, live: LiveState): Unsubscrib
 
   const handleWrite = ({ device: { id }, setting: { kind } }: ConfirmedWrite): void => {
     if (kind === 'appKey' || kind === 'binding') findings.clear(id, 'ignoresCommands');
-    const cause = findings.get(id).syncFailed?.cause;
-    if (cause === 'notResponding' || cause === 'replayListFull') findings.clear(id, 'syncFailed');
+    if (isTimeoutCause(findings.get(id).syncFailed?.cause)) findings.clear(id, 'syncFailed');
   };
 
   const subscriptions = [

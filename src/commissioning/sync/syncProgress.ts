@@ -18,6 +18,12 @@ export type SyncFailureCause =
   /** A fault of the app, which the log has. */
   | 'unexpected';
 
+export function isTimeoutCause(
+  cause?: SyncFailureCause,
+): cause is 'notResponding' | 'replayListFull' {
+  return cause === 'notResponding' || cause === 'replayListFull';
+}
+
 export type SyncStatus =
   /** The device has confirmed every planned setting. */
   | 'saved'

@@ -26,17 +26,24 @@ export function getTargetUsage(data: ZoneData, targetId: string): TargetUsage {
   };
 }
 
-function listTargetGroupIds(data: ZoneData, { targetType, targetId }: SwitchBinding): string[] {
+/** The groups whose lights a button addresses. A single light counts as its primary group. */
+export function listTargetGroupIds(
+  data: ZoneData,
+  { targetType, targetId }: SwitchBinding,
+): string[] {
   if (targetType === 'group') return [targetId];
-  if (targetType === 'fixture') return data.devices.get(targetId)?.groupIds ?? [];
-  return data.scenes.get(targetId)?.entries.map(({ groupId }) => groupId) ?? [];
+  if (targetType === 'scene')
+    return data.scenes.get(targetId)?.entries.map(({ groupId }) => groupId) ?? [];
+  const fixture = data.devices.get(targetId);
+  const group = fixture && findPrimaryGroup(data, fixture);
+  return group ? [group.id] : [];
 }
 
 /** Those of the device's groups that its sensors report to, or that one of its buttons addresses. */
 export function listControlledGroupIds(data: ZoneData, device: Device): string[] {
   const sensorGroupId = device.sensors.length > 0 && findPrimaryGroup(data, device)?.id;
-  const targetIds = listSwitchBindings(data, device).flatMap((each) =>
-    listTargetGroupIds(data, each),
+  const targetIds = listSwitchBindings(data, device).flatMap(
+    (each) => data.devices.get(each.targetId)?.groupIds ?? listTargetGroupIds(data, each),
   );
   return device.groupIds.filter((id) => id === sensorGroupId || targetIds.includes(id));
 }

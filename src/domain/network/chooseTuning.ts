@@ -2,6 +2,7 @@
 import { groupBy } from '../../runtime/groupBy';
 import { mapInSteps, type Steps } from '../../runtime/steps';
 import { isLight } from '../devices/capabilities';
+import { listTargetGroupIds } from '../edits/targetUsage';
 import type { ZoneIndex } from '../planning/zoneIndex';
 import { type GroupTtls, LinkQuality, type Tuning } from '../records/schemas';
 import {
@@ -11,7 +12,7 @@ import {
   type RadioGraph,
   type RadioNode,
 } from './radioGraph';
-import { getTuning, listTargetGroupIds, UNTUNED_DEFAULT_TTL } from './tuning';
+import { getTuning, UNTUNED_DEFAULT_TTL } from './tuning';
 
 /** Each change rewrites every node, so the steps are coarse. */
 const DEFAULT_TTLS = [UNTUNED_DEFAULT_TTL, 24, 48, 96];

@@ -1,6 +1,5 @@
 // Reads and edits the records of network tuning.
-import { findPrimaryGroup } from '../records/selectors';
-import { type NodeSurvey, type SwitchBinding, type Tuning, TUNING_ID } from '../records/schemas';
+import { type NodeSurvey, type Tuning, TUNING_ID } from '../records/schemas';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
 
 /** Enough hops for replies and publications to cross a large floor. */
@@ -46,17 +45,4 @@ export function updateSurvey(
   fields: Partial<NodeSurvey>,
 ): ZoneChange {
   return { type: 'put', collection: 'surveys', record: { ...getSurvey(data, nodeId), ...fields } };
-}
-
-/** The groups whose lights a button addresses. A single light counts as its primary group. */
-export function listTargetGroupIds(
-  data: ZoneData,
-  { targetType, targetId }: SwitchBinding,
-): string[] {
-  if (targetType === 'group') return [targetId];
-  if (targetType === 'scene')
-    return data.scenes.get(targetId)?.entries.map(({ groupId }) => groupId) ?? [];
-  const fixture = data.devices.get(targetId);
-  const group = fixture && findPrimaryGroup(data, fixture);
-  return group ? [group.id] : [];
 }

@@ -1,7 +1,8 @@
 // The planner's side of network tuning: features, the Default TTL and the TTLs of publications.
 import { USE_DEFAULT_TTL } from '../../mesh/tables/configuration';
 import { isBatteryPowered, isLight } from '../devices/capabilities';
-import { getTuning, isTuned, listTargetGroupIds, UNTUNED_DEFAULT_TTL } from '../network/tuning';
+import { listTargetGroupIds } from '../edits/targetUsage';
+import { getTuning, isTuned, UNTUNED_DEFAULT_TTL } from '../network/tuning';
 import type { Device, GroupTtls, SwitchBinding } from '../records/schemas';
 import type { ZoneData } from '../records/zoneData';
 import type { DevicePlan } from './DevicePlan';
