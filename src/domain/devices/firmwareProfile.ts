@@ -16,8 +16,17 @@ function guessSubscriptionCapacity(composition: Composition): number | null {
   return SUBSCRIPTION_CAPACITIES.get(composition.companyId) ?? null;
 }
 
+/** Node records are immutable, and each edit indexes all of them again. */
+const profilesByNode = new WeakMap<NodeRecord, FirmwareProfile>();
+
 /** What the node has been seen to do overrides the guess from its composition. */
-export function getFirmwareProfile({ composition, observedProfile }: NodeRecord): FirmwareProfile {
+export function getFirmwareProfile(node: NodeRecord): FirmwareProfile {
+  const profile = profilesByNode.get(node) ?? createFirmwareProfile(node);
+  profilesByNode.set(node, profile);
+  return profile;
+}
+
+function createFirmwareProfile({ composition, observedProfile }: NodeRecord): FirmwareProfile {
   const hasElementWith = (...modelIds: number[]): boolean =>
     (composition?.elements ?? []).some(({ sigModelIds }) =>
       modelIds.every((id) => sigModelIds.includes(id)),
