@@ -8,7 +8,7 @@ import type { ScenarioName, SimulationState } from './simulationState';
 import { Simulator } from './Simulator';
 
 /** Raise it when a saved state can no longer be loaded; the sample office then replaces it. */
-const STATE_VERSION = 4;
+const STATE_VERSION = 5;
 
 interface SavedState {
   version: number;

@@ -54,6 +54,7 @@ const FIELD_ROLES = {
   groups: {
     id: 'hidden',
     name: 'edited',
+    roomId: 'hidden',
     roomType: 'edited',
     mode: 'edited',
     turnOnMode: 'edited',
@@ -74,6 +75,7 @@ const FIELD_ROLES = {
     id: 'hidden',
     sceneNumber: 'listed',
     name: 'edited',
+    roomId: 'hidden',
     entries: 'edited',
     createdAt: 'hidden',
   },

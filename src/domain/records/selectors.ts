@@ -17,6 +17,19 @@ export function findPrimaryGroup(data: ZoneData, device: Device): Group | undefi
   return undefined;
 }
 
+export function isRow(group: Group): boolean {
+  return group.roomId !== undefined;
+}
+
+/** The groups that are not rows. */
+export function listRooms(data: ZoneData): Group[] {
+  return [...data.groups.values()].filter((group) => !isRow(group));
+}
+
+export function listRows(data: ZoneData, roomId: string): Group[] {
+  return [...data.groups.values()].filter((group) => group.roomId === roomId);
+}
+
 export function indexMembersByGroup(data: ZoneData): Map<string, Device[]> {
   const members = new Map<string, Device[]>();
   for (const groupId of data.groups.keys()) members.set(groupId, []);

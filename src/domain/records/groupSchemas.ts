@@ -1,0 +1,74 @@
+// The records of groups. Import them from `./schemas`.
+import { z } from 'zod';
+
+import { nameSchema } from '../names';
+import {
+  fingerprintSchema,
+  groupAddressSchema,
+  idSchema,
+  levelSchema,
+  timestampSchema,
+} from './fieldSchemas';
+
+export const MIN_OCCUPANCY_TIMEOUT_S = 30;
+export const MAX_OCCUPANCY_TIMEOUT_S = 3600;
+export const MIN_TRIM = 10;
+
+export const roomTypeSchema = z.enum([
+  'privateOffice',
+  'openOffice',
+  'conferenceRoom',
+  'classroom',
+  'corridor',
+  'stairwell',
+  'restroom',
+  'storage',
+  'warehouseAisle',
+  'other',
+]);
+
+export const sensorSettingsSchema = z.object({
+  mode: z.enum(['unified', 'independent']),
+  turnOnMode: z.enum(['automatic', 'manual']),
+  turnOnLevel: levelSchema.min(1),
+  occupancyTimeoutS: z.int().min(MIN_OCCUPANCY_TIMEOUT_S).max(MAX_OCCUPANCY_TIMEOUT_S),
+  dimmedLevel: levelSchema,
+  /** 0 leaves out the dimmed stage. */
+  dimmedDurationS: z.int().min(0).max(MAX_OCCUPANCY_TIMEOUT_S),
+  vacancyLevel: levelSchema,
+  highEndTrim: levelSchema.min(MIN_TRIM),
+});
+
+const calibrationSchema = z.object({
+  /** The illuminance at the sensor that the group holds at level 100. */
+  targetLux: z.number().positive().max(167_772),
+  daylightLux: z.number().min(0),
+  sensorDeviceId: idSchema,
+  readings: z.array(z.object({ level: levelSchema, lux: z.number().min(0) })),
+  measuredAt: timestampSchema,
+  /** Absent for a calibration of formats 1 to 3. */
+  fingerprint: fingerprintSchema.optional(),
+});
+
+export const groupSchema = sensorSettingsSchema.extend({
+  id: idSchema,
+  name: nameSchema,
+  /** Set for a row: the group that it is part of. A row's own sensor settings are unused. */
+  roomId: idSchema.optional(),
+  /** Level and colour temperature commands, and scene recalls. */
+  groupAddress: groupAddressSchema,
+  /** On and off commands to the Light LC controllers, which keep automatic control. */
+  controlAddress: groupAddressSchema,
+  /** Sensor reports. */
+  sensorAddress: groupAddressSchema,
+  roomType: roomTypeSchema.nullable(),
+  calibration: calibrationSchema.nullable(),
+  /** How `turnOnMode` follows the group's buttons. Absent for a mode that the user has chosen. */
+  turnOnRule: z.enum(['byRoomType', 'manualOncePossible']).optional(),
+  createdAt: timestampSchema,
+});
+
+export type RoomType = z.infer<typeof roomTypeSchema>;
+export type SensorSettings = z.infer<typeof sensorSettingsSchema>;
+export type Calibration = z.infer<typeof calibrationSchema>;
+export type Group = z.infer<typeof groupSchema>;
