@@ -34,6 +34,7 @@ export const ROOM_TYPE_LABELS: Record<RoomType, string> = {
   restroom: 'Restroom',
   storage: 'Storage',
   warehouseAisle: 'Warehouse aisle',
+  outdoor: 'Outdoor',
   other: 'Other',
 };
 

@@ -1,4 +1,4 @@
-import type { SensorSettings } from './records/schemas';
+import type { AfterHours, DuskToDawn, SensorSettings } from './records/schemas';
 
 export const DEFAULT_SENSOR_SETTINGS: SensorSettings = {
   mode: 'unified',
@@ -77,4 +77,15 @@ export function describeSensorBehaviour(settings: SensorBehaviour): string {
     return `${start}. After ${timeout} without motion they ${fade} over ${formatDuration(settings.dimmedDurationS)}.`;
   }
   return `${start}. After ${timeout} without motion they dim to ${dimmed}%, and ${ending} ${formatDuration(settings.dimmedDurationS)} later.`;
+}
+
+/** For example "40% for 5 min". */
+export function summarizeAfterHours({ turnOnLevel, occupancyTimeoutS }: AfterHours): string {
+  return `${turnOnLevel}% for ${formatDuration(occupancyTimeoutS)}`;
+}
+
+/** For example "50% by the sun, brighter with motion". */
+export function summarizeDuskToDawn({ method, nightLevel, hasMotionBoost }: DuskToDawn): string {
+  const boost = hasMotionBoost ? ', brighter with motion' : '';
+  return `${nightLevel}% by ${method === 'sun' ? 'the sun' : 'light sensor'}${boost}`;
 }

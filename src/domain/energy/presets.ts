@@ -1,10 +1,16 @@
-import type { EnergyCode, RoomType, SensorSettings } from '../records/schemas';
+import type { DuskToDawn, EnergyCode, RoomType, SensorSettings } from '../records/schemas';
 import { DEFAULT_SENSOR_SETTINGS } from '../sensorBehaviour';
 
 /** Output is the square of the level: 70 gives 49%, under the 50% limit of IECC and ASHRAE. */
 const HALF_OUTPUT_LEVEL = 70;
 /** 64% output. */
 export const TITLE_24_PARTIAL_ON_LEVEL = 80;
+
+export const DEFAULT_DUSK_TO_DAWN: DuskToDawn = {
+  method: 'sun',
+  nightLevel: HALF_OUTPUT_LEVEL,
+  hasMotionBoost: true,
+};
 
 const DIMS_BEFORE_OFF = { dimmedLevel: 40, dimmedDurationS: 2 * 60 };
 
@@ -29,6 +35,8 @@ function getRoomSettings(roomType: RoomType, code: EnergyCode): Partial<RoomPres
       return { ...DIMS_BEFORE_OFF, turnOnLevel: code === 'ashrae901' ? HALF_OUTPUT_LEVEL : 100 };
     case 'storage':
       return { occupancyTimeoutS: 5 * 60, turnOnLevel: partialOnLevel };
+    case 'outdoor':
+      return { occupancyTimeoutS: 5 * 60, duskToDawn: DEFAULT_DUSK_TO_DAWN };
     case 'restroom':
       return DIMS_BEFORE_OFF;
     case 'corridor':

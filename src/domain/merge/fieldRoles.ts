@@ -65,6 +65,8 @@ const FIELD_ROLES = {
     dimmedDurationS: 'edited',
     vacancyLevel: 'edited',
     highEndTrim: 'edited',
+    afterHours: 'edited',
+    duskToDawn: 'edited',
     calibration: 'edited',
     groupAddress: 'listed',
     controlAddress: 'hidden',

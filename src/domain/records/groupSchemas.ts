@@ -24,19 +24,39 @@ export const roomTypeSchema = z.enum([
   'restroom',
   'storage',
   'warehouseAisle',
+  'outdoor',
   'other',
 ]);
+
+const turnOnLevelSchema = levelSchema.min(1);
+const occupancyTimeoutSchema = z.int().min(MIN_OCCUPANCY_TIMEOUT_S).max(MAX_OCCUPANCY_TIMEOUT_S);
+
+const afterHoursSchema = z.object({
+  turnOnLevel: turnOnLevelSchema,
+  occupancyTimeoutS: occupancyTimeoutSchema,
+});
+
+const duskToDawnSchema = z.object({
+  method: z.enum(['sun', 'lightSensor']),
+  nightLevel: turnOnLevelSchema,
+  /** Whether motion at night raises the lights to the room's turn-on level, for its timeout. */
+  hasMotionBoost: z.boolean(),
+});
 
 export const sensorSettingsSchema = z.object({
   mode: z.enum(['unified', 'independent']),
   turnOnMode: z.enum(['automatic', 'manual']),
-  turnOnLevel: levelSchema.min(1),
-  occupancyTimeoutS: z.int().min(MIN_OCCUPANCY_TIMEOUT_S).max(MAX_OCCUPANCY_TIMEOUT_S),
+  turnOnLevel: turnOnLevelSchema,
+  occupancyTimeoutS: occupancyTimeoutSchema,
   dimmedLevel: levelSchema,
   /** 0 leaves out the dimmed stage. */
   dimmedDurationS: z.int().min(0).max(MAX_OCCUPANCY_TIMEOUT_S),
   vacancyLevel: levelSchema,
   highEndTrim: levelSchema.min(MIN_TRIM),
+  /** Replaces the settings of the same names outside the zone's working hours. */
+  afterHours: afterHoursSchema.optional(),
+  /** Set for a room that is lit by night and dark by day. */
+  duskToDawn: duskToDawnSchema.optional(),
 });
 
 const calibrationSchema = z.object({
@@ -70,5 +90,7 @@ export const groupSchema = sensorSettingsSchema.extend({
 
 export type RoomType = z.infer<typeof roomTypeSchema>;
 export type SensorSettings = z.infer<typeof sensorSettingsSchema>;
+export type AfterHours = z.infer<typeof afterHoursSchema>;
+export type DuskToDawn = z.infer<typeof duskToDawnSchema>;
 export type Calibration = z.infer<typeof calibrationSchema>;
 export type Group = z.infer<typeof groupSchema>;

@@ -131,7 +131,15 @@ function isMotionDisabled(
   return isUnused || settings.getValue({ kind: 'occupancyMode' }) === false;
 }
 
-type Stages = Omit<SensorSettings, 'mode' | 'highEndTrim'>;
+type Stages = Pick<
+  SensorSettings,
+  | 'turnOnMode'
+  | 'turnOnLevel'
+  | 'occupancyTimeoutS'
+  | 'dimmedLevel'
+  | 'dimmedDurationS'
+  | 'vacancyLevel'
+>;
 
 /** Under daylight control the levels are only minimums, and the targets give the stages. */
 function readStages(settings: SettingSet, followsDaylight: boolean): Stages {

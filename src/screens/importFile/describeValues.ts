@@ -20,7 +20,11 @@ import type {
   Timer,
   Zone,
 } from '../../domain/records/schemas';
-import { formatDuration } from '../../domain/sensorBehaviour';
+import {
+  formatDuration,
+  summarizeAfterHours,
+  summarizeDuskToDawn,
+} from '../../domain/sensorBehaviour';
 import { formatLux, formatPercent } from '../../ui/values/formatValues';
 import { formatLight } from '../common/formatting';
 import { describeWeekdays } from '../timers/describeTimer';
@@ -86,6 +90,8 @@ const VALUE_TEXTS: Record<Exclude<EditedField, 'entries'>, DescribeValue> &
     dimmedDurationS === 0 ? 'None' : formatDuration(dimmedDurationS),
   vacancyLevel: ({ vacancyLevel }) => formatLight({ level: vacancyLevel, cctK: null }),
   highEndTrim: ({ highEndTrim }) => formatPercent(highEndTrim),
+  afterHours: ({ afterHours }) => (afterHours ? summarizeAfterHours(afterHours) : 'Off'),
+  duskToDawn: ({ duskToDawn }) => (duskToDawn ? summarizeDuskToDawn(duskToDawn) : 'Off'),
   calibration: ({ calibration }) =>
     calibration ? formatLux(calibration.targetLux) : 'Not calibrated',
   time: ({ time }, wording) => describeTime(time, wording),

@@ -32,6 +32,8 @@ export const FIELD_LABELS: Record<ShownField, string> & Partial<Record<string, s
   dimmedDurationS: 'dimmed time',
   vacancyLevel: 'vacancy level',
   highEndTrim: 'high-end trim',
+  afterHours: 'after hours',
+  duskToDawn: 'dusk to dawn',
   roomType: 'room type',
   calibration: 'calibration',
   disableMotion: 'motion trigger',
