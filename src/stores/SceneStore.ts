@@ -8,10 +8,9 @@ import { listSceneGroupIds, recallScene } from '../commissioning/scenes/recallSc
 import { countSavedLights } from '../commissioning/sync/savedCounts';
 import type { SyncCounts } from '../commissioning/sync/syncProgress';
 import type { ZoneContext } from '../commissioning/zoneContext';
-import { allocateSceneNumber } from '../domain/addresses/allocation';
 import type { LightLimitations } from '../domain/devices/lightCapabilities';
 import {
-  createScene,
+  createNumberedScene,
   deleteScene,
   editScene,
   findDefaultScene,
@@ -70,13 +69,12 @@ export class SceneStore {
     return measureGroupUsage(this.engines.live.getIndex(), groupId);
   }
 
-  /** Returns the ID of the new scene, and ends the preview. */
-  create(draft: SceneDraft): string {
+  /** Returns the ID of the new scene, and ends the preview. With `roomId`, it is that room's own. */
+  create(draft: SceneDraft & Pick<Scene, 'roomId'>): string {
     const { random, clock } = this.context;
     const { data, installationId } = this.document;
-    const { sceneNumber, changes } = allocateSceneNumber(data, installationId, random);
-    const scene = { ...draft, id: createUuid(random), sceneNumber, createdAt: clock.getTimeMs() };
-    this.document.commit([...changes, ...createScene(data, scene)]);
+    const scene = { ...draft, id: createUuid(random), createdAt: clock.getTimeMs() };
+    this.document.commit(createNumberedScene(data, scene, installationId, random));
     void this.endPreview();
     return scene.id;
   }

@@ -1,5 +1,6 @@
 import { canRecall } from '../../domain/devices/lightCapabilities';
 import { createLightProfile, listGroupLights } from '../../domain/planning/lightProfiles';
+import { listRecallGroups } from '../../domain/planning/sceneRecall';
 import { hasEqualOutput } from '../../domain/planning/sceneState';
 import { getRecallNumber } from '../../domain/programs/keypadScenes';
 import { findSceneEntry } from '../../domain/programs/lightProgram';
@@ -56,7 +57,7 @@ export async function recallScene(
 
   const scene = getScene();
   const params = { sceneNumber: getNumber(), transitionMs: RECALL_FADE_MS };
-  const groups = scene.entries.flatMap(({ groupId }) => document.data.groups.get(groupId) ?? []);
+  const groups = listRecallGroups(document.data, scene);
   for (let count = 0; count < TRANSMISSION_COUNT; count++) {
     if (count > 0) await waitFor(clock, REPEAT_INTERVAL_MS);
     for (const { groupAddress: dst } of groups) {

@@ -23,7 +23,13 @@ export function renumberConflictingScenes(link: PlannedLink, register: number[])
   for (const scene of listNewOwnScenes(link)) {
     if (!register.includes(scene.sceneNumber)) continue;
     const { data, installationId } = document;
-    const { sceneNumber, changes } = allocateSceneNumber(data, installationId, random, register);
+    const { sceneNumber, changes } = allocateSceneNumber(
+      data,
+      installationId,
+      random,
+      scene,
+      register,
+    );
     document.commit([
       ...changes,
       { type: 'update', collection: 'scenes', id: scene.id, fields: { sceneNumber } },

@@ -5,6 +5,9 @@ import {
   type Installation,
   MAX_DEVICE_COUNT,
   type NodeRecord,
+  ROOM_SCENE_NUMBERS,
+  type Scene,
+  ZONE_SCENE_NUMBERS,
 } from '../records/schemas';
 import { listKnownNodes } from '../records/selectors';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
@@ -47,10 +50,15 @@ export const GROUP_SPACE: Space = {
 };
 export const SCENE_SPACE: Space = {
   name: 'sceneNumber',
-  first: 1,
-  last: 255,
+  ...ZONE_SCENE_NUMBERS,
   blockSize: 1,
   firstRandom: 17,
+};
+const ROOM_SCENE_SPACE: Space = {
+  name: 'sceneNumber',
+  ...ROOM_SCENE_NUMBERS,
+  blockSize: 8,
+  firstRandom: ROOM_SCENE_NUMBERS.first,
 };
 
 const ADDRESSES_PER_GROUP = 3;
@@ -176,28 +184,37 @@ export function allocateGroupAddresses(
   };
 }
 
-/** There are only 255 numbers, so the number of a deleted scene is used again. */
+/** The number of a deleted scene is used again. With `roomId`, the number is one for a room's scene. */
 export function allocateSceneNumber(
   data: ZoneData,
   installationId: string,
   random: RandomSource,
+  { roomId }: Pick<Scene, 'roomId'> = {},
   avoidedNumbers: number[] = [],
 ): { sceneNumber: number; changes: ZoneChange[] } {
+  const space = roomId === undefined ? SCENE_SPACE : ROOM_SCENE_SPACE;
   const installation = getInstallation(data, installationId);
+  const ownBlocks = installation.sceneBlocks.filter((block) => isOverlapping(block, [space]));
   const taken = [...[...data.scenes.values()].map((scene) => scene.sceneNumber), ...avoidedNumbers];
   const used = taken.map(createSingleBlock);
   const claimed = listOtherInstallations(data, installationId).flatMap(
     (other) => other.sceneBlocks,
   );
+  const unavailable = [...used, ...claimed];
 
-  const unclaimedNumbers = listFreeStarts(SCENE_SPACE, 1, [...used, ...claimed]);
-  const ownNumber = unclaimedNumbers.find((number) =>
-    isOverlapping(createSingleBlock(number), installation.sceneBlocks),
+  const ownNumber = listFreeStarts({ ...space, blockSize: 1 }, 1, unavailable).find((number) =>
+    isOverlapping(createSingleBlock(number), ownBlocks),
   );
   if (ownNumber !== undefined) return { sceneNumber: ownNumber, changes: [] };
 
-  const excluded = unclaimedNumbers.length > 0 ? [...used, ...claimed] : used;
-  const block = chooseBlock(SCENE_SPACE, 1, excluded, installation.sceneBlocks.at(-1), random);
+  const hasUnclaimedBlock = listFreeStarts(space, space.blockSize, unavailable).length > 0;
+  const block = chooseBlock(
+    space,
+    1,
+    hasUnclaimedBlock ? unavailable : used,
+    ownBlocks.at(-1),
+    random,
+  );
   const sceneBlocks = appendBlock(installation.sceneBlocks, block);
   return { sceneNumber: block.first, changes: [putInstallation({ ...installation, sceneBlocks })] };
 }

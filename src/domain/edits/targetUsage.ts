@@ -3,6 +3,7 @@ import type { Device, SwitchBinding, Timer } from '../records/schemas';
 import { findPrimaryGroup } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
 import { listBindingsToTarget, listSwitchBindings } from './bindingEdits';
+import { getFullSceneName } from './sceneEdits';
 
 export interface TargetUsage {
   timers: Timer[];
@@ -15,7 +16,8 @@ export function findTargetName(
   source: Pick<SwitchBinding, 'targetType' | 'targetId'>,
 ): string | undefined {
   const { collection, id } = getTarget(source);
-  return data[collection].get(id)?.name;
+  const scene = collection === 'scenes' && data.scenes.get(id);
+  return scene ? getFullSceneName(data, scene) : data[collection].get(id)?.name;
 }
 
 /** The timers and buttons that target a group or a scene. */

@@ -154,12 +154,12 @@ function fitRestoredRecord(
       const scenes = [...data.scenes.values()];
       const name = createUniqueName(
         change.record.name,
-        scenes.map((scene) => scene.name),
+        scenes.filter(({ roomId }) => roomId === change.record.roomId).map((scene) => scene.name),
       );
       const { sceneNumber, changes } = scenes.some(
         (scene) => scene.sceneNumber === change.record.sceneNumber,
       )
-        ? allocateSceneNumber(data, installationId, random)
+        ? allocateSceneNumber(data, installationId, random, change.record)
         : { sceneNumber: change.record.sceneNumber, changes: [] };
       return [...changes, { ...change, record: { ...change.record, name, sceneNumber } }];
     }

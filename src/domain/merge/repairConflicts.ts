@@ -152,7 +152,7 @@ const repairSceneNumber: FindRepair = (data, { installationId, random }) => {
   const [collision] = findSceneNumberCollisions(data);
   if (collision === undefined) return null;
   const { value, older, newer } = collision;
-  const { sceneNumber, changes } = allocateSceneNumber(data, installationId, random);
+  const { sceneNumber, changes } = allocateSceneNumber(data, installationId, random, newer);
   return {
     conflicts: [
       { kind: 'sceneNumber', sceneNumber: value, name: newer.name, otherName: older.name },

@@ -1,10 +1,9 @@
 import { SHORT_FADE_S } from '../programs/circadianCurve';
-import { FIRST_HIDDEN_SCENE_NUMBER } from '../programs/hiddenScenes';
 import { type LightProfile, planNightlyReturn, type WeeklyAction } from '../programs/lightProgram';
 import { parseTimeOfDay } from '../programs/localTime';
 import { REGULATOR_RESET_LEAD_S } from '../programs/regulatorReset';
 import { getNightlyReturn } from '../programs/workingHours';
-import type { Group, Zone } from '../records/schemas';
+import { type Group, isUserSceneNumber, type Zone } from '../records/schemas';
 import { listLightProfiles, memoizeByProfile, planStoredProgram } from './lightProfiles';
 import type { ZoneIndex } from './zoneIndex';
 
@@ -23,7 +22,7 @@ function findReturnKind(index: ZoneIndex, light: LightProfile): ReturnKind | nul
 
 /** Whether this app wrote the entry as a return, for any room, or as the reset of a regulator. */
 export function isReturnAction(zone: Zone, entry: WeeklyAction): boolean {
-  if (entry.sceneNumber < FIRST_HIDDEN_SCENE_NUMBER) return false;
+  if (entry.sceneNumber === 0 || isUserSceneNumber(entry.sceneNumber)) return false;
   if (entry.action !== 'recall')
     return entry.fadeS === 0 && entry.secondOfDay % 60 === 60 - REGULATOR_RESET_LEAD_S;
   const { time, weekdays } = getNightlyReturn(zone);

@@ -2,8 +2,9 @@ import { ModelId } from '../../mesh/models';
 import { findModelAddress, listButtons } from '../devices/capabilities';
 import { getRecallNumber } from '../programs/keypadScenes';
 import { findSceneEntry, type ProgramScene } from '../programs/lightProgram';
-import type { Device, Scene } from '../records/schemas';
+import type { Device, Group, Scene } from '../records/schemas';
 import { listDeviceGroups } from '../records/selectors';
+import type { ZoneData } from '../records/zoneData';
 import { planButtonAction } from './buttons';
 import type { DevicePlan } from './DevicePlan';
 import { getButtonTtl } from './networkSettings';
@@ -12,10 +13,16 @@ import type { ZoneIndex } from './zoneIndex';
 /** Carries the shared time, and programmable buttons' recalls of scenes that span several groups. */
 export const ZONE_ADDRESS = 0xfeff;
 
+/** The groups to which a recall is sent. A room's address also reaches its rows. */
+export function listRecallGroups(data: ZoneData, { entries }: Scene): Group[] {
+  const groupIds = new Set(entries.map(({ groupId }) => groupId));
+  return [...groupIds]
+    .flatMap((id) => data.groups.get(id) ?? [])
+    .filter(({ roomId }) => roomId === undefined || !groupIds.has(roomId));
+}
+
 function getButtonAddress(index: ZoneIndex, scene: Scene): number {
-  const [group, ...otherGroups] = scene.entries.flatMap(
-    (entry) => index.data.groups.get(entry.groupId) ?? [],
-  );
+  const [group, ...otherGroups] = listRecallGroups(index.data, scene);
   return group && otherGroups.length === 0 ? group.groupAddress : ZONE_ADDRESS;
 }
 

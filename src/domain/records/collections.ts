@@ -128,6 +128,7 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<ZoneRecords[Name]> } =
     schema: sceneSchema,
     label: 'Scene',
     getName: ({ name }) => name,
+    listRequiredRecords: ({ roomId }) => (roomId ? [{ collection: 'groups', id: roomId }] : []),
     listFields: { entries: { collection: 'groups', getId: ({ groupId }) => groupId } },
     isRestorable: true,
     affectedPlans: 'all',

@@ -14,9 +14,21 @@ import {
 export const MIN_CIRCADIAN_POINT_COUNT = 2;
 export const MAX_CIRCADIAN_POINT_COUNT = 12;
 
+/** A zone has one scene under each number, so that no recall can reach another room's scene. */
+export const ZONE_SCENE_NUMBERS = { first: 1, last: 255 };
+/** Clear of the numbers in `hiddenScenes.ts`, also where `indexKeypadScenes` moves them. */
+export const ROOM_SCENE_NUMBERS = { first: 0xa000, last: 0xafff };
+
+/** False for 0 and for the hidden scenes of timers and curves. */
+export function isUserSceneNumber(sceneNumber: number): boolean {
+  return [ZONE_SCENE_NUMBERS, ROOM_SCENE_NUMBERS].some(
+    ({ first, last }) => sceneNumber >= first && sceneNumber <= last,
+  );
+}
+
 export const sceneSchema = z.object({
   id: idSchema,
-  sceneNumber: z.int().min(1).max(255),
+  sceneNumber: z.int().refine(isUserSceneNumber, { error: 'must be 1 to 255, or 40960 to 45055' }),
   name: nameSchema,
   /** Set for a room's own scene, whose entries are that room and its rows. */
   roomId: idSchema.optional(),

@@ -58,7 +58,7 @@ const SceneEditor = observer(function SceneEditor({ scene }: { scene?: Scene }):
   const savedName = scene?.name ?? suggestedName;
   const name = editedName ?? savedName;
   const nameProblem = findNameProblem(name);
-  const duplicateNameError = isSceneNameTaken(data, scene?.id, name)
+  const duplicateNameError = isSceneNameTaken(data, scene ?? {}, name)
     ? describeViolation({ code: 'duplicateSceneName', name: name.trim() })
     : null;
   const hasEntryEdits = !compareStructural(entries, savedEntries);

@@ -53,7 +53,9 @@ test('proposes a block outside those that a probe found in use', () => {
 
 test("skips scene numbers found in a fixture's register", () => {
   const { data, document, random } = DataPhone.createWithZone();
-  expect(allocateSceneNumber(data, document.installationId, random, [1, 2]).sceneNumber).toBe(3);
+  expect(allocateSceneNumber(data, document.installationId, random, {}, [1, 2]).sceneNumber).toBe(
+    3,
+  );
 });
 
 test('refuses a 256th scene', () => {
