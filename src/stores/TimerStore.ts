@@ -17,7 +17,7 @@ import {
 } from '../domain/edits/timerEdits';
 import { getGroupLimitations } from '../domain/planning/lightProfiles';
 import { canReceiveTime } from '../domain/planning/timeSharing';
-import { planTimer } from '../domain/programs/lightProgram';
+import { planTimer } from '../domain/programs/timerProgram';
 import { findNextRunMs, type ManualClockChange } from '../domain/programs/localTime';
 import { findTimeZone, type TimeZone } from '../domain/programs/timeZone';
 import { deleteRecord } from '../domain/records/references';

@@ -5,7 +5,7 @@ import { getLastKnownSettings } from '../../domain/settings/settingState';
 import type { DeviceLink } from '../clients/deviceLink';
 import type { TimedCommand } from './commandEffects';
 
-/** Every entry that repeats has run within it. */
+/** Every entry of the present month has run within it. */
 const WEEK_MS = 7 * 24 * 60 * 60_000;
 
 /** By the phone's clock, when the light next runs one of its entries. Infinity if it runs none. */
@@ -33,11 +33,12 @@ function listEntries({ context, device }: DeviceLink): Setting<'schedule'>[] {
 
 function findEntryRunMs(
   { context: { zoneClock } }: DeviceLink,
-  { secondOfDay, weekdays }: Setting<'schedule'>,
+  { secondOfDay, weekdays, months }: Setting<'schedule'>,
   afterMs: number,
 ): number {
   const offsetMs = (secondOfDay % 60) * 1000 - (zoneClock.differenceMs ?? 0);
-  const timer = { time: formatTimeOfDay(Math.floor(secondOfDay / 60)), weekdays, enabled: true };
+  const time = formatTimeOfDay(Math.floor(secondOfDay / 60));
+  const timer = { time, weekdays, months, enabled: true };
   return (findNextRunMs(timer, zoneClock.timeZone, afterMs - offsetMs) ?? Infinity) + offsetMs;
 }
 

@@ -16,7 +16,7 @@ import { createZoneIndex, type ZoneIndex } from './zoneIndex';
 /** What is read from a device that is being added is left out, since refusing it would fail the add. */
 const CAPACITY_INPUTS: ChangeFilter = {
   devices: ['groupIds', 'disableMotion', 'switchMode'],
-  zone: ['workingHours', 'nightlyReturnTime', 'isNightlyReturnEnabled'],
+  zone: ['timeZone', 'location', 'workingHours', 'nightlyReturnTime', 'isNightlyReturnEnabled'],
   groups: ['mode', 'calibration', 'vacancyLevel'],
   scenes: 'all',
   timers: 'all',

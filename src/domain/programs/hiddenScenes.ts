@@ -9,7 +9,7 @@ import type {
   WeeklyAction,
 } from './lightProgram';
 
-export type Timing = Pick<WeeklyAction, 'secondOfDay' | 'weekdays' | 'fadeS'>;
+export type Timing = Pick<WeeklyAction, 'secondOfDay' | 'weekdays' | 'months' | 'fadeS'>;
 
 export const EMPTY_PROGRAM: LightProgram = { scenes: [], entries: [] };
 

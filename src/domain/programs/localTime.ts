@@ -1,4 +1,5 @@
 import type { Device, Timer } from '../records/schemas';
+import { type MonthLimited, runsInMonth } from './months';
 import type { TimeZone } from './timeZone';
 
 export const MINUTES_PER_DAY = 24 * 60;
@@ -11,8 +12,8 @@ const EPOCH_WEEKDAY_INDEX = 3;
 /** No offset lasts less than a week, so a search in such steps misses no change. */
 const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
 const OFFSET_SEARCH_WEEK_COUNT = 53;
-/** Daylight saving can skip one run of a weekly timer. */
-const RUN_SEARCH_DAY_COUNT = 14;
+/** A timer may run in one month only, and daylight saving can skip its first run. */
+const RUN_SEARCH_DAY_COUNT = 366 + 14;
 
 /** A daylight saving change that `lights` follow only when a phone connects after it. */
 export interface ManualClockChange {
@@ -43,7 +44,7 @@ export function getMinuteOfDay(timeZone: TimeZone, timeMs: number): number {
 
 /** Returns the first time after `afterMs` at which the timer fires, or null when it is disabled. */
 export function findNextRunMs(
-  timer: Pick<Timer, 'time' | 'weekdays' | 'enabled'>,
+  timer: Pick<Timer, 'time' | 'weekdays' | 'enabled'> & MonthLimited,
   timeZone: TimeZone,
   afterMs: number,
 ): number | null {
@@ -52,7 +53,8 @@ export function findNextRunMs(
   const today = Math.floor((afterMs + offsetMs) / DAY_MS);
   for (let day = today; day <= today + RUN_SEARCH_DAY_COUNT; day++) {
     const weekdayBit = 1 << ((day + EPOCH_WEEKDAY_INDEX) % 7);
-    if (!(timer.weekdays & weekdayBit)) continue;
+    const monthIndex = new Date(day * DAY_MS).getUTCMonth();
+    if (!(timer.weekdays & weekdayBit) || !runsInMonth(timer, monthIndex)) continue;
     const localMs = day * DAY_MS + parseTimeOfDay(timer.time) * MINUTE_MS;
     const runMs = listOccurrences(timeZone, localMs).find((timeMs) => timeMs > afterMs);
     if (runMs !== undefined) return runMs;

@@ -1,11 +1,19 @@
 import type { ScheduleEntry } from '../../mesh/tables/sceneAndTime';
 import type { WeeklyAction } from './lightProgram';
+import { limitToMonths } from './months';
 
-/** The entry's year, months and day are left out. */
+/** The entry's year and day are left out. */
 export function convertToWeeklyAction(
   entry: ScheduleEntry & Pick<WeeklyAction, 'action'>,
 ): WeeklyAction {
-  const { hour, minute, second, weekdays, action, sceneNumber, transitionMs } = entry;
+  const { hour, minute, second, weekdays, months, action, sceneNumber, transitionMs } = entry;
   const secondOfDay = hour * 3600 + minute * 60 + second;
-  return { secondOfDay, weekdays, action, sceneNumber, fadeS: transitionMs / 1000 };
+  return {
+    secondOfDay,
+    weekdays,
+    ...limitToMonths(months),
+    action,
+    sceneNumber,
+    fadeS: transitionMs / 1000,
+  };
 }

@@ -36,6 +36,8 @@ export const sceneSchema = z.object({
   createdAt: timestampSchema,
 });
 
+const sunEventSchema = z.enum(['sunrise', 'sunset']);
+
 export const timerSchema = z.object({
   id: idSchema,
   time: timeOfDaySchema,
@@ -57,5 +59,6 @@ export const circadianProfileSchema = z.object({
 });
 
 export type Scene = z.infer<typeof sceneSchema>;
+export type SunEvent = z.infer<typeof sunEventSchema>;
 export type Timer = z.infer<typeof timerSchema>;
 export type CircadianProfile = z.infer<typeof circadianProfileSchema>;

@@ -47,6 +47,12 @@ const workingHoursSchema = z.object({
   end: timeOfDaySchema,
 });
 
+/** In degrees north and east. */
+const locationSchema = z.object({
+  latitude: z.number().min(-90).max(90),
+  longitude: z.number().min(-180).max(180),
+});
+
 export const zoneSchema = z.object({
   /** Part of every storage key of the zone. */
   id: idSchema.regex(/^[\w-]+$/),
@@ -68,6 +74,8 @@ export const zoneSchema = z.object({
     .string()
     .regex(/^[\w/+-]{1,64}$/)
     .optional(),
+  /** For sunrise and sunset. */
+  location: locationSchema.optional(),
   /** Read it through `getWorkingHours`. */
   workingHours: workingHoursSchema.optional(),
   /** Read both through `getNightlyReturn`. */
@@ -150,6 +158,7 @@ export interface ZoneRecords {
 export type Block = z.infer<typeof blockSchema>;
 export type EnergyCode = z.infer<typeof energyCodeSchema>;
 export type Zone = z.infer<typeof zoneSchema>;
+export type Location = z.infer<typeof locationSchema>;
 export type WorkingHours = z.infer<typeof workingHoursSchema>;
 export type SwitchBinding = z.infer<typeof switchBindingSchema>;
 export type LightOutcome = z.infer<typeof lightOutcomeSchema>;

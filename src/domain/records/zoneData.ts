@@ -35,6 +35,7 @@ export const EDITABLE_ZONE_FIELDS = [
   'defaultSceneId',
   'energyCode',
   'timeZone',
+  'location',
   'workingHours',
   'nightlyReturnTime',
   'isNightlyReturnEnabled',

@@ -8,14 +8,10 @@ import { type TimerDraft } from '../edits/timerEdits';
 import { createLightProfile, memoizeByProfile } from '../planning/lightProfiles';
 import { isReturnAction } from '../planning/nightlyReturn';
 import { createZoneIndex, type ZoneIndex } from '../planning/zoneIndex';
-import {
-  listActionFields,
-  planLightProgram,
-  planTimer,
-  type WeeklyAction,
-} from '../programs/lightProgram';
+import { listActionFields, planLightProgram, type WeeklyAction } from '../programs/lightProgram';
 import { formatTimeOfDay } from '../programs/localTime';
 import { convertToWeeklyAction } from '../programs/scheduleEntry';
+import { planTimer } from '../programs/timerProgram';
 import type { Device, Timer } from '../records/schemas';
 import { getSettingKey, type SettingSubject } from '../settings/setting';
 import { createNote, type TakeOverNote } from './notes';

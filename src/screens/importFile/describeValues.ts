@@ -6,6 +6,7 @@ import {
   joinDetails,
   ROOM_TYPE_LABELS,
 } from '../../domain/labels';
+import { formatLocation } from '../../domain/location';
 import type { MergeItem, RecordSummary } from '../../domain/merge/describeChanges';
 import type { EditedField, ShownField } from '../../domain/merge/fieldRoles';
 import { parseTimeOfDay } from '../../domain/programs/localTime';
@@ -73,6 +74,7 @@ const VALUE_TEXTS: Record<Exclude<EditedField, 'entries'>, DescribeValue> &
     id === null ? 'None' : getName({ collection: 'scenes', id }),
   energyCode: ({ energyCode }) => ENERGY_CODES[energyCode].name,
   timeZone: ({ timeZone }) => (timeZone === undefined ? 'Not set' : getTimeZoneName(timeZone)),
+  location: ({ location }) => (location ? formatLocation(location) : 'Not set'),
   workingHours: (zone, { formatTime }) => describeWorkingHours(getWorkingHours(zone), formatTime),
   nightlyReturnTime: (zone, wording) =>
     describeTime(zone.nightlyReturnTime ?? getNightlyReturn(zone).time, wording),

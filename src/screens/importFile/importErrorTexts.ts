@@ -65,6 +65,7 @@ export const FIELD_LABELS: Record<ShownField, string> & Partial<Record<string, s
   energyCode: 'energy code',
   timeZone: 'time zone',
   workingHours: 'working hours',
+  location: 'location',
   nightlyReturnTime: 'nightly return',
   isNightlyReturnEnabled: 'nightly return',
 };

@@ -59,13 +59,13 @@ export const scheduleHandler: SettingHandler<'schedule'> = {
 };
 
 function createEntry(
-  { secondOfDay, weekdays, action, sceneNumber, fadeS }: WeeklyAction,
+  { secondOfDay, weekdays, months = EVERY_MONTH, action, sceneNumber, fadeS }: WeeklyAction,
   index: number,
 ): ScheduleEntry {
   return {
     index,
     year: ANY_YEAR,
-    months: EVERY_MONTH,
+    months,
     day: ANY_DAY,
     hour: Math.floor(secondOfDay / 3600),
     minute: Math.floor(secondOfDay / 60) % 60,

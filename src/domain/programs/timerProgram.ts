@@ -1,0 +1,69 @@
+import { canRecall } from '../devices/lightCapabilities';
+import type { Timer } from '../records/schemas';
+import type { ZoneData } from '../records/zoneData';
+import { SHORT_FADE_S } from './circadianCurve';
+import { EMPTY_PROGRAM, holdsScenes, planHiddenRecall, type Timing } from './hiddenScenes';
+import { getBaseState, listLightCurveSteps } from './lightCurve';
+import type { LightProfile, LightProgram } from './lightProgram';
+import { parseTimeOfDay } from './localTime';
+import { mergePrograms } from './mergePrograms';
+import { findSceneState, planScene } from './sceneProgram';
+
+/** Makes a timer prevail over a circadian point of the same minute. */
+const TIMER_DELAY_AFTER_POINT_S = 5;
+
+/** In order of ID, so that every phone resolves opposite timers of a merge alike. */
+export function planEnabledTimers(data: ZoneData, light: LightProfile): LightProgram {
+  const timers = [...data.timers.values()]
+    .filter((timer) => timer.enabled)
+    .sort((first, second) => (first.id < second.id ? -1 : 1));
+  return mergePrograms(timers.map((timer) => planTimer(data, timer, light)));
+}
+
+/** Plans the timer as if it were enabled. */
+export function planTimer(data: ZoneData, timer: Timer, light: LightProfile): LightProgram {
+  if (!light.canSchedule) return EMPTY_PROGRAM;
+  const minuteOfDay = parseTimeOfDay(timer.time);
+  const steps = listLightCurveSteps(data, light);
+  const delayS = steps.some((step) => step.startMinute === minuteOfDay)
+    ? TIMER_DELAY_AFTER_POINT_S
+    : 0;
+  const timing = {
+    secondOfDay: minuteOfDay * 60 + delayS,
+    weekdays: timer.weekdays,
+    fadeS: SHORT_FADE_S,
+  };
+
+  if (timer.targetType === 'group') {
+    if (!light.groupIds.includes(timer.targetId)) return EMPTY_PROGRAM;
+    const isOn = timer.action !== 'off';
+    const state = { ...getBaseState(steps, minuteOfDay), isOn };
+    if (!light.isAutomatic) {
+      // The curve pauses after an off timer, so an on timer rejoins it.
+      const rejoinsCurve = isOn && (state.level ?? 0) > 0 && holdsScenes(light);
+      if (!rejoinsCurve) return planSwitching(isOn, timing);
+    }
+    // Such firmware stays automatic after an off action.
+    if (!canRecall(light)) return isOn ? EMPTY_PROGRAM : planSwitching(false, timing);
+    // Otherwise the scheduler's own on and off actions end automatic control.
+    return planHiddenRecall(light, state, timing, 'timers');
+  }
+
+  const scene = data.scenes.get(timer.targetId);
+  const state = scene && findSceneState(scene, light);
+  if (!scene || !state) return EMPTY_PROGRAM;
+  if (!canRecall(light) && !state.isOn) return planSwitching(false, timing);
+  if (!holdsScenes(light)) {
+    return light.isAutomatic ? EMPTY_PROGRAM : planSwitching(state.isOn, timing);
+  }
+  const { sceneNumber } = scene;
+  return {
+    scenes: planScene(scene, light).scenes,
+    entries: [{ ...timing, action: 'recall', sceneNumber, source: 'timers' }],
+  };
+}
+
+function planSwitching(isOn: boolean, timing: Timing): LightProgram {
+  const action = isOn ? 'on' : 'off';
+  return { scenes: [], entries: [{ ...timing, action, sceneNumber: 0, source: 'timers' }] };
+}
