@@ -13,6 +13,7 @@ import {
 export const MIN_OCCUPANCY_TIMEOUT_S = 30;
 export const MAX_OCCUPANCY_TIMEOUT_S = 3600;
 export const MIN_TRIM = 10;
+export const MAX_EXPECTED_LIGHT_COUNT = 500;
 
 export const roomTypeSchema = z.enum([
   'privateOffice',
@@ -70,6 +71,19 @@ const calibrationSchema = z.object({
   fingerprint: fingerprintSchema.optional(),
 });
 
+/** What the engineer's room list specifies for a room. An empty cell leaves its field out. */
+const listedValuesSchema = sensorSettingsSchema
+  .pick({
+    occupancyTimeoutS: true,
+    turnOnLevel: true,
+    dimmedLevel: true,
+    dimmedDurationS: true,
+    vacancyLevel: true,
+    highEndTrim: true,
+  })
+  .extend({ roomType: roomTypeSchema, profileId: idSchema })
+  .partial();
+
 export const groupSchema = sensorSettingsSchema.extend({
   id: idSchema,
   name: nameSchema,
@@ -85,9 +99,18 @@ export const groupSchema = sensorSettingsSchema.extend({
   calibration: calibrationSchema.nullable(),
   /** How `turnOnMode` follows the group's buttons. Absent for a mode that the user has chosen. */
   turnOnRule: z.enum(['byRoomType', 'manualOncePossible']).optional(),
+  /** The rooms whose occupancy also keeps this one on. */
+  linkedRoomIds: z.array(idSchema).optional(),
+  /** Set once another room has linked to this one, which gives it a link address for good. */
+  hasLinkAddress: z.literal(true).optional(),
+  /** The sensor that the user has chosen to report to the link address. See `findLinkSensor`. */
+  linkSensorId: idSchema.optional(),
+  expectedLightCount: z.int().min(0).max(MAX_EXPECTED_LIGHT_COUNT).optional(),
+  listedValues: listedValuesSchema.optional(),
   createdAt: timestampSchema,
 });
 
+export type ListedValues = z.infer<typeof listedValuesSchema>;
 export type RoomType = z.infer<typeof roomTypeSchema>;
 export type SensorSettings = z.infer<typeof sensorSettingsSchema>;
 export type AfterHours = z.infer<typeof afterHoursSchema>;

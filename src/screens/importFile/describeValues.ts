@@ -96,6 +96,9 @@ const VALUE_TEXTS: Record<Exclude<EditedField, 'entries'>, DescribeValue> &
   duskToDawn: ({ duskToDawn }) => (duskToDawn ? summarizeDuskToDawn(duskToDawn) : 'Off'),
   calibration: ({ calibration }) =>
     calibration ? formatLux(calibration.targetLux) : 'Not calibrated',
+  linkedRoomIds: ({ linkedRoomIds = [] }, wording) =>
+    linkedRoomIds.length === 0 ? 'None' : describeGroups(linkedRoomIds, wording),
+  expectedLightCount: ({ expectedLightCount }) => String(expectedLightCount ?? 'Not set'),
   time: ({ time }, wording) => describeTime(time, wording),
   weekdays: ({ weekdays }) => describeWeekdays(weekdays),
   action: describeAction,
