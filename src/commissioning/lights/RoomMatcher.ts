@@ -175,18 +175,18 @@ export class RoomMatcher {
     const changedIds: string[] = [];
     const watched = links.map((link) => ({ link, watch: new CommandWatch(link) }));
     await forEachConcurrently(watched, CONCURRENT_LIGHT_LIMIT, async ({ link, watch }) => {
-      const resumeSync = await this.engines.sync.pauseDevices([link.device.id]);
       try {
-        const current = await readLightState(link);
-        const target = await findTarget(link, current);
-        if (target) await watch.restoreLight(current, target);
+        await this.engines.sync.runBeforeSync(link.device.id, async () => {
+          const current = await readLightState(link);
+          const target = await findTarget(link, current);
+          if (target) await watch.restoreLight(current, target);
+        });
         changedIds.push(link.device.id);
       } catch (error) {
         const fields = { address: link.device.node.unicastAddress, error: String(error) };
         this.context.logger.info('Light was not matched to its room', fields);
       } finally {
         watch.dispose();
-        resumeSync();
       }
     });
     return changedIds;

@@ -165,6 +165,12 @@ export class SyncEngine {
     return this.scheduler.pause(deviceIds);
   }
 
+  /** Runs a short `task` ahead of the device's pending steps. Unlike a pause, it delays `waitForDevices`. */
+  async runBeforeSync(deviceId: string, task: () => Promise<void>): Promise<void> {
+    const resumeSync = await this.pauseDevices([deviceId]);
+    await this.scheduler.runExclusively(deviceId, task).finally(resumeSync);
+  }
+
   isPaused(deviceId: string): boolean {
     return this.scheduler.isPaused(deviceId);
   }

@@ -20,14 +20,11 @@ export async function restartTimers(
 ): Promise<void> {
   const rewriteEntries = async (output: Device): Promise<void> => {
     const link = createDeviceLink(context, output, { signal });
-    const resumeSync = await sync.pauseDevices([output.id]);
-    try {
+    await sync.runBeforeSync(output.id, async () => {
       if (setsClock) await setLightClock(link);
       for (const entry of await schedulerClient.getEntries(link))
         await schedulerClient.setEntry(link, entry);
-    } finally {
-      resumeSync();
-    }
+    });
   };
 
   try {

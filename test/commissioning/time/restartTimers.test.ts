@@ -111,3 +111,16 @@ describe('lights that arm an entry only when it is written, after a power cut', 
     expect(room.listFindings()).toEqual([]);
   });
 });
+
+test('a scene that is recalled while timers restart is first stored in every light', async () => {
+  const { site, lights, timer, openZone } = await createRoomAfterPowerCut();
+  const { scenes, sync, data } = openZone();
+  await site.clock.waitUntil(() => [...data.devices.keys()].some((id) => sync.isPaused(id)));
+
+  const entries = [{ groupId: timer.targetId, level: 40, cctK: 3000 }];
+  const sceneId = scenes.create({ name: 'Evening', entries });
+  await site.clock.resolvePromise(scenes.recall(sceneId));
+  await site.clock.advanceTime(VISIT_MS);
+
+  expect(lights.map((light) => light.getLight().level)).toEqual(Array(8).fill(40));
+});
