@@ -13,6 +13,11 @@ import {
 export const MIN_OCCUPANCY_TIMEOUT_S = 30;
 export const MAX_OCCUPANCY_TIMEOUT_S = 3600;
 export const MIN_TRIM = 10;
+/** 16% power, which is below every energy code's limit for an empty room that may stay lit. */
+export const MAX_LOW_END_TRIM = 40;
+export const MAX_FADE_S = 30;
+export const FADE_STEP_S = 0.5;
+export const MAX_TYPED_LUX = 5000;
 export const MAX_EXPECTED_LIGHT_COUNT = 500;
 
 export const roomTypeSchema = z.enum([
@@ -44,6 +49,16 @@ const duskToDawnSchema = z.object({
   hasMotionBoost: z.boolean(),
 });
 
+const fadeSchema = z.number().min(0).max(MAX_FADE_S).multipleOf(FADE_STEP_S);
+const typedLuxSchema = z.int().min(1).max(MAX_TYPED_LUX);
+
+const luxTargetSchema = z.object({
+  /** On the desk if `fullDeskLux` is set, else at the light sensor. */
+  lux: typedLuxSchema,
+  /** What the lights alone give on the desk at level 100. */
+  fullDeskLux: typedLuxSchema.optional(),
+});
+
 export const sensorSettingsSchema = z.object({
   mode: z.enum(['unified', 'independent']),
   turnOnMode: z.enum(['automatic', 'manual']),
@@ -54,6 +69,14 @@ export const sensorSettingsSchema = z.object({
   dimmedDurationS: z.int().min(0).max(MAX_OCCUPANCY_TIMEOUT_S),
   vacancyLevel: levelSchema,
   highEndTrim: levelSchema.min(MIN_TRIM),
+  /** Without it, and likewise without a fade time or `powerUp`, each light keeps its own. */
+  lowEndTrim: levelSchema.min(1).max(MAX_LOW_END_TRIM).optional(),
+  fadeOnS: fadeSchema.optional(),
+  fadeOffS: fadeSchema.optional(),
+  /** In a room with sensors, any value returns the lights to sensor control. */
+  powerUp: z.enum(['restore', 'on', 'off']).optional(),
+  /** What calibrated lights hold in an occupied room. A row's own replaces its room's. */
+  luxTarget: luxTargetSchema.optional(),
   /** Replaces the settings of the same names outside the zone's working hours. */
   afterHours: afterHoursSchema.optional(),
   /** Set for a room that is lit by night and dark by day. */
@@ -115,5 +138,7 @@ export type RoomType = z.infer<typeof roomTypeSchema>;
 export type SensorSettings = z.infer<typeof sensorSettingsSchema>;
 export type AfterHours = z.infer<typeof afterHoursSchema>;
 export type DuskToDawn = z.infer<typeof duskToDawnSchema>;
+export type PowerUp = NonNullable<SensorSettings['powerUp']>;
+export type LuxTarget = z.infer<typeof luxTargetSchema>;
 export type Calibration = z.infer<typeof calibrationSchema>;
 export type Group = z.infer<typeof groupSchema>;

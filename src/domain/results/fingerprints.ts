@@ -17,6 +17,7 @@ import {
 import { findPrimaryGroup } from '../records/selectors';
 
 const FINGERPRINT_BYTE_COUNT = 8;
+const TESTED_FIELDS = sensorSettingsSchema.omit({ powerUp: true }).keyof().options;
 
 export type WalkTestFingerprints = NonNullable<WalkTest['fingerprints']>;
 
@@ -34,7 +35,10 @@ export function createWalkTestFingerprints(index: ZoneIndex, group: Group): Walk
     findPrimaryGroup(data, device)?.id === group.id,
   ]);
   const settings = [
-    ...sensorSettingsSchema.keyof().options.map((field) => [field, group[field]]),
+    // An absent field is left out, so that the results of earlier releases stay current.
+    ...TESTED_FIELDS.flatMap((field) =>
+      group[field] === undefined ? [] : [[field, group[field]]],
+    ),
     ...members.filter((device) => device.disableMotion).map(({ id }) => ['disableMotion', id]),
     ...members.filter((device) => device.switchMode).map(({ id }) => ['switchMode', id]),
     ...members.filter(({ node }) => node.needsRenewal).map(({ id }) => ['needsRenewal', id]),

@@ -7,8 +7,10 @@ import {
   ROOM_TYPE_LABELS,
 } from '../../domain/labels';
 import { formatLocation } from '../../domain/location';
+import { formatLuxTarget } from '../../domain/luxTarget';
 import type { MergeItem, RecordSummary } from '../../domain/merge/describeChanges';
 import type { EditedField, ShownField } from '../../domain/merge/fieldRoles';
+import { POWER_UP_LABELS } from '../../domain/powerUp';
 import { parseTimeOfDay } from '../../domain/programs/localTime';
 import { getNightlyReturn, getWorkingHours } from '../../domain/programs/workingHours';
 import { getTarget, type Reference } from '../../domain/records/collections';
@@ -92,6 +94,11 @@ const VALUE_TEXTS: Record<Exclude<EditedField, 'entries'>, DescribeValue> &
     dimmedDurationS === 0 ? 'None' : formatDuration(dimmedDurationS),
   vacancyLevel: ({ vacancyLevel }) => formatLight({ level: vacancyLevel, cctK: null }),
   highEndTrim: ({ highEndTrim }) => formatPercent(highEndTrim),
+  lowEndTrim: ({ lowEndTrim }) => (lowEndTrim ? formatPercent(lowEndTrim) : 'None'),
+  fadeOnS: ({ fadeOnS }) => (fadeOnS === undefined ? 'Not set' : formatDuration(fadeOnS)),
+  fadeOffS: ({ fadeOffS }) => (fadeOffS === undefined ? 'Not set' : formatDuration(fadeOffS)),
+  powerUp: ({ powerUp }) => (powerUp ? POWER_UP_LABELS[powerUp] : 'Not set'),
+  luxTarget: ({ luxTarget }) => (luxTarget ? formatLuxTarget(luxTarget) : 'Not set'),
   afterHours: ({ afterHours }) => (afterHours ? summarizeAfterHours(afterHours) : 'Off'),
   duskToDawn: ({ duskToDawn }) => (duskToDawn ? summarizeDuskToDawn(duskToDawn) : 'Off'),
   calibration: ({ calibration }) =>

@@ -1,0 +1,7 @@
+import type { PowerUp } from './records/schemas';
+
+export const POWER_UP_LABELS: Record<PowerUp, string> = {
+  restore: 'As before',
+  on: 'On',
+  off: 'Off',
+};
