@@ -9,7 +9,6 @@ import { SectionHeader } from '../../ui/rows/SectionHeader';
 import { ListScreen } from '../../ui/screen/ListScreen';
 import { Screen } from '../../ui/screen/Screen';
 import { SplitPanes } from '../../ui/screen/SplitPanes';
-import { EmptyState } from '../../ui/status/EmptyState';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { sortByName } from '../common/sortByName';
 import { useZoneSession } from '../common/storeHooks';
@@ -22,9 +21,9 @@ import { TakeOverNotice } from '../findings/TakeOverNotice';
 import { StoringNotice } from '../programs/StoringNotice';
 import { listUnmanagedDevices } from '../syncStatus/describeSync';
 import { UpdateCard } from '../update/UpdateNotices';
+import { EmptyGroupNotice } from './EmptyGroupNotice';
 import { GroupMenu } from './GroupMenu';
 import { GroupRoute } from './GroupRoute';
-import { GroupSavedStatus } from './GroupSavedStatus';
 import { GroupTools } from './GroupTools';
 import { LightControls } from './LightControls';
 import { LightGlow } from './LightGlow';
@@ -42,9 +41,11 @@ const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): 
   const unsortedMembers = groups.getMembers(group.id);
   const members = useMemo(() => sortByName(unsortedMembers), [unsortedMembers]);
   const target = { type: 'group', id: group.id } as const;
+  const hasMembers = members.length > 0;
   const hasLights = members.some(isLight);
   // The group's sensor settings are defaults until its devices' own have been read.
-  const isUnmanaged = members.every(({ node }) => !node.isManaged && !node.hasAddressConflict);
+  const isUnmanaged =
+    hasMembers && members.every(({ node }) => !node.isManaged && !node.hasAddressConflict);
   const openMembers = (): void => openScreen('groups', group.id, 'members');
   const heading = {
     title: group.name,
@@ -59,36 +60,20 @@ const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): 
     </>
   );
 
-  if (members.length === 0) {
-    const buttons = (
-      <>
-        <Button label="Add new devices" icon={Plus} onPress={openDiscover} />
-        {data.devices.size > 0 && (
-          <Button label="Choose from this zone" variant="secondary" onPress={openMembers} />
-        )}
-      </>
-    );
-    return (
-      <Screen {...heading} headerActions={headerActions} bottomActions={buttons}>
-        <GroupSavedStatus groupId={group.id} />
-        <EmptyState
-          drawing="groups"
-          title="This group is empty"
-          message="Add the room’s lights, with the sensors and switches that should control them."
-        />
-      </Screen>
-    );
-  }
-
   const controls = (
     <>
-      <ConnectionBanner />
+      {hasMembers ? <ConnectionBanner /> : <EmptyGroupNotice />}
       {hasLights && <LightControls target={target} />}
       <SceneLevelBanner group={group} />
       <ReplayListNotice devices={members} />
       <OfflineLightsRow groupId={group.id} />
       <StoringNotice groupId={group.id} />
       <UpdateCard groupId={group.id} />
+    </>
+  );
+  // These can be planned before the room has a device.
+  const setup = (
+    <>
       <SectionHeader title="When someone walks in" />
       {isUnmanaged ? (
         <TakeOverNotice deviceIds={listUnmanagedDevices(data).map(({ id }) => id)} />
@@ -97,6 +82,30 @@ const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): 
       )}
     </>
   );
+
+  if (!hasMembers) {
+    const buttons = (
+      <>
+        <Button label="Add new devices" icon={Plus} onPress={openDiscover} />
+        {data.devices.size > 0 && (
+          <Button
+            label="Choose from this zone"
+            variant="plain"
+            size="small"
+            onPress={openMembers}
+          />
+        )}
+      </>
+    );
+    return (
+      <Screen {...heading} headerActions={headerActions} bottomActions={buttons}>
+        {controls}
+        {setup}
+        <GroupTools group={group} />
+      </Screen>
+    );
+  }
+
   const memberList = (
     <ListScreen
       {...(isTablet ? { onBack: null } : heading)}
@@ -104,6 +113,7 @@ const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): 
       header={
         <>
           {!isTablet && controls}
+          {!isTablet && setup}
           <GroupTools group={group} />
           <SectionHeader title="Members" action={{ label: 'Edit members', onPress: openMembers }} />
         </>
@@ -118,7 +128,12 @@ const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): 
   if (!isTablet) return memberList;
   return (
     <SplitPanes
-      first={<Screen {...heading}>{controls}</Screen>}
+      first={
+        <Screen {...heading}>
+          {controls}
+          {setup}
+        </Screen>
+      }
       second={memberList}
       firstWidth="55%"
     />

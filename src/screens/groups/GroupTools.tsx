@@ -14,9 +14,10 @@ import { useNowMs } from '../common/useNowMs';
 import { useOpenScreen } from '../common/useZonePath';
 
 export const GroupTools = observer(function GroupTools({ group }: { group: Group }): ReactElement {
-  const { data, calibration, walkTest } = useZoneSession();
+  const { data, groups, calibration, walkTest } = useZoneSession();
   const openScreen = useOpenScreen();
   const nowMs = useNowMs();
+  const hasMembers = groups.getMembers(group.id).length > 0;
   const verdict = walkTest.getVerdict(group);
   const passedAt =
     verdict.status === 'passed' && formatRelativeTime(verdict.result.finishedAt, nowMs);
@@ -38,20 +39,24 @@ export const GroupTools = observer(function GroupTools({ group }: { group: Group
         value={data.circadian.get(group.id)?.enabled ? 'On' : 'Off'}
         onPress={() => openTool('circadian')}
       />
-      <Row
-        icon={Gauge}
-        title="Calibration"
-        value={describeCalibration()}
-        valueTone={isStopped || hasLapsed ? 'warning' : undefined}
-        onPress={() => openTool('calibration')}
-      />
-      <Row
-        icon={Footprints}
-        title="Walk test"
-        value={passedAt ? `Passed ${passedAt}` : WALK_TEST_STATUS_LABELS[verdict.status]}
-        valueTone={'result' in verdict && !passedAt ? 'warning' : undefined}
-        onPress={() => openTool('walk-test')}
-      />
+      {hasMembers && (
+        <Row
+          icon={Gauge}
+          title="Calibration"
+          value={describeCalibration()}
+          valueTone={isStopped || hasLapsed ? 'warning' : undefined}
+          onPress={() => openTool('calibration')}
+        />
+      )}
+      {hasMembers && (
+        <Row
+          icon={Footprints}
+          title="Walk test"
+          value={passedAt ? `Passed ${passedAt}` : WALK_TEST_STATUS_LABELS[verdict.status]}
+          valueTone={'result' in verdict && !passedAt ? 'warning' : undefined}
+          onPress={() => openTool('walk-test')}
+        />
+      )}
     </RowGroup>
   );
 });

@@ -28,13 +28,15 @@ export const SensorSummary = observer(function SensorSummary({
   const { groups, live, sceneLevels } = useZoneSession();
   const openScreen = useOpenScreen();
   const { runAction } = useAction();
+  const isEmpty = groups.getMembers(group.id).length === 0;
+  const notices = isEmpty ? [] : listSensorNotices(live.getIndex(), group);
   const controllerNotice = describeBasicControllers(live.getIndex(), group);
   const turnOnLevel = sceneLevels.find(group.id)?.level ?? group.turnOnLevel;
   return (
     <RowGroup>
       <RowSurface>
         <VStack style={{ padding: spacing.lg }}>
-          {listSensorNotices(live.getIndex(), group).map((notice) => (
+          {notices.map((notice) => (
             <StatusLine key={notice} tone="warning" text={notice} />
           ))}
           <SensorModeControl
@@ -43,7 +45,7 @@ export const SensorSummary = observer(function SensorSummary({
               void runAction(() => groups.updateSensorSettings(group.id, { mode }))
             }
           />
-          {groups.hasMotionSources(group.id) && (
+          {(isEmpty || groups.hasMotionSources(group.id)) && (
             <SensorDiagram
               settings={{ ...getSensorBehaviour(live.getIndex(), group), turnOnLevel }}
             />
