@@ -57,7 +57,7 @@ export class SceneStore {
   getSavedCounts(scene: Scene): SyncCounts {
     const { sync, live } = this.engines;
     return countSavedLights(sync, live.getIndex(), listSceneGroupIds(scene), (profile) =>
-      planScene(scene, profile),
+      planScene(this.document.data, scene, profile),
     );
   }
 

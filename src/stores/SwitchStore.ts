@@ -60,8 +60,9 @@ export class SwitchStore {
 
   /** Counts the scene's lights that subscribe to the button and hold the scene under its number. */
   getSavedCounts({ scene, sceneNumber, address }: KeypadRecall): SyncCounts {
-    const lightIds = [...this.context.document.data.devices.values()]
-      .filter((device) => isLight(device) && findSceneEntry(scene, device.groupIds))
+    const { data } = this.context.document;
+    const lightIds = [...data.devices.values()]
+      .filter((device) => isLight(device) && findSceneEntry(data, scene, device.groupIds))
       .map(({ id }) => id)
       .filter((id) => this.sync.getPlan(id)?.has({ kind: 'scene', sceneNumber }));
     return this.sync.countDevices(

@@ -41,6 +41,7 @@ import { DiscoveryStore } from './DiscoveryStore';
 import { GroupStore } from './GroupStore';
 import { KineticSwitchStore } from './KineticSwitchStore';
 import { NetworkStore } from './NetworkStore';
+import { RowStore } from './RowStore';
 import { SceneLevelStore } from './SceneLevelStore';
 import { SceneStore } from './SceneStore';
 import { SetupGuideStore } from './SetupGuideStore';
@@ -81,6 +82,7 @@ export class ZoneSession {
   readonly timers: TimerStore;
   readonly workingHours: WorkingHoursStore;
   readonly circadian: CircadianStore;
+  readonly rows: RowStore;
   readonly calibration: CalibrationStore;
   readonly walkTest: WalkTestStore;
   readonly compliance: ComplianceStore;
@@ -132,6 +134,7 @@ export class ZoneSession {
     this.addQueue = this.registerDisposable(new AddQueue(context, this.sync));
     this.cleanups.push(trackUnsavedChanges(context, this.sync));
     this.groups = new GroupStore(context, this.live, this.lights, this.sync);
+    this.rows = new RowStore(context);
     this.removal = this.registerDisposable(new DeviceRemoval(context));
     this.batchRemoval = this.registerDisposable(new BatchRemoval(context, this.removal));
     this.registerDisposable(new BatteryMonitor(context));

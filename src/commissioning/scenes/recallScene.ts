@@ -67,7 +67,7 @@ export async function recallScene(
   }
 
   for (const light of members) {
-    const entry = findSceneEntry(scene, light.groupIds);
+    const entry = findSceneEntry(document.data, scene, light.groupIds);
     if (!entry) continue;
     const profile = createLightProfile(live.getIndex(), light);
     const target = { type: 'device', id: light.id } as const;

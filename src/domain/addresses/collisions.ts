@@ -26,7 +26,9 @@ export function findGroupAddressCollisions(data: ZoneData): Collision<Group>[] {
 }
 
 export function findGroupNameCollisions(data: ZoneData): Collision<Group, string>[] {
-  return findCollisions(data.groups.values(), (group) => [normalizeNameForMatch(group.name)]);
+  return findCollisions(data.groups.values(), ({ roomId = '', name }) => [
+    `${roomId}/${normalizeNameForMatch(name)}`,
+  ]);
 }
 
 export function findSceneNumberCollisions(data: ZoneData): Collision<Scene>[] {

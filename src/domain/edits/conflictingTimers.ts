@@ -27,7 +27,7 @@ function findOutcome(data: ZoneData, timer: Timer, groupIds: string[]): Outcome 
     return groupIds.includes(timer.targetId) ? outcome : undefined;
   }
   const scene = data.scenes.get(timer.targetId);
-  const entry = scene && findSceneEntry(scene, groupIds);
+  const entry = scene && findSceneEntry(data, scene, groupIds);
   return entry && { ...entry, isOn: entry.level > 0 };
 }
 

@@ -1,7 +1,7 @@
 import { isLight, listButtons } from '../devices/capabilities';
 import { parseName } from '../names';
 import type { Device, DeviceRecord, Group, SwitchBinding } from '../records/schemas';
-import { getRecord } from '../records/selectors';
+import { getRecord, getRoom, omitInvalidRows } from '../records/selectors';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
 import {
   createDefaultBindings,
@@ -22,7 +22,8 @@ export function renameDevice(data: ZoneData, deviceId: string, name: string): Zo
 
 /**
  * Replaces the device's groups. A sensor or a switch works in one group, so the one that it joins
- * becomes its only one. Buttons follow their device from the group that it leaves to its next.
+ * becomes its only one. A light that leaves its room leaves its row. Buttons follow their device from
+ * the group that it leaves, and that group's rows, to its next.
  */
 export function setDeviceGroups(
   data: ZoneData,
@@ -30,11 +31,13 @@ export function setDeviceGroups(
   requestedIds: string[],
 ): ZoneChange[] {
   const joinedId = requestedIds.find((groupId) => !device.groupIds.includes(groupId));
-  const groupIds = joinedId === undefined || isLight(device) ? requestedIds : [joinedId];
+  const groupIds =
+    joinedId === undefined || isLight(device) ? omitInvalidRows(data, requestedIds) : [joinedId];
   const leftIds = device.groupIds.filter((groupId) => !groupIds.includes(groupId));
-  const bindings = listSwitchBindings(data, device).filter(({ targetId }) =>
-    leftIds.includes(targetId),
-  );
+  const bindings = listSwitchBindings(data, device).filter(({ targetId }) => {
+    const target = data.groups.get(targetId);
+    return leftIds.includes(targetId) || (target && leftIds.includes(getRoom(data, target).id));
+  });
 
   const membership = updateDevice(device.id, { groupIds });
   const nextId = isLight(device) ? joinedId : (joinedId ?? groupIds[0]);

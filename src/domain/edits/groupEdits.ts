@@ -3,7 +3,7 @@ import { RuleError } from '../errors';
 import { normalizeNameForMatch, parseName } from '../names';
 import type { ZoneIndex } from '../planning/zoneIndex';
 import type { Group, SensorSettings } from '../records/schemas';
-import { getRecord } from '../records/selectors';
+import { getRecord, listSiblingGroups } from '../records/selectors';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
 import { DEFAULT_SENSOR_SETTINGS } from '../sensorBehaviour';
 import { setDeviceGroups, setPrimaryGroup, updateDevice } from './deviceEdits';
@@ -57,7 +57,7 @@ export function createGroup(data: ZoneData, group: NewGroup): ZoneChange[] {
     ...DEFAULT_SENSOR_SETTINGS,
     ...(group.roomType === null ? {} : getRoomPreset(group.roomType, data.zone.energyCode)),
     ...group,
-    name: parseGroupName(data, group.id, group.name),
+    name: parseGroupName(data, group, group.name),
     calibration: null,
     turnOnRule: 'byRoomType',
   };
@@ -65,7 +65,8 @@ export function createGroup(data: ZoneData, group: NewGroup): ZoneChange[] {
 }
 
 export function renameGroup(data: ZoneData, groupId: string, name: string): ZoneChange[] {
-  return [updateGroup(groupId, { name: parseGroupName(data, groupId, name) })];
+  const group = getRecord(data, 'groups', groupId);
+  return [updateGroup(groupId, { name: parseGroupName(data, group, name) })];
 }
 
 /** Changes only the named devices, so every other member, sensors included, stays in the group. */
@@ -91,12 +92,16 @@ export function changeGroupMembers(
   return [...additions, ...removals];
 }
 
-/** Group names are unique in a zone, because templates find groups by name. */
-function parseGroupName(data: ZoneData, groupId: string, text: string): string {
+/** A room's name is unique in its zone, and a row's in its room, because templates find them by name. */
+export function parseGroupName(
+  data: ZoneData,
+  group: Pick<Group, 'id' | 'roomId'>,
+  text: string,
+): string {
   const name = parseName(text);
   const key = normalizeNameForMatch(name);
-  const isTaken = [...data.groups.values()].some(
-    (group) => group.id !== groupId && normalizeNameForMatch(group.name) === key,
+  const isTaken = listSiblingGroups(data, group).some(
+    (other) => other.id !== group.id && normalizeNameForMatch(other.name) === key,
   );
   if (isTaken) throw new RuleError({ code: 'duplicateGroupName', name });
   return name;

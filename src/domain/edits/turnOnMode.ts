@@ -78,7 +78,7 @@ function hasOnInput(index: ZoneIndex, targetIds: string[]): boolean {
     [...index.data.scenes.values()].some(
       (scene) =>
         listUsableBindings(index, scene.id).length > 0 &&
-        (findSceneEntry(scene, targetIds)?.level ?? 0) > 0,
+        (findSceneEntry(index.data, scene, targetIds)?.level ?? 0) > 0,
     )
   );
 }

@@ -12,6 +12,7 @@ import {
 } from '../records/collections';
 import { deleteRecord } from '../records/references';
 import type { SwitchBinding } from '../records/schemas';
+import { listSiblingGroups } from '../records/selectors';
 import { joinDevice, type StampedRecord, type StampedZone } from '../records/stampedZone';
 import { getField, getFieldStamp } from '../records/stamps';
 import type { ZoneChange } from '../records/zoneData';
@@ -146,7 +147,7 @@ function fitRestoredRecord(
     case 'groups': {
       const name = createUniqueName(
         change.record.name,
-        [...data.groups.values()].map((group) => group.name),
+        listSiblingGroups(data, change.record).map((group) => group.name),
       );
       return [{ ...change, record: { ...change.record, name } }];
     }

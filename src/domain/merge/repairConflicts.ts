@@ -14,7 +14,9 @@ import {
 import { updateGroup } from '../edits/groupEdits';
 import { deleteReplacedNode, retargetNode, updateNode } from '../edits/nodeEdits';
 import { updateRoomDefaults } from '../edits/roomDefaults';
+import { repairRows } from '../edits/rowEdits';
 import { createUniqueName } from '../names';
+import { listSiblingGroups } from '../records/selectors';
 import {
   applyPatch,
   type Author,
@@ -63,6 +65,7 @@ export function repairConflicts(state: StampedZone, context: RepairContext): Mer
   const finders = [
     repairSameDevices,
     repairUnicastAddresses,
+    repairRowMembership,
     repairGroupAddress,
     repairGroupName,
     repairSceneNumber,
@@ -88,6 +91,8 @@ const repairRoomDefaults: FindRepair = (data) => ({
   conflicts: [],
   changes: updateRoomDefaults(data, data),
 });
+
+const repairRowMembership: FindRepair = (data) => ({ conflicts: [], changes: repairRows(data) });
 
 /** A device must be reset before it is provisioned again, so only its newest record is real. */
 const repairSameDevices: FindRepair = (data) => {
@@ -140,7 +145,7 @@ const repairGroupName: FindRepair = (data) => {
   if (group === undefined) return null;
   const newName = createUniqueName(
     group.name,
-    [...data.groups.values()].map(({ name }) => name),
+    listSiblingGroups(data, group).map(({ name }) => name),
   );
   return {
     conflicts: [{ kind: 'groupName', name: group.name, newName }],

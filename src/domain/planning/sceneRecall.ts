@@ -57,7 +57,7 @@ export function planUserSceneRecall(
   // A keypad's number may stand for another scene in another room.
   const holdsScene = (scene: Scene): boolean =>
     numbers.includes(getRecallNumber(index.keypads, scene.sceneNumber)) &&
-    findSceneEntry(scene, light.groupIds) !== undefined;
+    findSceneEntry(index.data, scene, light.groupIds) !== undefined;
 
   for (const group of listDeviceGroups(index.data, light)) subscribe(group.groupAddress);
   for (const { scene, address } of index.keypads.recalls) {

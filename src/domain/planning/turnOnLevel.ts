@@ -59,7 +59,7 @@ function getStoredLevel(light: Device, { group }: SensorControl, turnOnLevel: nu
 
 function listLitScenes(index: ZoneIndex, light: Device): { scene: Scene; level: number }[] {
   return [...index.data.scenes.values()].flatMap((scene) => {
-    const level = findSceneEntry(scene, light.groupIds)?.level ?? 0;
+    const level = findSceneEntry(index.data, scene, light.groupIds)?.level ?? 0;
     return level > 0 ? { scene, level } : [];
   });
 }

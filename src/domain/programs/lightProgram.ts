@@ -72,7 +72,7 @@ export interface LightProgram {
 
 export function planLightProgram(data: ZoneData, light: LightProfile): LightProgram {
   return mergePrograms([
-    ...[...data.scenes.values()].map((scene) => planScene(scene, light)),
+    ...[...data.scenes.values()].map((scene) => planScene(data, scene, light)),
     planCircadian(data, findLightCurve(data, light), light),
     planEnabledTimers(data, light),
     getNightlyReturn(data.zone).enabled ? planNightlyReturn(data, light) : EMPTY_PROGRAM,
@@ -170,6 +170,8 @@ function planNightlyOff(data: ZoneData, light: LightProfile, timers: LightProgra
 
 function needsNightlyReturn(data: ZoneData, light: LightProfile): boolean {
   if (!light.hasMotionInput) return false;
-  const hasLitScene = [...data.scenes.values()].some((scene) => findSceneState(scene, light)?.isOn);
+  const hasLitScene = [...data.scenes.values()].some(
+    (scene) => findSceneState(data, scene, light)?.isOn,
+  );
   return hasLitScene || light.hasDimButton || light.isCalibrated;
 }

@@ -50,7 +50,7 @@ export function planTimer(data: ZoneData, timer: Timer, light: LightProfile): Li
   }
 
   const scene = data.scenes.get(timer.targetId);
-  const state = scene && findSceneState(scene, light);
+  const state = scene && findSceneState(data, scene, light);
   if (!scene || !state) return EMPTY_PROGRAM;
   if (!canRecall(light) && !state.isOn) return planSwitching(false, timing);
   if (!holdsScenes(light)) {
@@ -58,7 +58,7 @@ export function planTimer(data: ZoneData, timer: Timer, light: LightProfile): Li
   }
   const { sceneNumber } = scene;
   return {
-    scenes: planScene(scene, light).scenes,
+    scenes: planScene(data, scene, light).scenes,
     entries: [{ ...timing, action: 'recall', sceneNumber, source: 'timers' }],
   };
 }

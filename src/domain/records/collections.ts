@@ -120,6 +120,7 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<ZoneRecords[Name]> } =
     schema: z.compile(groupSchema),
     label: 'Group',
     getName: ({ name }) => name,
+    listRequiredRecords: ({ roomId }) => (roomId ? [{ collection: 'groups', id: roomId }] : []),
     isRestorable: true,
     coupledFields: ['groupAddress', 'controlAddress', 'sensorAddress'],
     affectedPlans: 'related',

@@ -12,7 +12,7 @@ export function listDeviceGroups(data: ZoneData, device: Device): Group[] {
 export function findPrimaryGroup(data: ZoneData, device: Device): Group | undefined {
   for (const groupId of device.groupIds) {
     const group = data.groups.get(groupId);
-    if (group !== undefined) return group;
+    if (group !== undefined && !isRow(group)) return group;
   }
   return undefined;
 }
@@ -26,8 +26,41 @@ export function listRooms(data: ZoneData): Group[] {
   return [...data.groups.values()].filter((group) => !isRow(group));
 }
 
+/** Oldest first. */
 export function listRows(data: ZoneData, roomId: string): Group[] {
+  return [...data.groups.values()]
+    .filter((group) => group.roomId === roomId)
+    .sort(
+      (first, second) =>
+        first.createdAt - second.createdAt || first.groupAddress - second.groupAddress,
+    );
+}
+
+/** The groups whose names must differ: the rows of `roomId`, or without it the rooms. */
+export function listSiblingGroups(data: ZoneData, { roomId }: Pick<Group, 'roomId'>): Group[] {
   return [...data.groups.values()].filter((group) => group.roomId === roomId);
+}
+
+/** The group whose sensor settings apply: a row's room, else the group itself. */
+export function getRoom(data: ZoneData, group: Group): Group {
+  return data.groups.get(group.roomId ?? '') ?? group;
+}
+
+/** A row's name is unique only within its room, so this adds the room's: "Room 104 · Window row". */
+export function getFullGroupName(data: ZoneData, group: Group): string {
+  return isRow(group) ? `${getRoom(data, group).name} · ${group.name}` : group.name;
+}
+
+export function findRow(data: ZoneData, { groupIds }: Pick<Device, 'groupIds'>): Group | undefined {
+  return groupIds.map((id) => data.groups.get(id)).find((group) => group && isRow(group));
+}
+
+/** A light is in at most one row, which is a row of its primary group. Of several, the last stays. */
+export function omitInvalidRows(data: ZoneData, groupIds: string[]): string[] {
+  const groups = groupIds.flatMap((id) => data.groups.get(id) ?? []);
+  const room = groups.find((group) => !isRow(group));
+  const row = room && groups.filter(({ roomId }) => roomId === room.id).at(-1);
+  return groupIds.filter((id) => id === row?.id || !data.groups.get(id)?.roomId);
 }
 
 export function indexMembersByGroup(data: ZoneData): Map<string, Device[]> {

@@ -64,7 +64,9 @@ export function createWalkTestFingerprints(index: ZoneIndex, group: Group): Walk
 function listButtonTargetIds(index: ZoneIndex, group: Group): string[] {
   const lights = listOwnLights(index, group.id);
   const groupIds = [...new Set(lights.flatMap((light) => light.groupIds))];
-  const scenes = [...index.data.scenes.values()].filter((scene) => findSceneEntry(scene, groupIds));
+  const scenes = [...index.data.scenes.values()].filter((scene) =>
+    findSceneEntry(index.data, scene, groupIds),
+  );
   return [...groupIds, ...[...lights, ...scenes].map(({ id }) => id)];
 }
 
