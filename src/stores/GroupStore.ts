@@ -24,7 +24,7 @@ import {
 } from '../domain/planning/sensorLimitations';
 import { deleteRecord } from '../domain/records/references';
 import type { Device, Group, RoomType, SensorSettings } from '../domain/records/schemas';
-import { findPrimaryGroup } from '../domain/records/selectors';
+import { findPrimaryGroup, listRooms } from '../domain/records/selectors';
 import type { ZoneData } from '../domain/records/zoneData';
 import { createUuid } from '../runtime/random';
 import type { ZoneDocument } from '../storage/ZoneDocument';
@@ -36,7 +36,7 @@ export class GroupStore {
   private readonly savedCounts = new Map<string, IComputedValue<SyncCounts>>();
   private readonly sortedGroups = computed(
     () =>
-      [...this.document.data.groups.values()].sort(
+      listRooms(this.document.data).sort(
         (first, second) =>
           first.createdAt - second.createdAt || first.groupAddress - second.groupAddress,
       ),
@@ -69,7 +69,7 @@ export class GroupStore {
     this.document = context.document;
   }
 
-  /** Oldest first. */
+  /** The rooms, oldest first. `RowStore` lists their rows. */
   get list(): Group[] {
     return this.sortedGroups.get();
   }

@@ -55,6 +55,7 @@ const FIELD_ROLES = {
     id: 'hidden',
     name: 'edited',
     roomId: 'hidden',
+    isDaylightZone: 'edited',
     roomType: 'edited',
     mode: 'edited',
     turnOnMode: 'edited',

@@ -89,6 +89,8 @@ const calibrationSchema = z.object({
   daylightLux: z.number().min(0),
   sensorDeviceId: idSchema,
   readings: z.array(z.object({ level: levelSchema, lux: z.number().min(0) })),
+  /** Of a row: by row ID, the share of `targetLux` that each row of its room gives. */
+  rowShares: z.record(idSchema, z.number().min(0).max(1)).optional(),
   measuredAt: timestampSchema,
   /** Absent for a calibration of formats 1 to 3. */
   fingerprint: fingerprintSchema.optional(),
@@ -112,6 +114,8 @@ export const groupSchema = sensorSettingsSchema.extend({
   name: nameSchema,
   /** Set for a row: the group that it is part of. A row's own sensor settings are unused. */
   roomId: idSchema.optional(),
+  /** Of a row: whether it is near windows, where the energy codes ask for daylight control. */
+  isDaylightZone: z.literal(true).optional(),
   /** Level and colour temperature commands, and scene recalls. */
   groupAddress: groupAddressSchema,
   /** On and off commands to the Light LC controllers, which keep automatic control. */

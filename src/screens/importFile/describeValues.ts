@@ -98,6 +98,7 @@ const VALUE_TEXTS: Record<Exclude<EditedField, 'entries'>, DescribeValue> &
   fadeOnS: ({ fadeOnS }) => (fadeOnS === undefined ? 'Not set' : formatDuration(fadeOnS)),
   fadeOffS: ({ fadeOffS }) => (fadeOffS === undefined ? 'Not set' : formatDuration(fadeOffS)),
   powerUp: ({ powerUp }) => (powerUp ? POWER_UP_LABELS[powerUp] : 'Not set'),
+  isDaylightZone: ({ isDaylightZone }) => (isDaylightZone ? 'Yes' : 'No'),
   luxTarget: ({ luxTarget }) => (luxTarget ? formatLuxTarget(luxTarget) : 'Not set'),
   afterHours: ({ afterHours }) => (afterHours ? summarizeAfterHours(afterHours) : 'Off'),
   duskToDawn: ({ duskToDawn }) => (duskToDawn ? summarizeDuskToDawn(duskToDawn) : 'Off'),

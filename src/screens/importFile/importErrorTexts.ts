@@ -36,6 +36,7 @@ export const FIELD_LABELS: Record<ShownField, string> & Partial<Record<string, s
   fadeOnS: 'fade on',
   fadeOffS: 'fade off',
   powerUp: 'when power returns',
+  isDaylightZone: '“Near windows” setting',
   luxTarget: 'lux target',
   afterHours: 'after hours',
   duskToDawn: 'dusk to dawn',
