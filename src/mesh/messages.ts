@@ -19,6 +19,7 @@ const MESSAGES = {
   ...HEARTBEAT_MESSAGES,
   ...generic.HEALTH_MESSAGES,
   ...generic.ON_OFF_MESSAGES,
+  ...generic.POWER_ON_OFF_MESSAGES,
   ...generic.LEVEL_MESSAGES,
   ...generic.BATTERY_MESSAGES,
   ...lighting.LIGHTNESS_MESSAGES,

@@ -4,6 +4,8 @@ import type {
   HEALTH_MESSAGES,
   LEVEL_MESSAGES,
   ON_OFF_MESSAGES,
+  OnPowerUp,
+  POWER_ON_OFF_MESSAGES,
 } from '../../mesh/tables/generic';
 import { LIGHTNESS_PER_LEVEL } from '../../mesh/tables/lighting';
 import {
@@ -25,10 +27,16 @@ const UNKNOWN_BATTERY_LEVEL = 0xff;
 const UNKNOWN_BATTERY_TIME = 0xffffff;
 const UNKNOWN_BATTERY_FLAGS = 0xff;
 const BatteryIndicator = { low: 1, good: 2 } as const;
+const ON_POWER_UP_CODES: Record<OnPowerUp, number> = { off: 0, on: 1, restore: 2 };
 
 export const onOffLayout: Layout<{ isOn: boolean }> = {
   write: (writer, { isOn }) => writer.writeFlag(8, isOn),
   read: (reader) => ({ isOn: reader.readBoolean('isOn') }),
+};
+
+const onPowerUpLayout: Layout<{ onPowerUp: OnPowerUp }> = {
+  write: (writer, { onPowerUp }) => writer.writeUint('onPowerUp', 8, ON_POWER_UP_CODES[onPowerUp]),
+  read: (reader) => ({ onPowerUp: reader.readEnum('onPowerUp', 8, ON_POWER_UP_CODES) }),
 };
 
 export const onOffStatusLayout = createStateLayout(
@@ -96,6 +104,7 @@ const batteryStatusLayout: Layout<ParamsOf<'BATTERY_STATUS'>> = {
 export const genericCodecs: Codecs<
   | keyof typeof HEALTH_MESSAGES
   | keyof typeof ON_OFF_MESSAGES
+  | keyof typeof POWER_ON_OFF_MESSAGES
   | keyof typeof LEVEL_MESSAGES
   | keyof typeof BATTERY_MESSAGES
 > = {
@@ -112,6 +121,9 @@ export const genericCodecs: Codecs<
   ON_OFF_GET: { code: 0x8201, ...emptyLayout },
   ON_OFF_SET: { code: 0x8202, unacknowledgedCode: 0x8203, ...onOffLayout },
   ON_OFF_STATUS: { code: 0x8204, ...onOffStatusLayout },
+  ON_POWER_UP_GET: { code: 0x8211, ...emptyLayout },
+  ON_POWER_UP_SET: { code: 0x8213, unacknowledgedCode: 0x8214, ...onPowerUpLayout },
+  ON_POWER_UP_STATUS: { code: 0x8212, ...onPowerUpLayout },
   LEVEL_DELTA_SET: { code: 0x8209, unacknowledgedCode: 0x820a, ...createDeltaLayout(32) },
   LEVEL_MOVE_SET: { code: 0x820b, unacknowledgedCode: 0x820c, ...createDeltaLayout(16) },
   LEVEL_STATUS: {

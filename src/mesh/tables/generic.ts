@@ -33,6 +33,16 @@ export const ON_OFF_MESSAGES = defineMessages('application', {
   ON_OFF_STATUS: { params: {} as { isOn: boolean; targetIsOn?: boolean } & Remaining },
 });
 
+/** `on` is the specification's Default: Lightness Default, or the last level if that is 0. */
+export const ON_POWER_UP_STATES = ['off', 'on', 'restore'] as const;
+export type OnPowerUp = (typeof ON_POWER_UP_STATES)[number];
+
+export const POWER_ON_OFF_MESSAGES = defineMessages('application', {
+  ON_POWER_UP_GET: { status: 'ON_POWER_UP_STATUS' },
+  ON_POWER_UP_SET: { params: {} as { onPowerUp: OnPowerUp }, status: 'ON_POWER_UP_STATUS' },
+  ON_POWER_UP_STATUS: { params: {} as { onPowerUp: OnPowerUp } },
+});
+
 export const LEVEL_MESSAGES = defineMessages('application', {
   /** `deltaLevel` is -100..100, from the level at the start of the transaction. */
   LEVEL_DELTA_SET: {

@@ -24,6 +24,7 @@ import {
   lightnessSetupServer,
   onOffServer,
 } from './models/lightServers';
+import { powerOnOffServer, powerOnOffSetupServer } from './models/powerOnOffServers';
 import { sceneServer, sceneSetupServer } from './models/sceneServers';
 import { schedulerServer, schedulerSetupServer } from './models/schedulerServers';
 import { sensorServer } from './models/sensorServer';
@@ -52,6 +53,8 @@ const BEHAVIOURS: [number, ModelBehaviour][] = [
   [ModelId.onOffServer, onOffServer],
   [ModelId.onOffClient, onOffClient],
   [ModelId.levelServer, levelServer],
+  [ModelId.powerOnOffServer, powerOnOffServer],
+  [ModelId.powerOnOffSetupServer, powerOnOffSetupServer],
   [ModelId.batteryServer, batteryServer],
   [ModelId.sensorServer, sensorServer],
   [ModelId.sensorClient, sensorClient],

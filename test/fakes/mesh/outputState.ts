@@ -1,3 +1,4 @@
+import type { OnPowerUp } from '../../../src/mesh/tables/generic';
 import type { LcProperty } from '../../../src/mesh/tables/lighting';
 import type { ScheduleEntry } from '../../../src/mesh/tables/sceneAndTime';
 import { createSteadyFade, type Fade } from './fade';
@@ -35,6 +36,7 @@ export interface OutputState {
     /** The latest lux report, and the regulator's integral in linear lightness (0..65535). */
     ambient: { lux: number; integral: number; nextStepMs: number } | null;
   };
+  onPowerUp: OnPowerUp;
   /** The Generic Level at the start of the latest Delta Set transaction. */
   deltaStartLevel?: number;
   scenes: Record<number, StoredScene>;
@@ -110,6 +112,8 @@ export function createOutputState(
       properties: { ...(isTelink ? TELINK_LC_PROPERTIES : NORDIC_LC_PROPERTIES) },
       ambient: null,
     },
+    // As Telink's SDK and Nordic's light fixture sample set it.
+    onPowerUp: isTelink ? 'on' : 'restore',
     scenes: {},
     activeScene: { sceneNumber: 0, reachedAtMs: 0 },
     hasRecalledScene: false,

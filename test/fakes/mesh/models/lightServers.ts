@@ -48,9 +48,12 @@ function setCct(output: SimulatedOutput, cctK: number, transitionMs?: number): v
 }
 
 /** On gives Lightness Default, which Telink ships at the maximum (light.h). The others give the last level. */
+export function getOnLevel(output: SimulatedOutput): number {
+  return output.isTelink ? 100 : output.state.light.lastLevel;
+}
+
 export function switchLight(output: SimulatedOutput, isOn: boolean, transitionMs?: number): void {
-  const onLevel = output.isTelink ? 100 : output.state.light.lastLevel;
-  setLevel(output, isOn ? onLevel : 0, transitionMs);
+  setLevel(output, isOn ? getOnLevel(output) : 0, transitionMs);
 }
 
 export function createLightnessStatus(output: SimulatedOutput): AccessMessage {
@@ -127,7 +130,9 @@ function setGenericLevel(
   if (isTemperatureElement(output, elementIndex)) {
     setCct(output, MIN_CCT_K + (CCT_SPAN_K * level) / 100, transitionMs);
   } else {
-    setLevel(output, clamp(level, 0, 100), transitionMs);
+    // Nordic dims a lit light no further than the minimum of its range (lightness_srv.c).
+    const minLevel = !output.isTelink && getLevel(output) > 0 ? output.state.light.minLevel : 0;
+    setLevel(output, clamp(level, minLevel, 100), transitionMs);
   }
 }
 
