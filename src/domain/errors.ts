@@ -6,6 +6,12 @@ export interface KeypadRecallNames {
   sceneName: string;
 }
 
+/** The links that take entries in the lists of the lights in `roomName`. */
+export interface LinkNames {
+  roomName: string;
+  linkedRoomNames: string[];
+}
+
 /** Why a rule refused an edit. It holds what a screen needs to name the cause. */
 export type RuleViolation =
   | {
@@ -37,9 +43,16 @@ export type RuleViolation =
       reserveCount: number;
       /** Whether a button for a scene of several groups adds the time publishers. */
       hasZoneRecall?: boolean;
+      links?: LinkNames;
       capacity: number;
     }
-  | { code: 'subscriptionListFull'; deviceName: string; requiredCount: number; capacity: number }
+  | {
+      code: 'subscriptionListFull';
+      deviceName: string;
+      requiredCount: number;
+      capacity: number;
+      links?: LinkNames;
+    }
   | {
       code: 'keypadNumberShared';
       sceneNumber: number;

@@ -40,6 +40,7 @@ import { DeviceStore } from './DeviceStore';
 import { DiscoveryStore } from './DiscoveryStore';
 import { GroupStore } from './GroupStore';
 import { KineticSwitchStore } from './KineticSwitchStore';
+import { LinkStore } from './LinkStore';
 import { NetworkStore } from './NetworkStore';
 import { RowStore } from './RowStore';
 import { SceneLevelStore } from './SceneLevelStore';
@@ -62,6 +63,7 @@ export class ZoneSession {
   readonly poller: StatePoller;
   readonly lights: LightControl;
   readonly groups: GroupStore;
+  readonly links: LinkStore;
   readonly sync: SyncEngine;
   readonly addQueue: AddQueue;
   readonly removal: DeviceRemoval;
@@ -135,6 +137,7 @@ export class ZoneSession {
     this.cleanups.push(trackUnsavedChanges(context, this.sync));
     this.groups = new GroupStore(context, this.live, this.lights, this.sync);
     this.rows = new RowStore(context);
+    this.links = new LinkStore(document, this.live);
     this.removal = this.registerDisposable(new DeviceRemoval(context));
     this.batchRemoval = this.registerDisposable(new BatchRemoval(context, this.removal));
     this.registerDisposable(new BatteryMonitor(context));

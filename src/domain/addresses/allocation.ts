@@ -12,7 +12,7 @@ import {
 import { listKnownNodes } from '../records/selectors';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
 import { appendBlock, createBlock, createSingleBlock, hasCapacity, isOverlapping } from './blocks';
-import { assignOwnSensorAddresses } from './ownSensorAddresses';
+import { assignLinkAddresses, assignOwnSensorAddresses } from './ownSensorAddresses';
 
 // Phones with no link between them allocate from blocks of their own. The creator's blocks start
 // at the bottom of each space, and every other installation starts at a random free block.
@@ -262,6 +262,7 @@ export function listUsedGroupBlocks(data: ZoneData, installationId?: string): Bl
       .flatMap(({ fixedRecall }) => fixedRecall?.address ?? [])
       .map(createSingleBlock),
     ...[...assignOwnSensorAddresses(data, GROUP_SPACE).values()].map(createSingleBlock),
+    ...[...assignLinkAddresses(data, GROUP_SPACE).values()].map(createSingleBlock),
   ];
 }
 

@@ -2,8 +2,9 @@ import type { Composition } from '../../mesh/models';
 import { listOutputElements } from '../devices/capabilities';
 import { detectDeviceType } from '../devices/deviceType';
 import { createUniqueName } from '../names';
+import { findLinkSensor } from '../planning/roomLinks';
 import { type Device, type DeviceRecord, getDeviceId, type NodeRecord } from '../records/schemas';
-import { listNodeDevices } from '../records/selectors';
+import { findPrimaryGroup, indexMembersByGroup, listNodeDevices } from '../records/selectors';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
 import {
   deleteBindings,
@@ -118,6 +119,10 @@ export function supersedeNode(data: ZoneData, previous: NodeRecord, primary: Dev
       if (calibration?.sensorDeviceId !== device.id) continue;
       changes.push(updateGroup(groupId, { calibration: { ...calibration, sensorDeviceId: id } }));
     }
+    const room = findPrimaryGroup(data, device);
+    const members = indexMembersByGroup(data).get(room?.id ?? '') ?? [];
+    if (room?.hasLinkAddress && findLinkSensor(data, room, members)?.id === device.id)
+      changes.push(updateGroup(room.id, { linkSensorId: id }));
   }
   const replacement = { successorUuid: primary.node.macOrUuid, isReset: false };
   if (!isSameHardware) changes.push(updateNode(previous.id, { replacement }));

@@ -21,7 +21,7 @@ import { applyTurnOnRule, canSwitchOn, requestTurnOnMode } from './turnOnMode';
 const DEFAULT_INPUTS: ChangeFilter = {
   nodes: ['state', 'composition', 'observedProfile'],
   devices: ['groupIds', 'sensors', 'disableMotion', 'switchMode', 'nodeId'],
-  groups: ['roomType', 'mode', 'turnOnRule', 'turnOnLevel', 'highEndTrim'],
+  groups: ['roomType', 'mode', 'turnOnRule', 'turnOnLevel', 'highEndTrim', 'linkedRoomIds'],
   scenes: ['entries'],
   bindings: 'all',
 };

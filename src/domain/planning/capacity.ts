@@ -1,7 +1,7 @@
 import { ModelId } from '../../mesh/models';
 import { isLight } from '../devices/capabilities';
 import { getFirmwareProfile } from '../devices/firmwareProfile';
-import { RuleError } from '../errors';
+import { type LinkNames, RuleError } from '../errors';
 import type { Device } from '../records/schemas';
 import { findPrimaryGroup } from '../records/selectors';
 import {
@@ -13,7 +13,8 @@ import {
 import { createUsageCounter, listReceivingLights } from '../replay/usage';
 import { findLightAddress } from './lightInputs';
 import { planDeviceConfig } from './planDeviceConfig';
-import { createZoneIndex, type ZoneIndex } from './zoneIndex';
+import { listRoomLinks } from './roomLinks';
+import { createZoneIndex, findSensorControl, type ZoneIndex } from './zoneIndex';
 
 const MAX_RESERVE_COUNT = 3;
 const CAPACITY_PER_RESERVED_ENTRY = 10;
@@ -21,7 +22,7 @@ const CAPACITY_PER_RESERVED_ENTRY = 10;
 const CAPACITY_INPUTS: ChangeFilter = {
   nodes: ['composition'],
   devices: ['groupIds', 'sensors', 'disableMotion', 'switchMode'],
-  groups: ['mode'],
+  groups: ['mode', 'linkedRoomIds'],
   bindings: 'all',
   // A schedule makes lights publish the time.
   timers: 'all',
@@ -51,6 +52,14 @@ function getReserveCount(capacity: number): number {
   return Math.min(MAX_RESERVE_COUNT, Math.ceil(capacity / CAPACITY_PER_RESERVED_ENTRY));
 }
 
+/** Undefined for a light that follows no linked room. */
+function findLinkNames(index: ZoneIndex, light: Device): LinkNames | undefined {
+  const sensorControl = findSensorControl(index, light);
+  if (!sensorControl?.linkedAddresses.length) return undefined;
+  const linkedRoomNames = listRoomLinks(index, sensorControl.group).map(({ room }) => room.name);
+  return { roomName: sensorControl.group.name, linkedRoomNames };
+}
+
 /** Former sources do not count here, since a renewal frees their entries. */
 function checkReplayLists(getBefore: () => ZoneIndex, after: ZoneIndex): void {
   const countUsage = createUsageCounter(after);
@@ -72,6 +81,7 @@ function checkReplayLists(getBefore: () => ZoneIndex, after: ZoneIndex): void {
       reserveCount,
       capacity,
       hasZoneRecall,
+      links: findLinkNames(after, light),
     });
   }
 }
@@ -84,7 +94,7 @@ function completesSuccessor({ devices }: ZoneData, changes: readonly ZoneChange[
   });
 }
 
-/** An upper bound that needs no plan: beside `sourceAddresses`, which fit, a list takes two addresses per group. */
+/** An upper bound that needs no plan: beside `sourceAddresses`, which fit, and links, a list takes two addresses per group. */
 export function canExceedSubscriptionList(light: Device): boolean {
   return light.groupIds.length * 2 > getSubscriptionCapacity(light);
 }
@@ -95,15 +105,22 @@ function getSubscriptionCapacity({ node }: Device): number {
 
 function checkSubscriptionLists(getBefore: () => ZoneIndex, after: ZoneIndex): void {
   for (const light of listLights(after.data)) {
-    if (!canExceedSubscriptionList(light)) continue;
+    const room = findPrimaryGroup(after.data, light);
+    const hasLinkSubscriptions = room?.hasLinkAddress || room?.linkedRoomIds?.length;
+    if (!hasLinkSubscriptions && !canExceedSubscriptionList(light)) continue;
     const capacity = getSubscriptionCapacity(light);
     const requiredCount = countSubscriptions(after, light);
     if (requiredCount <= capacity) continue;
 
     const previous = getBefore().data.devices.get(light.id);
     if (previous && requiredCount <= countSubscriptions(getBefore(), previous)) continue;
-    const deviceName = light.name;
-    throw new RuleError({ code: 'subscriptionListFull', deviceName, requiredCount, capacity });
+    throw new RuleError({
+      code: 'subscriptionListFull',
+      deviceName: light.name,
+      requiredCount,
+      capacity,
+      links: findLinkNames(after, light),
+    });
   }
 }
 

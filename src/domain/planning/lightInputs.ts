@@ -89,6 +89,15 @@ export function followsGroupSensors(index: ZoneIndex, device: Device): boolean {
   );
 }
 
+/** Its room's link address, for a light that would receive the link sensor without any link. */
+function findOwnLinkAddress(index: ZoneIndex, light: Device, room: Group): number | undefined {
+  const sensors = index.sensorsByGroup.get(room.id);
+  const receivesLinkSensor =
+    sensors?.linkSensorId === light.id ||
+    (sensors?.isLinkAddressShared && followsGroupSensors(index, light));
+  return receivesLinkSensor ? sensors.linkAddress : undefined;
+}
+
 /** The models that the app's and the dim buttons' messages to the group's address must reach. */
 function listGroupReceivers(index: ZoneIndex, light: Device, group: Group): ModelReference[] {
   const members = index.membersByGroup.get(group.id) ?? [];
@@ -154,6 +163,8 @@ export function planLightInputs(plan: DevicePlan, index: ZoneIndex, device: Devi
     const ownAddress = index.ownSensorAddresses.get(device.id);
     if (ownAddress) plan.subscribe(sensorInput.address, sensorInput.modelId, ownAddress);
   }
-  for (const address of sensorControl.sourceAddresses)
+  const ownLinkAddress = findOwnLinkAddress(index, device, sensorControl.group);
+  if (ownLinkAddress) plan.subscribe(sensorInput.address, sensorInput.modelId, ownLinkAddress);
+  for (const address of [...sensorControl.sourceAddresses, ...sensorControl.linkedAddresses])
     plan.subscribe(sensorInput.address, sensorInput.modelId, address);
 }

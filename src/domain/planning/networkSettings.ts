@@ -6,6 +6,7 @@ import { getTuning, isTuned, UNTUNED_DEFAULT_TTL } from '../network/tuning';
 import type { Device, GroupTtls, SwitchBinding } from '../records/schemas';
 import type { ZoneData } from '../records/zoneData';
 import type { DevicePlan } from './DevicePlan';
+import { isLinkSensor } from './roomLinks';
 import type { ZoneIndex } from './zoneIndex';
 
 interface GroupNetwork {
@@ -72,7 +73,8 @@ export function planNetworkFeatures(plan: DevicePlan, index: ZoneIndex, device: 
   const { defaultTtl } = getTuning(data);
   if (isBatteryPowered(device)) {
     // A change waits until somebody wakes the device, so only one that must cross the zone gets it.
-    const value = hasButtonForOtherGroup(index, device) ? defaultTtl : UNTUNED_DEFAULT_TTL;
+    const crossesZone = hasButtonForOtherGroup(index, device) || isLinkSensor(index, device);
+    const value = crossesZone ? defaultTtl : UNTUNED_DEFAULT_TTL;
     plan.add({ kind: 'defaultTtl', value });
     return;
   }

@@ -1,4 +1,5 @@
 import { ModelId } from '../../mesh/models';
+import { USE_DEFAULT_TTL } from '../../mesh/tables/configuration';
 import { findModelAddress, listModelAddresses } from '../devices/capabilities';
 import type { Device, Group } from '../records/schemas';
 import { findPrimaryGroup, reportsMotion } from '../records/selectors';
@@ -6,6 +7,7 @@ import { LUX_PERIOD_S } from './daylightRegulator';
 import type { DevicePlan } from './DevicePlan';
 import { findSensorInput } from './lightInputs';
 import { getGroupTtl } from './networkSettings';
+import { isLinkSensor } from './roomLinks';
 import { findSensorControl, reportsToGroup, type ZoneIndex } from './zoneIndex';
 
 /** The address of the device's own controller, when that is in use. */
@@ -16,11 +18,11 @@ function findOwnInputAddress(index: ZoneIndex, device: Device): number | undefin
 
 /** With `disableMotion`, a light's sensor still keeps that light on once it has been switched on. */
 function findMotionAddress(index: ZoneIndex, device: Device, group: Group): number | undefined {
+  if (device.node.needsRenewal) return findOwnInputAddress(index, device);
   const sensors = index.sensorsByGroup.get(group.id);
+  if (sensors?.linkSensorId === device.id) return sensors.linkAddress;
   const isShared = sensors && reportsMotion(device) && reportsToGroup(device, group, sensors);
-  return isShared && !device.node.needsRenewal
-    ? group.sensorAddress
-    : findOwnInputAddress(index, device);
+  return isShared ? group.sensorAddress : findOwnInputAddress(index, device);
 }
 
 function findLuxAddress(index: ZoneIndex, device: Device, group: Group): number | undefined {
@@ -56,8 +58,10 @@ export function planSensors(plan: DevicePlan, index: ZoneIndex, device: Device):
 
   const motionAddress = findMotionAddress(index, device, group);
   if (motionAddress !== undefined) {
+    // The group's own TTL may not reach the rooms that link to it.
+    const motionTtl = isLinkSensor(index, device) ? USE_DEFAULT_TTL : ttl;
     for (const element of motionElements) {
-      plan.publish(element, ModelId.sensorServer, motionAddress, { ttl });
+      plan.publish(element, ModelId.sensorServer, motionAddress, { ttl: motionTtl });
     }
   }
   // On an element that senses both, this replaces the publication above and carries motion too.

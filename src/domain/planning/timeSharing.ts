@@ -37,14 +37,17 @@ export function countTimePublishers(membersByGroup: ZoneIndex['membersByGroup'])
   return Math.min(count, MAX_RECEIVED_PUBLISHER_COUNT);
 }
 
-/** Whether the light's replay list has room for the publishers beside its groups' members. */
+/** Whether the light's replay list has room for the publishers beside its groups' members and links. */
 export function canReceiveTime(index: ZoneIndex, { node, groupIds }: Device): boolean {
   const capacity = node.composition?.replayListSize ?? 0;
   if (capacity < MIN_TIME_SHARING_REPLAY_LIST_SIZE) return false;
   // A node of an earlier release has received the publishers already, and their entries stay.
   if (node.earlierPhoneCount === undefined) return true;
   const otherCount = groupIds.reduce(
-    (count, groupId) => count + (index.membersByGroup.get(groupId)?.length ?? 0),
+    (count, groupId) =>
+      count +
+      (index.membersByGroup.get(groupId)?.length ?? 0) +
+      (index.data.groups.get(groupId)?.linkedRoomIds?.length ?? 0),
     OTHER_ENTRY_COUNT,
   );
   return (

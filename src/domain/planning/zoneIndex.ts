@@ -1,7 +1,7 @@
 import { ModelId } from '../../mesh/models';
 import { groupBy } from '../../runtime/groupBy';
 import { GROUP_SPACE } from '../addresses/allocation';
-import { assignOwnSensorAddresses } from '../addresses/ownSensorAddresses';
+import { assignLinkAddresses, assignOwnSensorAddresses } from '../addresses/ownSensorAddresses';
 import { findModelAddress, hasSensor, isLight } from '../devices/capabilities';
 import { getFirmwareProfile } from '../devices/firmwareProfile';
 import { isOnOffAction } from '../edits/bindingEdits';
@@ -11,6 +11,7 @@ import type { Device, Group, KineticSwitch, SwitchBinding } from '../records/sch
 import { findPrimaryGroup, indexMembersByGroup, listMotionSources } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
 import { getHoldLevels, type HoldLevels } from './holdLevels';
+import { indexLinkSensors } from './roomLinks';
 import { countTimePublishers } from './timeSharing';
 import { createNetworkIndex, type NetworkIndex } from './networkSettings';
 
@@ -21,6 +22,7 @@ const FALLBACK_SUBSCRIPTION_CAPACITY = 8;
 
 /** What a device's plan needs to know about the other members of its primary group. */
 interface GroupSensors {
+  /** Whether a member or a linked room reports motion. */
   hasMotionSource: boolean;
   hasSeveralMotionSources: boolean;
   /** How many motion sources report to the group's sensor address. 2 stands for any more. */
@@ -29,6 +31,16 @@ interface GroupSensors {
   hasSharedFormatB: boolean;
   /** In a unified group, the `ownSensorAddresses` of the other motion sources, up to `MAX_SOURCE_ADDRESSES`. */
   ownSourceAddresses: number[];
+  /** The group's own link address; undefined if no room has ever linked to it. */
+  linkAddress: number | undefined;
+  /** The member that reports to `linkAddress`, while a room links to the group. */
+  linkSensorId: string | undefined;
+  /** Whether `linkAddress` is for all lights that follow the sensor address, not only that member's own. */
+  isLinkAddressShared: boolean;
+  /** The link addresses of the rooms that the group links to. */
+  linkedAddresses: number[];
+  /** Whether a sensor reports to one of `linkedAddresses`. */
+  hasLinkedSource: boolean;
   /** Whether a battery sensor acts as the group's switch. */
   hasSwitchSensor: boolean;
   /** The kind of device whose lux reports hold the calibrated target; null without calibration. */
@@ -42,6 +54,8 @@ export interface ZoneIndex {
   sensorsByGroup: ReadonlyMap<string, GroupSensors>;
   /** By device ID. See `assignOwnSensorAddresses`. */
   ownSensorAddresses: ReadonlyMap<string, number>;
+  /** By room ID. See `indexLinkSensors`. */
+  linkSensors: ReadonlyMap<string, Device>;
   bindingsBySwitch: ReadonlyMap<string, SwitchBinding[]>;
   bindingsByTarget: ReadonlyMap<string, SwitchBinding[]>;
   keypads: KeypadScenes;
@@ -58,6 +72,8 @@ export interface SensorControl {
   hasMotionInput: boolean;
   /** The addresses of the group's sensors that do not report to its sensor address, as many as fit. */
   sourceAddresses: number[];
+  /** The link addresses of the linked rooms. Empty for a light that `switchesOffAtZeroMotion`. */
+  linkedAddresses: number[];
   /**
    * Whether Standby has the turn-on level, so that no timeout darkens the light. True without motion
    * input, unless a button needs a dark Standby to switch the light off.
@@ -107,6 +123,8 @@ function findLuxSource(data: ZoneData, group: Group): GroupSensors['luxSource'] 
 export function createZoneIndex(data: ZoneData): ZoneIndex {
   const membersByGroup = indexMembersByGroup(data);
   const ownSensorAddresses = assignOwnSensorAddresses(data, GROUP_SPACE);
+  const linkAddresses = assignLinkAddresses(data, GROUP_SPACE);
+  const linkSensors = indexLinkSensors(data, membersByGroup);
   const sensorsByGroup = new Map<string, GroupSensors>();
   for (const group of data.groups.values()) {
     const members = membersByGroup.get(group.id) ?? [];
@@ -115,16 +133,25 @@ export function createZoneIndex(data: ZoneData): ZoneIndex {
     const sharedSources = sources.filter((source) =>
       reportsToGroup(source, group, { hasSeveralMotionSources }),
     );
+    const { linkedRoomIds = [] } = group;
+    const hasLinkedSource = linkedRoomIds.some((id) => linkSensors.has(id));
+    const linkAddress = linkAddresses.get(group.id);
+    const linkSensor = linkSensors.get(group.id);
     const ownSourceAddresses = (group.mode === 'unified' ? sources : [])
       .filter((source) => !reportsToGroup(source, group, { hasSeveralMotionSources }))
-      .flatMap(({ id }) => ownSensorAddresses.get(id) ?? [])
+      .flatMap(({ id }) => (id === linkSensor?.id ? linkAddress : ownSensorAddresses.get(id)) ?? [])
       .sort((first, second) => second - first);
     sensorsByGroup.set(group.id, {
-      hasMotionSource: sources.length > 0,
+      hasMotionSource: sources.length > 0 || hasLinkedSource,
       hasSeveralMotionSources,
       sharedSourceCount: Math.min(sharedSources.length, 2),
       hasSharedFormatB: sharedSources.some(({ node }) => getFirmwareProfile(node).sendsFormatB),
       ownSourceAddresses: ownSourceAddresses.slice(0, MAX_SOURCE_ADDRESSES),
+      linkAddress,
+      linkSensorId: linkSensor?.id,
+      isLinkAddressShared: linkSensor === undefined || sharedSources.includes(linkSensor),
+      linkedAddresses: linkedRoomIds.flatMap((id) => linkAddresses.get(id) ?? []),
+      hasLinkedSource,
       hasSwitchSensor: members.some((member) => member.switchMode && !member.disableMotion),
       luxSource: findLuxSource(data, group),
     });
@@ -134,6 +161,7 @@ export function createZoneIndex(data: ZoneData): ZoneIndex {
     membersByGroup,
     sensorsByGroup,
     ownSensorAddresses,
+    linkSensors,
     bindingsBySwitch: groupBy(data.bindings.values(), ({ switchDeviceId }) => switchDeviceId),
     bindingsByTarget: groupBy(data.bindings.values(), ({ targetId }) => targetId),
     keypads: indexKeypadScenes(data),
@@ -186,7 +214,11 @@ export function findSensorControl(index: ZoneIndex, device: Device): SensorContr
 
   const isUnified = group.mode === 'unified';
   const sourceAddresses = listSourceAddresses(device, sensors);
-  const hasMotionInput = sourceAddresses.length > 0 || receivesMotion(device, group, sensors);
+  const linkedAddresses = firmware.switchesOffAtZeroMotion ? [] : sensors.linkedAddresses;
+  const hasMotionInput =
+    sourceAddresses.length > 0 ||
+    (linkedAddresses.length > 0 && sensors.hasLinkedSource) ||
+    receivesMotion(device, group, sensors);
   const holdLevels = firmware.stallsWithoutLevelChange ? getHoldLevels(group, device.node) : null;
   // A regulator would move the light off its `holdLevels`.
   const hasLuxInput =
@@ -204,6 +236,7 @@ export function findSensorControl(index: ZoneIndex, device: Device): SensorContr
     lcAddress,
     hasMotionInput,
     sourceAddresses,
+    linkedAddresses,
     isLitInStandby,
     targetLux,
     holdLevels,

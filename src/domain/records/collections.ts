@@ -46,7 +46,9 @@ interface Collection<Item, Field = keyof Item> {
   listRequiredRecords?(record: Item): Reference[];
   /** Deleting a referenced record removes its item. */
   listFields?: {
-    [Name in keyof Item]?: Item[Name] extends (infer Each)[] ? ListField<Each, Item> : never;
+    [Name in keyof Item]?: NonNullable<Item[Name]> extends (infer Each)[]
+      ? ListField<Each, Item>
+      : never;
   };
   /** Whether a deleted record can be restored from a file that holds it. */
   isRestorable?: boolean;
@@ -120,6 +122,7 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<ZoneRecords[Name]> } =
     schema: z.compile(groupSchema),
     label: 'Group',
     getName: ({ name }) => name,
+    listFields: { linkedRoomIds: { collection: 'groups', getId: (roomId) => roomId } },
     listRequiredRecords: ({ roomId }) => (roomId ? [{ collection: 'groups', id: roomId }] : []),
     isRestorable: true,
     coupledFields: ['groupAddress', 'controlAddress', 'sensorAddress'],

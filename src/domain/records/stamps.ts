@@ -136,7 +136,7 @@ export function getField(record: object, field: string): unknown {
 }
 
 export function getList(record: object, field: string): unknown[] {
-  return getField(record, field) as unknown[];
+  return (getField(record, field) ?? []) as unknown[];
 }
 
 export function listChangedFields(before: object, after: object): string[] {

@@ -13,7 +13,7 @@ import { listReceivingLights } from './usage';
 const SOURCE_INPUTS: ChangeFilter = {
   nodes: ['needsRenewal'],
   devices: ['groupIds', 'nodeId', 'disableMotion', 'switchMode'],
-  groups: ['mode', 'calibration'],
+  groups: ['mode', 'calibration', 'linkedRoomIds', 'linkSensorId'],
   scenes: ['entries'],
   bindings: 'all',
 };

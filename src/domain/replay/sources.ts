@@ -2,6 +2,7 @@
 import { ModelId } from '../../mesh/models';
 import { groupBy } from '../../runtime/groupBy';
 import { findModelAddress, hasModel, isLight, listButtons } from '../devices/capabilities';
+import { listRoomLinks } from '../planning/roomLinks';
 import type { ZoneIndex } from '../planning/zoneIndex';
 import { hasEntryInGroups } from '../programs/keypadScenes';
 import type { Device, Group, SwitchBinding } from '../records/schemas';
@@ -33,6 +34,12 @@ function listReportAddresses(device: Device, group: Group): number[] {
     ...(sharesMotion ? listSensorAddresses(device, 'motion') : []),
     ...(sharesLux ? listSensorAddresses(device, 'lux').slice(0, 1) : []),
   ];
+}
+
+function listLinkedSensorAddresses(index: ZoneIndex, group: Group): number[] {
+  return listRoomLinks(index, group).flatMap(({ sensor }) =>
+    sensor && !sensor.node.needsRenewal ? listSensorAddresses(sensor, 'motion') : [],
+  );
 }
 
 function listButtonAddresses({ data }: ZoneIndex, bindings: SwitchBinding[]): number[] {
@@ -76,7 +83,11 @@ export function createSourceFinder(index: ZoneIndex): (light: Device) => Sources
       .flatMap(listButtons)
       .map(({ elementAddress }) => elementAddress);
     return {
-      current: new Set([...listReports(index.membersByGroup), ...buttonAddresses]),
+      current: new Set([
+        ...listReports(index.membersByGroup),
+        ...sensorGroups.flatMap((group) => listLinkedSensorAddresses(index, group)),
+        ...buttonAddresses,
+      ]),
       removed: new Set([...listReports(removedByGroup), ...removedButtonAddresses]),
       hasZoneRecall,
     };

@@ -1,5 +1,5 @@
 import { AllocationError } from '../../domain/addresses/allocation';
-import { RuleError, type RuleViolation } from '../../domain/errors';
+import { type LinkNames, RuleError, type RuleViolation } from '../../domain/errors';
 import { LabelError, type LabelProblem } from '../../domain/kinetic/label';
 import { formatList } from '../../domain/labels';
 import { MAX_NAME_LENGTH, NameError, type NameProblem } from '../../domain/names';
@@ -59,6 +59,11 @@ const ALLOCATION_MESSAGES: Record<AllocationError['code'], string> = {
 };
 
 /** Names the group, and what to free there. */
+function describeUnlinking({ roomName, linkedRoomNames }: LinkNames): string {
+  const prefix = linkedRoomNames.length > 1 ? 'one of ' : '';
+  return `Unlink ${prefix}${formatList(linkedRoomNames)} from “${roomName}”`;
+}
+
 function describeCapacityViolation(violation: CapacityViolation): string {
   const { resource, groupNames, capacity, requiredCount, usage } = violation;
   const lights = `The lights in ${formatList(groupNames.map((name) => `“${name}”`))}`;
@@ -94,10 +99,14 @@ export function describeViolation(violation: RuleViolation): string {
         `and this needs ${violation.requiredCount}, plus ${violation.reserveCount} kept free for new phones. ` +
         (violation.hasZoneRecall
           ? 'A button for a scene of several groups takes many of them, so give each button a scene of one group.'
-          : 'Split the group, or set it to Independent.')
+          : violation.links
+            ? `${describeUnlinking(violation.links)}, or set that room to Independent.`
+            : 'Split the group, or set it to Independent.')
       );
     case 'subscriptionListFull':
-      return `“${violation.deviceName}” has no room for another group. Take it out of one first.`;
+      return violation.links
+        ? `“${violation.deviceName}” has no room for another linked room or group. ${describeUnlinking(violation.links)}, or take the light out of a group.`
+        : `“${violation.deviceName}” has no room for another group. Take it out of one first.`;
     case 'keypadNumberShared': {
       const [first, second] = violation.recalls;
       return (

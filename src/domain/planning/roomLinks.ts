@@ -1,0 +1,83 @@
+// A light takes a replay list entry for each sensor that it receives. So a room that others link to
+// lets one sensor publish to a link address, which its own lights and theirs subscribe to.
+import { isBatteryPowered, isLight } from '../devices/capabilities';
+import type { Device, Group } from '../records/schemas';
+import { listDeviceGroups, listMotionSources } from '../records/selectors';
+import type { ZoneData } from '../records/zoneData';
+import type { ZoneIndex } from './zoneIndex';
+
+/** One of the rooms whose occupancy keeps another on. */
+export interface RoomLink {
+  room: Group;
+  /** Undefined while the room has no sensor that can report to its link address. */
+  sensor: Device | undefined;
+}
+
+/** A Sensor Server has one publication, and a controller regulates by any lux report that it receives. */
+function mayPublishLuxWithMotion(data: ZoneData, device: Device, room: Group): boolean {
+  const luxIndex = device.sensors.find(({ kind }) => kind === 'lux')?.elementIndex;
+  const hasSharedElement = device.sensors.some(
+    ({ kind, elementIndex }) => kind === 'motion' && elementIndex === luxIndex,
+  );
+  if (!hasSharedElement) return false;
+  if (room.duskToDawn?.method === 'lightSensor') return true;
+  return listDeviceGroups(data, device).some(({ calibration }) => {
+    const luxSensor = calibration && data.devices.get(calibration.sensorDeviceId);
+    if (!luxSensor) return false;
+    const regulatesItself = room.mode === 'independent' && isLight(luxSensor) && isLight(device);
+    return luxSensor.id === device.id || regulatesItself;
+  });
+}
+
+/** The default is first. A battery sensor is last, since somebody must wake it for each change. */
+export function listLinkSensorChoices(data: ZoneData, room: Group, members: Device[]): Device[] {
+  return listMotionSources(data, room.id, members)
+    .filter((sensor) => sensor.node.isManaged && !mayPublishLuxWithMotion(data, sensor, room))
+    .sort(
+      (first, second) =>
+        Number(isBatteryPowered(first)) - Number(isBatteryPowered(second)) ||
+        first.createdAt - second.createdAt ||
+        first.node.unicastAddress - second.node.unicastAddress,
+    );
+}
+
+/** The chosen sensor while it can report to the link address, and else the default. */
+export function findLinkSensor(data: ZoneData, room: Group, members: Device[]): Device | undefined {
+  const chosen = members.find(({ id }) => id === room.linkSensorId);
+  // A replacement's sensors are not known yet. A substitute would take replay list entries for good.
+  if (chosen?.node.composition === null) return undefined;
+  const choices = listLinkSensorChoices(data, room, members);
+  return choices.find((choice) => choice === chosen) ?? choices[0];
+}
+
+/** By room ID, for the rooms that another links to. */
+export function indexLinkSensors(
+  data: ZoneData,
+  membersByGroup: ZoneIndex['membersByGroup'],
+): Map<string, Device> {
+  const sensors = new Map<string, Device>();
+  const linkedIds = [...data.groups.values()].flatMap(({ linkedRoomIds = [] }) => linkedRoomIds);
+  for (const roomId of new Set(linkedIds)) {
+    const room = data.groups.get(roomId);
+    const sensor = room && findLinkSensor(data, room, membersByGroup.get(roomId) ?? []);
+    if (sensor) sensors.set(roomId, sensor);
+  }
+  return sensors;
+}
+
+export function listRoomLinks({ data, linkSensors }: ZoneIndex, group: Group): RoomLink[] {
+  return (group.linkedRoomIds ?? []).flatMap((roomId) => {
+    const room = data.groups.get(roomId);
+    return room ? { room, sensor: linkSensors.get(roomId) } : [];
+  });
+}
+
+/** The rooms that `roomId` keeps on. */
+export function listLinkingRooms(data: ZoneData, roomId: string): Group[] {
+  return [...data.groups.values()].filter(({ linkedRoomIds }) => linkedRoomIds?.includes(roomId));
+}
+
+/** Whether the device's motion reports go to its room's link address. */
+export function isLinkSensor({ linkSensors }: ZoneIndex, device: Device): boolean {
+  return device.groupIds.some((groupId) => linkSensors.get(groupId)?.id === device.id);
+}
