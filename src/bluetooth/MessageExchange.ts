@@ -1,3 +1,4 @@
+import { isUnicastAddress } from '../mesh/addresses';
 import { MeshError } from '../mesh/errors';
 import {
   type AccessRequest,
@@ -9,7 +10,7 @@ import {
 import type { MeshNetwork, MeshNode, RequestOptions } from '../mesh/transport';
 import { createRandomInteger } from '../runtime/random';
 import { encodeAccessPdu } from './access/accessPdu';
-import { isUnicastAddress, type NetworkPdu } from './network/networkPdu';
+import type { NetworkPdu } from './network/networkPdu';
 import type { NetworkState } from './network/NetworkState';
 import type { ProxyPool } from './proxy/ProxyPool';
 import { OverloadDetector } from './scheduling/OverloadDetector';

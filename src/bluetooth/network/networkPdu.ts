@@ -1,6 +1,7 @@
 /** Network PDU encryption and obfuscation (Mesh Protocol 1.1, sections 3.4.4 and 3.9.7). */
 import { concatBytes } from '@noble/hashes/utils.js';
 
+import { isUnicastAddress } from '../../mesh/addresses';
 import { checkLength, encodeUint, PduError, readUint, xorInto } from '../bytes';
 import type { CcmParameters } from '../crypto/AesKey';
 import type { NetworkKeys } from '../crypto/keys';
@@ -22,14 +23,6 @@ export type NetworkNonceKind = 'network' | 'proxy';
 type Header = Omit<NetworkPdu, 'dst' | 'transportPdu'>;
 
 const HEADER_LENGTH = 7;
-
-export function isUnicastAddress(address: number): boolean {
-  return address >= 0x0001 && address <= 0x7fff;
-}
-
-export function isVirtualAddress(address: number): boolean {
-  return address >= 0x8000 && address <= 0xbfff;
-}
 
 export function encodeNetworkPdu(
   keys: NetworkKeys,

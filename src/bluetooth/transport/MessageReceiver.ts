@@ -1,9 +1,10 @@
+import { isUnicastAddress, isVirtualAddress } from '../../mesh/addresses';
 import { type IncomingMessage, usesDeviceKey } from '../../mesh/messages';
 import type { MeshNode } from '../../mesh/transport';
 import { decodeAccessPdu } from '../access/accessPdu';
 import { PduError } from '../bytes';
 import type { AccessKey } from '../crypto/keys';
-import { isUnicastAddress, isVirtualAddress, type NetworkPdu } from '../network/networkPdu';
+import type { NetworkPdu } from '../network/networkPdu';
 import type { NetworkState } from '../network/NetworkState';
 import { ReplayList } from '../network/ReplayList';
 import type { StackServices } from '../stackServices';

@@ -3,10 +3,10 @@ import { observable, runInAction } from 'mobx';
 import { listDevicesRemovedWith } from '../../domain/edits/removalEdits';
 import type { Device } from '../../domain/records/schemas';
 import { getRecord } from '../../domain/records/selectors';
-import { MeshError } from '../../mesh/errors';
 import type { RequestOptions } from '../../mesh/transport';
 import { forEachConcurrently } from '../../runtime/concurrency';
 import { createPingRequest } from '../live/stateRequests';
+import { listAnsweringNodes } from '../network/listAnsweringNodes';
 import type { ZoneContext } from '../zoneContext';
 import type { DeviceRemoval, RemovalState } from './DeviceRemoval';
 
@@ -138,20 +138,13 @@ export class BatchRemoval {
     return [...farther, ...nearer];
   }
 
-  private async listAnswering(
+  private listAnswering(
     devices: Device[],
     options: RequestOptions,
     ttl?: number,
   ): Promise<Device[]> {
-    const answering: Device[] = [];
-    await forEachConcurrently(devices, CONCURRENT_REQUEST_COUNT, async (device) => {
-      try {
-        await this.context.transport.request({ ...createPingRequest(device), ttl }, options);
-        answering.push(device);
-      } catch (error) {
-        if (!(error instanceof MeshError)) throw error;
-      }
-    });
-    return answering;
+    return listAnsweringNodes(devices, CONCURRENT_REQUEST_COUNT, (device) =>
+      this.context.transport.request({ ...createPingRequest(device), ttl }, options),
+    );
   }
 }

@@ -4,13 +4,14 @@ import { listMainsDevices } from '../../domain/network/radioGraph';
 import { getTuning, isTuned } from '../../domain/network/tuning';
 import type { CollectionName } from '../../domain/records/collections';
 import type { ZoneData } from '../../domain/records/zoneData';
+import { isUnicastAddress } from '../../mesh/addresses';
 import { hasMeshErrorCode } from '../../mesh/errors';
 import type { IncomingMessage } from '../../mesh/messages';
 import type { CancelTimer } from '../../runtime/clock';
 import type { Unsubscribe } from '../../runtime/Emitter';
 import type { ZoneContext } from '../zoneContext';
 import type { SyncEngine } from '../sync/SyncEngine';
-import { countReplyHops, isReply } from './countReplyHops';
+import { countReplyHops } from './countReplyHops';
 import { TrafficMonitor } from './TrafficMonitor';
 import { TuningRun, type TuningStage } from './TuningRun';
 
@@ -126,7 +127,7 @@ export class NetworkTuner {
 
   private detectLongPath(message: IncomingMessage): void {
     const { document, statuses } = this.context;
-    if (this.hasLongPath || isTuned(document.data) || !isReply(message)) return;
+    if (this.hasLongPath || isTuned(document.data) || !isUnicastAddress(message.dst)) return;
     const device = document.findDeviceByAddress(message.src);
     const hopCount = device && countReplyHops(statuses.get(device.id), message);
     if ((hopCount ?? 0) <= MAX_UNTUNED_HOP_COUNT) return;

@@ -1,8 +1,8 @@
 import { getTuning } from '../../domain/network/tuning';
+import { isUnicastAddress } from '../../mesh/addresses';
 import type { IncomingMessage } from '../../mesh/messages';
 import type { Unsubscribe } from '../../runtime/Emitter';
 import type { ZoneContext } from '../zoneContext';
-import { isReply } from './countReplyHops';
 
 const WINDOW_MS = 2000;
 /** Above this many repeats a second by all relays together, collisions make sound links look weak. */
@@ -40,7 +40,7 @@ export class TrafficMonitor {
   private countMessage(message: IncomingMessage): void {
     const { clock, document } = this.context;
     const timeMs = clock.getMonotonicTimeMs();
-    if (isReply(message)) {
+    if (isUnicastAddress(message.dst)) {
       this.lastReplyAtMs = timeMs;
       return;
     }

@@ -29,6 +29,7 @@ import { runSteps } from '../../runtime/steps';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { ZoneContext } from '../zoneContext';
 import { countReplyHops } from './countReplyHops';
+import { listAnsweringNodes } from './listAnsweringNodes';
 import { CONCURRENT_REQUEST_COUNT, measureLinks } from './measureLinks';
 import type { TrafficMonitor } from './TrafficMonitor';
 
@@ -121,11 +122,15 @@ export class TuningRun {
   private async waitWhile(isBlocked: () => boolean): Promise<void> {
     const { signal } = this.host;
     while (!signal.aborted && isBlocked()) await waitFor(this.context.clock, POLL_INTERVAL_MS);
-    if (signal.aborted) throw createCancelledError();
+    this.throwIfAborted();
+  }
+
+  private throwIfAborted(): void {
+    if (this.host.signal.aborted) throw createCancelledError();
   }
 
   private commit(changes: ZoneChange[]): void {
-    if (this.host.signal.aborted) throw createCancelledError();
+    this.throwIfAborted();
     this.context.document.commit(changes);
   }
 
@@ -193,16 +198,13 @@ export class TuningRun {
   }
 
   private async listSilentNodes(nodes: RadioNode[]): Promise<RadioNode[]> {
-    const silentNodes: RadioNode[] = [];
-    await forEachConcurrently(nodes, CONCURRENT_REQUEST_COUNT, async (node) => {
-      const ping = this.request({
-        dst: node.address,
-        opcode: 'CONFIG_DEFAULT_TTL_GET',
-        params: {},
-      });
-      if (!(await ignoreTimeout(ping))) silentNodes.push(node);
-    });
-    return silentNodes;
+    const answeringNodes = await listAnsweringNodes(
+      nodes,
+      CONCURRENT_REQUEST_COUNT,
+      ({ address }) => this.request({ dst: address, opcode: 'CONFIG_DEFAULT_TTL_GET', params: {} }),
+    );
+    this.throwIfAborted();
+    return nodes.filter((node) => !answeringNodes.includes(node));
   }
 
   /** Undoes the last change of the relays if a node is silent. One that then answers was cut off by it. */

@@ -10,7 +10,6 @@ const CLIENT_MODEL_IDS = [
   0x1001, 0x1003, 0x1008, 0x100b, 0x1102, 0x1205, 0x1302, 0x1305, 0x1309, 0x130e, 0x1311,
 ];
 const SENSOR_INPUT_MODEL_IDS: number[] = [ModelId.lcServer, ModelId.sensorClient];
-const FIRST_MULTICAST_ADDRESS = 0x8000;
 
 type LinkKind = 'subscription' | 'publication';
 
@@ -24,10 +23,6 @@ export interface Endpoint {
 
 export function isClientModel(modelId: number): boolean {
   return CLIENT_MODEL_IDS.includes(modelId);
-}
-
-export function isUnicast(address: number): boolean {
-  return address < FIRST_MULTICAST_ADDRESS;
 }
 
 export function toEndpoint(device: Device, link: Setting<LinkKind>): Endpoint {

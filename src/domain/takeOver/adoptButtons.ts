@@ -1,3 +1,4 @@
+import { isUnicastAddress } from '../../mesh/addresses';
 import { ModelId } from '../../mesh/models';
 import {
   type Button,
@@ -20,7 +21,7 @@ import { findLightAddress } from '../planning/lightInputs';
 import type { Device, SwitchBinding } from '../records/schemas';
 import { getRecord, indexMembersByGroup } from '../records/selectors';
 import { createNote, type TakeOverNote } from './notes';
-import { type Endpoint, isUnicast } from './SiteLinks';
+import type { Endpoint } from './SiteLinks';
 import { getHeldSettings, listReviewedDevices, type TakeOverSite } from './takeOverSite';
 
 type Target = Pick<SwitchBinding, 'targetType' | 'targetId'>;
@@ -121,7 +122,7 @@ function createTargetFinder({ draft, links }: TakeOverSite): TargetFinder {
       const lights = (membersByGroup.get(id) ?? []).filter(isLight);
       const isEqual =
         lights.length === lightIds.size && lights.every((light) => lightIds.has(light.id));
-      return isEqual && !isUnicast(sender.address) ? (draft.data.groups.get(id) ?? []) : [];
+      return isEqual && !isUnicastAddress(sender.address) ? (draft.data.groups.get(id) ?? []) : [];
     });
     const addressedGroup = groups.find(({ groupAddress, controlAddress }) =>
       [groupAddress, controlAddress].includes(sender.address),

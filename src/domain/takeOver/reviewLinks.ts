@@ -1,3 +1,4 @@
+import { isUnicastAddress } from '../../mesh/addresses';
 import { isVendorModelId, ModelId } from '../../mesh/models';
 import { groupBy } from '../../runtime/groupBy';
 import type { Steps } from '../../runtime/steps';
@@ -13,7 +14,6 @@ import {
   type Endpoint,
   findButtonNumber,
   isClientModel,
-  isUnicast,
   toEndpoint,
 } from './SiteLinks';
 import { getHeldSettings, listReviewedDevices, type TakeOverSite } from './takeOverSite';
@@ -125,7 +125,9 @@ function isSenderNeeded(site: TakeOverSite, sender: Endpoint): boolean {
     return hasUnmanagedReceiver || !receivers.every(isLight);
   }
   const listeners = site.links.listReceivers(sender, { includesVendorModels: true });
-  return isUnicast(address) || listeners.some((each) => each.elementAddress !== elementAddress);
+  return (
+    isUnicastAddress(address) || listeners.some((each) => each.elementAddress !== elementAddress)
+  );
 }
 
 /** The publications that the plan gives another address. */

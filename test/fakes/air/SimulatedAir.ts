@@ -1,4 +1,5 @@
-import { isUnicastAddress, type NetworkPdu } from '../../../src/bluetooth/network/networkPdu';
+import type { NetworkPdu } from '../../../src/bluetooth/network/networkPdu';
+import { isUnicastAddress } from '../../../src/mesh/addresses';
 import { Emitter } from '../../../src/runtime/Emitter';
 import { isHeartbeat, type ParsedPdu, parseNetworkPdu } from '../ble/parsedPdu';
 import type { PhoneQueues, ProxyServer } from '../ble/ProxyServer';

@@ -1,5 +1,5 @@
 import { encodeAccessPdu } from '../../../src/bluetooth/access/accessPdu';
-import { isUnicastAddress, type NetworkPdu } from '../../../src/bluetooth/network/networkPdu';
+import type { NetworkPdu } from '../../../src/bluetooth/network/networkPdu';
 import type { ProvisioningAlgorithm } from '../../../src/bluetooth/provisioning/provisioningPdu';
 import {
   encodeAccessMessage,
@@ -7,6 +7,7 @@ import {
   SEQ_ZERO_MASK,
 } from '../../../src/bluetooth/transport/lowerTransport';
 import { encryptAccessPdu } from '../../../src/bluetooth/transport/upperTransport';
+import { isUnicastAddress } from '../../../src/mesh/addresses';
 import { receiveHeartbeat } from '../mesh/models/heartbeat';
 import type { HeartbeatPacket, MeshPacket } from '../mesh/packets';
 import { acceptSequence, isReplay } from '../mesh/replayList';

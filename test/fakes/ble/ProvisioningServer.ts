@@ -2,7 +2,6 @@ import { equalBytes } from '@noble/ciphers/utils.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 
 import { PduError, readUint } from '../../../src/bluetooth/bytes';
-import { isUnicastAddress } from '../../../src/bluetooth/network/networkPdu';
 import {
   decodeProvisioningPdu,
   encodeProvisioningPdu,
@@ -16,6 +15,7 @@ import {
   VALUE_LENGTHS,
 } from '../../../src/bluetooth/provisioning/ProvisioningSecrets';
 import { type ProxyMessage, ProxyMessageType } from '../../../src/bluetooth/proxy/proxyPdu';
+import { isUnicastAddress } from '../../../src/mesh/addresses';
 import type { CancelTimer } from '../../../src/runtime/clock';
 import type { StartFields } from '../mesh/SimulatedOob';
 import type { GattLink, GattServer } from './GattLink';

@@ -1,4 +1,5 @@
-import { isUnicastAddress, type NetworkPdu } from '../../../src/bluetooth/network/networkPdu';
+import type { NetworkPdu } from '../../../src/bluetooth/network/networkPdu';
+import { isUnicastAddress } from '../../../src/mesh/addresses';
 import type { Opcode } from '../../../src/mesh/messages';
 import type { Clock } from '../../../src/runtime/clock';
 import type { Floor } from '../air/floor';
