@@ -18,6 +18,8 @@ export interface NodeSpecification extends Omit<Composition, 'elements'> {
   /** The advertised name. */
   name: string;
   room: string;
+  /** Daylight falls off with it, and so does the light of fixtures at another distance. */
+  windowDistanceM?: number;
   elements: ProductElement[];
   /** Whose behaviour applies where Nordic's and Telink's model servers differ. */
   firmware: 'nordic' | 'telink';

@@ -18,7 +18,7 @@ function readMotion({ room, state, clock, isTelink }: SimulatedNode): SensorStat
 
 function readLux(node: SimulatedNode): number | null {
   const isUnknown = node.specification.isLuxUnknownWhileLit && node.getLight().level > 0;
-  return isUnknown ? null : node.room.measureLux();
+  return isUnknown ? null : node.room.measureLux(node);
 }
 
 function readSensors(node: SimulatedNode, properties: SensorProperty[]): AccessMessage {
