@@ -19,6 +19,8 @@ const FIXTURE_MODEL_IDS = [
   ModelId.schedulerServer,
   ModelId.schedulerSetupServer,
   ModelId.lightnessServer,
+  ModelId.powerOnOffServer,
+  ModelId.powerOnOffSetupServer,
   ModelId.lightnessSetupServer,
   ModelId.ctlServer,
   ModelId.ctlTemperatureServer,
