@@ -31,6 +31,7 @@ export type RuleViolation =
   | { code: 'circadianPointCount'; pointCount: number }
   | { code: 'duplicateCircadianTime'; time: string }
   | { code: 'recordNotFound'; collection: CollectionName; id: string }
+  | { code: 'duplicateProfileName'; name: string }
   | { code: 'duplicateGroupName'; name: string }
   | { code: 'manualOnWithoutSwitch'; groupName: string }
   | { code: 'switchAlreadyAdded'; name: string }

@@ -43,6 +43,7 @@ import { KineticSwitchStore } from './KineticSwitchStore';
 import { LinkStore } from './LinkStore';
 import { NetworkStore } from './NetworkStore';
 import { RowStore } from './RowStore';
+import { ProfileStore } from './ProfileStore';
 import { SceneLevelStore } from './SceneLevelStore';
 import { SceneStore } from './SceneStore';
 import { SetupGuideStore } from './SetupGuideStore';
@@ -64,6 +65,7 @@ export class ZoneSession {
   readonly lights: LightControl;
   readonly groups: GroupStore;
   readonly links: LinkStore;
+  readonly profiles: ProfileStore;
   readonly sync: SyncEngine;
   readonly addQueue: AddQueue;
   readonly removal: DeviceRemoval;
@@ -138,6 +140,7 @@ export class ZoneSession {
     this.groups = new GroupStore(context, this.live, this.lights, this.sync);
     this.rows = new RowStore(context);
     this.links = new LinkStore(document, this.live);
+    this.profiles = new ProfileStore(context);
     this.removal = this.registerDisposable(new DeviceRemoval(context));
     this.batchRemoval = this.registerDisposable(new BatchRemoval(context, this.removal));
     this.registerDisposable(new BatteryMonitor(context));

@@ -14,6 +14,7 @@ import {
   type CircadianProfile,
   MAX_CIRCADIAN_POINT_COUNT,
   MIN_CIRCADIAN_POINT_COUNT,
+  type SensorSettings,
   type WorkingHours,
 } from '../records/schemas';
 import { getRecord, indexMembersByGroup, listMotionSources } from '../records/selectors';
@@ -78,9 +79,20 @@ export function adaptCurvePoints(
     const hadSensor = listMotionSources(before, id, previousMembers).length > 0;
     return hadSensor ? points : createSensorCurvePoints(after, id);
   }
-  const previousLevel = getStageLevels(previousGroup).occupied;
+  // An edit that sets the points means them as they are.
+  if (!compareStructural(points, before.circadian.get(id)?.points)) return points;
+  return followTurnOnLevel(points, previousGroup, getRecord(after, 'groups', id));
+}
+
+/** Points that all have the turn-on level of `before` get that of `after`. */
+export function followTurnOnLevel(
+  points: CircadianPoint[],
+  before: SensorSettings,
+  after: SensorSettings,
+): CircadianPoint[] {
+  const previousLevel = getStageLevels(before).occupied;
   if (points.some(({ level }) => level !== previousLevel)) return points;
-  const level = getStageLevels(getRecord(after, 'groups', id)).occupied;
+  const level = getStageLevels(after).occupied;
   return points.map((point) => ({ ...point, level }));
 }
 

@@ -23,7 +23,7 @@ export function canSwitchOn(index: ZoneIndex, groupId: string): boolean {
 }
 
 /** The mode that the group has whenever a button can switch it on, without a change of room type. */
-export function getPreferredTurnOnMode(group: Group): Group['turnOnMode'] {
+export function getPreferredTurnOnMode(group: TurnOnFields): Group['turnOnMode'] {
   return group.turnOnRule === 'manualOncePossible' ? 'manual' : group.turnOnMode;
 }
 

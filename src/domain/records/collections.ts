@@ -8,6 +8,7 @@ import {
   type LightnessRange,
   nodeSchema,
   nodeSurveySchema,
+  roomProfileSchema,
   sceneSchema,
   type SwitchBinding,
   switchBindingSchema,
@@ -25,9 +26,10 @@ export interface Reference {
   id: string;
 }
 
-/** A list whose items each refer to a record of `collection`. It merges item by item. */
+/** A list that merges item by item. */
 export interface ListField<Item = unknown, Owner = object> {
-  collection: CollectionName;
+  /** The collection whose records the items refer to, if they do. */
+  collection?: CollectionName;
   getId(item: Item): string;
   /** Whether a new first item is a move, which in a merge replaces the items that were added earlier. */
   canMove?(record: Owner, hasRemovedItem: boolean): boolean;
@@ -90,6 +92,8 @@ function uniteAddresses(first?: number[], second?: number[]): number[] | undefin
   if (!first || !second) return first ?? second;
   return [...new Set([...first, ...second])].sort((a, b) => a - b);
 }
+
+const ITEMS_BY_ID: ListField<{ id: string }> = { getId: ({ id }) => id };
 
 /** `z.compile` makes a schema several times faster, which pays for the largest collections. */
 const COLLECTIONS: { [Name in CollectionName]: Collection<ZoneRecords[Name]> } = {
@@ -165,6 +169,16 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<ZoneRecords[Name]> } =
     listRequiredRecords: ({ id }) => [{ collection: 'groups', id }],
     isRestorable: true,
     affectedPlans: 'all',
+  },
+  profiles: {
+    schema: roomProfileSchema,
+    firstFormat: 5,
+    label: 'Profile',
+    getName: ({ name }) => name,
+    listFields: { rows: ITEMS_BY_ID, scenes: ITEMS_BY_ID, keypads: ITEMS_BY_ID },
+    isRestorable: true,
+    coupledFields: ['turnOnMode', 'turnOnRule'],
+    affectedPlans: 'none',
   },
   walkTests: {
     schema: walkTestSchema,

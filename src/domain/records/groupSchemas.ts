@@ -116,6 +116,10 @@ export const groupSchema = sensorSettingsSchema.extend({
   roomId: idSchema.optional(),
   /** Of a row: whether it is near windows, where the energy codes ask for daylight control. */
   isDaylightZone: z.literal(true).optional(),
+  /** The profile that the room is linked to. Read it through `findRoomProfile`. */
+  profileId: idSchema.optional(),
+  /** Of a row: the ID of the row in its room's profile. */
+  profileItemId: idSchema.optional(),
   /** Level and colour temperature commands, and scene recalls. */
   groupAddress: groupAddressSchema,
   /** On and off commands to the Light LC controllers, which keep automatic control. */

@@ -32,6 +32,8 @@ export const sceneSchema = z.object({
   name: nameSchema,
   /** Set for a room's own scene, whose entries are that room and its rows. */
   roomId: idSchema.optional(),
+  /** The ID of the scene in its room's profile. */
+  profileItemId: idSchema.optional(),
   entries: z.array(z.object({ groupId: idSchema, level: levelSchema, cctK: cctSchema })),
   createdAt: timestampSchema,
 });

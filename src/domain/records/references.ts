@@ -13,7 +13,7 @@ import type { ZoneChange, ZoneData } from './zoneData';
 export function listReferences(name: CollectionName, record: AnyRecord): Reference[] {
   const { listRequiredRecords, listFields = {} } = getCollection(name);
   const items = Object.entries(listFields).flatMap(([field, { collection, getId }]) =>
-    getList(record, field).map((item) => ({ collection, id: getId(item) })),
+    collection ? getList(record, field).map((item) => ({ collection, id: getId(item) })) : [],
   );
   return [...(listRequiredRecords?.(record) ?? []), ...items];
 }
@@ -31,6 +31,7 @@ export function removeReferences(
   if (listRequiredRecords?.(record).some(isAbsent)) return null;
   let result = record;
   for (const [field, { collection, getId }] of Object.entries(listFields)) {
+    if (!collection) continue;
     const items = getList(record, field);
     const keptItems = items.filter((item) => !isAbsent({ collection, id: getId(item) }));
     if (keptItems.length < items.length) result = { ...result, [field]: keptItems };

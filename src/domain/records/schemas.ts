@@ -17,12 +17,14 @@ import {
 } from './fieldSchemas';
 import type { Group } from './groupSchemas';
 import type { NodeSurvey, Tuning } from './networkSchemas';
+import type { RoomProfile } from './profileSchemas';
 import type { CircadianProfile, Scene, Timer } from './programSchemas';
 import { editIdSchema } from './stamps';
 
 export * from './deviceSchemas';
 export * from './groupSchemas';
 export * from './networkSchemas';
+export * from './profileSchemas';
 export * from './programSchemas';
 export { levelSchema, MAX_CCT_K, MIN_CCT_K, timestampSchema } from './fieldSchemas';
 
@@ -149,6 +151,7 @@ export interface ZoneRecords {
   timers: Timer;
   bindings: SwitchBinding;
   circadian: CircadianProfile;
+  profiles: RoomProfile;
   walkTests: WalkTest;
   surveys: NodeSurvey;
   tunings: Tuning;

@@ -21,6 +21,7 @@ import {
   type EditId,
   getFieldStamp,
   getStampRevision,
+  IMPLIED_TIME_MS,
   listChangedFields,
   listLatestEdits,
   listStamps,
@@ -155,6 +156,7 @@ export function createPatch(
 ): ZonePatch | null {
   const revision = state.zone.record.revision + 1;
   const edit = { id: createEditId(revision, author.installationId), timeMs: author.timeMs };
+  const impliedEdit = { ...edit, timeMs: IMPLIED_TIME_MS };
   const patch = createStampedZone(state.zone);
   let hasChanged = false;
 
@@ -169,7 +171,7 @@ export function createPatch(
     const id = change.type === 'put' ? change.record.id : change.id;
     const before =
       patch.records[change.collection].get(id) ?? state.records[change.collection].get(id);
-    const after = applyRecordChange(before, change, edit);
+    const after = applyRecordChange(before, change, change.isImplied ? impliedEdit : edit);
     if (after === undefined || after === before) continue;
     patch.records[change.collection].set(id, after);
     hasChanged = true;

@@ -20,6 +20,9 @@ const stampSchema = z.string().regex(/^(t[\da-z]{10}(\.[\da-z]{10})?-)?\d{10}@[\
 /** Of what no installation wrote. Every edit is later, and every phone has seen it. */
 export const ORIGIN_STAMP: Stamp = createEditId(0, '');
 
+/** Gives an edit the earliest stamps that follow the ones it replaces. */
+export const IMPLIED_TIME_MS = 0;
+
 /** When each field of a record was last written. */
 export const stampsSchema = z.compile(
   z.object({
@@ -68,6 +71,10 @@ export function getStampTimeMs(stamp: Stamp): number {
   if (!stamp.startsWith('t')) return 0;
   const endIndex = stamp.indexOf('-');
   return parseInt(stamp.slice(endIndex - TIME_DIGITS, endIndex), TIME_RADIX);
+}
+
+export function isImpliedStamp(stamp: Stamp): boolean {
+  return stamp.startsWith('t') && getStampTimeMs(stamp) === IMPLIED_TIME_MS;
 }
 
 export function getEditId(stamp: Stamp): EditId {

@@ -44,9 +44,13 @@ export const EDITABLE_ZONE_FIELDS = [
 type EditableZoneField = (typeof EDITABLE_ZONE_FIELDS)[number];
 
 /** An edit is a pure function from `ZoneData` to a list of changes. */
-export type ZoneChange =
+export type ZoneChange = (
   | { [Name in CollectionName]: RecordChange<Name> }[CollectionName]
-  | { type: 'updateZone'; fields: Partial<Pick<Zone, EditableZoneField>> };
+  | { type: 'updateZone'; fields: Partial<Pick<Zone, EditableZoneField>> }
+) & {
+  /** The change only follows from another, so in a merge any phone's own edit of the field wins. */
+  isImplied?: boolean;
+};
 
 /** By collection: the fields whose update counts, or `all` for every put and update. */
 export type ChangeFilter = { [Name in CollectionName]?: (keyof ZoneRecords[Name])[] | 'all' } & {

@@ -40,7 +40,7 @@ const templateTimerSchema = timerSchema
   });
 
 /** The version of template files. Any new field raises it, and `DATA_FORMAT` too. */
-export const TEMPLATE_FORMAT = 1;
+export const TEMPLATE_FORMAT = 2;
 
 /** Settings by group name. It holds no key, address or device, and no calibration. */
 export const templateSchema = z.object({

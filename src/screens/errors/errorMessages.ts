@@ -118,6 +118,8 @@ export function describeViolation(violation: RuleViolation): string {
       return describeCapacityViolation(violation);
     case 'sceneWithoutGroups':
       return 'Add at least one group to the scene.';
+    case 'duplicateProfileName':
+      return `There is already a profile called “${violation.name}”. Choose another name.`;
     case 'duplicateSceneName':
       return `There is already a scene called “${violation.name}”. Choose another name.`;
     case 'timerForEmptyScene':

@@ -11,6 +11,7 @@ import { formatLuxTarget } from '../../domain/luxTarget';
 import type { MergeItem, RecordSummary } from '../../domain/merge/describeChanges';
 import type { EditedField, ShownField } from '../../domain/merge/fieldRoles';
 import { POWER_UP_LABELS } from '../../domain/powerUp';
+import { summarizeLayout, summarizeScene } from '../../domain/profiles/itemTexts';
 import { parseTimeOfDay } from '../../domain/programs/localTime';
 import { getNightlyReturn, getWorkingHours } from '../../domain/programs/workingHours';
 import { getTarget, type Reference } from '../../domain/records/collections';
@@ -18,6 +19,7 @@ import type {
   CircadianProfile,
   DeviceRecord,
   Group,
+  RoomProfile,
   Scene,
   SwitchBinding,
   Timer,
@@ -47,6 +49,7 @@ type AnyFields = Zone &
   Scene &
   SwitchBinding &
   CircadianProfile &
+  Pick<RoomProfile, 'curve' | 'rows' | 'scenes' | 'keypads'> &
   Pick<Timer, 'time' | 'weekdays'>;
 
 function describeTime(time: string, { formatTime }: Wording): string {
@@ -64,6 +67,12 @@ function describeTurnOnMode({ turnOnMode, turnOnRule }: Group): string {
 
 function describeGroups(groupIds: string[], { getName }: Wording): string {
   return formatList(groupIds.map((id) => getName({ collection: 'groups', id }))) || 'No group';
+}
+
+function describePoints(points: CircadianProfile['points'], wording: Wording): string {
+  return points
+    .map((point) => `${formatLight(point)} at ${describeTime(point.time, wording)}`)
+    .join(', ');
 }
 
 type DescribeValue = (record: AnyFields, wording: Wording) => string;
@@ -111,10 +120,16 @@ const VALUE_TEXTS: Record<Exclude<EditedField, 'entries'>, DescribeValue> &
   weekdays: ({ weekdays }) => describeWeekdays(weekdays),
   action: describeAction,
   enabled: ({ enabled }) => (enabled ? 'On' : 'Off'),
-  points: ({ points }, wording) =>
-    points
-      .map((point) => `${formatLight(point)} at ${describeTime(point.time, wording)}`)
-      .join(', '),
+  points: ({ points }, wording) => describePoints(points, wording),
+  profileId: ({ profileId: id }, { getName }) =>
+    id === undefined ? 'None' : getName({ collection: 'profiles', id }),
+  curve: ({ curve }, wording) => (curve ? describePoints(curve, wording) : 'Off'),
+  rows: ({ rows }) => rows.map(({ name }) => name).join(', ') || 'None',
+  scenes: (profile) =>
+    profile.scenes.map((each) => `${each.name} (${summarizeScene(each, profile)})`).join(', ') ||
+    'None',
+  keypads: (profile) =>
+    profile.keypads.map((each) => summarizeLayout(each, profile)).join('; ') || 'None',
 };
 
 /** A field, or with `itemId` one group's entry in a scene. */
@@ -176,6 +191,7 @@ export function describeContent({ kind, record }: RecordSummary, wording: Wordin
   const fields = record as AnyFields;
   switch (kind) {
     case 'groups':
+    case 'profiles':
       return joinDetails(
         fields.roomType && ROOM_TYPE_LABELS[fields.roomType],
         `${formatDuration(fields.occupancyTimeoutS)} timeout`,

@@ -1,0 +1,77 @@
+// One phone may edit a profile while another links a room to it, or changes one of its rooms. On each
+// phone a room differs from its profile only by choice, so the two sides show which parts must follow.
+import { conformRoom, type EditContext } from '../profiles/conformRoom';
+import { compareRoom, findRoomProfile, uniteItems } from '../profiles/describeRoom';
+import { findPart, hasSamePart, type PartKey } from '../profiles/parts';
+import { commitRooms, type EditableZone, markImplied } from '../profiles/profileEdits';
+import type { RoomDescription, RoomProfile } from '../records/schemas';
+import { getRecord, listRooms } from '../records/selectors';
+import { type StampedZone, toZoneData } from '../records/stampedZone';
+import type { ZoneChange, ZoneData } from '../records/zoneData';
+
+/** A room as one phone had it before the merge. */
+interface RoomVersion {
+  actual: RoomDescription;
+  /** Null if the room was not linked to the profile there. */
+  differences: PartKey[] | null;
+}
+
+/** `zone` is the merge of `sides`. A room that cannot hold its profile is left, and differs from it. */
+export function repairProfileRooms(
+  zone: EditableZone,
+  sides: StampedZone[],
+  context: EditContext,
+): void {
+  const rooms = listRooms(zone.data).filter((room) => findRoomProfile(zone.data, room));
+  if (rooms.length === 0) return;
+  const sideData = sides.map(toZoneData);
+  const roomIds = rooms.map(({ id }) => id);
+  commitRooms(zone, roomIds, (roomId) => repairRoom(zone.data, sideData, roomId, context));
+}
+
+function repairRoom(
+  data: ZoneData,
+  sides: ZoneData[],
+  roomId: string,
+  context: EditContext,
+): ZoneChange[] {
+  const description = getRecord(
+    data,
+    'profiles',
+    getRecord(data, 'groups', roomId).profileId ?? '',
+  );
+  const reference = sides
+    .flatMap(({ profiles }) => profiles.get(description.id) ?? [])
+    .reduce<RoomDescription>(uniteItems, description);
+  const { actual, differences } = compareRoom(data, roomId, description, reference);
+  if (differences.length === 0) return [];
+  const versions = sides.flatMap((side) => describeVersion(side, roomId, description, reference));
+  const takesPart = (key: PartKey): boolean => !isChosenPart(actual, versions, key);
+  return markImplied(conformRoom(data, { roomId, description, reference, takesPart }, context));
+}
+
+function describeVersion(
+  side: ZoneData,
+  roomId: string,
+  merged: RoomProfile,
+  reference: RoomDescription,
+): RoomVersion[] {
+  const room = side.groups.get(roomId);
+  if (!room) return [];
+  const profile = findRoomProfile(side, room);
+  const { actual, differences } = compareRoom(side, roomId, profile ?? merged, reference);
+  return [{ actual, differences: profile?.id === merged.id ? differences : null }];
+}
+
+/** Whether the part that the room has after the merge, `merged`, comes from an edit of that room. */
+function isChosenPart(merged: RoomDescription, versions: RoomVersion[], key: PartKey): boolean {
+  const sources = versions.filter(({ actual }) => hasSamePart(actual, merged, key));
+  const linkedSources = sources.filter(({ differences }) => differences !== null);
+  if (linkedSources.length > 0) {
+    return linkedSources.some(({ differences }) => differences?.includes(key));
+  }
+  // It is from before the room was linked, or it mixes both phones' edits, as a scene can.
+  return versions.some(({ actual, differences }) =>
+    differences ? differences.includes(key) : findPart(actual, key) !== undefined,
+  );
+}

@@ -1,0 +1,96 @@
+// A part is the unit in which a room follows its profile or differs from it: one setting, the curve,
+// one row, one scene or one keypad's layout.
+import { compareStructural } from 'mobx';
+
+import {
+  type RoomDescription,
+  type SensorSettings,
+  sensorSettingsSchema,
+} from '../records/schemas';
+
+export const SETTING_KEYS = ['roomType', ...sensorSettingsSchema.keyof().options] as const;
+const ITEM_LISTS = ['rows', 'scenes', 'keypads'] as const;
+
+export type SettingKey = keyof SensorSettings | 'roomType';
+type ItemList = (typeof ITEM_LISTS)[number];
+export type PartKey = SettingKey | 'curve' | `${ItemList}/${string}`;
+
+/** Null for a part that is no item of a list. */
+export function parseItemKey(key: PartKey): { list: ItemList; id: string } | null {
+  const list = ITEM_LISTS.find((each) => key.startsWith(`${each}/`));
+  return list ? { list, id: key.slice(list.length + 1) } : null;
+}
+
+/** The keys of the parts that any of `descriptions` has. A part follows those that it can refer to. */
+export function listPartKeys(...descriptions: RoomDescription[]): PartKey[] {
+  const itemKeys = ITEM_LISTS.flatMap((list) =>
+    descriptions.flatMap((each) => each[list].map(({ id }): PartKey => `${list}/${id}`)),
+  );
+  return [...SETTING_KEYS, 'curve', ...new Set(itemKeys)];
+}
+
+/** Undefined for a part that `description` lacks. */
+export function findPart(description: RoomDescription, key: PartKey): unknown {
+  const item = parseItemKey(key);
+  if (item) return description[item.list].find(({ id }) => id === item.id);
+  if (key === 'turnOnMode') return description.turnOnRule ?? description.turnOnMode;
+  return description[key as SettingKey | 'curve'];
+}
+
+export function hasSamePart(
+  first: RoomDescription,
+  second: RoomDescription,
+  key: PartKey,
+): boolean {
+  return compareStructural(findPart(first, key), findPart(second, key));
+}
+
+export function listDifferingParts(first: RoomDescription, second: RoomDescription): PartKey[] {
+  return listPartKeys(first, second).filter((key) => !hasSamePart(first, second, key));
+}
+
+/** Returns `target` with the parts `keys` as `source` has them. */
+export function copyParts<Target extends RoomDescription>(
+  target: Target,
+  source: RoomDescription,
+  keys: PartKey[],
+): Target {
+  return keys.reduce((result, key): Target => {
+    const item = parseItemKey(key);
+    if (item)
+      return { ...result, [item.list]: copyItem(result[item.list], source[item.list], item.id) };
+    const rule = key === 'turnOnMode' && { turnOnRule: source.turnOnRule };
+    return { ...result, ...rule, [key]: source[key as SettingKey | 'curve'] };
+  }, target);
+}
+
+function copyItem(
+  target: { id: string }[],
+  source: { id: string }[],
+  id: string,
+): { id: string }[] {
+  const copy = source.filter((item) => item.id === id);
+  if (target.every((item) => item.id !== id)) return [...target, ...copy];
+  return target.flatMap((item) => (item.id === id ? copy : item));
+}
+
+/**
+ * Leaves out the entries and buttons that refer to a row or scene that `holder` lacks, and then a scene
+ * or a layout that has none left.
+ */
+export function omitDanglingItems<Description extends RoomDescription>(
+  description: Description,
+  holder: Pick<RoomDescription, 'rows' | 'scenes'> = description,
+): Description {
+  const itemIds = new Set([...holder.rows, ...holder.scenes].map(({ id }) => id));
+  const isHeld = (id: string | undefined): boolean => id === undefined || itemIds.has(id);
+  return {
+    ...description,
+    scenes: description.scenes
+      .map((scene) => ({ ...scene, entries: scene.entries.filter(({ rowId }) => isHeld(rowId)) }))
+      .filter(({ entries }) => entries.length > 0),
+    keypads: description.keypads
+      .map((each) => ({ ...each, buttons: each.buttons.filter(({ itemId }) => isHeld(itemId)) }))
+      .filter(({ buttons }) => buttons.length > 0),
+  };
+}

@@ -1,0 +1,116 @@
+import type { ZoneContext } from '../commissioning/zoneContext';
+import { ScratchZone } from '../domain/edits/prepareEdit';
+import { compareNames } from '../domain/names';
+import type { EditContext } from '../domain/profiles/conformRoom';
+import {
+  compareRoom,
+  describeRoom,
+  findRoomProfile,
+  listProfileRooms,
+  type RoomComparison,
+} from '../domain/profiles/describeRoom';
+import {
+  previewProfileEdit,
+  type ProfileEdit,
+  type ProfilePreview,
+} from '../domain/profiles/previewProfileEdit';
+import {
+  createProfile,
+  describeRoomType,
+  linkRoom,
+  renameProfile,
+  type RoomRefusal,
+  unlinkRoom,
+} from '../domain/profiles/profileEdits';
+import { deleteRecord } from '../domain/records/references';
+import type { Group, RoomProfile, RoomType } from '../domain/records/schemas';
+import { createUuid } from '../runtime/random';
+import type { ZoneDocument } from '../storage/ZoneDocument';
+
+/** The profiles of the open zone, and their rooms. */
+export class ProfileStore {
+  private readonly document: ZoneDocument;
+
+  constructor(private readonly context: ZoneContext) {
+    this.document = context.document;
+  }
+
+  /** In order of name. */
+  get list(): RoomProfile[] {
+    return [...this.document.data.profiles.values()].sort((first, second) =>
+      compareNames(first.name, second.name),
+    );
+  }
+
+  /** In order of name. */
+  listRooms(profileId: string): Group[] {
+    return listProfileRooms(this.document.data, profileId).sort((first, second) =>
+      compareNames(first.name, second.name),
+    );
+  }
+
+  /** Undefined for a room without a profile. */
+  compareRoom(room: Group): RoomComparison | undefined {
+    const { data } = this.document;
+    const profile = findRoomProfile(data, room);
+    return profile && compareRoom(data, room.id, profile);
+  }
+
+  /** Returns the ID of the new profile, which starts from the preset of `roomType`. */
+  create(name: string, roomType: RoomType | null = null): string {
+    const { data } = this.document;
+    const profile = {
+      ...describeRoomType(roomType, data.zone.energyCode),
+      ...this.createHeader(name),
+    };
+    this.document.commit(createProfile(data, profile));
+    return profile.id;
+  }
+
+  /** Returns the ID of the new profile, to which the room is linked. */
+  saveRoom(roomId: string, name: string): string {
+    const { data } = this.document;
+    const profile = { ...describeRoom(data, roomId), ...this.createHeader(name) };
+    this.document.commit([...createProfile(data, profile), ...linkRoom(data, roomId, profile)]);
+    return profile.id;
+  }
+
+  rename(profileId: string, name: string): void {
+    this.document.commit(renameProfile(this.document.data, profileId, name));
+  }
+
+  /** Its rooms stay as they are. */
+  delete(profileId: string): void {
+    this.document.commit(deleteRecord(this.document.data, 'profiles', profileId));
+  }
+
+  unlink(roomId: string): void {
+    this.document.commit(unlinkRoom(roomId));
+  }
+
+  /** Stores nothing. */
+  preview(edit: ProfileEdit): ProfilePreview {
+    const { random, clock } = this.context;
+    const { installationId } = this.document;
+    const context: EditContext = { installationId, random, timeMs: clock.getTimeMs() };
+    const zone = new ScratchZone(this.document.copyStampedZone(), context);
+    return previewProfileEdit(zone, edit, context);
+  }
+
+  /** Stores the edit for all rooms in one write. Returns the rooms that cannot hold it. */
+  commit(edit: ProfileEdit): RoomRefusal[] {
+    const { changes, refusals } = this.preview(edit);
+    this.document.commit(changes);
+    return refusals;
+  }
+
+  /** Links the rooms to the profile. Returns those that cannot hold it, which stay as they are. */
+  apply(profileId: string, roomIds: string[]): RoomRefusal[] {
+    return this.commit({ type: 'apply', profileId, roomIds });
+  }
+
+  private createHeader(name: string): Pick<RoomProfile, 'id' | 'name' | 'createdAt'> {
+    const { random, clock } = this.context;
+    return { id: createUuid(random), name, createdAt: clock.getTimeMs() };
+  }
+}
