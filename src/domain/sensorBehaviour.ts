@@ -24,13 +24,36 @@ export interface SensorStage {
   durationS: number | null;
 }
 
-/** The levels that the lights really reach: no stage exceeds the trim or the stage before it. */
+/** The least distance between the trims, which a controller with `HoldLevels` needs for its levels. */
+export const MIN_TRIM_SPAN = 5;
+/** Time Fade On and Time Fade Standby Manual, as Nordic's controller ships them. */
+export const USUAL_FADE_MS = 500;
+/** A light ignores a recall while it fades on, and with scenes every motion report starts that fade. */
+export const MAX_FADE_ON_WITH_SCENES_S = 2;
+
+type Trims = Pick<SensorSettings, 'lowEndTrim' | 'highEndTrim'>;
+
+/** The lowest level of a lit light. Two phones' trims can overlap after a merge, and the high one wins. */
+export function getMinLevel({ lowEndTrim = 1, highEndTrim }: Trims): number {
+  return Math.min(lowEndTrim, highEndTrim - MIN_TRIM_SPAN);
+}
+
+/** What a dimmable light makes of `level`. Off stays off. */
+export function applyTrims(level: number, trims: Trims = DEFAULT_SENSOR_SETTINGS): number {
+  return level === 0 ? 0 : Math.max(getMinLevel(trims), Math.min(level, trims.highEndTrim));
+}
+
+export function getFadeOnS({ fadeOnS, fadesOut }: SensorBehaviour): number | undefined {
+  return fadeOnS && fadesOut ? Math.min(fadeOnS, MAX_FADE_ON_WITH_SCENES_S) : fadeOnS;
+}
+
+/** The levels that the lights really reach: within the trims, and no stage above the one before it. */
 export function getStageLevels(
   settings: SensorSettings,
 ): Record<'occupied' | 'dimmed' | 'vacant', number> {
-  const occupied = Math.min(settings.turnOnLevel, settings.highEndTrim);
-  const vacant = Math.min(settings.vacancyLevel, occupied);
-  const dimmed = Math.max(vacant, Math.min(settings.dimmedLevel, occupied));
+  const occupied = applyTrims(settings.turnOnLevel, settings);
+  const vacant = Math.min(applyTrims(settings.vacancyLevel, settings), occupied);
+  const dimmed = Math.max(vacant, Math.min(applyTrims(settings.dimmedLevel, settings), occupied));
   return { occupied, dimmed, vacant };
 }
 

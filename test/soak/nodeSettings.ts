@@ -96,6 +96,10 @@ function readSetting(node: SimulatedNode, plan: DevicePlan, setting: Setting): u
     }
     case 'trim':
       return node.output.state.light.maxLevel;
+    case 'lowTrim':
+      return node.output.state.light.minLevel;
+    case 'powerUp':
+      return node.output.state.onPowerUp;
     case 'lcProperty': {
       const { property, value } = setting;
       const held = node.output.state.lc.properties[property];
@@ -144,6 +148,7 @@ function listUnplannedSettings(node: SimulatedNode, plan: DevicePlan): string[] 
     ),
     ...listScheduleKeys(node),
     ...(light.maxLevel < 100 ? ['trim'] : []),
+    ...(light.minLevel > 1 ? ['lowTrim'] : []),
   ];
   return [
     ...heldKeys.filter((key) => !plan.settings.has(key)),

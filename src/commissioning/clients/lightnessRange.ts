@@ -6,6 +6,7 @@ import {
   inferFactoryRange,
 } from '../../domain/devices/lightnessScale';
 import { updateNode } from '../../domain/edits/nodeEdits';
+import type { DevicePlan } from '../../domain/planning/DevicePlan';
 import type { Device, LightnessRange } from '../../domain/records/schemas';
 import { listNodeDevices } from '../../domain/records/selectors';
 import type { SettingSubject } from '../../domain/settings/setting';
@@ -13,7 +14,7 @@ import { markUnknown } from '../../domain/settings/settingState';
 import { ignoreTimeout } from '../../mesh/errors';
 import { ModelId } from '../../mesh/models';
 import { LIGHTNESS_PER_LEVEL, MAX_LIGHTNESS } from '../../mesh/tables/lighting';
-import { assertSuccess, assertValue, type DeviceLink } from './deviceLink';
+import { assertSuccess, assertValue, type DeviceLink, type PlannedLink } from './deviceLink';
 import { getCurrentDevice } from './observedProfile';
 
 export function isFactoryRangeUnread(device: Device): boolean {
@@ -30,27 +31,45 @@ export async function loadFactoryRange(link: DeviceLink): Promise<LightnessRange
   return getCurrentDevice(link).node.factoryRange ?? FULL_RANGE;
 }
 
-/** Returns `expectedTrim` if the light holds the range that this trim gives. */
-export async function readTrim(link: DeviceLink, expectedTrim = 100): Promise<number> {
-  const factoryRange = await loadFactoryRange(link);
-  const { maxLightness } = await readRange(link);
-  if (maxLightness === trimRange(factoryRange, expectedTrim).maxLightness) return expectedTrim;
-  return convertFromMessageLevel(maxLightness / LIGHTNESS_PER_LEVEL, factoryRange.maxLightness);
+/** Each trim as a level. `NO_TRIMS` gives the factory range. */
+type Trims = Record<'lowTrim' | 'trim', number>;
+
+const NO_TRIMS: Trims = { lowTrim: 1, trim: 100 };
+
+export function getPlannedTrims(plan: DevicePlan): Trims {
+  return {
+    lowTrim: plan.getValue({ kind: 'lowTrim' }) ?? NO_TRIMS.lowTrim,
+    trim: plan.getValue({ kind: 'trim' }) ?? NO_TRIMS.trim,
+  };
 }
 
-/** A `trim` of 100 restores the factory range. The light applies it at its next command. */
-export async function writeTrim(link: DeviceLink, trim: number): Promise<void> {
-  const params = trimRange(await loadFactoryRange(link), trim);
+/** Returns the planned trim if the light holds the end of the range that this trim gives. */
+export async function readTrim(link: PlannedLink, kind: keyof Trims): Promise<number> {
+  const factoryRange = await loadFactoryRange(link);
+  const planned = getPlannedTrims(link.plan);
+  const end = kind === 'trim' ? 'maxLightness' : 'minLightness';
+  const lightness = (await readRange(link))[end];
+  if (lightness === trimRange(factoryRange, planned)[end]) return planned[kind];
+  return convertFromMessageLevel(lightness / LIGHTNESS_PER_LEVEL, factoryRange.maxLightness);
+}
+
+/** One message sets both ends. The light applies them at its next command. */
+export async function writeTrims(link: DeviceLink, trims: Trims): Promise<void> {
+  const params = trimRange(await loadFactoryRange(link), trims);
   const dst = getModelAddress(link.device, ModelId.lightnessSetupServer);
   const reply = await link.request({ dst, opcode: 'LIGHT_LIGHTNESS_RANGE_SET', params });
   assertSuccess(reply);
   assertValue('maxLightness', params.maxLightness, reply.params.maxLightness);
+  if (trims.lowTrim === NO_TRIMS.lowTrim) return;
+  assertValue('minLightness', params.minLightness, reply.params.minLightness);
 }
 
-function trimRange({ minLightness, maxLightness }: LightnessRange, trim: number): LightnessRange {
+function trimRange(factoryRange: LightnessRange, { lowTrim, trim }: Trims): LightnessRange {
+  const getLightness = (level: number): number =>
+    Math.max(factoryRange.minLightness, convertToLightness(level, factoryRange.maxLightness));
   return {
-    minLightness,
-    maxLightness: Math.max(minLightness, convertToLightness(trim, maxLightness)),
+    minLightness: lowTrim === NO_TRIMS.lowTrim ? factoryRange.minLightness : getLightness(lowTrim),
+    maxLightness: getLightness(trim),
   };
 }
 

@@ -12,10 +12,13 @@ function convertValue(
   if (setting.kind === 'occupancyMode') return { turnOnMode: value ? 'automatic' : 'manual' };
   if (typeof value !== 'number') return undefined;
   if (setting.kind === 'trim') return { highEndTrim: value };
+  if (setting.kind === 'lowTrim') return { lowEndTrim: value };
   const timeout = { occupancyTimeoutS: value / 1000 };
   const dimmedDuration = { dimmedDurationS: value / 1000 };
   const fields: Partial<Record<LcProperty, Partial<SensorSettings>>> = {
     standbyLevel: { vacancyLevel: value },
+    fadeOnMs: { fadeOnS: value / 1000 },
+    fadeStandbyManualMs: { fadeOffS: value / 1000 },
     ...(countsTimeoutInProlong
       ? { prolongTimeMs: timeout, fadeStandbyAutoMs: dimmedDuration }
       : {

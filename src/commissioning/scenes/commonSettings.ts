@@ -37,7 +37,7 @@ function assertNoWalkTest(plan: DevicePlan, properties: LcProperties): void {
 /** For a light that stayed below `level`. Scene Store would capture a trim that the plan lacks. */
 export async function assertNoLowerTrim(link: PlannedLink, level: number): Promise<void> {
   if (!hasModel(link.device, ModelId.lightnessSetupServer)) return;
-  const trim = await ignoreTimeout(readTrim(link, link.plan.getValue({ kind: 'trim' })));
+  const trim = await ignoreTimeout(readTrim(link, 'trim'));
   if (trim && trim < level) {
     throw new MeshError('refused', `Scene Store would capture trim=${trim}, not level=${level}`);
   }

@@ -22,6 +22,7 @@ export function describeBasicControllers(index: ZoneIndex, group: Group): string
   return [
     `${formatCount(lights.length, 'light has', 'lights have')} basic motion control.`,
     `${subject} ${actsAlone ? 'follows only its own sensor, and ' : ''}${ending} as soon as its sensor reports no motion, or else after ${formatDuration(group.occupancyTimeoutS)}, without dimming first.`,
+    ...((group.fadeOnS ?? group.fadeOffS) === undefined ? [] : ['It has fixed fade times.']),
     'To use dim buttons, scenes, On timers or the circadian rhythm, disable its motion trigger.',
   ].join(' ');
 }

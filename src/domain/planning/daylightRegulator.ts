@@ -20,10 +20,11 @@ const DOWNWARD_GAIN = 1.2;
 export function planLcLevel(
   level: number,
   targetLux: number | null,
+  minLevel = 1,
 ): { level: number; lux: number } {
   if (targetLux === null) return { level, lux: 0 };
   return {
-    level: level === 0 ? 0 : Math.max(1, Math.floor(level * MIN_LEVEL_RATIO)),
+    level: level === 0 ? 0 : Math.max(minLevel, Math.floor(level * MIN_LEVEL_RATIO)),
     lux: Math.round(targetLux * (level / 100) ** 2 * 100) / 100,
   };
 }

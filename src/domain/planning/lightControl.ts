@@ -1,13 +1,14 @@
 import { ModelId } from '../../mesh/models';
 import type { LcProperty } from '../../mesh/tables/lighting';
 import { findModelAddress } from '../devices/capabilities';
-import type { Device, SensorSettings } from '../records/schemas';
+import type { Device, Group, SensorSettings } from '../records/schemas';
 import { findPrimaryGroup } from '../records/selectors';
-import { getStageLevels } from '../sensorBehaviour';
+import { getFadeOnS, getMinLevel, getStageLevels } from '../sensorBehaviour';
 import { listLcProperties } from '../settings/setting';
 import { listRegulatorCoefficients, planLcLevel } from './daylightRegulator';
 import type { DevicePlan } from './DevicePlan';
 import { getHoldProperties, type HoldLevels } from './holdLevels';
+import { planPowerUp } from './powerUp';
 import { findSensorControl, type SensorControl, type ZoneIndex } from './zoneIndex';
 
 /** Just under the largest time that a Light LC property holds (24 bits of milliseconds). */
@@ -41,7 +42,7 @@ function planLcProperties(plan: DevicePlan, sensorControl: SensorControl): void 
   const setProperty = (property: LcProperty, value: number): void =>
     plan.add({ kind: 'lcProperty', property, value });
   const setStage = (stage: 'run' | 'prolong', level: number): void => {
-    const planned = planLcLevel(level, targetLux);
+    const planned = planLcLevel(level, targetLux, getMinLevel(group));
     setProperty(`${stage}Lux`, planned.lux);
     setProperty(`${stage}Level`, planned.level);
   };
@@ -52,6 +53,7 @@ function planLcProperties(plan: DevicePlan, sensorControl: SensorControl): void 
 
   const timeoutMs = settings.occupancyTimeoutS * 1000;
   const dimmedMs = settings.dimmedDurationS * 1000;
+  const fadeOffMs = group.fadeOffS === undefined ? undefined : group.fadeOffS * 1000;
   if (plan.countsTimeoutInProlong) {
     // Prolong comes first, since an occupied room moves there as soon as Run is short.
     setProperty('prolongTimeMs', timeoutMs);
@@ -59,19 +61,29 @@ function planLcProperties(plan: DevicePlan, sensorControl: SensorControl): void 
     setProperty('runTimeMs', SHORT_RUN_MS);
     setStage('run', levels.occupied);
     setProperty('fadeProlongMs', SHORT_RUN_MS);
-    if (hasMotionInput && dimmedMs > 0) setProperty('fadeStandbyAutoMs', dimmedMs);
   } else {
     setProperty('runTimeMs', timeoutMs);
     setStage('run', levels.occupied);
     setProperty('prolongTimeMs', dimmedMs);
     // The controller fades to the Prolong level even when it stays there for no time. On the way
-    // to off that is unnoticeable, so two messages are saved.
-    if (dimmedMs > 0 || levels.vacant > 0 || targetLux !== null) {
-      setStage('prolong', dimmedMs > 0 ? levels.dimmed : levels.vacant);
+    // to off, and without a chosen fade time, that is unnoticeable, so two messages are saved.
+    if (dimmedMs > 0) {
+      setStage('prolong', levels.dimmed);
+    } else if (fadeOffMs !== undefined) {
+      setProperty('fadeProlongMs', 0);
+      setStage('prolong', levels.occupied);
+    } else if (levels.vacant > 0 || targetLux !== null) {
+      setStage('prolong', levels.vacant);
     }
   }
 
-  const standby = planLcLevel(levels.vacant, targetLux);
+  const fadeOnS = getFadeOnS({ ...group, fadesOut: plan.countsTimeoutInProlong });
+  if (fadeOnS !== undefined) setProperty('fadeOnMs', fadeOnS * 1000);
+  if (fadeOffMs !== undefined) setProperty('fadeStandbyManualMs', fadeOffMs);
+  const lastFadeMs = plan.countsTimeoutInProlong && dimmedMs > 0 ? dimmedMs : fadeOffMs;
+  if (hasMotionInput && lastFadeMs !== undefined) setProperty('fadeStandbyAutoMs', lastFadeMs);
+
+  const standby = planLcLevel(levels.vacant, targetLux, getMinLevel(group));
   if (targetLux !== null) setProperty('standbyLux', standby.lux);
   setProperty('standbyLevel', standby.level);
 
@@ -90,8 +102,17 @@ function planHoldProperties(plan: DevicePlan, levels: HoldLevels, timeoutS: numb
   }
 }
 
+function planTrims(plan: DevicePlan, device: Device, group: Group): void {
+  const rangeAddress = findModelAddress(device, ModelId.lightnessSetupServer);
+  const minLevel = getMinLevel(group);
+  if (rangeAddress === undefined || (minLevel === 1 && group.highEndTrim === 100)) return;
+  plan.bind(rangeAddress, ModelId.lightnessSetupServer);
+  if (group.highEndTrim < 100) plan.add({ kind: 'trim', value: group.highEndTrim });
+  if (minLevel > 1) plan.add({ kind: 'lowTrim', value: minLevel });
+}
+
 /**
- * Plans the high-end trim and the Light LC controller of a fixture. A recall in Run only restarts the
+ * Plans the trims, the power-up state and the Light LC controller of a fixture. A recall in Run only restarts the
  * timeout, and one in Prolong starts a fade, so a light counts its timeout in Prolong if a lit scene
  * gives it a level.
  */
@@ -101,11 +122,10 @@ export function planLightControl(
   device: Device,
   { hasSceneLevel }: { hasSceneLevel: boolean },
 ): void {
-  const highEndTrim = findPrimaryGroup(index.data, device)?.highEndTrim ?? 100;
-  const rangeAddress = findModelAddress(device, ModelId.lightnessSetupServer);
-  if (highEndTrim < 100 && rangeAddress !== undefined) {
-    plan.bind(rangeAddress, ModelId.lightnessSetupServer);
-    plan.add({ kind: 'trim', value: highEndTrim });
+  const room = findPrimaryGroup(index.data, device);
+  if (room) {
+    planTrims(plan, device, room);
+    planPowerUp(plan, index, device, room);
   }
 
   const lcAddress = findModelAddress(device, ModelId.lcServer);

@@ -6,6 +6,7 @@ import type { LightProgram } from '../programs/lightProgram';
 import { hasLitRecall } from '../programs/weeklySchedule';
 import type { Device, Group } from '../records/schemas';
 import { findPrimaryGroup, listOtherOutputs } from '../records/selectors';
+import { getMinLevel } from '../sensorBehaviour';
 import { type LcProperties, listLcProperties, type SceneValue } from '../settings/setting';
 import { planLcLevel } from './daylightRegulator';
 import type { DevicePlan } from './DevicePlan';
@@ -81,9 +82,13 @@ function planScenes(
   const offMode = chooseOffMode(sensorControl, program);
   const controller = plan.getControllerSettings();
   const maxLevel = sensorControl?.group.highEndTrim ?? plan.getValue({ kind: 'trim' }) ?? 100;
+  const minLevel = sensorControl
+    ? getMinLevel(sensorControl.group)
+    : (plan.getValue({ kind: 'lowTrim' }) ?? 1);
   for (const { sceneNumber, isOn, level, cctK, keepsVacancyLevel } of scenes) {
     // Scene Store captures the trimmed level, so another trim needs the scene stored again.
-    const levels = planLcLevel(Math.min(level ?? 0, maxLevel), sensorControl?.targetLux ?? null);
+    const trimmedLevel = level ? Math.max(minLevel, Math.min(level, maxLevel)) : 0;
+    const levels = planLcLevel(trimmedLevel, sensorControl?.targetLux ?? null, minLevel);
     const unlitMode = keepsVacancyLevel ? 'standby' : offMode;
     const value: SceneValue = { mode: isOn ? 'on' : unlitMode, ...levels, cctK, controller };
     plan.add({ kind: 'scene', sceneNumber, value });

@@ -1,6 +1,7 @@
 import type { SceneEntry } from '../edits/sceneEdits';
 import { planLightProgram } from '../programs/lightProgram';
 import { findPrimaryGroup } from '../records/selectors';
+import { applyTrims } from '../sensorBehaviour';
 import { getStandbyLevel } from './lightControl';
 import { createLightProfile, listGroupLights, memoizeByProfile } from './lightProfiles';
 import { chooseOffMode } from './programSettings';
@@ -8,7 +9,8 @@ import { findSensorControl, type ZoneIndex } from './zoneIndex';
 
 /** What a light makes of a scene's level. */
 export interface SceneLevelLimits {
-  /** The high-end trim. */
+  /** The low-end and the high-end trim. */
+  minLevel: number;
   maxLevel: number;
   /** The level that an entry of 0 gives, which is the vacancy level under sensor control. */
   offLevel: number;
@@ -23,9 +25,10 @@ export function listSceneLevelLimits(index: ZoneIndex, groupId: string): SceneLe
     const keepsVacancyLevel =
       sensorControl !== undefined &&
       chooseOffMode(sensorControl, getProgram(profile)) === 'standby';
-    const highEndTrim = findPrimaryGroup(index.data, light)?.highEndTrim ?? 100;
+    const trims = profile.canDim ? findPrimaryGroup(index.data, light) : undefined;
     return {
-      maxLevel: profile.canDim ? highEndTrim : 100,
+      minLevel: applyTrims(1, trims),
+      maxLevel: applyTrims(100, trims),
       offLevel: keepsVacancyLevel ? getStandbyLevel(sensorControl) : 0,
     };
   });
@@ -33,8 +36,8 @@ export function listSceneLevelLimits(index: ZoneIndex, groupId: string): SceneLe
 
 /** The distinct levels that the lights reach, in ascending order. Without lights, the entry's own. */
 export function listReachedLevels({ level }: SceneEntry, limits: SceneLevelLimits[]): number[] {
-  const levels = limits.map(({ maxLevel, offLevel }) =>
-    level === 0 ? offLevel : Math.min(level, maxLevel),
+  const levels = limits.map(({ minLevel, maxLevel, offLevel }) =>
+    level === 0 ? offLevel : Math.max(minLevel, Math.min(level, maxLevel)),
   );
   return levels.length === 0 ? [level] : [...new Set(levels)].sort((a, b) => a - b);
 }

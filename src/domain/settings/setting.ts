@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { ON_POWER_UP_STATES } from '../../mesh/tables/generic';
 import { LC_PROPERTY_IDS, type LcProperty } from '../../mesh/tables/lighting';
 import { TIME_ROLES } from '../../mesh/tables/sceneAndTime';
 import { BUTTON_ACTIONS } from '../../mesh/tables/vendor';
@@ -57,7 +58,10 @@ const kindsSchema = z.discriminatedUnion('kind', [
       usesOtherKey: z.literal(true).optional(),
     }),
   ),
+  /** The maximum and the minimum of the Lightness Range. */
   defineKind('trim', {}, z.number()),
+  defineKind('lowTrim', {}, z.number()),
+  defineKind('powerUp', {}, z.enum(ON_POWER_UP_STATES)),
   defineKind('lcProperty', { property: lcPropertySchema }, z.number()),
   defineKind('occupancyMode', {}, z.boolean()),
   defineKind('lcMode', {}, z.boolean()),
@@ -120,6 +124,8 @@ export function getSettingKey(subject: SettingSubject): string {
     case 'appKey':
     case 'defaultTtl':
     case 'trim':
+    case 'lowTrim':
+    case 'powerUp':
     case 'occupancyMode':
     case 'lcMode':
     case 'timeRole':

@@ -1,4 +1,6 @@
 import { formatCount } from '../../domain/labels';
+import { POWER_UP_LABELS } from '../../domain/powerUp';
+import type { PowerUp } from '../../domain/records/schemas';
 import { formatDuration } from '../../domain/sensorBehaviour';
 import type { SettingKind, SettingSubject, SettingValue } from '../../domain/settings/setting';
 import type { SettingDifference } from '../../domain/settings/settingState';
@@ -12,6 +14,9 @@ interface NamedSetting {
 
 const formatTime = (timeMs: SettingValue): string =>
   formatDuration(Math.round(Number(timeMs) / 1000));
+const formatFade = (timeMs: SettingValue): string => `${Number(timeMs) / 1000} s`;
+const formatPowerUp = (value: SettingValue): string =>
+  POWER_UP_LABELS[value as PowerUp].toLowerCase();
 const formatLevel = (level: SettingValue): string => formatPercent(Number(level));
 const formatOnOff = (isOn: SettingValue): string => (isOn === true ? 'on' : 'off');
 
@@ -23,6 +28,10 @@ const NAMED_SETTINGS: Partial<Record<SettingKind | LcProperty, NamedSetting>> = 
   prolongLevel: { name: 'Dimmed level', formatValue: formatLevel },
   standbyLevel: { name: 'Vacancy level', formatValue: formatLevel },
   trim: { name: 'High-end trim', formatValue: formatLevel },
+  lowTrim: { name: 'Low-end trim', formatValue: formatLevel },
+  fadeOnMs: { name: 'Fade on', formatValue: formatFade },
+  fadeStandbyManualMs: { name: 'Fade off', formatValue: formatFade },
+  powerUp: { name: 'When power returns', formatValue: formatPowerUp },
   occupancyMode: { name: 'Turn on by motion', formatValue: formatOnOff },
   lcMode: { name: 'Automatic control', formatValue: formatOnOff },
 };

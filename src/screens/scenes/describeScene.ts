@@ -23,9 +23,10 @@ export function describeLevelLimit({ level }: SceneEntry, levels: number[]): str
   const otherLevels = levels.filter((each) => each !== level).map(formatPercent);
   if (otherLevels.length === 0) return null;
   const lights = levels.includes(level) ? 'some lights' : 'the lights';
+  const trim = levels.some((each) => each > level) ? 'low-end' : 'high-end';
   return level === 0
     ? `Set to off, but ${lights} stay at their empty-room level, ${formatList(otherLevels)}.`
-    : `Set to ${formatPercent(level)}, but the high-end trim holds ${lights} at ${formatList(otherLevels)}.`;
+    : `Set to ${formatPercent(level)}, but the ${trim} trim holds ${lights} at ${formatList(otherLevels)}.`;
 }
 
 /** The entry with the highest of the `levels` that its lights reach. */

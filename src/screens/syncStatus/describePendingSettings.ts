@@ -11,6 +11,8 @@ const TOPICS: Record<SettingKind, string> = {
   subscription: 'group links',
   publication: 'group links',
   trim: 'sensor settings',
+  lowTrim: 'sensor settings',
+  powerUp: 'sensor settings',
   lcProperty: 'sensor settings',
   occupancyMode: 'sensor settings',
   lcMode: 'sensor settings',

@@ -2,6 +2,7 @@ import type { SettingKind, SettingSubject } from '../../../domain/settings/setti
 import { CONFIGURATION_HANDLERS } from './configurationHandlers';
 import { kineticPairingHandler } from './kineticPairingHandler';
 import { MODEL_HANDLERS } from './modelHandlers';
+import { OUTPUT_HANDLERS } from './outputHandlers';
 import { sceneHandler } from './sceneHandler';
 import { scheduleHandler } from './scheduleHandler';
 import type { SettingHandler, SettingHandlers } from './settingHandler';
@@ -9,6 +10,7 @@ import type { SettingHandler, SettingHandlers } from './settingHandler';
 const HANDLERS: SettingHandlers<SettingKind> = {
   ...CONFIGURATION_HANDLERS,
   ...MODEL_HANDLERS,
+  ...OUTPUT_HANDLERS,
   kineticPairing: kineticPairingHandler,
   scene: sceneHandler,
   schedule: scheduleHandler,

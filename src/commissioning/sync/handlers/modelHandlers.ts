@@ -1,19 +1,20 @@
 import { getModelAddress } from '../../../domain/devices/capabilities';
 import { getTimeAddress } from '../../../domain/devices/timeServer';
 import type { HoldLevels } from '../../../domain/planning/holdLevels';
+import { USUAL_FADE_MS } from '../../../domain/sensorBehaviour';
 import type { LcProperties, Setting, SettingKind } from '../../../domain/settings/setting';
 import { VENDOR_MODEL_ID } from '../../../mesh/models';
 import { restartController } from '../../clients/controllerRestart';
 import { assertValue, type DeviceLink } from '../../clients/deviceLink';
 import { lcClient } from '../../clients/lcClient';
 import { lightClient } from '../../clients/lightClient';
-import { readTrim, writeTrim } from '../../clients/lightnessRange';
 import { applyLuxTarget, leaveProlong, resetRegulator } from '../../lights/controllerChanges';
-import { readIsAutomatic } from '../../lights/lightState';
 import type { SettingHandlers } from './settingHandler';
 
 /** What a property returns to when it is no longer planned; 0 for those that are not listed. */
 const UNPLANNED_LC_VALUES: LcProperties = {
+  fadeOnMs: USUAL_FADE_MS,
+  fadeStandbyManualMs: USUAL_FADE_MS,
   fadeProlongMs: 2000,
   fadeStandbyAutoMs: 3000,
   // The specification's defaults. With 0, the regulator would keep its last output in every state.
@@ -51,21 +52,8 @@ async function setButtonAction(
   assertValue('action', params, reply.params);
 }
 
-/** The settings of the lighting models, the Time Server and the vendor model. */
+/** The settings of the Light LC models, the Time Server and the vendor model. */
 export const MODEL_HANDLERS = {
-  trim: {
-    phase: 'property',
-    /** A new range applies from the next command. A controller gets new levels, which are its command. */
-    async write(link, { value }) {
-      await writeTrim(link, value);
-      if ((await lightClient.getOutput(link)).level <= value || (await readIsAutomatic(link)))
-        return;
-      await lightClient.setOutput(link, { level: value, cctK: null });
-    },
-    read: (link, subject) => readTrim(link, link.plan.getValue(subject)),
-    undo: (link) => writeTrim(link, 100),
-  },
-
   lcProperty: {
     phase: 'property',
     async write(link, setting) {
@@ -107,7 +95,8 @@ export const MODEL_HANDLERS = {
       if (holdLevels) return restartController(link, holdLevels, await readIsAboveStandby(link));
       const mustStayLit = value && (await lightClient.isLit(link));
       assertValue(kind, value, await lcClient.setMode(link, value));
-      if (mustStayLit) await lcClient.setOnOff(link, true, { priority: 'live' });
+      if (!mustStayLit) return;
+      await lcClient.setOnOff(link, true, { priority: 'live', transitionMs: USUAL_FADE_MS });
     },
     read: (link) => lcClient.getMode(link),
   },

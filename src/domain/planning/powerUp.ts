@@ -1,0 +1,27 @@
+import { ModelId } from '../../mesh/models';
+import type { OnPowerUp } from '../../mesh/tables/generic';
+import { findModelAddress, isLight } from '../devices/capabilities';
+import type { Device, Group } from '../records/schemas';
+import type { DevicePlan } from './DevicePlan';
+import type { HoldLevels } from './holdLevels';
+import { findSensorControl, type ZoneIndex } from './zoneIndex';
+
+/**
+ * The one OnPowerUp state that keeps sensor control. A standard controller ends LC Mode with any but
+ * Restore (Mesh Model 1.1, section 6.5.1.2). One with `holdLevels` powers up stopped, so it would stay
+ * lit until the next motion.
+ */
+export function getAutomaticPowerUp(holdLevels: HoldLevels | null): OnPowerUp {
+  return holdLevels ? 'off' : 'restore';
+}
+
+/** In a room with a motion sensor, a light that no sensor controls is left as it was too. */
+export function planPowerUp(plan: DevicePlan, index: ZoneIndex, light: Device, room: Group): void {
+  const address = findModelAddress(light, ModelId.powerOnOffSetupServer);
+  if (room.powerUp === undefined || address === undefined || !isLight(light)) return;
+  const sensorControl = findSensorControl(index, light);
+  const hasSensors = sensorControl || index.sensorsByGroup.get(room.id)?.hasMotionSource;
+  const value = hasSensors ? getAutomaticPowerUp(sensorControl?.holdLevels ?? null) : room.powerUp;
+  plan.bind(address, ModelId.powerOnOffSetupServer);
+  plan.add({ kind: 'powerUp', value });
+}
