@@ -52,10 +52,10 @@ function configureSite(session: ZoneSession): void {
   const { groups, scenes, timers } = session;
   addKineticSwitch(session, LONG_NAMES.japaneseGroup, LONG_NAMES.kineticSwitch);
   const entries = groups.list.map(({ id }) => ({ groupId: id, level: 70, cctK: 3500 }));
-  const targetId = scenes.create({ name: LONG_NAMES.scene, entries });
+  const sceneId = scenes.create({ name: LONG_NAMES.scene, entries });
   scenes.create({ name: LONG_NAMES.germanGroup, entries: entries.slice(0, 1) });
   const schedule = { time: '12:30', weekdays: EVERY_DAY, enabled: true };
-  timers.create({ ...schedule, targetType: 'scene', targetId, action: 'recall' });
+  timers.create({ ...schedule, action: 'recall', sceneId, groupIds: [] });
 }
 
 /** Names at or near the 32-character limit, in several scripts. */

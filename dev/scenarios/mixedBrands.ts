@@ -20,14 +20,11 @@ function configureSite(session: ZoneSession): void {
     level: 80,
     cctK: 5000,
   }));
-  const targetId = scenes.create({ name: 'Day Shift', entries });
+  const sceneId = scenes.create({ name: 'Day Shift', entries });
   const schedule = { time: '06:00', weekdays: EVERY_DAY, enabled: true };
-  timers.create({ ...schedule, targetType: 'scene', targetId, action: 'recall' });
-  const workshop = {
-    targetType: 'group',
-    targetId: findIdByName(data.groups, 'Workshop'),
-  } as const;
-  timers.create({ ...schedule, ...workshop, time: '22:00', action: 'off' });
+  timers.create({ ...schedule, action: 'recall', sceneId, groupIds: [] });
+  const groupIds = [findIdByName(data.groups, 'Workshop')];
+  timers.create({ ...schedule, groupIds, time: '22:00', action: 'off' });
   bindSelectorScenes(session);
 }
 

@@ -16,8 +16,7 @@ const SCENES: Record<string, Record<string, [level: number, cctK: number]>> = {
 
 function configureOffice({ data, scenes, timers, circadian, switches }: ZoneSession): void {
   const getGroupId = (name: string): string => findIdByName(data.groups, name);
-  const targetScene = (name: string) =>
-    ({ targetType: 'scene', targetId: findIdByName(data.scenes, name), action: 'recall' }) as const;
+  const getSceneId = (name: string): string => findIdByName(data.scenes, name);
 
   for (const [name, lights] of Object.entries(SCENES)) {
     const entries = Object.entries(lights).map(([groupName, [level, cctK]]) => ({
@@ -29,21 +28,47 @@ function configureOffice({ data, scenes, timers, circadian, switches }: ZoneSess
   }
 
   // Only Reception has no motion sensor. In another room, a timer would light it while it is empty.
-  timers.create({ time: '07:00', weekdays: WEEKDAYS, enabled: true, ...targetScene('Welcome') });
-  timers.create({ time: '09:00', weekdays: SATURDAY, enabled: false, ...targetScene('Cleaning') });
-  timers.create({ time: '18:30', weekdays: WEEKDAYS, enabled: true, ...targetScene('Evening') });
+  timers.create({
+    time: '07:00',
+    weekdays: WEEKDAYS,
+    enabled: true,
+    action: 'recall',
+    sceneId: getSceneId('Welcome'),
+    groupIds: [],
+  });
+  timers.create({
+    time: '09:00',
+    weekdays: SATURDAY,
+    enabled: false,
+    action: 'recall',
+    sceneId: getSceneId('Cleaning'),
+    groupIds: [],
+  });
+  timers.create({
+    time: '18:30',
+    weekdays: WEEKDAYS,
+    enabled: true,
+    action: 'recall',
+    sceneId: getSceneId('Evening'),
+    groupIds: [],
+  });
   timers.create({
     time: '22:00',
     weekdays: EVERY_DAY,
     enabled: true,
-    targetType: 'group',
-    targetId: getGroupId('Reception'),
+    groupIds: [getGroupId('Reception')],
     action: 'off',
   });
   circadian.setEnabled(getGroupId('Open Office'), true);
 
   const switchDeviceId = findIdByName(data.devices, 'Boardroom Switch');
-  switches.bind({ switchDeviceId, button: 5, ...targetScene('Presentation') });
+  switches.bind({
+    switchDeviceId,
+    button: 5,
+    targetType: 'scene',
+    targetId: getSceneId('Presentation'),
+    action: 'recall',
+  });
   switches.bind({
     switchDeviceId,
     button: 6,

@@ -25,6 +25,9 @@ export type RuleViolation =
     }
   | { code: 'sceneWithoutGroups' }
   | { code: 'timerWithoutWeekdays' }
+  | { code: 'timerWithoutMonths' }
+  | { code: 'timerWithoutTarget' }
+  | { code: 'sunTimerWithoutLocation' }
   | { code: 'duplicateSceneName'; name: string }
   | { code: 'timerForEmptyScene'; name: string }
   | { code: 'conflictingTimers'; time: string; groupName: string }

@@ -23,8 +23,9 @@ export function parseTemplateFile(json: Record<string, unknown>): Template {
   for (const { name, entries } of template.scenes) {
     for (const { groupName } of entries) assertKnown('group', groupName, name);
   }
-  for (const { targetType, targetName, time } of template.timers)
-    assertKnown(targetType, targetName, time);
+  for (const { targetType, targetName, otherGroupNames = [], time } of template.timers) {
+    for (const name of [targetName, ...otherGroupNames]) assertKnown(targetType, name, time);
+  }
   return template;
 }
 

@@ -7,18 +7,23 @@ import { ClockSynchronizer } from '../commissioning/time/ClockSynchronizer';
 import { findManualClockChange, isScheduled } from '../commissioning/time/scheduledLights';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import type { LightLimitations } from '../domain/devices/lightCapabilities';
-import { findTargetName } from '../domain/edits/targetUsage';
 import {
   createTimer,
   editTimer,
   listTimerGroupIds,
   listTimers,
+  listTimerTargetNames,
   type TimerDraft,
 } from '../domain/edits/timerEdits';
 import { getGroupLimitations } from '../domain/planning/lightProfiles';
 import { canReceiveTime } from '../domain/planning/timeSharing';
+import {
+  findNextRunMs,
+  formatTimeOfDay,
+  type ManualClockChange,
+} from '../domain/programs/localTime';
 import { planTimer } from '../domain/programs/timerProgram';
-import { findNextRunMs, type ManualClockChange } from '../domain/programs/localTime';
+import { listTimerTimes, type TimerSchedule } from '../domain/programs/timerTimes';
 import { findTimeZone, type TimeZone } from '../domain/programs/timeZone';
 import { deleteRecord } from '../domain/records/references';
 import type { Device, Timer } from '../domain/records/schemas';
@@ -124,14 +129,24 @@ export class TimerStore {
     this.clockSynchronizer.restart();
   }
 
-  /** Undefined when the target has been removed. */
-  getTargetName(timer: TimerDraft): string | undefined {
-    return findTargetName(this.document.data, timer);
+  /** False before one is chosen, and when its scene or all of its groups have been deleted. */
+  hasTarget(timer: TimerDraft): boolean {
+    return listTimerTargetNames(this.document.data, timer).length > 0;
   }
 
-  /** Null when the timer is disabled. */
-  getNextRunMs(timer: Pick<Timer, 'time' | 'weekdays' | 'enabled'>): number | null {
-    return findNextRunMs(timer, this.timeZone, this.context.clock.getTimeMs());
+  /** Null when the timer is disabled, and Infinity when it never runs, as in months without a sunset. */
+  getNextRunMs(timer: TimerSchedule & Pick<Timer, 'enabled'>): number | null {
+    if (!timer.enabled) return null;
+    const nowMs = this.context.clock.getTimeMs();
+    const runTimesMs = listTimerTimes(this.document.data.zone, timer).map(
+      ({ minuteOfDay, ...days }) =>
+        findNextRunMs(
+          { ...days, time: formatTimeOfDay(minuteOfDay), enabled: true },
+          this.timeZone,
+          nowMs,
+        ) ?? Infinity,
+    );
+    return Math.min(...runTimesMs);
   }
 
   /** For a disabled timer, "saved" means that the light no longer runs it. */

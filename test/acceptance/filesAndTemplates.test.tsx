@@ -17,8 +17,7 @@ describe.each(TRANSPORT_KINDS)('over the %s transport', (transport) => {
     const timerId = timers.create({
       time: '07:00',
       weekdays: 0b11111,
-      targetType: 'scene',
-      targetId: sceneId,
+      sceneId,
       action: 'recall',
       enabled: true,
     });
@@ -42,7 +41,7 @@ describe.each(TRANSPORT_KINDS)('over the %s transport', (transport) => {
     await user.press('Timers');
 
     expect(screen.getByText('Recall Workday (default scene)')).toBeOnTheScreen();
-    expect(phone.session.data.timers.get(timerId)?.targetId).toBe(sceneId);
+    expect(phone.session.data.timers.get(timerId)?.sceneId).toBe(sceneId);
     expect(phone.session.scenes.defaultSceneId).toBe(sceneId);
   });
 

@@ -12,8 +12,8 @@ function createSite() {
   const addGroups = async (count: number, { hasTimer = true } = {}) => {
     for (let index = 0; index < count; index++) {
       const nodes = site.mesh.addNodes('fixtureWithoutSensor', 2, { replayListSize: 64 });
-      const targetId = await site.commissionGroup(phone, `Room ${session.data.groups.size}`, nodes);
-      const target = { targetType: 'group', targetId, action: 'off' } as const;
+      const groupId = await site.commissionGroup(phone, `Room ${session.data.groups.size}`, nodes);
+      const target = { groupIds: [groupId], action: 'off' } as const;
       session.timers.create({ ...target, time: '20:00', weekdays: EVERY_DAY, enabled: hasTimer });
     }
     await site.waitForSync(phone);

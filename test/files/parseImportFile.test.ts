@@ -3,6 +3,7 @@ import { gzipSync } from 'node:zlib';
 import fc from 'fast-check';
 import { Gunzip, zipSync } from 'fflate';
 
+import { migrateJson, ZONE_FILE_MIGRATIONS } from '../../src/domain/migrations/migrations';
 import { indexSettingStates } from '../../src/domain/settings/settingState';
 import { DataPhone } from '../support/DataPhone';
 import {
@@ -81,7 +82,8 @@ describe('a mutated value', () => {
   }
 
   test('in a zone file is refused, or every record is read as written', () => {
-    checkMutations(CURRENT_ZONE_SAMPLE, ({ content: { state, statuses } }, json) => {
+    checkMutations(CURRENT_ZONE_SAMPLE, ({ content: { state, statuses } }, writtenJson) => {
+      const json = migrateJson(writtenJson, writtenJson.format, ZONE_FILE_MIGRATIONS);
       for (const [collection, records] of Object.entries(state.records)) {
         const entries = [...records.values()].map(({ record, stamps }) => ({
           ...record,

@@ -41,8 +41,8 @@ async function createDriver(firstModelIds: number[], secondModelIds: number[], f
   return { ...office, hallId, setLevel, getOutputLevels };
 }
 
-async function runOffTimer(driver, targetId: string) {
-  driver.createTimer('22:00', { action: 'off', targetId });
+async function runOffTimer(driver, groupId: string) {
+  driver.createTimer('22:00', { action: 'off', groupIds: [groupId] });
   await driver.disconnectPhone();
   await driver.advanceTo(getTimeMs(0, '22:01'));
 }

@@ -4,7 +4,6 @@ import { createTestSite } from '../support/testSite';
 const TIMER = {
   time: '21:00',
   weekdays: 0x7f,
-  targetType: 'scene',
   action: 'recall',
   enabled: true,
 };
@@ -17,11 +16,11 @@ async function createKitchen() {
   const wallSwitch = site.mesh.addNode('wallSwitch');
   const groupId = await site.commissionGroup(phone, 'Kitchen', [light, wallSwitch]);
   const { scenes, timers } = phone.session;
-  const targetId = scenes.create({
+  const sceneId = scenes.create({
     name: 'Evening',
     entries: [{ groupId, level: 35, cctK: 3000 }],
   });
-  const timerId = timers.create({ ...TIMER, targetId });
+  const timerId = timers.create({ ...TIMER, sceneId });
   await site.waitForSync(phone);
   return { site, phone, light, wallSwitch, groupId, timerId };
 }
@@ -57,7 +56,7 @@ test('a restore that the lights cannot follow is refused, and its choice taken b
   const { site, phone, groupId, timerId } = await createKitchen();
   const backup = await exportZoneFile(site, phone);
   phone.session.timers.delete(timerId);
-  phone.session.timers.create({ ...TIMER, targetType: 'group', targetId: groupId, action: 'off' });
+  phone.session.timers.create({ ...TIMER, groupIds: [groupId], action: 'off' });
 
   await expect(chooseAll(site, phone, backup)).rejects.toThrow(/conflictingTimers/);
 

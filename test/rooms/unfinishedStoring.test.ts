@@ -53,8 +53,7 @@ describe('after the app was left in the middle of storing', () => {
   async function leaveWhileStoring() {
     const office = await createRoomWithScenes(8, 4);
     office.createTimer('10:15', {
-      targetType: 'scene',
-      targetId: office.sceneIds[0],
+      sceneId: office.sceneIds[0],
       action: 'recall',
     });
     await office.waitForSync();

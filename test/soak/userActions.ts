@@ -203,13 +203,14 @@ const editTimers: UserAction = (site, phone) => {
     return;
   }
   const action = site.pick(['on', 'off', 'recall'] as const);
-  const targetType = action === 'recall' ? 'scene' : 'group';
   const target = site.pick<{ id: string; name: string }>(
-    targetType === 'scene' ? scenes.list : groups.list,
+    action === 'recall' ? scenes.list : groups.list,
   );
   if (!target) return;
+  const targets =
+    action === 'recall' ? { sceneId: target.id, groupIds: [] } : { groupIds: [target.id] };
   void site.perform(phone, `create a timer at ${time}: ${action} ${target.name}`, () =>
-    timers.create({ time, weekdays: 0x1f, action, targetType, targetId: target.id, enabled: true }),
+    timers.create({ time, weekdays: 0x1f, action, ...targets, enabled: true }),
   );
 };
 

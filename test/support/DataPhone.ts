@@ -184,18 +184,11 @@ export class DataPhone {
 
   addTimer(target: Group | Scene): Timer {
     const id = createUuid(this.random);
-    const action =
+    const draft: Pick<Timer, 'time' | 'action' | 'sceneId' | 'groupIds'> =
       'sceneNumber' in target
-        ? ({ time: '18:00', targetType: 'scene', action: 'recall' } as const)
-        : ({ time: '19:00', targetType: 'group', action: 'off' } as const);
-    this.commit(
-      ...createTimer(this.data, id, {
-        weekdays: 0x1f,
-        enabled: true,
-        targetId: target.id,
-        ...action,
-      }),
-    );
+        ? { time: '18:00', action: 'recall', sceneId: target.id, groupIds: [] }
+        : { time: '19:00', action: 'off', groupIds: [target.id] };
+    this.commit(...createTimer(this.data, id, { weekdays: 0x1f, enabled: true, ...draft }));
     return getRecord(this.data, 'timers', id);
   }
 

@@ -88,8 +88,7 @@ export async function createTestRoom({
       session.timers.create({
         time,
         weekdays: EVERY_DAY,
-        targetType: 'group',
-        targetId: groupId,
+        groupIds: [groupId],
         action: 'on',
         enabled: true,
         ...fields,
@@ -113,8 +112,9 @@ export async function createOccupiedRoom(options?: TestRoomOptions) {
   return office;
 }
 
+/** For a button or a timer. */
 export function createSceneTarget(sceneId: string) {
-  return { targetType: 'scene', targetId: sceneId, action: 'recall' };
+  return { action: 'recall', targetType: 'scene', targetId: sceneId, sceneId };
 }
 
 export function listScheduledEntries(node: SimulatedNode) {

@@ -34,8 +34,7 @@ async function recordCommissioning() {
   session.timers.create({
     time: '07:30',
     weekdays: 0x1f,
-    targetType: 'scene',
-    targetId: sceneId,
+    sceneId,
     action: 'recall',
     enabled: true,
   });

@@ -1,6 +1,10 @@
 import { isLight } from '../devices/capabilities';
 import { RuleError } from '../errors';
 import { findSceneEntry } from '../programs/lightProgram';
+import { formatTimeOfDay, type ScheduledTime } from '../programs/localTime';
+import { getMonths } from '../programs/months';
+import { findTimerScene } from '../programs/timerProgram';
+import { listTimerTimes } from '../programs/timerTimes';
 import type { Scene, Timer } from '../records/schemas';
 import type { ZoneData } from '../records/zoneData';
 
@@ -22,11 +26,11 @@ interface Outcome {
 
 /** Undefined if the timer leaves a light in `groupIds` alone. */
 function findOutcome(data: ZoneData, timer: Timer, groupIds: string[]): Outcome | undefined {
-  if (timer.targetType === 'group') {
-    const outcome = { isOn: timer.action === 'on', groupId: timer.targetId };
-    return groupIds.includes(timer.targetId) ? outcome : undefined;
+  if (timer.action !== 'recall') {
+    const groupId = groupIds.find((id) => timer.groupIds.includes(id));
+    return groupId === undefined ? undefined : { isOn: timer.action === 'on', groupId };
   }
-  const scene = data.scenes.get(timer.targetId);
+  const scene = findTimerScene(data, timer);
   const entry = scene && findSceneEntry(data, scene, groupIds);
   return entry && { ...entry, isOn: entry.level > 0 };
 }
@@ -45,23 +49,34 @@ function listGroupCombinations(data: ZoneData): string[][] {
   return [...[...data.groups.keys()].map((id) => [id]), ...shared];
 }
 
+function areSimultaneous(first: ScheduledTime, second: ScheduledTime): boolean {
+  return (
+    first.minuteOfDay === second.minuteOfDay &&
+    (first.weekdays & second.weekdays) !== 0 &&
+    (getMonths(first) & getMonths(second)) !== 0
+  );
+}
+
 function listConflictingTimers(data: ZoneData): ConflictingTimers[] {
-  const timers = [...data.timers.values()].filter(({ enabled }) => enabled);
-  const simultaneousPairs = timers.flatMap((first) =>
-    timers
-      .filter(
-        ({ id, time, weekdays }) =>
-          first.id < id && first.time === time && first.weekdays & weekdays,
-      )
-      .map((second) => ({ first, second })),
+  const runs = [...data.timers.values()]
+    .filter(({ enabled }) => enabled)
+    .flatMap((timer) => listTimerTimes(data.zone, timer).map((time) => ({ timer, ...time })));
+  const simultaneousPairs = runs.flatMap((run) =>
+    runs
+      .filter((other) => run.timer.id < other.timer.id && areSimultaneous(run, other))
+      .map((other) => ({ first: run.timer, second: other.timer, minuteOfDay: run.minuteOfDay })),
   );
   const combinations = simultaneousPairs.length > 0 ? listGroupCombinations(data) : [];
-  return simultaneousPairs.flatMap(({ first, second }) => {
+  return simultaneousPairs.flatMap(({ first, second, minuteOfDay }) => {
     for (const groupIds of combinations) {
       const outcome = findOutcome(data, first, groupIds);
       const other = findOutcome(data, second, groupIds);
       if (outcome && other && areConflicting(outcome, other)) {
-        return { key: `${first.id}/${second.id}`, time: first.time, groupId: outcome.groupId };
+        return {
+          key: `${first.id}/${second.id}`,
+          time: formatTimeOfDay(minuteOfDay),
+          groupId: outcome.groupId,
+        };
       }
     }
     return [];

@@ -1,4 +1,4 @@
-import { getTarget } from '../records/collections';
+import { getTarget, listTimerTargets } from '../records/collections';
 import type { Device, SwitchBinding, Timer } from '../records/schemas';
 import { findPrimaryGroup } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
@@ -23,7 +23,9 @@ export function findTargetName(
 /** The timers and buttons that target a group or a scene. */
 export function getTargetUsage(data: ZoneData, targetId: string): TargetUsage {
   return {
-    timers: [...data.timers.values()].filter((timer) => timer.targetId === targetId),
+    timers: [...data.timers.values()].filter((timer) =>
+      listTimerTargets(timer).some(({ id }) => id === targetId),
+    ),
     bindings: listBindingsToTarget(data, targetId),
   };
 }

@@ -1,5 +1,7 @@
 import { RuleError } from '../errors';
-import { getTarget } from '../records/collections';
+import { EVERY_MONTH, getMonths } from '../programs/months';
+import { findTimerScene } from '../programs/timerProgram';
+import { listTimerTargets } from '../records/collections';
 import type { Timer } from '../records/schemas';
 import { getRecord } from '../records/selectors';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
@@ -7,7 +9,7 @@ import { assertNoConflictingTimers } from './conflictingTimers';
 
 export type TimerDraft = Omit<Timer, 'id'>;
 
-/** In order of their time of day. */
+/** In order of `time`, which a sun timer does not use. */
 export function listTimers(data: ZoneData): Timer[] {
   return [...data.timers.values()].sort(
     (first, second) => first.time.localeCompare(second.time) || first.id.localeCompare(second.id),
@@ -15,12 +17,26 @@ export function listTimers(data: ZoneData): Timer[] {
 }
 
 export function listTimerGroupIds(data: ZoneData, timer: TimerDraft): string[] {
-  if (timer.targetType === 'group') return [timer.targetId];
-  return data.scenes.get(timer.targetId)?.entries.map((entry) => entry.groupId) ?? [];
+  if (timer.action !== 'recall') return timer.groupIds;
+  return findTimerScene(data, timer)?.entries.map((entry) => entry.groupId) ?? [];
+}
+
+/** Of the scene or the groups, as far as they still exist. */
+export function listTimerTargetNames(data: ZoneData, timer: TimerDraft): string[] {
+  return listTimerTargets(timer).flatMap(
+    ({ collection, id }) => data[collection].get(id)?.name ?? [],
+  );
+}
+
+export function switchesGroupOff(data: ZoneData, timer: TimerDraft, groupId: string): boolean {
+  if (timer.action !== 'recall') return timer.action === 'off' && timer.groupIds.includes(groupId);
+  const entries = findTimerScene(data, timer)?.entries ?? [];
+  return entries.some((entry) => entry.groupId === groupId && entry.level === 0);
 }
 
 export function createTimer(data: ZoneData, id: string, draft: TimerDraft): ZoneChange[] {
-  const timer = { ...parseTimerDraft(data, draft), id };
+  const groupIds = draft.action === 'recall' ? [] : draft.groupIds;
+  const timer = { ...parseTimerDraft(data, { ...draft, groupIds }), id };
   assertSceneHasGroups(data, timer);
   assertNoConflictingTimers(data, { timer });
   return [{ type: 'put', collection: 'timers', record: timer }];
@@ -35,26 +51,35 @@ export function editTimer(
   const { id, ...draft } = { ...existing, ...fields };
   const parsed = parseTimerDraft(data, draft);
   const startsRecalling =
-    draft.targetId !== existing.targetId || (draft.enabled && !existing.enabled);
-  if (startsRecalling) assertSceneHasGroups(data, draft);
-  assertNoConflictingTimers(data, { timer: { ...draft, id } });
+    parsed.sceneId !== existing.sceneId || (draft.enabled && !existing.enabled);
+  if (startsRecalling) assertSceneHasGroups(data, parsed);
+  assertNoConflictingTimers(data, { timer: { ...parsed, id } });
   return [{ type: 'update', collection: 'timers', id, fields: parsed }];
 }
 
 /** A scene is empty once all of its groups have been deleted. */
 function assertSceneHasGroups(data: ZoneData, draft: TimerDraft): void {
-  if (listTimerGroupIds(data, draft).some((groupId) => data.groups.has(groupId))) return;
-  throw new RuleError({
-    code: 'timerForEmptyScene',
-    name: getRecord(data, 'scenes', draft.targetId).name,
-  });
+  const scene = findTimerScene(data, draft);
+  if (!scene || scene.entries.some(({ groupId }) => data.groups.has(groupId))) return;
+  throw new RuleError({ code: 'timerForEmptyScene', name: scene.name });
 }
 
 function parseTimerDraft(data: ZoneData, draft: TimerDraft): TimerDraft {
-  getRecord(data, getTarget(draft).collection, draft.targetId);
-  if (draft.weekdays === 0) throw new RuleError({ code: 'timerWithoutWeekdays' });
-  if ((draft.action === 'recall') !== (draft.targetType === 'scene')) {
-    throw new RangeError(`action=${draft.action} is invalid for targetType=${draft.targetType}`);
+  const targets = listTimerTargets(draft);
+  // After a merge, one of several groups may be a deleted one.
+  if (!targets.some(({ collection, id }) => data[collection].has(id))) {
+    const [target] = targets;
+    throw new RuleError(
+      target ? { code: 'recordNotFound', ...target } : { code: 'timerWithoutTarget' },
+    );
   }
-  return draft;
+  if (draft.weekdays === 0) throw new RuleError({ code: 'timerWithoutWeekdays' });
+  if (draft.months === 0) throw new RuleError({ code: 'timerWithoutMonths' });
+  if (draft.sun && !data.zone.location) throw new RuleError({ code: 'sunTimerWithoutLocation' });
+  return {
+    ...draft,
+    months: getMonths(draft) === EVERY_MONTH ? undefined : draft.months,
+    sceneId: draft.action === 'recall' ? draft.sceneId : undefined,
+    groupIds: [...new Set(draft.groupIds)],
+  };
 }

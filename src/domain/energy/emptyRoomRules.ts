@@ -28,10 +28,10 @@ export function checkEmptyRoom(data: ZoneData, room: Room): Violation[] {
 function findTimersThatSwitchOn(data: ZoneData, room: Room, subject: string): Violation[] {
   const timers = listEnabledTimers(data);
   const timerViolations = timers
-    .filter((timer) => timer.action === 'on' && room.targetIds.has(timer.targetId))
+    .filter((timer) => timer.action === 'on' && timer.groupIds.some((id) => room.targetIds.has(id)))
     .map((timer) => ({
       reason: `A timer switches on ${subject}.`,
-      fix: createDisableFix([timer]),
+      fix: createRemovalFix(timer, room),
     }));
   const sceneViolations = listTargetScenes(data, timers).flatMap((scene) => {
     const entries = scene.entries.filter(
@@ -42,11 +42,22 @@ function findTimersThatSwitchOn(data: ZoneData, room: Room, subject: string): Vi
       reason: `A timer recalls “${scene.name}”, which switches on ${subject}.`,
       fix:
         entries.length === 0
-          ? createDisableFix(timers.filter(({ targetId }) => targetId === scene.id))
+          ? createDisableFix(timers.filter(({ sceneId }) => sceneId === scene.id))
           : createFix('Leave the room out of the scene', updateSceneEntries(scene, entries)),
     };
   });
   return [...timerViolations, ...sceneViolations];
+}
+
+function createRemovalFix(timer: Timer, room: Room): Fix {
+  const groupIds = timer.groupIds.filter((id) => !room.targetIds.has(id));
+  if (groupIds.length === 0) return createDisableFix([timer]);
+  return createFix('Leave the room out of the timer', {
+    type: 'update',
+    collection: 'timers',
+    id: timer.id,
+    fields: { groupIds },
+  });
 }
 
 function createDisableFix(timers: Timer[]): Fix {

@@ -2,7 +2,7 @@
 import { canRecall } from '../devices/lightCapabilities';
 import type { SceneEntry } from '../edits/sceneEdits';
 import { createLightProfile } from '../planning/lightProfiles';
-import type { CircadianProfile, Scene, Timer } from '../records/schemas';
+import type { CircadianProfile, Scene, SwitchBinding, Timer } from '../records/schemas';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
 import type { Room } from './findings';
 
@@ -21,8 +21,10 @@ export function listEnabledCurves(data: ZoneData, room: Room): CircadianProfile[
     .filter((profile) => profile.enabled);
 }
 
-export function listTargetScenes(data: ZoneData, triggers: { targetId: string }[]): Scene[] {
-  const targetIds = new Set(triggers.map((trigger) => trigger.targetId));
+export function listTargetScenes(data: ZoneData, triggers: (Timer | SwitchBinding)[]): Scene[] {
+  const targetIds = new Set(
+    triggers.map((trigger) => ('targetId' in trigger ? trigger.targetId : trigger.sceneId)),
+  );
   return [...data.scenes.values()].filter((scene) => targetIds.has(scene.id));
 }
 

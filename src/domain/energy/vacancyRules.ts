@@ -1,11 +1,14 @@
 import { getLightCapabilities } from '../devices/lightCapabilities';
 import { updateGroup } from '../edits/groupEdits';
+import { switchesGroupOff } from '../edits/timerEdits';
 import { formatCount } from '../labels';
 import { getSensorBehaviour } from '../planning/groupBehaviour';
 import { createGroupProfile, planStoredProgram } from '../planning/lightProfiles';
 import { EVERY_DAY } from '../programs/localTime';
+import { MONTH_INDEXES, runsInMonth } from '../programs/months';
+import { listTimerTimes } from '../programs/timerTimes';
 import { hasLitRecall } from '../programs/weeklySchedule';
-import type { Group, Timer } from '../records/schemas';
+import type { Group } from '../records/schemas';
 import type { ZoneData } from '../records/zoneData';
 import { formatDuration, getStageLevels, listSensorStages } from '../sensorBehaviour';
 import type { Requirement } from './codes';
@@ -49,11 +52,15 @@ export function checkVacancy({ index, group }: Room, limit: VacancyLimit): Viola
 
 export function checkScheduledOff(data: ZoneData, { index, group, lights }: Room): Violation[] {
   if (getStageLevels(group).vacant === 0) return [];
-  const offWeekdays = [...data.timers.values()]
-    .filter((timer) => timer.enabled && turnsGroupOff(data, timer, group.id))
-    .reduce((weekdays, timer) => weekdays | timer.weekdays, 0);
+  const offTimes = [...data.timers.values()]
+    .filter((timer) => timer.enabled && switchesGroupOff(data, timer, group.id))
+    .flatMap((timer) => listTimerTimes(data.zone, timer));
+  const getOffWeekdays = (monthIndex: number): number =>
+    offTimes
+      .filter((time) => runsInMonth(time, monthIndex))
+      .reduce((weekdays, time) => weekdays | time.weekdays, 0);
   const fix = setVacancyLevel(group, 0);
-  if (offWeekdays !== EVERY_DAY) {
+  if (MONTH_INDEXES.some((monthIndex) => getOffWeekdays(monthIndex) !== EVERY_DAY)) {
     const reason = 'Lights never turn off by themselves, and no timer turns them off every day.';
     return [{ reason, fix }];
   }
@@ -68,12 +75,6 @@ export function checkScheduledOff(data: ZoneData, { index, group, lights }: Room
   const reason =
     'The off timer only lowers the lights to their empty-room level. With an on timer as well, it turns them off.';
   return [{ reason, fix }];
-}
-
-function turnsGroupOff(data: ZoneData, timer: Timer, groupId: string): boolean {
-  if (timer.targetType === 'group') return timer.targetId === groupId && timer.action === 'off';
-  const entries = data.scenes.get(timer.targetId)?.entries ?? [];
-  return entries.some((entry) => entry.groupId === groupId && entry.level === 0);
 }
 
 /** Shortens the dimmed stage first: a shorter timeout dims the lights on people who sit still. */

@@ -6,7 +6,7 @@ import {
 } from '../records/collections';
 import { getItemStamp } from '../records/listFields';
 import { listReferences } from '../records/references';
-import type { DeviceRecord, Scene } from '../records/schemas';
+import type { DeviceRecord, Scene, Timer } from '../records/schemas';
 import { listRecords, type StampedRecord, type StampedZone } from '../records/stampedZone';
 import { type EditId, getEditId, getFieldStamp, type Stamp } from '../records/stamps';
 import type { ZoneChange } from '../records/zoneData';
@@ -57,7 +57,10 @@ export class DeletedRecords {
     const own = this.source.records[reference.collection].get(reference.id);
     const dependentStamps = this.listDependents(reference).flatMap(({ collection, stamped }) => {
       const field = findListField(collection, reference);
-      return field
+      const isRequired = this.listRequired({ collection, id: stamped.record.id }).some(
+        ({ id }) => id === reference.id,
+      );
+      return field && !isRequired
         ? getItemStamp(stamped, field, reference.id)
         : listUserStamps(collection, stamped);
     });
@@ -113,7 +116,7 @@ export class DeletedRecords {
     return groups.some((group) => this.isLive(group)) ? [] : groups;
   }
 
-  /** The members and scene entries that the deletion of `references` removed from live records. */
+  /** The members, scene entries and timer groups that the deletion of `references` removed from live records. */
   private restoreListItems(references: Reference[]): ZoneChange[] {
     const updates = new Map<string, ZoneChange>();
     for (const { collection, stamped } of references.flatMap((each) => this.listDependents(each))) {
@@ -132,6 +135,12 @@ export class DeletedRecords {
         );
         const entries = [...(current.record as Scene).entries, ...lostEntries];
         updates.set(id, { type: 'update', collection, id, fields: { entries } });
+      } else if (collection === 'timers') {
+        const lostIds = (stamped.record as Timer).groupIds.filter((groupId) =>
+          wasRemovedWithGroup('groupIds', groupId),
+        );
+        const groupIds = [...(current.record as Timer).groupIds, ...lostIds];
+        updates.set(id, { type: 'update', collection, id, fields: { groupIds } });
       } else if (collection === 'devices') {
         const sourceIds = (stamped.record as DeviceRecord).groupIds;
         const currentIds = (current.record as DeviceRecord).groupIds;

@@ -101,6 +101,8 @@ function listParts(
   versions: Versions<object>,
 ): Part<object>[] {
   return listEditedFields(kind).flatMap(([field, ...otherFields]): Part<object>[] => {
+    // Both phones' additions and removals apply.
+    if (kind === 'timers' && field === 'groupIds') return [];
     if (field === 'groupIds') return listMoveParts(versions as Versions<DeviceRecord>, states);
     if (field === 'entries') return listEntryParts(versions as Versions<Scene>, states.merged);
     if (SIDES.every((side) => isRoomDefault(field, versions[side].record))) return [];

@@ -103,10 +103,12 @@ const FIELD_ROLES = {
   timers: {
     id: 'hidden',
     time: 'edited',
+    sun: { partOf: 'time' },
     weekdays: 'edited',
+    months: 'edited',
     action: 'edited',
-    targetType: { partOf: 'action' },
-    targetId: { partOf: 'action' },
+    sceneId: { partOf: 'action' },
+    groupIds: 'edited',
     enabled: 'edited',
   },
   bindings: {

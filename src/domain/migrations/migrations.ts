@@ -1,5 +1,6 @@
 import { migrateFormat1File, migrateFormat1Storage } from './format1';
 import { migrateFormat2File, migrateFormat2Storage } from './format2';
+import { migrateFormat4File, migrateFormat4Storage } from './format4';
 import type { JsonObject } from './json';
 
 /**
@@ -9,12 +10,17 @@ import type { JsonObject } from './json';
  */
 export type Migrations = Record<number, (json: JsonObject) => JsonObject>;
 
-export const ZONE_FILE_MIGRATIONS: Migrations = { 1: migrateFormat1File, 2: migrateFormat2File };
+export const ZONE_FILE_MIGRATIONS: Migrations = {
+  1: migrateFormat1File,
+  2: migrateFormat2File,
+  4: migrateFormat4File,
+};
 export const TEMPLATE_FILE_MIGRATIONS: Migrations = {};
 /** For storage, `json` holds the value of each record under its key. */
 export const ZONE_STORAGE_MIGRATIONS: Migrations = {
   1: migrateFormat1Storage,
   2: migrateFormat2Storage,
+  4: migrateFormat4Storage,
 };
 export const TEMPLATE_STORAGE_MIGRATIONS: Migrations = {};
 

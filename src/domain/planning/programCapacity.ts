@@ -75,6 +75,8 @@ export function checkProgramCapacity(
 
 /** An upper bound that needs no look at the devices. */
 function canExceedCapacity({ scenes, timers, circadian, bindings }: ZoneData): boolean {
+  // With these, a timer, a curve point or the return may take an entry for each set of months.
+  if ([...timers.values()].some(({ sun, months }) => sun || months)) return true;
   const copyCount = [...bindings.values()].filter(({ fixedRecall }) => fixedRecall).length;
   const pointCount = Math.max(0, ...[...circadian.values()].map(({ points }) => points.length));
   // Either the nightly return or a curve's ramp, and the regulator's reset.

@@ -15,6 +15,12 @@ const OFFSET_SEARCH_WEEK_COUNT = 53;
 /** A timer may run in one month only, and daylight saving can skip its first run. */
 const RUN_SEARCH_DAY_COUNT = 366 + 14;
 
+/** When one scheduler entry runs. */
+export interface ScheduledTime extends MonthLimited {
+  minuteOfDay: number;
+  weekdays: number;
+}
+
 /** A daylight saving change that `lights` follow only when a phone connects after it. */
 export interface ManualClockChange {
   timeMs: number;

@@ -2,7 +2,7 @@
 import { getTimes } from 'suncalc';
 
 import type { Location, SunEvent, Zone } from '../records/schemas';
-import { EVERY_DAY, MINUTES_PER_DAY, wrapMinuteOfDay } from './localTime';
+import { EVERY_DAY, MINUTES_PER_DAY, type ScheduledTime, wrapMinuteOfDay } from './localTime';
 import { EVERY_MONTH, limitToMonths, MONTH_INDEXES, type MonthLimited } from './months';
 import { findTimeZone, type TimeZone, UTC } from './timeZone';
 
@@ -22,11 +22,6 @@ const NOON_MINUTE = MINUTES_PER_DAY / 2;
 export interface SunDay extends Record<SunEvent, number> {
   /** Set where the sun neither rises nor sets. Both times are then solar noon, or solar midnight. */
   polar?: 'day' | 'night';
-}
-
-export interface ScheduledTime extends MonthLimited {
-  minuteOfDay: number;
-  weekdays: number;
 }
 
 export interface SunSchedule {

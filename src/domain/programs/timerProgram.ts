@@ -1,16 +1,25 @@
 import { canRecall } from '../devices/lightCapabilities';
-import type { Timer } from '../records/schemas';
+import type { Scene, Timer } from '../records/schemas';
 import type { ZoneData } from '../records/zoneData';
 import { SHORT_FADE_S } from './circadianCurve';
 import { EMPTY_PROGRAM, holdsScenes, planHiddenRecall, type Timing } from './hiddenScenes';
 import { getBaseState, listLightCurveSteps } from './lightCurve';
 import type { LightProfile, LightProgram } from './lightProgram';
-import { parseTimeOfDay } from './localTime';
+import type { ScheduledTime } from './localTime';
 import { mergePrograms } from './mergePrograms';
 import { findSceneState, planScene } from './sceneProgram';
+import { listTimerTimes } from './timerTimes';
 
 /** Makes a timer prevail over a circadian point of the same minute. */
 const TIMER_DELAY_AFTER_POINT_S = 5;
+
+/** Undefined for an on or off timer, and when the scene has been deleted. */
+export function findTimerScene(
+  data: ZoneData,
+  { action, sceneId }: Pick<Timer, 'action' | 'sceneId'>,
+): Scene | undefined {
+  return action === 'recall' && sceneId !== undefined ? data.scenes.get(sceneId) : undefined;
+}
 
 /** In order of ID, so that every phone resolves opposite timers of a merge alike. */
 export function planEnabledTimers(data: ZoneData, light: LightProfile): LightProgram {
@@ -23,20 +32,32 @@ export function planEnabledTimers(data: ZoneData, light: LightProfile): LightPro
 /** Plans the timer as if it were enabled. */
 export function planTimer(data: ZoneData, timer: Timer, light: LightProfile): LightProgram {
   if (!light.canSchedule) return EMPTY_PROGRAM;
-  const minuteOfDay = parseTimeOfDay(timer.time);
+  if (timer.action !== 'recall' && !timer.groupIds.some((id) => light.groupIds.includes(id))) {
+    return EMPTY_PROGRAM;
+  }
+  return mergePrograms(
+    listTimerTimes(data.zone, timer).map((time) => planRun(data, timer, light, time)),
+  );
+}
+
+function planRun(
+  data: ZoneData,
+  timer: Timer,
+  light: LightProfile,
+  { minuteOfDay, ...days }: ScheduledTime,
+): LightProgram {
   const steps = listLightCurveSteps(data, light);
   const delayS = steps.some((step) => step.startMinute === minuteOfDay)
     ? TIMER_DELAY_AFTER_POINT_S
     : 0;
   const timing = {
     secondOfDay: minuteOfDay * 60 + delayS,
-    weekdays: timer.weekdays,
+    ...days,
     fadeS: SHORT_FADE_S,
   };
 
-  if (timer.targetType === 'group') {
-    if (!light.groupIds.includes(timer.targetId)) return EMPTY_PROGRAM;
-    const isOn = timer.action !== 'off';
+  if (timer.action !== 'recall') {
+    const isOn = timer.action === 'on';
     const state = { ...getBaseState(steps, minuteOfDay), isOn };
     if (!light.isAutomatic) {
       // The curve pauses after an off timer, so an on timer rejoins it.
@@ -49,7 +70,7 @@ export function planTimer(data: ZoneData, timer: Timer, light: LightProfile): Li
     return planHiddenRecall(light, state, timing, 'timers');
   }
 
-  const scene = data.scenes.get(timer.targetId);
+  const scene = findTimerScene(data, timer);
   const state = scene && findSceneState(data, scene, light);
   if (!scene || !state) return EMPTY_PROGRAM;
   if (!canRecall(light) && !state.isOn) return planSwitching(false, timing);

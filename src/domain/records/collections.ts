@@ -12,6 +12,7 @@ import {
   sceneSchema,
   type SwitchBinding,
   switchBindingSchema,
+  type Timer,
   timerSchema,
   tuningSchema,
   walkTestSchema,
@@ -74,6 +75,19 @@ export function getTarget({
   id: string;
 } {
   return { collection: TARGET_COLLECTIONS[targetType], id: targetId };
+}
+
+/** The timer's scene, or its groups. */
+export function listTimerTargets({
+  action,
+  sceneId,
+  groupIds,
+}: Pick<Timer, 'action' | 'sceneId' | 'groupIds'>): {
+  collection: 'groups' | 'scenes';
+  id: string;
+}[] {
+  if (action !== 'recall') return groupIds.map((id) => ({ collection: 'groups', id }));
+  return sceneId === undefined ? [] : [{ collection: 'scenes', id: sceneId }];
 }
 
 /** A phone that reads the range after another has trimmed it gets the narrower one. */
@@ -145,9 +159,14 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<ZoneRecords[Name]> } =
     schema: timerSchema,
     label: 'Timer',
     getName: ({ time }) => time,
-    listRequiredRecords: (timer) => [getTarget(timer)],
+    // A timer with several groups outlasts each of them.
+    listRequiredRecords: (timer) => {
+      const targets = listTimerTargets(timer);
+      return targets.length === 1 ? targets : [];
+    },
+    listFields: { groupIds: { collection: 'groups', getId: (groupId) => groupId } },
     isRestorable: true,
-    coupledFields: ['targetType', 'targetId', 'action'],
+    coupledFields: ['action', 'sceneId'],
     affectedPlans: 'all',
   },
   bindings: {

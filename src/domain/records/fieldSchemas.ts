@@ -20,6 +20,8 @@ export const cctSchema = z.int().min(MIN_CCT_K).max(MAX_CCT_K);
 export const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 /** Bit 0 is Monday. */
 export const weekdaysSchema = z.int().min(1).max(0x7f);
+/** Bit 0 is January. */
+export const monthsSchema = z.int().min(1).max(0xfff);
 /** A hash of what a result depends on. */
 export const fingerprintSchema = z.string().max(64);
 /** `switchAndDim` publishes both the OnOff Client and the Level Client of the button. */

@@ -6,6 +6,7 @@ import {
   cctSchema,
   idSchema,
   levelSchema,
+  monthsSchema,
   timeOfDaySchema,
   timestampSchema,
   weekdaysSchema,
@@ -13,6 +14,7 @@ import {
 
 export const MIN_CIRCADIAN_POINT_COUNT = 2;
 export const MAX_CIRCADIAN_POINT_COUNT = 12;
+export const MAX_SUN_OFFSET_MINUTES = 180;
 
 /** A zone has one scene under each number, so that no recall can reach another room's scene. */
 export const ZONE_SCENE_NUMBERS = { first: 1, last: 255 };
@@ -42,11 +44,23 @@ const sunEventSchema = z.enum(['sunrise', 'sunset']);
 
 export const timerSchema = z.object({
   id: idSchema,
+  /** Unused while `sun` is set. Read both through `listTimerTimes`. */
   time: timeOfDaySchema,
+  sun: z
+    .object({
+      event: sunEventSchema,
+      /** Negative before the event. */
+      offsetMinutes: z.int().min(-MAX_SUN_OFFSET_MINUTES).max(MAX_SUN_OFFSET_MINUTES),
+    })
+    .optional(),
   weekdays: weekdaysSchema,
-  targetType: z.enum(['group', 'scene']),
-  targetId: idSchema,
+  /** Absent for every month. */
+  months: monthsSchema.optional(),
   action: z.enum(['on', 'off', 'recall']),
+  /** The scene of a `recall`. */
+  sceneId: idSchema.optional(),
+  /** What `on` and `off` switch. A `recall` keeps them, in case a merge gives it one of those actions. */
+  groupIds: z.array(idSchema).default([]),
   enabled: z.boolean(),
 });
 

@@ -1,7 +1,7 @@
 // A stored scene can be read only by recalling it, and a recall also restores the controller settings
 // that it was stored with. So no scene is kept, nor a scheduler entry that recalls one.
 import { ModelId } from '../../mesh/models';
-import { ANY_DAY, ANY_YEAR, EVERY_MONTH } from '../../mesh/tables/sceneAndTime';
+import { ANY_DAY, ANY_YEAR } from '../../mesh/tables/sceneAndTime';
 import { mapInSteps, type Steps } from '../../runtime/steps';
 import { findModelAddress, isLight } from '../devices/capabilities';
 import { type TimerDraft } from '../edits/timerEdits';
@@ -10,6 +10,7 @@ import { isReturnAction } from '../planning/nightlyReturn';
 import { createZoneIndex, type ZoneIndex } from '../planning/zoneIndex';
 import { listActionFields, planLightProgram, type WeeklyAction } from '../programs/lightProgram';
 import { formatTimeOfDay } from '../programs/localTime';
+import { limitToMonths } from '../programs/months';
 import { convertToWeeklyAction } from '../programs/scheduleEntry';
 import { planTimer } from '../programs/timerProgram';
 import type { Device, Timer } from '../records/schemas';
@@ -33,13 +34,16 @@ export function* adoptTimers(site: TakeOverSite): Steps<void> {
         const draft: TimerDraft = {
           time: formatEntryTime(convertToWeeklyAction(entry)),
           weekdays: entry.weekdays,
-          targetType: 'group',
-          targetId: groupId,
+          ...limitToMonths(entry.months),
           action,
+          groupIds: [groupId],
           enabled: true,
         };
         // Derived, so that two phones that take the group over create one record.
-        const timer = { ...draft, id: [groupId, draft.time, draft.weekdays, action].join(':') };
+        const id = [groupId, draft.time, draft.weekdays, action, draft.months ?? []]
+          .flat()
+          .join(':');
+        const timer = { ...draft, id };
         const isHeld = (light: Device): boolean =>
           listEntries(site, light).some((each) => isEntryOfTimer(index, light, each, timer));
         const isCovered = (light: Device): boolean =>
@@ -76,9 +80,7 @@ export function* comparePrograms(site: TakeOverSite, index: ZoneIndex): Steps<Ta
     }
     for (const entry of program.entries) {
       const time = formatEntryTime(entry);
-      const isKept = keptActions.some(
-        (each) => formatEntryTime(each) === time && each.weekdays === entry.weekdays,
-      );
+      const isKept = keptActions.some((each) => isSameTime(each, entry));
       const { source } = entry;
       const topic = {
         kind: 'newSchedule',
@@ -119,14 +121,22 @@ function listEntries({ readings }: TakeOverSite, { id }: Device): HeldEntry[] {
   return readings.get(id)?.entries ?? [];
 }
 
-/** Higher values of `hour`, `minute` and `second` stand for "every" or "a random one". */
+/** In the entry's months. Higher values of `hour`, `minute` and `second` stand for "every" or "a random one". */
 function isWeekly({ year, months, day, hour, minute, second, weekdays }: HeldEntry): boolean {
-  const isEveryWeek = year === ANY_YEAR && months === EVERY_MONTH && day === ANY_DAY;
+  const isEveryWeek = year === ANY_YEAR && months !== 0 && day === ANY_DAY;
   return isEveryWeek && weekdays !== 0 && hour < 24 && minute < 60 && second < 60;
 }
 
 function formatEntryTime({ secondOfDay }: WeeklyAction): string {
   return formatTimeOfDay(Math.floor(secondOfDay / 60));
+}
+
+function isSameTime(first: WeeklyAction, second: WeeklyAction): boolean {
+  return (
+    formatEntryTime(first) === formatEntryTime(second) &&
+    first.weekdays === second.weekdays &&
+    first.months === second.months
+  );
 }
 
 function isSameAction(first: WeeklyAction, second: WeeklyAction): boolean {
@@ -135,19 +145,16 @@ function isSameAction(first: WeeklyAction, second: WeeklyAction): boolean {
 
 function findTimer(index: ZoneIndex, light: Device, entry: HeldEntry): Timer | undefined {
   return [...index.data.timers.values()].find(
-    (timer) =>
-      timer.enabled &&
-      light.groupIds.includes(timer.targetId) &&
-      isEntryOfTimer(index, light, entry, timer),
+    (timer) => timer.enabled && isEntryOfTimer(index, light, entry, timer),
   );
 }
 
 /** True for the scheduler's own on or off action, and for the very entry that this app would write. */
 function isEntryOfTimer(index: ZoneIndex, light: Device, entry: HeldEntry, timer: Timer): boolean {
   const held = convertToWeeklyAction(entry);
-  const isSameTime = timer.time === formatEntryTime(held) && timer.weekdays === held.weekdays;
-  if (!isWeekly(entry) || !isSameTime || timer.targetType !== 'group') return false;
+  if (!isWeekly(entry) || timer.action === 'recall') return false;
   return planTimer(index.data, timer, createLightProfile(index, light)).entries.some(
-    (planned) => held.action === timer.action || isSameAction(planned, held),
+    (planned) =>
+      isSameTime(planned, held) && (held.action === timer.action || isSameAction(planned, held)),
   );
 }

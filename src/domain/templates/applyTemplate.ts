@@ -16,8 +16,10 @@ import { getPreferredTurnOnMode, requestTurnOnMode } from '../edits/turnOnMode';
 import { RuleError, type RuleViolation } from '../errors';
 import { normalizeNameForMatch } from '../names';
 import { createZoneIndex, type ZoneIndex } from '../planning/zoneIndex';
+import type { TimerSchedule } from '../programs/timerTimes';
 import type { Scene } from '../records/schemas';
 import { getRecord } from '../records/selectors';
+import { isSameValue } from '../records/stamps';
 import type { Predefined, ZoneChange, ZoneData } from '../records/zoneData';
 import type { Template, TemplateGroup, TemplateScene, TemplateTimer } from './template';
 
@@ -27,7 +29,7 @@ export type TemplateItem =
   /** `group` is a group's sensor settings, and `circadian` the curve of the group `name`. */
   | { kind: 'group' | 'circadian' | 'scene'; name: string }
   /** `name` is the timer's group or scene. */
-  | { kind: 'timer'; name: string; time: string; weekdays: number };
+  | ({ kind: 'timer'; name: string } & TimerSchedule);
 
 export type SkipReason =
   | { code: 'groupNotFound' }
@@ -165,7 +167,14 @@ class TemplatePlanner {
         plan: () => this.planScene(scene),
       })),
       ...[...timersByKey.values()].map((timer): Task => ({
-        item: { kind: 'timer', name: timer.targetName, time: timer.time, weekdays: timer.weekdays },
+        item: {
+          kind: 'timer',
+          name: timer.targetName,
+          time: timer.time,
+          sun: timer.sun,
+          weekdays: timer.weekdays,
+          months: timer.months,
+        },
         plan: () => this.planTimer(timer),
       })),
     ];
@@ -236,22 +245,43 @@ class TemplatePlanner {
     return changes;
   }
 
-  private planTimer({ targetName, ...fields }: TemplateTimer): ZoneChange[] | SkipReason {
+  /** A timer with the same schedule and action, and one of the groups, gains the other groups. */
+  private planTimer({
+    targetType,
+    targetName,
+    otherGroupNames = [],
+    ...fields
+  }: TemplateTimer): ZoneChange[] | SkipReason {
     const { data } = this.target;
-    const isScene = fields.targetType === 'scene';
-    const targetId = isScene ? this.findScene(targetName)?.id : this.findGroupId(targetName);
+    const isScene = targetType === 'scene';
+    const sceneId = isScene ? this.findScene(targetName)?.id : undefined;
+    const groupIds = isScene
+      ? []
+      : [targetName, ...otherGroupNames].flatMap((name) => this.findGroupId(name) ?? []);
+    const targetId = sceneId ?? groupIds[0];
     if (targetId === undefined) return { code: isScene ? 'sceneNotFound' : 'groupNotFound' };
 
+    const { time, sun, weekdays, months, action, enabled } = fields;
     const existing = [...data.timers.values()].find(
       (timer) =>
-        timer.targetId === targetId &&
-        timer.time === fields.time &&
-        timer.weekdays === fields.weekdays &&
-        timer.action === fields.action,
+        (isScene
+          ? timer.sceneId === sceneId
+          : groupIds.some((id) => timer.groupIds.includes(id))) &&
+        isSameValue(timer.sun ?? timer.time, sun ?? time) &&
+        timer.weekdays === weekdays &&
+        timer.months === months &&
+        timer.action === action,
     );
-    if (existing !== undefined) return editTimer(data, existing.id, { enabled: fields.enabled });
-    const id = deriveId(['timer', targetId, fields], data.timers);
-    return markPredefined(createTimer(data, id, { ...fields, targetId }));
+    if (existing !== undefined) {
+      return editTimer(data, existing.id, {
+        enabled,
+        groupIds: [...existing.groupIds, ...groupIds],
+      });
+    }
+    // The fields are in the order of format 1, so that every release derives one ID.
+    const content = { time, weekdays, targetType, action, enabled, sun, months };
+    const id = deriveId(['timer', targetId, content], data.timers);
+    return markPredefined(createTimer(data, id, { ...fields, sceneId, groupIds }));
   }
 
   private findGroupId(name: string): string | undefined {

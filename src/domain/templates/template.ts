@@ -4,6 +4,7 @@ import { findDefaultScene, listScenes } from '../edits/sceneEdits';
 import { listTimers } from '../edits/timerEdits';
 import { getPreferredTurnOnMode } from '../edits/turnOnMode';
 import { createUniqueName, nameSchema } from '../names';
+import { listTimerTargets } from '../records/collections';
 import {
   circadianProfileSchema,
   groupSchema,
@@ -32,8 +33,13 @@ const templateSceneSchema = z.object({
 });
 
 const templateTimerSchema = timerSchema
-  .omit({ id: true, targetId: true })
-  .extend({ targetName: nameSchema })
+  .omit({ id: true, sceneId: true, groupIds: true })
+  .extend({
+    targetType: z.enum(['group', 'scene']),
+    targetName: nameSchema,
+    /** The groups of an on or off timer besides `targetName`. */
+    otherGroupNames: z.array(nameSchema).max(MAX_ITEM_COUNT).optional(),
+  })
   .refine((timer) => (timer.action === 'recall') === (timer.targetType === 'scene'), {
     path: ['action'],
     error: 'must be "recall" for a scene, and "on" or "off" for a group',
@@ -82,11 +88,18 @@ export function createTemplate(
   });
 
   const timers = listTimers(data).flatMap((timer) => {
-    const targetName =
-      timer.targetType === 'scene'
-        ? sceneNames.get(timer.targetId)
-        : data.groups.get(timer.targetId)?.name;
-    return targetName === undefined ? [] : { ...timer, targetName };
+    const [targetName, ...otherGroupNames] = listTimerTargets(timer).flatMap(
+      ({ collection, id }) =>
+        (collection === 'scenes' ? sceneNames.get(id) : data.groups.get(id)?.name) ?? [],
+    );
+    if (targetName === undefined) return [];
+    const targetType = timer.action === 'recall' ? 'scene' : 'group';
+    return {
+      ...timer,
+      targetType,
+      targetName,
+      ...(otherGroupNames.length > 0 && { otherGroupNames }),
+    };
   });
 
   // Parsing keeps only the fields that the schema names.

@@ -1,16 +1,19 @@
 import { findDefaultScene, listScenes } from '../../domain/edits/sceneEdits';
-import { findTargetName } from '../../domain/edits/targetUsage';
-import { listTimers } from '../../domain/edits/timerEdits';
-import { BUTTON_ACTION_LABELS } from '../../domain/labels';
+import { listTimers, listTimerTargetNames } from '../../domain/edits/timerEdits';
+import { BUTTON_ACTION_LABELS, joinDetails } from '../../domain/labels';
+import { formatLocation } from '../../domain/location';
 import { listReturnGroups } from '../../domain/planning/nightlyReturn';
 import { createZoneIndex } from '../../domain/planning/zoneIndex';
-import { EVERY_DAY } from '../../domain/programs/localTime';
+import { EVERY_DAY, formatTimeOfDay } from '../../domain/programs/localTime';
+import { getMonths } from '../../domain/programs/months';
+import { planSunSchedule } from '../../domain/programs/sunTimes';
 import {
   getNightlyReturn,
   getWorkingHours,
   isAlwaysOpen,
 } from '../../domain/programs/workingHours';
-import type { Group } from '../../domain/records/schemas';
+import type { Group, Timer } from '../../domain/records/schemas';
+import { describeMonths, describeTimerTime } from '../../domain/timerLabels';
 import { html, type Html } from './html';
 import {
   formatDate,
@@ -39,12 +42,16 @@ export function renderScenes({ data }: ReportInput): Html {
 }
 
 export function renderTimers(input: ReportInput): Html {
-  const { timeZone } = input.data.zone;
+  const { timeZone, location } = input.data.zone;
   const rows = listTimers(input.data).map((timer) => [
-    html`<b>${formatTime(input, timer.time)}</b>`,
-    formatWeekdays(timer.weekdays),
+    html`<b>${describeTimerTime(timer, (minute) => formatTime(input, formatTimeOfDay(minute)))}</b
+      >${renderSunTimes(input, timer)}`,
+    joinDetails(
+      formatWeekdays(timer.weekdays),
+      timer.months !== undefined && describeMonths(timer.months),
+    ),
     html`${BUTTON_ACTION_LABELS[timer.action]}
-      <bdi>${findTargetName(input.data, timer) ?? 'Removed'}</bdi>`,
+      <bdi>${listTimerTargetNames(input.data, timer).join(', ') || 'Removed'}</bdi>`,
     renderEnabled(timer.enabled),
   ]);
   return renderSection('Timers', [
@@ -52,8 +59,23 @@ export function renderTimers(input: ReportInput): Html {
     html`<p>Working hours: ${describeWorkingHours(input)}.</p>`,
     timeZone !== undefined &&
       html`<p class="secondary">Timers and curves follow the time zone ${timeZone}.</p>`,
+    location &&
+      html`<p class="secondary">Sunrise and sunset are those at ${formatLocation(location)}.</p>`,
     renderManualClockChange(input),
   ]);
+}
+
+/** The times that the lights hold for a sun timer. */
+function renderSunTimes(input: ReportInput, { sun, months }: Timer): Html[] {
+  const schedule = sun && planSunSchedule(input.data.zone, { ...sun, months });
+  if (!schedule) return [];
+  const lines = schedule.times.map(
+    (time) =>
+      `${formatTime(input, formatTimeOfDay(time.minuteOfDay))} in ${describeMonths(getMonths(time))}`,
+  );
+  return [...lines, `Up to ${schedule.errorMinutes} min early or late`].map(
+    (line) => html`<div class="secondary">${line}</div>`,
+  );
 }
 
 function formatWeekdays(weekdays: number): string {

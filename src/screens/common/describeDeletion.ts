@@ -1,8 +1,9 @@
 import { findDefaultScene, listScenes } from '../../domain/edits/sceneEdits';
 import { getTargetUsage } from '../../domain/edits/targetUsage';
 import { formatCount, formatList } from '../../domain/labels';
-import { parseTimeOfDay } from '../../domain/programs/localTime';
+import { listTimerTargets } from '../../domain/records/collections';
 import type { ZoneData } from '../../domain/records/zoneData';
+import { describeTimerTime } from '../../domain/timerLabels';
 
 /** One sentence each on the timers and the buttons that are deleted with their target. */
 function describeDeletedUsage(
@@ -11,12 +12,15 @@ function describeDeletedUsage(
   formatTime: (minuteOfDay: number) => string,
 ): string[] {
   const { timers, bindings } = getTargetUsage(data, targetId);
-  const times = timers.map((timer) => formatTime(parseTimeOfDay(timer.time)));
+  const deletedTimers = timers.filter((timer) => listTimerTargets(timer).length === 1);
+  const times = deletedTimers.map((timer) => describeTimerTime(timer, formatTime).toLowerCase());
+  const sharedCount = timers.length - deletedTimers.length;
   const switchIds = new Set(bindings.map((binding) => binding.switchDeviceId));
   const switchNames = [...switchIds].flatMap((id) => data.devices.get(id)?.name ?? []);
   return [
-    timers.length > 0 &&
-      `This also deletes ${formatCount(timers.length, 'timer')}, at ${formatList(times)}.`,
+    deletedTimers.length > 0 &&
+      `This also deletes ${formatCount(deletedTimers.length, 'timer')}, at ${formatList(times)}.`,
+    sharedCount > 0 && `It is taken out of ${formatCount(sharedCount, 'timer')} with other groups.`,
     bindings.length > 0 &&
       `${formatCount(bindings.length, 'button')} on ${formatList(switchNames)} will do nothing.`,
   ].filter((sentence) => sentence !== false);

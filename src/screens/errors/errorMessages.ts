@@ -128,6 +128,12 @@ export function describeViolation(violation: RuleViolation): string {
       return `Two timers would set lights in “${violation.groupName}” differently at ${violation.time}. Give one another time or other days.`;
     case 'timerWithoutWeekdays':
       return NO_WEEKDAYS_MESSAGE;
+    case 'timerWithoutMonths':
+      return 'Choose at least one month.';
+    case 'timerWithoutTarget':
+      return 'Choose a scene, or at least one group.';
+    case 'sunTimerWithoutLocation':
+      return 'Sunrise and sunset need this zone’s location. Set it in the Timers tab first.';
     case 'circadianPointCount':
       return `A curve needs ${MIN_CIRCADIAN_POINT_COUNT} to ${MAX_CIRCADIAN_POINT_COUNT} points.`;
     case 'duplicateCircadianTime':

@@ -7,14 +7,16 @@ import {
   ROOM_TYPE_LABELS,
 } from '../../domain/labels';
 import { formatLocation } from '../../domain/location';
+import { describeMonths, describeTimerTime } from '../../domain/timerLabels';
 import { formatLuxTarget } from '../../domain/luxTarget';
 import type { MergeItem, RecordSummary } from '../../domain/merge/describeChanges';
 import type { EditedField, ShownField } from '../../domain/merge/fieldRoles';
 import { POWER_UP_LABELS } from '../../domain/powerUp';
 import { summarizeLayout, summarizeScene } from '../../domain/profiles/itemTexts';
 import { parseTimeOfDay } from '../../domain/programs/localTime';
+import { getMonths } from '../../domain/programs/months';
 import { getNightlyReturn, getWorkingHours } from '../../domain/programs/workingHours';
-import { getTarget, type Reference } from '../../domain/records/collections';
+import { getTarget, listTimerTargets, type Reference } from '../../domain/records/collections';
 import type {
   CircadianProfile,
   DeviceRecord,
@@ -32,7 +34,7 @@ import {
 } from '../../domain/sensorBehaviour';
 import { formatLux, formatPercent } from '../../ui/values/formatValues';
 import { formatLight } from '../common/formatting';
-import { describeWeekdays } from '../timers/describeTimer';
+import { describeDays, describeWeekdays } from '../timers/describeTimer';
 import { getTimeZoneName } from '../timeZone/describeTimeZone';
 import { describeWorkingHours } from '../workingHours/describeWorkingHours';
 import { FIELD_LABELS } from './importErrorTexts';
@@ -50,14 +52,20 @@ type AnyFields = Zone &
   SwitchBinding &
   CircadianProfile &
   Pick<RoomProfile, 'curve' | 'rows' | 'scenes' | 'keypads'> &
-  Pick<Timer, 'time' | 'weekdays'>;
+  Pick<Timer, 'time' | 'sun' | 'weekdays' | 'months' | 'sceneId'>;
 
 function describeTime(time: string, { formatTime }: Wording): string {
   return formatTime(parseTimeOfDay(time));
 }
 
-function describeAction(record: AnyFields, { getName }: Wording): string {
-  return `${BUTTON_ACTION_LABELS[record.action]} ${getName(getTarget(record))}`;
+/** Of a button or a timer. */
+function describeTargets(record: SwitchBinding | Timer, { getName }: Wording): string {
+  const targets = 'targetId' in record ? [getTarget(record)] : listTimerTargets(record);
+  return formatList(targets.map(getName));
+}
+
+function describeAction(record: AnyFields, wording: Wording): string {
+  return `${BUTTON_ACTION_LABELS[record.action]} ${describeTargets(record, wording)}`;
 }
 
 function describeTurnOnMode({ turnOnMode, turnOnRule }: Group): string {
@@ -116,7 +124,8 @@ const VALUE_TEXTS: Record<Exclude<EditedField, 'entries'>, DescribeValue> &
   linkedRoomIds: ({ linkedRoomIds = [] }, wording) =>
     linkedRoomIds.length === 0 ? 'None' : describeGroups(linkedRoomIds, wording),
   expectedLightCount: ({ expectedLightCount }) => String(expectedLightCount ?? 'Not set'),
-  time: ({ time }, wording) => describeTime(time, wording),
+  time: (timer, { formatTime }) => describeTimerTime(timer, formatTime),
+  months: (timer) => describeMonths(getMonths(timer)),
   weekdays: ({ weekdays }) => describeWeekdays(weekdays),
   action: describeAction,
   enabled: ({ enabled }) => (enabled ? 'On' : 'Off'),
@@ -175,14 +184,19 @@ export function listChangeTexts(
   return [...new Set(texts)];
 }
 
-export function describeRecordTitle({ kind, name }: RecordSummary, wording: Wording): string {
-  return kind === 'timers' ? describeTime(name, wording) : name || 'Removed';
+export function describeRecordTitle(
+  { kind, name, record }: RecordSummary,
+  wording: Wording,
+): string {
+  return kind === 'timers'
+    ? describeTimerTime(record as Timer, wording.formatTime)
+    : name || 'Removed';
 }
 
 /** What tells a record from the others of its title, such as a button's number. */
 export function identifyRecord({ kind, record }: RecordSummary, wording: Wording): string {
   const fields = record as AnyFields;
-  if (kind === 'timers') return wording.getName(getTarget(fields));
+  if (kind === 'timers') return describeTargets(fields, wording);
   return kind === 'bindings' ? `Button ${fields.button}` : '';
 }
 
@@ -204,7 +218,7 @@ export function describeContent({ kind, record }: RecordSummary, wording: Wordin
     case 'timers':
       return joinDetails(
         describeAction(fields, wording),
-        describeWeekdays(fields.weekdays),
+        describeDays(fields),
         !fields.enabled && 'switched off',
       );
     case 'bindings':

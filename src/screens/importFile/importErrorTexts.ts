@@ -73,6 +73,8 @@ export const FIELD_LABELS: Record<ShownField, string> & Partial<Record<string, s
   cctK: 'colour temperature',
   time: 'time',
   weekdays: 'days',
+  months: 'months',
+  sceneId: 'scene',
   enabled: 'status',
   action: 'action',
   targetId: 'target',

@@ -8,7 +8,9 @@ import { describeSensorBehaviour } from '../../domain/sensorBehaviour';
 import type { TakeOverNote, Topic } from '../../domain/takeOver/notes';
 import { formatPercent } from '../../ui/values/formatValues';
 import { findNamedSetting } from '../findings/describeDifferences';
-import { describeWeekdays } from '../timers/describeTimer';
+import { formatTimeOfDay } from '../../domain/programs/localTime';
+import { describeTimerTime } from '../../domain/timerLabels';
+import { describeDays, describeTimerAction, describeWeekdays } from '../timers/describeTimer';
 
 export const NOTE_SECTIONS = ['skipped', 'removed', 'changed', 'kept', 'untouched'] as const;
 export type NoteSection = (typeof NOTE_SECTIONS)[number];
@@ -159,10 +161,13 @@ export function describeNote(
       };
     }
     case 'timer': {
-      const { time, weekdays, action, targetId } = getRecord(data, 'timers', topic.timerId);
+      const timer = getRecord(data, 'timers', topic.timerId);
       return {
-        title: joinDetails(formatTime(time), describeWeekdays(weekdays)),
-        subtitle: `${BUTTON_ACTION_LABELS[action]} ${getRecord(data, 'groups', targetId).name}`,
+        title: joinDetails(
+          describeTimerTime(timer, (minute) => formatTime(formatTimeOfDay(minute))),
+          describeDays(timer),
+        ),
+        subtitle: describeTimerAction(data, timer),
       };
     }
     case 'link':

@@ -1,6 +1,6 @@
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import { joinDetails } from '../../domain/labels';
-import { parseTimeOfDay } from '../../domain/programs/localTime';
+import { describeTimerTime } from '../../domain/timerLabels';
 import type {
   SkipReason,
   TemplateItem,
@@ -14,7 +14,7 @@ import { Text } from '../../ui/Text';
 import type { ValueFormat } from '../../ui/values/valueFormats';
 import { describeViolation } from '../errors/errorMessages';
 import { describeRecordKind } from '../importFile/importSections';
-import { describeWeekdays } from '../timers/describeTimer';
+import { describeDays } from '../timers/describeTimer';
 
 const ITEM_KINDS = {
   group: { ...describeRecordKind('groups'), label: 'Group settings' },
@@ -41,8 +41,8 @@ function describeSkipReason(reason: SkipReason): string {
 function describeItem(item: TemplateItem, timeFormat: ValueFormat): string {
   return joinDetails(
     ITEM_KINDS[item.kind].label,
-    item.kind === 'timer' && timeFormat.formatValue(parseTimeOfDay(item.time)),
-    item.kind === 'timer' && describeWeekdays(item.weekdays),
+    item.kind === 'timer' && describeTimerTime(item, timeFormat.formatValue),
+    item.kind === 'timer' && describeDays(item),
   );
 }
 

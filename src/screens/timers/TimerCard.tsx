@@ -26,9 +26,8 @@ export const TimerCard = observer(function TimerCard({
   timer,
   onEnabledChange,
 }: TimerCardProps): ReactElement {
-  const { timers, scenes } = useZoneSession();
+  const { timers, data } = useZoneSession();
   const openScreen = useOpenScreen();
-  const targetName = timers.getTargetName(timer);
   const limitations = timer.enabled
     ? describeLimitations(timers.getLimitations(timer), TIMER_FEATURES[timer.action])
     : [];
@@ -36,8 +35,8 @@ export const TimerCard = observer(function TimerCard({
   return (
     <ScheduleCard
       schedule={timer}
-      action={describeTimerAction(timer, targetName, scenes.defaultSceneId)}
-      isTargetRemoved={targetName === undefined}
+      action={describeTimerAction(data, timer)}
+      isTargetRemoved={!timers.hasTarget(timer)}
       onPress={() => openScreen('timers', timer.id)}
       onEnabledChange={onEnabledChange}
     >

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
-import { compareShallow } from 'mobx';
+import { compareStructural } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -66,8 +66,8 @@ const TimerEditor = observer(function TimerEditor({ timer }: { timer?: Timer }):
   const original = timer ?? suggestTimer(session);
   const draft = { ...original, ...edits };
   const updateDraft = (fields: Partial<TimerDraft>): void => setEdits({ ...edits, ...fields });
-  const hasEdits = !compareShallow(draft, original);
-  const isComplete = draft.weekdays !== 0 && timers.getTargetName(draft) !== undefined;
+  const hasEdits = !compareStructural(draft, original);
+  const isComplete = draft.weekdays !== 0 && timers.hasTarget(draft);
   const sensorEffect = describeSensorEffect(data, draft, (id) => groups.hasMotionSources(id));
   const leaveScreen = useLeaveConfirmation(hasEdits || !areFieldsValid);
 

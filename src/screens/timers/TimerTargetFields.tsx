@@ -12,7 +12,7 @@ import { PickerRow } from '../../ui/rows/PickerRow';
 import { useZoneSession } from '../common/storeHooks';
 import { describeSceneEntries } from '../scenes/describeScene';
 
-type TimerTarget = Pick<TimerDraft, 'action' | 'targetType' | 'targetId'>;
+type TimerTarget = Pick<TimerDraft, 'action' | 'sceneId' | 'groupIds'>;
 
 const ACTION_OPTIONS = [
   { value: 'recall', label: 'Scene' },
@@ -23,15 +23,15 @@ const ACTION_OPTIONS = [
 /** The default scene or the only group. `targetId` is empty when the user has to choose. */
 export function suggestTarget(session: ZoneSession, action: TimerDraft['action']): TimerTarget {
   if (action === 'recall') {
-    return { action, targetType: 'scene', targetId: session.scenes.defaultSceneId ?? '' };
+    return { action, sceneId: session.scenes.defaultSceneId ?? undefined, groupIds: [] };
   }
   const [first, second] = session.groups.list;
-  return { action, targetType: 'group', targetId: first && !second ? first.id : '' };
+  return { action, groupIds: first && !second ? [first.id] : [] };
 }
 
 function listTargetOptions(
   { scenes, groups, data }: ZoneSession,
-  targetType: TimerDraft['targetType'],
+  targetType: 'group' | 'scene',
 ): SheetOption<string>[] {
   if (targetType === 'group') {
     return groups.list.map(({ id, name }) => {
@@ -52,17 +52,19 @@ interface TimerTargetFieldsProps {
 }
 
 export const TimerTargetFields = observer(function TimerTargetFields({
-  target: { action, targetType, targetId },
+  target: { action, sceneId, groupIds },
   onChange,
 }: TimerTargetFieldsProps): ReactElement {
   const session = useZoneSession();
+  const targetType = action === 'recall' ? 'scene' : 'group';
+  const targetId = (action === 'recall' ? sceneId : groupIds[0]) ?? '';
   const options = listTargetOptions(session, targetType);
   const selected = options.find(({ value }) => value === targetId);
   const prompt = `Choose a ${targetType}`;
 
   const changeAction = (next: TimerDraft['action']): void => {
     const keepsGroup = targetType === 'group' && next !== 'recall';
-    onChange(keepsGroup ? { action: next, targetType, targetId } : suggestTarget(session, next));
+    onChange(keepsGroup ? { action: next, groupIds } : suggestTarget(session, next));
   };
 
   return (
@@ -83,7 +85,10 @@ export const TimerTargetFields = observer(function TimerTargetFields({
           options,
           selectedValue: targetId,
           emptyMessage: `This zone has no ${targetType}s yet. Create one in its tab first.`,
-          onSelect: (id) => onChange({ action, targetType, targetId: id }),
+          onSelect: (id) =>
+            onChange(
+              action === 'recall' ? { action, sceneId: id, groupIds } : { action, groupIds: [id] },
+            ),
         }}
       />
     </>

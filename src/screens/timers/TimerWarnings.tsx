@@ -1,11 +1,14 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { listTimerGroupIds, type TimerDraft } from '../../domain/edits/timerEdits';
-import { parseTimeOfDay } from '../../domain/programs/localTime';
+import {
+  listTimerGroupIds,
+  switchesGroupOff,
+  type TimerDraft,
+} from '../../domain/edits/timerEdits';
+import { listTimerTimes } from '../../domain/programs/timerTimes';
 import { Banner } from '../../ui/status/Banner';
 import { useZoneSession } from '../common/storeHooks';
 import { formatGroupNames } from '../workingHours/describeReturn';
-import { switchesGroupOff } from './describeTimer';
 
 /** How the timer gets in the way of sensors and curves. */
 export const TimerWarnings = observer(function TimerWarnings({
@@ -18,7 +21,10 @@ export const TimerWarnings = observer(function TimerWarnings({
   const litGroups = groups.filter(
     ({ id }) => circadian.hasMotionInput(id) && !switchesGroupOff(data, timer, id),
   );
-  const rampGroups = groups.filter(({ id }) => circadian.isInRamp(id, parseTimeOfDay(timer.time)));
+  const times = listTimerTimes(data.zone, timer);
+  const rampGroups = groups.filter(({ id }) =>
+    times.some(({ minuteOfDay }) => circadian.isInRamp(id, minuteOfDay)),
+  );
   return (
     <>
       {litGroups.length > 0 && (

@@ -1,9 +1,16 @@
 import dayjs from 'dayjs';
-import { listTimerGroupIds, type TimerDraft } from '../../domain/edits/timerEdits';
-import { BUTTON_ACTION_LABELS, formatList } from '../../domain/labels';
+import { findDefaultScene } from '../../domain/edits/sceneEdits';
+import {
+  listTimerGroupIds,
+  listTimerTargetNames,
+  switchesGroupOff,
+  type TimerDraft,
+} from '../../domain/edits/timerEdits';
+import { BUTTON_ACTION_LABELS, formatList, joinDetails } from '../../domain/labels';
 import { EVERY_DAY } from '../../domain/programs/localTime';
 import { type TimeZone, toLocalTime } from '../../domain/programs/timeZone';
 import type { ZoneData } from '../../domain/records/zoneData';
+import { describeMonths } from '../../domain/timerLabels';
 import type { ProgramFeature } from '../programs/describeLimitations';
 
 const MONDAY = dayjs('2024-01-01');
@@ -35,20 +42,21 @@ export function describeWeekdays(weekdays: number): string {
   return preset?.label ?? formatList(names, WEEKDAYS.length);
 }
 
-/** "Recall Workday (default scene)". `targetName` is undefined when the target has been removed. */
-export function describeTimerAction(
-  timer: TimerDraft,
-  targetName: string | undefined,
-  defaultSceneId: string | null,
-): string {
-  const action = BUTTON_ACTION_LABELS[timer.action];
-  if (targetName === undefined) return `${action} · Removed`;
-  return `${action} ${targetName}${timer.targetId === defaultSceneId ? ' (default scene)' : ''}`;
+/** "Weekdays", or "Weekdays · Sep to Jun". */
+export function describeDays({
+  weekdays,
+  months,
+}: Pick<TimerDraft, 'weekdays' | 'months'>): string {
+  return joinDetails(describeWeekdays(weekdays), months !== undefined && describeMonths(months));
 }
 
-export function switchesGroupOff(data: ZoneData, timer: TimerDraft, groupId: string): boolean {
-  const entries = data.scenes.get(timer.targetId)?.entries ?? [];
-  return timer.action === 'off' || entries.find((entry) => entry.groupId === groupId)?.level === 0;
+/** "Recall Workday (default scene)". */
+export function describeTimerAction(data: ZoneData, timer: TimerDraft): string {
+  const action = BUTTON_ACTION_LABELS[timer.action];
+  const names = listTimerTargetNames(data, timer);
+  if (names.length === 0) return `${action} · Removed`;
+  const isDefault = timer.action === 'recall' && timer.sceneId === findDefaultScene(data)?.id;
+  return `${action} ${formatList(names)}${isDefault ? ' (default scene)' : ''}`;
 }
 
 /** What the timer does in the rooms with motion sensors that it switches off. Null without any. */
@@ -69,6 +77,7 @@ export function describeSensorEffect(
 /** `runMs` is null for a disabled timer. */
 export function describeNextRun(runMs: number | null, nowMs: number, timeZone: TimeZone): string {
   if (runMs === null) return 'Switched off';
+  if (runMs === Infinity) return 'Never runs';
   const remainingMinutes = Math.ceil((runMs - nowMs) / 60_000);
   if (remainingMinutes < 60) return `Runs in ${remainingMinutes} min`;
   const run = toLocalTime(timeZone, runMs);

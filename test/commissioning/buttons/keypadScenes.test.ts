@@ -95,7 +95,7 @@ describe('the scenes that had a keypad’s numbers', () => {
 
   it('are recalled by their timer, with the phone disconnected', async () => {
     const { site, phone, light, movedSceneId } = await createMovedScene();
-    const target = { targetType: 'scene', targetId: movedSceneId, action: 'recall' } as const;
+    const target = { action: 'recall', sceneId: movedSceneId } as const;
     phone.session.timers.create({ time: '12:00', weekdays: 0x7f, enabled: true, ...target });
     await site.disconnectPhone(phone);
 
@@ -130,7 +130,7 @@ describe('the scenes that had a keypad’s numbers', () => {
 test('the hidden scene of a timer gives way to a keypad that sends its number', async () => {
   const { site, phone, light, groupId, createScene, learnScene, pressButton } =
     await createOffice('sceneKeypad');
-  const target = { targetType: 'group', targetId: groupId, action: 'off' } as const;
+  const target = { action: 'off', groupIds: [groupId] } as const;
   phone.session.timers.create({ time: '22:00', weekdays: 0x7f, enabled: true, ...target });
   await site.waitForSync(phone);
   const [hiddenNumber] = listSceneNumbers(light);

@@ -51,7 +51,7 @@ test('a light cannot join a second group when the two programs do not fit togeth
   const { groups } = office.session;
   const hallId = groups.create('Hall');
   createTimers(office, 9);
-  createTimers(office, 9, { targetId: hallId, action: 'off' });
+  createTimers(office, 9, { groupIds: [hallId], action: 'off' });
   const members = { addedIds: [office.getDeviceId(office.lights[0])], removedIds: [] };
 
   const violation = findViolation(() => groups.changeMembers(hallId, members));

@@ -24,7 +24,7 @@ test("a scene takes another number when a light holds another phone's scene unde
 test('the timers of two phones do not overwrite each other', async () => {
   const office = await createTestRoom();
   const otherPhone = await importZone(office);
-  const draft = { weekdays: 1, targetType: 'group', targetId: office.groupId, action: 'on' };
+  const draft = { weekdays: 1, groupIds: [office.groupId], action: 'on' };
 
   for (let minute = 10; minute < 18; minute++) office.createTimer(`07:${minute}`);
   await office.waitForSync();

@@ -28,7 +28,7 @@ async function createActuator() {
   const [node] = office.nodes;
   const hallId = office.session.groups.create('Hall');
   office.session.devices.move([`${office.getDeviceId(node)}:1`], hallId);
-  office.createTimer('07:00', { targetId: hallId });
+  office.createTimer('07:00', { groupIds: [hallId] });
   await office.waitForSync();
   const getOutputStates = () => node.outputs.map((output) => output.getLight().level > 0);
   return { ...office, node, getOutputStates };

@@ -79,8 +79,7 @@ describe('a light that was taken out of its group without a connection', () => {
       time: '18:00',
       weekdays: 0x1f,
       action: 'off',
-      targetType: 'group',
-      targetId: groupId,
+      groupIds: [groupId],
       enabled: true,
     });
     await office.site.waitForSync(office.phone);

@@ -157,12 +157,11 @@ describe('a site of 30 groups', () => {
     const { zoneId, timers } = phone.session;
     const lights = site.mesh.addNodes('oneElementFixture', 30);
     for (const [index, light] of lights.entries()) {
-      const targetId = await site.commissionGroup(phone, `Room ${index}`, [light]);
+      const groupId = await site.commissionGroup(phone, `Room ${index}`, [light]);
       timers.create({
         time: '22:00',
         weekdays: EVERY_DAY,
-        targetType: 'group',
-        targetId,
+        groupIds: [groupId],
         action: 'off',
         enabled: true,
       });

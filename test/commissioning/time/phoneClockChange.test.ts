@@ -10,7 +10,7 @@ async function createRoomWithTimer(phoneErrorMs: number) {
   phone.clockErrorMs = phoneErrorMs;
   const { timers } = phone.app.openZone(office.zoneId);
   await office.clock.advanceTime(MINUTE_MS);
-  const target = { targetType: 'group', targetId: groupId, action: 'on' };
+  const target = { groupIds: [groupId], action: 'on' };
   const createTimer = (time: string) =>
     timers.create({ ...target, time, weekdays: EVERY_DAY, enabled: true });
   return { ...office, createTimer };

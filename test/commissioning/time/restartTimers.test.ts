@@ -10,8 +10,8 @@ async function createRoomAfterPowerCut() {
   const phone = site.createPhoneWithZone();
   const { zoneId, timers } = phone.session;
   const lights = site.mesh.addNodes('fixture', 8, { armsEntriesOnWrite: true });
-  const targetId = await site.commissionGroup(phone, 'Office', lights);
-  const timer = { weekdays: EVERY_DAY, targetType: 'group', targetId, enabled: true } as const;
+  const groupId = await site.commissionGroup(phone, 'Office', lights);
+  const timer = { weekdays: EVERY_DAY, groupIds: [groupId], enabled: true } as const;
   timers.create({ ...timer, time: '22:00', action: 'on' });
   await site.disconnectPhone(phone);
   for (const light of lights) light.cutPower();
@@ -117,7 +117,7 @@ test('a scene that is recalled while timers restart is first stored in every lig
   const { scenes, sync, data } = openZone();
   await site.clock.waitUntil(() => [...data.devices.keys()].some((id) => sync.isPaused(id)));
 
-  const entries = [{ groupId: timer.targetId, level: 40, cctK: 3000 }];
+  const entries = [{ groupId: timer.groupIds[0], level: 40, cctK: 3000 }];
   const sceneId = scenes.create({ name: 'Evening', entries });
   await site.clock.resolvePromise(scenes.recall(sceneId));
   await site.clock.advanceTime(VISIT_MS);

@@ -97,7 +97,7 @@ describe.each<[string, () => SampleRoom]>([
     () =>
       createManualOnOffice()
         .putDevice({ groupIds: [ROOM_ID, 'floor'] })
-        .putTimer({ action: 'on', targetId: 'floor' }),
+        .putTimer({ action: 'on', groupIds: ['floor'] }),
   ],
   [
     'a scene button above the turn-on limit',

@@ -104,7 +104,7 @@ export class SampleRoom {
   }
 
   putTimer(fields: Partial<Timer>) {
-    const target = { targetType: 'group', targetId: ROOM_ID };
+    const target = { groupIds: [ROOM_ID] };
     return this.put('timers', {
       id: 'timer',
       time: '07:00',
@@ -118,7 +118,7 @@ export class SampleRoom {
   putTimedScene(level: number, fields: Partial<Scene> = {}) {
     const entries = [{ groupId: ROOM_ID, level, cctK: 4000 }];
     this.put('scenes', { id: 'scene', name: 'Workday', createdAt: 0, entries, ...fields });
-    return this.putTimer({ targetType: 'scene', targetId: 'scene', action: 'recall' });
+    return this.putTimer({ action: 'recall', sceneId: 'scene', groupIds: [] });
   }
 
   putCircadian(level: number, times = ['07:00', '19:00']) {

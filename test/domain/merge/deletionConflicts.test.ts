@@ -13,7 +13,7 @@ import {
 } from './mergePhones';
 
 function findGroupTimer({ data }) {
-  return [...data.timers.values()].find(({ targetType }) => targetType === 'group');
+  return [...data.timers.values()].find(({ action }) => action !== 'recall');
 }
 
 describe('a scene that one phone deleted and the other edited', () => {

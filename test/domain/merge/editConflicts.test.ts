@@ -186,13 +186,17 @@ describe('the earlier value can be chosen', () => {
     expect(earlier.data.scenes.get(scene.id).entries.map(({ level }) => level)).toEqual([10, 70]);
   });
 
-  test("for a timer's action, with its target", () => {
-    const { earlier, later, office, corridor } = createTwoPhones();
-    const { id } = [...earlier.data.timers.values()].find((timer) => timer.targetId === office.id);
+  test("for a timer's action, with its scene", () => {
+    const { earlier, later, office } = createTwoPhones();
+    const { id } = [...earlier.data.timers.values()].find((timer) =>
+      timer.groupIds.includes(office.id),
+    );
     earlier.commit(...editTimer(earlier.data, id, { action: 'on' }));
-    later.commit(...editTimer(later.data, id, { targetId: corridor.id }));
+    const [sceneId] = later.data.scenes.keys();
+    later.commit(...editTimer(later.data, id, { action: 'recall', sceneId }));
     importChoosing(earlier, later, 'local');
-    expect(earlier.data.timers.get(id)).toMatchObject({ action: 'on', targetId: office.id });
+    expect(earlier.data.timers.get(id)).toMatchObject({ action: 'on', groupIds: [office.id] });
+    expect(earlier.data.timers.get(id)).not.toHaveProperty('sceneId');
   });
 });
 

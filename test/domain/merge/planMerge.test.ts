@@ -49,17 +49,16 @@ describe('edits', () => {
 
   test("takes a timer's target and action from the same phone", async () => {
     const { local, remote, office, merge } = await createTwoPhones();
-    const { id } = [...local.data.timers.values()].find((timer) => timer.targetId === office.id);
-    const [sceneId] = local.data.scenes.keys();
-    local.commit(
-      ...editTimer(local.data, id, { targetType: 'scene', targetId: sceneId, action: 'recall' }),
+    const { id } = [...local.data.timers.values()].find((timer) =>
+      timer.groupIds.includes(office.id),
     );
+    const [sceneId] = local.data.scenes.keys();
+    local.commit(...editTimer(local.data, id, { action: 'recall', sceneId }));
     remote.addDevice();
     remote.commit(...editTimer(remote.data, id, { action: 'on' }));
     merge();
     expect(local.data.timers.get(id)).toMatchObject({
-      targetType: 'group',
-      targetId: office.id,
+      groupIds: [office.id],
       action: 'on',
     });
   });

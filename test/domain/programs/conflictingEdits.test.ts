@@ -6,7 +6,7 @@ import { createSampleScene, createSampleTimer, createZoneData } from './sampleZo
 const [MONDAY, TUESDAY] = [0b01, 0b10];
 const OFF_TIMER = createSampleTimer('18:00', { id: 'off', action: 'off', weekdays: MONDAY });
 const ON_TIMER = createSampleTimer('18:00', { id: 'on' });
-const RECALL = { targetType: 'scene', targetId: 'scene1', action: 'recall' };
+const RECALL = { sceneId: 'scene1', action: 'recall' };
 
 function createEntries(level, groupId = 'office') {
   return [{ groupId, level, cctK: 3000 }];
@@ -25,7 +25,7 @@ describe('beside an off timer, a timer of the same minute', () => {
   test.each([
     ['runs on other days', { weekdays: TUESDAY }],
     ['is disabled', { enabled: false }],
-    ['switches another group on', { targetId: 'hall' }],
+    ['switches another group on', { groupIds: ['hall'] }],
     ['also switches off', { action: 'off' }],
   ])('that %s is accepted', (_effect, fields) => {
     expect(createTimer(data, 'new', { ...ON_TIMER, ...fields })).toHaveLength(1);
@@ -41,7 +41,7 @@ describe('beside an off timer, a timer of the same minute', () => {
     };
     const shared = { ...data, devices: new Map([['light', light]]) };
 
-    expect(() => createTimer(shared, 'new', { ...ON_TIMER, targetId: 'hall' })).toThrow(
+    expect(() => createTimer(shared, 'new', { ...ON_TIMER, groupIds: ['hall'] })).toThrow(
       'conflictingTimers',
     );
   });
@@ -54,7 +54,7 @@ describe('beside a scene timer, a timer of the same minute for another lit scene
       createSampleScene(2, { entries }),
     ];
     const data = createZoneData({ scenes, timers: [{ ...ON_TIMER, ...RECALL }] });
-    return createTimer(data, 'new', { ...ON_TIMER, ...RECALL, targetId: 'scene2' });
+    return createTimer(data, 'new', { ...ON_TIMER, ...RECALL, sceneId: 'scene2' });
   }
 
   test('is refused if that gives the group another level', () => {

@@ -41,7 +41,7 @@ test('deleting a scene deletes its timers and bindings, and no others', () => {
   const data = createZoneData({
     scenes: SCENES,
     timers: [
-      createSampleTimer('07:00', { targetType: 'scene', targetId: 'scene2' }),
+      createSampleTimer('07:00', { action: 'recall', sceneId: 'scene2' }),
       createSampleTimer('08:00'),
     ],
     bindings: [{ id: 'switch:1', targetType: 'scene', targetId: 'scene2' }],
@@ -58,8 +58,11 @@ test('a scene whose groups do not exist is refused', () => {
 
 test.each([
   [{ weekdays: 0 }, 'timerWithoutWeekdays'],
-  [{ targetId: 'deleted' }, 'recordNotFound'],
-  [{ action: 'recall' }, 'action=recall is invalid'],
+  [{ groupIds: ['deleted'] }, 'recordNotFound'],
+  [{ action: 'recall' }, 'timerWithoutTarget'],
+  [{ groupIds: [] }, 'timerWithoutTarget'],
+  [{ months: 0 }, 'timerWithoutMonths'],
+  [{ sun: { event: 'sunset', offsetMinutes: 0 } }, 'sunTimerWithoutLocation'],
 ])('a timer with %j is refused', (fields, message) => {
   const draft = createSampleTimer('07:00', fields);
 

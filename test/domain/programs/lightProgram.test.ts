@@ -90,7 +90,7 @@ test('a light in two groups of a scene takes the entry of its first group', () =
 });
 
 test('a timer whose scene a merge deleted plans nothing', () => {
-  const timers = [createSampleTimer('07:00', { targetType: 'scene', targetId: 'deleted' })];
+  const timers = [createSampleTimer('07:00', { action: 'recall', sceneId: 'deleted' })];
 
   expect(planProgram({ timers })).toEqual(EMPTY_PROGRAM);
 });

@@ -47,8 +47,8 @@ test('maps groups by name, ignoring case and Unicode form', () => {
 test('points a timer at the scene that it created', () => {
   const { phone, apply } = createTarget('Open office');
   apply();
-  const timer = [...phone.data.timers.values()].find(({ targetType }) => targetType === 'scene');
-  expect(timer.targetId).toBe(phone.data.zone.defaultSceneId);
+  const timer = [...phone.data.timers.values()].find(({ action }) => action === 'recall');
+  expect(timer.sceneId).toBe(phone.data.zone.defaultSceneId);
 });
 
 test('reports 1 skipped for one absent group, although a scene and a curve use it', () => {

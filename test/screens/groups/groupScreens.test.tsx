@@ -187,8 +187,7 @@ describe('Group detail', () => {
     phone.session.timers.create({
       time: '19:30',
       weekdays: 1,
-      targetType: 'group',
-      targetId: groupId,
+      groupIds: [groupId],
       action: 'off',
       enabled: true,
     });

@@ -59,21 +59,20 @@ describe('a timeout that both phones changed', () => {
 it('restores a deleted scene from a backup, and its timer runs with the phone away', async () => {
   const { site, phone, node, groupId, previewFile } = await createKitchen();
   const { scenes, timers } = phone.session;
-  const targetId = scenes.create({
+  const sceneId = scenes.create({
     name: 'Evening',
     entries: [{ groupId, level: 35, cctK: 3000 }],
   });
   timers.create({
     time: '21:00',
     weekdays: 0x7f,
-    targetType: 'scene',
-    targetId,
+    sceneId,
     action: 'recall',
     enabled: true,
   });
   await site.waitForSync(phone);
   const backup = await exportZoneFile(site, phone);
-  scenes.delete(targetId);
+  scenes.delete(sceneId);
   await site.waitForSync(phone);
   const user = await previewFile(backup);
 

@@ -111,7 +111,7 @@ test('the last scene, deleted with Bluetooth off, shows as waiting on its tab', 
 
 test('the last timer, deleted with Bluetooth off, shows as waiting on its tab', async () => {
   const { session, groupId, editOffline, openScreen } = await createOffice();
-  const target = { targetType: 'group', targetId: groupId } as const;
+  const target = { groupIds: [groupId] } as const;
   const timing = { time: '18:00', weekdays: 0x1f, enabled: true };
   const timerId = session.timers.create({ ...target, ...timing, action: 'off' });
   await editOffline(() => session.timers.delete(timerId));

@@ -31,8 +31,7 @@ async function createOffice(kind: NodeKind = 'oneElementFixture') {
     session.timers.create({
       time,
       weekdays: EVERY_DAY,
-      targetType: 'group',
-      targetId: groupId,
+      groupIds: [groupId],
       action: 'off',
       enabled: true,
     });
@@ -190,9 +189,9 @@ describe('scenes', () => {
 
   it('names the timers that use a scene before deleting it', async () => {
     const { session, createScene, createOffTimer, openScreen } = await createOffice();
-    const targetId = createScene();
-    session.timers.edit(createOffTimer(), { targetType: 'scene', targetId, action: 'recall' });
-    const user = await openScreen('scenes', targetId);
+    const sceneId = createScene();
+    session.timers.edit(createOffTimer(), { sceneId, action: 'recall' });
+    const user = await openScreen('scenes', sceneId);
 
     await user.press('Delete scene');
 

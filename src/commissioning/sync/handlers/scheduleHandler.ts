@@ -104,7 +104,9 @@ async function findEntry(
   for (const index of location ? [location.index] : listIndexesInProbeOrder(key)) {
     if (!definedIndexes.includes(index)) continue;
     const entry = await schedulerClient.getEntry(link, index);
-    if (getEntryKey(entry) === key) return entry;
+    // Format 4 stored another app's entry without its months.
+    const months = location ? (subject.months ?? EVERY_MONTH) : entry.months;
+    if (getEntryKey({ ...entry, months }) === key) return entry;
   }
   return undefined;
 }
