@@ -1,8 +1,7 @@
-import { roomTypeSchema } from '../../src/domain/records/schemas';
 import { DAY_MS, getTimeMs } from '../support/testRoom';
-import { createPresetRoom } from './presetRoom';
+import { createPresetRoom, INDOOR_ROOM_TYPES } from './presetRoom';
 
-describe.each(roomTypeSchema.options)('a %s with default settings', (roomType) => {
+describe.each(INDOOR_ROOM_TYPES)('a %s with default settings', (roomType) => {
   async function createRoomWithCurve() {
     const room = await createPresetRoom(roomType);
     room.session.circadian.setEnabled(room.groupId, true);

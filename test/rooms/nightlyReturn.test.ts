@@ -1,6 +1,5 @@
-import { roomTypeSchema } from '../../src/domain/records/schemas';
 import { DAY_MS, getTimeMs, MINUTE_MS, recallScene, sampleOverTime } from '../support/testRoom';
-import { createPresetRoom, UNTIL_PRESET_VACANT_MS } from './presetRoom';
+import { createPresetRoom, INDOOR_ROOM_TYPES, UNTIL_PRESET_VACANT_MS } from './presetRoom';
 
 const HAZARD_ROOM_TYPES = ['corridor', 'stairwell', 'restroom', 'warehouseAisle'] as const;
 const OTHER_ROOM_TYPES = roomTypeSchema.exclude(HAZARD_ROOM_TYPES).options;
@@ -32,7 +31,7 @@ async function sampleOccupiedRoom(room, time: string) {
   return (await sampleOverTime(room.clock, 2 * MINUTE_MS, 500, room.getLevels)).flat();
 }
 
-test.each(roomTypeSchema.options)(
+test.each(INDOOR_ROOM_TYPES)(
   'a %s comes on to its own level on the day after a scene',
   async (roomType) => {
     const room = await createRoomAfterScene(roomType);

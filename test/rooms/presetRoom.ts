@@ -1,7 +1,9 @@
 import { getRoomPreset } from '../../src/domain/energy/presets';
-import type { RoomType } from '../../src/domain/records/schemas';
+import { type RoomType, roomTypeSchema } from '../../src/domain/records/schemas';
 import type { NodeKind } from '../fakes/mesh/nodeKinds';
 import { createTestRoom, MINUTE_MS, sampleOverTime } from '../support/testRoom';
+
+export const INDOOR_ROOM_TYPES = roomTypeSchema.exclude(['outdoor']).options;
 
 /** The longest preset's timeout, dimmed stage and fades. */
 export const UNTIL_PRESET_VACANT_MS = 20 * MINUTE_MS;

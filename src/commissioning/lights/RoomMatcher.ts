@@ -13,7 +13,8 @@ import { isSyncable } from '../sync/SyncEngine';
 import type { ConfirmedWrite, ZoneContext } from '../zoneContext';
 import { CommandWatch } from './CommandWatch';
 import type { LightingEngines } from './engines';
-import { findCurrentCurveEntry, findCurveState } from './followCurve';
+import { findCurrentCurveEntry } from './followCurve';
+import { changesPresentHour, findScheduledState } from './followSchedule';
 import { CONCURRENT_LIGHT_LIMIT } from './LightReservations';
 import { readLightState } from './lightState';
 import { adaptRoomState, chooseReference, readRoomState } from './matchRoom';
@@ -23,15 +24,15 @@ const POLL_INTERVAL_MS = 500;
 type FindTarget = (link: PlannedLink, current: LightState) => Promise<LightState | undefined>;
 
 /**
- * Once a room's settings are saved, brings its lights to a new curve, and newcomers to the others' state.
+ * Once a room's settings are saved, brings its lights to a new schedule, and newcomers to the others' state.
  * A light that cannot be matched then is tried again after its next write, and at the next connection.
  */
 export class RoomMatcher {
   /** The groups whose matching has been requested and has not started. */
   private readonly waitingGroupIds = new Set<string>();
   private readonly newRegulatorGroupIds = new Set<string>();
-  /** The lights that have yet to be brought to their curve. */
-  private readonly newCurveLightIds = new Set<string>();
+  /** The lights that have yet to be brought to their curve, their hour's settings, or day or night. */
+  private readonly newScheduleLightIds = new Set<string>();
   private readonly abortController = new AbortController();
   private readonly subscriptions: Unsubscribe[];
 
@@ -46,7 +47,7 @@ export class RoomMatcher {
       confirmedWrites.subscribe((write) => this.recordWrite(write)),
       document.onChange(({ origin, changed }) => {
         for (const { collection, id } of origin === 'edit' ? changed : []) {
-          if (collection === 'circadian') this.recordCurveEdit(id);
+          if (collection === 'circadian') this.followSchedule(id);
         }
       }),
       transport.onConnectionState((state) => {
@@ -60,8 +61,9 @@ export class RoomMatcher {
     for (const unsubscribe of this.subscriptions) unsubscribe();
   }
 
-  private recordCurveEdit(groupId: string): void {
-    for (const { id } of this.listLights(groupId)) this.newCurveLightIds.add(id);
+  /** Brings the group's lights to what their schedule gives for this hour. */
+  followSchedule(groupId: string): void {
+    for (const { id } of this.listLights(groupId)) this.newScheduleLightIds.add(id);
     this.requestMatching(groupId);
   }
 
@@ -73,9 +75,13 @@ export class RoomMatcher {
     }
     if (setting.kind === 'schedule') {
       const entry = findCurrentCurveEntry(this.context, this.engines.live.getIndex(), device);
-      if (entry?.secondOfDay === setting.secondOfDay) this.newCurveLightIds.add(device.id);
+      if (entry?.secondOfDay === setting.secondOfDay) this.newScheduleLightIds.add(device.id);
+    }
+    if (changesPresentHour(group, this.engines.sync.getPlan(device.id), setting)) {
+      this.newScheduleLightIds.add(device.id);
     }
     const isJoining =
+      !group.duskToDawn &&
       setting.kind === 'subscription' &&
       setting.address === group.groupAddress &&
       setting.modelId === listLightModels(device)[0]?.modelId;
@@ -100,7 +106,7 @@ export class RoomMatcher {
     if (!group) return;
     const isDue =
       this.newRegulatorGroupIds.has(group.id) ||
-      this.newCurveLightIds.has(device.id) ||
+      this.newScheduleLightIds.has(device.id) ||
       this.needsRoomState(device);
     if (isDue) this.requestMatching(group.id);
   }
@@ -130,7 +136,7 @@ export class RoomMatcher {
     const links = this.listLights(groupId).flatMap((light) => this.createLink(light) ?? []);
     const joined = links.filter(({ device }) => this.needsRoomState(device));
     const peers = links.filter((link) => !joined.includes(link));
-    await this.bringToCurve(peers.length > 0 ? peers : joined);
+    await this.bringToSchedule(peers.length > 0 ? peers : joined);
     await this.bringToRoom(joined, peers);
 
     const group = document.data.groups.get(groupId);
@@ -138,14 +144,14 @@ export class RoomMatcher {
     if (isRegulated && group?.calibration) await resetRegulators(this.context, group);
   }
 
-  private async bringToCurve(links: PlannedLink[]): Promise<void> {
-    const followers = links.filter(({ device }) => this.newCurveLightIds.has(device.id));
-    for (const { device } of followers) this.newCurveLightIds.delete(device.id);
+  private async bringToSchedule(links: PlannedLink[]): Promise<void> {
+    const followers = links.filter(({ device }) => this.newScheduleLightIds.has(device.id));
+    for (const { device } of followers) this.newScheduleLightIds.delete(device.id);
     const changedIds = await this.changeLights(followers, async (link, current) =>
-      findCurveState(link, this.engines.live.getIndex(), current),
+      findScheduledState(link, this.engines.live.getIndex(), current),
     );
     for (const { device } of followers) {
-      if (!changedIds.includes(device.id)) this.newCurveLightIds.add(device.id);
+      if (!changedIds.includes(device.id)) this.newScheduleLightIds.add(device.id);
     }
   }
 
@@ -165,7 +171,7 @@ export class RoomMatcher {
     });
     statuses.updateAll(changedIds, { needsRoomState: undefined });
     for (const id of changedIds) {
-      this.newCurveLightIds.delete(id);
+      this.newScheduleLightIds.delete(id);
       invalidateCapturedCct(this.context, this.engines, id);
     }
   }

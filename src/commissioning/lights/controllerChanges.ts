@@ -5,6 +5,7 @@ import type { PlannedLink } from '../clients/deviceLink';
 import { lcClient } from '../clients/lcClient';
 import { clearLightRestore, saveLightRestore } from './lightRestore';
 import { applyLightState, readLightState } from './lightState';
+import { getPresentLcProperty } from './presentSettings';
 
 const LEVELS_BY_LUX_PROPERTY: Partial<Record<LcProperty, LcProperty>> = {
   runLux: 'runLevel',
@@ -16,7 +17,7 @@ const LEVELS_BY_LUX_PROPERTY: Partial<Record<LcProperty, LcProperty>> = {
 export async function applyLuxTarget(link: PlannedLink, property: LcProperty): Promise<void> {
   const levelProperty = LEVELS_BY_LUX_PROPERTY[property];
   if (levelProperty === undefined) return;
-  const level = link.plan.getLcProperty(levelProperty) ?? 0;
+  const level = getPresentLcProperty(link, levelProperty);
   await lcClient.setProperties(link, { [levelProperty]: level });
 }
 

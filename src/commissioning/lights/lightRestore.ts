@@ -1,9 +1,9 @@
-import { getPlannedLcLevels } from '../../domain/planning/sceneState';
 import type { LightRestore } from '../../domain/settings/storedStatus';
 import type { DeviceLink, PlannedLink } from '../clients/deviceLink';
 import { lightClient } from '../clients/lightClient';
 import { applyCommands } from './commandEffects';
 import { applyLightState, UNKNOWN_LIGHT_STATE } from './lightState';
+import { getPresentLcLevels } from './presentSettings';
 import { listScheduledCommands } from './scheduledCommands';
 
 /** Maximum age of a restore record whose `isOn` is applied. */
@@ -33,7 +33,7 @@ export async function applyLightRestore(
   if (state !== null || isAutomaticAgain) {
     const saved = applyCommands(
       link,
-      { ...(state ?? UNKNOWN_LIGHT_STATE), lcLevels: getPlannedLcLevels(link.plan) },
+      { ...(state ?? UNKNOWN_LIGHT_STATE), lcLevels: getPresentLcLevels(link) },
       listScheduledCommands(link, savedAt),
     );
     const isAutomatic = isAutomaticAgain || (link.plan.isAutomatic && saved.isAutomatic);

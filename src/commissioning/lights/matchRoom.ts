@@ -9,6 +9,7 @@ import {
 import type { LcProperties } from '../../domain/settings/setting';
 import type { PlannedLink } from '../clients/deviceLink';
 import { readLcLevels, readLightState } from './lightState';
+import { getPresentLcLevels } from './presentSettings';
 
 /** The light whose state `link` should take: one under the same control, if the room has one. */
 export function chooseReference(link: PlannedLink, peers: PlannedLink[]): PlannedLink | undefined {
@@ -21,7 +22,7 @@ export async function readRoomState(reference: PlannedLink): Promise<LightState>
   return state.isAutomatic ? { ...state, lcLevels: await readSceneLevels(reference) } : state;
 }
 
-/** Returns the planned levels if those read equal no scene's, as while another phone is storing. */
+/** Returns this hour's levels if those read equal no scene's, as while another phone is storing. */
 async function readSceneLevels(reference: PlannedLink): Promise<LcProperties> {
   const { plan } = reference;
   const levels = await readLcLevels(reference);
@@ -30,7 +31,7 @@ async function readSceneLevels(reference: PlannedLink): Promise<LcProperties> {
     .some(({ value }) =>
       compareShallow(omitStandby(getSceneState(value, plan).lcLevels), omitStandby(levels)),
     );
-  return isOfScene ? levels : getPlannedLcLevels(plan);
+  return isOfScene ? levels : getPresentLcLevels(reference);
 }
 
 /** The `roomState` of `reference` for a light that is in `current`, as far as their plans agree. */

@@ -79,9 +79,10 @@ export class LiveState {
 
   /** Whether the light belongs under automatic control, so that it is in Manual otherwise. */
   isSensorControlled(light: Device): boolean {
-    return light.node.isManaged
-      ? findSensorControl(this.getIndex(), light) !== undefined
-      : this.context.statuses.get(light.id).wasAutomatic === true;
+    if (!light.node.isManaged) return this.context.statuses.get(light.id).wasAutomatic === true;
+    const sensorControl = findSensorControl(this.getIndex(), light);
+    // Outdoors, the schedule itself switches the controller off and on.
+    return sensorControl !== undefined && !sensorControl.group.duskToDawn;
   }
 
   getGroup(groupId: string): GroupState {

@@ -15,6 +15,7 @@ import { ModelId } from '../../mesh/models';
 import type { PlannedLink } from '../clients/deviceLink';
 import { lcClient } from '../clients/lcClient';
 import { readTrim } from '../clients/lightnessRange';
+import { getAfterHoursLcLevels } from '../lights/presentSettings';
 import { getWalkTestTimesMs } from '../walkTest/walkTestTimes';
 
 /** Null without sensor control. */
@@ -62,7 +63,10 @@ export async function correctTimeout(link: PlannedLink): Promise<boolean> {
   if (!plan.isAutomatic) return false;
   const property = plan.countsTimeoutInProlong ? 'prolongTimeMs' : 'runTimeMs';
   const timeoutMs = await lcClient.getProperty(link, property);
-  return timeoutMs !== plan.getLcProperty(property) && correctCommonSettings(link);
+  const validTimeoutsMs = [plan.getLcProperty(property), getAfterHoursLcLevels(plan)[property]];
+  if (validTimeoutsMs.includes(timeoutMs)) return false;
+  assertNoWalkTest(plan, { [property]: timeoutMs });
+  return correctCommonSettings(link);
 }
 
 /** Returns whether LC Mode was on. A direct command does not end it in Telink firmware. */

@@ -10,6 +10,7 @@ import { getSettingKey, type LcProperties } from '../../domain/settings/setting'
 import { getLastKnownSettings } from '../../domain/settings/settingState';
 import type { PlannedLink } from '../clients/deviceLink';
 import { CCT_TOLERANCE_K } from '../clients/lightClient';
+import { getPresentLcLevels } from '../lights/presentSettings';
 
 /** The state in which storing leaves a light that was `found` so. Call it before any Scene Store. */
 export function chooseStateAfterStoring(link: PlannedLink, found: LightState): LightState {
@@ -46,12 +47,10 @@ function findEditedSceneState(
 /**
  * Returns `levels` if they equal those of a planned scene, which was then recalled, and every such
  * scene is known or a stopped attempt has restored them. Else they may come from another phone's
- * Scene Store, and the planned ones apply.
+ * Scene Store, and this hour's apply.
  */
-export function chooseLevelsToKeep(
-  { context, device, plan }: PlannedLink,
-  levels: LcProperties,
-): LcProperties {
+export function chooseLevelsToKeep(link: PlannedLink, levels: LcProperties): LcProperties {
+  const { context, device, plan } = link;
   const states = context.statuses.get(device.id).settings;
   const known = getLastKnownSettings(states);
   const scenes = plan
@@ -61,5 +60,5 @@ export function chooseLevelsToKeep(
   const wereRestored = compareShallow(context.operations.restoredLevels.get(device.id), levels);
   const isCertain =
     scenes.length > 0 && (wereRestored || scenes.every((scene) => known.has(scene)));
-  return isCertain ? levels : getPlannedLcLevels(plan);
+  return isCertain ? levels : getPresentLcLevels(link);
 }

@@ -1,8 +1,4 @@
-import {
-  getPlannedLcLevels,
-  getSceneState,
-  type LightState,
-} from '../../domain/planning/sceneState';
+import { getSceneState, type LightState } from '../../domain/planning/sceneState';
 import { MeshError } from '../../mesh/errors';
 import { waitFor } from '../../runtime/clock';
 import type { PlannedLink } from '../clients/deviceLink';
@@ -17,6 +13,7 @@ import {
   readLightState,
   UNKNOWN_LIGHT_STATE,
 } from '../lights/lightState';
+import { getPresentLcLevels } from '../lights/presentSettings';
 import type { SettingBatch } from '../sync/handlers/settingHandler';
 import { bindSceneSetupServer } from './bindSceneSetupServer';
 import { correctTimeout } from './commonSettings';
@@ -71,7 +68,7 @@ async function storeAndRestore(
   const found = { ...(await readLightState(link)), lcLevels: await readLcLevels(link) };
   const original = isRestart ? found : chooseStateAfterStoring(link, found);
   // After an error or an unexplained change, `original.lcLevels` may be those of another phone's scene.
-  const fallback = { ...original, lcLevels: getPlannedLcLevels(plan) };
+  const fallback = { ...original, lcLevels: getPresentLcLevels(link) };
   saveLightRestore(link, original);
 
   const restoreLight = async (current: KnownLightState, target: LightState): Promise<void> => {

@@ -1,5 +1,9 @@
 // Which devices a group's or a program's count includes. `syncProgress.ts` decides how each counts.
-import { createLightProfile, listGroupLights } from '../../domain/planning/lightProfiles';
+import {
+  createLightProfile,
+  getProfileKey,
+  listGroupLights,
+} from '../../domain/planning/lightProfiles';
 import type { ZoneIndex } from '../../domain/planning/zoneIndex';
 import { applyStoredNumbers } from '../../domain/programs/keypadScenes';
 import type { LightProfile, LightProgram } from '../../domain/programs/lightProgram';
@@ -72,7 +76,7 @@ function listProfileGroups(index: ZoneIndex, groupId: string): ProfileGroup[] {
 
 function groupByProfile(index: ZoneIndex, groupId: string): ProfileGroup[] {
   const lightsByKey = groupBy(listGroupLights(index, [groupId]), (light) =>
-    Object.values(createLightProfile(index, light)).join(),
+    getProfileKey(createLightProfile(index, light)),
   );
   return [...lightsByKey.values()].flatMap((lights) =>
     lights.slice(0, 1).map((light) => ({ profile: createLightProfile(index, light), lights })),

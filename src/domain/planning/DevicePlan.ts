@@ -1,6 +1,12 @@
 import { USE_DEFAULT_TTL } from '../../mesh/tables/configuration';
 import type { LcProperty } from '../../mesh/tables/lighting';
-import { type ControllerSettings, getSettingKey, type SettingSubject } from '../settings/setting';
+import type { WorkingHours } from '../records/schemas';
+import {
+  type ControllerSettings,
+  getSettingKey,
+  type SceneValue,
+  type SettingSubject,
+} from '../settings/setting';
 import { SettingSet } from '../settings/SettingSet';
 import type { HoldLevels } from './holdLevels';
 
@@ -12,6 +18,8 @@ export class DevicePlan extends SettingSet {
   holdLevels: HoldLevels | null = null;
   /** Whether an occupied room rests in Prolong, which then has the timeout and Run's levels. */
   countsTimeoutInProlong = false;
+  /** Set for a light that holds the levels and the timeout of `scene` outside `workingHours`. */
+  afterHours: { workingHours: WorkingHours; scene: SceneValue } | null = null;
   private readonly volatileKeys = new Set<string>();
 
   /** Whether the light is under sensor control. */

@@ -22,7 +22,7 @@ const CAPACITY_PER_RESERVED_ENTRY = 10;
 const CAPACITY_INPUTS: ChangeFilter = {
   nodes: ['composition'],
   devices: ['groupIds', 'sensors', 'disableMotion', 'switchMode'],
-  groups: ['mode', 'linkedRoomIds'],
+  groups: ['mode', 'afterHours', 'duskToDawn', 'linkedRoomIds'],
   bindings: 'all',
   // A schedule makes lights publish the time.
   timers: 'all',

@@ -6,7 +6,7 @@ import type { ZoneIndex } from './zoneIndex';
 
 /** Whether a recall can change the level of a lit light, which then counts its timeout in Prolong. */
 export function hasSceneLevel({ scenes }: LightProgram): boolean {
-  return scenes.some(({ isOn, level }) => isOn && level !== null);
+  return scenes.some(({ isOn, level, isAfterHours }) => isAfterHours || (isOn && level !== null));
 }
 
 /** What the group's lights do. In a group without lights, what one that joined it would do. */

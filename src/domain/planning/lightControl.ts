@@ -4,9 +4,10 @@ import { findModelAddress } from '../devices/capabilities';
 import type { Device, Group, SensorSettings } from '../records/schemas';
 import { findPrimaryGroup } from '../records/selectors';
 import { getFadeOnS, getMinLevel, getStageLevels } from '../sensorBehaviour';
-import { listLcProperties } from '../settings/setting';
+import { type LcProperties, listLcProperties } from '../settings/setting';
 import { listRegulatorCoefficients, planLcLevel } from './daylightRegulator';
 import type { DevicePlan } from './DevicePlan';
+import { getPhotocellProperties } from './duskToDawn';
 import { getHoldProperties, type HoldLevels } from './holdLevels';
 import { planPowerUp } from './powerUp';
 import { findSensorControl, type SensorControl, type ZoneIndex } from './zoneIndex';
@@ -97,7 +98,11 @@ function planLcProperties(plan: DevicePlan, sensorControl: SensorControl): void 
 
 function planHoldProperties(plan: DevicePlan, levels: HoldLevels, timeoutS: number): void {
   plan.holdLevels = levels;
-  for (const [property, value] of listLcProperties(getHoldProperties(levels, timeoutS))) {
+  addProperties(plan, getHoldProperties(levels, timeoutS));
+}
+
+function addProperties(plan: DevicePlan, properties: LcProperties): void {
+  for (const [property, value] of listLcProperties(properties)) {
     plan.add({ kind: 'lcProperty', property, value });
   }
 }
@@ -122,7 +127,8 @@ export function planLightControl(
   device: Device,
   { hasSceneLevel }: { hasSceneLevel: boolean },
 ): void {
-  const room = findPrimaryGroup(index.data, device);
+  const sensorControl = findSensorControl(index, device);
+  const room = sensorControl?.group ?? findPrimaryGroup(index.data, device);
   if (room) {
     planTrims(plan, device, room);
     planPowerUp(plan, index, device, room);
@@ -130,7 +136,6 @@ export function planLightControl(
 
   const lcAddress = findModelAddress(device, ModelId.lcServer);
   if (lcAddress === undefined) return;
-  const sensorControl = findSensorControl(index, device);
   plan.bind(lcAddress, ModelId.lcServer);
   plan.add({ kind: 'lcMode', value: sensorControl !== undefined });
   if (!sensorControl) return;
@@ -139,8 +144,10 @@ export function planLightControl(
   plan.markVolatile({ kind: 'lcMode' });
   plan.bind(lcAddress, ModelId.lcSetupServer);
   const { group, holdLevels } = sensorControl;
-  plan.countsTimeoutInProlong = hasSceneLevel || holdLevels !== null;
+  const hasPhotocell = group.duskToDawn?.method === 'lightSensor';
+  plan.countsTimeoutInProlong = !hasPhotocell && (hasSceneLevel || holdLevels !== null);
   if (holdLevels) planHoldProperties(plan, holdLevels, group.occupancyTimeoutS);
+  else if (hasPhotocell) addProperties(plan, getPhotocellProperties(group));
   else planLcProperties(plan, sensorControl);
   const isAutomaticOn = group.turnOnMode === 'automatic' && !device.disableMotion;
   plan.add({ kind: 'occupancyMode', value: isAutomaticOn });

@@ -81,6 +81,7 @@ export function followsGroupSensors(index: ZoneIndex, device: Device): boolean {
   const group = findSensorControl(index, device)?.group;
   const sensors = group && index.sensorsByGroup.get(group.id);
   if (!group || !sensors) return false;
+  if (sensors.photocellId !== undefined) return true;
   if (getFirmwareProfile(device.node).switchesOffAtZeroMotion) {
     return !reportsMotion(device) || reportsToGroup(device, group, sensors);
   }

@@ -12,7 +12,8 @@ import { omitReturnIfFull } from '../programs/capacity';
 import { applyStoredNumbers } from '../programs/keypadScenes';
 import { type LightProfile, type LightProgram, planLightProgram } from '../programs/lightProgram';
 import { addVacancyResets } from '../programs/vacancyReset';
-import type { Device, Group, RoomType } from '../records/schemas';
+import { getWorkingHours, isAlwaysOpen } from '../programs/workingHours';
+import type { Device, Group, RoomType, WorkingHours } from '../records/schemas';
 import { findPrimaryGroup } from '../records/selectors';
 import { findSensorControl, type ZoneIndex } from './zoneIndex';
 
@@ -23,8 +24,26 @@ const DARKNESS_HAZARD_ROOM_TYPES: RoomType[] = [
   'warehouseAisle',
 ];
 
+/** The off scene of an outdoor room disables the controller, so it needs no vacancy reset. */
+function hasVacancyLevel(group: Group | undefined): boolean {
+  return group !== undefined && group.vacancyLevel > 0 && !group.duskToDawn;
+}
+
 function isDarknessHazard(group: Group | undefined): boolean {
   return DARKNESS_HAZARD_ROOM_TYPES.some((roomType) => roomType === group?.roomType);
+}
+
+/** The working hours outside which a light has the `afterHours` of `group`; null if it never has. */
+function findWorkingHours(
+  index: ZoneIndex,
+  group: Group | undefined,
+  light: LightCapabilities & { hasMotionInput: boolean },
+): WorkingHours | null {
+  if (!group?.afterHours || group.duskToDawn) return null;
+  const { hasMotionInput, canSchedule, canStoreScenes, canTimeOutAfterRecall } = light;
+  const canChange = hasMotionInput && canSchedule && canStoreScenes && canTimeOutAfterRecall;
+  const hours = getWorkingHours(index.data.zone);
+  return canChange && !isAlwaysOpen(hours) ? hours : null;
 }
 
 /** The program as a light holds it: under the keypads' scene numbers, and within its capacity. */
@@ -50,23 +69,28 @@ export function listOwnLights(index: ZoneIndex, groupId: string): Device[] {
 export function hasLostTimeout(index: ZoneIndex, light: Device): boolean {
   if (!light.disableMotion || !timesOutOnlyWithMotion(light)) return false;
   const group = findPrimaryGroup(index.data, light);
-  return group !== undefined && index.sensorsByGroup.get(group.id)?.hasMotionSource === true;
+  if (!group || group.duskToDawn) return false;
+  return index.sensorsByGroup.get(group.id)?.hasMotionSource === true;
 }
 
 export function createLightProfile(index: ZoneIndex, light: Device): LightProfile {
   const groupIds = light.groupIds.filter((groupId) => index.data.groups.has(groupId));
   const sensorControl = findSensorControl(index, light);
   const hasMotionInput = sensorControl?.hasMotionInput === true;
+  const capabilities = getLightCapabilities(light);
+  const room = findPrimaryGroup(index.data, light);
   return {
-    ...getLightCapabilities(light),
+    ...capabilities,
     groupIds,
     isAutomatic: sensorControl !== undefined,
     hasMotionInput,
     hasDimButton: hasMotionInput && hasDimButton(index, [light.id, ...groupIds]),
     isCalibrated: sensorControl !== undefined && sensorControl.targetLux !== null,
-    hasVacancyLevel: hasMotionInput && sensorControl.group.vacancyLevel > 0,
+    hasVacancyLevel: hasMotionInput && hasVacancyLevel(room),
     needsLitReturn: isDarknessHazard(sensorControl?.group),
     hasLostTimeout: hasLostTimeout(index, light),
+    workingHours: findWorkingHours(index, room, { ...capabilities, hasMotionInput }),
+    duskToDawn: room?.duskToDawn ?? null,
   };
 }
 
@@ -74,18 +98,22 @@ export function createLightProfile(index: ZoneIndex, light: Device): LightProfil
 export function createGroupProfile(index: ZoneIndex, groupId: string): LightProfile {
   const group = index.data.groups.get(groupId);
   const sensors = index.sensorsByGroup.get(groupId);
-  const hasMotionInput = sensors?.hasMotionSource === true;
+  const duskToDawn = group?.duskToDawn ?? null;
+  const usesMotion = !duskToDawn || (duskToDawn.method === 'sun' && duskToDawn.hasMotionBoost);
+  const hasMotionInput = usesMotion && sensors?.hasMotionSource === true;
   const isCalibrated = sensors !== undefined && sensors.luxSource !== null;
   return {
     ...ALL_CAPABILITIES,
     groupIds: [groupId],
-    isAutomatic: hasMotionInput || isCalibrated,
+    isAutomatic: hasMotionInput || isCalibrated || duskToDawn?.method === 'lightSensor',
     hasMotionInput,
     hasDimButton: hasMotionInput && hasDimButton(index, [groupId]),
     isCalibrated,
-    hasVacancyLevel: hasMotionInput && (group?.vacancyLevel ?? 0) > 0,
+    hasVacancyLevel: hasMotionInput && hasVacancyLevel(group),
     needsLitReturn: isDarknessHazard(group),
     hasLostTimeout: false,
+    workingHours: findWorkingHours(index, group, { ...ALL_CAPABILITIES, hasMotionInput }),
+    duskToDawn,
   };
 }
 
@@ -111,13 +139,18 @@ export function getGroupLimitations(index: ZoneIndex, groupIds: string[]): Light
   };
 }
 
+/** Equal for equal profiles of one zone. */
+export function getProfileKey(profile: LightProfile): string {
+  return [...Object.values(profile), ...Object.values(profile.duskToDawn ?? {})].join();
+}
+
 /** Returns `compute`, evaluated once for each distinct profile. */
 export function memoizeByProfile<Result>(
   compute: (profile: LightProfile) => Result,
 ): (profile: LightProfile) => Result {
   const results = new Map<string, Result>();
   return (profile) => {
-    const key = Object.values(profile).join();
+    const key = getProfileKey(profile);
     const result = results.get(key) ?? compute(profile);
     results.set(key, result);
     return result;

@@ -17,7 +17,7 @@ import { createZoneIndex, type ZoneIndex } from './zoneIndex';
 const CAPACITY_INPUTS: ChangeFilter = {
   devices: ['groupIds', 'disableMotion', 'switchMode'],
   zone: ['timeZone', 'location', 'workingHours', 'nightlyReturnTime', 'isNightlyReturnEnabled'],
-  groups: ['mode', 'calibration', 'vacancyLevel'],
+  groups: ['mode', 'calibration', 'vacancyLevel', 'afterHours', 'duskToDawn'],
   scenes: 'all',
   timers: 'all',
   circadian: 'all',
@@ -74,7 +74,9 @@ export function checkProgramCapacity(
 }
 
 /** An upper bound that needs no look at the devices. */
-function canExceedCapacity({ scenes, timers, circadian, bindings }: ZoneData): boolean {
+function canExceedCapacity({ scenes, timers, circadian, bindings, groups }: ZoneData): boolean {
+  if ([...groups.values()].some(({ afterHours, duskToDawn }) => afterHours ?? duskToDawn))
+    return true;
   // With these, a timer, a curve point or the return may take an entry for each set of months.
   if ([...timers.values()].some(({ sun, months }) => sun || months)) return true;
   const copyCount = [...bindings.values()].filter(({ fixedRecall }) => fixedRecall).length;

@@ -2,12 +2,17 @@ import { ModelId } from '../../mesh/models';
 import { findModelAddress, isLight } from '../devices/capabilities';
 import { getLightCapabilities } from '../devices/lightCapabilities';
 import { getTimeAddress } from '../devices/timeServer';
-import type { LightProgram } from '../programs/lightProgram';
+import type { LightProfile, LightProgram, SceneState } from '../programs/lightProgram';
 import { hasLitRecall } from '../programs/weeklySchedule';
-import type { Device, Group } from '../records/schemas';
+import type { AfterHours, Device, Group } from '../records/schemas';
 import { findPrimaryGroup, listOtherOutputs } from '../records/selectors';
 import { getMinLevel } from '../sensorBehaviour';
-import { type LcProperties, listLcProperties, type SceneValue } from '../settings/setting';
+import {
+  type ControllerSettings,
+  type LcProperties,
+  listLcProperties,
+  type SceneValue,
+} from '../settings/setting';
 import { planLcLevel } from './daylightRegulator';
 import type { DevicePlan } from './DevicePlan';
 import { hasSceneLevel } from './groupBehaviour';
@@ -34,13 +39,14 @@ export function createDevicePlanner(index: ZoneIndex): (device: Device) => Devic
     return publishers.some(({ id }) => id === light.id);
   };
   return (device) => {
-    const program = isLight(device) ? getProgram(createLightProfile(index, device)) : null;
+    const profile = isLight(device) ? createLightProfile(index, device) : null;
+    const program = profile && getProgram(profile);
     const plan = planDeviceConfig(index, device, {
       hasSceneLevel: program !== null && hasSceneLevel(program),
     });
     planSceneButtons(plan, index, device);
-    if (program === null) return plan;
-    if (program.scenes.length > 0) planScenes(plan, index, device, program);
+    if (profile === null || program === null) return plan;
+    if (program.scenes.length > 0) planScenes(plan, index, device, profile, program);
     const group = findPrimaryGroup(index.data, device);
     if (group && program.entries.length > 0) {
       planClock(plan, index, device, group, isTimePublisher(device, group.id));
@@ -69,6 +75,7 @@ function planScenes(
   plan: DevicePlan,
   index: ZoneIndex,
   light: Device,
+  { workingHours }: LightProfile,
   program: LightProgram,
 ): void {
   const { scenes } = program;
@@ -85,15 +92,37 @@ function planScenes(
   const minLevel = sensorControl
     ? getMinLevel(sensorControl.group)
     : (plan.getValue({ kind: 'lowTrim' }) ?? 1);
-  for (const { sceneNumber, isOn, level, cctK, keepsVacancyLevel } of scenes) {
+  const getValue = (state: SceneState): SceneValue => {
+    const { isOn, cctK, keepsVacancyLevel, isAfterHours } = state;
+    const afterHours = isAfterHours ? sensorControl?.group.afterHours : undefined;
+    const level = state.level ?? afterHours?.turnOnLevel;
     // Scene Store captures the trimmed level, so another trim needs the scene stored again.
     const trimmedLevel = level ? Math.max(minLevel, Math.min(level, maxLevel)) : 0;
-    const levels = planLcLevel(trimmedLevel, sensorControl?.targetLux ?? null, minLevel);
     const unlitMode = keepsVacancyLevel ? 'standby' : offMode;
-    const value: SceneValue = { mode: isOn ? 'on' : unlitMode, ...levels, cctK, controller };
+    return {
+      mode: isOn ? 'on' : unlitMode,
+      ...planLcLevel(trimmedLevel, sensorControl?.targetLux ?? null, minLevel),
+      cctK,
+      controller: controller && afterHours ? replaceTimeout(controller, afterHours) : controller,
+    };
+  };
+  if (workingHours) {
+    const scene = getValue({ isOn: true, level: null, cctK: null, isAfterHours: true });
+    plan.afterHours = { workingHours, scene };
+  }
+  for (const { sceneNumber, ...state } of scenes) {
+    const value = getValue(state);
     plan.add({ kind: 'scene', sceneNumber, value });
     markRecalledLevels(plan, getSceneState(value, plan).lcLevels);
   }
+}
+
+function replaceTimeout(
+  controller: ControllerSettings,
+  { occupancyTimeoutS }: AfterHours,
+): ControllerSettings {
+  const properties = { ...controller.properties, prolongTimeMs: occupancyTimeoutS * 1000 };
+  return { ...controller, properties };
 }
 
 /** Any scene may change the turn-on level, also another phone's. Few change the vacancy level. */
@@ -101,7 +130,9 @@ function markRecalledLevels(plan: DevicePlan, sceneLevels: LcProperties): void {
   for (const [property, value] of listLcProperties(sceneLevels)) {
     const keepsVacancyLevel =
       property.startsWith('standby') && value === plan.getLcProperty(property);
-    if (!keepsVacancyLevel) plan.markVolatile({ kind: 'lcProperty', property });
+    // The timeout has only two valid values, so any other is still a fault.
+    if (keepsVacancyLevel || property === 'prolongTimeMs') continue;
+    plan.markVolatile({ kind: 'lcProperty', property });
   }
 }
 

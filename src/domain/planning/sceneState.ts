@@ -43,9 +43,13 @@ const LEVEL_PROPERTIES = [
   'standbyLevel',
 ] as const;
 
-/** The planned values of the properties in which one scene differs from another. */
+/**
+ * The planned values of the properties in which one scene differs from another. With after-hours
+ * settings, these include the timeout, which comes first since it applies from the next fade.
+ */
 export function getPlannedLcLevels(plan: DevicePlan): LcProperties {
   const levels: LcProperties = {};
+  if (plan.afterHours) levels.prolongTimeMs = plan.getLcProperty('prolongTimeMs');
   for (const property of LEVEL_PROPERTIES) {
     const value = plan.getLcProperty(property);
     if (value) levels[property] = value;
@@ -55,13 +59,17 @@ export function getPlannedLcLevels(plan: DevicePlan): LcProperties {
 
 /** The state that the light must be in at Scene Store. */
 export function getSceneState(
-  { mode, level, lux, cctK }: SceneValue,
+  { mode, level, lux, cctK, controller }: SceneValue,
   plan: DevicePlan,
 ): LightState {
   if (mode === 'disabled') return { isAutomatic: false, isOn: false, level: 0, cctK, lcLevels: {} };
 
   const lcLevels = getPlannedLcLevels(plan);
   for (const [property, plannedValue] of listLcProperties(lcLevels)) {
+    if (property === 'prolongTimeMs') {
+      lcLevels[property] = controller?.properties[property] ?? plannedValue;
+      continue;
+    }
     const sceneValue = (property.endsWith('Lux') ? lux : level) || plannedValue;
     const isOccupiedStage =
       property.startsWith('run') || (plan.countsTimeoutInProlong && property.startsWith('prolong'));

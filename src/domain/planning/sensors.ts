@@ -26,6 +26,7 @@ function findMotionAddress(index: ZoneIndex, device: Device, group: Group): numb
 }
 
 function findLuxAddress(index: ZoneIndex, device: Device, group: Group): number | undefined {
+  if (index.sensorsByGroup.get(group.id)?.photocellId === device.id) return group.sensorAddress;
   const luxSource = index.sensorsByGroup.get(group.id)?.luxSource;
   if (luxSource === 'fixture' && group.mode === 'independent') {
     const hasRegulator = findSensorControl(index, device)?.holdLevels === null;

@@ -35,7 +35,9 @@ export function findSceneLevel(
   if (!sensorControl || !findTurnOnProperty(index, light)) return null;
   const isTurnOnLevel = (level: number): boolean =>
     getStoredLevel(light, sensorControl, level) === quantizeLevel(light.node, turnOnLevel);
-  if (isTurnOnLevel(sensorControl.group.turnOnLevel)) return null;
+  const { group } = sensorControl;
+  if (isTurnOnLevel(group.turnOnLevel)) return null;
+  if (group.afterHours && isTurnOnLevel(group.afterHours.turnOnLevel)) return null;
 
   const [match, ...otherMatches] = listLitScenes(index, light).filter(({ level }) =>
     isTurnOnLevel(level),

@@ -23,7 +23,13 @@ export const UPDATE_EFFECTS = [
 export type UpdateEffect = (typeof UPDATE_EFFECTS)[number];
 
 const CONTROLLER_KINDS: SettingKind[] = ['lcProperty', 'occupancyMode', 'lcMode', 'trim'];
-const ENTRY_EFFECTS = { circadian: 'curve', timers: 'timers', scenes: 'timers' } as const;
+const ENTRY_EFFECTS = {
+  circadian: 'curve',
+  timers: 'timers',
+  scenes: 'timers',
+  afterHours: 'timers',
+  duskToDawn: 'timers',
+} as const;
 
 interface DeviceUpdate {
   legacy: SettingSet;

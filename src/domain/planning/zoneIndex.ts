@@ -10,6 +10,7 @@ import { indexKeypadScenes, type KeypadScenes } from '../programs/keypadScenes';
 import type { Device, Group, KineticSwitch, SwitchBinding } from '../records/schemas';
 import { findPrimaryGroup, indexMembersByGroup, listMotionSources } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
+import { findPhotocell, getNightSettings, usesOutdoorController } from './duskToDawn';
 import { getHoldLevels, type HoldLevels } from './holdLevels';
 import { indexLinkSensors } from './roomLinks';
 import { countTimePublishers } from './timeSharing';
@@ -45,6 +46,8 @@ interface GroupSensors {
   hasSwitchSensor: boolean;
   /** The kind of device whose lux reports hold the calibrated target; null without calibration. */
   luxSource: 'fixture' | 'standalone' | null;
+  /** See `findPhotocell`. */
+  photocellId: string | undefined;
 }
 
 /** The zone with the lookups that keep the planning of one device independent of the zone's size. */
@@ -66,6 +69,7 @@ export interface ZoneIndex {
 
 /** How a light under automatic control is driven. */
 export interface SensorControl {
+  /** Outdoors, with the settings of `getNightSettings`. */
   group: Group;
   lcAddress: number;
   /** False for a light that only follows daylight. */
@@ -76,7 +80,7 @@ export interface SensorControl {
   linkedAddresses: number[];
   /**
    * Whether Standby has the turn-on level, so that no timeout darkens the light. True without motion
-   * input, unless a button needs a dark Standby to switch the light off.
+   * input, unless a button needs a dark Standby to switch the light off. Also true outdoors.
    */
   isLitInStandby: boolean;
   /** The illuminance held at level 100; null when the light does not follow daylight. */
@@ -153,7 +157,8 @@ export function createZoneIndex(data: ZoneData): ZoneIndex {
       linkedAddresses: linkedRoomIds.flatMap((id) => linkAddresses.get(id) ?? []),
       hasLinkedSource,
       hasSwitchSensor: members.some((member) => member.switchMode && !member.disableMotion),
-      luxSource: findLuxSource(data, group),
+      luxSource: group.duskToDawn ? null : findLuxSource(data, group),
+      photocellId: findPhotocell(group, members)?.id,
     });
   }
   return {
@@ -219,6 +224,22 @@ export function findSensorControl(index: ZoneIndex, device: Device): SensorContr
     sourceAddresses.length > 0 ||
     (linkedAddresses.length > 0 && sensors.hasLinkedSource) ||
     receivesMotion(device, group, sensors);
+  const { duskToDawn } = group;
+  if (duskToDawn) {
+    const inputs = { hasMotionInput, hasPhotocell: sensors.photocellId !== undefined };
+    if (!usesOutdoorController(index.data.zone, device, duskToDawn, inputs)) return undefined;
+    return {
+      group: getNightSettings(group, duskToDawn),
+      lcAddress,
+      hasMotionInput: duskToDawn.method === 'sun',
+      sourceAddresses,
+      linkedAddresses,
+      isLitInStandby: true,
+      targetLux: null,
+      holdLevels: null,
+    };
+  }
+
   const holdLevels = firmware.stallsWithoutLevelChange ? getHoldLevels(group, device.node) : null;
   // A regulator would move the light off its `holdLevels`.
   const hasLuxInput =

@@ -31,7 +31,14 @@ export function omitReturnIfFull(program: LightProgram): LightProgram {
 }
 
 function measureItems(items: { source: ProgramSource }[]): ResourceUsage {
-  const usage = { scenes: 0, timers: 0, circadian: 0, nightlyReturn: 0 };
+  const usage = {
+    scenes: 0,
+    timers: 0,
+    circadian: 0,
+    nightlyReturn: 0,
+    afterHours: 0,
+    duskToDawn: 0,
+  };
   for (const { source } of items) usage[source]++;
   return { usedCount: items.length, usage };
 }

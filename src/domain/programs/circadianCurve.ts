@@ -127,7 +127,7 @@ export function listCurveVertices(steps: CurveStep[]): (CurveValue & { minuteOfD
     .map((minuteOfDay) => ({ minuteOfDay, ...getCurveValue(steps, minuteOfDay) }));
 }
 
-function getLongestFadeMinutes(intervalMinutes: number): number {
+export function getLongestFadeMinutes(intervalMinutes: number): number {
   if (intervalMinutes < LONG_FADE_STEP_MINUTES) return intervalMinutes;
   return Math.min(MAX_FADE_MINUTES, intervalMinutes - (intervalMinutes % LONG_FADE_STEP_MINUTES));
 }

@@ -11,8 +11,9 @@ import {
 import type { LightProfile, SceneState } from './lightProgram';
 import { getWorkingHours } from './workingHours';
 
-/** A light follows the curve of the first of its groups that has one enabled. */
+/** A light follows the curve of the first of its groups that has one enabled, unless it is outdoors. */
 export function findLightCurve(data: ZoneData, light: LightProfile): CircadianPoint[] {
+  if (light.duskToDawn) return [];
   const profile = light.groupIds
     .map((groupId) => data.circadian.get(groupId))
     .find((candidate) => candidate?.enabled);

@@ -1,16 +1,19 @@
 import type { LightCapabilities } from '../devices/lightCapabilities';
+import type { DuskToDawn, WorkingHours } from '../records/schemas';
 import type { ZoneData } from '../records/zoneData';
 import { type CircadianPoint, SHORT_FADE_S } from './circadianCurve';
 import { EMPTY_PROGRAM, planHiddenRecall } from './hiddenScenes';
+import { planHoursChanges } from './hoursProgram';
 import { findLightCurve, getBaseState, listLightCurveSteps } from './lightCurve';
 import { parseTimeOfDay } from './localTime';
 import { mergePrograms } from './mergePrograms';
 import { planByMonth } from './monthlySchedule';
+import { planOutdoorChanges } from './outdoorProgram';
 import { addRegulatorReset } from './regulatorReset';
 import { findSceneState, planScene } from './sceneProgram';
 import { planEnabledTimers } from './timerProgram';
 import { getOffWeekdays, isKeptOff } from './weeklySchedule';
-import { getNightlyReturn, getWorkingHours } from './workingHours';
+import { getClosing, getNightlyReturn, getWorkingHours } from './workingHours';
 
 export { listLightCurveSteps } from './lightCurve';
 export { listActionFields } from './mergePrograms';
@@ -30,6 +33,9 @@ export interface LightProfile extends LightCapabilities {
   needsLitReturn: boolean;
   /** Whether its room has motion sensors, but `disableMotion` has left it without a timeout. */
   hasLostTimeout: boolean;
+  /** Set for a light that has other settings outside them. */
+  workingHours: WorkingHours | null;
+  duskToDawn: DuskToDawn | null;
 }
 
 export interface SceneState {
@@ -40,9 +46,12 @@ export interface SceneState {
   cctK: number | null;
   /** Marks a Standby scene that no user asked to be off, so it is never stored as `darkStandby`. */
   keepsVacancyLevel?: boolean;
+  /** Such a scene has the after-hours timeout, and a `level` of null is the after-hours level. */
+  isAfterHours?: boolean;
 }
 
-export type ProgramSource = 'scenes' | 'timers' | 'circadian' | 'nightlyReturn';
+export type ProgramSource =
+  'scenes' | 'timers' | 'circadian' | 'nightlyReturn' | 'afterHours' | 'duskToDawn';
 
 export interface ProgramScene extends SceneState {
   sceneNumber: number;
@@ -71,11 +80,14 @@ export interface LightProgram {
 }
 
 export function planLightProgram(data: ZoneData, light: LightProfile): LightProgram {
+  const timers = planEnabledTimers(data, light);
   return mergePrograms([
     ...[...data.scenes.values()].map((scene) => planScene(data, scene, light)),
     planCircadian(data, findLightCurve(data, light), light),
-    planEnabledTimers(data, light),
+    timers,
     getNightlyReturn(data.zone).enabled ? planNightlyReturn(data, light) : EMPTY_PROGRAM,
+    planHoursChanges(data, light),
+    planOutdoorChanges(data.zone, light, timers),
   ]);
 }
 
@@ -84,7 +96,7 @@ export function planCircadian(
   points: CircadianPoint[],
   light: LightProfile,
 ): LightProgram {
-  if (points.length === 0) return EMPTY_PROGRAM;
+  if (points.length === 0 || light.duskToDawn) return EMPTY_PROGRAM;
   return planByMonth(planEnabledTimers(data, light), (timers) =>
     planCurve(data, points, light, timers),
   );
@@ -104,6 +116,9 @@ function planCurve(
     steps.map((step) => {
       const { kind, to, startMinute, weekdays, fadeS } = step;
       const timing = { secondOfDay: Math.round(startMinute * 60), weekdays, fadeS };
+      // The lit recall at closing has this point's colour, and darkens no late worker.
+      const closing = light.workingHours && getClosing(light.workingHours);
+      if (closing?.minuteOfDay === startMinute) timing.weekdays &= ~closing.weekdays;
       if (kind !== 'lit') {
         const keepsVacancyLevel = !isKeptOff(timers, timing.secondOfDay);
         const state = { ...to, isOn: false, keepsVacancyLevel };
@@ -124,6 +139,7 @@ function planCurve(
  * step does the same, and another recall could end its ramp, so it takes the place of the return.
  */
 export function planNightlyReturn(data: ZoneData, light: LightProfile): LightProgram {
+  if (light.duskToDawn) return EMPTY_PROGRAM;
   if (!light.hasLostTimeout && !needsNightlyReturn(data, light)) return EMPTY_PROGRAM;
   const planReturn = light.hasLostTimeout ? planNightlyOff : planNightlyRecall;
   return planByMonth(planEnabledTimers(data, light), (timers) => planReturn(data, light, timers));
@@ -170,8 +186,10 @@ function planNightlyOff(data: ZoneData, light: LightProfile, timers: LightProgra
 
 function needsNightlyReturn(data: ZoneData, light: LightProfile): boolean {
   if (!light.hasMotionInput) return false;
-  const hasLitScene = [...data.scenes.values()].some(
-    (scene) => findSceneState(data, scene, light)?.isOn,
-  );
-  return hasLitScene || light.hasDimButton || light.isCalibrated;
+  // Even an off scene brings back the working settings.
+  const hasScene = [...data.scenes.values()].some((scene) => {
+    const state = findSceneState(data, scene, light);
+    return light.workingHours ? state !== undefined : state?.isOn;
+  });
+  return hasScene || light.hasDimButton || light.isCalibrated;
 }

@@ -48,6 +48,12 @@ export function getMinuteOfDay(timeZone: TimeZone, timeMs: number): number {
   return wrapMinuteOfDay(Math.floor(timeMs / MINUTE_MS) + timeZone.getUtcOffsetMinutes(timeMs));
 }
 
+/** Monday is 0. */
+export function getWeekdayIndex(timeZone: TimeZone, timeMs: number): number {
+  const localMs = timeMs + timeZone.getUtcOffsetMinutes(timeMs) * MINUTE_MS;
+  return (Math.floor(localMs / DAY_MS) + EPOCH_WEEKDAY_INDEX) % 7;
+}
+
 /** Returns the first time after `afterMs` at which the timer fires, or null when it is disabled. */
 export function findNextRunMs(
   timer: Pick<Timer, 'time' | 'weekdays' | 'enabled'> & MonthLimited,

@@ -1,12 +1,21 @@
 import { canRecall } from '../devices/lightCapabilities';
 import type { Scene, Timer } from '../records/schemas';
 import type { ZoneData } from '../records/zoneData';
-import { SHORT_FADE_S } from './circadianCurve';
-import { EMPTY_PROGRAM, holdsScenes, planHiddenRecall, type Timing } from './hiddenScenes';
+import { roundCct, SHORT_FADE_S } from './circadianCurve';
+import {
+  EMPTY_PROGRAM,
+  holdsScenes,
+  planHiddenRecall,
+  planStateRecall,
+  planSwitching,
+  splitAtWorkingHours,
+  type Timing,
+} from './hiddenScenes';
 import { getBaseState, listLightCurveSteps } from './lightCurve';
-import type { LightProfile, LightProgram } from './lightProgram';
+import type { LightProfile, LightProgram, ProgramEntry } from './lightProgram';
 import type { ScheduledTime } from './localTime';
 import { mergePrograms } from './mergePrograms';
+import { omitMonthsAfterDawn } from './outdoorProgram';
 import { findSceneState, planScene } from './sceneProgram';
 import { listTimerTimes } from './timerTimes';
 
@@ -32,6 +41,10 @@ export function planEnabledTimers(data: ZoneData, light: LightProfile): LightPro
 /** Plans the timer as if it were enabled. */
 export function planTimer(data: ZoneData, timer: Timer, light: LightProfile): LightProgram {
   if (!light.canSchedule) return EMPTY_PROGRAM;
+  return omitMonthsAfterDawn(data.zone, light, planTimerAction(data, timer, light));
+}
+
+function planTimerAction(data: ZoneData, timer: Timer, light: LightProfile): LightProgram {
   if (timer.action !== 'recall' && !timer.groupIds.some((id) => light.groupIds.includes(id))) {
     return EMPTY_PROGRAM;
   }
@@ -62,10 +75,10 @@ function planRun(
     if (!light.isAutomatic) {
       // The curve pauses after an off timer, so an on timer rejoins it.
       const rejoinsCurve = isOn && (state.level ?? 0) > 0 && holdsScenes(light);
-      if (!rejoinsCurve) return planSwitching(isOn, timing);
+      if (!rejoinsCurve) return planSwitching(isOn, timing, 'timers');
     }
     // Such firmware stays automatic after an off action.
-    if (!canRecall(light)) return isOn ? EMPTY_PROGRAM : planSwitching(false, timing);
+    if (!canRecall(light)) return isOn ? EMPTY_PROGRAM : planSwitching(false, timing, 'timers');
     // Otherwise the scheduler's own on and off actions end automatic control.
     return planHiddenRecall(light, state, timing, 'timers');
   }
@@ -73,18 +86,17 @@ function planRun(
   const scene = findTimerScene(data, timer);
   const state = scene && findSceneState(data, scene, light);
   if (!scene || !state) return EMPTY_PROGRAM;
-  if (!canRecall(light) && !state.isOn) return planSwitching(false, timing);
+  if (!canRecall(light) && !state.isOn) return planSwitching(false, timing, 'timers');
   if (!holdsScenes(light)) {
-    return light.isAutomatic ? EMPTY_PROGRAM : planSwitching(state.isOn, timing);
+    return light.isAutomatic ? EMPTY_PROGRAM : planSwitching(state.isOn, timing, 'timers');
   }
   const { sceneNumber } = scene;
-  return {
-    scenes: planScene(data, scene, light).scenes,
-    entries: [{ ...timing, action: 'recall', sceneNumber, source: 'timers' }],
-  };
-}
-
-function planSwitching(isOn: boolean, timing: Timing): LightProgram {
-  const action = isOn ? 'on' : 'off';
-  return { scenes: [], entries: [{ ...timing, action, sceneNumber: 0, source: 'timers' }] };
+  const { working, afterHours } = splitAtWorkingHours(light, timing);
+  const recall: ProgramEntry = { ...working, action: 'recall', sceneNumber, source: 'timers' };
+  // The scene itself has the working timeout, so after hours a hidden copy is recalled.
+  const copy = { ...state, cctK: state.cctK && roundCct(state.cctK), isAfterHours: true };
+  return mergePrograms([
+    { ...planScene(data, scene, light), entries: working.weekdays === 0 ? [] : [recall] },
+    planStateRecall(light, copy, afterHours, 'timers'),
+  ]);
 }

@@ -15,7 +15,7 @@ export function switchesOn({ scenes }: LightProgram, entry: WeeklyAction): boole
 /** Whether a timer or a circadian point recalls a scene that is on. */
 export function hasLitRecall(program: LightProgram): boolean {
   return program.entries.some(
-    (entry) => entry.source !== 'nightlyReturn' && switchesOn(program, entry),
+    (entry) => ['timers', 'circadian'].includes(entry.source) && switchesOn(program, entry),
   );
 }
 
@@ -54,7 +54,10 @@ export function isKeptOff(timers: LightProgram, secondOfDay: number): boolean {
 }
 
 /** An action that moves back over midnight runs on the preceding weekdays. */
-export function moveEarlier(action: WeeklyAction, leadS: number): WeeklyAction {
+export function moveEarlier<Action extends Pick<WeeklyAction, 'secondOfDay' | 'weekdays'>>(
+  action: Action,
+  leadS: number,
+): Action {
   const { secondOfDay, weekdays } = action;
   if (secondOfDay >= leadS) return { ...action, secondOfDay: secondOfDay - leadS };
   const precedingWeekdays = ((weekdays >> 1) | (weekdays << 6)) & EVERY_DAY;

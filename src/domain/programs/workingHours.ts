@@ -1,5 +1,13 @@
 import type { WorkingHours, Zone } from '../records/schemas';
-import { EVERY_DAY, formatTimeOfDay, parseTimeOfDay, wrapMinuteOfDay } from './localTime';
+import {
+  EVERY_DAY,
+  formatTimeOfDay,
+  getMinuteOfDay,
+  getWeekdayIndex,
+  parseTimeOfDay,
+  wrapMinuteOfDay,
+} from './localTime';
+import type { TimeZone } from './timeZone';
 
 export const DEFAULT_WORKING_HOURS: WorkingHours = {
   weekdays: 0b0011111,
@@ -14,6 +22,11 @@ export interface NightlyReturn {
   time: string;
   weekdays: number;
   enabled: boolean;
+}
+
+export interface WeeklyTime {
+  minuteOfDay: number;
+  weekdays: number;
 }
 
 export function getWorkingHours(zone: Zone): WorkingHours {
@@ -34,7 +47,30 @@ export function getOpenWeekdays(hours: WorkingHours, minuteOfDay: number): numbe
   const { weekdays, start, end } = hours;
   if (wrapMinuteOfDay(minuteOfDay - parseTimeOfDay(end)) < getClosedMinutes(hours)) return 0;
   const isAfterMidnight = minuteOfDay < parseTimeOfDay(start);
-  return isAfterMidnight ? ((weekdays << 1) | (weekdays >> 6)) & EVERY_DAY : weekdays;
+  return isAfterMidnight ? getFollowingWeekdays(weekdays) : weekdays;
+}
+
+export function isInWorkingHours(hours: WorkingHours, timeZone: TimeZone, timeMs: number): boolean {
+  const openWeekdays = getOpenWeekdays(hours, getMinuteOfDay(timeZone, timeMs));
+  return (openWeekdays & (1 << getWeekdayIndex(timeZone, timeMs))) !== 0;
+}
+
+/** When working hours begin. Shifts of 24 hours on consecutive days count as one. */
+export function getOpening(hours: WorkingHours): WeeklyTime {
+  const continued = getClosedMinutes(hours) === 0 ? getFollowingWeekdays(hours.weekdays) : 0;
+  return { minuteOfDay: parseTimeOfDay(hours.start), weekdays: hours.weekdays & ~continued };
+}
+
+/** When working hours end, which for a night shift is on the following day. */
+export function getClosing(hours: WorkingHours): WeeklyTime {
+  const { weekdays, start, end } = hours;
+  const ending = end <= start ? getFollowingWeekdays(weekdays) : weekdays;
+  const continued = getClosedMinutes(hours) === 0 ? weekdays : 0;
+  return { minuteOfDay: parseTimeOfDay(end), weekdays: ending & ~continued };
+}
+
+function getFollowingWeekdays(weekdays: number): number {
+  return ((weekdays << 1) | (weekdays >> 6)) & EVERY_DAY;
 }
 
 /** True outside working hours, and for any time if the shifts leave only whole days free. */

@@ -27,9 +27,10 @@ function listSensorAddresses({ sensors, node }: Device, kind: 'motion' | 'lux'):
 function listReportAddresses(device: Device, group: Group): number[] {
   if (device.groupIds[0] !== group.id) return [];
   if (device.switchMode) return [findModelAddress(device, ModelId.onOffClient) ?? []].flat();
-  if (isLight(device) && group.mode !== 'unified') return [];
+  const mayBePhotocell = group.duskToDawn?.method === 'lightSensor';
+  if (isLight(device) && group.mode !== 'unified' && !mayBePhotocell) return [];
   const sharesMotion = reportsMotion(device) && !device.node.needsRenewal;
-  const sharesLux = group.calibration?.sensorDeviceId === device.id;
+  const sharesLux = mayBePhotocell || group.calibration?.sensorDeviceId === device.id;
   return [
     ...(sharesMotion ? listSensorAddresses(device, 'motion') : []),
     ...(sharesLux ? listSensorAddresses(device, 'lux').slice(0, 1) : []),

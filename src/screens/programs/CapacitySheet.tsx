@@ -1,7 +1,9 @@
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import Clock from 'lucide-react-native/icons/clock';
 import Moon from 'lucide-react-native/icons/moon';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sunrise from 'lucide-react-native/icons/sunrise';
+import Sunset from 'lucide-react-native/icons/sunset';
 import { useRef, type ReactElement } from 'react';
 import { Sheet, type SheetHandle } from '../../ui/overlays/Sheet';
 import { Card } from '../../ui/rows/Card';
@@ -17,6 +19,8 @@ const USAGE_ROWS = [
   { source: 'timers', title: 'Timers', icon: Clock },
   { source: 'circadian', title: 'Circadian points', icon: Sunrise },
   { source: 'nightlyReturn', title: 'Nightly return to Auto', icon: Moon },
+  { source: 'afterHours', title: 'Working and after hours', icon: Briefcase },
+  { source: 'duskToDawn', title: 'Dusk to dawn', icon: Sunset },
 ] as const;
 
 interface CapacitySheetProps {

@@ -215,5 +215,7 @@ function getSenderName(
 function describeNewSchedule(source: ProgramSource, time: string): string {
   if (source === 'circadian') return 'Follows this zone’s circadian rhythm';
   if (source === 'nightlyReturn') return `Gets the nightly return at ${time}`;
+  if (source === 'afterHours') return `Changes between working and after hours at ${time}`;
+  if (source === 'duskToDawn') return `Follows dusk and dawn, with a change at ${time}`;
   return `Gets this zone’s timer at ${time}`;
 }

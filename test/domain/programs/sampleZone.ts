@@ -58,6 +58,8 @@ export function createSampleLight(fields = {}) {
     isCalibrated: false,
     needsLitReturn: false,
     hasLostTimeout: false,
+    workingHours: null,
+    duskToDawn: null,
     ...fields,
   };
 }

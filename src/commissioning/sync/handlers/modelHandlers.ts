@@ -9,6 +9,7 @@ import { assertValue, type DeviceLink } from '../../clients/deviceLink';
 import { lcClient } from '../../clients/lcClient';
 import { lightClient } from '../../clients/lightClient';
 import { applyLuxTarget, leaveProlong, resetRegulator } from '../../lights/controllerChanges';
+import { getAfterHoursLcLevels, getPresentLcProperty } from '../../lights/presentSettings';
 import type { SettingHandlers } from './settingHandler';
 
 /** What a property returns to when it is no longer planned; 0 for those that are not listed. */
@@ -57,7 +58,8 @@ export const MODEL_HANDLERS = {
   lcProperty: {
     phase: 'property',
     async write(link, setting) {
-      const { property, value } = setting;
+      const { property } = setting;
+      const value = getPresentLcProperty(link, property);
       const { holdLevels } = link.plan;
       if (holdLevels && property in holdLevels) return writeHoldLevel(link, holdLevels, setting);
       // Without motion input, a light in a lit Standby would drop to the new `standbyLevel` and stay.
@@ -69,8 +71,12 @@ export const MODEL_HANDLERS = {
       await lcClient.setProperties(link, { [property]: value });
       if (value > 0) await applyLuxTarget(link, property);
     },
-    read: (link, { property }) =>
-      lcClient.getProperty(link, property, link.plan.getLcProperty(property)),
+    /** The after-hours value reads as the planned one. */
+    async read(link, { property }) {
+      const planned = link.plan.getLcProperty(property);
+      const value = await lcClient.getProperty(link, property, planned);
+      return value === getAfterHoursLcLevels(link.plan)[property] ? (planned ?? value) : value;
+    },
     /** A controller that stays in use must not keep a level or target of a stage that was removed. */
     async undo(link, { property }) {
       if (!link.plan.isAutomatic) return;
