@@ -27,16 +27,15 @@ export function getHighestLevel(powerPct: number): number {
   return Math.floor(Math.sqrt(powerPct * 100));
 }
 
-/** "49% power" or "0.3% power". Rounded up, so that a level above a limit never reads as the limit. */
-export function formatPower(level: number): string {
+/** "49%" or "0.3%". Rounded up, so that a level above a limit never reads as the limit. */
+export function formatPowerPct(level: number): string {
   const powerPct = getPowerPct(level);
-  const rounded = powerPct < 10 ? Math.ceil((level * level) / 10) / 10 : Math.ceil(powerPct);
-  return `${rounded}% power`;
+  return `${powerPct < 10 ? Math.ceil((level * level) / 10) / 10 : Math.ceil(powerPct)}%`;
 }
 
 /** "70% · 49% power". At 0% and 100% the two are equal, and one is shown. */
 export function formatLevelAndPower(level: number): string {
-  return level === 0 || level === 100 ? `${level}%` : `${level}% · ${formatPower(level)}`;
+  return level === 0 || level === 100 ? `${level}%` : `${level}% · ${formatPowerPct(level)} power`;
 }
 
 /**

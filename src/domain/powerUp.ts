@@ -5,3 +5,6 @@ export const POWER_UP_LABELS: Record<PowerUp, string> = {
   on: 'On',
   off: 'Off',
 };
+
+/** What any `PowerUp` means in a room with sensors. */
+export const SENSOR_POWER_UP_LABEL = 'Back to Auto';

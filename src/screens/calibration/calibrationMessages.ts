@@ -1,7 +1,6 @@
 import type { CalibrationFailureCause } from '../../commissioning/calibration/calibrationError';
 import { UNKNOWN_ERROR_MESSAGE } from '../errors/errorMessages';
-
-const LUX_PER_FOOTCANDLE = 10.764;
+import { LUX_PER_FOOTCANDLE } from '../../ui/values/parseValues';
 
 export const FAILURE_MESSAGES: Record<CalibrationFailureCause, { title: string; message: string }> =
   {

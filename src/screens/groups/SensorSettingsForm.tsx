@@ -3,11 +3,12 @@ import { ROOM_TYPE_LABELS } from '../../domain/labels';
 import {
   MAX_OCCUPANCY_TIMEOUT_S,
   MIN_OCCUPANCY_TIMEOUT_S,
+  MIN_TRIM,
   roomTypeSchema,
   type RoomType,
   type SensorSettings,
 } from '../../domain/records/schemas';
-import type { SensorBehaviour } from '../../domain/sensorBehaviour';
+import { MIN_TRIM_SPAN, type SensorBehaviour } from '../../domain/sensorBehaviour';
 import { Card } from '../../ui/rows/Card';
 import { PickerRow } from '../../ui/rows/PickerRow';
 import { ToggleRow } from '../../ui/rows/Row';
@@ -16,17 +17,19 @@ import { SectionHeader } from '../../ui/rows/SectionHeader';
 import { VStack } from '../../ui/Stack';
 import { PercentStepper, Stepper } from '../../ui/values/Stepper';
 import { DURATION_FORMAT } from '../common/formatting';
+import { MoreSensorSettings } from './MoreSensorSettings';
 import { SensorDiagram } from './SensorDiagram';
 import { SensorModeControl } from './SensorModeControl';
 
 const DEFAULT_DIMMED_DURATION_S = 2 * 60;
-const MIN_HIGH_END_TRIM = 10;
 export const ROOM_TYPE_OPTIONS = roomTypeSchema.options.map((value) => ({
   value,
   label: ROOM_TYPE_LABELS[value],
 }));
 
 interface SensorSettingsFormProps {
+  /** The room whose lights decide which settings are offered. */
+  groupId?: string;
   settings: SensorBehaviour;
   roomType: RoomType | null;
   /** Whether a button can switch the lights on, without which they cannot become manual-on. */
@@ -43,6 +46,7 @@ function describeTurnOnMode(isAutomaticOn: boolean, canSwitchOn: boolean): strin
 }
 
 export function SensorSettingsForm({
+  groupId,
   settings,
   roomType,
   canSwitchOn,
@@ -143,10 +147,11 @@ export function SensorSettingsForm({
           label="High-end trim"
           description="Never brighter"
           value={settings.highEndTrim}
-          min={MIN_HIGH_END_TRIM}
+          min={Math.max(MIN_TRIM, (settings.lowEndTrim ?? 1) + MIN_TRIM_SPAN)}
           onChange={(highEndTrim) => onChange({ highEndTrim })}
         />
       </RowGroup>
+      <MoreSensorSettings groupId={groupId} settings={settings} onChange={onChange} />
     </VStack>
   );
 }

@@ -119,6 +119,7 @@ const SensorSettingsEditor = observer(function SensorSettingsEditor({
               <Banner key={notice} tone="warning" message={notice} />
             ))}
             <SensorSettingsForm
+              groupId={group.id}
               settings={getSensorBehaviour(live.getIndex(), draft)}
               roomType={draft.roomType}
               canSwitchOn={canSwitchOn(live.getIndex(), group.id)}

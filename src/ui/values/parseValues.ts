@@ -1,6 +1,7 @@
 // Each parser returns null for text that it cannot read without guessing.
 
 const DECIMAL = String.raw`\d+(?:[.,]\d+)?`;
+export const LUX_PER_FOOTCANDLE = 10.764;
 
 /** NFKC turns full-width digits and no-break spaces into their plain forms. */
 function normalizeText(text: string): string {
@@ -11,11 +12,22 @@ function parseDecimal(text: string): number {
   return Number(text.replace(',', '.'));
 }
 
-export function parsePercent(text: string): number | null {
-  const normalized = normalizeText(text);
-  if (normalized === 'off') return 0;
-  const digits = new RegExp(`^(${DECIMAL})\\s*%?$`).exec(normalized)?.[1];
-  return digits === undefined ? null : Math.round(parseDecimal(digits));
+/** Reads "300", "1,200 lux" and "30 fc". */
+export function parseLux(text: string): number | null {
+  const normalized = normalizeText(text).replace(/(?<=\d)[., ](?=\d{3}\b)/, '');
+  const match = new RegExp(`^(${DECIMAL})\\s*(?:lux|lx|(fc|foot[- ]?candles?))?$`).exec(normalized);
+  if (!match) return null;
+  const [, digits = '', footcandleUnit] = match;
+  return Math.round(parseDecimal(digits) * (footcandleUnit ? LUX_PER_FOOTCANDLE : 1));
+}
+
+/** Returns seconds, to the nearest half. A number without a unit is seconds. */
+export function parseFadeS(text: string): number | null {
+  const pattern = new RegExp(`^(${DECIMAL})\\s*(?:(ms)|s(?:econds?|ecs?)?)?$`);
+  const match = pattern.exec(normalizeText(text));
+  if (!match) return null;
+  const [, digits = '', millisecondUnit] = match;
+  return Math.round((2 * parseDecimal(digits)) / (millisecondUnit ? 1000 : 1)) / 2;
 }
 
 /** Reads "3000", "3,000 K" and the trade's shorthand "2.7k". */

@@ -1,5 +1,6 @@
-import { formatKelvin, formatPercent, formatClockTime } from './formatValues';
-import { parseDurationS, parseKelvin, parsePercent, parseClockTime } from './parseValues';
+import { formatPowerPct, parseLevel } from '../../domain/levels';
+import { formatClockTime, formatKelvin, formatLux, formatPercent } from './formatValues';
+import { parseClockTime, parseDurationS, parseFadeS, parseKelvin, parseLux } from './parseValues';
 
 /** How a `Stepper` shows, reads and steps one kind of value. */
 export interface ValueFormat {
@@ -9,17 +10,46 @@ export interface ValueFormat {
   getStep: (value: number) => number;
   /** The error for text that `parseText` rejects. */
   hint: string;
-  inputMode: 'numeric' | 'text';
+  inputMode: 'numeric' | 'decimal' | 'text';
   /** Stepping past one end continues at the other. */
   isCyclic?: boolean;
 }
 
 export const PERCENT_FORMAT: ValueFormat = {
   formatValue: formatPercent,
-  parseText: parsePercent,
+  parseText: parseLevel,
   getStep: () => 5,
   hint: 'Enter a level such as 50%.',
   inputMode: 'numeric',
+};
+
+/** Values are levels, shown and typed as their power. */
+export const POWER_FORMAT: ValueFormat = {
+  ...PERCENT_FORMAT,
+  formatValue: formatPowerPct,
+  parseText: (text) => parseLevel(text, 'power'),
+  hint: 'Enter a power such as 50%.',
+  inputMode: 'decimal',
+};
+
+/** Values are seconds. */
+export const FADE_FORMAT: ValueFormat = {
+  formatValue: (fadeS) => `${fadeS} s`,
+  parseText: parseFadeS,
+  getStep: (fadeS) => {
+    if (fadeS < 2) return 0.5;
+    return fadeS < 5 ? 1 : 5;
+  },
+  hint: 'Enter a time such as 2 s.',
+  inputMode: 'decimal',
+};
+
+export const LUX_FORMAT: ValueFormat = {
+  formatValue: formatLux,
+  parseText: parseLux,
+  getStep: (lux) => (lux < 100 ? 10 : 50),
+  hint: 'Enter a light level such as 300 lux or 30 fc.',
+  inputMode: 'text',
 };
 
 export const KELVIN_FORMAT: ValueFormat = {
@@ -70,7 +100,7 @@ export function stepValue(
   format: ValueFormat,
   { min, max }: ValueRange,
 ): number {
-  const step = format.getStep(direction === 1 ? value : value - 1);
+  const step = format.getStep(direction === 1 ? value : value - 0.1);
   const stepCount = direction === 1 ? Math.floor(value / step) + 1 : Math.ceil(value / step) - 1;
   const next = stepCount * step;
   if (!format.isCyclic) return Math.min(max, Math.max(min, next));

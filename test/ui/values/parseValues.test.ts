@@ -1,25 +1,41 @@
 import {
   parseClockTime,
   parseDurationS,
+  parseFadeS,
   parseKelvin,
-  parsePercent,
+  parseLux,
 } from '../../../src/ui/values/parseValues';
 
-describe('parsePercent', () => {
+describe('parseLux', () => {
   it.each([
-    ['50', 50],
-    ['50 %', 50],
-    [' 50% ', 50],
-    ['50\u00a0%', 50],
-    ['５０％', 50],
-    ['12,6', 13],
-    ['Off', 0],
+    ['300', 300],
+    ['300lx', 300],
+    [' 300\u00a0Lux ', 300],
+    ['1,200 lux', 1200],
+    ['1.200', 1200],
+    ['53,8', 54],
+    ['30 fc', 323],
   ])('reads %j as %d', (text, expected) => {
-    expect(parsePercent(text)).toBe(expected);
+    expect(parseLux(text)).toBe(expected);
   });
 
-  it.each(['', '%', '-5', 'half', '50 K', '1e2'])('rejects %j', (text) => {
-    expect(parsePercent(text)).toBeNull();
+  it.each(['', '-5', '50%', '300 lm'])('rejects %j', (text) => {
+    expect(parseLux(text)).toBeNull();
+  });
+});
+
+describe('parseFadeS', () => {
+  it.each([
+    ['2', 2],
+    ['1,5 s', 1.5],
+    ['0.7 sec', 0.5],
+    ['500 ms', 0.5],
+  ])('reads %j as %d', (text, expected) => {
+    expect(parseFadeS(text)).toBe(expected);
+  });
+
+  it.each(['', '2 min', 'slow'])('rejects %j', (text) => {
+    expect(parseFadeS(text)).toBeNull();
   });
 });
 
