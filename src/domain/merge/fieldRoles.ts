@@ -138,6 +138,7 @@ const FIELD_ROLES = {
     sensors: 'hidden',
     didLightsTimeOut: 'hidden',
     lights: 'hidden',
+    links: 'hidden',
     fingerprints: 'hidden',
   },
   tunings: {

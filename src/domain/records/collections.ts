@@ -204,7 +204,7 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<ZoneRecords[Name]> } =
     label: 'Walk test',
     getName: ({ id }) => ({ collection: 'groups', id }),
     listRequiredRecords: ({ id }) => [{ collection: 'groups', id }],
-    coupledFields: ['finishedAt', 'sensors', 'didLightsTimeOut', 'lights', 'fingerprints'],
+    coupledFields: ['finishedAt', 'sensors', 'didLightsTimeOut', 'lights', 'links', 'fingerprints'],
     affectedPlans: 'none',
   },
   surveys: {

@@ -110,6 +110,8 @@ const lightOutcomeSchema = z.enum([
   'didNotTimeOut',
 ]);
 
+const linkOutcomeSchema = z.enum(['passed', 'noSensor', 'noLight', 'noMotion', 'didNotHold']);
+
 /** The latest walk test of a group. Read it through `getWalkTestVerdict`. */
 export const walkTestSchema = z.object({
   /** The ID of the group. */
@@ -119,8 +121,15 @@ export const walkTestSchema = z.object({
   /** Formats 1 to 3 have it in place of `lights` and `fingerprints`. */
   didLightsTimeOut: z.boolean().optional(),
   lights: z.array(z.object({ deviceId: idSchema, outcome: lightOutcomeSchema })).optional(),
+  /** Absent for a group without linked rooms. */
+  links: z.array(z.object({ roomId: idSchema, outcome: linkOutcomeSchema })).optional(),
   fingerprints: z
-    .object({ devices: fingerprintSchema, settings: fingerprintSchema, buttons: fingerprintSchema })
+    .object({
+      devices: fingerprintSchema,
+      settings: fingerprintSchema,
+      buttons: fingerprintSchema,
+      links: fingerprintSchema.optional(),
+    })
     .optional(),
 });
 
@@ -164,6 +173,7 @@ export type Zone = z.infer<typeof zoneSchema>;
 export type Location = z.infer<typeof locationSchema>;
 export type WorkingHours = z.infer<typeof workingHoursSchema>;
 export type SwitchBinding = z.infer<typeof switchBindingSchema>;
+export type LinkOutcome = z.infer<typeof linkOutcomeSchema>;
 export type LightOutcome = z.infer<typeof lightOutcomeSchema>;
 export type WalkTest = z.infer<typeof walkTestSchema>;
 export type Installation = z.infer<typeof installationSchema>;
