@@ -78,6 +78,8 @@ export interface SensorControl {
   sourceAddresses: number[];
   /** The link addresses of the linked rooms. Empty for a light that `switchesOffAtZeroMotion`. */
   linkedAddresses: number[];
+  /** Whether all its motion input comes from linked rooms. */
+  followsOnlyLinks: boolean;
   /**
    * Whether Standby has the turn-on level, so that no timeout darkens the light. True without motion
    * input, unless a button needs a dark Standby to switch the light off. Also true outdoors.
@@ -220,10 +222,8 @@ export function findSensorControl(index: ZoneIndex, device: Device): SensorContr
   const isUnified = group.mode === 'unified';
   const sourceAddresses = listSourceAddresses(device, sensors);
   const linkedAddresses = firmware.switchesOffAtZeroMotion ? [] : sensors.linkedAddresses;
-  const hasMotionInput =
-    sourceAddresses.length > 0 ||
-    (linkedAddresses.length > 0 && sensors.hasLinkedSource) ||
-    receivesMotion(device, group, sensors);
+  const followsRoom = sourceAddresses.length > 0 || receivesMotion(device, group, sensors);
+  const hasMotionInput = followsRoom || (linkedAddresses.length > 0 && sensors.hasLinkedSource);
   const { duskToDawn } = group;
   if (duskToDawn) {
     const inputs = { hasMotionInput, hasPhotocell: sensors.photocellId !== undefined };
@@ -258,6 +258,7 @@ export function findSensorControl(index: ZoneIndex, device: Device): SensorContr
     hasMotionInput,
     sourceAddresses,
     linkedAddresses,
+    followsOnlyLinks: hasMotionInput && !followsRoom,
     isLitInStandby,
     targetLux,
     holdLevels,
