@@ -234,6 +234,7 @@ export function findSensorControl(index: ZoneIndex, device: Device): SensorContr
       hasMotionInput: duskToDawn.method === 'sun',
       sourceAddresses,
       linkedAddresses,
+      followsOnlyLinks: false,
       isLitInStandby: true,
       targetLux: null,
       holdLevels: null,
