@@ -78,6 +78,14 @@ export function normalizeNameForMatch(name: string): string {
   return name.trim().normalize('NFKC').toUpperCase().toLowerCase().normalize('NFKC');
 }
 
+export function findByName<Item extends { name: string }>(
+  items: Iterable<Item>,
+  name: string,
+): Item | undefined {
+  const key = normalizeNameForMatch(name);
+  return [...items].find((item) => normalizeNameForMatch(item.name) === key);
+}
+
 const collator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
 
 /** Orders "Light 2" before "Light 10". */

@@ -1,5 +1,10 @@
-import { normalizeNameForMatch } from '../domain/names';
-import { type Template, TEMPLATE_FORMAT, templateSchema } from '../domain/templates/template';
+import { findByName, normalizeNameForMatch } from '../domain/names';
+import {
+  type NamePath,
+  type Template,
+  TEMPLATE_FORMAT,
+  templateSchema,
+} from '../domain/templates/template';
 import type { Steps } from '../runtime/steps';
 import { compressGzip } from './gzip';
 import { ImportError, parseValue } from './ImportError';
@@ -13,13 +18,23 @@ export function encodeTemplateFile(template: Template): Steps<Uint8Array> {
 export function parseTemplateFile(json: Record<string, unknown>): Template {
   const template = parseValue(templateSchema, json.template, 'template');
   const keys = {
+    profile: collectNameKeys(template.profiles ?? [], 'template.profiles'),
     group: collectNameKeys(template.groups, 'template.groups'),
     scene: collectNameKeys(template.scenes, 'template.scenes'),
   };
-  const assertKnown = (target: 'group' | 'scene', targetName: string, name: string): void => {
-    if (keys[target].has(normalizeNameForMatch(targetName))) return;
-    throw new ImportError({ code: 'danglingReference', target, name });
+  const isKnown = (target: keyof typeof keys, path: NamePath): boolean => {
+    if (typeof path === 'string') return keys[target].has(normalizeNameForMatch(path));
+    const items = findByName(template.groups, path[0])?.items?.[
+      target === 'scene' ? 'scenes' : 'rows'
+    ];
+    return findByName<{ name: string }>(items ?? [], path[1]) !== undefined;
   };
+  const assertKnown = (target: keyof typeof keys, path: NamePath, name: string): void => {
+    if (!isKnown(target, path)) throw new ImportError({ code: 'danglingReference', target, name });
+  };
+  for (const { name, profileName } of template.groups) {
+    if (profileName !== undefined) assertKnown('profile', profileName, name);
+  }
   for (const { name, entries } of template.scenes) {
     for (const { groupName } of entries) assertKnown('group', groupName, name);
   }

@@ -12,6 +12,7 @@ import {
   type MergeQuestion,
 } from '../domain/merge/mergeChoices';
 import { extractPatch, mergeZones } from '../domain/merge/mergeZones';
+import { repairProfileRooms } from '../domain/merge/profileRepairs';
 import { type MergeConflict, repairConflicts } from '../domain/merge/repairConflicts';
 import { createDevicePlanner } from '../domain/planning/programSettings';
 import { createZoneIndex } from '../domain/planning/zoneIndex';
@@ -93,6 +94,8 @@ export function* planZoneImport(
   const scratchZone = new ScratchZone(merged, author);
   const editConflicts = yield* applyDefaults(scratchZone, questions, choices, random);
   yield* applyChoices(scratchZone, [...editConflicts, ...restorableItems], choices, random);
+  yield;
+  repairProfileRooms(scratchZone, [local, file.state], { ...author, random });
   yield;
   const conflicts = repairConflicts(merged, { ...author, random });
   yield;

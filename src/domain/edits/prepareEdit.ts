@@ -1,5 +1,7 @@
+import { RuleError } from '../errors';
 import { checkListCapacities } from '../planning/capacity';
 import { checkProgramCapacity } from '../planning/programCapacity';
+import { canJoinKeypad, layOutJoinedKeypads } from '../profiles/keypadLayouts';
 import {
   applyPatch,
   type Author,
@@ -22,10 +24,35 @@ interface PreparedEdit {
 }
 
 /**
- * Stamps `changes` with the room defaults and former sources that follow from them. `data` is the view of `state`.
- * Returns null when they alter nothing.
+ * Stamps `changes` with the keypad layouts, room defaults and former sources that follow from them.
+ * `data` is the view of `state`. Returns null when they alter nothing.
  */
 export function prepareEdit(
+  state: StampedZone,
+  data: ZoneData,
+  changes: ZoneChange[],
+  author: Author,
+): PreparedEdit | null {
+  const edit = stampWithDefaults(state, data, changes, author);
+  if (edit === null || !canJoinKeypad(data, changes)) return edit;
+  const layouts = layOutJoinedKeypads(data, edit.getAfter(), author.installationId);
+  if (layouts.length === 0) return edit;
+  // A keypad whose layout does not fit still joins, and its room then differs from the profile.
+  const fullEdit = stampWithDefaults(state, data, [...changes, ...layouts], author);
+  return fullEdit && isWithinCapacities(data, fullEdit) ? fullEdit : edit;
+}
+
+function isWithinCapacities(data: ZoneData, edit: PreparedEdit): boolean {
+  try {
+    checkCapacities(data, edit);
+    return true;
+  } catch (error) {
+    if (error instanceof RuleError) return false;
+    throw error;
+  }
+}
+
+function stampWithDefaults(
   state: StampedZone,
   data: ZoneData,
   changes: ZoneChange[],

@@ -1,5 +1,5 @@
 import { RuleError } from '../errors';
-import { sortPoints } from '../programs/circadianCurve';
+import { type CircadianPoint, sortPoints } from '../programs/circadianCurve';
 import { getWorkingHours, isValidReturnTime } from '../programs/workingHours';
 import type { WorkingHours } from '../records/schemas';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
@@ -10,17 +10,28 @@ export function setWorkingHours(data: ZoneData, workingHours: WorkingHours): Zon
   if (workingHours.weekdays === 0) throw new RuleError({ code: 'timerWithoutWeekdays' });
   const before = getDefaultPointTimes(getWorkingHours(data.zone));
   const after = getDefaultPointTimes(workingHours);
-  const curveChanges = [...data.circadian.values()].flatMap(({ id, points }): ZoneChange[] => {
+  const movePoints = (points: CircadianPoint[] = []): CircadianPoint[] | undefined => {
     const first = points.find(({ time }) => time === before.beforeOpening);
     const last = points.find(({ time }) => time === before.afterClosing);
-    if (!first || !last || points.length > 2) return [];
-    const moved = [
+    if (!first || !last || points.length > 2) return undefined;
+    return sortPoints([
       { ...first, time: after.beforeOpening },
       { ...last, time: after.afterClosing },
-    ];
-    return [{ type: 'update', collection: 'circadian', id, fields: { points: sortPoints(moved) } }];
+    ]);
+  };
+  const curveChanges = [...data.circadian.values()].flatMap((each): ZoneChange[] => {
+    const points = movePoints(each.points);
+    return points
+      ? [{ type: 'update', collection: 'circadian', id: each.id, fields: { points } }]
+      : [];
   });
-  return [{ type: 'updateZone', fields: { workingHours } }, ...curveChanges];
+  const profileChanges = [...data.profiles.values()].flatMap((each): ZoneChange[] => {
+    const curve = movePoints(each.curve);
+    return curve
+      ? [{ type: 'update', collection: 'profiles', id: each.id, fields: { curve } }]
+      : [];
+  });
+  return [{ type: 'updateZone', fields: { workingHours } }, ...curveChanges, ...profileChanges];
 }
 
 export function moveNightlyReturn(data: ZoneData, time: string): ZoneChange[] {

@@ -14,7 +14,7 @@ import { deleteRecord } from '../records/references';
 import type { SwitchBinding } from '../records/schemas';
 import { listSiblingGroups } from '../records/selectors';
 import { joinDevice, type StampedRecord, type StampedZone } from '../records/stampedZone';
-import { getField, getFieldStamp } from '../records/stamps';
+import { getField, getFieldStamp, isImpliedStamp } from '../records/stamps';
 import type { ZoneChange } from '../records/zoneData';
 import { DeletedRecords } from './DeletedRecords';
 import { summarizeRecord } from './describeChanges';
@@ -54,7 +54,7 @@ export function listDeletionQuestions(states: MergeStates): DeletionQuestions {
 
       const edits = records
         .listEditStamps(reference)
-        .filter((stamp) => isUnseenEdit(states, liveSide, stamp));
+        .filter((stamp) => isUnseenEdit(states, liveSide, stamp) && !isImpliedStamp(stamp));
       const followsSwitch =
         reference.collection === 'bindings' &&
         hasMovedWithSwitch(

@@ -5,7 +5,14 @@ import { getItemStamp, listItemStamps } from '../records/listFields';
 import type { DeviceRecord, Group, Scene, SwitchBinding } from '../records/schemas';
 import { getRecord } from '../records/selectors';
 import type { StampedZone } from '../records/stampedZone';
-import { getField, getFieldStamp, isSameValue, type Stamp, type Stamped } from '../records/stamps';
+import {
+  getField,
+  getFieldStamp,
+  isImpliedStamp,
+  isSameValue,
+  type Stamp,
+  type Stamped,
+} from '../records/stamps';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
 import { summarizeRecord } from './describeChanges';
 import { type EditedField, listEditedFields, type RecordKind } from './fieldRoles';
@@ -53,7 +60,9 @@ function listRecordConflicts(states: MergeStates, kind: RecordKind, id: string):
     const hasValueOf = (source: keyof MergeStates, other: keyof MergeStates): boolean =>
       isSameValue(part.getValue(versions[source].record), part.getValue(versions[other].record));
     const isConcurrent = SIDES.every((side) =>
-      part.listStamps(versions[side]).some((stamp) => isUnseenEdit(states, side, stamp)),
+      part
+        .listStamps(versions[side])
+        .some((stamp) => isUnseenEdit(states, side, stamp) && !isImpliedStamp(stamp)),
     );
     if (!isConcurrent || hasValueOf('local', 'file')) return [];
 

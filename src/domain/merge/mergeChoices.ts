@@ -5,7 +5,7 @@ import type { Steps } from '../../runtime/steps';
 import type { ScratchZone } from '../edits/prepareEdit';
 import { RuleError } from '../errors';
 import type { StampedZone } from '../records/stampedZone';
-import { getStampTimeMs, hasSeenEdit, type Stamp } from '../records/stamps';
+import { getStampTimeMs, hasSeenEdit, IMPLIED_TIME_MS, type Stamp } from '../records/stamps';
 import type { ZoneChange } from '../records/zoneData';
 import type { RecordSummary } from './describeChanges';
 import type { EditedField } from './fieldRoles';
@@ -41,11 +41,8 @@ export interface MergeQuestion extends RecordSummary {
   defaultSource: Source;
 }
 
-/**
- * Gives an edit the earliest stamps that follow the ones it replaces. A default answer then never
- * beats a third phone's edit, whichever file is imported first.
- */
-const DEFAULT_ANSWER_TIME_MS = 0;
+/** A default answer never beats a third phone's edit, whichever file is imported first. */
+const DEFAULT_ANSWER_TIME_MS = IMPLIED_TIME_MS;
 
 export const SIDES = ['local', 'file'] as const;
 

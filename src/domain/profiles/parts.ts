@@ -2,18 +2,23 @@
 // one row, one scene or one keypad's layout.
 import { compareStructural } from 'mobx';
 
+import { findByName } from '../names';
 import {
   type RoomDescription,
   type SensorSettings,
   sensorSettingsSchema,
 } from '../records/schemas';
 
-export const SETTING_KEYS = ['roomType', ...sensorSettingsSchema.keyof().options] as const;
+const SETTING_KEYS = ['roomType', ...sensorSettingsSchema.keyof().options] as const;
 const ITEM_LISTS = ['rows', 'scenes', 'keypads'] as const;
 
 export type SettingKey = keyof SensorSettings | 'roomType';
 type ItemList = (typeof ITEM_LISTS)[number];
 export type PartKey = SettingKey | 'curve' | `${ItemList}/${string}`;
+
+export function isSettingKey(key: PartKey): key is SettingKey {
+  return key !== 'curve' && parseItemKey(key) === null;
+}
 
 /** Null for a part that is no item of a list. */
 export function parseItemKey(key: PartKey): { list: ItemList; id: string } | null {
@@ -92,5 +97,34 @@ export function omitDanglingItems<Description extends RoomDescription>(
     keypads: description.keypads
       .map((each) => ({ ...each, buttons: each.buttons.filter(({ itemId }) => isHeld(itemId)) }))
       .filter(({ buttons }) => buttons.length > 0),
+  };
+}
+
+/** Gives each row and scene the ID of the one of its name in `reference`, if there is one. */
+export function adoptItemIds(
+  description: RoomDescription,
+  reference: RoomDescription,
+): RoomDescription {
+  const newIds = new Map<string | undefined, string>();
+  for (const list of ['rows', 'scenes'] as const) {
+    for (const { id, name } of description[list]) {
+      newIds.set(id, findByName<{ id: string; name: string }>(reference[list], name)?.id ?? id);
+    }
+  }
+  const adoptId = <Item extends { id: string }>(item: Item): Item => ({
+    ...item,
+    id: newIds.get(item.id),
+  });
+  return {
+    ...description,
+    rows: description.rows.map(adoptId),
+    scenes: description.scenes.map(adoptId).map((scene) => ({
+      ...scene,
+      entries: scene.entries.map((entry) => ({ ...entry, rowId: newIds.get(entry.rowId) })),
+    })),
+    keypads: description.keypads.map((layout) => ({
+      ...layout,
+      buttons: layout.buttons.map((button) => ({ ...button, itemId: newIds.get(button.itemId) })),
+    })),
   };
 }

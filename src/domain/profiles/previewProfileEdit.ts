@@ -1,3 +1,4 @@
+import { followTurnOnLevel } from '../edits/circadianEdits';
 import type { RoomDescription } from '../records/schemas';
 import { getRecord } from '../records/selectors';
 import type { ZoneChange } from '../records/zoneData';
@@ -87,7 +88,8 @@ function runEdit(
     }
     case 'edit': {
       const roomIds = listProfileRooms(zone.data, edit.profileId).map(({ id }) => id);
-      return { roomIds, refusals: editProfile(zone, edit.profileId, edit.draft, context) };
+      const draft = adaptCurve(getRecord(zone.data, 'profiles', edit.profileId), edit.draft);
+      return { roomIds, refusals: editProfile(zone, edit.profileId, draft, context) };
     }
     case 'revert': {
       const roomIds = [edit.roomId];
@@ -96,4 +98,10 @@ function runEdit(
       return { roomIds, refusals: commitRooms(zone, roomIds, listChanges) };
     }
   }
+}
+
+/** A profile's curve follows its turn-on level, as a room's does. */
+function adaptCurve(previous: RoomDescription, draft: RoomDescription): RoomDescription {
+  if (!draft.curve || !hasSamePart(previous, draft, 'curve')) return draft;
+  return { ...draft, curve: followTurnOnLevel(draft.curve, previous, draft) };
 }

@@ -1,18 +1,17 @@
 // A linked room holds its own copy of its profile's values, so the planner knows nothing of profiles.
 // A part in which the copy differs is the room's own, and an edit of the profile leaves it.
 import { AllocationError } from '../addresses/allocation';
-import { followTurnOnLevel } from '../edits/circadianEdits';
 import { updateGroup } from '../edits/groupEdits';
 import { getRoomPreset } from '../energy/presets';
 import { RuleError } from '../errors';
-import { normalizeNameForMatch, parseName } from '../names';
+import { findByName, parseName } from '../names';
 import type { EnergyCode, RoomDescription, RoomProfile, RoomType } from '../records/schemas';
 import { getRecord } from '../records/selectors';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
 import { DEFAULT_SENSOR_SETTINGS } from '../sensorBehaviour';
 import { conformRoom, type EditContext } from './conformRoom';
 import { compareRoom, indexRoomItems, listProfileRooms, uniteItems } from './describeRoom';
-import { findPart, hasSamePart, omitDanglingItems, parseItemKey, type PartKey } from './parts';
+import { findPart, omitDanglingItems, parseItemKey, type PartKey } from './parts';
 
 /** A `ZoneDocument` or a `ScratchZone`. */
 export interface EditableZone {
@@ -39,8 +38,7 @@ export function describeRoomType(roomType: RoomType | null, code: EnergyCode): R
 }
 
 export function findProfileByName(data: ZoneData, name: string): RoomProfile | undefined {
-  const key = normalizeNameForMatch(name);
-  return [...data.profiles.values()].find((each) => normalizeNameForMatch(each.name) === key);
+  return findByName(data.profiles.values(), name);
 }
 
 export function createProfile(data: ZoneData, profile: RoomProfile): ZoneChange[] {
@@ -122,12 +120,8 @@ export function editProfile(
   context: EditContext,
 ): RoomRefusal[] {
   const previous = getRecord(zone.data, 'profiles', profileId);
-  const curve =
-    draft.curve && hasSamePart(previous, draft, 'curve')
-      ? followTurnOnLevel(draft.curve, previous, draft)
-      : draft.curve;
   const { id, name, createdAt } = previous;
-  const description = { ...omitDanglingItems(draft), curve, id, name, createdAt };
+  const description = { ...omitDanglingItems(draft), id, name, createdAt };
   zone.commit([{ type: 'put', collection: 'profiles', record: description }]);
 
   const reference = uniteItems(description, previous);

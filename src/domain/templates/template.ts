@@ -2,33 +2,48 @@ import { z } from 'zod';
 
 import { findDefaultScene, listScenes } from '../edits/sceneEdits';
 import { listTimers } from '../edits/timerEdits';
-import { getPreferredTurnOnMode } from '../edits/turnOnMode';
+import { joinDetails } from '../labels';
 import { createUniqueName, nameSchema } from '../names';
+import { describeRoom, findRoomProfile, indexRoomItems } from '../profiles/describeRoom';
 import { listTimerTargets } from '../records/collections';
 import {
   circadianProfileSchema,
   groupSchema,
+  type Group,
+  roomDescriptionSchema,
+  type Scene,
   sceneSchema,
   sensorSettingsSchema,
   timerSchema,
   zoneSchema,
 } from '../records/schemas';
+import { listRooms } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
 
 const MAX_ITEM_COUNT = 2000;
+
+/** The name of a room or of a zone's scene; or a room's name, and that of its row or own scene. */
+const namePathSchema = nameSchema.or(z.tuple([nameSchema, nameSchema]));
+
+const templateProfileSchema = roomDescriptionSchema.extend({ name: nameSchema });
 
 const templateGroupSchema = z.object({
   name: nameSchema,
   roomType: groupSchema.shape.roomType,
   settings: sensorSettingsSchema,
   circadian: circadianProfileSchema.omit({ id: true }).nullable(),
+  /** Absent for a room with no row, own scene or keypad layout. */
+  items: roomDescriptionSchema.pick({ rows: true, scenes: true, keypads: true }).optional(),
+  profileName: nameSchema.optional(),
+  /** Only of a room with a profile, which it would otherwise differ from. */
+  turnOnRule: roomDescriptionSchema.shape.turnOnRule,
 });
 
 const templateSceneSchema = z.object({
   name: nameSchema,
   isDefault: z.boolean(),
   entries: z.array(
-    sceneSchema.shape.entries.element.omit({ groupId: true }).extend({ groupName: nameSchema }),
+    sceneSchema.shape.entries.element.omit({ groupId: true }).extend({ groupName: namePathSchema }),
   ),
 });
 
@@ -36,9 +51,9 @@ const templateTimerSchema = timerSchema
   .omit({ id: true, sceneId: true, groupIds: true })
   .extend({
     targetType: z.enum(['group', 'scene']),
-    targetName: nameSchema,
+    targetName: namePathSchema,
     /** The groups of an on or off timer besides `targetName`. */
-    otherGroupNames: z.array(nameSchema).max(MAX_ITEM_COUNT).optional(),
+    otherGroupNames: z.array(namePathSchema).max(MAX_ITEM_COUNT).optional(),
   })
   .refine((timer) => (timer.action === 'recall') === (timer.targetType === 'scene'), {
     path: ['action'],
@@ -53,12 +68,15 @@ export const templateSchema = z.object({
   id: zoneSchema.shape.id,
   name: nameSchema,
   createdAt: zoneSchema.shape.createdAt,
+  profiles: z.array(templateProfileSchema).max(MAX_ITEM_COUNT).optional(),
   groups: z.array(templateGroupSchema).max(MAX_ITEM_COUNT),
   scenes: z.array(templateSceneSchema).max(MAX_ITEM_COUNT),
   timers: z.array(templateTimerSchema).max(MAX_ITEM_COUNT),
 });
 
 export type Template = z.infer<typeof templateSchema>;
+export type NamePath = z.infer<typeof namePathSchema>;
+export type TemplateProfile = z.infer<typeof templateProfileSchema>;
 export type TemplateGroup = z.infer<typeof templateGroupSchema>;
 export type TemplateScene = z.infer<typeof templateSceneSchema>;
 export type TemplateTimer = z.infer<typeof templateTimerSchema>;
@@ -67,30 +85,32 @@ export function createTemplate(
   data: ZoneData,
   header: Pick<Template, 'id' | 'name' | 'createdAt'>,
 ): Template {
-  const groups = [...data.groups.values()].map((group) => ({
-    name: group.name,
-    roomType: group.roomType,
-    settings: { ...group, turnOnMode: getPreferredTurnOnMode(group) },
-    circadian: data.circadian.get(group.id) ?? null,
+  const profileNames = createUniqueNames([...data.profiles.values()]);
+  const profiles = [...data.profiles.values()].map((profile) => ({
+    ...profile,
+    name: profileNames.get(profile.id),
+  }));
+  const groups = listRooms(data).map((room) => describeGroup(data, room, profileNames));
+
+  const sceneNames = createUniqueNames(listScenes(data));
+  const findPath = (record: Group | Scene | undefined): NamePath[] => {
+    if (record === undefined) return [];
+    if (record.roomId === undefined) return [sceneNames.get(record.id) ?? record.name];
+    const room = data.groups.get(record.roomId);
+    return room ? [[room.name, record.name]] : [];
+  };
+  const defaultScene = findDefaultScene(data);
+  const scenes = listScenes(data).map((scene) => ({
+    name: sceneNames.get(scene.id),
+    isDefault: scene === defaultScene,
+    entries: scene.entries.flatMap((entry) =>
+      findPath(data.groups.get(entry.groupId)).map((groupName) => ({ ...entry, groupName })),
+    ),
   }));
 
-  // Scenes are matched by name, but a zone may have two of one name.
-  const sceneNames = new Map<string, string>();
-  const defaultScene = findDefaultScene(data);
-  const scenes = listScenes(data).map((scene) => {
-    const name = createUniqueName(scene.name, sceneNames.values());
-    sceneNames.set(scene.id, name);
-    const entries = scene.entries.flatMap((entry) => {
-      const group = data.groups.get(entry.groupId);
-      return group ? { ...entry, groupName: group.name } : [];
-    });
-    return { name, isDefault: scene === defaultScene, entries };
-  });
-
   const timers = listTimers(data).flatMap((timer) => {
-    const [targetName, ...otherGroupNames] = listTimerTargets(timer).flatMap(
-      ({ collection, id }) =>
-        (collection === 'scenes' ? sceneNames.get(id) : data.groups.get(id)?.name) ?? [],
+    const [targetName, ...otherGroupNames] = listTimerTargets(timer).flatMap(({ collection, id }) =>
+      findPath(collection === 'scenes' ? data.scenes.get(id) : data.groups.get(id)),
     );
     if (targetName === undefined) return [];
     const targetType = timer.action === 'recall' ? 'scene' : 'group';
@@ -103,5 +123,40 @@ export function createTemplate(
   });
 
   // Parsing keeps only the fields that the schema names.
-  return templateSchema.parse({ ...header, groups, scenes, timers });
+  return templateSchema.parse({
+    ...header,
+    ...(profiles.length > 0 && { profiles }),
+    groups,
+    scenes,
+    timers,
+  });
+}
+
+export function formatNamePath(path: NamePath): string {
+  return typeof path === 'string' ? path : joinDetails(...path);
+}
+
+/** By ID. A template matches by name, but after a merge two scenes or profiles may have one name. */
+function createUniqueNames(records: { id: string; name: string }[]): Map<string, string> {
+  const names = new Map<string, string>();
+  for (const { id, name } of records) names.set(id, createUniqueName(name, names.values()));
+  return names;
+}
+
+function describeGroup(
+  data: ZoneData,
+  room: Group,
+  profileNames: Map<string, string>,
+): TemplateGroup {
+  const profile = findRoomProfile(data, room);
+  const description = describeRoom(data, room.id, indexRoomItems(data, room.id, profile));
+  const { rows, scenes, keypads, turnOnRule } = description;
+  return {
+    name: room.name,
+    roomType: room.roomType,
+    settings: description,
+    circadian: data.circadian.get(room.id) ?? null,
+    ...(rows.length + scenes.length + keypads.length > 0 && { items: { rows, scenes, keypads } }),
+    ...(profile && { profileName: profileNames.get(profile.id), turnOnRule }),
+  };
 }

@@ -5,6 +5,7 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import GitMerge from 'lucide-react-native/icons/git-merge';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Link from 'lucide-react-native/icons/link';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import ToggleLeft from 'lucide-react-native/icons/toggle-left';
@@ -37,6 +38,7 @@ const RECORD_ICONS: Partial<Record<MergeItem['kind'], IconSource>> = {
   timers: Clock,
   bindings: ToggleLeft,
   circadian: Sunrise,
+  profiles: Link,
   walkTests: Footprints,
   tunings: Waypoints,
 };

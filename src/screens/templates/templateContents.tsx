@@ -1,13 +1,14 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import { joinDetails, ROOM_TYPE_LABELS } from '../../domain/labels';
+import { formatCount, joinDetails, ROOM_TYPE_LABELS } from '../../domain/labels';
 import { formatDuration } from '../../domain/sensorBehaviour';
 import type { Template, TemplateGroup } from '../../domain/templates/template';
 import type { Count } from '../../ui/rows/CountRow';
 import { Row } from '../../ui/rows/Row';
 import { createSection, type ListSection } from '../../ui/screen/SectionListScreen';
 
-export function listTemplateCounts({ groups, scenes, timers }: Template): Count[] {
-  return Object.entries({ group: groups, scene: scenes, timer: timers }).map(
+export function listTemplateCounts({ profiles = [], groups, scenes, timers }: Template): Count[] {
+  const lists = { group: groups, scene: scenes, timer: timers };
+  return Object.entries(profiles.length > 0 ? { ...lists, profile: profiles } : lists).map(
     ([noun, { length }]) => ({ label: length === 1 ? noun : `${noun}s`, count: length }),
   );
 }
@@ -19,13 +20,15 @@ export function createTemplateGroupSection(
   return createSection({
     title,
     items: groups,
-    renderRow: ({ name, roomType, settings, circadian }, position) => (
+    renderRow: ({ name, roomType, settings, circadian, items, profileName }, position) => (
       <Row
         icon={LayoutGrid}
         title={name}
         subtitle={joinDetails(
-          roomType && ROOM_TYPE_LABELS[roomType],
+          profileName ? `Profile: ${profileName}` : roomType && ROOM_TYPE_LABELS[roomType],
           `${formatDuration(settings.occupancyTimeoutS)} timeout`,
+          items?.rows.length ? formatCount(items.rows.length, 'row') : null,
+          items?.scenes.length ? formatCount(items.scenes.length, 'scene') : null,
           circadian?.enabled && 'circadian',
         )}
         position={position}

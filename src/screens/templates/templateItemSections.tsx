@@ -1,11 +1,8 @@
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import { joinDetails } from '../../domain/labels';
 import { describeTimerTime } from '../../domain/timerLabels';
-import type {
-  SkipReason,
-  TemplateItem,
-  TemplateSummary,
-} from '../../domain/templates/applyTemplate';
+import type { TemplateSummary } from '../../domain/templates/applyTemplate';
+import type { SkipReason, TemplateItem } from '../../domain/templates/TemplatePlanner';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/rows/Row';
 import { createSection, type ListSection } from '../../ui/screen/SectionListScreen';
@@ -18,6 +15,8 @@ import { describeDays } from '../timers/describeTimer';
 
 const ITEM_KINDS = {
   group: { ...describeRecordKind('groups'), label: 'Group settings' },
+  profile: describeRecordKind('profiles'),
+  roomItems: { ...describeRecordKind('groups'), label: 'Rows, scenes and keypads' },
   circadian: describeRecordKind('circadian'),
   scene: describeRecordKind('scenes'),
   timer: describeRecordKind('timers'),
