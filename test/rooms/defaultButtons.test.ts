@@ -1,4 +1,3 @@
-import { roomTypeSchema } from '../../src/domain/records/schemas';
 import {
   createFullRoom,
   createSwitchRoom,
@@ -7,7 +6,7 @@ import {
 } from '../support/switchRoom';
 
 describe.each(SWITCH_KINDS)('the default buttons of a %s switch', (switchKind) => {
-  test.each(roomTypeSchema.options)('leave the timeout of a %s running', async (roomType) => {
+  test.each(indoorRoomTypes.options)('leave the timeout of a %s running', async (roomType) => {
     const { clock, room, wallSwitch, getLevel, disconnectPhone } = await createFullRoom(
       roomType,
       switchKind,

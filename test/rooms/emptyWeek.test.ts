@@ -1,7 +1,7 @@
 import { DAY_MS, getTimeMs } from '../support/testRoom';
-import { createPresetRoom, INDOOR_ROOM_TYPES } from './presetRoom';
+import { createPresetRoom, indoorRoomTypes } from './presetRoom';
 
-describe.each(INDOOR_ROOM_TYPES)('a %s with default settings', (roomType) => {
+describe.each(indoorRoomTypes.options)('a %s with default settings', (roomType) => {
   async function createRoomWithCurve() {
     const room = await createPresetRoom(roomType);
     room.session.circadian.setEnabled(room.groupId, true);

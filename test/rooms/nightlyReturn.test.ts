@@ -1,8 +1,8 @@
 import { DAY_MS, getTimeMs, MINUTE_MS, recallScene, sampleOverTime } from '../support/testRoom';
-import { createPresetRoom, INDOOR_ROOM_TYPES, UNTIL_PRESET_VACANT_MS } from './presetRoom';
+import { createPresetRoom, indoorRoomTypes, UNTIL_PRESET_VACANT_MS } from './presetRoom';
 
 const HAZARD_ROOM_TYPES = ['corridor', 'stairwell', 'restroom', 'warehouseAisle'] as const;
-const OTHER_ROOM_TYPES = roomTypeSchema.exclude(HAZARD_ROOM_TYPES).options;
+const OTHER_ROOM_TYPES = indoorRoomTypes.exclude(HAZARD_ROOM_TYPES).options;
 const NIGHT_SHIFTS = { weekdays: 0x1f, start: '22:00', end: '06:00' };
 
 /** The phone recalls a 28% scene, and leaves. */
@@ -31,7 +31,7 @@ async function sampleOccupiedRoom(room, time: string) {
   return (await sampleOverTime(room.clock, 2 * MINUTE_MS, 500, room.getLevels)).flat();
 }
 
-test.each(INDOOR_ROOM_TYPES)(
+test.each(indoorRoomTypes.options)(
   'a %s comes on to its own level on the day after a scene',
   async (roomType) => {
     const room = await createRoomAfterScene(roomType);

@@ -1,4 +1,3 @@
-import { roomTypeSchema } from '../../src/domain/records/schemas';
 import {
   createFullRoom,
   createSwitchRoom,
@@ -8,7 +7,7 @@ import {
 import { MINUTE_MS, sampleOverTime } from '../support/testRoom';
 
 const WORK_ROOMS = ['privateOffice', 'conferenceRoom', 'classroom'] as const;
-const OTHER_ROOMS = roomTypeSchema.exclude(WORK_ROOMS).options;
+const OTHER_ROOMS = indoorRoomTypes.exclude(WORK_ROOMS).options;
 
 describe.each(SWITCH_KINDS)('with a %s switch', (switchKind) => {
   test.each(WORK_ROOMS)('an occupied %s stays off after Off', async (roomType) => {

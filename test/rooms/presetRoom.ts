@@ -3,7 +3,7 @@ import { type RoomType, roomTypeSchema } from '../../src/domain/records/schemas'
 import type { NodeKind } from '../fakes/mesh/nodeKinds';
 import { createTestRoom, MINUTE_MS, sampleOverTime } from '../support/testRoom';
 
-export const INDOOR_ROOM_TYPES = roomTypeSchema.exclude(['outdoor']).options;
+export const indoorRoomTypes = roomTypeSchema.exclude(['outdoor']);
 
 /** The longest preset's timeout, dimmed stage and fades. */
 export const UNTIL_PRESET_VACANT_MS = 20 * MINUTE_MS;

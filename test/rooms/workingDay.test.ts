@@ -1,10 +1,9 @@
-import { roomTypeSchema } from '../../src/domain/records/schemas';
 import { createSceneTarget, getTimeMs, MINUTE_MS } from '../support/testRoom';
-import { createPresetRoom, UNTIL_PRESET_VACANT_MS } from './presetRoom';
+import { createPresetRoom, indoorRoomTypes, UNTIL_PRESET_VACANT_MS } from './presetRoom';
 
 const SCENE_BUTTON = 3;
 
-test.each(roomTypeSchema.options)(
+test.each(indoorRoomTypes.options)(
   'a %s with a switch, a scene, the default curve and a calibration repeats its working day',
   async (roomType) => {
     const room = await createPresetRoom(roomType, ['fixture', 'wallSwitch', 'ceilingSensor']);
