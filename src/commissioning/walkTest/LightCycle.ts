@@ -40,6 +40,15 @@ export class LightCycle {
     );
   }
 
+  /** Whether the light is lit, with no command since it was down but an On button before `timeMs`. */
+  isLitByMotionSince(timeMs: number): boolean {
+    const { command } = this;
+    return (
+      this.observation.isLit === true &&
+      (command === null || (command.kind === 'onButton' && command.timeMs < timeMs))
+    );
+  }
+
   recordCommand(kind: CommandKind, timeMs: number): void {
     this.command = { kind, timeMs };
   }

@@ -6,7 +6,7 @@ import { isCommandFor } from '../lights/CommandWatch';
 import { findNextEntryMs } from '../lights/scheduledCommands';
 import { type CommandKind, LightCycle, type LightObservation } from './LightCycle';
 import { isSwitchedOnByTest, readIsLit } from './lightStage';
-import { WALK_TEST_TIMEOUT_S } from './walkTestTimes';
+import { LINK_HOLD_S, WALK_TEST_TIMEOUT_S } from './walkTestTimes';
 
 /** Covers the error of a light's clock. Telink takes TAI for UTC, so its entries run 37 s early. */
 const ENTRY_MARGIN_MS = 40_000;
@@ -14,7 +14,11 @@ const ENTRY_MARGIN_MS = 40_000;
 /** Follows one light through a walk test. Controllers publish nothing, so the light is read. */
 export class LightMonitor {
   readonly isManualOn: boolean;
+  /** The link sensors that have been seen to keep the light on. */
+  readonly holdingSensorIds = new Set<string>();
   private readonly cycle: LightCycle;
+  /** When the test restarted the light's timeout. */
+  private readonly startMs: number;
   private readonly subscribedAddresses: Set<number>;
   /** By the phone's date and time, like the light's scheduler entries. */
   private lastReadAt: number;
@@ -31,6 +35,7 @@ export class LightMonitor {
     this.cycle = new LightCycle({ isManualOn: this.isManualOn, minLitMs });
     this.subscribedAddresses = new Set(plan.list('subscription').map(({ address }) => address));
     this.lastReadAt = context.clock.getTimeMs();
+    this.startMs = this.getNowMs();
     if (isSwitchedOnByTest(link)) {
       this.cycle.recordReading(false, this.getNowMs(), this.getNowMs());
       this.recordCommand('onButton');
@@ -49,6 +54,12 @@ export class LightMonitor {
   /** False while motion holds the light on, which leaves the proxy to the reads of the sensors. */
   get needsReading(): boolean {
     return !this.isComplete && !this.cycle.isHeldOn(this.getNowMs());
+  }
+
+  /** Whether the light would be down by now without motion in the last `LINK_HOLD_S`. */
+  get isHeldByMotion(): boolean {
+    const holdStartMs = this.getNowMs() - LINK_HOLD_S * 1000;
+    return this.startMs < holdStartMs && this.cycle.isLitByMotionSince(holdStartMs);
   }
 
   async read(link: PlannedLink = this.link): Promise<void> {

@@ -1,6 +1,7 @@
 import { isBatteryPowered } from '../../domain/devices/capabilities';
 import { canSwitchOn } from '../../domain/edits/turnOnMode';
 import { followsGroupSensors } from '../../domain/planning/lightInputs';
+import { isLinkSensor } from '../../domain/planning/roomLinks';
 import { findSensorControl, type ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { Device } from '../../domain/records/schemas';
 import type { IncomingMessage } from '../../mesh/messages';
@@ -12,6 +13,7 @@ import { isLightCommand } from '../live/overheardCommands';
 import type { ZoneContext } from '../zoneContext';
 import type { LightObservation } from './LightCycle';
 import { LightMonitor } from './LightMonitor';
+import { LinkMonitor } from './LinkMonitor';
 import { pollUntilAborted } from './pollUntilAborted';
 import { SensorMonitor } from './SensorMonitor';
 
@@ -19,6 +21,8 @@ interface WalkTestEvents {
   /** Called for each report of motion, and of its end. */
   onMotion(deviceId: string, isDetecting: boolean): void;
   onLight(deviceId: string, observation: LightObservation): void;
+  /** Only the link sensor `sensorId` can have kept the light on. */
+  onLinkHold(sensorId: string, lightId: string): void;
   /** A recall has given the light its real timeout back. */
   onRecall(light: Device): void;
 }
@@ -31,6 +35,7 @@ export class WalkTestMonitor {
   /** Both by device ID. */
   private readonly sensors = new Map<string, SensorMonitor>();
   private readonly lights = new Map<string, LightMonitor>();
+  private readonly links = new LinkMonitor();
   private readonly subscriptions: Unsubscribe[];
   private isPolling = false;
 
@@ -53,10 +58,14 @@ export class WalkTestMonitor {
 
   addSensor(link: PlannedLink): void {
     const { id } = link.device;
-    const sensor = new SensorMonitor(link, (isDetecting) => this.events.onMotion(id, isDetecting));
+    const sensor = new SensorMonitor(link, (isDetecting) => {
+      if (isDetecting) this.links.recordMotion(id, this.context.clock.getMonotonicTimeMs());
+      this.events.onMotion(id, isDetecting);
+    });
     this.sensors.set(id, sensor);
     const sensorAddress = findSensorControl(this.index, link.device)?.group.sensorAddress;
-    const isShared = (address: number): boolean => (sensorAddress ?? address) === address;
+    const isShared = (address: number): boolean =>
+      isLinkSensor(this.index, link.device) || (sensorAddress ?? address) === address;
     this.keepListening(sensor.reportAddresses.filter(isShared));
   }
 
@@ -82,7 +91,16 @@ export class WalkTestMonitor {
   }
 
   private pollLight(light: LightMonitor): void {
-    this.poll(light, () => light.needsReading);
+    this.poll(light, () => light.needsReading || this.findUnconfirmedLink(light) !== undefined);
+  }
+
+  /** The ID of a linked room's sensor that the next reading of the light can confirm. */
+  private findUnconfirmedLink({ link, holdingSensorIds }: LightMonitor): string | undefined {
+    const sensorId = this.links.findSoleSensorId(this.context.clock.getMonotonicTimeMs());
+    if (sensorId === undefined || holdingSensorIds.has(sensorId)) return undefined;
+    const linkedRoomIds = findSensorControl(this.index, link.device)?.group.linkedRoomIds ?? [];
+    const isLinked = linkedRoomIds.some((id) => this.index.linkSensors.get(id)?.id === sensorId);
+    return isLinked ? sensorId : undefined;
   }
 
   private poll(monitor: LightMonitor | SensorMonitor, isUrgent: () => boolean): void {
@@ -109,6 +127,7 @@ export class WalkTestMonitor {
       this.lights.get(sensor.id)?.isManualOn === false &&
       !followsGroupSensors(this.index, sensor) &&
       control?.sourceAddresses.length === 0 &&
+      control.linkedAddresses.length === 0 &&
       (this.sensors.size > MAX_POLLED_SENSOR_COUNT || !canSwitchOn(this.index, control.group.id))
     );
   }
@@ -118,8 +137,17 @@ export class WalkTestMonitor {
     return !hasDetected && !(isLightDown && this.isShownByLight(device));
   }
 
-  private handleObservation({ link: { device }, observation }: LightMonitor): void {
+  private handleObservation(light: LightMonitor): void {
     if (this.signal.aborted) return;
+    const {
+      link: { device },
+      observation,
+    } = light;
+    const linkSensorId = this.findUnconfirmedLink(light);
+    if (linkSensorId !== undefined && light.isHeldByMotion) {
+      light.holdingSensorIds.add(linkSensorId);
+      this.events.onLinkHold(linkSensorId, device.id);
+    }
     const sensor = this.sensors.get(device.id);
     if (sensor?.hasDetected === false && observation.didComeOn && this.isShownByLight(device))
       sensor.recordMotion(true);

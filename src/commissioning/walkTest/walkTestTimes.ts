@@ -4,6 +4,8 @@ import type { LcProperties } from '../../domain/settings/setting';
 /** Longer than the interval at which sensors repeat their report of an occupied room. */
 export const WALK_TEST_TIMEOUT_S = 15;
 const WALK_TEST_DIMMED_MS = 5000;
+/** A light that is lit this long after every other trigger is being kept on by a linked room. */
+export const LINK_HOLD_S = 35;
 /** The timeout starts when this fade has ended. */
 const WALK_TEST_FADE_ON_MS = 1000;
 

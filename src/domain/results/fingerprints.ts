@@ -5,6 +5,7 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
 import { findActiveCalibration } from '../planning/daylightLimitations';
 import { listGroupLights, listOwnLights } from '../planning/lightProfiles';
+import { listRoomLinks } from '../planning/roomLinks';
 import type { ZoneIndex } from '../planning/zoneIndex';
 import { findSceneEntry } from '../programs/lightProgram';
 import {
@@ -53,10 +54,17 @@ export function createWalkTestFingerprints(index: ZoneIndex, group: Group): Walk
       // A kinetic switch keeps its ID when another light becomes its receiver.
       data.devices.get(switchDeviceId)?.nodeId,
     ]);
+  // A link also changes the address to which the linked room's own sensor reports.
+  const ownLinkSensor = index.linkSensors.get(group.id);
+  const links = [
+    ...listRoomLinks(index, group).map(({ room, sensor }) => [room.id, sensor?.id]),
+    ...(ownLinkSensor ? [[group.id, ownLinkSensor.id]] : []),
+  ];
   return {
     devices: createFingerprint(devices),
     settings: createFingerprint(settings),
     buttons: createFingerprint(buttons),
+    ...(links.length > 0 && { links: createFingerprint(links) }),
   };
 }
 

@@ -1,14 +1,15 @@
 import { formatCount } from '../labels';
 import { listOwnLights } from '../planning/lightProfiles';
+import { listRoomLinks } from '../planning/roomLinks';
 import { findSensorControl, type ZoneIndex } from '../planning/zoneIndex';
-import type { Device, Group, LightOutcome, WalkTest } from '../records/schemas';
+import type { Device, Group, LightOutcome, LinkOutcome, WalkTest } from '../records/schemas';
 import { listMotionSources } from '../records/selectors';
 import { createWalkTestFingerprints, type WalkTestFingerprints } from './fingerprints';
 
-/** `label` is the installer's words for what `devices` did not do. */
+/** `label` is the installer's words for what `records`, devices or linked rooms, did not do. */
 export interface WalkTestProblem {
   label: string;
-  devices: Device[];
+  records: (Device | Group)[];
 }
 
 export type WalkTestVerdict =
@@ -36,10 +37,19 @@ export const LIGHT_OUTCOME_LABELS: Record<LightOutcome, string> = {
   didNotTimeOut: 'Not seen to go down at the timeout',
 };
 
+export const LINK_OUTCOME_LABELS: Record<LinkOutcome, string> = {
+  passed: 'Kept every light on',
+  noSensor: 'No sensor reports for it',
+  noLight: 'No light here can follow it',
+  noMotion: 'No motion reported',
+  didNotHold: 'Not seen to keep every light on',
+};
+
 const LAPSE_REASONS: [keyof WalkTestFingerprints, string][] = [
   ['devices', 'A device has been added, removed or replaced since.'],
   ['settings', 'The sensor settings have changed since.'],
   ['buttons', 'The switch buttons have changed since.'],
+  ['links', 'The links between rooms have changed since.'],
 ];
 
 /** Where motion turns the room on, `disableMotion` may take a light out of sensor control by intent. */
@@ -52,7 +62,23 @@ export function listWalkTestLights(index: ZoneIndex, group: Group): Device[] {
   );
 }
 
-/** Empty for a group that has nothing to test. */
+/** The lights that a linked room has to keep on. One with `disableMotion` may have gone down before. */
+export function listLinkTestLights(index: ZoneIndex, group: Group): Device[] {
+  return listWalkTestLights(index, group).filter(
+    (light) =>
+      findSensorControl(index, light)?.linkedAddresses.length &&
+      (group.turnOnMode === 'manual' || !light.disableMotion),
+  );
+}
+
+function needsWalkTest(index: ZoneIndex, group: Group): boolean {
+  return (
+    listWalkTestSensors(index, group).length > 0 ||
+    (listRoomLinks(index, group).length > 0 && listLinkTestLights(index, group).length > 0)
+  );
+}
+
+/** The group's own sensors. Empty for a group that has no light to test. */
 export function listWalkTestSensors(index: ZoneIndex, group: Group): Device[] {
   if (listWalkTestLights(index, group).length === 0) return [];
   return listMotionSources(index.data, group.id, index.membersByGroup.get(group.id) ?? []);
@@ -60,7 +86,7 @@ export function listWalkTestSensors(index: ZoneIndex, group: Group): Device[] {
 
 /** The one rule for what the screens, the setup guide and the report say of a group's walk test. */
 export function getWalkTestVerdict(index: ZoneIndex, group: Group): WalkTestVerdict {
-  if (listWalkTestSensors(index, group).length === 0) return { status: 'notNeeded' };
+  if (!needsWalkTest(index, group)) return { status: 'notNeeded' };
   const result = index.data.walkTests.get(group.id);
   if (!result) return { status: 'notDone' };
   const reason = findLapseReason(index, group, result);
@@ -71,8 +97,11 @@ export function getWalkTestVerdict(index: ZoneIndex, group: Group): WalkTestVerd
     : { status: 'passed', result };
 }
 
-export function describePassedWalkTest({ sensors, lights = [] }: WalkTest): string {
-  return `${formatCount(sensors.length, 'sensor')} saw motion, and ${formatCount(lights.length, 'light')} came on and went down at the timeout.`;
+export function describePassedWalkTest({ sensors, lights = [], links }: WalkTest): string {
+  const sensorText =
+    sensors.length > 0 ? `${formatCount(sensors.length, 'sensor')} saw motion, and ` : '';
+  const linkText = links ? ` ${formatCount(links.length, 'linked room')} kept them on.` : '';
+  return `${sensorText}${formatCount(lights.length, 'light')} came on and went down at the timeout.${linkText}`;
 }
 
 function findLapseReason(index: ZoneIndex, group: Group, result: WalkTest): string | undefined {
@@ -82,14 +111,17 @@ function findLapseReason(index: ZoneIndex, group: Group, result: WalkTest): stri
   return LAPSE_REASONS.find(([name]) => fingerprints[name] !== current[name])?.[1];
 }
 
-function listProblems({ data }: ZoneIndex, { sensors, lights = [] }: WalkTest): WalkTestProblem[] {
+function listProblems(
+  { data }: ZoneIndex,
+  { sensors, lights = [], links = [] }: WalkTest,
+): WalkTestProblem[] {
   const listDevices = (items: { deviceId: string }[]): Device[] =>
     items.flatMap(({ deviceId }) => data.devices.get(deviceId) ?? []);
   const lightProblems = Object.entries(LIGHT_OUTCOME_LABELS)
     .filter(([outcome]) => outcome !== 'passed')
     .map(([outcome, label]) => ({
       label,
-      devices: listDevices(lights.filter((light) => light.outcome === outcome)),
+      records: listDevices(lights.filter((light) => light.outcome === outcome)),
     }));
   // A light that does not answer is not listed again for its sensor.
   const hasNoAnswer = (id: string): boolean =>
@@ -99,7 +131,17 @@ function listProblems({ data }: ZoneIndex, { sensors, lights = [] }: WalkTest): 
       ({ deviceId, detectionCount }) => detectionCount === 0 && !hasNoAnswer(deviceId),
     ),
   );
-  return [{ label: 'No motion reported', devices: silentSensors }, ...lightProblems].filter(
-    ({ devices }) => devices.length > 0,
-  );
+  const linkProblems = Object.entries(LINK_OUTCOME_LABELS)
+    .filter(([outcome]) => outcome !== 'passed')
+    .map(([outcome, label]) => ({
+      label: `Link: ${label}`,
+      records: links
+        .filter((link) => link.outcome === outcome)
+        .flatMap(({ roomId }) => data.groups.get(roomId) ?? []),
+    }));
+  return [
+    { label: 'No motion reported', records: silentSensors },
+    ...lightProblems,
+    ...linkProblems,
+  ].filter(({ records }) => records.length > 0);
 }

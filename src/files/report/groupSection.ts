@@ -7,11 +7,12 @@ import {
   describeLostSensor,
   findActiveCalibration,
 } from '../../domain/planning/daylightLimitations';
+import { describeLinkSensor, listLinkLimitations } from '../../domain/planning/describeLinks';
 import { getSensorBehaviour } from '../../domain/planning/groupBehaviour';
+import { listRoomLinks } from '../../domain/planning/roomLinks';
 import { describeSceneLevel } from '../../domain/planning/turnOnLevel';
 import { createZoneIndex, type ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { Device, Group } from '../../domain/records/schemas';
-import { listMotionSources } from '../../domain/records/selectors';
 import {
   describePassedWalkTest,
   WALK_TEST_STATUS_LABELS,
@@ -42,7 +43,7 @@ export function* renderGroups(input: ReportInput): Steps<Html> {
 function renderGroup(input: ReportInput, check: GroupCheck, index: ZoneIndex): Html {
   const { group, sceneLevel } = check;
   const members = index.membersByGroup.get(group.id) ?? [];
-  const hasSensors = listMotionSources(input.data, group.id, members).length > 0;
+  const hasSensors = index.sensorsByGroup.get(group.id)?.hasMotionSource === true;
   const isOutdated = members.some(
     (device) => input.getDeviceResult(device).verification === 'outdated',
   );
@@ -51,6 +52,7 @@ function renderGroup(input: ReportInput, check: GroupCheck, index: ZoneIndex): H
   const roomType = group.roomType && ROOM_TYPE_LABELS[group.roomType];
   const details = Object.entries({
     Sensors: hasSensors && describeSensorOptions(group, members),
+    'Also on with': renderLinks(index, group),
     Update:
       isOutdated &&
       'Not installed. The lights work as an earlier version of the app set them up, which can differ from this.',
@@ -105,6 +107,17 @@ function describeSensorOptions(group: Group, members: Device[]): string {
   );
 }
 
+function renderLinks(index: ZoneIndex, group: Group): Html[] | null {
+  const links = listRoomLinks(index, group);
+  if (links.length === 0) return null;
+  return [
+    ...links.map(
+      (link) => html`<div>${renderName(link.room.name)} · ${describeLinkSensor(index, link)}</div>`,
+    ),
+    ...listLinkLimitations(index, group).map((sentence) => html`<div>${sentence}</div>`),
+  ];
+}
+
 function describeCalibration(
   input: ReportInput,
   index: ZoneIndex,
@@ -144,7 +157,7 @@ function renderWalkTest(input: ReportInput, group: Group): Html | null {
     case 'failed':
       return renderResult(
         'danger',
-        verdict.problems.map((problem) => `${problem.label}: ${formatNames(problem.devices)}`),
+        verdict.problems.map((problem) => `${problem.label}: ${formatNames(problem.records)}`),
       );
   }
 }

@@ -18,6 +18,7 @@ import { ConnectionChip } from '../connection/ConnectionChip';
 import { useOpenDiscover } from '../devices/useDeviceNavigation';
 import { ReplayListNotice } from '../findings/ReplayListNotice';
 import { TakeOverNotice } from '../findings/TakeOverNotice';
+import { LinkedRoomsSection } from '../links/LinkedRoomsSection';
 import { StoringNotice } from '../programs/StoringNotice';
 import { listUnmanagedDevices } from '../syncStatus/describeSync';
 import { UpdateCard } from '../update/UpdateNotices';
@@ -80,6 +81,7 @@ const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): 
       ) : (
         <SensorSummary group={group} />
       )}
+      <LinkedRoomsSection group={group} />
     </>
   );
 

@@ -1,4 +1,5 @@
 import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
+import Link from 'lucide-react-native/icons/link';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
 import type { Group } from '../../domain/records/schemas';
@@ -44,6 +45,7 @@ export function GroupMenu({ group }: { group: Group }): ReactElement {
           onPress: () => openScreen('groups', group.id, 'members'),
         },
         { label: 'Add new devices', icon: BluetoothSearching, onPress: openDiscover },
+        { label: 'Link rooms', icon: Link, onPress: () => openScreen('groups', group.id, 'links') },
       ]}
       onRename={(name) => groups.rename(group.id, name)}
       onDelete={() => void confirmDeletion()}

@@ -22,13 +22,18 @@ const FIRST_STEPS = {
   automatic: { title: 'Walk past each sensor', subtitle: 'Every light has to come on by itself' },
   manual: { title: 'Press On and walk past each sensor', subtitle: 'Every light has to come on' },
 };
+const LINK_STEP = {
+  title: 'Stay in each linked room',
+  subtitle: 'It has to keep the lights on while the others are empty',
+};
 const LATER_STEPS = [
   { title: 'Leave the room', subtitle: 'Every light has to go down by itself' },
   { title: 'Finish', subtitle: 'The result goes into the handover report' },
 ];
 
 export function WalkTestIntroduction({ group }: { group: Group }): ReactElement {
-  const steps = [FIRST_STEPS[group.turnOnMode], ...LATER_STEPS];
+  const linkSteps = group.linkedRoomIds?.length ? [LINK_STEP] : [];
+  const steps = [FIRST_STEPS[group.turnOnMode], ...linkSteps, ...LATER_STEPS];
   return (
     <>
       <SummaryCard
@@ -69,11 +74,11 @@ export function WalkTestResultCard({
           title="Walk test not passed"
           message={`${testedAt} Check the devices below, then test again.`}
         >
-          {verdict.problems.map(({ label, devices }) => (
+          {verdict.problems.map(({ label, records }) => (
             <StatusLine
               key={label}
               tone="warning"
-              text={`${label}: ${formatList(devices.map(({ name }) => name))}`}
+              text={`${label}: ${formatList(records.map(({ name }) => name))}`}
             />
           ))}
         </SummaryCard>

@@ -2,7 +2,7 @@ import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { WALK_TEST_TIMEOUT_S } from '../../commissioning/walkTest/walkTestTimes';
+import { LINK_HOLD_S, WALK_TEST_TIMEOUT_S } from '../../commissioning/walkTest/walkTestTimes';
 import { formatCount, formatList, joinDetails } from '../../domain/labels';
 import type { Device, Group } from '../../domain/records/schemas';
 import type { WalkTestRun, WalkTestStore } from '../../stores/WalkTestStore';
@@ -17,7 +17,11 @@ import { useAction } from '../common/useAction';
 import { useKeepScreenAwake } from '../common/useKeepScreenAwake';
 import { useLeaveConfirmation } from '../common/useLeaveConfirmation';
 import { LiveLightRow } from './LightRows';
+import { LiveLinkRow } from './LinkRows';
 import { LiveSensorRow } from './SensorRows';
+
+/** The lights are read once a link has held them for `LINK_HOLD_S`. */
+const READING_ALLOWANCE_S = 10;
 
 interface WalkTestRunProps {
   group: Group;
@@ -61,17 +65,31 @@ function describeNextStep(
       message: 'Each is ticked off below when it sees you. The screen stays on.',
     };
   }
+  const linkOutcomes = run.links.map((link) => walkTest.getLinkOutcome(link));
+  const openLink =
+    run.links[linkOutcomes.findIndex((each) => each === 'noMotion' || each === 'didNotHold')];
+  if (openLink?.sensor && blockedLights.length === 0) {
+    return {
+      title: `${isManualOn ? 'Press On, then go' : 'Go'} into ${openLink.room.name}`,
+      message: `Keep moving in view of ${openLink.sensor.name} for ${LINK_HOLD_S + READING_ALLOWANCE_S} seconds. This room and its other linked rooms must stay empty.`,
+    };
+  }
   if (openLights.some(isLit)) {
     return {
-      title: 'Now leave the room',
+      title: run.links.length > 0 ? 'Now leave all these rooms' : 'Now leave the room',
       message: `Don’t press Off. ${subject} should go down ${WALK_TEST_TIMEOUT_S} to 30 seconds after the last motion.`,
     };
   }
   if (needsOn) {
     return isManualOn
       ? { title: 'Press On at the wall switch', message: `${subject} should come on.` }
-      : { title: 'Walk back in', message: `${subject} should come on without a switch.` };
+      : {
+          title: run.sensors.length > 0 ? 'Walk back in' : 'Walk into a linked room',
+          message: `${subject} should come on without a switch.`,
+        };
   }
+  if (blockedLights.length === 0 && linkOutcomes.some((outcome) => outcome !== 'passed'))
+    return { title: 'Not every link can be tested', message: 'Finish to record it.' };
   return blockedLights.length > 0
     ? { title: 'Not every light can be tested', message: 'Fix them now, or finish to record it.' }
     : { title: 'Everything works', message: 'Finish to record the result.' };
@@ -82,7 +100,8 @@ function CountLine({
   total,
   noun,
   action,
-}: Record<'count' | 'total', number> & Record<'noun' | 'action', string>): ReactElement {
+}: Record<'count' | 'total', number> & Record<'noun' | 'action', string>): ReactElement | null {
+  if (total === 0) return null;
   const text = `${count} of ${formatCount(total, noun)} ${action}`;
   return count === total ? (
     <StatusLine tone="success" text={text} />
@@ -105,15 +124,17 @@ const RunProgress = observer(function RunProgress({ group, run }: WalkTestRunPro
     );
   }
 
-  const { sensors, lights } = run;
+  const { sensors, lights, links } = run;
   const detectedCount = sensors.filter(
     ({ id }) => walkTest.getDetections(id).detectionCount > 0,
   ).length;
   const observations = lights.map(({ id }) => walkTest.getObservation(id));
   const cameOnCount = observations.filter(({ didComeOn }) => didComeOn).length;
   const timedOutCount = observations.filter(({ didTimeOut }) => didTimeOut).length;
+  const heldCount = links.filter((link) => walkTest.getLinkOutcome(link) === 'passed').length;
   const progress =
-    (detectedCount + cameOnCount + timedOutCount) / (sensors.length + 2 * lights.length);
+    (detectedCount + cameOnCount + timedOutCount + heldCount) /
+    (sensors.length + 2 * lights.length + links.length);
   const blockedNames = listBlockedLights(walkTest, run).map(({ name }) => name);
   return (
     <SummaryCard
@@ -130,6 +151,7 @@ const RunProgress = observer(function RunProgress({ group, run }: WalkTestRunPro
         : { title: 'The test has stopped' })}
     >
       <CountLine count={detectedCount} total={sensors.length} noun="sensor" action="saw you" />
+      <CountLine count={heldCount} total={links.length} noun="linked room" action="kept it on" />
       <CountLine count={cameOnCount} total={lights.length} noun="light" action="came on" />
       <CountLine count={timedOutCount} total={lights.length} noun="light" action="timed out" />
       {blockedNames.length > 0 && (
@@ -162,6 +184,12 @@ export const WalkTestRunScreen = observer(function WalkTestRunScreen({
     getKey: (device) => device.id,
     renderRow: (device, position) => <LiveSensorRow device={device} position={position} />,
   });
+  const linkSection = createSection({
+    title: 'Linked rooms',
+    items: run.links,
+    getKey: ({ room }) => room.id,
+    renderRow: (link, position) => <LiveLinkRow link={link} position={position} />,
+  });
   const lightSection = createSection({
     title: 'Lights',
     items: run.lights,
@@ -188,7 +216,7 @@ export const WalkTestRunScreen = observer(function WalkTestRunScreen({
           )}
         </>
       }
-      sections={[sensorSection, lightSection]}
+      sections={[linkSection, sensorSection, lightSection]}
       bottomActions={
         <ButtonRow
           buttons={[

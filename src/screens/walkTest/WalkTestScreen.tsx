@@ -15,6 +15,7 @@ import { ConnectionChip } from '../connection/ConnectionChip';
 import { GroupRoute } from '../groups/GroupRoute';
 import { UpdateWarning } from '../update/UpdateNotices';
 import { RecordedLightRow } from './LightRows';
+import { RecordedLinkRow } from './LinkRows';
 import { RecordedSensorRow } from './SensorRows';
 import { RealTimeoutCard, WalkTestIntroduction, WalkTestResultCard } from './WalkTestOverview';
 import { WalkTestRunScreen } from './WalkTestRunScreen';
@@ -69,6 +70,14 @@ const GroupWalkTest = observer(function GroupWalkTest({ group }: { group: Group 
     items: joinDevices(result?.sensors),
     renderRow: (sensor, position) => <RecordedSensorRow {...sensor} position={position} />,
   });
+  const linkSection = createSection({
+    title: 'Linked rooms',
+    items: (result?.links ?? []).flatMap(({ roomId, outcome }) => {
+      const room = data.groups.get(roomId);
+      return room ? { room, outcome } : [];
+    }),
+    renderRow: (link, position) => <RecordedLinkRow {...link} position={position} />,
+  });
   return (
     <SectionListScreen
       title="Walk test"
@@ -83,7 +92,7 @@ const GroupWalkTest = observer(function GroupWalkTest({ group }: { group: Group 
           <RealTimeoutCard group={group} />
         </>
       }
-      sections={[lightSection, sensorSection]}
+      sections={[linkSection, lightSection, sensorSection]}
       bottomActions={
         <>
           {hasPassed && <Button label="Done" onPress={navigateBack} />}

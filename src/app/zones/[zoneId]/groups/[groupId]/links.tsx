@@ -1,0 +1,1 @@
+export { LinkRoomsScreen as default } from '../../../../../screens/links/LinkRoomsScreen';

@@ -1,0 +1,36 @@
+// What the room's screen and the handover report say of its links.
+import { formatCount } from '../labels';
+import type { Group } from '../records/schemas';
+import { listMotionSources } from '../records/selectors';
+import { listOwnLights } from './lightProfiles';
+import type { RoomLink } from './roomLinks';
+import { findSensorControl, type ZoneIndex } from './zoneIndex';
+
+/** Whose view counts, or why nobody's does. */
+export function describeLinkSensor(index: ZoneIndex, { room, sensor }: RoomLink): string {
+  if (sensor) return `Only what ${sensor.name} sees counts`;
+  const sources = listMotionSources(index.data, room.id, index.membersByGroup.get(room.id) ?? []);
+  if (sources.length === 0) return 'No effect until it has a motion sensor';
+  return sources.some(({ node }) => node.isManaged)
+    ? 'No effect: its motion sensors are used for daylight. Add another'
+    : 'No effect until its sensors are taken over';
+}
+
+/** One sentence for each way in which the group's lights do not simply follow its links. */
+export function listLinkLimitations(index: ZoneIndex, group: Group): string[] {
+  const controls = listOwnLights(index, group.id)
+    .filter(({ node }) => node.composition !== null)
+    .map((light) => findSensorControl(index, light));
+  const hasLinkedSource = index.sensorsByGroup.get(group.id)?.hasLinkedSource;
+  const unlinkedCount = controls.filter((control) => !control?.linkedAddresses.length).length;
+  const onlyLinkedCount = controls.filter((control) => control?.followsOnlyLinks).length;
+  return [
+    hasLinkedSource &&
+      unlinkedCount > 0 &&
+      `${formatCount(unlinkedCount, 'light')} here can’t follow other rooms.`,
+    onlyLinkedCount > 0 &&
+      `${formatCount(onlyLinkedCount, 'light has', 'lights have')} no sensor in this room, and will go off once the linked rooms are empty, even with someone here.`,
+    group.turnOnMode === 'manual' &&
+      'This room is manual-on, so the links keep its lights on but don’t switch them on.',
+  ].filter((sentence) => typeof sentence === 'string');
+}
