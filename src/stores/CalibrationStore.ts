@@ -11,37 +11,67 @@ import {
   findPreconditionFailure,
   listLuxSensors,
   measureGroup,
+  type Measurement,
 } from '../commissioning/calibration/measureGroup';
+import { measureRows } from '../commissioning/calibration/measureRows';
+import type { RowOutcome } from '../commissioning/calibration/rowAnalysis';
 import type { LightingEngines } from '../commissioning/lights/engines';
 import type { SyncCounts } from '../commissioning/sync/syncProgress';
 import type { ZoneContext } from '../commissioning/zoneContext';
+import { isLight } from '../domain/devices/capabilities';
+import { replaceCalibrations } from '../domain/edits/calibrationEdits';
 import { updateGroup } from '../domain/edits/groupEdits';
-import { findActiveCalibration } from '../domain/planning/daylightLimitations';
+import {
+  findActiveCalibration,
+  listCalibratedGroups,
+} from '../domain/planning/daylightLimitations';
 import { planLcLevel } from '../domain/planning/daylightRegulator';
 import { listGroupLights } from '../domain/planning/lightProfiles';
-import type { Calibration, Device } from '../domain/records/schemas';
-import { getRecord } from '../domain/records/selectors';
-import { createCalibrationFingerprint, hasCalibrationLapsed } from '../domain/results/fingerprints';
+import type { Calibration, Device, Group } from '../domain/records/schemas';
+import { getRecord, getRoom, listRows } from '../domain/records/selectors';
+import { hasCalibrationLapsed } from '../domain/results/fingerprints';
 import { getStageLevels } from '../domain/sensorBehaviour';
 import { MeshError } from '../mesh/errors';
 import { combineSignals } from '../runtime/concurrency';
 import { StorageError } from '../storage/errors';
+
+/** What a run has measured: the room as a whole, or its rows. */
+type Measured =
+  { status: 'finished'; result: Calibration } | { status: 'finishedRows'; rows: RowOutcome[] };
+
+/** `onRow` reports the name of each row that is lit alone. */
+type Measure = (measurement: Measurement, onRow: (name: string) => void) => Promise<Measured>;
 
 export type CalibrationRun = {
   groupId: string;
   /** The stable readings so far, by rising level. The first is the daylight. */
   readings: LuxReading[];
 } & (
-  | { status: 'measuring'; /** 0 to 1. */ progress: number; isCheckingRegulators?: true }
+  | {
+      status: 'measuring';
+      /** 0 to 1. */ progress: number;
+      /** The row that was last lit alone. */
+      rowName?: string;
+      isCheckingRegulators?: true;
+    }
   | { status: 'restoring' }
-  | { status: 'finished'; result: Calibration; unreachableLightCount: number }
+  | (Measured & { unreachableLightCount: number })
   | { status: 'failed'; cause: CalibrationFailureCause }
 );
+
+/** By the ID of the room or row. */
+export function listResults(run: { groupId: string } & Measured): Map<string, Calibration> {
+  if (run.status === 'finished') return new Map([[run.groupId, run.result]]);
+  return new Map(run.rows.flatMap((row) => ('result' in row ? [[row.rowId, row.result]] : [])));
+}
 
 /** Reserving the lights, the second reading at level 0 and the regulator check count as steps too. */
 const STEP_COUNT = CALIBRATION_LEVELS.length + 3;
 
-/** Measures one group at a time. The lights are restored before a result or a failure shows. */
+/** The lights of a row see much the same, so a long row need not have all of its sensors read. */
+const MAX_FIXTURE_SENSORS_PER_ROW = 4;
+
+/** Measures one room at a time. The lights are restored before a result or a failure shows. */
 export class CalibrationStore {
   private readonly runState = observable.box<CalibrationRun | null>(null, { deep: false });
   private abortController = new AbortController();
@@ -67,6 +97,11 @@ export class CalibrationStore {
     return findActiveCalibration(this.engines.live.getIndex(), groupId);
   }
 
+  /** The group if it has a calibration, else those of its rows that have one. */
+  listCalibrated(groupId: string): Group[] {
+    return listCalibratedGroups(this.context.document.data, groupId);
+  }
+
   hasLapsed(groupId: string): boolean {
     return hasCalibrationLapsed(this.engines.live.getIndex(), groupId);
   }
@@ -82,7 +117,8 @@ export class CalibrationStore {
 
   /** The illuminance that the group holds at its turn-on level and trim. */
   getSetpointLux(groupId: string, { targetLux }: Calibration): number {
-    const group = getRecord(this.context.document.data, 'groups', groupId);
+    const { data } = this.context.document;
+    const group = getRoom(data, getRecord(data, 'groups', groupId));
     return Math.round(planLcLevel(getStageLevels(group).occupied, targetLux).lux);
   }
 
@@ -93,11 +129,26 @@ export class CalibrationStore {
 
   /** Cancels a run in progress. Resolves when the run has ended, whatever its outcome. */
   start(groupId: string, sensorDeviceId?: string): Promise<void> {
-    this.abortController.abort();
-    this.abortController = new AbortController();
-    const { signal } = this.abortController;
-    this.setRun({ groupId, readings: [], status: 'measuring', progress: 0 });
-    return this.mutex.runExclusive(() => this.calibrate(groupId, sensorDeviceId, signal));
+    return this.startRun(groupId, 0, () => {
+      const sensor = this.chooseSensor(groupId, sensorDeviceId);
+      return async (measurement) => ({
+        status: 'finished',
+        result: await measureGroup(measurement, sensor),
+      });
+    });
+  }
+
+  /** Like `start`, for several rows of a room in one run, which chooses each row's sensor. */
+  startRows(roomId: string, rowIds: string[]): Promise<void> {
+    const allRows = listRows(this.context.document.data, roomId);
+    const rows = allRows.filter(({ id }) => rowIds.includes(id));
+    return this.startRun(roomId, allRows.length, () => {
+      const sensors = this.listRowCandidates(rowIds);
+      return async (measurement, onRow) => ({
+        status: 'finishedRows',
+        rows: await measureRows({ ...measurement, rows, sensors, onRow }),
+      });
+    });
   }
 
   /** Stops measuring, or discards the result. Resolves once the lights have been restored. */
@@ -118,14 +169,13 @@ export class CalibrationStore {
     return this.mutex.waitForUnlock();
   }
 
+  /** The run's results replace every calibration of the room and its rows. */
   accept(): void {
     const { run } = this;
-    if (run?.status !== 'finished') throw new Error(`Cannot accept with status=${run?.status}`);
-    const { groupId, result } = run;
-    const fingerprint = createCalibrationFingerprint(this.engines.live.getIndex(), groupId, result);
-    this.context.document.commit([
-      updateGroup(groupId, { calibration: { ...result, fingerprint } }),
-    ]);
+    if (run?.status !== 'finished' && run?.status !== 'finishedRows')
+      throw new Error(`Cannot accept with status=${run?.status}`);
+    const index = this.engines.live.getIndex();
+    this.context.document.commit(replaceCalibrations(index, run.groupId, listResults(run)));
     this.setRun(null);
   }
 
@@ -137,41 +187,53 @@ export class CalibrationStore {
     this.abortController.abort();
   }
 
+  /** `prepare` throws a `CalibrationError` before any light is changed. */
+  private startRun(groupId: string, rowCount: number, prepare: () => Measure): Promise<void> {
+    this.abortController.abort();
+    this.abortController = new AbortController();
+    const { signal } = this.abortController;
+    this.setRun({ groupId, readings: [], status: 'measuring', progress: 0 });
+    return this.mutex.runExclusive(() =>
+      this.calibrate(groupId, STEP_COUNT + rowCount, prepare, signal),
+    );
+  }
+
   private async calibrate(
     groupId: string,
-    sensorDeviceId: string | undefined,
+    stepCount: number,
+    prepare: () => Measure,
     signal: AbortSignal,
   ): Promise<void> {
     const { context } = this;
     let readings: LuxReading[] = [];
+    let finishedStepCount = 0;
     const report = (run: CalibrationRun): void => {
       if (!signal.aborted) this.setRun(run);
     };
+    const reportStep = (step: { rowName?: string; isCheckingRegulators?: true } = {}): void => {
+      const progress = ++finishedStepCount / stepCount;
+      report({ groupId, readings, status: 'measuring', progress, ...step });
+    };
     const onReadings = (latest: LuxReading[]): void => {
       readings = latest;
-      const progress = (readings.length + 1) / STEP_COUNT;
-      report({ groupId, readings, status: 'measuring', progress });
-    };
-    const onCheckingRegulators = (): void => {
-      const progress = (STEP_COUNT - 1) / STEP_COUNT;
-      report({ groupId, readings, status: 'measuring', progress, isCheckingRegulators: true });
+      reportStep();
     };
 
     try {
-      const sensor = this.chooseSensor(groupId, sensorDeviceId);
+      const measure = prepare();
       const group = getRecord(context.document.data, 'groups', groupId);
       const reservation = await this.engines.reservations.reserveGroup(groupId);
       const { links, unreachableCount: unreachableLightCount } = reservation;
       onReadings([]);
-      const result = await measureGroup({
+      const measurement: Measurement = {
         context,
         group,
-        sensor,
         links,
         signal: combineSignals([signal, reservation.signal]),
         onReadings,
-        onCheckingRegulators,
-      })
+        onCheckingRegulators: () => reportStep({ isCheckingRegulators: true }),
+      };
+      const measured = await measure(measurement, (rowName) => reportStep({ rowName }))
         .catch((error: unknown) => {
           if (!reservation.signal.aborted) throw error;
           throw new CalibrationError('interrupted', String(error));
@@ -180,11 +242,29 @@ export class CalibrationStore {
           report({ groupId, readings, status: 'restoring' });
           return reservation.release();
         });
-      report({ groupId, readings, status: 'finished', result, unreachableLightCount });
+      report({ groupId, readings, ...measured, unreachableLightCount });
     } catch (error) {
       context.logger.info('Calibration ended without a result', { error: String(error) });
       report({ groupId, readings, status: 'failed', cause: this.findFailureCause(error) });
     }
+  }
+
+  private listRowCandidates(rowIds: string[]): Device[] {
+    const isOffline = ({ id }: Device): boolean =>
+      this.engines.live.getDevice(id).isOnline === false;
+    const candidates = rowIds.flatMap((rowId) => {
+      const sensors = this.listSensors(rowId);
+      const fixtures = sensors
+        .filter(isLight)
+        .sort((first, second) => Number(isOffline(first)) - Number(isOffline(second)));
+      return [
+        ...sensors.filter((sensor) => !isLight(sensor)),
+        ...fixtures.slice(0, MAX_FIXTURE_SENSORS_PER_ROW),
+      ];
+    });
+    if (candidates.length === 0)
+      throw new CalibrationError('noLightSensor', `rowIds=${rowIds.join()}`);
+    return [...new Set(candidates)];
   }
 
   private chooseSensor(groupId: string, sensorDeviceId: string | undefined): Device {

@@ -5,6 +5,7 @@ import { estimateDurationS } from '../commissioning/sync/estimateDuration';
 import { isSyncable } from '../commissioning/sync/SyncEngine';
 import { isSceneStore, listSyncSteps } from '../commissioning/sync/syncSteps';
 import type { ZoneContext } from '../commissioning/zoneContext';
+import { replaceCalibrations } from '../domain/edits/calibrationEdits';
 import { type CircadianDraft, saveCircadianProfile } from '../domain/edits/circadianEdits';
 import { editMembers, type MemberEdit, updateGroup } from '../domain/edits/groupEdits';
 import type { SceneEntry } from '../domain/edits/sceneEdits';
@@ -14,7 +15,7 @@ import { RuleError } from '../domain/errors';
 import { listGroupLights } from '../domain/planning/lightProfiles';
 import { createDevicePlanner } from '../domain/planning/programSettings';
 import { createZoneIndex } from '../domain/planning/zoneIndex';
-import type { Group, WorkingHours } from '../domain/records/schemas';
+import type { Calibration, Group, WorkingHours } from '../domain/records/schemas';
 import type { ZoneChange } from '../domain/records/zoneData';
 
 /** An unsaved edit. `id` is undefined for a new record. */
@@ -22,6 +23,7 @@ export type EditDraft =
   | { type: 'scene'; id?: string; entries: SceneEntry[] }
   | { type: 'timer'; id?: string; timer: TimerDraft }
   | { type: 'curve'; id: string; curve: CircadianDraft }
+  | { type: 'calibration'; id: string; results: ReadonlyMap<string, Calibration> }
   | { type: 'workingHours'; id?: undefined; hours: WorkingHours }
   | { type: 'group'; id: string; fields: Partial<Group>; memberEdits?: MemberEdit[] };
 
@@ -135,6 +137,10 @@ export class StoringStore {
         };
       case 'curve':
         return { changes: saveCircadianProfile(data, id, draft.curve), groupIds: [id] };
+      case 'calibration': {
+        const index = this.engines.live.getIndex();
+        return { changes: replaceCalibrations(index, id, draft.results), groupIds: [id] };
+      }
       case 'workingHours':
         return { changes: setWorkingHours(data, draft.hours), groupIds: [...data.groups.keys()] };
       case 'group': {

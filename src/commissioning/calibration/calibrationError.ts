@@ -10,6 +10,8 @@ export type CalibrationFailureCause =
   | 'lightsNotResponding'
   /** The reading hardly changes when the lights come on. */
   | 'sensorCannotSeeLights'
+  /** The row's sensor also reports motion, which other calibrated rows would no longer receive. */
+  | 'sensorNeededForMotion'
   | 'tooMuchDaylight'
   | 'unstableReadings'
   /** A switch, a timer, a curve point or a phone has changed the lights. */

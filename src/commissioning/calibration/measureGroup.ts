@@ -1,9 +1,9 @@
-import { hasModel, hasSensor, isBatteryPowered, isLight } from '../../domain/devices/capabilities';
+import { hasModel, isBatteryPowered, isLight } from '../../domain/devices/capabilities';
 import { hasDaylightFollower, mayFollowDaylight } from '../../domain/planning/daylightLimitations';
 import { listGroupLights } from '../../domain/planning/lightProfiles';
+import { canReportLux } from '../../domain/planning/rowSensors';
 import { createZoneIndex, type ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { Calibration, Device, Group } from '../../domain/records/schemas';
-import { findPrimaryGroup } from '../../domain/records/selectors';
 import { hasMeshErrorCode, MeshError } from '../../mesh/errors';
 import { ModelId } from '../../mesh/models';
 import { waitFor } from '../../runtime/clock';
@@ -27,7 +27,6 @@ const MAX_SAMPLE_COUNT = 16;
 export interface Measurement {
   context: ZoneContext;
   group: Group;
-  sensor: Device;
   /** The group's lights, reserved by the caller. */
   links: DeviceLink[];
   signal: AbortSignal;
@@ -38,17 +37,17 @@ export interface Measurement {
 }
 
 /**
- * The members whose lux reports can drive the group. Ceiling sensors come first: they serve every
+ * The devices whose lux reports can drive the room or row. Ceiling sensors come first: they serve every
  * light, and are mounted to see the room.
  */
 export function listLuxSensors(index: ZoneIndex, groupId: string): Device[] {
-  return (index.membersByGroup.get(groupId) ?? [])
+  const group = index.data.groups.get(groupId);
+  if (!group) return [];
+  return (index.membersByGroup.get(group.roomId ?? groupId) ?? [])
     .filter(
       (device) =>
         device.node.state === 'active' &&
-        hasSensor(device, 'lux') &&
-        findPrimaryGroup(index.data, device)?.id === groupId &&
-        !device.switchMode &&
+        canReportLux(index.data, device, group) &&
         !device.disableMotion &&
         !isBatteryPowered(device),
     )
@@ -67,16 +66,20 @@ export function findPreconditionFailure(
 }
 
 /** Rejects with a `CalibrationError`, or with a `MeshError` when cancelled or disconnected. */
-export async function measureGroup(measurement: Measurement): Promise<Calibration> {
-  const { context, group, sensor, links } = measurement;
+export async function measureGroup(measurement: Measurement, sensor: Device): Promise<Calibration> {
+  const { context, group, links } = measurement;
   if (links.length === 0) throw new CalibrationError('lightsNotResponding', 'no light answered');
 
+  const measureLevel = async (level: number): Promise<number> => {
+    await setLevels(measurement, () => level);
+    return readStableLux(measurement, sensor);
+  };
   const readings: LuxReading[] = [];
   for (const level of CALIBRATION_LEVELS) {
-    readings.push({ level, lux: await measureLevel(measurement, level) });
+    readings.push({ level, lux: await measureLevel(level) });
     measurement.onReadings([...readings]);
   }
-  const result = analyzeReadings(readings, await measureLevel(measurement, 0), group.highEndTrim);
+  const result = analyzeReadings(readings, await measureLevel(0), group.highEndTrim);
   await checkRegulators(measurement);
   return {
     ...result,
@@ -87,7 +90,7 @@ export async function measureGroup(measurement: Measurement): Promise<Calibratio
 }
 
 /** A light that has once regulated is not checked again. */
-async function checkRegulators(measurement: Measurement): Promise<void> {
+export async function checkRegulators(measurement: Measurement): Promise<void> {
   const { context, group, signal } = measurement;
   const links = measurement.links.filter(
     ({ device }) =>
@@ -103,17 +106,29 @@ async function checkRegulators(measurement: Measurement): Promise<void> {
     throw new CalibrationError('noRegulator', `checkedLightCount=${links.length}`);
 }
 
-async function measureLevel(measurement: Measurement, level: number): Promise<number> {
-  await forEachLight(measurement, (link) => lightClient.setOutput(link, { level, cctK: null }));
+/** Resolves once the sensors have settled. */
+export async function setLevels(
+  measurement: Measurement,
+  getLevel: (light: Device) => number,
+): Promise<void> {
+  await forEachLight(measurement, (link) =>
+    lightClient.setOutput(link, { level: getLevel(link.device), cctK: null }),
+  );
   await waitFor(measurement.context.clock, SETTLING_TIME_MS);
+}
+
+export async function readStableLux(measurement: Measurement, sensor: Device): Promise<number> {
   const samples: number[] = [];
   while (samples.length < MAX_SAMPLE_COUNT) {
-    samples.push(await readLux(measurement));
+    samples.push(await readLux(measurement, sensor));
     const stableLux = findStableLux(samples);
     if (stableLux !== undefined) return stableLux;
     await waitFor(measurement.context.clock, SAMPLE_INTERVAL_MS);
   }
-  throw new CalibrationError('unstableReadings', `level=${level}, samples=${samples.join()}`);
+  throw new CalibrationError(
+    'unstableReadings',
+    `sensorId=${sensor.id}, samples=${samples.join()}`,
+  );
 }
 
 /** Settles only when no request is pending, so that none can arrive after the lights are restored. */
@@ -130,7 +145,7 @@ async function forEachLight(
   if (errors.length > 0) throw convertTimeoutError(errors[0], 'lightsNotResponding');
 }
 
-async function readLux({ context, sensor, signal }: Measurement): Promise<number> {
+async function readLux({ context, signal }: Measurement, sensor: Device): Promise<number> {
   const elementIndex = sensor.sensors.find(({ kind }) => kind === 'lux')?.elementIndex ?? 0;
   const dst = sensor.node.unicastAddress + elementIndex;
   const reply = await context.transport

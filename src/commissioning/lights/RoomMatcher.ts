@@ -1,8 +1,9 @@
+import { listCalibratedGroups } from '../../domain/planning/daylightLimitations';
 import { listLightModels } from '../../domain/planning/lightInputs';
 import { listOwnLights } from '../../domain/planning/lightProfiles';
 import type { LightState } from '../../domain/planning/sceneState';
 import type { Device } from '../../domain/records/schemas';
-import { findPrimaryGroup } from '../../domain/records/selectors';
+import { findPrimaryGroup, findRow } from '../../domain/records/selectors';
 import { waitFor } from '../../runtime/clock';
 import { forEachConcurrently } from '../../runtime/concurrency';
 import type { Unsubscribe } from '../../runtime/Emitter';
@@ -70,9 +71,11 @@ export class RoomMatcher {
   private recordWrite({ device, setting }: ConfirmedWrite): void {
     const group = findPrimaryGroup(this.context.document.data, device);
     if (!group) return;
-    if (setting.kind === 'lcProperty' && setting.property === 'regulatorKiu') {
-      this.newRegulatorGroupIds.add(group.id);
-    }
+    const startsRegulating =
+      (setting.kind === 'lcProperty' && setting.property === 'regulatorKiu') ||
+      (setting.kind === 'subscription' &&
+        setting.address === findRow(this.context.document.data, device)?.sensorAddress);
+    if (startsRegulating) this.newRegulatorGroupIds.add(group.id);
     if (setting.kind === 'schedule') {
       const entry = findCurrentCurveEntry(this.context, this.engines.live.getIndex(), device);
       if (entry?.secondOfDay === setting.secondOfDay) this.newScheduleLightIds.add(device.id);
@@ -139,9 +142,9 @@ export class RoomMatcher {
     await this.bringToSchedule(peers.length > 0 ? peers : joined);
     await this.bringToRoom(joined, peers);
 
-    const group = document.data.groups.get(groupId);
-    const isRegulated = hasNewRegulator || joined.length > 0;
-    if (isRegulated && group?.calibration) await resetRegulators(this.context, group);
+    if (!hasNewRegulator && joined.length === 0) return;
+    const calibrated = listCalibratedGroups(document.data, groupId);
+    await Promise.all(calibrated.map((each) => resetRegulators(this.context, each)));
   }
 
   private async bringToSchedule(links: PlannedLink[]): Promise<void> {

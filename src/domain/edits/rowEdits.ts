@@ -2,15 +2,21 @@
 import { isLight } from '../devices/capabilities';
 import { deleteRecord } from '../records/references';
 import type { Group } from '../records/schemas';
-import { getRecord, omitInvalidRows } from '../records/selectors';
+import { getRecord, getRoom, isRow, omitInvalidRows } from '../records/selectors';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
 import { DEFAULT_SENSOR_SETTINGS } from '../sensorBehaviour';
 import { setDeviceGroups, updateDevice } from './deviceEdits';
-import { parseGroupName } from './groupEdits';
+import { parseGroupName, updateGroup } from './groupEdits';
 
 type NewRow = Pick<
   Group,
-  'id' | 'name' | 'groupAddress' | 'controlAddress' | 'sensorAddress' | 'createdAt'
+  | 'id'
+  | 'name'
+  | 'isDaylightZone'
+  | 'groupAddress'
+  | 'controlAddress'
+  | 'sensorAddress'
+  | 'createdAt'
 >;
 
 /** Throws a `RuleError` if the room has a row of that name. Rows are listed in order of creation. */
@@ -46,13 +52,17 @@ export function assignRows(
 
 /**
  * After a merge: deletes a row whose room another phone has deleted, and leaves each light in the row
- * of its room that it joined last.
+ * of its room that it joined last. The calibration of a row replaces its room's.
  */
 export function repairRows(data: ZoneData): ZoneChange[] {
   const orphan = [...data.groups.values()].find(({ roomId }) => roomId && !data.groups.has(roomId));
   if (orphan) return deleteRecord(data, 'groups', orphan.id);
-  return [...data.devices.values()].flatMap((device) => {
+  const calibrationChanges = [...data.groups.values()]
+    .filter((row) => isRow(row) && row.calibration && getRoom(data, row).calibration)
+    .map((row) => updateGroup(getRoom(data, row).id, { calibration: null }));
+  const memberChanges = [...data.devices.values()].flatMap((device) => {
     const groupIds = omitInvalidRows(data, device.groupIds);
     return groupIds.length < device.groupIds.length ? updateDevice(device.id, { groupIds }) : [];
   });
+  return [...calibrationChanges, ...memberChanges];
 }

@@ -43,11 +43,17 @@ export function listTargetGroupIds(
   return group ? [group.id] : [];
 }
 
+/** Like `listTargetGroupIds`, with each row counted as its room. */
+export function listTargetRoomIds(data: ZoneData, binding: SwitchBinding): string[] {
+  const groupIds = listTargetGroupIds(data, binding);
+  return [...new Set(groupIds.map((id) => data.groups.get(id)?.roomId ?? id))];
+}
+
 /** Those of the device's groups that its sensors report to, or that one of its buttons addresses. */
 export function listControlledGroupIds(data: ZoneData, device: Device): string[] {
   const sensorGroupId = device.sensors.length > 0 && findPrimaryGroup(data, device)?.id;
   const targetIds = listSwitchBindings(data, device).flatMap(
-    (each) => data.devices.get(each.targetId)?.groupIds ?? listTargetGroupIds(data, each),
+    (each) => data.devices.get(each.targetId)?.groupIds ?? listTargetRoomIds(data, each),
   );
   return device.groupIds.filter((id) => id === sensorGroupId || targetIds.includes(id));
 }

@@ -22,7 +22,7 @@ const CAPACITY_PER_RESERVED_ENTRY = 10;
 const CAPACITY_INPUTS: ChangeFilter = {
   nodes: ['composition'],
   devices: ['groupIds', 'sensors', 'disableMotion', 'switchMode'],
-  groups: ['mode', 'afterHours', 'duskToDawn', 'linkedRoomIds'],
+  groups: ['mode', 'calibration', 'afterHours', 'duskToDawn', 'linkedRoomIds'],
   bindings: 'all',
   // A schedule makes lights publish the time.
   timers: 'all',
@@ -94,7 +94,7 @@ function completesSuccessor({ devices }: ZoneData, changes: readonly ZoneChange[
   });
 }
 
-/** An upper bound that needs no plan: beside `sourceAddresses`, which fit, and links, a list takes two addresses per group. */
+/** An upper bound that needs no plan: beside `sourceAddresses`, which fit, links and rows' sensors, a list takes two addresses per group. */
 export function canExceedSubscriptionList(light: Device): boolean {
   return light.groupIds.length * 2 > getSubscriptionCapacity(light);
 }
@@ -107,7 +107,8 @@ function checkSubscriptionLists(getBefore: () => ZoneIndex, after: ZoneIndex): v
   for (const light of listLights(after.data)) {
     const room = findPrimaryGroup(after.data, light);
     const hasLinkSubscriptions = room?.hasLinkAddress || room?.linkedRoomIds?.length;
-    if (!hasLinkSubscriptions && !canExceedSubscriptionList(light)) continue;
+    const hasRowSensors = room && after.sensorsByGroup.get(room.id)?.rowSensors.length;
+    if (!hasLinkSubscriptions && !hasRowSensors && !canExceedSubscriptionList(light)) continue;
     const capacity = getSubscriptionCapacity(light);
     const requiredCount = countSubscriptions(after, light);
     if (requiredCount <= capacity) continue;

@@ -1,10 +1,12 @@
 import { ModelId } from '../../mesh/models';
-import { hasModel } from '../devices/capabilities';
+import { hasModel, isLight } from '../devices/capabilities';
 import { getFirmwareProfile } from '../devices/firmwareProfile';
 import { formatCount } from '../labels';
-import type { Calibration, Device } from '../records/schemas';
-import { getRecord } from '../records/selectors';
+import type { Calibration, Device, Group } from '../records/schemas';
+import { getRecord, getRoom, listRows } from '../records/selectors';
+import type { ZoneData } from '../records/zoneData';
 import { listGroupLights } from './lightProfiles';
+import { canReportLux } from './rowSensors';
 import type { ZoneIndex } from './zoneIndex';
 
 /** Whether a calibration has reason to check the light's regulator. */
@@ -23,6 +25,19 @@ export function hasDaylightFollower(index: ZoneIndex, groupId: string): boolean 
   return listGroupLights(index, [groupId]).some(canFollowDaylight);
 }
 
+/** The group if it has a calibration, and those of its rows that have one. */
+export function listCalibratedGroups(data: ZoneData, groupId: string): Group[] {
+  const group = data.groups.get(groupId);
+  return group ? [group, ...listRows(data, groupId)].filter(({ calibration }) => calibration) : [];
+}
+
+/** The room or row whose calibration `device` has measured, while it is in that room. */
+export function findGroupCalibratedBy(data: ZoneData, device: Device): Group | undefined {
+  return listCalibratedGroups(data, device.groupIds[0] ?? '').find(
+    ({ calibration }) => calibration?.sensorDeviceId === device.id,
+  );
+}
+
 /** Whether the device that measured the group's calibration no longer reports to its lights. */
 function hasLostSensor(index: ZoneIndex, groupId: string): boolean {
   const isCalibrated = Boolean(index.data.groups.get(groupId)?.calibration);
@@ -35,18 +50,22 @@ export function findActiveCalibration(index: ZoneIndex, groupId: string): Calibr
   return (isActive && index.data.groups.get(groupId)?.calibration) || null;
 }
 
-function describeCause(sensor: Device | undefined, groupId: string): string {
+function describeCause(data: ZoneData, sensor: Device | undefined, group: Group): string {
   if (sensor === undefined) return 'Its light sensor was removed.';
-  const problem = sensor.groupIds[0] === groupId ? 'is set not to report' : 'has left the group';
-  return `Its light sensor, “${sensor.name}”, ${problem}.`;
+  const subject = `Its light sensor, “${sensor.name}”,`;
+  if (sensor.groupIds[0] !== getRoom(data, group).id) return `${subject} has left the group.`;
+  if (isLight(sensor) && !sensor.groupIds.includes(group.id)) return `${subject} has left the row.`;
+  return canReportLux(data, sensor, group)
+    ? `${subject} is needed for motion.`
+    : `${subject} is set not to report.`;
 }
 
 /** Why the group no longer follows its calibration; null while its sensor reports. */
 export function describeLostSensor(index: ZoneIndex, groupId: string): string | null {
   if (!hasLostSensor(index, groupId)) return null;
-  const { calibration } = getRecord(index.data, 'groups', groupId);
-  const sensor = index.data.devices.get(calibration?.sensorDeviceId ?? '');
-  return `Daylight dimming has stopped. ${describeCause(sensor, groupId)} Calibrate again with another sensor.`;
+  const group = getRecord(index.data, 'groups', groupId);
+  const sensor = index.data.devices.get(group.calibration?.sensorDeviceId ?? '');
+  return `Daylight dimming has stopped. ${describeCause(index.data, sensor, group)} Calibrate again with another sensor.`;
 }
 
 /**

@@ -38,15 +38,18 @@ export function getLevelForLux(lux: number, targetLux: number): number {
  * The regulator keeps integrating the last report until the next, so its default coefficients, which
  * need several reports per second, would swing the light between its minimum and full output.
  * `targetLux` is what the fixtures add at full output. The wire carries 32-bit floats.
+ *
+ * A row gives only `ownShare` of it. The upward gain allows for all rows rising at once, so they never
+ * overshoot, and cannot hunt. The downward gain must hold for the row alone, or it never gets dark.
  */
-export function listRegulatorCoefficients(targetLux: number): [LcProperty, number][] {
+export function listRegulatorCoefficients(targetLux: number, ownShare = 1): [LcProperty, number][] {
   const getKi = (gain: number): number =>
     Math.fround(
       Math.min(MAX_COEFFICIENT, (gain * MAX_LINEAR_LIGHTNESS) / (targetLux * LUX_PERIOD_S)),
     );
   return [
     ['regulatorKiu', getKi(UPWARD_GAIN)],
-    ['regulatorKid', getKi(DOWNWARD_GAIN)],
+    ['regulatorKid', getKi(DOWNWARD_GAIN / ownShare)],
     ['regulatorKpu', 0],
     ['regulatorKpd', 0],
   ];

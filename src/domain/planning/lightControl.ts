@@ -49,7 +49,9 @@ function planLcProperties(plan: DevicePlan, sensorControl: SensorControl): void 
   };
 
   if (targetLux !== null) {
-    for (const [name, value] of listRegulatorCoefficients(targetLux)) setProperty(name, value);
+    const { id, calibration } = sensorControl.daylightGroup;
+    for (const [name, value] of listRegulatorCoefficients(targetLux, calibration?.rowShares?.[id]))
+      setProperty(name, value);
   }
 
   const timeoutMs = settings.occupancyTimeoutS * 1000;
@@ -73,7 +75,7 @@ function planLcProperties(plan: DevicePlan, sensorControl: SensorControl): void 
     } else if (fadeOffMs !== undefined) {
       setProperty('fadeProlongMs', 0);
       setStage('prolong', levels.occupied);
-    } else if (levels.vacant > 0 || targetLux !== null) {
+    } else if (levels.vacant > 0 || sensorControl.receivesLux) {
       setStage('prolong', levels.vacant);
     }
   }

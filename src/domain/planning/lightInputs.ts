@@ -8,7 +8,14 @@ import { isDimAction, isOnOffAction } from '../edits/bindingEdits';
 import type { Device, Group } from '../records/schemas';
 import { listDeviceGroups, reportsMotion } from '../records/selectors';
 import type { DevicePlan } from './DevicePlan';
-import { findSensorControl, hasOnOffButton, reportsToGroup, type ZoneIndex } from './zoneIndex';
+import type { RowSensor } from './rowSensors';
+import {
+  findSensorControl,
+  hasOnOffButton,
+  reportsToGroup,
+  type SensorControl,
+  type ZoneIndex,
+} from './zoneIndex';
 
 /** The most capable first. In most firmware, the models that it extends share its subscription list. */
 export function listLightModels(device: Device): ModelReference[] {
@@ -99,6 +106,20 @@ function findOwnLinkAddress(index: ZoneIndex, light: Device, room: Group): numbe
   return receivesLinkSensor ? sensors.linkAddress : undefined;
 }
 
+/** The lux of the light's own row, or for a light without daylight control, the motion of all rows. */
+function listRowSensorAddresses(
+  index: ZoneIndex,
+  light: Device,
+  { group, daylightGroup, targetLux }: SensorControl,
+): number[] {
+  const isNeeded = ({ rowId, carriesMotion }: RowSensor): boolean =>
+    targetLux === null
+      ? carriesMotion && followsGroupSensors(index, light)
+      : rowId === daylightGroup.id;
+  const rowSensors = index.sensorsByGroup.get(group.id)?.rowSensors ?? [];
+  return rowSensors.filter(isNeeded).flatMap(({ address }) => address ?? []);
+}
+
 /** The models that the app's and the dim buttons' messages to the group's address must reach. */
 function listGroupReceivers(index: ZoneIndex, light: Device, group: Group): ModelReference[] {
   const members = index.membersByGroup.get(group.id) ?? [];
@@ -166,6 +187,8 @@ export function planLightInputs(plan: DevicePlan, index: ZoneIndex, device: Devi
   }
   const ownLinkAddress = findOwnLinkAddress(index, device, sensorControl.group);
   if (ownLinkAddress) plan.subscribe(sensorInput.address, sensorInput.modelId, ownLinkAddress);
-  for (const address of [...sensorControl.sourceAddresses, ...sensorControl.linkedAddresses])
+  const { sourceAddresses, linkedAddresses } = sensorControl;
+  const rowAddresses = listRowSensorAddresses(index, device, sensorControl);
+  for (const address of [...sourceAddresses, ...linkedAddresses, ...rowAddresses])
     plan.subscribe(sensorInput.address, sensorInput.modelId, address);
 }

@@ -96,18 +96,20 @@ export function createLightProfile(index: ZoneIndex, light: Device): LightProfil
 
 /** The profile of a light with every model, if one joined the group. */
 export function createGroupProfile(index: ZoneIndex, groupId: string): LightProfile {
-  const group = index.data.groups.get(groupId);
-  const sensors = index.sensorsByGroup.get(groupId);
+  const roomId = index.data.groups.get(groupId)?.roomId ?? groupId;
+  const groupIds = [...new Set([roomId, groupId])];
+  const group = index.data.groups.get(roomId);
+  const sensors = index.sensorsByGroup.get(roomId);
   const duskToDawn = group?.duskToDawn ?? null;
   const usesMotion = !duskToDawn || (duskToDawn.method === 'sun' && duskToDawn.hasMotionBoost);
   const hasMotionInput = usesMotion && sensors?.hasMotionSource === true;
-  const isCalibrated = sensors !== undefined && sensors.luxSource !== null;
+  const isCalibrated = groupIds.some((id) => index.sensorsByGroup.get(id)?.luxSource);
   return {
     ...ALL_CAPABILITIES,
-    groupIds: [groupId],
+    groupIds,
     isAutomatic: hasMotionInput || isCalibrated || duskToDawn?.method === 'lightSensor',
     hasMotionInput,
-    hasDimButton: hasMotionInput && hasDimButton(index, [groupId]),
+    hasDimButton: hasMotionInput && hasDimButton(index, groupIds),
     isCalibrated,
     hasVacancyLevel: hasMotionInput && hasVacancyLevel(group),
     needsLitReturn: isDarknessHazard(group),

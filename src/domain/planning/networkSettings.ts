@@ -1,7 +1,7 @@
 // The planner's side of network tuning: features, the Default TTL and the TTLs of publications.
 import { USE_DEFAULT_TTL } from '../../mesh/tables/configuration';
 import { isBatteryPowered, isLight } from '../devices/capabilities';
-import { listTargetGroupIds } from '../edits/targetUsage';
+import { listTargetRoomIds } from '../edits/targetUsage';
 import { getTuning, isTuned, UNTUNED_DEFAULT_TTL } from '../network/tuning';
 import type { Device, GroupTtls, SwitchBinding } from '../records/schemas';
 import type { ZoneData } from '../records/zoneData';
@@ -64,7 +64,7 @@ export function createNetworkIndex(
 
 function hasButtonForOtherGroup({ data, bindingsBySwitch }: ZoneIndex, device: Device): boolean {
   return (bindingsBySwitch.get(device.id) ?? []).some((binding) =>
-    listTargetGroupIds(data, binding).some((groupId) => !device.groupIds.includes(groupId)),
+    listTargetRoomIds(data, binding).some((groupId) => !device.groupIds.includes(groupId)),
   );
 }
 
@@ -97,6 +97,6 @@ export function getGroupTtl({ network }: ZoneIndex, publisher: Device, groupId: 
 
 /** A button for several groups has the default TTL. */
 export function getButtonTtl(index: ZoneIndex, device: Device, binding: SwitchBinding): number {
-  const [groupId, ...others] = listTargetGroupIds(index.data, binding);
+  const [groupId, ...others] = listTargetRoomIds(index.data, binding);
   return groupId && others.length === 0 ? getGroupTtl(index, device, groupId) : USE_DEFAULT_TTL;
 }

@@ -87,6 +87,7 @@ function planScenes(
   planUserSceneRecall(plan, index, light, scenes);
 
   const offMode = chooseOffMode(sensorControl, program);
+  const targetLux = sensorControl?.targetLux ?? null;
   const controller = plan.getControllerSettings();
   const maxLevel = sensorControl?.group.highEndTrim ?? plan.getValue({ kind: 'trim' }) ?? 100;
   const minLevel = sensorControl
@@ -101,7 +102,8 @@ function planScenes(
     const unlitMode = keepsVacancyLevel ? 'standby' : offMode;
     return {
       mode: isOn ? 'on' : unlitMode,
-      ...planLcLevel(trimmedLevel, sensorControl?.targetLux ?? null, minLevel),
+      level: planLcLevel(trimmedLevel, targetLux, minLevel).level,
+      lux: planLcLevel(state.sensedLevel ?? trimmedLevel, targetLux, minLevel).lux,
       cctK,
       controller: controller && afterHours ? replaceTimeout(controller, afterHours) : controller,
     };

@@ -2,8 +2,9 @@
 // lets one sensor publish to a link address, which its own lights and theirs subscribe to.
 import { isBatteryPowered, isLight } from '../devices/capabilities';
 import type { Device, Group } from '../records/schemas';
-import { listDeviceGroups, listMotionSources } from '../records/selectors';
+import { listMotionSources, listRows } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
+import { sensesMotionWithLux } from './rowSensors';
 import type { ZoneIndex } from './zoneIndex';
 
 /** One of the rooms whose occupancy keeps another on. */
@@ -15,16 +16,16 @@ export interface RoomLink {
 
 /** A Sensor Server has one publication, and a controller regulates by any lux report that it receives. */
 function mayPublishLuxWithMotion(data: ZoneData, device: Device, room: Group): boolean {
-  const luxIndex = device.sensors.find(({ kind }) => kind === 'lux')?.elementIndex;
-  const hasSharedElement = device.sensors.some(
-    ({ kind, elementIndex }) => kind === 'motion' && elementIndex === luxIndex,
-  );
-  if (!hasSharedElement) return false;
+  if (!sensesMotionWithLux(device)) return false;
   if (room.duskToDawn?.method === 'lightSensor') return true;
-  return listDeviceGroups(data, device).some(({ calibration }) => {
+  return [room, ...listRows(data, room.id)].some(({ id, calibration }) => {
     const luxSensor = calibration && data.devices.get(calibration.sensorDeviceId);
     if (!luxSensor) return false;
-    const regulatesItself = room.mode === 'independent' && isLight(luxSensor) && isLight(device);
+    const regulatesItself =
+      room.mode === 'independent' &&
+      isLight(luxSensor) &&
+      isLight(device) &&
+      device.groupIds.includes(id);
     return luxSensor.id === device.id || regulatesItself;
   });
 }

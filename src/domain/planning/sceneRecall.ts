@@ -3,7 +3,7 @@ import { findModelAddress, listButtons } from '../devices/capabilities';
 import { getRecallNumber } from '../programs/keypadScenes';
 import { findSceneEntry, type ProgramScene } from '../programs/lightProgram';
 import type { Device, Group, Scene } from '../records/schemas';
-import { listDeviceGroups } from '../records/selectors';
+import { isRow, listDeviceGroups } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
 import { planButtonAction } from './buttons';
 import type { DevicePlan } from './DevicePlan';
@@ -59,7 +59,14 @@ export function planUserSceneRecall(
     numbers.includes(getRecallNumber(index.keypads, scene.sceneNumber)) &&
     findSceneEntry(index.data, scene, light.groupIds) !== undefined;
 
-  for (const group of listDeviceGroups(index.data, light)) subscribe(group.groupAddress);
+  const isAddressed = (group: Group): boolean =>
+    !isRow(group) ||
+    [...index.data.scenes.values()].some((scene) =>
+      listRecallGroups(index.data, scene).includes(group),
+    );
+
+  for (const group of listDeviceGroups(index.data, light).filter(isAddressed))
+    subscribe(group.groupAddress);
   for (const { scene, address } of index.keypads.recalls) {
     if (!holdsScene(scene)) continue;
     subscribe(address);

@@ -8,7 +8,7 @@ import type { DevicePlan } from './DevicePlan';
 import { findSensorInput } from './lightInputs';
 import { getGroupTtl } from './networkSettings';
 import { isLinkSensor } from './roomLinks';
-import { findSensorControl, reportsToGroup, type ZoneIndex } from './zoneIndex';
+import { findSensorControl, getDaylightGroup, reportsToGroup, type ZoneIndex } from './zoneIndex';
 
 /** The address of the device's own controller, when that is in use. */
 function findOwnInputAddress(index: ZoneIndex, device: Device): number | undefined {
@@ -25,10 +25,11 @@ function findMotionAddress(index: ZoneIndex, device: Device, group: Group): numb
   return isShared ? group.sensorAddress : findOwnInputAddress(index, device);
 }
 
-function findLuxAddress(index: ZoneIndex, device: Device, group: Group): number | undefined {
+function findLuxAddress(index: ZoneIndex, device: Device, room: Group): number | undefined {
+  const group = getDaylightGroup(index, device, room);
   if (index.sensorsByGroup.get(group.id)?.photocellId === device.id) return group.sensorAddress;
   const luxSource = index.sensorsByGroup.get(group.id)?.luxSource;
-  if (luxSource === 'fixture' && group.mode === 'independent') {
+  if (luxSource === 'fixture' && room.mode === 'independent') {
     const hasRegulator = findSensorControl(index, device)?.holdLevels === null;
     return hasRegulator ? findOwnInputAddress(index, device) : undefined;
   }

@@ -2,6 +2,8 @@ import { isLight } from '../devices/capabilities';
 import { getFirmwareProfile } from '../devices/firmwareProfile';
 import { getLightCapabilities } from '../devices/lightCapabilities';
 import type { Device } from '../records/schemas';
+import { listRooms } from '../records/selectors';
+import type { ZoneData } from '../records/zoneData';
 import type { ZoneIndex } from './zoneIndex';
 
 /** Each publisher takes a replay list entry in every light that receives it, so there are few. */
@@ -31,9 +33,13 @@ export function listTimePublishers(members: Device[] = []): Device[] {
 }
 
 /** An upper bound of the publishers that one light receives. */
-export function countTimePublishers(membersByGroup: ZoneIndex['membersByGroup']): number {
+export function countTimePublishers(
+  data: ZoneData,
+  membersByGroup: ZoneIndex['membersByGroup'],
+): number {
   let count = 0;
-  for (const members of membersByGroup.values()) count += findTimePublishers(members).length;
+  for (const { id } of listRooms(data))
+    count += findTimePublishers(membersByGroup.get(id) ?? []).length;
   return Math.min(count, MAX_RECEIVED_PUBLISHER_COUNT);
 }
 
@@ -43,7 +49,8 @@ export function canReceiveTime(index: ZoneIndex, { node, groupIds }: Device): bo
   if (capacity < MIN_TIME_SHARING_REPLAY_LIST_SIZE) return false;
   // A node of an earlier release has received the publishers already, and their entries stay.
   if (node.earlierPhoneCount === undefined) return true;
-  const otherCount = groupIds.reduce(
+  const roomIds = groupIds.filter((id) => !index.data.groups.get(id)?.roomId);
+  const otherCount = roomIds.reduce(
     (count, groupId) =>
       count +
       (index.membersByGroup.get(groupId)?.length ?? 0) +

@@ -8,11 +8,17 @@ import { isOnOffAction } from '../edits/bindingEdits';
 import { listKineticSwitches } from '../kinetic/receivers';
 import { indexKeypadScenes, type KeypadScenes } from '../programs/keypadScenes';
 import type { Device, Group, KineticSwitch, SwitchBinding } from '../records/schemas';
-import { findPrimaryGroup, indexMembersByGroup, listMotionSources } from '../records/selectors';
+import {
+  findPrimaryGroup,
+  indexMembersByGroup,
+  isRow,
+  listMotionSources,
+} from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
 import { findPhotocell, getNightSettings, usesOutdoorController } from './duskToDawn';
 import { getHoldLevels, type HoldLevels } from './holdLevels';
 import { indexLinkSensors } from './roomLinks';
+import { canReportLux, indexRowSensors, type RowSensor } from './rowSensors';
 import { countTimePublishers } from './timeSharing';
 import { createNetworkIndex, type NetworkIndex } from './networkSettings';
 
@@ -46,6 +52,8 @@ interface GroupSensors {
   hasSwitchSensor: boolean;
   /** The kind of device whose lux reports hold the calibrated target; null without calibration. */
   luxSource: 'fixture' | 'standalone' | null;
+  /** Of a room: the sensors of its rows that follow daylight. */
+  rowSensors: RowSensor[];
   /** See `findPhotocell`. */
   photocellId: string | undefined;
 }
@@ -87,6 +95,10 @@ export interface SensorControl {
   isLitInStandby: boolean;
   /** The illuminance held at level 100; null when the light does not follow daylight. */
   targetLux: number | null;
+  /** The group whose calibration applies: the light's row if that follows daylight, else `group`. */
+  daylightGroup: Group;
+  /** Whether lux reports reach the controller, for itself or with the motion of another row's sensor. */
+  receivesLux: boolean;
   /** Null for a controller that follows the standard's state machine. */
   holdLevels: HoldLevels | null;
 }
@@ -110,18 +122,17 @@ export function reportsToGroup(
   );
 }
 
-function findLuxSource(data: ZoneData, group: Group): GroupSensors['luxSource'] {
+function findLuxSource(
+  data: ZoneData,
+  group: Group,
+  rowSensors: RowSensor[],
+): GroupSensors['luxSource'] {
   const device = group.calibration && data.devices.get(group.calibration.sensorDeviceId);
-  if (!device || device.switchMode || findPrimaryGroup(data, device) !== group) return null;
-  const luxSensor = device.sensors.find((sensor) => sensor.kind === 'lux');
-  if (!luxSensor) return null;
-  // A Sensor Server has one publication, so its lux reports would carry the disabled motion too.
-  const reportsDisabledMotion =
-    device.disableMotion &&
-    device.sensors.some(
-      (sensor) => sensor.kind === 'motion' && sensor.elementIndex === luxSensor.elementIndex,
-    );
-  if (reportsDisabledMotion) return null;
+  if (!device) return null;
+  const isInUse = isRow(group)
+    ? rowSensors.some(({ rowId }) => rowId === group.id)
+    : rowSensors.length === 0 && canReportLux(data, device, group);
+  if (!isInUse) return null;
   return isLight(device) ? 'fixture' : 'standalone';
 }
 
@@ -131,6 +142,7 @@ export function createZoneIndex(data: ZoneData): ZoneIndex {
   const ownSensorAddresses = assignOwnSensorAddresses(data, GROUP_SPACE);
   const linkAddresses = assignLinkAddresses(data, GROUP_SPACE);
   const linkSensors = indexLinkSensors(data, membersByGroup);
+  const rowSensors = indexRowSensors(data, membersByGroup);
   const sensorsByGroup = new Map<string, GroupSensors>();
   for (const group of data.groups.values()) {
     const members = membersByGroup.get(group.id) ?? [];
@@ -159,7 +171,10 @@ export function createZoneIndex(data: ZoneData): ZoneIndex {
       linkedAddresses: linkedRoomIds.flatMap((id) => linkAddresses.get(id) ?? []),
       hasLinkedSource,
       hasSwitchSensor: members.some((member) => member.switchMode && !member.disableMotion),
-      luxSource: group.duskToDawn ? null : findLuxSource(data, group),
+      luxSource: group.duskToDawn
+        ? null
+        : findLuxSource(data, group, rowSensors.get(group.roomId ?? group.id) ?? []),
+      rowSensors: rowSensors.get(group.id) ?? [],
       photocellId: findPhotocell(group, members)?.id,
     });
   }
@@ -172,7 +187,7 @@ export function createZoneIndex(data: ZoneData): ZoneIndex {
     bindingsBySwitch: groupBy(data.bindings.values(), ({ switchDeviceId }) => switchDeviceId),
     bindingsByTarget: groupBy(data.bindings.values(), ({ targetId }) => targetId),
     keypads: indexKeypadScenes(data),
-    timePublisherCount: countTimePublishers(membersByGroup),
+    timePublisherCount: countTimePublishers(data, membersByGroup),
     kineticSwitchesByNode: groupBy(listKineticSwitches(data), ({ nodeId }) => nodeId),
     network: createNetworkIndex(data, membersByGroup),
   };
@@ -188,11 +203,25 @@ export function hasOnOffButton(index: ZoneIndex, targetId: string): boolean {
 }
 
 /** Each of the light's groups can take two entries of the same subscription list. */
-function listSourceAddresses(light: Device, { ownSourceAddresses }: GroupSensors): number[] {
+function listSourceAddresses(
+  light: Device,
+  { ownSourceAddresses, rowSensors }: GroupSensors,
+): number[] {
   const { switchesOffAtZeroMotion, subscriptionCapacity } = getFirmwareProfile(light.node);
   if (switchesOffAtZeroMotion) return [];
   const capacity = subscriptionCapacity ?? FALLBACK_SUBSCRIPTION_CAPACITY;
-  return ownSourceAddresses.slice(0, Math.max(0, capacity - 2 * light.groupIds.length));
+  const freeCount = capacity - 2 * light.groupIds.length - rowSensors.length;
+  return ownSourceAddresses.slice(0, Math.max(0, freeCount));
+}
+
+/** The row that the device follows daylight in, or reports lux for. Without one, its `room`. */
+export function getDaylightGroup(index: ZoneIndex, device: Device, room: Group): Group {
+  const rowSensor = index.sensorsByGroup
+    .get(room.id)
+    ?.rowSensors.find(
+      ({ rowId, deviceId }) => deviceId === device.id || device.groupIds.includes(rowId),
+    );
+  return (rowSensor && index.data.groups.get(rowSensor.rowId)) ?? room;
 }
 
 /** Whether motion reports reach the light's controller from the group's sensor address, its own, or both. */
@@ -237,20 +266,24 @@ export function findSensorControl(index: ZoneIndex, device: Device): SensorContr
       followsOnlyLinks: false,
       isLitInStandby: true,
       targetLux: null,
+      daylightGroup: group,
+      receivesLux: false,
       holdLevels: null,
     };
   }
 
   const holdLevels = firmware.stallsWithoutLevelChange ? getHoldLevels(group, device.node) : null;
+  const daylightGroup = getDaylightGroup(index, device, group);
+  const luxSource = index.sensorsByGroup.get(daylightGroup.id)?.luxSource ?? null;
   // A regulator would move the light off its `holdLevels`.
   const hasLuxInput =
     holdLevels === null &&
     firmware.hasRegulator &&
-    sensors.luxSource !== null &&
-    (isUnified || sensors.luxSource === 'standalone' || hasSensor(device, 'lux'));
+    luxSource !== null &&
+    (isUnified || luxSource === 'standalone' || hasSensor(device, 'lux'));
   if (!hasMotionInput && !hasLuxInput) return undefined;
 
-  const targetLux = hasLuxInput ? (group.calibration?.targetLux ?? null) : null;
+  const targetLux = hasLuxInput ? (daylightGroup.calibration?.targetLux ?? null) : null;
   const isLitInStandby =
     !hasMotionInput && ![device.id, ...device.groupIds].some((id) => hasOnOffButton(index, id));
   return {
@@ -262,6 +295,8 @@ export function findSensorControl(index: ZoneIndex, device: Device): SensorContr
     followsOnlyLinks: hasMotionInput && !followsRoom,
     isLitInStandby,
     targetLux,
+    daylightGroup,
+    receivesLux: hasLuxInput || sensors.rowSensors.some(({ carriesMotion }) => carriesMotion),
     holdLevels,
   };
 }

@@ -42,6 +42,8 @@ export interface SceneState {
   isOn: boolean;
   /** Null is the group's turn-on level. Under automatic control, motion also turns on to `level`. */
   level: number | null;
+  /** In a calibrated row: the level whose illuminance the regulator holds, if not `level`. */
+  sensedLevel?: number;
   /** Null is the colour temperature that the light has when the scene is stored. */
   cctK: number | null;
   /** Marks a Standby scene that no user asked to be off, so it is never stored as `darkStandby`. */

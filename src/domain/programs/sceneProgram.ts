@@ -1,5 +1,6 @@
 import type { SceneEntry } from '../edits/sceneEdits';
 import type { Scene } from '../records/schemas';
+import { findRow, getRoom } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
 import { EMPTY_PROGRAM, holdsScenes, limitState } from './hiddenScenes';
 import type { LightProfile, LightProgram, SceneState } from './lightProgram';
@@ -29,5 +30,27 @@ export function findSceneState(
   const entry = findSceneEntry(data, scene, light.groupIds);
   if (!entry) return undefined;
   const isOn = entry.level > 0;
-  return { isOn, level: isOn ? entry.level : null, cctK: entry.cctK };
+  const state = { isOn, level: isOn ? entry.level : null, cctK: entry.cctK };
+  const sensedLevel = isOn && light.isCalibrated ? findSensedLevel(data, scene, light) : undefined;
+  return sensedLevel === undefined ? state : { ...state, sensedLevel };
+}
+
+/**
+ * The one level that would light the sensor of the light's row as the scene's rows do together. Lights
+ * without an entry count at the turn-on level. Undefined unless the row is calibrated.
+ */
+function findSensedLevel(data: ZoneData, scene: Scene, light: LightProfile): number | undefined {
+  const row = findRow(data, light);
+  if (!row?.calibration?.rowShares) return undefined;
+  const room = getRoom(data, row);
+  const getOutput = (groupIds: string[]): number => {
+    const level = findSceneEntry(data, scene, groupIds)?.level ?? room.turnOnLevel;
+    return Math.min(level, room.highEndTrim) ** 2;
+  };
+  const roomOutput = getOutput([room.id]);
+  const output = Object.entries(row.calibration.rowShares).reduce(
+    (total, [rowId, share]) => total + share * (getOutput([room.id, rowId]) - roomOutput),
+    roomOutput,
+  );
+  return Math.sqrt(Math.max(0, output));
 }

@@ -37,6 +37,14 @@ function listReportAddresses(device: Device, group: Group): number[] {
   ];
 }
 
+/** The lux element of each row's sensor, for the lights of that row. A motion element counts for the room. */
+function listRowLuxAddresses(index: ZoneIndex, room: Group, targetIds: string[]): number[] {
+  return (index.sensorsByGroup.get(room.id)?.rowSensors ?? [])
+    .filter(({ rowId, address }) => address !== undefined && targetIds.includes(rowId))
+    .flatMap(({ deviceId }) => index.data.devices.get(deviceId) ?? [])
+    .flatMap((sensor) => listSensorAddresses(sensor, 'lux').slice(0, 1));
+}
+
 function listLinkedSensorAddresses(index: ZoneIndex, group: Group): number[] {
   return listRoomLinks(index, group).flatMap(({ sensor }) =>
     sensor && !sensor.node.needsRenewal ? listSensorAddresses(sensor, 'motion') : [],
@@ -87,6 +95,7 @@ export function createSourceFinder(index: ZoneIndex): (light: Device) => Sources
       current: new Set([
         ...listReports(index.membersByGroup),
         ...sensorGroups.flatMap((group) => listLinkedSensorAddresses(index, group)),
+        ...sensorGroups.flatMap((group) => listRowLuxAddresses(index, group, targetIds)),
         ...buttonAddresses,
       ]),
       removed: new Set([...listReports(removedByGroup), ...removedButtonAddresses]),

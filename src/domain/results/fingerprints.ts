@@ -15,7 +15,7 @@ import {
   sensorSettingsSchema,
   type WalkTest,
 } from '../records/schemas';
-import { findPrimaryGroup } from '../records/selectors';
+import { findPrimaryGroup, findRow } from '../records/selectors';
 
 const FINGERPRINT_BYTE_COUNT = 8;
 const TESTED_FIELDS = sensorSettingsSchema.omit({ powerUp: true }).keyof().options;
@@ -44,6 +44,11 @@ export function createWalkTestFingerprints(index: ZoneIndex, group: Group): Walk
     ...members.filter((device) => device.switchMode).map(({ id }) => ['switchMode', id]),
     ...members.filter(({ node }) => node.needsRenewal).map(({ id }) => ['needsRenewal', id]),
     ['targetLux', group.calibration?.targetLux],
+    // A row's light sensor reports its motion to another address.
+    ...(index.sensorsByGroup.get(group.id)?.rowSensors ?? []).map(({ rowId, deviceId }) => [
+      rowId,
+      deviceId,
+    ]),
   ];
   const buttons = listButtonTargetIds(index, group)
     .flatMap((targetId) => index.bindingsByTarget.get(targetId) ?? [])
@@ -78,14 +83,22 @@ function listButtonTargetIds(index: ZoneIndex, group: Group): string[] {
   return [...groupIds, ...[...lights, ...scenes].map(({ id }) => id)];
 }
 
-/** By hardware, since a device that was reset and added again measures and shines as before. */
+/**
+ * By hardware, since a device that was reset and added again measures and shines as before. A row's
+ * sensor sees the whole room, so its calibration covers the row of each light there.
+ */
 export function createCalibrationFingerprint(
   index: ZoneIndex,
   groupId: string,
   calibration: Calibration,
 ): string {
-  const devices = listCalibratedDevices(index, groupId, calibration);
-  return createFingerprint(devices.map(({ node, outputIndex }) => [node.macOrUuid, outputIndex]));
+  const roomId = index.data.groups.get(groupId)?.roomId;
+  const items = listCalibratedDevices(index, roomId ?? groupId, calibration).map((device) => [
+    device.node.macOrUuid,
+    device.outputIndex,
+    ...(roomId ? [findRow(index.data, device)?.id] : []),
+  ]);
+  return createFingerprint(items);
 }
 
 /** Whether the lights still follow a calibration that was measured with other lights or another sensor. */

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { CALIBRATION_LEVELS } from '../../commissioning/calibration/measureGroup';
 import { formatCount, joinDetails } from '../../domain/labels';
 import type { Group } from '../../domain/records/schemas';
-import type { CalibrationRun } from '../../stores/CalibrationStore';
+import { type CalibrationRun, listResults } from '../../stores/CalibrationStore';
 import { playSuccessHaptic } from '../../ui/haptics';
 import { Button, ButtonRow } from '../../ui/inputs/Button';
 import { Card } from '../../ui/rows/Card';
@@ -17,12 +17,14 @@ import { SaveEstimate } from '../programs/SaveEstimate';
 import { useProgramEdit } from '../programs/useProgramEdit';
 import { CalibrationResult } from './CalibrationResult';
 import { ReadingsChart } from './ReadingsChart';
+import { RowOutcomes } from './RowOutcomes';
 
 type RunWithStatus<Status> = Extract<CalibrationRun, { status: Status }>;
 
 function describeStep(run: RunWithStatus<'measuring' | 'restoring'>): string {
   if (run.status === 'restoring') return 'Putting the lights back';
   if (run.isCheckingRegulators) return 'Checking that the lights respond';
+  if (run.rowName !== undefined) return `Measuring “${run.rowName}” alone`;
   const level = CALIBRATION_LEVELS[run.readings.length];
   if (level === undefined) return 'Checking the daylight again';
   return level === 0 ? 'Measuring the daylight' : `Measuring at ${formatPercent(level)}`;
@@ -66,7 +68,7 @@ export function MeasuringView({ group, run }: MeasuringViewProps): ReactElement 
 
 interface FinishedViewProps {
   group: Group;
-  run: RunWithStatus<'finished'>;
+  run: RunWithStatus<'finished' | 'finishedRows'>;
 }
 
 export function FinishedView({ group, run }: FinishedViewProps): ReactElement {
@@ -82,9 +84,7 @@ export function FinishedView({ group, run }: FinishedViewProps): ReactElement {
       bottomActions={
         <>
           <Footnote>When you accept, the lights dim, then settle within a minute.</Footnote>
-          <SaveEstimate
-            draft={{ type: 'group', id: group.id, fields: { calibration: run.result } }}
-          />
+          <SaveEstimate draft={{ type: 'calibration', id: group.id, results: listResults(run) }} />
           <ButtonRow
             buttons={[
               { label: 'Cancel', variant: 'secondary', onPress: () => void calibration.cancel() },
@@ -101,7 +101,11 @@ export function FinishedView({ group, run }: FinishedViewProps): ReactElement {
           message="The target may be off. Check the power, then calibrate again."
         />
       )}
-      <CalibrationResult groupId={group.id} result={run.result} />
+      {run.status === 'finished' ? (
+        <CalibrationResult groupId={group.id} result={run.result} />
+      ) : (
+        <RowOutcomes roomId={group.id} outcomes={run.rows} />
+      )}
       {capacitySheet}
     </Screen>
   );

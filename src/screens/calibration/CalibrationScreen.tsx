@@ -1,14 +1,17 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactElement } from 'react';
 import type { Group } from '../../domain/records/schemas';
+import { getRoom } from '../../domain/records/selectors';
 import { playFailureHaptic, playSuccessHaptic } from '../../ui/haptics';
 import type { ConfirmationOptions } from '../../ui/overlays/overlayContext';
 import { useZoneSession } from '../common/storeHooks';
 import { useKeepScreenAwake } from '../common/useKeepScreenAwake';
 import { useLeaveConfirmation } from '../common/useLeaveConfirmation';
 import { GroupRoute } from '../groups/GroupRoute';
+import { CalibratedRowsView } from './CalibratedRowsView';
 import { CalibratedView } from './CalibratedView';
 import { FinishedView, MeasuringView } from './CalibrationRunView';
+import { getDefaultScope, type Scope } from './CalibrationScope';
 import { StartView } from './StartView';
 
 const STOP_CONFIRMATION: ConfirmationOptions = {
@@ -32,52 +35,64 @@ const GroupCalibration = observer(function GroupCalibration({
 }: {
   group: Group;
 }): ReactElement {
-  const { calibration } = useZoneSession();
-  const [sensorId, setSensorId] = useState<string | null>(null);
+  const session = useZoneSession();
+  const { calibration } = session;
+  // A run covers the whole room, also when it is started from one of its rows.
+  const room = getRoom(session.data, group);
+  const [chosenScope, setChosenScope] = useState<Scope | null>(null);
+  const scope = chosenScope ?? getDefaultScope(session, room);
   const [isPreparingAgain, setIsPreparingAgain] = useState(false);
-  const run = calibration.run?.groupId === group.id ? calibration.run : null;
+  const run = calibration.run?.groupId === room.id ? calibration.run : null;
   const status = run?.status;
   const isRunning = status === 'measuring' || status === 'restoring';
+  const isFinished = status === 'finished' || status === 'finishedRows';
 
   useKeepScreenAwake(isRunning);
   useEffect(() => () => void calibration.cancel(), [calibration]);
   useEffect(() => {
-    if (status === 'finished') playSuccessHaptic();
+    if (isFinished) playSuccessHaptic();
     if (status === 'failed') playFailureHaptic();
-  }, [status]);
+  }, [isFinished, status]);
   useLeaveConfirmation(
-    isRunning || status === 'finished',
+    isRunning || isFinished,
     isRunning ? STOP_CONFIRMATION : DISCARD_RESULT_CONFIRMATION,
   );
 
   const startCalibration = (): void => {
     setIsPreparingAgain(false);
-    void calibration.start(group.id, sensorId ?? undefined);
+    if (scope.type === 'rows') void calibration.startRows(room.id, scope.rowIds);
+    else void calibration.start(room.id, scope.sensorId ?? undefined);
   };
   const keepCalibration = (): void => {
     setIsPreparingAgain(false);
     void calibration.cancel();
   };
 
-  if (run?.status === 'finished') return <FinishedView group={group} run={run} />;
-  if (run && run.status !== 'failed') return <MeasuringView group={group} run={run} />;
-  if (group.calibration && !run && !isPreparingAgain) {
-    return (
+  if (run?.status === 'finished' || run?.status === 'finishedRows')
+    return <FinishedView group={room} run={run} />;
+  if (run && run.status !== 'failed') return <MeasuringView group={room} run={run} />;
+  const isCalibrated = calibration.listCalibrated(room.id).length > 0;
+  if (isCalibrated && !run && !isPreparingAgain) {
+    const onCalibrateAgain = (): void => setIsPreparingAgain(true);
+    const shown = group.calibration ? group : room;
+    return shown.calibration ? (
       <CalibratedView
-        group={group}
-        result={group.calibration}
-        onCalibrateAgain={() => setIsPreparingAgain(true)}
+        group={shown}
+        result={shown.calibration}
+        onCalibrateAgain={onCalibrateAgain}
       />
+    ) : (
+      <CalibratedRowsView room={room} onCalibrateAgain={onCalibrateAgain} />
     );
   }
   return (
     <StartView
-      group={group}
+      group={room}
       failedRun={run}
-      sensorId={sensorId}
-      onSensorChange={setSensorId}
+      scope={scope}
+      onScopeChange={setChosenScope}
       onStart={startCalibration}
-      onCancel={group.calibration ? keepCalibration : undefined}
+      onCancel={isCalibrated ? keepCalibration : undefined}
     />
   );
 });

@@ -17,16 +17,16 @@ import { BluetoothGate } from '../connection/BluetoothGate';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { UpdateWarning } from '../update/UpdateNotices';
 import { FAILURE_MESSAGES } from './calibrationMessages';
+import { CalibrationScope, type Scope } from './CalibrationScope';
 import { DaylightDiagram } from './DaylightDiagram';
 import { ReadingsChart } from './ReadingsChart';
-import { SensorPicker } from './SensorPicker';
 
 interface StartViewProps {
   group: Group;
   /** The last attempt, if it failed. */
   failedRun: Extract<CalibrationRun, { status: 'failed' }> | null;
-  sensorId: string | null;
-  onSensorChange: (sensorId: string | null) => void;
+  scope: Scope;
+  onScopeChange: (scope: Scope) => void;
   onStart: () => void;
   /** Returns to the calibration that the group has, if any. */
   onCancel?: () => void;
@@ -35,14 +35,15 @@ interface StartViewProps {
 export const StartView = observer(function StartView({
   group,
   failedRun,
-  sensorId,
-  onSensorChange,
+  scope,
+  onScopeChange,
   onStart,
   onCancel,
 }: StartViewProps): ReactElement {
   const { calibration, connectionState } = useZoneSession();
   const openScreen = useOpenScreen();
   const preconditionFailure = calibration.getPreconditionFailure(group.id);
+  const isByRow = scope.type === 'rows';
   const cancelButton = onCancel && <Button label="Cancel" variant="secondary" onPress={onCancel} />;
 
   if (preconditionFailure) {
@@ -71,7 +72,7 @@ export const StartView = observer(function StartView({
           <>
             <Button
               label={failedRun ? 'Try again' : 'Start'}
-              isDisabled={connectionState !== 'connected'}
+              isDisabled={connectionState !== 'connected' || (isByRow && scope.rowIds.length === 0)}
               onPress={onStart}
             />
             {cancelButton}
@@ -90,14 +91,15 @@ export const StartView = observer(function StartView({
             <VStack gap="xs">
               <Text variant="heading">Dim as daylight rises</Text>
               <Text variant="secondary">
-                The lights step from off to full while a sensor measures the room. It takes about
-                half a minute.
+                {isByRow
+                  ? 'The lights step from off to full, then each row lights alone, which finds its best sensor. It takes about a minute.'
+                  : 'The lights step from off to full while a sensor measures the room. It takes about half a minute.'}
               </Text>
             </VStack>
-            <DaylightDiagram />
+            {!isByRow && <DaylightDiagram />}
           </Card>
         )}
-        <SensorPicker groupId={group.id} sensorId={sensorId} onChange={onSensorChange} />
+        <CalibrationScope room={group} scope={scope} onChange={onScopeChange} />
         <Footnote>
           {failedRun
             ? 'The group’s settings are as they were.'

@@ -35,6 +35,11 @@ export const FAILURE_MESSAGES: Record<CalibrationFailureCause, { title: string; 
       message:
         'Its reading hardly changed. Uncover it, or measure with a sensor nearer the lights.',
     },
+    sensorNeededForMotion: {
+      title: 'Its sensor is needed for motion',
+      message:
+        'It would stop reporting motion to the other calibrated rows. Add a second motion sensor to the row, or calibrate one row only.',
+    },
     tooMuchDaylight: {
       title: 'Too much daylight',
       message: 'Daylight is brighter than the lights. Close the blinds, or try again after dark.',

@@ -1,0 +1,1 @@
+export { RowsEditorScreen as default } from '../../../../../screens/rows/RowsEditorScreen';

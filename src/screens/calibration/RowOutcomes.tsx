@@ -1,0 +1,84 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import type { RowOutcome } from '../../commissioning/calibration/rowAnalysis';
+import { describeLostSensor } from '../../domain/planning/daylightLimitations';
+import type { Calibration, Group } from '../../domain/records/schemas';
+import type { ZoneData } from '../../domain/records/zoneData';
+import { Row, type RowProps } from '../../ui/rows/Row';
+import { RowGroup } from '../../ui/rows/RowGroup';
+import { formatLux } from '../../ui/values/formatValues';
+import { useZoneSession } from '../common/storeHooks';
+import { useOpenScreen } from '../common/useZonePath';
+import { RowGlyph } from '../rows/RowGlyph';
+import { FAILURE_MESSAGES } from './calibrationMessages';
+
+type RowTexts = Pick<RowProps, 'subtitle' | 'subtitleTone' | 'value'>;
+
+const UNCALIBRATED: RowTexts = { subtitle: 'No daylight control' };
+
+function describeResult(data: ZoneData, { sensorDeviceId, targetLux }: Calibration): RowTexts {
+  const sensorName = data.devices.get(sensorDeviceId)?.name ?? 'a removed sensor';
+  return { subtitle: `Measured by ${sensorName}`, value: formatLux(targetLux) };
+}
+
+/** What a run has found for each row of the room. */
+export const RowOutcomes = observer(function RowOutcomes({
+  roomId,
+  outcomes,
+}: {
+  roomId: string;
+  outcomes: RowOutcome[];
+}): ReactElement {
+  const { rows, data } = useZoneSession();
+  const describeOutcome = (row: Group): RowTexts => {
+    const outcome = outcomes.find(({ rowId }) => rowId === row.id);
+    if (!outcome) return UNCALIBRATED;
+    if ('result' in outcome) return describeResult(data, outcome.result);
+    const { title, message } = FAILURE_MESSAGES[outcome.cause];
+    return { subtitle: `${title}. ${message}`, subtitleTone: 'warning' };
+  };
+  return (
+    <RowGroup>
+      {rows.list(roomId).map((row) => (
+        <Row
+          key={row.id}
+          leading={<RowGlyph row={row} />}
+          title={row.name}
+          {...describeOutcome(row)}
+        />
+      ))}
+    </RowGroup>
+  );
+});
+
+/** The stored calibration of each row of the room, which opens from here. */
+export const RowCalibrations = observer(function RowCalibrations({
+  roomId,
+}: {
+  roomId: string;
+}): ReactElement {
+  const { rows, data, calibration, live } = useZoneSession();
+  const openScreen = useOpenScreen();
+  const describeRow = (row: Group): RowTexts => {
+    if (!row.calibration) return UNCALIBRATED;
+    const problem = calibration.hasLapsed(row.id)
+      ? 'Out of date. The lights have changed, so calibrate again.'
+      : describeLostSensor(live.getIndex(), row.id);
+    return problem
+      ? { subtitle: problem, subtitleTone: 'warning' }
+      : describeResult(data, row.calibration);
+  };
+  return (
+    <RowGroup>
+      {rows.list(roomId).map((row) => (
+        <Row
+          key={row.id}
+          leading={<RowGlyph row={row} />}
+          title={row.name}
+          {...describeRow(row)}
+          onPress={row.calibration ? () => openScreen('groups', row.id, 'calibration') : undefined}
+        />
+      ))}
+    </RowGroup>
+  );
+});
