@@ -4,6 +4,7 @@ import {
   PRESET_VACANCY_MS,
   SWITCH_KINDS,
 } from '../support/switchRoom';
+import { indoorRoomTypes } from './presetRoom';
 
 describe.each(SWITCH_KINDS)('the default buttons of a %s switch', (switchKind) => {
   test.each(indoorRoomTypes.options)('leave the timeout of a %s running', async (roomType) => {

@@ -5,6 +5,7 @@ import {
   SWITCH_KINDS,
 } from '../support/switchRoom';
 import { MINUTE_MS, sampleOverTime } from '../support/testRoom';
+import { indoorRoomTypes } from './presetRoom';
 
 const WORK_ROOMS = ['privateOffice', 'conferenceRoom', 'classroom'] as const;
 const OTHER_ROOMS = indoorRoomTypes.exclude(WORK_ROOMS).options;
