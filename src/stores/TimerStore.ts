@@ -16,6 +16,11 @@ import {
   type TimerDraft,
 } from '../domain/edits/timerEdits';
 import { getGroupLimitations } from '../domain/planning/lightProfiles';
+import {
+  listOutdoorSchedules,
+  listStuckOnMonths,
+  type RoomSchedule,
+} from '../domain/planning/roomSchedules';
 import { canReceiveTime } from '../domain/planning/timeSharing';
 import {
   findNextRunMs,
@@ -26,7 +31,7 @@ import { planTimer } from '../domain/programs/timerProgram';
 import { listTimerTimes, type TimerSchedule } from '../domain/programs/timerTimes';
 import { findTimeZone, type TimeZone } from '../domain/programs/timeZone';
 import { deleteRecord } from '../domain/records/references';
-import type { Device, Timer } from '../domain/records/schemas';
+import type { Device, Group, Location, Timer } from '../domain/records/schemas';
 import { listNodeDevices } from '../domain/records/selectors';
 import { createUuid } from '../runtime/random';
 import type { ZoneDocument } from '../storage/ZoneDocument';
@@ -38,6 +43,9 @@ export class TimerStore {
   private readonly sortedTimers = computed(() => listTimers(this.document.data), {
     equals: compareShallow,
   });
+  private readonly outdoorRoomSchedules = computed(() =>
+    listOutdoorSchedules(this.engines.live.getIndex()),
+  );
 
   constructor(
     private readonly context: ZoneContext,
@@ -56,6 +64,11 @@ export class TimerStore {
   /** In order of their time of day. */
   get list(): Timer[] {
     return this.sortedTimers.get();
+  }
+
+  /** When each outdoor room goes on and off. */
+  get outdoorSchedules(): RoomSchedule[] {
+    return this.outdoorRoomSchedules.get();
   }
 
   /** The lights that were found without a time. Their clocks have been set again since. */
@@ -120,6 +133,10 @@ export class TimerStore {
     return timeZone !== null;
   }
 
+  setLocation(location: Location): void {
+    this.document.commit([{ type: 'updateZone', fields: { location } }]);
+  }
+
   confirmPhoneTime(): void {
     this.context.zoneClock.confirmPhoneTime();
     this.setClocks();
@@ -161,6 +178,11 @@ export class TimerStore {
   getLimitations(timer: TimerDraft): LightLimitations {
     const groupIds = listTimerGroupIds(this.document.data, timer);
     return getGroupLimitations(this.engines.live.getIndex(), groupIds);
+  }
+
+  /** The groups that the timers, with `timer` among them, leave on through a day, and in which months. */
+  listStuckOnGroups(timer: TimerDraft & { id?: string }): { group: Group; months: number }[] {
+    return listStuckOnMonths(this.engines.live.getIndex(), { ...timer, id: timer.id ?? '' });
   }
 
   /** Returns the ID of the new timer. */

@@ -21,6 +21,7 @@ import { useAction } from '../common/useAction';
 import { useNowMs } from '../common/useNowMs';
 import { useOpenScreen } from '../common/useZonePath';
 import { describeLastSync, describeSync } from '../syncStatus/describeSync';
+import { LocationRow } from '../location/LocationRow';
 import { TimeZoneRow } from '../timeZone/TimeZoneRow';
 import { WorkingHoursRow } from '../workingHours/WorkingHoursRow';
 import { useZoneTabChrome } from '../zoneHome/useZoneTabChrome';
@@ -99,6 +100,7 @@ export const MoreScreen = observer(function MoreScreen(): ReactElement {
               />
               <WorkingHoursRow />
               <TimeZoneRow />
+              <LocationRow />
               <Row icon={Pencil} title="Rename zone" onPress={() => setOpenSheet('rename')} />
             </RowGroup>
           </>

@@ -27,6 +27,7 @@ export const CurveRecallCard = observer(function CurveRecallCard({
   return (
     <ScheduleCard
       schedule={{ time, weekdays: EVERY_DAY, enabled }}
+      kind="curve"
       action={`Circadian rhythm in ${group.name}`}
       onPress={() => openScreen('groups', group.id, 'circadian')}
       onEnabledChange={onEnabledChange}

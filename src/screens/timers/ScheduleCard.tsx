@@ -2,21 +2,23 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SyncCounts } from '../../commissioning/sync/syncProgress';
-import { parseTimeOfDay } from '../../domain/programs/localTime';
+import { joinDetails } from '../../domain/labels';
+import type { TimerSchedule } from '../../domain/programs/timerTimes';
 import type { Timer } from '../../domain/records/schemas';
+import { describeTimerTime } from '../../domain/timerLabels';
 import { Toggle } from '../../ui/inputs/Toggle';
 import { Touchable } from '../../ui/inputs/Touchable';
-import { Card } from '../../ui/rows/Card';
-import { HStack } from '../../ui/Stack';
+import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/theme/tokens';
+import { useTheme } from '../../ui/theme/ThemeProvider';
+import { MIN_TARGET_SIZE, spacing } from '../../ui/theme/tokens';
 import { useClockTimeFormat } from '../common/formatting';
 import { SavedStatus } from '../common/SavedStatus';
-import { useZoneSession } from '../common/storeHooks';
-import { useNowMs } from '../common/useNowMs';
-import { describeNextRun, describeWeekdays } from './describeTimer';
-import { TimeReadout } from './TimeReadout';
-import { WeekdayMarks } from './Weekdays';
+import { describeDays } from './describeTimer';
+import { ScheduleIcon, type ScheduleKind } from './ScheduleIcon';
+import { useNextRunText } from './useNextRunText';
+
+const ICON_SIZE = 36;
 
 /** Nothing for a disabled schedule that every light has dropped. */
 export function ScheduleSavedStatus({
@@ -30,52 +32,74 @@ export function ScheduleSavedStatus({
   return !isEnabled && isSettled ? null : <SavedStatus counts={counts} />;
 }
 
+export type Schedule = TimerSchedule & Pick<Timer, 'enabled'>;
+
 interface ScheduleCardProps {
-  schedule: Pick<Timer, 'time' | 'weekdays' | 'enabled'>;
+  schedule: Schedule;
+  kind: ScheduleKind;
   action: string;
   isTargetRemoved?: boolean;
   onPress: () => void;
-  onEnabledChange: (enabled: boolean) => void;
+  /** Without it, the card has no switch. */
+  onEnabledChange?: (enabled: boolean) => void;
   children: ReactNode;
 }
 
-/** A card of the Timers tab: a user's timer, or a recall that the app schedules. */
+/** An item of the Timers tab: a user's timer, or a recall that the app schedules. */
 export const ScheduleCard = observer(function ScheduleCard(props: ScheduleCardProps): ReactElement {
-  const { schedule, action, isTargetRemoved, onPress, onEnabledChange, children } = props;
-  const { timers } = useZoneSession();
-  const time = useClockTimeFormat().formatValue(parseTimeOfDay(schedule.time));
-  const nextRun = describeNextRun(timers.getNextRunMs(schedule), useNowMs(), timers.timeZone);
+  const { schedule, kind, action, isTargetRemoved, onPress, onEnabledChange, children } = props;
+  const { isLargeText } = useTheme();
+  const time = describeTimerTime(schedule, useClockTimeFormat().formatValue);
+  const nextRun = useNextRunText(schedule);
+  const days = describeDays(schedule);
+  const color = schedule.enabled ? 'textPrimary' : 'textSecondary';
   return (
-    <Card style={styles.card}>
-      <Touchable
-        role="button"
-        label={[time, action, describeWeekdays(schedule.weekdays), nextRun].join(', ')}
-        onPress={onPress}
-      >
-        <TimeReadout time={schedule.time} variant="readout" isEnabled={schedule.enabled} />
-        <Text color={isTargetRemoved ? 'danger' : 'textPrimary'} style={styles.action}>
-          {action}
-        </Text>
-        <Text variant="secondary">{nextRun}</Text>
-        <HStack style={styles.weekdays}>
-          <WeekdayMarks weekdays={schedule.weekdays} />
-        </HStack>
-      </Touchable>
-      <View style={styles.toggle}>
-        <Toggle
-          label={`${action} at ${time}`}
-          value={schedule.enabled}
-          onChange={onEnabledChange}
-        />
-      </View>
-      {children}
-    </Card>
+    <VStack gap="xs" style={styles.card}>
+      <HStack gap="sm">
+        <Touchable
+          role="button"
+          label={[time, action, days, nextRun].join(', ')}
+          onPress={onPress}
+          style={styles.target}
+        >
+          {!isLargeText && (
+            <ScheduleIcon kind={kind} size={ICON_SIZE} isEnabled={schedule.enabled} />
+          )}
+          <View style={styles.texts}>
+            <Text color={color}>
+              <Text variant="row" color={color}>
+                {time}
+              </Text>
+              {' · '}
+              <Text color={isTargetRemoved ? 'danger' : color}>{action}</Text>
+            </Text>
+            <Text variant="secondary">{joinDetails(days, nextRun)}</Text>
+          </View>
+        </Touchable>
+        {onEnabledChange && (
+          <Toggle
+            label={`${action} at ${time}`}
+            value={schedule.enabled}
+            onChange={onEnabledChange}
+          />
+        )}
+      </HStack>
+      <VStack gap="xs" style={!isLargeText && styles.details}>
+        {children}
+      </VStack>
+    </VStack>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
-  action: { marginTop: spacing.xs },
-  weekdays: { marginTop: spacing.md },
-  toggle: { position: 'absolute', top: spacing.md, right: spacing.lg },
+  card: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  target: {
+    flex: 1,
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  texts: { flex: 1 },
+  details: { paddingLeft: ICON_SIZE + spacing.md },
 });

@@ -7,22 +7,21 @@ import { useClockTimeFormat } from '../common/formatting';
 interface TimeReadoutProps {
   /** "HH:mm". */
   time: string;
-  variant: 'readout' | 'display';
   isEnabled: boolean;
 }
 
 /** A large time of day, with a smaller "am" or "pm" on a 12-hour phone. */
-export function TimeReadout({ time, variant, isEnabled }: TimeReadoutProps): ReactElement {
+export function TimeReadout({ time, isEnabled }: TimeReadoutProps): ReactElement {
   const text = useClockTimeFormat().formatValue(parseTimeOfDay(time));
   const [digits, period] = text.split(' ');
   const color = isEnabled ? 'textPrimary' : 'textSecondary';
   return (
     <HStack accessible aria-label={text} gap="xs" align="baseline">
-      <Text variant={variant} color={color}>
+      <Text variant="display" color={color}>
         {digits}
       </Text>
       {period !== undefined && (
-        <Text variant={variant === 'display' ? 'heading' : 'row'} color={color} maxScale={1.4}>
+        <Text variant="heading" color={color} maxScale={1.4}>
           {period}
         </Text>
       )}

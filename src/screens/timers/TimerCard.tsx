@@ -35,6 +35,7 @@ export const TimerCard = observer(function TimerCard({
   return (
     <ScheduleCard
       schedule={timer}
+      kind={timer.action}
       action={describeTimerAction(data, timer)}
       isTargetRemoved={!timers.hasTarget(timer)}
       onPress={() => openScreen('timers', timer.id)}

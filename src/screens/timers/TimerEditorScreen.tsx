@@ -1,49 +1,40 @@
 import { useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
-import { compareStructural } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { listTimerGroupIds, type TimerDraft } from '../../domain/edits/timerEdits';
-import { parseTimeOfDay } from '../../domain/programs/localTime';
+import { getMonths, limitToMonths } from '../../domain/programs/months';
 import type { Timer } from '../../domain/records/schemas';
+import { listChangedFields } from '../../domain/records/stamps';
+import { describeTimerTime } from '../../domain/timerLabels';
 import type { ZoneSession } from '../../stores/ZoneSession';
 import { playSuccessHaptic } from '../../ui/haptics';
 import { Button } from '../../ui/inputs/Button';
 import { IconButton } from '../../ui/inputs/IconButton';
 import { Toggle } from '../../ui/inputs/Toggle';
 import { useConfirmation } from '../../ui/overlays/overlayContext';
-import { RowGroup, RowSurface } from '../../ui/rows/RowGroup';
 import { Footnote, SectionHeader } from '../../ui/rows/SectionHeader';
 import { Screen } from '../../ui/screen/Screen';
 import { TwoColumns } from '../../ui/screen/TwoColumns';
-import { VStack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/theme/tokens';
 import { InvalidFieldCountContext, useFieldValidity } from '../../ui/values/fieldValidity';
 import { DeletedScreen } from '../common/DeletedScreen';
 import { useClockTimeFormat } from '../common/formatting';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useLeaveConfirmation } from '../common/useLeaveConfirmation';
-import { useNowMs } from '../common/useNowMs';
 import { LimitationsBanner } from '../programs/LimitationsBanner';
 import { NEW_RECORD_ID } from '../programs/newRecordId';
 import { SaveEstimate } from '../programs/SaveEstimate';
 import { useProgramEdit } from '../programs/useProgramEdit';
 import { OtherTimeZoneRow } from '../timeZone/TimeZoneRow';
 import { UpdateWarning } from '../update/UpdateNotices';
-import {
-  describeNextRun,
-  describeSensorEffect,
-  MONDAY_TO_FRIDAY,
-  TIMER_FEATURES,
-} from './describeTimer';
+import { describeSensorEffect, MONDAY_TO_FRIDAY, TIMER_FEATURES } from './describeTimer';
+import { MonthsRow } from './MonthsRow';
+import { SunTimesCard } from './SunTimesCard';
 import { TimerSavedStatus } from './TimerCard';
-import { TimeReadout } from './TimeReadout';
 import { suggestTarget, TimerTargetFields } from './TimerTargetFields';
+import { TimerTimeFields } from './TimerTimeFields';
 import { TimerWarnings } from './TimerWarnings';
-import { TimeStepper } from './TimeStepper';
 import { WeekdayPicker } from './Weekdays';
 
 function suggestTimer(session: ZoneSession): TimerDraft {
@@ -56,7 +47,6 @@ const TimerEditor = observer(function TimerEditor({ timer }: { timer?: Timer }):
   const session = useZoneSession();
   const { timers, groups, data } = session;
   const timeFormat = useClockTimeFormat();
-  const nowMs = useNowMs();
   const requestConfirmation = useConfirmation();
   const { runAction } = useAction();
   const { runEdit, capacitySheet } = useProgramEdit();
@@ -66,8 +56,9 @@ const TimerEditor = observer(function TimerEditor({ timer }: { timer?: Timer }):
   const original = timer ?? suggestTimer(session);
   const draft = { ...original, ...edits };
   const updateDraft = (fields: Partial<TimerDraft>): void => setEdits({ ...edits, ...fields });
-  const hasEdits = !compareStructural(draft, original);
-  const isComplete = draft.weekdays !== 0 && timers.hasTarget(draft);
+  const hasEdits = listChangedFields(original, draft).length > 0;
+  const lacksLocation = draft.sun !== undefined && data.zone.location === undefined;
+  const isComplete = draft.weekdays !== 0 && timers.hasTarget(draft) && !lacksLocation;
   const sensorEffect = describeSensorEffect(data, draft, (id) => groups.hasMotionSources(id));
   const leaveScreen = useLeaveConfirmation(hasEdits || !areFieldsValid);
 
@@ -76,9 +67,9 @@ const TimerEditor = observer(function TimerEditor({ timer }: { timer?: Timer }):
     playSuccessHaptic();
     leaveScreen();
   };
-  const confirmDeletion = async ({ id, time }: Timer): Promise<void> => {
+  const confirmDeletion = async ({ id, time, sun }: Timer): Promise<void> => {
     const isConfirmed = await requestConfirmation({
-      title: `Delete the ${timeFormat.formatValue(parseTimeOfDay(time))} timer?`,
+      title: `Delete the ${describeTimerTime({ time, sun }, timeFormat.formatValue).toLowerCase()} timer?`,
       message: 'Each light stops running it as soon as the app reaches that light.',
       confirmLabel: 'Delete timer',
       isDestructive: true,
@@ -126,27 +117,16 @@ const TimerEditor = observer(function TimerEditor({ timer }: { timer?: Timer }):
           first={
             <>
               <SectionHeader title="When" />
-              <RowGroup>
-                <RowSurface>
-                  <VStack gap="none" align="center" style={styles.summary}>
-                    <TimeReadout time={draft.time} variant="display" isEnabled={draft.enabled} />
-                    <Text variant="secondary" align="center">
-                      {draft.weekdays === 0
-                        ? 'No day chosen'
-                        : describeNextRun(timers.getNextRunMs(draft), nowMs, timers.timeZone)}
-                    </Text>
-                  </VStack>
-                </RowSurface>
-                <TimeStepper
-                  label="Time"
-                  time={draft.time}
-                  onChange={(time) => updateDraft({ time })}
-                />
-              </RowGroup>
+              <TimerTimeFields timer={draft} onChange={updateDraft} />
               <WeekdayPicker
                 weekdays={draft.weekdays}
                 onChange={(weekdays) => updateDraft({ weekdays })}
               />
+              <MonthsRow
+                months={getMonths(draft)}
+                onChange={(months) => updateDraft({ months: limitToMonths(months).months })}
+              />
+              {draft.sun && <SunTimesCard rule={{ ...draft.sun, months: draft.months }} />}
               <OtherTimeZoneRow />
             </>
           }
@@ -176,8 +156,4 @@ export const TimerEditorScreen = observer(function TimerEditorScreen(): ReactEle
   const timer = useZoneSession().data.timers.get(timerId);
   if (!timer && timerId !== NEW_RECORD_ID) return <DeletedScreen itemName="timer" />;
   return <TimerEditor timer={timer} />;
-});
-
-const styles = StyleSheet.create({
-  summary: { padding: spacing.lg },
 });

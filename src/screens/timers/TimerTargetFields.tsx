@@ -1,16 +1,16 @@
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Star from 'lucide-react-native/icons/star';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import type { TimerDraft } from '../../domain/edits/timerEdits';
-import { describeDevices, joinDetails } from '../../domain/labels';
+import { joinDetails } from '../../domain/labels';
 import type { ZoneSession } from '../../stores/ZoneSession';
 import { SegmentedControl } from '../../ui/inputs/SegmentedControl';
 import type { SheetOption } from '../../ui/overlays/OptionSheet';
 import { PickerRow } from '../../ui/rows/PickerRow';
 import { useZoneSession } from '../common/storeHooks';
 import { describeSceneEntries } from '../scenes/describeScene';
+import { TimerGroupsRow } from './TimerGroupsRow';
 
 type TimerTarget = Pick<TimerDraft, 'action' | 'sceneId' | 'groupIds'>;
 
@@ -20,7 +20,7 @@ const ACTION_OPTIONS = [
   { value: 'off', label: 'Turn off' },
 ] as const;
 
-/** The default scene or the only group. `targetId` is empty when the user has to choose. */
+/** The default scene or the only group. It has neither when the user has to choose. */
 export function suggestTarget(session: ZoneSession, action: TimerDraft['action']): TimerTarget {
   if (action === 'recall') {
     return { action, sceneId: session.scenes.defaultSceneId ?? undefined, groupIds: [] };
@@ -29,16 +29,7 @@ export function suggestTarget(session: ZoneSession, action: TimerDraft['action']
   return { action, groupIds: first && !second ? [first.id] : [] };
 }
 
-function listTargetOptions(
-  { scenes, groups, data }: ZoneSession,
-  targetType: 'group' | 'scene',
-): SheetOption<string>[] {
-  if (targetType === 'group') {
-    return groups.list.map(({ id, name }) => {
-      const description = describeDevices(groups.getMembers(id));
-      return { value: id, label: name, description, icon: LayoutGrid };
-    });
-  }
+function listSceneOptions({ scenes, data }: ZoneSession): SheetOption<string>[] {
   return scenes.list.map(({ id, name, entries }) => {
     const isDefault = id === scenes.defaultSceneId;
     const description = joinDetails(isDefault && 'Default', describeSceneEntries(data, entries));
@@ -56,15 +47,17 @@ export const TimerTargetFields = observer(function TimerTargetFields({
   onChange,
 }: TimerTargetFieldsProps): ReactElement {
   const session = useZoneSession();
-  const targetType = action === 'recall' ? 'scene' : 'group';
-  const targetId = (action === 'recall' ? sceneId : groupIds[0]) ?? '';
-  const options = listTargetOptions(session, targetType);
-  const selected = options.find(({ value }) => value === targetId);
-  const prompt = `Choose a ${targetType}`;
+  const options = listSceneOptions(session);
+  const selected = options.find(({ value }) => value === sceneId);
 
+  // The groups stay, so that the user can try "Scene" and come back.
   const changeAction = (next: TimerDraft['action']): void => {
-    const keepsGroup = targetType === 'group' && next !== 'recall';
-    onChange(keepsGroup ? { action: next, groupIds } : suggestTarget(session, next));
+    const suggested = suggestTarget(session, next);
+    onChange({
+      action: next,
+      sceneId: suggested.sceneId,
+      groupIds: groupIds.length > 0 ? groupIds : suggested.groupIds,
+    });
   };
 
   return (
@@ -75,22 +68,26 @@ export const TimerTargetFields = observer(function TimerTargetFields({
         value={action}
         onChange={changeAction}
       />
-      <PickerRow
-        position="only"
-        icon={selected?.icon ?? (targetType === 'scene' ? Sparkles : LayoutGrid)}
-        title={selected?.label ?? prompt}
-        subtitle={selected?.description}
-        picker={{
-          title: prompt,
-          options,
-          selectedValue: targetId,
-          emptyMessage: `This zone has no ${targetType}s yet. Create one in its tab first.`,
-          onSelect: (id) =>
-            onChange(
-              action === 'recall' ? { action, sceneId: id, groupIds } : { action, groupIds: [id] },
-            ),
-        }}
-      />
+      {action === 'recall' ? (
+        <PickerRow
+          position="only"
+          icon={selected?.icon ?? Sparkles}
+          title={selected?.label ?? 'Choose a scene'}
+          subtitle={selected?.description}
+          picker={{
+            title: 'Choose a scene',
+            options,
+            selectedValue: sceneId,
+            emptyMessage: 'This zone has no scenes yet. Create one in its tab first.',
+            onSelect: (id) => onChange({ action, sceneId: id, groupIds }),
+          }}
+        />
+      ) : (
+        <TimerGroupsRow
+          groupIds={groupIds}
+          onChange={(ids) => onChange({ action, groupIds: ids })}
+        />
+      )}
     </>
   );
 });

@@ -6,17 +6,18 @@ import {
   type TimerDraft,
 } from '../../domain/edits/timerEdits';
 import { listTimerTimes } from '../../domain/programs/timerTimes';
+import { describeMonths } from '../../domain/timerLabels';
 import { Banner } from '../../ui/status/Banner';
 import { useZoneSession } from '../common/storeHooks';
 import { formatGroupNames } from '../workingHours/describeReturn';
 
-/** How the timer gets in the way of sensors and curves. */
+/** How the timer gets in the way of sensors, curves and other timers. */
 export const TimerWarnings = observer(function TimerWarnings({
   timer,
 }: {
   timer: TimerDraft;
 }): ReactElement {
-  const { circadian, data } = useZoneSession();
+  const { circadian, timers, data } = useZoneSession();
   const groups = listTimerGroupIds(data, timer).flatMap((id) => data.groups.get(id) ?? []);
   const litGroups = groups.filter(
     ({ id }) => circadian.hasMotionInput(id) && !switchesGroupOff(data, timer, id),
@@ -25,8 +26,16 @@ export const TimerWarnings = observer(function TimerWarnings({
   const rampGroups = groups.filter(({ id }) =>
     times.some(({ minuteOfDay }) => circadian.isInRamp(id, minuteOfDay)),
   );
+  const stuckOn = timers.listStuckOnGroups(timer);
+  const stuckMonths = stuckOn.reduce((all, { months }) => all | months, 0);
   return (
     <>
+      {stuckOn.length > 0 && (
+        <Banner
+          tone="warning"
+          message={`${formatGroupNames(stuckOn.map(({ group }) => group))} would stay on through the day (${describeMonths(stuckMonths)}), since no off timer follows in time. Move a timer, or change its months.`}
+        />
+      )}
       {litGroups.length > 0 && (
         <Banner
           tone="warning"

@@ -1,8 +1,14 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
-import { Fragment, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
+import { EVERY_DAY } from '../../domain/programs/localTime';
+import { runsInMonth } from '../../domain/programs/months';
+import { listTimerTimes } from '../../domain/programs/timerTimes';
+import { toLocalTime } from '../../domain/programs/timeZone';
+import type { Zone } from '../../domain/records/schemas';
 import { Button } from '../../ui/inputs/Button';
 import { IconButton } from '../../ui/inputs/IconButton';
+import { RowGroup, RowSurface } from '../../ui/rows/RowGroup';
 import { ListScreen } from '../../ui/screen/ListScreen';
 import { Screen } from '../../ui/screen/Screen';
 import { useColumnCount } from '../../ui/screen/tileGrid';
@@ -10,6 +16,7 @@ import { EmptyState } from '../../ui/status/EmptyState';
 import { useZoneSession } from '../common/storeHooks';
 import { useOpenScreen } from '../common/useZonePath';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
+import { LocationRow } from '../location/LocationRow';
 import { NEW_RECORD_ID } from '../programs/newRecordId';
 import { NoGroupsScreen } from '../programs/NoGroupsScreen';
 import { StoringNotice } from '../programs/StoringNotice';
@@ -22,25 +29,36 @@ import { NightlyReturnCard } from '../workingHours/NightlyReturnCard';
 import { WorkingHoursRow } from '../workingHours/WorkingHoursRow';
 import { useZoneTabChrome } from '../zoneHome/useZoneTabChrome';
 import { CurveRecallCard } from './CurveRecallCard';
+import type { Schedule } from './ScheduleCard';
+import type { ScheduleKind } from './ScheduleIcon';
+import { DayTimeline } from './timeline/DayTimeline';
 import { TimerCard } from './TimerCard';
 import { LostClockNotice, ManualClockChangeNotice, PowerCutNotice } from './TimerNotices';
 
 const MIN_CARD_WIDTH = 350;
 const MAX_COLUMN_COUNT = 3;
 const EXPLANATION =
-  'A timer switches a group or recalls a scene. It runs in the lights, without this phone.';
+  'A timer switches groups or recalls a scene. It runs in the lights, without this phone.';
 
 interface TimedCard {
   key: string;
-  time: string;
+  schedule: Schedule;
+  kind: ScheduleKind;
   content: ReactElement;
 }
 
+/** The time of day in the month, or else in the first month that has one. */
+function getSortMinute(zone: Zone, schedule: Schedule, monthIndex: number): number {
+  const times = listTimerTimes(zone, schedule);
+  return (times.find((time) => runsInMonth(time, monthIndex)) ?? times[0])?.minuteOfDay ?? 0;
+}
+
 export const TimersScreen = observer(function TimersScreen(): ReactElement {
-  const { timers, circadian, workingHours, data } = useZoneSession();
+  const { timers, circadian, workingHours, data, context } = useZoneSession();
   const openScreen = useOpenScreen();
   const columnCount = useColumnCount(MIN_CARD_WIDTH, MAX_COLUMN_COUNT);
   const { runEdit, capacitySheet } = useProgramEdit();
+  const monthIndex = toLocalTime(timers.timeZone, context.clock.getTimeMs()).month();
   const hasGroups = data.groups.size > 0;
   const openNewTimer = (): void => openScreen('timers', NEW_RECORD_ID);
   const chrome = useZoneTabChrome(
@@ -50,7 +68,8 @@ export const TimersScreen = observer(function TimersScreen(): ReactElement {
   const cards: TimedCard[] = [
     ...timers.list.map((timer) => ({
       key: timer.id,
-      time: timer.time,
+      schedule: timer,
+      kind: timer.action,
       content: (
         <TimerCard
           timer={timer}
@@ -60,7 +79,8 @@ export const TimersScreen = observer(function TimersScreen(): ReactElement {
     })),
     ...circadian.listStandbyRecalls().map((recalls) => ({
       key: recalls.group.id,
-      time: recalls.time,
+      schedule: { time: recalls.time, weekdays: EVERY_DAY, enabled: recalls.enabled },
+      kind: 'curve' as const,
       content: (
         <CurveRecallCard
           recalls={recalls}
@@ -72,10 +92,24 @@ export const TimersScreen = observer(function TimersScreen(): ReactElement {
     })),
   ];
   if (workingHours.hasReturnGroups) {
-    const { time } = workingHours.nightlyReturn;
-    cards.push({ key: 'nightlyReturn', time, content: <NightlyReturnCard /> });
+    const schedule = workingHours.nightlyReturn;
+    cards.push({
+      key: 'nightlyReturn',
+      schedule,
+      kind: 'nightlyReturn',
+      content: <NightlyReturnCard />,
+    });
   }
-  cards.sort((first, second) => first.time.localeCompare(second.time));
+  const minutes = new Map(
+    cards.map(({ key, schedule }) => [key, getSortMinute(data.zone, schedule, monthIndex)]),
+  );
+  cards.sort((first, second) => (minutes.get(first.key) ?? 0) - (minutes.get(second.key) ?? 0));
+  const zoneRows = (
+    <RowGroup>
+      <WorkingHoursRow />
+      {data.zone.location && <LocationRow />}
+    </RowGroup>
+  );
   const newTimerButton = <Button label="New timer" icon={Plus} onPress={openNewTimer} />;
 
   if (cards.length === 0) {
@@ -85,8 +119,9 @@ export const TimersScreen = observer(function TimersScreen(): ReactElement {
         <ClockQuestion />
         <LostClockNotice />
         <UnsavedNotice />
+        {data.zone.location && <DayTimeline items={cards} />}
         <EmptyState drawing="timers" title="No timers yet" message={EXPLANATION} />
-        <WorkingHoursRow position="only" />
+        {zoneRows}
         <ManualClockChangeNotice />
         <PowerCutNotice />
       </Screen>
@@ -103,19 +138,24 @@ export const TimersScreen = observer(function TimersScreen(): ReactElement {
             <ConnectionBanner />
             <ClockQuestion />
             <LostClockNotice />
-            <WorkingHoursRow position="only" />
             <OtherTimeZoneRow />
             <StoringNotice fallback={<UnsavedNotice />} />
             <UpdateCard />
+            <DayTimeline items={cards} />
           </>
         }
         items={cards}
-        columnCount={columnCount}
+        columnCount={columnCount > 1 ? columnCount : undefined}
         getKey={({ key }) => key}
-        renderItem={({ key, content }) => <Fragment key={key}>{content}</Fragment>}
+        renderItem={({ key, content }, position) => (
+          <RowSurface key={key} position={columnCount > 1 ? 'only' : position}>
+            {content}
+          </RowSurface>
+        )}
         bottomActions={timers.list.length === 0 ? newTimerButton : undefined}
         footer={
           <>
+            {zoneRows}
             <ManualClockChangeNotice />
             <PowerCutNotice />
           </>

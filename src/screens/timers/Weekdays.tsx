@@ -15,32 +15,16 @@ import { MONDAY_TO_FRIDAY, WEEKDAY_PRESETS, WEEKDAYS } from './describeTimer';
 interface WeekdayMarkProps {
   name: string;
   isSelected: boolean;
-  isLarge?: boolean;
 }
 
-function WeekdayMark({ name, isSelected, isLarge }: WeekdayMarkProps): ReactElement {
+function WeekdayMark({ name, isSelected }: WeekdayMarkProps): ReactElement {
   const { colors } = useTheme();
-  const size = isLarge ? 42 : 28;
   const backgroundColor = isSelected ? colors.textPrimary : colors.surfaceRaised;
   return (
-    <View style={[styles.mark, { width: size, height: size, backgroundColor }]}>
-      <Text
-        variant={isLarge ? 'label' : 'caption'}
-        color={isSelected ? 'background' : 'textSecondary'}
-        maxScale={1.4}
-      >
-        {name.slice(0, isLarge ? 2 : 1)}
+    <View style={[styles.mark, { backgroundColor }]}>
+      <Text variant="label" color={isSelected ? 'background' : 'textSecondary'} maxScale={1.4}>
+        {name.slice(0, 2)}
       </Text>
-    </View>
-  );
-}
-
-export function WeekdayMarks({ weekdays }: { weekdays: number }): ReactElement {
-  return (
-    <View aria-hidden style={styles.marks}>
-      {WEEKDAYS.map(({ bit, name }) => (
-        <WeekdayMark key={bit} name={name} isSelected={(weekdays & bit) !== 0} />
-      ))}
     </View>
   );
 }
@@ -64,7 +48,7 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
       onPress={() => toggleDay(bit)}
       style={styles.dayTarget}
     >
-      <WeekdayMark name={name} isSelected={(weekdays & bit) !== 0} isLarge />
+      <WeekdayMark name={name} isSelected={(weekdays & bit) !== 0} />
     </Touchable>
   );
   return (
@@ -96,8 +80,13 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
 }
 
 const styles = StyleSheet.create({
-  mark: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
-  marks: { flexDirection: 'row', gap: 6 },
+  mark: {
+    width: 42,
+    height: 42,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
   picker: {
     alignItems: 'center',
     gap: spacing.xs,

@@ -18,6 +18,7 @@ export const NightlyReturnCard = observer(function NightlyReturnCard(): ReactEle
     <>
       <ScheduleCard
         schedule={nightlyReturn}
+        kind="nightlyReturn"
         action={`Nightly return in ${formatGroupNames([...new Set([...standby, ...lit, ...omitted])])}`}
         onPress={() => setIsOpen(true)}
         onEnabledChange={(enabled) => runEdit(() => workingHours.setReturnEnabled(enabled))}

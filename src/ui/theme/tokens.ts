@@ -51,6 +51,9 @@ const colorsOnLight = {
   onLight: '#1B1405',
   onLightSecondary: '#4A3B22',
   onLightDanger: '#70120B',
+  /** The hours outside working hours. */
+  night: '#30343D',
+  onNight: '#F4F2EE',
   thumb: '#FFFFFF',
   toggleOn: '#2FA36B',
 };

@@ -54,6 +54,16 @@ export function parseDurationS(text: string): number | null {
   );
 }
 
+/** Reads "-30", "+1 h" and "30 min before". */
+export function parseOffsetMinutes(text: string): number | null {
+  const [, sign, duration = '', word] =
+    /^([-−–+]?)\s*(.*?)\s*(before|after)?$/.exec(normalizeText(text)) ?? [];
+  const durationS = parseDurationS(duration);
+  if (durationS === null || (sign && word)) return null;
+  const minutes = Math.round(durationS / 60);
+  return word === 'before' || (sign && sign !== '+') ? 0 - minutes : minutes;
+}
+
 /**
  * Returns minutes after midnight. On a 12-hour phone "7:30" is ambiguous and so rejected, while
  * "07:30" and "19:30" are not.

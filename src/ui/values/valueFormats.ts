@@ -1,6 +1,13 @@
 import { formatPowerPct, parseLevel } from '../../domain/levels';
 import { formatClockTime, formatKelvin, formatLux, formatPercent } from './formatValues';
-import { parseClockTime, parseDurationS, parseFadeS, parseKelvin, parseLux } from './parseValues';
+import {
+  parseClockTime,
+  parseDurationS,
+  parseFadeS,
+  parseKelvin,
+  parseOffsetMinutes,
+  parseLux,
+} from './parseValues';
 
 /** How a `Stepper` shows, reads and steps one kind of value. */
 export interface ValueFormat {
@@ -30,6 +37,16 @@ export const POWER_FORMAT: ValueFormat = {
   parseText: (text) => parseLevel(text, 'power'),
   hint: 'Enter a power such as 50%.',
   inputMode: 'decimal',
+};
+
+/** Values are minutes, negative before an event. */
+export const OFFSET_FORMAT: ValueFormat = {
+  formatValue: (minutes) =>
+    `${minutes < 0 ? '−' : ''}${minutes > 0 ? '+' : ''}${Math.abs(minutes)} min`,
+  parseText: parseOffsetMinutes,
+  getStep: () => 15,
+  hint: 'Enter minutes such as -30 or +15.',
+  inputMode: 'text',
 };
 
 /** Values are seconds. */
