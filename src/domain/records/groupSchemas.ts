@@ -96,17 +96,26 @@ const calibrationSchema = z.object({
   fingerprint: fingerprintSchema.optional(),
 });
 
-/** What the engineer's room list specifies for a room. An empty cell leaves its field out. */
-const listedValuesSchema = sensorSettingsSchema
-  .pick({
-    occupancyTimeoutS: true,
-    turnOnLevel: true,
-    dimmedLevel: true,
-    dimmedDurationS: true,
-    vacancyLevel: true,
-    highEndTrim: true,
+const lightCountSchema = z.int().min(0).max(MAX_EXPECTED_LIGHT_COUNT);
+
+const listedSettingsSchema = sensorSettingsSchema.pick({
+  occupancyTimeoutS: true,
+  turnOnLevel: true,
+  dimmedLevel: true,
+  dimmedDurationS: true,
+  vacancyLevel: true,
+  highEndTrim: true,
+});
+export const LISTED_SETTING_KEYS = listedSettingsSchema.keyof().options;
+
+/** A room's line of the engineer's room list. An empty cell leaves its field out. */
+const listedValuesSchema = listedSettingsSchema
+  .extend({
+    name: nameSchema,
+    roomType: roomTypeSchema,
+    profileId: idSchema,
+    lightCount: lightCountSchema,
   })
-  .extend({ roomType: roomTypeSchema, profileId: idSchema })
   .partial();
 
 export const groupSchema = sensorSettingsSchema.extend({
@@ -136,7 +145,7 @@ export const groupSchema = sensorSettingsSchema.extend({
   hasLinkAddress: z.literal(true).optional(),
   /** The sensor that the user has chosen to report to the link address. See `findLinkSensor`. */
   linkSensorId: idSchema.optional(),
-  expectedLightCount: z.int().min(0).max(MAX_EXPECTED_LIGHT_COUNT).optional(),
+  expectedLightCount: lightCountSchema.optional(),
   listedValues: listedValuesSchema.optional(),
   createdAt: timestampSchema,
 });
