@@ -1,4 +1,5 @@
 // Each parser returns null for text that it cannot read without guessing.
+import { parseDurationS } from '../../domain/durations';
 
 const DECIMAL = String.raw`\d+(?:[.,]\d+)?`;
 export const LUX_PER_FOOTCANDLE = 10.764;
@@ -35,23 +36,6 @@ export function parseKelvin(text: string): number | null {
   const digits = normalizeText(text).replace(/\s*°?(k|kelvin)$/, '');
   if (/^\d[.,]\d{1,2}$/.test(digits)) return Math.round(parseDecimal(digits) * 1000);
   return /^(\d+|\d{1,2}[., ]\d{3})$/.test(digits) ? Number(digits.replace(/\D/g, '')) : null;
-}
-
-const DURATION_PATTERN = new RegExp(
-  `^(?:(${DECIMAL})\\s*h(?:ours?|rs?)?)?\\s*` +
-    `(?:(${DECIMAL})\\s*(?:m(?:inutes?|ins?)?|$))?\\s*` +
-    `(?:(${DECIMAL})\\s*s(?:econds?|ecs?)?)?$`,
-);
-
-/** Returns seconds. A number without a unit is minutes. */
-export function parseDurationS(text: string): number | null {
-  const normalized = normalizeText(text).replace(/\.$/, '');
-  const match = normalized === '' ? null : DURATION_PATTERN.exec(normalized);
-  if (!match) return null;
-  const [, hours = '0', minutes = '0', seconds = '0'] = match;
-  return Math.round(
-    parseDecimal(hours) * 3600 + parseDecimal(minutes) * 60 + parseDecimal(seconds),
-  );
 }
 
 /** Reads "-30", "+1 h" and "30 min before". */

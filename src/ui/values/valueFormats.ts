@@ -1,8 +1,8 @@
+import { parseDurationS } from '../../domain/durations';
 import { formatPowerPct, parseLevel } from '../../domain/levels';
 import { formatClockTime, formatKelvin, formatLux, formatPercent } from './formatValues';
 import {
   parseClockTime,
-  parseDurationS,
   parseFadeS,
   parseKelvin,
   parseOffsetMinutes,

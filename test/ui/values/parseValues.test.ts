@@ -1,6 +1,6 @@
+import { parseDurationS } from '../../../src/domain/durations';
 import {
   parseClockTime,
-  parseDurationS,
   parseFadeS,
   parseKelvin,
   parseLux,
