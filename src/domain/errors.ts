@@ -37,6 +37,7 @@ export type RuleViolation =
   | { code: 'duplicateProfileName'; name: string }
   | { code: 'duplicateGroupName'; name: string }
   | { code: 'manualOnWithoutSwitch'; groupName: string }
+  | { code: 'luxTargetOutOfReach'; groupName: string; lux: number; reason: string }
   | { code: 'switchAlreadyAdded'; name: string }
   | { code: 'receiverNotFree'; deviceName: string }
   | {

@@ -15,12 +15,15 @@ export const DEFAULT_SENSOR_SETTINGS: SensorSettings = {
 export interface SensorBehaviour extends SensorSettings {
   /** Lights that count their timeout in Prolong have no dimmed level, and fade out over its time. */
   fadesOut?: boolean;
+  /** The lux target, if the lights are calibrated and can hold it. */
+  heldLux?: number;
 }
 
 /** One step of the level-over-time diagram. The vacant stage has no duration, and a fade starts at `level`. */
 export interface SensorStage {
   kind: 'occupied' | 'dimmed' | 'fading' | 'vacant';
   level: number;
+  lux?: number;
   durationS: number | null;
 }
 
@@ -60,7 +63,12 @@ export function getStageLevels(
 export function listSensorStages(settings: SensorBehaviour): SensorStage[] {
   const levels = getStageLevels(settings);
   const stages: SensorStage[] = [
-    { kind: 'occupied', level: levels.occupied, durationS: settings.occupancyTimeoutS },
+    {
+      kind: 'occupied',
+      level: levels.occupied,
+      lux: settings.heldLux,
+      durationS: settings.occupancyTimeoutS,
+    },
     settings.fadesOut
       ? { kind: 'fading', level: levels.occupied, durationS: settings.dimmedDurationS }
       : { kind: 'dimmed', level: levels.dimmed, durationS: settings.dimmedDurationS },
@@ -70,7 +78,8 @@ export function listSensorStages(settings: SensorBehaviour): SensorStage[] {
 }
 
 /** The label of a stage in a diagram. */
-export function formatStageLevel({ kind, level }: SensorStage): string {
+export function formatStageLevel({ kind, level, lux }: SensorStage): string {
+  if (lux !== undefined) return `${lux} lux`;
   if (kind === 'fading') return 'Fade';
   return level === 0 ? 'Off' : `${level}%`;
 }
@@ -91,7 +100,8 @@ export function describeSensorBehaviour(settings: SensorBehaviour): string {
   const trigger = settings.turnOnMode === 'manual' ? 'from a switch' : 'when someone walks in';
   const ending = vacant === 0 ? 'turn off' : `drop to ${vacant}%`;
   const timeout = formatDuration(settings.occupancyTimeoutS);
-  const start = `Lights come on to ${occupied}% ${trigger}`;
+  const output = settings.heldLux === undefined ? `${occupied}%` : `${settings.heldLux} lux`;
+  const start = `Lights come on to ${output} ${trigger}`;
   if (settings.dimmedDurationS === 0) {
     return `${start}, and ${ending} ${timeout} after the last motion.`;
   }

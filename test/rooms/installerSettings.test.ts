@@ -1,5 +1,7 @@
 // Fade times, the low-end trim and power-up, over the real stack and with the phone away.
 import type { SensorSettings } from '../../src/domain/records/schemas';
+import { describeDifferences } from '../../src/screens/findings/describeDifferences';
+import { createWalkedRoom } from '../commissioning/walkTest/walkedRoom';
 import type { NodeKind } from '../fakes/mesh/nodeKinds';
 import {
   createTestRoom,
@@ -127,6 +129,15 @@ describe('fade times', () => {
     expect(await getLevelAfter(1000)).toBe(100);
   });
 
+  test('the longest fades do not fail a walk test', async () => {
+    const settings = { fadeOnS: 30, fadeOffS: 30 };
+    const { runTest, hasPassed } = await createWalkedRoom({ settings });
+
+    await runTest();
+
+    expect(hasPassed()).toBe(true);
+  });
+
   test('a Telink light, which a fade of 0 s would stall, still times out', async () => {
     const { room, getLevelAfter } = await createRoom({ fadeOnS: 0, fadeOffS: 0 }, TELINK);
 
@@ -181,6 +192,18 @@ describe('the low-end trim', () => {
     await office.saveSettings({ lowEndTrim: 20 });
 
     expect(office.getLevels()).toEqual([20]);
+  });
+
+  test('confirms a lower slider level as applied', async () => {
+    const office = await createRoom({ lowEndTrim: 20 }, { kinds: ['fixtureWithoutSensor'] });
+    const onUnanswered = jest.fn();
+    office.session.lights.onUnanswered(onUnanswered);
+
+    await office.setLevel(5);
+    await office.clock.advanceTime(10_000);
+
+    expect(office.getLevels()).toEqual([20]);
+    expect(onUnanswered).not.toHaveBeenCalled();
   });
 
   test('raises a lower scene level', async () => {
@@ -268,4 +291,22 @@ describe('when power returns', () => {
 
     expect(office.getLights()).toMatchObject([{ isAutomatic: true }]);
   });
+});
+
+test('the full check finds each of these settings when a light has lost it', async () => {
+  const office = await createRoom({ fadeOnS: 2, lowEndTrim: 20, powerUp: 'restore' });
+  const { session, clock, lights } = office;
+  const { state } = lights[0].output;
+  state.lc.properties.fadeOnMs = 500;
+  state.light.minLevel = 0;
+  state.onPowerUp = 'off';
+  const deviceId = office.getDeviceId(lights[0]);
+
+  await clock.resolvePromise(session.deviceCheck.checkDevices([deviceId]));
+
+  expect(describeDifferences(session.sync.getProgress(deviceId).differences).sort()).toEqual([
+    'Fade on: 0.5 s in the device, 2 s in this zone',
+    'Low-end trim: 1% in the device, 20% in this zone',
+    'When power returns: off in the device, as before in this zone',
+  ]);
 });

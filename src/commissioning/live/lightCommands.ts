@@ -10,6 +10,8 @@ import { findLightAddress } from '../../domain/planning/lightInputs';
 import type { LightOutput } from '../../domain/planning/sceneState';
 import { findSensorControl, type ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { Device, Group } from '../../domain/records/schemas';
+import { findPrimaryGroup } from '../../domain/records/selectors';
+import { applyTrims } from '../../domain/sensorBehaviour';
 import type { RequestMessage } from '../../mesh/messages';
 import { ModelId } from '../../mesh/models';
 import { listRestartMessages } from '../clients/controllerRestart';
@@ -135,7 +137,12 @@ export function isCommandApplied(index: ZoneIndex, light: Light, command: LightC
   if (findOverridingController(index, light) !== undefined) return false;
   if (!hasModel(device, ModelId.lightnessServer)) return isLit === command.level > 0;
   const cctErrorK = command.cctK && state.cctK ? Math.abs(command.cctK - state.cctK) : 0;
-  return state.level === quantizeLevel(device.node, command.level) && cctErrorK <= CCT_TOLERANCE_K;
+  const trimmedLevel = applyTrims(command.level, findPrimaryGroup(index.data, device));
+  // The light may not hold its trims yet, or lack the model for them.
+  const hasLevel = [command.level, trimmedLevel].some(
+    (level) => state.level === quantizeLevel(device.node, level),
+  );
+  return hasLevel && cctErrorK <= CCT_TOLERANCE_K;
 }
 
 /**

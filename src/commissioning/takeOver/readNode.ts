@@ -22,6 +22,7 @@ import {
   VENDOR_MODEL_ID,
 } from '../../mesh/models';
 import type { ModelReference } from '../../mesh/tables/configuration';
+import { CHOSEN_FADES } from '../../domain/takeOver/adoptOutputSettings';
 import type { LcProperty } from '../../mesh/tables/lighting';
 import { capabilityClient, catchIgnored } from '../clients/capabilityClient';
 import { createDeviceLink, narrowToElement, type PlannedLink } from '../clients/deviceLink';
@@ -65,6 +66,7 @@ const LC_PROPERTIES: LcProperty[] = [
   'standbyLevel',
   'standbyLux',
   'fadeStandbyAutoMs',
+  ...CHOSEN_FADES,
 ];
 
 /**
@@ -168,6 +170,9 @@ function listModelSubjects(device: Device): SettingSubject[] {
   if (isLight(device) && hasModel(device, ModelId.lightnessSetupServer)) {
     subjects.push({ kind: 'trim' });
   }
+  if (isLight(device) && hasModel(device, ModelId.powerOnOffSetupServer)) {
+    subjects.push({ kind: 'powerUp' });
+  }
   if (isLight(device) && hasModel(device, ModelId.lcServer)) {
     subjects.push({ kind: 'lcMode' }, { kind: 'occupancyMode' });
     for (const property of LC_PROPERTIES) subjects.push({ kind: 'lcProperty', property });
@@ -178,9 +183,10 @@ function listModelSubjects(device: Device): SettingSubject[] {
   return subjects;
 }
 
-/** A light that ignores these has no trim or daylight control to adopt. */
+/** A light that ignores these has no trim, power-up state, fades or daylight control to adopt. */
 function isOptional(subject: SettingSubject): boolean {
-  return subject.kind === 'lcProperty' ? subject.property.endsWith('Lux') : subject.kind === 'trim';
+  if (subject.kind !== 'lcProperty') return subject.kind === 'trim' || subject.kind === 'powerUp';
+  return subject.property.endsWith('Lux') || CHOSEN_FADES.includes(subject.property);
 }
 
 async function readSettings(link: PlannedLink, subjects: SettingSubject[]): Promise<Setting[]> {

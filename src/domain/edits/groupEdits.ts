@@ -1,13 +1,16 @@
 import { getRoomPreset } from '../energy/presets';
 import { RuleError } from '../errors';
 import { normalizeNameForMatch, parseName } from '../names';
+import { listLuxTargets } from '../planning/luxTargets';
 import type { ZoneIndex } from '../planning/zoneIndex';
 import type { Group, SensorSettings } from '../records/schemas';
-import { getRecord, listSiblingGroups } from '../records/selectors';
+import { getRecord, getRoom, isRow, listSiblingGroups } from '../records/selectors';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
 import { DEFAULT_SENSOR_SETTINGS } from '../sensorBehaviour';
 import { setDeviceGroups, setPrimaryGroup, updateDevice } from './deviceEdits';
 import { canSwitchOn } from './turnOnMode';
+
+const LUX_TARGET_INPUTS = ['luxTarget', 'turnOnLevel', 'highEndTrim', 'lowEndTrim'] as const;
 
 export type SensorFields = Partial<SensorSettings & Pick<Group, 'roomType' | 'turnOnRule'>>;
 
@@ -30,13 +33,32 @@ export function updateGroup(id: string, fields: Partial<Group>): ZoneChange {
   return { type: 'update', collection: 'groups', id, fields: { ...fields, ...rule } };
 }
 
-/** Throws a `RuleError` for a change to manual-on in a group that no button can switch on. */
+/** A target that a calibration or a merge has put out of reach blocks no edit of another field. */
+function assertReachableLuxTargets(data: ZoneData, group: Group, fields: SensorFields): void {
+  if (!LUX_TARGET_INPUTS.some((field) => field in fields)) return;
+  const edited = { ...group, ...fields };
+  const targets = isRow(group)
+    ? listLuxTargets(data, getRoom(data, group), [edited]).filter((each) => each.group === edited)
+    : listLuxTargets(data, edited);
+  for (const { group: holder, target, problem } of targets) {
+    if (problem === null) continue;
+    const details = { groupName: holder.name, lux: target.lux, reason: problem };
+    throw new RuleError({ code: 'luxTargetOutOfReach', ...details });
+  }
+}
+
+/**
+ * Throws a `RuleError` for a change to manual-on in a group that no button can switch on, and for one
+ * that leaves a lux target out of the lights' reach.
+ */
 export function editSensorSettings(
   index: ZoneIndex,
   groupId: string,
   fields: SensorFields,
 ): ZoneChange {
-  const { turnOnMode, name } = getRecord(index.data, 'groups', groupId);
+  const group = getRecord(index.data, 'groups', groupId);
+  const { turnOnMode, name } = group;
+  assertReachableLuxTargets(index.data, group, fields);
   const becomesManualOn = fields.turnOnMode === 'manual' && turnOnMode !== 'manual';
   if (becomesManualOn && !canSwitchOn(index, groupId)) {
     throw new RuleError({ code: 'manualOnWithoutSwitch', groupName: name });

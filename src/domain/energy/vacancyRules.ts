@@ -10,7 +10,13 @@ import { listTimerTimes } from '../programs/timerTimes';
 import { hasLitRecall } from '../programs/weeklySchedule';
 import type { Group } from '../records/schemas';
 import type { ZoneData } from '../records/zoneData';
-import { formatDuration, getStageLevels, listSensorStages } from '../sensorBehaviour';
+import {
+  formatDuration,
+  getFadeOnS,
+  getStageLevels,
+  listSensorStages,
+  type SensorStage,
+} from '../sensorBehaviour';
 import type { Requirement } from './codes';
 import { createFix, type Fix, type Room, type Violation } from './findings';
 import { formatLevelWithPower, getHighestLevel, getOutputPct } from './output';
@@ -25,9 +31,15 @@ export function checkVacancy({ index, group }: Room, limit: VacancyLimit): Viola
     ...getSensorBehaviour(index, group),
     vacancyLevel: Math.min(group.vacancyLevel, maxLevel),
   };
-  const delayS = listSensorStages(corrected)
-    .filter((stage) => stage.kind === 'occupied' || getOutputPct(stage.level) > limit.maxOutputPct)
-    .reduce((totalS, stage) => totalS + (stage.durationS ?? 0), 0);
+  const isAboveLimit = (stage: SensorStage): boolean =>
+    stage.kind === 'occupied' || getOutputPct(stage.level) > limit.maxOutputPct;
+  const litStages = listSensorStages(corrected).filter(({ kind }) => kind !== 'vacant');
+  // The timeout starts when the fade on has ended. A slow fade replaces the fade off.
+  const hasFadeOff = litStages.every((stage) => isAboveLimit(stage) && stage.kind !== 'fading');
+  const fadesS = (getFadeOnS(corrected) ?? 0) + (hasFadeOff ? (group.fadeOffS ?? 0) : 0);
+  const delayS = litStages
+    .filter(isAboveLimit)
+    .reduce((totalS, stage) => totalS + (stage.durationS ?? 0), fadesS);
 
   const violations: Violation[] = [];
   if (delayS > limit.withinS) {
@@ -79,8 +91,9 @@ export function checkScheduledOff(data: ZoneData, { index, group, lights }: Room
 
 /** Shortens the dimmed stage first: a shorter timeout dims the lights on people who sit still. */
 function shortenDelay(group: Group, withinS: number): Fix {
-  const occupancyTimeoutS = Math.min(group.occupancyTimeoutS, withinS);
-  const dimmedDurationS = Math.min(group.dimmedDurationS, withinS - occupancyTimeoutS);
+  const stagesS = Math.floor(withinS - (group.fadeOnS ?? 0) - (group.fadeOffS ?? 0));
+  const occupancyTimeoutS = Math.min(group.occupancyTimeoutS, stagesS);
+  const dimmedDurationS = Math.min(group.dimmedDurationS, stagesS - occupancyTimeoutS);
   const change = updateGroup(group.id, { occupancyTimeoutS, dimmedDurationS });
   return createFix(`Set to ${formatDuration(withinS)}`, change);
 }

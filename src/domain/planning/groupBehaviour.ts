@@ -2,6 +2,7 @@ import { type LightProgram, planLightProgram } from '../programs/lightProgram';
 import type { Group } from '../records/schemas';
 import type { SensorBehaviour } from '../sensorBehaviour';
 import { createGroupProfile, listLightProfiles, memoizeByProfile } from './lightProfiles';
+import { listLuxTargets } from './luxTargets';
 import type { ZoneIndex } from './zoneIndex';
 
 /** Whether a recall can change the level of a lit light, which then counts its timeout in Prolong. */
@@ -14,5 +15,11 @@ export function getSensorBehaviour(index: ZoneIndex, group: Group): SensorBehavi
   const lights = listLightProfiles(index, [group.id]);
   const profiles = lights.length > 0 ? lights : [createGroupProfile(index, group.id)];
   const getProgram = memoizeByProfile((profile) => planLightProgram(index.data, profile));
-  return { ...group, fadesOut: profiles.some((profile) => hasSceneLevel(getProgram(profile))) };
+  const [luxTarget] = listLuxTargets(index.data, group, []);
+  const holdsTarget = luxTarget?.problem === null && lights.some((light) => light.isCalibrated);
+  return {
+    ...group,
+    fadesOut: profiles.some((profile) => hasSceneLevel(getProgram(profile))),
+    heldLux: holdsTarget && group.calibration ? luxTarget.target.lux : undefined,
+  };
 }

@@ -32,7 +32,8 @@ export function getSettingSupport(index: ZoneIndex, room: Group): SettingSupport
   const withPowerUpCount = listWithModel(ModelId.powerOnOffSetupServer).length;
   const powerUp = hasSensors ? 'sensors' : 'choice';
   return {
-    hasFades: controls.some(({ holdLevels }) => holdLevels === null),
+    hasFades:
+      room.duskToDawn?.method !== 'lightSensor' && controls.some(({ holdLevels }) => !holdLevels),
     hasLowEndTrim: listWithModel(ModelId.lightnessSetupServer).length > 0,
     powerUp: withPowerUpCount === 0 ? 'none' : powerUp,
     withoutPowerUpCount: lights.length - withPowerUpCount,

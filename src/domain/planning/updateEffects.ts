@@ -22,7 +22,14 @@ export const UPDATE_EFFECTS = [
 
 export type UpdateEffect = (typeof UPDATE_EFFECTS)[number];
 
-const CONTROLLER_KINDS: SettingKind[] = ['lcProperty', 'occupancyMode', 'lcMode', 'trim'];
+const CONTROLLER_KINDS: SettingKind[] = [
+  'lcProperty',
+  'occupancyMode',
+  'lcMode',
+  'trim',
+  'lowTrim',
+  'powerUp',
+];
 const ENTRY_EFFECTS = {
   circadian: 'curve',
   timers: 'timers',

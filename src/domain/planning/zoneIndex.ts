@@ -6,6 +6,7 @@ import { findModelAddress, hasSensor, isLight } from '../devices/capabilities';
 import { getFirmwareProfile } from '../devices/firmwareProfile';
 import { isOnOffAction } from '../edits/bindingEdits';
 import { listKineticSwitches } from '../kinetic/receivers';
+import { applyLuxTarget } from '../luxTarget';
 import { indexKeypadScenes, type KeypadScenes } from '../programs/keypadScenes';
 import type { Device, Group, KineticSwitch, SwitchBinding } from '../records/schemas';
 import {
@@ -17,6 +18,7 @@ import {
 import type { ZoneData } from '../records/zoneData';
 import { findPhotocell, getNightSettings, usesOutdoorController } from './duskToDawn';
 import { getHoldLevels, type HoldLevels } from './holdLevels';
+import { findLuxTarget } from './luxTargets';
 import { indexLinkSensors } from './roomLinks';
 import { canReportLux, indexRowSensors, type RowSensor } from './rowSensors';
 import { countTimePublishers } from './timeSharing';
@@ -287,7 +289,7 @@ export function findSensorControl(index: ZoneIndex, device: Device): SensorContr
   const isLitInStandby =
     !hasMotionInput && ![device.id, ...device.groupIds].some((id) => hasOnOffButton(index, id));
   return {
-    group,
+    group: applyLuxTarget(group, findLuxTarget(index.data, group, device), targetLux),
     lcAddress,
     hasMotionInput,
     sourceAddresses,

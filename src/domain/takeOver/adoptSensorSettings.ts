@@ -13,6 +13,7 @@ import {
 } from '../records/schemas';
 import { getRecord, indexMembersByGroup, listDeviceGroups } from '../records/selectors';
 import type { SettingSet } from '../settings/SettingSet';
+import { chooseFades, choosePowerUp } from './adoptOutputSettings';
 import { normalizeStages } from './normalizeStages';
 import { createNote, type TakeOverNote } from './notes';
 import {
@@ -54,7 +55,14 @@ export function adoptSensorSettings(site: TakeOverSite): TakeOverNote[] {
       const stages = drivenLights.map((light) =>
         readStages(normalizeStages(getHeldSettings(site, light)), daylightIds.has(light.id)),
       );
-      site.draft.apply([updateGroup(groupId, { highEndTrim, mode, ...chooseStages(stages) })]);
+      const chosen = {
+        ...chooseStages(stages),
+        ...chooseFades(site, drivenLights),
+        ...(drivenLights.length > 0
+          ? { powerUp: 'restore' as const }
+          : choosePowerUp(site, lights)),
+      };
+      site.draft.apply([updateGroup(groupId, { highEndTrim, mode, ...chosen })]);
     }
 
     const group = getRecord(data, 'groups', groupId);

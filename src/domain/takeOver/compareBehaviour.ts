@@ -13,6 +13,9 @@ const TIMING_SUBJECTS: SettingSubject[] = [
   { kind: 'occupancyMode' },
   { kind: 'lcProperty', property: 'runTimeMs' },
   { kind: 'lcProperty', property: 'prolongTimeMs' },
+  { kind: 'lcProperty', property: 'fadeOnMs' },
+  { kind: 'lcProperty', property: 'fadeStandbyManualMs' },
+  { kind: 'powerUp' },
 ];
 
 /** The settings in which a light's plan differs from what it holds. */

@@ -13,6 +13,7 @@ import { indexSettingStates, markUnknown, type SettingStates } from '../settings
 import { adoptButtons } from './adoptButtons';
 import { adoptGroups } from './adoptGroups';
 import { adoptTimers, comparePrograms, listProgramSubjects } from './adoptPrograms';
+import { CHOSEN_FADES } from './adoptOutputSettings';
 import { adoptSensorSettings } from './adoptSensorSettings';
 import { compareSensorReach, compareSettings } from './compareBehaviour';
 import { createNote, mergeNotes, type TakeOverNote } from './notes';
@@ -173,7 +174,7 @@ function createStates(reading: DeviceReading, plan: SettingSet, removed: Setting
   const held = [...reading.settings.settings.values()].filter(
     (setting) =>
       plan.has(setting) ||
-      setting.kind === 'lcProperty' ||
+      (setting.kind === 'lcProperty' && !CHOSEN_FADES.includes(setting.property)) ||
       (setting.kind === 'trim' && setting.value < 100),
   );
   const confirmed = [...held, ...removed].map(

@@ -33,6 +33,7 @@ import {
 } from './parts';
 import type { ReportInput } from './reportInput';
 import { renderSensorDiagram } from './sensorDiagram';
+import { listSettingDetails } from './settingDetails';
 
 export function* renderGroups(input: ReportInput): Steps<Html> {
   const index = createZoneIndex(input.data);
@@ -60,7 +61,7 @@ function renderGroup(input: ReportInput, check: GroupCheck, index: ZoneIndex): H
       sceneLevel &&
       `${describeSceneLevel(sceneLevel)} The room’s own is ${getStageLevels(group).occupied}%.`,
     Exceptions: !isOutdated && describeBasicControllers(index, group),
-    'High-end trim': group.highEndTrim < 100 && `${group.highEndTrim}%`,
+    ...listSettingDetails(index, group, behaviour, hasSensors),
     Calibration: describeCalibration(input, index, group),
     Circadian: renderCircadian(input, group),
     'Walk test': renderWalkTest(input, group),

@@ -1,4 +1,5 @@
 import type { CheckStatus } from '../../domain/energy/findings';
+import { formatLevelAndPower } from '../../domain/levels';
 import { formatList } from '../../domain/labels';
 import { parseTimeOfDay } from '../../domain/programs/localTime';
 import { toLocalTime, UTC } from '../../domain/programs/timeZone';
@@ -53,7 +54,7 @@ export function renderLightChip(
   const positionPct = Math.round((100 * (cctK - MIN_CCT_K)) / (MAX_CCT_K - MIN_CCT_K));
   const swatch =
     level > 0 && html`<i class="swatch" style="background-position:${positionPct}% 0"></i>`;
-  const light = level === 0 ? 'Off' : `${level}% · ${cctK} K`;
+  const light = level === 0 ? 'Off' : `${formatLevelAndPower(level)} · ${cctK} K`;
   return html`<span class="chip">${swatch}<bdi>${label}</bdi> <b>${light}</b></span>`;
 }
 

@@ -111,7 +111,7 @@ export function renderCodeCheck(input: ReportInput): Html {
   return renderSection(`Energy code check: ${ENERGY_CODES[code].name}`, [
     html`<p class="note">
       ${describeCheckLimits(code)} Levels are perceived brightness; power is taken as the square of
-      the level.
+      the level. It is nominal light output, not measured watts.
     </p>`,
     renderTable({ Group: 18, 'Room type': 15, Result: 17, Findings: 37, 'As of': 13 }, rows),
   ]);

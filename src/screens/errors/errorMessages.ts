@@ -89,6 +89,8 @@ export function describeViolation(violation: RuleViolation): string {
       return `There is already a group called “${violation.name}”. Choose another name.`;
     case 'manualOnWithoutSwitch':
       return `No switch turns on “${violation.groupName}”, so it can’t be manual-on. Add a switch first.`;
+    case 'luxTargetOutOfReach':
+      return `“${violation.groupName}” can’t hold its target of ${violation.lux} lux. ${violation.reason}`;
     case 'switchAlreadyAdded':
       return `This switch is already in this zone, as “${violation.name}”.`;
     case 'receiverNotFree':

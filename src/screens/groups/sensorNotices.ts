@@ -2,6 +2,7 @@ import { hasModel, isLight } from '../../domain/devices/capabilities';
 import { canSwitchOn } from '../../domain/edits/turnOnMode';
 import { formatCount, formatList } from '../../domain/labels';
 import { hasLostTimeout, listOwnLights } from '../../domain/planning/lightProfiles';
+import { listLuxTargets } from '../../domain/planning/luxTargets';
 import { countSensorLimitations } from '../../domain/planning/sensorLimitations';
 import type { ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { Group } from '../../domain/records/schemas';
@@ -67,6 +68,9 @@ export function listSensorNotices(index: ZoneIndex, group: Group): string[] {
       group.mode === 'independent'
         ? 'no sensor to follow. Choose Unified to share the group’s sensors.'
         : 'no way to follow the sensors, and won’t react to motion.',
+    ),
+    ...listLuxTargets(index.data, group).flatMap(({ group: { name }, target, problem }) =>
+      problem ? `“${name}” can’t hold its target of ${target.lux} lux. ${problem}` : [],
     ),
     ...describeLights(
       limitations.withoutManualOn,

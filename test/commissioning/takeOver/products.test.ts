@@ -78,7 +78,7 @@ test('a Telink light keeps following its own sensor', async () => {
 });
 
 test('the timeout of a Telink light that counts it in Prolong is adopted unchanged', async () => {
-  const settings = { occupancyTimeoutS: 420, turnOnLevel: 60 };
+  const settings = { powerUp: 'restore', occupancyTimeoutS: 420, turnOnLevel: 60 };
   const { site, phone } = await createCommissionedGroup(
     ['twoElementFixture', 'twoElementFixture'],
     {

@@ -46,6 +46,27 @@ describe('sensor settings', () => {
     expect(lights[0].output.state.lc.properties.runTimeMs).toBe(600_000);
   });
 
+  test('fade times are adopted', async () => {
+    const { foreign, site, lights } = createRoom();
+    for (const light of lights) light.output.state.lc.properties.fadeOnMs = 3000;
+    const phone = await foreign.importZone();
+
+    const preview = await takeOverDevices(site, phone);
+
+    expect(preview.changed).toEqual([]);
+    expect(phone.session.groups.list).toMatchObject([{ fadeOnS: 3, fadeOffS: 0.5 }]);
+  });
+
+  test('a power-up state that would end sensor control is changed', async () => {
+    const { foreign, site, lights } = createRoom();
+    for (const light of lights) light.output.state.onPowerUp = 'on';
+
+    const preview = await takeOverDevices(site, await foreign.importZone());
+
+    expect(preview.changed).toEqual(['When power returns: from on to as before: Office']);
+    expect(lights[0].output.state.onPowerUp).toBe('restore');
+  });
+
   test('a timeout beyond the range of the app is shown as a change', async () => {
     const { foreign, site, lights } = createRoom();
     for (const light of lights) light.output.state.lc.properties.runTimeMs = 7_200_000;

@@ -88,6 +88,12 @@ describe.each(energyCodeSchema.options)('under %s', (code) => {
   });
 });
 
+test('counts the fades towards the time until off', () => {
+  const room = new SampleRoom('iecc2021', 'restroom', { ...AT_20_MIN, fadeOnS: 1, fadeOffS: 10 });
+  expect(room.checkGroup().findings[0].reason).toContain('20 min 11 s');
+  expect(room.applyFirstFix().checkGroup().findings).toEqual([]);
+});
+
 test('counts the dimmed stage towards the time until off', () => {
   const settings = { occupancyTimeoutS: 900, dimmedDurationS: 900 };
   expect(new SampleRoom('iecc2021', 'restroom', settings).checkGroup().findings).toMatchObject([

@@ -2,6 +2,7 @@ import { describeNetworkCheck } from '../../../src/domain/network/checkResult';
 import { findTimeZone, UTC } from '../../../src/domain/programs/timeZone';
 import { createReportHtml } from '../../../src/files/report/createReportHtml';
 import type { ReportInput, Verification } from '../../../src/files/report/reportInput';
+import { ModelId } from '../../../src/mesh/models';
 import { runStepsSync } from '../../../src/runtime/steps';
 import { SampleRoom } from '../../domain/energy/sampleRoom';
 
@@ -123,4 +124,17 @@ describe('the network check', () => {
   ])('is an open problem after $answerCount answers: $isListed', ({ answerCount, isListed }) => {
     expect(createNetworkReport(answerCount).includes('Network check not passed')).toBe(isListed);
   });
+});
+
+test.each([
+  [{ turnOnLevel: 70 }, 'In use: 70% · 49% power'],
+  [{ lowEndTrim: 20 }, '20% · 4% power'],
+  [{ luxTarget: { lux: 200, fullDeskLux: 500 } }, '200 lux on the desk · 500 lux at 100%'],
+])('states the setting %j', (fields, expected) => {
+  const modelIds = [ModelId.lightnessServer, ModelId.lightnessSetupServer, ModelId.lcServer];
+  expect(createReport(createOffice(fields).putDevice({}, modelIds))).toContain(expected);
+});
+
+test('states the fade times', () => {
+  expect(createReport(createOffice({ fadeOnS: 1.5, fadeOffS: 5 }))).toContain('1.5 s on · 5 s off');
 });
