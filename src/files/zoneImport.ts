@@ -6,7 +6,6 @@ import { describeChanges, type MergeChanges } from '../domain/merge/describeChan
 import { listFieldConflicts } from '../domain/merge/fieldConflicts';
 import {
   applyChoices,
-  applyDefaults,
   isUnseenEdit,
   type MergeChoices,
   type MergeQuestion,
@@ -87,12 +86,11 @@ export function* planZoneImport(
     fileZone.latestEdits.some((edit) => isUnseenEdit(states, 'file', edit));
   yield;
   const { conflicts: deletionConflicts, restorableItems } = listDeletionQuestions(states);
-  const questions = [...listFieldConflicts(states), ...deletionConflicts];
+  const editConflicts = [...listFieldConflicts(states), ...deletionConflicts];
   yield;
   const author = { installationId: document.installationId, timeMs: clock.getTimeMs() };
   const merged = copyZone(states.merged);
   const scratchZone = new ScratchZone(merged, author);
-  const editConflicts = yield* applyDefaults(scratchZone, questions, choices, random);
   yield* applyChoices(scratchZone, [...editConflicts, ...restorableItems], choices, random);
   yield;
   repairProfileRooms(scratchZone, [local, file.state], { ...author, random });

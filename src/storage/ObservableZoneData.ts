@@ -1,14 +1,10 @@
-import { type IObservableValue, observable } from 'mobx';
+import { type IObservableValue, observable, runInAction } from 'mobx';
 
 import { listElementAddresses } from '../domain/addresses/allocation';
-import { type AnyRecord, mapCollections } from '../domain/records/collections';
+import { type AnyRecord, mapCollections, type Reference } from '../domain/records/collections';
 import type { Device, DeviceRecord, NodeRecord, Zone } from '../domain/records/schemas';
-import {
-  joinDevice,
-  listRecords,
-  type ZonePatch,
-  type StampedZone,
-} from '../domain/records/stampedZone';
+import { joinDevice, listRecords, type StampedZone } from '../domain/records/stampedZone';
+import { findVisibleRecord } from '../domain/records/tombstones';
 import type { Collections, ZoneData } from '../domain/records/zoneData';
 import { ObservableRecords } from './ObservableRecords';
 
@@ -21,7 +17,7 @@ export class ObservableZoneData {
   private readonly deviceIdsByNode = new Map<string, string[]>();
   private readonly nodeIdsByAddress = new Map<number, string[]>();
 
-  /** `state` is the document's, which holds each patch before `applyPatch` is called. */
+  /** `state` is the document's, which holds each patch before `update` is called. */
   constructor(private readonly state: StampedZone) {
     const zone = observable.box(state.zone.record, { deep: false });
     this.zone = zone;
@@ -33,24 +29,30 @@ export class ObservableZoneData {
     };
     // Babel may compile an object spread to a copy, which would read the getter only once.
     this.data = Object.assign(view, this.collections as unknown as Collections);
+    const references = listRecords(state).map(({ collection, stamped }) => ({
+      collection,
+      id: stamped.record.id,
+    }));
+    runInAction(() => this.update(references));
   }
 
   /** Must run in an action. */
-  applyPatch(patch: ZonePatch): void {
-    this.zone.set(patch.zone.record);
+  update(changed: Reference[]): void {
+    this.zone.set(this.state.zone.record);
     const deviceIds = new Set<string>();
-    for (const { collection, stamped } of listRecords(patch)) {
-      const { record, isDeleted } = stamped;
+    for (const reference of changed) {
+      const { collection, id } = reference;
+      const record = this.state.records[collection].get(id)?.record;
       if (collection === 'devices') {
-        addToIndex(this.deviceIdsByNode, (record as DeviceRecord).nodeId, record.id);
-        deviceIds.add(record.id);
+        addToIndex(this.deviceIdsByNode, (record as DeviceRecord).nodeId, id);
+        deviceIds.add(id);
         continue;
       }
-      this.collections[collection].set(record.id, isDeleted ? undefined : record);
+      this.collections[collection].set(id, findVisibleRecord(this.state, reference));
       if (collection !== 'nodes') continue;
-      for (const id of this.deviceIdsByNode.get(record.id) ?? []) deviceIds.add(id);
+      for (const deviceId of this.deviceIdsByNode.get(id) ?? []) deviceIds.add(deviceId);
       for (const address of listElementAddresses(record as NodeRecord)) {
-        addToIndex(this.nodeIdsByAddress, address, record.id);
+        addToIndex(this.nodeIdsByAddress, address, id);
       }
     }
     for (const id of deviceIds) {

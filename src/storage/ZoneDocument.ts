@@ -9,6 +9,7 @@ import {
   copyZone,
   joinDevice,
   listRecords,
+  listVisibleChanges,
   type ZonePatch,
   type ZoneFileContent,
   type StampedZone,
@@ -78,7 +79,6 @@ export class ZoneDocument {
     this.statuses = new StoredStatuses(records, log);
     this.blobs = new BlobStore(records);
     this.view = new ObservableZoneData(state);
-    runInAction(() => this.view.applyPatch(state));
     this.data = this.view.data;
     this.hasStoredLatestEdits = Boolean(readZone(records)?.record.latestEdits.length);
     const counts = this.countRecords(state, readCounts(records)?.exportedRevision ?? 0);
@@ -196,13 +196,10 @@ export class ZoneDocument {
     this.identity.markStored();
     this.hasStoredLatestEdits = patch.zone.record.latestEdits.length > 0;
 
+    const changed = listVisibleChanges(this.state, patch);
     applyPatch(this.state, patch);
-    const changed = changedRecords.map(({ collection, stamped }) => ({
-      collection,
-      id: stamped.record.id,
-    }));
     runInAction(() => {
-      this.view.applyPatch(patch);
+      this.view.update(changed);
       if (hasNewCounts) this.countsBox.set(counts);
       this.changeEvents.emit({ origin, changed, hasZoneChanged });
       statuses.forEach((status, deviceId) => this.statuses.publish(deviceId, status));

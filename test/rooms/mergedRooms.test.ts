@@ -96,26 +96,33 @@ test("lights that two phones added to one template's group run its timer after t
 
 describe('a switch that a co-worker moved to the Lobby', () => {
   const EDITS = {
-    'moved it to the Hall earlier': ({ groups }, deviceId) =>
+    'moved it to the Hall': ({ groups }, deviceId) =>
       groups.changeMembers(groups.create('Hall', null), { addedIds: [deviceId], removedIds: [] }),
     'took it out of the Kitchen': ({ groups }, deviceId, groupId) =>
       groups.changeMembers(groupId, { addedIds: [], removedIds: [deviceId] }),
     'deleted the Kitchen': ({ groups }, _deviceId, groupId) => groups.delete(groupId),
   };
 
-  test.each(Object.keys(EDITS))('switches the Lobby, although this phone %s', async (editName) => {
+  test.each([
+    ['moved it to the Hall', 'earlier'],
+    ['took it out of the Kitchen', 'earlier'],
+    ['took it out of the Kitchen', 'later'],
+    ['deleted the Kitchen', 'earlier'],
+    ['deleted the Kitchen', 'later'],
+  ])('switches the Lobby, although this phone %s %s', async (editName, order) => {
     const { site, phone, wallSwitch, groupId } = await createKitchen();
     const lobbyLight = site.mesh.addNode('fixture');
     const lobbyId = await site.commissionGroup(phone, 'Lobby', [lobbyLight]);
     const deviceId = [...phone.session.data.bindings.values()][0].switchDeviceId;
     const coworker = site.createPhone();
     await importAndOpenZone(site, coworker, await exportZoneFile(site, phone));
-    EDITS[editName](phone.session, deviceId, groupId);
+    if (order === 'earlier') EDITS[editName](phone.session, deviceId, groupId);
     await site.waitForSync(phone);
     coworker.session.groups.changeMembers(lobbyId, { addedIds: [deviceId], removedIds: [] });
     await site.waitForSync(coworker);
     const file = await exportZoneFile(site, coworker);
     await site.disconnectPhone(coworker);
+    if (order === 'later') EDITS[editName](phone.session, deviceId, groupId);
 
     await importAndOpenZone(site, phone, file);
     await site.waitForSync(phone);

@@ -1,4 +1,5 @@
 import { RuleError } from '../errors';
+import { listUsedRecords, stampUses } from '../merge/useStamps';
 import { checkListCapacities } from '../planning/capacity';
 import { checkProgramCapacity } from '../planning/programCapacity';
 import { canJoinKeypad, layOutJoinedKeypads } from '../profiles/keypadLayouts';
@@ -11,6 +12,7 @@ import {
   toZoneData,
   type ZonePatch,
 } from '../records/stampedZone';
+import { createEditId } from '../records/stamps';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
 import { canEndSource, recordFormerSources } from '../replay/formerSources';
 import { checkKeypadNumbers } from './keypadEdits';
@@ -64,7 +66,12 @@ function stampWithDefaults(
     ...(affectsRoomDefaults(changes) ? updateRoomDefaults(data, edit.getAfter()) : []),
     ...(canEndSource(changes) ? recordFormerSources(data, edit.getAfter()) : []),
   ];
-  return followUps.length === 0 ? edit : stampChanges(state, [...changes, ...followUps], author);
+  const editId = createEditId(edit.patch.zone.record.revision, author.installationId);
+  const usedRecords = listUsedRecords(edit.patch, editId);
+  const result =
+    followUps.length === 0 ? edit : stampChanges(state, [...changes, ...followUps], author);
+  if (result) stampUses(state, result.patch, usedRecords, editId, author.timeMs);
+  return result;
 }
 
 /** Throws a `RuleError` for an edit of `data` that the lights cannot hold. */
@@ -89,8 +96,8 @@ export class ScratchZone {
     return this.author.installationId;
   }
 
-  commit(changes: ZoneChange[], timeMs = this.author.timeMs): void {
-    const edit = prepareEdit(this.state, this.data, changes, { ...this.author, timeMs });
+  commit(changes: ZoneChange[]): void {
+    const edit = prepareEdit(this.state, this.data, changes, this.author);
     if (edit === null) return;
     checkCapacities(this.data, edit);
     this.data = edit.getAfter();

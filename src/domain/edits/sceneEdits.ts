@@ -30,7 +30,7 @@ export function getFullSceneName(data: ZoneData, { name, roomId }: Scene): strin
   return joinDetails(roomId && data.groups.get(roomId)?.name, name);
 }
 
-/** A zone with scenes has exactly one default: the oldest, if a merge deleted the chosen one. */
+/** A zone with scenes has exactly one default: the oldest, if the chosen one is deleted. */
 export function findDefaultScene(data: ZoneData): Scene | undefined {
   return data.scenes.get(data.zone.defaultSceneId ?? '') ?? listScenes(data)[0];
 }
@@ -77,15 +77,12 @@ export function setDefaultScene(data: ZoneData, sceneId: string): ZoneChange[] {
   return [updateDefaultScene(getRecord(data, 'scenes', sceneId).id)];
 }
 
-/** Deletes the scene with its timers and bindings. The oldest remaining scene inherits the default. */
+/** Deletes the scene with its timers and bindings. */
 export function deleteScene(data: ZoneData, sceneId: string): ZoneChange[] {
-  const changes = deleteRecord(data, 'scenes', sceneId);
-  if (findDefaultScene(data)?.id !== sceneId) return changes;
-  const successor = listScenes(data).find((scene) => scene.id !== sceneId);
-  return [...changes, updateDefaultScene(successor?.id ?? null)];
+  return deleteRecord(data, 'scenes', sceneId);
 }
 
-function updateDefaultScene(defaultSceneId: string | null): ZoneChange {
+function updateDefaultScene(defaultSceneId: string): ZoneChange {
   return { type: 'updateZone', fields: { defaultSceneId } };
 }
 

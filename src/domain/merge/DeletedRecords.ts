@@ -6,11 +6,11 @@ import {
 } from '../records/collections';
 import { getItemStamp } from '../records/listFields';
 import { listReferences } from '../records/references';
-import type { DeviceRecord, Scene, Timer } from '../records/schemas';
+import type { DeviceRecord, Scene } from '../records/schemas';
 import { listRecords, type StampedRecord, type StampedZone } from '../records/stampedZone';
-import { type EditId, getEditId, getFieldStamp, type Stamp } from '../records/stamps';
+import { type EditId, getEditId, getFieldStamp } from '../records/stamps';
+import { findVisibleRecord, isHidden } from '../records/tombstones';
 import type { ZoneChange } from '../records/zoneData';
-import { listEditedFields } from './fieldRoles';
 
 /** Whether a record returns as the source has it, or with every phone's edits. */
 type RestoredVersion = 'source' | 'merged';
@@ -27,7 +27,6 @@ function getReferenceKey({ collection, id }: Reference): string {
 /** The records that are live in `source` and deleted in `merged`, and how to restore them. */
 export class DeletedRecords {
   private dependentsByKey: Map<string, Dependent[]> | undefined;
-  private sourceDeletions: Set<EditId | undefined> | undefined;
 
   constructor(
     private readonly source: StampedZone,
@@ -49,30 +48,6 @@ export class DeletedRecords {
     );
   }
 
-  /**
-   * The stamps in `source` of the record's edited fields, and of the references to it. A field that
-   * changed because another record was deleted is left out.
-   */
-  listEditStamps(reference: Reference): Stamp[] {
-    const own = this.source.records[reference.collection].get(reference.id);
-    const dependentStamps = this.listDependents(reference).flatMap(({ collection, stamped }) => {
-      const field = findListField(collection, reference);
-      const isRequired = this.listRequired({ collection, id: stamped.record.id }).some(
-        ({ id }) => id === reference.id,
-      );
-      return field && !isRequired
-        ? getItemStamp(stamped, field, reference.id)
-        : listUserStamps(collection, stamped);
-    });
-    this.sourceDeletions ??= new Set(
-      listRecords(this.source).map(({ stamped }) => getDeletion(stamped)),
-    );
-    const ownStamps = (own ? listUserStamps(reference.collection, own) : []).filter(
-      (stamp) => !this.sourceDeletions?.has(getEditId(stamp)),
-    );
-    return [...ownStamps, ...dependentStamps];
-  }
-
   /** Restores the record with what it needs and what its deletion removed. */
   listRestoringChanges(reference: Reference, version: RestoredVersion): ZoneChange[] {
     const restored = new Map<string, Reference>();
@@ -87,7 +62,7 @@ export class DeletedRecords {
             (version === 'merged' && this.findIntactTombstone(each)) || this.findSourceRecord(each),
         }) as ZoneChange,
     );
-    return [...puts, ...this.restoreListItems(references), ...this.restoreDefaultScene(references)];
+    return [...puts, ...this.restoreListItems(references)];
   }
 
   private collectRestored(
@@ -116,7 +91,7 @@ export class DeletedRecords {
     return groups.some((group) => this.isLive(group)) ? [] : groups;
   }
 
-  /** The members, scene entries and timer groups that the deletion of `references` removed from live records. */
+  /** The members and scene entries of `references`. Up to format 4, a deletion removed them. */
   private restoreListItems(references: Reference[]): ZoneChange[] {
     const updates = new Map<string, ZoneChange>();
     for (const { collection, stamped } of references.flatMap((each) => this.listDependents(each))) {
@@ -135,12 +110,6 @@ export class DeletedRecords {
         );
         const entries = [...(current.record as Scene).entries, ...lostEntries];
         updates.set(id, { type: 'update', collection, id, fields: { entries } });
-      } else if (collection === 'timers') {
-        const lostIds = (stamped.record as Timer).groupIds.filter((groupId) =>
-          wasRemovedWithGroup('groupIds', groupId),
-        );
-        const groupIds = [...(current.record as Timer).groupIds, ...lostIds];
-        updates.set(id, { type: 'update', collection, id, fields: { groupIds } });
       } else if (collection === 'devices') {
         const sourceIds = (stamped.record as DeviceRecord).groupIds;
         const currentIds = (current.record as DeviceRecord).groupIds;
@@ -155,26 +124,20 @@ export class DeletedRecords {
     return [...updates.values()];
   }
 
-  private restoreDefaultScene(references: Reference[]): ZoneChange[] {
-    const { defaultSceneId } = this.source.zone.record;
-    const lastEdit = getEditId(getFieldStamp(this.merged.zone.stamps, 'defaultSceneId'));
-    const wasDefault = references.some(
-      (each) => each.id === defaultSceneId && this.findDeletion(each) === lastEdit,
-    );
-    return wasDefault ? [{ type: 'updateZone', fields: { defaultSceneId } }] : [];
+  private isLive(reference: Reference): boolean {
+    return findVisibleRecord(this.merged, reference) !== undefined;
   }
 
-  private isLive({ collection, id }: Reference): boolean {
-    return this.merged.records[collection].get(id)?.isDeleted === false;
+  /** The edit that has deleted the record, or hidden it. */
+  private findDeletion(reference: Reference): EditId | undefined {
+    const stamped = this.merged.records[reference.collection].get(reference.id);
+    if (stamped?.isDeleted) return getEditId(getFieldStamp(stamped.stamps, 'isDeleted'));
+    const cause = this.listRequired(reference).find((each) => isHidden(this.merged, each));
+    return cause && this.findDeletion(cause);
   }
 
-  private findDeletion({ collection, id }: Reference): EditId | undefined {
-    return getDeletion(this.merged.records[collection].get(id));
-  }
-
-  private findSourceRecord({ collection, id }: Reference): AnyRecord | undefined {
-    const stamped = this.source.records[collection].get(id);
-    return stamped?.isDeleted ? undefined : stamped?.record;
+  private findSourceRecord(reference: Reference): AnyRecord | undefined {
+    return findVisibleRecord(this.source, reference);
   }
 
   /** The deleted record, unless it has lost a reference that it has in `source`. */
@@ -202,10 +165,6 @@ export class DeletedRecords {
   }
 }
 
-function getDeletion(stamped: StampedRecord | undefined): EditId | undefined {
-  return stamped?.isDeleted ? getEditId(getFieldStamp(stamped.stamps, 'isDeleted')) : undefined;
-}
-
 function indexDependents(state: StampedZone): Map<string, Dependent[]> {
   const dependentsByKey = new Map<string, Dependent[]>();
   for (const dependent of listRecords(state)) {
@@ -217,21 +176,4 @@ function indexDependents(state: StampedZone): Map<string, Dependent[]> {
     }
   }
   return dependentsByKey;
-}
-
-/** The list field of `collection` whose items can refer to `reference`. */
-function findListField(collection: CollectionName, reference: Reference): string | undefined {
-  const { listFields = {} } = getCollection(collection);
-  return Object.keys(listFields).find(
-    (field) => listFields[field]?.collection === reference.collection,
-  );
-}
-
-/** Of the record's creation (`id` for a predefined one) or restoration, its edited fields and their list items. */
-function listUserStamps(collection: CollectionName, { stamps }: StampedRecord): Stamp[] {
-  const editedFields = listEditedFields(collection).flat();
-  if (editedFields.length === 0) return [];
-  const fields = ['id', 'isDeleted', ...editedFields];
-  const keys = Object.keys(stamps.fields).filter((key) => fields.includes(key.split('/')[0] ?? ''));
-  return [stamps.created, ...keys.map((key) => getFieldStamp(stamps, key))];
 }

@@ -2,7 +2,6 @@ import type { RandomSource } from '../../runtime/random';
 import { allocateSceneNumber } from '../addresses/allocation';
 import { assertNoConflictingTimers } from '../edits/conflictingTimers';
 import type { ScratchZone } from '../edits/prepareEdit';
-import { deleteScene } from '../edits/sceneEdits';
 import { createUniqueName } from '../names';
 import {
   COLLECTION_NAMES,
@@ -11,10 +10,10 @@ import {
   type Reference,
 } from '../records/collections';
 import { deleteRecord } from '../records/references';
-import type { SwitchBinding } from '../records/schemas';
 import { listSiblingGroups } from '../records/selectors';
-import { joinDevice, type StampedRecord, type StampedZone } from '../records/stampedZone';
+import type { StampedRecord } from '../records/stampedZone';
 import { getField, getFieldStamp, isImpliedStamp } from '../records/stamps';
+import { findVisibleRecord } from '../records/tombstones';
 import type { ZoneChange } from '../records/zoneData';
 import { DeletedRecords } from './DeletedRecords';
 import { summarizeRecord } from './describeChanges';
@@ -48,25 +47,19 @@ export function listDeletionQuestions(states: MergeStates): DeletionQuestions {
     const records = new DeletedRecords(states[liveSide], states.merged);
     for (const { reference, live, deleted } of listDeletions(states, liveSide)) {
       const deletion = getFieldStamp(deleted.stamps, 'isDeleted');
-      const staysDeleted = states.merged.records[reference.collection].get(reference.id)?.isDeleted;
+      const staysDeleted = !findVisibleRecord(states.merged, reference);
       if (!isUnseenEdit(states, deletedSide, deletion) || !records.canRestore(reference)) continue;
       if (staysDeleted && records.isCascaded(reference)) continue;
 
-      const edits = records
-        .listEditStamps(reference)
-        .filter((stamp) => isUnseenEdit(states, liveSide, stamp) && !isImpliedStamp(stamp));
-      const followsSwitch =
-        reference.collection === 'bindings' &&
-        hasMovedWithSwitch(
-          states.merged,
-          live.record as SwitchBinding,
-          deleted.record as SwitchBinding,
-        );
-      const isConflict = edits.length > 0 && (followsSwitch || !getField(live.record, 'isDefault'));
+      const lastUse = getFieldStamp(live.stamps, 'isDeleted');
+      const isConflict =
+        isUnseenEdit(states, liveSide, lastUse) &&
+        !isImpliedStamp(lastUse) &&
+        !getField(live.record, 'isDefault');
       const keeping: MergeOption = {
         source: liveSide,
         record: live.record,
-        timeMs: getLatestTimeMs(edits),
+        timeMs: getLatestTimeMs([lastUse]),
         listChanges: (zone, random) =>
           new DeletedRecords(states[liveSide], zone.state)
             .listRestoringChanges(reference, isConflict ? 'merged' : 'source')
@@ -78,20 +71,14 @@ export function listDeletionQuestions(states: MergeStates): DeletionQuestions {
         source: deletedSide,
         record: null,
         timeMs: getLatestTimeMs([deletion]),
-        listChanges: ({ data }) =>
-          reference.collection === 'scenes'
-            ? deleteScene(data, reference.id)
-            : deleteRecord(data, reference.collection, reference.id),
+        listChanges: ({ data }) => deleteRecord(data, reference.collection, reference.id),
       };
-      const mergedSource = staysDeleted ? deletedSide : liveSide;
-      const isEditLater = (keeping.timeMs ?? 0) > (deleting.timeMs ?? 0);
       const question: MergeQuestion = {
         ...summarizeRecord(states[liveSide], reference.collection, live.record),
         key: `${reference.collection}/${reference.id}`,
         field: 'isDeleted',
         options: liveSide === 'local' ? [keeping, deleting] : [deleting, keeping],
-        mergedSource,
-        defaultSource: isConflict && (isEditLater || followsSwitch) ? liveSide : mergedSource,
+        defaultSource: staysDeleted ? deletedSide : liveSide,
       };
       if (isConflict) {
         questions.conflicts.push(question);
@@ -107,16 +94,6 @@ export function listDeletionQuestions(states: MergeStates): DeletionQuestions {
   return questions;
 }
 
-/** Whether one phone has moved the switch, with this binding, to the group that it has after the merge. */
-function hasMovedWithSwitch(
-  merged: StampedZone,
-  live: SwitchBinding,
-  deleted: SwitchBinding,
-): boolean {
-  const groupIds = joinDevice(merged, live.switchDeviceId)?.device.groupIds ?? [];
-  return live.targetId !== deleted.targetId && groupIds.includes(live.targetId);
-}
-
 /** The restorable records that are live on `liveSide` and deleted on the other. */
 function listDeletions(
   states: MergeStates,
@@ -125,7 +102,7 @@ function listDeletions(
   return COLLECTION_NAMES.filter((name) => getCollection(name).isRestorable).flatMap((collection) =>
     [...states[liveSide].records[collection]].flatMap(([id, live]) => {
       const deleted = states[getOtherSide(liveSide)].records[collection].get(id);
-      return deleted?.isDeleted && !live.isDeleted
+      return deleted?.isDeleted && findVisibleRecord(states[liveSide], { collection, id })
         ? { reference: { collection, id }, live, deleted }
         : [];
     }),

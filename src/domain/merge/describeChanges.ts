@@ -1,8 +1,9 @@
 import { getPreferredTurnOnMode } from '../edits/turnOnMode';
 import { type AnyRecord, type CollectionName, getCollection } from '../records/collections';
 import { getRecordName } from '../records/references';
-import { listRecords, type StampedRecord, type StampedZone } from '../records/stampedZone';
+import { listRecords, type StampedZone } from '../records/stampedZone';
 import { listChangedFields } from '../records/stamps';
+import { findVisibleRecord } from '../records/tombstones';
 import { listShownFields, type RecordKind, type ShownField } from './fieldRoles';
 
 export interface RecordSummary {
@@ -47,16 +48,18 @@ export function describeChanges(local: StampedZone, merged: StampedZone): MergeC
   for (const { collection, stamped } of listRecords(merged)) {
     const { label, getName } = getCollection(collection);
     const { id } = stamped.record;
-    const before = local.records[collection].get(id);
-    const difference = getName && compareRecords(collection, before, stamped);
+    const [before, after] = [local, merged].map((state) =>
+      findVisibleRecord(state, { collection, id }),
+    );
+    const difference = getName && compareRecords(collection, before, after);
     if (!difference) continue;
     const fields = [...(items.get(label + id)?.fields ?? []), ...difference.fields];
-    const summary = summarizeRecord(merged, collection, stamped.record);
+    const summary = summarizeRecord(merged, collection, after ?? stamped.record);
     items.set(label + id, {
       ...summary,
       change: difference.change,
       fields,
-      previous: before?.record,
+      previous: before,
     });
   }
   for (const { change, ...item } of items.values()) changes[change].push(item);
@@ -65,16 +68,13 @@ export function describeChanges(local: StampedZone, merged: StampedZone): MergeC
 
 function compareRecords(
   collection: CollectionName,
-  before: StampedRecord | undefined,
-  after: StampedRecord,
+  before: AnyRecord | undefined,
+  after: AnyRecord | undefined,
 ): { change: keyof MergeChanges; fields: ShownField[] } | null {
   if (before === after) return null;
-  if (!before || before.isDeleted) return after.isDeleted ? null : { change: 'added', fields: [] };
-  if (after.isDeleted) return { change: 'removed', fields: [] };
-  const changedFields = listChangedFields(
-    toShownRecord(before.record),
-    toShownRecord(after.record),
-  );
+  if (!before) return { change: 'added', fields: [] };
+  if (!after) return { change: 'removed', fields: [] };
+  const changedFields = listChangedFields(toShownRecord(before), toShownRecord(after));
   const fields = listShownFields(collection, changedFields);
   return fields.length > 0 ? { change: 'changed', fields } : null;
 }

@@ -13,6 +13,7 @@ import {
   type Stamp,
   type Stamped,
 } from '../records/stamps';
+import { findVisibleRecord } from '../records/tombstones';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
 import { summarizeRecord } from './describeChanges';
 import { type EditedField, listEditedFields, type RecordKind } from './fieldRoles';
@@ -89,7 +90,6 @@ function listRecordConflicts(states: MergeStates, kind: RecordKind, id: string):
       field,
       itemId,
       options,
-      mergedSource,
       defaultSource: mergedSource,
     };
   });
@@ -100,8 +100,8 @@ function findLiveRecord(
   kind: RecordKind,
   id: string,
 ): Stamped<{ id: string }> | undefined {
-  const stamped = kind === 'zone' ? state.zone : state.records[kind].get(id);
-  return stamped?.isDeleted ? undefined : stamped;
+  if (kind === 'zone') return state.zone;
+  return findVisibleRecord(state, { collection: kind, id }) && state.records[kind].get(id);
 }
 
 function listParts(

@@ -3,9 +3,8 @@
 import type { RandomSource } from '../../runtime/random';
 import type { Steps } from '../../runtime/steps';
 import type { ScratchZone } from '../edits/prepareEdit';
-import { RuleError } from '../errors';
 import type { StampedZone } from '../records/stampedZone';
-import { getStampTimeMs, hasSeenEdit, IMPLIED_TIME_MS, type Stamp } from '../records/stamps';
+import { getStampTimeMs, hasSeenEdit, type Stamp } from '../records/stamps';
 import type { ZoneChange } from '../records/zoneData';
 import type { RecordSummary } from './describeChanges';
 import type { EditedField } from './fieldRoles';
@@ -37,12 +36,8 @@ export interface MergeQuestion extends RecordSummary {
   itemId?: string;
   options: MergeOption[];
   /** What `mergeZones` gives, which therefore needs no edit. */
-  mergedSource: Source;
   defaultSource: Source;
 }
-
-/** A default answer never beats a third phone's edit, whichever file is imported first. */
-const DEFAULT_ANSWER_TIME_MS = IMPLIED_TIME_MS;
 
 export const SIDES = ['local', 'file'] as const;
 
@@ -59,36 +54,6 @@ export function getLatestTimeMs(stamps: Stamp[]): number | null {
   return Math.max(0, ...stamps.map(getStampTimeMs)) || null;
 }
 
-/**
- * Commits the default of each question that `choices` leaves at it. Returns the questions; one whose
- * default the lights cannot hold has its `mergedSource` as the default.
- */
-export function* applyDefaults(
-  zone: ScratchZone,
-  questions: MergeQuestion[],
-  choices: MergeChoices,
-  random: RandomSource,
-): Steps<MergeQuestion[]> {
-  const results: MergeQuestion[] = [];
-  for (const question of questions) {
-    const { key, mergedSource, defaultSource } = question;
-    try {
-      if (defaultSource !== mergedSource && (choices.get(key) ?? defaultSource) === defaultSource) {
-        zone.commit(
-          listAnswerChanges(zone, question, defaultSource, random),
-          DEFAULT_ANSWER_TIME_MS,
-        );
-        yield;
-      }
-      results.push(question);
-    } catch (error) {
-      if (!(error instanceof RuleError)) throw error;
-      results.push({ ...question, defaultSource: mergedSource });
-    }
-  }
-  return results;
-}
-
 /** Commits the answers that are not defaults. Throws a `RuleError` for one that the lights cannot hold. */
 export function* applyChoices(
   zone: ScratchZone,
@@ -98,17 +63,9 @@ export function* applyChoices(
 ): Steps<void> {
   for (const question of questions) {
     const source = choices.get(question.key) ?? question.defaultSource;
-    if (source === question.defaultSource) continue;
-    zone.commit(listAnswerChanges(zone, question, source, random));
+    const option = question.options.find((each) => each.source === source);
+    if (source === question.defaultSource || option === undefined) continue;
+    zone.commit(option.listChanges(zone, random));
     yield;
   }
-}
-
-function listAnswerChanges(
-  zone: ScratchZone,
-  { options }: MergeQuestion,
-  source: Source,
-  random: RandomSource,
-): ZoneChange[] {
-  return options.find((option) => option.source === source)?.listChanges(zone, random) ?? [];
 }

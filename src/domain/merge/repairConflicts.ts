@@ -11,12 +11,14 @@ import {
   findUnicastCollisions,
   findUuidCollisions,
 } from '../addresses/collisions';
+import { isLight } from '../devices/capabilities';
+import { attachButtons } from '../edits/deviceEdits';
 import { updateGroup } from '../edits/groupEdits';
 import { deleteReplacedNode, retargetNode, updateNode } from '../edits/nodeEdits';
 import { updateRoomDefaults } from '../edits/roomDefaults';
 import { repairRows } from '../edits/rowEdits';
 import { createUniqueName } from '../names';
-import { listSiblingGroups } from '../records/selectors';
+import { findPrimaryGroup, listSiblingGroups } from '../records/selectors';
 import {
   applyPatch,
   type Author,
@@ -71,6 +73,7 @@ export function repairConflicts(state: StampedZone, context: RepairContext): Mer
     repairSceneNumber,
     repairKeypadAddress,
     repairKeypadNumber,
+    repairDetachedButtons,
     repairRoomDefaults,
   ];
   for (const findRepair of finders) {
@@ -85,6 +88,15 @@ export function repairConflicts(state: StampedZone, context: RepairContext): Mer
   }
   return [...conflicts, ...findSourceConflict(data, context.installationId)];
 }
+
+/** As when one phone has moved a switch, and another has later taken it out of its old group. */
+const repairDetachedButtons: FindRepair = (data) => ({
+  conflicts: [],
+  changes: [...data.devices.values()].flatMap((device) => {
+    const group = device.detachedButtons && !isLight(device) && findPrimaryGroup(data, device);
+    return group ? attachButtons(data, device, group) : [];
+  }),
+});
 
 /** As when one phone has added a room's switch, and another its sensor. */
 const repairRoomDefaults: FindRepair = (data) => ({

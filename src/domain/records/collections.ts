@@ -47,6 +47,8 @@ interface Collection<Item, Field = keyof Item> {
   getName?(record: Item): string | Reference;
   /** The records that this one cannot exist without: deleting one of them deletes it. */
   listRequiredRecords?(record: Item): Reference[];
+  /** Whether the record has no use without the list items that it has lost, and so goes with them. */
+  isEmpty?(record: Item): boolean;
   /** Deleting a referenced record removes its item. */
   listFields?: {
     [Name in keyof Item]?: NonNullable<Item[Name]> extends (infer Each)[]
@@ -159,6 +161,7 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<ZoneRecords[Name]> } =
     schema: timerSchema,
     label: 'Timer',
     getName: ({ time }) => time,
+    isEmpty: (timer) => listTimerTargets(timer).length === 0,
     // A timer with several groups outlasts each of them.
     listRequiredRecords: (timer) => {
       const targets = listTimerTargets(timer);

@@ -27,7 +27,7 @@ export function removeReferences(
   record: AnyRecord,
   isAbsent: (reference: Reference) => boolean,
 ): AnyRecord | null {
-  const { listRequiredRecords, listFields = {} } = getCollection(name);
+  const { listRequiredRecords, listFields = {}, isEmpty } = getCollection(name);
   if (listRequiredRecords?.(record).some(isAbsent)) return null;
   let result = record;
   for (const [field, { collection, getId }] of Object.entries(listFields)) {
@@ -36,21 +36,32 @@ export function removeReferences(
     const keptItems = items.filter((item) => !isAbsent({ collection, id: getId(item) }));
     if (keptItems.length < items.length) result = { ...result, [field]: keptItems };
   }
-  return result;
+  return result !== record && isEmpty?.(result) ? null : result;
 }
 
-/** Deletes the record, the records that require it, and the list items that refer to it. */
+/** Deletes the record. That hides the dependents of a restorable one, and removes those of another. */
 export function deleteRecord(data: ZoneData, collection: CollectionName, id: string): ZoneChange[] {
-  const isDeleted = (reference: Reference): boolean =>
-    reference.collection === collection && reference.id === id;
-  const dependentChanges = COLLECTION_NAMES.flatMap((name) =>
-    [...data[name].values()].flatMap((record): ZoneChange[] => {
-      const rest = removeReferences(name, record, isDeleted);
-      if (rest === null) return deleteRecord(data, name, record.id);
-      return rest === record ? [] : [{ type: 'put', collection: name, record: rest } as ZoneChange];
+  const deletion: ZoneChange = { type: 'delete', collection, id };
+  if (getCollection(collection).isRestorable) return [deletion];
+  return [...removeDependents((name) => [...data[name].values()], [{ collection, id }]), deletion];
+}
+
+/** Deletes the records that require one of `targets`, and the list items that refer to one. */
+export function removeDependents(
+  listCollection: (name: CollectionName) => AnyRecord[],
+  targets: Reference[],
+): ZoneChange[] {
+  const isTarget = ({ collection, id }: Reference): boolean =>
+    targets.some((target) => collection === target.collection && id === target.id);
+  return COLLECTION_NAMES.flatMap((collection) =>
+    listCollection(collection).flatMap((record): ZoneChange[] => {
+      const rest = removeReferences(collection, record, isTarget);
+      if (rest === record) return [];
+      if (rest !== null) return [{ type: 'put', collection, record: rest } as ZoneChange];
+      const reference = { collection, id: record.id };
+      return [...removeDependents(listCollection, [reference]), { type: 'delete', ...reference }];
     }),
   );
-  return [...dependentChanges, { type: 'delete', collection, id }];
 }
 
 /** Empty when the record that lends the name is unknown. */

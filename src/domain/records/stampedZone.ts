@@ -11,6 +11,7 @@ import {
   type CollectionName,
   getCollection,
   mapCollections,
+  type Reference,
 } from './collections';
 import { createCutoffStamp, createPredefinedStamps, listItemStampKeys } from './listFields';
 import { type Device, type DeviceRecord, type NodeRecord, type Zone, zoneSchema } from './schemas';
@@ -22,12 +23,14 @@ import {
   getFieldStamp,
   getStampRevision,
   IMPLIED_TIME_MS,
+  isSameValue,
   listChangedFields,
   listLatestEdits,
   listStamps,
   ORIGIN_STAMP,
   type Stamped,
 } from './stamps';
+import { findVisibleRecord, isHidden, toStoredChanges } from './tombstones';
 import type { Collections, ZoneChange, ZoneData } from './zoneData';
 
 export type StampedRecord = Stamped<AnyRecord>;
@@ -116,6 +119,25 @@ export function deriveZoneHistory(state: StampedZone): Zone {
   return { ...record, revision, latestEdits };
 }
 
+/** The records whose visible form `patch` changes. Takes time proportional to the zone if it deletes or restores one. */
+export function listVisibleChanges(state: StampedZone, patch: ZonePatch): Reference[] {
+  const changesTombstone = listRecords(patch).some(
+    ({ collection, stamped }) =>
+      stamped.isDeleted !== (state.records[collection].get(stamped.record.id)?.isDeleted ?? false),
+  );
+  const after = changesTombstone ? applyPatch(copyZone(state), patch) : patch;
+  return listRecords(after).flatMap(({ collection, stamped }) => {
+    const reference = { collection, id: stamped.record.id };
+    const before = state.records[collection].get(reference.id);
+    const hasChanged =
+      before?.record !== stamped.record ||
+      before.isDeleted !== stamped.isDeleted ||
+      (changesTombstone &&
+        !isSameValue(findVisibleRecord(state, reference), findVisibleRecord(after, reference)));
+    return hasChanged ? reference : [];
+  });
+}
+
 /** Undefined when the node is unknown. A device counts as deleted when its node is. */
 export function joinDevice(
   state: StampedZone,
@@ -124,8 +146,11 @@ export function joinDevice(
   const device = state.records.devices.get(deviceId) as Stamped<DeviceRecord> | undefined;
   const node = device && state.records.nodes.get(device.record.nodeId);
   if (!device || !node) return undefined;
+  const groupIds = device.record.groupIds.filter(
+    (id) => !isHidden(state, { collection: 'groups', id }),
+  );
   return {
-    device: { ...device.record, node: node.record as NodeRecord },
+    device: { ...device.record, groupIds, node: node.record as NodeRecord },
     isDeleted: device.isDeleted || node.isDeleted,
   };
 }
@@ -138,8 +163,9 @@ export function toZoneData(state: StampedZone): ZoneData {
     if (collection === 'devices') {
       const joined = joinDevice(state, id);
       if (joined) (joined.isDeleted ? removedDevices : collections.devices).set(id, joined.device);
-    } else if (!stamped.isDeleted) {
-      collections[collection].set(id, stamped.record);
+    } else {
+      const record = findVisibleRecord(state, { collection, id });
+      if (record) collections[collection].set(id, record);
     }
   }
   return { ...(collections as unknown as Collections), zone: state.zone.record, removedDevices };
@@ -160,7 +186,7 @@ export function createPatch(
   const patch = createStampedZone(state.zone);
   let hasChanged = false;
 
-  for (const change of changes) {
+  for (const change of toStoredChanges(state, changes)) {
     if (change.type === 'updateZone') {
       const zone = zoneSchema.parse({ ...patch.zone.record, ...change.fields });
       const after = updateStamped(patch.zone, zone, false, edit);

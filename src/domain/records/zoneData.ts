@@ -9,8 +9,8 @@ export type Collections = {
 };
 
 /**
- * The desired state of a zone. Records are immutable and keyed by ID. After a merge, a reference
- * may name a record that another phone deleted.
+ * The desired state of a zone. Records are immutable and keyed by ID. No record requires a deleted one,
+ * and no list item refers to one.
  */
 export interface ZoneData extends Collections {
   readonly zone: Zone;

@@ -10,6 +10,7 @@ import { applyTemplate } from '../../../src/domain/templates/applyTemplate';
 import { createTemplate } from '../../../src/domain/templates/template';
 import { runStepsSync } from '../../../src/runtime/steps';
 import { createPopulatedPhone } from '../../support/DataPhone';
+import { mergeInEveryOrder } from './mergePhones';
 
 const PARAMETERS = { seed: 20270111, numRuns: 60 };
 
@@ -138,14 +139,16 @@ const EDITS = {
   },
 };
 
-const historyArbitrary = fc.array(
-  fc.record({
-    phoneIndex: fc.nat(2),
-    editName: fc.constantFrom(...Object.keys(EDITS)),
-    number: fc.nat(99),
-  }),
-  { maxLength: 40, size: 'max' },
-);
+function createHistoryArbitrary(editNames, maxLength) {
+  return fc.array(
+    fc.record({
+      phoneIndex: fc.nat(2),
+      editName: fc.constantFrom(...editNames),
+      number: fc.nat(99),
+    }),
+    { maxLength, size: 'max' },
+  );
+}
 
 /** Every property draws the same histories from the seed, so each is applied once. */
 const phonesByHistory = new Map();
@@ -172,7 +175,7 @@ function applyHistory(history) {
 
 /** `assertProperty` receives the three zone states, and a copy of each phone that it may edit. */
 function checkProperty(assertProperty) {
-  const property = fc.property(historyArbitrary, (history) => {
+  const property = fc.property(createHistoryArbitrary(Object.keys(EDITS), 40), (history) => {
     const phones = applyHistory(history);
     assertProperty(
       phones.map((phone) => phone.document.copyStampedZone()),
@@ -225,6 +228,28 @@ test('phones that exchange files converge on one zone', () => {
       a.document.copyStampedZone(),
     ]);
   });
+});
+
+test('the groups, members, scenes and timers are the same in every order of imports', () => {
+  const extractContent = ({ groups, devices, scenes, timers }) => ({
+    groupIds: new Set(groups.keys()),
+    members: new Map([...devices].map(([id, { groupIds }]) => [id, groupIds])),
+    entries: new Map([...scenes].map(([id, { entries }]) => [id, entries])),
+    timerIds: new Set(timers.keys()),
+  });
+  const editNames = [
+    'deleteGroup',
+    'deleteScene',
+    'setSceneEntry',
+    'removeSceneEntry',
+    'moveDevice',
+    'addTimer',
+  ];
+  const property = fc.property(createHistoryArbitrary(editNames, 6), (history) => {
+    const [first, ...others] = mergeInEveryOrder(applyHistory(history)).map(extractContent);
+    expect(others).toEqual(Array(5).fill(first));
+  });
+  fc.assert(property, PARAMETERS);
 });
 
 test('no phone is asked about a file whose phone has imported its own', () => {
