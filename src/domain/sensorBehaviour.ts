@@ -29,6 +29,8 @@ export interface SensorStage {
 
 /** The least distance between the trims, which a controller with `HoldLevels` needs for its levels. */
 export const MIN_TRIM_SPAN = 5;
+/** For a room that gets a dimmed stage without a duration. */
+export const DEFAULT_DIMMED_DURATION_S = 2 * 60;
 /** Time Fade On and Time Fade Standby Manual, as Nordic's controller ships them. */
 export const USUAL_FADE_MS = 500;
 /** A light ignores a recall while it fades on, and with scenes every motion report starts that fade. */

@@ -8,7 +8,11 @@ import {
   type RoomType,
   type SensorSettings,
 } from '../../domain/records/schemas';
-import { MIN_TRIM_SPAN, type SensorBehaviour } from '../../domain/sensorBehaviour';
+import {
+  DEFAULT_DIMMED_DURATION_S,
+  MIN_TRIM_SPAN,
+  type SensorBehaviour,
+} from '../../domain/sensorBehaviour';
 import { Card } from '../../ui/rows/Card';
 import { PickerRow } from '../../ui/rows/PickerRow';
 import { ToggleRow } from '../../ui/rows/Row';
@@ -21,7 +25,6 @@ import { MoreSensorSettings } from './MoreSensorSettings';
 import { SensorDiagram } from './SensorDiagram';
 import { SensorModeControl } from './SensorModeControl';
 
-const DEFAULT_DIMMED_DURATION_S = 2 * 60;
 export const ROOM_TYPE_OPTIONS = roomTypeSchema.options.map((value) => ({
   value,
   label: ROOM_TYPE_LABELS[value],
