@@ -15,7 +15,7 @@ import {
   mapCollections,
 } from '../domain/records/collections';
 import { getRecordName, listReferences, removeReferences } from '../domain/records/references';
-import { DATA_FORMAT, zoneSchema } from '../domain/records/schemas';
+import { DATA_FORMAT, type Group, zoneSchema } from '../domain/records/schemas';
 import {
   createStampedZone,
   deriveZoneHistory,
@@ -110,6 +110,7 @@ export function* parseZoneFile(json: JsonObject, format: number): Steps<ZoneFile
   parseValue(z.int().max(MAX_FILE_REVISION), state.zone.record.revision, 'zone.revision');
 
   assertKnownReferences(state);
+  assertNoNestedRows(state);
   yield;
   assertNoDuplicates(state);
   yield* mapInSteps(Object.entries(file.blobs), ([hash, base64]) => {
@@ -152,6 +153,17 @@ function assertKnownReferences(state: StampedZone): void {
     const name = getRecordName(state, { collection, id: record.id }) || record.id;
     const target = getCollection(unknown.collection).label.toLowerCase();
     throw new ImportError({ code: 'danglingReference', target, name });
+  }
+}
+
+/** A row's room must not be a row, which also rules out a cycle. */
+function assertNoNestedRows({ records }: StampedZone): void {
+  const findGroup = (id = ''): Group | undefined =>
+    records.groups.get(id)?.record as Group | undefined;
+  for (const id of records.groups.keys()) {
+    const row = findGroup(id);
+    if (row && findGroup(row.roomId)?.roomId !== undefined)
+      throw new ImportError({ code: 'danglingReference', target: 'group', name: row.name });
   }
 }
 

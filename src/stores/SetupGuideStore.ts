@@ -5,7 +5,7 @@ import type { DeviceCheck } from '../commissioning/health/DeviceCheck';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import { isLight, isSwitch } from '../domain/devices/capabilities';
 import { type Device, type Group, sensorSettingsSchema } from '../domain/records/schemas';
-import { findPrimaryGroup } from '../domain/records/selectors';
+import { findPrimaryGroup, listRooms } from '../domain/records/selectors';
 import { DEFAULT_SENSOR_SETTINGS } from '../domain/sensorBehaviour';
 import type { DeviceStore } from './DeviceStore';
 import type { WalkTestStore } from './WalkTestStore';
@@ -127,7 +127,7 @@ export class SetupGuideStore {
 
   private listSensorGroups(): Group[] {
     const { verdicts } = this.engines.walkTest;
-    const groups = [...this.context.document.data.groups.values()];
+    const groups = listRooms(this.context.document.data);
     return groups.filter(({ id }) => verdicts.get(id)?.status !== 'notNeeded');
   }
 

@@ -2,7 +2,7 @@ import { hasModel } from '../../domain/devices/capabilities';
 import { updateGroup } from '../../domain/edits/groupEdits';
 import { findReceiver, isKineticSwitch } from '../../domain/kinetic/receivers';
 import type { Device, KineticSwitch, SensorSettings } from '../../domain/records/schemas';
-import { findPrimaryGroup, getRecord } from '../../domain/records/selectors';
+import { findPrimaryGroup, findRow, getRecord } from '../../domain/records/selectors';
 import { hasLostBinding } from '../../domain/settings/settingState';
 import { ModelId } from '../../mesh/models';
 import type { DeviceFindings } from '../../storage/StoredFindings';
@@ -152,7 +152,9 @@ export class Diagnostics {
 
   /** The properties of a light that is calibrated or has `holdLevels` cannot be converted back. */
   private findDeviceSettings(device: Device): Partial<SensorSettings> | null {
-    if (findPrimaryGroup(this.context.document.data, device)?.calibration !== null) return null;
+    const { data } = this.context.document;
+    if (findPrimaryGroup(data, device)?.calibration !== null || findRow(data, device)?.calibration)
+      return null;
     const plan = this.sync.getPlan(device.id);
     if (!plan || plan.holdLevels) return null;
     const { differences } = this.sync.getProgress(device.id);

@@ -1,7 +1,7 @@
 import { compareShallow, type IObservableValue, observable, runInAction } from 'mobx';
 
 import { isLight } from '../../domain/devices/capabilities';
-import { findPrimaryGroup } from '../../domain/records/selectors';
+import { findPrimaryGroup, listRooms } from '../../domain/records/selectors';
 import { getStageLevels } from '../../domain/sensorBehaviour';
 import type { IncomingMessage } from '../../mesh/messages';
 import { type CancelTimer, waitFor } from '../../runtime/clock';
@@ -102,7 +102,7 @@ export class LightControl {
 
   turnAllOff(): void {
     const { data } = this.context.document;
-    const targets: LightTarget[] = [...data.groups.keys()].map((id) => ({ type: 'group', id }));
+    const targets: LightTarget[] = listRooms(data).map(({ id }) => ({ type: 'group', id }));
     for (const device of data.devices.values()) {
       const isUngroupedLight = isLight(device) && findPrimaryGroup(data, device) === undefined;
       if (isUngroupedLight) targets.push({ type: 'device', id: device.id });

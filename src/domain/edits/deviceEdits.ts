@@ -1,7 +1,7 @@
 import { isLight, listButtons } from '../devices/capabilities';
 import { parseName } from '../names';
 import type { Device, DeviceRecord, Group, SwitchBinding } from '../records/schemas';
-import { getRecord, getRoom, omitInvalidRows } from '../records/selectors';
+import { findRow, getRecord, getRoom, omitInvalidRows } from '../records/selectors';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
 import {
   createDefaultBindings,
@@ -75,14 +75,22 @@ export function attachButtons(data: ZoneData, device: Device, group: Group): Zon
   ];
 }
 
-/** Makes `groupId` the only group of each device; null takes them out of every group. */
+/** Makes `groupId` the only group of each device, beside its row there; null takes them out of every group. */
 export function moveDevices(
   data: ZoneData,
   deviceIds: string[],
   groupId: string | null,
 ): ZoneChange[] {
   const groupIds = groupId === null ? [] : [getRecord(data, 'groups', groupId).id];
-  return deviceIds.flatMap((id) => setDeviceGroups(data, getRecord(data, 'devices', id), groupIds));
+  return deviceIds.flatMap((id) => {
+    const device = getRecord(data, 'devices', id);
+    const row = findRow(data, device);
+    return setDeviceGroups(
+      data,
+      device,
+      row?.roomId === groupId ? [...groupIds, row.id] : groupIds,
+    );
+  });
 }
 
 /** Makes `groupId` the group that sets the device's sensor behaviour. */

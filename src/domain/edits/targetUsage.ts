@@ -1,6 +1,6 @@
 import { getTarget, listTimerTargets } from '../records/collections';
 import type { Device, SwitchBinding, Timer } from '../records/schemas';
-import { findPrimaryGroup } from '../records/selectors';
+import { findPrimaryGroup, getFullGroupName } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
 import { listBindingsToTarget, listSwitchBindings } from './bindingEdits';
 import { getFullSceneName } from './sceneEdits';
@@ -16,6 +16,8 @@ export function findTargetName(
   source: Pick<SwitchBinding, 'targetType' | 'targetId'>,
 ): string | undefined {
   const { collection, id } = getTarget(source);
+  const group = collection === 'groups' && data.groups.get(id);
+  if (group) return getFullGroupName(data, group);
   const scene = collection === 'scenes' && data.scenes.get(id);
   return scene ? getFullSceneName(data, scene) : data[collection].get(id)?.name;
 }

@@ -3,9 +3,11 @@ import { listOwnLights } from '../planning/lightProfiles';
 import { describeSceneLevel } from '../planning/turnOnLevel';
 import { createZoneIndex, type ZoneIndex } from '../planning/zoneIndex';
 import type { Group, SwitchBinding } from '../records/schemas';
+import { listRooms } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
 import { listRules, type Requirement, type Rule } from './codes';
 import { checkControl } from './controlRules';
+import { checkDaylightRows } from './daylightRules';
 import { checkDimButtons } from './dimButtonRules';
 import { checkEmptyRoom } from './emptyRoomRules';
 import { checkFaults } from './faultRules';
@@ -15,10 +17,10 @@ import { checkScheduledOff, checkVacancy } from './vacancyRules';
 
 const STATUSES_BY_SEVERITY: CheckStatus[] = ['toFix', 'notChecked', 'passing'];
 
-/** Checks every group against the zone's energy code. The result is in order of creation. */
+/** Checks every room, with its rows, against the zone's energy code. The result is in order of creation. */
 export function checkZone(data: ZoneData, facts: DeviceFacts): GroupCheck[] {
   const index = createZoneIndex(data);
-  const groups = [...data.groups.values()].sort((a, b) => a.createdAt - b.createdAt);
+  const groups = listRooms(data).sort((a, b) => a.createdAt - b.createdAt);
   const bindings = [...data.bindings.values()];
   return groups.map((group) => {
     const room = createRoom(index, group, bindings, facts);
@@ -98,6 +100,7 @@ function listFindings(data: ZoneData, room: Room, facts: DeviceFacts): Finding[]
     ...checkControl(data, room, facts),
     ...checkFaults(room, facts),
     ...ruleFindings,
+    ...checkDaylightRows(room),
     ...listNotes(data, room, rules),
     ...listSceneLevelNotes(room, ruleFindings),
   ];

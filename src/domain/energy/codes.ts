@@ -1,4 +1,5 @@
 import type { EnergyCode, RoomType } from '../records/schemas';
+import type { ZoneData } from '../records/zoneData';
 
 export type Requirement =
   /** Within `withinS` of the last motion, output is at most `maxOutputPct`; 0 means off. */
@@ -32,7 +33,7 @@ const HALF_OFF = { ...OFF, maxOutputPct: 50 } as const;
 const HALF_ON = { kind: 'turnOn', maxOutputPct: 50 } as const;
 export const WORK_ROOMS = ['privateOffice', 'conferenceRoom', 'classroom'] as const;
 const NEVER_JUDGED = [
-  'daylight control',
+  'daylight control outside the rows that are marked as near windows',
   'floor areas and zone sizes',
   'wattage',
   'wired wall switches',
@@ -129,8 +130,16 @@ export function listRules(code: EnergyCode, roomType: RoomType): Rule[] {
   );
 }
 
+export function hasDaylightZone(data: ZoneData): boolean {
+  return [...data.groups.values()].some(({ isDaylightZone }) => isDaylightZone);
+}
+
 /** Goes beside every count of passing groups: each code also asks for daylight control near windows. */
-export const DAYLIGHT_CAVEAT = 'Daylight control not judged';
+export function describeDaylightCaveat(data: ZoneData): string {
+  return hasDaylightZone(data)
+    ? 'Daylight control judged only in window rows'
+    : 'Daylight control not judged';
+}
 
 /** The statement that goes with every result, on the screen and in the report. */
 export function describeCheckLimits(code: EnergyCode): string {

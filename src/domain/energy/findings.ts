@@ -13,7 +13,8 @@ export type Fix = { label: string } & (
   /** The user has to choose something, on the named screen. */
   | {
       type: 'navigate';
-      screen: 'roomType' | 'members' | 'update' | 'checkDevices' | 'walkTest' | 'adding';
+      screen:
+        'roomType' | 'members' | 'update' | 'checkDevices' | 'walkTest' | 'calibration' | 'adding';
     }
 );
 

@@ -2,9 +2,10 @@
 import { groupBy } from '../../runtime/groupBy';
 import { mapInSteps, type Steps } from '../../runtime/steps';
 import { isLight } from '../devices/capabilities';
-import { listTargetGroupIds } from '../edits/targetUsage';
+import { listTargetRoomIds } from '../edits/targetUsage';
 import type { ZoneIndex } from '../planning/zoneIndex';
 import { type GroupTtls, LinkQuality, type Tuning } from '../records/schemas';
+import { listRooms } from '../records/selectors';
 import {
   countHops,
   listComponents,
@@ -128,7 +129,7 @@ function indexSwitchNodeIds({ data }: ZoneIndex): Map<string, string[]> {
   const nodeIds = new Map<string, string[]>();
   for (const binding of data.bindings.values()) {
     const nodeId = data.devices.get(binding.switchDeviceId)?.nodeId;
-    const [groupId, ...others] = listTargetGroupIds(data, binding);
+    const [groupId, ...others] = listTargetRoomIds(data, binding);
     if (nodeId && groupId && others.length === 0)
       nodeIds.set(groupId, [...(nodeIds.get(groupId) ?? []), nodeId]);
   }
@@ -145,7 +146,8 @@ function* chooseGroupTtls(
     [...new Set(ids)].flatMap((id) => nodesById.get(id) ?? []);
   const switchNodeIds = indexSwitchNodeIds(index);
   const groups: Record<string, GroupTtls> = {};
-  for (const groupId of [...index.membersByGroup.keys()].sort()) {
+  const roomIds = listRooms(index.data).map(({ id }) => id);
+  for (const groupId of roomIds.sort()) {
     const members = index.membersByGroup.get(groupId) ?? [];
     const listeners = findNodes(members.filter(isLight).map(({ nodeId }) => nodeId));
     const publishers = findNodes([

@@ -17,11 +17,15 @@ export interface SensorLimitations {
   withHoldTimeLimit: number;
 }
 
+/** For a row, those of its lights in its room. */
 export function countSensorLimitations(index: ZoneIndex, groupId: string): SensorLimitations {
-  const lights = listOwnLights(index, groupId).filter((light) => light.node.composition !== null);
+  const roomId = index.data.groups.get(groupId)?.roomId ?? groupId;
+  const lights = listOwnLights(index, roomId).filter(
+    ({ node, groupIds }) => node.composition !== null && groupIds.includes(groupId),
+  );
   const motionLights = lights.filter((light) => findSensorControl(index, light)?.hasMotionInput);
-  const hasMotionSource = index.sensorsByGroup.get(groupId)?.hasMotionSource === true;
-  const isManualOn = index.data.groups.get(groupId)?.turnOnMode === 'manual';
+  const hasMotionSource = index.sensorsByGroup.get(roomId)?.hasMotionSource === true;
+  const isManualOn = index.data.groups.get(roomId)?.turnOnMode === 'manual';
   const hasHoldTimeLimit = (light: Device): boolean => {
     const sensorControl = findSensorControl(index, light);
     return (

@@ -1,6 +1,7 @@
 // A recall restores every controller property, so a lit scene's level stays the turn-on level.
 import { quantizeLevel } from '../devices/lightnessScale';
 import { findSceneEntry } from '../programs/lightProgram';
+import { findSensedLevel } from '../programs/sceneProgram';
 import type { Device, Scene } from '../records/schemas';
 import { getStageLevels } from '../sensorBehaviour';
 import { findSensorControl, type SensorControl, type ZoneIndex } from './zoneIndex';
@@ -39,13 +40,15 @@ export function findSceneLevel(
   if (isTurnOnLevel(group.turnOnLevel)) return null;
   if (group.afterHours && isTurnOnLevel(group.afterHours.turnOnLevel)) return null;
 
-  const [match, ...otherMatches] = listLitScenes(index, light).filter(({ level }) =>
-    isTurnOnLevel(level),
-  );
+  const [match, ...otherMatches] = listLitScenes(index, light).filter(({ scene, level }) => {
+    const sensedLevel =
+      sensorControl.targetLux !== null && findSensedLevel(index.data, scene, light);
+    return isTurnOnLevel(Math.round(sensedLevel || level));
+  });
   const hasCurve = light.groupIds.some((id) => index.data.circadian.get(id)?.enabled);
   if (!match && hasCurve) return null;
   return {
-    level: turnOnLevel,
+    level: match ? getStoredLevel(light, sensorControl, match.level) : turnOnLevel,
     sceneName: match && otherMatches.length === 0 ? match.scene.name : null,
   };
 }

@@ -39,7 +39,11 @@ export function findSceneState(
  * The one level that would light the sensor of the light's row as the scene's rows do together. Lights
  * without an entry count at the turn-on level. Undefined unless the row is calibrated.
  */
-function findSensedLevel(data: ZoneData, scene: Scene, light: LightProfile): number | undefined {
+export function findSensedLevel(
+  data: ZoneData,
+  scene: Scene,
+  light: Pick<LightProfile, 'groupIds'>,
+): number | undefined {
   const row = findRow(data, light);
   if (!row?.calibration?.rowShares) return undefined;
   const room = getRoom(data, row);

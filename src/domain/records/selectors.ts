@@ -9,6 +9,11 @@ export function listDeviceGroups(data: ZoneData, device: Device): Group[] {
   return device.groupIds.flatMap((groupId) => data.groups.get(groupId) ?? []);
 }
 
+/** `listDeviceGroups` without the device's row. */
+export function listDeviceRooms(data: ZoneData, device: Device): Group[] {
+  return listDeviceGroups(data, device).filter((group) => !isRow(group));
+}
+
 export function findPrimaryGroup(data: ZoneData, device: Device): Group | undefined {
   for (const groupId of device.groupIds) {
     const group = data.groups.get(groupId);

@@ -5,7 +5,7 @@ import { canReceiveTime, listTimePublishers } from '../planning/timeSharing';
 import { createLightProfile, memoizeByProfile, planStoredProgram } from '../planning/lightProfiles';
 import type { ZoneIndex } from '../planning/zoneIndex';
 import type { Device } from '../records/schemas';
-import { listPrimaryDevices } from '../records/selectors';
+import { listPrimaryDevices, listRooms } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
 import { createSourceFinder } from './sources';
 
@@ -49,8 +49,8 @@ function countScheduledPublishers(index: ZoneIndex): number {
   const hasSchedule = memoizeByProfile(
     (profile) => planStoredProgram(index, profile).entries.length > 0,
   );
-  const publishers = [...index.membersByGroup.values()]
-    .flatMap((members) => listTimePublishers(members))
+  const publishers = listRooms(index.data)
+    .flatMap(({ id }) => listTimePublishers(index.membersByGroup.get(id)))
     .filter((light) => hasSchedule(createLightProfile(index, light)));
   return Math.min(new Set(publishers).size, index.timePublisherCount);
 }

@@ -92,7 +92,7 @@ function adoptSensorGroup(site: TakeOverSite, device: Device): void {
   }
 }
 
-/** The group that the sensor addresses, else the one that most of its lights are in. */
+/** The group that the sensor addresses, else the one that most of its lights are in. A row stands for its room. */
 function findDrivenGroupId({ draft, links }: TakeOverSite, sender: Endpoint): string | undefined {
   const groupIds = links
     .listDrivenLights(sender)
@@ -101,5 +101,6 @@ function findDrivenGroupId({ draft, links }: TakeOverSite, sender: Endpoint): st
     const group = draft.data.groups.get(id);
     return group?.groupAddress === sender.address || group?.sensorAddress === sender.address;
   });
-  return addressedId ?? findMostFrequent(groupIds);
+  const groupId = addressedId ?? findMostFrequent(groupIds);
+  return draft.data.groups.get(groupId ?? '')?.roomId ?? groupId;
 }

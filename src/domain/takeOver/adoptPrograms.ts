@@ -14,6 +14,7 @@ import { limitToMonths } from '../programs/months';
 import { convertToWeeklyAction } from '../programs/scheduleEntry';
 import { planTimer } from '../programs/timerProgram';
 import type { Device, Timer } from '../records/schemas';
+import { listRooms } from '../records/selectors';
 import { getSettingKey, type SettingSubject } from '../settings/setting';
 import { createNote, type TakeOverNote } from './notes';
 import type { DeviceReading, HeldEntry } from './reading';
@@ -22,8 +23,9 @@ import { isGroupConfigured, listTakenDevices, type TakeOverSite } from './takeOv
 /** Creates a group's timer for each on or off entry that all of its lights with a scheduler hold. */
 export function* adoptTimers(site: TakeOverSite): Steps<void> {
   const index = createZoneIndex(site.draft.data);
-  for (const [groupId, members] of index.membersByGroup) {
+  for (const { id: groupId } of listRooms(index.data)) {
     yield;
+    const members = index.membersByGroup.get(groupId) ?? [];
     const lights = members.filter(
       (light) => site.readings.has(light.id) && createLightProfile(index, light).canSchedule,
     );

@@ -2,7 +2,7 @@ import { listElementAddresses } from '../../domain/addresses/allocation';
 import { findModelAddress } from '../../domain/devices/capabilities';
 import { indexKeypadScenes, listStoredNumbers } from '../../domain/programs/keypadScenes';
 import type { Device, Group } from '../../domain/records/schemas';
-import { listNodeDevices } from '../../domain/records/selectors';
+import { getFullGroupName, getRoom, isRow, listNodeDevices } from '../../domain/records/selectors';
 import { toZoneData, type ZoneFileContent } from '../../domain/records/stampedZone';
 import type { ZoneData } from '../../domain/records/zoneData';
 import { getSettingKey } from '../../domain/settings/setting';
@@ -68,7 +68,7 @@ export function* encodeCdb({ state, statuses }: ZoneFileContent): Steps<Uint8Arr
     ],
     provisioners,
     nodes: [...nodes, ...provisionerNodes],
-    groups: [...data.groups.values()].flatMap(encodeGroup),
+    groups: [...data.groups.values()].flatMap((group) => encodeGroup(data, group)),
     scenes,
     networkExclusions: encodeExclusions(data, devices),
   };
@@ -86,14 +86,17 @@ function getSceneNames(data: ZoneData): Map<number, string> {
   );
 }
 
-function encodeGroup(group: Group): object[] {
+/** A row is a child of its room, under its full name. */
+function encodeGroup(data: ZoneData, group: Group): object[] {
+  const name = getFullGroupName(data, group);
+  const parentAddress = formatHex(isRow(group) ? getRoom(data, group).groupAddress : 0);
   const address = formatHex(group.groupAddress);
   const children = (['controlAddress', 'sensorAddress'] as const).map((field) => ({
-    name: group.name + CHILD_GROUP_SUFFIXES[field],
+    name: name + CHILD_GROUP_SUFFIXES[field],
     address: formatHex(group[field]),
     parentAddress: address,
   }));
-  return [{ name: group.name, address, parentAddress: '0000' }, ...children];
+  return [{ name, address, parentAddress }, ...children];
 }
 
 /** Other nodes still hold the sequence numbers of removed devices, so their addresses stay unused. */

@@ -1,6 +1,6 @@
 import { isLight } from '../../domain/devices/capabilities';
 import type { GroupCheck } from '../../domain/energy/findings';
-import { describeDevices, joinDetails, ROOM_TYPE_LABELS } from '../../domain/labels';
+import { describeDevices, formatCount, joinDetails, ROOM_TYPE_LABELS } from '../../domain/labels';
 import { describeBasicControllers } from '../../domain/planning/basicControllers';
 import {
   describeDaylightExceptions,
@@ -13,6 +13,7 @@ import { listRoomLinks } from '../../domain/planning/roomLinks';
 import { describeSceneLevel } from '../../domain/planning/turnOnLevel';
 import { createZoneIndex, type ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { Device, Group } from '../../domain/records/schemas';
+import { listRows } from '../../domain/records/selectors';
 import {
   describePassedWalkTest,
   WALK_TEST_STATUS_LABELS,
@@ -63,6 +64,7 @@ function renderGroup(input: ReportInput, check: GroupCheck, index: ZoneIndex): H
     Exceptions: !isOutdated && describeBasicControllers(index, group),
     ...listSettingDetails(index, group, behaviour, hasSensors),
     Calibration: describeCalibration(input, index, group),
+    Rows: renderRows(input, index, group),
     Circadian: renderCircadian(input, group),
     'Walk test': renderWalkTest(input, group),
   }).map(
@@ -134,6 +136,22 @@ function describeCalibration(
   }
   const target = `Holds ${Math.round(calibration.targetLux)} lux at the sensor at 100%`;
   return joinDetails(target, measured, exceptions);
+}
+
+function renderRows(input: ReportInput, index: ZoneIndex, room: Group): Html[] | null {
+  const rows = listRows(input.data, room.id);
+  if (rows.length === 0) return null;
+  return rows.map((row) => {
+    const lightCount = index.membersByGroup.get(row.id)?.length ?? 0;
+    const details = joinDetails(
+      formatCount(lightCount, 'light'),
+      row.isDaylightZone && 'near windows',
+    );
+    const daylight =
+      describeCalibration(input, index, row) ??
+      (room.calibration ? 'Dims with the room' : 'No daylight control');
+    return html`<div>${renderName(row.name)} · ${details} · ${daylight}</div>`;
+  });
 }
 
 function renderCircadian(input: ReportInput, group: Group): Html[] | null {

@@ -13,6 +13,7 @@ import {
   isAlwaysOpen,
 } from '../../domain/programs/workingHours';
 import type { Group, Timer } from '../../domain/records/schemas';
+import { getFullGroupName } from '../../domain/records/selectors';
 import { describeMonths, describeTimerTime } from '../../domain/timerLabels';
 import { html, type Html } from './html';
 import {
@@ -35,7 +36,7 @@ export function renderScenes({ data }: ReportInput): Html {
     html`${renderName(scene.name)}${scene === defaultScene && html`<div class="secondary">Default scene</div>`}`,
     scene.entries.map((entry) => {
       const group = data.groups.get(entry.groupId);
-      return group && renderLightChip(group.name, entry);
+      return group && renderLightChip(getFullGroupName(data, group), entry);
     }),
   ]);
   return renderSection('Scenes', renderTable({ Scene: 22, Groups: 78 }, rows));

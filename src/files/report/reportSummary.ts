@@ -1,5 +1,6 @@
 import type { CheckStatus } from '../../domain/energy/findings';
 import type { Group } from '../../domain/records/schemas';
+import { getFullGroupName } from '../../domain/records/selectors';
 import type { WalkTestVerdict } from '../../domain/results/walkTestVerdict';
 import { listDevicesByAddress, VERIFICATION_STATUSES } from './deviceSections';
 import type { Tone } from './parts';
@@ -111,7 +112,9 @@ export function createReportSummary({
       source: 'calibration',
       tone: 'warning',
       label: 'Calibration out of date',
-      records: [...lapsedCalibrationIds].flatMap((id) => data.groups.get(id) ?? []),
+      records: [...lapsedCalibrationIds]
+        .flatMap((id) => data.groups.get(id) ?? [])
+        .map((group) => ({ id: group.id, name: getFullGroupName(data, group) })),
     },
   ];
   return {

@@ -1,6 +1,6 @@
 import {
-  DAYLIGHT_CAVEAT,
   describeCheckLimits,
+  describeDaylightCaveat,
   ENERGY_CODES,
   listRules,
 } from '../../domain/energy/codes';
@@ -33,7 +33,7 @@ export function renderSummary(input: ReportInput, summary: ReportSummary): Html 
     </header>
     <div class="row">
       ${renderFigure(summary.verifiedDeviceCount, devices.length, 'devices verified', 'Settings confirmed, and answering')}
-      ${renderFigure(summary.passingGroupCount, checks.length, `groups pass ${ENERGY_CODES[data.zone.energyCode].name}`, DAYLIGHT_CAVEAT)}
+      ${renderFigure(summary.passingGroupCount, checks.length, `groups pass ${ENERGY_CODES[data.zone.energyCode].name}`, describeDaylightCaveat(data))}
       ${renderFigure(summary.walkTestedGroupCount, summary.walkTestableGroupCount, 'groups passed a walk test', 'Of the groups with sensors')}
     </div>
     <p class="secondary evidence">${describeEvidence(input)}</p>`;

@@ -3,7 +3,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { formatCount } from '../../domain/labels';
 import { hasDaylightFollower } from '../../domain/planning/daylightLimitations';
-import type { Group } from '../../domain/records/schemas';
+import type { Calibration, Group } from '../../domain/records/schemas';
 import { IconTile } from '../../ui/IconTile';
 import { Row } from '../../ui/rows/Row';
 import type { RowPosition } from '../../ui/rows/RowGroup';
@@ -33,23 +33,27 @@ const GroupRow = observer(function GroupRow({
   const { calibration, live } = useZoneSession();
   const openScreen = useOpenScreen();
   const canFollowDaylight = hasDaylightFollower(live.getIndex(), group.id);
-  const result = calibration.findActive(group.id);
-  const hasLapsed = calibration.hasLapsed(group.id);
+  const calibrated = calibration.listCalibrated(group.id);
+  const results = calibrated.map(({ id }) => calibration.findActive(id));
+  const result = results.includes(null) ? undefined : results[0];
+  const hasLapsed = calibrated.some(({ id }) => calibration.hasLapsed(id));
   const preconditionFailure = calibration.getPreconditionFailure(group.id);
   const describeStatus = (): string => {
     if (preconditionFailure) return FAILURE_MESSAGES[preconditionFailure].title;
     if (!canFollowDaylight) return FAILURE_MESSAGES.noRegulator.title;
     if (hasLapsed) return 'Out of date · calibrate again';
     if (result) return `Calibrated ${formatRelativeTime(result.measuredAt, nowMs)}`;
-    if (group.calibration) return 'Stopped · calibrate again';
+    if (calibrated.length > 0) return 'Stopped · calibrate again';
     return `Ready · ${formatCount(calibration.listSensors(group.id).length, 'light sensor')}`;
   };
+  const describeTarget = ({ targetLux }: Calibration): string =>
+    group.calibration ? formatLux(targetLux) : formatCount(calibrated.length, 'row');
   return (
     <Row
       leading={<IconTile icon={Gauge} tone={result && !hasLapsed ? 'success' : 'neutral'} />}
       title={group.name}
       subtitle={describeStatus()}
-      value={result ? formatLux(result.targetLux) : undefined}
+      value={result ? describeTarget(result) : undefined}
       position={position}
       onPress={() => openScreen('groups', group.id, 'calibration')}
     />

@@ -6,7 +6,7 @@ import { isGroupable } from '../../domain/devices/capabilities';
 import { describeDevices } from '../../domain/labels';
 import { getSensorBehaviour } from '../../domain/planning/groupBehaviour';
 import type { Device } from '../../domain/records/schemas';
-import { listDeviceGroups } from '../../domain/records/selectors';
+import { findRow, listDeviceGroups, listDeviceRooms } from '../../domain/records/selectors';
 import { describeSensorBehaviour } from '../../domain/sensorBehaviour';
 import { PickerRow } from '../../ui/rows/PickerRow';
 import { Row } from '../../ui/rows/Row';
@@ -17,6 +17,7 @@ import { useAction } from '../common/useAction';
 import { useOpenScreen } from '../common/useZonePath';
 import { MoveDevicesSheet } from '../deviceList/MoveDevicesSheet';
 import { NoticeCard } from '../findings/NoticeCard';
+import { RowGlyph } from '../rows/RowGlyph';
 
 export const UngroupedNotice = observer(function UngroupedNotice({
   device,
@@ -52,7 +53,8 @@ export const DeviceGroups = observer(function DeviceGroups({
   const openScreen = useOpenScreen();
   const { runAction } = useAction();
   const [isMoving, setIsMoving] = useState(false);
-  const deviceGroups = listDeviceGroups(data, device);
+  const deviceGroups = listDeviceRooms(data, device);
+  const row = findRow(data, device);
   const [primaryGroup] = deviceGroups;
   if (!primaryGroup) return null;
 
@@ -72,6 +74,14 @@ export const DeviceGroups = observer(function DeviceGroups({
             onPress={() => openScreen('groups', id)}
           />
         ))}
+        {row && (
+          <Row
+            leading={<RowGlyph row={row} />}
+            title={row.name}
+            subtitle={`A row of ${primaryGroup.name}`}
+            onPress={() => openScreen('groups', row.id)}
+          />
+        )}
         {deviceGroups.length > 1 && (
           <PickerRow
             icon={Radar}

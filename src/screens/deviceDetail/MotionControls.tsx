@@ -6,7 +6,10 @@ import ToggleRight from 'lucide-react-native/icons/toggle-right';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { hasModel, hasSensor, isLight } from '../../domain/devices/capabilities';
-import { describeLostSensor } from '../../domain/planning/daylightLimitations';
+import {
+  describeLostSensor,
+  findGroupCalibratedBy,
+} from '../../domain/planning/daylightLimitations';
 import { timesOutOnlyWithMotion } from '../../domain/devices/lightCapabilities';
 import type { Device, Group } from '../../domain/records/schemas';
 import { findPrimaryGroup, reportsMotion } from '../../domain/records/selectors';
@@ -86,8 +89,9 @@ export const MotionControls = observer(function MotionControls({
 
   const group = findPrimaryGroup(data, device);
   const isDisabled = group === undefined || !device.node.isManaged;
-  const isCalibrationSensor = group?.calibration?.sensorDeviceId === device.id;
-  const lostSensor = isCalibrationSensor && describeLostSensor(live.getIndex(), group.id);
+  const calibratedGroup = findGroupCalibratedBy(data, device);
+  const isCalibrationSensor = calibratedGroup !== undefined;
+  const lostSensor = calibratedGroup && describeLostSensor(live.getIndex(), calibratedGroup.id);
   const canActAsSwitch =
     device.type === 'batteryCeilingSensor' && hasModel(device, ModelId.onOffClient);
   return (

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { formatCount } from '../../domain/labels';
 import type { Group } from '../../domain/records/schemas';
-import { listDeviceGroups } from '../../domain/records/selectors';
+import { listDeviceRooms } from '../../domain/records/selectors';
 import { useConfirmation, useToast } from '../../ui/overlays/overlayContext';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
@@ -26,7 +26,7 @@ export const MoveDevicesSheet = observer(function MoveDevicesSheet({
   const showToast = useToast();
   const onlyDevice = deviceIds.length === 1 ? data.devices.get(deviceIds[0] ?? '') : undefined;
   const subject = onlyDevice ? `“${onlyDevice.name}”` : formatCount(deviceIds.length, 'device');
-  const currentGroups = onlyDevice && listDeviceGroups(data, onlyDevice);
+  const currentGroups = onlyDevice && listDeviceRooms(data, onlyDevice);
   const hasOneChoice = currentGroups !== undefined && currentGroups.length <= 1;
 
   const confirmLosses = async (group: Group): Promise<boolean> => {

@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { DAYLIGHT_CAVEAT, ENERGY_CODES } from '../../domain/energy/codes';
+import { describeDaylightCaveat, ENERGY_CODES } from '../../domain/energy/codes';
 import { formatCount } from '../../domain/labels';
 import { energyCodeSchema, type EnergyCode } from '../../domain/records/schemas';
 import { Icon } from '../../ui/Icon';
@@ -33,7 +33,7 @@ const CODE_OPTIONS = energyCodeSchema.options.map((value) => ({
 
 /** How many groups pass, and the choice of code. */
 export const CodeSummaryCard = observer(function CodeSummaryCard(): ReactElement {
-  const { compliance } = useZoneSession();
+  const { compliance, data } = useZoneSession();
   const { colors } = useTheme();
   const { runAction } = useAction();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -77,8 +77,8 @@ export const CodeSummaryCard = observer(function CodeSummaryCard(): ReactElement
         ]}
       />
       <Text variant="secondary">
-        A check of the settings, not a certificate. {DAYLIGHT_CAVEAT}: the code may require it near
-        windows and skylights.
+        A check of the settings, not a certificate. {describeDaylightCaveat(data)}: the code may
+        require it near windows and skylights.
       </Text>
       {isPickerOpen && (
         <OptionSheet

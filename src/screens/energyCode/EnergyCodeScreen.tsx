@@ -61,7 +61,7 @@ const CodeCheck = observer(function CodeCheck(): ReactElement {
       else if (fix.screen === 'adding') router.push(getPath('adding'));
       else if (fix.screen === 'checkDevices') router.push(getPath('check-devices'));
       else if (fix.screen === 'walkTest') router.push(getPath('groups', group.id, 'walk-test'));
-      else router.push(getPath('groups', group.id, 'members'));
+      else router.push(getPath('groups', group.id, fix.screen));
       return;
     }
     if (fix.type !== 'changes' && session.connectionState !== 'connected') {

@@ -108,7 +108,7 @@ export function describeViolation(violation: RuleViolation): string {
     case 'subscriptionListFull':
       return violation.links
         ? `“${violation.deviceName}” has no room for another linked room or group. ${describeUnlinking(violation.links)}, or take the light out of a group.`
-        : `“${violation.deviceName}” has no room for another group. Take it out of one first.`;
+        : `“${violation.deviceName}” has no room for another group or row. Take it out of a group first.`;
     case 'keypadNumberShared': {
       const [first, second] = violation.recalls;
       return (

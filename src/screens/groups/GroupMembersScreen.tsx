@@ -6,7 +6,7 @@ import { isGroupable } from '../../domain/devices/capabilities';
 import { DEVICE_TYPE_LABELS, formatCount, formatList, joinDetails } from '../../domain/labels';
 import { normalizeNameForMatch } from '../../domain/names';
 import type { Device, Group } from '../../domain/records/schemas';
-import { findPrimaryGroup, listDeviceGroups } from '../../domain/records/selectors';
+import { findPrimaryGroup, listDeviceRooms } from '../../domain/records/selectors';
 import type { ZoneData } from '../../domain/records/zoneData';
 import { Button } from '../../ui/inputs/Button';
 import { IconButton } from '../../ui/inputs/IconButton';
@@ -103,7 +103,7 @@ const GroupMembers = observer(function GroupMembers({ group }: { group: Group })
   };
 
   const renderRow = (device: Device, position: RowPosition): ReactElement => {
-    const otherGroupNames = listDeviceGroups(data, device)
+    const otherGroupNames = listDeviceRooms(data, device)
       .filter(({ id }) => id !== group.id)
       .map(({ name }) => name);
     const checkedPrefix = isMovedByJoining(data, device, group.id) ? 'Moves here from' : 'Also in';

@@ -5,6 +5,7 @@ import { getLightCapabilities } from '../../domain/devices/lightCapabilities';
 import { listControlledGroupIds } from '../../domain/edits/targetUsage';
 import { DEVICE_TYPE_LABELS, joinDetails } from '../../domain/labels';
 import type { Device } from '../../domain/records/schemas';
+import { findRow } from '../../domain/records/selectors';
 import { Row } from '../../ui/rows/Row';
 import type { RowPosition } from '../../ui/rows/RowGroup';
 import { formatLight } from '../common/formatting';
@@ -29,7 +30,9 @@ export const MemberRow = observer(function MemberRow({
   const openScreen = useOpenScreen();
   const findings = diagnostics.listFindings(device.id).map((each) => describeFinding(each, device));
   const problem = findings.find(({ tone }) => tone !== 'neutral');
+  const row = findRow(data, device);
   const details = joinDetails(
+    row?.roomId === groupId && row.name,
     isLight(device)
       ? formatLight(state, getLightCapabilities(device).canDim)
       : DEVICE_TYPE_LABELS[device.type],

@@ -6,7 +6,7 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { ENERGY_CODES } from '../../domain/energy/codes';
+import { ENERGY_CODES, hasDaylightZone } from '../../domain/energy/codes';
 import { formatCount, joinDetails } from '../../domain/labels';
 import { Row } from '../../ui/rows/Row';
 import { RowGroup } from '../../ui/rows/RowGroup';
@@ -23,7 +23,9 @@ export const ToolRows = observer(function ToolRows(): ReactElement {
   // The check runs again on every confirmation, so a tab that is out of sight must not observe it.
   const isCheckShown = useIsFocused() && countUncomparedDevices(session) === 0;
   const counts = isCheckShown && groups.list.length > 0 && compliance.counts;
-  const calibratedCount = groups.list.filter(({ id }) => calibration.findActive(id)).length;
+  const calibratedCount = groups.list.filter(({ id }) =>
+    calibration.listCalibrated(id).some((group) => calibration.findActive(group.id)),
+  ).length;
   const weakLinkCount = network.result?.rows.filter(({ status }) => status === 'weak').length ?? 0;
   return (
     <RowGroup>
@@ -54,7 +56,8 @@ export const ToolRows = observer(function ToolRows(): ReactElement {
         title="Energy code check"
         subtitle={joinDetails(
           ENERGY_CODES[compliance.code].name,
-          counts && `${counts.passing} of ${counts.total} pass, daylight not judged`,
+          counts &&
+            `${counts.passing} of ${counts.total} pass${hasDaylightZone(session.data) ? '' : ', daylight not judged'}`,
         )}
         onPress={() => openScreen('energy-code')}
       />

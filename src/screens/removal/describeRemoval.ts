@@ -1,8 +1,9 @@
 import { isBatteryPowered } from '../../domain/devices/capabilities';
 import { listDevicesRemovedWith } from '../../domain/edits/removalEdits';
 import { formatCount, formatList } from '../../domain/labels';
+import { findGroupCalibratedBy } from '../../domain/planning/daylightLimitations';
 import type { Device } from '../../domain/records/schemas';
-import { findPrimaryGroup } from '../../domain/records/selectors';
+import { getFullGroupName } from '../../domain/records/selectors';
 import type { ZoneData } from '../../domain/records/zoneData';
 import { groupBy } from '../../runtime/groupBy';
 import type { ConfirmationOptions } from '../../ui/overlays/overlayContext';
@@ -35,8 +36,8 @@ function listLostButtons(data: ZoneData, removed: Device[]): string[] {
 
 export function describeLostCalibrations(data: ZoneData, devices: Device[]): string | false {
   const groups = devices.flatMap((device) => {
-    const group = findPrimaryGroup(data, device);
-    return group?.calibration?.sensorDeviceId === device.id ? group : [];
+    const group = findGroupCalibratedBy(data, device);
+    return group ? { name: getFullGroupName(data, group) } : [];
   });
   return (
     groups.length > 0 &&

@@ -10,9 +10,10 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
-import { DAYLIGHT_CAVEAT, ENERGY_CODES } from '../../domain/energy/codes';
+import { describeDaylightCaveat, ENERGY_CODES } from '../../domain/energy/codes';
 import { formatCount, formatList } from '../../domain/labels';
 import { summarizeNetworkCheck } from '../../domain/network/checkTexts';
+import { listRooms } from '../../domain/records/selectors';
 import { Button } from '../../ui/inputs/Button';
 import { Row } from '../../ui/rows/Row';
 import { RowGroup } from '../../ui/rows/RowGroup';
@@ -53,7 +54,7 @@ const ReportPreview = observer(function ReportPreview(): ReactElement {
     walkTestableGroupCount,
     problems,
   } = compliance.reportSummary;
-  const groupCount = data.groups.size;
+  const groupCount = listRooms(data).length;
   const problemCount = problems.reduce((count, { records }) => count + records.length, 0);
   const isReady = problemCount === 0;
   const shareReport = async (): Promise<void> => {
@@ -98,7 +99,7 @@ const ReportPreview = observer(function ReportPreview(): ReactElement {
         <Row
           icon={Leaf}
           title="Energy code check"
-          subtitle={`${passingGroupCount} of ${groupCount} pass ${ENERGY_CODES[compliance.code].name}. ${DAYLIGHT_CAVEAT}.`}
+          subtitle={`${passingGroupCount} of ${groupCount} pass ${ENERGY_CODES[compliance.code].name}. ${describeDaylightCaveat(data)}.`}
         />
         <Row
           icon={LayoutGrid}
