@@ -25,6 +25,7 @@ import {
   findActiveCalibration,
   listCalibratedGroups,
 } from '../domain/planning/daylightLimitations';
+import { applyLuxTarget } from '../domain/luxTarget';
 import { planLcLevel } from '../domain/planning/daylightRegulator';
 import { listGroupLights } from '../domain/planning/lightProfiles';
 import type { Calibration, Device, Group } from '../domain/records/schemas';
@@ -118,8 +119,10 @@ export class CalibrationStore {
   /** The illuminance that the group holds at its turn-on level and trim. */
   getSetpointLux(groupId: string, { targetLux }: Calibration): number {
     const { data } = this.context.document;
-    const group = getRoom(data, getRecord(data, 'groups', groupId));
-    return Math.round(planLcLevel(getStageLevels(group).occupied, targetLux).lux);
+    const group = getRecord(data, 'groups', groupId);
+    const room = getRoom(data, group);
+    const settings = applyLuxTarget(room, group.luxTarget ?? room.luxTarget, targetLux);
+    return Math.round(planLcLevel(getStageLevels(settings).occupied, targetLux).lux);
   }
 
   getSavedCounts(groupId: string): SyncCounts {

@@ -1,5 +1,6 @@
 // The simulated lights give 500 lux at the sensor at full output.
 import type { SensorSettings } from '../../src/domain/records/schemas';
+import { createClassroom } from '../support/classroom';
 import { createTestRoom, MINUTE_MS } from '../support/testRoom';
 
 async function createCalibratedRoom() {
@@ -84,5 +85,35 @@ describe('a calibrated room', () => {
     saveSettings({ luxTarget: { lux: 400 } });
 
     expect(() => saveSettings({ highEndTrim: 80 })).toThrow('luxTargetOutOfReach');
+  });
+});
+
+describe('a calibrated row', () => {
+  async function createCalibratedRows() {
+    const classroom = await createClassroom();
+    await classroom.calibrateRows([0, 1, 2]);
+    return classroom;
+  }
+
+  test('holds its own target, and the other rows hold the room’s', async () => {
+    const classroom = await createCalibratedRows();
+    const { session, roomId, rowIds, rowLights, room } = classroom;
+    session.groups.updateSensorSettings(roomId, { luxTarget: { lux: 300 } });
+    session.groups.updateSensorSettings(rowIds[2], { luxTarget: { lux: 330 } });
+    await classroom.site.waitForSync(classroom.phone);
+    await classroom.disconnectPhone();
+
+    await classroom.occupy();
+
+    const errorsLux = [300, 300, 330].map((lux, index) => room.getLux(rowLights[index][0]) - lux);
+    expect(Math.max(...errorsLux.map(Math.abs))).toBeLessThan(5);
+  });
+
+  test('is named when the room’s target is out of its reach', async () => {
+    const { session, roomId } = await createCalibratedRows();
+
+    expect(() => session.groups.updateSensorSettings(roomId, { luxTarget: { lux: 900 } })).toThrow(
+      'Window row',
+    );
   });
 });

@@ -43,6 +43,24 @@ defineCases('calibration', {
     },
     expectedText: 'Calibrate again',
   },
+  'lux-target': {
+    path: CALIBRATION,
+    act: async (app) => {
+      await measureRoom(app);
+      await app.press('Accept', /^Lux target/, 'On the desk');
+      await app.typeText(/^Target$/, '300');
+    },
+    expectedText: 'The sensor then reads',
+  },
+  'lux-target-refused': {
+    path: CALIBRATION,
+    act: async (app) => {
+      await measureRoom(app);
+      await app.press('Accept', /^Lux target/);
+      await app.typeText(/^Target$/, '900');
+    },
+    expectedText: 'Out of reach',
+  },
   stopped: {
     path: CALIBRATION,
     act: async (app) => {

@@ -1,6 +1,6 @@
 import { describeUnreachableTarget } from '../luxTarget';
-import type { Device, Group, LuxTarget } from '../records/schemas';
-import { findRow, listRows } from '../records/selectors';
+import type { Group, LuxTarget } from '../records/schemas';
+import { listRows } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
 
 /** A target, and the room or calibrated row whose lights hold it. */
@@ -9,12 +9,6 @@ export interface GroupLuxTarget {
   target: LuxTarget;
   /** See `describeUnreachableTarget`. */
   problem: string | null;
-}
-
-/** Lights that share a sensor must share a target, so only a calibrated row has its own. */
-export function findLuxTarget(data: ZoneData, room: Group, light: Device): LuxTarget | undefined {
-  const row = findRow(data, light);
-  return (row?.calibration && row.luxTarget) ?? room.luxTarget;
 }
 
 /** The room's target first, then those of its calibrated `rows`, which may inherit it. */

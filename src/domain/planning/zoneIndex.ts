@@ -18,7 +18,6 @@ import {
 import type { ZoneData } from '../records/zoneData';
 import { findPhotocell, getNightSettings, usesOutdoorController } from './duskToDawn';
 import { getHoldLevels, type HoldLevels } from './holdLevels';
-import { findLuxTarget } from './luxTargets';
 import { indexLinkSensors } from './roomLinks';
 import { canReportLux, indexRowSensors, type RowSensor } from './rowSensors';
 import { countTimePublishers } from './timeSharing';
@@ -289,7 +288,7 @@ export function findSensorControl(index: ZoneIndex, device: Device): SensorContr
   const isLitInStandby =
     !hasMotionInput && ![device.id, ...device.groupIds].some((id) => hasOnOffButton(index, id));
   return {
-    group: applyLuxTarget(group, findLuxTarget(index.data, group, device), targetLux),
+    group: applyLuxTarget(group, daylightGroup.luxTarget ?? group.luxTarget, targetLux),
     lcAddress,
     hasMotionInput,
     sourceAddresses,

@@ -17,6 +17,7 @@ import { describeEstimate } from '../programs/SaveEstimate';
 import { StoringNotice } from '../programs/StoringNotice';
 import { FAILURE_MESSAGES } from './calibrationMessages';
 import { CalibrationResult } from './CalibrationResult';
+import { SavedLuxTargetRow } from './SavedLuxTargetRow';
 
 interface CalibratedViewProps {
   group: Group;
@@ -83,6 +84,7 @@ export const CalibratedView = observer(function CalibratedView({
           </>
         }
       />
+      <SavedLuxTargetRow group={group} />
     </Screen>
   );
 });
