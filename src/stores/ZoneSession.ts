@@ -44,6 +44,7 @@ import { LinkStore } from './LinkStore';
 import { NetworkStore } from './NetworkStore';
 import { RowStore } from './RowStore';
 import { ProfileStore } from './ProfileStore';
+import { RoomListStore } from './RoomListStore';
 import { SceneLevelStore } from './SceneLevelStore';
 import { SceneStore } from './SceneStore';
 import { SetupGuideStore } from './SetupGuideStore';
@@ -65,6 +66,7 @@ export class ZoneSession {
   readonly lights: LightControl;
   readonly groups: GroupStore;
   readonly links: LinkStore;
+  readonly roomList: RoomListStore;
   readonly profiles: ProfileStore;
   readonly sync: SyncEngine;
   readonly addQueue: AddQueue;
@@ -141,6 +143,7 @@ export class ZoneSession {
     this.rows = new RowStore(context);
     this.links = new LinkStore(document, this.live);
     this.profiles = new ProfileStore(context);
+    this.roomList = new RoomListStore(services, document);
     this.removal = this.registerDisposable(new DeviceRemoval(context));
     this.batchRemoval = this.registerDisposable(new BatchRemoval(context, this.removal));
     this.registerDisposable(new BatteryMonitor(context));

@@ -7,6 +7,7 @@ import { renderName, renderSection } from './parts';
 import { renderScenes, renderTimers } from './programSections';
 import type { ReportInput } from './reportInput';
 import { createReportSummary } from './reportSummary';
+import { renderRoomListDifferences } from './roomListSection';
 import { STYLES } from './styles';
 import { renderCodeCheck, renderOpenProblems, renderSummary } from './summarySections';
 
@@ -35,6 +36,7 @@ export function* createReportHtml(input: ReportInput): Steps<string> {
           renderSummary(input, summary),
           renderOpenProblems(input, summary),
           renderCodeCheck(input),
+          renderRoomListDifferences(input),
           groups,
           renderScenes(input),
           renderTimers(input),
