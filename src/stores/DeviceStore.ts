@@ -17,17 +17,12 @@ import type { Device } from '../domain/records/schemas';
 import { getRecord, listDeviceGroups } from '../domain/records/selectors';
 import type { ZoneData } from '../domain/records/zoneData';
 import type { StoredStatus } from '../domain/settings/storedStatus';
+import { splitIntoChunks } from '../runtime/splitIntoChunks';
 
 export type DeviceCategory = 'lights' | 'sensors' | 'switches' | 'bridges';
 export type DeviceFilter = 'all' | DeviceCategory | 'ungrouped' | 'needsAttention';
 
 const ATTENTION_CHUNK_SIZE = 50;
-
-function splitIntoChunks<Item>(items: Item[], chunkSize: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
-    items.slice(index * chunkSize, (index + 1) * chunkSize),
-  );
-}
 
 function getDeviceCategory(device: Device): DeviceCategory | null {
   if (device.type === 'unsupported') return null;

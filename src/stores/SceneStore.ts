@@ -1,8 +1,9 @@
-import { compareShallow, computed } from 'mobx';
+import { compareShallow, computed, type IComputedValue } from 'mobx';
 
 import type { LightingEngines } from '../commissioning/lights/engines';
 import { LightPreview } from '../commissioning/lights/LightPreview';
 import { checkRecall, type RecallResult } from '../commissioning/scenes/checkRecall';
+import { isSceneShown } from '../commissioning/scenes/isSceneShown';
 import { readCurrentEntry } from '../commissioning/scenes/readCurrentEntry';
 import { listSceneGroupIds, recallScene } from '../commissioning/scenes/recallScene';
 import { countSavedLights } from '../commissioning/sync/savedCounts';
@@ -10,6 +11,7 @@ import type { SyncCounts } from '../commissioning/sync/syncProgress';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import type { LightLimitations } from '../domain/devices/lightCapabilities';
 import {
+  compareScenesByAge,
   createNumberedScene,
   deleteScene,
   editScene,
@@ -19,11 +21,14 @@ import {
   type SceneEntry,
   setDefaultScene,
 } from '../domain/edits/sceneEdits';
+import { compareNames } from '../domain/names';
 import { getGroupLimitations } from '../domain/planning/lightProfiles';
 import { measureGroupUsage } from '../domain/planning/programCapacity';
 import type { ProgramUsage } from '../domain/programs/capacity';
 import { planScene } from '../domain/programs/lightProgram';
 import type { Scene } from '../domain/records/schemas';
+import { listRooms } from '../domain/records/selectors';
+import { groupBy } from '../runtime/groupBy';
 import { createUuid } from '../runtime/random';
 import type { ZoneDocument } from '../storage/ZoneDocument';
 
@@ -34,6 +39,13 @@ export class SceneStore {
   private readonly sortedScenes = computed(() => listScenes(this.document.data), {
     equals: compareShallow,
   });
+  private readonly scenesByRoom = computed(() =>
+    groupBy(
+      [...this.document.data.scenes.values()].sort(compareScenesByAge),
+      (scene) => scene.roomId,
+    ),
+  );
+  private readonly shownScenes = new Map<string, IComputedValue<Scene[]>>();
   private recallCheck = new AbortController();
 
   constructor(
@@ -44,14 +56,40 @@ export class SceneStore {
     this.preview = new LightPreview(context, engines.reservations, engines.lights);
   }
 
-  /** Oldest first. */
+  /** The zone's scenes, without those of its rooms. Oldest first. */
   get list(): Scene[] {
     return this.sortedScenes.get();
   }
 
-  /** Null only when there is no scene. */
+  /** The scenes that a button or a timer can recall: the zone's, then each room's by its name. */
+  get recallableScenes(): Scene[] {
+    const rooms = listRooms(this.document.data).sort((first, second) =>
+      compareNames(first.name, second.name),
+    );
+    const scenesByRoom = this.scenesByRoom.get();
+    return [...this.list, ...rooms.flatMap(({ id }) => scenesByRoom.get(id) ?? [])];
+  }
+
+  /** Null only when the zone has no scene of its own. */
   get defaultSceneId(): string | null {
     return findDefaultScene(this.document.data)?.id ?? null;
+  }
+
+  /** Oldest first. */
+  listRoomScenes(roomId: string): Scene[] {
+    return this.scenesByRoom.get().get(roomId) ?? [];
+  }
+
+  /** Those of the room's scenes that its lights show now. More than one only if they look alike. */
+  listShownScenes(roomId: string): Scene[] {
+    const scenes =
+      this.shownScenes.get(roomId) ??
+      computed(
+        () => this.listRoomScenes(roomId).filter((scene) => isSceneShown(this.engines.live, scene)),
+        { equals: compareShallow },
+      );
+    this.shownScenes.set(roomId, scenes);
+    return scenes.get();
   }
 
   getSavedCounts(scene: Scene): SyncCounts {

@@ -27,6 +27,7 @@ describe.each(TRANSPORT_KINDS)('over the %s transport', (transport) => {
     const receiveSpy = jest.spyOn(fixtures[0], 'receive');
     const user = await renderApp(site, phone, getZonePath(phone.session.zoneId, 'groups', groupId));
 
+    await user.press(/^Colour, /);
     await user.dragSlider('Colour temperature', [200, 120, X_AT_3000_K]);
     await user.advanceTime(2000);
 

@@ -8,6 +8,7 @@ test('a sales agent demonstrates dimming, then starts a job from a template', as
     await user.waitForText('Connected');
     await user.tap(/^Reception, /);
     await user.dragSlider('Brightness', 0.2);
+    await user.tap(/^Colour, /);
     await user.dragSlider('Colour temperature', 1);
     await expect.poll(() => user.readLevels('Reception')).toEqual([20, 20, 20, 20]);
     await expect

@@ -1,14 +1,41 @@
 import { LONG_NAMES } from '../../../dev/scenarios/longNames';
+import type { AppDriver } from '../AppDriver';
 import { defineCases } from '../defineCases';
 import { cutAllPower, denyBluetooth, turnBluetoothOff } from '../faults';
 
 const BOARDROOM = 'groups/{Boardroom}';
 const LONG_NAME_GROUP = `groups/{${LONG_NAMES.germanGroup}}`;
 
+async function addScene(app: AppDriver): Promise<void> {
+  await app.press('Add a scene');
+  await app.typeText('Scene name', 'Meeting');
+  await app.press('Save');
+  await app.advanceTime(60_000);
+}
+
 defineCases('groups', {
   empty: { scenario: 'emptyZone', path: '', expectedText: 'follow these steps' },
   content: { path: '', expectedText: 'lights on', isMainScreen: true },
-  large: { scenario: 'large', path: '', expectedText: 'Aisle 1' },
+  large: { scenario: 'large', path: '', expectedText: 'Aisle 1', isMainScreen: true },
+  search: {
+    scenario: 'large',
+    path: '',
+    act: (app) => app.typeText(/^Search/, 'aisle 2'),
+    expectedText: 'Aisle 21',
+  },
+  'search-empty': {
+    scenario: 'large',
+    path: '',
+    act: (app) => app.typeText(/^Search/, 'Gym'),
+    expectedText: 'No group matches',
+  },
+  'large-waiting': {
+    scenario: 'large',
+    path: '',
+    arrange: turnBluetoothOff,
+    act: (app) => app.press(/^Aisle 2, /, 'Independent', 'Back'),
+    expectedText: /^\d+ waiting$/,
+  },
   'long-names': { scenario: 'longNames', path: '', expectedText: LONG_NAMES.japaneseGroup },
   disconnected: { path: '', arrange: cutAllPower, expectedText: 'Open Office' },
   'bluetooth-off': { path: '', arrange: turnBluetoothOff, expectedText: 'Bluetooth is off' },
@@ -42,6 +69,25 @@ defineCases('group', {
     scenario: 'mixedBrands',
     path: 'groups/{Workshop}',
     expectedText: 'basic motion control',
+  },
+  manual: {
+    path: BOARDROOM,
+    act: (app) => app.press('Manual', /^Colour, /),
+    expectedText: 'until it is back in Auto',
+  },
+  'new-scene': {
+    path: BOARDROOM,
+    act: (app) => app.press('Add a scene'),
+    expectedText: 'New scene',
+  },
+  scenes: { path: BOARDROOM, act: addScene, expectedText: 'Scenes in this room' },
+  'scenes-sheet': {
+    path: BOARDROOM,
+    act: async (app) => {
+      await addScene(app);
+      await app.press('Edit scenes');
+    },
+    expectedText: 'Add a scene',
   },
   'scene-level': {
     path: BOARDROOM,

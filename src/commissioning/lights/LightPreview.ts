@@ -1,6 +1,9 @@
 import { Mutex } from 'async-mutex';
 
+import { isLight } from '../../domain/devices/capabilities';
 import type { CurveValue } from '../../domain/programs/circadianCurve';
+import { listRows } from '../../domain/records/selectors';
+import type { LightTarget } from '../live/CommandDelivery';
 import type { LightControl } from '../live/LightControl';
 import type { ZoneContext } from '../zoneContext';
 import type { LightReservation, LightReservations } from './LightReservations';
@@ -39,13 +42,33 @@ export class LightPreview {
     const reservation = await group.reservation;
     if (!reservation?.links.length || this.groups.get(groupId) !== group || group.value !== value)
       return;
-    this.lights.showPreview({ type: 'group', id: groupId }, value.level, value.cctK);
+    for (const target of this.listTargets(groupId)) {
+      this.lights.showPreview(target, value.level, value.cctK);
+    }
   }
 
   end(): Promise<void> {
     const groups = [...this.groups.values()];
     this.groups.clear();
     return this.releaseGroups(groups);
+  }
+
+  /** As in a scene, a row that has a value of its own does not take its room's. */
+  private listTargets(groupId: string): LightTarget[] {
+    const { data } = this.context.document;
+    const rowIds = listRows(data, groupId).map(({ id }) => id);
+    const followingRowIds = rowIds.filter((id) => !this.groups.has(id));
+    if (followingRowIds.length === rowIds.length) return [{ type: 'group', id: groupId }];
+    const lightsWithoutRow = [...data.devices.values()].filter(
+      (device) =>
+        isLight(device) &&
+        device.groupIds.includes(groupId) &&
+        !device.groupIds.some((id) => rowIds.includes(id)),
+    );
+    return [
+      ...followingRowIds.map((id) => ({ type: 'group', id }) as const),
+      ...lightsWithoutRow.map(({ id }) => ({ type: 'device', id }) as const),
+    ];
   }
 
   private startGroup(groupId: string, value: CurveValue): PreviewedGroup {

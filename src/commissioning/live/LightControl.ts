@@ -100,6 +100,20 @@ export class LightControl {
     this.startCommand(target, command, { ...light, level, control: 'automatic' });
   }
 
+  /** Ends automatic control, and leaves each light at the level that it has reported. */
+  switchToManual(target: LightTarget): void {
+    const reports = this.delivery.listLights(target).flatMap(({ id }) => {
+      const { level } = this.live.getDevice(id);
+      return level === null ? [] : { id, level };
+    });
+    const [first] = reports;
+    if (first && reports.every(({ level }) => level === first.level)) {
+      this.setLevel(target, first.level);
+    } else {
+      for (const { id, level } of reports) this.setLevel({ type: 'device', id }, level);
+    }
+  }
+
   turnAllOff(): void {
     const { data } = this.context.document;
     const targets: LightTarget[] = listRooms(data).map(({ id }) => ({ type: 'group', id }));

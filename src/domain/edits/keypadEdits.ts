@@ -16,6 +16,7 @@ import {
   type ZoneData,
 } from '../records/zoneData';
 import { hasFixedScenes, putBinding } from './bindingEdits';
+import { getFullSceneName } from './sceneEdits';
 
 const CONFLICT_INPUTS: ChangeFilter = { devices: ['groupIds'], scenes: 'all', bindings: 'all' };
 
@@ -80,7 +81,7 @@ export function checkKeypadNumbers(
   const { recall, other } = conflict;
   const describeRecall = ({ binding, scene }: KeypadRecall): KeypadRecallNames => ({
     switchName: getRecord(after, 'devices', binding.switchDeviceId).name,
-    sceneName: scene.name,
+    sceneName: getFullSceneName(after, scene),
   });
   throw new RuleError({
     code: 'keypadNumberShared',

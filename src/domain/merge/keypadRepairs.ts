@@ -1,5 +1,6 @@
 import { allocateGroupAddresses, listGroupAddresses } from '../addresses/allocation';
 import { deleteBindings, putBinding } from '../edits/bindingEdits';
+import { getFullSceneName } from '../edits/sceneEdits';
 import {
   type KeypadRecall,
   listKeypadConflicts,
@@ -45,7 +46,7 @@ export const repairKeypadNumber: FindRepair = (data) => {
       {
         kind: 'keypadNumber',
         name: getSwitchName(data, cleared),
-        sceneName: cleared.scene.name,
+        sceneName: getFullSceneName(data, cleared.scene),
         otherName: getSwitchName(data, kept),
       },
     ],

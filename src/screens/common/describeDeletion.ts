@@ -2,17 +2,22 @@ import { findDefaultScene, listScenes } from '../../domain/edits/sceneEdits';
 import { getTargetUsage } from '../../domain/edits/targetUsage';
 import { formatCount, formatList } from '../../domain/labels';
 import { listTimerTargets } from '../../domain/records/collections';
+import { listRows } from '../../domain/records/selectors';
 import type { ZoneData } from '../../domain/records/zoneData';
 import { describeTimerTime } from '../../domain/timerLabels';
 
 /** One sentence each on the timers and the buttons that are deleted with their target. */
 function describeDeletedUsage(
   data: ZoneData,
-  targetId: string,
+  targetIds: string[],
   formatTime: (minuteOfDay: number) => string,
 ): string[] {
-  const { timers, bindings } = getTargetUsage(data, targetId);
-  const deletedTimers = timers.filter((timer) => listTimerTargets(timer).length === 1);
+  const usages = targetIds.map((targetId) => getTargetUsage(data, targetId));
+  const timers = [...new Set(usages.flatMap((usage) => usage.timers))];
+  const bindings = usages.flatMap((usage) => usage.bindings);
+  const deletedTimers = timers.filter((timer) =>
+    listTimerTargets(timer).every(({ id }) => targetIds.includes(id)),
+  );
   const times = deletedTimers.map((timer) => describeTimerTime(timer, formatTime).toLowerCase());
   const sharedCount = timers.length - deletedTimers.length;
   const switchIds = new Set(bindings.map((binding) => binding.switchDeviceId));
@@ -32,13 +37,18 @@ export function describeGroupDeletion(
   groupId: string,
   formatTime: (minuteOfDay: number) => string,
 ): string {
+  const ownScenes = listScenes(data, groupId);
+  const deletedIds = [groupId, ...[...listRows(data, groupId), ...ownScenes].map(({ id }) => id)];
   const sceneNames = [...data.scenes.values()]
-    .filter((scene) => scene.entries.some((entry) => entry.groupId === groupId))
+    .filter((scene) => scene.roomId !== groupId)
+    .filter((scene) => scene.entries.some((entry) => deletedIds.includes(entry.groupId)))
     .map((scene) => scene.name);
 
   const paragraphs = [
     'Its devices stay in the zone, and its sensors stop switching its lights.',
-    ...describeDeletedUsage(data, groupId, formatTime),
+    ownScenes.length > 0 &&
+      `Its own scenes go with it: ${formatList(ownScenes.map(({ name }) => name))}.`,
+    ...describeDeletedUsage(data, deletedIds, formatTime),
     sceneNames.length > 0 &&
       `It is taken out of ${formatCount(sceneNames.length, 'scene')}: ${formatList(sceneNames)}.`,
   ];
@@ -51,7 +61,7 @@ export function describeSceneDeletion(
   sceneId: string,
   formatTime: (minuteOfDay: number) => string,
 ): string {
-  const usage = describeDeletedUsage(data, sceneId, formatTime);
+  const usage = describeDeletedUsage(data, [sceneId], formatTime);
   const nextDefault =
     findDefaultScene(data)?.id === sceneId && listScenes(data).find(({ id }) => id !== sceneId);
 

@@ -20,6 +20,7 @@ import { ReplayListNotice } from '../findings/ReplayListNotice';
 import { TakeOverNotice } from '../findings/TakeOverNotice';
 import { LinkedRoomsSection } from '../links/LinkedRoomsSection';
 import { StoringNotice } from '../programs/StoringNotice';
+import { RoomScenes } from '../scenes/RoomScenes';
 import { listUnmanagedDevices } from '../syncStatus/describeSync';
 import { UpdateCard } from '../update/UpdateNotices';
 import { EmptyGroupNotice } from './EmptyGroupNotice';
@@ -65,7 +66,6 @@ const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): 
     <>
       {hasMembers ? <ConnectionBanner /> : <EmptyGroupNotice />}
       {hasLights && <LightControls target={target} />}
-      <SceneLevelBanner group={group} />
       <ReplayListNotice devices={members} />
       <OfflineLightsRow groupId={group.id} />
       <StoringNotice groupId={group.id} />
@@ -75,6 +75,8 @@ const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): 
   // These can be planned before the room has a device.
   const setup = (
     <>
+      <RoomScenes roomId={group.id} />
+      <SceneLevelBanner group={group} />
       <SectionHeader title="When someone walks in" />
       {isUnmanaged ? (
         <TakeOverNotice deviceIds={listUnmanagedDevices(data).map(({ id }) => id)} />

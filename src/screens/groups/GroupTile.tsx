@@ -1,9 +1,7 @@
 import Hand from 'lucide-react-native/icons/hand';
-import LampCeiling from 'lucide-react-native/icons/lamp-ceiling';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { formatCount, joinDetails } from '../../domain/labels';
 import type { Group } from '../../domain/records/schemas';
 import { GradientFill } from '../../ui/GradientFill';
 import { Icon } from '../../ui/Icon';
@@ -15,12 +13,10 @@ import { Text } from '../../ui/Text';
 import { getLightGradient, isLit } from '../../ui/theme/lightColor';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { MIN_TARGET_SIZE, radius, spacing } from '../../ui/theme/tokens';
-import { formatLight } from '../common/formatting';
-import { toLightAppearance } from '../common/lightAppearance';
-import { getLightSupport } from '../common/lightSupport';
 import { useZoneSession } from '../common/storeHooks';
 import { useOpenScreen } from '../common/useZonePath';
-import { useUnsavedText } from '../syncStatus/useUnsavedText';
+import { getRoomIcon } from './roomTypes';
+import { useGroupStatus } from './useGroupStatus';
 
 const MIN_WIDTH_FOR_ICON = 375;
 
@@ -61,54 +57,41 @@ function ManualNotice({
   );
 }
 
-/** A group in the colour and level that its lights report. */
+/** A group in the colour and level that its lights report, for a zone with few groups. */
 export const GroupTile = observer(function GroupTile({ group }: { group: Group }): ReactElement {
   const { colors, isLargeText } = useTheme();
   const hasRoomForIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON && !isLargeText;
-  const session = useZoneSession();
-  const { groups, lights, live, connectionState } = session;
+  const { lights, connectionState } = useZoneSession();
   const openScreen = useOpenScreen();
+  const { light, hasLights, canDim, isManual, details, problem, accessibilityLabel } =
+    useGroupStatus(group);
   const target = { type: 'group', id: group.id } as const;
-  const light = lights.getLight(target);
-  const controlMode = groups.getControlMode(group.id);
-  const { lightCount, offlineCount } = live.getGroup(group.id);
-  const appearance = toLightAppearance(light);
-  const isOn = isLit(appearance);
-  const { canDim } = getLightSupport(session, target);
+  const isOn = isLit(light);
   const hasSlider = isOn && canDim;
   const isDisabled = connectionState !== 'connected';
-
-  const details =
-    lightCount === 0
-      ? 'No lights yet'
-      : joinDetails(
-          formatCount(lightCount, 'light'),
-          formatLight(light, canDim),
-          controlMode === 'automatic' && 'Auto',
-        );
-  const savedCounts = groups.getSavedCounts(group.id);
-  const unsavedText = useUnsavedText(savedCounts);
-  const problem = joinDetails(offlineCount > 0 && `${offlineCount} not responding`, unsavedText);
-  const problemColor = offlineCount + savedCounts.failed > 0 ? 'danger' : 'warning';
 
   return (
     <View
       style={[
         styles.tile,
         { backgroundColor: colors.surface },
-        !appearance && [styles.unknown, { borderColor: colors.outline }],
+        !light && [styles.unknown, { borderColor: colors.outline }],
       ]}
     >
-      {isOn && <GradientFill colors={getLightGradient(appearance)} />}
+      {isOn && <GradientFill colors={getLightGradient(light)} />}
       <HStack gap="sm" style={styles.header}>
         <Touchable
           role="button"
-          label={[group.name, details, problem].filter(Boolean).join(', ')}
+          label={accessibilityLabel}
           onPress={() => openScreen('groups', group.id)}
           style={[styles.summary, hasSlider && styles.summaryAboveSlider]}
         >
           {hasRoomForIcon && (
-            <Icon source={LampCeiling} size={26} color={isOn ? 'onLight' : 'textSecondary'} />
+            <Icon
+              source={getRoomIcon(group)}
+              size={26}
+              color={isOn ? 'onLight' : 'textSecondary'}
+            />
           )}
           <View style={styles.texts}>
             <Text variant="cardTitle" color={isOn ? 'onLight' : 'textPrimary'}>
@@ -117,14 +100,14 @@ export const GroupTile = observer(function GroupTile({ group }: { group: Group }
             <Text variant="secondary" color={isOn ? 'onLightSecondary' : 'textSecondary'}>
               {details}
             </Text>
-            {problem !== '' && (
-              <Text variant="label" color={isOn ? 'onLightDanger' : problemColor}>
-                {problem}
+            {problem && (
+              <Text variant="label" color={isOn ? 'onLightDanger' : problem.tone}>
+                {problem.text}
               </Text>
             )}
           </View>
         </Touchable>
-        {lightCount > 0 && (
+        {hasLights && (
           <View style={hasSlider && styles.toggleAboveSlider}>
             <Toggle
               label={`${group.name} lights`}
@@ -140,7 +123,7 @@ export const GroupTile = observer(function GroupTile({ group }: { group: Group }
         <View style={styles.slider}>
           <LevelSlider
             label={`${group.name} brightness`}
-            value={appearance.level}
+            value={light.level}
             min={1}
             isOnLight
             isDisabled={isDisabled}
@@ -148,7 +131,7 @@ export const GroupTile = observer(function GroupTile({ group }: { group: Group }
           />
         </View>
       )}
-      {controlMode === 'manual' && (
+      {isManual && (
         <ManualNotice
           groupName={group.name}
           isOnLight={isOn}

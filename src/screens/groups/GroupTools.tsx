@@ -1,5 +1,6 @@
 import Footprints from 'lucide-react-native/icons/footprints';
 import Gauge from 'lucide-react-native/icons/gauge';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
@@ -12,10 +13,12 @@ import { formatRelativeTime } from '../common/formatting';
 import { useZoneSession } from '../common/storeHooks';
 import { useNowMs } from '../common/useNowMs';
 import { useOpenScreen } from '../common/useZonePath';
+import { useOpenNewScene } from '../scenes/useOpenNewScene';
 
 export const GroupTools = observer(function GroupTools({ group }: { group: Group }): ReactElement {
-  const { data, groups, calibration, walkTest } = useZoneSession();
+  const { data, groups, scenes, calibration, walkTest } = useZoneSession();
   const openScreen = useOpenScreen();
+  const openNewScene = useOpenNewScene(group.id);
   const nowMs = useNowMs();
   const hasMembers = groups.getMembers(group.id).length > 0;
   const verdict = walkTest.getVerdict(group);
@@ -33,6 +36,9 @@ export const GroupTools = observer(function GroupTools({ group }: { group: Group
     openScreen('groups', group.id, routeName);
   return (
     <RowGroup>
+      {scenes.listRoomScenes(group.id).length === 0 && (
+        <Row icon={Sparkles} title="Add a scene" onPress={openNewScene} />
+      )}
       <Row
         icon={Sunrise}
         title="Circadian rhythm"

@@ -21,7 +21,7 @@ import { useAppStore, useZoneSession } from '../common/storeHooks';
 import { useOpenScreen } from '../common/useZonePath';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { RemovalNotices } from '../removal/RemovalNotices';
-import { UnsavedNotice } from '../syncStatus/UnsavedNotice';
+import { TuningNotice, UnsavedNotice } from '../syncStatus/UnsavedNotice';
 import { ClockQuestion } from '../timeZone/ClockQuestion';
 import { UpdateCard } from '../update/UpdateNotices';
 import { SetupGuide, SetupOutline } from '../zoneHome/SetupGuide';
@@ -29,7 +29,10 @@ import { useZoneTabChrome } from '../zoneHome/useZoneTabChrome';
 import { CreateGroupSheet } from './CreateGroupSheet';
 import { GroupTile } from './GroupTile';
 import { QuickActions } from './QuickActions';
+import { RoomGrid } from './RoomGrid';
 
+/** More rooms get a search and compact tiles. */
+const MAX_LARGE_TILE_COUNT = 6;
 const MIN_TILE_WIDTH = 350;
 const MAX_COLUMN_COUNT = 3;
 
@@ -45,6 +48,7 @@ function describeZoneLights({ live, connectionState }: ZoneSession): string {
 export const GroupsScreen = observer(function GroupsScreen(): ReactElement {
   const session = useZoneSession();
   const { groups, data } = session;
+  const rooms = groups.list;
   const { templates } = useAppStore();
   const openScreen = useOpenScreen();
   const columnCount = useColumnCount(MIN_TILE_WIDTH, MAX_COLUMN_COUNT);
@@ -60,25 +64,29 @@ export const GroupsScreen = observer(function GroupsScreen(): ReactElement {
   const subtitle = useMemo(() => computed(() => describeZoneLights(session)), [session]).get();
 
   const renderContent = (): ReactElement => {
-    if (groups.list.length > 0) {
+    const isCompact = rooms.length > MAX_LARGE_TILE_COUNT;
+    const header = (
+      <>
+        {hasDevices && <QuickActions hasStatusChips={isCompact} />}
+        <ConnectionBanner />
+        <ClockQuestion />
+        <UpdateCard />
+        <AddQueueBanner />
+        <RemovalNotices />
+        {isCompact ? <TuningNotice /> : <UnsavedNotice />}
+        <SetupGuide onCreateGroup={openCreateGroup} />
+      </>
+    );
+    if (isCompact)
+      return <RoomGrid {...chrome} subtitle={subtitle} header={header} rooms={rooms} />;
+    if (rooms.length > 0) {
       return (
         <ListScreen
           {...chrome}
           subtitle={subtitle}
           width={columnCount > 1 ? 'wide' : 'readable'}
-          header={
-            <>
-              {hasDevices && <QuickActions />}
-              <ConnectionBanner />
-              <ClockQuestion />
-              <UpdateCard />
-              <AddQueueBanner />
-              <RemovalNotices />
-              <UnsavedNotice />
-              <SetupGuide onCreateGroup={openCreateGroup} />
-            </>
-          }
-          items={groups.list}
+          header={header}
+          items={rooms}
           columnCount={columnCount}
           getKey={(group) => group.id}
           renderItem={(group) => <GroupTile key={group.id} group={group} />}

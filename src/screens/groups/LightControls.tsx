@@ -1,6 +1,6 @@
-import Hand from 'lucide-react-native/icons/hand';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { LightTarget } from '../../commissioning/live/CommandDelivery';
 import { isControlLimited } from '../../commissioning/live/unmanagedLights';
 import { Chip } from '../../ui/inputs/Chip';
@@ -9,11 +9,13 @@ import { BrightnessSlider } from '../../ui/sliders/BrightnessSlider';
 import { CctSlider } from '../../ui/sliders/CctSlider';
 import { VStack } from '../../ui/Stack';
 import { Banner } from '../../ui/status/Banner';
-import { Text } from '../../ui/Text';
 import type { LightAppearance } from '../../ui/theme/lightColor';
+import { spacing } from '../../ui/theme/tokens';
 import { NEUTRAL_CCT_K } from '../common/lightAppearance';
 import { getLightSupport, listTargetLights } from '../common/lightSupport';
 import { useZoneSession } from '../common/storeHooks';
+import { CctButton, ExactLevelButton } from './CctButton';
+import { ControlModeCard } from './ControlModeCard';
 import { ExactLightSheet } from './ExactLightSheet';
 
 interface LightSlidersProps {
@@ -28,6 +30,7 @@ const LightSliders = observer(function LightSliders({
   const session = useZoneSession();
   const { lights } = session;
   const [isExactSheetOpen, setIsExactSheetOpen] = useState(false);
+  const [isCctExpanded, setIsCctExpanded] = useState(false);
   const light = lights.getLight(target);
   const cctK = light.cctK ?? NEUTRAL_CCT_K;
   const isDisabled = session.connectionState !== 'connected';
@@ -37,39 +40,46 @@ const LightSliders = observer(function LightSliders({
     lights.setLevel(target, exact.level);
   };
 
-  const exactValuesButton = (
-    <Chip
-      label="Exact values"
-      isRaised
-      isDisabled={isDisabled}
-      onPress={() => setIsExactSheetOpen(true)}
-    />
-  );
+  const openExactSheet = (): void => setIsExactSheetOpen(true);
 
   return (
     <>
-      <BrightnessSlider
-        value={light.level}
-        cctK={cctK}
-        isDisabled={isDisabled}
-        onChange={(level) => lights.setLevel(target, level)}
-      />
-      {hasCct ? (
+      <View style={styles.mainRow}>
+        <View style={styles.brightness}>
+          <BrightnessSlider
+            value={light.level}
+            cctK={cctK}
+            isDisabled={isDisabled}
+            onChange={(level) => lights.setLevel(target, level)}
+          />
+        </View>
+        {hasCct ? (
+          <CctButton
+            cctK={light.cctK}
+            isExpanded={isCctExpanded}
+            isDisabled={isDisabled}
+            onPress={() => setIsCctExpanded(!isCctExpanded)}
+          />
+        ) : (
+          <ExactLevelButton isDisabled={isDisabled} onPress={openExactSheet} />
+        )}
+      </View>
+      {hasCct && isCctExpanded && (
         <Card>
           <CctSlider
             value={cctK}
             isUnknown={light.cctK === null}
             isDisabled={isDisabled}
             onChange={(value) => lights.setCct(target, value)}
-            accessory={exactValuesButton}
+            accessory={
+              <Chip
+                label="Exact values"
+                isRaised
+                isDisabled={isDisabled}
+                onPress={openExactSheet}
+              />
+            }
           />
-        </Card>
-      ) : (
-        <Card>
-          <Text variant="secondary" align="center">
-            Colour temperature is fixed. Only the brightness can change.
-          </Text>
-          {exactValuesButton}
         </Card>
       )}
       {isExactSheetOpen && (
@@ -84,21 +94,19 @@ const LightSliders = observer(function LightSliders({
   );
 });
 
-/** Live brightness and colour temperature of a group or one fixture, and the way back to Auto. */
+/** Live brightness and colour temperature of a group or one fixture, and its control mode. */
 export const LightControls = observer(function LightControls({
   target,
 }: {
   target: LightTarget;
 }): ReactElement {
   const session = useZoneSession();
-  const { groups, lights, live, connectionState } = session;
+  const { live } = session;
   const isGroup = target.type === 'group';
-  const controlMode = isGroup ? groups.getControlMode(target.id) : lights.getLight(target).control;
   const isLimited = listTargetLights(session, target).some((light) =>
     isControlLimited(light, live.getReachableDevice(light)),
   );
   const { canDim, hasCct } = getLightSupport(session, target);
-  const returnToAuto = { label: 'Back to Auto', onPress: () => lights.returnToAuto(target) };
 
   return (
     <VStack>
@@ -116,15 +124,12 @@ export const LightControls = observer(function LightControls({
           }
         />
       )}
-      {controlMode === 'manual' && (
-        <Banner
-          tone="warning"
-          icon={Hand}
-          title="Manual"
-          message="The sensors won’t switch these lights until they are back in Auto."
-          action={connectionState === 'connected' ? returnToAuto : undefined}
-        />
-      )}
+      <ControlModeCard target={target} />
     </VStack>
   );
+});
+
+const styles = StyleSheet.create({
+  mainRow: { flexDirection: 'row', gap: spacing.sm },
+  brightness: { flex: 1 },
 });

@@ -1,43 +1,70 @@
+import Power from 'lucide-react-native/icons/power';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { LightTarget } from '../../commissioning/live/CommandDelivery';
-import { Toggle } from '../../ui/inputs/Toggle';
-import { VStack } from '../../ui/Stack';
+import { playSelectionHaptic } from '../../ui/haptics';
+import { Icon } from '../../ui/Icon';
+import { ToggleMark } from '../../ui/inputs/Toggle';
+import { Touchable } from '../../ui/inputs/Touchable';
 import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/theme/tokens';
+import { useTheme } from '../../ui/theme/ThemeProvider';
+import { MIN_TARGET_SIZE, radius, spacing } from '../../ui/theme/tokens';
 import { useZoneSession } from '../common/storeHooks';
 
-const CONTROL_LABELS = { automatic: 'Auto', manual: 'Manual' };
+/** On a narrower screen, the icon would make a short title wrap. */
+const MIN_WINDOW_WIDTH_FOR_ICON = 360;
 
 interface LightToggleProps {
   target: LightTarget;
   label: string;
 }
 
-/** On and off for a group or one fixture, with its control mode underneath. */
+/** The power switch of a group or one fixture. */
 export const LightToggle = observer(function LightToggle({
   target,
   label,
 }: LightToggleProps): ReactElement {
-  const { groups, lights, connectionState } = useZoneSession();
-  const light = lights.getLight(target);
-  const control = target.type === 'group' ? groups.getControlMode(target.id) : light.control;
+  const { colors, isLargeText } = useTheme();
+  const { lights, connectionState } = useZoneSession();
+  const { level } = lights.getLight(target);
+  const isOn = Boolean(level);
+  const hasText = level !== null && !isLargeText;
+  const hasIcon = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_ICON || !hasText;
+  const togglePower = (): void => {
+    playSelectionHaptic();
+    lights.setOn(target, !isOn);
+  };
   return (
-    <VStack gap="none" align="center">
-      <Toggle
-        label={label}
-        value={Boolean(light.level)}
-        isDisabled={connectionState !== 'connected'}
-        onChange={(isOn) => lights.setOn(target, isOn)}
-      />
-      <Text
-        variant="caption"
-        color={control === 'manual' ? 'warning' : 'textSecondary'}
-        maxScale={1.3}
-        style={{ marginTop: -spacing.xs }}
-      >
-        {control && CONTROL_LABELS[control]}
-      </Text>
-    </VStack>
+    <Touchable
+      role="switch"
+      label={label}
+      aria-checked={isOn}
+      isDisabled={connectionState !== 'connected'}
+      onPress={togglePower}
+      style={[styles.pill, { backgroundColor: colors.surface }]}
+    >
+      {hasIcon && <Icon source={Power} size={16} />}
+      {hasText && (
+        <Text variant="label" style={styles.state}>
+          {isOn ? 'On' : 'Off'}
+        </Text>
+      )}
+      <ToggleMark value={isOn} />
+    </Touchable>
   );
+});
+
+const styles = StyleSheet.create({
+  pill: {
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.sm,
+    borderRadius: radius.pill,
+  },
+  // As wide as the longer word, so that switching does not move the title.
+  state: { minWidth: spacing.xl },
 });

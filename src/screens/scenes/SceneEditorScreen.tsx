@@ -3,9 +3,9 @@ import { compareStructural } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isSceneNameTaken } from '../../domain/edits/sceneEdits';
+import { isSceneNameTaken, listScenes } from '../../domain/edits/sceneEdits';
 import { createUniqueName, findNameProblem, NameError } from '../../domain/names';
-import type { Scene } from '../../domain/records/schemas';
+import type { Group, Scene } from '../../domain/records/schemas';
 import { playSuccessHaptic } from '../../ui/haptics';
 import { Button } from '../../ui/inputs/Button';
 import { TextField } from '../../ui/inputs/TextField';
@@ -29,28 +29,35 @@ import { SceneArtwork } from './SceneArtwork';
 import { SceneEntrySheet } from './SceneEntrySheet';
 import { SceneGroupList } from './SceneGroupList';
 import { SceneNotices } from './SceneNotices';
-import { SceneOptions } from './SceneOptions';
+import { DefaultSceneRow, SceneOptions } from './SceneOptions';
 import { SceneSavedStatus } from './SceneSavedStatus';
 import { useSceneEntries } from './useSceneEntries';
 
 const ARTWORK_HEIGHT = { phone: 88, tablet: 200 };
 
-/** Creates a scene when `scene` is undefined. */
-const SceneEditor = observer(function SceneEditor({ scene }: { scene?: Scene }): ReactElement {
+interface SceneEditorProps {
+  /** Undefined for a new scene. */
+  scene?: Scene;
+  /** Set for a room's own scene. */
+  room?: Group;
+}
+
+const SceneEditor = observer(function SceneEditor({ scene, room }: SceneEditorProps): ReactElement {
   const { scenes, data } = useZoneSession();
   const { isTablet } = useTheme();
   const { runEdit, capacitySheet } = useProgramEdit();
+  const roomId = room?.id;
   const [suggestedName] = useState(() =>
     createUniqueName(
       'New scene',
-      scenes.list.map(({ name }) => name),
+      listScenes(data, roomId).map(({ name }) => name),
     ),
   );
   const [editedName, setEditedName] = useState<string | null>(null);
   const [shouldBecomeDefault, setShouldBecomeDefault] = useState(false);
   const [openGroupId, setOpenGroupId] = useState<string | null>(null);
   const savedEntries = scene?.entries ?? [];
-  const draft = useSceneEntries(savedEntries);
+  const draft = useSceneEntries(savedEntries, roomId);
 
   const { entries } = draft;
   const groupIds = entries.map(({ groupId }) => groupId);
@@ -58,15 +65,18 @@ const SceneEditor = observer(function SceneEditor({ scene }: { scene?: Scene }):
   const savedName = scene?.name ?? suggestedName;
   const name = editedName ?? savedName;
   const nameProblem = findNameProblem(name);
-  const duplicateNameError = isSceneNameTaken(data, scene ?? {}, name)
+  const duplicateNameError = isSceneNameTaken(data, { id: scene?.id, roomId }, name)
     ? describeViolation({ code: 'duplicateSceneName', name: name.trim() })
     : null;
   const hasEntryEdits = !compareStructural(entries, savedEntries);
   const hasEdits = hasEntryEdits || name !== savedName || shouldBecomeDefault;
-  const leaveScreen = useLeaveConfirmation(hasEdits);
+  // A room's new scene starts with an entry, which can be saved as it is or left without a question.
+  const leaveScreen = useLeaveConfirmation(
+    hasEdits && (draft.isEdited || editedName !== null || shouldBecomeDefault),
+  );
 
   const storeScene = (): void => {
-    const sceneId = scene?.id ?? scenes.create({ name, entries });
+    const sceneId = scene?.id ?? scenes.create({ name, entries, ...(room && { roomId }) });
     if (scene) scenes.edit(sceneId, { name, entries });
     if (shouldBecomeDefault) scenes.setDefault(sceneId);
   };
@@ -79,7 +89,8 @@ const SceneEditor = observer(function SceneEditor({ scene }: { scene?: Scene }):
   const reachedEntries = entries.map((entry) => withReachedLevel(entry, draft.listLevels(entry)));
   const heading = {
     title: scene ? 'Edit scene' : 'New scene',
-    subtitle: entries.length > 0 ? describeSceneEntries(data, reachedEntries) : undefined,
+    subtitle:
+      room?.name ?? (entries.length > 0 ? describeSceneEntries(data, reachedEntries) : undefined),
   };
   const summary = (
     <>
@@ -107,12 +118,15 @@ const SceneEditor = observer(function SceneEditor({ scene }: { scene?: Scene }):
   const options = (
     <>
       <SectionHeader title="Options" />
-      <SceneOptions
-        draft={draft}
-        isCurrentDefault={scenes.defaultSceneId === (scene?.id ?? null)}
-        shouldBecomeDefault={shouldBecomeDefault}
-        onDefaultChange={setShouldBecomeDefault}
-      />
+      <SceneOptions draft={draft}>
+        {!room && (
+          <DefaultSceneRow
+            isCurrentDefault={scenes.defaultSceneId === (scene?.id ?? null)}
+            shouldBecomeDefault={shouldBecomeDefault}
+            onChange={setShouldBecomeDefault}
+          />
+        )}
+      </SceneOptions>
       <SceneNotices groupIds={groupIds} />
     </>
   );
@@ -158,10 +172,14 @@ const SceneEditor = observer(function SceneEditor({ scene }: { scene?: Scene }):
 });
 
 export const SceneEditorScreen = observer(function SceneEditorScreen(): ReactElement {
-  const { sceneId } = useLocalSearchParams<{ sceneId: string }>();
-  const scene = useZoneSession().data.scenes.get(sceneId);
-  if (!scene && sceneId !== NEW_RECORD_ID) return <DeletedScreen itemName="scene" />;
-  return <SceneEditor scene={scene} />;
+  const params = useLocalSearchParams<{ sceneId: string; roomId?: string }>();
+  const { data } = useZoneSession();
+  const scene = data.scenes.get(params.sceneId);
+  if (!scene && params.sceneId !== NEW_RECORD_ID) return <DeletedScreen itemName="scene" />;
+  const roomId = scene ? scene.roomId : params.roomId;
+  const room = roomId === undefined ? undefined : data.groups.get(roomId);
+  if (!room && roomId !== undefined) return <DeletedScreen itemName="group" />;
+  return <SceneEditor scene={scene} room={room} />;
 });
 
 const styles = StyleSheet.create({

@@ -28,6 +28,8 @@ export const SceneEntrySheet = observer(function SceneEntrySheet({
   const { scenes, data } = session;
   const sheetRef = useRef<SheetHandle>(null);
   const { groupId } = entry;
+  const group = data.groups.get(groupId);
+  const hasRoomEntry = draft.entries.some((each) => each.groupId === group?.roomId);
   const limitations = scenes.getLimitations([groupId]);
   const { usedCount } = scenes.getGroupCapacity(groupId).scenes;
   const limitText = describeLevelLimit(entry, draft.listLevels(entry));
@@ -35,16 +37,20 @@ export const SceneEntrySheet = observer(function SceneEntrySheet({
   return (
     <Sheet
       ref={sheetRef}
-      title={data.groups.get(groupId)?.name ?? ''}
+      title={group?.name ?? ''}
       subtitle={`Its lights use ${usedCount} of their ${FIXTURE_CAPACITY} stored settings.`}
       onClose={onClose}
       primaryAction={{ label: 'Done', onPress: () => sheetRef.current?.close() }}
-      secondaryAction={{
-        label: 'Remove from scene',
-        variant: 'plainDestructive',
-        size: 'small',
-        onPress: removeGroup,
-      }}
+      secondaryAction={
+        groupId === draft.roomId
+          ? undefined
+          : {
+              label: hasRoomEntry ? 'Use the room’s level' : 'Remove from scene',
+              variant: hasRoomEntry ? 'plain' : 'plainDestructive',
+              size: 'small',
+              onPress: removeGroup,
+            }
+      }
     >
       <LightValueFields
         value={entry}

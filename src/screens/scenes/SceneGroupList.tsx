@@ -1,8 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement, ReactNode } from 'react';
+import type { Group } from '../../domain/records/schemas';
+import { getFullGroupName } from '../../domain/records/selectors';
 import { IconTile } from '../../ui/IconTile';
 import { Row } from '../../ui/rows/Row';
+import type { RowPosition } from '../../ui/rows/RowGroup';
 import type { ScreenChromeProps } from '../../ui/screen/ScreenFrame';
 import { createSection, SectionListScreen, type ListItem } from '../../ui/screen/SectionListScreen';
 import { getLightSupport } from '../common/lightSupport';
@@ -17,7 +20,7 @@ interface SceneGroupListProps extends ScreenChromeProps {
   footer?: ReactNode;
 }
 
-/** A screen that lists a scene's entries, then the groups that can still be added. */
+/** A screen that lists a scene's entries, then the rows and groups that can still be added. */
 export const SceneGroupList = observer(function SceneGroupList({
   draft,
   onOpenEntry,
@@ -26,7 +29,26 @@ export const SceneGroupList = observer(function SceneGroupList({
   const session = useZoneSession();
   const { groups, data } = session;
   const includedIds = new Set(draft.entries.map(({ groupId }) => groupId));
-  const otherGroups = groups.list.filter(({ id }) => !includedIds.has(id));
+  const rooms = groups.list.filter(({ id }) => draft.roomId === undefined || id === draft.roomId);
+  const otherGroups = rooms.filter(({ id }) => !includedIds.has(id));
+  const followingRows = [...data.groups.values()].filter(
+    ({ id, roomId }) => roomId !== undefined && includedIds.has(roomId) && !includedIds.has(id),
+  );
+  const getName = (groupId: string): string => {
+    const group = data.groups.get(groupId);
+    if (!group) return '';
+    return draft.roomId === undefined ? getFullGroupName(data, group) : group.name;
+  };
+  const renderAddRow = ({ id }: Group, position: RowPosition): ReactElement => (
+    <Row
+      leading={<IconTile icon={Plus} />}
+      title={getName(id)}
+      accessibilityLabel={`Add ${getName(id)}`}
+      position={position}
+      hasChevron={false}
+      onPress={() => draft.addGroups([id])}
+    />
+  );
 
   const entryItems = draft.entries.map((entry): ListItem => ({
     key: entry.groupId,
@@ -34,7 +56,7 @@ export const SceneGroupList = observer(function SceneGroupList({
     render: () => (
       <SceneEntryTile
         key={entry.groupId}
-        groupName={data.groups.get(entry.groupId)?.name ?? ''}
+        groupName={getName(entry.groupId)}
         entry={entry}
         levels={draft.listLevels(entry)}
         canDim={getLightSupport(session, { type: 'group', id: entry.groupId }).canDim}
@@ -48,17 +70,14 @@ export const SceneGroupList = observer(function SceneGroupList({
     action: { label: 'Add all', onPress: () => draft.addGroups(otherGroups.map(({ id }) => id)) },
     items: otherGroups,
     getKey: (group) => group.id,
-    renderRow: ({ id, name }, position) => (
-      <Row
-        leading={<IconTile icon={Plus} />}
-        title={name}
-        accessibilityLabel={`Add ${name}`}
-        position={position}
-        hasChevron={false}
-        onPress={() => draft.addGroups([id])}
-      />
-    ),
+    renderRow: renderAddRow,
+  });
+  const rowSection = createSection({
+    title: 'Give a row its own level',
+    items: followingRows,
+    getKey: (row) => row.id,
+    renderRow: renderAddRow,
   });
 
-  return <SectionListScreen {...screen} sections={[entryItems, otherGroupSection]} />;
+  return <SectionListScreen {...screen} sections={[entryItems, rowSection, otherGroupSection]} />;
 });

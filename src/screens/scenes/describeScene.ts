@@ -1,5 +1,6 @@
 import type { SceneEntry } from '../../domain/edits/sceneEdits';
 import { formatCount, formatList, joinDetails } from '../../domain/labels';
+import type { Scene } from '../../domain/records/schemas';
 import type { ZoneData } from '../../domain/records/zoneData';
 import { formatPercent } from '../../ui/values/formatValues';
 
@@ -15,6 +16,24 @@ export function describeSceneEntries(data: ZoneData, entries: SceneEntry[]): str
       ? data.groups.get(first.groupId)?.name
       : formatCount(entries.length, 'group'),
     maxLevel === 0 ? 'Off' : levelRange,
+  );
+}
+
+/** "28% · Teaching wall 3%": the room's level, then each row that has its own. */
+export function describeRoomScene(
+  data: ZoneData,
+  { roomId, entries }: Pick<Scene, 'roomId' | 'entries'>,
+): string {
+  const roomEntry = entries.find(({ groupId }) => groupId === roomId);
+  const rowTexts = entries
+    .filter((entry) => entry !== roomEntry)
+    .map(
+      ({ groupId, level }) =>
+        `${data.groups.get(groupId)?.name ?? ''} ${level === 0 ? 'off' : formatPercent(level)}`,
+    );
+  return joinDetails(
+    roomEntry && (roomEntry.level === 0 ? 'Off' : formatPercent(roomEntry.level)),
+    ...rowTexts,
   );
 }
 

@@ -10,7 +10,10 @@ import { useZoneSession } from '../common/storeHooks';
 const DEFAULT_LIGHT: LightAppearance = { level: 100, cctK: NEUTRAL_CCT_K };
 
 export interface SceneEntriesDraft {
+  /** Set for a room's own scene. */
+  roomId: string | undefined;
   entries: SceneEntry[];
+  isEdited: boolean;
   /** The levels that the entry's lights reach after their trim and vacancy level, in ascending order. */
   listLevels: (entry: SceneEntry) => number[];
   isPreviewEnabled: boolean;
@@ -23,7 +26,7 @@ export interface SceneEntriesDraft {
 }
 
 /** The unsaved entries of a scene, and their preview on the lights, which ends on unmount. */
-export function useSceneEntries(savedEntries: SceneEntry[]): SceneEntriesDraft {
+export function useSceneEntries(savedEntries: SceneEntry[], roomId?: string): SceneEntriesDraft {
   const { scenes, lights, calibration, data, live } = useZoneSession();
   const [editedEntries, setEditedEntries] = useState<SceneEntry[] | null>(null);
   const [isPreviewEnabled, setIsPreviewEnabled] = useState(true);
@@ -46,13 +49,6 @@ export function useSceneEntries(savedEntries: SceneEntry[]): SceneEntriesDraft {
   const previewEntry = (entry: SceneEntry): void =>
     scenes.previewEntry({ ...entry, level: entry.level || (listLevels(entry)[0] ?? 0) });
 
-  const entries = (editedEntries ?? savedEntries).filter(({ groupId }) => data.groups.has(groupId));
-  const updateEntries = (update: (current: SceneEntry[]) => SceneEntry[]): void =>
-    setEditedEntries((current) => update(current ?? savedEntries));
-  const replaceEntry = (next: SceneEntry): void =>
-    updateEntries((current) =>
-      current.map((entry) => (entry.groupId === next.groupId ? next : entry)),
-    );
   const createEntry = (groupId: string): SceneEntry => {
     const displayed = lights.getLight({ type: 'group', id: groupId });
     const light = toLightAppearance(displayed);
@@ -62,9 +58,24 @@ export function useSceneEntries(savedEntries: SceneEntry[]): SceneEntriesDraft {
     const level = isRegulating ? getRecord(data, 'groups', groupId).turnOnLevel : light.level;
     return { groupId, ...light, level };
   };
+  // A room's new scene starts as the room is lit now.
+  const [roomEntries] = useState(() => (roomId === undefined ? [] : [createEntry(roomId)]));
+  const initialEntries = savedEntries.length > 0 ? savedEntries : roomEntries;
+
+  const entries = (editedEntries ?? initialEntries).filter(({ groupId }) =>
+    data.groups.has(groupId),
+  );
+  const updateEntries = (update: (current: SceneEntry[]) => SceneEntry[]): void =>
+    setEditedEntries((current) => update(current ?? initialEntries));
+  const replaceEntry = (next: SceneEntry): void =>
+    updateEntries((current) =>
+      current.map((entry) => (entry.groupId === next.groupId ? next : entry)),
+    );
 
   return {
+    roomId,
     entries,
+    isEdited: editedEntries !== null,
     listLevels,
     isPreviewEnabled,
     setPreviewEnabled: (isEnabled) => {
@@ -73,7 +84,12 @@ export function useSceneEntries(savedEntries: SceneEntry[]): SceneEntriesDraft {
       else void scenes.endPreview();
     },
     addGroups: (groupIds) => {
-      const addedEntries = groupIds.map(createEntry);
+      const addedEntries = groupIds.map((groupId) => {
+        // A row starts at the level that it had from its room.
+        const rowRoomId = data.groups.get(groupId)?.roomId;
+        const roomEntry = entries.find((entry) => entry.groupId === rowRoomId);
+        return roomEntry ? { ...roomEntry, groupId } : createEntry(groupId);
+      });
       setEditedEntries([...entries, ...addedEntries]);
       if (isPreviewEnabled) addedEntries.forEach(previewEntry);
     },

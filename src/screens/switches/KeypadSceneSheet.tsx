@@ -1,6 +1,7 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { observer } from 'mobx-react-lite';
 import { useRef, useState, type ReactElement } from 'react';
+import { getFullSceneName } from '../../domain/edits/sceneEdits';
 import { formatList } from '../../domain/labels';
 import type { Device } from '../../domain/records/schemas';
 import type { SwitchButton } from '../../stores/SwitchStore';
@@ -72,7 +73,7 @@ export const KeypadSceneSheet = observer(function KeypadSceneSheet({
       <PickerRow
         position="only"
         icon={Sparkles}
-        title={scene?.name ?? 'Choose a scene'}
+        title={scene ? getFullSceneName(data, scene) : 'Choose a scene'}
         subtitle={scene && formatList(groupNames)}
         picker={{
           title: 'Choose a scene',

@@ -29,7 +29,7 @@ export const SwitchButtons = observer(function SwitchButtons({
 }: {
   device: Device;
 }): ReactElement {
-  const { switches } = useZoneSession();
+  const { switches, data } = useZoneSession();
   const [selection, setSelection] = useState<ButtonPress>({ button: 1, sceneNumber: null });
   const [openSheet, setOpenSheet] = useState<OpenSheet>(null);
   const isFixed = !isProgrammable(device);
@@ -54,7 +54,7 @@ export const SwitchButtons = observer(function SwitchButtons({
     );
   }
 
-  const rows = buttons.flatMap((button) => listButtonRows(device, button, selection));
+  const rows = buttons.flatMap((button) => listButtonRows(data, device, button, selection));
   const selectedButton = buttons.find(({ number }) => number === selection.button);
   // The publications of a kinetic switch belong to its receiver.
   const canListen = isFixed && !device.kinetic && isSyncable(device);

@@ -1,5 +1,6 @@
 import { isLight } from '../../domain/devices/capabilities';
 import { isDimAction, type ButtonAction } from '../../domain/edits/bindingEdits';
+import { getFullSceneName } from '../../domain/edits/sceneEdits';
 import { describeDevices } from '../../domain/labels';
 import { followsDimming, isStoppedByDimming } from '../../domain/planning/lightInputs';
 import { listGroupLights } from '../../domain/planning/lightProfiles';
@@ -46,7 +47,10 @@ export function listTargets(
         description: findPrimaryGroup(data, fixture)?.name,
       }));
     case 'scene':
-      return scenes.list.map(({ id, name }) => ({ value: id, label: name }));
+      return scenes.recallableScenes.map((scene) => ({
+        value: scene.id,
+        label: getFullSceneName(data, scene),
+      }));
   }
 }
 

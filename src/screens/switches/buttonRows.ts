@@ -1,6 +1,8 @@
 import type { ButtonPress } from '../../commissioning/buttons/buttonPress';
 import { isLight } from '../../domain/devices/capabilities';
+import { getFullSceneName } from '../../domain/edits/sceneEdits';
 import type { Device } from '../../domain/records/schemas';
+import type { ZoneData } from '../../domain/records/zoneData';
 import type { SwitchButton } from '../../stores/SwitchStore';
 import { getActionLabel } from './buttonTexts';
 
@@ -13,6 +15,7 @@ interface ButtonRow extends ButtonPress {
 
 /** Also has a row for a `selection` whose scene number has been heard but not bound. */
 export function listButtonRows(
+  data: ZoneData,
   device: Device,
   switchButton: SwitchButton,
   selection: ButtonPress,
@@ -22,7 +25,7 @@ export function listButtonRows(
     button,
     sceneNumber,
     title: `Recall scene ${sceneNumber}`,
-    subtitle: scene.name,
+    subtitle: getFullSceneName(data, scene),
   }));
   const { sceneNumber } = selection;
   const isNumberUnbound = recalls.every((recall) => recall.sceneNumber !== sceneNumber);

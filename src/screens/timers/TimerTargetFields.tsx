@@ -2,6 +2,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Star from 'lucide-react-native/icons/star';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
+import { getFullSceneName } from '../../domain/edits/sceneEdits';
 import type { TimerDraft } from '../../domain/edits/timerEdits';
 import { joinDetails } from '../../domain/labels';
 import type { ZoneSession } from '../../stores/ZoneSession';
@@ -9,7 +10,7 @@ import { SegmentedControl } from '../../ui/inputs/SegmentedControl';
 import type { SheetOption } from '../../ui/overlays/OptionSheet';
 import { PickerRow } from '../../ui/rows/PickerRow';
 import { useZoneSession } from '../common/storeHooks';
-import { describeSceneEntries } from '../scenes/describeScene';
+import { describeRoomScene, describeSceneEntries } from '../scenes/describeScene';
 import { TimerGroupsRow } from './TimerGroupsRow';
 
 type TimerTarget = Pick<TimerDraft, 'action' | 'sceneId' | 'groupIds'>;
@@ -30,10 +31,14 @@ export function suggestTarget(session: ZoneSession, action: TimerDraft['action']
 }
 
 function listSceneOptions({ scenes, data }: ZoneSession): SheetOption<string>[] {
-  return scenes.list.map(({ id, name, entries }) => {
+  return scenes.recallableScenes.map((scene) => {
+    const { id, roomId, entries } = scene;
     const isDefault = id === scenes.defaultSceneId;
-    const description = joinDetails(isDefault && 'Default', describeSceneEntries(data, entries));
-    return { value: id, label: name, description, icon: isDefault ? Star : Sparkles };
+    const description = roomId
+      ? describeRoomScene(data, scene)
+      : joinDetails(isDefault && 'Default', describeSceneEntries(data, entries));
+    const label = getFullSceneName(data, scene);
+    return { value: id, label, description, icon: isDefault ? Star : Sparkles };
   });
 }
 

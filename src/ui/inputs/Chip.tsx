@@ -10,6 +10,8 @@ interface ChipProps {
   label: string;
   onPress: () => void;
   icon?: IconSource;
+  /** Draws a dot where there is no `icon`. */
+  swatchColor?: string;
   /** Makes the chip one of a set of choices. Leave it out for a chip that runs an action. */
   isSelected?: boolean;
   tone?: Tone;
@@ -23,6 +25,7 @@ export function Chip({
   label,
   onPress,
   icon,
+  swatchColor,
   isSelected,
   tone = 'neutral',
   isRaised,
@@ -43,9 +46,14 @@ export function Chip({
       style={styles.target}
     >
       <View
-        style={[styles.pill, { backgroundColor: isSelected ? colors.textPrimary : restingFill }]}
+        style={[
+          styles.pill,
+          swatchColor !== undefined && styles.pillWithSwatch,
+          { backgroundColor: isSelected ? colors.textPrimary : restingFill },
+        ]}
       >
         {icon && <Icon source={icon} size={16} color={color} />}
+        {!icon && swatchColor && <View style={[styles.swatch, { backgroundColor: swatchColor }]} />}
         <Text variant="label" color={color} style={styles.label}>
           {label}
         </Text>
@@ -82,6 +90,9 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radius.pill,
   },
+  // As wide as an icon, so that the chip keeps its width when one replaces it.
+  swatch: { width: 12, height: 12, margin: 2, borderRadius: radius.pill },
+  pillWithSwatch: { gap: spacing.xs, paddingLeft: 10 },
   label: { flexShrink: 1 },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
   rowContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },

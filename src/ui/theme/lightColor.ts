@@ -50,6 +50,18 @@ export function getLightGradient({ level, cctK }: LightAppearance): [string, str
   ];
 }
 
+/** The fill of a level bar. It ends in the deeper shade, so that its edge shows on `lightTrack`. */
+export function getLevelFill(light: LightAppearance): [string, string] {
+  const [deepColor, paleColor] = getLightGradient(light);
+  return [paleColor, deepColor];
+}
+
+/** A dot for a light, which is darker at a lower level. It carries no text. */
+export function getSwatchColor({ level, cctK }: LightAppearance): string {
+  const [color] = getLightGradient({ level, cctK });
+  return mixColors('#4A4438', color, level / 100);
+}
+
 export function isLit(light: LightAppearance | null | undefined): light is LightAppearance {
   return (light?.level ?? 0) > 0;
 }

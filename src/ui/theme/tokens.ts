@@ -37,9 +37,12 @@ export const typography = {
   cardTitle: createTypeStyle('semibold', 18, 24, 1.8),
   button: createTypeStyle('bold', 17, 22, 1.8),
   row: createTypeStyle('semibold', 16, 22),
+  tileTitle: createTypeStyle('semibold', 15, 20),
   body: createTypeStyle('regular', 16, 22),
   label: createTypeStyle('semibold', 14, 19),
   secondary: createTypeStyle('regular', 14, 19),
+  detail: createTypeStyle('regular', 13, 18),
+  detailStrong: createTypeStyle('semibold', 13, 18),
   caption: createTypeStyle('semibold', 12, 16),
 } as const;
 
@@ -75,6 +78,8 @@ export const darkColors = {
   danger: '#FF8A80',
   onDanger: '#1B1405',
   daylight: '#9CC0FF',
+  /** The part of a lit tile that its level does not fill. Text on it is `onLight`. */
+  lightTrack: '#B4ADA0',
   scrim: 'rgba(0, 0, 0, 0.66)',
 };
 
@@ -108,6 +113,7 @@ export const lightColors: Colors = {
   danger: '#B8261C',
   onDanger: '#FFFFFF',
   daylight: '#7FA9F5',
+  lightTrack: '#E6DFD2',
   scrim: 'rgba(23, 24, 28, 0.42)',
 };
 

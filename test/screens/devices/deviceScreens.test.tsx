@@ -332,8 +332,8 @@ describe('Devices tab', () => {
     const { openScreen, nodes, devices } = await createOffice('fixture', 'fixture');
     nodes[1].cutPower();
     const user = await openScreen();
-    await user.waitForText('1 needs attention');
-    await user.press('1 needs attention');
+    await user.waitForText('1 fault');
+    await user.press('1 fault');
     expect(screen.queryByText(devices[0].name)).toBeNull();
 
     await user.press('All');

@@ -23,6 +23,7 @@ it.each([
   await site.clock.advanceTime(10_000);
   const segments = isDetail ? ['groups', groupId] : [];
   const user = await renderApp(site, phone, getZonePath(phone.session.zoneId, ...segments));
+  if (isDetail) await user.press(/^Colour, /);
   const initialLight = fixtures[0].getLight();
   const initialRenderCount = jest.mocked(ListScreen).mock.calls.length;
 

@@ -44,7 +44,9 @@ it('keeps text readable on a light of any level and colour temperature', () => {
   );
   const textColors = [darkColors.onLight, darkColors.onLightSecondary, darkColors.onLightDanger];
 
-  expect(getLowestContrast(textColors, fills)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+  expect(
+    getLowestContrast(textColors, [...fills, darkColors.lightTrack, lightColors.lightTrack]),
+  ).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
 });
 
 it('interpolates between two colour temperature stops', () => {

@@ -1,0 +1,70 @@
+import Hand from 'lucide-react-native/icons/hand';
+import Radar from 'lucide-react-native/icons/radar';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import type { LightTarget } from '../../commissioning/live/CommandDelivery';
+import { findSensorControl, type ZoneIndex } from '../../domain/planning/zoneIndex';
+import type { Device } from '../../domain/records/schemas';
+import { formatDuration, getStageLevels } from '../../domain/sensorBehaviour';
+import { SegmentedControl } from '../../ui/inputs/SegmentedControl';
+import { Card } from '../../ui/rows/Card';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/theme/tokens';
+import { listTargetLights } from '../common/lightSupport';
+import { useZoneSession } from '../common/storeHooks';
+
+const MODE_OPTIONS = [
+  { value: 'automatic', label: 'Auto', icon: Radar },
+  { value: 'manual', label: 'Manual', icon: Hand },
+] as const;
+
+function describeAutomaticControl(index: ZoneIndex, light: Device): string {
+  const sensorControl = light.node.isManaged && findSensorControl(index, light);
+  if (!sensorControl) return 'Sensors switch it, as the other app set them up.';
+  const { group, hasMotionInput } = sensorControl;
+  if (group.duskToDawn) return 'It comes on at dusk, and goes off at dawn.';
+  if (!hasMotionInput) return 'The light sensor dims it as daylight rises.';
+  const { vacant } = getStageLevels(group);
+  const ending = vacant === 0 ? 'turn it off' : `dim it to ${vacant}%`;
+  const delay = `after ${formatDuration(group.occupancyTimeoutS)} without motion`;
+  const subject = group.afterHours ? 'In working hours, sensors' : 'Sensors';
+  return group.dimmedDurationS === 0
+    ? `${subject} ${ending} ${delay}.`
+    : `${subject} start to ${ending} ${delay}.`;
+}
+
+/** Auto or Manual, and what that means. Left out where no sensor controls a light. */
+export const ControlModeCard = observer(function ControlModeCard({
+  target,
+}: {
+  target: LightTarget;
+}): ReactElement | null {
+  const session = useZoneSession();
+  const { groups, lights, live, connectionState } = session;
+  const light = listTargetLights(session, target).find((each) => live.isSensorControlled(each));
+  if (!light) return null;
+  const mode =
+    target.type === 'group' ? groups.getControlMode(target.id) : lights.getLight(target).control;
+  return (
+    <Card style={{ padding: spacing.md }}>
+      <SegmentedControl
+        label="Control"
+        options={MODE_OPTIONS}
+        value={mode}
+        isDisabled={connectionState !== 'connected'}
+        onChange={(value) =>
+          value === 'manual' ? lights.switchToManual(target) : lights.returnToAuto(target)
+        }
+      />
+      <Text
+        variant="secondary"
+        color={mode === 'manual' ? 'warning' : 'textSecondary'}
+        style={{ paddingHorizontal: spacing.xs }}
+      >
+        {mode === 'manual'
+          ? 'Sensors won’t switch it until it is back in Auto.'
+          : describeAutomaticControl(live.getIndex(), light)}
+      </Text>
+    </Card>
+  );
+});
