@@ -38,6 +38,11 @@ export function formatLevelAndPower(level: number): string {
   return level === 0 || level === 100 ? `${level}%` : `${level}% · ${formatPowerPct(level)} power`;
 }
 
+/** For a sentence: "80% (64% power)". */
+export function formatLevelWithPower(level: number): string {
+  return level === 100 ? '100%' : `${level}% (${formatPowerPct(level)} power)`;
+}
+
 /**
  * Reads "70", "70 %", "49% power" or "Off" as a whole level; null for other text. A number without
  * a unit is in `defaultUnit`. A power gives the highest level that does not exceed it. The result

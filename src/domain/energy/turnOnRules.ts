@@ -1,11 +1,11 @@
 import { updateGroup } from '../edits/groupEdits';
 import type { SceneEntry } from '../edits/sceneEdits';
+import { formatLevelWithPower, getHighestLevel, getPowerPct } from '../levels';
 import type { SceneLevel } from '../planning/turnOnLevel';
 import type { Group } from '../records/schemas';
 import type { ZoneData } from '../records/zoneData';
 import type { Requirement } from './codes';
 import { createFix, type Fix, type Room, type Violation } from './findings';
-import { formatLevelWithPower, getHighestLevel, getOutputPct } from './output';
 import { TITLE_24_PARTIAL_ON_LEVEL } from './presets';
 import {
   followsPrograms,
@@ -53,7 +53,7 @@ export function checkPartialOn(
 
   const description = `The code may ask for ${minOutputPct} to ${maxOutputPct}% power: ask the designer.`;
   const limit = { maxLevel: getHighestLevel(maxOutputPct), fixLevel, description };
-  const isTooLow = (level: number): boolean => getOutputPct(level) < minOutputPct;
+  const isTooLow = (level: number): boolean => getPowerPct(level) < minOutputPct;
   const { group, sceneLevel } = room;
   return [
     ...(isTooLow(group.turnOnLevel) ? [describeTurnOnLevel(group, limit)] : []),

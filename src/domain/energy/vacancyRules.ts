@@ -2,6 +2,7 @@ import { getLightCapabilities } from '../devices/lightCapabilities';
 import { updateGroup } from '../edits/groupEdits';
 import { switchesGroupOff } from '../edits/timerEdits';
 import { formatCount } from '../labels';
+import { formatLevelWithPower, getHighestLevel, getPowerPct } from '../levels';
 import { getSensorBehaviour } from '../planning/groupBehaviour';
 import { createGroupProfile, planStoredProgram } from '../planning/lightProfiles';
 import { EVERY_DAY } from '../programs/localTime';
@@ -19,7 +20,6 @@ import {
 } from '../sensorBehaviour';
 import type { Requirement } from './codes';
 import { createFix, type Fix, type Room, type Violation } from './findings';
-import { formatLevelWithPower, getHighestLevel, getOutputPct } from './output';
 
 type VacancyLimit = Extract<Requirement, { kind: 'vacancy' }>;
 
@@ -32,7 +32,7 @@ export function checkVacancy({ index, group }: Room, limit: VacancyLimit): Viola
     vacancyLevel: Math.min(group.vacancyLevel, maxLevel),
   };
   const isAboveLimit = (stage: SensorStage): boolean =>
-    stage.kind === 'occupied' || getOutputPct(stage.level) > limit.maxOutputPct;
+    stage.kind === 'occupied' || getPowerPct(stage.level) > limit.maxOutputPct;
   const litStages = listSensorStages(corrected).filter(({ kind }) => kind !== 'vacant');
   // The timeout starts when the fade on has ended. A slow fade replaces the fade off.
   const hasFadeOff = litStages.every((stage) => isAboveLimit(stage) && stage.kind !== 'fading');
