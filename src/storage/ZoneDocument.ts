@@ -226,7 +226,9 @@ export class ZoneDocument {
     );
     return {
       deviceCount: devices.length,
-      groupCount: [...state.records.groups.values()].filter(({ isDeleted }) => !isDeleted).length,
+      groupCount: [...state.records.groups.values()].filter(
+        ({ isDeleted, record }) => !isDeleted && !('roomId' in record),
+      ).length,
       unexportedDeviceCount: unexportedDevices.length,
       exportedRevision,
     };

@@ -7,10 +7,11 @@ import { createTestSite, findDevice, type TestSiteOptions } from './testSite';
 
 const ROW_NAMES = ['Window row', 'Middle', 'Teaching wall'];
 const ROW_SPACING_M = 2.5;
+const TELINK = { firmware: 'telink', companyId: 0x0211 } as const;
 
 interface ClassroomOptions {
   transport?: TestSiteOptions['transport'];
-  /** The lights of each row, from the window inwards. */
+  /** The lights of each row, from the window inwards. A `twoElementFixture` has Telink's firmware. */
   rowKinds?: NodeKind[][];
   /** Sensors and switches, which are beside the window row. */
   otherKinds?: NodeKind[];
@@ -29,7 +30,11 @@ export async function createClassroom({
   const phone = site.createPhoneWithZone();
   const { session } = phone;
   const addNode = (kind: NodeKind, rowIndex: number) =>
-    site.mesh.addNode(kind, { room: 'Room 104', windowDistanceM: 1 + rowIndex * ROW_SPACING_M });
+    site.mesh.addNode(kind, {
+      ...(kind === 'twoElementFixture' && TELINK),
+      room: 'Room 104',
+      windowDistanceM: 1 + rowIndex * ROW_SPACING_M,
+    });
   const rowLights = rowKinds.map((kinds, index) => kinds.map((kind) => addNode(kind, index)));
   const otherNodes = otherKinds.map((kind) => addNode(kind, 0));
   const roomId = session.groups.create('Room 104', roomType);

@@ -1,6 +1,5 @@
 // A row is a group within a room. `renameGroup` and `deleteRecord` work on it as on any group.
 import { isLight } from '../devices/capabilities';
-import { deleteRecord } from '../records/references';
 import type { Group } from '../records/schemas';
 import { getRecord, getRoom, isRow, omitInvalidRows } from '../records/selectors';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
@@ -51,12 +50,10 @@ export function assignRows(
 }
 
 /**
- * After a merge: deletes a row whose room another phone has deleted, and leaves each light in the row
- * of its room that it joined last. The calibration of a row replaces its room's.
+ * After a merge: leaves each light in the row of its room that it joined last. The calibration
+ * of a row replaces its room's.
  */
 export function repairRows(data: ZoneData): ZoneChange[] {
-  const orphan = [...data.groups.values()].find(({ roomId }) => roomId && !data.groups.has(roomId));
-  if (orphan) return deleteRecord(data, 'groups', orphan.id);
   const calibrationChanges = [...data.groups.values()]
     .filter((row) => isRow(row) && row.calibration && getRoom(data, row).calibration)
     .map((row) => updateGroup(getRoom(data, row).id, { calibration: null }));

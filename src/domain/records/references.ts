@@ -5,6 +5,7 @@ import {
   getCollection,
   type Reference,
 } from './collections';
+import type { Group } from './schemas';
 import type { StampedZone } from './stampedZone';
 import { getList } from './stamps';
 import type { ZoneChange, ZoneData } from './zoneData';
@@ -64,9 +65,12 @@ export function removeDependents(
   );
 }
 
-/** Empty when the record that lends the name is unknown. */
+/** Empty when the record that lends the name is unknown. A room's row or scene has the room's name first. */
 export function getRecordName(state: StampedZone, { collection, id }: Reference): string {
   const record = state.records[collection].get(id)?.record;
   const name = (record && getCollection(collection).getName?.(record)) ?? '';
-  return typeof name === 'string' ? name : getRecordName(state, name);
+  if (typeof name !== 'string') return getRecordName(state, name);
+  const roomId = record && 'roomId' in record && record.roomId;
+  const room = roomId && (state.records.groups.get(roomId)?.record as Group | undefined);
+  return room ? `${room.name} · ${name}` : name;
 }
