@@ -1,10 +1,64 @@
 import { LONG_NAMES } from '../../../dev/scenarios/longNames';
+import type { Simulator } from '../../../dev/Simulator';
 import { defineCases } from '../defineCases';
 import { cutAllPower, cutOneKitchenLight } from '../faults';
 
 const FIRST_TIMER = /^7:00.am, /;
 
+/** Runs in the page. The Kitchen becomes an outdoor room, on from sunset until 22:30. */
+function addSunTimers({ launcher, ids }: Simulator): void {
+  const session = launcher.launchApp().app?.session;
+  const groupId = ids.groups.Kitchen ?? '';
+  const timer = { time: '22:30', weekdays: 0x7f, groupIds: [groupId], enabled: true };
+  session?.timers.setTimeZone('Europe/London');
+  session?.timers.setLocation({ latitude: 51.5, longitude: -0.12 });
+  session?.context.document.commit([
+    { type: 'update', collection: 'groups', id: groupId, fields: { roomType: 'outdoor' } },
+  ]);
+  session?.timers.create({ ...timer, action: 'on', sun: { event: 'sunset', offsetMinutes: -15 } });
+  session?.timers.create({ ...timer, action: 'off', months: 0b111100111111 });
+}
+
+/** Runs in the page. */
+function addHundredTimers({ launcher }: Simulator): void {
+  const session = launcher.launchApp().app?.session;
+  const groups = session?.groups.list ?? [];
+  for (let index = 0; index < 100; index++) {
+    const time = new Date((300 + index * 11) * 60_000).toISOString().slice(11, 16);
+    const groupIds = [groups[index % groups.length]?.id ?? ''];
+    session?.timers.create({ time, weekdays: 0x7f, action: 'off', groupIds, enabled: true });
+  }
+}
+
 defineCases('timers', {
+  sun: {
+    path: 'timers',
+    act: (app) => app.simulate(addSunTimers),
+    expectedText: /^Sunrise/,
+    isMainScreen: true,
+  },
+  'midnight-sun': {
+    path: 'timers',
+    act: (app) =>
+      app.simulate(({ launcher }) =>
+        launcher.launchApp().app?.session?.timers.setLocation({ latitude: -78, longitude: 0 }),
+      ),
+    expectedText: 'The sun doesn’t set',
+  },
+  'long-day': {
+    path: 'timers',
+    act: (app) =>
+      app.simulate(({ launcher }) =>
+        launcher.launchApp().app?.session?.timers.setLocation({ latitude: -55, longitude: 0 }),
+      ),
+    expectedText: /^Sunrise/,
+  },
+  hundred: {
+    scenario: 'large',
+    path: 'timers',
+    act: (app) => app.simulate(addHundredTimers),
+    expectedText: /^Now /,
+  },
   empty: { scenario: 'large', path: 'timers', expectedText: 'No timers yet' },
   content: { path: 'timers', expectedText: 'Recall Welcome', isMainScreen: true },
   'long-names': { scenario: 'longNames', path: 'timers', expectedText: LONG_NAMES.scene },
@@ -62,6 +116,36 @@ defineCases('timer', {
     expectedText: 'Edit timer',
     isMainScreen: true,
   },
+  sun: {
+    path: 'timers',
+    act: async (app) => {
+      await app.simulate(addSunTimers);
+      await app.press(/^15 min before sunset, /);
+    },
+    expectedText: 'min early or late',
+    isMainScreen: true,
+  },
+  'sun-without-location': {
+    path: 'timers/new',
+    act: (app) => app.press('Sunset'),
+    expectedText: 'No location yet',
+  },
+  months: {
+    path: 'timers/new',
+    act: (app) => app.press(/^Months/, 'July', 'August'),
+    expectedText: 'Sep to Jun',
+  },
+  groups: {
+    path: 'timers/new',
+    act: (app) => app.press('Turn off', 'Choose groups', /^Kitchen/, /^Reception/),
+    expectedText: '2 groups chosen',
+  },
+  'many-groups': {
+    scenario: 'large',
+    path: 'timers/new',
+    act: (app) => app.press('Turn off', 'Choose groups', /^Select all/),
+    expectedText: 'groups chosen',
+  },
   warnings: {
     path: 'timers',
     act: (app) => app.press(/^9:00.am, /),
@@ -73,4 +157,34 @@ defineCases('timer', {
     expectedText: 'stops running it',
   },
   deleted: { path: 'timers/deleted', expectedText: 'deleted' },
+});
+
+defineCases('location', {
+  city: {
+    path: 'more',
+    act: async (app) => {
+      await app.simulate(({ launcher }) =>
+        launcher.launchApp().app?.session?.timers.setTimeZone('Europe/London'),
+      );
+      await app.press(/^Location/, /^Near London/);
+    },
+    expectedText: 'Today at',
+  },
+  'far-from-time-zone': {
+    path: 'more',
+    act: async (app) => {
+      await app.press(/^Location/);
+      await app.typeText('Latitude and longitude', '-0.12, 151.5');
+    },
+    expectedText: 'far from the time zone',
+  },
+  unreadable: {
+    path: 'more',
+    act: async (app) => {
+      await app.press(/^Location/);
+      await app.typeText('Latitude and longitude', 'London');
+      await app.press('Save');
+    },
+    expectedText: 'Enter the latitude',
+  },
 });

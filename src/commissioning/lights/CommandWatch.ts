@@ -14,6 +14,8 @@ import { findNextEntryMs, listScheduledCommands } from './scheduledCommands';
 
 /** Covers the error of a light's clock, and the time to restore it. */
 const ENTRY_MARGIN_MS = 5000;
+/** No operation lasts longer. An entry of a later month would overflow a system timeout. */
+const MAX_ENTRY_DELAY_MS = 7 * 24 * 60 * 60_000;
 
 /** Whether the light may run a scheduler entry at any moment. */
 export function isEntryImminent(link: DeviceLink): boolean {
@@ -48,7 +50,7 @@ export class CommandWatch {
       }),
     ];
     const delayMs = findNextEntryMs(link, this.startMs) - ENTRY_MARGIN_MS - this.startMs;
-    if (Number.isFinite(delayMs)) {
+    if (delayMs <= MAX_ENTRY_DELAY_MS) {
       this.subscriptions.push(clock.startTimer(Math.max(0, delayMs), () => this.countCommand()));
     }
   }

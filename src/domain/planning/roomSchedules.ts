@@ -60,7 +60,7 @@ function listSpanMonths(startMinute: number, endMinute: number): number[] {
 function listSwitchings(index: ZoneIndex, data: ZoneData, group: Group): Switching[] {
   const program = planLightProgram(data, createGroupProfile(index, group.id));
   return program.entries
-    .filter(({ source }) => source !== 'nightlyReturn' && source !== 'circadian')
+    .filter(({ source }) => source === 'timers' || source === 'duskToDawn')
     .map((entry) => ({
       minuteOfDay: Math.floor(entry.secondOfDay / 60),
       weekdays: entry.weekdays,
