@@ -2,7 +2,14 @@
 import { parseTimeOfDay } from '../../src/domain/programs/localTime';
 import { EVERY_MONTH } from '../../src/domain/programs/months';
 import { planSunSchedule } from '../../src/domain/programs/sunTimes';
-import { createTestRoom, DAY_MS, getTimeMs, listScheduledEntries, MINUTE_MS, sampleOverTime } from '../support/testRoom';
+import {
+  createTestRoom,
+  DAY_MS,
+  getTimeMs,
+  listScheduledEntries,
+  MINUTE_MS,
+  sampleOverTime,
+} from '../support/testRoom';
 
 const LONDON = { latitude: 51.5, longitude: -0.12 };
 const SUNSET = { event: 'sunset', offsetMinutes: 0 };
@@ -12,7 +19,12 @@ const [JANUARY, FEBRUARY, JUNE] = [1 << 0, 1 << 1, 1 << 5];
 const [LAST_OF_JANUARY, FIRST_OF_FEBRUARY, MID_APRIL] = [20, 21, 94];
 
 async function createRoom(kinds = ['fixtureWithoutSensor'], options = {}) {
-  const room = await createTestRoom({ transport: 'ble', kinds, timeZone: 'Europe/London', ...options });
+  const room = await createTestRoom({
+    transport: 'ble',
+    kinds,
+    timeZone: 'Europe/London',
+    ...options,
+  });
   room.session.timers.setLocation(LONDON);
   return {
     ...room,
@@ -51,9 +63,13 @@ describe('an on timer at sunset, with an off timer at sunrise', () => {
   });
 
   it('runs earlier by its offset', async () => {
-    const [exact, early] = [await createYard(), await createYard({ ...SUNSET, offsetMinutes: -45 })];
+    const [exact, early] = [
+      await createYard(),
+      await createYard({ ...SUNSET, offsetMinutes: -45 }),
+    ];
 
-    const differenceMinutes = (await early.measureDelayMinutes(1, '16:15')) - (await exact.measureDelayMinutes(1, '16:15'));
+    const differenceMinutes =
+      (await early.measureDelayMinutes(1, '16:15')) - (await exact.measureDelayMinutes(1, '16:15'));
 
     expect(differenceMinutes).toBe(-45);
   });
@@ -61,7 +77,9 @@ describe('an on timer at sunset, with an off timer at sunrise', () => {
   it('keeps the light on through the night, and off by day', async () => {
     const yard = await createYard();
 
-    expect([await yard.getLevelAt(1, '03:00'), await yard.getLevelAt(1, '12:00')]).toEqual([100, 0]);
+    expect([await yard.getLevelAt(1, '03:00'), await yard.getLevelAt(1, '12:00')]).toEqual([
+      100, 0,
+    ]);
   });
 
   it('keeps the light on through a polar night', async () => {
@@ -71,7 +89,9 @@ describe('an on timer at sunset, with an off timer at sunrise', () => {
     yard.createTimer('00:00', { sun: SUNRISE, action: 'off' });
     await yard.disconnectPhone();
 
-    expect([await yard.getLevelAt(2, '11:00'), await yard.getLevelAt(2, '12:00')]).toEqual([100, 100]);
+    expect([await yard.getLevelAt(2, '11:00'), await yard.getLevelAt(2, '12:00')]).toEqual([
+      100, 100,
+    ]);
   });
 
   it('writes nothing on a later visit', async () => {
@@ -99,7 +119,8 @@ test('a new location moves a sun timer', async () => {
 
 test('a fifth sun timer is refused, with the entries that the timers need', async () => {
   const { createTimer } = await createRoom(undefined, { transport: 'fake' });
-  for (const offsetMinutes of [0, 10, 20, 30]) createTimer('00:00', { sun: { ...SUNSET, offsetMinutes } });
+  for (const offsetMinutes of [0, 10, 20, 30])
+    createTimer('00:00', { sun: { ...SUNSET, offsetMinutes } });
 
   expect(() => createTimer('00:00', { sun: SUNRISE })).toThrow(/capacityExceeded.*"timers":20/);
 });
@@ -111,7 +132,10 @@ describe('a timer for some months', () => {
     room.createTimer('18:00', { months: FEBRUARY });
     await room.disconnectPhone();
 
-    expect([await room.getLevelAt(LAST_OF_JANUARY, '18:01'), await room.getLevelAt(FIRST_OF_FEBRUARY, '18:01')]).toEqual([0, 100]);
+    expect([
+      await room.getLevelAt(LAST_OF_JANUARY, '18:01'),
+      await room.getLevelAt(FIRST_OF_FEBRUARY, '18:01'),
+    ]).toEqual([0, 100]);
   });
 
   it('replaces the nightly return of its minute in those months only', async () => {
@@ -120,7 +144,10 @@ describe('a timer for some months', () => {
     room.createTimer('04:00', { action: 'recall', sceneId, months: JANUARY });
     await room.disconnectPhone();
 
-    const litLevels = [await room.getLevelAt(LAST_OF_JANUARY, '04:01'), await room.getLevelAt(FIRST_OF_FEBRUARY, '04:01')];
+    const litLevels = [
+      await room.getLevelAt(LAST_OF_JANUARY, '04:01'),
+      await room.getLevelAt(FIRST_OF_FEBRUARY, '04:01'),
+    ];
     room.room.triggerMotion();
 
     expect([...litLevels, await room.getLevelAt(FIRST_OF_FEBRUARY, '04:02')]).toEqual([30, 0, 100]);
@@ -159,7 +186,9 @@ describe('a timer for some months', () => {
 
     await room.clock.resolvePromise(room.session.deviceCheck.checkZone('full'));
 
-    expect(room.session.sync.getProgress(deviceId).differences).toMatchObject([{ setting: { kind: 'schedule', months: JUNE } }]);
+    expect(room.session.sync.getProgress(deviceId).differences).toMatchObject([
+      { setting: { kind: 'schedule', months: JUNE } },
+    ]);
   });
 });
 
@@ -178,7 +207,9 @@ describe('the warning that lights stay on through the day', () => {
   });
 
   it('names the months after the last off timer', async () => {
-    expect(await listStuckMonths({ months: JANUARY }, { months: JANUARY })).toBe(EVERY_MONTH & ~JANUARY);
+    expect(await listStuckMonths({ months: JANUARY }, { months: JANUARY })).toBe(
+      EVERY_MONTH & ~JANUARY,
+    );
   });
 
   it('is absent from sunset to sunrise', async () => {

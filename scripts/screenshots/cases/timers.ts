@@ -1,22 +1,33 @@
 import { LONG_NAMES } from '../../../dev/scenarios/longNames';
 import type { Simulator } from '../../../dev/Simulator';
+import type { AppDriver } from '../AppDriver';
 import { defineCases } from '../defineCases';
 import { cutAllPower, cutOneKitchenLight } from '../faults';
 
 const FIRST_TIMER = /^7:00.am, /;
 
-/** Runs in the page. The Kitchen becomes an outdoor room, on from sunset until 22:30. */
-function addSunTimers({ launcher, ids }: Simulator): void {
-  const session = launcher.launchApp().app?.session;
-  const groupId = ids.groups.Kitchen ?? '';
-  const timer = { time: '22:30', weekdays: 0x7f, groupIds: [groupId], enabled: true };
-  session?.timers.setTimeZone('Europe/London');
-  session?.timers.setLocation({ latitude: 51.5, longitude: -0.12 });
-  session?.context.document.commit([
-    { type: 'update', collection: 'groups', id: groupId, fields: { roomType: 'outdoor' } },
-  ]);
-  session?.timers.create({ ...timer, action: 'on', sun: { event: 'sunset', offsetMinutes: -15 } });
-  session?.timers.create({ ...timer, action: 'off', months: 0b111100111111 });
+/** Gives the zone a location on the meridian of its time zone. */
+async function setLatitude(app: AppDriver, latitude: number): Promise<void> {
+  const longitude = await app.page.evaluate(() => -new Date().getTimezoneOffset() / 4);
+  await app.press('More', /^Location/);
+  await app.typeText('Latitude and longitude', `${latitude}, ${longitude}`);
+  await app.press('Save', 'Timers');
+}
+
+/** The Kitchen runs from dusk until 22:30 or dawn, and Reception has a sunset timer. */
+async function addSunTimers(app: AppDriver): Promise<void> {
+  await setLatitude(app, 51.5);
+  await app.simulate(({ launcher, ids }) => {
+    const session = launcher.launchApp().app?.session;
+    const { Kitchen = '', Reception = '' } = ids.groups;
+    const duskToDawn = { method: 'sun', nightLevel: 50, hasMotionBoost: false } as const;
+    const timer = { time: '22:30', weekdays: 0x7f, enabled: true };
+    const sun = { event: 'sunset', offsetMinutes: -15 } as const;
+    session?.groups.updateSensorSettings(Kitchen, { duskToDawn });
+    session?.timers.create({ ...timer, action: 'off', groupIds: [Kitchen], months: 0xf3f });
+    session?.timers.create({ ...timer, action: 'on', groupIds: [Reception], sun });
+  });
+  await app.advanceTime(300_000);
 }
 
 /** Runs in the page. */
@@ -31,28 +42,13 @@ function addHundredTimers({ launcher }: Simulator): void {
 }
 
 defineCases('timers', {
-  sun: {
-    path: 'timers',
-    act: (app) => app.simulate(addSunTimers),
-    expectedText: /^Sunrise/,
-    isMainScreen: true,
-  },
+  sun: { path: 'timers', act: addSunTimers, expectedText: /^Sunrise/, isMainScreen: true },
   'midnight-sun': {
     path: 'timers',
-    act: (app) =>
-      app.simulate(({ launcher }) =>
-        launcher.launchApp().app?.session?.timers.setLocation({ latitude: -78, longitude: 0 }),
-      ),
+    act: (app) => setLatitude(app, -78),
     expectedText: 'The sun doesn’t set',
   },
-  'long-day': {
-    path: 'timers',
-    act: (app) =>
-      app.simulate(({ launcher }) =>
-        launcher.launchApp().app?.session?.timers.setLocation({ latitude: -55, longitude: 0 }),
-      ),
-    expectedText: /^Sunrise/,
-  },
+  'long-day': { path: 'timers', act: (app) => setLatitude(app, -55), expectedText: /^Sunrise/ },
   hundred: {
     scenario: 'large',
     path: 'timers',
@@ -119,7 +115,7 @@ defineCases('timer', {
   sun: {
     path: 'timers',
     act: async (app) => {
-      await app.simulate(addSunTimers);
+      await addSunTimers(app);
       await app.press(/^15 min before sunset, /);
     },
     expectedText: 'min early or late',

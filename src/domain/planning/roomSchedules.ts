@@ -21,9 +21,12 @@ export interface RoomSchedule {
   switchings: Switching[];
 }
 
+/** Without the rooms that go dark after their timeout, whatever a timer did. */
 export function listOutdoorSchedules(index: ZoneIndex): RoomSchedule[] {
+  const staysLit = ({ id, vacancyLevel }: Group): boolean =>
+    vacancyLevel > 0 || !createGroupProfile(index, id).hasMotionInput;
   return listRooms(index.data)
-    .filter(({ roomType, duskToDawn }) => roomType === 'outdoor' || duskToDawn)
+    .filter((room) => room.duskToDawn || (room.roomType === 'outdoor' && staysLit(room)))
     .map((room) => ({ room, switchings: listSwitchings(index, index.data, room) }));
 }
 
@@ -36,18 +39,26 @@ export function listStuckOnMonths(
   timer: Timer,
 ): { group: Group; months: number }[] {
   const data = { ...index.data, timers: new Map(index.data.timers).set(timer.id, timer) };
+  if (![...data.timers.values()].some(({ sun, months }) => sun || months)) return [];
+  const monthsBySchedule = new Map<string, number>();
   return listTimerGroupIds(data, timer).flatMap((groupId) => {
     const group = data.groups.get(groupId);
     if (!group || createGroupProfile(index, groupId).hasMotionInput) return [];
     const switchings = listSwitchings(index, data, group);
-    const isSeasonal = switchings.some(({ months }) => months !== undefined);
-    if (!isSeasonal || switchings.every(({ isOn }) => isOn)) return [];
-    const months = listLitSpans(switchings, SAMPLE_YEAR_MS, DAYS_PER_YEAR)
-      .filter(({ start, end }) => end - start > STUCK_ON_MINUTES)
-      .flatMap(({ start, end }) => listSpanMonths(start + MINUTES_PER_DAY / 2, end))
-      .reduce((all, monthIndex) => all | (1 << monthIndex), 0);
+    const key = JSON.stringify(switchings);
+    const months = monthsBySchedule.get(key) ?? findStuckOnMonths(switchings);
+    monthsBySchedule.set(key, months);
     return months === 0 ? [] : { group, months };
   });
+}
+
+function findStuckOnMonths(switchings: Switching[]): number {
+  const isSeasonal = switchings.some(({ months }) => months !== undefined);
+  if (!isSeasonal || switchings.every(({ isOn }) => isOn)) return 0;
+  return listLitSpans(switchings, SAMPLE_YEAR_MS, DAYS_PER_YEAR)
+    .filter(({ start, end }) => end - start > STUCK_ON_MINUTES)
+    .flatMap(({ start, end }) => listSpanMonths(start + MINUTES_PER_DAY / 2, end))
+    .reduce((months, monthIndex) => months | (1 << monthIndex), 0);
 }
 
 function listSpanMonths(startMinute: number, endMinute: number): number[] {

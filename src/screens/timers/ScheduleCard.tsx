@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { SyncCounts } from '../../commissioning/sync/syncProgress';
 import { joinDetails } from '../../domain/labels';
 import type { TimerSchedule } from '../../domain/programs/timerTimes';
@@ -19,6 +19,7 @@ import { ScheduleIcon, type ScheduleKind } from './ScheduleIcon';
 import { useNextRunText } from './useNextRunText';
 
 const ICON_SIZE = 36;
+const MIN_WIDTH_FOR_ICON = 360;
 
 /** Nothing for a disabled schedule that every light has dropped. */
 export function ScheduleSavedStatus({
@@ -49,6 +50,7 @@ interface ScheduleCardProps {
 export const ScheduleCard = observer(function ScheduleCard(props: ScheduleCardProps): ReactElement {
   const { schedule, kind, action, isTargetRemoved, onPress, onEnabledChange, children } = props;
   const { isLargeText } = useTheme();
+  const hasIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON && !isLargeText;
   const time = describeTimerTime(schedule, useClockTimeFormat().formatValue);
   const nextRun = useNextRunText(schedule);
   const days = describeDays(schedule);
@@ -62,9 +64,7 @@ export const ScheduleCard = observer(function ScheduleCard(props: ScheduleCardPr
           onPress={onPress}
           style={styles.target}
         >
-          {!isLargeText && (
-            <ScheduleIcon kind={kind} size={ICON_SIZE} isEnabled={schedule.enabled} />
-          )}
+          {hasIcon && <ScheduleIcon kind={kind} size={ICON_SIZE} isEnabled={schedule.enabled} />}
           <View style={styles.texts}>
             <Text color={color}>
               <Text variant="row" color={color}>
@@ -84,7 +84,7 @@ export const ScheduleCard = observer(function ScheduleCard(props: ScheduleCardPr
           />
         )}
       </HStack>
-      <VStack gap="xs" style={!isLargeText && styles.details}>
+      <VStack gap="xs" style={hasIcon && styles.details}>
         {children}
       </VStack>
     </VStack>

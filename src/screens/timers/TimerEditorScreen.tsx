@@ -122,11 +122,6 @@ const TimerEditor = observer(function TimerEditor({ timer }: { timer?: Timer }):
                 weekdays={draft.weekdays}
                 onChange={(weekdays) => updateDraft({ weekdays })}
               />
-              <MonthsRow
-                months={getMonths(draft)}
-                onChange={(months) => updateDraft({ months: limitToMonths(months).months })}
-              />
-              {draft.sun && <SunTimesCard rule={{ ...draft.sun, months: draft.months }} />}
               <OtherTimeZoneRow />
             </>
           }
@@ -141,6 +136,12 @@ const TimerEditor = observer(function TimerEditor({ timer }: { timer?: Timer }):
               />
               <TimerWarnings timer={draft} />
               {sensorEffect !== null && <Footnote>{sensorEffect}</Footnote>}
+              <SectionHeader title="Through the year" />
+              <MonthsRow
+                months={getMonths(draft)}
+                onChange={(months) => updateDraft({ months: limitToMonths(months).months })}
+              />
+              {draft.sun && <SunTimesCard rule={{ ...draft.sun, months: draft.months }} />}
               {timer && !hasEdits && <TimerSavedStatus timer={timer} />}
             </>
           }

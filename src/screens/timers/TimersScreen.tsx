@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import { type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { EVERY_DAY } from '../../domain/programs/localTime';
 import { runsInMonth } from '../../domain/programs/months';
 import { listTimerTimes } from '../../domain/programs/timerTimes';
@@ -8,6 +9,7 @@ import { toLocalTime } from '../../domain/programs/timeZone';
 import type { Zone } from '../../domain/records/schemas';
 import { Button } from '../../ui/inputs/Button';
 import { IconButton } from '../../ui/inputs/IconButton';
+import { Card } from '../../ui/rows/Card';
 import { RowGroup, RowSurface } from '../../ui/rows/RowGroup';
 import { ListScreen } from '../../ui/screen/ListScreen';
 import { Screen } from '../../ui/screen/Screen';
@@ -147,11 +149,17 @@ export const TimersScreen = observer(function TimersScreen(): ReactElement {
         items={cards}
         columnCount={columnCount > 1 ? columnCount : undefined}
         getKey={({ key }) => key}
-        renderItem={({ key, content }, position) => (
-          <RowSurface key={key} position={columnCount > 1 ? 'only' : position}>
-            {content}
-          </RowSurface>
-        )}
+        renderItem={({ key, content }, position) =>
+          columnCount > 1 ? (
+            <Card key={key} style={styles.tile}>
+              {content}
+            </Card>
+          ) : (
+            <RowSurface key={key} position={position}>
+              {content}
+            </RowSurface>
+          )
+        }
         bottomActions={timers.list.length === 0 ? newTimerButton : undefined}
         footer={
           <>
@@ -164,4 +172,8 @@ export const TimersScreen = observer(function TimersScreen(): ReactElement {
       {capacitySheet}
     </>
   );
+});
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, padding: 0 },
 });

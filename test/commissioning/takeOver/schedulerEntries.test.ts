@@ -22,6 +22,17 @@ describe('scheduler entries', () => {
     expect(listEntries(lights[0])).toHaveLength(1);
   });
 
+  test('an entry for some months becomes a timer for those months', async () => {
+    const { foreign, site, lights } = createRoom();
+    const entry = createEntry({ action: 'on', hour: 12, months: 0b111000 });
+    for (const light of lights) light.output.state.schedule[0] = entry;
+
+    const preview = await takeOverDevices(site, await foreign.importZone());
+
+    expect(preview.kept).toContain('12:00 · Every day · Apr to Jun: Turn on Office');
+    expect(listEntries(lights[0])).toMatchObject([{ hour: 12, months: 0b111000 }]);
+  });
+
   test('an entry of only one light is removed', async () => {
     const { foreign, site, lights } = createRoom();
     lights[0].output.state.schedule[3] = createEntry({ index: 3, hour: 23 });

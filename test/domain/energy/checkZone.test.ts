@@ -88,6 +88,14 @@ describe('a group passes', () => {
   });
 });
 
+test('the fix for an on timer with several groups keeps the other groups', () => {
+  const room = createManualOnOffice().putTimer({ action: 'on', groupIds: [ROOM_ID, 'hall'] });
+
+  expect(room.checkGroup().findings[0].fix.changes).toMatchObject([
+    { fields: { groupIds: ['hall'] } },
+  ]);
+});
+
 describe.each<[string, () => SampleRoom]>([
   ['an on timer in a manual-on room', () => createManualOnOffice().putTimer({ action: 'on' })],
   ['a timed scene in a manual-on room', () => createManualOnOffice().putTimedScene(30)],

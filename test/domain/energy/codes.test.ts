@@ -66,6 +66,12 @@ describe.each([
     expect(createRoom(0x7f).checkGroup().status).toBe('passing');
   });
 
+  test('does not pass with an off timer that skips a month', () => {
+    const room = createRoom(0x7f).putTimer({ action: 'off', months: 0x7ff });
+
+    expect(room.checkGroup().findings).toMatchObject([{ status, section }]);
+  });
+
   test('does not pass with only an off timer, which leaves the vacancy level', () => {
     expect(createRoomWithoutOnTimer(0x7f).checkGroup().findings).toMatchObject([
       { status, section },

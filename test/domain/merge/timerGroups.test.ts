@@ -14,7 +14,11 @@ function createZone() {
   const { id } = creator.addTimer(creator.data.groups.get(a));
   const editOn = (phone, fields) => phone.commit(...editTimer(phone.data, id, fields));
   editOn(creator, { groupIds: [a, b] });
-  const listGroupNames = (data) => data.timers.get(id)?.groupIds.map((groupId) => data.groups.get(groupId)?.name).join('');
+  const listGroupNames = (data) =>
+    data.timers
+      .get(id)
+      ?.groupIds.map((groupId) => data.groups.get(groupId)?.name)
+      .join('');
   return { creator, id, a, b, c, d, editOn, listGroupNames };
 }
 
@@ -99,14 +103,20 @@ describe('a template', () => {
     const phone = DataPhone.createWithZone(2);
     const groupIds = groupNames.map((name) => phone.addGroup(name).id);
     phone.commit({ type: 'updateZone', fields: zoneFields });
-    const { skipped } = runStepsSync(applyTemplate(template, phone.document, { random: phone.random, timeMs: 0 }));
+    const { skipped } = runStepsSync(
+      applyTemplate(template, phone.document, { random: phone.random, timeMs: 0 }),
+    );
     return { groupIds, skipped, timers: [...phone.data.timers.values()] };
   }
 
   test.each([[['A', 'B']], [['B']]])('carries the timer to the groups %j', (groupNames) => {
-    const { timers, groupIds } = applyToZone(groupNames, { location: { latitude: -30, longitude: 20 } });
+    const { timers, groupIds } = applyToZone(groupNames, {
+      location: { latitude: -30, longitude: 20 },
+    });
 
-    expect(timers).toMatchObject([{ groupIds, sun: { event: 'sunset', offsetMinutes: -15 }, months: 0b11 }]);
+    expect(timers).toMatchObject([
+      { groupIds, sun: { event: 'sunset', offsetMinutes: -15 }, months: 0b11 },
+    ]);
   });
 
   test('skips a sun timer in a zone without a location, and says why', () => {

@@ -4,7 +4,10 @@ import { getSunDay, planSunSchedule } from '../../../src/domain/programs/sunTime
 import { findTimeZone } from '../../../src/domain/programs/timeZone';
 import { describeMonths } from '../../../src/domain/timerLabels';
 
-const createZone = (timeZone, latitude, longitude) => ({ timeZone, location: { latitude, longitude } });
+const createZone = (timeZone, latitude, longitude) => ({
+  timeZone,
+  location: { latitude, longitude },
+});
 const LONDON = createZone('Europe/London', 51.5, -0.12);
 const SYDNEY = createZone('Australia/Sydney', -33.87, 151.22);
 const NEW_YORK = createZone('America/New_York', 40.7, -74);
@@ -36,13 +39,18 @@ test('gives London’s times at midsummer, 04:43 and 21:21', () => {
 });
 
 describe.each([LONDON, SYDNEY, NEW_YORK, SINGAPORE, KIRITIMATI])('in $timeZone', (zone) => {
-  test.each(['sunrise', 'sunset'])('the stated error of %s holds within 10 min in other years', (event) => {
-    const { errorMinutes } = planSunSchedule(zone, { event });
+  test.each(['sunrise', 'sunset'])(
+    'the stated error of %s holds within 10 min in other years',
+    (event) => {
+      const { errorMinutes } = planSunSchedule(zone, { event });
 
-    for (const year of [2027, 2029]) {
-      expect(Math.abs(measureErrorMinutes(zone, event, year) - errorMinutes)).toBeLessThanOrEqual(10);
-    }
-  });
+      for (const year of [2027, 2029]) {
+        expect(Math.abs(measureErrorMinutes(zone, event, year) - errorMinutes)).toBeLessThanOrEqual(
+          10,
+        );
+      }
+    },
+  );
 
   test('every month has exactly one of at most four times', () => {
     const masks = planSunSchedule(zone, { event: 'sunset' }).times.map(getMonths);
@@ -57,7 +65,9 @@ test('the times do not depend on the date', () => {
     jest.useFakeTimers({ now: timeMs });
     let schedule;
     jest.isolateModules(() => {
-      schedule = jest.requireActual('../../../src/domain/programs/sunTimes').planSunSchedule(LONDON, { event: 'sunset' });
+      schedule = jest
+        .requireActual('../../../src/domain/programs/sunTimes')
+        .planSunSchedule(LONDON, { event: 'sunset' });
     });
     jest.useRealTimers();
     return schedule;
@@ -67,7 +77,9 @@ test('the times do not depend on the date', () => {
 });
 
 test('the southern hemisphere has its late sunset in December', () => {
-  const [june, december] = [JUNE, DECEMBER].map((index) => findTime(SYDNEY, { event: 'sunset' }, index));
+  const [june, december] = [JUNE, DECEMBER].map((index) =>
+    findTime(SYDNEY, { event: 'sunset' }, index),
+  );
 
   expect(december.minuteOfDay - june.minuteOfDay).toBeGreaterThan(120);
 });
@@ -92,7 +104,11 @@ test('an offset past midnight runs on the next weekday', () => {
 });
 
 test('an offset before midnight runs on the previous weekday', () => {
-  const time = findTime(LONGYEARBYEN, { event: 'sunrise', offsetMinutes: -180, weekdays: 1, months: 1 << JUNE }, JUNE);
+  const time = findTime(
+    LONGYEARBYEN,
+    { event: 'sunrise', offsetMinutes: -180, weekdays: 1, months: 1 << JUNE },
+    JUNE,
+  );
 
   expect(time.minuteOfDay).toBeGreaterThan(21 * 60);
   expect(time.weekdays).toBe(1 << 6);

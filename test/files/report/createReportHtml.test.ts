@@ -78,6 +78,20 @@ test('follows the phone’s 12-hour setting', () => {
   expect(createReport(room, { uses24HourClock: false })).toContain('7:30 pm');
 });
 
+test('gives a sun timer with its months, times and error', () => {
+  const sun = { event: 'sunset', offsetMinutes: -30 };
+  const { data } = createOffice().putTimer({ action: 'off', sun, months: 0b100000000001 });
+  const zone = {
+    ...data.zone,
+    timeZone: 'Europe/London',
+    location: { latitude: 51.5, longitude: -0.12 },
+  };
+
+  expect(createReport(createOffice(), { data: { ...data, zone } })).toMatch(
+    /30 min before sunset.*\d in Dec.*Up to \d+ min early or late.*Every day · Dec and Jan.*51\.50° N, 0\.12° W/s,
+  );
+});
+
 test('states the working hours', () => {
   expect(createReport(createOffice())).toContain('Working hours: Mon, Tue, Wed, Thu, Fri, ');
 });

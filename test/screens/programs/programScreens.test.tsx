@@ -230,6 +230,77 @@ describe('timers', () => {
     ]);
   });
 
+  it('saves a timer before sunset, at the city of the time zone', async () => {
+    const { session, openScreen } = await createOffice();
+    session.timers.setTimeZone('Europe/London');
+    const user = await openScreen('timers', 'new');
+    await user.press('Sunset');
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+
+    await user.press(/^Location/);
+    await user.press(/^Near London/);
+    await user.press('Save');
+    await user.typeText('Offset', '30 min before');
+    expect(screen.getByText('Up to 62 min early or late')).toBeOnTheScreen();
+    await user.press('Save');
+
+    expect(session.timers.list).toMatchObject([{ sun: { event: 'sunset', offsetMinutes: -30 } }]);
+  });
+
+  it('saves the chosen groups and months', async () => {
+    const { site, phone, session, groupId, openScreen } = await createOffice();
+    const hallId = await site.commissionGroup(phone, 'Hall', [site.mesh.addNode('fixture')]);
+    const user = await openScreen('timers', 'new');
+
+    for (const name of ['Choose groups', /^Office/, /^Hall/, 'Done']) await user.press(name);
+    for (const name of [/^Months/, 'July', 'August', 'Done', 'Save']) await user.press(name);
+
+    expect(session.timers.list).toMatchObject([{ groupIds: [groupId, hallId], months: 0xf3f }]);
+  });
+
+  it('warns of a location that is far from the time zone', async () => {
+    const { session, openScreen } = await createOffice();
+    session.timers.setTimeZone('America/New_York');
+    const user = await openScreen('more');
+
+    await user.press(/^Location/);
+    await user.typeText('Latitude and longitude', '40.7, 74');
+
+    expect(screen.getByText(/^This is far from the time zone, New York/)).toBeOnTheScreen();
+  });
+
+  it('reads out the timeline of today', async () => {
+    const { session, groupId, createOffTimer, openScreen } = await createOffice();
+    session.timers.setTimeZone('Europe/London');
+    session.timers.setLocation({ latitude: 51.5, longitude: -0.12 });
+    session.groups.updateSensorSettings(groupId, {
+      duskToDawn: { method: 'sun', nightLevel: 50, hasMotionBoost: false },
+    });
+    createOffTimer('22:30');
+
+    await openScreen('timers');
+
+    expect(
+      screen
+        .getByLabelText(/^Timeline of Monday 11 January/)
+        .props['aria-label'].replace(/\s/g, ' '),
+    ).toMatch(
+      /Now 10:0\d am\. Sunrise 8:0\d am · Sunset 4:1\d pm\. Working hours 7:00 am to 6:00 pm\. Office on 4:46 pm to 10:30 pm/,
+    );
+  });
+
+  it('shows the timeline of a chosen day', async () => {
+    const { session, createOffTimer, openScreen } = await createOffice();
+    session.timers.edit(createOffTimer(), { weekdays: 0b0011111 });
+    const user = await openScreen('timers');
+
+    await user.press('Saturday 16 January');
+
+    expect(
+      screen.getByLabelText('Timeline of Saturday 16 January. No working hours. No timer runs'),
+    ).toBeOnTheScreen();
+  });
+
   it('follows the phone’s 24-hour setting', async () => {
     const { phone, createOffTimer, openScreen } = await createOffice();
     phone.system.has24HourClock = true;

@@ -37,11 +37,16 @@ export function SunArc({ sun, nowMinute, width }: SunArcProps): ReactElement {
     SUN_ARC_HEIGHT -
     (SUN_ARC_HEIGHT - SUN_RADIUS - 2) *
       Math.sin((Math.PI * (minute - sunrise)) / Math.max(1, sunset - sunrise));
-  const points = Array.from({ length: POINT_COUNT + 1 }, (_, index) => {
-    const minute = sunrise + ((sunset - sunrise) * index) / POINT_COUNT;
-    return `${getX(minute, width)} ${getY(minute)}`;
-  });
-  const path = `M${points.join('L')}`;
+  // At high latitudes, a part of the course lies in the previous or the next day.
+  const path = [-MINUTES_PER_DAY, 0, MINUTES_PER_DAY]
+    .map((shift) => {
+      const points = Array.from({ length: POINT_COUNT + 1 }, (_, index) => {
+        const minute = sunrise + ((sunset - sunrise) * index) / POINT_COUNT;
+        return `${getX(minute + shift, width)} ${getY(minute)}`;
+      });
+      return `M${points.join('L')}`;
+    })
+    .join('');
   const isSunUp = nowMinute !== null && nowMinute > sunrise && nowMinute < sunset;
   return (
     <View style={styles.arc}>
@@ -75,7 +80,6 @@ export function SunArc({ sun, nowMinute, width }: SunArcProps): ReactElement {
         <Text
           variant="caption"
           color="textSecondary"
-          align="center"
           maxScale={CHART_TEXT_SCALE}
           style={styles.polar}
         >
@@ -108,7 +112,7 @@ function SunLabel({
   const { formatValue } = useClockTimeFormat();
   const isSunrise = event === 'sunrise';
   const hasRoom = freeWidth >= LABEL_WIDTH;
-  const align = isSunrise && hasRoom ? 'right' : undefined;
+  const isRightAligned = isSunrise === hasRoom;
   return (
     <HStack
       gap="xs"
@@ -122,7 +126,7 @@ function SunLabel({
       <Text
         variant="caption"
         color="textSecondary"
-        align={isSunrise || hasRoom ? align : 'right'}
+        align={isRightAligned ? 'right' : undefined}
         maxScale={CHART_TEXT_SCALE}
       >
         {`${SUN_EVENT_LABELS[event]}\n${formatValue(wrapMinuteOfDay(minute))}`}
@@ -135,5 +139,5 @@ function SunLabel({
 const styles = StyleSheet.create({
   arc: { height: SUN_ARC_HEIGHT },
   label: { position: 'absolute' },
-  polar: { position: 'absolute', left: 0, right: 0, bottom: 6 },
+  polar: { position: 'absolute', top: -4, width: 64 },
 });

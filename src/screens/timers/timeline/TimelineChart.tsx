@@ -45,7 +45,15 @@ export function TimelineChart({ day, width }: ChartProps): ReactElement {
   });
   const isWide = ({ start, end }: Span, minWidth = MIN_LABELLED_WIDTH): boolean =>
     getX(end - start, width) >= minWidth;
-  const stemPath = markers.map(({ minuteOfDay }) => `M${getX(minuteOfDay, width)} 0V200`).join('');
+  const clusters = clusterMarkers(markers, width);
+  const bendY = lanes.length * (LANE_HEIGHT + LANE_GAP) + STEM_HEIGHT / 3;
+  const markerY = bendY + (2 * STEM_HEIGHT) / 3 + MARKER_SIZE / 2;
+  const stems = clusters.flatMap((cluster) =>
+    cluster.markers.map(
+      ({ minuteOfDay }) =>
+        `M${getX(minuteOfDay, width)} 0V${bendY}L${cluster.left + MARKER_SIZE / 2} ${markerY}`,
+    ),
+  );
   return (
     <View aria-hidden>
       <View style={styles.labels}>
@@ -92,11 +100,8 @@ export function TimelineChart({ day, width }: ChartProps): ReactElement {
       </View>
       <View>
         <View style={StyleSheet.absoluteFill}>
-          <Svg
-            width={width}
-            height={lanes.length * (LANE_HEIGHT + LANE_GAP) + STEM_HEIGHT + MARKER_SIZE / 2}
-          >
-            <Path d={stemPath} stroke={colors.outline} strokeWidth={1} />
+          <Svg width={width} height={markerY}>
+            <Path d={stems.join('')} fill="none" stroke={colors.outline} strokeWidth={1} />
           </Svg>
         </View>
         {lanes.map(({ label, spans }) => {
@@ -123,7 +128,7 @@ export function TimelineChart({ day, width }: ChartProps): ReactElement {
           );
         })}
         <View style={styles.markers}>
-          {clusterMarkers(markers, width).map(
+          {clusters.map(
             ({ left, markers: [first, ...others] }) =>
               first && (
                 <View key={left} style={[styles.label, { left }]}>

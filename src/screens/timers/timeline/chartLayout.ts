@@ -5,6 +5,7 @@ import type { Marker } from './timelineDay';
 export const CHART_TEXT_SCALE = 1.15;
 export const MARKER_SIZE = 26;
 const MARKER_PITCH = MARKER_SIZE + 2;
+const MAX_SHIFT = 16;
 
 interface MarkerCluster {
   /** Of the marker's left edge. */
@@ -21,17 +22,15 @@ export function centerBox(x: number, boxWidth: number, width: number): number {
   return Math.max(0, Math.min(x - boxWidth / 2, width - boxWidth));
 }
 
-/** Joins the markers that would overlap. One that only touches its neighbour moves aside. */
+/** Joins the markers that would overlap, unless moving one aside by up to `MAX_SHIFT` is enough. */
 export function clusterMarkers(markers: Marker[], width: number): MarkerCluster[] {
   const clusters: MarkerCluster[] = [];
   for (const marker of markers) {
-    const x = getX(marker.minuteOfDay, width);
+    const idealLeft = centerBox(getX(marker.minuteOfDay, width), MARKER_SIZE, width);
     const previous = clusters.at(-1);
-    const left = Math.max(
-      centerBox(x, MARKER_SIZE, width),
-      previous ? previous.left + MARKER_PITCH : 0,
-    );
-    if (previous && (left > x || left > width - MARKER_SIZE)) previous.markers.push(marker);
+    const left = Math.max(idealLeft, previous ? previous.left + MARKER_PITCH : 0);
+    const fits = left <= Math.min(idealLeft + MAX_SHIFT, width - MARKER_SIZE);
+    if (previous && !fits) previous.markers.push(marker);
     else clusters.push({ left, markers: [marker] });
   }
   return clusters;
