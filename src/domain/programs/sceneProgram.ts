@@ -18,6 +18,8 @@ export function findSceneEntry(
   scene: Scene,
   groupIds: string[],
 ): SceneEntry | undefined {
+  // Most scenes are other rooms', and planning asks for each scene and light.
+  if (!scene.entries.some(({ groupId }) => groupIds.includes(groupId))) return undefined;
   const entries = groupIds.flatMap((id) => scene.entries.filter(({ groupId }) => groupId === id));
   return entries.find(({ groupId }) => data.groups.get(groupId)?.roomId) ?? entries[0];
 }

@@ -32,6 +32,7 @@ import {
   renderStatus,
   type Tone,
 } from './parts';
+import { renderRoomScenes } from './roomScenes';
 import type { ReportInput } from './reportInput';
 import { renderSensorDiagram } from './sensorDiagram';
 import { listSettingDetails } from './settingDetails';
@@ -65,6 +66,7 @@ function renderGroup(input: ReportInput, check: GroupCheck, index: ZoneIndex): H
     ...listSettingDetails(index, group, behaviour, hasSensors),
     Calibration: describeCalibration(input, index, group),
     Rows: renderRows(input, index, group),
+    Scenes: renderRoomScenes(input, group),
     Circadian: renderCircadian(input, group),
     'Walk test': renderWalkTest(input, group),
   }).map(
