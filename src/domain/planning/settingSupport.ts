@@ -1,6 +1,7 @@
 import { ModelId } from '../../mesh/models';
 import { hasModel } from '../devices/capabilities';
 import type { Device, Group } from '../records/schemas';
+import { hasDaylightFollower } from './daylightLimitations';
 import { listOwnLights } from './lightProfiles';
 import { findSensorControl, type ZoneIndex } from './zoneIndex';
 
@@ -8,6 +9,7 @@ import { findSensorControl, type ZoneIndex } from './zoneIndex';
 export interface SettingSupport {
   hasFades: boolean;
   hasLowEndTrim: boolean;
+  hasLuxTarget: boolean;
   /** `sensors` is a room that returns to sensor control, whatever `powerUp` is. */
   powerUp: 'choice' | 'sensors' | 'none';
   /** The lights that ignore `powerUp`. */
@@ -18,6 +20,7 @@ export interface SettingSupport {
 export const FULL_SUPPORT: SettingSupport = {
   hasFades: true,
   hasLowEndTrim: true,
+  hasLuxTarget: true,
   powerUp: 'choice',
   withoutPowerUpCount: 0,
 };
@@ -35,6 +38,7 @@ export function getSettingSupport(index: ZoneIndex, room: Group): SettingSupport
     hasFades:
       room.duskToDawn?.method !== 'lightSensor' && controls.some(({ holdLevels }) => !holdLevels),
     hasLowEndTrim: listWithModel(ModelId.lightnessSetupServer).length > 0,
+    hasLuxTarget: hasDaylightFollower(index, room.id),
     powerUp: withPowerUpCount === 0 ? 'none' : powerUp,
     withoutPowerUpCount: lights.length - withPowerUpCount,
   };

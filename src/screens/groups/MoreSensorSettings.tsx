@@ -170,13 +170,17 @@ export const MoreSensorSettings = observer(function MoreSensorSettings({
               <Row title="Low-end trim" subtitle="These lights can’t be set" />
             )}
             <PowerUpRow {...rowProps} />
-            <LuxTargetRow
-              target={settings.luxTarget}
-              settings={settings}
-              fullSensorLux={calibration?.targetLux ?? null}
-              subtitle={calibration ? undefined : 'For calibrated lights'}
-              onChange={(luxTarget) => onChange({ luxTarget })}
-            />
+            {support.hasLuxTarget || settings.luxTarget ? (
+              <LuxTargetRow
+                target={settings.luxTarget}
+                settings={settings}
+                fullSensorLux={calibration?.targetLux ?? null}
+                subtitle={calibration ? undefined : 'For calibrated lights'}
+                onChange={(luxTarget) => onChange({ luxTarget })}
+              />
+            ) : (
+              <Row title="Lux target" subtitle="These lights can’t follow daylight" />
+            )}
           </>
         )}
       </RowGroup>

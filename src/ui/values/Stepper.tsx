@@ -20,7 +20,7 @@ import {
   type ValueRange,
 } from './valueFormats';
 
-const FIELDS_WIDTH = 100;
+const FIELDS_WIDTH = 108;
 const CAPTION_HEIGHT = 14;
 
 interface StepperProps extends ValueRange {
