@@ -1,5 +1,6 @@
 import { listElementAddresses } from '../../domain/addresses/allocation';
 import { findModelAddress } from '../../domain/devices/capabilities';
+import { getFullSceneName } from '../../domain/edits/sceneEdits';
 import { indexKeypadScenes, listStoredNumbers } from '../../domain/programs/keypadScenes';
 import type { Device, Group } from '../../domain/records/schemas';
 import { getFullGroupName, getRoom, isRow, listNodeDevices } from '../../domain/records/selectors';
@@ -80,8 +81,10 @@ export function* encodeCdb({ state, statuses }: ZoneFileContent): Steps<Uint8Arr
 function getSceneNames(data: ZoneData): Map<number, string> {
   const keypads = indexKeypadScenes(data);
   return new Map(
-    [...data.scenes.values()].flatMap(({ name, sceneNumber }) =>
-      listStoredNumbers(keypads, sceneNumber).map((number) => [number, name] as const),
+    [...data.scenes.values()].flatMap((scene) =>
+      listStoredNumbers(keypads, scene.sceneNumber).map(
+        (number) => [number, getFullSceneName(data, scene)] as const,
+      ),
     ),
   );
 }

@@ -71,7 +71,7 @@ function describeCapacityViolation(violation: CapacityViolation): string {
   // A timer that recalls a scene takes no stored setting of its own.
   const timerRemedy = resource === 'scenes' ? 'delete an on or off timer' : 'switch off a timer';
   const remedies = [
-    usage.scenes > 0 && 'take the group out of a scene',
+    usage.scenes > 0 && 'delete a scene or take the group out of one',
     usage.timers > 0 && timerRemedy,
     usage.circadian > 0 && 'delete a circadian point',
   ].filter(Boolean);

@@ -39,7 +39,15 @@ export const ScenesScreen = observer(function ScenesScreen(): ReactElement {
         bottomActions={<Button label="New scene" icon={Plus} onPress={openNewScene} />}
       >
         <UnsavedNotice />
-        <EmptyState drawing="scenes" title="No scenes yet" message={EXPLANATION} />
+        {data.scenes.size === 0 ? (
+          <EmptyState drawing="scenes" title="No scenes yet" message={EXPLANATION} />
+        ) : (
+          <EmptyState
+            drawing="scenes"
+            title="No zone scenes yet"
+            message="Each room’s own scenes are on its screen. A scene here can set several rooms at once."
+          />
+        )}
       </Screen>
     );
   }

@@ -152,3 +152,14 @@ test.each([
 test('states the fade times', () => {
   expect(createReport(createOffice({ fadeOnS: 1.5, fadeOffS: 5 }))).toContain('1.5 s on · 5 s off');
 });
+
+test('lists a room’s own scene under the room, and not among the zone’s', () => {
+  const room = createOffice();
+  room.putTimedScene(28, { name: 'Film', roomId: room.checkGroup().group.id });
+
+  const sections = createReport(room).split('<section>');
+
+  expect(sections.filter((text) => text.includes('<bdi>Film</bdi> <b>28%'))).toEqual([
+    expect.stringContaining('<h2>Groups</h2>'),
+  ]);
+});

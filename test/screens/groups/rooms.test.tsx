@@ -156,7 +156,7 @@ describe('A room', () => {
   it('keeps its scenes off the Scenes tab', async () => {
     await (await createSchool()).openScreen('scenes');
 
-    expect(screen.getByText('No scenes yet')).toBeOnTheScreen();
+    expect(screen.getByText('No zone scenes yet')).toBeOnTheScreen();
   });
 
   it('offers its scene to a timer under its name', async () => {
