@@ -154,7 +154,7 @@ export class SceneStore {
   }
 
   /** Resolves to null when none of the group's lights has answered. */
-  readCurrentEntry(groupId: string): Promise<SceneEntry | null> {
-    return readCurrentEntry(this.context, this.engines, groupId);
+  readCurrentEntry(groupId: string, entryGroupIds: string[] = []): Promise<SceneEntry | null> {
+    return readCurrentEntry(this.context, this.engines, groupId, entryGroupIds);
   }
 }

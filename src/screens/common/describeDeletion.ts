@@ -38,14 +38,18 @@ export function describeGroupDeletion(
   formatTime: (minuteOfDay: number) => string,
 ): string {
   const ownScenes = listScenes(data, groupId);
-  const deletedIds = [groupId, ...[...listRows(data, groupId), ...ownScenes].map(({ id }) => id)];
+  const rows = listRows(data, groupId);
+  const deletedIds = [groupId, ...[...rows, ...ownScenes].map(({ id }) => id)];
   const sceneNames = [...data.scenes.values()]
     .filter((scene) => scene.roomId !== groupId)
     .filter((scene) => scene.entries.some((entry) => deletedIds.includes(entry.groupId)))
     .map((scene) => scene.name);
 
   const paragraphs = [
-    'Its devices stay in the zone, and its sensors stop switching its lights.',
+    data.groups.get(groupId)?.roomId
+      ? 'Its lights stay in the room, and do as the room does.'
+      : 'Its devices stay in the zone, and its sensors stop switching its lights.',
+    rows.length > 0 && `Its rows go with it: ${formatList(rows.map(({ name }) => name))}.`,
     ownScenes.length > 0 &&
       `Its own scenes go with it: ${formatList(ownScenes.map(({ name }) => name))}.`,
     ...describeDeletedUsage(data, deletedIds, formatTime),

@@ -1,6 +1,7 @@
 import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
 import Link from 'lucide-react-native/icons/link';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import Rows3 from 'lucide-react-native/icons/rows-3';
 import type { ReactElement } from 'react';
 import type { Group } from '../../domain/records/schemas';
 import { useConfirmation } from '../../ui/overlays/overlayContext';
@@ -45,6 +46,11 @@ export function GroupMenu({ group }: { group: Group }): ReactElement {
           onPress: () => openScreen('groups', group.id, 'members'),
         },
         { label: 'Add new devices', icon: BluetoothSearching, onPress: openDiscover },
+        {
+          label: 'Divide into rows',
+          icon: Rows3,
+          onPress: () => openScreen('groups', group.id, 'rows'),
+        },
         { label: 'Link rooms', icon: Link, onPress: () => openScreen('groups', group.id, 'links') },
       ]}
       onRename={(name) => groups.rename(group.id, name)}

@@ -2,7 +2,7 @@ import { computed } from 'mobx';
 import { useEffect, useMemo, useState } from 'react';
 import type { SceneEntry } from '../../domain/edits/sceneEdits';
 import { listReachedLevels, listSceneLevelLimits } from '../../domain/planning/sceneLevels';
-import { getRecord } from '../../domain/records/selectors';
+import { getRecord, getRoom } from '../../domain/records/selectors';
 import { isLit, type LightAppearance } from '../../ui/theme/lightColor';
 import { NEUTRAL_CCT_K, toLightAppearance } from '../common/lightAppearance';
 import { useZoneSession } from '../common/storeHooks';
@@ -54,8 +54,12 @@ export function useSceneEntries(savedEntries: SceneEntry[], roomId?: string): Sc
     const light = toLightAppearance(displayed);
     if (!isLit(light)) return { groupId, ...DEFAULT_LIGHT };
     // A scene's level includes daylight, which has dimmed the output of a regulating group.
-    const isRegulating = displayed.control === 'automatic' && calibration.findActive(groupId);
-    const level = isRegulating ? getRecord(data, 'groups', groupId).turnOnLevel : light.level;
+    const isRegulating =
+      displayed.control === 'automatic' &&
+      calibration.listCalibrated(groupId).some(({ id }) => calibration.findActive(id));
+    const level = isRegulating
+      ? getRoom(data, getRecord(data, 'groups', groupId)).turnOnLevel
+      : light.level;
     return { groupId, ...light, level };
   };
   // A room's new scene starts as the room is lit now.
@@ -106,7 +110,10 @@ export function useSceneEntries(savedEntries: SceneEntry[], roomId?: string): Sc
       await scenes.endPreview();
       const unansweredGroupIds: string[] = [];
       for (const groupId of groupIds) {
-        const entry = await scenes.readCurrentEntry(groupId);
+        const entry = await scenes.readCurrentEntry(
+          groupId,
+          entries.map((each) => each.groupId),
+        );
         if (entry) replaceEntry(entry);
         else unansweredGroupIds.push(groupId);
       }

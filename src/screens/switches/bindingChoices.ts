@@ -6,7 +6,7 @@ import { followsDimming, isStoppedByDimming } from '../../domain/planning/lightI
 import { listGroupLights } from '../../domain/planning/lightProfiles';
 import type { ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { Device, SwitchBinding } from '../../domain/records/schemas';
-import { findPrimaryGroup } from '../../domain/records/selectors';
+import { findPrimaryGroup, getFullGroupName } from '../../domain/records/selectors';
 import type { ZoneData } from '../../domain/records/zoneData';
 import type { SwitchButton } from '../../stores/SwitchStore';
 import type { ZoneSession } from '../../stores/ZoneSession';
@@ -30,16 +30,18 @@ export function listTargetTypes({ actions }: SwitchButton): TargetType[] {
 }
 
 export function listTargets(
-  { data, groups, scenes }: ZoneSession,
+  { data, groups, rows, scenes }: ZoneSession,
   targetType: TargetType,
 ): SheetOption<string>[] {
   switch (targetType) {
     case 'group':
-      return groups.list.map(({ id, name }) => ({
-        value: id,
-        label: name,
-        description: describeDevices(groups.getMembers(id)),
-      }));
+      return groups.list
+        .flatMap((room) => [room, ...rows.list(room.id)])
+        .map((group) => ({
+          value: group.id,
+          label: getFullGroupName(data, group),
+          description: describeDevices(groups.getMembers(group.id)),
+        }));
     case 'fixture':
       return sortByName([...data.devices.values()].filter(isLight)).map((fixture) => ({
         value: fixture.id,
