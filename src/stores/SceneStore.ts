@@ -25,7 +25,7 @@ import { compareNames } from '../domain/names';
 import { getGroupLimitations } from '../domain/planning/lightProfiles';
 import { measureGroupUsage } from '../domain/planning/programCapacity';
 import type { ProgramUsage } from '../domain/programs/capacity';
-import { planScene } from '../domain/programs/lightProgram';
+import { planScene } from '../domain/programs/sceneProgram';
 import type { Scene } from '../domain/records/schemas';
 import { listRooms } from '../domain/records/selectors';
 import { groupBy } from '../runtime/groupBy';

@@ -14,7 +14,7 @@ import {
 import { bindKeypadScene, type KeypadSceneDraft } from '../domain/edits/keypadEdits';
 import { findTargetName } from '../domain/edits/targetUsage';
 import { type KeypadRecall, listKeypadRecalls } from '../domain/programs/keypadScenes';
-import { findSceneEntry } from '../domain/programs/lightProgram';
+import { findSceneEntry } from '../domain/programs/sceneProgram';
 import { deleteRecord } from '../domain/records/references';
 import type { SwitchBinding } from '../domain/records/schemas';
 

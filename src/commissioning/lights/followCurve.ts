@@ -7,11 +7,8 @@ import {
 } from '../../domain/planning/sceneState';
 import type { ZoneIndex } from '../../domain/planning/zoneIndex';
 import { getCurveValue } from '../../domain/programs/circadianCurve';
-import {
-  listLightCurveSteps,
-  planLightProgram,
-  type ProgramEntry,
-} from '../../domain/programs/lightProgram';
+import { listLightCurveSteps } from '../../domain/programs/lightCurve';
+import { planLightProgram, type ProgramEntry } from '../../domain/programs/lightProgram';
 import { getMinuteOfDay, wrapMinuteOfDay } from '../../domain/programs/localTime';
 import type { Device } from '../../domain/records/schemas';
 import type { PlannedLink } from '../clients/deviceLink';

@@ -4,7 +4,7 @@ import type { SceneEntry } from '../../domain/edits/sceneEdits';
 import { getStandbyLevel } from '../../domain/planning/lightControl';
 import { createLightProfile, listGroupLights } from '../../domain/planning/lightProfiles';
 import { findSensorControl, type ZoneIndex } from '../../domain/planning/zoneIndex';
-import { findSceneEntry } from '../../domain/programs/lightProgram';
+import { findSceneEntry } from '../../domain/programs/sceneProgram';
 import type { Device, Scene } from '../../domain/records/schemas';
 import { findPrimaryGroup } from '../../domain/records/selectors';
 import { applyTrims } from '../../domain/sensorBehaviour';

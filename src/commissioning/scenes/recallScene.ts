@@ -3,7 +3,7 @@ import { createLightProfile, listGroupLights } from '../../domain/planning/light
 import { listRecallGroups } from '../../domain/planning/sceneRecall';
 import { hasEqualOutput } from '../../domain/planning/sceneState';
 import { getRecallNumber } from '../../domain/programs/keypadScenes';
-import { findSceneEntry } from '../../domain/programs/lightProgram';
+import { findSceneEntry } from '../../domain/programs/sceneProgram';
 import type { Scene } from '../../domain/records/schemas';
 import { getRecord } from '../../domain/records/selectors';
 import { getLastKnownSettings } from '../../domain/settings/settingState';

@@ -1,6 +1,6 @@
 import { isLight } from '../devices/capabilities';
 import { RuleError } from '../errors';
-import { findSceneEntry } from '../programs/lightProgram';
+import { findSceneEntry } from '../programs/sceneProgram';
 import { formatTimeOfDay, type ScheduledTime } from '../programs/localTime';
 import { getMonths } from '../programs/months';
 import { findTimerScene } from '../programs/timerProgram';

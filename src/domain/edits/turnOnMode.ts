@@ -3,7 +3,7 @@ import { ignoresManualOn } from '../devices/lightCapabilities';
 import { WORK_ROOMS } from '../energy/codes';
 import { listOwnLights } from '../planning/lightProfiles';
 import type { ZoneIndex } from '../planning/zoneIndex';
-import { findSceneEntry } from '../programs/lightProgram';
+import { findSceneEntry } from '../programs/sceneProgram';
 import type { Group, RoomType, SwitchBinding } from '../records/schemas';
 import { isSwitchOnAction } from './bindingEdits';
 

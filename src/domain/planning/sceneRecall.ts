@@ -1,7 +1,8 @@
 import { ModelId } from '../../mesh/models';
 import { findModelAddress, listButtons } from '../devices/capabilities';
 import { getRecallNumber } from '../programs/keypadScenes';
-import { findSceneEntry, type ProgramScene } from '../programs/lightProgram';
+import type { ProgramScene } from '../programs/lightProgram';
+import { findSceneEntry } from '../programs/sceneProgram';
 import type { Device, Group, Scene } from '../records/schemas';
 import { isRow, listDeviceGroups } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';

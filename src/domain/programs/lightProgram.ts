@@ -15,10 +15,6 @@ import { planEnabledTimers } from './timerProgram';
 import { getOffWeekdays, isKeptOff } from './weeklySchedule';
 import { getClosing, getNightlyReturn, getWorkingHours } from './workingHours';
 
-export { listLightCurveSteps } from './lightCurve';
-export { listActionFields } from './mergePrograms';
-export { findSceneEntry, planScene } from './sceneProgram';
-
 /** All that a light's program depends on. Lights with equal profiles have equal programs. */
 export interface LightProfile extends LightCapabilities {
   groupIds: string[];

@@ -45,7 +45,8 @@ interface TimeRange {
   latest: number;
 }
 
-const rangesBySite = new Map<string, Record<SunEvent, TimeRange[]>>();
+const monthRangesBySite = new Map<string, Record<SunEvent, TimeRange[]>>();
+const entryRangesByRule = new Map<string, TimeRange[]>();
 
 /** `localDateMs` is midnight of the local date, as `Date.UTC` gives it. */
 export function getSunDay(location: Location, timeZone: TimeZone, localDateMs: number): SunDay {
@@ -73,12 +74,7 @@ export function planSunSchedule(
   { event, offsetMinutes = 0, weekdays = EVERY_DAY, months = EVERY_MONTH }: SunRule,
 ): SunSchedule | null {
   if (!location) return null;
-  const monthRanges = getMonthRanges(location, findTimeZone(timeZone) ?? UTC)[event].filter(
-    (range) => range.months & months,
-  );
-  let errorMinutes = ACCEPTED_ERROR_MINUTES;
-  while (joinRanges(monthRanges, errorMinutes).length > MAX_SUN_ENTRY_COUNT) errorMinutes++;
-  const ranges = joinRanges(monthRanges, errorMinutes);
+  const ranges = getEntryRanges(location, findTimeZone(timeZone) ?? UTC, event, months);
   return {
     times: ranges.map((range) => ({
       ...wrapTime(Math.round((range.earliest + range.latest) / 2) + offsetMinutes, weekdays),
@@ -119,11 +115,25 @@ function joinRanges(monthRanges: TimeRange[], errorMinutes: number): TimeRange[]
   return ranges;
 }
 
-/** Memoised, since it computes every day of a year. */
-function getMonthRanges(location: Location, timeZone: TimeZone): Record<SunEvent, TimeRange[]> {
-  const key = [location.latitude, location.longitude, timeZone.id].join();
-  const ranges = rangesBySite.get(key) ?? computeMonthRanges(location, timeZone);
-  rangesBySite.set(key, ranges);
+/** Memoised, since it computes every day of a year and tries each error in turn. */
+function getEntryRanges(
+  location: Location,
+  timeZone: TimeZone,
+  event: SunEvent,
+  months: number,
+): TimeRange[] {
+  const siteKey = [location.latitude, location.longitude, timeZone.id].join();
+  const ruleKey = [siteKey, event, months].join();
+  const knownRanges = entryRangesByRule.get(ruleKey);
+  if (knownRanges) return knownRanges;
+
+  const siteRanges = monthRangesBySite.get(siteKey) ?? computeMonthRanges(location, timeZone);
+  monthRangesBySite.set(siteKey, siteRanges);
+  const monthRanges = siteRanges[event].filter((range) => range.months & months);
+  let errorMinutes = ACCEPTED_ERROR_MINUTES;
+  while (joinRanges(monthRanges, errorMinutes).length > MAX_SUN_ENTRY_COUNT) errorMinutes++;
+  const ranges = joinRanges(monthRanges, errorMinutes);
+  entryRangesByRule.set(ruleKey, ranges);
   return ranges;
 }
 

@@ -7,7 +7,7 @@ import { findActiveCalibration } from '../planning/daylightLimitations';
 import { listGroupLights, listOwnLights } from '../planning/lightProfiles';
 import { listRoomLinks } from '../planning/roomLinks';
 import type { ZoneIndex } from '../planning/zoneIndex';
-import { findSceneEntry } from '../programs/lightProgram';
+import { findSceneEntry } from '../programs/sceneProgram';
 import {
   type Calibration,
   type Device,

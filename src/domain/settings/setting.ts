@@ -4,7 +4,7 @@ import { ON_POWER_UP_STATES } from '../../mesh/tables/generic';
 import { LC_PROPERTY_IDS, type LcProperty } from '../../mesh/tables/lighting';
 import { TIME_ROLES } from '../../mesh/tables/sceneAndTime';
 import { BUTTON_ACTIONS } from '../../mesh/tables/vendor';
-import { listActionFields } from '../programs/lightProgram';
+import { listActionFields } from '../programs/mergePrograms';
 
 const addressSchema = z.int().min(0).max(0xffff);
 const modelFields = { elementAddress: addressSchema, modelId: z.int().min(0).max(0xffffffff) };

@@ -8,7 +8,7 @@ import { isLight, listButtons } from '../../domain/devices/capabilities';
 import { listBindingsToTarget } from '../../domain/edits/bindingEdits';
 import { listScenes } from '../../domain/edits/sceneEdits';
 import { formatList } from '../../domain/labels';
-import { findSceneEntry } from '../../domain/programs/lightProgram';
+import { findSceneEntry } from '../../domain/programs/sceneProgram';
 import type { Group } from '../../domain/records/schemas';
 import { Row, ToggleRow } from '../../ui/rows/Row';
 import { RowGroup } from '../../ui/rows/RowGroup';
