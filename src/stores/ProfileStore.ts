@@ -1,6 +1,6 @@
 import type { ZoneContext } from '../commissioning/zoneContext';
 import { ScratchZone } from '../domain/edits/prepareEdit';
-import { compareNames } from '../domain/names';
+import { compareNames, createUniqueName } from '../domain/names';
 import type { EditContext } from '../domain/profiles/conformRoom';
 import {
   compareRoom,
@@ -54,6 +54,14 @@ export class ProfileStore {
     const { data } = this.document;
     const profile = findRoomProfile(data, room);
     return profile && compareRoom(data, room.id, profile);
+  }
+
+  /** `baseName`, numbered if a profile has it already. */
+  getUniqueName(baseName: string): string {
+    return createUniqueName(
+      baseName,
+      this.list.map(({ name }) => name),
+    );
   }
 
   /** Returns the ID of the new profile, which starts from the preset of `roomType`. */

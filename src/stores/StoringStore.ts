@@ -24,6 +24,7 @@ export type EditDraft =
   | { type: 'timer'; id?: string; timer: TimerDraft }
   | { type: 'curve'; id: string; curve: CircadianDraft }
   | { type: 'calibration'; id: string; results: ReadonlyMap<string, Calibration> }
+  | { type: 'changes'; id?: undefined; changes: ZoneChange[] }
   | { type: 'workingHours'; id?: undefined; hours: WorkingHours }
   | { type: 'group'; id: string; fields: Partial<Group>; memberEdits?: MemberEdit[] };
 
@@ -141,6 +142,8 @@ export class StoringStore {
         const index = this.engines.live.getIndex();
         return { changes: replaceCalibrations(index, id, draft.results), groupIds: [id] };
       }
+      case 'changes':
+        return { changes: draft.changes, groupIds: [...data.groups.keys()] };
       case 'workingHours':
         return { changes: setWorkingHours(data, draft.hours), groupIds: [...data.groups.keys()] };
       case 'group': {

@@ -16,6 +16,7 @@ import {
   MIN_CIRCADIAN_POINT_COUNT,
   type SensorSettings,
   type WorkingHours,
+  type Zone,
 } from '../records/schemas';
 import { getRecord, indexMembersByGroup, listMotionSources } from '../records/selectors';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
@@ -55,8 +56,12 @@ export function getDefaultPointTimes(hours: WorkingHours): {
 
 /** For a group with motion sensors: its turn-on level, and no point in working hours. */
 export function createSensorCurvePoints(data: ZoneData, groupId: string): CircadianPoint[] {
-  const level = getStageLevels(getRecord(data, 'groups', groupId)).occupied;
-  const { beforeOpening, afterClosing } = getDefaultPointTimes(getWorkingHours(data.zone));
+  return createWorkdayPoints(data.zone, getRecord(data, 'groups', groupId));
+}
+
+export function createWorkdayPoints(zone: Zone, settings: SensorSettings): CircadianPoint[] {
+  const level = getStageLevels(settings).occupied;
+  const { beforeOpening, afterClosing } = getDefaultPointTimes(getWorkingHours(zone));
   return sortPoints([
     { time: beforeOpening, level, cctK: COOL_CCT_K },
     { time: afterClosing, level, cctK: WARM_CCT_K },
@@ -118,7 +123,7 @@ export function suggestPoint(points: CircadianPoint[]): CircadianPoint {
   return { time: formatTimeOfDay(minuteOfDay), level, cctK: roundCct(cctK) };
 }
 
-function parsePoints(points: CircadianPoint[]): CircadianPoint[] {
+export function parsePoints(points: CircadianPoint[]): CircadianPoint[] {
   if (points.length < MIN_CIRCADIAN_POINT_COUNT || points.length > MAX_CIRCADIAN_POINT_COUNT) {
     throw new RuleError({ code: 'circadianPointCount', pointCount: points.length });
   }

@@ -12,7 +12,7 @@ import type { DescribedRow, DescribedScene, Group, RoomDescription } from '../re
 import type { ZoneChange, ZoneData } from '../records/zoneData';
 import { compareRoom, type RoomItems } from './describeRoom';
 import { layOutKeypad } from './keypadLayouts';
-import { parseItemKey, type PartKey, type SettingKey } from './parts';
+import { isSettingKey, type PartKey } from './parts';
 
 export interface EditContext {
   installationId: string;
@@ -62,12 +62,13 @@ class RoomWriter {
 
   writeSettings(): void {
     const { roomId, description } = this.request;
-    for (const key of this.compare().keys.filter((each) => parseItemKey(each) === null)) {
-      if (key === 'curve') this.writeCurve();
-      else if (key === 'turnOnMode')
-        this.edit.add([updateGroup(roomId, getTurnOnFields(description))]);
-      else this.edit.add([updateGroup(roomId, { [key]: description[key as SettingKey] })]);
+    const { keys } = this.compare();
+    for (const key of keys.filter(isSettingKey)) {
+      const fields =
+        key === 'turnOnMode' ? getTurnOnFields(description) : { [key]: description[key] };
+      this.edit.add([updateGroup(roomId, fields)]);
     }
+    if (keys.includes('curve')) this.writeCurve();
   }
 
   writeRows(): void {

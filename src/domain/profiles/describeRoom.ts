@@ -88,12 +88,28 @@ function indexKeypads(data: ZoneData, roomId: string): Map<string, Device> {
     .filter((device) => device.groupIds.includes(roomId) && isKeypad(device))
     .sort((first, second) => first.createdAt - second.createdAt);
   const getModel = (device: Device): string =>
-    `${isProgrammable(device) ? 'programmable' : 'fixed'}-${listButtons(device).length}`;
+    getKeypadModel(isProgrammable(device), listButtons(device).length);
   return new Map(
     [...groupBy(keypads, getModel)].flatMap(([model, devices]) =>
       devices.map((device, index) => [`${model}-${index}`, device] as const),
     ),
   );
+}
+
+export function isProgrammableLayout({ id }: KeypadLayout): boolean {
+  return id.startsWith('programmable');
+}
+
+/** The ID for the first programmable keypad with `buttonCount` buttons that has none of `layouts`. */
+export function getProgrammableLayoutId(layouts: KeypadLayout[], buttonCount: number): string {
+  for (let index = 0; ; index++) {
+    const id = `${getKeypadModel(true, buttonCount)}-${index}`;
+    if (layouts.every((layout) => layout.id !== id)) return id;
+  }
+}
+
+function getKeypadModel(canProgram: boolean, buttonCount: number): string {
+  return `${canProgram ? 'programmable' : 'fixed'}-${buttonCount}`;
 }
 
 export function describeRoom(

@@ -3,16 +3,12 @@
 import { compareStructural } from 'mobx';
 
 import { findByName } from '../names';
-import {
-  type RoomDescription,
-  type SensorSettings,
-  sensorSettingsSchema,
-} from '../records/schemas';
+import { type RoomDescription, sensorSettingsSchema } from '../records/schemas';
+import type { SettingKey } from '../settingTexts';
 
 const SETTING_KEYS = ['roomType', ...sensorSettingsSchema.keyof().options] as const;
 const ITEM_LISTS = ['rows', 'scenes', 'keypads'] as const;
 
-export type SettingKey = keyof SensorSettings | 'roomType';
 type ItemList = (typeof ITEM_LISTS)[number];
 export type PartKey = SettingKey | 'curve' | `${ItemList}/${string}`;
 

@@ -33,6 +33,7 @@ import {
   type Tone,
 } from './parts';
 import { renderRoomScenes } from './roomScenes';
+import { renderProfile } from './profileDetails';
 import type { ReportInput } from './reportInput';
 import { renderSensorDiagram } from './sensorDiagram';
 import { listSettingDetails } from './settingDetails';
@@ -54,6 +55,7 @@ function renderGroup(input: ReportInput, check: GroupCheck, index: ZoneIndex): H
   const behaviour = getSensorBehaviour(index, { ...group, turnOnLevel });
   const roomType = group.roomType && ROOM_TYPE_LABELS[group.roomType];
   const details = Object.entries({
+    Profile: renderProfile(input, group),
     Sensors: hasSensors && describeSensorOptions(group, members),
     'Also on with': renderLinks(index, group),
     Update:

@@ -7,7 +7,7 @@ import { ActionSheet, type SheetAction } from '../../ui/overlays/ActionSheet';
 import { NameSheet } from './NameSheet';
 
 interface RecordMenuProps {
-  kind: 'Zone' | 'Template' | 'Group' | 'Row' | 'Device';
+  kind: 'Zone' | 'Template' | 'Profile' | 'Group' | 'Row' | 'Device';
   name: string;
   /** The button of a card is muted and names its record, since a list has many. */
   isInCard?: boolean;

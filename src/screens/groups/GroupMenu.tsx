@@ -2,6 +2,7 @@ import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
 import Link from 'lucide-react-native/icons/link';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Rows3 from 'lucide-react-native/icons/rows-3';
+import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import type { Group } from '../../domain/records/schemas';
 import { useConfirmation } from '../../ui/overlays/overlayContext';
@@ -13,15 +14,17 @@ import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useOpenScreen } from '../common/useZonePath';
 import { useOpenDiscover } from '../devices/useDeviceNavigation';
+import { useRoomProfileMenu } from '../profiles/useRoomProfileMenu';
 
 /** The header button of Group detail, and the sheets that it opens. */
-export function GroupMenu({ group }: { group: Group }): ReactElement {
+export const GroupMenu = observer(function GroupMenu({ group }: { group: Group }): ReactElement {
   const { groups, data } = useZoneSession();
   const openDiscover = useOpenDiscover(group.id);
   const openScreen = useOpenScreen();
   const timeFormat = useClockTimeFormat();
   const requestConfirmation = useConfirmation();
   const { runAction } = useAction();
+  const profileMenu = useRoomProfileMenu(group);
 
   const confirmDeletion = async (): Promise<void> => {
     const isConfirmed = await requestConfirmation({
@@ -36,25 +39,33 @@ export function GroupMenu({ group }: { group: Group }): ReactElement {
   };
 
   return (
-    <RecordMenu
-      kind="Group"
-      name={group.name}
-      actions={[
-        {
-          label: 'Edit members',
-          icon: ListChecks,
-          onPress: () => openScreen('groups', group.id, 'members'),
-        },
-        { label: 'Add new devices', icon: BluetoothSearching, onPress: openDiscover },
-        {
-          label: 'Divide into rows',
-          icon: Rows3,
-          onPress: () => openScreen('groups', group.id, 'rows'),
-        },
-        { label: 'Link rooms', icon: Link, onPress: () => openScreen('groups', group.id, 'links') },
-      ]}
-      onRename={(name) => groups.rename(group.id, name)}
-      onDelete={() => void confirmDeletion()}
-    />
+    <>
+      <RecordMenu
+        kind="Group"
+        name={group.name}
+        actions={[
+          {
+            label: 'Edit members',
+            icon: ListChecks,
+            onPress: () => openScreen('groups', group.id, 'members'),
+          },
+          { label: 'Add new devices', icon: BluetoothSearching, onPress: openDiscover },
+          {
+            label: 'Divide into rows',
+            icon: Rows3,
+            onPress: () => openScreen('groups', group.id, 'rows'),
+          },
+          {
+            label: 'Link rooms',
+            icon: Link,
+            onPress: () => openScreen('groups', group.id, 'links'),
+          },
+          ...profileMenu.actions,
+        ]}
+        onRename={(name) => groups.rename(group.id, name)}
+        onDelete={() => void confirmDeletion()}
+      />
+      {profileMenu.sheets}
+    </>
   );
-}
+});

@@ -8,11 +8,9 @@ import {
 } from '../../domain/labels';
 import { formatLocation } from '../../domain/location';
 import { describeMonths, describeTimerTime } from '../../domain/timerLabels';
-import { formatLuxTarget } from '../../domain/luxTarget';
 import type { MergeItem, RecordSummary } from '../../domain/merge/describeChanges';
 import type { EditedField, ShownField } from '../../domain/merge/fieldRoles';
-import { POWER_UP_LABELS } from '../../domain/powerUp';
-import { summarizeLayout, summarizeScene } from '../../domain/profiles/itemTexts';
+import { capitalize, summarizeLayout, summarizeScene } from '../../domain/profiles/partTexts';
 import { parseTimeOfDay } from '../../domain/programs/localTime';
 import { getMonths } from '../../domain/programs/months';
 import { getNightlyReturn, getWorkingHours } from '../../domain/programs/workingHours';
@@ -27,12 +25,9 @@ import type {
   Timer,
   Zone,
 } from '../../domain/records/schemas';
-import {
-  formatDuration,
-  summarizeAfterHours,
-  summarizeDuskToDawn,
-} from '../../domain/sensorBehaviour';
-import { formatLux, formatPercent } from '../../ui/values/formatValues';
+import { formatDuration } from '../../domain/sensorBehaviour';
+import { SETTING_TEXTS } from '../../domain/settingTexts';
+import { formatLux } from '../../ui/values/formatValues';
 import { formatLight } from '../common/formatting';
 import { describeDays, describeWeekdays } from '../timers/describeTimer';
 import { getTimeZoneName } from '../timeZone/describeTimeZone';
@@ -68,11 +63,6 @@ function describeAction(record: AnyFields, wording: Wording): string {
   return `${BUTTON_ACTION_LABELS[record.action]} ${describeTargets(record, wording)}`;
 }
 
-function describeTurnOnMode({ turnOnMode, turnOnRule }: Group): string {
-  if (turnOnRule === 'manualOncePossible') return 'Manual-on once it has a switch';
-  return turnOnMode === 'manual' ? 'Manual-on' : 'Automatic';
-}
-
 function describeGroups(groupIds: string[], { getName }: Wording): string {
   return formatList(groupIds.map((id) => getName({ collection: 'groups', id }))) || 'No group';
 }
@@ -101,24 +91,8 @@ const VALUE_TEXTS: Record<Exclude<EditedField, 'entries'>, DescribeValue> &
   groupIds: ({ groupIds }, wording) => describeGroups(groupIds, wording),
   switchMode: ({ switchMode }) => (switchMode ? 'On' : 'Off'),
   disableMotion: ({ disableMotion }) => (disableMotion ? 'Off' : 'On'),
-  roomType: ({ roomType }) => (roomType === null ? 'Not set' : ROOM_TYPE_LABELS[roomType]),
-  mode: ({ mode }) => (mode === 'unified' ? 'Unified' : 'Independent'),
-  turnOnMode: describeTurnOnMode,
-  turnOnLevel: ({ turnOnLevel }) => formatPercent(turnOnLevel),
-  occupancyTimeoutS: ({ occupancyTimeoutS }) => formatDuration(occupancyTimeoutS),
-  dimmedLevel: ({ dimmedLevel }) => formatPercent(dimmedLevel),
-  dimmedDurationS: ({ dimmedDurationS }) =>
-    dimmedDurationS === 0 ? 'None' : formatDuration(dimmedDurationS),
-  vacancyLevel: ({ vacancyLevel }) => formatLight({ level: vacancyLevel, cctK: null }),
-  highEndTrim: ({ highEndTrim }) => formatPercent(highEndTrim),
-  lowEndTrim: ({ lowEndTrim }) => (lowEndTrim ? formatPercent(lowEndTrim) : 'None'),
-  fadeOnS: ({ fadeOnS }) => (fadeOnS === undefined ? 'Not set' : formatDuration(fadeOnS)),
-  fadeOffS: ({ fadeOffS }) => (fadeOffS === undefined ? 'Not set' : formatDuration(fadeOffS)),
-  powerUp: ({ powerUp }) => (powerUp ? POWER_UP_LABELS[powerUp] : 'Not set'),
+  ...SETTING_TEXTS,
   isDaylightZone: ({ isDaylightZone }) => (isDaylightZone ? 'Yes' : 'No'),
-  luxTarget: ({ luxTarget }) => (luxTarget ? formatLuxTarget(luxTarget) : 'Not set'),
-  afterHours: ({ afterHours }) => (afterHours ? summarizeAfterHours(afterHours) : 'Off'),
-  duskToDawn: ({ duskToDawn }) => (duskToDawn ? summarizeDuskToDawn(duskToDawn) : 'Off'),
   calibration: ({ calibration }) =>
     calibration ? formatLux(calibration.targetLux) : 'Not calibrated',
   linkedRoomIds: ({ linkedRoomIds = [] }, wording) =>
@@ -150,8 +124,7 @@ interface Part {
 /** "Timeout", or the name of a scene entry's group. */
 export function describePart({ field, itemId }: Part, { getName }: Wording): string {
   if (itemId !== undefined) return getName({ collection: 'groups', id: itemId });
-  const label = FIELD_LABELS[field];
-  return label.charAt(0).toUpperCase() + label.slice(1);
+  return capitalize(FIELD_LABELS[field]);
 }
 
 /** Undefined for a field that users do not edit. */

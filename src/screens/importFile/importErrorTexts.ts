@@ -1,6 +1,7 @@
 import { formatAddress } from '../../domain/labels';
 import type { ShownField } from '../../domain/merge/fieldRoles';
 import { getCollection, mapCollections } from '../../domain/records/collections';
+import { SETTING_LABELS } from '../../domain/settingTexts';
 import { ImportError, type ImportProblem } from '../../files/ImportError';
 import { getErrorMessage } from '../errors/errorMessages';
 
@@ -24,23 +25,8 @@ const RECORD_NOUNS: Record<string, string> = {
 export const FIELD_LABELS: Record<ShownField, string> & Partial<Record<string, string>> = {
   name: 'name',
   groupIds: 'groups',
-  mode: 'sensor mode',
-  turnOnMode: 'turn-on mode',
-  turnOnLevel: 'turn-on level',
-  occupancyTimeoutS: 'timeout',
-  dimmedLevel: 'dimmed level',
-  dimmedDurationS: 'dimmed time',
-  vacancyLevel: 'vacancy level',
-  highEndTrim: 'high-end trim',
-  lowEndTrim: 'low-end trim',
-  fadeOnS: 'fade on',
-  fadeOffS: 'fade off',
-  powerUp: 'when power returns',
+  ...SETTING_LABELS,
   isDaylightZone: '“Near windows” setting',
-  luxTarget: 'lux target',
-  afterHours: 'after hours',
-  duskToDawn: 'dusk to dawn',
-  roomType: 'room type',
   calibration: 'calibration',
   linkedRoomIds: 'linked rooms',
   linkSensorId: 'sensor for linked rooms',

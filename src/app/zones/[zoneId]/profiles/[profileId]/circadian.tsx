@@ -1,0 +1,1 @@
+export { ProfileCurveScreen as default } from '../../../../../screens/profiles/ProfileCurveScreen';

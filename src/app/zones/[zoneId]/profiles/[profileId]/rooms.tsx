@@ -1,0 +1,1 @@
+export { ProfileRoomsScreen as default } from '../../../../../screens/profiles/ProfileRoomsScreen';

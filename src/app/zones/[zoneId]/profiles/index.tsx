@@ -1,0 +1,1 @@
+export { ProfilesScreen as default } from '../../../../screens/profiles/ProfilesScreen';

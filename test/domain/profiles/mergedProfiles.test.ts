@@ -1,0 +1,148 @@
+import { compareRoom } from '../../../src/domain/profiles/describeRoom';
+import { createSchoolPhone, ProfilePhone, RoomReader } from '../../support/ProfilePhone';
+import { createThreePeers, listConflicts, mergeInEveryOrder } from '../merge/mergePhones';
+
+/** The phones' clocks are in ascending order. */
+function createPhones(school = createSchoolPhone()) {
+  return createThreePeers(school.phone).map((phone) => new ProfilePhone(phone));
+}
+
+/** What `read` gives after the merge, which must not depend on the order of imports. */
+function readMerged(schools, read) {
+  const [first, ...others] = mergeInEveryOrder(schools.map(({ phone }) => phone)).map((data) =>
+    read(new RoomReader(() => data), data),
+  );
+  expect(others).toEqual(Array(5).fill(first));
+  return first;
+}
+
+const readTimeouts = (zone) =>
+  ['101', '102', '103'].map((name) => zone.getRoom(name).occupancyTimeoutS);
+
+describe.each([
+  ['before', 0, 2],
+  ['after', 2, 0],
+])('a profile that is edited %s another phone’s edit', (_order, editorIndex, otherIndex) => {
+  function createPair() {
+    const schools = createPhones();
+    return { schools, editor: schools[editorIndex], other: schools[otherIndex] };
+  }
+
+  test('reaches the room that the other has linked', () => {
+    const { schools, editor, other } = createPair();
+    editor.editProfile({
+      occupancyTimeoutS: 300,
+      rows: [...editor.profile.rows, { id: 'new', name: 'Middle' }],
+    });
+    other.apply('103');
+    expect(
+      readMerged(schools, (zone) => [readTimeouts(zone), zone.listNames('103', 'rows').sort()]),
+    ).toEqual([
+      [300, 300, 300],
+      ['Middle', 'Wall', 'Window'],
+    ]);
+  });
+
+  test('leaves the setting that the other has chosen for a room, without a question', () => {
+    const { schools, editor, other } = createPair();
+    editor.editProfile({ occupancyTimeoutS: 300 });
+    other.editRoom('102', { occupancyTimeoutS: 1200 });
+    expect(listConflicts(editor.phone, other.phone)).toEqual([]);
+    expect(readMerged(schools, readTimeouts)).toEqual([300, 1200, 900]);
+  });
+
+  test('leaves the scene that the other has changed in a room', () => {
+    const { schools, editor, other } = createPair();
+    editor.editProfileScene('Film', 35);
+    other.editRoomScene('102', 'Film', 50);
+    const readLevels = (zone) =>
+      ['101', '102'].map((name) => zone.listSceneLevels(name, 'Film')[0]);
+    expect(readMerged(schools, readLevels)).toEqual([35, 50]);
+  });
+
+  test('deletes its removed scene in the room that the other has linked', () => {
+    const { schools, editor, other } = createPair();
+    editor.editProfile({ scenes: editor.profile.scenes.slice(1) });
+    other.apply('103');
+    expect(readMerged(schools, (zone) => zone.listNames('103', 'scenes'))).toEqual(['Exam']);
+  });
+
+  test('reaches the room that the other has returned to it', () => {
+    const school = createSchoolPhone();
+    school.editRoom('102', { occupancyTimeoutS: 1200 });
+    const schools = createPhones(school);
+    schools[editorIndex].editProfile({ occupancyTimeoutS: 300 });
+    schools[otherIndex].apply('102');
+    expect(readMerged(schools, readTimeouts)).toEqual([300, 300, 900]);
+  });
+});
+
+test('an edit of the profile, a link and a room’s own setting on three phones all hold', () => {
+  const schools = createPhones();
+  schools[0].editRoom('102', { occupancyTimeoutS: 1200 });
+  schools[1].apply('103');
+  schools[2].editProfile({ occupancyTimeoutS: 300 });
+  expect(readMerged(schools, readTimeouts)).toEqual([300, 1200, 300]);
+});
+
+test('edits of two scenes of a profile both hold', () => {
+  const schools = createPhones();
+  schools[0].editProfileScene('Film', 35);
+  schools[1].editProfileScene('Exam', 90);
+  const readLevels = (zone) => ['Film', 'Exam'].map((name) => zone.listSceneLevels('102', name)[0]);
+  expect(readMerged(schools, readLevels)).toEqual([35, 90]);
+});
+
+describe('one setting of a profile that two phones have edited', () => {
+  function createConflict() {
+    const [earlier, later] = createPhones();
+    earlier.editProfile({ occupancyTimeoutS: 300 });
+    later.editProfile({ occupancyTimeoutS: 600 });
+    return { earlier, later, conflicts: listConflicts(earlier.phone, later.phone) };
+  }
+
+  test('is one question, whatever the number of rooms', () => {
+    expect(createConflict().conflicts).toMatchObject([
+      { kind: 'profiles', field: 'occupancyTimeoutS' },
+    ]);
+  });
+
+  test.each([
+    ['local', 300],
+    ['file', 600],
+  ])('gives its rooms the answer %s', (source, timeoutS) => {
+    const { earlier, later, conflicts } = createConflict();
+    earlier.phone.importZone(later.phone.exportZone(), new Map([[conflicts[0].key, source]]));
+    expect(readTimeouts(earlier)).toEqual([timeoutS, timeoutS, 900]);
+  });
+});
+
+test('two phones that link one room create one set of rows and scenes', () => {
+  const schools = createPhones();
+  for (const school of schools) school.apply('103');
+  const readRoom = (zone, data) => {
+    const [profile] = data.profiles.values();
+    return [
+      data.groups.size,
+      data.scenes.size,
+      compareRoom(data, zone.getRoom('103').id, profile).differences,
+    ];
+  };
+  expect(listConflicts(schools[0].phone, schools[1].phone)).toEqual([]);
+  expect(readMerged(schools, readRoom)).toEqual([9, 6, []]);
+});
+
+test('an older file leaves a room that has chosen the profile’s former value', () => {
+  const school = createSchoolPhone();
+  const olderFile = school.phone.exportZone();
+  school.editProfile({ occupancyTimeoutS: 300 });
+  school.editRoom('102', { occupancyTimeoutS: 900 });
+  expect(school.phone.importZone(olderFile).hasChanges).toBe(false);
+});
+
+test('a room that one phone links stays as it is when another has deleted the profile', () => {
+  const schools = createPhones();
+  schools[0].apply('103');
+  schools[1].profiles.delete(schools[1].profile.id);
+  expect(readMerged(schools, (zone) => zone.listNames('103', 'rows'))).toEqual(['Window', 'Wall']);
+});
