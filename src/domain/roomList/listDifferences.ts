@@ -1,5 +1,5 @@
 import { isLight } from '../devices/capabilities';
-import { formatCount, ROOM_TYPE_LABELS } from '../labels';
+import { describeDevices, formatCount, joinDetails, ROOM_TYPE_LABELS } from '../labels';
 import { formatLevelAndPower } from '../levels';
 import { compareNames, normalizeNameForMatch } from '../names';
 import { type Device, type Group, LISTED_SETTING_KEYS } from '../records/schemas';
@@ -32,11 +32,23 @@ const SETTINGS: Record<(typeof LISTED_SETTING_KEYS)[number], [string, (value: nu
     highEndTrim: ['High-end trim', formatLevelAndPower],
   };
 
-/** "9 of 12 lights" while the count is not the expected one, and else "12 lights". */
-export function formatLightCount(lightCount: number, { expectedLightCount }: Group): string {
-  if (expectedLightCount === undefined || lightCount === expectedLightCount)
-    return formatCount(lightCount, 'light');
-  return `${lightCount} of ${formatCount(expectedLightCount, 'light')}`;
+/** "9 of 12 lights". Null while the room has as many as expected, or expects no number. */
+export function describeUnexpectedCount(
+  { expectedLightCount }: Group,
+  lightCount: number,
+): string | null {
+  if (expectedLightCount === undefined || lightCount === expectedLightCount) return null;
+  return lightCount < expectedLightCount
+    ? `${lightCount} of ${formatCount(expectedLightCount, 'light')}`
+    : `${formatCount(lightCount, 'light')}, not ${expectedLightCount}`;
+}
+
+/** "9 of 12 lights · 1 switch". */
+export function describeRoomDevices(room: Group, members: Device[]): string {
+  const countText = describeUnexpectedCount(room, members.filter(isLight).length);
+  if (countText === null) return describeDevices(members);
+  const others = members.filter((member) => !isLight(member));
+  return joinDetails(countText, others.length > 0 && describeDevices(others));
 }
 
 export function listSettingDifferences(data: ZoneData, room: Group): ListDifference[] {

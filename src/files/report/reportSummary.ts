@@ -2,12 +2,13 @@ import type { CheckStatus } from '../../domain/energy/findings';
 import type { Group } from '../../domain/records/schemas';
 import { getFullGroupName } from '../../domain/records/selectors';
 import type { WalkTestVerdict } from '../../domain/results/walkTestVerdict';
+import { compareWithRoomList } from '../../domain/roomList/listDifferences';
 import { listDevicesByAddress, VERIFICATION_STATUSES } from './deviceSections';
 import type { Tone } from './parts';
 import type { ReportInput } from './reportInput';
 
 export interface OpenProblem {
-  source: 'sync' | 'devices' | 'energyCode' | 'walkTest' | 'calibration' | 'network';
+  source: 'sync' | 'devices' | 'energyCode' | 'walkTest' | 'calibration' | 'network' | 'roomList';
   tone: Tone;
   label: string;
   /** The devices, groups or zone that have the problem. */
@@ -115,6 +116,12 @@ export function createReportSummary({
       records: [...lapsedCalibrationIds]
         .flatMap((id) => data.groups.get(id) ?? [])
         .map((group) => ({ id: group.id, name: getFullGroupName(data, group) })),
+    },
+    {
+      source: 'roomList',
+      tone: 'warning',
+      label: 'Differs from the room list',
+      records: compareWithRoomList(data).differingRooms.map(({ room }) => room),
     },
   ];
   return {

@@ -1,6 +1,7 @@
 import { findDefaultScene, listScenes } from '../../domain/edits/sceneEdits';
 import { getTargetUsage } from '../../domain/edits/targetUsage';
 import { formatCount, formatList } from '../../domain/labels';
+import { listLinkingRooms } from '../../domain/planning/roomLinks';
 import { listTimerTargets } from '../../domain/records/collections';
 import { listRows } from '../../domain/records/selectors';
 import type { ZoneData } from '../../domain/records/zoneData';
@@ -44,11 +45,13 @@ export function describeGroupDeletion(
     .filter((scene) => scene.roomId !== groupId)
     .filter((scene) => scene.entries.some((entry) => deletedIds.includes(entry.groupId)))
     .map((scene) => scene.name);
+  const linkingNames = listLinkingRooms(data, groupId).map(({ name }) => name);
 
   const paragraphs = [
     data.groups.get(groupId)?.roomId
       ? 'Its lights stay in the room, and do as the room does.'
       : 'Its devices stay in the zone, and its sensors stop switching its lights.',
+    linkingNames.length > 0 && `It will no longer keep ${formatList(linkingNames)} on.`,
     rows.length > 0 && `Its rows go with it: ${formatList(rows.map(({ name }) => name))}.`,
     ownScenes.length > 0 &&
       `Its own scenes go with it: ${formatList(ownScenes.map(({ name }) => name))}.`,

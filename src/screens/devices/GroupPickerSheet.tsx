@@ -3,7 +3,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
-import { describeDevices } from '../../domain/labels';
+import { describeRoomDevices } from '../../domain/roomList/listDifferences';
 import { OptionSheet, type SheetOption } from '../../ui/overlays/OptionSheet';
 import { useZoneSession } from '../common/storeHooks';
 import { CreateGroupSheet } from '../groups/CreateGroupSheet';
@@ -27,10 +27,10 @@ export const GroupPickerSheet = observer(function GroupPickerSheet({
   if (isCreating) return <CreateGroupSheet onCreated={sheet.onSelect} onClose={sheet.onClose} />;
 
   const options: SheetOption<string | null>[] = [
-    ...groups.list.map(({ id, name }) => ({
-      value: id,
-      label: name,
-      description: describeDevices(groups.getMembers(id)),
+    ...groups.list.map((room) => ({
+      value: room.id,
+      label: room.name,
+      description: describeRoomDevices(room, groups.getMembers(room.id)),
       icon: LayoutGrid,
     })),
     { value: null, label: 'No group', description: 'You can choose one later', icon: CircleSlash },

@@ -45,13 +45,14 @@ function LevelFill({ light }: { light: LightAppearance }): ReactElement {
   );
 }
 
-/** "70% · Auto". A problem takes the place of the mode, and waiting that of the whole line. */
+/** "70% · Auto". A problem takes the place of the mode, and waiting or an unexpected light count that of the whole line. */
 function StatusText({ status }: { status: GroupStatus }): ReactElement {
-  const { light, hasLights, canDim, isManual, modeText, problem } = status;
+  const { light, hasLights, canDim, isManual, modeText, countText, problem } = status;
   const textColors = isLit(light) ? LIT_COLORS : UNLIT_COLORS;
-  const noteText = problem?.shortText ?? modeText;
+  const isCountShown = countText !== null && problem === null && !isManual;
+  const noteText = problem?.shortText ?? (isCountShown ? countText : modeText);
   const noteTone = problem?.tone ?? (isManual ? 'warning' : null);
-  const isLevelShown = light !== null && problem?.tone !== 'warning';
+  const isLevelShown = light !== null && problem?.tone !== 'warning' && !isCountShown;
   return (
     <Text variant="detail" color={textColors.secondary} numberOfLines={1}>
       {isLevelShown && (

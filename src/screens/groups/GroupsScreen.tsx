@@ -1,4 +1,5 @@
 import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Plus from 'lucide-react-native/icons/plus';
@@ -59,6 +60,7 @@ export const GroupsScreen = observer(function GroupsScreen(): ReactElement {
   const closeSheet = (): void => setOpenSheet(null);
   const openCreateGroup = (): void => setOpenSheet('createGroup');
   const openDiscover = (): void => openScreen('discover');
+  const openRoomList = (): void => openScreen('room-list');
   const hasDevices = data.devices.size > 0;
   // Computed, so that a change of level that leaves the text the same does not render the list.
   const subtitle = useMemo(() => computed(() => describeZoneLights(session)), [session]).get();
@@ -108,6 +110,12 @@ export const GroupsScreen = observer(function GroupsScreen(): ReactElement {
                   onPress={() => openScreen('templates')}
                 />
               )}
+              <Button
+                label="Import a room list"
+                variant="plain"
+                size="small"
+                onPress={openRoomList}
+              />
               <Button label="Add devices" icon={Plus} onPress={openDiscover} />
             </>
           }
@@ -157,6 +165,12 @@ export const GroupsScreen = observer(function GroupsScreen(): ReactElement {
               description: 'Control a room’s lights together',
               icon: LayoutGrid,
               onPress: openCreateGroup,
+            },
+            {
+              label: 'Import a room list',
+              description: 'Create the rooms from the engineer’s CSV file',
+              icon: FileSpreadsheet,
+              onPress: openRoomList,
             },
           ]}
         />

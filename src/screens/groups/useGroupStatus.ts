@@ -1,5 +1,6 @@
 import { formatCount, joinDetails } from '../../domain/labels';
 import type { Group } from '../../domain/records/schemas';
+import { describeUnexpectedCount } from '../../domain/roomList/listDifferences';
 import { getStageLevels } from '../../domain/sensorBehaviour';
 import type { ZoneSession } from '../../stores/ZoneSession';
 import type { LightAppearance } from '../../ui/theme/lightColor';
@@ -26,6 +27,8 @@ export interface GroupStatus {
   isManual: boolean;
   /** "Manual", the scene that the lights show, or "Auto". */
   modeText: string | null;
+  /** Such as "9 of 12 lights". Null while the count is as expected. */
+  countText: string | null;
   /** Such as "12 lights · 70% · 4000 K · Auto". */
   details: string;
   problem: GroupProblem | null;
@@ -77,16 +80,22 @@ export function useGroupStatus(group: Group): GroupStatus {
   const { canDim } = getLightSupport(session, target);
   const modeText = describeMode(session, group);
   const problem = useGroupProblem(group.id);
+  const countText = describeUnexpectedCount(group, lightCount);
   const details =
     lightCount === 0
-      ? 'No lights yet'
-      : joinDetails(formatCount(lightCount, 'light'), formatLight(light, canDim), modeText);
+      ? (countText ?? 'No lights yet')
+      : joinDetails(
+          countText ?? formatCount(lightCount, 'light'),
+          formatLight(light, canDim),
+          modeText,
+        );
   return {
     light: toLightAppearance(light),
     hasLights: lightCount > 0,
     canDim,
     isManual: groups.getControlMode(group.id) === 'manual',
     modeText,
+    countText,
     details,
     problem,
     accessibilityLabel: [group.name, details, problem?.text].filter(Boolean).join(', '),

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import FileDown from 'lucide-react-native/icons/file-down';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Info from 'lucide-react-native/icons/info';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -97,6 +98,12 @@ export const MoreScreen = observer(function MoreScreen(): ReactElement {
                 title="Templates"
                 subtitle="Save these settings, or apply others"
                 onPress={() => openScreen('templates')}
+              />
+              <Row
+                icon={FileSpreadsheet}
+                title="Room list"
+                subtitle="Import the engineer’s rooms, and compare"
+                onPress={() => openScreen('room-list')}
               />
               <WorkingHoursRow />
               <TimeZoneRow />

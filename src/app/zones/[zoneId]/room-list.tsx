@@ -1,0 +1,1 @@
+export { RoomListScreen as default } from '../../../screens/roomList/RoomListScreen';
