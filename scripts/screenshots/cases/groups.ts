@@ -33,7 +33,11 @@ defineCases('groups', {
     scenario: 'large',
     path: '',
     arrange: turnBluetoothOff,
-    act: (app) => app.press(/^Aisle 2, /, 'Independent', 'Back'),
+    act: async (app) => {
+      await app.press(/^Aisle 2, /, /^Sensor settings/);
+      await app.typeText(/^High-end trim/, '60');
+      await app.press('Save', 'Back');
+    },
     expectedText: /^\d+ waiting$/,
   },
   'long-names': { scenario: 'longNames', path: '', expectedText: LONG_NAMES.japaneseGroup },

@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { compareShallow } from 'mobx';
 
 import { isLight } from '../../domain/devices/capabilities';
 import type { CurveValue } from '../../domain/programs/circadianCurve';
@@ -33,9 +34,10 @@ export class LightPreview {
     });
   }
 
-  /** Does nothing without a connection. Resolves once the value is being sent. */
+  /** Does nothing without a connection, or for the present value. Resolves once the value is being sent. */
   async showValue(groupId: string, value: CurveValue): Promise<void> {
     if (this.context.transport.getConnectionState() !== 'connected') return;
+    if (compareShallow(this.groups.get(groupId)?.value, value)) return;
     const group = this.groups.get(groupId) ?? this.startGroup(groupId, value);
     group.value = value;
 

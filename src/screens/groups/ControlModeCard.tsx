@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import type { LightTarget } from '../../commissioning/live/CommandDelivery';
 import { findSensorControl, type ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { Device } from '../../domain/records/schemas';
-import { formatDuration, getStageLevels } from '../../domain/sensorBehaviour';
+import { formatDuration } from '../../domain/sensorBehaviour';
 import { SegmentedControl } from '../../ui/inputs/SegmentedControl';
 import { Card } from '../../ui/rows/Card';
 import { Text } from '../../ui/Text';
@@ -24,13 +24,10 @@ function describeAutomaticControl(index: ZoneIndex, light: Device): string {
   const { group, hasMotionInput } = sensorControl;
   if (group.duskToDawn) return 'It comes on at dusk, and goes off at dawn.';
   if (!hasMotionInput) return 'The light sensor dims it as daylight rises.';
-  const { vacant } = getStageLevels(group);
-  const ending = vacant === 0 ? 'turn it off' : `dim it to ${vacant}%`;
-  const delay = `after ${formatDuration(group.occupancyTimeoutS)} without motion`;
+  const turnsOff = group.dimmedDurationS === 0 && group.vacancyLevel === 0;
   const subject = group.afterHours ? 'In working hours, sensors' : 'Sensors';
-  return group.dimmedDurationS === 0
-    ? `${subject} ${ending} ${delay}.`
-    : `${subject} start to ${ending} ${delay}.`;
+  const timeout = formatDuration(group.occupancyTimeoutS);
+  return `${subject} ${turnsOff ? 'turn it off' : 'dim it'} after ${timeout} without motion.`;
 }
 
 /** Auto or Manual, and what that means. Left out where no sensor controls a light. */

@@ -2,7 +2,7 @@ import { computed } from 'mobx';
 import { useEffect, useMemo, useState } from 'react';
 import type { SceneEntry } from '../../domain/edits/sceneEdits';
 import { listReachedLevels, listSceneLevelLimits } from '../../domain/planning/sceneLevels';
-import { getRecord, getRoom } from '../../domain/records/selectors';
+import { getRecord, getRoom, listRows } from '../../domain/records/selectors';
 import { isLit, type LightAppearance } from '../../ui/theme/lightColor';
 import { NEUTRAL_CCT_K, toLightAppearance } from '../common/lightAppearance';
 import { useZoneSession } from '../common/storeHooks';
@@ -35,13 +35,14 @@ export function useSceneEntries(savedEntries: SceneEntry[], roomId?: string): Sc
   // It visits every light, so a slider move must not compute it.
   const limitsByGroup = useMemo(
     () =>
-      computed(
-        () =>
-          new Map(
-            [...data.groups.keys()].map((id) => [id, listSceneLevelLimits(live.getIndex(), id)]),
-          ),
-      ),
-    [data, live],
+      computed(() => {
+        const groupIds =
+          roomId === undefined
+            ? [...data.groups.keys()]
+            : [roomId, ...listRows(data, roomId).map(({ id }) => id)];
+        return new Map(groupIds.map((id) => [id, listSceneLevelLimits(live.getIndex(), id)]));
+      }),
+    [data, live, roomId],
   ).get();
   const listLevels = (entry: SceneEntry): number[] =>
     listReachedLevels(entry, limitsByGroup.get(entry.groupId) ?? []);
@@ -103,7 +104,12 @@ export function useSceneEntries(savedEntries: SceneEntry[], roomId?: string): Sc
     },
     changeEntry: (entry) => {
       replaceEntry(entry);
-      if (isPreviewEnabled) previewEntry(entry);
+      if (!isPreviewEnabled) return;
+      // A row that is not previewed would show its room's level.
+      const rowEntries = entries.filter(
+        ({ groupId }) => data.groups.get(groupId)?.roomId === entry.groupId,
+      );
+      [entry, ...rowEntries].forEach(previewEntry);
     },
     copyCurrentLight: async (groupIds) => {
       // During a preview the lights show the draft itself.

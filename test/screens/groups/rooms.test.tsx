@@ -140,6 +140,25 @@ describe('A room', () => {
     ]);
   });
 
+  it('previews a row at its own level while the level of its scene is dragged', async () => {
+    const { openScreen, session, groupId, filmId, lights, getDeviceId, getLevels, waitForSync } =
+      await createSchool();
+    const rowId = session.rows.create(groupId, 'Teaching wall');
+    session.rows.moveLights([getDeviceId(lights[1])], rowId);
+    const entries = [
+      { groupId, level: 28, cctK: 3000 },
+      { groupId: rowId, level: 3, cctK: 3000 },
+    ];
+    session.scenes.edit(filmId, { name: 'Film', entries });
+    await waitForSync();
+    const user = await openScreen('scenes', filmId);
+
+    await user.dragSlider('Office level', [SLIDER_WIDTH / 2]);
+    await user.advanceTime(RECALL_TIME_MS);
+
+    expect(getLevels()).toEqual([50, 3]);
+  });
+
   it('says that deleting it deletes its scenes and their timers', async () => {
     const { openScreen, groupId, filmId, createTimer } = await createSchool();
     createTimer('19:30', createSceneTarget(filmId));
