@@ -1,9 +1,10 @@
 import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
+import Hash from 'lucide-react-native/icons/hash';
 import Link from 'lucide-react-native/icons/link';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Rows3 from 'lucide-react-native/icons/rows-3';
 import { observer } from 'mobx-react-lite';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { Group } from '../../domain/records/schemas';
 import { useConfirmation } from '../../ui/overlays/overlayContext';
 import { navigateBack } from '../../ui/screen/ScreenFrame';
@@ -15,6 +16,7 @@ import { useAction } from '../common/useAction';
 import { useOpenScreen } from '../common/useZonePath';
 import { useOpenDiscover } from '../devices/useDeviceNavigation';
 import { useRoomProfileMenu } from '../profiles/useRoomProfileMenu';
+import { ExpectedLightsSheet } from '../roomList/ExpectedLightsSheet';
 
 /** The header button of Group detail, and the sheets that it opens. */
 export const GroupMenu = observer(function GroupMenu({ group }: { group: Group }): ReactElement {
@@ -24,6 +26,7 @@ export const GroupMenu = observer(function GroupMenu({ group }: { group: Group }
   const timeFormat = useClockTimeFormat();
   const requestConfirmation = useConfirmation();
   const { runAction } = useAction();
+  const [isCountOpen, setIsCountOpen] = useState(false);
   const profileMenu = useRoomProfileMenu(group);
 
   const confirmDeletion = async (): Promise<void> => {
@@ -60,12 +63,14 @@ export const GroupMenu = observer(function GroupMenu({ group }: { group: Group }
             icon: Link,
             onPress: () => openScreen('groups', group.id, 'links'),
           },
+          { label: 'Expected lights', icon: Hash, onPress: () => setIsCountOpen(true) },
           ...profileMenu.actions,
         ]}
         onRename={(name) => groups.rename(group.id, name)}
         onDelete={() => void confirmDeletion()}
       />
       {profileMenu.sheets}
+      {isCountOpen && <ExpectedLightsSheet group={group} onClose={() => setIsCountOpen(false)} />}
     </>
   );
 });
