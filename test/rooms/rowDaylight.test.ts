@@ -96,6 +96,47 @@ describe('rows that follow daylight', () => {
     expect(classroom.getRowLevels()).toEqual([expect.closeTo(50, -0.7), 100, 100]);
   });
 
+  it('follow a ceiling sensor that their row lights most, whose motion still reaches every row', async () => {
+    const rowKinds = [['fixtureWithoutSensor'], ['fixtureWithoutSensor']];
+    const { room, occupy, getRowLevels } = await createCalibratedClassroom([0, 1], {
+      rowKinds,
+      otherKinds: ['ceilingSensor'],
+    });
+    room.setDaylight(250);
+
+    await occupy();
+
+    expect(getRowLevels()).toEqual([expect.closeTo(70, -1), TURN_ON_LEVEL]);
+  });
+
+  it('hold a lux target of their own', async () => {
+    const classroom = await createClassroom();
+    const { session, room, rowIds, rowLights } = classroom;
+    await classroom.calibrateRows([0, 1]);
+    session.groups.updateSensorSettings(rowIds[0], { luxTarget: { lux: 400 } });
+    await classroom.disconnectPhone();
+    room.setDaylight(250);
+
+    await classroom.occupy();
+
+    expect(room.getLux(rowLights[0][0])).toBeCloseTo(400, -1);
+  });
+
+  it('are calibrated by another sensor if one has no power', async () => {
+    const { session, clock, rowIds, rowLights, getDeviceId, calibrateRows } = await createClassroom(
+      { transport: 'fake' },
+    );
+    rowLights[1][0].cutPower();
+    // In case it was the proxy.
+    await clock.advanceTime(10_000);
+
+    await calibrateRows([1]);
+
+    expect(session.calibration.findActive(rowIds[1]).sensorDeviceId).toBe(
+      getDeviceId(rowLights[1][1]),
+    );
+  });
+
   it('replace the calibration of their room', async () => {
     const { session, clock, roomId, calibrateRows } = await createClassroom({ transport: 'fake' });
     await clock.resolvePromise(session.calibration.start(roomId));

@@ -70,6 +70,7 @@ export async function createClassroom({
       const calibratedIds = rowIds.filter((_, index) => rowIndexes.includes(index));
       await clock.resolvePromise(session.calibration.startRows(roomId, calibratedIds));
       const { run } = session.calibration;
+      if (run?.status === 'failed') throw new Error(`Calibration failed with cause=${run.cause}`);
       session.calibration.accept();
       await site.waitForSync(phone);
       return run;
