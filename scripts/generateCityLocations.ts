@@ -3,7 +3,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 
 const INPUT_PATH = '/usr/share/zoneinfo/zone.tab';
-const OUTPUT_PATH = 'src/screens/location/cityLocations.json';
+const OUTPUT_PATH = 'src/domain/cityLocations.json';
 /** ISO 6709, with optional seconds: "+513030-0000731". */
 const LINE = /^\w\w\t([+-])(\d\d)(\d\d)\d*([+-])(\d{3})(\d\d)\d*\t(\S+)/gm;
 

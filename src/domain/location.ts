@@ -1,4 +1,13 @@
+import CITY_LOCATIONS from './cityLocations.json';
+import { getCurrentTimeZoneId, type TimeZone } from './programs/timeZone';
 import type { Location } from './records/schemas';
+
+/** Of the city that names the time zone. Undefined for a fixed offset, such as "UTC". */
+export function findCityLocation({ id }: TimeZone): Location | undefined {
+  const locations: Partial<Record<string, number[]>> = CITY_LOCATIONS;
+  const [latitude, longitude] = locations[getCurrentTimeZoneId(id)] ?? [];
+  return latitude === undefined || longitude === undefined ? undefined : { latitude, longitude };
+}
 
 /** "51.51° N, 0.13° W". A hundredth of a degree moves the sun by a few seconds. */
 export function formatLocation({ latitude, longitude }: Location): string {

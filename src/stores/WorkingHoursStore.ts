@@ -4,7 +4,9 @@ import type { LightingEngines } from '../commissioning/lights/engines';
 import { countSavedLights } from '../commissioning/sync/savedCounts';
 import type { SyncCounts } from '../commissioning/sync/syncProgress';
 import { moveNightlyReturn, setWorkingHours } from '../domain/edits/workingHoursEdits';
+import { listAfterHoursRooms } from '../domain/planning/afterHoursRooms';
 import { listReturnGroups, type ReturnKind } from '../domain/planning/nightlyReturn';
+import { type HoursChange, planHoursChanges } from '../domain/programs/hoursProgram';
 import { planNightlyReturn } from '../domain/programs/lightProgram';
 import {
   getNightlyReturn,
@@ -14,10 +16,13 @@ import {
 import type { Group, WorkingHours } from '../domain/records/schemas';
 import type { ZoneDocument } from '../storage/ZoneDocument';
 
-/** The working hours of the open zone, and the nightly return that lies outside them. */
+/** The working hours of the open zone, the recalls at their ends, and the nightly return outside them. */
 export class WorkingHoursStore {
   private readonly groupsByReturnKind = computed(() =>
     listReturnGroups(this.engines.live.getIndex()),
+  );
+  private readonly roomsWithAfterHours = computed(() =>
+    listAfterHoursRooms(this.engines.live.getIndex()),
   );
 
   constructor(
@@ -48,6 +53,19 @@ export class WorkingHoursStore {
     const groupIds = [...this.returnGroups.standby, ...this.returnGroups.lit].map(({ id }) => id);
     return countSavedLights(sync, live.getIndex(), groupIds, (profile) =>
       planNightlyReturn(this.document.data, profile),
+    );
+  }
+
+  /** The rooms that change their settings at the opening and the closing. */
+  get afterHoursRooms(): Group[] {
+    return this.roomsWithAfterHours.get();
+  }
+
+  getChangeSavedCounts(change: HoursChange): SyncCounts {
+    const { sync, live } = this.engines;
+    const roomIds = this.afterHoursRooms.map(({ id }) => id);
+    return countSavedLights(sync, live.getIndex(), roomIds, (profile) =>
+      planHoursChanges(this.document.data, profile, change),
     );
   }
 

@@ -45,6 +45,7 @@ import { NetworkStore } from './NetworkStore';
 import { RowStore } from './RowStore';
 import { ProfileStore } from './ProfileStore';
 import { RoomListStore } from './RoomListStore';
+import { OutdoorStore } from './OutdoorStore';
 import { SceneLevelStore } from './SceneLevelStore';
 import { SceneStore } from './SceneStore';
 import { SetupGuideStore } from './SetupGuideStore';
@@ -86,6 +87,7 @@ export class ZoneSession {
   readonly scenes: SceneStore;
   readonly sceneLevels: SceneLevelStore;
   readonly timers: TimerStore;
+  readonly outdoor: OutdoorStore;
   readonly workingHours: WorkingHoursStore;
   readonly circadian: CircadianStore;
   readonly rows: RowStore;
@@ -174,13 +176,14 @@ export class ZoneSession {
     const { sync, live, lights, poller } = this;
     const reservations = new LightReservations(context, sync, live, lights);
     const engines = { sync, live, lights, poller, reservations };
-    this.registerDisposable(new RoomMatcher(context, engines, isAdding));
+    const roomMatcher = this.registerDisposable(new RoomMatcher(context, engines, isAdding));
     this.cleanups.push(invalidateScenesOnCctChange(context, engines));
     this.scenes = new SceneStore(context, engines);
     this.sceneLevels = new SceneLevelStore(engines);
     this.timers = this.registerDisposable(
       new TimerStore(context, engines, () => this.deviceCheck.isChecking),
     );
+    this.outdoor = new OutdoorStore(engines, roomMatcher);
     this.workingHours = new WorkingHoursStore(context.document, engines);
     this.circadian = this.registerDisposable(new CircadianStore(context, engines));
     this.calibration = this.registerDisposable(new CalibrationStore(context, engines));

@@ -1,6 +1,23 @@
 // After-hours settings with the phone away.
-import { createSceneTarget, DAY_MS, getTimeMs, MINUTE_MS, recallScene, sampleOverTime } from '../support/testRoom';
-import { AFTER_HOURS, createAfterHoursRoom, FRIDAY, MONDAY, NEXT_MONDAY, SATURDAY, SUNDAY, TUESDAY, WORKING } from './afterHoursRoom';
+import {
+  createSceneTarget,
+  DAY_MS,
+  getTimeMs,
+  MINUTE_MS,
+  recallScene,
+  sampleOverTime,
+} from '../support/testRoom';
+import {
+  AFTER_HOURS,
+  createAfterHoursRoom,
+  FRIDAY,
+  MONDAY,
+  NEXT_MONDAY,
+  SATURDAY,
+  SUNDAY,
+  TUESDAY,
+  WORKING,
+} from './afterHoursRoom';
 
 test.each(['fixture', 'dimmableFixture'])(
   'a %s has the settings of each hour through a week',
@@ -22,19 +39,27 @@ test.each(['fixture', 'dimmableFixture'])(
   },
 );
 
-test.each(['automatic', 'manual'])('closing dims a late worker with turnOnMode %s', async (turnOnMode) => {
-  const office = await createAfterHoursRoom({ kinds: ['fixture', 'wallSwitch'] });
-  office.session.groups.updateSensorSettings(office.groupId, { turnOnMode });
-  await office.leave();
-  await office.advanceTo(getTimeMs(MONDAY, '17:58'));
-  office.room.setOccupied(true);
-  office.nodes[1].pressButton(1);
-  await office.clock.advanceTime(MINUTE_MS);
+test.each(['automatic', 'manual'])(
+  'closing dims a late worker with turnOnMode %s',
+  async (turnOnMode) => {
+    const office = await createAfterHoursRoom({ kinds: ['fixture', 'wallSwitch'] });
+    office.session.groups.updateSensorSettings(office.groupId, { turnOnMode });
+    await office.leave();
+    await office.advanceTo(getTimeMs(MONDAY, '17:58'));
+    office.room.setOccupied(true);
+    office.nodes[1].pressButton(1);
+    await office.clock.advanceTime(MINUTE_MS);
 
-  const levels = await sampleOverTime(office.clock, 10 * MINUTE_MS, 500, () => office.getLevels()[0]);
+    const levels = await sampleOverTime(
+      office.clock,
+      10 * MINUTE_MS,
+      500,
+      () => office.getLevels()[0],
+    );
 
-  expect([levels[0], Math.min(...levels), levels.at(-1)]).toEqual([80, 40, 40]);
-});
+    expect([levels[0], Math.min(...levels), levels.at(-1)]).toEqual([80, 40, 40]);
+  },
+);
 
 test('a manual-on room ignores motion after hours', async () => {
   const office = await createAfterHoursRoom({ kinds: ['fixture', 'wallSwitch'] });
@@ -51,7 +76,12 @@ test('an empty room is lit for one after-hours timeout on each working day', asy
   await office.leave();
   await office.advanceTo(getTimeMs(TUESDAY, '00:00') + MINUTE_MS / 2);
 
-  const levels = await sampleOverTime(office.clock, 7 * DAY_MS, MINUTE_MS, () => office.getLevels()[0]);
+  const levels = await sampleOverTime(
+    office.clock,
+    7 * DAY_MS,
+    MINUTE_MS,
+    () => office.getLevels()[0],
+  );
 
   expect(levels.filter((level) => level > 0)).toEqual(Array(5 * 2).fill(AFTER_HOURS.level));
 });
@@ -63,7 +93,12 @@ test('opening does not darken an occupied stairwell', async () => {
   office.room.setOccupied(true);
   await office.clock.advanceTime(MINUTE_MS);
 
-  const levels = await sampleOverTime(office.clock, 2 * MINUTE_MS, 500, () => office.getLevels()[0]);
+  const levels = await sampleOverTime(
+    office.clock,
+    2 * MINUTE_MS,
+    500,
+    () => office.getLevels()[0],
+  );
 
   expect([Math.min(...levels), levels.at(-1)]).toEqual([40, 80]);
 });
@@ -88,8 +123,16 @@ test('the default curve still runs from cool to warm', async () => {
   await office.leave();
 
   const visits = [];
-  for (const [dayIndex, time] of [[FRIDAY, '06:30'], [FRIDAY, '12:00'], [FRIDAY, '20:00'], [SATURDAY, '12:00']]) {
-    visits.push({ ...(await office.measureVisitAt(dayIndex, time)), cctK: office.getLights()[0].cctK });
+  for (const [dayIndex, time] of [
+    [FRIDAY, '06:30'],
+    [FRIDAY, '12:00'],
+    [FRIDAY, '20:00'],
+    [SATURDAY, '12:00'],
+  ]) {
+    visits.push({
+      ...(await office.measureVisitAt(dayIndex, time)),
+      cctK: office.getLights()[0].cctK,
+    });
   }
 
   expect(visits).toEqual([
@@ -100,14 +143,17 @@ test('the default curve still runs from cool to warm', async () => {
   ]);
 });
 
-test.each(['on', 'off'])('a daily %s timer at noon keeps the settings of each day', async (action) => {
-  const office = await createAfterHoursRoom();
-  office.createTimer('12:00', { action });
-  await office.leave();
+test.each(['on', 'off'])(
+  'a daily %s timer at noon keeps the settings of each day',
+  async (action) => {
+    const office = await createAfterHoursRoom();
+    office.createTimer('12:00', { action });
+    await office.leave();
 
-  expect(await office.measureVisitAt(FRIDAY, '13:00')).toEqual(WORKING);
-  expect(await office.measureVisitAt(SATURDAY, '13:00')).toEqual(AFTER_HOURS);
-});
+    expect(await office.measureVisitAt(FRIDAY, '13:00')).toEqual(WORKING);
+    expect(await office.measureVisitAt(SATURDAY, '13:00')).toEqual(AFTER_HOURS);
+  },
+);
 
 test('a scene timer in the evening has its level and the after-hours timeout', async () => {
   const office = await createAfterHoursRoom();
@@ -123,7 +169,12 @@ test('an off timer at closing starts after hours without lighting the room', asy
   await office.leave();
   await office.advanceTo(getTimeMs(MONDAY, '17:59'));
 
-  const levels = await sampleOverTime(office.clock, 2 * MINUTE_MS, 500, () => office.getLevels()[0]);
+  const levels = await sampleOverTime(
+    office.clock,
+    2 * MINUTE_MS,
+    500,
+    () => office.getLevels()[0],
+  );
 
   expect(Math.max(...levels)).toBe(0);
   expect(await office.measureVisit()).toEqual(AFTER_HOURS);
@@ -153,7 +204,9 @@ test('a calibrated room holds the illuminance of each hour’s level', async () 
   await office.advanceTo(getTimeMs(MONDAY, '17:55'));
   office.room.setOccupied(true);
 
-  const lux = await sampleOverTime(office.clock, 8 * MINUTE_MS, 4 * MINUTE_MS, () => office.room.getLux());
+  const lux = await sampleOverTime(office.clock, 8 * MINUTE_MS, 4 * MINUTE_MS, () =>
+    office.room.getLux(),
+  );
 
   expect(lux).toEqual([expect.closeTo(500 * 0.8 ** 2, -1), expect.closeTo(500 * 0.4 ** 2, -1)]);
 });
@@ -179,7 +232,9 @@ test('shifts of 24 hours change only at the weekend', async () => {
 });
 
 test('a light without a scheduler keeps the working settings', async () => {
-  const office = await createAfterHoursRoom({ kinds: ['fixtureWithoutScheduler', 'ceilingSensor'] });
+  const office = await createAfterHoursRoom({
+    kinds: ['fixtureWithoutScheduler', 'ceilingSensor'],
+  });
   await office.leave();
 
   expect(await office.measureVisitAt(MONDAY, '20:00')).toEqual(WORKING);

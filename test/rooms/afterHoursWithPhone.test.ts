@@ -1,6 +1,13 @@
 // What a phone does after hours leaves the lights with the settings of that hour.
 import { createSceneTarget, getTimeMs, MINUTE_MS, recallScene } from '../support/testRoom';
-import { AFTER_HOURS, AFTER_HOURS_SETTINGS, createAfterHoursRoom, MONDAY, TUESDAY, WORKING } from './afterHoursRoom';
+import {
+  AFTER_HOURS,
+  AFTER_HOURS_SETTINGS,
+  createAfterHoursRoom,
+  MONDAY,
+  TUESDAY,
+  WORKING,
+} from './afterHoursRoom';
 
 const JOBS = {
   'storing a scene'({ createScene }) {
@@ -59,7 +66,10 @@ test.each(Object.keys(JOBS))('%s keeps the settings of each hour', async (job) =
 test('an edit of the working settings applies the next morning', async () => {
   const office = await createClosedRoom();
 
-  office.session.groups.updateSensorSettings(office.groupId, { turnOnLevel: 90, occupancyTimeoutS: 300 });
+  office.session.groups.updateSensorSettings(office.groupId, {
+    turnOnLevel: 90,
+    occupancyTimeoutS: 300,
+  });
   await office.leave();
 
   expect(await office.measureVisit()).toEqual(AFTER_HOURS);
@@ -85,16 +95,19 @@ test('switching after hours on applies at once', async () => {
   expect(await office.measureVisit()).toEqual(AFTER_HOURS);
 });
 
-test.each([0, 1])('switching after hours off applies at once, with %i scenes', async (sceneCount) => {
-  const office = await createAfterHoursRoom();
-  if (sceneCount > 0) office.createScene(30);
-  await passClosing(office);
+test.each([0, 1])(
+  'switching after hours off applies at once, with %i scenes',
+  async (sceneCount) => {
+    const office = await createAfterHoursRoom();
+    if (sceneCount > 0) office.createScene(30);
+    await passClosing(office);
 
-  office.session.groups.updateSensorSettings(office.groupId, { afterHours: undefined });
-  await office.leave();
+    office.session.groups.updateSensorSettings(office.groupId, { afterHours: undefined });
+    await office.leave();
 
-  expect(await office.measureVisit()).toEqual(WORKING);
-});
+    expect(await office.measureVisit()).toEqual(WORKING);
+  },
+);
 
 test('longer working hours apply at once', async () => {
   const office = await createClosedRoom();

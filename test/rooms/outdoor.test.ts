@@ -10,7 +10,12 @@ const [MONDAY, TUESDAY] = [0, 1];
 const MIDSUMMER = 162;
 
 async function createOutdoorRoom(kinds: NodeKind[], fields: Partial<DuskToDawn> = {}) {
-  const yard = await createTestRoom({ transport: 'ble', kinds, roomType: 'outdoor', timeZone: 'Europe/London' });
+  const yard = await createTestRoom({
+    transport: 'ble',
+    kinds,
+    roomType: 'outdoor',
+    timeZone: 'Europe/London',
+  });
   const { session, groupId, clock, room } = yard;
   // The light sensor faces the sky.
   room.fullOutputLux = 0;
@@ -56,7 +61,13 @@ describe('by the sun', () => {
     await yard.leave();
 
     const levels = [];
-    for (const [dayIndex, time] of [[MONDAY, '15:00'], [MONDAY, '17:30'], [TUESDAY, '06:30'], [TUESDAY, '09:00'], [TUESDAY, '17:30']]) {
+    for (const [dayIndex, time] of [
+      [MONDAY, '15:00'],
+      [MONDAY, '17:30'],
+      [TUESDAY, '06:30'],
+      [TUESDAY, '09:00'],
+      [TUESDAY, '17:30'],
+    ]) {
       levels.push(await yard.getLevelAt(dayIndex, time));
     }
 
@@ -97,17 +108,20 @@ describe('by the sun', () => {
     expect(await yard.getLevelAfterMotion()).toBe(NIGHT_LEVEL);
   });
 
-  it.each(['fixture', 'fixtureWithoutSensor'])('a %s stays off from an off timer until dusk', async (kind) => {
-    const yard = await createOutdoorRoom([kind]);
-    yard.createTimer('22:30', { action: 'off' });
-    await yard.leave();
+  it.each(['fixture', 'fixtureWithoutSensor'])(
+    'a %s stays off from an off timer until dusk',
+    async (kind) => {
+      const yard = await createOutdoorRoom([kind]);
+      yard.createTimer('22:30', { action: 'off' });
+      await yard.leave();
 
-    expect(await yard.getLevelAt(MONDAY, '22:29')).toBe(NIGHT_LEVEL);
-    expect(await yard.getLevelAt(MONDAY, '22:31')).toBe(0);
-    expect(await yard.getLevelAfterMotion()).toBe(0);
-    expect(await yard.getLevelAt(TUESDAY, '05:00')).toBe(0);
-    expect(await yard.getLevelAt(TUESDAY, '17:30')).toBe(NIGHT_LEVEL);
-  });
+      expect(await yard.getLevelAt(MONDAY, '22:29')).toBe(NIGHT_LEVEL);
+      expect(await yard.getLevelAt(MONDAY, '22:31')).toBe(0);
+      expect(await yard.getLevelAfterMotion()).toBe(0);
+      expect(await yard.getLevelAt(TUESDAY, '05:00')).toBe(0);
+      expect(await yard.getLevelAt(TUESDAY, '17:30')).toBe(NIGHT_LEVEL);
+    },
+  );
 
   it('stays dark in the months whose dusk follows the off timer', async () => {
     const yard = await createOutdoorRoom(['fixture']);
@@ -128,19 +142,22 @@ describe('by the sun', () => {
     expect(await yard.getLevelAt(MIDSUMMER, '12:00')).toBe(0);
   });
 
-  it.each(['fixture', 'fixtureWithoutSensor'])('a %s takes a night level saved at night at once', async (kind) => {
-    const yard = await createOutdoorRoom([kind]);
-    await yard.leave();
-    await yard.advanceTo(getTimeMs(MONDAY, '20:00'));
-    yard.phone.app.openZone(yard.zoneId);
-    await yard.waitForSync();
+  it.each(['fixture', 'fixtureWithoutSensor'])(
+    'a %s takes a night level saved at night at once',
+    async (kind) => {
+      const yard = await createOutdoorRoom([kind]);
+      await yard.leave();
+      await yard.advanceTo(getTimeMs(MONDAY, '20:00'));
+      yard.phone.app.openZone(yard.zoneId);
+      await yard.waitForSync();
 
-    const duskToDawn = { method: 'sun', nightLevel: 30, hasMotionBoost: true };
-    yard.phone.session.groups.updateSensorSettings(yard.groupId, { duskToDawn });
-    await yard.leave();
+      const duskToDawn = { method: 'sun', nightLevel: 30, hasMotionBoost: true };
+      yard.phone.session.groups.updateSensorSettings(yard.groupId, { duskToDawn });
+      await yard.leave();
 
-    expect(await yard.getLevelAt(MONDAY, '20:15')).toBe(30);
-  });
+      expect(await yard.getLevelAt(MONDAY, '20:15')).toBe(30);
+    },
+  );
 
   it('is dark again after a walk test by day', async () => {
     const yard = await createOutdoorRoom(['fixture']);
@@ -168,15 +185,18 @@ describe('by light sensor', () => {
   const createRoomWithSensor = (kinds: NodeKind[] = ['fixture', 'ceilingSensor']) =>
     createOutdoorRoom(kinds, { method: 'lightSensor' });
 
-  it.each([[['fixture']], [['fixtureWithoutSensor', 'ceilingSensor']]])('%j is lit while it is dark', async (kinds) => {
-    const yard = await createRoomWithSensor(kinds);
-    await yard.leave();
+  it.each([[['fixture']], [['fixtureWithoutSensor', 'ceilingSensor']]])(
+    '%j is lit while it is dark',
+    async (kinds) => {
+      const yard = await createRoomWithSensor(kinds);
+      await yard.leave();
 
-    const levels = [];
-    for (const lux of [5000, 50, 10, 0, 200]) levels.push(await yard.getLevelInDaylight(lux));
+      const levels = [];
+      for (const lux of [5000, 50, 10, 0, 200]) levels.push(await yard.getLevelInDaylight(lux));
 
-    expect(levels).toEqual([0, 0, NIGHT_LEVEL, NIGHT_LEVEL, 0]);
-  });
+      expect(levels).toEqual([0, 0, NIGHT_LEVEL, NIGHT_LEVEL, 0]);
+    },
+  );
 
   it('ignores motion by day', async () => {
     const yard = await createRoomWithSensor();

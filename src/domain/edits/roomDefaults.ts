@@ -3,9 +3,11 @@
 import { compareStructural } from 'mobx';
 
 import { getLightCapabilities } from '../devices/lightCapabilities';
+import { findCityLocation } from '../location';
 import { isStoppedByButtons } from '../planning/lightInputs';
 import { listGroupLights } from '../planning/lightProfiles';
 import { createZoneIndex, findSensorControl, type ZoneIndex } from '../planning/zoneIndex';
+import { findTimeZone } from '../programs/timeZone';
 import type { Device } from '../records/schemas';
 import {
   type ChangeFilter,
@@ -19,9 +21,18 @@ import { updateGroup } from './groupEdits';
 import { applyTurnOnRule, canSwitchOn, requestTurnOnMode } from './turnOnMode';
 
 const DEFAULT_INPUTS: ChangeFilter = {
+  zone: ['timeZone'],
   nodes: ['state', 'composition', 'observedProfile'],
   devices: ['groupIds', 'sensors', 'disableMotion', 'switchMode', 'nodeId'],
-  groups: ['roomType', 'mode', 'turnOnRule', 'turnOnLevel', 'highEndTrim', 'linkedRoomIds'],
+  groups: [
+    'roomType',
+    'mode',
+    'turnOnRule',
+    'turnOnLevel',
+    'highEndTrim',
+    'linkedRoomIds',
+    'duskToDawn',
+  ],
   scenes: ['entries'],
   bindings: 'all',
 };
@@ -40,6 +51,7 @@ export function updateRoomDefaults(before: ZoneData, after: ZoneData): ZoneChang
     ...applyTurnOnRules(index),
     ...suspendManualOn(before, index),
     ...adaptCurves(before, index),
+    ...setDefaultLocation(after),
   ];
 }
 
@@ -100,6 +112,14 @@ function suspendManualOn(before: ZoneData, index: ZoneIndex): ZoneChange[] {
   return groups
     .filter(({ id }) => canSwitchOn(previousIndex, id))
     .map(({ id }) => updateGroup(id, requestTurnOnMode(index, id, 'manual')));
+}
+
+/** Without a location, a room that follows the sun would never switch. */
+function setDefaultLocation({ zone, groups }: ZoneData): ZoneChange[] {
+  const followsSun = [...groups.values()].some(({ duskToDawn }) => duskToDawn?.method === 'sun');
+  const timeZone = followsSun && !zone.location ? findTimeZone(zone.timeZone) : undefined;
+  const location = timeZone && findCityLocation(timeZone);
+  return location ? [{ type: 'updateZone', fields: { location } }] : [];
 }
 
 function adaptCurves(before: ZoneData, { data, sensorsByGroup }: ZoneIndex): ZoneChange[] {

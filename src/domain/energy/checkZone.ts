@@ -5,13 +5,15 @@ import { createZoneIndex, type ZoneIndex } from '../planning/zoneIndex';
 import type { Group, SwitchBinding } from '../records/schemas';
 import { listRooms } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
+import { checkAfterHours, listAfterHoursNotes } from './afterHoursRules';
 import { listRules, type Requirement, type Rule } from './codes';
-import { checkControl } from './controlRules';
+import { checkConfirmation, checkControl } from './controlRules';
 import { checkDaylightRows } from './daylightRules';
 import { checkDimButtons } from './dimButtonRules';
 import { checkEmptyRoom } from './emptyRoomRules';
 import { checkFaults } from './faultRules';
 import type { CheckStatus, DeviceFacts, Finding, GroupCheck, Room, Violation } from './findings';
+import { checkDaylightShutoff } from './outdoorRules';
 import { checkPartialOn, checkTurnOn, RESTORE_TURN_ON_LEVEL } from './turnOnRules';
 import { checkScheduledOff, checkVacancy } from './vacancyRules';
 
@@ -80,11 +82,19 @@ function listFindings(data: ZoneData, room: Room, facts: DeviceFacts): Finding[]
     const fix = { type: 'navigate', screen: 'roomType', label: 'Choose a room type' } as const;
     return [{ ...notChecked, reason, fix }];
   }
+  if (roomType === 'outdoor' || room.group.duskToDawn) {
+    return [
+      ...checkDaylightShutoff(room),
+      ...checkConfirmation(data, room, facts),
+      ...checkFaults(room, facts),
+    ];
+  }
 
   const rules = listRules(data.zone.energyCode, roomType);
   const emptyRoomRule = findEmptyRoomRule(room, rules);
   const listViolations = (rule: Rule): Violation[] => [
     ...checkRequirement(data, room, rule),
+    ...checkAfterHours(room, (afterHoursRoom) => checkRequirement(data, afterHoursRoom, rule)),
     ...(rule === emptyRoomRule ? checkEmptyRoom(data, room) : []),
   ];
   const ruleFindings = rules.flatMap((rule) =>
@@ -102,6 +112,7 @@ function listFindings(data: ZoneData, room: Room, facts: DeviceFacts): Finding[]
     ...ruleFindings,
     ...checkDaylightRows(room),
     ...listNotes(data, room, rules),
+    ...listAfterHoursNotes(room),
     ...listSceneLevelNotes(room, ruleFindings),
   ];
 }

@@ -29,9 +29,19 @@ export function checkControl(data: ZoneData, room: Room, facts: DeviceFacts): Fi
     findBasicControllers(room),
     findDaylightExceptions(room),
     findDimOverride(room),
+  ];
+  return [...listWithoutSection(findings), ...checkConfirmation(data, room, facts)];
+}
+
+/** Finds the devices that do not hold their settings yet. */
+export function checkConfirmation(data: ZoneData, room: Room, facts: DeviceFacts): Finding[] {
+  return listWithoutSection([
     findUnconfirmedDevices(data, room, facts),
     findUnaddedDevices(room, facts),
-  ];
+  ]);
+}
+
+function listWithoutSection(findings: ControlFinding[]): Finding[] {
   return findings.flatMap((finding) => (finding ? { ...finding, section: null } : []));
 }
 

@@ -14,7 +14,14 @@ export type Fix = { label: string } & (
   | {
       type: 'navigate';
       screen:
-        'roomType' | 'members' | 'update' | 'checkDevices' | 'walkTest' | 'calibration' | 'adding';
+        | 'roomType'
+        | 'members'
+        | 'sensors'
+        | 'update'
+        | 'checkDevices'
+        | 'walkTest'
+        | 'calibration'
+        | 'adding';
     }
 );
 

@@ -20,7 +20,7 @@ type RoomPreset = Omit<SensorSettings, 'mode' | 'highEndTrim'>;
 /** The sensor settings that `roomType` gives a group. They pass `code`. */
 export function getRoomPreset(roomType: RoomType, code: EnergyCode): RoomPreset {
   const { mode, highEndTrim, ...defaults } = DEFAULT_SENSOR_SETTINGS;
-  return { ...defaults, ...getRoomSettings(roomType, code) };
+  return { ...defaults, duskToDawn: undefined, ...getRoomSettings(roomType, code) };
 }
 
 function getRoomSettings(roomType: RoomType, code: EnergyCode): Partial<RoomPreset> {

@@ -8,20 +8,21 @@ import type { LcProperties } from '../settings/setting';
 /** The lights come on below this illuminance at the light sensor, and go off above it. */
 export const DUSK_LUX = 30;
 
+/** Outdoors, only the boost of a room that follows the sun does. */
+export function usesMotion({ duskToDawn }: Pick<SensorSettings, 'duskToDawn'>): boolean {
+  return !duskToDawn || (duskToDawn.method === 'sun' && duskToDawn.hasMotionBoost);
+}
+
 /**
  * The member whose lux reports switch a room that runs by light sensor. A separate sensor comes first,
  * since a luminaire's own may see its lamp. A battery could not carry a report every 10 s.
  */
 export function findPhotocell(group: Group, members: Device[]): Device | undefined {
   if (group.duskToDawn?.method !== 'lightSensor') return undefined;
-  return listPhotocellCandidates(group.id, members)[0];
-}
-
-export function listPhotocellCandidates(groupId: string, members: Device[]): Device[] {
   return members
-    .filter((device) => device.groupIds[0] === groupId && hasSensor(device, 'lux'))
+    .filter((device) => device.groupIds[0] === group.id && hasSensor(device, 'lux'))
     .filter((device) => !isBatteryPowered(device) && !device.switchMode)
-    .sort((a, b) => Number(isLight(a)) - Number(isLight(b)) || (a.id < b.id ? -1 : 1));
+    .sort((a, b) => Number(isLight(a)) - Number(isLight(b)) || (a.id < b.id ? -1 : 1))[0];
 }
 
 /** Whether the light's controller has a part in `duskToDawn`. Otherwise its scheduler alone switches it. */

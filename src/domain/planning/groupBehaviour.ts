@@ -19,7 +19,10 @@ export function getSensorBehaviour(index: ZoneIndex, group: Group): SensorBehavi
   const holdsTarget = luxTarget?.problem === null && lights.some((light) => light.isCalibrated);
   return {
     ...group,
-    fadesOut: profiles.some((profile) => hasSceneLevel(getProgram(profile))),
+    // `group` may be a draft with after-hours settings that `index` lacks.
+    fadesOut:
+      (group.afterHours && !index.data.groups.get(group.id)?.afterHours) ||
+      profiles.some((profile) => hasSceneLevel(getProgram(profile))),
     heldLux: holdsTarget && group.calibration ? luxTarget.target.lux : undefined,
   };
 }

@@ -15,6 +15,7 @@ import { addVacancyResets } from '../programs/vacancyReset';
 import { getWorkingHours, isAlwaysOpen } from '../programs/workingHours';
 import type { Device, Group, RoomType, WorkingHours } from '../records/schemas';
 import { findPrimaryGroup } from '../records/selectors';
+import { usesMotion } from './duskToDawn';
 import { findSensorControl, type ZoneIndex } from './zoneIndex';
 
 const DARKNESS_HAZARD_ROOM_TYPES: RoomType[] = [
@@ -101,8 +102,7 @@ export function createGroupProfile(index: ZoneIndex, groupId: string): LightProf
   const group = index.data.groups.get(roomId);
   const sensors = index.sensorsByGroup.get(roomId);
   const duskToDawn = group?.duskToDawn ?? null;
-  const usesMotion = !duskToDawn || (duskToDawn.method === 'sun' && duskToDawn.hasMotionBoost);
-  const hasMotionInput = usesMotion && sensors?.hasMotionSource === true;
+  const hasMotionInput = usesMotion(group ?? {}) && sensors?.hasMotionSource === true;
   const isCalibrated = groupIds.some((id) => index.sensorsByGroup.get(id)?.luxSource);
   return {
     ...ALL_CAPABILITIES,

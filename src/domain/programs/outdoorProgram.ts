@@ -9,12 +9,14 @@ import {
   type Timing,
 } from './hiddenScenes';
 import type { LightProfile, LightProgram, ProgramEntry } from './lightProgram';
-import { EVERY_DAY } from './localTime';
+import { EVERY_DAY, parseTimeOfDay } from './localTime';
 import { mergePrograms } from './mergePrograms';
 import { planByMonth } from './monthlySchedule';
 import { EVERY_MONTH, getMonths, limitToMonths } from './months';
 import { planSunSchedule } from './sunTimes';
 import { getOffWeekdays, switchesOn } from './weeklySchedule';
+
+export const PHOTOCELL_RETURN_TIME = '12:00';
 
 const NOON_S = 12 * 3600;
 /** An off timer from then on is meant for the night, also in a month whose dusk comes later. */
@@ -42,7 +44,11 @@ export function planOutdoorChanges(
 /** Ends an off timer or a manual command at noon, when the light sensor keeps the light off anyway. */
 function planPhotocellReturn(light: LightProfile): LightProgram {
   if (!light.isAutomatic) return EMPTY_PROGRAM;
-  const timing = { secondOfDay: NOON_S, weekdays: EVERY_DAY, fadeS: SHORT_FADE_S };
+  const timing = {
+    secondOfDay: parseTimeOfDay(PHOTOCELL_RETURN_TIME) * 60,
+    weekdays: EVERY_DAY,
+    fadeS: SHORT_FADE_S,
+  };
   return planStateRecall(light, NIGHT_STANDBY, timing, 'duskToDawn');
 }
 

@@ -44,7 +44,8 @@ const afterHoursSchema = z.object({
 
 const duskToDawnSchema = z.object({
   method: z.enum(['sun', 'lightSensor']),
-  nightLevel: turnOnLevelSchema,
+  /** By light sensor, it is also the high-end trim. */
+  nightLevel: levelSchema.min(MIN_TRIM),
   /** Whether motion at night raises the lights to the room's turn-on level, for its timeout. */
   hasMotionBoost: z.boolean(),
 });

@@ -52,12 +52,11 @@ const LAPSE_REASONS: [keyof WalkTestFingerprints, string][] = [
   ['links', 'The links between rooms have changed since.'],
 ];
 
-/** Where motion turns the room on, `disableMotion` may take a light out of sensor control by intent. */
+/** Outdoors, and where motion turns the room on, a setting may take a light out of sensor control by intent. */
 export function listWalkTestLights(index: ZoneIndex, group: Group): Device[] {
   return listOwnLights(index, group.id).filter(
     (light) =>
-      group.turnOnMode === 'manual' ||
-      !light.disableMotion ||
+      (!group.duskToDawn && (group.turnOnMode === 'manual' || !light.disableMotion)) ||
       findSensorControl(index, light)?.hasMotionInput,
   );
 }

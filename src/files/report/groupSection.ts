@@ -20,6 +20,7 @@ import {
 } from '../../domain/results/walkTestVerdict';
 import { describeSensorBehaviour, getStageLevels } from '../../domain/sensorBehaviour';
 import { mapInSteps, type Steps } from '../../runtime/steps';
+import { describeOutdoorBehaviour, renderAfterHours, renderDuskToDawn } from './hoursDetails';
 import { html, type Html } from './html';
 import {
   formatDate,
@@ -47,16 +48,22 @@ export function* renderGroups(input: ReportInput): Steps<Html> {
 function renderGroup(input: ReportInput, check: GroupCheck, index: ZoneIndex): Html {
   const { group, sceneLevel } = check;
   const members = index.membersByGroup.get(group.id) ?? [];
-  const hasSensors = index.sensorsByGroup.get(group.id)?.hasMotionSource === true;
+  const { duskToDawn } = group;
+  const hasSensors = !duskToDawn && index.sensorsByGroup.get(group.id)?.hasMotionSource === true;
   const isOutdated = members.some(
     (device) => input.getDeviceResult(device).verification === 'outdated',
   );
   const turnOnLevel = sceneLevel?.level ?? group.turnOnLevel;
   const behaviour = getSensorBehaviour(index, { ...group, turnOnLevel });
   const roomType = group.roomType && ROOM_TYPE_LABELS[group.roomType];
+  const indoorText = hasSensors
+    ? describeSensorBehaviour(behaviour)
+    : describeWithoutSensors(members);
   const details = Object.entries({
     Profile: renderProfile(input, group),
     Sensors: hasSensors && describeSensorOptions(group, members),
+    'After hours': renderAfterHours(index, group),
+    'Dusk to dawn': renderDuskToDawn(index, group),
     'Also on with': renderLinks(index, group),
     Update:
       isOutdated &&
@@ -66,10 +73,10 @@ function renderGroup(input: ReportInput, check: GroupCheck, index: ZoneIndex): H
       `${describeSceneLevel(sceneLevel)} The room’s own is ${getStageLevels(group).occupied}%.`,
     Exceptions: !isOutdated && describeBasicControllers(index, group),
     ...listSettingDetails(index, group, behaviour, hasSensors),
-    Calibration: describeCalibration(input, index, group),
+    Calibration: !duskToDawn && describeCalibration(input, index, group),
     Rows: renderRows(input, index, group),
     Scenes: renderRoomScenes(input, group),
-    Circadian: renderCircadian(input, group),
+    Circadian: !duskToDawn && renderCircadian(input, group),
     'Walk test': renderWalkTest(input, group),
   }).map(
     ([label, text]) =>
@@ -90,7 +97,7 @@ function renderGroup(input: ReportInput, check: GroupCheck, index: ZoneIndex): H
     </div>
     <div class="row">
       <p class="behaviour fill">
-        ${hasSensors ? describeSensorBehaviour(behaviour) : describeWithoutSensors(members)}
+        ${duskToDawn ? describeOutdoorBehaviour(index, group, duskToDawn) : indoorText}
       </p>
       ${hasSensors && renderSensorDiagram(behaviour)}
     </div>

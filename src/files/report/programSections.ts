@@ -2,17 +2,22 @@ import { findDefaultScene, listScenes } from '../../domain/edits/sceneEdits';
 import { listTimers, listTimerTargetNames } from '../../domain/edits/timerEdits';
 import { BUTTON_ACTION_LABELS, joinDetails } from '../../domain/labels';
 import { formatLocation } from '../../domain/location';
+import { listAfterHoursRooms } from '../../domain/planning/afterHoursRooms';
 import { listReturnGroups } from '../../domain/planning/nightlyReturn';
+import { listOutdoorRooms } from '../../domain/planning/outdoorRooms';
 import { createZoneIndex } from '../../domain/planning/zoneIndex';
 import { EVERY_DAY, formatTimeOfDay } from '../../domain/programs/localTime';
 import { getMonths } from '../../domain/programs/months';
+import { PHOTOCELL_RETURN_TIME } from '../../domain/programs/outdoorProgram';
 import { planSunSchedule } from '../../domain/programs/sunTimes';
 import {
+  getClosing,
   getNightlyReturn,
+  getOpening,
   getWorkingHours,
   isAlwaysOpen,
 } from '../../domain/programs/workingHours';
-import type { Group, Timer } from '../../domain/records/schemas';
+import type { Group, SunEvent, Timer } from '../../domain/records/schemas';
 import { getFullGroupName } from '../../domain/records/selectors';
 import { describeMonths, describeTimerTime } from '../../domain/timerLabels';
 import { html, type Html } from './html';
@@ -56,7 +61,11 @@ export function renderTimers(input: ReportInput): Html {
     renderEnabled(timer.enabled),
   ]);
   return renderSection('Timers', [
-    renderTable({ Time: 22, Days: 29, Action: 32, State: 17 }, [...listReturnRows(input), ...rows]),
+    renderTable({ Time: 22, Days: 29, Action: 32, State: 17 }, [
+      ...listReturnRows(input),
+      ...listRoomScheduleRows(input),
+      ...rows,
+    ]),
     html`<p>Working hours: ${describeWorkingHours(input)}.</p>`,
     timeZone !== undefined &&
       html`<p class="secondary">Timers and curves follow the time zone ${timeZone}.</p>`,
@@ -67,7 +76,10 @@ export function renderTimers(input: ReportInput): Html {
 }
 
 /** The times that the lights hold for a sun timer. */
-function renderSunTimes(input: ReportInput, { sun, months }: Timer): Html[] {
+function renderSunTimes(
+  input: ReportInput,
+  { sun, months }: Pick<Timer, 'sun' | 'months'>,
+): Html[] {
   const schedule = sun && planSunSchedule(input.data.zone, { ...sun, months });
   if (!schedule) return [];
   const lines = schedule.times.map(
@@ -93,6 +105,54 @@ function describeWorkingHours(input: ReportInput): string {
   if (isAlwaysOpen(hours)) return 'always open, so there is no nightly return';
   const end = `${formatTime(input, hours.end)}${hours.end <= hours.start ? ' on the next day' : ''}`;
   return `${formatWeekdays(hours.weekdays)}, ${formatTime(input, hours.start)} to ${end}`;
+}
+
+/** The entries that after-hours settings and dusk to dawn add. */
+function listRoomScheduleRows(input: ReportInput): (Html | string)[][] {
+  const index = createZoneIndex(input.data);
+  const hours = getWorkingHours(input.data.zone);
+  const createRow = (
+    time: Html,
+    weekdays: number,
+    action: string,
+    rooms: Group[],
+  ): (Html | string)[][] => {
+    const names = rooms.map(({ name }) => name).join(', ');
+    const row = [
+      time,
+      formatWeekdays(weekdays),
+      html`${action}: <bdi>${names}</bdi>`,
+      renderEnabled(true),
+    ];
+    return rooms.length === 0 ? [] : [row];
+  };
+  const renderTime = (time: string): Html => html`<b>${formatTime(input, time)}</b>`;
+  const renderSun = (label: string, event: SunEvent): Html =>
+    html`<b>${label}</b>${renderSunTimes(input, { sun: { event, offsetMinutes: 0 } })}`;
+  const afterHoursRooms = listAfterHoursRooms(index);
+  const sunRooms = listOutdoorRooms(index, 'sun');
+  return [
+    ...createRow(
+      renderTime(hours.start),
+      getOpening(hours).weekdays,
+      'Working settings',
+      afterHoursRooms,
+    ),
+    ...createRow(
+      renderTime(hours.end),
+      getClosing(hours).weekdays,
+      'After-hours settings',
+      afterHoursRooms,
+    ),
+    ...createRow(renderSun('Sunset', 'sunset'), EVERY_DAY, 'Night level', sunRooms),
+    ...createRow(renderSun('Sunrise', 'sunrise'), EVERY_DAY, 'Off for the day', sunRooms),
+    ...createRow(
+      renderTime(PHOTOCELL_RETURN_TIME),
+      EVERY_DAY,
+      'Back to the light sensor',
+      listOutdoorRooms(index, 'lightSensor'),
+    ),
+  ];
 }
 
 function listReturnRows(input: ReportInput): (Html | string)[][] {

@@ -74,6 +74,8 @@ function describeCapacityViolation(violation: CapacityViolation): string {
     usage.scenes > 0 && 'delete a scene or take the group out of one',
     usage.timers > 0 && timerRemedy,
     usage.circadian > 0 && 'delete a circadian point',
+    usage.afterHours > 0 && 'switch off after hours',
+    usage.duskToDawn > 1 && 'run dusk to dawn by light sensor',
   ].filter(Boolean);
   return (
     `${lights} have room for ${capacity} ${contents}, and this needs ${requiredCount}. ` +

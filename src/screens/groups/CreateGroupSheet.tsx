@@ -5,6 +5,7 @@ import { getRoomPreset } from '../../domain/energy/presets';
 import { ROOM_TYPE_LABELS } from '../../domain/labels';
 import { createUniqueName } from '../../domain/names';
 import { roomTypeSchema, type RoomType } from '../../domain/records/schemas';
+import { describeDuskToDawn } from '../../domain/planning/outdoorRooms';
 import { DEFAULT_SENSOR_SETTINGS, describeSensorBehaviour } from '../../domain/sensorBehaviour';
 import { Chip } from '../../ui/inputs/Chip';
 import { TextField } from '../../ui/inputs/TextField';
@@ -108,7 +109,9 @@ export function CreateGroupSheet({
             : `Sensor settings for the ${ENERGY_CODES[energyCode].name} energy code`}
         </Text>
         <Text variant="secondary">
-          {describeSensorBehaviour(settings)}
+          {settings.duskToDawn
+            ? describeDuskToDawn(settings, settings.duskToDawn, true)
+            : describeSensorBehaviour(settings)}
           {isWorkRoom(roomType) && ' Once the room has a switch, only that turns them on.'}
         </Text>
       </Card>

@@ -19,6 +19,7 @@ import { useOpenDiscover } from '../devices/useDeviceNavigation';
 import { ReplayListNotice } from '../findings/ReplayListNotice';
 import { TakeOverNotice } from '../findings/TakeOverNotice';
 import { LinkedRoomsSection } from '../links/LinkedRoomsSection';
+import { DuskToDawnSummary } from '../outdoor/DuskToDawnSummary';
 import { StoringNotice } from '../programs/StoringNotice';
 import { RoomScenes } from '../scenes/RoomScenes';
 import { listUnmanagedDevices } from '../syncStatus/describeSync';
@@ -72,16 +73,22 @@ const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): 
       <UpdateCard groupId={group.id} />
     </>
   );
+  const { duskToDawn } = group;
+  const summary = duskToDawn ? (
+    <DuskToDawnSummary room={group} duskToDawn={duskToDawn} />
+  ) : (
+    <SensorSummary group={group} />
+  );
   // These can be planned before the room has a device.
   const setup = (
     <>
       <RoomScenes roomId={group.id} />
       <SceneLevelBanner group={group} />
-      <SectionHeader title="When someone walks in" />
+      <SectionHeader title={duskToDawn ? 'From dusk to dawn' : 'When someone walks in'} />
       {isUnmanaged ? (
         <TakeOverNotice deviceIds={listUnmanagedDevices(data).map(({ id }) => id)} />
       ) : (
-        <SensorSummary group={group} />
+        summary
       )}
       <LinkedRoomsSection group={group} />
     </>

@@ -21,6 +21,7 @@ export const GroupTools = observer(function GroupTools({ group }: { group: Group
   const openNewScene = useOpenNewScene(group.id);
   const nowMs = useNowMs();
   const hasMembers = groups.getMembers(group.id).length > 0;
+  const isIndoor = !group.duskToDawn;
   const verdict = walkTest.getVerdict(group);
   const passedAt =
     verdict.status === 'passed' && formatRelativeTime(verdict.result.finishedAt, nowMs);
@@ -39,13 +40,15 @@ export const GroupTools = observer(function GroupTools({ group }: { group: Group
       {scenes.listRoomScenes(group.id).length === 0 && (
         <Row icon={Sparkles} title="Add a scene" onPress={openNewScene} />
       )}
-      <Row
-        icon={Sunrise}
-        title="Circadian rhythm"
-        value={data.circadian.get(group.id)?.enabled ? 'On' : 'Off'}
-        onPress={() => openTool('circadian')}
-      />
-      {hasMembers && (
+      {isIndoor && (
+        <Row
+          icon={Sunrise}
+          title="Circadian rhythm"
+          value={data.circadian.get(group.id)?.enabled ? 'On' : 'Off'}
+          onPress={() => openTool('circadian')}
+        />
+      )}
+      {isIndoor && hasMembers && (
         <Row
           icon={Gauge}
           title="Calibration"

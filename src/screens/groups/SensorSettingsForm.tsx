@@ -21,6 +21,9 @@ import { SectionHeader } from '../../ui/rows/SectionHeader';
 import { VStack } from '../../ui/Stack';
 import { PercentStepper, Stepper } from '../../ui/values/Stepper';
 import { DURATION_FORMAT } from '../common/formatting';
+import { DuskToDawnFields } from '../outdoor/DuskToDawnFields';
+import { DuskToDawnRow } from '../outdoor/DuskToDawnRow';
+import { AfterHoursSection } from '../workingHours/AfterHoursSection';
 import { MoreSensorSettings } from './MoreSensorSettings';
 import { SensorDiagram } from './SensorDiagram';
 import { SensorModeControl } from './SensorModeControl';
@@ -58,13 +61,11 @@ export function SensorSettingsForm({
 }: SensorSettingsFormProps): ReactElement {
   const hasDimmedStage = settings.dimmedDurationS > 0;
   const isAutomaticOn = settings.turnOnMode === 'automatic';
-  return (
-    <VStack>
-      <Card>
-        <SensorDiagram settings={settings} />
-      </Card>
+  const { duskToDawn } = settings;
+  const sectionProps = { groupId, settings, onChange };
+  const roomTypeRows = (
+    <RowGroup>
       <PickerRow
-        position="only"
         title="Room type"
         value={roomType === null ? 'Not set' : ROOM_TYPE_LABELS[roomType]}
         picker={{
@@ -75,6 +76,39 @@ export function SensorSettingsForm({
           onSelect: onRoomTypeChange,
         }}
       />
+      {(roomType === 'outdoor' || duskToDawn) && (
+        <DuskToDawnRow settings={settings} onChange={onChange} />
+      )}
+    </RowGroup>
+  );
+  const trimRow = (
+    <PercentStepper
+      label="High-end trim"
+      description="Never brighter"
+      value={settings.highEndTrim}
+      min={Math.max(MIN_TRIM, (settings.lowEndTrim ?? 1) + MIN_TRIM_SPAN)}
+      onChange={(highEndTrim) => onChange({ highEndTrim })}
+    />
+  );
+  if (duskToDawn) {
+    return (
+      <VStack>
+        <DuskToDawnFields
+          {...sectionProps}
+          duskToDawn={duskToDawn}
+          roomTypeRows={roomTypeRows}
+          trimRow={trimRow}
+        />
+        <MoreSensorSettings {...sectionProps} />
+      </VStack>
+    );
+  }
+  return (
+    <VStack>
+      <Card>
+        <SensorDiagram settings={settings} />
+      </Card>
+      {roomTypeRows}
 
       <SectionHeader title="When the room empties" />
       <RowGroup>
@@ -91,7 +125,7 @@ export function SensorSettingsForm({
           title="Dim first"
           subtitle={
             settings.fadesOut
-              ? 'With scenes, the warning is a slow fade'
+              ? `With ${settings.afterHours ? 'after hours' : 'scenes'}, the warning is a slow fade`
               : 'A warning for anyone sitting still'
           }
           isChecked={hasDimmedStage}
@@ -146,15 +180,10 @@ export function SensorSettingsForm({
           min={1}
           onChange={(turnOnLevel) => onChange({ turnOnLevel })}
         />
-        <PercentStepper
-          label="High-end trim"
-          description="Never brighter"
-          value={settings.highEndTrim}
-          min={Math.max(MIN_TRIM, (settings.lowEndTrim ?? 1) + MIN_TRIM_SPAN)}
-          onChange={(highEndTrim) => onChange({ highEndTrim })}
-        />
+        {trimRow}
       </RowGroup>
-      <MoreSensorSettings groupId={groupId} settings={settings} onChange={onChange} />
+      <AfterHoursSection {...sectionProps} />
+      <MoreSensorSettings {...sectionProps} />
     </VStack>
   );
 }

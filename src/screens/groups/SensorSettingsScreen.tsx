@@ -3,6 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { useMemo, useState, type ReactElement } from 'react';
 import { isLight } from '../../domain/devices/capabilities';
 import { timesOutOnlyWithMotion } from '../../domain/devices/lightCapabilities';
+import { usesMotion } from '../../domain/planning/duskToDawn';
 import { getSensorBehaviour } from '../../domain/planning/groupBehaviour';
 import type { MemberEdit, SensorFields } from '../../domain/edits/groupEdits';
 import { applyTurnOnRule, canSwitchOn } from '../../domain/edits/turnOnMode';
@@ -42,6 +43,9 @@ const SensorSettingsEditor = observer(function SensorSettingsEditor({
   const members = groups.getMembers(group.id);
   const lights = useMemo(() => sortByName(members.filter(isLight)), [members]);
   const draft = { ...group, ...edits };
+  const isOutdoor = Boolean(group.duskToDawn ?? draft.duskToDawn);
+  const notices = isOutdoor ? [] : listSensorNotices(live.getIndex(), group);
+  const listedLights = usesMotion(draft) ? lights : [];
   const isMotionDisabled = (light: Device): boolean =>
     memberEdits[light.id]?.disableMotion ?? light.disableMotion;
   const editMember = ({ id }: Device, fields: Partial<MemberEdit>): void =>
@@ -115,7 +119,7 @@ const SensorSettingsEditor = observer(function SensorSettingsEditor({
         header={
           <>
             <UpdateWarning groupIds={[group.id]} />
-            {listSensorNotices(live.getIndex(), group).map((notice) => (
+            {notices.map((notice) => (
               <Banner key={notice} tone="warning" message={notice} />
             ))}
             <SensorSettingsForm
@@ -126,7 +130,7 @@ const SensorSettingsEditor = observer(function SensorSettingsEditor({
               onChange={editFields}
               onRoomTypeChange={applyPreset}
             />
-            {lights.length > 0 && (
+            {listedLights.length > 0 && (
               <>
                 <SectionHeader title="Disable motion trigger" />
                 <Footnote>
@@ -137,7 +141,7 @@ const SensorSettingsEditor = observer(function SensorSettingsEditor({
             )}
           </>
         }
-        items={lights}
+        items={listedLights}
         getKey={(light) => light.id}
         renderItem={renderLight}
         bottomActions={

@@ -1,6 +1,8 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
+import { applyAfterHours } from '../../domain/afterHours';
+import { describeAfterHoursProblem } from '../../domain/planning/afterHoursRooms';
 import { describeBasicControllers } from '../../domain/planning/basicControllers';
 import { getSensorBehaviour } from '../../domain/planning/groupBehaviour';
 import type { Group } from '../../domain/records/schemas';
@@ -14,6 +16,8 @@ import { spacing } from '../../ui/theme/tokens';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useOpenScreen } from '../common/useZonePath';
+import { PeriodLine } from '../workingHours/PeriodLine';
+import { usePeriod } from '../workingHours/usePeriod';
 import { GroupSavedStatus } from './GroupSavedStatus';
 import { SensorDiagram } from './SensorDiagram';
 import { SensorModeControl } from './SensorModeControl';
@@ -31,7 +35,11 @@ export const SensorSummary = observer(function SensorSummary({
   const isEmpty = groups.getMembers(group.id).length === 0;
   const notices = isEmpty ? [] : listSensorNotices(live.getIndex(), group);
   const controllerNotice = describeBasicControllers(live.getIndex(), group);
-  const turnOnLevel = sceneLevels.find(group.id)?.level ?? group.turnOnLevel;
+  const period = usePeriod(group);
+  const behaviour = getSensorBehaviour(live.getIndex(), group);
+  const settings = period === 'afterHours' ? applyAfterHours(behaviour) : behaviour;
+  const turnOnLevel = sceneLevels.find(group.id)?.level ?? settings.turnOnLevel;
+  const afterHoursProblem = describeAfterHoursProblem(live.getIndex(), group);
   return (
     <RowGroup>
       <RowSurface>
@@ -46,10 +54,10 @@ export const SensorSummary = observer(function SensorSummary({
             }
           />
           {(isEmpty || groups.hasMotionSources(group.id)) && (
-            <SensorDiagram
-              settings={{ ...getSensorBehaviour(live.getIndex(), group), turnOnLevel }}
-            />
+            <SensorDiagram settings={{ ...settings, turnOnLevel }} />
           )}
+          {period && <PeriodLine room={group} period={period} />}
+          {afterHoursProblem && <StatusLine tone="warning" text={afterHoursProblem} />}
           {controllerNotice && <Banner message={controllerNotice} />}
           <GroupSavedStatus groupId={group.id} />
         </VStack>
@@ -57,7 +65,7 @@ export const SensorSummary = observer(function SensorSummary({
       <Row
         icon={SlidersHorizontal}
         title="Sensor settings"
-        value={formatDuration(group.occupancyTimeoutS)}
+        value={formatDuration(settings.occupancyTimeoutS)}
         onPress={() => openScreen('groups', group.id, 'sensors')}
       />
     </RowGroup>

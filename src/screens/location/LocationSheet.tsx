@@ -2,7 +2,7 @@ import Building from 'lucide-react-native/icons/building-2';
 import Sun from 'lucide-react-native/icons/sun';
 import { observer } from 'mobx-react-lite';
 import { useRef, useState, type ReactElement } from 'react';
-import { formatLocation, parseLocation } from '../../domain/location';
+import { findCityLocation, formatLocation, parseLocation } from '../../domain/location';
 import { getSunDay } from '../../domain/programs/sunTimes';
 import { toLocalTime } from '../../domain/programs/timeZone';
 import { TextField } from '../../ui/inputs/TextField';
@@ -17,7 +17,7 @@ import { useNowMs } from '../common/useNowMs';
 import { useProgramEdit } from '../programs/useProgramEdit';
 import { getTimeZoneName } from '../timeZone/describeTimeZone';
 import { TimeZoneRow } from '../timeZone/TimeZoneRow';
-import { describeSunDay, findCityLocation, fitsTimeZone } from './describeLocation';
+import { describeSunDay, fitsTimeZone } from './describeLocation';
 
 const UNREADABLE_MESSAGE =
   'Enter the latitude and then the longitude, such as 51.5, -0.12 or 51°30′ N 0°7′ W.';

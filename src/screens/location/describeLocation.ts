@@ -1,20 +1,13 @@
+import { findCityLocation } from '../../domain/location';
 import { MINUTES_PER_DAY, wrapMinuteOfDay } from '../../domain/programs/localTime';
 import type { SunDay } from '../../domain/programs/sunTimes';
-import { getCurrentTimeZoneId, type TimeZone } from '../../domain/programs/timeZone';
+import type { TimeZone } from '../../domain/programs/timeZone';
 import type { Location } from '../../domain/records/schemas';
-import CITY_LOCATIONS from './cityLocations.json';
 
 /** The west of China, at 3 hours, is the furthest that a clock is from the sun. */
 const MAX_CLOCK_DIFFERENCE_MINUTES = 200;
 const MAX_LATITUDE_DIFFERENCE = 30;
 const MINUTES_PER_DEGREE = MINUTES_PER_DAY / 360;
-
-/** Of the city that names the time zone. Undefined for a fixed offset, such as "UTC". */
-export function findCityLocation({ id }: TimeZone): Location | undefined {
-  const locations: Partial<Record<string, number[]>> = CITY_LOCATIONS;
-  const [latitude, longitude] = locations[getCurrentTimeZoneId(id)] ?? [];
-  return latitude === undefined || longitude === undefined ? undefined : { latitude, longitude };
-}
 
 /** False for most lost minus signs and swapped numbers. */
 export function fitsTimeZone(location: Location, timeZone: TimeZone, nowMs: number): boolean {

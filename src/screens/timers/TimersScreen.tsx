@@ -19,6 +19,7 @@ import { useZoneSession } from '../common/storeHooks';
 import { useOpenScreen } from '../common/useZonePath';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { LocationRow } from '../location/LocationRow';
+import { OUTDOOR_CARDS, OutdoorChangeCard } from '../outdoor/OutdoorChangeCard';
 import { NEW_RECORD_ID } from '../programs/newRecordId';
 import { NoGroupsScreen } from '../programs/NoGroupsScreen';
 import { StoringNotice } from '../programs/StoringNotice';
@@ -27,6 +28,7 @@ import { UnsavedNotice } from '../syncStatus/UnsavedNotice';
 import { ClockQuestion } from '../timeZone/ClockQuestion';
 import { OtherTimeZoneRow } from '../timeZone/TimeZoneRow';
 import { UpdateCard } from '../update/UpdateNotices';
+import { getHoursSchedule, HoursChangeCard } from '../workingHours/HoursChangeCard';
 import { NightlyReturnCard } from '../workingHours/NightlyReturnCard';
 import { WorkingHoursRow } from '../workingHours/WorkingHoursRow';
 import { useZoneTabChrome } from '../zoneHome/useZoneTabChrome';
@@ -39,6 +41,7 @@ import { LostClockNotice, ManualClockChangeNotice, PowerCutNotice } from './Time
 
 const MIN_CARD_WIDTH = 350;
 const MAX_COLUMN_COUNT = 3;
+const HOURS_CHANGES = ['opening', 'closing'] as const;
 const EXPLANATION =
   'A timer switches groups or recalls a scene. It runs in the lights, without this phone.';
 
@@ -56,7 +59,7 @@ function getSortMinute(zone: Zone, schedule: Schedule, monthIndex: number): numb
 }
 
 export const TimersScreen = observer(function TimersScreen(): ReactElement {
-  const { timers, circadian, workingHours, data, context } = useZoneSession();
+  const { timers, circadian, workingHours, outdoor, data, context } = useZoneSession();
   const openScreen = useOpenScreen();
   const columnCount = useColumnCount(MIN_CARD_WIDTH, MAX_COLUMN_COUNT);
   const { runEdit, capacitySheet } = useProgramEdit();
@@ -101,6 +104,18 @@ export const TimersScreen = observer(function TimersScreen(): ReactElement {
       kind: 'nightlyReturn',
       content: <NightlyReturnCard />,
     });
+  }
+  for (const change of workingHours.afterHoursRooms.length > 0 ? HOURS_CHANGES : []) {
+    const schedule = getHoursSchedule(workingHours.hours, change);
+    cards.push({
+      key: change,
+      schedule,
+      kind: change,
+      content: <HoursChangeCard change={change} />,
+    });
+  }
+  for (const card of OUTDOOR_CARDS.filter(({ method }) => outdoor.listRooms(method).length > 0)) {
+    cards.push({ ...card, content: <OutdoorChangeCard card={card} /> });
   }
   const minutes = new Map(
     cards.map(({ key, schedule }) => [key, getSortMinute(data.zone, schedule, monthIndex)]),

@@ -17,6 +17,8 @@ const ON_TIMER = { id: 'on', time: '06:00', action: 'on' } as const;
 const AT_20_MIN = { occupancyTimeoutS: 1200, dimmedDurationS: 0 };
 const PAST_20_MIN = { occupancyTimeoutS: 1201, dimmedDurationS: 0 };
 
+const INDOOR_ROOM_TYPES = roomTypeSchema.exclude(['outdoor']).options;
+
 const RULE_CASES: RuleCase[] = [
   ['iecc2021', 'C405.2.1.1', 'restroom', AT_20_MIN, PAST_20_MIN],
   ['iecc2021', 'C405.2.1.1', 'classroom', { vacancyLevel: 0 }, { vacancyLevel: 1 }],
@@ -89,7 +91,7 @@ describe.each([
 });
 
 describe.each(energyCodeSchema.options)('under %s', (code) => {
-  test.each(roomTypeSchema.options)('the preset of %s passes', (roomType) => {
+  test.each(INDOOR_ROOM_TYPES)('the preset of %s passes', (roomType) => {
     expect(new SampleRoom(code, roomType).checkGroup().findings).toEqual([]);
   });
 });
@@ -142,7 +144,7 @@ test('any settings pass after their fixes', () => {
     dimmedDurationS: fc.integer({ min: 0, max: 3600 }),
   });
   const codes = fc.constantFrom(...energyCodeSchema.options);
-  const roomTypes = fc.constantFrom(...roomTypeSchema.options);
+  const roomTypes = fc.constantFrom(...INDOOR_ROOM_TYPES);
   const property = fc.property(codes, roomTypes, settings, (code, roomType, fields) => {
     const room = new SampleRoom(code, roomType, fields);
     const findingCount = room.checkGroup().findings.length;
