@@ -105,6 +105,24 @@ describe('an on timer at sunset, with an off timer at sunrise', () => {
   });
 });
 
+test('a room with sensors comes on at sunset, and times out', async () => {
+  const room = await createRoom(['fixture']);
+  room.createTimer('00:00', { sun: SUNSET });
+  await room.disconnectPhone();
+
+  expect([await room.getLevelAt(0, '16:47'), await room.getLevelAt(0, '17:00')]).toEqual([100, 0]);
+});
+
+test('a Telink light under automatic control holds an off timer at sunrise as Off actions', async () => {
+  const room = await createRoom(['fixture'], { nodeOptions: { firmware: 'telink' } });
+  room.createTimer('00:00', { sun: SUNRISE, action: 'off' });
+  await room.disconnectPhone();
+
+  const entries = listScheduledEntries(room.lights[0]);
+
+  expect(entries.map(({ action }) => action)).toEqual(Array(4).fill('off'));
+});
+
 test('a new location moves a sun timer', async () => {
   const yard = await createRoom();
   yard.createTimer('00:00', { sun: SUNSET });

@@ -1,7 +1,6 @@
 // A recall restores every controller property, so a lit scene's level stays the turn-on level.
 import { quantizeLevel } from '../devices/lightnessScale';
-import { findSceneEntry } from '../programs/sceneProgram';
-import { findSensedLevel } from '../programs/sceneProgram';
+import { findSceneEntry, findSensedLevel } from '../programs/sceneProgram';
 import type { Device, Scene } from '../records/schemas';
 import { getStageLevels } from '../sensorBehaviour';
 import { findSensorControl, type SensorControl, type ZoneIndex } from './zoneIndex';

@@ -9,7 +9,6 @@ import {
   planStateRecall,
   planSwitching,
   splitAtWorkingHours,
-  type Timing,
 } from './hiddenScenes';
 import { getBaseState, listLightCurveSteps } from './lightCurve';
 import type { LightProfile, LightProgram, ProgramEntry } from './lightProgram';

@@ -12,12 +12,29 @@ function createEntries(level, groupId = 'office') {
   return [{ groupId, level, cctK: 3000 }];
 }
 
+test('opposite timers of one minute are accepted in different months', () => {
+  const data = createZoneData({ timers: [{ ...OFF_TIMER, months: 0b01 }] });
+
+  expect(createTimer(data, 'new', { ...ON_TIMER, months: 0b10 })).toHaveLength(1);
+});
+
+test('opposite timers of one sun event are refused, whatever their unused times', () => {
+  const sun = { event: 'sunset', offsetMinutes: 0 };
+  const zone = { location: { latitude: 50, longitude: 0 } };
+  const data = { ...createZoneData({ timers: [{ ...OFF_TIMER, sun }] }), zone };
+
+  expect(() => createTimer(data, 'new', { ...ON_TIMER, time: '07:00', sun })).toThrow(
+    'conflictingTimers',
+  );
+});
+
 describe('beside an off timer, a timer of the same minute', () => {
   const data = createZoneData({ scenes: [createSampleScene(1)], timers: [OFF_TIMER] });
 
   test.each([
     ['switches the group on', {}],
     ['recalls a scene that lights the group', RECALL],
+    ['switches several groups on, the group among them', { groupIds: ['hall', 'office'] }],
   ])('that %s is refused', (_effect, fields) => {
     expect(() => createTimer(data, 'new', { ...ON_TIMER, ...fields })).toThrow('conflictingTimers');
   });

@@ -139,5 +139,5 @@ function SunLabel({
 const styles = StyleSheet.create({
   arc: { height: SUN_ARC_HEIGHT },
   label: { position: 'absolute' },
-  polar: { position: 'absolute', top: -4, width: 64 },
+  polar: { position: 'absolute', top: -4, width: 84 },
 });
