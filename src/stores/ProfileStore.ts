@@ -106,8 +106,9 @@ export class ProfileStore {
   }
 
   /** Stores the edit for all rooms in one write. Returns the rooms that cannot hold it. */
-  commit(edit: ProfileEdit): RoomRefusal[] {
-    const { changes, refusals } = this.preview(edit);
+  commit(edit: ProfileEdit, preview?: ProfilePreview): RoomRefusal[] {
+    const isCurrent = preview?.revision === this.document.data.zone.revision;
+    const { changes, refusals } = isCurrent ? preview : this.preview(edit);
     this.document.commit(changes);
     return refusals;
   }

@@ -55,9 +55,12 @@ test('opens a zone file of format 1', () => {
   expectSampleZone(phone.document);
 });
 
-test('opens a template file of format 1', () => {
-  const { template } = JSON.parse(readSampleText(TEMPLATE_SAMPLE));
-  expect(parseFile(readSample(TEMPLATE_SAMPLE))).toMatchObject({
+test.each([
+  [1, TEMPLATE_SAMPLE],
+  [2, 'format2.template.json.gz'],
+])('opens a template file of format %i', (_format, name) => {
+  const { template } = JSON.parse(readSampleText(name));
+  expect(parseFile(readSample(name))).toMatchObject({
     kind: 'template',
     template,
   });

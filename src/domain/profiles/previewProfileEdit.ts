@@ -32,6 +32,8 @@ export interface RoomPreview {
 export interface ProfilePreview {
   /** The whole edit, as one commit. */
   changes: ZoneChange[];
+  /** Of the zone that `changes` were made for. */
+  revision: number;
   /** The profile before and after the edit. */
   before: RoomDescription;
   after: RoomDescription;
@@ -73,7 +75,7 @@ export function previewProfileEdit(
       const keptKeys = differences.filter((key) => isEdited(key) && !changedKeys.includes(key));
       return { roomId, before: previous, after: actual, changedKeys, keptKeys };
     });
-  return { changes, before, after, rooms, refusals };
+  return { changes, revision: dataBefore.zone.revision, before, after, rooms, refusals };
 }
 
 function runEdit(

@@ -22,6 +22,7 @@ import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useLeaveConfirmation } from '../common/useLeaveConfirmation';
 import { DeviceIconTile } from '../devices/DeviceIconTile';
+import { SharedSettingsNotice } from '../profiles/RoomProfileSection';
 import { SaveEstimate } from '../programs/SaveEstimate';
 import { UpdateWarning } from '../update/UpdateNotices';
 import { GroupRoute } from './GroupRoute';
@@ -119,6 +120,7 @@ const SensorSettingsEditor = observer(function SensorSettingsEditor({
         header={
           <>
             <UpdateWarning groupIds={[group.id]} />
+            <SharedSettingsNotice room={group} />
             {notices.map((notice) => (
               <Banner key={notice} tone="warning" message={notice} />
             ))}

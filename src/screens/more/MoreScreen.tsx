@@ -3,6 +3,7 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Info from 'lucide-react-native/icons/info';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
+import Link from 'lucide-react-native/icons/link';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Share from 'lucide-react-native/icons/share';
@@ -92,6 +93,12 @@ export const MoreScreen = observer(function MoreScreen(): ReactElement {
                 title="Import file"
                 subtitle="Bring in a co-worker’s changes"
                 onPress={() => router.push('/import')}
+              />
+              <Row
+                icon={Link}
+                title="Profiles"
+                subtitle="The same setup in many rooms"
+                onPress={() => openScreen('profiles')}
               />
               <Row
                 icon={LayoutTemplate}

@@ -97,7 +97,7 @@ export function ProfilePreviewSheet({
   };
   const { label, successMessage } = texts[edit.type];
   const saveEdit = async (): Promise<void> => {
-    if (await runAction(() => profiles.commit(edit), { successMessage }))
+    if (await runAction(() => profiles.commit(edit, preview), { successMessage }))
       sheetRef.current?.close(onSaved);
   };
 

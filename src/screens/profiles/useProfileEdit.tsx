@@ -25,7 +25,7 @@ export function useProfileEdit(onSaved: () => void = () => undefined): ProfileEd
         const estimate = storing.estimateEdit({ type: 'changes', changes: preview.changes });
         return setPending({ edit, preview, estimate });
       }
-      profiles.commit(edit);
+      profiles.commit(edit, preview);
       onSaved();
     });
   return {

@@ -1,4 +1,5 @@
 import { describeNetworkCheck } from '../../../src/domain/network/checkResult';
+import { describeRoom } from '../../../src/domain/profiles/describeRoom';
 import { findTimeZone, UTC } from '../../../src/domain/programs/timeZone';
 import { createReportHtml } from '../../../src/files/report/createReportHtml';
 import type { ReportInput, Verification } from '../../../src/files/report/reportInput';
@@ -162,4 +163,14 @@ test('lists a room’s own scene under the room, and not among the zone’s', ()
   expect(sections.filter((text) => text.includes('<bdi>Film</bdi> <b>28%'))).toEqual([
     expect.stringContaining('<h2>Groups</h2>'),
   ]);
+});
+
+test('names a room’s profile, and what the room has in place of it', () => {
+  const room = createOffice({ profileId: 'profile', occupancyTimeoutS: 600 });
+  const description = describeRoom(room.data, room.checkGroup().group.id);
+  const profile = { ...description, id: 'profile', name: 'Office', occupancyTimeoutS: 900 };
+  const data = { ...room.data, profiles: new Map([[profile.id, profile]]) };
+  expect(createReport(room, { data })).toMatch(
+    /Office.*, except:.*Timeout: 10 min \(profile: 15 min\)/s,
+  );
 });
