@@ -4,7 +4,9 @@ import { allocateGroupAddresses } from '../../src/domain/addresses/allocation';
 import { assignRows, createRow } from '../../src/domain/edits/rowEdits';
 import { deleteRecord } from '../../src/domain/records/references';
 import { listRows } from '../../src/domain/records/selectors';
+import { encodeCdb } from '../../src/files/cdb/encodeCdb';
 import { createUuid } from '../../src/runtime/random';
+import { runStepsSync } from '../../src/runtime/steps';
 import { DataPhone } from '../support/DataPhone';
 
 const CALIBRATION = { targetLux: 500, daylightLux: 0, readings: [], measuredAt: 0 };
@@ -80,6 +82,16 @@ describe('a row', () => {
     const { phone, roomId, hallId } = createZone();
     addRow(phone, hallId, 'Window row');
     expect(() => addRow(phone, roomId, 'WINDOW ROW')).toThrow('duplicateGroupName');
+  });
+
+  it('is a child of its room in an exported database', () => {
+    const { phone } = createZone();
+
+    const bytes = runStepsSync(encodeCdb(phone.createFileContent()));
+
+    const { groups } = JSON.parse(Buffer.from(bytes).toString());
+    const findGroup = (name: string) => groups.find((group) => group.name === name);
+    expect(findGroup('Room · Window row').parentAddress).toBe(findGroup('Room').address);
   });
 
   it('is refused in a file if its room is a row', () => {

@@ -1,5 +1,6 @@
 // Rows are parts of their room in lists, the code check and the report.
 import { createClassroom } from '../support/classroom';
+import { MINUTE_MS, UNTIL_VACANT_MS } from '../support/testRoom';
 
 async function createWindowClassroom() {
   const classroom = await createClassroom({ transport: 'fake', roomType: 'restroom' });
@@ -58,4 +59,29 @@ test('the report lists each row under its room', async () => {
   );
   expect(report).toContain('Rows Window row · 2 lights · near windows · Holds 500 lux');
   expect(report).toContain('Middle · 2 lights · No daylight control');
+});
+
+test('a room with calibrated rows passes its walk test', async () => {
+  const { session, clock, room, roomId, calibrateRows } = await createWindowClassroom();
+  await calibrateRows([0, 1]);
+  await clock.advanceTime(UNTIL_VACANT_MS);
+
+  await clock.resolvePromise(session.walkTest.start(roomId));
+  room.triggerMotion();
+  await clock.advanceTime(2 * MINUTE_MS);
+  session.walkTest.finish();
+
+  expect(session.compliance.reportSummary).toMatchObject({
+    walkTestedGroupCount: 1,
+    walkTestableGroupCount: 1,
+  });
+});
+
+test('a device check finds nothing wrong in calibrated rows', async () => {
+  const { session, clock, calibrateRows } = await createWindowClassroom();
+  await calibrateRows([0, 1]);
+
+  await clock.resolvePromise(session.deviceCheck.checkZone());
+
+  expect(session.compliance.reportSummary.verifiedDeviceCount).toBe(6);
 });

@@ -4,6 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { isLight } from '../../domain/devices/capabilities';
 import { describeDevices } from '../../domain/labels';
 import type { Group } from '../../domain/records/schemas';
+import { isRow } from '../../domain/records/selectors';
 import { Button } from '../../ui/inputs/Button';
 import { SectionHeader } from '../../ui/rows/SectionHeader';
 import { ListScreen } from '../../ui/screen/ListScreen';
@@ -21,6 +22,8 @@ import { TakeOverNotice } from '../findings/TakeOverNotice';
 import { LinkedRoomsSection } from '../links/LinkedRoomsSection';
 import { DuskToDawnSummary } from '../outdoor/DuskToDawnSummary';
 import { StoringNotice } from '../programs/StoringNotice';
+import { RowDetail } from '../rows/RowDetail';
+import { RowsSection } from '../rows/RowsSection';
 import { RoomScenes } from '../scenes/RoomScenes';
 import { listUnmanagedDevices } from '../syncStatus/describeSync';
 import { UpdateCard } from '../update/UpdateNotices';
@@ -83,6 +86,7 @@ const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): 
   const setup = (
     <>
       <RoomScenes roomId={group.id} />
+      <RowsSection room={group} />
       <SceneLevelBanner group={group} />
       <SectionHeader title={duskToDawn ? 'From dusk to dawn' : 'When someone walks in'} />
       {isUnmanaged ? (
@@ -151,6 +155,10 @@ const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): 
   );
 });
 
+function RoomOrRow({ group }: { group: Group }): ReactElement {
+  return isRow(group) ? <RowDetail row={group} /> : <GroupDetail group={group} />;
+}
+
 export function GroupDetailScreen(): ReactElement {
-  return <GroupRoute content={GroupDetail} />;
+  return <GroupRoute content={RoomOrRow} />;
 }

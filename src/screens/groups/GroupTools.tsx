@@ -8,7 +8,7 @@ import type { Group } from '../../domain/records/schemas';
 import { WALK_TEST_STATUS_LABELS } from '../../domain/results/walkTestVerdict';
 import { Row } from '../../ui/rows/Row';
 import { RowGroup } from '../../ui/rows/RowGroup';
-import { formatLux } from '../../ui/values/formatValues';
+import { describeCalibrationStatus } from '../calibration/describeCalibrationStatus';
 import { formatRelativeTime } from '../common/formatting';
 import { useZoneSession } from '../common/storeHooks';
 import { useNowMs } from '../common/useNowMs';
@@ -16,7 +16,8 @@ import { useOpenScreen } from '../common/useZonePath';
 import { useOpenNewScene } from '../scenes/useOpenNewScene';
 
 export const GroupTools = observer(function GroupTools({ group }: { group: Group }): ReactElement {
-  const { data, groups, scenes, calibration, walkTest } = useZoneSession();
+  const session = useZoneSession();
+  const { data, groups, scenes, walkTest } = session;
   const openScreen = useOpenScreen();
   const openNewScene = useOpenNewScene(group.id);
   const nowMs = useNowMs();
@@ -25,14 +26,6 @@ export const GroupTools = observer(function GroupTools({ group }: { group: Group
   const verdict = walkTest.getVerdict(group);
   const passedAt =
     verdict.status === 'passed' && formatRelativeTime(verdict.result.finishedAt, nowMs);
-  const targetLux = calibration.findActive(group.id)?.targetLux;
-  const isStopped = group.calibration !== null && targetLux === undefined;
-  const hasLapsed = calibration.hasLapsed(group.id);
-  const describeCalibration = (): string => {
-    if (hasLapsed) return 'Out of date';
-    if (targetLux) return formatLux(targetLux);
-    return isStopped ? 'Stopped' : 'Not done';
-  };
   const openTool = (routeName: 'calibration' | 'circadian' | 'walk-test'): void =>
     openScreen('groups', group.id, routeName);
   return (
@@ -52,8 +45,7 @@ export const GroupTools = observer(function GroupTools({ group }: { group: Group
         <Row
           icon={Gauge}
           title="Calibration"
-          value={describeCalibration()}
-          valueTone={isStopped || hasLapsed ? 'warning' : undefined}
+          {...describeCalibrationStatus(session, group)}
           onPress={() => openTool('calibration')}
         />
       )}
