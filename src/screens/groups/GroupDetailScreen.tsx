@@ -21,6 +21,7 @@ import { ReplayListNotice } from '../findings/ReplayListNotice';
 import { TakeOverNotice } from '../findings/TakeOverNotice';
 import { LinkedRoomsSection } from '../links/LinkedRoomsSection';
 import { DuskToDawnSummary } from '../outdoor/DuskToDawnSummary';
+import { RoomProfileSection } from '../profiles/RoomProfileSection';
 import { StoringNotice } from '../programs/StoringNotice';
 import { RowDetail } from '../rows/RowDetail';
 import { RowsSection } from '../rows/RowsSection';
@@ -87,6 +88,7 @@ const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): 
     <>
       <RoomScenes roomId={group.id} />
       <RowsSection room={group} />
+      <RoomProfileSection room={group} />
       <SceneLevelBanner group={group} />
       <SectionHeader title={duskToDawn ? 'From dusk to dawn' : 'When someone walks in'} />
       {isUnmanaged ? (
