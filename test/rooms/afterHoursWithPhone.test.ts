@@ -1,4 +1,5 @@
 // What a phone does after hours leaves the lights with the settings of that hour.
+import { exportZoneFile, importAndOpenZone } from '../support/fileTransfer';
 import { createSceneTarget, getTimeMs, MINUTE_MS, recallScene } from '../support/testRoom';
 import {
   AFTER_HOURS,
@@ -147,6 +148,27 @@ test('the after-hours level is not shown as a scene’s', async () => {
   await office.clock.advanceTime(MINUTE_MS);
 
   expect(office.session.sceneLevels.find(office.groupId)).toBeNull();
+});
+
+test('a merge after hours joins a co-worker’s after-hours settings with this phone’s timeout', async () => {
+  const office = await createClosedRoom({ hasAfterHours: false });
+  const { site, phone, groupId } = office;
+  const coworker = site.createPhone();
+  await importAndOpenZone(site, coworker, await exportZoneFile(site, phone));
+  coworker.session.groups.updateSensorSettings(groupId, { afterHours: AFTER_HOURS_SETTINGS });
+  await site.waitForSync(coworker);
+  const file = await exportZoneFile(site, coworker);
+  await site.disconnectPhone(coworker);
+  phone.session.groups.updateSensorSettings(groupId, { occupancyTimeoutS: 300 });
+  await office.waitForSync();
+
+  await importAndOpenZone(site, phone, file);
+  await office.waitForSync();
+  expect(phone.session.groups.getSavedCounts(groupId)).toMatchObject({ saved: 1 });
+  await office.leave();
+
+  expect(await office.measureVisit()).toEqual(AFTER_HOURS);
+  expect(await office.measureVisitAt(TUESDAY, '08:00')).toEqual({ ...WORKING, timeoutMinutes: 5 });
 });
 
 describe('Check devices', () => {

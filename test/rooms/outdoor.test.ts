@@ -1,18 +1,22 @@
 // An outdoor room with the phone away. In London on 11 January the sun sets at 16:14 and rises at 08:02.
 import type { DuskToDawn } from '../../src/domain/records/schemas';
-import type { NodeKind } from '../fakes/mesh/nodeKinds';
+import type { NodeKind, NodeOptions } from '../fakes/mesh/nodeKinds';
 import { createTestRoom, getTimeMs, MINUTE_MS } from '../support/testRoom';
 
-const LONDON = { latitude: 51.5, longitude: -0.1 };
 const NIGHT_LEVEL = 50;
 const [MONDAY, TUESDAY] = [0, 1];
 /** Tuesday, 22 June. Its times are in UTC, an hour behind the zone's. */
 const MIDSUMMER = 162;
 
-async function createOutdoorRoom(kinds: NodeKind[], fields: Partial<DuskToDawn> = {}) {
+async function createOutdoorRoom(
+  kinds: NodeKind[],
+  fields: Partial<DuskToDawn> = {},
+  nodeOptions?: NodeOptions,
+) {
   const yard = await createTestRoom({
     transport: 'ble',
     kinds,
+    nodeOptions,
     roomType: 'outdoor',
     timeZone: 'Europe/London',
   });
@@ -20,7 +24,6 @@ async function createOutdoorRoom(kinds: NodeKind[], fields: Partial<DuskToDawn> 
   // The light sensor faces the sky.
   room.fullOutputLux = 0;
   room.setDaylight(5000);
-  session.context.document.commit([{ type: 'updateZone', fields: { location: LONDON } }]);
   const duskToDawn = { method: 'sun', nightLevel: NIGHT_LEVEL, hasMotionBoost: true, ...fields };
   session.groups.updateSensorSettings(groupId, { duskToDawn });
 
@@ -52,11 +55,12 @@ async function createOutdoorRoom(kinds: NodeKind[], fields: Partial<DuskToDawn> 
 
 describe('by the sun', () => {
   it.each([
-    ['fixture', NIGHT_LEVEL],
-    ['dimmableFixture', NIGHT_LEVEL],
-    ['fixtureWithoutSensor', NIGHT_LEVEL],
-    ['onOffFixture', 100],
-  ])('a %s is lit from dusk to dawn', async (kind, nightLevel) => {
+    'fixture',
+    'dimmableFixture',
+    'fixtureWithoutSensor',
+    'oneElementFixture',
+    'twoElementFixture',
+  ])('a %s is lit from dusk to dawn', async (kind) => {
     const yard = await createOutdoorRoom([kind]);
     await yard.leave();
 
@@ -71,7 +75,7 @@ describe('by the sun', () => {
       levels.push(await yard.getLevelAt(dayIndex, time));
     }
 
-    expect(levels).toEqual([0, nightLevel, nightLevel, 0, nightLevel]);
+    expect(levels).toEqual([0, NIGHT_LEVEL, NIGHT_LEVEL, 0, NIGHT_LEVEL]);
   });
 
   it('follows the later dusk of summer', async () => {
@@ -98,6 +102,16 @@ describe('by the sun', () => {
 
     expect(await yard.getLevelAfterMotion()).toBe(100);
     expect(await yard.getLevelAt(MONDAY, '20:06')).toBe(NIGHT_LEVEL);
+  });
+
+  it('keeps a Telink light at the night level, with motion or without', async () => {
+    const yard = await createOutdoorRoom(['twoElementFixture'], {}, { firmware: 'telink' });
+    await yard.leave();
+
+    expect(await yard.getLevelAfterMotion()).toBe(0);
+    expect(await yard.getLevelAt(MONDAY, '20:00')).toBe(NIGHT_LEVEL);
+    expect(await yard.getLevelAfterMotion()).toBe(NIGHT_LEVEL);
+    expect(await yard.getLevelAt(TUESDAY, '12:00')).toBe(0);
   });
 
   it('ignores motion at night without the boost', async () => {
@@ -169,6 +183,32 @@ describe('by the sun', () => {
     await yard.leave();
 
     expect(await yard.getLevelAfterMotion()).toBe(0);
+  });
+
+  it('goes back to its schedule after a manual change', async () => {
+    const { session, groupId, clock, waitForSync, getLevels } = await createOutdoorRoom([
+      'fixture',
+    ]);
+    await waitForSync();
+    await clock.advanceTime(5000);
+    session.lights.setLevel({ type: 'group', id: groupId }, 80);
+    await clock.advanceTime(5000);
+    expect(getLevels()).toEqual([80]);
+
+    session.outdoor.resumeSchedule(groupId);
+    await clock.advanceTime(5000);
+
+    expect(getLevels()).toEqual([0]);
+  });
+
+  it('gives a light that joins by day the state of its schedule', async () => {
+    const yard = await createOutdoorRoom(['oneElementFixture']);
+    const node = yard.site.mesh.addNode('fixture', { room: 'Office' });
+
+    await yard.site.addDevices(yard.phone, [node], yard.groupId);
+    await yard.leave();
+
+    expect(node.getLight()).toMatchObject({ level: 0, isAutomatic: false });
   });
 
   it('is not listed as left in Manual by day', async () => {

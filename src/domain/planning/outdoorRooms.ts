@@ -93,7 +93,7 @@ function listBoostLimitations(index: ZoneIndex, room: Group, lights: LightProfil
 }
 
 /** The larger of the errors at dusk and at dawn. Null for a zone without a location. */
-export function getSunErrorMinutes(zone: Zone): number | null {
+function getSunErrorMinutes(zone: Zone): number | null {
   const dusk = planSunSchedule(zone, { event: 'sunset' });
   const dawn = planSunSchedule(zone, { event: 'sunrise' });
   return dusk && dawn && Math.max(dusk.errorMinutes, dawn.errorMinutes);

@@ -1,6 +1,5 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { getSunErrorMinutes } from '../../domain/planning/outdoorRooms';
 import { EVERY_DAY } from '../../domain/programs/localTime';
 import { PHOTOCELL_RETURN_TIME } from '../../domain/programs/outdoorProgram';
 import { Text } from '../../ui/Text';
@@ -42,7 +41,7 @@ export const OutdoorChangeCard = observer(function OutdoorChangeCard({
 }: {
   card: (typeof OUTDOOR_CARDS)[number];
 }): ReactElement {
-  const { outdoor, data } = useZoneSession();
+  const { outdoor } = useZoneSession();
   const openScreen = useOpenScreen();
   const { key: change, method, kind, schedule, action } = card;
   const rooms = outdoor.listRooms(method);
@@ -54,11 +53,7 @@ export const OutdoorChangeCard = observer(function OutdoorChangeCard({
       onPress={() => rooms[0] && openScreen('groups', rooms[0].id, 'sensors')}
     >
       <SavedStatus counts={outdoor.getSavedCounts(rooms, change === 'noon' ? undefined : change)} />
-      <Text variant="secondary">
-        {change === 'noon'
-          ? 'Ends an off timer or a manual change.'
-          : `Up to ${getSunErrorMinutes(data.zone)} min early or late.`}
-      </Text>
+      {change === 'noon' && <Text variant="secondary">Ends an off timer or a manual change.</Text>}
     </ScheduleCard>
   );
 });

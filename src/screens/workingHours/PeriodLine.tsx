@@ -10,7 +10,7 @@ import type { Period } from './usePeriod';
 export function PeriodLine({ room, period }: { room: Group; period: Period }): ReactElement {
   const text =
     period === 'working'
-      ? `Working hours now · after hours ${summarizeAfterHours(room.afterHours ?? room)}`
-      : `After hours now · in working hours ${summarizeAfterHours(room)}`;
+      ? `Working hours now · later ${summarizeAfterHours(room.afterHours ?? room)}`
+      : `After hours now · later ${summarizeAfterHours(room)}`;
   return <StatusLine icon={period === 'working' ? Briefcase : Moon} tone="neutral" text={text} />;
 }

@@ -93,6 +93,23 @@ test('gives a sun timer with its months, times and error', () => {
   );
 });
 
+test('states the after-hours settings, and lists their recalls among the timers', () => {
+  const afterHours = { turnOnLevel: 40, occupancyTimeoutS: 300 };
+  const report = createReport(new SampleRoom('iecc2021', 'storage', { afterHours }));
+
+  expect(report).toContain('Lights come on to 40% when someone walks in');
+  expect(report).toContain('After-hours settings: <bdi>Room</bdi>');
+});
+
+test('states what an outdoor room does, with the error of its sun times', () => {
+  const yard = new SampleRoom('iecc2021', 'outdoor');
+  yard.data.zone.location = { latitude: 51.5, longitude: 0 };
+  const report = createReport(yard);
+
+  expect(report).toContain('Lights are on at 70% from sunset to sunrise.');
+  expect(report).toMatch(/up to \d+ min early or late/);
+});
+
 test('states the working hours', () => {
   expect(createReport(createOffice())).toContain('Working hours: Mon, Tue, Wed, Thu, Fri, ');
 });
