@@ -15,7 +15,7 @@ export type Timing = Pick<WeeklyAction, 'secondOfDay' | 'weekdays' | 'months' | 
 
 export const EMPTY_PROGRAM: LightProgram = { scenes: [], entries: [] };
 
-export const FIRST_HIDDEN_SCENE_NUMBER = 256;
+const FIRST_HIDDEN_SCENE_NUMBER = 256;
 /** Above the numbers that `indexKeypadScenes` moves scenes to. */
 const FIRST_VACANCY_SCENE_NUMBER = 0x8000;
 /** Between `ROOM_SCENE_NUMBERS` and the numbers that those are moved to. */
