@@ -4,7 +4,7 @@ import { updateGroup } from '../domain/edits/groupEdits';
 import { ScratchZone } from '../domain/edits/prepareEdit';
 import type { EditContext } from '../domain/profiles/conformRoom';
 import type { ZoneData } from '../domain/records/zoneData';
-import { importRoomList } from '../domain/roomList/importRoomList';
+import { importRoomList, type RoomListEdit } from '../domain/roomList/importRoomList';
 import { compareWithRoomList, type RoomListComparison } from '../domain/roomList/listDifferences';
 import { parseRoomList, type RoomList } from '../files/roomList/parseRoomList';
 import { assertRoomListSize, RoomListError } from '../files/roomList/RoomListError';
@@ -14,9 +14,7 @@ import { runSteps, runStepsSync, type Steps } from '../runtime/steps';
 import type { Services } from '../services';
 import type { ZoneDocument } from '../storage/ZoneDocument';
 
-export interface RoomListPreview extends RoomList {
-  /** In the order of the list. */
-  roomIds: string[];
+export interface RoomListPreview extends RoomList, RoomListEdit {
   before: ZoneData;
   after: ZoneData;
 }
@@ -70,12 +68,16 @@ export class RoomListStore {
     }
   }
 
-  /** Stores the previewed list, all or nothing. It plans again, since the zone may have changed. */
+  /** Stores the previewed list, all or nothing. It plans again if the zone has changed since. */
   apply(): void {
     const { state, document } = this;
     if (state.status !== 'preview') return;
-    const steps = importRoomList(document.data, state.preview.rooms, this.createEditContext());
-    document.commit(runStepsSync(steps).changes);
+    const { preview } = state;
+    const { changes } =
+      document.data.zone.revision === preview.before.zone.revision
+        ? preview
+        : runStepsSync(importRoomList(document.data, preview.rooms, this.createEditContext()));
+    document.commit(changes);
     this.dismiss();
   }
 
@@ -92,9 +94,9 @@ export class RoomListStore {
     const zone = new ScratchZone(this.document.copyStampedZone(), context);
     const before = zone.data;
     const list = parseRoomList(bytes, before);
-    const { changes, roomIds } = yield* importRoomList(before, list.rooms, context);
-    zone.commit(changes);
-    return { ...list, roomIds, before, after: zone.data };
+    const edit = yield* importRoomList(before, list.rooms, context);
+    zone.commit(edit.changes);
+    return { ...list, ...edit, before, after: zone.data };
   }
 
   private createEditContext(): EditContext {

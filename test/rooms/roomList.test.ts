@@ -79,6 +79,16 @@ test('a preview changes nothing', async () => {
   expect([phone.session.roomList.state.status, listNames()]).toEqual(['preview', []]);
 });
 
+test('a room that is created after the preview is not created again', async () => {
+  const { phone, previewList, listNames } = createPlanningSite();
+  await previewList(LIST);
+  phone.session.groups.create('Store');
+
+  phone.session.roomList.apply();
+
+  expect(listNames()).toEqual(['Room 101', 'Store']);
+});
+
 test('one bad cell keeps the whole list out', async () => {
   const { phone, importList, listNames } = createPlanningSite();
 

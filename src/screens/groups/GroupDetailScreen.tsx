@@ -2,9 +2,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import { useMemo, type ReactElement } from 'react';
 import { isLight } from '../../domain/devices/capabilities';
-import { describeDevices } from '../../domain/labels';
 import type { Group } from '../../domain/records/schemas';
 import { isRow } from '../../domain/records/selectors';
+import { describeRoomDevices } from '../../domain/roomList/listDifferences';
 import { Button } from '../../ui/inputs/Button';
 import { SectionHeader } from '../../ui/rows/SectionHeader';
 import { ListScreen } from '../../ui/screen/ListScreen';
@@ -56,7 +56,7 @@ const GroupDetail = observer(function GroupDetail({ group }: { group: Group }): 
   const openMembers = (): void => openScreen('groups', group.id, 'members');
   const heading = {
     title: group.name,
-    subtitle: describeDevices(members),
+    subtitle: describeRoomDevices(group, members),
     backdrop: <LightGlow target={target} />,
     titleAccessory: hasLights && <LightToggle target={target} label={`${group.name} lights`} />,
   };
