@@ -1,4 +1,5 @@
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { compareStructural } from 'mobx';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { formatCount } from '../../domain/labels';
 import type { EditDraft, StoringEstimate } from '../../stores/StoringStore';
 import { Footnote } from '../../ui/rows/SectionHeader';
@@ -12,11 +13,10 @@ export function describeEstimate({ lightCount, durationS }: StoringEstimate): st
 /** Goes above a Save button. Says what saving `draft` does to the lights, if it stores scenes. */
 export function SaveEstimate({ draft }: { draft: EditDraft }): ReactElement | null {
   const { storing } = useZoneSession();
-  // As text, so that only a changed draft is planned again. Deferred, so that a drag stays smooth.
-  const draftJson = useDeferredValue(JSON.stringify(draft));
-  const estimate = useMemo(
-    () => storing.estimateEdit(JSON.parse(draftJson) as EditDraft),
-    [storing, draftJson],
-  );
+  // Only a changed draft is planned again. It is deferred, so that a drag stays smooth.
+  const [latestDraft, setLatestDraft] = useState(draft);
+  if (!compareStructural(latestDraft, draft)) setLatestDraft(draft);
+  const deferredDraft = useDeferredValue(latestDraft);
+  const estimate = useMemo(() => storing.estimateEdit(deferredDraft), [storing, deferredDraft]);
   return estimate && <Footnote>{describeEstimate(estimate)}</Footnote>;
 }
