@@ -11,7 +11,7 @@ test('the report names the sensor whose view counts', async () => {
   school.session.devices.rename(school.getDeviceId(classroom.nodes[0]), 'Centre');
   school.linkRooms(await school.addRoom('Corridor', ['fixture']), classroom);
 
-  expect(await readReport(school)).toContain('Also on with Classroom · Only what Centre sees');
+  expect(await readReport(school)).toContain('Also on with Classroom · Sensor that counts: Centre');
 });
 
 test('the report says that a room whose only sensor measures daylight has no effect', async () => {

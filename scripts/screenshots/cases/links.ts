@@ -16,11 +16,16 @@ defineCases('links', {
     isMainScreen: true,
   },
   linked: { path: CORRIDOR, act: linkRooms, expectedText: /Motion there switches/ },
+  'sleeping-sensor': {
+    path: CORRIDOR,
+    act: (app) => app.press('Group options', 'Link rooms', /^Kitchen, /, /^Reception, /, 'Save'),
+    expectedText: 'Wake this sensor to save the link',
+  },
   sensor: {
     path: CORRIDOR,
     act: async (app) => {
       await linkRooms(app);
-      await app.press(/^Open Office, Only/);
+      await app.press(/^Open Office, Sensor/);
     },
     expectedText: 'Which sensor counts?',
   },
@@ -37,7 +42,7 @@ defineCases('links', {
       await app.simulate(({ mesh }) => mesh.getRoom('Open Office').setOccupied(true));
       await app.freezeAfter(60_000);
     },
-    expectedText: 'Kept every light on',
+    expectedText: 'Kept the lights on',
     isMainScreen: true,
   },
 });

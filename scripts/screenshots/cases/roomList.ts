@@ -56,6 +56,6 @@ defineCases('room-list', {
       await importList(app);
       await app.press(/^Open Office, /, 'Group options', 'Expected lights');
     },
-    expectedText: 'The room list has 12',
+    expectedText: 'Listed: 12',
   },
 });

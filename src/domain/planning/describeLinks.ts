@@ -8,7 +8,7 @@ import { findSensorControl, type ZoneIndex } from './zoneIndex';
 
 /** Whose view counts, or why nobody's does. */
 export function describeLinkSensor(index: ZoneIndex, { room, sensor }: RoomLink): string {
-  if (sensor) return `Only what ${sensor.name} sees counts`;
+  if (sensor) return `Sensor that counts: ${sensor.name}`;
   const sources = listMotionSources(index.data, room.id, index.membersByGroup.get(room.id) ?? []);
   if (sources.length === 0) return 'No effect until it has a motion sensor';
   return sources.some(({ node }) => node.isManaged)

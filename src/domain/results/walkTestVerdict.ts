@@ -38,7 +38,7 @@ export const LIGHT_OUTCOME_LABELS: Record<LightOutcome, string> = {
 };
 
 export const LINK_OUTCOME_LABELS: Record<LinkOutcome, string> = {
-  passed: 'Kept every light on',
+  passed: 'Kept the lights on',
   noSensor: 'No sensor reports for it',
   noLight: 'No light here can follow it',
   noMotion: 'No motion reported',

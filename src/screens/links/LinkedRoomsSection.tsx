@@ -2,6 +2,7 @@ import Link from 'lucide-react-native/icons/link';
 import Radar from 'lucide-react-native/icons/radar';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
+import { isBatteryPowered } from '../../domain/devices/capabilities';
 import { DEVICE_TYPE_LABELS, formatList } from '../../domain/labels';
 import { describeLinkSensor, listLinkLimitations } from '../../domain/planning/describeLinks';
 import { listLinkingRooms, type RoomLink } from '../../domain/planning/roomLinks';
@@ -12,10 +13,12 @@ import { Row } from '../../ui/rows/Row';
 import { RowGroup } from '../../ui/rows/RowGroup';
 import { Footnote, SectionHeader } from '../../ui/rows/SectionHeader';
 import { Banner } from '../../ui/status/Banner';
+import { StatusLine } from '../../ui/status/StatusLine';
 import { sortByName } from '../common/sortByName';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useOpenScreen } from '../common/useZonePath';
+import { IdentifyButton } from '../deviceDetail/IdentifyButton';
 import { DEVICE_TYPE_ICONS } from '../devices/deviceTypes';
 
 interface LinkRowProps {
@@ -26,7 +29,7 @@ interface LinkRowProps {
 
 /** Opens the choice of the sensor that counts, or the members of a room that has none. */
 const LinkRow = observer(function LinkRow({ link, title, icon }: LinkRowProps): ReactElement {
-  const { links, live } = useZoneSession();
+  const { links, live, sync } = useZoneSession();
   const openScreen = useOpenScreen();
   const { runAction } = useAction();
   const { room, sensor } = link;
@@ -35,17 +38,32 @@ const LinkRow = observer(function LinkRow({ link, title, icon }: LinkRowProps): 
     const openMembers = (): void => openScreen('groups', room.id, 'members');
     return <Row {...row} subtitleTone="warning" onPress={openMembers} />;
   }
+  // The link works only once its sensor publishes to the link address.
+  const counts = sync.countDevices([sensor.id], ({ setting }) => setting?.kind === 'publication');
   return (
     <PickerRow
       {...row}
+      footer={
+        counts.saved + counts.comparing < counts.total && (
+          <StatusLine
+            tone="warning"
+            text={
+              isBatteryPowered(sensor)
+                ? 'Wake this sensor to save the link'
+                : 'Not yet saved in this sensor'
+            }
+          />
+        )
+      }
       picker={{
         title: 'Which sensor counts?',
-        subtitle: `Choose the one that sees most of ${room.name}. A sensor that is used for daylight isn’t listed.`,
-        options: sortByName(links.listSensorChoices(room)).map(({ id, name, type }) => ({
-          value: id,
-          label: name,
-          description: DEVICE_TYPE_LABELS[type],
-          icon: DEVICE_TYPE_ICONS[type],
+        subtitle: `Only its view of ${room.name} counts. Daylight sensors aren’t listed.`,
+        options: sortByName(links.listSensorChoices(room)).map((choice) => ({
+          value: choice.id,
+          label: choice.name,
+          description: DEVICE_TYPE_LABELS[choice.type],
+          icon: DEVICE_TYPE_ICONS[choice.type],
+          action: <IdentifyButton device={choice} variant="raised" />,
         })),
         selectedValue: sensor.id,
         onSelect: (sensorId) => void runAction(() => links.chooseSensor(room.id, sensorId)),

@@ -53,7 +53,7 @@ export function ExpectedLightsSheet({
       <RowGroup>
         <Stepper
           label="Lights"
-          description={listedCount === undefined ? undefined : `The room list has ${listedCount}`}
+          description={listedCount === undefined ? undefined : `Listed: ${listedCount}`}
           value={count}
           min={0}
           max={MAX_EXPECTED_LIGHT_COUNT}

@@ -85,9 +85,9 @@ export function RoomListPreviewScreen({
           >
             <CountRow
               counts={[
-                { label: 'New', count: added.length, tone: 'success' },
-                { label: 'Changed', count: changed.length, tone: 'warning' },
-                { label: 'The same', count: rooms.length - added.length - changed.length },
+                { label: 'new', count: added.length, tone: 'success' },
+                { label: 'changed', count: changed.length, tone: 'warning' },
+                { label: 'the same', count: rooms.length - added.length - changed.length },
               ]}
             />
           </SummaryCard>

@@ -16,7 +16,7 @@ export function describeNewRoom(data: ZoneData, room: Group): string {
     profile ? `Profile: ${profile.name}` : roomType && ROOM_TYPE_LABELS[roomType],
     expectedLightCount !== undefined && formatCount(expectedLightCount, 'light'),
   );
-  const settingsText = `${formatDuration(occupancyTimeoutS)} at ${formatLevelAndPower(turnOnLevel)}`;
+  const settingsText = `${formatLevelAndPower(turnOnLevel)} · ${formatDuration(occupancyTimeoutS)} timeout`;
   return [kindText, settingsText].filter(Boolean).join('\n');
 }
 

@@ -68,7 +68,10 @@ function describeNextStep(
   const linkOutcomes = run.links.map((link) => walkTest.getLinkOutcome(link));
   const openLink =
     run.links[linkOutcomes.findIndex((each) => each === 'noMotion' || each === 'didNotHold')];
-  if (openLink?.sensor && blockedLights.length === 0) {
+  const hasWrongSettings = blockedLights.some(
+    (light) => walkTest.getOutcome(light) === 'settingsDiffer',
+  );
+  if (openLink?.sensor && !hasWrongSettings) {
     return {
       title: `${isManualOn ? 'Press On, then go' : 'Go'} into ${openLink.room.name}`,
       message: `Keep moving in view of ${openLink.sensor.name} for ${LINK_HOLD_S + READING_ALLOWANCE_S} seconds. This room and its other linked rooms must stay empty.`,

@@ -18,6 +18,8 @@ export interface SheetOption<Value> {
   /** Searched, besides the label. */
   keywords?: string;
   icon?: IconSource;
+  /** A control of its own at the end of the row. */
+  action?: ReactElement;
 }
 
 export interface OptionSheetProps<Value> {
@@ -63,6 +65,7 @@ export function OptionSheet<Value extends string | number | null>({
       title={option.label}
       subtitle={option.description}
       icon={option.icon}
+      action={option.action}
       isChecked={option.value === selectedValue}
       position={getRowPosition(index, matches.length)}
       onPress={() => sheetRef.current?.close(() => onSelect(option.value))}

@@ -67,6 +67,15 @@ test('a link that one light ignores is named', async () => {
   expect(listProblems()).toEqual([['Link: Not seen to keep every light on', ['Room 2']]]);
 });
 
+test('a light without power is named, and the links are not', async () => {
+  const { runTest, corridor, listProblems } = await createWalkedCorridor();
+  corridor.nodes[1].cutPower();
+
+  await runTest();
+
+  expect(listProblems()).toEqual([['No answer', [expect.any(String)]]]);
+});
+
 test('a visit that is shorter than the corridor’s own timeout shows nothing', async () => {
   const { runTest, rooms, listProblems } = await createWalkedCorridor();
 

@@ -64,5 +64,5 @@ test('a linked room shows whose view counts', async () => {
   await user.press(/^Classroom, /);
   await user.press('Save');
 
-  expect(screen.getByLabelText('Classroom, Only what Centre sees counts')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Classroom, Sensor that counts: Centre')).toBeOnTheScreen();
 });
