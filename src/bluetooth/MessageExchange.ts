@@ -12,6 +12,7 @@ import { createRandomInteger } from '../runtime/random';
 import { encodeAccessPdu } from './access/accessPdu';
 import type { NetworkPdu } from './network/networkPdu';
 import type { NetworkState } from './network/NetworkState';
+import { OVERHEARING_PAUSE_MS } from './proxy/ProxyLink';
 import type { ProxyPool } from './proxy/ProxyPool';
 import { OverloadDetector } from './scheduling/OverloadDetector';
 import { RequestScheduler } from './scheduling/RequestScheduler';
@@ -144,7 +145,9 @@ export class MessageExchange {
   private handleOverheardPdu(): void {
     this.queue.recordOverheardPdu();
     this.overload.recordOverheardPdu();
-    if (this.overload.isOverloaded() && this.scheduler.hasRequests()) this.pool.pauseOverhearing();
+    if (!this.overload.isOverloaded() || !this.scheduler.hasRequests()) return;
+    this.pool.pauseOverhearing();
+    this.queue.recordBusySite(OVERHEARING_PAUSE_MS);
   }
 
   private sendAcknowledgment(segmentPdu: NetworkPdu, transportPdu: Uint8Array): void {

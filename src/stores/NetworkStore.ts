@@ -2,7 +2,7 @@ import { computed, observable, runInAction } from 'mobx';
 
 import { checkNetwork } from '../commissioning/network/checkNetwork';
 import type { NetworkTuner } from '../commissioning/network/NetworkTuner';
-import type { TuningStage } from '../commissioning/network/TuningRun';
+import type { TuningStage } from '../commissioning/network/Surveyor';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import {
   describeNetworkCheck,

@@ -133,8 +133,8 @@ export class ZoneSession {
     this.cleanups.push(watchEvidence(context, this.live));
     const reader = new StateReader(context, this.live);
     const isAdding = (): boolean => this.addQueue.isRunning;
-    const isProxyBusy = (): boolean =>
-      isAdding() || this.deviceCheck.isChecking || this.network.isChecking;
+    const isChecking = (): boolean => this.deviceCheck.isChecking || this.network.isChecking;
+    const isProxyBusy = (): boolean => isAdding() || isChecking();
     this.poller = this.registerDisposable(new StatePoller(context, this.live, reader, isProxyBusy));
     this.lights = this.registerDisposable(new LightControl(context, this.live, reader));
 
@@ -157,12 +157,18 @@ export class ZoneSession {
     this.deviceCheck = this.registerDisposable(
       new DeviceCheck(context, { sync: this.sync, live: this.live, reader }),
     );
-    const isTuningSuspended = (): boolean =>
-      isProxyBusy() ||
-      this.replayLists.progress !== null ||
-      operations.isAnyActive ||
-      this.poller.isRefreshing;
-    this.tuner = this.registerDisposable(new NetworkTuner(context, this.sync, isTuningSuspended));
+    this.tuner = this.registerDisposable(
+      new NetworkTuner(context, {
+        sync: this.sync,
+        addQueue: this.addQueue,
+        isProxyReserved: () =>
+          isChecking() ||
+          this.batchRemoval.isRunning ||
+          this.replayLists.progress !== null ||
+          operations.isAnyActive,
+        isRefreshing: () => this.poller.isRefreshing,
+      }),
+    );
     this.network = this.registerDisposable(new NetworkStore(context, this.tuner));
     this.discovery = this.registerDisposable(
       new DiscoveryStore(context, this.addQueue, this.live, this.removal),

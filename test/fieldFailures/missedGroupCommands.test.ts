@@ -1,4 +1,5 @@
 import { createTestSite } from '../support/testSite';
+import { waitForTuning } from '../support/tunedFloor';
 
 const FINAL_LEVEL = 23;
 
@@ -8,6 +9,7 @@ async function dragSlider(seed) {
   const phone = site.createPhoneWithZone();
   const fixtures = site.mesh.addNodes('fixture', 16);
   const groupId = await site.commissionGroup(phone, 'Office', fixtures);
+  await waitForTuning({ site, phone });
   phone.central.radio.lossRate = 0.1;
 
   const { transport } = phone.services;

@@ -4,6 +4,8 @@ import { createTestSite, findDevice } from '../support/testSite';
 async function changeProxy() {
   const site = createTestSite({ transport: 'ble' });
   const phone = site.createPhoneWithZone();
+  // With the room's own TTL, the distant fixture's reports would not reach the phone at all.
+  phone.session.tuner.dispose();
   const proxies = site.mesh.addNodes('fixture', 2);
   const distantFixture = site.mesh.addNode('fixture', { hopCount: 3 });
   for (const proxy of proxies) phone.central.radio.getNodeRadio(proxy).filterCapacity = 1;

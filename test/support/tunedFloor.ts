@@ -33,10 +33,11 @@ export function saveFloor(plan: FloorPlan, site: TestSite, phone: TestPhone): Fl
   });
 }
 
-/** Adds the rooms without simulating the air, which is quicker, and ends before tuning starts. */
+/** Adds the rooms without simulating the air, which is quicker, and so measures nothing. */
 export async function createUntunedFloor(plan: FloorPlan): Promise<FloorSnapshot> {
   const site = createTestSite({ transport: 'fake' });
   const phone = site.createPhoneWithZone();
+  phone.session.tuner.dispose();
   for (const { name, positions } of plan.rooms) {
     const nodes = positions.map((position) =>
       site.mesh.addNode('fixture', { room: name, position }),

@@ -20,7 +20,7 @@ const BEACON_TIMEOUT_MS = 1_500;
 const READY_TIMEOUT_MS = 5_000;
 const FILTER_RETRY_DELAY_MS = 1_000;
 const MAX_FILTER_ATTEMPTS = 3;
-const OVERHEARING_PAUSE_MS = 15_000;
+export const OVERHEARING_PAUSE_MS = 15_000;
 /** With the phone's own address, they fill one proxy configuration PDU. */
 const ADDRESSES_PER_MESSAGE = 4;
 

@@ -10,6 +10,11 @@ const LIVE_UPLINK_BACKLOG_MS = 3 * PDU_INTERVAL_MS;
 const DOWNLINK_BACKLOG_MS = 2 * PDU_INTERVAL_MS;
 /** Above `PDU_INTERVAL_MS`: a full queue delays acknowledgments, and the retransmissions keep it full. */
 const RETRANSMITTED_SEGMENT_COST_MS = 1.5 * PDU_INTERVAL_MS;
+/**
+ * A relay repeats about 40 PDUs a second. At full pace, requests and replies take 33 of them, and a
+ * busy site's publications would then fill every relay's queue.
+ */
+const BUSY_SITE_COST_FACTOR = 3;
 
 /**
  * In order of precedence. Retransmissions go before new requests because their timeout is running;
@@ -46,6 +51,7 @@ export class TransmitQueue {
   private uplinkBacklogMs = 0;
   private downlinkBacklogMs = 0;
   private updatedAtMs = 0;
+  private busyUntilMs = -Infinity;
   private cancelWait: CancelTimer | null = null;
   private isTransmitting = false;
 
@@ -66,6 +72,11 @@ export class TransmitQueue {
   /** At a lower cost, replies would fill the proxy's queue, and it would drop overheard commands. */
   recordOverheardPdu(): void {
     this.addDownlinkBacklog(PDU_INTERVAL_MS);
+  }
+
+  /** Slows requests while the phone does not overhear the traffic that they compete with. */
+  recordBusySite(durationMs: number): void {
+    this.busyUntilMs = this.clock.getMonotonicTimeMs() + durationMs;
   }
 
   recordRetransmittedSegment(): void {
@@ -90,7 +101,9 @@ export class TransmitQueue {
         break;
       }
       this.remove(transmission);
-      this.downlinkBacklogMs += transmission.replyPduCount * PDU_INTERVAL_MS;
+      const costFactor =
+        this.clock.getMonotonicTimeMs() < this.busyUntilMs ? BUSY_SITE_COST_FACTOR : 1;
+      this.downlinkBacklogMs += transmission.replyPduCount * PDU_INTERVAL_MS * costFactor;
       this.uplinkBacklogMs += transmission.transmit() * PDU_INTERVAL_MS;
     }
     this.isTransmitting = false;

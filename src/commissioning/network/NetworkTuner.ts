@@ -1,19 +1,23 @@
-import { observable, runInAction } from 'mobx';
+import { observable, reaction, runInAction } from 'mobx';
 
 import { listMainsDevices } from '../../domain/network/radioGraph';
 import { getTuning, isTuned } from '../../domain/network/tuning';
 import type { CollectionName } from '../../domain/records/collections';
+import type { Device } from '../../domain/records/schemas';
 import type { ZoneData } from '../../domain/records/zoneData';
 import { isUnicastAddress } from '../../mesh/addresses';
 import { hasMeshErrorCode } from '../../mesh/errors';
 import type { IncomingMessage } from '../../mesh/messages';
 import type { CancelTimer } from '../../runtime/clock';
 import type { Unsubscribe } from '../../runtime/Emitter';
-import type { ZoneContext } from '../zoneContext';
+import type { AddQueue } from '../adding/AddQueue';
 import type { SyncEngine } from '../sync/SyncEngine';
+import type { ZoneContext } from '../zoneContext';
 import { countReplyHops } from './countReplyHops';
+import type { SurveyHost, TuningStage } from './Surveyor';
 import { TrafficMonitor } from './TrafficMonitor';
-import { TuningRun, type TuningStage } from './TuningRun';
+import { tuneGroups } from './tuneGroups';
+import { TuningRun } from './TuningRun';
 
 /** Up to this many mains-powered nodes can all relay without crowding the air. */
 const MAX_UNTUNED_NODE_COUNT = 40;
@@ -27,11 +31,28 @@ const TUNED_COLLECTIONS: CollectionName[] = ['nodes', 'devices', 'groups', 'bind
 /** Changes when a mains-powered node is added, removed or regrouped. */
 function describeLayout(data: ZoneData): string {
   return listMainsDevices(data)
-    .map(({ nodeId, groupIds }) => `${nodeId}:${groupIds[0]}`)
+    .map(({ nodeId, groupIds }) => `${nodeId}:${groupIds}`)
     .join();
 }
 
-/** Starts a `TuningRun` in the background after each connection, and after each change that may need one. */
+/** A battery device keeps its TTL until a new light is measured, so that only then it is known to reach that. */
+function hasBatteryTtls({ groupTtls }: ZoneData): boolean {
+  return [...groupTtls.values()].some(({ batteryTtls }) => Object.keys(batteryTtls).length > 0);
+}
+
+export interface TunerHost {
+  sync: SyncEngine;
+  addQueue: AddQueue;
+  /** True during a check, a removal or an operation, which tuning must not disturb. */
+  isProxyReserved(): boolean;
+  /** True during the read of every device that follows a connection. */
+  isRefreshing(): boolean;
+}
+
+/**
+ * Runs in the background after each connection, and after each change that may need it. A run gives
+ * the groups their TTLs, and then, in a zone that needs it, chooses the relays.
+ */
 export class NetworkTuner {
   private readonly stageBox = observable.box<TuningStage | null>(null);
   private readonly isIdleBox = observable.box(true);
@@ -43,19 +64,21 @@ export class NetworkTuner {
   private cancelStart: CancelTimer | null = null;
   /** Set during a run. */
   private abortController: AbortController | null = null;
+  private isChoosingRelays = false;
   private isRunDue = false;
   private hasLongPath = false;
   /** As at the start of the last run that finished, or else when the zone was opened. */
   private tunedLayout: string;
+  /** The devices as they were when the zone was opened. */
+  private readonly openedDevices: ReadonlyMap<string, Device>;
 
   constructor(
     private readonly context: ZoneContext,
-    private readonly sync: SyncEngine,
-    /** Tuning waits while this returns true, which leaves the proxy to other work. */
-    private readonly isSuspended: () => boolean,
+    private readonly host: TunerHost,
   ) {
     const { document, transport } = context;
     this.tunedLayout = describeLayout(document.data);
+    this.openedDevices = new Map(document.data.devices);
     this.traffic = new TrafficMonitor(context);
     this.subscriptions = [
       () => this.traffic.dispose(),
@@ -74,6 +97,10 @@ export class NetworkTuner {
         )
           this.scheduleRun();
       }),
+      reaction(
+        () => host.addQueue.isRunning,
+        (isAdding) => !isAdding && this.handleAddingEnd(),
+      ),
       transport.onMessage((message) => {
         this.retryFailedNode(message);
         this.detectLongPath(message);
@@ -96,18 +123,17 @@ export class NetworkTuner {
     if (this.isIdle) return false;
     if (this.stage !== null) return true;
     const { data } = this.context.document;
-    if (!isTuned(data)) return this.needsTuning();
-    return (
-      getTuning(data).unverifiedAddresses.length > 0 || describeLayout(data) !== this.tunedLayout
-    );
+    const hasNewLayout = describeLayout(data) !== this.tunedLayout;
+    if (!isTuned(data)) return this.needsTuning() || (hasNewLayout && hasBatteryTtls(data));
+    return getTuning(data).unverifiedAddresses.length > 0 || hasNewLayout;
   }
 
-  scheduleRun(): void {
+  scheduleRun(delayMs = START_DELAY_MS): void {
+    const { transport, clock } = this.context;
     this.cancelStart?.();
-    this.isRunDue = this.context.transport.getConnectionState() === 'connected';
+    this.isRunDue = transport.getConnectionState() === 'connected';
     this.updateIdleState();
-    if (!this.isRunDue || this.abortController) return;
-    this.cancelStart = this.context.clock.startTimer(START_DELAY_MS, () => void this.run());
+    if (this.isRunDue) this.cancelStart = clock.startTimer(delayMs, () => void this.run());
   }
 
   dispose(): void {
@@ -115,6 +141,12 @@ export class NetworkTuner {
     this.isRunDue = false;
     this.cancelStart?.();
     this.abortController?.abort();
+  }
+
+  /** The new devices' groups come before the relays, and at once, while battery devices are awake. */
+  private handleAddingEnd(): void {
+    if (this.isChoosingRelays) this.abortController?.abort();
+    this.scheduleRun(0);
   }
 
   private retryFailedNode({ src }: IncomingMessage): void {
@@ -145,21 +177,47 @@ export class NetworkTuner {
     return isTuned(data) || this.hasLongPath || managedDevices.length > MAX_UNTUNED_NODE_COUNT;
   }
 
+  /**
+   * Leaves out a group that devices are being added to. In a small zone, a group that has no TTLs is
+   * only measured once it has a new member, so that opening the zone starts no work.
+   */
+  private listDueGroupIds(): string[] {
+    const { devices, groups, groupTtls } = this.context.document.data;
+    const listJoinedIds = ({ id, groupIds }: Device): string[] =>
+      groupIds.filter((groupId) => !this.openedDevices.get(id)?.groupIds.includes(groupId));
+    const groupIds = this.needsTuning()
+      ? [...groups.keys()]
+      : [...groupTtls.keys(), ...[...devices.values()].flatMap(listJoinedIds)];
+    const growingIds = new Set(this.host.addQueue.listPendingGroupIds());
+    return groupIds.filter((id) => !growingIds.has(id));
+  }
+
+  private async tuneZone(signal: AbortSignal): Promise<void> {
+    const { sync, addQueue, isProxyReserved, isRefreshing } = this.host;
+    const surveyHost: SurveyHost = {
+      signal,
+      failedNodeIds: this.failedNodeIds,
+      traffic: this.traffic,
+      isSuspended: isProxyReserved,
+      // A small zone's few seconds of work are not shown.
+      onStage: (stage) => runInAction(() => this.stageBox.set(this.needsTuning() ? stage : null)),
+    };
+    await tuneGroups(this.context, surveyHost, () => this.listDueGroupIds());
+    if (!this.needsTuning()) return;
+    this.isChoosingRelays = true;
+    const isSuspended = (): boolean => isProxyReserved() || addQueue.isRunning || isRefreshing();
+    await new TuningRun(this.context, sync, { ...surveyHost, isSuspended }).run();
+  }
+
   private async run(): Promise<void> {
+    // The end of the present run, or of adding, starts it.
+    if (this.abortController || this.host.addQueue.isRunning) return;
     this.isRunDue = false;
-    if (!this.needsTuning()) return this.updateIdleState();
     const abortController = new AbortController();
-    const { signal } = abortController;
     this.abortController = abortController;
     const layout = describeLayout(this.context.document.data);
     try {
-      await new TuningRun(this.context, this.sync, {
-        signal,
-        failedNodeIds: this.failedNodeIds,
-        traffic: this.traffic,
-        isSuspended: this.isSuspended,
-        onStage: (stage) => runInAction(() => this.stageBox.set(stage)),
-      }).run();
+      await this.tuneZone(abortController.signal);
       this.tunedLayout = layout;
     } catch (error) {
       if (!hasMeshErrorCode(error, 'cancelled', 'disconnected', 'bluetoothUnavailable'))
@@ -168,8 +226,9 @@ export class NetworkTuner {
     // Ends the requests that are still queued after a failure.
     abortController.abort();
     this.abortController = null;
+    this.isChoosingRelays = false;
     runInAction(() => this.stageBox.set(null));
     this.updateIdleState();
-    if (this.isRunDue) this.scheduleRun();
+    if (this.isRunDue) this.scheduleRun(0);
   }
 }

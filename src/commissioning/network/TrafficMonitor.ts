@@ -10,22 +10,22 @@ const MAX_RELAYED_PER_SECOND = 5000;
 /** Outlasts the time for which an overloaded proxy forwards no publications. */
 const CROWDED_DURATION_MS = 30_000;
 const QUIET_DURATION_MS = 500;
+/** A survey sends these between its measurements, so they disturb none. */
+const SURVEY_OPCODES: IncomingMessage['opcode'][] = [
+  'CONFIG_HEARTBEAT_PUBLICATION_STATUS',
+  'CONFIG_HEARTBEAT_SUBSCRIPTION_STATUS',
+];
 
-/** Tells from the messages that reach the phone whether a measurement would be disturbed. */
+/** Tells from the messages that reach the phone whether a measurement is disturbed. */
 export class TrafficMonitor {
   private readonly unsubscribe: Unsubscribe;
-  private windowStartMs = 0;
-  private publicationCount = 0;
-  private crowdedAtMs = -Infinity;
+  private readonly lastReplyTimesMs = new Map<number, number>();
+  private window = { startMs: 0, publicationCount: 0, replyCount: 0 };
+  private crowdedUntilMs = -Infinity;
   private lastReplyAtMs = -Infinity;
 
   constructor(private readonly context: ZoneContext) {
     this.unsubscribe = context.transport.onMessage((message) => this.countMessage(message));
-  }
-
-  /** Whether sensors and switches load the air too much, as on an occupied floor that is not tuned. */
-  get isCrowded(): boolean {
-    return this.context.clock.getMonotonicTimeMs() - this.crowdedAtMs < CROWDED_DURATION_MS;
   }
 
   /** Whether the phone's own requests, which every relay repeats, have just been answered. */
@@ -33,23 +33,41 @@ export class TrafficMonitor {
     return this.context.clock.getMonotonicTimeMs() - this.lastReplyAtMs < QUIET_DURATION_MS;
   }
 
+  /** Whether sensors, switches or the phone's other requests have overloaded the air since that monotonic time. */
+  wasCrowdedSince(timeMs: number): boolean {
+    return this.crowdedUntilMs > timeMs;
+  }
+
+  /** `Infinity` for an address that has not answered since the zone was opened. */
+  getTimeSinceReplyMs(address: number): number {
+    const timeMs = this.lastReplyTimesMs.get(address) ?? -Infinity;
+    return this.context.clock.getMonotonicTimeMs() - timeMs;
+  }
+
   dispose(): void {
     this.unsubscribe();
   }
 
-  private countMessage(message: IncomingMessage): void {
-    const { clock, document } = this.context;
-    const timeMs = clock.getMonotonicTimeMs();
-    if (isUnicastAddress(message.dst)) {
-      this.lastReplyAtMs = timeMs;
+  private countMessage({ src, dst, opcode }: IncomingMessage): void {
+    const timeMs = this.context.clock.getMonotonicTimeMs();
+    if (timeMs - this.window.startMs >= WINDOW_MS)
+      this.window = { startMs: timeMs, publicationCount: 0, replyCount: 0 };
+    if (!isUnicastAddress(dst)) {
+      if (this.isOverloadedBy(++this.window.publicationCount))
+        this.crowdedUntilMs = timeMs + CROWDED_DURATION_MS;
       return;
     }
-    if (timeMs - this.windowStartMs >= WINDOW_MS) {
-      this.windowStartMs = timeMs;
-      this.publicationCount = 0;
-    }
-    const relayCount = document.data.nodes.size - getTuning(document.data).nonRelayAddresses.length;
-    const relayedPerSecond = (++this.publicationCount * relayCount * 1000) / WINDOW_MS;
-    if (relayedPerSecond > MAX_RELAYED_PER_SECOND) this.crowdedAtMs = timeMs;
+    this.lastReplyAtMs = timeMs;
+    this.lastReplyTimesMs.set(src, timeMs);
+    // The request of each reply has crossed the zone too.
+    if (!SURVEY_OPCODES.includes(opcode) && this.isOverloadedBy(2 * ++this.window.replyCount))
+      this.crowdedUntilMs = Math.max(this.crowdedUntilMs, timeMs);
+  }
+
+  /** `messageCount` is of one window. */
+  private isOverloadedBy(messageCount: number): boolean {
+    const { data } = this.context.document;
+    const relayCount = data.nodes.size - getTuning(data).nonRelayAddresses.length;
+    return (messageCount * relayCount * 1000) / WINDOW_MS > MAX_RELAYED_PER_SECOND;
   }
 }

@@ -29,10 +29,14 @@ export interface MeasuringLink {
   waitForQuiet?(): Promise<void>;
 }
 
+export type MeasuredLink = Probe & { quality: number };
+
 export interface MeasuredLinks {
-  results: (Probe & { quality: number })[];
+  results: MeasuredLink[];
   /** The nodes that did not answer, or did not count. */
   failedNodes: RadioNode[];
+  /** The monotonic time before the first Heartbeat. */
+  startMs: number;
 }
 
 /** Rejects with a `MeshError` when the connection ends. A timeout only leaves out that node's probes. */
@@ -58,6 +62,7 @@ export async function measureLinks(
   });
 
   await waitForQuiet?.();
+  const startMs = clock.getMonotonicTimeMs();
   // One at a time: every relay repeats these requests, and several at once would collide with the Heartbeats.
   for (const source of new Set(listOpenProbes().map((probe) => probe.source))) {
     const params = { ...PUBLICATION, netKeyIndex: document.data.zone.netKeyIndex };
@@ -68,7 +73,7 @@ export async function measureLinks(
   }
   await waitFor(clock, PUBLICATION_DURATION_MS);
 
-  const results: MeasuredLinks['results'] = [];
+  const results: MeasuredLink[] = [];
   await forEachConcurrently(listOpenProbes(), CONCURRENT_REQUEST_COUNT, async (probe) => {
     const { source, listener } = probe;
     const reply = await ignoreTimeout(
@@ -81,5 +86,5 @@ export async function measureLinks(
       failedNodes.add(listener);
     }
   });
-  return { results, failedNodes: [...failedNodes] };
+  return { results, failedNodes: [...failedNodes], startMs };
 }

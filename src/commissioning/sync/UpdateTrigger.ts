@@ -5,7 +5,7 @@ import type { ZoneChangeEvent } from '../../storage/ZoneDocument';
 import type { ZoneContext } from '../zoneContext';
 
 /** The records that hold what the app has observed or measured, and no user's edit. */
-const OBSERVED_COLLECTIONS: CollectionName[] = ['nodes', 'surveys', 'tunings'];
+const OBSERVED_COLLECTIONS: CollectionName[] = ['nodes', 'surveys', 'tunings', 'groupTtls'];
 
 /** Ends the hold on legacy settings: on request, and in a room whose plans the user has edited. */
 export class UpdateTrigger {

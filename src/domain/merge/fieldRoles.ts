@@ -147,8 +147,8 @@ const FIELD_ROLES = {
     nonRelayAddresses: 'listed',
     unverifiedAddresses: 'hidden',
     unreachableAddresses: 'hidden',
-    groups: 'listed',
   },
+  groupTtls: null,
   surveys: null,
   installations: null,
 } as const satisfies {

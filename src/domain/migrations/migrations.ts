@@ -1,6 +1,7 @@
 import { migrateFormat1File, migrateFormat1Storage } from './format1';
 import { migrateFormat2File, migrateFormat2Storage } from './format2';
 import { migrateFormat4File, migrateFormat4Storage } from './format4';
+import { splitFileTuning, splitStoredTuning } from './format4Tuning';
 import type { JsonObject } from './json';
 
 /**
@@ -13,14 +14,14 @@ export type Migrations = Record<number, (json: JsonObject) => JsonObject>;
 export const ZONE_FILE_MIGRATIONS: Migrations = {
   1: migrateFormat1File,
   2: migrateFormat2File,
-  4: migrateFormat4File,
+  4: (file) => splitFileTuning(migrateFormat4File(file)),
 };
 export const TEMPLATE_FILE_MIGRATIONS: Migrations = {};
 /** For storage, `json` holds the value of each record under its key. */
 export const ZONE_STORAGE_MIGRATIONS: Migrations = {
   1: migrateFormat1Storage,
   2: migrateFormat2Storage,
-  4: migrateFormat4Storage,
+  4: (values) => splitStoredTuning(migrateFormat4Storage(values)),
 };
 export const TEMPLATE_STORAGE_MIGRATIONS: Migrations = {};
 

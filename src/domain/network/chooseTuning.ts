@@ -1,27 +1,21 @@
-// Derives the relays and TTLs from a complete survey. What is not measured keeps relaying, with the default TTL.
+// Derives the relays and the Default TTL from a complete survey. What is not measured keeps relaying.
 import { groupBy } from '../../runtime/groupBy';
-import { mapInSteps, type Steps } from '../../runtime/steps';
-import { isLight } from '../devices/capabilities';
-import { listTargetRoomIds } from '../edits/targetUsage';
-import type { ZoneIndex } from '../planning/zoneIndex';
-import { type GroupTtls, LinkQuality, type Tuning } from '../records/schemas';
-import { listRooms } from '../records/selectors';
+import type { Steps } from '../../runtime/steps';
+import { LinkQuality, type Tuning } from '../records/schemas';
+import type { ZoneData } from '../records/zoneData';
 import {
   countHops,
   listComponents,
   listNeighbours,
   type RadioGraph,
   type RadioNode,
+  sortAddresses,
 } from './radioGraph';
-import { getTuning, UNTUNED_DEFAULT_TTL } from './tuning';
+import { getTuning, PATH_MARGIN_FACTOR, UNTUNED_DEFAULT_TTL } from './tuning';
 
 /** Each change rewrites every node, so the steps are coarse. */
 const DEFAULT_TTLS = [UNTUNED_DEFAULT_TTL, 24, 48, 96];
 const MAX_TTL = 127;
-/** The lowest TTL that a relay repeats, and that a proxy passes to the phone. */
-const MIN_RELAYED_TTL = 2;
-/** Allows for a detour around a relay that has failed. */
-const PATH_MARGIN_FACTOR = 1.5;
 const MIN_SPARE_HOP_COUNT = 2;
 /** With fewer nodes per hop, a zone is a line or an aisle. It has few detours, and air to spare. */
 const MIN_NODES_PER_LAYER = 16;
@@ -105,81 +99,16 @@ function chooseDefaultTtl(layers: RadioNode[][], maxHopCount: number): number {
   return DEFAULT_TTLS.find((ttl) => ttl >= minTtl) ?? MAX_TTL;
 }
 
-/** The TTL for a path through `relayCount` relays. */
-function addPathMargin(relayCount: number): number {
-  return Math.ceil(relayCount * PATH_MARGIN_FACTOR) + 1;
-}
-
-/** `Infinity` when no path to a listener has been measured. */
-function choosePublicationTtl(publisher: RadioNode, listeners: RadioNode[]): number {
-  const sharesTwoRelays = (listener: RadioNode): boolean =>
-    publisher.qualities.get(listener) === LinkQuality.strong ||
-    listener.relays.filter((relay) => publisher.relays.includes(relay)).length >= 2;
-  const farListeners = listeners.filter((each) => each !== publisher && !sharesTwoRelays(each));
-  if (farListeners.length === 0) return MIN_RELAYED_TTL;
-  const hopCounts = countHops(publisher, ({ relays }) => relays);
-  const relayCounts = farListeners.map(({ relays }) =>
-    Math.min(...relays.map((relay) => hopCounts.get(relay) ?? Infinity)),
-  );
-  return addPathMargin(Math.max(...relayCounts));
-}
-
-/** By group ID, the IDs of the nodes that have a button for that group alone. */
-function indexSwitchNodeIds({ data }: ZoneIndex): Map<string, string[]> {
-  const nodeIds = new Map<string, string[]>();
-  for (const binding of data.bindings.values()) {
-    const nodeId = data.devices.get(binding.switchDeviceId)?.nodeId;
-    const [groupId, ...others] = listTargetRoomIds(data, binding);
-    if (nodeId && groupId && others.length === 0)
-      nodeIds.set(groupId, [...(nodeIds.get(groupId) ?? []), nodeId]);
-  }
-  return nodeIds;
-}
-
-function* chooseGroupTtls(
-  index: ZoneIndex,
-  graph: RadioGraph,
-  defaultTtl: number,
-): Steps<Tuning['groups']> {
-  const nodesById = new Map(graph.nodes.map((node) => [node.id, node]));
-  const findNodes = (ids: string[]): RadioNode[] =>
-    [...new Set(ids)].flatMap((id) => nodesById.get(id) ?? []);
-  const switchNodeIds = indexSwitchNodeIds(index);
-  const groups: Record<string, GroupTtls> = {};
-  const roomIds = listRooms(index.data).map(({ id }) => id);
-  for (const groupId of roomIds.sort()) {
-    const members = index.membersByGroup.get(groupId) ?? [];
-    const listeners = findNodes(members.filter(isLight).map(({ nodeId }) => nodeId));
-    const publishers = findNodes([
-      ...members.map(({ nodeId }) => nodeId),
-      ...(switchNodeIds.get(groupId) ?? []),
-    ]);
-    const entries = yield* mapInSteps(
-      publishers,
-      (publisher) => [publisher.address, choosePublicationTtl(publisher, listeners)] as const,
-    );
-    groups[groupId] = {
-      listenerAddresses: sortAddresses(listeners),
-      ttls: Object.fromEntries(entries.filter(([, ttl]) => ttl < defaultTtl)),
-    };
-  }
-  return groups;
-}
-
-function sortAddresses(nodes: RadioNode[]): number[] {
-  return nodes.map(({ address }) => address).sort((first, second) => first - second);
-}
-
 /**
  * `maxHopCount` is that of the node farthest from the phone that has replied. The zone's Default TTL
  * never falls, since a higher one costs no airtime.
  */
 export function* chooseTuning(
-  index: ZoneIndex,
+  data: ZoneData,
   graph: RadioGraph,
   maxHopCount: number,
 ): Steps<Tuning> {
-  const current = getTuning(index.data);
+  const current = getTuning(data);
   const relays = graph.nodes.filter(({ isRelay }) => isRelay);
   const [mainRelays = new Set<RadioNode>()] = listComponents(relays, listLinkedRelays);
   const layers = listLayers(mainRelays);
@@ -201,6 +130,5 @@ export function* chooseTuning(
     unreachableAddresses: sortAddresses(
       [...unattachedNodes].filter((node) => isUnreachable(node, current)),
     ),
-    groups: yield* chooseGroupTtls(index, graph, defaultTtl),
   };
 }

@@ -95,16 +95,23 @@ function sortByReception(members: RadioNode[]): RadioNode[] {
   return [...members].sort((first, second) => getBalance(first) - getBalance(second));
 }
 
-/** Prefers a member that receives few relays, and then the one added furthest from the cluster's own. */
+/**
+ * Prefers a member that all the others are known to receive, then one that receives few relays, and
+ * then the one added furthest from the cluster's own.
+ */
 function chooseNewRelay(candidates: RadioNode[], members: RadioNode[]): RadioNode | undefined {
   const ownRelays = members.filter(({ isRelay }) => isRelay);
   const getDistance = ({ address }: RadioNode): number =>
     Math.min(0x8000, ...ownRelays.map((relay) => Math.abs(relay.address - address)));
+  const isShared = (node: RadioNode): boolean =>
+    members.every((each) => each === node || each.qualities.get(node) === LinkQuality.strong);
   return candidates
     .filter(({ canRelay, isRelay }) => canRelay && !isRelay)
     .sort(
       (first, second) =>
-        first.relays.length - second.relays.length || getDistance(second) - getDistance(first),
+        Number(isShared(second)) - Number(isShared(first)) ||
+        first.relays.length - second.relays.length ||
+        getDistance(second) - getDistance(first),
     )[0];
 }
 

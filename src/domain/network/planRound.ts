@@ -2,7 +2,7 @@ import { mapInSteps, type Steps } from '../../runtime/steps';
 import { planCluster } from './clusterProbes';
 import { planPartition, type SurveyConditions } from './partitionProbes';
 import { listFailurePartitions, listPermanentPartitions, type Partition } from './partitions';
-import type { Probe, RadioGraph, RadioNode } from './radioGraph';
+import { keepFirstProbes, type Probe, type RadioGraph, type RadioNode } from './radioGraph';
 
 /** One cluster in this many gets a new relay at a time, so that the others can try to share it. */
 const CLUSTERS_PER_NEW_RELAY = 2;
@@ -40,16 +40,14 @@ function* planClusters(
 
 /** One new relay may close several partitions, so only the first partition that needs any gets them. */
 function* planPartitions(partitions: Partition[], conditions: SurveyConditions): Steps<Round> {
-  const probesByListener = new Map<RadioNode, Probe>();
+  const allProbes: Probe[] = [];
   for (const partition of partitions) {
     const { probes, newRelays } = planPartition(partition, conditions);
     if (newRelays.length > 0) return { probes: [], newRelays };
-    for (const probe of probes) {
-      if (!probesByListener.has(probe.listener)) probesByListener.set(probe.listener, probe);
-    }
+    allProbes.push(...probes);
     yield;
   }
-  return { probes: [...probesByListener.values()], newRelays: [] };
+  return { probes: keepFirstProbes(allProbes), newRelays: [] };
 }
 
 /**

@@ -7,13 +7,14 @@ import type { ZoneData } from '../records/zoneData';
 
 const MAX_CLUSTER_SIZE = 24;
 
-/** A mains-powered node, with what has been measured of it. */
+/** A node, with what has been measured of it. */
 export interface RadioNode {
   id: string;
   address: number;
   /** Of its primary group, which is taken as its circuit. Null without a group. */
   groupId: string | null;
   isManaged: boolean;
+  isBatteryPowered: boolean;
   canRelay: boolean;
   /** Whether it has been chosen as a relay. */
   isRelay: boolean;
@@ -26,10 +27,13 @@ export interface RadioNode {
   cluster: RadioNode[];
 }
 
-/** Both lists are in the order of the addresses, so that every phone decides alike. */
+/** Each list is in the order of the addresses, so that every phone decides alike. */
 export interface RadioGraph {
+  /** The mains-powered nodes. */
   nodes: RadioNode[];
   clusters: RadioNode[][];
+  /** They are only sources of probes, so their links are in their own `qualities` alone. */
+  batteryNodes: RadioNode[];
 }
 
 /** One measurement: `listener` counts the Heartbeats that it receives directly from `source`. */
@@ -45,6 +49,12 @@ export function listMainsDevices(data: ZoneData): Device[] {
   );
 }
 
+function listBatteryDevices(data: ZoneData): Device[] {
+  return listPrimaryDevices(data).filter(
+    (device) => device.node.state === 'active' && isBatteryPowered(device),
+  );
+}
+
 function createRadioNode(data: ZoneData, device: Device): RadioNode {
   const { id, unicastAddress: address, isManaged, composition } = device.node;
   const survey = data.surveys.get(id);
@@ -54,6 +64,7 @@ function createRadioNode(data: ZoneData, device: Device): RadioNode {
     address,
     groupId: findPrimaryGroup(data, device)?.id ?? null,
     isManaged,
+    isBatteryPowered: isBatteryPowered(device),
     canRelay,
     isRelay: canRelay && survey?.isRelay === true,
     cutOffCount: survey?.cutOffCount ?? 0,
@@ -72,13 +83,21 @@ function splitIntoClusters(members: RadioNode[]): RadioNode[][] {
   );
 }
 
+function indexByAddress(nodes: RadioNode[]): Map<number, RadioNode> {
+  return new Map(nodes.map((node) => [node.address, node]));
+}
+
 export function* createRadioGraph(data: ZoneData): Steps<RadioGraph> {
   const nodes = yield* mapInSteps(listMainsDevices(data), (each) => createRadioNode(data, each));
   nodes.sort(compareAddresses);
-  const nodesByAddress = new Map(nodes.map((node) => [node.address, node]));
+  const batteryNodes = listBatteryDevices(data).map((each) => createRadioNode(data, each));
+  batteryNodes.sort(compareAddresses);
+  const nodesByAddress = indexByAddress(nodes);
+  const batteryNodesByAddress = indexByAddress(batteryNodes);
   for (const node of nodes) {
     const entries = Object.entries(data.surveys.get(node.id)?.linkQualities ?? {});
     for (const [address, quality] of entries) {
+      batteryNodesByAddress.get(Number(address))?.qualities.set(node, quality);
       const other = nodesByAddress.get(Number(address));
       if (!other || other === node) continue;
       const bestQuality = Math.max(quality, node.qualities.get(other) ?? LinkQuality.none);
@@ -95,11 +114,15 @@ export function* createRadioGraph(data: ZoneData): Steps<RadioGraph> {
     splitIntoClusters,
   );
   for (const cluster of clusters) for (const node of cluster) node.cluster = cluster;
-  return { nodes, clusters };
+  return { nodes, clusters, batteryNodes };
 }
 
 export function compareAddresses(first: RadioNode, second: RadioNode): number {
   return first.address - second.address;
+}
+
+export function sortAddresses(nodes: RadioNode[]): number[] {
+  return [...nodes].sort(compareAddresses).map(({ address }) => address);
 }
 
 export function listNeighbours(node: RadioNode, minQuality: number): RadioNode[] {
@@ -112,6 +135,13 @@ export function listNeighbours(node: RadioNode, minQuality: number): RadioNode[]
 
 export function isUntested(first: RadioNode, second: RadioNode): boolean {
   return first !== second && !first.qualities.has(second);
+}
+
+/** A node counts the Heartbeats of one source at a time, so only its first probe is kept. */
+export function keepFirstProbes(probes: Probe[]): Probe[] {
+  return [...groupBy(probes, ({ listener }) => listener).values()].flatMap((each) =>
+    each.slice(0, 1),
+  );
 }
 
 /** The fewest hops from `start` to each relay that it reaches, where `listRelays` gives a node's next hops. */

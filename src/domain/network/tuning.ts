@@ -4,6 +4,8 @@ import type { ZoneChange, ZoneData } from '../records/zoneData';
 
 /** Enough hops for replies and publications to cross a large floor. */
 export const UNTUNED_DEFAULT_TTL = 12;
+/** Allows for a detour around a relay that has failed. */
+export const PATH_MARGIN_FACTOR = 1.5;
 
 const UNTUNED: Tuning = {
   id: TUNING_ID,
@@ -11,9 +13,9 @@ const UNTUNED: Tuning = {
   nonRelayAddresses: [],
   unverifiedAddresses: [],
   unreachableAddresses: [],
-  groups: {},
 };
 
+/** Whether the zone's relays have been chosen. */
 export function isTuned(data: ZoneData): boolean {
   return data.tunings.has(TUNING_ID);
 }

@@ -12,15 +12,15 @@ import type { ZoneIndex } from './zoneIndex';
 interface GroupNetwork {
   /** Undefined while the group has a light that the measured TTLs may not reach. */
   ttls: GroupTtls['ttls'] | undefined;
+  batteryTtls: GroupTtls['batteryTtls'] | undefined;
   /** Whether its mains-powered members keep messages for a battery device. */
   needsFriends: boolean;
 }
 
 export interface NetworkIndex {
   nonRelayAddresses: ReadonlySet<number>;
-  /** Empty for a zone that is not tuned. */
   groups: ReadonlyMap<string, GroupNetwork>;
-  /** True when a battery device has no Friend among its groups. The relays cover it, wherever it is. */
+  /** True in an untuned zone, and when a battery device has no Friend among its groups. The relays cover it, wherever it is. */
   areRelaysFriends: boolean;
 }
 
@@ -36,29 +36,30 @@ export function createNetworkIndex(
   data: ZoneData,
   membersByGroup: ReadonlyMap<string, Device[]>,
 ): NetworkIndex {
-  const tuning = getTuning(data);
-  const nonRelayAddresses = new Set(tuning.nonRelayAddresses);
+  const nonRelayAddresses = new Set(getTuning(data).nonRelayAddresses);
   // A merge takes the tuning of one phone, and the chosen relays of both.
   for (const { id, unicastAddress } of data.nodes.values()) {
     if (data.surveys.get(id)?.isRelay) nonRelayAddresses.delete(unicastAddress);
   }
   const groups = new Map<string, GroupNetwork>();
-  if (!isTuned(data)) return { nonRelayAddresses, groups, areRelaysFriends: true };
-
   for (const [groupId, members] of membersByGroup) {
-    const measured = tuning.groups[groupId];
+    const measured = data.groupTtls.get(groupId);
     const listenerAddresses = new Set(measured?.listenerAddresses);
     const reachesAll = members.every(
       (member) => listenerAddresses.has(member.node.unicastAddress) || !isLight(member),
     );
     groups.set(groupId, {
       ttls: reachesAll ? measured?.ttls : undefined,
+      batteryTtls: measured?.batteryTtls,
       needsFriends: members.some(needsFriend) && members.some(canBeFriend),
     });
   }
-  const areRelaysFriends = [...data.devices.values()].some(
-    (device) => needsFriend(device) && !device.groupIds.some((id) => groups.get(id)?.needsFriends),
-  );
+  const areRelaysFriends =
+    !isTuned(data) ||
+    [...data.devices.values()].some(
+      (device) =>
+        needsFriend(device) && !device.groupIds.some((id) => groups.get(id)?.needsFriends),
+    );
   return { nonRelayAddresses, groups, areRelaysFriends };
 }
 
@@ -92,7 +93,9 @@ export function planNetworkFeatures(plan: DevicePlan, index: ZoneIndex, device: 
 
 /** The TTL with which `publisher` reaches every light of the group. */
 export function getGroupTtl({ network }: ZoneIndex, publisher: Device, groupId: string): number {
-  return network.groups.get(groupId)?.ttls?.[publisher.node.unicastAddress] ?? USE_DEFAULT_TTL;
+  const group = network.groups.get(groupId);
+  const address = publisher.node.unicastAddress;
+  return group?.ttls?.[address] ?? group?.batteryTtls?.[address] ?? USE_DEFAULT_TTL;
 }
 
 /** A button for several groups has the default TTL. */

@@ -20,16 +20,20 @@ export const nodeSurveySchema = z.object({
   cutOffCount: z.int().min(0),
 });
 
-const groupTtlsSchema = z.object({
-  /** The nodes that the TTLs reach. They do not apply to a group that has another light. */
+/** The TTLs with which publications reach one group's lights. `id` is the group's. */
+export const groupTtlsSchema = z.object({
+  id: idSchema,
+  /** The nodes that `ttls` reach. They do not apply to a group that has another light. */
   listenerAddresses: z.array(unicastAddressSchema),
-  /** By the publisher's primary address. */
+  /** By the primary address of each mains-powered publisher. */
   ttls: z.record(addressKeySchema, ttlSchema),
+  /** The same for battery devices. These also apply while a new light is measured, since a change needs them woken. */
+  batteryTtls: z.record(addressKeySchema, ttlSchema).default({}),
 });
 
 export const TUNING_ID = 'zone';
 
-/** The zone's one record of what the nodes should hold, as derived from the surveys. */
+/** The zone's one record of its relays and Default TTL, as derived from the surveys. */
 export const tuningSchema = z.object({
   id: z.literal(TUNING_ID),
   defaultTtl: ttlSchema,
@@ -38,8 +42,6 @@ export const tuningSchema = z.object({
   unverifiedAddresses: z.array(unicastAddressSchema),
   /** The nodes for which a survey has found no link to a relay, although no relay was disabled. */
   unreachableAddresses: z.array(unicastAddressSchema),
-  /** By group ID. */
-  groups: z.record(idSchema, groupTtlsSchema),
 });
 
 export type NodeSurvey = z.infer<typeof nodeSurveySchema>;

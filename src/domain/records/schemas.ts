@@ -16,7 +16,7 @@ import {
   weekdaysSchema,
 } from './fieldSchemas';
 import type { Group } from './groupSchemas';
-import type { NodeSurvey, Tuning } from './networkSchemas';
+import type { GroupTtls, NodeSurvey, Tuning } from './networkSchemas';
 import type { RoomProfile } from './profileSchemas';
 import type { CircadianProfile, Scene, Timer } from './programSchemas';
 import { editIdSchema } from './stamps';
@@ -164,6 +164,7 @@ export interface ZoneRecords {
   walkTests: WalkTest;
   surveys: NodeSurvey;
   tunings: Tuning;
+  groupTtls: GroupTtls;
   installations: Installation;
 }
 

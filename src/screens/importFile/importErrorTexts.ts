@@ -46,7 +46,7 @@ export const FIELD_LABELS: Record<ShownField, string> & Partial<Record<string, s
   isManaged: 'take-over',
   finishedAt: 'result',
   defaultTtl: 'hops',
-  groups: 'hops',
+  ttls: 'hops',
   nonRelayAddresses: 'relays',
   entries: 'levels',
   points: 'curve',

@@ -1,7 +1,7 @@
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import type { TuningStage } from '../../commissioning/network/TuningRun';
+import type { TuningStage } from '../../commissioning/network/Surveyor';
 import { formatCount, joinDetails } from '../../domain/labels';
 import { listSharedCauseRows, type NetworkCheckResult } from '../../domain/network/checkResult';
 import {
@@ -20,7 +20,6 @@ import { useNowMs } from '../common/useNowMs';
 import { getErrorMessage } from '../errors/errorMessages';
 
 const TUNING_MESSAGES: Record<TuningStage, string> = {
-  postponed: 'Waiting until fewer sensors report motion, such as after working hours.',
   measuring: 'Measuring which devices hear each other.',
   saving: 'Saving the chosen relays to the devices.',
   verifying: 'Making sure that every device still answers.',

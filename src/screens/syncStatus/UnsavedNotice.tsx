@@ -9,14 +9,14 @@ import { TONE_ICONS } from '../../ui/status/Banner';
 import { useZoneSession } from '../common/storeHooks';
 import { useLastingCondition } from '../common/useLastingCondition';
 import { useOpenScreen } from '../common/useZonePath';
-import { describeTuning } from './describeSync';
+import { TUNING_SUMMARY } from './describeSync';
 import { useUnsavedText } from './useUnsavedText';
 
 export const TuningNotice = observer(function TuningNotice(): ReactElement | null {
   const openScreen = useOpenScreen();
   const { stage } = useZoneSession().tuner;
   if (!useLastingCondition(stage !== null)) return null;
-  const { icon, title, hint } = describeTuning(stage);
+  const { icon, title, hint } = TUNING_SUMMARY;
   return (
     <Row
       position="only"

@@ -2,7 +2,6 @@ import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Waypoints from 'lucide-react-native/icons/waypoints';
-import type { TuningStage } from '../../commissioning/network/TuningRun';
 import { formatCount } from '../../domain/labels';
 import type { Device } from '../../domain/records/schemas';
 import type { ZoneData } from '../../domain/records/zoneData';
@@ -25,27 +24,14 @@ export const COMPARING_TEXT = {
 
 const COMPARING_SUMMARY: SyncSummary = { ...COMPARING_TEXT, icon: RefreshCw, tone: 'neutral' };
 
-export function describeTuning(
-  stage: TuningStage | null,
-): Required<SyncSummary> & { hint: string } {
-  const shared = { icon: Waypoints, tone: 'neutral' } as const;
-  if (stage === 'postponed') {
-    return {
-      ...shared,
-      title: 'Network tuning is on hold',
-      hint: 'It goes on when the building is quieter',
-      message:
-        'Too many sensors report motion. Open this zone here when it’s quieter, such as after working hours.',
-    };
-  }
-  return {
-    ...shared,
-    title: 'Tuning the network',
-    hint: 'Keep this zone open until it’s done',
-    message:
-      'The app is choosing which devices pass messages on. Keep this zone open, and stay in range.',
-  };
-}
+export const TUNING_SUMMARY: Required<SyncSummary> & { hint: string } = {
+  icon: Waypoints,
+  tone: 'neutral',
+  title: 'Tuning the network',
+  hint: 'Keep this zone open until it’s done',
+  message:
+    'The app is choosing which devices pass messages on. Keep this zone open, and stay in range.',
+};
 
 /** Whether tuning is in progress, and explains the devices that are waiting, if there are any. */
 export function isAwaitingTuning({ sync, tuner }: ZoneSession): boolean {
@@ -61,7 +47,7 @@ export function countUncomparedDevices({ sync, data }: ZoneSession): number {
 /** How far the devices have confirmed the zone's settings. Being offline is no error. */
 export function describeSync(session: ZoneSession): SyncSummary {
   if (countUncomparedDevices(session) > 0) return COMPARING_SUMMARY;
-  if (isAwaitingTuning(session)) return describeTuning(session.tuner.stage);
+  if (isAwaitingTuning(session)) return TUNING_SUMMARY;
   const { sync, data, connectionState } = session;
   const { total, waiting, failed, outdated, comparing } = sync.counts;
   const unmanagedCount = listUnmanagedDevices(data).length;

@@ -1,5 +1,6 @@
 import type { NodeKind } from '../../fakes/mesh/nodeKinds';
 import { createCommissionedGroup } from '../../support/commissionedGroup';
+import { waitForTuning } from '../../support/tunedFloor';
 
 const FINISHED_PROGRESS = {
   status: 'finished',
@@ -120,6 +121,7 @@ describe('Diagnostics', () => {
 
   it('repairs only the differing setting', async () => {
     const { site, phone, node, deviceId, diagnostics, checkDevice } = await createRoom();
+    await waitForTuning({ site, phone });
     node.output.state.lc.properties.runTimeMs = 300_000;
     await checkDevice();
     phone.fakeTransport.sentMessages.length = 0;

@@ -1,5 +1,6 @@
 import type { NodeKind } from '../../fakes/mesh/nodeKinds';
 import { createCommissionedGroup } from '../../support/commissionedGroup';
+import { waitForTuning } from '../../support/tunedFloor';
 
 /** A group of one working fixture and the `node` under test. Its functions follow a `restartApp`. */
 export async function createCheckedRoom(
@@ -12,6 +13,7 @@ export async function createCheckedRoom(
   );
   const deviceId = deviceIds[1];
   let { phone } = group;
+  await waitForTuning({ site, phone });
   const listFindings = () => phone.session.diagnostics.listFindings(deviceId);
   return {
     site,

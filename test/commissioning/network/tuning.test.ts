@@ -1,6 +1,6 @@
 import { ModelId } from '../../../src/mesh/models';
 import { USE_DEFAULT_TTL } from '../../../src/mesh/tables/configuration';
-import { getTuning } from '../../../src/domain/network/tuning';
+import { getTuning, isTuned } from '../../../src/domain/network/tuning';
 import { createModelKey } from '../../fakes/mesh/nodeState';
 import type { SimulatedNode } from '../../fakes/mesh/SimulatedNode';
 import { exportZoneFile, importAndOpenZone } from '../../support/fileTransfer';
@@ -199,7 +199,7 @@ describe('faults during tuning', () => {
   it('undoes a change that cuts a device off', async () => {
     const floor = openFloor(untuned);
     const { site, air, phone, rooms } = floor;
-    await site.clock.waitUntil(() => phone.session.tuner.stage === 'saving', 3_600_000);
+    await site.clock.waitUntil(() => isTuned(phone.session.data), 3_600_000);
     const isLeaf = (node: SimulatedNode): boolean =>
       !phone.session.data.surveys.get(findDevice(phone, node).id)?.isRelay;
     const [node, neighbour] = rooms[5].nodes.filter(isLeaf);

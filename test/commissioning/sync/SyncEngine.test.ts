@@ -4,9 +4,11 @@ import type { NodeKind } from '../../fakes/mesh/nodeKinds';
 import { createCommissionedGroup } from '../../support/commissionedGroup';
 import type { TestPhone } from '../../support/TestPhone';
 import { findDevice } from '../../support/testSite';
+import { waitForTuning } from '../../support/tunedFloor';
 
 async function createRoom(kinds: NodeKind[] = ['fixture', 'fixture']) {
   const room = await createCommissionedGroup(kinds);
+  await waitForTuning(room);
   room.phone.fakeTransport.sentMessages.length = 0;
   return { ...room, sync: room.phone.session.sync };
 }
