@@ -151,9 +151,10 @@ test('the after-hours level is not shown as a scene’s', async () => {
 });
 
 test('a merge after hours joins a co-worker’s after-hours settings with this phone’s timeout', async () => {
-  const office = await createClosedRoom({ hasAfterHours: false });
+  const office = await createClosedRoom({ hasAfterHours: false, kinds: ['fixture', 'fixture'] });
   const { site, phone, groupId } = office;
   const coworker = site.createPhone();
+  await site.clock.resolvePromise(coworker.app.bluetooth.requestAccess());
   await importAndOpenZone(site, coworker, await exportZoneFile(site, phone));
   coworker.session.groups.updateSensorSettings(groupId, { afterHours: AFTER_HOURS_SETTINGS });
   await site.waitForSync(coworker);
@@ -164,7 +165,7 @@ test('a merge after hours joins a co-worker’s after-hours settings with this p
 
   await importAndOpenZone(site, phone, file);
   await office.waitForSync();
-  expect(phone.session.groups.getSavedCounts(groupId)).toMatchObject({ saved: 1 });
+  expect(phone.session.groups.getSavedCounts(groupId)).toMatchObject({ saved: 2 });
   await office.leave();
 
   expect(await office.measureVisit()).toEqual(AFTER_HOURS);

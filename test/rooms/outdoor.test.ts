@@ -211,6 +211,17 @@ describe('by the sun', () => {
     expect(node.getLight()).toMatchObject({ level: 0, isAutomatic: false });
   });
 
+  it('follows motion again in a room that becomes an indoor one by day', async () => {
+    const yard = await createOutdoorRoom(['fixture']);
+    await yard.waitForSync();
+    await yard.clock.advanceTime(5000);
+
+    yard.session.groups.updateSensorSettings(yard.groupId, { duskToDawn: undefined });
+    await yard.leave();
+
+    expect(await yard.getLevelAfterMotion()).toBe(100);
+  });
+
   it('is not listed as left in Manual by day', async () => {
     const yard = await createOutdoorRoom(['fixture']);
     await yard.waitForSync();
@@ -281,3 +292,19 @@ describe('by light sensor', () => {
     expect(await yard.getLevelAfterMotion()).toBe(100);
   });
 });
+
+test.each(['sun', 'lightSensor'])(
+  'Check devices finds nothing by day with method %s',
+  async (method) => {
+    const { session, clock, lights, getDeviceId, waitForSync } = await createOutdoorRoom(
+      ['fixture'],
+      { method },
+    );
+    await waitForSync();
+    await clock.advanceTime(5000);
+
+    await clock.resolvePromise(session.deviceCheck.checkZone());
+
+    expect(session.diagnostics.listFindings(getDeviceId(lights[0]))).toEqual([]);
+  },
+);

@@ -56,6 +56,15 @@ export const scheduleHandler: SettingHandler<'schedule'> = {
     const cleared = { ...entry, months: 0, weekdays: 0, action: 'none', sceneNumber: 0 } as const;
     assertValue('action', cleared.action, (await schedulerClient.setEntry(link, cleared)).action);
   },
+
+  /**
+   * Dawn's Off action has switched LC Mode off, and no dusk may follow it any more. The Off actions of
+   * a regulator's or a vacancy level's reset have no fade, and a recall follows them at once.
+   */
+  listAffectedByUndo({ plan }, { action, fadeS }) {
+    const isDawn = action === 'off' && fadeS > 0 && plan.isAutomatic && !plan.holdLevels;
+    return isDawn ? [{ kind: 'lcMode' }] : [];
+  },
 };
 
 function createEntry(
