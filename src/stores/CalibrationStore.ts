@@ -61,9 +61,11 @@ export type CalibrationRun = {
 );
 
 /** By the ID of the room or row. */
-export function listResults(run: { groupId: string } & Measured): Map<string, Calibration> {
-  if (run.status === 'finished') return new Map([[run.groupId, run.result]]);
-  return new Map(run.rows.flatMap((row) => ('result' in row ? [[row.rowId, row.result]] : [])));
+export function indexResults(run: { groupId: string } & Measured): Record<string, Calibration> {
+  if (run.status === 'finished') return { [run.groupId]: run.result };
+  return Object.fromEntries(
+    run.rows.flatMap((row) => ('result' in row ? [[row.rowId, row.result]] : [])),
+  );
 }
 
 /** Reserving the lights, the second reading at level 0 and the regulator check count as steps too. */
@@ -178,7 +180,7 @@ export class CalibrationStore {
     if (run?.status !== 'finished' && run?.status !== 'finishedRows')
       throw new Error(`Cannot accept with status=${run?.status}`);
     const index = this.engines.live.getIndex();
-    this.context.document.commit(replaceCalibrations(index, run.groupId, listResults(run)));
+    this.context.document.commit(replaceCalibrations(index, run.groupId, indexResults(run)));
     this.setRun(null);
   }
 

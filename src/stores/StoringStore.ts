@@ -23,7 +23,7 @@ export type EditDraft =
   | { type: 'scene'; id?: string; entries: SceneEntry[] }
   | { type: 'timer'; id?: string; timer: TimerDraft }
   | { type: 'curve'; id: string; curve: CircadianDraft }
-  | { type: 'calibration'; id: string; results: ReadonlyMap<string, Calibration> }
+  | { type: 'calibration'; id: string; results: Record<string, Calibration> }
   | { type: 'changes'; id?: undefined; changes: ZoneChange[] }
   | { type: 'workingHours'; id?: undefined; hours: WorkingHours }
   | { type: 'group'; id: string; fields: Partial<Group>; memberEdits?: MemberEdit[] };

@@ -12,10 +12,10 @@ import { updateGroup } from './groupEdits';
 export function replaceCalibrations(
   index: ZoneIndex,
   roomId: string,
-  results: ReadonlyMap<string, Calibration>,
+  results: Record<string, Calibration>,
 ): ZoneChange[] {
   return [roomId, ...listRows(index.data, roomId).map(({ id }) => id)].map((id) => {
-    const result = results.get(id);
+    const result = results[id];
     if (!result) return updateGroup(id, { calibration: null });
     const fingerprint = createCalibrationFingerprint(index, id, result);
     return updateGroup(id, { calibration: { ...result, fingerprint } });

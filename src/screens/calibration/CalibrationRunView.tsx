@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { CALIBRATION_LEVELS } from '../../commissioning/calibration/measureGroup';
 import { formatCount, joinDetails } from '../../domain/labels';
 import type { Group } from '../../domain/records/schemas';
-import { type CalibrationRun, listResults } from '../../stores/CalibrationStore';
+import { type CalibrationRun, indexResults } from '../../stores/CalibrationStore';
 import { playSuccessHaptic } from '../../ui/haptics';
 import { Button, ButtonRow } from '../../ui/inputs/Button';
 import { Card } from '../../ui/rows/Card';
@@ -84,7 +84,7 @@ export function FinishedView({ group, run }: FinishedViewProps): ReactElement {
       bottomActions={
         <>
           <Footnote>When you accept, the lights dim, then settle within a minute.</Footnote>
-          <SaveEstimate draft={{ type: 'calibration', id: group.id, results: listResults(run) }} />
+          <SaveEstimate draft={{ type: 'calibration', id: group.id, results: indexResults(run) }} />
           <ButtonRow
             buttons={[
               { label: 'Cancel', variant: 'secondary', onPress: () => void calibration.cancel() },

@@ -5,6 +5,7 @@ import { normalizeNameForMatch } from '../../domain/names';
 import type { Group } from '../../domain/records/schemas';
 import { Chip } from '../../ui/inputs/Chip';
 import { HStack } from '../../ui/Stack';
+import { spacing } from '../../ui/theme/tokens';
 import { NameSheet } from '../common/NameSheet';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
@@ -27,7 +28,7 @@ export const AddRowChips = observer(function AddRowChips({ room }: { room: Group
   const addRow = (name: string): void =>
     void rows.create(room.id, name, { isDaylightZone: name === WINDOW_ROW_NAME });
   return (
-    <HStack wrap gap="sm" style={{ rowGap: 0 }}>
+    <HStack wrap gap="xs" style={{ columnGap: spacing.sm }}>
       {listSuggestedNames(room, rows.list(room.id)).map((name) => (
         <Chip
           key={name}

@@ -5,6 +5,7 @@ import { Chip } from '../../ui/inputs/Chip';
 import { Card } from '../../ui/rows/Card';
 import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/theme/tokens';
 import { useZoneSession } from '../common/storeHooks';
 import { useFlashing } from './useFlashing';
 
@@ -36,7 +37,7 @@ export const RowChoiceCard = observer(function RowChoiceCard({
           {describeFlashing()}
         </Text>
       </VStack>
-      <HStack wrap gap="sm" style={{ rowGap: 0 }}>
+      <HStack wrap gap="xs" style={{ columnGap: spacing.sm }}>
         {rows.map(({ id, name }) => (
           <Chip
             key={id}
