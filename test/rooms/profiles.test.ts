@@ -224,3 +224,20 @@ describe('a keypad', () => {
     expect(second.getLevels()).toEqual([0, 0]);
   });
 });
+
+test('a keypad whose layout the lights cannot hold joins without it, and its room differs', async () => {
+  const { site, phone, session, first, editProfile } = await createSchool('sceneKeypad', 'fake');
+  const [{ scenes, keypads }] = session.profiles.list;
+  const id = keypads[0].id.replace(/0$/, '1');
+  // A light cannot hold two scenes under the number 1.
+  const buttons = [{ button: 1, action: 'recall', itemId: 'exam', sceneNumber: 1 }];
+  editProfile({
+    scenes: [...scenes, { id: 'exam', name: 'Exam', entries: [{ level: 90, cctK: 4000 }] }],
+    keypads: [...keypads, { ...keypads[0], id, buttons }],
+  });
+
+  const [keypad] = await site.addDevices(phone, [site.mesh.addNode('sceneKeypad')], first.id);
+
+  expect(keypad.groupIds).toEqual([first.id]);
+  expect(first.listDifferences()).toEqual([`keypads/${id}`]);
+});

@@ -34,7 +34,11 @@ export function updateGroup(id: string, fields: Partial<Group>): ZoneChange {
 }
 
 /** A target that a calibration or a merge has put out of reach blocks no edit of another field. */
-function assertReachableLuxTargets(data: ZoneData, group: Group, fields: SensorFields): void {
+export function assertReachableLuxTargets(
+  data: ZoneData,
+  group: Group,
+  fields: SensorFields,
+): void {
   if (!LUX_TARGET_INPUTS.some((field) => field in fields)) return;
   const edited = { ...group, ...fields };
   const targets = isRow(group)

@@ -4,11 +4,17 @@ import { allocateGroupAddresses } from '../addresses/allocation';
 import { saveCircadianProfile } from '../edits/circadianEdits';
 import { deriveId, markPredefined } from '../edits/derivedRecords';
 import { DraftEdit } from '../edits/DraftEdit';
-import { renameGroup, updateGroup } from '../edits/groupEdits';
+import {
+  assertReachableLuxTargets,
+  renameGroup,
+  type SensorFields,
+  updateGroup,
+} from '../edits/groupEdits';
 import { createRow } from '../edits/rowEdits';
 import { createNumberedScene, deleteScene, editScene } from '../edits/sceneEdits';
 import { deleteRecord } from '../records/references';
 import type { DescribedRow, DescribedScene, Group, RoomDescription } from '../records/schemas';
+import { getRecord } from '../records/selectors';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
 import { compareRoom, type RoomItems } from './describeRoom';
 import { layOutKeypad } from './keypadLayouts';
@@ -45,7 +51,7 @@ export function conformRoom(
 }
 
 /** `updateRoomDefaults` applies the rule in the same commit. */
-function getTurnOnFields({ turnOnMode, turnOnRule }: RoomDescription): Partial<Group> {
+function getTurnOnFields({ turnOnMode, turnOnRule }: RoomDescription): SensorFields {
   if (turnOnRule) return { turnOnRule };
   return {
     turnOnMode: 'automatic',
@@ -63,11 +69,14 @@ class RoomWriter {
   writeSettings(): void {
     const { roomId, description } = this.request;
     const { keys } = this.compare();
+    const fields: SensorFields = {};
     for (const key of keys.filter(isSettingKey)) {
-      const fields =
-        key === 'turnOnMode' ? getTurnOnFields(description) : { [key]: description[key] };
-      this.edit.add([updateGroup(roomId, fields)]);
+      Object.assign(
+        fields,
+        key === 'turnOnMode' ? getTurnOnFields(description) : { [key]: description[key] },
+      );
     }
+    this.editGroup(roomId, fields);
     if (keys.includes('curve')) this.writeCurve();
   }
 
@@ -80,7 +89,8 @@ class RoomWriter {
     expected.rows.forEach((item, index) => {
       if (!keys.includes(`rows/${item.id}`)) return;
       const row = items.rows.get(item.id);
-      this.edit.add(row ? this.updateRow(row.id, item) : this.createRow(item, index));
+      if (row) this.updateRow(row.id, item);
+      else this.edit.add(this.createRow(item, index));
     });
   }
 
@@ -124,14 +134,14 @@ class RoomWriter {
     this.edit.add(markPredefined(saveCircadianProfile(this.edit.data, roomId, draft), roomId));
   }
 
-  private updateRow(
-    rowId: string,
-    { name, isDaylightZone, luxTarget }: DescribedRow,
-  ): ZoneChange[] {
-    return [
-      ...renameGroup(this.edit.data, rowId, name),
-      updateGroup(rowId, { isDaylightZone, luxTarget }),
-    ];
+  private editGroup(groupId: string, fields: SensorFields & Pick<Group, 'isDaylightZone'>): void {
+    assertReachableLuxTargets(this.edit.data, getRecord(this.edit.data, 'groups', groupId), fields);
+    this.edit.add([updateGroup(groupId, fields)]);
+  }
+
+  private updateRow(rowId: string, { name, isDaylightZone, luxTarget }: DescribedRow): void {
+    this.edit.add(renameGroup(this.edit.data, rowId, name));
+    this.editGroup(rowId, { isDaylightZone, luxTarget });
   }
 
   private createRow({ id: profileItemId, ...fields }: DescribedRow, index: number): ZoneChange[] {

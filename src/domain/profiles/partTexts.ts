@@ -27,7 +27,7 @@ export function summarizeRow({ isDaylightZone, luxTarget }: DescribedRow): strin
 export function summarizeScene({ entries }: DescribedScene, items: Items): string {
   const roomCctK = entries.find(({ rowId }) => rowId === undefined)?.cctK;
   const texts = entries.map(({ rowId, level, cctK }) => {
-    const colour = rowId === undefined || cctK !== roomCctK ? ` at ${cctK} K` : '';
+    const colour = rowId === undefined || cctK !== roomCctK ? ` at ${cctK}\u00a0K` : '';
     const light = level === 0 ? 'off' : `${level}%${colour}`;
     return rowId === undefined ? light : `${findItemName(items, rowId)} ${light}`;
   });
@@ -73,7 +73,7 @@ export function summarizePart(
   const item = parseItemKey(key);
   if (!item) {
     const points = description.curve?.map(
-      ({ time, level, cctK }) => `${level}% · ${cctK} K at ${formatTime(time)}`,
+      ({ time, level, cctK }) => `${level}% and ${cctK}\u00a0K at ${formatTime(time)}`,
     );
     return points?.join(', ') ?? 'Off';
   }

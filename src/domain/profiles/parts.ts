@@ -23,7 +23,7 @@ export function parseItemKey(key: PartKey): { list: ItemList; id: string } | nul
 }
 
 /** The keys of the parts that any of `descriptions` has. A part follows those that it can refer to. */
-export function listPartKeys(...descriptions: RoomDescription[]): PartKey[] {
+function listPartKeys(...descriptions: RoomDescription[]): PartKey[] {
   const itemKeys = ITEM_LISTS.flatMap((list) =>
     descriptions.flatMap((each) => each[list].map(({ id }): PartKey => `${list}/${id}`)),
   );

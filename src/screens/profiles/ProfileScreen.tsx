@@ -20,6 +20,7 @@ import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
 import { useOpenScreen } from '../common/useZonePath';
 import { SensorDiagram } from '../groups/SensorDiagram';
+import { NightDiagram } from '../outdoor/NightDiagram';
 import { describeDifferences, getProfileBehaviour } from './describeProfile';
 import { ProfileItems } from './ProfileItems';
 import { type ProfileProps, ProfileRoute } from './ProfileRoute';
@@ -57,6 +58,7 @@ const ProfileDetail = observer(function ProfileDetail({ profile }: ProfileProps)
   const requestConfirmation = useConfirmation();
   const { runAction } = useAction();
   const rooms = profiles.listRooms(profile.id);
+  const { duskToDawn } = profile;
   const currentRoom = rooms.find(({ id }) => id === roomId);
 
   const confirmDeletion = async (): Promise<void> => {
@@ -97,7 +99,15 @@ const ProfileDetail = observer(function ProfileDetail({ profile }: ProfileProps)
           <RowGroup>
             <RowSurface>
               <VStack style={{ padding: spacing.lg }}>
-                <SensorDiagram settings={getProfileBehaviour(profile)} />
+                {duskToDawn ? (
+                  <NightDiagram
+                    settings={profile}
+                    duskToDawn={duskToDawn}
+                    hasBoost={duskToDawn.hasMotionBoost}
+                  />
+                ) : (
+                  <SensorDiagram settings={getProfileBehaviour(profile)} />
+                )}
               </VStack>
             </RowSurface>
             <Row

@@ -52,7 +52,7 @@ export const ProfilesScreen = observer(function ProfilesScreen(): ReactElement {
           <EmptyState
             drawing="templates"
             title="No profiles yet"
-            message="A profile gives many rooms the same settings, rows, scenes and buttons. Start one here, or save a finished room from its menu."
+            message="Give many rooms the same settings, rows, scenes and buttons. Start here, or from a finished room’s menu."
           />
         }
         bottomActions={

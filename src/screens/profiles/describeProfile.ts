@@ -5,7 +5,7 @@ import { findPart, parseItemKey, type PartKey } from '../../domain/profiles/part
 import { capitalize, getPartLabel, summarizePart } from '../../domain/profiles/partTexts';
 import type { RoomPreview } from '../../domain/profiles/previewProfileEdit';
 import { parseTimeOfDay } from '../../domain/programs/localTime';
-import type { RoomDescription } from '../../domain/records/schemas';
+import type { RoomDescription, RoomProfile } from '../../domain/records/schemas';
 import { formatDuration, type SensorBehaviour } from '../../domain/sensorBehaviour';
 import { useClockTimeFormat } from '../common/formatting';
 
@@ -22,15 +22,12 @@ export function useFormatTime(): FormatTime {
   return (time) => formatValue(parseTimeOfDay(time));
 }
 
-/** "Classroom · 15 min timeout · 3 rows · 4 scenes". */
-export function summarizeProfile({
-  roomType,
-  occupancyTimeoutS,
-  rows,
-  scenes,
-}: RoomDescription): string {
+/** "Classroom · 15 min timeout · 3 rows · 4 scenes", without a room type that is also the name. */
+export function summarizeProfile(profile: RoomProfile): string {
+  const { name, roomType, occupancyTimeoutS, rows, scenes } = profile;
+  const typeLabel = roomType && ROOM_TYPE_LABELS[roomType];
   return joinDetails(
-    roomType && ROOM_TYPE_LABELS[roomType],
+    typeLabel !== name && typeLabel,
     `${formatDuration(occupancyTimeoutS)} timeout`,
     rows.length > 0 && formatCount(rows.length, 'row'),
     scenes.length > 0 && formatCount(scenes.length, 'scene'),

@@ -146,6 +146,22 @@ describe('an edit of a profile', () => {
     expect(school.listSceneLevels('102', 'Film')).toEqual([35]);
   });
 
+  test('leaves a room whose calibrated lights cannot reach its lux target', () => {
+    const school = createSchoolPhone();
+    const calibration = {
+      targetLux: 200,
+      daylightLux: 0,
+      sensorDeviceId: 'sensor',
+      readings: [],
+      measuredAt: 0,
+    };
+    school.editRoom('102', { calibration });
+    expect(school.editProfile({ luxTarget: { lux: 500 } })).toMatchObject([
+      { error: { violation: { code: 'luxTargetOutOfReach', groupName: '102' } } },
+    ]);
+    expect(['101', '102'].map((name) => school.listDifferences(name))).toEqual([[], ['luxTarget']]);
+  });
+
   test('moves its curve with its turn-on level', () => {
     const school = createSchoolPhone();
     school.editProfile({ curve: CURVE });
