@@ -1,6 +1,6 @@
 import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../domain/labels';
 import type { Group } from '../../domain/records/schemas';
@@ -77,6 +77,8 @@ interface RoomGridProps extends ScreenChromeProps, RoomsProps {
 /** The Groups tab of a zone with many rooms: a search, and compact tiles by room type. */
 export function RoomGrid({ rooms, header, ...chrome }: RoomGridProps): ReactElement {
   const [searchText, setSearchText] = useState('');
+  // The field shows a keystroke before the matching tiles are mounted.
+  const deferredSearchText = useDeferredValue(searchText);
   const narrowColumnCount = useColumnCount(MIN_TILE_WIDTH.shortNames, MAX_COLUMN_COUNT);
   const wideColumnCount = useColumnCount(MIN_TILE_WIDTH.longNames, MAX_COLUMN_COUNT);
   const sections = useMemo(() => listRoomSections(rooms), [rooms]);
@@ -106,10 +108,10 @@ export function RoomGrid({ rooms, header, ...chrome }: RoomGridProps): ReactElem
             value={searchText}
             onChangeText={setSearchText}
           />
-          {searchText === '' && header}
+          {deferredSearchText === '' && header}
         </>
       }
-      sections={searchRoomSections(sections, searchText).map(createListSection)}
+      sections={searchRoomSections(sections, deferredSearchText).map(createListSection)}
       empty={
         <EmptyState
           drawing="groups"
