@@ -23,7 +23,7 @@ interface Engines {
 }
 
 function hasChosenSettings(group: Group): boolean {
-  const fields = sensorSettingsSchema.keyof().options;
+  const fields = sensorSettingsSchema.omit({ powerUp: true }).keyof().options;
   return (
     group.roomType !== null ||
     fields.some((field) => group[field] !== DEFAULT_SENSOR_SETTINGS[field])

@@ -59,8 +59,10 @@ async function createDarkRoom(kinds?: NodeKind[]) {
   return office;
 }
 
+/** A light that has its factory OnPowerUp, as in a room of an earlier release. */
 async function createRoomAfterPowerCut() {
   const office = await createTelinkRoom([TELINK, 'bridge']);
+  office.lights[0].output.state.onPowerUp = 'on';
   await office.clock.advanceTime(10_000);
   office.lights[0].cutPower();
   office.lights[0].restorePower();

@@ -282,6 +282,14 @@ describe('when power returns', () => {
     });
   });
 
+  test('a Telink light of a new room is dark while the room is empty', async () => {
+    const office = await createRoom({}, TELINK);
+
+    await office.cyclePower();
+
+    expect(await office.getLevelAfter(MINUTE_MS)).toBe(0);
+  });
+
   test('a light that was set to come on returns to Auto once its room has a sensor', async () => {
     const office = await createRoom({ powerUp: 'on' }, { kinds: ['fixtureWithoutSensor'] });
     const sensor = office.site.mesh.addNode('ceilingSensor', { room: 'Office' });

@@ -81,6 +81,8 @@ export function editMembers(data: ZoneData, groupId: string, edits: MemberEdit[]
 export function createGroup(data: ZoneData, group: NewGroup): ZoneChange[] {
   const record: Group = {
     ...DEFAULT_SENSOR_SETTINGS,
+    // A light's own state may end sensor control at a power cut. Nordic's does after a Node Reset.
+    powerUp: 'restore',
     ...(group.roomType === null ? {} : getRoomPreset(group.roomType, data.zone.energyCode)),
     ...group,
     name: parseGroupName(data, group, group.name),
