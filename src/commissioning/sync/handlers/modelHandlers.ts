@@ -9,7 +9,7 @@ import { assertValue, type DeviceLink } from '../../clients/deviceLink';
 import { lcClient } from '../../clients/lcClient';
 import { lightClient } from '../../clients/lightClient';
 import { applyLuxTarget, leaveProlong, resetRegulator } from '../../lights/controllerChanges';
-import { getAfterHoursLcLevels, getPresentLcProperty } from '../../lights/presentSettings';
+import { getAfterHoursLcLevels, getPresentLcLevels } from '../../lights/presentSettings';
 import type { SettingHandlers } from './settingHandler';
 
 /** What a property returns to when it is no longer planned; 0 for those that are not listed. */
@@ -59,7 +59,7 @@ export const MODEL_HANDLERS = {
     phase: 'property',
     async write(link, setting) {
       const { property } = setting;
-      const value = getPresentLcProperty(link, property);
+      const value = getPresentLcLevels(link)[property] ?? setting.value;
       const { holdLevels } = link.plan;
       if (holdLevels && property in holdLevels) return writeHoldLevel(link, holdLevels, setting);
       // Without motion input, a light in a lit Standby would drop to the new `standbyLevel` and stay.
