@@ -1,11 +1,12 @@
+import type { NodeKind } from '../../fakes/mesh/nodeKinds';
 import { createSchool } from '../../support/linkedRooms';
 import { MINUTE_MS, UNTIL_VACANT_MS } from '../../support/testRoom';
 
 /** A dark corridor that is linked to "Room 1" and "Room 2". */
-async function createWalkedCorridor() {
+async function createWalkedCorridor(corridorKinds: NodeKind[] = ['fixture', 'fixture']) {
   const school = createSchool();
   const { session, clock } = school;
-  const corridor = await school.addRoom('Corridor', ['fixture', 'fixture']);
+  const corridor = await school.addRoom('Corridor', corridorKinds);
   const rooms = [
     await school.addRoom('Room 1', ['fixture', 'fixture']),
     await school.addRoom('Room 2', ['ceilingSensor']),
@@ -43,6 +44,14 @@ async function createWalkedCorridor() {
 
 test('a corridor passes once each linked room has kept it on', async () => {
   const { runTest, getVerdict } = await createWalkedCorridor();
+
+  await runTest();
+
+  expect(getVerdict().status).toBe('passed');
+});
+
+test('a corridor without a sensor of its own is tested by its links', async () => {
+  const { runTest, getVerdict } = await createWalkedCorridor(['fixtureWithoutSensor']);
 
   await runTest();
 
