@@ -90,6 +90,7 @@ test.each([
   ['Hall,Office,,,', 'Write “Private office” or “Open office”'],
   ['Hall,Laboratory,,,', 'Create a profile of this name'],
   ['Hall,,2.5,,', 'Write a whole number'],
+  [`Hall,,1${' '.repeat(200)}2,,`, 'Keep only the value'],
   ['Hall,,,900,', 'with its unit'],
   ['Hall,,,15:00,', 'hours or minutes'],
   ['Hall,,,1.200 s,', 'thousands or decimals'],

@@ -35,6 +35,8 @@ const ROOM_TYPE_SYNONYMS: Partial<Record<RoomType, string[]>> = {
   outdoor: ['exterior', 'outside'],
 };
 
+/** Bounds the time that the patterns take. */
+const MAX_CELL_LENGTH = 200;
 const PLAIN_NUMBER = /^\d+([.,]\d+)?$/;
 /** "1,200" and "1.200" are 1200 in one country and 1.2 in another. */
 const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}(?!\d)/;
@@ -129,6 +131,7 @@ function readLevel(text: string, { unit }: Column, minLevel: number): number | C
 export function readCell(rawText: string, column: Column, data: ZoneData): ListedValues | CellFix {
   const { kind } = column;
   if (kind === 'name') return readName(rawText);
+  if (rawText.length > MAX_CELL_LENGTH) return { fix: 'Keep only the value in this cell.' };
   const text = normalizeCell(rawText);
   if (/^(|[-–—]|n\/?a)$/i.test(text)) return {};
   const toValues = (result: number | CellFix): ListedValues | CellFix =>
