@@ -11,6 +11,9 @@ export const SCENARIO_NAMES = [
   'longNames',
   'mixedBrands',
   'radioRange',
+  'school',
+  'schoolOnAir',
+  'classrooms',
 ] as const;
 export type ScenarioName = (typeof SCENARIO_NAMES)[number];
 

@@ -26,6 +26,9 @@ const SCENARIOS: { name: ScenarioName; label: string }[] = [
   { name: 'longNames', label: 'Long names' },
   { name: 'mixedBrands', label: 'Mixed brands' },
   { name: 'radioRange', label: 'Radio range' },
+  { name: 'school', label: 'School' },
+  { name: 'schoolOnAir', label: 'School with radio range' },
+  { name: 'classrooms', label: 'Six classrooms' },
 ];
 
 const OOB_WITH_EVERY_METHOD: OobSpecification = {

@@ -24,6 +24,7 @@ import { LONG_NAMES_PLAN } from './longNames';
 import { MIXED_BRANDS_PLAN } from './mixedBrands';
 import { OFFICE_PLAN } from './office';
 import { RADIO_RANGE_PLAN } from './radioRange';
+import { CLASSROOMS_PLAN, SCHOOL_ON_AIR_PLAN, SCHOOL_PLAN } from './school';
 import type { SitePlan } from './sitePlan';
 
 /** The set-up starts this long ago, so that it ends before the present. */
@@ -45,6 +46,9 @@ const SITE_PLANS: Record<ScenarioName, SitePlan | null> = {
   longNames: LONG_NAMES_PLAN,
   mixedBrands: MIXED_BRANDS_PLAN,
   radioRange: RADIO_RANGE_PLAN,
+  school: SCHOOL_PLAN,
+  schoolOnAir: SCHOOL_ON_AIR_PLAN,
+  classrooms: CLASSROOMS_PLAN,
 };
 
 export const NEW_DEVICES_ROOM_NAME = 'New devices';
@@ -92,6 +96,7 @@ export async function buildScenario(
   if (plan) {
     const system = new FakePhoneSystem();
     system.timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+    const files = new FakeFileExchange();
     const app = new AppStore({
       transport: radio?.transport ?? new FakeMeshTransport(mesh, { delayMs: 1 }),
       keyValueStore,
@@ -99,12 +104,12 @@ export async function buildScenario(
       log,
       clock,
       random: new SeededRandom(2),
-      files: new FakeFileExchange(),
+      files,
       system,
       scanner: new FakeCodeScanner(),
     });
     ({ data } = await clock.runOnVirtualTime(() =>
-      commissionSite(app, { mesh, air: radio?.air }, plan, reportProgress),
+      commissionSite({ app, files }, { mesh, air: radio?.air }, plan, reportProgress),
     ));
     app.dispose();
   }

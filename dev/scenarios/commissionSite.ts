@@ -6,6 +6,7 @@ import type { AppStore } from '../../src/stores/AppStore';
 import type { ZoneSession } from '../../src/stores/ZoneSession';
 import { getCentre } from '../../test/fakes/air/floor';
 import type { SimulatedAir } from '../../test/fakes/air/SimulatedAir';
+import type { FakeFileExchange } from '../../test/fakes/FakeFileExchange';
 import { fadeCct } from '../../test/fakes/mesh/models/lightOutput';
 import { switchControllerOn } from '../../test/fakes/mesh/models/lightController';
 import type { SimulatedMesh } from '../../test/fakes/mesh/SimulatedMesh';
@@ -14,6 +15,11 @@ import type { DevicePlan, RoomPlan, SitePlan } from './sitePlan';
 const UNGROUPED_ROOM_NAME = 'Comms Room';
 /** Long enough for the flash writes, the fades and the app's confirmations. */
 const SETTLING_TIME_MS = 30_000;
+
+interface Phone {
+  app: AppStore;
+  files: FakeFileExchange;
+}
 
 interface Building {
   mesh: SimulatedMesh;
@@ -56,9 +62,20 @@ function createGroup(session: ZoneSession, { name, roomType, light, settings }: 
   return groupId;
 }
 
+async function importRoomList(
+  { roomList }: ZoneSession,
+  { files }: Phone,
+  text: string,
+): Promise<void> {
+  files.queuePickedFile('Room list.csv', new TextEncoder().encode(text));
+  await roomList.pickFile();
+  if (roomList.state.status === 'failed') throw roomList.state.error;
+  roomList.apply();
+}
+
 /** People walk into a room with sensors. In any other room, the installer sets the light. */
 function lightRoom(session: ZoneSession, mesh: SimulatedMesh, plan: RoomPlan, id: string): void {
-  const { light, daylightLux = 0 } = plan;
+  const { light, pressedButton, daylightLux = 0 } = plan;
   const room = mesh.getRoom(plan.name);
   room.setDaylight(daylightLux);
   if (light === null) return;
@@ -68,6 +85,10 @@ function lightRoom(session: ZoneSession, mesh: SimulatedMesh, plan: RoomPlan, id
     return;
   }
   room.setOccupied(true);
+  if (pressedButton !== undefined) {
+    room.nodes.find(({ isLight }) => !isLight)?.pressButton(pressedButton);
+    return;
+  }
   for (const node of room.nodes.filter(({ isLight }) => isLight)) {
     switchControllerOn(node.output);
     fadeCct(node.output, light.cctK, 0);
@@ -76,14 +97,16 @@ function lightRoom(session: ZoneSession, mesh: SimulatedMesh, plan: RoomPlan, id
 
 /** Sets a site up through the app's own stores, so that its devices really hold the configuration. */
 export async function commissionSite(
-  app: AppStore,
+  phone: Phone,
   building: Building,
   plan: SitePlan,
   reportProgress: (progress: number) => void,
 ): Promise<ZoneSession> {
+  const { app } = phone;
   const { mesh, air } = building;
   const session = app.openZone(app.library.createZone(plan.zoneName));
   const groups = plan.rooms.map((room) => ({ room, id: createGroup(session, room) }));
+  if (plan.roomList) await importRoomList(session, phone, plan.roomList);
   for (const [index, { room, id }] of groups.entries()) {
     await addDevices(session, building, room, id);
     reportProgress((index + 1) / (groups.length + 1));
@@ -92,7 +115,7 @@ export async function commissionSite(
   await addDevices(session, building, ungrouped, null);
 
   for (const specification of plan.kineticSwitches ?? []) mesh.addKineticSwitch(specification);
-  plan.configure(session);
+  await plan.configure(session);
   for (const node of mesh.nodes) node.wake();
   await session.sync.waitForZone();
   do await waitFor(mesh.clock, SETTLING_TIME_MS);

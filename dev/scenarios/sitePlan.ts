@@ -19,6 +19,8 @@ export interface RoomPlan {
   settings?: Partial<SensorSettings>;
   /** Null is a dark, empty room. */
   light: { level: number; cctK: number } | null;
+  /** The button of its switch that the people in it have pressed. */
+  pressedButton?: number;
   daylightLux?: number;
 }
 
@@ -27,11 +29,13 @@ export interface SitePlan {
   /** Runs the site on simulated air. Each device then needs a `position`. */
   floor?: Floor;
   rooms: RoomPlan[];
+  /** The text of a CSV file, which is imported before any device is added. */
+  roomList?: string;
   ungroupedDevices: DevicePlan[];
   /** They exist in the building. `configure` adds those that the zone has. */
   kineticSwitches?: KineticSwitchSpecification[];
   /** Adds scenes, timers and further bindings, once the devices are in their groups. */
-  configure(session: ZoneSession): void;
+  configure(session: ZoneSession): void | Promise<void>;
   /** Runs after the devices hold their configuration. */
   injectFaults(mesh: SimulatedMesh): void;
 }

@@ -8,7 +8,7 @@ async function createSampleOffice() {
   const phone = site.createPhone();
   await site.clock.resolvePromise(phone.app.bluetooth.requestAccess());
   const session = await site.clock.resolvePromise(
-    commissionSite(phone.app, { mesh: site.mesh }, OFFICE_PLAN, () => undefined),
+    commissionSite(phone, { mesh: site.mesh }, OFFICE_PLAN, () => undefined),
   );
   return { site, phone, session };
 }

@@ -14,7 +14,7 @@ async function importOffice(transport: TestSiteOptions['transport'] = 'fake') {
   const creator = site.createPhone();
   await site.clock.resolvePromise(creator.app.bluetooth.requestAccess());
   await site.clock.resolvePromise(
-    commissionSite(creator.app, { mesh: site.mesh }, OFFICE_PLAN, () => {}),
+    commissionSite(creator, { mesh: site.mesh }, OFFICE_PLAN, () => {}),
   );
   const originalGroups = creator.session.groups.list;
   const originalButtons = listButtons(creator.session.data);
