@@ -33,10 +33,7 @@ export function getTargetUsage(data: ZoneData, targetId: string): TargetUsage {
 }
 
 /** The groups whose lights a button addresses. A single light counts as its primary group. */
-export function listTargetGroupIds(
-  data: ZoneData,
-  { targetType, targetId }: SwitchBinding,
-): string[] {
+function listTargetGroupIds(data: ZoneData, { targetType, targetId }: SwitchBinding): string[] {
   if (targetType === 'group') return [targetId];
   if (targetType === 'scene')
     return data.scenes.get(targetId)?.entries.map(({ groupId }) => groupId) ?? [];

@@ -51,7 +51,7 @@ function reportsToRoom(device: Device, room: Group): boolean {
   return room.mode === 'unified' || !isLight(device);
 }
 
-export function carriesRoomMotion(sensor: Device, room: Group): boolean {
+function carriesRoomMotion(sensor: Device, room: Group): boolean {
   return reportsToRoom(sensor, room) && reportsMotion(sensor) && sensesMotionWithLux(sensor);
 }
 
