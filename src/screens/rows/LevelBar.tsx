@@ -2,7 +2,12 @@ import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, Line, Pattern, Rect } from 'react-native-svg';
 import { GradientFill } from '../../ui/GradientFill';
-import { getLightGradient, isLit, type LightAppearance } from '../../ui/theme/lightColor';
+import {
+  getLightGradient,
+  isLit,
+  type LightAppearance,
+  mixColors,
+} from '../../ui/theme/lightColor';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { radius } from '../../ui/theme/tokens';
 
@@ -17,13 +22,16 @@ interface LevelBarProps {
 }
 
 export function LevelBar({ light, daylightPct }: LevelBarProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const patternId = useId();
+  // A light's own pale colour would vanish on the light theme's track.
+  const deepenColor = (color: string): string =>
+    isDark ? color : mixColors(color, colors.lightAccent, 0.6);
   return (
     <View aria-hidden style={[styles.track, { backgroundColor: colors.surfaceRaised }]}>
       {isLit(light) && (
         <View style={[styles.fill, { width: `${light.level}%` }]}>
-          <GradientFill colors={getLightGradient(light)} />
+          <GradientFill colors={getLightGradient(light).map(deepenColor)} />
         </View>
       )}
       {daylightPct > 0 && (

@@ -63,7 +63,7 @@ const RowButtons = observer(function RowButtons({ room, row }: RowProps): ReactE
 const RowScenes = observer(function RowScenes({ room, row }: RowProps): ReactElement | null {
   const { data } = useZoneSession();
   const openScreen = useOpenScreen();
-  const items = listScenes(data).flatMap((scene) => {
+  const items = [...listScenes(data, room.id), ...listScenes(data)].flatMap((scene) => {
     const entry = findSceneEntry(data, scene, [room.id, row.id]);
     return entry ? { scene, entry } : [];
   });

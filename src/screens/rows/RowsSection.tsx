@@ -3,8 +3,10 @@ import Sun from 'lucide-react-native/icons/sun';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { findSceneLevel } from '../../domain/planning/turnOnLevel';
 import type { Group } from '../../domain/records/schemas';
 import { getStageLevels } from '../../domain/sensorBehaviour';
+import type { ZoneSession } from '../../stores/ZoneSession';
 import { Icon } from '../../ui/Icon';
 import { Touchable } from '../../ui/inputs/Touchable';
 import { RowGroup, RowSurface } from '../../ui/rows/RowGroup';
@@ -25,6 +27,14 @@ function describeLevel(level: number | null, lightCount: number): string {
   return level === 0 ? 'Off' : formatPercent(level);
 }
 
+/** The level that the row holds with daylight included, which a scene may have changed. */
+function getHeldLevel({ groups, live }: ZoneSession, room: Group, row: Group): number {
+  const [light] = groups.getMembers(row.id);
+  const reportedLevel = light && live.getDevice(light.id).turnOnLevel;
+  if (!light || !reportedLevel) return getStageLevels(room).occupied;
+  return findSceneLevel(live.getIndex(), light, reportedLevel)?.level ?? reportedLevel;
+}
+
 const RowItem = observer(function RowItem({
   room,
   row,
@@ -32,14 +42,15 @@ const RowItem = observer(function RowItem({
   room: Group;
   row: Group;
 }): ReactElement {
-  const { lights, groups, calibration } = useZoneSession();
+  const session = useZoneSession();
+  const { lights, groups, calibration } = session;
   const openScreen = useOpenScreen();
   const light = lights.getLight({ type: 'group', id: row.id });
   const { level } = light;
   const levelText = describeLevel(level, groups.getMembers(row.id).length);
   const followsDaylight = calibration.findActive(row.id) !== null;
   const isRegulating = followsDaylight && light.control === 'automatic';
-  const daylightPct = isRegulating && level ? getStageLevels(room).occupied - level : 0;
+  const daylightPct = isRegulating && level ? getHeldLevel(session, room, row) - level : 0;
   return (
     <RowSurface>
       <Touchable
