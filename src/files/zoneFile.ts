@@ -13,6 +13,7 @@ import {
   type CollectionName,
   getCollection,
   mapCollections,
+  type Reference,
 } from '../domain/records/collections';
 import { getRecordName, listReferences, removeReferences } from '../domain/records/references';
 import { DATA_FORMAT, type Group, zoneSchema } from '../domain/records/schemas';
@@ -135,12 +136,15 @@ function removeUnknownReferences(
   name: CollectionName,
   record: AnyRecord,
 ): AnyRecord | null {
-  return removeReferences(name, record, ({ collection, id }) => {
-    const target = state.records[collection].get(id);
-    return (
-      !target || !(target.isDeleted || removeUnknownReferences(state, collection, target.record))
-    );
-  });
+  return removeReferences(name, record, (reference) => isUnknown(state, reference));
+}
+
+/** Whether `state` lacks the record, or one that the live record requires. */
+function isUnknown(state: StampedZone, { collection, id }: Reference): boolean {
+  const stamped = state.records[collection].get(id);
+  if (stamped === undefined) return true;
+  const required = getCollection(collection).listRequiredRecords?.(stamped.record) ?? [];
+  return !stamped.isDeleted && required.some((each) => isUnknown(state, each));
 }
 
 /** A deleted record counts as known: one phone may use a group that another deletes. */

@@ -54,14 +54,25 @@ export function removeDependents(
 ): ZoneChange[] {
   const isTarget = ({ collection, id }: Reference): boolean =>
     targets.some((target) => collection === target.collection && id === target.id);
-  return COLLECTION_NAMES.flatMap((collection) =>
-    listCollection(collection).flatMap((record): ZoneChange[] => {
-      const rest = removeReferences(collection, record, isTarget);
-      if (rest === record) return [];
-      if (rest !== null) return [{ type: 'put', collection, record: rest } as ZoneChange];
+  const dependents = COLLECTION_NAMES.flatMap((collection) =>
+    listCollection(collection).flatMap((record) => {
       const reference = { collection, id: record.id };
-      return [...removeDependents(listCollection, [reference]), { type: 'delete', ...reference }];
+      const rest = isTarget(reference) ? record : removeReferences(collection, record, isTarget);
+      return rest === record ? [] : { ...reference, rest };
     }),
+  );
+  const deleted = dependents
+    .filter(({ rest }) => rest === null)
+    .map(({ collection, id }) => ({ collection, id }));
+  // A list may refer both to a target and to a record in `deleted`, and must lose both in one put.
+  if (deleted.length > 0) {
+    return [
+      ...removeDependents(listCollection, [...targets, ...deleted]),
+      ...deleted.map((reference): ZoneChange => ({ type: 'delete', ...reference })),
+    ];
+  }
+  return dependents.map(
+    ({ collection, rest }) => ({ type: 'put', collection, record: rest }) as ZoneChange,
   );
 }
 

@@ -1,6 +1,8 @@
 import { moveDevices } from '../../../src/domain/edits/deviceEdits';
 import { updateGroup } from '../../../src/domain/edits/groupEdits';
+import { changeLinkedRooms } from '../../../src/domain/edits/linkEdits';
 import { deleteRecord } from '../../../src/domain/records/references';
+import { createSchoolPhone } from '../../support/ProfilePhone';
 import { createTwoPhones, setSceneLevel } from '../merge/mergePhones';
 
 /** `earlier` has deleted `office`, which `later` has edited since. */
@@ -62,4 +64,27 @@ test('a predefined group does not inherit from the deleted one with its ID', () 
   const { earlier, office } = createDeletion();
   earlier.commit({ type: 'put', collection: 'groups', record: office, predefined: {} });
   expect(countDependents(earlier, office.id)).toEqual([0, 0, 0, 0]);
+});
+
+test('a predefined room does not inherit the light in a row of the deleted one', () => {
+  const school = createSchoolPhone();
+  const { phone } = school;
+  const room = school.getRoom('101');
+  const light = phone.addDevice({ groupIds: [room.id, school.getRow('101', 'Wall').id] });
+  phone.commit(...deleteRecord(phone.data, 'groups', room.id));
+  phone.commit({ type: 'put', collection: 'groups', record: room, predefined: {} });
+  expect(phone.data.devices.get(light.id).groupIds).toEqual([]);
+});
+
+test('two rooms that are linked to each other travel in a file', () => {
+  const { earlier, later, office, corridor } = createTwoPhones();
+  for (const [room, other] of [
+    [office, corridor],
+    [corridor, office],
+  ])
+    earlier.commit(
+      ...changeLinkedRooms(earlier.data, room.id, { addedIds: [other.id], removedIds: [] }),
+    );
+  later.importZone(earlier.exportZone());
+  expect(later.data.groups.get(corridor.id).linkedRoomIds).toEqual([office.id]);
 });
