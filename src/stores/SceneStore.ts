@@ -13,7 +13,6 @@ import type { LightLimitations } from '../domain/devices/lightCapabilities';
 import {
   compareScenesByAge,
   createNumberedScene,
-  deleteScene,
   editScene,
   findDefaultScene,
   listScenes,
@@ -26,6 +25,7 @@ import { getGroupLimitations } from '../domain/planning/lightProfiles';
 import { measureGroupUsage } from '../domain/planning/programCapacity';
 import type { ProgramUsage } from '../domain/programs/capacity';
 import { planScene } from '../domain/programs/sceneProgram';
+import { deleteRecord } from '../domain/records/references';
 import type { Scene } from '../domain/records/schemas';
 import { listRooms } from '../domain/records/selectors';
 import { groupBy } from '../runtime/groupBy';
@@ -124,7 +124,7 @@ export class SceneStore {
   }
 
   delete(sceneId: string): void {
-    this.document.commit(deleteScene(this.document.data, sceneId));
+    this.document.commit(deleteRecord(this.document.data, 'scenes', sceneId));
   }
 
   setDefault(sceneId: string): void {

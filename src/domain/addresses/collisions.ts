@@ -1,5 +1,5 @@
 import { normalizeNameForMatch } from '../names';
-import type { Device, Group, Scene } from '../records/schemas';
+import type { Device, Group, RoomProfile, Scene } from '../records/schemas';
 import { listPrimaryDevices } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
 import { listElementAddresses, listGroupAddresses } from './allocation';
@@ -29,6 +29,10 @@ export function findGroupNameCollisions(data: ZoneData): Collision<Group, string
   return findCollisions(data.groups.values(), ({ roomId = '', name }) => [
     `${roomId}/${normalizeNameForMatch(name)}`,
   ]);
+}
+
+export function findProfileNameCollisions(data: ZoneData): Collision<RoomProfile, string>[] {
+  return findCollisions(data.profiles.values(), ({ name }) => [normalizeNameForMatch(name)]);
 }
 
 export function findSceneNumberCollisions(data: ZoneData): Collision<Scene>[] {

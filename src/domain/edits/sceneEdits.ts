@@ -3,7 +3,6 @@ import { allocateSceneNumber } from '../addresses/allocation';
 import { RuleError } from '../errors';
 import { joinDetails } from '../labels';
 import { normalizeNameForMatch, parseName } from '../names';
-import { deleteRecord } from '../records/references';
 import type { Group, Scene } from '../records/schemas';
 import { getRecord } from '../records/selectors';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
@@ -75,11 +74,6 @@ export function isSceneNameTaken(data: ZoneData, scene: SceneIdentity, name: str
 
 export function setDefaultScene(data: ZoneData, sceneId: string): ZoneChange[] {
   return [updateDefaultScene(getRecord(data, 'scenes', sceneId).id)];
-}
-
-/** Deletes the scene with its timers and bindings. */
-export function deleteScene(data: ZoneData, sceneId: string): ZoneChange[] {
-  return deleteRecord(data, 'scenes', sceneId);
 }
 
 function updateDefaultScene(defaultSceneId: string): ZoneChange {

@@ -1,12 +1,13 @@
 // One phone may edit a profile while another links a room to it, or changes one of its rooms. On each
 // phone a room differs from its profile only by choice, so the two sides show which parts must follow.
+import type { ScratchZone } from '../edits/prepareEdit';
 import { conformRoom, type EditContext } from '../profiles/conformRoom';
 import { compareRoom, findRoomProfile, uniteItems } from '../profiles/describeRoom';
 import { findPart, hasSamePart, type PartKey } from '../profiles/parts';
-import { commitRooms, type EditableZone, markImplied } from '../profiles/profileEdits';
+import { commitRooms, markImplied } from '../profiles/profileEdits';
 import type { RoomDescription, RoomProfile } from '../records/schemas';
 import { getRecord, listRooms } from '../records/selectors';
-import { type StampedZone, toZoneData } from '../records/stampedZone';
+import { copyZone, type StampedZone, toZoneData } from '../records/stampedZone';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
 
 /** A room as one phone had it before the merge. */
@@ -18,15 +19,33 @@ interface RoomVersion {
 
 /** `zone` is the merge of `sides`. A room that cannot hold its profile is left, and differs from it. */
 export function repairProfileRooms(
-  zone: EditableZone,
+  zone: ScratchZone,
   sides: StampedZone[],
   context: EditContext,
 ): void {
-  const rooms = listRooms(zone.data).filter((room) => findRoomProfile(zone.data, room));
-  if (rooms.length === 0) return;
-  const sideData = sides.map(toZoneData);
-  const roomIds = rooms.map(({ id }) => id);
-  commitRooms(zone, roomIds, (roomId) => repairRoom(zone.data, sideData, roomId, context));
+  const roomIds = listRooms(zone.data)
+    .filter(({ profileId = '' }) => zone.state.records.profiles.has(profileId))
+    .map(({ id }) => id);
+  if (roomIds.length === 0) return;
+  const { profiles } = revealDeleted(zone.state, []);
+  const sideData = sides.map((side) => revealDeleted(side, roomIds));
+  commitRooms(zone, roomIds, (roomId) =>
+    repairRoom({ ...zone.data, profiles }, sideData, roomId, context),
+  );
+}
+
+/**
+ * The view of `state` with every profile and the rooms `roomIds`, deleted or not. Another file can undo
+ * a deletion, so the repair must be the same before and after it.
+ */
+function revealDeleted(state: StampedZone, roomIds: string[]): ZoneData {
+  const revealed = copyZone(state);
+  const { profiles, groups } = revealed.records;
+  for (const [id, profile] of profiles) profiles.set(id, { ...profile, isDeleted: false });
+  for (const [id, group] of groups) {
+    if (roomIds.includes(id)) groups.set(id, { ...group, isDeleted: false });
+  }
+  return toZoneData(revealed);
 }
 
 function repairRoom(

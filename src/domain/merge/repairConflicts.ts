@@ -7,6 +7,7 @@ import {
 import {
   findGroupAddressCollisions,
   findGroupNameCollisions,
+  findProfileNameCollisions,
   findSceneNumberCollisions,
   findUnicastCollisions,
   findUuidCollisions,
@@ -18,6 +19,7 @@ import { deleteReplacedNode, retargetNode, updateNode } from '../edits/nodeEdits
 import { updateRoomDefaults } from '../edits/roomDefaults';
 import { repairRows } from '../edits/rowEdits';
 import { createUniqueName } from '../names';
+import { renameProfile } from '../profiles/profileEdits';
 import { findPrimaryGroup, listSiblingGroups } from '../records/selectors';
 import {
   applyPatch,
@@ -37,8 +39,8 @@ export type MergeConflict =
   | { kind: 'sameDevice'; name: string; otherName: string }
   /** The group `name` gets new addresses. */
   | { kind: 'groupAddress'; address: number; name: string; otherName: string }
-  /** The newer of two groups called `name` becomes `newName`. */
-  | { kind: 'groupName'; name: string; newName: string }
+  /** The newer of two groups or profiles called `name` becomes `newName`. */
+  | { kind: 'groupName' | 'profileName'; name: string; newName: string }
   /** The scene `name` gets a new number. */
   | { kind: 'sceneNumber'; sceneNumber: number; name: string; otherName: string }
   /** The keypad `name` gets a new address for its scenes. */
@@ -70,6 +72,7 @@ export function repairConflicts(state: StampedZone, context: RepairContext): Mer
     repairRowMembership,
     repairGroupAddress,
     repairGroupName,
+    repairProfileName,
     repairSceneNumber,
     repairKeypadAddress,
     repairKeypadNumber,
@@ -162,6 +165,17 @@ const repairGroupName: FindRepair = (data) => {
   return {
     conflicts: [{ kind: 'groupName', name: group.name, newName }],
     changes: [updateGroup(group.id, { name: newName })],
+  };
+};
+
+const repairProfileName: FindRepair = (data) => {
+  const profile = findProfileNameCollisions(data)[0]?.newer;
+  if (profile === undefined) return null;
+  const names = [...data.profiles.values()].map(({ name }) => name);
+  const newName = createUniqueName(profile.name, names);
+  return {
+    conflicts: [{ kind: 'profileName', name: profile.name, newName }],
+    changes: renameProfile(data, profile.id, newName),
   };
 };
 

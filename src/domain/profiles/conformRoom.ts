@@ -11,7 +11,7 @@ import {
   updateGroup,
 } from '../edits/groupEdits';
 import { createRow } from '../edits/rowEdits';
-import { createNumberedScene, deleteScene, editScene } from '../edits/sceneEdits';
+import { createNumberedScene, editScene } from '../edits/sceneEdits';
 import { deleteRecord } from '../records/references';
 import type { DescribedRow, DescribedScene, Group, RoomDescription } from '../records/schemas';
 import { getRecord } from '../records/selectors';
@@ -98,7 +98,7 @@ class RoomWriter {
     const { keys, expected, items } = this.compare();
     for (const [itemId, { id }] of items.scenes) {
       const isRemoved = keys.includes(`scenes/${itemId}`) && !hasItem(expected.scenes, itemId);
-      if (isRemoved) this.edit.add(deleteScene(this.edit.data, id));
+      if (isRemoved) this.edit.add(deleteRecord(this.edit.data, 'scenes', id));
     }
     expected.scenes.forEach((item, index) => {
       if (keys.includes(`scenes/${item.id}`)) this.edit.add(this.saveScene(item, index, items));

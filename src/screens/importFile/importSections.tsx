@@ -71,6 +71,8 @@ function describeConflict(conflict: MergeConflict): string {
       return 'Shared an address with another group, and gets a new one automatically.';
     case 'groupName':
       return `Two groups had this name. The newer one becomes “${conflict.newName}”.`;
+    case 'profileName':
+      return `Two profiles had this name. The newer one becomes “${conflict.newName}”.`;
     case 'sceneNumber':
       return `Shared a scene number with “${conflict.otherName}”, and gets a new one automatically.`;
     case 'keypadAddress':

@@ -1,5 +1,5 @@
 import { renameGroup, updateGroup } from '../../../src/domain/edits/groupEdits';
-import { deleteScene, editScene } from '../../../src/domain/edits/sceneEdits';
+import { editScene } from '../../../src/domain/edits/sceneEdits';
 import { editTimer } from '../../../src/domain/edits/timerEdits';
 import { deleteRecord } from '../../../src/domain/records/references';
 import { createPopulatedPhone } from '../../support/DataPhone';
@@ -20,7 +20,7 @@ describe('a scene that one phone deleted and the other edited', () => {
   function createConflict({ isEditLater }) {
     const { earlier, later, scene, office } = createTwoPhones();
     const [deleter, editor] = isEditLater ? [earlier, later] : [later, earlier];
-    deleter.commit(...deleteScene(deleter.data, scene.id));
+    deleter.commit(...deleteRecord(deleter.data, 'scenes', scene.id));
     setSceneLevel(editor, scene, office, 90);
     return { deleter, editor, scene };
   }
@@ -77,14 +77,14 @@ test('a group that the user chooses to delete does not return with its edited ti
 
 test('a deleted scene is no conflict if the other phone has only deleted one of its groups', () => {
   const { earlier, later, scene, corridor } = createTwoPhones();
-  earlier.commit(...deleteScene(earlier.data, scene.id));
+  earlier.commit(...deleteRecord(earlier.data, 'scenes', scene.id));
   later.commit(...deleteRecord(later.data, 'groups', corridor.id));
   expect(listConflicts(later, earlier)).toEqual([]);
 });
 
 test('a later rename of a deleted scene does not bring back its deleted groups', () => {
   const { earlier, later, scene, office, corridor } = createTwoPhones();
-  earlier.commit(...deleteScene(earlier.data, scene.id));
+  earlier.commit(...deleteRecord(earlier.data, 'scenes', scene.id));
   for (const { id } of [office, corridor])
     earlier.commit(...deleteRecord(earlier.data, 'groups', id));
   later.commit(...editScene(later.data, scene.id, { ...scene, name: 'Dusk' }));

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { moveDevices, setPrimaryGroup, updateDevice } from '../../../src/domain/edits/deviceEdits';
 import { changeGroupMembers, updateGroup } from '../../../src/domain/edits/groupEdits';
-import { deleteScene, editScene } from '../../../src/domain/edits/sceneEdits';
+import { editScene } from '../../../src/domain/edits/sceneEdits';
 import { RuleError } from '../../../src/domain/errors';
 import { mergeZones } from '../../../src/domain/merge/mergeZones';
 import { deleteRecord } from '../../../src/domain/records/references';
@@ -116,7 +116,9 @@ const EDITS = {
   addScene: (phone, number) =>
     editRecord(phone.data.groups, number, (group) => phone.addScene('Scene', [group])),
   deleteScene: (phone, number) =>
-    editRecord(phone.data.scenes, number, ({ id }) => phone.commit(...deleteScene(phone.data, id))),
+    editRecord(phone.data.scenes, number, ({ id }) =>
+      phone.commit(...deleteRecord(phone.data, 'scenes', id)),
+    ),
   addTimer: (phone, number) =>
     editRecord(phone.data.scenes, number, (scene) => {
       if (scene.entries.some(({ groupId }) => phone.data.groups.has(groupId)))

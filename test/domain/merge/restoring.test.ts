@@ -1,5 +1,4 @@
 import { moveDevices } from '../../../src/domain/edits/deviceEdits';
-import { deleteScene } from '../../../src/domain/edits/sceneEdits';
 import { createTimer } from '../../../src/domain/edits/timerEdits';
 import { deleteRecord } from '../../../src/domain/records/references';
 import { createPopulatedPhone } from '../../support/DataPhone';
@@ -122,7 +121,7 @@ test('restores a scene and its timer that are both chosen', () => {
 test('makes a restored scene the default again', () => {
   const { phone, scene, office, restore } = createPhoneWithBackup();
   phone.addScene('Morning', [office]);
-  phone.commit(...deleteScene(phone.data, scene.id));
+  phone.commit(...deleteRecord(phone.data, 'scenes', scene.id));
   restore(scene);
   expect(phone.data.zone.defaultSceneId).toBe(scene.id);
 });

@@ -1,4 +1,5 @@
 import { compareRoom } from '../../../src/domain/profiles/describeRoom';
+import { deleteRecord } from '../../../src/domain/records/references';
 import { createSchoolPhone, ProfilePhone, RoomReader } from '../../support/ProfilePhone';
 import { createThreePeers, listConflicts, mergeInEveryOrder } from '../merge/mergePhones';
 
@@ -145,4 +146,43 @@ test('a room that one phone links stays as it is when another has deleted the pr
   schools[0].apply('103');
   schools[1].profiles.delete(schools[1].profile.id);
   expect(readMerged(schools, (zone) => zone.listNames('103', 'rows'))).toEqual(['Window', 'Wall']);
+});
+
+test('a room whose deletion a later edit undoes keeps the row that a third phone has added', () => {
+  const schools = createPhones();
+  const roomId = schools[0].getRoom('102').id;
+  schools[0].rows.create(roomId, 'Middle');
+  schools[1].phone.commit(...deleteRecord(schools[1].phone.data, 'groups', roomId));
+  schools[2].editRoom('102', { occupancyTimeoutS: 1200 });
+  expect(readMerged(schools, (zone) => zone.listNames('102', 'rows'))).toContain('Middle');
+});
+
+test('a profile whose deletion a later edit undoes brings back no row that a room has deleted', () => {
+  const schools = createPhones();
+  const { id: rowId } = schools[0].getRow('102', 'Wall');
+  schools[0].phone.commit(...deleteRecord(schools[0].phone.data, 'groups', rowId));
+  schools[1].profiles.delete(schools[1].profile.id);
+  schools[2].editProfile({ occupancyTimeoutS: 300 });
+  expect(readMerged(schools, (zone) => zone.listNames('102', 'rows'))).toEqual(['Window']);
+});
+
+test('the last edit of a deleted profile reaches the room that a third phone has linked', () => {
+  const schools = createPhones();
+  schools[0].editProfile({ occupancyTimeoutS: 300 });
+  schools[1].apply('103');
+  schools[2].profiles.delete(schools[2].profile.id);
+  expect(readMerged(schools, readTimeouts)).toEqual([300, 300, 300]);
+});
+
+test('the newer of two profiles with one name is renamed', () => {
+  const schools = createPhones();
+  schools[0].profiles.create('Lab', 'storage');
+  schools[1].profiles.create('Lab', 'classroom');
+  const readNames = (_zone, { profiles }) =>
+    [...profiles.values()].map(({ name, roomType }) => `${name}: ${roomType}`).sort();
+  expect(readMerged(schools, readNames)).toEqual([
+    'Classroom: classroom',
+    'Lab 2: classroom',
+    'Lab: storage',
+  ]);
 });
