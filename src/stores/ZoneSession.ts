@@ -133,8 +133,8 @@ export class ZoneSession {
     this.cleanups.push(watchEvidence(context, this.live));
     const reader = new StateReader(context, this.live);
     const isAdding = (): boolean => this.addQueue.isRunning;
-    const isChecking = (): boolean => this.deviceCheck.isChecking || this.network.isChecking;
-    const isProxyBusy = (): boolean => isAdding() || isChecking();
+    const isProxyBusy = (): boolean =>
+      isAdding() || this.deviceCheck.isChecking || this.network.isChecking;
     this.poller = this.registerDisposable(new StatePoller(context, this.live, reader, isProxyBusy));
     this.lights = this.registerDisposable(new LightControl(context, this.live, reader));
 
@@ -157,17 +157,14 @@ export class ZoneSession {
     this.deviceCheck = this.registerDisposable(
       new DeviceCheck(context, { sync: this.sync, live: this.live, reader }),
     );
+    const isTuningSuspended = (): boolean =>
+      isProxyBusy() ||
+      this.batchRemoval.isRunning ||
+      this.replayLists.progress !== null ||
+      operations.isAnyActive ||
+      this.poller.isRefreshing;
     this.tuner = this.registerDisposable(
-      new NetworkTuner(context, {
-        sync: this.sync,
-        addQueue: this.addQueue,
-        isProxyReserved: () =>
-          isChecking() ||
-          this.batchRemoval.isRunning ||
-          this.replayLists.progress !== null ||
-          operations.isAnyActive,
-        isRefreshing: () => this.poller.isRefreshing,
-      }),
+      new NetworkTuner(context, { sync: this.sync, isAdding, isSuspended: isTuningSuspended }),
     );
     this.network = this.registerDisposable(new NetworkStore(context, this.tuner));
     this.discovery = this.registerDisposable(

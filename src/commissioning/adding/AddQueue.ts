@@ -81,13 +81,6 @@ export class AddQueue {
     return state !== undefined && !['active', 'failed', 'stopped'].includes(state);
   }
 
-  /** The groups that the rows in progress will join. */
-  listPendingGroupIds(): string[] {
-    return this.uuids
-      .filter((uuid) => this.isInProgress(uuid))
-      .flatMap((uuid) => this.items.get(uuid)?.groupId ?? []);
-  }
-
   /** A device that is already being added is left out. */
   add(candidates: readonly AddCandidate[], target: AddTarget): void {
     this.startRun();

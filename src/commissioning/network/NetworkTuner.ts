@@ -10,7 +10,6 @@ import { hasMeshErrorCode } from '../../mesh/errors';
 import type { IncomingMessage } from '../../mesh/messages';
 import type { CancelTimer } from '../../runtime/clock';
 import type { Unsubscribe } from '../../runtime/Emitter';
-import type { AddQueue } from '../adding/AddQueue';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { ZoneContext } from '../zoneContext';
 import { countReplyHops } from './countReplyHops';
@@ -35,18 +34,17 @@ function describeLayout(data: ZoneData): string {
     .join();
 }
 
-/** A battery device keeps its TTL until a new light is measured, so that only then it is known to reach that. */
+/** These stay in force while a new light is unmeasured, so they may not reach it. */
 function hasBatteryTtls({ groupTtls }: ZoneData): boolean {
   return [...groupTtls.values()].some(({ batteryTtls }) => Object.keys(batteryTtls).length > 0);
 }
 
 export interface TunerHost {
   sync: SyncEngine;
-  addQueue: AddQueue;
-  /** True during a check, a removal or an operation, which tuning must not disturb. */
-  isProxyReserved(): boolean;
-  /** True during the read of every device that follows a connection. */
-  isRefreshing(): boolean;
+  /** Observable. */
+  isAdding(): boolean;
+  /** Tuning waits while this returns true, which leaves the proxy to other work. */
+  isSuspended(): boolean;
 }
 
 /**
@@ -64,7 +62,6 @@ export class NetworkTuner {
   private cancelStart: CancelTimer | null = null;
   /** Set during a run. */
   private abortController: AbortController | null = null;
-  private isChoosingRelays = false;
   private isRunDue = false;
   private hasLongPath = false;
   /** As at the start of the last run that finished, or else when the zone was opened. */
@@ -97,10 +94,11 @@ export class NetworkTuner {
         )
           this.scheduleRun();
       }),
-      reaction(
-        () => host.addQueue.isRunning,
-        (isAdding) => !isAdding && this.handleAddingEnd(),
-      ),
+      // New devices' rooms are measured first, and at once, while battery devices are awake.
+      reaction(host.isAdding, () => {
+        this.abortController?.abort();
+        this.scheduleRun(0);
+      }),
       transport.onMessage((message) => {
         this.retryFailedNode(message);
         this.detectLongPath(message);
@@ -143,12 +141,6 @@ export class NetworkTuner {
     this.abortController?.abort();
   }
 
-  /** The new devices' groups come before the relays, and at once, while battery devices are awake. */
-  private handleAddingEnd(): void {
-    if (this.isChoosingRelays) this.abortController?.abort();
-    this.scheduleRun(0);
-  }
-
   private retryFailedNode({ src }: IncomingMessage): void {
     if (this.failedNodeIds.size === 0) return;
     const nodeId = this.context.document.findDeviceByAddress(src)?.nodeId ?? '';
@@ -177,41 +169,34 @@ export class NetworkTuner {
     return isTuned(data) || this.hasLongPath || managedDevices.length > MAX_UNTUNED_NODE_COUNT;
   }
 
-  /**
-   * Leaves out a group that devices are being added to. In a small zone, a group that has no TTLs is
-   * only measured once it has a new member, so that opening the zone starts no work.
-   */
+  /** In a small zone, a room without TTLs is measured once it gains a device, so that opening starts no work. */
   private listDueGroupIds(): string[] {
     const { devices, groups, groupTtls } = this.context.document.data;
+    if (this.needsTuning()) return [...groups.keys()];
     const listJoinedIds = ({ id, groupIds }: Device): string[] =>
       groupIds.filter((groupId) => !this.openedDevices.get(id)?.groupIds.includes(groupId));
-    const groupIds = this.needsTuning()
-      ? [...groups.keys()]
-      : [...groupTtls.keys(), ...[...devices.values()].flatMap(listJoinedIds)];
-    const growingIds = new Set(this.host.addQueue.listPendingGroupIds());
-    return groupIds.filter((id) => !growingIds.has(id));
+    return [...groupTtls.keys(), ...[...devices.values()].flatMap(listJoinedIds)];
   }
 
   private async tuneZone(signal: AbortSignal): Promise<void> {
-    const { sync, addQueue, isProxyReserved, isRefreshing } = this.host;
     const surveyHost: SurveyHost = {
       signal,
       failedNodeIds: this.failedNodeIds,
       traffic: this.traffic,
-      isSuspended: isProxyReserved,
+      isSuspended: this.host.isSuspended,
       // A small zone's few seconds of work are not shown.
       onStage: (stage) => runInAction(() => this.stageBox.set(this.needsTuning() ? stage : null)),
     };
-    await tuneGroups(this.context, surveyHost, () => this.listDueGroupIds());
-    if (!this.needsTuning()) return;
-    this.isChoosingRelays = true;
-    const isSuspended = (): boolean => isProxyReserved() || addQueue.isRunning || isRefreshing();
-    await new TuningRun(this.context, sync, { ...surveyHost, isSuspended }).run();
+    await tuneGroups(this.context, surveyHost, {
+      listDueGroupIds: () => this.listDueGroupIds(),
+      willChooseRelays: this.needsTuning(),
+    });
+    if (this.needsTuning()) await new TuningRun(this.context, this.host.sync, surveyHost).run();
   }
 
   private async run(): Promise<void> {
-    // The end of the present run, or of adding, starts it.
-    if (this.abortController || this.host.addQueue.isRunning) return;
+    // The end of the present run starts the next.
+    if (this.abortController) return;
     this.isRunDue = false;
     const abortController = new AbortController();
     this.abortController = abortController;
@@ -226,7 +211,6 @@ export class NetworkTuner {
     // Ends the requests that are still queued after a failure.
     abortController.abort();
     this.abortController = null;
-    this.isChoosingRelays = false;
     runInAction(() => this.stageBox.set(null));
     this.updateIdleState();
     if (this.isRunDue) this.scheduleRun(0);

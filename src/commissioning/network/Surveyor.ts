@@ -72,12 +72,6 @@ export class Surveyor {
     return reply;
   };
 
-  async waitWhile(isBlocked: () => boolean): Promise<void> {
-    const { signal } = this.host;
-    while (!signal.aborted && isBlocked()) await waitFor(this.context.clock, POLL_INTERVAL_MS);
-    this.throwIfAborted();
-  }
-
   waitUntilResumed(): Promise<void> {
     return this.waitWhile(this.host.isSuspended);
   }
@@ -92,10 +86,12 @@ export class Surveyor {
   }
 
   /** A node may listen in only one of `probes`. What is left unstored, the next round plans again. */
-  async measureRound(probes: Probe[], waitForQuiet?: () => Promise<void>): Promise<void> {
+  async measureRound(probes: Probe[]): Promise<void> {
     const { clock, document } = this.context;
     const { traffic, failedNodeIds, onStage } = this.host;
     onStage('measuring');
+    const waitForQuiet = (): Promise<void> =>
+      this.waitWhile(() => traffic.hasRecentReply || this.host.isSuspended());
     const link = { request: this.request, waitForQuiet };
     const { results, failedNodes, startMs } = await measureLinks(this.context, link, probes);
     const isCrowded =
@@ -108,6 +104,12 @@ export class Surveyor {
       this.commit(recordLinks(document.data, links.slice(start, start + LINKS_PER_COMMIT)));
       await yieldToEventLoop(clock);
     }
+  }
+
+  private async waitWhile(isBlocked: () => boolean): Promise<void> {
+    const { signal } = this.host;
+    while (!signal.aborted && isBlocked()) await waitFor(this.context.clock, POLL_INTERVAL_MS);
+    this.throwIfAborted();
   }
 
   /** Collisions only lose Heartbeats, so a strong result holds. Undefined while another try is due. */

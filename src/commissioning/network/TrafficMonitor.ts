@@ -21,7 +21,8 @@ export class TrafficMonitor {
   private readonly unsubscribe: Unsubscribe;
   private readonly lastReplyTimesMs = new Map<number, number>();
   private window = { startMs: 0, publicationCount: 0, replyCount: 0 };
-  private crowdedUntilMs = -Infinity;
+  private occupiedUntilMs = -Infinity;
+  private crowdedByRepliesAtMs = -Infinity;
   private lastReplyAtMs = -Infinity;
 
   constructor(private readonly context: ZoneContext) {
@@ -33,9 +34,14 @@ export class TrafficMonitor {
     return this.context.clock.getMonotonicTimeMs() - this.lastReplyAtMs < QUIET_DURATION_MS;
   }
 
-  /** Whether sensors, switches or the phone's other requests have overloaded the air since that monotonic time. */
+  /** Whether sensors and switches have overloaded the air since that monotonic time. */
+  wasOccupiedSince(timeMs: number): boolean {
+    return this.occupiedUntilMs > timeMs;
+  }
+
+  /** Whether they, or the phone's other requests, have. */
   wasCrowdedSince(timeMs: number): boolean {
-    return this.crowdedUntilMs > timeMs;
+    return this.wasOccupiedSince(timeMs) || this.crowdedByRepliesAtMs > timeMs;
   }
 
   /** `Infinity` for an address that has not answered since the zone was opened. */
@@ -54,14 +60,14 @@ export class TrafficMonitor {
       this.window = { startMs: timeMs, publicationCount: 0, replyCount: 0 };
     if (!isUnicastAddress(dst)) {
       if (this.isOverloadedBy(++this.window.publicationCount))
-        this.crowdedUntilMs = timeMs + CROWDED_DURATION_MS;
+        this.occupiedUntilMs = timeMs + CROWDED_DURATION_MS;
       return;
     }
     this.lastReplyAtMs = timeMs;
     this.lastReplyTimesMs.set(src, timeMs);
     // The request of each reply has crossed the zone too.
     if (!SURVEY_OPCODES.includes(opcode) && this.isOverloadedBy(2 * ++this.window.replyCount))
-      this.crowdedUntilMs = Math.max(this.crowdedUntilMs, timeMs);
+      this.crowdedByRepliesAtMs = timeMs;
   }
 
   /** `messageCount` is of one window. */

@@ -3,7 +3,7 @@ import { compareStructural } from 'mobx';
 import { chooseTuning } from '../../domain/network/chooseTuning';
 import { isEmptyRound, planRound } from '../../domain/network/planRound';
 import { createRadioGraph, type RadioGraph, type RadioNode } from '../../domain/network/radioGraph';
-import { listRadioGroups } from '../../domain/network/radioGroups';
+import { listRadioGroups, type RadioGroup } from '../../domain/network/radioGroups';
 import { recordCutOffs } from '../../domain/network/surveyEdits';
 import {
   enableRelays,
@@ -51,10 +51,11 @@ export class TuningRun {
       const graph = await this.completeSurvey();
       const { maxHopCount } = this.surveyor;
       const target = await runSteps(clock, chooseTuning(document.data, graph, maxHopCount));
+      const groups = await runSteps(clock, listRadioGroups(document.data, graph));
       const current = getTuning(document.data);
       const isApplied = isTuned(document.data) && compareStructural(target, current);
       if (isApplied && target.unverifiedAddresses.length === 0)
-        return this.saveGroupTtls(graph, target);
+        return this.saveGroupTtls(groups, target);
 
       const nonRelayAddresses = new Set(target.nonRelayAddresses);
       const widened = enableRelays(
@@ -69,7 +70,9 @@ export class TuningRun {
         // More relays, or a higher TTL, may reach the nodes that failed.
         this.host.failedNodeIds.clear();
       } else if (await this.confirmRelays(graph, target)) {
-        await this.saveGroupTtls(graph, target);
+        // Fewer relays may need higher TTLs. The groups that have the Default TTL can wait.
+        const loweredGroups = groups.filter(({ storedTtls }) => storedTtls !== undefined);
+        await this.saveGroupTtls(loweredGroups, target);
         await this.saveChanges([putTuning(target)]);
         await this.verifyReachability(graph);
       } else {
@@ -87,17 +90,12 @@ export class TuningRun {
       this.surveyor.commit(
         round.newRelays.map(({ id }) => updateSurvey(document.data, id, { isRelay: true })),
       );
-      if (round.probes.length === 0) continue;
-      await this.surveyor.measureRound(round.probes, () =>
-        this.surveyor.waitWhile(() => this.host.traffic.hasRecentReply),
-      );
+      if (round.probes.length > 0) await this.surveyor.measureRound(round.probes);
     }
   }
 
-  /** Fewer relays may need higher TTLs, so these are written before `tuning` is. */
-  private async saveGroupTtls(graph: RadioGraph, tuning: Tuning): Promise<void> {
-    const { clock, document } = this.context;
-    const groups = await runSteps(clock, listRadioGroups(document.data, graph));
+  private async saveGroupTtls(groups: RadioGroup[], tuning: Tuning): Promise<void> {
+    const { clock } = this.context;
     const { conditions } = this.surveyor;
     const changes = await runSteps(clock, updateGroupTtls(groups, tuning, conditions));
     if (changes.length > 0) await this.saveChanges(changes);

@@ -16,6 +16,12 @@ import { type SurveyHost, Surveyor } from './Surveyor';
 /** Short rounds lower the TTLs room by room, so that a crowded floor gets quieter for the next. */
 const GROUPS_PER_ROUND = 8;
 
+interface GroupTuningOptions {
+  listDueGroupIds(): string[];
+  /** Whether a `TuningRun` follows, which also gives each group its TTLs. */
+  willChooseRelays: boolean;
+}
+
 /** The changes that give `groups` the TTLs that they need under `tuning`. */
 export function* updateGroupTtls(
   groups: RadioGroup[],
@@ -39,11 +45,12 @@ export function* updateGroupTtls(
 export async function tuneGroups(
   context: ZoneContext,
   host: SurveyHost,
-  listDueGroupIds: () => string[],
+  { listDueGroupIds, willChooseRelays }: GroupTuningOptions,
 ): Promise<void> {
   const { clock, document } = context;
   const surveyor = new Surveyor(context, host);
   const { conditions } = surveyor;
+  const startMs = clock.getMonotonicTimeMs();
   for (;;) {
     await surveyor.waitUntilResumed();
     const dueGroupIds = new Set(listDueGroupIds());
@@ -68,6 +75,12 @@ export async function tuneGroups(
 
     const batteryProbes = measuredGroups.map((group) => planBatteryProbes(group, conditions));
     const probesByGroup = [...batteryProbes, ...mainsProbes].filter(({ length }) => length > 0);
+    // On quiet air, a whole floor is tuned sooner without these probes.
+    const isDeferred =
+      willChooseRelays &&
+      probesByGroup.length > GROUPS_PER_ROUND &&
+      !host.traffic.wasOccupiedSince(startMs);
+    if (isDeferred) return;
     const probes = keepFirstProbes(probesByGroup.slice(0, GROUPS_PER_ROUND).flat());
     if (probes.length === 0) return;
     await surveyor.measureRound(probes);

@@ -19,6 +19,8 @@ const MAX_TTL = 127;
 const MIN_SPARE_HOP_COUNT = 2;
 /** With fewer nodes per hop, a zone is a line or an aisle. It has few detours, and air to spare. */
 const MIN_NODES_PER_LAYER = 16;
+/** A compact floor of 60 nodes has up to four layers too, since most of its links are not measured. */
+const MIN_LINE_LAYER_COUNT = 5;
 /** This few relays lose too many of the messages that must pass them. */
 const MAX_BOTTLENECK_RELAY_COUNT = 4;
 /** The first and last layers of any zone are narrow, so a bottleneck has this share of the relays on each side. */
@@ -63,7 +65,8 @@ function chooseNonRelays(
   layers: RadioNode[][],
 ): RadioNode[] {
   const bottlenecks = new Set(listBottleneckRelays(layers).map(({ cluster }) => cluster));
-  const isNarrow = nodes.length < layers.length * MIN_NODES_PER_LAYER;
+  const isNarrow =
+    layers.length >= MIN_LINE_LAYER_COUNT && nodes.length < layers.length * MIN_NODES_PER_LAYER;
   return clusters
     .filter((cluster) => !bottlenecks.has(cluster))
     .filter((cluster) =>
