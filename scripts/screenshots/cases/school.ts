@@ -1,7 +1,7 @@
 import { defineCases } from '../defineCases';
 
 defineCases('school', {
-  groups: { scenario: 'school', path: 'groups', expectedText: 'Room 104', isMainScreen: true },
+  groups: { scenario: 'school', path: '', expectedText: 'Room 104', isMainScreen: true },
   classroom: {
     scenario: 'school',
     path: 'groups/{Room 104}',
@@ -15,6 +15,7 @@ defineCases('school', {
     isMainScreen: true,
   },
   timers: { scenario: 'school', path: 'timers', expectedText: 'Working hours', isMainScreen: true },
+  report: { scenario: 'school', path: 'report', expectedText: 'Share PDF', isMainScreen: true },
   profile: {
     scenario: 'school',
     path: 'groups/{Room 106}',

@@ -68,6 +68,8 @@ export function planStateRecall(
 ): LightProgram {
   if (!holdsScenes(light) || !light.canSchedule || timing.weekdays === 0) return EMPTY_PROGRAM;
   const state = limitState(requestedState, light);
+  // Without a vacancy level, both kinds of Standby are one scene. Released zones fix the other numbers.
+  if (state.isAfterHours && !light.hasVacancyLevel) delete state.keepsVacancyLevel;
   const sceneNumber = getHiddenSceneNumber(state);
   return {
     scenes: [{ ...state, sceneNumber, source }],
