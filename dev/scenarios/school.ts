@@ -1,3 +1,5 @@
+import { when } from 'mobx';
+
 import { EVERY_DAY } from '../../src/domain/programs/localTime';
 import { EVERY_MONTH } from '../../src/domain/programs/months';
 import type { ZoneSession } from '../../src/stores/ZoneSession';
@@ -7,7 +9,7 @@ import { findIdByName, type RoomPlan, type SitePlan } from './sitePlan';
 
 const WEEKDAYS = 0b001_1111;
 const JULY_AND_AUGUST = 0b0000_1100_0000;
-const LONDON = { latitude: 51.5, longitude: -0.1 };
+const MINUTES_PER_DEGREE = 4;
 const LESSON = { level: 70, cctK: 4000 };
 
 function listClassroomIds({ groups }: ZoneSession): string[] {
@@ -25,7 +27,7 @@ function shareClassroom(session: ZoneSession): void {
 }
 
 async function configureSchool(session: ZoneSession): Promise<void> {
-  const { data, groups, links, timers } = session;
+  const { context, data, groups, links, timers } = session;
   const classroomIds = listClassroomIds(session);
   const corridorId = findIdByName(data.groups, 'Corridor');
 
@@ -37,7 +39,9 @@ async function configureSchool(session: ZoneSession): Promise<void> {
   links.change(corridorId, { addedIds: classroomIds, removedIds: [] });
 
   // A time zone such as UTC has no city from which the location could start.
-  if (!session.data.zone.location) timers.setLocation(LONDON);
+  const utcOffsetMinutes = timers.timeZone.getUtcOffsetMinutes(context.clock.getTimeMs());
+  if (!session.data.zone.location)
+    timers.setLocation({ latitude: 51.5, longitude: utcOffsetMinutes / MINUTES_PER_DEGREE });
   timers.create({
     time: '21:00',
     weekdays: WEEKDAYS,
@@ -55,6 +59,7 @@ async function configureSchool(session: ZoneSession): Promise<void> {
   });
 
   for (const id of classroomIds) await calibrateWindowRow(session, id);
+  await when(() => session.tuner.isIdle);
 }
 
 /** The engineer has specified one luminaire more for the corridor than it has. */

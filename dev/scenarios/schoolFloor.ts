@@ -10,7 +10,7 @@ const CORRIDOR_HALF_WIDTH_M = 1.5;
 const OUTER_WALL_Y = CORRIDOR_HALF_WIDTH_M + ROOM_DEPTH_M;
 const PATH_Y = OUTER_WALL_Y + 3;
 const WALL_LOSS_DB = 5;
-const WINDOW_DAYLIGHT_LUX = 300;
+const WINDOW_DAYLIGHT_LUX = 100;
 const KEYPAD_BUTTON_COUNT = 6;
 
 export interface SchoolRoom extends Pick<RoomPlan, 'name' | 'light' | 'pressedButton'> {

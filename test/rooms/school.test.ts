@@ -74,7 +74,10 @@ describe('the school, with the phone away', () => {
   beforeAll(async () => {
     const { site, phone } = await commissionSchool();
     await site.disconnectPhone(phone);
-    saved = { snapshot: JSON.stringify(site.mesh.createSnapshot()), timeMs: site.clock.getTimeMs() };
+    saved = {
+      snapshot: JSON.stringify(site.mesh.createSnapshot()),
+      timeMs: site.clock.getTimeMs(),
+    };
   }, 60_000);
 
   async function loadSchoolAt(dayIndex: number, time: string) {
@@ -265,7 +268,14 @@ test('a classroom also holds a curve, and five scenes of the zone, two of them o
   const createScene = (name: string, level: number) =>
     session.scenes.create({ name, entries: [{ groupId, level, cctK: 4000 }] });
   const createTimer = (time: string, sceneId: string) =>
-    session.timers.create({ time, weekdays: WEEKDAYS, action: 'recall', sceneId, groupIds: [], enabled: true });
+    session.timers.create({
+      time,
+      weekdays: WEEKDAYS,
+      action: 'recall',
+      sceneId,
+      groupIds: [],
+      enabled: true,
+    });
 
   session.circadian.setEnabled(groupId, true);
   createTimer('19:00', createScene('Cleaning', 100));
