@@ -13,6 +13,7 @@ import {
 import { extractPatch, mergeZones } from '../domain/merge/mergeZones';
 import { repairProfileRooms } from '../domain/merge/profileRepairs';
 import { type MergeConflict, repairConflicts } from '../domain/merge/repairConflicts';
+import { listRuleConflicts } from '../domain/merge/ruleConflicts';
 import { createDevicePlanner } from '../domain/planning/programSettings';
 import { createZoneIndex } from '../domain/planning/zoneIndex';
 import { getCollection, type Reference } from '../domain/records/collections';
@@ -97,8 +98,11 @@ export function* planZoneImport(
   yield;
   const conflicts = repairConflicts(merged, { ...author, random });
   yield;
-  const { nodes, devices } = toZoneData(merged);
+  const mergedData = toZoneData(merged);
+  const { nodes, devices } = mergedData;
   assertDeviceCount(nodes.size);
+  if (existing) conflicts.push(...listRuleConflicts(toZoneData(local), mergedData));
+  yield;
   const changes = describeChanges(local, merged);
   const patch = extractPatch(local, merged);
   const [planLocal, planMerged] = [createLazyPlanner(local), createLazyPlanner(merged)];

@@ -39,6 +39,7 @@ const findingsSchema = z.object({
       'notResponding',
       'replayListFull',
       'subscriptionListFull',
+      'programFull',
       'refused',
       'storage',
       'unexpected',

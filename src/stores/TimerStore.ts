@@ -7,6 +7,7 @@ import { ClockSynchronizer } from '../commissioning/time/ClockSynchronizer';
 import { findManualClockChange, isScheduled } from '../commissioning/time/scheduledLights';
 import type { ZoneContext } from '../commissioning/zoneContext';
 import type { LightLimitations } from '../domain/devices/lightCapabilities';
+import { listConflictingTimers } from '../domain/edits/conflictingTimers';
 import {
   createTimer,
   editTimer,
@@ -43,6 +44,7 @@ export class TimerStore {
   private readonly sortedTimers = computed(() => listTimers(this.document.data), {
     equals: compareShallow,
   });
+  private readonly conflicts = computed(() => listConflictingTimers(this.document.data));
   private readonly outdoorRoomSchedules = computed(() =>
     listOutdoorSchedules(this.engines.live.getIndex()),
   );
@@ -173,6 +175,12 @@ export class TimerStore {
     return countSavedLights(sync, live.getIndex(), listTimerGroupIds(data, timer), (profile) =>
       planTimer(data, timer, profile),
     );
+  }
+
+  /** A group whose lights another timer sets differently in the same minute. */
+  findConflictGroup({ id }: Timer): Group | undefined {
+    const conflict = this.conflicts.get().find(({ timerIds }) => timerIds.includes(id));
+    return conflict && this.document.data.groups.get(conflict.groupId);
   }
 
   getLimitations(timer: TimerDraft): LightLimitations {

@@ -77,6 +77,21 @@ async function previewMerge(
   await app.pickFile('Choose file', filePath);
 }
 
+const addOnTimer: ZoneEdit = (app) =>
+  app.simulate(({ launcher, ids }) => {
+    const timer = { time: '05:00', weekdays: 0x7f, groupIds: [ids.groups.Kitchen ?? ''] };
+    launcher.launchApp().app?.session?.timers.create({ ...timer, action: 'on', enabled: true });
+  });
+const addOffTimer: ZoneEdit = (app) =>
+  app.simulate(({ launcher, ids }) => {
+    const timer = { time: '05:00', weekdays: 0x7f, groupIds: [ids.groups.Kitchen ?? ''] };
+    launcher.launchApp().app?.session?.timers.create({ ...timer, action: 'off', enabled: true });
+  });
+
+function previewConflictingTimers(app: AppDriver): Promise<void> {
+  return previewMerge(app, { fileEdits: [addOnTimer], localEdits: [addOffTimer] });
+}
+
 function previewOlderFile(app: AppDriver): Promise<void> {
   return previewMerge(app, { fileEdits: [enableTimer], localEdits: [addTimer, createGroup] });
 }
@@ -124,6 +139,19 @@ defineCases('import', {
     path: '',
     act: (app) => previewMerge(app, { fileEdits: [createGroup], localEdits: [createGroup] }),
     expectedText: 'Two groups had this name',
+  },
+  'conflicting-timers': {
+    path: '',
+    act: previewConflictingTimers,
+    expectedText: 'Two timers would',
+  },
+  'conflicting-timers-merged': {
+    path: '',
+    act: async (app) => {
+      await previewConflictingTimers(app);
+      await app.press('Merge into zone', 'Done', 'Timers');
+    },
+    expectedText: /^Another timer sets/,
   },
   'both-changed': {
     path: '',

@@ -1,6 +1,8 @@
-import { isBatteryPowered } from '../../domain/devices/capabilities';
+import { isBatteryPowered, isLight } from '../../domain/devices/capabilities';
 import { getFirmwareProfile } from '../../domain/devices/firmwareProfile';
+import { createLightProfile, planStoredProgram } from '../../domain/planning/lightProfiles';
 import type { ZoneIndex } from '../../domain/planning/zoneIndex';
+import { FIXTURE_CAPACITY } from '../../domain/programs/capacity';
 import type { Device } from '../../domain/records/schemas';
 import { countPhoneAddresses, createUsageCounter } from '../../domain/replay/usage';
 import { MeshError } from '../../mesh/errors';
@@ -43,5 +45,12 @@ export function findFailureCause(
   if (error instanceof SubscriptionListFullError) return 'subscriptionListFull';
   if (error instanceof StorageError) return 'storage';
   if (!(error instanceof MeshError)) return 'unexpected';
-  return error.code === 'refused' ? 'refused' : findNoResponseCause(context, index, device);
+  if (error.code !== 'refused') return findNoResponseCause(context, index, device);
+  return isProgramTooLarge(index, device) ? 'programFull' : 'refused';
+}
+
+function isProgramTooLarge(index: ZoneIndex, device: Device): boolean {
+  if (!isLight(device)) return false;
+  const { scenes, entries } = planStoredProgram(index, createLightProfile(index, device));
+  return Math.max(scenes.length, entries.length) > FIXTURE_CAPACITY;
 }

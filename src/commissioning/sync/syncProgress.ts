@@ -11,6 +11,8 @@ export type SyncFailureCause =
   /** The device does not respond, and more sources address it than its replay list holds. */
   | 'replayListFull'
   | 'subscriptionListFull'
+  /** The light refused, and its plan has more scenes or scheduler entries than it holds. */
+  | 'programFull'
   /** The device answered with an error or another value, or ignores one of the settings. */
   | 'refused'
   /** The phone could not store the result. */

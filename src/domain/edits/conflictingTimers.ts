@@ -1,5 +1,5 @@
 import { isLight } from '../devices/capabilities';
-import { RuleError } from '../errors';
+import { RuleError, type RuleViolation } from '../errors';
 import { findSceneEntry } from '../programs/sceneProgram';
 import { formatTimeOfDay, type ScheduledTime } from '../programs/localTime';
 import { getMonths } from '../programs/months';
@@ -9,8 +9,8 @@ import type { Scene, Timer } from '../records/schemas';
 import type { ZoneData } from '../records/zoneData';
 
 interface ConflictingTimers {
-  /** The two timers' IDs, in a fixed order. */
-  key: string;
+  /** In a fixed order. */
+  timerIds: [string, string];
   time: string;
   groupId: string;
 }
@@ -57,7 +57,8 @@ function areSimultaneous(first: ScheduledTime, second: ScheduledTime): boolean {
   );
 }
 
-function listConflictingTimers(data: ZoneData): ConflictingTimers[] {
+/** Edits of timers and scenes add none, but a merge can, and so can a light that joins a second group. */
+export function listConflictingTimers(data: ZoneData): ConflictingTimers[] {
   const runs = [...data.timers.values()]
     .filter(({ enabled }) => enabled)
     .flatMap((timer) => listTimerTimes(data.zone, timer).map((time) => ({ timer, ...time })));
@@ -73,13 +74,23 @@ function listConflictingTimers(data: ZoneData): ConflictingTimers[] {
       const other = findOutcome(data, second, groupIds);
       if (outcome && other && areConflicting(outcome, other)) {
         return {
-          key: `${first.id}/${second.id}`,
+          timerIds: [first.id, second.id],
           time: formatTimeOfDay(minuteOfDay),
           groupId: outcome.groupId,
         };
       }
     }
     return [];
+  });
+}
+
+/** One violation for each pair of timers that conflicts in `after`, and not in `before`. */
+export function listTimerViolations(before: ZoneData, after: ZoneData): RuleViolation[] {
+  const knownPairs = new Set(listConflictingTimers(before).map(({ timerIds }) => timerIds.join()));
+  return listConflictingTimers(after).flatMap(({ timerIds, time, groupId }) => {
+    if (knownPairs.has(timerIds.join())) return [];
+    knownPairs.add(timerIds.join());
+    return { code: 'conflictingTimers', time, groupName: after.groups.get(groupId)?.name ?? '' };
   });
 }
 
@@ -95,9 +106,6 @@ export function assertNoConflictingTimers(
     'timer' in edit
       ? { ...data, timers: new Map(data.timers).set(edit.timer.id, edit.timer) }
       : { ...data, scenes: new Map(data.scenes).set(edit.scene.id, edit.scene) };
-  const existingKeys = new Set(listConflictingTimers(data).map(({ key }) => key));
-  const added = listConflictingTimers(edited).find(({ key }) => !existingKeys.has(key));
-  if (added === undefined) return;
-  const groupName = data.groups.get(added.groupId)?.name ?? '';
-  throw new RuleError({ code: 'conflictingTimers', time: added.time, groupName });
+  const [violation] = listTimerViolations(data, edited);
+  if (violation) throw new RuleError(violation);
 }

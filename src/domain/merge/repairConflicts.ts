@@ -18,6 +18,7 @@ import { updateGroup } from '../edits/groupEdits';
 import { deleteReplacedNode, retargetNode, updateNode } from '../edits/nodeEdits';
 import { updateRoomDefaults } from '../edits/roomDefaults';
 import { repairRows } from '../edits/rowEdits';
+import type { RuleViolation } from '../errors';
 import { createUniqueName } from '../names';
 import { renameProfile } from '../profiles/profileEdits';
 import { findPrimaryGroup, listSiblingGroups } from '../records/selectors';
@@ -47,6 +48,8 @@ export type MergeConflict =
   | { kind: 'keypadAddress'; name: string }
   /** The keypad `name` loses its binding to `sceneName`, whose number `otherName` uses in the same lights. */
   | { kind: 'keypadNumber'; name: string; sceneName: string; otherName: string }
+  /** No merge repairs it: the user must change something in the group or device `name`. */
+  | { kind: 'rule'; name: string; violation: RuleViolation }
   /** This phone takes a new source address before it next sends. */
   | { kind: 'sourceAddress'; address: number };
 

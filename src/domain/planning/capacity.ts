@@ -1,7 +1,7 @@
 import { ModelId } from '../../mesh/models';
 import { isLight } from '../devices/capabilities';
 import { getFirmwareProfile } from '../devices/firmwareProfile';
-import { type LinkNames, RuleError } from '../errors';
+import { type LinkNames, RuleError, type RuleViolation } from '../errors';
 import type { Device } from '../records/schemas';
 import { findPrimaryGroup } from '../records/selectors';
 import {
@@ -61,7 +61,8 @@ function findLinkNames(index: ZoneIndex, light: Device): LinkNames | undefined {
 }
 
 /** Former sources do not count here, since a renewal frees their entries. */
-function checkReplayLists(getBefore: () => ZoneIndex, after: ZoneIndex): void {
+function listReplayViolations(getBefore: () => ZoneIndex, after: ZoneIndex): RuleViolation[] {
+  const violations: RuleViolation[] = [];
   const countUsage = createUsageCounter(after);
   let countUsageBefore: typeof countUsage | undefined;
   for (const light of listReceivingLights(after.data)) {
@@ -73,7 +74,7 @@ function checkReplayLists(getBefore: () => ZoneIndex, after: ZoneIndex): void {
     const previous = getBefore().data.devices.get(light.id);
     countUsageBefore ??= createUsageCounter(getBefore());
     if (previous && requiredCount <= countUsageBefore(previous).requiredCount) continue;
-    throw new RuleError({
+    violations.push({
       code: 'replayListFull',
       deviceName: light.name,
       groupName: findPrimaryGroup(after.data, light)?.name ?? null,
@@ -84,6 +85,7 @@ function checkReplayLists(getBefore: () => ZoneIndex, after: ZoneIndex): void {
       links: findLinkNames(after, light),
     });
   }
+  return violations;
 }
 
 /** A successor's sensors and buttons return one edit after its predecessor's have gone. */
@@ -103,7 +105,8 @@ function getSubscriptionCapacity({ node }: Device): number {
   return getFirmwareProfile(node).subscriptionCapacity ?? Infinity;
 }
 
-function checkSubscriptionLists(getBefore: () => ZoneIndex, after: ZoneIndex): void {
+function listSubscriptionViolations(getBefore: () => ZoneIndex, after: ZoneIndex): RuleViolation[] {
+  const violations: RuleViolation[] = [];
   for (const light of listLights(after.data)) {
     const room = findPrimaryGroup(after.data, light);
     const hasLinkSubscriptions = room?.hasLinkAddress || room?.linkedRoomIds?.length;
@@ -115,7 +118,7 @@ function checkSubscriptionLists(getBefore: () => ZoneIndex, after: ZoneIndex): v
 
     const previous = getBefore().data.devices.get(light.id);
     if (previous && requiredCount <= countSubscriptions(getBefore(), previous)) continue;
-    throw new RuleError({
+    violations.push({
       code: 'subscriptionListFull',
       deviceName: light.name,
       requiredCount,
@@ -123,21 +126,29 @@ function checkSubscriptionLists(getBefore: () => ZoneIndex, after: ZoneIndex): v
       links: findLinkNames(after, light),
     });
   }
+  return violations;
 }
 
-/**
- * Throws a `RuleError` for an edit that needs more entries than a light's replay list or
- * subscription list holds. An edit that makes an existing excess no worse passes.
- */
+/** Where a light needs more entries than its replay list or subscription list holds, and more than in `before`. */
+export function listEntryViolations(before: ZoneData, after: ZoneData): RuleViolation[] {
+  const afterIndex = createZoneIndex(after);
+  let beforeIndex: ZoneIndex | undefined;
+  const getBefore = (): ZoneIndex => (beforeIndex ??= createZoneIndex(before));
+  return [
+    ...listReplayViolations(getBefore, afterIndex),
+    ...listSubscriptionViolations(getBefore, afterIndex),
+  ];
+}
+
+/** Throws a `RuleError` for the first of the edit's `listEntryViolations`. */
 export function checkListCapacities(
   before: ZoneData,
   getAfter: () => ZoneData,
   changes: readonly ZoneChange[],
 ): void {
   if (!includesChange(changes, CAPACITY_INPUTS)) return;
-  const afterIndex = createZoneIndex(getAfter());
-  let beforeIndex: ZoneIndex | undefined;
-  const getBefore = (): ZoneIndex => (beforeIndex ??= createZoneIndex(before));
-  if (!completesSuccessor(before, changes)) checkReplayLists(getBefore, afterIndex);
-  checkSubscriptionLists(getBefore, afterIndex);
+  const violation = listEntryViolations(before, getAfter()).find(
+    ({ code }) => code !== 'replayListFull' || !completesSuccessor(before, changes),
+  );
+  if (violation) throw new RuleError(violation);
 }

@@ -1,5 +1,5 @@
 import { isLight } from '../devices/capabilities';
-import { RuleError } from '../errors';
+import { RuleError, type RuleViolation } from '../errors';
 import { FIXTURE_CAPACITY, measureProgram, type ProgramUsage } from '../programs/capacity';
 import { applyStoredNumbers, indexKeypadScenes } from '../programs/keypadScenes';
 import { type LightProfile, planLightProgram } from '../programs/lightProgram';
@@ -38,18 +38,21 @@ function measureProfile(
   return measureProgram(applyStoredNumbers(keypads, program));
 }
 
-/**
- * Throws a `RuleError` for an edit after which a light needs more scenes or scheduler entries than
- * it holds. An edit that makes the excess of a merge no worse passes.
- */
+/** Throws a `RuleError` for the first of the edit's `listProgramViolations`. */
 export function checkProgramCapacity(
   before: ZoneData,
   getAfter: () => ZoneData,
   changes: readonly ZoneChange[],
 ): void {
   if (!includesChange(changes, CAPACITY_INPUTS)) return;
-  const after = getAfter();
-  if (!canExceedCapacity(after)) return;
+  const [violation] = listProgramViolations(before, getAfter());
+  if (violation) throw new RuleError(violation);
+}
+
+/** Where a light needs more scenes or scheduler entries than it holds, and more than in `before`. */
+export function listProgramViolations(before: ZoneData, after: ZoneData): RuleViolation[] {
+  if (!canExceedCapacity(after)) return [];
+  const violations: RuleViolation[] = [];
   const measureAfter = createUsageCounter(after);
   const measureBefore = createUsageCounter(before);
   let profilesBefore: Map<string, LightProfile> | undefined;
@@ -61,7 +64,7 @@ export function checkProgramCapacity(
       profilesBefore ??= listProfiles(before);
       const previous = profilesBefore.get(id);
       if (previous && usedCount <= measureBefore(previous)[resource].usedCount) continue;
-      throw new RuleError({
+      violations.push({
         code: 'capacityExceeded',
         resource,
         groupNames: profile.groupIds.flatMap((groupId) => after.groups.get(groupId)?.name ?? []),
@@ -71,6 +74,7 @@ export function checkProgramCapacity(
       });
     }
   }
+  return violations;
 }
 
 /** An upper bound that needs no look at the devices. */

@@ -1,3 +1,4 @@
+import { listConflictingTimers } from '../../domain/edits/conflictingTimers';
 import { findDefaultScene, listScenes } from '../../domain/edits/sceneEdits';
 import { listTimers, listTimerTargetNames } from '../../domain/edits/timerEdits';
 import { BUTTON_ACTION_LABELS, joinDetails } from '../../domain/labels';
@@ -49,6 +50,7 @@ export function renderScenes({ data }: ReportInput): Html {
 
 export function renderTimers(input: ReportInput): Html {
   const { timeZone, location } = input.data.zone;
+  const conflictingIds = listConflictingTimers(input.data).flatMap(({ timerIds }) => timerIds);
   const rows = listTimers(input.data).map((timer) => [
     html`<b>${describeTimerTime(timer, (minute) => formatTime(input, formatTimeOfDay(minute)))}</b
       >${renderSunTimes(input, timer)}`,
@@ -58,7 +60,9 @@ export function renderTimers(input: ReportInput): Html {
     ),
     html`${BUTTON_ACTION_LABELS[timer.action]}
       <bdi>${listTimerTargetNames(input.data, timer).join(', ') || 'Removed'}</bdi>`,
-    renderEnabled(timer.enabled),
+    conflictingIds.includes(timer.id)
+      ? renderStatus('danger', 'Conflicts')
+      : renderEnabled(timer.enabled),
   ]);
   return renderSection('Timers', [
     renderTable({ Time: 22, Days: 29, Action: 32, State: 17 }, [

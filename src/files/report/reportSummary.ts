@@ -1,3 +1,4 @@
+import { listConflictingTimers } from '../../domain/edits/conflictingTimers';
 import type { CheckStatus } from '../../domain/energy/findings';
 import type { Group } from '../../domain/records/schemas';
 import { getFullGroupName } from '../../domain/records/selectors';
@@ -8,7 +9,15 @@ import type { Tone } from './parts';
 import type { ReportInput } from './reportInput';
 
 export interface OpenProblem {
-  source: 'sync' | 'devices' | 'energyCode' | 'walkTest' | 'calibration' | 'network' | 'roomList';
+  source:
+    | 'sync'
+    | 'devices'
+    | 'energyCode'
+    | 'walkTest'
+    | 'calibration'
+    | 'network'
+    | 'roomList'
+    | 'timers';
   tone: Tone;
   label: string;
   /** The devices, groups or zone that have the problem. */
@@ -84,7 +93,14 @@ export function createReportSummary({
     label: 'Network check out of date',
     records: networkCheck?.isOutdated ? [data.zone] : [],
   };
+  const conflictGroupIds = new Set(listConflictingTimers(data).map(({ groupId }) => groupId));
   const groupProblems: OpenProblem[] = [
+    {
+      source: 'timers',
+      tone: 'danger',
+      label: 'Two timers conflict',
+      records: [...conflictGroupIds].flatMap((id) => data.groups.get(id) ?? []),
+    },
     {
       source: 'energyCode',
       tone: 'danger',

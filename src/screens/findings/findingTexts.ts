@@ -31,6 +31,11 @@ const CAUSE_TEXTS: Record<FailureCause, Omit<FindingText, 'tone'>> = {
     title: 'In too many groups',
     message: 'It has no room for all of its groups. Take it out of one.',
   },
+  programFull: {
+    title: 'Too many scenes or timers',
+    message:
+      'It has no room for all of them. Delete a scene, timer or circadian point of its group.',
+  },
   refused: {
     title: 'Refused a setting',
     message: 'Switch its power off and on, then try again.',

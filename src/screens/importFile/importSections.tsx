@@ -21,6 +21,7 @@ import { Row } from '../../ui/rows/Row';
 import { createSection, type ListSection } from '../../ui/screen/SectionListScreen';
 import { TONE_ICONS } from '../../ui/status/Banner';
 import { Text } from '../../ui/Text';
+import { describeViolation } from '../errors/errorMessages';
 import {
   describeContent,
   describeRecordTitle,
@@ -79,6 +80,8 @@ function describeConflict(conflict: MergeConflict): string {
       return 'Its scene buttons shared an address, and get a new one automatically.';
     case 'keypadNumber':
       return `Its button for “${conflict.sceneName}” is cleared: “${conflict.otherName}” sends the same scene number to those lights.`;
+    case 'rule':
+      return describeViolation(conflict.violation);
     case 'sourceAddress':
       return 'Shared an address with another phone, and gets a new one automatically.';
   }
@@ -151,7 +154,7 @@ export function createConflictSection(conflicts: readonly MergeConflict[]): List
     title: 'Conflicts',
     items: conflicts,
     renderRow: (conflict, position) => {
-      const needsUser = conflict.kind === 'unicastAddress';
+      const needsUser = conflict.kind === 'unicastAddress' || conflict.kind === 'rule';
       return (
         <Row
           icon={needsUser ? TONE_ICONS.danger : GitMerge}

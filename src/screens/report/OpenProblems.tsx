@@ -14,6 +14,7 @@ export function OpenProblems({ problems }: { problems: readonly OpenProblem[] })
   const getFixPath = ({ source, records }: OpenProblem): Href => {
     if (source === 'energyCode') return getPath('energy-code');
     if (source === 'roomList') return getPath('room-list');
+    if (source === 'timers') return getPath('timers');
     if (source === 'network') return getPath('network-check');
     if (source === 'calibration') return getPath('groups', records[0]?.id ?? '', 'calibration');
     if (source === 'walkTest') return getPath('groups', records[0]?.id ?? '', 'walk-test');

@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import type { Timer } from '../../domain/records/schemas';
+import { StatusLine } from '../../ui/status/StatusLine';
 import { useZoneSession } from '../common/storeHooks';
 import { useOpenScreen } from '../common/useZonePath';
 import { describeLimitations } from '../programs/describeLimitations';
@@ -14,6 +15,11 @@ export const TimerSavedStatus = observer(function TimerSavedStatus({
   timer: Timer;
 }): ReactElement {
   const { timers } = useZoneSession();
+  const group = timers.findConflictGroup(timer);
+  if (group) {
+    const text = `Another timer sets “${group.name}” differently at this time. Change or switch off one.`;
+    return <StatusLine tone="danger" text={text} />;
+  }
   return <ScheduleSavedStatus isEnabled={timer.enabled} counts={timers.getSavedCounts(timer)} />;
 });
 

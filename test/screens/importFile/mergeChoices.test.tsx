@@ -86,6 +86,23 @@ it('restores a deleted scene from a backup, and its timer runs with the phone aw
   await site.clock.waitUntil(() => node.getLight().level === 35, 24 * HOUR_MS);
 });
 
+it('shows a timer that contradicts another phone’s as a conflict, and not as saved', async () => {
+  const { site, phone, groupId } = await createKitchen();
+  const timer = { time: '19:00', groupIds: [groupId], weekdays: 0x7f, enabled: true };
+  const coworker = site.createPhone();
+  await importAndOpenZone(site, coworker, await exportZoneFile(site, phone));
+  coworker.session.timers.create({ ...timer, action: 'on' });
+  await site.disconnectPhone(coworker);
+  phone.session.timers.create({ ...timer, action: 'off' });
+  await importAndOpenZone(site, phone, await exportZoneFile(site, coworker));
+  await site.waitForSync(phone);
+
+  await renderApp(site, phone, `/zones/${phone.session.zoneId}/timers`);
+
+  expect(screen.getAllByText(/^Another timer sets “Kitchen” differently/)).toHaveLength(2);
+  expect(screen.queryByText(/^Saved in/)).toBeNull();
+});
+
 it('lists what a template changes, with the old and the new value', async () => {
   const { site, phone, groupId } = await createKitchen();
   const { groups, scenes, data, zoneId } = phone.session;
