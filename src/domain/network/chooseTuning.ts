@@ -23,6 +23,8 @@ const MIN_NODES_PER_LAYER = 16;
 const MIN_LINE_LAYER_COUNT = 5;
 /** This few relays lose too many of the messages that must pass them. */
 const MAX_BOTTLENECK_RELAY_COUNT = 4;
+/** Lower, since two of three other nodes of a line relay too. */
+const MAX_LINE_BOTTLENECK_RELAY_COUNT = 2;
 /** The first and last layers of any zone are narrow, so a bottleneck has this share of the relays on each side. */
 const MIN_SIDE_SHARE = 0.15;
 /** The first layer is always one relay, which alone would be that share of a small zone. */
@@ -64,9 +66,12 @@ function chooseNonRelays(
   unattachedNodes: Set<RadioNode>,
   layers: RadioNode[][],
 ): RadioNode[] {
-  const bottlenecks = new Set(listBottleneckRelays(layers).map(({ cluster }) => cluster));
   const isNarrow =
     layers.length >= MIN_LINE_LAYER_COUNT && nodes.length < layers.length * MIN_NODES_PER_LAYER;
+  const maxRelayCount = isNarrow ? MAX_LINE_BOTTLENECK_RELAY_COUNT : MAX_BOTTLENECK_RELAY_COUNT;
+  const bottlenecks = new Set(
+    listBottleneckRelays(layers, maxRelayCount).map(({ cluster }) => cluster),
+  );
   return clusters
     .filter((cluster) => !bottlenecks.has(cluster))
     .filter((cluster) =>
@@ -85,15 +90,13 @@ function listLayers([firstRelay]: Set<RadioNode>): RadioNode[][] {
 }
 
 /** A message from one end of the zone to the other must pass each layer. */
-function listBottleneckRelays(layers: RadioNode[][]): RadioNode[] {
+function listBottleneckRelays(layers: RadioNode[][], maxRelayCount: number): RadioNode[] {
   const minSideCount = Math.max(MIN_SIDE_RELAY_COUNT, layers.flat().length * MIN_SIDE_SHARE);
   const hasSides = (index: number): boolean =>
     [layers.slice(0, index), layers.slice(index + 1)].every(
       (side) => side.flat().length >= minSideCount,
     );
-  return layers
-    .filter(({ length }, index) => length <= MAX_BOTTLENECK_RELAY_COUNT && hasSides(index))
-    .flat();
+  return layers.filter(({ length }, index) => length <= maxRelayCount && hasSides(index)).flat();
 }
 
 /** Nodes beyond the TTL cannot be measured, so `layers` omits them. Replies that nearly exhaust it show that. */
