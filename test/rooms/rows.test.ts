@@ -1,6 +1,6 @@
 import { createDevicePlanner } from '../../src/domain/planning/programSettings';
 import { createClassroom } from '../support/classroom';
-import { UNTIL_VACANT_MS } from '../support/testRoom';
+import { DAY_MS, MINUTE_MS, UNTIL_VACANT_MS } from '../support/testRoom';
 
 type Classroom = Awaited<ReturnType<typeof createClassroom>>;
 
@@ -113,6 +113,71 @@ describe('the rows of a room', () => {
     await clock.advanceTime(2000);
 
     expect(getRowLevels()).toEqual([100, 35, 100]);
+  });
+});
+
+describe('a row that is off in a scene that lights the rest of its room', () => {
+  /** Button 3 recalls the scene, and button 4 one that lights every row. */
+  async function createBoardRoom(options = {}, [roomLevel, wallLevel] = [60, 0]) {
+    const classroom = await createClassroom({ otherKinds: ['wallSwitch'], ...options });
+    const { session, roomId, rowIds } = classroom;
+    const entries = [
+      { groupId: roomId, level: roomLevel, cctK: 3000 },
+      { groupId: rowIds[2], level: wallLevel, cctK: 3000 },
+    ];
+    const sceneId = session.scenes.create({ name: 'Board', entries });
+    bindButton(classroom, 3, 'recall', { targetType: 'scene', targetId: sceneId });
+    bindButton(classroom, 4, 'recall', {
+      targetType: 'scene',
+      targetId: createFilmScene(classroom),
+    });
+    const pressButton = async (button: number) => {
+      classroom.otherNodes[0].pressButton(button);
+      await classroom.clock.advanceTime(MINUTE_MS);
+      return classroom.getRowLevels();
+    };
+    await classroom.disconnectPhone();
+    await classroom.occupy();
+    return { ...classroom, pressButton };
+  }
+
+  it('stays off although motion switches the room on', async () => {
+    const { pressButton } = await createBoardRoom();
+
+    expect(await pressButton(3)).toEqual([60, 60, 0]);
+  });
+
+  it('stays off if the scene switches the room off and lights another row', async () => {
+    const { pressButton } = await createBoardRoom({}, [0, 80]);
+
+    expect(await pressButton(3)).toEqual([0, 0, 80]);
+  });
+
+  it('comes on with the next scene', async () => {
+    const { pressButton } = await createBoardRoom();
+    await pressButton(3);
+
+    expect(await pressButton(4)).toEqual([28, 28, 3]);
+  });
+
+  it('follows motion again after the nightly return', async () => {
+    const { room, clock, pressButton, occupy, getRowLevels } = await createBoardRoom({
+      transport: 'fake',
+    });
+    await pressButton(3);
+    room.setOccupied(false);
+    await clock.advanceTime(DAY_MS);
+
+    await occupy();
+
+    expect(getRowLevels()).toEqual([100, 100, 100]);
+  });
+
+  it('comes on with the On button of a manual-on room', async () => {
+    const { pressButton } = await createBoardRoom({ roomType: 'classroom' });
+    expect(await pressButton(3)).toEqual([60, 60, 0]);
+
+    expect(await pressButton(1)).toEqual([60, 60, 70]);
   });
 });
 

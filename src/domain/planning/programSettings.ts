@@ -93,15 +93,18 @@ function planScenes(
   const minLevel = sensorControl
     ? getMinLevel(sensorControl.group)
     : (plan.getValue({ kind: 'lowTrim' }) ?? 1);
+  const getUnlitMode = ({ staysOff, keepsVacancyLevel }: SceneState): SceneValue['mode'] => {
+    if (staysOff) return 'disabled';
+    return keepsVacancyLevel ? 'standby' : offMode;
+  };
   const getValue = (state: SceneState): SceneValue => {
-    const { isOn, cctK, keepsVacancyLevel, isAfterHours } = state;
+    const { isOn, cctK, isAfterHours } = state;
     const afterHours = isAfterHours ? sensorControl?.group.afterHours : undefined;
     const level = state.level ?? afterHours?.turnOnLevel;
     // Scene Store captures the trimmed level, so another trim needs the scene stored again.
     const trimmedLevel = level ? Math.max(minLevel, Math.min(level, maxLevel)) : 0;
-    const unlitMode = keepsVacancyLevel ? 'standby' : offMode;
     return {
-      mode: isOn ? 'on' : unlitMode,
+      mode: isOn ? 'on' : getUnlitMode(state),
       level: planLcLevel(trimmedLevel, targetLux, minLevel).level,
       lux: planLcLevel(state.sensedLevel ?? trimmedLevel, targetLux, minLevel).lux,
       cctK,

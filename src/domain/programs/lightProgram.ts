@@ -44,6 +44,8 @@ export interface SceneState {
   cctK: number | null;
   /** Marks a Standby scene that no user asked to be off, so it is never stored as `darkStandby`. */
   keepsVacancyLevel?: boolean;
+  /** Marks an off scene that disables the controller, so that motion does not end it. */
+  staysOff?: boolean;
   /** Such a scene has the after-hours timeout, and a `level` of null is the after-hours level. */
   isAfterHours?: boolean;
 }
@@ -187,7 +189,7 @@ function needsNightlyReturn(data: ZoneData, light: LightProfile): boolean {
   // Even an off scene brings back the working settings.
   const hasScene = [...data.scenes.values()].some((scene) => {
     const state = findSceneState(data, scene, light);
-    return light.workingHours ? state !== undefined : state?.isOn;
+    return light.workingHours ? state !== undefined : state?.isOn || state?.staysOff;
   });
   return hasScene || light.hasDimButton || light.isCalibrated;
 }

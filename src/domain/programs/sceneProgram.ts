@@ -1,6 +1,6 @@
 import type { SceneEntry } from '../edits/sceneEdits';
 import type { Scene } from '../records/schemas';
-import { findRow, getRoom } from '../records/selectors';
+import { findPrimaryGroup, findRow, getRoom } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
 import { EMPTY_PROGRAM, holdsScenes, limitState } from './hiddenScenes';
 import type { LightProfile, LightProgram, SceneState } from './lightProgram';
@@ -33,8 +33,21 @@ export function findSceneState(
   if (!entry) return undefined;
   const isOn = entry.level > 0;
   const state = { isOn, level: isOn ? entry.level : null, cctK: entry.cctK };
-  const sensedLevel = isOn && light.isCalibrated ? findSensedLevel(data, scene, light) : undefined;
+  if (!isOn) return mustIgnoreMotion(data, scene, light) ? { ...state, staysOff: true } : state;
+  const sensedLevel = light.isCalibrated ? findSensedLevel(data, scene, light) : undefined;
   return sensedLevel === undefined ? state : { ...state, sensedLevel };
+}
+
+/**
+ * For a light that is off in `scene`. A scene that lights another part of its room is for an occupied
+ * room, whose next motion report would switch an automatic-on light on again.
+ */
+function mustIgnoreMotion(data: ZoneData, scene: Scene, light: LightProfile): boolean {
+  const room = findPrimaryGroup(data, light);
+  if (!light.hasMotionInput || room?.turnOnMode !== 'automatic') return false;
+  return scene.entries.some(
+    ({ groupId, level }) => level > 0 && (data.groups.get(groupId)?.roomId ?? groupId) === room.id,
+  );
 }
 
 /**

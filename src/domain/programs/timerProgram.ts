@@ -90,7 +90,9 @@ function planRun(
     return light.isAutomatic ? EMPTY_PROGRAM : planSwitching(state.isOn, timing, 'timers');
   }
   const { sceneNumber } = scene;
-  const { working, afterHours } = splitAtWorkingHours(light, timing);
+  // A scene that disables the controller has no timeout, so it is the same at any hour.
+  const workingHours = state.staysOff ? null : light.workingHours;
+  const { working, afterHours } = splitAtWorkingHours({ ...light, workingHours }, timing);
   const recall: ProgramEntry = { ...working, action: 'recall', sceneNumber, source: 'timers' };
   // The scene itself has the working timeout, so after hours a hidden copy is recalled.
   const copy = { ...state, cctK: state.cctK && roundCct(state.cctK), isAfterHours: true };

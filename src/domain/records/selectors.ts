@@ -14,7 +14,10 @@ export function listDeviceRooms(data: ZoneData, device: Device): Group[] {
   return listDeviceGroups(data, device).filter((group) => !isRow(group));
 }
 
-export function findPrimaryGroup(data: ZoneData, device: Device): Group | undefined {
+export function findPrimaryGroup(
+  data: ZoneData,
+  device: Pick<Device, 'groupIds'>,
+): Group | undefined {
   for (const groupId of device.groupIds) {
     const group = data.groups.get(groupId);
     if (group !== undefined && !isRow(group)) return group;
