@@ -1,7 +1,11 @@
 import { compareStructural } from 'mobx';
 
 import { ScratchZone } from '../domain/edits/prepareEdit';
-import { listDeletionQuestions, type RestorableItem } from '../domain/merge/deletionQuestions';
+import {
+  listDeletionQuestions,
+  type RestorableItem,
+  restoreLostDependents,
+} from '../domain/merge/deletionQuestions';
 import { describeChanges, type MergeChanges } from '../domain/merge/describeChanges';
 import { listFieldConflicts } from '../domain/merge/fieldConflicts';
 import {
@@ -86,10 +90,11 @@ export function* planZoneImport(
     listRecords(extractPatch(local, states.merged)).length > 0 ||
     fileZone.latestEdits.some((edit) => isUnseenEdit(states, 'file', edit));
   yield;
+  const author = { installationId: document.installationId, timeMs: clock.getTimeMs() };
+  restoreLostDependents(states, author);
   const { conflicts: deletionConflicts, restorableItems } = listDeletionQuestions(states);
   const editConflicts = [...listFieldConflicts(states), ...deletionConflicts];
   yield;
-  const author = { installationId: document.installationId, timeMs: clock.getTimeMs() };
   const merged = copyZone(states.merged);
   const scratchZone = new ScratchZone(merged, author);
   yield* applyChoices(scratchZone, [...editConflicts, ...restorableItems], choices, random);

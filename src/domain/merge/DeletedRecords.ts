@@ -53,16 +53,31 @@ export class DeletedRecords {
     const restored = new Map<string, Reference>();
     this.collectRestored(reference, version, restored);
     const references = [...restored.values()];
-    const puts = references.map(
-      (each) =>
-        ({
-          type: 'put',
-          collection: each.collection,
-          record:
-            (version === 'merged' && this.findIntactTombstone(each)) || this.findSourceRecord(each),
-        }) as ZoneChange,
-    );
-    return [...puts, ...this.restoreListItems(references)];
+    return [
+      ...references.map((each) => this.createPut(each, version)),
+      ...this.restoreListItems(references, (each) => this.findDeletion(each)),
+    ];
+  }
+
+  /** For a record that is live in `merged` again: what its `deletion`, if of format 4 or earlier, removed with it. */
+  listLostDependents(reference: Reference, deletion: EditId): ZoneChange[] {
+    const puts = this.listCascaded(reference, deletion)
+      .filter((each) => this.canRestore(each))
+      .map((each) => this.createPut(each, 'merged'));
+    return [...puts, ...this.restoreListItems([reference], () => deletion)];
+  }
+
+  private createPut(reference: Reference, version: RestoredVersion): ZoneChange {
+    const record =
+      (version === 'merged' && this.findIntactTombstone(reference)) ||
+      this.findSourceRecord(reference);
+    return { type: 'put', collection: reference.collection, record } as ZoneChange;
+  }
+
+  private listCascaded(reference: Reference, deletion: EditId | undefined): Reference[] {
+    return this.listDependents(reference)
+      .map(({ collection, stamped }) => ({ collection, id: stamped.record.id }))
+      .filter((each) => this.findDeletion(each) === deletion);
   }
 
   private collectRestored(
@@ -72,13 +87,10 @@ export class DeletedRecords {
   ): void {
     if (this.isLive(reference) || restored.has(getReferenceKey(reference))) return;
     restored.set(getReferenceKey(reference), reference);
-    const cascaded = this.listDependents(reference)
-      .map(({ collection, stamped }) => ({ collection, id: stamped.record.id }))
-      .filter((each) => this.findDeletion(each) === this.findDeletion(reference));
     for (const each of [
       ...this.listRequired(reference),
       ...(version === 'source' ? this.listNeededGroups(reference) : []),
-      ...cascaded,
+      ...this.listCascaded(reference, this.findDeletion(reference)),
     ]) {
       if (this.canRestore(each)) this.collectRestored(each, version, restored);
     }
@@ -92,7 +104,10 @@ export class DeletedRecords {
   }
 
   /** The members and scene entries of `references`. Up to format 4, a deletion removed them. */
-  private restoreListItems(references: Reference[]): ZoneChange[] {
+  private restoreListItems(
+    references: Reference[],
+    findDeletion: (reference: Reference) => EditId | undefined,
+  ): ZoneChange[] {
     const updates = new Map<string, ZoneChange>();
     for (const { collection, stamped } of references.flatMap((each) => this.listDependents(each))) {
       const { id } = stamped.record;
@@ -102,7 +117,7 @@ export class DeletedRecords {
         references.some(
           (each) =>
             each.id === groupId &&
-            this.findDeletion(each) === getEditId(getItemStamp(current, field, groupId)),
+            findDeletion(each) === getEditId(getItemStamp(current, field, groupId)),
         );
       if (collection === 'scenes') {
         const lostEntries = (stamped.record as Scene).entries.filter(({ groupId }) =>
@@ -115,9 +130,10 @@ export class DeletedRecords {
         const currentIds = (current.record as DeviceRecord).groupIds;
         // A device that has joined another group since then stays there.
         if (currentIds.some((groupId) => !sourceIds.includes(groupId))) continue;
-        const groupIds = sourceIds.filter(
+        const keptIds = sourceIds.filter(
           (groupId) => currentIds.includes(groupId) || wasRemovedWithGroup('groupIds', groupId),
         );
+        const groupIds = keptIds.length > currentIds.length ? keptIds : currentIds;
         updates.set(id, { type: 'update', collection, id, fields: { groupIds } });
       }
     }

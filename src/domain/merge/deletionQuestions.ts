@@ -3,6 +3,7 @@ import { allocateSceneNumber } from '../addresses/allocation';
 import { assertNoConflictingTimers } from '../edits/conflictingTimers';
 import type { ScratchZone } from '../edits/prepareEdit';
 import { createUniqueName } from '../names';
+import { markImplied } from '../profiles/profileEdits';
 import {
   COLLECTION_NAMES,
   type CollectionName,
@@ -11,8 +12,8 @@ import {
 } from '../records/collections';
 import { deleteRecord } from '../records/references';
 import { listSiblingGroups } from '../records/selectors';
-import type { StampedRecord } from '../records/stampedZone';
-import { getField, getFieldStamp, isImpliedStamp } from '../records/stamps';
+import { applyPatch, type Author, createPatch, type StampedRecord } from '../records/stampedZone';
+import { getEditId, getField, getFieldStamp, isImpliedStamp } from '../records/stamps';
 import { findVisibleRecord } from '../records/tombstones';
 import type { ZoneChange } from '../records/zoneData';
 import { DeletedRecords } from './DeletedRecords';
@@ -38,6 +39,22 @@ interface DeletionQuestions {
   conflicts: MergeQuestion[];
   /** This phone has deleted the record, and the file is from before that. */
   restorableItems: RestorableItem[];
+}
+
+/** Up to format 4, a deletion removed its record's dependents. Restores them in `states.merged`, where an edit has undone it. */
+export function restoreLostDependents(states: MergeStates, author: Author): void {
+  for (const liveSide of SIDES) {
+    const records = new DeletedRecords(states[liveSide], states.merged);
+    for (const { reference, deleted } of listDeletions(states, liveSide)) {
+      const deletion = getFieldStamp(deleted.stamps, 'isDeleted');
+      const isUndone =
+        isUnseenEdit(states, getOtherSide(liveSide), deletion) &&
+        findVisibleRecord(states.merged, reference) !== undefined;
+      const changes = isUndone ? records.listLostDependents(reference, getEditId(deletion)) : [];
+      const patch = createPatch(states.merged, markImplied(changes), author);
+      if (patch) applyPatch(states.merged, patch);
+    }
+  }
 }
 
 export function listDeletionQuestions(states: MergeStates): DeletionQuestions {

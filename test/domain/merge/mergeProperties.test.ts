@@ -2,14 +2,20 @@ import fc from 'fast-check';
 
 import { moveDevices, setPrimaryGroup, updateDevice } from '../../../src/domain/edits/deviceEdits';
 import { changeGroupMembers, updateGroup } from '../../../src/domain/edits/groupEdits';
+import { changeLinkedRooms } from '../../../src/domain/edits/linkEdits';
+import { assignRows } from '../../../src/domain/edits/rowEdits';
 import { editScene } from '../../../src/domain/edits/sceneEdits';
+import { editTimer } from '../../../src/domain/edits/timerEdits';
 import { RuleError } from '../../../src/domain/errors';
 import { mergeZones } from '../../../src/domain/merge/mergeZones';
 import { deleteRecord } from '../../../src/domain/records/references';
+import { listRooms, listRows } from '../../../src/domain/records/selectors';
+import { importRoomList } from '../../../src/domain/roomList/importRoomList';
 import { applyTemplate } from '../../../src/domain/templates/applyTemplate';
 import { createTemplate } from '../../../src/domain/templates/template';
 import { runStepsSync } from '../../../src/runtime/steps';
 import { createPopulatedPhone } from '../../support/DataPhone';
+import { ProfilePhone } from '../../support/ProfilePhone';
 import { mergeInEveryOrder } from './mergePhones';
 
 const PARAMETERS = { seed: 20270111, numRuns: 60 };
@@ -38,7 +44,51 @@ function editRecord(records, number, edit) {
   if (records.size > 0) edit([...records.values()][number % records.size]);
 }
 
+function editRoom({ data }, number, edit) {
+  editRecord(new Set(listRooms(data)), number, edit);
+}
+
+const ROOM_EDITS = {
+  addRow: (phone, number) =>
+    editRoom(phone, number, ({ id }) => new ProfilePhone(phone).rows.create(id, `Row ${number}`)),
+  assignRow: (phone, number) =>
+    editRecord(phone.data.devices, 0, ({ id, groupIds: [roomId = ''] }) =>
+      editRecord(new Set(listRows(phone.data, roomId)), number, (row) =>
+        phone.commit(...assignRows(phone.data, new Map([[id, row.id]]))),
+      ),
+    ),
+  addRoomScene: (phone, number) =>
+    editRoom(phone, number, ({ name }) => new ProfilePhone(phone).addRoomScene(name, 'Film')),
+  linkRoom: (phone, number) =>
+    editRoom(phone, number, ({ id }) =>
+      editRoom(phone, number + 1, (other) =>
+        phone.commit(
+          ...changeLinkedRooms(phone.data, id, { addedIds: [other.id], removedIds: [] }),
+        ),
+      ),
+    ),
+  addTimerGroup: (phone, number) =>
+    editRecord(phone.data.timers, 1, ({ id, groupIds }) =>
+      editRoom(phone, number, (room) =>
+        phone.commit(...editTimer(phone.data, id, { groupIds: [...groupIds, room.id] })),
+      ),
+    ),
+  saveProfile: (phone, number) =>
+    editRoom(phone, number, ({ id }) => new ProfilePhone(phone).profiles.saveRoom(id, 'Classroom')),
+  applyProfile: (phone, number) =>
+    editRecord(phone.data.profiles, 0, (profile) =>
+      editRoom(phone, number, ({ id }) => new ProfilePhone(phone).profiles.apply(profile.id, [id])),
+    ),
+  importRoomList: (phone, number) => {
+    const { data, document, random, clock } = phone;
+    const context = { installationId: document.installationId, random, timeMs: clock.getTimeMs() };
+    const list = [{ name: 'Lab', lightCount: number }];
+    phone.commit(...runStepsSync(importRoomList(data, list, context)).changes);
+  },
+};
+
 const EDITS = {
+  ...ROOM_EDITS,
   addDevice: (phone) => phone.addDevice(),
   addDeviceAtTakenAddress: (phone, number) => {
     const unicastAddress = 0x500 + (number % 2);
@@ -252,6 +302,24 @@ test('the groups, members, scenes and timers are the same in every order of impo
     expect(others).toEqual(Array(5).fill(first));
   });
   fc.assert(property, PARAMETERS);
+});
+
+test('rows, room scenes, links, timers’ groups and profiles are the same in every order of imports', () => {
+  const extractContent = ({ groups, devices, scenes, timers }) =>
+    new Map([
+      ...[...groups].map(([id, group]) => [
+        id,
+        [group.linkedRoomIds, group.profileId, group.expectedLightCount],
+      ]),
+      ...[...scenes].map(([id, { entries }]) => [id, entries]),
+      ...[...devices, ...timers].map(([id, { groupIds }]) => [id, groupIds]),
+    ]);
+  const editNames = [...Object.keys(ROOM_EDITS), 'deleteGroup', 'setTimeout'];
+  const property = fc.property(createHistoryArbitrary(editNames, 10), (history) => {
+    const [first, ...others] = mergeInEveryOrder(applyHistory(history)).map(extractContent);
+    expect(others).toEqual(Array(5).fill(first));
+  });
+  fc.assert(property, { ...PARAMETERS, numRuns: 30 });
 });
 
 test('no phone is asked about a file whose phone has imported its own', () => {
