@@ -81,12 +81,12 @@ async function readRange({ device, request }: DeviceLink): Promise<LightnessRang
 /** A light that ignores Range Get has the full range. */
 async function readFactoryRange(link: DeviceLink): Promise<LightnessRange> {
   const range = await ignoreTimeout(readRange(link));
-  if (range) return inferFactoryRange(range);
+  if (range) return inferFactoryRange(range, link.device.node);
   // This rejects if the Lightness Server answers nothing. Else it may only have been unreachable.
   const dst = getModelAddress(link.device, ModelId.lightnessServer);
   await link.request({ dst, opcode: 'LIGHT_LIGHTNESS_GET', params: {} });
   const retriedRange = await ignoreTimeout(readRange(link));
-  return retriedRange ? inferFactoryRange(retriedRange) : FULL_RANGE;
+  return retriedRange ? inferFactoryRange(retriedRange, link.device.node) : FULL_RANGE;
 }
 
 function storeFactoryRange({ context, device }: DeviceLink, factoryRange: LightnessRange): void {

@@ -168,7 +168,7 @@ async function readLinks(link: PlannedLink, stored: SettingSet): Promise<Setting
 function listModelSubjects(device: Device): SettingSubject[] {
   const subjects: SettingSubject[] = [];
   if (isLight(device) && hasModel(device, ModelId.lightnessSetupServer)) {
-    subjects.push({ kind: 'trim' });
+    subjects.push({ kind: 'trim' }, { kind: 'lowTrim' });
   }
   if (isLight(device) && hasModel(device, ModelId.powerOnOffSetupServer)) {
     subjects.push({ kind: 'powerUp' });
@@ -185,7 +185,7 @@ function listModelSubjects(device: Device): SettingSubject[] {
 
 /** A light that ignores these has no trim, power-up state, fades or daylight control to adopt. */
 function isOptional(subject: SettingSubject): boolean {
-  if (subject.kind !== 'lcProperty') return subject.kind === 'trim' || subject.kind === 'powerUp';
+  if (subject.kind !== 'lcProperty') return ['trim', 'lowTrim', 'powerUp'].includes(subject.kind);
   return subject.property.endsWith('Lux') || CHOSEN_FADES.includes(subject.property);
 }
 

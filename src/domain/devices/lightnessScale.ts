@@ -1,6 +1,12 @@
 // The app's level is a percentage of the light's own range. A message's is one of 0 to 65,535.
 import { LIGHTNESS_PER_LEVEL, MAX_LIGHTNESS } from '../../mesh/tables/lighting';
-import { type Device, type LightnessRange, MIN_TRIM, type NodeRecord } from '../records/schemas';
+import {
+  type Device,
+  type LightnessRange,
+  MAX_LOW_END_TRIM,
+  MIN_TRIM,
+  type NodeRecord,
+} from '../records/schemas';
 
 export const FULL_RANGE: LightnessRange = { minLightness: 1, maxLightness: MAX_LIGHTNESS };
 
@@ -51,16 +57,26 @@ export function quantizeLevel(node: NodeRecord, level: number): number {
   return convertFromMessageLevel(convertToMessageLevel(level, maxLightness), maxLightness);
 }
 
+function isWholeLevelBetween(lightness: number, minLevel: number, maxLevel: number): boolean {
+  const level = Math.round(lightness / LIGHTNESS_PER_LEVEL);
+  const isWhole = Math.abs(level * LIGHTNESS_PER_LEVEL - lightness) < 1;
+  return isWhole && level >= minLevel && level <= maxLevel;
+}
+
 /**
  * A light has no message for its factory range, and another phone or app may have trimmed it. A
- * maximum that is a whole percentage of the full range counts as such a trim.
+ * maximum that is a whole percentage of the full range counts as such a trim. A minimum does only in
+ * another app's node, since a driver may flicker below the one that it was shipped with.
  */
-export function inferFactoryRange({ minLightness, maxLightness }: LightnessRange): LightnessRange {
-  const level = Math.round(maxLightness / LIGHTNESS_PER_LEVEL);
-  const isTrim = level >= MIN_TRIM && Math.abs(level * LIGHTNESS_PER_LEVEL - maxLightness) < 1;
-  const isUnset = maxLightness === 0;
+export function inferFactoryRange(
+  { minLightness, maxLightness }: LightnessRange,
+  { isManaged }: Pick<NodeRecord, 'isManaged'>,
+): LightnessRange {
+  const isMaxFull = maxLightness === 0 || isWholeLevelBetween(maxLightness, MIN_TRIM, 100);
+  const isMinTrim =
+    !isManaged && isMaxFull && isWholeLevelBetween(minLightness, 2, MAX_LOW_END_TRIM);
   return {
-    minLightness: Math.max(1, minLightness),
-    maxLightness: isTrim || isUnset ? MAX_LIGHTNESS : maxLightness,
+    minLightness: isMinTrim ? 1 : Math.max(1, minLightness),
+    maxLightness: isMaxFull ? MAX_LIGHTNESS : maxLightness,
   };
 }

@@ -1,6 +1,12 @@
 import type { LcProperty } from '../../mesh/tables/lighting';
 import { getFirmwareProfile } from '../devices/firmwareProfile';
-import { type Device, FADE_STEP_S, MAX_FADE_S, type SensorSettings } from '../records/schemas';
+import {
+  type Device,
+  FADE_STEP_S,
+  MAX_FADE_S,
+  MAX_LOW_END_TRIM,
+  type SensorSettings,
+} from '../records/schemas';
 import { USUAL_FADE_MS } from '../sensorBehaviour';
 import { findMostFrequent, getHeldSettings, type TakeOverSite } from './takeOverSite';
 
@@ -19,6 +25,13 @@ export function chooseFades(site: TakeOverSite, lights: Device[]): Partial<Senso
   const convertToS = (timeMs: number): number =>
     Math.min(MAX_FADE_S, Math.round(timeMs / 1000 / FADE_STEP_S) * FADE_STEP_S);
   return { fadeOnS: convertToS(onMs), fadeOffS: convertToS(offMs) };
+}
+
+export function chooseLowEndTrim(site: TakeOverSite, lights: Device[]): Partial<SensorSettings> {
+  const level = findMostFrequent(
+    lights.flatMap((light) => getHeldSettings(site, light).getValue({ kind: 'lowTrim' }) ?? []),
+  );
+  return level && level > 1 ? { lowEndTrim: Math.min(level, MAX_LOW_END_TRIM) } : {};
 }
 
 export function choosePowerUp(site: TakeOverSite, lights: Device[]): Partial<SensorSettings> {

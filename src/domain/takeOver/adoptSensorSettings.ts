@@ -13,7 +13,7 @@ import {
 } from '../records/schemas';
 import { getRecord, indexMembersByGroup, listDeviceGroups } from '../records/selectors';
 import type { SettingSet } from '../settings/SettingSet';
-import { chooseFades, choosePowerUp } from './adoptOutputSettings';
+import { chooseFades, chooseLowEndTrim, choosePowerUp } from './adoptOutputSettings';
 import { normalizeStages } from './normalizeStages';
 import { createNote, type TakeOverNote } from './notes';
 import {
@@ -58,6 +58,7 @@ export function adoptSensorSettings(site: TakeOverSite): TakeOverNote[] {
       const chosen = {
         ...chooseStages(stages),
         ...chooseFades(site, drivenLights),
+        ...chooseLowEndTrim(site, lights),
         ...(drivenLights.length > 0
           ? { powerUp: 'restore' as const }
           : choosePowerUp(site, lights)),

@@ -18,6 +18,8 @@ const TIMING_SUBJECTS: SettingSubject[] = [
   { kind: 'powerUp' },
 ];
 
+const UNPLANNED_VALUES: Partial<Record<SettingSubject['kind'], number>> = { trim: 100, lowTrim: 1 };
+
 /** The settings in which a light's plan differs from what it holds. */
 export function* compareSettings(
   site: TakeOverSite,
@@ -29,10 +31,15 @@ export function* compareSettings(
     const plan = normalizeStages(getPlan(device));
     const followsDaylight = daylightIds.has(device.id);
     const levelSubjects = followsDaylight ? [] : listLevelSubjects(plan);
-    const subjects: SettingSubject[] = [{ kind: 'trim' }, ...TIMING_SUBJECTS, ...levelSubjects];
+    const subjects: SettingSubject[] = [
+      { kind: 'trim' },
+      { kind: 'lowTrim' },
+      ...TIMING_SUBJECTS,
+      ...levelSubjects,
+    ];
     const notes = subjects.flatMap((setting) => {
       const deviceValue = held.getValue(setting);
-      const plannedValue = plan.getValue(setting) ?? (setting.kind === 'trim' ? 100 : undefined);
+      const plannedValue = plan.getValue(setting) ?? UNPLANNED_VALUES[setting.kind];
       if (deviceValue === undefined || plannedValue === undefined) return [];
       const topic = { kind: 'setting', setting, deviceValue, plannedValue } as const;
       return deviceValue === plannedValue ? [] : createNote(topic, device);

@@ -175,7 +175,8 @@ function createStates(reading: DeviceReading, plan: SettingSet, removed: Setting
     (setting) =>
       plan.has(setting) ||
       (setting.kind === 'lcProperty' && !CHOSEN_FADES.includes(setting.property)) ||
-      (setting.kind === 'trim' && setting.value < 100),
+      (setting.kind === 'trim' && setting.value < 100) ||
+      (setting.kind === 'lowTrim' && setting.value > 1),
   );
   const confirmed = [...held, ...removed].map(
     (setting) => ({ state: 'confirmed', setting }) as const,

@@ -95,6 +95,40 @@ describe('sensor settings', () => {
     expect(phone.session.groups.list).toMatchObject([{ highEndTrim: 90 }]);
   });
 
+  test('a low-end trim is adopted', async () => {
+    const { foreign, site, lights } = createRoom();
+    for (const light of lights) light.output.state.light.minLevel = 20;
+    const phone = await foreign.importZone();
+
+    const preview = await takeOverDevices(site, phone);
+
+    expect(preview.changed).toEqual([]);
+    expect(phone.session.groups.list).toMatchObject([{ lowEndTrim: 20 }]);
+  });
+
+  test('an adopted low-end trim can be lowered', async () => {
+    const { foreign, site, lights } = createRoom();
+    for (const light of lights) light.output.state.light.minLevel = 20;
+    const phone = await foreign.importZone();
+    await takeOverDevices(site, phone);
+    const { groups } = phone.session;
+
+    groups.updateSensorSettings(groups.list[0].id, { lowEndTrim: 5 });
+    await site.waitForSync(phone);
+
+    expect(lights[0].output.state.light.minLevel).toBeCloseTo(5, 1);
+  });
+
+  test('the low-end trim of a single light is shown as a change', async () => {
+    const { foreign, site, lights } = createRoom();
+    lights[0].output.state.light.minLevel = 20;
+
+    const preview = await takeOverDevices(site, await foreign.importZone());
+
+    expect(preview.changed).toEqual(['Low-end trim: from 20% to 1%: A']);
+    expect(lights[0].output.state.light.minLevel).toBeCloseTo(0, 1);
+  });
+
   test('daylight control is shown as stopping', async () => {
     const { foreign, site, lights, sensor } = createRoom();
     for (const light of lights) light.output.state.lc.properties.runLux = 400;
