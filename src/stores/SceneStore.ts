@@ -85,7 +85,10 @@ export class SceneStore {
     const scenes =
       this.shownScenes.get(roomId) ??
       computed(
-        () => this.listRoomScenes(roomId).filter((scene) => isSceneShown(this.engines.live, scene)),
+        () =>
+          this.listRoomScenes(roomId).filter((scene) =>
+            isSceneShown(this.context, this.engines.live, scene),
+          ),
         { equals: compareShallow },
       );
     this.shownScenes.set(roomId, scenes);

@@ -236,6 +236,20 @@ describe('a scene counts as shown', () => {
     expect(session.scenes.listShownScenes(groupId)).toHaveLength(1);
   });
 
+  test.each([2700, 6500])('by a light whose colour range ends before %i K', async (cctK) => {
+    const { session, clock, groupId, waitForSync } = await createTestRoom({
+      nodeOptions: { cctRange: { minK: 3000, maxK: 5000 } },
+    });
+    const entries = [{ groupId, level: 60, cctK }];
+    const sceneId = session.scenes.create({ name: 'Board', roomId: groupId, entries });
+    await waitForSync();
+
+    await clock.resolvePromise(session.scenes.recall(sceneId));
+    await clock.advanceTime(FADE_MS);
+
+    expect(session.scenes.listShownScenes(groupId)).toHaveLength(1);
+  });
+
   test('until one row is dimmed', async () => {
     const { session, clock, rowEntry, recallFilm, listShownNames } = await createRoomWithRow();
     await recallFilm();

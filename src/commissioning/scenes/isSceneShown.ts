@@ -12,6 +12,7 @@ import { CCT_TOLERANCE_K } from '../clients/lightClient';
 import type { LiveReadings } from '../live/liveReadings';
 import type { LiveState } from '../live/LiveState';
 import { canPoll } from '../live/StateReader';
+import type { ZoneContext } from '../zoneContext';
 import { listSceneGroupIds } from './recallScene';
 
 function isEntryShown(
@@ -43,7 +44,7 @@ function isEntryShown(
  * Whether the scene's lights report its levels and colours, whoever recalled it. Lights that do not
  * respond are left out. Scene Get cannot tell, since a timeout ends a light's current scene.
  */
-export function isSceneShown(live: LiveState, scene: Scene): boolean {
+export function isSceneShown({ statuses }: ZoneContext, live: LiveState, scene: Scene): boolean {
   const index = live.getIndex();
   const lights = listGroupLights(index, listSceneGroupIds(scene)).filter(
     (light) => canPoll(light) && live.getDevice(light.id).isOnline !== false,
@@ -52,7 +53,10 @@ export function isSceneShown(live: LiveState, scene: Scene): boolean {
     lights.length > 0 &&
     lights.every((light) => {
       const entry = findSceneEntry(index.data, scene, light.groupIds);
-      return entry !== undefined && isEntryShown(index, light, live.getDevice(light.id), entry);
+      if (entry === undefined) return false;
+      const { minCctK = 0, maxCctK = Infinity } = statuses.get(light.id);
+      const cctK = Math.max(minCctK, Math.min(entry.cctK, maxCctK));
+      return isEntryShown(index, light, live.getDevice(light.id), { ...entry, cctK });
     })
   );
 }

@@ -6,7 +6,7 @@ import type { LightOutput, LightState } from '../../domain/planning/sceneState';
 import { createCancelledError, hasMeshErrorCode, MeshError } from '../../mesh/errors';
 import type { PlannedLink } from '../clients/deviceLink';
 import { lcClient } from '../clients/lcClient';
-import { lightClient } from '../clients/lightClient';
+import { CCT_TOLERANCE_K, lightClient } from '../clients/lightClient';
 import { sceneClient } from '../clients/sceneClient';
 import {
   applyLightState,
@@ -98,6 +98,7 @@ async function tryStoreScenes(
       if (!isStored || (mustReadEach && (await correctTimeout(stoppableLink)))) {
         return { outcome: 'disturbed' };
       }
+      recordCctLimit(link, scene.state, output);
     }
     const hadOtherSettings =
       (await correctCommonSettings(stoppableLink)) ||
@@ -107,6 +108,17 @@ async function tryStoreScenes(
     if (!hasMeshErrorCode(error, 'cancelled') || canContinue()) throw error;
     return { outcome: 'stopped', lightState };
   }
+}
+
+/** Keeps the colour temperature to which the light has clamped that of `target`. */
+function recordCctLimit(
+  { context, device }: PlannedLink,
+  target: LightOutput,
+  { cctK }: LightOutput,
+): void {
+  if (cctK === null || target.cctK === null) return;
+  if (Math.abs(cctK - target.cctK) <= CCT_TOLERANCE_K) return;
+  context.statuses.update(device.id, cctK > target.cctK ? { minCctK: cctK } : { maxCctK: cctK });
 }
 
 /** Its Gets reject with `cancelled` once `canContinue` is false. A Set runs, so the state stays known. */

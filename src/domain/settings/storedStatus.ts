@@ -59,6 +59,9 @@ export const storedStatusSchema = z.object({
   wasAutomatic: z.boolean().optional(),
   /** The colour temperature in those of the light's scenes that have none of their own. */
   capturedCctK: z.number().optional(),
+  /** The ends of the light's colour temperature range, once it has clamped a scene to them. */
+  minCctK: z.number().optional(),
+  maxCctK: z.number().optional(),
   /** Present from the light's joining a room until it has been given the room's state. */
   needsRoomState: z.boolean().optional(),
   /** Present until the light has been restored. */
@@ -101,6 +104,8 @@ export function mergeStatus(own: StoredStatus, file: StoredStatus): StoredStatus
   const merged = { ...own, settings: mergeSettingStates(own.settings, file.settings) };
   if (file.hasLegacySettings && own.settings.size === 0) merged.hasLegacySettings = true;
   if (file.pendingRestore) merged.pendingRestore ??= file.pendingRestore;
+  if (file.minCctK) merged.minCctK ??= file.minCctK;
+  if (file.maxCctK) merged.maxCctK ??= file.maxCctK;
   if (file.capturedCctK && file.capturedCctK !== own.capturedCctK) delete merged.capturedCctK;
   if ((file.foreignSettingsReadAt ?? 0) > (own.foreignSettingsReadAt ?? 0)) {
     merged.foreignSettings = file.foreignSettings;

@@ -29,6 +29,8 @@ export interface NodeSpecification extends Omit<Composition, 'elements'> {
   sceneCapacity: number;
   /** The factory Lightness Range starts at 1 and ends here, where the lamp has its full output. */
   maxLightness: number;
+  /** The light clamps a colour temperature to it. Absent for the app's whole range. */
+  cctRange?: { minK: number; maxK: number };
   /** False for a standard controller that stores the regulator's properties, but ignores lux. */
   hasRegulator: boolean;
   /** Nordic's scheduler, if the application does not tell it of a new time: only a write arms an entry. */

@@ -54,7 +54,8 @@ export function fadeLevel(output: SimulatedOutput, level: number, durationMs: nu
 
 export function fadeCct(output: SimulatedOutput, cctK: number, durationMs: number): void {
   const { light } = output.state;
-  const target = clamp(cctK, MIN_CCT_K, MAX_CCT_K);
+  const { minK = MIN_CCT_K, maxK = MAX_CCT_K } = output.node.specification.cctRange ?? {};
+  const target = clamp(cctK, minK, maxK);
   light.cctK = redirectFade(light.cctK, target, output.clock.getTimeMs(), durationMs);
   output.node.reportEvent('changed');
 }
