@@ -7,4 +7,4 @@ export const POWER_UP_LABELS: Record<PowerUp, string> = {
 };
 
 /** What any `PowerUp` means in a room with sensors. */
-export const SENSOR_POWER_UP_LABEL = 'Back to Auto';
+export const SENSOR_POWER_UP_LABEL = 'Stays in Auto';

@@ -129,6 +129,16 @@ describe('fade times', () => {
     expect(await getLevelAfter(1000)).toBe(100);
   });
 
+  test('clearing the fade-off time makes the lights go off quickly again', async () => {
+    const { room, saveSettings, getLevelAfter } = await createRoom({ fadeOffS: 30 });
+    await saveSettings({ fadeOffS: undefined });
+
+    room.triggerMotion();
+
+    expect(await getLevelAfter(TIMEOUT_S * 1000)).toBe(100);
+    expect(await getLevelAfter(6000)).toBe(0);
+  });
+
   test('the longest fades do not fail a walk test', async () => {
     const settings = { fadeOnS: 30, fadeOffS: 30 };
     const { runTest, hasPassed } = await createWalkedRoom({ settings });
@@ -288,6 +298,40 @@ describe('when power returns', () => {
     await office.cyclePower();
 
     expect(await office.getLevelAfter(MINUTE_MS)).toBe(0);
+  });
+
+  test('a Telink light of an empty room returns to its vacancy level', async () => {
+    const office = await createRoom({ vacancyLevel: 30 }, TELINK);
+
+    await office.cyclePower();
+
+    expect(await office.getLevelAfter(2000)).toBe(30);
+  });
+
+  test.each([
+    ['standard', undefined],
+    ['Telink', TELINK],
+  ])('a %s light times out to its vacancy level after the next motion', async (_, options) => {
+    const office = await createRoom({ vacancyLevel: 30 }, options);
+    await office.cyclePower();
+
+    office.room.triggerMotion();
+
+    expect(await office.getLevelAfter(4000)).toBeGreaterThan(90);
+    expect(await office.getLevelAfter(UNTIL_VACANT_MS)).toBe(30);
+  });
+
+  test.each([
+    ['restore', 3000],
+    ['on', 4000],
+  ] as const)('%s gives a light at 3000 K a colour of %i K', async (powerUp, expectedCctK) => {
+    const office = await createRoom({ powerUp }, { kinds: ['fixtureWithoutSensor'] });
+    office.session.lights.setCct({ type: 'group', id: office.groupId }, 3000);
+    await office.clock.advanceTime(3000);
+
+    await office.cyclePower();
+
+    expect(office.getLights()).toMatchObject([{ cctK: expectedCctK }]);
   });
 
   test('a light that was set to come on returns to Auto once its room has a sensor', async () => {

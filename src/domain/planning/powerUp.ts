@@ -8,11 +8,11 @@ import { findSensorControl, type ZoneIndex } from './zoneIndex';
 
 /**
  * The one OnPowerUp state that keeps sensor control. A standard controller ends LC Mode with any but
- * Restore (Mesh Model 1.1, section 6.5.1.2). One with `holdLevels` powers up stopped, so it would stay
- * lit until the next motion.
+ * Restore (Mesh Model 1.1, section 6.5.1.2). One with `holdLevels` powers up stopped, and keeps its
+ * level until the next motion: so it stays off, unless it has a vacancy level to restore.
  */
 export function getAutomaticPowerUp(holdLevels: HoldLevels | null): OnPowerUp {
-  return holdLevels ? 'off' : 'restore';
+  return holdLevels?.standbyLevel === 0 ? 'off' : 'restore';
 }
 
 /** In a room with a motion sensor, a light that no sensor controls is left as it was too. */

@@ -38,14 +38,14 @@ const NO_FADES = { fadeOnS: undefined, fadeOffS: undefined };
 const POWER_UP_OPTIONS = (
   [
     ['restore', 'On or off, as they were when the power failed'],
-    ['on', 'At their last level, or their own default'],
-    ['off', 'Until someone switches them on'],
+    ['on', 'At their last level or their own default, maybe in their default colour'],
+    ['off', 'Until someone switches them on, in their default colour'],
   ] as const
 ).map(([value, description]) => ({ value, label: POWER_UP_LABELS[value], description }));
 const SENSOR_POWER_UP_OPTION = {
   value: 'restore',
   label: SENSOR_POWER_UP_LABEL,
-  description: 'An empty room goes dark, and motion works again',
+  description: 'An empty room may stay dark until the next motion, even with a vacancy level',
 } as const;
 
 interface SettingRowsProps {
@@ -115,7 +115,7 @@ function PowerUpRow({ settings: { powerUp }, support, onChange }: SettingRowsPro
         title,
         subtitle: hasSensors
           ? 'On and Off would end sensor control, so this room has one choice.'
-          : 'A room with sensors always goes back to Auto.',
+          : 'A room with sensors always stays in Auto.',
         options,
         selectedValue,
         onSelect: (value) => onChange({ powerUp: value }),

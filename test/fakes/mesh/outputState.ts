@@ -86,6 +86,9 @@ const TELINK_LC_PROPERTIES: LcProperties = {
   occupancyDelayMs: 2000,
 };
 
+/** The Light CTL Temperature Default state. */
+export const DEFAULT_CCT_K = 4000;
+
 export function createOutputState(
   { firmware }: NodeSpecification,
   hasLcServer: boolean,
@@ -95,7 +98,7 @@ export function createOutputState(
   return {
     light: {
       level: createSteadyFade(isTelink ? 100 : 0),
-      cctK: createSteadyFade(4000),
+      cctK: createSteadyFade(DEFAULT_CCT_K),
       lastLevel: 100,
       minLevel: 0,
       maxLevel: 100,

@@ -1,5 +1,6 @@
 import type { AccessMessage } from '../../../../src/mesh/messages';
 import { createSteadyFade } from '../fade';
+import { DEFAULT_CCT_K } from '../outputState';
 import type { SimulatedOutput } from '../SimulatedOutput';
 import type { ModelBehaviour } from './behaviour';
 import { disableController, restartController, stopController } from './lightController';
@@ -30,6 +31,9 @@ export function powerUpOutput(output: SimulatedOutput): void {
   const { light, lc, onPowerUp } = output.state;
   const level = { off: 0, on: getOnLevel(output), restore: light.level.to }[onPowerUp];
   light.level = createSteadyFade(0);
+  // Telink's On also keeps the last colour temperature (light.c); Nordic's does not (light_ctl_srv.c).
+  const keepsCct = onPowerUp === 'restore' || (onPowerUp === 'on' && output.isTelink);
+  if (!keepsCct) light.cctK = createSteadyFade(DEFAULT_CCT_K);
   if (output.isTelink) {
     lc.isTargetOn = false;
     stopController(output);
