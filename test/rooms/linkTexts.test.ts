@@ -14,15 +14,15 @@ test('the report names the sensor whose view counts', async () => {
   expect(await readReport(school)).toContain('Also on with Classroom · Sensor that counts: Centre');
 });
 
-test('the report says that a room whose only sensor measures daylight has no effect', async () => {
+test('the report says that a daylight sensor has no effect on a room with daylight control', async () => {
   const school = createSchool('fake');
   const classroom = await school.addRoom('Classroom', ['fixture']);
-  school.linkRooms(await school.addRoom('Corridor', ['fixture']), classroom);
-  await school.waitForSync();
-  await school.clock.resolvePromise(school.session.calibration.start(classroom.id));
-  school.session.calibration.accept();
+  const corridor = await school.addRoom('Corridor', ['fixture']);
+  school.linkRooms(corridor, classroom);
+  await school.calibrateRoom(classroom);
+  await school.calibrateRoom(corridor);
 
-  expect(await readReport(school)).toContain('No effect: its motion sensors are used for daylight');
+  expect(await readReport(school)).toContain('No effect: its daylight readings would');
 });
 
 test('the report counts the lights that cannot follow a link, and those that follow nothing else', async () => {
@@ -31,6 +31,6 @@ test('the report counts the lights that cannot follow a link, and those that fol
   school.linkRooms(corridor, await school.addRoom('Classroom', ['fixture']));
 
   expect(await readReport(school)).toContain(
-    '1 light here can’t follow other rooms. 1 light has no sensor in this room',
+    '1 light here can’t follow other rooms. No sensor in this room switches 1 light, which drops to 30%',
   );
 });

@@ -19,6 +19,7 @@ export function createSchool(transport: TestSiteOptions['transport'] = 'ble') {
       space: site.mesh.getRoom(name),
       listLitStates: () =>
         nodes.filter((node) => node.isLight).map((node) => node.getLight().level > 0),
+      listLevels: () => nodes.filter((node) => node.isLight).map((node) => node.getLight().level),
       async addDevices(kinds: NodeKind[], options: NodeOptions = {}) {
         const added = kinds.map((kind) => site.mesh.addNode(kind, { room: name, ...options }));
         nodes.push(...added);
@@ -40,9 +41,15 @@ export function createSchool(transport: TestSiteOptions['transport'] = 'ble') {
     },
     linkRooms: (room: { id: string }, ...linkedRooms: { id: string }[]) =>
       session.links.change(room.id, { addedIds: linkedRooms.map(({ id }) => id), removedIds: [] }),
+    async calibrateRoom({ id }: { id: string }) {
+      await site.waitForSync(phone);
+      await site.clock.resolvePromise(session.calibration.start(id));
+      session.calibration.accept();
+    },
     getDeviceId: (node: SimulatedNode) => findDevice(phone, node).id,
     waitForSync: () => site.waitForSync(phone),
   };
 }
 
 export type School = ReturnType<typeof createSchool>;
+export type SchoolRoom = ReturnType<School['createRoom']>;

@@ -18,6 +18,7 @@ import {
 import { deleteBindings, isDimAction, omitDimming, reduceBindings } from './bindingEdits';
 import { adaptCurvePoints } from './circadianEdits';
 import { updateGroup } from './groupEdits';
+import { updateLinkVacancyLevels } from './linkEdits';
 import { applyTurnOnRule, canSwitchOn, requestTurnOnMode } from './turnOnMode';
 
 const DEFAULT_INPUTS: ChangeFilter = {
@@ -52,6 +53,7 @@ export function updateRoomDefaults(before: ZoneData, after: ZoneData): ZoneChang
     ...suspendManualOn(before, index),
     ...adaptCurves(before, index),
     ...setDefaultLocation(after),
+    ...updateLinkVacancyLevels(index),
   ];
 }
 

@@ -83,6 +83,7 @@ const FIELD_ROLES = {
     calibration: 'edited',
     linkedRoomIds: 'listed',
     hasLinkAddress: 'hidden',
+    hasLinkVacancyDefault: 'hidden',
     linkSensorId: 'listed',
     expectedLightCount: 'edited',
     listedValues: 'listed',

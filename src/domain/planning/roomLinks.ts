@@ -10,8 +10,10 @@ import type { ZoneIndex } from './zoneIndex';
 /** One of the rooms whose occupancy keeps another on. */
 export interface RoomLink {
   room: Group;
-  /** Undefined while the room has no sensor that can report to its link address. */
+  /** Undefined while the room has no sensor whose reports the linking room can use. */
   sensor: Device | undefined;
+  /** Whether the reports to the room's link address hold lux too. */
+  carriesLux?: boolean;
 }
 
 /** A Sensor Server has one publication, and a controller regulates by any lux report that it receives. */
@@ -30,10 +32,17 @@ function mayPublishLuxWithMotion(data: ZoneData, device: Device, room: Group): b
   });
 }
 
+/** A sensor that sends lux too is the last resort, and an outdoor room's photocell never counts. */
+function listEligibleSensors(data: ZoneData, room: Group, members: Device[]): Device[] {
+  const sources = listMotionSources(data, room.id, members);
+  const sourcesWithoutLux = sources.filter((each) => !mayPublishLuxWithMotion(data, each, room));
+  return sourcesWithoutLux.length > 0 || room.duskToDawn ? sourcesWithoutLux : sources;
+}
+
 /** The default is first. A battery sensor is last, since somebody must wake it for each change. */
 export function listLinkSensorChoices(data: ZoneData, room: Group, members: Device[]): Device[] {
-  return listMotionSources(data, room.id, members)
-    .filter((sensor) => sensor.node.isManaged && !mayPublishLuxWithMotion(data, sensor, room))
+  return listEligibleSensors(data, room, members)
+    .filter(({ node }) => node.isManaged)
     .sort(
       (first, second) =>
         Number(isBatteryPowered(first)) - Number(isBatteryPowered(second)) ||
@@ -66,11 +75,36 @@ export function indexLinkSensors(
   return sensors;
 }
 
-export function listRoomLinks({ data, linkSensors }: ZoneIndex, group: Group): RoomLink[] {
+function dependsOnDaylight(data: ZoneData, group: Group): boolean {
+  const isCalibrated = [group, ...listRows(data, group.id)].some(({ calibration }) => calibration);
+  return isCalibrated || group.duskToDawn !== undefined;
+}
+
+/** The link of `group` to `room`, whose link sensor is `sensor`. */
+export function createRoomLink(
+  data: ZoneData,
+  group: Group,
+  room: Group,
+  sensor: Device | undefined,
+): RoomLink {
+  const carriesLux = sensor !== undefined && mayPublishLuxWithMotion(data, sensor, room);
+  const isUsable = !carriesLux || !dependsOnDaylight(data, group);
+  return { room, sensor: isUsable ? sensor : undefined, carriesLux };
+}
+
+export function listRoomLinks(
+  { data, linkSensors }: Pick<ZoneIndex, 'data' | 'linkSensors'>,
+  group: Group,
+): RoomLink[] {
   return (group.linkedRoomIds ?? []).flatMap((roomId) => {
     const room = data.groups.get(roomId);
-    return room ? { room, sensor: linkSensors.get(roomId) } : [];
+    return room ? createRoomLink(data, group, room, linkSensors.get(roomId)) : [];
   });
+}
+
+/** Whether the linking room must not subscribe, since its lights would follow the other room's daylight. */
+export function isBlockedByLux({ sensor, carriesLux = false }: RoomLink): boolean {
+  return carriesLux && sensor === undefined;
 }
 
 /** The rooms that `roomId` keeps on. */

@@ -8,6 +8,7 @@ import type { DevicePlan } from './DevicePlan';
 import { findSensorInput } from './lightInputs';
 import { getGroupTtl } from './networkSettings';
 import { isLinkSensor } from './roomLinks';
+import { sensesMotionWithLux } from './rowSensors';
 import { findSensorControl, getDaylightGroup, reportsToGroup, type ZoneIndex } from './zoneIndex';
 
 /** The address of the device's own controller, when that is in use. */
@@ -59,16 +60,20 @@ export function planSensors(plan: DevicePlan, index: ZoneIndex, device: Device):
   }
 
   const motionAddress = findMotionAddress(index, device, group);
+  const reportsToLink = isLinkSensor(index, device) && !device.node.needsRenewal;
+  // The group's own TTL may not reach the rooms that link to it.
+  const motionTtl = reportsToLink ? USE_DEFAULT_TTL : ttl;
   if (motionAddress !== undefined) {
-    // The group's own TTL may not reach the rooms that link to it.
-    const motionTtl = isLinkSensor(index, device) ? USE_DEFAULT_TTL : ttl;
-    for (const element of motionElements) {
+    for (const element of motionElements)
       plan.publish(element, ModelId.sensorServer, motionAddress, { ttl: motionTtl });
-    }
   }
-  // On an element that senses both, this replaces the publication above and carries motion too.
+
   const luxAddress = findLuxAddress(index, device, group);
-  if (luxAddress !== undefined) {
-    plan.publish(luxElements[0], ModelId.sensorServer, luxAddress, { periodS: LUX_PERIOD_S, ttl });
-  }
+  if (luxAddress === undefined) return;
+  // On an element that senses both, this replaces the publication above and carries motion too.
+  const linkAddress = reportsToLink && sensesMotionWithLux(device) ? motionAddress : undefined;
+  plan.publish(luxElements[0], ModelId.sensorServer, linkAddress ?? luxAddress, {
+    periodS: LUX_PERIOD_S,
+    ttl: linkAddress === undefined ? ttl : motionTtl,
+  });
 }

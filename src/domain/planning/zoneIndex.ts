@@ -18,7 +18,7 @@ import {
 import type { ZoneData } from '../records/zoneData';
 import { findPhotocell, getNightSettings, usesOutdoorController } from './duskToDawn';
 import { getHoldLevels, type HoldLevels } from './holdLevels';
-import { indexLinkSensors } from './roomLinks';
+import { indexLinkSensors, isBlockedByLux, listRoomLinks } from './roomLinks';
 import { canReportLux, indexRowSensors, type RowSensor } from './rowSensors';
 import { countTimePublishers } from './timeSharing';
 import { createNetworkIndex, type NetworkIndex } from './networkSettings';
@@ -49,6 +49,8 @@ interface GroupSensors {
   linkedAddresses: number[];
   /** Whether a sensor reports to one of `linkedAddresses`. */
   hasLinkedSource: boolean;
+  /** Whether such a sensor reports lux too. */
+  hasLinkedLux: boolean;
   /** Whether a battery sensor acts as the group's switch. */
   hasSwitchSensor: boolean;
   /** The kind of device whose lux reports hold the calibrated target; null without calibration. */
@@ -98,7 +100,7 @@ export interface SensorControl {
   targetLux: number | null;
   /** The group whose calibration applies: the light's row if that follows daylight, else `group`. */
   daylightGroup: Group;
-  /** Whether lux reports reach the controller, for itself or with the motion of another row's sensor. */
+  /** Whether lux reports reach the controller, for itself or with the motion of another row or a linked room. */
   receivesLux: boolean;
   /** Null for a controller that follows the standard's state machine. */
   holdLevels: HoldLevels | null;
@@ -152,8 +154,10 @@ export function createZoneIndex(data: ZoneData): ZoneIndex {
     const sharedSources = sources.filter((source) =>
       reportsToGroup(source, group, { hasSeveralMotionSources }),
     );
-    const { linkedRoomIds = [] } = group;
-    const hasLinkedSource = linkedRoomIds.some((id) => linkSensors.has(id));
+    const links = listRoomLinks({ data, linkSensors }, group).filter(
+      (link) => !isBlockedByLux(link),
+    );
+    const hasLinkedSource = links.some(({ sensor }) => sensor);
     const linkAddress = linkAddresses.get(group.id);
     const linkSensor = linkSensors.get(group.id);
     const ownSourceAddresses = (group.mode === 'unified' ? sources : [])
@@ -169,8 +173,9 @@ export function createZoneIndex(data: ZoneData): ZoneIndex {
       linkAddress,
       linkSensorId: linkSensor?.id,
       isLinkAddressShared: linkSensor === undefined || sharedSources.includes(linkSensor),
-      linkedAddresses: linkedRoomIds.flatMap((id) => linkAddresses.get(id) ?? []),
+      linkedAddresses: links.flatMap(({ room }) => linkAddresses.get(room.id) ?? []),
       hasLinkedSource,
+      hasLinkedLux: links.some(({ carriesLux }) => carriesLux),
       hasSwitchSensor: members.some((member) => member.switchMode && !member.disableMotion),
       luxSource: group.duskToDawn
         ? null
@@ -297,7 +302,10 @@ export function findSensorControl(index: ZoneIndex, device: Device): SensorContr
     isLitInStandby,
     targetLux,
     daylightGroup,
-    receivesLux: hasLuxInput || sensors.rowSensors.some(({ carriesMotion }) => carriesMotion),
+    receivesLux:
+      hasLuxInput ||
+      sensors.hasLinkedLux ||
+      sensors.rowSensors.some(({ carriesMotion }) => carriesMotion),
     holdLevels,
   };
 }

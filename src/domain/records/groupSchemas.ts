@@ -144,6 +144,8 @@ export const groupSchema = sensorSettingsSchema.extend({
   linkedRoomIds: z.array(idSchema).optional(),
   /** Set once another room has linked to this one, which gives it a link address for good. */
   hasLinkAddress: z.literal(true).optional(),
+  /** Set while `vacancyLevel` has been given its default for a room with links and no sensor. */
+  hasLinkVacancyDefault: z.literal(true).optional(),
   /** The sensor that the user has chosen to report to the link address. See `findLinkSensor`. */
   linkSensorId: idSchema.optional(),
   expectedLightCount: lightCountSchema.optional(),

@@ -1,9 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
+import { lacksOwnControls, LINK_VACANCY_LEVEL } from '../../domain/edits/linkEdits';
 import { formatCount, joinDetails } from '../../domain/labels';
 import { normalizeNameForMatch } from '../../domain/names';
 import { describeLinkSensor } from '../../domain/planning/describeLinks';
-import { findLinkSensor } from '../../domain/planning/roomLinks';
+import { createRoomLink, findLinkSensor } from '../../domain/planning/roomLinks';
 import type { Group } from '../../domain/records/schemas';
 import { listMotionSources, listRooms } from '../../domain/records/selectors';
 import { Button } from '../../ui/inputs/Button';
@@ -38,6 +39,9 @@ const LinkRooms = observer(function LinkRooms({ group }: { group: Group }): Reac
   const members = groups.getMembers(group.id);
   const lacksOwnSensor =
     members.length > 0 && listMotionSources(data, group.id, members).length === 0;
+  const getsVacancyDefault =
+    !group.hasLinkVacancyDefault && lacksOwnControls(live.getIndex(), group);
+  const vacancyLevel = group.vacancyLevel || (getsVacancyDefault ? LINK_VACANCY_LEVEL : 0);
 
   const toggleRoom = ({ id }: Group): void =>
     setToggledIds(
@@ -52,11 +56,12 @@ const LinkRooms = observer(function LinkRooms({ group }: { group: Group }): Reac
   };
   const renderRow = (room: Group, position: RowPosition): ReactElement => {
     const sensor = findLinkSensor(data, room, groups.getMembers(room.id));
+    const link = createRoomLink(data, group, room, sensor);
     return (
       <CheckboxRow
         title={room.name}
-        subtitle={describeLinkSensor(live.getIndex(), { room, sensor })}
-        subtitleTone={!sensor && isChecked(room) ? 'warning' : 'neutral'}
+        subtitle={describeLinkSensor(live.getIndex(), link)}
+        subtitleTone={!link.sensor && isChecked(room) ? 'warning' : 'neutral'}
         position={position}
         isChecked={isChecked(room)}
         onChange={() => toggleRoom(room)}
@@ -83,7 +88,7 @@ const LinkRooms = observer(function LinkRooms({ group }: { group: Group }): Reac
           {lacksOwnSensor && (
             <Banner
               tone="warning"
-              message="This room has no motion sensor. With a link, its lights go off once the linked rooms are empty, even with someone here."
+              message={`This room has no motion sensor. With a link, its lights ${vacancyLevel > 0 ? `drop to ${vacancyLevel}%` : 'go off'} once the linked rooms are empty, even with someone here.`}
             />
           )}
           {otherRooms.length > MAX_ROOMS_WITHOUT_SEARCH && (

@@ -57,7 +57,7 @@ const LinkRow = observer(function LinkRow({ link, title, icon }: LinkRowProps): 
       }
       picker={{
         title: 'Which sensor counts?',
-        subtitle: `Only its view of ${room.name} counts. Daylight sensors aren’t listed.`,
+        subtitle: `Only its view of ${room.name} counts. A daylight sensor is listed only if there is no other.`,
         options: sortByName(links.listSensorChoices(room)).map((choice) => ({
           value: choice.id,
           label: choice.name,
