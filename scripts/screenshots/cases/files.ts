@@ -149,7 +149,7 @@ defineCases('import', {
     path: '',
     act: async (app) => {
       await previewConflictingTimers(app);
-      await app.press('Merge into zone', 'Done', 'Timers');
+      await app.press('Merge into zone', 'Import anyway', 'Done', 'Timers');
     },
     expectedText: /^Another timer sets/,
   },
