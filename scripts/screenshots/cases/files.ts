@@ -151,7 +151,7 @@ defineCases('import', {
       await previewConflictingTimers(app);
       await app.press('Merge into zone', 'Import anyway', 'Done', 'Timers');
     },
-    expectedText: /^Another timer sets/,
+    expectedText: 'Conflicts with another timer',
   },
   'both-changed': {
     path: '',

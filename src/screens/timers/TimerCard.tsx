@@ -17,8 +17,7 @@ export const TimerSavedStatus = observer(function TimerSavedStatus({
   const { timers } = useZoneSession();
   const group = timers.findConflictGroup(timer);
   if (group) {
-    const text = `Another timer sets “${group.name}” differently at this time. Change or switch off one.`;
-    return <StatusLine tone="danger" text={text} />;
+    return <StatusLine tone="danger" text={`Conflicts with another timer in ${group.name}`} />;
   }
   return <ScheduleSavedStatus isEnabled={timer.enabled} counts={timers.getSavedCounts(timer)} />;
 });

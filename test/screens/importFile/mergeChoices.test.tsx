@@ -99,7 +99,7 @@ it('shows a timer that contradicts another phone’s as a conflict, and not as s
 
   await renderApp(site, phone, `/zones/${phone.session.zoneId}/timers`);
 
-  expect(screen.getAllByText(/^Another timer sets “Kitchen” differently/)).toHaveLength(2);
+  expect(screen.getAllByText('Conflicts with another timer in Kitchen')).toHaveLength(2);
   expect(screen.queryByText(/^Saved in/)).toBeNull();
 });
 
