@@ -1,4 +1,6 @@
 import { createDevicePlanner } from '../../src/domain/planning/programSettings';
+import { ModelId } from '../../src/mesh/models';
+import { createModelKey } from '../fakes/mesh/nodeState';
 import { createClassroom } from '../support/classroom';
 import { DAY_MS, MINUTE_MS, UNTIL_VACANT_MS } from '../support/testRoom';
 
@@ -103,6 +105,29 @@ describe('the rows of a room', () => {
     await recall('Film', 0);
 
     expect(getRowLevels()).toEqual([60, 60, 0]);
+  });
+
+  it('go off with All off', async () => {
+    const { session, clock, room, getRowLevels } = await createClassroom();
+    room.triggerMotion();
+    await clock.advanceTime(5000);
+    expect(getRowLevels()).toEqual([100, 100, 100]);
+
+    session.lights.turnAllOff();
+    await clock.advanceTime(5000);
+
+    expect(getRowLevels()).toEqual([0, 0, 0]);
+  });
+
+  it('share the two time publishers of their room', async () => {
+    const classroom = await createClassroom({ transport: 'fake' });
+    createFilmScene(classroom);
+    await classroom.site.waitForSync(classroom.phone);
+
+    const timeKey = createModelKey(0, ModelId.timeServer);
+    const lights = classroom.rowLights.flat();
+    expect(lights.filter(({ state }) => state.config.publications[timeKey])).toHaveLength(2);
+    expect(classroom.session.live.getIndex().timePublisherCount).toBe(2);
   });
 
   it('dim one row from the phone', async () => {

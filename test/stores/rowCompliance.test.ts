@@ -21,6 +21,12 @@ test('the list of groups and the code check have the room, and not its rows', as
   expect(session.compliance.checks.map(({ group }) => group.id)).toEqual([roomId]);
 });
 
+test('the setup guide asks for the walk test of the room, and not of its rows', async () => {
+  const { session, roomId } = await createWindowClassroom();
+
+  expect(session.setupGuide.untestedGroups.map(({ id }) => id)).toEqual([roomId]);
+});
+
 test('a row near windows without daylight control is to fix', async () => {
   const { session } = await createWindowClassroom();
 

@@ -36,7 +36,7 @@ async function divideRoom(app: AppDriver): Promise<void> {
 
 async function measureRows(app: AppDriver): Promise<void> {
   await divideRoom(app);
-  await app.press(/^Calibration/, 'Start');
+  await app.press(/^Window row,/, /^Calibration/, 'Start');
   await app.advanceTime(120_000);
 }
 
@@ -49,7 +49,7 @@ async function calibrateRows(app: AppDriver): Promise<void> {
 
 async function openCalibratedRoom(app: AppDriver): Promise<void> {
   await calibrateRows(app);
-  await app.press('Back');
+  await app.press('Back', 'Back');
 }
 
 defineCases('rows', {
@@ -93,6 +93,13 @@ defineCases('rows', {
     expectedText: 'Row by row',
   },
   'calibration-finished': { path: ROOM, act: measureRows, expectedText: 'Measured by' },
-  'calibration-accepted': { path: ROOM, act: calibrateRows, expectedText: 'Calibrate again' },
+  'calibration-accepted': {
+    path: ROOM,
+    act: async (app) => {
+      await openCalibratedRoom(app);
+      await app.press(/^Calibration/);
+    },
+    expectedText: 'No daylight control',
+  },
   'code-check': { path: 'energy-code', act: divideRoom, expectedText: 'is near windows' },
 });

@@ -3,7 +3,7 @@ import { mapInSteps, type Steps } from '../../runtime/steps';
 import { isLight, listModelAddresses } from '../devices/capabilities';
 import { updateDevice } from '../edits/deviceEdits';
 import type { Device } from '../records/schemas';
-import { getRecord, listNodeDevices } from '../records/selectors';
+import { getRecord, listNodeDevices, omitInvalidRows } from '../records/selectors';
 import type { SettingSet } from '../settings/SettingSet';
 import { groupAutomaticLights } from './groupAutomaticLights';
 import { createNote, type TakeOverNote } from './notes';
@@ -58,7 +58,8 @@ function listLightGroupIds(site: TakeOverSite, light: Device): string[] {
   const heldIds = listSubscribedGroupIds(site, light, getHeldSettings(site, light));
   // Earlier imports gave an output the groups of the whole node, so those are no edits.
   const keptIds = light.groupIds.filter((id) => heldIds.includes(id) || !nodeGroupIds.includes(id));
-  return [...new Set([...keptIds, ...heldIds.filter((id) => !leftIds.includes(id))])];
+  const groupIds = new Set([...keptIds, ...heldIds.filter((id) => !leftIds.includes(id))]);
+  return omitInvalidRows(site.draft.data, [...groupIds]);
 }
 
 /**
@@ -88,7 +89,8 @@ function adoptSensorGroup(site: TakeOverSite, device: Device): void {
     const canLead = !isLight(member) || member.groupIds.includes(groupId);
     if (!canLead || member.groupIds[0] === groupId) continue;
     const otherIds = isLight(member) ? member.groupIds.filter((each) => each !== groupId) : [];
-    draft.apply([updateDevice(id, { groupIds: [groupId, ...otherIds] })]);
+    const groupIds = omitInvalidRows(draft.data, [groupId, ...otherIds]);
+    draft.apply([updateDevice(id, { groupIds })]);
   }
 }
 

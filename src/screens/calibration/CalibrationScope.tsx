@@ -23,10 +23,17 @@ export interface Scope {
   sensorId: string | null;
 }
 
-/** The rows that are near windows or calibrated already, else all that can be, else the whole room. */
-export function getDefaultScope({ rows, calibration }: ZoneSession, room: Group): Scope {
-  const usableRows = rows.list(room.id).filter(({ id }) => !calibration.getPreconditionFailure(id));
-  const daylitRows = usableRows.filter((row) => row.isDaylightZone || row.calibration);
+/**
+ * The rows that are near windows, calibrated already or `group` itself, else all that can be
+ * calibrated, else the whole room.
+ */
+export function getDefaultScope({ rows, calibration }: ZoneSession, group: Group): Scope {
+  const usableRows = rows
+    .list(group.roomId ?? group.id)
+    .filter(({ id }) => !calibration.getPreconditionFailure(id));
+  const daylitRows = usableRows.filter(
+    (row) => row.isDaylightZone || row.calibration || row.id === group.id,
+  );
   const rowIds = (daylitRows.length > 0 ? daylitRows : usableRows).map(({ id }) => id);
   return { type: rowIds.length > 0 ? 'rows' : 'room', rowIds, sensorId: null };
 }

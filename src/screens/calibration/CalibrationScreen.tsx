@@ -40,7 +40,7 @@ const GroupCalibration = observer(function GroupCalibration({
   // A run covers the whole room, also when it is started from one of its rows.
   const room = getRoom(session.data, group);
   const [chosenScope, setChosenScope] = useState<Scope | null>(null);
-  const scope = chosenScope ?? getDefaultScope(session, room);
+  const scope = chosenScope ?? getDefaultScope(session, group);
   const [isPreparingAgain, setIsPreparingAgain] = useState(false);
   const run = calibration.run?.groupId === room.id ? calibration.run : null;
   const status = run?.status;
@@ -71,7 +71,7 @@ const GroupCalibration = observer(function GroupCalibration({
   if (run?.status === 'finished' || run?.status === 'finishedRows')
     return <FinishedView group={room} run={run} />;
   if (run && run.status !== 'failed') return <MeasuringView group={room} run={run} />;
-  const isCalibrated = calibration.listCalibrated(room.id).length > 0;
+  const isCalibrated = room.calibration !== null || calibration.listCalibrated(group.id).length > 0;
   if (isCalibrated && !run && !isPreparingAgain) {
     const onCalibrateAgain = (): void => setIsPreparingAgain(true);
     const shown = group.calibration ? group : room;

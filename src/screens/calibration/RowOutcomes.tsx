@@ -1,11 +1,13 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import type { RowOutcome } from '../../commissioning/calibration/rowAnalysis';
+import { formatCount } from '../../domain/labels';
 import { describeLostSensor } from '../../domain/planning/daylightLimitations';
 import type { Calibration, Group } from '../../domain/records/schemas';
 import type { ZoneData } from '../../domain/records/zoneData';
 import { Row, type RowProps } from '../../ui/rows/Row';
 import { RowGroup } from '../../ui/rows/RowGroup';
+import { SummaryCard, ToneBadge } from '../../ui/status/SummaryCard';
 import { formatLux } from '../../ui/values/formatValues';
 import { useZoneSession } from '../common/storeHooks';
 import { useOpenScreen } from '../common/useZonePath';
@@ -37,17 +39,29 @@ export const RowOutcomes = observer(function RowOutcomes({
     const { title, message } = FAILURE_MESSAGES[outcome.cause];
     return { subtitle: `${title}. ${message}`, subtitleTone: 'warning' };
   };
+  const measuredCount = outcomes.filter((outcome) => 'result' in outcome).length;
+  const isComplete = measuredCount === outcomes.length;
+  const rowCountText = formatCount(outcomes.length, 'row');
   return (
-    <RowGroup>
-      {rows.list(roomId).map((row) => (
-        <Row
-          key={row.id}
-          leading={<RowGlyph row={row} />}
-          title={row.name}
-          {...describeOutcome(row)}
-        />
-      ))}
-    </RowGroup>
+    <>
+      <SummaryCard
+        figure={<ToneBadge tone={isComplete ? 'success' : 'warning'} />}
+        title={
+          isComplete ? `${rowCountText} measured` : `${measuredCount} of ${rowCountText} measured`
+        }
+        message="A measured row dims as daylight rises at its own sensor."
+      />
+      <RowGroup>
+        {rows.list(roomId).map((row) => (
+          <Row
+            key={row.id}
+            leading={<RowGlyph row={row} />}
+            title={row.name}
+            {...describeOutcome(row)}
+          />
+        ))}
+      </RowGroup>
+    </>
   );
 });
 

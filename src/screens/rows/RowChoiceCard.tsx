@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import type { Device, Group } from '../../domain/records/schemas';
+import { listOtherOutputs } from '../../domain/records/selectors';
 import { Chip } from '../../ui/inputs/Chip';
 import { Card } from '../../ui/rows/Card';
 import { HStack, VStack } from '../../ui/Stack';
@@ -22,12 +23,15 @@ export const RowChoiceCard = observer(function RowChoiceCard({
   rows,
   onChoose,
 }: RowChoiceCardProps): ReactElement {
-  const { connectionState } = useZoneSession();
+  const { connectionState, data } = useZoneSession();
   const didAnswer = useFlashing(light.id);
   const describeFlashing = (): string => {
     if (connectionState !== 'connected') return 'It flashes once the app is connected.';
     if (didAnswer === null) return 'Asking it to flash…';
-    return didAnswer ? 'It is flashing now.' : 'It isn’t answering. Check its power.';
+    if (!didAnswer) return 'It isn’t answering. Check its power.';
+    return listOtherOutputs(data, light).length > 0
+      ? 'It is flashing now, with the other outputs of its device.'
+      : 'It is flashing now.';
   };
   return (
     <Card>

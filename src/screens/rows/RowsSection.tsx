@@ -61,21 +61,23 @@ const RowItem = observer(function RowItem({
       >
         <RowGlyph row={row} />
         <VStack fill gap="sm">
-          <HStack wrap gap="xs" justify="space-between">
-            <Text variant="row" style={styles.name}>
-              {row.name}
-            </Text>
-            <HStack gap="xs">
-              {followsDaylight && <Icon source={Sun} size={16} color="daylight" />}
-              {followsDaylight && (
-                <Text variant="label" color="textSecondary" style={styles.mark}>
-                  Daylight
-                </Text>
-              )}
-              <Text variant="row" color={level ? 'textPrimary' : 'textSecondary'} isTabular>
-                {levelText}
+          <HStack gap="sm" align="flex-end">
+            <HStack fill wrap gap="xs" justify="space-between">
+              <Text variant="row" style={styles.name}>
+                {row.name}
               </Text>
+              {followsDaylight && (
+                <HStack gap="xs">
+                  <Icon source={Sun} size={16} color="daylight" />
+                  <Text variant="label" color="textSecondary">
+                    Daylight
+                  </Text>
+                </HStack>
+              )}
             </HStack>
+            <Text variant="row" color={level ? 'textPrimary' : 'textSecondary'} isTabular>
+              {levelText}
+            </Text>
           </HStack>
           <LevelBar light={toLightAppearance(light)} daylightPct={daylightPct} />
         </VStack>
@@ -116,5 +118,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   name: { flexShrink: 1 },
-  mark: { marginRight: spacing.xs },
 });

@@ -1,7 +1,7 @@
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { GradientFill } from '../GradientFill';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -13,6 +13,9 @@ import { SliderTrack } from './SliderTrack';
 import { useSlider, type SliderProps } from './useSlider';
 
 const READOUT_WIDTH = 280;
+const GRIP_WIDTH = 5;
+/** On each side of the grip. */
+const GRIP_MARGIN = 14;
 
 interface BrightnessSliderProps extends Omit<SliderProps, 'label' | 'value'> {
   /** 0 to 100, or `null` while the light's state is unknown. */
@@ -25,13 +28,14 @@ interface ReadoutProps {
   text: string;
   caption: string;
   color: ColorName;
+  onTextLayout?: ViewProps['onLayout'];
 }
 
-function Readout({ text, caption, color }: ReadoutProps): ReactElement {
+function Readout({ text, caption, color, onTextLayout }: ReadoutProps): ReactElement {
   return (
     <View style={styles.readout}>
       <Icon source={Sun} size={28} color={color} />
-      <View>
+      <View onLayout={onTextLayout}>
         <Text variant="readout" color={color}>
           {text}
         </Text>
@@ -56,22 +60,33 @@ export function BrightnessSlider({ value, cctK, ...props }: BrightnessSliderProp
   const { ratio, trackWidth } = slider;
   const fillStyle = useAnimatedStyle(() => ({ width: ratio.get() * trackWidth.get() }));
   const gradientStyle = useAnimatedStyle(() => ({ width: trackWidth.get() }));
+  const textEndX = useSharedValue(READOUT_WIDTH);
+  // The grip shows only where the fill has room for it beside the text.
+  const gripStyle = useAnimatedStyle(() => {
+    const freeWidth = ratio.get() * trackWidth.get() - textEndX.get();
+    return { opacity: freeWidth >= GRIP_WIDTH + 2 * GRIP_MARGIN ? 1 : 0 };
+  });
   const text = formatValue(slider.shownValue);
   // With no fill, nothing else shows that the card is a slider.
   const isOff = value !== null && slider.shownValue === 0;
   const caption = isOff && !props.isDisabled ? 'Slide to brighten' : 'Brightness';
   return (
     <SliderTrack slider={slider} style={[styles.track, { backgroundColor: colors.surface }]}>
-      <Readout text={text} caption={caption} color="textPrimary" />
+      <Readout
+        text={text}
+        caption={caption}
+        color="textPrimary"
+        onTextLayout={({ nativeEvent: { layout } }) => textEndX.set(layout.x + layout.width)}
+      />
       {/* The fill clips a second readout, so each part of the text contrasts with its ground. */}
       <Animated.View aria-hidden style={[styles.fill, fillStyle]}>
         <Animated.View style={[styles.gradient, gradientStyle]}>
           <GradientFill colors={getLightGradient({ level: 100, cctK })} />
         </Animated.View>
         <Readout text={text} caption={caption} color="onLight" />
-        {slider.shownValue > 55 && (
-          <View style={[styles.grip, { backgroundColor: `${colors.onLight}70` }]} />
-        )}
+        <Animated.View
+          style={[styles.grip, { backgroundColor: `${colors.onLight}70` }, gripStyle]}
+        />
       </Animated.View>
     </SliderTrack>
   );
@@ -93,8 +108,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 32,
     bottom: 32,
-    right: 14,
-    width: 5,
+    right: GRIP_MARGIN,
+    width: GRIP_WIDTH,
     borderRadius: radius.pill,
   },
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { getZonePath } from '../../../src/screens/common/useZonePath';
 import { createClassroom } from '../../support/classroom';
 import { renderApp } from '../../support/renderApp';
@@ -70,6 +70,21 @@ describe('A room with rows', () => {
     await user.press('Back');
 
     expect(screen.getAllByRole('button', { name: /dims with daylight$/ })).toHaveLength(2);
+  });
+
+  it('calibrates a row from its own screen, beside the rows that are calibrated already', async () => {
+    const { user, session, roomId, rowIds, calibrateRows } = await openClassroom();
+    await act(() => calibrateRows([0]));
+
+    await user.press(/^Middle, /);
+    await user.press(/^Calibration/);
+    await user.press('Start');
+    await user.waitForText('Accept', 120_000);
+    await user.press('Accept');
+
+    expect(session.calibration.listCalibrated(roomId).map(({ id }) => id)).toEqual(
+      rowIds.slice(0, 2),
+    );
   });
 
   it('keeps the lights of a row that is deleted on its screen', async () => {
