@@ -45,7 +45,7 @@ export class SoakSite {
     return getRadio(this.mesh);
   }
 
-  /** Phone A commissions one group and shares the zone. Five devices are left to add. */
+  /** Phone A commissions two groups and shares the zone. Five devices are left to add. */
   async setUp(): Promise<void> {
     const { mesh, testSite } = this;
     const creator = testSite.createPhoneWithZone();
@@ -55,6 +55,8 @@ export class SoakSite {
       mesh.addNode('oneElementFixture'),
       mesh.addNode('wallSwitch'),
     ]);
+    await testSite.commissionGroup(creator, 'Hall', [mesh.addNode('fixture')]);
+    creator.session.timers.setLocation({ latitude: 51.5, longitude: 0 });
     mesh.addNode('fixture', { hopCount: 2, sharesSubscriptions: this.drawBoolean() });
     mesh.addNode(this.pick(['ledvance-a19', 'tuya-cct-bulb'] as const));
     mesh.addNode('twoElementFixture', { firmware: 'telink' });

@@ -3,14 +3,19 @@ import { isDeepStrictEqual } from 'node:util';
 import { createShortId } from '../../src/domain/devices/shortId';
 import { listGroupAddresses } from '../../src/domain/addresses/allocation';
 import { COLLECTION_NAMES } from '../../src/domain/records/collections';
-import { listKnownNodes } from '../../src/domain/records/selectors';
+import { findPrimaryGroup, listKnownNodes } from '../../src/domain/records/selectors';
 import { listNodeDifferences } from './nodeSettings';
 import type { SoakPhone } from './SoakPhone';
 import type { SoakSite } from './SoakSite';
-import { formatDevice } from './userActions';
+import { formatDevice } from './draws';
 
 function listDuplicates(values: number[]): number[] {
   return values.filter((value, index) => values.indexOf(value) !== index);
+}
+
+/** A field that an edit has set to `undefined` is absent in storage and in files. */
+function copyAsStored(records: ReadonlyMap<string, unknown>): unknown {
+  return JSON.parse(JSON.stringify(Object.fromEntries(records)));
 }
 
 function checkZonesAreEqual({ phones }: SoakSite, reference: SoakPhone): string[] {
@@ -18,8 +23,8 @@ function checkZonesAreEqual({ phones }: SoakSite, reference: SoakPhone): string[
     COLLECTION_NAMES.filter(
       (collection) =>
         !isDeepStrictEqual(
-          Object.fromEntries(session.data[collection]),
-          Object.fromEntries(reference.session.data[collection]),
+          copyAsStored(session.data[collection]),
+          copyAsStored(reference.session.data[collection]),
         ),
     ).map((collection) => `The ${collection} of ${name} and ${reference.name} differ`),
   );
@@ -31,9 +36,13 @@ function checkDevicesHoldPlans({ mesh }: SoakSite, { session }: SoakPhone): stri
     const plan = session.sync.getPlan(device.id);
     const isUsable =
       device.node.state === 'active' && node.credentials?.deviceKey === device.node.deviceKey;
+    // The run is by day, when a light that follows the sun has its controller off.
+    const followsSun = findPrimaryGroup(session.data, device)?.duskToDawn?.method === 'sun';
+    const isFault = (text: string): boolean =>
+      !(followsSun && text.startsWith('holds lcMode = false'));
     const problems =
       plan && isUsable
-        ? listNodeDifferences(node, plan)
+        ? listNodeDifferences(node, plan).filter(isFault)
         : [`is unusable in state ${device.node.state}, isProvisioned=${node.isProvisioned}`];
     return problems.map((problem) => `${formatDevice(device)} (${node.name}) ${problem}`);
   });

@@ -2,6 +2,7 @@ import { compareStructural } from 'mobx';
 
 import type { DevicePlan } from '../../src/domain/planning/DevicePlan';
 import { getSceneState } from '../../src/domain/planning/sceneState';
+import { limitToMonths } from '../../src/domain/programs/months';
 import { getSettingKey, type SceneValue, type Setting } from '../../src/domain/settings/setting';
 import type { LcProperty } from '../../src/mesh/tables/lighting';
 import { findSubscriptionKey } from '../fakes/mesh/models/subscriptionSharing';
@@ -14,11 +15,13 @@ const MAX_USER_SCENE_NUMBER = 255;
 
 function listScheduleKeys({ output }: SimulatedNode): string[] {
   return Object.values(output.state.schedule).flatMap((entry) => {
-    const { hour, minute, second, action, transitionMs } = entry;
+    const { hour, minute, second, action, transitionMs, months, weekdays, sceneNumber } = entry;
     if (action === 'none' || entry.year !== ANY_YEAR) return [];
     const secondOfDay = hour * 3600 + minute * 60 + second;
     return getSettingKey({
-      ...entry,
+      ...limitToMonths(months),
+      weekdays,
+      sceneNumber,
       kind: 'schedule',
       action,
       secondOfDay,
@@ -60,18 +63,20 @@ function readScene(
   return differences.map(([name, actual]) => `${name}=${String(actual)}`).join() || value;
 }
 
-/** By design, the levels of a recalled scene or a saved curve stay in the controller until the next recall. */
+/**
+ * By design, the levels of a recalled scene or a saved curve stay in the controller until the next recall.
+ * A light that was being added or stored meanwhile takes them from its room.
+ */
 function isPlannedSceneLevel(
-  { output }: SimulatedNode,
+  { mesh }: SimulatedNode,
   plan: DevicePlan,
   property: LcProperty,
   held: number,
 ): boolean {
+  const wasSceneRecalled = mesh.nodes.some(({ output }) => output.state.hasRecalledScene);
   return plan
     .list('scene')
-    .filter(
-      ({ sceneNumber }) => output.state.hasRecalledScene || sceneNumber > MAX_USER_SCENE_NUMBER,
-    )
+    .filter(({ sceneNumber }) => wasSceneRecalled || sceneNumber > MAX_USER_SCENE_NUMBER)
     .some(({ value }) => getSceneState(value, plan).lcLevels[property] === held);
 }
 

@@ -1,7 +1,7 @@
 import type { Device } from '../../src/domain/records/schemas';
 import type { SoakPhone } from './SoakPhone';
 import type { SoakSite } from './SoakSite';
-import { formatDevice } from './userActions';
+import { formatDevice } from './draws';
 
 const MAX_ROUND_COUNT = 5;
 /** Long enough for files to be merged, a phone to connect, and a node to write its flash. */
@@ -31,6 +31,7 @@ async function waitUntilIdle(site: SoakSite, phone: SoakPhone): Promise<void> {
     await clock.advanceTime(500);
   }
   await clock.waitUntil(() => !session.addQueue.isRunning);
+  await clock.waitUntil(() => session.tuner.isIdle);
   session.sync.retry();
   await clock.resolvePromise(session.sync.waitForZone());
 }

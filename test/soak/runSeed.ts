@@ -6,7 +6,7 @@ import type { SoakPhone } from './SoakPhone';
 import { formatError, SoakSite } from './SoakSite';
 import { USER_ACTIONS } from './userActions';
 
-const ACTION_COUNT = 24;
+const ACTION_COUNT = 32;
 const FAULT_PROBABILITY = 0.4;
 const MAX_PAUSE_MS = 5000;
 const OTHER_PHONE_PROBABILITY = 0.2;

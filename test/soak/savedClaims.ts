@@ -1,13 +1,14 @@
 // Compares what a phone's stores call saved with the simulated nodes' own state.
 import type { SyncCounts } from '../../src/commissioning/sync/syncProgress';
 import { listGroupAddresses } from '../../src/domain/addresses/allocation';
+import { isBatteryPowered } from '../../src/domain/devices/capabilities';
 import { listTimerGroupIds } from '../../src/domain/edits/timerEdits';
 import { parseTimeOfDay } from '../../src/domain/programs/localTime';
 import type { Device, Timer } from '../../src/domain/records/schemas';
 import type { ZoneSession } from '../../src/stores/ZoneSession';
 import { listNodeDifferences } from './nodeSettings';
 import type { SoakSite } from './SoakSite';
-import { formatDevice } from './userActions';
+import { formatDevice } from './draws';
 
 interface Claim {
   label: string;
@@ -34,8 +35,8 @@ function holdsAddress(difference: string, address: number): boolean {
   return new RegExp(`^holds extra .*:${address}$|= {"address":${address},`).test(difference);
 }
 
-function listSceneClaims({ scenes }: ZoneSession): Claim[] {
-  return scenes.list.map((scene) => ({
+function listSceneClaims({ scenes, data }: ZoneSession): Claim[] {
+  return [...data.scenes.values()].map((scene) => ({
     label: `scene ${scene.name}`,
     counts: scenes.getSavedCounts(scene),
     isRefutedBy: (_, difference) => new RegExp(` scene:${scene.sceneNumber}\\b`).test(difference),
@@ -65,9 +66,10 @@ function listDeviceClaims({ sync, data }: ZoneSession): Claim[] {
 
 function listDifferences(site: SoakSite, { sync, context }: ZoneSession, device: Device): string[] {
   const node = site.mesh.getNodeByUuid(device.node.macOrUuid);
-  // The phone learns of a write that a power cut took only from `FlashChecks`.
+  // The phone learns of a write that a power cut took only from `FlashChecks`, which skips battery devices.
   const { uncheckedWrites = [] } = context.statuses.get(device.id);
-  if (site.nodesWithFlashLoss.has(node) && uncheckedWrites.length > 0) return [];
+  const isUnchecked = uncheckedWrites.length > 0 || isBatteryPowered(device);
+  if (site.nodesWithFlashLoss.has(node) && isUnchecked) return [];
   const plan = sync.getPlan(device.id);
   if (!plan || node.credentials?.deviceKey !== device.node.deviceKey) return ['has no key'];
   // Dimming ends automatic control on purpose, and the app shows that as Manual.

@@ -1,32 +1,24 @@
 import { isLight, isSwitch } from '../../src/domain/devices/capabilities';
-import type { Device, SensorSettings } from '../../src/domain/records/schemas';
+import type { Timer } from '../../src/domain/records/schemas';
 import { waitFor } from '../../src/runtime/clock';
+import {
+  drawLight,
+  drawName,
+  drawSettings,
+  formatDevice,
+  listDevices,
+  type UserAction,
+} from './draws';
+import { editProfiles, editRows, toggleLink } from './roomActions';
 import type { SoakPhone } from './SoakPhone';
 import type { SoakSite } from './SoakSite';
-
-/** Does nothing when the phone's zone offers no target for it. */
-type UserAction = (site: SoakSite, phone: SoakPhone) => void;
 
 const SCAN_DURATION_MS = 2000;
 const WALK_TEST_DURATION_MS = 20_000;
 /** Far from the simulation's 10:00, so that no timer runs while the nodes are compared. */
 const TIMER_TIMES = ['07:00', '18:30', '22:00'] as const;
-
-export function formatDevice({ name, node }: Device): string {
-  return `${name} @${node.unicastAddress}`;
-}
-
-function listDevices({ session }: SoakPhone): Device[] {
-  return [...session.data.devices.values()];
-}
-
-function drawName(site: SoakSite, prefix: string): string {
-  return `${prefix} ${site.random.getInteger(1, 5)}`;
-}
-
-function drawLight(site: SoakSite): { level: number; cctK: number } {
-  return { level: site.pick([20, 50, 80, 100]), cctK: site.pick([2700, 4000, 6500]) };
-}
+/** Every month, January, in which the simulation runs, and two summer months. */
+const TIMER_MONTHS = [undefined, 0b0000_0000_0001, 0b0000_1100_0000] as const;
 
 /** Opens Discover, and returns one of the new devices that it lists. */
 async function discoverDevice(site: SoakSite, phone: SoakPhone): Promise<string | undefined> {
@@ -130,22 +122,14 @@ const changeSensorSettings: UserAction = (site, phone) => {
   const { groups } = phone.session;
   const group = site.pick(groups.list);
   if (!group) return;
-  const settings = site.pick<Partial<SensorSettings>>([
-    { mode: site.pick(['unified', 'independent'] as const) },
-    { turnOnMode: site.pick(['automatic', 'manual'] as const) },
-    { turnOnLevel: site.pick([50, 70, 100]) },
-    { occupancyTimeoutS: site.pick([60, 300, 900]) },
-    { dimmedLevel: site.pick([20, 40]), dimmedDurationS: site.pick([0, 60]) },
-    { vacancyLevel: site.pick([0, 10]) },
-    { highEndTrim: site.pick([80, 100]) },
-  ]);
+  const settings = drawSettings(site);
   void site.perform(phone, `set ${JSON.stringify(settings)} in ${group.name}`, () =>
     groups.updateSensorSettings(group.id, settings),
   );
 };
 
 const bindButton: UserAction = (site, phone) => {
-  const { switches, groups, scenes } = phone.session;
+  const { switches, data } = phone.session;
   const device = site.pick(listDevices(phone).filter(isSwitch));
   const button = device && site.pick(switches.listButtons(device.id));
   const action = button && site.pick(button.actions);
@@ -157,7 +141,9 @@ const bindButton: UserAction = (site, phone) => {
   }
   const targetType = action === 'recall' ? 'scene' : site.pick(['group', 'fixture'] as const);
   const lights = listDevices(phone).filter(isLight);
-  const targets = { scene: scenes.list, group: groups.list, fixture: lights }[targetType];
+  const targets = { scene: data.scenes.values(), group: data.groups.values(), fixture: lights }[
+    targetType
+  ];
   const target = site.pick<{ id: string; name: string }>(targets);
   if (!target) return;
   const draft = { switchDeviceId: device.id, button: button.number, action, targetType };
@@ -167,15 +153,20 @@ const bindButton: UserAction = (site, phone) => {
 };
 
 const editScenes: UserAction = (site, phone) => {
-  const { scenes, groups } = phone.session;
-  const scene = site.pick(scenes.list);
-  const group = site.pick(groups.list);
+  const { scenes, groups, rows, data } = phone.session;
+  const scene = site.pick(data.scenes.values());
+  const group = data.groups.get(scene?.roomId ?? '') ?? site.pick(groups.list);
   if (!group) return;
   const light = drawLight(site);
-  const draft = { name: drawName(site, 'Scene'), entries: [{ groupId: group.id, ...light }] };
+  const rowEntries = rows.list(group.id).map(({ id }) => ({ groupId: id, ...drawLight(site) }));
+  const entries = [{ groupId: group.id, ...light }, ...rowEntries];
+  const draft = { name: drawName(site, 'Scene'), entries };
   const text = `${draft.name} ${JSON.stringify(light)} in ${group.name}`;
   if (!scene || site.drawBoolean(0.3)) {
-    void site.perform(phone, `create ${text}`, () => scenes.create(draft));
+    const roomId = site.pick([undefined, group.id]);
+    void site.perform(phone, `create ${text}${roomId ? ', as its own' : ''}`, () =>
+      scenes.create({ ...draft, roomId }),
+    );
   } else if (site.drawBoolean()) {
     void site.perform(phone, `change ${scene.name} to ${text}`, () => scenes.edit(scene.id, draft));
   } else {
@@ -184,13 +175,13 @@ const editScenes: UserAction = (site, phone) => {
 };
 
 const recallScene: UserAction = (site, phone) => {
-  const { scenes } = phone.session;
-  const scene = site.pick(scenes.list);
+  const { scenes, data } = phone.session;
+  const scene = site.pick(data.scenes.values());
   if (scene) void site.perform(phone, `recall ${scene.name}`, () => scenes.recall(scene.id));
 };
 
 const editTimers: UserAction = (site, phone) => {
-  const { timers, groups, scenes } = phone.session;
+  const { timers, groups, data } = phone.session;
   const timer = site.pick(timers.list);
   const time = site.pick(TIMER_TIMES);
   if (timer && site.drawBoolean()) {
@@ -203,14 +194,28 @@ const editTimers: UserAction = (site, phone) => {
     return;
   }
   const action = site.pick(['on', 'off', 'recall'] as const);
-  const target = site.pick<{ id: string; name: string }>(
-    action === 'recall' ? scenes.list : groups.list,
+  const scene = action === 'recall' ? site.pick(data.scenes.values()) : undefined;
+  const rooms = action === 'recall' ? [] : groups.list.filter(() => site.drawBoolean(0.7));
+  const names = [scene ?? [], rooms].flat().map(({ name }) => name);
+  if (names.length === 0) return;
+  const sun = site.pick<Timer['sun']>([
+    undefined,
+    undefined,
+    { event: 'sunset', offsetMinutes: 15 },
+  ]);
+  const schedule = { time, sun, weekdays: 0x1f, months: site.pick(TIMER_MONTHS) };
+  const targets = { sceneId: scene?.id, groupIds: rooms.map(({ id }) => id) };
+  void site.perform(
+    phone,
+    `create a timer ${JSON.stringify(schedule)}: ${action} ${names.join()}`,
+    () => timers.create({ ...schedule, action, ...targets, enabled: true }),
   );
-  if (!target) return;
-  const targets =
-    action === 'recall' ? { sceneId: target.id, groupIds: [] } : { groupIds: [target.id] };
-  void site.perform(phone, `create a timer at ${time}: ${action} ${target.name}`, () =>
-    timers.create({ time, weekdays: 0x1f, action, ...targets, enabled: true }),
+};
+
+const moveLocation: UserAction = (site, phone) => {
+  const location = { latitude: site.pick([40, 51.5]), longitude: 0 };
+  void site.perform(phone, `set the location ${JSON.stringify(location)}`, () =>
+    phone.session.timers.setLocation(location),
   );
 };
 
@@ -269,11 +274,21 @@ export const USER_ACTIONS: [UserAction, ...UserAction[]] = [
   regroupDevice,
   changeSensorSettings,
   changeSensorSettings,
+  editRows,
+  editRows,
+  editProfiles,
+  editProfiles,
+  editProfiles,
+  toggleLink,
+  toggleLink,
+  changeSensorSettings,
   bindButton,
   editScenes,
   editScenes,
   recallScene,
   editTimers,
+  editTimers,
+  moveLocation,
   editCircadian,
   dimGroup,
   runWalkTest,
