@@ -72,6 +72,11 @@ export function formatList(names: readonly string[], maxNameCount = 3): string {
   return `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
 }
 
+/** For a title: "A and B", or "A and 5 more". */
+export function formatShortList(names: readonly string[]): string {
+  return formatList(names, names.length > 2 ? 1 : 2);
+}
+
 export function joinDetails(...details: (string | false | null | undefined)[]): string {
   return details.filter(Boolean).join(' · ');
 }

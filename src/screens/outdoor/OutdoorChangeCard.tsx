@@ -7,7 +7,7 @@ import { SavedStatus } from '../common/SavedStatus';
 import { useZoneSession } from '../common/storeHooks';
 import { useOpenScreen } from '../common/useZonePath';
 import { type Schedule, ScheduleCard } from '../timers/ScheduleCard';
-import { formatGroupNames } from '../workingHours/describeReturn';
+import { summarizeGroupNames } from '../workingHours/describeReturn';
 
 const NOON: Schedule = { time: PHOTOCELL_RETURN_TIME, weekdays: EVERY_DAY, enabled: true };
 
@@ -49,7 +49,7 @@ export const OutdoorChangeCard = observer(function OutdoorChangeCard({
     <ScheduleCard
       schedule={schedule}
       kind={kind}
-      action={`${formatGroupNames(rooms)} ${action}`}
+      action={`${summarizeGroupNames(rooms)} ${action}`}
       onPress={() => rooms[0] && openScreen('groups', rooms[0].id, 'sensors')}
     >
       <SavedStatus counts={outdoor.getSavedCounts(rooms, change === 'noon' ? undefined : change)} />

@@ -6,7 +6,12 @@ import {
   switchesGroupOff,
   type TimerDraft,
 } from '../../domain/edits/timerEdits';
-import { BUTTON_ACTION_LABELS, formatList, joinDetails } from '../../domain/labels';
+import {
+  BUTTON_ACTION_LABELS,
+  formatList,
+  formatShortList,
+  joinDetails,
+} from '../../domain/labels';
 import { EVERY_DAY } from '../../domain/programs/localTime';
 import { type TimeZone, toLocalTime } from '../../domain/programs/timeZone';
 import type { ZoneData } from '../../domain/records/zoneData';
@@ -56,7 +61,7 @@ export function describeTimerAction(data: ZoneData, timer: TimerDraft): string {
   const names = listTimerTargetNames(data, timer);
   if (names.length === 0) return `${action} · Removed`;
   const isDefault = timer.action === 'recall' && timer.sceneId === findDefaultScene(data)?.id;
-  return `${action} ${formatList(names)}${isDefault ? ' (default scene)' : ''}`;
+  return `${action} ${formatShortList(names)}${isDefault ? ' (default scene)' : ''}`;
 }
 
 /** What the timer does in the rooms with motion sensors that it switches off. Null without any. */

@@ -10,7 +10,7 @@ import { Text } from '../../ui/Text';
 import { SavedStatus } from '../common/SavedStatus';
 import { useZoneSession } from '../common/storeHooks';
 import { type Schedule, ScheduleCard } from '../timers/ScheduleCard';
-import { formatGroupNames } from './describeReturn';
+import { summarizeGroupNames } from './describeReturn';
 import { WorkingHoursSheet } from './WorkingHoursSheet';
 
 export function getHoursSchedule(hours: WorkingHours, change: HoursChange): Schedule {
@@ -37,7 +37,7 @@ export const HoursChangeCard = observer(function HoursChangeCard({
       <ScheduleCard
         schedule={getHoursSchedule(workingHours.hours, change)}
         kind={change}
-        action={`${isOpening ? 'Working' : 'After'} hours in ${formatGroupNames(rooms)}`}
+        action={`${isOpening ? 'Working' : 'After'} hours in ${summarizeGroupNames(rooms)}`}
         onPress={() => setIsOpen(true)}
       >
         <SavedStatus counts={workingHours.getChangeSavedCounts(change)} />

@@ -5,7 +5,7 @@ import { useZoneSession } from '../common/storeHooks';
 import { LimitationLines } from '../programs/LimitationsBanner';
 import { useProgramEdit } from '../programs/useProgramEdit';
 import { ScheduleCard, ScheduleSavedStatus } from '../timers/ScheduleCard';
-import { describeLitReturn, describeOmittedReturn, formatGroupNames } from './describeReturn';
+import { describeLitReturn, describeOmittedReturn, summarizeGroupNames } from './describeReturn';
 import { NightlyReturnSheet } from './NightlyReturnSheet';
 
 export const NightlyReturnCard = observer(function NightlyReturnCard(): ReactElement {
@@ -19,7 +19,7 @@ export const NightlyReturnCard = observer(function NightlyReturnCard(): ReactEle
       <ScheduleCard
         schedule={nightlyReturn}
         kind="nightlyReturn"
-        action={`Nightly return in ${formatGroupNames([...new Set([...standby, ...lit, ...omitted])])}`}
+        action={`Nightly return in ${summarizeGroupNames([...new Set([...standby, ...lit, ...omitted])])}`}
         onPress={() => setIsOpen(true)}
         onEnabledChange={(enabled) => runEdit(() => workingHours.setReturnEnabled(enabled))}
       >

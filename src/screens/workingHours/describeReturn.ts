@@ -1,8 +1,12 @@
-import { formatList } from '../../domain/labels';
+import { formatList, formatShortList } from '../../domain/labels';
 import type { Group } from '../../domain/records/schemas';
 
 export function formatGroupNames(groups: Group[]): string {
   return formatList(groups.map(({ name }) => name));
+}
+
+export function summarizeGroupNames(groups: Group[]): string {
+  return formatShortList(groups.map(({ name }) => name));
 }
 
 export const STANDBY_RECALL_EFFECT =
