@@ -23,7 +23,7 @@ function shareClassroom(session: ZoneSession): void {
   designClassroom(session, firstId);
   const [refusal] = profiles.apply(profiles.saveRoom(firstId, 'Classroom'), otherIds);
   if (refusal) throw refusal.error;
-  groups.updateSensorSettings(otherIds.at(-1) ?? firstId, { occupancyTimeoutS: 20 * 60 });
+  groups.updateSensorSettings(otherIds.at(-1) ?? firstId, { occupancyTimeoutS: 10 * 60 });
 }
 
 async function configureSchool(session: ZoneSession): Promise<void> {

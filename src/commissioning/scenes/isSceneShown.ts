@@ -4,7 +4,7 @@ import type { SceneEntry } from '../../domain/edits/sceneEdits';
 import { getStandbyLevel } from '../../domain/planning/lightControl';
 import { createLightProfile, listGroupLights } from '../../domain/planning/lightProfiles';
 import { findSensorControl, type ZoneIndex } from '../../domain/planning/zoneIndex';
-import { findSceneEntry } from '../../domain/programs/sceneProgram';
+import { findSceneEntry, findSensedLevel } from '../../domain/programs/sceneProgram';
 import type { Device, Scene } from '../../domain/records/schemas';
 import { findPrimaryGroup } from '../../domain/records/selectors';
 import { applyTrims } from '../../domain/sensorBehaviour';
@@ -19,7 +19,7 @@ function isEntryShown(
   index: ZoneIndex,
   light: Device,
   { level, cctK, isAutomatic, turnOnLevel }: LiveReadings,
-  entry: SceneEntry,
+  entry: SceneEntry & { sensedLevel: number | undefined },
 ): boolean {
   if (level === null) return false;
   const sensorControl = isAutomatic ? findSensorControl(index, light) : undefined;
@@ -35,7 +35,7 @@ function isEntryShown(
   const isRegulating = Boolean(sensorControl?.targetLux) && level !== standbyLevel;
   const expectedLevel = applyTrims(entry.level, findPrimaryGroup(index.data, light));
   const hasLevel = isRegulating
-    ? turnOnLevel === expectedLevel
+    ? turnOnLevel === Math.round(entry.sensedLevel ?? expectedLevel)
     : level === quantizeLevel(light.node, expectedLevel);
   return hasLevel && (cctK === null || Math.abs(cctK - entry.cctK) <= CCT_TOLERANCE_K);
 }
@@ -56,7 +56,8 @@ export function isSceneShown({ statuses }: ZoneContext, live: LiveState, scene: 
       if (entry === undefined) return false;
       const { minCctK = 0, maxCctK = Infinity } = statuses.get(light.id);
       const cctK = Math.max(minCctK, Math.min(entry.cctK, maxCctK));
-      return isEntryShown(index, light, live.getDevice(light.id), { ...entry, cctK });
+      const sensedLevel = findSensedLevel(index.data, scene, light);
+      return isEntryShown(index, light, live.getDevice(light.id), { ...entry, cctK, sensedLevel });
     })
   );
 }
