@@ -76,12 +76,12 @@ export class Surveyor {
     return this.waitWhile(this.host.isSuspended);
   }
 
-  throwIfAborted(): void {
+  assertNotAborted(): void {
     if (this.host.signal.aborted) throw createCancelledError();
   }
 
   commit(changes: ZoneChange[]): void {
-    this.throwIfAborted();
+    this.assertNotAborted();
     if (changes.length > 0) this.context.document.commit(changes);
   }
 
@@ -109,7 +109,7 @@ export class Surveyor {
   private async waitWhile(isBlocked: () => boolean): Promise<void> {
     const { signal } = this.host;
     while (!signal.aborted && isBlocked()) await waitFor(this.context.clock, POLL_INTERVAL_MS);
-    this.throwIfAborted();
+    this.assertNotAborted();
   }
 
   /** Collisions only lose Heartbeats, so a strong result holds. Undefined while another try is due. */

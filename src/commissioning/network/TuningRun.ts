@@ -140,7 +140,7 @@ export class TuningRun {
       ({ address }) =>
         this.surveyor.request({ dst: address, opcode: 'CONFIG_DEFAULT_TTL_GET', params: {} }),
     );
-    this.surveyor.throwIfAborted();
+    this.surveyor.assertNotAborted();
     return nodes.filter((node) => !answeringNodes.includes(node));
   }
 
