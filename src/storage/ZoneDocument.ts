@@ -21,6 +21,7 @@ import type { Clock } from '../runtime/clock';
 import { Emitter, type Unsubscribe } from '../runtime/Emitter';
 import type { Logger } from '../runtime/logger';
 import type { RandomSource } from '../runtime/random';
+import type { Steps } from '../runtime/steps';
 import { BlobStore, encodeBlob } from './BlobStore';
 import type { LocalValues } from './LocalValues';
 import { ObservableZoneData } from './ObservableZoneData';
@@ -111,6 +112,20 @@ export class ZoneDocument {
     if (edit === null) return;
     untracked(() => checkCapacities(this.data, edit));
     this.storePatch(edit.patch, 'edit', statuses);
+  }
+
+  /** For an edit of hundreds of records. Returns false, and stores nothing, if another edit comes between. */
+  *commitInSteps(changes: ZoneChange[]): Steps<boolean> {
+    const { zone } = this.state;
+    const edit = untracked(() => prepareEdit(this.state, this.data, changes, this.getAuthor()));
+    if (edit === null) return true;
+    yield;
+    if (this.state.zone !== zone) return false;
+    untracked(() => checkCapacities(this.data, edit));
+    yield;
+    if (this.state.zone !== zone) return false;
+    this.storePatch(edit.patch, 'edit', new Map());
+    return true;
   }
 
   /** The zone as `commit` would leave it. Stores nothing, and checks no capacity. */

@@ -1,3 +1,5 @@
+import { compareStructural } from 'mobx';
+
 import type { ZoneContext } from '../commissioning/zoneContext';
 import { ScratchZone } from '../domain/edits/prepareEdit';
 import { compareNames, createUniqueName } from '../domain/names';
@@ -25,6 +27,7 @@ import {
 import { deleteRecord } from '../domain/records/references';
 import type { Group, RoomProfile, RoomType } from '../domain/records/schemas';
 import { createUuid } from '../runtime/random';
+import { runStepsSync, type Steps } from '../runtime/steps';
 import type { ZoneDocument } from '../storage/ZoneDocument';
 
 /** The profiles of the open zone, and their rooms. */
@@ -96,19 +99,30 @@ export class ProfileStore {
     this.document.commit(unlinkRoom(roomId));
   }
 
-  /** Stores nothing. */
-  preview(edit: ProfileEdit): ProfilePreview {
+  /** Stores nothing. It works on the zone as it is at the first step. */
+  *preview(edit: ProfileEdit): Steps<ProfilePreview> {
     const { random, clock } = this.context;
     const { installationId } = this.document;
     const context: EditContext = { installationId, random, timeMs: clock.getTimeMs() };
     const zone = new ScratchZone(this.document.copyStampedZone(), context);
-    return previewProfileEdit(zone, edit, context);
+    return yield* previewProfileEdit(zone, edit, context);
   }
 
-  /** Stores the edit for all rooms in one write. Returns the rooms that cannot hold it. */
-  commit(edit: ProfileEdit, preview?: ProfilePreview): RoomRefusal[] {
-    const isCurrent = preview?.revision === this.document.data.zone.revision;
-    const { changes, refusals } = isCurrent ? preview : this.preview(edit);
+  /**
+   * Stores all rooms in one write. Returns false, and stores nothing, if the zone has changed so that the
+   * edit would do something else to them than `shown` says.
+   */
+  *commitPreview(edit: ProfileEdit, shown: ProfilePreview): Steps<boolean> {
+    for (let preview = shown; ; preview = yield* this.preview(edit)) {
+      if (!compareStructural(preview.rooms, shown.rooms)) return false;
+      const isCurrent = preview.revision === this.document.data.zone.revision;
+      if (isCurrent && (yield* this.document.commitInSteps(preview.changes))) return true;
+    }
+  }
+
+  /** Stores the edit without a pause. Returns the rooms that cannot hold it. */
+  commit(edit: ProfileEdit): RoomRefusal[] {
+    const { changes, refusals } = runStepsSync(this.preview(edit));
     this.document.commit(changes);
     return refusals;
   }

@@ -16,7 +16,8 @@ import { listGroupLights } from '../domain/planning/lightProfiles';
 import { createDevicePlanner } from '../domain/planning/programSettings';
 import { createZoneIndex } from '../domain/planning/zoneIndex';
 import type { Calibration, Group, WorkingHours } from '../domain/records/schemas';
-import type { ZoneChange } from '../domain/records/zoneData';
+import type { ZoneChange, ZoneData } from '../domain/records/zoneData';
+import { mapInSteps, runStepsSync, type Steps } from '../runtime/steps';
 
 /** An unsaved edit. `id` is undefined for a new record. */
 export type EditDraft =
@@ -24,7 +25,6 @@ export type EditDraft =
   | { type: 'timer'; id?: string; timer: TimerDraft }
   | { type: 'curve'; id: string; curve: CircadianDraft }
   | { type: 'calibration'; id: string; results: Record<string, Calibration> }
-  | { type: 'changes'; id?: undefined; changes: ZoneChange[] }
   | { type: 'workingHours'; id?: undefined; hours: WorkingHours }
   | { type: 'group'; id: string; fields: Partial<Group>; memberEdits?: MemberEdit[] };
 
@@ -66,7 +66,11 @@ export class StoringStore {
   /** Null when the edit stores no scene, or would be refused. Takes time proportional to the zone. */
   estimateEdit(draft: EditDraft): StoringEstimate | null {
     try {
-      return untracked(() => this.estimateChanges(this.describeEdit(draft)));
+      return untracked(() => {
+        const { changes, groupIds } = this.describeEdit(draft);
+        const data = this.context.document.previewEdit(changes);
+        return runStepsSync(this.estimateGroups(data, groupIds));
+      });
     } catch (error) {
       if (error instanceof RuleError) return null;
       throw error;
@@ -99,16 +103,15 @@ export class StoringStore {
     };
   }
 
-  private estimateChanges(edit: {
-    changes: ZoneChange[];
-    groupIds: string[];
-  }): StoringEstimate | null {
+  /** For the lights of `groupIds`, if the zone became `data`. Null when they would store no scene. */
+  *estimateGroups(data: ZoneData, groupIds: string[]): Steps<StoringEstimate | null> {
     const { document, statuses } = this.context;
-    const index = createZoneIndex(document.previewEdit(edit.changes));
+    const index = createZoneIndex(data);
     const planDevice = createDevicePlanner(index);
-    const stepsByLight = listGroupLights(index, edit.groupIds)
-      .filter(isSyncable)
-      .map((light) => listSyncSteps(planDevice(light), statuses.get(light.id)));
+    const stepsByLight = yield* mapInSteps(
+      listGroupLights(index, groupIds).filter(isSyncable),
+      (light) => listSyncSteps(planDevice(light), statuses.get(light.id)),
+    );
     const lightCount = stepsByLight.filter((steps) => steps.some(isSceneStore)).length;
     return lightCount > 0
       ? { lightCount, durationS: estimateDurationS(stepsByLight.flat(), document) }
@@ -142,8 +145,6 @@ export class StoringStore {
         const index = this.engines.live.getIndex();
         return { changes: replaceCalibrations(index, id, draft.results), groupIds: [id] };
       }
-      case 'changes':
-        return { changes: draft.changes, groupIds: [...data.groups.keys()] };
       case 'workingHours':
         return { changes: setWorkingHours(data, draft.hours), groupIds: [...data.groups.keys()] };
       case 'group': {

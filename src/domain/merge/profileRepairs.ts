@@ -1,5 +1,6 @@
 // One phone may edit a profile while another links a room to it, or changes one of its rooms. On each
 // phone a room differs from its profile only by choice, so the two sides show which parts must follow.
+import { runStepsSync } from '../../runtime/steps';
 import type { ScratchZone } from '../edits/prepareEdit';
 import { conformRoom, type EditContext } from '../profiles/conformRoom';
 import { compareRoom, findRoomProfile, uniteItems } from '../profiles/describeRoom';
@@ -29,8 +30,10 @@ export function repairProfileRooms(
   if (roomIds.length === 0) return;
   const { profiles } = revealDeleted(zone.state, []);
   const sideData = sides.map((side) => revealDeleted(side, roomIds));
-  commitRooms(zone, roomIds, (roomId) =>
-    repairRoom({ ...zone.data, profiles }, sideData, roomId, context),
+  runStepsSync(
+    commitRooms(zone, roomIds, (roomId) =>
+      repairRoom({ ...zone.data, profiles }, sideData, roomId, context),
+    ),
   );
 }
 

@@ -169,11 +169,12 @@ function describeButtons(
     ({ targetId }) => targetId === roomId || itemIds.has(targetId),
   );
   if (bindings.every(({ isDefault }) => isDefault)) return [];
-  return bindings.map(({ button, action, targetId, fixedRecall }) => ({
+  return bindings.map(({ button, action, targetId, fixedRecall, isDefault }) => ({
     button,
     action,
     ...(targetId !== roomId && { itemId: itemIds.get(targetId) }),
     ...(fixedRecall && { sceneNumber: fixedRecall.sceneNumber }),
+    ...(isDefault && { isDefault }),
   }));
 }
 
@@ -187,8 +188,28 @@ export function compareRoom(
   const items = indexRoomItems(data, roomId, reference);
   const actual = describeRoom(data, roomId, items);
   const keypads = description.keypads.filter(({ id }) => items.keypads.has(id));
-  const expected = omitDanglingItems(omitDanglingItems({ ...description, keypads }), actual);
-  return { items, actual, expected, differences: listDifferingParts(expected, actual) };
+  // A room of formats 1 to 4 has no `powerUp`, and its profile must not take another room's away.
+  const { powerUp = actual.powerUp } = description;
+  const expected = omitDanglingItems(
+    omitDanglingItems({ ...description, powerUp, keypads }),
+    actual,
+  );
+  const differences = listDifferingParts(adoptDefaultButtons(expected, actual), actual);
+  return { items, actual, expected, differences };
+}
+
+/** What remains of a default button depends on the room's lights and sensors, and is no difference. */
+function adoptDefaultButtons(expected: RoomDescription, actual: RoomDescription): RoomDescription {
+  const keypads = expected.keypads.map((layout) => {
+    const actualButtons = actual.keypads.find(({ id }) => id === layout.id)?.buttons ?? [];
+    const buttons = layout.buttons.flatMap((each) =>
+      each.isDefault
+        ? actualButtons.filter(({ button, isDefault }) => button === each.button && isDefault)
+        : each,
+    );
+    return { ...layout, buttons };
+  });
+  return omitDanglingItems({ ...expected, keypads });
 }
 
 /** Names the items of both descriptions, so that an item that only `older` has keeps its ID. */

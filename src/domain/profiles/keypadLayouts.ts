@@ -13,7 +13,7 @@ import {
 } from '../edits/bindingEdits';
 import { DraftEdit } from '../edits/DraftEdit';
 import { bindKeypadScene } from '../edits/keypadEdits';
-import type { Device, KeypadLayout } from '../records/schemas';
+import type { Device, KeypadLayout, SwitchBinding } from '../records/schemas';
 import { findPrimaryGroup, getRecord } from '../records/selectors';
 import {
   type ChangeFilter,
@@ -34,24 +34,25 @@ interface KeypadRequest {
 }
 
 /**
- * Replaces the keypad's bindings to any room's rows and scenes, and to its own room. Leaves out an
- * action that its button lacks.
+ * Replaces the keypad's bindings to its room, and to that room's rows and scenes. Its other bindings stay,
+ * unless `layout` assigns their buttons. Leaves out an action that its button lacks.
  */
 export function layOutKeypad(
   edit: DraftEdit,
   { roomId, items, keypad, layout }: KeypadRequest,
   { installationId, random }: { installationId: string; random: RandomSource },
 ): void {
-  const isOfRoom = (targetId: string): boolean =>
-    targetId === roomId ||
-    (edit.data.groups.get(targetId) ?? edit.data.scenes.get(targetId))?.roomId !== undefined;
-  const previous = listSwitchBindings(edit.data, keypad).filter(({ targetId }) =>
-    isOfRoom(targetId),
-  );
+  const bindings = listSwitchBindings(edit.data, keypad);
+  const previous = bindings.filter((each) => findTargetRoomId(edit.data, each) === roomId);
   const firstIndex = edit.changes.length;
-  if (!layout) edit.add(createDefaultBindings(keypad, getRecord(edit.data, 'groups', roomId)));
+  if (!layout) {
+    const keptIds = bindings.filter((each) => !previous.includes(each)).map(({ id }) => id);
+    const defaults = createDefaultBindings(keypad, getRecord(edit.data, 'groups', roomId));
+    edit.add(defaults.filter((each) => each.type === 'put' && !keptIds.includes(each.record.id)));
+  }
 
-  for (const { button: number, action, itemId = '', sceneNumber } of layout?.buttons ?? []) {
+  for (const { button: number, action, itemId = '', sceneNumber, isDefault } of layout?.buttons ??
+    []) {
     const button = listButtons(keypad)[number - 1];
     const sceneId = items.scenes.get(itemId)?.id;
     const source = { switchDeviceId: keypad.id, button: number };
@@ -63,7 +64,7 @@ export function layOutKeypad(
       const targetId = sceneId ?? items.rows.get(itemId)?.id ?? roomId;
       const targetType = sceneId === undefined ? 'group' : 'scene';
       if ((action === 'recall') === (targetType === 'scene')) {
-        edit.add([putBinding({ ...source, action, targetType, targetId })]);
+        edit.add([putBinding({ ...source, action, targetType, targetId, isDefault })]);
       }
     }
   }
@@ -71,6 +72,12 @@ export function layOutKeypad(
     .slice(firstIndex)
     .flatMap((change) => (change.type === 'put' ? change.record.id : []));
   edit.add(deleteBindings(previous.filter(({ id }) => !writtenIds.includes(id))));
+}
+
+/** The room that the binding's target is, or is a row or an own scene of. */
+export function findTargetRoomId(data: ZoneData, { targetId }: SwitchBinding): string | undefined {
+  const group = data.groups.get(targetId);
+  return group ? (group.roomId ?? group.id) : data.scenes.get(targetId)?.roomId;
 }
 
 export function canJoinKeypad(data: ZoneData, changes: ZoneChange[]): boolean {
@@ -91,9 +98,19 @@ export function layOutJoinedKeypads(
     const { expected, items } = compareRoom(edit.data, room.id, profile);
     const layout = expected.keypads.find(({ id }) => items.keypads.get(id) === keypad);
     const context = { installationId, random: createRandomSource(keypad.id) };
-    if (layout) layOutKeypad(edit, { roomId: room.id, items, keypad, layout }, context);
+    if (!layout) continue;
+    edit.add(deleteBindings(listFormerBindings(edit.data, keypad, room.id)));
+    layOutKeypad(edit, { roomId: room.id, items, keypad, layout }, context);
   }
   return edit.changes;
+}
+
+/** What a moved keypad brings along: its bindings to the rows and scenes of another room than `roomId`. */
+function listFormerBindings(data: ZoneData, keypad: Device, roomId: string): SwitchBinding[] {
+  return listSwitchBindings(data, keypad).filter(({ targetId }) => {
+    const target = data.groups.get(targetId) ?? data.scenes.get(targetId);
+    return target?.roomId !== undefined && target.roomId !== roomId;
+  });
 }
 
 /** A new keypad joins when its buttons have been read. A replacement keeps the bindings that it took over. */

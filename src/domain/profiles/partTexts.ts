@@ -1,5 +1,6 @@
 // A description's parts in the installer's words, for the screens and the report.
 import { BUTTON_ACTION_LABELS, joinDetails } from '../labels';
+import { formatLuxTarget } from '../luxTarget';
 import type {
   DescribedRow,
   DescribedScene,
@@ -17,10 +18,7 @@ function findItemName({ rows, scenes }: Items, itemId: string | undefined): stri
 
 /** Empty for a row without settings. */
 export function summarizeRow({ isDaylightZone, luxTarget }: DescribedRow): string {
-  return joinDetails(
-    isDaylightZone && 'Near windows',
-    luxTarget !== undefined && `${luxTarget} lux`,
-  );
+  return joinDetails(isDaylightZone && 'Near windows', luxTarget && formatLuxTarget(luxTarget));
 }
 
 /** For example "28% at 3000 K, Teaching wall 3%". A row's colour is named where it is not the room's. */

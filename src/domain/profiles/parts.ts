@@ -43,7 +43,13 @@ export function hasSamePart(
   second: RoomDescription,
   key: PartKey,
 ): boolean {
-  return compareStructural(findPart(first, key), findPart(second, key));
+  const [firstPart, secondPart] = [first, second].map((each) => toJson(findPart(each, key)));
+  return compareStructural(firstPart, secondPart);
+}
+
+/** As it is stored: without the fields that are set to undefined. */
+function toJson(part: unknown): unknown {
+  return part && typeof part === 'object' ? JSON.parse(JSON.stringify(part)) : part;
 }
 
 export function listDifferingParts(first: RoomDescription, second: RoomDescription): PartKey[] {

@@ -1,15 +1,18 @@
+import { mapInSteps, type Steps } from '../../runtime/steps';
 import { followTurnOnLevel } from '../edits/circadianEdits';
-import type { RoomDescription } from '../records/schemas';
+import type { RoomDescription, RoomProfile } from '../records/schemas';
 import { getRecord } from '../records/selectors';
-import type { ZoneChange } from '../records/zoneData';
+import type { ZoneChange, ZoneData } from '../records/zoneData';
 import type { EditContext } from './conformRoom';
-import { compareRoom, listProfileRooms, uniteItems } from './describeRoom';
-import { hasSamePart, listDifferingParts, type PartKey } from './parts';
+import { listProfileRooms } from './describeRoom';
+import { hasSamePart, type PartKey } from './parts';
+import { previewRoom, type RoomPreview } from './previewRoom';
 import {
   applyProfile,
   commitRooms,
   type EditableZone,
   editProfile,
+  followProfile,
   revertRoom,
   type RoomRefusal,
 } from './profileEdits';
@@ -20,34 +23,37 @@ export type ProfileEdit = { profileId: string } & (
   | { type: 'revert'; roomId: string; keys: PartKey[] }
 );
 
-export interface RoomPreview {
-  roomId: string;
-  before: RoomDescription;
-  after: RoomDescription;
-  changedKeys: PartKey[];
-  /** The parts that the edit is about, and in which the room goes on differing from the profile. */
-  keptKeys: PartKey[];
-}
-
 export interface ProfilePreview {
   /** The whole edit, as one commit. */
   changes: ZoneChange[];
   /** Of the zone that `changes` were made for. */
   revision: number;
-  /** The profile before and after the edit. */
-  before: RoomDescription;
-  after: RoomDescription;
+  /** The zone with `changes`. */
+  data: ZoneData;
+  /** In `data`. */
+  profile: RoomProfile;
   /** Without the rooms in `refusals`. */
   rooms: RoomPreview[];
   refusals: RoomRefusal[];
 }
 
+export function listEditedRoomIds(data: ZoneData, edit: ProfileEdit): string[] {
+  switch (edit.type) {
+    case 'apply':
+      return edit.roomIds;
+    case 'edit':
+      return listProfileRooms(data, edit.profileId).map(({ id }) => id);
+    case 'revert':
+      return [edit.roomId];
+  }
+}
+
 /** Makes the edit in `scratchZone`, so that the preview holds exactly what would change. */
-export function previewProfileEdit(
+export function* previewProfileEdit(
   scratchZone: EditableZone,
   edit: ProfileEdit,
   context: EditContext,
-): ProfilePreview {
+): Steps<ProfilePreview> {
   const dataBefore = scratchZone.data;
   const changes: ZoneChange[] = [];
   const recordingZone: EditableZone = {
@@ -59,47 +65,33 @@ export function previewProfileEdit(
       changes.push(...roomChanges);
     },
   };
-  const { roomIds, refusals } = runEdit(recordingZone, edit, context);
+  const { profileId } = edit;
+  const previous = getRecord(dataBefore, 'profiles', profileId);
+  if (edit.type === 'edit')
+    recordingZone.commit(editProfile(previous, adaptCurve(previous, edit.draft)));
+  yield;
+  const roomIds = listEditedRoomIds(dataBefore, edit);
+  const refusals = yield* commitRooms(recordingZone, roomIds, (roomId) => {
+    const { data } = scratchZone;
+    switch (edit.type) {
+      case 'apply':
+        return applyProfile(data, profileId, roomId, context);
+      case 'edit':
+        return followProfile(data, roomId, previous, context);
+      case 'revert':
+        return revertRoom(data, roomId, edit.keys, context);
+    }
+  });
 
-  const before = getRecord(dataBefore, 'profiles', edit.profileId);
-  const after = getRecord(scratchZone.data, 'profiles', edit.profileId);
-  const reference = uniteItems(after, before);
+  const { data } = scratchZone;
+  const profile = getRecord(data, 'profiles', profileId);
   const isEdited = (key: PartKey): boolean =>
-    edit.type === 'apply' || !hasSamePart(before, after, key);
-  const rooms = roomIds
-    .filter((id) => refusals.every(({ roomId }) => roomId !== id))
-    .map((roomId): RoomPreview => {
-      const previous = compareRoom(dataBefore, roomId, before, reference).actual;
-      const { actual, differences } = compareRoom(scratchZone.data, roomId, after, reference);
-      const changedKeys = listDifferingParts(previous, actual);
-      const keptKeys = differences.filter((key) => isEdited(key) && !changedKeys.includes(key));
-      return { roomId, before: previous, after: actual, changedKeys, keptKeys };
-    });
-  return { changes, revision: dataBefore.zone.revision, before, after, rooms, refusals };
-}
-
-function runEdit(
-  zone: EditableZone,
-  edit: ProfileEdit,
-  context: EditContext,
-): { roomIds: string[]; refusals: RoomRefusal[] } {
-  switch (edit.type) {
-    case 'apply': {
-      const { profileId, roomIds } = edit;
-      return { roomIds, refusals: applyProfile(zone, profileId, roomIds, context) };
-    }
-    case 'edit': {
-      const roomIds = listProfileRooms(zone.data, edit.profileId).map(({ id }) => id);
-      const draft = adaptCurve(getRecord(zone.data, 'profiles', edit.profileId), edit.draft);
-      return { roomIds, refusals: editProfile(zone, edit.profileId, draft, context) };
-    }
-    case 'revert': {
-      const roomIds = [edit.roomId];
-      const listChanges = (id: string): ZoneChange[] =>
-        revertRoom(zone.data, id, edit.keys, context);
-      return { roomIds, refusals: commitRooms(zone, roomIds, listChanges) };
-    }
-  }
+    edit.type === 'apply' || !hasSamePart(previous, profile, key);
+  const rooms = yield* mapInSteps(
+    roomIds.filter((id) => refusals.every(({ roomId }) => roomId !== id)),
+    (roomId) => previewRoom(dataBefore, data, { roomId, profileId, isEdited }),
+  );
+  return { changes, revision: dataBefore.zone.revision, data, profile, rooms, refusals };
 }
 
 /** A profile's curve follows its turn-on level, as a room's does. */

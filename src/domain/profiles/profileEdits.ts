@@ -1,5 +1,6 @@
 // A linked room holds its own copy of its profile's values, so the planner knows nothing of profiles.
 // A part in which the copy differs is the room's own, and an edit of the profile leaves it.
+import { mapInSteps, type Steps } from '../../runtime/steps';
 import { AllocationError } from '../addresses/allocation';
 import { updateGroup } from '../edits/groupEdits';
 import { getRoomPreset } from '../energy/presets';
@@ -10,7 +11,7 @@ import { getRecord } from '../records/selectors';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
 import { DEFAULT_SENSOR_SETTINGS } from '../sensorBehaviour';
 import { conformRoom, type EditContext } from './conformRoom';
-import { compareRoom, indexRoomItems, listProfileRooms, uniteItems } from './describeRoom';
+import { compareRoom, indexRoomItems, uniteItems } from './describeRoom';
 import { findPart, omitDanglingItems, parseItemKey, type PartKey } from './parts';
 
 /** A `ZoneDocument` or a `ScratchZone`. */
@@ -28,6 +29,7 @@ export interface RoomRefusal {
 export function describeRoomType(roomType: RoomType | null, code: EnergyCode): RoomDescription {
   return {
     ...DEFAULT_SENSOR_SETTINGS,
+    powerUp: 'restore',
     ...(roomType && getRoomPreset(roomType, code)),
     roomType,
     turnOnRule: 'byRoomType',
@@ -60,20 +62,22 @@ function parseProfileName(data: ZoneData, profileId: string, text: string): stri
 }
 
 /** Commits each room by itself, so that one that cannot hold its changes blocks no other. */
-export function commitRooms(
+export function* commitRooms(
   zone: EditableZone,
   roomIds: string[],
   listChanges: (roomId: string) => ZoneChange[],
-): RoomRefusal[] {
-  return roomIds.flatMap((roomId) => {
+): Steps<RoomRefusal[]> {
+  const refusals = yield* mapInSteps(roomIds, (roomId): RoomRefusal[] => {
     try {
       zone.commit(listChanges(roomId));
       return [];
     } catch (error) {
-      if (error instanceof RuleError || error instanceof AllocationError) return { roomId, error };
+      if (error instanceof RuleError || error instanceof AllocationError)
+        return [{ roomId, error }];
       throw error;
     }
   });
+  return refusals.flat();
 }
 
 /** A room keeps the rows, scenes and keypad layouts that `description` says nothing of. */
@@ -81,19 +85,19 @@ export function isDescribedPart(description: RoomDescription, key: PartKey): boo
   return parseItemKey(key) === null || findPart(description, key) !== undefined;
 }
 
-/** Gives each room the profile's parts, and links it to the profile. */
+/** Gives the room the profile's parts, and links it to the profile. */
 export function applyProfile(
-  zone: EditableZone,
+  data: ZoneData,
   profileId: string,
-  roomIds: string[],
+  roomId: string,
   context: EditContext,
-): RoomRefusal[] {
-  const description = getRecord(zone.data, 'profiles', profileId);
+): ZoneChange[] {
+  const description = getRecord(data, 'profiles', profileId);
   const takesPart = (key: PartKey): boolean => isDescribedPart(description, key);
-  return commitRooms(zone, roomIds, (roomId) => [
-    ...linkRoom(zone.data, roomId, description),
-    ...conformRoom(zone.data, { roomId, description, takesPart }, context),
-  ]);
+  return [
+    ...linkRoom(data, roomId, description),
+    ...conformRoom(data, { roomId, description, takesPart }, context),
+  ];
 }
 
 /** Changes no part. The room's rows and scenes remember their items, so that they can be renamed. */
@@ -112,27 +116,27 @@ export function unlinkRoom(roomId: string): ZoneChange[] {
   return [updateGroup(roomId, { profileId: undefined })];
 }
 
-/** Stores `draft` as the profile's description. Each linked room follows, except where it differs. */
+/** Stores `draft` as the profile's description. Each linked room then needs `followProfile`. */
 export function editProfile(
-  zone: EditableZone,
-  profileId: string,
+  { id, name, createdAt }: RoomProfile,
   draft: RoomDescription,
-  context: EditContext,
-): RoomRefusal[] {
-  const previous = getRecord(zone.data, 'profiles', profileId);
-  const { id, name, createdAt } = previous;
-  const description = { ...omitDanglingItems(draft), id, name, createdAt };
-  zone.commit([{ type: 'put', collection: 'profiles', record: description }]);
+): ZoneChange[] {
+  const record = { ...omitDanglingItems(draft), id, name, createdAt };
+  return [{ type: 'put', collection: 'profiles', record }];
+}
 
+/** Brings the room from `previous` to the profile as it is in `data`, except where the room differed. */
+export function followProfile(
+  data: ZoneData,
+  roomId: string,
+  previous: RoomProfile,
+  context: EditContext,
+): ZoneChange[] {
+  const description = getRecord(data, 'profiles', previous.id);
   const reference = uniteItems(description, previous);
-  const roomIds = listProfileRooms(zone.data, profileId).map((room) => room.id);
-  return commitRooms(zone, roomIds, (roomId) => {
-    const { differences } = compareRoom(zone.data, roomId, previous, reference);
-    const takesPart = (key: PartKey): boolean => !differences.includes(key);
-    return markImplied(
-      conformRoom(zone.data, { roomId, description, reference, takesPart }, context),
-    );
-  });
+  const { differences } = compareRoom(data, roomId, previous, reference);
+  const takesPart = (key: PartKey): boolean => !differences.includes(key);
+  return markImplied(conformRoom(data, { roomId, description, reference, takesPart }, context));
 }
 
 /** Returns the room to its profile in the parts `keys`. */

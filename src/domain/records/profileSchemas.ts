@@ -41,6 +41,8 @@ const keypadLayoutSchema = z.object({
       itemId: idSchema.optional(),
       /** The number that the keypad's firmware recalls, if it is fixed. */
       sceneNumber: uint16Schema.min(1).optional(),
+      /** As of a binding: `updateRoomDefaults` removes it in a room whose timeout it would stop. */
+      isDefault: z.literal(true).optional(),
     }),
   ),
 });

@@ -56,9 +56,7 @@ function applyKind(edit: DraftEdit, room: Group, line: ListedRoom, context: Edit
     line[key] !== room.listedValues?.[key] && line[key] !== room[key];
   if (line.profileId !== undefined) {
     if (!isNew('profileId')) return false;
-    const zone = { data: edit.data, commit: (changes: ZoneChange[]) => edit.add(changes) };
-    const [refusal] = applyProfile(zone, line.profileId, [room.id], context);
-    if (refusal) throw refusal.error;
+    edit.add(applyProfile(edit.data, line.profileId, room.id, context));
     return true;
   }
   if (line.roomType === undefined || !isNew('roomType')) return false;

@@ -8,13 +8,22 @@ import { getPreferredTurnOnMode } from '../edits/turnOnMode';
 import type { RuleViolation } from '../errors';
 import { findByName, normalizeNameForMatch } from '../names';
 import { conformRoom, type EditContext } from '../profiles/conformRoom';
-import { findRoomProfile } from '../profiles/describeRoom';
-import { adoptItemIds, isSettingKey, parseItemKey, type PartKey } from '../profiles/parts';
+import { findRoomProfile, listProfileRooms } from '../profiles/describeRoom';
+import {
+  adoptItemIds,
+  copyParts,
+  findPart,
+  listDifferingParts,
+  isSettingKey,
+  parseItemKey,
+  type PartKey,
+} from '../profiles/parts';
 import {
   createProfile,
   type EditableZone,
   editProfile,
   findProfileByName,
+  followProfile,
   isDescribedPart,
   linkRoom,
 } from '../profiles/profileEdits';
@@ -34,8 +43,14 @@ import {
 } from './template';
 
 export type TemplateItem =
-  /** Of the group `name`: `group` is its settings, `roomItems` its rows, own scenes and keypad layouts. */
-  | { kind: 'profile' | 'group' | 'roomItems' | 'circadian' | 'scene'; name: string }
+  /**
+   * Of the group `name`: `group` is its settings, `roomItems` its rows, own scenes and keypad layouts,
+   * and `profileRoom` what it takes from its updated profile.
+   */
+  | {
+      kind: 'profile' | 'profileRoom' | 'group' | 'roomItems' | 'circadian' | 'scene';
+      name: string;
+    }
   /** `name` is the timer's group or scene. */
   | ({ kind: 'timer'; name: string } & TimerSchedule);
 
@@ -88,10 +103,7 @@ export class TemplatePlanner {
       timers.map((timer) => [JSON.stringify({ ...timer, enabled: undefined }), timer]),
     );
     return [
-      ...profiles.map((profile): Task => ({
-        item: { kind: 'profile', name: profile.name },
-        plan: () => this.planProfile(profile),
-      })),
+      ...profiles.flatMap((profile) => this.listProfileTasks(profile)),
       ...groups.flatMap((group) => this.listGroupTasks(group)),
       ...scenes.map((scene): Task => ({
         item: { kind: 'scene', name: scene.name },
@@ -111,19 +123,26 @@ export class TemplatePlanner {
     ];
   }
 
-  /** A profile of the same name takes the template's description, and its rooms follow. */
-  private planProfile({ name, ...description }: TemplateProfile): ZoneChange[] {
-    const { data } = this.target;
-    const existing = findProfileByName(data, name);
+  /** A profile of the same name keeps the rows, scenes and layouts that the template lacks. Its rooms follow. */
+  private listProfileTasks({ name, ...description }: TemplateProfile): Task[] {
+    const { target, context } = this;
+    const item = { kind: 'profile', name } as const;
+    const existing = findProfileByName(target.data, name);
     if (existing === undefined) {
-      const id = deriveId(['profile', name], data.profiles);
-      const profile = { ...description, id, name, createdAt: this.context.timeMs };
-      return markPredefined(createProfile(data, profile), id);
+      const id = deriveId(['profile', name], target.data.profiles);
+      const profile = { ...description, id, name, createdAt: context.timeMs };
+      return [{ item, plan: () => markPredefined(createProfile(target.data, profile), id) }];
     }
-    const draft = adoptItemIds(description, existing);
-    const [refusal] = editProfile(this.target, existing.id, draft, this.context);
-    if (refusal) throw refusal.error;
-    return [];
+    const source = adoptItemIds(description, existing);
+    const keys = listDifferingParts(existing, source).filter((key) => isDescribedPart(source, key));
+    const rooms = keys.length > 0 ? listProfileRooms(target.data, existing.id) : [];
+    return [
+      { item, plan: () => editProfile(existing, copyParts(existing, source, keys)) },
+      ...rooms.map((room): Task => ({
+        item: { kind: 'profileRoom', name: room.name },
+        plan: () => followProfile(target.data, room.id, existing, context),
+      })),
+    ];
   }
 
   /**
@@ -150,7 +169,7 @@ export class TemplatePlanner {
 
   /**
    * A default turn-on mode that equals the template's stays a default. A template without a room
-   * type or a profile leaves the group's.
+   * type or a profile leaves the group's, and so does one of format 1 the settings that it lacks.
    */
   private planSettings(roomId: string, group: TemplateGroup): ZoneChange[] {
     const { data } = this.target;
@@ -162,8 +181,11 @@ export class TemplatePlanner {
       !profile &&
       getPreferredTurnOnMode(room) === description.turnOnMode &&
       room.roomType === roomType;
+    const isStated = (key: PartKey): boolean =>
+      findPart(description, key) !== undefined ||
+      (group.unsetSettings ?? []).some((each) => each === key);
     const takesPart = (key: PartKey): boolean =>
-      isSettingKey(key) && !(key === 'turnOnMode' && keepsTurnOnMode);
+      isSettingKey(key) && isStated(key) && !(key === 'turnOnMode' && keepsTurnOnMode);
     return [
       ...(profile ? linkRoom(data, roomId, profile) : []),
       ...conformRoom(data, { roomId, description, takesPart }, this.context),

@@ -31,6 +31,8 @@ const templateGroupSchema = z.object({
   name: nameSchema,
   roomType: groupSchema.shape.roomType,
   settings: sensorSettingsSchema,
+  /** The optional settings that the room had not set. A group keeps one that is in neither field. */
+  unsetSettings: z.array(sensorSettingsSchema.keyof()).optional(),
   circadian: circadianProfileSchema.omit({ id: true }).nullable(),
   /** Absent for a room with no row, own scene or keypad layout. */
   items: roomDescriptionSchema.pick({ rows: true, scenes: true, keypads: true }).optional(),
@@ -155,6 +157,7 @@ function describeGroup(
     name: room.name,
     roomType: room.roomType,
     settings: description,
+    unsetSettings: sensorSettingsSchema.keyof().options.filter((key) => room[key] === undefined),
     circadian: data.circadian.get(room.id) ?? null,
     ...(rows.length + scenes.length + keypads.length > 0 && { items: { rows, scenes, keypads } }),
     ...(profile && { profileName: profileNames.get(profile.id), turnOnRule }),

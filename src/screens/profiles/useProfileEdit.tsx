@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import type { ProfileEdit } from '../../domain/profiles/previewProfileEdit';
+import { listEditedRoomIds, type ProfileEdit } from '../../domain/profiles/previewProfileEdit';
 import type { RoomDescription, RoomProfile } from '../../domain/records/schemas';
 import { useZoneSession } from '../common/storeHooks';
 import { useAction } from '../common/useAction';
-import { type PendingEdit, ProfilePreviewSheet } from './ProfilePreviewSheet';
+import { ProfilePreviewSheet } from './ProfilePreviewSheet';
 
 interface ProfileEditor {
   /** Opens the preview. An edit that concerns no room is stored at once. */
@@ -14,26 +14,23 @@ interface ProfileEditor {
 }
 
 export function useProfileEdit(onSaved: () => void = () => undefined): ProfileEditor {
-  const { profiles, storing } = useZoneSession();
+  const { profiles, data } = useZoneSession();
   const { runAction } = useAction();
-  const [pending, setPending] = useState<PendingEdit | null>(null);
+  const [pending, setPending] = useState<ProfileEdit | null>(null);
 
-  const requestEdit = (edit: ProfileEdit): void =>
+  const requestEdit = (edit: ProfileEdit): void => {
+    if (listEditedRoomIds(data, edit).length > 0) return setPending(edit);
     void runAction(() => {
-      const preview = profiles.preview(edit);
-      if (preview.rooms.length + preview.refusals.length > 0) {
-        const estimate = storing.estimateEdit({ type: 'changes', changes: preview.changes });
-        return setPending({ edit, preview, estimate });
-      }
-      profiles.commit(edit, preview);
+      profiles.commit(edit);
       onSaved();
     });
+  };
   return {
     requestEdit,
     saveProfile: (profile, fields) =>
       requestEdit({ type: 'edit', profileId: profile.id, draft: { ...profile, ...fields } }),
     previewSheet: pending && (
-      <ProfilePreviewSheet {...pending} onSaved={onSaved} onClose={() => setPending(null)} />
+      <ProfilePreviewSheet edit={pending} onSaved={onSaved} onClose={() => setPending(null)} />
     ),
   };
 }

@@ -16,6 +16,7 @@ import { describeDays } from '../timers/describeTimer';
 const ITEM_KINDS = {
   group: { ...describeRecordKind('groups'), label: 'Group settings' },
   profile: describeRecordKind('profiles'),
+  profileRoom: { ...describeRecordKind('profiles'), label: 'Changes of its profile' },
   roomItems: { ...describeRecordKind('groups'), label: 'Rows, scenes and keypads' },
   circadian: describeRecordKind('circadian'),
   scene: describeRecordKind('scenes'),

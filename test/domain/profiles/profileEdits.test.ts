@@ -2,6 +2,7 @@ import { saveCircadianProfile } from '../../../src/domain/edits/circadianEdits';
 import { setWorkingHours } from '../../../src/domain/edits/workingHoursEdits';
 import { copyParts } from '../../../src/domain/profiles/parts';
 import { deleteRecord } from '../../../src/domain/records/references';
+import { runStepsSync } from '../../../src/runtime/steps';
 import { createSchoolPhone, ProfilePhone } from '../../support/ProfilePhone';
 
 const CURVE = [
@@ -33,6 +34,15 @@ describe('applying a profile', () => {
     school.editRoom('103', { lowEndTrim: 10 });
     school.apply('103');
     expect(school.getRoom('103').lowEndTrim).toBeUndefined();
+  });
+
+  test('leaves the state when power returns if the profile has none', () => {
+    const school = createSchoolPhone();
+    school.editProfile({ powerUp: undefined });
+    school.editRoom('103', { powerUp: 'restore' });
+    school.apply('103');
+    expect(school.getRoom('103').powerUp).toBe('restore');
+    expect(school.listDifferences('103')).toEqual([]);
   });
 
   test('takes a row of the same name for the profile’s', () => {
@@ -97,7 +107,7 @@ describe('an edit of a profile', () => {
     school.editRoom('102', { occupancyTimeoutS: 1200 });
     const draft = { ...school.profile, occupancyTimeoutS: 300 };
     expect(
-      school.profiles.preview({ type: 'edit', profileId: draft.id, draft }).rooms,
+      runStepsSync(school.profiles.preview({ type: 'edit', profileId: draft.id, draft })).rooms,
     ).toMatchObject([
       { changedKeys: ['occupancyTimeoutS'], keptKeys: [] },
       { changedKeys: [], keptKeys: ['occupancyTimeoutS'] },
@@ -160,6 +170,15 @@ describe('an edit of a profile', () => {
       { error: { violation: { code: 'luxTargetOutOfReach', groupName: '102' } } },
     ]);
     expect(['101', '102'].map((name) => school.listDifferences(name))).toEqual([[], ['luxTarget']]);
+  });
+
+  test('makes no room differ when it unmarks a row as near windows', () => {
+    const school = createSchoolPhone();
+    for (const isDaylightZone of [true, undefined] as const) {
+      school.editProfile({ rows: school.profile.rows.map((row) => ({ ...row, isDaylightZone })) });
+      expect(school.getRow('102', 'Window').isDaylightZone).toBe(isDaylightZone);
+    }
+    expect(school.listDifferences('102')).toEqual([]);
   });
 
   test('moves its curve with its turn-on level', () => {

@@ -7,7 +7,9 @@ import { includesChange } from '../../../src/domain/records/zoneData';
 import { applyTemplate } from '../../../src/domain/templates/applyTemplate';
 import { previewTemplate } from '../../../src/domain/templates/previewTemplate';
 import { createTemplate } from '../../../src/domain/templates/template';
+import { encodeTemplateFile } from '../../../src/files/templateFile';
 import { runStepsSync } from '../../../src/runtime/steps';
+import { parseFile, readSample, TEMPLATE_SAMPLE } from '../../files/sampleFiles';
 import { createPopulatedPhone, DataPhone } from '../../support/DataPhone';
 import { createThreePeers, mergeInEveryOrder } from '../merge/mergePhones';
 
@@ -42,6 +44,30 @@ test('maps groups by name, ignoring case and Unicode form', () => {
   expect(apply().skipped).toEqual([]);
   expect(phone.data.groups.get(groups[0].id).occupancyTimeoutS).toBe(600);
   expect(phone.data.circadian.get(groups[1].id).enabled).toBe(true);
+});
+
+describe('the optional settings of a group', () => {
+  const settings = { lowEndTrim: 10, afterHours: { turnOnLevel: 40, occupancyTimeoutS: 120 } };
+
+  test('are cleared where the template’s group had none', () => {
+    const phone = DataPhone.createWithZone(2);
+    const { id } = phone.addGroup('Open office', settings);
+    applyTo(phone);
+    const { lowEndTrim, afterHours } = phone.data.groups.get(id);
+    expect([lowEndTrim, afterHours]).toEqual([undefined, undefined]);
+  });
+
+  test.each([
+    ['as released', (released) => released],
+    ['shared again', (released) => parseFile(runStepsSync(encodeTemplateFile(released))).template],
+  ])('stay with a template of format 1, %s', (_name, passOn) => {
+    const released = passOn(parseFile(readSample(TEMPLATE_SAMPLE)).template);
+    const [group] = released.groups;
+    const phone = DataPhone.createWithZone(2);
+    const { id } = phone.addGroup(group.name, { ...settings, occupancyTimeoutS: 31 });
+    runStepsSync(applyTemplate(released, phone.document, { random: phone.random, timeMs: 0 }));
+    expect(phone.data.groups.get(id)).toMatchObject({ ...settings, ...group.settings });
+  });
 });
 
 test('points a timer at the scene that it created', () => {

@@ -1,3 +1,4 @@
+import { updateGroup } from '../../../src/domain/edits/groupEdits';
 import { applyTemplate } from '../../../src/domain/templates/applyTemplate';
 import { createTemplate } from '../../../src/domain/templates/template';
 import { encodeTemplateFile } from '../../../src/files/templateFile';
@@ -6,9 +7,13 @@ import { parseFile } from '../../files/sampleFiles';
 import { DataPhone } from '../../support/DataPhone';
 import { createSchoolPhone, ProfilePhone } from '../../support/ProfilePhone';
 
+const DAYLIGHT_SETTINGS = { isDaylightZone: true, luxTarget: { lux: 300 } } as const;
+
 const source = createSchoolPhone();
 source.editRoom('102', { occupancyTimeoutS: 1200 });
-source.rows.create(source.getRoom('103').id, 'Stage');
+source.phone.commit(
+  updateGroup(source.rows.create(source.getRoom('103').id, 'Stage'), DAYLIGHT_SETTINGS),
+);
 source.phone.addScene('Cleaning', [source.getRoom('101'), source.getRow('103', 'Stage')]);
 source.phone.addTimer(source.getScene('102', 'Film'));
 const header = { id: 'template', name: 'School', createdAt: 0 };
@@ -62,6 +67,40 @@ test('updates a profile of the same name, whose other rooms follow and keep thei
   applyTo(school.phone);
   expect(school.listSceneLevels('201', 'Film')).toEqual([28, 3]);
   expect(school.getRow('201', 'Wall').id).toBe(rowId);
+});
+
+describe('a profile of the same name', () => {
+  function createSchool() {
+    const school = new ProfilePhone(DataPhone.createWithZone(2));
+    const { id } = school.phone.addGroup('201');
+    school.rows.create(id, 'Door');
+    school.profiles.saveRoom(id, 'Classroom');
+    return school;
+  }
+
+  test('keeps a row that the template lacks', () => {
+    const school = createSchool();
+    applyTo(school.phone);
+    expect(school.listNames('201', 'rows').sort()).toEqual(['Door', 'Wall', 'Window']);
+  });
+
+  test('leaves its room without a difference', () => {
+    const school = createSchool();
+    applyTo(school.phone);
+    expect(school.listDifferences('201')).toEqual([]);
+  });
+
+  test('has its room that cannot hold the change listed as skipped', () => {
+    const school = createSchool();
+    for (let index = 0; index < 15; index++) school.addRoomScene('201', `Own ${index}`);
+    expect(applyTo(school.phone).summary.skipped).toMatchObject([
+      { name: '201', reason: { violation: { code: 'capacityExceeded' } } },
+    ]);
+  });
+});
+
+test('gives a row its daylight settings', () => {
+  expect(applyTo().school.getRow('103', 'Stage')).toMatchObject(DAYLIGHT_SETTINGS);
 });
 
 test('gives each profile, row and scene once when two phones apply it', () => {
