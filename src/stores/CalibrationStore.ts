@@ -15,6 +15,7 @@ import {
 } from '../commissioning/calibration/measureGroup';
 import { measureRows } from '../commissioning/calibration/measureRows';
 import type { RowOutcome } from '../commissioning/calibration/rowAnalysis';
+import { waitForTrims } from '../commissioning/calibration/waitForTrims';
 import type { LightingEngines } from '../commissioning/lights/engines';
 import type { SyncCounts } from '../commissioning/sync/syncProgress';
 import type { ZoneContext } from '../commissioning/zoneContext';
@@ -227,6 +228,7 @@ export class CalibrationStore {
     try {
       const measure = prepare();
       const group = getRecord(context.document.data, 'groups', groupId);
+      await waitForTrims(context, this.engines, groupId, signal);
       const reservation = await this.engines.reservations.reserveGroup(groupId);
       const { links, unreachableCount: unreachableLightCount } = reservation;
       onReadings([]);

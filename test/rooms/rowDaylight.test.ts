@@ -137,6 +137,15 @@ describe('rows that follow daylight', () => {
     );
   });
 
+  it('get the right target from a run that starts before a new trim has been sent', async () => {
+    const { session, roomId, rowIds, calibrateRows } = await createClassroom({ transport: 'fake' });
+    session.groups.updateSensorSettings(roomId, { highEndTrim: 80 });
+
+    await calibrateRows([0]);
+
+    expect(session.calibration.findActive(rowIds[0]).targetLux).toBe(500);
+  });
+
   it('replace the calibration of their room', async () => {
     const { session, clock, roomId, calibrateRows } = await createClassroom({ transport: 'fake' });
     await clock.resolvePromise(session.calibration.start(roomId));
