@@ -33,12 +33,12 @@ function listEntries({ context, device }: DeviceLink): Setting<'schedule'>[] {
 
 function findEntryRunMs(
   { context: { zoneClock } }: DeviceLink,
-  { secondOfDay, weekdays, months }: Setting<'schedule'>,
+  { secondOfDay, weekdays, months, dayOfMonth }: Setting<'schedule'>,
   afterMs: number,
 ): number {
   const offsetMs = (secondOfDay % 60) * 1000 - (zoneClock.differenceMs ?? 0);
   const time = formatTimeOfDay(Math.floor(secondOfDay / 60));
-  const timer = { time, weekdays, months, enabled: true };
+  const timer = { time, weekdays, months, dayOfMonth, enabled: true };
   return (findNextRunMs(timer, zoneClock.timeZone, afterMs - offsetMs) ?? Infinity) + offsetMs;
 }
 

@@ -31,8 +31,8 @@ export function listOutdoorSchedules(index: ZoneIndex): RoomSchedule[] {
 }
 
 /**
- * A sun timer can pass its opposite timer in some months, and a timer's last month can end between
- * the two. The lights then stay on through the day. Rooms with motion sensors time out, and are left out.
+ * The months that `seasonalTimers.ts` cannot mend, such as those with an on timer and no off timer.
+ * Rooms with motion sensors time out, and are left out.
  */
 export function listStuckOnMonths(
   index: ZoneIndex,
@@ -76,6 +76,7 @@ function listSwitchings(index: ZoneIndex, data: ZoneData, group: Group): Switchi
       minuteOfDay: Math.floor(entry.secondOfDay / 60),
       weekdays: entry.weekdays,
       months: entry.months,
+      dayOfMonth: entry.dayOfMonth,
       isOn: isLitAfter(program, entry),
     }));
 }

@@ -11,6 +11,7 @@ import { planByMonth } from './monthlySchedule';
 import { planOutdoorChanges } from './outdoorProgram';
 import { addRegulatorReset } from './regulatorReset';
 import { findSceneState, planScene } from './sceneProgram';
+import { planSeasonEnds } from './seasonalTimers';
 import { planEnabledTimers } from './timerProgram';
 import { getOffWeekdays, isKeptOff } from './weeklySchedule';
 import { getClosing, getNightlyReturn, getWorkingHours } from './workingHours';
@@ -63,6 +64,8 @@ export interface WeeklyAction {
   weekdays: number;
   /** Bit 0 is January. Absent for every month, so that such an entry has one setting key. */
   months?: number;
+  /** Absent for every day. See `planSeasonEnds`. */
+  dayOfMonth?: number;
   action: 'on' | 'off' | 'recall';
   /** For `on` and `off`: 0, or the scene without which the entry must not be written. */
   sceneNumber: number;
@@ -85,6 +88,7 @@ export function planLightProgram(data: ZoneData, light: LightProfile): LightProg
     ...[...data.scenes.values()].map((scene) => planScene(data, scene, light)),
     planCircadian(data, findLightCurve(data, light), light),
     timers,
+    planSeasonEnds(light, timers),
     getNightlyReturn(data.zone).enabled ? planNightlyReturn(data, light) : EMPTY_PROGRAM,
     planHoursChanges(data, light),
     planOutdoorChanges(data.zone, light, timers),

@@ -1,6 +1,5 @@
 // When scheduler entries have a light on. A date is its local midnight, as `Date.UTC` gives it.
-import { MINUTES_PER_DAY, type ScheduledTime } from './localTime';
-import { runsInMonth } from './months';
+import { MINUTES_PER_DAY, runsOnDate, type ScheduledTime } from './localTime';
 
 const DAY_MS = MINUTES_PER_DAY * 60_000;
 const DAYS_PER_WEEK = 7;
@@ -13,12 +12,6 @@ export interface Switching extends ScheduledTime {
 export interface Span {
   start: number;
   end: number;
-}
-
-export function runsOnDate(time: ScheduledTime, dateMs: number): boolean {
-  const date = new Date(dateMs);
-  const weekdayIndex = (date.getUTCDay() + 6) % DAYS_PER_WEEK;
-  return (time.weekdays & (1 << weekdayIndex)) !== 0 && runsInMonth(time, date.getUTCMonth());
 }
 
 /**

@@ -19,7 +19,11 @@ const RUN_SEARCH_DAY_COUNT = 366 + 14;
 export interface ScheduledTime extends MonthLimited {
   minuteOfDay: number;
   weekdays: number;
+  /** Absent for every day. */
+  dayOfMonth?: number;
 }
+
+type ScheduledDays = Omit<ScheduledTime, 'minuteOfDay'>;
 
 /** A daylight saving change that `lights` follow only when a phone connects after it. */
 export interface ManualClockChange {
@@ -54,9 +58,20 @@ export function getWeekdayIndex(timeZone: TimeZone, timeMs: number): number {
   return (Math.floor(localMs / DAY_MS) + EPOCH_WEEKDAY_INDEX) % 7;
 }
 
+/** `dateMs` is midnight of the local date, as `Date.UTC` gives it. */
+export function runsOnDate(days: ScheduledDays, dateMs: number): boolean {
+  const date = new Date(dateMs);
+  const weekdayIndex = (date.getUTCDay() + 6) % 7;
+  return (
+    (days.weekdays & (1 << weekdayIndex)) !== 0 &&
+    runsInMonth(days, date.getUTCMonth()) &&
+    (days.dayOfMonth === undefined || days.dayOfMonth === date.getUTCDate())
+  );
+}
+
 /** Returns the first time after `afterMs` at which the timer fires, or null when it is disabled. */
 export function findNextRunMs(
-  timer: Pick<Timer, 'time' | 'weekdays' | 'enabled'> & MonthLimited,
+  timer: Pick<Timer, 'time' | 'enabled'> & ScheduledDays,
   timeZone: TimeZone,
   afterMs: number,
 ): number | null {
@@ -64,9 +79,7 @@ export function findNextRunMs(
   const offsetMs = timeZone.getUtcOffsetMinutes(afterMs) * MINUTE_MS;
   const today = Math.floor((afterMs + offsetMs) / DAY_MS);
   for (let day = today; day <= today + RUN_SEARCH_DAY_COUNT; day++) {
-    const weekdayBit = 1 << ((day + EPOCH_WEEKDAY_INDEX) % 7);
-    const monthIndex = new Date(day * DAY_MS).getUTCMonth();
-    if (!(timer.weekdays & weekdayBit) || !runsInMonth(timer, monthIndex)) continue;
+    if (!runsOnDate(timer, day * DAY_MS)) continue;
     const localMs = day * DAY_MS + parseTimeOfDay(timer.time) * MINUTE_MS;
     const runMs = listOccurrences(timeZone, localMs).find((timeMs) => timeMs > afterMs);
     if (runMs !== undefined) return runMs;

@@ -2,8 +2,11 @@ import type { LightProgram, WeeklyAction } from './lightProgram';
 
 /** Equal for two entries that do the same. */
 export function listActionFields(entry: WeeklyAction): (string | number)[] {
-  const fields = [entry.secondOfDay, entry.weekdays, entry.action, entry.sceneNumber, entry.fadeS];
-  return entry.months === undefined ? fields : [...fields, `months=${entry.months}`];
+  const { secondOfDay, weekdays, action, sceneNumber, fadeS, months, dayOfMonth } = entry;
+  const fields: (string | number)[] = [secondOfDay, weekdays, action, sceneNumber, fadeS];
+  if (months !== undefined) fields.push(`months=${months}`);
+  if (dayOfMonth !== undefined) fields.push(`day=${dayOfMonth}`);
+  return fields;
 }
 
 export function mergePrograms(programs: LightProgram[]): LightProgram {

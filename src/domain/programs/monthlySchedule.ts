@@ -4,7 +4,7 @@ import { listActionFields, mergePrograms } from './mergePrograms';
 import { limitToMonths, MONTH_INDEXES, runsInMonth } from './months';
 
 /** The entries that run in the month, without their `months`. */
-function selectMonth({ scenes, entries }: LightProgram, monthIndex: number): LightProgram {
+export function selectMonth({ scenes, entries }: LightProgram, monthIndex: number): LightProgram {
   const running = entries.filter((entry) => runsInMonth(entry, monthIndex));
   return { scenes, entries: running.map(({ months, ...entry }) => entry) };
 }

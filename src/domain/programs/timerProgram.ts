@@ -16,6 +16,7 @@ import type { ScheduledTime } from './localTime';
 import { mergePrograms } from './mergePrograms';
 import { omitMonthsAfterDawn } from './outdoorProgram';
 import { findSceneState, planScene } from './sceneProgram';
+import { omitRunsAfterOffTimer } from './seasonalTimers';
 import { listTimerTimes } from './timerTimes';
 
 /** Makes a timer prevail over a circadian point of the same minute. */
@@ -40,7 +41,15 @@ export function planEnabledTimers(data: ZoneData, light: LightProfile): LightPro
 /** Plans the timer as if it were enabled. */
 export function planTimer(data: ZoneData, timer: Timer, light: LightProfile): LightProgram {
   if (!light.canSchedule) return EMPTY_PROGRAM;
-  return omitMonthsAfterDawn(data.zone, light, planTimerAction(data, timer, light));
+  const program = omitMonthsAfterDawn(data.zone, light, planTimerAction(data, timer, light));
+  if (program.entries.length === 0) return program;
+  const timers = [...data.timers.values()].filter(({ enabled }) => enabled);
+  // Only a sun timer changes its order with another timer.
+  if (![timer, ...timers].some(({ sun }) => sun)) return program;
+  return omitRunsAfterOffTimer(
+    program,
+    timers.map((each) => planTimerAction(data, each, light)),
+  );
 }
 
 function planTimerAction(data: ZoneData, timer: Timer, light: LightProfile): LightProgram {

@@ -3,9 +3,9 @@ import type { WorkingHours } from '../records/schemas';
 import type { LightProgram, WeeklyAction } from './lightProgram';
 import { EVERY_DAY, MINUTES_PER_DAY, parseTimeOfDay } from './localTime';
 
-const DAY_S = MINUTES_PER_DAY * 60;
-const WEEK_S = 7 * DAY_S;
-const WEEKDAY_INDEXES = [0, 1, 2, 3, 4, 5, 6];
+export const DAY_S = MINUTES_PER_DAY * 60;
+export const WEEK_S = 7 * DAY_S;
+export const WEEKDAY_INDEXES = [0, 1, 2, 3, 4, 5, 6];
 
 export function switchesOn({ scenes }: LightProgram, entry: WeeklyAction): boolean {
   if (entry.action !== 'recall') return entry.action === 'on';
@@ -64,7 +64,7 @@ export function moveEarlier<Action extends Pick<WeeklyAction, 'secondOfDay' | 'w
   return { ...action, secondOfDay: DAY_S + secondOfDay - leadS, weekdays: precedingWeekdays };
 }
 
-function listSecondsOfWeek(weekdays: number, secondOfDay: number): number[] {
+export function listSecondsOfWeek(weekdays: number, secondOfDay: number): number[] {
   const indexes = WEEKDAY_INDEXES.filter((index) => weekdays & (1 << index));
   return indexes.map((index) => index * DAY_S + secondOfDay);
 }

@@ -85,6 +85,7 @@ const kindsSchema = z.discriminatedUnion('kind', [
       secondOfDay: z.int(),
       weekdays: z.int(),
       months: z.int().optional(),
+      dayOfMonth: z.int().optional(),
       action: z.enum(['on', 'off', 'recall']),
       sceneNumber: z.int(),
       fadeS: z.number(),

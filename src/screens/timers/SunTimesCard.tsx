@@ -36,7 +36,7 @@ export const SunTimesCard = observer(function SunTimesCard({
         </HStack>
       ))}
       <Text variant="secondary">
-        {`Lights can’t work out the sun, so each of these times takes one of their ${FIXTURE_CAPACITY} timed changes. For exact dusk, use a light sensor.`}
+        {`Lights can’t work out the sun, so each of these times takes one of their ${FIXTURE_CAPACITY} timed changes. For exact dusk, use a light sensor. When the ${rule.event} moves past its paired timer, the lights skip switching on.`}
       </Text>
     </Card>
   );

@@ -68,14 +68,22 @@ export const scheduleHandler: SettingHandler<'schedule'> = {
 };
 
 function createEntry(
-  { secondOfDay, weekdays, months = EVERY_MONTH, action, sceneNumber, fadeS }: WeeklyAction,
+  {
+    secondOfDay,
+    weekdays,
+    months = EVERY_MONTH,
+    dayOfMonth = ANY_DAY,
+    action,
+    sceneNumber,
+    fadeS,
+  }: WeeklyAction,
   index: number,
 ): ScheduleEntry {
   return {
     index,
     year: ANY_YEAR,
     months,
-    day: ANY_DAY,
+    day: dayOfMonth,
     hour: Math.floor(secondOfDay / 3600),
     minute: Math.floor(secondOfDay / 60) % 60,
     second: secondOfDay % 60,
@@ -113,9 +121,10 @@ async function findEntry(
   for (const index of location ? [location.index] : listIndexesInProbeOrder(key)) {
     if (!definedIndexes.includes(index)) continue;
     const entry = await schedulerClient.getEntry(link, index);
-    // Format 4 stored another app's entry without its months.
+    // Format 4 stored another app's entry without its months and day.
     const months = location ? (subject.months ?? EVERY_MONTH) : entry.months;
-    if (getEntryKey({ ...entry, months }) === key) return entry;
+    const day = location ? (subject.dayOfMonth ?? ANY_DAY) : entry.day;
+    if (getEntryKey({ ...entry, months, day }) === key) return entry;
   }
   return undefined;
 }

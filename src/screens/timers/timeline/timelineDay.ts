@@ -2,10 +2,11 @@
 import type { Dayjs } from 'dayjs';
 import { formatCount, formatList } from '../../../domain/labels';
 import type { RoomSchedule } from '../../../domain/planning/roomSchedules';
-import { listLitSpans, runsOnDate, type Span } from '../../../domain/programs/litSpans';
+import { listLitSpans, type Span } from '../../../domain/programs/litSpans';
 import {
   MINUTES_PER_DAY,
   parseTimeOfDay,
+  runsOnDate,
   wrapMinuteOfDay,
 } from '../../../domain/programs/localTime';
 import { getSunDay, type SunDay } from '../../../domain/programs/sunTimes';
