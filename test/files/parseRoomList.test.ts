@@ -42,6 +42,15 @@ test.each([
   ],
   ['a line of units', `${HEADER}\n,,pcs,s,%\nRoom 101,Classroom,12,450,50`],
   ['a level as power', `${HEADER}\nRoom 101,Classroom,12,00:07:30,25% power`],
+  [
+    'a level that only its cells mark',
+    'Room,Type,Lights,Timeout,Levels\nRoom 101,Classroom,12,7.5,50 %',
+  ],
+  [
+    'a number sign',
+    'Room,Type,# of fixtures,Timeout,On level\nRoom 101,Classroom,12 nr,7.5,50',
+  ],
+  ['spare spaces in a name', `${HEADER}\nRoom\u00a0 101,Classroom,12,7.5,50`],
   ['exponents', `${HEADER}\nRoom 101,Classroom,1.2E+01,7.5E+00,5.0E+01`],
 ])('a list with %s reads like any other', (_description, text) => {
   expect(parseText(text).rooms).toEqual([ROOM_101]);
@@ -61,6 +70,34 @@ test('the type column can name a profile', () => {
 
 test('a list of names alone is read', () => {
   expect(parseText('Room\nHall\nGym').rooms).toEqual([{ name: 'Hall' }, { name: 'Gym' }]);
+});
+
+test.each([
+  ['Room No.,Room name\n101,Art\n102,Art', ['101 Art', '102 Art']],
+  ['Name,Number\nArt,1.01\nStore,', ['1.01 Art', 'Store']],
+  ['Room #,Room name\n101,Room 101\n1,Room 12', ['Room 101', '1 Room 12']],
+  ['Room number,Lights\n007,2', ['007']],
+  ['No.,Room\n1,Art', ['Art']],
+])('the numbers and names of %j give %j', (text, names) => {
+  expect(parseText(text).rooms.map(({ name }) => name)).toEqual(names);
+});
+
+test.each([
+  ['Office - Private', 'privateOffice'],
+  ['Office (open plan)', 'openOffice'],
+  ['Conference/Meeting', 'conferenceRoom'],
+  ['Circulation', 'corridor'],
+  ['Break room', 'other'],
+])('the type %j is %s', (text, roomType) => {
+  expect(parseText(`Room,Type\nA,${text}`).rooms).toEqual([{ name: 'A', roomType }]);
+});
+
+test('an illuminance without a unit is not taken for a level', () => {
+  expect(parseText('Room,Light level\nHall,50')).toMatchObject({ unusedHeadings: ['Light level'] });
+});
+
+test.each(['Total lights', 'Sub-total, first floor', 'Grand total: 1'])('%j is no room', (name) => {
+  expect(parseText(`Room;Lights\nHall;12\n${name};12`).skippedNames).toEqual([name]);
 });
 
 test('a storey and a load are not taken for light levels', () => {
@@ -116,6 +153,7 @@ test.each([
   ['noHeader', 'Hall,Classroom,12'],
   ['noRooms', HEADER],
   ['notUtf8', Uint8Array.from([...new TextEncoder().encode('Room\nCaf'), 0xe9])],
+  ['notUtf8', Uint8Array.from(Buffer.from('\ufeffRoom\tLights\r\nHall\t2', 'utf16le'))],
   ['tooLarge', new Uint8Array(MAX_ROOM_LIST_BYTES + 1)],
   ['tooManyRooms', `Room${'\nHall'.repeat(MAX_LISTED_ROOM_COUNT + 1)}`],
 ])('a file is refused as %s', (code, content) => {

@@ -118,6 +118,43 @@ describe('importing again', () => {
     expect(listNames()).toEqual(['Cleaner', 'Room 101']);
   });
 
+  test('brings a deleted room back with the listed values', async () => {
+    const { phone, importList, findRoom, setTimeoutS } = createPlanningSite();
+    await importList();
+    setTimeoutS('Room 101', 1200);
+    phone.session.groups.delete(findRoom('Room 101').id);
+
+    await importList();
+
+    expect(findRoom('Room 101').occupancyTimeoutS).toBe(600);
+  });
+
+  test('gives a deleted room the scenes of its profile once', async () => {
+    const { phone, importList, findRoom } = createPlanningSite();
+    const { groups, scenes, profiles } = phone.session;
+    const roomId = groups.create('Model');
+    scenes.create({ name: 'Film', roomId, entries: [{ groupId: roomId, level: 30, cctK: 3000 }] });
+    profiles.saveRoom(roomId, 'Lab');
+    await importList('Room,Type\nLab 1,Lab');
+    groups.delete(findRoom('Lab 1').id);
+
+    await importList('Room,Type\nLab 1,Lab');
+
+    const allScenes = [...phone.session.data.scenes.values()];
+    expect(allScenes.filter((scene) => scene.roomId === findRoom('Lab 1').id)).toHaveLength(1);
+  });
+
+  test('leaves out the lights that a deleted room had', async () => {
+    const { phone, importList, findRoom, addLights } = createPlanningSite();
+    await importList();
+    await addLights('Room 101', 1);
+    phone.session.groups.delete(findRoom('Room 101').id);
+
+    await importList();
+
+    expect(phone.session.groups.getMembers(findRoom('Room 101').id)).toEqual([]);
+  });
+
   test('takes what the list has changed, and keeps what was adjusted on site', async () => {
     const { importList, findRoom, setTimeoutS } = createPlanningSite();
     await importList();
@@ -157,4 +194,17 @@ test('the report lists the light counts and settings that differ from the list',
   expect(text).toContain(
     '1 of 2 rooms as planned. Room Item Planned Installed Room 101 Lights 3 2 Room 101 Timeout 10 min 20 min',
   );
+});
+
+test.each([
+  ['<b>Hall</b>', '&#60;b&#62;Hall&#60;/b&#62;'],
+  ['=1+1', '=1+1'],
+])('the listed name %j stays text in the report', async (name, expectedHtml) => {
+  const { site, phone, importList, findRoom } = createPlanningSite();
+  await importList(`Room,Lights\n${name},2`);
+  phone.session.groups.rename(findRoom(name).id, 'Hall');
+
+  await site.clock.resolvePromise(phone.session.compliance.shareReport());
+
+  expect(phone.files.sharedPdfs[0].html).toContain(expectedHtml);
 });

@@ -23,16 +23,17 @@ export interface CellFix {
 }
 
 const ROOM_TYPE_SYNONYMS: Partial<Record<RoomType, string[]>> = {
-  privateOffice: ['enclosedoffice', 'singleoffice'],
-  openOffice: ['openplan', 'openplanoffice'],
+  privateOffice: ['enclosedoffice', 'singleoffice', 'officeprivate', 'officeenclosed'],
+  openOffice: ['openplan', 'openplanoffice', 'officeopen', 'officeopenplan'],
   conferenceRoom: ['conference', 'meeting', 'meetingroom', 'boardroom'],
   classroom: ['class', 'lectureroom', 'trainingroom'],
-  corridor: ['hallway'],
+  corridor: ['hallway', 'circulation'],
   stairwell: ['stair', 'stairway', 'staircase'],
   restroom: ['toilet', 'wc', 'washroom', 'bathroom'],
   storage: ['store', 'storeroom', 'storageroom'],
   warehouseAisle: ['aisle'],
   outdoor: ['exterior', 'outside'],
+  other: ['lobby', 'reception', 'breakroom', 'kitchen', 'cafeteria', 'copyroom', 'library', 'gym'],
 };
 
 /** Bounds the time that the patterns take. */
@@ -56,18 +57,20 @@ function normalizeCell(rawText: string): string {
     .replace(/^\d+([.,]\d+)?e[+-]?\d+$/i, (number) => String(toNumber(number)));
 }
 
+/** Of "Conference/Meeting", the first part decides. */
 function findRoomType(text: string): RoomType | undefined {
   const key = text
     .normalize('NFKC')
     .toLowerCase()
-    .replace(/[\s_.-]/g, '')
+    .replace(/\/.*|[\s\p{P}]/gu, '')
     .replace(/([^s])s$/, '$1');
   return roomTypeSchema.options.find(
     (type) => type.toLowerCase() === key || ROOM_TYPE_SYNONYMS[type]?.includes(key),
   );
 }
 
-function readName(text: string): ListedValues | CellFix {
+function readName(rawText: string): ListedValues | CellFix {
+  const text = rawText.replace(/\s+/g, ' ');
   const problem = findNameProblem(text);
   if (problem === 'empty') return { fix: 'Give the room a name.' };
   if (problem === 'tooLong') return { fix: `Shorten it to ${MAX_NAME_LENGTH} characters.` };
@@ -91,7 +94,7 @@ function readType(text: string, data: ZoneData): ListedValues | CellFix {
 }
 
 function readCount(text: string): number | CellFix {
-  const digits = text.replace(/\s*(lights?|luminaires?|fixtures?|pcs|no|x)\.?$/i, '');
+  const digits = text.replace(/\s*(lights?|luminaires?|fixtures?|pcs|nos?|nr|ea|x)\.?$/i, '');
   if (AMBIGUOUS_NUMBER.test(digits)) return AMBIGUOUS_NUMBER_FIX;
   const count = PLAIN_NUMBER.test(digits) ? toNumber(digits) : NaN;
   return Number.isInteger(count) && count <= MAX_EXPECTED_LIGHT_COUNT
@@ -131,9 +134,10 @@ function readLevel(text: string, { unit }: Column, minLevel: number): number | C
 export function readCell(rawText: string, column: Column, data: ZoneData): ListedValues | CellFix {
   const { kind } = column;
   if (kind === 'name') return readName(rawText);
+  if (kind === 'number') return {};
   if (rawText.length > MAX_CELL_LENGTH) return { fix: 'Keep only the value in this cell.' };
   const text = normalizeCell(rawText);
-  if (/^(|[-–—]|n\/?a)$/i.test(text)) return {};
+  if (/^(|[-–—]|n\/?a|tb[cd])$/i.test(text)) return {};
   const toValues = (result: number | CellFix): ListedValues | CellFix =>
     typeof result === 'number' ? { [kind]: result } : result;
   switch (kind) {

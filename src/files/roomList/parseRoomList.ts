@@ -5,7 +5,7 @@ import type { ListedValues } from '../../domain/records/schemas';
 import type { ZoneData } from '../../domain/records/zoneData';
 import type { ListedRoom } from '../../domain/roomList/importRoomList';
 import { readCell } from './cells';
-import { type Column, findColumn } from './columns';
+import { type Column, type ColumnKind, findColumn } from './columns';
 import {
   assertRoomListSize,
   type CellProblem,
@@ -18,7 +18,8 @@ const MAX_TITLE_LINE_COUNT = 20;
 const MAX_COLUMN_COUNT = 100;
 const MAX_HEADING_LENGTH = 80;
 const UNIT_CELL = /^[([]?(|-|%|s|sec|seconds|min|minutes|h|pcs|% ?power|w|lx|lux|m2|m²)[)\]]?$/i;
-const TOTAL_NAME = /^((sub|grand) ?)?(totals?|sum):?$/i;
+const TOTAL_CELL = /^((sub|grand)[ -]?)?(totals?|sum):?$/i;
+const TOTAL_NAME = /^((sub|grand)[ -]?)?totals?\b/i;
 
 export interface RoomList {
   rooms: ListedRoom[];
@@ -30,6 +31,8 @@ export interface RoomList {
 
 interface Line {
   lineNumber: number;
+  /** With the room number. */
+  name: string;
   cells: string[];
 }
 
@@ -58,8 +61,14 @@ function readHeader(table: string[][], lineIndex: number, delimiter: string): He
   const headings = cells.map((cell, index) =>
     hasUnitLine && nextCells[index] ? `${cell} ${nextCells[index]}` : cell,
   );
-  const columns = headings.flatMap((heading, index) =>
-    heading.length > MAX_HEADING_LENGTH ? [] : (findColumn(heading, index) ?? []),
+  const foundColumns = headings.flatMap((heading, index) => {
+    if (heading.length > MAX_HEADING_LENGTH) return [];
+    const firstCells = table.slice(lineIndex + 1).map((line) => line[index] ?? '');
+    return findColumn(heading, index, firstCells) ?? [];
+  });
+  const hasName = foundColumns.some(({ kind }) => kind === 'name');
+  const columns = foundColumns.map((column): Column =>
+    column.kind === 'number' && !hasName ? { ...column, kind: 'name' } : column,
   );
   return { delimiter, lineIndex, lineCount: hasUnitLine ? 2 : 1, headings, columns };
 }
@@ -89,33 +98,47 @@ function listRepeatedColumns({ columns, lineIndex }: Header): CellProblem[] {
   });
 }
 
+/** "101" and "Art" give "101 Art", since a list with numbers often repeats its names. */
+function joinNumberAndName(number: string, name: string): string {
+  return name.split(/\s+/).includes(number) ? name : `${number} ${name}`.trim();
+}
+
 /** Splits the lines under the header into rooms and others. Empty lines and repeated headers are neither. */
 function splitLines(table: string[][], header: Header): { lines: Line[]; skippedNames: string[] } {
   const { columns, headings } = header;
-  const nameIndex = columns.find(({ kind }) => kind === 'name')?.index ?? 0;
-  const getName = ({ cells }: Line): string => cells[nameIndex] ?? '';
+  const findIndex = (kind: ColumnKind): number =>
+    columns.find((column) => column.kind === kind)?.index ?? -1;
+  const [numberIndex, nameIndex] = [findIndex('number'), findIndex('name')];
   const filledLines = table
-    .map((cells, index) => ({ cells: cells.map((cell) => cell.trim()), lineNumber: index + 1 }))
+    .map((rawCells, index): Line => {
+      const cells = rawCells.map((cell) => cell.trim());
+      const name = joinNumberAndName(cells[numberIndex] ?? '', cells[nameIndex] ?? '');
+      return { lineNumber: index + 1, name, cells };
+    })
     .slice(header.lineIndex + header.lineCount)
     .filter(({ cells }) => columns.some(({ index }) => cells[index]))
-    .filter((line) => getName(line) !== headings[nameIndex]);
-  // Among lines with values, one with only a name is a subheading or a note.
+    .filter(({ cells }) => cells[nameIndex] !== headings[nameIndex]);
+  // Among lines with values, one with a single text is a subheading or a note.
   const hasValues = ({ cells }: Line): boolean =>
-    cells.some((cell, index) => cell !== '' && index !== nameIndex);
+    cells.some((cell, index) => cell !== '' && index !== nameIndex && index !== numberIndex);
+  const hasNumberAndName = ({ cells }: Line): boolean =>
+    Boolean(cells[numberIndex] && cells[nameIndex]);
+  const isTotal = ({ name, cells }: Line): boolean =>
+    TOTAL_NAME.test(name) || cells.some((cell) => TOTAL_CELL.test(cell));
   const needsValues = filledLines.some(hasValues);
   const isRoom = (line: Line): boolean =>
-    !line.cells.some((cell) => TOTAL_NAME.test(cell)) && (hasValues(line) || !needsValues);
+    !isTotal(line) && (!needsValues || hasValues(line) || hasNumberAndName(line));
   return {
     lines: filledLines.filter(isRoom),
     skippedNames: filledLines
       .filter((line) => !isRoom(line))
-      .map(getName)
+      .map(({ name }) => name)
       .filter(Boolean),
   };
 }
 
 function readLine(
-  { cells, lineNumber }: Line,
+  { cells, lineNumber, name }: Line,
   { columns, headings, delimiter }: Header,
   data: ZoneData,
 ): { values: ListedValues; problems: CellProblem[] } {
@@ -128,7 +151,7 @@ function readLine(
   // A profile column is read last, so that it wins over a profile in the type column.
   const isProfile = ({ kind }: Column): number => Number(kind === 'profile');
   for (const column of [...columns].sort((first, second) => isProfile(first) - isProfile(second))) {
-    const value = cells[column.index] ?? '';
+    const value = column.kind === 'name' ? name : (cells[column.index] ?? '');
     const result = readCell(value, column, data);
     if ('fix' in result) problems.push({ lineNumber, heading: column.heading, value, ...result });
     else Object.assign(values, result);
@@ -157,15 +180,16 @@ export function parseRoomList(bytes: Uint8Array, data: ZoneData): RoomList {
 
   const rooms: ListedRoom[] = [];
   const lineNumbersByName = new Map<string, number>();
-  for (const { cells, lineNumber } of lines) {
-    const line = readLine({ cells, lineNumber }, header, data);
-    problems.push(...line.problems);
-    const { name } = line.values;
+  for (const line of lines) {
+    const { lineNumber } = line;
+    const { values, problems: lineProblems } = readLine(line, header, data);
+    problems.push(...lineProblems);
+    const { name } = values;
     if (name === undefined) continue;
     const firstLineNumber = lineNumbersByName.get(normalizeNameForMatch(name));
     if (firstLineNumber === undefined) {
       lineNumbersByName.set(normalizeNameForMatch(name), lineNumber);
-      rooms.push({ ...line.values, name });
+      rooms.push({ ...values, name });
     } else {
       const heading = header.columns.find(({ kind }) => kind === 'name')?.heading;
       const fix = `Line ${firstLineNumber} has this name too. Give each room its own.`;

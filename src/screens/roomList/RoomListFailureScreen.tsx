@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { formatCount, joinDetails } from '../../domain/labels';
+import { formatCount, formatList, joinDetails } from '../../domain/labels';
 import {
   type CellProblem,
   MAX_LISTED_ROOM_COUNT,
@@ -7,6 +7,7 @@ import {
   RoomListError,
   type RoomListProblem,
 } from '../../files/roomList/RoomListError';
+import { groupBy } from '../../runtime/groupBy';
 import { Row } from '../../ui/rows/Row';
 import { createSection, SectionListScreen } from '../../ui/screen/SectionListScreen';
 import { SummaryCard, ToneBadge } from '../../ui/status/SummaryCard';
@@ -18,17 +19,34 @@ const MAX_SHOWN_VALUE_LENGTH = 60;
 const PROBLEM_MESSAGES: Record<RoomListProblem['code'], string> = {
   tooLarge: `A room list can have up to ${MAX_ROOM_LIST_BYTES / 1024} KB. Save only the sheet with the rooms, as CSV.`,
   tooManyRooms: `A room list can have up to ${MAX_LISTED_ROOM_COUNT} rooms. Split it by floor.`,
-  notUtf8: 'In the spreadsheet, choose Save As and then “CSV UTF-8”, and try that file.',
+  notUtf8:
+    'It isn’t UTF-8 text: a workbook, and Excel’s plain “CSV” and “Unicode Text”, are saved another way. In the spreadsheet, choose Save As and then “CSV UTF-8”.',
   noHeader: 'No column is headed “Room” or “Name”. The sample file shows the headings.',
   noRooms: 'It has headings, but no rooms under them.',
   readFailed: 'The phone couldn’t open it. Save it to the phone first, and try again.',
   badCells: 'Correct these in the spreadsheet, and choose the file again.',
 };
 
-function describeCell({ lineNumber, heading, value }: CellProblem): string {
+interface Correction {
+  title: string;
+  fix: string;
+}
+
+function describeCells({ heading, value }: CellProblem, lineNumbers: number[]): string {
+  const linesText = `${lineNumbers.length > 1 ? 'Lines' : 'Line'} ${formatList(lineNumbers.map(String))}`;
   const shownValue =
     value.length > MAX_SHOWN_VALUE_LENGTH ? `${value.slice(0, MAX_SHOWN_VALUE_LENGTH)}…` : value;
-  return `${joinDetails(`Line ${lineNumber}`, heading)}: ${value === '' ? 'empty' : `“${shownValue}”`}`;
+  return `${joinDetails(linesText, heading)}: ${value === '' ? 'empty' : `“${shownValue}”`}`;
+}
+
+/** One for each bad value of a column, however many lines repeat it. */
+function listCorrections(cells: CellProblem[]): Correction[] {
+  const groups = groupBy(cells, ({ heading, value, fix }) => JSON.stringify([heading, value, fix]));
+  return [...groups.values()].flatMap((sameCells) => {
+    const [first] = sameCells;
+    const lineNumbers = sameCells.map(({ lineNumber }) => lineNumber);
+    return first ? { title: describeCells(first, lineNumbers), fix: first.fix } : [];
+  });
 }
 
 export function RoomListFailureScreen({
@@ -39,12 +57,12 @@ export function RoomListFailureScreen({
   error: unknown;
 }): ReactElement {
   const problem = error instanceof RoomListError ? error.problem : undefined;
-  const cells = problem?.code === 'badCells' ? problem.cells : [];
+  const corrections = listCorrections(problem?.code === 'badCells' ? problem.cells : []);
   const section = createSection({
-    title: formatCount(cells.length, 'thing to correct', 'things to correct'),
-    items: cells,
-    renderRow: (cell, position) => (
-      <Row title={describeCell(cell)} subtitle={cell.fix} position={position} />
+    title: formatCount(corrections.length, 'thing to correct', 'things to correct'),
+    items: corrections,
+    renderRow: ({ title, fix }, position) => (
+      <Row title={title} subtitle={fix} position={position} />
     ),
   });
   return (

@@ -39,6 +39,17 @@ test('a bad cell is shown with its fix', async () => {
   expect(screen.getByText('Write a whole number from 0 to 500.')).toBeOnTheScreen();
 });
 
+test('a bad value that fills several lines is shown once', async () => {
+  const { openScreen, queueList } = createPlanningSchool();
+  queueList('Room,Type\nA,Office\nB,Office');
+  const user = await openScreen('room-list');
+
+  await user.press('Choose a CSV file');
+
+  await user.waitForText('Lines 2 and 3 · Type: “Office”');
+  expect(screen.getByText('1 thing to correct')).toBeOnTheScreen();
+});
+
 test('a room’s expected light count can be typed', async () => {
   const { openScreen, addRoom } = createPlanningSchool();
   const room = await addRoom('Hall', ['fixture', 'wallSwitch']);
