@@ -6,7 +6,7 @@ import type { ZoneContext } from '../commissioning/zoneContext';
 import { checkZone } from '../domain/energy/checkZone';
 import type { CheckStatus, DeviceFacts, Fix, GroupCheck } from '../domain/energy/findings';
 import { toFileName } from '../domain/names';
-import { findSensorControl } from '../domain/planning/zoneIndex';
+import { findSensorControl } from '../domain/planning/sensorControl';
 import type { EnergyCode } from '../domain/records/schemas';
 import { toZoneData } from '../domain/records/stampedZone';
 import type { ZoneData } from '../domain/records/zoneData';

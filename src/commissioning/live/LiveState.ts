@@ -8,11 +8,8 @@ import {
 } from 'mobx';
 
 import { getFirmwareProfile } from '../../domain/devices/firmwareProfile';
-import {
-  createZoneIndex,
-  findSensorControl,
-  type ZoneIndex,
-} from '../../domain/planning/zoneIndex';
+import { findSensorControl } from '../../domain/planning/sensorControl';
+import { createZoneIndex, type ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { Device } from '../../domain/records/schemas';
 import type { IncomingMessage } from '../../mesh/messages';
 import type { CancelTimer } from '../../runtime/clock';

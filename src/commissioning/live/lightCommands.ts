@@ -8,7 +8,8 @@ import {
 import { getStandbyLevel } from '../../domain/planning/lightControl';
 import { findLightAddress } from '../../domain/planning/lightInputs';
 import type { LightOutput } from '../../domain/planning/sceneState';
-import { findSensorControl, type ZoneIndex } from '../../domain/planning/zoneIndex';
+import { findSensorControl } from '../../domain/planning/sensorControl';
+import type { ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { Device, Group } from '../../domain/records/schemas';
 import { findPrimaryGroup } from '../../domain/records/selectors';
 import { applyTrims } from '../../domain/sensorBehaviour';

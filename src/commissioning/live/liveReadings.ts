@@ -1,7 +1,7 @@
 import { hasModel } from '../../domain/devices/capabilities';
 import { convertFromMessageLevel, getMaxLightness } from '../../domain/devices/lightnessScale';
 import { getLevelForLux } from '../../domain/planning/daylightRegulator';
-import type { SensorControl } from '../../domain/planning/zoneIndex';
+import type { SensorControl } from '../../domain/planning/sensorControl';
 import { type Device, MAX_CCT_K, MIN_CCT_K } from '../../domain/records/schemas';
 import type { IncomingMessage } from '../../mesh/messages';
 import { ModelId } from '../../mesh/models';

@@ -2,7 +2,8 @@
 // its LC Mode whether the controller is in use.
 import { findModelAddress, hasModel, isLight } from '../../domain/devices/capabilities';
 import { getFirmwareProfile } from '../../domain/devices/firmwareProfile';
-import { findSensorControl, type ZoneIndex } from '../../domain/planning/zoneIndex';
+import { findSensorControl } from '../../domain/planning/sensorControl';
+import type { ZoneIndex } from '../../domain/planning/zoneIndex';
 import type { Device } from '../../domain/records/schemas';
 import { getSettingKey } from '../../domain/settings/setting';
 import { listConfirmedSettings } from '../../domain/settings/settingState';

@@ -2,7 +2,7 @@ import type { SceneEntry } from '../../domain/edits/sceneEdits';
 import { getLevelForLux } from '../../domain/planning/daylightRegulator';
 import { listGroupLights } from '../../domain/planning/lightProfiles';
 import { findSceneLevel } from '../../domain/planning/turnOnLevel';
-import { findSensorControl } from '../../domain/planning/zoneIndex';
+import { findSensorControl } from '../../domain/planning/sensorControl';
 import type { Device } from '../../domain/records/schemas';
 import { listRows } from '../../domain/records/selectors';
 import { createDeviceLink } from '../clients/deviceLink';

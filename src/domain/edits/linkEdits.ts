@@ -1,5 +1,6 @@
 import { listOwnLights } from '../planning/lightProfiles';
-import { findSensorControl, hasOnOffButton, type ZoneIndex } from '../planning/zoneIndex';
+import { findSensorControl } from '../planning/sensorControl';
+import { hasOnOffButton, type ZoneIndex } from '../planning/zoneIndex';
 import type { Group } from '../records/schemas';
 import { getRecord, isRow, listMotionSources } from '../records/selectors';
 import type { ZoneChange, ZoneData } from '../records/zoneData';

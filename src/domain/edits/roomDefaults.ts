@@ -6,7 +6,8 @@ import { getLightCapabilities } from '../devices/lightCapabilities';
 import { findCityLocation } from '../location';
 import { isStoppedByButtons } from '../planning/lightInputs';
 import { listGroupLights } from '../planning/lightProfiles';
-import { createZoneIndex, findSensorControl, type ZoneIndex } from '../planning/zoneIndex';
+import { findSensorControl } from '../planning/sensorControl';
+import { createZoneIndex, type ZoneIndex } from '../planning/zoneIndex';
 import { findTimeZone } from '../programs/timeZone';
 import type { Device } from '../records/schemas';
 import {

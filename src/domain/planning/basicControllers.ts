@@ -3,7 +3,8 @@ import type { Group } from '../records/schemas';
 import { formatDuration } from '../sensorBehaviour';
 import { followsGroupSensors } from './lightInputs';
 import { listGroupLights } from './lightProfiles';
-import { findSensorControl, type ZoneIndex } from './zoneIndex';
+import { findSensorControl } from './sensorControl';
+import type { ZoneIndex } from './zoneIndex';
 
 /**
  * What the group's lights with `HoldLevels` do in place of its sensor settings; null without such a

@@ -14,7 +14,8 @@ import { createUsageCounter, listReceivingLights } from '../replay/usage';
 import { findLightAddress } from './lightInputs';
 import { planDeviceConfig } from './planDeviceConfig';
 import { listRoomLinks } from './roomLinks';
-import { createZoneIndex, findSensorControl, type ZoneIndex } from './zoneIndex';
+import { findSensorControl } from './sensorControl';
+import { createZoneIndex, type ZoneIndex } from './zoneIndex';
 
 const MAX_RESERVE_COUNT = 3;
 const CAPACITY_PER_RESERVED_ENTRY = 10;

@@ -5,7 +5,8 @@ import { listMotionSources } from '../records/selectors';
 import { getStageLevels } from '../sensorBehaviour';
 import { listOwnLights } from './lightProfiles';
 import { isBlockedByLux, type RoomLink } from './roomLinks';
-import { findSensorControl, type ZoneIndex } from './zoneIndex';
+import { findSensorControl } from './sensorControl';
+import type { ZoneIndex } from './zoneIndex';
 
 /** Whose view counts, or why nobody's does. */
 export function describeLinkSensor(index: ZoneIndex, link: RoomLink): string {

@@ -10,7 +10,8 @@ import type { DevicePlan } from './DevicePlan';
 import { getPhotocellProperties } from './duskToDawn';
 import { getHoldProperties, type HoldLevels } from './holdLevels';
 import { planPowerUp } from './powerUp';
-import { findSensorControl, type SensorControl, type ZoneIndex } from './zoneIndex';
+import { findSensorControl, type SensorControl } from './sensorControl';
+import type { ZoneIndex } from './zoneIndex';
 
 /** Just under the largest time that a Light LC property holds (24 bits of milliseconds). */
 const MAX_LC_TIME_S = 16_777;

@@ -9,13 +9,8 @@ import type { Device, Group } from '../records/schemas';
 import { listDeviceGroups, reportsMotion } from '../records/selectors';
 import type { DevicePlan } from './DevicePlan';
 import type { RowSensor } from './rowSensors';
-import {
-  findSensorControl,
-  hasOnOffButton,
-  reportsToGroup,
-  type SensorControl,
-  type ZoneIndex,
-} from './zoneIndex';
+import { findSensorControl, type SensorControl } from './sensorControl';
+import { hasOnOffButton, reportsToGroup, type ZoneIndex } from './zoneIndex';
 
 /** The most capable first. In most firmware, the models that it extends share its subscription list. */
 export function listLightModels(device: Device): ModelReference[] {

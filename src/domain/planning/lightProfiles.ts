@@ -16,7 +16,8 @@ import { getWorkingHours, isAlwaysOpen } from '../programs/workingHours';
 import type { Device, Group, RoomType, WorkingHours } from '../records/schemas';
 import { findPrimaryGroup } from '../records/selectors';
 import { usesMotion } from './duskToDawn';
-import { findSensorControl, type ZoneIndex } from './zoneIndex';
+import { findSensorControl } from './sensorControl';
+import type { ZoneIndex } from './zoneIndex';
 
 const DARKNESS_HAZARD_ROOM_TYPES: RoomType[] = [
   'corridor',

@@ -4,7 +4,8 @@ import { findModelAddress, isLight } from '../devices/capabilities';
 import type { Device, Group } from '../records/schemas';
 import type { DevicePlan } from './DevicePlan';
 import type { HoldLevels } from './holdLevels';
-import { findSensorControl, type ZoneIndex } from './zoneIndex';
+import { findSensorControl } from './sensorControl';
+import type { ZoneIndex } from './zoneIndex';
 
 /**
  * The one OnPowerUp state that keeps sensor control. A standard controller ends LC Mode with any but

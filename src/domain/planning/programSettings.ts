@@ -22,7 +22,8 @@ import { planDeviceConfig } from './planDeviceConfig';
 import { planSceneButtons, planUserSceneRecall, ZONE_ADDRESS } from './sceneRecall';
 import { getSceneState } from './sceneState';
 import { canReceiveTime, listTimePublishers } from './timeSharing';
-import { findSensorControl, type SensorControl, type ZoneIndex } from './zoneIndex';
+import { findSensorControl, type SensorControl } from './sensorControl';
+import type { ZoneIndex } from './zoneIndex';
 
 const TIME_PUBLICATION_PERIOD_S = 600;
 /** Time Status is not relayed (Mesh Model 1.1, section 5.3.1.2.2), so it cannot flood the mesh. */

@@ -5,7 +5,8 @@ import { applyTrims } from '../sensorBehaviour';
 import { getStandbyLevel } from './lightControl';
 import { createLightProfile, listGroupLights, memoizeByProfile } from './lightProfiles';
 import { chooseOffMode } from './programSettings';
-import { findSensorControl, type ZoneIndex } from './zoneIndex';
+import { findSensorControl } from './sensorControl';
+import type { ZoneIndex } from './zoneIndex';
 
 /** What a light makes of a scene's level. */
 export interface SceneLevelLimits {

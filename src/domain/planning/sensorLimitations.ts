@@ -2,7 +2,8 @@ import { ignoresManualOn } from '../devices/lightCapabilities';
 import type { Device } from '../records/schemas';
 import { isStoppedByButtons } from './lightInputs';
 import { listOwnLights } from './lightProfiles';
-import { findSensorControl, type ZoneIndex } from './zoneIndex';
+import { findSensorControl } from './sensorControl';
+import type { ZoneIndex } from './zoneIndex';
 
 /** How many of the lights that take their sensor behaviour from a group cannot follow a part of it. */
 export interface SensorLimitations {

@@ -9,7 +9,8 @@ import { findSensorInput } from './lightInputs';
 import { getGroupTtl } from './networkSettings';
 import { isLinkSensor } from './roomLinks';
 import { sensesMotionWithLux } from './rowSensors';
-import { findSensorControl, getDaylightGroup, reportsToGroup, type ZoneIndex } from './zoneIndex';
+import { findSensorControl, getDaylightGroup } from './sensorControl';
+import { reportsToGroup, type ZoneIndex } from './zoneIndex';
 
 /** The address of the device's own controller, when that is in use. */
 function findOwnInputAddress(index: ZoneIndex, device: Device): number | undefined {

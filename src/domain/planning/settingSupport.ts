@@ -3,7 +3,8 @@ import { hasModel } from '../devices/capabilities';
 import type { Device, Group } from '../records/schemas';
 import { hasDaylightFollower } from './daylightLimitations';
 import { listOwnLights } from './lightProfiles';
-import { findSensorControl, type ZoneIndex } from './zoneIndex';
+import { findSensorControl } from './sensorControl';
+import type { ZoneIndex } from './zoneIndex';
 
 /** Which of the optional settings at least one of a room's lights follows. */
 export interface SettingSupport {

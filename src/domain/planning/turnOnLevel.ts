@@ -3,7 +3,8 @@ import { quantizeLevel } from '../devices/lightnessScale';
 import { findSceneEntry, findSensedLevel } from '../programs/sceneProgram';
 import type { Device, Scene } from '../records/schemas';
 import { getStageLevels } from '../sensorBehaviour';
-import { findSensorControl, type SensorControl, type ZoneIndex } from './zoneIndex';
+import { findSensorControl, type SensorControl } from './sensorControl';
+import type { ZoneIndex } from './zoneIndex';
 
 /** A turn-on level that a scene has left in place of the group's own. */
 export interface SceneLevel {

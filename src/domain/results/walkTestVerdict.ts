@@ -1,7 +1,8 @@
 import { formatCount } from '../labels';
 import { listOwnLights } from '../planning/lightProfiles';
 import { listRoomLinks } from '../planning/roomLinks';
-import { findSensorControl, type ZoneIndex } from '../planning/zoneIndex';
+import { findSensorControl } from '../planning/sensorControl';
+import type { ZoneIndex } from '../planning/zoneIndex';
 import type { Device, Group, LightOutcome, LinkOutcome, WalkTest } from '../records/schemas';
 import { listMotionSources } from '../records/selectors';
 import { createWalkTestFingerprints, type WalkTestFingerprints } from './fingerprints';
