@@ -106,7 +106,7 @@ export function* planZoneImport(
   const mergedData = toZoneData(merged);
   const { nodes, devices } = mergedData;
   assertDeviceCount(nodes.size);
-  if (existing) conflicts.push(...listRuleConflicts(toZoneData(local), mergedData));
+  if (existing) conflicts.push(...(yield* listRuleConflicts(toZoneData(local), mergedData)));
   yield;
   const changes = describeChanges(local, merged);
   const patch = extractPatch(local, merged);
