@@ -1,72 +1,17 @@
-import { KEYPAD_BUTTONS } from '../../dev/scenarios/classroom';
-import { commissionSite } from '../../dev/scenarios/commissionSite';
-import { planClassroom, planSchool } from '../../dev/scenarios/school';
-import { findIdByName } from '../../dev/scenarios/sitePlan';
 import { SimulatedMesh } from '../fakes/mesh/SimulatedMesh';
 import { SeededRandom } from '../fakes/SeededRandom';
 import { VirtualClock } from '../fakes/VirtualClock';
-import { getTimeMs, MINUTE_MS } from '../support/testRoom';
-import { createTestSite } from '../support/testSite';
+import {
+  commissionSchool,
+  MONDAY,
+  observeSchool,
+  SATURDAY,
+  SETTLING_MINUTES,
+  TUESDAY,
+} from './smallSchool';
 
-const [MONDAY, TUESDAY, SATURDAY] = [0, 1, 5];
-const WEEKDAYS = 0b001_1111;
-/** Long enough for the fades and the window row's regulator. */
-const SETTLING_MINUTES = 2;
 const BRIGHT_DAY_LUX = 1500;
 const DARK = [0, 0, 0];
-
-/** The dev site's school with one light a row. The last classroom has its own timeout. */
-async function commissionSchool(roomNumbers = [101, 102]) {
-  const site = createTestSite({ transport: 'ble' });
-  const phone = site.createPhone();
-  phone.system.timeZone = 'UTC';
-  const plan = planSchool({
-    sides: [roomNumbers.map((number) => planClassroom(number, { columnCount: 1 })), []],
-    corridorLightCount: 1,
-    outdoorLightCount: 1,
-  });
-  const building = { mesh: site.mesh, air: undefined };
-  const session = await site.clock.resolvePromise(commissionSite(phone, building, plan, () => {}));
-  for (const room of site.mesh.rooms) {
-    room.setOccupied(false);
-    room.setDaylight(0);
-  }
-  return { site, phone, session };
-}
-
-/** "Room 102" has all that it has from the profile. Its levels are listed from the windows inwards. */
-function observeSchool(mesh: SimulatedMesh, clock: VirtualClock) {
-  const room = mesh.getRoom('Room 102');
-  const advanceMinutes = (minutes: number) => clock.advanceTime(minutes * MINUTE_MS);
-  async function pressButton(name: keyof typeof KEYPAD_BUTTONS, pressedRoom = room) {
-    pressedRoom.nodes.at(-1).pressButton(KEYPAD_BUTTONS[name]);
-    await advanceMinutes(SETTLING_MINUTES);
-  }
-  return {
-    mesh,
-    room,
-    advanceMinutes,
-    pressButton,
-    advanceTo: (dayIndex: number, time: string) =>
-      clock.advanceTime(getTimeMs(dayIndex, time) - clock.getTimeMs()),
-    getLevels: (name = room.name) =>
-      mesh
-        .getRoom(name)
-        .nodes.filter((node) => node.isLight)
-        .map((node) => node.getLight().level),
-    /** Someone walks in, presses On and stays. */
-    async enterRoom(enteredRoom = room) {
-      enteredRoom.setOccupied(true);
-      await pressButton('on', enteredRoom);
-    },
-    async cutPower(nodes = mesh.nodes) {
-      for (const node of nodes) node.cutPower();
-      await advanceMinutes(1);
-      for (const node of nodes) node.restorePower();
-      await advanceMinutes(SETTLING_MINUTES);
-    },
-  };
-}
 
 describe('the school, with the phone away', () => {
   let saved: { snapshot: string; timeMs: number };
@@ -261,42 +206,3 @@ describe('the school, with the phone away', () => {
     });
   });
 });
-
-test('the phone names each scene of the keypad, although the rows light each other’s sensor', async () => {
-  const { site, session } = await commissionSchool();
-  const roomId = findIdByName(session.data.groups, 'Room 102');
-  const { enterRoom, pressButton } = observeSchool(site.mesh, site.clock);
-  await enterRoom();
-
-  for (const name of ['Film', 'Board', 'Exam', 'Lesson'] as const) {
-    await pressButton(name);
-
-    expect(session.scenes.listShownScenes(roomId).map((scene) => scene.name)).toEqual([name]);
-  }
-}, 60_000);
-
-test('a classroom also holds a curve, and five scenes of the zone, two of them on timers', async () => {
-  const { site, phone, session } = await commissionSchool();
-  const groupId = findIdByName(session.data.groups, 'Room 102');
-  const createScene = (name: string, level: number) =>
-    session.scenes.create({ name, entries: [{ groupId, level, cctK: 4000 }] });
-  const createTimer = (time: string, sceneId: string) =>
-    session.timers.create({
-      time,
-      weekdays: WEEKDAYS,
-      action: 'recall',
-      sceneId,
-      groupIds: [],
-      enabled: true,
-    });
-
-  session.circadian.setEnabled(groupId, true);
-  createTimer('19:00', createScene('Cleaning', 100));
-  createTimer('20:00', createScene('Evening class', 60));
-  for (const name of ['Open day', 'Assembly', 'Fire drill']) createScene(name, 90);
-  await site.disconnectPhone(phone);
-  const { advanceTo, getLevels } = observeSchool(site.mesh, site.clock);
-  await advanceTo(MONDAY, '20:03');
-
-  expect(getLevels()).toEqual([60, 60, 60]);
-}, 60_000);

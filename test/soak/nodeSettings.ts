@@ -141,6 +141,8 @@ function listUnplannedSubscriptions(node: SimulatedNode, plan: DevicePlan): stri
 function listUnplannedSettings(node: SimulatedNode, plan: DevicePlan): string[] {
   const { config } = node.state;
   const { scenes, light } = node.output.state;
+  // A light of few steps cannot go as low as level 1.
+  const lowestLevel = Math.max(1, Math.ceil(100 / node.specification.maxLightness));
   const publicationKeys = Object.values(config.publications)
     .filter(({ publishAddress }) => publishAddress !== 0)
     .map(({ elementAddress, modelId }) =>
@@ -153,7 +155,7 @@ function listUnplannedSettings(node: SimulatedNode, plan: DevicePlan): string[] 
     ),
     ...listScheduleKeys(node),
     ...(light.maxLevel < 100 ? ['trim'] : []),
-    ...(light.minLevel > 1 ? ['lowTrim'] : []),
+    ...(light.minLevel > lowestLevel ? ['lowTrim'] : []),
   ];
   return [
     ...heldKeys.filter((key) => !plan.settings.has(key)),

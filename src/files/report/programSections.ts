@@ -45,7 +45,11 @@ export function renderScenes({ data }: ReportInput): Html {
       return group && renderLightChip(getFullGroupName(data, group), entry);
     }),
   ]);
-  return renderSection('Scenes', renderTable({ Scene: 22, Groups: 78 }, rows));
+  const hasRoomScenes = data.scenes.size > rows.length;
+  return renderSection('Scenes', [
+    (rows.length > 0 || !hasRoomScenes) && renderTable({ Scene: 22, Groups: 78 }, rows),
+    hasRoomScenes && html`<p class="secondary">Each room’s own scenes are listed with it.</p>`,
+  ]);
 }
 
 export function renderTimers(input: ReportInput): Html {

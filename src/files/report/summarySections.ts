@@ -102,6 +102,7 @@ export function renderCodeCheck(input: ReportInput): Html {
       renderCheckStatus(status),
       [
         status === 'passing' &&
+          sections.length > 0 &&
           html`<div class="secondary">Checked against ${sections.join(', ')}</div>`,
         findings.map(renderFinding),
       ],
