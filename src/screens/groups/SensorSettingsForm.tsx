@@ -144,7 +144,7 @@ export function SensorSettingsForm({
               />
             )}
             <Stepper
-              label={settings.fadesOut ? 'Fade time' : 'Dimmed for'}
+              label={settings.fadesOut ? 'Fades for' : 'Dimmed for'}
               value={settings.dimmedDurationS}
               min={MIN_OCCUPANCY_TIMEOUT_S}
               max={MAX_OCCUPANCY_TIMEOUT_S}
