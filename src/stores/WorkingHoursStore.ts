@@ -52,7 +52,7 @@ export class WorkingHoursStore {
     const { sync, live } = this.engines;
     const groupIds = [...this.returnGroups.standby, ...this.returnGroups.lit].map(({ id }) => id);
     return countSavedLights(sync, live.getIndex(), groupIds, (profile) =>
-      planNightlyReturn(this.document.data, profile),
+      planNightlyReturn(live.getIndex(), profile),
     );
   }
 

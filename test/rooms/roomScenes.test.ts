@@ -1,4 +1,5 @@
 import { createKeypadSite, listSceneNumbers } from '../commissioning/buttons/keypadSite';
+import { createClassroom } from '../support/classroom';
 import { createSceneTarget, createTestRoom, getTimeMs, MINUTE_MS } from '../support/testRoom';
 
 const FADE_MS = 10_000;
@@ -220,6 +221,24 @@ describe('a scene counts as shown', () => {
 
     expect(getLevels()[0]).toBeLessThan(55);
     expect(session.scenes.listShownScenes(groupId)).toHaveLength(1);
+  });
+
+  test('in a calibrated row whose sensor also sees a dimmer row', async () => {
+    const { site, phone, session, clock, roomId, rowIds, calibrateRows, occupy } =
+      await createClassroom({ rowKinds: [['fixture'], ['fixture']] });
+    await calibrateRows([0]);
+    const entries = [
+      { groupId: roomId, level: 60, cctK: 3000 },
+      { groupId: rowIds[1], level: 3, cctK: 3000 },
+    ];
+    const sceneId = session.scenes.create({ name: 'Film', roomId, entries });
+    await site.waitForSync(phone);
+    await occupy();
+
+    await clock.resolvePromise(session.scenes.recall(sceneId));
+    await clock.advanceTime(MINUTE_MS);
+
+    expect(session.scenes.listShownScenes(roomId)).toHaveLength(1);
   });
 
   test('by a light that only switches, once it is on', async () => {

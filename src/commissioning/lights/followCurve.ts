@@ -29,7 +29,7 @@ export function findCurrentCurveEntry(
   light: Device,
 ): ProgramEntry | undefined {
   const minuteOfDay = getMinuteNow(context);
-  return planLightProgram(index.data, createLightProfile(index, light))
+  return planLightProgram(index, createLightProfile(index, light))
     .entries.filter(({ source }) => source === 'circadian')
     .sort((first, second) => getAgeS(first, minuteOfDay) - getAgeS(second, minuteOfDay))[0];
 }

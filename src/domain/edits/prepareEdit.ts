@@ -64,7 +64,7 @@ function stampWithDefaults(
   if (edit === null) return null;
   const followUps = [
     ...(affectsRoomDefaults(changes) ? updateRoomDefaults(data, edit.getAfter()) : []),
-    ...(canEndSource(changes) ? recordFormerSources(data, edit.getAfter()) : []),
+    ...(canEndSource(data, changes) ? recordFormerSources(data, edit.getAfter()) : []),
   ];
   const editId = createEditId(edit.patch.zone.record.revision, author.installationId);
   const usedRecords = listUsedRecords(edit.patch, editId);

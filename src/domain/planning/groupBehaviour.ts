@@ -14,7 +14,7 @@ export function hasSceneLevel({ scenes }: LightProgram): boolean {
 export function getSensorBehaviour(index: ZoneIndex, group: Group): SensorBehaviour {
   const lights = listLightProfiles(index, [group.id]);
   const profiles = lights.length > 0 ? lights : [createGroupProfile(index, group.id)];
-  const getProgram = memoizeByProfile((profile) => planLightProgram(index.data, profile));
+  const getProgram = memoizeByProfile((profile) => planLightProgram(index, profile));
   const [luxTarget] = listLuxTargets(index.data, group, []);
   const holdsTarget = luxTarget?.problem === null && lights.some((light) => light.isCalibrated);
   return {

@@ -50,7 +50,7 @@ function findWorkingHours(
 
 /** The program as a light holds it: under the keypads' scene numbers, and within its capacity. */
 export function planStoredProgram(index: ZoneIndex, light: LightProfile): LightProgram {
-  const program = addVacancyResets(light, planLightProgram(index.data, light));
+  const program = addVacancyResets(light, planLightProgram(index, light));
   return omitReturnIfFull(applyStoredNumbers(index.keypads, program));
 }
 

@@ -12,7 +12,7 @@ export type ReturnKind = 'standby' | 'lit' | 'omitted';
 
 /** What the nightly return does in the light while it is enabled. Null if the light needs none. */
 function findReturnKind(index: ZoneIndex, light: LightProfile): ReturnKind | null {
-  if (planNightlyReturn(index.data, light).entries.length === 0) return null;
+  if (planNightlyReturn(index, light).entries.length === 0) return null;
   const isOmitted =
     getNightlyReturn(index.data.zone).enabled &&
     !planStoredProgram(index, light).entries.some(({ source }) => source === 'nightlyReturn');

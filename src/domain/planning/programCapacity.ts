@@ -1,7 +1,7 @@
 import { isLight } from '../devices/capabilities';
 import { RuleError, type RuleViolation } from '../errors';
 import { FIXTURE_CAPACITY, measureProgram, type ProgramUsage } from '../programs/capacity';
-import { applyStoredNumbers, indexKeypadScenes } from '../programs/keypadScenes';
+import { applyStoredNumbers } from '../programs/keypadScenes';
 import { type LightProfile, planLightProgram } from '../programs/lightProgram';
 import { addVacancyResets } from '../programs/vacancyReset';
 import {
@@ -26,16 +26,12 @@ const CAPACITY_INPUTS: ChangeFilter = {
 
 /** What a light that is only in this group holds. */
 export function measureGroupUsage(index: ZoneIndex, groupId: string): ProgramUsage {
-  return measureProfile(index.data, index.keypads, createGroupProfile(index, groupId));
+  return measureProfile(index, createGroupProfile(index, groupId));
 }
 
-function measureProfile(
-  data: ZoneData,
-  keypads: ZoneIndex['keypads'],
-  profile: LightProfile,
-): ProgramUsage {
-  const program = addVacancyResets(profile, planLightProgram(data, profile));
-  return measureProgram(applyStoredNumbers(keypads, program));
+function measureProfile(index: ZoneIndex, profile: LightProfile): ProgramUsage {
+  const program = addVacancyResets(profile, planLightProgram(index, profile));
+  return measureProgram(applyStoredNumbers(index.keypads, program));
 }
 
 /** Throws a `RuleError` for the first of the edit's `listProgramViolations`. */
@@ -45,25 +41,52 @@ export function checkProgramCapacity(
   changes: readonly ZoneChange[],
 ): void {
   if (!includesChange(changes, CAPACITY_INPUTS)) return;
-  const [violation] = listProgramViolations(before, getAfter());
+  const after = getAfter();
+  const [violation] = listProgramViolations(
+    before,
+    after,
+    findEditedGroupIds(before, after, changes),
+  );
   if (violation) throw new RuleError(violation);
 }
 
-/** Where a light needs more scenes or scheduler entries than it holds, and more than in `before`. */
-export function listProgramViolations(before: ZoneData, after: ZoneData): RuleViolation[] {
+/** The groups of the changed scenes, before and after. Undefined if `changes` may reach any group. */
+function findEditedGroupIds(
+  before: ZoneData,
+  after: ZoneData,
+  changes: readonly ZoneChange[],
+): Set<string> | undefined {
+  if (includesChange(changes, { ...CAPACITY_INPUTS, scenes: [] })) return undefined;
+  const entries = changes.flatMap((change) => {
+    if (change.type === 'updateZone' || change.collection !== 'scenes') return [];
+    const id = change.type === 'put' ? change.record.id : change.id;
+    return [before, after].flatMap(({ scenes }) => scenes.get(id)?.entries ?? []);
+  });
+  return new Set(entries.map(({ groupId }) => groupId));
+}
+
+/**
+ * Where a light needs more scenes or scheduler entries than it holds, and more than in `before`. With
+ * `groupIds`, only the lights of those groups are measured.
+ */
+export function listProgramViolations(
+  before: ZoneData,
+  after: ZoneData,
+  groupIds?: ReadonlySet<string>,
+): RuleViolation[] {
   if (!canExceedCapacity(after)) return [];
   const violations: RuleViolation[] = [];
-  const measureAfter = createUsageCounter(after);
-  const measureBefore = createUsageCounter(before);
-  let profilesBefore: Map<string, LightProfile> | undefined;
+  const { profiles, measureUsage } = createUsageCounter(after, groupIds);
+  let counterBefore: UsageCounter | undefined;
 
-  for (const [id, profile] of listProfiles(after)) {
+  for (const [id, profile] of profiles) {
     for (const resource of ['scenes', 'schedule'] as const) {
-      const { usedCount, usage } = measureAfter(profile)[resource];
+      const { usedCount, usage } = measureUsage(profile)[resource];
       if (usedCount <= FIXTURE_CAPACITY) continue;
-      profilesBefore ??= listProfiles(before);
-      const previous = profilesBefore.get(id);
-      if (previous && usedCount <= measureBefore(previous)[resource].usedCount) continue;
+      counterBefore ??= createUsageCounter(before, groupIds);
+      const previous = counterBefore.profiles.get(id);
+      if (previous && usedCount <= counterBefore.measureUsage(previous)[resource].usedCount)
+        continue;
       violations.push({
         code: 'capacityExceeded',
         resource,
@@ -91,19 +114,29 @@ function canExceedCapacity({ scenes, timers, circadian, bindings, groups }: Zone
   return scenes.size + copyCount + 2 * timers.size + pointCount + addedCount > FIXTURE_CAPACITY;
 }
 
-function createUsageCounter(data: ZoneData): (profile: LightProfile) => ProgramUsage {
-  const keypads = indexKeypadScenes(data);
-  return memoizeByProfile((profile) => measureProfile(data, keypads, profile));
+interface UsageCounter {
+  profiles: Map<string, LightProfile>;
+  measureUsage: (profile: LightProfile) => ProgramUsage;
+}
+
+function createUsageCounter(data: ZoneData, groupIds?: ReadonlySet<string>): UsageCounter {
+  const index = createZoneIndex(data);
+  const measureUsage = memoizeByProfile((profile) => measureProfile(index, profile));
+  return { profiles: listProfiles(index, groupIds), measureUsage };
 }
 
 /** By group or device ID. A group is checked by itself, so that any light can join it later. */
-function listProfiles(data: ZoneData): Map<string, LightProfile> {
-  const index = createZoneIndex(data);
+function listProfiles(index: ZoneIndex, groupIds?: ReadonlySet<string>): Map<string, LightProfile> {
+  const { data } = index;
   const profiles = new Map<string, LightProfile>();
-  for (const id of data.groups.keys()) profiles.set(id, createGroupProfile(index, id));
+  const isListed = (groupId: string): boolean => groupIds?.has(groupId) ?? true;
+  for (const { id, roomId = id } of data.groups.values()) {
+    if (isListed(id) || isListed(roomId)) profiles.set(id, createGroupProfile(index, id));
+  }
   for (const device of data.devices.values()) {
     const exceedsGroupProfile = device.groupIds.length > 1 || index.bindingsByTarget.has(device.id);
-    if (isLight(device) && exceedsGroupProfile) {
+    const isAffected = !groupIds || device.groupIds.some(isListed);
+    if (exceedsGroupProfile && isAffected && isLight(device)) {
       profiles.set(device.id, createLightProfile(index, device));
     }
   }

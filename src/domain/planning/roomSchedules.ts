@@ -6,7 +6,6 @@ import { MINUTES_PER_DAY } from '../programs/localTime';
 import { switchesOn } from '../programs/weeklySchedule';
 import type { Group, Timer } from '../records/schemas';
 import { listRooms } from '../records/selectors';
-import type { ZoneData } from '../records/zoneData';
 import { createGroupProfile } from './lightProfiles';
 import type { ZoneIndex } from './zoneIndex';
 
@@ -27,7 +26,7 @@ export function listOutdoorSchedules(index: ZoneIndex): RoomSchedule[] {
     vacancyLevel > 0 || !createGroupProfile(index, id).hasMotionInput;
   return listRooms(index.data)
     .filter((room) => room.duskToDawn || (room.roomType === 'outdoor' && staysLit(room)))
-    .map((room) => ({ room, switchings: listSwitchings(index, index.data, room) }));
+    .map((room) => ({ room, switchings: listSwitchings(index, room) }));
 }
 
 /**
@@ -44,7 +43,7 @@ export function listStuckOnMonths(
   return listTimerGroupIds(data, timer).flatMap((groupId) => {
     const group = data.groups.get(groupId);
     if (!group || createGroupProfile(index, groupId).hasMotionInput) return [];
-    const switchings = listSwitchings(index, data, group);
+    const switchings = listSwitchings({ ...index, data }, group);
     const key = JSON.stringify(switchings);
     const months = monthsBySchedule.get(key) ?? findStuckOnMonths(switchings);
     monthsBySchedule.set(key, months);
@@ -68,8 +67,8 @@ function listSpanMonths(startMinute: number, endMinute: number): number[] {
   );
 }
 
-function listSwitchings(index: ZoneIndex, data: ZoneData, group: Group): Switching[] {
-  const program = planLightProgram(data, createGroupProfile(index, group.id));
+function listSwitchings(index: ZoneIndex, group: Group): Switching[] {
+  const program = planLightProgram(index, createGroupProfile(index, group.id));
   return program.entries
     .filter(({ source }) => source === 'timers' || source === 'duskToDawn')
     .map((entry) => ({

@@ -19,7 +19,7 @@ export interface SceneLevelLimits {
 
 /** One item for each light of the group. */
 export function listSceneLevelLimits(index: ZoneIndex, groupId: string): SceneLevelLimits[] {
-  const getProgram = memoizeByProfile((profile) => planLightProgram(index.data, profile));
+  const getProgram = memoizeByProfile((profile) => planLightProgram(index, profile));
   return listGroupLights(index, [groupId]).map((light) => {
     const profile = createLightProfile(index, light);
     const sensorControl = findSensorControl(index, light);

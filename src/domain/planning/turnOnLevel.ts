@@ -1,6 +1,6 @@
 // A recall restores every controller property, so a lit scene's level stays the turn-on level.
 import { quantizeLevel } from '../devices/lightnessScale';
-import { findSceneEntry, findSensedLevel } from '../programs/sceneProgram';
+import { findSceneEntry, findSensedLevel, listGroupScenes } from '../programs/sceneProgram';
 import type { Device, Scene } from '../records/schemas';
 import { getStageLevels } from '../sensorBehaviour';
 import { findSensorControl, type SensorControl } from './sensorControl';
@@ -63,7 +63,7 @@ function getStoredLevel(light: Device, { group }: SensorControl, turnOnLevel: nu
 }
 
 function listLitScenes(index: ZoneIndex, light: Device): { scene: Scene; level: number }[] {
-  return [...index.data.scenes.values()].flatMap((scene) => {
+  return listGroupScenes(index, light.groupIds).flatMap((scene) => {
     const level = findSceneEntry(index.data, scene, light.groupIds)?.level ?? 0;
     return level > 0 ? { scene, level } : [];
   });

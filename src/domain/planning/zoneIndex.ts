@@ -6,6 +6,7 @@ import { getFirmwareProfile } from '../devices/firmwareProfile';
 import { isOnOffAction } from '../edits/bindingEdits';
 import { listKineticSwitches } from '../kinetic/receivers';
 import { indexKeypadScenes, type KeypadScenes } from '../programs/keypadScenes';
+import { indexScenesByGroup, type SceneIndex } from '../programs/sceneProgram';
 import type { Device, Group, KineticSwitch, SwitchBinding } from '../records/schemas';
 import { indexMembersByGroup, isRow, listMotionSources } from '../records/selectors';
 import type { ZoneData } from '../records/zoneData';
@@ -52,8 +53,7 @@ export interface GroupSensors {
 }
 
 /** The zone with the lookups that keep the planning of one device independent of the zone's size. */
-export interface ZoneIndex {
-  data: ZoneData;
+export interface ZoneIndex extends SceneIndex {
   membersByGroup: ReadonlyMap<string, Device[]>;
   sensorsByGroup: ReadonlyMap<string, GroupSensors>;
   /** By device ID. See `assignOwnSensorAddresses`. */
@@ -148,6 +148,7 @@ export function createZoneIndex(data: ZoneData): ZoneIndex {
   }
   return {
     data,
+    scenesByGroup: indexScenesByGroup(data),
     membersByGroup,
     sensorsByGroup,
     ownSensorAddresses,

@@ -10,7 +10,7 @@ import { mergePrograms } from './mergePrograms';
 import { planByMonth } from './monthlySchedule';
 import { planOutdoorChanges } from './outdoorProgram';
 import { addRegulatorReset } from './regulatorReset';
-import { findSceneState, planScene } from './sceneProgram';
+import { findSceneState, listGroupScenes, planScene, type SceneIndex } from './sceneProgram';
 import { planSeasonEnds } from './seasonalTimers';
 import { planEnabledTimers } from './timerProgram';
 import { getOffWeekdays, isKeptOff } from './weeklySchedule';
@@ -82,14 +82,15 @@ export interface LightProgram {
   entries: ProgramEntry[];
 }
 
-export function planLightProgram(data: ZoneData, light: LightProfile): LightProgram {
+export function planLightProgram(index: SceneIndex, light: LightProfile): LightProgram {
+  const { data } = index;
   const timers = planEnabledTimers(data, light);
   return mergePrograms([
-    ...[...data.scenes.values()].map((scene) => planScene(data, scene, light)),
+    ...listGroupScenes(index, light.groupIds).map((scene) => planScene(data, scene, light)),
     planCircadian(data, findLightCurve(data, light), light),
     timers,
     planSeasonEnds(light, timers),
-    getNightlyReturn(data.zone).enabled ? planNightlyReturn(data, light) : EMPTY_PROGRAM,
+    getNightlyReturn(data.zone).enabled ? planNightlyReturn(index, light) : EMPTY_PROGRAM,
     planHoursChanges(data, light),
     planOutdoorChanges(data.zone, light, timers),
   ]);
@@ -142,9 +143,10 @@ function planCurve(
  * Ends a dim button's override and a scene's level. Plans it as if it were enabled. A curve's Standby
  * step does the same, and another recall could end its ramp, so it takes the place of the return.
  */
-export function planNightlyReturn(data: ZoneData, light: LightProfile): LightProgram {
+export function planNightlyReturn(index: SceneIndex, light: LightProfile): LightProgram {
+  const { data } = index;
   if (light.duskToDawn) return EMPTY_PROGRAM;
-  if (!light.hasLostTimeout && !needsNightlyReturn(data, light)) return EMPTY_PROGRAM;
+  if (!light.hasLostTimeout && !needsNightlyReturn(index, light)) return EMPTY_PROGRAM;
   const planReturn = light.hasLostTimeout ? planNightlyOff : planNightlyRecall;
   return planByMonth(planEnabledTimers(data, light), (timers) => planReturn(data, light, timers));
 }
@@ -188,11 +190,11 @@ function planNightlyOff(data: ZoneData, light: LightProfile, timers: LightProgra
   };
 }
 
-function needsNightlyReturn(data: ZoneData, light: LightProfile): boolean {
+function needsNightlyReturn(index: SceneIndex, light: LightProfile): boolean {
   if (!light.hasMotionInput) return false;
   // Even an off scene brings back the working settings.
-  const hasScene = [...data.scenes.values()].some((scene) => {
-    const state = findSceneState(data, scene, light);
+  const hasScene = listGroupScenes(index, light.groupIds).some((scene) => {
+    const state = findSceneState(index.data, scene, light);
     return light.workingHours ? state !== undefined : state?.isOn || state?.staysOff;
   });
   return hasScene || light.hasDimButton || light.isCalibrated;

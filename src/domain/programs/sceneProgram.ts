@@ -5,6 +5,26 @@ import type { ZoneData } from '../records/zoneData';
 import { EMPTY_PROGRAM, holdsScenes, limitState } from './hiddenScenes';
 import type { LightProfile, LightProgram, SceneState } from './lightProgram';
 
+/** A light's scenes are found without a look at those of other rooms. */
+export interface SceneIndex {
+  data: ZoneData;
+  scenesByGroup: ReadonlyMap<string, Scene[]>;
+}
+
+export function indexScenesByGroup({ scenes }: ZoneData): Map<string, Scene[]> {
+  const scenesByGroup = new Map<string, Scene[]>();
+  for (const scene of scenes.values()) {
+    for (const { groupId } of scene.entries)
+      scenesByGroup.set(groupId, [...(scenesByGroup.get(groupId) ?? []), scene]);
+  }
+  return scenesByGroup;
+}
+
+/** Each scene with an entry for one of the groups, once. */
+export function listGroupScenes({ scenesByGroup }: SceneIndex, groupIds: string[]): Scene[] {
+  return [...new Set(groupIds.flatMap((id) => scenesByGroup.get(id) ?? []))];
+}
+
 export function planScene(data: ZoneData, scene: Scene, light: LightProfile): LightProgram {
   const state = findSceneState(data, scene, light);
   if (!state || !holdsScenes(light)) return EMPTY_PROGRAM;
@@ -18,8 +38,6 @@ export function findSceneEntry(
   scene: Scene,
   groupIds: string[],
 ): SceneEntry | undefined {
-  // Most scenes are other rooms', and planning asks for each scene and light.
-  if (!scene.entries.some(({ groupId }) => groupIds.includes(groupId))) return undefined;
   const entries = groupIds.flatMap((id) => scene.entries.filter(({ groupId }) => groupId === id));
   return entries.find(({ groupId }) => data.groups.get(groupId)?.roomId) ?? entries[0];
 }

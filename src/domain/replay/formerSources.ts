@@ -14,12 +14,23 @@ const SOURCE_INPUTS: ChangeFilter = {
   nodes: ['needsRenewal'],
   devices: ['groupIds', 'nodeId', 'disableMotion', 'switchMode'],
   groups: ['mode', 'calibration', 'linkedRoomIds', 'linkSensorId'],
-  scenes: ['entries'],
   bindings: 'all',
 };
 
-export function canEndSource(changes: readonly ZoneChange[]): boolean {
-  return includesChange(changes, SOURCE_INPUTS) || changes.some(({ type }) => type === 'delete');
+/** A scene's buttons reach the lights of its groups, whatever their levels are. */
+function removesSceneGroup({ scenes }: ZoneData, change: ZoneChange): boolean {
+  if (change.type !== 'update' || change.collection !== 'scenes') return false;
+  const { entries } = change.fields;
+  const previousEntries = scenes.get(change.id)?.entries ?? [];
+  const groupIds = (entries ?? previousEntries).map(({ groupId }) => groupId);
+  return previousEntries.some(({ groupId }) => !groupIds.includes(groupId));
+}
+
+export function canEndSource(before: ZoneData, changes: readonly ZoneChange[]): boolean {
+  return (
+    includesChange(changes, SOURCE_INPUTS) ||
+    changes.some((change) => change.type === 'delete' || removesSceneGroup(before, change))
+  );
 }
 
 /** A replay list keeps the entry of a source that no longer addresses the light, so the zone does too. */

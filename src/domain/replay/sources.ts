@@ -4,8 +4,8 @@ import { groupBy } from '../../runtime/groupBy';
 import { findModelAddress, hasModel, isLight, listButtons } from '../devices/capabilities';
 import { listRoomLinks } from '../planning/roomLinks';
 import type { ZoneIndex } from '../planning/zoneIndex';
-import { hasEntryInGroups } from '../programs/keypadScenes';
-import type { Device, Group, SwitchBinding } from '../records/schemas';
+import { listGroupScenes } from '../programs/sceneProgram';
+import type { Device, Group, Scene, SwitchBinding } from '../records/schemas';
 import { findPrimaryGroup, listNodeDevices, reportsMotion } from '../records/selectors';
 
 /** Lights with the same groups and bindings share one object, so it can include a light's own elements. */
@@ -60,16 +60,15 @@ function listButtonAddresses({ data }: ZoneIndex, bindings: SwitchBinding[]): nu
 
 function findRecalls(
   index: ZoneIndex,
-  targetIds: ReadonlySet<string>,
+  targetIds: string[],
 ): { bindings: SwitchBinding[]; hasZoneRecall: boolean } {
-  const scenes = [...index.data.scenes.values()];
   const listBindings = ({ id }: { id: string }): SwitchBinding[] =>
     index.bindingsByTarget.get(id) ?? [];
-  const listZoneRecalls = (scene: (typeof scenes)[number]): SwitchBinding[] =>
+  const listZoneRecalls = (scene: Scene): SwitchBinding[] =>
     scene.entries.length > 1 ? listBindings(scene).filter(({ fixedRecall }) => !fixedRecall) : [];
-  const ownScenes = scenes.filter((scene) => hasEntryInGroups(scene, targetIds));
+  const ownScenes = listGroupScenes(index, targetIds);
   const hasZoneRecall = ownScenes.flatMap(listZoneRecalls).length > 0;
-  const zoneRecalls = hasZoneRecall ? scenes.flatMap(listZoneRecalls) : [];
+  const zoneRecalls = hasZoneRecall ? [...index.data.scenes.values()].flatMap(listZoneRecalls) : [];
   return { bindings: [...ownScenes.flatMap(listBindings), ...zoneRecalls], hasZoneRecall };
 }
 
@@ -84,7 +83,7 @@ export function createSourceFinder(index: ZoneIndex): (light: Device) => Sources
       sensorGroups.flatMap((group) =>
         (devicesByGroup.get(group.id) ?? []).flatMap((each) => listReportAddresses(each, group)),
       );
-    const { bindings: recalls, hasZoneRecall } = findRecalls(index, new Set(targetIds));
+    const { bindings: recalls, hasZoneRecall } = findRecalls(index, targetIds);
     const bindings = targetIds.flatMap((id) => index.bindingsByTarget.get(id) ?? []);
     const buttonAddresses = listButtonAddresses(index, [...bindings, ...recalls]);
     const removedButtonAddresses = targetIds

@@ -62,7 +62,7 @@ export function* adoptTimers(site: TakeOverSite): Steps<void> {
 
 /** Compares the scenes and entries that the lights hold with those that they will hold. */
 export function* comparePrograms(site: TakeOverSite, index: ZoneIndex): Steps<TakeOverNote[]> {
-  const getProgram = memoizeByProfile((profile) => planLightProgram(index.data, profile));
+  const getProgram = memoizeByProfile((profile) => planLightProgram(index, profile));
   const deviceNotes = yield* mapInSteps(listTakenDevices(site), (device) => {
     const program = isLight(device)
       ? getProgram(createLightProfile(index, device))

@@ -1,4 +1,5 @@
 import { planLightProgram } from '../../../src/domain/programs/lightProgram';
+import { indexScenesByGroup } from '../../../src/domain/programs/sceneProgram';
 import {
   createSampleLight,
   createSampleScene,
@@ -17,7 +18,11 @@ const CURVE = {
 const EMPTY_PROGRAM = { scenes: [], entries: [] };
 
 function planProgram(records, lightFields = {}) {
-  return planLightProgram(createZoneData(records), createSampleLight(lightFields));
+  const data = createZoneData(records);
+  return planLightProgram(
+    { data, scenesByGroup: indexScenesByGroup(data) },
+    createSampleLight(lightFields),
+  );
 }
 
 test("without automatic control, a timer uses the scheduler's own action", () => {
