@@ -33,7 +33,7 @@ defineCases('devices', {
 });
 
 defineCases('device', {
-  fixture: { path: LIGHT, expectedText: 'Brightness', isMainScreen: true },
+  fixture: { path: LIGHT, expectedText: /% power|Brightness/, isMainScreen: true },
   sensor: { path: 'devices/{Boardroom Sensor}', expectedText: 'Auto mode', isMainScreen: true },
   'ungrouped-sensor': { path: 'devices/{Spare Sensor}', expectedText: 'Not in a group' },
   'battery-sensor': { path: 'devices/{Kitchen Battery Sensor}', expectedText: 'Battery low' },
@@ -68,7 +68,7 @@ defineCases('device', {
   'long-names': {
     scenario: 'longNames',
     path: `devices/{${LONG_NAMES.russianLight}}`,
-    expectedText: 'Brightness',
+    expectedText: /% power|Brightness/,
   },
   'bluetooth-off': { path: LIGHT, arrange: turnBluetoothOff, expectedText: 'Bluetooth is off' },
   'not-responding': { path: UNPOWERED_LIGHT, expectedText: 'Not responding' },

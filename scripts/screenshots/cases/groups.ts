@@ -64,9 +64,13 @@ defineCases('groups', {
 
 defineCases('group', {
   empty: { scenario: 'mixedBrands', path: 'groups/{Mezzanine}', expectedText: 'is empty' },
-  content: { path: BOARDROOM, expectedText: 'Brightness', isMainScreen: true },
-  'long-names': { scenario: 'longNames', path: LONG_NAME_GROUP, expectedText: 'Brightness' },
-  disconnected: { path: BOARDROOM, arrange: cutAllPower, expectedText: 'Brightness' },
+  content: { path: BOARDROOM, expectedText: '% power', isMainScreen: true },
+  'long-names': {
+    scenario: 'longNames',
+    path: LONG_NAME_GROUP,
+    expectedText: /% power|Brightness/,
+  },
+  disconnected: { path: BOARDROOM, arrange: cutAllPower, expectedText: /% power|Brightness/ },
   'partly-failed': { path: 'groups/{Corridor}', expectedText: '1 light not responding' },
   unsupported: { scenario: 'mixedBrands', path: 'groups/{Loading Bay}', expectedText: '2 lights' },
   'basic-controller': {

@@ -29,6 +29,8 @@ function describeAutomaticControl(index: ZoneIndex, light: Device, period: Perio
   const isAfterHours =
     period === 'afterHours' && createLightProfile(index, light).workingHours !== null;
   const group = isAfterHours ? applyAfterHours(sensorControl.group) : sensorControl.group;
+  if (group.duskToDawn?.method === 'lightSensor')
+    return 'The light sensor switches it at dusk and dawn.';
   if (!sensorControl.hasMotionInput) return 'The light sensor dims it as daylight rises.';
   const turnsOff = group.dimmedDurationS === 0 && group.vacancyLevel === 0;
   const subject = isAfterHours ? 'After hours, sensors' : 'Sensors';

@@ -2,6 +2,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { formatPowerPct } from '../../domain/levels';
 import { GradientFill } from '../GradientFill';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -69,7 +70,9 @@ export function BrightnessSlider({ value, cctK, ...props }: BrightnessSliderProp
   const text = formatValue(slider.shownValue);
   // With no fill, nothing else shows that the card is a slider.
   const isOff = value !== null && slider.shownValue === 0;
-  const caption = isOff && !props.isDisabled ? 'Slide to brighten' : 'Brightness';
+  const darkCaption = isOff && !props.isDisabled ? 'Slide to brighten' : 'Brightness';
+  const caption =
+    slider.shownValue > 0 ? `${formatPowerPct(slider.shownValue)} power` : darkCaption;
   return (
     <SliderTrack slider={slider} style={[styles.track, { backgroundColor: colors.surface }]}>
       <Readout
