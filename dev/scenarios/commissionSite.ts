@@ -2,6 +2,7 @@ import { when } from 'mobx';
 
 import { listNodeDevices } from '../../src/domain/records/selectors';
 import { waitFor } from '../../src/runtime/clock';
+import { groupBy } from '../../src/runtime/groupBy';
 import type { AppStore } from '../../src/stores/AppStore';
 import type { ZoneSession } from '../../src/stores/ZoneSession';
 import { getCentre } from '../../test/fakes/air/floor';
@@ -15,6 +16,8 @@ import type { DevicePlan, RoomPlan, SitePlan } from './sitePlan';
 const UNGROUPED_ROOM_NAME = 'Comms Room';
 /** Long enough for the flash writes, the fades and the app's confirmations. */
 const SETTLING_TIME_MS = 30_000;
+/** The installer adds a longer room in sections, to stay in range of its devices. */
+const SECTION_LENGTH_M = 15;
 
 interface Phone {
   app: AppStore;
@@ -53,6 +56,14 @@ async function addDevices(
   }
   addQueue.clearFinished();
   await session.sync.waitForZone();
+}
+
+function splitIntoSections(devices: DevicePlan[]): DevicePlan[][] {
+  const getX = ({ position }: DevicePlan): number => position?.x ?? 0;
+  const startX = Math.min(...devices.map(getX));
+  const getSectionIndex = (device: DevicePlan): number =>
+    Math.floor((getX(device) - startX) / SECTION_LENGTH_M);
+  return [...groupBy(devices, getSectionIndex).values()];
 }
 
 function createGroup(session: ZoneSession, { name, roomType, light, settings }: RoomPlan): string {
@@ -108,7 +119,8 @@ export async function commissionSite(
   const groups = plan.rooms.map((room) => ({ room, id: createGroup(session, room) }));
   if (plan.roomList) await importRoomList(session, phone, plan.roomList);
   for (const [index, { room, id }] of groups.entries()) {
-    await addDevices(session, building, room, id);
+    for (const devices of splitIntoSections(room.devices))
+      await addDevices(session, building, { name: room.name, devices }, id);
     reportProgress((index + 1) / (groups.length + 1));
   }
   const ungrouped = { name: UNGROUPED_ROOM_NAME, devices: plan.ungroupedDevices };
