@@ -54,16 +54,19 @@ describe('rows that follow daylight', () => {
       expect(getSpread(samples.map((levels) => levels[rowIndex]))).toBeLessThanOrEqual(2);
   });
 
-  it('are fully dark in an empty room at night', async () => {
-    const { room, clock, occupy, getRowLevels } = await createCalibratedClassroom([0, 1]);
-    await occupy();
-    expect(Math.min(...getRowLevels())).toBeGreaterThan(95);
+  it.each([[[0]], [[0, 1]]])(
+    'are fully dark in an empty room at night: rows %j',
+    async (rowIndexes) => {
+      const { room, clock, occupy, getRowLevels } = await createCalibratedClassroom(rowIndexes);
+      await occupy();
+      expect(Math.min(...getRowLevels())).toBeGreaterThan(95);
 
-    room.setOccupied(false);
-    await clock.advanceTime(UNTIL_VACANT_MS + MINUTE_MS);
+      room.setOccupied(false);
+      await clock.advanceTime(UNTIL_VACANT_MS + MINUTE_MS);
 
-    expect(getRowLevels()).toEqual([0, 0, 0]);
-  });
+      expect(getRowLevels()).toEqual([0, 0, 0]);
+    },
+  );
 
   it('each regulate by their own sensor in a room of independent lights', async () => {
     const classroom = await createClassroom();
@@ -107,6 +110,18 @@ describe('rows that follow daylight', () => {
     await occupy();
 
     expect(getRowLevels()).toEqual([expect.closeTo(70, -1), TURN_ON_LEVEL]);
+  });
+
+  it('do not take a ceiling sensor that another calibrated row lights more', async () => {
+    const { calibrateRows } = await createClassroom({
+      transport: 'fake',
+      rowKinds: [['fixtureWithoutSensor'], ['fixtureWithoutSensor']],
+      otherKinds: ['ceilingSensor'],
+    });
+
+    const run = await calibrateRows([0, 1]);
+
+    expect(run.rows[1].cause).toBe('sensorCannotSeeLights');
   });
 
   it('hold a lux target of their own', async () => {
@@ -183,6 +198,33 @@ describe('a light sensor whose element also reports motion', () => {
     await clock.advanceTime(5000);
 
     expect(getRowLevels().slice(1)).toEqual([TURN_ON_LEVEL, TURN_ON_LEVEL]);
+  });
+
+  it('switches on its own row when every row is calibrated', async () => {
+    const { rowLights, clock, getRowLevels } = await createCalibratedClassroom([0, 1, 2], {
+      transport: 'fake',
+    });
+
+    for (const [rowIndex, lights] of rowLights.entries()) {
+      for (const light of lights) {
+        await clock.advanceTime(UNTIL_VACANT_MS + MINUTE_MS);
+        expect(getRowLevels()).toEqual([0, 0, 0]);
+        light.triggerMotion();
+        await clock.advanceTime(MINUTE_MS);
+        expect(getRowLevels()[rowIndex]).toBeGreaterThan(95);
+      }
+    }
+  });
+
+  it('meets no factory lux target in the rows without daylight control', async () => {
+    const classroom = await createClassroom({ transport: 'fake' });
+    classroom.session.groups.updateSensorSettings(classroom.roomId, { dimmedDurationS: 0 });
+    const { lc } = classroom.rowLights[2][0].output.state;
+    lc.properties.prolongLux = 80;
+
+    await classroom.calibrateRows([0]);
+
+    expect(lc.properties).toMatchObject({ runLux: 0, prolongLux: 0, standbyLux: 0 });
   });
 
   it('is not taken for a second row if it is the only motion sensor there', async () => {

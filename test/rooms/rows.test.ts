@@ -1,8 +1,15 @@
 import { createDevicePlanner } from '../../src/domain/planning/programSettings';
+import { EVERY_DAY } from '../../src/domain/programs/localTime';
 import { ModelId } from '../../src/mesh/models';
 import { createModelKey } from '../fakes/mesh/nodeState';
 import { createClassroom } from '../support/classroom';
-import { DAY_MS, MINUTE_MS, UNTIL_VACANT_MS } from '../support/testRoom';
+import {
+  createSceneTarget,
+  DAY_MS,
+  getTimeMs,
+  MINUTE_MS,
+  UNTIL_VACANT_MS,
+} from '../support/testRoom';
 
 type Classroom = Awaited<ReturnType<typeof createClassroom>>;
 
@@ -176,6 +183,32 @@ describe('a row that is off in a scene that lights the rest of its room', () => 
     const { pressButton } = await createBoardRoom({}, [0, 80]);
 
     expect(await pressButton(3)).toEqual([0, 0, 80]);
+  });
+
+  it('stays off when a timer recalls the scene after hours', async () => {
+    const classroom = await createClassroom({ transport: 'fake' });
+    const { session, clock, roomId, rowIds } = classroom;
+    session.timers.setTimeZone('UTC');
+    const afterHours = { occupancyTimeoutS: 60, turnOnLevel: 40 };
+    session.groups.updateSensorSettings(roomId, { afterHours });
+    const entries = [
+      { groupId: roomId, level: 60, cctK: 3000 },
+      { groupId: rowIds[2], level: 0, cctK: 3000 },
+    ];
+    const target = createSceneTarget(session.scenes.create({ name: 'Board', entries }));
+    session.timers.create({
+      time: '19:00',
+      weekdays: EVERY_DAY,
+      groupIds: [],
+      enabled: true,
+      ...target,
+    });
+    await classroom.disconnectPhone();
+    await clock.advanceTime(getTimeMs(0, '18:58') - clock.getTimeMs());
+
+    await classroom.occupy();
+
+    expect(classroom.getRowLevels()).toEqual([60, 60, 0]);
   });
 
   it('comes on with the next scene', async () => {

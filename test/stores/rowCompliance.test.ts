@@ -83,6 +83,20 @@ test('a room with calibrated rows passes its walk test', async () => {
   });
 });
 
+test('calibrating a row lapses the walk test of its room', async () => {
+  const { session, clock, room, roomId, calibrateRows } = await createWindowClassroom();
+  await clock.advanceTime(UNTIL_VACANT_MS);
+  await clock.resolvePromise(session.walkTest.start(roomId));
+  room.triggerMotion();
+  await clock.advanceTime(2 * MINUTE_MS);
+  session.walkTest.finish();
+  expect(session.walkTest.verdicts.get(roomId).status).toBe('passed');
+
+  await calibrateRows([0]);
+
+  expect(session.walkTest.verdicts.get(roomId).status).toBe('lapsed');
+});
+
 test('a device check finds nothing wrong in calibrated rows', async () => {
   const { session, clock, calibrateRows } = await createWindowClassroom();
   await calibrateRows([0, 1]);

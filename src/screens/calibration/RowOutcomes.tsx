@@ -14,14 +14,29 @@ import { useOpenScreen } from '../common/useZonePath';
 import { RowGlyph } from '../rows/RowGlyph';
 import { FAILURE_MESSAGES } from './calibrationMessages';
 
-type RowTexts = Pick<RowProps, 'subtitle' | 'subtitleTone' | 'value'>;
+type RowDetails = Pick<RowProps, 'subtitle' | 'subtitleTone' | 'value' | 'onPress'>;
 
-const UNCALIBRATED: RowTexts = { subtitle: 'No daylight control' };
+const UNCALIBRATED: RowDetails = { subtitle: 'No daylight control' };
 
-function describeResult(data: ZoneData, { sensorDeviceId, targetLux }: Calibration): RowTexts {
+function describeResult(data: ZoneData, { sensorDeviceId, targetLux }: Calibration): RowDetails {
   const sensorName = data.devices.get(sensorDeviceId)?.name ?? 'a removed sensor';
   return { subtitle: `Measured by ${sensorName}`, value: formatLux(targetLux) };
 }
+
+interface RowListProps {
+  rows: Group[];
+  describeRow: (row: Group) => RowDetails;
+}
+
+const RowList = observer(function RowList({ rows, describeRow }: RowListProps): ReactElement {
+  return (
+    <RowGroup>
+      {rows.map((row) => (
+        <Row key={row.id} leading={<RowGlyph row={row} />} title={row.name} {...describeRow(row)} />
+      ))}
+    </RowGroup>
+  );
+});
 
 /** What a run has found for each row of the room. */
 export const RowOutcomes = observer(function RowOutcomes({
@@ -32,7 +47,7 @@ export const RowOutcomes = observer(function RowOutcomes({
   outcomes: RowOutcome[];
 }): ReactElement {
   const { rows, data } = useZoneSession();
-  const describeOutcome = (row: Group): RowTexts => {
+  const describeOutcome = (row: Group): RowDetails => {
     const outcome = outcomes.find(({ rowId }) => rowId === row.id);
     if (!outcome) return UNCALIBRATED;
     if ('result' in outcome) return describeResult(data, outcome.result);
@@ -51,16 +66,7 @@ export const RowOutcomes = observer(function RowOutcomes({
         }
         message="A measured row dims as daylight rises at its own sensor."
       />
-      <RowGroup>
-        {rows.list(roomId).map((row) => (
-          <Row
-            key={row.id}
-            leading={<RowGlyph row={row} />}
-            title={row.name}
-            {...describeOutcome(row)}
-          />
-        ))}
-      </RowGroup>
+      <RowList rows={rows.list(roomId)} describeRow={describeOutcome} />
     </>
   );
 });
@@ -73,26 +79,15 @@ export const RowCalibrations = observer(function RowCalibrations({
 }): ReactElement {
   const { rows, data, calibration, live } = useZoneSession();
   const openScreen = useOpenScreen();
-  const describeRow = (row: Group): RowTexts => {
+  const describeRow = (row: Group): RowDetails => {
     if (!row.calibration) return UNCALIBRATED;
     const problem = calibration.hasLapsed(row.id)
       ? 'Out of date. The lights have changed, so calibrate again.'
       : describeLostSensor(live.getIndex(), row.id);
+    const onPress = (): void => openScreen('groups', row.id, 'calibration');
     return problem
-      ? { subtitle: problem, subtitleTone: 'warning' }
-      : describeResult(data, row.calibration);
+      ? { subtitle: problem, subtitleTone: 'warning', onPress }
+      : { ...describeResult(data, row.calibration), onPress };
   };
-  return (
-    <RowGroup>
-      {rows.list(roomId).map((row) => (
-        <Row
-          key={row.id}
-          leading={<RowGlyph row={row} />}
-          title={row.name}
-          {...describeRow(row)}
-          onPress={row.calibration ? () => openScreen('groups', row.id, 'calibration') : undefined}
-        />
-      ))}
-    </RowGroup>
-  );
+  return <RowList rows={rows.list(roomId)} describeRow={describeRow} />;
 });

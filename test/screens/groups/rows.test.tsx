@@ -99,3 +99,28 @@ describe('A room with rows', () => {
     expect(session.groups.getMembers(roomId)).toHaveLength(6);
   });
 });
+
+test('a classroom of 12 lights gets three rows and daylight control at its windows in 21 taps', async () => {
+  const kinds = Array(12).fill('fixture');
+  const { site, phone, session, zoneId, groupId } = await createTestRoom({
+    kinds,
+    roomType: 'classroom',
+  });
+  const user = await renderApp(site, phone, getZonePath(zoneId, 'groups', groupId));
+  const rowNames = ['Window row', 'Middle', 'Teaching wall'];
+  const labels = [
+    'Group options',
+    'Divide into rows',
+    ...rowNames.map((name) => `Add ${name}`),
+    ...rowNames.flatMap((name) => Array(4).fill(`Put in ${name}`)),
+    'Save',
+    /^Calibration/,
+    'Start',
+  ];
+
+  for (const label of labels) await user.press(label);
+  await user.waitForText('Accept', 180_000);
+  await user.press('Accept');
+
+  expect(session.calibration.listCalibrated(groupId)).toMatchObject([{ name: 'Window row' }]);
+});
