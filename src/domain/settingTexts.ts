@@ -2,7 +2,7 @@
 import { ROOM_TYPE_LABELS } from './labels';
 import { formatLuxTarget } from './luxTarget';
 import { POWER_UP_LABELS } from './powerUp';
-import type { Group, SensorSettings } from './records/schemas';
+import type { Group, LuxTarget, SensorSettings } from './records/schemas';
 import { formatDuration, summarizeAfterHours, summarizeDuskToDawn } from './sensorBehaviour';
 
 type RoomSettings = SensorSettings & Pick<Group, 'roomType' | 'turnOnRule'>;
@@ -33,6 +33,12 @@ function describeTurnOnMode({ turnOnMode, turnOnRule }: RoomSettings): string {
   return turnOnMode === 'manual' ? 'Manual-on' : 'Automatic';
 }
 
+/** With the desk's value at 100%, since two targets can differ in it alone. */
+export function describeLuxTarget(target: LuxTarget): string {
+  const { fullDeskLux } = target;
+  return `${formatLuxTarget(target)}${fullDeskLux === undefined ? '' : ` (${fullDeskLux} at 100%)`}`;
+}
+
 export const SETTING_TEXTS: Record<SettingKey, (settings: RoomSettings) => string> = {
   roomType: ({ roomType }) => (roomType === null ? 'Not set' : ROOM_TYPE_LABELS[roomType]),
   mode: ({ mode }) => (mode === 'unified' ? 'Unified' : 'Independent'),
@@ -48,7 +54,7 @@ export const SETTING_TEXTS: Record<SettingKey, (settings: RoomSettings) => strin
   fadeOnS: ({ fadeOnS }) => (fadeOnS === undefined ? 'Not set' : formatDuration(fadeOnS)),
   fadeOffS: ({ fadeOffS }) => (fadeOffS === undefined ? 'Not set' : formatDuration(fadeOffS)),
   powerUp: ({ powerUp }) => (powerUp ? POWER_UP_LABELS[powerUp] : 'Not set'),
-  luxTarget: ({ luxTarget }) => (luxTarget ? formatLuxTarget(luxTarget) : 'Not set'),
+  luxTarget: ({ luxTarget }) => (luxTarget ? describeLuxTarget(luxTarget) : 'Not set'),
   afterHours: ({ afterHours }) => (afterHours ? summarizeAfterHours(afterHours) : 'Off'),
   duskToDawn: ({ duskToDawn }) => (duskToDawn ? summarizeDuskToDawn(duskToDawn) : 'Off'),
 };

@@ -99,9 +99,12 @@ export function* planZoneImport(
   const scratchZone = new ScratchZone(merged, author);
   yield* applyChoices(scratchZone, [...editConflicts, ...restorableItems], choices, random);
   yield;
-  repairProfileRooms(scratchZone, [local, file.state], { ...author, random });
+  const conflicts = yield* repairProfileRooms(scratchZone, [local, file.state], {
+    ...author,
+    random,
+  });
   yield;
-  const conflicts = repairConflicts(merged, { ...author, random });
+  conflicts.push(...repairConflicts(merged, { ...author, random }));
   yield;
   const mergedData = toZoneData(merged);
   const { nodes, devices } = mergedData;

@@ -14,6 +14,12 @@ async function previewRooms(app: AppDriver): Promise<void> {
   await app.press(/^Reception,/, /^Corridor,/, 'Preview 2 rooms');
 }
 
+async function previewClassrooms(app: AppDriver): Promise<void> {
+  await saveProfile(app);
+  for (const number of [102, 103, 104, 105, 106]) await app.press(new RegExp(`^Room ${number},`));
+  await app.press('Preview 5 rooms');
+}
+
 async function applyProfile(app: AppDriver): Promise<void> {
   await previewRooms(app);
   await app.press('Apply to 2 rooms');
@@ -36,8 +42,36 @@ async function planProfile(app: AppDriver): Promise<void> {
 
 defineCases('profiles', {
   empty: { path: 'profiles', expectedText: 'No profiles yet' },
-  rooms: { path: ROOM, act: saveProfile, expectedText: 'Choose rooms' },
-  preview: { path: ROOM, act: previewRooms, expectedText: 'What will change' },
+  rooms: { path: ROOM, act: saveProfile, expectedText: 'Choose rooms', isMainScreen: true },
+  preview: {
+    scenario: 'classrooms',
+    path: 'groups/{Room 101}',
+    act: previewClassrooms,
+    expectedText: 'Apply to 5 rooms',
+    isMainScreen: true,
+  },
+  'preview-deletion': {
+    scenario: 'classrooms',
+    path: 'groups/{Room 101}',
+    act: async (app) => {
+      await previewClassrooms(app);
+      await app.press('Apply to 5 rooms', /^Profile: /);
+      await app.press(/^Window row, Near/, 'Delete row');
+    },
+    expectedText: 'With its calibration',
+  },
+  classroom: {
+    scenario: 'school',
+    path: 'groups/{Room 106}',
+    act: (app) => app.press(/^Profile: /),
+    expectedText: 'Where Room 106 differs',
+    isMainScreen: true,
+  },
+  row: {
+    path: 'profiles',
+    act: (app) => app.press('New profile', 'Classroom', 'Add row', /^Near windows/),
+    expectedText: 'Lux target',
+  },
   'room-differs': {
     path: ROOM,
     act: async (app) => {
@@ -61,7 +95,7 @@ defineCases('profiles', {
       await saveProfile(app);
       await app.press('Select all', /^Preview /);
     },
-    expectedText: 'What will change',
+    expectedText: /^Apply to \d+ rooms?$/,
   },
   circadian: {
     path: 'profiles',

@@ -1,6 +1,6 @@
 // One phone may edit a profile while another links a room to it, or changes one of its rooms. On each
 // phone a room differs from its profile only by choice, so the two sides show which parts must follow.
-import { runStepsSync } from '../../runtime/steps';
+import type { Steps } from '../../runtime/steps';
 import type { ScratchZone } from '../edits/prepareEdit';
 import { conformRoom, type EditContext } from '../profiles/conformRoom';
 import { compareRoom, findRoomProfile, uniteItems } from '../profiles/describeRoom';
@@ -10,6 +10,7 @@ import type { RoomDescription, RoomProfile } from '../records/schemas';
 import { getRecord, listRooms } from '../records/selectors';
 import { copyZone, type StampedZone, toZoneData } from '../records/stampedZone';
 import type { ZoneChange, ZoneData } from '../records/zoneData';
+import type { MergeConflict } from './repairConflicts';
 
 /** A room as one phone had it before the merge. */
 interface RoomVersion {
@@ -18,23 +19,26 @@ interface RoomVersion {
   differences: PartKey[] | null;
 }
 
-/** `zone` is the merge of `sides`. A room that cannot hold its profile is left, and differs from it. */
-export function repairProfileRooms(
+/** `zone` is the merge of `sides`. A room that cannot hold its profile is left as it is, and is a conflict. */
+export function* repairProfileRooms(
   zone: ScratchZone,
   sides: StampedZone[],
   context: EditContext,
-): void {
+): Steps<MergeConflict[]> {
   const roomIds = listRooms(zone.data)
     .filter(({ profileId = '' }) => zone.state.records.profiles.has(profileId))
     .map(({ id }) => id);
-  if (roomIds.length === 0) return;
+  if (roomIds.length === 0) return [];
   const { profiles } = revealDeleted(zone.state, []);
   const sideData = sides.map((side) => revealDeleted(side, roomIds));
-  runStepsSync(
-    commitRooms(zone, roomIds, (roomId) =>
-      repairRoom({ ...zone.data, profiles }, sideData, roomId, context),
-    ),
+  const refusals = yield* commitRooms(zone, roomIds, (roomId) =>
+    repairRoom({ ...zone.data, profiles }, sideData, roomId, context),
   );
+  return refusals.map(({ roomId, error }) => ({
+    kind: 'profileRoom',
+    name: getRecord(zone.data, 'groups', roomId).name,
+    error,
+  }));
 }
 
 /**

@@ -20,7 +20,7 @@ import { updateRoomDefaults } from '../edits/roomDefaults';
 import { repairRows } from '../edits/rowEdits';
 import type { RuleViolation } from '../errors';
 import { createUniqueName } from '../names';
-import { renameProfile } from '../profiles/profileEdits';
+import { renameProfile, type RoomRefusal } from '../profiles/profileEdits';
 import { findPrimaryGroup, listSiblingGroups } from '../records/selectors';
 import {
   applyPatch,
@@ -50,6 +50,8 @@ export type MergeConflict =
   | { kind: 'keypadNumber'; name: string; sceneName: string; otherName: string }
   /** No merge repairs it: the user must change something in the group or device `name`. */
   | { kind: 'rule'; name: string; violation: RuleViolation }
+  /** The room `name` cannot hold a change of its profile, and then differs from it. */
+  | { kind: 'profileRoom'; name: string; error: RoomRefusal['error'] }
   /** This phone takes a new source address before it next sends. */
   | { kind: 'sourceAddress'; address: number };
 

@@ -1,14 +1,15 @@
 // A description's parts in the installer's words, for the screens and the report.
 import { BUTTON_ACTION_LABELS, joinDetails } from '../labels';
-import { formatLuxTarget } from '../luxTarget';
 import type {
   DescribedRow,
   DescribedScene,
   KeypadLayout,
   RoomDescription,
 } from '../records/schemas';
-import { SETTING_LABELS, SETTING_TEXTS } from '../settingTexts';
+import { describeLuxTarget, SETTING_LABELS, SETTING_TEXTS } from '../settingTexts';
 import { isSettingKey, parseItemKey, type PartKey } from './parts';
+
+export const PLAIN_ROW_TEXT = 'Plain row';
 
 type Items = Pick<RoomDescription, 'rows' | 'scenes'>;
 
@@ -18,7 +19,7 @@ function findItemName({ rows, scenes }: Items, itemId: string | undefined): stri
 
 /** Empty for a row without settings. */
 export function summarizeRow({ isDaylightZone, luxTarget }: DescribedRow): string {
-  return joinDetails(isDaylightZone && 'Near windows', luxTarget && formatLuxTarget(luxTarget));
+  return joinDetails(isDaylightZone && 'Near windows', luxTarget && describeLuxTarget(luxTarget));
 }
 
 /** For example "28% at 3000 K, Teaching wall 3%". A row's colour is named where it is not the room's. */
@@ -86,7 +87,7 @@ export function summarizePart(
   if (name === undefined) return 'None';
   const isRenamed = name !== (findItemName(other, item.id) ?? name);
   const summary = scene ? summarizeScene(scene, description) : row && summarizeRow(row);
-  return joinDetails(isRenamed && `“${name}”`, summary) || 'Plain row';
+  return joinDetails(isRenamed && `“${name}”`, summary) || PLAIN_ROW_TEXT;
 }
 
 export function capitalize(text: string): string {

@@ -2,6 +2,7 @@
 // one row, one scene or one keypad's layout.
 import { compareStructural } from 'mobx';
 
+import { deriveId } from '../edits/derivedRecords';
 import { findByName } from '../names';
 import { type RoomDescription, sensorSettingsSchema } from '../records/schemas';
 import type { SettingKey } from '../settingTexts';
@@ -109,9 +110,15 @@ export function adoptItemIds(
 ): RoomDescription {
   const newIds = new Map<string | undefined, string>();
   for (const list of ['rows', 'scenes'] as const) {
-    for (const { id, name } of description[list]) {
-      newIds.set(id, findByName<{ id: string; name: string }>(reference[list], name)?.id ?? id);
-    }
+    const items: { id: string; name: string }[] = description[list];
+    const matches = items.map(({ name }) =>
+      findByName<(typeof items)[number]>(reference[list], name),
+    );
+    items.forEach(({ id, name }, index) => {
+      // After a renaming, an item's ID can be that of another item's match.
+      const isTaken = matches.some((match) => match?.id === id);
+      newIds.set(id, matches[index]?.id ?? (isTaken ? deriveId([id, name], new Map()) : id));
+    });
   }
   const adoptId = <Item extends { id: string }>(item: Item): Item => ({
     ...item,

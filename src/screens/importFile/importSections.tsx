@@ -21,7 +21,7 @@ import { Row } from '../../ui/rows/Row';
 import { createSection, type ListSection } from '../../ui/screen/SectionListScreen';
 import { TONE_ICONS } from '../../ui/status/Banner';
 import { Text } from '../../ui/Text';
-import { describeViolation } from '../errors/errorMessages';
+import { describeViolation, getErrorMessage } from '../errors/errorMessages';
 import {
   describeContent,
   describeRecordTitle,
@@ -82,6 +82,8 @@ function describeConflict(conflict: MergeConflict): string {
       return `Its button for “${conflict.sceneName}” is cleared: “${conflict.otherName}” sends the same scene number to those lights.`;
     case 'rule':
       return describeViolation(conflict.violation);
+    case 'profileRoom':
+      return `Can’t take a change of its profile, and stays as it is. ${getErrorMessage(conflict.error)}`;
     case 'sourceAddress':
       return 'Shared an address with another phone, and gets a new one automatically.';
   }
@@ -154,7 +156,7 @@ export function createConflictSection(conflicts: readonly MergeConflict[]): List
     title: 'Conflicts',
     items: conflicts,
     renderRow: (conflict, position) => {
-      const needsUser = conflict.kind === 'unicastAddress' || conflict.kind === 'rule';
+      const needsUser = ['unicastAddress', 'rule', 'profileRoom'].includes(conflict.kind);
       return (
         <Row
           icon={needsUser ? TONE_ICONS.danger : GitMerge}

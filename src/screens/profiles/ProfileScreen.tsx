@@ -5,7 +5,6 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { formatCount } from '../../domain/labels';
 import type { Group } from '../../domain/records/schemas';
-import { formatDuration } from '../../domain/sensorBehaviour';
 import { Button } from '../../ui/inputs/Button';
 import { useConfirmation } from '../../ui/overlays/overlayContext';
 import { Row } from '../../ui/rows/Row';
@@ -21,7 +20,11 @@ import { useAction } from '../common/useAction';
 import { useOpenScreen } from '../common/useZonePath';
 import { SensorDiagram } from '../groups/SensorDiagram';
 import { NightDiagram } from '../outdoor/NightDiagram';
-import { describeDifferences, getProfileBehaviour } from './describeProfile';
+import {
+  describeDifferences,
+  getProfileBehaviour,
+  summarizeOptionalSettings,
+} from './describeProfile';
 import { ProfileItems } from './ProfileItems';
 import { type ProfileProps, ProfileRoute } from './ProfileRoute';
 import { RoomDifferences } from './RoomDifferences';
@@ -113,7 +116,7 @@ const ProfileDetail = observer(function ProfileDetail({ profile }: ProfileProps)
             <Row
               icon={SlidersHorizontal}
               title="Sensor settings"
-              value={formatDuration(profile.occupancyTimeoutS)}
+              subtitle={summarizeOptionalSettings(profile)}
               onPress={() => openScreen('profiles', profile.id, 'sensors')}
             />
             <Row

@@ -1,7 +1,7 @@
 import { isWorkRoom } from '../../domain/edits/turnOnMode';
 import { formatCount, formatList, joinDetails, ROOM_TYPE_LABELS } from '../../domain/labels';
 import type { RoomComparison } from '../../domain/profiles/describeRoom';
-import { getPartLabel } from '../../domain/profiles/partTexts';
+import { capitalize, getPartLabel } from '../../domain/profiles/partTexts';
 import { parseTimeOfDay } from '../../domain/programs/localTime';
 import type { RoomDescription, RoomProfile } from '../../domain/records/schemas';
 import { formatDuration, type SensorBehaviour } from '../../domain/sensorBehaviour';
@@ -24,6 +24,18 @@ export function summarizeProfile(profile: RoomProfile): string {
     rows.length > 0 && formatCount(rows.length, 'row'),
     scenes.length > 0 && formatCount(scenes.length, 'scene'),
   );
+}
+
+/** The optional settings that the profile has, which its diagram does not show. Undefined for none. */
+export function summarizeOptionalSettings(profile: RoomProfile): string | undefined {
+  const { afterHours, fadeOnS, fadeOffS, lowEndTrim, luxTarget } = profile;
+  const summary = joinDetails(
+    afterHours && 'after hours',
+    (fadeOnS ?? fadeOffS) !== undefined && 'fades',
+    lowEndTrim !== undefined && 'low-end trim',
+    luxTarget && `${luxTarget.lux} lux`,
+  );
+  return capitalize(summary) || undefined;
 }
 
 /** "Differs in timeout and scene “Film”". Undefined for a room that follows its profile. */

@@ -3,7 +3,12 @@ import { findTargetName } from '../../domain/edits/targetUsage';
 import { BUTTON_ACTION_LABELS, formatCount, formatList } from '../../domain/labels';
 import { compareNames } from '../../domain/names';
 import { findPart, parseItemKey, type PartKey } from '../../domain/profiles/parts';
-import { capitalize, getPartLabel, summarizePart } from '../../domain/profiles/partTexts';
+import {
+  capitalize,
+  getPartLabel,
+  PLAIN_ROW_TEXT,
+  summarizePart,
+} from '../../domain/profiles/partTexts';
 import type { ProfilePreview } from '../../domain/profiles/previewProfileEdit';
 import type { Deletion, RoomPreview } from '../../domain/profiles/previewRoom';
 import type { SwitchBinding } from '../../domain/records/schemas';
@@ -61,7 +66,11 @@ function describeChange(
   const next = summarizePart(key, after, before, formatTime);
   const list = parseItemKey(key)?.list;
   if ((list === 'rows' || list === 'scenes') && findPart(before, key) === undefined)
-    return { kind: 'added', title: `Adds ${label}`, detail: next };
+    return {
+      kind: 'added',
+      title: `Adds ${label}`,
+      detail: next === PLAIN_ROW_TEXT ? undefined : next,
+    };
   const previous = summarizePart(key, before, after, formatTime);
   return { kind: 'changed', title, detail: `${previous} → ${next}` };
 }

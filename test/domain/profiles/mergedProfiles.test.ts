@@ -133,6 +133,21 @@ test('two phones that link one room create one set of rows and scenes', () => {
   expect(readMerged(schools, readRoom)).toEqual([9, 6, []]);
 });
 
+test('the preview names a room that cannot hold the other phone’s change of its profile', () => {
+  const [editor, other] = createPhones();
+  const scene = { id: 'new', name: 'Drama', entries: [{ level: 50, cctK: 3000 }] };
+  editor.editProfile({ scenes: [...editor.profile.scenes, scene] });
+  other.apply('103');
+  for (let index = 0; index < 14; index++) other.addRoomScene('103', `Own ${index}`);
+
+  const { conflicts } = other.phone.importZone(editor.phone.exportZone());
+
+  expect(conflicts).toMatchObject([
+    { kind: 'profileRoom', name: '103', error: { violation: { code: 'capacityExceeded' } } },
+  ]);
+  expect(other.listDifferences('103')).toContain('scenes/new');
+});
+
 test('an older file leaves a room that has chosen the profile’s former value', () => {
   const school = createSchoolPhone();
   const olderFile = school.phone.exportZone();

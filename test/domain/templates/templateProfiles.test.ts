@@ -99,6 +99,13 @@ describe('a profile of the same name', () => {
   });
 });
 
+test('adds a row whose ID the zone’s profile has since given to another of the template’s names', () => {
+  const { school } = applyTo();
+  school.editProfile({ rows: [{ ...school.profile.rows[1], name: 'Window' }] });
+  applyTo(school.phone);
+  expect(new Set(school.profile.rows.map(({ id }) => id)).size).toBe(2);
+});
+
 test('gives a row its daylight settings', () => {
   expect(applyTo().school.getRow('103', 'Stage')).toMatchObject(DAYLIGHT_SETTINGS);
 });

@@ -19,7 +19,11 @@ test.each([
   [{ fadeOffS: 10 }, 'Fade off', 'Not set → 10 s'],
   [{ lowEndTrim: 10 }, 'Low-end trim', 'None → 10%'],
   [{ powerUp: 'off' }, 'When power returns', /→ Off$/],
-  [{ luxTarget: { lux: 300 } }, 'Lux target', 'Not set → 300 lux at the sensor'],
+  [
+    { luxTarget: { lux: 300, fullDeskLux: 650 } },
+    'Lux target',
+    /300 lux on the desk \(650 at 100%\)$/,
+  ],
   [
     { afterHours: { turnOnLevel: 40, occupancyTimeoutS: 120 } },
     'After hours',
