@@ -9,6 +9,7 @@ import {
 } from '../support/testRoom';
 import {
   AFTER_HOURS,
+  AFTER_HOURS_SETTINGS,
   createAfterHoursRoom,
   FRIDAY,
   MONDAY,
@@ -209,6 +210,18 @@ test('a calibrated room holds the illuminance of each hour’s level', async () 
   );
 
   expect(lux).toEqual([expect.closeTo(500 * 0.8 ** 2, -1), expect.closeTo(500 * 0.4 ** 2, -1)]);
+});
+
+test('a room gets its after-hours settings from a profile', async () => {
+  const office = await createAfterHoursRoom({ hasAfterHours: false });
+  const { session, site, phone, groupId } = office;
+  const modelId = await site.commissionGroup(phone, 'Model', [site.mesh.addNode('fixture')]);
+  session.groups.updateSensorSettings(modelId, { afterHours: AFTER_HOURS_SETTINGS });
+
+  session.profiles.apply(session.profiles.saveRoom(modelId, 'Offices'), [groupId]);
+  await office.leave();
+
+  expect(await office.measureVisitAt(MONDAY, '20:00')).toMatchObject({ level: AFTER_HOURS.level });
 });
 
 test('a night shift has the working settings across midnight', async () => {

@@ -1,57 +1,9 @@
 // An outdoor room with the phone away. In London on 11 January the sun sets at 16:14 and rises at 08:02.
-import type { DuskToDawn } from '../../src/domain/records/schemas';
-import type { NodeKind, NodeOptions } from '../fakes/mesh/nodeKinds';
-import { createTestRoom, getTimeMs, MINUTE_MS } from '../support/testRoom';
+import { getTimeMs, MINUTE_MS } from '../support/testRoom';
+import { createOutdoorRoom, MONDAY, NIGHT_LEVEL, TUESDAY } from './outdoorRoom';
 
-const NIGHT_LEVEL = 50;
-const [MONDAY, TUESDAY] = [0, 1];
 /** Tuesday, 22 June. Its times are in UTC, an hour behind the zone's. */
 const MIDSUMMER = 162;
-
-async function createOutdoorRoom(
-  kinds: NodeKind[],
-  fields: Partial<DuskToDawn> = {},
-  nodeOptions?: NodeOptions,
-) {
-  const yard = await createTestRoom({
-    transport: 'ble',
-    kinds,
-    nodeOptions,
-    roomType: 'outdoor',
-    timeZone: 'Europe/London',
-  });
-  const { session, groupId, clock, room } = yard;
-  // The light sensor faces the sky.
-  room.fullOutputLux = 0;
-  room.setDaylight(5000);
-  const duskToDawn = { method: 'sun', nightLevel: NIGHT_LEVEL, hasMotionBoost: true, ...fields };
-  session.groups.updateSensorSettings(groupId, { duskToDawn });
-
-  async function getLevelAt(dayIndex: number, time: string) {
-    await yard.advanceTo(getTimeMs(dayIndex, time));
-    return yard.getLevels()[0];
-  }
-
-  return {
-    ...yard,
-    getLevelAt,
-    async getLevelAfterMotion() {
-      room.triggerMotion();
-      await clock.advanceTime(5000);
-      return yard.getLevels()[0];
-    },
-    async getLevelInDaylight(lux: number) {
-      room.setDaylight(lux);
-      await clock.advanceTime(2 * MINUTE_MS);
-      return yard.getLevels()[0];
-    },
-    async leave() {
-      await yard.waitForSync();
-      await clock.advanceTime(10_000);
-      await yard.disconnectPhone();
-    },
-  };
-}
 
 describe('by the sun', () => {
   it.each([
@@ -222,6 +174,30 @@ describe('by the sun', () => {
     expect(await yard.getLevelAfterMotion()).toBe(100);
   });
 
+  describe('after a power cut at night', () => {
+    async function createYardAfterCut(kind: string) {
+      const yard = await createOutdoorRoom([kind]);
+      await yard.leave();
+      await yard.advanceTo(getTimeMs(MONDAY, '20:00'));
+      yard.lights[0].cutPower();
+      yard.lights[0].restorePower();
+      return yard;
+    }
+
+    it('a light without the boost has its night level', async () => {
+      const yard = await createYardAfterCut('fixtureWithoutSensor');
+
+      expect(await yard.getLevelAt(MONDAY, '20:01')).toBe(NIGHT_LEVEL);
+    });
+
+    it('a light with the boost has its night level from the next motion', async () => {
+      const yard = await createYardAfterCut('fixture');
+
+      expect(await yard.getLevelAfterMotion()).toBe(100);
+      expect(await yard.getLevelAt(MONDAY, '20:10')).toBe(NIGHT_LEVEL);
+    });
+  });
+
   it('is not listed as left in Manual by day', async () => {
     const yard = await createOutdoorRoom(['fixture']);
     await yard.waitForSync();
@@ -229,67 +205,6 @@ describe('by the sun', () => {
 
     expect(yard.getLights()).toMatchObject([{ isAutomatic: false }]);
     expect(yard.session.groups.manualGroups).toEqual([]);
-  });
-});
-
-describe('by light sensor', () => {
-  const createRoomWithSensor = (kinds: NodeKind[] = ['fixture', 'ceilingSensor']) =>
-    createOutdoorRoom(kinds, { method: 'lightSensor' });
-
-  it.each([[['fixture']], [['fixtureWithoutSensor', 'ceilingSensor']]])(
-    '%j is lit while it is dark',
-    async (kinds) => {
-      const yard = await createRoomWithSensor(kinds);
-      await yard.leave();
-
-      const levels = [];
-      for (const lux of [5000, 50, 10, 0, 200]) levels.push(await yard.getLevelInDaylight(lux));
-
-      expect(levels).toEqual([0, 0, NIGHT_LEVEL, NIGHT_LEVEL, 0]);
-    },
-  );
-
-  it('ignores motion by day', async () => {
-    const yard = await createRoomWithSensor();
-    await yard.leave();
-
-    expect(await yard.getLevelAfterMotion()).toBe(0);
-  });
-
-  it('stays off from an off timer until the next dusk', async () => {
-    const yard = await createRoomWithSensor();
-    yard.createTimer('22:30', { action: 'off' });
-    await yard.leave();
-    yard.room.setDaylight(0);
-
-    expect(await yard.getLevelAt(MONDAY, '22:29')).toBe(NIGHT_LEVEL);
-    expect(await yard.getLevelAt(TUESDAY, '05:00')).toBe(0);
-    yard.room.setDaylight(5000);
-    expect(await yard.getLevelAt(TUESDAY, '15:00')).toBe(0);
-    expect(await yard.getLevelInDaylight(0)).toBe(NIGHT_LEVEL);
-  });
-
-  it('comes on when the sensor dies', async () => {
-    const yard = await createRoomWithSensor();
-    await yard.leave();
-    await yard.clock.advanceTime(MINUTE_MS);
-
-    yard.site.mesh.removeNode(yard.nodes[1]);
-    await yard.clock.advanceTime(6 * MINUTE_MS);
-
-    expect(yard.getLevels()).toEqual([NIGHT_LEVEL]);
-  });
-
-  it('leaves nothing behind in a room that becomes an indoor one at night', async () => {
-    const yard = await createRoomWithSensor();
-    await yard.waitForSync();
-    expect(await yard.getLevelInDaylight(0)).toBe(NIGHT_LEVEL);
-
-    yard.session.groups.updateSensorSettings(yard.groupId, { duskToDawn: undefined });
-    await yard.leave();
-
-    expect(await yard.getLevelAt(MONDAY, '11:00')).toBe(0);
-    expect(await yard.getLevelAfterMotion()).toBe(100);
   });
 });
 

@@ -65,7 +65,6 @@ async function runWithSavedProperties<Result>(
 }
 
 async function observeLevelRise(link: DeviceLink, signal: AbortSignal): Promise<boolean> {
-  const { transport, clock } = link.context;
   const input = findSensorInput(link.device);
   if (input === undefined) return false;
   await bindModel(link, input.address, input.modelId);
@@ -77,12 +76,24 @@ async function observeLevelRise(link: DeviceLink, signal: AbortSignal): Promise<
   // The target applies when a fade starts, which the Set of the lightness causes.
   const { runLevel } = UNREGULATED_PROPERTIES;
   await lcClient.setProperties(link, { runLux: TARGET_LUX, runLevel });
+  return reachesLevelInDarkness(link, unregulated.level + MIN_LEVEL_RISE, signal);
+}
+
+/** Sends the light's controller reports of 0 lux, until it has `minLevel` or they run out. */
+export async function reachesLevelInDarkness(
+  link: DeviceLink,
+  minLevel: number,
+  signal: AbortSignal,
+): Promise<boolean> {
+  const { transport, clock } = link.context;
+  const input = findSensorInput(link.device);
+  if (input === undefined) return false;
   for (let reportCount = 0; reportCount < MAX_REPORT_COUNT; reportCount++) {
     if (signal.aborted) throw createCancelledError();
     await transport.send({ dst: input.address, opcode: 'SENSOR_STATUS', params: { lux: 0 } });
     await waitFor(clock, REPORT_INTERVAL_MS);
     const { level } = await lightClient.getOutput(link);
-    if (level >= unregulated.level + MIN_LEVEL_RISE) return true;
+    if (level >= minLevel) return true;
   }
   return false;
 }

@@ -1,12 +1,14 @@
 import { listCalibratedGroups } from '../../domain/planning/daylightLimitations';
 import { listLightModels } from '../../domain/planning/lightInputs';
 import { listOwnLights } from '../../domain/planning/lightProfiles';
+import { needsRegulatorCheck } from '../../domain/planning/outdoorRooms';
 import type { LightState } from '../../domain/planning/sceneState';
 import type { Device } from '../../domain/records/schemas';
 import { findPrimaryGroup, findRow } from '../../domain/records/selectors';
 import { waitFor } from '../../runtime/clock';
 import { forEachConcurrently } from '../../runtime/concurrency';
 import type { Unsubscribe } from '../../runtime/Emitter';
+import { checkPhotocellLight } from '../calibration/checkPhotocellLight';
 import { resetRegulators } from '../calibration/resetRegulators';
 import { createDeviceLink, type PlannedLink } from '../clients/deviceLink';
 import { invalidateCapturedCct } from '../scenes/invalidateScenesOnCctChange';
@@ -110,7 +112,8 @@ export class RoomMatcher {
     const isDue =
       this.newRegulatorGroupIds.has(group.id) ||
       this.newScheduleLightIds.has(device.id) ||
-      this.needsRoomState(device);
+      this.needsRoomState(device) ||
+      (group.duskToDawn !== undefined && needsRegulatorCheck(this.engines.live.getIndex(), device));
     if (isDue) this.requestMatching(group.id);
   }
 
@@ -141,6 +144,7 @@ export class RoomMatcher {
     const peers = links.filter((link) => !joined.includes(link));
     await this.bringToSchedule(peers.length > 0 ? peers : joined);
     await this.bringToRoom(joined, peers);
+    await this.checkRegulators(links);
 
     if (!hasNewRegulator && joined.length === 0) return;
     const calibrated = listCalibratedGroups(document.data, groupId);
@@ -177,6 +181,15 @@ export class RoomMatcher {
       this.newScheduleLightIds.delete(id);
       invalidateCapturedCct(this.context, this.engines, id);
     }
+  }
+
+  private async checkRegulators(links: PlannedLink[]): Promise<void> {
+    const index = this.engines.live.getIndex();
+    const unchecked = links.filter(({ device }) => needsRegulatorCheck(index, device));
+    await this.changeLights(unchecked, async (link) => {
+      await checkPhotocellLight(link, this.abortController.signal);
+      return undefined;
+    });
   }
 
   /** Returns the IDs of the lights that did not fail. A command that arrives meanwhile wins. */

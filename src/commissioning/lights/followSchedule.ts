@@ -33,10 +33,14 @@ export function findScheduledState(
   index: ZoneIndex,
   current: LightState,
 ): LightState | undefined {
-  const runSchedule = (): LightState =>
-    applyCommands(link, current, listScheduledCommands(link, 0));
-  if (findPrimaryGroup(index.data, link.device)?.duskToDawn) return runSchedule();
+  const runSchedule = (start: LightState): LightState =>
+    applyCommands(link, start, listScheduledCommands(link, 0));
+  if (findPrimaryGroup(index.data, link.device)?.duskToDawn) {
+    // A light that follows a light sensor may have no scheduler to enable its controller.
+    const { isAutomatic } = link.plan;
+    return runSchedule(isAutomatic ? { ...current, isAutomatic, isOn: false } : current);
+  }
   const state = findCurveState(link, index, current);
   if (!link.plan.afterHours) return state;
-  return { ...(state ?? current), lcLevels: omitStandby(runSchedule().lcLevels) };
+  return { ...(state ?? current), lcLevels: omitStandby(runSchedule(current).lcLevels) };
 }

@@ -3,11 +3,12 @@ import { formatCount } from '../labels';
 import { holdsScenes } from '../programs/hiddenScenes';
 import type { LightProfile } from '../programs/lightProgram';
 import { planSunSchedule } from '../programs/sunTimes';
-import type { DuskToDawn, Group, SensorSettings, Zone } from '../records/schemas';
+import type { Device, DuskToDawn, Group, SensorSettings, Zone } from '../records/schemas';
 import { listRooms } from '../records/selectors';
 import { applyTrims, formatDuration } from '../sensorBehaviour';
 import { DUSK_LUX, usesMotion } from './duskToDawn';
 import { createLightProfile, listOwnLights } from './lightProfiles';
+import { findSensorControl } from './sensorControl';
 import type { ZoneIndex } from './zoneIndex';
 
 export interface OutdoorAssessment {
@@ -17,6 +18,8 @@ export interface OutdoorAssessment {
   isRunning: boolean;
   /** What the lights that run cannot do of the settings. */
   limitations: string[];
+  /** Set while some lights have not been seen to follow the light sensor. */
+  uncheckedNote: string | null;
   /** Whether motion brightens any light. */
   hasBoost: boolean;
 }
@@ -33,7 +36,13 @@ export function assessOutdoorRoom(
   const isBySun = duskToDawn.method === 'sun';
   const missingInput = findMissingInput(index, room, lights.length > 0);
   if (missingInput)
-    return { failure: missingInput, isRunning: false, limitations: [], hasBoost: false };
+    return {
+      failure: missingInput,
+      isRunning: false,
+      limitations: [],
+      uncheckedNote: null,
+      hasBoost: false,
+    };
 
   const running = lights.filter((light) => (isBySun ? light.canSchedule : light.isAutomatic));
   const failedCount = lights.length - running.length;
@@ -49,8 +58,26 @@ export function assessOutdoorRoom(
       ...(isBySun ? listLevelLimitations(running) : []),
       ...(needsBoost ? listBoostLimitations(index, room, running) : []),
     ],
+    uncheckedNote: describeUncheckedLights(index, room),
     hasBoost: needsBoost && (lights.length === 0 || running.some((light) => light.hasMotionInput)),
   };
+}
+
+/** Whether the light runs by light sensor, and its regulator is only assumed from its models. */
+export function needsRegulatorCheck(index: ZoneIndex, light: Device): boolean {
+  return (
+    light.node.observedProfile?.hasRegulator === undefined &&
+    findSensorControl(index, light)?.group.duskToDawn?.method === 'lightSensor'
+  );
+}
+
+function describeUncheckedLights(index: ZoneIndex, room: Group): string | null {
+  const count = listOwnLights(index, room.id).filter((light) =>
+    needsRegulatorCheck(index, light),
+  ).length;
+  return count === 0
+    ? null
+    : `Following the light sensor is not yet checked in ${formatCount(count, 'light')}. The app checks when it connects, unless an off timer or a manual change holds.`;
 }
 
 /** Leaves out a room in which no light can follow `method`. */
@@ -117,7 +144,7 @@ export function describeDuskToDawn(
 /** What the method itself cannot do. */
 export function describeMethodLimits(zone: Zone, method: DuskToDawn['method']): string {
   if (method === 'lightSensor') {
-    return 'The sensor must not see the lamps: cover it to check that they come on. Motion can’t brighten them, the night level is also their highest, and a dead sensor leaves them on.';
+    return 'The sensor must not see the lamps: cover it to check that they come on. Motion can’t brighten them, and the night level is also their highest. A dead sensor leaves them on. So does a power cut, until noon, or until a phone connects if the whole zone lost power.';
   }
   const errorMinutes = getSunErrorMinutes(zone);
   const error =

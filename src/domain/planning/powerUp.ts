@@ -17,12 +17,21 @@ export function getAutomaticPowerUp(holdLevels: HoldLevels | null): OnPowerUp {
 }
 
 /** In a room with a motion sensor, a light that no sensor controls is left as it was too. */
+function choosePowerUp(index: ZoneIndex, light: Device, room: Group): OnPowerUp | undefined {
+  const sensorControl = findSensorControl(index, light);
+  // Nordic's controller restores Standby without its lux target, and no recall of Standby sets that.
+  // With On, the light stays lit until the recall at noon enables the controller again.
+  if (sensorControl && room.duskToDawn?.method === 'lightSensor') return 'on';
+  if (room.powerUp === undefined) return undefined;
+  const hasSensors = sensorControl || index.sensorsByGroup.get(room.id)?.hasMotionSource;
+  return hasSensors ? getAutomaticPowerUp(sensorControl?.holdLevels ?? null) : room.powerUp;
+}
+
 export function planPowerUp(plan: DevicePlan, index: ZoneIndex, light: Device, room: Group): void {
   const address = findModelAddress(light, ModelId.powerOnOffSetupServer);
-  if (room.powerUp === undefined || address === undefined || !isLight(light)) return;
-  const sensorControl = findSensorControl(index, light);
-  const hasSensors = sensorControl || index.sensorsByGroup.get(room.id)?.hasMotionSource;
-  const value = hasSensors ? getAutomaticPowerUp(sensorControl?.holdLevels ?? null) : room.powerUp;
+  if (address === undefined || !isLight(light)) return;
+  const value = choosePowerUp(index, light, room);
+  if (value === undefined) return;
   plan.bind(address, ModelId.powerOnOffSetupServer);
   plan.add({ kind: 'powerUp', value });
 }

@@ -84,7 +84,7 @@ export function planSwitching(isOn: boolean, timing: Timing, source: ProgramSour
 }
 
 /** The number encodes the state, so equal scenes share a number and two phones cannot collide. */
-function getHiddenSceneNumber(state: SceneState): number {
+export function getHiddenSceneNumber(state: SceneState): number {
   const { isOn, level, cctK, keepsVacancyLevel, isAfterHours } = state;
   const levelCode = level === null ? 0 : level + 1;
   const cctCode = cctK === null ? 0 : (cctK - MIN_CCT_K) / CCT_STEP_K + 1;

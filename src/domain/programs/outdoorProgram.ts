@@ -3,12 +3,13 @@ import type { SunEvent, Zone } from '../records/schemas';
 import { SHORT_FADE_S } from './circadianCurve';
 import {
   EMPTY_PROGRAM,
+  getHiddenSceneNumber,
   holdsScenes,
   planStateRecall,
   planSwitching,
   type Timing,
 } from './hiddenScenes';
-import type { LightProfile, LightProgram, ProgramEntry } from './lightProgram';
+import type { LightProfile, LightProgram, ProgramEntry, WeeklyAction } from './lightProgram';
 import { EVERY_DAY, parseTimeOfDay } from './localTime';
 import { mergePrograms } from './mergePrograms';
 import { planByMonth } from './monthlySchedule';
@@ -18,7 +19,7 @@ import { getOffWeekdays, switchesOn } from './weeklySchedule';
 
 export const PHOTOCELL_RETURN_TIME = '12:00';
 
-const NOON_S = 12 * 3600;
+const NOON_S = parseTimeOfDay(PHOTOCELL_RETURN_TIME) * 60;
 /** An off timer from then on is meant for the night, also in a month whose dusk comes later. */
 const EVENING_S = 18 * 3600;
 /** Standby has the night level, or the light sensor's target. */
@@ -44,12 +45,12 @@ export function planOutdoorChanges(
 /** Ends an off timer or a manual command at noon, when the light sensor keeps the light off anyway. */
 function planPhotocellReturn(light: LightProfile): LightProgram {
   if (!light.isAutomatic) return EMPTY_PROGRAM;
-  const timing = {
-    secondOfDay: parseTimeOfDay(PHOTOCELL_RETURN_TIME) * 60,
-    weekdays: EVERY_DAY,
-    fadeS: SHORT_FADE_S,
-  };
+  const timing = { secondOfDay: NOON_S, weekdays: EVERY_DAY, fadeS: SHORT_FADE_S };
   return planStateRecall(light, NIGHT_STANDBY, timing, 'duskToDawn');
+}
+
+export function isPhotocellReturn({ secondOfDay, sceneNumber }: WeeklyAction): boolean {
+  return secondOfDay === NOON_S && sceneNumber === getHiddenSceneNumber(NIGHT_STANDBY);
 }
 
 function planDusk(

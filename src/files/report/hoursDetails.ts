@@ -41,11 +41,16 @@ export function describeOutdoorBehaviour(
 
 export function renderDuskToDawn(index: ZoneIndex, group: Group): Html[] | null {
   if (!group.duskToDawn) return null;
-  const { failure, limitations, isRunning } = assessOutdoorRoom(index, group, group.duskToDawn);
+  const { failure, limitations, uncheckedNote, isRunning } = assessOutdoorRoom(
+    index,
+    group,
+    group.duskToDawn,
+  );
   const photocell = index.data.devices.get(index.sensorsByGroup.get(group.id)?.photocellId ?? '');
   return renderLines([
     failure,
     ...limitations,
+    uncheckedNote,
     photocell && `Light sensor: ${photocell.name}`,
     isRunning && describeMethodLimits(index.data.zone, group.duskToDawn.method),
   ]);

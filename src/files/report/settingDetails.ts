@@ -58,7 +58,9 @@ function describeFades(behaviour: SensorBehaviour): string {
   );
 }
 
-function describePowerUp({ powerUp }: Group, support: SettingSupport): string | false {
+function describePowerUp({ powerUp, duskToDawn }: Group, support: SettingSupport): string | false {
+  // `describeMethodLimits` covers it.
+  if (duskToDawn?.method === 'lightSensor') return false;
   if (powerUp === undefined || support.powerUp === 'none') return false;
   const count = support.withoutPowerUpCount;
   return joinDetails(

@@ -30,7 +30,7 @@ export const DuskToDawnSummary = observer(function DuskToDawnSummary({
   const { live, outdoor, connectionState } = useZoneSession();
   const openScreen = useOpenScreen();
   const { runAction } = useAction();
-  const { failure, isRunning, limitations, hasBoost } = assessOutdoorRoom(
+  const { failure, isRunning, limitations, uncheckedNote, hasBoost } = assessOutdoorRoom(
     live.getIndex(),
     room,
     duskToDawn,
@@ -51,6 +51,7 @@ export const DuskToDawnSummary = observer(function DuskToDawnSummary({
           {limitations.map((text) => (
             <StatusLine key={text} tone="warning" text={text} />
           ))}
+          {uncheckedNote && <StatusLine tone="warning" text={uncheckedNote} />}
           {failure ? (
             <StatusLine tone="danger" text={failure} />
           ) : (

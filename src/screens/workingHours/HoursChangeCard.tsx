@@ -13,6 +13,11 @@ import { type Schedule, ScheduleCard } from '../timers/ScheduleCard';
 import { summarizeGroupNames } from './describeReturn';
 import { WorkingHoursSheet } from './WorkingHoursSheet';
 
+const CHANGE_NOTES: Record<HoursChange, string> = {
+  opening: 'Anyone in early may have to move or press On again.',
+  closing: 'Empty rooms light up once.',
+};
+
 export function getHoursSchedule(hours: WorkingHours, change: HoursChange): Schedule {
   const { minuteOfDay, weekdays } = change === 'opening' ? getOpening(hours) : getClosing(hours);
   return { time: formatTimeOfDay(minuteOfDay), weekdays, enabled: true };
@@ -41,9 +46,7 @@ export const HoursChangeCard = observer(function HoursChangeCard({
         onPress={() => setIsOpen(true)}
       >
         <SavedStatus counts={workingHours.getChangeSavedCounts(change)} />
-        <Text variant="secondary">
-          {isOpening ? `${settings}.` : `${settings}. Empty rooms light up once.`}
-        </Text>
+        <Text variant="secondary">{`${settings}. ${CHANGE_NOTES[change]}`}</Text>
       </ScheduleCard>
       {isOpen && <WorkingHoursSheet onClose={() => setIsOpen(false)} />}
     </>

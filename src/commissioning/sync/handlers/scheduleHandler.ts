@@ -1,4 +1,5 @@
 import type { WeeklyAction } from '../../../domain/programs/lightProgram';
+import { isPhotocellReturn } from '../../../domain/programs/outdoorProgram';
 import { convertToWeeklyAction } from '../../../domain/programs/scheduleEntry';
 import { getSettingKey, type SettingSubject } from '../../../domain/settings/setting';
 import { MeshError } from '../../../mesh/errors';
@@ -58,12 +59,13 @@ export const scheduleHandler: SettingHandler<'schedule'> = {
   },
 
   /**
-   * Dawn's Off action has switched LC Mode off, and no dusk may follow it any more. The Off actions of
-   * a regulator's or a vacancy level's reset have no fade, and a recall follows them at once.
+   * An outdoor room's schedule may have switched LC Mode off, and no dusk or noon follows any more. The
+   * Off actions of a regulator's or a vacancy level's reset have no fade, and a recall follows them at once.
    */
-  listAffectedByUndo({ plan }, { action, fadeS }) {
-    const isDawn = action === 'off' && fadeS > 0 && plan.isAutomatic && !plan.holdLevels;
-    return isDawn ? [{ kind: 'lcMode' }] : [];
+  listAffectedByUndo({ plan }, entry) {
+    if (!plan.isAutomatic || plan.holdLevels) return [];
+    const isDawn = entry.action === 'off' && entry.fadeS > 0;
+    return isDawn || isPhotocellReturn(entry) ? [{ kind: 'lcMode' }] : [];
   },
 };
 

@@ -3,7 +3,12 @@ import { createSteadyFade } from '../fade';
 import { DEFAULT_CCT_K } from '../outputState';
 import type { SimulatedOutput } from '../SimulatedOutput';
 import type { ModelBehaviour } from './behaviour';
-import { disableController, restartController, stopController } from './lightController';
+import {
+  clearCurrentScene,
+  disableController,
+  restartController,
+  stopController,
+} from './lightController';
 import { fadeLevel } from './lightOutput';
 import { getOnLevel } from './lightServers';
 
@@ -31,6 +36,8 @@ export function powerUpOutput(output: SimulatedOutput): void {
   const { light, lc, onPowerUp } = output.state;
   const level = { off: 0, on: getOnLevel(output), restore: light.level.to }[onPowerUp];
   light.level = createSteadyFade(0);
+  // Nordic's Scene Server stores no current scene (scene_srv.c).
+  clearCurrentScene(output);
   // Telink's On also keeps the last colour temperature (light.c); Nordic's does not (light_ctl_srv.c).
   const keepsCct = onPowerUp === 'restore' || (onPowerUp === 'on' && output.isTelink);
   if (!keepsCct) light.cctK = createSteadyFade(DEFAULT_CCT_K);
