@@ -219,7 +219,7 @@ function applyRecordChange(
   const { schema } = collection;
   if (change.type === 'delete') return before && updateStamped(before, before.record, true, edit);
   if (change.type === 'put') {
-    const record = schema.parse(change.record);
+    const record = schema.parse(omitUndefined(change.record));
     if (before) return updateStamped(before, record, false, edit, collection);
     const stamp = createStamp(edit.id, edit.timeMs);
     if (!change.predefined) return createStamped(record, stamp);
