@@ -1,7 +1,6 @@
 // Compares what a phone's stores call saved with the simulated nodes' own state.
 import type { SyncCounts } from '../../src/commissioning/sync/syncProgress';
 import { listGroupAddresses } from '../../src/domain/addresses/allocation';
-import { isBatteryPowered } from '../../src/domain/devices/capabilities';
 import { listTimerGroupIds } from '../../src/domain/edits/timerEdits';
 import { parseTimeOfDay } from '../../src/domain/programs/localTime';
 import type { Device, Timer } from '../../src/domain/records/schemas';
@@ -66,10 +65,9 @@ function listDeviceClaims({ sync, data }: ZoneSession): Claim[] {
 
 function listDifferences(site: SoakSite, { sync, context }: ZoneSession, device: Device): string[] {
   const node = site.mesh.getNodeByUuid(device.node.macOrUuid);
-  // The phone learns of a write that a power cut took only from `FlashChecks`, which skips battery devices.
+  // The phone learns of a write that a power cut took only from `FlashChecks`.
   const { uncheckedWrites = [] } = context.statuses.get(device.id);
-  const isUnchecked = uncheckedWrites.length > 0 || isBatteryPowered(device);
-  if (site.nodesWithFlashLoss.has(node) && isUnchecked) return [];
+  if (site.nodesWithFlashLoss.has(node) && uncheckedWrites.length > 0) return [];
   const plan = sync.getPlan(device.id);
   if (!plan || node.credentials?.deviceKey !== device.node.deviceKey) return ['has no key'];
   // Dimming ends automatic control on purpose, and the app shows that as Manual.

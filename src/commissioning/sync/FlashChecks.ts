@@ -43,7 +43,7 @@ export class FlashChecks {
 
   /** Schedules the check, and returns the fields that the caller must store with the confirmation. */
   recordWrite(device: Device, subject: SettingSubject, value: SettingValue): Partial<StoredStatus> {
-    if (needsBinding(getHandler(subject).phase) || isBatteryPowered(device)) return {};
+    if (needsBinding(getHandler(subject).phase)) return {};
     this.scheduleCheck(device.id);
     const write = { subject, value, timeMs: this.context.clock.getTimeMs() };
     return { uncheckedWrites: [...this.listWrites(device.id), write] };
@@ -82,11 +82,14 @@ export class FlashChecks {
     const writes = this.listWrites(deviceId);
     const isPersisted = await this.verifyWritesPersisted(deviceId, writes).catch(
       (error: unknown) => {
-        if (hasMeshErrorCode(error, 'timeout', 'refused')) return false;
+        if (hasMeshErrorCode(error, 'timeout')) return null;
+        if (hasMeshErrorCode(error, 'refused')) return false;
         throw error;
       },
     );
-    if (!this.findDevice(deviceId)) return;
+    const device = this.findDevice(deviceId);
+    // A battery device that has gone to sleep keeps its `uncheckedWrites` for the next check.
+    if (!device || (isPersisted === null && isBatteryPowered(device))) return;
     const subjects = writes.map(({ subject }) => subject);
     if (!isPersisted) this.host.onCheckFailed(deviceId, subjects);
     const uncheckedWrites = this.listWrites(deviceId).filter((write) => !writes.includes(write));

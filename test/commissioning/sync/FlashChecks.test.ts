@@ -27,19 +27,23 @@ it.each([
   },
 );
 
-it('configures again a light that lost power straight after it was added', async () => {
-  const office = await createTestRoom({ transport: 'ble' });
-  const { session, clock, groupId } = office;
-  const light = office.site.mesh.addNode('fixture');
-  session.addQueue.add([{ uuid: light.uuid, typeHint: null }], { groupId });
-  await clock.waitUntil(() => !session.addQueue.isRunning);
+it.each(['fixture', 'batteryCeilingSensor'])(
+  'configures again a %s that lost power straight after it was added',
+  async (kind) => {
+    const office = await createTestRoom({ transport: 'ble' });
+    const { session, clock, groupId } = office;
+    const node = office.site.mesh.addNode(kind);
+    session.addQueue.add([{ uuid: node.uuid, typeHint: null }], { groupId });
+    await clock.waitUntil(() => !session.addQueue.isRunning);
 
-  light.cutPower();
-  light.restorePower();
-  await clock.advanceTime(2 * MINUTE_MS);
+    node.cutPower();
+    node.restorePower();
+    await clock.advanceTime(2 * MINUTE_MS);
 
-  expect(await clock.resolvePromise(session.sync.readBack(office.getDeviceId(light)))).toEqual([]);
-});
+    node.wake();
+    expect(await clock.resolvePromise(session.sync.readBack(office.getDeviceId(node)))).toEqual([]);
+  },
+);
 
 describe('a change that a power cut took just before the app ended', () => {
   async function loseChange(members: (lightId: string) => [string[], string[]]) {
