@@ -14,6 +14,9 @@ import { runSteps, runStepsSync, type Steps } from '../runtime/steps';
 import type { Services } from '../services';
 import type { ZoneDocument } from '../storage/ZoneDocument';
 
+/** A commit takes time proportional to the zone too, so the preview does not commit each room alone. */
+const ROOM_COUNT_PER_STEP = 25;
+
 export interface RoomListPreview extends RoomList, RoomListEdit {
   before: ZoneData;
   after: ZoneData;
@@ -95,8 +98,13 @@ export class RoomListStore {
     const before = zone.data;
     const list = parseRoomList(bytes, before);
     const edit = yield* importRoomList(before, list.rooms, context);
-    zone.commit(edit.changes);
-    return { ...list, ...edit, before, after: zone.data };
+    // Only a room that exists has lights, whose capacity and defaults a commit checks.
+    for (let index = 0; index < edit.existingRoomChanges.length; index += ROOM_COUNT_PER_STEP) {
+      zone.commit(edit.existingRoomChanges.slice(index, index + ROOM_COUNT_PER_STEP).flat());
+      yield;
+    }
+    const groups = new Map([...edit.draft.groups, ...zone.data.groups]);
+    return { ...list, ...edit, before, after: { ...edit.draft, groups } };
   }
 
   private createEditContext(): EditContext {

@@ -79,6 +79,16 @@ test('a preview changes nothing', async () => {
   expect([phone.session.roomList.state.status, listNames()]).toEqual(['preview', []]);
 });
 
+test('a preview holds the new rooms and the changes of existing ones', async () => {
+  const { phone, previewList } = createPlanningSite();
+  phone.session.groups.create('Room 101');
+
+  await previewList(LIST);
+
+  const { after, roomIds } = phone.session.roomList.state.preview;
+  expect(roomIds.map((id) => after.groups.get(id).occupancyTimeoutS)).toEqual([600, 300]);
+});
+
 test('a room that is created after the preview is not created again', async () => {
   const { phone, previewList, listNames } = createPlanningSite();
   await previewList(LIST);

@@ -19,6 +19,10 @@ export type ListedRoom = ListedValues & { name: string };
 export interface RoomListEdit {
   /** The whole import, as one commit. */
   changes: ZoneChange[];
+  /** The part of `changes` for each room that the zone already had. */
+  existingRoomChanges: ZoneChange[][];
+  /** The zone with `changes`, unvalidated and without the room defaults that follow from them. */
+  draft: ZoneData;
   /** In the order of the list. */
   roomIds: string[];
 }
@@ -101,6 +105,7 @@ export function* importRoomList(
   const edit = new DraftEdit(data);
   const roomsByKey = indexRooms(data, list);
   const roomIds: string[] = [];
+  const existingRoomChanges: ZoneChange[][] = [];
   for (const [index, line] of list.entries()) {
     const existing = roomsByKey.get(normalizeNameForMatch(line.name));
     // Rooms are listed oldest first.
@@ -109,8 +114,9 @@ export function* importRoomList(
     const changes = updateRoom(edit.data, roomId, line, context);
     // In a merge, what another phone has adjusted in its copy of a new room wins over the list.
     edit.add(existing ? changes : markImplied(changes));
+    if (existing) existingRoomChanges.push(changes);
     roomIds.push(roomId);
     yield;
   }
-  return { changes: edit.changes, roomIds };
+  return { changes: edit.changes, existingRoomChanges, draft: edit.data, roomIds };
 }

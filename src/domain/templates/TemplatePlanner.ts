@@ -2,6 +2,7 @@ import { allocateGroupAddresses, allocateSceneNumber } from '../addresses/alloca
 import { saveCircadianProfile } from '../edits/circadianEdits';
 import { deriveId, markPredefined } from '../edits/derivedRecords';
 import { createGroup } from '../edits/groupEdits';
+import { changeLinkedRooms } from '../edits/linkEdits';
 import { createScene, editScene, listScenes, setDefaultScene } from '../edits/sceneEdits';
 import { createTimer, editTimer } from '../edits/timerEdits';
 import { getPreferredTurnOnMode } from '../edits/turnOnMode';
@@ -48,7 +49,7 @@ export type TemplateItem =
    * and `profileRoom` what it takes from its updated profile.
    */
   | {
-      kind: 'profile' | 'profileRoom' | 'group' | 'roomItems' | 'circadian' | 'scene';
+      kind: 'profile' | 'profileRoom' | 'group' | 'roomItems' | 'links' | 'circadian' | 'scene';
       name: string;
     }
   /** `name` is the timer's group or scene. */
@@ -59,6 +60,7 @@ export type SkipReason =
   /** The zone has none of the scene's groups. */
   | { code: 'sceneGroupsNotFound' }
   | { code: 'sceneNotFound' }
+  | { code: 'linkedRoomsNotFound' }
   | { code: 'noSceneNumber' }
   | { code: 'refused'; violation: RuleViolation };
 
@@ -150,13 +152,17 @@ export class TemplatePlanner {
    * group's, which keeps its points.
    */
   private listGroupTasks(group: TemplateGroup): Task[] {
-    const { name, circadian, items } = group;
+    const { name, circadian, items, linkedRoomNames } = group;
     const groupId = this.findGroupId(name);
     const item = { kind: 'group', name } as const;
     if (groupId === undefined) return [{ item, plan: () => ({ code: 'groupNotFound' }) }];
     const tasks: Task[] = [{ item, plan: () => this.planSettings(groupId, group) }];
     if (items) {
       tasks.push({ item: { kind: 'roomItems', name }, plan: () => this.planItems(groupId, group) });
+    }
+    if (linkedRoomNames) {
+      const plan = (): ZoneChange[] | SkipReason => this.planLinks(groupId, linkedRoomNames);
+      tasks.push({ item: { kind: 'links', name }, plan });
     }
     const ownCurve = this.target.data.circadian.get(groupId);
     const curve = circadian ?? (ownCurve?.enabled ? { ...ownCurve, enabled: false } : null);
@@ -202,6 +208,13 @@ export class TemplatePlanner {
     const takesPart = (key: PartKey): boolean =>
       parseItemKey(key) !== null && isDescribedPart(description, key);
     return conformRoom(data, { roomId, description, takesPart }, this.context);
+  }
+
+  /** The room keeps the links that the template lacks. */
+  private planLinks(roomId: string, linkedRoomNames: string[]): ZoneChange[] | SkipReason {
+    const addedIds = linkedRoomNames.flatMap((name) => this.findGroupId(name) ?? []);
+    if (addedIds.length === 0) return { code: 'linkedRoomsNotFound' };
+    return changeLinkedRooms(this.target.data, roomId, { addedIds, removedIds: [] });
   }
 
   /** A scene of the same name keeps its entries for the groups that the template lacks. */

@@ -37,6 +37,7 @@ const templateGroupSchema = z.object({
   /** Absent for a room with no row, own scene or keypad layout. */
   items: roomDescriptionSchema.pick({ rows: true, scenes: true, keypads: true }).optional(),
   profileName: nameSchema.optional(),
+  linkedRoomNames: z.array(nameSchema).max(MAX_ITEM_COUNT).optional(),
   /** Only of a room with a profile, which it would otherwise differ from. */
   turnOnRule: roomDescriptionSchema.shape.turnOnRule,
 });
@@ -153,6 +154,9 @@ function describeGroup(
   const profile = findRoomProfile(data, room);
   const description = describeRoom(data, room.id, indexRoomItems(data, room.id, profile));
   const { rows, scenes, keypads, turnOnRule } = description;
+  const linkedRoomNames = (room.linkedRoomIds ?? []).flatMap(
+    (id) => data.groups.get(id)?.name ?? [],
+  );
   return {
     name: room.name,
     roomType: room.roomType,
@@ -161,5 +165,6 @@ function describeGroup(
     circadian: data.circadian.get(room.id) ?? null,
     ...(rows.length + scenes.length + keypads.length > 0 && { items: { rows, scenes, keypads } }),
     ...(profile && { profileName: profileNames.get(profile.id), turnOnRule }),
+    ...(linkedRoomNames.length > 0 && { linkedRoomNames }),
   };
 }

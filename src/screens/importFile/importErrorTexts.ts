@@ -102,7 +102,7 @@ function describeProblem(problem: ImportProblem): ImportErrorText {
       return {
         title: 'This isn’t a lighting file',
         message:
-          'Choose a zone or template from this app, or a mesh configuration database. If it’s in a zip archive, unpack it first. If you edited it, save it as UTF-8.',
+          'Choose a zone or template from this app, or a mesh configuration database. If it’s in a zip archive, unpack it first. If you edited it, save it as UTF-8. To import a room list, open its zone and tap +.',
       };
     case 'damaged':
       return {

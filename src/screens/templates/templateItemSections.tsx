@@ -18,6 +18,7 @@ const ITEM_KINDS = {
   profile: describeRecordKind('profiles'),
   profileRoom: { ...describeRecordKind('profiles'), label: 'Changes of its profile' },
   roomItems: { ...describeRecordKind('groups'), label: 'Rows, scenes and keypads' },
+  links: { ...describeRecordKind('groups'), label: 'Linked rooms' },
   circadian: describeRecordKind('circadian'),
   scene: describeRecordKind('scenes'),
   timer: describeRecordKind('timers'),
@@ -29,6 +30,8 @@ function describeSkipReason(reason: SkipReason): string {
       return 'This zone has no group of that name.';
     case 'sceneGroupsNotFound':
       return 'This zone has none of the scene’s groups.';
+    case 'linkedRoomsNotFound':
+      return 'This zone has none of the rooms that it links to.';
     case 'sceneNotFound':
       return 'Its scene isn’t in this zone.';
     case 'noSceneNumber':
