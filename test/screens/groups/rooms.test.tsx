@@ -123,6 +123,15 @@ describe('A room', () => {
     expect(screen.getByRole('radio', { name: 'Recall Film' })).not.toBeChecked();
   });
 
+  it('shows the power of the level that the slider sets', async () => {
+    const { openScreen, groupId } = await createSchool();
+    const user = await openScreen('groups', groupId);
+
+    await user.dragSlider('Brightness', [SLIDER_WIDTH / 2]);
+
+    expect(screen.getByText('25% power')).toBeOnTheScreen();
+  });
+
   it('gets a scene with a level for its row before it has a device', async () => {
     const { openScreen, session, classroomIds } = await createSchool(1);
     const [roomId] = classroomIds;
