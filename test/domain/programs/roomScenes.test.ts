@@ -79,6 +79,15 @@ it('refuses a scene that the room’s lights cannot hold, and leaves other rooms
   expect(() => addRoomScene(phone, 'Film', room)).toThrow(/capacityExceeded.*Room 104/);
 });
 
+it('refuses a scene of the room that the lights of one of its rows cannot hold', () => {
+  const { phone, room } = createZone();
+  const row = phone.addGroup('Window row', { roomId: room.id });
+  for (let index = 0; index < FIXTURE_CAPACITY; index++)
+    addRoomScene(phone, `Scene ${index}`, room, [row]);
+
+  expect(() => addRoomScene(phone, 'Film', room)).toThrow(/capacityExceeded.*Window row/);
+});
+
 it('drops an entry for another room', () => {
   const { phone, room, otherRoom } = createZone();
 
