@@ -20,6 +20,7 @@ function listScheduleKeys({ output }: SimulatedNode): string[] {
     const secondOfDay = hour * 3600 + minute * 60 + second;
     return getSettingKey({
       ...limitToMonths(months),
+      dayOfMonth: entry.day || undefined,
       weekdays,
       sceneNumber,
       kind: 'schedule',
