@@ -54,19 +54,40 @@ describe('rows that follow daylight', () => {
       expect(getSpread(samples.map((levels) => levels[rowIndex]))).toBeLessThanOrEqual(2);
   });
 
-  it.each([[[0]], [[0, 1]]])(
-    'are fully dark in an empty room at night: rows %j',
-    async (rowIndexes) => {
-      const { room, clock, occupy, getRowLevels } = await createCalibratedClassroom(rowIndexes);
-      await occupy();
-      expect(Math.min(...getRowLevels())).toBeGreaterThan(95);
+  it('are fully dark in an empty room at night', async () => {
+    const { room, clock, occupy, getRowLevels } = await createCalibratedClassroom([0, 1]);
+    await occupy();
+    expect(Math.min(...getRowLevels())).toBeGreaterThan(95);
 
-      room.setOccupied(false);
-      await clock.advanceTime(UNTIL_VACANT_MS + MINUTE_MS);
+    room.setOccupied(false);
+    await clock.advanceTime(UNTIL_VACANT_MS + MINUTE_MS);
 
-      expect(getRowLevels()).toEqual([0, 0, 0]);
-    },
-  );
+    expect(getRowLevels()).toEqual([0, 0, 0]);
+  });
+
+  it('get fully dark after a scene that lights one of them alone', async () => {
+    const classroom = await createClassroom({
+      transport: 'fake',
+      rowKinds: [['fixture'], Array(6).fill('fixture')],
+    });
+    const { session, room, clock, roomId, rowIds, getRowLevels } = classroom;
+    await classroom.calibrateRows([0]);
+    const entries = [
+      { groupId: roomId, level: 0, cctK: 4000 },
+      { groupId: rowIds[0], level: 100, cctK: 4000 },
+    ];
+    await clock.resolvePromise(
+      session.scenes.recall(session.scenes.create({ name: 'Desk', entries })),
+    );
+    await classroom.disconnectPhone();
+    await classroom.occupy();
+    expect(getRowLevels()).toEqual([expect.closeTo(100, -1), 0]);
+
+    room.setOccupied(false);
+    await clock.advanceTime(UNTIL_VACANT_MS + MINUTE_MS);
+
+    expect(getRowLevels()).toEqual([0, 0]);
+  });
 
   it('each regulate by their own sensor in a room of independent lights', async () => {
     const classroom = await createClassroom();
