@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { ROOM_TYPE_LABELS } from '../../domain/labels';
 import {
-  MAX_OCCUPANCY_TIMEOUT_S,
-  MIN_OCCUPANCY_TIMEOUT_S,
   MIN_TRIM,
   roomTypeSchema,
   type RoomType,
@@ -19,8 +17,8 @@ import { ToggleRow } from '../../ui/rows/Row';
 import { RowGroup } from '../../ui/rows/RowGroup';
 import { SectionHeader } from '../../ui/rows/SectionHeader';
 import { VStack } from '../../ui/Stack';
-import { PercentStepper, Stepper } from '../../ui/values/Stepper';
-import { DURATION_FORMAT } from '../common/formatting';
+import { PercentStepper } from '../../ui/values/Stepper';
+import { DurationStepper } from './DurationStepper';
 import { DuskToDawnFields } from '../outdoor/DuskToDawnFields';
 import { DuskToDawnRow } from '../outdoor/DuskToDawnRow';
 import { AfterHoursSection } from '../workingHours/AfterHoursSection';
@@ -112,13 +110,10 @@ export function SensorSettingsForm({
 
       <SectionHeader title="When the room empties" />
       <RowGroup>
-        <Stepper
+        <DurationStepper
           label="Timeout"
           description="After the last motion"
           value={settings.occupancyTimeoutS}
-          min={MIN_OCCUPANCY_TIMEOUT_S}
-          max={MAX_OCCUPANCY_TIMEOUT_S}
-          format={DURATION_FORMAT}
           onChange={(occupancyTimeoutS) => onChange({ occupancyTimeoutS })}
         />
         <ToggleRow
@@ -143,12 +138,9 @@ export function SensorSettingsForm({
                 onChange={(dimmedLevel) => onChange({ dimmedLevel })}
               />
             )}
-            <Stepper
+            <DurationStepper
               label={settings.fadesOut ? 'Fades for' : 'Dimmed for'}
               value={settings.dimmedDurationS}
-              min={MIN_OCCUPANCY_TIMEOUT_S}
-              max={MAX_OCCUPANCY_TIMEOUT_S}
-              format={DURATION_FORMAT}
               onChange={(dimmedDurationS) => onChange({ dimmedDurationS })}
             />
           </>

@@ -2,13 +2,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement, ReactNode } from 'react';
 import { usesMotion } from '../../domain/planning/duskToDawn';
 import { assessOutdoorRoom, describeMethodLimits } from '../../domain/planning/outdoorRooms';
-import {
-  type DuskToDawn,
-  MAX_OCCUPANCY_TIMEOUT_S,
-  MIN_OCCUPANCY_TIMEOUT_S,
-  MIN_TRIM,
-  type SensorSettings,
-} from '../../domain/records/schemas';
+import { type DuskToDawn, MIN_TRIM, type SensorSettings } from '../../domain/records/schemas';
 import { SegmentedControl } from '../../ui/inputs/SegmentedControl';
 import { Card } from '../../ui/rows/Card';
 import { Row, ToggleRow } from '../../ui/rows/Row';
@@ -16,8 +10,8 @@ import { RowGroup } from '../../ui/rows/RowGroup';
 import { Footnote, SectionHeader } from '../../ui/rows/SectionHeader';
 import { Banner } from '../../ui/status/Banner';
 import { Text } from '../../ui/Text';
-import { PercentStepper, Stepper } from '../../ui/values/Stepper';
-import { DURATION_FORMAT } from '../common/formatting';
+import { PercentStepper } from '../../ui/values/Stepper';
+import { DurationStepper } from '../groups/DurationStepper';
 import { useZoneSession } from '../common/storeHooks';
 import { SensorModeControl } from '../groups/SensorModeControl';
 import { useDraftRoom } from '../groups/useDraftRoom';
@@ -115,13 +109,10 @@ export const DuskToDawnFields = observer(function DuskToDawnFields(
               min={1}
               onChange={(turnOnLevel) => onChange({ turnOnLevel })}
             />
-            <Stepper
+            <DurationStepper
               label="Timeout"
               description="After the last motion"
               value={settings.occupancyTimeoutS}
-              min={MIN_OCCUPANCY_TIMEOUT_S}
-              max={MAX_OCCUPANCY_TIMEOUT_S}
-              format={DURATION_FORMAT}
               onChange={(occupancyTimeoutS) => onChange({ occupancyTimeoutS })}
             />
           </>

@@ -3,18 +3,13 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { CLOSING_NOTE, createAfterHours } from '../../domain/afterHours';
 import { describeAfterHoursProblem } from '../../domain/planning/afterHoursRooms';
-import {
-  type AfterHours,
-  MAX_OCCUPANCY_TIMEOUT_S,
-  MIN_OCCUPANCY_TIMEOUT_S,
-  type SensorSettings,
-} from '../../domain/records/schemas';
+import { type AfterHours, type SensorSettings } from '../../domain/records/schemas';
 import { ToggleRow } from '../../ui/rows/Row';
 import { RowGroup } from '../../ui/rows/RowGroup';
 import { Footnote } from '../../ui/rows/SectionHeader';
 import { Banner } from '../../ui/status/Banner';
-import { PercentStepper, Stepper } from '../../ui/values/Stepper';
-import { DURATION_FORMAT } from '../common/formatting';
+import { PercentStepper } from '../../ui/values/Stepper';
+import { DurationStepper } from '../groups/DurationStepper';
 import { useDraftRoom } from '../groups/useDraftRoom';
 import { WorkingHoursRow } from './WorkingHoursRow';
 
@@ -72,12 +67,9 @@ export function AfterHoursSection({
               min={1}
               onChange={(turnOnLevel) => onChange({ afterHours: { ...afterHours, turnOnLevel } })}
             />
-            <Stepper
+            <DurationStepper
               label="After-hours timeout"
               value={afterHours.occupancyTimeoutS}
-              min={MIN_OCCUPANCY_TIMEOUT_S}
-              max={MAX_OCCUPANCY_TIMEOUT_S}
-              format={DURATION_FORMAT}
               onChange={(occupancyTimeoutS) =>
                 onChange({ afterHours: { ...afterHours, occupancyTimeoutS } })
               }
