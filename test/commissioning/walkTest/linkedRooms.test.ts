@@ -58,6 +58,19 @@ test('a corridor without a sensor of its own is tested by its links', async () =
   expect(getVerdict().status).toBe('passed');
 });
 
+test('a corridor passes with a link whose sensor also sends lux', async () => {
+  const { runTest, getVerdict, session, rooms, calibrateRoom, waitForSync, clock } =
+    await createWalkedCorridor();
+  session.groups.updateSensorSettings(rooms[0].id, { mode: 'independent' });
+  await calibrateRoom(rooms[0]);
+  await waitForSync();
+  await clock.advanceTime(UNTIL_VACANT_MS);
+
+  await runTest();
+
+  expect(getVerdict().status).toBe('passed');
+});
+
 test('a linked room that nobody entered is named', async () => {
   const { runTest, rooms, listProblems } = await createWalkedCorridor();
 
