@@ -7,6 +7,7 @@ import { COMPARING_TEXT, describeSync } from '../../../src/screens/syncStatus/de
 import { exportZoneFile, importAndOpenZone } from '../../support/fileTransfer';
 import { renderApp } from '../../support/renderApp';
 import { createTestSite, findDevice } from '../../support/testSite';
+import { waitForTuning } from '../../support/tunedFloor';
 
 /** A synced zone with one light in the group "Office". */
 async function createOffice() {
@@ -138,6 +139,8 @@ describe('Network check', () => {
     const { site, phone, node, groupId, openScreen } = await createOffice();
     const neighbour = site.mesh.addNode('fixture');
     const [relay] = await site.addDevices(phone, [neighbour], groupId);
+    // The run that follows adding would replace the tuning below.
+    await waitForTuning({ site, phone });
     const { document } = phone.session.context;
     const nonRelayAddresses = [neighbour.address];
     document.commit([putTuning({ ...getTuning(document.data), nonRelayAddresses })]);
