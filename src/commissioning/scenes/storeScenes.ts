@@ -2,6 +2,7 @@
 // each Scene Store, and what the scenes captured is read from the light afterwards.
 import { compareShallow } from 'mobx';
 
+import { hasShortRangeSwitch } from '../../domain/network/hasShortRangeSwitch';
 import type { LightOutput, LightState } from '../../domain/planning/sceneState';
 import { createCancelledError, hasMeshErrorCode, MeshError } from '../../mesh/errors';
 import type { PlannedLink } from '../clients/deviceLink';
@@ -72,9 +73,14 @@ function compareScenes({ state: first }: SceneToStore, { state: second }: SceneT
   );
 }
 
+/** Another phone's unicast Set may not be overheard, nor a press that is sent with a group's TTL. */
+function mayMissCommands({ context: { document }, device }: PlannedLink): boolean {
+  return document.isShared || hasShortRangeSwitch(document.data, device);
+}
+
 /**
- * The light is read after the last scene. With `wasDisturbed` or in a shared zone it is read after each:
- * another phone's unicast Set may not be overheard, and the next scene would overwrite it.
+ * The light is read after the last scene. With `wasDisturbed`, or if the phone may miss a command, it is
+ * read after each, since the next scene would overwrite the change.
  */
 async function tryStoreScenes(
   link: PlannedLink,
@@ -84,7 +90,7 @@ async function tryStoreScenes(
   wasDisturbed: boolean,
 ): Promise<AttemptResult> {
   const stoppableLink = createStoppableLink(link, canContinue);
-  const mustReadEach = wasDisturbed || link.context.document.isShared;
+  const mustReadEach = wasDisturbed || mayMissCommands(link);
   let lightState = startState;
   try {
     for (const scene of scenes) {
