@@ -82,6 +82,7 @@ export class NetworkStore {
         document.local.set(RESULT_KEY, check);
         setState({ status: 'idle' });
       });
+      this.tuner.scheduleVerification();
     } catch (error) {
       if (!(error instanceof MeshError))
         logger.error('Network check failed', { error: String(error) });

@@ -13,10 +13,12 @@ import type { Unsubscribe } from '../../runtime/Emitter';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { ZoneContext } from '../zoneContext';
 import { countReplyHops } from './countReplyHops';
+import { HopMonitor } from './HopMonitor';
 import type { SurveyHost, TuningStage } from './Surveyor';
 import { TrafficMonitor } from './TrafficMonitor';
 import { tuneGroups } from './tuneGroups';
 import { TuningRun } from './TuningRun';
+import { verifyGroups } from './verifyGroups';
 
 /** Up to this many mains-powered nodes can all relay without crowding the air. */
 const MAX_UNTUNED_NODE_COUNT = 40;
@@ -48,8 +50,8 @@ export interface TunerHost {
 }
 
 /**
- * Runs in the background after each connection, and after each change that may need it. A run gives
- * the groups their TTLs, and then, in a zone that needs it, chooses the relays.
+ * Runs in the background after each connection, and after each change that may need it. A run looks for
+ * moved groups, gives the groups their TTLs, and then, in a zone that needs it, chooses the relays.
  */
 export class NetworkTuner {
   private readonly stageBox = observable.box<TuningStage | null>(null);
@@ -58,6 +60,7 @@ export class NetworkTuner {
   /** A node that ignores Heartbeats answers other requests, so each is tried again once per connection. */
   private readonly retriedNodeIds = new Set<string>();
   private readonly traffic: TrafficMonitor;
+  private readonly hops: HopMonitor;
   private readonly subscriptions: Unsubscribe[];
   private cancelStart: CancelTimer | null = null;
   /** Set during a run. */
@@ -77,12 +80,14 @@ export class NetworkTuner {
     this.tunedLayout = describeLayout(document.data);
     this.openedDevices = new Map(document.data.devices);
     this.traffic = new TrafficMonitor(context);
+    this.hops = new HopMonitor(context);
     this.subscriptions = [
       () => this.traffic.dispose(),
       transport.onConnectionState(() => {
         this.abortController?.abort();
         this.failedNodeIds.clear();
         this.retriedNodeIds.clear();
+        this.hops.reset();
         this.scheduleRun();
       }),
       document.onChange(({ origin, changed }) => {
@@ -101,7 +106,7 @@ export class NetworkTuner {
       }),
       transport.onMessage((message) => {
         this.retryFailedNode(message);
-        this.detectLongPath(message);
+        this.recordHopCount(message);
       }),
     ];
   }
@@ -134,6 +139,12 @@ export class NetworkTuner {
     if (this.isRunDue) this.cancelStart = clock.startTimer(delayMs, () => void this.run());
   }
 
+  /** Makes the next run verify that no group has been moved since it was measured. */
+  scheduleVerification(): void {
+    this.hops.suspectAllGroups();
+    this.scheduleRun();
+  }
+
   dispose(): void {
     for (const unsubscribe of this.subscriptions) unsubscribe();
     this.isRunDue = false;
@@ -149,12 +160,14 @@ export class NetworkTuner {
     this.scheduleRun();
   }
 
-  private detectLongPath(message: IncomingMessage): void {
+  private recordHopCount(message: IncomingMessage): void {
     const { document, statuses } = this.context;
-    if (this.hasLongPath || isTuned(document.data) || !isUnicastAddress(message.dst)) return;
+    if (!isUnicastAddress(message.dst)) return;
     const device = document.findDeviceByAddress(message.src);
     const hopCount = device && countReplyHops(statuses.get(device.id), message);
-    if ((hopCount ?? 0) <= MAX_UNTUNED_HOP_COUNT) return;
+    if (!device || !hopCount) return;
+    if (this.hops.recordReply(device, hopCount) && !this.isRunDue) this.scheduleRun();
+    if (hopCount <= MAX_UNTUNED_HOP_COUNT || this.hasLongPath || isTuned(document.data)) return;
     if (!this.needsTuning()) this.scheduleRun();
     this.hasLongPath = true;
   }
@@ -187,6 +200,7 @@ export class NetworkTuner {
       // A small zone's few seconds of work are not shown.
       onStage: (stage) => runInAction(() => this.stageBox.set(this.needsTuning() ? stage : null)),
     };
+    await verifyGroups(this.context, surveyHost, this.hops);
     await tuneGroups(this.context, surveyHost, {
       listDueGroupIds: () => this.listDueGroupIds(),
       willChooseRelays: this.needsTuning(),

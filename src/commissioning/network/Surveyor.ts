@@ -88,6 +88,15 @@ export class Surveyor {
   /** A node may listen in only one of `probes`. What is left unstored, the next round plans again. */
   async measureRound(probes: Probe[]): Promise<void> {
     const { clock, document } = this.context;
+    const links = await this.measureProbes(probes);
+    for (let start = 0; start < links.length; start += LINKS_PER_COMMIT) {
+      this.commit(recordLinks(document.data, links.slice(start, start + LINKS_PER_COMMIT)));
+      await yieldToEventLoop(clock);
+    }
+  }
+
+  /** Stores nothing. Leaves out the links that failed, and those that need another try. */
+  async measureProbes(probes: Probe[]): Promise<MeasuredLink[]> {
     const { traffic, failedNodeIds, onStage } = this.host;
     onStage('measuring');
     const waitForQuiet = (): Promise<void> =>
@@ -99,11 +108,7 @@ export class Surveyor {
     for (const { id } of failedNodes) {
       if (!isCrowded || this.confirmFailure(id)) failedNodeIds.add(id);
     }
-    const links = isCrowded ? results.flatMap((each) => this.confirmLink(each) ?? []) : results;
-    for (let start = 0; start < links.length; start += LINKS_PER_COMMIT) {
-      this.commit(recordLinks(document.data, links.slice(start, start + LINKS_PER_COMMIT)));
-      await yieldToEventLoop(clock);
-    }
+    return isCrowded ? results.flatMap((each) => this.confirmLink(each) ?? []) : results;
   }
 
   private async waitWhile(isBlocked: () => boolean): Promise<void> {

@@ -1,7 +1,15 @@
 // The few probes that show how far a group's publications must go. They choose no relay.
+import { groupBy } from '../../runtime/groupBy';
 import { LinkQuality } from '../records/schemas';
 import type { SurveyConditions } from './partitionProbes';
-import { countHops, isUntested, type Probe, type RadioNode, sortAddresses } from './radioGraph';
+import {
+  countHops,
+  isUntested,
+  listNeighbours,
+  type Probe,
+  type RadioNode,
+  sortAddresses,
+} from './radioGraph';
 import type { RadioGroup, Relaying } from './radioGroups';
 
 /** With two links to relaying nodes, a node is still reached when either fails. */
@@ -81,4 +89,18 @@ export function planBatteryProbes(
   );
   if (!hasLightTtls || !source) return [];
   return listeners.filter(isAvailable).map((listener) => ({ source, listener }));
+}
+
+/** Repeats the strong links to the one source that most of the group has received. */
+export function planVerifyingProbes(
+  { publishers }: RadioGroup,
+  { isAvailable }: SurveyConditions,
+): Probe[] {
+  const probes = publishers.filter(isAvailable).flatMap((listener) =>
+    listNeighbours(listener, LinkQuality.strong)
+      .filter(isAvailable)
+      .map((source) => ({ source, listener })),
+  );
+  const probesBySource = [...groupBy(probes, ({ source }) => source).values()];
+  return probesBySource.sort((first, second) => second.length - first.length)[0] ?? [];
 }
