@@ -46,10 +46,7 @@ test.each([
     'a level that only its cells mark',
     'Room,Type,Lights,Timeout,Levels\nRoom 101,Classroom,12,7.5,50 %',
   ],
-  [
-    'a number sign',
-    'Room,Type,# of fixtures,Timeout,On level\nRoom 101,Classroom,12 nr,7.5,50',
-  ],
+  ['a number sign', 'Room,Type,# of fixtures,Timeout,On level\nRoom 101,Classroom,12 nr,7.5,50'],
   ['spare spaces in a name', `${HEADER}\nRoom\u00a0 101,Classroom,12,7.5,50`],
   ['exponents', `${HEADER}\nRoom 101,Classroom,1.2E+01,7.5E+00,5.0E+01`],
 ])('a list with %s reads like any other', (_description, text) => {

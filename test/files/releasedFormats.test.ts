@@ -81,6 +81,7 @@ test.each([
   [2, 'version2.storage.json.gz'],
   [3, 'version3.storage.json.gz'],
   [4, 'version4.storage.json.gz'],
+  [5, 'version5.storage.json.gz'],
 ])('opens a zone stored as version %i, with its counters', (_version, name) => {
   const { document, repository } = new DataPhone(1, createStoredSample(name));
   expectSampleZone(document);
@@ -100,7 +101,8 @@ test('opens a template stored as version 1', () => {
 test.each([
   [2, 'format2.zone.json.gz'],
   [3, 'format3.zone.json.gz'],
-  [4, CURRENT_ZONE_SAMPLE],
+  [4, 'format4.zone.json.gz'],
+  [5, CURRENT_ZONE_SAMPLE],
 ])('opens a zone file of format %i', (_format, name) => {
   const phone = new DataPhone(2);
   phone.importZone(readSample(name));
@@ -118,9 +120,9 @@ test.each([
       templateSchema,
       ...COLLECTION_NAMES.map((name) => getCollection(name).schema),
     ],
-    { 2: 'ee4bac737964', 3: '3873f3ece3ff', 4: '572393a430f2' },
+    { 2: 'ee4bac737964', 3: '3873f3ece3ff', 4: '572393a430f2', 5: '70f1bcea8509' },
   ],
-  ['template', TEMPLATE_FORMAT, [templateSchema], { 1: '6eec44bb6353' }],
+  ['template', TEMPLATE_FORMAT, [templateSchema], { 1: '6eec44bb6353', 2: '55bca9d579a4' }],
 ])('the %s fields are those of format %i', (_kind, format, schemas, hashes) => {
   const description = JSON.stringify(schemas.map((schema) => z.toJSONSchema(schema)));
   expect(createHash('sha256').update(description).digest('hex').slice(0, 12)).toBe(hashes[format]);

@@ -7,7 +7,7 @@ import { type ImportFile, parseImportFile } from '../../src/files/parseImportFil
 import { runStepsSync } from '../../src/runtime/steps';
 
 export const ZONE_SAMPLE = 'format1.zone.json.gz';
-export const CURRENT_ZONE_SAMPLE = 'format4.zone.json.gz';
+export const CURRENT_ZONE_SAMPLE = 'format5.zone.json.gz';
 export const TEMPLATE_SAMPLE = 'format1.template.json.gz';
 export const CDB_SAMPLE = 'export.cdb.json';
 
