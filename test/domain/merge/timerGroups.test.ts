@@ -3,7 +3,7 @@ import { deleteRecord } from '../../../src/domain/records/references';
 import { applyTemplate } from '../../../src/domain/templates/applyTemplate';
 import { createTemplate } from '../../../src/domain/templates/template';
 import { runStepsSync } from '../../../src/runtime/steps';
-import { CURRENT_ZONE_SAMPLE, editSample, readSample } from '../../files/sampleFiles';
+import { editSample, readSample } from '../../files/sampleFiles';
 import { DataPhone } from '../../support/DataPhone';
 import { createThreePeers, listConflicts, mergeInEveryOrder } from './mergePhones';
 
@@ -77,13 +77,14 @@ test('a sun event and a time of day from two phones are one question', () => {
 });
 
 test('a target that was changed in format 4 replaces the earlier one', () => {
+  const sampleName = 'format4.zone.json.gz';
   const phone = new DataPhone(2);
-  phone.importZone(readSample(CURRENT_ZONE_SAMPLE));
+  phone.importZone(readSample(sampleName));
   const timer = [...phone.data.timers.values()].find(({ action }) => action === 'off');
   const otherId = [...phone.data.groups.keys()].find((id) => !timer.groupIds.includes(id));
 
   phone.importZone(
-    editSample(CURRENT_ZONE_SAMPLE, ({ timers }) => {
+    editSample(({ timers }) => {
       const stamp = 'tzzzzzzzzz0-0000000099@other';
       const edited = timers.find(({ id }) => id === timer.id);
       edited.targetId = otherId;
