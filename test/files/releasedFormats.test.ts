@@ -120,7 +120,7 @@ test.each([
       templateSchema,
       ...COLLECTION_NAMES.map((name) => getCollection(name).schema),
     ],
-    { 2: 'ee4bac737964', 3: '3873f3ece3ff', 4: '572393a430f2', 5: '70f1bcea8509' },
+    { 2: 'ee4bac737964', 3: '3873f3ece3ff', 4: '572393a430f2', 5: 'd6f7a7e13c3c' },
   ],
   ['template', TEMPLATE_FORMAT, [templateSchema], { 1: '6eec44bb6353', 2: '55bca9d579a4' }],
 ])('the %s fields are those of format %i', (_kind, format, schemas, hashes) => {

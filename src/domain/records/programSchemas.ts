@@ -60,7 +60,7 @@ export const timerSchema = z.object({
   /** The scene of a `recall`. */
   sceneId: idSchema.optional(),
   /** What `on` and `off` switch. A `recall` keeps them, in case a merge gives it one of those actions. */
-  groupIds: z.array(idSchema).default([]),
+  groupIds: z.array(idSchema),
   enabled: z.boolean(),
 });
 
