@@ -90,7 +90,6 @@ export const MotionControls = observer(function MotionControls({
   const group = findPrimaryGroup(data, device);
   const isDisabled = group === undefined || !device.node.isManaged;
   const calibratedGroup = findGroupCalibratedBy(data, device);
-  const isCalibrationSensor = calibratedGroup !== undefined;
   const lostSensor = calibratedGroup && describeLostSensor(live.getIndex(), calibratedGroup.id);
   const canActAsSwitch =
     device.type === 'batteryCeilingSensor' && hasModel(device, ModelId.onOffClient);

@@ -1,16 +1,17 @@
 import { updateGroup } from '../../../src/domain/edits/groupEdits';
-import { CURRENT_ZONE_SAMPLE, readSample } from '../../files/sampleFiles';
+import { readSample } from '../../files/sampleFiles';
 import { DataPhone } from '../../support/DataPhone';
 import { HOUR_MS, importChoosing } from './mergePhones';
 
-/** `CURRENT_ZONE_SAMPLE` after the release of format 4 has deleted "Open office" with its dependents. */
+const ZONE_SAMPLE = 'format4.zone.json.gz';
+/** `ZONE_SAMPLE` after the release of format 4 has deleted "Open office" with its dependents. */
 const DELETION_SAMPLE = 'format4.deletion.zone.json.gz';
 
 /** `editor` has the zone from before the deletion, and has edited the group later. */
 function createPhones() {
   const [deleter, editor] = [new DataPhone(2), new DataPhone(3)];
   deleter.importZone(readSample(DELETION_SAMPLE));
-  editor.importZone(readSample(CURRENT_ZONE_SAMPLE));
+  editor.importZone(readSample(ZONE_SAMPLE));
   const [officeId] = editor.data.groups.keys();
   editor.setTime(deleter.data.zone.updatedAt + HOUR_MS);
   editor.commit(updateGroup(officeId, { occupancyTimeoutS: 300 }));
@@ -31,7 +32,7 @@ test('a group that format 4 deleted returns from a backup with its dependents', 
   const [timerId] = deleter.data.timers.keys();
   // In the sample, it contradicts the group's timer, whose restoring would be refused.
   deleter.commit({ type: 'update', collection: 'timers', id: timerId, fields: { time: '06:00' } });
-  const backup = readSample(CURRENT_ZONE_SAMPLE);
+  const backup = readSample(ZONE_SAMPLE);
   const [{ key }] = deleter.planImport(backup).preview.restorableItems;
 
   deleter.importZone(backup, new Map([[key, 'file']]));

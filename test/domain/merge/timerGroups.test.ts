@@ -84,7 +84,7 @@ test('a target that was changed in format 4 replaces the earlier one', () => {
   const otherId = [...phone.data.groups.keys()].find((id) => !timer.groupIds.includes(id));
 
   phone.importZone(
-    editSample(({ timers }) => {
+    editSample(sampleName, ({ timers }) => {
       const stamp = 'tzzzzzzzzz0-0000000099@other';
       const edited = timers.find(({ id }) => id === timer.id);
       edited.targetId = otherId;
